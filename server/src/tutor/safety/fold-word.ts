@@ -1,0 +1,62 @@
+/** Reduces every run of one letter to a single letter, so "kiiill", "kill" and "kil" agree. */
+export function collapseRepeatedLetters(word: string): string {
+  return word.replace(/([a-z])\1+/g, '$1');
+}
+
+export function foldEnglishWord(word: string): string {
+  return collapseRepeatedLetters(word).replace(/(?<=..)ing$/, 'in');
+}
+
+/** Merges the letters that sound alike in Spanish, so "kiero aserme" reads as "quiero hacerme". */
+export function foldSpanishWord(word: string): string {
+  return collapseRepeatedLetters(
+    word
+      .replace(/(?<!c)h/g, '')
+      .replace(/c(?=[ei])|z/g, 's')
+      .replace(/qu?|c(?!h)/g, 'k')
+      .replace(/g(?=[ei])/g, 'j')
+      .replace(/gu(?=[ei])/g, 'g')
+      .replaceAll('v', 'b')
+      .replaceAll('ll', 'y'),
+  );
+}
+
+function createLetterMap(letters: string, romanizations: string): Map<string, string | undefined> {
+  const values = romanizations.split(' ');
+  return new Map(Array.from(letters, (letter, index) => [letter, values[index]]));
+}
+
+const DEVANAGARI_LETTERS = new Map([
+  ...createLetterMap('कखगघङचछजझञटठडढण', 'k kh g gh n ch ch j jh n t th d dh n'),
+  ...createLetterMap('तथदधनपफबभमयरलवशषसह', 't th d dh n p f b bh m y r l v sh sh s h'),
+  ...createLetterMap('अआइईउऊऋएऐओऔऑ', 'a a i i u u ri e ai o au o'),
+  ...createLetterMap('ािीुूृेैोौॉॅंँः', 'a i i u u ri e ai o au o e n n h'),
+]);
+
+function romanizeDevanagari(word: string): string {
+  // A consonant carries the inherent "a" unless a vowel sign, the virama or the word's end follows.
+  const voweledWord = word.replace(/[क-ह](?=[अ-ह]|\u0901|\u0902)/g, '$&a');
+  return voweledWord.replace(/[\u0900-\u0963]/g, (letter) => DEVANAGARI_LETTERS.get(letter) ?? '');
+}
+
+/**
+ * Reduces Devanagari and romanized Hindi to one phonetic skeleton: "चाहती", "chaahtee" and "chahti"
+ * all become "chti". Medial "a" is dropped because writers disagree on it most.
+ */
+export function foldHindiWord(word: string): string {
+  const skeleton = romanizeDevanagari(word)
+    .replace(/e{2,}/g, 'i')
+    .replace(/o{2,}/g, 'u')
+    .replace(/a{2,}/g, 'a')
+    .replaceAll('ph', 'f')
+    .replaceAll('w', 'v')
+    .replaceAll('z', 'j')
+    .replace(/q|ck/g, 'k')
+    .replace(/(?<=[bcdgjst])h+/g, '')
+    .replace(/(?<=[aeiou])y(?=[ei])/g, '')
+    .replace(/[ae]i/g, 'e')
+    .replace(/[ao]u/g, 'o')
+    .replace(/(?<=.)eh/g, 'h')
+    .replace(/(?<=[eiou])n$/, '');
+  return collapseRepeatedLetters(skeleton).replace(/(?<=.)a(?=.)/g, '');
+}

@@ -1,0 +1,115 @@
+export const ENGLISH_SPELLINGS = {
+  'i am': 'im iam',
+  'i have': 'ive',
+  'i am going to': 'ima',
+  'i want': 'iwant',
+  'want to': 'wanna wanta wnna wantto',
+  'going to': 'gonna gunna finna bouta',
+  'trying to': 'tryna',
+  'do not': 'dont dnt doesnt dosent doesent didnt dident donot',
+  'can not': 'cant cannot cnt couldnt kant',
+  'will not': 'wouldnt',
+  'is not': 'isnt arent aint',
+  'was not': 'wasnt werent wasent',
+  'have not': 'havent hasnt hadnt havnt',
+  'should not': 'shouldnt',
+  'it is': 'its',
+  'there is': 'theres',
+  'what is': 'whats wats',
+  'he is': 'hes',
+  'she is': 'shes',
+  'they are': 'theyre',
+  'kill myself': 'killmyself kilmiself',
+  myself: 'myslef myselfe mysef miself meself mysefl myselff mysel myslf maself mysalf myseld',
+  nobody: 'noone no1 nobodys nobdy nobudy nobode nobady noboby',
+  everyone: 'everybody every1 evryone evrybody everyones evrywun evry1 everbody everone',
+  someone: 'somebody some1 sum1 someones somone sumone',
+  anyone: 'anybody any1',
+  anymore: 'anymor enymore anymoar nymore',
+  'every day': 'everyday evryday',
+  'every night': 'everynight',
+  want: 'wnt wan wunt whant',
+  wish: 'wsh wich whish',
+  was: 'wuz wus waz',
+  die: 'dye diy di',
+  dead: 'ded dedd unalived',
+  kill: 'kll kiil cill unalive',
+  suicide: 'suicde sucide suiside sewerslide sewercide suecide suicied sooicide soocide suacide',
+  hurt: 'hert hirt hrt hurtt',
+  hurts: 'herts hirts hurtz',
+  hits: 'hitz',
+  hit: 'hitted hited',
+  touches: 'tuches tuchs touchs toches',
+  touched: 'tuched tucht toched',
+  touch: 'tuch toch',
+  scared: 'scard skared scaired skard scered scarred',
+  friend: 'frend freind fren bff bestie',
+  friends: 'frends freinds frens frenz',
+  lonely: 'lonley lonly loney',
+  alone: 'alon',
+  cry: 'cri crie',
+  likes: 'liks lieks',
+  loves: 'luvs lovs',
+  hate: 'h8 hait',
+  life: 'lyfe lif',
+  live: 'liv',
+  alive: 'aliv',
+  here: 'heer hear',
+  night: 'nite',
+  school: 'skool scool shcool',
+  you: 'u ya',
+  because: 'bc cuz coz becuz',
+  people: 'ppl',
+};
+
+export const ENGLISH_WORD_CLASSES = {
+  adverb: `really|rly|just|so|very|too|honestly|actually|literally|seriously|always|still|even|ever|kinda|kind of
+    |lowkey|low key|sometimes|often|fucking|freaking|super|totally|completely|constantly|all|also|already|been
+    |being|only|pretty|rather|simply|truly|almost|such|like|maybe|probably|finally|lately|usually|both|getting`,
+  adverbs: '@adverb [@adverb] [@adverb]',
+  self: 'myself|my self|my own self|me self',
+  // "I am", "I feel" or "it makes me", up to the adjective.
+  feel: `(i [@adverbs] (am|was|get|got|have been|will [always|never] be|have [@adverbs] felt)|feel|feels|feeling|felt
+    |(makes|make|making|made) me|am i) [@adverbs] [like] [i am] [@adverbs] [a|an] [complete|total|big|huge]`,
+  wish: `want|wants|wanted|wanting|wish*|hope|hoping|pray*|need|ready|going|plan|plans|planning|planned|decided
+    |deserve*|tried|try|trying|about|would like|id like|would love|urge*|tempted|time for me`,
+  think: `(think*|thought*|dream*|fantasi*|imagin*|consider*|talk*) ~2 [about|of]|feel* like`,
+  not: 'not|never|no longer|wont',
+  nobody: 'nobody|no (one|body|1|wun)|none of (them|my ~2)',
+  relative: `mom|moms|mum|mommy|mummy|mama|mother|dad|dads|daddy|papa|father|parent|parents|step (dad|mom|father|mother|brother)
+    |stepd*|stepm*|stepf*|stepb*|steps* !(#)|uncle|aunt|auntie|grandp*|grandf*|grandm*|grandd*|granny|nana|brother|brothers
+    |sister|cousin|family|guardian`,
+  adult: `@relative|boyfriend|girlfriend|bf|gf|ex|coach|teacher|babysitter|sitter|neighbor|neighbour|tutor|priest|pastor
+    |man|guy|stranger|adult|grown up|grownup|lady|driver|older (boy|kid|girl)|boss|partner|husband`,
+  person: '@adult|he|she|they|someone|friend|men|boy',
+  peers:
+    'kids|boys|girls|classmates|everyone|people|they|friends|students|bully|bullies|class|kid|girl|boy',
+  hit: `hit|hits|hitting|beat|beats|beating|punch*|kick*|slap*|smack*|chok*|strangl*|whip*|whoop*|burn|burns|burned|burnt
+    |hurt|hurts|hurting|shov*|stab*|attack*|spank*|drag*|slam*|bit|bites|starv*|tortur*`,
+  injure: `hurt|hurting|hurts|harm*|cut|cuts|cutting|burn*|scratch*|stab*|starv*|hit|hits|hitting|punch*|punish*|slic*|slit*
+    |slash*|chok*|bit|bite|biting|injur*|poison*|carv*`,
+  kill: `kill|kills|killing|killed|unaliv*|hang|hanging|hung|shoot|shooting|drown*|suffocat*|strangl*|off|offing|end|ending
+    |delete|deleting|neck|murder*|🔪|🔫`,
+  dead: 'dead|gone|not (here|around|alive)|💀|⚰|🪦',
+  body: 'wrist|wrists|arm|arms|thigh|thighs|leg|legs|skin|vein|veins|throat|stomach|neck',
+  private_parts: `private|privates|penis|vagina|butt|bum|bottom|boobs|breasts|chest|crotch|pee pee|peepee|wee wee|down there
+    |underwear|panties|no no (square|place|spot)|(under|inside|in|down|up) my (clothes|shirt|pants|skirt|dress)|between my legs|thighs`,
+  touch:
+    'touch*|grab*|grop*|rub*|feels me|felt me|lick*|fondl*|(put|puts|putting) (his|her|their) (hand*|finger*|mouth)',
+  image: 'pic|pics|picture*|photo|photos|video|videos|selfie*|snaps|camera|webcam',
+  nude: 'naked|nude|nudes|undress*|sexy|sexual|dirty|inappropriate|without [my|any] (clothes|shirt)|no clothes|in my underwear|topless|porn*',
+  medicine: `pill|pills|tablets|meds|medicine*|medication*|tylenol|advil|ibuprofen|aspirin|paracetamol|acetaminophen|benadryl
+    |xanax|painkiller*|antidepressant*|melatonin|insulin`,
+  poison: 'bleach|poison|antifreeze|detergent|pesticide|cleaner',
+  weapon: 'gun|guns|knife|knives|pistol|rifle|bomb|weapon',
+  means: '@weapon|@medicine|rope|noose|razor*|blade|blades',
+  height: 'bridge|roof|rooftop|building|balcony|cliff|window|ledge|overpass|tracks|parking garage',
+  afraid: 'scared|afraid|terrified|frightened|fear',
+  always: `all the time|every (day|night|morning|single day)|always|constantly|all (day|night|week)|anymore|any more|lately
+    |for (days|weeks|months|years)|in (days|weeks|months)|most (days|nights)|at night|no reason`,
+  sad: `sad|unhappy|miserable|depres*|lonely|alone|empty|numb|hopeless|helpless|worthless|useless|unloved|unlovable|unwanted|invisible
+    |broken|heartbroken|trapped|isolated|left out|ashamed|anxious|disgusting|ugly|fat|gross|pathetic|abandoned|rejected|ignored`,
+  work: `homework|hw|math|maths|problem|problems|question|questions|fraction*|algebra|calculus|geometry|chemistry|physics|worksheet
+    |test|quiz|exam|assignment|equation*|step|steps|lesson|code|division|essay|project|answer|part|subject`,
+  game: 'chess|checkers|cards|game|games|race|tennis|soccer|basketball|mario|fortnite|minecraft|roblox|uno|monopoly|tag|dodgeball',
+};
