@@ -1,0 +1,76 @@
+import { MathError } from './math-error';
+
+/** Spellings of functions and constants, including those used in Spanish textbooks. */
+const CANONICAL_NAMES: Record<string, string> = {
+  arcsin: 'arcsin',
+  arcsen: 'arcsin',
+  arccos: 'arccos',
+  arctan: 'arctan',
+  asin: 'arcsin',
+  acos: 'arccos',
+  atan: 'arctan',
+  cosec: 'csc',
+  theta: 'θ',
+  sqrt: '√',
+  cbrt: '∛',
+  root: 'root',
+  sinh: 'sinh',
+  cosh: 'cosh',
+  tanh: 'tanh',
+  sin: 'sin',
+  sen: 'sin',
+  cos: 'cos',
+  tan: 'tan',
+  sec: 'sec',
+  csc: 'csc',
+  cot: 'cot',
+  abs: 'abs',
+  exp: 'exp',
+  log: 'log',
+  lim: 'lim',
+  ln: 'ln',
+  pi: 'π',
+};
+
+const NAME_PATTERN = new RegExp(`(${Object.keys(CANONICAL_NAMES).join('|')})`, 'i');
+
+/** Units and short words that would otherwise read as a product of variables. */
+const NON_VARIABLE_RUNS = new Set(
+  `cm mm km dm nm kg lb lbs oz ft yd mi ml mph hr hrs min in pm am of is to it on or an if as no we he
+   me my up do go be so us hi ok el la le lo de en es un su se al ka ki ke ko th st nd rd fly try
+   why dry cry sky gym act ago any art boy buy cry did fix for got guy him his hot how its joy lot
+   not now`.split(/\s+/),
+);
+
+const MAX_VARIABLE_RUN_LENGTH = 4;
+
+function isVariableRun(letters: string): boolean {
+  const lowercase = letters.toLowerCase();
+  if (letters.length > MAX_VARIABLE_RUN_LENGTH || NON_VARIABLE_RUNS.has(lowercase)) return false;
+  if (letters.length <= 2) return true;
+  // Longer products are alphabetical ("abc") or have no vowel ("mgh"); words are rarely either.
+  return (
+    !/[aeiou]/.test(lowercase) ||
+    (/^(?:a?b?c?d?|a?b?[m-z]+)$/.test(lowercase) && isSorted(lowercase))
+  );
+}
+
+function isSorted(letters: string): boolean {
+  return [...new Set(letters)].sort().join('') === letters;
+}
+
+/**
+ * Splits a run of Latin letters into canonical names and single letters: "xsinx" gives x, sin, x.
+ * Throws `MathError` when the run is a word, so that prose is never solved as algebra.
+ */
+export function splitLetterRun(letters: string): string[] {
+  const parts = letters.split(NAME_PATTERN).filter(Boolean);
+  return parts.flatMap((part) => {
+    const name = CANONICAL_NAMES[part.toLowerCase()];
+    if (typeof name === 'string') return [name];
+    const isVariables =
+      parts.length === 1 ? isVariableRun(part) : /^(?:[a-dhknrtuw-z]|xy|e)$/i.test(part);
+    if (!isVariables) throw new MathError('unsupported', 'The text contains a word');
+    return [...part];
+  });
+}

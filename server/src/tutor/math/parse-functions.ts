@@ -1,0 +1,127 @@
+import {
+  createCall,
+  createConstant,
+  createLogarithm,
+  createPower,
+  createQuotient,
+  createRational,
+  createRoot,
+} from './builders';
+import { getExactValue } from './exact-value';
+import type { Expression, FunctionName, LimitNode } from './expression';
+import { MathError } from './math-error';
+import { CLOSING_BRACKETS, parseOperand } from './parse-operand';
+import {
+  parseExponent,
+  parseFraction,
+  parseImplicitProduct,
+  parsePower,
+  parseSum,
+} from './parse-operators';
+import { isInteger } from './rational';
+import type { TokenStream } from './token-stream';
+import { containsNode, containsVariable } from './tree';
+
+const MAX_ROOT_INDEX = 100;
+
+const INVERSE_FUNCTIONS: Record<string, FunctionName> = {
+  sin: 'arcsin',
+  cos: 'arccos',
+  tan: 'arctan',
+};
+
+const LIMIT_SIDES: Record<string, LimitNode['side']> = { '-': 'left', '+': 'right' };
+
+function isBracketNext(stream: TokenStream): boolean {
+  return Object.keys(CLOSING_BRACKETS).some((bracket) => stream.isSymbol(bracket));
+}
+
+/** Without brackets, "sin 2x cos x" takes 2x and "sin π/6" takes π/6. */
+function parseArgument(stream: TokenStream): Expression {
+  if (isBracketNext(stream) || stream.isSymbol('|')) return parseOperand(stream);
+  const argument = parseImplicitProduct(
+    stream,
+    () => stream.peek()?.type === 'name' || stream.peek()?.isSpaceBefore === true,
+  );
+  const isMultipleOfPi =
+    !containsVariable(argument) && containsNode(argument, ({ kind }) => kind === 'constant');
+  if (isMultipleOfPi && stream.isSymbol('/') && stream.isAdjacent('number', 1)) {
+    stream.readToken();
+    return createQuotient(argument, parsePower(stream));
+  }
+  return argument;
+}
+
+/** Reads "log_2 8" and "log2(8)"; "log2" with no further operand is the common logarithm of 2. */
+function parseLogarithmBase(stream: TokenStream): Expression {
+  const hasBase =
+    stream.acceptSymbol('_') ||
+    (stream.isAdjacent('number') && (stream.isSymbol('(', 1) || stream.peek(1)?.type === 'number'));
+  return hasBase ? parseOperand(stream, { allowsMixedNumber: false }) : createRational(10);
+}
+
+function parseIndexedRoot(stream: TokenStream): Expression {
+  stream.expectSymbol('(');
+  const radicand = parseSum(stream);
+  stream.expectSymbol(',');
+  const index = getExactValue(parseSum(stream));
+  stream.expectSymbol(')');
+  if (!index || !isInteger(index) || index.lt(2) || index.gt(MAX_ROOT_INDEX)) {
+    throw new MathError('unsupported', `A root index must be an integer, 2 to ${MAX_ROOT_INDEX}`);
+  }
+  return createRoot(radicand, index.valueOf());
+}
+
+/** Reads the rest of "lim_(x->3) ...", where "3+" or "3^-" selects one side. */
+function parseLimit(stream: TokenStream): LimitNode {
+  stream.acceptSymbol('_');
+  stream.expectSymbol('(');
+  const variable = stream.readToken();
+  if (variable.type !== 'letter') throw new MathError('unsupported', 'A limit needs a variable');
+  stream.expectSymbol('->');
+  const target = parseSum(stream);
+  const side = stream.peek()?.type === 'side' ? LIMIT_SIDES[stream.readToken().text] : undefined;
+  stream.expectSymbol(')');
+  return { kind: 'limit', variable: variable.text, target, side, operand: parseSum(stream) };
+}
+
+export function parseFunction(stream: TokenStream, name: string): Expression {
+  if (name === 'root') return parseIndexedRoot(stream);
+  if (name === 'lim') return parseLimit(stream);
+
+  const base = name === 'log' ? parseLogarithmBase(stream) : createConstant('e');
+  const exponent = stream.acceptSymbol('^') ? parseExponent(stream) : null;
+  const argument = parseArgument(stream);
+  if (exponent?.kind === 'negation') {
+    const inverseName = INVERSE_FUNCTIONS[name];
+    if (inverseName && getExactValue(exponent)?.equals(-1))
+      return createCall(inverseName, argument);
+    throw new MathError('unsupported', `"${name}" has a negative exponent`);
+  }
+
+  let result: Expression;
+  if (name === 'log' || name === 'ln') result = createLogarithm(base, argument);
+  else if (name === 'exp') result = createPower(base, argument);
+  else result = createCall(name as FunctionName, argument);
+  return exponent ? createPower(result, exponent) : result;
+}
+
+/** "d/dx(u) + v" differentiates only u; "d/dx u + v" and "d/dx (u)(v)" take all that follows. */
+export function parseDerivative(stream: TokenStream, variable: string): Expression {
+  const operand = isBracketNext(stream) ? parseFraction(stream) : parseSum(stream);
+  return { kind: 'derivative', operand, variable };
+}
+
+export function parseIntegral(stream: TokenStream): Expression {
+  let bounds;
+  if (stream.acceptSymbol('_')) {
+    const lower = parseOperand(stream, { allowsMixedNumber: false });
+    stream.expectSymbol('^');
+    bounds = { lower, upper: parseOperand(stream, { allowsMixedNumber: false }) };
+  }
+  const integrand = stream.peek()?.type === 'differential' ? createRational(1) : parseSum(stream);
+  if (stream.peek()?.type !== 'differential') {
+    throw new MathError('unsupported', 'An integral has no differential');
+  }
+  return { kind: 'integral', integrand, variable: stream.readToken().text, bounds };
+}
