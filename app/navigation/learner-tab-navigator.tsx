@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SettingsScreen } from '@/app/settings/settings-screen';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { useTextStyle } from '@/hooks/use-text-style';
+import { useTheme } from '@/hooks/use-theme';
+import { playTapHaptic } from '@/lib/haptics';
+
+import { renderLearningTabs } from './learning-screens';
+import { renderLessonTabs } from './lesson-screens';
+import { LearnerTabs } from './navigators';
+import type { LearnerTabParamList } from './routes';
+
+const TAB_BAR_HEIGHT = 62;
+
+const TABS = {
+  Ask: { labelKey: 'tabs.ask', icon: 'sparkles-outline', focusedIcon: 'sparkles' },
+  Path: { labelKey: 'tabs.path', icon: 'map-outline', focusedIcon: 'map' },
+  History: { labelKey: 'tabs.history', icon: 'time-outline', focusedIcon: 'time' },
+  Settings: { labelKey: 'tabs.settings', icon: 'settings-outline', focusedIcon: 'settings' },
+} as const satisfies Record<
+  keyof LearnerTabParamList,
+  { labelKey: string; icon: IconName; focusedIcon: IconName }
+>;
+
+export function LearnerTabNavigator(): ReactElement {
+  const { t } = useTranslation('common');
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const labelStyle = useTextStyle('label');
+
+  return (
+    <LearnerTabs.Navigator
+      screenListeners={{ tabPress: playTapHaptic }}
+      screenOptions={({ route }) => {
+        const { labelKey, icon, focusedIcon } = TABS[route.name];
+        return {
+          headerShown: false,
+          title: t(labelKey),
+          tabBarAccessibilityLabel: t(labelKey),
+          tabBarActiveTintColor: colors.primaryText,
+          tabBarInactiveTintColor: colors.muted,
+          tabBarLabelPosition: 'below-icon',
+          tabBarAllowFontScaling: false,
+          tabBarLabelStyle: { fontWeight: 'normal', ...labelStyle },
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+          tabBarIcon: ({ focused }) => (
+            <Icon
+              name={focused ? focusedIcon : icon}
+              size={24}
+              color={focused ? 'primaryText' : 'muted'}
+            />
+          ),
+        };
+      }}
+    >
+      {renderLessonTabs()}
+      {renderLearningTabs()}
+      <LearnerTabs.Screen name="Settings" component={SettingsScreen} />
+    </LearnerTabs.Navigator>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+export function renderLearningTabs(): ReactElement {
+  return <></>;
+}
+
+export function renderLearningScreens(): ReactElement {
+  return <></>;
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+
+import { useTheme } from '@/hooks/use-theme';
+import type { ColorToken } from '@/lib/theme';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+const VARIANTS = {
+  primary: { className: 'bg-primary', color: 'onPrimary' },
+  tinted: { className: 'bg-primaryTint', color: 'primaryText' },
+  outline: { className: 'border border-border', color: 'foreground' },
+  plain: { className: '', color: 'primaryText' },
+  inverse: { className: 'bg-onPrimary', color: 'primary' },
+  danger: { className: 'bg-errorTint', color: 'error' },
+} satisfies Record<string, { className: string; color: ColorToken }>;
+
+const SIZES = {
+  large: { className: 'min-h-[54px] rounded-card px-5', textVariant: 'button', iconSize: 20 },
+  small: { className: 'min-h-11 rounded-full px-4', textVariant: 'control', iconSize: 18 },
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZES;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  trailingIcon,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  className = '',
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { color, className: variantClassName } = VARIANTS[variant];
+  const { textVariant, iconSize, className: sizeClassName } = SIZES[size];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClassName} ${variantClassName} ${isDisabled ? 'opacity-50' : ''} ${className}`}
+    >
+      {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
+      {icon && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
+      <Text variant={textVariant} color={color} className="shrink text-center">
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={color} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** When defined, the chip is one option of a single choice and has the radio role. */
+  isSelected?: boolean;
+  icon?: IconName;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  isDisabled = false,
+  accessibilityLabel = label,
+}: ChipProps): ReactElement {
+  const color = isSelected ? 'onPrimary' : 'foreground';
+
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-4 py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-background'} ${isDisabled ? 'opacity-50' : ''}`}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text variant="control" color={color} className="shrink">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/hooks/use-theme';
+
+interface ScreenProps {
+  children: ReactNode;
+  header?: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Set to false when the content brings its own list or scroll view. */
+  isScrollable?: boolean;
+  /** The tab bar already covers the bottom inset. */
+  hasTabBar?: boolean;
+  isWide?: boolean;
+  isRefreshing?: boolean;
+  onRefresh?: () => void;
+  className?: string;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  isScrollable = true,
+  hasTabBar = false,
+  isWide = false,
+  isRefreshing = false,
+  onRefresh,
+  className = '',
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const columnClassName = `w-full self-center px-4 ${isWide ? 'max-w-[1024px]' : 'max-w-[560px]'}`;
+  const contentClassName = `${columnClassName} gap-3 ${header ? 'pt-1' : 'pt-4'} ${className}`;
+
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: hasTabBar ? 0 : insets.bottom,
+      }}
+    >
+      {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {header && <View className={columnClassName}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow"
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  refreshing={isRefreshing}
+                  onRefresh={onRefresh}
+                  tintColor={colors.primaryText}
+                  colors={[colors.primary]}
+                />
+              )
+            }
+          >
+            <View className={`grow pb-4 ${contentClassName}`}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className={`flex-1 ${contentClassName}`}>{children}</View>
+        )}
+        {footer && <View className={`gap-2 pb-3 pt-2 ${columnClassName}`}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useViewerScope } from '@/hooks/use-viewer-scope';
+import { useIsScopeLocked } from '@/lib/auth-store';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface SheetProps {
+  children: ReactNode;
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+/** A modal panel at the bottom of the screen. Its children are unmounted while it is hidden. */
+export function Sheet({ children, isVisible, title, onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation('common');
+  const insets = useSafeAreaInsets();
+  // A Modal is a separate native window, so the PIN or password prompt would not cover it.
+  const isLocked = useIsScopeLocked(useViewerScope());
+
+  return (
+    <Modal
+      visible={isVisible && !isLocked}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top }}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <Pressable accessible={false} tabIndex={-1} className="min-h-6 grow" onPress={onClose} />
+          <View
+            className="w-full max-w-[560px] shrink self-center rounded-t-[28px] border border-b-0 border-border bg-background"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="flex-row items-center gap-2 pl-5 pr-2.5 pt-4">
+              <Text variant="heading" className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} color="muted" onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <View className="gap-3 px-5 pb-5 pt-1">{children}</View>
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceServices } from '@/lib/device-services';
+
+async function fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {
+  const response = await fetch(url, { headers });
+  if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}.`);
+  return response.blob();
+}
+
+/** Lets the browser tests point one exported bundle at a server on any port. */
+export function getBrowserApiUrl(): string | null {
+  return window.localStorage.getItem('chalkstep.dev.apiUrl');
+}
+
+/** Stand-ins for the native modules that a browser lacks. */
+export const browserServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling'> = {
+  tokenStorage: AsyncStorage,
+
+  async createUploadPart({ uri, name, type }) {
+    const blob = await fetchBlob(uri);
+    return new File([blob], name, { type: blob.type || type });
+  },
+
+  // A browser's audio and image elements cannot send headers.
+  async createMediaSource(url, headers) {
+    return { uri: URL.createObjectURL(await fetchBlob(url, headers)) };
+  },
+
+  shareFile({ name, mimeType, text }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.download = name;
+    link.click();
+    return Promise.resolve();
+  },
+};

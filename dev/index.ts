@@ -1,0 +1,5 @@
+import { registerApp } from '@/app/register-app';
+
+import { createDevServices } from './dev-services';
+
+registerApp(createDevServices());

@@ -1,0 +1,15 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.resolve(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [repositoryRoot];
+
+module.exports = withNativeWind(config, {
+  input: path.join(repositoryRoot, 'global.css'),
+  configPath: path.join(repositoryRoot, 'tailwind.config.ts'),
+  disableTypeScriptGeneration: true,
+  inlineRem: 16,
+});

@@ -1,0 +1,20 @@
+import { File, Paths } from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+
+import type { DeviceServices, SharedFile } from '../device-services';
+
+async function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType });
+}
+
+/** The services that work in Expo Go as well as in a store build. */
+export const nativeServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling'> = {
+  tokenStorage: { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync },
+  createUploadPart: (file) => Promise.resolve(file),
+  createMediaSource: (uri, headers) => Promise.resolve({ uri, headers }),
+  shareFile,
+};

@@ -1,0 +1,46 @@
+import type { Translation } from '../translation';
+
+export const common: Translation<'common'> = {
+  retry: 'Reintentar',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  back: 'Atrás',
+  done: 'Listo',
+  save: 'Guardar',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  continue: 'Continuar',
+  show: 'Mostrar',
+  hide: 'Ocultar',
+  loading: 'Cargando',
+  loadFailed: 'No se pudo cargar',
+  openSettings: 'Abrir Ajustes',
+  needsInternet: 'Necesita internet.',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  terms: 'Términos',
+  privacyPolicy: 'Política de privacidad',
+  tabs: {
+    ask: 'Preguntar',
+    path: 'Ruta',
+    history: 'Historial',
+    settings: 'Ajustes',
+  },
+  subjects: {
+    math: 'Matemáticas',
+    science: 'Ciencias',
+    engineering: 'Ingeniería',
+    cs: 'Programación',
+  },
+  grades: {
+    K: 'Kínder',
+    numbered: 'Grado {{grade}}',
+    college: 'Universidad',
+    adult: 'Adulto',
+  },
+  crash: {
+    title: 'Uy, a Pip se le cayó la tiza',
+    message: 'Algo salió mal en esta pantalla. Tus lecciones están a salvo.',
+    restart: 'Empezar de nuevo',
+  },
+};

@@ -1,0 +1,46 @@
+import type { Translation } from '../translation';
+
+export const common: Translation<'common'> = {
+  retry: 'फिर कोशिश करें',
+  cancel: 'रद्द करें',
+  close: 'बंद करें',
+  back: 'वापस',
+  done: 'हो गया',
+  save: 'सहेजें',
+  edit: 'बदलें',
+  delete: 'हटाएँ',
+  continue: 'आगे बढ़ें',
+  show: 'दिखाएँ',
+  hide: 'छिपाएँ',
+  loading: 'लोड हो रहा है',
+  loadFailed: 'यह लोड नहीं हुआ',
+  openSettings: 'सेटिंग खोलें',
+  needsInternet: 'इंटरनेट चाहिए।',
+  today: 'आज',
+  yesterday: 'कल',
+  terms: 'शर्तें',
+  privacyPolicy: 'निजता नीति',
+  tabs: {
+    ask: 'पूछें',
+    path: 'मेरी राह',
+    history: 'इतिहास',
+    settings: 'सेटिंग',
+  },
+  subjects: {
+    math: 'गणित',
+    science: 'विज्ञान',
+    engineering: 'इंजीनियरिंग',
+    cs: 'कोडिंग',
+  },
+  grades: {
+    K: 'किंडरगार्टन',
+    numbered: 'कक्षा {{grade}}',
+    college: 'कॉलेज',
+    adult: 'वयस्क',
+  },
+  crash: {
+    title: 'अरे, Pip के हाथ से चॉक गिर गई',
+    message: 'इस स्क्रीन पर कुछ गड़बड़ हो गई। आपके पाठ सुरक्षित हैं।',
+    restart: 'फिर से शुरू करें',
+  },
+};

@@ -1,0 +1,46 @@
+import type { Translation } from '../translation';
+
+export const common: Translation<'common'> = {
+  retry: '重试',
+  cancel: '取消',
+  close: '关闭',
+  back: '返回',
+  done: '完成',
+  save: '保存',
+  edit: '编辑',
+  delete: '删除',
+  continue: '继续',
+  show: '显示',
+  hide: '隐藏',
+  loading: '正在加载',
+  loadFailed: '加载失败',
+  openSettings: '打开设置',
+  needsInternet: '需要联网。',
+  today: '今天',
+  yesterday: '昨天',
+  terms: '使用条款',
+  privacyPolicy: '隐私政策',
+  tabs: {
+    ask: '提问',
+    path: '学习路径',
+    history: '历史',
+    settings: '设置',
+  },
+  subjects: {
+    math: '数学',
+    science: '科学',
+    engineering: '工程',
+    cs: '编程',
+  },
+  grades: {
+    K: '幼儿园',
+    numbered: '{{grade}} 年级',
+    college: '大学',
+    adult: '成人',
+  },
+  crash: {
+    title: '哎呀，Pip 的粉笔掉了',
+    message: '这个页面出了点问题。你的课程记录都还在。',
+    restart: '重新开始',
+  },
+};

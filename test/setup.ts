@@ -1,0 +1,22 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import { stubApi } from './stub-api';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () =>
+    jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
+);
+// The real icon loads its font after the first render, which updates state outside act().
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => {
+  stubApi({});
+});
