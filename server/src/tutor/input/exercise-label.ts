@@ -1,0 +1,55 @@
+import { MathError } from '../math/math-error';
+
+const LABEL_WORD = String.raw`(?:problem|question|exercise|example|ex|no|problema|pregunta|ejercicio|ejemplo|प्रश्न|सवाल|例题?|练习)\.? ?#?`;
+
+const LABEL_PATTERNS = [
+  /^(?:\d{1,3}[a-h]?|[a-h]|i{1,3}|iv|vi{0,3})\.?\)/i,
+  /^(?:[1-9]\d{0,2}[a-h]?|[a-h])\.(?=\s|[a-z]{3}|[\u0900-\u097f\u4e00-\u9fff])/i,
+  // Not before a parenthesis or a function, where "(2) (3)" and "(2) sin x" are products.
+  /^\(\d{1,2}\)(?:(?=\s(?![(√π]|sqrt|sin|cos|tan|log|ln|x ?[\d(]))|(?=[\u4e00-\u9fff]))/,
+  /^\((?:[a-h]|i{1,3}|iv|vi{0,3})\)(?=\s(?!\([^()]*\)$))/,
+  /^#\s?\d+[a-h]?(?:[.:)](?!\d)|(?=\s))/,
+  /^q\.? ?\d+(?:[:)]|\.(?!\d))/i,
+  new RegExp(
+    String.raw`^${LABEL_WORD}\d+(?:\.\d+)?[a-h]?(?:\)|[:.、](?!\d)|(?=\s\p{L}{3}|\n))`,
+    'iu',
+  ),
+  /^第 ?[\d一二三四五六七八九十]+ ?小?题 ?[:.,、]?/,
+  // Not in a list such as "6、8和12".
+  /^[\d一二三四五六七八九十]{1,3}、(?! ?-?[\d.一二三四五六七八九十]+ ?(?:[、,和与及的这]|$))/,
+  /^[①-⒛⒜-ⓩ❶-❿·]\.?/,
+];
+
+/** A remainder that starts with a binary operator continues the "label", as in "(2) + 3". */
+const STARTS_WITH_OPERATOR = /^(?:[+*×÷/^=<>≤≥·)]|- )/;
+/** "3. (a) ..." has two labels. */
+const MAX_LABEL_COUNT = 2;
+
+/** Rejects "4. 5" and "4. 5 + 3.2", where "4." is as likely the start of a decimal as a label. */
+function assertNoSplitDecimal(text: string): void {
+  if (/^\d+\. \d+(?:%?$|(?![\d.,/]).*\d\. \d)|^\d+\. \d+ ?[-+*×÷/x] ?\d+\.\d/.test(text)) {
+    throw new MathError('ambiguous_number', 'A leading "N. N" is a label or a decimal.');
+  }
+}
+
+function removeFirstLabel(text: string): string {
+  for (const pattern of LABEL_PATTERNS) {
+    const label = pattern.exec(text)?.[0];
+    if (label === undefined) continue;
+    const remainder = text.slice(label.length).trimStart();
+    if (remainder !== '' && !STARTS_WITH_OPERATOR.test(remainder)) return remainder;
+  }
+  return text;
+}
+
+/** Removes a leading exercise label such as "4)", "(a)", "Problem 5:" or "第3题". */
+export function removeExerciseLabel(text: string): string {
+  assertNoSplitDecimal(text);
+  let result = text;
+  for (let labelCount = 0; labelCount < MAX_LABEL_COUNT; labelCount++) {
+    const remainder = removeFirstLabel(result);
+    if (remainder === result) break;
+    result = remainder;
+  }
+  return result;
+}

@@ -1,0 +1,26 @@
+/**
+ * Formats a fraction that is one number, such as "¾" or "three quarters", with U+2044. Unlike "/",
+ * that slash binds tighter than every operator until `resolveFractionSlashes` replaces it.
+ */
+export function formatSlashFraction(
+  numerator: string | number,
+  denominator: string | number,
+  precedingText = '',
+): string {
+  return `${/\d/.test(precedingText.slice(-1)) ? ' ' : ''}${numerator}⁄${denominator}`;
+}
+
+const MIXED_NUMBER = /(?<![\d.^_/⁄])(\d+) +(\d+)⁄(\d+)(?=([\^a-zπ(]?))/gi;
+const FRACTION = /\((\d+)⁄(\d+)\)|(?<![\d.])(\d+)⁄(\d+)(?![\d]|\.\d)/g;
+
+/** Writes each U+2044 fraction as "(3/4)", or as "3 1/2" after a whole number. */
+export function resolveFractionSlashes(text: string): string {
+  if (!text.includes('⁄')) return text;
+  return text
+    .replace(MIXED_NUMBER, (_, whole, numerator, denominator, nextCharacter) => {
+      const mixedNumber = `${whole} ${numerator}/${denominator}`;
+      return nextCharacter ? `(${mixedNumber})` : mixedNumber;
+    })
+    .replace(FRACTION, '($1$3/$2$4)')
+    .replaceAll('⁄', '/');
+}

@@ -1,0 +1,29 @@
+const RELATION = /[=<>≤≥≠]/;
+
+function getSeparator(previousLine: string, line: string): string {
+  const isContinuation = /[-+*×÷/^=<>≤≥,;:.([]$/.test(previousLine) || /^[=<>≤≥)\]]/.test(line);
+  if (isContinuation) return ' ';
+  const areStatements = RELATION.test(previousLine) && RELATION.test(line);
+  const startsWithConjunction = /^(?:and|or|when|if|where|for|si|cuando)\b/i.test(line);
+  // A space would turn "3" and "1/2" into a mixed number, or "2x" and "(y)" into a product.
+  const wouldMerge =
+    /(?:[\d)]|(?<![a-z])[a-z])$/i.test(previousLine) &&
+    /^(?:[\d(]|(?!x ?\d)[a-z](?![a-z]))/i.test(line);
+  return (areStatements && !startsWithConjunction) || wouldMerge ? '; ' : ' ';
+}
+
+/** Joins separate statements with "; " and wrapped lines with a space. */
+export function joinLines(text: string): string {
+  if (!text.includes('\n')) return text;
+  const lines = text
+    .split('\n')
+    .map((line) => line.trim())
+    // A line of dashes is the rule under a column sum.
+    .filter((line) => !/^(?:-{2,})?$/.test(line));
+  return lines
+    .map((line, index) => {
+      const previousLine = lines[index - 1];
+      return previousLine === undefined ? line : getSeparator(previousLine, line) + line;
+    })
+    .join('');
+}

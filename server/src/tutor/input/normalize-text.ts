@@ -1,0 +1,39 @@
+import type { Language } from '../learner';
+import { normalizeCharacters } from './characters';
+import { isSpanishText } from './detect-spanish';
+import { removeExerciseLabel } from './exercise-label';
+import { resolveFractionSlashes } from './fractions';
+import { convertLatex } from './latex/convert-latex';
+import { joinLines } from './lines';
+import { normalizeNumberSeparators } from './number-separators';
+import { convertLetterXToTimes, normalizeOperators } from './operators';
+import { normalizeScripts } from './scripts';
+import { convertChineseNumerals } from './spoken/chinese-numerals';
+import { convertNumberWords } from './spoken/number-words';
+import { convertOperatorWords } from './spoken/operator-words';
+import { collapseSpaces } from './text-context';
+
+/**
+ * Converts typed, pasted or dictated text in any supported language to the one-line notation that
+ * the parser reads. Instruction words and letter case are unchanged. `language` only decides
+ * number conventions when the text's own words do not.
+ *
+ * @throws MathError with reason `ambiguous_number` when a number has two plausible readings.
+ */
+export function normalizeText(text: string, language: Language): string {
+  const isSpanish = isSpanishText(text, language);
+
+  let result = collapseSpaces(convertLatex(normalizeCharacters(text)));
+  result = removeExerciseLabel(result);
+  result = normalizeScripts(result);
+  result = normalizeNumberSeparators(result, isSpanish);
+
+  result = convertChineseNumerals(result);
+  result = convertNumberWords(result, isSpanish);
+  result = convertOperatorWords(result);
+
+  result = resolveFractionSlashes(result);
+  result = normalizeOperators(result);
+  result = collapseSpaces(joinLines(result));
+  return convertLetterXToTimes(result);
+}

@@ -1,0 +1,174 @@
+import { MathError } from '../math/math-error';
+import { getTextAfter, getTextBefore } from './text-context';
+
+const DIGIT_RUN = /\d+(?:[.,]\d+)*/g;
+/** Western (1,234,567) or Indian (12,34,567) grouping. */
+const COMMA_GROUPED = /^[1-9](?:\d{0,2}(?:,\d{3})+|\d?(?:,\d\d)+,\d{3})(?:\.\d+)?$/;
+const DOT_GROUPED = /^[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?$/;
+const SPACE_GROUPED = /(?<![\w.,^/⁄]|\d )[1-9]\d{0,2}(?: \d{3})+(?![\d/⁄]| \d)/g;
+const ONE_COMMA = /^\d+,\d+$/;
+
+const INTEGER_LIST_KEYWORD =
+  /\b(?:gcf|gcd|hcf|lcm|mcm|mcd|common|com[uú]n)\b|m\.c\.[dm]|公[因约倍]|[मल]\.स|समापवर्/i;
+const DATA_LIST_KEYWORD =
+  /\b(?:mean|average|median|mode|range|quartiles?|variance|deviation|data|media|promedio|mediana|moda|rango|varianza|desviaci[oó]n|datos)\b|平均|中位数|众数|方差|标准差|माध्य|औसत|बहुलक/i;
+
+const OPERATOR_BEFORE = /(?:[+*×÷·^=<>≤≥√$€₹£¥]|[\w)] ?-|\d ?[x:]) ?-?$/;
+const OPERATOR_OR_UNIT_AFTER =
+  /^ ?(?:[-+*×÷·^=<>≤≥%°€Ω]|[x:] ?\d|(?:[kcm]?[mglL]|s|h|min|[NVJW]|miles?|meters?|feet|hours?)\b)|^[a-z(]/;
+const RELATION_BEFORE = /[=<>≤≥][^;,\n]*$/;
+const EQUATION_AFTER = /^(?=[a-z]| ?[-+*/])[a-z]?(?: ?[-+*/^] ?[\w.()]+)* ?[=<>≤≥]/;
+
+interface DigitRun {
+  digits: string;
+  before: string;
+  after: string;
+}
+
+/** What the whole text reveals about its separators. */
+interface Conventions {
+  isSpanish: boolean;
+  hasDecimalComma: boolean;
+  hasDecimalPoint: boolean;
+  listKind: 'integers' | 'data' | null;
+  runCount: number;
+  hasUngroupedRun: boolean;
+}
+
+function createAmbiguityError(): MathError {
+  return new MathError('ambiguous_number', 'A "," or "." in a number has two readings.');
+}
+
+function isOperand({ before, after }: DigitRun): boolean {
+  return OPERATOR_BEFORE.test(before) || OPERATOR_OR_UNIT_AFTER.test(after);
+}
+
+/** True in "(1,2)", "[1,2,3]", "1/2,3/4" and "x+y=7,2x-y=2", in every language. */
+function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
+  if (/,0\d/.test(digits)) return false;
+  if (RELATION_BEFORE.test(before) && EQUATION_AFTER.test(after)) return true;
+  if (/[/⁄]$/.test(before) && /^[/⁄]/.test(after)) return true;
+  if (/(?:sqrt|√|∛|log|ln|abs) ?\($/.test(before) && after.startsWith(')')) return false;
+  if (COMMA_GROUPED.test(digits) && /[\d*×÷] ?\(-?$/.test(before)) return false;
+  const isFirstElement = /(?:[([{] ?|\d,|\[[^\]]*; ?)-?(?:\d+[/⁄])?$/.test(before);
+  const isLastElement = /^(?:[/⁄]\d+)?(?: ?[)\]}]|,-|;[^[]*\])/.test(after);
+  return isFirstElement && isLastElement;
+}
+
+function hasCertainDecimalComma(run: DigitRun): boolean {
+  const { digits } = run;
+  if (DOT_GROUPED.test(digits) && /\..*[.,]/.test(digits)) return true;
+  const isCandidate = ONE_COMMA.test(digits) && !COMMA_GROUPED.test(digits);
+  return isCandidate && isOperand(run) && !isSeparatedByStructure(run);
+}
+
+function hasCertainDecimalPoint({ digits }: DigitRun): boolean {
+  if (COMMA_GROUPED.test(digits)) return /,.*[.,]/.test(digits);
+  return /^\d+\.\d+$/.test(digits) && !DOT_GROUPED.test(digits);
+}
+
+function getListKind(text: string): Conventions['listKind'] {
+  if (INTEGER_LIST_KEYWORD.test(text)) return 'integers';
+  return DATA_LIST_KEYWORD.test(text) ? 'data' : null;
+}
+
+function createDigitRun(text: string, digits: string, index: number): DigitRun {
+  return {
+    digits,
+    before: getTextBefore(text, index),
+    after: getTextAfter(text, index + digits.length),
+  };
+}
+
+function detectConventions(text: string, isSpanish: boolean): Conventions {
+  const runs = [...text.matchAll(DIGIT_RUN)].map((match) =>
+    createDigitRun(text, match[0], match.index),
+  );
+  return {
+    isSpanish,
+    hasDecimalComma: runs.some(hasCertainDecimalComma),
+    hasDecimalPoint: runs.some(hasCertainDecimalPoint),
+    listKind: getListKind(text),
+    runCount: runs.length,
+    hasUngroupedRun: runs.some(({ digits }) => !COMMA_GROUPED.test(digits)),
+  };
+}
+
+function readWithDecimalComma(digits: string): string {
+  return digits.replaceAll('.', '').replace(',', '.');
+}
+
+/** Reads "1,728" and "1,00,000.5", which may also be a list or a Spanish decimal. */
+function readCommaGrouped(run: DigitRun, conventions: Conventions): string {
+  const { digits } = run;
+  if (conventions.listKind && !isOperand(run) && !/,0/.test(digits)) {
+    if (conventions.runCount === 1) return digits.replaceAll(',', ', ');
+    if (/^\d\d/.test(digits) && conventions.hasUngroupedRun) throw createAmbiguityError();
+  }
+  if (ONE_COMMA.test(digits) && !conventions.hasDecimalPoint) {
+    if (conventions.isSpanish && conventions.hasDecimalComma) return readWithDecimalComma(digits);
+    const isDecimalPossible = conventions.isSpanish && conventions.listKind !== 'integers';
+    if (isDecimalPossible || conventions.hasDecimalComma) throw createAmbiguityError();
+  }
+  return digits.replaceAll(',', '');
+}
+
+/** Reads "1.728" and "1.000.000,5". */
+function readDotGrouped({ digits }: DigitRun, conventions: Conventions): string {
+  if (digits.includes(',') && conventions.listKind && conventions.runCount === 1) return digits;
+  if (/\..*[.,]/.test(digits)) return readWithDecimalComma(digits);
+  if (!conventions.isSpanish || conventions.hasDecimalPoint) return digits;
+  if (conventions.hasDecimalComma) return readWithDecimalComma(digits);
+  // The board writes decimals with a point in every language, so "1.125" stays a decimal. A
+  // trailing zero is rare in a decimal and common in thousands.
+  if (digits.endsWith('0')) throw createAmbiguityError();
+  return digits;
+}
+
+/** Reads "2,5" as a decimal or as a list of two numbers. */
+function readOneComma(run: DigitRun, conventions: Conventions): string {
+  const { digits, before, after } = run;
+  if (isOperand(run) || /,0\d/.test(digits)) return readWithDecimalComma(digits);
+  const { listKind, runCount, isSpanish, hasDecimalComma } = conventions;
+  if (listKind === 'integers' || (listKind && runCount === 1)) return digits;
+  if (/\d,-$/.test(before) || after.startsWith(',-')) return digits;
+  if (!isSpanish && !hasDecimalComma) return digits;
+  if (listKind && runCount === 2 && /^ y \d+(?![\d,])/.test(after)) throw createAmbiguityError();
+  return readWithDecimalComma(digits);
+}
+
+function readDigitRun(run: DigitRun, conventions: Conventions): string {
+  if (!/[.,]/.test(run.digits)) return run.digits;
+  if (run.digits.includes(',') && isSeparatedByStructure(run)) return run.digits;
+  if (COMMA_GROUPED.test(run.digits)) return readCommaGrouped(run, conventions);
+  if (DOT_GROUPED.test(run.digits)) return readDotGrouped(run, conventions);
+  return ONE_COMMA.test(run.digits) ? readOneComma(run, conventions) : run.digits;
+}
+
+/** Joins "1 000 000" and "12 500 + 3", but not a space-separated list or matrix row. */
+function removeGroupingSpaces(text: string): string {
+  if (!/\d \d{3}/.test(text)) return text;
+  const mayBeList = text.includes('[') || getListKind(text) !== null;
+  return text.replace(SPACE_GROUPED, (digits: string, index: number) => {
+    const isOneNumber =
+      !mayBeList && (/ 0/.test(digits) || isOperand(createDigitRun(text, digits, index)));
+    return isOneNumber ? digits.replaceAll(' ', '') : digits;
+  });
+}
+
+/**
+ * Removes thousands separators and writes decimals with "." and a leading zero. Commas in lists
+ * and points are kept.
+ *
+ * @throws MathError with reason `ambiguous_number` when the text does not settle a separator.
+ */
+export function normalizeNumberSeparators(text: string, isSpanish: boolean): string {
+  const result = removeGroupingSpaces(text)
+    .replace(/(?<=^|[\s(+\-*×÷/=<>])\.(?=\d)/g, '0.')
+    .replace(/^0\. (?=\d)/, '0.');
+  if (!/\d,\d|\d\.\d{3}/.test(result)) return result;
+  const conventions = detectConventions(result, isSpanish);
+  return result.replace(DIGIT_RUN, (digits: string, index: number) =>
+    readDigitRun(createDigitRun(result, digits, index), conventions),
+  );
+}

@@ -1,0 +1,62 @@
+import { getTextAfter, getTextBefore } from './text-context';
+
+const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  [/<=>|<->|-->|=>(?= ?\d* ?[A-Z])/g, '->'],
+  [/<=|=</g, '≤'],
+  [/>=/g, '≥'],
+  // "5!=" and "5!=?" ask for a factorial.
+  [/(?<=[\d)])!=(?= ?(?:[?_]|$))/g, '! ='],
+  [/(?<=^\d+)!=/g, '! ='],
+  [/!=|=\/=/g, '≠'],
+  [/\*\*/g, '^'],
+  [/\+\/-/g, '±'],
+  // The dot of a hydrate, as in CuSO4·5H2O, is not a product.
+  [/ ?· ?(?=(?:\d+ ?)?(?:H2O|NH3))/g, '·'],
+  [/·(?!(?:\d+ ?)?(?:H2O|NH3))/g, '*'],
+  [/、 ?/g, ', '],
+  [/_{2,}|(?<![\w\])])(?:\( ?\)|\[ ?\])/g, '_'],
+  [/\^ ?-(\d+(?:\.\d+)?)(?![\w.^])/g, '^(-$1)'],
+];
+
+/** Converts ASCII spellings of operators and blanks to their canonical symbols. */
+export function normalizeOperators(text: string): string {
+  return OPERATOR_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+const INFIX_X = /(?<=[\d)%!_?])( ?)x( ?)(?=[\d(_?]|-[\d(])/gi;
+const LONE_X = /(?<![a-z])x(?![a-z])/i;
+const LONE_LETTER = /(?<![a-z'])[b-z](?![a-z])/i;
+
+/** Converts "x" to "×" where it is a multiplication sign, as in "46 x 27" and "3 x (4 + 5)". */
+export function convertLetterXToTimes(text: string): string {
+  // In "2x-3" and "2x_1" the x is a variable.
+  const otherText = text.replace(INFIX_X, (match: string, _left, right: string, index: number) =>
+    !right && /^(?:-|_[\w(]|\?$)/.test(text.slice(index + match.length, index + match.length + 2))
+      ? match
+      : ' × ',
+  );
+  if (otherText === text) return text;
+
+  const hasVariableX = LONE_X.test(otherText);
+  const needsUnknown = /[=<>≤≥] ?-?[\w(]/.test(text) && !/[_?]/.test(text);
+  const isArithmetic = !needsUnknown && !LONE_LETTER.test(otherText);
+  const hasWords = /[a-z]{2}/i.test(text);
+  const hasBaseKeyword = /hex|binar|decimal|进制/i.test(text);
+
+  return text.replace(INFIX_X, (match: string, left: string, right: string, index: number) => {
+    const before = getTextBefore(text, index);
+    const after = getTextAfter(text, index + match.length);
+    const isSpaced = left !== '' && right !== '';
+    const isHexPrefix = match.length === 1 && /(?<![\d.])0$/.test(before);
+    if (isHexPrefix && (hasBaseKeyword || /^\d+[a-f]/i.test(after))) return match;
+
+    const isBetweenNumbers = /[\d)]$/.test(before) && /^\d/.test(after);
+    const isTimes = isBetweenNumbers
+      ? isSpaced || !hasVariableX || after.startsWith('10^')
+      : isArithmetic && (isSpaced || (!hasWords && !after.startsWith('-')));
+    return isTimes ? `${left}×${right}` : match;
+  });
+}
