@@ -1,0 +1,68 @@
+import type { Statement } from '../math/expression';
+import type { Verification } from '../solution';
+import {
+  evaluateTestPoints,
+  isGainedSolution,
+  isLostSolution,
+  isSharedSolution,
+  type SetRelation,
+  type TestPoint,
+} from './compare-on-number-line';
+import {
+  assumesPositiveVariables,
+  getRelations,
+  getResidual,
+  hasOnlyEquations,
+  isPeriodic,
+} from './line-features';
+import { convertToRationalFunction } from './rational-function';
+import { MIN_MATCH_COUNT, createScaledSample } from './sampling';
+
+const SAMPLE_SCALES = [1, 1, 0.1, -1];
+
+/**
+ * Compares statements in several variables by fixing all variables but one. Formulas assume
+ * non-zero divisors and positive quantities under roots, so other points cannot refute a step.
+ */
+export function compareFormulas(
+  previous: Statement,
+  current: Statement,
+  variables: string[],
+  relation: SetRelation,
+): Verification {
+  const statements = [previous, current];
+  const isEquation = statements.every(hasOnlyEquations);
+  const ignoresNegativeValues = statements.some(assumesPositiveVariables);
+  const hasBranches = statements.some(isPeriodic);
+  const isGained = (point: TestPoint): boolean =>
+    relation === 'equivalent' && isGainedSolution(point);
+  let matchCount = 0;
+  let hasDoubt = false;
+
+  for (const variable of selectUnknowns(statements, variables)) {
+    for (const [sampleIndex, scale] of SAMPLE_SCALES.entries()) {
+      if (scale < 0 && ignoresNegativeValues) continue;
+      const { scope } = createScaledSample(variables, sampleIndex, scale);
+      const points = evaluateTestPoints(previous, current, variable, scope);
+      for (const point of points) {
+        if (point.position === 0 || !(isGained(point) || isLostSolution(point))) continue;
+        const isPositive = scale > 0 && point.position > 0;
+        if (isGained(point) && (isPositive || isEquation)) return 'refuted';
+        if (isPositive && !hasBranches) return 'refuted';
+        hasDoubt ||= isPositive || !ignoresNegativeValues;
+      }
+      if (points.some(isSharedSolution)) matchCount++;
+    }
+  }
+  return matchCount >= MIN_MATCH_COUNT && !hasDoubt ? 'verified' : 'unchecked';
+}
+
+/** Prefers the variables in which every relation is rational, since all their roots are found. */
+function selectUnknowns(statements: Statement[], variables: string[]): string[] {
+  const residuals = statements.flatMap(getRelations).map(getResidual);
+  const { scope } = createScaledSample(variables, 0);
+  const rationalVariables = variables.filter((variable) =>
+    residuals.every((residual) => convertToRationalFunction(residual, variable, scope)),
+  );
+  return rationalVariables.length > 0 ? rationalVariables : variables.slice(0, 2);
+}

@@ -1,0 +1,159 @@
+import { getExactValue } from '../math/exact-value';
+import type { Expression, IntegralNode, LimitNode, PowerNode, RootNode } from '../math/expression';
+import { expandDerivative } from './differentiate';
+import {
+  ONE,
+  ZERO,
+  add,
+  createEstimate,
+  createNonZeroEstimate,
+  divide,
+  isEstimate,
+  multiply,
+  negate,
+  type Estimate,
+  type Evaluation,
+} from './estimate';
+import { computeIntegral } from './numeric-integral';
+import { computeLimit } from './numeric-limit';
+import {
+  REAL_FUNCTIONS,
+  computeNaturalLogarithm,
+  getInteger,
+  raiseMagnitude,
+} from './real-functions';
+
+export type Scope = Readonly<Record<string, Evaluation>>;
+export type RealFunction = (argument: Evaluation) => Evaluation;
+
+const CONSTANTS = {
+  pi: createEstimate(Math.PI),
+  e: createEstimate(Math.E),
+  i: 'undefined',
+  infinity: { value: Infinity, error: 0 },
+} satisfies Record<string, Evaluation>;
+
+/** Returns NaN where `expression` has no real value or the value cannot be computed. */
+export function evaluateNumeric(
+  expression: Expression,
+  scope: Readonly<Record<string, number>> = {},
+): number {
+  const estimates = Object.entries(scope).map(
+    ([name, value]) => [name, createEstimate(value)] as const,
+  );
+  const result = evaluate(expression, Object.fromEntries(estimates));
+  return isEstimate(result) ? result.value : NaN;
+}
+
+/** Evaluates `expression` over the reals, with an error bound. */
+export function evaluate(expression: Expression, scope: Scope): Evaluation {
+  switch (expression.kind) {
+    case 'number':
+      return expression.value.n === 0n
+        ? ZERO
+        : createNonZeroEstimate(expression.value.valueOf(), 0);
+    case 'mixedNumber':
+      return add(
+        createEstimate(Number(expression.whole)),
+        divide(
+          createEstimate(Number(expression.numerator)),
+          createEstimate(Number(expression.denominator)),
+        ),
+      );
+    case 'variable':
+      return scope[expression.name] ?? 'unknown';
+    case 'constant':
+      return CONSTANTS[expression.name];
+    case 'negation':
+      return negate(evaluate(expression.operand, scope));
+    case 'sum':
+      return expression.terms.reduce<Evaluation>(
+        (sum, term) => add(sum, evaluate(term, scope)),
+        ZERO,
+      );
+    case 'product':
+      return expression.factors.reduce<Evaluation>(
+        (product, factor) => multiply(product, evaluate(factor, scope)),
+        ONE,
+      );
+    case 'quotient':
+      return divide(evaluate(expression.numerator, scope), evaluate(expression.denominator, scope));
+    case 'power':
+      return evaluatePower(expression, scope);
+    case 'root':
+      return evaluateRoot(expression, scope);
+    case 'logarithm':
+      return divide(
+        computeNaturalLogarithm(evaluate(expression.argument, scope)),
+        computeNaturalLogarithm(evaluate(expression.base, scope)),
+      );
+    case 'call': {
+      const argument = evaluate(expression.argument, scope);
+      return isEstimate(argument) ? REAL_FUNCTIONS[expression.name](argument) : argument;
+    }
+    case 'derivative': {
+      const derivative = expandDerivative(expression);
+      return derivative ? evaluate(derivative, scope) : 'unknown';
+    }
+    case 'integral':
+      return evaluateIntegral(expression, scope);
+    case 'limit':
+      return evaluateLimit(expression, scope);
+  }
+}
+
+/** Returns `expression` as a function of `variable`, with its other variables fixed by `scope`. */
+export function createRealFunction(
+  expression: Expression,
+  variable: string,
+  scope: Scope,
+): RealFunction {
+  const innerScope = { ...scope };
+  return (argument) => {
+    innerScope[variable] = argument;
+    return evaluate(expression, innerScope);
+  };
+}
+
+function evaluatePower(power: PowerNode, scope: Scope): Evaluation {
+  const base = evaluate(power.base, scope);
+  if (!isEstimate(base)) return base;
+  const exponent = evaluate(power.exponent, scope);
+  if (!isEstimate(exponent)) return exponent;
+  if (base.value >= 0) return raiseMagnitude(base, exponent);
+
+  const integer = getInteger(exponent);
+  if (integer !== null) return raiseNegativeBase(base, exponent, integer % 2 !== 0);
+  const fraction = getExactValue(power.exponent);
+  if (!fraction) return 'unknown';
+  if (fraction.d % 2n === 0n) return 'undefined';
+  return raiseNegativeBase(base, exponent, fraction.n % 2n !== 0n);
+}
+
+function raiseNegativeBase(base: Estimate, exponent: Estimate, isOdd: boolean): Evaluation {
+  const magnitude = raiseMagnitude(base, exponent);
+  return isOdd ? negate(magnitude) : magnitude;
+}
+
+function evaluateRoot(root: RootNode, scope: Scope): Evaluation {
+  const radicand = evaluate(root.radicand, scope);
+  if (!isEstimate(radicand)) return radicand;
+  const exponent = { value: 1 / root.index, error: Number.EPSILON };
+  if (radicand.value >= 0) return raiseMagnitude(radicand, exponent);
+  return root.index % 2 === 0 ? 'undefined' : raiseNegativeBase(radicand, exponent, true);
+}
+
+function evaluateIntegral(integral: IntegralNode, scope: Scope): Evaluation {
+  if (!integral.bounds) return 'unknown';
+  const lower = evaluate(integral.bounds.lower, scope);
+  const upper = evaluate(integral.bounds.upper, scope);
+  if (!isEstimate(lower) || !isEstimate(upper)) return 'unknown';
+  const integrand = createRealFunction(integral.integrand, integral.variable, scope);
+  return computeIntegral(integrand, lower.value, upper.value);
+}
+
+function evaluateLimit(limit: LimitNode, scope: Scope): Evaluation {
+  const target = evaluate(limit.target, scope);
+  if (!isEstimate(target)) return 'unknown';
+  return computeLimit(createRealFunction(limit.operand, limit.variable, scope), target, limit.side);
+}

@@ -1,0 +1,103 @@
+import {
+  compareEstimates,
+  createEstimate,
+  isEstimate,
+  type Estimate,
+  type Evaluation,
+} from './estimate';
+import type { RealFunction } from './evaluate';
+
+const FIRST_DISTANCE = 0.37;
+const MIN_DISTANCE = 1e-30;
+const DISTANCE_RATIO = 3;
+const MAX_SAMPLE_ERROR = 1e-9;
+const SAMPLE_COUNT = 5;
+const CONVERGENCE_TOLERANCE = 1e-7;
+const MIN_DIVERGENT_MAGNITUDE = 10;
+const MIN_DIVERGENT_STEP = 0.01;
+
+/** Returns the limit at `target`, which may be infinite, as may the result. */
+export function computeLimit(
+  operand: RealFunction,
+  target: Estimate,
+  side?: 'left' | 'right',
+): Evaluation {
+  if (!Number.isFinite(target.value)) {
+    return extrapolate((distance) => operand(createEstimate(Math.sign(target.value) / distance)));
+  }
+  const approachFrom = (direction: number): Evaluation =>
+    extrapolate((distance) =>
+      operand(createEstimate(target.value + direction * distance, target.error)),
+    );
+  if (side) return approachFrom(side === 'left' ? -1 : 1);
+
+  const left = approachFrom(-1);
+  const right = approachFrom(1);
+  if (left === 'unknown' || right === 'unknown') return 'unknown';
+  // At the edge of the domain, the limit is the one-sided limit.
+  if (left === 'undefined') return right;
+  if (right === 'undefined') return left;
+  return compareEstimates(left, right) === 'different' ? 'undefined' : right;
+}
+
+function extrapolate(evaluateAtDistance: (distance: number) => Evaluation): Evaluation {
+  const samples: Estimate[] = [];
+  for (let distance = FIRST_DISTANCE; distance > MIN_DISTANCE; distance /= DISTANCE_RATIO) {
+    const sample = evaluateAtDistance(distance);
+    if (sample === 'undefined' && samples.length === 0) continue;
+    if (!isEstimate(sample) || !isAccurate(sample)) {
+      if (samples.length < SAMPLE_COUNT) return 'unknown';
+      break;
+    }
+    samples.push(sample);
+  }
+  if (samples.length === 0) return 'undefined';
+  if (samples.length < SAMPLE_COUNT) return 'unknown';
+
+  const closest = samples.slice(-SAMPLE_COUNT);
+  const values = closest.map((sample) => sample.value);
+  if (isDivergent(values)) return { value: Math.sign(values[0] ?? 0) * Infinity, error: 0 };
+  // Extrapolation suits an error that is a power series, and spoils an exponentially small one.
+  const extrapolated = measureChange(
+    applyRichardson(values.slice(0, -1)),
+    applyRichardson(values.slice(1)),
+  );
+  const direct = measureChange(values.at(-2) ?? NaN, values.at(-1) ?? NaN);
+  const best = direct.error < extrapolated.error ? direct : extrapolated;
+  const { value } = best;
+  const error = 10 * (best.error + Math.max(...closest.map((sample) => sample.error)));
+  return error <= CONVERGENCE_TOLERANCE * Math.max(1, Math.abs(value))
+    ? createEstimate(value, error)
+    : 'unknown';
+}
+
+function measureChange(earlier: number, later: number): Estimate {
+  return { value: later, error: Math.abs(later - earlier) };
+}
+
+function isAccurate({ value, error }: Estimate): boolean {
+  return error <= MAX_SAMPLE_ERROR * Math.max(1, Math.abs(value));
+}
+
+/** True when `values` move away from 0 by steps that do not shrink. */
+function isDivergent(values: number[]): boolean {
+  const direction = Math.sign(values[0] ?? 0);
+  const steps = values.slice(1).map((value, index) => direction * (value - (values[index] ?? 0)));
+  const lastMagnitude = Math.abs(values.at(-1) ?? 0);
+  return (
+    lastMagnitude > MIN_DIVERGENT_MAGNITUDE &&
+    lastMagnitude > 1.01 * Math.abs(values[0] ?? 0) &&
+    steps.every(
+      (step, index) => step > MIN_DIVERGENT_STEP && step >= 0.99 * (steps[index - 1] ?? 0),
+    )
+  );
+}
+
+/** Extrapolates values sampled at geometrically shrinking distances to distance 0. */
+function applyRichardson(values: number[], ratio = DISTANCE_RATIO): number {
+  if (values.length <= 1) return values[0] ?? NaN;
+  const improved = values
+    .slice(1)
+    .map((value, index) => (ratio * value - (values[index] ?? 0)) / (ratio - 1));
+  return applyRichardson(improved, ratio * DISTANCE_RATIO);
+}
