@@ -1,9 +1,3 @@
-CREATE TYPE "public"."path_state" AS ENUM('not_started', 'in_progress', 'mastered');--> statement-breakpoint
-CREATE TYPE "public"."input_kind" AS ENUM('text', 'voice', 'photo', 'practice');--> statement-breakpoint
-CREATE TYPE "public"."safety_card_level" AS ENUM('distress', 'danger');--> statement-breakpoint
-CREATE TYPE "public"."safety_closed_reason" AS ENUM('dismissed', 'new_step', 'session_end');--> statement-breakpoint
-CREATE TYPE "public"."report_reason" AS ENUM('incorrect', 'confusing', 'inappropriate');--> statement-breakpoint
-CREATE TYPE "public"."session_status" AS ENUM('solving', 'done', 'failed');--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -20,7 +14,7 @@ CREATE TABLE "accounts" (
 CREATE TABLE "path_items" (
 	"profile_id" uuid NOT NULL,
 	"topic_id" text NOT NULL,
-	"state" "path_state" NOT NULL,
+	"state" text NOT NULL,
 	"practice_correct" integer DEFAULT 0 NOT NULL,
 	"priority" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "path_items_profile_id_topic_id_pk" PRIMARY KEY("profile_id","topic_id")
@@ -40,7 +34,7 @@ CREATE TABLE "practice_problems" (
 	"is_attempted" boolean DEFAULT false NOT NULL,
 	"is_correct" boolean DEFAULT false NOT NULL,
 	"session_id" uuid,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -49,17 +43,17 @@ CREATE TABLE "photos" (
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"regions" jsonb NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "problems" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"profile_id" uuid NOT NULL,
-	"input_kind" "input_kind" NOT NULL,
+	"input_kind" text NOT NULL,
 	"source_text" text NOT NULL,
 	"photo_id" uuid,
 	"page_index" integer,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "profiles" (
@@ -88,9 +82,9 @@ CREATE TABLE "safety_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"profile_id" uuid NOT NULL,
 	"session_id" uuid,
-	"level" "safety_card_level" NOT NULL,
-	"shown_at" timestamp with time zone NOT NULL,
-	"closed_reason" "safety_closed_reason"
+	"level" text NOT NULL,
+	"shown_at" timestamp (3) with time zone NOT NULL,
+	"closed_reason" text
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -99,11 +93,11 @@ CREATE TABLE "sessions" (
 	"profile_id" uuid NOT NULL,
 	"language" text NOT NULL,
 	"grade" text NOT NULL,
-	"status" "session_status" DEFAULT 'solving' NOT NULL,
+	"status" text DEFAULT 'solving' NOT NULL,
 	"failure_code" text,
 	"attempt" integer DEFAULT 1 NOT NULL,
-	"deadline_at" timestamp with time zone NOT NULL,
-	"quota_date" date,
+	"deadline_at" timestamp (3) with time zone NOT NULL,
+	"quota_period_end" timestamp (3) with time zone,
 	"corrected_session_id" uuid,
 	"subject" text,
 	"topic_ids" text[] DEFAULT '{}' NOT NULL,
@@ -113,14 +107,14 @@ CREATE TABLE "sessions" (
 	"answer_svg" text,
 	"current_step" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"ended_at" timestamp with time zone,
+	"ended_at" timestamp (3) with time zone,
 	CONSTRAINT "sessions_problemId_unique" UNIQUE("problem_id")
 );
 --> statement-breakpoint
 CREATE TABLE "step_reports" (
 	"step_id" uuid PRIMARY KEY NOT NULL,
-	"reason" "report_reason" NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "steps" (
@@ -151,7 +145,7 @@ CREATE TABLE "speech_clips" (
 	"profile_id" uuid NOT NULL,
 	"text_hash" text NOT NULL,
 	"audio" "bytea" NOT NULL,
-	"created_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "speech_clips_profile_id_text_hash_pk" PRIMARY KEY("profile_id","text_hash")
 );
 --> statement-breakpoint
@@ -198,7 +192,7 @@ CREATE TABLE "video_searches" (
 	"topic_id" text NOT NULL,
 	"language" text NOT NULL,
 	"videos" jsonb NOT NULL,
-	"fetched_at" timestamp with time zone NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "video_searches_topic_id_language_pk" PRIMARY KEY("topic_id","language")
 );
 --> statement-breakpoint

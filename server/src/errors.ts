@@ -13,7 +13,7 @@ const STATUS_CODES = {
   internal_error: 500,
   service_unavailable: 503,
 
-  invalid_credentials: 403,
+  invalid_credentials: 401,
   wrong_password: 403,
   email_taken: 409,
   mail_failed: 502,
@@ -31,6 +31,26 @@ const STATUS_CODES = {
   purchase_invalid: 422,
   purchase_other_account: 409,
   store_unavailable: 502,
+
+  tutor_unavailable: 503,
+  session_not_retryable: 409,
+  practice_unavailable: 409,
+  practice_attempt_required: 409,
+
+  photo_invalid: 422,
+  photo_too_large: 413,
+  photo_unreadable: 422,
+  photo_has_no_problems: 422,
+  photo_storage_failed: 503,
+
+  recording_invalid: 422,
+  recording_too_short: 422,
+  recording_too_long: 413,
+  no_speech_detected: 422,
+  transcription_unavailable: 503,
+  transcription_failed: 502,
+  speech_unavailable: 503,
+  range_not_satisfiable: 416,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_CODES;

@@ -14,6 +14,10 @@ export const RATE_LIMITS = {
   mailByRecipient: { maxCount: 5, windowMs: HOUR_MS },
   mailByAccount: { maxCount: 20, windowMs: HOUR_MS },
   purchaseVerification: { maxCount: 60, windowMs: HOUR_MS },
+  tutorRequest: { maxCount: 120, windowMs: 10 * MINUTE_MS },
+  modelClassification: { maxCount: 600, windowMs: 10 * MINUTE_MS },
+  photoUpload: { maxCount: 20, windowMs: 10 * MINUTE_MS },
+  recordingUpload: { maxCount: 60, windowMs: 10 * MINUTE_MS },
   familyExport: { maxCount: 10, windowMs: HOUR_MS },
 };
 

@@ -11,7 +11,9 @@ import { parseConfig, type Environment } from '../../src/config';
 import type { Dependencies } from '../../src/context';
 import { enqueueJob } from '../../src/jobs/enqueue-job';
 import { createLogger } from '../../src/logger';
+import { createDiskPhotoStorage } from '../../src/providers/photo-storage';
 import { createFakeClock } from './fake-clock';
+import { createFakeTutorEngine } from './fake-tutor-engine';
 import { testDatabaseUrl } from './test-database';
 
 interface TestAppOptions extends Partial<Omit<Dependencies, 'config' | 'clock' | 'logger'>> {
@@ -51,6 +53,11 @@ export async function buildTestApp({
     rateLimits: RELAXED_RATE_LIMITS,
     mailer,
     storeVerifiers: {},
+    tutorEngine: createFakeTutorEngine(),
+    photoStorage: createDiskPhotoStorage(config.DATA_DIRECTORY),
+    speechSynthesizer: null,
+    transcriber: null,
+    videoProvider: null,
     ...overrides,
   });
   onTestFinished(async () => {

@@ -1,0 +1,44 @@
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { ProblemRegion } from '../../tutor/tutor-engine';
+import { instant } from './columns';
+import { profiles } from './profiles';
+
+export const INPUT_KINDS = ['text', 'voice', 'photo', 'practice'] as const;
+export type InputKind = (typeof INPUT_KINDS)[number];
+
+export interface PhotoRegion extends ProblemRegion {
+  svg: string | null;
+}
+
+/** The JPEG itself is in `PhotoStorage`, under the row's `profileId` and `id`. */
+export const photos = pgTable(
+  'photos',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    regions: jsonb().$type<PhotoRegion[]>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.profileId), index().on(table.createdAt)],
+);
+
+export const problems = pgTable(
+  'problems',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    inputKind: text({ enum: INPUT_KINDS }).notNull(),
+    sourceText: text().notNull(),
+    photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
+    /** Index into the photo's `regions`. */
+    pageIndex: integer(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.profileId), index().on(table.photoId)],
+);

@@ -1,0 +1,45 @@
+import type { App, AppContext } from '../../context';
+import { getLearnerPrincipal } from '../../plugins/authentication';
+import { TOPIC_IDS } from '../../tutor/topics/topic-catalog';
+import { addTopicsSchema, pathSchema, topicListSchema } from './schemas';
+import { getPath, localizeTopic, prioritizeTopics } from './service';
+
+export function registerLearningPathModule(app: App, context: AppContext): void {
+  app.get(
+    '/topics',
+    {
+      config: { access: ['learner'] },
+      schema: { operationId: 'listTopics', response: { 200: topicListSchema } },
+    },
+    (request) => {
+      const { language } = getLearnerPrincipal(request);
+      return { items: TOPIC_IDS.map((topicId) => localizeTopic(topicId, language)) };
+    },
+  );
+
+  app.get(
+    '/path',
+    {
+      config: { access: ['learner'] },
+      schema: { operationId: 'getPath', response: { 200: pathSchema } },
+    },
+    (request) => getPath(context, getLearnerPrincipal(request)),
+  );
+
+  app.post(
+    '/path/topics',
+    {
+      config: { access: ['learner'] },
+      schema: {
+        operationId: 'addPathTopics',
+        body: addTopicsSchema,
+        response: { 200: pathSchema },
+      },
+    },
+    async (request) => {
+      const learner = getLearnerPrincipal(request);
+      await prioritizeTopics(context.database, learner.profileId, request.body.topicIds);
+      return getPath(context, learner);
+    },
+  );
+}

@@ -1,0 +1,84 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { getOnlyRow, type QueryExecutor } from '../../db/database';
+import { safetyEvents, type ClosedReason } from '../../db/schema/safety-events';
+import { ApiError } from '../../errors';
+import type { Language } from '../../tutor/learner';
+import { getSafetyCard, type CardLevel } from '../../tutor/safety/safety-messages';
+import type { LearnerPrincipal } from '../accounts/access-tokens';
+import { notifySessionChanged } from '../sessions/session-notifications';
+import { getAudioPath, type SpeechContext } from '../speech/audio-path';
+import type { SafetyCard } from './schemas';
+
+type SafetyContext = Pick<AppContext, 'database' | 'clock'> & SpeechContext;
+
+function createSafetyCard(
+  context: SpeechContext,
+  { id, level }: { id: string; level: CardLevel },
+  language: Language,
+): SafetyCard {
+  const { title, body, crisisLine, emergencyLine } = getSafetyCard(level, language);
+  return {
+    eventId: id,
+    level,
+    title,
+    body,
+    crisisLineNote: crisisLine,
+    emergencyNote: emergencyLine,
+    audioPath: getAudioPath(context, `/safety-cards/${language}/${level}`),
+  };
+}
+
+/** Records that a card is shown, and returns the card. */
+export async function openSafetyEvent(
+  context: SafetyContext,
+  { profileId, language }: LearnerPrincipal,
+  level: CardLevel,
+  sessionId: string | null,
+): Promise<SafetyCard> {
+  const event = await context.database
+    .insert(safetyEvents)
+    .values({ profileId, sessionId, level, shownAt: context.clock.getNow() })
+    .returning()
+    .then(getOnlyRow);
+  if (sessionId) await notifySessionChanged(context.database, sessionId);
+  return createSafetyCard(context, event, language);
+}
+
+export async function listOpenSafetyCards(
+  context: SafetyContext,
+  sessionId: string,
+  language: Language,
+): Promise<SafetyCard[]> {
+  const events = await context.database
+    .select()
+    .from(safetyEvents)
+    .where(and(eq(safetyEvents.sessionId, sessionId), isNull(safetyEvents.closedReason)))
+    .orderBy(safetyEvents.shownAt);
+  return events.map((event) => createSafetyCard(context, event, language));
+}
+
+/** An event that is already closed keeps its first reason. */
+export async function closeSafetyEvent(
+  executor: QueryExecutor,
+  profileId: string,
+  eventId: string,
+  reason: ClosedReason,
+): Promise<void> {
+  const { rowCount } = await executor
+    .update(safetyEvents)
+    .set({ closedReason: sql`coalesce(${safetyEvents.closedReason}, ${reason})` })
+    .where(and(eq(safetyEvents.id, eventId), eq(safetyEvents.profileId, profileId)));
+  if (rowCount === 0) throw new ApiError('not_found', `Safety event ${eventId} was not found`);
+}
+
+export async function closeSessionSafetyEvents(
+  executor: QueryExecutor,
+  sessionId: string,
+  closedReason: ClosedReason,
+): Promise<void> {
+  await executor
+    .update(safetyEvents)
+    .set({ closedReason })
+    .where(and(eq(safetyEvents.sessionId, sessionId), isNull(safetyEvents.closedReason)));
+}

@@ -1,0 +1,82 @@
+import { and, eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { AppContext } from '../../context';
+import { problems } from '../../db/schema/problems';
+import { sessions, type FailureCode } from '../../db/schema/sessions';
+import type { SolveRequest } from '../../tutor/tutor-engine';
+import { getAnonymousLearner } from '../tutor-call';
+import type { SessionRecord } from './session-access';
+import {
+  completeSession,
+  failOverdueSessions,
+  failSession,
+  SOLVE_TASK,
+  type SolveAttempt,
+} from './session-lifecycle';
+
+type SolveContext = Pick<
+  AppContext,
+  'database' | 'clock' | 'logger' | 'tutorEngine' | 'photoStorage' | 'jobRunner'
+>;
+
+async function createSolveRequest(
+  { tutorEngine, photoStorage }: SolveContext,
+  { session, problem }: SessionRecord,
+): Promise<SolveRequest> {
+  const request = { ...getAnonymousLearner(session), text: problem.sourceText };
+  if (!problem.photoId || !tutorEngine.capabilities.vision) return request;
+  const image = await photoStorage.readPhoto({ profileId: problem.profileId, id: problem.photoId });
+  return image ? { ...request, image } : request;
+}
+
+/** Stores the solution and resolves to null, or resolves to the reason that there is none. */
+async function solveAndStore(
+  context: SolveContext,
+  record: SessionRecord,
+): Promise<FailureCode | null> {
+  const { database, clock, logger, tutorEngine } = context;
+  // The timeout includes the time that the job spent in the queue.
+  const remainingMs = record.session.deadlineAt.getTime() - clock.getNow().getTime();
+  if (remainingMs <= 0) return 'timeout';
+
+  const signal = AbortSignal.timeout(remainingMs);
+  try {
+    const request = await createSolveRequest(context, record);
+    const result = await tutorEngine.solveProblem(request, signal);
+    if (result.status === 'invalid') return result.reason;
+    if (result.status !== 'solved') return result.status;
+    await database.transaction((transaction) =>
+      completeSession(transaction, record.session, result.solution),
+    );
+    return null;
+  } catch (error) {
+    logger.error({ err: error, sessionId: record.session.id }, 'Solve failed');
+    return signal.aborted ? 'timeout' : 'tutor_error';
+  }
+}
+
+async function runSolveJob(context: SolveContext, solveAttempt: SolveAttempt): Promise<void> {
+  const [record] = await context.database
+    .select({ session: sessions, problem: problems })
+    .from(sessions)
+    .innerJoin(problems, eq(problems.id, sessions.problemId))
+    .where(and(eq(sessions.id, solveAttempt.id), eq(sessions.attempt, solveAttempt.attempt)));
+  if (record?.session.status !== 'solving') return;
+
+  const failureCode = await solveAndStore(context, record);
+  if (!failureCode) return;
+  await context.database.transaction((transaction) =>
+    failSession(transaction, solveAttempt, failureCode),
+  );
+}
+
+export function registerSolveTasks(context: SolveContext): void {
+  const { jobRunner, database, clock } = context;
+  jobRunner.addTask(SOLVE_TASK, z.object({ id: z.uuid(), attempt: z.int() }), (solveAttempt) =>
+    runSolveJob(context, solveAttempt),
+  );
+  // graphile-worker keeps a dead process's job locked for four hours.
+  jobRunner.addScheduledTask('fail_overdue_sessions', '* * * * *', () =>
+    failOverdueSessions(database, clock.getNow()),
+  );
+}

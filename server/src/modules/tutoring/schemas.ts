@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { REPORT_REASONS } from '../../db/schema/sessions';
+import { LINE_VERDICTS } from '../../tutor/tutor-engine';
+import { indexSchema, learnerTextSchema } from '../request-schemas';
+import { screeningSchema } from '../safety/schemas';
+import { spokenTextSchema } from '../speech/schemas';
+
+export const questionSchema = z.object({ text: learnerTextSchema });
+
+export const questionResultSchema = screeningSchema.extend({
+  reply: spokenTextSchema
+    .nullable()
+    .describe('Null with a safety card, and for frustration that contains no question.'),
+});
+export type QuestionResult = z.infer<typeof questionResultSchema>;
+
+export const reportSchema = z.object({ reason: z.enum(REPORT_REASONS) });
+
+export const lineCheckSchema = z.object({
+  stepIndex: indexSchema
+    .nullable()
+    .describe('The step that the line follows, or null for the line after the problem.'),
+  text: learnerTextSchema,
+});
+export type LineCheck = z.infer<typeof lineCheckSchema>;
+
+export const lineCheckResultSchema = screeningSchema.extend({
+  verdict: z.enum(LINE_VERDICTS).nullable(),
+});
+export type LineCheckResult = z.infer<typeof lineCheckResultSchema>;

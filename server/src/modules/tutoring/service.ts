@@ -1,0 +1,132 @@
+import { and, eq } from 'drizzle-orm';
+import { getOnlyRow } from '../../db/database';
+import { sessions, stepReports, tutorReplies, type ReportReason } from '../../db/schema/sessions';
+import { ApiError } from '../../errors';
+import type { LearnerPrincipal, Principal } from '../accounts/access-tokens';
+import { needsTutorResponse, screenText, type ScreeningContext } from '../safety/screening';
+import {
+  getOwnedSession,
+  getStepRow,
+  listStepRows,
+  type SessionRecord,
+} from '../sessions/session-access';
+import { getAudioPath } from '../speech/audio-path';
+import type { SpokenText } from '../speech/schemas';
+import type { Utterance } from '../speech/speech-cache';
+import { callTutor, getAnonymousLearner } from '../tutor-call';
+import type { LineCheck, LineCheckResult, QuestionResult } from './schemas';
+
+/** A session's id and the index of one of its steps. */
+interface StepKey {
+  id: string;
+  index: number;
+}
+
+async function createReply(
+  context: ScreeningContext,
+  { session, problem }: SessionRecord,
+  stepIndex: number,
+  question: string | null,
+): Promise<SpokenText> {
+  const { database, rateLimiter, tutorEngine } = context;
+  await rateLimiter.consume('tutorRequest', session.profileId);
+  const stepRows = await listStepRows(database, session.id);
+  if (stepIndex >= stepRows.length) {
+    throw new ApiError('not_found', `Session ${session.id} has no step ${stepIndex}`);
+  }
+
+  const request = {
+    ...getAnonymousLearner(session),
+    problemText: problem.sourceText,
+    steps: stepRows.map(({ title, narration, explanation, boardMarkup }) => ({
+      title,
+      narration,
+      explanation,
+      boardMarkup,
+    })),
+    stepIndex,
+    question,
+  };
+  const { text } = await callTutor(context, (signal) => tutorEngine.explainStep(request, signal));
+  const { id } = await database
+    .insert(tutorReplies)
+    .values({ sessionId: session.id, text })
+    .returning()
+    .then(getOnlyRow);
+  return { text, audioPath: getAudioPath(context, `/replies/${id}`) };
+}
+
+export async function explainStep(
+  context: ScreeningContext,
+  learner: LearnerPrincipal,
+  { id, index }: StepKey,
+): Promise<SpokenText> {
+  return createReply(context, await getOwnedSession(context.database, learner, id), index, null);
+}
+
+export async function answerQuestion(
+  context: ScreeningContext,
+  learner: LearnerPrincipal,
+  { id, index }: StepKey,
+  question: string,
+): Promise<QuestionResult> {
+  const record = await getOwnedSession(context.database, learner, id);
+  const screening = await screenText(context, learner, question, record.session.id);
+  if (!needsTutorResponse(screening, question)) return { ...screening, reply: null };
+  return { ...screening, reply: await createReply(context, record, index, question) };
+}
+
+/** Checks whether the learner's line follows from a step's line or from the problem. */
+export async function checkLine(
+  context: ScreeningContext,
+  learner: LearnerPrincipal,
+  sessionId: string,
+  { stepIndex, text }: LineCheck,
+): Promise<LineCheckResult> {
+  const { database, rateLimiter, tutorEngine } = context;
+  const { session } = await getOwnedSession(database, learner, sessionId);
+  const screening = await screenText(context, learner, text, session.id);
+  if (!needsTutorResponse(screening, text)) return { ...screening, verdict: null };
+
+  await rateLimiter.consume('tutorRequest', learner.profileId);
+  const previousText =
+    stepIndex === null
+      ? session.startText
+      : (await getStepRow(database, sessionId, stepIndex)).boardText;
+  if (previousText === null) return { ...screening, verdict: 'unchecked' };
+
+  const request = { ...getAnonymousLearner(session), previousText, lineText: text };
+  const verdict = await callTutor(context, (signal) => tutorEngine.checkLine(request, signal));
+  return { ...screening, verdict };
+}
+
+/** Stores one report per step for the operator. A later report replaces the reason. */
+export async function reportStep(
+  { database, clock, logger }: ScreeningContext,
+  principal: Principal,
+  { id, index }: StepKey,
+  reason: ReportReason,
+): Promise<void> {
+  await getOwnedSession(database, principal, id);
+  const { id: stepId } = await getStepRow(database, id, index);
+  const report = { reason, createdAt: clock.getNow() };
+  await database
+    .insert(stepReports)
+    .values({ stepId, ...report })
+    .onConflictDoUpdate({ target: stepReports.stepId, set: report });
+  logger.warn({ stepId, reason }, 'Step reported');
+}
+
+export async function getReplyUtterance(
+  { database }: ScreeningContext,
+  { profileId }: LearnerPrincipal,
+  replyId: string,
+): Promise<Utterance> {
+  const [reply] = await database
+    .select({ text: tutorReplies.text, language: sessions.language })
+    .from(tutorReplies)
+    .innerJoin(sessions, eq(sessions.id, tutorReplies.sessionId))
+    .where(and(eq(tutorReplies.id, replyId), eq(sessions.profileId, profileId)));
+  if (!reply) throw new ApiError('not_found', `Reply ${replyId} was not found`);
+  return { ...reply, profileId };
+}
