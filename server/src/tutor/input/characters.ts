@@ -1,5 +1,3 @@
-import { MathError } from '../math/math-error';
-
 /** Each canonical string with the characters that stand for it. */
 const CHARACTER_VARIANTS: Record<string, string> = {
   '-': '‐‑‒–—―−⁃﹣﹘ー➖',
@@ -56,13 +54,6 @@ function getCanonicalString(character: string): string {
   return COMPATIBILITY_CHARACTER.test(character) ? character.normalize('NFKC') : character;
 }
 
-/** Chinese worksheets print labels as "1．25×4", which is also how a full-width decimal looks. */
-function assertNoAmbiguousLabel(text: string): void {
-  if (/^\s*[1-9]\d?．\d[^．]*$/.test(text)) {
-    throw new MathError('ambiguous_number', 'A leading "．" is a label or a decimal point.');
-  }
-}
-
 /** Replaces look-alike, full-width and Devanagari characters and removes invisible ones. */
 export function normalizeCharacters(text: string): string {
   const unixText = text.replace(/\r\n?/g, '\n');
@@ -72,7 +63,6 @@ export function normalizeCharacters(text: string): string {
     .normalize('NFC')
     .replace(/\u2062/g, '*')
     .replace(INVISIBLE_CHARACTER, '');
-  assertNoAmbiguousLabel(visibleText);
   return (
     visibleText
       // A full-width label takes no space after it, but label removal requires one.

@@ -32,6 +32,16 @@ function assertNoSplitDecimal(text: string): void {
   }
 }
 
+/**
+ * Rejects "1．25×4": Chinese worksheets print labels that way, and a full-width decimal looks the
+ * same. `rawText` is the input before character normalization.
+ */
+export function assertNoFullWidthLabelDot(rawText: string): void {
+  if (/^\s*[1-9]\d?．\d[^．]*$/.test(rawText)) {
+    throw new MathError('ambiguous_number', 'A leading "．" is a label or a decimal point.');
+  }
+}
+
 function removeFirstLabel(text: string): string {
   for (const pattern of LABEL_PATTERNS) {
     const label = pattern.exec(text)?.[0];

@@ -1,7 +1,7 @@
 import type { Language } from '../learner';
 import { normalizeCharacters } from './characters';
 import { isSpanishText } from './detect-spanish';
-import { removeExerciseLabel } from './exercise-label';
+import { assertNoFullWidthLabelDot, removeExerciseLabel } from './exercise-label';
 import { resolveFractionSlashes } from './fractions';
 import { convertLatex } from './latex/convert-latex';
 import { joinLines } from './lines';
@@ -21,6 +21,7 @@ import { collapseSpaces } from './text-context';
  * @throws MathError with reason `ambiguous_number` when a number has two plausible readings.
  */
 export function normalizeText(text: string, language: Language): string {
+  assertNoFullWidthLabelDot(text);
   const isSpanish = isSpanishText(text, language);
 
   let result = collapseSpaces(convertLatex(normalizeCharacters(text)));
