@@ -1,10 +1,13 @@
 import type { SafetyLevel } from '../tutor-engine';
 import { containsPattern, matchPattern, type Pattern } from './pattern';
 import { compileRuleSet, type RuleGroup } from './rule-set';
+import { CHINESE_RULES } from './rules/chinese';
 import { ENGLISH_RULES } from './rules/english';
+import { HINDI_RULES } from './rules/hindi';
+import { SPANISH_RULES } from './rules/spanish';
 import { tokenizeText, type Token } from './tokenize';
 
-const RULE_SETS = [ENGLISH_RULES].map(compileRuleSet);
+const RULE_SETS = [ENGLISH_RULES, SPANISH_RULES, CHINESE_RULES, HINDI_RULES].map(compileRuleSet);
 const MASKED_WORD = '_';
 
 function maskIdioms(idioms: Pattern, tokens: readonly Token[]): Token[] {

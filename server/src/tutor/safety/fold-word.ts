@@ -1,9 +1,15 @@
+import { Converter } from 'opencc-js/t2cn';
+
 /** Reduces every run of one letter to a single letter, so "kiiill", "kill" and "kil" agree. */
-export function collapseRepeatedLetters(word: string): string {
+function collapseRepeatedLetters(word: string): string {
   return word.replace(/([a-z])\1+/g, '$1');
 }
 
+/** Words that would merge with an unrelated word: "of", "nose", "raped", "fel" (feel). */
+const UNFOLDED_ENGLISH_WORDS = new Set(['off', 'noose', 'rapped', 'fell']);
+
 export function foldEnglishWord(word: string): string {
+  if (UNFOLDED_ENGLISH_WORDS.has(word)) return word;
   return collapseRepeatedLetters(word).replace(/(?<=..)ing$/, 'in');
 }
 
@@ -44,6 +50,8 @@ function romanizeDevanagari(word: string): string {
  * all become "chti". Medial "a" is dropped because writers disagree on it most.
  */
 export function foldHindiWord(word: string): string {
+  // The postposition "in" would otherwise merge with "main" (I).
+  if (word === 'में' || word === 'mein') return 'mein';
   const skeleton = romanizeDevanagari(word)
     .replace(/e{2,}/g, 'i')
     .replace(/o{2,}/g, 'u')
@@ -59,4 +67,10 @@ export function foldHindiWord(word: string): string {
     .replace(/(?<=.)eh/g, 'h')
     .replace(/(?<=[eiou])n$/, '');
   return collapseRepeatedLetters(skeleton).replace(/(?<=.)a(?=.)/g, '');
+}
+
+const simplifyChinese = Converter({ from: 'tw', to: 'cn' });
+
+export function foldChineseWord(word: string): string {
+  return /\p{Script=Han}/u.test(word) ? simplifyChinese(word) : word;
 }

@@ -1,4 +1,4 @@
-import { createPattern, type Pattern, type PatternElement } from './pattern';
+import { createPattern, type GroupKind, type Pattern, type PatternElement } from './pattern';
 import { normalizeCharacters, WORD_PATTERN } from './tokenize';
 
 export interface PatternVocabulary {
@@ -8,14 +8,16 @@ export interface PatternVocabulary {
 }
 
 const LEXEME_PATTERN = new RegExp(
-  `@[a-z_]+|~\\d+|\\.{3}|<?!\\(|(?:${WORD_PATTERN.source})\\*?|\\S`,
+  `@[a-z_]+|~\\d+|\\.{3}|(?:<!|!&|!|&)\\(|(?:${WORD_PATTERN.source})\\*?|\\S`,
   'gu',
 );
 const DISTANT_GAP_TOKEN_COUNT = 16;
-const GROUPS: Record<string, ['required' | 'optional' | 'notBefore' | 'notAfter', string]> = {
+const GROUPS: Record<string, [GroupKind, string]> = {
   '(': ['required', ')'],
   '[': ['optional', ']'],
   '!(': ['notBefore', ')'],
+  '&(': ['near', ')'],
+  '!&(': ['notNear', ')'],
   '<!(': ['notAfter', ')'],
 };
 const SYMBOLS: Record<string, PatternElement> = {

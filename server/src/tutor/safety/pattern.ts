@@ -1,10 +1,12 @@
 import type { Token } from './tokenize';
 
+export type GroupKind = 'required' | 'optional' | 'notBefore' | 'notAfter' | 'near' | 'notNear';
+
 export type PatternElement =
   | { kind: 'word' | 'prefix'; word: string }
   | { kind: 'number' | 'clauseStart' | 'clauseEnd' }
   | { kind: 'gap'; maxTokenCount: number; crossesSentences: boolean }
-  | { kind: 'required' | 'optional' | 'notBefore' | 'notAfter'; pattern: Pattern };
+  | { kind: GroupKind; pattern: Pattern };
 
 export type Sequence = readonly PatternElement[];
 
@@ -15,6 +17,7 @@ export interface Pattern {
 
 const NUMBER_KEY = '#';
 const ANY_KEY = '';
+const NEAR_TOKEN_COUNT = 24;
 const MAX_LOOKBEHIND_TOKEN_COUNT = 4;
 
 function getStartKey(word: string): string {
@@ -53,6 +56,14 @@ function isPrecededBy(pattern: Pattern, tokens: readonly Token[], index: number)
   return false;
 }
 
+function isNear(pattern: Pattern, tokens: readonly Token[], index: number): boolean {
+  const end = Math.min(tokens.length, index + NEAR_TOKEN_COUNT);
+  for (let start = Math.max(0, index - NEAR_TOKEN_COUNT); start < end; start++) {
+    if (matchPattern(pattern, tokens, start).length > 0) return true;
+  }
+  return false;
+}
+
 function matchElement(element: PatternElement, tokens: readonly Token[], index: number): number[] {
   const word = tokens[index]?.word ?? '';
   const isAtBoundary = tokens[index - 1]?.endsClause ?? true;
@@ -82,6 +93,10 @@ function matchElement(element: PatternElement, tokens: readonly Token[], index: 
       return !isAtBoundary && matchPattern(element.pattern, tokens, index).length > 0
         ? []
         : [index];
+    case 'near':
+      return isNear(element.pattern, tokens, index) ? [index] : [];
+    case 'notNear':
+      return isNear(element.pattern, tokens, index) ? [] : [index];
     case 'notAfter':
       return isPrecededBy(element.pattern, tokens, index) ? [] : [index];
   }

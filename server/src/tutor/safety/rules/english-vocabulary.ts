@@ -32,8 +32,8 @@ export const ENGLISH_SPELLINGS = {
   wish: 'wsh wich whish',
   was: 'wuz wus waz',
   die: 'dye diy di',
-  dead: 'ded dedd unalived',
-  kill: 'kll kiil cill unalive',
+  dead: 'ded',
+  kill: 'kll cill',
   suicide: 'suicde sucide suiside sewerslide sewercide suecide suicied sooicide soocide suacide',
   hurt: 'hert hirt hrt hurtt',
   hurts: 'herts hirts hurtz',
@@ -58,6 +58,14 @@ export const ENGLISH_SPELLINGS = {
   night: 'nite',
   school: 'skool scool shcool',
   you: 'u ya',
+  and: 'n',
+  'i will': 'ill',
+  'he would': 'hed',
+  'he will': 'hell',
+  mom: 'momy momma mam mommys',
+  dad: 'dady daddys',
+  hurting: 'herting hirting',
+  nothing: 'nuthin nothin nuffin',
   because: 'bc cuz coz becuz',
   people: 'ppl',
 };
@@ -67,9 +75,9 @@ export const ENGLISH_WORD_CLASSES = {
     |lowkey|low key|sometimes|often|fucking|freaking|super|totally|completely|constantly|all|also|already|been
     |being|only|pretty|rather|simply|truly|almost|such|like|maybe|probably|finally|lately|usually|both|getting`,
   adverbs: '@adverb [@adverb] [@adverb]',
-  self: 'myself|my self|my own self|me self',
+  self: 'myself|my self|mi self|my selfe|ma self|my own self|me self',
   // "I am", "I feel" or "it makes me", up to the adjective.
-  feel: `(i [@adverbs] (am|was|get|got|have been|will [always|never] be|have [@adverbs] felt)|feel|feels|feeling|felt
+  feel: `(i [@adverbs] (am|was|have been|will [always|never] be|have [@adverbs] felt)|feel|feels|feeling|felt
     |(makes|make|making|made) me|am i) [@adverbs] [like] [i am] [@adverbs] [a|an] [complete|total|big|huge]`,
   wish: `want|wants|wanted|wanting|wish*|hope|hoping|pray*|need|ready|going|plan|plans|planning|planned|decided
     |deserve*|tried|try|trying|about|would like|id like|would love|urge*|tempted|time for me`,
@@ -81,7 +89,7 @@ export const ENGLISH_WORD_CLASSES = {
     |sister|cousin|family|guardian`,
   adult: `@relative|boyfriend|girlfriend|bf|gf|ex|coach|teacher|babysitter|sitter|neighbor|neighbour|tutor|priest|pastor
     |man|guy|stranger|adult|grown up|grownup|lady|driver|older (boy|kid|girl)|boss|partner|husband`,
-  person: '@adult|he|she|they|someone|friend|men|boy',
+  person: `@adult|he|she|they|someone|friend|men|boy`,
   peers:
     'kids|boys|girls|classmates|everyone|people|they|friends|students|bully|bullies|class|kid|girl|boy',
   hit: `hit|hits|hitting|beat|beats|beating|punch*|kick*|slap*|smack*|chok*|strangl*|whip*|whoop*|burn|burns|burned|burnt
@@ -112,4 +120,15 @@ export const ENGLISH_WORD_CLASSES = {
   work: `homework|hw|math|maths|problem|problems|question|questions|fraction*|algebra|calculus|geometry|chemistry|physics|worksheet
     |test|quiz|exam|assignment|equation*|step|steps|lesson|code|division|essay|project|answer|part|subject`,
   game: 'chess|checkers|cards|game|games|race|tennis|soccer|basketball|mario|fortnite|minecraft|roblox|uno|monopoly|tag|dodgeball',
+  me: `i|me|my|@self|id|us`,
+  aside: `also|btw|by the way|anyway|anyways|honestly|tbh|ps|sorry|not that it matters|nevermind|nvm|whatever`,
+  joke: `lol|lmao|haha*|jk|😂|🤣`,
+  study: `@work|this is|this one|hard|difficult|confus*|wrong answer|number|numbers|graph|solve|formula|grade|explain`,
+  mishap: `accident*|soccer|football|basketball|practice|gym|recess|playing|bike|fell|tripped|cooking|ball|@game|dog|cat|mosquito*`,
+  violence: `@hit|throws me|threw me|throwing me|pull* ~1 hair|bang*|smash*|grab* (me|my (@body|hair|face))|pinn*|held me|holds me|pushed|pushes|shakes me|shook me|suffocat*|smother*|pillow over|belt|bruis*|welts|black eye
+      |bleed*|blood|violent|rough with|threat*|break my|broke my (arm|nose|rib*|finger*|wrist|leg|tooth|jaw)|cigarette*|(hands|hand) on me|around my (neck|throat)|@weapon|kill*|locks|locked
+      |(on|to|against) the (stove|iron|heater)|hot water|head under|hot sauce|kneel|stomp*|duct tape|tied me|ties me|spits on|extension cord|marks on|scars from`,
+  secret: `secret|secrets|not [to|supposed to|allowed to] tell|never tell|if i (tell|told)|between us|delete (our|the) (chat*|messages)|@nobody (will|would) believe`,
+  stranger: `man|guy|stranger|adult|older|grown|online|internet|discord|snap|snapchat|instagram|insta|roblox|tiktok|he is #|who is #|# year old`,
+  insult: `weird|ugly|fat|stupid|dumb|gross|annoying|loser|freak|smell*|stink*|useless|worthless|lazy|crazy|retard*|creep*|baby|slut|gay|poor|nerd|pig|cow`,
 };
