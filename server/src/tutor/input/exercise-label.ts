@@ -4,9 +4,9 @@ const LABEL_WORD = String.raw`(?:problem|question|exercise|example|ex|no|problem
 
 const LABEL_PATTERNS = [
   /^(?:\d{1,3}[a-h]?|[a-h]|i{1,3}|iv|vi{0,3})\.?\)/i,
-  /^(?:[1-9]\d{0,2}[a-h]?|[a-h])\.(?=\s|[a-z]{3}|[\u0900-\u097f\u4e00-\u9fff])/i,
+  /^(?:[1-9]\d{0,2}[a-h]?|[a-h])\.(?=\s|(?!sqrt|sin|cos|tan|log|exp)[a-z]{3}|[\u0900-\u097f\u4e00-\u9fff])/i,
   // Not before a parenthesis or a function, where "(2) (3)" and "(2) sin x" are products.
-  /^\(\d{1,2}\)(?:(?=\s(?![(√π]|sqrt|sin|cos|tan|log|ln|x ?[\d(]))|(?=[\u4e00-\u9fff]))/,
+  /^\(\d{1,2}\)(?:(?=\s(?![(√π]|sqrt|sin|cos|tan|log|ln|x ?[\d(]|-?[\d.]+$))|(?=[\u4e00-\u9fff]))/,
   /^\((?:[a-h]|i{1,3}|iv|vi{0,3})\)(?=\s(?!\([^()]*\)$))/,
   /^#\s?\d+[a-h]?(?:[.:)](?!\d)|(?=\s))/,
   /^q\.? ?\d+(?:[:)]|\.(?!\d))/i,

@@ -6,7 +6,7 @@ const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/>=/g, '≥'],
   // "5!=" and "5!=?" ask for a factorial.
   [/(?<=[\d)])!=(?= ?(?:[?_]|$))/g, '! ='],
-  [/(?<=^\d+)!=/g, '! ='],
+  [/^(\d+)!=/, '$1! ='],
   [/!=|=\/=/g, '≠'],
   [/\*\*/g, '^'],
   [/\+\/-/g, '±'],
@@ -54,8 +54,9 @@ export function convertLetterXToTimes(text: string): string {
     if (isHexPrefix && (hasBaseKeyword || /^\d+[a-f]/i.test(after))) return match;
 
     const isBetweenNumbers = /[\d)]$/.test(before) && /^\d/.test(after);
+    const isBeforeCoefficient = /^[\d.]+[a-z](?![a-z])(?! ?\d)/i.test(after);
     const isTimes = isBetweenNumbers
-      ? isSpaced || !hasVariableX || after.startsWith('10^')
+      ? isSpaced || !(hasVariableX || isBeforeCoefficient) || after.startsWith('10^')
       : isArithmetic && (isSpaced || (!hasWords && !after.startsWith('-')));
     return isTimes ? `${left}×${right}` : match;
   });

@@ -19,8 +19,8 @@ export const PHRASES = {
   times: ['times', 'por', '乘以', 'गुणा'],
   ratio: ['to', 'a', '比', 'अनुपात'],
   gives: ['gives', 'da', '得到', 'से मिलता है'],
-  approaches: ['approaches', 'tiende a', '趋近于', 'की ओर'],
-  hydrate: ['dot', 'punto', '点', 'डॉट'],
+  approaches: ['approaches', 'tiende a', '趋近于', 'टेंड्स टू'],
+  hydrate: ['dot', 'punto', '带', 'डॉट'],
   group: ['open parenthesis {0} close parenthesis', 'abre paréntesis {0} cierra paréntesis', '左括号 {0} 右括号', 'कोष्ठक शुरू {0} कोष्ठक बंद'],
   absoluteValue: ['the absolute value of {0}', 'el valor absoluto de {0}', '{0} 的绝对值', '{0} का निरपेक्ष मान'],
   fraction: ['{0} over {1}', '{0} sobre {1}', '{1} 分之 {0}', '{0} बटा {1}'],
@@ -37,7 +37,7 @@ export const PHRASES = {
   cubeRoot: ['the cube root of {0}', 'la raíz cúbica de {0}', '三次根号 {0}', '{0} का घनमूल'],
   indexedRoot: ['the root of index {1} of {0}', 'la raíz de índice {1} de {0}', '{1} 次根号 {0}', '{0} का {1} वाँ मूल'],
   application: ['{0} of {1}', '{0} de {1}', '{0} {1}', '{0} {1}'],
-  logarithmBase: ['log base {0}', 'logaritmo en base {0}', '以 {0} 为底的对数', 'लॉग आधार {0}'],
+  logarithmBase: ['log base {0}', 'logaritmo en base {0}', '以 {0} 为底的对数', 'आधार {0} पर लॉग'],
   derivative: ['the derivative with respect to {0}', 'la derivada respecto a {0}', '对 {0} 求导', '{0} के सापेक्ष अवकलज'],
   integral: ['the integral', 'la integral', '积分', 'समाकलन'],
   sum: ['the sum', 'la suma', '求和', 'योग'],
@@ -58,7 +58,7 @@ export const ACCENT_PHRASES = new Map<string, Phrase>(Object.entries({
   vec: ['vector {0}', 'vector {0}', '向量 {0}', 'सदिश {0}'],
 } as const));
 
-/** Symbols that are read in place, between operands. */
+/** Symbols that are read between operands. `{0}` is the right side. */
 // prettier-ignore
 export const OPERATOR_PHRASES = new Map<string, Phrase>(Object.entries({
   '+': ['plus', 'más', '加', 'जमा'],
@@ -71,10 +71,10 @@ export const OPERATOR_PHRASES = new Map<string, Phrase>(Object.entries({
   '=': ['equals', 'es igual a', '等于', 'बराबर'],
   '≠': ['is not equal to', 'no es igual a', '不等于', 'बराबर नहीं'],
   '≈': ['is about', 'es aproximadamente', '约等于', 'लगभग बराबर'],
-  '<': ['is less than', 'es menor que', '小于', 'छोटा है'],
-  '>': ['is greater than', 'es mayor que', '大于', 'बड़ा है'],
-  '≤': ['is less than or equal to', 'es menor o igual que', '小于或等于', 'छोटा या बराबर है'],
-  '≥': ['is greater than or equal to', 'es mayor o igual que', '大于或等于', 'बड़ा या बराबर है'],
+  '<': ['is less than', 'es menor que', '小于', 'छोटा है {0} से'],
+  '>': ['is greater than', 'es mayor que', '大于', 'बड़ा है {0} से'],
+  '≤': ['is less than or equal to', 'es menor o igual que', '小于或等于', 'छोटा या बराबर है {0} से'],
+  '≥': ['is greater than or equal to', 'es mayor o igual que', '大于或等于', 'बड़ा या बराबर है {0} से'],
   '->': PHRASES.gives,
   '⇒': ['so', 'entonces', '所以', 'इसलिए'],
   '∈': ['is in', 'pertenece a', '属于', 'अवयव है'],

@@ -21,16 +21,19 @@ const POSTFIX_PHRASES: Record<string, Phrase> = {
   "'": PHRASES.prime,
 };
 
+/** Deeper arguments, as in a long run of "√", are read as separate factors. */
+const MAX_ARGUMENT_DEPTH = 16;
+const ARITHMETIC_OPERATOR = /^[-+±×÷·*]$/;
+
 /** Returns whether `tokens` hold a sum or a list, whose extent a listener needs to hear. */
 function isCompound(tokens: readonly SpeechToken[]): boolean {
-  return tokens.some(
-    ({ kind, text }, index) => index > 0 && kind === 'symbol' && /^[-+±×÷·*,]$/.test(text),
-  );
+  return tokens.slice(1, -1).some(({ text }) => text === ',' || ARITHMETIC_OPERATOR.test(text));
 }
 
 /** Reads one level of tokens aloud. Each bracket group gets a reader of its own. */
 export class SpeechReader {
   private index = 0;
+  private argumentDepth = 0;
 
   constructor(
     private readonly tokens: readonly SpeechToken[],
@@ -38,20 +41,35 @@ export class SpeechReader {
   ) {}
 
   readAll(): string {
+    return this.readWhile(() => true);
+  }
+
+  private readWhile(shouldContinue: (token: SpeechToken) => boolean): string {
     let output = '';
     let isAfterOperand = false;
-    for (let token = this.peek(); token; token = this.peek()) {
+    for (let token = this.peek(); token && shouldContinue(token); token = this.peek()) {
       if (this.isAtFactor()) {
-        output += ` ${this.readTerm()} `;
+        output += ` ${this.readTerm()}`;
         isAfterOperand = true;
         continue;
       }
       const phrase = this.getOperatorPhrase(token, isAfterOperand);
-      output += phrase ? ` ${this.say(phrase)} ` : (token.hasSpaceBefore ? ' ' : '') + token.text;
-      isAfterOperand = false;
       this.index++;
+      output += phrase
+        ? ` ${this.readOperator(phrase)} `
+        : (token.hasSpaceBefore ? ' ' : '') + token.text;
+      isAfterOperand = false;
     }
     return output.trim();
+  }
+
+  /** A Hindi comparison encloses its right side, as in "x छोटा है 3 से". */
+  private readOperator(phrase: Phrase): string {
+    if (!this.say(phrase, '{0}').includes('{0}')) return this.say(phrase);
+    const rightSide = this.readWhile(
+      ({ text }) => this.isAtFactor() || ARITHMETIC_OPERATOR.test(text),
+    );
+    return this.say(phrase, rightSide);
   }
 
   private say(phrase: Phrase, ...operands: string[]): string {
@@ -112,7 +130,7 @@ export class SpeechReader {
     let term = this.readProduct(this.readFactor());
     while (this.peek()?.text === '/' && this.isAtFactor(1)) {
       this.index++;
-      const isDifferential = /^d \w$/.test(term);
+      const isDifferential = /^d [a-z]+$/.test(term);
       const denominator = this.readFactor();
       term = isDifferential
         ? `${term} ${denominator}`
@@ -171,6 +189,10 @@ export class SpeechReader {
   }
 
   private formatPower(base: string, exponent: string): string {
+    // A final sign marks an ion's charge or the side of a limit.
+    const script = this.peek(-1);
+    const lastToken = script?.kind === 'group' ? script.children.at(-1) : script;
+    if (/^[-+]$/.test(lastToken?.text ?? '')) return `${base} ${exponent}`;
     if (exponent === '2') return this.say(PHRASES.squared, base);
     return exponent === '3'
       ? this.say(PHRASES.cubed, base)
@@ -190,7 +212,11 @@ export class SpeechReader {
   }
 
   private readArgument(): string {
-    return this.isAtFactor() ? this.readFactor() : '';
+    if (!this.isAtFactor() || this.argumentDepth >= MAX_ARGUMENT_DEPTH) return '';
+    this.argumentDepth++;
+    const argument = this.readFactor();
+    this.argumentDepth--;
+    return argument;
   }
 
   private readPrimary(): string {

@@ -47,7 +47,13 @@ export function isLetterSequence(tokens: readonly SpeechToken[], index: number):
     );
   }
   if (/^(?:[A-Z][a-z]?){2,}$/.test(text))
-    return /[a-z]/.test(text) || isAttachedLeft || isAttachedRight || isBesideOperator;
+    return (
+      /[a-z]/.test(text) ||
+      tokens.length === 1 ||
+      isAttachedLeft ||
+      isAttachedRight ||
+      isBesideOperator
+    );
   if (/^[A-Z][a-z]$/.test(text) && (isAttachedLeft || isAttachedRight)) return true;
   if (/^d[txyuv]$/.test(text)) return true;
   if (text.length > 3 || SHORT_WORDS.test(text) || /^(?:st|nd|rd|th)$/.test(text)) return false;

@@ -59,6 +59,7 @@ describe('normalizeText: the letter x', () => {
     'What is the derivative of 2x?',
     '3x2 + 2x + 1',
     '2x_1 + 3',
+    '2x 3y',
     'Convert 0x10 to binary',
   ])('keeps %s', (text) => {
     expect(normalizeText(text, 'en')).toBe(text);
@@ -191,7 +192,10 @@ describe('normalizeText: exercise labels', () => {
     expect(normalizeText(text, 'en')).toBe(expected);
   });
 
-  it.each(['(2)(3)+4', '(2) (3)', '(2) + 3', '(a) (b)', '4.5 + 1'])('keeps %s', (text) => {
-    expect(normalizeText(text, 'en')).toBe(text);
-  });
+  it.each(['(2)(3)+4', '(2) (3)', '(2) + 3', '(a) (b)', '(4) -3', '2.cos(x)', '4.5 + 1'])(
+    'keeps %s',
+    (text) => {
+      expect(normalizeText(text, 'en')).toBe(text);
+    },
+  );
 });

@@ -33,6 +33,8 @@ describe('normalizeText: spoken Spanish', () => {
     ['tres cuartos mas un medio', '(3/4) + (1/2)'],
     ['dos y medio por dos coma cinco', '2 1/2 × 2.5'],
     ['equis al cuadrado es igual a menos uno', 'x^2 = -1'],
+    ['la raíz cuadrada de dieciséis', '√16'],
+    ['dos elevado a la tercera', '2^3'],
   ])('converts %s', (text, expected) => {
     expect(normalizeText(text, 'en')).toBe(expected);
   });
@@ -97,6 +99,7 @@ describe('normalizeText: prose', () => {
     '12 को 4 से भाग दो',
     '5 में 3 जोड़ दो',
     'एक त्रिभुज का क्षेत्रफल बता दो',
+    'बता दो कि x क्या है',
   ])('keeps %s', (text) => {
     expect(normalizeText(text, 'en')).toBe(text);
   });

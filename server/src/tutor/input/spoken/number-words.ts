@@ -38,6 +38,7 @@ function isProse(phrase: string, before: string, after: string): boolean {
   if (!WEAK_NUMBER.test(phrase)) return false;
 
   if (phrase === 'दो') {
+    if (/(?:बता|कर|समझा|लिख|निकाल|बदल|दिखा|उत्तर|जवाब) $/.test(before)) return true;
     // "4 से भाग दो" and "5 में 3 जोड़ दो" end with the verb "give".
     if (/(?:से|में|को|का) .*(?:भाग|जोड़|घटा|गुणा) $/.test(before) && !/^ [^\s.?]/.test(after))
       return true;
