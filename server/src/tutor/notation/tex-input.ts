@@ -41,14 +41,14 @@ const NATIVE_LETTER = /(?![\p{ASCII}\p{Script=Greek}\p{Script=Common}])\p{L}/u;
 /** Math mode sets each character apart, which detaches these marks from their consonants. */
 const DEVANAGARI_MARK = /(?=\p{M})\p{Script=Devanagari}/u;
 
-function parseHighlight(parser: TexParser, name: string): void {
+function parseHighlight(parser: TexParser): void {
   // Unlike a TeX group, mstyle keeps the spacing of a leading operator, as in `6 \highlight{- 6}`.
-  const content = parser.ParseArg(name);
+  const content = parser.ParseArg(parser.currentCS);
   parser.Push(parser.create('node', 'mstyle', [content], { mathcolor: HIGHLIGHT_COLOR }));
 }
 
-function rejectCommand(_parser: TexParser, name: string): never {
-  throw new NotationError(`${name} is not supported.`);
+function rejectCommand(parser: TexParser): never {
+  throw new NotationError(`${parser.currentCS} is not supported.`);
 }
 
 /** Makes MathJax emit such text as one run, which the phone shapes with its own fonts. */
