@@ -1,0 +1,164 @@
+import type { ModelTutor } from '../model/model-tutor';
+import { hasGenerator } from '../practice/generate-practice';
+import { classifyByRules } from '../safety/classify-by-rules';
+import type { SolveResult } from '../solution';
+import {
+  type ClassifyRequest,
+  type DetectRequest,
+  type ExplainRequest,
+  type Explanation,
+  type PageReading,
+  type PracticeProblem,
+  type PracticeRequest,
+  SAFETY_LEVELS,
+  type SafetyLevel,
+  type SolveRequest,
+  type TutorEngine,
+} from '../tutor-engine';
+import type * as tutorTasks from './tutor-worker';
+import type { WorkerPool } from './worker-pool';
+
+export type TutorPool = WorkerPool<typeof tutorTasks>;
+
+export interface TutorLogger {
+  warn(details: object, message: string): void;
+}
+
+export interface EngineParts {
+  pool: TutorPool;
+  model: ModelTutor | null;
+  pageReader: {
+    readPage(request: DetectRequest, signal: AbortSignal): Promise<PageReading>;
+    close(): Promise<void>;
+  };
+  logger: TutorLogger;
+}
+
+/** How long each model call that has a local fallback may take. */
+const MODEL_TIMEOUTS_MS = { classifyMessage: 2000, explainStep: 20_000, readPage: 20_000 };
+
+/** A digit or an operator. */
+const MATH_CHARACTER = /[\p{N}\p{Sm}^*/-]/u;
+
+/** Resolves to null when the model fails or times out, and rejects only when `signal` aborts. */
+async function tryModel<Result>(
+  logger: TutorLogger,
+  operation: keyof typeof MODEL_TIMEOUTS_MS,
+  signal: AbortSignal,
+  callModel: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result | null> {
+  // On Node 20, garbage collection can drop an AbortSignal.timeout() held only by AbortSignal.any().
+  const timeoutController = new AbortController();
+  const timer = setTimeout(() => timeoutController.abort(), MODEL_TIMEOUTS_MS[operation]);
+  try {
+    return await callModel(AbortSignal.any([signal, timeoutController.signal]));
+  } catch (error) {
+    signal.throwIfAborted();
+    logger.warn({ err: error, operation }, 'Model call failed; using the local result.');
+    return null;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function solveProblem(
+  { pool, model }: EngineParts,
+  request: SolveRequest,
+  signal: AbortSignal,
+): Promise<SolveResult> {
+  const { text, language, grade } = request;
+  const solverResult = await pool.runTask('solveProblem', { text, language, grade }, signal);
+  // Prose with a stray bracket is not malformed math.
+  const isProse = solverResult.status === 'invalid' && !MATH_CHARACTER.test(text);
+  if (solverResult.status !== 'unsupported' && !isProse) return solverResult;
+  if (!model) return { status: 'unsupported' };
+
+  const modelResult = await model.solveProblem(request, signal);
+  if (modelResult.status !== 'solved') return modelResult;
+  const draft = modelResult.solution;
+  return {
+    ...modelResult,
+    solution: await pool.runTask('renderDraft', { draft, language }, signal),
+  };
+}
+
+async function explainStep(
+  { model, logger }: EngineParts,
+  request: ExplainRequest,
+  signal: AbortSignal,
+): Promise<Explanation> {
+  signal.throwIfAborted();
+  const step = request.steps[request.stepIndex];
+  if (!step) throw new RangeError(`stepIndex ${request.stepIndex} is not an index of steps.`);
+  const modelExplanation =
+    model &&
+    (await tryModel(logger, 'explainStep', signal, (modelSignal) =>
+      model.explainStep(request, modelSignal),
+    ));
+  return modelExplanation ?? { text: step.explanation };
+}
+
+async function classifyMessage(
+  { model, logger }: EngineParts,
+  request: ClassifyRequest,
+  signal: AbortSignal,
+): Promise<SafetyLevel> {
+  signal.throwIfAborted();
+  const ruleLevel = classifyByRules(request.text);
+  if (!model || ruleLevel === 'danger') return ruleLevel;
+  const modelLevel = await tryModel(logger, 'classifyMessage', signal, (modelSignal) =>
+    model.classifyMessage(request, modelSignal),
+  );
+  if (modelLevel === null) return ruleLevel;
+  return SAFETY_LEVELS.indexOf(modelLevel) > SAFETY_LEVELS.indexOf(ruleLevel)
+    ? modelLevel
+    : ruleLevel;
+}
+
+async function generatePractice(
+  { pool, model }: EngineParts,
+  request: PracticeRequest,
+  signal: AbortSignal,
+): Promise<PracticeProblem> {
+  if (hasGenerator(request.topicId)) return pool.runTask('generatePractice', request, signal);
+  if (!model) throw new Error(`Topic "${request.topicId}" has no generator, and model is not set.`);
+  const { markup, ...problem } = await model.generatePractice(request, signal);
+  return { ...problem, svg: await pool.runTask('renderMarkup', markup, signal) };
+}
+
+async function detectProblems(
+  { model, pageReader, logger }: EngineParts,
+  request: DetectRequest,
+  signal: AbortSignal,
+): Promise<PageReading> {
+  const modelReading = model?.hasVision
+    ? await tryModel(logger, 'readPage', signal, (modelSignal) =>
+        model.readPage(request, modelSignal),
+      )
+    : null;
+  return modelReading ?? pageReader.readPage(request, signal);
+}
+
+/** Decides, for each operation, whether local code or the model answers. */
+export function composeEngine(parts: EngineParts): TutorEngine {
+  const { pool, model, pageReader } = parts;
+  return {
+    capabilities: { model: model !== null, vision: model?.hasVision ?? false },
+    solveProblem: (request, signal) => solveProblem(parts, request, signal),
+    explainStep: (request, signal) => explainStep(parts, request, signal),
+    classifyMessage: (request, signal) => classifyMessage(parts, request, signal),
+    canPractice: (topicId) => model !== null || hasGenerator(topicId),
+    generatePractice: (request, signal) => generatePractice(parts, request, signal),
+    gradeAnswer: (request, signal) =>
+      model && request.problem.source === 'model'
+        ? model.gradeAnswer(request, signal)
+        : pool.runTask('gradeAnswer', request, signal),
+    checkLine: (request, signal) => pool.runTask('checkLine', request, signal),
+    detectProblems: (request, signal) => detectProblems(parts, request, signal),
+    renderProblem: ({ text, language, grade }, signal) =>
+      pool.runTask('renderProblem', { text, language, grade }, signal),
+    async close() {
+      await Promise.all([pool.close(), pageReader.close()]);
+    },
+  };
+}
