@@ -3,6 +3,7 @@ import type { Config } from './config';
 import type { Dependencies } from './context';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './providers/mail/smtp-mailer';
+import { createStoreVerifiers } from './providers/store/create-store-verifiers';
 import { RATE_LIMITS } from './rate-limiter';
 
 export async function createProductionDependencies(config: Config): Promise<Dependencies> {
@@ -13,6 +14,6 @@ export async function createProductionDependencies(config: Config): Promise<Depe
     clock: systemClock,
     rateLimits: RATE_LIMITS,
     mailer: createSmtpMailer(config),
-    storeVerifiers: {},
+    storeVerifiers: createStoreVerifiers(config),
   };
 }

@@ -7,7 +7,7 @@ export const subscriptions = pgTable(
   'subscriptions',
   {
     store: text({ enum: STORES }).notNull(),
-    /** Apple's original transaction id or Google's purchase token. */
+    /** See `StoreSubscription.purchaseId`. */
     purchaseId: text().notNull(),
     accountId: uuid()
       .notNull()

@@ -1,27 +1,15 @@
-import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
+import type { z } from 'zod';
 import { addMilliseconds, DAY_MS } from '../../clock';
-import { getOnlyRow, type QueryExecutor, type Transaction } from '../../db/database';
+import type { QueryExecutor, Transaction } from '../../db/database';
 import { accounts, type Account } from '../../db/schema/accounts';
-import { subscriptions } from '../../db/schema/subscriptions';
 import { ApiError } from '../../errors';
+import { getAccount, lockAccount } from '../accounts/account-store';
+import type { solveQuotaSchema } from './schemas';
+import { isEntitled, listSubscriptions } from './subscription-store';
 
 export const FREE_SOLVES_PER_DAY = 3;
-
-export interface SolveQuota {
-  dailyLimit: number;
-  /** Null when a subscription lifts the limit. */
-  remainingCount: number | null;
-  resetsAt: Date;
-}
-
-/** Matches the subscription rows that lift the limit at `now`. */
-export function matchEntitledSubscriptions(now: Date): SQL | undefined {
-  return and(
-    inArray(subscriptions.state, ['active', 'grace_period']),
-    gt(subscriptions.expiresAt, now),
-  );
-}
 
 function getNextMidnight(instant: Date, timeZone: string): Date {
   const startOfDay = DateTime.fromJSDate(instant, { zone: timeZone }).startOf('day');
@@ -48,18 +36,16 @@ async function hasEntitlement(
   accountId: string,
   now: Date,
 ): Promise<boolean> {
-  const filter = and(eq(subscriptions.accountId, accountId), matchEntitledSubscriptions(now));
-  return (await executor.$count(subscriptions, filter)) > 0;
+  const subscriptions = await listSubscriptions(executor, accountId);
+  return subscriptions.some((subscription) => isEntitled(subscription, now));
 }
 
 export async function getSolveQuota(
   executor: QueryExecutor,
   accountId: string,
   now: Date,
-): Promise<SolveQuota> {
-  const account = getOnlyRow(
-    await executor.select().from(accounts).where(eq(accounts.id, accountId)),
-  );
+): Promise<z.infer<typeof solveQuotaSchema>> {
+  const account = await getAccount(executor, accountId);
   const { usedCount, resetsAt } = getQuotaPeriod(account, now);
   const isUnlimited = await hasEntitlement(executor, accountId, now);
   return {
@@ -80,13 +66,7 @@ export async function reserveSolve(
 ): Promise<Date | null> {
   if (await hasEntitlement(transaction, accountId, now)) return null;
 
-  const account = getOnlyRow(
-    await transaction
-      .select()
-      .from(accounts)
-      .where(eq(accounts.id, accountId))
-      .for('no key update'),
-  );
+  const account = await lockAccount(transaction, accountId);
   const { usedCount, resetsAt } = getQuotaPeriod(account, now);
   if (usedCount >= FREE_SOLVES_PER_DAY) {
     throw new ApiError('quota_exhausted', `The ${FREE_SOLVES_PER_DAY} free solves are used`, {

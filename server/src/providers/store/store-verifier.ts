@@ -11,9 +11,13 @@ export const SUBSCRIPTION_STATES = [
 ] as const;
 export type SubscriptionState = (typeof SUBSCRIPTION_STATES)[number];
 
+export function isEntitlingState(state: SubscriptionState): boolean {
+  return state === 'active' || state === 'grace_period';
+}
+
 /** A subscription as the store reports it now. */
 export interface StoreSubscription {
-  /** Apple's original transaction id or Google's purchase token. */
+  /** Apple's environment and original transaction id, or Google's purchase token. */
   purchaseId: string;
   /** The purchase that this one supersedes after a plan change on Google Play. */
   replacedPurchaseId: string | null;
@@ -24,6 +28,8 @@ export interface StoreSubscription {
   /** The end of the paid period, or of the grace period. */
   expiresAt: Date;
   autoRenews: boolean;
+  /** Present while the store awaits word that the purchase was granted. */
+  acknowledge?: () => Promise<void>;
 }
 
 export interface StoreNotification {
@@ -41,8 +47,6 @@ export interface StoreVerifier {
   /** Authenticates a notification and returns the purchase id it concerns, if any. */
   readNotification(notification: StoreNotification): Promise<string | null>;
   fetchSubscription(purchaseId: string): Promise<StoreSubscription>;
-  /** Tells the store that the purchase was granted. Present only when the store awaits that. */
-  acknowledgePurchase?(subscription: StoreSubscription): Promise<void>;
 }
 
 /** A store without credentials in the configuration is absent. */

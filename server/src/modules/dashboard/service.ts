@@ -1,0 +1,130 @@
+import { and, count, desc, eq, gte, lt, min, ne, sql, type SQL } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+import type { z } from 'zod';
+import type { AppContext } from '../../context';
+import { getOnlyRow, type Database } from '../../db/database';
+import { pathItems } from '../../db/schema/learning-path';
+import { safetyEvents } from '../../db/schema/safety-events';
+import { sessions } from '../../db/schema/sessions';
+import type { Language } from '../../tutor/learner';
+import { TOPICS, type TopicId } from '../../tutor/topics/topic-catalog';
+import { getAccount } from '../accounts/account-store';
+import { getProfile, type ProfileKey } from '../profiles/profile-store';
+import type { Dashboard, dashboardQuerySchema } from './schemas';
+
+const DAYS_PER_WEEK = 7;
+
+function formatLocalDate(instant: Date, timeZone: string): string {
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
+}
+
+function matchSolvedSessions(profileId: string): SQL | undefined {
+  return and(eq(sessions.profileId, profileId), eq(sessions.status, 'done'));
+}
+
+function getDayStart(weekStart: DateTime, dayIndex: number): Date {
+  return weekStart.plus({ days: dayIndex }).startOf('day').toJSDate();
+}
+
+/** Day boundaries are computed here, because PostgreSQL and ICU accept different zone names. */
+async function countSolvedByDay(
+  database: Database,
+  profileId: string,
+  weekStart: DateTime,
+  timeZone: string,
+): Promise<Dashboard['days']> {
+  const rows = await database
+    .select({ createdAt: sessions.createdAt })
+    .from(sessions)
+    .where(
+      and(
+        matchSolvedSessions(profileId),
+        gte(sessions.createdAt, weekStart.toJSDate()),
+        lt(sessions.createdAt, getDayStart(weekStart, DAYS_PER_WEEK)),
+      ),
+    );
+  return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
+    const start = getDayStart(weekStart, dayIndex);
+    const end = getDayStart(weekStart, dayIndex + 1);
+    return {
+      date: formatLocalDate(start, timeZone),
+      solvedCount: rows.filter(({ createdAt }) => createdAt >= start && createdAt < end).length,
+    };
+  });
+}
+
+/** Returns the topics that the learner has solved a problem in or practised. */
+async function listExploredTopics(
+  database: Database,
+  profileId: string,
+  language: Language,
+): Promise<Dashboard['topics']> {
+  const [solvedCounts, startedItems] = await Promise.all([
+    database
+      .select({ topicId: sql<TopicId>`unnest(${sessions.topicIds})`, solvedCount: count() })
+      .from(sessions)
+      .where(matchSolvedSessions(profileId))
+      .groupBy(sql`1`),
+    database
+      .select()
+      .from(pathItems)
+      .where(and(eq(pathItems.profileId, profileId), ne(pathItems.state, 'not_started'))),
+  ]);
+  return TOPICS.flatMap(({ id, name, subject }) => {
+    const solvedCount = solvedCounts.find(({ topicId }) => topicId === id)?.solvedCount ?? 0;
+    const pathItem = startedItems.find(({ topicId }) => topicId === id);
+    if (solvedCount === 0 && !pathItem) return [];
+    const { state = 'in_progress', practiceCorrect = 0 } = pathItem ?? {};
+    return { id, name: name[language], subject, solvedCount, state, practiceCorrect };
+  }).sort((left, right) => right.solvedCount - left.solvedCount);
+}
+
+/** Parents see only the distinct dates: no level, time, count or session. */
+export async function listSafetyCardDates(
+  database: Database,
+  profileId: string,
+  timeZone: string,
+): Promise<string[]> {
+  const events = await database
+    .select({ shownAt: safetyEvents.shownAt })
+    .from(safetyEvents)
+    .where(eq(safetyEvents.profileId, profileId))
+    .orderBy(desc(safetyEvents.shownAt));
+  return [...new Set(events.map(({ shownAt }) => formatLocalDate(shownAt, timeZone)))];
+}
+
+export async function getDashboard(
+  { database, clock }: Pick<AppContext, 'database' | 'clock'>,
+  key: ProfileKey,
+  query: z.infer<typeof dashboardQuerySchema>,
+): Promise<Dashboard> {
+  const [{ id: profileId }, { timeZone, language }] = await Promise.all([
+    getProfile(database, key),
+    getAccount(database, key.accountId),
+  ]);
+  const now = clock.getNow();
+  const weekStart = DateTime.fromJSDate(now, { zone: timeZone })
+    .minus({ weeks: query.weekOffset })
+    .startOf('week');
+
+  const [totals, days, topics, safetyCardDates] = await Promise.all([
+    database
+      .select({ solvedCount: count(), firstSolvedAt: min(sessions.createdAt) })
+      .from(sessions)
+      .where(matchSolvedSessions(profileId))
+      .then(getOnlyRow),
+    countSolvedByDay(database, profileId, weekStart, timeZone),
+    listExploredTopics(database, profileId, query.language ?? language),
+    listSafetyCardDates(database, profileId, timeZone),
+  ]);
+  return {
+    solvedCount: totals.solvedCount,
+    topicCount: topics.length,
+    masteredCount: topics.filter(({ state }) => state === 'mastered').length,
+    today: formatLocalDate(now, timeZone),
+    days,
+    hasEarlierWeek: totals.firstSolvedAt !== null && totals.firstSolvedAt < weekStart.toJSDate(),
+    topics,
+    safetyCardDates,
+  };
+}
