@@ -1,7 +1,7 @@
 import type { Language } from '../learner';
 
 const SPANISH_EVIDENCE =
-  /[¿¡ñáéíóú]|(?<![\\a-z])(?:que|cuanto|cual|resuelve|resolver|calcula|calcular|halla|encuentra|simplifica|redondea|convierte|escribe|suma|resta|mas|menos|por|entre|igual|equis|dividido|los|las|del|una|uno|dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez|doce|trece|catorce|quince|dieci\w+|veint\w+|\w+[ei]nta|cien|\w*cientos?|medio|tercio|cuarto|de(?! broglie| moivre| morgan))\b/i;
+  /[¿¡ñáéíóú]|(?<![\\a-z])(?:que|cuanto|cual|resuelve|resolver|calcula|calcular|halla|encuentra|simplifica|redondea|convierte|escribe|suma|resta|mas|menos|por|entre|igual|equis|dividido|los|las|del|una|uno|dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez|doce|trece|catorce|quince|dieci\w+|veint\w+|[a-z]+[ei]nta|cien|[a-z]*cientos?|medio|tercio|cuarto|de(?! broglie| moivre| morgan))\b/i;
 const OTHER_LANGUAGE_EVIDENCE =
   /[\u0900-\u097f\u4e00-\u9fff]|(?<![a-záéíóúñ])(?:the|of|is|and|what|how|find|solve|round|then|to|plus|minus|times|equals|divided|simplify|evaluate|add|subtract|multiply|one|two|three|four|five|six|seven|eight|nine)(?![a-záéíóúñ])/i;
 
