@@ -55,6 +55,14 @@ const configSchema = databaseConfigSchema.extend({
   GOOGLE_PLAY_PUSH_EMAIL: z.email().optional(),
 });
 
+/** The settings that the `tutor` command needs. */
+export const modelConfigSchema = configSchema.pick({
+  MODEL_BASE_URL: true,
+  MODEL_API_KEY: true,
+  MODEL_NAME: true,
+  MODEL_VISION_NAME: true,
+});
+
 export type Config = z.output<typeof configSchema>;
 export type Environment = Record<string, string | undefined>;
 

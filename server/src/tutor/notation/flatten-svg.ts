@@ -99,7 +99,14 @@ function createTextRun(element: LiteElement, { matrix, color }: Context): string
   const [x, y] = transformPoint(matrix, center, 0);
   return createElement(
     'text',
-    { x, y, 'font-size': fontSize * getScale(matrix), 'text-anchor': 'middle', fill: color },
+    {
+      x,
+      y,
+      'font-family': 'sans-serif',
+      'font-size': fontSize * getScale(matrix),
+      'text-anchor': 'middle',
+      fill: color,
+    },
     escapeText(text.trim()),
   );
 }
