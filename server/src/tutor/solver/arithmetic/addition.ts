@@ -1,0 +1,50 @@
+import { OPERATION_TEXT } from '../../locales/arithmetic/operations';
+import { SIGN_TEXT } from '../../locales/arithmetic/signs';
+import { createDecimal, createSum } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { isNegative } from '../../math/rational';
+import { getTerms } from '../../math/tree';
+import { isFractionForm, type Numeral } from '../core/numeral';
+import { embedSteps, type Rewrite, type RuleContext, type RuleSteps } from '../core/rewrite';
+import { addFractions } from './add-fractions';
+import { createNumberLineJump } from './diagrams';
+import { convertDecimalOperand, findNumeralPair } from './numeral-pair';
+import { removeSign } from './signs';
+
+const MAX_COUNTED_VALUE = 20;
+
+function addPlainNumbers(first: Numeral, second: Numeral): Rewrite {
+  const total = first.value.add(second.value);
+  const result = createDecimal(total);
+  const isSubtraction = second.node.kind === 'negation';
+  const parameters = { first: first.node, second: removeSign(second.node), result };
+  const diagram = createNumberLineJump(first.value, second.value);
+  if (isNegative(first.value) || isNegative(total)) {
+    const text = isSubtraction ? SIGN_TEXT.moveLeft : SIGN_TEXT.moveRight;
+    return { result, text, parameters, diagram, topicId: 'negative-numbers' };
+  }
+  if (first.form === 'decimal' || second.form === 'decimal') {
+    const text = isSubtraction ? OPERATION_TEXT.subtractDecimals : OPERATION_TEXT.addDecimals;
+    return { result, text, parameters, topicId: 'decimals' };
+  }
+  const isCounted = first.value.lte(MAX_COUNTED_VALUE) && total.lte(MAX_COUNTED_VALUE);
+  return {
+    result,
+    text: isSubtraction ? OPERATION_TEXT.subtract : OPERATION_TEXT.add,
+    parameters,
+    diagram: isCounted ? diagram : undefined,
+  };
+}
+
+/** Adds or subtracts the first two numerals of a sum. */
+export function addNumbers(node: Expression, { derivation }: RuleContext): RuleSteps | null {
+  const pair = node.kind === 'sum' ? findNumeralPair(node.terms) : null;
+  if (!pair) return null;
+  const { first, second } = pair;
+  const steps =
+    convertDecimalOperand(first, second, (...terms) => createSum(terms)) ??
+    (isFractionForm(first) || isFractionForm(second)
+      ? addFractions(first, second, derivation.learner.language)
+      : [addPlainNumbers(first, second)]);
+  return embedSteps(steps, (result) => createSum(pair.replacePair(getTerms(result))));
+}

@@ -1,0 +1,96 @@
+import { FRACTION_TEXT } from '../../locales/arithmetic/fractions';
+import { createMixedNumber } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { containsNode, getNodes, isStatement } from '../../math/tree';
+import type { TopicId } from '../../topics/topic-catalog';
+import { Derivation } from '../core/derivation';
+import { LOWEST_TERMS, OPERATION_INSTRUCTIONS } from '../core/instructions';
+import type { LineMethod, MethodResult, Problem } from '../core/method';
+import { isFractionForm, readNumeral } from '../core/numeral';
+import { createInstruction } from '../core/phrases';
+import { applyRules } from '../core/rewrite';
+import { ARITHMETIC_RULES } from './rules';
+
+const ARITHMETIC_WORDS = createInstruction(
+  `order of operations, pemdas, bodmas, fraction, fractions, integers, decimals, numbers, mixed numbers,
+   fracción, fracciones, orden de las operaciones, jerarquía de operaciones, 分数, 脱式, भिन्न`,
+);
+
+type Operation = 'addition' | 'subtraction' | 'multiplication' | 'division';
+
+const FRACTION_TOPICS: Record<Operation, TopicId> = {
+  addition: 'adding-fractions',
+  subtraction: 'adding-fractions',
+  multiplication: 'multiplying-fractions',
+  division: 'dividing-fractions',
+};
+
+function getOperation(node: Expression): Operation | null {
+  if (node.kind === 'sum')
+    return node.terms.at(-1)?.kind === 'negation' ? 'subtraction' : 'addition';
+  if (node.kind === 'product') return 'multiplication';
+  return node.kind === 'quotient' && !readNumeral(node) ? 'division' : null;
+}
+
+/** Returns no topic when the steps' own topics, such as decimals, say more than the operation. */
+function getMainTopicIds(expression: Expression, derivation: Derivation): TopicId[] {
+  const nodes = getNodes(expression);
+  const operations = new Set(nodes.flatMap((node) => getOperation(node) ?? []));
+  const hasPower = nodes.some(({ kind }) => kind === 'power' || kind === 'root');
+  if (operations.size + Number(hasPower) > 1) return ['order-of-operations'];
+  const [operation] = operations;
+  const hasStepTopic = derivation.steps.some(({ topicId }) => topicId);
+  if (!operation) return hasStepTopic ? [] : ['division'];
+  if (nodes.some(({ kind }) => kind === 'mixedNumber')) return ['mixed-numbers'];
+  const hasFraction = nodes.map(readNumeral).some((numeral) => numeral && isFractionForm(numeral));
+  if (hasFraction) return [FRACTION_TOPICS[operation]];
+  return hasStepTopic ? [] : [operation];
+}
+
+/** Adds a step that writes the current line, when it is an improper fraction, as a mixed number. */
+export function writeAsMixedNumber(derivation: Derivation): void {
+  const numeral = isStatement(derivation.line) ? null : readNumeral(derivation.line);
+  if (numeral?.form !== 'fraction' || numeral.numerator < numeral.denominator) return;
+  const { numerator, denominator } = numeral;
+  const result = createMixedNumber(numeral.value);
+  derivation.addStep({
+    line: result,
+    changedNodes: [result],
+    text: FRACTION_TEXT.writeMixedNumber,
+    parameters: {
+      numerator,
+      denominator,
+      whole: numerator / denominator,
+      remainder: numerator % denominator,
+      result,
+    },
+  });
+}
+
+/** Evaluates an expression of numerals, or returns null when its value is not rational. */
+export function evaluateExpression(expression: Expression, problem: Problem): MethodResult | null {
+  if (!getExactValue(expression)) return null;
+  const derivation = new Derivation(problem.learner, expression);
+  applyRules(derivation, ARITHMETIC_RULES);
+  if (isStatement(derivation.line) || !readNumeral(derivation.line)) return null;
+  if (containsNode(expression, ({ kind }) => kind === 'mixedNumber'))
+    writeAsMixedNumber(derivation);
+
+  const numeral = readNumeral(expression);
+  if (derivation.steps.length === 0 && numeral?.form === 'fraction') {
+    derivation.addStep({
+      line: expression,
+      text: FRACTION_TEXT.confirmLowestTerms,
+      parameters: { numerator: numeral.numerator, denominator: numeral.denominator },
+      topicId: 'simplifying-fractions',
+    });
+  }
+  return { derivation, topicIds: getMainTopicIds(expression, derivation) };
+}
+
+export const ARITHMETIC_METHOD: LineMethod = {
+  instructions: [...OPERATION_INSTRUCTIONS, LOWEST_TERMS, ARITHMETIC_WORDS],
+  solveLine: (problem) =>
+    isStatement(problem.line) ? null : evaluateExpression(problem.line, problem),
+};

@@ -1,0 +1,127 @@
+import type { Language } from '../../learner';
+import { fillPlaceholders } from '../../locales/rule-text';
+import type { Line, Relation, Statement } from '../../math/expression';
+import { formatAscii } from '../../math/format-ascii';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
+import { MathError } from '../../math/math-error';
+import type { DraftAnswer, DraftSolution, DraftStep, Verification } from '../../solution';
+import { verifyStep } from '../../verifier/verify-step';
+import type { SolverStep } from './derivation';
+import type { MethodResult, Problem } from './method';
+import { roundLine } from './round-line';
+
+const MAX_TOPIC_COUNT = 3;
+
+function verifyClaim(claim: Statement | boolean | undefined): Verification {
+  if (claim === undefined) return 'unchecked';
+  if (typeof claim === 'boolean') return claim ? 'verified' : 'refuted';
+  return verifyStep(null, claim, 'auxiliary');
+}
+
+function getShownLine(step: SolverStep): Line | null {
+  if ('line' in step) return step.line;
+  return typeof step.claim === 'object' ? step.claim : null;
+}
+
+function createDraftStep(
+  step: SolverStep,
+  verification: Verification,
+  language: Language,
+): DraftStep {
+  const [title, narration, explanation] = step.text[language];
+  const parameters = step.parameters ?? {};
+  const shownLine = getShownLine(step);
+  return {
+    title: fillPlaceholders(title, parameters, language),
+    narration: fillPlaceholders(narration, parameters, language),
+    explanation: fillPlaceholders(explanation, parameters, language),
+    boardMarkup:
+      step.markup ?? (shownLine ? formatTex(shownLine, step.changedNodes, language) : ''),
+    boardText: 'line' in step && step.line.kind !== 'truth' ? formatText(step.line) : null,
+    code: null,
+    diagram: step.diagram ?? null,
+    verification,
+  };
+}
+
+function isAssignment(line: Line): line is Relation {
+  return line.kind === 'relation' && '=≈'.includes(line.operator) && line.left.kind === 'variable';
+}
+
+function getAnswerValues(line: Line): string[] {
+  if (line.kind === 'truth') return line.value ? ['true'] : [];
+  if (isAssignment(line)) return [formatAscii(line.right)];
+  if ((line.kind === 'and' || line.kind === 'or') && line.parts.every(isAssignment)) {
+    return line.parts
+      .toSorted((first, second) => formatText(first.left).localeCompare(formatText(second.left)))
+      .flatMap(getAnswerValues);
+  }
+  return [formatAscii(line)];
+}
+
+/** Describes `line`, followed by `unit`, as a final answer. */
+export function createLineAnswer(
+  line: Line,
+  language: Language,
+  unit?: string,
+): Pick<DraftAnswer, 'values' | 'text' | 'markup'> {
+  const unitSuffix = unit && /^[%°]$/.test(unit) ? unit : ` ${unit}`;
+  return {
+    values: getAnswerValues(line),
+    text: formatText(line, language) + (unit ? unitSuffix : ''),
+    markup:
+      line.kind === 'truth'
+        ? null
+        : formatTex(line, [], language) +
+          (unit ? `\\text{${unitSuffix}}`.replace('\\text{%}', '\\%') : ''),
+  };
+}
+
+function createAnswer(
+  { derivation, answer, unit }: MethodResult,
+  { decimalPlaces, learner }: Problem,
+): Pick<DraftAnswer, 'values' | 'text' | 'markup'> {
+  if (answer && decimalPlaces !== null && !answer.isRounded) {
+    throw new MathError('unsupported', 'The method cannot round its answer');
+  }
+  if (answer) return { values: answer.values, text: answer.text, markup: answer.markup };
+  if (decimalPlaces !== null) roundLine(derivation, decimalPlaces);
+  return createLineAnswer(derivation.line, learner.language, unit);
+}
+
+/** Verifies and narrates the steps of `result`. The answer is verified when every claim is. */
+export function createDraftSolution(result: MethodResult, problem: Problem): DraftSolution {
+  const { derivation, checkLine, problemMarkup = null } = result;
+  const { language } = problem.learner;
+  const answer = createAnswer(result, problem);
+
+  const claimVerifications: Verification[] = [];
+  let previousLine = derivation.startLine;
+  const steps = derivation.steps.map((step) => {
+    const relation = 'line' in step ? (step.relation ?? 'equivalent') : 'start';
+    const verification =
+      'line' in step && relation !== 'start'
+        ? verifyStep(previousLine, step.line, relation)
+        : verifyClaim(step.claim);
+    if (relation !== 'start' || step.claim !== undefined) claimVerifications.push(verification);
+    if ('line' in step) previousLine = step.line;
+    return createDraftStep(step, verification, language);
+  });
+
+  const isVerified =
+    claimVerifications.length > 0 && claimVerifications.every((claim) => claim === 'verified');
+  const stepTopicIds = derivation.steps.flatMap(({ topicId }) => topicId ?? []);
+  return {
+    source: 'solver',
+    topicIds: [...new Set([...result.topicIds, ...stepTopicIds])].slice(0, MAX_TOPIC_COUNT),
+    problemMarkup,
+    startText: derivation.startLine && formatText(derivation.startLine),
+    steps,
+    answer: {
+      ...answer,
+      checkText: checkLine ? formatText(checkLine, language) : null,
+      verification: isVerified ? 'verified' : 'unchecked',
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import type { Instruction } from './method';
+
+/** Builds an instruction from comma-separated phrases. */
+export function createInstruction(phrases: string): Instruction {
+  return phrases.split(',').map((phrase) => foldAccents(phrase.trim()));
+}
+
+/** Removes the accents that Spanish writers often omit. The length of `text` does not change. */
+export function foldAccents(text: string): string {
+  return text.replace(/[áéíóúÁÉÍÓÚ]/g, (vowel) => vowel.normalize('NFD').charAt(0));
+}
+
+const PUNCTUATION = /[\s,:;¿¡"“”。।]/;
+const WORD_CHARACTER = /[a-zñ\u0900-\u0963]/i;
+
+/** Finds known phrases at the two ends of a text, the longest first. */
+export class PhraseTrimmer {
+  private readonly phrases: Set<string>;
+  private readonly lengths: number[];
+
+  constructor(instructions: readonly Instruction[]) {
+    this.phrases = new Set(instructions.flat());
+    this.lengths = [...new Set([...this.phrases].map(({ length }) => length))].sort(
+      (a, b) => b - a,
+    );
+  }
+
+  /** Returns `text` without its leading and trailing phrases and punctuation, and those phrases. */
+  trimPhrases(text: string): { remainder: string; phrases: string[] } {
+    const phrases: string[] = [];
+    let remainder = trimPunctuation(text);
+    for (;;) {
+      const leading = this.findLeadingPhrase(remainder);
+      const phrase = leading ?? this.findTrailingPhrase(remainder);
+      if (!phrase) return { remainder, phrases };
+      phrases.push(phrase);
+      remainder = trimPunctuation(
+        leading ? remainder.slice(phrase.length) : remainder.slice(0, -phrase.length),
+      );
+    }
+  }
+
+  private findLeadingPhrase(text: string): string | undefined {
+    if (!/^\p{L}/u.test(text)) return undefined;
+    return this.lengths
+      .map((length) => text.slice(0, length).toLowerCase())
+      .find((phrase) => {
+        if (!this.phrases.has(phrase)) return false;
+        const rest = text.slice(phrase.length);
+        // In "by + 2 = c" the short word is a product of variables.
+        const isOperand = /^[a-z]{2}$/.test(phrase) && /^(?:\s*[+=*/^]| - |[-(])/.test(rest);
+        return !isOperand && !isInsideWord(phrase.at(-1), rest[0]);
+      });
+  }
+
+  private findTrailingPhrase(text: string): string | undefined {
+    if (!/[\p{L}\p{M}]$/u.test(text)) return undefined;
+    return this.lengths
+      .map((length) => text.slice(-length).toLowerCase())
+      .find((phrase) => {
+        if (!this.phrases.has(phrase)) return false;
+        const rest = text.slice(0, -phrase.length);
+        // After a number, "in" is a unit and "by" is a product of variables.
+        const isOperand = /^[a-z]{2}$/.test(phrase) && /[-+=*/^\d] ?$/.test(rest);
+        return !isOperand && !isInsideWord(rest.at(-1), phrase[0]);
+      });
+  }
+}
+
+function isInsideWord(before = '', after = ''): boolean {
+  return WORD_CHARACTER.test(before) && WORD_CHARACTER.test(after);
+}
+
+/** Keeps the point of ".5", the "!" of "5!" and the "?" that is a blank in "15 = 7 + ?". */
+function trimPunctuation(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (
+    start < end &&
+    (PUNCTUATION.test(text.charAt(start)) ||
+      /^(?:[.!]\D|\? *\p{L}{2})/u.test(text.slice(start, start + 5)))
+  ) {
+    start += 1;
+  }
+  while (
+    end > start &&
+    (PUNCTUATION.test(text.charAt(end - 1)) ||
+      /(?:\.|[^\d)]!|[^-+×*÷/=\s] ?\?)$/.test(text.slice(Math.max(start, end - 3), end)))
+  ) {
+    end -= 1;
+  }
+  return text.slice(start, end);
+}

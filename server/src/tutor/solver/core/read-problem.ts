@@ -1,0 +1,84 @@
+import { normalizeText } from '../../input/normalize-text';
+import type { Learner } from '../../learner';
+import { MathError } from '../../math/math-error';
+import { parseLine } from '../../math/parse';
+import { getVariables } from '../../math/tree';
+import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
+import type { Instruction, LineProblem, Problem } from './method';
+import { foldAccents, PhraseTrimmer } from './phrases';
+import { extractRoundingRequest } from './rounding-request';
+
+const NEUTRAL_TRIMMER = new PhraseTrimmer(NEUTRAL_INSTRUCTIONS);
+const ALWAYS_ACCEPTED_PHRASES = new Set([...NEUTRAL_INSTRUCTIONS.flat(), ...CONNECTIVES]);
+
+/** "3 + 4 =", "3 + 4 = ?" and "3 + 4 = 多少" all ask for the value of the left side. */
+const EMPTY_RIGHT_SIDE = /\s*=\s*(?:[?_]|what|cuanto|多少|几|कितना|कितने|क्या)?$/i;
+
+const VARIABLE = '([a-zθ])';
+/** These name the unknown at either end of a text whose instruction phrases are already trimmed. */
+const TARGET_PATTERNS = [
+  `^(?:for|para|despeja|despejar|despeje|isolate)(?: the variable| la variable)? ${VARIABLE}(?![a-z])(?! ?[-+=*/^(])(?: in\\b| en\\b| if\\b)?`,
+  `^${VARIABLE}(?: ?[:,;] |:|[.?] | (?:in|if|when|en|si|cuando|के लिए|का मान)(?![a-z])|的值)`,
+  `(?: for| para|[,;.] ?(?:find|what is|solve for|halla|despeja)(?: the value of| el valor de)?|求|[,;.]) ?${VARIABLE}$`,
+].map((source) => new RegExp(source, 'i'));
+
+function trimEmptyRightSide(text: string): string {
+  const leftSide = text.replace(EMPTY_RIGHT_SIDE, '');
+  // "2x + 3 =" is an unfinished equation when it is to be solved, and the parser reports that.
+  return /[a-z] *[-+][^,;]*= *$/i.test(text) ? text : leftSide;
+}
+
+export function readProblem(text: string, learner: Learner): Problem {
+  const sourceText = normalizeText(text, learner.language);
+  const { remainder, decimalPlaces } = extractRoundingRequest(foldAccents(sourceText));
+  const trimmed = trimEmptyRightSide(NEUTRAL_TRIMMER.trimPhrases(remainder).remainder);
+  return { learner, sourceText, text: trimmed, decimalPlaces };
+}
+
+export interface LineReading {
+  problem: LineProblem;
+  /** The phrases around the line that a method must accept. */
+  requiredPhrases: string[];
+}
+
+/** Creates a reader for problems that are one math line between phrases of `instructions`. */
+export function createLineReader(
+  instructions: readonly Instruction[],
+): (problem: Problem) => LineReading {
+  const trimmer = new PhraseTrimmer([...NEUTRAL_INSTRUCTIONS, CONNECTIVES, ...instructions]);
+
+  function trimInstructions(text: string): { remainder: string; phrases: string[] } {
+    const { remainder, phrases } = trimmer.trimPhrases(text);
+    return { remainder: trimEmptyRightSide(remainder), phrases };
+  }
+
+  return (problem) => {
+    const outer = trimInstructions(
+      extractRoundingRequest(foldAccents(problem.sourceText)).remainder,
+    );
+    const target = TARGET_PATTERNS.map((pattern) => pattern.exec(outer.remainder)).find(Boolean);
+    const inner = target ? trimInstructions(outer.remainder.replace(target[0], ' ')) : null;
+    const mathText = (inner ?? outer).remainder;
+    if (!/[\d\p{L}]/u.test(mathText)) throw new MathError('unsupported', 'The text has no operand');
+
+    const line = parseLine(mathText);
+    const variables = getVariables(line);
+    const targetName = target?.[1];
+    const targetVariable = [targetName, targetName?.toLowerCase()].find(
+      (name) => name && variables.includes(name),
+    );
+    if (targetName && !targetVariable) {
+      throw new MathError('unsupported', 'The requested variable is not in the line');
+    }
+    const phrases = [...outer.phrases, ...(inner?.phrases ?? [])];
+    return {
+      problem: {
+        ...problem,
+        line,
+        targetVariable: targetVariable ?? null,
+        hasInstruction: (instruction) => phrases.some((phrase) => instruction.includes(phrase)),
+      },
+      requiredPhrases: phrases.filter((phrase) => !ALWAYS_ACCEPTED_PHRASES.has(phrase)),
+    };
+  };
+}

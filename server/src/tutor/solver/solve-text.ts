@@ -1,0 +1,83 @@
+import { formatTex } from '../math/format-tex';
+import { MathError } from '../math/math-error';
+import type { DraftSolution, SolveResult } from '../solution';
+import type { SolveRequest } from '../tutor-engine';
+import { AREAS } from './areas';
+import { assertDefined } from './core/assert-defined';
+import { createDraftSolution } from './core/draft-solution';
+import type { LineMethod, MethodResult, Problem } from './core/method';
+import { createLineReader, readProblem, type LineReading } from './core/read-problem';
+import { runUnlessUnsupported } from './core/template';
+
+const LINE_METHODS = AREAS.flatMap((area) => area.lineMethods);
+const TEXT_METHODS = AREAS.flatMap((area) => area.textMethods);
+
+const readLineProblem = createLineReader(LINE_METHODS.flatMap((method) => method.instructions));
+
+function acceptsReading(method: LineMethod, { problem, requiredPhrases }: LineReading): boolean {
+  if (problem.targetVariable && !method.acceptsTargetVariable) return false;
+  return requiredPhrases.every((phrase) =>
+    method.instructions.some((instruction) => instruction.includes(phrase)),
+  );
+}
+
+function runMethod(problem: Problem, solve: () => MethodResult | null): DraftSolution | null {
+  return runUnlessUnsupported(() => {
+    const result = solve();
+    const solution = result && createDraftSolution(result, problem);
+    return solution?.steps.length ? solution : null;
+  });
+}
+
+function solveAsLine(problem: Problem): DraftSolution | null {
+  const reading = readLineProblem(problem);
+  const { line } = reading.problem;
+  assertDefined(line);
+  for (const method of LINE_METHODS) {
+    if (!acceptsReading(method, reading)) continue;
+    const solution = runMethod(problem, () => {
+      const result = method.solveLine(reading.problem);
+      return result && { problemMarkup: formatTex(line, [], problem.learner.language), ...result };
+    });
+    if (solution) return solution;
+  }
+  return null;
+}
+
+function solveAsText(problem: Problem): DraftSolution | null {
+  for (const method of TEXT_METHODS) {
+    const solution = runMethod(problem, () => method(problem));
+    if (solution) return solution;
+  }
+  return null;
+}
+
+/** Returns the first method's solution, refuted steps included. Throws `MathError` for bad input. */
+export function draftSolution({ text, language, grade }: SolveRequest): DraftSolution | null {
+  const problem = readProblem(text, { language, grade });
+  try {
+    return solveAsLine(problem) ?? solveAsText(problem);
+  } catch (error) {
+    // Text that is malformed as a line, such as "H2 + O2 -> H2O", may suit a text method.
+    const solution = error instanceof MathError ? solveAsText(problem) : null;
+    if (solution) return solution;
+    throw error;
+  }
+}
+
+/** Solves `request.text` by rules. A solution with a refuted step is never returned. */
+export function solveText(request: SolveRequest): SolveResult<DraftSolution> {
+  const startTime = performance.now();
+  try {
+    const solution = draftSolution(request);
+    if (!solution || solution.steps.some((step) => step.verification === 'refuted')) {
+      return { status: 'unsupported' };
+    }
+    return { status: 'solved', solution, solveDurationMs: performance.now() - startTime };
+  } catch (error) {
+    if (!(error instanceof MathError)) throw error;
+    return error.reason === 'unsupported'
+      ? { status: 'unsupported' }
+      : { status: 'invalid', reason: error.reason };
+  }
+}
