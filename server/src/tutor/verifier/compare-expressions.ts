@@ -55,8 +55,10 @@ function compareClosedExpressions(previous: Expression, current: Expression): Ve
   const previousValue = evaluate(previous, {});
   const currentValue = evaluate(current, {});
   if (!isEstimate(previousValue) || currentValue === 'unknown') return 'unchecked';
-  // Direct substitution into a limit may give 0/0 on purpose.
-  if (currentValue === 'undefined') return previous.kind === 'limit' ? 'unchecked' : 'refuted';
+  if (currentValue === 'undefined') {
+    // Direct substitution into a limit, for one, may give 0/0 on purpose.
+    return containsNode(previous, isCalculusOperation) ? 'unchecked' : 'refuted';
+  }
   return convertToVerification(compareEstimates(previousValue, currentValue));
 }
 
@@ -106,6 +108,10 @@ function compareComplexSamples(
     );
   });
   return combineVerifications(verifications);
+}
+
+function isCalculusOperation({ kind }: Expression): boolean {
+  return kind === 'limit' || kind === 'derivative' || kind === 'integral';
 }
 
 function isImplicitDerivative(node: Line): boolean {

@@ -8,6 +8,7 @@ import { convertToRationalFunction } from './rational-function';
 
 const MAX_RELATIVE_RADIUS = 1e-3;
 const MAX_SCANNED_ZERO_COUNT = 24;
+const MAX_SEARCH_STEP_COUNT = 85;
 const GOLDEN_SECTION = 0.381966;
 
 function createGeometricSeries(first: number, last: number, ratio: number): number[] {
@@ -120,7 +121,7 @@ function findMinimum(
   let [outer, opposite] = [start, end];
   let best = outer + GOLDEN_SECTION * (opposite - outer);
   let bestHeight = computeHeight(best);
-  for (let count = 0; count < 60 && bestHeight > 0; count++) {
+  for (let count = 0; count < MAX_SEARCH_STEP_COUNT && bestHeight > 0; count++) {
     const probe = best + GOLDEN_SECTION * (opposite - best);
     const height = computeHeight(probe);
     if (height < bestHeight) [outer, best, bestHeight] = [best, probe, height];
@@ -134,15 +135,15 @@ function findMinimum(
  * zeros. There is none at a pole, or where the function is 0 over a whole range.
  */
 function encloseZero(compute: RealFunction, position: number): Estimate | null {
-  const getSign = (value: number, error: number): number => {
-    const result = compute({ value, error });
+  const getSign = (value: number, error = 0): number => {
+    const result = compute(createEstimate(value, error));
     return isEstimate(result) ? Math.sign(result.value) : NaN;
   };
-  const isZero = getSign(position, Number.EPSILON * Math.abs(position)) === 0;
+  const isZero = getSign(position) === 0;
   if (position === 0) return isZero ? { value: 0, error: 0 } : null;
   for (let ratio = 16 * Number.EPSILON; ratio < MAX_RELATIVE_RADIUS; ratio *= 16) {
     const radius = ratio * Math.abs(position);
-    const signProduct = getSign(position - radius, 0) * getSign(position + radius, 0);
+    const signProduct = getSign(position - radius) * getSign(position + radius);
     const isEnclosed = isZero ? signProduct !== 0 : signProduct < 0;
     if (!isEnclosed) continue;
     return getSign(position, radius) === 0 ? { value: position, error: radius } : null;

@@ -1,5 +1,6 @@
 import { getExactValue } from '../math/exact-value';
 import type { Expression, IntegralNode, LimitNode, PowerNode, RootNode } from '../math/expression';
+import { containsNode } from '../math/tree';
 import { expandDerivative } from './differentiate';
 import {
   ONE,
@@ -143,8 +144,13 @@ function evaluateRoot(root: RootNode, scope: Scope): Evaluation {
   return root.index % 2 === 0 ? 'undefined' : raiseNegativeBase(radicand, exponent, true);
 }
 
+/** Each such operation takes hundreds of evaluations, so they are not nested. */
+function isSampledOperation({ kind }: Expression): boolean {
+  return kind === 'integral' || kind === 'limit';
+}
+
 function evaluateIntegral(integral: IntegralNode, scope: Scope): Evaluation {
-  if (!integral.bounds) return 'unknown';
+  if (!integral.bounds || containsNode(integral.integrand, isSampledOperation)) return 'unknown';
   const lower = evaluate(integral.bounds.lower, scope);
   const upper = evaluate(integral.bounds.upper, scope);
   if (!isEstimate(lower) || !isEstimate(upper)) return 'unknown';
@@ -153,6 +159,7 @@ function evaluateIntegral(integral: IntegralNode, scope: Scope): Evaluation {
 }
 
 function evaluateLimit(limit: LimitNode, scope: Scope): Evaluation {
+  if (containsNode(limit.operand, isSampledOperation)) return 'unknown';
   const target = evaluate(limit.target, scope);
   if (!isEstimate(target)) return 'unknown';
   return computeLimit(createRealFunction(limit.operand, limit.variable, scope), target, limit.side);
