@@ -17,7 +17,8 @@ const ASCII_SYNTAX: Syntax = {
   constants: { pi: 'pi', e: 'e', i: 'i', infinity: 'Infinity' },
   formatGroup: (content) => `(${content})`,
   formatVariable: (name) => name.replace('θ', 'theta').replace('?', 'x'),
-  formatMixedNumber: (node) => `(${node.whole}+${node.numerator}/${node.denominator})`,
+  formatMixedNumber: (node) =>
+    `(${node.whole * node.denominator + node.numerator}/${node.denominator})`,
   formatFraction: (numerator, denominator) =>
     [numerator, denominator].map((part) => (/^[\w.]+$/.test(part) ? part : `(${part})`)).join('/'),
   getFactorSeparator: () => '*',

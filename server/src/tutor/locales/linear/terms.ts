@@ -151,22 +151,4 @@ export const TERM_TEXT = {
       'आगे की संख्याएँ {coefficients} देती हैं, जो 0 है, और किसी भी चीज़ का 0 गुना कुछ नहीं होता।',
     ],
   },
-  removeZero: {
-    en: [
-      'Drop the zero',
-      'Adding or taking away 0 changes nothing, so we leave it out.',
-      'Zero is the only number that we can add to anything without changing it.',
-    ],
-    es: [
-      'Quita el cero',
-      'Sumar o restar 0 no cambia nada, así que lo quitamos.',
-      'El cero es el único número que podemos sumar a cualquier cosa sin cambiarla.',
-    ],
-    zh: ['去掉 0', '加 0 或减 0 都不改变结果，可以不写。', '任何数加上 0 都还是它本身。'],
-    hi: [
-      'शून्य हटाएँ',
-      '0 जोड़ने या घटाने से कुछ नहीं बदलता, इसलिए इसे छोड़ देते हैं।',
-      'शून्य ही ऐसी संख्या है जिसे जोड़ने पर कुछ नहीं बदलता।',
-    ],
-  },
 } satisfies Record<string, RuleText>;

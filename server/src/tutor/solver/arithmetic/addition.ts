@@ -3,7 +3,7 @@ import { SIGN_TEXT } from '../../locales/arithmetic/signs';
 import { createDecimal, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { isNegative } from '../../math/rational';
-import { getTerms } from '../../math/tree';
+import { getTerms, isNumber } from '../../math/tree';
 import { isFractionForm, type Numeral } from '../core/numeral';
 import { embedSteps, type Rewrite, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { addFractions } from './add-fractions';
@@ -34,6 +34,15 @@ function addPlainNumbers(first: Numeral, second: Numeral): Rewrite {
     parameters,
     diagram: isCounted ? diagram : undefined,
   };
+}
+
+/** Drops a 0 beside a fraction or a variable. Between plain numbers it is added like any other. */
+export function removeZeroTerm(node: Expression): RuleSteps | null {
+  if (node.kind !== 'sum') return null;
+  const terms = node.terms.filter((term) => !isNumber(removeSign(term), 0));
+  const areAllPlainNumbers = terms.every((term) => removeSign(term).kind === 'number');
+  if (terms.length === node.terms.length || areAllPlainNumbers) return null;
+  return [{ result: createSum(terms), changedNodes: [], text: OPERATION_TEXT.removeZero }];
 }
 
 /** Adds or subtracts the first two numerals of a sum. */

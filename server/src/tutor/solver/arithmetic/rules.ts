@@ -1,5 +1,5 @@
 import { combineRules, type Rule } from '../core/rewrite';
-import { addNumbers } from './addition';
+import { addNumbers, removeZeroTerm } from './addition';
 import { divideNumbers } from './division';
 import { convertMixedNumber, divideWholeFraction, reduceFraction } from './fractions';
 import { multiplyNumbers } from './multiplication';
@@ -13,6 +13,7 @@ export const ARITHMETIC_RULES: readonly Rule[] = [
   combineRules(removeDoubleNegation, removeSignOfZero),
   combineRules(multiplyNumbers, divideNumbers, divideWholeFraction, moveFractionSign),
   addNegative,
+  removeZeroTerm,
   addNumbers,
   reduceFraction,
 ];

@@ -25,6 +25,8 @@ export interface LineStep extends StepContent {
   line: Line;
   /** Defaults to `equivalent`. `start` begins a new chain, such as a formula or a sub-problem. */
   relation?: Exclude<StepRelation, 'auxiliary'> | 'start';
+  /** The line that `relation` refers to, when it is not the previous one. */
+  comparedLine?: Line;
   /** TeX to show instead of `line`, for example with units. It must say the same as `line`. */
   markup?: string;
   /** For a `start` step: the result of an independent check of the new line. */

@@ -1,14 +1,17 @@
 import type { Language } from '../../learner';
 import { fillPlaceholders } from '../../locales/rule-text';
+import { createRational } from '../../math/builders';
 import type { Line, Relation, Statement } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
+import { isStatement } from '../../math/tree';
 import type { DraftAnswer, DraftSolution, DraftStep, Verification } from '../../solution';
 import { verifyStep } from '../../verifier/verify-step';
 import type { SolverStep } from './derivation';
 import type { MethodResult, Problem } from './method';
+import { readNumeral } from './numeral';
 import { roundLine } from './round-line';
 
 const MAX_TOPIC_COUNT = 3;
@@ -51,13 +54,14 @@ function isAssignment(line: Line): line is Relation {
 
 function getAnswerValues(line: Line): string[] {
   if (line.kind === 'truth') return line.value ? ['true'] : [];
-  if (isAssignment(line)) return [formatAscii(line.right)];
+  if (isAssignment(line)) return getAnswerValues(line.right);
   if ((line.kind === 'and' || line.kind === 'or') && line.parts.every(isAssignment)) {
     return line.parts
       .toSorted((first, second) => formatText(first.left).localeCompare(formatText(second.left)))
       .flatMap(getAnswerValues);
   }
-  return [formatAscii(line)];
+  const numeral = isStatement(line) ? null : readNumeral(line);
+  return [formatAscii(numeral?.form === 'mixed' ? createRational(numeral.value) : line)];
 }
 
 /** Describes `line`, followed by `unit`, as a final answer. */
@@ -102,7 +106,7 @@ export function createDraftSolution(result: MethodResult, problem: Problem): Dra
     const relation = 'line' in step ? (step.relation ?? 'equivalent') : 'start';
     const verification =
       'line' in step && relation !== 'start'
-        ? verifyStep(previousLine, step.line, relation)
+        ? verifyStep(step.comparedLine ?? previousLine, step.line, relation)
         : verifyClaim(step.claim);
     if (relation !== 'start' || step.claim !== undefined) claimVerifications.push(verification);
     if ('line' in step) previousLine = step.line;

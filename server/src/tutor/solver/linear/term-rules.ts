@@ -2,7 +2,7 @@ import { TERM_TEXT } from '../../locales/linear/terms';
 import { createNegation, createOpposite, createProduct, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { getGcd, isZero } from '../../math/rational';
-import { getTerms, isNumber } from '../../math/tree';
+import { getTerms } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
@@ -144,13 +144,6 @@ export function combineLikeTerms(node: Expression, { derivation }: RuleContext):
   ];
 }
 
-export function removeZeroTerm(node: Expression): RuleSteps | null {
-  if (node.kind !== 'sum') return null;
-  const terms = node.terms.filter((term) => !isNumber(removeSign(term), 0));
-  if (terms.length === node.terms.length) return null;
-  return [{ result: createSum(terms), changedNodes: [], text: TERM_TEXT.removeZero }];
-}
-
 /** Arithmetic, then brackets with numeric multipliers, then like terms. */
 export const LINEAR_RULES: readonly Rule[] = [
   ...ARITHMETIC_RULES,
@@ -159,5 +152,4 @@ export const LINEAR_RULES: readonly Rule[] = [
   distributeMinus,
   removeParentheses,
   combineLikeTerms,
-  removeZeroTerm,
 ];
