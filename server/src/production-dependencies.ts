@@ -1,6 +1,7 @@
 import { systemClock } from './clock';
 import type { Config } from './config';
 import type { Dependencies } from './context';
+import { createLessonProviders } from './lesson-providers';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './providers/mail/smtp-mailer';
 import { createStoreVerifiers } from './providers/store/create-store-verifiers';
@@ -15,5 +16,6 @@ export async function createProductionDependencies(config: Config): Promise<Depe
     rateLimits: RATE_LIMITS,
     mailer: createSmtpMailer(config),
     storeVerifiers: createStoreVerifiers(config),
+    ...(await createLessonProviders(config, logger)),
   };
 }

@@ -1,9 +1,8 @@
 import type { Server } from './app';
 import { ConfigError } from './config';
 
-/** Starts the job runner and the HTTP server, and closes both gracefully on SIGINT or SIGTERM. */
-export async function startServer({ app, context }: Server): Promise<void> {
-  await context.jobRunner.start();
+/** Serves HTTP. On SIGINT or SIGTERM, finishes the running requests and jobs, then exits. */
+export async function listenUntilSignal({ app, context }: Server): Promise<void> {
   await app.listen({ host: context.config.HOST, port: context.config.PORT });
 
   let isClosing = false;
