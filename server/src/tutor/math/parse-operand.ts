@@ -1,5 +1,13 @@
 import Fraction from 'fraction.js';
-import { createCall, createConstant, createRoot, createVariable } from './builders';
+import {
+  createCall,
+  createConstant,
+  createPower,
+  createProduct,
+  createRational,
+  createRoot,
+  createVariable,
+} from './builders';
 import type { Expression } from './expression';
 import { MathError } from './math-error';
 import { parseDerivative, parseFunction, parseIntegral } from './parse-functions';
@@ -18,7 +26,7 @@ export function startsOperand(stream: TokenStream): boolean {
 }
 
 function isIntegerToken(token: Token | undefined): token is Token {
-  return token?.type === 'number' && !token.text.includes('.');
+  return token?.type === 'number' && /^\d+$/.test(token.text);
 }
 
 function parseMixedNumber(stream: TokenStream, whole: Token): Expression | null {
@@ -40,7 +48,13 @@ function parseMixedNumber(stream: TokenStream, whole: Token): Expression | null 
   };
 }
 
-function createNumber({ text }: Token): Expression {
+/** Reads a number token. Calculator notation such as "3e-4" becomes 3 × 10^-4. */
+function createNumber(text: string): Expression {
+  const [mantissa = '', exponent] = text.split(/e/i);
+  if (exponent) {
+    const power = createPower(createRational(10), createRational(BigInt(exponent)));
+    return createProduct([createNumber(mantissa), power], 'cross');
+  }
   const [whole = '', decimals = ''] = text.split('.');
   const value = new Fraction(BigInt(whole + decimals), 10n ** BigInt(decimals.length));
   return decimals.endsWith('0')
@@ -103,7 +117,9 @@ export function parseOperand(stream: TokenStream, { allowsMixedNumber = true } =
   const token = stream.readToken();
   switch (token.type) {
     case 'number':
-      return (allowsMixedNumber ? parseMixedNumber(stream, token) : null) ?? createNumber(token);
+      return (
+        (allowsMixedNumber ? parseMixedNumber(stream, token) : null) ?? createNumber(token.text)
+      );
     case 'letter':
       return parseLetter(stream, token);
     case 'name':

@@ -13,7 +13,7 @@ const MAX_DIGIT_COUNT = 700;
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?<space>\s+)`,
-    String.raw`(?<number>\d+(?:\.\d+)?|\.\d+)`,
+    String.raw`(?<number>(?:\d+(?:\.\d+)?|\.\d+)(?:[eE][-+]?\d+(?![\w.]))?)`,
     String.raw`(?:\(d/d(?<bracketedDerivative>[a-zθ])\)|d/d(?<derivative>[a-zθ]))`,
     String.raw`(?<disjunction>(?<= )(?:or|o|या)(?= [^=+*/^<>≤≥])|或者?)`,
     String.raw`(?<conjunction>(?<= )(?:and|और)(?= )|(?<=[\w)] )y(?= [\w(])|且)`,
