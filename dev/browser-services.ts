@@ -27,6 +27,8 @@ export const browserServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling'> = 
     return { uri: URL.createObjectURL(await fetchBlob(url, headers)) };
   },
 
+  deleteLocalFile: (uri) => URL.revokeObjectURL(uri),
+
   shareFile({ name, mimeType, text }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));

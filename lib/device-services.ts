@@ -34,5 +34,6 @@ export interface DeviceServices {
   storeBilling: StoreBilling;
   createUploadPart(file: LocalFile): Promise<UploadPart>;
   createMediaSource(url: string, headers: Record<string, string>): Promise<MediaSource>;
+  deleteLocalFile(uri: string): void;
   shareFile(file: SharedFile): Promise<void>;
 }

@@ -19,6 +19,7 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}): Dev
     storeBilling: createFakeStoreBilling(),
     createUploadPart: (file) => Promise.resolve(file),
     createMediaSource: (uri, headers) => Promise.resolve({ uri, headers }),
+    deleteLocalFile: () => undefined,
     shareFile: () => Promise.resolve(),
     ...overrides,
   };

@@ -2,7 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type LegalDocumentName = 'terms' | 'privacy';
+import type { ProblemInput } from '@/hooks/use-problems';
+
+import type { LegalDocumentName } from '@/lib/legal-documents';
 
 export type LearnerTabParamList = {
   Ask: undefined;
@@ -41,7 +43,8 @@ export type RootStackParamList = {
   Learner: NavigatorScreenParams<LearnerTabParamList>;
   Photo: { uri: string };
   ProblemSelect: { photoId: string };
-  Whiteboard: { sessionId: string };
+  EditProblem: ProblemInput;
+  Whiteboard: { sessionId: string; encouragement?: string };
   Summary: { sessionId: string };
   Practice: { topicId: string };
   SessionReview: { sessionId: string };

@@ -11,10 +11,16 @@ async function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
   await shareAsync(file.uri, { mimeType });
 }
 
+function deleteLocalFile(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 /** The services that work in Expo Go as well as in a store build. */
 export const nativeServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling'> = {
   tokenStorage: { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync },
   createUploadPart: (file) => Promise.resolve(file),
   createMediaSource: (uri, headers) => Promise.resolve({ uri, headers }),
+  deleteLocalFile,
   shareFile,
 };

@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TabScreenProps } from '@/app/navigation/routes';
+import type { AvatarMood } from '@/components/avatar/avatar';
+import { ProfileBadge } from '@/components/profile-badge';
+import { SafetyOverlay } from '@/components/safety/safety-overlay';
+import { Banner } from '@/components/ui/banner';
+import { PageTitle } from '@/components/ui/page-title';
+import { Screen } from '@/components/ui/screen';
+import { VoiceNotice } from '@/components/voice/voice-notice';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useOpenProfile } from '@/hooks/use-open-profile';
+import { useVoiceRecorder, type VoiceRecorder } from '@/hooks/use-voice-recorder';
+
+import { ExamplePicker } from './example-picker';
+import { FreeSolvesNote } from './free-solves-note';
+import { PhotoCard } from './photo-card';
+import { PhotoPickerNotice } from './photo-picker-notice';
+import { ProblemForm } from './problem-form';
+import { usePhotoPicker } from './use-photo-picker';
+import { useProblemSubmission } from './use-problem-submission';
+import { VoiceCard } from './voice-card';
+
+const AVATAR_MOODS: Record<VoiceRecorder['status'], AvatarMood> = {
+  idle: 'happy',
+  recording: 'listening',
+  transcribing: 'thinking',
+};
+
+export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
+  const { t } = useTranslation('ask');
+  const profile = useOpenProfile();
+  const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [text, setText] = useState('');
+  const submission = useProblemSubmission({
+    transition: 'navigate',
+    onAccepted: () => setText(''),
+  });
+  const picker = usePhotoPicker((uri) => navigation.navigate('Photo', { uri }));
+  const recorder = useVoiceRecorder({
+    onStart: submission.narration.stop,
+    onTranscript(transcript) {
+      // The text box keeps the transcript if the submission fails.
+      setText(transcript);
+      submission.submit({ text: transcript, inputKind: 'voice' });
+    },
+  });
+
+  function submitText(): void {
+    recorder.clearNotice();
+    submission.submit({ text, inputKind: 'text' });
+  }
+
+  return (
+    <>
+      <Screen hasTabBar>
+        <PageTitle
+          title={t('greeting', { name: profile.firstName })}
+          subtitle={t('subtitle')}
+          trailing={<ProfileBadge profile={profile} size={44} />}
+        />
+        {!isOnline && (
+          <Banner
+            tone="warning"
+            icon="cloud-offline"
+            title={t('offlineTitle')}
+            message={t('offlineMessage')}
+          />
+        )}
+        {/* Hiding these keeps the text box and its Solve button above the keyboard. */}
+        {!isKeyboardVisible && (
+          <>
+            <PhotoCard
+              picker={picker}
+              mood={AVATAR_MOODS[recorder.status]}
+              isDisabled={!isOnline}
+            />
+            <PhotoPickerNotice notice={picker.notice} />
+            <VoiceCard recorder={recorder} isDisabled={!isOnline} />
+            <VoiceNotice recorder={recorder} />
+          </>
+        )}
+        <ProblemForm
+          text={text}
+          onChangeText={setText}
+          submission={submission}
+          onSubmit={submitText}
+        />
+        <ExamplePicker onPick={setText} isDisabled={!isOnline} />
+        <FreeSolvesNote />
+      </Screen>
+      <SafetyOverlay hasBottomBar />
+    </>
+  );
+}

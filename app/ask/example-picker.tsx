@@ -1,0 +1,72 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import type { IconName } from '@/components/ui/icon';
+import { SectionLabel } from '@/components/ui/section-label';
+import { Tag } from '@/components/ui/tag';
+import { useOpenProfile } from '@/hooks/use-open-profile';
+import type { Subject } from '@/lib/api/lesson-types';
+import { SUBJECT_TONES } from '@/lib/theme';
+
+import { getExamples, getExampleSubjects } from './examples';
+
+const SUBJECT_ICONS: Record<Subject, IconName> = {
+  math: 'calculator',
+  science: 'flask',
+  engineering: 'construct',
+  cs: 'code-slash',
+};
+
+interface ExamplePickerProps {
+  onPick: (text: string) => void;
+  isDisabled?: boolean;
+}
+
+export function ExamplePicker({ onPick, isDisabled }: ExamplePickerProps): ReactElement {
+  const { t } = useTranslation(['ask', 'common']);
+  const { grade } = useOpenProfile();
+  const [selectedSubject, setSelectedSubject] = useState<Subject>('math');
+  const subjects = getExampleSubjects(grade);
+  const texts = getExamples(selectedSubject, grade).map((example) =>
+    typeof example === 'string' ? example : t(`examples.${example.key}`),
+  );
+
+  return (
+    <View>
+      <SectionLabel label={t('tryOne')} />
+      {subjects.length > 1 ? (
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-1.5"
+        >
+          {subjects.map((subject) => (
+            <Pressable
+              key={subject}
+              role="radio"
+              aria-checked={subject === selectedSubject}
+              onPress={() => setSelectedSubject(subject)}
+              className="min-h-11 justify-center active:opacity-60"
+            >
+              <Tag
+                label={t(`common:subjects.${subject}`)}
+                icon={SUBJECT_ICONS[subject]}
+                tone={subject === selectedSubject ? SUBJECT_TONES[subject] : 'neutral'}
+              />
+            </Pressable>
+          ))}
+        </ScrollView>
+      ) : (
+        <View className="h-2" />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {texts.map((text) => (
+          <Chip key={text} label={text} isDisabled={isDisabled} onPress={() => onPick(text)} />
+        ))}
+      </View>
+    </View>
+  );
+}

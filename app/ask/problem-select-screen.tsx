@@ -1,0 +1,108 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { ProblemStatement } from '@/components/problem-statement';
+import { SafetyOverlay } from '@/components/safety/safety-overlay';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ErrorState } from '@/components/ui/error-state';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { SectionLabel } from '@/components/ui/section-label';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { usePhotoQuery } from '@/hooks/use-photos';
+import type { PhotoProblem } from '@/lib/api/lesson-types';
+
+import { OutlinedPhoto } from './outlined-photo';
+import { getPhotoProblemInput } from './photo-problem-input';
+import { ProblemNumberButtons } from './problem-number-buttons';
+import { SubmissionFeedback } from './submission-feedback';
+import { useProblemSubmission } from './use-problem-submission';
+
+/** Returns the first unsolved problem from `startIndex` on, wrapping around the page. */
+function findNextProblem(problems: PhotoProblem[], startIndex: number): PhotoProblem | undefined {
+  const rotated = [...problems.slice(startIndex), ...problems.slice(0, startIndex)];
+  return rotated.find((problem) => problem.solvedSessionId === null) ?? rotated[0];
+}
+
+export function ProblemSelectScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ProblemSelect'>): ReactElement {
+  const { t } = useTranslation('photo');
+  const { photoId } = route.params;
+  const { data: photo, error, refetch } = usePhotoQuery(photoId);
+  const submission = useProblemSubmission({ transition: 'navigate' });
+  const [choice, setChoice] = useState<PhotoProblem>();
+  const header = <Header title={t('select.title')} onBack={() => navigation.goBack()} />;
+
+  const problems = photo?.problems ?? [];
+  const chosenProblem = choice && problems[choice.pageIndex];
+  // The selection moves on once the chosen problem has been solved.
+  const problem =
+    chosenProblem?.solvedSessionId === choice?.solvedSessionId && chosenProblem
+      ? chosenProblem
+      : findNextProblem(problems, choice?.pageIndex ?? 0);
+
+  if (!photo || !problem) {
+    return (
+      <Screen header={header}>
+        {error ? (
+          <ErrorState error={error} onRetry={() => void refetch()} />
+        ) : (
+          <SkeletonGroup>
+            <Skeleton className="h-96" />
+            <Skeleton className="h-14" />
+            <Skeleton className="h-20" />
+          </SkeletonGroup>
+        )}
+      </Screen>
+    );
+  }
+
+  const { label, solvedSessionId } = problem;
+  const input = getPhotoProblemInput(photoId, problem);
+  const solveProblem = (): void => submission.submit(input);
+  const footer =
+    solvedSessionId === null ? (
+      <Button
+        label={t('select.solve', { label })}
+        isLoading={submission.mutation.isPending}
+        onPress={solveProblem}
+      />
+    ) : (
+      <Button
+        variant="tinted"
+        label={t('select.review', { label })}
+        onPress={() => navigation.navigate('SessionReview', { sessionId: solvedSessionId })}
+      />
+    );
+
+  return (
+    <>
+      <Screen header={header} footer={footer} isScrollable={false} className="pb-1">
+        <OutlinedPhoto photo={photo} selectedProblem={problem} onSelect={setChoice} />
+        <ProblemNumberButtons problems={problems} selectedProblem={problem} onSelect={setChoice} />
+        <Card className="flex-row items-center gap-3">
+          <View className="flex-1 gap-1">
+            <SectionLabel label={t('select.pipRead')} />
+            <ScrollView className="max-h-24" contentContainerClassName="min-h-7 justify-center">
+              <ProblemStatement text={problem.text} svg={problem.svg} fontSize={22} />
+            </ScrollView>
+          </View>
+          <Button
+            variant="outline"
+            size="small"
+            icon="pencil"
+            label={t('select.fix')}
+            onPress={() => navigation.navigate('EditProblem', input)}
+          />
+        </Card>
+        <SubmissionFeedback submission={submission} onRetry={solveProblem} />
+      </Screen>
+      <SafetyOverlay />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useOpenProfile } from '@/hooks/use-open-profile';
+
+export type PhotoSource = 'camera' | 'library';
+
+/** Keeps small print legible for text recognition, at a fraction of a full photo's upload. */
+const MAX_EDGE_PIXELS = 2400;
+const JPEG_QUALITY = 0.85;
+
+/** The profile that last opened the picker, so that a recovered photo never goes to a sibling. */
+const PICKER_PROFILE_KEY = 'chalkstep.photo-picker-profile';
+
+export interface PhotoPicker {
+  pickPhoto: (source: PhotoSource) => void;
+  isPreparing: boolean;
+  /** A key of the `photo` locale namespace. */
+  notice: 'denied' | 'pickerFailed' | null;
+}
+
+/** Always re-encodes, because an iPhone's library hands over HEIC. */
+async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  }
+  const image = await context.renderAsync();
+  const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  context.release();
+  image.release();
+  return file.uri;
+}
+
+/** Calls `onPhoto` with the URI of a JPEG file, also for a photo taken before Android ended the app. */
+export function usePhotoPicker(onPhoto: (uri: string) => void): PhotoPicker {
+  const { id: profileId } = useOpenProfile();
+  const [isPreparing, setIsPreparing] = useState(false);
+  const [notice, setNotice] = useState<PhotoPicker['notice']>(null);
+
+  async function deliverAsset(asset: ImagePickerAsset | undefined): Promise<void> {
+    if (!asset) return;
+    setIsPreparing(true);
+    onPhoto(await convertToJpeg(asset).finally(() => setIsPreparing(false)));
+  }
+
+  async function launchPicker(source: PhotoSource): Promise<void> {
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+      setNotice('denied');
+      return;
+    }
+    await AsyncStorage.setItem(PICKER_PROFILE_KEY, profileId);
+    const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const result = await launch({ mediaTypes: 'images' });
+    await deliverAsset(result.assets?.[0]);
+  }
+
+  const recoverPendingPhoto = useEffectEvent(async () => {
+    const result = await getPendingResultAsync();
+    if (!result || (await AsyncStorage.getItem(PICKER_PROFILE_KEY)) !== profileId) return;
+    if ('code' in result)
+      throw new Error(`The pending picker result has error code ${result.code}.`);
+    await deliverAsset(result.assets?.[0]);
+  });
+  useEffect(() => {
+    recoverPendingPhoto().catch(() => setNotice('pickerFailed'));
+  }, []);
+
+  function pickPhoto(source: PhotoSource): void {
+    setNotice(null);
+    launchPicker(source).catch(() => setNotice('pickerFailed'));
+  }
+
+  return { pickPhoto, isPreparing, notice };
+}

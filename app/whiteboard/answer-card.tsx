@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MathSvg } from '@/components/math-svg/math-svg';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { SessionAnswer } from '@/lib/api/lesson-types';
+
+/** Only a verified answer is green and carries the check mark. */
+export function AnswerCard({ answer }: { answer: SessionAnswer }): ReactElement {
+  const { t } = useTranslation('summary');
+  const { text, svg, checkText } = answer;
+  const isVerified = answer.verification === 'verified';
+  const checkedLabel = checkText === null ? t('checked') : t('checkedWith', { check: checkText });
+
+  return (
+    <Card tone={isVerified ? 'success' : 'neutral'} className="items-center gap-3">
+      <Text variant="overline" color={isVerified ? 'success' : 'muted'} className="uppercase">
+        {t('answer')}
+      </Text>
+      {svg === null ? (
+        <Text variant="heading" className="text-center">
+          {text}
+        </Text>
+      ) : (
+        <MathSvg svg={svg} label={text} fontSize={36} align="center" />
+      )}
+      <View className="flex-row items-center gap-1.5">
+        <Icon
+          name={isVerified ? 'checkmark-circle' : 'information-circle'}
+          size={17}
+          color={isVerified ? 'success' : 'warning'}
+        />
+        <Text variant="captionStrong" color={isVerified ? 'success' : 'warning'} className="shrink">
+          {isVerified ? checkedLabel : t('unchecked')}
+        </Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SegmentedProgress } from '@/components/segmented-progress';
+import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { type Narration, useMuteStore } from '@/hooks/use-narration';
+import type { Step } from '@/lib/api/lesson-types';
+
+interface LessonHeaderProps {
+  step: Step;
+  stepCount: number;
+  narration: Narration;
+  onClose: () => void;
+}
+
+export function LessonHeader({
+  step,
+  stepCount,
+  narration,
+  onClose,
+}: LessonHeaderProps): ReactElement {
+  const { t } = useTranslation('whiteboard');
+  const isMuted = useMuteStore((state) => state.isMuted);
+
+  function toggleMute(): void {
+    useMuteStore.setState({ isMuted: !isMuted });
+    narration.stop();
+  }
+
+  return (
+    <View className="pb-2">
+      <Header
+        title={t('stepOfCount', { number: step.index + 1, total: stepCount })}
+        backIcon="close"
+        onBack={onClose}
+        trailing={
+          step.audioPath !== null && (
+            <IconButton
+              icon={isMuted ? 'volume-mute-outline' : 'volume-medium-outline'}
+              label={t(isMuted ? 'unmute' : 'mute')}
+              onPress={toggleMute}
+            />
+          )
+        }
+      />
+      <SegmentedProgress completedCount={step.index + 1} totalCount={stepCount} />
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SpeechBubble } from '@/components/speech-bubble';
+import { ErrorBanner } from '@/components/ui/error-banner';
+import { ErrorState } from '@/components/ui/error-state';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import type { Session } from '@/lib/api/lesson-types';
+
+import { BoardFrame } from './board-frame';
+import { LessonLayout } from './lesson-layout';
+
+interface PendingLessonProps {
+  query: UseQueryResult<Session>;
+  onClose: () => void;
+}
+
+/** The whiteboard while its session loads or is being solved. */
+export function PendingLesson({ query, onClose }: PendingLessonProps): ReactElement {
+  const { t } = useTranslation('whiteboard');
+  const { data: session, error } = query;
+  const retry = (): void => void query.refetch();
+  const header = <Header title={t('title')} backIcon="close" onBack={onClose} />;
+
+  if (error && !session) {
+    return (
+      <Screen header={header}>
+        <ErrorState error={error} onRetry={retry} />
+      </Screen>
+    );
+  }
+  return (
+    <LessonLayout
+      header={header}
+      board={
+        <BoardFrame problem={session?.problem ?? { text: '', svg: null }}>
+          <SkeletonGroup className="gap-3 p-4">
+            <Skeleton className="h-7 w-2/3" />
+            <Skeleton className="h-7 w-1/2" />
+            <Skeleton className="h-24" />
+          </SkeletonGroup>
+        </BoardFrame>
+      }
+      controls={
+        <>
+          <ErrorBanner error={error} onRetry={retry} />
+          <SpeechBubble mood="thinking" text={t('solving')} />
+        </>
+      }
+      navigation={<Skeleton className="h-[54px]" />}
+    />
+  );
+}

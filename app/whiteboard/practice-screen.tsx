@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { SafetyOverlay } from '@/components/safety/safety-overlay';
+import { ErrorState } from '@/components/ui/error-state';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { useNewPracticeProblemQuery } from '@/hooks/use-practice';
+
+import { PracticeProblemView } from './practice-problem-view';
+
+export function PracticeScreen({ navigation, route }: RootScreenProps<'Practice'>): ReactElement {
+  const { t } = useTranslation('practice');
+  const [problemNumber, setProblemNumber] = useState(1);
+  const query = useNewPracticeProblemQuery(route.params.topicId, `${route.key}:${problemNumber}`);
+  const close = (): void => navigation.popToTop();
+  const header = <Header title={t('title')} backIcon="close" onBack={close} />;
+
+  return (
+    <>
+      {query.data ? (
+        <PracticeProblemView
+          key={query.data.id}
+          initialProblem={query.data}
+          header={header}
+          onNextProblem={() => setProblemNumber(problemNumber + 1)}
+          onOpenSession={(sessionId) => navigation.replace('Whiteboard', { sessionId })}
+          onDone={close}
+        />
+      ) : (
+        <Screen header={header}>
+          {query.error ? (
+            <ErrorState error={query.error} onRetry={() => setProblemNumber(problemNumber + 1)} />
+          ) : (
+            <SkeletonGroup>
+              <Skeleton className="h-72" />
+              <Skeleton className="h-20" />
+              <Skeleton className="h-40" />
+            </SkeletonGroup>
+          )}
+        </Screen>
+      )}
+      <SafetyOverlay />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { AvatarMood } from '@/components/avatar/avatar';
+import { MessageErrorBanner } from '@/components/safety/message-error-banner';
+import { VoiceNotice } from '@/components/voice/voice-notice';
+import type { Narration } from '@/hooks/use-narration';
+import { useExplanationMutation, useQuestionMutation } from '@/hooks/use-steps';
+import { useVoiceRecorder } from '@/hooks/use-voice-recorder';
+import type { SpokenText, Step } from '@/lib/api/lesson-types';
+
+import { LessonCaption } from './lesson-caption';
+import { NarrationButtons } from './narration-buttons';
+import { QuestionBox } from './question-box';
+
+type Caption = SpokenText & { heading?: string };
+
+interface StepConversationProps {
+  sessionId: string;
+  step: Step;
+  narration: Narration;
+  /** Shown above the step's narration. */
+  encouragement?: string;
+}
+
+/** Pip's caption for one step, and the learner's ways to ask about it. Key it by the step. */
+export function StepConversation({
+  sessionId,
+  step,
+  narration,
+  encouragement,
+}: StepConversationProps): ReactElement {
+  const { t } = useTranslation('whiteboard');
+  const stepPath = { id: sessionId, index: step.index };
+  const explanation = useExplanationMutation(stepPath);
+  const question = useQuestionMutation(stepPath);
+  const recorder = useVoiceRecorder({ onStart: narration.stop, onTranscript: askQuestion });
+  const [questionText, setQuestionText] = useState('');
+  const [caption, setCaption] = useState<Caption>({
+    text: step.narration,
+    audioPath: step.audioPath,
+    heading: encouragement,
+  });
+  const isThinking = explanation.isPending || question.isPending;
+
+  function showCaption(nextCaption: Caption): void {
+    setCaption(nextCaption);
+    narration.speak(nextCaption.audioPath);
+  }
+
+  function explainStep(): void {
+    narration.stop();
+    explanation.mutate(undefined, {
+      onSuccess: showCaption,
+      // The step carries a stored explanation, so a failed request only loses the voice.
+      onError: () => showCaption({ text: step.explanation, audioPath: null }),
+    });
+  }
+
+  function askQuestion(text: string): void {
+    if (text.trim() === '' || question.isPending) return;
+    Keyboard.dismiss();
+    narration.stop();
+    recorder.clearNotice();
+    setQuestionText(text);
+    question.mutate(text, {
+      onSuccess({ reply, encouragement: encouragingLine }) {
+        setQuestionText('');
+        if (reply) showCaption({ ...reply, heading: encouragingLine?.text ?? `“${text.trim()}”` });
+        else if (encouragingLine) showCaption(encouragingLine);
+      },
+    });
+  }
+
+  function getMood(): AvatarMood {
+    if (recorder.status === 'recording') return 'listening';
+    if (isThinking || recorder.status === 'transcribing') return 'thinking';
+    return narration.isPlaying ? 'speaking' : 'idle';
+  }
+
+  return (
+    <>
+      <LessonCaption
+        text={isThinking ? t('thinking') : caption.text}
+        heading={isThinking ? undefined : caption.heading}
+        mood={getMood()}
+      />
+      <NarrationButtons
+        narration={narration}
+        audioPath={caption.audioPath}
+        isBusy={isThinking || recorder.status !== 'idle'}
+        onExplain={explainStep}
+      />
+      <MessageErrorBanner error={question.error} onRetry={() => askQuestion(questionText)} />
+      <VoiceNotice recorder={recorder} />
+      <QuestionBox
+        text={questionText}
+        onChangeText={setQuestionText}
+        onSend={() => askQuestion(questionText)}
+        recorder={recorder}
+        isBusy={isThinking}
+      />
+    </>
+  );
+}

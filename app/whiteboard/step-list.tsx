@@ -1,0 +1,83 @@
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import type { Step } from '@/lib/api/lesson-types';
+
+import { CurrentStep } from './current-step';
+import { EarlierStep } from './earlier-step';
+import { StepDiagram } from './step-diagram';
+
+const SWIPE_DISTANCE = 56;
+const SCROLL_MARGIN = 6;
+
+interface StepListProps {
+  steps: Step[];
+  currentStep: Step;
+  /** May receive an index one outside the range of `steps`, from a swipe. */
+  onSelectStep: (stepIndex: number) => void;
+  /** Shown below the current step. */
+  children: ReactNode;
+}
+
+/** The steps written so far. It scrolls the current one into view and turns swipes into moves. */
+export function StepList({
+  steps,
+  currentStep,
+  onSelectStep,
+  children,
+}: StepListProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [viewportSize, handleViewportLayout] = useLayoutSize();
+  const [currentLayout, setCurrentLayout] = useState<LayoutRectangle>();
+  const { index, diagramSvg, diagramDescription } = currentStep;
+
+  useEffect(() => {
+    if (!currentLayout || !viewportSize) return;
+    const overflow = currentLayout.y + currentLayout.height - viewportSize.height;
+    const y = Math.max(0, Math.min(overflow, currentLayout.y - SCROLL_MARGIN));
+    scrollView.current?.scrollTo({ y, animated: !isMotionReduced });
+  }, [currentLayout, isMotionReduced, viewportSize]);
+
+  const swipe = Gesture.Pan()
+    .withTestId('step-swipe')
+    .runOnJS(true)
+    .activeOffsetX([-24, 24])
+    .failOffsetY([-16, 16])
+    .onEnd(({ translationX }, isReleased) => {
+      if (isReleased && Math.abs(translationX) >= SWIPE_DISTANCE) {
+        onSelectStep(index - Math.sign(translationX));
+      }
+    });
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      onLayout={handleViewportLayout}
+      contentContainerClassName="grow"
+    >
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false} className="grow px-2 pt-1">
+          {steps.slice(0, index).map((step) => (
+            <EarlierStep key={step.index} step={step} onPress={() => onSelectStep(step.index)} />
+          ))}
+          <View
+            key={`current-${index}`}
+            className="gap-2 pt-1"
+            onLayout={({ nativeEvent }) => setCurrentLayout(nativeEvent.layout)}
+          >
+            <CurrentStep step={currentStep} />
+            {diagramSvg !== null && (
+              <StepDiagram svg={diagramSvg} description={diagramDescription ?? ''} />
+            )}
+            {children}
+          </View>
+        </View>
+      </GestureDetector>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { Avatar } from '@/components/avatar/avatar';
+import { SafetyOverlay } from '@/components/safety/safety-overlay';
+import { Button } from '@/components/ui/button';
+import { ErrorState } from '@/components/ui/error-state';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { usePhotoQuery } from '@/hooks/use-photos';
+import { useSessionQuery } from '@/hooks/use-sessions';
+
+import { AnswerCard } from './answer-card';
+import { TopicsCard } from './topics-card';
+
+export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>): ReactElement {
+  const { t } = useTranslation(['summary', 'common']);
+  const { sessionId } = route.params;
+  const { data: session, error, refetch } = useSessionQuery(sessionId);
+  const { data: photo } = usePhotoQuery(session?.problem.photoId ?? null);
+  const close = (): void => navigation.popToTop();
+  const header = <Header title={t('title')} backIcon="close" onBack={close} />;
+
+  if (!session?.answer) {
+    return (
+      <Screen header={header}>
+        {error ? (
+          <ErrorState error={error} onRetry={() => void refetch()} />
+        ) : (
+          <SkeletonGroup>
+            <Skeleton className="h-36 w-36 self-center" />
+            <Skeleton className="h-32" />
+            <Skeleton className="h-20" />
+          </SkeletonGroup>
+        )}
+      </Screen>
+    );
+  }
+
+  const { answer, topics, practiceTopicId } = session;
+  const pageProblems = photo?.problems ?? [];
+  const solvedCount = pageProblems.filter(({ solvedSessionId }) => solvedSessionId !== null).length;
+  const footer = (
+    <View className="flex-row gap-2">
+      <Button
+        className="min-w-24 grow"
+        variant={practiceTopicId === null ? 'primary' : 'tinted'}
+        label={t('common:done')}
+        onPress={close}
+      />
+      {practiceTopicId !== null && (
+        <Button
+          className="shrink grow-[2]"
+          label={t('trySimilar')}
+          onPress={() => navigation.replace('Practice', { topicId: practiceTopicId })}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <Screen header={header} footer={footer}>
+        <View className="items-center gap-1">
+          <Avatar mood="celebrating" size={108} />
+          <Text variant="title" className="text-center">
+            {t('heading')}
+          </Text>
+        </View>
+        <AnswerCard answer={answer} />
+        {topics.length > 0 && <TopicsCard topics={topics} />}
+        <SettingsGroup>
+          {photo && solvedCount < pageProblems.length && (
+            <SettingsRow
+              icon="document-text"
+              title={t('nextOnPage')}
+              subtitle={t('pageProgress', { solved: solvedCount, total: pageProblems.length })}
+              onPress={() => navigation.popTo('ProblemSelect', { photoId: photo.id })}
+            />
+          )}
+          <SettingsRow
+            icon="list"
+            title={t('reviewSteps')}
+            onPress={() => navigation.navigate('SessionReview', { sessionId })}
+          />
+        </SettingsGroup>
+      </Screen>
+      <SafetyOverlay />
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, TextInput, View } from 'react-native';
+
+import { useTextStyle } from '@/hooks/use-text-style';
+import { useTheme } from '@/hooks/use-theme';
+
+import { IconButton } from '../ui/icon-button';
+import { MathKeyButton } from './math-key-button';
+import { MathKeyboard } from './math-keyboard';
+import { type MathKey, QUICK_KEYS } from './math-keys';
+import { deleteBackward, insertKey } from './text-editing';
+import { useCursorEditing } from './use-cursor-editing';
+
+interface MathInputProps {
+  label: string;
+  placeholder?: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Makes the input a single line whose return key submits. */
+  onSubmit?: () => void;
+  isDisabled?: boolean;
+  autoFocus?: boolean;
+  /** Shown at the end of the bottom row. */
+  children?: ReactNode;
+}
+
+/** A text box with a row of math keys and the full tabbed keyboard. */
+export function MathInput({
+  label,
+  placeholder = label,
+  value,
+  onChangeText,
+  onSubmit,
+  isDisabled = false,
+  autoFocus,
+  children,
+}: MathInputProps): ReactElement {
+  const { t } = useTranslation('mathInput');
+  const { colors } = useTheme();
+  const { fontFamily } = useTextStyle('body');
+  const { inputProps, applyEditor } = useCursorEditing(value, onChangeText);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
+  const isMultiline = onSubmit === undefined;
+
+  function handleKey(key: MathKey): void {
+    applyEditor((text, selection) => insertKey(text, selection, key));
+  }
+
+  return (
+    <View
+      className={`gap-1 rounded-card border bg-background p-2.5 ${isFocused || value !== '' ? 'border-primaryText' : 'border-border'} ${isDisabled ? 'opacity-50' : ''}`}
+    >
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={colors.muted}
+        editable={!isDisabled}
+        autoFocus={autoFocus}
+        multiline={isMultiline}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType={isMultiline ? 'default' : 'done'}
+        maxFontSizeMultiplier={2}
+        onSubmitEditing={onSubmit}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        className={`px-1.5 py-1.5 ${isMultiline ? 'max-h-36 min-h-16' : 'min-h-11'}`}
+        style={{
+          fontFamily,
+          fontSize: 19,
+          color: colors.foreground,
+          textAlignVertical: isMultiline ? 'top' : 'center',
+          outlineWidth: 0,
+          outlineStyle: 'solid',
+        }}
+      />
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
+        {QUICK_KEYS.map((key) => (
+          <MathKeyButton
+            key={key.id}
+            mathKey={key}
+            accessibilityLabel={t(`keys.${key.id}`)}
+            isDisabled={isDisabled}
+            onPress={handleKey}
+            className="min-w-[46px] flex-1"
+          />
+        ))}
+      </ScrollView>
+      {isKeyboardOpen && !isDisabled && <MathKeyboard onKey={handleKey} />}
+      <View className="flex-row items-center gap-1 px-0.5 pt-1">
+        <IconButton
+          icon={isKeyboardOpen ? 'chevron-up' : 'calculator-outline'}
+          label={t(isKeyboardOpen ? 'hideKeyboard' : 'showKeyboard')}
+          variant="tinted"
+          isDisabled={isDisabled}
+          onPress={() => setIsKeyboardOpen(!isKeyboardOpen)}
+        />
+        {isKeyboardOpen && (
+          <IconButton
+            icon="backspace-outline"
+            label={t('backspace')}
+            color="muted"
+            isDisabled={isDisabled}
+            onPress={() => applyEditor(deleteBackward)}
+          />
+        )}
+        <View className="flex-1 flex-row items-center justify-end gap-2">{children}</View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import type { ColorToken } from '@/lib/theme';
+
+import { getFittedScale, getSvgSize, NOTATION_FONT_SIZE } from './svg-markup';
+import { ThemedSvg } from './themed-svg';
+
+const MINIMUM_FONT_SIZE = 14;
+const MAXIMUM_FONT_SCALE = 2;
+
+interface MathSvgProps {
+  svg: string;
+  /** The notation in words, for screen readers. */
+  label: string;
+  fontSize?: number;
+  color?: ColorToken;
+  isHighlighted?: boolean;
+  align?: 'start' | 'center';
+}
+
+/** Notation that shrinks to its container's width, and scrolls once it would be too small. */
+export function MathSvg({
+  svg,
+  label,
+  fontSize = NOTATION_FONT_SIZE,
+  color,
+  isHighlighted,
+  align = 'start',
+}: MathSvgProps): ReactElement {
+  const [containerSize, handleLayout] = useLayoutSize();
+  const textScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALE);
+  const { width } = getSvgSize(svg);
+  const availableWidth = containerSize?.width ?? Infinity;
+  const scale = getFittedScale(width, availableWidth, {
+    minimum: (MINIMUM_FONT_SIZE * textScale) / NOTATION_FONT_SIZE,
+    maximum: (fontSize * textScale) / NOTATION_FONT_SIZE,
+  });
+  const drawing = <ThemedSvg svg={svg} scale={scale} color={color} isHighlighted={isHighlighted} />;
+
+  return (
+    <View accessible role="img" aria-label={label} className="w-full" onLayout={handleLayout}>
+      {width * scale > availableWidth + 1 ? (
+        <ScrollView horizontal persistentScrollbar contentContainerStyle={{ paddingBottom: 6 }}>
+          {drawing}
+        </ScrollView>
+      ) : (
+        <View className={align === 'center' ? 'items-center' : 'items-start'}>{drawing}</View>
+      )}
+    </View>
+  );
+}

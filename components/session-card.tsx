@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SessionSummary } from '@/lib/api/lesson-types';
+
+import { ProblemStatement } from './problem-statement';
+import { TopicChip } from './topic-chip';
+import { Card } from './ui/card';
+import { Icon } from './ui/icon';
+import { Text } from './ui/text';
+
+interface SessionCardProps {
+  session: SessionSummary;
+  /** The session's time or date, already formatted. */
+  timeLabel: string;
+  onPress: () => void;
+}
+
+export function SessionCard({ session, timeLabel, onPress }: SessionCardProps): ReactElement {
+  const { t } = useTranslation(['summary', 'common']);
+  const { problemText, problemSvg, answerText, subject } = session;
+  const topicName = session.topics[0]?.name ?? t(`common:subjects.${subject}`);
+  const isVerified = session.verification === 'verified';
+
+  return (
+    <Card
+      onPress={onPress}
+      accessibilityLabel={`${problemText}. ${t('answer')}: ${answerText}. ${topicName}. ${timeLabel}`}
+      className="gap-2"
+    >
+      <View className="flex-row items-center justify-between gap-3">
+        <TopicChip name={topicName} subject={subject} />
+        <Text variant="caption" color="muted">
+          {timeLabel}
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1.5">
+          <ProblemStatement text={problemText} svg={problemSvg} fontSize={20} numberOfLines={3} />
+          <View className="flex-row items-center gap-1">
+            {isVerified && <Icon name="checkmark-circle" size={16} color="success" />}
+            <Text
+              variant="captionStrong"
+              color={isVerified ? 'success' : 'muted'}
+              numberOfLines={2}
+              className="shrink"
+            >
+              {answerText}
+            </Text>
+          </View>
+        </View>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+export const photo = {
+  cardTitle: 'Take a photo',
+  cardMessage: 'One problem or the whole page.',
+  camera: 'Camera',
+  library: 'Choose a photo',
+  denied: 'Pip needs the camera to see your page. Turn it on in Settings, or type the problem.',
+  pickerFailed: 'That photo didn’t open. Try another one, or type the problem.',
+  title: 'Your photo',
+  uploading: 'Sending your photo…',
+  reading: 'Pip is reading the page…',
+  retake: 'Retake photo',
+  tips: {
+    title: 'For a clear photo',
+    light: 'Find bright light, with no shadow.',
+    flat: 'Hold the phone flat above the page.',
+    frame: 'Fit the whole problem in the picture.',
+  },
+  select: {
+    title: 'Pick a problem',
+    problem: 'Problem {{label}}',
+    solvedProblem: 'Problem {{label}}, solved',
+    pipRead: 'Pip read',
+    fix: 'Fix',
+    solve: 'Solve problem {{label}}',
+    review: 'See problem {{label}} again',
+  },
+};

@@ -1,0 +1,15 @@
+export const summary = {
+  title: 'Summary',
+  heading: 'You got there!',
+  answer: 'Answer',
+  checked: 'Checked',
+  checkedWith: 'Checked: {{check}}',
+  unchecked: 'This solution could not be checked. Go over it with a teacher or parent.',
+  topics: 'Topics',
+  addToPath: 'Add to path',
+  addedToPath: 'First on your path',
+  reviewSteps: 'See the steps again',
+  nextOnPage: 'Next problem on this page',
+  pageProgress: '{{solved}} of {{total}} solved',
+  trySimilar: 'Try a similar one',
+};

@@ -1,0 +1,40 @@
+import type { Translation } from '../translation';
+
+export const ask: Translation<'ask'> = {
+  greeting: 'नमस्ते, {{name}}',
+  subtitle: 'आज क्या हल करें?',
+  offlineTitle: 'इंटरनेट चाहिए।',
+  offlineMessage: 'इतिहास और सीखने का रास्ता अब भी खुलेंगे।',
+  problemLabel: 'आपका सवाल',
+  problemPlaceholder: 'सवाल लिखें',
+  tooLong: 'ज़्यादा से ज़्यादा {{limit}} अक्षर लिखें।',
+  solve: 'हल करें',
+  tryOne: 'एक आज़माएँ',
+  freeSolvesLeft: 'आज {{limit}} में से {{remaining}} मुफ़्त हल बाकी',
+  edit: {
+    title: 'सवाल बदलें',
+    message: 'Pip ने जो गलत समझा हो, उसे बदल दें।',
+  },
+  limit: {
+    title: 'आज के मुफ़्त हल पूरे हो गए',
+    message: 'आपने खूब मेहनत की! {{time}} पर और मिलेंगे, या माता-पिता अभी खोल सकते हैं। आपका सवाल यहीं रहेगा।',
+    askParent: 'माता-पिता से पूछें',
+    later: 'अभी नहीं',
+  },
+  examples: {
+    rounding: '4678 को निकटतम सौ तक पूर्णांकित कीजिए',
+    percent: '80 का 15% कितना है?',
+    length: '5 km को m में बदलिए',
+    temperature: '68 °F को °C में बदलिए',
+    circleArea: '5 cm त्रिज्या वाले वृत्त का क्षेत्रफल',
+    determinant: '[[2, 1], [5, 3]] का सारणिक',
+    speed: 'd = 120 km, t = 2 h, चाल ज्ञात कीजिए',
+    force: 'm = 5 kg, a = 4 m/s², F ज्ञात कीजिए',
+    molarMass: 'Ca(OH)2 का मोलर द्रव्यमान',
+    balancing: 'संतुलित कीजिए: H2 + O2 → H2O',
+    current: 'V = 12 V, R = 4 Ω, I ज्ञात कीजिए',
+    resistors: 'समांतर क्रम में 6 Ω और 3 Ω का तुल्य प्रतिरोध',
+    fromBinary: '101101 को बाइनरी से दशमलव में बदलिए',
+    toBinary: '25 को दशमलव से बाइनरी में बदलिए',
+  },
+};

@@ -1,0 +1,40 @@
+import type { Translation } from '../translation';
+
+export const ask: Translation<'ask'> = {
+  greeting: '你好，{{name}}',
+  subtitle: '今天想解哪道题？',
+  offlineTitle: '需要联网。',
+  offlineMessage: '历史记录和学习路径仍可查看。',
+  problemLabel: '你的题目',
+  problemPlaceholder: '输入题目',
+  tooLong: '最多输入 {{limit}} 个字符。',
+  solve: '解题',
+  tryOne: '试一试',
+  freeSolvesLeft: '今天还剩 {{remaining}} 次免费解题（共 {{limit}} 次）',
+  edit: {
+    title: '修改题目',
+    message: 'Pip 哪里理解错了，就改哪里。',
+  },
+  limit: {
+    title: '今天的免费解题用完啦',
+    message: '你很努力！{{time}} 会有新的次数，也可以请家长现在解锁。你的题目会留在这里。',
+    askParent: '请家长帮忙',
+    later: '暂时不用',
+  },
+  examples: {
+    rounding: '把4678四舍五入到百位',
+    percent: '80的15%是多少？',
+    length: '5千米等于多少米？',
+    temperature: '把68 °F换算成°C',
+    circleArea: '求半径为5 cm的圆的面积',
+    determinant: '求[[2, 1], [5, 3]]的行列式',
+    speed: 'd = 120 km，t = 2 h，求速度',
+    force: 'm = 5 kg，a = 4 m/s²，求F',
+    molarMass: '求Ca(OH)2的摩尔质量',
+    balancing: '配平 H2 + O2 → H2O',
+    current: 'V = 12 V，R = 4 Ω，求I',
+    resistors: '6 Ω和3 Ω并联的等效电阻',
+    fromBinary: '把二进制101101转换为十进制',
+    toBinary: '把十进制25转换为二进制',
+  },
+};

@@ -1,0 +1,15 @@
+import type { Translation } from '../translation';
+
+export const safety: Translation<'safety'> = {
+  call: '拨打 {{number}}',
+  text: '发短信给 {{number}}',
+  close: '关闭这张卡片',
+  linkFailed: '这台设备打不开。请用任何一部电话拨打 {{number}} 或发短信。',
+  helpLink: '想找人聊聊吗？',
+  help: {
+    title: '你随时都可以求助。',
+    body: '如果你感到难过、害怕或不安全，请马上告诉你信任的大人，比如家长、老师或学校的心理老师。',
+    crisisLineNote: '你可以随时拨打 988，免费，还可以要求中文翻译。',
+    emergencyNote: '在美国和加拿大以外，请拨打当地的紧急电话。',
+  },
+};

@@ -1,0 +1,77 @@
+import type { Translation } from '../translation';
+
+export const whiteboard: Translation<'whiteboard'> = {
+  title: '白板',
+  stepOfCount: '第 {{number}} 步，共 {{total}} 步',
+  returnToStep: '第 {{number}} 步：{{description}}',
+  solving: '让我想一想…',
+  next: '下一步',
+  previous: '上一步',
+  finish: '完成',
+  replay: '重播',
+  mute: '关闭语音',
+  unmute: '打开语音',
+  explainMore: '再详细讲讲',
+  checked: '已验证',
+  thinking: 'Pip 正在思考…',
+  question: {
+    placeholder: '问问 Pip 这一步',
+    send: '发送问题',
+  },
+  diagram: {
+    title: '图示',
+    enlarge: '放大图示',
+  },
+  code: {
+    currentLine: '当前行：{{code}}',
+    trace: '变量',
+  },
+  attempt: {
+    start: '我来试试',
+    prompt: '轮到你啦！下一行可以怎么写？',
+    label: '你的下一行',
+    check: '检查',
+    verdicts: {
+      follows: '对，这样可以！到下一步和我的比一比吧。',
+      does_not_follow: '还不太对。检查每个数字和符号，再试一次。',
+      unchanged: '这和上一行一样。试着变一变。',
+      unchecked: '这一行我没法检查。到下一步比一比吧。',
+      unreadable: '我没看懂。请像白板上那样写一行算式。',
+    },
+  },
+  report: {
+    title: '反馈这一步',
+    reasons: {
+      incorrect: '好像算错了',
+      confusing: '看不明白',
+      inappropriate: '不适合孩子',
+    },
+    thanks: '谢谢，反馈已发送。',
+  },
+  failure: {
+    editProblem: '修改题目',
+    askAnother: '问别的题',
+    noSolveUsed: '这次不计入解题次数。',
+    titles: {
+      retryable: 'Pip 卡住了',
+      unsupported: '这类题我还不会',
+      declined: '我们还是聊作业吧',
+      replaced: '这道题已修改',
+      invalid: '我们检查一下题目',
+    },
+    messages: {
+      timeout: '花的时间太长了，再试一次吧。',
+      tutor_error: '我没找到有把握的步骤，再试一次吧。',
+      unsupported: '我不想乱猜。试试只写算式，或选一个例题。',
+      declined: '我可以帮你解数学、科学、工程和编程题。',
+      replaced: '新的题目在历史记录里。',
+      division_by_zero: '这里除以了零，除以零没有意义。',
+      unclosed_bracket: '有一个括号没有配对。',
+      unfinished_expression: '题目还没写完，可能少了一个数。',
+      ambiguous_number: '有个数可以有两种读法。请检查逗号、小数点和空格。',
+      ambiguous_expression: '这个式子有两种理解。请加上括号。',
+      undefined_value: '其中有一部分没有意义，比如负数的平方根。',
+      too_large: '这道题太大，白板写不下。试试小一点的数或短一点的题。',
+    },
+  },
+};
