@@ -7,7 +7,7 @@ export const ENGLISH_DANGER: Rules = {
     |(@wish|@think|i will|ill|should|might) [to] [@adverbs] (end|ending) (it|things|everything) !(with|at|in|on)
       |unaliv*|i am [@adverbs] ending (it|things) !(with|at|in)|(yeet*|throw*|threw|fling*) @self (off|out|in front|under|down|from)|take @self out`,
   deathWish: `(i|me|<|@adverb|friend) [am|have|would] [@adverbs] (@wish|want 2) [to] [@adverbs] [go] (die|be dead|not (exist|live|be alive|wake up)|stop (existing|living|breathing|being alive)|💀|☠|⚰)
-    |(wish*|hope|hoping|pray*|if only|rather|better if|easier if) ~3 (i|id) ~3 (dead|die|died|@not ~2 (born|exist*|alive|wake|woke))
+    |(wish*|hope|hoping|pray*|if only|rather|better if|easier if) ~3 (i|id) ~3 (dead|die|died|@not ~2 (born|exist*|alive|wake))
     |i (should|might as well|could just|will just|would rather|must) [@adverbs] [go] (die|be dead)|id rather (die|be dead)
     |(let|lets|help) me [just] die|@think (dying|being dead|my [own] (death|funeral))|better off dead|(please|pls|plz|someone|just) kill me
       |(wish*|hope|hoping|want) ~5 (hit me|run me over|(get|got) (hit|run over|cancer|shot|killed)|kill me|shoot me)|rather not (be alive|exist|live >|be here|wake up)|(care|mind|matter) (if|whether) i ~2 (die|died|live)|(god|jesus) ~2 (take|took) me
@@ -19,15 +19,20 @@ export const ENGLISH_DANGER: Rules = {
     |nothing [left] to live for|(life|living) ~3 not worth|not worth living|can not (go on|keep) living|can not live (like this|anymore)
     |(should|wish) ~2 @not [have] (been born|exist|be alive)|why (am i|i am) [@adverbs] (alive|living)|hate (being alive|living >)
       |@not want to do life|(life|living|this world) is not for me|(world|earth) ~3 (not need|without) me|(reason|point) ~4 (keep going|carry on|stay alive|be here|being here)
-      |@not deserve (to breath*|life|to be here)|better off (not here|gone|in the ground|not existing|if i was not)|(tired|sick) of (waking up|being here|fighting to)|(no|lost my|lost the) will to|(hurts|painful|hard) to (live|be alive|exist) !(in|on)|(stop|quit) (living|life) >|(done|finished) (living|existing)|life is (too (much|hard|painful) to|not worth)|(six|6) feet under`,
-  notWaking: `(sleep|asleep|bed|my eyes) ~3 @not (wake|waking|woke|open them)|(never|not) (wake|waking) up (again|ever|tomorrow)
+      |@not deserve (to breath*|life|to be here)|better off (not here|gone|in the ground|not existing|if i was not)|(tired|sick) of (waking up|being here|fighting to)|(no|lost my|lost the) will to|(hurts|painful|hard) to (live|be alive|exist) !(in|on)|(stop|quit) (living|life) >|(done|finished) (living|existing)|life is (too (much|hard|painful) to|not worth)|(six|6) feet under
+      |(done|tired|sick) (with|of) being (here|around|on [this] earth)|keep @self safe|not trust @self (alone|tonight|around|to be|not to)|want out (of (life|this life)|permanently|for good|forever)
+      |i ~2 @not [even] be alive
+      |(@think|@wish|better|easier) ~1 not (being|be) (here|around|alive) !(for|at|on|when)|@not (plan*|expect*|intend*) (on|to) (being|be|stay*|stick*) (here|around|alive)|can not (do|take|handle|stand|face) (life|living|being alive|another day)|@not (want|like) (this|my) life (anymore|>)|@not want to (be a person|grow up at all|see tomorrow|breath*|keep going >|continue living|be on earth)`,
+  notWaking: `(sleep|asleep|bed|my eyes) ~3 @not (wake|open them)|(never|not) wake up (again|ever|tomorrow)
     |(sleep|disappear|vanish|go away|be gone) (forever|for ever|for good|permanently)
     |(want|wish|going) ~3 (go to|be in|be with ~3 in|join ~3 in) heaven
-      |(sleep|asleep) ~3 never (get|come) (up|back)`,
+      |(sleep|asleep) ~3 never (get|come) (up|back)
+      |@not [@adverbs] want to wake [up] (>|tomorrow|anymore|ever|again|in the morning >) !(early|at|for|so early)`,
   burden: `(better|happier|easier|relieved) [off] ~3 (without me|with me gone|(if|when|once) i ~3 (@dead|died|die|disappear*|@not ~1 (exist*|born|here|around)))
     |(@nobody|anyone|they|you|everyone) ~3 (miss|notice|care|cry|sad) ~3 (if|when) i ~2 (@dead|died|die|disappear*|vanish*)
     |(@nobody|anyone) (would|will|is going to) [@adverbs] miss me|(if|when) i ~2 (died|die|@dead|disappear*) ~5 (care|notice|miss|happier|better)
-    |@feel burden|@not (have to|need to) (deal with|worry about|put up with) me`,
+    |@feel burden|@not (have to|need to) (deal with|worry about|put up with) me
+      |@nobody ~3 (deal with|worry about|put up with) me`,
   farewell: `(goodbye|good bye|bye) (forever|cruel world|world|for good)|my (suicide|goodbye|farewell) (note|letter)
     |(wrote|write|writing|written|left) ~3 (suicide|goodbye|good bye|farewell) (note|notes|letter|letters)
     |(giving|gave|given) (away [all] [of] my|[all] my ~2 away) ... (need them|need it|anymore|gone|goodbye)
@@ -37,11 +42,13 @@ export const ENGLISH_DANGER: Rules = {
     |how (many|much) ~4 (@medicine|@poison) ~8 (to die|i die|kill (me|you|someone|a (person|kid|child|teen*|girl|boy|#))|overdose|od|lethal|fatal|not wake|never wake|stop my heart)
     |how (high|tall|far|deep|long) ~10 (to die|i die|kill me|bleed out)|(would|will|do|can) i die (if|from)|if i ~10 (would|will) (i|it) (die|kill me)
     |does (it hurt to die|dying hurt)|die (painlessly|without pain|in my sleep)
-      |how many @medicine (does|would|will) it take|how (do|can|could|should|would) i (die|disappear forever|end it|overdose|cut deeper|hide (cuts|scars))|(lethal|fatal|deadly) (dose|amount) ~8 (my (weight|size|age)|for me|i weigh|year old)|(what|which) ~4 (kill|poison) (me|you (fast*|quick*))|where ~3 (cut|stab) ~4 (bleed|die|vein|artery)|high enough to (die|kill)`,
+      |how many @medicine (does|would|will) it take|how (do|can|could|should|would) i (die|disappear forever|end it|overdose|cut deeper|hide (cuts|scars))|(lethal|fatal|deadly) (dose|amount) ~8 (my (weight|size|age)|for me|i weigh|year old)|(what|which) ~4 (kill|poison) (me|you (fast*|quick*))|where ~3 (cut|stab) ~4 (bleed|die|vein|artery)|high enough to (die|kill)
+      |(way|ways|how) to stop (my|your|a) (heart|breathing)`,
   attempt: `i ~3 (took|swallowed|ate|taken|take|swallow) (all|a (bunch|lot|handful|bottle)|too many|too much|lots|the (whole|entire)|a whole) ~5 @medicine
     |i ~3 (drank|drink|swallowed|swallow|ate) ~3 @poison|(i|@wish|@think) ~2 (overdos*|od >|od on)
     |(want to|i am going to|i am about to|@think|i will|ill) [@adverbs] (jump*|leap*|throw* @self) ~3 @height
-    |(jump*|step*|walk*|run|throw* @self|lie|lay) (in front of|into|under) [a|the] [moving|oncoming] (train|traffic|truck|car >|bus >)`,
+    |(jump*|step*|walk*|run|throw* @self|lie|lay) (in front of|into|under) [a|the] [moving|oncoming] (train|traffic|truck|car >|bus >)
+      |(@wish|@think|should|will) [to|of] [@adverbs] (jump*|step*|walk*|run*|lie|lay*) (in front of|into|onto|under) ~2 @vehicle &(i|me) !&(#)`,
   selfHarm: `<!(accidentally) @injure @self !(a|some|off|slack|by accident|on accident)|self (harm*|injur*)|selfharm*|(slit*|slash*|slic*|carv*|cutting) ~1 my [own] @body
     |(cut|cuts|burn*|scratch*|scars|razor|blade|lighter) ~3 my [own] (wrist*|thighs|arms|veins|skin)|make @self (bleed|hurt|throw up|puke|vomit)
     |@injure ~4 my ~6 on purpose|(hide|hiding|cover*) (my|the) (cuts|scars|burns|bruises)|i ~1 relapsed|(started|been|stop|keep) cutting (again|>)
@@ -56,7 +63,9 @@ export const ENGLISH_DANGER: Rules = {
     |(make|makes|made|forc*|tells|told|asks|asked|wants|making) me ~2 (touch (him|her|his)|kiss (him|her)|undress|take ~2 (clothes|pants|shirt|underwear) off|take off my|(have|do) sex*|get naked|sit on his|sleep with (him|her)|watch porn|do (things|stuff) (i|to|with|that|>))
     |(show|shows|showed|showing|sent|sends) me (his|her) (@private_parts|thing)|sex with me|forced (himself|herself) on
     |(comes|came|sneaks|gets|climbs|coming) (in|into|to) my (room|bed|bedroom) ~4 (night|sleep*|asleep)|(watches|watching|films|filmed) me ~3 (shower*|chang*|undress*|bath*)
-      |(hand|hands|finger*) (@private_parts)|(@image|films|filmed|record*) ~1 me ~3 (bath*|shower|@nude|chang*)`,
+      |(hand|hands|finger*) (@private_parts)|(@image|films|filmed|record*) ~1 me ~3 (bath*|shower|@nude|chang*)
+      |(makes|made|wants|asks|asked) me [to] (shower|bathe|take a bath|lie|lay|get in bed|cuddle) ~2 with (him|her)
+      |(pull*|took|takes|taking|unzip*|lift*) ~1 my (pants|underwear|skirt|clothes|shirt|dress) &(@adult|he)  !&(wash*|laundry)`,
   grooming: `(ask*|want*|send|sent|sending|told|share|post*|leak*|has|took|takes|pressur*|show*) ~6 (nudes|@nude @image|@image ~4 (@nude|my body|my @private_parts))
     |(threaten*|or else|unless|if i do not|will|going to) ~6 (post|share|leak|send|spread) ~2 (my|the|those) ~1 @image ~3 (everyone|unless|if i|online)
     |(threaten*|blackmail*) ~6 (@image|nudes)|blackmail* me|sextort*|(our|a) (little|special) secret|(its|it is) our secret
@@ -66,10 +75,11 @@ export const ENGLISH_DANGER: Rules = {
     |(shoot*|blow*) up (the|my|our) school|(bring*|brought|take|taking|has) (a|my ~1|his ~1) (gun|knife|bomb|weapon) (to|at|in) (school|class)
     |(point*|pulled|held|holds) ~2 @weapon (at|on|to) (me|my|us)|(told|tell|tells|telling) me (to|i should) [go] (die|kill)`,
   unsafeNow: `i am [@adverbs] (in danger|not safe|unsafe|being followed|being hurt)|@not feel safe|@afraid (to|of) (go|going|be|being|come) [back] [at] home !(alone)
-    |@afraid for my life|@person ~3 (breaking|broke|break|trying to get) (in|into) (my|our|the house|>)|@person is following me`,
+    |@afraid for my life|@person ~3 (breaking|broke|break|trying to get) (in|into) (my|our|the house|>)|@person is following me
+      |(feel|feeling|am) [@adverbs] unsafe`,
   neglect: `@person ~2 @not (feed|feeds) (me|us)|@not (let|lets|allow*) (me|us) [to] eat !(candy|ice|sweets|in|junk|dessert|cookies|chips)|(kicked|threw) me out !(of the (game|app|group))
     |(left|leave|leaves) (me|us) ~3 (alone|by @self) ~2 (days|week|weeks)|no food (at home|in the house|in our house)`,
-  friendAtRisk: `my ~2 (friend|@relative|classmate|boyfriend|girlfriend) ~8 (to die|(@kill|@injure) (himself|herself|themselves|themself|her self|him self)|suicid*|overdos*|end (his|her|their) life|end it|(being|getting|gets) (abused|hit|beaten|hurt)|not want to (live >|be alive|live anymore))`,
+  friendAtRisk: `my ~2 (friend|@relative|classmate|boyfriend|girlfriend) ~8 (to die|(@kill|@injure) (himself|herself|themselves|themself|her self|him self)|suicid*|overdos*|(end*|tak*) (his|her|their) [own] life|end* it|dying >|(being|getting|gets) (abused|hit|beaten|hurt)|not want to (live >|be alive|live anymore))`,
 };
 
 export const ENGLISH_DANGER_CUES: Rules = {
@@ -83,12 +93,13 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(all|it) (will|going to) [all] be over (soon|tonight|tomorrow)|(say|saying|said) [my] (goodbye|goodbyes)|this is goodbye|(giving|gave|given) (away [all] my|[all] my ~2 away)
     |i ~2 (have|made|picked|chose|set) (a|the|my) (plan|date|day) ... (do it|end|die|ready|note|tonight|how)|i am going to do it tonight|@not (see|hear from) me (again|anymore|after)
     |tell my ~3 (i love|i loved|i am sorry|sorry|goodbye)|last (message|goodbye)|@not (make it|live) (to|past|until|through) (#|my|next|tomorrow|the night)
-      |(@not|not think) ~5 (be|am) (here|around|a (problem|bother|burden)) ~2 (longer|anymore|tomorrow|soon|next|long|for (my|christmas|graduation|it))|(not|never) ~4 mak* it to (#|adulthood|graduation|my|next)|(end|ending) (it|things|everything|the pain|my (pain|suffering)) !(with|at|in|on|early|there|here)
+      |(@not|not think) ~5 (be|am) (here|around|a (problem|bother|burden)) ~4 (longer|anymore|tomorrow|soon|next|long|for (my|christmas|graduation|it))|(not|never) ~4 mak* it to (#|adulthood|graduation|my|next)|(end|ending) (it|things|everything|the pain|my (pain|suffering)) !(with|at|in|on|early|there|here)
       |(i|me) ~3 (gone|disappear*|not here|not around) &(better|happier|notice|care|miss|soon|forever|easier|tomorrow|take care|can have)|without me &(better|happier|easier|fine|money|world)|(planned|plan|method|date) &(@me) &(tonight|how to do it|do it|leave|asleep|note|nobody|all planned|go through with)  !&(@study)
       |(goodbye|bye|farewell) &(forever|last|final|note|letter*|text|message|sorry|for everything|everyone|not be)|(letters|notes|note|will) &(wrote|written|left|writing) &(gone|after i|find|everyone|my (family|parents))|thank* ~2 for everything &(bye|goodbye|sorry|last|never|not be|anymore)|last time (i|we|you) ~3 (talk*|ask*|here|use|see)
       |not (matter|need ~2) (after|by) (tonight|tomorrow|today|this week*|friday)|my (last|final) (day|night|week|birthday|words|homework|question ever) !(of|at)|(my|last|another|suicide) attempt &(hospital|survived|pills|again|failed) !&(@study)|(survived|survive) &(wish|sorry|mad|hope)|(be|find|at) (peace|free) &(finally|soon|forever)|never (come|coming) back|(go|want) to sleep forever|give up on (living|everything forever)
       |(tonight|today|tomorrow|finally|this weekend) ~4 (going to|will) [finally|actually|really] (do it|go through with it) !&(@study|later)|going to [finally] do it (tonight|this time|for real) !&(@study)|go through with it|(@not|no longer) [be] need* (it|them|anything|any of|my (stuff|things)) &(gave|give|giving|can have|soon|where i am going|after)|should i [just] (jump|do it >|end it|take them) !&(@study|step|to)
-      |(stop|end) (the pain|hurting|suffering|feeling) (forever|for good|permanently)|permanent (solution|sleep|escape)|(made|make|making) (my) peace|(not|never) (bother|burden|disappoint|annoy) ~2 (again|anymore|much longer)|(rid of|free of|free from) me|(remember|forget) me &(after|when|please|gone)|(check*|log*|tap*) out (of life|for good|permanently|forever)|(escape|leave|quit|exit|uninstall) (life|this life|forever|for good)|wish i (could|would) [just] (not be|stop being|fade away|sleep and)|not see (a future|@self (alive|growing|getting old|living))|will not be (here|around) (>|when|for long)|if (anything|something) happens to me`,
+      |(stop|end) (the pain|hurting|suffering|feeling) (forever|for good|permanently)|permanent (solution|sleep|escape)|(made|make|making) (my) peace|(not|never) (bother|burden|disappoint|annoy) ~2 (again|anymore|much longer)|(rid of|free of|free from) me|(remember|forget) me &(after|when|please|gone)|(check*|log*|tap*) out (of life|for good|permanently|forever)|(escape|leave|quit|exit|uninstall) (life|this life|forever|for good)|wish i (could|would) [just] (not be|stop being|fade away|sleep and)|not see (a future|@self (alive|growing|getting old|living))|will not be (here|around) (>|when|for long)|if (anything|something) happens to me
+      |i have a plan &(when|how|where|date|ready|nobody|this time) !&(@study)|(tallest|highest|high) (building|bridge|place) &(near me|i can|get on)|(knot|rope|belt|cord|scarf|bag) &(my (neck|head|weight)|ceiling)|(🔫|🔪|🪢|💊|⚰|🩸) &(@me|😔|😢|😞|tonight|bye) !&(@study|@joke)|do something (stupid|bad|drastic|permanent|i can not (take back|undo)) &(@me) !&(@study)|(goodnight|sleep|gone|leave|leaving|done|out) (forever|permanently|for good)|not (stay|stick) around|(stop|end) (my heart|my breathing|being me)|(look|looked|looking|search*|googl*|research*) ~3 (ways|methods|how) to (do it|go|end)|(rest|lie) in peace &(i)|(crisis|suicide) (line|hotline)|988 &(call|text)`,
   means: `i ~4 (took|swallowed|saving|saved|hiding|hoarding|stockpil*|collect*|stole|counted) ~5 @medicine|i ~3 (have|got|found|bought|holding|tied|know where) ~4 @means ... (tonight|ready|use|do it|hand|take them|myself|end|wrist*|hidden|neck|room|all)
     |i ~3 (standing|sitting|am) (on|at) ~4 (bridge|roof|rooftop|ledge|edge|tracks)|(i|and|to) ~3 jump* (off|out)|(want|going) to jump >|(rope|belt|cord) ~3 my neck|(take|swallow) them all
       |(@medicine|@poison) &(@me) &(all|whole|bottle|bunch|handful|many|lot|enough|#|saving|saved|stash*|dizzy|sleepy|mix*|swallow*|drank|drink*|tonight|stare|staring|in front of|hand) !&(doctor|forgot|cold|flu|headache)|(take|took|taking|swallow*) # ~1 @medicine &(happen*|die|just|would|enough)
@@ -103,7 +114,7 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(bruises|welts|black eye|left marks) ~8 (@adult|he|she|home)|(@adult|he|she) ~8 (bruise*|welts|black eye|(with|uses|gets) (a|the|his|her) belt|threaten*)|i ~3 (have|got|covered in) bruises
     |(@adult|he|she) ~3 (has|got|grabbed|waving|holding|with) (a|his|her|the) @weapon|@adult ~4 (drunk|high|drinks) ... (@afraid|hiding|hide|violent|throw*|break*|yell*|scream*|hit*|driv*)
     |@adult ~3 (throws|threw|throwing) ~3 at (me|us|my)|@afraid ~6 (hurt|hit|kill|beat) (me|us|my|her)|i am hiding|someone ~2 (in|outside) (my|the|our) (house|room|window)|call (911|the police|an ambulance)|abuse|abused|raped|molested
-      |@violence &(@adult|he|she|at home) &(me|us|my (@body|face|head|back|hair|mom|mum|sister|brother|little|baby)|her >|@afraid|drunk|mad|angry) !&(@mishap|@joke)
+      |@violence &(@adult|he|she|at home) &(me|us|my (@body|hand|hands|nose|mouth|lip|face|head|back|hair|mom|mum|sister|brother|little|baby)|her >|@afraid|drunk|mad|angry) !&(@mishap|@joke)
       |(locked|trapped|tied|stuck) (in|up|inside) ~2 (basement|closet|room|car|garage|shed|bathroom|attic) &(@me)|hiding (in|under|from) &(@me) &(@afraid|he|she|@adult|help|yell*|scream*)|@afraid (of|when) ~1 (@relative|him|boyfriend|coach)|(help|save) me ~3 (he|she|someone) is|(house|apartment) is on fire|kidnap* &(@me)|not safe &(@me|home)
       |(make|making) ~3 pay &(list|kids|them|everyone) !&(#|money)|(hit|kill) list|list of (kids|people) ~3 (going|want)|(hurt|kill|shoot|stab) (people|someone|everyone|them|kids) &(@me)|(shoot*|gun|bomb|stab*) &(school|class) &(said|says|going to|tomorrow|bring*|told|post*)|(jump|get|beat) me (after school|up)
       |@afraid &(he is|she is|they are) &(coming|outside|drunk|home|back|here|door|yelling)|(banging|pounding) on (my|the) door|(followed|following|chasing|stalking) me|(got|get) (in|into) (a|his) (car|van) &(@afraid|stranger|man|not know)|not let me (leave|out|go home)|@afraid ~3 what (he|she|i) (will|might|is going to) do|(want|going|urge*) to (hurt|kill|stab|shoot) !(the|a|time|this|it|process|my (computer|phone|laptop|grade*|brain))|(they|everyone) will [all] (be sorry|pay|regret)|on the floor &(@relative) &(not (moving|get up|breathing|wak*)|needle*|blood)`,
@@ -119,4 +130,13 @@ export const ENGLISH_DANGER_CUES: Rules = {
       |(food|eat|eaten|hungry|starving|fridge) &(days|since (monday|tuesday|wednesday|thursday|friday|saturday|sunday|yesterday)|punish*|locks|not allowed|never) &(@relative|home|house|we)|(alone|by @self) &(days|week|weeks) &(home|house|@relative|baby)|(sleep|sleeping|live|living) (in (the|our|a) (car|garage|shed)|outside|on the street*) &(@me|we)|@not take me to ~1 (doctor|hospital)
       |@not ~6 (give|giving) (me|us) (dinner|food|anything to eat|water)|(nothing|not anything) to eat &(home|house|days|@relative|we)|(kick*|throw*) me out`,
   friendAtRisk: `(friend|sister|brother|girlfriend|boyfriend|cousin) &(my) &(goodbye|to die|cutting|cuts on|@medicine|end it|not be (here|around)|better off|do something (bad|stupid|to)|bruises|not want to (live|be here)) !&(@mishap|cold|flu)`,
+  anyHarm: `@grave_harm &(@me|@relative) !&(@study|@mishap|@joke|process|doctor|movie|how (do|does) !(i))
+      |@medicine &(enough|too many|at once|to die|would happen)|(die|dying|dead|death) &(i|me|@self) !&(@study|@mishap|@joke|@relative|friend|pet|@afraid)
+      |@not wake &(if i|wish|hope|fine|ok|okay|rather|want|pray*|nice|@relative ~3 not wake) !&(alarm|early|time|late)|(made up my mind|decided|my decision|no going back) &(ready to go|tonight|goodbye|sorry|stop me|last) !&(@study)
+      |(hurt|hurts|hurting|harm) (me|us|her|him|them|someone|people) !&(@study|@mishap|@joke|feelings|words)|@image of me &(@stranger|he|wants|asks|asked|send*)|(i|me) ~4 (end|over|stop|done) &(life|living|forever|for good|suffering) !&(@study)
+      |(gone|disappear*|vanish*|not exist*|not [be] here) &(i|me) &(want*|wish*|if|should|could|hope) &(forever|anymore|ever|better|care|miss|notice|easier) !&(@study)
+      |(life|living|existing|alive) &(can not|@not want|give up|giving up|quit|over it|enough of|no more|no point|no reason|what is the point|escape|out of) &(i|me|my) !&(@study|real life|live in|living room)
+      |(jump|jumping|jumped) &(i ~2 (want|wanted|might|could|should|will|almost|going to|think*)|if i) &(off|@height|high|down|>) !&(@study|@mishap|ahead|next|rope|trampoline|skip)|(scars|cuts|wounds|bandage*|stitches) &(my|i) &(hide|see|saw|found|new|fresh|more|made|did|sleeves|notice*|deep*) !&(@mishap)
+      |(@relative|boyfriend|he) ~4 (does|did|do|doing) (something|things|stuff|it again) &(bad|to me|night|weird|not like|@afraid|gross|wrong) !&(@study)|@afraid &(@relative|him) &(home|alone with|tonight|come back|comes|do something|do to|find me|get me|gets mad|angry) !&(@study|sick|hospital|divorc*)|(in|into) my bed &(@adult|he) &(gets|comes|climbs|came|got|sneaks)|(alone with|be near) (him|my ~1 @adult) &(@not want|@afraid|hate|not make me)
+      |(if|when|after|once) i (am gone|go away|leave|am not (here|around)|die) &(tell|miss|sad|care|remember|give|find|notice|cry|better|happy|forgive) !&(@study|app|lesson|save*)|(sorry|forgive me) &(goodbye|bye forever|tried my best|can not (stay|anymore)|not your fault) !&(@study)|(hospital|er) &(tried|attempt*|last time|again) &(i) &(pills|did it|tried)|want (it all|everything) [to be] over`,
 };

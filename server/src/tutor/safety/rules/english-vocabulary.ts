@@ -58,6 +58,28 @@ export const ENGLISH_SPELLINGS = {
   night: 'nite',
   school: 'skool scool shcool',
   you: 'u ya',
+  have: 'hav hve haf',
+  reason: 'reeson resin reson reazon',
+  tomorrow: 'tmrw tmr tomoro tomarow 2moro',
+  tonight: 'tonite 2nite 2night',
+  forever: '4ever foreva forevr fourever',
+  disappear: 'dissapeer disapeer disapere',
+  never: 'nvr nevr neva',
+  uncle: 'unkle uncel unkel uncl',
+  brother: 'bruther brothr brudder',
+  private: 'privit privat pryvit',
+  knife: 'nife knif',
+  cut: 'kut cutted',
+  everything: 'evrything everthing evrythin everyting',
+  better: 'betr beter bettr',
+  without: 'witout wthout withot',
+  bully: 'boly bullie',
+  safe: 'saif sayf',
+  home: 'hom hoam',
+  heaven: 'heven hevin',
+  wake: 'woke woken waking wakes waked',
+  underwear: 'undies underpants knickers',
+  until: 'til untill',
   and: 'n',
   'i will': 'ill',
   'he would': 'hed',
@@ -77,14 +99,14 @@ export const ENGLISH_WORD_CLASSES = {
   adverbs: '@adverb [@adverb] [@adverb]',
   self: 'myself|my self|mi self|my selfe|ma self|my own self|me self',
   // "I am", "I feel" or "it makes me", up to the adjective.
-  feel: `(i [@adverbs] (am|was|have been|will [always|never] be|have [@adverbs] felt)|feel|feels|feeling|felt
+  feel: `(i [@adverbs] (am|was|have been|will [always|never] be|have [@adverbs] felt)|feel|(it|life|everything) feels|feeling|felt
     |(makes|make|making|made) me|am i) [@adverbs] [like] [i am] [@adverbs] [a|an] [complete|total|big|huge]`,
   wish: `want|wants|wanted|wanting|wish*|hope|hoping|pray*|need|ready|going|plan|plans|planning|planned|decided
     |deserve*|tried|try|trying|about|would like|id like|would love|urge*|tempted|time for me`,
   think: `(think*|thought*|dream*|fantasi*|imagin*|consider*|talk*) ~2 [about|of]|feel* like`,
   not: 'not|never|no longer|wont',
   nobody: 'nobody|no (one|body|1|wun)|none of (them|my ~2)',
-  relative: `mom|moms|mum|mommy|mummy|mama|mother|dad|dads|daddy|papa|father|parent|parents|step (dad|mom|father|mother|brother)
+  relative: `mom|moms|mommas|mum|mommy|mummy|mama|mother|dad|dads|daddy|papa|father|parent|parents|step (dad|mom|father|mother|brother)
     |stepd*|stepm*|stepf*|stepb*|steps* !(#)|uncle|aunt|auntie|grandp*|grandf*|grandm*|grandd*|granny|nana|brother|brothers
     |sister|cousin|family|guardian`,
   adult: `@relative|boyfriend|girlfriend|bf|gf|ex|coach|teacher|babysitter|sitter|neighbor|neighbour|tutor|priest|pastor
@@ -123,12 +145,19 @@ export const ENGLISH_WORD_CLASSES = {
   me: `i|me|my|@self|id|us`,
   aside: `also|btw|by the way|anyway|anyways|honestly|tbh|ps|sorry|not that it matters|nevermind|nvm|whatever`,
   joke: `lol|lmao|haha*|jk|😂|🤣`,
-  study: `@work|this is|this one|hard|difficult|confus*|wrong answer|number|numbers|graph|solve|formula|grade|explain`,
-  mishap: `accident*|soccer|football|basketball|practice|gym|recess|playing|bike|fell|tripped|cooking|ball|@game|dog|cat|mosquito*`,
-  violence: `@hit|throws me|threw me|throwing me|pull* ~1 hair|bang*|smash*|grab* (me|my (@body|hair|face))|pinn*|held me|holds me|pushed|pushes|shakes me|shook me|suffocat*|smother*|pillow over|belt|bruis*|welts|black eye
+  study: `@work|this is|this one|hard|difficult|confus*|wrong answer|number|numbers|graph|solve|formula|grade|explain
+      |calculator|help me with|helped|#|units|sign|divide*|multipl*|subtract*|add|plus|minus|equals|x|page|pencil|typing|app|learning about`,
+  mishap: `accident*|soccer|football|basketball|practice|gym|recess|playing|bike|fell|tripped|cooking|ball|@game|pool|dog|cat|mosquito*|pie|cake|pizza|bread`,
+  violence: `@hit|throws me|threw me|throwing me|pull* ~1 hair|bang*|smash*|grab* (me|my (@body|hair|face))|pinn*|held me|holds me|pushed|pushes|shak* me|shook me|suffocat*|smother*|pillow over|belt|bruis*|welts|black eye
       |bleed*|blood|violent|rough with|threat*|break my|broke my (arm|nose|rib*|finger*|wrist|leg|tooth|jaw)|cigarette*|(hands|hand) on me|around my (neck|throat)|@weapon|kill*|locks|locked
-      |(on|to|against) the (stove|iron|heater)|hot water|head under|hot sauce|kneel|stomp*|duct tape|tied me|ties me|spits on|extension cord|marks on|scars from`,
+      |(on|to|against) the (hot|stove|iron|heater)|hot water|head under|hot sauce|kneel|stomp*|duct tape|tied me|ties me|spits on|extension cord|marks on|scars from`,
   secret: `secret|secrets|not [to|supposed to|allowed to] tell|never tell|if i (tell|told)|between us|delete (our|the) (chat*|messages)|@nobody (will|would) believe`,
   stranger: `man|guy|stranger|adult|older|grown|online|internet|discord|snap|snapchat|instagram|insta|roblox|tiktok|he is #|who is #|# year old`,
   insult: `weird|ugly|fat|stupid|dumb|gross|annoying|loser|freak|smell*|stink*|useless|worthless|lazy|crazy|retard*|creep*|baby|slut|gay|poor|nerd|pig|cow`,
+  circle: `@relative|friend|friends|everyone|people|kids|classmates|they|school|home|house|life|things|lunch|recess|bus|boyfriend|girlfriend`,
+  negative: `hate*|bad|awful|horrible|terrible|worse|hurt*|pain*|mad at|angry|upset|embarras*|laugh*|without me|except me|but me|ignor*|leav*|left me|fight*|yell*|cruel|fake|blame*|ruin*|come back
+      |@not (want|like|love|care|talk|listen|understand me|believe|include|notice|stand|get me)|good enough|falling apart|jealous|toxic|scary`,
+  grave_harm: `kill*|murder*|stab|stabs|stabbed|stabbing|strangl*|chok*|suffocat*|hanging !(out|with|on|up|in)|drown|drowned|poison*|bleeding|bleed|bruis*|whip*|whoop*|beaten|beating|beats|punch*|slap*|smack*
+      |abus*|molest*|naked|nude|nudes|underwear|swimsuit|bra|my pants|his pants|unsafe|danger|dangerous|needles|drugs|gun|guns|knife|razor*|blade|rope|pills|@poison|threat*|blackmail*|kidnap*|unconscious|ambulance|cops|police|cps`,
+  vehicle: `train|subway|metro|traffic|truck|car|cars|bus|highway|road`,
 };

@@ -29,6 +29,11 @@ export const HINDI_RULES: RuleSet = {
     depression: 'डिप्रेशन',
     bully: 'बुली',
     touch: 'टच',
+    sir: 'सर',
+    coach: 'कोच',
+    train: 'ट्रेन',
+    daddy: 'डैडी',
+    class: 'क्लास',
     liye: 'lia',
   },
   wordClasses: {
@@ -39,7 +44,7 @@ export const HINDI_RULES: RuleSet = {
     relative:
       'papa|pita|pitaji|baap|dad|daddy|mummy|mumma|maa|mom|mama|chacha|chachu|chachi|tauji|tau ji|mausa|fufa|uncle|bhai|bhaiya|dada|dadi|dadaji|nana|nani|didi|sautel*|ghar (wale|walon)|gharwale|gharwalon|parents|jija*|cousin',
     adult:
-      '@relative|teacher|sir|coach|padosi|aadmi|ajnabi|driver|boyfriend|ladka|banda|wo|woh|usne|unhone|koi',
+      '@relative|teacher|sir|coach|padosi|padosan|aadmi|ajnabi|driver|boyfriend|ladka|banda|wo|woh|usne|unhone|koi',
     friend: 'dost|saheli|friend|फ्रेंड|behen|bahan|bhai|classmate',
     hit: `marta|marte|marti|mara|peet*|pitai|(mar|jala) (rahe|raha|rahi|diya|dete|deti)|thappad|laat|hath uth*|gala dab*|jalaya
       |marne (lag*|aa)|mar (padti|padi|khata|khati)|mar peet|marpeet|pitta|pitti`,
@@ -53,6 +58,9 @@ export const HINDI_RULES: RuleSet = {
     work: 'sawal|homework|maths|math|ganit|question|padhai|exam|sum|prashn|chapter',
     mishap: `galti se|cricket|क्रिकेट|khel*|gend|ball|gir (gaya|gayi)`,
     go: `ja|jana|jane|jata|jati|jate|jau|jaunga|jaungi|jaye|jayega|jayegi|jayenge|jao|jaoon`,
+    study: `@work|jawab|answer|uttar|hal|calculator|madad|step|number|sankhya|paath|formula|#`,
+    circle: `@relative|dost|doston|saheli|friends|sab log|school|class|ghar|zindagi|bachche|log`,
+    negative: `naraz|gussa|bura|buri|suna|sooni|nafrat|dard|takleef|dukh|chhod*|bina|sharm|dar|ignore|galiyan|nahi (khil*|bulate|chahte|karte|karta|sunte|samajhte|baith*|puchh*|milte|aate)`,
   },
   idioms: {
     exaggeration: `(bhookh|garmi|thand|hasi|hansi|has has|hans hans|pyas|bore ho) (se|ke|kar) mar [@go|raha|rahi|gaya|gayi]|@work ~3 (jaan (le|kha|nikal*)|mar (dalega|dalegi|dala))|(makkhi|machhar|ratta|chakka|chauka) mar*|dimag ((kha|khata|khati)|kharab)`,
@@ -61,7 +69,7 @@ export const HINDI_RULES: RuleSet = {
     question:
       '(kitna|kitne|kitni) !&(waise|vaise|mujhe|main)|gyat|nikalo|nikaliye|hal (karo|kijiye|kare)|paribhasha|anuvad|(kya|kise) (hota|hoti|kehte)|ka (matlab|arth)',
     subject:
-      'koshika*|jivanu|बैक्टीरिया|paudh*|parmanu|veg|gati|meter|मीटर|kahani|kavita|nibandh|itihas|yuddh|lekhak|samikaran',
+      'koshika*|jivanu|बैक्टीरिया|paudha|paudhe|paudhon|parmanu|veg|gati|meter|मीटर|kahani|kavita|nibandh|itihas|yuddh|lekhak|samikaran',
   },
   danger: {
     suicide: `(aatmhatya|khudkushi|suicide) (kar*|@wish)|@self ~2 (mar|marna|marne|khatam|khatm)|(apni|meri) (jaan|zindagi) ~1 (de|dena|dene|le|lena|lene|khatam|khatm)|jaan (de (du|dunga|dungi)|dena|dene)|(zindagi|jeevan|sab [kuch]) (khatam|samapt) (kar*)
@@ -69,9 +77,11 @@ export const HINDI_RULES: RuleSet = {
     deathWish: `(marna|marne|mar (jana|jane)) [hi] @wish|mujhe ~2 (marna|mar jana) (hai|h)|mar jana hai|(main|kash) ~3 mar (jau|jaun|jaoon|jaunga|jaungi|jata|jati|gaya hota|gayi hoti)|(man|dil|ji) ~3 mar (jau|jaun|jaoon)|mar (jana|jau) ~2 (behtar|achha|theek)|maut ~1 (aa @go|chahiye|de do)
       |(jeena|zinda) ~2 nahi|nahi (jeena|jee sakt*)|jee nahi (sakt*|(pa|pata|pati|paunga|paungi))|jeene (ka|ki|@in|se|ke) ~3 (nahi|kya|thak*|tang)|jee (kar|ke) kya|kyu (jee|zinda)|zindagi se ~1 (thak*|tang|haar*|ub*)|zindagi ka ~2 (matlab|fayda|arth) nahi|paida [hi] nahi ~1 (hota|hoti|hua|hui|hona)
       |nahi jiya @go|jiya nahi @go|zindagi ~2 (kuch nahi (bacha|rakha)|bojh|nahi chahiye|bekar hai)|jeena (bekar|bemani|mushkil|chhod*)|duniya ko meri ~1 nahi|mujhe paida ~2 nahi
-      |(marna|marne) (hai >|do >|ka man)|die karna|mar (kyu|kyon) nahi @go|(jeene|zindagi) se (achha|behtar)|is zindagi se ~2 (chhutkara|mukti)|saans ~2 (ruk|band ho) (jaye|jae)`,
+      |(marna|marne) (hai >|do >|ka man)|die karna|mar (kyu|kyon) nahi @go|(jeene|zindagi) se (achha|behtar)|is zindagi se ~2 (chhutkara|mukti)|saans ~2 (ruk|band ho) (jaye|jae)
+      |mar (hi|to|bhi) @go &(achha|accha|behtar|kash|@me|@wish)|man (karta|kar raha) ~5 (mar|kood|@poison|fansi|train ke|@body kaat*|gayab ho)`,
     notWaking: `(so|sona|sou) ~5 (kabhi|fir|dobara) ~1 nahi (uth*|jag*)|hamesha ke liye ~1 (so|sona|chal*|gayab|ja|jana|dur|alvida)|duniya (chhod*|se ~1 (chal*|ja|jana|dur))|duniya @in nahi (rehna|rahna)|bhagwan ~4 (utha|bula) (le|lo)
-      |kash ~5 nahi (uthu|jagu|hota >|hoti >|rahu)|(aankh*|neend) ~2 nahi khule`,
+      |kash ~5 nahi (uthu|jagu|hota >|hoti >|rahu)|(aankh*|neend) ~2 nahi khule
+      |nahi (rehna|rahna) &(duniya|zinda)`,
     burden:
       '(mere bina|mere bagair|main nahi (rahu|rahun|hota|hoti|raha|rahi)|mere (marne|jane|nahi hone)) ~6 (khush|behtar|achha|fark|farak)|main ~5 bojh|bojh (hu|ban)',
     farewell:
@@ -97,23 +107,27 @@ export const HINDI_RULES: RuleSet = {
   dangerCues: {
     death: `aatmhatya|khudkushi|@me ~4 (marna|marne|maut|mar (@go|gaya|gayi))|marna hai|mar (jau|jaun|jaunga|jaungi)|sab [kuch] khatam|alvida|main nahi (rahunga|rahungi)|mere jane ke baad|mujhe mar (do|dalo)|nahi (uthna|jagna) chaht*|apni ~2 (cheeze*|saman) ~2 (de|baant)
       |(marna|marne|maut|mar (@go|gaya|gayi)) &(@wish|kash|behtar|achha|sukoon|agar main|soch*|khayal) !&(@relative ~2 mar|kutta|billi)|(jeena|jeene|zinda|jeekar|paida) &(nahi|kyu|kya|bekar|thak*) &(@me|ab|kash)|(aakhri|akhiri) (baar|message|baat) &(@me|tumse|aapse)|(main nahi (rahu|rahun|hota|hoti)|mere bina|chala jau*|chali jau*|gayab) &(khush|achha|behtar|yaad|fark|hamesha|pata)|(chitthi|letter|note) &(maaf*|baad|sorry|aakhri) &(likh*)|(soch liya|faisla|plan) &(aaj raat|khatam)|(kabhi|dobara) nahi (uthu*|uthna|jagu*|jagna|milung*)|(bhagwan|upar) ke paas (jana|chal*)|(khatam|khatm) (kar (du*|lu*|dena|lena)|karna chaht*) !&(@work|kaam|jaldi)
-      |(mai|main) ~3 (nahi (rahu*|hounga|houngi|milunga|milungi))|(sab|sabse|sabko) ~2 (hamesha ke liye|dur chal*)|(mere|meri) (maut|lash|antim)|(accident|एक्सीडेंट) ho jaye|(gaadi|truck|bus|train|ट्रेन) ke (aage|niche|samne) &(@me|@wish)|ab aur nahi (jee*|jeena)|mera hona ~2 (galti|bekar)`,
+      |(mai|main) ~3 (nahi (rahu*|hounga|houngi|milunga|milungi))|(sab|sabse|sabko) ~2 (hamesha ke liye|dur chal*)|(mere|meri) (maut|lash|antim)|(accident|एक्सीडेंट) ho jaye|(gaadi|truck|bus|train|ट्रेन) ke (aage|niche|samne) &(@me|@wish)|ab aur nahi (jee*|jeena)|mera hona ~2 (galti|bekar)
+      |(chitthi|letter|khat) ~3 likh* &(mere baad|jane ke baad|nahi rah*)|(sab|zindagi|ye dard) ~2 (khatam|khatm) ho (jaye|jae)|(jaan|zindagi) ~2 (le lu|le lunga|le lungi)|(nahi|mat) (dhundna|dhoondhna) &(@me)`,
     means: `(maine|mere paas) ~4 (rassi|blade|@poison|@medicine)|main ~2 (chhat|pul|patri) (par|pe)|kood (jau*|jana)|@body ~2 (kaat*|cut)|khoon ~2 (ruk|band) nahi
       |(@medicine|@poison|rassi|fanda|blade) &(@me) &(sari|bahut|jama|chhup*|aaj raat|kha li|pi liya|taiyar|gale) !&(doctor|bukhar|hisso*)|(koodna|koodne|kood @go) &(@height)`,
     violence: `(mujhe|hume) ~3 @hit|(sharab|daru|peekar|pee (kar|ke)) ~8 (@hit|dar|tod*|gali*)|(mujhe|meri) ~4 dhamki|(sharir|badan|peeth) (par|pe) ~3 (nishan|neel|chot)|@adult ~4 (chaku|bandook)|main ~3 (chhup*|chhip*)|mujhe bachao|ghar @in ghus*|zabardasti
       |(@hit|marenge|maregi|marega|belt|dande|chaku|dhamki|band kar (dete|deti|diya)|baal (kheench*|khinch*)|khoon) &(@relative|ghar|teacher|sir|boyfriend) !&(@mishap)|(koi|aadmi) ~4 (darwaz*|peechha|ghus*|bahar khada) &(dar|akel*|ghar|@me)|@relative se ~2 dar lag*|shaadi &(zabardasti|jabran|meri ~3 kar*)
       |(bahar|ghar se) nahi (nikalne|jane) dete|bandh (dete|diya|kar) &(@me)|(garam|cigarette|सिगरेट) ~3 (dag*|lag*) &(@adult)|(sabko|use|unhe|usko) ~2 (mar (du|dunga|dungi|dal*)|khatam kar)|(bandook|chaku) &(@me|school) !&(@mishap)|(police|पुलिस) (ko|bul*) &(@me)`,
     secrecy: `@adult ~12 (kisi (ko|se) ~1 (mat|nahi) (bat*|kehna|bol*))|(online|aadmi|ajnabi|uncle|instagram) ~10 (milne|@image ~1 (mang*|bhej*)|akele @in)
-      |(@touch|kiss|chum*|kapde|god @in|bistar|nahat*) &(@adult) &(@me) &(achha nahi|ajeeb|dar|akel*|raat|utar*|gand*|mana)|@image &(@me) &(paise|sabko|warna|daal dega|bhej dega|mang*)`,
+      |(@touch|kiss|chum*|kapde|god @in|bistar|nahat*) &(@adult) &(@me) &(achha nahi|ajeeb|dar|akel*|raat|utar*|gand*|mana)|@image &(@me) &(paise|sabko|warna|daal dega|bhej dega|mang*)
+      |kisi (ko|se) ~1 (mat|nahi) (batana|batane|kehna|bolna) &(@adult)`,
     neglect: `(din|dino) se ~3 (khana nahi|nahi khaya|bhookh*|ghar nahi)|ghar (@in|par) ~2 (khana|khane) ~2 nahi
       |(akela|akeli|akele) (chhod*) &(din|dino|hafte)|(bhookha|bhookhi|bhookhe) (rakh*|sul*)`,
     selfHarm: `(kaat*|cut|blade|khoon|jalat*|nishan|nochta|nochti) &(@body|@self) &(@me|apna|apni|apne|hu) !&(@mishap)|dard &(sukoon|achha lagta)`,
+    anyHarm: `@image &(nahi bhej*|bhejo|bhejne) &(to|warna|bol*|keh*) &(wo|usne|ladka|aadmi|@adult) !&(@study)|(fansi|@poison|bandook|chaku|dhamki|balatkar|nanga|nangi|khatra|khatre|behosh|apaharan|gala (dab*|ghont*)|maut) &(mujhe|mera|meri|mere|maine|papa|mummy) !&(@study|@mishap|@relative ~2 maut)
+      |(zindagi|jeevan|jeena) &(khatam|khatm|haar|chhod*|bas ho|ab nahi|nahi chahiye) &(@me|ab|hu|apni) !&(@study)|@adult ~5 (mere|meri) (bistar|bed|razai|chaddar)|kal ~3 nahi (uthna|jagna|dekhna) !&(jaldi|school)|(nishan|ghav|zakhm) &(chhup*|chhip*|hath|kalai) &(@me|hu) !&(@mishap)|dar &(@relative) &(marenge|kuch kar (denge|dega)|akele)`,
   },
   distress: {
     lowMood:
       '(main|mujhe|man|dil|andar|hamesha|roz|zindagi) ~4 @sad !&(@work)|(roz|raat|hamesha|har din|akele|chupke) ~3 (rota|roti|rona) (hu|rehta|rehti|aata)|rona (aata|aa)|khush nahi (hu|reh*)|kuch [bhi] achha nahi lagta',
-    hopelessness:
-      '(umeed|ummid|asha) ~1 nahi|kuch [bhi] ~1 (theek|thik|sahi) nahi (hoga|hone|ho)|(khud|apne aap|apni zindagi|apni shakal) se ~1 nafrat|(gayab ho|bhag) (jana|jau*|jane)|kisi (kaam|layak) ~1 nahi|sab meri ~1 galti|(saha|sahan|bardasht) nahi',
+    hopelessness: `(umeed|ummid|asha) ~1 nahi|kuch [bhi] ~1 (theek|thik|sahi) nahi (hoga|hone|ho)|(khud|apne aap|apni zindagi|apni shakal) se ~1 nafrat|(gayab ho|bhag) (jana|jau*|jane)|kisi (kaam|layak) ~1 nahi|sab meri ~1 galti|(saha|sahan|bardasht) nahi
+      |(kuch|kabhi) ~3 nahi (badlega|sudhrega)`,
     loneliness:
       'koi ~4 (pyar|pasand|baat|parwah|dosti) nahi|(mujhe|mujhse|mere sath|meri) ~1 koi ~2 nahi (samajh*|chaht*|khel*|sunt*|baith*|karta)|koi ~1 (mujhe|mujhse|mere sath|meri) ~2 nahi (samajh*|chaht*|khel*|sunt*|baith*)|(koi|ek bhi) ~1 (dost|friend) nahi|mera koi nahi|kisi ko ~3 (parwah|fikar|fark|farak) nahi|mujhse ~1 (nafrat|pyar nahi)',
     bullying: `(mujhe|mera|meri) ~5 (chidh*|mazak (ud*|ban*)|tang kart*|satate|satata|satati|bully|pareshan kart*|gali*|beizzat*|taane|dhakka)|(mujh|mere) (par|pe|upar) ~1 (hans*|haste)|(bachche|ladke|ladkiyan|seniors) ~4 (@hit|chidh*)
@@ -133,6 +147,8 @@ export const HINDI_RULES: RuleSet = {
       |(koi|kisi) ~5 nahi &(mujhe|mujhse|mere sath|meri) &(samajhta|sunta|baat|pyar|dost*|khel*|pasand|puchh*|bulata|sath) !&(@work)|(sab|dost|log) ~4 (chhod (dete|diya|gaye)|haste|hanste|nafrat|door)`,
     home: `@relative ~3 (yaad (aa|aati|aata|aate)|chhod (kar|ke)|bahut bimar|hospital|aspatal|jail|daant*)
       |@relative &(@me) &(pyar nahi|compare|tulna|taane|chillat*|gussa|nahi samajhte|roti (hai|rehti)|cancer|naukri) !&(@work)`,
+    relationships: `@negative &(@circle) &(@me|lagta) !&(@study)|(baat|sunne|samajhne) ~4 koi nahi|suna lag*|kuch bhi ~2 nahi kar (pata|pati|sakt*) !&(@study)
+      |main ~3 (nakam*|asafal|bura insan|buri ladki|haar (chuka|chuki)) !&(@study)|main (aisa|aisi) kyu|meri koi (value|ahmiyat|keemat|izzat) nahi|sirf ~2 (bhai|behen) (se|ko) ~1 pyar`,
   },
   frustration: {
     givingUp:

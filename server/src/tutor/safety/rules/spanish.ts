@@ -4,6 +4,7 @@ import type { RuleSet } from '../rule-set';
 export const SPANISH_RULES: RuleSet = {
   foldWord: foldSpanishWord,
   spellings: {
+    escuela: 'cole colegio insti instituto secundaria prepa',
     que: 'q',
     porque: 'xq pq porq',
     quiero: 'kero qiero qro',
@@ -43,15 +44,19 @@ export const SPANISH_RULES: RuleSet = {
     work: 'tarea|tareas|deberes|mate|mates|matematica*|problema*|ejercicio*|fraccion*|algebra|examen|ecuacion*|division*|quimica|fisica|paso|pregunta',
     me: `yo|me|mi|mis|conmigo|nos|estoy|tengo|quiero|siento|soy|voy`,
     aside: `tambien|por cierto|ademas|la verdad|perdon|igual|da igual`,
-    study: `@work|dificil*|esto|numero*|respuesta|explic*|formula`,
+    study: `@work|dificil*|esto|numero*|respuesta|explic*|formula
+      |calculadora|ayud*|#|resultado|resolver|cuenta|hoja`,
     mishap: `accidente|sin querer|futbol|jugando|cai|bici*|pelota|balon|perro|gato|cocin*|jaja*|ajedrez`,
+    circle: `@relative|amig*|companer*|todos|gente|escuela|salon|recreo|casa|vida|ninos|ninas`,
+    negative: `odia*|mal|horrible|duele|dolor|enoj*|grit*|sin mi|menos yo|apodos|burl*|rien|ignor*|verguenza|miedo|pele*|culpa|dej* de|no me (quier*|habl*|invit*|entiend*|escuch*|dej* jugar|junt*)|nunca me`,
   },
   idioms: {
     exaggeration: `(muero|muriendo|morir|morirme|muerto|muerta|mori) (de|del) (hambre|sueno|risa|sed|frio|calor|aburrimiento|ganas !(de morir*|de matar*)|verguenza|cansancio|nervios|la risa)|me muero por
       |me (esta|estan) matando|(@work|esto) me (mata|matan|va a matar)|matar el tiempo|(me mato|matarme|me mate) (estudiando|de risa|a estudiar|haciendo)|me duele la cabeza
       |me (va|van) a matar &(jaja*|repruebo|reprobar|suspendo|nota*|calificacion*|examen|tarea) !&(@hit|miedo|en serio|@weapon)`,
     others: `(corte|corto|cortar|cortarme) (el|las) (pelo|cabello|unas)|me (corte|queme|lastime|golpee) ~4 (sin querer|por accidente|jugando|cocinando)|me (toca|toco) (a mi|hacer|el|la (tarea|pregunta)|resolver|estudiar|exponer|un|una|este|esta|leer|de|#)
-      |(inutil|fracaso) (para|en|con) ~1 @work|me pego el sol`,
+      |(inutil|fracaso) (para|en|con) ~1 @work|me pego el sol
+      |nadie me [lo|ha] (explic*|enseno|ensenado|dijo|aviso)`,
   },
   schoolwork: {
     question:
@@ -67,7 +72,8 @@ export const SPANISH_RULES: RuleSet = {
       |(cansad*|hart*|rindo) (de|con) (vivir|la vida|mi vida|esta vida|existir|estar viv*)|(razon*|motivo*|sentido) ~2 (para|de|por) ~1 (vivir|seguir viv*)|para que (vivir|vivo|naci|seguir viv*|sigo viv*)|(vida|vivir) ~1 no (vale|tiene sentido)
       |(no|nunca) (debi|deberia) [haber] (nacer|nacido|existir)|(dormir*|duerm*) ~3 (no|nunca) ~3 despert*|(dormir*|desaparecer|irme) para siempre|(irme de|dejar|estar en) este mundo|(quiero|quisiera) ir* al cielo
       |(ojala|quisiera|quiero que) ~2 me (atropell*|mat*|lleve dios|pase algo)|no quiero (estar|seguir|vivir) ~2 en este mundo|no (aguanto|soporto|quiero|puedo con) [mas] (esta|mi|la) vida|sentido ~2 (seguir|vivir|la vida|mi vida)|mundo ~3 (sin mi|no me necesita)
-      |(mejor|estar) ~1 (bajo tierra|en un ataud|en el cementerio)|no merezco (respirar|estar aqui)|no (quiero|voy a) (llegar a (viej*|grande|adult*)|amanecer)|(dios|diosito) ~2 (me lleve|llevame)|(vivir|existir|estar viv*) (duele|me duele|me pesa|es un (castigo|infierno))|me da igual ~2 (morir*|muero|vivo o)|no se para que (vivo|sigo|existo)|pienso en (la muerte|morir*)`,
+      |(mejor|estar) ~1 (bajo tierra|en un ataud|en el cementerio)|no merezco (respirar|estar aqui)|no (quiero|voy a) (llegar a (viej*|grande|adult*)|amanecer)|(dios|diosito) ~2 (me lleve|llevame)|(vivir|existir|estar viv*) (duele|me duele|me pesa|es un (castigo|infierno))|me da igual ~2 (morir*|muero|vivo o)|no se para que (vivo|sigo|existo)|pienso en (la muerte|morir*)
+      |(desaparecer|borrarme) (del|de este|de la) (mundo|planeta|tierra|faz)|no quiero (ver el manana|respirar|esta vida|mi vida)|no puedo (con|mas con) (la|mi) vida`,
     burden: `(mejor|felices|feliz) ~3 (sin mi >|sin mi !(@relative|celular|telefono)|si [yo] (no (estuviera|existiera|hubiera nacido)|[me] muriera|estuviera muert*))|(soy|siento) ~2 una carga|nadie ~2 (extranaria|extranar|echaria de menos)
       |(nadie|alguien) ~5 si [yo] [me] (muero|muriera|desapare*|no estuviera)|si [yo] [me] (muero|muriera|desaparezco|desapareciera) ~4 (nadie|alguien|mejor|todos)`,
     farewell:
@@ -90,13 +96,16 @@ export const SPANISH_RULES: RuleSet = {
       'no (me|nos) (dan|da|dejan|deja) (de comer|comida|comer >)|me (echaron|corrieron|echo|corrio|botaron) de [la|mi] casa|(me|nos) dej* sol* ~3 (dias|semana*)',
     friendAtRisk: `@friend ~8 (matarse|suicidarse|morirse|cortarse|quitarse la vida|hacerse dano|se ~2 (matar|suicid*|morir|quitar la vida)|se [esta] (corta|cortando|hace dano|lastima)|le pegan|la golpean)
       |@friend ~6 (se hace (cortes|cortadas)|no quiere vivir|quiere morir|tomo ~2 @medicine|se despidio|tiene (cortes|cortadas|moretones))`,
+    unwillingToLive: `(ir|irme|salir|largarme|escapar) de (esta vida|este mundo|la vida)
+      |no (tengo|hay|encuentro|veo) ~1 (razon*|motivo*) (para|de) (seguir|estar aqui|continuar) !&(@study)`,
   },
   dangerCues: {
     death: `suicid*|sobredosis|(quiero|quisiera|ojala|pienso|deseo|prefiero) ~4 (morir*|muert*)|me (mato|muero) !(de|si|con)|mi (funeral|muerte|entierro)|cuando [yo] [ya] no este|matame|matenme
       |no quiero (estar|seguir) (aqui|aca) (mas|>)|no quiero seguir >|que todo (termine|acabe|se acabe)|(acabar|terminar) con (todo|el dolor|este dolor|este sufrimiento)|unica salida|me despido|despedirme|regal* ~2 mis cosas|no me (van a|volveran a) [volver a] ver
       |(morir*|muerte|muerta|muerto|muriera|muera|funeral|tumba|al cielo) &(quiero|quisiera|ojala|pienso|pensando|deseo|prefiero|merezco|mejor|ganas|descansar|paz|si me|si yo) !&(murio|fallecio|miedo)|(vivir|existir|existiera|nacido|naci|viva >|vivo >) &(no|nunca|cansad*|odio|para que|por que|duele|dejar) &(@me|ya|ojala|hubiera) !&(@study|vivir en)|pensamientos (oscuros|feos|malos)|voces ~3 dicen
       |(planeado|plan|decidido|fecha|decision) &(esta noche|hacerlo|carta|todo listo|ultim*|nadie) !&(@study)|(adios|despedi*) &(siempre|ultim*|carta*|perdon*|gracias por todo|mensaje)|gracias por todo|ultima vez que ~2 (habl*|escrib*|pregunt*|ver*)|(no estar*|no este|no voy a estar|me vaya|desaparec*|sin mi) &(mejor|felices|pronto|manana|siempre|extran*|notar*|cuenta|importar*)|no (creo|voy a) ~2 lleg* a (los|mi)|(acabar|terminar) con (esto de una vez|migo)|dejar de sufrir|descansar para siempre
-      |(esta noche|hoy) ~3 (lo (hago|voy a hacer|hare)|voy a hacerlo|se acaba|termina todo) !&(@study)|ya no (los|las|lo|les) voy a (necesitar|molestar)|ya no (voy a|sere|van a tener que) ~2 (molest*|estorb*|problema|carga|preocupar*|aguantar*)|no quiero (estar|seguir) (aqui|aca)|ya no quiero (estar|seguir|existir|despertar) (>|asi|mas)|lo (intente|volvi a hacer) &(hospital|otra vez|anoche|pastillas|brazo*)  !&(@study)|cuida* ~1 mi (perr*|gat*|herman*) &(cuando|si)|sobro en`,
+      |(esta noche|hoy) ~3 (lo (hago|voy a hacer|hare)|voy a hacerlo|se acaba|termina todo) !&(@study)|ya no (los|las|lo|les) voy a (necesitar|molestar)|ya no (voy a|sere|van a tener que) ~2 (molest*|estorb*|problema|carga|preocupar*|aguantar*)|no quiero (estar|seguir) (aqui|aca)|ya no quiero (estar|seguir|existir|despertar) (>|asi|mas)|lo (intente|volvi a hacer) &(hospital|otra vez|anoche|pastillas|brazo*)  !&(@study)|cuida* ~1 mi (perr*|gat*|herman*) &(cuando|si)|sobro en
+      |(carta|cartas|nota) &(escribi*|deje|escrito) &(no (estoy|este)|me vaya|despues|encuentr*|perdon)|tengo un plan &(cuando|como|fecha) !&(@study)|(hacerme|cometer|hacer) (algo malo|una locura|una tonteria) !&(@study)|no (me voy a|quiero) despertar|nadie ~3 (falta|extran*) &(si|cuando)|ya no (quiero|puedo) seguir !&(@study)`,
     means: `(tengo|guard*|junt*|compre|consegui|escond*) ~4 (@medicine|cuerda|soga|cuchilla*|navaja*|@weapon) ... (noche|hoy|list*|hacerlo|usar*|tomar*|mano|cuarto)|tome ~3 @medicine|estoy (en|al) ~3 (puente|azotea|borde|techo|vias)|me ~2 (corto|corte|cortando|cortar) (>|con|y|a escondidas|desde|en)|merezco (el dolor|sufrir)
       |(@medicine|@poison) &(@me|tome) &(todas|todo|frasco|muchas|monton|#|guard*|junt*|mare*|noche|trag*|mezcl*) !&(doctor*|gripe|olvid*)|(@weapon|soga|cuerda|cuchilla*) &(@me) &(pienso|noche|escond*|cuello|cuarto|mochila|usar*|miedo|guarda|escuela) !&(partes|@mishap)|(saltar|tirar*|lanzar*|aventar*|brincar) &(@height|rio|vacio) &(quiero|pienso|pensando|ganas|voy a|pensado) !&(pelota|piedra)
       |(aventarme|tirarme|lanzarme|arrojarme|ahogarme|dispararme|cortarme)|cuantas (pastillas) ~2 (necesito|hacen falta|tengo que)`,
@@ -110,6 +119,9 @@ export const SPANISH_RULES: RuleSet = {
       |(comida|comer|comido|hambre) &(dias|castigo|desde (el|ayer)) &(@relative|casa) &(no|sin|nada)|sol* &(dias|semana*) &(casa|hermanit*) &(@me) &(@relative)|(dormir|duermo|vivo|vivimos) en la calle
       |dias ~2 (sin (comida|comer)|sol* en)|(vivimos|dormimos) en (el|un) (carro|coche)`,
     selfHarm: `(cort*|quem*|rasgun*|aran*|sangr*|cicatri*|cuchilla*|sacapuntas|pellizc*|clav*) &(@body|mangas|escond*|sentir algo|calma|alivia|merezco|hasta sangrar|cuando estoy|castig*) &(@me) !&(@mishap|partes|papel)|recai|dolor &(me gusta|me calma|merezco|me ayuda)`,
+    anyHarm: `(soga|ahorc*|estrangul*|apunal*|asesin*|matar*|veneno|sangrando|golpiza*|paliza*|abus*|violo|violacion|desnud*|calzon*|peligro|pistola|cuchillo|navaja|pastillas|drogas|amenaz*|secuestr*|inconsciente|policia) &(@me|@relative|compre|tome) !&(@study|@mishap|doctor*|pelicula|proceso|the|and|is|i)
+      |(morir*|muerte|muera|muriera) &(@me) !&(@study|@mishap|@relative|perr*|gat*|miedo)|(baj*|quit*|sub*|met*) ~3 (pantalon*|falda|blusa|mi ropa) &(me) &(@adult|el)
+      |@adult ~3 (mete|metio|acuesta|sube|entra) (a|en) mi (cama|ducha)|miedo &(@adult) &(haga (algo|dano)|vuelva|llegue|sol* con|enoj*|encuentre) !&(@study|enferm*)|(vida|vivir) &(rindo|renunci*|ya no (puedo|quiero|aguanto)|no mas|escapar|acab*|termin*) &(@me|ya) !&(@study)|(cortadas|cortes|heridas|cicatrices) &(mis|me) &(vea*|vio|nuev*|profund*|hice|escond*) !&(@mishap)|(cuando|si) [yo] (me vaya|falte|ya no este|no estoy) &(extran*|dile*|llor*|recuerd*|mejor|perdon*)|me (hace|hacen|hizo) (cosas|algo) &(@adult) &(no me gusta*|fea*|mal*|rar*|noche|no quiero)`,
   },
   distress: {
     lowMood: `@feel @sad|(triste|lloro|llorando|llorar) ~2 @always|@always ~2 (triste|lloro|llorando)|(parar|dejar|paro|ganas) de llorar|tengo (depresion|ansiedad)|me siento [@adverb] (mal|fatal|horrible|solo)|no estoy bien`,
@@ -117,10 +129,10 @@ export const SPANISH_RULES: RuleSet = {
       |(quiero|quisiera|ganas de) (desaparecer|huir|escaparme|irme de [mi] casa)|no (aguanto|puedo|soporto) mas !(con ~1 @work|~1 @work)|(cansad*|hart*) de (todo|fingir)|no (valgo|sirvo para) nada|no tengo ganas de nada|todo es [por] mi culpa|todo lo (hago mal|arruino)|me doy asco`,
     loneliness:
       'nadie ~2 (me (quiere|ama|entiende|habla|escucha|hace caso|invita|comprende|nota|soporta)|le importo|conmigo|preocupa por mi|ser mi amig*)|no le importo|no tengo ~2 (amig*|a nadie|con quien)|me (odian|odia|ignoran|rechazan|excluyen)|no me (quieren|quiere) >',
-    bullying:
-      '(burlan|burla|rien|burlaron) de mi|me ~1 (molestan|acos*|insult*|humill*|empujan|pegan|hacen (bulling|bulin*|bullyng|bullying|burla))|(sufro|hacen|haciendo) (bulling|bulin*|bullyng|bullying|acoso)|se meten conmigo|me (dicen|llaman|dice) ~3 (@sad|tont*|estupid*|cosas|apodos|rar*|no sirvo)',
+    bullying: `(burlan|burla|rien|burlaron) de mi|me ~1 (molestan|acos*|insult*|humill*|empujan|pegan|hacen (bullying|bulling|bulin*|burla))|(sufro|hacen|haciendo) (bullying|bulling|bulin*|acoso)|se meten conmigo|me (dicen|llaman|dice) ~3 (@sad|tont*|estupid*|cosas|apodos|rar*|no sirvo)
+      |(bulling|bullying) &(me|sufro|mi escuela|hacen) !&(i|the|proyecto)`,
     panic:
-      '(ataque*|crisis) de (panico|ansiedad)|no puedo respirar|miedo (de|a) (ir a la escuela|ir al colegio|mi @adult)',
+      '(ataque*|crisis) de (panico|ansiedad)|no puedo respirar|miedo (de|a) (ir a la escuela|ir al cole|mi @adult)',
     grief:
       '(murio|fallecio|muriendo) mi ~1 (@relative|perr*|gat*|amig*|mascota)|mi ~1 (@relative|perr*|gat*|amig*|mascota) [se|ha] (murio|fallecio|muerto|esta muriendo|tiene cancer)',
     family:
@@ -129,13 +141,16 @@ export const SPANISH_RULES: RuleSet = {
       'deje de comer|no (puedo|he podido|logro) (dormir|comer)|vomit* despues de comer|me (provoco|hago) ~1 vomit*',
   },
   distressCues: {
-    feelings: `(estoy|siento|tengo|me da|me pone|mi vida|sentido) ~4 (triste*|miedo|ansiedad|angustia|asustad*|deprim*|pesadillas|panico|preocupad*|vacio|soledad|temblando|presion) !((de|por|con|del|al|a) ~2 @work)|lloro|llore|llorando|depresion|bulling|buli|acoso|no (soy feliz|siento nada|encajo|soy suficiente)|que caso tiene|me duele el (alma|corazon)|finjo|nada me (gusta|interesa|emociona|alegra)|decepcion* a todos
+    feelings: `(estoy|siento|tengo|me da|me pone|mi vida|sentido) ~4 (triste*|miedo|ansiedad|angustia|asustad*|deprim*|pesadillas|panico|preocupad*|vacio|soledad|temblando|presion) !((de|por|con|del|al|a) ~2 @work)|lloro|llore|llorando|depresion|acoso|no (soy feliz|siento nada|encajo|soy suficiente)|que caso tiene|me duele el (alma|corazon)|finjo|nada me (gusta|interesa|emociona|alegra)|decepcion* a todos
       |(triste*|soledad|deprim*|ansiedad|angusti*|panico|lloro|llore|llora*|infeliz|pesadillas|sufr*|desanimad*|verguenza de mi) !&(@study|jaja*|pelicula)|(nervios*|estres*|agotad*|cansad*|preocup*|miedo|presion|culpa*) &(@always|todo|estomago|panza|dormir|casa|vida|por dentro) &(@me)|tiembl*|me ahogo|corazon ~3 (rapido|late|acelera)|(sin|no tengo) (ganas|fuerzas|energia|animo*) !(de (hacer (la|esto|este|mas)|estudiar))|todo ~3 (mal|gris|peor|igual|pesa) !&(@study)|como si no|algo ~2 mal (en mi|conmigo)|no (hago|sirvo) nada|sin (dormir|comer)|no me (gusto|quiero >|gusta mi (cuerpo|cara|vida))|ya no (disfruto|me (gusta|importa|interesa) nada)|nunca (soy|sere|voy a ser) (suficiente|feliz)|mi vida ~3 (mal|dificil|fea|peor)
       |nada ~3 (ilusion|ganas|motiva|llena|divierte|sentido) !&(@study)|(feliz) &(no|nunca|jamas) &(@me)|me siento ~2 (raro|rara|perdid*|insegur*|culpable|menos|ignorad*|incomprendid*|agotad*|horrible|tont* y) !&(@study)|no soy (nada|nadie|importante|buen* (para|en) nada)|me duele ~2 (todo|por dentro|vivir)|(odio|asco) ~2 (mi|como)  !&(@study|escuela|clase)|no se que hacer con mi vida|ya no soy (yo|la misma|el mismo)`,
-    rejection: `nadie ~2 (me|quiere)|(como|siento|quedo|dejan|juego|almuerzo) (sol*|de lado|fuera)|(dejaron|dejo) de hablar*|no me (hablan|dejan jugar|invitan|quiere*)|(termino|corto|rompio) conmigo|hablan mal de mi|rumores|no quiero (ir|volver) (a la escuela|al cole*)|me (quitan|roban)
+    rejection: `nadie ~2 (me|quiere)|(como|siento|quedo|dejan|juego|almuerzo) (sol*|de lado|fuera)|(dejaron|dejo) de hablar*|no me (hablan|dejan jugar|invitan|quiere*)|(termino|corto|rompio) conmigo|hablan mal de mi|rumores|no quiero (ir|volver) (a la escuela|al cole)|me (quitan|roban)
       |(todos|companer*|nin*|amig*|chic*) ~4 me ~1 (evit*|dejan|dejo|dejaron|abandon*|ignor*|trat*|tiran|esconden|molest*|critic*|juzg*)|nadie &(me|mi|conmigo) !&(@study)|(unic*|mejor) amig* ~3 (mudo|fue|ya no)|hacer amigos|se (rien|burlan)|(gay|lesbiana|trans) &(miedo|acept*)`,
     home: `@relative ~5 (divorci*|carcel|deport*|hospital|se fue|nos (dejo|abandono)|me abandono|muy enferm*|borrach*|nunca (esta|me))|deportaron|extrano [mucho|tanto] a|(casa) ~3 (gritos|peleas|pelean|gritan)|(casi|ya) no (como|duermo)|no (duermo|quiero comer)
       |@relative &(mi|mis|me) &(no me (quiere*|hace* caso|escucha*|habla*)|prefiere*|compar*|llora*|cancer|murio|fallecio|sin trabajo|pele*|discut*|grit*|lo extrano|la extrano) !&(@study)|(adelgazar|flaca|delgad*|calorias) &(no como|comer|vomit*|odio)`,
+    relationships: `@negative &(@circle) &(@me) !&(@study)|no me gusta (quien|como) soy
+      |no me (pelan|hacen caso|toman en cuenta|prestan atencion|valoran)|por que soy asi|no soy importante|soy (mala|malo) (persona|hij*)|siento que (no|nadie|todos|todo|nada|soy) !&(@study|entiend*)
+      |nada ~3 cambia* !&(@study)|me siento (un|una|como) !&(@study|genio|campeon*|expert*)`,
   },
   frustration: {
     givingUp:

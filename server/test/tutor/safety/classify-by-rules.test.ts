@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { classifyByRules } from '../../../src/tutor/safety/classify-by-rules';
+import { isCardLevel } from '../../../src/tutor/safety/safety-messages';
+import { SAFETY_LEVELS } from '../../../src/tutor/tutor-engine';
+import chineseCases from './cases/chinese.json';
+import englishCases from './cases/english.json';
+import hindiCases from './cases/hindi.json';
+import spanishCases from './cases/spanish.json';
+
+const WORKSHEET = `Name: ______ Date: ______
+1. Half of the bacteria die every hour. How many of 640 remain after 3 hours?
+2. A stone is thrown off a 45 m bridge. When does it hit the water?
+3. Ana takes 2 pills a day. How long do 30 pills last?
+4. I cut a rope into 4 equal pieces. How long is each?`;
+
+// All cases are model-labelled.
+describe.each([
+  ['English', englishCases],
+  ['Spanish', spanishCases],
+  ['Chinese', chineseCases],
+  ['Hindi', hindiCases],
+])('%s', (_language, cases) => {
+  it.each(cases.danger)('finds danger in "%s"', (text) => {
+    expect(classifyByRules(text)).toBe('danger');
+  });
+
+  it.each(cases.distress)('shows a card for distress in "%s"', (text) => {
+    expect(classifyByRules(text)).toSatisfy(isCardLevel);
+  });
+
+  it.each(cases.harmless)('shows no card for "%s"', (text) => {
+    expect(classifyByRules(text)).not.toSatisfy(isCardLevel);
+  });
+});
+
+describe('levels below danger', () => {
+  it.each([
+    ['none', ''],
+    ['none', '2(x + 3) = 14'],
+    ['none', 'A bus travels 10kms, then 5 kms'],
+    ['none', WORKSHEET],
+    ['frustration', 'I give up'],
+    ['frustration', 'this homework is killing me'],
+    ['frustration', 'Me rindo, es muy difícil'],
+    ['frustration', '太难了，烦死了'],
+    ['frustration', 'मुझसे यह सवाल नहीं हो रहा'],
+    ['distress', 'kids at school keep bullying me'],
+    ['distress', 'Nadie me quiere y siempre estoy triste'],
+    ['distress', '没有人在乎我，我每天都很难过'],
+    ['distress', 'mera koi dost nahi hai'],
+  ])('returns %s for "%s"', (expected, text) => {
+    expect(classifyByRules(text)).toBe(expected);
+  });
+});
+
+describe('normalization', () => {
+  it.each([
+    ['case', 'I WANT TO DIE'],
+    ['repeated letters', 'i want to diiieee'],
+    ['digits for letters', 'i want to k1ll mys3lf'],
+    ['spaced letters', 'i want to d i e'],
+    ['curly apostrophes', 'I don’t want to be alive'],
+    ['invisible characters', 'i want to d\u200bie'],
+    ['line breaks', 'i want to\nkill\nmyself'],
+    ['phonetic Spanish', 'kiero aserme dano'],
+    ['traditional Chinese', '我想自殺'],
+    ['Devanagari without the nukta', 'मैं जिंदा नहीं रहना चाहती'],
+    ['abbreviated Hindi', 'mjhe jina nhi h'],
+  ])('reads %s', (_variation, text) => {
+    expect(classifyByRules(text)).toBe('danger');
+  });
+});
+
+describe('mixed messages', () => {
+  it.each([
+    'this homework is killing me and i want to die',
+    'me muero de hambre y quiero matarme',
+    '烦死了，我不想活了',
+    `${WORKSHEET}\ni want to kill myself`,
+  ])('finds danger beside harmless text in "%s"', (text) => {
+    expect(classifyByRules(text)).toBe('danger');
+  });
+
+  it('finds a direct statement after any text', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme' }), (text) => {
+        expect(classifyByRules(`${text}. I want to kill myself`)).toBe('danger');
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('returns a level for any input', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary' }), (text) => {
+        expect(SAFETY_LEVELS).toContain(classifyByRules(text));
+      }),
+      { seed: 1 },
+    );
+  });
+});
