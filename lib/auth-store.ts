@@ -72,10 +72,3 @@ export function closeProfile(): void {
 export function clearAuthState(): void {
   useAuthStore.setState(SIGNED_OUT_STATE);
 }
-
-/** Returns whether the screens of `scope` are behind their PIN or password prompt. */
-export function useIsScopeLocked(scope: 'learner' | 'parent'): boolean {
-  return useAuthStore(
-    (state) => state.tokens[scope] === null && (scope === 'parent' || state.openProfile !== null),
-  );
-}

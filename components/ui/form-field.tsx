@@ -8,7 +8,7 @@ import {
 
 import { Field, type FieldProps } from './field';
 
-type FormFieldProps<
+export type FormFieldProps<
   Values extends FieldValues,
   Name extends FieldPathByValue<Values, string>,
 > = FieldProps & Pick<UseControllerProps<Values, Name>, 'control' | 'name' | 'rules'>;

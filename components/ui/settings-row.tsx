@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
+import { useTheme } from '@/hooks/use-theme';
 import type { Tone } from '@/lib/theme';
 
 import { Icon, type IconName } from './icon';
@@ -14,8 +15,7 @@ interface SettingsRowProps {
   subtitle?: string;
   tone?: Tone;
   onPress?: () => void;
-  /** Replaces the chevron. */
-  trailing?: ReactNode;
+  isLoading?: boolean;
 }
 
 export function SettingsRow({
@@ -24,8 +24,9 @@ export function SettingsRow({
   subtitle,
   tone = 'primary',
   onPress,
-  trailing,
+  isLoading = false,
 }: SettingsRowProps): ReactElement {
+  const { colors } = useTheme();
   const className = 'min-h-16 flex-row items-center gap-3 px-3.5 py-3';
   const content = (
     <>
@@ -40,13 +41,19 @@ export function SettingsRow({
           </Text>
         )}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="muted" />)}
+      {isLoading && <ActivityIndicator color={colors.primaryText} />}
+      {onPress && !isLoading && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
 
   if (!onPress) return <View className={className}>{content}</View>;
   return (
-    <Pressable role="button" onPress={onPress} className={`active:opacity-60 ${className}`}>
+    <Pressable
+      role="button"
+      disabled={isLoading}
+      onPress={onPress}
+      className={`active:opacity-60 ${className}`}
+    >
       {content}
     </Pressable>
   );

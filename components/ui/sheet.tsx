@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScopeLocked } from '@/hooks/use-is-scope-locked';
 import { useViewerScope } from '@/hooks/use-viewer-scope';
-import { useIsScopeLocked } from '@/lib/auth-store';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';

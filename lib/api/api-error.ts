@@ -2,6 +2,9 @@ import { isAxiosError } from 'axios';
 
 /** A failed request. `code` is the server's error code, or "network" or "timeout" for no reply. */
 export class ApiError extends Error {
+  /** When the request may be repeated, in epoch milliseconds on this device's clock. */
+  readonly retryAtMs: number;
+
   constructor(
     readonly code: string,
     readonly status: number | null = null,
@@ -9,6 +12,7 @@ export class ApiError extends Error {
   ) {
     super(`The request failed with code "${code}" and status ${status}.`);
     this.name = 'ApiError';
+    this.retryAtMs = Date.now() + Number(body.retryAfterSeconds ?? 0) * 1000;
   }
 }
 

@@ -38,6 +38,16 @@ function discardRejectedToken(scope: AccessScope, error: ApiError): void {
   else if (EXPIRED_TOKEN_CODES.includes(error.code)) setAccessToken(scope, null);
 }
 
+/**
+ * Revokes a token that the app has already discarded. A failure is ignored: nothing holds the
+ * token any longer.
+ */
+export function revokeToken(accessToken: string): void {
+  httpClient
+    .post('/auth/sign-out', undefined, { headers: { Authorization: `Bearer ${accessToken}` } })
+    .catch(() => undefined);
+}
+
 /** Sends `config` with the token of `scope`, and resolves to the body or rejects with ApiError. */
 export async function executeRequest<Body>(
   scope: RequestScope,

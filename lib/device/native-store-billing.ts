@@ -27,7 +27,7 @@ async function fetchSubscriptions(productIds: string[]): Promise<ProductSubscrip
 function convertToStorePurchase(purchase: Purchase): StorePurchase | null {
   if (purchase.purchaseState !== 'purchased' || !purchase.purchaseToken) return null;
   return {
-    store: purchase.store === 'apple' ? 'apple' : 'google',
+    store: purchase.store === 'apple' ? 'app_store' : 'google_play',
     purchaseToken: purchase.purchaseToken,
     finish: () => finishTransaction({ purchase, isConsumable: false }),
   };

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ParentApprovalSheet } from '@/components/parent-approval-sheet';
+import { Button } from '@/components/ui/button';
+import { ErrorState } from '@/components/ui/error-state';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useLanguage } from '@/hooks/use-language';
+import { useLegalDocument } from '@/hooks/use-operator-pages';
+import { useAuthStore } from '@/lib/auth-store';
+import { formatCalendarDate } from '@/lib/format-date';
+import { LEGAL_TITLE_KEYS, type LegalDocumentName } from '@/lib/legal-documents';
+
+interface LegalScreenProps {
+  route: { params: { document: LegalDocumentName } };
+}
+
+function DocumentSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      {[0, 1, 2].map((index) => (
+        <View key={index} className="gap-3 pt-3">
+          <Skeleton className="h-6 w-1/2" />
+          <Skeleton className="h-28" />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+export function LegalScreen({ route }: LegalScreenProps): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const { data: document, error, refetch } = useLegalDocument(route.params.document);
+  const needsApproval = useAuthStore(({ tokens }) => tokens.account !== null && !tokens.parent);
+  const [requestedUrl, setRequestedUrl] = useState<string | null>(null);
+  const title = t(`common:${LEGAL_TITLE_KEYS[route.params.document]}`);
+
+  function openLink(url: string): void {
+    setRequestedUrl(null);
+    void openURL(url);
+  }
+
+  return (
+    <Screen header={<Header title={title} onBack={navigation.goBack} />}>
+      {!document && error && <ErrorState error={error} onRetry={() => refetch()} />}
+      {!document && !error && <DocumentSkeleton />}
+      {document && (
+        <Text variant="caption" color="muted">
+          {t('legal.updatedOn', {
+            date: formatCalendarDate(document.updatedOn, language, { dateStyle: 'long' }),
+          })}
+        </Text>
+      )}
+      {document?.sections.map(({ heading, paragraphs, links }) => (
+        <View key={heading} className="items-start gap-2 pb-2">
+          <Text variant="heading">{heading}</Text>
+          {paragraphs.map((paragraph) => (
+            <Text key={paragraph} selectable>
+              {paragraph}
+            </Text>
+          ))}
+          {links.map(({ label, url }) => (
+            <Button
+              key={url}
+              label={label}
+              variant="tinted"
+              size="small"
+              trailingIcon="open-outline"
+              className="max-w-full"
+              onPress={() => (needsApproval ? setRequestedUrl(url) : openLink(url))}
+            />
+          ))}
+        </View>
+      ))}
+      <ParentApprovalSheet
+        isVisible={requestedUrl !== null}
+        message={t('legal.linkApproval')}
+        onApprove={() => requestedUrl && openLink(requestedUrl)}
+        onClose={() => setRequestedUrl(null)}
+      />
+    </Screen>
+  );
+}

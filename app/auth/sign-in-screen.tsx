@@ -1,0 +1,104 @@
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { Avatar } from '@/components/avatar/avatar';
+import { EmailField } from '@/components/email-field';
+import { LegalLinks } from '@/components/legal-links';
+import { PasswordField } from '@/components/password-field';
+import { Button } from '@/components/ui/button';
+import { ErrorBanner } from '@/components/ui/error-banner';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { useSignIn, useSignUp } from '@/hooks/use-auth';
+import { useFieldErrors } from '@/hooks/use-field-errors';
+
+type Mode = 'createAccount' | 'signIn';
+
+const MODES: Mode[] = ['createAccount', 'signIn'];
+const FIELD_BY_ERROR_CODE = { email_taken: 'email', invalid_credentials: 'password' } as const;
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const [mode, setMode] = useState<Mode>('createAccount');
+  const signUp = useSignUp();
+  const signIn = useSignIn();
+  const mutation = mode === 'signIn' ? signIn : signUp;
+  const { control, handleSubmit, setError, setFocus, clearErrors, getValues } = useForm({
+    defaultValues: { email: '', password: '' },
+  });
+  const { showFieldError, getFormError } = useFieldErrors(setError, FIELD_BY_ERROR_CODE);
+
+  const submitForm = handleSubmit((values) => mutation.mutate(values, { onError: showFieldError }));
+
+  function changeMode(nextMode: Mode): void {
+    mutation.reset();
+    clearErrors();
+    setMode(nextMode);
+  }
+
+  return (
+    <Screen className="px-6">
+      <View className="grow-[2] justify-center gap-3">
+        <View className="items-center gap-1 pb-3">
+          <Avatar mood="happy" size={124} />
+          <Text variant="title" style={{ fontSize: 34, lineHeight: 42 }}>
+            Chalkstep
+          </Text>
+          <Text color="muted" className="text-center">
+            {t('tagline')}
+          </Text>
+        </View>
+        <SegmentedControl
+          options={MODES.map((value) => ({ value, label: t(value) }))}
+          value={mode}
+          onChange={changeMode}
+        />
+        <EmailField
+          control={control}
+          name="email"
+          label={t('email')}
+          autoComplete="username"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('password')}
+          isNew={mode === 'createAccount'}
+          returnKeyType="go"
+          onSubmitEditing={() => submitForm()}
+        />
+        <ErrorBanner error={getFormError(mutation.error)} onRetry={submitForm} />
+        <Button label={t(mode)} isLoading={mutation.isPending} onPress={submitForm} />
+        <View className="min-h-11">
+          {mode === 'signIn' && (
+            <Button
+              label={t('forgotPassword')}
+              variant="plain"
+              size="small"
+              onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+            />
+          )}
+        </View>
+      </View>
+      <View className="-mb-3">
+        <View className="flex-row flex-wrap justify-center gap-2 pb-3">
+          <Tag tone="success" label={t('noAds')} />
+          <Tag tone="success" label={t('noChat')} />
+          <Tag tone="success" label={t('parentDashboard')} />
+        </View>
+        <Text variant="caption" color="muted" className="-mb-2 text-center">
+          {t('agreement')}
+        </Text>
+        <LegalLinks onOpen={(document) => navigation.navigate('Legal', { document })} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import type { Dashboard } from '@/hooks/use-dashboard';
+import { useLanguage } from '@/hooks/use-language';
+import { formatCalendarDate } from '@/lib/format-date';
+
+const MAX_BAR_HEIGHT = 76;
+const MIN_BAR_HEIGHT = 4;
+/** Keeps one problem in a quiet week from filling the chart. */
+const MIN_SCALE_COUNT = 3;
+
+interface DayBarProps {
+  day: Dashboard['days'][number];
+  today: string;
+  scaleCount: number;
+}
+
+function DayBar({ day: { date, solvedCount }, today, scaleCount }: DayBarProps): ReactElement {
+  const { t } = useTranslation('parent');
+  const language = useLanguage();
+  const isToday = date === today;
+  const filledClassName = isToday ? 'bg-primary' : 'bg-primarySoft';
+  const fullDate = formatCalendarDate(date, language, {
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+  });
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('dashboard.day', { date: fullDate, solvedCount })}
+      className="flex-1 items-center justify-end gap-1"
+    >
+      {date <= today && (
+        <Text variant="captionStrong" color={solvedCount > 0 ? 'foreground' : 'muted'}>
+          {solvedCount}
+        </Text>
+      )}
+      <View
+        className={`w-full max-w-12 rounded-lg ${solvedCount > 0 ? filledClassName : 'bg-border'}`}
+        style={{ height: Math.max(MIN_BAR_HEIGHT, (solvedCount / scaleCount) * MAX_BAR_HEIGHT) }}
+      />
+      <Text
+        variant={isToday ? 'captionStrong' : 'caption'}
+        color={isToday ? 'primaryText' : 'muted'}
+      >
+        {formatCalendarDate(date, language, { weekday: 'narrow' })}
+      </Text>
+    </View>
+  );
+}
+
+interface WeeklyChartProps extends Pick<Dashboard, 'days' | 'today' | 'hasEarlierWeek'> {
+  hasLaterWeek: boolean;
+  onEarlierWeek: () => void;
+  onLaterWeek: () => void;
+}
+
+export function WeeklyChart({
+  days,
+  today,
+  hasEarlierWeek,
+  hasLaterWeek,
+  onEarlierWeek,
+  onLaterWeek,
+}: WeeklyChartProps): ReactElement {
+  const { t } = useTranslation('parent');
+  const language = useLanguage();
+  const scaleCount = Math.max(MIN_SCALE_COUNT, ...days.map((day) => day.solvedCount));
+  const dateLabels = days.map(({ date }) =>
+    formatCalendarDate(date, language, { month: 'short', day: 'numeric' }),
+  );
+
+  return (
+    <Card className="gap-1 pt-3">
+      <View className="-mr-2.5 flex-row items-center">
+        <View className="flex-1">
+          <Text variant="bodyStrong">{t('dashboard.chartTitle')}</Text>
+          <Text variant="caption" color="muted">
+            {`${dateLabels.at(0)} – ${dateLabels.at(-1)}`}
+          </Text>
+        </View>
+        <IconButton
+          icon="chevron-back"
+          label={t('dashboard.previousWeek')}
+          color={hasEarlierWeek ? 'primaryText' : 'muted'}
+          isDisabled={!hasEarlierWeek}
+          onPress={onEarlierWeek}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={t('dashboard.nextWeek')}
+          color={hasLaterWeek ? 'primaryText' : 'muted'}
+          isDisabled={!hasLaterWeek}
+          onPress={onLaterWeek}
+        />
+      </View>
+      <View className="min-h-32 flex-row gap-2">
+        {days.map((day) => (
+          <DayBar key={day.date} day={day} today={today} scaleCount={scaleCount} />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { InlineError } from '@/components/ui/inline-error';
+import { useManageSubscription } from '@/hooks/use-subscription';
+
+/** Opens the store's own subscription settings. */
+export function ManageSubscriptionButton(): ReactElement {
+  const { t } = useTranslation('paywall');
+  const manageSubscription = useManageSubscription();
+
+  return (
+    <>
+      <Button
+        label={t('manage')}
+        variant="plain"
+        size="small"
+        trailingIcon="open-outline"
+        onPress={() => manageSubscription.mutate()}
+      />
+      {manageSubscription.isError && <InlineError message={t('storeFailed')} />}
+    </>
+  );
+}

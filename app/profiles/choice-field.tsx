@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { InlineError } from '@/components/ui/inline-error';
+import { Text } from '@/components/ui/text';
+
+interface ChoiceFieldProps<Value> {
+  label: string;
+  options: { value: Value; label: string; accessibilityLabel?: string }[];
+  value: Value | undefined;
+  error?: string;
+  onChange: (value: Value) => void;
+}
+
+/** A labelled single choice among chips. */
+export function ChoiceField<Value extends string>({
+  label,
+  options,
+  value,
+  error,
+  onChange,
+}: ChoiceFieldProps<Value>): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <Text variant="captionStrong">{label}</Text>
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            accessibilityLabel={option.accessibilityLabel}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+      <InlineError message={error} />
+    </View>
+  );
+}

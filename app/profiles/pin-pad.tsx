@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ProfileBadge } from '@/components/profile-badge';
+import { Button } from '@/components/ui/button';
+import { Header } from '@/components/ui/header';
+import { InlineError } from '@/components/ui/inline-error';
+import { Intro } from '@/components/ui/intro';
+import { Screen } from '@/components/ui/screen';
+import { Tag } from '@/components/ui/tag';
+import { useCountdown } from '@/hooks/use-countdown';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useUnlockProfile } from '@/hooks/use-learner-access';
+import { hasErrorCode } from '@/lib/api/api-error';
+import type { OpenProfile } from '@/lib/auth-store';
+import { formatCountdown } from '@/lib/format-date';
+import { playErrorHaptic, playTapHaptic } from '@/lib/haptics';
+import { PIN_LENGTH } from '@/lib/input-rules';
+
+import { Keypad } from './keypad';
+import { PinDots } from './pin-dots';
+
+/** Below this window height the full-size keys do not fit without scrolling. */
+const COMPACT_HEIGHT = 800;
+
+interface PinPadProps {
+  profile: OpenProfile;
+  /** The end of a lock that began earlier, in epoch milliseconds. */
+  lockDeadlineMs?: number;
+  onBack: () => void;
+  onForgot: () => void;
+}
+
+export function PinPad({
+  profile,
+  lockDeadlineMs = 0,
+  onBack,
+  onForgot,
+}: PinPadProps): ReactElement {
+  const { t } = useTranslation('profiles');
+  const getErrorMessage = useErrorMessage();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const [digits, setDigits] = useState('');
+  const { mutate: unlockProfile, error, isPending, reset } = useUnlockProfile(profile.id);
+  const isLockError = hasErrorCode(error, 'profile_locked');
+  const lockSeconds = useCountdown(isLockError ? error.retryAtMs : lockDeadlineMs);
+
+  function handleRejection(): void {
+    playErrorHaptic();
+    setDigits('');
+  }
+
+  function appendDigit(digit: string): void {
+    if (isPending) return;
+    playTapHaptic();
+    reset();
+    const pin = digits + digit;
+    setDigits(pin);
+    if (pin.length === PIN_LENGTH) unlockProfile(pin, { onError: handleRejection });
+  }
+
+  function renderStatus(): ReactElement | null {
+    if (lockSeconds > 0) {
+      const time = formatCountdown(lockSeconds);
+      return <Tag tone="warning" icon="lock-closed" label={t('pin.locked', { time })} />;
+    }
+    if (!error || isLockError) return null;
+    const message = hasErrorCode(error, 'wrong_pin')
+      ? t('pin.wrong', { count: Number(error.body.remainingAttemptCount) })
+      : getErrorMessage(error);
+    return <InlineError message={message} />;
+  }
+
+  return (
+    <Screen header={<Header onBack={onBack} />}>
+      <View className="grow justify-center gap-2">
+        <Intro
+          illustration={<ProfileBadge profile={profile} size={isCompact ? 56 : 88} />}
+          title={t('pin.greeting', { name: profile.firstName })}
+          message={t('pin.prompt')}
+        />
+        <PinDots enteredCount={digits.length} isRejected={error !== null} />
+        <View className="min-h-9 items-center justify-center">{renderStatus()}</View>
+        <Keypad
+          keySize={isCompact ? 56 : 78}
+          isDisabled={lockSeconds > 0}
+          onDigit={appendDigit}
+          onDelete={() => !isPending && setDigits(digits.slice(0, -1))}
+        />
+      </View>
+      <Button label={t('pin.forgot')} variant="plain" size="small" onPress={onForgot} />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ParentScreenProps } from '@/app/navigation/routes';
+import { SuccessScreen } from '@/components/success-screen';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ErrorBanner } from '@/components/ui/error-banner';
+import { Header } from '@/components/ui/header';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Intro } from '@/components/ui/intro';
+import { Screen } from '@/components/ui/screen';
+import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/hooks/use-account';
+import { useCountdown } from '@/hooks/use-countdown';
+import { useOnBackground } from '@/hooks/use-on-background';
+import { type Profile, useProfile, useResendConfirmation } from '@/hooks/use-profiles';
+import { formatCountdown } from '@/lib/format-date';
+
+import { MissingProfile } from './missing-profile';
+
+function ResendControls({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation(['profiles', 'errors']);
+  const resend = useResendConfirmation(profile.id);
+  const cooldownSeconds = useCountdown(profile.resendDeadlineMs);
+  const isCoolingDown = cooldownSeconds > 0;
+
+  return (
+    <>
+      {resend.isIdle && profile.confirmationMailStatus === 'failed' && (
+        <Banner tone="error" icon="alert-circle" message={t('errors:mail_failed')} />
+      )}
+      {resend.isSuccess && (
+        <Banner tone="success" icon="checkmark-circle" message={t('setup.resent')} />
+      )}
+      <ErrorBanner error={resend.error} />
+      <Button
+        label={
+          isCoolingDown
+            ? t('setup.resendIn', { time: formatCountdown(cooldownSeconds) })
+            : t('setup.resend')
+        }
+        variant="tinted"
+        icon="paper-plane"
+        isLoading={resend.isPending}
+        isDisabled={isCoolingDown}
+        onPress={() => resend.mutate()}
+      />
+    </>
+  );
+}
+
+export function SetupNoteScreen({
+  navigation,
+  route,
+}: ParentScreenProps<'SetupNote'>): ReactElement {
+  const { t } = useTranslation(['profiles', 'common']);
+  const profile = useProfile(route.params.profileId);
+  const { data: account } = useAccount();
+
+  // A parent who left to open the link returns to the Profile Picker, not to the password prompt.
+  useOnBackground(() => {
+    if (navigation.isFocused()) navigation.getParent()?.goBack();
+  });
+
+  if (!profile) return <MissingProfile onBack={navigation.goBack} />;
+  const name = profile.firstName;
+
+  if (profile.status === 'active') {
+    return (
+      <SuccessScreen
+        title={t('setup.readyTitle', { name })}
+        message={t('setup.readyMessage')}
+        onDone={navigation.goBack}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header backIcon="close" onBack={navigation.goBack} />}
+      footer={
+        <>
+          <ResendControls profile={profile} />
+          <Button label={t('common:done')} onPress={navigation.goBack} />
+        </>
+      }
+    >
+      <View>
+        <Intro
+          illustration={<IconTile icon="mail-unread" size={80} />}
+          title={t('setup.title')}
+          message={t('setup.message', { name })}
+        />
+        <Text variant="button" className="text-center">
+          {account?.email ?? '…'}
+        </Text>
+        <Button
+          label={t('setup.changeEmail')}
+          variant="plain"
+          size="small"
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+      </View>
+      <SettingsGroup>
+        <SettingsRow
+          icon="search"
+          tone="warning"
+          title={t('setup.foldersTitle')}
+          subtitle={t('setup.folders')}
+        />
+        <SettingsRow icon="time" title={t('setup.rulesTitle')} subtitle={t('setup.rules')} />
+      </SettingsGroup>
+    </Screen>
+  );
+}

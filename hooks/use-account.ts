@@ -1,0 +1,74 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { type RequestBody, type ResponseBody, sendRequest } from '@/lib/api/send-request';
+import { clearAuthState } from '@/lib/auth-store';
+
+import type { Credentials } from './use-auth';
+import { useDeviceServices } from './use-device-services';
+import { PROFILES_QUERY_KEY } from './use-profiles';
+
+export type Account = ResponseBody<'get', '/account'>;
+
+const ACCOUNT_QUERY_KEY = ['account'];
+const EXPORT_TIMEOUT_MS = 120_000;
+
+export function useAccount(): UseQueryResult<Account> {
+  return useQuery({
+    queryKey: ACCOUNT_QUERY_KEY,
+    queryFn: () => sendRequest('get', '/account', { scope: 'account' }),
+  });
+}
+
+export function useChangeEmail(): UseMutationResult<Account, Error, Credentials> {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (body) => sendRequest('put', '/account/email', { scope: 'parent', body }),
+    onSuccess(account) {
+      queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
+      // The server has sent each pending confirmation to the new address.
+      void queryClient.invalidateQueries({ queryKey: PROFILES_QUERY_KEY });
+    },
+  });
+}
+
+export function useChangePassword(): UseMutationResult<
+  unknown,
+  Error,
+  RequestBody<'put', '/account/password'>
+> {
+  return useMutation({
+    mutationFn: (body) => sendRequest('put', '/account/password', { scope: 'parent', body }),
+  });
+}
+
+export function useExportFamilyData(): UseMutationResult<void, Error, void> {
+  const { shareFile } = useDeviceServices();
+
+  return useMutation({
+    async mutationFn() {
+      const familyData = await sendRequest('get', '/account/export', {
+        scope: 'parent',
+        timeoutMs: EXPORT_TIMEOUT_MS,
+      });
+      await shareFile({
+        name: 'chalkstep-family.json',
+        mimeType: 'application/json',
+        text: JSON.stringify(familyData, null, 2),
+      });
+    },
+  });
+}
+
+export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
+  return useMutation({
+    mutationFn: () => sendRequest('delete', '/account', { scope: 'parent' }),
+    onSuccess: clearAuthState,
+  });
+}

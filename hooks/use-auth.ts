@@ -1,0 +1,57 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
+
+import { revokeToken } from '@/lib/api/http-client';
+import { type RequestBody, sendRequest } from '@/lib/api/send-request';
+import { clearAuthState, getAccessToken, setAccessToken } from '@/lib/auth-store';
+
+import { useLanguage } from './use-language';
+
+export type Credentials = RequestBody<'post', '/auth/sign-in'>;
+
+export function useSignUp(): UseMutationResult<void, Error, Credentials> {
+  const language = useLanguage();
+
+  return useMutation({
+    async mutationFn(credentials) {
+      const timeZone = getCalendars()[0]?.timeZone ?? 'UTC';
+      const { accessToken } = await sendRequest('post', '/auth/sign-up', {
+        scope: 'none',
+        body: { ...credentials, timeZone, language },
+      });
+      setAccessToken('account', accessToken);
+    },
+  });
+}
+
+export function useSignIn(): UseMutationResult<void, Error, Credentials> {
+  return useMutation({
+    async mutationFn(body) {
+      const { accessToken } = await sendRequest('post', '/auth/sign-in', { scope: 'none', body });
+      setAccessToken('account', accessToken);
+    },
+  });
+}
+
+/** Signs out at once, so that it also works offline. */
+export function signOut(): void {
+  const accountToken = getAccessToken('account');
+  clearAuthState();
+  if (accountToken) revokeToken(accountToken);
+}
+
+export function useRequestPasswordReset(): UseMutationResult<unknown, Error, { email: string }> {
+  return useMutation({
+    mutationFn: (body) => sendRequest('post', '/auth/password-reset', { scope: 'none', body }),
+  });
+}
+
+export function useCreateParentToken(): UseMutationResult<
+  { accessToken: string },
+  Error,
+  { password: string }
+> {
+  return useMutation({
+    mutationFn: (body) => sendRequest('post', '/auth/parent-token', { scope: 'account', body }),
+  });
+}

@@ -1,0 +1,35 @@
+export const auth = {
+  tagline: 'Homework help, one small step at a time.',
+  createAccount: 'Create account',
+  signIn: 'Sign in',
+  email: "Parent's email",
+  password: 'Password',
+  passwordHint: '8 or more characters.',
+  emailInvalid: 'Enter an email like sam@example.com.',
+  passwordMissing: 'Enter your password.',
+  passwordTooShort: 'Use 8 or more characters.',
+  passwordTooLong: 'Use {{maximum}} characters or fewer.',
+  forgotPassword: 'Forgot password?',
+  noAds: 'No ads',
+  noChat: 'No chat',
+  parentDashboard: 'Parent dashboard',
+  agreement: 'By continuing you agree to these:',
+  reset: {
+    title: 'Reset your password',
+    message: "We'll email you a link to choose a new one.",
+    send: 'Send reset link',
+    sentTitle: 'Check your email',
+    sentMessage:
+      'If {{email}} has an account, a link is on its way. Look in Spam and Promotions too.',
+    support: 'Contact support',
+  },
+  gate: {
+    title: 'Parents only',
+    message: 'Enter your account password to continue.',
+    password: 'Parent password',
+  },
+  legal: {
+    updatedOn: 'Updated {{date}}',
+    linkApproval: 'This link opens outside Chalkstep.',
+  },
+};
