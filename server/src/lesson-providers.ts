@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { ConfigError, type Config } from './config';
 import type { Logger } from './logger';
+import { getModelOptions } from './model-options';
 import { createEndpointSynthesizer, createEndpointTranscriber } from './providers/audio-endpoints';
 import { createEspeakSynthesizer, isEspeakInstalled } from './providers/espeak-synthesizer';
 import { createDiskPhotoStorage, type PhotoStorage } from './providers/photo-storage';
@@ -9,7 +10,6 @@ import type { Transcriber } from './providers/transcriber';
 import type { VideoProvider } from './providers/video-provider';
 import { createYouTubeVideoProvider } from './providers/youtube-video-provider';
 import { createTutorEngine } from './tutor/engine/create-tutor-engine';
-import type { ModelOptions } from './tutor/model/model-tutor';
 import type { TutorEngine } from './tutor/tutor-engine';
 
 /** A null provider is not configured, and `GET /capabilities` says so. */
@@ -21,23 +21,13 @@ export interface LessonProviders {
   videoProvider: VideoProvider | null;
 }
 
-type EndpointSetting = Extract<keyof Config, `${'MODEL' | 'SPEECH' | 'TRANSCRIPTION'}_${string}`>;
+type EndpointSetting = Extract<keyof Config, `${'SPEECH' | 'TRANSCRIPTION'}_${string}`>;
 
 function getRequiredSetting(config: Config, name: EndpointSetting): string {
   const value = config[name];
   if (value) return value;
   const [prefix] = name.split('_');
   throw new ConfigError(`Invalid configuration: ${prefix}_BASE_URL requires ${name}`);
-}
-
-function getModelOptions(config: Config): ModelOptions | null {
-  if (!config.MODEL_BASE_URL) return null;
-  return {
-    baseUrl: config.MODEL_BASE_URL,
-    apiKey: config.MODEL_API_KEY,
-    modelName: getRequiredSetting(config, 'MODEL_NAME'),
-    visionModelName: config.MODEL_VISION_NAME,
-  };
 }
 
 export async function createSpeechSynthesizer(

@@ -19,7 +19,7 @@ const MAX_SOCKET_MESSAGE_BYTES = 1024;
 export async function registerLessonModules(app: App, context: AppContext): Promise<void> {
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
-  app.addHook('onClose', () => context.tutorEngine?.close());
+  app.addHook('onClose', () => context.tutorEngine.close());
 
   registerCapabilitiesModule(app, context);
   registerProblemsModule(app, context);

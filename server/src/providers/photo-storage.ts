@@ -15,6 +15,12 @@ export interface PhotoStorage {
   deleteProfilePhotos(profileId: string): Promise<void>;
 }
 
+/** Converts the error for a missing file to null. ENOTDIR means that its directory is missing. */
+function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT' || error.code === 'ENOTDIR') return null;
+  throw error;
+}
+
 export function createDiskPhotoStorage(rootDirectory: string): PhotoStorage {
   const getProfileDirectory = (profileId: string): string => path.join(rootDirectory, profileId);
   const getPhotoPath = (key: PhotoKey): string =>
@@ -25,15 +31,10 @@ export function createDiskPhotoStorage(rootDirectory: string): PhotoStorage {
       await mkdir(getProfileDirectory(key.profileId), { recursive: true, mode: 0o700 });
       await writeFile(getPhotoPath(key), jpeg, { mode: 0o600 });
     },
-    async readPhoto(key) {
-      try {
-        return await readFile(getPhotoPath(key));
-      } catch (error) {
-        if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
-        throw error;
-      }
+    readPhoto: (key) => readFile(getPhotoPath(key)).catch(ignoreMissingFile),
+    async deletePhoto(key) {
+      await rm(getPhotoPath(key)).catch(ignoreMissingFile);
     },
-    deletePhoto: (key) => rm(getPhotoPath(key), { force: true }),
     deleteProfilePhotos: (profileId) =>
       rm(getProfileDirectory(profileId), { force: true, recursive: true }),
   };

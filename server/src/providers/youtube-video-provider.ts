@@ -30,7 +30,9 @@ function convertError(error: unknown): Error {
   const reason = response.data?.error.errors[0]?.reason ?? 'unknown';
   const message = `YouTube request failed with status ${response.status} and reason ${reason}.`;
   const isQuotaExhausted = response.status === 429 || reason === 'quotaExceeded';
-  return isQuotaExhausted ? new VideoQuotaError(message) : new Error(message);
+  const convertedError = isQuotaExhausted ? new VideoQuotaError(message) : new Error(message);
+  // The logger keeps these properties and drops the message.
+  return Object.assign(convertedError, { status: response.status, code: reason });
 }
 
 function isPlayable({ status, contentDetails, snippet }: youtube_v3.Schema$Video): boolean {

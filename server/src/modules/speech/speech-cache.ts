@@ -5,6 +5,7 @@ import { speechClips } from '../../db/schema/speech-clips';
 import { ApiError } from '../../errors';
 import { hashToken } from '../../secrets';
 import type { Language } from '../../tutor/learner';
+import { convertToSpokenText } from '../../tutor/speech/spoken-text';
 import { createCallDeduplicator } from '../call-deduplicator';
 
 export const SPEECH_RETENTION_MS = DAY_MS;
@@ -33,7 +34,7 @@ export function createSpeechCache(context: SpeechCacheContext): SpeechCache {
     if (!speechSynthesizer) throw new ApiError('speech_unavailable', 'Speech is not configured');
     try {
       const signal = AbortSignal.timeout(SYNTHESIS_TIMEOUT_MS);
-      const spokenText = text;
+      const spokenText = convertToSpokenText(text, language);
       return await speechSynthesizer.synthesizeSpeech(spokenText, language, signal);
     } catch (error) {
       logger.error({ err: error }, 'Speech synthesis failed');
