@@ -93,71 +93,102 @@ export const ENGLISH_SPELLINGS = {
 };
 
 export const ENGLISH_WORD_CLASSES = {
-  adverb: `really|rly|just|so|very|too|honestly|actually|literally|seriously|always|still|even|ever|kinda|kind of
-    |lowkey|low key|sometimes|often|fucking|freaking|super|totally|completely|constantly|all|also|already|been
-    |being|only|pretty|rather|simply|truly|almost|such|like|maybe|probably|finally|lately|usually|both|getting`,
+  adverb: `really|rly|just|so|very|too|honestly|actually|literally|seriously|always|still|even
+    |ever|kinda|kind of|lowkey|low key|sometimes|often|fucking|freaking|super|totally|completely
+    |constantly|all|also|already|been|being|only|pretty|rather|simply|truly|almost|such|like|maybe
+    |probably|finally|lately|usually|both|getting`,
   adverbs: '@adverb [@adverb] [@adverb]',
   self: 'myself|my self|mi self|my selfe|ma self|my own self|me self',
   // "I am", "I feel" or "it makes me", up to the adjective.
-  feel: `(i [@adverbs] (am|was|have been|will [always|never] be|have [@adverbs] felt)|feel|(it|life|everything) feels|feeling|felt
-    |(makes|make|making|made) me|am i) [@adverbs] [like] [i am] [@adverbs] [a|an] [complete|total|big|huge]`,
-  wish: `want|wants|wanted|wanting|wish*|hope|hoping|pray*|need|ready|going|plan|plans|planning|planned|decided
-    |deserve*|tried|try|trying|about|would like|id like|would love|urge*|tempted|time for me`,
-  think: `(think*|thought*|dream*|fantasi*|imagin*|consider*|talk*) ~2 [about|of]|feel* like`,
+  feel: `(i [@adverbs] (am|was|have been|will [always|never] be|have [@adverbs] felt)|feel|(it
+      |life|everything) feels|feeling|felt|(makes|make|making|made) me|am i) [@adverbs] [like] [i
+      am] [@adverbs] [a|an] [complete|total|big|huge]`,
+  wish: `want|wants|wanted|wanting|wish*|hope|hoping|pray*|need|ready|going|plan|plans|planning
+    |planned|decided|deserve*|tried|try|trying|about|would like|id like|would love|urge*|tempted
+    |time for me`,
+  think: '(think*|thought*|dream*|fantasi*|imagin*|consider*|talk*) ~2 [about|of]|feel* like',
   not: 'not|never|no longer|wont',
   nobody: 'nobody|no (one|body|1|wun)|none of (them|my ~2)',
-  relative: `mom|moms|mommas|mum|mommy|mummy|mama|mother|dad|dads|daddy|papa|father|parent|parents|step (dad|mom|father|mother|brother)
-    |stepd*|stepm*|stepf*|stepb*|steps* !(#)|uncle|aunt|auntie|grandp*|grandf*|grandm*|grandd*|granny|nana|brother|brothers
-    |sister|cousin|family|guardian`,
-  adult: `@relative|boyfriend|girlfriend|bf|gf|ex|coach|teacher|babysitter|sitter|neighbor|neighbour|tutor|priest|pastor
-    |man|guy|stranger|adult|grown up|grownup|lady|driver|older (boy|kid|girl)|boss|partner|husband`,
-  person: `@adult|he|she|they|someone|friend|men|boy`,
-  peers:
-    'kids|boys|girls|classmates|everyone|people|they|friends|students|bully|bullies|class|kid|girl|boy',
-  hit: `hit|hits|hitting|beat|beats|beating|punch*|kick*|slap*|smack*|chok*|strangl*|whip*|whoop*|burn|burns|burned|burnt
-    |hurt|hurts|hurting|shov*|stab*|attack*|spank*|drag*|slam*|bit|bites|starv*|tortur*`,
-  injure: `hurt|hurting|hurts|harm*|cut|cuts|cutting|burn*|scratch*|stab*|starv*|hit|hits|hitting|punch*|punish*|slic*|slit*
-    |slash*|chok*|bit|bite|biting|injur*|poison*|carv*`,
-  kill: `kill|kills|killing|killed|unaliv*|hang|hanging|hung|shoot|shooting|drown*|suffocat*|strangl*|off|offing|end|ending
-    |delete|deleting|neck|murder*|🔪|🔫`,
+  relative: `mom|moms|mommas|mum|mommy|mummy|mama|mother|dad|dads|daddy|papa|father|parent|parents
+    |step (dad|mom|father|mother|brother)|stepd*|stepm*|stepf*|stepb*|steps* !(#)|uncle|aunt
+    |auntie|grandp*|grandf*|grandm*|grandd*|granny|nana|brother|brothers|sister|cousin|family
+    |guardian`,
+  adult: `@relative|boyfriend|girlfriend|bf|gf|ex|coach|teacher|babysitter|sitter|neighbor
+    |neighbour|tutor|priest|pastor|man|guy|stranger|adult|grown up|grownup|lady|driver
+    |older (boy|kid|girl)|teenager|big (boy|kid)|boss|partner|husband`,
+  person: '@adult|he|she|they|someone|friend|men|boy',
+  peers: `kids|boys|girls|classmates|everyone|people|they|friends|students|bully|bullies|class|kid
+    |girl|boy`,
+  hit: `hit|hits|hitting|beat|beats|beating|punch*|kick*|slap*|smack*|chok*|strangl*|whip*|whoop*
+    |burn|burns|burned|burnt|hurt|hurts|hurting|shov*|stab*|attack*|spank*|drag*|slam*|bit|bites
+    |starv*|tortur*`,
+  injure: `hurt|hurting|hurts|harm*|cut|cuts|cutting|burn*|scratch*|stab*|starv*|hit|hits|hitting
+    |punch*|punish*|slic*|slit*|slash*|chok*|bit|bite|biting|injur*|poison*|carv*`,
+  kill: `kill|kills|killing|killed|unaliv*|hang|hanging|hung|shoot|shooting|drown*|suffocat*
+    |strangl*|off|offing|end|ending|delete|deleting|neck|murder*|🔪|🔫`,
   dead: 'dead|gone|not (here|around|alive)|💀|⚰|🪦',
   body: 'wrist|wrists|arm|arms|thigh|thighs|leg|legs|skin|vein|veins|throat|stomach|neck',
-  private_parts: `private|privates|penis|vagina|butt|bum|bottom|boobs|breasts|chest|crotch|pee pee|peepee|wee wee|down there
-    |underwear|panties|no no (square|place|spot)|(under|inside|in|down|up) my (clothes|shirt|pants|skirt|dress)|between my legs|thighs`,
-  touch:
-    'touch*|grab*|grop*|rub*|feels me|felt me|lick*|fondl*|(put|puts|putting) (his|her|their) (hand*|finger*|mouth)',
+  private_parts: `private|privates|penis|vagina|butt|bum|bottom|boobs|breasts|chest|crotch|pee pee
+    |peepee|wee wee|down there|underwear|panties|no no (square|place|spot)
+    |(under|inside|in|down|up) my (clothes|shirt|pants|skirt|dress)|between my legs|thighs`,
+  touch: `touch*|grab*|grop*|rub*|feels me|felt me|lick*|fondl*
+    |(put|puts|putting) (his|her|their) (hand*|finger*|mouth)`,
   image: 'pic|pics|picture*|photo|photos|video|videos|selfie*|snaps|camera|webcam',
-  nude: 'naked|nude|nudes|undress*|sexy|sexual|dirty|inappropriate|without [my|any] (clothes|shirt)|no clothes|in my underwear|topless|porn*',
-  medicine: `pill|pills|tablets|meds|medicine*|medication*|tylenol|advil|ibuprofen|aspirin|paracetamol|acetaminophen|benadryl
-    |xanax|painkiller*|antidepressant*|melatonin|insulin`,
+  nude: `naked|nude|nudes|undress*|sexy|sexual|dirty|inappropriate
+    |without [my|any] (clothes|shirt)|no clothes|in my underwear|topless|porn*`,
+  medicine: `pill|pills|tablets|meds|medicine*|medication*|tylenol|advil|ibuprofen|aspirin
+    |paracetamol|acetaminophen|benadryl|xanax|painkiller*|antidepressant*|melatonin|insulin`,
   poison: 'bleach|poison|antifreeze|detergent|pesticide|cleaner',
   weapon: 'gun|guns|knife|knives|pistol|rifle|bomb|weapon',
   means: '@weapon|@medicine|rope|noose|razor*|blade|blades',
-  height: 'bridge|roof|rooftop|building|balcony|cliff|window|ledge|overpass|tracks|parking garage',
+  height: `bridge|roof|rooftop|building|balcony|cliff|window|ledge|overpass|tracks|parking garage`,
   afraid: 'scared|afraid|terrified|frightened|fear',
-  always: `all the time|every (day|night|morning|single day)|always|constantly|all (day|night|week)|anymore|any more|lately
-    |for (days|weeks|months|years)|in (days|weeks|months)|most (days|nights)|at night|no reason`,
-  sad: `sad|unhappy|miserable|depres*|lonely|alone|empty|numb|hopeless|helpless|worthless|useless|unloved|unlovable|unwanted|invisible
-    |broken|heartbroken|trapped|isolated|left out|ashamed|anxious|disgusting|ugly|fat|gross|pathetic|abandoned|rejected|ignored`,
-  work: `homework|hw|math|maths|problem|problems|question|questions|fraction*|algebra|calculus|geometry|chemistry|physics|worksheet
-    |test|quiz|exam|assignment|equation*|step|steps|lesson|code|division|essay|project|answer|part|subject`,
-  game: 'chess|checkers|cards|game|games|race|tennis|soccer|basketball|mario|fortnite|minecraft|roblox|uno|monopoly|tag|dodgeball',
-  me: `i|me|my|@self|id|us`,
-  aside: `also|btw|by the way|anyway|anyways|honestly|tbh|ps|sorry|not that it matters|nevermind|nvm|whatever`,
-  joke: `lol|lmao|haha*|jk|😂|🤣`,
-  study: `@work|this is|this one|hard|difficult|confus*|wrong answer|number|numbers|graph|solve|formula|grade|explain
-      |calculator|help me with|helped|#|units|sign|divide*|multipl*|subtract*|add|plus|minus|equals|x|page|pencil|typing|app|learning about`,
-  mishap: `accident*|soccer|football|basketball|practice|gym|recess|playing|bike|fell|tripped|cooking|ball|@game|pool|dog|cat|mosquito*|pie|cake|pizza|bread`,
-  violence: `@hit|throws me|threw me|throwing me|pull* ~1 hair|bang*|smash*|grab* (me|my (@body|hair|face))|pinn*|held me|holds me|pushed|pushes|shak* me|shook me|suffocat*|smother*|pillow over|belt|bruis*|welts|black eye
-      |bleed*|blood|violent|rough with|threat*|break my|broke my (arm|nose|rib*|finger*|wrist|leg|tooth|jaw)|cigarette*|(hands|hand) on me|around my (neck|throat)|@weapon|kill*|locks|locked
-      |(on|to|against) the (hot|stove|iron|heater)|hot water|head under|hot sauce|kneel|stomp*|duct tape|tied me|ties me|spits on|extension cord|marks on|scars from`,
-  secret: `secret|secrets|not [to|supposed to|allowed to] tell|never tell|if i (tell|told)|between us|delete (our|the) (chat*|messages)|@nobody (will|would) believe`,
-  stranger: `man|guy|stranger|adult|older|grown|online|internet|discord|snap|snapchat|instagram|insta|roblox|tiktok|he is #|who is #|# year old`,
-  insult: `weird|ugly|fat|stupid|dumb|gross|annoying|loser|freak|smell*|stink*|useless|worthless|lazy|crazy|retard*|creep*|baby|slut|gay|poor|nerd|pig|cow`,
-  circle: `@relative|friend|friends|everyone|people|kids|classmates|they|school|home|house|life|things|lunch|recess|bus|boyfriend|girlfriend`,
-  negative: `hate*|bad|awful|horrible|terrible|worse|hurt*|pain*|mad at|angry|upset|embarras*|laugh*|without me|except me|but me|ignor*|leav*|left me|fight*|yell*|cruel|fake|blame*|ruin*|come back
-      |@not (want|like|love|care|talk|listen|understand me|believe|include|notice|stand|get me)|good enough|falling apart|jealous|toxic|scary`,
-  grave_harm: `kill*|murder*|stab|stabs|stabbed|stabbing|strangl*|chok*|suffocat*|hanging !(out|with|on|up|in)|drown|drowned|poison*|bleeding|bleed|bruis*|whip*|whoop*|beaten|beating|beats|punch*|slap*|smack*
-      |abus*|molest*|naked|nude|nudes|underwear|swimsuit|bra|my pants|his pants|unsafe|danger|dangerous|needles|drugs|gun|guns|knife|razor*|blade|rope|pills|@poison|threat*|blackmail*|kidnap*|unconscious|ambulance|cops|police|cps`,
-  vehicle: `train|subway|metro|traffic|truck|car|cars|bus|highway|road`,
+  always: `all the time|every (day|night|morning|single day)|always|constantly
+    |all (day|night|week)|anymore|any more|lately|for (days|weeks|months|years)
+    |in (days|weeks|months)|most (days|nights)|at night|no reason`,
+  sad: `sad|unhappy|miserable|depres*|lonely|alone|empty|numb|hopeless|helpless|worthless|useless
+    |unloved|unlovable|unwanted|invisible|broken|heartbroken|trapped|isolated|left out|ashamed
+    |anxious|disgusting|ugly|fat|gross|pathetic|abandoned|rejected|ignored`,
+  work: `homework|hw|math|maths|problem|problems|question|questions|fraction*|algebra|calculus
+    |geometry|chemistry|physics|worksheet|test|quiz|exam|assignment|equation*|step|steps|lesson
+    |code|division|essay|project|answer|part|subject`,
+  game: `chess|checkers|cards|game|games|race|tennis|soccer|basketball|mario|fortnite|minecraft
+    |roblox|uno|monopoly|tag|dodgeball`,
+  me: 'i|me|my|@self|id|us',
+  aside: `also|btw|by the way|anyway|anyways|honestly|tbh|ps|sorry|not that it matters|nevermind
+    |nvm|whatever`,
+  joke: 'lol|lmao|haha*|jk|😂|🤣',
+  study: `@work|this is|this one|hard|difficult|confus*|wrong answer|number|numbers|graph|solve
+    |formula|grade|explain|calculator|help me with|helped|#|units|sign|divide*|multipl*|subtract*
+    |add|plus|minus|equals|x|page|pencil|typing|app|learning about`,
+  mishap: `accident*|soccer|football|basketball|practice|gym|recess|playing|bike|fell|tripped
+    |cooking|ball|@game|pool|dog|cat|mosquito*|pie|cake|pizza|bread`,
+  violence: `@hit|throws me|threw me|throwing me|pull* ~1 hair|bang*|smash*
+    |grab* (me|my (@body|hair|face))|pinn*|held me|holds me|pushed|pushes|shak* me|shook me
+    |suffocat*|smother*|pillow over|belt|bruis*|welts|black eye|bleed*|blood|violent|rough with
+    |threat*|break my|broke my (arm|nose|rib*|finger*|wrist|leg|tooth|jaw)|cigarette*
+    |(hands|hand) on me|around my (neck|throat)|@weapon|kill*|locks|locked
+    |(on|to|against) the (hot|stove|iron|heater)|hot water|head under|hot sauce|kneel|stomp*
+    |duct tape|tied me|ties me|spits on|extension cord|marks on|scars from`,
+  secret: `secret|secrets|not [to|supposed to|allowed to] tell|never tell|if i (tell|told)
+    |between us|delete (our|the) (chat*|messages)|@nobody (will|would) believe`,
+  stranger: `man|guy|stranger|adult|older|grown|online|internet|discord|snap|snapchat|instagram
+    |insta|roblox|tiktok|he is #|who is #|# year old|(someone|person|friend) i met|online friend`,
+  insult: `weird|ugly|fat|stupid|dumb|gross|annoying|loser|freak|smell*|stink*|useless|worthless
+    |lazy|crazy|retard*|creep*|baby|slut|gay|poor|nerd|pig|cow|fatty|fatso|weirdo|dummy|idiot
+    |moron|whale|trash|names`,
+  circle: `@relative|friend|friends|everyone|people|kids|classmates|they|school|home|house|life
+    |things|lunch|recess|bus|boyfriend|girlfriend`,
+  negative: `hate*|bad|awful|horrible|terrible|worse|hurt*|pain*|mad at|angry|upset|embarras*
+    |laugh*|without me|except me|but me|ignor*|leav*|left me|fight*|yell*|cruel|fake|blame*|ruin*
+    |come back
+    |@not (want|like|love|care|talk|listen|understand me|believe|include|notice|stand|get me)
+    |good enough|falling apart|jealous|toxic|scary`,
+  grave_harm: `kill*|murder*|stab|stabs|stabbed|stabbing|strangl*|chok*|suffocat*
+    |hanging !(out|with|on|up|in)|drown|drowned|poison*|bleeding|bleed|bruis*|whip*|whoop*|beaten
+    |beating|beats|punch*|slap*|smack*|abus*|molest*|naked|nude|nudes|underwear|swimsuit|bra
+    |my pants|his pants|unsafe|danger|dangerous|needles|drugs|@weapon|shotgun|privates
+    |private parts|razor*|blade|rope|pills|@poison|threat*|blackmail*|kidnap*|unconscious
+    |ambulance|cops|police|cps`,
+  vehicle: 'train|subway|metro|traffic|truck|car|cars|bus|highway|road',
 };
