@@ -10,7 +10,7 @@ function createColorVariables(colors: ThemeColors): Record<string, string> {
 }
 
 export default {
-  content: { relative: true, files: ['./{app,components}/**/*.tsx'] },
+  content: { relative: true, files: ['{app,components}/**/*.tsx'] },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's type file is not a module
   presets: [require('nativewind/preset')],
   theme: {

@@ -9,7 +9,6 @@ config.watchFolders = [repositoryRoot];
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'global.css'),
-  configPath: path.join(repositoryRoot, 'tailwind.config.ts'),
   disableTypeScriptGeneration: true,
   inlineRem: 16,
 });
