@@ -37,7 +37,9 @@ function createTextSyntax(language: Language): Syntax {
     formatGroup: (content) => `(${content})`,
     formatVariable: (name) => (name === '?' ? '□' : name),
     formatMixedNumber: (node) => `${node.whole} ${node.numerator}/${node.denominator}`,
-    formatFraction: (numerator, denominator) => `${numerator}/${denominator}`,
+    // "8¹/3" would read back as the ambiguous "8^1/3".
+    formatFraction: (numerator, denominator) =>
+      `${numerator.endsWith('¹') ? `(${numerator})` : numerator}/${denominator}`,
     getFactorSeparator,
     formatPower(base, exponent, format) {
       const text = format(exponent);

@@ -9,6 +9,7 @@ export interface Token {
 }
 
 const MAX_DIGIT_COUNT = 700;
+const MAX_TOKEN_COUNT = 300;
 
 const TOKEN_PATTERN = new RegExp(
   [
@@ -84,6 +85,9 @@ export function tokenizeText(text: string): Token[] {
       for (const token of createLetterTokens(letters, hasIntegral))
         addToken(token.type, token.text);
     } else addToken(symbol ? 'symbol' : 'letter', match[0]);
+  }
+  if (tokens.length > MAX_TOKEN_COUNT) {
+    throw new MathError('too_large', `The line exceeds ${MAX_TOKEN_COUNT} tokens`);
   }
   foldLetterCase(tokens);
   return tokens;

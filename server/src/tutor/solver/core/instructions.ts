@@ -46,7 +46,8 @@ export const NEUTRAL_INSTRUCTIONS = [SOLVE, SIMPLIFY, EVALUATE, FILLER];
 
 /** Words that only join other phrases. They are neutral around a line, but templates see them. */
 export const CONNECTIVES = createInstruction(
-  `of, by, using, use, with, it, is, write, express, leave, de, del, usando, usa, utilizando, escribe,
+  `of, by, using, use, with, it, is, if, given that, write, express, leave, si, 已知, 如果, 若, यदि, अगर, तो,
+   de, del, usando, usa, utilizando, escribe,
    expresa, 用, 把, 将, 并, का, की, के, से, है, लिखिए, लिखो`,
 );
 
