@@ -9,6 +9,7 @@ import { compareComplex, evaluateComplex, isComplex } from './evaluate-complex';
 import {
   assumesPositiveVariables,
   getFreeVariables,
+  hasOverlongNumber,
   introducesVariable,
   isIndefiniteIntegral,
 } from './line-features';
@@ -31,6 +32,7 @@ export function compareExpressions(previous: Expression, current: Expression): V
     return compareAntiderivatives(previous, current);
   }
   if (variables.length === 0) return compareClosedExpressions(previous, current);
+  if (hasOverlongNumber(previous) || hasOverlongNumber(current)) return 'unchecked';
 
   const verification =
     isComplex(previous) || isComplex(current)

@@ -18,7 +18,9 @@ import {
 import { convertToRationalFunction } from './rational-function';
 import { MIN_MATCH_COUNT, createScaledSample } from './sampling';
 
-const SAMPLE_SCALES = [1, 1, 0.1, -1];
+/** The samples after the required ones are for a narrow domain. */
+const SAMPLE_SCALES = [1, 0.1, -1, 1, 1, 1, 1, 1, 1, 1];
+const REQUIRED_SAMPLE_COUNT = 3;
 
 /**
  * Compares statements in several variables by fixing all variables but one. Formulas assume
@@ -34,16 +36,28 @@ export function compareFormulas(
   const isEquation = statements.every(hasOnlyEquations);
   const ignoresNegativeValues = statements.some(assumesPositiveVariables);
   const hasBranches = statements.some(isPeriodic);
-  const isGained = (point: TestPoint): boolean =>
-    relation === 'equivalent' && isGainedSolution(point);
+  // Squaring away a root adds the solutions of its other sign.
+  const allowsGainedSolutions =
+    relation === 'implies' || (isEquation && assumesPositiveVariables(previous));
+  const isGained = (point: TestPoint): boolean => !allowsGainedSolutions && isGainedSolution(point);
   let matchCount = 0;
   let hasDoubt = false;
 
   for (const variable of selectUnknowns(statements, variables)) {
     for (const [sampleIndex, scale] of SAMPLE_SCALES.entries()) {
+      if (sampleIndex >= REQUIRED_SAMPLE_COUNT && matchCount >= MIN_MATCH_COUNT) break;
       if (scale < 0 && ignoresNegativeValues) continue;
       const { scope } = createScaledSample(variables, sampleIndex, scale);
       const points = evaluateTestPoints(previous, current, variable, scope);
+      if (points.some(isSharedSolution)) matchCount++;
+      else if (
+        scale > 0 &&
+        !hasBranches &&
+        points.some(isLostSolution) &&
+        points.some(isGainedSolution)
+      ) {
+        return 'refuted';
+      }
       for (const point of points) {
         if (point.position === 0 || !(isGained(point) || isLostSolution(point))) continue;
         const isPositive = scale > 0 && point.position > 0;
@@ -51,7 +65,6 @@ export function compareFormulas(
         if (isPositive && !hasBranches) return 'refuted';
         hasDoubt ||= isPositive || !ignoresNegativeValues;
       }
-      if (points.some(isSharedSolution)) matchCount++;
     }
   }
   return matchCount >= MIN_MATCH_COUNT && !hasDoubt ? 'verified' : 'unchecked';

@@ -88,6 +88,8 @@ export function compareOnNumberLine(
     return 'unchecked';
   }
   if (points.every((point) => point.previous === 'undefined')) return 'unchecked';
+  // The scan covers about two periods of sin x, and less than one of sin x°.
+  if (isPeriodic(previous) && !isPeriodic(current) && hasSharedSolution) return 'unchecked';
 
   // An empty solution set implies anything, which is no evidence that the step is right.
   if (relation === 'implies')

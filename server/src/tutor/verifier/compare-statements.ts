@@ -9,7 +9,13 @@ import { hasProportionalResidual, isSquaredEquation } from './compare-residuals'
 import { compareSystems } from './compare-systems';
 import { isComplex } from './evaluate-complex';
 import { evaluateClosedStatement } from './evaluate-statement';
-import { getFreeVariables, getParts, hasOnlyEquations, introducesVariable } from './line-features';
+import {
+  getFreeVariables,
+  getParts,
+  hasOnlyEquations,
+  hasOverlongNumber,
+  introducesVariable,
+} from './line-features';
 import { softenRefutation } from './verdicts';
 
 /** Compares two statements by their solution sets. */
@@ -24,6 +30,7 @@ export function compareStatements(
 
   const byRightSides = compareRightSides(previous, current);
   if (byRightSides !== null) return byRightSides;
+  if (hasOverlongNumber(previous) || hasOverlongNumber(current)) return 'unchecked';
   if (isRearrangement(previous, current, variables, relation)) return 'verified';
 
   const verification =

@@ -12,7 +12,7 @@ import {
   createSum,
 } from '../math/builders';
 import type { DerivativeNode, Expression, FunctionName } from '../math/expression';
-import { containsNode, containsVariable } from '../math/tree';
+import { containsNode, containsVariable, getNodes } from '../math/tree';
 import { isIndefiniteIntegral } from './line-features';
 
 /*
@@ -24,8 +24,8 @@ import { isIndefiniteIntegral } from './line-features';
 const ZERO = createRational(0);
 const ONE = createRational(1);
 const TWO = createRational(2);
-/** The tree grows exponentially with the order. */
-const MAX_ORDER = 6;
+/** The tree grows exponentially with the order of the derivative. */
+const MAX_NODE_COUNT = 5000;
 
 const square = (base: Expression): Expression => createPower(base, TWO);
 const invert = (denominator: Expression): Expression => createQuotient(ONE, denominator);
@@ -54,20 +54,16 @@ const OUTER_DERIVATIVES: Record<FunctionName, ((inner: Expression) => Expression
 
 const expandedDerivatives = new WeakMap<DerivativeNode, Expression | null>();
 
-/** Returns an expression equal to `node`, or null when it has no rule or is like dy/dx. */
+/** Returns an expression equal to `node`, or null when it has no rule, is too large or is like dy/dx. */
 export function expandDerivative(node: DerivativeNode): Expression | null {
   const cached = expandedDerivatives.get(node);
   if (cached !== undefined) return cached;
   const { operand, variable } = node;
   const isUnknownFunction = operand.kind === 'variable' && operand.name !== variable;
-  const derivative =
-    isUnknownFunction || getOrder(node) > MAX_ORDER ? null : differentiate(operand, variable);
-  expandedDerivatives.set(node, derivative);
-  return derivative;
-}
-
-function getOrder(expression: Expression): number {
-  return expression.kind === 'derivative' ? 1 + getOrder(expression.operand) : 0;
+  const derivative = isUnknownFunction ? null : differentiate(operand, variable);
+  const result = derivative && getNodes(derivative).length <= MAX_NODE_COUNT ? derivative : null;
+  expandedDerivatives.set(node, result);
+  return result;
 }
 
 function isConstant(expression: Expression, variable: string): boolean {

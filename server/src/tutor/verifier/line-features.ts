@@ -42,6 +42,19 @@ export function isIntegerLiteral(expression: Expression): boolean {
   return expression.kind === 'number' && expression.value.d === 1n;
 }
 
+const MAX_PRECISE_INTEGER = 10n ** 13n;
+
+/** True when a number has more significant digits than a floating-point comparison can check. */
+export function hasOverlongNumber(line: Line): boolean {
+  return containsNode(
+    line,
+    (node) =>
+      node.kind === 'number' &&
+      node.value.n > MAX_PRECISE_INTEGER &&
+      BigInt(String(node.value.n).replace(/0+$/, '')) > MAX_PRECISE_INTEGER,
+  );
+}
+
 const PERIODIC_FUNCTIONS = ['sin', 'cos', 'tan', 'sec', 'csc', 'cot'];
 
 export function isPeriodic(line: Line): boolean {

@@ -22,7 +22,7 @@ const MAGNITUDES = [
 /** At these scales a term such as 1e-20 or 1e20·x is not lost in the rounding of its neighbours. */
 const TINY_SCALE = 1e-40;
 const HUGE_SCALE = 1e40;
-const FALLBACK_SCALES = [0.1, 1, 10, 1000, -1];
+const FALLBACK_SCALES = [0.001, 0.1, 1, 10, 1000, -1];
 
 function getMagnitude(sampleIndex: number, variableIndex: number): number {
   const magnitude = MAGNITUDES[(sampleIndex + 3 * variableIndex) % MAGNITUDES.length] ?? 1;

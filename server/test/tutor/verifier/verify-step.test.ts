@@ -83,6 +83,8 @@ describe('calculus', () => {
     d/dx(x^2 sin(x)) → 2x sin(x) + x^2 cos(x) : verified
     d/dx(x^2 sin(x)) → 2x cos(x) : refuted
     d/dx(d/dx(d/dx(1/x))) → -6/x^4 : verified
+    d/dx(arcsin(20x)) → 20/sqrt(1 - 400x^2) : verified
+    d/dx(d/dx(d/dx(d/dx(d/dx(d/dx(x^x sin(x) ln(x)/(x^2 + 1))))))) → 1 : unchecked
     d/dx(x^x) → x^x (ln(x) + 1) : verified
     d/dx(x^2 + y^2) → 2x + 2y : unchecked
     ∫ 2x dx → x^2 + C : verified
@@ -155,6 +157,8 @@ describe('equations in one variable', () => {
     |x - 100| = 3 → x = 97 or x = 103 : verified
     |x - 100| = 3 → 100 - x = 3 : refuted
     sin(x) = 1/2 → x = pi/6 : unchecked
+    sin(x°) = 1/2 → x = 30 : unchecked
+    2x = 2000000000000000002 → x = 1000000000000000002 : unchecked
     sin(x) = 1/2 → x = pi/3 : refuted
     x^4 - 5x^2 + 4 = 0 → u^2 - 5u + 4 = 0 : unchecked
     2(4 + 3) = 14 → 14 = 14 : verified
@@ -213,6 +217,11 @@ describe('formulas and systems', () => {
     V = IR → I = R/V : refuted
     A = pi r^2 → r = sqrt(A/pi) : verified
     A = pi r^2 → r = sqrt(A pi) : refuted
+    a^2 + b^2 = c^2 → b = sqrt(c^2 - a^2) : verified
+    T = 2pi sqrt(L/g) → L = gT^2/(4pi^2) : verified
+    T = 2pi sqrt(L/g) → L = gT^2/(2pi^2) : refuted
+    y + 100 = sqrt(x) → y = sqrt(x) - 101 : refuted
+    y = sqrt(x) → y^2 = x : verified
     1/f = 1/u + 1/v → f = uv/(u + v) : verified
     2E = 6 * 10^-34 f → E = 4 * 10^-34 f : refuted
     2x - y > 4 → y < 2x - 4 : verified
