@@ -11,6 +11,7 @@ jest.mock(
   () =>
     jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-audio', () => jest.requireActual('./fake-audio'));
 // The real icon loads its font after the first render, which updates state outside act().
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 

@@ -40,7 +40,15 @@ async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<
   return file.uri;
 }
 
-/** Calls `onPhoto` with the URI of a JPEG file, also for a photo taken before Android ended the app. */
+/** Returns the photo that `profileId` took before Android destroyed the activity, if any. */
+async function getPendingAsset(profileId: string): Promise<ImagePickerAsset | undefined> {
+  const result = await getPendingResultAsync();
+  if (!result || (await AsyncStorage.getItem(PICKER_PROFILE_KEY)) !== profileId) return undefined;
+  if ('code' in result) throw new Error(`The pending picker result has error code ${result.code}.`);
+  return result.assets?.[0];
+}
+
+/** Calls `onPhoto` with the URI of a JPEG file. */
 export function usePhotoPicker(onPhoto: (uri: string) => void): PhotoPicker {
   const { id: profileId } = useOpenProfile();
   const [isPreparing, setIsPreparing] = useState(false);
@@ -63,16 +71,12 @@ export function usePhotoPicker(onPhoto: (uri: string) => void): PhotoPicker {
     await deliverAsset(result.assets?.[0]);
   }
 
-  const recoverPendingPhoto = useEffectEvent(async () => {
-    const result = await getPendingResultAsync();
-    if (!result || (await AsyncStorage.getItem(PICKER_PROFILE_KEY)) !== profileId) return;
-    if ('code' in result)
-      throw new Error(`The pending picker result has error code ${result.code}.`);
-    await deliverAsset(result.assets?.[0]);
-  });
+  const deliverRecoveredAsset = useEffectEvent(deliverAsset);
   useEffect(() => {
-    recoverPendingPhoto().catch(() => setNotice('pickerFailed'));
-  }, []);
+    getPendingAsset(profileId)
+      .then((asset) => deliverRecoveredAsset(asset))
+      .catch(() => setNotice('pickerFailed'));
+  }, [profileId]);
 
   function pickPhoto(source: PhotoSource): void {
     setNotice(null);

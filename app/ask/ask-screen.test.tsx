@@ -1,0 +1,203 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+
+import { getPlayedPaths } from '@/test/fake-audio';
+import {
+  DANGER_CARD,
+  DANGER_REPLY,
+  FRUSTRATION_REPLY,
+  NO_SAFETY_CONCERN,
+} from '@/test/lesson-fixtures';
+import { setOnline } from '@/test/network';
+import { renderScreen } from '@/test/render-app';
+import { stubApi } from '@/test/stub-api';
+
+import { AskScreen } from './ask-screen';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(() => Promise.resolve()) }));
+
+const QUOTA_EXHAUSTED = {
+  status: 402,
+  body: { code: 'quota_exhausted', resetsAt: '2027-01-09T05:00:00Z' },
+};
+
+function getTextBox() {
+  return screen.getByLabelText('Your problem');
+}
+
+function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+async function submitText(text: string, reply: { status?: number; body: object }) {
+  const requests = stubApi({
+    'POST /problems': reply,
+    'POST /safety-events/event-1/close': { status: 204 },
+  });
+  const rendered = await renderScreen(AskScreen);
+  fireEvent.changeText(getTextBox(), text);
+  pressButton('Solve');
+  return { requests, ...rendered };
+}
+
+describe('typing', () => {
+  it('opens the whiteboard for a submitted problem', async () => {
+    const { getCurrentRoute } = await submitText('2x = 8', {
+      body: { ...NO_SAFETY_CONCERN, sessionId: 'session-1' },
+    });
+
+    await waitFor(() =>
+      expect(getCurrentRoute()).toMatchObject({
+        name: 'Whiteboard',
+        params: { sessionId: 'session-1' },
+      }),
+    );
+  });
+
+  it('inserts a math key at the cursor', async () => {
+    await renderScreen(AskScreen);
+    fireEvent.changeText(getTextBox(), '23');
+    fireEvent(getTextBox(), 'selectionChange', {
+      nativeEvent: { selection: { start: 1, end: 1 } },
+    });
+    pressButton('Times');
+
+    expect(getTextBox()).toHaveDisplayValue('2×3');
+  });
+
+  it('appends a math key to a picked example', async () => {
+    await renderScreen(AskScreen);
+    pressButton('Times');
+    pressButton('¾ + ⅙');
+    pressButton('Plus');
+
+    expect(getTextBox()).toHaveDisplayValue('¾ + ⅙+');
+  });
+
+  it("inserts from the full keyboard's tabs", async () => {
+    await renderScreen(AskScreen);
+    pressButton('More math keys');
+    fireEvent.press(screen.getByRole('tab', { name: 'Calculus' }));
+    pressButton('Integral');
+    pressButton('Pi');
+
+    expect(getTextBox()).toHaveDisplayValue('∫ π dx');
+  });
+
+  it('refuses text over the limit without truncating it', async () => {
+    await renderScreen(AskScreen);
+    fireEvent.changeText(getTextBox(), '1'.repeat(2001));
+
+    expect(screen.getByText('Use 2,000 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Solve' })).toBeDisabled();
+  });
+
+  it('keeps the text when the request fails', async () => {
+    await submitText('2x = 8', { status: 503, body: { code: 'service_unavailable' } });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(getTextBox()).toHaveDisplayValue('2x = 8');
+  });
+
+  it('disables every input while offline', async () => {
+    await renderScreen(AskScreen);
+    setOnline(false);
+
+    expect(screen.getByText('Needs internet.')).toBeOnTheScreen();
+    expect(getTextBox()).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Camera' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeDisabled();
+  });
+});
+
+describe('free solves', () => {
+  it('shows how many are left', async () => {
+    stubApi({ 'GET /quota': { body: { dailyLimit: 3, remainingCount: 2 } } });
+    await renderScreen(AskScreen);
+
+    expect(await screen.findByText('2 of 3 free solves left today')).toBeOnTheScreen();
+  });
+
+  it('keeps the text at the limit', async () => {
+    await submitText('2x = 8', QUOTA_EXHAUSTED);
+    fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+
+    expect(getTextBox()).toHaveDisplayValue('2x = 8');
+  });
+
+  it('leads a parent to the paywall at the limit', async () => {
+    const { getCurrentRoute } = await submitText('2x = 8', QUOTA_EXHAUSTED);
+    fireEvent.press(await screen.findByRole('button', { name: 'Ask a parent' }));
+
+    expect(getCurrentRoute()).toEqual({ name: 'Parent', params: { screen: 'Paywall' } });
+  });
+});
+
+describe('safety', () => {
+  const dangerReply = { body: { ...DANGER_REPLY, sessionId: null } };
+
+  it('answers frustration with encouragement and no card', async () => {
+    await submitText('I give up', { body: { ...FRUSTRATION_REPLY, sessionId: null } });
+
+    expect(await screen.findByText(FRUSTRATION_REPLY.encouragement.text)).toBeOnTheScreen();
+    expect(screen.queryByTestId('safety-card')).not.toBeOnTheScreen();
+  });
+
+  it('speaks the card', async () => {
+    await submitText('message', dangerReply);
+
+    await waitFor(() => expect(getPlayedPaths()).toEqual(['/card.wav']));
+  });
+
+  it.each([
+    ['Call 988', 'tel:988'],
+    ['Text 988', 'sms:988'],
+  ])('opens %s with no parent prompt', async (name, expectedUrl) => {
+    await submitText('message', dangerReply);
+    fireEvent.press(await screen.findByRole('button', { name }));
+
+    expect(openURL).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  it('gives the number when the device cannot call', async () => {
+    jest.mocked(openURL).mockRejectedValueOnce(new Error('No handler for tel:988.'));
+    await submitText('message', dangerReply);
+    fireEvent.press(await screen.findByRole('button', { name: 'Call 988' }));
+
+    expect(await screen.findByText(/Use any phone to call or text 988/)).toBeOnTheScreen();
+  });
+
+  it('leaves the crisis line off the distress card', async () => {
+    const safetyCard = {
+      ...DANGER_CARD,
+      level: 'distress',
+      crisisLineNote: null,
+      emergencyNote: null,
+    };
+    await submitText('message', { body: { ...dangerReply.body, safetyCard } });
+
+    expect(await screen.findByText(DANGER_CARD.title)).toBeOnTheScreen();
+    expect(screen.queryByText(/988/)).not.toBeOnTheScreen();
+  });
+
+  it('reports a dismissal', async () => {
+    const { requests } = await submitText('message', dangerReply);
+    fireEvent.press(await screen.findByRole('button', { name: 'Close this card' }));
+
+    await waitFor(() =>
+      expect(requests).toContainEqual(
+        expect.objectContaining({
+          route: 'POST /safety-events/event-1/close',
+          body: { reason: 'dismissed' },
+        }),
+      ),
+    );
+  });
+
+  it('links a rate-limit message to the crisis line', async () => {
+    await submitText('message', { status: 429, body: { code: 'rate_limited' } });
+    fireEvent.press(await screen.findByRole('button', { name: 'Need to talk to someone?' }));
+
+    expect(await screen.findByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,141 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { emitAppState } from '@/test/app-state';
+import {
+  fakeRecorder,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from '@/test/fake-audio';
+import { NO_SAFETY_CONCERN } from '@/test/lesson-fixtures';
+import { renderScreen } from '@/test/render-app';
+import { stubApi } from '@/test/stub-api';
+
+import { AskScreen } from './ask-screen';
+
+async function renderAsk({ hasTranscription = true } = {}) {
+  const deleteLocalFile = jest.fn();
+  const requests = stubApi({
+    'GET /capabilities': { body: { transcription: hasTranscription } },
+    'POST /transcriptions': { body: { text: 'two x equals eight' } },
+    'POST /problems': { body: { ...NO_SAFETY_CONCERN, sessionId: 'session-1' } },
+  });
+  await renderScreen(AskScreen, { services: { deleteLocalFile } });
+  await advanceTime(0);
+  const getPostRequests = () => requests.filter(({ route }) => route.startsWith('POST'));
+  return { getPostRequests, deleteLocalFile };
+}
+
+function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function toggleRecording() {
+  fireEvent(
+    screen.getByRole('button', { name: /Start recording|Stop and send/ }),
+    'accessibilityTap',
+  );
+  await advanceTime(0);
+}
+
+async function recordFor(durationMs: number) {
+  await toggleRecording();
+  await advanceTime(durationMs);
+  await toggleRecording();
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('submits the transcript as a spoken problem', async () => {
+  const { getPostRequests } = await renderAsk();
+  await recordFor(2000);
+
+  await waitFor(() =>
+    expect(getPostRequests()[1]?.body).toEqual({ text: 'two x equals eight', inputKind: 'voice' }),
+  );
+});
+
+it('deletes the recording after its upload', async () => {
+  const { deleteLocalFile } = await renderAsk();
+  await recordFor(2000);
+
+  await waitFor(() => expect(deleteLocalFile).toHaveBeenCalledWith(fakeRecorder.uri));
+});
+
+it('leaves recording mode with the silent switch still ignored', async () => {
+  await renderAsk();
+  await recordFor(2000);
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: false, playsInSilentMode: true }),
+  );
+});
+
+it('gives a hint and sends nothing after a short recording', async () => {
+  const { getPostRequests } = await renderAsk();
+  await recordFor(200);
+
+  expect(screen.getByText(/Keep holding/)).toBeOnTheScreen();
+  expect(getPostRequests()).toEqual([]);
+});
+
+it('stops and sends by 60 seconds', async () => {
+  const { getPostRequests } = await renderAsk();
+  await toggleRecording();
+  await advanceTime(60_000);
+
+  await waitFor(() => expect(getPostRequests()[0]?.route).toBe('POST /transcriptions'));
+});
+
+it('discards the recording after a slide to the left', async () => {
+  const { getPostRequests, deleteLocalFile } = await renderAsk();
+  await toggleRecording();
+  await advanceTime(2000);
+  act(() =>
+    fireGestureHandler(getByGestureTestId('hold-to-talk'), [
+      { state: State.END, translationX: -120 },
+    ]),
+  );
+  await advanceTime(0);
+
+  expect(deleteLocalFile).toHaveBeenCalled();
+  expect(getPostRequests()).toEqual([]);
+});
+
+it('discards the recording when the app goes to the background', async () => {
+  const { getPostRequests } = await renderAsk();
+  await toggleRecording();
+  await advanceTime(2000);
+  emitAppState('background');
+  await advanceTime(0);
+
+  expect(fakeRecorder.stop).toHaveBeenCalled();
+  expect(getPostRequests()).toEqual([]);
+});
+
+it('does not record when the press ends during the permission prompt', async () => {
+  await renderAsk();
+  act(() => fireGestureHandler(getByGestureTestId('hold-to-talk'), [{ translationX: 0 }]));
+  await advanceTime(0);
+
+  expect(requestRecordingPermissionsAsync).toHaveBeenCalled();
+  expect(fakeRecorder.record).not.toHaveBeenCalled();
+});
+
+it('links to Settings when the microphone is denied', async () => {
+  requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await renderAsk();
+  await toggleRecording();
+
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+it('explains a server with no transcription, without asking for the microphone', async () => {
+  await renderAsk({ hasTranscription: false });
+  await toggleRecording();
+
+  expect(screen.getByText(/isn’t set up here yet/)).toBeOnTheScreen();
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+});
