@@ -6,7 +6,7 @@ import { profiles } from '../../src/db/schema/profiles';
 import { subscriptions } from '../../src/db/schema/subscriptions';
 import { authenticateToken, issueAccessToken } from '../../src/modules/accounts/access-tokens';
 import { hashSecret } from '../../src/secrets';
-import type { TestApp } from './test-app';
+import { buildTestApp, type TestApp } from './test-app';
 
 export const PASSWORD = 'correct horse';
 export const PIN = '4827';
@@ -71,4 +71,22 @@ export async function addLearner(
     .then(getOnlyRow);
   const learnerGrant = { scope: 'learner', accountId, accountTokenId, profileId } as const;
   return { profileId, learnerToken: await issueAccessToken(database, learnerGrant, now) };
+}
+
+export const NEW_CHILD = { firstName: 'Mia', grade: '3', pin: PIN, language: 'en', kind: 'child' };
+
+/** Builds an app that holds one signed-in family. */
+export async function setUpFamily(
+  appOptions?: Parameters<typeof buildTestApp>[0],
+  familyOptions?: Parameters<typeof createFamily>[1],
+) {
+  const testApp = await buildTestApp(appOptions);
+  const family = await createFamily(testApp, familyOptions);
+  return { ...testApp, ...family, testApp, family };
+}
+
+/** Builds an app that holds one signed-in family with one unlocked learner. */
+export async function setUpFamilyWithLearner(...options: Parameters<typeof setUpFamily>) {
+  const setup = await setUpFamily(...options);
+  return { ...setup, ...(await addLearner(setup.testApp, setup.family)) };
 }

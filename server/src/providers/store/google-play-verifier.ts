@@ -50,7 +50,10 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): StoreVerif
     const idToken = authorizationHeader.replace(/^Bearer /, '');
     const claims = await identityClient.verifyIdToken({ idToken, audience: pushAudience }).then(
       (ticket) => ticket.getPayload(),
-      () => undefined,
+      (error: unknown) => {
+        // A failed download of Google's certificates says nothing about the token.
+        if (error instanceof gaxios.GaxiosError) throw error;
+      },
     );
     if (claims?.email !== pushEmail || !claims.email_verified) {
       throw new StoreRejectionError('The push is not signed for GOOGLE_PLAY_PUSH_EMAIL');
