@@ -51,6 +51,7 @@ CREATE TABLE "problems" (
 	"profile_id" uuid NOT NULL,
 	"input_kind" text NOT NULL,
 	"source_text" text NOT NULL,
+	"folded_text" text GENERATED ALWAYS AS (lower(translate(source_text, '−×÷（）＝＋ ', '-*/()=+'))) STORED,
 	"photo_id" uuid,
 	"page_index" integer,
 	"created_at" timestamp (3) with time zone NOT NULL

@@ -1,3 +1,4 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { ProblemRegion } from '../../tutor/tutor-engine';
 import { instant } from './columns';
@@ -26,6 +27,11 @@ export const photos = pgTable(
   (table) => [index().on(table.profileId), index().on(table.createdAt)],
 );
 
+/** Ignores case and spaces, and equates the math keys' symbols with their keyboard forms. */
+export function foldProblemText(text: SQLWrapper | string): SQL {
+  return sql`lower(translate(${text}, '−×÷（）＝＋ ', '-*/()=+'))`;
+}
+
 export const problems = pgTable(
   'problems',
   {
@@ -35,6 +41,7 @@ export const problems = pgTable(
       .references(() => profiles.id, { onDelete: 'cascade' }),
     inputKind: text({ enum: INPUT_KINDS }).notNull(),
     sourceText: text().notNull(),
+    foldedText: text().generatedAlwaysAs(foldProblemText(sql`source_text`)),
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     /** Index into the photo's `regions`. */
     pageIndex: integer(),

@@ -6,7 +6,7 @@ import {
   type PathItemRow,
   type PracticeProblemRow,
 } from '../../db/schema/learning-path';
-import { problems } from '../../db/schema/problems';
+import { foldProblemText, problems } from '../../db/schema/problems';
 import { sessions } from '../../db/schema/sessions';
 import type { AnswerGrade } from '../../tutor/tutor-engine';
 import type { LearnerPrincipal } from '../accounts/access-tokens';
@@ -39,7 +39,7 @@ async function isAnswerKnown(
     .where(
       and(
         eq(problems.profileId, profileId),
-        sql`replace(${problems.sourceText}, ' ', '') = replace(${text}, ' ', '')`,
+        eq(problems.foldedText, foldProblemText(text)),
         ne(sessions.status, 'failed'),
       ),
     )

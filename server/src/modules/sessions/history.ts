@@ -1,8 +1,8 @@
-import { and, arrayOverlaps, desc, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, arrayOverlaps, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { QueryExecutor } from '../../db/database';
 import { accounts } from '../../db/schema/accounts';
-import { problems } from '../../db/schema/problems';
+import { foldProblemText, problems } from '../../db/schema/problems';
 import { profiles } from '../../db/schema/profiles';
 import { sessions } from '../../db/schema/sessions';
 import { ApiError } from '../../errors';
@@ -33,11 +33,6 @@ function matchAfterCursor(cursor: string): SQL {
   return sql`(${sessions.createdAt}, ${sessions.id}) < (${new Date(Number(epochMs))}, ${id})`;
 }
 
-/** Ignores case and spaces, and equates the math keys' symbols with their keyboard forms. */
-function foldProblemText(text: SQLWrapper | string): SQL {
-  return sql`lower(translate(${text}, '−×÷（）＝＋ ', '-*/()=+'))`;
-}
-
 /** Ignores case and Latin accents. */
 function foldTopicName(name: string): string {
   return name
@@ -46,14 +41,18 @@ function foldTopicName(name: string): string {
     .toLowerCase();
 }
 
-function matchSearch(search: string, language: Language): SQL | undefined {
+function matchSearch(search: string, { profileId, language }: HistoryOwner): SQL | undefined {
   const foldedSearch = foldTopicName(search);
   const topicIds = TOPICS.filter(({ name }) =>
     foldTopicName(name[language]).includes(foldedSearch),
   ).map(({ id }) => id);
   return or(
     topicIds.length > 0 ? arrayOverlaps(sessions.topicIds, topicIds) : undefined,
-    sql`strpos(${foldProblemText(problems.sourceText)}, ${foldProblemText(search)}) > 0`,
+    // `is true` makes PostgreSQL run the subquery once, not as a join with one look-up per session.
+    sql`(${sessions.problemId} in (
+      select ${problems.id} from ${problems}
+      where ${problems.profileId} = ${profileId}
+        and strpos(${problems.foldedText}, ${foldProblemText(search)}) > 0)) is true`,
   );
 }
 
@@ -79,10 +78,9 @@ export async function listHistory(
     .where(
       and(
         eq(sessions.profileId, profileId),
-        eq(problems.profileId, profileId),
         eq(sessions.status, 'done'),
         subject && eq(sessions.subject, subject),
-        search ? matchSearch(search, language) : undefined,
+        search ? matchSearch(search, { profileId, language }) : undefined,
         cursor ? matchAfterCursor(cursor) : undefined,
       ),
     )
