@@ -6,10 +6,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Size } from '@/components/math-svg/svg-markup';
 import { Text } from '@/components/ui/text';
-import { ZoomableView } from '@/components/zoomable-view';
 import { useMediaSourceQueries } from '@/hooks/use-media-source';
 import type { Photo, PhotoProblem } from '@/lib/api/lesson-types';
 import { THEME_COLORS } from '@/lib/theme';
+
+import { ZoomableView } from './zoomable-view';
 
 /** The outlines lie on paper, which is light in both themes. */
 const PAPER_COLORS = THEME_COLORS.light;

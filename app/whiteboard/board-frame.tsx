@@ -28,7 +28,7 @@ export function BoardFrame({ problem, onEdit, children }: BoardFrameProps): Reac
           contentContainerClassName="min-h-[52px] justify-center py-2 pr-2"
           style={{ flex: 1 }}
         >
-          <ProblemStatement text={problem.text} svg={problem.svg} fontSize={22} />
+          <ProblemStatement text={problem.text} svg={problem.svg} fontSize={24} />
         </ScrollView>
         {onEdit && (
           <Button

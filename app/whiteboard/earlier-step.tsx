@@ -32,7 +32,7 @@ export function EarlierStep({ step, onPress }: { step: Step; onPress: () => void
           <MathSvg
             svg={boardSvg}
             label={boardDescription}
-            fontSize={18}
+            fontSize={20}
             color="muted"
             isHighlighted={false}
           />

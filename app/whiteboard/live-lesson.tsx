@@ -74,7 +74,7 @@ export function LiveLesson({
       board={
         <BoardFrame problem={session.problem} onEdit={onEdit}>
           <StepList steps={steps} currentStep={step} onSelectStep={selectStep}>
-            <View className="-mt-1 flex-row-reverse items-center justify-between">
+            <View className="mt-auto flex-row-reverse items-center justify-between">
               <ReportStepButton stepPath={stepPath} />
               {step.canTryNextLine && !isAttempting && (
                 <Button

@@ -57,7 +57,7 @@ export function ReadOnlyLesson({ session, onClose }: ReadOnlyLessonProps): React
         <BoardFrame problem={session.problem}>
           <StepList steps={steps} currentStep={step} onSelectStep={selectStep}>
             {answer && stepIndex === steps.length - 1 && <AnswerCard answer={answer} />}
-            <View className="-mt-1 items-end">
+            <View className="mt-auto items-end">
               <ReportStepButton stepPath={{ id, index: stepIndex }} />
             </View>
           </StepList>

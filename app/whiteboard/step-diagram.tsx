@@ -1,18 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, ScrollView } from 'react-native';
 
 import { getFittedScale, getSvgSize } from '@/components/math-svg/svg-markup';
 import { ThemedSvg } from '@/components/math-svg/themed-svg';
-import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { ZoomableView } from '@/components/zoomable-view';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
 const BOARD_SCALE_RANGE = { minimum: 0, maximum: 1.3 };
-const ENLARGED_HEIGHT_FRACTION = 0.55;
+const ENLARGEMENT_FACTOR = 1.7;
 
 interface StepDiagramProps {
   svg: string;
@@ -23,9 +20,8 @@ export function StepDiagram({ svg, description }: StepDiagramProps): ReactElemen
   const { t } = useTranslation('whiteboard');
   const [containerSize, handleLayout] = useLayoutSize();
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const enlargedHeight = useWindowDimensions().height * ENLARGED_HEIGHT_FRACTION;
-  const size = getSvgSize(svg);
-  const scale = getFittedScale(size.width, containerSize?.width ?? size.width, BOARD_SCALE_RANGE);
+  const { width } = getSvgSize(svg);
+  const scale = getFittedScale(width, containerSize?.width ?? width, BOARD_SCALE_RANGE);
 
   return (
     <>
@@ -35,22 +31,19 @@ export function StepDiagram({ svg, description }: StepDiagramProps): ReactElemen
         accessibilityHint={t('diagram.enlarge')}
         onPress={() => setIsEnlarged(true)}
         onLayout={handleLayout}
-        className="mx-3 items-center pt-2 active:opacity-70"
+        className="mx-3 items-center pt-3 active:opacity-70"
       >
         <ThemedSvg svg={svg} scale={scale} />
-        <View className="absolute bottom-0 right-0">
-          <Icon name="expand-outline" size={16} color="muted" />
-        </View>
       </Pressable>
       <Sheet isVisible={isEnlarged} title={t('diagram.title')} onClose={() => setIsEnlarged(false)}>
-        {/* On Android a Modal is outside the app's gesture root. */}
-        <GestureHandlerRootView style={{ height: enlargedHeight, marginHorizontal: -12 }}>
-          <View className="flex-1 overflow-hidden rounded-board bg-surface">
-            <ZoomableView contentSize={size}>
-              {({ width }) => <ThemedSvg svg={svg} scale={width / size.width} />}
-            </ZoomableView>
-          </View>
-        </GestureHandlerRootView>
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          className="rounded-board bg-surface"
+          contentContainerClassName="grow justify-center px-4 py-8"
+        >
+          <ThemedSvg svg={svg} scale={scale * ENLARGEMENT_FACTOR} />
+        </ScrollView>
         <Text variant="caption" color="muted">
           {description}
         </Text>

@@ -67,7 +67,7 @@ export function StepList({
           ))}
           <View
             key={`current-${index}`}
-            className="gap-2 pt-1"
+            className="grow gap-2 pt-1"
             onLayout={({ nativeEvent }) => setCurrentLayout(nativeEvent.layout)}
           >
             <CurrentStep step={currentStep} />

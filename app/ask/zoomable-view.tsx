@@ -10,7 +10,7 @@ import Animated, {
 
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
-import type { Size } from './math-svg/svg-markup';
+import type { Size } from '@/components/math-svg/svg-markup';
 
 const MAX_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 2.5;
