@@ -1,13 +1,9 @@
 import { extname } from 'node:path';
 
 import { createModelTutor, type ModelOptions } from '../model/model-tutor';
+import { createPageReader } from '../ocr/page-reader';
 import type { TutorEngine } from '../tutor-engine';
-import {
-  composeEngine,
-  type EngineParts,
-  type TutorLogger,
-  type TutorPool,
-} from './compose-engine';
+import { composeEngine, type TutorLogger, type TutorPool } from './compose-engine';
 import { createWorkerPool } from './worker-pool';
 
 export interface TutorEngineOptions {
@@ -41,9 +37,5 @@ export async function createTutorEngine(options: TutorEngineOptions): Promise<Tu
       ...options.model,
       findTexError: (tex, signal) => pool.runTask('findTexError', tex, signal),
     });
-  const pageReader: EngineParts['pageReader'] = {
-    readPage: () => Promise.reject(new Error('Reading a page requires visionModelName.')),
-    close: () => Promise.resolve(),
-  };
-  return composeEngine({ pool, model, pageReader, logger: options.logger });
+  return composeEngine({ pool, model, pageReader: createPageReader(), logger: options.logger });
 }

@@ -1,0 +1,95 @@
+import { getHeight, getWidth, type Box } from '../box';
+import { getQuantile } from '../collections';
+import type { GrayImage } from './gray-image';
+
+/** The ink from `left` up to `right` (exclusive) in row `y`. */
+export interface Span {
+  y: number;
+  left: number;
+  right: number;
+}
+
+/** An 8-connected region of ink. */
+export interface Component extends Box {
+  spans: Span[];
+  area: number;
+}
+
+export function createComponent(spans: Span[]): Component {
+  const component = { spans, area: 0, left: Infinity, top: Infinity, right: 0, bottom: 0 };
+  for (const { y, left, right } of spans) {
+    component.area += right - left;
+    component.left = Math.min(component.left, left);
+    component.right = Math.max(component.right, right);
+    component.top = Math.min(component.top, y);
+    component.bottom = Math.max(component.bottom, y + 1);
+  }
+  return component;
+}
+
+export function findSpans({ width, height, pixels }: GrayImage): Span[] {
+  const spans: Span[] = [];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if (!pixels[y * width + x]) continue;
+      const left = x;
+      while (x < width && pixels[y * width + x]) x++;
+      spans.push({ y, left, right: x });
+    }
+  }
+  return spans;
+}
+
+/** Joins touching spans by union-find. `spans` must be ordered by row, then from the left. */
+export function findComponents(spans: readonly Span[]): Component[] {
+  const parents = Int32Array.from(spans, (_, index) => index);
+  function findRoot(startIndex: number): number {
+    let index = startIndex;
+    while (parents[index] !== index) {
+      const grandparent = parents[parents[index] ?? 0] ?? 0;
+      parents[index] = grandparent;
+      index = grandparent;
+    }
+    return index;
+  }
+
+  let firstCandidateIndex = 0;
+  spans.forEach((span, index) => {
+    for (let aboveIndex = firstCandidateIndex; aboveIndex < index; aboveIndex++) {
+      const above = spans[aboveIndex];
+      if (!above || above.y === span.y) break;
+      if (above.y < span.y - 1 || above.right < span.left) firstCandidateIndex = aboveIndex + 1;
+      else if (above.left > span.right) break;
+      else parents[findRoot(index)] = findRoot(aboveIndex);
+    }
+  });
+
+  const groups = new Map<number, Span[]>();
+  spans.forEach((span, index) => {
+    const root = findRoot(index);
+    const group = groups.get(root);
+    if (group) group.push(span);
+    else groups.set(root, [span]);
+  });
+  return [...groups.values()].map(createComponent);
+}
+
+const MIN_CHARACTER_HEIGHT = 6;
+
+export function isCharacterShaped(component: Component): boolean {
+  const height = getHeight(component);
+  const width = getWidth(component);
+  const density = component.area / (width * height);
+  return (
+    height >= MIN_CHARACTER_HEIGHT && width < 4 * height && height < 5 * width && density > 0.15
+  );
+}
+
+/** Estimates the height of a digit, the unit of every distance in the layout analysis. */
+export function estimateTextHeight(components: readonly Component[]): number {
+  const heights = components.filter(isCharacterShaped).map(getHeight);
+  const roughHeight = getQuantile(heights, 0.8);
+  const isNearRoughHeight = (height: number): boolean =>
+    height > 0.5 * roughHeight && height < 1.3 * roughHeight;
+  return getQuantile(heights.filter(isNearRoughHeight), 0.7);
+}

@@ -1,0 +1,48 @@
+/** Joins components that are stacked into one sign: = ÷ ≤ ≥. */
+import { getCenterX, getHeight, getOverlapX, getOverlapY, getWidth } from '../box';
+import { createSign, isSign, replaceItems, type Item } from './items';
+
+function findDivisionDots(bar: Item, items: readonly Item[]): Item[] | null {
+  const width = getWidth(bar);
+  const dots = items.filter(
+    (item) =>
+      isSign(item, '.') &&
+      Math.abs(getCenterX(item) - getCenterX(bar)) < 0.2 * width &&
+      -getOverlapY(item, bar) < 0.55 * width,
+  );
+  const above = dots.find((dot) => dot.top < bar.top);
+  const below = dots.find((dot) => dot.bottom > bar.bottom);
+  return above && below ? [above, below] : null;
+}
+
+/** Returns the item of the same width directly above `bar`. */
+function findUpperPart(bar: Item, items: readonly Item[], texts: string): Item | undefined {
+  return items.find(
+    (item) =>
+      isSign(item, texts) &&
+      item.top < bar.top &&
+      bar.top - item.bottom < 0.55 * getWidth(bar) &&
+      getOverlapX(item, bar) > 0.75 * Math.max(getWidth(item), getWidth(bar)),
+  );
+}
+
+const SIGNS_WITH_BAR_BELOW: Record<string, string> = { '-': '=', '<': '≤', '>': '≥', '+': '±' };
+
+export function joinCompoundSigns(sourceItems: readonly Item[], textHeight: number): Item[] {
+  const items = new Set(sourceItems);
+  const signs = sourceItems.filter((item) => item.kind === 'sign');
+  const shortBars = signs.filter((sign) => isSign(sign, '-') && getWidth(sign) < 2 * textHeight);
+  for (const bar of shortBars) {
+    if (!items.has(bar)) continue;
+    const candidates = signs.filter((sign) => items.has(sign) && getHeight(sign) < 2 * textHeight);
+    const dots = findDivisionDots(bar, candidates);
+    const upperPart = findUpperPart(bar, candidates, '-<>+');
+    if (dots) {
+      replaceItems(items, [bar, ...dots], createSign('÷', [bar, ...dots]));
+    } else if (upperPart?.kind === 'sign') {
+      const text = SIGNS_WITH_BAR_BELOW[upperPart.text] ?? '=';
+      replaceItems(items, [bar, upperPart], createSign(text, [bar, upperPart]));
+    }
+  }
+  return [...items];
+}

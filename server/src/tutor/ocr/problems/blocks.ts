@@ -1,0 +1,65 @@
+/** Joins segments that continue each other, such as the lines of a word problem. */
+import { getOverlapX, getUnion, sortByTop } from '../box';
+import { findMinimum } from '../collections';
+import type { Segment } from './segments';
+import { hasNotation, hasProse, isPageFurniture, startsWithInstruction } from './text-roles';
+
+/** In digit heights. */
+const MAX_LINE_GAP = 1.35;
+const MAX_DISPLAY_GAP = 2.6;
+
+const SENTENCE_END = /[.?!:。？।]$/;
+
+function isSystemOfEquations(block: Segment, segment: Segment): boolean {
+  const isEquation = (text: string): boolean =>
+    !hasProse(text) && /[a-z].* = \S|= .*[a-z]/.test(text);
+  const variables = new Set(`${block.text}${segment.text}`.match(/[a-z]/g));
+  return (
+    block.label !== null && variables.size > 1 && isEquation(block.text) && isEquation(segment.text)
+  );
+}
+
+function continuesBlock(block: Segment, segment: Segment): boolean {
+  const { digitHeight } = block;
+  const gap = (segment.top - block.bottom) / digitHeight;
+  if (segment.label || gap > MAX_DISPLAY_GAP || segment.left < block.left - digitHeight)
+    return false;
+  if (!hasProse(block.text)) {
+    const isUnfinished = /[-+×÷]$/.test(block.text);
+    return gap < MAX_LINE_GAP && (isUnfinished || isSystemOfEquations(block, segment));
+  }
+  if (!hasProse(segment.text) && hasNotation(segment.text)) {
+    // Notation under a numbered sentence belongs to it. Under an instruction it is a problem.
+    return block.label !== null && !hasNotation(block.text);
+  }
+  const isSameSize = Math.abs(segment.digitHeight - digitHeight) < 0.2 * digitHeight;
+  const isIndented = block.label !== null && segment.left > block.textLeft - digitHeight;
+  if (startsWithInstruction(segment.text) && !isIndented && !/\d/.test(block.text)) {
+    if (!startsWithInstruction(block.text)) return false;
+  }
+  const isUnfinished = !SENTENCE_END.test(block.text);
+  if (block.label && isUnfinished) return gap < 1.5 * MAX_LINE_GAP;
+  // A title is short and has no final punctuation.
+  const isTitle = !block.label && isUnfinished && block.right < segment.right - 8 * digitHeight;
+  return gap < MAX_LINE_GAP && (isSameSize || isIndented) && !isTitle;
+}
+
+function appendSegment(block: Segment, segment: Segment): Segment {
+  const separator = isSystemOfEquations(block, segment) ? ', ' : ' ';
+  return { ...block, ...getUnion([block, segment]), text: block.text + separator + segment.text };
+}
+
+export function joinIntoBlocks(segments: readonly Segment[]): Segment[] {
+  const blocks: Segment[] = [];
+  for (const segment of sortByTop(segments)) {
+    if (isPageFurniture(segment.text)) continue;
+    const blocksAbove = blocks.filter((block) => getOverlapX(block, segment) > 0);
+    const nearest = findMinimum(blocksAbove, (block) => -block.bottom);
+    if (nearest && continuesBlock(nearest, segment)) {
+      blocks[blocks.indexOf(nearest)] = appendSegment(nearest, segment);
+    } else {
+      blocks.push(segment);
+    }
+  }
+  return blocks;
+}

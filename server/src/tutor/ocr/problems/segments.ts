@@ -1,0 +1,130 @@
+/** Splits lines where a new problem starts, and takes the label off each part. */
+import { getOverlapY, getHeight, getUnion, type Box } from '../box';
+import { findMinimum, splitAtBoundaries } from '../collections';
+import { joinTokens } from '../recognition/format-notation';
+import type { LineReading, PlacedToken } from '../recognition/read-line';
+
+/** "2a" is `{ number: 2, letter: 'a' }`. At least one of the two is set. */
+export interface Label {
+  number: number | null;
+  letter: string | null;
+}
+
+/** The part of a line that belongs to at most one problem. */
+export interface Segment extends Box {
+  label: Label | null;
+  /** Without the label. */
+  text: string;
+  textLeft: number;
+  digitHeight: number;
+}
+
+const LABEL_PATTERN =
+  /^(?:(?:Q|#|No|Problem|Question|Exercise|Ejercicio|Problema|प्रश्न)\.?(\d{1,3})[.):]?|\(?(\d{1,3})?([a-l])?(?:[.,、]|\.?\)\.?))$/i;
+const MAX_LABEL_TOKEN_COUNT = 4;
+
+export function parseLabel(text: string): Label | null {
+  const [, prefixedNumber, plainNumber, letter] = LABEL_PATTERN.exec(text) ?? [];
+  const number = prefixedNumber ?? plainNumber;
+  if (!number && !letter) return null;
+  return { number: number ? Number(number) : null, letter: letter?.toLowerCase() ?? null };
+}
+
+/** Returns the longest label at the start of `tokens` that a space or the line's end follows. */
+function findLabel(tokens: readonly PlacedToken[]): { label: Label; tokenCount: number } | null {
+  for (
+    let tokenCount = Math.min(MAX_LABEL_TOKEN_COUNT, tokens.length);
+    tokenCount > 0;
+    tokenCount--
+  ) {
+    const text = tokens
+      .slice(0, tokenCount)
+      .map((token) => token.text)
+      .join('');
+    const next = tokens[tokenCount];
+    const isDecimal = next?.kind === 'run' && !next.hasSpaceBefore && /^\d/.test(next.text);
+    // "(3) + 4" and "(2)(5)" start with an operand.
+    const isOperand =
+      (next && /^[+×÷·=^]/.test(next.text)) ||
+      (next && !next.hasSpaceBefore && text.startsWith('('));
+    const label = parseLabel(text);
+    if (label && !isOperand && !(isDecimal && !text.endsWith(')'))) return { label, tokenCount };
+  }
+  return null;
+}
+
+function startsProblem(
+  tokens: readonly PlacedToken[],
+  index: number,
+  digitHeight: number,
+): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (!previous || !token) return false;
+  const gap = (token.left - previous.right) / digitHeight;
+  const found = findLabel(tokens.slice(index));
+  const labelEndIndex = index + (found?.tokenCount ?? 0);
+  const followsOperator = /^[-+×÷·(]$/.test(previous.text);
+  if (found && labelEndIndex < tokens.length && !followsOperator) {
+    if (gap > 1.1 || (previous.text === '_' && gap > 0.3)) return true;
+  }
+  // In "3 + 4 = _ 5 + 6 = _", the blank after an equals sign ends the problem.
+  return previous.text === '_' && tokens[index - 2]?.text === '=' && /^[\d(]/.test(token.text);
+}
+
+function createSegment(tokens: readonly PlacedToken[], digitHeight: number): Segment {
+  const outer = findLabel(tokens);
+  const inner = outer && !outer.label.letter ? findLabel(tokens.slice(outer.tokenCount)) : null;
+  const part = inner?.label.number === null ? inner : null;
+  const textTokens = tokens.slice((outer?.tokenCount ?? 0) + (part?.tokenCount ?? 0));
+  const box = getUnion(tokens);
+  return {
+    ...box,
+    label: outer && { number: outer.label.number, letter: (part ?? outer).label.letter },
+    text: joinTokens(textTokens),
+    textLeft: textTokens[0]?.left ?? box.right,
+    digitHeight,
+  };
+}
+
+/** In digit heights. */
+const MAX_LABEL_GAP = 7;
+
+function findLabelledSegment(label: Segment, segments: readonly Segment[]): Segment | undefined {
+  const maxGap = MAX_LABEL_GAP * label.digitHeight;
+  const getDistance = (segment: Segment): number =>
+    Math.max(0, segment.left - label.right) + 3 * Math.max(0, -getOverlapY(segment, label));
+  const candidates = segments.filter(
+    (segment) =>
+      segment.text !== '' &&
+      segment.left > label.left - getHeight(label) &&
+      segment.bottom > label.top &&
+      getDistance(segment) < maxGap + 2 * label.digitHeight,
+  );
+  return findMinimum(candidates, getDistance);
+}
+
+/** Gives each label that stands alone to the text at its right or under it. */
+function attachLoneLabels(segments: readonly Segment[]): Segment[] {
+  const result = new Set(segments);
+  for (const lone of segments.filter(({ label, text }) => label && text === '')) {
+    result.delete(lone);
+    const target = findLabelledSegment(lone, [...result]);
+    if (!target || target.label?.number) continue;
+    const label = {
+      number: lone.label?.number ?? null,
+      letter: (target.label ?? lone.label)?.letter ?? null,
+    };
+    result.delete(target);
+    result.add({ ...target, ...getUnion([lone, target]), label });
+  }
+  return [...result];
+}
+
+export function findSegments(lines: readonly LineReading[]): Segment[] {
+  const segments = lines.flatMap(({ tokens, digitHeight }) =>
+    splitAtBoundaries(tokens, (_previous, _current, index) =>
+      startsProblem(tokens, index, digitHeight),
+    ).map((part) => createSegment(part, digitHeight)),
+  );
+  return attachLoneLabels(segments);
+}

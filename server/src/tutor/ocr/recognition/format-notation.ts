@@ -1,0 +1,101 @@
+/** Writes a notation tree as the text that a learner would type. */
+import type { Group, NotationNode, Run } from '../layout/notation';
+
+export type GetRunText = (run: Run) => string;
+
+const OPERATORS = '-+×÷·=<>≤≥±';
+const OPERAND_END = /[\p{L}\d)_|%]$/u;
+
+function parenthesize(text: string): string {
+  const isAtom = /^(?:[\d.]+|[a-z_?]|√?\([^()]*\)|√\d+)$/i.test(text);
+  return isAtom ? text : `(${text})`;
+}
+
+function formatGroup(group: Group, getRunText: GetRunText): string {
+  const rows = group.rows.map((row) => formatNodes(row, getRunText));
+  const [first = '', second = ''] = rows;
+  switch (group.kind) {
+    case 'exponent':
+      return /^[o0°]$/.test(first) && isRound(group) ? '°' : `^${parenthesize(first)}`;
+    case 'fraction':
+      return `${/^\d+[a-z]$/.test(first) ? first : parenthesize(first)}/${parenthesize(second)}`;
+    case 'radical':
+      return second ? `root(${first}, ${second})` : `√${parenthesize(first)}`;
+    case 'longDivision':
+      return `${joinDigits(first)} ÷ ${joinDigits(second)}`;
+    case 'verticalArithmetic': {
+      const operator = rows.at(-1)?.charAt(0);
+      return rows.map((row) => joinDigits(row.replace(/^[-+×÷]/, ''))).join(` ${operator} `);
+    }
+  }
+}
+
+function isRound({ left, top, right, bottom }: Group): boolean {
+  return right - left > 0.85 * (bottom - top);
+}
+
+/** Column arithmetic often spaces its digits out. */
+function joinDigits(text: string): string {
+  return text.replaceAll(' ', '');
+}
+
+export interface Token {
+  text: string;
+  hasSpaceBefore: boolean;
+  kind: NotationNode['kind'] | 'prose';
+}
+
+export function createToken(node: NotationNode, getRunText: GetRunText): Token {
+  const { kind, hasSpaceBefore } = node;
+  if (node.kind === 'run') return { kind, hasSpaceBefore, text: getRunText(node) };
+  const text = node.kind === 'sign' ? node.text : formatGroup(node, getRunText);
+  return { kind, hasSpaceBefore, text };
+}
+
+/** A cross between two operands is a multiplication sign, and otherwise the letter x. */
+function isMultiplicationCross(tokens: readonly Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (!previous || !next || token?.kind !== 'run' || token.text !== 'x') return false;
+  if ([previous, next].some(({ kind, text }) => kind === 'prose' && /\p{L}/u.test(text)))
+    return false;
+  if (!OPERAND_END.test(previous.text)) return false;
+  const isSpaced = token.hasSpaceBefore && next.hasSpaceBefore;
+  return /^[\d_]/.test(next.text) || (isSpaced && /^[a-z(√]/.test(next.text));
+}
+
+function isBinaryOperator(tokens: readonly Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!token || token.text.length !== 1 || !OPERATORS.includes(token.text)) return false;
+  const previous = tokens[index - 1];
+  if (token.text !== '-') return true;
+  return previous !== undefined && previous.kind !== 'prose'
+    ? OPERAND_END.test(previous.text)
+    : /\d$/.test(previous?.text ?? '');
+}
+
+function needsSpaceBefore(tokens: readonly Token[], index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (!previous || !token || token.kind === 'exponent' || /^[).,:]$/.test(token.text)) return false;
+  if (isBinaryOperator(tokens, index) || isBinaryOperator(tokens, index - 1)) return true;
+  if (previous.kind === 'sign' && '(-'.includes(previous.text)) return false;
+  // "2 1/2" is a mixed number, and "x^2 y" is not x to the power 2y.
+  if (token.kind === 'fraction' || previous.kind === 'fraction') return true;
+  if (previous.kind === 'exponent' && token.kind === 'run') return true;
+  return token.hasSpaceBefore;
+}
+
+export function joinTokens(sourceTokens: readonly Token[]): string {
+  const tokens = sourceTokens.map((token, index) =>
+    isMultiplicationCross(sourceTokens, index) ? { ...token, text: '×' } : token,
+  );
+  return tokens
+    .map((token, index) => (needsSpaceBefore(tokens, index) ? ' ' : '') + token.text)
+    .join('')
+    .replace(/(?<=\d) ?x ?(?=\d)/g, ' × ')
+    .replace(/_(?: ?_)+|\( ?\)|\[ ?\]/g, '_')
+    .trim();
+}
+
+export function formatNodes(nodes: readonly NotationNode[], getRunText: GetRunText): string {
+  return joinTokens(nodes.map((node) => createToken(node, getRunText)));
+}

@@ -1,0 +1,58 @@
+import type { Language } from '../../learner';
+import { getUnion, sortByLeft, type Box } from '../box';
+import type { Page } from '../image/prepare-page';
+import type { Item } from '../layout/items';
+import { collectRuns, parseRow } from '../layout/notation';
+import { measureRow } from '../layout/row-metrics';
+import { createToken, type Token } from './format-notation';
+import { readProse } from './read-prose';
+import { readRuns } from './read-runs';
+import type { RecognizeLine } from './recognizer';
+
+export type PlacedToken = Token & Box;
+
+export interface LineReading {
+  tokens: PlacedToken[];
+  digitHeight: number;
+  /** From 0 to 100. */
+  confidence: number;
+}
+
+export async function readLine(
+  page: Page,
+  items: readonly Item[],
+  language: Language,
+  recognizeLine: RecognizeLine,
+): Promise<LineReading> {
+  const metrics = measureRow(items, page.textHeight);
+  const words = await readProse(page.image, items, metrics, language, recognizeLine);
+  const proseItems = new Set(words.flatMap((word) => word.items));
+  const notationItems = items.filter((item) => !proseItems.has(item));
+  const nodes = parseRow(notationItems, page.textHeight, words.length ? metrics : undefined);
+  const readings = await readRuns(page.image, collectRuns(nodes), recognizeLine);
+
+  const tokens = sortByLeft<PlacedToken>([
+    ...words.map(
+      (word) =>
+        ({ ...getUnion([word]), kind: 'prose', text: word.text, hasSpaceBefore: true }) as const,
+    ),
+    ...nodes.map((node) => ({
+      ...getUnion([node]),
+      ...createToken(node, (run) => readings.get(run)?.text ?? ''),
+    })),
+  ]);
+  const allReadings = [...words, ...readings.values()];
+  const confidenceSum = allReadings.reduce(
+    (sum, { text, confidence }) => sum + (text ? confidence : 0),
+    0,
+  );
+  return {
+    tokens: tokens
+      .map((token, index) =>
+        tokens[index - 1]?.kind === 'prose' ? { ...token, hasSpaceBefore: true } : token,
+      )
+      .filter((token) => token.text !== ''),
+    digitHeight: metrics.digitHeight,
+    confidence: confidenceSum / Math.max(1, allReadings.length),
+  };
+}

@@ -1,0 +1,78 @@
+/** Copies ink from the page to a single line at one size, the only layout Tesseract reads well. */
+import { getUnion, getWidth } from '../box';
+import type { Component } from '../image/components';
+import { createImage, WHITE, type GrayImage } from '../image/gray-image';
+import type { RowMetrics } from '../layout/row-metrics';
+
+export interface StripPart extends RowMetrics {
+  components: Component[];
+}
+
+export interface Strip {
+  image: GrayImage;
+  /** Where each part was drawn. */
+  placements: { left: number; right: number }[];
+}
+
+const STRIP_HEIGHT = 48;
+const BASELINE_Y = 36;
+const MARGIN = 5;
+const PART_GAP = 20;
+export const STRIP_DIGIT_HEIGHT = 28;
+/** The gray edge around a component's ink that is copied with it. */
+const HALO = 1;
+
+/** Returns the part's own pixels on white, without ink that belongs to its neighbours. */
+function cropPart(page: GrayImage, part: StripPart): GrayImage & { top: number } {
+  const box = getUnion(part.components);
+  const [left, top] = [box.left - HALO, box.top - HALO];
+  const crop = createImage(getWidth(box) + 2 * HALO, box.bottom - box.top + 2 * HALO, WHITE);
+  for (const span of part.components.flatMap((component) => component.spans)) {
+    for (let y = span.y - HALO; y <= span.y + HALO; y++) {
+      for (let x = span.left - HALO; x < span.right + HALO; x++) {
+        crop.pixels[(y - top) * crop.width + x - left] = page.pixels[y * page.width + x] ?? WHITE;
+      }
+    }
+  }
+  return { ...crop, top };
+}
+
+function sampleBilinear({ width, height, pixels }: GrayImage, x: number, y: number): number {
+  const getPixel = (column: number, row: number): number =>
+    column < 0 || column >= width || row < 0 || row >= height
+      ? WHITE
+      : (pixels[row * width + column] ?? WHITE);
+  const [column, row] = [Math.floor(x), Math.floor(y)];
+  const sampleRow = (sampledRow: number): number =>
+    getPixel(column, sampledRow) * (column + 1 - x) +
+    getPixel(column + 1, sampledRow) * (x - column);
+  return sampleRow(row) * (row + 1 - y) + sampleRow(row + 1) * (y - row);
+}
+
+export function drawStrip(
+  page: GrayImage,
+  parts: readonly StripPart[],
+  digitHeight = STRIP_DIGIT_HEIGHT,
+): Strip {
+  let nextLeft = MARGIN;
+  const placements = parts.map((part) => {
+    const crop = cropPart(page, part);
+    const scale = digitHeight / part.digitHeight;
+    const left = nextLeft;
+    const right = left + Math.ceil(crop.width * scale);
+    nextLeft = right + PART_GAP;
+    return { left, right, crop, scale, baselineY: part.baselineY - crop.top };
+  });
+
+  const image = createImage(nextLeft - PART_GAP + MARGIN, STRIP_HEIGHT, WHITE);
+  for (const { left, right, crop, scale, baselineY } of placements) {
+    for (let y = 0; y < STRIP_HEIGHT; y++) {
+      const sourceY = baselineY + (y + 0.5 - BASELINE_Y) / scale - 0.5;
+      for (let x = left; x < right; x++) {
+        const sourceX = (x + 0.5 - left) / scale - 0.5;
+        image.pixels[y * image.width + x] = Math.round(sampleBilinear(crop, sourceX, sourceY));
+      }
+    }
+  }
+  return { image, placements: placements.map(({ left, right }) => ({ left, right })) };
+}
