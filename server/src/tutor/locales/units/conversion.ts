@@ -1,0 +1,92 @@
+import type { RuleText } from '../rule-text';
+
+export const UNIT_TEXT = {
+  multiplyByFactor: {
+    en: [
+      'Multiply by a conversion factor',
+      'We know that {fact}. We write that as a fraction, placed so that {removed} will cancel and {added} will take its place.',
+      'The top and bottom of the fraction are the same amount, so the fraction equals 1. Multiplying by it changes the unit, not the amount.',
+    ],
+    es: [
+      'Multiplica por un factor de conversión',
+      'Sabemos que {fact}. Lo escribimos como fracción, de modo que {removed} se cancele y quede {added}.',
+      'Arriba y abajo hay la misma cantidad, así que la fracción vale 1. Al multiplicar cambia la unidad, no la cantidad.',
+    ],
+    zh: [
+      '乘换算因子',
+      '我们知道 {fact}。把它写成分数，让 {removed} 能约去，换成 {added}。',
+      '分子和分母表示同样的量，所以这个分数等于 1。乘它只改变单位，不改变大小。',
+    ],
+    hi: [
+      'रूपांतरण गुणक से गुणा करें',
+      'हम जानते हैं कि {fact}। इसे भिन्न के रूप में ऐसे लिखते हैं कि {removed} कट जाए और {added} बचे।',
+      'ऊपर और नीचे एक ही मात्रा है, इसलिए यह भिन्न 1 के बराबर है। गुणा करने से इकाई बदलती है, मात्रा नहीं।',
+    ],
+  },
+  raiseFactor: {
+    en: [
+      'Multiply by a power of the conversion factor',
+      'We know that {fact}. Here {removed} has the exponent {power}, so the fraction needs the exponent {power} too.',
+      'A squared unit holds the unit twice and a cubed unit holds it three times. Each one has to be converted.',
+    ],
+    es: [
+      'Multiplica por una potencia del factor',
+      'Sabemos que {fact}. Aquí {removed} tiene exponente {power}, así que la fracción también lleva exponente {power}.',
+      'Una unidad al cuadrado contiene la unidad dos veces, y al cubo, tres. Hay que convertir cada una.',
+    ],
+    zh: [
+      '乘换算因子的幂',
+      '我们知道 {fact}。这里 {removed} 的指数是 {power}，所以分数的指数也要是 {power}。',
+      '平方单位含有两个这样的单位，立方单位含有三个，每一个都要换算。',
+    ],
+    hi: [
+      'गुणक की घात से गुणा करें',
+      'हम जानते हैं कि {fact}। यहाँ {removed} की घात {power} है, इसलिए भिन्न की घात भी {power} होगी।',
+      'वर्ग इकाई में इकाई दो बार और घन इकाई में तीन बार आती है। हर एक को बदलना होता है।',
+    ],
+  },
+  cancelUnits: {
+    en: [
+      'Cancel the units',
+      'We cross out what appears both above and below the bar: {removed}. Only {target} is left, the unit we want.',
+      'Units cancel just like common factors in a fraction. If the wrong unit is left, a factor is upside down.',
+    ],
+    es: [
+      'Cancela las unidades',
+      'Tachamos lo que aparece arriba y abajo: {removed}. Solo queda {target}, la unidad que buscamos.',
+      'Las unidades se cancelan como los factores comunes. Si queda otra unidad, algún factor está al revés.',
+    ],
+    zh: [
+      '约去单位',
+      '把分子和分母都有的 {removed} 约去，只剩下我们要的单位 {target}。',
+      '单位可以像公因数一样约去。如果剩下的单位不对，说明有因子写倒了。',
+    ],
+    hi: [
+      'इकाइयाँ काटें',
+      'जो ऊपर और नीचे दोनों जगह है उसे काटते हैं: {removed}। केवल {target} बचता है, जो हमें चाहिए।',
+      'इकाइयाँ सार्व गुणनखंडों की तरह कटती हैं। गलत इकाई बचे तो कोई गुणक उलटा लिखा है।',
+    ],
+  },
+  computeProduct: {
+    en: [
+      'Work out the numbers',
+      'We multiply by the numbers on top and divide by the numbers below. So {statement}.',
+      'A smaller unit gives a bigger number, and a bigger unit gives a smaller number. That is a quick way to check.',
+    ],
+    es: [
+      'Opera con los números',
+      'Multiplicamos por los números de arriba y dividimos entre los de abajo. Así, {statement}.',
+      'Una unidad menor da un número mayor, y al revés. Sirve para comprobar rápido.',
+    ],
+    zh: [
+      '算出数值',
+      '乘分子上的数，除以分母上的数，得到 {statement}。',
+      '单位变小，数就变大；单位变大，数就变小。可以这样快速检查。',
+    ],
+    hi: [
+      'संख्याओं की गणना करें',
+      'ऊपर की संख्याओं से गुणा और नीचे की संख्याओं से भाग करते हैं। तो {statement}।',
+      'छोटी इकाई में संख्या बड़ी और बड़ी इकाई में छोटी होती है। इससे जल्दी जाँच हो जाती है।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

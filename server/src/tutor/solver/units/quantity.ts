@@ -1,0 +1,69 @@
+import type Fraction from 'fraction.js';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
+import { tryParseExpression } from '../../math/parse';
+import { NUMERAL_SOURCE } from '../core/number-list';
+import { createReadableNumber } from '../core/scientific';
+import { readUnitAt } from './read-unit';
+import { formatUnit, formatUnitTex, type Unit } from './unit';
+
+export interface Quantity {
+  value: Fraction;
+  /** The number as it is written on the board. */
+  node: Expression;
+  /** Empty for a plain number. */
+  unit: Unit;
+}
+
+export interface QuantityMatch extends Quantity {
+  start: number;
+  end: number;
+}
+
+const POWER_OF_TEN = String.raw`10\^(?:\([-+]?\d+\)|[-+]?\d+)`;
+const NUMBER_PATTERN = new RegExp(
+  String.raw`(?<![\w.^])(?:${POWER_OF_TEN}|${NUMERAL_SOURCE}(?:[eE][-+]?\d+| ?[×*] ?${POWER_OF_TEN})?)`,
+  'g',
+);
+
+export function createQuantity(value: Fraction, unit: Unit): Quantity {
+  return { value, node: createReadableNumber(value), unit };
+}
+
+/** Finds every number in `text`, scientific notation included, with the unit that follows it. */
+export function findQuantities(text: string): QuantityMatch[] {
+  const quantities: QuantityMatch[] = [];
+  for (const { 0: numberText, index: start } of text.matchAll(NUMBER_PATTERN)) {
+    const isInsideUnit = start < (quantities.at(-1)?.end ?? 0);
+    const node = isInsideUnit ? null : tryParseExpression(numberText);
+    const value = node && getExactValue(node);
+    if (!node || !value) continue;
+    const numberEnd = start + numberText.length;
+    const match = readUnitAt(text, numberEnd + Number(/[ -]/.test(text.charAt(numberEnd))));
+    quantities.push({
+      value,
+      node: /e/i.test(numberText) ? createReadableNumber(value) : node,
+      unit: match?.unit ?? [],
+      start,
+      end: match?.end ?? numberEnd,
+    });
+  }
+  return quantities;
+}
+
+/** Reads all of `text` as one number with an optional unit, or returns null. */
+export function parseQuantity(text: string): Quantity | null {
+  const trimmed = text.trim().replace(/\.$/, '');
+  const [quantity] = findQuantities(trimmed);
+  return quantity?.start === 0 && quantity.end === trimmed.length ? quantity : null;
+}
+
+export function formatQuantity({ node, unit }: Pick<Quantity, 'node' | 'unit'>): string {
+  return `${formatText(node)} ${formatUnit(unit)}`.trim();
+}
+
+export function formatQuantityTex({ node, unit }: Pick<Quantity, 'node' | 'unit'>): string {
+  return unit.length === 0 ? formatTex(node) : `${formatTex(node)}\\,${formatUnitTex(unit)}`;
+}
