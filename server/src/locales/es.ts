@@ -43,7 +43,7 @@ export const es: Messages = {
       subject: `Confirmaste el perfil de ${firstName} en Chalkstep`,
       paragraphs: [
         `Ayer diste tu consentimiento para que ${firstName} use Chalkstep. Si fuiste tú, no tienes que hacer nada.`,
-        'Puedes retirar tu consentimiento cuando quieras: abre el panel para padres en la app y elimina el perfil. Así se borran sus problemas, fotos, lecciones y progreso. También puedes eliminar toda la cuenta con el botón de abajo.',
+        'Puedes retirar tu consentimiento cuando quieras: abre el panel familiar en la app y elimina el perfil. Así se borran sus problemas, fotos, lecciones y progreso. También puedes eliminar toda la cuenta con el botón de abajo.',
       ],
       buttonLabel: 'Solicitar la eliminación de la cuenta',
       notes: ['Si no fuiste tú, responde a este correo. Una persona lee y contesta cada mensaje.'],

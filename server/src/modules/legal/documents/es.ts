@@ -58,7 +58,7 @@ export function createSpanishText({ name, address, email }: Operator): LegalText
         {
           heading: 'Tus opciones',
           paragraphs: [
-            'En el panel para padres puedes revisar cada lección, exportar los datos de tu familia, editar un perfil, eliminarlo para retirar tu consentimiento o eliminar la cuenta. La eliminación es inmediata y no se puede deshacer. También puedes eliminar la cuenta sin la app, con un enlace que te enviamos por correo.',
+            'En el panel familiar puedes revisar cada lección, exportar los datos de tu familia, editar un perfil, eliminarlo para retirar tu consentimiento o eliminar la cuenta. La eliminación es inmediata y no se puede deshacer. También puedes eliminar la cuenta sin la app, con un enlace que te enviamos por correo.',
           ],
           linkNames: ['accountDeletion'],
         },
