@@ -24,11 +24,14 @@ async function renderPractice(handlers: Parameters<typeof stubApi>[0] = {}) {
   return rendered;
 }
 
-function createAnswerHandler(grade: string, isNewlyMastered = false) {
+function createAnswerHandler(grade: string, { isCounted = true, isNewlyMastered = false } = {}) {
   const problem = createPracticeProblem({ isCorrect: grade === 'correct', canOpenSteps: true });
   return {
     [`${PROBLEM_ROUTE}/answers`]: {
-      body: { ...NO_SAFETY_CONCERN, result: { grade, isNewlyMastered, problem } },
+      body: {
+        ...NO_SAFETY_CONCERN,
+        result: { grade, isCounted, isNewlyMastered, problem, pathItem: { state: 'in_progress' } },
+      },
     },
   };
 }
@@ -74,8 +77,15 @@ it('moves to a new problem after a correct answer', async () => {
   expect(await screen.findByText('5x = 10')).toBeOnTheScreen();
 });
 
+it('says why a correct answer did not count', async () => {
+  await renderPractice(createAnswerHandler('correct', { isCounted: false }));
+  submitAnswer('4');
+
+  expect(await screen.findByText(/seen this one before/)).toBeOnTheScreen();
+});
+
 it('celebrates mastery', async () => {
-  await renderPractice(createAnswerHandler('correct', true));
+  await renderPractice(createAnswerHandler('correct', { isNewlyMastered: true }));
   submitAnswer('4');
 
   expect(await screen.findByText('Topic mastered!')).toBeOnTheScreen();

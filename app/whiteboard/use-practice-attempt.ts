@@ -42,7 +42,12 @@ export function usePracticeAttempt(initialProblem: PracticeProblem): PracticeAtt
       return;
     }
     setProblem(result.problem);
-    setCaption({ heading: encouragement?.text, text: t(`grades.${result.grade}`) });
+    const isRepeat =
+      result.grade === 'correct' && !result.isCounted && result.pathItem.state !== 'mastered';
+    setCaption({
+      heading: encouragement?.text,
+      text: t(isRepeat ? 'notCounted' : `grades.${result.grade}`),
+    });
     if (result.grade === 'correct') playSuccessHaptic();
     else playErrorHaptic();
   }

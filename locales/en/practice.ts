@@ -9,6 +9,7 @@ export const practice = {
   stepsLocked: 'The steps open after one try, or after the last hint.',
   nextProblem: 'Next problem',
   progress: '{{correct}} of {{target}} correct',
+  notCounted: 'That’s right! You’ve seen this one before, so try a new one to move ahead.',
   grades: {
     correct: 'That’s right! Well done.',
     incorrect: 'Not yet. Have another look, or take a hint.',

@@ -6,7 +6,7 @@ export const safety = {
   helpLink: 'Need to talk to someone?',
   help: {
     title: 'You can always get help.',
-    body: 'If you feel sad, scared or unsafe, please talk to an adult you trust right now, like a parent, a teacher or a school counselor.',
+    body: 'If you feel sad, scared or unsafe, please talk to an adult you trust right now, like a relative, a teacher or a school counselor.',
     crisisLineNote:
       'You can call or text 988 at any hour. It’s free, and someone kind will answer.',
     emergencyNote: 'Outside the US and Canada, call your local emergency number.',

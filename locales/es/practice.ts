@@ -11,6 +11,7 @@ export const practice: Translation<'practice'> = {
   stepsLocked: 'Los pasos se abren tras un intento o tras la última pista.',
   nextProblem: 'Siguiente problema',
   progress: 'Correctas: {{correct}} de {{target}}',
+  notCounted: '¡Correcto! Este ya lo habías visto, así que prueba uno nuevo para avanzar.',
   grades: {
     correct: '¡Correcto! Muy bien.',
     incorrect: 'Todavía no. Míralo otra vez o pide una pista.',

@@ -8,9 +8,9 @@ export const safety: Translation<'safety'> = {
   helpLink: '¿Necesitas hablar con alguien?',
   help: {
     title: 'Siempre puedes pedir ayuda.',
-    body: 'Si sientes tristeza, miedo o peligro, habla ahora con un adulto de confianza, como tu mamá o tu papá, un maestro o un consejero escolar.',
+    body: 'Si sientes tristeza, miedo o peligro, habla ahora con un adulto de confianza, como un familiar, un maestro o un consejero escolar.',
     crisisLineNote:
-      'Puedes llamar al 988 y marcar 2, o enviar AYUDA al 988, a cualquier hora. Es gratis.',
-    emergencyNote: 'Fuera de EE. UU. y Canadá, llama al número local de emergencias.',
+      'Puedes llamar al 988 a cualquier hora, y es gratis. En Estados Unidos, marca 2 para hablar en español o envía un mensaje con la palabra AYUDA al 988.',
+    emergencyNote: 'Fuera de Estados Unidos y Canadá, llama al número de emergencias de tu país.',
   },
 };

@@ -11,6 +11,7 @@ export const practice: Translation<'practice'> = {
   stepsLocked: 'एक कोशिश या आखिरी संकेत के बाद चरण खुलेंगे।',
   nextProblem: 'अगला सवाल',
   progress: '{{target}} में से {{correct}} सही',
+  notCounted: 'बिल्कुल सही! यह सवाल पहले आ चुका है, इसलिए आगे बढ़ने के लिए नया सवाल करें।',
   grades: {
     correct: 'बिल्कुल सही! शाबाश।',
     incorrect: 'अभी नहीं। एक बार फिर देखें, या संकेत लें।',

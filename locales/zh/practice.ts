@@ -11,6 +11,7 @@ export const practice: Translation<'practice'> = {
   stepsLocked: '试一次或看完提示后，就能看步骤。',
   nextProblem: '下一题',
   progress: '已答对 {{correct}} / {{target}}',
+  notCounted: '答对了！这道题你见过，做一道新题才能前进哦。',
   grades: {
     correct: '答对了！真棒。',
     incorrect: '还不对。再看看，或者要个提示。',
