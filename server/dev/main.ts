@@ -24,8 +24,9 @@ import { registerTestControlRoutes } from './test-control-routes';
 function loadDevConfig(): Config {
   loadEnvironmentFile({ quiet: true });
   const environment = { ...readDefaultEnvironment(), ...process.env };
+  const host = environment.HOST === '0.0.0.0' ? getLanAddress() : environment.HOST;
   return parseConfig({
-    PUBLIC_URL: `http://${getLanAddress()}:${environment.PORT}`,
+    PUBLIC_URL: `http://${host}:${environment.PORT}`,
     ...environment,
   });
 }

@@ -1,9 +1,9 @@
-import { and, count, desc, eq, gte, lt, min, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, lt, min, type SQL } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import type { z } from 'zod';
 import type { AppContext } from '../../context';
-import { getOnlyRow, type Database } from '../../db/database';
-import { pathItems } from '../../db/schema/learning-path';
+import type { Database } from '../../db/database';
+import { pathItems, type PathItemRow } from '../../db/schema/learning-path';
 import { safetyEvents } from '../../db/schema/safety-events';
 import { sessions } from '../../db/schema/sessions';
 import type { Language } from '../../tutor/learner';
@@ -53,28 +53,42 @@ async function countSolvedByDay(
   });
 }
 
+interface SessionGroup {
+  topicIds: TopicId[];
+  sessionCount: number;
+  firstCreatedAt: Date | null;
+}
+
+/** Groups solved sessions by their topic list, so that one scan yields every all-time figure. */
+function groupSolvedSessions(database: Database, profileId: string): Promise<SessionGroup[]> {
+  return database
+    .select({
+      topicIds: sessions.topicIds,
+      sessionCount: count(),
+      firstCreatedAt: min(sessions.createdAt),
+    })
+    .from(sessions)
+    .where(matchSolvedSessions(profileId))
+    .groupBy(sessions.topicIds);
+}
+
+function sumSessionCounts(groups: SessionGroup[]): number {
+  return groups.reduce((total, { sessionCount }) => total + sessionCount, 0);
+}
+
 /** Returns the topics that the learner has solved a problem in or practised. */
-async function listExploredTopics(
-  database: Database,
-  profileId: string,
+function listExploredTopics(
+  groups: SessionGroup[],
+  path: PathItemRow[],
   language: Language,
-): Promise<Dashboard['topics']> {
-  const [solvedCounts, startedItems] = await Promise.all([
-    database
-      .select({ topicId: sql<TopicId>`unnest(${sessions.topicIds})`, solvedCount: count() })
-      .from(sessions)
-      .where(matchSolvedSessions(profileId))
-      .groupBy(sql`1`),
-    database
-      .select()
-      .from(pathItems)
-      .where(and(eq(pathItems.profileId, profileId), ne(pathItems.state, 'not_started'))),
-  ]);
+): Dashboard['topics'] {
   return TOPICS.flatMap(({ id, name, subject }) => {
-    const solvedCount = solvedCounts.find(({ topicId }) => topicId === id)?.solvedCount ?? 0;
-    const pathItem = startedItems.find(({ topicId }) => topicId === id);
-    if (solvedCount === 0 && !pathItem) return [];
-    const { state = 'in_progress', practiceCorrect = 0 } = pathItem ?? {};
+    const solvedCount = sumSessionCounts(groups.filter(({ topicIds }) => topicIds.includes(id)));
+    const startedItem = path.find(
+      ({ topicId, state }) => topicId === id && state !== 'not_started',
+    );
+    if (solvedCount === 0 && !startedItem) return [];
+    const { state = 'in_progress', practiceCorrect = 0 } = startedItem ?? {};
     return { id, name: name[language], subject, solvedCount, state, practiceCorrect };
   }).sort((left, right) => right.solvedCount - left.solvedCount);
 }
@@ -107,23 +121,22 @@ export async function getDashboard(
     .minus({ weeks: query.weekOffset })
     .startOf('week');
 
-  const [totals, days, topics, safetyCardDates] = await Promise.all([
-    database
-      .select({ solvedCount: count(), firstSolvedAt: min(sessions.createdAt) })
-      .from(sessions)
-      .where(matchSolvedSessions(profileId))
-      .then(getOnlyRow),
+  const [groups, path, days, safetyCardDates] = await Promise.all([
+    groupSolvedSessions(database, profileId),
+    database.select().from(pathItems).where(eq(pathItems.profileId, profileId)),
     countSolvedByDay(database, profileId, weekStart, timeZone),
-    listExploredTopics(database, profileId, query.language ?? language),
     listSafetyCardDates(database, profileId, timeZone),
   ]);
+  const topics = listExploredTopics(groups, path, query.language ?? language);
   return {
-    solvedCount: totals.solvedCount,
+    solvedCount: sumSessionCounts(groups),
     topicCount: topics.length,
     masteredCount: topics.filter(({ state }) => state === 'mastered').length,
     today: formatLocalDate(now, timeZone),
     days,
-    hasEarlierWeek: totals.firstSolvedAt !== null && totals.firstSolvedAt < weekStart.toJSDate(),
+    hasEarlierWeek: groups.some(
+      ({ firstCreatedAt }) => firstCreatedAt !== null && firstCreatedAt < weekStart.toJSDate(),
+    ),
     topics,
     safetyCardDates,
   };
