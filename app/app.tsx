@@ -13,8 +13,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DeviceServicesContext } from '@/hooks/use-device-services';
 import { useAuthStore } from '@/lib/auth-store';
+import { getDeviceRegion } from '@/lib/device-region';
 import type { DeviceServices } from '@/lib/device-services';
-import { getDeviceLanguage, i18n } from '@/lib/i18n';
+import { i18n } from '@/lib/i18n';
 
 import { ErrorBoundary } from './error-boundary';
 import { IdentityProvider } from './identity-provider';
@@ -46,7 +47,7 @@ export function App({ services, authRestoration }: AppProps): ReactElement | nul
   }, [authRestoration]);
 
   useLayoutEffect(() => {
-    void i18n.changeLanguage(profileLanguage ?? getDeviceLanguage());
+    void i18n.changeLanguage(profileLanguage ?? getDeviceRegion().language);
   }, [profileLanguage]);
 
   useEffect(() => {

@@ -21,13 +21,19 @@ export function LockOverlay({
   useHardwareBack(isLocked, onBack);
 
   useEffect(() => {
-    // A covered field would otherwise keep the keyboard.
-    if (isLocked) Keyboard.dismiss();
+    if (isLocked) return;
+    // On locking, a covered field would otherwise keep the keyboard.
+    return () => Keyboard.dismiss();
   }, [isLocked]);
 
   return (
     <View className="flex-1 bg-background">
-      <View aria-hidden={isLocked} className="flex-1" style={{ opacity: isLocked ? 0 : 1 }}>
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        className="flex-1"
+        style={{ opacity: isLocked ? 0 : 1 }}
+      >
         {children}
       </View>
       {isLocked && <View className="absolute inset-0">{prompt}</View>}

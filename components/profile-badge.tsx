@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { OpenProfile } from '@/lib/auth-store';
 import { PROFILE_COLORS } from '@/lib/theme';
 
 import { Text } from './ui/text';
@@ -8,22 +9,19 @@ import { Text } from './ui/text';
 /** One letter with its combining marks. A Devanagari virama would dangle, so it is left out. */
 const INITIAL_PATTERN = /^\p{L}(?:(?!\u094D)\p{M})*/u;
 
-function getProfileColor(profileId: string): string | undefined {
-  const checksum = [...profileId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return PROFILE_COLORS[checksum % PROFILE_COLORS.length];
-}
-
 interface ProfileBadgeProps {
-  profile: { id: string; firstName: string };
+  profile: Pick<OpenProfile, 'firstName' | 'colorIndex'>;
   size: number;
 }
 
 export function ProfileBadge({ profile, size }: ProfileBadgeProps): ReactElement {
+  const backgroundColor = PROFILE_COLORS[profile.colorIndex % PROFILE_COLORS.length];
+
   return (
     <View
       aria-hidden
       className="items-center justify-center rounded-full"
-      style={{ width: size, height: size, backgroundColor: getProfileColor(profile.id) }}
+      style={{ width: size, height: size, backgroundColor }}
     >
       <Text
         variant="button"

@@ -8,6 +8,7 @@ import {
 
 import { type RequestBody, type ResponseBody, sendRequest } from '@/lib/api/send-request';
 import { clearAuthState } from '@/lib/auth-store';
+import type { DeviceRegion } from '@/lib/device-region';
 
 import type { Credentials } from './use-auth';
 import { useDeviceServices } from './use-device-services';
@@ -22,6 +23,16 @@ export function useAccount(): UseQueryResult<Account> {
   return useQuery({
     queryKey: ACCOUNT_QUERY_KEY,
     queryFn: () => sendRequest('get', '/account', { scope: 'account' }),
+  });
+}
+
+export function useUpdateRegion(): UseMutationResult<Account, Error, DeviceRegion> {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (body) => sendRequest('patch', '/account', { scope: 'parent', body }),
+    // The dashboard's days and topic names depend on the region too.
+    onSuccess: () => queryClient.invalidateQueries(),
   });
 }
 

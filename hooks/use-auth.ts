@@ -1,23 +1,18 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { getCalendars } from 'expo-localization';
 
 import { revokeToken } from '@/lib/api/http-client';
 import { type RequestBody, sendRequest } from '@/lib/api/send-request';
 import { clearAuthState, getAccessToken, setAccessToken } from '@/lib/auth-store';
-
-import { useLanguage } from './use-language';
+import { getDeviceRegion } from '@/lib/device-region';
 
 export type Credentials = RequestBody<'post', '/auth/sign-in'>;
 
 export function useSignUp(): UseMutationResult<void, Error, Credentials> {
-  const language = useLanguage();
-
   return useMutation({
     async mutationFn(credentials) {
-      const timeZone = getCalendars()[0]?.timeZone ?? 'UTC';
       const { accessToken } = await sendRequest('post', '/auth/sign-up', {
         scope: 'none',
-        body: { ...credentials, timeZone, language },
+        body: { ...credentials, ...getDeviceRegion() },
       });
       setAccessToken('account', accessToken);
     },

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of navigating. */
 export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;

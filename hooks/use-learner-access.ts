@@ -2,13 +2,21 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import { hasErrorCode } from '@/lib/api/api-error';
 import { sendRequest } from '@/lib/api/send-request';
-import { closeProfile, openProfile, setOpenProfileLanguage } from '@/lib/auth-store';
+import {
+  closeProfile,
+  type OpenProfile,
+  openProfile,
+  setOpenProfileLanguage,
+} from '@/lib/auth-store';
 import type { Language } from '@/lib/languages';
 
 import { useOpenProfile } from './use-open-profile';
 import { PROFILES_QUERY_KEY } from './use-profiles';
 
-export function useUnlockProfile(id: string): UseMutationResult<void, Error, string> {
+export function useUnlockProfile({
+  id,
+  colorIndex,
+}: OpenProfile): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
 
   return useMutation({
@@ -18,7 +26,7 @@ export function useUnlockProfile(id: string): UseMutationResult<void, Error, str
         path: { id },
         body: { pin },
       });
-      openProfile(profile, accessToken);
+      openProfile({ ...profile, colorIndex }, accessToken);
     },
     // After a token has expired, the queries that ran behind the PIN pad have failed.
     onSuccess: () => void queryClient.invalidateQueries(),

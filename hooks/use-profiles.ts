@@ -12,7 +12,9 @@ import { pruneProfileCaches } from '@/lib/profile-cache';
 type ProfileReply = ResponseBody<'post', '/profiles'>;
 
 /** The deadlines are epoch milliseconds on this device's clock, which may differ from the server's. */
-export type Profile = ProfileReply & { lockDeadlineMs: number; resendDeadlineMs: number };
+type CachedProfile = ProfileReply & { lockDeadlineMs: number; resendDeadlineMs: number };
+
+export type Profile = CachedProfile & { colorIndex: number };
 export type NewProfile = RequestBody<'post', '/profiles'>;
 export type ProfileUpdate = RequestBody<'patch', '/profiles/{id}'>;
 
@@ -21,7 +23,7 @@ export const PROFILES_QUERY_KEY = ['profiles'];
 /** The confirmation link may be opened on another device. */
 const PENDING_POLL_INTERVAL_MS = 5000;
 
-function addDeadlines(profile: ProfileReply): Profile {
+function addDeadlines(profile: ProfileReply): CachedProfile {
   return {
     ...profile,
     lockDeadlineMs: Date.now() + profile.lockedForSeconds * 1000,
@@ -29,7 +31,7 @@ function addDeadlines(profile: ProfileReply): Profile {
   };
 }
 
-async function fetchProfiles(): Promise<Profile[]> {
+async function fetchProfiles(): Promise<CachedProfile[]> {
   const { items } = await sendRequest('get', '/profiles', { scope: 'account' });
   // This also covers a profile that was deleted on another device.
   await pruneProfileCaches(items.map((profile) => profile.id));
@@ -40,6 +42,7 @@ export function useProfiles(): UseQueryResult<Profile[]> {
   return useQuery({
     queryKey: PROFILES_QUERY_KEY,
     queryFn: fetchProfiles,
+    select: (profiles) => profiles.map((profile, colorIndex) => ({ ...profile, colorIndex })),
     refetchInterval: ({ state }) =>
       state.data?.some((profile) => profile.status === 'pending_confirmation')
         ? PENDING_POLL_INTERVAL_MS
@@ -59,7 +62,7 @@ function useStoreProfile(): (reply: ProfileReply) => Promise<void> {
   return async (reply) => {
     await queryClient.cancelQueries({ queryKey: PROFILES_QUERY_KEY });
     const profile = addDeadlines(reply);
-    queryClient.setQueryData<Profile[]>(PROFILES_QUERY_KEY, (profiles = []) =>
+    queryClient.setQueryData<CachedProfile[]>(PROFILES_QUERY_KEY, (profiles = []) =>
       profiles.some(({ id }) => id === profile.id)
         ? profiles.map((existing) => (existing.id === profile.id ? profile : existing))
         : [...profiles, profile],

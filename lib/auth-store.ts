@@ -11,6 +11,8 @@ export interface OpenProfile {
   firstName: string;
   grade: Grade;
   language: Language;
+  /** The profile's index in the account's list, so that siblings get different badge colours. */
+  colorIndex: number;
 }
 
 interface AuthState {
@@ -21,7 +23,7 @@ interface AuthState {
 
 const STORAGE_KEY = 'chalkstep.auth';
 
-export const SIGNED_OUT_STATE: AuthState = {
+const SIGNED_OUT_STATE: AuthState = {
   tokens: { account: null, parent: null, learner: null },
   openProfile: null,
 };
@@ -49,10 +51,10 @@ export function setAccessToken(scope: AccessScope, accessToken: string | null): 
 }
 
 export function openProfile(profile: OpenProfile, learnerToken: string): void {
-  const { id, firstName, grade, language } = profile;
+  const { id, firstName, grade, language, colorIndex } = profile;
   useAuthStore.setState(({ tokens }) => ({
     tokens: { ...tokens, learner: learnerToken },
-    openProfile: { id, firstName, grade, language },
+    openProfile: { id, firstName, grade, language, colorIndex },
   }));
 }
 

@@ -1,7 +1,6 @@
 // Hermes has no Intl.PluralRules, and i18next would silently use the English rules.
 import 'intl-pluralrules';
 
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -10,7 +9,7 @@ import { es } from '@/locales/es';
 import { hi } from '@/locales/hi';
 import { zh } from '@/locales/zh';
 
-import { type Language, resolveLanguage } from './languages';
+import { getDeviceRegion } from './device-region';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -19,16 +18,11 @@ declare module 'i18next' {
   }
 }
 
-/** The language of the screens that are shown while no profile is open. */
-export function getDeviceLanguage(): Language {
-  return resolveLanguage(getLocales().map((locale) => locale.languageCode));
-}
-
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { en, es, zh, hi },
-  lng: getDeviceLanguage(),
+  lng: getDeviceRegion().language,
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,

@@ -25,6 +25,7 @@ export const TEST_PROFILE: OpenProfile = {
   firstName: 'Leo',
   grade: '8',
   language: 'en',
+  colorIndex: 0,
 };
 
 const TEST_TOKENS = { account: 'account-token', parent: 'parent-token', learner: 'learner-token' };

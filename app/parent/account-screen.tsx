@@ -10,6 +10,8 @@ import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
 import { useAccount, useExportFamilyData } from '@/hooks/use-account';
 import { signOut } from '@/hooks/use-auth';
 
+import { RegionRow } from './region-row';
+
 export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation(['parent', 'common', 'support']);
   const { data: account, error, refetch } = useAccount();
@@ -27,6 +29,7 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
           subtitle={account && t(`account.plan.${account.subscriptionStatus}`)}
           onPress={() => navigation.navigate('Paywall')}
         />
+        {account && <RegionRow account={account} />}
       </SettingsGroup>
 
       <SettingsGroup label={t('account.signInLabel')}>

@@ -3,20 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { ErrorBanner } from '@/components/ui/error-banner';
-import { SectionLabel } from '@/components/ui/section-label';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { type Dashboard, useDashboard } from '@/hooks/use-dashboard';
+import { useDashboard } from '@/hooks/use-dashboard';
 import { useLanguage } from '@/hooks/use-language';
 import { formatCalendarDate } from '@/lib/format-date';
-import { SUBJECT_TONES } from '@/lib/theme';
 
+import { TopicList } from './topic-list';
 import { WeeklyChart } from './weekly-chart';
-
-const COLLAPSED_TOPIC_COUNT = 8;
 
 export function OverviewSkeleton(): ReactElement {
   return (
@@ -69,40 +64,6 @@ function SafetyNotice({ dates, today }: { dates: string[]; today: string }): Rea
         dates: formattedDates.join(t('dashboard.dateSeparator')),
       })}
     />
-  );
-}
-
-function TopicList({ topics }: Pick<Dashboard, 'topics'>): ReactElement {
-  const { t } = useTranslation('parent');
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleTopics = isExpanded ? topics : topics.slice(0, COLLAPSED_TOPIC_COUNT);
-
-  return (
-    <View className="gap-2">
-      <SectionLabel label={t('dashboard.topicsLabel')} />
-      <View className="flex-row flex-wrap gap-2">
-        {visibleTopics.map(({ id, name, subject, solvedCount, state }) => {
-          const label = solvedCount > 0 ? `${name} · ${solvedCount}` : name;
-          const isMastered = state === 'mastered';
-          return (
-            <Tag
-              key={id}
-              tone={SUBJECT_TONES[subject]}
-              icon={isMastered ? 'star' : undefined}
-              label={isMastered ? t('dashboard.topicMastered', { name: label }) : label}
-            />
-          );
-        })}
-      </View>
-      {visibleTopics.length < topics.length && (
-        <Button
-          label={t('dashboard.showAllTopics')}
-          variant="plain"
-          size="small"
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </View>
   );
 }
 

@@ -13,7 +13,11 @@ const UNLOCKED_REPLY = { body: { accessToken: 'mia-token', profile: createProfil
 
 async function pressKeys(keys: Iterable<string>) {
   await renderWithProviders(
-    <PinPad profile={createProfile()} onBack={jest.fn()} onForgot={jest.fn()} />,
+    <PinPad
+      profile={{ ...createProfile(), colorIndex: 0 }}
+      onBack={jest.fn()}
+      onForgot={jest.fn()}
+    />,
     { profile: null, tokens: { learner: null } },
   );
   for (const key of keys) await pressButton(key);

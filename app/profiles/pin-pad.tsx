@@ -42,7 +42,7 @@ export function PinPad({
   const getErrorMessage = useErrorMessage();
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const [digits, setDigits] = useState('');
-  const { mutate: unlockProfile, error, isPending, reset } = useUnlockProfile(profile.id);
+  const { mutate: unlockProfile, error, isPending, reset } = useUnlockProfile(profile);
   const isLockError = hasErrorCode(error, 'profile_locked');
   const lockSeconds = useCountdown(isLockError ? error.retryAtMs : lockDeadlineMs);
 

@@ -36,12 +36,13 @@ function ResendControls({ profile }: { profile: Profile }): ReactElement {
         <Banner tone="success" icon="checkmark-circle" message={t('setup.resent')} />
       )}
       <ErrorBanner error={resend.error} />
+      {isCoolingDown && (
+        <Text variant="caption" color="muted" className="text-center">
+          {t('setup.resendIn', { time: formatCountdown(cooldownSeconds) })}
+        </Text>
+      )}
       <Button
-        label={
-          isCoolingDown
-            ? t('setup.resendIn', { time: formatCountdown(cooldownSeconds) })
-            : t('setup.resend')
-        }
+        label={t('setup.resend')}
         variant="tinted"
         icon="paper-plane"
         isLoading={resend.isPending}

@@ -138,3 +138,16 @@ test('a deleted account can no longer sign in', async ({ page }) => {
   await submitSignIn(page, family.email, PASSWORD);
   await expect(getText(page, "That email and password don't match.")).toBeVisible();
 });
+
+test.describe('on a device in another time zone', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test("the account can take the device's time zone", async ({ page }) => {
+    await openAccount(page, (await createFamily()).email);
+
+    await getButton(page, 'Language and time zone').click();
+    await getButton(page, 'Match this device').click();
+
+    await expect(page.getByText('English · America/New York', { exact: true })).toBeVisible();
+  });
+});

@@ -23,8 +23,8 @@ test('check 11: the dashboard lists each solved problem and its topic', async ({
 
   await expect(getButton(page, /x = 4/)).toContainText(/equations/i);
   await expect(getButton(page, /11\/12/)).toContainText(/fractions/i);
-  await expect(getText(page, /equations · 1/i)).toBeVisible();
-  await expect(getText(page, /fractions.* · 1/i)).toBeVisible();
+  await expect(page.getByLabel(/equations, 1 lesson/i)).toBeVisible();
+  await expect(page.getByLabel(/subtracting fractions, 1 lesson/i)).toBeVisible();
 });
 
 test("a parent opens a child's lesson from the dashboard", async ({ page }) => {

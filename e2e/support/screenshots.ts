@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
 import { TEXTS } from './app-actions';
@@ -9,7 +10,17 @@ import { settings } from './settings';
 export const language = settings.screenshotLanguage;
 export const texts = TEXTS[language];
 
-/** Writes screenshots/<language>-<width>/<name>-<light|dark>.png once nothing is loading. */
+async function listLowContrastText(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).withRules('color-contrast').analyze();
+  return violations.flatMap(({ nodes }) =>
+    nodes.map((node) => `${node.html} ${node.failureSummary}`),
+  );
+}
+
+/**
+ * Writes screenshots/<language>-<width>/<name>-<light|dark>.png once nothing is loading, and
+ * fails the test if any text on the screen is below the WCAG AA contrast.
+ */
 export async function saveScreenshot(page: Page, name: string, { isLoading = false } = {}) {
   if (!isLoading) {
     await expect(page.getByRole('progressbar', { name: texts.common.loading })).toHaveCount(0);
@@ -22,4 +33,5 @@ export async function saveScreenshot(page: Page, name: string, { isLoading = fal
       `${name}-${test.info().project.use.colorScheme}.png`,
     ),
   });
+  expect.soft(await listLowContrastText(page), `Text contrast on ${name}`).toEqual([]);
 }

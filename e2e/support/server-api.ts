@@ -38,7 +38,7 @@ export async function callServer<Reply = void>(
   });
   const text = await response.text();
   if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
-  return text ? JSON.parse(text) : undefined;
+  return JSON.parse(text || 'null');
 }
 
 async function requestToken(path: string, body: object, token?: string) {

@@ -17,13 +17,16 @@ export const parent = {
     safetyMessage: '{{dates}}. It may be a good time to check in.',
     dateSeparator: '; ',
     topicsLabel: 'Topics',
-    topicMastered: '{{name}} · mastered',
     lessonsLabel: 'Lessons',
     noLessonsTitle: 'No lessons yet',
-    noLessonsMessage: 'Every problem {{name}} solves will be listed here.',
+    noLessonsMessage: 'Each problem that {{name}} solves will be listed here, with its steps.',
     pendingMessage: '{{name}} can start once you open the link in our email.',
     manage: "Edit {{name}}'s profile",
     showAllTopics: 'Show all topics',
+    topicMastered: 'Mastered',
+    topicInProgress: 'In progress',
+    lessonCount_one: '{{count}} lesson',
+    lessonCount_other: '{{count}} lessons',
   },
   account: {
     title: 'Account',
@@ -65,5 +68,11 @@ export const parent = {
     subscriptionMessage: "Deleting your account doesn't stop the store's billing.",
     confirmTitle: 'Delete your account?',
     confirm: 'Delete forever',
+  },
+  region: {
+    title: 'Language and time zone',
+    message:
+      'They set the language of our emails and when each day begins. This device uses {{region}}.',
+    confirm: 'Match this device',
   },
 };

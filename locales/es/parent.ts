@@ -19,13 +19,16 @@ export const parent: Translation<'parent'> = {
     safetyMessage: '{{dates}}. Puede ser un buen momento para hablar.',
     dateSeparator: '; ',
     topicsLabel: 'Temas',
-    topicMastered: '{{name}} · dominado',
     lessonsLabel: 'Lecciones',
     noLessonsTitle: 'Aún no hay lecciones',
     noLessonsMessage: 'Aquí aparecerá cada problema que resuelva {{name}}.',
     pendingMessage: '{{name}} podrá empezar cuando abras el enlace de nuestro correo.',
     manage: 'Editar el perfil de {{name}}',
     showAllTopics: 'Ver todos los temas',
+    topicMastered: 'Dominado',
+    topicInProgress: 'En curso',
+    lessonCount_one: '{{count}} lección',
+    lessonCount_other: '{{count}} lecciones',
   },
   account: {
     title: 'Cuenta',
@@ -67,5 +70,11 @@ export const parent: Translation<'parent'> = {
     subscriptionMessage: 'Eliminar la cuenta no detiene los cobros de la tienda.',
     confirmTitle: '¿Eliminar tu cuenta?',
     confirm: 'Eliminar para siempre',
+  },
+  region: {
+    title: 'Idioma y zona horaria',
+    message:
+      'Definen el idioma de nuestros correos y cuándo empieza cada día. Este dispositivo usa {{region}}.',
+    confirm: 'Usar los del dispositivo',
   },
 };

@@ -50,10 +50,10 @@ export const profiles: Translation<'profiles'> = {
     rules: 'Caduca a las 24 horas. Al enviar uno nuevo, el anterior deja de servir.',
     changeEmail: '¿Correo equivocado? Cámbialo',
     resend: 'Reenviar',
-    resendIn: 'Reenviar en {{time}}',
     resent: 'Va en camino un enlace nuevo.',
     readyTitle: '¡Todo listo para {{name}}!',
-    readyMessage: 'Ya puede tocar su nombre y escribir el PIN para empezar.',
+    resendIn: 'Podrás reenviarlo en {{time}}.',
+    readyMessage: 'Toca el nombre y escribe el PIN para empezar.',
   },
   edit: {
     title: 'Editar perfil',

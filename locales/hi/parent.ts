@@ -19,13 +19,16 @@ export const parent: Translation<'parent'> = {
     safetyMessage: '{{dates}}। हालचाल पूछने का यह अच्छा समय हो सकता है।',
     dateSeparator: ', ',
     topicsLabel: 'विषय',
-    topicMastered: '{{name}} · महारत',
     lessonsLabel: 'पाठ',
     noLessonsTitle: 'अभी कोई पाठ नहीं',
     noLessonsMessage: '{{name}} का हल किया हर सवाल यहाँ दिखेगा।',
     pendingMessage: 'ईमेल का लिंक खोलने के बाद {{name}} की पढ़ाई शुरू हो सकेगी।',
     manage: '{{name}} की प्रोफ़ाइल बदलें',
     showAllTopics: 'सभी विषय दिखाएँ',
+    topicMastered: 'महारत',
+    topicInProgress: 'जारी',
+    lessonCount_one: '{{count}} पाठ',
+    lessonCount_other: '{{count}} पाठ',
   },
   account: {
     title: 'खाता',
@@ -65,5 +68,10 @@ export const parent: Translation<'parent'> = {
     subscriptionMessage: 'खाता हटाने से स्टोर की बिलिंग नहीं रुकती।',
     confirmTitle: 'अपना खाता हटाएँ?',
     confirm: 'हमेशा के लिए हटाएँ',
+  },
+  region: {
+    title: 'भाषा और समय क्षेत्र',
+    message: 'इनसे हमारे ईमेल की भाषा और दिन शुरू होने का समय तय होता है। इस डिवाइस पर {{region}} है।',
+    confirm: 'इस डिवाइस जैसा करें',
   },
 };

@@ -50,10 +50,10 @@ export const profiles: Translation<'profiles'> = {
     rules: 'यह 24 घंटे में खत्म हो जाता है। नया भेजने पर पुराना रद्द हो जाता है।',
     changeEmail: 'पता गलत है? बदलें',
     resend: 'फिर भेजें',
-    resendIn: '{{time}} बाद फिर भेजें',
     resent: 'नया लिंक भेज दिया गया है।',
     readyTitle: '{{name}} के लिए सब तैयार है!',
-    readyMessage: 'अब अपना नाम दबाकर और PIN डालकर शुरू किया जा सकता है।',
+    resendIn: '{{time}} बाद दोबारा भेज सकते हैं।',
+    readyMessage: 'पढ़ाई शुरू करने के लिए नाम दबाएँ और PIN डालें।',
   },
   edit: {
     title: 'प्रोफ़ाइल बदलें',

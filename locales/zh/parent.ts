@@ -19,13 +19,16 @@ export const parent: Translation<'parent'> = {
     safetyMessage: '{{dates}}。也许可以找孩子聊一聊。',
     dateSeparator: '、',
     topicsLabel: '知识点',
-    topicMastered: '{{name}} · 已掌握',
     lessonsLabel: '课程',
     noLessonsTitle: '还没有课程',
     noLessonsMessage: '{{name}} 解决的每道题都会列在这里。',
     pendingMessage: '你打开邮件中的链接后，{{name}} 就可以开始了。',
     manage: '编辑 {{name}} 的档案',
     showAllTopics: '查看全部知识点',
+    topicMastered: '已掌握',
+    topicInProgress: '学习中',
+    lessonCount_one: '{{count}} 节课',
+    lessonCount_other: '{{count}} 节课',
   },
   account: {
     title: '账户',
@@ -65,5 +68,10 @@ export const parent: Translation<'parent'> = {
     subscriptionMessage: '删除账户不会停止应用商店的扣费。',
     confirmTitle: '确定删除账户？',
     confirm: '永久删除',
+  },
+  region: {
+    title: '语言和时区',
+    message: '它们决定邮件的语言和每天从何时开始。此设备使用 {{region}}。',
+    confirm: '与此设备保持一致',
   },
 };

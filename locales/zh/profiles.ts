@@ -50,9 +50,9 @@ export const profiles: Translation<'profiles'> = {
     rules: '24 小时后失效。重新发送后，旧链接即作废。',
     changeEmail: '邮箱有误？去修改',
     resend: '重新发送',
-    resendIn: '{{time}} 后可重发',
     resent: '新链接已发出。',
     readyTitle: '{{name}} 准备好啦！',
+    resendIn: '{{time}} 后可以重新发送。',
     readyMessage: '点名字并输入 PIN 码就可以开始了。',
   },
   edit: {

@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { SettingsGroup } from '@/components/ui/settings-row';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import type { Dashboard } from '@/hooks/use-dashboard';
+import { useTheme } from '@/hooks/use-theme';
+import { SUBJECT_TONES, TONE_COLORS } from '@/lib/theme';
+
+const COLLAPSED_TOPIC_COUNT = 4;
+
+function TopicRow({ topic }: { topic: Dashboard['topics'][number] }): ReactElement {
+  const { t } = useTranslation('parent');
+  const { colors } = useTheme();
+  const { name, subject, solvedCount, state } = topic;
+  const countLabel = t('dashboard.lessonCount', { count: solvedCount });
+  const isMastered = state === 'mastered';
+  const stateLabel = t(isMastered ? 'dashboard.topicMastered' : 'dashboard.topicInProgress');
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name}, ${countLabel}, ${stateLabel}`}
+      className="flex-row items-center gap-3 px-4 py-2.5"
+    >
+      <View
+        className="h-2.5 w-2.5 rounded-full"
+        style={{ backgroundColor: colors[TONE_COLORS[SUBJECT_TONES[subject]].text] }}
+      />
+      <View className="flex-1">
+        <Text variant="control">{name}</Text>
+        <Text variant="caption" color="muted">
+          {countLabel}
+        </Text>
+      </View>
+      <Tag
+        tone={isMastered ? 'success' : 'primary'}
+        icon={isMastered ? 'checkmark' : undefined}
+        label={stateLabel}
+      />
+    </View>
+  );
+}
+
+export function TopicList({ topics }: Pick<Dashboard, 'topics'>): ReactElement {
+  const { t } = useTranslation('parent');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleTopics = isExpanded ? topics : topics.slice(0, COLLAPSED_TOPIC_COUNT);
+
+  return (
+    <SettingsGroup label={t('dashboard.topicsLabel')}>
+      {visibleTopics.map((topic) => (
+        <TopicRow key={topic.id} topic={topic} />
+      ))}
+      {visibleTopics.length < topics.length && (
+        <Button
+          label={t('dashboard.showAllTopics')}
+          variant="plain"
+          size="small"
+          trailingIcon="chevron-down"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </SettingsGroup>
+  );
+}
