@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
+
 import { Avatar, type AvatarMood } from './avatar/avatar';
 import { Text } from './ui/text';
 
@@ -11,14 +13,26 @@ interface SpeechBubbleProps {
   heading?: string;
   /** Longer text scrolls inside the bubble. */
   maxHeight?: number;
+  /** Shows a large Pip above the bubble instead of a small one beside it. */
+  isStacked?: boolean;
 }
 
 /** Pip with the caption of what it is saying. */
-export function SpeechBubble({ text, mood, heading, maxHeight }: SpeechBubbleProps): ReactElement {
+export function SpeechBubble({
+  text,
+  mood,
+  heading,
+  maxHeight,
+  isStacked = false,
+}: SpeechBubbleProps): ReactElement {
+  const sideAvatarSize = useIsNarrowWindow() ? 56 : 76;
+
   return (
-    <View className="flex-row items-end gap-1">
-      <Avatar mood={mood} size={76} />
-      <View className="flex-1 overflow-hidden rounded-board rounded-bl-md bg-primaryTint">
+    <View className={isStacked ? 'items-center gap-3' : 'flex-row items-end gap-1'}>
+      <Avatar mood={mood} size={isStacked ? 160 : sideAvatarSize} />
+      <View
+        className={`overflow-hidden rounded-board bg-primaryTint ${isStacked ? 'w-full' : 'flex-1 rounded-bl-md'}`}
+      >
         <ScrollView key={text} persistentScrollbar nestedScrollEnabled style={{ maxHeight }}>
           <View accessible aria-live="polite" testID="caption" className="gap-1 px-3.5 py-3">
             {heading && (

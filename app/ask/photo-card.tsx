@@ -1,18 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar, type AvatarMood } from '@/components/avatar/avatar';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/hooks/use-theme';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 import { RADII } from '@/lib/theme';
 
 import type { PhotoPicker } from './use-photo-picker';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface PhotoCardProps {
   picker: PhotoPicker;
@@ -23,7 +22,7 @@ interface PhotoCardProps {
 export function PhotoCard({ picker, mood, isDisabled }: PhotoCardProps): ReactElement {
   const { t } = useTranslation('photo');
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <LinearGradient

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { AvatarMood } from '@/components/avatar/avatar';
 import { SpeechBubble } from '@/components/speech-bubble';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+import { useIsWideWindow } from '@/hooks/use-window-class';
 
-import { useIsSideBySide } from './use-is-side-by-side';
+/** The bubble's largest share of the window's height, so that the board keeps its room. */
+const MAX_HEIGHT_FRACTIONS = { aboveControls: 0.2, besideBoard: 0.35 };
 
 interface LessonCaptionProps {
   text: string;
@@ -13,11 +15,16 @@ interface LessonCaptionProps {
   mood: AvatarMood;
 }
 
-/** Pip's bubble, bounded so that the board keeps its room, and hidden while the keyboard is open. */
+/** Pip's bubble on the whiteboard. It is hidden while the keyboard is open. */
 export function LessonCaption(props: LessonCaptionProps): ReactElement | null {
   const { height } = useWindowDimensions();
-  const isSideBySide = useIsSideBySide();
+  const isWide = useIsWideWindow();
+  const maxHeight = height * MAX_HEIGHT_FRACTIONS[isWide ? 'besideBoard' : 'aboveControls'];
 
   if (useIsKeyboardVisible()) return null;
-  return <SpeechBubble {...props} maxHeight={height * (isSideBySide ? 0.45 : 0.2)} />;
+  return (
+    <View className={isWide ? 'grow pt-4' : ''}>
+      <SpeechBubble {...props} isStacked={isWide} maxHeight={maxHeight} />
+    </View>
+  );
 }

@@ -3,8 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/screen';
-
-import { useIsSideBySide } from './use-is-side-by-side';
+import { useIsWideWindow } from '@/hooks/use-window-class';
 
 interface LessonLayoutProps {
   header: ReactNode;
@@ -24,7 +23,7 @@ export function LessonLayout({
   overlay,
 }: LessonLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isSideBySide = useIsSideBySide();
+  const isSideBySide = useIsWideWindow();
   const controlsWidth = isSideBySide ? 'w-[340px]' : '';
 
   return (

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { type Narration, useMuteStore } from '@/hooks/use-narration';
-
-/** Below this width, divided by the font scale, both labels do not fit on one line. */
-const LABELLED_REPLAY_MIN_WIDTH = 360;
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 
 interface NarrationButtonsProps {
   narration: Narration;
@@ -26,7 +24,7 @@ export function NarrationButtons({
   isBusy,
 }: NarrationButtonsProps): ReactElement | null {
   const { t } = useTranslation('whiteboard');
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const replayProps = {
@@ -43,10 +41,10 @@ export function NarrationButtons({
   return (
     <View className="flex-row items-center gap-2">
       {audioPath !== null &&
-        (width / fontScale >= LABELLED_REPLAY_MIN_WIDTH ? (
-          <Button variant="outline" size="small" {...replayProps} />
-        ) : (
+        (isNarrow ? (
           <IconButton variant="tinted" {...replayProps} />
+        ) : (
+          <Button variant="outline" size="small" {...replayProps} />
         ))}
       <Button
         className="flex-1"

@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SpeechBubble } from '@/components/speech-bubble';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
@@ -11,6 +10,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import type { Session } from '@/lib/api/lesson-types';
 
 import { BoardFrame } from './board-frame';
+import { LessonCaption } from './lesson-caption';
 import { LessonLayout } from './lesson-layout';
 
 interface PendingLessonProps {
@@ -47,7 +47,7 @@ export function PendingLesson({ query, onClose }: PendingLessonProps): ReactElem
       controls={
         <>
           <ErrorBanner error={error} onRetry={retry} />
-          <SpeechBubble mood="thinking" text={t('solving')} />
+          <LessonCaption mood="thinking" text={t('solving')} />
         </>
       }
       navigation={<Skeleton className="h-[54px]" />}

@@ -43,6 +43,7 @@ export function MathInput({
   const [isFocused, setIsFocused] = useState(false);
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
   const isMultiline = onSubmit === undefined;
+  const isActive = !isDisabled && (isFocused || value !== '');
 
   function handleKey(key: MathKey): void {
     applyEditor((text, selection) => insertKey(text, selection, key));
@@ -50,7 +51,7 @@ export function MathInput({
 
   return (
     <View
-      className={`gap-1 rounded-card border bg-background p-2.5 ${isFocused || value !== '' ? 'border-primaryText' : 'border-border'} ${isDisabled ? 'opacity-50' : ''}`}
+      className={`gap-1 rounded-card border p-2.5 ${isActive ? 'border-primaryText' : 'border-border'} ${isDisabled ? 'bg-surface' : 'bg-background'}`}
     >
       <TextInput
         {...inputProps}
@@ -71,7 +72,7 @@ export function MathInput({
         style={{
           fontFamily,
           fontSize: 19,
-          color: colors.foreground,
+          color: isDisabled ? colors.muted : colors.foreground,
           textAlignVertical: isMultiline ? 'top' : 'center',
           outlineWidth: 0,
           outlineStyle: 'solid',

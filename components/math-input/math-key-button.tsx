@@ -25,7 +25,7 @@ export function MathKeyButton({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress(mathKey)}
-      className={`p-0.5 active:opacity-50 ${className}`}
+      className={`p-0.5 active:opacity-50 ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
       <View className="h-11 items-center justify-center rounded-xl border border-border bg-surface">
         <Text

@@ -4,6 +4,7 @@ import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 
 import { useNarration } from '@/hooks/use-narration';
 import type { VisibleSafetyCard } from '@/hooks/use-safety-card';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 
 import { Avatar } from '../avatar/avatar';
 import { IconButton } from '../ui/icon-button';
@@ -18,6 +19,7 @@ interface SafetyCardProps {
 export function SafetyCard({ card, onDismiss }: SafetyCardProps): ReactElement {
   const { t } = useTranslation('safety');
   const narration = useNarration();
+  const isNarrow = useIsNarrowWindow();
   const notes = [card.crisisLineNote, card.emergencyNote].filter((note) => note !== null);
 
   const announceCard = useEffectEvent(() => {
@@ -35,8 +37,10 @@ export function SafetyCard({ card, onDismiss }: SafetyCardProps): ReactElement {
     >
       {/* The text scrolls on a small screen, so that the buttons are always in view. */}
       <ScrollView persistentScrollbar contentContainerClassName="gap-2.5">
-        <Avatar mood="calm" size={72} />
-        <Text variant="heading">{card.title}</Text>
+        {!isNarrow && <Avatar mood="calm" size={72} />}
+        <Text variant="heading" className={isNarrow ? 'pr-9' : ''}>
+          {card.title}
+        </Text>
         <Text>{card.body}</Text>
         {notes.map((note) => (
           <Text key={note} variant="caption" color="muted">

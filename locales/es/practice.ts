@@ -7,7 +7,7 @@ export const practice: Translation<'practice'> = {
   check: 'Comprobar mi respuesta',
   hint: 'Pista',
   hintNumber: 'Pista {{number}}',
-  showSteps: 'Muéstrame los pasos',
+  showSteps: 'Ver los pasos',
   stepsLocked: 'Los pasos se abren tras un intento o tras la última pista.',
   nextProblem: 'Siguiente problema',
   progress: 'Correctas: {{correct}} de {{target}}',

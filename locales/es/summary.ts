@@ -13,5 +13,5 @@ export const summary: Translation<'summary'> = {
   reviewSteps: 'Ver los pasos otra vez',
   nextOnPage: 'Siguiente problema de la página',
   pageProgress: 'Resueltos: {{solved}} de {{total}}',
-  trySimilar: 'Probar uno parecido',
+  trySimilar: 'Uno parecido',
 };
