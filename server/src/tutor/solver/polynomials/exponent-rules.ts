@@ -1,0 +1,182 @@
+import { EXPONENT_TEXT } from '../../locales/polynomials/exponents';
+import {
+  createPower,
+  createProduct,
+  createQuotient,
+  createRational,
+  createSum,
+} from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import { isNegative } from '../../math/rational';
+import { getFactors, isNumber } from '../../math/tree';
+import { copySign, removeSign } from '../arithmetic/signs';
+import { readNumeral } from '../core/numeral';
+import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
+import { createTerm, splitTerm } from '../core/term';
+import { readPolynomial } from './polynomial-tree';
+import { addExponents, groupPowers, mergePowers, sortFactors } from './powers';
+
+const topicId = 'exponent-rules';
+
+/** x⁰ becomes 1 and x¹ becomes x. */
+export function removeTrivialExponent(node: Expression): RuleSteps | null {
+  if (node.kind !== 'power') return null;
+  const parameters = { power: node, base: node.base };
+  if (isNumber(node.exponent, 1)) {
+    return [{ result: node.base, text: EXPONENT_TEXT.firstPower, parameters }];
+  }
+  if (!isNumber(node.exponent, 0)) return null;
+  if (readPolynomial(node.base)?.length === 0) {
+    throw new MathError('undefined_value', '0^0 is undefined');
+  }
+  return [{ result: createRational(1), text: EXPONENT_TEXT.zeroPower, parameters, topicId }];
+}
+
+/** Returns the steps from (bᵐ)ⁿ to b^(m·n), with the product worked out for numerals. */
+export function createPowerOfPowerSteps(
+  base: Expression,
+  inner: Expression,
+  outer: Expression,
+): Rewrite[] {
+  const product = createProduct([inner, outer], 'dot');
+  const steps: Rewrite[] = [
+    {
+      result: createPower(base, product),
+      changedNodes: [product],
+      text: EXPONENT_TEXT.powerOfPower,
+      parameters: { inner, outer },
+      topicId,
+    },
+  ];
+  const [first, second] = [readNumeral(inner), readNumeral(outer)];
+  if (!first || !second) return steps;
+  const exponent = createRational(first.value.mul(second.value));
+  const result = isNumber(exponent, 1) ? base : createPower(base, exponent);
+  return [...steps, { result, text: EXPONENT_TEXT.computeExponents, parameters: { result } }];
+}
+
+/** Tests for a form such as (x²)^(1/2), which equals x only when x is not negative. */
+export function isEvenRootOfEvenPower(inner: Expression, outer: Expression): boolean {
+  const [first, second] = [readNumeral(inner), readNumeral(outer)];
+  return (
+    first !== null && second !== null && first.value.n % 2n === 0n && second.value.d % 2n === 0n
+  );
+}
+
+/** (x²)³ becomes x⁶. */
+export function multiplyExponents(node: Expression): RuleSteps | null {
+  if (node.kind !== 'power' || node.base.kind !== 'power') return null;
+  const { base, exponent } = node.base;
+  if (!readNumeral(base)?.value.gt(0) && isEvenRootOfEvenPower(exponent, node.exponent))
+    return null;
+  return createPowerOfPowerSteps(base, exponent, node.exponent);
+}
+
+/** (2x)³ becomes 2³x³. */
+export function raiseProduct(node: Expression): RuleSteps | null {
+  if (node.kind !== 'power' || !['product', 'negation'].includes(node.base.kind)) return null;
+  const exponent = readNumeral(node.exponent);
+  const { coefficient, factors } = splitTerm(node.base);
+  if (!exponent || factors.length === 0) return null;
+  if (isNegative(coefficient) && exponent.value.d % 2n === 0n) return null;
+  const numerals = coefficient.equals(1) ? [] : [createRational(coefficient)];
+  const result = createProduct(
+    [...numerals, ...factors].map((base) => createPower(base, node.exponent)),
+  );
+  return [
+    {
+      result,
+      text: EXPONENT_TEXT.powerOfProduct,
+      parameters: { exponent: node.exponent },
+      topicId,
+    },
+  ];
+}
+
+/** (a/b)³ becomes a³/b³, and (a/b)⁻³ becomes (b/a)³. */
+export function raiseQuotient(node: Expression): RuleSteps | null {
+  if (node.kind !== 'power' || readNumeral(node.base) || !readNumeral(node.exponent)) return null;
+  if (node.base.kind !== 'quotient') return null;
+  const { exponent } = node;
+  const { numerator, denominator } = node.base;
+  if (exponent.kind === 'negation') {
+    const result = createPower(createQuotient(denominator, numerator), exponent.operand);
+    return [{ result, text: EXPONENT_TEXT.invertBase, topicId }];
+  }
+  const result = createQuotient(
+    createPower(numerator, exponent),
+    createPower(denominator, exponent),
+  );
+  return [{ result, text: EXPONENT_TEXT.powerOfQuotient, parameters: { exponent }, topicId }];
+}
+
+function writeWithDots(term: Expression): Expression {
+  return copySign(term, createProduct(getFactors(removeSign(term)), 'dot'));
+}
+
+/** (3x²)(4x³) becomes 12x⁵. Sums that repeat without an exponent are left to be expanded. */
+export function multiplyPowers(
+  node: Expression,
+  { parent, derivation }: RuleContext,
+): RuleSteps | null {
+  if (node.kind !== 'product' || parent?.kind === 'product') return null;
+  const { coefficient, factors } = splitTerm(node);
+  const groups = groupPowers(sortFactors(factors));
+  const repeated = groups.filter((group) => group.factors.length > 1);
+  const isExpanded = repeated.some((group) => group.factors.every(({ kind }) => kind === 'sum'));
+  if (repeated.length === 0 || isExpanded) return null;
+
+  const writeTerm = (powers: Expression[]): Expression =>
+    createTerm({ coefficient, factors: powers }, derivation);
+  const steps: Rewrite[] = [];
+  const numbers = node.factors
+    .map((factor) => splitTerm(factor).coefficient)
+    .filter((value) => !value.equals(1));
+  if (numbers.length > 1) {
+    steps.push({
+      result: writeWithDots(writeTerm(groups.flatMap((group) => group.factors))),
+      text: EXPONENT_TEXT.multiplyCoefficients,
+      parameters: {
+        product: createProduct(
+          numbers.map((value) => derivation.createNumeral(value)),
+          'dot',
+        ),
+        result: derivation.createNumeral(coefficient),
+      },
+    });
+  }
+  const powers = groups.flatMap((group) =>
+    group.factors.length > 1 ? createPower(group.base, createSum(group.exponents)) : group.factors,
+  );
+  steps.push({
+    result: writeTerm(powers),
+    changedNodes: powers.filter((power) => !factors.includes(power)),
+    text: EXPONENT_TEXT.productOfPowers,
+    topicId,
+  });
+  if (repeated.some(({ exponents }) => addExponents(exponents))) {
+    const result = writeTerm(groups.flatMap(mergePowers));
+    steps.push({ result, text: EXPONENT_TEXT.computeExponents, parameters: { result } });
+  }
+  return steps;
+}
+
+/** y·x becomes xy. */
+export function orderFactors(
+  node: Expression,
+  { parent, derivation }: RuleContext,
+): RuleSteps | null {
+  if (node.kind !== 'product' || parent?.kind === 'product') return null;
+  const { coefficient, factors } = splitTerm(node);
+  const sorted = sortFactors(factors);
+  const isOrdered = sorted.every((factor, index) => factor === factors[index]);
+  const hasNeedlessSign =
+    node.notation !== 'implicit' &&
+    getFactors(node).every(
+      (factor) => (factor.kind === 'power' ? factor.base : factor).kind === 'variable',
+    );
+  if (isOrdered && !hasNeedlessSign) return null;
+  const result = createTerm({ coefficient, factors: sorted }, derivation);
+  return [{ result, text: EXPONENT_TEXT.orderFactors, parameters: { result } }];
+}
