@@ -63,7 +63,7 @@ export function getPrimitivePart(polynomial: Polynomial): Polynomial {
 }
 
 /** Returns the common factor of the coefficients of `polynomial` as a polynomial in `variable`. */
-function getContent(polynomial: Polynomial, variable: string): Polynomial {
+export function getContent(polynomial: Polynomial, variable: string): Polynomial {
   return collectPowers(polynomial, variable).reduce(getPolynomialGcd, []);
 }
 

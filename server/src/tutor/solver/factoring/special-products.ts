@@ -1,0 +1,158 @@
+import { FACTORING_TEXT } from '../../locales/factoring/techniques';
+import {
+  createDifference,
+  createNegation,
+  createPower,
+  createProduct,
+  createRational,
+  createSum,
+} from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { isNegative } from '../../math/rational';
+import {
+  addPolynomials,
+  arePolynomialsEqual,
+  multiplyMonomials,
+  raisePolynomial,
+  subtractPolynomials,
+  type Polynomial,
+} from '../polynomials/polynomial';
+import { writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
+import { getMonomialRoot, negateMonomial, writeFactors, type Split } from './technique';
+
+function writeSquare(base: Expression): Expression {
+  return createPower(base, createRational(2));
+}
+
+/** Returns the binomial or monomial whose square is `polynomial`, or null. */
+function getSquareRoot(polynomial: Polynomial): Polynomial | null {
+  const [first, middle, last] = polynomial;
+  const a = first && getMonomialRoot(first, 2);
+  if (!a || !middle) return a ? [a] : null;
+  const b = last && getMonomialRoot(last, 2);
+  if (!b) return null;
+  const root = [a, isNegative(middle.coefficient) ? negateMonomial(b) : b];
+  return arePolynomialsEqual(raisePolynomial(root, 2), polynomial) ? root : null;
+}
+
+function splitSquares(first: Polynomial, second: Polynomial): Split {
+  const [a, b] = [writePolynomial(first), writePolynomial(second)];
+  const factors =
+    first.length + second.length === 2
+      ? [
+          [...first, ...second.map(negateMonomial)],
+          [...first, ...second],
+        ]
+      : [subtractPolynomials(first, second), addPolynomials(first, second)];
+  const parameters = { a, b };
+  return {
+    factors,
+    steps: [
+      {
+        result: createDifference(writeSquare(a), writeSquare(b)),
+        text: FACTORING_TEXT.writeAsSquares,
+        parameters,
+      },
+      { result: writeFactors(factors), text: FACTORING_TEXT.differenceOfSquares, parameters },
+    ],
+  };
+}
+
+/** a² - b², where a or b may be a binomial whose square is written out. */
+export function factorDifferenceOfSquares(polynomial: Polynomial): Split | null {
+  if (polynomial.length !== 2 && polynomial.length !== 4) return null;
+  for (const term of polynomial) {
+    const others = polynomial.filter((other) => other !== term);
+    const [added, subtracted] = isNegative(term.coefficient) ? [others, [term]] : [[term], others];
+    const [a, b] = [getSquareRoot(added), getSquareRoot(subtracted.map(negateMonomial))];
+    if (a && b) return splitSquares(a, b);
+  }
+  return null;
+}
+
+/** x⁴ + x² + 1 is (x² + 1)² - x². */
+export function factorByCompletingSquare(polynomial: Polynomial): Split | null {
+  const [first, last] = [polynomial[0], polynomial.at(-1)];
+  const [a, b] = [first && getMonomialRoot(first, 2), last && getMonomialRoot(last, 2)];
+  if (!a || !b || polynomial.length > 3) return null;
+  for (const binomial of [
+    [a, b],
+    [a, negateMonomial(b)],
+  ]) {
+    const square = raisePolynomial(binomial, 2);
+    const excess = subtractPolynomials(square, polynomial);
+    const root = excess.length === 1 ? getSquareRoot(excess) : null;
+    if (!root) continue;
+    const { steps, factors } = splitSquares(binomial, root);
+    const term = writePolynomial(excess);
+    const result = createDifference(writePolynomial(square), term);
+    return {
+      factors,
+      steps: [{ result, text: FACTORING_TEXT.completeSquare, parameters: { term } }, ...steps],
+    };
+  }
+  return null;
+}
+
+/** a³ + b³ and a³ - b³. */
+export function factorCubes(polynomial: Polynomial): Split | null {
+  const [a, b] = polynomial.length === 2 ? polynomial.map((term) => getMonomialRoot(term, 3)) : [];
+  if (!a || !b) return null;
+  const isDifference = isNegative(b.coefficient);
+  const parameters = {
+    a: writeMonomial(a),
+    b: writeMonomial(isDifference ? negateMonomial(b) : b),
+  };
+  const writeCube = (base: Expression): Expression => createPower(base, createRational(3));
+  const factors = [
+    [a, b],
+    [multiplyMonomials(a, a), negateMonomial(multiplyMonomials(a, b)), multiplyMonomials(b, b)],
+  ];
+  const secondCube = writeCube(parameters.b);
+  return {
+    factors,
+    steps: [
+      {
+        result: createSum([
+          writeCube(parameters.a),
+          isDifference ? createNegation(secondCube) : secondCube,
+        ]),
+        text: FACTORING_TEXT.writeAsCubes,
+        parameters,
+      },
+      {
+        result: writeFactors(factors),
+        text: isDifference ? FACTORING_TEXT.differenceOfCubes : FACTORING_TEXT.sumOfCubes,
+        parameters,
+      },
+    ],
+  };
+}
+
+/** a² + 2ab + b² and a² - 2ab + b². */
+export function factorPerfectSquare(polynomial: Polynomial): Split | null {
+  const root = polynomial.length === 3 ? getSquareRoot(polynomial) : null;
+  const [first, second] = root ?? [];
+  if (!root || !first || !second) return null;
+  const isDifference = isNegative(second.coefficient);
+  const [a, b] = [
+    writeMonomial(first),
+    writeMonomial(isDifference ? negateMonomial(second) : second),
+  ];
+  const middle = createProduct([createRational(2), a, b], 'dot');
+  return {
+    factors: [root, root],
+    steps: [
+      {
+        result: createSum([
+          writeSquare(a),
+          isDifference ? createNegation(middle) : middle,
+          writeSquare(b),
+        ]),
+        text: FACTORING_TEXT.recognizePerfectSquare,
+        parameters: { a, b },
+      },
+      { result: writeSquare(writePolynomial(root)), text: FACTORING_TEXT.perfectSquare },
+    ],
+  };
+}

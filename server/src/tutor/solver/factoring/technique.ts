@@ -1,0 +1,34 @@
+import { createProduct } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { getExactRoot } from '../../math/rational';
+import type { RuleSteps } from '../core/rewrite';
+import { createMonomial, type Monomial, type Polynomial } from '../polynomials/polynomial';
+import { writePolynomial } from '../polynomials/polynomial-tree';
+
+export interface Split {
+  /** Successive forms of the polynomial, the last being the product of `factors`. */
+  steps: RuleSteps;
+  factors: Polynomial[];
+}
+
+/** Splits a polynomial whose terms have no common factor, or returns null. */
+export type Technique = (polynomial: Polynomial) => Split | null;
+
+export function writeFactors(factors: Polynomial[]): Expression {
+  return createProduct(factors.map((factor) => writePolynomial(factor)));
+}
+
+export function negateMonomial(monomial: Monomial): Monomial {
+  return { ...monomial, coefficient: monomial.coefficient.neg() };
+}
+
+/** Returns the monomial whose `index`th power is `monomial`, or null. */
+export function getMonomialRoot(
+  { coefficient, exponents }: Monomial,
+  index: number,
+): Monomial | null {
+  const root = getExactRoot(coefficient, index);
+  const entries = Object.entries(exponents).map(([name, value]) => [name, value / index] as const);
+  if (!root || !entries.every(([, value]) => Number.isInteger(value))) return null;
+  return createMonomial(root, Object.fromEntries(entries));
+}

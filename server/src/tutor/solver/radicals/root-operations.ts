@@ -1,0 +1,225 @@
+import { RADICAL_TEXT } from '../../locales/radicals/radicals';
+import { QUOTIENT_TEXT } from '../../locales/polynomials/quotients';
+import { TERM_TEXT } from '../../locales/linear/terms';
+import {
+  createNegation,
+  createOpposite,
+  createProduct,
+  createQuotient,
+  createRational,
+  createRoot,
+  createSum,
+} from '../../math/builders';
+import type { Expression, RootNode } from '../../math/expression';
+import { isInteger, isNegative } from '../../math/rational';
+import { readNumeral } from '../core/numeral';
+import { embedSteps, type RuleContext, type RuleSteps } from '../core/rewrite';
+import { createTerm, scaleTerm, splitTerm } from '../core/term';
+import { getMonomialGcd } from '../polynomials/divisibility';
+import { createDistributionSteps } from '../polynomials/expansion-rules';
+import { writeFraction } from '../polynomials/monomial-fractions';
+import { getDegree } from '../polynomials/polynomial';
+import { readPolynomial } from '../polynomials/polynomial-tree';
+import { areIdentical, multiplyTerms, sortFactors } from '../polynomials/powers';
+import {
+  containsRoot,
+  isImaginaryUnit,
+  mapExponents,
+  readRadicand,
+  writeRadicand,
+} from './radicand';
+
+const topicId = 'radical-expressions';
+
+function isRoot(node: Expression): node is RootNode {
+  return node.kind === 'root';
+}
+
+/** √2·√6 becomes √12, and √3·√3 becomes 3. */
+export function multiplyRoots(
+  node: Expression,
+  { parent, derivation }: RuleContext,
+): RuleSteps | null {
+  if (node.kind !== 'product' || parent?.kind === 'product') return null;
+  const { coefficient, factors } = splitTerm(node);
+  for (const [firstIndex, first] of factors.entries()) {
+    if (!isRoot(first)) continue;
+    const secondIndex = factors.findIndex(
+      (factor, index) => index > firstIndex && isRoot(factor) && factor.index === first.index,
+    );
+    const second = factors[secondIndex];
+    if (!second || !isRoot(second)) continue;
+    const embed = (result: Expression): Expression =>
+      createTerm(
+        {
+          coefficient,
+          factors: sortFactors(factors.toSpliced(secondIndex, 1).with(firstIndex, result)),
+        },
+        derivation,
+      );
+    const radicands = [first.radicand, second.radicand];
+    if (first.index === 2 && areIdentical(first, second)) {
+      const parameters = { power: createProduct([first, second], 'dot'), radicand: first.radicand };
+      return embedSteps(
+        [{ result: first.radicand, text: RADICAL_TEXT.undoRoot, parameters, topicId }],
+        embed,
+      );
+    }
+    const product = createTerm(multiplyTerms(radicands));
+    return embedSteps(
+      [
+        {
+          result: createRoot(createProduct(radicands, 'dot'), first.index),
+          text: RADICAL_TEXT.multiplyRoots,
+          topicId,
+        },
+        {
+          result: createRoot(product, first.index),
+          text: RADICAL_TEXT.multiplyRadicands,
+          parameters: { product },
+        },
+      ],
+      embed,
+    );
+  }
+  return null;
+}
+
+function shareFactor(first: Expression, second: Expression): boolean {
+  const polynomials = [readPolynomial(first), readPolynomial(second)];
+  if (!polynomials.every((polynomial) => polynomial?.length === 1)) return false;
+  const gcd = getMonomialGcd(polynomials.flatMap((polynomial) => polynomial ?? []));
+  return gcd.coefficient.gt(1) || getDegree([gcd]) > 0;
+}
+
+/** √6/√3 becomes √(6/3). */
+export function divideRoots(node: Expression): RuleSteps | null {
+  if (node.kind !== 'quotient') return null;
+  const [top, bottom] = [splitTerm(node.numerator), splitTerm(node.denominator)];
+  const [upper, lower] = [top.factors.find(isRoot), bottom.factors.find(isRoot)];
+  if (!upper || upper.index !== lower?.index || !shareFactor(upper.radicand, lower.radicand))
+    return null;
+  const root = createRoot(createQuotient(upper.radicand, lower.radicand), upper.index);
+  const result = writeFraction(
+    createTerm({ ...top, factors: top.factors.with(top.factors.indexOf(upper), root) }),
+    createTerm({ ...bottom, factors: bottom.factors.filter((factor) => factor !== lower) }),
+  );
+  return [{ result, changedNodes: [root], text: RADICAL_TEXT.divideRoots, topicId }];
+}
+
+function multiplyBoth(
+  numerator: Expression,
+  denominator: Expression,
+  multiplier: Expression,
+): Expression {
+  const multiply = (part: Expression): Expression =>
+    createProduct([part, multiplier], multiplier.kind === 'sum' ? 'implicit' : 'dot');
+  return createQuotient(multiply(numerator), multiply(denominator));
+}
+
+/** 1/√2 becomes (1·√2)/(√2·√2), and 1/i becomes (1·i)/(i·i). */
+export function rationalizeMonomial(node: Expression): RuleSteps | null {
+  if (node.kind !== 'quotient') return null;
+  const { factors } = splitTerm(node.denominator);
+  const root = factors.find(isRoot);
+  const radicand = root && readRadicand(root.radicand);
+  const multiplier =
+    root && radicand && !isNegative(radicand.coefficient) && !containsRoot(root.radicand)
+      ? createRoot(
+          writeRadicand(
+            mapExponents(
+              radicand,
+              (exponent) => (root.index - (exponent % root.index)) % root.index,
+            ),
+          ),
+          root.index,
+        )
+      : factors.find(isImaginaryUnit);
+  if (!multiplier) return null;
+  return [
+    {
+      result: multiplyBoth(node.numerator, node.denominator, multiplier),
+      changedNodes: [multiplier],
+      text: isRoot(multiplier) ? RADICAL_TEXT.rationalize : RADICAL_TEXT.multiplyByImaginaryUnit,
+      parameters: { multiplier },
+    },
+  ];
+}
+
+/** Multiplies by the conjugate of a two-term denominator that has a square root or i. */
+export function rationalizeBinomial(
+  node: Expression,
+  { derivation }: RuleContext,
+): RuleSteps | null {
+  if (node.kind !== 'quotient' || node.denominator.kind !== 'sum') return null;
+  const { numerator, denominator } = node;
+  const [first, second, ...otherTerms] = denominator.terms;
+  if (!first || !second || otherTerms.length > 0) return null;
+  const factors = denominator.terms.flatMap((term) => splitTerm(term).factors);
+  const isRemovable = (factor: Expression): boolean =>
+    isImaginaryUnit(factor) ||
+    (isRoot(factor) && factor.index === 2 && !containsRoot(factor.radicand));
+  if (
+    !factors.some(isRemovable) ||
+    factors.some((factor) => containsRoot(factor) && !isRemovable(factor))
+  )
+    return null;
+  const conjugate = createSum([first, createOpposite(second)]);
+  return [
+    {
+      result: multiplyBoth(numerator, denominator, conjugate),
+      changedNodes: [conjugate],
+      text: RADICAL_TEXT.multiplyByConjugate,
+      parameters: { conjugate },
+    },
+    ...embedSteps(createDistributionSteps(denominator, conjugate, derivation), (result) =>
+      createQuotient(createProduct([numerator, conjugate]), result),
+    ),
+  ];
+}
+
+/** (2 + 2√3)/4 becomes (1 + √3)/2. A negative denominator is made positive. */
+export function reduceSumFraction(node: Expression): RuleSteps | null {
+  if (node.kind !== 'quotient' || node.numerator.kind !== 'sum') return null;
+  const divisor = readNumeral(node.denominator)?.value;
+  const terms = node.numerator.terms.map(splitTerm);
+  if (!divisor || !terms.every(({ coefficient }) => isInteger(coefficient))) return null;
+  const factor = terms
+    .reduce((gcd, { coefficient }) => gcd.gcd(coefficient), divisor)
+    .mul(divisor.s);
+  if (factor.equals(1)) return null;
+  const reduced = createSum(terms.map((term) => createTerm(scaleTerm(term, factor.inverse()))));
+  const factorNode = createRational(factor);
+  return [
+    {
+      result: createQuotient(createProduct([factorNode, reduced]), node.denominator),
+      changedNodes: [factorNode],
+      text: RADICAL_TEXT.factorNumerator,
+      parameters: { factor },
+    },
+    {
+      result: writeFraction(reduced, createRational(divisor.div(factor))),
+      text: QUOTIENT_TEXT.reduceCoefficients,
+      parameters: { factor },
+    },
+  ];
+}
+
+/** (2/6)√3 and 2√3/6 become √3/3. */
+export function writeRadicalFraction(
+  node: Expression,
+  { parent, derivation }: RuleContext,
+): RuleSteps | null {
+  if ((node.kind !== 'product' && node.kind !== 'quotient') || parent?.kind === 'product')
+    return null;
+  const { coefficient, factors } = splitTerm(node);
+  if (isInteger(coefficient) || derivation.prefersDecimals || !factors.some(isRoot)) return null;
+  if (factors.some(({ kind }) => kind === 'quotient')) return null;
+  const magnitude = createQuotient(
+    createTerm({ coefficient: coefficient.abs().mul(coefficient.d), factors }),
+    createRational(coefficient.d),
+  );
+  const result = isNegative(coefficient) ? createNegation(magnitude) : magnitude;
+  if (areIdentical(result, node)) return null;
+  return [{ result, text: TERM_TEXT.simplifyCoefficient, parameters: { term: node, result } }];
+}

@@ -1,0 +1,70 @@
+import type { Expression } from '../../math/expression';
+import { evaluateRoot } from '../arithmetic/powers';
+import type { Rule } from '../core/rewrite';
+import { ALGEBRA_RULES } from '../polynomials/rules';
+import {
+  extractImaginaryUnit,
+  multiplyImaginaryUnits,
+  putRealPartFirst,
+  reduceImaginaryPower,
+  splitComplexFraction,
+} from './complex-numbers';
+import {
+  divideRoots,
+  multiplyRoots,
+  rationalizeBinomial,
+  rationalizeMonomial,
+  reduceSumFraction,
+  writeRadicalFraction,
+} from './root-operations';
+import {
+  createEvenRootPowerRule,
+  createRootExtractionRule,
+  moveSignOutOfOddRoot,
+  raiseRoot,
+  removeBarsOfEvenPower,
+  splitRootOfFraction,
+  type SignTest,
+} from './simplify-roots';
+
+/** Tests for π, e and absolute values, which are never negative. */
+export function isAlwaysNonNegative(base: Expression): boolean {
+  return base.kind === 'constant' ? base.name !== 'i' : base.kind === 'call' && base.name === 'abs';
+}
+
+/** `ALGEBRA_RULES` with real radicals simplified and denominators rationalized. */
+export function createRadicalRules(isNonNegative: SignTest): Rule[] {
+  return [
+    evaluateRoot,
+    raiseRoot,
+    moveSignOutOfOddRoot,
+    splitRootOfFraction,
+    createRootExtractionRule(isNonNegative),
+    createEvenRootPowerRule(isNonNegative),
+    removeBarsOfEvenPower,
+    multiplyRoots,
+    divideRoots,
+    reduceSumFraction,
+    writeRadicalFraction,
+    ...ALGEBRA_RULES,
+    rationalizeMonomial,
+    rationalizeBinomial,
+  ];
+}
+
+/** Adds the rules for i to `radicalRules`. Results have the form a + bi. */
+export function createComplexRules(radicalRules: readonly Rule[]): Rule[] {
+  return [
+    extractImaginaryUnit,
+    reduceImaginaryPower,
+    multiplyImaginaryUnits,
+    ...radicalRules,
+    splitComplexFraction,
+    putRealPartFirst,
+  ];
+}
+
+/** Variables may be negative, so √(x²) becomes |x|. */
+export const RADICAL_RULES: readonly Rule[] = createRadicalRules(isAlwaysNonNegative);
+
+export const COMPLEX_RULES: readonly Rule[] = createComplexRules(RADICAL_RULES);
