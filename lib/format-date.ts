@@ -1,5 +1,7 @@
 import type { Language } from './languages';
 
+export const LONG_DATE_FORMAT = { year: 'numeric', month: 'long', day: 'numeric' } as const;
+
 /** Formats an ISO timestamp in the device's time zone. */
 export function formatDate(
   timestamp: string,

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useLegalDocument } from '@/hooks/use-operator-pages';
 import { useAuthStore } from '@/lib/auth-store';
-import { formatCalendarDate } from '@/lib/format-date';
+import { formatCalendarDate, LONG_DATE_FORMAT } from '@/lib/format-date';
 import { LEGAL_TITLE_KEYS, type LegalDocumentName } from '@/lib/legal-documents';
 
 interface LegalScreenProps {
@@ -55,7 +55,7 @@ export function LegalScreen({ route }: LegalScreenProps): ReactElement {
       {document && (
         <Text variant="caption" color="muted">
           {t('legal.updatedOn', {
-            date: formatCalendarDate(document.updatedOn, language, { dateStyle: 'long' }),
+            date: formatCalendarDate(document.updatedOn, language, LONG_DATE_FORMAT),
           })}
         </Text>
       )}

@@ -16,6 +16,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useSignIn, useSignUp } from '@/hooks/use-auth';
 import { useFieldErrors } from '@/hooks/use-field-errors';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
 type Mode = 'createAccount' | 'signIn';
 
@@ -25,6 +26,7 @@ const FIELD_BY_ERROR_CODE = { email_taken: 'email', invalid_credentials: 'passwo
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
   const [mode, setMode] = useState<Mode>('createAccount');
+  const isShortWindow = useIsShortWindow();
   const signUp = useSignUp();
   const signIn = useSignIn();
   const mutation = mode === 'signIn' ? signIn : signUp;
@@ -45,7 +47,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
     <Screen className="px-6">
       <View className="grow-[2] justify-center gap-3">
         <View className="items-center gap-1 pb-3">
-          <Avatar mood="happy" size={124} />
+          <Avatar mood="happy" size={isShortWindow ? 72 : 124} />
           <Text variant="title" style={{ fontSize: 34, lineHeight: 42 }}>
             Chalkstep
           </Text>
@@ -77,7 +79,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         />
         <ErrorBanner error={getFormError(mutation.error)} onRetry={submitForm} />
         <Button label={t(mode)} isLoading={mutation.isPending} onPress={submitForm} />
-        <View className="min-h-11">
+        <View className={isShortWindow ? '' : 'min-h-11'}>
           {mode === 'signIn' && (
             <Button
               label={t('forgotPassword')}
@@ -89,11 +91,13 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         </View>
       </View>
       <View className="-mb-3">
-        <View className="flex-row flex-wrap justify-center gap-2 pb-3">
-          <Tag tone="success" label={t('noAds')} />
-          <Tag tone="success" label={t('noChat')} />
-          <Tag tone="success" label={t('parentDashboard')} />
-        </View>
+        {!isShortWindow && (
+          <View className="flex-row flex-wrap justify-center gap-2 pb-3">
+            <Tag tone="success" label={t('noAds')} />
+            <Tag tone="success" label={t('noChat')} />
+            <Tag tone="success" label={t('parentDashboard')} />
+          </View>
+        )}
         <Text variant="caption" color="muted" className="-mb-2 text-center">
           {t('agreement')}
         </Text>

@@ -14,7 +14,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Tag } from '@/components/ui/tag';
 import { useLanguage } from '@/hooks/use-language';
 import { type Subscription, useSubscription } from '@/hooks/use-subscription';
-import { formatDate } from '@/lib/format-date';
+import { formatDate, LONG_DATE_FORMAT } from '@/lib/format-date';
 
 import { ManageSubscriptionButton } from './manage-subscription-button';
 import { PaywallHero } from './paywall-hero';
@@ -23,7 +23,7 @@ import { PlanPicker } from './plan-picker';
 function ActiveSubscription({ current }: Pick<Subscription, 'current'>): ReactElement {
   const { t } = useTranslation('paywall');
   const language = useLanguage();
-  const date = current?.expiresAt && formatDate(current.expiresAt, language, { dateStyle: 'long' });
+  const date = current?.expiresAt && formatDate(current.expiresAt, language, LONG_DATE_FORMAT);
 
   return (
     <View className="grow items-center justify-center gap-3 px-4">

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ProfileBadge } from '@/components/profile-badge';
 import { Button } from '@/components/ui/button';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { Tag } from '@/components/ui/tag';
 import { useCountdown } from '@/hooks/use-countdown';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useUnlockProfile } from '@/hooks/use-learner-access';
 import { hasErrorCode } from '@/lib/api/api-error';
 import type { OpenProfile } from '@/lib/auth-store';
@@ -20,9 +21,6 @@ import { PIN_LENGTH } from '@/lib/input-rules';
 
 import { Keypad } from './keypad';
 import { PinDots } from './pin-dots';
-
-/** Below this window height the full-size keys do not fit without scrolling. */
-const COMPACT_HEIGHT = 800;
 
 interface PinPadProps {
   profile: OpenProfile;
@@ -40,7 +38,7 @@ export function PinPad({
 }: PinPadProps): ReactElement {
   const { t } = useTranslation('profiles');
   const getErrorMessage = useErrorMessage();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsShortWindow();
   const [digits, setDigits] = useState('');
   const { mutate: unlockProfile, error, isPending, reset } = useUnlockProfile(profile);
   const isLockError = hasErrorCode(error, 'profile_locked');

@@ -15,6 +15,7 @@ import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { useCountdown } from '@/hooks/use-countdown';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useOnBackground } from '@/hooks/use-on-background';
 import { type Profile, useProfile, useResendConfirmation } from '@/hooks/use-profiles';
 import { formatCountdown } from '@/lib/format-date';
@@ -22,25 +23,17 @@ import { formatCountdown } from '@/lib/format-date';
 import { MissingProfile } from './missing-profile';
 
 function ResendControls({ profile }: { profile: Profile }): ReactElement {
-  const { t } = useTranslation(['profiles', 'errors']);
+  const { t } = useTranslation('profiles');
   const resend = useResendConfirmation(profile.id);
   const cooldownSeconds = useCountdown(profile.resendDeadlineMs);
   const isCoolingDown = cooldownSeconds > 0;
 
   return (
     <>
-      {resend.isIdle && profile.confirmationMailStatus === 'failed' && (
-        <Banner tone="error" icon="alert-circle" message={t('errors:mail_failed')} />
-      )}
       {resend.isSuccess && (
         <Banner tone="success" icon="checkmark-circle" message={t('setup.resent')} />
       )}
       <ErrorBanner error={resend.error} />
-      {isCoolingDown && (
-        <Text variant="caption" color="muted" className="text-center">
-          {t('setup.resendIn', { time: formatCountdown(cooldownSeconds) })}
-        </Text>
-      )}
       <Button
         label={t('setup.resend')}
         variant="tinted"
@@ -49,6 +42,11 @@ function ResendControls({ profile }: { profile: Profile }): ReactElement {
         isDisabled={isCoolingDown}
         onPress={() => resend.mutate()}
       />
+      {isCoolingDown && (
+        <Text variant="caption" color="muted" className="text-center">
+          {t('setup.resendIn', { time: formatCountdown(cooldownSeconds) })}
+        </Text>
+      )}
     </>
   );
 }
@@ -57,9 +55,10 @@ export function SetupNoteScreen({
   navigation,
   route,
 }: ParentScreenProps<'SetupNote'>): ReactElement {
-  const { t } = useTranslation(['profiles', 'common']);
+  const { t } = useTranslation(['profiles', 'common', 'errors']);
   const profile = useProfile(route.params.profileId);
   const { data: account } = useAccount();
+  const isShortWindow = useIsShortWindow();
 
   // A parent who left to open the link returns to the Profile Picker, not to the password prompt.
   useOnBackground(() => {
@@ -82,16 +81,14 @@ export function SetupNoteScreen({
   return (
     <Screen
       header={<Header backIcon="close" onBack={navigation.goBack} />}
-      footer={
-        <>
-          <ResendControls profile={profile} />
-          <Button label={t('common:done')} onPress={navigation.goBack} />
-        </>
-      }
+      footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
     >
+      {profile.confirmationMailStatus === 'failed' && (
+        <Banner tone="error" icon="alert-circle" message={t('errors:mail_failed')} />
+      )}
       <View>
         <Intro
-          illustration={<IconTile icon="mail-unread" size={80} />}
+          illustration={<IconTile icon="mail-unread" size={isShortWindow ? 48 : 80} />}
           title={t('setup.title')}
           message={t('setup.message', { name })}
         />
@@ -114,6 +111,7 @@ export function SetupNoteScreen({
         />
         <SettingsRow icon="time" title={t('setup.rulesTitle')} subtitle={t('setup.rules')} />
       </SettingsGroup>
+      <ResendControls profile={profile} />
     </Screen>
   );
 }

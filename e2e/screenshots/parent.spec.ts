@@ -13,7 +13,9 @@ test('dashboard and profile editing', async ({ page }) => {
   await expect(getText(page, parent.dashboard.safetyTitle)).toBeVisible();
   await saveScreenshot(page, 'dashboard');
 
-  await getText(page, parent.dashboard.lessonsLabel).evaluate((label) => label.scrollIntoView());
+  await page
+    .getByRole('heading', { name: parent.dashboard.lessonsLabel })
+    .evaluate((label) => label.scrollIntoView());
   await saveScreenshot(page, 'dashboard-lessons');
 
   await getButton(page, parent.dashboard.manage.replace('{{name}}', 'Leo')).click();
