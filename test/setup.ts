@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { stubApi } from './stub-api';
@@ -17,6 +18,16 @@ jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// TanStack Query notifies components from a timer, which is outside any act() of the test.
+notifyManager.setNotifyFunction((notify) => act(notify));
+// Its garbage-collection and retry timers would keep the Jest process alive.
+timeoutManager.setTimeoutProvider<number>({
+  setTimeout: (callback, delayMs) => Number(setTimeout(callback, delayMs).unref()),
+  setInterval: (callback, delayMs) => Number(setInterval(callback, delayMs).unref()),
+  clearTimeout: (timerId) => clearTimeout(timerId),
+  clearInterval: (timerId) => clearInterval(timerId),
+});
 
 beforeEach(() => {
   stubApi({});

@@ -76,13 +76,14 @@ export function OutlinedPhoto({
   const { data: source } = useQuery(getSourceQuery(photo.imagePath));
 
   return (
-    <View className="min-h-36 flex-1 overflow-hidden rounded-board border border-border bg-surface p-3">
+    <View className="min-h-36 flex-1 overflow-hidden rounded-board bg-border p-3">
       <ZoomableView contentSize={photo}>
         {(photoSize) => (
           <>
             <Image
               source={source}
-              alt={t('title')}
+              accessible
+              accessibilityLabel={t('title')}
               cachePolicy="memory"
               allowDownscaling={false}
               style={[StyleSheet.absoluteFill, { borderRadius: 8 }]}

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import { useDeviceServices } from '@/hooks/use-device-services';
 import { useUploadPhotoMutation } from '@/hooks/use-photos';
 import { hasErrorCode } from '@/lib/api/api-error';
 import type { Photo } from '@/lib/api/lesson-types';
@@ -34,6 +35,7 @@ const RETAKE_CODES = [
 export function PhotoScreen({ navigation, route }: RootScreenProps<'Photo'>): ReactElement {
   const { t } = useTranslation(['photo', 'ask']);
   const { uri } = route.params;
+  const { deleteLocalFile } = useDeviceServices();
   const [sentFraction, setSentFraction] = useState(0);
   const upload = useUploadPhotoMutation(setSentFraction);
   const submission = useProblemSubmission({ transition: 'popTo' });
@@ -57,6 +59,7 @@ export function PhotoScreen({ navigation, route }: RootScreenProps<'Photo'>): Re
 
   const sendOnOpen = useEffectEvent(sendPhoto);
   useEffect(() => sendOnOpen(), []);
+  useEffect(() => () => deleteLocalFile(uri), [deleteLocalFile, uri]);
 
   const footer = isWorking ? (
     <PhotoProgress sentFraction={upload.isSuccess ? 1 : sentFraction} />
@@ -89,10 +92,20 @@ export function PhotoScreen({ navigation, route }: RootScreenProps<'Photo'>): Re
         header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
         footer={footer}
       >
-        <View className="min-h-40 grow overflow-hidden rounded-board border border-border bg-surface">
-          <Image source={{ uri }} alt={t('title')} contentFit="contain" style={{ flex: 1 }} />
+        <View className="min-h-40 grow overflow-hidden rounded-board bg-border p-3">
+          <Image
+            source={{ uri }}
+            accessible
+            accessibilityLabel={t('title')}
+            contentFit="contain"
+            style={{ flex: 1 }}
+          />
         </View>
-        <MessageErrorBanner error={upload.error} onRetry={needsRetake ? undefined : sendPhoto} />
+        <MessageErrorBanner
+          hasLearnerWords={false}
+          error={upload.error}
+          onRetry={needsRetake ? undefined : sendPhoto}
+        />
         <SubmissionFeedback submission={submission} onRetry={sendPhoto} />
         <PhotoPickerNotice notice={picker.notice} />
         {needsRetake && <PhotoTips />}

@@ -41,7 +41,7 @@ export function FailedLesson({ session, onEdit, onClose }: FailedLessonProps): R
 
   const footer = (
     <>
-      <MessageErrorBanner error={retry.error} />
+      <MessageErrorBanner hasLearnerWords={false} error={retry.error} />
       {session.canRetry ? (
         <Button
           icon="refresh"

@@ -93,8 +93,8 @@ export function PracticeProblemView({
         <SpeechBubble text={caption.text} heading={caption.heading} mood={attempt.mood} />
       )}
       <MessageErrorBanner error={answer.error} onRetry={attempt.checkAnswer} />
-      <MessageErrorBanner error={hint.error} onRetry={attempt.revealHint} />
-      <MessageErrorBanner error={steps.error} onRetry={openSteps} />
+      <MessageErrorBanner hasLearnerWords={false} error={hint.error} onRetry={attempt.revealHint} />
+      <MessageErrorBanner hasLearnerWords={false} error={steps.error} onRetry={openSteps} />
       <View className="flex-row gap-2">
         {!problem.isCorrect && (
           <Button

@@ -53,7 +53,11 @@ function getBodies(requests: RecordedRequest[], route: string) {
   return requests.filter((request) => request.route === route).map(({ body }) => body);
 }
 
-afterEach(() => act(() => useMuteStore.setState({ isMuted: false })));
+afterEach(async () => {
+  useMuteStore.setState({ isMuted: false });
+  // Lets the queued end-of-session request reach this test's stub instead of the next test's.
+  await new Promise((resolve) => setTimeout(resolve));
+});
 
 describe('steps', () => {
   it('shows no step ahead of the current one', async () => {

@@ -9,21 +9,27 @@ import { hasErrorCode } from '@/lib/api/api-error';
 import { Button } from '../ui/button';
 import { ErrorBanner } from '../ui/error-banner';
 
-/** With these codes the server may not have classified the learner's message. */
-const UNCLASSIFIED_CODES = ['rate_limited', 'network', 'timeout', 'transcription_failed'];
+/** With these codes the server may not have classified the learner's words. */
+const UNCLASSIFIED_CODES = ['network', 'timeout', 'transcription_failed'];
 
 interface MessageErrorBannerProps {
   error: unknown;
   onRetry?: () => void;
+  /** False for a request with no typed or spoken message. */
+  hasLearnerWords?: boolean;
 }
 
-/** The error of a request that carried a learner's words, with a link to the safety card's help. */
+/** A tutor request's error. A rate limit or an unclassified message links to the crisis help. */
 export function MessageErrorBanner({
   error,
   onRetry,
+  hasLearnerWords = true,
 }: MessageErrorBannerProps): ReactElement | null {
   const { t } = useTranslation('safety');
   const queryClient = useQueryClient();
+  const offersHelp =
+    hasErrorCode(error, 'rate_limited') ||
+    (hasLearnerWords && UNCLASSIFIED_CODES.some((code) => hasErrorCode(error, code)));
 
   function showHelp(): void {
     showSafetyCard(queryClient, {
@@ -39,7 +45,7 @@ export function MessageErrorBanner({
   return (
     <View>
       <ErrorBanner error={error} onRetry={onRetry} />
-      {UNCLASSIFIED_CODES.some((code) => hasErrorCode(error, code)) && (
+      {offersHelp && (
         <Button
           variant="plain"
           size="small"

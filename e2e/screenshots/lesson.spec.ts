@@ -205,6 +205,13 @@ test('photo', async ({ page }) => {
 
   await getText(page, summary.nextOnPage).click();
   await saveScreenshot(page, 'problem-select-solved');
+
+  const pageImage = page.getByRole('img', { name: photo.title });
+  const getImageWidth = async () => (await pageImage.boundingBox())?.width ?? 0;
+  const fittedWidth = await getImageWidth();
+  await pageImage.dblclick({ position: { x: 8, y: 60 }, delay: 30 });
+  await expect.poll(getImageWidth).toBeGreaterThan(fittedWidth * 2);
+  await saveScreenshot(page, 'problem-select-zoomed');
 });
 
 test('summary and practice', async ({ page }) => {
