@@ -25,25 +25,3 @@ export function splitAtBoundaries<Item>(
   });
   return groups;
 }
-
-/** Returns the connected groups of the graph whose edges `areLinked` defines. */
-export function groupLinked<Item>(
-  items: readonly Item[],
-  areLinked: (first: Item, second: Item) => boolean,
-): Item[][] {
-  const remaining = new Set(items);
-  const groups: Item[][] = [];
-  for (const seed of remaining) {
-    const group = [seed];
-    remaining.delete(seed);
-    for (const member of group) {
-      for (const candidate of remaining) {
-        if (!areLinked(member, candidate)) continue;
-        group.push(candidate);
-        remaining.delete(candidate);
-      }
-    }
-    groups.push(group);
-  }
-  return groups;
-}

@@ -1,13 +1,27 @@
 import { createImage, filterExtreme, getBlockMinima, WHITE, type GrayImage } from './gray-image';
 
-const BLOCK_SIZE = 3;
+const BLOCK_SIZE = 4;
 /** A pixel is ink when it has this fraction of the darkness of the darkest pixel near it. */
-const LOCAL_DARKNESS_FRACTION = 0.45;
-const MIN_DARKNESS = 50;
+const LOCAL_DARKNESS_FRACTION = 0.5;
+/** Where nothing is this dark, there is only the paper's grain. */
+const MIN_LOCAL_DARKNESS = 90;
+const MIN_DARKNESS = 40;
+const SHARPENING_RADIUS = 2;
+const SHARPENING_GAIN = 2.5;
+
+function getNeighbourhoodMean({ width, pixels }: GrayImage, index: number): number {
+  let sum = 0;
+  for (let deltaY = -SHARPENING_RADIUS; deltaY <= SHARPENING_RADIUS; deltaY++) {
+    for (let deltaX = -SHARPENING_RADIUS; deltaX <= SHARPENING_RADIUS; deltaX++) {
+      sum += pixels[index + deltaY * width + deltaX] ?? WHITE;
+    }
+  }
+  return sum / (2 * SHARPENING_RADIUS + 1) ** 2;
+}
 
 /**
- * Returns 1 for ink and 0 for paper. The threshold is local, because blur leaves a thin fraction
- * bar lighter than the halo around a bold digit.
+ * Returns 1 for ink and 0 for paper. Blur leaves a hairline lighter than the gap between two bold
+ * strokes, so each pixel is sharpened first and the threshold is local.
  */
 export function binarize(image: GrayImage): GrayImage {
   const { width, height, pixels } = image;
@@ -16,10 +30,14 @@ export function binarize(image: GrayImage): GrayImage {
   for (let y = 0; y < height; y++) {
     const rowOffset = Math.floor(y / BLOCK_SIZE) * minima.width;
     for (let x = 0; x < width; x++) {
-      const darkness = WHITE - (pixels[y * width + x] ?? 0);
-      if (darkness < MIN_DARKNESS) continue;
+      const index = y * width + x;
+      const level = pixels[index] ?? WHITE;
+      if (WHITE - level < MIN_DARKNESS) continue;
       const localDarkness = WHITE - (minima.pixels[rowOffset + Math.floor(x / BLOCK_SIZE)] ?? 0);
-      if (darkness >= localDarkness * LOCAL_DARKNESS_FRACTION) mask.pixels[y * width + x] = 1;
+      if (localDarkness < MIN_LOCAL_DARKNESS) continue;
+      const darkness =
+        WHITE - level + SHARPENING_GAIN * (getNeighbourhoodMean(image, index) - level);
+      if (darkness >= localDarkness * LOCAL_DARKNESS_FRACTION) mask.pixels[index] = 1;
     }
   }
   return mask;

@@ -1,5 +1,6 @@
 import { getHeight, getWidth, type Box } from '../box';
 import { getQuantile } from '../collections';
+import { DisjointSets } from '../disjoint-sets';
 import type { GrayImage } from './gray-image';
 
 /** The ink from `left` up to `right` (exclusive) in row `y`. */
@@ -40,19 +41,9 @@ export function findSpans({ width, height, pixels }: GrayImage): Span[] {
   return spans;
 }
 
-/** Joins touching spans by union-find. `spans` must be ordered by row, then from the left. */
+/** Joins touching spans. `spans` must be ordered by row, then from the left. */
 export function findComponents(spans: readonly Span[]): Component[] {
-  const parents = Int32Array.from(spans, (_, index) => index);
-  function findRoot(startIndex: number): number {
-    let index = startIndex;
-    while (parents[index] !== index) {
-      const grandparent = parents[parents[index] ?? 0] ?? 0;
-      parents[index] = grandparent;
-      index = grandparent;
-    }
-    return index;
-  }
-
+  const sets = new DisjointSets(spans);
   let firstCandidateIndex = 0;
   spans.forEach((span, index) => {
     for (let aboveIndex = firstCandidateIndex; aboveIndex < index; aboveIndex++) {
@@ -60,18 +51,11 @@ export function findComponents(spans: readonly Span[]): Component[] {
       if (!above || above.y === span.y) break;
       if (above.y < span.y - 1 || above.right < span.left) firstCandidateIndex = aboveIndex + 1;
       else if (above.left > span.right) break;
-      else parents[findRoot(index)] = findRoot(aboveIndex);
+      else sets.joinSets(index, aboveIndex);
     }
   });
 
-  const groups = new Map<number, Span[]>();
-  spans.forEach((span, index) => {
-    const root = findRoot(index);
-    const group = groups.get(root);
-    if (group) group.push(span);
-    else groups.set(root, [span]);
-  });
-  return [...groups.values()].map(createComponent);
+  return sets.getSets().map(createComponent);
 }
 
 const MIN_CHARACTER_HEIGHT = 6;

@@ -9,11 +9,13 @@ import {
   type GrayImage,
 } from './gray-image';
 
-const BACKGROUND_REDUCTION = 4;
+const BACKGROUND_REDUCTION = 5;
 /** In reduced pixels. Dark areas wider than twice this are shadows, and narrower ones are ink. */
-const CLOSING_RADIUS = 7;
+const CLOSING_RADIUS = 5;
 /** Areas darker than this fraction of the paper's level are the desk. */
 const MIN_PAPER_FRACTION = 0.25;
+/** A step in the background to less than this fraction is an edge. Shadows are softer. */
+const MAX_EDGE_RATIO = 0.62;
 const INK_BLOCK_SIZE = 8;
 
 export interface FlattenedImage {
@@ -38,6 +40,17 @@ async function estimateBackground(photo: GrayImage): Promise<GrayImage> {
   return filterExtreme(dilated, CLOSING_RADIUS, 'minimum');
 }
 
+/** Returns 0 for the desk and for the page's edge, which would otherwise look like a line of ink. */
+function findPaper(background: GrayImage, paperLevel: number): Uint8Array {
+  const minima = filterExtreme(background, 2, 'minimum').pixels;
+  const maxima = filterExtreme(background, 2, 'maximum').pixels;
+  return minima.map((level, index) =>
+    Number(
+      level > MIN_PAPER_FRACTION * paperLevel && level > MAX_EDGE_RATIO * (maxima[index] ?? 0),
+    ),
+  );
+}
+
 /** Divides `photo` by its background, then stretches the range from ink to paper. */
 export async function flattenLighting(photo: GrayImage): Promise<FlattenedImage> {
   const { width, height } = photo;
@@ -46,13 +59,18 @@ export async function flattenLighting(photo: GrayImage): Promise<FlattenedImage>
   const background = await readGrayImage(
     createPipeline(reducedBackground).resize(width, height, { fit: 'fill', kernel: 'linear' }),
   );
+  const paperMask = findPaper(reducedBackground, paperLevel);
 
   const image = createImage(width, height, WHITE);
   const { pixels } = image;
-  for (let index = 0; index < pixels.length; index++) {
-    const level = background.pixels[index] ?? 0;
-    if (level <= paperLevel * MIN_PAPER_FRACTION) continue;
-    pixels[index] = Math.min(WHITE, (WHITE * (photo.pixels[index] ?? 0)) / level);
+  for (let y = 0; y < height; y++) {
+    const maskOffset = Math.floor(y / BACKGROUND_REDUCTION) * reducedBackground.width;
+    for (let x = 0; x < width; x++) {
+      if (!paperMask[maskOffset + Math.floor(x / BACKGROUND_REDUCTION)]) continue;
+      const index = y * width + x;
+      const ratio = (photo.pixels[index] ?? 0) / (background.pixels[index] ?? WHITE);
+      pixels[index] = Math.min(WHITE, WHITE * ratio);
+    }
   }
 
   const blockMinima = getBlockMinima(image, INK_BLOCK_SIZE).pixels;

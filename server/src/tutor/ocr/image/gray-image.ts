@@ -57,8 +57,10 @@ export function getBlockMinima({ width, height, pixels }: GrayImage, blockSize: 
   for (let y = 0; y < height; y++) {
     const rowOffset = Math.floor(y / blockSize) * minima.width;
     for (let x = 0; x < width; x++) {
+      const level = pixels[y * width + x] ?? WHITE;
+      if (level === WHITE) continue;
       const index = rowOffset + Math.floor(x / blockSize);
-      minima.pixels[index] = Math.min(minima.pixels[index] ?? 0, pixels[y * width + x] ?? 0);
+      if (level < (minima.pixels[index] ?? 0)) minima.pixels[index] = level;
     }
   }
   return minima;

@@ -12,7 +12,8 @@ import { estimateSkew } from './estimate-skew';
 import { createPipeline, readGrayImage, type GrayImage } from './gray-image';
 import { removeRules } from './remove-rules';
 
-const TARGET_TEXT_HEIGHT = 30;
+const TARGET_TEXT_HEIGHT = 28;
+const MAX_INK_LEVEL = 150;
 const MAX_PIXEL_COUNT = 9_000_000;
 /** More than these is noise or texture. A full page of small print has about 5,000 components. */
 const MAX_SPAN_COUNT = 500_000;
@@ -27,9 +28,17 @@ export interface Page {
   mapToPhoto(box: Box): ProblemRegion['boundingBox'];
 }
 
-function findInk(image: GrayImage): Component[] {
+/** Noise and JPEG ringing beside a character are lighter than any printed mark. */
+function hasDarkPixel({ spans }: Component, { width, pixels }: GrayImage): boolean {
+  return spans.some(({ y, left, right }) =>
+    pixels.subarray(y * width + left, y * width + right).some((level) => level <= MAX_INK_LEVEL),
+  );
+}
+
+export function findInk(image: GrayImage): Component[] {
   const spans = findSpans(binarize(image));
-  return spans.length > MAX_SPAN_COUNT ? [] : findComponents(spans);
+  if (spans.length > MAX_SPAN_COUNT) return [];
+  return findComponents(spans).filter((component) => hasDarkPixel(component, image));
 }
 
 type Size = Pick<GrayImage, 'width' | 'height'>;
@@ -54,16 +63,20 @@ export function mapToSource(
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
-/** Returns null when `flattened` has nothing that looks like text. */
-export async function preparePage(flattened: GrayImage): Promise<Page | null> {
-  const sourceComponents = findInk(flattened);
+/** Turns `flattened` clockwise by `orientation` degrees. Returns null when it has nothing like text. */
+export async function preparePage(flattened: GrayImage, orientation: number): Promise<Page | null> {
+  const oriented =
+    orientation === 0
+      ? flattened
+      : await readGrayImage(createPipeline(flattened).rotate(orientation));
+  const sourceComponents = findInk(oriented);
   const sourceTextHeight = estimateTextHeight(sourceComponents);
   const characters = sourceComponents.filter(
     (component) => isCharacterShaped(component) && getHeight(component) < 3 * sourceTextHeight,
   );
   if (characters.length === 0 || characters.length > MAX_COMPONENT_COUNT) return null;
 
-  const degrees = -estimateSkew(characters, sourceTextHeight);
+  const degrees = orientation - estimateSkew(characters, sourceTextHeight);
   const scale = Math.min(
     TARGET_TEXT_HEIGHT / sourceTextHeight,
     Math.sqrt(MAX_PIXEL_COUNT / flattened.pixels.length),

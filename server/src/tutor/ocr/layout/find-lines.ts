@@ -1,5 +1,7 @@
 import type { Component } from '../image/components';
 import { joinCompoundSigns } from './compound-signs';
+import { removeEnclosures } from './enclosures';
+import { joinFragments } from './fragments';
 import type { Item } from './items';
 import { groupIntoLines } from './lines';
 import { classifyComponent } from './shapes';
@@ -8,6 +10,9 @@ import { findStructures } from './structures';
 /** Returns the items of each line, from left to right. The lines are in no particular order. */
 export function findLines(components: readonly Component[], textHeight: number): Item[][] {
   const shapes = components.map((component) => classifyComponent(component, textHeight));
-  const items = findStructures(joinCompoundSigns(shapes, textHeight), textHeight);
-  return groupIntoLines(items, textHeight);
+  const signs = joinCompoundSigns(removeEnclosures(shapes, textHeight), textHeight);
+  const items = findStructures(joinFragments(signs, textHeight), textHeight);
+  return groupIntoLines(items, textHeight).filter((line) =>
+    line.some((item) => item.kind !== 'sign'),
+  );
 }

@@ -9,17 +9,18 @@ import {
   sortByLeft,
   type Box,
 } from '../box';
-import { findMinimum, groupLinked } from '../collections';
+import { findMinimum } from '../collections';
 import { isSign, isStructure, type Item } from './items';
+import { groupLinked } from './link-items';
 
 /** In text heights. */
 const MAX_WORD_GAP = 1.7;
+const MAX_DOT_GAP = 2.4;
 const MAX_OPERATOR_GAP = 3.2;
 
-interface BandedItem {
+/** An item's box, with the vertical extent that a digit beside it would have. */
+interface Band extends Box {
   item: Item;
-  /** The item's box, with the vertical extent that a digit beside it would have. */
-  band: Box;
 }
 
 function isLongBar(item: Item, textHeight: number): boolean {
@@ -27,11 +28,12 @@ function isLongBar(item: Item, textHeight: number): boolean {
 }
 
 function getBand(item: Item, textHeight: number): Box {
-  const { left, right, bottom } = item;
+  const { left, right, top, bottom } = item;
   if (isLongBar(item, textHeight)) {
     return { left, right, top: bottom - textHeight, bottom: bottom - 0.1 * textHeight };
   }
-  if (item.kind === 'glyph' && getHeight(item) < 2 * textHeight) return item;
+  if (isSign(item, '.') || (item.kind === 'glyph' && getHeight(item) < 2 * textHeight))
+    return { left, right, top, bottom };
   const centerY = isStructure(item) ? item.axisY : getCenterY(item);
   const radius = (isSign(item, '-') ? 0.25 : 0.45) * textHeight;
   return { left, right, top: centerY - radius, bottom: centerY + radius };
@@ -46,15 +48,14 @@ function getMaxGap(left: Item, right: Item, textHeight: number): number {
   return MAX_WORD_GAP * Math.max(textHeight, Math.min(...glyphHeights));
 }
 
-function areOnOneLine(first: BandedItem, second: BandedItem, textHeight: number): boolean {
-  const overlap = getOverlapY(first.band, second.band);
-  if (overlap <= 0) return false;
-  const gap = -getOverlapX(first.band, second.band);
-  const [left, right] = first.band.left <= second.band.left ? [first, second] : [second, first];
+function areOnOneLine(first: Band, second: Band, textHeight: number): boolean {
+  const overlap = getOverlapY(first, second);
+  const gap = -getOverlapX(first, second);
+  const [left, right] = first.left <= second.left ? [first, second] : [second, first];
   // An exponent barely overlaps its base.
-  if (gap < 0.3 * textHeight && getHeight(right.band) < 0.85 * textHeight) return true;
+  if (gap < 0.3 * textHeight && getHeight(right) < 0.85 * textHeight) return true;
   return (
-    overlap > 0.45 * Math.min(getHeight(first.band), getHeight(second.band)) &&
+    overlap > 0.45 * Math.min(getHeight(first), getHeight(second)) &&
     gap < getMaxGap(left.item, right.item, textHeight)
   );
 }
@@ -65,18 +66,55 @@ function isSmallMark(item: Item, textHeight: number): boolean {
   return getHeight(item) < 0.5 * textHeight && getWidth(item) < 0.5 * textHeight;
 }
 
+/** A multiplication dot is level with the middle of its neighbours, and bridges the gap between them. */
+function isBridgedByDot(dot: Band, other: Band, textHeight: number): boolean {
+  return (
+    !isSmallMark(other.item, textHeight) &&
+    Math.abs(getCenterY(dot.item) - getCenterY(other)) < 0.5 * getHeight(other) &&
+    -getOverlapX(dot.item, other) < MAX_DOT_GAP * textHeight
+  );
+}
+
+function areLinked(first: Band, second: Band, textHeight: number): boolean {
+  if (getOverlapY(first, second) <= 0 || -getOverlapX(first, second) > 4 * textHeight) return false;
+  if (isSign(first.item, '.')) return isBridgedByDot(first, second, textHeight);
+  if (isSign(second.item, '.')) return isBridgedByDot(second, first, textHeight);
+  const hasMark = isSmallMark(first.item, textHeight) || isSmallMark(second.item, textHeight);
+  return !hasMark && areOnOneLine(first, second, textHeight);
+}
+
+/** True for a dot on the baseline of the character before it. */
+function isPeriod(dot: Item, items: readonly Item[], textHeight: number): boolean {
+  return (
+    isSign(dot, '.') &&
+    items.some(
+      (item) =>
+        item.kind === 'glyph' &&
+        item.left < dot.left &&
+        dot.left - item.right < 0.6 * textHeight &&
+        Math.abs(item.bottom - dot.bottom) < 0.2 * textHeight &&
+        item.top < dot.top - 0.6 * textHeight,
+    )
+  );
+}
+
 export function groupIntoLines(items: readonly Item[], textHeight: number): Item[][] {
-  const bandedItems = items
-    .filter((item) => !isSmallMark(item, textHeight))
-    .map((item) => ({ item, band: getBand(item, textHeight) }));
-  const lines = groupLinked(bandedItems, (first, second) =>
-    areOnOneLine(first, second, textHeight),
+  const periods = new Set(items.filter((item) => isPeriod(item, items, textHeight)));
+  const groups = groupLinked(
+    items.map((item) => ({ ...getBand(item, textHeight), item })),
+    (first, second) =>
+      !periods.has(first.item) && !periods.has(second.item) && areLinked(first, second, textHeight),
   ).map((members) => ({
-    box: getUnion(members.map(({ band }) => band)),
+    box: getUnion(members),
     items: members.map(({ item }) => item),
   }));
+  const lines = groups.filter((group) =>
+    group.items.some((item) => !isSmallMark(item, textHeight)),
+  );
 
-  for (const mark of items.filter((item) => isSmallMark(item, textHeight))) {
+  for (const mark of groups
+    .filter((group) => !lines.includes(group))
+    .flatMap((group) => group.items)) {
     const nearLines = lines.filter(
       ({ box }) =>
         -getOverlapX(box, mark) < 0.9 * textHeight && -getOverlapY(box, mark) < 0.35 * textHeight,

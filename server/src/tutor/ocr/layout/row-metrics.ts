@@ -1,4 +1,4 @@
-import { getCenterY, getHeight, getUnion } from '../box';
+import { getCenterY, getHeight, getUnion, getWidth } from '../box';
 import { getQuantile } from '../collections';
 import { isStructure, type Item } from './items';
 
@@ -10,6 +10,11 @@ export interface RowMetrics {
 
 /** The height of a lowercase x as a fraction of a digit's. */
 const X_HEIGHT = 0.7;
+
+/** Small digits, as in an exponent, are as tall as lowercase letters but narrower. */
+function isLowercaseShaped(glyph: Item): boolean {
+  return getWidth(glyph) > 0.8 * getHeight(glyph);
+}
 
 /** `expectedHeight` decides whether a row of equally tall glyphs is digits or lowercase letters. */
 export function measureRow(items: readonly Item[], expectedHeight: number): RowMetrics {
@@ -33,9 +38,10 @@ export function measureRow(items: readonly Item[], expectedHeight: number): RowM
   );
   const ascent = getQuantile(
     onBaseline.map((glyph) => baselineY - glyph.top),
-    0.8,
+    0.9,
   );
-  const isLowercase = ascent < 0.8 * expectedHeight && onBaseline.length < 8;
+  const isLowercase =
+    ascent < 0.8 * expectedHeight && onBaseline.length < 8 && onBaseline.every(isLowercaseShaped);
   return {
     baselineY,
     digitHeight: isLowercase ? Math.min(expectedHeight, ascent / X_HEIGHT) : ascent,

@@ -12,7 +12,15 @@ import {
   type Box,
 } from '../box';
 import { findMinimum, splitAtBoundaries } from '../collections';
-import { createSign, isSign, mergeInk, replaceItems, type Item, type Structure } from './items';
+import {
+  createSign,
+  isSign,
+  isStructure,
+  mergeInk,
+  replaceItems,
+  type Item,
+  type Structure,
+} from './items';
 import { hasInkNear } from './shapes';
 
 type Direction = 'above' | 'below';
@@ -115,7 +123,7 @@ function findVerticalArithmetic(
   textHeight: number,
 ): Structure | null {
   const barWithOperator = { ...bar, left: bar.left - 1.2 * textHeight };
-  const lastRow = findRow(items, barWithOperator, 'above', textHeight);
+  const lastRow = findRow(items, barWithOperator, 'above', 1.6 * textHeight);
   const [firstItem, ...operand] = lastRow;
   if (!firstItem || operand.length === 0 || operand.some((item) => isSign(item, '+=-')))
     return null;
@@ -126,14 +134,22 @@ function findVerticalArithmetic(
 
   const rows = [[operator, ...operand]];
   let edge = { ...lastBox, left: operator.left, right: bar.right };
+  let maxGap = 1.8 * digitHeight;
   while (rows.length < MAX_STACK_ROW_COUNT) {
     // A label can stand at the left of the first row.
     const row = splitAtBoundaries(
-      findRow(items, edge, 'above', 1.2 * digitHeight),
+      findRow(items, edge, 'above', maxGap),
       (previous, current) => current.left - previous.right > digitHeight || isSign(previous, ')'),
     ).at(-1);
     if (!row || Math.abs(getUnion(row).right - lastBox.right) > 1.2 * digitHeight) break;
-    if (row.some((item) => isSign(item, '=-'))) break;
+    if (row.some((item) => isSign(item, '=-+÷') || isStructure(item))) break;
+    const between = { ...edge, top: getUnion(row).bottom, bottom: edge.top };
+    if (
+      items.some((item) => isSign(item, '-') && containsCenter(between, item) && item !== operator)
+    )
+      break;
+    // The rows of one problem are evenly spaced.
+    maxGap = getHeight(between) + 0.3 * digitHeight;
     rows.unshift(row);
     edge = { ...edge, top: getUnion(row).top };
   }

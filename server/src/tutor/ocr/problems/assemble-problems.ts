@@ -1,12 +1,14 @@
-/** Picks the problems among a page's blocks, orders them, and gives each its label and instruction. */
-import { getCenterY, getOverlapY, getUnion, sortByLeft, type Box } from '../box';
-import { findMinimum, splitAtBoundaries } from '../collections';
+/** Picks the problems among a page's blocks, and gives each its label and instruction. */
+import { getCenterY, getUnion, sortByTop, type Box } from '../box';
+import { findMinimum } from '../collections';
+import { compareLabels, formatLabel, hasDistinctLabels, orderProblems } from './numbering';
 import type { Segment } from './segments';
 import {
   formatInstruction,
   hasNotation,
   hasProse,
   isQuestion,
+  isSentence,
   startsWithInstruction,
 } from './text-roles';
 
@@ -15,13 +17,8 @@ export interface PageProblem extends Box {
   text: string;
 }
 
-/** Orders `blocks` row by row, each row from the left. */
-function sortByRows(blocks: readonly Segment[]): Segment[] {
-  const fromTop = blocks.toSorted((first, second) => first.top - second.top);
-  return splitAtBoundaries(
-    fromTop,
-    (previous, current) => getOverlapY(previous, current) <= 0,
-  ).flatMap(sortByLeft);
+interface InstructedProblem extends Segment {
+  instruction: Segment | undefined;
 }
 
 /** Returns the nearest of `candidates` that is above `block` or beside it, and not at its right. */
@@ -42,99 +39,99 @@ function resolveParts(blocks: readonly Segment[]): Segment[] {
   const resolved = blocks.map((block) => {
     if (!block.label || block.label.number !== null) return block;
     const parent = findHeading(block, numbered);
-    if (!parent?.label) return block;
+    if (!parent?.label || block.left < parent.left - block.digitHeight) return block;
     const label = { number: parent.label.number, letter: block.label.letter };
     if (parent.label.letter) return { ...block, label };
     stems.add(parent);
-    return { ...block, label, text: `${formatInstruction(parent.text)} ${block.text}`.trim() };
+    const stem = /[.:?：。।]$/.test(parent.text) ? parent.text : `${parent.text}:`;
+    return { ...block, label, text: parent.text ? `${stem} ${block.text}` : block.text };
   });
   return resolved.filter((block) => !stems.has(block));
 }
 
 function isInstruction({ label, text }: Segment): boolean {
-  if (label?.number || !startsWithInstruction(text) || isQuestion(text)) return false;
-  const isGivenValue = /\b(?:when|if|for|given|si|para|cuando) [a-z] = /.test(text);
-  return !hasNotation(text)
-    ? !label || !/\d/.test(text)
-    : isGivenValue && /each|cada|following/.test(text);
+  if (!startsWithInstruction(text) || isQuestion(text)) return false;
+  if (label) return label.number === null && !/\d/.test(text);
+  if (!hasNotation(text)) return true;
+  return /\b(?:each|following|cada)\b.* (?:when|if|for|given|si|para|cuando) [a-z] = /.test(text);
 }
 
 function isUnlabelledProblem({ text }: Segment): boolean {
   if (!hasProse(text)) return hasNotation(text);
-  return isQuestion(text) ? /\d/.test(text) || text.length > 20 : startsWithInstruction(text);
+  return isQuestion(text) ? /\d/.test(text) || isSentence(text) : startsWithInstruction(text);
+}
+
+/** A lettered heading, or a numbered tip whose number a problem also has, asks nothing. */
+function isLabelledProblem(block: Segment, blocks: readonly Segment[]): boolean {
+  const { label, text } = block;
+  if (!label) return false;
+  if (/\d/.test(text) || hasNotation(text) || isQuestion(text)) return true;
+  const isRepeated = blocks.some(
+    (other) => other !== block && formatLabel(other) === formatLabel(block),
+  );
+  return label.number !== null && !isRepeated && hasProse(text);
 }
 
 function selectProblems(blocks: readonly Segment[]): Segment[] {
-  const labelled = blocks.filter(({ label, text }) => label && /[\p{L}\d]/u.test(text));
+  const labelled = blocks.filter((block) => isLabelledProblem(block, blocks));
   const unlabelled = blocks.filter((block) => !block.label && isUnlabelledProblem(block));
-  if (labelled.length <= unlabelled.length / 2) return [...labelled, ...unlabelled];
-  // On a numbered page, other notation is an example or the learner's work, unless it stands in a
-  // column of problems and only its label was unreadable.
-  const isInColumn = (block: Segment): boolean =>
-    labelled.some((problem) => Math.abs(problem.left - block.left) < block.digitHeight);
-  return [...labelled, ...unlabelled.filter((block) => !hasProse(block.text) && isInColumn(block))];
+  if (labelled.length === 0 || (labelled.length < 3 && unlabelled.length > labelled.length)) {
+    return [...labelled, ...unlabelled];
+  }
+  // On a numbered page, other notation is an example or the learner's work, unless it takes the
+  // place of a number that is missing.
+  const labels = new Set(labelled.map(formatLabel));
+  const isInColumn = ({ left, digitHeight }: Segment): boolean =>
+    labelled.some(
+      (problem) => left > problem.left - digitHeight && left < problem.textLeft + digitHeight,
+    );
+  const candidates = unlabelled.filter(isInColumn);
+  const recovered = orderProblems([...labelled, ...candidates]).filter(
+    (problem) =>
+      problem.label &&
+      !labels.has(formatLabel(problem)) &&
+      candidates.some(({ top, left }) => top === problem.top && left === problem.left),
+  );
+  return [...labelled, ...recovered];
 }
 
-function formatLabel({ label }: Segment): string {
-  return `${label?.number ?? ''}${label?.letter ?? ''}`;
-}
-
-function compareLabels(first: Segment, second: Segment): number {
-  return formatLabel(first).localeCompare(formatLabel(second), 'en', { numeric: true });
-}
-
-function hasDistinctLabels(problems: readonly Segment[]): boolean {
-  const labels = new Set(problems.map(formatLabel));
-  return labels.size === problems.length && !labels.has('');
-}
-
-function sortProblems(problems: readonly Segment[]): Segment[] {
-  return hasDistinctLabels(problems) ? problems.toSorted(compareLabels) : sortByRows(problems);
-}
-
-/**
- * Returns the problems in reading order, each with the instruction that applies to it. Where the
- * labels give the order, an instruction holds until the next one, also across a column break.
- */
-function pairWithInstructions(
+/** Returns the problems in reading order, each with the instruction that applies to it. */
+function assignInstructions(
   problems: readonly Segment[],
   instructions: readonly Segment[],
-): [Segment, Segment | undefined][] {
-  const pairs = sortProblems(problems).map((problem): [Segment, Segment | undefined] => [
-    problem,
-    findHeading(problem, instructions),
-  ]);
-  if (!hasDistinctLabels(problems)) {
-    const sections = [...new Set(pairs.map(([, instruction]) => instruction))];
-    return sections.flatMap((section) =>
-      sortProblems(pairs.filter((pair) => pair[1] === section).map(([problem]) => problem)).map(
-        (problem): [Segment, Segment | undefined] => [problem, section],
-      ),
-    );
-  }
+): InstructedProblem[] {
+  const assigned = [undefined, ...sortByTop(instructions)].flatMap((instruction) =>
+    orderProblems(
+      problems.filter((problem) => findHeading(problem, instructions) === instruction),
+    ).map((problem) => ({ ...problem, instruction })),
+  );
+  if (!hasDistinctLabels(assigned)) return assigned;
+  // Where the labels give the order, an instruction holds until the next, also past a column break.
   const started = new Set<Segment>();
-  return pairs.map(([problem, instruction]) => {
-    if (instruction) started.add(instruction);
-    return [problem, [...started].at(-1)];
+  return assigned.sort(compareLabels).map((problem) => {
+    if (problem.instruction) started.add(problem.instruction);
+    return { ...problem, instruction: [...started].at(-1) };
   });
 }
 
-function formatProblem({ text }: Segment, instruction: Segment | undefined): string {
-  const problemText = text
-    .replace(/^_ /, (blank) => (/^_ [-+×÷=]/.test(text) ? blank : ''))
-    .replace(/(?<=[^=] ?[?.\d]) _$/, '');
-  const standsAlone = startsWithInstruction(text) || (hasProse(text) && isQuestion(text));
-  if (!instruction || standsAlone) return problemText;
-  return `${formatInstruction(instruction.text)} ${problemText}`.trim();
+/** Removes a line for the answer before or after the problem, which is not a blank inside it. */
+function removeAnswerLine(text: string): string {
+  return text.replace(/^_ (?![-+×÷·=<>])/, '').replace(/(?<=[\d)?.]) ?_$/, '');
+}
+
+function formatProblem({ text, instruction }: InstructedProblem): string {
+  const standsAlone = startsWithInstruction(text) || isSentence(text);
+  const prefix = instruction && !standsAlone ? formatInstruction(instruction.text) : '';
+  return `${prefix} ${removeAnswerLine(text)}`.trim();
 }
 
 export function assembleProblems(sourceBlocks: readonly Segment[]): PageProblem[] {
   const blocks = resolveParts(sourceBlocks);
   const instructions = blocks.filter(isInstruction);
   const problems = selectProblems(blocks.filter((block) => !instructions.includes(block)));
-  return pairWithInstructions(problems, instructions).map(([problem, instruction], index) => ({
+  return assignInstructions(problems, instructions).map((problem, index) => ({
     ...getUnion([problem]),
     label: formatLabel(problem) || String(index + 1),
-    text: formatProblem(problem, instruction),
+    text: formatProblem(problem),
   }));
 }

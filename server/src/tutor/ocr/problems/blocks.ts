@@ -1,12 +1,18 @@
 /** Joins segments that continue each other, such as the lines of a word problem. */
-import { getOverlapX, getUnion, sortByTop } from '../box';
+import { getOverlapX, getOverlapY, getUnion, sortByTop } from '../box';
 import { findMinimum } from '../collections';
 import type { Segment } from './segments';
-import { hasNotation, hasProse, isPageFurniture, startsWithInstruction } from './text-roles';
+import {
+  hasNotation,
+  hasProse,
+  isPageFurniture,
+  isQuestion,
+  startsWithInstruction,
+} from './text-roles';
 
 /** In digit heights. */
 const MAX_LINE_GAP = 1.35;
-const MAX_DISPLAY_GAP = 2.6;
+const MAX_DISPLAY_GAP = 3;
 
 const SENTENCE_END = /[.?!:。？।]$/;
 
@@ -28,9 +34,13 @@ function continuesBlock(block: Segment, segment: Segment): boolean {
     const isUnfinished = /[-+×÷]$/.test(block.text);
     return gap < MAX_LINE_GAP && (isUnfinished || isSystemOfEquations(block, segment));
   }
-  if (!hasProse(segment.text) && hasNotation(segment.text)) {
+  if (!hasProse(segment.text) && (hasNotation(segment.text) || block.text.endsWith(':'))) {
     // Notation under a numbered sentence belongs to it. Under an instruction it is a problem.
-    return block.label !== null && !hasNotation(block.text);
+    const awaitsNotation = !hasNotation(block.text) && !isQuestion(block.text);
+    return (
+      block.label !== null &&
+      (awaitsNotation || (!SENTENCE_END.test(block.text) && gap < MAX_LINE_GAP))
+    );
   }
   const isSameSize = Math.abs(segment.digitHeight - digitHeight) < 0.2 * digitHeight;
   const isIndented = block.label !== null && segment.left > block.textLeft - digitHeight;
@@ -49,11 +59,27 @@ function appendSegment(block: Segment, segment: Segment): Segment {
   return { ...block, ...getUnion([block, segment]), text: block.text + separator + segment.text };
 }
 
+/** Notation that is centered on the page can lie wholly at the right of a short stem above it. */
+function isDisplayUnder(block: Segment, segment: Segment, segments: readonly Segment[]): boolean {
+  const hasNeighbour = segments.some(
+    (other) => other.left > block.right && getOverlapY(other, block) > 0,
+  );
+  return (
+    block.label !== null &&
+    hasProse(block.text) &&
+    segment.left > block.left &&
+    segment.top > block.bottom &&
+    !hasNeighbour
+  );
+}
+
 export function joinIntoBlocks(segments: readonly Segment[]): Segment[] {
   const blocks: Segment[] = [];
   for (const segment of sortByTop(segments)) {
     if (isPageFurniture(segment.text)) continue;
-    const blocksAbove = blocks.filter((block) => getOverlapX(block, segment) > 0);
+    const blocksAbove = blocks.filter(
+      (block) => getOverlapX(block, segment) > 0 || isDisplayUnder(block, segment, segments),
+    );
     const nearest = findMinimum(blocksAbove, (block) => -block.bottom);
     if (nearest && continuesBlock(nearest, segment)) {
       blocks[blocks.indexOf(nearest)] = appendSegment(nearest, segment);

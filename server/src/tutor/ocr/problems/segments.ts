@@ -3,6 +3,7 @@ import { getOverlapY, getHeight, getUnion, type Box } from '../box';
 import { findMinimum, splitAtBoundaries } from '../collections';
 import { joinTokens } from '../recognition/format-notation';
 import type { LineReading, PlacedToken } from '../recognition/read-line';
+import { isPageFurniture, removeMarks } from './text-roles';
 
 /** "2a" is `{ number: 2, letter: 'a' }`. At least one of the two is set. */
 export interface Label {
@@ -71,8 +72,12 @@ function startsProblem(
   return previous.text === '_' && tokens[index - 2]?.text === '=' && /^[\d(]/.test(token.text);
 }
 
-function createSegment(tokens: readonly PlacedToken[], digitHeight: number): Segment {
-  const outer = findLabel(tokens);
+type LinePart = Pick<LineReading, 'tokens' | 'digitHeight'>;
+
+function createSegment({ tokens, digitHeight }: LinePart, bareNumber?: number): Segment {
+  const outer = bareNumber
+    ? { label: { number: bareNumber, letter: null }, tokenCount: 1 }
+    : findLabel(tokens);
   const inner = outer && !outer.label.letter ? findLabel(tokens.slice(outer.tokenCount)) : null;
   const part = inner?.label.number === null ? inner : null;
   const textTokens = tokens.slice((outer?.tokenCount ?? 0) + (part?.tokenCount ?? 0));
@@ -80,7 +85,7 @@ function createSegment(tokens: readonly PlacedToken[], digitHeight: number): Seg
   return {
     ...box,
     label: outer && { number: outer.label.number, letter: (part ?? outer).label.letter },
-    text: joinTokens(textTokens),
+    text: removeMarks(joinTokens(textTokens)),
     textLeft: textTokens[0]?.left ?? box.right,
     digitHeight,
   };
@@ -92,10 +97,11 @@ const MAX_LABEL_GAP = 7;
 function findLabelledSegment(label: Segment, segments: readonly Segment[]): Segment | undefined {
   const maxGap = MAX_LABEL_GAP * label.digitHeight;
   const getDistance = (segment: Segment): number =>
-    Math.max(0, segment.left - label.right) + 3 * Math.max(0, -getOverlapY(segment, label));
+    Math.max(0, segment.left - label.right) + 2.5 * Math.max(0, -getOverlapY(segment, label));
   const candidates = segments.filter(
     (segment) =>
       segment.text !== '' &&
+      !isPageFurniture(segment.text) &&
       segment.left > label.left - getHeight(label) &&
       segment.bottom > label.top &&
       getDistance(segment) < maxGap + 2 * label.digitHeight,
@@ -120,11 +126,36 @@ function attachLoneLabels(segments: readonly Segment[]): Segment[] {
   return [...result];
 }
 
-export function findSegments(lines: readonly LineReading[]): Segment[] {
-  const segments = lines.flatMap(({ tokens, digitHeight }) =>
+/** Returns a leading number that has no punctuation but stands apart from the problem. */
+function readBareNumber(tokens: readonly PlacedToken[], digitHeight: number): number | null {
+  const [first, next] = tokens;
+  if (first?.kind !== 'run' || !/^\d{1,3}$/.test(first.text)) return null;
+  const standsApart =
+    !next || (next.left - first.right > 0.8 * digitHeight && !/^[+×÷·=<>x]$/.test(next.text));
+  return standsApart ? Number(first.text) : null;
+}
+
+/** Bare numbers are labels only on a page without other labels, and only when they count up. */
+function findBareLabels(parts: readonly LinePart[]): Map<LinePart, number> {
+  const labelledCount = parts.filter(({ tokens }) => findLabel(tokens)?.label.number).length;
+  const numbers = new Map(
+    parts.map((part) => [part, readBareNumber(part.tokens, part.digitHeight) ?? NaN]),
+  );
+  const values = [...numbers.values()].filter((number) => !Number.isNaN(number));
+  const consecutive = [...numbers].filter(
+    ([, number]) => values.includes(number - 1) || values.includes(number + 1),
+  );
+  return new Map(
+    consecutive.length >= 3 && consecutive.length > 2 * labelledCount ? consecutive : [],
+  );
+}
+
+export function findSegments(lines: readonly LinePart[]): Segment[] {
+  const parts = lines.flatMap(({ tokens, digitHeight }) =>
     splitAtBoundaries(tokens, (_previous, _current, index) =>
       startsProblem(tokens, index, digitHeight),
-    ).map((part) => createSegment(part, digitHeight)),
+    ).map((part) => ({ tokens: part, digitHeight })),
   );
-  return attachLoneLabels(segments);
+  const bareLabels = findBareLabels(parts);
+  return attachLoneLabels(parts.map((part) => createSegment(part, bareLabels.get(part))));
 }

@@ -19,9 +19,10 @@ const INSTRUCTION = new RegExp(
 );
 const SECTION_PREFIX =
   /^(?:(?:directions|instructions|instrucciones|(?:part|section) \w+|[IVX]+|[A-H])[.:)] +|[一二三四五六七八九十][、.,] ?)/i;
-/** Sentences about presentation, which do not change what is asked. */
-const PRESENTATION_SENTENCE =
-  /(?:^|(?<=[.!] ))(?:show (?:all|your)|circle your|check your|write your answers? (?:in|on) the (?:box|space|line)|muestra)[^.!]*[.!]? ?/gi;
+/** Sentences about presentation or time, which do not change what is asked. */
+const PRESENTATION =
+  /\b(?:show|circle|check your|minutes|pencil|muestra|minutos)\b|answers? (?:in|on) the (?:box|space|line|blank)/i;
+const MARKS = /[([] ?\d+ ?(?:marks?|points?|pts?|puntos?|分|अंक)\.?(?: each)? ?[)\]]/gi;
 
 const FUNCTION_NAMES = /sin|cos|tan|sec|csc|cot|log|lim|root/g;
 
@@ -49,8 +50,28 @@ export function startsWithInstruction(text: string): boolean {
   return INSTRUCTION.test(text.replace(SECTION_PREFIX, ''));
 }
 
+/** True for text that is long enough to say by itself what it asks. */
+export function isSentence(text: string): boolean {
+  const wordCount =
+    text.match(/[\p{Script=Latin}\p{Script=Devanagari}]{2,}|\p{Script=Han}{2}/gu)?.length ?? 0;
+  return wordCount >= (isQuestion(text) ? 2 : 5);
+}
+
+/** Removes notes such as "(2 marks)". */
+export function removeMarks(text: string): string {
+  return text.replace(MARKS, '').trim();
+}
+
 /** Returns the instruction as it should precede a problem, or '' when nothing of it matters. */
 export function formatInstruction(text: string): string {
-  const instruction = text.replace(SECTION_PREFIX, '').replace(PRESENTATION_SENTENCE, '').trim();
+  const instruction = text
+    .replace(SECTION_PREFIX, '')
+    .split(/(?<=[.!]) (?=\p{Lu})/u)
+    .filter(
+      (sentence, index) =>
+        (index === 0 && !/minut/.test(sentence)) ||
+        (startsWithInstruction(sentence) && !PRESENTATION.test(sentence)),
+    )
+    .join(' ');
   return instruction === '' || /[.:?!。：।]$/.test(instruction) ? instruction : `${instruction}:`;
 }

@@ -14,9 +14,11 @@ export type PlacedToken = Token & Box;
 export interface LineReading {
   tokens: PlacedToken[];
   digitHeight: number;
-  /** From 0 to 100. */
-  confidence: number;
+  /** The fraction of the line's words and numbers that were read with confidence. */
+  legibility: number;
 }
+
+const MIN_WORD_CONFIDENCE = 60;
 
 export async function readLine(
   page: Page,
@@ -41,18 +43,20 @@ export async function readLine(
       ...createToken(node, (run) => readings.get(run)?.text ?? ''),
     })),
   ]);
-  const allReadings = [...words, ...readings.values()];
-  const confidenceSum = allReadings.reduce(
-    (sum, { text, confidence }) => sum + (text ? confidence : 0),
-    0,
-  );
+  const judgements = [
+    ...words.map((word) => word.confidence >= MIN_WORD_CONFIDENCE),
+    ...[...readings.values()].map((reading) => reading.isLegible),
+    ...tokens.filter((token) => token.kind === 'sign' && token.text === "'").map(() => false),
+  ];
   return {
     tokens: tokens
       .map((token, index) =>
-        tokens[index - 1]?.kind === 'prose' ? { ...token, hasSpaceBefore: true } : token,
+        tokens[index - 1]?.kind === 'prose'
+          ? { ...token, hasSpaceBefore: token.kind !== 'exponent' }
+          : token,
       )
       .filter((token) => token.text !== ''),
     digitHeight: metrics.digitHeight,
-    confidence: confidenceSum / Math.max(1, allReadings.length),
+    legibility: judgements.filter(Boolean).length / Math.max(1, judgements.length),
   };
 }

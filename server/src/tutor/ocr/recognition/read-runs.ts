@@ -4,82 +4,131 @@ import type { GrayImage } from '../image/gray-image';
 import type { Run } from '../layout/notation';
 import { correctCharacters } from './correct-characters';
 import type { RecognizeLine } from './recognizer';
-import { drawStrip, STRIP_DIGIT_HEIGHT, type StripPart } from './strip';
+import { drawStrip, findPartIndex, STRIP_DIGIT_HEIGHT, type StripPart } from './strip';
 
-export interface Reading {
+interface Reading {
   text: string;
-  /** From 0 to 100. */
+  /** Tesseract's confidence in the least certain character. Each halving of its probability costs 3.5. */
   confidence: number;
 }
 
-const ALPHABET =
-  '0123456789abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ()[]/%$?!#+-=<>.,:°';
-const ACCEPTED_SCORE = 97;
-const EDGE_TOLERANCE = 2;
-const COUNT_MISMATCH_PENALTY = 40;
-
-function createPart({ glyphs, baselineY, digitHeight }: Run): StripPart {
-  return { components: glyphs.flatMap((glyph) => glyph.components), baselineY, digitHeight };
+interface Attempt {
+  alphabet: string;
+  digitHeight: number;
+  /** Draws each glyph as a word of its own, so that "5y" does not become the word "by". */
+  separatesGlyphs: boolean;
 }
 
-/** Tesseract often drops or doubles a character with high confidence, which the glyph count shows. */
-function scoreReading(run: Run, { text, confidence }: Reading): number {
-  const maxCount = run.glyphs.reduce(
+const DIGITS = '0123456789';
+const FULL_ALPHABET = `${DIGITS}abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ()[]/%$?!#+-=<>.,:°`;
+
+/** Each attempt reads only the runs that the earlier ones left in doubt. */
+const ATTEMPTS: Attempt[] = [
+  { alphabet: FULL_ALPHABET, digitHeight: STRIP_DIGIT_HEIGHT, separatesGlyphs: false },
+  { alphabet: FULL_ALPHABET, digitHeight: 25, separatesGlyphs: true },
+  { alphabet: `${DIGITS}cmnprsuvwxyXY/`, digitHeight: 31, separatesGlyphs: false },
+];
+
+const ACCEPTED_SCORE = 97.5;
+const LEGIBLE_SCORE = 93;
+
+function createParts(
+  { glyphs, baselineY, digitHeight }: Run,
+  separatesGlyphs: boolean,
+): StripPart[] {
+  const groups = separatesGlyphs ? glyphs.map((glyph) => [glyph]) : [glyphs];
+  return groups.map((group) => ({
+    components: group.flatMap((glyph) => glyph.components),
+    baselineY,
+    digitHeight,
+  }));
+}
+
+/** Tesseract sometimes drops or doubles a character with high confidence, which the glyphs show. */
+function getCountPenalty({ glyphs, digitHeight }: Run, text: string): number {
+  if (text.length === glyphs.length) return 0;
+  const maxCount = glyphs.reduce(
     (sum, glyph) =>
       sum +
-      Math.max(
-        1,
-        Math.round(getWidth(glyph) / (0.62 * Math.max(getHeight(glyph), run.digitHeight))),
-      ),
+      Math.max(1, Math.round(getWidth(glyph) / (0.62 * Math.max(getHeight(glyph), digitHeight)))),
     0,
   );
-  const fitsGlyphs = text.length >= run.glyphs.length && text.length <= maxCount;
-  return text === '' ? -100 : confidence - (fitsGlyphs ? 0 : COUNT_MISMATCH_PENALTY);
+  return text.length > glyphs.length && text.length <= maxCount ? 2 : 15;
+}
+
+/** Notation is mostly a number and then at most one variable. */
+function getFormPenalty(text: string): number {
+  if (/^\d*[ace-kmnp-y%]?$|^\d+[x/.]\d+$|^(?:sin|cos|tan|log|ln)[a-z]?$/.test(text)) return 0;
+  if (/^\d*[bdz]$/.test(text)) return 2;
+  return /^\$?[\d.]*[a-z]*$|^[A-Z][a-z]*$/.test(text) && !/^[BGT][a-z]?$/.test(text) ? 5 : 10;
+}
+
+export function scoreReading(run: Run, { text, confidence }: Reading): number {
+  return text === '' ? 0 : confidence - getCountPenalty(run, text) - getFormPenalty(text);
 }
 
 /** Reads `runs` as the words of one line, and returns a reading for each. */
 async function readAsWords(
   page: GrayImage,
   runs: readonly Run[],
-  digitHeight: number,
+  { alphabet, digitHeight, separatesGlyphs }: Attempt,
   recognizeLine: RecognizeLine,
-): Promise<Reading[]> {
-  const { image, placements } = drawStrip(page, runs.map(createPart), digitHeight);
-  const words = await recognizeLine(image, { language: 'en', alphabet: ALPHABET });
+): Promise<[Run, Reading][]> {
+  const parts = runs.flatMap((run) =>
+    createParts(run, separatesGlyphs).map((part) => ({ ...part, run })),
+  );
+  const { image, placements } = drawStrip(page, parts, digitHeight);
+  const words = await recognizeLine(image, { language: 'en', alphabet });
   // Tesseract's word breaks and right edges are unreliable, but a character's left edge is not.
-  const characters = words.flatMap((word) => word.characters);
-  return runs.map((run, index) => {
-    const start = placements[index - 1]?.right ?? 0;
-    const end = index === runs.length - 1 ? Infinity : (placements[index]?.right ?? 0);
-    const runCharacters = characters.filter(
-      ({ left }) => left + EDGE_TOLERANCE >= start && left + EDGE_TOLERANCE < end,
-    );
-    return {
-      text: correctCharacters(runCharacters.map(({ text }) => text).join(''), run),
-      confidence: Math.min(100, ...runCharacters.map(({ confidence }) => confidence)),
-    };
+  const characters = words
+    .flatMap((word) => word.characters)
+    .map((character) => {
+      const partIndex = findPartIndex(placements, character.left);
+      return { ...character, run: parts[partIndex]?.run };
+    });
+  return runs.map((run) => {
+    const runCharacters = characters.filter((character) => character.run === run);
+    const text = correctCharacters(runCharacters.map((character) => character.text).join(''), run);
+    return [
+      run,
+      { text, confidence: Math.min(100, ...runCharacters.map(({ confidence }) => confidence)) },
+    ];
   });
 }
 
-/** A doubtful run is read again at these digit heights, repeated so that it has neighbours. */
-const RETRY_DIGIT_HEIGHTS = [24, 31];
+export interface RunReading {
+  text: string;
+  isLegible: boolean;
+}
 
 export async function readRuns(
   page: GrayImage,
   runs: readonly Run[],
   recognizeLine: RecognizeLine,
-): Promise<Map<Run, Reading>> {
+): Promise<Map<Run, RunReading>> {
   const bestReadings = new Map<Run, Reading>();
-  if (runs.length === 0) return bestReadings;
-  const firstReadings = await readAsWords(page, runs, STRIP_DIGIT_HEIGHT, recognizeLine);
-  for (const [index, run] of runs.entries()) {
-    const readings = firstReadings.slice(index, index + 1);
-    for (const digitHeight of RETRY_DIGIT_HEIGHTS) {
-      if (readings.some((reading) => scoreReading(run, reading) >= ACCEPTED_SCORE)) break;
-      readings.push(...(await readAsWords(page, [run, run], digitHeight, recognizeLine)));
+  let doubtfulRuns = runs;
+  for (const attempt of ATTEMPTS) {
+    if (doubtfulRuns.length === 0) break;
+    // Tesseract reads a lone character badly, so a single run is drawn twice.
+    const drawnRuns =
+      doubtfulRuns.length === 1 ? doubtfulRuns.flatMap((run) => [{ ...run }, run]) : doubtfulRuns;
+    for (const [run, reading] of await readAsWords(page, drawnRuns, attempt, recognizeLine)) {
+      if (!runs.includes(run)) continue;
+      const candidates = [bestReadings.get(run) ?? reading, reading];
+      bestReadings.set(
+        run,
+        findMinimum(candidates, (candidate) => -scoreReading(run, candidate)) ?? reading,
+      );
     }
-    const best = findMinimum(readings, (reading) => -scoreReading(run, reading));
-    if (best) bestReadings.set(run, best);
+    doubtfulRuns = [...bestReadings]
+      .filter(([run, reading]) => scoreReading(run, reading) < ACCEPTED_SCORE)
+      .map(([run]) => run);
   }
-  return bestReadings;
+  return new Map(
+    [...bestReadings].map(([run, reading]) => [
+      run,
+      { text: reading.text, isLegible: scoreReading(run, reading) >= LEGIBLE_SCORE },
+    ]),
+  );
 }

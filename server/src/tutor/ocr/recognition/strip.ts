@@ -8,22 +8,29 @@ export interface StripPart extends RowMetrics {
   components: Component[];
 }
 
+/** A part's left edge on the strip and on the page, and its magnification. */
+export interface Placement {
+  left: number;
+  pageLeft: number;
+  scale: number;
+}
+
 export interface Strip {
   image: GrayImage;
-  /** Where each part was drawn. */
-  placements: { left: number; right: number }[];
+  placements: Placement[];
 }
 
 const STRIP_HEIGHT = 48;
 const BASELINE_Y = 36;
-const MARGIN = 5;
-const PART_GAP = 20;
+const MARGIN = 4;
+const PART_GAP = 16;
+const EDGE_TOLERANCE = 5;
 export const STRIP_DIGIT_HEIGHT = 28;
 /** The gray edge around a component's ink that is copied with it. */
-const HALO = 1;
+const HALO = 2;
 
 /** Returns the part's own pixels on white, without ink that belongs to its neighbours. */
-function cropPart(page: GrayImage, part: StripPart): GrayImage & { top: number } {
+function cropPart(page: GrayImage, part: StripPart): GrayImage & { left: number; top: number } {
   const box = getUnion(part.components);
   const [left, top] = [box.left - HALO, box.top - HALO];
   const crop = createImage(getWidth(box) + 2 * HALO, box.bottom - box.top + 2 * HALO, WHITE);
@@ -34,19 +41,28 @@ function cropPart(page: GrayImage, part: StripPart): GrayImage & { top: number }
       }
     }
   }
-  return { ...crop, top };
+  return { ...crop, left, top };
 }
 
-function sampleBilinear({ width, height, pixels }: GrayImage, x: number, y: number): number {
-  const getPixel = (column: number, row: number): number =>
-    column < 0 || column >= width || row < 0 || row >= height
-      ? WHITE
-      : (pixels[row * width + column] ?? WHITE);
-  const [column, row] = [Math.floor(x), Math.floor(y)];
-  const sampleRow = (sampledRow: number): number =>
-    getPixel(column, sampledRow) * (column + 1 - x) +
-    getPixel(column + 1, sampledRow) * (x - column);
-  return sampleRow(row) * (row + 1 - y) + sampleRow(row + 1) * (y - row);
+function getPixel({ width, height, pixels }: GrayImage, x: number, y: number): number {
+  const isInside = x >= 0 && x < width && y >= 0 && y < height;
+  return isInside ? (pixels[y * width + x] ?? WHITE) : WHITE;
+}
+
+function sampleBilinear(image: GrayImage, x: number, y: number): number {
+  const column = Math.floor(x);
+  const row = Math.floor(y);
+  const weight = x - column;
+  const upper =
+    getPixel(image, column, row) * (1 - weight) + getPixel(image, column + 1, row) * weight;
+  const lower =
+    getPixel(image, column, row + 1) * (1 - weight) + getPixel(image, column + 1, row + 1) * weight;
+  return upper + (lower - upper) * (y - row);
+}
+
+/** Returns the index of the part that a character starting at `x` on the strip belongs to. */
+export function findPartIndex(placements: readonly Placement[], x: number): number {
+  return placements.findLastIndex(({ left }) => left <= x + EDGE_TOLERANCE);
 }
 
 export function drawStrip(
@@ -74,5 +90,8 @@ export function drawStrip(
       }
     }
   }
-  return { image, placements: placements.map(({ left, right }) => ({ left, right })) };
+  return {
+    image,
+    placements: placements.map(({ left, crop, scale }) => ({ left, pageLeft: crop.left, scale })),
+  };
 }
