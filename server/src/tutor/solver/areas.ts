@@ -1,6 +1,21 @@
 import { ARITHMETIC_AREA } from './arithmetic/area';
 import type { Area } from './core/method';
+import { ELEMENTARY_AREA } from './elementary/area';
+import { FACTORS_AREA } from './factors/area';
+import { EXPRESSIONS_AREA } from './expressions/area';
 import { LINEAR_AREA } from './linear/area';
+import { NUMBER_FORMS_AREA } from './number-forms/area';
+import { PERCENTS_AREA } from './percents/area';
+import { UNITS_AREA } from './units/area';
 
 /** The first method that takes a problem solves it, so specialized areas come first. */
-export const AREAS: readonly Area[] = [ARITHMETIC_AREA, LINEAR_AREA];
+export const AREAS: readonly Area[] = [
+  UNITS_AREA,
+  NUMBER_FORMS_AREA,
+  ELEMENTARY_AREA,
+  FACTORS_AREA,
+  PERCENTS_AREA,
+  ARITHMETIC_AREA,
+  LINEAR_AREA,
+  EXPRESSIONS_AREA,
+];

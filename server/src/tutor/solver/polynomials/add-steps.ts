@@ -1,6 +1,9 @@
+import type { Learner } from '../../learner';
 import type { Expression, Line } from '../../math/expression';
-import type { Derivation } from '../core/derivation';
-import { embedSteps, type RuleSteps } from '../core/rewrite';
+import { MathError } from '../../math/math-error';
+import { isStatement } from '../../math/tree';
+import { Derivation } from '../core/derivation';
+import { applyRules, embedSteps, type Rule, type RuleSteps } from '../core/rewrite';
 
 /** Adds `steps` to `derivation`, with each result placed in a whole line by `embed`. */
 export function addRuleSteps(
@@ -14,4 +17,30 @@ export function addRuleSteps(
       derivation.addStep({ ...content, line: embed(result) });
     } else derivation.addStep(step);
   }
+}
+
+/** Returns the steps that `rules` take on `node` alone. */
+export function createRuleSteps(
+  node: Expression,
+  rules: readonly Rule[],
+  learner: Learner,
+): RuleSteps {
+  const derivation = new Derivation(learner, node);
+  applyRules(derivation, rules);
+  return derivation.steps.map((step) => {
+    if (!('line' in step) || isStatement(step.line)) return step;
+    const { line: result, ...content } = step;
+    return { ...content, result };
+  });
+}
+
+/** Returns the last form in `steps`, or `start` when they have none. */
+export function getLastResult(steps: RuleSteps, start: Expression): Expression {
+  return steps.findLast((step) => 'result' in step)?.result ?? start;
+}
+
+export function getExpression({ line }: Derivation): Expression {
+  if (isStatement(line))
+    throw new MathError('unsupported', `A ${line.kind} line is not an expression`);
+  return line;
 }

@@ -1,0 +1,206 @@
+import type { Localized } from '../../learner';
+import type { RuleText } from '../rule-text';
+
+export const EXPRESSION_TEXT = {
+  substituteValues: {
+    en: [
+      'Substitute the values',
+      'We replace each letter with its value: {assignments}.',
+      "A letter stands for a number. Parentheses keep each value's sign with it, and then the order of operations takes over.",
+    ],
+    es: [
+      'Sustituye los valores',
+      'Cambiamos cada letra por su valor: {assignments}.',
+      'Una letra representa un número. Los paréntesis conservan su signo, y luego seguimos el orden de las operaciones.',
+    ],
+    zh: [
+      '代入数值',
+      '把每个字母换成它的值：{assignments}。',
+      '字母表示数。代入负数时要加括号，然后按运算顺序计算。',
+    ],
+    hi: [
+      'मान रखें',
+      'हर अक्षर की जगह उसका मान रखते हैं: {assignments}।',
+      'अक्षर किसी संख्या की जगह होता है। कोष्ठक मान का चिह्न साथ रखते हैं, फिर संक्रियाओं के क्रम से हल करते हैं।',
+    ],
+  },
+  applyFunction: {
+    en: [
+      'Substitute into {name}',
+      'In the rule for {name}, we replace every {parameter} with {argument}.',
+      'A function is a rule for an input. Whatever is in its parentheses takes the place of {parameter}.',
+    ],
+    es: [
+      'Sustituye en {name}',
+      'En la regla de {name}, cambiamos cada {parameter} por {argument}.',
+      'Una función es una regla para una entrada. Lo que hay en su paréntesis ocupa el lugar de {parameter}.',
+    ],
+    zh: [
+      '代入 {name}',
+      '把 {name} 的表达式里的每个 {parameter} 都换成 {argument}。',
+      '函数是一个对应法则。括号里是什么，就用什么代替 {parameter}。',
+    ],
+    hi: [
+      '{name} में मान रखें',
+      '{name} के नियम में हर {parameter} की जगह {argument} रखते हैं।',
+      'फलन एक नियम है। उसके कोष्ठक में जो हो, वही {parameter} की जगह लेता है।',
+    ],
+  },
+  combineFunctionValues: {
+    en: [
+      'Put the function values together',
+      'We replace each function with its value.',
+      'Each value goes in as a whole, so a minus sign or a multiplier applies to all of it.',
+    ],
+    es: [
+      'Junta los valores de las funciones',
+      'Cambiamos cada función por su valor.',
+      'Cada valor entra completo, así que un menos o un factor le afecta entero.',
+    ],
+    zh: [
+      '把函数值合起来',
+      '把每个函数换成它的值。',
+      '每个值都要整体代入，前面的负号或系数作用于整个式子。',
+    ],
+    hi: [
+      'फलनों के मान एक साथ रखें',
+      'हर फलन की जगह उसका मान रखते हैं।',
+      'हर मान पूरा रखा जाता है, इसलिए ऋण चिह्न या गुणक पूरे मान पर लगता है।',
+    ],
+  },
+  alreadySimplest: {
+    en: [
+      'Check for anything to simplify',
+      'There are no like terms to combine and no factors to cancel or take out of a root. This is already in simplest form.',
+      'Terms combine only when their letters, exponents and radicals match exactly.',
+    ],
+    es: [
+      'Revisa si se puede simplificar',
+      'No hay términos semejantes ni factores que cancelar o sacar de una raíz. Ya está en su forma más simple.',
+      'Los términos solo se reducen si sus letras, exponentes y radicales coinciden.',
+    ],
+    zh: [
+      '看看能否化简',
+      '没有同类项可以合并，也没有因式可以约去或开方，它已经是最简形式。',
+      '只有字母、指数和根式完全相同的项才能合并。',
+    ],
+    hi: [
+      'देखें कि कुछ सरल होता है या नहीं',
+      'न समान पद हैं, न कटने या मूल से बाहर आने वाले गुणनखंड। यह पहले से सरलतम रूप में है।',
+      'पद तभी जुड़ते हैं जब उनके अक्षर, घातांक और करणी बिल्कुल समान हों।',
+    ],
+  },
+  notReal: {
+    en: [
+      'Check the sign under the root',
+      '{radicand} is negative, and no real number has a negative even power. So this is not a real number.',
+      'A positive or a negative number multiplied by itself an even number of times is positive. Roots like this need imaginary numbers.',
+    ],
+    es: [
+      'Mira el signo del radicando',
+      '{radicand} es negativo, y ningún número real tiene una potencia par negativa. Así que no es un número real.',
+      'Un número positivo o negativo elevado a un exponente par es positivo. Estas raíces necesitan números imaginarios.',
+    ],
+    zh: [
+      '看被开方数的符号',
+      '{radicand} 是负数，而实数的偶次幂不会是负数，所以它不是实数。',
+      '正数和负数的偶次幂都是正数。这样的方根要用虚数才能表示。',
+    ],
+    hi: [
+      'मूल के अंदर का चिह्न देखें',
+      '{radicand} ऋणात्मक है, और किसी वास्तविक संख्या की सम घात ऋणात्मक नहीं होती। इसलिए यह वास्तविक संख्या नहीं है।',
+      'धनात्मक हो या ऋणात्मक, सम घात धनात्मक होती है। ऐसे मूलों के लिए काल्पनिक संख्याएँ चाहिए।',
+    ],
+  },
+  findLeadingTerm: {
+    en: [
+      'Find the term of highest degree',
+      'In standard form, the leading term is {term}.',
+      'The degree of a term is the sum of the exponents on its letters. A plain number has degree 0.',
+    ],
+    es: [
+      'Busca el término de mayor grado',
+      'En forma estándar, el término principal es {term}.',
+      'El grado de un término es la suma de los exponentes de sus letras. Un número solo tiene grado 0.',
+    ],
+    zh: [
+      '找出次数最高的项',
+      '按降幂排列后，首项是 {term}。',
+      '一项的次数是它所有字母的指数之和，常数项的次数是 0。',
+    ],
+    hi: [
+      'सबसे बड़ी घात वाला पद खोजें',
+      'मानक रूप में पहला पद {term} है।',
+      'पद की घात उसके अक्षरों के घातांकों का योग है। केवल संख्या की घात 0 होती है।',
+    ],
+  },
+  readDegree: {
+    en: [
+      'Add its exponents',
+      'The exponents on its letters add up to {degree}, so that is the degree.',
+      'The degree of a polynomial is the highest degree among its terms.',
+    ],
+    es: [
+      'Suma sus exponentes',
+      'Los exponentes de sus letras suman {degree}, y ese es el grado.',
+      'El grado de un polinomio es el mayor grado de sus términos.',
+    ],
+    zh: [
+      '把指数相加',
+      '它的字母的指数之和是 {degree}，这就是多项式的次数。',
+      '多项式的次数是各项次数中最高的那个。',
+    ],
+    hi: [
+      'उसके घातांक जोड़ें',
+      'उसके अक्षरों के घातांकों का योग {degree} है, और यही घात है।',
+      'बहुपद की घात उसके पदों की सबसे बड़ी घात होती है।',
+    ],
+  },
+  setDenominatorToZero: {
+    en: [
+      'Set the denominator equal to 0',
+      'A fraction is undefined exactly when its denominator is 0.',
+      'We can never divide by 0. The numerator does not matter here.',
+    ],
+    es: [
+      'Iguala el denominador a 0',
+      'Una fracción no está definida cuando su denominador es 0.',
+      'No se puede dividir entre 0. Aquí el numerador no importa.',
+    ],
+    zh: ['令分母等于 0', '分母为 0 时，分式没有意义。', '除数不能为 0，这里与分子无关。'],
+    hi: [
+      'हर को 0 के बराबर रखें',
+      'हर 0 होने पर ही भिन्न अपरिभाषित होती है।',
+      '0 से भाग नहीं दे सकते। यहाँ अंश से फ़र्क नहीं पड़ता।',
+    ],
+  },
+  solveEachFactor: {
+    en: [
+      'Find where each factor is 0',
+      'These values make the denominator 0, so the expression is undefined there.',
+      'A product is 0 only when one of its factors is 0.',
+    ],
+    es: [
+      'Halla dónde vale 0 cada factor',
+      'Estos valores anulan el denominador, así que ahí la expresión no está definida.',
+      'Un producto solo es 0 si uno de sus factores es 0.',
+    ],
+    zh: [
+      '求使各因式为 0 的值',
+      '这些值使分母等于 0，此时分式没有意义。',
+      '只有某个因式为 0 时，积才为 0。',
+    ],
+    hi: [
+      'देखें कि हर गुणनखंड कब 0 है',
+      'इन मानों से हर 0 होता है, इसलिए यहाँ व्यंजक अपरिभाषित है।',
+      'गुणनफल तभी 0 होता है जब कोई गुणनखंड 0 हो।',
+    ],
+  },
+} satisfies Record<string, RuleText>;
+
+export const NOT_REAL_ANSWER: Localized = {
+  en: 'Not a real number',
+  es: 'No es un número real',
+  zh: '不是实数',
+  hi: 'वास्तविक संख्या नहीं है',
+};

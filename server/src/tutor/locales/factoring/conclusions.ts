@@ -1,0 +1,139 @@
+import type { Localized } from '../../learner';
+import type { RuleText } from '../rule-text';
+
+export const CONCLUSION_TEXT = {
+  prime: {
+    en: [
+      'Check each way of factoring',
+      'There is no common factor, and no pattern or grouping works. This polynomial is prime.',
+      'A prime polynomial cannot be written as a product of simpler polynomials with integer coefficients.',
+    ],
+    es: [
+      'Prueba cada forma de factorizar',
+      'No hay factor común, y no sirve ningún patrón ni agrupación. Este polinomio es primo.',
+      'Un polinomio primo no se puede escribir como producto de otros más simples con coeficientes enteros.',
+    ],
+    zh: [
+      '逐一检查分解方法',
+      '没有公因式，公式法和分组法也都不适用。它在有理数范围内不能分解。',
+      '这样的多项式不能写成更简单的整系数多项式的积。',
+    ],
+    hi: [
+      'गुणनखंड के सभी तरीके जाँचें',
+      'न सार्व गुणनखंड है, न कोई सूत्र या समूहन चलता है। यह बहुपद अभाज्य है।',
+      'अभाज्य बहुपद को पूर्णांक गुणांकों वाले छोटे बहुपदों के गुणनफल में नहीं लिख सकते।',
+    ],
+  },
+  primeTrinomial: {
+    en: [
+      'Look for two numbers that multiply to {product} and add to {sum}',
+      'No pair of integers does both, and no other method works. This trinomial is prime.',
+      'A prime polynomial cannot be written as a product of simpler polynomials with integer coefficients.',
+    ],
+    es: [
+      'Busca dos números con producto {product} y suma {sum}',
+      'Ninguna pareja de enteros cumple las dos cosas, y no sirve otro método. Este trinomio es primo.',
+      'Un polinomio primo no se puede escribir como producto de otros más simples con coeficientes enteros.',
+    ],
+    zh: [
+      '找积为 {product}、和为 {sum} 的两个数',
+      '没有这样的两个整数，其他方法也不适用。它在有理数范围内不能分解。',
+      '这样的多项式不能写成更简单的整系数多项式的积。',
+    ],
+    hi: [
+      'दो संख्याएँ खोजें जिनका गुणनफल {product} और योग {sum} हो',
+      'पूर्णांकों का कोई जोड़ा दोनों शर्तें पूरी नहीं करता, और दूसरा तरीका भी नहीं चलता। यह त्रिपद अभाज्य है।',
+      'अभाज्य बहुपद को पूर्णांक गुणांकों वाले छोटे बहुपदों के गुणनफल में नहीं लिख सकते।',
+    ],
+  },
+  alreadyFactored: {
+    en: [
+      'Check each factor',
+      'None of the factors can be factored further, so this is already completely factored.',
+      'Factoring is complete when every factor is a monomial or a prime polynomial.',
+    ],
+    es: [
+      'Revisa cada factor',
+      'Ningún factor se puede factorizar más, así que ya está factorizado por completo.',
+      'La factorización está completa cuando cada factor es un monomio o un polinomio primo.',
+    ],
+    zh: [
+      '检查每个因式',
+      '每个因式都不能再分解，所以已经分解彻底了。',
+      '每个因式都不能再分解时，因式分解才算完成。',
+    ],
+    hi: [
+      'हर गुणनखंड जाँचें',
+      'किसी गुणनखंड के और गुणनखंड नहीं बनते, इसलिए काम पहले से पूरा है।',
+      'गुणनखंडन तब पूरा होता है जब हर गुणनखंड एकपदी या अभाज्य बहुपद हो।',
+    ],
+  },
+  findCommonNumber: {
+    en: [
+      'Start with the coefficients',
+      'The greatest number that divides {coefficients} is {number}.',
+      'Break each coefficient into primes, and multiply the primes that they all share.',
+    ],
+    es: [
+      'Empieza por los coeficientes',
+      'El mayor número que divide a {coefficients} es {number}.',
+      'Descompón cada coeficiente en primos y multiplica los que todos comparten.',
+    ],
+    zh: [
+      '先看系数',
+      '{coefficients} 的最大公因数是 {number}。',
+      '把每个系数分解质因数，再把共有的质因数相乘。',
+    ],
+    hi: [
+      'पहले गुणांक देखें',
+      '{coefficients} को विभाजित करने वाली सबसे बड़ी संख्या {number} है।',
+      'हर गुणांक के अभाज्य गुणनखंड करो और साझा गुणनखंडों को गुणा करो।',
+    ],
+  },
+  findCommonPowers: {
+    en: [
+      'Take the lowest power of each shared letter',
+      'With any letters that every term has, the greatest common factor is {result}.',
+      'A letter counts only if it is in every term, and only as often as the term with the fewest has it.',
+    ],
+    es: [
+      'Toma la menor potencia de cada letra común',
+      'Con las letras que estén en todos los términos, el máximo común divisor es {result}.',
+      'Una letra solo cuenta si está en todos los términos, y con su menor exponente.',
+    ],
+    zh: [
+      '相同字母取最低次幂',
+      '再乘上各项都有的字母，公因式是 {result}。',
+      '只有每一项都含有的字母才算，并且取最小的指数。',
+    ],
+    hi: [
+      'हर साझा अक्षर की सबसे छोटी घात लें',
+      'सभी पदों के साझा अक्षरों के साथ महत्तम समापवर्तक {result} है।',
+      'अक्षर तभी गिना जाता है जब वह हर पद में हो, और सबसे छोटे घातांक के साथ।',
+    ],
+  },
+  checkCommonFactor: {
+    en: [
+      'Check each term',
+      'It divides every term, and the leftover parts share no factor.',
+      'If the leftover parts still shared a factor, ours would not be the greatest.',
+    ],
+    es: [
+      'Comprueba cada término',
+      'Divide a todos los términos, y lo que sobra no comparte ningún factor.',
+      'Si lo que sobra aún compartiera un factor, el nuestro no sería el máximo.',
+    ],
+    zh: [
+      '检查每一项',
+      '它能整除每一项，剩下的部分没有公因式。',
+      '如果剩下的部分还有公因式，说明找到的还不是最大的。',
+    ],
+    hi: [
+      'हर पद जाँचें',
+      'यह हर पद को विभाजित करता है, और बचे हुए भागों में कुछ साझा नहीं है।',
+      'बचे भागों में कुछ साझा होता, तो हमारा गुणनखंड महत्तम न होता।',
+    ],
+  },
+} satisfies Record<string, RuleText>;
+
+export const PRIME_LABEL: Localized = { en: 'prime', es: 'primo', zh: '不能分解', hi: 'अभाज्य' };

@@ -1,0 +1,114 @@
+import type { RuleText } from '../rule-text';
+
+export const RATIONAL_TEXT = {
+  combineNumerators: {
+    en: [
+      'Combine the numerators',
+      'The denominators match, so we keep the denominator and combine the tops.',
+      'A minus sign before a fraction applies to its whole numerator, so that numerator stays in parentheses.',
+    ],
+    es: [
+      'Junta los numeradores',
+      'Los denominadores son iguales, así que dejamos el denominador y operamos los numeradores.',
+      'Un menos delante de una fracción afecta a todo su numerador, por eso va entre paréntesis.',
+    ],
+    zh: [
+      '合并分子',
+      '分母相同，分母不变，把分子相加减。',
+      '分式前的负号作用于整个分子，所以分子要加括号。',
+    ],
+    hi: [
+      'अंशों को मिलाएँ',
+      'हर समान हैं, इसलिए हर वही रखकर अंशों को जोड़ते या घटाते हैं।',
+      'भिन्न के आगे का ऋण चिह्न पूरे अंश पर लगता है, इसलिए अंश कोष्ठक में रहता है।',
+    ],
+  },
+  useCommonDenominator: {
+    en: [
+      'Use the least common denominator',
+      'The least common denominator is {denominator}. We multiply each top and bottom by the factors that its denominator is missing.',
+      'The least common denominator has every factor of every denominator, each at its highest power.',
+    ],
+    es: [
+      'Usa el mínimo común denominador',
+      'El mínimo común denominador es {denominator}. Multiplicamos arriba y abajo por los factores que le faltan a cada denominador.',
+      'El mínimo común denominador tiene todos los factores de los denominadores, cada uno con su mayor exponente.',
+    ],
+    zh: [
+      '通分',
+      '最简公分母是 {denominator}。每个分式的分子分母同乘它缺少的因式。',
+      '最简公分母包含各分母的所有因式，每个因式取最高次幂。',
+    ],
+    hi: [
+      'लघुत्तम सार्व हर बनाएँ',
+      'लघुत्तम सार्व हर {denominator} है। हर भिन्न में ऊपर और नीचे छूटे हुए गुणनखंडों से गुणा करते हैं।',
+      'लघुत्तम सार्व हर में सभी हरों के सभी गुणनखंड अपनी सबसे बड़ी घात के साथ होते हैं।',
+    ],
+  },
+  multiplyByCommonDenominator: {
+    en: [
+      'Multiply by the least common denominator',
+      'All the small fractions have the common denominator {denominator}. We multiply the whole top and bottom by it.',
+      'Multiplying the top and bottom by the same amount keeps the value, and this amount cancels every small denominator.',
+    ],
+    es: [
+      'Multiplica por el mínimo común denominador',
+      'Las fracciones pequeñas tienen el denominador común {denominator}. Multiplicamos por él todo el numerador y todo el denominador.',
+      'Multiplicar arriba y abajo por lo mismo conserva el valor, y así se cancelan los denominadores pequeños.',
+    ],
+    zh: [
+      '同乘最简公分母',
+      '各个小分式的最简公分母是 {denominator}，整个分子和分母都乘它。',
+      '分子分母同乘一个式子，值不变，而且小分母都能约去。',
+    ],
+    hi: [
+      'लघुत्तम सार्व हर से गुणा करें',
+      'सभी छोटी भिन्नों का सार्व हर {denominator} है। पूरे अंश और पूरे हर को इससे गुणा करते हैं।',
+      'ऊपर और नीचे एक ही राशि से गुणा करने पर मान वही रहता है, और सभी छोटे हर कट जाते हैं।',
+    ],
+  },
+  clearInnerFractions: {
+    en: [
+      'Distribute and cancel',
+      'In each term, the small denominator cancels and the other factors remain.',
+      'Every small denominator is a factor of the common denominator, so no inner fraction is left.',
+    ],
+    es: [
+      'Distribuye y cancela',
+      'En cada término se cancela el denominador pequeño y quedan los otros factores.',
+      'Cada denominador pequeño es factor del denominador común, así que no queda ninguna fracción interior.',
+    ],
+    zh: [
+      '逐项相乘并约分',
+      '每一项里的小分母被约去，留下其余的因式。',
+      '每个小分母都是公分母的因式，所以不再有小分式。',
+    ],
+    hi: [
+      'गुणा करके काटें',
+      'हर पद में छोटा हर कट जाता है और बाकी गुणनखंड बचते हैं।',
+      'हर छोटा हर सार्व हर का गुणनखंड है, इसलिए अंदर कोई भिन्न नहीं बचती।',
+    ],
+  },
+  excludeValues: {
+    en: [
+      'Find the excluded values',
+      'We can never divide by 0, so {variable} cannot be {values}.',
+      'Set each factor that we divide by equal to 0 and solve. These values stay excluded even if the factor cancels later.',
+    ],
+    es: [
+      'Halla los valores excluidos',
+      'No se puede dividir entre 0, así que {variable} no puede valer {values}.',
+      'Iguala a 0 cada factor que divide y resuelve. Esos valores siguen excluidos aunque el factor se cancele después.',
+    ],
+    zh: [
+      '找出不能取的值',
+      '除数不能为 0，所以 {variable} 不能取 {values}。',
+      '令作除数的每个因式等于 0 再求解。即使这个因式后来被约去，这些值仍然不能取。',
+    ],
+    hi: [
+      'वर्जित मान खोजें',
+      '0 से भाग नहीं दे सकते, इसलिए {variable} का मान {values} नहीं हो सकता।',
+      'भाग देने वाले हर गुणनखंड को 0 के बराबर रखकर हल करो। गुणनखंड बाद में कट जाए, तब भी ये मान वर्जित रहते हैं।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

@@ -1,0 +1,21 @@
+import type { Area } from '../core/method';
+import { FACTOR_METHOD, MONOMIAL_GCF_METHOD } from '../factoring/methods';
+import { LOGARITHM_METHODS } from '../logarithms/methods';
+import { POLYNOMIAL_DIVISION_METHOD } from '../polynomials/division-method';
+import { evaluateGivens } from './evaluate-method';
+import { FORM_METHODS } from './form-methods';
+import { EXPRESSION_GENERATORS } from './generators';
+import { SENTENCE_METHODS } from './sentence-methods';
+import { SIMPLIFY_METHOD } from './simplify-method';
+
+export const EXPRESSIONS_AREA: Area = {
+  lineMethods: [
+    FACTOR_METHOD,
+    POLYNOMIAL_DIVISION_METHOD,
+    ...LOGARITHM_METHODS,
+    ...FORM_METHODS,
+    SIMPLIFY_METHOD,
+  ],
+  textMethods: [evaluateGivens, MONOMIAL_GCF_METHOD, ...SENTENCE_METHODS],
+  generators: EXPRESSION_GENERATORS,
+};

@@ -1,0 +1,101 @@
+import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
+import { createEquation, createRational, createVariable } from '../../math/builders';
+import { containsVariable, getVariables, isStatement } from '../../math/tree';
+import { Derivation } from '../core/derivation';
+import type { Instruction, LineMethod } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { applyRules, type Rule } from '../core/rewrite';
+import { factorSide } from '../factoring/factorization';
+import { removeNegativeExponents } from '../polynomials/monomial-fractions';
+import { getDegree } from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
+import { writePowerAsRoot, writeRootAsPower } from '../radicals/notation';
+import { findExclusions } from '../rational-expressions/excluded-values';
+import { POSITIVE_VARIABLES, TEXTBOOK_WORDS } from './instructions';
+import { isAlgebraic } from './simplify-expression';
+
+const AS_POWER = createInstruction(
+  `with a rational exponent, using rational exponents, with a fractional exponent, in exponential form, in exponent form,
+   con exponente racional, con exponente fraccionario, 写成分数指数幂, परिमेय घातांक के रूप में`,
+);
+const AS_RADICAL = createInstruction(
+  'as a radical, as a radical expression, in radical form, using radicals, como radical, en forma radical, 写成根式, करणी के रूप में',
+);
+const DEGREE = createInstruction('degree, grado, 的次数, की घात');
+const UNDEFINED_VALUES = createInstruction(
+  `for which the rational expression is undefined, for which each rational expression is undefined, for which the expression is undefined,
+   excluded values, restricted values, valores excluidos`,
+);
+
+function createNotationMethod(instruction: Instruction, rules: Rule[]): LineMethod {
+  return {
+    instructions: [instruction, TEXTBOOK_WORDS, POSITIVE_VARIABLES],
+    solveLine({ line, learner, hasInstruction }) {
+      if (!hasInstruction(instruction) || isStatement(line) || !isAlgebraic(line)) return null;
+      const derivation = new Derivation(learner, line);
+      applyRules(derivation, rules);
+      return { derivation, topicIds: ['radical-expressions'] };
+    },
+  };
+}
+
+const DEGREE_METHOD: LineMethod = {
+  instructions: [DEGREE, TEXTBOOK_WORDS],
+  solveLine({ line, learner, hasInstruction }) {
+    const polynomial = hasInstruction(DEGREE) && !isStatement(line) ? readPolynomial(line) : null;
+    if (!polynomial?.length || (!containsVariable(line) && line.kind !== 'number')) return null;
+    const derivation = new Derivation(learner, line);
+    const degree = createRational(getDegree(polynomial));
+    derivation.addStep({
+      line: writePolynomial(polynomial),
+      text: EXPRESSION_TEXT.findLeadingTerm,
+      parameters: { term: writePolynomial(polynomial.slice(0, 1)) },
+    });
+    derivation.addStep({
+      line: degree,
+      relation: 'start',
+      text: EXPRESSION_TEXT.readDegree,
+      parameters: { degree },
+    });
+    return { derivation, topicIds: ['expanding-polynomials'] };
+  },
+};
+
+const UNDEFINED_VALUES_METHOD: LineMethod = {
+  instructions: [UNDEFINED_VALUES, TEXTBOOK_WORDS],
+  solveLine({ line, learner, hasInstruction }) {
+    if (
+      !hasInstruction(UNDEFINED_VALUES) ||
+      line.kind !== 'quotient' ||
+      !readPolynomial(line.numerator)
+    )
+      return null;
+    const exclusions = findExclusions(line);
+    const [variable] = getVariables(line.denominator);
+    if (!exclusions || !variable) return null;
+    const equation = createEquation(line.denominator, createRational(0));
+    const derivation = new Derivation(learner, line);
+    derivation.addStep({
+      line: equation,
+      relation: 'start',
+      text: EXPRESSION_TEXT.setDenominatorToZero,
+    });
+    factorSide(derivation, 'left');
+    const parts = exclusions.values.map((value) =>
+      createEquation(createVariable(variable), createRational(value)),
+    );
+    derivation.addStep({
+      line: parts.length === 1 && parts[0] ? parts[0] : { kind: 'or', parts },
+      text: EXPRESSION_TEXT.solveEachFactor,
+    });
+    return { derivation, topicIds: ['rational-expressions'] };
+  },
+};
+
+/** Methods that rewrite an expression in a named notation, or read off one of its properties. */
+export const FORM_METHODS: readonly LineMethod[] = [
+  createNotationMethod(AS_POWER, [writeRootAsPower]),
+  createNotationMethod(AS_RADICAL, [removeNegativeExponents, writePowerAsRoot]),
+  DEGREE_METHOD,
+  UNDEFINED_VALUES_METHOD,
+];

@@ -1,0 +1,67 @@
+import type { Expression } from '../../math/expression';
+import { containsVariable } from '../../math/tree';
+import { parseCapture } from '../core/template';
+
+export interface FunctionDefinition {
+  parameter: string;
+  body: Expression;
+}
+
+/** What a problem such as "If f(x) = 2x and a = 3, find f(a)" states, and what it asks for. */
+export interface Givens {
+  values: Map<string, Expression>;
+  /** Equations such as "y = 2x + 1", whose right side has a variable. */
+  formulas: Map<string, Expression>;
+  functions: Map<string, FunctionDefinition>;
+  /** The remaining pieces of math, as text. */
+  targets: string[];
+}
+
+const LATIN_WORDS =
+  `evaluate each function|both expressions|at the indicated values?|for each value|for the given values?|
+  the given values?|function values|the values? of|values? of|each|the following|following|polynomial|rational|algebraic|variable|
+  expressions?|functions?|formula|evaluate|calculate|compute|determine|simplify|find|what is|your answers?|suppose|let|given that|given|when|
+  where|with|using|use|then|and|for|the|if|at|
+  evalua|evalue|calcula|halla|encuentra|el valor(?: numerico)? de|valor numerico de|las? funcion(?:es)?|la expresion|dadas?|sean?|cuando|para|si|con`.replace(
+    /\n\s*/g,
+    '',
+  );
+const OTHER_WORDS =
+  '先化简|再求值|已知|函数|代数式|其中|的值|计算|当|时|若|设|求|则|和|且|यदि|अगर|जब|और|तथा|हो|है|तो|पर|के लिए|का मान|ज्ञात|कीजिए';
+const SEPARATOR = new RegExp(
+  String.raw`(?<![a-z])(?:${LATIN_WORDS})(?![a-z])|${OTHER_WORDS}|[;:。]|\.(?!\d)|,(?![^()]*\))`,
+  'gi',
+);
+/** The Spanish "and" between two equations, and the space before an equation that follows an operand. */
+const EQUATION_START = /(?: y|(?<=[\w)|])) (?=[a-z](?:\([a-z]\))? ?=)/gi;
+
+const EQUATION = /^([a-zθ](?:_\w)?)(?:\(([a-z])\))? ?=([^=]+)$/i;
+
+/** Splits `text` at connecting words. Throws an `unsupported` MathError at any other word. */
+export function readGivens(text: string): Givens | null {
+  const givens: Givens = {
+    values: new Map(),
+    formulas: new Map(),
+    functions: new Map(),
+    targets: [],
+  };
+  const pieces = text
+    .replace(SEPARATOR, ';')
+    .replace(EQUATION_START, ';')
+    .split(';')
+    .map((piece) => piece.trim());
+  const names = new Set<string>();
+  for (const piece of pieces.filter(Boolean)) {
+    const [, name, parameter, rightSide] = EQUATION.exec(piece) ?? [];
+    if (!name) {
+      givens.targets.push(piece);
+      continue;
+    }
+    if (names.has(name)) return null;
+    names.add(name);
+    const body = parseCapture(rightSide);
+    if (parameter) givens.functions.set(name, { parameter, body });
+    else (containsVariable(body) ? givens.formulas : givens.values).set(name, body);
+  }
+  return givens;
+}

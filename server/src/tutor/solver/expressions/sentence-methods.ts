@@ -1,0 +1,146 @@
+import { createDifference, createProduct, createQuotient, createSum } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { getExactValue } from '../../math/exact-value';
+import { containsVariable } from '../../math/tree';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { MethodResult, Problem, TextMethod } from '../core/method';
+import { splitList } from '../core/number-list';
+import { roundLine } from '../core/round-line';
+import { extractRoundingRequest } from '../core/rounding-request';
+import { createTemplateMethod, parseCapture } from '../core/template';
+import { dividePolynomialExpression, type DivisionRequest } from '../polynomials/division-method';
+import { readPolynomial } from '../polynomials/polynomial-tree';
+import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
+
+/** A heading that repeats what the sentence after it asks for. */
+const HEADING =
+  '(?:(?:add|subtract|add or subtract|multiply|divide) (?:the|each) (?:poly|mono)nomials? )?(?:find the )?';
+
+function simplifyOperation(expression: Expression, problem: Problem): MethodResult | null {
+  const derivation = new Derivation(problem.learner, expression);
+  simplifyAlgebraically(derivation);
+  return {
+    derivation,
+    topicIds: ['like-terms'],
+    problemMarkup: formatTex(expression, [], problem.learner.language),
+  };
+}
+
+/** Single letters are refused, since "the sum of a and b" asks for a translation. */
+function arePolynomialOperands(operands: Expression[]): boolean {
+  return (
+    operands.some((operand) => containsVariable(operand) && operand.kind !== 'variable') &&
+    operands.every(readPolynomial)
+  );
+}
+
+function createOperationMethod(
+  templates: string[],
+  solve: (first: Expression, second: Expression, problem: Problem) => MethodResult | null,
+): TextMethod {
+  return createTemplateMethod(templates, (captures, problem) => {
+    const [first, second] = [parseCapture(captures.first), parseCapture(captures.second)];
+    return arePolynomialOperands([first, second]) ? solve(first, second, problem) : null;
+  });
+}
+
+function createDivisionMethod(templates: string[], request: DivisionRequest): TextMethod {
+  return createOperationMethod(templates, (dividend, divisor, problem) => {
+    const quotient = createQuotient(dividend, divisor);
+    const result = dividePolynomialExpression(quotient, request, problem);
+    if (!result) return request === 'long' ? simplifyOperation(quotient, problem) : null;
+    return request === 'remainder' ? result : { ...result, problemMarkup: formatTex(quotient) };
+  });
+}
+
+const DIVIDED = '{first} (?:is )?divided by {second}';
+
+const addList = createTemplateMethod([`${HEADING}add (?<list>.+)`], ({ list = '' }, problem) => {
+  const terms = splitList(list).map(parseCapture);
+  return terms.length > 1 && arePolynomialOperands(terms)
+    ? simplifyOperation(createSum(terms), problem)
+    : null;
+});
+
+/** "Approximate √17 to two decimal places". */
+const approximateValue = createTemplateMethod(
+  [
+    '(?:(?:use a calculator to )?(?:approximate|estimate|round|evaluate) )?{value} (?<precision>(?:correct )?to .+)',
+  ],
+  ({ value, precision }, problem) => {
+    const { remainder, decimalPlaces } = extractRoundingRequest(`round ${precision}`);
+    if (decimalPlaces === null || remainder.trim()) return null;
+    const expression = parseCapture(value);
+    if (containsVariable(expression) || getExactValue(expression) || !isAlgebraic(expression))
+      return null;
+    const derivation = new Derivation(problem.learner, expression);
+    roundLine(derivation, decimalPlaces);
+    const answer = {
+      ...createLineAnswer(derivation.line, problem.learner.language),
+      isRounded: true,
+    };
+    return { derivation, topicIds: ['roots'], answer };
+  },
+);
+
+export const SENTENCE_METHODS: readonly TextMethod[] = [
+  createOperationMethod(
+    [
+      `${HEADING}subtract {second} from {first}`,
+      `${HEADING}difference (?:of|between) {first} and {second}`,
+      'from {first} subtract {second}',
+      'resta {second} de {first}',
+      'de {first} resta {second}',
+      '从{first}中?减去{second}',
+      '{first} में से {second} (?:को )?(?:घटाइए|घटाओ|घटाएँ)',
+    ],
+    (first, second, problem) => simplifyOperation(createDifference(first, second), problem),
+  ),
+  createOperationMethod(
+    [
+      `${HEADING}(?:sum of|add) {first} (?:and|to) {second}`,
+      'suma (?:de )?{first} (?:y|con) {second}',
+      '{first}[与和]{second}的和',
+      '{first} और {second} (?:का योग|को जोड़िए)',
+    ],
+    (first, second, problem) => simplifyOperation(createSum([first, second]), problem),
+  ),
+  createOperationMethod(
+    [
+      `${HEADING}(?:product of|multiply) {first} (?:and|by) {second}`,
+      'multiplica {first} por {second}',
+      '{first}[与和]{second}的积',
+      '{first} और {second} का गुणनफल',
+    ],
+    (first, second, problem) => simplifyOperation(createProduct([first, second]), problem),
+  ),
+  createDivisionMethod(
+    [
+      '(?:use long division to )?divide {first} by {second}(?: using long division)?',
+      `(?:use long division to find the )?quotient(?: and(?: the)? remainder)? when ${DIVIDED}`,
+      'quotient of {first} and {second}',
+      DIVIDED,
+      'divide {first} (?:entre|por) {second}',
+      '{first} को {second} से भाग(?: दीजिए| दो| दें)?',
+    ],
+    'long',
+  ),
+  createDivisionMethod(
+    [
+      'use synthetic division to divide {first} by {second}',
+      'divide {first} by {second} using synthetic division',
+      `use synthetic division to find the quotient(?: and(?: the)? remainder)?(?: when)? ${DIVIDED}`,
+    ],
+    'synthetic',
+  ),
+  createDivisionMethod(
+    [
+      `(?:use the remainder theorem to find the )?remainder(?: when)? (?:[a-z]\\([a-z]\\)\\s?=\\s?)?${DIVIDED}`,
+    ],
+    'remainder',
+  ),
+  addList,
+  approximateValue,
+];

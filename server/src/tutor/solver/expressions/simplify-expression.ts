@@ -1,0 +1,96 @@
+import type { Expression } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import { containsNode, containsVariable, getNodes, getVariables } from '../../math/tree';
+import type { TopicId } from '../../topics/topic-catalog';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import { Derivation } from '../core/derivation';
+import { applyRules } from '../core/rewrite';
+import { LOGARITHM_VALUE_RULES } from '../logarithms/rules';
+import { getExpression } from '../polynomials/add-steps';
+import { removeNegativeExponents } from '../polynomials/monomial-fractions';
+import { MONOMIAL_RULES } from '../polynomials/rules';
+import { containsRoot, isImaginaryUnit } from '../radicals/radicand';
+import { createComplexRules, createRadicalRules, isAlwaysNonNegative } from '../radicals/rules';
+import { isRationalExpression, RATIONAL_RULES } from '../rational-expressions/rules';
+import { getEvenRadicand, getNonNegativeVariables, restrictVerification } from './assumptions';
+import { writeNumericPowerAsRoot } from '../radicals/notation';
+
+/** Tests that `expression` has nothing that needs trigonometry, calculus or a blank filled in. */
+export function isAlgebraic(expression: Expression): boolean {
+  return getNodes(expression).every((node) => {
+    if (node.kind === 'call') return node.name === 'abs';
+    if (node.kind === 'constant' || node.kind === 'variable')
+      return !['infinity', '?'].includes(node.name);
+    return !['derivative', 'integral', 'limit'].includes(node.kind);
+  });
+}
+
+/** Tests for an even root of a negative number. */
+export function isNonRealRoot(node: Expression): boolean {
+  const radicand = getEvenRadicand(node);
+  return radicand !== null && !containsVariable(radicand) && evaluateNumeric(radicand) < 0;
+}
+
+function isComplex(expression: Expression): boolean {
+  return containsNode(expression, (node) => isImaginaryUnit(node) || isNonRealRoot(node));
+}
+
+function hasNegativeExponent(expression: Expression): boolean {
+  return containsNode(
+    expression,
+    (node) => node.kind === 'power' && node.exponent.kind === 'negation',
+  );
+}
+
+export function getExpressionTopicIds(expression: Expression): TopicId[] {
+  if (isComplex(expression)) return ['complex-numbers'];
+  if (containsRoot(expression)) return ['radical-expressions'];
+  if (isRationalExpression(expression)) return ['rational-expressions'];
+  const hasSum = containsNode(expression, ({ kind }) => kind === 'sum');
+  return !hasSum && containsNode(expression, ({ kind }) => kind === 'power')
+    ? ['exponent-rules']
+    : [];
+}
+
+function applySimplificationRules(derivation: Derivation, nonNegativeVariables: string[]): void {
+  const start = getExpression(derivation);
+  if (isRationalExpression(start)) {
+    if (hasNegativeExponent(start))
+      applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents]);
+    applyRules(derivation, RATIONAL_RULES);
+    return;
+  }
+  const radicalRules = createRadicalRules(
+    (base) =>
+      isAlwaysNonNegative(base) ||
+      (base.kind === 'variable' && nonNegativeVariables.includes(base.name)),
+  );
+  const rules = [
+    ...LOGARITHM_VALUE_RULES,
+    ...(isComplex(start) ? createComplexRules(radicalRules) : radicalRules),
+  ];
+  // Brackets are worked first, so a rule that must wait for the whole line needs its own pass.
+  applyRules(derivation, rules);
+  applyRules(derivation, [...rules, removeNegativeExponents, writeNumericPowerAsRoot]);
+  if (hasNegativeExponent(start) && isRationalExpression(getExpression(derivation))) {
+    applyRules(derivation, RATIONAL_RULES);
+  }
+}
+
+/** Simplifies the current line, an expression, and leaves only positive exponents. */
+export function simplifyAlgebraically(
+  derivation: Derivation,
+  { assumesPositive = false } = {},
+): void {
+  const start = getExpression(derivation);
+  if (!isAlgebraic(start)) throw new MathError('unsupported', 'The expression is not algebraic');
+  const variables = assumesPositive ? getVariables(start) : getNonNegativeVariables(start);
+  const work = new Derivation(derivation.learner, start);
+  applySimplificationRules(work, variables);
+  if (containsNode(work.line, isNonRealRoot)) {
+    throw new MathError('unsupported', 'An even root of a negative number remains');
+  }
+  for (const step of variables.length > 0 ? restrictVerification(work, variables) : work.steps) {
+    derivation.addStep(step);
+  }
+}

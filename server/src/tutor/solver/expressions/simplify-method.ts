@@ -1,0 +1,148 @@
+import { EXPRESSION_TEXT, NOT_REAL_ANSWER } from '../../locales/expressions/expressions';
+import { createRational, createRelation } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { containsNode, containsVariable, getNodes, isStatement } from '../../math/tree';
+import { removeSign } from '../arithmetic/signs';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import { LOWEST_TERMS, OPERATION_INSTRUCTIONS, SIMPLIFY, SOLVE } from '../core/instructions';
+import type { LineMethod, LineProblem, MethodResult } from '../core/method';
+import { readNumeral } from '../core/numeral';
+import { factorExpression } from '../factoring/methods';
+import { isLogarithm } from '../logarithms/rules';
+import { addRuleSteps } from '../polynomials/add-steps';
+import { readPolynomial } from '../polynomials/polynomial-tree';
+import { isImaginaryUnit } from '../radicals/radicand';
+import { createClearingSteps } from '../rational-expressions/add-fractions';
+import { findExclusions } from '../rational-expressions/excluded-values';
+import { isRationalExpression } from '../rational-expressions/rules';
+import { getEvenRadicand } from './assumptions';
+import {
+  APPROXIMATE,
+  COMMON_DENOMINATOR,
+  COMPLEX_FORM,
+  EXPAND,
+  NON_ZERO_VARIABLES,
+  POSITIVE_VARIABLES,
+  SIMPLIFICATION_WORDS,
+  STATE_EXCLUSIONS,
+  TEXTBOOK_WORDS,
+} from './instructions';
+import {
+  getExpressionTopicIds,
+  isAlgebraic,
+  isNonRealRoot,
+  simplifyAlgebraically,
+} from './simplify-expression';
+
+const REQUESTS = [SIMPLIFY, EXPAND, SIMPLIFICATION_WORDS, LOWEST_TERMS, ...OPERATION_INSTRUCTIONS];
+
+/** "f(x + 2)" is a function value, unless the letter is in the brackets too. */
+const FUNCTION_VALUE = /(?<![a-z])([fg])\((?![^)]*\1)/i;
+/** Without an instruction, "5 m" is a quantity, "P(A)" a function value and "pH" a word. */
+const NON_ALGEBRAIC_TEXT = /(?<![\^\d])\d+ [a-z]|(?<![a-z\d])[a-z]\(-?[\w.]+\)|^[a-z ]+$/i;
+
+function explainNonRealRoot(root: Expression, problem: LineProblem): MethodResult {
+  const radicand = getEvenRadicand(root) ?? root;
+  const derivation = new Derivation(problem.learner, problem.line);
+  derivation.addStep({
+    claim: createRelation(radicand, '<', createRational(0)),
+    text: EXPRESSION_TEXT.notReal,
+    parameters: { radicand },
+  });
+  const answer = {
+    values: [],
+    text: NOT_REAL_ANSWER[problem.learner.language],
+    markup: null,
+    isRounded: true,
+  };
+  return { derivation, topicIds: ['roots'], answer };
+}
+
+/** Tests for a form that the rules are known to leave only when it is simplest. */
+function isRecognizedAsSimplest(expression: Expression): boolean {
+  return getNodes(expression).every((node) => {
+    if (node.kind === 'call') return false;
+    if (node.kind === 'root') return readPolynomial(node.radicand)?.length === 1;
+    if (node.kind === 'power')
+      return readNumeral(node.exponent) !== null && node.base.kind !== 'sum';
+    return (
+      node.kind !== 'quotient' || !containsNode(node.denominator, ({ kind }) => kind === 'root')
+    );
+  });
+}
+
+function concludeUnchanged(
+  expression: Expression,
+  result: MethodResult,
+  problem: LineProblem,
+): MethodResult | null {
+  const isRequested = REQUESTS.some(problem.hasInstruction);
+  if (
+    problem.hasInstruction(SOLVE) ||
+    !isRecognizedAsSimplest(expression) ||
+    readNumeral(expression)
+  )
+    return null;
+  if (!isRequested && ['variable', 'constant', 'product'].includes(removeSign(expression).kind))
+    return null;
+  const factored = isRequested ? null : factorExpression(expression, problem);
+  if (factored?.derivation.steps.some(({ topicId }) => topicId === 'factoring')) return factored;
+  result.derivation.addStep({ line: expression, text: EXPRESSION_TEXT.alreadySimplest });
+  return result;
+}
+
+function simplifyLineProblem(problem: LineProblem): MethodResult | null {
+  const { line, learner } = problem;
+  if (isStatement(line) || !isAlgebraic(line) || containsNode(line, isLogarithm)) return null;
+  if (FUNCTION_VALUE.test(problem.text)) return null;
+  if (!REQUESTS.some(problem.hasInstruction) && NON_ALGEBRAIC_TEXT.test(problem.text)) return null;
+  const isComplexRequested =
+    problem.hasInstruction(COMPLEX_FORM) || containsNode(line, isImaginaryUnit);
+  if (isNonRealRoot(removeSign(line)) && !isComplexRequested)
+    return explainNonRealRoot(removeSign(line), problem);
+
+  const derivation = new Derivation(learner, line);
+  const topicIds = getExpressionTopicIds(line);
+  const result: MethodResult = { derivation, topicIds };
+  if (problem.decimalPlaces !== null)
+    return containsVariable(line) ? null : { derivation, topicIds: ['roots'] };
+
+  if (problem.hasInstruction(COMMON_DENOMINATOR))
+    addRuleSteps(derivation, createClearingSteps(line, derivation) ?? []);
+  simplifyAlgebraically(derivation, {
+    assumesPositive: problem.hasInstruction(POSITIVE_VARIABLES),
+  });
+  if (!derivation.steps.some(({ topicId }) => topicId) && topicIds.length === 0)
+    topicIds.push('like-terms');
+  if (derivation.steps.length === 0) return concludeUnchanged(line, result, problem);
+
+  const exclusions = isRationalExpression(line) ? findExclusions(line) : null;
+  if (exclusions) derivation.addStep(exclusions.step);
+  if (!problem.hasInstruction(STATE_EXCLUSIONS)) return result;
+  if (!exclusions) return null;
+  const { values, text, markup } = createLineAnswer(derivation.line, learner.language);
+  return {
+    ...result,
+    answer: {
+      values,
+      text: `${text}; ${formatText(exclusions.conditions, learner.language)}`,
+      markup: `${markup},\\quad ${exclusions.step.markup}`,
+    },
+  };
+}
+
+export const SIMPLIFY_METHOD: LineMethod = {
+  instructions: [
+    ...REQUESTS,
+    TEXTBOOK_WORDS,
+    POSITIVE_VARIABLES,
+    NON_ZERO_VARIABLES,
+    COMPLEX_FORM,
+    COMMON_DENOMINATOR,
+    STATE_EXCLUSIONS,
+    APPROXIMATE,
+  ],
+  solveLine: simplifyLineProblem,
+};

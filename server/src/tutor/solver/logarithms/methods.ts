@@ -1,0 +1,199 @@
+import { LOGARITHM_TEXT } from '../../locales/logarithms/logarithms';
+import {
+  createConstant,
+  createEquation,
+  createLogarithm,
+  createPower,
+  createQuotient,
+} from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import {
+  containsNode,
+  containsVariable,
+  getNodes,
+  isNumber,
+  isStatement,
+  replaceNodes,
+} from '../../math/tree';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { LineMethod, LineProblem, MethodResult } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { applyRules } from '../core/rewrite';
+import { roundExpression } from '../core/round-line';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
+import { isNaturalLogarithm } from '../../math/format-line';
+import { OPERATION_INSTRUCTIONS } from '../core/instructions';
+import {
+  APPROXIMATE,
+  EXPAND,
+  POSITIVE_VARIABLES,
+  TEXTBOOK_WORDS,
+} from '../expressions/instructions';
+import { isAlgebraic } from '../expressions/simplify-expression';
+import { LINEAR_RULES } from '../linear/term-rules';
+import { getExpression } from '../polynomials/add-steps';
+import { removeNegativeExponents } from '../polynomials/monomial-fractions';
+import { MONOMIAL_RULES } from '../polynomials/rules';
+import { cancelCommonFactors } from '../rational-expressions/reduce-fraction';
+import {
+  expandLogarithm,
+  invertArgument,
+  isLogarithm,
+  joinLogarithms,
+  LOGARITHM_VALUE_RULES,
+  moveCoefficientUp,
+} from './rules';
+
+const DISPLAYED_DECIMAL_PLACES = 4;
+
+const LOGARITHM_WORDS = createInstruction(
+  `logarithm, logarithms, logs, logarithmic, common, natural, definition, product rule, quotient rule, power rule,
+   for logarithms, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
+);
+const EXPAND_LOGARITHM = createInstruction(
+  `as a sum, as a difference, as a sum or difference, or product of logs, as a sum of logarithms, as a product,
+   as a difference of logarithms`,
+);
+const CONDENSE = createInstruction(
+  `condense, condensed, as a single logarithm, to a single logarithm, into a single logarithm, as one logarithm,
+   as a single log, condensa, como un solo logaritmo, 合并为一个对数, एक लघुगणक के रूप में`,
+);
+const CHANGE_OF_BASE = createInstruction(
+  `change of base, change-of-base, as a quotient of natural logs, as a quotient of natural logarithms, cambio de base, 换底公式,
+   आधार परिवर्तन`,
+);
+const LOGARITHMIC_FORM = createInstruction(
+  'in logarithmic form, to logarithmic form, from exponential to logarithmic form, en forma logarítmica, 化为对数式, 写成对数式, लघुगणकीय रूप में',
+);
+const EXPONENTIAL_FORM = createInstruction(
+  'in exponential form, to exponential form, from logarithmic to exponential form, en forma exponencial, 化为指数式, 写成指数式, घातांकीय रूप में',
+);
+
+/** Throws when a numeric base or argument is outside the domain of its logarithm. */
+export function assertLogarithmsDefined(expression: Expression): void {
+  for (const { base, argument } of getNodes(expression).filter(isLogarithm)) {
+    const isOutside = [base, argument].some(
+      (part) => !containsVariable(part) && evaluateNumeric(part) <= 0,
+    );
+    if (isOutside || isNumber(base, 1)) {
+      throw new MathError(
+        'undefined_value',
+        'A logarithm needs a positive argument and a positive base other than 1',
+      );
+    }
+  }
+}
+
+function condenseLogarithms(derivation: Derivation): void {
+  applyRules(derivation, [moveCoefficientUp, joinLogarithms, invertArgument]);
+  applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...MONOMIAL_RULES, cancelCommonFactors]);
+  applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents]);
+}
+
+function changeBase(derivation: Derivation): void {
+  const quotients: Expression[] = [];
+  const line = replaceNodes(derivation.line, (node) => {
+    if (!isLogarithm(node) || isNaturalLogarithm(node) || isNumber(node.base, 10)) return null;
+    const takeLogarithm = (argument: Expression): Expression =>
+      createLogarithm(createConstant('e'), argument);
+    const quotient = createQuotient(takeLogarithm(node.argument), takeLogarithm(node.base));
+    quotients.push(quotient);
+    return quotient;
+  });
+  if (quotients.length > 0)
+    derivation.addStep({ line, changedNodes: quotients, text: LOGARITHM_TEXT.changeBase });
+}
+
+/** Keeps the exact value as the answer, and shows a decimal beside it. */
+function addApproximation(derivation: Derivation): MethodResult['answer'] {
+  const exact = getExpression(derivation);
+  const rounded = roundExpression(exact, DISPLAYED_DECIMAL_PLACES);
+  const claim = { kind: 'relation', left: exact, operator: '≈', right: rounded } as const;
+  derivation.addStep({
+    claim,
+    changedNodes: [rounded],
+    text: LOGARITHM_TEXT.approximate,
+    parameters: { rounded },
+  });
+  const { language } = derivation.learner;
+  return {
+    values: createLineAnswer(exact, language).values,
+    text: formatText(claim, language),
+    markup: formatTex(claim, [], language),
+  };
+}
+
+function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
+  const { line } = problem;
+  if (isStatement(line) || !containsNode(line, isLogarithm) || !isAlgebraic(line)) return null;
+  assertLogarithmsDefined(line);
+  const derivation = new Derivation(problem.learner, line);
+  const result: MethodResult = { derivation, topicIds: ['logarithms'] };
+  const countLogarithms = (): number => getNodes(derivation.line).filter(isLogarithm).length;
+
+  if (problem.hasInstruction(CONDENSE)) {
+    condenseLogarithms(derivation);
+    return countLogarithms() <= 1 ? result : null;
+  }
+  if (!problem.hasInstruction(CHANGE_OF_BASE)) applyRules(derivation, LOGARITHM_VALUE_RULES);
+  if (problem.hasInstruction(EXPAND) || problem.hasInstruction(EXPAND_LOGARITHM)) {
+    applyRules(derivation, [...LOGARITHM_VALUE_RULES, expandLogarithm]);
+    applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
+    return result;
+  }
+  if (countLogarithms() > 1 && problem.decimalPlaces === null) condenseLogarithms(derivation);
+  if (!problem.hasInstruction(CHANGE_OF_BASE))
+    applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
+  const isIrrational = countLogarithms() > 0 && !containsVariable(line);
+  if (isIrrational || problem.hasInstruction(CHANGE_OF_BASE)) changeBase(derivation);
+  return isIrrational && problem.decimalPlaces === null
+    ? { ...result, answer: addApproximation(derivation) }
+    : result;
+}
+
+/** Converts between bᶜ = a and log_b(a) = c. */
+function convertForm(problem: LineProblem): MethodResult | null {
+  const { line } = problem;
+  if (line.kind !== 'relation' || line.operator !== '=') return null;
+  const isToLogarithm = problem.hasInstruction(LOGARITHMIC_FORM);
+  if (isToLogarithm === problem.hasInstruction(EXPONENTIAL_FORM)) return null;
+  const kind = isToLogarithm ? 'power' : 'logarithm';
+  const [source, other] =
+    line.left.kind === kind ? [line.left, line.right] : [line.right, line.left];
+  if (source.kind !== kind || other.kind === kind) return null;
+  const { base } = source;
+  const [exponent, power] =
+    source.kind === 'power' ? [source.exponent, other] : [other, source.argument];
+  const converted = isToLogarithm
+    ? createEquation(createLogarithm(base, power), exponent)
+    : createEquation(createPower(base, exponent), power);
+  const derivation = new Derivation(problem.learner, line);
+  derivation.addStep({
+    line: converted,
+    text: LOGARITHM_TEXT.convertForm,
+    parameters: { base, exponent, power },
+  });
+  return { derivation, topicIds: ['logarithms'] };
+}
+
+export const LOGARITHM_METHODS: readonly LineMethod[] = [
+  {
+    instructions: [
+      LOGARITHM_WORDS,
+      EXPAND,
+      EXPAND_LOGARITHM,
+      CONDENSE,
+      CHANGE_OF_BASE,
+      APPROXIMATE,
+      POSITIVE_VARIABLES,
+      TEXTBOOK_WORDS,
+      ...OPERATION_INSTRUCTIONS,
+    ],
+    solveLine: solveLogarithmicExpression,
+  },
+  { instructions: [LOGARITHMIC_FORM, EXPONENTIAL_FORM, TEXTBOOK_WORDS], solveLine: convertForm },
+];
