@@ -5,8 +5,7 @@ import { getProblemMarkup } from '../solver/problem-markup';
 import { solveText } from '../solver/solve-text';
 import type { TopicId } from '../topics/topic-catalog';
 import type { PracticeProblem, PracticeRequest } from '../tutor-engine';
-
-const MAX_HINT_COUNT = 3;
+import { selectHints } from './select-hints';
 
 /** As with methods, the earlier area wins. */
 const GENERATORS: Area['generators'] = Object.assign(
@@ -29,13 +28,12 @@ export function generateSolverPractice({
   const result = solveText({ text, language, grade });
   if (result.status !== 'solved')
     throw new Error(`Generated problem "${text}" is ${result.status}`);
-  const { steps, answer } = result.solution;
   return {
     source: 'solver',
     topicId,
     text,
     markup: getProblemMarkup({ text, language, grade }),
-    hints: steps.slice(0, MAX_HINT_COUNT).map((step) => step.title),
-    answerValues: answer.values,
+    hints: selectHints(text, result.solution),
+    answerValues: result.solution.answer.values,
   };
 }

@@ -1,0 +1,76 @@
+import type { Expression, Line } from '../math/expression';
+import { tryParseExpression, tryParseLine } from '../math/parse';
+
+const LIST_SEPARATOR = /^(?:\s*[,;:]\s*(?:and |y (?![-+=]))?| (?:and|or|o|और|या) |或者?|和)/;
+const OPENING_BRACKETS = '([{⟨';
+const CLOSING_BRACKETS = ')]}⟩';
+
+function splitOutsideBrackets(text: string): string[] {
+  const items: string[] = [];
+  let depth = 0;
+  let itemStart = 0;
+  for (let index = 0; index < text.length; index++) {
+    if (OPENING_BRACKETS.includes(text.charAt(index))) depth += 1;
+    if (CLOSING_BRACKETS.includes(text.charAt(index))) depth -= 1;
+    const separator =
+      depth === 0 && index >= itemStart ? LIST_SEPARATOR.exec(text.slice(index)) : null;
+    if (separator) {
+      items.push(text.slice(itemStart, index));
+      itemStart = index + separator[0].length;
+    }
+  }
+  return [...items, text.slice(itemStart)].map((item) => item.trim());
+}
+
+/** Flattens a list, a point, a vector or a matrix into its entries. "±" gives two entries. */
+export function splitEntries(text: string): string[] {
+  const items = splitOutsideBrackets(text);
+  if (items.length > 1) return items.flatMap(splitEntries);
+  const content = /^[([{⟨<](.*,.*)[)\]}⟩>]$/.exec(text.trim())?.[1];
+  if (content && splitOutsideBrackets(content).length > 1) return splitEntries(content);
+  if (text.split('±').length === 2) return ['+', '-'].map((sign) => text.replace('±', sign));
+  return items;
+}
+
+/** Rewrites one of `DraftAnswer.values` in the notation that the solver's parser reads. */
+function convertAsciiValue(value: string): string {
+  return value
+    .replace(/\blog\(([^(),]+), ([^()]+)\)/g, 'log_($2)($1)')
+    .replaceAll('log(', 'ln(')
+    .replaceAll('log10(', 'log(')
+    .replaceAll('nthRoot', 'root')
+    .replaceAll('Infinity', '∞')
+    .replaceAll('==', '=')
+    .replaceAll('!=', '≠')
+    .replaceAll('<=', '≤')
+    .replaceAll('>=', '≥');
+}
+
+/** Returns null when a value is not math, such as a DNA sequence. */
+export function parseExpectedValues(values: string[]): Line[] | null {
+  const entries = values
+    .map(convertAsciiValue)
+    .flatMap((value) => (/[<>≤≥≠]/.test(value) ? [value] : splitEntries(value)));
+  const lines = entries.flatMap((entry) => tryParseLine(entry) ?? []);
+  return lines.length === entries.length ? lines : null;
+}
+
+/** "12 R 3" is a quotient and a remainder of a division by `divisor`. */
+export function convertRemainder(text: string, divisor: string | undefined): string {
+  const parts = /^(\d+) ?(?:r|rem|remainder|resto|residuo|余|शेष|\.{3,})\.? ?(\d+)$/i.exec(text);
+  const isProper = parts && divisor && Number(parts[2]) < Number(divisor);
+  return isProper ? `${parts[1]} ${parts[2]}/${divisor}` : text;
+}
+
+/** Reads typed entries without their names ("x ="), their `units` or a constant of integration. */
+export function parseTypedValues(text: string, units: string[]): Expression[] | null {
+  const entries = splitEntries(text.replace(/^[^=]*=\s*(?=[([⟨<].*,)/, ''));
+  // Named entries may come in any order: "y = 1, x = 3".
+  const areNamed = entries.every((entry) => /^[a-z] ?=/i.test(entry));
+  const values = (areNamed ? entries.toSorted() : entries).map((entry) => {
+    const value = entry.replace(/^[^=≈]*[=≈]\s*/, '').replace(/\s*\+\s*c$/i, '');
+    const unit = units.find((candidate) => value.toLowerCase().endsWith(candidate.toLowerCase()));
+    return tryParseExpression(unit ? value.slice(0, -unit.length) : value);
+  });
+  return values.every((value) => value !== null) ? values : null;
+}
