@@ -3,6 +3,9 @@ import type { Area } from './core/method';
 import { ELEMENTARY_AREA } from './elementary/area';
 import { FACTORS_AREA } from './factors/area';
 import { EXPRESSIONS_AREA } from './expressions/area';
+import { SYSTEMS_AREA } from './systems/area';
+import { INEQUALITIES_AREA } from './inequalities/area';
+import { EQUATIONS_AREA } from './equations/area';
 import { LINEAR_AREA } from './linear/area';
 import { NUMBER_FORMS_AREA } from './number-forms/area';
 import { PERCENTS_AREA } from './percents/area';
@@ -17,5 +20,8 @@ export const AREAS: readonly Area[] = [
   PERCENTS_AREA,
   ARITHMETIC_AREA,
   LINEAR_AREA,
+  EQUATIONS_AREA,
+  INEQUALITIES_AREA,
+  SYSTEMS_AREA,
   EXPRESSIONS_AREA,
 ];

@@ -9,7 +9,8 @@ const PLACE_NAMES: [RegExp, number][] = [
 const PLACE_NAME =
   'ten[- ]thousandths?|thousandths?|hundredths?|tenths?|cent|penny|dollar|whole(?: number)?|integer';
 const PLACE_COUNT = String.raw`\d decimal (?:places?|digits?)|\d d\.?p\b`;
-const ANSWER = '(?:(?:your|the|each|all|any) )?(?:(?:final )?(?:answers?|results?|solutions?) )?';
+const ANSWER =
+  '(?:it )?(?:(?:your|the|each|all|any) )?(?:(?:final )?(?:answers?|results?|solutions?) )?';
 
 /** A request to round the answer. "Round 3.14 to the nearest tenth" has no match. */
 const ROUNDING_REQUEST = new RegExp(

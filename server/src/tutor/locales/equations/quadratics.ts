@@ -1,0 +1,480 @@
+import type { RuleText } from '../rule-text';
+
+export const QUADRATIC_TEXT = {
+  moveAllTerms: {
+    en: [
+      'Get 0 on one side',
+      'We take {terms} away from both sides, so the right side is 0.',
+      'With 0 on one side, we only need to study one expression.',
+    ],
+    es: [
+      'Deja 0 en un lado',
+      'Restamos {terms} en ambos lados para que el lado derecho sea 0.',
+      'Con 0 en un lado, solo hay que estudiar una expresión.',
+    ],
+    zh: ['把一边化为 0', '两边同时减去 {terms}，右边就是 0。', '一边是 0 时，只需要研究一个式子。'],
+    hi: [
+      'एक पक्ष को 0 बनाएँ',
+      'दोनों पक्षों से {terms} घटाते हैं, ताकि दायाँ पक्ष 0 हो जाए।',
+      'एक ओर 0 हो, तो केवल एक व्यंजक को देखना पड़ता है।',
+    ],
+  },
+  scaleByMultiplying: {
+    en: [
+      'Multiply both sides by {number}',
+      'Multiplying every term by {number} gives numbers that are easier to work with.',
+      'Doing the same to both sides never changes the solutions.',
+    ],
+    es: [
+      'Multiplica ambos lados por {number}',
+      'Al multiplicar cada término por {number} quedan números más cómodos.',
+      'Hacer lo mismo en los dos lados no cambia las soluciones.',
+    ],
+    zh: [
+      '两边同时乘 {number}',
+      '每一项都乘 {number}，数字就更好算了。',
+      '两边做同样的运算，解不会改变。',
+    ],
+    hi: [
+      'दोनों पक्षों को {number} से गुणा करें',
+      'हर पद को {number} से गुणा करने पर आसान संख्याएँ मिलती हैं।',
+      'दोनों पक्षों पर एक ही क्रिया करने से हल नहीं बदलते।',
+    ],
+  },
+  scaleByDividing: {
+    en: [
+      'Divide both sides by {number}',
+      'Dividing every term by {number} gives a simpler first term.',
+      'Doing the same to both sides never changes the solutions.',
+    ],
+    es: [
+      'Divide ambos lados entre {number}',
+      'Al dividir cada término entre {number}, el primer término queda más simple.',
+      'Hacer lo mismo en los dos lados no cambia las soluciones.',
+    ],
+    zh: [
+      '两边同时除以 {number}',
+      '每一项都除以 {number}，首项就更简单了。',
+      '两边做同样的运算，解不会改变。',
+    ],
+    hi: [
+      'दोनों पक्षों को {number} से भाग दें',
+      'हर पद को {number} से भाग देने पर पहला पद सरल हो जाता है।',
+      'दोनों पक्षों पर एक ही क्रिया करने से हल नहीं बदलते।',
+    ],
+  },
+  applyZeroProduct: {
+    en: [
+      'Set each factor equal to 0',
+      'A product is 0 only when one of its factors is 0.',
+      'This is the zero product property. Numbers that are not 0 can never multiply to 0.',
+    ],
+    es: [
+      'Iguala cada factor a 0',
+      'Un producto es 0 solo cuando uno de sus factores es 0.',
+      'Es la propiedad del producto cero. Números distintos de 0 nunca dan 0 al multiplicarse.',
+    ],
+    zh: [
+      '令每个因式等于 0',
+      '只有某个因式等于 0，乘积才是 0。',
+      '不为 0 的数相乘，结果不可能是 0。',
+    ],
+    hi: [
+      'हर गुणनखंड को 0 रखें',
+      'गुणनफल तभी 0 होता है जब कोई गुणनखंड 0 हो।',
+      'यह शून्य गुणनफल नियम है। शून्येतर संख्याओं का गुणनफल कभी 0 नहीं होता।',
+    ],
+  },
+  takeBothRoots: {
+    en: [
+      'Take the root, with both signs',
+      'An even power hides the sign, so {base} can be the positive or the negative root.',
+      'Both 3² and (−3)² are 9. That is why we write plus or minus.',
+    ],
+    es: [
+      'Saca la raíz con los dos signos',
+      'Una potencia par oculta el signo, así que {base} puede ser la raíz positiva o la negativa.',
+      'Tanto 3² como (−3)² dan 9. Por eso escribimos más o menos.',
+    ],
+    zh: [
+      '开方，取正负两个值',
+      '偶次方会隐藏符号，所以 {base} 可以取正的方根，也可以取负的方根。',
+      '3² 和 (−3)² 都等于 9，所以要写正负号。',
+    ],
+    hi: [
+      'दोनों चिह्नों के साथ मूल लें',
+      'सम घात चिह्न छिपा देती है, इसलिए {base} धनात्मक या ऋणात्मक मूल हो सकता है।',
+      '3² और (−3)² दोनों 9 हैं। इसीलिए धन-ऋण लिखते हैं।',
+    ],
+  },
+  simplifyRoot: {
+    en: [
+      'Simplify the root',
+      '{root} is {result}.',
+      'We take perfect powers out of the root. Under a square root, a factor of −1 comes out as i.',
+    ],
+    es: [
+      'Simplifica la raíz',
+      '{root} es {result}.',
+      'Sacamos de la raíz las potencias exactas. En una raíz cuadrada, el factor −1 sale como i.',
+    ],
+    zh: [
+      '化简根式',
+      '{root} 等于 {result}。',
+      '把能开得尽的因数移到根号外。平方根里的因数 −1 开出来是 i。',
+    ],
+    hi: [
+      'मूल को सरल करें',
+      '{root} का मान {result} है।',
+      'पूर्ण घातों को मूल से बाहर निकालते हैं। वर्गमूल में −1 का गुणनखंड i बनकर बाहर आता है।',
+    ],
+  },
+  identifyCoefficients: {
+    en: [
+      'Read off a, b and c',
+      'Comparing with ax² + bx + c, a is {a}, b is {b} and c is {c}.',
+      'Each number keeps the sign in front of it. A missing term has the coefficient 0.',
+    ],
+    es: [
+      'Identifica a, b y c',
+      'Al comparar con ax² + bx + c, a es {a}, b es {b} y c es {c}.',
+      'Cada número conserva el signo que lleva delante. Un término que falta tiene coeficiente 0.',
+    ],
+    zh: [
+      '找出 a、b、c',
+      '对照 ax² + bx + c，a 是 {a}，b 是 {b}，c 是 {c}。',
+      '每个数都要带上前面的符号。缺少的项，系数是 0。',
+    ],
+    hi: [
+      'a, b और c पहचानें',
+      'ax² + bx + c से तुलना करने पर a = {a}, b = {b} और c = {c} है।',
+      'हर संख्या अपने आगे का चिह्न साथ रखती है। जो पद नहीं है, उसका गुणांक 0 है।',
+    ],
+  },
+  recallFormula: {
+    en: [
+      'Use the quadratic formula',
+      'This formula solves every quadratic equation.',
+      'It comes from completing the square on ax² + bx + c = 0.',
+    ],
+    es: [
+      'Usa la fórmula cuadrática',
+      'Esta fórmula resuelve cualquier ecuación de segundo grado.',
+      'Se obtiene al completar el cuadrado en ax² + bx + c = 0.',
+    ],
+    zh: [
+      '使用求根公式',
+      '这个公式可以解任何一元二次方程。',
+      '它是对 ax² + bx + c = 0 配方得到的。',
+    ],
+    hi: [
+      'द्विघात सूत्र लगाएँ',
+      'यह सूत्र हर द्विघात समीकरण को हल करता है।',
+      'यह ax² + bx + c = 0 में पूर्ण वर्ग बनाने से मिलता है।',
+    ],
+  },
+  computeDiscriminant: {
+    en: [
+      'Work out the discriminant',
+      'The discriminant is b² − 4ac. Here it comes to {discriminant}.',
+      'It is the number under the root in the quadratic formula, so its sign tells how many real solutions there are.',
+    ],
+    es: [
+      'Calcula el discriminante',
+      'El discriminante es b² − 4ac. Aquí vale {discriminant}.',
+      'Es el número bajo la raíz en la fórmula cuadrática, y su signo indica cuántas soluciones reales hay.',
+    ],
+    zh: [
+      '计算判别式',
+      '判别式是 b² − 4ac，这里等于 {discriminant}。',
+      '它是求根公式中根号下的数，它的符号决定实数解的个数。',
+    ],
+    hi: [
+      'विविक्तकर निकालें',
+      'विविक्तकर b² − 4ac है। यहाँ इसका मान {discriminant} है।',
+      'यह द्विघात सूत्र में मूल के अंदर की संख्या है, इसलिए इसका चिह्न वास्तविक हलों की संख्या बताता है।',
+    ],
+  },
+  negativeDiscriminant: {
+    en: [
+      "Look at the discriminant's sign",
+      'It is negative, so there is no real solution here.',
+      'No real number squares to a negative number. The parabola never touches the x-axis, and its two roots are complex.',
+    ],
+    es: [
+      'Mira el signo del discriminante',
+      'Es negativo, así que aquí no hay solución real.',
+      'Ningún número real tiene cuadrado negativo. La parábola no toca el eje x, y sus dos raíces son complejas.',
+    ],
+    zh: [
+      '看判别式的符号',
+      '它是负数，所以这里没有实数解。',
+      '实数的平方不会是负数。抛物线与 x 轴没有交点，两个根都是虚数。',
+    ],
+    hi: [
+      'विविक्तकर का चिह्न देखें',
+      'यह ऋणात्मक है, इसलिए यहाँ कोई वास्तविक हल नहीं है।',
+      'किसी वास्तविक संख्या का वर्ग ऋणात्मक नहीं होता। परवलय x-अक्ष को नहीं छूता, और दोनों मूल सम्मिश्र हैं।',
+    ],
+  },
+  zeroDiscriminant: {
+    en: [
+      "Look at the discriminant's sign",
+      'It is 0, so there is exactly one real solution.',
+      'Adding or subtracting the root of 0 gives the same number. The parabola just touches the x-axis.',
+    ],
+    es: [
+      'Mira el signo del discriminante',
+      'Es 0, así que hay exactamente una solución real.',
+      'Sumar o restar la raíz de 0 da el mismo número. La parábola solo toca el eje x.',
+    ],
+    zh: [
+      '看判别式的符号',
+      '它等于 0，所以只有一个实数解。',
+      '加上或减去 0 的平方根，结果相同。抛物线与 x 轴正好相切。',
+    ],
+    hi: [
+      'विविक्तकर का चिह्न देखें',
+      'यह 0 है, इसलिए ठीक एक वास्तविक हल है।',
+      '0 का मूल जोड़ने या घटाने से वही संख्या मिलती है। परवलय x-अक्ष को बस छूता है।',
+    ],
+  },
+  positiveDiscriminant: {
+    en: [
+      "Look at the discriminant's sign",
+      'It is positive, so there are two real solutions.',
+      'Adding and subtracting its root give two different numbers. The parabola crosses the x-axis twice.',
+    ],
+    es: [
+      'Mira el signo del discriminante',
+      'Es positivo, así que hay dos soluciones reales.',
+      'Sumar y restar su raíz da dos números distintos. La parábola corta el eje x dos veces.',
+    ],
+    zh: [
+      '看判别式的符号',
+      '它是正数，所以有两个实数解。',
+      '加上和减去它的平方根，得到两个不同的数。抛物线与 x 轴有两个交点。',
+    ],
+    hi: [
+      'विविक्तकर का चिह्न देखें',
+      'यह धनात्मक है, इसलिए दो वास्तविक हल हैं।',
+      'इसका मूल जोड़ने और घटाने से दो अलग संख्याएँ मिलती हैं। परवलय x-अक्ष को दो बार काटता है।',
+    ],
+  },
+  fillFormula: {
+    en: [
+      'Put the numbers into the formula',
+      'The opposite of b is {opposite}, the discriminant goes under the root, and 2a is {denominator}.',
+      'The plus-or-minus sign stands for two calculations: one that adds and one that subtracts.',
+    ],
+    es: [
+      'Sustituye en la fórmula',
+      'El opuesto de b es {opposite}, el discriminante va bajo la raíz y 2a es {denominator}.',
+      'El signo más o menos representa dos cálculos: uno que suma y otro que resta.',
+    ],
+    zh: [
+      '代入公式',
+      'b 的相反数是 {opposite}，根号下是判别式，2a 是 {denominator}。',
+      '正负号表示两次计算：一次相加，一次相减。',
+    ],
+    hi: [
+      'सूत्र में संख्याएँ रखें',
+      'b का विपरीत {opposite} है, विविक्तकर मूल के अंदर जाता है, और 2a का मान {denominator} है।',
+      'धन-ऋण का चिह्न दो गणनाएँ बताता है: एक जोड़ की और एक घटाव की।',
+    ],
+  },
+  separateRoots: {
+    en: [
+      'Work out each solution',
+      'We use the plus sign and the minus sign in turn, and simplify: {result}.',
+      'Every term on top is divided by the denominator, so a factor cancels only if all of them have it.',
+    ],
+    es: [
+      'Calcula cada solución',
+      'Usamos el signo más y el signo menos por turnos, y simplificamos: {result}.',
+      'Todo el numerador se divide entre el denominador, así que un factor se cancela solo si está en todos los términos.',
+    ],
+    zh: [
+      '分别算出每个解',
+      '分别取加号和减号，再化简：{result}。',
+      '分子的每一项都要除以分母，所以只有各项都有的因数才能约去。',
+    ],
+    hi: [
+      'हर हल निकालें',
+      'बारी-बारी से धन और ऋण चिह्न लेकर सरल करते हैं: {result}।',
+      'ऊपर का प्रत्येक पद हर से भाग होता है, इसलिए गुणनखंड तभी कटता है जब वह सबमें हो।',
+    ],
+  },
+  findSquareTerm: {
+    en: [
+      'Find the number that completes the square',
+      'Half of {b} is {half}, and its square is {square}.',
+      '(x + h)² is x² + 2hx + h². So the last term is the square of half the middle coefficient.',
+    ],
+    es: [
+      'Halla el número que completa el cuadrado',
+      'La mitad de {b} es {half}, y su cuadrado es {square}.',
+      '(x + h)² es x² + 2hx + h². Así que el último término es el cuadrado de la mitad del coeficiente central.',
+    ],
+    zh: [
+      '求配方所需的数',
+      '{b} 的一半是 {half}，它的平方是 {square}。',
+      '(x + h)² 等于 x² + 2hx + h²，所以常数项是一次项系数一半的平方。',
+    ],
+    hi: [
+      'वर्ग पूरा करने वाली संख्या निकालें',
+      '{b} का आधा {half} है, और उसका वर्ग {square} है।',
+      '(x + h)² = x² + 2hx + h² होता है। इसलिए अंतिम पद बीच के गुणांक के आधे का वर्ग है।',
+    ],
+  },
+  addSquareTerm: {
+    en: [
+      'Add {square} to both sides',
+      'Adding {square} makes the left side a perfect square. We add it on the right too.',
+      'Both sides grow by the same amount, so they stay equal.',
+    ],
+    es: [
+      'Suma {square} en ambos lados',
+      'Al sumar {square}, el lado izquierdo es un cuadrado perfecto. También lo sumamos a la derecha.',
+      'Los dos lados crecen lo mismo, así que siguen iguales.',
+    ],
+    zh: [
+      '两边同时加上 {square}',
+      '加上 {square}，左边就成了完全平方式。右边也要加上它。',
+      '两边增加同样的数，仍然相等。',
+    ],
+    hi: [
+      'दोनों पक्षों में {square} जोड़ें',
+      '{square} जोड़ने से बायाँ पक्ष पूर्ण वर्ग बन जाता है। इसे दाईं ओर भी जोड़ते हैं।',
+      'दोनों पक्ष बराबर बढ़ते हैं, इसलिए बराबर रहते हैं।',
+    ],
+  },
+  writeSquare: {
+    en: [
+      'Write the trinomial as a square',
+      'The three terms are exactly {square} multiplied out.',
+      'The number in the bracket is half the middle coefficient.',
+    ],
+    es: [
+      'Escribe el trinomio como cuadrado',
+      'Los tres términos son justo el desarrollo de {square}.',
+      'El número del paréntesis es la mitad del coeficiente central.',
+    ],
+    zh: ['写成完全平方', '这三项正好是 {square} 展开的结果。', '括号里的数是一次项系数的一半。'],
+    hi: [
+      'त्रिपद को वर्ग के रूप में लिखें',
+      'ये तीन पद ठीक {square} का विस्तार हैं।',
+      'कोष्ठक की संख्या बीच के गुणांक की आधी है।',
+    ],
+  },
+  fillComplexFormula: {
+    en: [
+      'Put the numbers into the formula',
+      'The opposite of b is {opposite} and 2a is {denominator}. The discriminant is negative, so its root has the factor i.',
+      'The imaginary unit i is the square root of −1. It lets us take the square root of any negative number.',
+    ],
+    es: [
+      'Sustituye en la fórmula',
+      'El opuesto de b es {opposite} y 2a es {denominator}. El discriminante es negativo, así que su raíz lleva el factor i.',
+      'La unidad imaginaria i es la raíz cuadrada de −1. Permite sacar la raíz de cualquier negativo.',
+    ],
+    zh: [
+      '代入公式',
+      'b 的相反数是 {opposite}，2a 是 {denominator}。判别式是负数，所以它的平方根带有 i。',
+      '虚数单位 i 的平方是 −1。有了它，负数也能开平方。',
+    ],
+    hi: [
+      'सूत्र में संख्याएँ रखें',
+      'b का विपरीत {opposite} है और 2a का मान {denominator} है। विविक्तकर ऋणात्मक है, इसलिए उसके मूल में i आता है।',
+      'काल्पनिक इकाई i, −1 का वर्गमूल है। इससे किसी भी ऋणात्मक संख्या का वर्गमूल ले सकते हैं।',
+    ],
+  },
+  takeComplexRoots: {
+    en: [
+      'Take the root, using i',
+      'The right side is negative, so its square roots are imaginary: plus or minus {result}.',
+      'The imaginary unit i is the square root of −1. For example, both 3i and −3i square to −9.',
+    ],
+    es: [
+      'Saca la raíz usando i',
+      'El lado derecho es negativo, así que sus raíces son imaginarias: más o menos {result}.',
+      'La unidad imaginaria i es la raíz cuadrada de −1. Por ejemplo, 3i y −3i al cuadrado dan −9.',
+    ],
+    zh: [
+      '用 i 开平方',
+      '右边是负数，所以它的平方根是虚数：正负 {result}。',
+      '虚数单位 i 的平方是 −1。例如 3i 和 −3i 的平方都是 −9。',
+    ],
+    hi: [
+      'i की मदद से मूल लें',
+      'दायाँ पक्ष ऋणात्मक है, इसलिए उसके वर्गमूल काल्पनिक हैं: धन-ऋण {result}।',
+      'काल्पनिक इकाई i, −1 का वर्गमूल है। जैसे 3i और −3i दोनों का वर्ग −9 है।',
+    ],
+  },
+  solveBothSigns: {
+    en: [
+      'Get {variable} by itself',
+      'We undo what is done to {variable}, once for each sign: {result}.',
+      'The plus-or-minus sign stands for two equations, and the same moves solve both.',
+    ],
+    es: [
+      'Despeja {variable}',
+      'Deshacemos lo que acompaña a {variable}, una vez con cada signo: {result}.',
+      'El signo más o menos representa dos ecuaciones, y los mismos pasos resuelven ambas.',
+    ],
+    zh: [
+      '求出 {variable}',
+      '对正负两种情况分别移项，求出 {variable}：{result}。',
+      '正负号代表两个方程，用同样的步骤都能解出。',
+    ],
+    hi: [
+      '{variable} को अकेला करें',
+      'दोनों चिह्नों के लिए {variable} पर हुई क्रियाएँ उलटते हैं: {result}।',
+      'धन-ऋण का चिह्न दो समीकरण बताता है, और वही कदम दोनों को हल करते हैं।',
+    ],
+  },
+  includeNegativeRoot: {
+    en: [
+      'Include the negative root',
+      'An even power hides the sign, so the negative root works too.',
+      'If the letter stands for a length or another positive quantity, keep only the positive root.',
+    ],
+    es: [
+      'Incluye la raíz negativa',
+      'Una potencia par oculta el signo, así que la raíz negativa también sirve.',
+      'Si la letra representa una longitud u otra cantidad positiva, quédate solo con la raíz positiva.',
+    ],
+    zh: [
+      '别漏了负根',
+      '偶次方会隐藏符号，所以负的方根也成立。',
+      '如果这个字母表示长度等正的量，就只取正根。',
+    ],
+    hi: [
+      'ऋणात्मक मूल भी लें',
+      'सम घात चिह्न छिपा देती है, इसलिए ऋणात्मक मूल भी सही है।',
+      'अगर अक्षर लंबाई जैसी धनात्मक राशि है, तो केवल धनात्मक मूल रखें।',
+    ],
+  },
+  appendSquareTerm: {
+    en: [
+      'Add the last term',
+      'With {square} added, we have a perfect square trinomial.',
+      'A perfect square trinomial is a binomial squared, multiplied out.',
+    ],
+    es: [
+      'Añade el último término',
+      'Al sumar {square} tenemos un trinomio cuadrado perfecto.',
+      'Un trinomio cuadrado perfecto es el desarrollo de un binomio al cuadrado.',
+    ],
+    zh: [
+      '加上常数项',
+      '加上 {square}，就得到完全平方式。',
+      '完全平方式是一个二项式的平方展开后的结果。',
+    ],
+    hi: [
+      'अंतिम पद जोड़ें',
+      '{square} जोड़ने पर पूर्ण वर्ग त्रिपद बन जाता है।',
+      'पूर्ण वर्ग त्रिपद किसी द्विपद के वर्ग का विस्तार होता है।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

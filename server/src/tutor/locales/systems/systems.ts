@@ -1,0 +1,294 @@
+import type { Localized } from '../../learner';
+import type { RuleText } from '../rule-text';
+
+export const SYSTEM_TEXT = {
+  chooseEquation: {
+    en: [
+      'Get {variable} alone in one equation',
+      'We start with {equation}, where {variable} is easy to get by itself.',
+      'Once we know what one unknown equals, we can replace it in the other equations.',
+    ],
+    es: [
+      'Despeja {variable} en una ecuación',
+      'Empezamos con {equation}, donde es fácil despejar {variable}.',
+      'Cuando sabemos a qué es igual una incógnita, podemos sustituirla en las demás ecuaciones.',
+    ],
+    zh: [
+      '用一个方程表示 {variable}',
+      '从 {equation} 入手，这里最容易把 {variable} 单独表示出来。',
+      '知道一个未知数等于什么，就能把它代入其他方程。',
+    ],
+    hi: [
+      'एक समीकरण में {variable} को अकेला करें',
+      '{equation} से शुरू करते हैं, जहाँ {variable} को अकेला करना आसान है।',
+      'एक अज्ञात किसके बराबर है, यह पता हो तो उसे बाकी समीकरणों में रख सकते हैं।',
+    ],
+  },
+  substituteExpression: {
+    en: [
+      'Substitute for {variable}',
+      '{variable} equals {value}, so we write that in its place in {equation}.',
+      'Equal things can replace each other. Now the equation has one unknown fewer.',
+    ],
+    es: [
+      'Sustituye {variable}',
+      '{variable} es igual a {value}, así que lo escribimos en su lugar en {equation}.',
+      'Las cosas iguales se pueden intercambiar. Ahora la ecuación tiene una incógnita menos.',
+    ],
+    zh: [
+      '代入消去 {variable}',
+      '{variable} 等于 {value}，把它代入 {equation}。',
+      '相等的量可以互相代换。这样方程就少了一个未知数。',
+    ],
+    hi: [
+      '{variable} का मान रखें',
+      '{variable} का मान {value} है, इसलिए {equation} में उसकी जगह यही लिखते हैं।',
+      'बराबर चीज़ें एक-दूसरे की जगह ले सकती हैं। अब समीकरण में एक अज्ञात कम है।',
+    ],
+  },
+  alignEquations: {
+    en: [
+      'Line up the equations',
+      'We write each equation with the unknowns on the left, in the same order, and whole numbers throughout.',
+      'With like terms above each other, the equations are easy to add.',
+    ],
+    es: [
+      'Ordena las ecuaciones',
+      'Escribimos cada ecuación con las incógnitas a la izquierda, en el mismo orden y con números enteros.',
+      'Con los términos semejantes alineados, es fácil sumar las ecuaciones.',
+    ],
+    zh: [
+      '整理方程',
+      '把每个方程的未知数按相同顺序写在左边，并把系数化为整数。',
+      '同类项上下对齐，方程就容易相加。',
+    ],
+    hi: [
+      'समीकरणों को एक क्रम में लिखें',
+      'हर समीकरण में अज्ञात बाईं ओर, एक ही क्रम में और पूर्णांकों के साथ लिखते हैं।',
+      'समान पद एक-दूसरे के ऊपर हों, तो समीकरण जोड़ना आसान होता है।',
+    ],
+  },
+  scaleOneEquation: {
+    en: [
+      'Make the {variable} terms opposites',
+      'We multiply {equation} by {number}, so the {variable} terms become opposites.',
+      'Opposite terms add up to 0. Every term on both sides is multiplied, so the equation stays true.',
+    ],
+    es: [
+      'Haz opuestos los términos con {variable}',
+      'Multiplicamos {equation} por {number} para que los términos con {variable} sean opuestos.',
+      'Los términos opuestos suman 0. Se multiplican todos los términos de ambos lados, así que la ecuación se mantiene.',
+    ],
+    zh: [
+      '使 {variable} 的系数互为相反数',
+      '把 {equation} 乘 {number}，{variable} 的系数就互为相反数。',
+      '相反的项相加得 0。两边每一项都要乘，方程才仍然成立。',
+    ],
+    hi: [
+      '{variable} के पद विपरीत बनाएँ',
+      '{equation} को {number} से गुणा करते हैं, ताकि {variable} के पद विपरीत हो जाएँ।',
+      'विपरीत पदों का योग 0 होता है। दोनों पक्षों का हर पद गुणा होता है, इसलिए समीकरण सही रहता है।',
+    ],
+  },
+  scaleBothEquations: {
+    en: [
+      'Make the {variable} terms opposites',
+      'We multiply {first} by {firstNumber}, and {second} by {secondNumber}.',
+      'Opposite terms add up to 0. Every term on both sides is multiplied, so the equations stay true.',
+    ],
+    es: [
+      'Haz opuestos los términos con {variable}',
+      'Multiplicamos {first} por {firstNumber}, y {second} por {secondNumber}.',
+      'Los términos opuestos suman 0. Se multiplican todos los términos de ambos lados, así que las ecuaciones se mantienen.',
+    ],
+    zh: [
+      '使 {variable} 的系数互为相反数',
+      '把 {first} 乘 {firstNumber}，把 {second} 乘 {secondNumber}。',
+      '相反的项相加得 0。两边每一项都要乘，方程才仍然成立。',
+    ],
+    hi: [
+      '{variable} के पद विपरीत बनाएँ',
+      '{first} को {firstNumber} से और {second} को {secondNumber} से गुणा करते हैं।',
+      'विपरीत पदों का योग 0 होता है। दोनों पक्षों का हर पद गुणा होता है, इसलिए समीकरण सही रहते हैं।',
+    ],
+  },
+  addEquations: {
+    en: [
+      'Add the equations',
+      'We add {first} and {second}, side by side. The {variable} terms cancel.',
+      'Adding equal amounts to equal amounts gives equal totals.',
+    ],
+    es: [
+      'Suma las ecuaciones',
+      'Sumamos {first} y {second}, lado a lado. Los términos con {variable} se cancelan.',
+      'Si a cantidades iguales sumamos cantidades iguales, los totales son iguales.',
+    ],
+    zh: [
+      '两个方程相加',
+      '把 {first} 和 {second} 两边分别相加，含 {variable} 的项就消去了。',
+      '等量加等量，和相等。',
+    ],
+    hi: [
+      'समीकरण जोड़ें',
+      '{first} और {second} के पक्षों को जोड़ते हैं। {variable} के पद कट जाते हैं।',
+      'बराबर में बराबर जोड़ने से योग बराबर रहते हैं।',
+    ],
+  },
+  substituteBack: {
+    en: [
+      'Put the result back to find {variable}',
+      'We use {values} in {equation}.',
+      'With the other values known, this equation has just one unknown left.',
+    ],
+    es: [
+      'Sustituye para hallar {variable}',
+      'Usamos {values} en {equation}.',
+      'Conocidos los demás valores, a esta ecuación solo le queda una incógnita.',
+    ],
+    zh: [
+      '代回求 {variable}',
+      '把 {values} 代入 {equation}。',
+      '其他的值都知道了，这个方程就只剩一个未知数。',
+    ],
+    hi: [
+      'मान वापस रखकर {variable} निकालें',
+      '{equation} में {values} रखते हैं।',
+      'बाकी मान पता होने पर इस समीकरण में एक ही अज्ञात बचता है।',
+    ],
+  },
+  inconsistent: {
+    en: [
+      'Draw the conclusion',
+      'The unknowns are gone and {relation} is false. So the system has no solution.',
+      'The equations contradict each other, like parallel lines that never meet.',
+    ],
+    es: [
+      'Saca la conclusión',
+      'Las incógnitas desaparecieron y {relation} es falso. El sistema no tiene solución.',
+      'Las ecuaciones se contradicen, como rectas paralelas que nunca se cortan.',
+    ],
+    zh: [
+      '得出结论',
+      '未知数都消去了，而 {relation} 不成立，所以方程组无解。',
+      '这些方程互相矛盾，就像永不相交的平行线。',
+    ],
+    hi: [
+      'निष्कर्ष निकालें',
+      'अज्ञात हट गए और {relation} गलत है। इसलिए निकाय का कोई हल नहीं है।',
+      'समीकरण एक-दूसरे का खंडन करते हैं, जैसे समांतर रेखाएँ जो कभी नहीं मिलतीं।',
+    ],
+  },
+  dependent: {
+    en: [
+      'Draw the conclusion',
+      'One equation follows from the rest, so the system has infinitely many solutions.',
+      'That equation adds nothing new. With two unknowns, both equations describe the same line, and all of its points are solutions.',
+    ],
+    es: [
+      'Saca la conclusión',
+      'Una ecuación se deduce del resto, así que el sistema tiene infinitas soluciones.',
+      'Esa ecuación no aporta nada nuevo. Con dos incógnitas, ambas describen la misma recta, y todos sus puntos son soluciones.',
+    ],
+    zh: [
+      '得出结论',
+      '有一个方程可以由其余方程推出，所以方程组有无数个解。',
+      '这个方程没有提供新条件。两个未知数时，两个方程是同一条直线，直线上的点都是解。',
+    ],
+    hi: [
+      'निष्कर्ष निकालें',
+      'एक समीकरण बाकी से निकल आता है, इसलिए निकाय के अनंत हल हैं।',
+      'वह समीकरण कुछ नया नहीं बताता। दो अज्ञात हों, तो दोनों समीकरण एक ही रेखा हैं और उसके सभी बिंदु हल हैं।',
+    ],
+  },
+  stateSolution: {
+    en: [
+      'Write the solution',
+      'These values make all the equations true at once.',
+      'On a graph, a solution is a point where the graphs of the equations meet.',
+    ],
+    es: [
+      'Escribe la solución',
+      'Estos valores cumplen todas las ecuaciones a la vez.',
+      'En una gráfica, una solución es un punto donde se cortan las gráficas de las ecuaciones.',
+    ],
+    zh: ['写出解', '这些值同时满足所有方程。', '在图上，解就是各方程图象的交点。'],
+    hi: [
+      'हल लिखें',
+      'ये मान सभी समीकरणों को एक साथ सही करते हैं।',
+      'आलेख में हल वह बिंदु है जहाँ समीकरणों के आलेख मिलते हैं।',
+    ],
+  },
+  checkSolution: {
+    en: [
+      'Check in every equation',
+      'We put in {values}. Every equation comes out true.',
+      'Values that fit only some of the equations do not solve the system.',
+    ],
+    es: [
+      'Comprueba en cada ecuación',
+      'Sustituimos {values}. Todas las ecuaciones se cumplen.',
+      'Los valores que solo cumplen algunas ecuaciones no resuelven el sistema.',
+    ],
+    zh: [
+      '代入每个方程检验',
+      '代入 {values}，每个方程都成立。',
+      '只满足部分方程的值不是方程组的解。',
+    ],
+    hi: [
+      'हर समीकरण में जाँचें',
+      '{values} रखते हैं। हर समीकरण सही निकलता है।',
+      'जो मान केवल कुछ समीकरणों में सही बैठें, वे निकाय के हल नहीं हैं।',
+    ],
+  },
+  prepareGraph: {
+    en: [
+      'Get {equation} ready to graph',
+      'We solve it for {variable}, to see its slope and where it starts.',
+      'In y = mx + b, the line crosses the y-axis at b and rises by m with each step to the right.',
+    ],
+    es: [
+      'Prepara {equation} para graficarla',
+      'Despejamos {variable} para ver su pendiente y dónde empieza.',
+      'En y = mx + b, la recta corta el eje y en b y sube m por cada paso a la derecha.',
+    ],
+    zh: [
+      '整理 {equation}，准备画图',
+      '解出 {variable}，就能看出斜率和截距。',
+      '在 y = mx + b 中，直线与 y 轴交于 b，每向右一格上升 m。',
+    ],
+    hi: [
+      '{equation} को आलेख के लिए तैयार करें',
+      'इसे {variable} के लिए हल करते हैं, ताकि ढाल और अंतःखंड दिखें।',
+      'y = mx + b में रेखा y-अक्ष को b पर काटती है और दाईं ओर हर कदम पर m ऊपर जाती है।',
+    ],
+  },
+  readIntersection: {
+    en: [
+      'Graph both lines',
+      'The lines cross at one point, and its coordinates are the solution.',
+      "A point on a line fits that line's equation. The crossing point fits both.",
+    ],
+    es: [
+      'Grafica las dos rectas',
+      'Las rectas se cortan en un punto, y sus coordenadas son la solución.',
+      'Un punto de una recta cumple su ecuación. El punto de corte cumple las dos.',
+    ],
+    zh: [
+      '画出两条直线',
+      '两条直线交于一点，交点的坐标就是解。',
+      '直线上的点满足它的方程，交点同时满足两个方程。',
+    ],
+    hi: [
+      'दोनों रेखाएँ खींचें',
+      'रेखाएँ एक बिंदु पर कटती हैं, और उसके निर्देशांक ही हल हैं।',
+      'रेखा का हर बिंदु उसके समीकरण को संतुष्ट करता है। प्रतिच्छेद बिंदु दोनों को करता है।',
+    ],
+  },
+} satisfies Record<string, RuleText>;
+
+export const INFINITELY_MANY_SOLUTIONS: Localized = {
+  en: 'Infinitely many solutions',
+  es: 'Infinitas soluciones',
+  zh: '有无数个解',
+  hi: 'अनंत हल',
+};

@@ -1,0 +1,95 @@
+import type { Localized } from '../../learner';
+import { createEquation, createRational } from '../../math/builders';
+import { LOWEST_TERMS } from '../core/instructions';
+import type { Area, LineMethod } from '../core/method';
+import { formatSigned } from '../core/random';
+import { createTemplateMethod } from '../core/template';
+import { tryParseExpression } from '../../math/parse';
+import { FORMULA_METHOD, FORMULA_SENTENCE_METHOD } from './formula-methods';
+import { COMPLEX_ROOTS, EQUATION_WORDS, QUADRATIC_METHODS, REAL_ROOTS } from './instructions';
+import { DISCRIMINANT_METHOD, PERFECT_SQUARE_METHOD } from './quadratic-questions';
+import { SENTENCE_METHOD } from './sentences';
+import { solveEquation } from './solve-equation';
+import type { QuadraticMethod } from './strategy';
+import { TEST_SOLUTION_METHOD } from './test-solution';
+import { createUnivariatePolynomial, multiplyPolynomials } from '../polynomials/polynomial';
+import { formatText } from '../../math/format-text';
+import { writePolynomial } from '../polynomials/polynomial-tree';
+
+const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
+
+const EQUATION_METHOD: LineMethod = {
+  instructions: [
+    EQUATION_WORDS,
+    REAL_ROOTS,
+    COMPLEX_ROOTS,
+    LOWEST_TERMS,
+    ...Object.values(QUADRATIC_METHODS),
+  ],
+  acceptsTargetVariable: true,
+  solveLine(problem) {
+    const { line, hasInstruction } = problem;
+    if (line.kind !== 'relation') return null;
+    const realSet = hasInstruction(REAL_ROOTS) ? 'real' : undefined;
+    return solveEquation(line, problem, {
+      quadraticMethod: METHOD_NAMES.find((name) => hasInstruction(QUADRATIC_METHODS[name])),
+      numberSet: hasInstruction(COMPLEX_ROOTS) ? 'complex' : realSet,
+    });
+  },
+};
+
+const ZEROS_METHOD = createTemplateMethod(
+  [
+    String.raw`(?:all )?(?:the )?(?:(?<real>real) )?(?:zeros|zeroes|roots|ceros|raices) (?:of|de)(?: (?:the|polynomial|quadratic|function|la|funcion))* (?:(?:[a-z]\([a-z]\)|y)\s*=)?{expression}`,
+  ],
+  ({ real, expression = '' }, problem) => {
+    const left = tryParseExpression(expression);
+    return (
+      left &&
+      solveEquation(createEquation(left, createRational(0)), problem, {
+        numberSet: real ? 'real' : undefined,
+      })
+    );
+  },
+);
+
+const SOLVE_FOR_Y: Localized = {
+  en: 'Solve for y:',
+  es: 'Despeja y:',
+  zh: '求 y:',
+  hi: 'y के लिए हल कीजिए:',
+};
+
+function formatEquationWithRoots(roots: number[]): string {
+  const factors = roots.map((root) => createUnivariatePolynomial([-root, 1], 'x'));
+  return `${formatText(writePolynomial(multiplyPolynomials(...factors)))} = 0`;
+}
+
+export const EQUATIONS_AREA: Area = {
+  lineMethods: [DISCRIMINANT_METHOD, PERFECT_SQUARE_METHOD, FORMULA_METHOD, EQUATION_METHOD],
+  textMethods: [FORMULA_SENTENCE_METHOD, TEST_SOLUTION_METHOD, ZEROS_METHOD, SENTENCE_METHOD],
+  generators: {
+    'absolute-value': (random) =>
+      `|x ${formatSigned(random.pickNonZero(9))}| = ${random.pickInteger(1, 12)}`,
+    'rearranging-formulas': (random, { language }) => {
+      const coefficient = random.pickInteger(2, 5);
+      return `${SOLVE_FOR_Y[language]} ${coefficient * random.pickInteger(1, 4)}x + ${coefficient}y = ${coefficient * random.pickNonZero(6)}`;
+    },
+    'quadratic-equations': (random) =>
+      formatEquationWithRoots([random.pickNonZero(9), random.pickNonZero(6)]),
+    'polynomial-equations': (random) =>
+      formatEquationWithRoots([0, random.pickInteger(1, 6), -random.pickInteger(1, 6)]),
+    'rational-equations'(random) {
+      const [quotient, divisor] = [random.pickInteger(2, 6), random.pickInteger(2, 9)];
+      return `${quotient * divisor}/(x ${formatSigned(random.pickNonZero(7))}) = ${quotient}`;
+    },
+    'radical-equations': (random) =>
+      `√(x ${formatSigned(random.pickNonZero(9))}) = ${random.pickInteger(2, 9)}`,
+    'exponential-equations'(random) {
+      const base = random.pickInteger(2, 5);
+      return `${base}^(x ${formatSigned(random.pickNonZero(4))}) = ${base ** random.pickInteger(2, 4)}`;
+    },
+    'logarithmic-equations': (random) =>
+      `log_${random.pickInteger(2, 5)}(x ${formatSigned(random.pickNonZero(9))}) = ${random.pickInteger(2, 3)}`,
+  },
+};

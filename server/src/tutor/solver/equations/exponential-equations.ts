@@ -1,0 +1,143 @@
+import Fraction from 'fraction.js';
+import { FORMULA_TEXT } from '../../locales/equations/formulas';
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import {
+  createConstant,
+  createDifference,
+  createEquation,
+  createLogarithm,
+  createPower,
+  createProduct,
+  createRational,
+  createSum,
+} from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression, PowerNode, Relation } from '../../math/expression';
+import { containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import { runUnlessUnsupported } from '../core/template';
+import { getRelation } from '../linear/inverse-operations';
+import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
+import { isolateIrrationalTerm } from './radical-equations';
+import {
+  concludeImpossible,
+  continueWith,
+  getIrrationalParts,
+  requireValue,
+  type EquationContext,
+} from './strategy';
+import { getExactRoot } from '../../math/rational';
+
+const MAX_BASE_EXPONENT = 12;
+
+function isExponential(node: Expression): node is PowerNode {
+  return (
+    node.kind === 'power' &&
+    !containsVariable(node.base) &&
+    evaluateNumeric(node.base) > 0 &&
+    evaluateNumeric(node.base) !== 1
+  );
+}
+
+/** Returns the smallest base above 1 of which `base` is a power: 2 for 8 and for 1/4. */
+function getSmallestBase(base: Expression): Expression {
+  const value = getExactValue(base);
+  if (!value) return base;
+  const magnitude = value.lt(1) ? value.inverse() : value;
+  for (let index = MAX_BASE_EXPONENT; index > 1; index -= 1) {
+    const root = getExactRoot(magnitude, index);
+    if (root) return createRational(root);
+  }
+  return createRational(magnitude);
+}
+
+/** Applies the product, quotient and power rules to log(`node`), with `getLogarithm` for constants. */
+function expandLogarithm(
+  node: Expression,
+  getLogarithm: (constant: Expression) => Expression,
+): Expression {
+  if (!containsVariable(node)) return getLogarithm(node);
+  const expand = (part: Expression): Expression => expandLogarithm(part, getLogarithm);
+  if (node.kind === 'product') return createSum(node.factors.map(expand).flatMap(getTerms));
+  if (node.kind === 'quotient')
+    return createDifference(expand(node.numerator), expand(node.denominator));
+  const { base, exponent } = requireValue(
+    node.kind === 'power' ? node : null,
+    'a product of powers',
+  );
+  const logarithm = expand(base);
+  if (isNumber(logarithm, 1)) return exponent;
+  return createProduct(
+    getExactValue(logarithm) ? [logarithm, exponent] : [exponent, logarithm],
+    exponent.kind === 'sum' ? 'implicit' : 'dot',
+  );
+}
+
+function getRationalLogarithm(base: Expression, constant: Expression): Expression {
+  const estimate = Math.log(evaluateNumeric(constant)) / Math.log(evaluateNumeric(base));
+  const exponent = createRational(
+    Number.isFinite(estimate) ? new Fraction(Math.round(estimate * 60), 60) : 0,
+  );
+  const isExact = isWrittenAlike(
+    simplifyExpression(createPower(base, exponent)),
+    simplifyExpression(constant),
+  );
+  return requireValue(isExact ? exponent : null, 'a rational power of the base');
+}
+
+function solveByCommonBase(
+  equation: Relation,
+  base: Expression,
+  context: EquationContext,
+): Expression[] | null {
+  const exponents = runUnlessUnsupported(() =>
+    mapChildren(equation, (side) =>
+      expandLogarithm(side, (constant) => getRationalLogarithm(base, constant)),
+    ),
+  );
+  if (!exponents) return null;
+  const powers = mapChildren(exponents, (exponent) => createPower(base, exponent));
+  if (
+    !isWrittenAlike(powers.left, equation.left) ||
+    !isWrittenAlike(powers.right, equation.right)
+  ) {
+    context.derivation.addStep({
+      line: powers,
+      text: ROOT_TEXT.writeCommonBase,
+      parameters: { base },
+    });
+  }
+  return continueWith(context, { line: exponents, text: ROOT_TEXT.equateExponents });
+}
+
+export function solveExponentialEquation(
+  equation: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  const parts = getIrrationalParts(equation);
+  const power = parts.find(isExponential);
+  if (!power) return null;
+  const { derivation } = context;
+  if (parts.length === 1 || equation.left.kind === 'sum' || equation.right.kind === 'sum')
+    isolateIrrationalTerm(context);
+  const isolated = getRelation(derivation);
+  if (isExponential(isolated.left) && evaluateNumeric(isolated.right) <= 0)
+    return concludeImpossible(derivation, ROOT_TEXT.alwaysPositive);
+  const roots = solveByCommonBase(isolated, getSmallestBase(power.base), context);
+  if (roots) return roots;
+
+  const base = isNumber(power.base, 10) ? power.base : createConstant('e');
+  const getLogarithm = (constant: Expression): Expression => {
+    requireValue(evaluateNumeric(constant) > 0 ? constant : null, 'a positive factor');
+    return isWrittenAlike(constant, base) ? createRational(1) : createLogarithm(base, constant);
+  };
+  const line = createEquation(
+    expandLogarithm(isolated.left, getLogarithm),
+    expandLogarithm(isolated.right, getLogarithm),
+  );
+  derivation.addStep({
+    line: mapChildren(isolated, (side) => createLogarithm(base, side)),
+    text: FORMULA_TEXT.takeLogarithm,
+  });
+  return continueWith(context, { line, text: ROOT_TEXT.bringDownExponents });
+}

@@ -1,0 +1,85 @@
+import type { Expression, Relation } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import { containsVariable } from '../../math/tree';
+import type { Derivation } from '../core/derivation';
+import { getRelation, swapSides } from '../linear/inverse-operations';
+import { isLinearIn, isolateTerm } from '../linear/isolate-term';
+import { solveExponentialEquation } from './exponential-equations';
+import { solveLogarithmicEquation } from './logarithmic-equations';
+import { solvePolynomialEquation, solveZeroProduct } from './polynomial-equations';
+import { solveIsolatedPower } from './power-equations';
+import { solveQuadraticForm } from './quadratic-form';
+import { solveAbsoluteValueEquation, solveRadicalEquation } from './radical-equations';
+import { solveRationalEquation } from './rational-equations';
+import { solveForVariable } from './solve-for-variable';
+import {
+  countOccurrences,
+  getIrrationalParts,
+  simplifyRightSide,
+  type EquationContext,
+  type Strategy,
+} from './strategy';
+
+function solveIrrationalLinear(
+  { left, right }: Relation,
+  { derivation, variable }: EquationContext,
+): Expression[] | null {
+  if (!isLinearIn(left, variable) || !isLinearIn(right, variable)) return null;
+  solveForVariable(derivation, variable);
+  return [simplifyRightSide(derivation)];
+}
+
+/** Solves an equation such as "2x² + 1 = √5". */
+function solveIrrationalPower(equation: Relation, context: EquationContext): Expression[] | null {
+  if (countOccurrences(equation, context.variable) !== 1) return null;
+  isolateTerm(context.derivation, context.variable);
+  return solveIsolatedPower(getRelation(context.derivation), context);
+}
+
+/** A sum such as x - 5√x + 6 is solved by isolating the radical, as school teaches first. */
+const solveBySubstitution: Strategy = (equation, context) => {
+  const parts = getIrrationalParts(equation);
+  const isSingleRadical = parts.length === 1 && parts[0]?.kind === 'root';
+  return parts.length === 0 || isSingleRadical ? null : solveQuadraticForm(equation, context);
+};
+
+const STRATEGIES: readonly Strategy[] = [
+  solvePolynomialEquation,
+  solveIrrationalLinear,
+  solveZeroProduct,
+  solveBySubstitution,
+  solveAbsoluteValueEquation,
+  solveRadicalEquation,
+  solveLogarithmicEquation,
+  solveExponentialEquation,
+  solveRationalEquation,
+  solveIrrationalPower,
+];
+
+function findRoots(context: EquationContext): Expression[] {
+  const { derivation } = context;
+  const { left, right } = getRelation(derivation);
+  if (!containsVariable(left) && containsVariable(right)) swapSides(derivation);
+  const equation = getRelation(derivation);
+  for (const strategy of STRATEGIES) {
+    const roots = strategy(equation, context);
+    if (roots) return roots;
+  }
+  throw new MathError('unsupported', 'No strategy applies to the equation');
+}
+
+/** Solves the current equation of `derivation`. The returned candidates may include extraneous roots. */
+export function findCandidateRoots(
+  derivation: Derivation,
+  variable: string,
+  options: Partial<Pick<EquationContext, 'allowsComplexRoots' | 'quadraticMethod'>> = {},
+): Expression[] {
+  return findRoots({
+    derivation,
+    variable,
+    allowsComplexRoots: false,
+    quadraticMethod: null,
+    findRoots,
+    ...options,
+  });
+}

@@ -1,0 +1,91 @@
+import type { Relation } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { tryParseLine } from '../../math/parse';
+import { containsNode, containsVariable, getVariables } from '../../math/tree';
+import { Derivation } from '../core/derivation';
+import type { LineMethod, MethodResult, Problem } from '../core/method';
+import { readNumeral } from '../core/numeral';
+import { createTemplateMethod, type Captures } from '../core/template';
+import { createSubstitutionStep, readAssignments, substituteAssignments } from './assignments';
+import { EQUATION_WORDS, FORMULA_WORDS } from './instructions';
+import { solveEquation } from './solve-equation';
+import { solveForVariable } from './solve-for-variable';
+import { createRootLine, isComplexValue } from './strategy';
+import { createOpposite } from '../../math/builders';
+import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
+
+export function parseEquation(text: string | undefined): Relation | null {
+  const line = tryParseLine(text ?? '');
+  return line?.kind === 'relation' && line.operator === '=' ? line : null;
+}
+
+function rearrangeFormula(
+  equation: Relation,
+  variable: string,
+  { learner }: Problem,
+): MethodResult | null {
+  const hasNode = (predicate: Parameters<typeof containsNode>[1]): boolean =>
+    containsNode(equation, (node) => containsVariable(node, variable) && predicate(node));
+  if (isComplexValue(equation) || hasNode(({ kind }) => kind === 'call')) return null;
+  const derivation = new Derivation(learner, equation);
+  const value = solveForVariable(derivation, variable);
+  if (
+    hasNode(
+      (node) => node.kind === 'power' && readNumeral(node.exponent)?.value.divisible(2) === true,
+    )
+  ) {
+    // The opposite of the principal root is the other solution only when the root is the last operation.
+    if (value.kind !== 'root') return null;
+    derivation.addStep({
+      line: createRootLine(variable, [createOpposite(value), value]),
+      comparedLine: equation,
+      text: QUADRATIC_TEXT.includeNegativeRoot,
+    });
+  }
+  return { derivation, topicIds: ['rearranging-formulas'], problemMarkup: formatTex(equation) };
+}
+
+export const FORMULA_METHOD: LineMethod = {
+  instructions: [FORMULA_WORDS, EQUATION_WORDS],
+  acceptsTargetVariable: true,
+  solveLine(problem) {
+    const { line, targetVariable } = problem;
+    if (line.kind !== 'relation' || line.operator !== '=' || !targetVariable) return null;
+    return getVariables(line).length > 1 ? rearrangeFormula(line, targetVariable, problem) : null;
+  },
+};
+
+function solveFormula(
+  { formula, target, values }: Captures,
+  problem: Problem,
+): MethodResult | null {
+  const equation = parseEquation(formula);
+  if (!equation || !target || !containsVariable(equation, target)) return null;
+  if (values === undefined) return rearrangeFormula(equation, target, problem);
+  const assignments = readAssignments(values);
+  if (!assignments || ![...assignments.keys()].every((name) => containsVariable(equation, name)))
+    return null;
+  const substituted = substituteAssignments(equation, assignments);
+  if (getVariables(substituted).join() !== target) return null;
+  const derivation = new Derivation(problem.learner, equation);
+  derivation.addStep(createSubstitutionStep(equation, assignments));
+  const result = solveEquation(substituted, problem, {}, derivation);
+  return (
+    result && { ...result, topicIds: ['rearranging-formulas'], problemMarkup: formatTex(equation) }
+  );
+}
+
+const FORMULA = '(?:(?:use|using|given|in|from) )?(?:the )?(?:(?:formula|equation) )?{formula}';
+const TARGET = String.raw`(?:the [a-z]{4,} )?(?<target>[a-z](?:_\w)?)`;
+const VALUES = '(?: for)?(?: in general| (?:(?:when|if|given|where|cuando|si) )?{values})?';
+
+export const FORMULA_SENTENCE_METHOD = createTemplateMethod(
+  [
+    `${FORMULA} (?:to )?(?:solve for|find|for|para) ${TARGET}${VALUES}`,
+    `(?:for )?${TARGET} (?:in|from) ${FORMULA} (?:when|if|given) {values}`,
+    `make ${TARGET} the subject(?: of)?(?: the)?(?: formula| equation)? {formula}`,
+    `(?:rearrange )?${FORMULA} (?:to )?make ${TARGET} the subject`,
+    `despeja ${TARGET} (?:de|en)(?: la)?(?: formula| ecuacion)? {formula}`,
+  ],
+  solveFormula,
+);

@@ -1,0 +1,55 @@
+import type { Instruction } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import type { QuadraticMethod } from './strategy';
+
+export const QUADRATIC_METHODS: Record<QuadraticMethod, Instruction> = {
+  factoring: createInstruction(
+    `by factoring, by factorising, by factorizing, by factorization, by factorisation, using factoring, use factoring,
+     factor to solve, factor and solve, solve by grouping, zero product property, zero-product property,
+     zero factor property, por factorización, factorizando, mediante factorización, 因式分解法, 分解因式法,
+     गुणनखंड विधि, गुणनखंडन विधि, गुणनखंड करके`,
+  ),
+  squareRoot: createInstruction(
+    `square root property, square root method, by taking square roots, by taking the square root,
+     using square roots, by extracting square roots, propiedad de la raíz cuadrada, 直接开平方法, 开平方法, वर्गमूल विधि`,
+  ),
+  completingSquare: createInstruction(
+    `completing the square, complete the square to solve, completando el cuadrado, completando cuadrados,
+     配方法, पूर्ण वर्ग विधि, पूर्ण वर्ग बनाकर`,
+  ),
+  formula: createInstruction(
+    `quadratic formula, fórmula cuadrática, fórmula general, por la fórmula general, con la fórmula general,
+     con la fórmula cuadrática, 公式法, 求根公式, द्विघात सूत्र, श्रीधराचार्य सूत्र`,
+  ),
+};
+
+export const REAL_ROOTS = createInstruction(
+  `real, real solutions, real roots, over the reals, over the real numbers, reales, en los reales, 实数根, 实数解,
+   在实数范围内, वास्तविक`,
+);
+
+export const COMPLEX_ROOTS = createInstruction(
+  `complex, imaginary, complex solutions, complex roots, real and complex, real or complex, real and imaginary,
+   over the complex numbers, complejas, complejos, 在复数范围内, सम्मिश्र`,
+);
+
+/** Names of equation kinds and of habits that every solution here follows. */
+export const EQUATION_WORDS = createInstruction(
+  `quadratic, polynomial, cubic, quartic, rational, radical, exponential, logarithmic, logarithm, absolute value,
+   linear, proportion, proportions, to solve, all, for the variable, for the unknown, variable, algebraically,
+   in quadratic form, by any method, using any method, the method of your choice, using the most appropriate method,
+   involving absolute value, with square roots, rational exponent, using like bases, use like bases, using logarithms,
+   use logarithms, definition of a logarithm, one-to-one property, one-to-one property of logarithms,
+   by cross-multiplying, by cross multiplying, cross-multiply, roots, zeros, solution set, solution set of,
+   check for extraneous solutions, check for extraneous roots, remember to check for extraneous solutions,
+   be sure to check all solutions to eliminate extraneous solutions, state any extraneous solutions,
+   state all x-values that are excluded from the solution set, exact answer, exact solution, exact solutions,
+   in simplest radical form, cuadrática, de segundo grado, racional, exponencial, logarítmica, con valor absoluto,
+   con radicales, raíces, proporción, 一元二次方程, 分式方程, 无理方程, 指数方程, 对数方程, 绝对值方程, 的根, 比例,
+   द्विघात, के मूल, मूल`,
+);
+
+export const FORMULA_WORDS = createInstruction(
+  `formula, formulas, literal, in general, rearrange, for the specified variable, for the indicated variable,
+   for the given variable, for a specific variable, for the formula, fórmula, en general, 公式, सूत्र`,
+);

@@ -1,0 +1,89 @@
+import { FORMULA_TEXT } from '../../locales/equations/formulas';
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import { createEquation, createPower, createProduct, createRational } from '../../math/builders';
+import type { Expression, LogarithmNode, Relation } from '../../math/expression';
+import { containsNode, getChildren, getTerms } from '../../math/tree';
+import { applyRules } from '../core/rewrite';
+import { splitTerm } from '../core/term';
+import { getRelation, swapSides } from '../linear/inverse-operations';
+import { LINEAR_RULES } from '../linear/term-rules';
+import { writeFraction } from '../polynomials/monomial-fractions';
+import { isWrittenAlike } from '../symbolic/simplify';
+import { isolateIrrationalTerm } from './radical-equations';
+import { transposeTerm } from './solve-for-variable';
+import { continueWith, getIrrationalParts, requireValue, type EquationContext } from './strategy';
+
+function hasLogarithm(node: Expression): boolean {
+  return containsNode(node, ({ kind }) => kind === 'logarithm');
+}
+
+/** Writes a sum of multiples of logarithms in `base` as one logarithm. */
+function condenseLogarithms(side: Expression, base: Expression): LogarithmNode {
+  const [numerator, denominator]: [Expression[], Expression[]] = [[], []];
+  for (const { coefficient, factors } of getTerms(side).map(splitTerm)) {
+    const [factor, ...otherFactors] = factors;
+    const isLogarithm =
+      factor?.kind === 'logarithm' &&
+      otherFactors.length === 0 &&
+      isWrittenAlike(factor.base, base);
+    const { argument } = requireValue(isLogarithm ? factor : null, 'logarithms with one base');
+    const exponent = coefficient.abs();
+    (coefficient.gt(0) ? numerator : denominator).push(
+      exponent.equals(1) ? argument : createPower(argument, createRational(exponent)),
+    );
+  }
+  return {
+    kind: 'logarithm',
+    base,
+    argument: writeFraction(createProduct(numerator), createProduct(denominator)),
+  };
+}
+
+function gatherLogarithms({ derivation, variable }: EquationContext): void {
+  if (!hasLogarithm(getRelation(derivation).left)) swapSides(derivation);
+  for (const side of ['right', 'left'] as const) {
+    const misplacedTerms = getTerms(getRelation(derivation)[side]).filter(
+      (term) => hasLogarithm(term) === (side === 'right'),
+    );
+    for (const term of misplacedTerms) transposeTerm(derivation, side, term, variable);
+  }
+  applyRules(derivation, LINEAR_RULES);
+}
+
+export function solveLogarithmicEquation(
+  equation: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  const base = getIrrationalParts(equation).find((part) => part.kind === 'logarithm')?.base;
+  if (!base) return null;
+  const { derivation } = context;
+  const terms = getChildren(equation).flatMap(getTerms);
+  const hasOnlyLogarithms = terms.every(hasLogarithm);
+  if (terms.filter(hasLogarithm).length === 1) isolateIrrationalTerm(context);
+  else if (!hasOnlyLogarithms) gatherLogarithms(context);
+
+  const { left, right } = getRelation(derivation);
+  const logarithm = condenseLogarithms(left, base);
+  const other = hasOnlyLogarithms ? condenseLogarithms(right, base) : right;
+  if (left.kind !== 'logarithm' || (hasOnlyLogarithms && right.kind !== 'logarithm')) {
+    derivation.addStep({
+      line: createEquation(logarithm, other),
+      relation: 'implies',
+      text: ROOT_TEXT.combineLogarithms,
+    });
+  }
+  const { argument } = logarithm;
+  if (other.kind === 'logarithm') {
+    return continueWith(context, {
+      line: createEquation(argument, other.argument),
+      relation: 'implies',
+      text: ROOT_TEXT.equateArguments,
+    });
+  }
+  return continueWith(context, {
+    line: createEquation(argument, createPower(base, right)),
+    relation: 'implies',
+    text: FORMULA_TEXT.writeAsPower,
+    parameters: { base, argument, exponent: right },
+  });
+}

@@ -1,0 +1,122 @@
+import type Fraction from 'fraction.js';
+import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
+import {
+  createDifference,
+  createEquation,
+  createPower,
+  createProduct,
+  createQuotient,
+  createRational,
+  createRoot,
+  createSum,
+  createVariable,
+  createNegation,
+} from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { isNegative, isZero } from '../../math/rational';
+import type { Derivation, StepContent } from '../core/derivation';
+import { createTerm } from '../core/term';
+import { isWrittenAlike } from '../symbolic/simplify';
+import {
+  getDiscriminant,
+  getQuadraticRoots,
+  getSquareRootTerm,
+  type Quadratic,
+} from './quadratic-roots';
+import { createRootLine, type EquationContext } from './strategy';
+
+export function addCoefficientStep(derivation: Derivation, quadratic: Quadratic): void {
+  derivation.addStep({
+    markup: (['a', 'b', 'c'] as const)
+      .map((name) => `${name} = ${formatTex(createRational(quadratic[name]))}`)
+      .join(',\\quad '),
+    text: QUADRATIC_TEXT.identifyCoefficients,
+    parameters: { ...quadratic },
+  });
+}
+
+export function addDiscriminantStep(derivation: Derivation, quadratic: Quadratic): Fraction {
+  const discriminant = getDiscriminant(quadratic);
+  const result = createRational(discriminant);
+  const calculation = createDifference(
+    createPower(createRational(quadratic.b), createRational(2)),
+    createProduct([4, quadratic.a, quadratic.c].map(createRational), 'dot'),
+  );
+  derivation.addStep({
+    claim: createEquation(calculation, result),
+    changedNodes: [result],
+    text: QUADRATIC_TEXT.computeDiscriminant,
+    parameters: { discriminant },
+  });
+  return discriminant;
+}
+
+/** Solves the current equation, which is `quadratic` = 0, by the quadratic formula. */
+export function solveByFormula(quadratic: Quadratic, context: EquationContext): Expression[] {
+  const { derivation, variable } = context;
+  const unknown = formatTex(createVariable(variable));
+  derivation.addStep({
+    markup: `${unknown} = \\frac{-b \\pm \\sqrt{b^2 - 4ac}}{2a}`,
+    text: QUADRATIC_TEXT.recallFormula,
+  });
+  addCoefficientStep(derivation, quadratic);
+  const discriminant = addDiscriminantStep(derivation, quadratic);
+  if (isNegative(discriminant) && !context.allowsComplexRoots) {
+    derivation.addStep({
+      line: { kind: 'truth', value: false },
+      markup: `${formatTex(createRational(discriminant))} < 0`,
+      text: QUADRATIC_TEXT.negativeDiscriminant,
+    });
+    return [];
+  }
+
+  const [opposite, denominator] = [
+    createRational(quadratic.b.neg()),
+    createRational(quadratic.a.mul(2)),
+  ];
+  function addFormulaStep(radical: Expression, content: StepContent): void {
+    const values = [createNegation(radical), radical].map((term) =>
+      createQuotient(createSum([opposite, term]), denominator),
+    );
+    derivation.addStep({
+      ...content,
+      line: createRootLine(variable, values),
+      markup: `${unknown} = \\frac{${formatTex(opposite)} \\pm ${formatTex(radical, [radical])}}{${formatTex(denominator)}}`,
+    });
+  }
+  const root = createRoot(createRational(discriminant));
+  const result = isZero(discriminant)
+    ? createRational(0)
+    : createTerm(getSquareRootTerm(discriminant));
+  // The real root of a negative number is undefined, so the line holds its form with i.
+  addFormulaStep(
+    isNegative(discriminant)
+      ? createProduct([
+          createRoot(createRational(discriminant.abs())),
+          { kind: 'constant', name: 'i' },
+        ])
+      : root,
+    {
+      text: isNegative(discriminant)
+        ? QUADRATIC_TEXT.fillComplexFormula
+        : QUADRATIC_TEXT.fillFormula,
+      parameters: { opposite, denominator },
+    },
+  );
+  if (
+    !getSquareRootTerm(discriminant).coefficient.equals(1) ||
+    (!isNegative(discriminant) && !isWrittenAlike(root, result))
+  ) {
+    addFormulaStep(result, { text: QUADRATIC_TEXT.simplifyRoot, parameters: { root, result } });
+  }
+  const roots = getQuadraticRoots(quadratic);
+  const line = createRootLine(variable, roots);
+  derivation.addStep({
+    line,
+    changedNodes: roots,
+    text: QUADRATIC_TEXT.separateRoots,
+    parameters: { result: line },
+  });
+  return roots;
+}

@@ -1,0 +1,165 @@
+import { FORMULA_TEXT } from '../../locales/equations/formulas';
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import {
+  createEquation,
+  createOpposite,
+  createPower,
+  createRational,
+  createRoot,
+} from '../../math/builders';
+import type { Expression, Relation } from '../../math/expression';
+import { isInteger } from '../../math/rational';
+import {
+  containsNode,
+  containsVariable,
+  getTerms,
+  isNumber,
+  mapChildren,
+  replaceNodes,
+} from '../../math/tree';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import { readNumeral } from '../core/numeral';
+import { applyRules, type Rule } from '../core/rewrite';
+import { createTerm, splitTerm } from '../core/term';
+import { getRelation, swapSides } from '../linear/inverse-operations';
+import { isolateTerm } from '../linear/isolate-term';
+import { LINEAR_RULES } from '../linear/term-rules';
+import { writePower } from '../polynomials/polynomial-tree';
+import { ALGEBRA_RULES } from '../polynomials/rules';
+import { solveIsolatedPower } from './power-equations';
+import { transposeTerm } from './solve-for-variable';
+import {
+  concludeImpossible,
+  continueWith,
+  countOccurrences,
+  createJunction,
+  getIrrationalParts,
+  requireValue,
+  solveCases,
+  type EquationContext,
+} from './strategy';
+
+function isAbsoluteValue(node: Expression): boolean {
+  return node.kind === 'call' && node.name === 'abs';
+}
+
+/** Leaves one term with an irrational part alone on the left side, and returns the new equation. */
+export function isolateIrrationalTerm({
+  derivation,
+  variable,
+}: Pick<EquationContext, 'derivation' | 'variable'>): Relation {
+  const [part, ...otherParts] = getIrrationalParts(derivation.line);
+  if (
+    part &&
+    otherParts.length === 0 &&
+    countOccurrences(part, variable) === countOccurrences(derivation.line, variable)
+  ) {
+    isolateTerm(derivation, variable);
+    return getRelation(derivation);
+  }
+  const isIrrational = (node: Expression): boolean => getIrrationalParts(node).length > 0;
+  applyRules(derivation, LINEAR_RULES);
+  const { left, right } = getRelation(derivation);
+  if (!isIrrational(left) || (left.kind === 'sum' && right.kind !== 'sum' && isIrrational(right)))
+    swapSides(derivation);
+  const terms = getTerms(getRelation(derivation).left);
+  const keptTerm = terms.find(isIrrational);
+  for (const term of terms.filter((other) => other !== keptTerm))
+    transposeTerm(derivation, 'left', term, variable);
+  applyRules(derivation, LINEAR_RULES);
+  return getRelation(derivation);
+}
+
+export function solveAbsoluteValueEquation(
+  equation: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  if (!getIrrationalParts(equation).some(isAbsoluteValue)) return null;
+  const { left, right } = isolateIrrationalTerm(context);
+  const { coefficient, factors } = splitTerm(left);
+  const [absoluteValue, ...otherFactors] = factors;
+  const argument =
+    absoluteValue?.kind === 'call' && isAbsoluteValue(absoluteValue) && otherFactors.length === 0
+      ? absoluteValue.argument
+      : null;
+  const inside = createTerm({
+    coefficient,
+    factors: [requireValue(argument, 'one absolute value')],
+  });
+  if (coefficient.gt(0) && evaluateNumeric(right) < 0)
+    return concludeImpossible(context.derivation, ROOT_TEXT.neverNegative);
+  if (isNumber(right, 0)) {
+    return continueWith(context, {
+      line: createEquation(inside, right),
+      text: ROOT_TEXT.onlyZero,
+      parameters: { expression: inside },
+    });
+  }
+  const value = right.kind === 'call' && isAbsoluteValue(right) ? right.argument : right;
+  const cases = [value, createOpposite(value)].map((side) => createEquation(inside, side));
+  context.derivation.addStep({
+    line: createJunction('or', cases),
+    relation: containsVariable(value) ? 'implies' : 'equivalent',
+    text: ROOT_TEXT.splitAbsoluteValue,
+    parameters: { value },
+  });
+  return solveCases(context, cases);
+}
+
+function rewriteFractionalPower(node: Expression): Expression | null {
+  const exponent =
+    node.kind === 'power' && containsVariable(node.base) ? readNumeral(node.exponent)?.value : null;
+  if (node.kind !== 'power' || !exponent || isInteger(exponent) || exponent.lt(0)) return null;
+  return writePower(createRoot(node.base, Number(exponent.d)), Number(exponent.n));
+}
+
+/** (√a)² becomes a. */
+const cancelRoot: Rule = (node) => {
+  if (
+    node.kind !== 'power' ||
+    node.base.kind !== 'root' ||
+    !isNumber(node.exponent, node.base.index)
+  )
+    return null;
+  return [
+    {
+      result: node.base.radicand,
+      text: ROOT_TEXT.cancelRoot,
+      parameters: { result: node.base.radicand },
+    },
+  ];
+};
+
+export function solveRadicalEquation(
+  equation: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  if (containsNode(equation, (node) => rewriteFractionalPower(node) !== null)) {
+    return continueWith(context, {
+      line: replaceNodes(equation, rewriteFractionalPower),
+      text: ROOT_TEXT.writeAsRadical,
+    });
+  }
+  if (!getIrrationalParts(equation).some(({ kind }) => kind === 'root')) return null;
+  const { derivation } = context;
+  const isolated = isolateIrrationalTerm(context);
+  const powerRoots = solveIsolatedPower(isolated, context);
+  if (powerRoots) return powerRoots;
+  const { index } = requireValue(
+    getIrrationalParts(isolated.left).find((part) => part.kind === 'root'),
+    'a radical',
+  );
+  if (isolated.left.kind === 'root' && index % 2 === 0 && evaluateNumeric(isolated.right) < 0) {
+    return concludeImpossible(derivation, ROOT_TEXT.neverNegative);
+  }
+  const exponent = createRational(index);
+  derivation.addStep({
+    line: mapChildren(isolated, (side) => createPower(side, exponent)),
+    relation: 'implies',
+    changedNodes: [exponent],
+    text: FORMULA_TEXT.raiseSides,
+    parameters: { exponent },
+  });
+  applyRules(derivation, [cancelRoot, ...ALGEBRA_RULES]);
+  return context.findRoots(context);
+}

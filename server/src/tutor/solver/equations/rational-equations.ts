@@ -1,0 +1,148 @@
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import {
+  createEquation,
+  createProduct,
+  createQuotient,
+  createRational,
+  createRelation,
+  createSum,
+  createVariable,
+} from '../../math/builders';
+import type { Expression, Relation } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
+import {
+  containsNode,
+  containsVariable,
+  getChildren,
+  getFactors,
+  getTerms,
+  isNumber,
+  mapChildren,
+  replaceNodes,
+} from '../../math/tree';
+import { copySign, removeSign } from '../arithmetic/signs';
+import { readNumeral } from '../core/numeral';
+import { createTerm, splitTerm } from '../core/term';
+import { dividePolynomials, getRationalRoots } from '../polynomials/divisibility';
+import { getDegree, type Polynomial } from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
+import { getPolynomialLcm, readRationalFunction, writeFactored } from './rational-function';
+import { continueWith, requireValue, type EquationContext } from './strategy';
+
+export function hasVariableDenominator(equation: Relation): boolean {
+  return containsNode(
+    equation,
+    (node) => node.kind === 'quotient' && containsVariable(node.denominator),
+  );
+}
+
+function noteRestrictions(
+  denominator: Polynomial,
+  { derivation, variable }: EquationContext,
+): void {
+  const values = getRationalRoots(denominator).map(createRational);
+  if (values.length === 0) return;
+  const unknown = createVariable(variable);
+  derivation.addStep({
+    markup: values.map((value) => formatTex(createRelation(unknown, '≠', value))).join(',\\quad '),
+    text: ROOT_TEXT.noteRestrictions,
+    parameters: { variable: unknown, values: values.map((value) => formatText(value)).join(', ') },
+  });
+}
+
+function factorDenominators(equation: Relation, { derivation, variable }: EquationContext): void {
+  const line = replaceNodes(equation, (node) => {
+    const denominator =
+      node.kind === 'quotient' && node.denominator.kind === 'sum'
+        ? readPolynomial(node.denominator)
+        : null;
+    return node.kind === 'quotient' && denominator && getDegree(denominator) > 0
+      ? { ...node, denominator: writeFactored(denominator, variable) }
+      : null;
+  });
+  if (formatText(line) !== formatText(equation))
+    derivation.addStep({ line, text: ROOT_TEXT.factorDenominators });
+}
+
+/** Writes a product with its numbers collected in front. */
+function multiplyFactors(...factors: Expression[]): Expression {
+  return createTerm(splitTerm(createProduct(factors.flatMap(getFactors))));
+}
+
+function crossMultiply({ left, right }: Relation, context: EquationContext): Expression[] | null {
+  const [first, second] = [left, right].map((side) => {
+    const magnitude = removeSign(side);
+    return magnitude.kind === 'quotient'
+      ? { top: copySign(side, magnitude.numerator), bottom: magnitude.denominator }
+      : null;
+  });
+  if (!first || !second) return null;
+  const multiply = (...factors: Expression[]): Expression =>
+    factors.every((factor) => readNumeral(factor))
+      ? createProduct(factors, 'dot')
+      : multiplyFactors(...factors);
+  const line = createEquation(
+    multiply(first.top, second.bottom),
+    multiply(second.top, first.bottom),
+  );
+  return continueWith(context, {
+    line,
+    relation: 'implies',
+    text: ROOT_TEXT.crossMultiply,
+    topicId: 'proportions',
+  });
+}
+
+function rewriteNegativePower(node: Expression): Expression | null {
+  const exponent =
+    node.kind === 'power' && containsVariable(node.base) ? readNumeral(node.exponent) : null;
+  if (node.kind !== 'power' || exponent?.form !== 'integer' || exponent.value.gte(0)) return null;
+  return createQuotient(createRational(1), writePower(node.base, -exponent.value.valueOf()));
+}
+
+/** Clears the denominators of an equation between sums of polynomial fractions. */
+export function solveRationalEquation(
+  equation: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  if (containsNode(equation, (node) => rewriteNegativePower(node) !== null)) {
+    return continueWith(context, {
+      line: replaceNodes(equation, rewriteNegativePower),
+      text: ROOT_TEXT.writeAsFraction,
+    });
+  }
+  if (!hasVariableDenominator(equation)) return null;
+  const terms = getChildren(equation).flatMap(getTerms);
+  const fractions = terms.map(readRationalFunction);
+  if (!fractions.every((fraction) => fraction !== null)) return crossMultiply(equation, context);
+
+  const common = fractions.map(({ denominator }) => denominator).reduce(getPolynomialLcm);
+  noteRestrictions(common, context);
+  const isProportion =
+    terms.length === 2 &&
+    fractions.reduce((sum, { denominator }) => sum + getDegree(denominator), 0) ===
+      getDegree(common);
+  const proportionRoots = isProportion ? crossMultiply(equation, context) : null;
+  if (proportionRoots) return proportionRoots;
+
+  factorDenominators(equation, context);
+  function clearTerm(term: Expression): Expression {
+    if (isNumber(term, 0)) return term;
+    const { numerator, denominator } = requireValue(
+      readRationalFunction(removeSign(term)),
+      'a polynomial fraction',
+    );
+    const remainingFactors = writeFactored(
+      dividePolynomials(common, denominator).quotient,
+      context.variable,
+    );
+    return multiplyFactors(copySign(term, writePolynomial(numerator)), remainingFactors);
+  }
+  return continueWith(context, {
+    line: mapChildren(equation, (side) => createSum(getTerms(side).map(clearTerm))),
+    relation: 'implies',
+    text: ROOT_TEXT.multiplyByDenominator,
+    parameters: { multiplier: writeFactored(common, context.variable) },
+  });
+}

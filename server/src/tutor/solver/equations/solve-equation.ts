@@ -1,0 +1,198 @@
+import type { Diagram } from '../../diagrams/diagram-schema';
+import { getGradeLevel } from '../../learner';
+import { ANSWER_WORDS, ROOT_TEXT } from '../../locales/equations/roots';
+import { createRelation } from '../../math/builders';
+import type { Expression, Line, Relation } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
+import { containsNode, getVariables, substituteVariable } from '../../math/tree';
+import type { TopicId } from '../../topics/topic-catalog';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
+import { Derivation } from '../core/derivation';
+import { createFunctionGraph } from '../core/function-graph';
+import type { MethodResult, Problem } from '../core/method';
+import { readNumeral } from '../core/numeral';
+import { isolateTerm } from '../linear/isolate-term';
+import { addSubstitutionCheck } from '../linear/solve-linear-equation';
+import { getDegree, type Polynomial } from '../polynomials/polynomial';
+import { writePolynomial } from '../polynomials/polynomial-tree';
+import { ALGEBRA_RULES } from '../polynomials/rules';
+import { findCandidateRoots } from './find-roots';
+import { hasVariableDenominator } from './rational-equations';
+import { readDifference } from './standard-form';
+import {
+  countOccurrences,
+  createRootLine,
+  getIrrationalParts,
+  isComplexValue,
+  requireValue,
+  type QuadraticMethod,
+} from './strategy';
+
+/** Complex numbers are taught from this grade on. */
+const COMPLEX_GRADE_LEVEL = 11;
+const SAME_ROOT_TOLERANCE = 1e-12;
+
+export interface EquationRequest {
+  quadraticMethod?: QuadraticMethod;
+  /** Set when the problem says which numbers count. The learner's grade decides otherwise. */
+  numberSet?: 'real' | 'complex';
+}
+
+function getTopicId(equation: Relation, polynomial: Polynomial | null): TopicId {
+  const degree = polynomial ? getDegree(polynomial) : 0;
+  if (degree > 1) return degree === 2 ? 'quadratic-equations' : 'polynomial-equations';
+  const [part] = getIrrationalParts(equation);
+  if (!part) return hasVariableDenominator(equation) ? 'rational-equations' : 'linear-equations';
+  if (part.kind === 'logarithm') return 'logarithmic-equations';
+  if (part.kind === 'call') return 'absolute-value';
+  return part.kind === 'power' && !readNumeral(part.exponent)
+    ? 'exponential-equations'
+    : 'radical-equations';
+}
+
+/** Removes repeated values and sorts the real ones in ascending order, before the complex ones. */
+export function sortRoots(roots: Expression[]): Expression[] {
+  const realRoots = roots
+    .filter((root) => !isComplexValue(root))
+    .map((root) => ({ root, value: evaluateNumeric(root) }))
+    .sort((first, second) => first.value - second.value);
+  const distinctRoots = realRoots.filter(
+    ({ value }, index) =>
+      !(
+        value - (realRoots[index - 1]?.value ?? -Infinity) <=
+        SAME_ROOT_TOLERANCE * Math.abs(value)
+      ),
+  );
+  return [...distinctRoots.map(({ root }) => root), ...roots.filter(isComplexValue)];
+}
+
+/** Substitutes `root` into the original `equation` in a step of its own. Returns null for an extraneous root. */
+function checkRoot(
+  derivation: Derivation,
+  equation: Relation,
+  variable: string,
+  root: Expression,
+): Line | null {
+  const substituted = substituteVariable(equation, variable, root);
+  const isDefined = [substituted.left, substituted.right].every((side) =>
+    Number.isFinite(evaluateNumeric(side)),
+  );
+  const truthValue = isDefined && evaluateClosedStatement(substituted);
+  if (requireValue(typeof truthValue === 'boolean' ? truthValue : null, 'a decidable check')) {
+    return addSubstitutionCheck(derivation, equation, variable, root);
+  }
+  const parameters = { value: root };
+  derivation.addStep(
+    isDefined
+      ? {
+          claim: createRelation(substituted.left, '≠', substituted.right),
+          changedNodes: [root],
+          text: ROOT_TEXT.rejectUnequal,
+          parameters,
+        }
+      : {
+          markup: formatTex({ ...substituted, operator: '≠' }, [root]),
+          text: ROOT_TEXT.rejectUndefined,
+          parameters,
+        },
+  );
+  return null;
+}
+
+function createRootGraph(
+  polynomial: Polynomial,
+  variable: string,
+  roots: Expression[],
+): Diagram | undefined {
+  const markers = roots
+    .filter((root) => !isComplexValue(root))
+    .map((root) => ({ x: evaluateNumeric(root), y: 0, label: formatText(root), isOpen: false }));
+  if (getDegree(polynomial) < 2 || markers.length === 0) return undefined;
+  return createFunctionGraph({
+    variable,
+    curves: [{ expression: writePolynomial(polynomial) }],
+    markers,
+  });
+}
+
+/** Solves an equation in one variable, and confirms the roots against the equation as it was given. */
+export function solveEquation(
+  equation: Relation,
+  { learner }: Problem,
+  request: EquationRequest = {},
+  derivation = new Derivation(learner, equation),
+): MethodResult | null {
+  const [variable, ...otherVariables] = getVariables(equation);
+  const hasCalculus = containsNode(equation, ({ kind }) =>
+    ['derivative', 'integral', 'limit'].includes(kind),
+  );
+  if (
+    equation.operator !== '=' ||
+    !variable ||
+    otherVariables.length > 0 ||
+    hasCalculus ||
+    isComplexValue(equation)
+  )
+    return null;
+  const polynomial = readDifference(equation);
+  const topicIds = [getTopicId(equation, polynomial)];
+  if (polynomial?.length === 0) {
+    isolateTerm(derivation, variable, ALGEBRA_RULES);
+    return { derivation, topicIds };
+  }
+
+  const isPlainPower =
+    polynomial !== null && getDegree(polynomial) > 2 && countOccurrences(equation, variable) === 1;
+  const numberSet =
+    request.numberSet ??
+    (getGradeLevel(learner.grade) >= COMPLEX_GRADE_LEVEL && !isPlainPower ? 'complex' : 'real');
+  if (!polynomial && request.numberSet === 'complex') return null;
+  const stepCount = derivation.steps.length;
+  const candidates = sortRoots(
+    findCandidateRoots(derivation, variable, {
+      allowsComplexRoots: polynomial !== null && numberSet === 'complex',
+      quadraticMethod: request.quadraticMethod ?? null,
+    }),
+  );
+  if (derivation.steps.length === stepCount) return null;
+
+  const checkLines: Line[] = [];
+  const roots = candidates.filter((root) => {
+    // A polynomial equation has no extraneous root, and substituting a surd would not fit the board.
+    if (polynomial && !readNumeral(root)) return true;
+    const checkLine = checkRoot(derivation, equation, variable, root);
+    if (checkLine) checkLines.push(checkLine);
+    return checkLine !== null;
+  });
+  const line = createRootLine(variable, roots);
+  const diagram = polynomial ? createRootGraph(polynomial, variable, roots) : undefined;
+  const hasBranches = derivation.steps
+    .slice(stepCount)
+    .some((step) => 'line' in step && step.relation === 'start');
+  if (diagram || hasBranches || formatText(line) !== formatText(derivation.line)) {
+    derivation.addStep({
+      line,
+      comparedLine: equation,
+      diagram,
+      text: roots.length > 0 ? ROOT_TEXT.stateSolutions : ROOT_TEXT.stateNoSolution,
+      parameters: { result: line },
+    });
+  }
+  const hasComplexRoots = roots.length === 0 && polynomial !== null && getDegree(polynomial) > 1;
+  const answer = hasComplexRoots
+    ? {
+        values: [],
+        text: ANSWER_WORDS.noRealSolution[learner.language],
+        markup: null,
+        isRounded: true,
+      }
+    : undefined;
+  return {
+    derivation,
+    topicIds,
+    answer,
+    checkLine: roots.length === 1 ? checkLines[0] : undefined,
+  };
+}

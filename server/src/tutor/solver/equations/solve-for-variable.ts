@@ -1,0 +1,241 @@
+import { FORMULA_TEXT } from '../../locales/equations/formulas';
+import { EQUATION_TEXT } from '../../locales/linear/equations';
+import {
+  createCall,
+  createConstant,
+  createEquation,
+  createLogarithm,
+  createOpposite,
+  createPower,
+  createProduct,
+  createQuotient,
+  createRational,
+  createRoot,
+  createSum,
+  createVariable,
+} from '../../math/builders';
+import type { Expression, FunctionName, PowerNode } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import {
+  containsVariable,
+  getChildren,
+  getFactors,
+  getNodes,
+  getTerms,
+  isNumber,
+  mapChildren,
+} from '../../math/tree';
+import { removeSign } from '../arithmetic/signs';
+import type { Derivation, StepContent } from '../core/derivation';
+import { readNumeral } from '../core/numeral';
+import { createTerm, splitTerm } from '../core/term';
+import { getRelation, swapSides } from '../linear/inverse-operations';
+import { createForm } from '../symbolic/create-form';
+import { expandForm, isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
+import { writeForm } from '../symbolic/write-form';
+import { countOccurrences } from './strategy';
+
+const INVERSE_FUNCTIONS: Partial<Record<FunctionName, FunctionName>> = {
+  sin: 'arcsin',
+  cos: 'arccos',
+  tan: 'arctan',
+};
+
+export function expandExpression(expression: Expression): Expression {
+  return writeForm(expandForm(createForm(expression)));
+}
+
+function addEquation(
+  derivation: Derivation,
+  left: Expression,
+  right: Expression,
+  content: StepContent,
+): void {
+  derivation.addStep({ changedNodes: [right], ...content, line: createEquation(left, right) });
+}
+
+/** Moves `term` to the other side in one step. */
+export function transposeTerm(
+  derivation: Derivation,
+  side: 'left' | 'right',
+  term: Expression,
+  variable: string,
+): void {
+  const relation = getRelation(derivation);
+  const otherSide = side === 'left' ? 'right' : 'left';
+  const opposite = createOpposite(term);
+  const otherTerms = getTerms(relation[otherSide]).filter((other) => !isNumber(other, 0));
+  const terms = getTerms(relation[side]);
+  derivation.addStep({
+    line: {
+      ...relation,
+      [side]: createSum(terms.toSpliced(terms.indexOf(term), 1)),
+      [otherSide]: createSum([...otherTerms, opposite]),
+    },
+    changedNodes: [opposite],
+    text:
+      term.kind === 'negation' ? EQUATION_TEXT.addToBothSides : EQUATION_TEXT.subtractFromBothSides,
+    parameters: { term: removeSign(term), variable: createVariable(variable) },
+  });
+}
+
+function multiplySides(
+  derivation: Derivation,
+  multiplier: Expression,
+  left: Expression,
+  variable: string,
+): void {
+  const product = createProduct([multiplier, getRelation(derivation).right]);
+  const simplified = simplifyExpression(product);
+  const right = countOccurrences(simplified, variable) > 1 ? product : simplified;
+  addEquation(derivation, left, right, {
+    text: FORMULA_TEXT.clearFraction,
+    parameters: { multiplier },
+  });
+}
+
+function undoFactors(derivation: Derivation, variable: string): void {
+  const { left, right } = getRelation(derivation);
+  const { coefficient, factors } = splitTerm(left);
+  if (
+    coefficient.d !== 1n &&
+    getNodes(left).some((node) => readNumeral(node)?.form === 'fraction')
+  ) {
+    const cleared = createTerm({ coefficient: coefficient.mul(coefficient.d), factors });
+    return multiplySides(derivation, createRational(coefficient.d), cleared, variable);
+  }
+  const isolated = createProduct(factors.filter((factor) => containsVariable(factor, variable)));
+  const number = createTerm(
+    { coefficient, factors: factors.filter((factor) => !containsVariable(factor, variable)) },
+    derivation,
+  );
+  addEquation(derivation, isolated, simplifyExpression(createQuotient(right, number)), {
+    text: EQUATION_TEXT.divideBothSides,
+    parameters: { isolated, number },
+  });
+}
+
+function undoPower(derivation: Derivation, { base, exponent }: PowerNode, variable: string): void {
+  const { right } = getRelation(derivation);
+  if (containsVariable(exponent, variable)) {
+    const takeLogarithm = (argument: Expression): Expression =>
+      createLogarithm(createConstant('e'), argument);
+    const value =
+      base.kind === 'constant' || isNumber(base, 10)
+        ? createLogarithm(base, right)
+        : createQuotient(takeLogarithm(right), takeLogarithm(base));
+    return addEquation(derivation, exponent, value, { text: FORMULA_TEXT.takeLogarithm });
+  }
+  const index = readNumeral(exponent);
+  const root =
+    index?.form === 'integer' && index.value.gt(1)
+      ? createRoot(right, index.value.valueOf())
+      : createPower(right, simplifyExpression(createQuotient(createRational(1), exponent)));
+  addEquation(derivation, base, root, {
+    text: FORMULA_TEXT.takeRoot,
+    parameters: { base, exponent },
+  });
+}
+
+/** Undoes the outermost operation of the left side, which holds the only occurrence of `variable`. */
+function undoOperation(derivation: Derivation, variable: string): void {
+  const { left, right } = getRelation(derivation);
+  const otherTerm = getTerms(left).find((term) => !containsVariable(term, variable));
+  if (otherTerm) return transposeTerm(derivation, 'left', otherTerm, variable);
+  if (left.kind === 'negation' || left.kind === 'product') return undoFactors(derivation, variable);
+  if (left.kind === 'quotient')
+    return multiplySides(derivation, left.denominator, left.numerator, variable);
+  if (left.kind === 'power') return undoPower(derivation, left, variable);
+  if (left.kind === 'root') {
+    const exponent = createRational(left.index);
+    return addEquation(
+      derivation,
+      left.radicand,
+      simplifyExpression(createPower(right, exponent)),
+      { text: FORMULA_TEXT.raiseSides, parameters: { exponent } },
+    );
+  }
+  if (left.kind === 'logarithm' && containsVariable(left.argument, variable)) {
+    const { base, argument } = left;
+    return addEquation(derivation, argument, createPower(base, right), {
+      text: FORMULA_TEXT.writeAsPower,
+      parameters: { base, argument, exponent: right },
+    });
+  }
+  const inverse = left.kind === 'call' && INVERSE_FUNCTIONS[left.name];
+  if (!inverse) throw new MathError('unsupported', `A ${left.kind} node has no inverse operation`);
+  addEquation(derivation, left.argument, createCall(inverse, right), {
+    text: FORMULA_TEXT.applyInverseFunction,
+    parameters: { angle: left.argument },
+  });
+}
+
+function clearFractions(derivation: Derivation): void {
+  const relation = getRelation(derivation);
+  const denominators = getChildren(relation)
+    .flatMap(getTerms)
+    .flatMap((term) => getFactors(removeSign(term)))
+    .flatMap((factor) => (factor.kind === 'quotient' ? getFactors(factor.denominator) : []))
+    .filter(
+      (factor, index, all) => all.findIndex((other) => isWrittenAlike(other, factor)) === index,
+    );
+  if (denominators.length === 0) return;
+  const multiplier = simplifyExpression(createProduct(denominators));
+  const line = mapChildren(relation, (side) =>
+    createSum(
+      getTerms(side).flatMap((term) =>
+        getTerms(simplifyExpression(createProduct([...denominators, term]))),
+      ),
+    ),
+  );
+  derivation.addStep({ line, text: FORMULA_TEXT.clearFraction, parameters: { multiplier } });
+}
+
+/** Rewrites an equation that is linear in several occurrences of `variable` so that it has one. */
+function collectVariable(derivation: Derivation, variable: string): void {
+  const unknown = createVariable(variable);
+  const parameters = { variable: unknown };
+  clearFractions(derivation);
+  const relation = getRelation(derivation);
+  const expanded = mapChildren(relation, expandExpression);
+  if (
+    !isWrittenAlike(expanded.left, relation.left) ||
+    !isWrittenAlike(expanded.right, relation.right)
+  ) {
+    derivation.addStep({ line: expanded, text: FORMULA_TEXT.expandBrackets, parameters });
+  }
+  if (!containsVariable(expanded.left, variable)) swapSides(derivation);
+  for (const side of ['right', 'left'] as const) {
+    const misplacedTerms = getTerms(getRelation(derivation)[side]).filter(
+      (term) => containsVariable(term, variable) === (side === 'right'),
+    );
+    for (const term of misplacedTerms) transposeTerm(derivation, side, term, variable);
+  }
+  const { left, right } = getRelation(derivation);
+  const coefficient = expandExpression(createQuotient(left, unknown));
+  if (containsVariable(coefficient, variable) || isNumber(coefficient, 0)) {
+    throw new MathError('unsupported', `The equation is not linear in ${variable}`);
+  }
+  if (left.kind !== 'sum') return;
+  const factored = isNumber(coefficient, 1) ? unknown : createProduct([unknown, coefficient]);
+  addEquation(derivation, factored, right, {
+    text: FORMULA_TEXT.factorVariable,
+    parameters,
+    changedNodes: [unknown],
+  });
+}
+
+/**
+ * Rearranges the current equation into "`variable` = ..." and returns its right side. Even roots
+ * and inverse trigonometric functions give their principal value, as physical quantities need.
+ * Throws an `unsupported` MathError when `variable` cannot be isolated.
+ */
+export function solveForVariable(derivation: Derivation, variable: string): Expression {
+  if (countOccurrences(derivation.line, variable) !== 1) collectVariable(derivation, variable);
+  for (;;) {
+    const { left, right } = getRelation(derivation);
+    if (containsVariable(right, variable)) swapSides(derivation);
+    else if (left.kind === 'variable') return right;
+    else undoOperation(derivation, variable);
+  }
+}

@@ -1,0 +1,235 @@
+import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
+import {
+  createOpposite,
+  createProduct,
+  createQuotient,
+  createRelation,
+  createSum,
+} from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Between, Expression, Junction, Relation } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { MathError } from '../../math/math-error';
+import { isNegative } from '../../math/rational';
+import { containsVariable, getTerms, mapChildren } from '../../math/tree';
+import { removeSign } from '../arithmetic/signs';
+import type { Derivation } from '../core/derivation';
+import { readNumeral } from '../core/numeral';
+import { applyRules } from '../core/rewrite';
+import { splitTerm } from '../core/term';
+import { isolateIrrationalTerm } from '../equations/radical-equations';
+import { readDifference } from '../equations/standard-form';
+import { getIrrationalParts, requireValue, startCase } from '../equations/strategy';
+import { getRelation, REVERSED_OPERATORS } from '../linear/inverse-operations';
+import { isolateTerm } from '../linear/isolate-term';
+import { getDegree } from '../polynomials/polynomial';
+import { readPolynomial } from '../polynomials/polynomial-tree';
+import { ALGEBRA_RULES } from '../polynomials/rules';
+import {
+  createBound,
+  intersectIntervals,
+  REAL_LINE,
+  uniteIntervals,
+  writeStatement,
+  type Interval,
+} from './intervals';
+import { solveBySignChart } from './sign-chart';
+
+type OrderOperator = Between['lowerOperator'];
+
+function reverseOperator(operator: OrderOperator): OrderOperator {
+  return REVERSED_OPERATORS[operator] as OrderOperator;
+}
+
+/** Returns the values of x for which "x `operator` `value`" holds. */
+function createRay(operator: OrderOperator, value: Expression): Interval[] {
+  const bound = createBound(value, '≤≥'.includes(operator));
+  return [
+    '<≤'.includes(operator) ? { ...REAL_LINE, upper: bound } : { ...REAL_LINE, lower: bound },
+  ];
+}
+
+function getOrderOperator({ operator }: Relation): OrderOperator {
+  if (operator === '=' || operator === '≠' || operator === '≈') {
+    throw new MathError('unsupported', `"${operator}" is not an order operator`);
+  }
+  return operator;
+}
+
+function solveLinear(derivation: Derivation, variable: string): Interval[] {
+  isolateTerm(derivation, variable, ALGEBRA_RULES);
+  if (derivation.line.kind === 'truth') return derivation.line.value ? [REAL_LINE] : [];
+  const relation = getRelation(derivation);
+  return createRay(
+    getOrderOperator(relation),
+    requireValue(relation.left.kind === 'variable' ? relation.right : null, 'an isolated variable'),
+  );
+}
+
+function solveAbsoluteValue(derivation: Derivation, variable: string): Interval[] {
+  const relation = isolateIrrationalTerm({ derivation, variable });
+  const { left, right: value } = relation;
+  const operator = getOrderOperator(relation);
+  const inside = requireValue(
+    left.kind === 'call' && left.name === 'abs' ? left.argument : null,
+    'an isolated absolute value',
+  );
+  const isWithin = '<≤'.includes(operator);
+  const parameters = { value };
+  if (getExactValue(value)?.lt(0) && readPolynomial(inside)) {
+    derivation.addStep({
+      line: { kind: 'truth', value: !isWithin },
+      text: INEQUALITY_TEXT.compareWithNegative,
+      parameters,
+    });
+    return isWithin ? [] : [REAL_LINE];
+  }
+  const opposite = getExactValue(value)?.equals(0) ? value : createOpposite(value);
+  derivation.addStep(
+    isWithin
+      ? {
+          line: {
+            kind: 'between',
+            lower: opposite,
+            lowerOperator: operator,
+            middle: inside,
+            upperOperator: operator,
+            upper: value,
+          },
+          text: INEQUALITY_TEXT.absoluteValueWithin,
+          parameters,
+        }
+      : {
+          line: {
+            kind: 'or',
+            parts: [
+              createRelation(inside, reverseOperator(operator), opposite),
+              createRelation(inside, operator, value),
+            ],
+          },
+          text: INEQUALITY_TEXT.absoluteValueBeyond,
+          parameters,
+        },
+  );
+  return findIntervals(derivation, variable);
+}
+
+function addConclusion(
+  derivation: Derivation,
+  variable: string,
+  statement: Junction | Between,
+  intervals: Interval[],
+): Interval[] {
+  const line = writeStatement(intervals, variable);
+  if (formatText(line) !== formatText(derivation.line) || derivation.line !== statement) {
+    const text =
+      statement.kind === 'or' ? INEQUALITY_TEXT.uniteParts : INEQUALITY_TEXT.intersectParts;
+    derivation.addStep({ line, comparedLine: statement, text, parameters: { result: line } });
+  }
+  return intervals;
+}
+
+function solveJunction(derivation: Derivation, variable: string, junction: Junction): Interval[] {
+  const sets = junction.parts.map((part) => {
+    if (part.kind === 'relation' && part.left.kind === 'variable' && readNumeral(part.right)) {
+      return createRay(getOrderOperator(part), part.right);
+    }
+    startCase(derivation, part);
+    return findIntervals(derivation, variable);
+  });
+  return addConclusion(
+    derivation,
+    variable,
+    junction,
+    junction.kind === 'or' ? uniteIntervals(sets.flat()) : sets.reduce(intersectIntervals),
+  );
+}
+
+function simplifyBetween(derivation: Derivation): Between {
+  applyRules(derivation, ALGEBRA_RULES);
+  const { line } = derivation;
+  return requireValue(line.kind === 'between' ? line : null, 'a double inequality');
+}
+
+/** Solves "a < linear expression < b" by working on all three parts at once. */
+function solveLinearBetween(derivation: Derivation, variable: string): Interval[] {
+  let between = simplifyBetween(derivation);
+  const constant = getTerms(between.middle).find((term) => !containsVariable(term));
+  if (constant) {
+    const opposite = { ...createOpposite(constant) };
+    derivation.addStep({
+      line: mapChildren(between, (part) => createSum([...getTerms(part), opposite])),
+      changedNodes: [opposite],
+      text:
+        constant.kind === 'negation'
+          ? INEQUALITY_TEXT.addToAllParts
+          : INEQUALITY_TEXT.subtractFromAllParts,
+      parameters: { term: removeSign(constant) },
+    });
+    between = simplifyBetween(derivation);
+  }
+  const { coefficient, factors } = splitTerm(between.middle);
+  if (!coefficient.equals(1)) {
+    const number = derivation.createNumeral(coefficient);
+    const getOperator = (operator: OrderOperator): OrderOperator =>
+      isNegative(coefficient) ? reverseOperator(operator) : operator;
+    derivation.addStep({
+      line: {
+        ...mapChildren(between, (part) =>
+          createQuotient(part, number, coefficient.d === 1n ? 'fraction' : 'obelus'),
+        ),
+        middle: createProduct(factors),
+        lowerOperator: getOperator(between.lowerOperator),
+        upperOperator: getOperator(between.upperOperator),
+      },
+      changedNodes: [number],
+      text: isNegative(coefficient)
+        ? INEQUALITY_TEXT.divideAllPartsAndReverse
+        : INEQUALITY_TEXT.divideAllParts,
+      parameters: { number },
+    });
+    between = simplifyBetween(derivation);
+  }
+  requireValue(between.middle.kind === 'variable' ? between : null, 'an isolated variable');
+  const intervals = intersectIntervals(
+    createRay(reverseOperator(between.lowerOperator), between.lower),
+    createRay(between.upperOperator, between.upper),
+  );
+  return addConclusion(derivation, variable, between, intervals);
+}
+
+function solveBetween(derivation: Derivation, variable: string, between: Between): Interval[] {
+  const { lower, lowerOperator, middle, upperOperator, upper } = between;
+  const hasOneBar = middle.kind === 'quotient' && middle.numerator.kind === 'sum';
+  if (
+    getExactValue(lower) &&
+    getExactValue(upper) &&
+    !hasOneBar &&
+    getDegree(readPolynomial(middle) ?? []) === 1
+  ) {
+    return solveLinearBetween(derivation, variable);
+  }
+  const line: Junction = {
+    kind: 'and',
+    parts: [
+      createRelation(lower, lowerOperator, middle),
+      createRelation(middle, upperOperator, upper),
+    ],
+  };
+  derivation.addStep({ line, text: INEQUALITY_TEXT.splitDoubleInequality });
+  return solveJunction(derivation, variable, line);
+}
+
+/** Solves the current inequality, or compound of inequalities, and leaves its solution as the current line. */
+export function findIntervals(derivation: Derivation, variable: string): Interval[] {
+  const { line } = derivation;
+  if (line.kind === 'and' || line.kind === 'or') return solveJunction(derivation, variable, line);
+  if (line.kind === 'between') return solveBetween(derivation, variable, line);
+  const relation = getRelation(derivation);
+  getOrderOperator(relation);
+  if (getIrrationalParts(relation).length > 0) return solveAbsoluteValue(derivation, variable);
+  const difference = readDifference(relation);
+  return difference && getDegree(difference) <= 1
+    ? solveLinear(derivation, variable)
+    : solveBySignChart(derivation, variable);
+}

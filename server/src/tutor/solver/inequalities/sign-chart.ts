@@ -1,0 +1,164 @@
+import Fraction from 'fraction.js';
+import { diagramSchema } from '../../diagrams/diagram-schema';
+import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
+import {
+  createDecimal,
+  createDifference,
+  createQuotient,
+  createRational,
+} from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
+import { isNegative } from '../../math/rational';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import type { Derivation } from '../core/derivation';
+import { getDiscriminant, getQuadraticRoots, readQuadratic } from '../equations/quadratic-roots';
+import {
+  readRationalFunction,
+  splitLinearFactors,
+  writeFactored,
+  type RationalFunction,
+} from '../equations/rational-function';
+import { sortRoots } from '../equations/solve-equation';
+import { moveTermsLeft, readDifference, writeStandardForm } from '../equations/standard-form';
+import { requireValue } from '../equations/strategy';
+import { factorSide } from '../factoring/factorization';
+import { getRelation } from '../linear/inverse-operations';
+import { getRationalRoots } from '../polynomials/divisibility';
+import { evaluatePolynomial, getDegree, type Polynomial } from '../polynomials/polynomial';
+import { writePolynomial } from '../polynomials/polynomial-tree';
+import { isWrittenAlike } from '../symbolic/simplify';
+import {
+  createBound,
+  formatIntervals,
+  REAL_LINE,
+  uniteIntervals,
+  writeStatement,
+  type Interval,
+} from './intervals';
+import { isNumber } from '../../math/tree';
+import { removeSign } from '../arithmetic/signs';
+
+/** Throws an `unsupported` MathError when the roots are not all rational or those of one quadratic. */
+function getRealRoots(polynomial: Polynomial, variable: string): Expression[] {
+  if (getDegree(polynomial) < 1) return [];
+  const { remainder } = splitLinearFactors(polynomial, variable);
+  const quadratic =
+    getDegree(remainder) > 0 ? requireValue(readQuadratic(remainder), 'a quadratic factor') : null;
+  const irrationalRoots =
+    quadratic && !isNegative(getDiscriminant(quadratic)) ? getQuadraticRoots(quadratic) : [];
+  return [...getRationalRoots(polynomial).map(createRational), ...irrationalRoots];
+}
+
+/** Returns the simplest number inside `interval`. */
+function getTestValue({ lower, upper }: Interval): Fraction {
+  if (lower.value < 0 && upper.value > 0) return new Fraction(0);
+  for (let scale = 1; scale <= 1e9; scale *= 10) {
+    const scaled =
+      lower.value >= 0
+        ? Math.floor(lower.value * scale + 1e-6) + 1
+        : Math.ceil(upper.value * scale - 1e-6) - 1;
+    if (scaled / scale > lower.value && scaled / scale < upper.value)
+      return new Fraction(scaled, scale);
+  }
+  return requireValue<Fraction>(null, 'critical points that are apart');
+}
+
+/** Brings the current inequality to "factored expression compared with 0". */
+function writeFactoredSide(derivation: Derivation, variable: string): RationalFunction {
+  const original = getRelation(derivation);
+  requireValue(
+    readRationalFunction(createDifference(original.left, original.right)),
+    'a rational inequality',
+  );
+  const isPolynomial = readDifference(original) !== null;
+  const isFactored =
+    isNumber(original.right, 0) && ['product', 'power'].includes(removeSign(original.left).kind);
+  if (!isPolynomial) moveTermsLeft(derivation);
+  else if (!isFactored) writeStandardForm(derivation);
+
+  const relation = getRelation(derivation);
+  const fraction = requireValue(readRationalFunction(relation.left), 'a rational function');
+  if (isPolynomial) {
+    if (!isFactored) factorSide(derivation, 'left');
+    return fraction;
+  }
+  const denominator = writeFactored(fraction.denominator, variable);
+  if (relation.left.kind === 'sum') {
+    derivation.addStep({
+      line: { ...relation, left: createQuotient(writePolynomial(fraction.numerator), denominator) },
+      text: INEQUALITY_TEXT.combineFractions,
+    });
+  }
+  const factored = createQuotient(writeFactored(fraction.numerator, variable), denominator);
+  const hasFactors = Math.max(getDegree(fraction.numerator), getDegree(fraction.denominator)) > 1;
+  if (hasFactors && !isWrittenAlike(factored, getRelation(derivation).left)) {
+    derivation.addStep({
+      line: { ...relation, left: factored },
+      text: INEQUALITY_TEXT.factorFraction,
+    });
+  }
+  return fraction;
+}
+
+/** Solves the current polynomial or rational inequality by testing the sign between critical points. */
+export function solveBySignChart(derivation: Derivation, variable: string): Interval[] {
+  const { numerator, denominator } = writeFactoredSide(derivation, variable);
+  requireValue(numerator[0], 'a non-zero numerator');
+  const { left, operator } = getRelation(derivation);
+  const poles = getRealRoots(denominator, variable);
+  const points = sortRoots([...getRealRoots(numerator, variable), ...poles]);
+  if (points.length > 0) {
+    derivation.addStep({
+      markup: points.map((point) => formatTex(point)).join(',\\quad '),
+      text: INEQUALITY_TEXT.findCriticalPoints,
+      parameters: { values: points.map((point) => formatText(point)).join(', ') },
+    });
+  }
+
+  const bounds = points.map((point) => createBound(point, false));
+  const rows = [REAL_LINE.lower, ...bounds].map((lower, index) => {
+    const interval = { lower, upper: bounds[index] ?? REAL_LINE.upper };
+    const testValue = getTestValue(interval);
+    return {
+      interval,
+      testValue,
+      isPositive: evaluatePolynomial(numerator, testValue)
+        .mul(evaluatePolynomial(denominator, testValue))
+        .gt(0),
+    };
+  });
+  derivation.addStep({
+    markup: formatTex(derivation.line),
+    claim: rows.every(
+      ({ testValue, isPositive }) =>
+        evaluateNumeric(left, { [variable]: testValue.valueOf() }) > 0 === isPositive,
+    ),
+    text: points.length > 0 ? INEQUALITY_TEXT.testIntervals : INEQUALITY_TEXT.testAnyNumber,
+    diagram: diagramSchema.safeParse({
+      type: 'table',
+      headers: ['', variable, '+ / −'],
+      rows: rows.map(({ interval, testValue, isPositive }) => [
+        formatIntervals([interval]).text,
+        formatText(createDecimal(testValue)),
+        isPositive ? '+' : '−',
+      ]),
+      highlightedRow: null,
+      highlightedColumn: 2,
+    }).data,
+  });
+
+  const zeros = '≤≥'.includes(operator)
+    ? points.filter((point) => !poles.some((pole) => isWrittenAlike(pole, point)))
+    : [];
+  const intervals = uniteIntervals([
+    ...rows
+      .filter(({ isPositive }) => isPositive === '>≥'.includes(operator))
+      .map(({ interval }) => interval),
+    ...zeros.map((zero) => ({ lower: createBound(zero, true), upper: createBound(zero, true) })),
+  ]);
+  const line = writeStatement(intervals, variable);
+  derivation.addStep({ line, text: INEQUALITY_TEXT.selectIntervals, parameters: { result: line } });
+  return intervals;
+}

@@ -1,0 +1,51 @@
+import { formatText } from '../../math/format-text';
+import type { Area, Instruction, LineMethod } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { createMonomial } from '../polynomials/polynomial';
+import { writePolynomial } from '../polynomials/polynomial-tree';
+import { solveSystem, type SystemMethod } from './solve-system';
+
+const SYSTEM_WORDS = createInstruction(
+  `system, systems, linear, nonlinear, simultaneous, simultaneously, pair of, with two variables, with three variables,
+   in two variables, in three variables, for x and y, x and y, any method, method, algebraically, sistema, sistemas,
+   lineales, método, 方程组, 二元一次方程组, 三元一次方程组, निकाय, समीकरणों, युग्म, रैखिक`,
+);
+
+const SYSTEM_METHODS: Record<SystemMethod, Instruction> = {
+  substitution: createInstruction(
+    'substitution, substitution to solve, sustitución, por sustitución, por el método de sustitución, 代入法, 代入消元法, प्रतिस्थापन विधि',
+  ),
+  elimination: createInstruction(
+    `elimination, elimination to solve, by addition, addition method, linear combination, eliminación, por eliminación,
+     por reducción, por el método de reducción, por el método de eliminación, 加减法, 加减消元法, 消元法, विलोपन विधि`,
+  ),
+  graphing: createInstruction(
+    'by graphing, graphically, gráficamente, por el método gráfico, 图象法, आलेखीय विधि',
+  ),
+};
+const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
+
+const SYSTEM_METHOD: LineMethod = {
+  instructions: [SYSTEM_WORDS, ...Object.values(SYSTEM_METHODS)],
+  solveLine: ({ line, learner, hasInstruction }) =>
+    line.kind === 'and'
+      ? solveSystem(
+          line,
+          learner,
+          METHOD_NAMES.find((name) => hasInstruction(SYSTEM_METHODS[name])),
+        )
+      : null,
+};
+
+export const SYSTEMS_AREA: Area = {
+  lineMethods: [SYSTEM_METHOD],
+  textMethods: [],
+  generators: {
+    'systems-of-equations'(random) {
+      const [x, y] = [random.pickNonZero(6), random.pickNonZero(6)];
+      const formatRow = (a: number, b: number): string =>
+        `${formatText(writePolynomial([createMonomial(a, { x: 1 }), createMonomial(b, { y: 1 })]))} = ${a * x + b * y}`;
+      return `${formatRow(random.pickInteger(1, 4), random.pickInteger(1, 3))}; ${formatRow(random.pickInteger(1, 3), -1)}`;
+    },
+  },
+};
