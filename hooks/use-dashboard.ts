@@ -30,13 +30,15 @@ export function useDashboard(id: string, weekOffset: number): UseQueryResult<Das
 }
 
 export function useProfileSessions(id: string): UseInfiniteQueryResult<ProfileSession[]> {
+  const language = useLanguage();
+
   return useInfiniteQuery({
-    queryKey: ['dashboard', id, 'sessions'],
+    queryKey: ['dashboard', id, 'sessions', language],
     queryFn: ({ pageParam: cursor }) =>
       sendRequest('get', '/profiles/{id}/sessions', {
         scope: 'parent',
         path: { id },
-        query: { cursor },
+        query: { cursor, language },
       }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,

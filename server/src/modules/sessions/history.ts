@@ -10,7 +10,7 @@ import type { Language } from '../../tutor/learner';
 import { TOPICS } from '../../tutor/topics/topic-catalog';
 import type { Principal } from '../accounts/access-tokens';
 import { localizeTopic } from '../learning-path/service';
-import type { HistoryPage, HistoryQuery } from './schemas';
+import type { ChildHistoryQuery, HistoryPage, HistoryQuery } from './schemas';
 import { matchAccessibleProfiles } from './session-access';
 
 const CURSOR_SEPARATOR = '_';
@@ -106,13 +106,13 @@ export async function listChildHistory(
   executor: QueryExecutor,
   parent: Principal,
   profileId: string,
-  query: HistoryQuery,
+  query: ChildHistoryQuery,
 ): Promise<HistoryPage> {
   const [owner] = await executor
-    .select({ profileId: profiles.id, language: accounts.language })
+    .select({ language: accounts.language })
     .from(profiles)
     .innerJoin(accounts, eq(accounts.id, profiles.accountId))
     .where(and(eq(profiles.id, profileId), matchAccessibleProfiles(parent)));
   if (!owner) throw new ApiError('not_found', `Profile ${profileId} was not found`);
-  return listHistory(executor, owner, query);
+  return listHistory(executor, { profileId, language: query.language ?? owner.language }, query);
 }

@@ -2,7 +2,13 @@ import type { App, AppContext } from '../../context';
 import { getLearnerPrincipal, getPrincipal } from '../../plugins/authentication';
 import { idParamsSchema, NO_CONTENT } from '../request-schemas';
 import { listChildHistory, listHistory } from './history';
-import { historyPageSchema, historyQuerySchema, progressSchema, sessionSchema } from './schemas';
+import {
+  childHistoryQuerySchema,
+  historyPageSchema,
+  historyQuerySchema,
+  progressSchema,
+  sessionSchema,
+} from './schemas';
 import { endSession, getSessionView, retrySession, saveProgress } from './service';
 import { createSessionListener } from './session-notifications';
 import { serveSessionSocket } from './session-socket';
@@ -33,7 +39,7 @@ export function registerSessionsModule(app: App, context: AppContext): void {
       schema: {
         operationId: 'listProfileSessions',
         params: idParamsSchema,
-        querystring: historyQuerySchema,
+        querystring: childHistoryQuerySchema,
         response: { 200: historyPageSchema },
       },
     },

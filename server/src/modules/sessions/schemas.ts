@@ -3,6 +3,7 @@ import { INPUT_KINDS } from '../../db/schema/problems';
 import { FAILURE_CODES, SESSION_STATUSES } from '../../db/schema/sessions';
 import { LANGUAGES } from '../../tutor/learner';
 import { CODE_LANGUAGES, SUBJECTS, VERIFICATIONS } from '../../tutor/solution';
+import { languageSchema } from '../accounts/schemas';
 import { topicSchema } from '../learning-path/schemas';
 import { indexSchema, storableTextSchema } from '../request-schemas';
 import { safetyCardSchema } from '../safety/schemas';
@@ -82,6 +83,11 @@ export const historyQuerySchema = z.object({
   subject: z.enum(SUBJECTS).optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+
+export const childHistoryQuerySchema = historyQuerySchema.extend({
+  language: languageSchema.optional().describe('For topic names. Defaults to the account’s.'),
+});
+export type ChildHistoryQuery = z.infer<typeof childHistoryQuerySchema>;
 
 const sessionSummarySchema = z
   .object({

@@ -105,3 +105,11 @@ test("GET /profiles/:id/sessions names a child's topics in the parent's language
   const response = await lesson.sendRequest('GET', url, lesson.family.parentToken);
   expect(response.json().items[0].topics[0].name).toBe('Linear equations');
 });
+
+test('GET /profiles/:id/sessions names topics in the requested language', async () => {
+  const lesson = await buildTestLesson();
+  await lesson.solveProblem();
+  const url = `/profiles/${lesson.profileId}/sessions?language=zh`;
+  const response = await lesson.sendRequest('GET', url, lesson.family.parentToken);
+  expect(response.json().items[0].topics[0].name).toBe('一元一次方程');
+});
