@@ -1,23 +1,32 @@
 import { ARITHMETIC_AREA } from './arithmetic/area';
+import { CALCULUS_AREA } from './calculus/area';
 import type { Area } from './core/method';
 import { ELEMENTARY_AREA } from './elementary/area';
 import { FACTORS_AREA } from './factors/area';
-import { EXPRESSIONS_AREA } from './expressions/area';
+import { EXPRESSIONS_AREA, NUMERIC_POWERS_AREA } from './expressions/area';
+import { STATISTICS_AREA } from './statistics/area';
 import { SYSTEMS_AREA } from './systems/area';
 import { INEQUALITIES_AREA } from './inequalities/area';
 import { EQUATIONS_AREA } from './equations/area';
 import { LINEAR_AREA } from './linear/area';
+import { MATRIX_AREA } from './matrices/area';
 import { NUMBER_FORMS_AREA } from './number-forms/area';
 import { PERCENTS_AREA } from './percents/area';
+import { TRIGONOMETRY_AREA } from './trigonometry/area';
 import { UNITS_AREA } from './units/area';
 
 /** The first method that takes a problem solves it, so specialized areas come first. */
 export const AREAS: readonly Area[] = [
+  CALCULUS_AREA,
+  MATRIX_AREA,
+  TRIGONOMETRY_AREA,
   UNITS_AREA,
   NUMBER_FORMS_AREA,
   ELEMENTARY_AREA,
   FACTORS_AREA,
   PERCENTS_AREA,
+  NUMERIC_POWERS_AREA,
+  STATISTICS_AREA,
   ARITHMETIC_AREA,
   LINEAR_AREA,
   EQUATIONS_AREA,

@@ -1,0 +1,260 @@
+import type { RuleText } from '../rule-text';
+
+export const DETERMINANT_TEXT = {
+  multiplyDiagonals: {
+    en: [
+      'Multiply the diagonals and subtract',
+      'We multiply down the main diagonal, then subtract the product of the other diagonal.',
+      'For a matrix with rows a, b and c, d, the determinant is ad − bc.',
+    ],
+    es: [
+      'Multiplica las diagonales y resta',
+      'Multiplicamos la diagonal principal y restamos el producto de la otra diagonal.',
+      'Para una matriz de filas a, b y c, d, el determinante es ad − bc.',
+    ],
+    zh: [
+      '对角线相乘再相减',
+      '主对角线的乘积减去副对角线的乘积。',
+      '两行分别为 a、b 和 c、d 的矩阵，行列式是 ad − bc。',
+    ],
+    hi: [
+      'विकर्णों का गुणा करके घटाएँ',
+      'मुख्य विकर्ण के गुणनफल में से दूसरे विकर्ण का गुणनफल घटाते हैं।',
+      'पंक्तियों a, b और c, d वाले आव्यूह का सारणिक ad − bc है।',
+    ],
+  },
+  expandCofactors: {
+    en: [
+      'Expand along row {row}',
+      'Each entry of row {row} multiplies the determinant left when its row and column are covered. The signs alternate, and zeros add nothing.',
+      'The signs follow a checkerboard that starts with + at the top left. Any row gives the same answer, so we pick one with the most zeros.',
+    ],
+    es: [
+      'Desarrolla por la fila {row}',
+      'Cada elemento de la fila {row} multiplica al determinante que queda al tapar su fila y su columna. Los signos se alternan y los ceros no aportan nada.',
+      'Los signos forman un tablero de ajedrez con + arriba a la izquierda. Cualquier fila da lo mismo, así que elegimos la que tiene más ceros.',
+    ],
+    zh: [
+      '按第 {row} 行展开',
+      '第 {row} 行的每个元素乘划去它所在行和列后剩下的行列式，符号正负交替，0 可以略去。',
+      '符号从左上角的 + 开始像棋盘一样交替。按哪一行展开结果都一样，所以选 0 最多的一行。',
+    ],
+    hi: [
+      'पंक्ति {row} से प्रसार करें',
+      'पंक्ति {row} का हर अवयव उस सारणिक से गुणा होता है जो उसकी पंक्ति और स्तंभ ढकने पर बचता है। चिह्न बारी-बारी बदलते हैं और शून्य छोड़ देते हैं।',
+      'चिह्न ऊपर बाएँ + से शुरू होकर शतरंज की तरह बदलते हैं। हर पंक्ति से उत्तर वही आता है, इसलिए सबसे ज़्यादा शून्य वाली चुनते हैं।',
+    ],
+  },
+  findMinor: {
+    en: [
+      'Work out a 2×2 determinant',
+      "The main diagonal's product minus the other diagonal's product is {result}.",
+      'This smaller determinant is called a minor. It is ad − bc, like any 2×2 determinant.',
+    ],
+    es: [
+      'Calcula un determinante 2×2',
+      'El producto de la diagonal principal menos el de la otra diagonal da {result}.',
+      'Este determinante pequeño se llama menor. Vale ad − bc, como cualquier determinante 2×2.',
+    ],
+    zh: [
+      '算二阶行列式',
+      '主对角线的乘积减去副对角线的乘积，得 {result}。',
+      '这个小行列式叫余子式，按 ad − bc 计算。',
+    ],
+    hi: [
+      '2×2 सारणिक निकालें',
+      'मुख्य विकर्ण के गुणनफल में से दूसरे का गुणनफल घटाने पर {result} मिलता है।',
+      'इस छोटे सारणिक को उपसारणिक कहते हैं। इसका मान ad − bc है।',
+    ],
+  },
+  combineMinors: {
+    en: [
+      'Put the smaller determinants back',
+      'We replace each smaller determinant in the expansion with its value.',
+      'Keep the number and the sign that stood in front of each one.',
+    ],
+    es: [
+      'Sustituye los menores',
+      'Reemplazamos cada determinante pequeño del desarrollo por su valor.',
+      'Conserva el número y el signo que tenía delante cada uno.',
+    ],
+    zh: ['代回展开式', '把展开式中的每个小行列式换成它的值。', '每一项前面的数和符号都要保留。'],
+    hi: [
+      'उपसारणिकों के मान रखें',
+      'प्रसार में हर छोटे सारणिक की जगह उसका मान रखते हैं।',
+      'हर एक के आगे की संख्या और चिह्न वही रखो।',
+    ],
+  },
+  useInverseFormula: {
+    en: [
+      'Swap, change signs and divide',
+      "We swap the main diagonal's entries, change the signs of the other two, and divide by the determinant, {determinant}.",
+      'The inverse of the matrix with rows a, b and c, d has rows d, −b and −c, a, all divided by ad − bc.',
+    ],
+    es: [
+      'Intercambia, cambia signos y divide',
+      'Intercambiamos los elementos de la diagonal principal, cambiamos el signo de los otros dos y dividimos entre el determinante, {determinant}.',
+      'La inversa de la matriz de filas a, b y c, d tiene filas d, −b y −c, a, todo entre ad − bc.',
+    ],
+    zh: [
+      '对调、变号、再除',
+      '主对角线元素对调，另外两个元素变号，再除以行列式 {determinant}。',
+      '两行为 a、b 和 c、d 的矩阵，其逆矩阵两行为 d、−b 和 −c、a，再都除以 ad − bc。',
+    ],
+    hi: [
+      'बदलें, चिह्न पलटें और भाग दें',
+      'मुख्य विकर्ण के अवयव आपस में बदलते हैं, बाकी दो के चिह्न पलटते हैं और सारणिक {determinant} से भाग देते हैं।',
+      'पंक्तियों a, b और c, d वाले आव्यूह के व्युत्क्रम की पंक्तियाँ d, −b और −c, a हैं, सब ad − bc से विभाजित।',
+    ],
+  },
+  checkInverse: {
+    en: [
+      'Read off and check the inverse',
+      'This is the inverse. Multiplying the original matrix by it gives the identity.',
+      'An inverse undoes its matrix, so their product has ones on the main diagonal and zeros elsewhere.',
+    ],
+    es: [
+      'Lee y comprueba la inversa',
+      'Esta es la inversa. Al multiplicar la matriz original por ella sale la identidad.',
+      'La inversa deshace la matriz, así que su producto tiene unos en la diagonal principal y ceros en el resto.',
+    ],
+    zh: [
+      '写出并检验逆矩阵',
+      '这就是逆矩阵，原矩阵乘它得到单位矩阵。',
+      '矩阵与它的逆矩阵之积，主对角线上是 1，其余是 0。',
+    ],
+    hi: [
+      'व्युत्क्रम लिखें और जाँचें',
+      'यही व्युत्क्रम है। मूल आव्यूह को इससे गुणा करने पर तत्समक मिलता है।',
+      'आव्यूह और उसके व्युत्क्रम के गुणनफल में मुख्य विकर्ण पर 1 और बाकी जगह 0 होते हैं।',
+    ],
+  },
+  zeroDeterminant: {
+    en: [
+      'Look at the determinant',
+      'The determinant is 0 and we cannot divide by it, so the matrix has no inverse.',
+      'A matrix with determinant 0 is called singular. One of its rows is a multiple of the other.',
+    ],
+    es: [
+      'Mira el determinante',
+      'El determinante es 0 y no podemos dividir entre él, así que la matriz no tiene inversa.',
+      'Una matriz con determinante 0 se llama singular. Una de sus filas es múltiplo de la otra.',
+    ],
+    zh: [
+      '观察行列式',
+      '行列式为 0，不能作除数，所以没有逆矩阵。',
+      '行列式为 0 的矩阵叫奇异矩阵，它的一行是另一行的倍数。',
+    ],
+    hi: [
+      'सारणिक देखें',
+      'सारणिक 0 है और उससे भाग नहीं दे सकते, इसलिए व्युत्क्रम नहीं है।',
+      'सारणिक 0 वाला आव्यूह अव्युत्क्रमणीय कहलाता है। उसकी एक पंक्ति दूसरी का गुणज होती है।',
+    ],
+  },
+  subtractLambda: {
+    en: [
+      'Write the characteristic equation',
+      'We subtract λ from the main diagonal and set the determinant equal to 0.',
+      'λ is an eigenvalue when Av = λv for a non-zero vector v. That happens exactly when A − λI has determinant 0.',
+    ],
+    es: [
+      'Escribe la ecuación característica',
+      'Restamos λ en la diagonal principal e igualamos el determinante a 0.',
+      'λ es un valor propio si Av = λv para un vector v no nulo. Eso ocurre justo cuando A − λI tiene determinante 0.',
+    ],
+    zh: [
+      '写出特征方程',
+      '主对角线上的元素减去 λ，再令行列式等于 0。',
+      '存在非零向量 v 使 Av = λv 时，λ 是特征值，这等价于 A − λI 的行列式为 0。',
+    ],
+    hi: [
+      'अभिलाक्षणिक समीकरण लिखें',
+      'मुख्य विकर्ण में से λ घटाकर सारणिक को 0 के बराबर रखते हैं।',
+      'किसी अशून्य सदिश v के लिए Av = λv हो तो λ आइगेन मान है। ऐसा तभी होता है जब A − λI का सारणिक 0 हो।',
+    ],
+  },
+  expandCharacteristic: {
+    en: [
+      'Expand and collect terms',
+      'Multiplying out gives a quadratic equation in λ.',
+      'As a check, the coefficient of λ is minus the sum of the diagonal, and the constant is the determinant.',
+    ],
+    es: [
+      'Desarrolla y agrupa',
+      'Al multiplicar queda una ecuación cuadrática en λ.',
+      'Para comprobar: el coeficiente de λ es el opuesto de la suma de la diagonal, y la constante es el determinante.',
+    ],
+    zh: [
+      '展开并合并',
+      '展开后得到关于 λ 的一元二次方程。',
+      '可以检验：λ 的系数是对角线之和的相反数，常数项是行列式。',
+    ],
+    hi: [
+      'प्रसार करके पद मिलाएँ',
+      'गुणा करने पर λ में द्विघात समीकरण मिलता है।',
+      'जाँच के लिए: λ का गुणांक विकर्ण के योग का विपरीत है और अचर पद सारणिक है।',
+    ],
+  },
+  factorCharacteristic: {
+    en: [
+      'Factor the quadratic',
+      'We write the left side as a product.',
+      'Look for two numbers whose product is the constant and whose sum is the coefficient of λ.',
+    ],
+    es: [
+      'Factoriza',
+      'Escribimos el lado izquierdo como un producto.',
+      'Busca dos números cuyo producto sea la constante y cuya suma sea el coeficiente de λ.',
+    ],
+    zh: ['因式分解', '把左边写成乘积。', '找两个数，积等于常数项，和等于 λ 的系数。'],
+    hi: [
+      'गुणनखंड करें',
+      'बाएँ पक्ष को गुणनफल के रूप में लिखते हैं।',
+      'ऐसी दो संख्याएँ खोजो जिनका गुणनफल अचर पद और योग λ का गुणांक हो।',
+    ],
+  },
+  readEigenvalues: {
+    en: [
+      'Set each factor to zero',
+      'A product is 0 only when one of its factors is 0. That gives the eigenvalues.',
+      'The eigenvalues add up to the sum of the diagonal. A repeated one counts twice.',
+    ],
+    es: [
+      'Iguala cada factor a cero',
+      'Un producto es 0 solo si algún factor es 0. Así salen los valores propios.',
+      'Los valores propios suman lo mismo que la diagonal. Uno repetido cuenta dos veces.',
+    ],
+    zh: [
+      '令每个因式为零',
+      '乘积为 0，必有一个因式为 0，由此得到特征值。',
+      '特征值之和等于对角线元素之和，重根算两次。',
+    ],
+    hi: [
+      'हर गुणनखंड को शून्य रखें',
+      'गुणनफल तभी 0 होता है जब कोई गुणनखंड 0 हो। इससे आइगेन मान मिलते हैं।',
+      'आइगेन मानों का योग विकर्ण के योग के बराबर होता है। दोहराया मान दो बार गिनते हैं।',
+    ],
+  },
+  useQuadraticFormula: {
+    en: [
+      'Use the quadratic formula',
+      'The discriminant b² − 4ac is {discriminant}, which is not a perfect square, so we use the formula.',
+      'The roots are (−b ± √(b² − 4ac))/(2a). A negative discriminant gives complex eigenvalues.',
+    ],
+    es: [
+      'Usa la fórmula cuadrática',
+      'El discriminante b² − 4ac es {discriminant}, que no es un cuadrado perfecto, así que usamos la fórmula.',
+      'Las raíces son (−b ± √(b² − 4ac))/(2a). Un discriminante negativo da valores propios complejos.',
+    ],
+    zh: [
+      '用求根公式',
+      '判别式 b² − 4ac 是 {discriminant}，不是完全平方数，所以用求根公式。',
+      '根是 (−b ± √(b² − 4ac))/(2a)。判别式为负时，特征值是复数。',
+    ],
+    hi: [
+      'द्विघात सूत्र लगाएँ',
+      'विविक्तकर b² − 4ac, {discriminant} है जो पूर्ण वर्ग नहीं है, इसलिए सूत्र लगाते हैं।',
+      'मूल (−b ± √(b² − 4ac))/(2a) हैं। विविक्तकर ऋणात्मक हो तो आइगेन मान सम्मिश्र होते हैं।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

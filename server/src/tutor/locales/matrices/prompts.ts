@@ -1,0 +1,38 @@
+import type { Localized } from '../../learner';
+
+export const MATRIX_ANSWERS = {
+  noInverse: { en: 'No inverse', es: 'No tiene inversa', zh: '没有逆矩阵', hi: 'व्युत्क्रम नहीं है' },
+  undefinedResult: {
+    en: 'Not defined',
+    es: 'No está definido',
+    zh: '没有定义',
+    hi: 'परिभाषित नहीं है',
+  },
+} satisfies Record<string, Localized>;
+
+export const MATRIX_PROMPTS = {
+  determinant: {
+    en: 'Find the determinant of {matrix}',
+    es: 'Halla el determinante de {matrix}',
+    zh: '求 {matrix} 的行列式',
+    hi: '{matrix} का सारणिक ज्ञात कीजिए',
+  },
+  inverse: {
+    en: 'Find the inverse of {matrix}',
+    es: 'Halla la inversa de {matrix}',
+    zh: '求 {matrix} 的逆矩阵',
+    hi: '{matrix} का व्युत्क्रम ज्ञात कीजिए',
+  },
+  reducedForm: {
+    en: 'Row reduce {matrix}',
+    es: 'Reduce por filas {matrix}',
+    zh: '把 {matrix} 化为行最简形',
+    hi: '{matrix} का पंक्ति समानयन कीजिए',
+  },
+  eigenvalues: {
+    en: 'Find the eigenvalues of {matrix}',
+    es: 'Halla los valores propios de {matrix}',
+    zh: '求 {matrix} 的特征值',
+    hi: '{matrix} के आइगेन मान ज्ञात कीजिए',
+  },
+} satisfies Record<string, Localized>;

@@ -1,0 +1,120 @@
+import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
+import type { RuleText } from '../../../locales/rule-text';
+import type { Expression } from '../../../math/expression';
+import { containsVariable } from '../../../math/tree';
+import { compileClause, RequestText } from '../../core/request-text';
+import { parseCapture, type Captures } from '../../core/template';
+import { chooseVariable, readFunction, takeVariable, VALUE } from '../read-function';
+
+export interface DerivativeRequest {
+  operand: Expression;
+  variable: string;
+  order: number;
+  point: { x: Expression; y: Expression | null } | null;
+  asksForTangentLine: boolean;
+  /** The text of the rule that the problem names. */
+  requiredRule: RuleText | null;
+}
+
+const MAX_ORDER = 6;
+
+const HAS_KEYWORD = /deriv|different|tangent|[a-z]['‴]|\/d[a-zθ]|f\^|导|切线|अवकल|स्पर्श/i;
+/** In "y = x dy/dx" the notation is part of an equation, so it must follow a word or punctuation. */
+const CLAUSE_START = String.raw`(?<=(?:^|[,.;:?¦\p{Script=Han}\p{Script=Devanagari}]|[a-z]{2} )\s*)`;
+
+const NOTATION = new RegExp(
+  CLAUSE_START +
+    String.raw`(?:(?<name>[a-z])(?:(?<primes>'+|‴)(?![a-z])|(?<=f)\^(?<index>[3-9])(?=\())(?:\((?<argument>[^()]+)\))?` +
+    String.raw`|d(?:\^(?<power>\d) ?)?(?<dependent>[a-z])?/d(?<variable>[a-zθ])(?:\^(?<lowerPower>\d))?)`,
+  'iu',
+);
+const ORDER_WORDS = [
+  'first|1st|primera|一阶|प्रथम',
+  'second|2nd|segunda|二阶|द्वितीय|दूसरा',
+  'third|3rd|tercera|三阶|तृतीय|तीसरा',
+  'fourth|4th|cuarta|四阶|चतुर्थ',
+  'fifth|5th|quinta|五阶',
+].map((words) => compileClause(`(?:${words})(?:[- ]order)?`));
+const KEYWORD = compileClause(
+  'derivatives?|differentiate|differentiation|derivadas?|deriva|derive|derivar|导函数|导数|求导|अवकलज|अवकलन',
+);
+const TANGENT_SLOPE = compileClause(
+  'slope of the (?:tangent line|line tangent|tangent)|pendiente de la (?:recta )?tangente|切线的?斜率',
+);
+const TANGENT_LINE = compileClause(
+  '(?:(?:an )?equations? (?:of|for) (?:the|a) )?(?:tangent line|line (?:that is )?tangent|tangent(?= to))',
+  'recta tangente(?: a)?|切线(?:的?方程)?|स्पर्श ?रेखा',
+);
+const POINT = compileClause(
+  String.raw`(?:at|en|在)(?: the| el)?(?: point| punto|点)? ?\((?<x>${VALUE}), ?(?<y>${VALUE})\)处?`,
+  String.raw`(?:at|when|where|for|en|cuando|在|当|[,;]) ?(?<variable>[a-zθ]) ?= ?(?<value>${VALUE})(?=[处时]|[.,;:]? ?(?:$|¦)|[.,;:] | [a-z]{2})[处时]?`,
+  String.raw`(?<hindiVariable>[a-z]) ?= ?(?<hindiValue>${VALUE}) पर`,
+);
+const NAMED_RULES: [RegExp, RuleText][] = [
+  [compileClause('product rule|regla del producto|乘法法则|गुणनफल नियम'), DERIVATIVE_TEXT.product],
+  [compileClause('quotient rule|regla del cociente|除法法则|भागफल नियम'), DERIVATIVE_TEXT.quotient],
+  [compileClause('chain rule|regla de la cadena|链式法则|श्?[ृर]+ंखला नियम'), DERIVATIVE_TEXT.chain],
+  [compileClause('power rule|regla de la potencia|幂法则|घात नियम'), DERIVATIVE_TEXT.power],
+];
+
+/** Returns NaN for a malformed notation such as d²y/dx. */
+function getNotationOrder({ primes, index, power = '1', lowerPower = '1' }: Captures): number {
+  if (primes) return primes === '‴' ? 3 : primes.length;
+  return power === lowerPower ? Number(index ?? power) : NaN;
+}
+
+export function readDerivativeRequest(text: string): DerivativeRequest | null {
+  if (!HAS_KEYWORD.test(text)) return null;
+  const request = new RequestText(text);
+  const asksForSlope = request.takeClauses(TANGENT_SLOPE);
+  const asksForTangentLine = request.takeClauses(TANGENT_LINE);
+  const namedRules = NAMED_RULES.filter(([clause]) => request.takeClauses(clause));
+  const namedVariable = takeVariable(request);
+  const orders = ORDER_WORDS.flatMap((clause, index) =>
+    request.takeClauses(clause) ? [index + 1] : [],
+  );
+  const hasKeyword = request.takeClauses(KEYWORD);
+  const notation = request.takeClause(NOTATION);
+  if (notation) orders.push(getNotationOrder(notation));
+  const [order = 1] = orders;
+  const isOneQuestion =
+    orders.every((other) => other === order) &&
+    order >= 1 &&
+    order <= MAX_ORDER &&
+    namedRules.length <= 1;
+  const isTangent = asksForSlope || asksForTangentLine;
+  const asksForDerivative = hasKeyword || notation !== null;
+  if (!isOneQuestion || isTangent === asksForDerivative || (asksForSlope && asksForTangentLine))
+    return null;
+  if (isTangent && order !== 1) return null;
+
+  const pointClause = request.takeClause(POINT);
+  const definition = readFunction(request);
+  if (!definition) return null;
+  const names = new Set([definition.name, notation?.name ?? notation?.dependent].filter(Boolean));
+  if (names.size > 1 && !(names.has('y') && names.has('f'))) return null;
+
+  const argument = notation?.argument === undefined ? null : parseCapture(notation.argument);
+  const argumentName = argument?.kind === 'variable' ? argument.name : undefined;
+  const pointName = pointClause?.variable ?? pointClause?.hindiVariable;
+  // Textbooks name the point of tangency "a".
+  const isPointLabel = pointName === 'a' && !containsVariable(definition.expression, 'a');
+  const variable = chooseVariable(definition, [
+    namedVariable,
+    notation?.variable,
+    argumentName,
+    isPointLabel ? undefined : pointName,
+  ]);
+  const position = pointClause?.x ?? pointClause?.value ?? pointClause?.hindiValue;
+  if (!variable || (position && argument && !argumentName)) return null;
+  const x = position ? parseCapture(position) : !argumentName && argument;
+  if (x ? containsVariable(x) : isTangent) return null;
+  return {
+    operand: definition.expression,
+    variable,
+    order,
+    point: x ? { x, y: pointClause?.y ? parseCapture(pointClause.y) : null } : null,
+    asksForTangentLine,
+    requiredRule: namedRules[0]?.[1] ?? null,
+  };
+}

@@ -1,0 +1,115 @@
+import type { Expression, IntegralNode } from '../../../math/expression';
+import { containsVariable } from '../../../math/tree';
+import { compileClause, RequestText } from '../../core/request-text';
+import { parseCapture } from '../../core/template';
+import {
+  chooseVariable,
+  getMathFragment,
+  parseFunction,
+  takeVariable,
+  VALUE,
+} from '../read-function';
+import { NAMED_TECHNIQUES } from './find-antiderivative';
+import { trySubstitution } from './substitution';
+import type { Technique } from './technique';
+
+export interface IntegralRequest {
+  integral: IntegralNode;
+  /** Set when the problem names a method. */
+  firstTechniques?: readonly Technique[];
+}
+
+const HAS_KEYWORD = /∫|integra|anti-?deriv|primitiva|积分|原函数|समाकल|प्रतिअवकलज/i;
+const KEYWORD = compileClause(
+  '(?:(?:an |most )?general (?:form (?:for|of) the )?|an )?anti-?derivatives?(?: F\\([a-z]\\))?',
+  '(?:(?:definite or )?(?:in)?definite |improper )?integrals?(?: (?:in)?definida)?|integrate|integra|integrar|integrales',
+  'antiderivada|primitiva|不?定?积分|原函数|(?:अ?निश्चित )?समाकलन?|प्रतिअवकलज',
+);
+const REMARK = compileClause(
+  String.raw`fundamental theorem of calculus(?:,? part 2)?|basic integration formulas|a table of integrals|evaluation theorem`,
+  String.raw`by using the simplest method\. not all problems require integration by parts|by any method|(?<=¦ )or(?= ¦)`,
+  String.raw`if the integral (?:diverges|is not convergent), answer ["“]?diverge(?:s|nt)\.?["”]?`,
+  'in terms of an inverse trigonometric function|double-angle formulas|technique of completing the square',
+);
+const METHOD_CLAUSES: [RegExp, keyof typeof NAMED_TECHNIQUES][] = [
+  [
+    compileClause(
+      '(?:integration |integración )?(?:by parts|por partes)|分部积分法?|खंडशः(?: समाकलन)?',
+    ),
+    'parts',
+  ],
+  [
+    compileClause(
+      '(?:method of )?partial fractions?|fracciones parciales|部分分式法?|आंशिक भिन्न(?:ों)?',
+    ),
+    'partialFractions',
+  ],
+  [
+    compileClause(
+      '(?:an? )?(?:suitable |appropriate )?(?:(?:u[- ])?substitutions?|changes? of variables?)',
+      'sustitución|cambio de variable|换元(?:积分)?法|प्रतिस्थापन(?: विधि)?',
+    ),
+    'substitution',
+  ],
+];
+const GIVEN_SUBSTITUTION = compileClause(
+  String.raw`(?:[;,]|with|let|¦) ?u ?= ?(?<inner>[^¦;,]+?)\.?$`,
+);
+const BOUNDS = [
+  String.raw`(?:from|between|desde|entre|de|从) ?(?:[a-z] ?= ?)?(?<lower>${VALUE}) ?(?:to|and|hasta|a|y|到) ?(?:[a-z] ?= ?)?(?<upper>${VALUE}|infinity)`,
+  String.raw`(?:over|on|en|在) ?(?:the interval )?\[(?<lower>${VALUE}), ?(?<upper>${VALUE})\]上?`,
+  String.raw`(?<lower>${VALUE}) से (?<upper>${VALUE}) तक`,
+].map((source) => compileClause(source));
+
+const BOUND = String.raw`\((?:[^()]|\([^()]*\))+\)|-?[\w.π∞]+`;
+const INTEGRAL_SIGN = new RegExp(String.raw`^∫(?: ?_(?<lower>${BOUND}) ?\^(?<upper>${BOUND}))?`);
+/** The differential ends the integrand, or ends the numerator of its fraction. */
+const DIFFERENTIAL = /\*?\s*d(?<variable>[a-zθ])(?=\s*$|\)?\s*\/)/;
+
+function parseBound(text: string | undefined): Expression {
+  return parseCapture(text?.replace(/infinity/i, '∞'));
+}
+
+export function readIntegralRequest(text: string): IntegralRequest | null {
+  if (!HAS_KEYWORD.test(text)) return null;
+  const request = new RequestText(text);
+  request.takeClauses(REMARK);
+  const methods = METHOD_CLAUSES.filter(([clause]) => request.takeClauses(clause));
+  const hasKeyword = request.takeClauses(KEYWORD);
+  request.takeClauses(REMARK);
+  const substitution = request.takeClause(GIVEN_SUBSTITUTION);
+  const namedVariable = takeVariable(request);
+  const boundClauses = BOUNDS.map((clause) => request.takeClause(clause)).filter(
+    (clause) => clause !== null,
+  );
+  const fragment = getMathFragment(request);
+  if (!fragment || methods.length > 1) return null;
+
+  const sign = INTEGRAL_SIGN.exec(fragment);
+  if (sign?.groups?.lower) boundClauses.push(sign.groups);
+  const [bounds, ...otherBounds] = boundClauses;
+  const body = fragment.slice(sign?.[0].length).trim();
+  const isIntegral = sign !== null || hasKeyword || methods.length > 0;
+  if (!isIntegral || otherBounds.length > 0 || body.includes('∫')) return null;
+  const differential = DIFFERENTIAL.exec(body);
+  const isBare = differential !== null && /(?:^|\()$/.test(body.slice(0, differential.index));
+  const definition = parseFunction(body.replace(DIFFERENTIAL, isBare ? '1' : ''));
+  // Any other "d" belongs to a differential in an unexpected position.
+  if (containsVariable(definition.expression, 'd')) return null;
+  const variable = chooseVariable(definition, [namedVariable, differential?.groups?.variable]);
+  if (!variable) return null;
+
+  const integral: IntegralNode = {
+    kind: 'integral',
+    integrand: definition.expression,
+    variable,
+    bounds: bounds && { lower: parseBound(bounds.lower), upper: parseBound(bounds.upper) },
+  };
+  if (!substitution)
+    return { integral, firstTechniques: methods[0] && NAMED_TECHNIQUES[methods[0][1]] };
+  const inner = parseCapture(substitution.inner);
+  return {
+    integral,
+    firstTechniques: [(node, search) => trySubstitution(node, inner, search, true)],
+  };
+}

@@ -1,0 +1,70 @@
+import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
+import { createSum } from '../../../math/builders';
+import type { Expression } from '../../../math/expression';
+import { containsVariable } from '../../../math/tree';
+import { createForm } from '../../symbolic/create-form';
+import { createFactorForm } from '../../symbolic/form';
+import { expandForm } from '../../symbolic/simplify';
+import { writeForm } from '../../symbolic/write-form';
+import {
+  createIntegral,
+  createMultiple,
+  isVariable,
+  splitConstant,
+  transformTerm,
+} from '../expressions';
+import { integrateByTable } from './table';
+import { createWorking, rewriteIntegrand, type Technique } from './technique';
+
+const MAX_EXPANDED_POWER = 6;
+
+export const splitSum: Technique = ({ integrand, variable }) => {
+  if (integrand.kind !== 'sum') return null;
+  const createTerm = (term: Expression): Expression =>
+    transformTerm(term, (magnitude) => createIntegral(magnitude, variable));
+  return createWorking({
+    result: createSum(integrand.terms.map(createTerm)),
+    text: INTEGRAL_TEXT.sum,
+  });
+};
+
+export const extractConstant: Technique = ({ integrand, variable }) => {
+  const split = splitConstant(integrand, variable);
+  if (!split) return null;
+  const result = createMultiple(split.constant, createIntegral(split.rest, variable));
+  return createWorking({
+    result,
+    text: INTEGRAL_TEXT.constantMultiple,
+    parameters: { constant: split.constant },
+  });
+};
+
+/** A constant stays inside when a substitution may need it, as the 2 of 2x cos(x²). */
+export const extractConstantBeforeTable: Technique = (integral, search) => {
+  const rest = splitConstant(integral.integrand, integral.variable)?.rest;
+  const isReady =
+    rest && (rest.kind === 'sum' || integrateByTable({ ...integral, integrand: rest }, search));
+  return isReady ? extractConstant(integral, search) : null;
+};
+
+/** (x² + 1)/x becomes x + 1/x. */
+export const rewriteAsPowers: Technique = (integral) => {
+  const form = expandForm(createForm(integral.integrand), 1);
+  const hasOnlyPowers = form.every(({ factors }) =>
+    factors.every(
+      (factor) =>
+        isVariable(factor.base, integral.variable) ||
+        !containsVariable(writeForm(createFactorForm(factor)), integral.variable),
+    ),
+  );
+  return hasOnlyPowers
+    ? rewriteIntegrand(integral, writeForm(form), { text: INTEGRAL_TEXT.expand })
+    : null;
+};
+
+export const expandIntegrand: Technique = (integral) =>
+  rewriteIntegrand(
+    integral,
+    writeForm(expandForm(createForm(integral.integrand), MAX_EXPANDED_POWER)),
+    { text: INTEGRAL_TEXT.expand },
+  );

@@ -1,0 +1,159 @@
+import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
+import { CALCULUS_ANSWERS } from '../../../locales/calculus/prompts';
+import { createCall, createDifference, createSum, createVariable } from '../../../math/builders';
+import type { Expression, IntegralNode, LimitNode } from '../../../math/expression';
+import { formatAscii } from '../../../math/format-ascii';
+import { formatTex } from '../../../math/format-tex';
+import { containsVariable, getNodes, getTerms, substituteVariable } from '../../../math/tree';
+import { findBreakpoints, findZeros } from '../../../verifier/critical-points';
+import { isEstimate } from '../../../verifier/estimate';
+import { evaluate, evaluateNumeric } from '../../../verifier/evaluate';
+import { verifyStep } from '../../../verifier/verify-step';
+import { Derivation } from '../../core/derivation';
+import { createLineAnswer } from '../../core/draft-solution';
+import { createFunctionGraph } from '../../core/function-graph';
+import type { MethodResult, Problem } from '../../core/method';
+import { addRuleSteps } from '../../polynomials/add-steps';
+import { tryCreateForm } from '../../symbolic/create-form';
+import { simplifyLine } from '../../symbolic/simplify';
+import { createIntegral, hasCalculusOperation } from '../expressions';
+import { getInfinitySign } from '../limits/behavior';
+import { deriveLimit, LIMIT_RULES } from '../limits/derive-limit';
+import { findAntiderivative } from './find-antiderivative';
+import { readIntegralRequest } from './read-request';
+
+type Bounds = NonNullable<IntegralNode['bounds']>;
+
+/** The function whose zeros are the poles of each trigonometric function. */
+const POLE_FUNCTIONS: Record<string, 'sin' | 'cos' | undefined> = {
+  tan: 'cos',
+  sec: 'cos',
+  cot: 'sin',
+  csc: 'sin',
+};
+const BOUND_TOLERANCE = 1e-9;
+
+function hasInteriorSingularity(
+  { integrand, variable }: IntegralNode,
+  from: number,
+  to: number,
+): boolean {
+  const poles = getNodes(integrand).flatMap((node) => {
+    const name = node.kind === 'call' && POLE_FUNCTIONS[node.name];
+    return name ? findZeros(createCall(name, node.argument), variable, {}) : [];
+  });
+  return [...poles, ...findBreakpoints(integrand, variable, {})].some(
+    (point) =>
+      point.value > Math.min(from, to) + BOUND_TOLERANCE &&
+      point.value < Math.max(from, to) - BOUND_TOLERANCE &&
+      !isEstimate(evaluate(integrand, { [variable]: point })),
+  );
+}
+
+/** Returns the value of the antiderivative at a bound, as a limit where the integral is improper. */
+function evaluateAtBound(derivation: Derivation, limit: LimitNode): Expression | null {
+  const { operand, variable, target } = limit;
+  const substituted = substituteVariable(operand, variable, target);
+  if (!getInfinitySign(target) && tryCreateForm(substituted)) return substituted;
+  const line = getInfinitySign(target) ? { ...limit, side: undefined } : limit;
+  derivation.addStep({
+    line,
+    relation: 'start',
+    text: INTEGRAL_TEXT.takeLimitAtBound,
+    parameters: { bound: target },
+  });
+  return deriveLimit(line, { derivation, rules: LIMIT_RULES, rewriteCount: 0 });
+}
+
+function evaluateBetweenBounds(
+  derivation: Derivation,
+  integral: IntegralNode,
+  { lower, upper }: Bounds,
+  antiderivative: Expression,
+): MethodResult | null {
+  const { integrand, variable } = integral;
+  const [from, to] = [evaluateNumeric(lower), evaluateNumeric(upper)];
+  if ([from, to].some(Number.isNaN) || hasInteriorSingularity(integral, from, to)) return null;
+  const [upperValue, lowerValue] = [upper, lower].map((target) => {
+    const side = (target === upper) === from < to ? 'left' : 'right';
+    return evaluateAtBound(derivation, {
+      kind: 'limit',
+      operand: antiderivative,
+      variable,
+      target,
+      side,
+    });
+  });
+  if (!upperValue || !lowerValue) return null;
+  const result: MethodResult = { derivation, topicIds: ['definite-integrals'] };
+  if (getInfinitySign(upperValue) || getInfinitySign(lowerValue)) {
+    derivation.addStep({ text: INTEGRAL_TEXT.diverge, markup: formatTex(integral) });
+    return {
+      ...result,
+      answer: {
+        values: [],
+        text: CALCULUS_ANSWERS.diverges[derivation.learner.language],
+        markup: null,
+      },
+    };
+  }
+
+  const line = createDifference(upperValue, lowerValue);
+  // An antiderivative with a jump between the bounds gives a wrong difference.
+  if (verifyStep(integral, line, 'equivalent') !== 'verified') return null;
+  derivation.addStep({
+    line,
+    comparedLine: integral,
+    changedNodes: [lower, upper],
+    text: INTEGRAL_TEXT.subtractAtBounds,
+    parameters: { lower, upper },
+    diagram: createFunctionGraph({
+      variable,
+      curves: [{ expression: integrand }],
+      shadedArea: { from: Math.min(from, to), to: Math.max(from, to) },
+    }),
+  });
+  simplifyLine(derivation);
+  return result;
+}
+
+function addIntegrationConstant(derivation: Derivation, antiderivative: Expression): MethodResult {
+  const constant = createVariable('C');
+  const line = createSum([...getTerms(antiderivative), constant]);
+  derivation.addStep({
+    line,
+    comparedLine: derivation.startLine ?? undefined,
+    changedNodes: [constant],
+    text: INTEGRAL_TEXT.addConstant,
+  });
+  const answer = {
+    ...createLineAnswer(line, derivation.learner.language),
+    values: [formatAscii(antiderivative)],
+  };
+  return { derivation, topicIds: ['integrals'], answer };
+}
+
+export function solveIntegralProblem({ text, learner }: Problem): MethodResult | null {
+  const request = readIntegralRequest(text);
+  if (!request) return null;
+  const { integral, firstTechniques } = request;
+  const { integrand, variable, bounds } = integral;
+  if (hasCalculusOperation(integrand) || containsVariable(integrand, 'C')) return null;
+  const indefinite = createIntegral(integrand, variable);
+  const working = findAntiderivative(indefinite, firstTechniques);
+  if (!working) return null;
+
+  const derivation = new Derivation(learner, integral);
+  if (bounds)
+    derivation.addStep({
+      line: indefinite,
+      relation: 'start',
+      text: INTEGRAL_TEXT.startWithAntiderivative,
+    });
+  addRuleSteps(derivation, working.steps, (result) => result);
+  const antiderivative = simplifyLine(derivation);
+  const result = bounds
+    ? evaluateBetweenBounds(derivation, integral, bounds, antiderivative)
+    : addIntegrationConstant(derivation, antiderivative);
+  return result && { ...result, problemMarkup: formatTex(integral) };
+}

@@ -1,0 +1,214 @@
+import { METHOD_TEXT } from '../../../locales/calculus/integration-methods';
+import {
+  createDifference,
+  createEquation,
+  createPower,
+  createProduct,
+  createQuotient,
+  createRational,
+  createVariable,
+} from '../../../math/builders';
+import type { Expression, IntegralNode } from '../../../math/expression';
+import { formatTex } from '../../../math/format-tex';
+import { isInteger } from '../../../math/rational';
+import {
+  containsVariable,
+  getChildren,
+  getFactors,
+  getNodes,
+  replaceNodes,
+  substituteVariable,
+} from '../../../math/tree';
+import type { NoteStep } from '../../core/derivation';
+import type { RuleSteps } from '../../core/rewrite';
+import { stackLines } from '../../matrices/matrix';
+import { createForm } from '../../symbolic/create-form';
+import {
+  areFormsEqual,
+  createFactorForm,
+  getFormKey,
+  getRational,
+  getSingleFactor,
+  getSingleTerm,
+  type Factor,
+} from '../../symbolic/form';
+import { divideForms } from '../../symbolic/multiply-forms';
+import { factorBrackets, factorForm, simplifyExpression } from '../../symbolic/simplify';
+import { writeForm } from '../../symbolic/write-form';
+import { computeDerivative } from '../derivatives/rules';
+import { createDerivative, createIntegral, isVariable } from '../expressions';
+import { createWorking, type Search, type Technique, type Working } from './technique';
+
+const NEW_VARIABLE_NAMES = ['u', 'w', 'v', 't'];
+
+/** Lists the inner functions of the integrand, the largest first, and then x² for x/(1 + x⁴). */
+function listCandidates({ integrand, variable }: IntegralNode): Expression[] {
+  const normalized = writeForm(createForm(integrand));
+  const nodes = [...getNodes(integrand), ...getNodes(normalized)];
+  const innerFunctions = nodes.flatMap((node) => {
+    if (node.kind === 'quotient') return getFactors(node.denominator);
+    return ['power', 'root', 'call', 'logarithm'].includes(node.kind) ? getChildren(node) : [];
+  });
+  const functions = nodes.filter((node) =>
+    ['power', 'root', 'call', 'logarithm'].includes(node.kind),
+  );
+  const powers = (getSingleTerm(createForm(integrand))?.factors ?? []).flatMap(
+    ({ base, exponent }) => {
+      const degree = isVariable(base, variable) && getRational(exponent)?.add(1);
+      return degree && degree.gt(1) ? [createPower(base, createRational(degree))] : [];
+    },
+  );
+  const isSingleFunction = (node: Expression): boolean =>
+    node.kind !== 'product' ||
+    (node.factors.every(({ kind }) => kind !== 'sum') &&
+      node.factors.filter((factor) => containsVariable(factor, variable)).length === 1);
+  const candidates = [...innerFunctions.filter(isSingleFunction), ...functions, ...powers].filter(
+    (node) =>
+      containsVariable(node, variable) &&
+      !areFormsEqual(createForm(node), createForm(createVariable(variable))),
+  );
+  return [...new Map(candidates.map((node) => [getFormKey(createForm(node)), node])).values()];
+}
+
+/** Solves u = c·p + k for the power p, such as x² or eˣ. */
+function solveForPower(
+  inner: Expression,
+  name: Expression,
+  variable: string,
+): { power: Factor; value: Expression } | null {
+  const form = createForm(inner);
+  const [term, ...otherTerms] = form.filter((part) =>
+    containsVariable(writeForm([part]), variable),
+  );
+  const [power, ...otherFactors] =
+    term?.factors.filter((factor) =>
+      containsVariable(writeForm(createFactorForm(factor)), variable),
+    ) ?? [];
+  if (!term || !power || otherTerms.length + otherFactors.length > 0) return null;
+  const offset = writeForm(form.filter((part) => part !== term));
+  const scale = writeForm([
+    { ...term, factors: term.factors.filter((factor) => factor !== power) },
+  ]);
+  return { power, value: createQuotient(createDifference(name, offset), scale) };
+}
+
+/** Writes `expression` in terms of `name`, which equals `inner`. Returns null when the variable stays. */
+function replaceInner(
+  expression: Expression,
+  inner: Expression,
+  name: Expression,
+  variable: string,
+  solvesSums: boolean,
+): Expression | null {
+  const innerForm = createForm(inner);
+  const solved = solvesSums || innerForm.length === 1 ? solveForPower(inner, name, variable) : null;
+  const result = replaceNodes(expression, (node) => {
+    if (!containsVariable(node, variable)) return node;
+    const form = createForm(node);
+    if (areFormsEqual(form, innerForm)) return name;
+    const multiplier =
+      innerForm.length > 1 && getRational(divideForms(factorForm(form), factorForm(innerForm)));
+    if (multiplier) return createProduct([createRational(multiplier), name]);
+    const factor = getSingleFactor(form);
+    const ratio =
+      solved &&
+      factor?.key === solved.power.key &&
+      getRational(divideForms(factor.exponent, solved.power.exponent));
+    return solved && ratio && isInteger(ratio)
+      ? createPower(solved.value, createRational(ratio))
+      : null;
+  });
+  return containsVariable(result, variable) ? null : result;
+}
+
+/** Shows the forms of the integral in the new variable as side calculations. */
+function convertToNotes(steps: RuleSteps, integral: IntegralNode): NoteStep[] {
+  return steps.map((step) => {
+    if (!('result' in step)) return step;
+    const { result, changedNodes = [result], ...content } = step;
+    return {
+      ...content,
+      markup: formatTex(result, changedNodes),
+      claim: createEquation(integral, result),
+    };
+  });
+}
+
+export function formatDifferential(name: string, derivative: Expression, variable: string): string {
+  const factor = formatTex(derivative);
+  const multiplier =
+    derivative.kind === 'sum' ? `\\left(${factor}\\right)` : factor.replace(/^(-?)1$/, '$1');
+  return `d${name} = ${multiplier}\\,d${variable}`;
+}
+
+export function trySubstitution(
+  integral: IntegralNode,
+  inner: Expression,
+  search: Search,
+  solvesSums: boolean,
+): Working | null {
+  const { integrand, variable } = integral;
+  const name = NEW_VARIABLE_NAMES.find(
+    (letter) => !containsVariable(integrand, letter) && !search.usedVariables.includes(letter),
+  );
+  const derivative = computeDerivative(inner, variable);
+  if (!name || createForm(derivative).length === 0) return null;
+  const unknown = createVariable(name);
+  const ratio = divideForms(createForm(integrand), createForm(derivative));
+  const replaceIn = (form: typeof ratio): Expression | null =>
+    replaceInner(writeForm(form), inner, unknown, variable, solvesSums);
+  const replaced = replaceIn(ratio) ?? replaceIn(factorBrackets(ratio));
+  if (!replaced) return null;
+  const newIntegral = createIntegral(writeForm(createForm(replaced)), name);
+  const working = search.integrate(newIntegral);
+  if (!working) return null;
+
+  const result = substituteVariable(working.result, name, inner);
+  const parameters = { name, inner, derivative, variable };
+  if (search.isRoutine && !containsVariable(derivative, variable) && !solvesSums) {
+    return createWorking({
+      result: simplifyExpression(result),
+      text: METHOD_TEXT.linearInner,
+      parameters,
+    });
+  }
+  return createWorking(
+    { result, changedNodes: [inner], text: METHOD_TEXT.substituteBack, parameters },
+    {
+      text: METHOD_TEXT.chooseSubstitution,
+      parameters,
+      markup: stackLines([
+        `${name} = ${formatTex(inner, [inner])}`,
+        formatDifferential(name, derivative, variable),
+      ]),
+      claim: createEquation(createDerivative(inner, variable), derivative),
+      topicId: 'integration-by-substitution',
+    },
+    {
+      text: METHOD_TEXT.changeVariable,
+      parameters,
+      markup: formatTex(newIntegral, [newIntegral.integrand]),
+      claim: createEquation(
+        integrand,
+        createProduct([substituteVariable(newIntegral.integrand, name, inner), derivative]),
+      ),
+    },
+    ...convertToNotes(working.steps, newIntegral),
+  );
+}
+
+function createSubstitution(solvesSums: boolean): Technique {
+  return (integral, search) => {
+    for (const inner of listCandidates(integral)) {
+      const working = trySubstitution(integral, inner, search, solvesSums);
+      if (working) return working;
+    }
+    return null;
+  };
+}
+
+/** The derivative of the inner function is a factor of the integrand, as in 2x cos(x²). */
+export const substituteDirectly = createSubstitution(false);
+
+/** A power of the variable is left over and is written in the new one, as in x√(x + 1). */
+export const substituteAndSolve = createSubstitution(true);

@@ -1,0 +1,103 @@
+import Fraction from 'fraction.js';
+import { LIMIT_TEXT } from '../../../locales/calculus/limits';
+import { createProduct, createQuotient, createVariable } from '../../../math/builders';
+import type { Expression } from '../../../math/expression';
+import { isInteger } from '../../../math/rational';
+import { containsVariable, isNumber } from '../../../math/tree';
+import { createForm } from '../../symbolic/create-form';
+import {
+  addForms,
+  createFactorForm,
+  createRationalForm,
+  getRational,
+  type Factor,
+  type Form,
+} from '../../symbolic/form';
+import { distributeForms, multiplyForms, raiseForm } from '../../symbolic/multiply-forms';
+import { expandForm } from '../../symbolic/simplify';
+import { writeForm } from '../../symbolic/write-form';
+import { ONE } from '../expressions';
+import { getBehavior, getInfinitySign, type Approach } from './behavior';
+import { readQuotient, type LimitRule } from './rewrites';
+
+/** The variable to the power `degree`, times `rest`, which stays bounded at infinity. */
+interface Growth {
+  degree: Fraction;
+  rest: Form;
+}
+
+function createVariablePower(variable: string, degree: Fraction): Form {
+  return raiseForm(createForm(createVariable(variable)), createRationalForm(degree));
+}
+
+function getFactorGrowth(factor: Factor, approach: Approach): Growth | null {
+  const form = createFactorForm(factor);
+  const exponent = getRational(factor.exponent);
+  if (exponent && factor.base.kind === 'variable' && factor.base.name === approach.variable) {
+    return { degree: exponent, rest: createRationalForm(1) };
+  }
+  if (!exponent || !factor.inner || !containsVariable(factor.base, approach.variable)) {
+    const kind = getBehavior(writeForm(form), approach)?.kind;
+    return kind === 'finite' || kind === 'bounded' ? { degree: new Fraction(0), rest: form } : null;
+  }
+  const inner = getGrowth(factor.inner, approach);
+  if (!inner) return null;
+  const degree = inner.degree.mul(exponent);
+  // For a negative x, the square root of x² is -x.
+  const isMirrored = getInfinitySign(approach.target) < 0 && exponent.d % 2n === 0n;
+  if (isMirrored && !isInteger(degree)) return null;
+  const sign = createRationalForm(isMirrored && degree.n % 2n === 1n ? -1 : 1);
+  return { degree, rest: multiplyForms(sign, raiseForm(inner.rest, factor.exponent)) };
+}
+
+/** Returns null when a term grows other than as a power, as eˣ does. */
+function getGrowth(form: Form, approach: Approach): Growth | null {
+  const terms: Growth[] = [];
+  for (const { coefficient, factors } of expandForm(form, 1)) {
+    const growths = factors.flatMap((factor) => getFactorGrowth(factor, approach) ?? []);
+    if (growths.length < factors.length) return null;
+    terms.push({
+      degree: growths.reduce((sum, { degree }) => sum.add(degree), new Fraction(0)),
+      rest: multiplyForms(createRationalForm(coefficient), ...growths.map(({ rest }) => rest)),
+    });
+  }
+  const degree = terms.map((term) => term.degree).sort((first, second) => second.compare(first))[0];
+  if (!degree) return null;
+  const scaledTerms = terms.map((term) =>
+    distributeForms(term.rest, createVariablePower(approach.variable, term.degree.sub(degree))),
+  );
+  return { degree, rest: addForms(...scaledTerms) };
+}
+
+/** At infinity, (3x² + 1)/(x² - x) becomes (3 + 1/x²)/(1 - 1/x). */
+export const extractHighestPower: LimitRule = (operand, approach) => {
+  if (!getInfinitySign(approach.target)) return null;
+  const { numerator, denominator } = readQuotient(operand) ?? {
+    numerator: operand,
+    denominator: ONE,
+  };
+  const [top, bottom] = [numerator, denominator].map((side) =>
+    getGrowth(createForm(side), approach),
+  );
+  if (!top || !bottom) return null;
+  const writeVariablePower = (degree: Fraction): Expression =>
+    writeForm(createVariablePower(approach.variable, degree));
+  const [topRest, bottomRest] = [writeForm(top.rest), writeForm(bottom.rest)];
+  const rest = isNumber(bottomRest, 1) ? topRest : createQuotient(topRest, bottomRest);
+  const power = writeVariablePower(top.degree.sub(bottom.degree));
+  const result = isNumber(power, 1) ? rest : createProduct([power, rest], 'dot');
+  if (!getBehavior(result, approach)) return null;
+  const parameters = {
+    top: writeVariablePower(top.degree),
+    bottom: writeVariablePower(bottom.degree),
+  };
+  if (isNumber(denominator, 1))
+    return [{ result, text: LIMIT_TEXT.extractHighestPower, parameters }];
+  return [
+    {
+      result,
+      text: isNumber(power, 1) ? LIMIT_TEXT.divideByHighestPower : LIMIT_TEXT.compareHighestPowers,
+      parameters,
+    },
+  ];
+};

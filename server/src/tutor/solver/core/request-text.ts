@@ -1,0 +1,48 @@
+import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
+import { createInstruction, foldAccents, PhraseTrimmer } from './phrases';
+import type { Captures } from './template';
+
+const GAP = '¦';
+
+/** Compiles case-insensitive alternatives that match whole Latin words, with or without accents. */
+export function compileClause(...alternatives: string[]): RegExp {
+  const boundary = '(?:(?<![a-z])|(?![a-z]))';
+  return new RegExp(`${boundary}(?:${foldAccents(alternatives.join('|'))})${boundary}`, 'i');
+}
+
+/** Creates a trimmer for the neutral phrases and the comma-separated `phrases`. */
+export function createFillerTrimmer(phrases: string): PhraseTrimmer {
+  return new PhraseTrimmer([...NEUTRAL_INSTRUCTIONS, CONNECTIVES, createInstruction(phrases)]);
+}
+
+/**
+ * A request whose clauses come in any order. A reader takes out the clauses that it knows, and must
+ * then account for every fragment that is left.
+ */
+export class RequestText {
+  constructor(private text: string) {}
+
+  /** Removes the first match of `pattern` and returns its named groups. */
+  takeClause(pattern: RegExp): Captures | null {
+    const match = pattern.exec(this.text);
+    if (!match) return null;
+    this.text =
+      this.text.slice(0, match.index) + GAP + this.text.slice(match.index + match[0].length);
+    return { ...match.groups };
+  }
+
+  /** Removes every match of `pattern`, and returns whether there was one. */
+  takeClauses(pattern: RegExp): boolean {
+    const hasMatch = this.takeClause(pattern) !== null;
+    if (hasMatch) this.takeClauses(pattern);
+    return hasMatch;
+  }
+
+  /** Returns the text between the removed clauses, without the phrases that `trimmer` knows. */
+  getFragments(trimmer: PhraseTrimmer): string[] {
+    return this.text
+      .split(GAP)
+      .map((fragment) => trimmer.trimPhrases(fragment).remainder)
+      .filter((fragment) => !/^[.?!]?$/.test(fragment));
+  }
+}

@@ -1,0 +1,84 @@
+import Fraction from 'fraction.js';
+import { getExactValue } from '../../math/exact-value';
+import { MathError } from '../../math/math-error';
+import { tryParseExpression } from '../../math/parse';
+import { getColumnCount, type ArrayValue, type Matrix } from './matrix';
+
+const MAX_ROW_COUNT = 5;
+const MAX_COLUMN_COUNT = 6;
+
+const NUMBER = String.raw`(?:\d*\.?\d+(?:/\d+)?|\(-?\d+/\d+\))`;
+const ENTRY = String.raw`\s*[-+]?\s*${NUMBER}\s*`;
+const LIST = `${ENTRY}(?:,${ENTRY})+`;
+const UNIT_TERM = String.raw`(?:${NUMBER} ?)?[ijk](?![a-z])`;
+
+const LITERAL = new RegExp(
+  [
+    String.raw`(?<nested>\[(?:\s*\[[^[\]]+\]\s*[,;]?)+\s*\])`,
+    String.raw`\[(?<rowList>[^[\];]+(?:;[^[\];]+)+)\]`,
+    String.raw`[<⟨〈〈([](?<components>${LIST})[>⟩〉〉)\]]`,
+    String.raw`(?<![\w)])(?<unitTerms>(?:-\s*)?${UNIT_TERM}(?:\s*[-+]\s*${UNIT_TERM})+|(?<== ?)-?${UNIT_TERM})`,
+  ].join('|'),
+  'g',
+);
+
+function parseEntry(text: string): Fraction {
+  const expression = tryParseExpression(text);
+  const value = expression && getExactValue(expression);
+  if (!value) throw new MathError('unsupported', 'An entry is not a rational number');
+  return value;
+}
+
+function parseRow(text: string): Fraction[] {
+  if (/\d,\d{3}/.test(text) && /, /.test(text)) {
+    throw new MathError('ambiguous_number', 'A comma may separate thousands or entries');
+  }
+  return text
+    .trim()
+    .split(text.includes(',') ? ',' : /\s+/)
+    .map(parseEntry);
+}
+
+function parseUnitTerms(text: string, dimension: number): Fraction[] {
+  const terms = [...text.replaceAll(' ', '').matchAll(/([-+]?)([^ijk]*)([ijk])/g)];
+  return [...'ijk'.slice(0, dimension)].map((name) =>
+    terms
+      .filter((term) => term[3] === name)
+      .reduce(
+        (sum, [, sign = '', magnitude]) => sum.add(parseEntry(sign + (magnitude || '1'))),
+        new Fraction(0),
+      ),
+  );
+}
+
+function assertRectangular(rows: Matrix): void {
+  const columnCount = getColumnCount(rows);
+  if (rows.some((row) => row.length !== columnCount)) {
+    throw new MathError('unsupported', 'The rows of a matrix differ in length');
+  }
+  if (rows.length > MAX_ROW_COUNT || columnCount > MAX_COLUMN_COUNT) {
+    throw new MathError(
+      'too_large',
+      `A matrix exceeds ${MAX_ROW_COUNT}×${MAX_COLUMN_COUNT} entries`,
+    );
+  }
+}
+
+/** Replaces each written matrix and vector in `text` with a variable "m_0", "m_1", ... */
+export function replaceLiterals(text: string): { text: string; literals: Map<string, ArrayValue> } {
+  const literals = new Map<string, ArrayValue>();
+  const dimension = /(?<![a-z])k(?![a-z])|cross|cruz|vectorial|×/i.test(text) ? 3 : 2;
+  let replaced = text;
+  for (const match of [...text.matchAll(LITERAL)].reverse()) {
+    const { nested, rowList, components, unitTerms = '' } = match.groups ?? {};
+    const rowTexts = nested?.match(/(?<=\[)[^[\]]+(?=\])/g) ?? rowList?.split(';');
+    const rows = rowTexts?.map(parseRow) ?? [
+      components ? parseRow(components) : parseUnitTerms(unitTerms, dimension),
+    ];
+    assertRectangular(rows);
+    const name = `m_${literals.size}`;
+    literals.set(name, { kind: rowTexts ? 'matrix' : 'vector', rows });
+    replaced = `${replaced.slice(0, match.index)} ${name} ${replaced.slice(match.index + match[0].length)}`;
+  }
+  return { text: replaced, literals };
+}

@@ -1,0 +1,143 @@
+import type Fraction from 'fraction.js';
+import { ROW_TEXT } from '../../locales/matrices/row-reduction';
+import { createSum, createVariable } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { isZero } from '../../math/rational';
+import type { Derivation, NoteStep } from '../core/derivation';
+import { createTerm } from '../core/term';
+import {
+  areMatricesEqual,
+  createIdentity,
+  formatMatrixTex,
+  getColumnCount,
+  getEntry,
+  getRow,
+  multiplyMatrices,
+  stackLines,
+  type Matrix,
+} from './matrix';
+
+type RowOperation =
+  | { kind: 'swap'; target: number; source: number }
+  | { kind: 'scale'; target: number; multiplier: Fraction }
+  | { kind: 'add'; target: number; source: number; multiplier: Fraction };
+
+interface ReductionOptions {
+  /** Whether the entries above each pivot are cleared too. */
+  isReduced: boolean;
+  /** For an augmented matrix, the number of columns that may hold a pivot. */
+  barIndex?: number;
+}
+
+function applyOperation(matrix: Matrix, operation: RowOperation): Matrix {
+  const row = getRow(matrix, operation.target);
+  if (operation.kind === 'swap') {
+    return matrix
+      .with(operation.target, getRow(matrix, operation.source))
+      .with(operation.source, row);
+  }
+  const newRow = row.map((entry, column) =>
+    operation.kind === 'scale'
+      ? entry.mul(operation.multiplier)
+      : entry.add(getEntry(matrix, operation.source, column).mul(operation.multiplier)),
+  );
+  return matrix.with(operation.target, newRow);
+}
+
+/** Lists the operations of Gauss-Jordan elimination. A pivot of 1 is preferred to avoid fractions. */
+function listOperations(start: Matrix, { isReduced, barIndex }: ReductionOptions): RowOperation[] {
+  const operations: RowOperation[] = [];
+  let matrix = start;
+  function addOperation(operation: RowOperation): void {
+    operations.push(operation);
+    matrix = applyOperation(matrix, operation);
+  }
+  let pivotRow = 0;
+  for (let column = 0; column < (barIndex ?? getColumnCount(start)); column++) {
+    const rows = [...start.keys()].filter((row) => !isZero(getEntry(matrix, row, column)));
+    const candidates = rows.filter((row) => row >= pivotRow);
+    const source =
+      candidates.find((row) => getEntry(matrix, row, column).equals(1)) ?? candidates[0];
+    if (source === undefined) continue;
+    if (source !== pivotRow) addOperation({ kind: 'swap', target: pivotRow, source });
+    const pivot = getEntry(matrix, pivotRow, column);
+    if (!pivot.equals(1))
+      addOperation({ kind: 'scale', target: pivotRow, multiplier: pivot.inverse() });
+    for (let target = isReduced ? 0 : pivotRow; target < start.length; target++) {
+      const multiplier = getEntry(matrix, target, column).neg();
+      if (target === pivotRow || isZero(multiplier)) continue;
+      addOperation({ kind: 'add', target, source: pivotRow, multiplier });
+    }
+    pivotRow += 1;
+  }
+  return operations;
+}
+
+export function computeReducedForm(matrix: Matrix): Matrix {
+  return listOperations(matrix, { isReduced: true }).reduce(applyOperation, matrix);
+}
+
+/** Computes a determinant without cofactors, as a check of the expansion. */
+export function computeDeterminantByElimination(matrix: Matrix): Fraction {
+  const operations = listOperations(matrix, { isReduced: false });
+  const lastIndex = matrix.length - 1;
+  return operations.reduce(
+    (determinant, operation) => {
+      if (operation.kind === 'swap') return determinant.neg();
+      return operation.kind === 'scale' ? determinant.div(operation.multiplier) : determinant;
+    },
+    getEntry(operations.reduce(applyOperation, matrix), lastIndex, lastIndex),
+  );
+}
+
+function describeOperation(operation: RowOperation): NoteStep & { markup: string } {
+  const createRowName = (index: number): Expression => createVariable(`R_${index + 1}`);
+  const target = formatTex(createRowName(operation.target));
+  const rowNumbers = {
+    target: operation.target + 1,
+    source: ('source' in operation ? operation.source : operation.target) + 1,
+  };
+  const source = createRowName(rowNumbers.source - 1);
+  if (operation.kind === 'swap') {
+    return {
+      text: ROW_TEXT.swapRows,
+      parameters: rowNumbers,
+      markup: `${target} \\leftrightarrow ${formatTex(source)}`,
+    };
+  }
+  const multiple = createTerm({ coefficient: operation.multiplier, factors: [source] });
+  const newRow =
+    operation.kind === 'scale' ? multiple : createSum([createRowName(operation.target), multiple]);
+  return {
+    text: operation.kind === 'scale' ? ROW_TEXT.scaleRow : ROW_TEXT.addRowMultiple,
+    parameters: { ...rowNumbers, multiplier: operation.multiplier },
+    markup: `${formatTex(newRow)} \\to ${target}`,
+  };
+}
+
+/** Adds one step per row operation. Each is checked as a product with its elementary matrix. */
+export function reduceRows(
+  derivation: Derivation,
+  start: Matrix,
+  options: ReductionOptions,
+): Matrix {
+  const operations = listOperations(start, options);
+  if (operations.length === 0) {
+    derivation.addStep({ text: ROW_TEXT.alreadyReduced, markup: formatMatrixTex(start, options) });
+  }
+  return operations.reduce((matrix, operation) => {
+    const result = applyOperation(matrix, operation);
+    const elementaryMatrix = applyOperation(createIdentity(matrix.length), operation);
+    const highlightedRows =
+      operation.kind === 'swap' ? [operation.target, operation.source] : [operation.target];
+    const step = describeOperation(operation);
+    derivation.addStep({
+      ...step,
+      markup: stackLines([step.markup, formatMatrixTex(result, { ...options, highlightedRows })]),
+      claim: areMatricesEqual(multiplyMatrices(elementaryMatrix, matrix), result),
+      topicId: 'row-reduction',
+    });
+    return result;
+  }, start);
+}

@@ -1,0 +1,161 @@
+import Fraction from 'fraction.js';
+import { SYMBOLIC_TEXT } from '../../locales/core/symbolic';
+import type { Expression } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { isInteger, isNegative } from '../../math/rational';
+import { containsNode, containsVariable, getNodes, isStatement } from '../../math/tree';
+import type { Derivation } from '../core/derivation';
+import { runUnlessUnsupported } from '../core/template';
+import { createForm } from './create-form';
+import {
+  addForms,
+  areFormsEqual,
+  createFactorForm,
+  createRationalForm,
+  getIntegerExponent,
+  getRational,
+  scaleForm,
+  type Factor,
+  type Form,
+  type Monomial,
+} from './form';
+import {
+  convertToMonomial,
+  distributeForms,
+  multiplyForms,
+  multiplyMonomials,
+  raiseForm,
+} from './multiply-forms';
+import { writeForm } from './write-form';
+
+const MAX_EXPANDED_POWER = 4;
+
+function getDegree({ factors }: Monomial): number {
+  return factors.reduce(
+    (degree, { base, exponent }) =>
+      degree + (base.kind === 'variable' ? (getRational(exponent)?.valueOf() ?? NaN) : NaN),
+    0,
+  );
+}
+
+/** Multiplies out brackets with whole exponents up to `maxPower`. Powers end in descending order. */
+export function expandForm(form: Form, maxPower = MAX_EXPANDED_POWER): Form {
+  const expandTerm = ({ coefficient, factors }: Monomial): Form =>
+    factors.reduce((product, factor) => {
+      const power = getIntegerExponent(factor) ?? 0;
+      if (!factor.inner || power < 1 || power > maxPower) {
+        return distributeForms(product, createFactorForm(factor));
+      }
+      return Array<Form>(power)
+        .fill(expandForm(factor.inner, maxPower))
+        .reduce(distributeForms, product);
+    }, createRationalForm(coefficient));
+  const expanded = addForms(...form.map(expandTerm));
+  return expanded.map(getDegree).some(Number.isNaN)
+    ? expanded
+    : expanded.toSorted((first, second) => getDegree(second) - getDegree(first));
+}
+
+/** Returns the lowest power of the base of `factor` in `form`; a term without it has the power 0. */
+function getCommonExponent(form: Form, factor: Factor): Form {
+  const exponents = form.map(
+    ({ factors }) => factors.find(({ key }) => key === factor.key)?.exponent ?? [],
+  );
+  const values = exponents.flatMap((exponent) => getRational(exponent) ?? []);
+  if (values.length === exponents.length) {
+    return createRationalForm(values.reduce((min, value) => (value.lt(min) ? value : min)));
+  }
+  return exponents.every((exponent) => areFormsEqual(exponent, factor.exponent))
+    ? factor.exponent
+    : [];
+}
+
+/** Takes out the common factor, which also puts the terms over a common denominator. */
+export function factorForm(form: Form): Form {
+  if (form.length < 2) return form;
+  const bases = new Map(
+    form.flatMap(({ factors }) => factors).map((factor) => [factor.key, factor]),
+  );
+  const common = [...bases.values()]
+    .map((factor) => ({ ...factor, exponent: getCommonExponent(form, factor) }))
+    .filter(({ exponent }) => exponent.length > 0);
+  const reciprocal = {
+    coefficient: new Fraction(1),
+    factors: common.map((factor) => ({ ...factor, exponent: scaleForm(factor.exponent, -1) })),
+  };
+  const rest = expandForm(form.map((term) => multiplyMonomials(term, reciprocal)));
+  const [leadingTerm] = rest;
+  if (!leadingTerm) return [];
+  const content = rest
+    .reduce((divisor, { coefficient }) => divisor.gcd(coefficient), leadingTerm.coefficient.abs())
+    .mul(leadingTerm.coefficient.s);
+  const product = multiplyForms(createFactorForm(...common), scaleForm(rest, content.inverse()));
+  return product.length > 1
+    ? [multiplyMonomials({ coefficient: content, factors: [] }, convertToMonomial(product))]
+    : scaleForm(product, content);
+}
+
+/** Takes the common factor out of each bracket with a whole exponent, so that brackets can cancel. */
+export function factorBrackets(form: Form): Form {
+  const factorTerm = ({ coefficient, factors }: Monomial): Form =>
+    multiplyForms(
+      createRationalForm(coefficient),
+      ...factors.map((factor) =>
+        factor.inner && getIntegerExponent(factor) !== null
+          ? raiseForm(factorForm(factor.inner), factor.exponent)
+          : createFactorForm(factor),
+      ),
+    );
+  return addForms(...form.map(factorTerm));
+}
+
+function hasFactor(form: Form, predicate: (factor: Factor) => boolean): boolean {
+  return form.some(({ factors }) => factors.some(predicate));
+}
+
+const isBracket = ({ inner }: Factor): boolean => inner !== null;
+
+export function isDivisor({ exponent }: Factor): boolean {
+  const value = getRational(exponent);
+  return value !== null && isNegative(value);
+}
+
+function listCandidates(form: Form): Form[] {
+  if (!hasFactor(form, isBracket)) return [form];
+  const expanded = runUnlessUnsupported(() => expandForm(form, 1)) ?? form;
+  if (!hasFactor(expanded, (factor) => isBracket(factor) || isDivisor(factor))) return [expanded];
+  const transforms = [
+    () => factorForm(form),
+    () => factorForm(expanded),
+    () => factorBrackets(factorForm(expanded)),
+    () => expandForm(form),
+  ];
+  const transformed = transforms.map((transform) => runUnlessUnsupported(transform) ?? form);
+  return [form, expanded, ...transformed];
+}
+
+/** Returns the shortest of the expanded and factored forms. Throws as `createForm` does. */
+export function simplifyExpression(expression: Expression): Expression {
+  const usesDecimals = containsNode(
+    expression,
+    (node) => node.kind === 'number' && !isInteger(node.value),
+  );
+  return listCandidates(createForm(expression))
+    .map((form) => writeForm(addForms(...form.map((term) => multiplyForms([term]))), usesDecimals))
+    .reduce((best, written) => (getNodes(written).length < getNodes(best).length ? written : best));
+}
+
+export function isWrittenAlike(first: Expression, second: Expression): boolean {
+  return formatText(first) === formatText(second);
+}
+
+/** Adds one step that simplifies the current line, unless it is simplest already, and returns it. */
+export function simplifyLine(derivation: Derivation): Expression {
+  const { line } = derivation;
+  if (isStatement(line)) throw new Error('The current line is a statement');
+  const result = simplifyExpression(line);
+  if (isWrittenAlike(result, line)) return line;
+  const text = containsVariable(line) ? SYMBOLIC_TEXT.simplify : SYMBOLIC_TEXT.calculate;
+  derivation.addStep({ line: result, changedNodes: [result], text, parameters: { result } });
+  return result;
+}

@@ -1,0 +1,126 @@
+import { TRIGONOMETRY_TEXT } from '../../locales/trigonometry/values';
+import {
+  createCall,
+  createConstant,
+  createDecimal,
+  createEquation,
+  createProduct,
+  createQuotient,
+  createRational,
+} from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { containsVariable, isStatement } from '../../math/tree';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { LineMethod, LineProblem, MethodResult } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { tryCreateForm } from '../symbolic/create-form';
+import { simplifyLine } from '../symbolic/simplify';
+import {
+  createReferenceStep,
+  getCoterminalAngle,
+  getReferenceAngle,
+  hasDegreeSign,
+  readAngle,
+  writeAngle,
+  type Angle,
+} from './angle';
+
+export const IN_DEGREES = createInstruction(
+  'in degrees, degrees, degree measure, en grados, grados, 角度, 角度制, डिग्री में',
+);
+export const IN_RADIANS = createInstruction(
+  'in radians, radians, radian, rad, radian measure, en radianes, radianes, 弧度, 弧度制, रेडियन में, रेडियन',
+);
+const TO_DEGREES = createInstruction(
+  'to degrees, into degrees, to degree measure, to deg, a grados, 化为角度, 化成角度, 转换为角度, 化为度, 化成度, डिग्री में',
+);
+const TO_RADIANS = createInstruction(
+  'to radians, into radians, to radian measure, to rad, a radianes, 化为弧度, 化成弧度, 转换为弧度, रेडियन में',
+);
+const ANGLE_WORDS = createInstruction(
+  `convert, change, from, angle, angles, angle measure, angle measures, measure, in terms of π, convierte,
+   convertir, pasa, ángulo, बदलिए, बदलो, बदलें, कोण`,
+);
+const REFERENCE_ANGLE = createInstruction(
+  'reference angle, reference angle for, ángulo de referencia, 参考角, 的参考角, संदर्भ कोण',
+);
+
+/** Starts a line that multiplies `value`, a number of the other unit, by the conversion factor. */
+export function addConversionStep(
+  derivation: Derivation,
+  value: Expression,
+  unit: Angle['unit'],
+): void {
+  const [pi, halfTurn] = [createConstant('pi'), createRational(180)];
+  const factor = unit === 'radians' ? createQuotient(pi, halfTurn) : createQuotient(halfTurn, pi);
+  const line = createProduct([value, factor], 'dot');
+  const [degrees, radians] = unit === 'radians' ? [value, line] : [line, value];
+  derivation.addStep({
+    line,
+    relation: 'start',
+    changedNodes: [factor],
+    claim: createEquation(createCall('degrees', degrees), radians),
+    text:
+      unit === 'radians' ? TRIGONOMETRY_TEXT.convertToRadians : TRIGONOMETRY_TEXT.convertToDegrees,
+  });
+}
+
+function getTargetUnit({ hasInstruction }: LineProblem, angle: Expression): Angle['unit'] | null {
+  if (hasDegreeSign(angle)) {
+    const asksForRadians = hasInstruction(TO_RADIANS) || hasInstruction(IN_RADIANS);
+    return asksForRadians && !hasInstruction(TO_DEGREES) ? 'radians' : null;
+  }
+  if (hasInstruction(TO_RADIANS)) return hasInstruction(TO_DEGREES) ? null : 'radians';
+  const isRadianMeasure = hasInstruction(IN_RADIANS) || readAngle(angle) !== null;
+  return hasInstruction(TO_DEGREES) || (hasInstruction(IN_DEGREES) && isRadianMeasure)
+    ? 'degrees'
+    : null;
+}
+
+function convertAngle(problem: LineProblem): MethodResult | null {
+  const { line } = problem;
+  if (isStatement(line)) return null;
+  const unit = getTargetUnit(problem, line);
+  if (!unit || containsVariable(line) || !tryCreateForm(line)) return null;
+  const degrees = hasDegreeSign(line) ? readAngle(line)?.degrees : getExactValue(line);
+  const value = unit === 'degrees' ? line : degrees && createDecimal(degrees);
+  if (!value) return null;
+  const derivation = new Derivation(problem.learner);
+  addConversionStep(derivation, value, unit);
+  simplifyLine(derivation);
+  return { derivation, topicIds: ['trigonometry'], unit: unit === 'degrees' ? '°' : 'rad' };
+}
+
+function findReferenceAngle({ line, learner, hasInstruction }: LineProblem): MethodResult | null {
+  if (!hasInstruction(REFERENCE_ANGLE) || isStatement(line)) return null;
+  const angle = readAngle(line);
+  if (!angle || angle.degrees.divisible(90)) return null;
+  const derivation = new Derivation(learner);
+  const coterminal = getCoterminalAngle(angle);
+  if (!coterminal.degrees.equals(angle.degrees)) {
+    const parameters = { angle: line, coterminal: writeAngle(coterminal) };
+    const markup = `${formatTex(line)} \\to ${formatTex(parameters.coterminal, [parameters.coterminal])}`;
+    derivation.addStep({ text: TRIGONOMETRY_TEXT.removeFullTurns, parameters, markup });
+  }
+  derivation.addStep(createReferenceStep(coterminal));
+  const reference = getReferenceAngle(angle);
+  const answer =
+    angle.unit === 'degrees'
+      ? createLineAnswer(createDecimal(reference.degrees), learner.language, '°')
+      : createLineAnswer(writeAngle(reference), learner.language);
+  return { derivation, topicIds: ['trigonometry'], answer };
+}
+
+export const ANGLE_METHODS: LineMethod[] = [
+  {
+    instructions: [ANGLE_WORDS, IN_DEGREES, IN_RADIANS, TO_DEGREES, TO_RADIANS],
+    solveLine: convertAngle,
+  },
+  {
+    instructions: [REFERENCE_ANGLE, createInstruction('state, angle')],
+    solveLine: findReferenceAngle,
+  },
+];

@@ -1,0 +1,148 @@
+import { TRIGONOMETRY_TEXT, UNDEFINED_ANSWER } from '../../locales/trigonometry/values';
+import { createCall } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { MathError } from '../../math/math-error';
+import { isInteger, isZero } from '../../math/rational';
+import { containsNode, containsVariable, isStatement, mapChildren } from '../../math/tree';
+import { evaluate } from '../../verifier/evaluate';
+import { Derivation } from '../core/derivation';
+import type { LineMethod, LineProblem, MethodResult } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { applyRules } from '../core/rewrite';
+import { roundExpression } from '../core/round-line';
+import { createForm, tryCreateForm } from '../symbolic/create-form';
+import { simplifyLine } from '../symbolic/simplify';
+import {
+  createRatio,
+  getSpecialPoint,
+  INVERSE_FUNCTIONS,
+  isTrigonometricCall,
+} from '../symbolic/special-angles';
+import { getCoterminalAngle, hasDegreeSign, readAngle, writeAngle } from './angle';
+import { addConversionStep, IN_DEGREES, IN_RADIANS } from './convert-angle';
+import { createInverseRule, TRIGONOMETRY_RULES } from './rules';
+
+const DEFAULT_DECIMAL_PLACES = 4;
+
+const TRIGONOMETRY_WORDS = createInstruction(
+  `exact, exact values, exact values of, trigonometric function, trigonometric functions, trigonometric,
+   trig, function, functions, reference angles, a reference angle, reference angle, unit circle, to,
+   a calculator, calculator, without the aid of a calculator, algebraically, half-angle formulas,
+   sum and difference formulas, sum or difference formula, valor exacto, valor exacto de, sin calculadora,
+   准确值, 精确值, 三角函数, यथार्थ, सटीक`,
+);
+
+function isInverseCall(node: Expression): boolean {
+  return node.kind === 'call' && node.name in INVERSE_FUNCTIONS;
+}
+
+function hasTrigonometry(expression: Expression): boolean {
+  return containsNode(expression, (node) => isTrigonometricCall(node) || isInverseCall(node));
+}
+
+function hasBareAngle(node: Expression): boolean {
+  const value = isTrigonometricCall(node) && getExactValue(node.argument);
+  return Boolean(value && !isZero(value));
+}
+
+/** Reads a whole number without a unit, as in "sin 30", as degrees. */
+function addDegreeSigns(expression: Expression): Expression {
+  if (!isTrigonometricCall(expression) || !hasBareAngle(expression)) {
+    return mapChildren(expression, addDegreeSigns);
+  }
+  const degrees = getExactValue(expression.argument);
+  if (!degrees) return expression;
+  return createCall(expression.name, writeAngle({ degrees, unit: 'degrees' }));
+}
+
+/** Returns the unit of the angles written without one, or null when every angle has a unit. */
+function getAssumedUnit(line: Expression, problem: LineProblem): 'degrees' | 'radians' | null {
+  if (!containsNode(line, hasBareAngle)) return null;
+  if (problem.hasInstruction(IN_RADIANS)) return 'radians';
+  if (problem.hasInstruction(IN_DEGREES) || hasDegreeSign(line)) return 'degrees';
+  const isRadianLike = (node: Expression): boolean => {
+    const value = isTrigonometricCall(node) && getExactValue(node.argument);
+    const isSmallFraction = value && !isInteger(value) && value.abs().lt(2 * Math.PI);
+    return Boolean(isSmallFraction) || isInverseCall(node) || node.kind === 'constant';
+  };
+  return containsNode(line, isRadianLike) ? 'radians' : 'degrees';
+}
+
+/** Explains why a lone value such as tan 90° does not exist. */
+function explainUndefined(line: Expression, derivation: Derivation): MethodResult | null {
+  if (!isTrigonometricCall(line)) return null;
+  const angle = readAngle(line.argument);
+  const point = angle && getSpecialPoint(getCoterminalAngle(angle).degrees.valueOf());
+  if (!point) return null;
+  const ratio = createRatio(line.name, point);
+  derivation.addStep({
+    text: TRIGONOMETRY_TEXT.undefinedValue,
+    parameters: { ...point, ratio, name: line.name, angle: line.argument },
+    markup: `${formatTex(line)} \\to ${formatTex(ratio, [ratio])}`,
+    claim: evaluate(line, {}) === 'undefined',
+  });
+  const text = UNDEFINED_ANSWER[derivation.learner.language];
+  return { derivation, topicIds: ['trigonometry'], answer: { values: [], text, markup: null } };
+}
+
+function approximateLine(derivation: Derivation, exact: Expression, decimalPlaces: number): void {
+  const result = roundExpression(exact, decimalPlaces);
+  derivation.addStep({
+    line: result,
+    relation: 'approximates',
+    comparedLine: exact,
+    markup: `${formatTex(exact)} \\approx ${formatTex(result, [result])}`,
+    text: TRIGONOMETRY_TEXT.useCalculator,
+    parameters: { result, decimalPlaces },
+  });
+}
+
+function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
+  const { line: typedLine, learner } = problem;
+  if (isStatement(typedLine) || containsVariable(typedLine) || !hasTrigonometry(typedLine))
+    return null;
+  if (containsNode(typedLine, (node) => 'variable' in node)) return null;
+
+  const assumedUnit = getAssumedUnit(typedLine, problem);
+  const line = assumedUnit === 'degrees' ? addDegreeSigns(typedLine) : typedLine;
+  const derivation = new Derivation(learner, line);
+  if (assumedUnit) {
+    const text =
+      assumedUnit === 'degrees' ? TRIGONOMETRY_TEXT.assumeDegrees : TRIGONOMETRY_TEXT.assumeRadians;
+    derivation.addStep({ line, relation: 'start', text });
+  }
+  const result = {
+    derivation,
+    topicIds: ['trigonometry' as const],
+    problemMarkup: formatTex(line),
+  };
+  const explanation = tryCreateForm(line) ? null : explainUndefined(line, derivation);
+  if (explanation) return { ...result, ...explanation };
+  // Reports any other undefined part to the learner.
+  createForm(line);
+
+  const isAngleInDegrees = isInverseCall(line) && problem.hasInstruction(IN_DEGREES);
+  const isUnitUnclear = !isInverseCall(line) && problem.hasInstruction(IN_DEGREES);
+  if (isUnitUnclear && containsNode(line, isInverseCall)) return null;
+  const unitResult = isAngleInDegrees ? { ...result, unit: '°' } : result;
+  applyRules(derivation, [createInverseRule('radians'), ...TRIGONOMETRY_RULES]);
+  if (isStatement(derivation.line)) return null;
+
+  const isExact = !hasTrigonometry(derivation.line);
+  if (!isExact && /exact/i.test(problem.sourceText)) {
+    throw new MathError('unsupported', 'The value has no exact form in the rules');
+  }
+  if (isExact) simplifyLine(derivation);
+  if (isAngleInDegrees) addConversionStep(derivation, derivation.line, 'degrees');
+  if (isExact && isAngleInDegrees) simplifyLine(derivation);
+  if (!isExact)
+    approximateLine(derivation, derivation.line, problem.decimalPlaces ?? DEFAULT_DECIMAL_PLACES);
+  return unitResult;
+}
+
+export const TRIGONOMETRY_METHOD: LineMethod = {
+  instructions: [TRIGONOMETRY_WORDS, IN_DEGREES, IN_RADIANS],
+  solveLine: evaluateTrigonometry,
+};
