@@ -89,4 +89,26 @@ export const UNIT_TEXT = {
       'छोटी इकाई में संख्या बड़ी और बड़ी इकाई में छोटी होती है। इससे जल्दी जाँच हो जाती है।',
     ],
   },
+  combineAmounts: {
+    en: [
+      'Combine the amounts',
+      'Now every amount is in {target}, so we can work with just the numbers.',
+      'Amounts can be added or subtracted only when they are counted in the same unit.',
+    ],
+    es: [
+      'Junta las cantidades',
+      'Ya todo está en {target}, así que podemos operar solo con los números.',
+      'Solo se pueden sumar o restar cantidades que tienen la misma unidad.',
+    ],
+    zh: [
+      '合并各量',
+      '现在每个量的单位都是 {target}，只要计算数值就行了。',
+      '单位相同的量才能相加减。',
+    ],
+    hi: [
+      'मात्राएँ मिलाएँ',
+      'अब हर मात्रा {target} में है, इसलिए केवल संख्याओं से काम कर सकते हैं।',
+      'मात्राएँ तभी जोड़ी या घटाई जा सकती हैं जब उनकी इकाई एक हो।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

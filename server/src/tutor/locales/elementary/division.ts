@@ -1,0 +1,266 @@
+import type { RuleText } from '../rule-text';
+
+export const DIVISION_TEXT = {
+  setUp: {
+    en: [
+      'Set up the long division',
+      'We write {dividend} inside and {divisor} outside. We start on the left, with just enough digits for {divisor} to fit.',
+      'Long division repeats the same moves: divide, multiply, subtract and bring down.',
+    ],
+    es: [
+      'Prepara la división',
+      'Escribimos {dividend} dentro y {divisor} fuera. Empezamos por la izquierda, con las cifras justas para que quepa {divisor}.',
+      'La división repite lo mismo: dividir, multiplicar, restar y bajar.',
+    ],
+    zh: [
+      '列除法竖式',
+      '把 {dividend} 写在里面，{divisor} 写在外面。从最高位起，取到够 {divisor} 除为止。',
+      '竖式除法反复做四件事：商、乘、减、落。',
+    ],
+    hi: [
+      'भाग को लिखें',
+      '{dividend} अंदर और {divisor} बाहर लिखते हैं। बाईं ओर से उतने अंक लेते हैं जिनमें {divisor} समा जाए।',
+      'लंबे भाग में यही दोहराते हैं: भाग, गुणा, घटाव और अंक उतारना।',
+    ],
+  },
+  setUpDecimal: {
+    en: [
+      'Set up the long division',
+      'We divide {dividend} by {divisor}, adding zeros after the point as needed. The point in the answer goes right above the one inside.',
+      'Zeros at the end of a decimal do not change it, but they give us digits to bring down.',
+    ],
+    es: [
+      'Prepara la división',
+      'Dividimos {dividend} entre {divisor} y añadimos ceros tras el punto si hace falta. El punto del cociente va justo encima.',
+      'Los ceros al final de un decimal no lo cambian, pero nos dan cifras para bajar.',
+    ],
+    zh: [
+      '列除法竖式',
+      '用 {dividend} 除以 {divisor}，不够就在小数末尾添 0。商的小数点要和被除数的对齐。',
+      '小数末尾添 0 大小不变，却能让我们继续除。',
+    ],
+    hi: [
+      'भाग को लिखें',
+      '{dividend} को {divisor} से भाग देते हैं और ज़रूरत हो तो बिंदु के बाद शून्य लगाते हैं। उत्तर का बिंदु ठीक ऊपर आता है।',
+      'दशमलव के अंत में शून्य से मान नहीं बदलता, पर उतारने को अंक मिल जाते हैं।',
+    ],
+  },
+  divide: {
+    en: [
+      'Divide {current} by {divisor}',
+      'How many times does {divisor} fit into {current}? The most is {count}, which makes {product}. We write {count} on top and {product} below.',
+      'Look for the biggest multiple of {divisor} that does not go past {current}.',
+    ],
+    es: [
+      'Divide {current} entre {divisor}',
+      '¿Cuántas veces cabe {divisor} en {current}? Como mucho {count}, que da {product}. Escribimos {count} arriba y {product} debajo.',
+      'Busca el mayor múltiplo de {divisor} que no pase de {current}.',
+    ],
+    zh: [
+      '{current} 除以 {divisor}',
+      '{current} 里最多有 {count} 个 {divisor}，是 {product}。上面商 {count}，下面写 {product}。',
+      '找不超过 {current} 的最大的 {divisor} 的倍数。',
+    ],
+    hi: [
+      '{current} को {divisor} से भाग दें',
+      '{current} में {divisor} अधिक से अधिक {count} बार आता है, यानी {product}। ऊपर {count} और नीचे {product} लिखते हैं।',
+      '{divisor} का वह सबसे बड़ा गुणज ढूँढो जो {current} से बड़ा न हो।',
+    ],
+  },
+  writeZero: {
+    en: [
+      'Divide {current} by {divisor}',
+      '{divisor} does not fit into {current}, so we write 0 on top.',
+      'The zero holds this place, so that the other digits keep their value.',
+    ],
+    es: [
+      'Divide {current} entre {divisor}',
+      '{divisor} no cabe en {current}, así que escribimos 0 arriba.',
+      'El cero guarda este lugar para que las demás cifras conserven su valor.',
+    ],
+    zh: [
+      '{current} 除以 {divisor}',
+      '{current} 不够 {divisor} 除，就商 0。',
+      '用 0 占位，其他数字的位置才不会错。',
+    ],
+    hi: [
+      '{current} को {divisor} से भाग दें',
+      '{current} में {divisor} नहीं आता, इसलिए ऊपर 0 लिखते हैं।',
+      'शून्य यह स्थान भरता है ताकि बाकी अंकों का मान सही रहे।',
+    ],
+  },
+  subtract: {
+    en: [
+      'Subtract',
+      'We see what is left over: {fact}.',
+      'What is left must be less than {divisor}. If it is not, {divisor} fits once more.',
+    ],
+    es: [
+      'Resta',
+      'Vemos cuánto sobra: {fact}.',
+      'Lo que sobra debe ser menor que {divisor}. Si no, cabe una vez más.',
+    ],
+    zh: ['相减', '看看还剩多少：{fact}。', '余下的数必须比 {divisor} 小，否则就是商小了。'],
+    hi: [
+      'घटाएँ',
+      'देखते हैं कितना बचा: {fact}।',
+      'बचा हुआ {divisor} से कम होना चाहिए, वरना वह एक बार और आ सकता है।',
+    ],
+  },
+  bringDown: {
+    en: [
+      'Bring down the next digit',
+      'We bring down the {digit}. Now we have {current}.',
+      'What was left over joins the next digit, so that nothing is lost.',
+    ],
+    es: [
+      'Baja la siguiente cifra',
+      'Bajamos el {digit}. Ahora tenemos {current}.',
+      'Lo que sobró se junta con la siguiente cifra, así no se pierde nada.',
+    ],
+    zh: ['落下一位', '把 {digit} 落下来，现在是 {current}。', '余下的数和下一位合起来继续除。'],
+    hi: [
+      'अगला अंक उतारें',
+      '{digit} को नीचे उतारते हैं। अब हमारे पास {current} है।',
+      'बचा हुआ अगले अंक से मिल जाता है, ताकि कुछ छूटे नहीं।',
+    ],
+  },
+  readQuotient: {
+    en: [
+      'Read the answer',
+      'Nothing is left over. The answer on top is {quotient}.',
+      'The answer to a division is called the quotient.',
+    ],
+    es: [
+      'Lee la respuesta',
+      'No sobra nada. La respuesta de arriba es {quotient}.',
+      'El resultado de una división se llama cociente.',
+    ],
+    zh: ['读出商', '正好除尽，上面的商是 {quotient}。', '除法的得数叫作商。'],
+    hi: ['उत्तर पढ़ें', 'कुछ नहीं बचा। ऊपर लिखा उत्तर {quotient} है।', 'भाग के उत्तर को भागफल कहते हैं।'],
+  },
+  readNegativeQuotient: {
+    en: [
+      'Read the answer',
+      'Nothing is left over. The number was negative, so we keep the minus sign: {quotient}.',
+      'We divided without the sign. A negative divided by a positive is negative.',
+    ],
+    es: [
+      'Lee la respuesta',
+      'No sobra nada. El número era negativo, así que conservamos el signo: {quotient}.',
+      'Dividimos sin el signo. Negativo entre positivo da negativo.',
+    ],
+    zh: [
+      '读出商',
+      '正好除尽。原来是负数，所以添上负号：{quotient}。',
+      '刚才没有带符号计算，负数除以正数得负数。',
+    ],
+    hi: [
+      'उत्तर पढ़ें',
+      'कुछ नहीं बचा। संख्या ऋणात्मक थी, इसलिए ऋण चिह्न रखते हैं: {quotient}।',
+      'हमने बिना चिह्न के भाग दिया था। ऋणात्मक को धनात्मक से भाग देने पर ऋणात्मक मिलता है।',
+    ],
+  },
+  readRemainder: {
+    en: [
+      'Read the answer',
+      'There are no more digits to bring down. The answer is {quotient}, with a remainder of {remainder}.',
+      'The remainder is the part that is too small to make one more full group.',
+    ],
+    es: [
+      'Lee la respuesta',
+      'No quedan cifras que bajar. El cociente es {quotient} y el resto es {remainder}.',
+      'El resto es lo que no alcanza para formar otro grupo completo.',
+    ],
+    zh: [
+      '读出商和余数',
+      '没有数可落了。商是 {quotient}，余数是 {remainder}。',
+      '余数就是不够再分一份的部分。',
+    ],
+    hi: [
+      'उत्तर पढ़ें',
+      'उतारने को कोई अंक नहीं बचा। भागफल {quotient} और शेषफल {remainder} है।',
+      'शेषफल वह हिस्सा है जिससे एक और पूरा समूह नहीं बनता।',
+    ],
+  },
+  check: {
+    en: [
+      'Check by multiplying',
+      '{fact}. That is the number we started with.',
+      'The quotient times the divisor, plus any remainder, must give the dividend.',
+    ],
+    es: [
+      'Comprueba multiplicando',
+      '{fact}. Es el número del principio.',
+      'Cociente por divisor, más el resto, debe dar el dividendo.',
+    ],
+    zh: ['用乘法验算', '{fact}，正好是被除数。', '商乘除数，再加余数，应该等于被除数。'],
+    hi: [
+      'गुणा करके जाँचें',
+      '{fact}। यही शुरू की संख्या थी।',
+      'भागफल गुणा भाजक, जमा शेषफल, भाज्य के बराबर होना चाहिए।',
+    ],
+  },
+  markRepeating: {
+    en: [
+      'Mark the repeating digits',
+      'We have had this remainder before, so {block} repeats forever: {decimal} We draw a bar over the part that repeats.',
+      'The same remainder always leads to the same next digits, so the division never ends.',
+    ],
+    es: [
+      'Marca el período',
+      'Este resto ya salió antes, así que {block} se repite sin fin: {decimal} Ponemos una raya sobre el período.',
+      'El mismo resto siempre da las mismas cifras, así que la división no termina.',
+    ],
+    zh: [
+      '标出循环节',
+      '这个余数出现过，所以 {block} 会不断重复：{decimal} 在循环的部分上面画一条线。',
+      '余数相同，后面的商也相同，所以永远除不尽。',
+    ],
+    hi: [
+      'दोहराते अंक चिह्नित करें',
+      'यह शेषफल पहले आ चुका है, इसलिए {block} हमेशा दोहराएगा: {decimal} दोहराते हिस्से पर रेखा लगाते हैं।',
+      'एक ही शेषफल से आगे वही अंक मिलते हैं, इसलिए भाग कभी खत्म नहीं होता।',
+    ],
+  },
+  roundQuotient: {
+    en: [
+      'Stop and round',
+      'We have one digit more than we need, so we use it to round. The answer is about {result}.',
+      'If the extra digit is 5 or more, the digit before it goes up by one.',
+    ],
+    es: [
+      'Para y redondea',
+      'Tenemos una cifra más de las necesarias y la usamos para redondear. Da aproximadamente {result}.',
+      'Si la cifra extra es 5 o más, la anterior sube en uno.',
+    ],
+    zh: [
+      '取近似值',
+      '已经多算了一位，用它来四舍五入，约是 {result}。',
+      '多算的那一位满 5 就向前进 1。',
+    ],
+    hi: [
+      'रुककर सन्निकटन करें',
+      'ज़रूरत से एक अंक ज़्यादा मिल गया है, उससे सन्निकटन करते हैं। उत्तर लगभग {result} है।',
+      'अतिरिक्त अंक 5 या ज़्यादा हो तो उससे पहले का अंक एक बढ़ता है।',
+    ],
+  },
+  includeDigit: {
+    en: [
+      'Take in the next digit',
+      'We take in the next digit, {digit}. Now we have {current}.',
+      'When the divisor does not fit, we look at one more digit.',
+    ],
+    es: [
+      'Toma la siguiente cifra',
+      'Tomamos la siguiente cifra, {digit}. Ahora tenemos {current}.',
+      'Si el divisor no cabe, miramos una cifra más.',
+    ],
+    zh: ['再看一位', '再看下一位 {digit}，现在是 {current}。', '不够除就多看一位。'],
+    hi: [
+      'अगला अंक साथ लें',
+      'अगला अंक {digit} साथ लेते हैं। अब हमारे पास {current} है।',
+      'भाजक न समाए तो एक अंक और लेते हैं।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

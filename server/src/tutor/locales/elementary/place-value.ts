@@ -1,0 +1,192 @@
+import type { RuleText } from '../rule-text';
+
+export const PLACE_TEXT = {
+  findRoundingDigit: {
+    en: [
+      'Find the {place} digit',
+      'We are rounding to the {place} place. The digit there is {digit}.',
+      'This digit will either stay the same or go up by one.',
+    ],
+    es: [
+      'Busca la cifra de las {place}',
+      'Redondeamos a las {place}. La cifra de ese lugar es {digit}.',
+      'Esta cifra se quedará igual o subirá en uno.',
+    ],
+    zh: ['找到{place}', '要精确到{place}，这一位上是 {digit}。', '这一位要么不变，要么加 1。'],
+    hi: [
+      '{place} का अंक ढूँढें',
+      'हमें {place} तक सन्निकटन करना है। वहाँ का अंक {digit} है।',
+      'यह अंक या तो वही रहेगा या एक बढ़ेगा।',
+    ],
+  },
+  decideUp: {
+    en: [
+      'Look at the next digit',
+      'The digit to its right is {nextDigit}. That is 5 or more, so {digit} goes up by one.',
+      'From halfway on, we round up. If a 9 goes up, it becomes 0 and we carry one to the left.',
+    ],
+    es: [
+      'Mira la cifra siguiente',
+      'La cifra de su derecha es {nextDigit}. Es 5 o más, así que {digit} sube en uno.',
+      'Desde la mitad redondeamos hacia arriba. Si sube un 9, pasa a 0 y llevamos uno.',
+    ],
+    zh: [
+      '看下一位',
+      '它右边一位是 {nextDigit}，满 5，所以 {digit} 要加 1。',
+      '到了一半就进位。如果是 9，加 1 后写 0，再向前进 1。',
+    ],
+    hi: [
+      'अगला अंक देखें',
+      'उसके दाएँ {nextDigit} है। यह 5 या ज़्यादा है, इसलिए {digit} एक बढ़ेगा।',
+      'आधे या उससे आगे होने पर बढ़ाते हैं। 9 बढ़े तो 0 बनता है और हासिल बाएँ जाता है।',
+    ],
+  },
+  decideDown: {
+    en: [
+      'Look at the next digit',
+      'The digit to its right is {nextDigit}. That is less than 5, so {digit} stays the same.',
+      'The number has not reached halfway to the next round number.',
+    ],
+    es: [
+      'Mira la cifra siguiente',
+      'La cifra de su derecha es {nextDigit}. Es menor que 5, así que {digit} se queda igual.',
+      'El número no llega a la mitad del camino hacia el siguiente.',
+    ],
+    zh: [
+      '看下一位',
+      '它右边一位是 {nextDigit}，不满 5，所以 {digit} 不变。',
+      '还没到一半，就舍去。',
+    ],
+    hi: [
+      'अगला अंक देखें',
+      'उसके दाएँ {nextDigit} है। यह 5 से कम है, इसलिए {digit} वही रहेगा।',
+      'संख्या अगली गोल संख्या के आधे रास्ते तक नहीं पहुँची।',
+    ],
+  },
+  fillWithZeros: {
+    en: [
+      'Write the rounded number',
+      'The places after the {place} become zeros, up to the ones. We get {result}.',
+      'The zeros keep the other digits in their places.',
+    ],
+    es: [
+      'Escribe el número redondeado',
+      'Los lugares tras las {place} pasan a ser ceros, hasta las unidades. Queda {result}.',
+      'Los ceros mantienen las demás cifras en su lugar.',
+    ],
+    zh: ['写出近似数', '{place}后面直到个位都写 0，得到 {result}。', '这些 0 用来占位。'],
+    hi: [
+      'सन्निकट संख्या लिखें',
+      '{place} के बाद इकाई तक शून्य लिखते हैं। इससे {result} मिलता है।',
+      'शून्य बाकी अंकों को उनके स्थान पर रखते हैं।',
+    ],
+  },
+  dropDigits: {
+    en: [
+      'Write the rounded number',
+      'We drop the digits after the {place}. We get {result}.',
+      'The last digit we keep shows how exact the rounded number is, even when it is a zero.',
+    ],
+    es: [
+      'Escribe el número redondeado',
+      'Quitamos las cifras tras las {place}. Queda {result}.',
+      'La última cifra que conservamos indica la precisión, aunque sea un cero.',
+    ],
+    zh: [
+      '写出近似数',
+      '去掉{place}后面的数字，得到 {result}。',
+      '保留的最后一位表示精确度，是 0 也不能去掉。',
+    ],
+    hi: [
+      'सन्निकट संख्या लिखें',
+      '{place} के बाद के अंक हटा देते हैं। इससे {result} मिलता है।',
+      'रखा गया आख़िरी अंक सटीकता बताता है, चाहे वह शून्य हो।',
+    ],
+  },
+  locateDigit: {
+    en: [
+      'Find the place',
+      'We count places from the ones. The digit {digit} is in the {place} place.',
+      'Each place is worth ten times the place to its right.',
+    ],
+    es: [
+      'Busca la posición',
+      'Contamos lugares desde las unidades. La cifra {digit} está en las {place}.',
+      'Cada lugar vale diez veces el de su derecha.',
+    ],
+    zh: ['找到数位', '从个位数起，数字 {digit} 在{place}上。', '每一位都是它右边一位的 10 倍。'],
+    hi: [
+      'स्थान पहचानें',
+      'इकाई से स्थान गिनते हैं। अंक {digit} {place} के स्थान पर है।',
+      'हर स्थान अपने दाएँ स्थान का दस गुना है।',
+    ],
+  },
+  findDigitValue: {
+    en: [
+      'Multiply the digit by its place',
+      'In the {place} place, {digit} is worth {worth}.',
+      'The same digit is worth different amounts in different places.',
+    ],
+    es: [
+      'Multiplica la cifra por su posición',
+      'En las {place}, el {digit} vale {worth}.',
+      'La misma cifra vale distinto según su lugar.',
+    ],
+    zh: [
+      '数字乘计数单位',
+      '{place}上的 {digit} 表示 {worth}。',
+      '同一个数字在不同数位上表示的大小不同。',
+    ],
+    hi: [
+      'अंक को स्थान से गुणा करें',
+      '{place} के स्थान पर {digit} का मान {worth} है।',
+      'एक ही अंक का मान अलग स्थानों पर अलग होता है।',
+    ],
+  },
+  pairDigits: {
+    en: [
+      'Match each digit with its place',
+      'Each digit tells how many we have of its place.',
+      'A place with a zero adds nothing, so it can be left out.',
+    ],
+    es: [
+      'Une cada cifra con su posición',
+      'Cada cifra dice cuántas hay de su posición.',
+      'Un lugar con cero no añade nada y se puede omitir.',
+    ],
+    zh: ['把数字和数位对应', '每个数字表示有几个这样的计数单位。', '是 0 的数位可以不写。'],
+    hi: [
+      'हर अंक को उसके स्थान से मिलाएँ',
+      'हर अंक बताता है कि उस स्थान के कितने हैं।',
+      'शून्य वाला स्थान कुछ नहीं जोड़ता, उसे छोड़ सकते हैं।',
+    ],
+  },
+  writeExpanded: {
+    en: [
+      'Write what each digit is worth',
+      'In expanded form, the number is {result}.',
+      'Expanded form shows a number as the sum of the values of its digits.',
+    ],
+    es: [
+      'Escribe el valor de cada cifra',
+      'En forma desarrollada, el número es {result}.',
+      'La forma desarrollada muestra el número como suma de los valores de sus cifras.',
+    ],
+    zh: ['写出每一位的值', '展开后是 {result}。', '展开式把一个数写成各位数值的和。'],
+    hi: [
+      'हर अंक का मान लिखें',
+      'विस्तारित रूप में संख्या {result} है।',
+      'विस्तारित रूप संख्या को अंकों के मानों के योग में दिखाता है।',
+    ],
+  },
+  joinParts: {
+    en: [
+      'Put the parts together',
+      'Together they make {result}.',
+      'Each part fills its own place in the number.',
+    ],
+    es: ['Junta las partes', 'Juntas forman {result}.', 'Cada parte ocupa su lugar en el número.'],
+    zh: ['合起来', '合起来是 {result}。', '每一部分写在自己的数位上。'],
+    hi: ['हिस्से मिलाएँ', 'सब मिलकर {result} बनाते हैं।', 'हर हिस्सा संख्या में अपना स्थान भरता है।'],
+  },
+} satisfies Record<string, RuleText>;

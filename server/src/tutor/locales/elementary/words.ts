@@ -1,0 +1,14 @@
+import type { Localized } from '../../learner';
+
+export const REMAINDER_LABEL: Localized = { en: 'R', es: 'resto', zh: '余', hi: 'शेष' };
+
+export const TRUTH_WORDS: Record<'true' | 'false', Localized> = {
+  true: { en: 'True', es: 'Verdadero', zh: '正确', hi: 'सही' },
+  false: { en: 'False', es: 'Falso', zh: '错误', hi: 'गलत' },
+};
+
+export const COMPARISON_WORDS: Record<'<' | '=' | '>', Localized> = {
+  '<': { en: 'less than', es: 'menor que', zh: '小于', hi: 'से छोटा' },
+  '=': { en: 'equal to', es: 'igual a', zh: '等于', hi: 'के बराबर' },
+  '>': { en: 'greater than', es: 'mayor que', zh: '大于', hi: 'से बड़ा' },
+};

@@ -1,0 +1,200 @@
+import type { RuleText } from '../rule-text';
+
+export const COMMON_FACTOR_TEXT = {
+  listFactors: {
+    en: [
+      'List the factors of {number}',
+      'The numbers that divide {number} exactly are {list}.',
+      'Look for pairs that multiply to {number}, starting from 1.',
+    ],
+    es: [
+      'Escribe los divisores de {number}',
+      'Los números que dividen a {number} exactamente son {list}.',
+      'Busca parejas cuyo producto sea {number}, empezando por 1.',
+    ],
+    zh: [
+      '写出 {number} 的因数',
+      '能整除 {number} 的数有 {list}。',
+      '从 1 开始，一对一对地找乘积是 {number} 的数。',
+    ],
+    hi: [
+      '{number} के गुणनखंड लिखें',
+      '{number} को पूरा बाँटने वाली संख्याएँ {list} हैं।',
+      '1 से शुरू करके ऐसे जोड़े ढूँढो जिनका गुणनफल {number} हो।',
+    ],
+  },
+  pickGreatest: {
+    en: [
+      'Pick the greatest common factor',
+      'In every list we find {list}. The greatest is {result}.',
+      'It is the biggest number that divides all of our numbers exactly.',
+    ],
+    es: [
+      'Elige el mayor divisor común',
+      'En todas las listas está {list}. El mayor es {result}.',
+      'Es el mayor número que divide a todos exactamente.',
+    ],
+    zh: [
+      '找最大的公因数',
+      '公有的因数是 {list}，最大的是 {result}。',
+      '它是能同时整除这些数的最大的数。',
+    ],
+    hi: [
+      'सबसे बड़ा सार्व गुणनखंड चुनें',
+      'हर सूची में {list} है। सबसे बड़ा {result} है।',
+      'यह सबसे बड़ी संख्या है जो सभी को पूरा बाँटती है।',
+    ],
+  },
+  pickLeast: {
+    en: [
+      'Pick the first common multiple',
+      'The first number that is in every list is {result}.',
+      'It is the smallest number that all of our numbers divide exactly.',
+    ],
+    es: [
+      'Elige el primer múltiplo común',
+      'El primer número que está en todas las listas es {result}.',
+      'Es el menor número divisible entre todos.',
+    ],
+    zh: ['找第一个公倍数', '第一个公有的倍数是 {result}。', '它是能同时被这些数整除的最小的数。'],
+    hi: [
+      'पहला सार्व गुणज चुनें',
+      'हर सूची में आने वाली पहली संख्या {result} है।',
+      'यह सबसे छोटी संख्या है जो सभी से पूरी बँटती है।',
+    ],
+  },
+  factorNumber: {
+    en: [
+      'Factor {number} into primes',
+      'As a product of primes, {number} is {product}.',
+      'Divide by 2 as often as you can, then by 3, then by 5, until only a prime is left.',
+    ],
+    es: [
+      'Descompón {number} en primos',
+      'Como producto de primos, {number} es {product}.',
+      'Divide entre 2 mientras puedas, luego entre 3 y entre 5, hasta que quede un primo.',
+    ],
+    zh: [
+      '把 {number} 分解质因数',
+      '{number} 写成质数的积是 {product}。',
+      '先用 2 除，再用 3、5 除，直到商是质数。',
+    ],
+    hi: [
+      '{number} के अभाज्य गुणनखंड करें',
+      'अभाज्यों के गुणनफल में {number} बराबर {product} है।',
+      'जब तक हो सके 2 से, फिर 3 और 5 से भाग दो, जब तक अभाज्य न बचे।',
+    ],
+  },
+  keepPrime: {
+    en: [
+      'Factor {number} into primes',
+      '{number} is already prime, so it stays as it is.',
+      'A prime has no factors but 1 and itself.',
+    ],
+    es: [
+      'Descompón {number} en primos',
+      '{number} ya es primo, así que queda igual.',
+      'Un primo solo es divisible entre 1 y sí mismo.',
+    ],
+    zh: [
+      '把 {number} 分解质因数',
+      '{number} 本身就是质数，不用再分。',
+      '质数的因数只有 1 和它本身。',
+    ],
+    hi: [
+      '{number} के अभाज्य गुणनखंड करें',
+      '{number} पहले से अभाज्य है, इसलिए वैसा ही रहता है।',
+      'अभाज्य के गुणनखंड केवल 1 और वह स्वयं हैं।',
+    ],
+  },
+  takeShared: {
+    en: [
+      'Take the shared primes',
+      'Every number contains {product}, and they share nothing more.',
+      'Take each prime the smallest number of times that it appears in any of the numbers.',
+    ],
+    es: [
+      'Toma los primos comunes',
+      'Todos contienen {product}, y no comparten nada más.',
+      'Toma cada primo el menor número de veces que aparece.',
+    ],
+    zh: [
+      '取公有的质因数',
+      '每个数都含有 {product}，此外没有公有的了。',
+      '每个质因数取出现次数最少的那一次。',
+    ],
+    hi: [
+      'सार्व अभाज्य लें',
+      'हर संख्या में {product} है, और कुछ साझा नहीं है।',
+      'हर अभाज्य को उतनी बार लो जितनी बार वह कम से कम आता है।',
+    ],
+  },
+  shareNone: {
+    en: [
+      'Look for shared primes',
+      'No prime is in every number, so the greatest common factor is 1.',
+      '1 divides every number, so it is always a common factor.',
+    ],
+    es: [
+      'Busca primos comunes',
+      'Ningún primo está en todos, así que el máximo común divisor es 1.',
+      'El 1 divide a todos los números.',
+    ],
+    zh: ['找公有的质因数', '没有公有的质因数，所以最大公因数是 1。', '1 是任何整数的因数。'],
+    hi: [
+      'सार्व अभाज्य ढूँढें',
+      'कोई अभाज्य सबमें नहीं है, इसलिए महत्तम समापवर्तक 1 है।',
+      '1 हर संख्या को बाँटता है।',
+    ],
+  },
+  takeAll: {
+    en: [
+      'Take every prime that is needed',
+      'We take each prime the most times that it appears in any one number: {product}.',
+      'That is just enough for each of our numbers to divide the result.',
+    ],
+    es: [
+      'Toma todos los primos necesarios',
+      'Tomamos cada primo el mayor número de veces que aparece en un número: {product}.',
+      'Es lo justo para que cada número divida al resultado.',
+    ],
+    zh: [
+      '取所有需要的质因数',
+      '每个质因数取它在某个数中出现的最多次数：{product}。',
+      '这样刚好能被每个数整除。',
+    ],
+    hi: [
+      'सभी ज़रूरी अभाज्य लें',
+      'हर अभाज्य को उतनी बार लेते हैं जितनी बार वह किसी संख्या में सबसे ज़्यादा आता है: {product}।',
+      'इतने से ही परिणाम हर संख्या से बँट जाता है।',
+    ],
+  },
+  multiplyPrimes: {
+    en: [
+      'Multiply the primes',
+      'Their product is {result}.',
+      'Multiply them one at a time, from left to right.',
+    ],
+    es: ['Multiplica los primos', 'Su producto es {result}.', 'Multiplícalos de uno en uno.'],
+    zh: ['把质因数相乘', '它们的积是 {result}。', '从左往右依次相乘。'],
+    hi: ['अभाज्यों को गुणा करें', 'इनका गुणनफल {result} है।', 'बाएँ से दाएँ एक-एक करके गुणा करो।'],
+  },
+  takeDenominators: {
+    en: [
+      'Look at the denominators',
+      'The denominators are {list}. We need their least common multiple.',
+      'Every fraction can be rewritten with that multiple as its denominator.',
+    ],
+    es: [
+      'Mira los denominadores',
+      'Los denominadores son {list}. Buscamos su mínimo común múltiplo.',
+      'Todas las fracciones se pueden escribir con ese denominador.',
+    ],
+    zh: ['看分母', '分母是 {list}，要求它们的最小公倍数。', '每个分数都能化成以它为分母的分数。'],
+    hi: [
+      'हर देखें',
+      'हर {list} हैं। हमें इनका लघुत्तम समापवर्त्य चाहिए।',
+      'हर भिन्न को उसी हर के साथ लिखा जा सकता है।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

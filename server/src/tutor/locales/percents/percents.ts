@@ -1,0 +1,136 @@
+import type { RuleText } from '../rule-text';
+
+export const PERCENT_TEXT = {
+  setUpPart: {
+    en: [
+      'Multiply the percent by the whole',
+      'The whole is {whole}, and we want {percent} of it. "Of" means multiply.',
+      'The full bar is 100%. The part equals the percent times the whole.',
+    ],
+    es: [
+      'Multiplica el porcentaje por el total',
+      'El total es {whole} y queremos el {percent}. «De» significa multiplicar.',
+      'La barra entera es el 100%. La parte es el porcentaje por el total.',
+    ],
+    zh: [
+      '用总量乘百分数',
+      '总量是 {whole}，求它的 {percent}，用乘法。',
+      '整条是 100%。部分等于总量乘百分数。',
+    ],
+    hi: [
+      'प्रतिशत को कुल से गुणा करें',
+      'कुल {whole} है और हमें इसका {percent} चाहिए। "का" यानी गुणा।',
+      'पूरी पट्टी 100% है। हिस्सा बराबर प्रतिशत गुणा कुल।',
+    ],
+  },
+  setUpPercent: {
+    en: [
+      'Divide the part by the whole',
+      'We compare {part} with {whole}, which stands for 100%. So {whole} goes on the bottom.',
+      'The fraction tells what share of the whole we have. Then we write that share out of 100.',
+    ],
+    es: [
+      'Divide la parte entre el total',
+      'Comparamos {part} con {whole}, que es el 100%. Por eso {whole} va abajo.',
+      'La fracción dice qué parte del total tenemos. Luego la escribimos sobre 100.',
+    ],
+    zh: [
+      '用部分除以总量',
+      '把 {part} 和 {whole} 比，{whole} 是 100%，作分母。',
+      '先求占几分之几，再化成百分数。',
+    ],
+    hi: [
+      'हिस्से को कुल से भाग दें',
+      '{part} की तुलना {whole} से करते हैं, जो 100% है। इसलिए {whole} नीचे आता है।',
+      'भिन्न बताती है कि कुल का कितना हिस्सा है। फिर उसे सौ में से लिखते हैं।',
+    ],
+  },
+  setUpWhole: {
+    en: [
+      'Divide the part by the percent',
+      '{percent} times the whole makes {part}. To undo the multiplying, we divide {part} by {percent}.',
+      'We know the shaded part of the bar, and we want the full bar.',
+    ],
+    es: [
+      'Divide la parte entre el porcentaje',
+      'El {percent} del total es {part}. Para deshacer el producto, dividimos {part} entre {percent}.',
+      'Conocemos la parte sombreada y buscamos la barra entera.',
+    ],
+    zh: [
+      '用部分除以百分数',
+      '总量的 {percent} 是 {part}，所以用 {part} 除以 {percent}。',
+      '已知涂色部分，求整条是多少。',
+    ],
+    hi: [
+      'हिस्से को प्रतिशत से भाग दें',
+      'कुल का {percent} बराबर {part} है। इसलिए {part} को {percent} से भाग देते हैं।',
+      'रंगा हिस्सा पता है और पूरी पट्टी चाहिए।',
+    ],
+  },
+  addChange: {
+    en: [
+      'Add the increase',
+      'The amount goes up by {change}, so we add that to {whole}.',
+      'The new amount is the original amount plus the increase.',
+    ],
+    es: [
+      'Suma el aumento',
+      'La cantidad sube {change}, así que lo sumamos a {whole}.',
+      'La cantidad nueva es la original más el aumento.',
+    ],
+    zh: [
+      '加上增加的部分',
+      '增加了 {change}，把它加到 {whole} 上。',
+      '现在的量等于原来的量加增加的量。',
+    ],
+    hi: [
+      'वृद्धि जोड़ें',
+      'मात्रा {change} बढ़ती है, इसलिए इसे {whole} में जोड़ते हैं।',
+      'नई मात्रा बराबर मूल मात्रा जमा वृद्धि।',
+    ],
+  },
+  subtractChange: {
+    en: [
+      'Subtract the decrease',
+      'The amount goes down by {change}, so we take that from {whole}.',
+      'The new amount is the original amount minus the decrease.',
+    ],
+    es: [
+      'Resta la disminución',
+      'La cantidad baja {change}, así que lo restamos de {whole}.',
+      'La cantidad nueva es la original menos la disminución.',
+    ],
+    zh: [
+      '减去减少的部分',
+      '减少了 {change}，从 {whole} 里减去它。',
+      '现在的量等于原来的量减减少的量。',
+    ],
+    hi: [
+      'कमी घटाएँ',
+      'मात्रा {change} घटती है, इसलिए इसे {whole} में से घटाते हैं।',
+      'नई मात्रा बराबर मूल मात्रा घटा कमी।',
+    ],
+  },
+  findChange: {
+    en: [
+      'Find the amount of change',
+      'The amount went from {original} to {final}. We subtract to see how much it changed.',
+      'A percent change always compares the change with the original amount.',
+    ],
+    es: [
+      'Halla cuánto cambió',
+      'La cantidad pasó de {original} a {final}. Restamos para ver el cambio.',
+      'El cambio porcentual siempre se compara con la cantidad original.',
+    ],
+    zh: [
+      '求变化量',
+      '从 {original} 变成 {final}，先用减法求变化了多少。',
+      '变化的百分比总是和原来的量比。',
+    ],
+    hi: [
+      'बदलाव निकालें',
+      'मात्रा {original} से {final} हुई। घटाकर देखते हैं कि कितना बदला।',
+      'प्रतिशत परिवर्तन की तुलना हमेशा मूल मात्रा से होती है।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

@@ -1,0 +1,178 @@
+import type { RuleText } from '../rule-text';
+
+export const RATIO_TEXT = {
+  writeFraction: {
+    en: [
+      'Write the ratio as a fraction',
+      'The first number goes on top and the second goes below.',
+      'A ratio compares two amounts by division, so the order matters.',
+    ],
+    es: [
+      'Escribe la razón como fracción',
+      'El primer número va arriba y el segundo abajo.',
+      'Una razón compara dos cantidades dividiendo, así que el orden importa.',
+    ],
+    zh: ['把比写成分数', '前项作分子，后项作分母。', '比表示两个数相除，顺序不能颠倒。'],
+    hi: [
+      'अनुपात को भिन्न में लिखें',
+      'पहली संख्या ऊपर और दूसरी नीचे आती है।',
+      'अनुपात भाग से तुलना करता है, इसलिए क्रम ज़रूरी है।',
+    ],
+  },
+  clearFractions: {
+    en: [
+      'Make every term a whole number',
+      'We multiply every term by {factor} and get {ratio}.',
+      'Multiplying all terms by the same number does not change a ratio.',
+    ],
+    es: [
+      'Convierte los términos en enteros',
+      'Multiplicamos cada término por {factor} y queda {ratio}.',
+      'Multiplicar todos por el mismo número no cambia la razón.',
+    ],
+    zh: ['化成整数比', '每一项都乘 {factor}，得到 {ratio}。', '各项同乘一个不为 0 的数，比不变。'],
+    hi: [
+      'हर पद को पूर्ण संख्या बनाएँ',
+      'हर पद को {factor} से गुणा करने पर {ratio} मिलता है।',
+      'सभी पदों को एक ही संख्या से गुणा करने पर अनुपात नहीं बदलता।',
+    ],
+  },
+  divideTerms: {
+    en: [
+      'Divide by the greatest common factor',
+      'The greatest common factor is {factor}. Dividing every term by it gives {ratio}.',
+      'Dividing all terms by the same number does not change a ratio.',
+    ],
+    es: [
+      'Divide entre el máximo común divisor',
+      'El máximo común divisor es {factor}. Al dividir cada término queda {ratio}.',
+      'Dividir todos entre el mismo número no cambia la razón.',
+    ],
+    zh: [
+      '除以最大公因数',
+      '最大公因数是 {factor}，各项都除以它，得到 {ratio}。',
+      '各项同除以一个不为 0 的数，比不变。',
+    ],
+    hi: [
+      'महत्तम समापवर्तक से भाग दें',
+      'महत्तम समापवर्तक {factor} है। हर पद को इससे भाग देने पर {ratio} मिलता है।',
+      'सभी पदों को एक ही संख्या से भाग देने पर अनुपात नहीं बदलता।',
+    ],
+  },
+  confirmSimplest: {
+    en: [
+      'Look for a common factor',
+      'Only 1 divides every term, so {ratio} is in simplest form.',
+      'A ratio is in simplest form when its terms are whole numbers with no common factor but 1.',
+    ],
+    es: [
+      'Busca un divisor común',
+      'Solo el 1 divide a todos, así que {ratio} ya está simplificada.',
+      'Una razón está simplificada si sus términos son enteros sin más divisor común que 1.',
+    ],
+    zh: [
+      '找公因数',
+      '各项的公因数只有 1，{ratio} 已是最简比。',
+      '各项是整数且公因数只有 1，就是最简整数比。',
+    ],
+    hi: [
+      'सार्व गुणनखंड ढूँढें',
+      'सभी पदों को केवल 1 बाँटता है, इसलिए {ratio} सरलतम रूप में है।',
+      'पद पूर्ण संख्याएँ हों और सार्व गुणनखंड केवल 1 हो, तो अनुपात सरलतम है।',
+    ],
+  },
+  countParts: {
+    en: [
+      'Count the parts',
+      'We add the terms of the ratio to count the equal parts: {fact}.',
+      'Think of cutting the total into that many equal pieces.',
+    ],
+    es: [
+      'Cuenta las partes',
+      'Sumamos los términos para contar las partes iguales: {fact}.',
+      'Imagina que cortas el total en esos trozos iguales.',
+    ],
+    zh: ['求总份数', '把比的各项相加：{fact}。', '相当于把总量平均分成这么多份。'],
+    hi: [
+      'हिस्से गिनें',
+      'बराबर हिस्से गिनने के लिए पद जोड़ते हैं: {fact}।',
+      'सोचो कि कुल को इतने बराबर टुकड़ों में काटा है।',
+    ],
+  },
+  findPartSize: {
+    en: [
+      'Find one part',
+      'We divide the total by the number of parts: {fact}.',
+      'Every part has the same size.',
+    ],
+    es: [
+      'Halla una parte',
+      'Dividimos el total entre el número de partes: {fact}.',
+      'Todas las partes son iguales.',
+    ],
+    zh: ['求每份是多少', '用总量除以总份数：{fact}。', '每一份都一样多。'],
+    hi: ['एक हिस्सा निकालें', 'कुल को हिस्सों की संख्या से भाग देते हैं: {fact}।', 'हर हिस्सा बराबर है।'],
+  },
+  findShare: {
+    en: [
+      'Find a share',
+      'We multiply its number of parts by the size of one part: {fact}.',
+      'Together the shares add up to the total.',
+    ],
+    es: [
+      'Halla una porción',
+      'Multiplicamos sus partes por el valor de una: {fact}.',
+      'Todas las porciones suman el total.',
+    ],
+    zh: ['求各部分', '用份数乘每份的量：{fact}。', '各部分加起来等于总量。'],
+    hi: [
+      'एक भाग निकालें',
+      'उसके हिस्सों को एक हिस्से के मान से गुणा करते हैं: {fact}।',
+      'सारे भाग मिलकर कुल बनाते हैं।',
+    ],
+  },
+  crossMultiply: {
+    en: [
+      'Multiply the outer and the inner terms',
+      'In a proportion, the product of the outer terms equals the product of the inner terms.',
+      'This is cross-multiplying, with each ratio written as a fraction.',
+    ],
+    es: [
+      'Multiplica extremos y medios',
+      'En una proporción, el producto de los extremos es igual al de los medios.',
+      'Es multiplicar en cruz, con cada razón escrita como fracción.',
+    ],
+    zh: [
+      '内项积等于外项积',
+      '在比例里，两个外项的积等于两个内项的积。',
+      '把比写成分数，就是交叉相乘。',
+    ],
+    hi: [
+      'बाहरी और मध्य पदों को गुणा करें',
+      'समानुपात में बाहरी पदों का गुणनफल मध्य पदों के गुणनफल के बराबर होता है।',
+      'अनुपातों को भिन्न में लिखें तो यही वज्र गुणन है।',
+    ],
+  },
+  divideForRate: {
+    en: [
+      'Divide to find the amount for one',
+      'We share {top} equally over {bottom} to see how much goes with just one.',
+      'A unit rate has 1 as its second amount, which makes rates easy to compare.',
+    ],
+    es: [
+      'Divide para hallar el valor de uno',
+      'Repartimos {top} entre {bottom} para ver cuánto corresponde a uno.',
+      'En una tasa unitaria la segunda cantidad es 1, y así es fácil comparar.',
+    ],
+    zh: [
+      '求一份的量',
+      '把 {top} 平均分成 {bottom} 份，看一份是多少。',
+      '都化成一份的量，就便于比较。',
+    ],
+    hi: [
+      'एक का मान निकालें',
+      '{top} को {bottom} में बराबर बाँटकर देखते हैं कि एक के लिए कितना है।',
+      'इकाई दर में दूसरी मात्रा 1 होती है, जिससे तुलना आसान होती है।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

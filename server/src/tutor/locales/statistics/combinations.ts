@@ -1,0 +1,138 @@
+import type { RuleText } from '../rule-text';
+
+export const COMBINATION_TEXT = {
+  defineSmallFactorial: {
+    en: [
+      'Use the value of {number}!',
+      '{number} factorial is 1.',
+      'There is exactly one way to arrange one thing, or no things at all.',
+    ],
+    es: [
+      'Usa el valor de {number}!',
+      '{number} factorial es 1.',
+      'Hay una sola manera de ordenar una cosa, o ninguna.',
+    ],
+    zh: ['{number}! 的值', '{number} 的阶乘是 1。', '排列一个或零个物体，只有一种方法。'],
+    hi: [
+      '{number}! का मान रखें',
+      '{number} का क्रमगुणित 1 है।',
+      'एक या शून्य चीज़ों को सजाने का एक ही तरीका है।',
+    ],
+  },
+  expandFactorial: {
+    en: [
+      'Write out the factorial',
+      '{number} factorial means we multiply every whole number from {number} down to 1.',
+      'It counts the ways to put {number} different things in order.',
+    ],
+    es: [
+      'Desarrolla el factorial',
+      '{number} factorial es el producto de los enteros desde {number} hasta 1.',
+      'Cuenta las formas de ordenar {number} cosas distintas.',
+    ],
+    zh: [
+      '展开阶乘',
+      '{number} 的阶乘就是从 {number} 一直乘到 1。',
+      '它是 {number} 个不同物体的排列数。',
+    ],
+    hi: [
+      'क्रमगुणित खोलें',
+      '{number} का क्रमगुणित यानी {number} से 1 तक की सभी संख्याओं का गुणनफल।',
+      'यह {number} अलग चीज़ों को क्रम में रखने के तरीके गिनता है।',
+    ],
+  },
+  multiplyDown: {
+    en: [
+      'Multiply down to 1',
+      'The product of the numbers from {number} down to 1 is {result}.',
+      'Keep a running product, one factor at a time.',
+    ],
+    es: [
+      'Multiplica hasta llegar a 1',
+      'El producto de los números de {number} a 1 es {result}.',
+      'Multiplica de factor en factor.',
+    ],
+    zh: ['依次相乘', '从 {number} 乘到 1，得 {result}。', '一个一个地乘下去。'],
+    hi: ['1 तक गुणा करें', '{number} से 1 तक का गुणनफल {result} है।', 'एक-एक करके गुणा करते जाओ।'],
+  },
+  cancelFactorial: {
+    en: [
+      'Cancel {bottom}!',
+      'The factors from {bottom} down to 1 are both above and below the bar, so they cancel.',
+      '{top} factorial ends with all the factors of {bottom} factorial. Cancelling first keeps the numbers small.',
+    ],
+    es: [
+      'Cancela {bottom}!',
+      'Los factores de {bottom} a 1 están arriba y abajo, así que se cancelan.',
+      '{top} factorial contiene todos los factores de {bottom} factorial. Cancelar primero evita números grandes.',
+    ],
+    zh: [
+      '约去 {bottom}!',
+      '从 {bottom} 到 1 的因数，分子分母都有，可以约去。',
+      '{top} 的阶乘包含 {bottom} 的阶乘，先约分，数就小了。',
+    ],
+    hi: [
+      '{bottom}! काटें',
+      '{bottom} से 1 तक के गुणनखंड ऊपर और नीचे दोनों में हैं, इसलिए कट जाते हैं।',
+      '{top} के क्रमगुणित में {bottom} का क्रमगुणित शामिल है। पहले काटने से संख्याएँ छोटी रहती हैं।',
+    ],
+  },
+  multiplyRemaining: {
+    en: [
+      'Multiply what is left',
+      'These factors make {result}.',
+      'Keep a running product, one factor at a time.',
+    ],
+    es: [
+      'Multiplica lo que queda',
+      'Estos factores dan {result}.',
+      'Multiplica de factor en factor.',
+    ],
+    zh: ['把剩下的相乘', '这些因数的积是 {result}。', '一个一个地乘下去。'],
+    hi: ['बचे गुणनखंड गुणा करें', 'इनका गुणनफल {result} है।', 'एक-एक करके गुणा करते जाओ।'],
+  },
+  useCombinations: {
+    en: [
+      'Use the combination formula',
+      'We choose {chosenCount} of {itemCount} and leave {restCount}. Order does not matter, so we divide by the factorials of both groups.',
+      'The formula is n! divided by r!(n − r)!. Dividing removes the different orders of the same choice.',
+    ],
+    es: [
+      'Usa la fórmula de combinaciones',
+      'Elegimos {chosenCount} de {itemCount} y quedan {restCount}. El orden no importa, así que dividimos entre los factoriales de ambos grupos.',
+      'La fórmula es n! entre r!(n − r)!. Al dividir quitamos los órdenes repetidos.',
+    ],
+    zh: [
+      '用组合数公式',
+      '从 {itemCount} 个中选 {chosenCount} 个，剩 {restCount} 个。不计顺序，所以除以这两个数的阶乘。',
+      '公式是 n! 除以 r!(n − r)!，除法去掉了同一种选法的不同顺序。',
+    ],
+    hi: [
+      'संचय का सूत्र लगाएँ',
+      '{itemCount} में से {chosenCount} चुनते हैं और {restCount} बचते हैं। क्रम मायने नहीं रखता, इसलिए दोनों के क्रमगुणित से भाग देते हैं।',
+      'सूत्र है n! भाग r!(n − r)!। भाग से एक ही चुनाव के अलग क्रम हट जाते हैं।',
+    ],
+  },
+  usePermutations: {
+    en: [
+      'Use the permutation formula',
+      'We arrange {chosenCount} of {itemCount} in order, so we divide only by the factorial of the {restCount} left over.',
+      'The formula is n! divided by (n − r)!. Each position has one choice fewer than the one before.',
+    ],
+    es: [
+      'Usa la fórmula de variaciones',
+      'Ordenamos {chosenCount} de {itemCount}, así que solo dividimos entre el factorial de los {restCount} que sobran.',
+      'La fórmula es n! entre (n − r)!. Cada puesto tiene una opción menos que el anterior.',
+    ],
+    zh: [
+      '用排列数公式',
+      '从 {itemCount} 个中取 {chosenCount} 个排列，只除以剩下 {restCount} 个的阶乘。',
+      '公式是 n! 除以 (n − r)!，每个位置都比前一个少一种选择。',
+    ],
+    hi: [
+      'क्रमचय का सूत्र लगाएँ',
+      '{itemCount} में से {chosenCount} को क्रम में रखते हैं, इसलिए केवल बचे {restCount} के क्रमगुणित से भाग देते हैं।',
+      'सूत्र है n! भाग (n − r)!। हर स्थान पर पिछले से एक विकल्प कम होता है।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

@@ -1,0 +1,64 @@
+import { getGradeLevel } from '../../learner';
+import type { Area } from '../core/method';
+import { COMPARISON_METHODS, TRUTH_METHOD } from './comparison-methods';
+import { NEIGHBOUR_METHOD } from './counting';
+import { MISSING_NUMBER_METHOD } from './missing-number';
+import { getPlaceName } from './place-value';
+import { PLACE_VALUE_METHODS } from './place-value-methods';
+import { ROUND_LINE_METHOD, roundByText } from './rounding';
+import { WORD_FORM_METHODS } from './word-forms';
+import { WRITTEN_METHOD } from './written-methods';
+
+export const ELEMENTARY_AREA: Area = {
+  lineMethods: [WRITTEN_METHOD, MISSING_NUMBER_METHOD, TRUTH_METHOD, ROUND_LINE_METHOD],
+  textMethods: [
+    roundByText,
+    NEIGHBOUR_METHOD,
+    ...COMPARISON_METHODS,
+    ...PLACE_VALUE_METHODS,
+    ...WORD_FORM_METHODS,
+  ],
+  generators: {
+    counting(random, { language }) {
+      const number = random.pickInteger(1, 19);
+      return {
+        en: `What number comes after ${number}?`,
+        es: `¿Qué número va después del ${number}?`,
+        zh: `${number}后面的数是几？`,
+        hi: `${number} के बाद कौन सी संख्या आती है?`,
+      }[language];
+    },
+    'comparing-numbers'(random, { language, grade }) {
+      const max = [10, 99][getGradeLevel(grade)] ?? 999;
+      const first = random.pickInteger(1, max);
+      const second = ((first + random.pickInteger(0, max - 2)) % max) + 1;
+      return {
+        en: `Which is greater, ${first} or ${second}?`,
+        es: `¿Cuál es mayor, ${first} o ${second}?`,
+        zh: `${first}和${second}哪个大？`,
+        hi: `${first} और ${second} में कौन सी संख्या बड़ी है?`,
+      }[language];
+    },
+    'place-value'(random, { language, grade }) {
+      const digits = [random.pickInteger(1, 3), random.pickInteger(7, 9), random.pickInteger(4, 6)];
+      const shownDigits = getGradeLevel(grade) <= 1 ? digits.slice(0, 2) : digits;
+      const [number, digit] = [shownDigits.join(''), random.pickItem(shownDigits)];
+      return {
+        en: `What is the value of the ${digit} in ${number}?`,
+        es: `¿Cuál es el valor posicional del ${digit} en ${number}?`,
+        zh: `${number}中的${digit}表示多少？`,
+        hi: `${number} में ${digit} का स्थानीय मान क्या है?`,
+      }[language];
+    },
+    rounding(random, { language }) {
+      const number = random.pickInteger(11, 98) * 10 + random.pickInteger(1, 9);
+      const place = getPlaceName(random.pickInteger(1, 2))[language].replace(/s$/, '');
+      return {
+        en: `Round ${number} to the nearest ${place}`,
+        es: `Redondea ${number} a la ${place} más cercana`,
+        zh: `把${number}四舍五入到${place}`,
+        hi: `${number} को निकटतम ${place} तक पूर्णांकित कीजिए`,
+      }[language];
+    },
+  },
+};

@@ -1,0 +1,197 @@
+import { COMPARISON_TEXT } from '../../locales/elementary/comparison';
+import { TRUTH_WORDS } from '../../locales/elementary/words';
+import { createRelation } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression, Relation } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { createListAnswer, formatListTex } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { LineMethod, MethodResult, Problem, TextMethod } from '../core/method';
+import { readNumberList, splitList } from '../core/number-list';
+import type { Numeral } from '../core/numeral';
+import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
+import { parseCapture } from '../core/template';
+import {
+  addCommonFormSteps,
+  addComparisonSteps,
+  createPointDiagram,
+  evaluateSide,
+} from './comparison';
+
+const NUMBER_WORDS = createInstruction(
+  `number, numbers, fraction, fractions, decimal, decimals, integers, pair, pairs, set, for, números,
+   número, fracciones, 数, 各数, संख्या, संख्याओं, में, में से`,
+);
+const COMPARE = createInstruction(
+  'compare, compara, comparar, 比较, 比较大小, 比大小, 的大小, तुलना',
+);
+const ORDER = createInstruction(
+  'order, in order, put, arrange, sort, list, ordena, ordenar, 排列, 排序, 按, 的顺序, लगाइए, व्यवस्थित',
+);
+const ASCENDING = createInstruction(
+  `from least to greatest, least to greatest, from smallest to largest, smallest to largest,
+   from smallest to biggest, from smallest to greatest, in ascending order, in increasing order,
+   de menor a mayor, 从小到大, आरोही क्रम में, बढ़ते क्रम में`,
+);
+const DESCENDING = createInstruction(
+  `from greatest to least, greatest to least, from largest to smallest, largest to smallest,
+   from biggest to smallest, in descending order, in decreasing order, de mayor a menor, 从大到小,
+   अवरोही क्रम में, घटते क्रम में`,
+);
+const WHICH = createInstruction(
+  'which, which one, cuál, qué, es, 哪个, 哪个数, 谁, कौन सी, कौन सा, कौन-सी, कौन-सा, कौन',
+);
+const GREATEST = createInstruction(
+  'greater, greatest, bigger, biggest, larger, largest, mayor, más grande, 大, 更大, 最大, बड़ी, बड़ा, सबसे बड़ी',
+);
+const LEAST = createInstruction(
+  'less, least, smaller, smallest, menor, más pequeño, 小, 更小, 最小, छोटी, छोटा, सबसे छोटी',
+);
+const TRUE_OR_FALSE = createInstruction(
+  'true or false, true, is it true that, verdadero o falso, 判断, 判断对错, 对吗, 对不对, सही या गलत, सत्य या असत्य',
+);
+
+const readComparisonPhrases = createPhraseReader([
+  COMPARE,
+  ORDER,
+  NUMBER_WORDS,
+  createInstruction('fill in, fill in the blank, to, completa, con, 填上, 填'),
+]);
+
+/** "using <, > or =" */
+const SYMBOL_LIST = /["“]?[<>=]["”]?(?:,? ?(?:or |o |或|या )?["“]?[<>=]["”]?){1,2}/;
+const BLANK = / ?[_○◯] ?| \? /;
+
+function compareExpressions(
+  first: Expression,
+  second: Expression,
+  problem: Problem,
+): [Derivation, Relation] {
+  const derivation = new Derivation(problem.learner);
+  const sides = [evaluateSide(derivation, first), evaluateSide(derivation, second)] as const;
+  const { operator } = addComparisonSteps(derivation, ...sides);
+  return [derivation, createRelation(first, operator, second)];
+}
+
+/** "5 _ 7" and "Compare 3/4 and 2/3". */
+function compareNumbers(problem: Problem): MethodResult | null {
+  if (!/[_○◯?]|compar|比|तुलना/i.test(problem.text)) return null;
+  const reading = readComparisonPhrases(problem.text.replace(SYMBOL_LIST, ' '));
+  const { remainder } = reading;
+  const hasBlank = BLANK.test(remainder);
+  if (!hasBlank && !reading.hasInstruction(COMPARE)) return null;
+  const sides = hasBlank ? remainder.split(BLANK) : splitList(remainder);
+  // In "3 + _ - 2" the blank is an operand, and "101_2" is a number with its base.
+  const isOperand = /[-+×*÷/^(] ?[_○◯?]|[_○◯?] ?[+×*÷/^)]|_ - /.test(remainder);
+  const isSubscript = /^\d+_\d+$/.test(remainder) && remainder === problem.text;
+  if (sides.length !== 2 || isOperand || isSubscript) return null;
+  const [derivation, relation] = compareExpressions(
+    parseCapture(sides[0]),
+    parseCapture(sides[1]),
+    problem,
+  );
+  return {
+    derivation,
+    topicIds: ['comparing-numbers'],
+    answer: createLineAnswer(relation, problem.learner.language),
+  };
+}
+
+function sortNumerals(
+  numerals: Numeral[],
+  isDescending: boolean,
+  problem: Problem,
+): [Derivation, Numeral[]] {
+  const derivation = new Derivation(problem.learner);
+  addCommonFormSteps(derivation, numerals);
+  const sorted = numerals.toSorted((a, b) => a.value.compare(b.value) * (isDescending ? -1 : 1));
+  const nodes = sorted.map(({ node }) => node);
+  const parts = nodes.flatMap((node, index) => {
+    const next = nodes[index + 1];
+    return next ? [createRelation(node, isDescending ? '≥' : '≤', next)] : [];
+  });
+  derivation.addStep({
+    claim: { kind: 'and', parts },
+    markup: formatListTex(nodes),
+    text: isDescending ? COMPARISON_TEXT.sortDescending : COMPARISON_TEXT.sortAscending,
+    parameters: { list: nodes.map((node) => formatText(node)).join(', ') },
+    diagram: createPointDiagram(sorted),
+  });
+  return [derivation, sorted];
+}
+
+const ORDER_METHOD = createPhraseMethod(
+  { required: [ASCENDING, DESCENDING], optional: [ORDER, NUMBER_WORDS] },
+  (reading, problem) => {
+    const numerals = readNumberList(reading.remainder);
+    const isDescending = reading.hasInstruction(DESCENDING);
+    if (!numerals || numerals.length < 2 || isDescending === reading.hasInstruction(ASCENDING))
+      return null;
+    const [derivation, sorted] = sortNumerals(numerals, isDescending, problem);
+    const answer = createListAnswer(
+      sorted.map(({ node }) => node),
+      problem.learner.language,
+    );
+    return { derivation, topicIds: ['comparing-numbers'], answer };
+  },
+);
+
+const EXTREME_METHOD = createPhraseMethod(
+  { required: [GREATEST, LEAST], optional: [WHICH, NUMBER_WORDS] },
+  (reading, problem) => {
+    const numerals = readNumberList(reading.remainder.replace(/,? (?:or|o|या) |还是/, ', ')) ?? [];
+    const [first, second, third] = numerals;
+    const isGreatest = reading.hasInstruction(GREATEST);
+    if (!first || !second || isGreatest === reading.hasInstruction(LEAST)) return null;
+    const [sortingDerivation, [extreme, runnerUp]] = sortNumerals(numerals, isGreatest, problem);
+    if (!extreme || runnerUp?.value.equals(extreme.value)) return null;
+    return {
+      derivation: third
+        ? sortingDerivation
+        : compareExpressions(first.node, second.node, problem)[0],
+      topicIds: ['comparing-numbers'],
+      answer: createLineAnswer(extreme.node, problem.learner.language),
+    };
+  },
+);
+
+const SATISFYING_OPERATORS: Partial<Record<Relation['operator'], string>> = {
+  '=': '=',
+  '≠': '<>',
+  '<': '<',
+  '≤': '<=',
+  '>': '>',
+  '≥': '>=',
+};
+
+/** Decides a relation between numbers, such as "3 + 4 = 8". */
+export const TRUTH_METHOD: LineMethod = {
+  instructions: [TRUE_OR_FALSE],
+  solveLine(problem) {
+    const { line, learner } = problem;
+    if (line.kind !== 'relation' || !getExactValue(line.left) || !getExactValue(line.right))
+      return null;
+    const satisfyingOperators = SATISFYING_OPERATORS[line.operator];
+    if (!satisfyingOperators) return null;
+    const [derivation, { operator }] = compareExpressions(line.left, line.right, problem);
+    const verdict = `${satisfyingOperators.includes(operator)}` as const;
+    const { left, right } = line;
+    derivation.addStep({
+      claim:
+        verdict === 'true'
+          ? line
+          : createRelation(left, line.operator === '=' ? '≠' : operator, right),
+      text: verdict === 'true' ? COMPARISON_TEXT.concludeTrue : COMPARISON_TEXT.concludeFalse,
+      parameters: { statement: line },
+    });
+    return {
+      derivation,
+      topicIds: ['comparing-numbers'],
+      answer: { values: [verdict], text: TRUTH_WORDS[verdict][learner.language], markup: null },
+    };
+  },
+};
+
+export const COMPARISON_METHODS: TextMethod[] = [compareNumbers, ORDER_METHOD, EXTREME_METHOD];

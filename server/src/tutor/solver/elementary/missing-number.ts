@@ -1,0 +1,83 @@
+import { getGradeLevel } from '../../learner';
+import { COUNTING_TEXT } from '../../locales/elementary/counting';
+import { createDecimal, createEquation, createVariable } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { isInteger, isNegative, isZero } from '../../math/rational';
+import { createNumberLineJump } from '../arithmetic/diagrams';
+import { Derivation } from '../core/derivation';
+import { createOperation, type Operator } from '../core/facts';
+import type { LineMethod } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { addSubstitutionCheck } from '../linear/solve-linear-equation';
+import { splitOperation } from './plain-operation';
+import { LAST_ELEMENTARY_LEVEL } from './written-methods';
+
+const MISSING_NUMBER_WORDS = createInstruction(
+  `missing number, fill in the blank, fill in the blanks, fill in, número que falta, completa, 填空,
+   लुप्त संख्या, रिक्त स्थान भरिए`,
+);
+
+/** For a blank in the first and in the second position: the operation that finds it, and its text. */
+const INVERSES = {
+  '+': [
+    ['−', 'findAddend'],
+    ['−', 'findAddend'],
+  ],
+  '−': [
+    ['+', 'findMinuend'],
+    ['−', 'findSubtrahend'],
+  ],
+  '×': [
+    ['÷', 'findFactor'],
+    ['÷', 'findFactor'],
+  ],
+  '÷': [
+    ['×', 'findDividend'],
+    ['÷', 'findDivisor'],
+  ],
+} as const satisfies Record<Operator, unknown>;
+
+/** Solves "7 + □ = 15" with the related fact, as it is done before algebra. */
+export const MISSING_NUMBER_METHOD: LineMethod = {
+  instructions: [MISSING_NUMBER_WORDS],
+  solveLine({ line, learner }) {
+    if (line.kind !== 'relation' || line.operator !== '=') return null;
+    if (getGradeLevel(learner.grade) > LAST_ELEMENTARY_LEVEL) return null;
+    const [side, total] =
+      line.left.kind === 'number' ? [line.right, line.left] : [line.left, line.right];
+    const operation = splitOperation(side);
+    if (operation?.operands.length !== 2 || total.kind !== 'number') return null;
+    const blankIndex = operation.operands.findIndex(
+      (node) => node.kind === 'variable' && node.name === '?',
+    );
+    const known = operation.operands[1 - blankIndex];
+    if (known?.kind !== 'number' || isZero(known.value) || isZero(total.value)) return null;
+
+    const [operator, textKey] = INVERSES[operation.operator][blankIndex === 0 ? 0 : 1];
+    const isKnownFirst = textKey === 'findSubtrahend' || textKey === 'findDivisor';
+    const operands: Expression[] = isKnownFirst ? [known, total] : [total, known];
+    const inverse = createOperation(operator, operands);
+    const value = getExactValue(inverse);
+    if (!value || isNegative(value) || (operator === '÷' && !isInteger(value))) return null;
+
+    const blank = createVariable('?');
+    const result = createDecimal(value);
+    const derivation = new Derivation(learner, line);
+    derivation.addStep({
+      line: createEquation(blank, inverse),
+      changedNodes: [inverse],
+      text: COUNTING_TEXT[textKey],
+      parameters: { known, total },
+    });
+    derivation.addStep({
+      line: createEquation(blank, result),
+      changedNodes: [result],
+      text: COUNTING_TEXT.computeMissing,
+      parameters: { fact: createEquation(inverse, result), result },
+      diagram: textKey === 'findAddend' ? createNumberLineJump(known.value, value) : undefined,
+    });
+    const checkLine = addSubstitutionCheck(derivation, line, '?', result);
+    return { derivation, topicIds: ['missing-numbers'], checkLine };
+  },
+};

@@ -1,0 +1,197 @@
+import type Fraction from 'fraction.js';
+import type { Diagram } from '../../diagrams/diagram-schema';
+import type { Language } from '../../learner';
+import { PLACE_TEXT } from '../../locales/elementary/place-value';
+import { createDecimal, createSum } from '../../math/builders';
+import { MathError } from '../../math/math-error';
+import { isNegative } from '../../math/rational';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import { createFact } from '../core/facts';
+import type { MethodResult, Problem, TextMethod } from '../core/method';
+import { parseNumeral } from '../core/number-list';
+import { isFractionForm } from '../core/numeral';
+import { createPhraseMethod } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
+import { getPowerOfTen } from '../core/scientific';
+import { createTemplateMethod, type Captures } from '../core/template';
+import {
+  getDigit,
+  getPlaceExponents,
+  getPlaceName,
+  getPlaceParts,
+  highlightDigit,
+  readPlaceName,
+} from './place-value';
+
+const MAX_CHART_COLUMN_COUNT = 4;
+
+function parseDecimal(text: string | undefined): Fraction {
+  const numeral = parseNumeral(text);
+  if (isFractionForm(numeral) || isNegative(numeral.value)) {
+    throw new MathError('unsupported', 'Place value needs a non-negative decimal');
+  }
+  return numeral.value;
+}
+
+function createChart(value: Fraction, language: Language, exponent?: number): Diagram | undefined {
+  const exponents = getPlaceExponents(value);
+  if (exponents.length > MAX_CHART_COLUMN_COUNT) return undefined;
+  return {
+    type: 'table',
+    headers: exponents.map((column) => getPlaceName(column)[language]),
+    rows: [exponents.map((column) => String(getDigit(value, column)))],
+    highlightedRow: null,
+    highlightedColumn: exponent === undefined ? null : exponents.indexOf(exponent),
+  };
+}
+
+/** Adds the steps that locate the digit at `exponent` and work out its value. */
+function describeDigit(value: Fraction, exponent: number, { learner }: Problem): Derivation {
+  const derivation = new Derivation(learner);
+  const digit = getDigit(value, exponent);
+  const unit = getPowerOfTen(exponent);
+  const parameters = {
+    digit,
+    place: getPlaceName(exponent),
+    worth: createDecimal(unit.mul(digit)),
+  };
+  derivation.addStep({
+    markup: highlightDigit(value, exponent),
+    text: PLACE_TEXT.locateDigit,
+    parameters,
+    diagram: createChart(value, learner.language, exponent),
+  });
+  const claim = createFact('×', [digit, unit], unit.mul(digit));
+  derivation.addStep({
+    claim,
+    changedNodes: [claim.right],
+    text: PLACE_TEXT.findDigitValue,
+    parameters,
+  });
+  return derivation;
+}
+
+/** "Place value" means the place's name in some schools and the digit's worth in others. */
+function solveDigitValue(captures: Captures, problem: Problem): MethodResult | null {
+  const value = parseDecimal(captures.number);
+  const digit = Number(captures.digit);
+  const [exponent, ...otherExponents] = getPlaceExponents(value).filter(
+    (candidate) => getDigit(value, candidate) === digit,
+  );
+  if (exponent === undefined || otherExponents.length > 0) return null;
+  const { language } = problem.learner;
+  const worth = createLineAnswer(createDecimal(getPowerOfTen(exponent).mul(digit)), language);
+  return {
+    derivation: describeDigit(value, exponent, problem),
+    topicIds: ['place-value'],
+    answer: { ...worth, text: `${worth.text} (${getPlaceName(exponent)[language]})`, markup: null },
+  };
+}
+
+function solveDigitAtPlace(captures: Captures, problem: Problem): MethodResult | null {
+  const value = parseDecimal(captures.number);
+  const exponent = readPlaceName(captures.place);
+  if (exponent === undefined || !getPlaceExponents(value).includes(exponent)) return null;
+  return {
+    derivation: describeDigit(value, exponent, problem),
+    topicIds: ['place-value'],
+    answer: createLineAnswer(createDecimal(getDigit(value, exponent)), problem.learner.language),
+  };
+}
+
+const EXPANDED_FORM = createInstruction(
+  `in expanded form, expanded form, in expanded notation, en forma desarrollada, forma desarrollada,
+   en notación desarrollada, 展开式, विस्तारित रूप में, प्रसारित रूप में`,
+);
+
+const EXPANDED_FORM_METHOD = createPhraseMethod(
+  { required: [EXPANDED_FORM], optional: [createInstruction('number, número, 写出')] },
+  ({ remainder }, { learner }) => {
+    const value = parseDecimal(remainder);
+    const derivation = new Derivation(learner, createDecimal(value));
+    const parts = getPlaceParts(value).map((part) => createDecimal(part));
+    const diagram = createChart(value, learner.language);
+    const products = getPlaceExponents(value)
+      .filter((exponent) => getDigit(value, exponent) > 0)
+      .map(
+        (exponent) => createFact('×', [getDigit(value, exponent), getPowerOfTen(exponent)], 0).left,
+      );
+    derivation.addStep({ line: createSum(products), text: PLACE_TEXT.pairDigits, diagram });
+    const result = createSum(parts);
+    derivation.addStep({
+      line: result,
+      changedNodes: parts,
+      text: PLACE_TEXT.writeExpanded,
+      parameters: { result },
+    });
+    return { derivation, topicIds: ['place-value'] };
+  },
+);
+
+/** "4 hundreds, 2 tens and 3 ones". */
+function composeNumber({ text, learner }: Problem): MethodResult | null {
+  const partTexts = text
+    .replace(/^(?:what number is|write) /i, '')
+    .split(/,? (?:and|y|और) |[,+] ?| (?=\d)/);
+  const parts = partTexts.flatMap((partText) => {
+    const [, count = '', name] = /^(\d{1,3}) ([\p{L}\p{M} ]+)$/u.exec(partText.trim()) ?? [];
+    const exponent = /dollar|cent\b|cents|penn|unit/i.test(partText)
+      ? undefined
+      : readPlaceName(name);
+    return exponent === undefined ? [] : [{ count: Number(count), unit: getPowerOfTen(exponent) }];
+  });
+  if (parts.length < 2 || parts.length < partTexts.length) return null;
+  const derivation = new Derivation(learner);
+  const values = parts.map(({ count, unit }) => unit.mul(count));
+  const products = parts.map(({ count, unit }) => createFact('×', [count, unit], 0).left);
+  const sum = createFact(
+    '+',
+    values,
+    values.reduce((total, value) => total.add(value)),
+  );
+  derivation.addStep({ line: createSum(products), relation: 'start', text: PLACE_TEXT.pairDigits });
+  derivation.addStep({
+    line: sum.left,
+    text: PLACE_TEXT.writeExpanded,
+    parameters: { result: sum.left },
+  });
+  derivation.addStep({
+    line: sum.right,
+    text: PLACE_TEXT.joinParts,
+    parameters: { result: sum.right },
+  });
+  return { derivation, topicIds: ['place-value'] };
+}
+
+const DIGIT = String.raw`(?<digit>\d)`;
+const NUMBER = String.raw`(?<number>\d+(?:\.\d+)?)`;
+const PLACE = String.raw`(?<place>[-\s\u0900-\u097fa-z]+?)`;
+
+export const PLACE_VALUE_METHODS: TextMethod[] = [
+  createTemplateMethod(
+    [
+      `(?:place value of )?(?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
+      `(?:in|for) (?:the )?(?:number )?${NUMBER} (?:find|what is) the (?:place )?value of (?:the |each )?(?:digit )?${DIGIT}`,
+      `(?:posicional )?(?:del? )?(?:la )?(?:cifra |digito )?${DIGIT} en (?:el numero )?${NUMBER}`,
+      `在?\\s*${NUMBER}\\s*中的?\\s*${DIGIT}\\s*表示(?:多少|什么)?`,
+      `${NUMBER} में ${DIGIT} का स्थानीय`,
+    ],
+    (captures, problem) =>
+      /value|valor|表示|स्थानीय/i.test(problem.sourceText)
+        ? solveDigitValue(captures, problem)
+        : null,
+  ),
+  createTemplateMethod(
+    [
+      `(?:(?:what|which) )?digit (?:is )?in the ${PLACE} place (?:of|in) (?:the number )?${NUMBER}`,
+      `${PLACE} digit (?:of|in) ${NUMBER}`,
+      `cifra de las ${PLACE} (?:de|en) ${NUMBER}`,
+      `${NUMBER}\\s*的?(?<place>[个十百千万亿分]+位)上?的?(?:数字?)?`,
+      `${NUMBER} में ${PLACE} का अंक`,
+    ],
+    solveDigitAtPlace,
+  ),
+  EXPANDED_FORM_METHOD,
+  composeNumber,
+];

@@ -1,0 +1,205 @@
+import type Fraction from 'fraction.js';
+import { getGradeLevel } from '../../learner';
+import { COLUMN_TEXT } from '../../locales/elementary/columns';
+import type { Expression } from '../../math/expression';
+import { countDecimalPlaces, isInteger, isZero } from '../../math/rational';
+import { isStatement } from '../../math/tree';
+import type { TopicId } from '../../topics/topic-catalog';
+import { evaluateExpression } from '../arithmetic/evaluate-expression';
+import type { Answer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createFact, type Operator } from '../core/facts';
+import { OPERATION_INSTRUCTIONS } from '../core/instructions';
+import type { Instruction, LineMethod, MethodResult, Problem } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
+import { runUnlessUnsupported } from '../core/template';
+import { fitsAreaModel, multiplyByAreaModel } from './area-model';
+import { addInColumns } from './column-addition';
+import { subtractInColumns } from './column-subtraction';
+import { countBack, countGroups, countOn, shareCounters } from './counting';
+import { divideIntoDecimals, divideWithRemainder } from './divide-numbers';
+import { multiplyInColumns } from './long-multiplication';
+import { getPlaceExponents, getPlaceParts } from './place-value';
+import { readPlainOperation, type PlainOperation } from './plain-operation';
+
+const COLUMNS = createInstruction(
+  `long division, long multiplication, column addition, column subtraction, column method, in columns,
+   standard algorithm, vertically, regrouping, división larga, en columnas, en vertical, llevando, 竖式,
+   列竖式, 笔算, लंबी भाग विधि, स्तंभ विधि`,
+);
+const REMAINDER = createInstruction(
+  `with remainder, with remainders, with a remainder, quotient and remainder, quotient and the remainder,
+   con resto, con residuo, 有余数的除法, भागफल और शेषफल`,
+);
+const AREA_MODEL = createInstruction(
+  'area model, an area model, box method, partial products, modelo de área, 面积模型, क्षेत्रफल मॉडल',
+);
+const CHECK = createInstruction(
+  'check by adding, check by multiplying, check by multiplication, check by addition, model',
+);
+const METHOD_INSTRUCTIONS = [COLUMNS, REMAINDER, AREA_MODEL, CHECK];
+
+export const LAST_ELEMENTARY_LEVEL = 5;
+const MAX_COUNTED_VALUE = 20;
+const MAX_TABLE_FACTOR = 12;
+const MAX_ADDEND_COUNT = 6;
+const MAX_DIGIT_COUNT = 12;
+
+const TOPIC_IDS: Record<Operator, TopicId> = {
+  '+': 'addition',
+  '−': 'subtraction',
+  '×': 'multiplication',
+  '÷': 'division',
+};
+
+interface Context {
+  derivation: Derivation;
+  level: number;
+  decimalPlaces: number | null;
+  hasInstruction(instruction: Instruction): boolean;
+}
+
+function countDigits(value: Fraction): number {
+  return getPlaceExponents(value).length;
+}
+
+function isPowerOfTen(value: Fraction): boolean {
+  return value.equals(getPowerOfTen(getLeadingExponent(value)));
+}
+
+/** Uses counters for the facts that a learner of `level` is still learning. */
+function applyCounters(
+  { operator, first, second, others }: PlainOperation,
+  { derivation, level }: Context,
+): void {
+  if (others.length > 0 || !isInteger(first) || !isInteger(second)) return;
+  const [left, right] = [first.valueOf(), second.valueOf()];
+  const isTableFact = (...factors: number[]): boolean =>
+    level <= 3 &&
+    factors.every((factor) => Number.isInteger(factor) && factor >= 2 && factor <= 10);
+  if (operator === '+' && level <= 2 && left + right <= MAX_COUNTED_VALUE)
+    countOn(derivation, left, right);
+  if (operator === '−' && level <= 2 && left <= MAX_COUNTED_VALUE)
+    countBack(derivation, left, right);
+  if (operator === '×' && isTableFact(left, right)) countGroups(derivation, left, right);
+  if (operator === '÷' && isTableFact(right, left / right)) shareCounters(derivation, left, right);
+}
+
+function applyColumns({ operator, first, second, others }: PlainOperation, context: Context): void {
+  const operands = [first, second, ...others];
+  const isLong =
+    context.level <= LAST_ELEMENTARY_LEVEL || context.hasInstruction(COLUMNS)
+      ? operands.some(
+          (value) => countDigits(value) > 1 && !(isInteger(value) && value.lte(MAX_COUNTED_VALUE)),
+        )
+      : operands.filter((value) => countDigits(value) > 1 && getPlaceParts(value).length > 1)
+          .length > 1 && operands.some((value) => countDigits(value) > 2);
+  if (!isLong || operands.length > MAX_ADDEND_COUNT) return;
+  if (operator === '+') addInColumns(context.derivation, operands);
+  else subtractInColumns(context.derivation, first, second);
+}
+
+function applyLongMultiplication({ first, second }: PlainOperation, context: Context): void {
+  const factors = [first, second];
+  const digitProductCount = getPlaceParts(first).length * getPlaceParts(second).length;
+  const isNamed = context.hasInstruction(COLUMNS) || context.hasInstruction(AREA_MODEL);
+  const isElementary = context.level <= LAST_ELEMENTARY_LEVEL;
+  const isTableFact = factors.every((value) => isInteger(value) && value.lte(MAX_TABLE_FACTOR));
+  const isMental =
+    isTableFact || factors.some(isPowerOfTen) || (!isElementary && digitProductCount <= 2);
+  if (digitProductCount === 1 || (isMental && !isNamed)) return;
+  if (countDigits(first) + countDigits(second) > MAX_DIGIT_COUNT) return;
+  const prefersArea = context.hasInstruction(AREA_MODEL) || (isElementary && !isNamed);
+  if (prefersArea && factors.every(isInteger) && fitsAreaModel(first, second)) {
+    multiplyByAreaModel(context.derivation, first, second);
+  } else multiplyInColumns(context.derivation, first, second);
+}
+
+function applyLongDivision(
+  { first, second }: PlainOperation,
+  context: Context,
+): Answer | undefined {
+  const { derivation, level, decimalPlaces } = context;
+  const quotient = first.div(second);
+  const isNamed = context.hasInstruction(COLUMNS) || context.hasInstruction(REMAINDER);
+  const isTableFact =
+    isInteger(quotient) && quotient.lte(MAX_TABLE_FACTOR) && second.lte(MAX_TABLE_FACTOR);
+  if (!isNamed && (isTableFact || (isPowerOfTen(second) && level > 3) || second.equals(1)))
+    return undefined;
+  if (!isInteger(first) || !isInteger(second) || decimalPlaces !== null) {
+    return divideIntoDecimals(derivation, first, second, decimalPlaces);
+  }
+  const isElementary = level <= LAST_ELEMENTARY_LEVEL;
+  if (!isNamed && (quotient.lt(1) || (!isElementary && first.lt(100)))) return undefined;
+  const hasShortDecimal = [1, 2, 3].includes(countDecimalPlaces(quotient) ?? 0);
+  const asksForRemainder = context.hasInstruction(REMAINDER) || context.hasInstruction(CHECK);
+  return hasShortDecimal && !isElementary && !asksForRemainder
+    ? divideIntoDecimals(derivation, first, second, null)
+    : divideWithRemainder(derivation, first.n, second.n);
+}
+
+/** Works one operation with counters or on paper. Returns null where one step is enough. */
+export function solveByWrittenMethod(
+  expression: Expression,
+  { learner, decimalPlaces }: Problem,
+  hasInstruction: Context['hasInstruction'] = () => false,
+): MethodResult | null {
+  const operation = readPlainOperation(expression);
+  if (!operation) return null;
+  const { operator, first, second, others } = operation;
+  const operands = [first, second, ...others];
+  if (operands.some((value) => isZero(value) || countDigits(value) > MAX_DIGIT_COUNT)) return null;
+  if (operator === '−' && first.lt(second)) return null;
+  const isFractionBar = expression.kind === 'quotient' && expression.notation === 'fraction';
+  if (isFractionBar && !METHOD_INSTRUCTIONS.some(hasInstruction)) return null;
+
+  const derivation = new Derivation(learner, expression);
+  const context = {
+    derivation,
+    level: getGradeLevel(learner.grade),
+    decimalPlaces,
+    hasInstruction,
+  };
+  const result: MethodResult = { derivation, topicIds: [TOPIC_IDS[operator]] };
+  if (!hasInstruction(COLUMNS)) applyCounters(operation, context);
+  if (derivation.steps.length > 0) return result;
+  if (operator === '÷') result.answer = applyLongDivision(operation, context);
+  else if (operator === '×') applyLongMultiplication(operation, context);
+  else applyColumns(operation, context);
+  return derivation.steps.length > 0 ? result : null;
+}
+
+/** Evaluates `expression` by the method that suits its numbers and the learner's grade. */
+export function evaluateForGrade(
+  expression: Expression,
+  problem: Problem,
+  hasInstruction?: Context['hasInstruction'],
+): MethodResult | null {
+  return (
+    runUnlessUnsupported(() => solveByWrittenMethod(expression, problem, hasInstruction)) ??
+    evaluateExpression(expression, problem)
+  );
+}
+
+function addSubtractionCheck({ derivation }: MethodResult, expression: Expression): void {
+  const operation = readPlainOperation(expression);
+  if (operation?.operator !== '−') return;
+  const { first, second } = operation;
+  const claim = createFact('+', [first.sub(second), second], first);
+  derivation.addStep({ claim, text: COLUMN_TEXT.checkByAdding, parameters: { fact: claim } });
+}
+
+export const WRITTEN_METHOD: LineMethod = {
+  instructions: [...OPERATION_INSTRUCTIONS, ...METHOD_INSTRUCTIONS],
+  solveLine(problem) {
+    const { line } = problem;
+    if (isStatement(line)) return null;
+    const hasInstruction = (instruction: Instruction): boolean =>
+      problem.hasInstruction(instruction);
+    if (!METHOD_INSTRUCTIONS.some(hasInstruction)) return solveByWrittenMethod(line, problem);
+    const result = evaluateForGrade(line, problem, hasInstruction);
+    if (result && hasInstruction(CHECK)) addSubtractionCheck(result, line);
+    return result;
+  },
+};

@@ -1,0 +1,109 @@
+import { FACTOR_TEXT } from '../../locales/factors/factors';
+import { NONE_WORD, PARITY_WORDS } from '../../locales/factors/words';
+import { createEquation, createRational, createSum } from '../../math/builders';
+import type { Relation } from '../../math/expression';
+import { createListAnswer, createYesNoAnswer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createFact } from '../core/facts';
+import type { TextMethod } from '../core/method';
+import { createTemplateMethod } from '../core/template';
+import { createFactorProduct, parseWholeNumber, parseWholeNumbers } from './primes';
+
+/** Writes "17 = 5 × 3 + 2". */
+export function createRemainderFact(number: number, divisor: number): Relation {
+  const product = createFactorProduct([divisor, Math.floor(number / divisor)]);
+  const remainder = number % divisor;
+  return createEquation(
+    createRational(number),
+    createSum(remainder ? [product, createRational(remainder)] : [product]),
+  );
+}
+
+/** For these divisors, only this many final digits matter. */
+const TESTED_DIGIT_COUNTS: Record<number, number> = { 2: 1, 5: 1, 10: 1, 4: 2, 8: 3 };
+
+/** Returns a smaller number that is divisible exactly when `number` is, adding the step for it. */
+function applyDivisibilityTest(derivation: Derivation, number: number, divisor: number): number {
+  const digits = String(number);
+  if ((divisor === 3 || divisor === 9) && digits.length > 1) {
+    const addends = Array.from(digits, Number);
+    const sum = addends.reduce((total, digit) => total + digit);
+    derivation.addStep({
+      claim: createFact('+', addends, sum),
+      text: FACTOR_TEXT.addDigits,
+      parameters: { divisor, sum },
+    });
+    return sum;
+  }
+  const digitCount = TESTED_DIGIT_COUNTS[divisor];
+  if (!digitCount || digits.length <= digitCount) return number;
+  const ending = digits.slice(-digitCount);
+  derivation.addStep({
+    markup: `${digits.slice(0, -digitCount)}\\highlight{${ending}}`,
+    text: FACTOR_TEXT.checkEnding,
+    parameters: { divisor, ending, base: 10 ** digitCount },
+  });
+  return Number(ending);
+}
+
+function addDivisibilitySteps(derivation: Derivation, number: number, divisor: number): boolean {
+  const tested = applyDivisibilityTest(derivation, number, divisor);
+  const remainder = tested % divisor;
+  derivation.addStep({
+    claim: createRemainderFact(tested, divisor),
+    text: remainder === 0 ? FACTOR_TEXT.acceptDivisor : FACTOR_TEXT.rejectDivisor,
+    parameters: { number, divisor, remainder },
+  });
+  return remainder === 0;
+}
+
+const DIVISORS = String.raw`(?<divisors>(?:[\d,\s]|and)+?)`;
+const WHETHER = '(?:use the divisibility tests to determine )?(?:whether|if)';
+
+const DIVISIBILITY_METHOD = createTemplateMethod(
+  [
+    `(?:is|${WHETHER}) {number} (?:is )?(?:divisible by|a multiple of) ${DIVISORS}`,
+    `${WHETHER} (?:each|the given|the) number is (?:divisible by|a multiple of) ${DIVISORS}[.:] {number}`,
+    `(?:is|${WHETHER}) {divisors} (?:is )?a (?:factor|divisor) of {number}`,
+    '(?:es )?{number} (?:es )?(?:divisible (?:por|entre)|multiplo de) {divisors}',
+    '{number}能被{divisors}整除吗',
+    '{number}是{divisors}的倍数吗',
+    '(?:क्या )?{number} {divisors} से विभाज्य है',
+  ],
+  (captures, { learner }) => {
+    const number = parseWholeNumber(captures.number);
+    const divisors = parseWholeNumbers(captures.divisors);
+    const derivation = new Derivation(learner);
+    const accepted = divisors.filter((divisor) =>
+      addDivisibilitySteps(derivation, number, divisor),
+    );
+    const listAnswer =
+      accepted.length > 0
+        ? createListAnswer(accepted.map(createRational), learner.language)
+        : { values: [], text: NONE_WORD[learner.language], markup: null };
+    const answer =
+      divisors.length === 1
+        ? createYesNoAnswer(accepted.length === 1, learner.language)
+        : listAnswer;
+    return { derivation, topicIds: ['factors-and-primes'], answer };
+  },
+);
+
+const PARITY_METHOD = createTemplateMethod(
+  [
+    'is {number} (?:even or odd|odd or even)',
+    '(?:es )?{number} (?:es )?par o impar',
+    '{number}是(?:奇数还是偶数|偶数还是奇数)',
+    '{number} सम (?:है )?या विषम(?: है)?',
+  ],
+  (captures, { learner }) => {
+    const derivation = new Derivation(learner);
+    const parity = addDivisibilitySteps(derivation, parseWholeNumber(captures.number), 2)
+      ? 'even'
+      : 'odd';
+    const answer = { values: [parity], text: PARITY_WORDS[parity][learner.language], markup: null };
+    return { derivation, topicIds: ['factors-and-primes'], answer };
+  },
+);
+
+export const DIVISIBILITY_METHODS: TextMethod[] = [DIVISIBILITY_METHOD, PARITY_METHOD];

@@ -1,0 +1,32 @@
+import type { Area } from '../core/method';
+import { NUMBER_FORM_METHOD } from './convert-form';
+import { EQUIVALENT_FRACTION_METHODS } from './equivalent-fractions';
+import { REPEATING_DECIMAL_METHOD } from './repeating-decimal';
+import { SCIENTIFIC_NOTATION_METHOD } from './scientific-notation';
+
+export const NUMBER_FORMS_AREA: Area = {
+  lineMethods: [SCIENTIFIC_NOTATION_METHOD, NUMBER_FORM_METHOD],
+  textMethods: [REPEATING_DECIMAL_METHOD, ...EQUIVALENT_FRACTION_METHODS],
+  generators: {
+    'converting-numbers'(random, { language }) {
+      const denominator = random.pickItem([4, 5, 10, 20, 25]);
+      const fraction = `${random.pickInteger(1, denominator - 1)}/${denominator}`;
+      return {
+        en: `Write ${fraction} as a decimal`,
+        es: `Escribe ${fraction} como decimal`,
+        zh: `把 ${fraction} 化成小数`,
+        hi: `${fraction} को दशमलव में बदलिए`,
+      }[language];
+    },
+    'scientific-notation'(random, { language }) {
+      const [digits, zeros] = [random.pickInteger(11, 99), '0'.repeat(random.pickInteger(3, 5))];
+      const number = random.pickItem([`${digits}${zeros}`, `0.${zeros}${digits}`]);
+      return {
+        en: `Write ${number} in scientific notation`,
+        es: `Escribe ${number} en notación científica`,
+        zh: `用科学记数法表示 ${number}`,
+        hi: `${number} को वैज्ञानिक संकेतन में लिखिए`,
+      }[language];
+    },
+  },
+};

@@ -1,0 +1,158 @@
+import Fraction from 'fraction.js';
+import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
+import { createDecimal, createFraction } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import { containsNode, getNodes, isStatement } from '../../math/tree';
+import { writeAsMixedNumber } from '../arithmetic/evaluate-expression';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { copySign, removeSign } from '../arithmetic/signs';
+import type { Answer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createOperation } from '../core/facts';
+import { LOWEST_TERMS, OPERATION_INSTRUCTIONS } from '../core/instructions';
+import type { Instruction, LineMethod, LineProblem, Problem } from '../core/method';
+import { isFractionForm, readNumeral } from '../core/numeral';
+import { createInstruction } from '../core/phrases';
+import { applyRules } from '../core/rewrite';
+import { divideIntoDecimals } from '../elementary/divide-numbers';
+import {
+  addFractionSteps,
+  addPercentSteps,
+  getCurrentNumeral,
+  isPercent,
+  removePercentSign,
+} from './form-steps';
+
+export const CONVERT = createInstruction(
+  `convert, change, rewrite, turn, number, numbers, all fractions, convierte, convertir, pasa, transforma,
+   número, बदलिए, बदलो, बदलें`,
+);
+export const TO_DECIMAL = createInstruction(
+  `as a decimal, to a decimal, into a decimal, as decimals, to decimals, to decimal, as decimal, in decimal form,
+   to decimal form, as a decimal number, to a decimal number, in decimal notation, to decimal notation,
+   a decimal, en decimal, como decimal, en forma decimal, a número decimal, 化成小数, 化为小数, 写成小数, दशमलव में,
+   दशमलव रूप में`,
+);
+export const TO_FRACTION = createInstruction(
+  `as a fraction, to a fraction, into a fraction, as fractions, to fractions, to fraction, as fraction,
+   in fraction form, as a simplified fraction, as an improper fraction, to an improper fraction,
+   into an improper fraction, to improper fraction, as a ratio of 2 integers, as the ratio of 2 integers,
+   a fracción, en fracción, como fracción, a fracción impropia, como fracción impropia, 化成分数, 化为分数,
+   写成分数, 化成假分数, भिन्न में, भिन्न के रूप में, विषम भिन्न में`,
+);
+const TO_MIXED_NUMBER = createInstruction(
+  `as a mixed number, to a mixed number, into a mixed number, as mixed numbers, to mixed number,
+   as a mixed fraction, to a mixed fraction, to a fraction or mixed number, as a fraction or mixed number,
+   as a fraction or a mixed number, to a fraction or a mixed number, a número mixto, como número mixto,
+   en número mixto, 化成带分数, 化为带分数, मिश्रित भिन्न में, मिश्र भिन्न में`,
+);
+const TO_PERCENT = createInstruction(
+  `as a percent, to a percent, into a percent, as a percentage, to a percentage, into a percentage, as percents,
+   to percent, as percent, to percentage, in percent, a porcentaje, en porcentaje, como porcentaje, 化成百分数,
+   化为百分数, 写成百分数, प्रतिशत में, प्रतिशत के रूप में`,
+);
+const PERCENT_PRECISION = createInstruction('of a percent');
+
+/** A noun that the line does not fit names a second target, as in "as a fraction and percent". */
+const SOURCE_NOUNS: [Instruction, (node: Expression) => boolean][] = [
+  [createInstruction('percent, percents, percentage, porcentaje'), isPercent],
+  [createInstruction('decimal, decimals'), (node) => node.kind === 'number'],
+  [
+    createInstruction(
+      'fraction, fractions, improper fraction, mixed number, fraction or mixed number, fracción',
+    ),
+    (node) => node.kind === 'mixedNumber' || node.kind === 'quotient',
+  ],
+];
+
+function writeDecimal(derivation: Derivation, problem: Problem): Answer | undefined {
+  const numeral = getCurrentNumeral(derivation);
+  if (!isFractionForm(numeral)) return undefined;
+  addFractionSteps(derivation);
+  const denominator = new Fraction(numeral.denominator);
+  const dividend = numeral.value.mul(denominator);
+  derivation.addStep({
+    line: createOperation('÷', [createDecimal(dividend), createDecimal(denominator)]),
+    text: NUMBER_FORM_TEXT.readBarAsDivision,
+    parameters: { dividend, divisor: denominator },
+  });
+  return divideIntoDecimals(derivation, dividend, denominator, problem.decimalPlaces);
+}
+
+function writeFraction(derivation: Derivation): undefined {
+  addFractionSteps(derivation);
+  const { node, form, numerator } = getCurrentNumeral(derivation);
+  if (form === 'integer' && derivation.steps.length === 0) {
+    derivation.addStep({
+      line: copySign(node, createFraction(numerator, 1n)),
+      text: NUMBER_FORM_TEXT.writeOverOne,
+    });
+  }
+}
+
+function writeMixedNumber(derivation: Derivation): undefined {
+  addFractionSteps(derivation);
+  writeAsMixedNumber(derivation);
+}
+
+const WRITERS: [Instruction, (derivation: Derivation, problem: Problem) => Answer | undefined][] = [
+  [TO_DECIMAL, writeDecimal],
+  [TO_FRACTION, writeFraction],
+  [TO_MIXED_NUMBER, writeMixedNumber],
+  [TO_PERCENT, addPercentSteps],
+];
+
+/** "80 + 15%" may mean 80.15 or 92. */
+function assertUnambiguousPercent(expression: Expression): void {
+  for (const node of getNodes(expression)) {
+    const percentCount =
+      node.kind === 'sum' ? node.terms.map(removeSign).filter(isPercent).length : 0;
+    if (node.kind === 'sum' && percentCount > 0 && percentCount < node.terms.length) {
+      throw new MathError('ambiguous_expression', 'A percentage is added to a plain number');
+    }
+  }
+}
+
+function getTargets(problem: LineProblem, expression: Expression): typeof WRITERS {
+  const requested = WRITERS.filter(([instruction]) => problem.hasInstruction(instruction));
+  const isPercentSum =
+    expression.kind === 'sum' && expression.terms.map(removeSign).every(isPercent);
+  if (requested.length > 0 || !containsNode(expression, isPercent)) return requested;
+  return [isPercentSum ? [TO_PERCENT, addPercentSteps] : [TO_DECIMAL, writeDecimal]];
+}
+
+/** Evaluates a line, percent signs included, and writes the result in the requested form. */
+export const NUMBER_FORM_METHOD: LineMethod = {
+  instructions: [
+    CONVERT,
+    LOWEST_TERMS,
+    PERCENT_PRECISION,
+    ...OPERATION_INSTRUCTIONS,
+    ...[...WRITERS, ...SOURCE_NOUNS].map(([instruction]) => instruction),
+  ],
+  solveLine(problem) {
+    const { line } = problem;
+    if (isStatement(line)) return null;
+    const [target, ...otherTargets] = getTargets(problem, line);
+    if (!target || otherTargets.length > 0 || !getExactValue(line)) return null;
+    assertUnambiguousPercent(line);
+    if (
+      SOURCE_NOUNS.some(([noun, fits]) => problem.hasInstruction(noun) && !containsNode(line, fits))
+    )
+      return null;
+
+    const [instruction, writeResult] = target;
+    const derivation = new Derivation(problem.learner, line);
+    const isDecimalTarget = instruction === TO_DECIMAL || instruction === TO_PERCENT;
+    if (containsNode(line, isPercent)) derivation.prefersDecimals = isDecimalTarget;
+    if (!isDecimalTarget || !readNumeral(line))
+      applyRules(derivation, [removePercentSign, ...ARITHMETIC_RULES]);
+    return {
+      derivation,
+      topicIds: ['converting-numbers'],
+      answer: writeResult(derivation, problem),
+    };
+  },
+};

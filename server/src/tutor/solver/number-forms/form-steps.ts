@@ -1,0 +1,113 @@
+import type Fraction from 'fraction.js';
+import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
+import {
+  createCall,
+  createDecimal,
+  createMixedNumber,
+  createNegation,
+  createQuotient,
+  createRational,
+} from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import { countDecimalPlaces, isNegative } from '../../math/rational';
+import { createDecimalToFractionSteps, createImproperFractionSteps } from '../arithmetic/fractions';
+import { getCurrentExpression, type Answer } from '../core/answers';
+import type { Derivation } from '../core/derivation';
+import type { Problem } from '../core/method';
+import { readNumeral, type Numeral } from '../core/numeral';
+import { applyFirstRule, type RuleContext, type RuleSteps } from '../core/rewrite';
+import { roundExpression } from '../core/round-line';
+import { createLineAnswer } from '../core/draft-solution';
+
+export function isPercent(node: Expression): boolean {
+  return node.kind === 'call' && node.name === 'percent';
+}
+
+export function createPercent(points: Fraction): Expression {
+  const magnitude = points.abs();
+  const number =
+    countDecimalPlaces(points) === null ? createMixedNumber(magnitude) : createDecimal(magnitude);
+  const percent = createCall('percent', number);
+  return isNegative(points) ? createNegation(percent) : percent;
+}
+
+/** Writes 15% as 0.15, or as 15/100 when the derivation does not use decimals. */
+export function removePercentSign(node: Expression, { derivation }: RuleContext): RuleSteps | null {
+  if (node.kind !== 'call' || !isPercent(node) || !readNumeral(node.argument)) return null;
+  const value = getExactValue(node);
+  const isDecimal = value && derivation.prefersDecimals && countDecimalPlaces(value) !== null;
+  const notation = node.argument.kind === 'number' ? 'fraction' : 'obelus';
+  const result = isDecimal
+    ? createDecimal(value)
+    : createQuotient(node.argument, createRational(100), notation);
+  const text = isDecimal ? NUMBER_FORM_TEXT.percentToDecimal : NUMBER_FORM_TEXT.percentToFraction;
+  return [{ result, text, parameters: { percent: node, result }, topicId: 'percents' }];
+}
+
+export function getCurrentNumeral(derivation: Derivation): Numeral {
+  const numeral = readNumeral(getCurrentExpression(derivation));
+  if (!numeral) throw new MathError('unsupported', 'The line is not a numeral');
+  return numeral;
+}
+
+/** Rewrites the current line, a decimal or a mixed number, as one fraction. */
+export function addFractionSteps(derivation: Derivation): void {
+  applyFirstRule(derivation, [
+    (node) => {
+      if (node.kind === 'mixedNumber') return createImproperFractionSteps(node);
+      const numeral = node.kind === 'number' ? readNumeral(node) : null;
+      return numeral?.form === 'decimal' ? createDecimalToFractionSteps(numeral) : null;
+    },
+  ]);
+}
+
+/** Rewrites the current line, a numeral, as a percentage, and returns that in points. */
+export function addPercentSteps(derivation: Derivation, problem: Problem): Answer {
+  const { node, form, value } = getCurrentNumeral(derivation);
+  const points = value.mul(100);
+  const terminates = countDecimalPlaces(value) !== null;
+  if (terminates && (form === 'fraction' || form === 'mixed')) {
+    const result = createDecimal(value);
+    derivation.addStep({
+      line: result,
+      changedNodes: [result],
+      text: NUMBER_FORM_TEXT.divideFraction,
+      parameters: { fraction: node, result },
+    });
+  }
+  const percent = createPercent(points);
+  derivation.addStep({
+    line: percent,
+    changedNodes: [percent],
+    text: terminates ? NUMBER_FORM_TEXT.decimalToPercent : NUMBER_FORM_TEXT.fractionToPercent,
+    parameters: { fraction: node, points, percent },
+  });
+
+  const { decimalPlaces, learner } = problem;
+  const exact = createLineAnswer(
+    terminates ? createDecimal(points) : createMixedNumber(points),
+    learner.language,
+    '%',
+  );
+  if (terminates && (countDecimalPlaces(points) ?? 0) <= (decimalPlaces ?? Infinity))
+    return { ...exact, isRounded: true };
+  const rounded = createLineAnswer(
+    roundExpression(createRational(points), decimalPlaces ?? 1),
+    learner.language,
+    '%',
+  );
+  derivation.addStep({
+    markup: `${exact.markup} \\approx \\highlight{${rounded.markup}}`,
+    text: NUMBER_FORM_TEXT.roundPercent,
+    parameters: { result: rounded.text },
+  });
+  return decimalPlaces === null
+    ? {
+        values: exact.values,
+        text: `${exact.text} ≈ ${rounded.text}`,
+        markup: `${exact.markup} \\approx ${rounded.markup}`,
+      }
+    : { ...rounded, isRounded: true };
+}

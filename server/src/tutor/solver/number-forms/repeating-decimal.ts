@@ -1,0 +1,85 @@
+import Fraction from 'fraction.js';
+import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
+import { createEquation, createProduct, createRational, createVariable } from '../../math/builders';
+import { formatDecimal } from '../../math/rational';
+import { Derivation } from '../core/derivation';
+import { LOWEST_TERMS } from '../core/instructions';
+import { createPhraseMethod } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
+import { isolateTerm } from '../linear/isolate-term';
+import { CONVERT, TO_FRACTION } from './convert-form';
+
+const MAX_DIGIT_COUNT = 12;
+
+/** Each pattern captures the whole part, the decimals before the cycle, and the cycle. */
+const NOTATIONS = [
+  /^(\d*)\.(\d*)\\(?:overline|bar) ?[{(](\d+)[})]$/,
+  /^(\d*)\.(\d*)\((\d+)\)$/,
+  /^(\d*)\.(\d*)((?:\d\u0305)+)$/,
+  /^(\d*)\.(\d*?)(\d+?)\3+ ?(?:\.\.\.|…|repeating|recurring)$/,
+  /^(\d*)\.()(\d) (?:repeating|recurring|periodico)$/,
+];
+
+export const REPEATING_DECIMAL_METHOD = createPhraseMethod(
+  {
+    required: [TO_FRACTION, createInstruction('fracción generatriz')],
+    optional: [
+      CONVERT,
+      LOWEST_TERMS,
+      createInstruction('decimal, repeating decimal, recurring decimal, 循环小数'),
+    ],
+  },
+  ({ remainder }, { learner, sourceText }) => {
+    // An ellipsis at the end of the remainder is trimmed as punctuation.
+    const text = sourceText.includes(`${remainder}...`) ? `${remainder}...` : remainder;
+    if (text.length > 3 * MAX_DIGIT_COUNT) return null;
+    const match = NOTATIONS.map((pattern) => pattern.exec(text)).find(Boolean);
+    const [, whole = '', fixed = '', markedCycle = ''] = match ?? [];
+    const cycle = markedCycle.replaceAll('\u0305', '');
+    if (!match || (whole + fixed + cycle).length > MAX_DIGIT_COUNT) return null;
+
+    const formatRepeating = (integer: bigint | string, decimals = ''): string =>
+      `${integer || 0}.${decimals}\\overline{${cycle}}`;
+    const derivation = new Derivation(learner);
+    derivation.addStep({
+      markup: `x = ${formatRepeating(whole, fixed)}`,
+      text: NUMBER_FORM_TEXT.nameRepeating,
+      parameters: { cycle },
+    });
+    const [smallScale, largeScale] = [
+      10n ** BigInt(fixed.length),
+      10n ** BigInt((fixed + cycle).length),
+    ];
+    const [smallValue, largeValue] = [BigInt(whole + fixed), BigInt(whole + fixed + cycle)];
+    for (const [scale, value] of [
+      [smallScale, smallValue],
+      [largeScale, largeValue],
+    ] as const) {
+      if (scale === 1n) continue;
+      derivation.addStep({
+        markup: `${scale}x = ${formatRepeating(value)}`,
+        text: NUMBER_FORM_TEXT.shiftRepeating,
+        parameters: { scale, cycle },
+      });
+    }
+
+    const [coefficient, constant] = [largeScale - smallScale, largeValue - smallValue];
+    const expansion = formatDecimal(
+      new Fraction(constant, coefficient),
+      fixed.length + 2 * cycle.length,
+    );
+    derivation.addStep({
+      line: createEquation(
+        createProduct([createRational(coefficient), createVariable('x')]),
+        createRational(constant),
+      ),
+      relation: 'start',
+      // A cycle of nines has the expansion of the next terminating decimal.
+      claim: /^9+$/.test(cycle) ? undefined : expansion.endsWith(`.${fixed}${cycle}${cycle}`),
+      text: NUMBER_FORM_TEXT.subtractRepeating,
+      parameters: { largeValue, smallValue, constant },
+    });
+    isolateTerm(derivation, 'x');
+    return { derivation, topicIds: ['converting-numbers'] };
+  },
+);

@@ -1,0 +1,32 @@
+import { createDecimal } from '../../math/builders';
+import { countDecimalPlaces } from '../../math/rational';
+import { createDecimalAnswer, getCurrentExpression, type Answer } from '../core/answers';
+import type { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { Problem } from '../core/method';
+import { parseNumeral } from '../core/number-list';
+import { readNumeral, type Numeral } from '../core/numeral';
+
+const CURRENCY_SIGN = /[$€£₹¥]/;
+
+/** Parses a numeral that may have a currency sign. */
+export function parseAmount(text: string | undefined): Numeral {
+  return parseNumeral(text?.replace(CURRENCY_SIGN, ''));
+}
+
+/** Answers with the current line, as money when the problem has a currency sign. */
+export function createAmountAnswer(
+  derivation: Derivation,
+  problem: Problem,
+  unit?: string,
+): Answer {
+  const answer = createDecimalAnswer(derivation, problem, unit);
+  const sign = CURRENCY_SIGN.exec(problem.text)?.[0];
+  const value = readNumeral(getCurrentExpression(derivation))?.value;
+  if (!sign || !value) return answer;
+  const hasDimes = countDecimalPlaces(value) === 1;
+  const { text } = hasDimes
+    ? createLineAnswer(createDecimal(value, 2), problem.learner.language, unit)
+    : answer;
+  return { ...answer, text: sign + text.replace('≈ ', `≈ ${sign}`), markup: null };
+}

@@ -1,0 +1,235 @@
+import type Fraction from 'fraction.js';
+import type { Diagram } from '../../diagrams/diagram-schema';
+import { PERCENT_TEXT } from '../../locales/percents/percents';
+import { CHANGE_WORDS } from '../../locales/percents/words';
+import { createCall, createDecimal, createQuotient } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { isNegative, isZero, roundToPlaces } from '../../math/rational';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { assertDefined } from '../core/assert-defined';
+import { Derivation, type StepContent } from '../core/derivation';
+import { createFact, createOperation } from '../core/facts';
+import type { MethodResult, Problem, TextMethod } from '../core/method';
+import { parseNumeral } from '../core/number-list';
+import type { Numeral } from '../core/numeral';
+import { applyRules } from '../core/rewrite';
+import { createTemplateMethod } from '../core/template';
+import { addPercentSteps, getCurrentNumeral, removePercentSign } from '../number-forms/form-steps';
+import { createAmountAnswer, parseAmount } from './amounts';
+
+const MAX_BAR_PERCENT = 300;
+
+/** The bar shows "?" for the `unknown` quantity. */
+function createPercentBar(
+  points: Fraction,
+  whole: Fraction,
+  unknown: 'part' | 'percent' | 'whole' | null,
+): Diagram | undefined {
+  if (points.lte(0) || points.gt(MAX_BAR_PERCENT) || whole.lte(0) || whole.gt(1e12))
+    return undefined;
+  const formatLabel = (value: Fraction): string => {
+    const rounded = roundToPlaces(value, 3);
+    return (rounded.equals(value) ? '' : '≈') + formatText(createDecimal(rounded));
+  };
+  return {
+    type: 'percentBar',
+    percent: points.valueOf(),
+    percentLabel: unknown === 'percent' ? '?' : `${formatLabel(points)}%`,
+    partLabel: unknown === 'part' ? '?' : formatLabel(points.mul(whole).div(100)),
+    wholeLabel: unknown === 'whole' ? '?' : formatLabel(whole),
+  };
+}
+
+/** Starts a chain at `line` and evaluates it in decimals. */
+export function addEvaluationSteps(
+  derivation: Derivation,
+  line: Expression,
+  content: StepContent,
+): Numeral {
+  assertDefined(line);
+  derivation.addStep({ ...content, line, relation: 'start' });
+  derivation.prefersDecimals = true;
+  applyRules(derivation, [removePercentSign, ...ARITHMETIC_RULES]);
+  return getCurrentNumeral(derivation);
+}
+
+function showOnLastStep(derivation: Derivation, diagram: Diagram | undefined): void {
+  const step = derivation.steps.at(-1);
+  if (step) step.diagram = diagram;
+}
+
+function addPartSteps(derivation: Derivation, points: Numeral, whole: Numeral): Numeral {
+  const percent = createCall('percent', points.node);
+  const part = addEvaluationSteps(derivation, createOperation('×', [percent, whole.node]), {
+    text: PERCENT_TEXT.setUpPart,
+    parameters: { percent, whole: whole.node },
+    diagram: createPercentBar(points.value, whole.value, 'part'),
+  });
+  showOnLastStep(derivation, createPercentBar(points.value, whole.value, null));
+  return part;
+}
+
+function findPercent(
+  derivation: Derivation,
+  part: Numeral,
+  whole: Numeral,
+  problem: Problem,
+): MethodResult | null {
+  if (isZero(whole.value)) return null;
+  const points = part.value.div(whole.value).mul(100);
+  addEvaluationSteps(derivation, createQuotient(part.node, whole.node), {
+    text: PERCENT_TEXT.setUpPercent,
+    parameters: { part: part.node, whole: whole.node },
+    diagram: createPercentBar(points, whole.value, 'percent'),
+  });
+  const answer = addPercentSteps(derivation, problem);
+  showOnLastStep(derivation, createPercentBar(points, whole.value, null));
+  return { derivation, topicIds: ['percents'], answer };
+}
+
+const WHAT = '(?:what(?: number| amount)?|[_?x])';
+const IS = '(?:is|=|equals)';
+const WHAT_PERCENT = '(?:what (?:percent(?:age)?|%)|[_?x]%)';
+
+const PART_METHOD = createTemplateMethod(
+  [
+    `(?:${WHAT} ${IS} )?{points}% (?:of|del?) {whole}(?: is(?: ${WHAT})?)?`,
+    '{whole}(?:的| का ){points}%',
+  ],
+  (captures, problem) => {
+    const derivation = new Derivation(problem.learner);
+    addPartSteps(derivation, parseNumeral(captures.points), parseAmount(captures.whole));
+    return { derivation, topicIds: ['percents'], answer: createAmountAnswer(derivation, problem) };
+  },
+);
+
+const PERCENT_METHOD = createTemplateMethod(
+  [
+    `{part} ${IS} ${WHAT_PERCENT} of {whole}`,
+    `${WHAT_PERCENT} of {whole} ${IS} {part}`,
+    `${WHAT_PERCENT} is {part} (?:out )?of {whole}`,
+    '(?:write |express )?{part} out of {whole} (?:as a|is what|in) percent(?:age)?',
+    '(?:write |express )?{part} as a percent(?:age)? of {whole}',
+    'que (?:porcentaje|tanto por ciento) de {whole} (?:es|son|representa) {part}',
+    'que (?:porcentaje|tanto por ciento) (?:es|son|representa) {part} de {whole}',
+    '{part}[是占]{whole}的百分之(?:几|多少)',
+    '{whole} का (?:कितना|कितने) प्रतिशत {part} है',
+    '{part} {whole} का (?:कितना|कितने) प्रतिशत है',
+  ],
+  (captures, problem) =>
+    findPercent(
+      new Derivation(problem.learner),
+      parseAmount(captures.part),
+      parseAmount(captures.whole),
+      problem,
+    ),
+);
+
+const WHOLE_METHOD = createTemplateMethod(
+  [
+    `{part} ${IS} {points}% of ${WHAT}`,
+    `{points}% of ${WHAT} ${IS} {part}`,
+    '(?:if )?{points}% of a number is {part} (?:what is|find) the number',
+    '{part} es el {points}% de que numero',
+    '(?:si el )?{points}% de un numero es {part} (?:cual es|halla) (?:el|ese) numero',
+    '[1一]个数的{points}%是{part}(?: )?求?这个数',
+    'किस संख्या का {points}% {part} है',
+  ],
+  (captures, problem) => {
+    const [points, part] = [parseNumeral(captures.points), parseAmount(captures.part)];
+    if (isZero(points.value)) return null;
+    const whole = part.value.div(points.value).mul(100);
+    const percent = createCall('percent', points.node);
+    const derivation = new Derivation(problem.learner);
+    addEvaluationSteps(derivation, createOperation('÷', [part.node, percent]), {
+      text: PERCENT_TEXT.setUpWhole,
+      parameters: { percent, part: part.node },
+      diagram: createPercentBar(points.value, whole, 'whole'),
+    });
+    showOnLastStep(derivation, createPercentBar(points.value, whole, null));
+    return { derivation, topicIds: ['percents'], answer: createAmountAnswer(derivation, problem) };
+  },
+);
+
+/** The capture `decrease` is set when the amount goes down. */
+const ADJUSTMENT_METHOD = createTemplateMethod(
+  [
+    '(?:increase|(?<decrease>decrease|reduce)) {whole} by {points}%',
+    '{whole} (?:increased|(?<decrease>decreased|reduced|discounted)) by {points}%',
+    '{points}% (?:more than|(?<decrease>less than|off(?: of)?)) {whole}',
+    '(?:aumenta|(?<decrease>disminuye|reduce)) {whole} (?:en )?(?:un )?{points}%',
+    '{whole}(?:增加|(?<decrease>减少)){points}%后?',
+    '比{whole}(?:多|(?<decrease>少)){points}%的数',
+    '{whole} (?:को|में) {points}% (?:बढ़ाइए|की वृद्धि|(?<decrease>घटाइए|की कमी))',
+  ],
+  (captures, problem) => {
+    const [points, whole] = [parseNumeral(captures.points), parseAmount(captures.whole)];
+    if (isNegative(points.value) || isNegative(whole.value)) return null;
+    const derivation = new Derivation(problem.learner);
+    const change = addPartSteps(derivation, points, whole).node;
+    addEvaluationSteps(
+      derivation,
+      createOperation(captures.decrease ? '−' : '+', [whole.node, change]),
+      {
+        text: captures.decrease ? PERCENT_TEXT.subtractChange : PERCENT_TEXT.addChange,
+        parameters: { change, whole: whole.node },
+      },
+    );
+    return { derivation, topicIds: ['percents'], answer: createAmountAnswer(derivation, problem) };
+  },
+);
+
+const KIND =
+  '(?<kind>increase|decrease|change|aumento|disminucion|cambio|variacion|वृद्धि|कमी|परिवर्तन)';
+const DIRECTIONS: Record<string, number> = {
+  increase: 1,
+  aumento: 1,
+  वृद्धि: 1,
+  增加: 1,
+  增长: 1,
+  decrease: -1,
+  disminucion: -1,
+  कमी: -1,
+  减少: -1,
+};
+
+const CHANGE_METHOD = createTemplateMethod(
+  [
+    `percent(?:age)? (?:of )?${KIND} (?:from )?{original} to {final}`,
+    `from {original} to {final} (?:(?:what is|find) the )?percent(?:age)? (?:of )?${KIND}`,
+    `(?:porcentaje de )?${KIND} (?:porcentual )?de {original} a {final}`,
+    '从{original}(?<kind>增加|增长|减少)到{final}(?: )?(?:增加|增长|减少)了百分之(?:几|多少)',
+    `{original} से {final} (?:तक |में )?प्रतिशत ${KIND}`,
+  ],
+  (captures, problem) => {
+    const [original, final] = [parseAmount(captures.original), parseAmount(captures.final)];
+    const difference = final.value.sub(original.value);
+    const direction = DIRECTIONS[captures.kind?.toLowerCase() ?? ''];
+    const isPercentage = /percent|porcent|百分|प्रतिशत/i.test(problem.text);
+    if (!isPercentage || original.value.lte(0) || isZero(difference)) return null;
+    if (direction && direction !== Number(difference.s)) return null;
+
+    const derivation = new Derivation(problem.learner);
+    // A decrease is reported as a positive amount, and a change keeps its sign.
+    const operands =
+      direction === -1 ? [original.value, final.value] : [final.value, original.value];
+    const change = addEvaluationSteps(derivation, createFact('−', operands, 0).left, {
+      text: PERCENT_TEXT.findChange,
+      parameters: { original: original.node, final: final.node },
+    });
+    const result = findPercent(derivation, change, original, problem);
+    const word =
+      CHANGE_WORDS[isNegative(difference) ? 'decrease' : 'increase'][problem.learner.language];
+    if (!result?.answer) return null;
+    return { ...result, answer: { ...result.answer, text: `${result.answer.text} (${word})` } };
+  },
+);
+
+export const PERCENT_METHODS: TextMethod[] = [
+  PART_METHOD,
+  PERCENT_METHOD,
+  WHOLE_METHOD,
+  ADJUSTMENT_METHOD,
+  CHANGE_METHOD,
+];

@@ -1,0 +1,163 @@
+import Fraction from 'fraction.js';
+import { RATIO_TEXT } from '../../locales/percents/ratios';
+import type { RuleText } from '../../locales/rule-text';
+import { createDecimal, createEquation, createQuotient } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import { getGcd, getLcm } from '../../math/rational';
+import { getVariables, substituteVariable } from '../../math/tree';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { createListAnswer } from '../core/answers';
+import { assertDefined } from '../core/assert-defined';
+import { Derivation } from '../core/derivation';
+import { createFact, createOperation } from '../core/facts';
+import { LOWEST_TERMS } from '../core/instructions';
+import type { MethodResult, Problem, TextMethod } from '../core/method';
+import { readNumeral, type Numeral } from '../core/numeral';
+import { createPhraseReader } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
+import { applyRules } from '../core/rewrite';
+import { createTemplateMethod, parseCapture } from '../core/template';
+import { isLinearIn, isolateTerm } from '../linear/isolate-term';
+import { addSubstitutionCheck } from '../linear/solve-linear-equation';
+import { TO_FRACTION } from '../number-forms/convert-form';
+import { addFractionSteps } from '../number-forms/form-steps';
+import { parseAmount } from './amounts';
+
+const MAX_TERM_COUNT = 5;
+
+const RATIO = createInstruction(
+  'ratio, ratios, razón, 比, 化简比, 最简整数比, 化成最简整数比, अनुपात',
+);
+const readRatioPhrases = createPhraseReader([RATIO, LOWEST_TERMS, TO_FRACTION]);
+const readProportionPhrases = createPhraseReader([
+  createInstruction('proportion, for x, missing number, proporción, 比例, 解比例, समानुपात'),
+]);
+
+function parseRatio(text = ''): Numeral[] {
+  const terms = text.split(/:| to | a /).map(parseAmount);
+  if (
+    terms.length < 2 ||
+    terms.length > MAX_TERM_COUNT ||
+    terms.some(({ value }) => value.lte(0))
+  ) {
+    throw new MathError('unsupported', `A ratio needs 2 to ${MAX_TERM_COUNT} positive terms`);
+  }
+  return terms;
+}
+
+function writeRatioAsFraction(first: Numeral, second: Numeral, { learner }: Problem): MethodResult {
+  const derivation = new Derivation(learner);
+  derivation.addStep({
+    line: createQuotient(first.node, second.node),
+    relation: 'start',
+    text: RATIO_TEXT.writeFraction,
+  });
+  applyRules(derivation, ARITHMETIC_RULES);
+  addFractionSteps(derivation);
+  return { derivation, topicIds: ['ratios-and-rates'] };
+}
+
+function simplifyRatio(terms: Numeral[], { learner }: Problem): MethodResult {
+  const derivation = new Derivation(learner);
+  const original = terms.map(({ value }) => value);
+  const total = original.reduce((sum, value) => sum.add(value));
+  function addRatioStep(values: bigint[], text: RuleText, factor: bigint): void {
+    const newTotal = values.reduce((sum, value) => sum + value);
+    derivation.addStep({
+      claim: original.every((value, index) =>
+        value.div(total).equals(new Fraction(values[index] ?? 0n, newTotal)),
+      ),
+      markup: `\\highlight{${values.join(' : ')}}`,
+      text,
+      parameters: { factor, ratio: values.join(' : ') },
+    });
+  }
+
+  const multiplier = original.map(({ d }) => d).reduce(getLcm);
+  const integers = original.map((value) => value.mul(multiplier).n);
+  if (multiplier > 1n) addRatioStep(integers, RATIO_TEXT.clearFractions, multiplier);
+  const factor = integers.reduce(getGcd);
+  const reduced = integers.map((value) => value / factor);
+  addRatioStep(reduced, factor > 1n ? RATIO_TEXT.divideTerms : RATIO_TEXT.confirmSimplest, factor);
+
+  const text = reduced.join(' : ');
+  const values = reduced.length === 2 ? [reduced.join('/')] : reduced.map(String);
+  return { derivation, topicIds: ['ratios-and-rates'], answer: { values, text, markup: text } };
+}
+
+function solveRatio(problem: Problem): MethodResult | null {
+  if (!/\d ?(?::|to|a) ?[$.\d]/.test(problem.text)) return null;
+  const reading = readRatioPhrases(problem.text);
+  // Without the word, "3 to 5" may be a range and "3:45" a time.
+  if (
+    !reading.hasInstruction(RATIO) &&
+    !(/:/.test(reading.remainder) && problem.sourceText !== problem.text)
+  )
+    return null;
+  const terms = parseRatio(reading.remainder);
+  const [first, second, third] = terms;
+  if (!reading.hasInstruction(TO_FRACTION)) return simplifyRatio(terms, problem);
+  return first && second && !third ? writeRatioAsFraction(first, second, problem) : null;
+}
+
+const SHARE_METHOD = createTemplateMethod(
+  [
+    '(?:divide|share|split) {total} (?:in|into) (?:the |a )?ratio (?:of )?{ratio}',
+    '(?:reparte|divide) {total} en (?:la )?(?:razon|proporcion) {ratio}',
+    '[把将]?{total}按{ratio}(?:的比例?)?(?:分配|分成[\\d两]部分|分)',
+    '{total} को {ratio} (?:के अनुपात )?में (?:बाँटिए|बांटिए|बाँटो|विभाजित)',
+  ],
+  (captures, { learner }) => {
+    const total = parseAmount(captures.total).value;
+    const terms = parseRatio(captures.ratio).map(({ value }) => value);
+    const partCount = terms.reduce((sum, term) => sum.add(term));
+    const size = total.div(partCount);
+    const derivation = new Derivation(learner);
+    const steps = [
+      { claim: createFact('+', terms, partCount), text: RATIO_TEXT.countParts },
+      { claim: createFact('÷', [total, partCount], size), text: RATIO_TEXT.findPartSize },
+      ...terms.map((term) => ({
+        claim: createFact('×', [term, size], term.mul(size)),
+        text: RATIO_TEXT.findShare,
+      })),
+    ];
+    for (const { claim, text } of steps) {
+      derivation.addStep({ claim, text, changedNodes: [claim.right], parameters: { fact: claim } });
+    }
+    const shares = terms.map((term) => createDecimal(term.mul(size)));
+    return {
+      derivation,
+      topicIds: ['ratios-and-rates'],
+      answer: createListAnswer(shares, learner.language),
+    };
+  },
+);
+
+/** "a : b = c : x", also written with "::". */
+function solveProportion(problem: Problem): MethodResult | null {
+  if (!/:.+(?:=|::).+:/.test(problem.text)) return null;
+  const sides = readProportionPhrases(problem.text).remainder.split(/=|::/);
+  const terms: Expression[][] = sides.map((side) => side.split(':').map(parseCapture));
+  const [[a, b] = [], [c, d] = []] = terms;
+  if (!a || !b || !c || !d || terms.flat().length !== 4) return null;
+  const crossed = createEquation(createOperation('×', [a, d]), createOperation('×', [b, c]));
+  const [variable, ...otherVariables] = getVariables(crossed);
+  if (!variable || otherVariables.length > 0) return null;
+  if (!isLinearIn(crossed.left, variable) || !isLinearIn(crossed.right, variable)) return null;
+
+  const derivation = new Derivation(problem.learner);
+  derivation.addStep({ line: crossed, relation: 'start', text: RATIO_TEXT.crossMultiply });
+  isolateTerm(derivation, variable);
+  const { line } = derivation;
+  if (line.kind !== 'relation' || !readNumeral(line.right)) return null;
+  const proportion = createEquation(createQuotient(a, b), createQuotient(c, d));
+  assertDefined(substituteVariable(proportion, variable, line.right));
+  return {
+    derivation,
+    topicIds: ['proportions'],
+    checkLine: addSubstitutionCheck(derivation, proportion, variable, line.right),
+  };
+}
+
+export const RATIO_METHODS: TextMethod[] = [SHARE_METHOD, solveProportion, solveRatio];

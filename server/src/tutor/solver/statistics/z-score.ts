@@ -1,0 +1,70 @@
+import { DISTRIBUTION_TEXT } from '../../locales/statistics/distributions';
+import { createDecimal, createDifference, createQuotient } from '../../math/builders';
+import { createDecimalAnswer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import type { MethodResult, Problem } from '../core/method';
+import { readNumeralText } from '../core/number-list';
+import { createPhraseReader } from '../core/phrase-method';
+import { createInstruction, foldAccents } from '../core/phrases';
+import { extractRoundingRequest } from '../core/rounding-request';
+import { addEvaluationSteps } from '../percents/percent-methods';
+import { createLabelPattern, extractNumbers } from './labelled-numbers';
+
+const Z_SCORE =
+  /z[- ]?(?:score|value)|standard score|(?:puntuacion|puntaje|valor) z|z ?分数|标准分|z[- ]स्कोर/i;
+/** X ~ N(μ, σ) is not read, because books differ on whether the second number is σ or σ². */
+const PATTERNS = [
+  createLabelPattern('mean|average|mu|μ|media|平均数|平均值|均值|माध्य'),
+  createLabelPattern(
+    'standard deviation|std dev|sd|sigma|σ|s|desviacion estandar|desviacion tipica|标准差|मानक विचलन',
+  ),
+  createLabelPattern('x|score|value|raw score'),
+];
+const readPhrases = createPhraseReader([
+  createInstruction(
+    `a, an, for, when, where, has, in, to, that, corresponding, corresponds, normal, distribution, data, set, test,
+     exam, population, suppose, para, con, y, una, 的, 为, के लिए, जब, हो`,
+  ),
+]);
+
+export function findZScore(problem: Problem): MethodResult | null {
+  if (!Z_SCORE.test(problem.sourceText)) return null;
+  const text = foldAccents(problem.sourceText);
+  // A z-score that is given belongs to the inverse problem.
+  if (
+    new RegExp(
+      `(?:has|with|given|whose) (?:an? )?(?:${Z_SCORE.source})|(?:${Z_SCORE.source}) ?(?:is|=) ?-?\\d`,
+      'i',
+    ).test(text)
+  )
+    return null;
+  const { values, remainder } = extractNumbers(
+    extractRoundingRequest(text).remainder.replace(Z_SCORE, ' '),
+    PATTERNS,
+  );
+  const [mean, deviation, labelledValue] = values;
+  const rest = readPhrases(remainder.replace(/\?/g, ' ')).remainder;
+  const value = labelledValue ?? readNumeralText(rest)?.value;
+  const asksForValue = /(?:find|what is|what) (?:the )?(?:x|value|score|raw)/i.test(text);
+  if (!mean || !deviation?.gt(0) || !value || (labelledValue && rest) || asksForValue) return null;
+
+  const derivation = new Derivation(problem.learner);
+  const [valueNode, meanNode, deviationNode] = [
+    createDecimal(value),
+    createDecimal(mean),
+    createDecimal(deviation),
+  ];
+  derivation.addStep({
+    markup: 'z = \\frac{x - \\mu}{\\sigma}',
+    text: DISTRIBUTION_TEXT.stateZScore,
+  });
+  addEvaluationSteps(
+    derivation,
+    createQuotient(createDifference(valueNode, meanNode), deviationNode),
+    {
+      text: DISTRIBUTION_TEXT.substituteZScore,
+      parameters: { value: valueNode, mean: meanNode, deviation: deviationNode },
+    },
+  );
+  return { derivation, topicIds: ['z-scores'], answer: createDecimalAnswer(derivation, problem) };
+}

@@ -1,0 +1,38 @@
+import type { Area, LineMethod } from '../core/method';
+import { OPERATION_INSTRUCTIONS } from '../core/instructions';
+import { convertUnits } from './convert-units';
+
+const PRACTICE_PAIRS = [
+  ['km', 'm'],
+  ['m', 'cm'],
+  ['kg', 'g'],
+  ['L', 'mL'],
+  ['h', 'min'],
+  ['cm', 'mm'],
+] as const;
+
+/** "2 m + 35 cm" also parses as algebra. A unit of several letters after a space decides it. */
+const SPACED_UNIT_METHOD: LineMethod = {
+  instructions: OPERATION_INSTRUCTIONS,
+  solveLine(problem) {
+    const result = /\d [a-z]{2}/i.test(problem.text) ? convertUnits(problem) : null;
+    return result && { ...result, problemMarkup: null };
+  },
+};
+
+export const UNITS_AREA: Area = {
+  lineMethods: [SPACED_UNIT_METHOD],
+  textMethods: [convertUnits],
+  generators: {
+    'unit-conversion'(random, { language }) {
+      const [source, target] = random.pickItem(PRACTICE_PAIRS);
+      const amount = `${random.pickInteger(2, 12)} ${source}`;
+      return {
+        en: `Convert ${amount} to ${target}`,
+        es: `Convierte ${amount} a ${target}`,
+        zh: `把 ${amount} 换算成 ${target}`,
+        hi: `${amount} को ${target} में बदलिए`,
+      }[language];
+    },
+  },
+};

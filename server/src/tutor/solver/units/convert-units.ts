@@ -1,0 +1,92 @@
+import { UNIT_TEXT } from '../../locales/units/conversion';
+import { createDecimal, createNegation, createSum } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import { formatAscii } from '../../math/format-ascii';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { createDecimalAnswer, type Answer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import type { MethodResult, Problem } from '../core/method';
+import { applyRules } from '../core/rewrite';
+import { roundExpression } from '../core/round-line';
+import { addConversionSteps } from './conversion-steps';
+import { formatQuantity, formatQuantityTex, type Quantity } from './quantity';
+import { readConversion, type ConversionRequest } from './read-conversion';
+import { isTemperatureScale } from './temperature';
+import { formatUnit, getUnitScale, type Unit } from './unit';
+
+/** Months differ in length, a year is not a whole number of weeks, and "ton" may be metric. */
+function hasAgreedFactor(source: Unit, target: Unit): boolean {
+  const symbols = [...source, ...target].map(({ namedUnit }) => namedUnit.symbol);
+  const hasSymbol = (...candidates: string[]): boolean =>
+    candidates.some((candidate) => symbols.includes(candidate));
+  if (hasSymbol('month')) return hasSymbol('yr');
+  return !(hasSymbol('yr') && hasSymbol('week')) && !(hasSymbol('ton') && hasSymbol('kg', 'g'));
+}
+
+function getSmallestUnit(terms: ConversionRequest['terms']): Unit {
+  return terms
+    .map(({ unit }) => unit)
+    .reduce((smallest, unit) => (getUnitScale(unit).lt(getUnitScale(smallest)) ? unit : smallest));
+}
+
+function addSumSteps(
+  derivation: Derivation,
+  terms: ConversionRequest['terms'],
+  target: Unit,
+): void {
+  const converted = terms.map((term) => ({
+    node: createDecimal(addConversionSteps(derivation, term, target).value),
+    unit: target,
+    isSubtracted: term.isSubtracted,
+  }));
+  derivation.addStep({
+    line: createSum(
+      converted.map(({ node, isSubtracted }) => (isSubtracted ? createNegation(node) : node)),
+    ),
+    relation: 'start',
+    markup: converted
+      .map((term) => `${term.isSubtracted ? '-' : '+'} ${formatQuantityTex(term)}`)
+      .join(' ')
+      .slice(2),
+    text: UNIT_TEXT.combineAmounts,
+    parameters: { target: formatUnit(target) },
+  });
+  derivation.prefersDecimals = true;
+  applyRules(derivation, ARITHMETIC_RULES);
+}
+
+function createAnswer(derivation: Derivation, result: Quantity, problem: Problem): Answer {
+  const isApproximate = !getExactValue(result.node)?.equals(result.value);
+  const exactNode = createDecimal(result.value);
+  if (!isApproximate) return createDecimalAnswer(derivation, problem, formatUnit(result.unit));
+  // Rounding starts from the exact value, never from the approximation on the board.
+  const { decimalPlaces } = problem;
+  const node = decimalPlaces === null ? result.node : roundExpression(exactNode, decimalPlaces);
+  return {
+    values: [formatAscii(decimalPlaces === null ? exactNode : node)],
+    text: `≈ ${formatQuantity({ ...result, node })}`,
+    markup: `\\approx ${formatQuantityTex({ ...result, node })}`,
+    isRounded: true,
+  };
+}
+
+export function convertUnits(problem: Problem): MethodResult | null {
+  const request = readConversion(problem.text);
+  if (!request) return null;
+  const { terms } = request;
+  const target = request.target ?? getSmallestUnit(terms);
+  if (!terms.every(({ unit }) => hasAgreedFactor(unit, target))) return null;
+
+  const derivation = new Derivation(problem.learner);
+  const [onlyTerm] = terms.length === 1 ? terms : [];
+  if (onlyTerm) {
+    const result = addConversionSteps(derivation, onlyTerm, target);
+    if (derivation.steps.length === 0) return null;
+    const answer = createAnswer(derivation, result, problem);
+    return { derivation, topicIds: ['unit-conversion'], answer };
+  }
+  if (isTemperatureScale(target)) return null;
+  addSumSteps(derivation, terms, target);
+  const answer = createDecimalAnswer(derivation, problem, formatUnit(target));
+  return { derivation, topicIds: ['unit-conversion'], answer };
+}

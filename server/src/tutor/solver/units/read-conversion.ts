@@ -1,0 +1,109 @@
+import { findQuantities, type Quantity, type QuantityMatch } from './quantity';
+import { getUnit, parseUnit } from './read-unit';
+import { formatUnit, hasSameDimension, type Unit } from './unit';
+
+export interface ConversionRequest {
+  /** The amounts to add. A subtracted amount has `isSubtracted` set. */
+  terms: (Quantity & { isSubtracted: boolean })[];
+  /** Null for a sum that names no unit for its result. */
+  target: Unit | null;
+}
+
+const TARGET = '(?<target>[^§]+?)';
+const VERB =
+  '(?:convert|change|express|write|rewrite|turn|convierte|convertir|convierta|pasa|pasar|expresa|transforma)';
+const MEASURE =
+  '(?:length|height|weight|mass|distance|time|volume|capacity|speed|area|temperature|width|depth|measurement|amount|longitud|altura|peso|masa|distancia)';
+const SUBJECT = String.raw`(?:it|he|she|they|(?:the|this|that|his|her) \w+)`;
+/** A sentence that only states one measurement. */
+const STATEMENT = String.raw`[^§]*§(?: [a-z]+){0,4}\.+ `;
+const HEADING = new RegExp(
+  `^(?:(?:convert (?:the units|units|between metric units)|make (?:the|each) unit conversion|unit conversion|fill in the blanks?|add|subtract|单位换算|填空)[.:,]? *)+`,
+  'i',
+);
+/** In a story these words may change the amount. */
+const OPERATION_WORD =
+  /\b(?:half|halves|twice|double[sd]?|triple[sd]?|each|every|per|cuts?|more|less|than|times|rest|left|both|back|round trip|mitad|doble|cada|mas|menos)\b/i;
+
+/** "§" stands for the given amounts. */
+const DIRECT_PATTERNS = [
+  `(?:${VERB}:? )?(?:from |de )?§\\.? ?(?:(?:converted |expressed )?(?:to|into|in|as|a|en) |-> ?|→ ?)(?:units of )?${TARGET}`,
+  `(?:${VERB}:? )?§\\.? ?(?:=|is|are|son|equals?) ?(?:[_?]|how many|cuant[oa]s|多少|几|कितने)? ?${TARGET}`,
+  `[_?] ?${TARGET} ?= ?§`,
+  `how many ${TARGET} (?:(?:are |is )?(?:there )?in|is|are|make|makes|equals?|=) §(?: of \\w+)?`,
+  `number of ${TARGET} in §`,
+  `${VERB} (?:the |each )?(?:\\w+ ){0,2}?(?:to|into|in|a|en) ${TARGET}[.:, ]+§`,
+  `${VERB} [a-z ]+ temperatures? to ${TARGET}[.:, ]+[a-z, ]*§`,
+  `(?:a )?cuant[oa]s ${TARGET} (?:hay en|son|tienen?|equivalen(?: a)?) §`,
+  `[把将]? ?§ ?(?:换算成|换算为|转换成|转换为|转化为|化成|化为|换成|改写成|(?:等于|是|有|合)(?:多少|几)) ?${TARGET}`,
+  `§ (?:को )?${TARGET} में(?: (?:बदलिए|बदलो|बदलें|लिखिए))?`,
+  `§ (?:में|बराबर) कितन[ेी] ${TARGET}(?: (?:होते|होती))?(?: हैं| है)?`,
+].map((source) => new RegExp(`^${source}$`, 'i'));
+
+const STORY_PATTERNS = [
+  `${STATEMENT}(?:${VERB}|what is|find) (?:(?:its|the|her|his|this|that|su|la|el) ${MEASURE}|this|that|it) (?:to|into|in|a|en) ${TARGET}`,
+  `${STATEMENT}(?:${VERB} to|how (?:long|tall|high|far|heavy|wide|deep) is ${SUBJECT} in) ${TARGET}`,
+  `${STATEMENT}how many ${TARGET} (?:is (?:that|this|it)|(?:long|tall|high|wide) is ${SUBJECT}|(?:did|does) ${SUBJECT} (?:weigh|hold|run|walk|measure))`,
+].map((source) => new RegExp(`^${source}$`, 'i'));
+
+/** Returns null unless only "+", "-" or nothing, as in "6 ft 3 in", joins the quantities. */
+function readTerms(text: string, quantities: QuantityMatch[]): ConversionRequest['terms'] | null {
+  const terms: ConversionRequest['terms'] = [];
+  let isSubtracted = false;
+  for (const [index, quantity] of quantities.entries()) {
+    const previousEnd = quantities[index - 1]?.end ?? quantity.start;
+    const joint = /^\.?,? ?(?:([-+])|and|y)? ?$/.exec(text.slice(previousEnd, quantity.start));
+    const isSignAmbiguous = quantities.length > 1 && quantity.node.kind === 'negation';
+    if (!joint || quantity.unit.length === 0 || isSignAmbiguous) return null;
+    if (joint[1]) isSubtracted = joint[1] === '-';
+    terms.push({ ...quantity, isSubtracted });
+  }
+  return terms;
+}
+
+/** Readings that apply only when the usual one has the wrong dimension, as in "68 F to C". */
+const ALTERNATIVE_SYMBOLS: Record<string, string> = { F: '°F', C: '°C', oz: 'fl oz' };
+
+function getReadings(unit: Unit): Unit[] {
+  const alternative = ALTERNATIVE_SYMBOLS[formatUnit(unit)];
+  return alternative ? [unit, getUnit(alternative)] : [unit];
+}
+
+function matchDimensions(
+  terms: ConversionRequest['terms'],
+  target: Unit,
+): ConversionRequest | null {
+  for (const targetReading of getReadings(target)) {
+    const matched = terms.flatMap((term) => {
+      const unit = getReadings(term.unit).find((reading) =>
+        hasSameDimension(reading, targetReading),
+      );
+      return unit ? [{ ...term, unit }] : [];
+    });
+    if (matched.length === terms.length) return { terms: matched, target: targetReading };
+  }
+  return null;
+}
+
+/** Reads a conversion, or a sum of amounts with units. Returns null for any other text. */
+export function readConversion(problemText: string): ConversionRequest | null {
+  const text = problemText
+    .replace(HEADING, '')
+    .replace(/^((?:how many|cuant[oa]s) \D+ (?:in|en)) (?:an?|one|una?) (?=\D+$)/i, '$1 1 ');
+  const quantities = findQuantities(text);
+  const [first, last] = [quantities[0], quantities.at(-1)];
+  const terms = readTerms(text, quantities);
+  if (!first || !last || !terms) return null;
+
+  const outline = `${text.slice(0, first.start)}§${text.slice(last.end)}`;
+  if (outline === '§') {
+    const isSum = terms.length > 1 && terms.every(({ unit }) => hasSameDimension(unit, first.unit));
+    return isSum ? { terms, target: null } : null;
+  }
+  const isPlainStory = !OPERATION_WORD.test(outline.slice(0, outline.lastIndexOf('. ')));
+  for (const pattern of isPlainStory ? [...DIRECT_PATTERNS, ...STORY_PATTERNS] : DIRECT_PATTERNS) {
+    const target = parseUnit(pattern.exec(outline)?.groups?.target ?? '');
+    if (target) return matchDimensions(terms, target);
+  }
+  return null;
+}
