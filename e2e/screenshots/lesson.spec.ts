@@ -35,6 +35,12 @@ async function patchSessions(page: Page, patch: (session: Session) => Partial<Se
   });
 }
 
+async function closeSheet(page: Page) {
+  const closeButton = page.locator('[aria-modal]').getByRole('button', { name: common.close });
+  await closeButton.click();
+  await expect(closeButton).toBeHidden();
+}
+
 test('ask', async ({ page, context }) => {
   const { family, learner } = await startAsLearner(page, { ...LEARNER, isSubscribed: false });
   await getField(page, ask.problemLabel).fill(EQUATION);
@@ -81,7 +87,7 @@ test('whiteboard', async ({ page }) => {
 
   await getButton(page, new RegExp(`^${whiteboard.diagram.title}`)).click();
   await saveScreenshot(page, 'whiteboard-diagram');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
   await getButton(page, whiteboard.explainMore).click();
   await expect(getButton(page, whiteboard.explainMore)).toBeEnabled();
@@ -94,7 +100,7 @@ test('whiteboard', async ({ page }) => {
 
   await getButton(page, whiteboard.report.title).click();
   await saveScreenshot(page, 'whiteboard-report');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
   await getButton(page, whiteboard.attempt.start).click();
   await getField(page, whiteboard.attempt.label).fill('x = 4');
@@ -209,7 +215,7 @@ test('photo', async ({ page }) => {
   const pageImage = page.getByRole('img', { name: photo.title });
   const getImageWidth = async () => (await pageImage.boundingBox())?.width ?? 0;
   const fittedWidth = await getImageWidth();
-  await pageImage.dblclick({ position: { x: 8, y: 60 }, delay: 30 });
+  await pageImage.dblclick({ position: { x: 8, y: 8 }, delay: 30 });
   await expect.poll(getImageWidth).toBeGreaterThan(fittedWidth * 2);
   await saveScreenshot(page, 'problem-select-zoomed');
 });
