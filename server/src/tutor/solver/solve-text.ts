@@ -5,21 +5,14 @@ import type { SolveRequest } from '../tutor-engine';
 import { AREAS } from './areas';
 import { assertDefined } from './core/assert-defined';
 import { createDraftSolution } from './core/draft-solution';
-import type { LineMethod, MethodResult, Problem } from './core/method';
-import { createLineReader, readProblem, type LineReading } from './core/read-problem';
+import type { MethodResult, Problem } from './core/method';
+import { createLineReader, readProblem, restrictReading } from './core/read-problem';
 import { runUnlessUnsupported } from './core/template';
 
 const LINE_METHODS = AREAS.flatMap((area) => area.lineMethods);
 const TEXT_METHODS = AREAS.flatMap((area) => area.textMethods);
 
 const readLineProblem = createLineReader(LINE_METHODS.flatMap((method) => method.instructions));
-
-function acceptsReading(method: LineMethod, { problem, requiredPhrases }: LineReading): boolean {
-  if (problem.targetVariable && !method.acceptsTargetVariable) return false;
-  return requiredPhrases.every((phrase) =>
-    method.instructions.some((instruction) => instruction.includes(phrase)),
-  );
-}
 
 function runMethod(problem: Problem, solve: () => MethodResult | null): DraftSolution | null {
   return runUnlessUnsupported(() => {
@@ -34,9 +27,10 @@ function solveAsLine(problem: Problem): DraftSolution | null {
   const { line } = reading.problem;
   assertDefined(line);
   for (const method of LINE_METHODS) {
-    if (!acceptsReading(method, reading)) continue;
+    const lineProblem = restrictReading(reading, method.instructions);
+    if (!lineProblem || (lineProblem.targetVariable && !method.acceptsTargetVariable)) continue;
     const solution = runMethod(problem, () => {
-      const result = method.solveLine(reading.problem);
+      const result = method.solveLine(lineProblem);
       return result && { problemMarkup: formatTex(line, [], problem.learner.language), ...result };
     });
     if (solution) return solution;

@@ -196,6 +196,50 @@ export const EXPRESSION_TEXT = {
       'गुणनफल तभी 0 होता है जब कोई गुणनखंड 0 हो।',
     ],
   },
+  findNearestPowers: {
+    en: [
+      'Find the nearest perfect powers',
+      '{radicand} lies between {below} and {above}, whose roots are whole numbers.',
+      'List the powers of 1, 2, 3 and so on, until one passes the number under the root.',
+    ],
+    es: [
+      'Busca las potencias exactas más cercanas',
+      '{radicand} está entre {below} y {above}, que tienen raíz exacta.',
+      'Escribe las potencias de 1, 2, 3 y así hasta pasar el radicando.',
+    ],
+    zh: [
+      '找出最接近的两个能开得尽的数',
+      '{radicand} 在 {below} 和 {above} 之间，这两个数的方根都是整数。',
+      '依次算出 1、2、3 等的幂，直到超过被开方数。',
+    ],
+    hi: [
+      'सबसे पास की पूर्ण घातें खोजें',
+      '{radicand}, {below} और {above} के बीच है, जिनके मूल पूर्ण संख्याएँ हैं।',
+      '1, 2, 3 आदि की घातें तब तक लिखो जब तक मूल के अंदर की संख्या पार न हो जाए।',
+    ],
+  },
+  takeRootsOfBounds: {
+    en: [
+      'Take the roots',
+      'So {root} lies between {lower} and {upper}.',
+      'A larger number has a larger root, so the order stays the same.',
+    ],
+    es: [
+      'Saca las raíces',
+      'Así que {root} está entre {lower} y {upper}.',
+      'Un número mayor tiene una raíz mayor, así que el orden se mantiene.',
+    ],
+    zh: [
+      '分别开方',
+      '所以 {root} 在 {lower} 和 {upper} 之间。',
+      '被开方数越大，方根越大，所以大小顺序不变。',
+    ],
+    hi: [
+      'मूल लें',
+      'इसलिए {root}, {lower} और {upper} के बीच है।',
+      'बड़ी संख्या का मूल बड़ा होता है, इसलिए क्रम वही रहता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const NOT_REAL_ANSWER: Localized = {

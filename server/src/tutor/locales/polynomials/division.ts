@@ -213,4 +213,26 @@ export const DIVISION_TEXT = {
       'भाज्य बराबर भाजक गुणा भागफल जोड़ शेषफल। भाजक 0 हो तो केवल शेषफल बचता है।',
     ],
   },
+  restoreDivisor: {
+    en: [
+      'Go back to the original divisor',
+      'We multiply the top and bottom of the last fraction by {leading}.',
+      'The quotient stays the same. The new numerator is the remainder of the original division.',
+    ],
+    es: [
+      'Vuelve al divisor original',
+      'Multiplicamos el numerador y el denominador de la última fracción por {leading}.',
+      'El cociente no cambia. El nuevo numerador es el residuo de la división original.',
+    ],
+    zh: [
+      '还原除式',
+      '最后一个分式的分子分母同乘 {leading}。',
+      '商不变，新的分子就是原来除法的余数。',
+    ],
+    hi: [
+      'मूल भाजक पर लौटें',
+      'आखिरी भिन्न के अंश और हर को {leading} से गुणा करते हैं।',
+      'भागफल वही रहता है। नया अंश मूल भाग का शेषफल है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -217,4 +217,26 @@ export const EXPONENT_TEXT = {
       'क्रम बदलने से गुणनफल नहीं बदलता। पहले संख्याएँ, फिर अक्षर वर्णक्रम में लिखते हैं।',
     ],
   },
+  showFirstPower: {
+    en: [
+      'Show the hidden exponent',
+      '{base} on its own has the exponent 1.',
+      'With every factor written as a power of {base}, we can work with the exponents alone.',
+    ],
+    es: [
+      'Muestra el exponente oculto',
+      '{base} sin exponente tiene exponente 1.',
+      'Con cada factor escrito como potencia de {base}, basta operar con los exponentes.',
+    ],
+    zh: [
+      '写出省略的指数',
+      '单独的 {base}，指数是 1。',
+      '每个因数都写成 {base} 的幂，就只需要计算指数。',
+    ],
+    hi: [
+      'छिपा घातांक लिखें',
+      'अकेले {base} का घातांक 1 है।',
+      'हर गुणनखंड {base} की घात में हो तो केवल घातांकों से काम चल जाता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -377,4 +377,48 @@ export const RADICAL_TEXT = {
       'केवल गुणनखंड कटते हैं, इसलिए पहले पूरे अंश को गुणनफल में लिखना होता है।',
     ],
   },
+  reduceIndex: {
+    en: [
+      'Reduce the index',
+      '{radicand} is {power}, so we divide that exponent and the index by {factor}.',
+      'A root is a fractional exponent, and that fraction can be reduced like any other.',
+    ],
+    es: [
+      'Simplifica el índice',
+      '{radicand} es {power}, así que dividimos ese exponente y el índice entre {factor}.',
+      'Una raíz es un exponente fraccionario, y esa fracción se simplifica como cualquier otra.',
+    ],
+    zh: [
+      '约简根指数',
+      '{radicand} 就是 {power}，把这个指数和根指数同时除以 {factor}。',
+      '方根就是分数指数，这个分数也可以约分。',
+    ],
+    hi: [
+      'करणी घात को सरल करें',
+      '{radicand} बराबर {power}, इसलिए उस घातांक और करणी घात को {factor} से भाग देते हैं।',
+      'मूल एक भिन्न घातांक है, और वह भिन्न भी सरल हो सकती है।',
+    ],
+  },
+  squareTerms: {
+    en: [
+      'Work out the squares',
+      '{a} squared is {first}, and {b} squared is {second}.',
+      'Squaring undoes a square root, and i² is −1. That is why the conjugate works.',
+    ],
+    es: [
+      'Calcula los cuadrados',
+      '{a} al cuadrado es {first}, y {b} al cuadrado es {second}.',
+      'El cuadrado deshace la raíz cuadrada, e i² es −1. Por eso sirve el conjugado.',
+    ],
+    zh: [
+      '算出平方',
+      '{a} 的平方是 {first}，{b} 的平方是 {second}。',
+      '平方能去掉二次根号，而 i² 等于 −1，所以要乘共轭式。',
+    ],
+    hi: [
+      'वर्ग निकालें',
+      '{a} का वर्ग {first} है और {b} का वर्ग {second} है।',
+      'वर्ग करने से वर्गमूल हटता है, और i² बराबर −1। इसीलिए संयुग्मी काम आता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

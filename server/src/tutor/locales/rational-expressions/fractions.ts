@@ -111,4 +111,44 @@ export const RATIONAL_TEXT = {
       'भाग देने वाले हर गुणनखंड को 0 के बराबर रखकर हल करो। गुणनखंड बाद में कट जाए, तब भी ये मान वर्जित रहते हैं।',
     ],
   },
+  factorDenominator: {
+    en: [
+      'Factor the denominator',
+      '{denominator} factors as {result}.',
+      'Factoring shows which factors the denominators share.',
+    ],
+    es: [
+      'Factoriza el denominador',
+      '{denominator} se factoriza como {result}.',
+      'Al factorizar se ve qué factores comparten los denominadores.',
+    ],
+    zh: ['分解分母', '{denominator} 分解为 {result}。', '分解以后才能看出各分母有哪些相同的因式。'],
+    hi: [
+      'हर के गुणनखंड करें',
+      '{denominator} के गुणनखंड {result} हैं।',
+      'गुणनखंडों से दिखता है कि हरों में क्या साझा है।',
+    ],
+  },
+  listFactors: {
+    en: [
+      'Multiply all the different factors',
+      'We take each factor as many times as any one denominator has it.',
+      'Every denominator divides this product, and no factor could be left out.',
+    ],
+    es: [
+      'Multiplica todos los factores distintos',
+      'Tomamos cada factor con el mayor exponente con que aparece.',
+      'Todos los denominadores dividen este producto, y no sobra ningún factor.',
+    ],
+    zh: [
+      '把所有不同的因式相乘',
+      '每个因式都取它在各分母中的最高次幂。',
+      '每个分母都能整除这个积，而且没有多余的因式。',
+    ],
+    hi: [
+      'सभी अलग गुणनखंडों को गुणा करें',
+      'हर गुणनखंड को उसकी सबसे बड़ी घात के साथ लेते हैं।',
+      'सभी हर इस गुणनफल को विभाजित करते हैं, और कोई गुणनखंड फ़ालतू नहीं है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

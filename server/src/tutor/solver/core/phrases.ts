@@ -11,6 +11,8 @@ export function foldAccents(text: string): string {
 }
 
 const PUNCTUATION = /[\s,:;¿¡"“”。।]/;
+const PARENTHESIZED_INSTRUCTION =
+  /\(((?:assume|hint|simplify|write|use|if)\b[\p{L}\d\s,.:'-]+)\)/giu;
 const WORD_CHARACTER = /[a-zñ\u0900-\u0963]/i;
 
 /** Finds known phrases at the two ends of a text, the longest first. */
@@ -28,7 +30,7 @@ export class PhraseTrimmer {
   /** Returns `text` without its leading and trailing phrases and punctuation, and those phrases. */
   trimPhrases(text: string): { remainder: string; phrases: string[] } {
     const phrases: string[] = [];
-    let remainder = trimPunctuation(text);
+    let remainder = trimPunctuation(text.replace(PARENTHESIZED_INSTRUCTION, ' $1 '));
     for (;;) {
       const leading = this.findLeadingPhrase(remainder);
       const phrase = leading ?? this.findTrailingPhrase(remainder);

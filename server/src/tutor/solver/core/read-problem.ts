@@ -41,6 +41,41 @@ export interface LineReading {
   requiredPhrases: string[];
 }
 
+/** Splits `phrase` at spaces into known phrases, the longest first. Returns null when it cannot. */
+function splitPhrase(phrase: string, isKnown: (part: string) => boolean): string[] | null {
+  if (isKnown(phrase)) return [phrase];
+  for (let index = phrase.lastIndexOf(' '); index > 0; index = phrase.lastIndexOf(' ', index - 1)) {
+    const head = phrase.slice(0, index);
+    const tail = isKnown(head) ? splitPhrase(phrase.slice(index + 1), isKnown) : null;
+    if (tail) return [head, ...tail];
+  }
+  return null;
+}
+
+/**
+ * Returns the problem as a method with `instructions` reads it, or null when they do not cover its
+ * phrases. Another method's longer phrase, such as "to find", may stand for several shorter ones.
+ */
+export function restrictReading(
+  { problem, requiredPhrases }: LineReading,
+  instructions: readonly Instruction[],
+): LineProblem | null {
+  const isKnown = (phrase: string): boolean =>
+    ALWAYS_ACCEPTED_PHRASES.has(phrase) ||
+    instructions.some((instruction) => instruction.includes(phrase));
+  const parts: string[] = [];
+  for (const phrase of requiredPhrases) {
+    const split = splitPhrase(phrase, isKnown);
+    if (!split) return null;
+    parts.push(...split);
+  }
+  return {
+    ...problem,
+    hasInstruction: (instruction) =>
+      problem.hasInstruction(instruction) || parts.some((part) => instruction.includes(part)),
+  };
+}
+
 /** Creates a reader for problems that are one math line between phrases of `instructions`. */
 export function createLineReader(
   instructions: readonly Instruction[],

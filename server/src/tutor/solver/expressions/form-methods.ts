@@ -1,6 +1,11 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
-import { createEquation, createRational, createVariable } from '../../math/builders';
-import { containsVariable, getVariables, isStatement } from '../../math/tree';
+import {
+  createEquation,
+  createQuotient,
+  createRational,
+  createVariable,
+} from '../../math/builders';
+import { getVariables, isStatement } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { Instruction, LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';
@@ -22,6 +27,8 @@ const AS_RADICAL = createInstruction(
   'as a radical, as a radical expression, in radical form, using radicals, como radical, en forma radical, 写成根式, करणी के रूप में',
 );
 const DEGREE = createInstruction('degree, grado, 的次数, की घात');
+/** A degree after a number is an angle's unit. */
+const DEGREE_QUESTION = /(?:degree (?:of|for)|grado del?) |的次数|की घात/i;
 const UNDEFINED_VALUES = createInstruction(
   `for which the rational expression is undefined, for which each rational expression is undefined, for which the expression is undefined,
    excluded values, restricted values, valores excluidos`,
@@ -41,9 +48,9 @@ function createNotationMethod(instruction: Instruction, rules: Rule[]): LineMeth
 
 const DEGREE_METHOD: LineMethod = {
   instructions: [DEGREE, TEXTBOOK_WORDS],
-  solveLine({ line, learner, hasInstruction }) {
+  solveLine({ line, learner, text, hasInstruction }) {
     const polynomial = hasInstruction(DEGREE) && !isStatement(line) ? readPolynomial(line) : null;
-    if (!polynomial?.length || (!containsVariable(line) && line.kind !== 'number')) return null;
+    if (!polynomial?.length || !DEGREE_QUESTION.test(text)) return null;
     const derivation = new Derivation(learner, line);
     const degree = createRational(getDegree(polynomial));
     derivation.addStep({
@@ -70,7 +77,7 @@ const UNDEFINED_VALUES_METHOD: LineMethod = {
       !readPolynomial(line.numerator)
     )
       return null;
-    const exclusions = findExclusions(line);
+    const exclusions = findExclusions(createQuotient(createRational(1), line.denominator));
     const [variable] = getVariables(line.denominator);
     if (!exclusions || !variable) return null;
     const equation = createEquation(line.denominator, createRational(0));

@@ -1,17 +1,26 @@
+import { containsNode } from '../../math/tree';
+import { LOWEST_TERMS, OPERATION_INSTRUCTIONS, SIMPLIFY } from '../core/instructions';
+import type { LineProblem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 
 /** Words that describe the expression or name a law. They never change the result. */
 export const TEXTBOOK_WORDS = createInstruction(
   `polynomial, polynomials, monomial, monomials, binomial, binomials, trinomial, trinomials, algebraic,
-   rational expression, rational expressions, radical, radicals, square root, square roots, cube root, cube roots,
+   rational expression, rational expressions, radical, radicals, 
    by a monomial, by a binomial, by a polynomial, a polynomial, completely, fully, property, properties, rule, rules, law, laws,
    formula, pattern, patterns, method, methods, any method, various methods, appropriate, appropriate method, several, by applying, applying, apply,
    exponent, exponents, for exponents, with exponents, as much as possible, where appropriate, when possible, as necessary, as indicated, indicated,
-   rewrite, convert, only, all, in standard form, standard form, in descending order, in descending powers,
+   to, either method, radical expression, radical expressions, perform the given operations, rewrite, convert,
+   only, all, in standard form,
    polinomio, polinomios, monomio, monomios, binomio, binomios, trinomio, trinomios, algebraica, algebraicas,
    expresión racional, radicales, completamente, por completo, al máximo, propiedad, propiedades, leyes, fórmula, exponentes,
    多项式, 单项式, 整式, 分式, 根式, 二次根式, 代数式, 运用, 利用, 公式,
    बहुपद, बहुपदों, द्विपद, त्रिपद, बीजीय, व्यंजकों, पूर्ण, सर्वसमिका`,
+);
+
+/** These describe a line only when it has a root. */
+export const ROOT_WORDS = createInstruction(
+  'square root, square roots, cube root, cube roots, each root, roots, principal',
 );
 
 export const EXPAND = createInstruction(
@@ -19,17 +28,26 @@ export const EXPAND = createInstruction(
    desarrolla, desarrolle, desarrollar, expande, distributiva, 展开, 去括号, प्रसार, विस्तार, प्रसारित`,
 );
 
+/** Requests that simplifying fulfils. */
+export const REWRITE = createInstruction(
+  `combine, combining, collect, collecting, rationalize, rationalise, rationalizing, square each binomial, in simplest radical form,
+   as a single fraction, with a single base, with positive exponents, with only positive exponents, without negative exponents,
+   in standard form, in descending order, in descending powers, agrupa, combina, racionaliza, racionalice, racionalizar,
+   con exponentes positivos, 合并同类项, 分母有理化, 有理化, हर का परिमेयकरण, परिमेयकरण`,
+);
+
 /** Names of laws and methods that the simplification rules apply. */
 export const SIMPLIFICATION_WORDS = createInstruction(
-  `combine, combining, collect, collecting, like terms, commutative, associative, vertical, special products, conjugates, pair of conjugates,
-   binomial squares, square each binomial, binomial theorem, pascal's triangle, power, powers, to a power, power of a product,
+  `like terms, commutative, associative, vertical, special products, conjugates, pair of conjugates,
+   binomial squares, binomial theorem, pascal's triangle, power, powers, to a power, power of a product,
    power of a quotient, negative exponent, negative exponents, zero exponent, rational exponents, positive exponents,
-   positive exponent, only positive exponents, should contain, no negative exponents, without negative exponents, with a single base,
-   absolute value signs, absolute values, absolute value, rationalize, rationalise, rationalizing, denominator, denominators,
-   simplest radical form, in simplest radical form, in radical form if possible, complex fraction, complex fractions,
-   complex rational expression, by writing it as division, as a single fraction, with a common denominator, fractions,
-   términos semejantes, agrupa, combina, productos notables, exponentes positivos, racionaliza, racionalice, racionalizar, denominador,
-   合并同类项, 分母有理化, 有理化, समान पद, समान पदों, हर का परिमेयकरण, परिमेयकरण`,
+   positive exponent, only positive exponents, should contain, no negative exponents,
+   do not simplify further, choose, of complex conjugates, 0 exponent, show, 
+   absolute value signs, absolute values, absolute value, denominator, denominators,
+   complex fraction, complex fractions,
+   complex rational expression, by writing it as division, with a common denominator, fractions,
+   términos semejantes, productos notables, exponentes positivos, denominador,
+   समान पद, समान पदों`,
 );
 
 export const POSITIVE_VARIABLES = createInstruction(
@@ -77,3 +95,22 @@ export const STATE_EXCLUSIONS = createInstruction(
 export const APPROXIMATE = createInstruction(
   'approximate, a calculator, a calculator to, use a calculator to, to approximate, to evaluate, aproxima, 近似值, सन्निकट',
 );
+
+export const SIMPLIFICATION_REQUESTS = [
+  SIMPLIFY,
+  EXPAND,
+  REWRITE,
+  LOWEST_TERMS,
+  ...OPERATION_INSTRUCTIONS,
+];
+
+const PROPERTY_QUESTION =
+  /\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|i)\b)/i;
+
+/** "Find the roots of x² - 4" uses only known words, but does not ask for a simplification. */
+export function asksForProperty({ line, sourceText, hasInstruction }: LineProblem): boolean {
+  const hasRequest = [...SIMPLIFICATION_REQUESTS, COMPLEX_FORM, APPROXIMATE].some(hasInstruction);
+  const namesProperty = [SIMPLIFICATION_WORDS, COMMON_DENOMINATOR].some(hasInstruction);
+  if (hasInstruction(ROOT_WORDS) && !containsNode(line, ({ kind }) => kind === 'root')) return true;
+  return PROPERTY_QUESTION.test(sourceText) || (namesProperty && !hasRequest);
+}

@@ -1,5 +1,6 @@
 import type { Expression } from '../../math/expression';
 import { containsVariable } from '../../math/tree';
+import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
 
 export interface FunctionDefinition {
@@ -17,15 +18,14 @@ export interface Givens {
   targets: string[];
 }
 
-const LATIN_WORDS =
-  `evaluate each function|both expressions|at the indicated values?|for each value|for the given values?|
-  the given values?|function values|the values? of|values? of|each|the following|following|polynomial|rational|algebraic|variable|
-  expressions?|functions?|formula|evaluate|calculate|compute|determine|simplify|find|what is|your answers?|suppose|let|given that|given|when|
-  where|with|using|use|then|and|for|the|if|at|
-  evalua|evalue|calcula|halla|encuentra|el valor(?: numerico)? de|valor numerico de|las? funcion(?:es)?|la expresion|dadas?|sean?|cuando|para|si|con`.replace(
-    /\n\s*/g,
-    '',
-  );
+/** Words that introduce the givens or the target without changing either. */
+const LATIN_WORDS = createInstruction(
+  `evaluate, calculate, compute, determine, simplify, find, what is, suppose, let, given that, given, when, where, with, using, use, then,
+   and, for, the, if, at, of, to, each pair, each set, each, both, following, indicated, values, value, answers, answer, your, polynomial, rational, algebraic, exponential,
+   in simplest form, necessary, remainder theorem, absolute, variables, variable, expressions, expression, functions, function, formula, composite, composition, divide, multiply,
+   evalúa, evalúe, calcula, halla, encuentra, el valor numérico, el valor, valor numérico, de, las funciones, la función, la expresión,
+   dadas, dada, sean, sea, cuando, para, si, con`,
+).join('|');
 const OTHER_WORDS =
   '先化简|再求值|已知|函数|代数式|其中|的值|计算|当|时|若|设|求|则|和|且|यदि|अगर|जब|और|तथा|हो|है|तो|पर|के लिए|का मान|ज्ञात|कीजिए';
 const SEPARATOR = new RegExp(
@@ -35,6 +35,7 @@ const SEPARATOR = new RegExp(
 /** The Spanish "and" between two equations, and the space before an equation that follows an operand. */
 const EQUATION_START = /(?: y|(?<=[\w)|])) (?=[a-z](?:\([a-z]\))? ?=)/gi;
 
+export const FUNCTION_CALL = /(?<![a-z])[fg]\(/;
 const EQUATION = /^([a-zθ](?:_\w)?)(?:\(([a-z])\))? ?=([^=]+)$/i;
 
 /** Splits `text` at connecting words. Throws an `unsupported` MathError at any other word. */
@@ -52,13 +53,18 @@ export function readGivens(text: string): Givens | null {
     .map((piece) => piece.trim());
   const names = new Set<string>();
   for (const piece of pieces.filter(Boolean)) {
-    const [, name, parameter, rightSide] = EQUATION.exec(piece) ?? [];
+    const [, name, parameter, rightSide = ''] = EQUATION.exec(piece) ?? [];
     if (!name) {
       givens.targets.push(piece);
       continue;
     }
     if (names.has(name)) return null;
     names.add(name);
+    if (parameter && FUNCTION_CALL.test(rightSide)) {
+      // In "Find R(x) = f(x)/g(x)" the right side is what is asked for.
+      givens.targets.push(rightSide.trim());
+      continue;
+    }
     const body = parseCapture(rightSide);
     if (parameter) givens.functions.set(name, { parameter, body });
     else (containsVariable(body) ? givens.formulas : givens.values).set(name, body);

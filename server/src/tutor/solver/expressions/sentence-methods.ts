@@ -1,18 +1,14 @@
 import { createDifference, createProduct, createQuotient, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import { getExactValue } from '../../math/exact-value';
 import { containsVariable } from '../../math/tree';
 import { Derivation } from '../core/derivation';
-import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
-import { splitList } from '../core/number-list';
-import { roundLine } from '../core/round-line';
-import { extractRoundingRequest } from '../core/rounding-request';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { dividePolynomialExpression, type DivisionRequest } from '../polynomials/division-method';
 import { readPolynomial } from '../polynomials/polynomial-tree';
-import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
+import { parseExpressionList } from './expression-list';
+import { simplifyAlgebraically } from './simplify-expression';
 
 /** A heading that repeats what the sentence after it asks for. */
 const HEADING =
@@ -58,32 +54,11 @@ function createDivisionMethod(templates: string[], request: DivisionRequest): Te
 const DIVIDED = '{first} (?:is )?divided by {second}';
 
 const addList = createTemplateMethod([`${HEADING}add (?<list>.+)`], ({ list = '' }, problem) => {
-  const terms = splitList(list).map(parseCapture);
+  const terms = parseExpressionList(list);
   return terms.length > 1 && arePolynomialOperands(terms)
     ? simplifyOperation(createSum(terms), problem)
     : null;
 });
-
-/** "Approximate √17 to two decimal places". */
-const approximateValue = createTemplateMethod(
-  [
-    '(?:(?:use a calculator to )?(?:approximate|estimate|round|evaluate) )?{value} (?<precision>(?:correct )?to .+)',
-  ],
-  ({ value, precision }, problem) => {
-    const { remainder, decimalPlaces } = extractRoundingRequest(`round ${precision}`);
-    if (decimalPlaces === null || remainder.trim()) return null;
-    const expression = parseCapture(value);
-    if (containsVariable(expression) || getExactValue(expression) || !isAlgebraic(expression))
-      return null;
-    const derivation = new Derivation(problem.learner, expression);
-    roundLine(derivation, decimalPlaces);
-    const answer = {
-      ...createLineAnswer(derivation.line, problem.learner.language),
-      isRounded: true,
-    };
-    return { derivation, topicIds: ['roots'], answer };
-  },
-);
 
 export const SENTENCE_METHODS: readonly TextMethod[] = [
   createOperationMethod(
@@ -142,5 +117,4 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
     'remainder',
   ),
   addList,
-  approximateValue,
 ];

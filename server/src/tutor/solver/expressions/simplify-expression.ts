@@ -9,11 +9,12 @@ import { LOGARITHM_VALUE_RULES } from '../logarithms/rules';
 import { getExpression } from '../polynomials/add-steps';
 import { removeNegativeExponents } from '../polynomials/monomial-fractions';
 import { MONOMIAL_RULES } from '../polynomials/rules';
+import { writeNumericPowerAsRoot } from '../radicals/notation';
 import { containsRoot, isImaginaryUnit } from '../radicals/radicand';
+import { divideRoots, multiplyRoots } from '../radicals/root-operations';
 import { createComplexRules, createRadicalRules, isAlwaysNonNegative } from '../radicals/rules';
 import { isRationalExpression, RATIONAL_RULES } from '../rational-expressions/rules';
 import { getEvenRadicand, getNonNegativeVariables, restrictVerification } from './assumptions';
-import { writeNumericPowerAsRoot } from '../radicals/notation';
 
 /** Tests that `expression` has nothing that needs trigonometry, calculus or a blank filled in. */
 export function isAlgebraic(expression: Expression): boolean {
@@ -69,7 +70,9 @@ function applySimplificationRules(derivation: Derivation, nonNegativeVariables: 
     ...LOGARITHM_VALUE_RULES,
     ...(isComplex(start) ? createComplexRules(radicalRules) : radicalRules),
   ];
-  // Brackets are worked first, so a rule that must wait for the whole line needs its own pass.
+  // Brackets are worked first, so a rule that must see the whole line needs its own pass.
+  if (!isComplex(start)) applyRules(derivation, [divideRoots]);
+  if (!isComplex(start) && containsVariable(start)) applyRules(derivation, [multiplyRoots]);
   applyRules(derivation, rules);
   applyRules(derivation, [...rules, removeNegativeExponents, writeNumericPowerAsRoot]);
   if (hasNegativeExponent(start) && isRationalExpression(getExpression(derivation))) {

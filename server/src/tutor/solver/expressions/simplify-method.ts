@@ -6,7 +6,7 @@ import { containsNode, containsVariable, getNodes, isStatement } from '../../mat
 import { removeSign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { LOWEST_TERMS, OPERATION_INSTRUCTIONS, SIMPLIFY, SOLVE } from '../core/instructions';
+import { SOLVE } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { factorExpression } from '../factoring/methods';
@@ -20,11 +20,13 @@ import { isRationalExpression } from '../rational-expressions/rules';
 import { getEvenRadicand } from './assumptions';
 import {
   APPROXIMATE,
+  asksForProperty,
   COMMON_DENOMINATOR,
   COMPLEX_FORM,
-  EXPAND,
   NON_ZERO_VARIABLES,
   POSITIVE_VARIABLES,
+  ROOT_WORDS,
+  SIMPLIFICATION_REQUESTS,
   SIMPLIFICATION_WORDS,
   STATE_EXCLUSIONS,
   TEXTBOOK_WORDS,
@@ -35,8 +37,6 @@ import {
   isNonRealRoot,
   simplifyAlgebraically,
 } from './simplify-expression';
-
-const REQUESTS = [SIMPLIFY, EXPAND, SIMPLIFICATION_WORDS, LOWEST_TERMS, ...OPERATION_INSTRUCTIONS];
 
 /** "f(x + 2)" is a function value, unless the letter is in the brackets too. */
 const FUNCTION_VALUE = /(?<![a-z])([fg])\((?![^)]*\1)/i;
@@ -78,7 +78,7 @@ function concludeUnchanged(
   result: MethodResult,
   problem: LineProblem,
 ): MethodResult | null {
-  const isRequested = REQUESTS.some(problem.hasInstruction);
+  const isRequested = SIMPLIFICATION_REQUESTS.some(problem.hasInstruction);
   if (
     problem.hasInstruction(SOLVE) ||
     !isRecognizedAsSimplest(expression) ||
@@ -96,8 +96,12 @@ function concludeUnchanged(
 function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   const { line, learner } = problem;
   if (isStatement(line) || !isAlgebraic(line) || containsNode(line, isLogarithm)) return null;
-  if (FUNCTION_VALUE.test(problem.text)) return null;
-  if (!REQUESTS.some(problem.hasInstruction) && NON_ALGEBRAIC_TEXT.test(problem.text)) return null;
+  if (FUNCTION_VALUE.test(problem.text) || asksForProperty(problem)) return null;
+  if (
+    !SIMPLIFICATION_REQUESTS.some(problem.hasInstruction) &&
+    NON_ALGEBRAIC_TEXT.test(problem.text)
+  )
+    return null;
   const isComplexRequested =
     problem.hasInstruction(COMPLEX_FORM) || containsNode(line, isImaginaryUnit);
   if (isNonRealRoot(removeSign(line)) && !isComplexRequested)
@@ -135,7 +139,9 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
 
 export const SIMPLIFY_METHOD: LineMethod = {
   instructions: [
-    ...REQUESTS,
+    ...SIMPLIFICATION_REQUESTS,
+    SIMPLIFICATION_WORDS,
+    ROOT_WORDS,
     TEXTBOOK_WORDS,
     POSITIVE_VARIABLES,
     NON_ZERO_VARIABLES,

@@ -5,9 +5,9 @@ import { containsVariable, isStatement } from '../../math/tree';
 import { Derivation, type LineStep } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { LineMethod, LineProblem, MethodResult, Problem } from '../core/method';
-import { splitList } from '../core/number-list';
 import { createInstruction } from '../core/phrases';
-import { createTemplateMethod, parseCapture } from '../core/template';
+import { createTemplateMethod } from '../core/template';
+import { parseExpressionList } from '../expressions/expression-list';
 import { TEXTBOOK_WORDS } from '../expressions/instructions';
 import { addRuleSteps } from '../polynomials/add-steps';
 import { dividePolynomials, getMonomialGcd } from '../polynomials/divisibility';
@@ -22,7 +22,7 @@ const FACTOR = createInstruction(
 );
 
 const TECHNIQUE_WORDS = createInstruction(
-  `grouping, trial and error, ac, ac method, "ac" method, substitution, perfect square, perfect squares, perfect square trinomial,
+  `grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method, by pulling out, substitution, perfect square, perfect squares, perfect square trinomial,
    perfect square trinomials, difference of squares, differences of squares, difference of two squares, sum of cubes, difference of cubes,
    sum or difference of cubes, sums and differences of cubes, sum and difference of cubes, quadratic, over the integers, factor theorem,
    greatest common factor, common factor, gcf, from, out of, prime, if it cannot be factored, if the trinomial cannot be factored,
@@ -90,7 +90,7 @@ export const MONOMIAL_GCF_METHOD = createTemplateMethod(
     '(?<list>.+?) का (?:महत्तम समापवर्तक|म\\.?स\\.?)',
   ],
   ({ list = '' }, problem) => {
-    const polynomials = splitList(list).map((item) => readPolynomial(parseCapture(item)) ?? []);
+    const polynomials = parseExpressionList(list).map((item) => readPolynomial(item) ?? []);
     const monomials = polynomials.flat();
     const isMonomialList =
       polynomials.length === 1 || polynomials.every(({ length }) => length === 1);

@@ -52,18 +52,18 @@ const DISPLAYED_DECIMAL_PLACES = 4;
 
 const LOGARITHM_WORDS = createInstruction(
   `logarithm, logarithms, logs, logarithmic, common, natural, definition, product rule, quotient rule, power rule,
-   for logarithms, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
+   for logarithms, power, product property, quotient property, with a leading coefficient of 1, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
 );
 const EXPAND_LOGARITHM = createInstruction(
   `as a sum, as a difference, as a sum or difference, or product of logs, as a sum of logarithms, as a product,
-   as a difference of logarithms`,
+   as a difference of logarithms, as a product of logarithms`,
 );
 const CONDENSE = createInstruction(
   `condense, condensed, as a single logarithm, to a single logarithm, into a single logarithm, as one logarithm,
    as a single log, condensa, como un solo logaritmo, 合并为一个对数, एक लघुगणक के रूप में`,
 );
 const CHANGE_OF_BASE = createInstruction(
-  `change of base, change-of-base, as a quotient of natural logs, as a quotient of natural logarithms, cambio de base, 换底公式,
+  `change of base, change-of-base, as a quotient of natural logs, to a quotient of natural logarithms, change, as a quotient of natural logarithms, cambio de base, 换底公式,
    आधार परिवर्तन`,
 );
 const LOGARITHMIC_FORM = createInstruction(
@@ -141,7 +141,7 @@ function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
   }
   if (!problem.hasInstruction(CHANGE_OF_BASE)) applyRules(derivation, LOGARITHM_VALUE_RULES);
   if (problem.hasInstruction(EXPAND) || problem.hasInstruction(EXPAND_LOGARITHM)) {
-    applyRules(derivation, [...LOGARITHM_VALUE_RULES, expandLogarithm]);
+    applyRules(derivation, [...LOGARITHM_VALUE_RULES, cancelCommonFactors, expandLogarithm]);
     applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
     return result;
   }
@@ -174,6 +174,8 @@ function convertForm(problem: LineProblem): MethodResult | null {
   const derivation = new Derivation(problem.learner, line);
   derivation.addStep({
     line: converted,
+    // A variable base is taken to be positive, which the verifier cannot assume.
+    relation: containsVariable(base) ? 'start' : 'equivalent',
     text: LOGARITHM_TEXT.convertForm,
     parameters: { base, exponent, power },
   });
@@ -195,5 +197,14 @@ export const LOGARITHM_METHODS: readonly LineMethod[] = [
     ],
     solveLine: solveLogarithmicExpression,
   },
-  { instructions: [LOGARITHMIC_FORM, EXPONENTIAL_FORM, TEXTBOOK_WORDS], solveLine: convertForm },
+  {
+    instructions: [
+      LOGARITHMIC_FORM,
+      EXPONENTIAL_FORM,
+      createInstruction('exponential'),
+      LOGARITHM_WORDS,
+      TEXTBOOK_WORDS,
+    ],
+    solveLine: convertForm,
+  },
 ];

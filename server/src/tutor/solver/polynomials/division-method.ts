@@ -32,7 +32,8 @@ const REMAINDER = createInstruction(
   'remainder, remainder theorem, residuo, resto, teorema del residuo, teorema del resto, 余数, 余式, शेषफल',
 );
 const DIVISION_WORDS = createInstruction(
-  'to divide, to find, specify, ensure the equation is in the form required by synthetic division',
+  `specify, hint, ensure the equation is in the form required by synthetic division,
+   divide the dividend and divisor by the coefficient of the linear term in the divisor`,
 );
 
 export type DivisionRequest = 'long' | 'synthetic' | 'remainder';
@@ -81,6 +82,10 @@ export function dividePolynomialExpression(
   if (node.kind !== 'quotient' || !containsVariable(node)) return null;
   const [dividend, divisor] = [readPolynomial(node.numerator), readPolynomial(node.denominator)];
   if (!dividend?.length || !divisor?.length) return null;
+  const dividesFractions = [node.numerator, node.denominator].some(
+    ({ kind }) => kind === 'quotient',
+  );
+  if (dividesFractions) return null;
   const derivation = new Derivation(problem.learner, node);
   const isLinear =
     getDegree(divisor) === 1 && getPolynomialVariables([...dividend, ...divisor]).length === 1;
@@ -98,11 +103,11 @@ export function dividePolynomialExpression(
 }
 
 function getRequest({ line, hasInstruction }: LineProblem): DivisionRequest | null {
-  const isQuotientRequested = [DIVIDE, LONG_DIVISION, SYNTHETIC_DIVISION].some(hasInstruction);
-  if (hasInstruction(REMAINDER) && !hasInstruction(DIVIDE))
-    return isQuotientRequested ? null : 'remainder';
+  if (hasInstruction(REMAINDER) && !hasInstruction(DIVIDE)) return 'remainder';
   if (hasInstruction(SYNTHETIC_DIVISION)) return 'synthetic';
-  return isQuotientRequested || (line.kind === 'quotient' && line.notation === 'obelus')
+  return hasInstruction(DIVIDE) ||
+    hasInstruction(LONG_DIVISION) ||
+    (line.kind === 'quotient' && line.notation === 'obelus')
     ? 'long'
     : null;
 }

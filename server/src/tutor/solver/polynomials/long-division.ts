@@ -152,4 +152,11 @@ export function addSyntheticDivision(
     });
   }
   addResultStep(derivation, scaledDividend, scaledDivisor);
+  const { quotient, remainder } = dividePolynomials(dividend, divisor);
+  if (leading.equals(1) || remainder.length === 0) return;
+  derivation.addStep({
+    line: writeDivisionResult(quotient, remainder, divisor),
+    text: DIVISION_TEXT.restoreDivisor,
+    parameters: { leading },
+  });
 }

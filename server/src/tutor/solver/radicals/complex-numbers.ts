@@ -1,3 +1,4 @@
+import { TERM_TEXT } from '../../locales/linear/terms';
 import { COMPLEX_TEXT } from '../../locales/radicals/complex-numbers';
 import {
   createConstant,
@@ -14,9 +15,10 @@ import { isNegative } from '../../math/rational';
 import { containsNode, containsVariable, isStatement } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
-import type { RuleContext, RuleSteps } from '../core/rewrite';
+import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { writePower } from '../polynomials/polynomial-tree';
+import { areIdentical } from '../polynomials/powers';
 import { isImaginaryUnit } from './radicand';
 
 const topicId = 'complex-numbers';
@@ -36,7 +38,7 @@ export function extractImaginaryUnit(node: Expression): RuleSteps | null {
   return [{ result, text: COMPLEX_TEXT.extractUnit, parameters: { root: node, result }, topicId }];
 }
 
-/** i² becomes -1, and a higher power is reduced by multiples of i⁴. */
+/** i³ becomes -i, and a higher power is first reduced by multiples of i⁴. */
 export function reduceImaginaryPower(node: Expression): RuleSteps | null {
   const exponent =
     node.kind === 'power' && isImaginaryUnit(node.base) ? readNumeral(node.exponent) : null;
@@ -44,8 +46,12 @@ export function reduceImaginaryPower(node: Expression): RuleSteps | null {
   const cycleCount = exponent.value.div(4).floor();
   const remainder = exponent.value.sub(cycleCount.mul(4)).valueOf();
   const result = { ...(POWER_CYCLE[remainder] ?? UNIT) };
-  const text = exponent.value.equals(2) ? COMPLEX_TEXT.squareUnit : COMPLEX_TEXT.usePowerCycle;
-  const lastStep = { result, text, parameters: { result }, topicId } as const;
+  const lastStep = {
+    result,
+    text: COMPLEX_TEXT.usePowerCycle,
+    parameters: { result },
+    topicId,
+  } as const;
   if (exponent.value.gte(0) && exponent.value.lte(4)) return [lastStep];
   const cycles = createPower(createPower(UNIT, createRational(4)), createRational(cycleCount));
   return [
@@ -59,6 +65,33 @@ export function reduceImaginaryPower(node: Expression): RuleSteps | null {
     },
     lastStep,
   ];
+}
+
+/** A term such as -6i² becomes -6(-1), then 6. */
+export function replaceImaginarySquare(
+  node: Expression,
+  { parent, derivation }: RuleContext,
+): RuleSteps | null {
+  if (parent?.kind === 'product' || parent?.kind === 'negation') return null;
+  const { coefficient, factors } = splitTerm(node);
+  const square = factors.find((factor) => areIdentical(factor, writePower(UNIT, 2)));
+  if (!square) return null;
+  const minusOne = createRational(-1);
+  const others = factors.filter((factor) => factor !== square);
+  const result = createTerm({ coefficient: coefficient.neg(), factors: others }, derivation);
+  const replaced = createTerm({ coefficient, factors: [...others, minusOne] }, derivation);
+  const replacement: Rewrite = {
+    result: replaced,
+    changedNodes: [minusOne],
+    text: COMPLEX_TEXT.squareUnit,
+    topicId,
+  };
+  return square === node
+    ? [replacement]
+    : [
+        replacement,
+        { result, text: TERM_TEXT.simplifyCoefficient, parameters: { term: replaced, result } },
+      ];
 }
 
 /** 2i·3i becomes 6i². */

@@ -6,7 +6,7 @@ import { containsNode } from '../../math/tree';
 import { readNumeral } from '../core/numeral';
 import { createTerm, splitTerm } from '../core/term';
 import { writePower } from '../polynomials/polynomial-tree';
-import { splitPower } from '../polynomials/powers';
+import { areIdentical, splitPower } from '../polynomials/powers';
 
 const MAX_TRIAL_DIVISOR = 100_000n;
 
@@ -69,6 +69,33 @@ export function mapExponents(
       ),
     ),
     powers: powers.map(({ base, exponent }) => ({ base, exponent: transform(exponent) })),
+  };
+}
+
+function getExponent({ powers }: Radicand, base: Expression): number {
+  return powers.find((power) => areIdentical(power.base, base))?.exponent ?? 0;
+}
+
+/** Returns the largest product that divides `divisor` and all `terms`, with the sign of `divisor`. */
+export function getCommonPart(divisor: Radicand, terms: Radicand[]): Radicand {
+  const magnitude = terms.reduce((gcd, term) => gcd.gcd(term.coefficient), divisor.coefficient);
+  return {
+    coefficient: magnitude.mul(divisor.coefficient.s),
+    powers: divisor.powers.map(({ base, exponent }) => ({
+      base,
+      exponent: Math.min(exponent, ...terms.map((term) => getExponent(term, base))),
+    })),
+  };
+}
+
+/** `divisor` must divide `dividend`. */
+export function divideRadicands(dividend: Radicand, divisor: Radicand): Radicand {
+  return {
+    coefficient: dividend.coefficient.div(divisor.coefficient),
+    powers: dividend.powers.map(({ base, exponent }) => ({
+      base,
+      exponent: exponent - getExponent(divisor, base),
+    })),
   };
 }
 

@@ -1,7 +1,9 @@
-import { RADICAL_TEXT } from '../../locales/radicals/radicals';
-import { QUOTIENT_TEXT } from '../../locales/polynomials/quotients';
 import { TERM_TEXT } from '../../locales/linear/terms';
+import { EXPANSION_TEXT } from '../../locales/polynomials/expansion';
+import { QUOTIENT_TEXT } from '../../locales/polynomials/quotients';
+import { RADICAL_TEXT } from '../../locales/radicals/radicals';
 import {
+  createDifference,
   createNegation,
   createOpposite,
   createProduct,
@@ -11,18 +13,19 @@ import {
   createSum,
 } from '../../math/builders';
 import type { Expression, RootNode } from '../../math/expression';
-import { isInteger, isNegative } from '../../math/rational';
+import { isInteger, isNegative, isZero } from '../../math/rational';
+import { isNumber } from '../../math/tree';
+import { removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
 import { embedSteps, type RuleContext, type RuleSteps } from '../core/rewrite';
-import { createTerm, scaleTerm, splitTerm } from '../core/term';
-import { getMonomialGcd } from '../polynomials/divisibility';
-import { createDistributionSteps } from '../polynomials/expansion-rules';
+import { createTerm, splitTerm } from '../core/term';
 import { writeFraction } from '../polynomials/monomial-fractions';
-import { getDegree } from '../polynomials/polynomial';
-import { readPolynomial } from '../polynomials/polynomial-tree';
-import { areIdentical, multiplyTerms, sortFactors } from '../polynomials/powers';
+import { writePower } from '../polynomials/polynomial-tree';
+import { areIdentical, multiplyTerms, sortFactors, splitPower } from '../polynomials/powers';
 import {
   containsRoot,
+  divideRadicands,
+  getCommonPart,
   isImaginaryUnit,
   mapExponents,
   readRadicand,
@@ -86,10 +89,11 @@ export function multiplyRoots(
 }
 
 function shareFactor(first: Expression, second: Expression): boolean {
-  const polynomials = [readPolynomial(first), readPolynomial(second)];
-  if (!polynomials.every((polynomial) => polynomial?.length === 1)) return false;
-  const gcd = getMonomialGcd(polynomials.flatMap((polynomial) => polynomial ?? []));
-  return gcd.coefficient.gt(1) || getDegree([gcd]) > 0;
+  const [upper, lower] = [splitTerm(first), splitTerm(second)];
+  const hasCommonBase = upper.factors.some((factor) =>
+    lower.factors.some((other) => areIdentical(splitPower(factor).base, splitPower(other).base)),
+  );
+  return hasCommonBase || upper.coefficient.gcd(lower.coefficient).gt(1);
 }
 
 /** √6/√3 becomes √(6/3). */
@@ -146,11 +150,18 @@ export function rationalizeMonomial(node: Expression): RuleSteps | null {
   ];
 }
 
+/** Squares a term whose only radicals are square roots. */
+function squareTerm(term: Expression): Expression {
+  const { coefficient, factors } = splitTerm(term);
+  const squares = factors.flatMap((factor) => {
+    if (isRoot(factor)) return [factor.radicand];
+    return isImaginaryUnit(factor) ? [createRational(-1)] : [factor, factor];
+  });
+  return createTerm(multiplyTerms([createRational(coefficient.pow(2)), ...squares]));
+}
+
 /** Multiplies by the conjugate of a two-term denominator that has a square root or i. */
-export function rationalizeBinomial(
-  node: Expression,
-  { derivation }: RuleContext,
-): RuleSteps | null {
+export function rationalizeBinomial(node: Expression): RuleSteps | null {
   if (node.kind !== 'quotient' || node.denominator.kind !== 'sum') return null;
   const { numerator, denominator } = node;
   const [first, second, ...otherTerms] = denominator.terms;
@@ -164,6 +175,7 @@ export function rationalizeBinomial(
     factors.some((factor) => containsRoot(factor) && !isRemovable(factor))
   )
     return null;
+  const [a, b] = [first, removeSign(second)];
   const conjugate = createSum([first, createOpposite(second)]);
   return [
     {
@@ -172,8 +184,24 @@ export function rationalizeBinomial(
       text: RADICAL_TEXT.multiplyByConjugate,
       parameters: { conjugate },
     },
-    ...embedSteps(createDistributionSteps(denominator, conjugate, derivation), (result) =>
-      createQuotient(createProduct([numerator, conjugate]), result),
+    ...embedSteps(
+      [
+        {
+          result: createDifference(writePower(a, 2), writePower(b, 2)),
+          text: EXPANSION_TEXT.multiplyConjugates,
+          parameters: { a, b },
+        },
+        {
+          result: createDifference(squareTerm(a), squareTerm(b)),
+          text: RADICAL_TEXT.squareTerms,
+          parameters: { a, b, first: squareTerm(a), second: squareTerm(b) },
+        },
+      ],
+      (result) =>
+        createQuotient(
+          isNumber(numerator, 1) ? conjugate : createProduct([numerator, conjugate]),
+          result,
+        ),
     ),
   ];
 }
@@ -181,25 +209,23 @@ export function rationalizeBinomial(
 /** (2 + 2√3)/4 becomes (1 + √3)/2. A negative denominator is made positive. */
 export function reduceSumFraction(node: Expression): RuleSteps | null {
   if (node.kind !== 'quotient' || node.numerator.kind !== 'sum') return null;
-  const divisor = readNumeral(node.denominator)?.value;
-  const terms = node.numerator.terms.map(splitTerm);
-  if (!divisor || !terms.every(({ coefficient }) => isInteger(coefficient))) return null;
-  const factor = terms
-    .reduce((gcd, { coefficient }) => gcd.gcd(coefficient), divisor)
-    .mul(divisor.s);
-  if (factor.equals(1)) return null;
-  const reduced = createSum(terms.map((term) => createTerm(scaleTerm(term, factor.inverse()))));
-  const factorNode = createRational(factor);
+  const divisor = readRadicand(node.denominator);
+  const terms = node.numerator.terms.map(readRadicand);
+  if (!divisor || isZero(divisor.coefficient) || !terms.every((term) => term !== null)) return null;
+  const common = getCommonPart(divisor, terms);
+  const factor = writeRadicand(common);
+  if (isNumber(factor, 1)) return null;
+  const reduced = createSum(terms.map((term) => writeRadicand(divideRadicands(term, common))));
   return [
     {
-      result: createQuotient(createProduct([factorNode, reduced]), node.denominator),
-      changedNodes: [factorNode],
+      result: createQuotient(createProduct([factor, reduced]), node.denominator),
+      changedNodes: [factor],
       text: RADICAL_TEXT.factorNumerator,
       parameters: { factor },
     },
     {
-      result: writeFraction(reduced, createRational(divisor.div(factor))),
-      text: QUOTIENT_TEXT.reduceCoefficients,
+      result: writeFraction(reduced, writeRadicand(divideRadicands(divisor, common))),
+      text: QUOTIENT_TEXT.cancelFactor,
       parameters: { factor },
     },
   ];

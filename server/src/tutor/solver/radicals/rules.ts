@@ -7,6 +7,7 @@ import {
   multiplyImaginaryUnits,
   putRealPartFirst,
   reduceImaginaryPower,
+  replaceImaginarySquare,
   splitComplexFraction,
 } from './complex-numbers';
 import {
@@ -22,7 +23,9 @@ import {
   createRootExtractionRule,
   moveSignOutOfOddRoot,
   raiseRoot,
+  reduceIndex,
   removeBarsOfEvenPower,
+  removeNegativeExponentsInRoot,
   splitRootOfFraction,
   type SignTest,
 } from './simplify-roots';
@@ -38,8 +41,10 @@ export function createRadicalRules(isNonNegative: SignTest): Rule[] {
     evaluateRoot,
     raiseRoot,
     moveSignOutOfOddRoot,
+    removeNegativeExponentsInRoot,
     splitRootOfFraction,
     createRootExtractionRule(isNonNegative),
+    reduceIndex,
     createEvenRootPowerRule(isNonNegative),
     removeBarsOfEvenPower,
     multiplyRoots,
@@ -56,6 +61,8 @@ export function createRadicalRules(isNonNegative: SignTest): Rule[] {
 export function createComplexRules(radicalRules: readonly Rule[]): Rule[] {
   return [
     extractImaginaryUnit,
+    evaluateRoot,
+    replaceImaginarySquare,
     reduceImaginaryPower,
     multiplyImaginaryUnits,
     ...radicalRules,

@@ -9,15 +9,22 @@ import {
   createRoot,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { isNegative, isZero } from '../../math/rational';
+import { getFloorRoot, getGcd, isNegative, isZero } from '../../math/rational';
 import { isNumber } from '../../math/tree';
 import { createDecimalToFractionSteps } from '../arithmetic/fractions';
 import { readNumeral } from '../core/numeral';
 import { embedSteps, type Rewrite, type Rule, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { createPowerOfPowerSteps, isEvenRootOfEvenPower } from '../polynomials/exponent-rules';
+import { removeNegativeExponents } from '../polynomials/monomial-fractions';
 import { writePower } from '../polynomials/polynomial-tree';
-import { mapExponents, readRadicand, writeRadicand, type IntegerPower } from './radicand';
+import {
+  getPrimePowers,
+  mapExponents,
+  readRadicand,
+  writeRadicand,
+  type IntegerPower,
+} from './radicand';
 
 const topicId = 'radical-expressions';
 
@@ -51,12 +58,15 @@ export function createRootExtractionRule(isNonNegative: SignTest): Rule {
       exponent % 2 === 1 &&
       !isNonNegative(base) &&
       !(oddBases.length === 1 && oddBases[0] === base);
-    const outerFactors = outer.powers
-      .filter(({ exponent }) => exponent > 0)
-      .map((power) => {
-        const factor = writePower(power.base, power.exponent);
-        return needsBars(power) ? createCall('abs', factor) : factor;
-      });
+    const barred = outer.powers
+      .filter(needsBars)
+      .map(({ base, exponent }) => writePower(base, exponent));
+    const outerFactors = [
+      ...outer.powers
+        .filter((power) => power.exponent > 0 && !needsBars(power))
+        .map(({ base, exponent }) => writePower(base, exponent)),
+      ...(barred.length > 0 ? [createCall('abs', createProduct(barred))] : []),
+    ];
     const extracted = createTerm({ coefficient: outer.coefficient, factors: outerFactors });
     const restRoots = isNumber(rest, 1) ? [] : [createRoot(rest, index)];
     const parameters = { perfect, rest, extracted, index, root: createRoot(perfect, index) };
@@ -65,7 +75,7 @@ export function createRootExtractionRule(isNonNegative: SignTest): Rule {
         coefficient: outer.coefficient,
         factors: [...outerFactors, ...restRoots],
       }),
-      text: outer.powers.some(needsBars) ? RADICAL_TEXT.takeRootWithBars : RADICAL_TEXT.takeRoot,
+      text: barred.length > 0 ? RADICAL_TEXT.takeRootWithBars : RADICAL_TEXT.takeRoot,
       parameters,
       topicId,
     };
@@ -173,4 +183,30 @@ export function raiseRoot(node: Expression): RuleSteps | null {
   }
   const result = createRoot(createPower(radicand, node.exponent), index);
   return [{ result, text: RADICAL_TEXT.movePowerInside, topicId }];
+}
+
+/** ∜25 becomes √5. */
+export function reduceIndex(node: Expression): RuleSteps | null {
+  const radicand = node.kind === 'root' ? readNumeral(node.radicand) : null;
+  if (node.kind !== 'root' || radicand?.form !== 'integer' || !radicand.value.gt(1)) return null;
+  const exponents = getPrimePowers(radicand.numerator).map(({ exponent }) => BigInt(exponent));
+  const factor = Number(exponents.reduce(getGcd, BigInt(node.index)));
+  if (factor === 1 || factor === node.index) return null;
+  const base = createRational(getFloorRoot(radicand.numerator, factor));
+  const parameters = { radicand: radicand.node, power: writePower(base, factor), factor };
+  return [
+    {
+      result: createRoot(base, node.index / factor),
+      text: RADICAL_TEXT.reduceIndex,
+      parameters,
+      topicId,
+    },
+  ];
+}
+
+/** A root cannot be simplified while its radicand has a negative exponent. */
+export function removeNegativeExponentsInRoot(node: Expression): RuleSteps | null {
+  if (node.kind !== 'root') return null;
+  const steps = removeNegativeExponents(node.radicand);
+  return steps && embedSteps(steps, (result) => createRoot(result, node.index));
 }

@@ -43,7 +43,7 @@ function writeTerms(terms: FractionTerm[]): Expression {
   );
 }
 
-function getCommonDenominator(terms: FractionTerm[]): FactoredForm {
+export function getCommonDenominator(terms: { denominator: Expression }[]): FactoredForm {
   return terms
     .map(({ denominator }): FactoredForm => factorPart(denominator))
     .reduce(getCommonMultiple, factorPart(createRational(1)));
