@@ -8,6 +8,8 @@ import { STATISTICS_AREA } from './statistics/area';
 import { SYSTEMS_AREA } from './systems/area';
 import { INEQUALITIES_AREA } from './inequalities/area';
 import { EQUATIONS_AREA } from './equations/area';
+import { ANALYTIC_GEOMETRY_AREA } from './analytic-geometry/area';
+import { GEOMETRY_AREA } from './geometry/area';
 import { LINEAR_AREA } from './linear/area';
 import { MATRIX_AREA } from './matrices/area';
 import { NUMBER_FORMS_AREA } from './number-forms/area';
@@ -29,6 +31,8 @@ export const AREAS: readonly Area[] = [
   STATISTICS_AREA,
   ARITHMETIC_AREA,
   LINEAR_AREA,
+  GEOMETRY_AREA,
+  ANALYTIC_GEOMETRY_AREA,
   EQUATIONS_AREA,
   INEQUALITIES_AREA,
   SYSTEMS_AREA,

@@ -477,4 +477,26 @@ export const QUADRATIC_TEXT = {
       'पूर्ण वर्ग त्रिपद किसी द्विपद के वर्ग का विस्तार होता है।',
     ],
   },
+  listRoots: {
+    en: [
+      'Write out both solutions',
+      'Nothing cancels, so one solution takes the minus sign and the other takes the plus sign.',
+      'The plus-or-minus sign is a short way to write two numbers at once.',
+    ],
+    es: [
+      'Escribe las dos soluciones',
+      'Nada se cancela, así que una solución lleva el signo menos y la otra el signo más.',
+      'El signo más o menos es una forma corta de escribir dos números a la vez.',
+    ],
+    zh: [
+      '分别写出两个解',
+      '不能再约分，所以一个解取减号，另一个取加号。',
+      '正负号是同时写出两个数的简便写法。',
+    ],
+    hi: [
+      'दोनों हल लिखें',
+      'कुछ नहीं कटता, इसलिए एक हल में ऋण चिह्न और दूसरे में धन चिह्न आता है।',
+      'धन-ऋण का चिह्न दो संख्याएँ एक साथ लिखने का छोटा तरीका है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

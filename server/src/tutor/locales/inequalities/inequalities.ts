@@ -397,4 +397,36 @@ export const INEQUALITY_TEXT = {
       'अनंत कोई पहुँचने योग्य संख्या नहीं है, इसलिए उसके साथ हमेशा छोटा कोष्ठक आता है।',
     ],
   },
+  computeParts: {
+    en: [
+      'Work out each part',
+      'That leaves {result}.',
+      'We do the arithmetic on the left, in the middle and on the right.',
+    ],
+    es: [
+      'Calcula cada parte',
+      'Queda {result}.',
+      'Hacemos las cuentas a la izquierda, en el centro y a la derecha.',
+    ],
+    zh: ['算出每一部分', '得到 {result}。', '左边、中间、右边分别计算。'],
+    hi: ['हर भाग हल करें', 'इससे {result} बचता है।', 'बाएँ, बीच में और दाएँ, तीनों जगह गणना करते हैं।'],
+  },
+  writeAscending: {
+    en: [
+      'Write it from small to large',
+      'Read from the other end, this is {result}.',
+      'Putting the smaller number first matches the order on a number line.',
+    ],
+    es: [
+      'Escríbelo de menor a mayor',
+      'Leído desde el otro extremo, es {result}.',
+      'Poner primero el número menor sigue el orden de la recta numérica.',
+    ],
+    zh: ['从小到大写', '从另一头读，就是 {result}。', '把较小的数写在前面，和数轴上的顺序一致。'],
+    hi: [
+      'छोटे से बड़े क्रम में लिखें',
+      'दूसरे सिरे से पढ़ने पर यह {result} है।',
+      'छोटी संख्या पहले लिखना संख्या रेखा के क्रम से मेल खाता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

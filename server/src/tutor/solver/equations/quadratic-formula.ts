@@ -14,6 +14,7 @@ import {
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
 import { isNegative, isZero } from '../../math/rational';
 import type { Derivation, StepContent } from '../core/derivation';
 import { createTerm } from '../core/term';
@@ -112,10 +113,11 @@ export function solveByFormula(quadratic: Quadratic, context: EquationContext): 
   }
   const roots = getQuadraticRoots(quadratic);
   const line = createRootLine(variable, roots);
+  const isSimplest = formatText(line) === formatText(derivation.line);
   derivation.addStep({
     line,
     changedNodes: roots,
-    text: QUADRATIC_TEXT.separateRoots,
+    text: isSimplest ? QUADRATIC_TEXT.listRoots : QUADRATIC_TEXT.separateRoots,
     parameters: { result: line },
   });
   return roots;

@@ -23,10 +23,11 @@ import {
 } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
-import { createTerm, splitTerm } from '../core/term';
+import { createTerm } from '../core/term';
 import { dividePolynomials, getRationalRoots } from '../polynomials/divisibility';
 import { getDegree, type Polynomial } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
+import { multiplyTerms } from '../polynomials/powers';
 import { getPolynomialLcm, readRationalFunction, writeFactored } from './rational-function';
 import { continueWith, requireValue, type EquationContext } from './strategy';
 
@@ -67,7 +68,7 @@ function factorDenominators(equation: Relation, { derivation, variable }: Equati
 
 /** Writes a product with its numbers collected in front. */
 function multiplyFactors(...factors: Expression[]): Expression {
-  return createTerm(splitTerm(createProduct(factors.flatMap(getFactors))));
+  return createTerm(multiplyTerms(factors.flatMap(getFactors)));
 }
 
 function crossMultiply({ left, right }: Relation, context: EquationContext): Expression[] | null {

@@ -171,12 +171,14 @@ export function solveEquation(
   const hasBranches = derivation.steps
     .slice(stepCount)
     .some((step) => 'line' in step && step.relation === 'start');
-  if (diagram || hasBranches || formatText(line) !== formatText(derivation.line)) {
+  const isStated = !hasBranches && formatText(line) === formatText(derivation.line);
+  if (diagram || !isStated) {
+    const text = isStated ? ROOT_TEXT.showRootsOnGraph : ROOT_TEXT.stateSolutions;
     derivation.addStep({
       line,
       comparedLine: equation,
       diagram,
-      text: roots.length > 0 ? ROOT_TEXT.stateSolutions : ROOT_TEXT.stateNoSolution,
+      text: roots.length > 0 ? text : ROOT_TEXT.stateNoSolution,
       parameters: { result: line },
     });
   }

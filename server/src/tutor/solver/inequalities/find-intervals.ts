@@ -18,12 +18,12 @@ import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import { splitTerm } from '../core/term';
 import { isolateIrrationalTerm } from '../equations/radical-equations';
-import { readDifference } from '../equations/standard-form';
+import { readDifference, requirePolynomial } from '../equations/standard-form';
 import { getIrrationalParts, requireValue, startCase } from '../equations/strategy';
 import { getRelation, REVERSED_OPERATORS } from '../linear/inverse-operations';
 import { isolateTerm } from '../linear/isolate-term';
 import { getDegree } from '../polynomials/polynomial';
-import { readPolynomial } from '../polynomials/polynomial-tree';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import {
   createBound,
@@ -122,8 +122,11 @@ function addConclusion(
 ): Interval[] {
   const line = writeStatement(intervals, variable);
   if (formatText(line) !== formatText(derivation.line) || derivation.line !== statement) {
-    const text =
-      statement.kind === 'or' ? INEQUALITY_TEXT.uniteParts : INEQUALITY_TEXT.intersectParts;
+    const isReordered = statement.kind === 'between' && line.kind === 'between';
+    const intersectionText = isReordered
+      ? INEQUALITY_TEXT.writeAscending
+      : INEQUALITY_TEXT.intersectParts;
+    const text = statement.kind === 'or' ? INEQUALITY_TEXT.uniteParts : intersectionText;
     derivation.addStep({ line, comparedLine: statement, text, parameters: { result: line } });
   }
   return intervals;
@@ -151,6 +154,22 @@ function simplifyBetween(derivation: Derivation): Between {
   return requireValue(line.kind === 'between' ? line : null, 'a double inequality');
 }
 
+/** Works out all three parts of the current double inequality in one step. */
+function computeParts(derivation: Derivation): Between {
+  const { line } = derivation;
+  const between = requireValue(line.kind === 'between' ? line : null, 'a double inequality');
+  const result = mapChildren(between, (part) =>
+    writePolynomial(requirePolynomial(part), derivation),
+  );
+  if (formatText(result) !== formatText(between))
+    derivation.addStep({
+      line: result,
+      text: INEQUALITY_TEXT.computeParts,
+      parameters: { result },
+    });
+  return result;
+}
+
 /** Solves "a < linear expression < b" by working on all three parts at once. */
 function solveLinearBetween(derivation: Derivation, variable: string): Interval[] {
   let between = simplifyBetween(derivation);
@@ -166,7 +185,7 @@ function solveLinearBetween(derivation: Derivation, variable: string): Interval[
           : INEQUALITY_TEXT.subtractFromAllParts,
       parameters: { term: removeSign(constant) },
     });
-    between = simplifyBetween(derivation);
+    between = computeParts(derivation);
   }
   const { coefficient, factors } = splitTerm(between.middle);
   if (!coefficient.equals(1)) {
@@ -188,7 +207,7 @@ function solveLinearBetween(derivation: Derivation, variable: string): Interval[
         : INEQUALITY_TEXT.divideAllParts,
       parameters: { number },
     });
-    between = simplifyBetween(derivation);
+    between = computeParts(derivation);
   }
   requireValue(between.middle.kind === 'variable' ? between : null, 'an isolated variable');
   const intervals = intersectIntervals(

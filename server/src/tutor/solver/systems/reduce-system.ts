@@ -45,7 +45,7 @@ export function addConsequence({ derivation, system }: SystemContext, step: Line
 }
 
 /** Writes "`row` = 0" with its constant on the right. */
-function writeRow(row: Polynomial): Relation {
+export function writeRow(row: Polynomial): Relation {
   const constants = row.filter((term) => getDegree([term]) === 0);
   return createEquation(
     writePolynomial(row.filter((term) => !constants.includes(term))),

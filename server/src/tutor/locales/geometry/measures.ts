@@ -1,0 +1,319 @@
+import type { Localized } from '../../learner';
+import type { RuleText } from '../rule-text';
+
+export const MEASURE_TEXT = {
+  perimeter: {
+    en: [
+      'Use the perimeter formula',
+      'The perimeter is the distance all the way around. Here, {legend}.',
+      'Imagine walking along the edge until you are back at the start, and adding up the distance.',
+    ],
+    es: [
+      'Usa la fórmula del perímetro',
+      'El perímetro es la distancia alrededor de toda la figura. Aquí, {legend}.',
+      'Imagina que caminas por el borde hasta volver al inicio y sumas la distancia.',
+    ],
+    zh: [
+      '使用周长公式',
+      '周长是绕图形一周的长度。这里，{legend}。',
+      '想象沿着边走一圈回到起点，把走过的长度加起来。',
+    ],
+    hi: [
+      'परिमाप का सूत्र लगाएँ',
+      'परिमाप चारों ओर की कुल दूरी है। यहाँ {legend}।',
+      'सोचो कि किनारे-किनारे चलकर शुरुआत पर लौटते हो और सारी दूरी जोड़ते हो।',
+    ],
+  },
+  circumference: {
+    en: [
+      'Use the circumference formula',
+      'The circumference is the distance around a circle. Here, {legend}.',
+      'Every circle is π times as long around as it is across, and π is about 3.14.',
+    ],
+    es: [
+      'Usa la fórmula de la circunferencia',
+      'La circunferencia es la distancia alrededor del círculo. Aquí, {legend}.',
+      'El contorno de todo círculo mide π veces su diámetro, y π es aproximadamente 3.14.',
+    ],
+    zh: [
+      '使用圆的周长公式',
+      '圆的周长是绕圆一周的长度。这里，{legend}。',
+      '任何圆的周长都是直径的 π 倍，π 约等于 3.14。',
+    ],
+    hi: [
+      'परिधि का सूत्र लगाएँ',
+      'परिधि वृत्त के चारों ओर की दूरी है। यहाँ {legend}।',
+      'हर वृत्त की परिधि उसके व्यास की π गुनी होती है, और π लगभग 3.14 है।',
+    ],
+  },
+  area: {
+    en: [
+      'Use the area formula',
+      'The area is how much surface the shape covers. Here, {legend}.',
+      'Area counts the unit squares that fit inside, so it is measured in square units.',
+    ],
+    es: [
+      'Usa la fórmula del área',
+      'El área es la superficie que cubre la figura. Aquí, {legend}.',
+      'El área cuenta los cuadrados unidad que caben dentro, por eso se mide en unidades cuadradas.',
+    ],
+    zh: [
+      '使用面积公式',
+      '面积是图形所占平面的大小。这里，{legend}。',
+      '面积就是能铺下多少个单位正方形，所以用平方单位。',
+    ],
+    hi: [
+      'क्षेत्रफल का सूत्र लगाएँ',
+      'क्षेत्रफल बताता है कि आकृति कितनी जगह घेरती है। यहाँ {legend}।',
+      'क्षेत्रफल अंदर आने वाले इकाई वर्गों की गिनती है, इसलिए यह वर्ग इकाइयों में होता है।',
+    ],
+  },
+  surfaceArea: {
+    en: [
+      'Use the surface area formula',
+      'We need the area of the outside of the solid. Here, {legend}.',
+      'Imagine unfolding the outside and laying it flat, then adding up the areas of the pieces.',
+    ],
+    es: [
+      'Usa la fórmula de la superficie',
+      'Necesitamos el área del exterior del cuerpo. Aquí, {legend}.',
+      'Imagina que despliegas el exterior sobre la mesa y sumas las áreas de las piezas.',
+    ],
+    zh: [
+      '使用表面积公式',
+      '要用到立体图形外表面的面积。这里，{legend}。',
+      '想象把外表面展开铺平，再把各部分的面积加起来。',
+    ],
+    hi: [
+      'पृष्ठीय क्षेत्रफल का सूत्र लगाएँ',
+      'हमें ठोस की बाहरी सतह का क्षेत्रफल चाहिए। यहाँ {legend}।',
+      'सोचो कि बाहरी सतह को खोलकर बिछा दिया, फिर टुकड़ों के क्षेत्रफल जोड़ दिए।',
+    ],
+  },
+  volume: {
+    en: [
+      'Use the volume formula',
+      'The volume is how much space the solid fills. Here, {legend}.',
+      'Volume counts the unit cubes that fit inside, so it is measured in cubic units.',
+    ],
+    es: [
+      'Usa la fórmula del volumen',
+      'El volumen es el espacio que ocupa el cuerpo. Aquí, {legend}.',
+      'El volumen cuenta los cubos unidad que caben dentro, por eso se mide en unidades cúbicas.',
+    ],
+    zh: [
+      '使用体积公式',
+      '体积是立体图形所占空间的大小。这里，{legend}。',
+      '体积就是能装下多少个单位正方体，所以用立方单位。',
+    ],
+    hi: [
+      'आयतन का सूत्र लगाएँ',
+      'आयतन बताता है कि ठोस कितना स्थान घेरता है। यहाँ {legend}।',
+      'आयतन अंदर आने वाले इकाई घनों की गिनती है, इसलिए यह घन इकाइयों में होता है।',
+    ],
+  },
+  diameter: {
+    en: [
+      'Link the radius and the diameter',
+      'The radius is half of the diameter. Here, {legend}.',
+      'A diameter goes right across through the center, and a radius goes from the center to the edge.',
+    ],
+    es: [
+      'Relaciona el radio y el diámetro',
+      'El radio es la mitad del diámetro. Aquí, {legend}.',
+      'El diámetro cruza de lado a lado por el centro, y el radio va del centro al borde.',
+    ],
+    zh: [
+      '半径与直径的关系',
+      '半径是直径的一半。这里，{legend}。',
+      '直径经过圆心，连接两端；半径从圆心到边上。',
+    ],
+    hi: [
+      'त्रिज्या और व्यास का संबंध लिखें',
+      'त्रिज्या व्यास की आधी होती है। यहाँ {legend}।',
+      'व्यास केंद्र से होकर आर-पार जाता है, और त्रिज्या केंद्र से किनारे तक।',
+    ],
+  },
+  semiperimeter: {
+    en: [
+      'Find half the perimeter',
+      "Heron's formula for the area starts from s, which is half the perimeter.",
+      'With three known sides, this formula gives the area without a height.',
+    ],
+    es: [
+      'Halla la mitad del perímetro',
+      'La fórmula de Herón para el área parte de s, la mitad del perímetro.',
+      'Con los tres lados conocidos, esta fórmula da el área sin usar la altura.',
+    ],
+    zh: [
+      '求半周长',
+      '用海伦公式求面积，先要算出半周长 s。',
+      '知道三条边，不用高也能用这个公式求面积。',
+    ],
+    hi: [
+      'अर्ध-परिमाप निकालें',
+      'क्षेत्रफल का हीरोन सूत्र s से शुरू होता है, जो परिमाप का आधा है।',
+      'तीनों भुजाएँ पता हों, तो यह सूत्र बिना ऊँचाई के क्षेत्रफल देता है।',
+    ],
+  },
+  pythagoras: {
+    en: [
+      'Use the Pythagorean theorem',
+      'In a right triangle, the squares of the two shorter sides add up to the square of the longest. Here, {legend}.',
+      'The longest side, the hypotenuse, is opposite the right angle. Lengths are positive, so we only need the positive root.',
+    ],
+    es: [
+      'Usa el teorema de Pitágoras',
+      'En un triángulo rectángulo, los cuadrados de los dos lados cortos suman el cuadrado del más largo. Aquí, {legend}.',
+      'El lado más largo, la hipotenusa, está frente al ángulo recto. Las longitudes son positivas, así que basta la raíz positiva.',
+    ],
+    zh: [
+      '使用勾股定理',
+      '直角三角形中，两条直角边的平方和等于斜边的平方。这里，{legend}。',
+      '斜边最长，正对着直角。长度是正数，所以只取正的平方根。',
+    ],
+    hi: [
+      'पाइथागोरस प्रमेय लगाएँ',
+      'समकोण त्रिभुज में दो छोटी भुजाओं के वर्गों का योग सबसे लंबी भुजा के वर्ग के बराबर होता है। यहाँ {legend}।',
+      'सबसे लंबी भुजा, कर्ण, समकोण के सामने होती है। लंबाई धनात्मक होती है, इसलिए केवल धनात्मक मूल लेते हैं।',
+    ],
+  },
+  approximate: {
+    en: [
+      'See how big it is',
+      'As a decimal, that is about {result}.',
+      'The exact form loses nothing, and the rounded decimal helps us picture the size.',
+    ],
+    es: [
+      'Mira cuánto es',
+      'En decimales, es aproximadamente {result}.',
+      'La forma exacta no pierde nada, y el decimal redondeado ayuda a imaginar el tamaño.',
+    ],
+    zh: [
+      '看看大约是多少',
+      '写成小数，大约是 {result}。',
+      '准确值没有误差，近似的小数能帮我们感受大小。',
+    ],
+    hi: [
+      'देखें यह कितना है',
+      'दशमलव में यह लगभग {result} है।',
+      'सटीक रूप में कुछ नहीं छूटता, और पूर्णांकित दशमलव से आकार का अंदाज़ा मिलता है।',
+    ],
+  },
+  triangleAngles: {
+    en: [
+      'Use the angle sum of a triangle',
+      'The three angles of a triangle add up to 180°. We call the missing one x.',
+      'Tear off the corners of any triangle, and they fit together in a straight line. A right angle is 90°.',
+    ],
+    es: [
+      'Usa la suma de ángulos del triángulo',
+      'Los tres ángulos de un triángulo suman 180°. Llamamos x al que falta.',
+      'Si recortas las esquinas de un triángulo, juntas forman una línea recta. Un ángulo recto mide 90°.',
+    ],
+    zh: [
+      '利用三角形内角和',
+      '三角形的三个内角加起来是 180°。设未知的角为 x。',
+      '把三角形的三个角撕下来，正好拼成一个平角。直角是 90°。',
+    ],
+    hi: [
+      'त्रिभुज के कोणों का योग लगाएँ',
+      'त्रिभुज के तीनों कोणों का योग 180° होता है। अज्ञात कोण को x मानते हैं।',
+      'किसी भी त्रिभुज के कोने फाड़कर जोड़ो, तो सीधी रेखा बनती है। समकोण 90° का होता है।',
+    ],
+  },
+  quadrilateralAngles: {
+    en: [
+      'Use the angle sum of a quadrilateral',
+      'The four angles add up to 360°. We call the missing one x.',
+      'A diagonal cuts a quadrilateral into two triangles, with 180° each.',
+    ],
+    es: [
+      'Usa la suma de ángulos del cuadrilátero',
+      'Los cuatro ángulos suman 360°. Llamamos x al que falta.',
+      'Una diagonal divide el cuadrilátero en dos triángulos de 180° cada uno.',
+    ],
+    zh: [
+      '利用四边形内角和',
+      '四个内角加起来是 360°。设未知的角为 x。',
+      '一条对角线把四边形分成两个三角形，每个是 180°。',
+    ],
+    hi: [
+      'चतुर्भुज के कोणों का योग लगाएँ',
+      'चारों कोणों का योग 360° होता है। अज्ञात कोण को x मानते हैं।',
+      'विकर्ण चतुर्भुज को दो त्रिभुजों में बाँटता है, हर एक में 180°।',
+    ],
+  },
+  complement: {
+    en: [
+      'Use the meaning of complement',
+      'An angle and its complement add up to 90°. We call the complement x.',
+      'Side by side, complementary angles make a square corner.',
+    ],
+    es: [
+      'Usa el significado de complemento',
+      'Un ángulo y su complemento suman 90°. Llamamos x al complemento.',
+      'Juntos, los ángulos complementarios forman una esquina recta.',
+    ],
+    zh: [
+      '利用余角的定义',
+      '一个角与它的余角加起来是 90°。设余角为 x。',
+      '互余的两个角拼在一起是直角。',
+    ],
+    hi: [
+      'पूरक कोण का अर्थ लगाएँ',
+      'कोण और उसके पूरक का योग 90° होता है। पूरक को x मानते हैं।',
+      'पूरक कोण साथ रखने पर समकोण बनाते हैं।',
+    ],
+  },
+  supplement: {
+    en: [
+      'Use the meaning of supplement',
+      'An angle and its supplement add up to 180°. We call the supplement x.',
+      'Side by side, supplementary angles make a straight line.',
+    ],
+    es: [
+      'Usa el significado de suplemento',
+      'Un ángulo y su suplemento suman 180°. Llamamos x al suplemento.',
+      'Juntos, los ángulos suplementarios forman una línea recta.',
+    ],
+    zh: [
+      '利用补角的定义',
+      '一个角与它的补角加起来是 180°。设补角为 x。',
+      '互补的两个角拼在一起是平角。',
+    ],
+    hi: [
+      'संपूरक कोण का अर्थ लगाएँ',
+      'कोण और उसके संपूरक का योग 180° होता है। संपूरक को x मानते हैं।',
+      'संपूरक कोण साथ रखने पर सीधी रेखा बनाते हैं।',
+    ],
+  },
+} satisfies Record<string, RuleText>;
+
+export const MEASURE_NAMES = {
+  length: { en: 'length', es: 'largo', zh: '长', hi: 'लंबाई' },
+  width: { en: 'width', es: 'ancho', zh: '宽', hi: 'चौड़ाई' },
+  height: { en: 'height', es: 'altura', zh: '高', hi: 'ऊँचाई' },
+  base: { en: 'base', es: 'base', zh: '底', hi: 'आधार' },
+  side: { en: 'side', es: 'lado', zh: '边长', hi: 'भुजा' },
+  leg: { en: 'leg', es: 'cateto', zh: '直角边', hi: 'समकोण वाली भुजा' },
+  hypotenuse: { en: 'hypotenuse', es: 'hipotenusa', zh: '斜边', hi: 'कर्ण' },
+  radius: { en: 'radius', es: 'radio', zh: '半径', hi: 'त्रिज्या' },
+  diameter: { en: 'diameter', es: 'diámetro', zh: '直径', hi: 'व्यास' },
+  diagonal: { en: 'diagonal', es: 'diagonal', zh: '对角线', hi: 'विकर्ण' },
+  slantHeight: { en: 'slant height', es: 'generatriz', zh: '母线', hi: 'तिर्यक ऊँचाई' },
+  perimeter: { en: 'perimeter', es: 'perímetro', zh: '周长', hi: 'परिमाप' },
+  circumference: { en: 'circumference', es: 'circunferencia', zh: '周长', hi: 'परिधि' },
+  area: { en: 'area', es: 'área', zh: '面积', hi: 'क्षेत्रफल' },
+  surfaceArea: { en: 'surface area', es: 'área total', zh: '表面积', hi: 'पृष्ठीय क्षेत्रफल' },
+  lateralArea: { en: 'lateral area', es: 'área lateral', zh: '侧面积', hi: 'वक्र पृष्ठीय क्षेत्रफल' },
+  volume: { en: 'volume', es: 'volumen', zh: '体积', hi: 'आयतन' },
+} satisfies Record<string, Localized>;
+
+/** Explains one letter of a formula. */
+export const LEGEND_ENTRY: Localized = {
+  en: '{symbol} is the {name}',
+  es: '{symbol} indica {name}',
+  zh: '{symbol} 表示{name}',
+  hi: '{symbol} {name} है',
+};

@@ -1,0 +1,111 @@
+import type { Relation } from '../../math/expression';
+import { getVariables } from '../../math/tree';
+import { NUMERAL_SOURCE, parseNumeral } from '../core/number-list';
+import type { Numeral } from '../core/numeral';
+import { foldAccents } from '../core/phrases';
+import { extractRoundingRequest } from '../core/rounding-request';
+import { parseEquation } from '../equations/formula-methods';
+import { readDifference } from '../equations/standard-form';
+import { requireValue } from '../equations/strategy';
+import { createPhraseScanner } from '../geometry/vocabulary';
+import type { RationalPoint } from './points';
+
+const KEYWORD_PHRASES = {
+  slope: 'slope, slopes, gradient, pendiente, 斜率, ढाल, ढलान, प्रवणता',
+  equation:
+    'equation, equation of, equation for, ecuación, ecuación de, 方程, 解析式, 表达式, समीकरण',
+  intercepts:
+    'intercepts, x- and y-intercepts, x and y intercepts, x-and y-intercepts, cortes con los ejes, 与坐标轴的交点, अंतःखंड',
+  xIntercept:
+    'x-intercept, x-intercepts, x intercept, x intercepts, corte con el eje x, 与x轴的交点, x-अंतःखंड',
+  yIntercept:
+    'y-intercept, y-intercepts, y intercept, ordenada al origen, corte con el eje y, 与y轴的交点, y-अंतःखंड',
+  parallel: 'parallel, paralela, paralelas, 平行, 平行于, समांतर',
+  perpendicular: 'perpendicular, perpendiculares, 垂直, 垂直于, लंब, लंबवत',
+  whether: 'whether, determine if, tell if, decide if, are the lines, neither, si son, 是否',
+  horizontal: 'horizontal',
+  vertical: 'vertical',
+  distance: 'distance, length, distancia, 距离, दूरी',
+  midpoint: 'midpoint, mid-point, punto medio, 中点, मध्यबिंदु, मध्य-बिंदु, मध्य बिंदु',
+  vertex: 'vertex, turning point, vértice, 顶点, शीर्ष',
+  axis: 'axis of symmetry, equation of the axis of symmetry, eje de simetría, 对称轴, सममिति अक्ष',
+  slopeInterceptForm:
+    'slope-intercept form, slope intercept form, forma pendiente-ordenada, 斜截式',
+  pointSlopeForm: 'point-slope form, point slope form, forma punto-pendiente, 点斜式',
+  standardForm: 'standard form, forma estándar',
+};
+
+export type Keyword = keyof typeof KEYWORD_PHRASES;
+
+const scanPhrases = createPhraseScanner<Keyword>(
+  KEYWORD_PHRASES,
+  `line, lines, straight, linear, point, points, pair, through, passing, passes, goes, going, containing, contains, between,
+   from, joining, joins, segment, endpoints, coordinates, formula, graph, parabola, function, functions, quadratic, two,
+   identify, state, rewrite, or, information, final, all, point-slope formula, slope formula, distance formula,
+   midpoint formula, rectangular coordinate system, given slope, each equation, the following functions, from the equation,
+   whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento, parábola,
+   función, o, 直线, 点, 两点, 经过, 过, 且, 之间, 间, 线段, 坐标, 抛物线, 函数, रेखा, बिंदु, बिंदुओं, गुज़रने, गुजरने, जाने, बीच, परवलय`,
+);
+
+export interface CoordinateRequest {
+  keywords: Set<Keyword>;
+  points: RationalPoint[];
+  /** Polynomial equations in x and y. */
+  equations: Relation[];
+  slope: Numeral | null;
+  yIntercept: Numeral | null;
+}
+
+const NUMERAL = String.raw`(-?\(\d+/\d+\)|${NUMERAL_SOURCE})`;
+const POINT = new RegExp(String.raw`(?:\b[A-Z])?\( ?${NUMERAL} ?[,;] ?${NUMERAL} ?\)`, 'g');
+const LINK = '(?: ?(?:of|is|=|equals|es|de|为|是))? ?';
+const GIVEN_SLOPE = new RegExp(
+  String.raw`(?:(?:slope|gradient|pendiente|斜率|ढाल)${LINK}(?:m ?= ?)?|\bm ?= ?)${NUMERAL}(?![\d./]*[xy\d])`,
+  'i',
+);
+const GIVEN_INTERCEPT = new RegExp(
+  String.raw`(?:(?:y[- ]intercept|ordenada al origen|截距)${LINK}(?:b ?= ?)?|\bb ?= ?)${NUMERAL}(?![\d./]*[xy\d])`,
+  'i',
+);
+/** Digits, operators, and x or y outside any word. */
+const SIDE = String.raw`(?:[-+*/^()\d ]|\.\d|(?<![a-z])[xy](?![a-z]|-int))+`;
+const EQUATION = new RegExp(`${SIDE}=${SIDE}`, 'g');
+
+/** Reads points, lines and keywords. Returns null when the text has any other word or number. */
+export function readCoordinateRequest(sourceText: string): CoordinateRequest | null {
+  const request: Omit<CoordinateRequest, 'keywords'> = {
+    points: [],
+    equations: [],
+    slope: null,
+    yIntercept: null,
+  };
+  const words = extractRoundingRequest(foldAccents(sourceText))
+    .remainder.replace(/\b[fgh]\(x\) ?=/g, 'y =')
+    .replace(/(?:y[- ]intercept) (?=\( ?0 ?,)|\b2 (?=(?:given )?points)/gi, '')
+    .replace(POINT, (_match, x: string, y: string) => {
+      request.points.push({ x: parseNumeral(x), y: parseNumeral(y) });
+      return ' ; ';
+    })
+    .replace(GIVEN_SLOPE, (_match, slope: string) => {
+      request.slope = parseNumeral(slope);
+      return ' ; ';
+    })
+    .replace(GIVEN_INTERCEPT, (_match, intercept: string) => {
+      request.yIntercept = parseNumeral(intercept);
+      return ' ; ';
+    })
+    .replace(EQUATION, (text) => {
+      // A trailing "y" is the Spanish "and".
+      const equation = requireValue(
+        parseEquation(text.trim().replace(/(?<=[\dx)]) y$/, '')),
+        'an equation',
+      );
+      request.equations.push(equation);
+      return ' ; ';
+    });
+  const keywords = scanPhrases(words);
+  const arePolynomials = request.equations.every(
+    (equation) => getVariables(equation).length > 0 && readDifference(equation)?.length,
+  );
+  return keywords && arePolynomials ? { ...request, keywords: new Set(keywords) } : null;
+}

@@ -1,0 +1,60 @@
+import type { Measure, ShapeName } from './shapes';
+
+export const SHAPE_PHRASES: Record<ShapeName, string> = {
+  rectangle: 'rectangle, rectangular, rectángulo, 长方形, 矩形, आयत, आयताकार',
+  square: 'square, cuadrado, 正方形, वर्ग, वर्गाकार',
+  triangle: 'triangle, triangular, triángulo, 三角形, त्रिभुज',
+  rightTriangle: `right triangle, right-angled triangle, right angled triangle, right-angle triangle, pythagorean theorem,
+    pythagoras, pythagoras theorem, pythagoras' theorem, triángulo rectángulo, teorema de pitágoras, 直角三角形, 勾股定理, समकोण त्रिभुज`,
+  equilateralTriangle: 'equilateral triangle, triángulo equilátero, 等边三角形, समबाहु त्रिभुज',
+  isoscelesTriangle: 'isosceles triangle, triángulo isósceles, 等腰三角形, समद्विबाहु त्रिभुज',
+  parallelogram: 'parallelogram, paralelogramo, 平行四边形, समांतर चतुर्भुज',
+  trapezoid: 'trapezoid, trapezium, trapecio, 梯形, समलंब',
+  rhombus: 'rhombus, rombo, 菱形, समचतुर्भुज',
+  regularPentagon: 'regular pentagon, pentágono regular, 正五边形',
+  regularHexagon: 'regular hexagon, hexágono regular, 正六边形',
+  regularOctagon: 'regular octagon, octágono regular, 正八边形',
+  circle: 'circle, circular, círculo, 圆, 圆形, वृत्त, वृत्ताकार',
+  semicircle: 'semicircle, semi-circle, semicírculo, 半圆, अर्धवृत्त',
+  cuboid: `cuboid, box, rectangular box, rectangular prism, rectangular solid, right rectangular prism, ortoedro, caja,
+    prisma rectangular, 长方体, घनाभ`,
+  cube: 'cube, cubo, 正方体, 立方体, घन',
+  sphere: 'sphere, spherical, ball, globe, esfera, 球, 球体, गोला, गोले',
+  hemisphere: 'hemisphere, semiesfera, 半球, अर्धगोले',
+  cylinder:
+    'cylinder, cylindrical, circular cylinder, right circular cylinder, cilindro, 圆柱, 圆柱体, बेलन',
+  cone: 'cone, conical, cone-shaped, circular cone, right circular cone, cono, 圆锥, शंकु',
+  squarePyramid: 'square pyramid, square-based pyramid, pirámide cuadrangular, 正四棱锥',
+  rectangularPyramid: 'rectangular pyramid, pirámide rectangular',
+};
+
+export const MEASURE_PHRASES: Record<Measure, string> = {
+  length: 'length, how long, l =, largo, longitud, 长, लंबाई, लम्बाई',
+  width: 'width, breadth, how wide, w =, ancho, anchura, 宽, चौड़ाई',
+  height: 'height, altitude, depth, how tall, how high, h =, altura, alto, 高, ऊँचाई, ऊंचाई',
+  base: 'base, bases, parallel sides, b =, base mayor, base menor, 底, 底边, 上底, 下底, आधार, समांतर भुजाएँ',
+  side: `side, sides, edge, edges, dimensions, base side, base edge, 2 sides, 3 sides, one side, 1 side, s =, lado, lados, arista,
+    dimensiones, 边长, 棱长, 三边, भुजा, भुजाएँ, भुजाएं, किनारा`,
+  leg: 'leg, legs, 2 legs, one leg, 1 leg, cateto, catetos, 直角边, 两条直角边, 两直角边, 一条直角边, 另一条直角边',
+  hypotenuse: 'hypotenuse, hipotenusa, 斜边, कर्ण',
+  radius: 'radius, base radius, r =, radio, 半径, 底面半径, त्रिज्या',
+  diameter: 'diameter, base diameter, diámetro, 直径, 底面直径, व्यास',
+  diagonal: 'diagonal, diagonals, diagonales, 对角线, विकर्ण',
+  slantHeight: 'slant height, generatriz, 母线, तिर्यक ऊँचाई',
+  perimeter: 'perimeter, perímetro, 周长, परिमाप',
+  circumference:
+    'circumference, circunferencia, longitud de la circunferencia, longitud de una circunferencia, परिधि',
+  area: 'area, 面积, क्षेत्रफल',
+  surfaceArea:
+    'surface area, total surface area, área total, área superficial, 表面积, पृष्ठीय क्षेत्रफल, कुल पृष्ठीय क्षेत्रफल',
+  lateralArea:
+    'lateral area, lateral surface area, curved surface area, área lateral, 侧面积, वक्र पृष्ठीय क्षेत्रफल',
+  volume: 'volume, volumen, 体积, आयतन',
+};
+
+/** Words for things with a shape, for the method, and for which side is meant when only one is left. */
+export const IGNORED_MEASURE_PHRASES = `shape, shaped, in the shape of, properties, property, formula, geometry, other,
+  third, missing, unknown, remaining, equal, in terms of pi, in terms of π, exact, triangles, rectangles, circles, trapezoids,
+  triangle properties, rectangle properties, garden, field, room, floor, window, rug, carpet, table, tabletop, pool, mirror, sign,
+  flag, park, lot, plot, poster, picture, tile, sail, door, painting, patio, pond, plate, pizza, clock, suitcase, crate,
+  drum, can, tank, silo, playground, lawn, otro, tercer, jardín, terreno, mesa, 花坛, 操场, 一块, मैदान, बगीचे, तीसरी, दूसरी`;

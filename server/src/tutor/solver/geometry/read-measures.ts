@@ -1,0 +1,128 @@
+import type { Expression } from '../../math/expression';
+import { tryParseExpression } from '../../math/parse';
+import { foldAccents } from '../core/phrases';
+import { extractRoundingRequest } from '../core/rounding-request';
+import { findQuantities, type Quantity } from '../units/quantity';
+import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
+import type { Measure, ShapeName } from './shapes';
+import { createPhraseScanner } from './vocabulary';
+
+export interface MeasureRequest {
+  /** The shapes that the words allow, the most likely first. */
+  shapeNames: ShapeName[];
+  givens: { measure: Measure; quantity: Quantity }[];
+  targets: Measure[];
+  /** The approximation of π that the problem prescribes. */
+  piValue: Expression | null;
+}
+
+type Tag = ShapeName | Measure | 'quantity';
+
+const scanPhrases = createPhraseScanner<Tag>(
+  { ...SHAPE_PHRASES, ...MEASURE_PHRASES, quantity: '#' },
+  IGNORED_MEASURE_PHRASES,
+);
+
+const PI_VALUE = String.raw`(3\.14\d*|22/7)`;
+const PI_REQUEST = new RegExp(
+  String.raw`(?:(?:use|using|take|taking|usa|usando|toma) )?(?:(?:π|pi|圆周率) ?(?:=|≈|as|como|取) ?${PI_VALUE}(?: लीजिए| लें)?|${PI_VALUE} (?:for|as|para) (?:π|pi))`,
+  'i',
+);
+const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 of (?=the|its)/gi;
+const LINEAR_MEASURE = 'side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
+const ADJECTIVE_MEASURES: Record<string, string> = {
+  long: 'length',
+  wide: 'width',
+  high: 'height',
+  tall: 'height',
+  deep: 'height',
+  across: 'diameter',
+};
+
+/** Rewrites the other ways to attach a name to a number, marked "#", into "name #". */
+function putNamesFirst(text: string): string {
+  return text
+    .replace(
+      new RegExp(
+        `lengths? of (?=(?:(?:the|each|its|an?|one|of|other|third|missing) )*(?:${LINEAR_MEASURE}))`,
+        'g',
+      ),
+      '',
+    )
+    .replace(new RegExp(`(${LINEAR_MEASURE})(s?) (?:(?:of|with|has|have) )?lengths?`, 'g'), '$1$2')
+    .replace(/how long (?=(?:is|are) )/, '')
+    .replace(/(直角边|斜边|对角线|底边|母线)的?长度?/g, '$1')
+    .replace(new RegExp(`((?:${LINEAR_MEASURE})s? (?:is |are |of )?#) long`, 'g'), '$1')
+    .replace(/#\.? (?:on|per) (?:each |a )?(side|edge)/g, '$1 #')
+    .replace(
+      /#\.? (long|wide|high|tall|deep|across)/g,
+      (_match, word: string) => `${ADJECTIVE_MEASURES[word] ?? word} #`,
+    )
+    .replace(
+      /# (?:de|in) (largo|ancho|alto|altura|radio|diametro|lado|base|arista|length|width|height|diameter)/g,
+      '$1 #',
+    )
+    .replace(/#\.?(?: ?(?:by|x|×|por) ?#\.?)+/g, 'dimensions $&')
+    .replace(/(?<=#\.?) ?(?:x|×) ?(?=#)/g, ' ');
+}
+
+/** Gives each quantity the name before it, or, in Hindi word order, the name after it. Other names are asked for. */
+function bindQuantities(
+  tags: Tag[],
+  quantities: Quantity[],
+): Pick<MeasureRequest, 'givens' | 'targets'> | null {
+  const sequence = tags.filter((tag) => !(tag in SHAPE_PHRASES)) as (Measure | 'quantity')[];
+  const isNameAfter = sequence[0] === 'quantity' && sequence[1] !== 'quantity';
+  const usedIndexes = new Set<number>();
+  const givens: MeasureRequest['givens'] = [];
+  for (const [index, tag] of sequence.entries()) {
+    if (tag !== 'quantity') continue;
+    const nameIndex = isNameAfter
+      ? index + 1
+      : sequence.findLastIndex((other, otherIndex) => otherIndex < index && other !== 'quantity');
+    const [measure, quantity] = [sequence[nameIndex], quantities[givens.length]];
+    if (!measure || measure === 'quantity' || !quantity) return null;
+    usedIndexes.add(nameIndex);
+    givens.push({ measure, quantity });
+  }
+  const targets = sequence.filter(
+    (tag, index): tag is Measure => tag !== 'quantity' && !usedIndexes.has(index),
+  );
+  return { givens, targets: [...new Set(targets)] };
+}
+
+function getShapeNames(tags: Tag[], text: string): ShapeName[] {
+  const names = [...new Set(tags.filter((tag): tag is ShapeName => tag in SHAPE_PHRASES))];
+  const specificNames = names.some((name) => name.endsWith('Triangle'))
+    ? names.filter((name) => name !== 'triangle')
+    : names;
+  const [name = null, ...otherNames] = specificNames;
+  if (otherNames.length > 0) return [];
+  if ((name ?? 'triangle') === 'triangle' && tags.includes('hypotenuse')) return ['rightTriangle'];
+  // Two sides of a right triangle are its legs only when the hypotenuse is named apart from them.
+  if (name === 'rightTriangle' && tags.includes('side') && !tags.includes('hypotenuse')) return [];
+  if (name === 'rectangle' && text.includes('rectangular')) return ['rectangle', 'cuboid'];
+  if (name) return [name];
+  return tags.includes('circumference') ? ['circle'] : [];
+}
+
+/** Reads a text that names one shape, some of its measures, and the measures to find. Returns null for any other word. */
+export function readMeasureRequest(sourceText: string): MeasureRequest | null {
+  const { remainder } = extractRoundingRequest(foldAccents(sourceText));
+  const piRequest = PI_REQUEST.exec(remainder);
+  const text = remainder.replace(PI_REQUEST, ' ').replace(SIDE_COUNT, '');
+  if (text.includes('#')) return null;
+  const quantities = findQuantities(text);
+  const marked = quantities.reduceRight(
+    (result, { start, end }) => `${result.slice(0, start)}#${result.slice(end)}`,
+    text,
+  );
+  const tags = scanPhrases(putNamesFirst(marked.toLowerCase()));
+  const binding = tags && bindQuantities(tags, quantities);
+  if (!tags || !binding) return null;
+  return {
+    ...binding,
+    shapeNames: getShapeNames(tags, marked),
+    piValue: piRequest && tryParseExpression(piRequest[1] ?? piRequest[2] ?? ''),
+  };
+}

@@ -1,0 +1,238 @@
+import type { DiagramOfType } from '../../diagrams/diagram-schema';
+import type { MEASURE_NAMES } from '../../locales/geometry/measures';
+
+export type Measure = keyof typeof MEASURE_NAMES;
+
+export type FormulaKind =
+  | 'perimeter'
+  | 'circumference'
+  | 'area'
+  | 'surfaceArea'
+  | 'volume'
+  | 'diameter'
+  | 'semiperimeter'
+  | 'pythagoras';
+
+/** The size and the label of a symbol in a drawing. */
+export type GetSegment = (symbol: string) => { value: number; label: string };
+
+export interface Shape {
+  /** The symbols that a measure fills, in order. The first measure with a symbol names it. */
+  symbols: Partial<Record<Measure, string[]>>;
+  formulas: [FormulaKind, string][];
+  /** A figure with an unknown size fails the diagram schema, so the first complete one is drawn. */
+  createFigures?(get: GetSegment): DiagramOfType<'shape'>['figure'][];
+}
+
+const RADIUS: [FormulaKind, string] = ['diameter', 'r = d/2'];
+const ROUND_SYMBOLS = { radius: ['r'], diameter: ['d'] };
+const SOLID_SYMBOLS = { volume: ['V'], surfaceArea: ['S'] };
+const PLANE_SYMBOLS = { area: ['A'], perimeter: ['P'] };
+
+function createRoundFigures(kind: 'circle' | 'sphere'): Shape['createFigures'] {
+  return (get) => [
+    get('d').label
+      ? { kind, segment: 'diameter', label: get('d').label }
+      : { kind, segment: 'radius', label: get('r').label },
+  ];
+}
+
+function createRegularPolygon(sideCount: number, ...formulas: Shape['formulas']): Shape {
+  return {
+    symbols: { ...PLANE_SYMBOLS, side: ['s'], length: ['s'] },
+    formulas: [['perimeter', `P = ${sideCount}*s`], ...formulas],
+    createFigures: (get) => [{ kind: 'regularPolygon', sideCount, sideLabel: get('s').label }],
+  };
+}
+
+export const SHAPES = {
+  rectangle: {
+    symbols: {
+      ...PLANE_SYMBOLS,
+      length: ['l'],
+      width: ['w'],
+      base: ['l'],
+      height: ['w'],
+      side: ['l', 'w'],
+      diagonal: ['d'],
+    },
+    formulas: [
+      ['area', 'A = l*w'],
+      ['perimeter', 'P = 2*l + 2*w'],
+      ['pythagoras', 'd^2 = l^2 + w^2'],
+    ],
+    createFigures: (get) => [{ kind: 'rectangle', width: get('l'), height: get('w') }],
+  },
+  square: {
+    symbols: { ...PLANE_SYMBOLS, side: ['s'], length: ['s'], diagonal: ['d'] },
+    formulas: [
+      ['area', 'A = s^2'],
+      ['perimeter', 'P = 4*s'],
+      ['pythagoras', 'd^2 = 2*s^2'],
+    ],
+    createFigures: (get) => [{ kind: 'rectangle', width: get('s'), height: get('s') }],
+  },
+  triangle: {
+    symbols: { ...PLANE_SYMBOLS, base: ['b'], side: ['a', 'b', 'c'], height: ['h'] },
+    formulas: [
+      ['area', 'A = b*h/2'],
+      ['perimeter', 'P = a + b + c'],
+      ['semiperimeter', 's = (a + b + c)/2'],
+      ['area', 'A = sqrt(s(s - a)(s - b)(s - c))'],
+    ],
+    createFigures: (get) => [
+      { kind: 'triangle', base: get('b'), height: get('h') },
+      { kind: 'triangleBySides', base: get('c'), leftSide: get('a'), rightSide: get('b') },
+    ],
+  },
+  rightTriangle: {
+    symbols: {
+      ...PLANE_SYMBOLS,
+      leg: ['a', 'b'],
+      hypotenuse: ['c'],
+      base: ['b'],
+      height: ['a'],
+      side: ['a', 'b'],
+    },
+    formulas: [
+      ['pythagoras', 'c^2 = a^2 + b^2'],
+      ['area', 'A = a*b/2'],
+      ['perimeter', 'P = a + b + c'],
+    ],
+  },
+  equilateralTriangle: createRegularPolygon(3, ['area', 'A = s^2*sqrt(3)/4']),
+  isoscelesTriangle: {
+    symbols: { ...PLANE_SYMBOLS, base: ['b'], side: ['s'], leg: ['s'], height: ['h'] },
+    formulas: [
+      ['perimeter', 'P = 2*s + b'],
+      ['area', 'A = b*h/2'],
+    ],
+    createFigures: (get) => [
+      { kind: 'triangle', base: get('b'), height: get('h') },
+      { kind: 'triangleBySides', base: get('b'), leftSide: get('s'), rightSide: get('s') },
+    ],
+  },
+  parallelogram: {
+    symbols: { ...PLANE_SYMBOLS, base: ['b'], height: ['h'], side: ['s', 'b'] },
+    formulas: [
+      ['area', 'A = b*h'],
+      ['perimeter', 'P = 2*b + 2*s'],
+    ],
+    createFigures: (get) => [{ kind: 'parallelogram', base: get('b'), height: get('h') }],
+  },
+  trapezoid: {
+    symbols: { area: ['A'], base: ['a', 'b'], height: ['h'] },
+    formulas: [['area', 'A = (a + b)*h/2']],
+    createFigures: (get) => [
+      { kind: 'trapezoid', topBase: get('a'), bottomBase: get('b'), height: get('h') },
+    ],
+  },
+  rhombus: {
+    symbols: { ...PLANE_SYMBOLS, diagonal: ['p', 'q'], side: ['s'] },
+    formulas: [
+      ['area', 'A = p*q/2'],
+      ['perimeter', 'P = 4*s'],
+    ],
+  },
+  regularPentagon: createRegularPolygon(5),
+  regularHexagon: createRegularPolygon(6),
+  regularOctagon: createRegularPolygon(8),
+  circle: {
+    symbols: { ...ROUND_SYMBOLS, area: ['A'], circumference: ['C'], perimeter: ['C'] },
+    formulas: [
+      ['area', 'A = π*r^2'],
+      ['circumference', 'C = 2*π*r'],
+      ['circumference', 'C = π*d'],
+      RADIUS,
+    ],
+    createFigures: createRoundFigures('circle'),
+  },
+  semicircle: {
+    symbols: { ...ROUND_SYMBOLS, area: ['A'] },
+    formulas: [['area', 'A = π*r^2/2'], RADIUS],
+  },
+  cuboid: {
+    symbols: {
+      ...SOLID_SYMBOLS,
+      length: ['l'],
+      width: ['w'],
+      height: ['h'],
+      side: ['l', 'w', 'h'],
+    },
+    formulas: [
+      ['volume', 'V = l*w*h'],
+      ['surfaceArea', 'S = 2(l*w + l*h + w*h)'],
+    ],
+    createFigures: (get) => [
+      { kind: 'cuboid', length: get('l'), width: get('w'), height: get('h') },
+    ],
+  },
+  cube: {
+    symbols: { ...SOLID_SYMBOLS, side: ['s'], length: ['s'] },
+    formulas: [
+      ['volume', 'V = s^3'],
+      ['surfaceArea', 'S = 6*s^2'],
+    ],
+    createFigures: (get) => [
+      { kind: 'cuboid', length: get('s'), width: get('s'), height: get('s') },
+    ],
+  },
+  sphere: {
+    symbols: { ...ROUND_SYMBOLS, ...SOLID_SYMBOLS },
+    formulas: [['volume', 'V = 4*π*r^3/3'], ['surfaceArea', 'S = 4*π*r^2'], RADIUS],
+    createFigures: createRoundFigures('sphere'),
+  },
+  hemisphere: {
+    symbols: { ...ROUND_SYMBOLS, volume: ['V'] },
+    formulas: [['volume', 'V = 2*π*r^3/3'], RADIUS],
+  },
+  cylinder: {
+    symbols: { ...ROUND_SYMBOLS, ...SOLID_SYMBOLS, height: ['h'], lateralArea: ['L'] },
+    formulas: [
+      ['volume', 'V = π*r^2*h'],
+      ['surfaceArea', 'S = 2*π*r^2 + 2*π*r*h'],
+      ['surfaceArea', 'L = 2*π*r*h'],
+      RADIUS,
+    ],
+    createFigures: (get) => [{ kind: 'cylinder', radius: get('r'), height: get('h') }],
+  },
+  cone: {
+    symbols: {
+      ...ROUND_SYMBOLS,
+      ...SOLID_SYMBOLS,
+      height: ['h'],
+      slantHeight: ['l'],
+      lateralArea: ['L'],
+    },
+    formulas: [
+      ['volume', 'V = π*r^2*h/3'],
+      ['surfaceArea', 'S = π*r^2 + π*r*l'],
+      ['surfaceArea', 'L = π*r*l'],
+      ['pythagoras', 'l^2 = r^2 + h^2'],
+      RADIUS,
+    ],
+    createFigures: (get) => [{ kind: 'cone', radius: get('r'), height: get('h') }],
+  },
+  squarePyramid: {
+    symbols: { volume: ['V'], side: ['s'], height: ['h'] },
+    formulas: [['volume', 'V = s^2*h/3']],
+    createFigures: (get) => [
+      { kind: 'pyramid', length: get('s'), width: get('s'), height: get('h') },
+    ],
+  },
+  rectangularPyramid: {
+    symbols: { volume: ['V'], length: ['l'], width: ['w'], height: ['h'] },
+    formulas: [['volume', 'V = l*w*h/3']],
+    createFigures: (get) => [
+      { kind: 'pyramid', length: get('l'), width: get('w'), height: get('h') },
+    ],
+  },
+} satisfies Record<string, Shape>;
+
+export type ShapeName = keyof typeof SHAPES;
+
+/** Returns the power of the unit of length in which `measure` is given. */
+export function getMeasureDimension(measure: Measure): number {
+  if (measure === 'volume') return 3;
+  return measure === 'area' || measure === 'surfaceArea' || measure === 'lateralArea' ? 2 : 1;
+}

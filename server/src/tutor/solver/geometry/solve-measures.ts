@@ -1,0 +1,243 @@
+import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
+import type { Language } from '../../learner';
+import { LEGEND_ENTRY, MEASURE_NAMES, MEASURE_TEXT } from '../../locales/geometry/measures';
+import { fillPlaceholders } from '../../locales/rule-text';
+import type { Expression, Relation } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { containsNode, getVariables, replaceNodes } from '../../math/tree';
+import type { TopicId } from '../../topics/topic-catalog';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { MethodResult, Problem } from '../core/method';
+import { isFractionForm, readNumeral } from '../core/numeral';
+import { runUnlessUnsupported } from '../core/template';
+import { createSubstitutionStep } from '../equations/assignments';
+import { solveForVariable } from '../equations/solve-for-variable';
+import { requireValue } from '../equations/strategy';
+import { getRelation } from '../linear/inverse-operations';
+import { isLinearIn, isolateTerm } from '../linear/isolate-term';
+import { getUnit } from '../units/read-unit';
+import { formatUnit, hasSameDimension, isSameUnit, raiseUnit, type Unit } from '../units/unit';
+import { calculateRightSide, finishMeasure, preferDecimal } from './calculate';
+import { planFormulas, type FormulaUse } from './plan-formulas';
+import { readMeasureRequest, type MeasureRequest } from './read-measures';
+import {
+  getMeasureDimension,
+  SHAPES,
+  type FormulaKind,
+  type GetSegment,
+  type Measure,
+  type Shape,
+} from './shapes';
+
+const MEASURE_WORD =
+  /area|perimet|volum|circu[mn]f|hypot|hipot|cateto|leg|diamet|radi|diagonal|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
+const TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
+  area: 'area',
+  surfaceArea: 'area',
+  volume: 'volume',
+  pythagoras: 'pythagorean-theorem',
+};
+
+/** Returns the unit of length that all givens share, which is empty for plain numbers. Mixed units are refused. */
+function getLengthUnit(givens: MeasureRequest['givens']): Unit {
+  const units = givens
+    .filter(({ quantity }) => quantity.unit.length > 0)
+    .map(({ measure, quantity }) => raiseUnit(quantity.unit, 1 / getMeasureDimension(measure)));
+  const [first = []] = units;
+  const isShared = units.every(
+    (unit) =>
+      unit.length === 1 &&
+      hasSameDimension(unit, getUnit('m')) &&
+      unit[0]?.exponent === 1 &&
+      isSameUnit(unit, first),
+  );
+  return requireValue(isShared ? first : null, 'one unit of length');
+}
+
+function findFreeSymbol(shape: Shape, measure: Measure, values: Map<string, Expression>): string {
+  return requireValue(
+    shape.symbols[measure]?.find((symbol) => !values.has(symbol)),
+    `a symbol for the ${measure}`,
+  );
+}
+
+function formatLegend(shape: Shape, formula: Relation, language: Language): string {
+  const measures = Object.keys(shape.symbols) as Measure[];
+  const usesSides = ['a', 'b', 'c'].every((symbol) => getVariables(formula).includes(symbol));
+  return getVariables(formula)
+    .flatMap((symbol) => {
+      const measure = measures.find(
+        (name) => shape.symbols[name]?.includes(symbol) && !(usesSides && name === 'base'),
+      );
+      return measure
+        ? fillPlaceholders(
+            LEGEND_ENTRY[language],
+            { symbol, name: MEASURE_NAMES[measure] },
+            language,
+          )
+        : [];
+    })
+    .join(', ');
+}
+
+function createShapeDiagram(
+  shape: Shape,
+  get: GetSegment,
+  unknownSymbol: string,
+): Diagram | undefined {
+  const sides = { a: 'height', b: 'base', c: 'hypotenuse' } as Record<string, string | undefined>;
+  const candidates = shape.createFigures
+    ? shape.createFigures(get).map((figure) => ({ type: 'shape', figure }))
+    : [
+        {
+          type: 'rightTriangle',
+          base: get('b'),
+          height: get('a'),
+          hypotenuseLabel: get('c').label,
+          angleLabel: '',
+          highlightedSide: sides[unknownSymbol] ?? null,
+        },
+      ];
+  return candidates.map((candidate) => diagramSchema.safeParse(candidate).data).find(Boolean);
+}
+
+const isPi = (node: Expression): boolean => node.kind === 'constant' && node.name === 'pi';
+
+/** Adds the steps that find `symbol` from `formula`, after the formula itself has been written. */
+function applyFormula(
+  derivation: Derivation,
+  { formula, symbol }: FormulaUse,
+  values: Map<string, Expression>,
+  piValue: Expression | null,
+): void {
+  const isSolvedWithNumbers =
+    isLinearIn(formula.left, symbol) &&
+    isLinearIn(formula.right, symbol) &&
+    (piValue !== null || !containsNode(formula, isPi));
+  if (!isSolvedWithNumbers) solveForVariable(derivation, symbol);
+  const equation = getRelation(derivation);
+  const assignments = new Map(
+    [...values].filter(([name]) => getVariables(equation).includes(name)),
+  );
+  const usesPiValue = piValue !== null && containsNode(equation, isPi);
+  if (usesPiValue) assignments.set('π', piValue);
+  const step = createSubstitutionStep(
+    replaceNodes(equation, (node) =>
+      usesPiValue && isPi(node) ? { kind: 'variable', name: 'π' } : null,
+    ),
+    assignments,
+  );
+  derivation.addStep(step);
+  const { left, right } = getRelation(derivation);
+  if (left.kind !== 'variable') isolateTerm(derivation, symbol);
+  else requireValue(evaluateNumeric(right) > 0 ? right : null, 'measures that fit together');
+  calculateRightSide(derivation);
+}
+
+function hasImpossibleSides(values: Map<string, Expression>): boolean {
+  const sides = ['a', 'b', 'c']
+    .map((symbol) => values.get(symbol))
+    .map((side) => (side ? evaluateNumeric(side) : NaN));
+  return 2 * Math.max(...sides) >= sides.reduce((sum, side) => sum + side);
+}
+
+function solveShape(
+  shape: Shape,
+  { givens, targets, piValue }: MeasureRequest,
+  { learner, decimalPlaces }: Problem,
+): MethodResult | null {
+  const lengthUnit = getLengthUnit(givens);
+  const values = new Map<string, Expression>();
+  for (const { measure, quantity } of givens)
+    values.set(findFreeSymbol(shape, measure, values), quantity.node);
+  const givenSymbols = [...values.keys()];
+  const goals = targets.map((measure) => ({
+    measure,
+    symbol: findFreeSymbol(shape, measure, values),
+  }));
+  const hasFractions = [...values.values(), ...(piValue ? [piValue] : [])]
+    .map(readNumeral)
+    .some((numeral) => numeral && isFractionForm(numeral));
+
+  const derivation = new Derivation(learner);
+  derivation.prefersDecimals =
+    !hasFractions &&
+    [...values.values(), ...(piValue ? [piValue] : [])].some(
+      (node) => readNumeral(node)?.form === 'decimal',
+    );
+  const uses: FormulaUse[] = [];
+  const answers = goals.map(({ measure, symbol }) => {
+    for (const use of requireValue(
+      values.has(symbol) ? null : planFormulas(shape, [...values.keys()], symbol),
+      `a formula for the ${measure}`,
+    )) {
+      derivation.addStep({
+        line: use.formula,
+        relation: 'start',
+        text: MEASURE_TEXT[use.kind],
+        parameters: { legend: formatLegend(shape, use.formula, learner.language) },
+      });
+      applyFormula(derivation, use, values, piValue);
+      if (!hasFractions) preferDecimal(derivation);
+      values.set(use.symbol, getRelation(derivation).right);
+      uses.push(use);
+    }
+    finishMeasure(derivation, decimalPlaces);
+    return createLineAnswer(
+      derivation.line,
+      learner.language,
+      formatUnit(raiseUnit(lengthUnit, getMeasureDimension(measure))) || undefined,
+    );
+  });
+
+  const usedSymbols = uses.flatMap(({ formula }) => getVariables(formula));
+  const [firstStep] = derivation.steps;
+  if (!firstStep || !givenSymbols.every((symbol) => usedSymbols.includes(symbol))) return null;
+  if (
+    ![...values.values()].every((value) => evaluateNumeric(value) > 0) ||
+    hasImpossibleSides(values)
+  )
+    return null;
+  const getSegment: GetSegment = (symbol) => {
+    const value = values.get(symbol);
+    if (!value) return { value: NaN, label: '' };
+    return {
+      value: evaluateNumeric(value),
+      label: givenSymbols.includes(symbol)
+        ? `${formatText(value)} ${formatUnit(lengthUnit)}`.trim()
+        : symbol,
+    };
+  };
+  firstStep.diagram = createShapeDiagram(shape, getSegment, goals[0]?.symbol ?? '');
+  return {
+    derivation,
+    topicIds: uses
+      .toReversed()
+      .map(({ kind }) => TOPIC_IDS[kind] ?? 'perimeter')
+      .slice(0, goals.length),
+    answer: {
+      values: answers.flatMap((answer) => answer.values),
+      text: answers.map(({ text }) => text).join(', '),
+      markup: answers.map(({ markup }) => markup).join(',\\quad '),
+      isRounded: true,
+    },
+  };
+}
+
+/** Finds a perimeter, area, volume or missing length of a shape from its other measures. */
+export function solveMeasures(problem: Problem): MethodResult | null {
+  const request = MEASURE_WORD.test(problem.text) ? readMeasureRequest(problem.sourceText) : null;
+  if (
+    !request ||
+    request.targets.length === 0 ||
+    !request.givens.every(({ quantity }) => quantity.value.gt(0))
+  )
+    return null;
+  for (const name of request.shapeNames) {
+    const result = runUnlessUnsupported(() => solveShape(SHAPES[name], request, problem));
+    if (result) return result;
+  }
+  return null;
+}
