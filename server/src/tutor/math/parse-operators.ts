@@ -125,7 +125,7 @@ export function parseImplicitProduct(
 ): Expression {
   const factors = [parsePower(stream)];
   while (startsOperand(stream) && !isEnd()) {
-    if (stream.peek()?.type === 'number') {
+    if (stream.peek()?.type === 'number' && stream.peek(-1)?.text !== '!') {
       // "x2" and "(x + 1)2" are usually exponents that lost their formatting.
       const isLostExponent =
         stream.isAdjacent('number') && /^[xy)]$/.test(stream.peek(-1)?.text ?? '');

@@ -73,7 +73,7 @@ function isInsideWord(before = '', after = ''): boolean {
   return WORD_CHARACTER.test(before) && WORD_CHARACTER.test(after);
 }
 
-/** Keeps the point of ".5", the "!" of "5!" and the "?" that is a blank in "15 = 7 + ?". */
+/** Keeps the points of ".5" and "0.33...", the "!" of "5!" and the blank in "15 = 7 + ?". */
 function trimPunctuation(text: string): string {
   let start = 0;
   let end = text.length;
@@ -86,6 +86,7 @@ function trimPunctuation(text: string): string {
   }
   while (
     end > start &&
+    !(text.endsWith('...', end) && /\.\d+\.{3}$/.test(text.slice(0, end))) &&
     (PUNCTUATION.test(text.charAt(end - 1)) ||
       /(?:\.|[^\d)]!|[^-+×*÷/=\s] ?\?)$/.test(text.slice(Math.max(start, end - 3), end)))
   ) {
