@@ -36,8 +36,8 @@ export function createDecimalAnswer(
   const rounded = createLineAnswer(roundExpression(line, shownPlaces), learner.language, unit);
   return {
     ...answer,
-    text: `${answer.text} ≈ ${rounded.text}`,
-    markup: `${answer.markup} \\approx ${rounded.markup}`,
+    text: `${formatText(line)} ≈ ${rounded.text}`,
+    markup: `${formatTex(line)} \\approx ${rounded.markup}`,
   };
 }
 

@@ -78,7 +78,9 @@ function compareExpressions(
 /** "5 _ 7" and "Compare 3/4 and 2/3". */
 function compareNumbers(problem: Problem): MethodResult | null {
   if (!/[_○◯?]|compar|比|तुलना/i.test(problem.text)) return null;
-  const reading = readComparisonPhrases(problem.text.replace(SYMBOL_LIST, ' '));
+  const reading = readComparisonPhrases(
+    problem.text.replace(SYMBOL_LIST, ' ').replace(/_ ?[({]_+[)}]/, '_'),
+  );
   const { remainder } = reading;
   const hasBlank = BLANK.test(remainder);
   if (!hasBlank && !reading.hasInstruction(COMPARE)) return null;

@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 import type { Diagram } from '../../diagrams/diagram-schema';
 import { PLACE_TEXT } from '../../locales/elementary/place-value';
 import { createDecimal } from '../../math/builders';
@@ -14,6 +14,7 @@ import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
 import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
 import { isStatement } from '../../math/tree';
+import { divideIntoDecimals } from './divide-numbers';
 import { getDigit, getPlaceName, highlightDigit, readPlaceName } from './place-value';
 
 const readPhrases = createPhraseReader([
@@ -26,7 +27,7 @@ const readPhrases = createPhraseReader([
 
 const NEAREST_PLACE = new RegExp(
   [
-    String.raw`to (?:the )?(?:nearest |closest )?((?:(?:ten|hundred)[- ])?(?!the|near|clos)[a-z]+(?: number)?)(?: place)?`,
+    String.raw`to (?:the )?(?:nearest:? |closest )?((?:(?:ten|hundred)[- ])?(?!the|near|clos)[a-z]+(?: number)?)(?: place)?`,
     String.raw`to (?:the )?nearest (10+|1|0?\.0*1)(?![\d,]|\.\d)`,
     String.raw`\b(?:al|a las?) ([a-z]+(?: de mil(?:lar|lon)?)?)(?: mas (?:cercan|proxim)[oa]s?)?`,
     String.raw`(?:精确)?到([个十百千万亿分]+位)|保留(整数)`,
@@ -38,6 +39,9 @@ const PLACE_COUNT =
   /(?:correct )?to (\d) (?:decimal places?|d\.?p\b)|\ba (\d) (?:decimales|cifras decimales)|保留([1-4一两二三四])位小数|(\d) दशमलव स्थान(?:ों)? तक/i;
 const DIGIT_COUNT =
   /(?:correct )?to (\d) (?:significant (?:figures?|digits?)|sig\.? ?figs?|s\.?f\b)|\ba (\d) cifras significativas|保留(\d)[位个]有效数字/i;
+/** A sentence with one number, followed by a request that points back to it. */
+const STATED_NUMBER =
+  /^\D+ (\$?\d+(?:\.\d+)?)[a-z ]*\. round (?:this number|this amount|it|the (?:number|price|population))\s*$/i;
 const CHINESE_COUNTS: Record<string, number> = { 一: 1, 两: 2, 二: 2, 三: 3, 四: 4 };
 
 function createNeighbourDiagram(value: Fraction, exponent: number): Diagram {
@@ -62,8 +66,14 @@ function roundNumeral(
   { learner }: Problem,
 ): MethodResult | null {
   const { value, node } = numeral;
-  if (isFractionForm(numeral) || value.abs().gt(1e14)) return null;
+  if (value.abs().gt(1e14)) return null;
   const derivation = new Derivation(learner, node);
+  if (isFractionForm(numeral)) {
+    if (exponent > 0) return null;
+    const denominator = new Fraction(numeral.denominator);
+    const answer = divideIntoDecimals(derivation, value.mul(denominator), denominator, -exponent);
+    return { derivation, topicIds: ['rounding'], answer };
+  }
   const rounded = roundToPlaces(value, -exponent);
   const result = createDecimal(rounded, Math.max(0, -exponent));
   const nextDigit = getDigit(value, exponent - 1);
@@ -112,7 +122,8 @@ export function roundByText(problem: Problem): MethodResult | null {
   const digitCountMatch = DIGIT_COUNT.exec(text);
   const match = placeMatch ?? digitCountMatch ?? PLACE_COUNT.exec(text);
   if (!match) return null;
-  const { remainder } = readPhrases(text.replace(match[0], ' '));
+  const request = text.replace(match[0], ' ');
+  const remainder = STATED_NUMBER.exec(request)?.[1] ?? readPhrases(request).remainder;
   const numeral = readNumeralText(remainder.replace(/^\$/, ''));
   if (!numeral) return null;
 

@@ -14,13 +14,15 @@ import { copySign, removeSign } from '../arithmetic/signs';
 import { assertDefined } from '../core/assert-defined';
 import { Derivation } from '../core/derivation';
 import { createOperation, type Operator } from '../core/facts';
+import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { isFractionForm, type Numeral } from '../core/numeral';
-import { createPhraseMethod } from '../core/phrase-method';
+import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { embedSteps } from '../core/rewrite';
-import { createTemplateMethod } from '../core/template';
+import { createTemplateMethod, parseCapture } from '../core/template';
+import { readPlainOperation } from './plain-operation';
 import { evaluateForGrade } from './written-methods';
 
 const TRANSLATE =
@@ -31,7 +33,7 @@ const OPERATION_TEMPLATES: Record<Operator, string[]> = {
   '+': [
     '(?:sum of|total of|add) {a} and {b}',
     'add {b} to {a}',
-    '{b} (?:more than|greater than|added to) {a}',
+    '{b} (?:more than|added to) {a}',
     '{a} increased by {b}',
     'suma(?: de)? {a} (?:y|con) {b}',
     '{a}[和与]{b}的和',
@@ -106,6 +108,11 @@ const FRACTION_OF_METHOD = createTemplateMethod(
   },
 );
 
+const readMoneyPhrases = createPhraseReader([
+  ...OPERATION_INSTRUCTIONS,
+  createInstruction('round monetary answers to the nearest cent'),
+]);
+
 const OPPOSITE = createInstruction(
   'opposite, additive inverse, opuesto, inverso aditivo, 相反数, योज्य प्रतिलोम',
 );
@@ -171,7 +178,23 @@ const INVERSE_METHOD = createPhraseMethod(
   },
 );
 
+/** Arithmetic on money, such as "$4.99 ÷ 12". A quotient is rounded to cents. */
+function evaluateMoney(problem: Problem): MethodResult | null {
+  if (!problem.text.includes('$')) return null;
+  const { remainder } = readMoneyPhrases(problem.text);
+  const expression = parseCapture(remainder.replaceAll('$', ''));
+  const operation = readPlainOperation(expression);
+  if (!operation) return null;
+  // Dollars divided by dollars give a plain number.
+  const isScaled = '×÷'.includes(operation.operator);
+  if (isScaled && remainder.lastIndexOf('$') !== remainder.indexOf('$')) return null;
+  const decimalPlaces =
+    operation.operator === '÷' ? (problem.decimalPlaces ?? 2) : problem.decimalPlaces;
+  return evaluateForGrade(expression, { ...problem, decimalPlaces });
+}
+
 export const WORD_FORM_METHODS: TextMethod[] = [
+  evaluateMoney,
   ...(['+', '−', '×', '÷'] as const).map(createOperationMethod),
   ...SCALES.map(([templates, operator, scale]) =>
     createTemplateMethod(templates, ({ a }, problem) =>

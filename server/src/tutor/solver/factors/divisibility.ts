@@ -57,8 +57,8 @@ function addDivisibilitySteps(derivation: Derivation, number: number, divisor: n
   return remainder === 0;
 }
 
-const DIVISORS = String.raw`(?<divisors>(?:[\d,\s]|and)+?)`;
-const WHETHER = '(?:use the divisibility tests to determine )?(?:whether|if)';
+const DIVISORS = String.raw`(?<divisors>(?:[\d,\s]|and|by)+?)`;
+const WHETHER = '(?:(?:use|using) the divisibility tests (?:to )?determine )?(?:whether|if)';
 
 const DIVISIBILITY_METHOD = createTemplateMethod(
   [
@@ -72,7 +72,7 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
   ],
   (captures, { learner }) => {
     const number = parseWholeNumber(captures.number);
-    const divisors = parseWholeNumbers(captures.divisors);
+    const divisors = parseWholeNumbers(captures.divisors?.replaceAll('by ', ''));
     const derivation = new Derivation(learner);
     const accepted = divisors.filter((divisor) =>
       addDivisibilitySteps(derivation, number, divisor),

@@ -21,15 +21,18 @@ const MAX_NUMBER_COUNT = 6;
 const MAX_LISTED_COUNT = 16;
 
 const GCF = createInstruction(
-  `gcf, gcd, hcf, (gcf), (gcd), (hcf), h.c.f, greatest common factor, greatest common divisor, highest common factor,
+  `gcf, gcd, hcf, h.c.f, greatest common factor (gcf), greatest common divisor (gcd),
+   highest common factor (hcf), greatest common factor, greatest common divisor, highest common factor,
    mcd, m.c.d, máximo común divisor, 最大公因数, 最大公约数, महत्तम समापवर्तक, म.स.प, म.स, मसप`,
 );
 const LCM = createInstruction(
-  `lcm, (lcm), l.c.m, least common multiple, lowest common multiple, mcm, m.c.m, mínimo común múltiplo, 最小公倍数,
+  `lcm, l.c.m, least common multiple (lcm), lowest common multiple (lcm),
+   least common multiple, lowest common multiple, mcm, m.c.m, mínimo común múltiplo, 最小公倍数,
    लघुत्तम समापवर्त्य, लघुतम समापवर्त्य, ल.स.प, ल.स, लसप`,
 );
 const LCD = createInstruction(
-  `lcd, (lcd), least common denominator, lowest common denominator, mínimo común denominador, 最简公分母,
+  `lcd, least common denominator (lcd),
+   least common denominator, lowest common denominator, mínimo común denominador, 最简公分母,
    最小公分母, लघुत्तम समान हर`,
 );
 const BY_LISTING = createInstruction(

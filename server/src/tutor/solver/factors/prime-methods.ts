@@ -21,7 +21,7 @@ import {
   parseWholeNumber,
 } from './primes';
 
-const MAX_TESTED_PRIME = 100;
+const MAX_TESTED_PRIME = 10_000;
 const MAX_MULTIPLE_COUNT = 30;
 
 const NUMBER_WORDS = createInstruction(
@@ -125,7 +125,7 @@ const PRIMALITY_METHOD = createPhraseMethod(
     const number = parseWholeNumber(reading.remainder);
     const isQuestion =
       /\b(?:is|es|or)\b|是|है/i.test(sourceText) && !/what is|find/i.test(sourceText);
-    if (!isQuestion || (getPrimeFactors(number)[0] ?? 0) > MAX_TESTED_PRIME ** 2) return null;
+    if (!isQuestion || (getPrimeFactors(number)[0] ?? 0) > MAX_TESTED_PRIME) return null;
     const derivation = new Derivation(learner);
     let kind: keyof typeof PRIMALITY_WORDS = 'neither';
     if (number === 1) derivation.addStep({ markup: '1', text: FACTOR_TEXT.concludeOne });
@@ -172,13 +172,20 @@ const MULTIPLES_METHOD = createTemplateMethod(
   },
 );
 
+/** "The number of factors of 12" asks for a count, not for the list. */
+const COUNT_REQUEST =
+  /(?:number|numero) (?:of|de) (?:all |the |los )*(?:prime|factor|divisor)|की संख्या/i;
+
 export const PRIME_METHODS: TextMethod[] = [
   createPhraseMethod(
     { required: [PRIME_FACTORIZATION], optional: [NUMBER_WORDS, FACTORIZATION_WORDS] },
-    ({ remainder }, problem) => factorIntoPrimes(parseWholeNumber(remainder), problem),
+    ({ remainder }, problem) =>
+      COUNT_REQUEST.test(problem.text)
+        ? null
+        : factorIntoPrimes(parseWholeNumber(remainder), problem),
   ),
   createPhraseMethod({ required: [FACTORS], optional: [NUMBER_WORDS] }, ({ remainder }, problem) =>
-    listFactors(parseWholeNumber(remainder), problem),
+    COUNT_REQUEST.test(problem.text) ? null : listFactors(parseWholeNumber(remainder), problem),
   ),
   PRIMALITY_METHOD,
   MULTIPLES_METHOD,

@@ -55,7 +55,9 @@ const TO_PERCENT = createInstruction(
 );
 const PERCENT_PRECISION = createInstruction('of a percent');
 
-/** A noun that the line does not fit names a second target, as in "as a fraction and percent". */
+const SECOND_TARGET = /\b(?:and|y) (?:decimal|percent|fraction|mixed|porcentaje|fraccion)/i;
+
+/** Each noun must describe the line: "the percent 0.5" does not mean 0.5. */
 const SOURCE_NOUNS: [Instruction, (node: Expression) => boolean][] = [
   [createInstruction('percent, percents, percentage, porcentaje'), isPercent],
   [createInstruction('decimal, decimals'), (node) => node.kind === 'number'],
@@ -138,6 +140,7 @@ export const NUMBER_FORM_METHOD: LineMethod = {
     const [target, ...otherTargets] = getTargets(problem, line);
     if (!target || otherTargets.length > 0 || !getExactValue(line)) return null;
     assertUnambiguousPercent(line);
+    if (SECOND_TARGET.test(problem.text)) return null;
     if (
       SOURCE_NOUNS.some(([noun, fits]) => problem.hasInstruction(noun) && !containsNode(line, fits))
     )

@@ -3,6 +3,7 @@ import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
 import { createEquation, createProduct, createRational, createVariable } from '../../math/builders';
 import { formatDecimal } from '../../math/rational';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { LOWEST_TERMS } from '../core/instructions';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
@@ -29,9 +30,7 @@ export const REPEATING_DECIMAL_METHOD = createPhraseMethod(
       createInstruction('decimal, repeating decimal, recurring decimal, 循环小数'),
     ],
   },
-  ({ remainder }, { learner, sourceText }) => {
-    // An ellipsis at the end of the remainder is trimmed as punctuation.
-    const text = sourceText.includes(`${remainder}...`) ? `${remainder}...` : remainder;
+  ({ remainder: text }, { learner }) => {
     if (text.length > 3 * MAX_DIGIT_COUNT) return null;
     const match = NOTATIONS.map((pattern) => pattern.exec(text)).find(Boolean);
     const [, whole = '', fixed = '', markedCycle = ''] = match ?? [];
@@ -80,6 +79,10 @@ export const REPEATING_DECIMAL_METHOD = createPhraseMethod(
       parameters: { largeValue, smallValue, constant },
     });
     isolateTerm(derivation, 'x');
-    return { derivation, topicIds: ['converting-numbers'] };
+    const answer = createLineAnswer(
+      createRational(new Fraction(constant, coefficient)),
+      learner.language,
+    );
+    return { derivation, topicIds: ['converting-numbers'], answer };
   },
 );

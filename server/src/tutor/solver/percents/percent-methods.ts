@@ -197,7 +197,7 @@ const DIRECTIONS: Record<string, number> = {
 const CHANGE_METHOD = createTemplateMethod(
   [
     `percent(?:age)? (?:of )?${KIND} (?:from )?{original} to {final}`,
-    `from {original} to {final} (?:(?:what is|find) the )?percent(?:age)? (?:of )?${KIND}`,
+    `(?:[a-z'’,.\\s]+\\s)?from {original} to {final} (?:(?:what is|find) the )?percent(?:age)? (?:of )?${KIND}`,
     `(?:porcentaje de )?${KIND} (?:porcentual )?de {original} a {final}`,
     '从{original}(?<kind>增加|增长|减少)到{final}(?: )?(?:增加|增长|减少)了百分之(?:几|多少)',
     `{original} से {final} (?:तक |में )?प्रतिशत ${KIND}`,

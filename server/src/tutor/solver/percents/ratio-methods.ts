@@ -14,7 +14,7 @@ import { createFact, createOperation } from '../core/facts';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { readNumeral, type Numeral } from '../core/numeral';
-import { createPhraseReader } from '../core/phrase-method';
+import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { createTemplateMethod, parseCapture } from '../core/template';
@@ -22,6 +22,10 @@ import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
 import { TO_FRACTION } from '../number-forms/convert-form';
 import { addFractionSteps } from '../number-forms/form-steps';
+import { addConversionSteps } from '../units/conversion-steps';
+import { parseQuantity, type Quantity } from '../units/quantity';
+import { isTemperatureScale } from '../units/temperature';
+import { getUnitScale } from '../units/unit';
 import { parseAmount } from './amounts';
 
 const MAX_TERM_COUNT = 5;
@@ -46,10 +50,13 @@ function parseRatio(text = ''): Numeral[] {
   return terms;
 }
 
-function writeRatioAsFraction(first: Numeral, second: Numeral, { learner }: Problem): MethodResult {
-  const derivation = new Derivation(learner);
+function writeRatioAsFraction(
+  derivation: Derivation,
+  first: Expression,
+  second: Expression,
+): MethodResult {
   derivation.addStep({
-    line: createQuotient(first.node, second.node),
+    line: createQuotient(first, second),
     relation: 'start',
     text: RATIO_TEXT.writeFraction,
   });
@@ -86,19 +93,40 @@ function simplifyRatio(terms: Numeral[], { learner }: Problem): MethodResult {
   return { derivation, topicIds: ['ratios-and-rates'], answer: { values, text, markup: text } };
 }
 
+/** "The ratio of 32 inches to 1 foot" compares the amounts in the smaller unit. */
+const QUANTITY_RATIO_METHOD = createPhraseMethod(
+  {
+    required: [RATIO],
+    optional: [LOWEST_TERMS, TO_FRACTION, createInstruction('first length to the second length')],
+  },
+  ({ remainder }, problem) => {
+    const quantities = remainder.split(/:| to | a /).map(parseQuantity);
+    const [first, second] = quantities;
+    if (!first?.unit.length || !second || quantities.length > 2) return null;
+    if (isTemperatureScale(first.unit) || first.value.lte(0) || second.value.lte(0)) return null;
+    const unit = getUnitScale(first.unit).lt(getUnitScale(second.unit)) ? first.unit : second.unit;
+    const derivation = new Derivation(problem.learner);
+    const convert = (quantity: Quantity): Expression =>
+      createDecimal(addConversionSteps(derivation, quantity, unit).value);
+    return writeRatioAsFraction(derivation, convert(first), convert(second));
+  },
+);
+
 function solveRatio(problem: Problem): MethodResult | null {
   if (!/\d ?(?::|to|a) ?[$.\d]/.test(problem.text)) return null;
   const reading = readRatioPhrases(problem.text);
   // Without the word, "3 to 5" may be a range and "3:45" a time.
   if (
     !reading.hasInstruction(RATIO) &&
-    !(/:/.test(reading.remainder) && problem.sourceText !== problem.text)
+    !(/:/.test(reading.remainder) && /simplif|reduc|化简|सरल/i.test(problem.sourceText))
   )
     return null;
   const terms = parseRatio(reading.remainder);
   const [first, second, third] = terms;
   if (!reading.hasInstruction(TO_FRACTION)) return simplifyRatio(terms, problem);
-  return first && second && !third ? writeRatioAsFraction(first, second, problem) : null;
+  return first && second && !third
+    ? writeRatioAsFraction(new Derivation(problem.learner), first.node, second.node)
+    : null;
 }
 
 const SHARE_METHOD = createTemplateMethod(
@@ -160,4 +188,9 @@ function solveProportion(problem: Problem): MethodResult | null {
   };
 }
 
-export const RATIO_METHODS: TextMethod[] = [SHARE_METHOD, solveProportion, solveRatio];
+export const RATIO_METHODS: TextMethod[] = [
+  SHARE_METHOD,
+  solveProportion,
+  solveRatio,
+  QUANTITY_RATIO_METHOD,
+];

@@ -47,13 +47,13 @@ const STATISTIC_PHRASES: [Statistic, Instruction][] = [
   [
     'interquartileRange',
     createInstruction(
-      'interquartile range, iqr, (iqr), rango intercuartílico, rango intercuartil, 四分位距, अंतरचतुर्थक परास',
+      'interquartile range, iqr, interquartile range (iqr), rango intercuartílico, rango intercuartil, 四分位距, अंतरचतुर्थक परास',
     ),
   ],
   [
     'absoluteDeviation',
     createInstruction(
-      'mean absolute deviation, mean deviation, (mad), desviación media, 平均绝对偏差, माध्य विचलन',
+      'mean absolute deviation, mean deviation, mean absolute deviation (mad), desviación media, 平均绝对偏差, माध्य विचलन',
     ),
   ],
   ['variance', createInstruction('variance, varianza, 方差, प्रसरण')],
@@ -67,7 +67,7 @@ const STATISTIC_PHRASES: [Statistic, Instruction][] = [
 const SAMPLE = createInstruction('sample, muestra, muestral, 样本, प्रतिदर्श');
 const POPULATION = createInstruction('population, población, poblacional, 总体, समष्टि');
 const DATA_WORDS = createInstruction(
-  `for, from, data, data set, dataset, set, list, numbers, number, observations, measurements, quiz, test, exam,
+  `identify, for, from, data, data set, dataset, set, list, numbers, number, observations, measurements, quiz, test, exam,
    score, scores, marks, grade, grades, age, ages, height, heights, weight, weights, temperature, temperatures, price,
    prices, time, times, length, lengths, salary, salaries, points, amount, cost, are, y, para, datos, conjunto, estos,
    números, valores, notas, edades, calificaciones, 数据, 1组数据, 一组数据, 这组数据, 的, 和, 与, आँकड़ों, आंकड़ों, संख्याओं, इन, तथा`,
@@ -94,7 +94,13 @@ const QUALIFIER =
 function removeIntroduction(text: string): string {
   const introduction = INTRODUCTION.exec(text)?.[0] ?? '';
   const isPlain = !KEYWORD.test(introduction) && !QUALIFIER.test(introduction);
-  return isPlain ? text.slice(introduction.length) : text;
+  if (!isPlain) return text;
+  // "... of the players" may repeat a noun of the introduction.
+  return text
+    .slice(introduction.length)
+    .replace(/ of the (\w+)$/, (ending, noun: string) =>
+      introduction.includes(noun) ? '' : ending,
+    );
 }
 
 function findPosition(text: string, phrases: Instruction): number {

@@ -1,4 +1,5 @@
 import { UNIT_TEXT } from '../../locales/units/conversion';
+import { PLURAL_UNIT_WORDS } from '../../locales/units/words';
 import { createDecimal, createNegation, createSum } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import { formatAscii } from '../../math/format-ascii';
@@ -58,7 +59,14 @@ function addSumSteps(
 function createAnswer(derivation: Derivation, result: Quantity, problem: Problem): Answer {
   const isApproximate = !getExactValue(result.node)?.equals(result.value);
   const exactNode = createDecimal(result.value);
-  if (!isApproximate) return createDecimalAnswer(derivation, problem, formatUnit(result.unit));
+  const symbol = formatUnit(result.unit);
+  const word = result.value.equals(1)
+    ? undefined
+    : PLURAL_UNIT_WORDS[symbol]?.[problem.learner.language];
+  if (!isApproximate) {
+    const answer = createDecimalAnswer(derivation, problem, word ?? symbol);
+    return word ? { ...answer, markup: null } : answer;
+  }
   // Rounding starts from the exact value, never from the approximation on the board.
   const { decimalPlaces } = problem;
   const node = decimalPlaces === null ? result.node : roundExpression(exactNode, decimalPlaces);
