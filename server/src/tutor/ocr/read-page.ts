@@ -4,7 +4,7 @@ import type { Language } from '../learner';
 import type { DetectRequest, PageReading, ProblemRegion } from '../tutor-engine';
 import { getUnion } from './box';
 import { findMinimum } from './collections';
-import { flattenLighting } from './image/flatten-lighting';
+import { flattenLighting, type FlattenedImage } from './image/flatten-lighting';
 import { readGrayImage, type GrayImage } from './image/gray-image';
 import { preparePage, type Page } from './image/prepare-page';
 import { findLines } from './layout/find-lines';
@@ -23,8 +23,8 @@ const MIN_INK_CONTRAST = 0.12;
 const ORIENTATIONS = [0, 90, 270, 180];
 const SAMPLE_LINE_COUNT = 6;
 const MIN_LEGIBILITY = 0.5;
-/** An orientation this legible is taken without trying the others. */
-const CONVINCING_LEGIBILITY = 0.8;
+/** When most sampled lines are this legible, no other orientation is tried. */
+const CONVINCING_LEGIBILITY = 0.85;
 /** Further lines are the shortest ones, and on so full a page they are the texture of a picture. */
 const MAX_LINE_COUNT = 400;
 /** In text heights. */
@@ -71,7 +71,8 @@ async function findLegibleOrientation(
     );
     const legibility = sample.reduce((sum, line) => sum + line.legibility / sample.length, 0);
     candidates.push({ page, sample, unreadLines: lines.slice(SAMPLE_LINE_COUNT), legibility });
-    if (legibility >= CONVINCING_LEGIBILITY) break;
+    const clearLineCount = sample.filter((line) => line.legibility >= CONVINCING_LEGIBILITY).length;
+    if (clearLineCount > 0.6 * sample.length) break;
   }
   const legible = candidates.filter(({ legibility }) => legibility >= MIN_LEGIBILITY);
   return findMinimum(legible, ({ legibility }) => -legibility);
@@ -94,6 +95,10 @@ function findProblems(page: Page, lines: readonly LineReading[]): ProblemRegion[
   );
 }
 
+function isBlankPaper({ paperLevel, inkContrast, textureShare }: FlattenedImage): boolean {
+  return paperLevel > 150 && inkContrast < 0.03 && textureShare < 0.5;
+}
+
 export async function readPage(
   { image, language }: DetectRequest,
   recognizeLine: RecognizeLine,
@@ -105,6 +110,7 @@ export async function readPage(
     }),
   );
   const flattened = await flattenLighting(photo);
+  if (isBlankPaper(flattened)) return { isReadable: true, problems: [], pageText: '' };
   if (flattened.paperLevel < MIN_PAPER_LEVEL || flattened.inkContrast < MIN_INK_CONTRAST)
     return UNREADABLE;
   const sampledPage = await findLegibleOrientation(flattened.image, language, recognizeLine);

@@ -1,4 +1,5 @@
 import { getQuantile } from '../collections';
+import { eraseTexture } from './erase-texture';
 import {
   createImage,
   createPipeline,
@@ -25,6 +26,8 @@ export interface FlattenedImage {
   paperLevel: number;
   /** How much darker the ink is than the paper's grain, from 0 to 1. */
   inkContrast: number;
+  /** The fraction of the photo that is texture or noise. */
+  textureShare: number;
 }
 
 /** A morphological closing removes the ink and keeps the edges of shadows in place. */
@@ -73,6 +76,8 @@ export async function flattenLighting(photo: GrayImage): Promise<FlattenedImage>
     }
   }
 
+  const textureShare = eraseTexture(image);
+
   const blockMinima = getBlockMinima(image, INK_BLOCK_SIZE).pixels;
   const grainLevel = getQuantile(blockMinima, 0.7);
   const darkestLevel = getQuantile(blockMinima, 0.0003);
@@ -88,5 +93,5 @@ export async function flattenLighting(photo: GrayImage): Promise<FlattenedImage>
   for (let index = 0; index < pixels.length; index++) {
     pixels[index] = levels[pixels[index] ?? 0] ?? 0;
   }
-  return { image, paperLevel, inkContrast: range / WHITE };
+  return { image, paperLevel, inkContrast: range / WHITE, textureShare };
 }

@@ -10,10 +10,13 @@ import {
 } from './components';
 import { estimateSkew } from './estimate-skew';
 import { createPipeline, readGrayImage, type GrayImage } from './gray-image';
+import { measureEdgeWidth } from './measure-blur';
 import { removeRules } from './remove-rules';
 
 const TARGET_TEXT_HEIGHT = 28;
 const MAX_INK_LEVEL = 150;
+/** In text heights. With softer edges than this, digits are misread with high confidence. */
+const MAX_EDGE_WIDTH = 0.15;
 const MAX_PIXEL_COUNT = 9_000_000;
 /** More than these is noise or texture. A full page of small print has about 5,000 components. */
 const MAX_SPAN_COUNT = 500_000;
@@ -63,7 +66,7 @@ export function mapToSource(
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
-/** Turns `flattened` clockwise by `orientation` degrees. Returns null when it has nothing like text. */
+/** Turns `flattened` clockwise by `orientation` degrees. Returns null when it has no sharp text. */
 export async function preparePage(flattened: GrayImage, orientation: number): Promise<Page | null> {
   const oriented =
     orientation === 0
@@ -92,6 +95,7 @@ export async function preparePage(flattened: GrayImage, orientation: number): Pr
   const textHeight = estimateTextHeight(ink);
   const components = removeRules(ink, textHeight);
   if (components.length > MAX_COMPONENT_COUNT) return null;
+  if (measureEdgeWidth(image, components) > MAX_EDGE_WIDTH * textHeight) return null;
   const size = { width: scaled.width, height: scaled.height };
   return {
     image,

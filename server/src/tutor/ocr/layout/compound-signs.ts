@@ -1,6 +1,6 @@
-/** Joins components that are stacked into one sign: = ÷ ≤ ≥. */
+/** Joins components that form one sign: = ÷ ≤ ≥ ± and the long division bracket. */
 import { getCenterX, getHeight, getOverlapX, getOverlapY, getWidth } from '../box';
-import { createSign, isSign, replaceItems, type Item } from './items';
+import { createSign, isSign, mergeInk, replaceItems, type Item } from './items';
 
 function findDivisionDots(bar: Item, items: readonly Item[]): Item[] | null {
   const width = getWidth(bar);
@@ -26,6 +26,16 @@ function findUpperPart(bar: Item, items: readonly Item[], texts: string): Item |
   );
 }
 
+/** A long division is often typed as a parenthesis and an overline that do not touch. */
+function isRoofOf(bar: Item, bracket: Item, textHeight: number): boolean {
+  return (
+    isSign(bar, '-') &&
+    Math.abs(bar.top - bracket.top) < 0.3 * textHeight &&
+    Math.abs(bar.left - bracket.left) < 0.5 * textHeight &&
+    getWidth(bar) > textHeight
+  );
+}
+
 const SIGNS_WITH_BAR_BELOW: Record<string, string> = { '-': '=', '<': '≤', '>': '≥', '+': '±' };
 
 export function joinCompoundSigns(sourceItems: readonly Item[], textHeight: number): Item[] {
@@ -43,6 +53,10 @@ export function joinCompoundSigns(sourceItems: readonly Item[], textHeight: numb
       const text = SIGNS_WITH_BAR_BELOW[upperPart.text] ?? '=';
       replaceItems(items, [bar, upperPart], createSign(text, [bar, upperPart]));
     }
+  }
+  for (const bracket of signs.filter((sign) => isSign(sign, ')'))) {
+    const roof = signs.find((sign) => items.has(sign) && isRoofOf(sign, bracket, textHeight));
+    if (roof) replaceItems(items, [bracket, roof], { kind: 'glyph', ...mergeInk([bracket, roof]) });
   }
   return [...items];
 }

@@ -5,13 +5,14 @@ import { joinFragments } from './fragments';
 import type { Item } from './items';
 import { groupIntoLines } from './lines';
 import { classifyComponent } from './shapes';
-import { findStructures } from './structures';
+import { findDiagonalFractions, findStructures } from './structures';
 
 /** Returns the items of each line, from left to right. The lines are in no particular order. */
 export function findLines(components: readonly Component[], textHeight: number): Item[][] {
   const shapes = components.map((component) => classifyComponent(component, textHeight));
   const signs = joinCompoundSigns(removeEnclosures(shapes, textHeight), textHeight);
-  const items = findStructures(joinFragments(signs, textHeight), textHeight);
+  const characters = joinFragments(findDiagonalFractions(signs, textHeight), textHeight);
+  const items = findStructures(characters, textHeight);
   return groupIntoLines(items, textHeight).filter((line) =>
     line.some((item) => item.kind !== 'sign'),
   );

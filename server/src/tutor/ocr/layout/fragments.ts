@@ -1,6 +1,6 @@
 /** Rejoins characters whose hairlines were lost, before their parts are taken for signs. */
 import { getHeight, getOverlapX, getOverlapY, getUnion, getWidth } from '../box';
-import { isSign, mergeInk, type Item } from './items';
+import { isSign, isStructure, mergeInk, type Item } from './items';
 import { groupLinked } from './link-items';
 
 function areFragments(first: Item, second: Item, textHeight: number): boolean {
@@ -10,6 +10,7 @@ function areFragments(first: Item, second: Item, textHeight: number): boolean {
   const fitsOneCharacter =
     getWidth(union) < 0.95 * textHeight && getHeight(union) < 1.12 * textHeight;
   const hasGlyph = first.kind === 'glyph' || second.kind === 'glyph';
+  if (isStructure(first) || isStructure(second)) return false;
   // The period of "7." can be tucked under the digit, but only by a part of its width.
   const narrowerWidth = Math.min(getWidth(first), getWidth(second));
   const isPeriodAtRight = [first, second].some(

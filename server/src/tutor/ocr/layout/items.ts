@@ -1,4 +1,4 @@
-import { getUnion, type Box } from '../box';
+import { getUnion, sortByLeft, type Box } from '../box';
 import type { Component } from '../image/components';
 
 export interface Ink extends Box {
@@ -36,6 +36,15 @@ export function mergeInk(parts: readonly Ink[]): Ink {
 
 export function createSign(text: string, parts: readonly Ink[]): Sign {
   return { kind: 'sign', text, ...mergeInk(parts) };
+}
+
+export function createStructure(
+  kind: Structure['kind'],
+  mark: Item,
+  rows: Item[][],
+  axisY: number,
+): Structure {
+  return { kind, rows: rows.map(sortByLeft), axisY, ...mergeInk([mark, ...rows.flat()]) };
 }
 
 export function isSign(item: { kind: string; text?: string } | undefined, texts: string): boolean {

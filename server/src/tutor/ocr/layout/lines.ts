@@ -17,6 +17,7 @@ import { groupLinked } from './link-items';
 const MAX_WORD_GAP = 1.7;
 const MAX_DOT_GAP = 2.4;
 const MAX_OPERATOR_GAP = 3.2;
+const MAX_EXPONENT_LENGTH = 4;
 
 /** An item's box, with the vertical extent that a digit beside it would have. */
 interface Band extends Box {
@@ -93,28 +94,67 @@ function isPeriod(dot: Item, items: readonly Item[], textHeight: number): boolea
         item.left < dot.left &&
         dot.left - item.right < 0.6 * textHeight &&
         Math.abs(item.bottom - dot.bottom) < 0.2 * textHeight &&
-        item.top < dot.top - 0.6 * textHeight,
+        getHeight(item) > 0.82 * textHeight,
     )
   );
 }
 
+/** The space after a word starts at its period or comma. */
+function extendOverPunctuation(band: Band, marks: readonly Item[], textHeight: number): Band {
+  if (band.item.kind !== 'glyph') return band;
+  const punctuation = marks.find(
+    (mark) =>
+      mark.left > band.left &&
+      mark.left - band.right < 0.6 * textHeight &&
+      Math.abs(mark.top - band.bottom) < 0.45 * textHeight,
+  );
+  return { ...band, right: Math.max(band.right, punctuation?.right ?? 0) };
+}
+
+interface Line {
+  box: Box;
+  items: Item[];
+}
+
+/** An exponent can be too high to link to its line, above all on a tall bracket: (2/3)². */
+function attachHighExponents(lines: readonly Line[], textHeight: number): Line[] {
+  const isBaseOf = (item: Item, exponent: Box): boolean =>
+    (isSign(item, ')]') || (item.kind === 'glyph' && getHeight(exponent) < 0.85 * textHeight)) &&
+    Math.abs(exponent.left - item.right) < 0.4 * textHeight &&
+    Math.abs(getCenterY(exponent) - item.top) < 0.5 * textHeight &&
+    exponent.top < item.top;
+  return lines.filter((line) => {
+    if (line.items.length > MAX_EXPONENT_LENGTH) return true;
+    const baseLine = lines.find(
+      (other) => other !== line && other.items.some((item) => isBaseOf(item, line.box)),
+    );
+    baseLine?.items.push(...line.items);
+    return !baseLine;
+  });
+}
+
 export function groupIntoLines(items: readonly Item[], textHeight: number): Item[][] {
+  const smallMarks = items.filter((item) => isSmallMark(item, textHeight));
   const periods = new Set(items.filter((item) => isPeriod(item, items, textHeight)));
   const groups = groupLinked(
-    items.map((item) => ({ ...getBand(item, textHeight), item })),
+    items.map((item) =>
+      extendOverPunctuation({ ...getBand(item, textHeight), item }, smallMarks, textHeight),
+    ),
     (first, second) =>
       !periods.has(first.item) && !periods.has(second.item) && areLinked(first, second, textHeight),
   ).map((members) => ({
     box: getUnion(members),
     items: members.map(({ item }) => item),
   }));
-  const lines = groups.filter((group) =>
-    group.items.some((item) => !isSmallMark(item, textHeight)),
+  const marks = groups.filter((group) =>
+    group.items.every((item) => isSmallMark(item, textHeight)),
+  );
+  const lines = attachHighExponents(
+    groups.filter((group) => !marks.includes(group)),
+    textHeight,
   );
 
-  for (const mark of groups
-    .filter((group) => !lines.includes(group))
-    .flatMap((group) => group.items)) {
+  for (const mark of marks.flatMap((group) => group.items)) {
     const nearLines = lines.filter(
       ({ box }) =>
         -getOverlapX(box, mark) < 0.9 * textHeight && -getOverlapY(box, mark) < 0.35 * textHeight,

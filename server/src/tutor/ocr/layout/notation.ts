@@ -10,6 +10,7 @@ import {
 } from '../box';
 import { splitAtBoundaries } from '../collections';
 import {
+  createSign,
   isSign,
   isStructure,
   mergeInk,
@@ -19,6 +20,7 @@ import {
   type Structure,
 } from './items';
 import { measureRow, type RowMetrics } from './row-metrics';
+import { isCross } from './shapes';
 
 /** Adjacent glyphs on one baseline. */
 export interface Run extends Box, RowMetrics {
@@ -35,9 +37,12 @@ export interface Group extends Box {
 export type NotationNode = (Run | Sign | Group) & { hasSpaceBefore: boolean };
 
 /** Joins the parts of i, j, ?, %, a colon, and a character that blur has broken. */
-function mergeStackedParts(items: readonly Item[]): Item[] {
+function mergeStackedParts(items: readonly Item[], digitHeight: number): Item[] {
+  const isPart = (item: Item): boolean =>
+    item.kind === 'glyph' || (isSign(item, '.-') && getWidth(item) < 0.7 * digitHeight);
   const areStacked = (first: Item, second: Item): boolean =>
-    [first, second].every((item) => item.kind === 'glyph' || isSign(item, '.')) &&
+    isPart(first) &&
+    isPart(second) &&
     getOverlapX(first, second) > 0.55 * Math.min(getWidth(first), getWidth(second));
   return splitAtBoundaries(items, (previous, current) => !areStacked(previous, current)).flatMap(
     (parts): Item[] => {
@@ -57,7 +62,7 @@ function resolveByPosition(item: Item, { baselineY, digitHeight }: RowMetrics): 
   if (isSign(item, '□')) return withText('_');
   if (isSign(item, '-')) return elevation < 0.1 || width > 1.8 ? withText('_') : item;
   if (isSign(item, '.') || (item.kind === 'glyph' && height < 0.58 && width < 0.36)) {
-    if (elevation > 0.7) return item.kind === 'glyph' && height > 0.48 ? item : withText("'");
+    if (elevation > 0.82) return item.kind === 'glyph' && height > 0.48 ? item : withText("'");
     if (elevation > 0.25) return withText('·');
     const descends = item.bottom - baselineY > 0.1 * digitHeight && height > 1.25 * width;
     return withText(descends ? ',' : '.');
@@ -70,8 +75,10 @@ function resolveByPosition(item: Item, { baselineY, digitHeight }: RowMetrics): 
 function isRaised(item: Item, { baselineY, digitHeight }: RowMetrics): boolean {
   const clearance = (baselineY - item.bottom) / digitHeight;
   if (isSign(item, '-+')) return baselineY - getCenterY(item) > 0.72 * digitHeight;
-  if (isSign(item, '()')) return clearance > 0.15;
+  if (isSign(item, '()π')) return clearance > 0.15;
   if (item.kind === 'sign') return false;
+  // The slash of x^(1/2) reaches below its digits.
+  if (baselineY - item.top > 1.15 * digitHeight && clearance > 0.1) return true;
   return clearance > 0.28 && baselineY - item.top > 0.88 * digitHeight;
 }
 
@@ -106,6 +113,11 @@ function parseItems(items: Item[], metrics: RowMetrics, isExponent: boolean): Ru
     return { kind: 'exponent', ...box, rows: [parseRow(items, SCRIPT_SIZE * metrics.digitHeight)] };
   }
   if (first?.kind === 'sign') return first;
+  if (first?.kind === 'glyph' && items.length === 1 && first.components.every(isCross)) {
+    // A cross above the baseline is an operator. One on the baseline may be the letter.
+    const isAboveBaseline = metrics.baselineY - first.bottom > 0.12 * metrics.digitHeight;
+    return createSign(isAboveBaseline ? '×' : 'x', items);
+  }
   if (first && isStructure(first)) {
     const rows = first.rows.map((row) => parseRow(row, metrics.digitHeight));
     return { kind: first.kind, ...box, rows };
@@ -119,7 +131,7 @@ export function parseRow(
   expectedHeight: number,
   lineMetrics?: RowMetrics,
 ): NotationNode[] {
-  const mergedItems = mergeStackedParts(sourceItems);
+  const mergedItems = mergeStackedParts(sourceItems, expectedHeight);
   const metrics = lineMetrics ?? measureRow(mergedItems, expectedHeight);
   const items = mergedItems.map((item) => resolveByPosition(item, metrics));
 

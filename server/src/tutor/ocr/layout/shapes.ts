@@ -13,6 +13,8 @@ interface SignTemplate {
   aspectRange: [number, number];
   /** In text heights. */
   minHeight: number;
+  /** Multiplies the tolerance, for a sign whose form varies between fonts. */
+  slack?: number;
 }
 
 // prettier-ignore
@@ -23,7 +25,16 @@ const TEMPLATES: SignTemplate[] = [
   { text: '≤', aspectRange: [0.6, 1.2], minHeight: 0.6, strokes: [[1, 0, 0, 0.37], [0, 0.37, 1, 0.75], [0, 1, 1, 1]] },
   { text: '≥', aspectRange: [0.6, 1.2], minHeight: 0.6, strokes: [[0, 0, 1, 0.37], [1, 0.37, 0, 0.75], [0, 1, 1, 1]] },
   { text: '□', aspectRange: [0.85, 6], minHeight: 0.8, strokes: [[0, 0, 1, 0], [1, 0, 1, 1], [0, 1, 1, 1], [0, 0, 0, 1]] },
+  { text: '□', aspectRange: [0.92, 1.08], minHeight: 0.8, strokes: [[0.5, 0, 0.85, 0.15], [0.85, 0.15, 1, 0.5], [1, 0.5, 0.85, 0.85], [0.85, 0.85, 0.5, 1], [0.5, 1, 0.15, 0.85], [0.15, 0.85, 0, 0.5], [0, 0.5, 0.15, 0.15], [0.15, 0.15, 0.5, 0]] },
+  { text: '[', aspectRange: [0.14, 0.42], minHeight: 1.08, strokes: [[1, 0, 0, 0], [0, 0, 0, 1], [0, 1, 1, 1]] },
+  { text: ']', aspectRange: [0.14, 0.42], minHeight: 1.08, strokes: [[0, 0, 1, 0], [1, 0, 1, 1], [1, 1, 0, 1]] },
+  { text: '≠', aspectRange: [0.6, 1.2], minHeight: 0.65, slack: 1.7, strokes: [[0, 0.35, 1, 0.35], [0, 0.65, 1, 0.65], [0.8, 0, 0.2, 1]] },
+  { text: '√', aspectRange: [0.45, 0.9], minHeight: 1.08, slack: 2, strokes: [[0, 0.55, 0.18, 0.52], [0.18, 0.52, 0.52, 1], [0.52, 1, 0.95, 0]] },
+  { text: 'π', aspectRange: [1, 1.4], minHeight: 0.5, slack: 1.4, strokes: [[0.08, 0, 1, 0], [0.33, 0, 0.2, 1], [0.7, 0, 0.73, 1]] },
 ];
+
+// prettier-ignore
+const CROSS_STROKES: Stroke[] = [[0, 0, 1, 1], [1, 0, 0, 1]];
 
 const MIN_INK_ON_STROKES = 0.96;
 const SAMPLES_PER_STROKE = 8;
@@ -44,14 +55,14 @@ function getDistanceToStroke(x: number, y: number, [x1, y1, x2, y2]: Stroke): nu
 }
 
 /** True when every stroke is inked along its length and almost all ink lies on a stroke. */
-function matchesStrokes(component: Component, unitStrokes: readonly Stroke[]): boolean {
+function matchesStrokes(component: Component, unitStrokes: readonly Stroke[], slack = 1): boolean {
   const [width, height] = [getWidth(component), getHeight(component)];
   const totalLength = unitStrokes.reduce(
     (sum, [x1, y1, x2, y2]) => sum + Math.hypot((x2 - x1) * width, (y2 - y1) * height),
     0,
   );
   const thickness = component.area / totalLength;
-  if (thickness > 0.3 * Math.min(width, height)) return false;
+  if (thickness > 0.3 * Math.max(Math.min(width, height), 0.5 * height)) return false;
   const scaleX = (x: number): number => component.left + thickness / 2 + x * (width - thickness);
   const scaleY = (y: number): number => component.top + thickness / 2 + y * (height - thickness);
   const strokes = unitStrokes.map(([x1, y1, x2, y2]): Stroke => [
@@ -60,7 +71,7 @@ function matchesStrokes(component: Component, unitStrokes: readonly Stroke[]): b
     scaleX(x2),
     scaleY(y2),
   ]);
-  const tolerance = Math.max(1.2, 0.05 * Math.min(width, height));
+  const tolerance = slack * Math.max(1.2, 0.05 * Math.min(width, height));
 
   for (const [x1, y1, x2, y2] of strokes) {
     for (let index = 0; index <= SAMPLES_PER_STROKE; index++) {
@@ -82,6 +93,17 @@ function matchesStrokes(component: Component, unitStrokes: readonly Stroke[]): b
   return matchedArea >= MIN_INK_ON_STROKES * component.area;
 }
 
+/** True for × and for a sans-serif x. */
+export function isCross(component: Component): boolean {
+  const aspect = getWidth(component) / getHeight(component);
+  return aspect > 0.8 && aspect < 1.2 && matchesStrokes(component, CROSS_STROKES);
+}
+
+export function isSlash(component: Component): boolean {
+  const aspect = getWidth(component) / getHeight(component);
+  return aspect > 0.35 && aspect < 0.9 && matchesStrokes(component, [[1, 0, 0, 1]]);
+}
+
 /** Returns the mean x of the ink between two fractions of the component's height. */
 function getBandCenterX(component: Component, from: number, to: number): number {
   const height = getHeight(component);
@@ -95,9 +117,9 @@ function identifyParenthesis(component: Component, textHeight: number): string |
   const [width, height] = [getWidth(component), getHeight(component)];
   const isSingleStroke = component.spans.length <= height + 2;
   if (!isSingleStroke || height < 2.1 * width || height < 0.85 * textHeight) return null;
-  const [top, upper, middle, lower, bottom] = [0, 0.2, 0.45, 0.7, 0.9].map((from) =>
-    getBandCenterX(component, from, from + 0.1),
-  ) as [number, number, number, number, number];
+  const [top = 0, upper = 0, middle = 0, lower = 0, bottom = 0] = [0, 0.2, 0.45, 0.7, 0.9].map(
+    (from) => getBandCenterX(component, from, from + 0.1),
+  );
   // The bulge is measured from the chord, so that italic parentheses match too.
   const bulge = (top + bottom) / 2 - middle;
   const innerBulge = (upper + lower) / 2 - middle;
@@ -129,11 +151,11 @@ function identifySign(component: Component, textHeight: number): string | null {
   const height = getHeight(component);
   const aspect = getWidth(component) / height;
   const template = TEMPLATES.find(
-    ({ aspectRange: [minAspect, maxAspect], minHeight, strokes }) =>
+    ({ aspectRange: [minAspect, maxAspect], minHeight, strokes, slack }) =>
       aspect >= minAspect &&
       aspect <= maxAspect &&
       height >= minHeight * textHeight &&
-      matchesStrokes(component, strokes),
+      matchesStrokes(component, strokes, slack),
   );
   return template?.text ?? identifyParenthesis(component, textHeight);
 }

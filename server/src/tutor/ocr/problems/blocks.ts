@@ -1,14 +1,8 @@
 /** Joins segments that continue each other, such as the lines of a word problem. */
-import { getOverlapX, getOverlapY, getUnion, sortByTop } from '../box';
+import { getCenterX, getOverlapX, getOverlapY, getUnion, sortByTop } from '../box';
 import { findMinimum } from '../collections';
 import type { Segment } from './segments';
-import {
-  hasNotation,
-  hasProse,
-  isPageFurniture,
-  isQuestion,
-  startsWithInstruction,
-} from './text-roles';
+import { hasNotation, hasProse, isQuestion, isSentence, startsWithInstruction } from './text-roles';
 
 /** In digit heights. */
 const MAX_LINE_GAP = 1.35;
@@ -17,19 +11,21 @@ const MAX_DISPLAY_GAP = 3;
 const SENTENCE_END = /[.?!:。？।]$/;
 
 function isSystemOfEquations(block: Segment, segment: Segment): boolean {
-  const isEquation = (text: string): boolean =>
-    !hasProse(text) && /[a-z].* = \S|= .*[a-z]/.test(text);
-  const variables = new Set(`${block.text}${segment.text}`.match(/[a-z]/g));
-  return (
-    block.label !== null && variables.size > 1 && isEquation(block.text) && isEquation(segment.text)
+  const lastLine = block.text.split(/[:.] /).at(-1) ?? '';
+  const areEquations = [lastLine, segment.text].every(
+    (text) => !hasProse(text) && /[a-z].* = \S|= .*[a-z]/.test(text),
   );
+  const variables = new Set(`${lastLine}${segment.text}`.match(/[a-z]/g));
+  return block.label !== null && variables.size > 1 && areEquations;
 }
 
 function continuesBlock(block: Segment, segment: Segment): boolean {
   const { digitHeight } = block;
   const gap = (segment.top - block.bottom) / digitHeight;
-  if (segment.label || gap > MAX_DISPLAY_GAP || segment.left < block.left - digitHeight)
-    return false;
+  const isCentered = Math.abs(getCenterX(segment) - getCenterX(block)) < digitHeight;
+  const isAligned =
+    segment.left > block.left - digitHeight || (isCentered && hasProse(segment.text));
+  if (segment.label || gap > MAX_DISPLAY_GAP || !isAligned) return false;
   if (!hasProse(block.text)) {
     const isUnfinished = /[-+×÷]$/.test(block.text);
     return gap < MAX_LINE_GAP && (isUnfinished || isSystemOfEquations(block, segment));
@@ -48,6 +44,8 @@ function continuesBlock(block: Segment, segment: Segment): boolean {
     if (!startsWithInstruction(block.text)) return false;
   }
   const isUnfinished = !SENTENCE_END.test(block.text);
+  const isCaption = !SENTENCE_END.test(segment.text) && !isSentence(segment.text);
+  if (isCaption && /[?？]$/.test(block.text)) return false;
   if (block.label && isUnfinished) return gap < 1.5 * MAX_LINE_GAP;
   // A title is short and has no final punctuation.
   const isTitle = !block.label && isUnfinished && block.right < segment.right - 8 * digitHeight;
@@ -55,7 +53,7 @@ function continuesBlock(block: Segment, segment: Segment): boolean {
 }
 
 function appendSegment(block: Segment, segment: Segment): Segment {
-  const separator = isSystemOfEquations(block, segment) ? ', ' : ' ';
+  const separator = isSystemOfEquations(block, segment) && !block.text.endsWith(',') ? ', ' : ' ';
   return { ...block, ...getUnion([block, segment]), text: block.text + separator + segment.text };
 }
 
@@ -76,7 +74,6 @@ function isDisplayUnder(block: Segment, segment: Segment, segments: readonly Seg
 export function joinIntoBlocks(segments: readonly Segment[]): Segment[] {
   const blocks: Segment[] = [];
   for (const segment of sortByTop(segments)) {
-    if (isPageFurniture(segment.text)) continue;
     const blocksAbove = blocks.filter(
       (block) => getOverlapX(block, segment) > 0 || isDisplayUnder(block, segment, segments),
     );

@@ -1,6 +1,6 @@
 /** Splits lines where a new problem starts, and takes the label off each part. */
 import { getOverlapY, getHeight, getUnion, type Box } from '../box';
-import { findMinimum, splitAtBoundaries } from '../collections';
+import { splitAtBoundaries } from '../collections';
 import { joinTokens } from '../recognition/format-notation';
 import type { LineReading, PlacedToken } from '../recognition/read-line';
 import { isPageFurniture, removeMarks } from './text-roles';
@@ -92,38 +92,36 @@ function createSegment({ tokens, digitHeight }: LinePart, bareNumber?: number): 
 }
 
 /** In digit heights. */
-const MAX_LABEL_GAP = 7;
+const MAX_LABEL_DISTANCE = 14;
 
-function findLabelledSegment(label: Segment, segments: readonly Segment[]): Segment | undefined {
-  const maxGap = MAX_LABEL_GAP * label.digitHeight;
-  const getDistance = (segment: Segment): number =>
+/** A label's problem is at its right or under it. The same line counts as nearer. */
+function getLabelDistance(label: Segment, segment: Segment): number {
+  if (segment.left < label.left - getHeight(label) || segment.bottom < label.top) return Infinity;
+  const distance =
     Math.max(0, segment.left - label.right) + 2.5 * Math.max(0, -getOverlapY(segment, label));
-  const candidates = segments.filter(
-    (segment) =>
-      segment.text !== '' &&
-      !isPageFurniture(segment.text) &&
-      segment.left > label.left - getHeight(label) &&
-      segment.bottom > label.top &&
-      getDistance(segment) < maxGap + 2 * label.digitHeight,
-  );
-  return findMinimum(candidates, getDistance);
+  return distance / label.digitHeight;
 }
 
-/** Gives each label that stands alone to the text at its right or under it. */
+/** Gives each label that stands alone to the nearest text, the closest pairs first. */
 function attachLoneLabels(segments: readonly Segment[]): Segment[] {
-  const result = new Set(segments);
-  for (const lone of segments.filter(({ label, text }) => label && text === '')) {
-    result.delete(lone);
-    const target = findLabelledSegment(lone, [...result]);
-    if (!target || target.label?.number) continue;
-    const label = {
-      number: lone.label?.number ?? null,
-      letter: (target.label ?? lone.label)?.letter ?? null,
-    };
-    result.delete(target);
-    result.add({ ...target, ...getUnion([lone, target]), label });
+  const loneLabels = new Set(segments.filter(({ label, text }) => label && text === ''));
+  const texts = new Set(segments.filter(({ text }) => !isPageFurniture(text)));
+  const pairs = [...loneLabels]
+    .flatMap((lone) =>
+      [...texts].map((target) => ({ lone, target, distance: getLabelDistance(lone, target) })),
+    )
+    .filter(({ target, distance }) => distance < MAX_LABEL_DISTANCE && !target.label)
+    .sort((first, second) => first.distance - second.distance);
+
+  const labelled: Segment[] = [];
+  for (const { lone, target } of pairs) {
+    if (!loneLabels.has(lone) || !texts.has(target)) continue;
+    loneLabels.delete(lone);
+    texts.delete(target);
+    labelled.push({ ...target, ...getUnion([lone, target]), label: lone.label });
   }
-  return [...result];
+  // A number that is left over may head lettered parts.
+  return [...labelled, ...texts, ...loneLabels];
 }
 
 /** Returns a leading number that has no punctuation but stands apart from the problem. */
@@ -146,7 +144,7 @@ function findBareLabels(parts: readonly LinePart[]): Map<LinePart, number> {
     ([, number]) => values.includes(number - 1) || values.includes(number + 1),
   );
   return new Map(
-    consecutive.length >= 3 && consecutive.length > 2 * labelledCount ? consecutive : [],
+    consecutive.length >= Math.max(3, 2 * labelledCount, 0.6 * values.length) ? consecutive : [],
   );
 }
 

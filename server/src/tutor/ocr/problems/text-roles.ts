@@ -39,7 +39,9 @@ export function hasProse(text: string): boolean {
 
 /** True when `text` has an operation or relation between operands. */
 export function hasNotation(text: string): boolean {
-  return /[\w)|] ?[+×÷·=<>≤≥^/] ?[-\w(√|?]|[\w)] - [\w(]|√[\w(]|\w\(-?\w+\)|root\(/.test(text);
+  return /[\w)|] ?[+×÷·=<>≤≥≠^/] ?[-\w(√|?]|[\w)] - [\w(]|√[\w(]|\d ?: ?\d+ =|\w\(-?\w+\)|root\(/.test(
+    text,
+  );
 }
 
 export function isQuestion(text: string): boolean {
@@ -47,7 +49,8 @@ export function isQuestion(text: string): boolean {
 }
 
 export function startsWithInstruction(text: string): boolean {
-  return INSTRUCTION.test(text.replace(SECTION_PREFIX, ''));
+  // A line that starts in lowercase continues a sentence.
+  return !/^\p{Ll}/u.test(text) && INSTRUCTION.test(text.replace(SECTION_PREFIX, ''));
 }
 
 /** True for text that is long enough to say by itself what it asks. */

@@ -3,11 +3,12 @@ import type { Group, NotationNode, Run } from '../layout/notation';
 
 export type GetRunText = (run: Run) => string;
 
-const OPERATORS = '-+×÷·=<>≤≥±';
-const OPERAND_END = /[\p{L}\d)_|%]$/u;
+const OPERATORS = '-+×÷·=<>≤≥±≠';
+const HAN_SPACING = / +(?=\p{Script=Han})|(?<=\p{Script=Han}) +/gu;
+const OPERAND_END = /[\p{L}\d)\]_|%°]$/u;
 
 function parenthesize(text: string): string {
-  const isAtom = /^(?:[\d.]+|[a-z_?]|√?\([^()]*\)|√\d+)$/i.test(text);
+  const isAtom = /^(?:[\d.]+|[a-zπ_?]|√?\([^()]*\)|√\d+)$/i.test(text);
   return isAtom ? text : `(${text})`;
 }
 
@@ -16,6 +17,8 @@ function formatGroup(group: Group, getRunText: GetRunText): string {
   const [first = '', second = ''] = rows;
   switch (group.kind) {
     case 'exponent':
+      // An asterisk sits as high as an exponent.
+      if (first === '*' || first === '%') return '×';
       return /^[o0°]$/.test(first) && isRound(group) ? '°' : `^${parenthesize(first)}`;
     case 'fraction':
       return `${/^\d+[a-z]$/.test(first) ? first : parenthesize(first)}/${parenthesize(second)}`;
@@ -55,7 +58,7 @@ export function createToken(node: NotationNode, getRunText: GetRunText): Token {
 /** A cross between two operands is a multiplication sign, and otherwise the letter x. */
 function isMultiplicationCross(tokens: readonly Token[], index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
-  if (!previous || !next || token?.kind !== 'run' || token.text !== 'x') return false;
+  if (!previous || !next || token?.text !== 'x') return false;
   if ([previous, next].some(({ kind, text }) => kind === 'prose' && /\p{L}/u.test(text)))
     return false;
   if (!OPERAND_END.test(previous.text)) return false;
@@ -75,12 +78,19 @@ function isBinaryOperator(tokens: readonly Token[], index: number): boolean {
 
 function needsSpaceBefore(tokens: readonly Token[], index: number): boolean {
   const [previous, token] = [tokens[index - 1], tokens[index]];
-  if (!previous || !token || token.kind === 'exponent' || /^[).,:]$/.test(token.text)) return false;
+  if (
+    !previous ||
+    !token ||
+    (token.kind === 'exponent' && token.text !== '×') ||
+    /^[)\].,:]$/.test(token.text)
+  )
+    return false;
   if (isBinaryOperator(tokens, index) || isBinaryOperator(tokens, index - 1)) return true;
-  if (previous.kind === 'sign' && '(-'.includes(previous.text)) return false;
+  if (previous.kind === 'sign' && '([-√'.includes(previous.text)) return false;
   // "2 1/2" is a mixed number, and "x^2 y" is not x to the power 2y.
-  if (token.kind === 'fraction' || previous.kind === 'fraction') return true;
-  if (previous.kind === 'exponent' && token.kind === 'run') return true;
+  if (token.kind === 'fraction' || previous.kind === 'fraction')
+    return token.text !== '?' || token.hasSpaceBefore;
+  if (previous.kind === 'exponent' && /^[\p{L}\d]/u.test(token.text)) return true;
   return token.hasSpaceBefore;
 }
 
@@ -92,6 +102,8 @@ export function joinTokens(sourceTokens: readonly Token[]): string {
     .map((token, index) => (needsSpaceBefore(tokens, index) ? ' ' : '') + token.text)
     .join('')
     .replace(/(?<=\d) ?x ?(?=\d)/g, ' × ')
+    .replace(HAN_SPACING, '')
+    .replace(/ ?\.{3,}/g, ' _')
     .replace(/_(?: ?_)+|\( ?\)|\[ ?\]/g, '_')
     .trim();
 }

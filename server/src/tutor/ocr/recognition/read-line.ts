@@ -5,6 +5,7 @@ import type { Item } from '../layout/items';
 import { collectRuns, parseRow } from '../layout/notation';
 import { measureRow } from '../layout/row-metrics';
 import { createToken, type Token } from './format-notation';
+import { hasNonLatinWord } from './prose-words';
 import { readProse } from './read-prose';
 import { readRuns } from './read-runs';
 import type { RecognizeLine } from './recognizer';
@@ -20,6 +21,10 @@ export interface LineReading {
 
 const MIN_WORD_CONFIDENCE = 60;
 
+function isStrayMark(token: Token, next: Token | undefined): boolean {
+  return token.text === "'" || (token.text === '·' && !/^[\w(√π-]/.test(next?.text ?? ''));
+}
+
 export async function readLine(
   page: Page,
   items: readonly Item[],
@@ -30,7 +35,9 @@ export async function readLine(
   const words = await readProse(page.image, items, metrics, language, recognizeLine);
   const proseItems = new Set(words.flatMap((word) => word.items));
   const notationItems = items.filter((item) => !proseItems.has(item));
-  const nodes = parseRow(notationItems, page.textHeight, words.length ? metrics : undefined);
+  // Only Latin letters share their baseline and height with the digits.
+  const sharesMetrics = words.length > 0 && !hasNonLatinWord(words);
+  const nodes = parseRow(notationItems, page.textHeight, sharesMetrics ? metrics : undefined);
   const readings = await readRuns(page.image, collectRuns(nodes), recognizeLine);
 
   const tokens = sortByLeft<PlacedToken>([
@@ -46,7 +53,8 @@ export async function readLine(
   const judgements = [
     ...words.map((word) => word.confidence >= MIN_WORD_CONFIDENCE),
     ...[...readings.values()].map((reading) => reading.isLegible),
-    ...tokens.filter((token) => token.kind === 'sign' && token.text === "'").map(() => false),
+    // Broken print leaves many stray dots.
+    ...tokens.filter((token, index) => isStrayMark(token, tokens[index + 1])).map(() => false),
   ];
   return {
     tokens: tokens

@@ -1,26 +1,18 @@
 import type { Language } from '../../learner';
-import { getHeight, getUnion, getWidth, type Box } from '../box';
+import { getHeight, getUnion, getWidth } from '../box';
 import { findMinimum, getQuantile, splitAtBoundaries } from '../collections';
 import type { GrayImage } from '../image/gray-image';
 import { isSign, isStructure, type Item } from '../layout/items';
-import type { RowMetrics } from '../layout/row-metrics';
+import { measureHanRow, type RowMetrics } from '../layout/row-metrics';
+import { correctSpelling } from './correct-spelling';
+import { selectProseWords, type ProseWord } from './prose-words';
 import type { RecognizedWord, RecognizeLine } from './recognizer';
 import { drawStrip, findPartIndex } from './strip';
 
-export interface ProseWord extends Box {
-  text: string;
-  /** From 0 to 100. */
-  confidence: number;
-  items: Item[];
-}
-
 /** In digit heights. A narrower stretch of letters is read with the notation. */
 const MIN_PROSE_WIDTH = 2.2;
-const CERTAIN_CONFIDENCE = 85;
-const NON_LATIN_LETTER = /[\p{Script=Han}\p{Script=Devanagari}]/u;
-const LATIN_WORD = /^[¿¡("“'‘]*\p{L}[\p{L}'’/-]*\p{L}[.,:;?!)"”'’]*$/u;
-const NUMBER_WORD = /^\(?\d+(?:[.,:]\d+)*[.,:;?)]?$/;
-const PLAIN_WORD = /^(?:\d+(?:[.,:]\d+)*(?:%|st|nd|rd|th)|[$₹¥]\d+(?:[.,]\d+)*|[AIayo])[.,:;?!]?$/;
+/** A line read with less confidence than this may be English, whatever the learner's language. */
+const MIN_LANGUAGE_CONFIDENCE = 75;
 
 function mayContainProse(items: readonly Item[], digitHeight: number): boolean {
   const letters = items.filter((item) => item.kind === 'glyph');
@@ -28,34 +20,6 @@ function mayContainProse(items: readonly Item[], digitHeight: number): boolean {
     letters,
     (previous, current) => current.left - previous.right > 0.45 * digitHeight,
   ).some((word) => getWidth(getUnion(word)) > MIN_PROSE_WIDTH * digitHeight);
-}
-
-function isProseWord({ text, items, confidence }: ProseWord): boolean {
-  if (NON_LATIN_LETTER.test(text)) return confidence > 30;
-  if (LATIN_WORD.test(text) && text.length > 3 && confidence > CERTAIN_CONFIDENCE) return true;
-  if (items.some((item) => isStructure(item) || isSign(item, '=÷'))) return false;
-  // A blurred t can have the shape of a plus sign.
-  if (items.some((item) => isSign(item, '+')) && !/t/.test(text)) return false;
-  return LATIN_WORD.test(text) && (confidence > 60 || text.length > 4);
-}
-
-/** Tesseract reads "2x²" as "22%", but an exponent does not come down to the baseline. */
-function isPlainWord(
-  { text, items, confidence }: ProseWord,
-  { baselineY, digitHeight }: RowMetrics,
-): boolean {
-  const glyphs = items.filter((item) => item.kind === 'glyph');
-  const isNumber =
-    NUMBER_WORD.test(text) &&
-    confidence > CERTAIN_CONFIDENCE &&
-    !items.some((item) => isStructure(item) || isSign(item, '-+÷=')) &&
-    glyphs.every(
-      (glyph) => getHeight(glyph) > 0.85 * digitHeight || getWidth(glyph) < 0.35 * digitHeight,
-    );
-  const lastGlyph = glyphs.at(-1);
-  return (
-    (isNumber || PLAIN_WORD.test(text)) && baselineY - (lastGlyph?.bottom ?? 0) < 0.25 * digitHeight
-  );
 }
 
 /** Returns the white space before each item. */
@@ -107,11 +71,11 @@ function restoreSpace(text: string, items: readonly Item[], wordGap: number): st
   return `${text.slice(0, gapIndex + 1)} ${text.slice(gapIndex + 1)}`;
 }
 
+/** Blanks and fractions are left out. The strokes of a Chinese character can look like either. */
 function isDrawn(item: Item, digitHeight: number): boolean {
   if (item.components.length === 0) return false;
-  // The strokes of a Chinese character can look like a fraction, but a real one is taller.
-  if (isStructure(item)) return getHeight(item) < 1.2 * digitHeight;
-  return !isSign(item, '-□') || getWidth(item) < 1.3 * digitHeight;
+  if (isStructure(item)) return getHeight(item) < 1.35 * digitHeight;
+  return !isSign(item, '-□') || getWidth(item) < 1.35 * digitHeight;
 }
 
 /** Wide gaps are closed up first, because Tesseract invents characters in them. */
@@ -142,16 +106,15 @@ async function recognizeItems(
   return { recognizedWords, wordLefts };
 }
 
-/** Reads the line as ordinary text, and returns only the words that are not notation. */
-export async function readProse(
+async function readWords(
   page: GrayImage,
   lineItems: readonly Item[],
   metrics: RowMetrics,
   language: Language,
   recognizeLine: RecognizeLine,
 ): Promise<ProseWord[]> {
-  if (!mayContainProse(lineItems, metrics.digitHeight)) return [];
   const items = lineItems.filter((item) => isDrawn(item, metrics.digitHeight));
+  if (items.length === 0) return [];
   const { recognizedWords, wordLefts } = await recognizeItems(
     page,
     items,
@@ -165,17 +128,47 @@ export async function readProse(
     starts.map((start) => gaps[start] ?? 0),
     0.3,
   );
-  const words = recognizedWords.flatMap(({ text, confidence }, index): ProseWord[] => {
-    const wordItems = items.slice(starts[index], starts[index + 1]);
-    if (wordItems.length === 0) return [];
-    return [{ ...getUnion(wordItems), text, confidence, items: wordItems }];
+  return recognizedWords.flatMap(({ text, confidence }, index) => {
+    const wordItems = items.slice(
+      index === 0 && language === 'zh' ? 0 : starts[index],
+      starts[index + 1],
+    );
+    // Chinese has many short words, and the last can find every item taken.
+    const box = getUnion(wordItems.length > 0 ? wordItems : items.slice(-1));
+    const word = {
+      ...box,
+      text: restoreSpace(correctSpelling(text), wordItems, wordGap),
+      confidence,
+      items: wordItems,
+    };
+    return wordItems.length > 0 || language === 'zh' ? [word] : [];
   });
-  const isSentence = words.some(
-    (word) =>
-      isProseWord(word) && (NON_LATIN_LETTER.test(word.text) || /\p{L}{3}/u.test(word.text)),
+}
+
+function getMeanConfidence(words: readonly ProseWord[]): number {
+  return words.reduce((sum, word) => sum + word.confidence / words.length, 0);
+}
+
+/** Reads the line as ordinary text, and returns only the words that are not notation. */
+export async function readProse(
+  page: GrayImage,
+  items: readonly Item[],
+  metrics: RowMetrics,
+  language: Language,
+  recognizeLine: RecognizeLine,
+): Promise<ProseWord[]> {
+  const isChinese = language === 'zh';
+  if (!isChinese && !mayContainProse(items, metrics.digitHeight)) return [];
+  let words = await readWords(
+    page,
+    items,
+    isChinese ? measureHanRow(items) : metrics,
+    language,
+    recognizeLine,
   );
-  if (!isSentence) return [];
-  return words
-    .filter((word) => isProseWord(word) || isPlainWord(word, metrics))
-    .map((word) => ({ ...word, text: restoreSpace(word.text, word.items, wordGap) }));
+  if (language !== 'en' && getMeanConfidence(words) < MIN_LANGUAGE_CONFIDENCE) {
+    const englishWords = await readWords(page, items, metrics, 'en', recognizeLine);
+    if (getMeanConfidence(englishWords) > getMeanConfidence(words)) words = englishWords;
+  }
+  return selectProseWords(words, metrics);
 }

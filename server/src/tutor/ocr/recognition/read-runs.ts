@@ -20,7 +20,7 @@ interface Attempt {
 }
 
 const DIGITS = '0123456789';
-const FULL_ALPHABET = `${DIGITS}abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ()[]/%$?!#+-=<>.,:°`;
+const FULL_ALPHABET = `${DIGITS}abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ()[]/%$?!*+-=<>.,:°`;
 
 /** Each attempt reads only the runs that the earlier ones left in doubt. */
 const ATTEMPTS: Attempt[] = [
@@ -56,15 +56,25 @@ function getCountPenalty({ glyphs, digitHeight }: Run, text: string): number {
   return text.length > glyphs.length && text.length <= maxCount ? 2 : 15;
 }
 
+/** An italic n can be read as "71", but no digit is that short. */
+function getHeightPenalty(run: Run, text: string): number {
+  const lastGlyph = run.glyphs.at(-1);
+  const isShort = lastGlyph && run.baselineY - lastGlyph.top < 0.78 * run.digitHeight;
+  return isShort && /\d$/.test(text) ? 8 : 0;
+}
+
 /** Notation is mostly a number and then at most one variable. */
 function getFormPenalty(text: string): number {
-  if (/^\d*[ace-kmnp-y%]?$|^\d+[x/.]\d+$|^(?:sin|cos|tan|log|ln)[a-z]?$/.test(text)) return 0;
+  if (/^\d*[ace-kmnp-y%]?$|^\d+[x/.]\d+$|^(?:sin|cos|tan|log|ln)\d*[a-y]?$/.test(text)) return 0;
   if (/^\d*[bdz]$/.test(text)) return 2;
   return /^\$?[\d.]*[a-z]*$|^[A-Z][a-z]*$/.test(text) && !/^[BGT][a-z]?$/.test(text) ? 5 : 10;
 }
 
-export function scoreReading(run: Run, { text, confidence }: Reading): number {
-  return text === '' ? 0 : confidence - getCountPenalty(run, text) - getFormPenalty(text);
+function scoreReading(run: Run, { text, confidence }: Reading): number {
+  if (text === '') return 0;
+  return (
+    confidence - getCountPenalty(run, text) - getHeightPenalty(run, text) - getFormPenalty(text)
+  );
 }
 
 /** Reads `runs` as the words of one line, and returns a reading for each. */

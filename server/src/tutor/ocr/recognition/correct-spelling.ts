@@ -1,0 +1,18 @@
+const INSTRUCTION_WORDS = `each the answer answers problem problems equation equations expression
+  expressions inequality inequalities solve evaluate calculate complete completely simplest lowest
+  terms number numbers value write reduce divide expand`.split(/\s+/);
+
+function getSkeleton(word: string): string {
+  return word.toLowerCase().replaceAll('c', 'e');
+}
+
+const WORDS_BY_SKELETON = new Map(INSTRUCTION_WORDS.map((word) => [getSkeleton(word), word]));
+
+/** A thin crossbar turns e into c, and one such letter makes an instruction unknown to the solver. */
+export function correctSpelling(text: string): string {
+  return text.replace(/\p{L}+/gu, (word) => {
+    const knownWord = WORDS_BY_SKELETON.get(getSkeleton(word));
+    if (!knownWord) return word;
+    return [...word].map((letter, index) => (letter === 'c' ? knownWord[index] : letter)).join('');
+  });
+}
