@@ -6,6 +6,8 @@ const DIGIT_RUN = /\d+(?:[.,]\d+)*/g;
 const COMMA_GROUPED = /^[1-9](?:\d{0,2}(?:,\d{3})+|\d?(?:,\d\d)+,\d{3})(?:\.\d+)?$/;
 const DOT_GROUPED = /^[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?$/;
 const SPACE_GROUPED = /(?<![\w.,^/⁄]|\d )[1-9]\d{0,2}(?: \d{3})+(?![\d/⁄]| \d)/g;
+/** In a list such as "16y^2,24y^3" the comma ends a monomial. */
+const EXPONENT_BEFORE_COMMA = /([a-z]\^\d+),(?=\d)/gi;
 const ONE_COMMA = /^\d+,\d+$/;
 
 const INTEGER_LIST_KEYWORD =
@@ -43,11 +45,12 @@ function isOperand({ before, after }: DigitRun): boolean {
   return OPERATOR_BEFORE.test(before) || OPERATOR_OR_UNIT_AFTER.test(after);
 }
 
-/** True in "(1,2)", "[1,2,3]", "1/2,3/4" and "x+y=7,2x-y=2", in every language. */
+/** True in "(1,2)", "<1,2>", "[1,2,3]", "1/2,3/4" and "x+y=7,2x-y=2", in every language. */
 function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
   if (/,0\d/.test(digits)) return false;
   if (RELATION_BEFORE.test(before) && EQUATION_AFTER.test(after)) return true;
   if (/[/⁄]$/.test(before) && /^[/⁄]/.test(after)) return true;
+  if (/[<⟨〈][-\d ,./]*$/.test(before) && /^[-\d ,./]*[>⟩〉]/.test(after)) return true;
   if (/(?:sqrt|√|∛|log|ln|abs) ?\($/.test(before) && after.startsWith(')')) return false;
   if (COMMA_GROUPED.test(digits) && /[\d*×÷] ?\(-?$/.test(before)) return false;
   const isFirstElement = /(?:[([{] ?|\d,|\[[^\]]*; ?)-?(?:\d+[/⁄])?$/.test(before);
@@ -163,7 +166,10 @@ function removeGroupingSpaces(text: string): string {
  * @throws MathError with reason `ambiguous_number` when the text does not settle a separator.
  */
 export function normalizeNumberSeparators(text: string, isSpanish: boolean): string {
-  const result = removeGroupingSpaces(text)
+  const listed = INTEGER_LIST_KEYWORD.test(text)
+    ? text.replace(EXPONENT_BEFORE_COMMA, '$1, ')
+    : text;
+  const result = removeGroupingSpaces(listed)
     .replace(/(?<=^|[\s(+\-*×÷/=<>])\.(?=\d)/g, '0.')
     .replace(/^0\. (?=\d)/, '0.');
   if (!/\d,\d|\d\.\d{3}/.test(result)) return result;

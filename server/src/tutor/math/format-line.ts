@@ -36,6 +36,8 @@ export interface Syntax {
   /** Returns the separator between two factors of an implicit product. */
   getFactorSeparator(previous: Expression, next: Expression): string;
   formatPower(base: string, exponent: Expression, format: Format): string;
+  /** Writes a whole power of a named function with the exponent on its name, as in sin²(x). */
+  formatFunctionPower?(base: CallNode, exponent: Expression, format: Format): string;
   formatRoot(node: RootNode, format: Format): string;
   formatLogarithm(node: LogarithmNode, format: Format): string;
   formatCall(node: CallNode, format: Format): string;
@@ -58,6 +60,10 @@ export function isAtom({ kind }: Expression): boolean {
 
 export function isPostfixCall(node: Expression): boolean {
   return node.kind === 'call' && ['factorial', 'percent', 'degrees'].includes(node.name);
+}
+
+function isTrigonometricFunction(node: Expression): node is CallNode {
+  return node.kind === 'call' && /^(?:sin|cos|tan|sec|csc|cot)/.test(node.name);
 }
 
 function isDivision(node: Expression): boolean {
@@ -175,6 +181,11 @@ export function formatLine(root: Line, syntax: Syntax): string {
       case 'quotient':
         return formatQuotient(node);
       case 'power': {
+        const { base, exponent } = node;
+        const isWholePower = exponent.kind === 'number' && /^\d+$/.test(formatNumber(exponent));
+        if (syntax.formatFunctionPower && isWholePower && isTrigonometricFunction(base)) {
+          return syntax.formatFunctionPower(base, exponent, format);
+        }
         const isBare = isAtom(node.base) || (node.base.kind === 'call' && node.base.name === 'abs');
         return syntax.formatPower(formatGrouped(node.base, !isBare), node.exponent, format);
       }

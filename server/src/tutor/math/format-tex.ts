@@ -53,6 +53,8 @@ function createTexSyntax(changedNodes: readonly Expression[], language: Language
     getFactorSeparator: (previous, next) => (previous.kind === 'root' && isAtom(next) ? '\\,' : ''),
     formatPower: (base, exponent, format) =>
       `${base.startsWith('\\highlight') ? `{${base}}` : base}^{${format(exponent)}}`,
+    formatFunctionPower: ({ name, argument }, exponent, format) =>
+      `\\${name}^{${format(exponent)}}${formatGroup(format(argument))}`,
     formatRoot: ({ radicand, index }, format) =>
       `\\sqrt${index === 2 ? '' : `[${index}]`}{${format(radicand)}}`,
     formatLogarithm(node, format) {

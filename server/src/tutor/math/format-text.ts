@@ -46,6 +46,8 @@ function createTextSyntax(language: Language): Syntax {
       if (/^−?\d+$/.test(text)) return base + formatSuperscript(text);
       return `${base}^${formatOperand(exponent, format, syntax)}`;
     },
+    formatFunctionPower: ({ name, argument }, exponent, format) =>
+      `${name}${formatSuperscript(format(exponent))}(${format(argument)})`,
     formatRoot({ radicand, index }, format) {
       const sign = ROOT_SIGNS[index];
       if (!sign) return `root(${format(radicand)}, ${index})`;

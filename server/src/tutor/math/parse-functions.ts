@@ -36,12 +36,17 @@ function isBracketNext(stream: TokenStream): boolean {
   return Object.keys(CLOSING_BRACKETS).some((bracket) => stream.isSymbol(bracket));
 }
 
-/** Without brackets, "sin 2x cos x" takes 2x and "sin π/6" takes π/6. */
+/** Without brackets, "sin 2x cos x" takes 2x, "sin x(1 - x)" x, and "sin π/6" π/6. */
 function parseArgument(stream: TokenStream): Expression {
   if (isBracketNext(stream) || stream.isSymbol('|')) return parseOperand(stream);
+  const isBracketAfterVariable = (): boolean =>
+    isBracketNext(stream) && /^[xytθ]$/.test(stream.peek(-1)?.text ?? '');
   const argument = parseImplicitProduct(
     stream,
-    () => stream.peek()?.type === 'name' || stream.peek()?.isSpaceBefore === true,
+    () =>
+      stream.peek()?.type === 'name' ||
+      stream.peek()?.isSpaceBefore === true ||
+      isBracketAfterVariable(),
   );
   const isMultipleOfPi =
     !containsVariable(argument) && containsNode(argument, ({ kind }) => kind === 'constant');

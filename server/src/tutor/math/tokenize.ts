@@ -11,6 +11,9 @@ export interface Token {
 const MAX_DIGIT_COUNT = 700;
 const MAX_TOKEN_COUNT = 300;
 
+const VECTOR_NOTATION = /<[-\d ./]+,[-\d ,./]+>/;
+const LEIBNIZ_NOTATION = /(?<![a-z])d(?:\^\d ?[a-z]?|[a-z])\/d[a-zθ](?![a-z])/;
+
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?<space>\s+)`,
@@ -54,6 +57,14 @@ function foldLetterCase(tokens: Token[]): void {
 
 /** Splits normalized text into tokens. Throws `MathError` at the first character that is not math. */
 export function tokenizeText(text: string): Token[] {
+  if (LEIBNIZ_NOTATION.test(text)) {
+    throw new MathError(
+      'unsupported',
+      'A derivative such as "dy/dx" is not a quotient of variables',
+    );
+  }
+  if (VECTOR_NOTATION.test(text))
+    throw new MathError('unsupported', 'A vector is not an inequality');
   const hasIntegral = text.includes('∫');
   const tokens: Token[] = [];
   let isSpaceBefore = false;

@@ -85,7 +85,11 @@ function compareRealSamples(
 
   let matchCount = countMatches(createSamples(variables, [previous, current]));
   if (matchCount < MIN_MATCH_COUNT) matchCount += countMatches(createFallbackSamples(variables));
-  countMatches(createExtremeSamples(variables));
+  // The samples of a numeric limit are too far apart for an extreme parameter.
+  const hasLimit = [previous, current].some((line) =>
+    containsNode(line, ({ kind }) => kind === 'limit'),
+  );
+  if (!hasLimit) countMatches(createExtremeSamples(variables));
 
   if (differences.length === 0) return matchCount >= MIN_MATCH_COUNT ? 'verified' : 'unchecked';
   const holdsForPositiveVariables =

@@ -353,6 +353,28 @@ export const DERIVATIVE_TEXT = {
       'क्षेत्रफल किनारे पर वक्र की ऊँचाई की दर से बढ़ता है। निचली सीमा क्षेत्रफल घटाती है, इसलिए उसका चिह्न ऋण है।',
     ],
   },
+  useDefinition: {
+    en: [
+      'Use the definition of the derivative',
+      'The derivative is the limit of the change in the function divided by the step h, as h shrinks to 0.',
+      'The fraction is the slope of the line through two nearby points of the graph. As they meet, it becomes the slope of the tangent.',
+    ],
+    es: [
+      'Usa la definición de derivada',
+      'La derivada es el límite del cambio de la función entre el paso h, cuando h tiende a 0.',
+      'La fracción es la pendiente de la recta por dos puntos cercanos de la gráfica. Al juntarse, es la pendiente de la tangente.',
+    ],
+    zh: [
+      '用导数的定义',
+      '导数是函数的增量与步长 h 之比在 h 趋于 0 时的极限。',
+      '这个分式是过图像上两个邻近点的割线的斜率，两点重合时就成了切线的斜率。',
+    ],
+    hi: [
+      'अवकलज की परिभाषा लगाएँ',
+      'h के 0 की ओर जाने पर फलन के बदलाव बटा h की सीमा ही अवकलज है।',
+      'यह भिन्न आलेख के दो पास के बिंदुओं से जाती रेखा की ढाल है। दोनों के मिलने पर यह स्पर्श रेखा की ढाल बनती है।',
+    ],
+  },
   differentiateAgain: {
     en: [
       'Differentiate again',

@@ -111,6 +111,28 @@ export const LIMIT_TEXT = {
       'भिन्न से भाग देना उसके व्युत्क्रम से गुणा करना है। एक ही भिन्न में साझा गुणनखंड साफ़ दिखते हैं।',
     ],
   },
+  combineLogarithms: {
+    en: [
+      'Combine the logarithms',
+      'Each logarithm grows without bound, so we join them into one before taking the limit.',
+      'ln a − ln b = ln(a/b), and a number in front of a logarithm becomes an exponent.',
+    ],
+    es: [
+      'Junta los logaritmos',
+      'Cada logaritmo crece sin límite, así que los unimos en uno antes de tomar el límite.',
+      'ln a − ln b = ln(a/b), y un número delante de un logaritmo pasa a ser exponente.',
+    ],
+    zh: [
+      '合并对数',
+      '每个对数都趋于无穷，所以先合并成一个再求极限。',
+      'ln a − ln b = ln(a/b)，对数前的系数可以变成指数。',
+    ],
+    hi: [
+      'लघुगणक मिलाएँ',
+      'हर लघुगणक असीम बढ़ता है, इसलिए सीमा से पहले उन्हें एक में मिलाते हैं।',
+      'ln a − ln b = ln(a/b), और लघुगणक के आगे की संख्या घातांक बन जाती है।',
+    ],
+  },
   multiplyByConjugate: {
     en: [
       'Multiply by the conjugate',
@@ -545,41 +567,41 @@ export const LIMIT_TEXT = {
   },
   findInnerLimit: {
     en: [
-      'Start with the inside',
+      'Take one part first',
       'We first find the limit of {inner}.',
       'The rest of the expression depends continuously on this part, so we can put its limit in afterwards.',
     ],
     es: [
-      'Empieza por dentro',
+      'Empieza por una parte',
       'Primero hallamos el límite de {inner}.',
       'El resto depende de esta parte de forma continua, así que luego podemos sustituir su límite.',
     ],
-    zh: ['先求里面的极限', '先求 {inner} 的极限。', '其余部分随它连续变化，求出后再代回去即可。'],
+    zh: ['先求一部分的极限', '先求 {inner} 的极限。', '其余部分随它连续变化，求出后再代回去即可。'],
     hi: [
-      'अंदर से शुरू करें',
+      'पहले एक भाग लें',
       'पहले {inner} की सीमा निकालते हैं।',
       'बाकी व्यंजक इस भाग पर संतत रूप से निर्भर है, इसलिए इसकी सीमा बाद में रख सकते हैं।',
     ],
   },
   useInnerLimit: {
     en: [
-      'Put the inner limit back',
-      'Using that limit in the whole expression gives {result}.',
+      'Put the parts together',
+      'Using the limits of the parts in the whole expression gives {result}.',
       'The limit of a continuous function of something is that function of its limit.',
     ],
     es: [
-      'Sustituye el límite interior',
-      'Al usar ese límite en la expresión completa queda {result}.',
+      'Junta las partes',
+      'Al usar los límites de las partes en la expresión completa queda {result}.',
       'El límite de una función continua de algo es esa función aplicada a su límite.',
     ],
     zh: [
-      '代回里面的极限',
-      '把这个极限代回整个式子，得到 {result}。',
+      '合并各部分',
+      '把各部分的极限代回整个式子，得到 {result}。',
       '连续函数与极限可以交换次序。',
     ],
     hi: [
-      'अंदर की सीमा वापस रखें',
-      'उस सीमा को पूरे व्यंजक में रखने पर {result} मिलता है।',
+      'भागों को मिलाएँ',
+      'भागों की सीमाओं को पूरे व्यंजक में रखने पर {result} मिलता है।',
       'संतत फलन की सीमा, अंदर की सीमा पर उस फलन का मान होती है।',
     ],
   },

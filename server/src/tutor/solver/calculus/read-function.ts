@@ -1,4 +1,5 @@
 import type { Expression } from '../../math/expression';
+import { tryParseExpression } from '../../math/parse';
 import { containsVariable } from '../../math/tree';
 import { getFreeVariables } from '../../verifier/line-features';
 import { compileClause, createFillerTrimmer, type RequestText } from '../core/request-text';
@@ -12,6 +13,8 @@ export interface FunctionDefinition {
   /** "f" in "f(x) = ...", or "y" in "y = ...". */
   name?: string;
   parameter?: string;
+  /** True for "(x + 1) + x", where the opening bracket closes before the end. */
+  startsWithGroup: boolean;
 }
 
 const FILLER_TRIMMER = createFillerTrimmer(
@@ -20,7 +23,8 @@ const FILLER_TRIMMER = createFillerTrimmer(
    函数, 曲线, 的, 设, 对, 利用, 则, फलन, वक्र, का उपयोग करके, द्वारा`,
 );
 const REMARK = compileClause(
-  String.raw`\[T\]`,
+  String.raw`\[T\]|\(you can use a calculator[^)]*\)|, ?[a-z] ?≠ ?0$`,
+  'fundamental theorem of calculus(?:,? part [12])?',
   String.raw`\(?express (?:the|your) answers? in exact form\.?\)?`,
   String.raw`(?<=(?:^|of|function|¦) ?)[fgh]\([a-z]\)(?=[,.:]| [a-z]{2}| ?¦| ?$)`,
 );
@@ -46,7 +50,12 @@ export function getMathFragment(request: RequestText): string | null {
 /** Reads "f(x) = x²", "y = x²" or "x²". */
 export function parseFunction(text: string): FunctionDefinition {
   const { name, parameter, body = text } = DEFINITION.exec(text)?.groups ?? {};
-  return { name, parameter, expression: parseCapture(body) };
+  return {
+    name,
+    parameter,
+    expression: parseCapture(body),
+    startsWithGroup: /^[([{]/.test(text) && !tryParseExpression(text.slice(1, -1)),
+  };
 }
 
 export function readFunction(request: RequestText): FunctionDefinition | null {

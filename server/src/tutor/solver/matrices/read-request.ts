@@ -56,11 +56,12 @@ export interface MatrixRequest {
 }
 
 const HAS_LITERAL = /\[\s*\[|\[[^\]]*;|[<⟨〈〈([][-\d\s./()]+,|(?<![a-z])[jk](?![a-z])/;
-const DEFINITION = /(?<![\w^])(?<name>[a-z])\s*=\s*(?<literal>m_\d+)(?!\s*[-+*×^\d(]|\s*m_)/i;
+const DEFINITION = /(?<![\w^])(?<name>[a-z])\s*=\s*(?<literal>m_\d+)(?!\d|\s*[-+*×^]|\s*m_)/i;
 const LIST_SEPARATOR = compileClause('and|(?<= )y(?= )|[,;]|与|和|और|तथा');
 const IGNORED_CLAUSE = compileClause(
   'if (?:it exists|possible)|if not possible, explain why the operation cannot be performed',
   'indicate if the operation is undefined|si existe',
+  String.raw`(?:^|given )(?:matrix|matrices|vectors?) [a-z](?: and [a-z])?(?=,)|vectors [a-z] and [a-z] are given|det ?\([a-z]\) ?= ?(?=det)`,
   '(?:in|with|that has) the (?:same )?direction (?:of|as)|en la (?:misma )?dirección de',
   String.raw`\b[2-5] ?[x×] ?[2-5](?= matri)`,
 );
@@ -123,6 +124,10 @@ export function readMatrixRequest(problemText: string): MatrixRequest | null {
   const usesRowReduction = operations.join() === 'inverse,reducedForm';
   const [operation = null, ...otherOperations] = operations;
   if (otherOperations.length > 0 && !usesRowReduction) return null;
+
+  // Without a name or an operation, "3(2,5)" may be a product with a decimal comma.
+  const isNamed = operation !== null || names.size > 0 || /vector/i.test(problemText);
+  if (!isNamed && /\(-?\d+,\d+\)/.test(problemText)) return null;
 
   request.takeClauses(LIST_SEPARATOR);
   const fragments = request.getFragments(FILLER_TRIMMER);

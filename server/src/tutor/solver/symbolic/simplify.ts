@@ -1,11 +1,22 @@
 import Fraction from 'fraction.js';
 import { SYMBOLIC_TEXT } from '../../locales/core/symbolic';
+import { createDifference, createRational } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { isInteger, isNegative } from '../../math/rational';
-import { containsNode, containsVariable, getNodes, isStatement } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getNodes,
+  isNumber,
+  isStatement,
+  replaceNodes,
+} from '../../math/tree';
 import type { Derivation } from '../core/derivation';
 import { runUnlessUnsupported } from '../core/template';
+import { dividePolynomials, getPolynomialGcd } from '../polynomials/divisibility';
+import { getDegree, type Polynomial } from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { createForm } from './create-form';
 import {
   addForms,
@@ -14,6 +25,7 @@ import {
   createRationalForm,
   getIntegerExponent,
   getRational,
+  getSingleTerm,
   scaleForm,
   type Factor,
   type Form,
@@ -22,6 +34,7 @@ import {
 import {
   convertToMonomial,
   distributeForms,
+  divideForms,
   multiplyForms,
   multiplyMonomials,
   raiseForm,
@@ -30,7 +43,7 @@ import { writeForm } from './write-form';
 
 const MAX_EXPANDED_POWER = 4;
 
-function getDegree({ factors }: Monomial): number {
+function getTermDegree({ factors }: Monomial): number {
   return factors.reduce(
     (degree, { base, exponent }) =>
       degree + (base.kind === 'variable' ? (getRational(exponent)?.valueOf() ?? NaN) : NaN),
@@ -51,9 +64,9 @@ export function expandForm(form: Form, maxPower = MAX_EXPANDED_POWER): Form {
         .reduce(distributeForms, product);
     }, createRationalForm(coefficient));
   const expanded = addForms(...form.map(expandTerm));
-  return expanded.map(getDegree).some(Number.isNaN)
+  return expanded.map(getTermDegree).some(Number.isNaN)
     ? expanded
-    : expanded.toSorted((first, second) => getDegree(second) - getDegree(first));
+    : expanded.toSorted((first, second) => getTermDegree(second) - getTermDegree(first));
 }
 
 /** Returns the lowest power of the base of `factor` in `form`; a term without it has the power 0. */
@@ -115,9 +128,57 @@ function hasFactor(form: Form, predicate: (factor: Factor) => boolean): boolean 
 
 const isBracket = ({ inner }: Factor): boolean => inner !== null;
 
-export function isDivisor({ exponent }: Factor): boolean {
+function isDivisor({ exponent }: Factor): boolean {
   const value = getRational(exponent);
   return value !== null && isNegative(value);
+}
+
+export interface PolynomialFraction {
+  numerator: Polynomial;
+  denominator: Polynomial;
+}
+
+export function readPolynomialFraction(form: Form): PolynomialFraction | null {
+  const term = getSingleTerm(factorForm(form));
+  if (!term) return null;
+  const divisors = term.factors
+    .filter(isDivisor)
+    .map((factor) => ({ ...factor, exponent: scaleForm(factor.exponent, -1) }));
+  const numerator = readPolynomial(
+    writeForm([{ ...term, factors: term.factors.filter((factor) => !isDivisor(factor)) }]),
+  );
+  const denominator = readPolynomial(writeForm(createFactorForm(...divisors)));
+  return numerator && denominator && { numerator, denominator };
+}
+
+/** (x² - 1)/(x - 1) becomes x + 1. */
+function cancelPolynomials(form: Form): Form {
+  const fraction = hasFactor(form, isDivisor) && readPolynomialFraction(form);
+  if (!fraction) return form;
+  const divisor = getPolynomialGcd(fraction.numerator, fraction.denominator);
+  if (getDegree(divisor) < 1) return form;
+  const reduce = (side: Polynomial): Form =>
+    createForm(writePolynomial(dividePolynomials(side, divisor).quotient));
+  return divideForms(reduce(fraction.numerator), reduce(fraction.denominator));
+}
+
+/** Replaces cos² by 1 - sin² where both squares occur, if that cancels the squared sines. */
+function listPythagoreanForms(form: Form): Form[] {
+  const written = writeForm(form);
+  const getSquaredName = (node: Expression): string | null =>
+    node.kind === 'power' && node.base.kind === 'call' && isNumber(node.exponent, 2)
+      ? node.base.name
+      : null;
+  const names = getNodes(written).map(getSquaredName);
+  if (!names.includes('sin') || !names.includes('cos')) return [];
+  const replaced = replaceNodes(written, (node) =>
+    node.kind === 'power' && node.base.kind === 'call' && getSquaredName(node) === 'cos'
+      ? createDifference(createRational(1), { ...node, base: { ...node.base, name: 'sin' } })
+      : null,
+  );
+  return listCandidates(createForm(replaced)).filter(
+    (candidate) => !getNodes(writeForm(candidate)).map(getSquaredName).includes('sin'),
+  );
 }
 
 function listCandidates(form: Form): Form[] {
@@ -129,6 +190,7 @@ function listCandidates(form: Form): Form[] {
     () => factorForm(expanded),
     () => factorBrackets(factorForm(expanded)),
     () => expandForm(form),
+    () => cancelPolynomials(expanded),
   ];
   const transformed = transforms.map((transform) => runUnlessUnsupported(transform) ?? form);
   return [form, expanded, ...transformed];
@@ -141,6 +203,7 @@ export function simplifyExpression(expression: Expression): Expression {
     (node) => node.kind === 'number' && !isInteger(node.value),
   );
   return listCandidates(createForm(expression))
+    .flatMap((form) => [form, ...listPythagoreanForms(form)])
     .map((form) => writeForm(addForms(...form.map((term) => multiplyForms([term]))), usesDecimals))
     .reduce((best, written) => (getNodes(written).length < getNodes(best).length ? written : best));
 }

@@ -1,6 +1,6 @@
 import type { Area } from '../core/method';
 import type { Random } from '../core/random';
-import { ANGLE_METHODS } from './convert-angle';
+import { ANGLE_METHODS, ANGLE_TEXT_METHODS } from './convert-angle';
 import { TRIGONOMETRY_METHOD } from './evaluate-trigonometry';
 
 function generateSpecialValue(random: Random): string {
@@ -11,6 +11,6 @@ function generateSpecialValue(random: Random): string {
 
 export const TRIGONOMETRY_AREA: Area = {
   lineMethods: [TRIGONOMETRY_METHOD, ...ANGLE_METHODS],
-  textMethods: [],
+  textMethods: ANGLE_TEXT_METHODS,
   generators: { trigonometry: generateSpecialValue },
 };

@@ -7,15 +7,16 @@ import {
   createProduct,
   createQuotient,
   createRational,
+  createSum,
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
-import { formatTex } from '../../math/format-tex';
 import { containsVariable, isStatement } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { tryCreateForm } from '../symbolic/create-form';
 import { simplifyLine } from '../symbolic/simplify';
 import {
@@ -74,10 +75,9 @@ function getTargetUnit({ hasInstruction }: LineProblem, angle: Expression): Angl
     return asksForRadians && !hasInstruction(TO_DEGREES) ? 'radians' : null;
   }
   if (hasInstruction(TO_RADIANS)) return hasInstruction(TO_DEGREES) ? null : 'radians';
-  const isRadianMeasure = hasInstruction(IN_RADIANS) || readAngle(angle) !== null;
-  return hasInstruction(TO_DEGREES) || (hasInstruction(IN_DEGREES) && isRadianMeasure)
-    ? 'degrees'
-    : null;
+  if (hasInstruction(TO_DEGREES)) return 'degrees';
+  if (!hasInstruction(IN_DEGREES)) return null;
+  return hasInstruction(IN_RADIANS) || readAngle(angle) ? 'degrees' : null;
 }
 
 function convertAngle(problem: LineProblem): MethodResult | null {
@@ -94,25 +94,46 @@ function convertAngle(problem: LineProblem): MethodResult | null {
   return { derivation, topicIds: ['trigonometry'], unit: unit === 'degrees' ? '°' : 'rad' };
 }
 
-function findReferenceAngle({ line, learner, hasInstruction }: LineProblem): MethodResult | null {
-  if (!hasInstruction(REFERENCE_ANGLE) || isStatement(line)) return null;
-  const angle = readAngle(line);
-  if (!angle || angle.degrees.divisible(90)) return null;
-  const derivation = new Derivation(learner);
+function addCoterminalStep(derivation: Derivation, angle: Angle): Angle {
   const coterminal = getCoterminalAngle(angle);
-  if (!coterminal.degrees.equals(angle.degrees)) {
-    const parameters = { angle: line, coterminal: writeAngle(coterminal) };
-    const markup = `${formatTex(line)} \\to ${formatTex(parameters.coterminal, [parameters.coterminal])}`;
-    derivation.addStep({ text: TRIGONOMETRY_TEXT.removeFullTurns, parameters, markup });
-  }
-  derivation.addStep(createReferenceStep(coterminal));
-  const reference = getReferenceAngle(angle);
+  if (coterminal.degrees.equals(angle.degrees)) return angle;
+  const turns = writeAngle({ ...angle, degrees: coterminal.degrees.sub(angle.degrees) });
+  const parameters = { angle: writeAngle(angle), coterminal: writeAngle(coterminal) };
+  const claim = createEquation(createSum([parameters.angle, turns]), parameters.coterminal);
+  derivation.addStep({ text: TRIGONOMETRY_TEXT.removeFullTurns, parameters, claim });
+  return coterminal;
+}
+
+function createAngleResult(derivation: Derivation, angle: Angle): MethodResult {
+  const { language } = derivation.learner;
   const answer =
     angle.unit === 'degrees'
-      ? createLineAnswer(createDecimal(reference.degrees), learner.language, '°')
-      : createLineAnswer(writeAngle(reference), learner.language);
+      ? createLineAnswer(createDecimal(angle.degrees), language, '°')
+      : createLineAnswer(writeAngle(angle), language);
   return { derivation, topicIds: ['trigonometry'], answer };
 }
+
+function findReferenceAngle({ line, learner, hasInstruction }: LineProblem): MethodResult | null {
+  const angle = hasInstruction(REFERENCE_ANGLE) && !isStatement(line) && readAngle(line);
+  if (!angle || angle.degrees.divisible(90)) return null;
+  const derivation = new Derivation(learner);
+  derivation.addStep(createReferenceStep(addCoterminalStep(derivation, angle)));
+  return createAngleResult(derivation, getReferenceAngle(angle));
+}
+
+const findCoterminalAngle = createTemplateMethod(
+  [
+    '(?:an )?angle between 0°? and (?<turn>360°|2π)(?: in radians)? that is coterminal (?:to|with)(?: the given angle| an angle of)? {angle}',
+  ],
+  (captures, { learner }) => {
+    const angle = readAngle(parseCapture(captures.angle));
+    if (angle?.unit !== (captures.turn === '2π' ? 'radians' : 'degrees')) return null;
+    const derivation = new Derivation(learner);
+    return createAngleResult(derivation, addCoterminalStep(derivation, angle));
+  },
+);
+
+export const ANGLE_TEXT_METHODS = [findCoterminalAngle];
 
 export const ANGLE_METHODS: LineMethod[] = [
   {

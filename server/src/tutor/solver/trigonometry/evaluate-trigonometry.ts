@@ -22,7 +22,7 @@ import {
 } from '../symbolic/special-angles';
 import { getCoterminalAngle, hasDegreeSign, readAngle, writeAngle } from './angle';
 import { addConversionStep, IN_DEGREES, IN_RADIANS } from './convert-angle';
-import { createInverseRule, TRIGONOMETRY_RULES } from './rules';
+import { createInverseRule, joinAngles, TRIGONOMETRY_RULES } from './rules';
 
 const DEFAULT_DECIMAL_PLACES = 4;
 
@@ -30,7 +30,9 @@ const TRIGONOMETRY_WORDS = createInstruction(
   `exact, exact values, exact values of, trigonometric function, trigonometric functions, trigonometric,
    trig, function, functions, reference angles, a reference angle, reference angle, unit circle, to,
    a calculator, calculator, without the aid of a calculator, algebraically, half-angle formulas,
-   sum and difference formulas, sum or difference formula, valor exacto, valor exacto de, sin calculadora,
+   sum and difference formulas, sum or difference formula, to evaluate, side lengths, product,
+   for the following using a sum or difference of two functions, if it is not possible, explain why,
+   for the given expression using a sum or difference of two functions, valor exacto, valor exacto de, sin calculadora,
    准确值, 精确值, 三角函数, यथार्थ, सटीक`,
 );
 
@@ -127,6 +129,8 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   const isUnitUnclear = !isInverseCall(line) && problem.hasInstruction(IN_DEGREES);
   if (isUnitUnclear && containsNode(line, isInverseCall)) return null;
   const unitResult = isAngleInDegrees ? { ...result, unit: '°' } : result;
+  // This rule is the inverse of splitAngle, so it has a pass of its own.
+  applyRules(derivation, [joinAngles]);
   applyRules(derivation, [createInverseRule('radians'), ...TRIGONOMETRY_RULES]);
   if (isStatement(derivation.line)) return null;
 

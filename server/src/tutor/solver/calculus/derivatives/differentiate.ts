@@ -3,14 +3,20 @@ import {
   createDifference,
   createEquation,
   createProduct,
+  createQuotient,
   createSum,
   createVariable,
 } from '../../../math/builders';
-import type { Expression } from '../../../math/expression';
+import type { Expression, LimitNode } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
 import { formatText } from '../../../math/format-text';
 import { MathError } from '../../../math/math-error';
-import { containsNode, replaceNodes, substituteVariable } from '../../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  replaceNodes,
+  substituteVariable,
+} from '../../../math/tree';
 import { compareEstimates, isEstimate } from '../../../verifier/estimate';
 import { evaluate, evaluateNumeric } from '../../../verifier/evaluate';
 import { Derivation } from '../../core/derivation';
@@ -21,7 +27,9 @@ import { createForm, tryCreateForm } from '../../symbolic/create-form';
 import { areFormsEqual } from '../../symbolic/form';
 import { expandForm, simplifyExpression, simplifyLine } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { createDerivative, hasCalculusOperation } from '../expressions';
+import { createDerivative, hasCalculusOperation, ZERO } from '../expressions';
+import { deriveLimit } from '../limits/derive-limit';
+import { combineFractions, factorAndCancel, multiplyByConjugate } from '../limits/rewrites';
 import { readDerivativeRequest, type DerivativeRequest } from './read-request';
 import {
   applyQuotientRule,
@@ -60,6 +68,36 @@ function createLineRules(rules: readonly DerivativeRule[]): Rule[] {
       return [findDerivativeRewrite(nodeRules, node.operand, node.variable)];
     },
   ];
+}
+
+function differentiateByDefinition(
+  derivation: Derivation,
+  { operand, variable, order }: DerivativeRequest,
+): Expression {
+  if (order > 1 || containsVariable(operand, 'h') || hasCalculusOperation(operand)) {
+    throw new MathError(
+      'unsupported',
+      'The definition covers first derivatives of functions without h',
+    );
+  }
+  const increment = createVariable('h');
+  const shifted = substituteVariable(
+    operand,
+    variable,
+    createSum([createVariable(variable), increment]),
+  );
+  const quotient = createQuotient(createDifference(shifted, operand), increment);
+  const limit: LimitNode = { kind: 'limit', operand: quotient, variable: 'h', target: ZERO };
+  derivation.addStep({
+    line: limit,
+    changedNodes: [increment],
+    text: DERIVATIVE_TEXT.useDefinition,
+    topicId: 'limits',
+  });
+  const rules = [factorAndCancel, combineFractions, multiplyByConjugate];
+  const derivative = deriveLimit(limit, { derivation, rules, rewriteCount: 0 });
+  if (!derivative) throw new MathError('unsupported', 'The difference quotient has no limit');
+  return derivative;
 }
 
 /** Differentiates `order` times, simplifying after each, and returns the last derivative. */
@@ -174,7 +212,9 @@ function differentiate(request: DerivativeRequest, { learner }: Problem): Method
   if (request.asksForTangentLine && variable === 'y') return null;
   assertOnCurve(request);
   const derivation = new Derivation(learner, createDerivative(operand, variable));
-  const derivative = addDerivativeSteps(derivation, request);
+  const findDerivative =
+    requiredRule === DERIVATIVE_TEXT.useDefinition ? differentiateByDefinition : addDerivativeSteps;
+  const derivative = findDerivative(derivation, request);
   if (requiredRule && !derivation.steps.some(({ text }) => text === requiredRule)) return null;
   const result: MethodResult = {
     derivation,

@@ -46,11 +46,22 @@ const TANGENT_LINE = compileClause(
   'recta tangente(?: a)?|切线(?:的?方程)?|स्पर्श ?रेखा',
 );
 const POINT = compileClause(
-  String.raw`(?:at|en|在)(?: the| el)?(?: point| punto|点)? ?\((?<x>${VALUE}), ?(?<y>${VALUE})\)处?`,
-  String.raw`(?:at|when|where|for|en|cuando|在|当|[,;]) ?(?<variable>[a-zθ]) ?= ?(?<value>${VALUE})(?=[处时]|[.,;:]? ?(?:$|¦)|[.,;:] | [a-z]{2})[处时]?`,
+  String.raw`(?:at|en|在)(?: the| el)?(?: point| punto|点)? ?\((?<x>${VALUE}), ?(?<y>${VALUE})\)(?: ?处)?`,
+  String.raw`(?:at|when|where|for|en|cuando|在|当|[,;]) ?(?<variable>[a-zθ]) ?= ?(?<value>${VALUE})(?= ?[处时]|[.,;:]? ?(?:$|¦)|[.,;:] | [a-z]{2})(?: ?[处时])?`,
   String.raw`(?<hindiVariable>[a-z]) ?= ?(?<hindiValue>${VALUE}) पर`,
 );
 const NAMED_RULES: [RegExp, RuleText][] = [
+  [
+    compileClause(
+      '(?:limit )?definition(?: of (?:an?|the) derivative| of derivative)?|(?:from )?first principles?',
+      '(?:la )?definición(?: de (?:la )?derivada)?|(?:导数的)?定义|प्रथम सिद्धांत',
+    ),
+    DERIVATIVE_TEXT.useDefinition,
+  ],
+  [
+    compileClause('logarithmic differentiation|derivación logarítmica|对数求导法'),
+    DERIVATIVE_TEXT.rewriteWithBaseE,
+  ],
   [compileClause('product rule|regla del producto|乘法法则|गुणनफल नियम'), DERIVATIVE_TEXT.product],
   [compileClause('quotient rule|regla del cociente|除法法则|भागफल नियम'), DERIVATIVE_TEXT.quotient],
   [compileClause('chain rule|regla de la cadena|链式法则|श्?[ृर]+ंखला नियम'), DERIVATIVE_TEXT.chain],
@@ -91,6 +102,9 @@ export function readDerivativeRequest(text: string): DerivativeRequest | null {
   const pointClause = request.takeClause(POINT);
   const definition = readFunction(request);
   if (!definition) return null;
+  // In "d/dx(x²) + 3" the operator may or may not reach the second term.
+  const isOperator = notation?.variable !== undefined && notation.dependent === undefined;
+  if (isOperator && definition.startsWithGroup && definition.expression.kind === 'sum') return null;
   const names = new Set([definition.name, notation?.name ?? notation?.dependent].filter(Boolean));
   if (names.size > 1 && !(names.has('y') && names.has('f'))) return null;
 

@@ -129,15 +129,19 @@ export const useProductToSum: Technique = (integral) => {
     : null;
 };
 
-/** tan x cos x becomes sin x. */
-export const rewriteWithSineAndCosine: Technique = (integral) => {
-  const converted = replaceNodes(integral.integrand, (node) => {
+export function convertToSineAndCosine(expression: Expression): Expression {
+  return replaceNodes(expression, (node) => {
     if (!isTrigonometricCall(node)) return null;
     return createRatio(node.name, {
       sine: { ...node, name: 'sin' },
       cosine: { ...node, name: 'cos' },
     });
   });
+}
+
+/** tan x cos x becomes sin x. */
+export const rewriteWithSineAndCosine: Technique = (integral) => {
+  const converted = convertToSineAndCosine(integral.integrand);
   if (isWrittenAlike(converted, integral.integrand)) return null;
   return rewriteIntegrand(integral, simplifyExpression(converted), {
     text: METHOD_TEXT.useSineAndCosine,

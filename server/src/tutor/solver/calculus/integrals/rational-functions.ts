@@ -18,30 +18,22 @@ import {
 } from '../../polynomials/polynomial';
 import { readPolynomial, writePolynomial, writePower } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
-import { createFactorForm, getSingleTerm, scaleForm } from '../../symbolic/form';
-import { factorForm, isDivisor, isWrittenAlike } from '../../symbolic/simplify';
+import {
+  isWrittenAlike,
+  readPolynomialFraction,
+  type PolynomialFraction,
+} from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { computeDerivative } from '../derivatives/rules';
 import { rewriteIntegrand, type Technique } from './technique';
 
 const MAX_DENOMINATOR_DEGREE = 6;
 
-function readRationalFunction({
-  integrand,
-}: IntegralNode): { numerator: Polynomial; denominator: Polynomial } | null {
-  const term =
-    getVariables(integrand).length === 1 && getSingleTerm(factorForm(createForm(integrand)));
-  if (!term) return null;
-  const divisors = term.factors
-    .filter(isDivisor)
-    .map((factor) => ({ ...factor, exponent: scaleForm(factor.exponent, -1) }));
-  const numerator = readPolynomial(
-    writeForm([{ ...term, factors: term.factors.filter((factor) => !isDivisor(factor)) }]),
-  );
-  const denominator = readPolynomial(writeForm(createFactorForm(...divisors)));
-  if (!numerator || !denominator) return null;
-  const degree = getDegree(denominator);
-  return degree >= 1 && degree <= MAX_DENOMINATOR_DEGREE ? { numerator, denominator } : null;
+function readRationalFunction({ integrand }: IntegralNode): PolynomialFraction | null {
+  const fraction =
+    getVariables(integrand).length === 1 && readPolynomialFraction(createForm(integrand));
+  const degree = fraction ? getDegree(fraction.denominator) : 0;
+  return fraction && degree >= 1 && degree <= MAX_DENOMINATOR_DEGREE ? fraction : null;
 }
 
 /** Writes a fraction with its sign and its numeric factor in their usual positions. */

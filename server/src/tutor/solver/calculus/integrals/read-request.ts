@@ -26,10 +26,13 @@ const KEYWORD = compileClause(
   'antiderivada|primitiva|不?定?积分|原函数|(?:अ?निश्चित )?समाकलन?|प्रतिअवकलज',
 );
 const REMARK = compileClause(
-  String.raw`fundamental theorem of calculus(?:,? part 2)?|basic integration formulas|a table of integrals|evaluation theorem`,
+  String.raw`basic integration formulas|a table of integrals|evaluation theorem`,
   String.raw`by using the simplest method\. not all problems require integration by parts|by any method|(?<=¦ )or(?= ¦)`,
   String.raw`if the integral (?:diverges|is not convergent), answer ["“]?diverge(?:s|nt)\.?["”]?`,
-  'in terms of an inverse trigonometric function|double-angle formulas|technique of completing the square',
+  'state whether the integral converges or diverges|which have irreducible quadratic factors',
+  'each of these integrals has an infinite discontinuity either at an endpoint or at an interior point of the interval',
+  'a (?:calculator or )?CAS|tables can also be used to verify the answers|a general formula',
+  '(?:in terms of )?an inverse trigonometric function|double-angle formulas|technique of completing the square',
 );
 const METHOD_CLAUSES: [RegExp, keyof typeof NAMED_TECHNIQUES][] = [
   [

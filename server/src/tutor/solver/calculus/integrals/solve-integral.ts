@@ -4,7 +4,13 @@ import { createCall, createDifference, createSum, createVariable } from '../../.
 import type { Expression, IntegralNode, LimitNode } from '../../../math/expression';
 import { formatAscii } from '../../../math/format-ascii';
 import { formatTex } from '../../../math/format-tex';
-import { containsVariable, getNodes, getTerms, substituteVariable } from '../../../math/tree';
+import {
+  containsVariable,
+  getNodes,
+  getTerms,
+  getVariables,
+  substituteVariable,
+} from '../../../math/tree';
 import { findBreakpoints, findZeros } from '../../../verifier/critical-points';
 import { isEstimate } from '../../../verifier/estimate';
 import { evaluate, evaluateNumeric } from '../../../verifier/evaluate';
@@ -34,7 +40,8 @@ const POLE_FUNCTIONS: Record<string, 'sin' | 'cos' | undefined> = {
 const BOUND_TOLERANCE = 1e-9;
 
 function hasInteriorSingularity(
-  { integrand, variable }: IntegralNode,
+  integrand: Expression,
+  variable: string,
   from: number,
   to: number,
 ): boolean {
@@ -73,7 +80,17 @@ function evaluateBetweenBounds(
 ): MethodResult | null {
   const { integrand, variable } = integral;
   const [from, to] = [evaluateNumeric(lower), evaluateNumeric(upper)];
-  if ([from, to].some(Number.isNaN) || hasInteriorSingularity(integral, from, to)) return null;
+  const hasGap = [integrand, antiderivative].some((part) =>
+    hasInteriorSingularity(part, variable, from, to),
+  );
+  if (hasGap || [from, to].some(Number.isNaN)) return null;
+  const [start, end] = [Math.min(from, to), Math.max(from, to)];
+  const innerPoint = [(start + end) / 2, start + 1, end - 1, 0].find(Number.isFinite) ?? 0;
+  if (
+    Number.isNaN(evaluateNumeric(integrand, { [variable]: innerPoint })) &&
+    getVariables(integrand).length === 1
+  )
+    return null;
   const [upperValue, lowerValue] = [upper, lower].map((target) => {
     const side = (target === upper) === from < to ? 'left' : 'right';
     return evaluateAtBound(derivation, {
@@ -99,8 +116,12 @@ function evaluateBetweenBounds(
   }
 
   const line = createDifference(upperValue, lowerValue);
-  // An antiderivative with a jump between the bounds gives a wrong difference.
-  if (verifyStep(integral, line, 'equivalent') !== 'verified') return null;
+  // Quadrature may not converge near a singular bound, so a checked antiderivative also suffices.
+  const isConfirmed =
+    verifyStep(integral, line, 'equivalent') === 'verified' ||
+    (getVariables(integrand).length === 1 &&
+      verifyStep(createIntegral(integrand, variable), antiderivative, 'equivalent') === 'verified');
+  if (!isConfirmed) return null;
   derivation.addStep({
     line,
     comparedLine: integral,
@@ -110,7 +131,7 @@ function evaluateBetweenBounds(
     diagram: createFunctionGraph({
       variable,
       curves: [{ expression: integrand }],
-      shadedArea: { from: Math.min(from, to), to: Math.max(from, to) },
+      shadedArea: { from: start, to: end },
     }),
   });
   simplifyLine(derivation);

@@ -37,6 +37,7 @@ import { factorBrackets, factorForm, simplifyExpression } from '../../symbolic/s
 import { writeForm } from '../../symbolic/write-form';
 import { computeDerivative } from '../derivatives/rules';
 import { createDerivative, createIntegral, isVariable } from '../expressions';
+import { convertToSineAndCosine } from './identities';
 import { createWorking, type Search, type Technique, type Working } from './technique';
 
 const NEW_VARIABLE_NAMES = ['u', 'w', 'v', 't'];
@@ -101,7 +102,10 @@ function replaceInner(
   solvesSums: boolean,
 ): Expression | null {
   const innerForm = createForm(inner);
-  const solved = solvesSums || innerForm.length === 1 ? solveForPower(inner, name, variable) : null;
+  // With u = x², the power x⁴ is plainly u². Writing x as u/2 would only rename the variable.
+  const isPower =
+    innerForm.length === 1 && containsVariable(computeDerivative(inner, variable), variable);
+  const solved = solvesSums || isPower ? solveForPower(inner, name, variable) : null;
   const result = replaceNodes(expression, (node) => {
     if (!containsVariable(node, variable)) return node;
     const form = createForm(node);
@@ -118,7 +122,18 @@ function replaceInner(
       ? createPower(solved.value, createRational(ratio))
       : null;
   });
-  return containsVariable(result, variable) ? null : result;
+  if (!containsVariable(result, variable)) return result;
+  // With u = √(x - 1), what is left is written through x - 1 = u².
+  const isRoot = solvesSums && inner.kind === 'root' && inner.radicand.kind === 'sum';
+  return isRoot
+    ? replaceInner(
+        result,
+        inner.radicand,
+        createPower(name, createRational(inner.index)),
+        variable,
+        true,
+      )
+    : null;
 }
 
 /** Shows the forms of the integral in the new variable as side calculations. */
@@ -157,7 +172,10 @@ export function trySubstitution(
   const ratio = divideForms(createForm(integrand), createForm(derivative));
   const replaceIn = (form: typeof ratio): Expression | null =>
     replaceInner(writeForm(form), inner, unknown, variable, solvesSums);
-  const replaced = replaceIn(ratio) ?? replaceIn(factorBrackets(ratio));
+  const replaced =
+    replaceIn(ratio) ??
+    replaceIn(factorBrackets(ratio)) ??
+    replaceIn(createForm(convertToSineAndCosine(writeForm(ratio))));
   if (!replaced) return null;
   const newIntegral = createIntegral(writeForm(createForm(replaced)), name);
   const working = search.integrate(newIntegral);

@@ -97,6 +97,10 @@ function applyPowerRule(integral: IntegralNode, { base, exponent }: Factor): Wor
 /** The integrals of (a² + x²)ⁿ, (x² - a²)ⁿ and (a² - x²)ⁿ, by the signs and the exponent n. */
 const QUADRATIC_FORMULAS: Record<string, Formula> = {
   '++ -1': compileFormula('arctan(x/a)/a'),
+  '++ -2': compileFormula('x/(2a^2 (x^2 + a^2)) + arctan(x/a)/(2a^3)'),
+  '++ -3/2': compileFormula('x/(a^2 sqrt(x^2 + a^2))'),
+  '+- -3/2': compileFormula('x/(a^2 sqrt(a^2 - x^2))'),
+  '-+ -3/2': compileFormula('-x/(a^2 sqrt(x^2 - a^2))'),
   '+- -1/2': compileFormula('arcsin(x/a)'),
   '++ -1/2': compileFormula('ln|x + sqrt(x^2 + a^2)|'),
   '-+ -1/2': compileFormula('ln|x + sqrt(x^2 - a^2)|'),

@@ -72,7 +72,8 @@ export function getSignNearby(node: Expression, approach: Approach): number {
 }
 
 export function isVanishing(behavior: Behavior | null): boolean {
-  return behavior?.kind === 'finite' && tryCreateForm(behavior.value)?.length === 0;
+  if (behavior?.kind !== 'finite') return false;
+  return tryCreateForm(behavior.value)?.length === 0 || evaluateNumeric(behavior.value) === 0;
 }
 
 export function isInfinite(behavior: Behavior | null): boolean {
@@ -197,7 +198,9 @@ export function getBehavior(node: Expression, approach: Approach): Behavior | nu
   const values = parts.flatMap((part) => (part.kind === 'finite' ? [part.value] : []));
   if (values.length === parts.length) {
     const value = mapChildren(node, (child) => values[children.indexOf(child)] ?? child);
-    if (tryCreateForm(value)) return { kind: 'finite', value };
+    // The normal form misses some zeros, such as that of (1 + √2)² - 3 - 2√2.
+    const hasNumericValue = containsVariable(value) || !Number.isNaN(evaluateNumeric(value));
+    if (hasNumericValue && tryCreateForm(value)) return { kind: 'finite', value };
   }
   return combineBehaviors(node, parts, approach);
 }

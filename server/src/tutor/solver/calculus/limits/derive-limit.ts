@@ -27,6 +27,7 @@ import { extractHighestPower } from './highest-power';
 import {
   applyLHopitalRule,
   combineFractions,
+  combineLogarithms,
   factorAndCancel,
   getIndeterminateForm,
   multiplyByConjugate,
@@ -45,6 +46,7 @@ export const LIMIT_RULES: readonly LimitRule[] = [
   factorAndCancel,
   extractHighestPower,
   combineFractions,
+  combineLogarithms,
   multiplyByConjugate,
   useSineLimit,
   applyLHopitalRule,
@@ -137,26 +139,21 @@ function compareSides(limit: LimitNode, context: LimitContext): LimitValue {
   return null;
 }
 
-/** Finds the limit of the only part with the variable, as under the root of √((4x + 1)/x). */
-function deriveFromInnerLimit(
-  limit: LimitNode,
-  approach: Approach,
-  context: LimitContext,
-): LimitValue {
-  const [inner, ...others] = getChildren(limit.operand).filter((child) =>
-    containsVariable(child, limit.variable),
-  );
-  if (!inner || others.length > 0 || getBehavior(inner, approach)) throw createUnsupportedError();
-  const line = { ...limit, operand: inner };
-  context.derivation.addStep({
-    line,
-    relation: 'start',
-    text: LIMIT_TEXT.findInnerLimit,
-    parameters: { inner },
-  });
-  const value = deriveLimit(line, context);
-  if (!value) throw createUnsupportedError();
-  const knownParts = new Map([[inner, convertToBehavior(value)]]);
+/** Finds the limit of each indeterminate part first, as under the root of √((4x + 1)/x). */
+function deriveFromParts(limit: LimitNode, approach: Approach, context: LimitContext): LimitValue {
+  const knownParts = new Map<Expression, Behavior>();
+  for (const part of getChildren(limit.operand).filter((child) => !getBehavior(child, approach))) {
+    const line = { ...limit, operand: part };
+    context.derivation.addStep({
+      line,
+      relation: 'start',
+      text: LIMIT_TEXT.findInnerLimit,
+      parameters: { inner: part },
+    });
+    const value = deriveLimit(line, context);
+    if (!value) throw createUnsupportedError();
+    knownParts.set(part, convertToBehavior(value));
+  }
   const [behavior, ...otherSides] = getApproaches(limit).map((side) =>
     getBehavior(limit.operand, { ...side, knownParts }),
   );
@@ -211,5 +208,5 @@ export function deriveLimit(limit: LimitNode, context: LimitContext): LimitValue
     }
     if (line !== limit) return deriveLimit(line, { ...context, rewriteCount: rewriteCount + 1 });
   }
-  return deriveFromInnerLimit(limit, approach, { ...context, rewriteCount: rewriteCount + 1 });
+  return deriveFromParts(limit, approach, { ...context, rewriteCount: rewriteCount + 1 });
 }

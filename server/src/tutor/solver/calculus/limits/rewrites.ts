@@ -7,6 +7,7 @@ import {
   createPower,
   createProduct,
   createQuotient,
+  createRational,
   createSum,
 } from '../../../math/builders';
 import type { Expression, QuotientNode } from '../../../math/expression';
@@ -32,7 +33,15 @@ import {
 } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { computeDerivative } from '../derivatives/rules';
-import { convertToBaseE, createDerivative, createMultiple, ONE, TWO } from '../expressions';
+import {
+  convertToBaseE,
+  createDerivative,
+  createMultiple,
+  createNaturalLogarithm,
+  isEulerNumber,
+  ONE,
+  TWO,
+} from '../expressions';
 import { getBehavior, getSignNearby, isInfinite, isVanishing, type Approach } from './behavior';
 
 /** Returns successive forms of the operand that have the same limit, or null when it does not apply. */
@@ -137,6 +146,38 @@ export const combineFractions: LimitRule = (operand) => {
   return isWrittenAlike(result, operand) ? null : [{ result, text: LIMIT_TEXT.combineFractions }];
 };
 
+/** ln x - ln(x + 1) becomes ln(x/(x + 1)). */
+export const combineLogarithms: LimitRule = (operand, approach) => {
+  const terms = createForm(operand);
+  const powers = terms.flatMap((term) => {
+    const [factor, ...others] = term.factors;
+    const logarithm =
+      factor && others.length === 0 && getIntegerExponent(factor) === 1 ? factor.base : null;
+    if (
+      logarithm?.kind !== 'logarithm' ||
+      !isEulerNumber(logarithm.base) ||
+      !containsVariable(logarithm, approach.variable)
+    )
+      return [];
+    return [{ term, argument: logarithm.argument }];
+  });
+  if (powers.length < 2) return null;
+  const scale = powers
+    .map(({ term }) => term.coefficient.abs())
+    .reduce((first, second) => first.gcd(second));
+  const factors = powers.map(({ term, argument }) =>
+    createPower(argument, createRational(term.coefficient.div(scale))),
+  );
+  const logarithm = createMultiple(
+    createRational(scale),
+    createNaturalLogarithm(writeForm(createForm(createProduct(factors)))),
+  );
+  const otherTerms = terms
+    .filter((term) => powers.every((power) => power.term !== term))
+    .map((term) => writeForm([term]));
+  return [{ result: createSum([logarithm, ...otherTerms]), text: LIMIT_TEXT.combineLogarithms }];
+};
+
 /** Splits a sum into a term with a square root and the other terms. */
 function splitAtRadical(node: Expression): [first: Expression, second: Expression] | null {
   if (node.kind !== 'sum') return null;
@@ -161,7 +202,8 @@ export const multiplyByConjugate: LimitRule = (operand, approach): Rewrite[] | n
     return behavior === null || (behavior !== undefined && isVanishing(behavior));
   });
   const [first, second] = (side && splitAtRadical(side)) ?? [];
-  if (!first || !second) return null;
+  if (!first || !second || !getBehavior(first, approach) || !getBehavior(second, approach))
+    return null;
   const conjugate = createSum([first, createOpposite(second)]);
   const squares = writeForm(
     expandForm(createForm(createDifference(createPower(first, TWO), createPower(second, TWO)))),

@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+import { derivative, evaluate } from 'mathjs';
+import { expect, test } from 'vitest';
+import { formatText } from '../../../../src/tutor/math/format-text';
+import * as rules from '../../../../src/tutor/solver/calculus/derivatives/rules';
+import {
+  getAnswerValues,
+  getSolution,
+  getSolveResult,
+  getStepTitles,
+  parseText,
+} from '../solver-helpers';
+import { arbitraryFunction, convertToMathjs } from './arbitrary-function';
+
+test.each([
+  ['differentiateConstant', 'π', '0'],
+  ['differentiateVariable', 'x', '1'],
+  ['differentiateLinear', '3x + 1', '3'],
+  ['applySumRule', 'x^2 - x', 'd/dx(x²) − d/dx(x)'],
+  ['applyConstantMultipleRule', '-3x^2', '−3 d/dx(x²)'],
+  ['applyProductRule', 'x sin(x)', 'sin(x) · d/dx(x) + x · d/dx(sin(x))'],
+  ['applyQuotientRule', 'sin(x)/x', '(x · d/dx(sin(x)) − sin(x) · d/dx(x))/x²'],
+  ['rewriteAsPower', '1/sqrt(x)', 'd/dx(x^(−1/2))'],
+  ['rewriteWithBaseE', 'x^x', 'd/dx(e^(x ln(x)))'],
+  ['differentiateFunction', 'x^5', '5x⁴'],
+  ['differentiateFunction', '2^x', '2^x ln(2)'],
+  ['differentiateFunction', 'cos(x^2)', '−sin(x²) · d/dx(x²)'],
+  ['applyFundamentalTheorem', '∫_1^x sin(t) dt', 'sin(x)'],
+])('%s turns the derivative of %s into %s', (ruleName, operand, expected) => {
+  expect(formatText(rules[ruleName](parseText(operand), 'x').result)).toBe(expected);
+});
+
+test.each([
+  ['d/dx (x^2 sin x)', '2x sin(x) + x² cos(x)'],
+  ["Find f'(x) if f(x) = ln(3x^2+1)", '6x/(3x² + 1)'],
+  ['y = (3x+1)/(4x-3), find dy/dx', '−13/(4x − 3)²'],
+  ['Differentiate 5/x^2', '−10/x³'],
+  ['derivative of 3t^2 + sin t with respect to t', '6t + cos(t)'],
+  ['d/dx arctan(1/x)', '−1/(x² + 1)'],
+  ['Find the second derivative of sin(2x)', '−4 sin(2x)'],
+  ['d^2/dx^2 (x^5)', '20x³'],
+  ["f(x) = x^3, find f'(2)", '12'],
+  ['Find the slope of the tangent line to y = x^2 at x = 3', '6'],
+  ['Find the equation of the tangent line to f(x) = x^2 + 1 at (1, 2)', 'y = 2x'],
+  ["Use the definition of the derivative to find f'(x). f(x) = 1/x", '−1/x²'],
+  ['Halla la derivada de f(x) = x^3 + 2x', '3x² + 2'],
+  ['求函数 f(x)=x^3 在 x=2 处的导数', '12'],
+  ['x के सापेक्ष x^3 का अवकलन कीजिए', '3x²'],
+])('%s gives %s', (text, expected) => {
+  expect(getSolution(text).answer).toMatchObject({ text: expected, verification: 'verified' });
+});
+
+test('uses the rule that the problem names', () => {
+  expect(getStepTitles('Use the quotient rule to differentiate 3/x')[0]).toBe(
+    'Use the quotient rule',
+  );
+});
+
+test('draws the tangent line with the curve', () => {
+  const { diagram } = getSolution('tangent line to y = x^2 at x = 1').steps.at(-1);
+  expect(diagram.curves.map(({ label }) => label)).toEqual(['y = x²', 'y = 2x − 1']);
+});
+
+test.each([
+  'dy/dx = 2x',
+  'y = x dy/dx',
+  'x^2 + y^2 = 25, find dy/dx',
+  'd/dx (x y)',
+  'd/dx(x^2) + 3',
+  'y = x^2, find dy/dt',
+  "f(x) = x^2, find g'(x)",
+  "f(x) = x^3, find f'(x) and f''(x)",
+  'derivative of |x| at x = 0',
+  'tangent line to y = x^2 at (1, 5)',
+  'Use the product rule to differentiate sin(x)',
+  'Find where the derivative of x^2 is zero',
+])('%s is unsupported', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test('agrees with mathjs on random functions', () => {
+  const property = fc.property(arbitraryFunction, (text) => {
+    const scope = { x: 0.7 };
+    const expected = derivative(convertToMathjs(text), 'x').evaluate(scope);
+    fc.pre(typeof evaluate(convertToMathjs(text), scope) === 'number' && Math.abs(expected) < 1e6);
+    expect(evaluate(getAnswerValues(`differentiate ${text}`)[0], scope)).toBeCloseTo(expected, 5);
+  });
+  fc.assert(property, { seed: 5, numRuns: 100 });
+});
