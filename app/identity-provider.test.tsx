@@ -14,7 +14,7 @@ function SavedQuery() {
   const { data, isError } = useQuery({
     queryKey: ['quota'],
     queryFn: () => sendRequest('get', '/quota', { scope: 'learner' }),
-    meta: { isPersisted: true },
+    meta: { cachePriority: 'high' },
     retry: false,
   });
   return <Text>{isError ? `offline: ${data?.dailyLimit ?? 'nothing'}` : 'online'}</Text>;

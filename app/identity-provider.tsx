@@ -4,7 +4,7 @@ import { type PropsWithChildren, type ReactElement, useEffect, useState } from '
 
 import { OpenProfileContext } from '@/hooks/use-open-profile';
 import { type OpenProfile, useAuthStore } from '@/lib/auth-store';
-import { createPersistOptions, pruneProfileCaches } from '@/lib/profile-cache';
+import { createPersistOptions, pruneProfileCaches, shrinkSiblingCaches } from '@/lib/profile-cache';
 import { createQueryClient } from '@/lib/query-client';
 
 function AccountProvider({ children }: PropsWithChildren): ReactElement {
@@ -18,6 +18,10 @@ function ProfileProvider({
 }: PropsWithChildren<{ profile: OpenProfile }>): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(profile.id));
+
+  useEffect(() => {
+    void shrinkSiblingCaches(profile.id);
+  }, [profile.id]);
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

@@ -14,19 +14,29 @@ interface SessionCardProps {
   session: SessionSummary;
   /** The session's time or date, already formatted. */
   timeLabel: string;
+  /** The device is offline and the session's steps are not cached. */
+  isUnavailable?: boolean;
   onPress: () => void;
 }
 
-export function SessionCard({ session, timeLabel, onPress }: SessionCardProps): ReactElement {
+export function SessionCard({
+  session,
+  timeLabel,
+  isUnavailable = false,
+  onPress,
+}: SessionCardProps): ReactElement {
   const { t } = useTranslation(['summary', 'common']);
   const { problemText, problemSvg, answerText, subject } = session;
   const topicName = session.topics[0]?.name ?? t(`common:subjects.${subject}`);
   const isVerified = session.verification === 'verified';
+  const description = `${problemText}. ${t('answer')}: ${answerText}. ${topicName}. ${timeLabel}`;
 
   return (
     <Card
       onPress={onPress}
-      accessibilityLabel={`${problemText}. ${t('answer')}: ${answerText}. ${topicName}. ${timeLabel}`}
+      accessibilityLabel={
+        isUnavailable ? `${description}. ${t('common:needsInternet')}` : description
+      }
       className="gap-2"
     >
       <View className="flex-row items-center justify-between gap-3">
@@ -50,7 +60,11 @@ export function SessionCard({ session, timeLabel, onPress }: SessionCardProps): 
             </Text>
           </View>
         </View>
-        <Icon name="chevron-forward" size={18} color="muted" />
+        <Icon
+          name={isUnavailable ? 'cloud-offline-outline' : 'chevron-forward'}
+          size={18}
+          color="muted"
+        />
       </View>
     </Card>
   );

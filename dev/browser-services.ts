@@ -14,7 +14,7 @@ export function getBrowserApiUrl(): string | null {
 }
 
 /** Stand-ins for the native modules that a browser lacks. */
-export const browserServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling'> = {
+export const browserServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling' | 'VideoView'> = {
   tokenStorage: AsyncStorage,
 
   async createUploadPart({ uri, name, type }) {

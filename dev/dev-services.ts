@@ -6,6 +6,7 @@ import type { DeviceServices } from '@/lib/device-services';
 
 import { browserServices, getBrowserApiUrl } from './browser-services';
 import { createFakeStoreBilling } from './fake-store-billing';
+import { FakeVideoView } from './fake-video-view';
 
 const DEV_SERVER_PORT = 3000;
 
@@ -15,13 +16,13 @@ function getDefaultApiUrl(bundleHost: string): string {
 }
 
 export function createDevServices(): DeviceServices {
-  const storeBilling = createFakeStoreBilling();
+  const standIns = { storeBilling: createFakeStoreBilling(), VideoView: FakeVideoView };
 
   if (Platform.OS === 'web') {
     const apiUrl = getBrowserApiUrl() ?? getDefaultApiUrl(window.location.hostname);
-    return { ...browserServices, apiUrl, storeBilling };
+    return { ...browserServices, ...standIns, apiUrl };
   }
 
   const [bundleHost = 'localhost'] = Constants.expoConfig?.hostUri?.split(':') ?? [];
-  return { ...nativeServices, apiUrl: getDefaultApiUrl(bundleHost), storeBilling };
+  return { ...nativeServices, ...standIns, apiUrl: getDefaultApiUrl(bundleHost) };
 }

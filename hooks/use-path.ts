@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Path } from '@/lib/api/lesson-types';
+import type { CatalogItem, Path } from '@/lib/api/lesson-types';
 import { sendRequest } from '@/lib/api/send-request';
 
 export const PATH_KEY = ['path'];
@@ -15,7 +15,15 @@ export function usePathQuery(): UseQueryResult<Path> {
   return useQuery({
     queryKey: PATH_KEY,
     queryFn: ({ signal }) => sendRequest('get', '/path', { scope: 'learner', signal }),
-    meta: { isPersisted: true },
+    meta: { cachePriority: 'high' },
+  });
+}
+
+export function useCatalogQuery(): UseQueryResult<CatalogItem[]> {
+  return useQuery({
+    queryKey: ['topics'],
+    queryFn: ({ signal }) => sendRequest('get', '/topics', { scope: 'learner', signal }),
+    select: ({ items }) => items,
   });
 }
 

@@ -4,11 +4,13 @@ import {
   type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type { Session } from '@/lib/api/lesson-types';
 import { sendRequest } from '@/lib/api/send-request';
+import type { AccessScope } from '@/lib/auth-store';
 
 import { useViewerScope } from './use-viewer-scope';
 
@@ -22,13 +24,18 @@ export function getSessionKey(sessionId: string): QueryKey {
   return ['sessions', 'detail', sessionId];
 }
 
-export function useSessionQuery(id: string): UseQueryResult<Session> {
-  const scope = useViewerScope();
-  return useQuery({
+export function getSessionQueryOptions(id: string, scope: AccessScope): UseQueryOptions<Session> {
+  return {
     queryKey: getSessionKey(id),
     queryFn: ({ signal }) => sendRequest('get', '/sessions/{id}', { scope, path: { id }, signal }),
+    meta: { cachePriority: scope === 'learner' ? 'low' : undefined },
+  };
+}
+
+export function useSessionQuery(id: string): UseQueryResult<Session> {
+  return useQuery({
+    ...getSessionQueryOptions(id, useViewerScope()),
     refetchInterval: ({ state }) => state.data?.status === 'solving' && SOLVING_POLL_INTERVAL_MS,
-    meta: { isPersisted: scope === 'learner' },
   });
 }
 

@@ -1,3 +1,6 @@
+import type { ComponentType } from 'react';
+
+import type { Language } from './languages';
 import type { StoreBilling } from './store-billing';
 
 export interface TokenStorage {
@@ -26,12 +29,28 @@ export interface SharedFile {
   text: string;
 }
 
+/** "unavailable" is permanent: the video is removed, private or not embeddable. */
+export type VideoErrorReason = 'unavailable' | 'playback';
+
+export interface VideoViewProps {
+  videoId: string;
+  title: string;
+  language: Language;
+  onReady: () => void;
+  onEnd: () => void;
+  onError: (reason: VideoErrorReason) => void;
+  /** Receives each http(s) link out of the player. The view never opens one itself. */
+  onLinkPress: (url: string) => void;
+}
+
 /** The dependencies that an entry point constructs and passes to the app. */
 export interface DeviceServices {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
   tokenStorage: TokenStorage;
   storeBilling: StoreBilling;
+  /** Plays one video, and fills its parent. */
+  VideoView: ComponentType<VideoViewProps>;
   createUploadPart(file: LocalFile): Promise<UploadPart>;
   createMediaSource(url: string, headers: Record<string, string>): Promise<MediaSource>;
   deleteLocalFile(uri: string): void;

@@ -1,14 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { getAccessToken } from './auth-store';
+import { getByteLength, serializeWithinBudget } from './cache-budget';
 
 const KEY_PREFIX = 'chalkstep.cache.';
 
-/** YouTube data in a cached lesson may be kept for 30 days. */
-const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+/** A profile's cache is one row, and Android cannot read a row of about 2 MB or more. */
+export const MAX_PROFILE_CACHE_BYTES = 1_200_000;
+
+/** Android limits the database to 6 MB, and replacing a row can briefly take space for both. */
+export const MAX_TOTAL_CACHE_BYTES = 4_000_000;
 
 const cacheStorage = {
   getItem: (key: string) => AsyncStorage.getItem(key),
@@ -24,22 +31,44 @@ export function createPersistOptions(
   profileId: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({ storage: cacheStorage, key: KEY_PREFIX + profileId }),
-    maxAge: MAX_AGE_MS,
+    persister: createAsyncStoragePersister({
+      storage: cacheStorage,
+      key: KEY_PREFIX + profileId,
+      serialize: (client) => serializeWithinBudget(client, MAX_PROFILE_CACHE_BYTES),
+    }),
+    maxAge: Infinity,
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       // A query whose last refetch failed keeps its data, and stays in the cache.
       shouldDehydrateQuery: (query) =>
-        query.meta?.isPersisted === true && query.state.data !== undefined,
+        query.meta?.cachePriority !== undefined && query.state.data !== undefined,
     },
   };
 }
 
+async function listCacheKeys(excludedProfileIds: string[]): Promise<string[]> {
+  const excludedKeys = excludedProfileIds.map((profileId) => KEY_PREFIX + profileId);
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(KEY_PREFIX) && !excludedKeys.includes(key));
+}
+
 /** Erases the cache of every profile that is not in `keptProfileIds`. */
 export async function pruneProfileCaches(keptProfileIds: string[]): Promise<void> {
-  const keptKeys = keptProfileIds.map((profileId) => KEY_PREFIX + profileId);
-  const keys = await AsyncStorage.getAllKeys();
-  const staleKeys = keys.filter((key) => key.startsWith(KEY_PREFIX) && !keptKeys.includes(key));
+  const staleKeys = await listCacheKeys(keptProfileIds);
   if (staleKeys.length > 0) await AsyncStorage.multiRemove(staleKeys);
+}
+
+/** Reserves a full cache for the open profile, and divides the rest among the other profiles. */
+export async function shrinkSiblingCaches(openProfileId: string): Promise<void> {
+  const keys = await listCacheKeys([openProfileId]);
+  const maxBytes = (MAX_TOTAL_CACHE_BYTES - MAX_PROFILE_CACHE_BYTES) / keys.length;
+  if (maxBytes >= MAX_PROFILE_CACHE_BYTES) return;
+
+  for (const key of keys) {
+    const row = await cacheStorage.getItem(key);
+    if (row === null || getByteLength(row) <= maxBytes) continue;
+    const client = JSON.parse(row) as PersistedClient;
+    await cacheStorage.setItem(key, serializeWithinBudget(client, maxBytes));
+  }
 }

@@ -6,8 +6,11 @@ import { ApiError } from './api/api-error';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `isPersisted` saves the query in the open profile's offline cache. */
-    queryMeta: { isPersisted?: boolean };
+    /**
+     * `cachePriority` saves the query in the open profile's offline cache. A full cache evicts
+     * "low" queries first.
+     */
+    queryMeta: { cachePriority?: 'high' | 'low' };
   }
 }
 

@@ -17,6 +17,7 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}): Dev
     apiUrl: 'http://api.test',
     tokenStorage: { getItem: () => Promise.resolve(null), setItem: () => Promise.resolve() },
     storeBilling: createFakeStoreBilling(),
+    VideoView: () => null,
     createUploadPart: (file) => Promise.resolve(file),
     createMediaSource: (uri, headers) => Promise.resolve({ uri, headers }),
     deleteLocalFile: () => undefined,

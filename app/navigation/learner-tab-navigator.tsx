@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SettingsScreen } from '@/app/settings/settings-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { useOfflinePrefetch } from '@/hooks/use-offline-prefetch';
 import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
 import { playTapHaptic } from '@/lib/haptics';
@@ -30,6 +31,7 @@ export function LearnerTabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const labelStyle = useTextStyle('label');
+  useOfflinePrefetch();
 
   return (
     <LearnerTabs.Navigator

@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ProblemInput } from '@/hooks/use-problems';
-
+import type { Video } from '@/lib/api/lesson-types';
 import type { LegalDocumentName } from '@/lib/legal-documents';
 
 export type LearnerTabParamList = {
@@ -48,6 +48,8 @@ export type RootStackParamList = {
   Summary: { sessionId: string };
   Practice: { topicId: string };
   SessionReview: { sessionId: string };
+  TopicBrowser: undefined;
+  VideoPlayer: { video: Video };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { VideoSection } from '@/app/video/video-section';
 import { Avatar } from '@/components/avatar/avatar';
 import { SafetyOverlay } from '@/components/safety/safety-overlay';
 import { Button } from '@/components/ui/button';
@@ -89,6 +90,11 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
             onPress={() => navigation.navigate('SessionReview', { sessionId })}
           />
         </SettingsGroup>
+        {/* Last, so that a late reply does not move a row that the learner is about to tap. */}
+        <VideoSection
+          sessionId={sessionId}
+          onOpenVideo={(video) => navigation.navigate('VideoPlayer', { video })}
+        />
       </Screen>
       <SafetyOverlay />
     </>

@@ -2,7 +2,9 @@ import type { components } from './generated-schema';
 
 type Schemas = components['schemas'];
 
+export type CatalogItem = Schemas['CatalogItem'];
 export type Path = Schemas['Path'];
+export type PathItem = Schemas['PathItem'];
 export type Photo = Schemas['Photo'];
 export type PhotoProblem = Photo['problems'][number];
 export type PracticeProblem = Schemas['PracticeProblem'];
@@ -15,6 +17,7 @@ export type SpokenText = Schemas['SpokenText'];
 export type Step = Schemas['Step'];
 export type Topic = Schemas['Topic'];
 export type Subject = Topic['subject'];
+export type Video = Schemas['Video'];
 
 /** The fields that every reply to a learner's text or photo carries. */
 export interface SafetyFields {

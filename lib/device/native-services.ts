@@ -17,7 +17,7 @@ function deleteLocalFile(uri: string): void {
 }
 
 /** The services that work in Expo Go as well as in a store build. */
-export const nativeServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling'> = {
+export const nativeServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling' | 'VideoView'> = {
   tokenStorage: { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync },
   createUploadPart: (file) => Promise.resolve(file),
   createMediaSource: (uri, headers) => Promise.resolve({ uri, headers }),

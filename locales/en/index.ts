@@ -2,8 +2,11 @@ import { ask } from './ask';
 import { auth } from './auth';
 import { common } from './common';
 import { errors } from './errors';
+import { filter } from './filter';
+import { history } from './history';
 import { mathInput } from './math-input';
 import { parent } from './parent';
+import { path } from './path';
 import { paywall } from './paywall';
 import { photo } from './photo';
 import { practice } from './practice';
@@ -12,6 +15,7 @@ import { safety } from './safety';
 import { settings } from './settings';
 import { summary } from './summary';
 import { support } from './support';
+import { video } from './video';
 import { voice } from './voice';
 import { whiteboard } from './whiteboard';
 
@@ -20,8 +24,11 @@ export const en = {
   auth,
   common,
   errors,
+  filter,
+  history,
   mathInput,
   parent,
+  path,
   paywall,
   photo,
   practice,
@@ -30,6 +37,7 @@ export const en = {
   settings,
   summary,
   support,
+  video,
   voice,
   whiteboard,
 };

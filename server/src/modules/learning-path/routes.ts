@@ -1,8 +1,7 @@
 import type { App, AppContext } from '../../context';
 import { getLearnerPrincipal } from '../../plugins/authentication';
-import { TOPIC_IDS } from '../../tutor/topics/topic-catalog';
 import { addTopicsSchema, pathSchema, topicListSchema } from './schemas';
-import { getPath, localizeTopic, prioritizeTopics } from './service';
+import { getPath, listCatalog, prioritizeTopics } from './service';
 
 export function registerLearningPathModule(app: App, context: AppContext): void {
   app.get(
@@ -11,10 +10,7 @@ export function registerLearningPathModule(app: App, context: AppContext): void 
       config: { access: ['learner'] },
       schema: { operationId: 'listTopics', response: { 200: topicListSchema } },
     },
-    (request) => {
-      const { language } = getLearnerPrincipal(request);
-      return { items: TOPIC_IDS.map((topicId) => localizeTopic(topicId, language)) };
-    },
+    (request) => ({ items: listCatalog(context, getLearnerPrincipal(request)) }),
   );
 
   app.get(

@@ -12,7 +12,16 @@ export const topicSchema = z
   .meta({ id: 'Topic' });
 export type LocalizedTopic = z.infer<typeof topicSchema>;
 
-export const topicListSchema = z.object({ items: z.array(topicSchema) });
+const catalogItemSchema = z
+  .object({
+    topic: topicSchema,
+    canPractice: z.boolean(),
+    isAtGradeLevel: z.boolean().describe("Whether the topic's grade band includes the learner's."),
+  })
+  .meta({ id: 'CatalogItem' });
+export type CatalogItem = z.infer<typeof catalogItemSchema>;
+
+export const topicListSchema = z.object({ items: z.array(catalogItemSchema) });
 
 export const pathItemSchema = z
   .object({

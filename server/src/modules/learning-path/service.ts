@@ -2,11 +2,11 @@ import { eq, max, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { getOnlyRow, type QueryExecutor } from '../../db/database';
 import { pathItems, type PathItemRow } from '../../db/schema/learning-path';
-import type { Language, Learner } from '../../tutor/learner';
+import { getGradeLevel, type Language, type Learner } from '../../tutor/learner';
 import { getStarterTopicIds } from '../../tutor/topics/starter-topics';
-import { getTopic, type TopicId } from '../../tutor/topics/topic-catalog';
+import { getTopic, TOPICS, type TopicId } from '../../tutor/topics/topic-catalog';
 import { sortPathItems } from './path-order';
-import type { LocalizedTopic, Path, PathItem } from './schemas';
+import type { CatalogItem, LocalizedTopic, Path, PathItem } from './schemas';
 
 export const MASTERY_TARGET = 3;
 
@@ -18,6 +18,15 @@ type PathOwner = Learner & { profileId: string };
 export function localizeTopic(topicId: TopicId, language: Language): LocalizedTopic {
   const { id, name, subject } = getTopic(topicId);
   return { id, name: name[language], subject };
+}
+
+export function listCatalog({ tutorEngine }: PathContext, learner: Learner): CatalogItem[] {
+  const gradeLevel = getGradeLevel(learner.grade);
+  return TOPICS.map(({ id, gradeBand }) => ({
+    topic: localizeTopic(id, learner.language),
+    canPractice: tutorEngine.canPractice(id),
+    isAtGradeLevel: gradeBand.min <= gradeLevel && gradeLevel <= gradeBand.max,
+  }));
 }
 
 function createUnstartedItem(profileId: string, topicId: TopicId): PathItemRow {

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
+import type { CatalogItem, Subject } from '@/lib/api/lesson-types';
+import { SUBJECT_TONES } from '@/lib/theme';
+
+const SUBJECT_ICONS: Record<Subject, IconName> = {
+  math: 'calculator',
+  science: 'flask',
+  engineering: 'construct',
+  cs: 'code-slash',
+};
+
+interface CatalogCardProps {
+  item: CatalogItem;
+  isOnPath: boolean;
+  isAdding: boolean;
+  onAdd: () => void;
+}
+
+export function CatalogCard({ item, isOnPath, isAdding, onAdd }: CatalogCardProps): ReactElement {
+  const { t } = useTranslation(['path', 'common']);
+  const isNarrow = useIsNarrowWindow();
+  const { name, subject } = item.topic;
+  const subjectName = t(`common:subjects.${subject}`);
+
+  return (
+    <Card className="flex-row items-center gap-3">
+      {!isNarrow && <IconTile icon={SUBJECT_ICONS[subject]} tone={SUBJECT_TONES[subject]} />}
+      <View className="min-h-11 flex-1 justify-center gap-0.5">
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="caption" color="muted">
+          {item.canPractice ? subjectName : `${subjectName} · ${t('noPractice')}`}
+        </Text>
+      </View>
+      <View className="max-w-[45%]">
+        {isOnPath ? (
+          <Tag tone="success" icon="checkmark" label={t('browser.onPath')} />
+        ) : (
+          <Button
+            variant="tinted"
+            size="small"
+            icon="add"
+            label={t('browser.add')}
+            accessibilityLabel={t('browser.addTopic', { name })}
+            isLoading={isAdding}
+            onPress={onAdd}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

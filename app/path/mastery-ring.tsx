@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Circle } from 'react-native-progress';
+
+import { Text } from '@/components/ui/text';
+import { useTheme } from '@/hooks/use-theme';
+
+/** Decorative: the page's subtitle gives the same count. `progress` is between 0 and 1. */
+export function MasteryRing({ progress }: { progress: number }): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View aria-hidden>
+      <Circle
+        animated={false}
+        progress={progress}
+        size={58}
+        thickness={6}
+        borderWidth={0}
+        // A round cap would draw a dot at 0%.
+        strokeCap={progress > 0 ? 'round' : 'butt'}
+        color={progress === 1 ? colors.success : colors.primary}
+        unfilledColor={colors.border}
+      />
+      <View className="absolute inset-0 items-center justify-center">
+        <Text variant="captionStrong" maxFontSizeMultiplier={1.2}>
+          {`${Math.round(progress * 100)}%`}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { Video } from '@/lib/api/lesson-types';
+
+interface VideoCardProps {
+  video: Video;
+  onPress: () => void;
+}
+
+export function VideoCard({ video, onPress }: VideoCardProps): ReactElement {
+  const { t } = useTranslation('video');
+  const { title, channelTitle, thumbnailUrl } = video;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('cardLabel', { title, channel: channelTitle })}
+      className="flex-row items-center gap-3 active:opacity-70"
+      onPress={onPress}
+    >
+      {/* YouTube requires a thumbnail of at least 120 by 70. */}
+      <View className="h-[72px] w-32 items-center justify-center overflow-hidden rounded-xl bg-primarySoft">
+        {thumbnailUrl !== null && (
+          // The disk cache has no expiry, and YouTube data may be kept for only 30 days.
+          <Image source={thumbnailUrl} cachePolicy="none" style={StyleSheet.absoluteFill} />
+        )}
+        <View className="h-8 w-8 items-center justify-center rounded-full bg-onPrimary pl-0.5">
+          <Icon name="play" size={16} color="onAccent" />
+        </View>
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="control" numberOfLines={2}>
+          {title}
+        </Text>
+        <View className="flex-row items-center gap-1">
+          <Icon name="logo-youtube" size={15} color="muted" />
+          <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+            {channelTitle}
+          </Text>
+        </View>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { Subject } from '@/lib/api/lesson-types';
+import type { ListFilter } from '@/lib/list-filter';
+
+import { Chip } from './ui/chip';
+import { SearchField } from './ui/search-field';
+
+const SUBJECT_OPTIONS: (Subject | null)[] = [null, 'math', 'science', 'engineering', 'cs'];
+
+interface FilterBarProps {
+  searchLabel: string;
+  filter: ListFilter;
+  onChange: (filter: ListFilter) => void;
+}
+
+/** A search field above a row of subject chips, which scrolls into the screen's gutters. */
+export function FilterBar({ searchLabel, filter, onChange }: FilterBarProps): ReactElement {
+  const { t } = useTranslation(['filter', 'common']);
+
+  return (
+    <View className="gap-3">
+      <SearchField
+        label={searchLabel}
+        value={filter.search}
+        onChangeText={(search) => onChange({ ...filter, search })}
+      />
+      <View className="-mx-4">
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+        >
+          <View role="radiogroup" aria-label={t('subjectLabel')} className="flex-row gap-2 px-4">
+            {SUBJECT_OPTIONS.map((subject) => (
+              <Chip
+                key={subject ?? 'all'}
+                label={subject ? t(`common:subjects.${subject}`) : t('allSubjects')}
+                isSelected={subject === filter.subject}
+                onPress={() => onChange({ ...filter, subject })}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}

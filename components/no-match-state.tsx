@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from './avatar/avatar';
+import { EmptyState } from './ui/empty-state';
+
+interface NoMatchStateProps {
+  title: string;
+  onClearFilter: () => void;
+}
+
+export function NoMatchState({ title, onClearFilter }: NoMatchStateProps): ReactElement {
+  const { t } = useTranslation('filter');
+  return (
+    <EmptyState
+      illustration={<Avatar mood="thinking" />}
+      title={title}
+      message={t('noMatchMessage')}
+      action={{ label: t('showAll'), variant: 'tinted', onPress: onClearFilter }}
+    />
+  );
+}

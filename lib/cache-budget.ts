@@ -1,0 +1,38 @@
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+type PersistedQuery = PersistedClient['clientState']['queries'][number];
+
+/** SQLite stores text as UTF-8, in which a Chinese or Hindi character takes three bytes. */
+export function getByteLength(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+function compareByRetention(first: PersistedQuery, second: PersistedQuery): number {
+  const getRank = (query: PersistedQuery): number => (query.meta?.cachePriority === 'high' ? 0 : 1);
+  return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
+
+/** A failed refetch must not be restored as the state of a later launch. */
+function clearQueryError(query: PersistedQuery): PersistedQuery {
+  const state = { ...query.state, error: null, fetchFailureReason: null, fetchFailureCount: 0 };
+  return { ...query, state: { ...state, status: 'success' } };
+}
+
+/**
+ * Returns `client` as JSON of at most `maxBytes`. High-priority queries are kept first, then the
+ * most recently fetched. A query that does not fit is skipped.
+ */
+export function serializeWithinBudget(client: PersistedClient, maxBytes: number): string {
+  const serialize = (queries: PersistedQuery[]): string =>
+    JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const keptQueries: PersistedQuery[] = [];
+  let remainingBytes = maxBytes - getByteLength(serialize([]));
+
+  for (const query of client.clientState.queries.map(clearQueryError).sort(compareByRetention)) {
+    const queryBytes = getByteLength(`${JSON.stringify(query)},`);
+    if (queryBytes > remainingBytes) continue;
+    keptQueries.push(query);
+    remainingBytes -= queryBytes;
+  }
+  return serialize(keptQueries);
+}

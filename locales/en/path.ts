@@ -1,0 +1,31 @@
+export const path = {
+  title: 'Your path',
+  masteredCount_one: '{{mastered}} of {{count}} topic mastered',
+  masteredCount_other: '{{mastered}} of {{count}} topics mastered',
+  states: {
+    not_started: 'Not started',
+    in_progress: 'In progress',
+    mastered: 'Mastered',
+  },
+  practice: 'Practice',
+  offline: 'You’re offline. Practice needs internet.',
+  offlinePractice: 'Pip needs internet to make a new problem. Connect, then tap this topic again.',
+  noPractice: 'No practice yet',
+  noPracticeMessage:
+    'Pip can’t make up problems for this topic yet. You can still ask one from your own homework.',
+  askProblem: 'Ask a problem',
+  allMasteredTitle: 'You mastered every topic!',
+  allMasteredMessage: 'Add a new one to keep going.',
+  emptyTitle: 'Your path starts here',
+  emptyMessage: 'Pick a topic, or solve a problem and its topics appear here.',
+  addTopics: 'Add topics',
+  browser: {
+    search: 'Search topics',
+    atGradeLevel: 'For your level',
+    otherTopics: 'More topics',
+    add: 'Add',
+    addTopic: 'Add {{name}}',
+    onPath: 'On your path',
+    noMatchTitle: 'No topics found',
+  },
+};
