@@ -4,22 +4,22 @@ export const FACTORING_TEXT = {
   arrangeTerms: {
     en: [
       'Write it in standard form',
-      'We arrange the terms from the highest power down, so patterns are easier to see.',
+      'Single-term factors go in front, and each sum runs from its highest power down.',
       'Terms can be added in any order, as long as each keeps its sign.',
     ],
     es: [
       'Escríbelo en forma estándar',
-      'Ordenamos los términos de mayor a menor potencia para ver mejor los patrones.',
+      'Los factores de un solo término van delante, y cada suma va de mayor a menor potencia.',
       'Los términos se suman en cualquier orden, siempre que cada uno conserve su signo.',
     ],
     zh: [
       '整理成标准形式',
-      '把各项按降幂排列，更容易看出规律。',
+      '单项式因式写在前面，多项式按降幂排列。',
       '各项可以交换位置，但要带着自己的符号。',
     ],
     hi: [
       'मानक रूप में लिखें',
-      'पदों को बड़ी घात से छोटी घात के क्रम में रखते हैं, ताकि पैटर्न दिखे।',
+      'एकपदी गुणनखंड आगे लिखते हैं, और हर योग को बड़ी से छोटी घात के क्रम में।',
       'पद किसी भी क्रम में जुड़ सकते हैं, बस हर पद अपना चिह्न साथ रखे।',
     ],
   },

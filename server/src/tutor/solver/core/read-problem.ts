@@ -14,6 +14,9 @@ const ALWAYS_ACCEPTED_PHRASES = new Set([...NEUTRAL_INSTRUCTIONS.flat(), ...CONN
 /** "3 + 4 =", "3 + 4 = ?" and "3 + 4 = 多少" all ask for the value of the left side. */
 const EMPTY_RIGHT_SIDE = /\s*=\s*(?:[?_]|what|cuanto|多少|几|कितना|कितने|क्या)?$/i;
 
+/** In "x + 1 by x - 2" the short word is not a product of variables. */
+const WORD_BETWEEN_OPERANDS = /[\w)] (?:by|at) [\w(]/i;
+
 const VARIABLE = '([a-zθ])';
 /** These name the unknown at either end of a text whose instruction phrases are already trimmed. */
 const TARGET_PATTERNS = [
@@ -95,6 +98,10 @@ export function createLineReader(
     const inner = target ? trimInstructions(outer.remainder.replace(target[0], ' ')) : null;
     const mathText = (inner ?? outer).remainder;
     if (!/[\d\p{L}]/u.test(mathText)) throw new MathError('unsupported', 'The text has no operand');
+
+    if (WORD_BETWEEN_OPERANDS.test(mathText)) {
+      throw new MathError('unsupported', 'A preposition separates two expressions');
+    }
 
     const line = parseLine(mathText);
     const variables = getVariables(line);

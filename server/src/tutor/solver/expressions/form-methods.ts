@@ -1,19 +1,23 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
+import { FACTORING_TEXT } from '../../locales/factoring/techniques';
 import {
   createEquation,
+  createProduct,
   createQuotient,
   createRational,
   createVariable,
 } from '../../math/builders';
+import type { Expression } from '../../math/expression';
 import { getVariables, isStatement } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { Instruction, LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { applyRules, type Rule } from '../core/rewrite';
+import { applyRules, type Rule, type RuleSteps } from '../core/rewrite';
 import { factorSide } from '../factoring/factorization';
 import { removeNegativeExponents } from '../polynomials/monomial-fractions';
 import { getDegree } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
+import { groupPowers, mergePowers } from '../polynomials/powers';
 import { writePowerAsRoot, writeRootAsPower } from '../radicals/notation';
 import { findExclusions } from '../rational-expressions/excluded-values';
 import { POSITIVE_VARIABLES, TEXTBOOK_WORDS } from './instructions';
@@ -34,6 +38,19 @@ const UNDEFINED_VALUES = createInstruction(
    excluded values, restricted values, valores excluidos`,
 );
 
+/** 3·3·x·x·x becomes 3²·x³. */
+function countRepeatedFactors(node: Expression): RuleSteps | null {
+  const groups = node.kind === 'product' ? groupPowers(node.factors) : [];
+  if (!groups.some(({ factors }) => factors.length > 1)) return null;
+  return [
+    {
+      result: createProduct(groups.flatMap(mergePowers), 'dot'),
+      text: FACTORING_TEXT.mergeFactors,
+      topicId: 'exponents',
+    },
+  ];
+}
+
 function createNotationMethod(instruction: Instruction, rules: Rule[]): LineMethod {
   return {
     instructions: [instruction, TEXTBOOK_WORDS, POSITIVE_VARIABLES],
@@ -41,7 +58,7 @@ function createNotationMethod(instruction: Instruction, rules: Rule[]): LineMeth
       if (!hasInstruction(instruction) || isStatement(line) || !isAlgebraic(line)) return null;
       const derivation = new Derivation(learner, line);
       applyRules(derivation, rules);
-      return { derivation, topicIds: ['radical-expressions'] };
+      return { derivation, topicIds: ['exponent-rules'] };
     },
   };
 }
@@ -101,7 +118,7 @@ const UNDEFINED_VALUES_METHOD: LineMethod = {
 
 /** Methods that rewrite an expression in a named notation, or read off one of its properties. */
 export const FORM_METHODS: readonly LineMethod[] = [
-  createNotationMethod(AS_POWER, [writeRootAsPower]),
+  createNotationMethod(AS_POWER, [writeRootAsPower, countRepeatedFactors]),
   createNotationMethod(AS_RADICAL, [removeNegativeExponents, writePowerAsRoot]),
   DEGREE_METHOD,
   UNDEFINED_VALUES_METHOD,

@@ -98,9 +98,10 @@ function addTargetValue(
   });
 }
 
-/** "f(x) = x² at x = 3" asks for f(x). In "evaluate f at f(3)" the bare name asks for nothing. */
+/** "f(x) = x² at x = 3" asks for f(x). The bare name of a function or its parameter asks for nothing. */
 function getTargets({ functions, targets, values }: Givens): string[] {
-  const written = targets.filter((target) => !functions.has(target));
+  const names = [...functions].flatMap(([name, { parameter }]) => [name, parameter]);
+  const written = targets.filter((target) => !names.includes(target));
   const [definition, ...otherDefinitions] = functions;
   if (written.length > 0 || !definition || otherDefinitions.length > 0) return written;
   const [name, { parameter }] = definition;

@@ -42,7 +42,7 @@ export const SIMPLIFICATION_WORDS = createInstruction(
    binomial squares, binomial theorem, pascal's triangle, power, powers, to a power, power of a product,
    power of a quotient, negative exponent, negative exponents, zero exponent, rational exponents, positive exponents,
    positive exponent, only positive exponents, should contain, no negative exponents,
-   do not simplify further, choose, of complex conjugates, 0 exponent, show, 
+   do not simplify further, choose, of complex conjugates, the 0 exponent, show, 
    absolute value signs, absolute values, absolute value, denominator, denominators,
    complex fraction, complex fractions,
    complex rational expression, by writing it as division, with a common denominator, fractions,

@@ -22,10 +22,12 @@ export interface Givens {
 const LATIN_WORDS = createInstruction(
   `evaluate, calculate, compute, determine, simplify, find, what is, suppose, let, given that, given, when, where, with, using, use, then,
    and, for, the, if, at, of, to, each pair, each set, each, both, following, indicated, values, value, answers, answer, your, polynomial, rational, algebraic, exponential,
-   in simplest form, necessary, remainder theorem, absolute, variables, variable, expressions, expression, functions, function, formula, composite, composition, divide, multiply,
+   in simplest form, as indicated, evaluate or find, necessary, remainder theorem, absolute, variables, variable, expressions, expression, functions, function, formula, composite, composition, divide, multiply,
    evalúa, evalúe, calcula, halla, encuentra, el valor numérico, el valor, valor numérico, de, las funciones, la función, la expresión,
    dadas, dada, sean, sea, cuando, para, si, con`,
-).join('|');
+)
+  .toSorted((first, second) => second.length - first.length)
+  .join('|');
 const OTHER_WORDS =
   '先化简|再求值|已知|函数|代数式|其中|的值|计算|当|时|若|设|求|则|和|且|यदि|अगर|जब|और|तथा|हो|है|तो|पर|के लिए|का मान|ज्ञात|कीजिए';
 const SEPARATOR = new RegExp(

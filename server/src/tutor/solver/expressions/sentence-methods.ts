@@ -12,7 +12,7 @@ import { simplifyAlgebraically } from './simplify-expression';
 
 /** A heading that repeats what the sentence after it asks for. */
 const HEADING =
-  '(?:(?:add|subtract|add or subtract|multiply|divide) (?:the|each) (?:poly|mono)nomials? )?(?:find the )?';
+  '(?:(?:add|subtract|add or subtract|multiply|divide) (?:the|each) (?:polynomial|monomial)s? )?(?:find the )?';
 
 function simplifyOperation(expression: Expression, problem: Problem): MethodResult | null {
   const derivation = new Derivation(problem.learner, expression);
@@ -37,7 +37,10 @@ function createOperationMethod(
   solve: (first: Expression, second: Expression, problem: Problem) => MethodResult | null,
 ): TextMethod {
   return createTemplateMethod(templates, (captures, problem) => {
-    const [first, second] = [parseCapture(captures.first), parseCapture(captures.second)];
+    const [first, second] = [
+      parseCapture(captures.first?.trim()),
+      parseCapture(captures.second?.trim()),
+    ];
     return arePolynomialOperands([first, second]) ? solve(first, second, problem) : null;
   });
 }
@@ -85,7 +88,7 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
   createOperationMethod(
     [
       `${HEADING}(?:product of|multiply) {first} (?:and|by) {second}`,
-      'multiplica {first} por {second}',
+      'multiplica (?<first>[^×]+)×(?<second>[^×]+)',
       '{first}[与和]{second}的积',
       '{first} और {second} का गुणनफल',
     ],
@@ -97,7 +100,8 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
       `(?:use long division to find the )?quotient(?: and(?: the)? remainder)? when ${DIVIDED}`,
       'quotient of {first} and {second}',
       DIVIDED,
-      'divide {first} (?:entre|por) {second}',
+      'divide {first} por {second}',
+      'divide (?<first>[^÷]+)÷(?<second>[^÷]+)',
       '{first} को {second} से भाग(?: दीजिए| दो| दें)?',
     ],
     'long',

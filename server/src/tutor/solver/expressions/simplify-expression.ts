@@ -13,7 +13,11 @@ import { writeNumericPowerAsRoot } from '../radicals/notation';
 import { containsRoot, isImaginaryUnit } from '../radicals/radicand';
 import { divideRoots, multiplyRoots } from '../radicals/root-operations';
 import { createComplexRules, createRadicalRules, isAlwaysNonNegative } from '../radicals/rules';
-import { isRationalExpression, RATIONAL_RULES } from '../rational-expressions/rules';
+import {
+  hasVariableDenominator,
+  isRationalExpression,
+  RATIONAL_RULES,
+} from '../rational-expressions/rules';
 import { getEvenRadicand, getNonNegativeVariables, restrictVerification } from './assumptions';
 
 /** Tests that `expression` has nothing that needs trigonometry, calculus or a blank filled in. */
@@ -59,7 +63,7 @@ function applySimplificationRules(derivation: Derivation, nonNegativeVariables: 
     if (hasNegativeExponent(start))
       applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents]);
     applyRules(derivation, RATIONAL_RULES);
-    return;
+    if (derivation.steps.length > 0 || hasVariableDenominator(start)) return;
   }
   const radicalRules = createRadicalRules(
     (base) =>

@@ -2,11 +2,12 @@ import { EXPRESSION_TEXT, NOT_REAL_ANSWER } from '../../locales/expressions/expr
 import { createRational, createRelation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
+import { createAmbiguityError } from '../../math/parse-operators';
 import { containsNode, containsVariable, getNodes, isStatement } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { SOLVE } from '../core/instructions';
+import { DIVIDE, MULTIPLY, SOLVE } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { factorExpression } from '../factoring/methods';
@@ -41,7 +42,24 @@ import {
 /** "f(x + 2)" is a function value, unless the letter is in the brackets too. */
 const FUNCTION_VALUE = /(?<![a-z])([fg])\((?![^)]*\1)/i;
 /** Without an instruction, "5 m" is a quantity, "P(A)" a function value and "pH" a word. */
-const NON_ALGEBRAIC_TEXT = /(?<![\^\d])\d+ [a-z]|(?<![a-z\d])[a-z]\(-?[\w.]+\)|^[a-z ]+$/i;
+const NON_ALGEBRAIC_TEXT = /(?<![\^\d])\d+ [a-z]|(?<![a-z\d])[a-z]\(-?[\w.^]+\)|^[a-z ]+$/i;
+
+/** In "Suma x + 1 y x - 2" the "y" is the Spanish "and". */
+const SPANISH_CONJUNCTION =
+  /(?<!\^-?\d*)[\d)] y [\w(]|^(?:suma|multiplica|resta|diferencia|producto).* y [\w(]/i;
+
+/** "x² - 1 ÷ x + 1" and "multiply x + 1 × x - 2" probably mean whole polynomials, without brackets. */
+function lacksBrackets(expression: Expression, { hasInstruction }: LineProblem): boolean {
+  if (expression.kind !== 'sum' || !containsVariable(expression)) return false;
+  return expression.terms
+    .map(removeSign)
+    .some((term, index) =>
+      term.kind === 'quotient'
+        ? term.notation === 'obelus' &&
+          (hasInstruction(DIVIDE) || (index > 0 && containsVariable(term.denominator)))
+        : term.kind === 'product' && term.notation === 'cross' && hasInstruction(MULTIPLY),
+    );
+}
 
 function explainNonRealRoot(root: Expression, problem: LineProblem): MethodResult {
   const radicand = getEvenRadicand(root) ?? root;
@@ -87,7 +105,8 @@ function concludeUnchanged(
     return null;
   if (!isRequested && ['variable', 'constant', 'product'].includes(removeSign(expression).kind))
     return null;
-  const factored = isRequested ? null : factorExpression(expression, problem);
+  const factored =
+    isRequested || expression.kind !== 'sum' ? null : factorExpression(expression, problem);
   if (factored?.derivation.steps.some(({ topicId }) => topicId === 'factoring')) return factored;
   result.derivation.addStep({ line: expression, text: EXPRESSION_TEXT.alreadySimplest });
   return result;
@@ -102,6 +121,8 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
     NON_ALGEBRAIC_TEXT.test(problem.text)
   )
     return null;
+  if (SPANISH_CONJUNCTION.test(problem.text)) return null;
+  if (lacksBrackets(line, problem)) throw createAmbiguityError('x + 1 ÷ x - 2');
   const isComplexRequested =
     problem.hasInstruction(COMPLEX_FORM) || containsNode(line, isImaginaryUnit);
   if (isNonRealRoot(removeSign(line)) && !isComplexRequested)

@@ -144,6 +144,13 @@ function isFractionalPattern(polynomial: Polynomial): boolean {
   );
 }
 
+/** A product's factors join the enclosing product, so they are highlighted one by one. */
+function highlightFactors(step: RuleSteps[number]): RuleSteps[number] {
+  return 'result' in step && step.result.kind === 'product'
+    ? { ...step, changedNodes: step.result.factors }
+    : step;
+}
+
 /** Takes the first factor that has a common monomial or a split one stage further. */
 function advanceFactoring(
   form: FactoredForm,
@@ -174,7 +181,7 @@ function advanceFactoring(
     }
     const split = findSplit(polynomial);
     if (!split) continue;
-    const steps = embedSteps(split.steps, (result) =>
+    const steps = embedSteps(split.steps.map(highlightFactors), (result) =>
       writeWithMonomial(
         form.monomial,
         form.factors

@@ -63,7 +63,7 @@ export function splitGroups(groups: Polynomial[]): Split | null {
       { result: createSum(multipliers.map(writeGroup)), text: FACTORING_TEXT.factorEachGroup },
       {
         result: writeFactors(factors),
-        changedNodes: [],
+
         text: FACTORING_TEXT.factorCommonSum,
         parameters: { common: commonNode },
       },

@@ -7,6 +7,9 @@ import {
   createQuotient,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { isNaturalLogarithm } from '../../math/format-line';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import {
   containsNode,
@@ -19,14 +22,11 @@ import {
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
-import { formatTex } from '../../math/format-tex';
-import { formatText } from '../../math/format-text';
-import { isNaturalLogarithm } from '../../math/format-line';
-import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import {
   APPROXIMATE,
   EXPAND,
@@ -36,6 +36,7 @@ import {
 import { isAlgebraic } from '../expressions/simplify-expression';
 import { LINEAR_RULES } from '../linear/term-rules';
 import { getExpression } from '../polynomials/add-steps';
+import { orderFactors } from '../polynomials/exponent-rules';
 import { removeNegativeExponents } from '../polynomials/monomial-fractions';
 import { MONOMIAL_RULES } from '../polynomials/rules';
 import { cancelCommonFactors } from '../rational-expressions/reduce-fraction';
@@ -91,7 +92,7 @@ export function assertLogarithmsDefined(expression: Expression): void {
 function condenseLogarithms(derivation: Derivation): void {
   applyRules(derivation, [moveCoefficientUp, joinLogarithms, invertArgument]);
   applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...MONOMIAL_RULES, cancelCommonFactors]);
-  applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents]);
+  applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents, orderFactors]);
 }
 
 function changeBase(derivation: Derivation): void {

@@ -193,7 +193,11 @@ function invertPower(factor: Expression): Expression {
 }
 
 /** Moves each factor with a negative exponent across the fraction bar of the whole term. */
-export function removeNegativeExponents(node: Expression): RuleSteps | null {
+export function removeNegativeExponents(
+  node: Expression,
+  { parent }: Pick<RuleContext, 'parent'>,
+): RuleSteps | null {
+  if (parent && ['product', 'negation', 'quotient'].includes(parent.kind)) return null;
   const [numerator, denominator] = splitFraction(node);
   const [top, bottom] = [splitTerm(numerator), splitTerm(denominator)];
   const lowered = top.factors.filter(hasNegativeExponent).map(invertPower);

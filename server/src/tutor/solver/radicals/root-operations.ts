@@ -15,10 +15,12 @@ import {
 import type { Expression, RootNode } from '../../math/expression';
 import { isInteger, isNegative, isZero } from '../../math/rational';
 import { isNumber } from '../../math/tree';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
 import { embedSteps, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
+import { createRuleSteps } from '../polynomials/add-steps';
 import { writeFraction } from '../polynomials/monomial-fractions';
 import { writePower } from '../polynomials/polynomial-tree';
 import { areIdentical, multiplyTerms, sortFactors, splitPower } from '../polynomials/powers';
@@ -161,7 +163,10 @@ function squareTerm(term: Expression): Expression {
 }
 
 /** Multiplies by the conjugate of a two-term denominator that has a square root or i. */
-export function rationalizeBinomial(node: Expression): RuleSteps | null {
+export function rationalizeBinomial(
+  node: Expression,
+  { derivation }: RuleContext,
+): RuleSteps | null {
   if (node.kind !== 'quotient' || node.denominator.kind !== 'sum') return null;
   const { numerator, denominator } = node;
   const [first, second, ...otherTerms] = denominator.terms;
@@ -176,6 +181,7 @@ export function rationalizeBinomial(node: Expression): RuleSteps | null {
   )
     return null;
   const [a, b] = [first, removeSign(second)];
+  const squares = createDifference(squareTerm(a), squareTerm(b));
   const conjugate = createSum([first, createOpposite(second)]);
   return [
     {
@@ -192,10 +198,11 @@ export function rationalizeBinomial(node: Expression): RuleSteps | null {
           parameters: { a, b },
         },
         {
-          result: createDifference(squareTerm(a), squareTerm(b)),
+          result: squares,
           text: RADICAL_TEXT.squareTerms,
           parameters: { a, b, first: squareTerm(a), second: squareTerm(b) },
         },
+        ...createRuleSteps(squares, ARITHMETIC_RULES, derivation.learner),
       ],
       (result) =>
         createQuotient(

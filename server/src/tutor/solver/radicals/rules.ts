@@ -21,6 +21,7 @@ import {
 import {
   createEvenRootPowerRule,
   createRootExtractionRule,
+  factorSquareRadicand,
   moveSignOutOfOddRoot,
   raiseRoot,
   reduceIndex,
@@ -43,6 +44,7 @@ export function createRadicalRules(isNonNegative: SignTest): Rule[] {
     moveSignOutOfOddRoot,
     removeNegativeExponentsInRoot,
     splitRootOfFraction,
+    factorSquareRadicand,
     createRootExtractionRule(isNonNegative),
     reduceIndex,
     createEvenRootPowerRule(isNonNegative),

@@ -15,9 +15,10 @@ import { createDecimalToFractionSteps } from '../arithmetic/fractions';
 import { readNumeral } from '../core/numeral';
 import { embedSteps, type Rewrite, type Rule, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
+import { factorPerfectSquare } from '../factoring/special-products';
 import { createPowerOfPowerSteps, isEvenRootOfEvenPower } from '../polynomials/exponent-rules';
 import { removeNegativeExponents } from '../polynomials/monomial-fractions';
-import { writePower } from '../polynomials/polynomial-tree';
+import { readPolynomial, writePower } from '../polynomials/polynomial-tree';
 import {
   getPrimePowers,
   mapExponents,
@@ -185,6 +186,13 @@ export function raiseRoot(node: Expression): RuleSteps | null {
   return [{ result, text: RADICAL_TEXT.movePowerInside, topicId }];
 }
 
+/** √(x² + 2x + 1) becomes √((x + 1)²). */
+export function factorSquareRadicand(node: Expression): RuleSteps | null {
+  if (node.kind !== 'root' || node.index !== 2 || node.radicand.kind !== 'sum') return null;
+  const split = factorPerfectSquare(readPolynomial(node.radicand) ?? []);
+  return split && embedSteps(split.steps, (result) => createRoot(result));
+}
+
 /** ∜25 becomes √5. */
 export function reduceIndex(node: Expression): RuleSteps | null {
   const radicand = node.kind === 'root' ? readNumeral(node.radicand) : null;
@@ -207,6 +215,6 @@ export function reduceIndex(node: Expression): RuleSteps | null {
 /** A root cannot be simplified while its radicand has a negative exponent. */
 export function removeNegativeExponentsInRoot(node: Expression): RuleSteps | null {
   if (node.kind !== 'root') return null;
-  const steps = removeNegativeExponents(node.radicand);
+  const steps = removeNegativeExponents(node.radicand, { parent: node });
   return steps && embedSteps(steps, (result) => createRoot(result, node.index));
 }

@@ -1,3 +1,4 @@
+import { EXPANSION_TEXT } from '../../locales/polynomials/expansion';
 import { RATIONAL_TEXT } from '../../locales/rational-expressions/fractions';
 import { createProduct, createQuotient, createRational, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
@@ -5,9 +6,9 @@ import { containsVariable, getFactors, getTerms, isNumber } from '../../math/tre
 import { copySign, removeSign } from '../arithmetic/signs';
 import { embedSteps, type Rewrite, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { writeFactoredForm, type FactoredForm } from '../factoring/factorization';
-import { createRuleSteps } from '../polynomials/add-steps';
+import { createRuleSteps, getLastResult } from '../polynomials/add-steps';
 import { writeFraction } from '../polynomials/monomial-fractions';
-import { readPolynomial } from '../polynomials/polynomial-tree';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { areIdentical } from '../polynomials/powers';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { divideForms, factorPart, getCommonMultiple } from './factored-forms';
@@ -85,7 +86,14 @@ function createCombinationSteps(
   const numerator = createSum(terms.map((term) => copySign(term.node, term.numerator)));
   const combination: Rewrite = { result: numerator, text: RATIONAL_TEXT.combineNumerators };
   const simplification = createRuleSteps(numerator, ALGEBRA_RULES, context.derivation.learner);
-  return embedSteps([combination, ...simplification], (result) =>
+  const collected = getLastResult(simplification, numerator);
+  const ordered = writePolynomial(readPolynomial(collected) ?? []);
+  const isOrdered =
+    ordered.kind !== 'sum' ||
+    ordered.terms[0]?.kind === 'negation' ||
+    areIdentical(ordered, collected);
+  const ordering = isOrdered ? [] : [{ result: ordered, text: EXPANSION_TEXT.orderTerms }];
+  return embedSteps([combination, ...simplification, ...ordering], (result) =>
     createQuotient(result, denominator),
   );
 }

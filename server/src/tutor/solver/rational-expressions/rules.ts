@@ -3,7 +3,7 @@ import { containsNode, containsVariable, getNodes } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import type { Rule, RuleContext, RuleSteps } from '../core/rewrite';
 import { removeParentheses } from '../linear/term-rules';
-import { createRuleSteps } from '../polynomials/add-steps';
+import { createRuleSteps, getLastResult } from '../polynomials/add-steps';
 import { divideFractions, multiplyFractions } from '../polynomials/monomial-fractions';
 import { readPolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES, MONOMIAL_RULES } from '../polynomials/rules';
@@ -12,6 +12,13 @@ import { cancelCommonFactors } from './reduce-fraction';
 
 function isFractionTerm(term: Expression): boolean {
   return removeSign(term).kind === 'quotient';
+}
+
+export function hasVariableDenominator(expression: Expression): boolean {
+  return containsNode(
+    expression,
+    (node) => node.kind === 'quotient' && containsVariable(node.denominator),
+  );
 }
 
 /** Tests for a sum together with a variable denominator, or for a sum of fractions such as x/3 + 1/4. */
@@ -24,14 +31,11 @@ export function isRationalExpression(expression: Expression): boolean {
         !containsVariable(node.exponent)
       : !['root', 'constant', 'call', 'logarithm'].includes(node.kind),
   );
-  const hasVariableDenominator = containsNode(
-    expression,
-    (node) => node.kind === 'quotient' && containsVariable(node.denominator),
-  );
+
   const isOneFraction = expression.kind === 'quotient';
   return (
     isRational &&
-    (hasVariableDenominator ||
+    (hasVariableDenominator(expression) ||
       isOneFraction ||
       (expression.kind === 'sum' && expression.terms.every(isFractionTerm)))
   );
@@ -50,10 +54,16 @@ function collectPolynomial(node: Expression, { derivation }: RuleContext): RuleS
   return steps.length > 0 ? steps : null;
 }
 
+/** Cancels right after multiplying, before the numerator and denominator are tidied. */
+function multiplyAndCancel(node: Expression, context: RuleContext): RuleSteps | null {
+  const steps = multiplyFractions(node, context);
+  return steps && [...steps, ...(cancelCommonFactors(getLastResult(steps, node)) ?? [])];
+}
+
 /** Brings a rational expression to one fraction in lowest terms. Factors are not multiplied out. */
 export const RATIONAL_RULES: readonly Rule[] = [
   divideFractions,
-  multiplyFractions,
+  multiplyAndCancel,
   addRationalTerms,
   cancelCommonFactors,
   ...MONOMIAL_RULES,

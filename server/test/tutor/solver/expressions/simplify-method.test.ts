@@ -1,0 +1,62 @@
+import { describe, expect, it } from 'vitest';
+import { getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
+
+describe('simplifying an expression', () => {
+  it.each([
+    ['Simplify (2x)^2', '4x²'],
+    ['Expand (x+3)(2x-5)', '2x² + x − 15'],
+    ['Combine like terms: 7x + 2 - 3x + 5', '4x + 7'],
+    ['1.5x + 2.25x', '3.75x'],
+    ['Simplify (2x^-2 y^3)^-2. Write the answer with positive exponents.', 'x⁴/(4y⁶)'],
+    ['Simplify x^(1/2)*x^(1/3)', 'x^(5/6)'],
+    ['Simplify x^a*x^2', 'x^(a + 2)'],
+    ['Simplify 7*7^9', '7¹⁰'],
+    ['3^2*3^4', '729'],
+    ['Use FOIL to find the product: (x + 1)(x + 2)', 'x² + 3x + 2'],
+    ['Subtract 2x^2 - 3 from 5x^2 + x', '3x² + x + 3'],
+    ['Find the sum of x + 4 and 3x - 1', '4x + 3'],
+    ['Add: 2a, -5b, 6a', '8a − 5b'],
+    ['Write in exponential form: y*y*y', 'y³'],
+    ['Find the degree of 3x^2y^3 - x', '5'],
+  ])('simplifies: %s', (text, expected) => {
+    expect(getSolution(text).answer).toMatchObject({ text: expected, verification: 'verified' });
+  });
+
+  it('factors a bare polynomial that is already collected', () => {
+    expect(getSolution('x^2 + 5x + 6').answer.text).toBe('(x + 3)(x + 2)');
+  });
+
+  it.each([
+    ['en', 'Multiply x + 1 by x - 2', 'x² − x − 2'],
+    ['en', 'Divide x^2 + 3x + 2 by x + 1', 'x + 2'],
+    ['es', 'Multiplica x + 1 por x - 2', 'x² − x − 2'],
+    ['es', 'Divide x^2 + 3x + 2 entre x + 1', 'x + 2'],
+    ['es', 'Suma x + 1 y x - 2', '2x − 1'],
+  ] as const)('takes whole polynomials as the operands in %s: %s', (language, text, expected) => {
+    expect(getSolution(text, { language }).answer.text).toBe(expected);
+  });
+
+  it('asks for brackets when a division sign stands between two sums', () => {
+    expect(getSolveResult('x^2 + 3x + 2 divided by x + 1')).toEqual({
+      status: 'invalid',
+      reason: 'ambiguous_expression',
+    });
+  });
+
+  it('says so when there is nothing to simplify', () => {
+    expect(getStepTitles('Simplify 2x + 3y')).toEqual(['Check for anything to simplify']);
+  });
+
+  it.each([
+    'pH',
+    '2x',
+    'O(n^2)',
+    'Find the sum of the roots of x^2 - 5x + 6',
+    'Find the denominator of 6x/8',
+    'absolute value of 3 - 2i',
+    'Solve x^2 + y^2',
+    '(x + 1)^50',
+  ])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  });
+});

@@ -1,0 +1,45 @@
+import { describe, expect, it } from 'vitest';
+import {
+  evaluateLogarithm,
+  expandLogarithm,
+  joinLogarithms,
+  moveCoefficientUp,
+  undoLogarithm,
+} from '../../../../src/tutor/solver/logarithms/rules';
+import { applyRuleOnce, getSolution, getSolveResult } from '../solver-helpers';
+
+describe('logarithms', () => {
+  it.each([
+    ['evaluateLogarithm', 'log_8(1/4)', '−2/3', evaluateLogarithm],
+    ['evaluateLogarithm', 'log_2(6)', undefined, evaluateLogarithm],
+    ['undoLogarithm', 'e^(ln(7))', '7', undoLogarithm],
+    ['expandLogarithm', 'ln(x/y)', 'ln(x) − ln(y)', expandLogarithm],
+    ['expandLogarithm', 'ln(x+y)', undefined, expandLogarithm],
+    ['moveCoefficientUp', '3ln(x)', 'ln(x³)', moveCoefficientUp],
+    ['joinLogarithms', 'ln(x) - ln(y)', 'ln(x/y)', joinLogarithms],
+    ['joinLogarithms', 'ln(x) + log(y)', undefined, joinLogarithms],
+  ])('%s rewrites %s as %s', (_name, text, expected, rule) => {
+    expect(applyRuleOnce(rule, text).at(-1)).toBe(expected);
+  });
+
+  it.each([
+    ['log(100)', '2'],
+    ['log_9(√3)', '1/4'],
+    ['log(2) + log(5)', '1'],
+    ['Expand ln(e x^3/√y)', '1 + 3 ln(x) − (1/2) ln(y)'],
+    ['Condense 2ln(x) - 3ln(y) + ln(z)', 'ln(x²z/y³)'],
+    ['Evaluate log_3(20). Round to three decimal places.', '2.727'],
+    ['log_3(20)', 'ln(20)/ln(3) ≈ 2.7268'],
+    ['Write in logarithmic form: 2^5 = 32', 'log_2(32) = 5'],
+  ])('works out: %s', (text, expected) => {
+    expect(getSolution(text).answer).toMatchObject({ text: expected, verification: 'verified' });
+  });
+
+  it.each(['log(-2)', 'ln(0)', 'log_1(5)'])('reports %s as undefined', (text) => {
+    expect(getSolveResult(text)).toEqual({ status: 'invalid', reason: 'undefined_value' });
+  });
+
+  it.each(['Condense ln(x) + log(y)'])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  });
+});
