@@ -267,4 +267,26 @@ export const NUMBER_FORM_TEXT = {
       'हर टुकड़े के {factor} भाग करने से गिनती बदलती है, मात्रा नहीं।',
     ],
   },
+  readDecimalFraction: {
+    en: [
+      'Use place value',
+      'The denominator is {denominator}, so the last digit goes in the {place} place: {result}.',
+      'The number of zeros in the denominator is the number of places after the point.',
+    ],
+    es: [
+      'Usa el valor posicional',
+      'El denominador es {denominator}, así que la última cifra va en las {place}: {result}.',
+      'Hay tantos decimales como ceros tiene el denominador.',
+    ],
+    zh: [
+      '按数位写小数',
+      '分母是 {denominator}，所以最后一位写在{place}上：{result}。',
+      '分母有几个 0，就有几位小数。',
+    ],
+    hi: [
+      'स्थानीय मान से लिखें',
+      'हर {denominator} है, इसलिए आख़िरी अंक {place} के स्थान पर आता है: {result}।',
+      'हर में जितने शून्य हैं, बिंदु के बाद उतने ही स्थान होते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

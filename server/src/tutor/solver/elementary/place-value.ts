@@ -63,7 +63,8 @@ export function getPlaceParts(value: Fraction): Fraction[] {
 
 /** Writes `value` in TeX with the digit at `exponent` highlighted. */
 export function highlightDigit(value: Fraction, exponent: number): string {
-  const text = formatDecimal(value, Math.max(countDecimalPlaces(value) ?? 0, -exponent));
+  const decimal = formatDecimal(value, Math.max(countDecimalPlaces(value) ?? 0, -exponent));
+  const text = decimal.replace(/\d+/, (whole) => whole.padStart(exponent + 1, '0'));
   const pointIndex = text.includes('.') ? text.indexOf('.') : text.length;
   const digitIndex = pointIndex - exponent - Number(exponent >= 0);
   return text.replace(/\d/g, (digit, index) =>

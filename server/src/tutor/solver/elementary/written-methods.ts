@@ -88,11 +88,11 @@ function applyCounters(
 
 function applyColumns({ operator, first, second, others }: PlainOperation, context: Context): void {
   const operands = [first, second, ...others];
+  const largest = operator === '+' ? operands.reduce((sum, value) => sum.add(value)) : first;
+  const isCountable = operands.every(isInteger) && largest.lte(MAX_COUNTED_VALUE);
   const isLong =
     context.level <= LAST_ELEMENTARY_LEVEL || context.hasInstruction(COLUMNS)
-      ? operands.some(
-          (value) => countDigits(value) > 1 && !(isInteger(value) && value.lte(MAX_COUNTED_VALUE)),
-        )
+      ? !isCountable && operands.some((value) => countDigits(value) > 1)
       : operands.filter((value) => countDigits(value) > 1 && getPlaceParts(value).length > 1)
           .length > 1 && operands.some((value) => countDigits(value) > 2);
   if (!isLong || operands.length > MAX_ADDEND_COUNT) return;

@@ -13,10 +13,11 @@ import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
 import { LOWEST_TERMS, OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { Instruction, LineMethod, LineProblem, Problem } from '../core/method';
-import { isFractionForm, readNumeral } from '../core/numeral';
+import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { divideIntoDecimals } from '../elementary/divide-numbers';
+import { getPlaceName } from '../elementary/place-value';
 import {
   addFractionSteps,
   addPercentSteps,
@@ -69,9 +70,22 @@ const SOURCE_NOUNS: [Instruction, (node: Expression) => boolean][] = [
   ],
 ];
 
+function writeDecimalFraction(derivation: Derivation, { value, denominator }: Numeral): undefined {
+  const placeCount = String(denominator).length - 1;
+  const result = createDecimal(value, placeCount);
+  derivation.addStep({
+    line: result,
+    changedNodes: [result],
+    text: NUMBER_FORM_TEXT.readDecimalFraction,
+    parameters: { denominator, place: getPlaceName(-placeCount), result },
+  });
+}
+
 function writeDecimal(derivation: Derivation, problem: Problem): Answer | undefined {
   const numeral = getCurrentNumeral(derivation);
   if (!isFractionForm(numeral)) return undefined;
+  if (/^10{1,6}$/.test(String(numeral.denominator)))
+    return writeDecimalFraction(derivation, numeral);
   addFractionSteps(derivation);
   const denominator = new Fraction(numeral.denominator);
   const dividend = numeral.value.mul(denominator);

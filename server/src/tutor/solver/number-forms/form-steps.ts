@@ -78,19 +78,19 @@ export function addPercentSteps(derivation: Derivation, problem: Problem): Answe
     });
   }
   const percent = createPercent(points);
-  derivation.addStep({
-    line: percent,
-    changedNodes: [percent],
-    text: terminates ? NUMBER_FORM_TEXT.decimalToPercent : NUMBER_FORM_TEXT.fractionToPercent,
-    parameters: { fraction: node, points, percent },
-  });
-
   const { decimalPlaces, learner } = problem;
   const exact = createLineAnswer(
     terminates ? createDecimal(points) : createMixedNumber(points),
     learner.language,
     '%',
   );
+  derivation.addStep({
+    line: percent,
+    markup: `\\highlight{${exact.markup}}`,
+    text: terminates ? NUMBER_FORM_TEXT.decimalToPercent : NUMBER_FORM_TEXT.fractionToPercent,
+    parameters: { fraction: node, points, percent: exact.text },
+  });
+
   if (terminates && (countDecimalPlaces(points) ?? 0) <= (decimalPlaces ?? Infinity))
     return { ...exact, isRounded: true };
   const rounded = createLineAnswer(

@@ -28,8 +28,8 @@ const readPhrases = createPhraseReader([
 ]);
 
 export function findZScore(problem: Problem): MethodResult | null {
-  if (!Z_SCORE.test(problem.sourceText)) return null;
   const text = foldAccents(problem.sourceText);
+  if (!Z_SCORE.test(text)) return null;
   // A z-score that is given belongs to the inverse problem.
   if (
     new RegExp(

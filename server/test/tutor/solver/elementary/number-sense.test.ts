@@ -1,0 +1,71 @@
+import { expect, test } from 'vitest';
+import { getSolution, getSolveResult } from '../solver-helpers';
+
+test.each([
+  ['Round 4,678 to the nearest hundred', ['4700']],
+  ['Round to the nearest ten: 386', ['390']],
+  ['Round 95 to the nearest 10', ['100']],
+  ['Round 2.995 to the nearest hundredth', ['3.00']],
+  ['Round to the nearest tenth: 0.67', ['0.7']],
+  ['Round -4.5 to the nearest whole number', ['-5']],
+  ['Round 3.14159 to 2 decimal places', ['3.14']],
+  ['Round 0.04567 to 2 significant figures', ['0.046']],
+  ['Round 2/3 to the nearest tenth', ['0.7']],
+  ['Redondea 4678 a la centena más cercana', ['4700']],
+  ['把4678四舍五入到百位', ['4700']],
+  ['4678 को निकटतम सौ तक पूर्णांकित कीजिए', ['4700']],
+])('rounds: %s', (text, expected) => {
+  expect(getSolution(text).answer).toMatchObject({ values: expected, verification: 'verified' });
+});
+
+test.each([
+  ['What is the value of the 7 in 4,738?', ['700']],
+  ['Which digit is in the hundredths place of 4.738?', ['3']],
+  ['Write 4,038 in expanded form', ['4000 + 30 + 8']],
+  ['4 tens and 13 ones', ['53']],
+  ['What number comes before 10?', ['9']],
+])('uses place value: %s', (text, expected) => {
+  expect(getSolution(text).answer).toMatchObject({ values: expected, verification: 'verified' });
+});
+
+test.each([
+  ['5 _ 7', ['5 < 7']],
+  ['0.5 ○ 0.45', ['0.5 > 0.45']],
+  ['Compare 3/4 and 2/3', ['3/4 > 2/3']],
+  ['Which is greater, 3/4 or 0.7?', ['3/4']],
+  ['Which is the smallest: 8, -2, 5', ['-2']],
+  ['Order from least to greatest: 2/3, 0.6, 5/8', ['0.6', '5/8', '2/3']],
+  ['3+4=8', ['false']],
+  ['True or false: 5 < 7', ['true']],
+])('compares: %s', (text, expected) => {
+  expect(getSolution(text).answer).toMatchObject({ values: expected, verification: 'verified' });
+});
+
+test.each([
+  ['the sum of 5 and 3', ['8']],
+  ['subtract 4 from 9', ['5']],
+  ['5 less than 3', ['-2']],
+  ['the quotient of 20 and 4', ['5']],
+  ['half of 18', ['9']],
+  ['3/4 of 20', ['15']],
+  ['12 : 4', ['3']],
+  ['$3.50 + $1.25', ['4.75']],
+  ['opposite of -8', ['8']],
+  ['reciprocal of 2 1/2', ['2/5']],
+  ['比5多3的数', ['8']],
+  ['9 में से 4 घटाइए', ['5']],
+])('reads the word form: %s', (text, expected) => {
+  expect(getSolution(text).answer).toMatchObject({ values: expected, verification: 'verified' });
+});
+
+test.each([
+  'Round 3.456 down to the nearest tenth',
+  'Round 45 and 67 to the nearest ten',
+  'Estimate 347 + 285 by rounding to the nearest ten',
+  'What is the value of the 7 in 7,070?',
+  'the opposite of the opposite of 5',
+  'half of 18 + 2',
+  '3 greater than 2',
+])('does not guess at: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -1,0 +1,75 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
+
+test.each([
+  ['What is 15% of 80?', ['12']],
+  ['18 is what percent of 72?', ['25']],
+  ['What percent of 72 is 18?', ['25']],
+  ['30 is 40% of what number?', ['75']],
+  ['Increase 80 by 15%', ['92']],
+  ['20% off $45', ['36']],
+  ['Find the percent increase from 40 to 50', ['25']],
+  ['percent decrease from 50 to 40', ['20']],
+  ['percent change from 50 to 40', ['-20']],
+  ['¿Cuánto es el 15% de 80?', ['12']],
+  ['18是72的百分之几', ['25']],
+  ['80 का 15% कितना है?', ['12']],
+])('solves the percent problem: %s', (text, expected) => {
+  expect(getSolution(text).answer).toMatchObject({ values: expected, verification: 'verified' });
+});
+
+test.each([
+  ['Simplify 12:18', ['2/3']],
+  ['Simplify the ratio 1.5 : 2 : 3', ['3', '4', '6']],
+  ['Write the ratio 6 to 8 as a fraction', ['3/4']],
+  ['Find the ratio of 18 inches to 2 feet', ['3/4']],
+  ['Divide 60 in the ratio 2:3', ['24', '36']],
+  ['3:4 = 9:x', ['12']],
+  ['Find the unit rate: 120 miles in 3 hours', ['40']],
+  ['Find the unit price: 4 kg for $10', ['2.5']],
+])('solves the ratio problem: %s', (text, expected) => {
+  expect(getSolution(text).answer).toMatchObject({ values: expected, verification: 'verified' });
+});
+
+test.each([
+  'percent increase from 50 to 40',
+  '5% of 20 + 3',
+  '100 increased by 20% and then decreased by 20%',
+  'What is 3:45?',
+])('does not guess at: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test('marks the unknown on the percent bar', () => {
+  expect(getSolution('30 is 40% of what number?').steps[0].diagram).toEqual({
+    type: 'percentBar',
+    percent: 40,
+    percentLabel: '40%',
+    partLabel: '30',
+    wholeLabel: '?',
+  });
+});
+
+test('gives consistent answers in the three forms', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 250 }),
+      fc.integer({ min: 1, max: 999 }),
+      (points, whole) => {
+        const part = (points * whole) / 100;
+        const texts = [
+          `${points}% of ${whole}`,
+          `${part} is what percent of ${whole}`,
+          `${part} is ${points}% of what number`,
+        ];
+        expect(texts.map((text) => Number(getAnswerValues(text)[0]))).toEqual([
+          part,
+          points,
+          whole,
+        ]);
+      },
+    ),
+    { seed: 1, numRuns: 100 },
+  );
+});
