@@ -1,12 +1,15 @@
 import type {
+  PathItem,
   Photo,
   PracticeProblem,
   SafetyCard,
   Session,
   SessionAnswer,
   SessionEvent,
+  SessionSummary,
   Step,
   Topic,
+  Video,
 } from '@/lib/api/lesson-types';
 
 export const NO_SAFETY_CONCERN = { safetyLevel: 'none', safetyCard: null, encouragement: null };
@@ -76,7 +79,6 @@ export function createSession(overrides: Partial<Session> = {}): Session {
     subject: 'math',
     topics: [TOPIC],
     practiceTopicId: TOPIC.id,
-    canTryFirstLine: true,
     answer: ANSWER,
     steps: [createStep(0), createStep(1), createStep(2)],
     ...overrides,
@@ -120,5 +122,45 @@ export function createPracticeProblem(overrides: Partial<PracticeProblem> = {}):
     canOpenSteps: false,
     sessionId: null,
     ...overrides,
+  };
+}
+
+export function createSessionSummary(
+  problemText: string,
+  overrides: Partial<SessionSummary> = {},
+): SessionSummary {
+  return {
+    id: `session-${problemText}`,
+    createdAt: new Date().toISOString(),
+    inputKind: 'text',
+    subject: 'math',
+    problemText,
+    problemSvg: null,
+    answerText: ANSWER.text,
+    verification: 'verified',
+    topics: [TOPIC],
+    ...overrides,
+  };
+}
+
+export function createPathItem(name: string, overrides: Partial<PathItem> = {}): PathItem {
+  return {
+    topic: { id: name.toLowerCase(), name, subject: 'math' },
+    state: 'not_started',
+    practiceCorrect: 0,
+    canPractice: true,
+    ...overrides,
+  };
+}
+
+export function createVideo(number: number): Video {
+  return {
+    videoId: `video-${number}`,
+    title: `Video ${number}`,
+    channelId: 'channel-1',
+    channelTitle: 'Khan Academy',
+    thumbnailUrl: null,
+    isMadeForKids: true,
+    fetchedAt: '2027-01-08T16:12:00.000Z',
   };
 }

@@ -6,7 +6,14 @@ import { es } from '@/locales/es';
 import { hi } from '@/locales/hi';
 import { zh } from '@/locales/zh';
 
-import { addLearner, createFamily, PASSWORD, PIN, subscribeFamily } from './server-api';
+import {
+  addLearner,
+  createFamily,
+  PASSWORD,
+  PIN,
+  solveProblems,
+  subscribeFamily,
+} from './server-api';
 
 export const TEXTS = { en, es, zh, hi };
 
@@ -63,16 +70,19 @@ interface LearnerOptions extends NonNullable<Parameters<typeof addLearner>[1]> {
   isSubscribed?: boolean;
   /** The browser's language, which the screens before the PIN use. */
   deviceLanguage?: Language;
+  /** Problems that the child has solved before, on another device. */
+  solvedProblems?: string[];
 }
 
 /** Creates a family with one confirmed child, signs in and opens the child's Ask tab. */
 export async function startAsLearner(
   page: Page,
-  { isSubscribed = true, deviceLanguage, ...profileFields }: LearnerOptions = {},
+  { isSubscribed = true, deviceLanguage, solvedProblems, ...profileFields }: LearnerOptions = {},
 ) {
   const family = await createFamily();
   if (isSubscribed) await subscribeFamily(family);
   const learner = await addLearner(family, { firstName: 'Leo', grade: '8', ...profileFields });
+  if (solvedProblems) await solveProblems(family, learner, solvedProblems);
   await signIn(page, family.email, deviceLanguage);
   await openProfile(page, learner.firstName);
   return { family, learner };

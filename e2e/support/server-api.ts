@@ -89,8 +89,9 @@ export function addPendingLearner(family: Family, fields: ProfileFields = {}) {
 
 /** Adds a child profile and confirms it through the mailed link. */
 export async function addLearner(family: Family, fields: ProfileFields = {}) {
+  const previousMailCount = (await getMailLinks(family.email)).length;
   const learner = await addPendingLearner(family, fields);
-  const response = await fetch(await waitForMailLink(family.email), {
+  const response = await fetch(await waitForMailLink(family.email, previousMailCount), {
     method: 'POST',
     body: new URLSearchParams(),
   });
