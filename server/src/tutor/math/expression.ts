@@ -88,7 +88,16 @@ export type FunctionName =
   | 'arctan'
   | 'sinh'
   | 'cosh'
-  | 'tanh';
+  | 'tanh'
+  | 'arcsec'
+  | 'arccsc'
+  | 'arccot'
+  | 'sech'
+  | 'csch'
+  | 'coth'
+  | 'arcsinh'
+  | 'arccosh'
+  | 'arctanh';
 
 export interface CallNode {
   kind: 'call';

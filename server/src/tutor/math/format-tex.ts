@@ -29,6 +29,13 @@ function formatGroup(content: string): string {
   return /\\(?:frac|int|lim)/.test(content) ? `\\left(${content}\\right)` : `(${content})`;
 }
 
+/** TeX has no command for sech, csch or the rarer inverse functions. */
+function formatFunctionName(name: string): string {
+  return /^(?:sech|csch|arc(?:sec|csc|cot|\w+h))$/.test(name)
+    ? `\\operatorname{${name}}`
+    : `\\${name}`;
+}
+
 function formatVariable(name: string): string {
   return name === '?' ? '\\square ' : name.replace(/_(.+)/, '_{$1}');
 }
@@ -54,7 +61,7 @@ function createTexSyntax(changedNodes: readonly Expression[], language: Language
     formatPower: (base, exponent, format) =>
       `${base.startsWith('\\highlight') ? `{${base}}` : base}^{${format(exponent)}}`,
     formatFunctionPower: ({ name, argument }, exponent, format) =>
-      `\\${name}^{${format(exponent)}}${formatGroup(format(argument))}`,
+      `${formatFunctionName(name)}^{${format(exponent)}}${formatGroup(format(argument))}`,
     formatRoot: ({ radicand, index }, format) =>
       `\\sqrt${index === 2 ? '' : `[${index}]`}{${format(radicand)}}`,
     formatLogarithm(node, format) {
@@ -69,7 +76,7 @@ function createTexSyntax(changedNodes: readonly Expression[], language: Language
       if (name === 'abs') return `\\left|${format(argument)}\\right|`;
       const sign = POSTFIX_SIGNS[name];
       if (sign) return `{${formatOperand(argument, format, syntax)}${sign}}`;
-      return `\\${name}${formatGroup(format(argument))}`;
+      return `${formatFunctionName(name)}${formatGroup(format(argument))}`;
     },
     formatCalculus(node, format) {
       const variable = formatVariable(node.variable);

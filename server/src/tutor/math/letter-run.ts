@@ -2,6 +2,15 @@ import { MathError } from './math-error';
 
 /** Spellings of functions and constants, including those used in Spanish textbooks. */
 const CANONICAL_NAMES: Record<string, string> = {
+  arcsinh: 'arcsinh',
+  arccosh: 'arccosh',
+  arctanh: 'arctanh',
+  arcsec: 'arcsec',
+  arccsc: 'arccsc',
+  arccot: 'arccot',
+  sech: 'sech',
+  csch: 'csch',
+  coth: 'coth',
   arcsin: 'arcsin',
   arcsen: 'arcsin',
   arccos: 'arccos',

@@ -28,6 +28,12 @@ const INVERSE_FUNCTIONS: Record<string, FunctionName> = {
   sin: 'arcsin',
   cos: 'arccos',
   tan: 'arctan',
+  sec: 'arcsec',
+  csc: 'arccsc',
+  cot: 'arccot',
+  sinh: 'arcsinh',
+  cosh: 'arccosh',
+  tanh: 'arctanh',
 };
 
 const LIMIT_SIDES: Record<string, LimitNode['side']> = { '-': 'left', '+': 'right' };

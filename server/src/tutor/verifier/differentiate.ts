@@ -32,6 +32,9 @@ const invert = (denominator: Expression): Expression => createQuotient(ONE, deno
 const takeLogarithm = (argument: Expression): Expression =>
   createLogarithm(createConstant('e'), argument);
 
+const getArcsecantSlope = (inner: Expression): Expression =>
+  invert(createProduct([square(inner), createRoot(createDifference(ONE, invert(square(inner))))]));
+
 const OUTER_DERIVATIVES: Record<FunctionName, ((inner: Expression) => Expression) | null> = {
   abs: (inner) => createQuotient(inner, createCall('abs', inner)),
   factorial: null,
@@ -50,6 +53,17 @@ const OUTER_DERIVATIVES: Record<FunctionName, ((inner: Expression) => Expression
   sinh: (inner) => createCall('cosh', inner),
   cosh: (inner) => createCall('sinh', inner),
   tanh: (inner) => invert(square(createCall('cosh', inner))),
+  arcsec: getArcsecantSlope,
+  arccsc: (inner) => createNegation(getArcsecantSlope(inner)),
+  arccot: (inner) => createNegation(invert(createSum([ONE, square(inner)]))),
+  sech: (inner) =>
+    createNegation(createQuotient(createCall('sinh', inner), square(createCall('cosh', inner)))),
+  csch: (inner) =>
+    createNegation(createQuotient(createCall('cosh', inner), square(createCall('sinh', inner)))),
+  coth: (inner) => createNegation(invert(square(createCall('sinh', inner)))),
+  arcsinh: (inner) => invert(createRoot(createSum([square(inner), ONE]))),
+  arccosh: (inner) => invert(createRoot(createDifference(square(inner), ONE))),
+  arctanh: (inner) => invert(createDifference(ONE, square(inner))),
 };
 
 const expandedDerivatives = new WeakMap<DerivativeNode, Expression | null>();

@@ -31,6 +31,15 @@ export const REAL_FUNCTIONS: Record<FunctionName, (argument: Estimate) => Evalua
   sinh: (argument) => applyFunction(argument, Math.sinh),
   cosh: (argument) => applyFunction(argument, Math.cosh),
   tanh: (argument) => applyFunction(argument, Math.tanh),
+  arcsec: (argument) => applyFunction(argument, (value) => Math.acos(1 / value)),
+  arccsc: (argument) => applyFunction(argument, (value) => Math.asin(1 / value)),
+  arccot: (argument) => applyFunction(argument, (value) => Math.PI / 2 - Math.atan(value)),
+  sech: (argument) => divide(ONE, applyFunction(argument, Math.cosh)),
+  csch: (argument) => divide(ONE, applyFunction(argument, Math.sinh)),
+  coth: (argument) => divide(ONE, applyFunction(argument, Math.tanh)),
+  arcsinh: (argument) => applyFunction(argument, Math.asinh),
+  arccosh: (argument) => applyFunction(argument, Math.acosh),
+  arctanh: (argument) => applyFunction(argument, Math.atanh),
 };
 
 function computeSine({ value, error }: Estimate): Evaluation {

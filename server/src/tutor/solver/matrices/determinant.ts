@@ -1,6 +1,12 @@
 import Fraction from 'fraction.js';
 import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
-import { createDifference, createEquation, createRational, createSum } from '../../math/builders';
+import {
+  createDifference,
+  createEquation,
+  createNegation,
+  createRational,
+  createSum,
+} from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { isNegative, isZero } from '../../math/rational';
@@ -67,7 +73,12 @@ function expandByCofactors(derivation: Derivation, matrix: Matrix): Fraction {
     new Fraction(0),
   );
   derivation.addStep({
-    line: createSum(products.map((factors) => writeProduct(...factors))),
+    line: createSum(
+      products.map(([multiplier, minor]) => {
+        const product = writeProduct(multiplier.abs(), minor);
+        return isNegative(multiplier) ? createNegation(product) : product;
+      }),
+    ),
     relation: 'start',
     text: DETERMINANT_TEXT.combineMinors,
     claim: value.equals(computeDeterminantByElimination(matrix)),

@@ -113,7 +113,7 @@ export function formatArrayTex(kind: ArrayValue['kind'], cells: Cells): string {
   const components = cells
     .flat()
     .map((cell) => formatTex(cell instanceof Fraction ? createRational(cell) : cell));
-  return `\\left\\langle ${components.join(',\\ ')}\\right\\rangle `;
+  return `\\left\\langle ${components.join(', ')}\\right\\rangle `;
 }
 
 /** Stacks lines of TeX, which keeps a long calculation within the width of a phone. */

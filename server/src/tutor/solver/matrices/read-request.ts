@@ -30,7 +30,7 @@ const OPERATION_CLAUSES = {
   inverse: compileClause('(?:multiplicative )?inverse|invert|inversa|逆矩阵|逆|व्युत्क्रम|प्रतिलोम'),
   transpose: compileClause('transpose|trans?puesta|traspuesta|转置|परिवर्त'),
   eigenvalues: compileClause(
-    'eigen ?values?|valores propios|autovalores|特征值|आइगेन मान|अभिलाक्षणिक मान',
+    'eigen ?values?|valores propios|autovalores|特征值|(?:आइगेन|अभिलाक्षणिक)(?: मान|$)',
   ),
   reducedForm: compileClause(
     'rref|reduced (?:row[- ])?echelon form|row[- ]reduc(?:e|tion)|gauss[- ]jordan(?: elimination)?',

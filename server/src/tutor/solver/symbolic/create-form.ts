@@ -40,7 +40,16 @@ import { writeForm } from './write-form';
 const EULER_NUMBER = createConstant('e');
 const PI_FORM = createAtomForm('pi', createConstant('pi'));
 const EULER_FORM = createAtomForm('e', EULER_NUMBER);
-const EVEN_FUNCTIONS: FunctionName[] = ['cos', 'sec', 'cosh'];
+const EVEN_FUNCTIONS: FunctionName[] = ['cos', 'sec', 'cosh', 'sech'];
+const ASYMMETRIC_FUNCTIONS: FunctionName[] = ['arccos', 'arcsec', 'arccot', 'arccosh'];
+const VALUES_AT_ZERO: Partial<Record<FunctionName, number>> = {
+  sinh: 0,
+  cosh: 1,
+  tanh: 0,
+  sech: 1,
+  arcsinh: 0,
+  arctanh: 0,
+};
 const ROOT_INDEXES = [7, 5, 3, 2];
 
 const forms = new WeakMap<Expression, Form>();
@@ -67,8 +76,9 @@ function findSpecialValue(node: CallNode, argument: Form): Form | null {
     return point && createForm(createRatio(node.name, point));
   }
   const inverse = INVERSE_FUNCTIONS[node.name];
-  if (!inverse)
-    return argument.length === 0 ? createRationalForm(Number(node.name === 'cosh')) : null;
+  const valueAtZero = VALUES_AT_ZERO[node.name];
+  if (argument.length === 0 && valueAtZero !== undefined) return createRationalForm(valueAtZero);
+  if (!inverse) return null;
   const value = evaluateNumeric(writeForm(argument));
   if (Number.isNaN(value)) return null;
   if (node.name !== 'arctan' && Math.abs(value) > 1) {
@@ -94,7 +104,7 @@ function createCallForm(node: CallNode): Form {
   const specialValue = findSpecialValue(node, argument);
   if (specialValue) return specialValue;
   const term = getSingleTerm(argument);
-  if (term && isNegative(term.coefficient) && name !== 'arccos') {
+  if (term && isNegative(term.coefficient) && !ASYMMETRIC_FUNCTIONS.includes(name)) {
     const mirrored = createForm(createCall(name, writeForm(scaleForm(argument, -1))));
     return EVEN_FUNCTIONS.includes(name) ? mirrored : scaleForm(mirrored, -1);
   }

@@ -8,6 +8,7 @@ test.each([
   ['limit as x->3 of (x^2-9)/(x-3)', 'Factor the top and bottom', ['6']],
   ['lim_(x->4) (sqrt(x)-2)/(x-4)', 'Multiply by the conjugate', ['1/4']],
   ['lim x->1 (1/x - 1)/(x - 1)', 'Write one simple fraction', ['-1']],
+  ['lim h->0 ((2+h)^2 - 4)/h', 'Simplify', ['4']],
   ['lim x->0 sin(3x)/x', 'Use the standard trigonometric limit', ['3']],
   ['lim x->0 (e^x-1-x)/x^2', "Use L'Hôpital's rule", ['1/2']],
   ["lim x->3 (x^2-9)/(x-3) using L'Hopital's rule", "Use L'Hôpital's rule", ['6']],

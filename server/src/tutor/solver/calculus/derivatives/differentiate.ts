@@ -29,7 +29,12 @@ import { expandForm, simplifyExpression, simplifyLine } from '../../symbolic/sim
 import { writeForm } from '../../symbolic/write-form';
 import { createDerivative, hasCalculusOperation, ZERO } from '../expressions';
 import { deriveLimit } from '../limits/derive-limit';
-import { combineFractions, factorAndCancel, multiplyByConjugate } from '../limits/rewrites';
+import {
+  combineFractions,
+  expandNumerator,
+  factorAndCancel,
+  multiplyByConjugate,
+} from '../limits/rewrites';
 import { readDerivativeRequest, type DerivativeRequest } from './read-request';
 import {
   applyQuotientRule,
@@ -94,7 +99,7 @@ function differentiateByDefinition(
     text: DERIVATIVE_TEXT.useDefinition,
     topicId: 'limits',
   });
-  const rules = [factorAndCancel, combineFractions, multiplyByConjugate];
+  const rules = [expandNumerator, factorAndCancel, combineFractions, multiplyByConjugate];
   const derivative = deriveLimit(limit, { derivation, rules, rewriteCount: 0 });
   if (!derivative) throw new MathError('unsupported', 'The difference quotient has no limit');
   return derivative;

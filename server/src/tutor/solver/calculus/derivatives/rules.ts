@@ -1,5 +1,4 @@
 import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
-import type { RuleText } from '../../../locales/rule-text';
 import {
   createDifference,
   createNegation,
@@ -10,7 +9,7 @@ import {
   createSum,
   createVariable,
 } from '../../../math/builders';
-import type { Expression, FunctionName } from '../../../math/expression';
+import type { Expression } from '../../../math/expression';
 import { MathError } from '../../../math/math-error';
 import {
   containsVariable,
@@ -25,39 +24,20 @@ import { getDegree } from '../../polynomials/polynomial';
 import { readPolynomial } from '../../polynomials/polynomial-tree';
 import { simplifyExpression } from '../../symbolic/simplify';
 import {
-  compileFormula,
   convertToBaseE,
   createDerivative,
   createMultiple,
-  createNaturalLogarithm,
-  isEulerNumber,
   isVariable,
   ONE,
   splitConstant,
   transformTerm,
   TWO,
   ZERO,
-  type Formula,
 } from '../expressions';
+import { readOuterFunction } from './outer-function';
 
 /** Rewrites the derivative of `operand`, or returns null when it does not apply. */
 export type DerivativeRule = (operand: Expression, variable: string) => Rewrite | null;
-
-const FUNCTION_DERIVATIVES: Partial<Record<FunctionName, Formula>> = {
-  sin: compileFormula('cos(x)'),
-  cos: compileFormula('-sin(x)'),
-  tan: compileFormula('sec(x)^2'),
-  sec: compileFormula('sec(x) tan(x)'),
-  csc: compileFormula('-csc(x) cot(x)'),
-  cot: compileFormula('-csc(x)^2'),
-  arcsin: compileFormula('1/sqrt(1 - x^2)'),
-  arccos: compileFormula('-1/sqrt(1 - x^2)'),
-  arctan: compileFormula('1/(1 + x^2)'),
-  sinh: compileFormula('cosh(x)'),
-  cosh: compileFormula('sinh(x)'),
-  tanh: compileFormula('1/cosh(x)^2'),
-  abs: compileFormula('x/|x|'),
-};
 
 export const differentiateConstant: DerivativeRule = (operand, variable) =>
   containsVariable(operand, variable)
@@ -167,64 +147,6 @@ export const rewriteWithBaseE: DerivativeRule = (operand, variable) => {
     text: DERIVATIVE_TEXT.rewriteWithBaseE,
   };
 };
-
-interface OuterFunction {
-  inner: Expression;
-  text: RuleText;
-  applyFunction(argument: Expression): Expression;
-  applyDerivative(argument: Expression): Expression;
-}
-
-function readPowerFunction(
-  base: Expression,
-  exponent: Expression,
-  variable: string,
-): OuterFunction {
-  if (containsVariable(base, variable)) {
-    const lowered = simplifyExpression(createDifference(exponent, ONE));
-    return {
-      inner: base,
-      text: DERIVATIVE_TEXT.power,
-      applyFunction: (argument) => createPower(argument, exponent),
-      applyDerivative: (argument) =>
-        createMultiple(exponent, isNumber(lowered, 1) ? argument : createPower(argument, lowered)),
-    };
-  }
-  const scale = isEulerNumber(base) ? [] : [createNaturalLogarithm(base)];
-  return {
-    inner: exponent,
-    text: DERIVATIVE_TEXT.exponential,
-    applyFunction: (argument) => createPower(base, argument),
-    applyDerivative: (argument) => createProduct([createPower(base, argument), ...scale]),
-  };
-}
-
-function readOuterFunction(node: Expression, variable: string): OuterFunction | null {
-  if (node.kind === 'power') return readPowerFunction(node.base, node.exponent, variable);
-  if (node.kind === 'logarithm' && !containsVariable(node.base, variable)) {
-    const scale = isEulerNumber(node.base) ? [] : [createNaturalLogarithm(node.base)];
-    const { argument: typed } = node;
-    const hasBars = typed.kind === 'call' && typed.name === 'abs';
-    return {
-      inner: hasBars ? typed.argument : typed,
-      text: DERIVATIVE_TEXT.logarithm,
-      applyFunction: (argument) => ({
-        ...node,
-        argument: hasBars ? { ...typed, argument } : argument,
-      }),
-      applyDerivative: (argument) => createQuotient(ONE, createProduct([argument, ...scale])),
-    };
-  }
-  const applyDerivative = node.kind === 'call' && FUNCTION_DERIVATIVES[node.name];
-  if (!applyDerivative) return null;
-  const applyFunction = (argument: Expression): Expression => ({ ...node, argument });
-  return {
-    inner: node.argument,
-    text: DERIVATIVE_TEXT.standardFunction,
-    applyFunction,
-    applyDerivative,
-  };
-}
 
 /** Differentiates a power, an exponential or a named function, by the chain rule when it is nested. */
 export const differentiateFunction: DerivativeRule = (operand, variable): Rewrite | null => {

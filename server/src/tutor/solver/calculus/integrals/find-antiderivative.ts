@@ -23,8 +23,9 @@ import { integrateByTable } from './table';
 import type { Technique, Working } from './technique';
 
 const MAX_DEPTH = 14;
-/** Bounds the time that is spent on an integral with no elementary antiderivative. */
-const MAX_ATTEMPT_COUNT = 90;
+/** These two bound the time that is spent on an integral with no elementary antiderivative. */
+const MAX_ATTEMPT_COUNT = 50;
+const MAX_NODE_COUNT = 45;
 
 const TECHNIQUES: readonly Technique[] = [
   integrateByTable,
@@ -92,7 +93,9 @@ function searchTechniques(
   const { ancestors, budget } = state;
   const text = formatText(integral);
   const isCycle = ancestors.some((ancestor) => formatText(ancestor) === text);
-  if (isCycle || ancestors.length >= MAX_DEPTH) return null;
+  const isOversized =
+    integral.integrand.kind !== 'sum' && getNodes(integral).length > MAX_NODE_COUNT;
+  if (isCycle || isOversized || ancestors.length >= MAX_DEPTH) return null;
   budget.attemptCount += 1;
   if (budget.attemptCount > MAX_ATTEMPT_COUNT) {
     throw new MathError('unsupported', `The search exceeds ${MAX_ATTEMPT_COUNT} integrals`);

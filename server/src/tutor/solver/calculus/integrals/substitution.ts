@@ -40,19 +40,23 @@ import { createDerivative, createIntegral, isVariable } from '../expressions';
 import { convertToSineAndCosine } from './identities';
 import { createWorking, type Search, type Technique, type Working } from './technique';
 
-const NEW_VARIABLE_NAMES = ['u', 'w', 'v', 't'];
+const NEW_VARIABLE_NAMES = ['u', 'w', 't'];
+
+function isFunction({ kind }: Expression): boolean {
+  return ['power', 'root', 'call', 'logarithm'].includes(kind);
+}
+
+function getInnerNodes(node: Expression): Expression[] {
+  if (node.kind === 'quotient') return getFactors(node.denominator);
+  return isFunction(node) ? getChildren(node) : [];
+}
 
 /** Lists the inner functions of the integrand, the largest first, and then x² for x/(1 + x⁴). */
 function listCandidates({ integrand, variable }: IntegralNode): Expression[] {
   const normalized = writeForm(createForm(integrand));
   const nodes = [...getNodes(integrand), ...getNodes(normalized)];
-  const innerFunctions = nodes.flatMap((node) => {
-    if (node.kind === 'quotient') return getFactors(node.denominator);
-    return ['power', 'root', 'call', 'logarithm'].includes(node.kind) ? getChildren(node) : [];
-  });
-  const functions = nodes.filter((node) =>
-    ['power', 'root', 'call', 'logarithm'].includes(node.kind),
-  );
+  const innerFunctions = nodes.flatMap(getInnerNodes);
+  const functions = nodes.filter(isFunction);
   const powers = (getSingleTerm(createForm(integrand))?.factors ?? []).flatMap(
     ({ base, exponent }) => {
       const degree = isVariable(base, variable) && getRational(exponent)?.add(1);
@@ -69,6 +73,13 @@ function listCandidates({ integrand, variable }: IntegralNode): Expression[] {
       !areFormsEqual(createForm(node), createForm(createVariable(variable))),
   );
   return [...new Map(candidates.map((node) => [getFormKey(createForm(node)), node])).values()];
+}
+
+/** Counts the radicands, angles, exponents and denominators that are more than a bare variable. */
+function countInnerFunctions({ integrand, variable }: IntegralNode): number {
+  return getNodes(integrand)
+    .flatMap(getInnerNodes)
+    .filter((node) => containsVariable(node, variable) && node.kind !== 'variable').length;
 }
 
 /** Solves u = c·p + k for the power p, such as x² or eˣ. */
@@ -104,7 +115,11 @@ function replaceInner(
   const innerForm = createForm(inner);
   // With u = x², the power x⁴ is plainly u². Writing x as u/2 would only rename the variable.
   const isPower =
-    innerForm.length === 1 && containsVariable(computeDerivative(inner, variable), variable);
+    innerForm.length === 1 &&
+    containsVariable(
+      writeForm(divideForms(innerForm, createForm(createVariable(variable)))),
+      variable,
+    );
   const solved = solvesSums || isPower ? solveForPower(inner, name, variable) : null;
   const result = replaceNodes(expression, (node) => {
     if (!containsVariable(node, variable)) return node;
@@ -166,8 +181,9 @@ export function trySubstitution(
   const name = NEW_VARIABLE_NAMES.find(
     (letter) => !containsVariable(integrand, letter) && !search.usedVariables.includes(letter),
   );
+  if (!name) return null;
   const derivative = computeDerivative(inner, variable);
-  if (!name || createForm(derivative).length === 0) return null;
+  if (createForm(derivative).length === 0) return null;
   const unknown = createVariable(name);
   const ratio = divideForms(createForm(integrand), createForm(derivative));
   const replaceIn = (form: typeof ratio): Expression | null =>
@@ -178,6 +194,9 @@ export function trySubstitution(
     replaceIn(createForm(convertToSineAndCosine(writeForm(ratio))));
   if (!replaced) return null;
   const newIntegral = createIntegral(writeForm(createForm(replaced)), name);
+  // Inside another technique, a shift that removes no bracket would only prolong the search.
+  const isProgress = countInnerFunctions(newIntegral) < countInnerFunctions(integral);
+  if (solvesSums && search.isRoutine && !isProgress) return null;
   const working = search.integrate(newIntegral);
   if (!working) return null;
 

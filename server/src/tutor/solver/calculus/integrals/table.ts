@@ -55,6 +55,12 @@ const STANDARD_INTEGRALS: [integrand: string, antiderivative: string][] = [
   ['sinh(x)', 'cosh(x)'],
   ['cosh(x)', 'sinh(x)'],
   ['tanh(x)', 'ln(cosh(x))'],
+  ['coth(x)', 'ln|sinh(x)|'],
+  ['sech(x)^2', 'tanh(x)'],
+  ['csch(x)^2', '-coth(x)'],
+  ['sech(x) tanh(x)', '-sech(x)'],
+  ['csch(x) coth(x)', '-csch(x)'],
+  ['1/(x sqrt(x^2 - 1))', 'arcsec|x|'],
 ];
 
 const tablesByVariable = new Map<string, Map<string, Expression>>();

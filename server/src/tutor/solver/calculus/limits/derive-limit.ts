@@ -28,6 +28,7 @@ import {
   applyLHopitalRule,
   combineFractions,
   combineLogarithms,
+  expandNumerator,
   factorAndCancel,
   getIndeterminateForm,
   multiplyByConjugate,
@@ -43,6 +44,7 @@ const MAX_REWRITE_COUNT = 8;
 
 export const LIMIT_RULES: readonly LimitRule[] = [
   removeAbsoluteValue,
+  expandNumerator,
   factorAndCancel,
   extractHighestPower,
   combineFractions,

@@ -1,5 +1,6 @@
 import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
 import { LIMIT_TEXT } from '../../../locales/calculus/limits';
+import { SYMBOLIC_TEXT } from '../../../locales/core/symbolic';
 import {
   createDifference,
   createNegation,
@@ -84,6 +85,22 @@ export const removeAbsoluteValue: LimitRule = (operand, approach) => {
   return changedNodes.length > 0
     ? [{ result, changedNodes, text: LIMIT_TEXT.removeAbsoluteValue }]
     : null;
+};
+
+/** ((2 + h)² - 4)/h becomes (h² + 4h)/h. */
+export const expandNumerator: LimitRule = (operand) => {
+  const quotient = readQuotient(operand);
+  if (quotient?.numerator.kind !== 'sum') return null;
+  const hasBracket = quotient.numerator.terms.some((term) =>
+    containsNode(term, ({ kind }) => kind === 'sum'),
+  );
+  const polynomial = hasBracket && readPolynomial(quotient.numerator);
+  if (!polynomial) return null;
+  const numerator = writePolynomial(polynomial);
+  const result = { ...quotient, numerator };
+  return [
+    { result, changedNodes: [numerator], text: SYMBOLIC_TEXT.simplify, parameters: { result } },
+  ];
 };
 
 /** (x² - 9)/(x - 3) becomes x + 3. Factors that are not polynomials stay as they are. */
