@@ -5,22 +5,22 @@ export const FORMULA_TEXT = {
     en: [
       'Take the root of both sides',
       'A root undoes the power {exponent}, and leaves {base} by itself.',
-      'Powers and roots undo each other, just as multiplying and dividing do.',
+      'Powers and roots undo each other, just as multiplying and dividing do. For a length or another positive quantity, we keep the positive root.',
     ],
     es: [
       'Saca la raíz en ambos lados',
       'La raíz deshace el exponente {exponent} y deja {base} a solas.',
-      'Las potencias y las raíces se deshacen entre sí, como multiplicar y dividir.',
+      'Las potencias y las raíces se deshacen entre sí, como multiplicar y dividir. Para una longitud u otra cantidad positiva, tomamos la raíz positiva.',
     ],
     zh: [
       '两边同时开方',
       '开方可以去掉指数 {exponent}，只留下 {base}。',
-      '乘方和开方互为逆运算，就像乘法和除法一样。',
+      '乘方和开方互为逆运算，就像乘法和除法一样。长度等正的量只取正根。',
     ],
     hi: [
       'दोनों पक्षों का मूल लें',
       'मूल लेने से घात {exponent} हट जाती है और केवल {base} बचता है।',
-      'घात और मूल एक-दूसरे के उलट हैं, जैसे गुणा और भाग।',
+      'घात और मूल एक-दूसरे के उलट हैं, जैसे गुणा और भाग। लंबाई जैसी धनात्मक राशि के लिए धनात्मक मूल रखते हैं।',
     ],
   },
   raiseSides: {

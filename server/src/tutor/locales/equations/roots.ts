@@ -596,11 +596,41 @@ export const ROOT_TEXT = {
       'x-अक्ष पर ऊँचाई 0 होती है, और समीकरण यही माँगता है।',
     ],
   },
+  classifyEquation: {
+    en: [
+      'Name the kind of equation',
+      'This kind of equation is called: {kind}.',
+      'A conditional equation is true for some numbers, an identity for all of them, and a contradiction for none.',
+    ],
+    es: [
+      'Di qué tipo de ecuación es',
+      'Este tipo de ecuación se llama: {kind}.',
+      'Una ecuación condicional se cumple para algunos números, una identidad para todos y una contradicción para ninguno.',
+    ],
+    zh: [
+      '判断方程的类型',
+      '这种方程叫作：{kind}。',
+      '条件等式只对某些数成立，恒等式对所有数成立，矛盾方程对任何数都不成立。',
+    ],
+    hi: [
+      'समीकरण का प्रकार बताएँ',
+      'इस तरह के समीकरण को कहते हैं: {kind}।',
+      'प्रतिबंधित समीकरण कुछ संख्याओं के लिए सही होता है, सर्वसमिका सबके लिए, और विरोधाभास किसी के लिए नहीं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const ANSWER_WORDS = {
   yes: { en: 'Yes', es: 'Sí', zh: '是', hi: 'हाँ' },
   no: { en: 'No', es: 'No', zh: '不是', hi: 'नहीं' },
+  identity: { en: 'an identity', es: 'identidad', zh: '恒等式', hi: 'सर्वसमिका' },
+  contradiction: { en: 'a contradiction', es: 'contradicción', zh: '矛盾方程', hi: 'विरोधाभास' },
+  conditional: {
+    en: 'a conditional equation',
+    es: 'ecuación condicional',
+    zh: '条件等式',
+    hi: 'प्रतिबंधित समीकरण',
+  },
   noRealSolution: {
     en: 'No real solution',
     es: 'Sin solución real',

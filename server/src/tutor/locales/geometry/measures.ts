@@ -288,6 +288,42 @@ export const MEASURE_TEXT = {
       'संपूरक कोण साथ रखने पर सीधी रेखा बनाते हैं।',
     ],
   },
+  computePower: {
+    en: [
+      'Work out the power',
+      '{power} is {result}.',
+      'The small raised number tells how many times the base is used as a factor.',
+    ],
+    es: [
+      'Calcula la potencia',
+      '{power} es {result}.',
+      'El número pequeño de arriba indica cuántas veces se usa la base como factor.',
+    ],
+    zh: ['计算乘方', '{power} 等于 {result}。', '右上角的小数字表示有几个底数相乘。'],
+    hi: [
+      'घात निकालें',
+      '{power} का मान {result} है।',
+      'ऊपर की छोटी संख्या बताती है कि आधार कितनी बार गुणा होता है।',
+    ],
+  },
+  computeProduct: {
+    en: [
+      'Multiply the numbers',
+      '{product} is {result}.',
+      'We can multiply in any order, so start with the easiest pair.',
+    ],
+    es: [
+      'Multiplica los números',
+      '{product} es {result}.',
+      'Podemos multiplicar en cualquier orden, así que empieza por el par más fácil.',
+    ],
+    zh: ['把各数相乘', '{product} 等于 {result}。', '乘法可以按任意顺序计算，先算最容易的两个。'],
+    hi: [
+      'संख्याओं का गुणा करें',
+      '{product} का मान {result} है।',
+      'गुणा किसी भी क्रम में कर सकते हैं, इसलिए सबसे आसान जोड़ी से शुरू करो।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const MEASURE_NAMES = {

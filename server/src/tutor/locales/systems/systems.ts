@@ -284,6 +284,112 @@ export const SYSTEM_TEXT = {
       'रेखा का हर बिंदु उसके समीकरण को संतुष्ट करता है। प्रतिच्छेद बिंदु दोनों को करता है।',
     ],
   },
+  writeAugmentedMatrix: {
+    en: [
+      'Write the augmented matrix',
+      'Each equation becomes a row: its coefficients, then its constant after the bar.',
+      'Row operations do to the numbers what we would do to the equations, with less writing.',
+    ],
+    es: [
+      'Escribe la matriz ampliada',
+      'Cada ecuación pasa a ser una fila: sus coeficientes y, tras la barra, su constante.',
+      'Las operaciones de fila hacen con los números lo que haríamos con las ecuaciones, escribiendo menos.',
+    ],
+    zh: [
+      '写出增广矩阵',
+      '每个方程写成一行：先写系数，竖线后面写常数。',
+      '行变换对数字做的事，和对方程做的一样，只是写得更少。',
+    ],
+    hi: [
+      'संवर्धित आव्यूह लिखें',
+      'हर समीकरण एक पंक्ति बनता है: पहले गुणांक, फिर रेखा के बाद अचर।',
+      'पंक्ति संक्रियाएँ संख्याओं के साथ वही करती हैं जो हम समीकरणों के साथ करते, पर लिखना कम पड़ता है।',
+    ],
+  },
+  writeCoefficientDeterminant: {
+    en: [
+      'Set up the main determinant',
+      'D holds the coefficients of the unknowns, one row for each equation.',
+      "Cramer's rule gives each unknown as a quotient of two determinants, as long as D is not 0.",
+    ],
+    es: [
+      'Plantea el determinante principal',
+      'D contiene los coeficientes de las incógnitas, una fila por ecuación.',
+      'La regla de Cramer da cada incógnita como cociente de dos determinantes, siempre que D no sea 0.',
+    ],
+    zh: [
+      '写出系数行列式',
+      'D 由未知数的系数组成，每个方程一行。',
+      '只要 D 不为 0，克拉默法则就能把每个未知数写成两个行列式的商。',
+    ],
+    hi: [
+      'मुख्य सारणिक लिखें',
+      'D में अज्ञातों के गुणांक हैं, हर समीकरण की एक पंक्ति।',
+      'D शून्य न हो, तो क्रैमर का नियम हर अज्ञात को दो सारणिकों के भागफल के रूप में देता है।',
+    ],
+  },
+  writeVariableDeterminant: {
+    en: [
+      'Set up the determinant for {variable}',
+      'We replace the {variable} column with the constants from the right sides.',
+      'The other columns stay as they are in D.',
+    ],
+    es: [
+      'Plantea el determinante de {variable}',
+      'Cambiamos la columna de {variable} por las constantes del lado derecho.',
+      'Las demás columnas quedan como en D.',
+    ],
+    zh: [
+      '写出 {variable} 对应的行列式',
+      '把 {variable} 所在的列换成右边的常数。',
+      '其余各列与 D 相同。',
+    ],
+    hi: [
+      '{variable} का सारणिक लिखें',
+      '{variable} वाले स्तंभ की जगह दाएँ पक्ष के अचर रखते हैं।',
+      'बाकी स्तंभ वैसे ही रहते हैं जैसे D में हैं।',
+    ],
+  },
+  divideDeterminants: {
+    en: [
+      'Divide the determinants',
+      '{variable} is its own determinant divided by D.',
+      "This is Cramer's rule.",
+    ],
+    es: [
+      'Divide los determinantes',
+      '{variable} es su determinante dividido entre D.',
+      'Esta es la regla de Cramer.',
+    ],
+    zh: ['两个行列式相除', '{variable} 等于它对应的行列式除以 D。', '这就是克拉默法则。'],
+    hi: [
+      'सारणिकों का भाग करें',
+      '{variable} का मान उसके सारणिक को D से भाग देने पर मिलता है।',
+      'यही क्रैमर का नियम है।',
+    ],
+  },
+  zeroDeterminant: {
+    en: [
+      'Switch to row reduction',
+      'D is 0, so we cannot divide by it. Row reduction will show whether there are any solutions.',
+      'With D equal to 0, a system has either no solution or infinitely many.',
+    ],
+    es: [
+      'Pasa a reducir por filas',
+      'D es 0, así que no podemos dividir. Reducir por filas mostrará si hay soluciones.',
+      'Con D igual a 0, el sistema no tiene solución o tiene infinitas.',
+    ],
+    zh: [
+      '改用行变换',
+      'D 等于 0，不能作除数。用行变换来判断有没有解。',
+      'D 为 0 时，方程组要么无解，要么有无数个解。',
+    ],
+    hi: [
+      'पंक्ति संक्रियाओं पर जाएँ',
+      'D शून्य है, इसलिए उससे भाग नहीं दे सकते। पंक्ति संक्रियाएँ बताएँगी कि हल हैं या नहीं।',
+      'D शून्य हो, तो निकाय का या तो कोई हल नहीं होता या अनंत हल होते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const INFINITELY_MANY_SOLUTIONS: Localized = {

@@ -1,4 +1,3 @@
-import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
 import { createEquation, createRational, createVariable } from '../../math/builders';
 import type { Relation } from '../../math/expression';
 import { getDegree } from '../polynomials/polynomial';
@@ -7,7 +6,9 @@ import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { Area, MethodResult, Problem } from '../core/method';
 import { createPracticeGenerator, pickLegs } from '../geometry/area';
-import { findLineEquation } from './line-equations';
+import { CIRCLE_METHODS } from './circles';
+import { addRelatedSlope, findLineEquation } from './line-equations';
+import { plotEquation } from './plot-equation';
 import { readCoordinateRequest, type CoordinateRequest, type Keyword } from './read-request';
 import {
   addEquationSlope,
@@ -19,7 +20,7 @@ import {
 import { findDistance, findIntercepts, findMidpoint, findVertex } from './special-points';
 
 const COORDINATE_WORD =
-  /slope|gradient|line|intercept|distanc|length|mid-?point|vert|symmetry|turning|pendiente|recta|medio|eje|斜率|直线|距离|中点|顶点|对称轴|交点|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष/i;
+  /graph|plot|grafica|图象|आलेख|slope|gradient|line|intercept|distanc|length|mid-?point|vert|symmetry|turning|pendiente|recta|medio|eje|斜率|直线|距离|中点|顶点|对称轴|交点|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष/i;
 
 const LINE_KEYWORDS: Keyword[] = [
   'equation',
@@ -58,12 +59,7 @@ function findSlopeAndIntercept(derivation: Derivation, equation: Relation): Meth
 
 function rewriteAsFunction(derivation: Derivation, equation: Relation): MethodResult | null {
   if (getDegree(getRow(equation)) !== 1) return null;
-  derivation.addStep({
-    line: equation,
-    relation: 'start',
-    text: COORDINATE_TEXT.startFromEquation,
-    parameters: { equation },
-  });
+
   writeFunctionForm(derivation, equation);
   return { derivation, topicIds: ['slope-and-lines'] };
 }
@@ -74,12 +70,23 @@ function solveForEquation(
   equation: Relation,
 ): MethodResult | null {
   const { keywords } = request;
-  // Beside a given equation and no point, "equation" only names what is given.
+  // Beside a given equation and no point, these words only name what is given.
+  keywords.delete('parabola');
   keywords.delete('equation');
+  if (asksOnly(request, 'plot')) return plotEquation(derivation, equation);
+  if (keywords.has('vertexForm') && asksOnly(request, 'vertexForm', 'vertex'))
+    return findVertex(derivation, equation, 'vertexForm');
   if (asksOnly(request, 'slope'))
     return createSlopeResult(derivation, addEquationSlope(derivation, equation));
+  for (const relation of ['parallel', 'perpendicular'] as const) {
+    if (keywords.has('slope') && asksOnly(request, 'slope', relation))
+      return createSlopeResult(
+        derivation,
+        addRelatedSlope(derivation, equation, relation === 'perpendicular'),
+      );
+  }
   if (asksOnly(request, 'vertex', 'axis'))
-    return findVertex(derivation, equation, keywords.has('vertex'));
+    return findVertex(derivation, equation, keywords.has('vertex') ? 'vertex' : 'axis');
   if (asksOnly(request, 'xIntercept')) return findIntercepts(derivation, equation, ['x']);
   if (asksOnly(request, 'yIntercept')) return findIntercepts(derivation, equation, ['y']);
   if (asksOnly(request, 'intercepts', 'xIntercept', 'yIntercept'))
@@ -99,6 +106,9 @@ function solveCoordinates({
   const { points, equations, keywords } = request;
   const [[first, second], [equation, otherEquation]] = [points, equations];
   const derivation = new Derivation(learner);
+  // Every other answer comes with its graph.
+  if (keywords.size > 1 + Number(keywords.has('equation')) + Number(keywords.has('parabola')))
+    keywords.delete('plot');
   const hasOnlyFigures = !request.slope && !request.yIntercept;
   if (
     first &&
@@ -136,7 +146,7 @@ function solveCoordinates({
 
 export const ANALYTIC_GEOMETRY_AREA: Area = {
   lineMethods: [],
-  textMethods: [solveCoordinates],
+  textMethods: [solveCoordinates, ...CIRCLE_METHODS],
   generators: {
     'slope-and-lines': createPracticeGenerator('slope', (random) => {
       const [x, y, run] = [

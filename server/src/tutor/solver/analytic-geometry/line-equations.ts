@@ -26,7 +26,7 @@ import { addEquationSlope, addTwoPointSlope, writeLinearFunction } from './slope
 
 const [X, Y] = [createVariable('x'), createVariable('y')];
 
-function addRelatedSlope(
+export function addRelatedSlope(
   derivation: Derivation,
   equation: Relation,
   isPerpendicular: boolean,

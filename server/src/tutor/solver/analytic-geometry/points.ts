@@ -8,6 +8,8 @@ import { evaluateNumeric } from '../../verifier/evaluate';
 import { createFunctionGraph } from '../core/function-graph';
 import type { MethodResult } from '../core/method';
 import type { Numeral } from '../core/numeral';
+import { createUnivariatePolynomial } from '../polynomials/polynomial';
+import { writePolynomial, writePower } from '../polynomials/polynomial-tree';
 
 export interface Point {
   x: Expression;
@@ -25,6 +27,11 @@ export type Slope = Fraction | null;
 
 export function toPoint({ x, y }: RationalPoint): Point {
   return { x: x.node, y: y.node };
+}
+
+/** Writes (`variable` − `center`)². */
+export function writeShiftedSquare(variable: string, center: Fraction): Expression {
+  return writePower(writePolynomial(createUnivariatePolynomial([center.neg(), 1], variable)), 2);
 }
 
 export function formatPoint({ x, y }: Point): string {

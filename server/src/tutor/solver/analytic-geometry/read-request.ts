@@ -21,7 +21,7 @@ const KEYWORD_PHRASES = {
   yIntercept:
     'y-intercept, y-intercepts, y intercept, ordenada al origen, corte con el eje y, 与y轴的交点, y-अंतःखंड',
   parallel: 'parallel, paralela, paralelas, 平行, 平行于, समांतर',
-  perpendicular: 'perpendicular, perpendiculares, 垂直, 垂直于, लंब, लंबवत',
+  perpendicular: 'perpendicular, nor perpendicular, perpendiculares, 垂直, 垂直于, लंब, लंबवत',
   whether: 'whether, determine if, tell if, decide if, are the lines, neither, si son, 是否',
   horizontal: 'horizontal',
   vertical: 'vertical',
@@ -32,6 +32,9 @@ const KEYWORD_PHRASES = {
   slopeInterceptForm:
     'slope-intercept form, slope intercept form, forma pendiente-ordenada, 斜截式',
   pointSlopeForm: 'point-slope form, point slope form, forma punto-pendiente, 点斜式',
+  parabola: 'parabola, quadratic, parábola, 抛物线, 二次函数, परवलय',
+  vertexForm: 'vertex form, forma de vértice, 顶点式, शीर्ष रूप',
+  plot: 'graph, plot, sketch, draw, grafica, dibuja, 画出, आलेख खींचिए, आलेख बनाइए',
   standardForm: 'standard form, forma estándar',
 };
 
@@ -40,11 +43,12 @@ export type Keyword = keyof typeof KEYWORD_PHRASES;
 const scanPhrases = createPhraseScanner<Keyword>(
   KEYWORD_PHRASES,
   `line, lines, straight, linear, point, points, pair, through, passing, passes, goes, going, containing, contains, between,
-   from, joining, joins, segment, endpoints, coordinates, formula, graph, parabola, function, functions, quadratic, two,
+   from, joining, joins, segment, endpoints, coordinates, formula, the graph, its graph, a graph, by plotting points, la gráfica, 图象, 图像,  satisfying the conditions, each set of information,
+   simplest radical form, exact form, decimal approximation, exact, if it exists, the endpoints and the midpoint, those, based, function, functions, two,
    identify, state, rewrite, or, information, final, all, point-slope formula, slope formula, distance formula,
    midpoint formula, rectangular coordinate system, given slope, each equation, the following functions, from the equation,
-   whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento, parábola,
-   función, o, 直线, 点, 两点, 经过, 过, 且, 之间, 间, 线段, 坐标, 抛物线, 函数, रेखा, बिंदु, बिंदुओं, गुज़रने, गुजरने, जाने, बीच, परवलय`,
+   whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento,
+   función, o, 直线, 点, 两点, 经过, 过, 且, 之间, 间, 线段, 坐标,  函数, रेखा, बिंदु, बिंदुओं, गुज़रने, गुजरने, जाने, बीच`,
 );
 
 export interface CoordinateRequest {
@@ -81,7 +85,11 @@ export function readCoordinateRequest(sourceText: string): CoordinateRequest | n
   };
   const words = extractRoundingRequest(foldAccents(sourceText))
     .remainder.replace(/\b[fgh]\(x\) ?=/g, 'y =')
-    .replace(/(?:y[- ]intercept) (?=\( ?0 ?,)|\b2 (?=(?:given )?points)/gi, '')
+    .replace(
+      /y[- ]intercept (?:at |of |is )?(?=\( ?0 ?,)|x[- ]intercept (?:at |of |is )?(?=\([^,]+, ?0\))|\b2 (?=(?:given )?points)/gi,
+      '',
+    )
+    .replace(/\bf\((-?[\d.]+)\) ?= ?(-?\d+(?:\.\d+)?)/g, '($1, $2)')
     .replace(POINT, (_match, x: string, y: string) => {
       request.points.push({ x: parseNumeral(x), y: parseNumeral(y) });
       return ' ; ';

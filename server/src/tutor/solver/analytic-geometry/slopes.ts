@@ -12,10 +12,11 @@ import type { Expression, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { substituteVariable } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult } from '../core/method';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { requirePolynomial } from '../equations/standard-form';
-import { requireValue } from '../equations/strategy';
+import { assertSupported, requireValue } from '../equations/strategy';
 import { calculateRightSide } from '../geometry/calculate';
 import { createUnivariatePolynomial, getCoefficients, getDegree } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
@@ -64,9 +65,15 @@ export function addTwoPointSlope(
   return requireValue(getExactValue(calculateRightSide(derivation)), 'a rational slope');
 }
 
-/** Rewrites the current equation as "y = polynomial in x", and returns that polynomial. */
+/** Starts a chain from `equation`, rewrites it as "y = polynomial in x", and returns that polynomial. */
 export function writeFunctionForm(derivation: Derivation, equation: Relation): Expression {
   const line = requireValue(writeSolvedFor(equation, 'y'), 'an equation that is linear in y');
+  derivation.addStep({
+    line: equation,
+    relation: 'start',
+    text: COORDINATE_TEXT.startFromEquation,
+    parameters: { equation },
+  });
   if (!isSolvedFor(equation, 'y')) solveForVariable(derivation, 'y');
   if (
     formatText(line).replace(/[()]/g, '') !== formatText(derivation.line).replace(/[()]/g, '') &&
@@ -79,7 +86,7 @@ export function writeFunctionForm(derivation: Derivation, equation: Relation): E
 
 export function addEquationSlope(derivation: Derivation, equation: Relation): Slope {
   const row = getRow(equation);
-  requireValue(getDegree(row) === 1 ? row : null, 'a linear equation');
+  assertSupported(getDegree(row) === 1, 'a linear equation');
   if (getDegree(row, 'y') < 1) {
     const x = requireValue(writeSolvedFor(equation, 'x'), 'a vertical line').right;
     derivation.addStep({
@@ -90,12 +97,7 @@ export function addEquationSlope(derivation: Derivation, equation: Relation): Sl
     });
     return null;
   }
-  derivation.addStep({
-    line: equation,
-    relation: 'start',
-    text: COORDINATE_TEXT.startFromEquation,
-    parameters: { equation },
-  });
+
   const expression = writeFunctionForm(derivation, equation);
   const [, slope = new Fraction(0)] = getCoefficients(requirePolynomial(expression)) ?? [];
   const [end, start] = [1, 0].map((x) =>
@@ -116,7 +118,10 @@ export function addEquationSlope(derivation: Derivation, equation: Relation): Sl
 
 export function createSlopeResult(derivation: Derivation, slope: Slope): MethodResult {
   const answer = slope
-    ? undefined
+    ? createLineAnswer(
+        createEquation(createVariable('m'), createRational(slope)),
+        derivation.learner.language,
+      )
     : {
         values: [],
         text: COORDINATE_WORDS.undefinedSlope[derivation.learner.language],

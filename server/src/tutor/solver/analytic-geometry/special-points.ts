@@ -13,9 +13,10 @@ import {
 } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
-import { containsVariable, substituteVariable } from '../../math/tree';
+import { containsVariable, isNumber, substituteVariable } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
 import type { MethodResult } from '../core/method';
+import { createTerm } from '../core/term';
 import { createSubstitutionStep } from '../equations/assignments';
 import { findCandidateRoots } from '../equations/find-roots';
 import { readQuadratic } from '../equations/quadratic-roots';
@@ -28,6 +29,7 @@ import {
   createPointGraph,
   formatPoint,
   toPoint,
+  writeShiftedSquare,
   type Point,
   type RationalPoint,
 } from './points';
@@ -54,12 +56,11 @@ function statePoints(
   return answer;
 }
 
-export function findDistance(
+export function addDistanceSteps(
   derivation: Derivation,
   first: RationalPoint,
   second: RationalPoint,
-  decimalPlaces: number | null,
-): MethodResult {
+): void {
   const [start, end] = [toPoint(first), toPoint(second)];
   derivation.addStep({
     markup: 'd = \\sqrt{(x_2 - x_1)^2 + (y_2 - y_1)^2}',
@@ -76,6 +77,15 @@ export function findDistance(
     parameters: { first: formatPoint(start), second: formatPoint(end) },
   });
   calculateRightSide(derivation);
+}
+
+export function findDistance(
+  derivation: Derivation,
+  first: RationalPoint,
+  second: RationalPoint,
+  decimalPlaces: number | null,
+): MethodResult {
+  addDistanceSteps(derivation, first, second);
   if (decimalPlaces === null) finishMeasure(derivation, null);
   return { derivation, topicIds: ['distance-and-midpoint'] };
 }
@@ -146,18 +156,12 @@ export function findIntercepts(
   };
 }
 
-/** Finds the axis of symmetry of a parabola and, when `includesVertex` is set, its vertex. */
+/** Finds the axis of symmetry of a parabola, then its vertex and its vertex form, as far as `goal`. */
 export function findVertex(
   derivation: Derivation,
   equation: Relation,
-  includesVertex: boolean,
+  goal: 'axis' | 'vertex' | 'vertexForm',
 ): MethodResult | null {
-  derivation.addStep({
-    line: equation,
-    relation: 'start',
-    text: COORDINATE_TEXT.startFromEquation,
-    parameters: { equation },
-  });
   const expression = writeFunctionForm(derivation, equation);
   const quadratic = readQuadratic(requirePolynomial(expression));
   if (!quadratic) return null;
@@ -175,9 +179,26 @@ export function findVertex(
     parameters: { a, b },
   });
   const x = calculateRightSide(derivation);
-  if (!includesVertex) return { derivation, topicIds: ['quadratic-equations'] };
+  if (goal === 'axis') return { derivation, topicIds: ['quadratic-equations'] };
   derivation.addStep(createSubstitutionStep(expanded, new Map([['x', x]])));
   const vertex = { x, y: calculateRightSide(derivation) };
+  if (goal === 'vertexForm') {
+    const square = createTerm({
+      coefficient: a,
+      factors: [writeShiftedSquare('x', b.div(a).div(-2))],
+    });
+    derivation.addStep({
+      line: createEquation(
+        createVariable('y'),
+        createSum(isNumber(vertex.y, 0) ? [square] : [square, vertex.y]),
+      ),
+      comparedLine: expanded,
+      diagram: createPointGraph([vertex], [expression]),
+      text: COORDINATE_TEXT.vertexForm,
+      parameters: { point: formatPoint(vertex) },
+    });
+    return { derivation, topicIds: ['quadratic-equations'] };
+  }
   return {
     derivation,
     topicIds: ['quadratic-equations'],

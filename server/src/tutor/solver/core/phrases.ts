@@ -62,14 +62,17 @@ export class PhraseTrimmer {
       .find((phrase) => {
         if (!this.phrases.has(phrase)) return false;
         const rest = text.slice(0, -phrase.length);
-        // After a number, "in" is a unit and "by" is a product of variables.
-        const isOperand = /^[a-z]{2}$/.test(phrase) && /[-+=*/^\d] ?$/.test(rest);
+        // After a number, "in" is a unit, and "by" with no space before it is a product of variables.
+        const isOperand =
+          /^[a-z]{2}$/.test(phrase) &&
+          /[-+=*/^\d] ?$/.test(rest) &&
+          !(phrase === 'by' && /\d $/.test(rest));
         return !isOperand && !isInsideWord(rest.at(-1), phrase[0]);
       });
   }
 }
 
-function isInsideWord(before = '', after = ''): boolean {
+export function isInsideWord(before = '', after = ''): boolean {
   return WORD_CHARACTER.test(before) && WORD_CHARACTER.test(after);
 }
 

@@ -1,12 +1,21 @@
 import type { Localized } from '../../learner';
 import { createEquation, createRational } from '../../math/builders';
+import { ANSWER_WORDS, ROOT_TEXT } from '../../locales/equations/roots';
+import { formatTex } from '../../math/format-tex';
+import type { Derivation } from '../core/derivation';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { Area, LineMethod } from '../core/method';
 import { formatSigned } from '../core/random';
 import { createTemplateMethod } from '../core/template';
 import { tryParseExpression } from '../../math/parse';
 import { FORMULA_METHOD, FORMULA_SENTENCE_METHOD } from './formula-methods';
-import { COMPLEX_ROOTS, EQUATION_WORDS, QUADRATIC_METHODS, REAL_ROOTS } from './instructions';
+import {
+  CLASSIFY,
+  COMPLEX_ROOTS,
+  EQUATION_WORDS,
+  QUADRATIC_METHODS,
+  REAL_ROOTS,
+} from './instructions';
 import { DISCRIMINANT_METHOD, PERFECT_SQUARE_METHOD } from './quadratic-questions';
 import { SENTENCE_METHOD } from './sentences';
 import { solveEquation } from './solve-equation';
@@ -18,12 +27,24 @@ import { writePolynomial } from '../polynomials/polynomial-tree';
 
 const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
 
+function addClassification(derivation: Derivation): void {
+  const { line, learner } = derivation;
+  const truthKind =
+    line.kind === 'truth' && line.value ? ANSWER_WORDS.identity : ANSWER_WORDS.contradiction;
+  derivation.addStep({
+    markup: formatTex(line, [], learner.language),
+    text: ROOT_TEXT.classifyEquation,
+    parameters: { kind: line.kind === 'truth' ? truthKind : ANSWER_WORDS.conditional },
+  });
+}
+
 const EQUATION_METHOD: LineMethod = {
   instructions: [
     EQUATION_WORDS,
     REAL_ROOTS,
     COMPLEX_ROOTS,
     LOWEST_TERMS,
+    CLASSIFY,
     ...Object.values(QUADRATIC_METHODS),
   ],
   acceptsTargetVariable: true,
@@ -31,10 +52,12 @@ const EQUATION_METHOD: LineMethod = {
     const { line, hasInstruction } = problem;
     if (line.kind !== 'relation') return null;
     const realSet = hasInstruction(REAL_ROOTS) ? 'real' : undefined;
-    return solveEquation(line, problem, {
+    const result = solveEquation(line, problem, {
       quadraticMethod: METHOD_NAMES.find((name) => hasInstruction(QUADRATIC_METHODS[name])),
       numberSet: hasInstruction(COMPLEX_ROOTS) ? 'complex' : realSet,
     });
+    if (result && hasInstruction(CLASSIFY)) addClassification(result.derivation);
+    return result;
   },
 };
 

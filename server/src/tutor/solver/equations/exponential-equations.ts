@@ -13,6 +13,7 @@ import {
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, PowerNode, Relation } from '../../math/expression';
+import { getExactRoot } from '../../math/rational';
 import { containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { runUnlessUnsupported } from '../core/template';
@@ -20,13 +21,12 @@ import { getRelation } from '../linear/inverse-operations';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { isolateIrrationalTerm } from './radical-equations';
 import {
+  assertSupported,
   concludeImpossible,
   continueWith,
   getIrrationalParts,
-  requireValue,
   type EquationContext,
 } from './strategy';
-import { getExactRoot } from '../../math/rational';
 
 const MAX_BASE_EXPONENT = 12;
 
@@ -61,10 +61,8 @@ function expandLogarithm(
   if (node.kind === 'product') return createSum(node.factors.map(expand).flatMap(getTerms));
   if (node.kind === 'quotient')
     return createDifference(expand(node.numerator), expand(node.denominator));
-  const { base, exponent } = requireValue(
-    node.kind === 'power' ? node : null,
-    'a product of powers',
-  );
+  assertSupported(node.kind === 'power' && !containsVariable(node.base), 'a product of powers');
+  const { base, exponent } = node;
   const logarithm = expand(base);
   if (isNumber(logarithm, 1)) return exponent;
   return createProduct(
@@ -82,7 +80,8 @@ function getRationalLogarithm(base: Expression, constant: Expression): Expressio
     simplifyExpression(createPower(base, exponent)),
     simplifyExpression(constant),
   );
-  return requireValue(isExact ? exponent : null, 'a rational power of the base');
+  assertSupported(isExact, 'a rational power of the base');
+  return exponent;
 }
 
 function solveByCommonBase(
@@ -128,7 +127,7 @@ export function solveExponentialEquation(
 
   const base = isNumber(power.base, 10) ? power.base : createConstant('e');
   const getLogarithm = (constant: Expression): Expression => {
-    requireValue(evaluateNumeric(constant) > 0 ? constant : null, 'a positive factor');
+    assertSupported(evaluateNumeric(constant) > 0, 'a positive factor');
     return isWrittenAlike(constant, base) ? createRational(1) : createLogarithm(base, constant);
   };
   const line = createEquation(

@@ -11,7 +11,7 @@ import { solveIsolatedPower } from './power-equations';
 import { solveQuadraticForm } from './quadratic-form';
 import { solveAbsoluteValueEquation, solveRadicalEquation } from './radical-equations';
 import { solveRationalEquation } from './rational-equations';
-import { solveForVariable } from './solve-for-variable';
+import { solveForVariable, undoFactors } from './solve-for-variable';
 import {
   countOccurrences,
   getIrrationalParts,
@@ -33,6 +33,8 @@ function solveIrrationalLinear(
 function solveIrrationalPower(equation: Relation, context: EquationContext): Expression[] | null {
   if (countOccurrences(equation, context.variable) !== 1) return null;
   isolateTerm(context.derivation, context.variable);
+  if (getRelation(context.derivation).left.kind === 'product')
+    undoFactors(context.derivation, context.variable);
   return solveIsolatedPower(getRelation(context.derivation), context);
 }
 

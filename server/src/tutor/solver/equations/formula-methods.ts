@@ -1,4 +1,6 @@
-import type { Relation } from '../../math/expression';
+import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
+import { createOpposite } from '../../math/builders';
+import type { Expression, Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { tryParseLine } from '../../math/parse';
 import { containsNode, containsVariable, getVariables } from '../../math/tree';
@@ -11,8 +13,9 @@ import { EQUATION_WORDS, FORMULA_WORDS } from './instructions';
 import { solveEquation } from './solve-equation';
 import { solveForVariable } from './solve-for-variable';
 import { createRootLine, isComplexValue } from './strategy';
-import { createOpposite } from '../../math/builders';
-import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
+
+/** The letters of a named formula stand for positive quantities. */
+const MEASURE_FORMULA = /f[oó]rmula|公式|सूत्र|π/i;
 
 export function parseEquation(text: string | undefined): Relation | null {
   const line = tryParseLine(text ?? '');
@@ -22,9 +25,9 @@ export function parseEquation(text: string | undefined): Relation | null {
 function rearrangeFormula(
   equation: Relation,
   variable: string,
-  { learner }: Problem,
+  { learner, sourceText }: Problem,
 ): MethodResult | null {
-  const hasNode = (predicate: Parameters<typeof containsNode>[1]): boolean =>
+  const hasNode = (predicate: (node: Expression) => boolean): boolean =>
     containsNode(equation, (node) => containsVariable(node, variable) && predicate(node));
   if (isComplexValue(equation) || hasNode(({ kind }) => kind === 'call')) return null;
   const derivation = new Derivation(learner, equation);
@@ -36,11 +39,12 @@ function rearrangeFormula(
   ) {
     // The opposite of the principal root is the other solution only when the root is the last operation.
     if (value.kind !== 'root') return null;
-    derivation.addStep({
-      line: createRootLine(variable, [createOpposite(value), value]),
-      comparedLine: equation,
-      text: QUADRATIC_TEXT.includeNegativeRoot,
-    });
+    if (!MEASURE_FORMULA.test(sourceText))
+      derivation.addStep({
+        line: createRootLine(variable, [createOpposite(value), value]),
+        comparedLine: equation,
+        text: QUADRATIC_TEXT.includeNegativeRoot,
+      });
   }
   return { derivation, topicIds: ['rearranging-formulas'], problemMarkup: formatTex(equation) };
 }
@@ -75,7 +79,8 @@ function solveFormula(
   );
 }
 
-const FORMULA = '(?:(?:use|using|given|in|from) )?(?:the )?(?:(?:formula|equation) )?{formula}';
+const FORMULA =
+  '(?:(?:use|using|given|in|from|(?:formula )?for (?:the specified variable|the formula for y) solve) )?(?:the )?(?:(?:formula|equation) )?{formula}';
 const TARGET = String.raw`(?:the [a-z]{4,} )?(?<target>[a-z](?:_\w)?)`;
 const VALUES = '(?: for)?(?: in general| (?:(?:when|if|given|where|cuando|si) )?{values})?';
 

@@ -18,7 +18,7 @@ const DISCRIMINANT = createInstruction(
   'discriminant, discriminante, 判别式, 根的判别式, 的判别式, विविक्तकर',
 );
 const ROOT_COUNT = createInstruction(
-  `number of solutions, number of solutions to, number of solutions for, number of real solutions, number of real solutions to,
+  `number of solutions, state how many solutions there are, number of solutions to, number of solutions for, number of real solutions, number of real solutions to,
    number and type of solutions, number and type of solutions to, number and type of solutions for, nature of the roots,
    nature of roots, nature of the solutions, número de soluciones, número de soluciones reales, naturaleza de las raíces,
    根的情况, 的根的情况, मूलों की प्रकृति`,

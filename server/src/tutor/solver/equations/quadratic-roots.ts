@@ -1,6 +1,8 @@
 import Fraction from 'fraction.js';
 import {
   createConstant,
+  createNegation,
+  createProduct,
   createQuotient,
   createRational,
   createRoot,
@@ -8,6 +10,7 @@ import {
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { isNegative, isZero } from '../../math/rational';
+import { getFactors, isNumber } from '../../math/tree';
 import { createTerm, scaleTerm, splitTerm, type Term } from '../core/term';
 import { getCoefficients, type Polynomial } from '../polynomials/polynomial';
 import { simplifyExpression } from '../symbolic/simplify';
@@ -43,7 +46,20 @@ export function writeSurd(center: Fraction, offset: Term): Expression {
     isZero(center) ? [] : [createRational(center.mul(scale))];
   const denominator = new Fraction(center.d).lcm(offset.coefficient.d).n;
   const isComplex = offset.factors.some(({ kind }) => kind === 'constant');
-  if (isComplex || denominator === 1n) return createSum([...centerTerms(1n), createTerm(offset)]);
+  if (isComplex) {
+    const magnitude = simplifyExpression(
+      createTerm({ coefficient: offset.coefficient.abs(), factors: offset.factors.slice(0, -1) }),
+    );
+    const imaginaryPart = createProduct([
+      ...(isNumber(magnitude, 1) ? [] : getFactors(magnitude)),
+      ...offset.factors.slice(-1),
+    ]);
+    return createSum([
+      ...centerTerms(1n),
+      isNegative(offset.coefficient) ? createNegation(imaginaryPart) : imaginaryPart,
+    ]);
+  }
+  if (denominator === 1n) return createSum([...centerTerms(1n), createTerm(offset)]);
   if (isZero(center)) return simplifyExpression(createTerm(offset));
   const numerator = createSum([
     ...centerTerms(denominator),

@@ -1,3 +1,4 @@
+import { FORMULA_TEXT } from '../../locales/equations/formulas';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import {
   createEquation,
@@ -95,6 +96,20 @@ function crossMultiply({ left, right }: Relation, context: EquationContext): Exp
   });
 }
 
+/** Clears the one fraction of "a/b = irrational constant". */
+function multiplyByDenominator(
+  { left, right }: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  if (left.kind !== 'quotient' || containsVariable(right)) return null;
+  return continueWith(context, {
+    line: createEquation(left.numerator, createProduct([right, left.denominator])),
+    relation: 'implies',
+    text: FORMULA_TEXT.clearFraction,
+    parameters: { multiplier: left.denominator },
+  });
+}
+
 function rewriteNegativePower(node: Expression): Expression | null {
   const exponent =
     node.kind === 'power' && containsVariable(node.base) ? readNumeral(node.exponent) : null;
@@ -116,7 +131,8 @@ export function solveRationalEquation(
   if (!hasVariableDenominator(equation)) return null;
   const terms = getChildren(equation).flatMap(getTerms);
   const fractions = terms.map(readRationalFunction);
-  if (!fractions.every((fraction) => fraction !== null)) return crossMultiply(equation, context);
+  if (!fractions.every((fraction) => fraction !== null))
+    return crossMultiply(equation, context) ?? multiplyByDenominator(equation, context);
 
   const common = fractions.map(({ denominator }) => denominator).reduce(getPolynomialLcm);
   noteRestrictions(common, context);

@@ -35,19 +35,21 @@ const BINARY_PHRASES: [RegExp, Combine][] = [
     (first, second) => createDifference(second, first),
   ],
   [/^(\S+) (?:times|×) (the (?:sum|difference) .+)$/, multiply],
-  [/^(.+) (?:plus|increased by|\+) (\S+)$/, add],
-  [/^(.+) (?:minus|decreased by|diminished by|-) (\S+)$/, createDifference],
+  [/^(.+) (?:plus|increased by|\+) (?!.* (?:minus|decreased by|diminished by|-) )(.+)$/, add],
+  [/^(.+) (?:minus|decreased by|diminished by|-) (.+)$/, createDifference],
   [/^(.+) (?:divided by|÷) (\S+)$/, createQuotient],
   [/^(\S+) (?:times|multiplied by|×|of) (.+)$/, multiply],
 ];
 const MULTIPLES: Record<string, number> = { twice: 2, double: 2, triple: 3, thrice: 3, half: 0.5 };
 const UNKNOWN = /^(?:a|the|some|the same|that|an unknown) number$|^itself$|^number$/;
-const OPERATION_WORD = / (?:plus|minus|[-+÷]|increased|decreased|diminished|divided) /;
+const OPERATION_WORD =
+  / (?:plus|minus|[-+÷]|increased|decreased|diminished|divided) | (?:times|×) [\d.]+$/;
 
 /** Reads an English phrase for an expression. Returns null when it is unknown or has two readings. */
 function readPhrase(phrase: string): Expression | null {
+  if (phrase === 'half') return createRational(0.5);
   if (UNKNOWN.test(phrase)) return createVariable('n');
-  if (/^-?[\d./]*[a-z]?$/.test(phrase)) return tryParseExpression(phrase);
+  if (/^-?(?:[\d./]*|\(\d+\/\d+\))[a-z]?$/.test(phrase)) return tryParseExpression(phrase);
   // "The sum of a and b divided by 2" may divide the sum or only b.
   if (
     /(?:sum|difference|product|quotient|ratio) (?:of|between)/.test(phrase) &&
@@ -57,7 +59,7 @@ function readPhrase(phrase: string): Expression | null {
   if (/ than /.test(phrase) && OPERATION_WORD.test(phrase)) return null;
   for (const [pattern, combine] of BINARY_PHRASES) {
     const [first, second] = pattern.exec(phrase)?.slice(1).map(readPhrase) ?? [];
-    if (first && second) return combine(first, second);
+    if (first !== undefined) return first && second ? combine(first, second) : null;
   }
   const [, word = '', rest = ''] = /^(\S+) (?:of )?(.+)$/.exec(phrase) ?? [];
   const operand = Object.hasOwn(MULTIPLES, word) ? readPhrase(rest) : null;
@@ -65,9 +67,9 @@ function readPhrase(phrase: string): Expression | null {
 }
 
 const INTRODUCTION =
-  '(?:(?:translate|to|into|an|algebraic|equation|and|then|solve|each|sentence|it|number|word|problem) )*';
+  '(?:(?:translate|the|given|english|to|into|an|algebraic|equation|and|then|solve|each|sentence|it|number|word|problem) )*';
 const QUESTION = String.raw`(?:[.,] (?:find|what is) the number)?`;
-const PHRASE = String.raw`[-+×÷/a-z\d. ]+?`.replace(' ', String.raw`\x20`);
+const PHRASE = String.raw`[-+×÷/()a-z\d.\x20]+?`;
 
 /** Solves an English sentence such as "Three less than twice a number is 11". */
 export const SENTENCE_METHOD = createTemplateMethod(
@@ -76,13 +78,13 @@ export const SENTENCE_METHOD = createTemplateMethod(
   ],
   ({ left = '', right = '' }, problem) => {
     // "3 is less than x" is an inequality, and "x is 3" asks nothing.
-    if (!/[a-z]{2}/i.test(left + right) || left.length + right.length > 160) return null;
+    if (!/[a-z]{2}|÷/i.test(left + right) || left.length + right.length > 160) return null;
     const [leftSide, rightSide] = [left, right].map((phrase) => readPhrase(phrase.toLowerCase()));
     if (!leftSide || !rightSide) return null;
     const equation = createEquation(leftSide, rightSide);
     const [variable] = getVariables(equation);
     if (!variable || !readDifference(equation)) return null;
-    const derivation = new Derivation(problem.learner);
+    const derivation = new Derivation(problem.learner, equation);
     derivation.addStep({
       line: equation,
       relation: 'start',

@@ -17,6 +17,7 @@ import {
 import type { Expression, FunctionName, PowerNode } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import {
+  containsNode,
   containsVariable,
   getChildren,
   getFactors,
@@ -31,7 +32,12 @@ import { readNumeral } from '../core/numeral';
 import { createTerm, splitTerm } from '../core/term';
 import { getRelation, swapSides } from '../linear/inverse-operations';
 import { createForm } from '../symbolic/create-form';
-import { expandForm, isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
+import {
+  expandForm,
+  factorBrackets,
+  isWrittenAlike,
+  simplifyExpression,
+} from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
 import { countOccurrences } from './strategy';
 
@@ -94,7 +100,30 @@ function multiplySides(
   });
 }
 
-function undoFactors(derivation: Derivation, variable: string): void {
+/** Keeps a sum over one fraction bar unless every term divides, and avoids a fraction inside a fraction. */
+function divideExpression(dividend: Expression, divisor: Expression): Expression {
+  const quotient = createQuotient(dividend, divisor);
+  const simplified = simplifyExpression(quotient);
+  // ln 2 / ln 1.05 keeps its decimal.
+  if (divisor.kind === 'logarithm' && dividend.kind === 'logarithm' && !readNumeral(simplified))
+    return quotient;
+  const hasFraction = (node: Expression): boolean =>
+    containsNode(node, ({ kind }) => kind === 'quotient');
+  if (hasFraction(divisor)) return writeForm(factorBrackets(createForm(quotient)));
+  if (
+    simplified.kind !== 'sum' ||
+    !hasFraction(simplified) ||
+    hasFraction(dividend) ||
+    dividend.kind !== 'sum'
+  )
+    return simplified;
+  return divisor.kind === 'negation'
+    ? createQuotient(createSum(dividend.terms.map(createOpposite).reverse()), divisor.operand)
+    : quotient;
+}
+
+/** Removes the factors without `variable` from the left side, a fraction's denominator first. */
+export function undoFactors(derivation: Derivation, variable: string): void {
   const { left, right } = getRelation(derivation);
   const { coefficient, factors } = splitTerm(left);
   if (
@@ -109,7 +138,7 @@ function undoFactors(derivation: Derivation, variable: string): void {
     { coefficient, factors: factors.filter((factor) => !containsVariable(factor, variable)) },
     derivation,
   );
-  addEquation(derivation, isolated, simplifyExpression(createQuotient(right, number)), {
+  addEquation(derivation, isolated, divideExpression(right, number), {
     text: EQUATION_TEXT.divideBothSides,
     parameters: { isolated, number },
   });

@@ -3,7 +3,13 @@ import type { RuleText } from '../../locales/rule-text';
 import { createEquation, createVariable } from '../../math/builders';
 import type { Expression, Line, Relation, Statement } from '../../math/expression';
 import { MathError } from '../../math/math-error';
-import { containsVariable, getChildren, getNodes, isStatement } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getChildren,
+  getNodes,
+  isStatement,
+} from '../../math/tree';
 import type { Derivation, LineStep } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
 import { getRelation } from '../linear/inverse-operations';
@@ -103,7 +109,10 @@ export function concludeImpossible(derivation: Derivation, text: RuleText): Expr
 export function simplifyRightSide(derivation: Derivation): Expression {
   const relation = getRelation(derivation);
   const result = simplifyExpression(relation.right);
-  if (isWrittenAlike(result, relation.right)) return relation.right;
+  const isLonger =
+    containsNode(result, ({ kind }) => kind === 'logarithm') &&
+    getNodes(result).length >= getNodes(relation.right).length;
+  if (isLonger || isWrittenAlike(result, relation.right)) return relation.right;
   derivation.addStep({
     line: { ...relation, right: result },
     changedNodes: [result],
@@ -113,9 +122,13 @@ export function simplifyRightSide(derivation: Derivation): Expression {
   return result;
 }
 
-/** Returns `value`, or rejects the problem as `unsupported` when `description` is missing. */
+/** Rejects the problem as `unsupported` unless `condition` holds. */
+export function assertSupported(condition: boolean, description: string): asserts condition {
+  if (!condition) throw new MathError('unsupported', `Expected ${description}`);
+}
+
+/** Returns `value`, or rejects the problem as `unsupported` when it is missing. */
 export function requireValue<Value>(value: Value | null | undefined, description: string): Value {
-  if (value === null || value === undefined)
-    throw new MathError('unsupported', `Expected ${description}`);
+  assertSupported(value !== null && value !== undefined, description);
   return value;
 }

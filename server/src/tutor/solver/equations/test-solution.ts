@@ -30,7 +30,7 @@ const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
 
 /** Reads "x = 3", "3" or "(1, -2)". Bare numbers go to the variables in alphabetical order. */
 function readCandidate(text: string | undefined, variables: string[]): Assignments | null {
-  const numerals = readNumberList(text);
+  const numerals = readNumberList(text?.replace(/^\((.*,.*)\)$/, '$1'));
   const assignments = numerals
     ? new Map(numerals.map(({ node }, index) => [variables[index] ?? '', node]))
     : readAssignments(text);
@@ -92,12 +92,14 @@ const QUESTION = '(?:(?:decide|tell|state) )?(?:whether|if|is)';
 const SUBJECT = '(?:(?:the|each|given|following|ordered|pair|triple|point|number|value)s? )*';
 const SOLUTION =
   '(?:is |are )?(?:an? |the )?(?:solution|root)s? (?:of|to|for)(?: (?:the|given|following|system|of|equations?|inequality))*';
-const CANDIDATE = String.raw`(?<candidate>\([^()]+\)|[a-z] ?= ?[^=]+)`;
+const CANDIDATE = String.raw`(?<candidate>\([^=]+\)|[a-z]\s*=[^=]+|-?[\d./]+)`;
 
 export const TEST_SOLUTION_METHOD = createTemplateMethod(
   [
     `${QUESTION} ${SUBJECT}{candidate} ${SOLUTION} {statement}`,
-    `${QUESTION} ${SUBJECT}${SOLUTION} {statement} (?:when |for )?${CANDIDATE}`,
+    `${QUESTION} ${SUBJECT}${SOLUTION} {statement} (?:when |for |and )?${CANDIDATE}`,
+    `${QUESTION} ${SUBJECT}${SOLUTION} is {candidate} ${SOLUTION} {statement}`,
+    `(?:${QUESTION} ${SUBJECT}(?:are )?solutions )?for the equation {statement} is {candidate} a`,
     '(?:es|si) {candidate} (?:es )?(?:una )?solucion (?:de|del)(?: la)?(?: ecuacion| sistema| inecuacion)? {statement}',
     '{candidate}是(?:不是|否是|否为)?(?:方程组?|不等式)?{statement}(?:的解吗)?',
     'क्या {candidate} (?:समीकरण )?{statement} का (?:एक )?हल है',

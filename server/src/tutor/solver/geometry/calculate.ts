@@ -1,20 +1,48 @@
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import { MEASURE_TEXT } from '../../locales/geometry/measures';
-import { createDecimal, createRelation } from '../../math/builders';
+import { createDecimal, createRational, createRelation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { countDecimalPlaces } from '../../math/rational';
+import { countDecimalPlaces, isInteger } from '../../math/rational';
 import type { Derivation } from '../core/derivation';
-import { readNumeral } from '../core/numeral';
-import { applyRules } from '../core/rewrite';
+import { isFractionForm, readNumeral } from '../core/numeral';
+import { applyRules, type Rule } from '../core/rewrite';
 import { roundExpression, roundLine } from '../core/round-line';
+import { createTerm, splitTerm } from '../core/term';
 import { getRelation } from '../linear/inverse-operations';
 import { RADICAL_RULES } from '../radicals/rules';
 
 const APPROXIMATION_DECIMAL_PLACES = 2;
 
+/** Squaring is routine in a formula, so a power takes one step. */
+const computePower: Rule = (node) => {
+  if (node.kind !== 'power' || node.exponent.kind !== 'number' || !isInteger(node.exponent.value))
+    return null;
+  const base = readNumeral(node.base);
+  if (!base) return null;
+  const value = base.value.pow(node.exponent.value);
+  const result = isFractionForm(base) ? createRational(value) : createDecimal(value);
+  return [{ result, text: MEASURE_TEXT.computePower, parameters: { power: node, result } }];
+};
+
+/** Multiplies all integers and decimals of a product in one step, and puts π or a root after them. */
+const computeProduct: Rule = (node) => {
+  if (node.kind !== 'product') return null;
+  const numerals = node.factors.flatMap((factor) => readNumeral(factor) ?? []);
+  const others = node.factors.filter((factor) => !readNumeral(factor));
+  if (
+    numerals.length < 2 ||
+    node.factors.length < 3 ||
+    numerals.some(isFractionForm) ||
+    others.some(({ kind }) => kind !== 'constant')
+  )
+    return null;
+  const result = createTerm(splitTerm(node), { createNumeral: createDecimal });
+  return [{ result, text: MEASURE_TEXT.computeProduct, parameters: { product: node, result } }];
+};
+
 /** Works out the right side of the current equation step by step, and returns it. */
 export function calculateRightSide(derivation: Derivation): Expression {
-  applyRules(derivation, RADICAL_RULES);
+  applyRules(derivation, [computePower, computeProduct, ...RADICAL_RULES]);
   return getRelation(derivation).right;
 }
 

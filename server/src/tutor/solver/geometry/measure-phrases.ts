@@ -19,7 +19,7 @@ export const SHAPE_PHRASES: Record<ShapeName, string> = {
   cuboid: `cuboid, box, rectangular box, rectangular prism, rectangular solid, right rectangular prism, ortoedro, caja,
     prisma rectangular, 长方体, घनाभ`,
   cube: 'cube, cubo, 正方体, 立方体, घन',
-  sphere: 'sphere, spherical, ball, globe, esfera, 球, 球体, गोला, गोले',
+  sphere: 'sphere, spherical, ball, globe, baseball, basketball, esfera, 球, 球体, गोला, गोले',
   hemisphere: 'hemisphere, semiesfera, 半球, अर्धगोले',
   cylinder:
     'cylinder, cylindrical, circular cylinder, right circular cylinder, cilindro, 圆柱, 圆柱体, बेलन',
@@ -57,4 +57,4 @@ export const IGNORED_MEASURE_PHRASES = `shape, shaped, in the shape of, properti
   third, missing, unknown, remaining, equal, in terms of pi, in terms of π, exact, triangles, rectangles, circles, trapezoids,
   triangle properties, rectangle properties, garden, field, room, floor, window, rug, carpet, table, tabletop, pool, mirror, sign,
   flag, park, lot, plot, poster, picture, tile, sail, door, painting, patio, pond, plate, pizza, clock, suitcase, crate,
-  drum, can, tank, silo, playground, lawn, otro, tercer, jardín, terreno, mesa, 花坛, 操场, 一块, मैदान, बगीचे, तीसरी, दूसरी`;
+  drum, van, dish, lid, grill, road, tent, beach, fire pit, exactly like, assume, ’s, 's, can, tank, silo, playground, lawn, otro, tercer, jardín, terreno, mesa, 花坛, 操场, 一块, मैदान, बगीचे, तीसरी, दूसरी`;

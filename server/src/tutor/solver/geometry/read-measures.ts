@@ -1,8 +1,10 @@
+import { createConstant, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
 import { foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
-import { findQuantities, type Quantity } from '../units/quantity';
+import { findQuantities, type Quantity, type QuantityMatch } from '../units/quantity';
+import { readUnitAt } from '../units/read-unit';
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
 import type { Measure, ShapeName } from './shapes';
 import { createPhraseScanner } from './vocabulary';
@@ -16,10 +18,15 @@ export interface MeasureRequest {
   piValue: Expression | null;
 }
 
-type Tag = ShapeName | Measure | 'quantity';
+type Tag = ShapeName | Measure | 'quantity' | 'copula';
 
 const scanPhrases = createPhraseScanner<Tag>(
-  { ...SHAPE_PHRASES, ...MEASURE_PHRASES, quantity: '#' },
+  {
+    ...SHAPE_PHRASES,
+    ...MEASURE_PHRASES,
+    quantity: '#',
+    copula: 'is, are, =, equals, measures, es, mide, 是, 为',
+  },
   IGNORED_MEASURE_PHRASES,
 );
 
@@ -28,6 +35,8 @@ const PI_REQUEST = new RegExp(
   String.raw`(?:(?:use|using|take|taking|usa|usando|toma) )?(?:(?:π|pi|圆周率) ?(?:=|≈|as|como|取) ?${PI_VALUE}(?: लीजिए| लें)?|${PI_VALUE} (?:for|as|para) (?:π|pi))`,
   'i',
 );
+/** These may lack a face, so their surface area is not that of the solid. */
+const OPEN_CONTAINER = /pool|pond|tank|room|silo|tent|dish/i;
 const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 of (?=the|its)/gi;
 const LINEAR_MEASURE = 'side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
 const ADJECTIVE_MEASURES: Record<string, string> = {
@@ -43,6 +52,10 @@ const ADJECTIVE_MEASURES: Record<string, string> = {
 function putNamesFirst(text: string): string {
   return text
     .replace(
+      /with (?:the )?given (?:radius and height|dimensions|radius|circumference)(?= ?[.:])/,
+      '',
+    )
+    .replace(
       new RegExp(
         `lengths? of (?=(?:(?:the|each|its|an?|one|of|other|third|missing) )*(?:${LINEAR_MEASURE}))`,
         'g',
@@ -50,9 +63,16 @@ function putNamesFirst(text: string): string {
       '',
     )
     .replace(new RegExp(`(${LINEAR_MEASURE})(s?) (?:(?:of|with|has|have) )?lengths?`, 'g'), '$1$2')
-    .replace(/how long (?=(?:is|are) )/, '')
+    .replace(new RegExp(`how long (?=(?:is|are) .*(?:${LINEAR_MEASURE}))`), '')
     .replace(/(直角边|斜边|对角线|底边|母线)的?长度?/g, '$1')
     .replace(new RegExp(`((?:${LINEAR_MEASURE})s? (?:is |are |of )?#) long`, 'g'), '$1')
+    .replace(
+      new RegExp(
+        `(?<=\\ban? )#\\.? (${LINEAR_MEASURE})|#\\.? (${LINEAR_MEASURE})(?= (?:circle|sphere|square|cube))`,
+        'g',
+      ),
+      '$1$2 #',
+    )
     .replace(/#\.? (?:on|per) (?:each |a )?(side|edge)/g, '$1 #')
     .replace(
       /#\.? (long|wide|high|tall|deep|across)/g,
@@ -70,9 +90,16 @@ function putNamesFirst(text: string): string {
 function bindQuantities(
   tags: Tag[],
   quantities: Quantity[],
+  isNameAfter: boolean,
 ): Pick<MeasureRequest, 'givens' | 'targets'> | null {
-  const sequence = tags.filter((tag) => !(tag in SHAPE_PHRASES)) as (Measure | 'quantity')[];
-  const isNameAfter = sequence[0] === 'quantity' && sequence[1] !== 'quantity';
+  // In "perimeter of a square of 5 cm" the number is not the perimeter.
+  const followsShape = (tag: Tag, index: number): boolean =>
+    tag === 'quantity' && (tags[index - 1] ?? '') in SHAPE_PHRASES;
+  if (!isNameAfter && tags.some(followsShape)) return null;
+  const sequence = tags.filter((tag) => tag !== 'copula' && !(tag in SHAPE_PHRASES)) as (
+    Measure | 'quantity'
+  )[];
+
   const usedIndexes = new Set<number>();
   const givens: MeasureRequest['givens'] = [];
   for (const [index, tag] of sequence.entries()) {
@@ -91,6 +118,16 @@ function bindQuantities(
   return { givens, targets: [...new Set(targets)] };
 }
 
+/** Extends a number that is followed by π, as in "25π cm²". `value` stays that of the number. */
+function includePi(quantity: QuantityMatch, text: string): QuantityMatch {
+  const piText =
+    quantity.unit.length === 0 ? /^ ?(?:π|pi\b) ?/.exec(text.slice(quantity.end))?.[0] : undefined;
+  if (!piText) return quantity;
+  const piEnd = quantity.end + piText.length;
+  const { unit, end } = readUnitAt(text, piEnd) ?? { unit: [], end: piEnd };
+  return { ...quantity, node: createProduct([quantity.node, createConstant('pi')]), unit, end };
+}
+
 function getShapeNames(tags: Tag[], text: string): ShapeName[] {
   const names = [...new Set(tags.filter((tag): tag is ShapeName => tag in SHAPE_PHRASES))];
   const specificNames = names.some((name) => name.endsWith('Triangle'))
@@ -101,6 +138,9 @@ function getShapeNames(tags: Tag[], text: string): ShapeName[] {
   if ((name ?? 'triangle') === 'triangle' && tags.includes('hypotenuse')) return ['rightTriangle'];
   // Two sides of a right triangle are its legs only when the hypotenuse is named apart from them.
   if (name === 'rightTriangle' && tags.includes('side') && !tags.includes('hypotenuse')) return [];
+  // A triangle has a different height for each side.
+  if (name === 'triangle' && tags.includes('side') && tags.includes('height')) return [];
+  if (tags.includes('surfaceArea') && OPEN_CONTAINER.test(text)) return [];
   if (name === 'rectangle' && text.includes('rectangular')) return ['rectangle', 'cuboid'];
   if (name) return [name];
   return tags.includes('circumference') ? ['circle'] : [];
@@ -112,13 +152,13 @@ export function readMeasureRequest(sourceText: string): MeasureRequest | null {
   const piRequest = PI_REQUEST.exec(remainder);
   const text = remainder.replace(PI_REQUEST, ' ').replace(SIDE_COUNT, '');
   if (text.includes('#')) return null;
-  const quantities = findQuantities(text);
+  const quantities = findQuantities(text).map((quantity) => includePi(quantity, text));
   const marked = quantities.reduceRight(
     (result, { start, end }) => `${result.slice(0, start)}#${result.slice(end)}`,
     text,
   );
   const tags = scanPhrases(putNamesFirst(marked.toLowerCase()));
-  const binding = tags && bindQuantities(tags, quantities);
+  const binding = tags && bindQuantities(tags, quantities, text.includes('वाल'));
   if (!tags || !binding) return null;
   return {
     ...binding,

@@ -75,7 +75,7 @@ export const SHAPES = {
   triangle: {
     symbols: { ...PLANE_SYMBOLS, base: ['b'], side: ['a', 'b', 'c'], height: ['h'] },
     formulas: [
-      ['area', 'A = b*h/2'],
+      ['area', 'A = (b*h)/2'],
       ['perimeter', 'P = a + b + c'],
       ['semiperimeter', 's = (a + b + c)/2'],
       ['area', 'A = sqrt(s(s - a)(s - b)(s - c))'],
@@ -96,16 +96,16 @@ export const SHAPES = {
     },
     formulas: [
       ['pythagoras', 'c^2 = a^2 + b^2'],
-      ['area', 'A = a*b/2'],
+      ['area', 'A = (a*b)/2'],
       ['perimeter', 'P = a + b + c'],
     ],
   },
-  equilateralTriangle: createRegularPolygon(3, ['area', 'A = s^2*sqrt(3)/4']),
+  equilateralTriangle: createRegularPolygon(3, ['area', 'A = (s^2*sqrt(3))/4']),
   isoscelesTriangle: {
     symbols: { ...PLANE_SYMBOLS, base: ['b'], side: ['s'], leg: ['s'], height: ['h'] },
     formulas: [
       ['perimeter', 'P = 2*s + b'],
-      ['area', 'A = b*h/2'],
+      ['area', 'A = (b*h)/2'],
     ],
     createFigures: (get) => [
       { kind: 'triangle', base: get('b'), height: get('h') },
@@ -122,7 +122,7 @@ export const SHAPES = {
   },
   trapezoid: {
     symbols: { area: ['A'], base: ['a', 'b'], height: ['h'] },
-    formulas: [['area', 'A = (a + b)*h/2']],
+    formulas: [['area', 'A = ((a + b)*h)/2']],
     createFigures: (get) => [
       { kind: 'trapezoid', topBase: get('a'), bottomBase: get('b'), height: get('h') },
     ],
@@ -130,7 +130,7 @@ export const SHAPES = {
   rhombus: {
     symbols: { ...PLANE_SYMBOLS, diagonal: ['p', 'q'], side: ['s'] },
     formulas: [
-      ['area', 'A = p*q/2'],
+      ['area', 'A = (p*q)/2'],
       ['perimeter', 'P = 4*s'],
     ],
   },
@@ -149,7 +149,7 @@ export const SHAPES = {
   },
   semicircle: {
     symbols: { ...ROUND_SYMBOLS, area: ['A'] },
-    formulas: [['area', 'A = π*r^2/2'], RADIUS],
+    formulas: [['area', 'A = (π*r^2)/2'], RADIUS],
   },
   cuboid: {
     symbols: {
@@ -179,12 +179,12 @@ export const SHAPES = {
   },
   sphere: {
     symbols: { ...ROUND_SYMBOLS, ...SOLID_SYMBOLS },
-    formulas: [['volume', 'V = 4*π*r^3/3'], ['surfaceArea', 'S = 4*π*r^2'], RADIUS],
+    formulas: [['volume', 'V = (4*π*r^3)/3'], ['surfaceArea', 'S = 4*π*r^2'], RADIUS],
     createFigures: createRoundFigures('sphere'),
   },
   hemisphere: {
     symbols: { ...ROUND_SYMBOLS, volume: ['V'] },
-    formulas: [['volume', 'V = 2*π*r^3/3'], RADIUS],
+    formulas: [['volume', 'V = (2*π*r^3)/3'], RADIUS],
   },
   cylinder: {
     symbols: { ...ROUND_SYMBOLS, ...SOLID_SYMBOLS, height: ['h'], lateralArea: ['L'] },
@@ -205,7 +205,7 @@ export const SHAPES = {
       lateralArea: ['L'],
     },
     formulas: [
-      ['volume', 'V = π*r^2*h/3'],
+      ['volume', 'V = (π*r^2*h)/3'],
       ['surfaceArea', 'S = π*r^2 + π*r*l'],
       ['surfaceArea', 'L = π*r*l'],
       ['pythagoras', 'l^2 = r^2 + h^2'],
@@ -215,14 +215,14 @@ export const SHAPES = {
   },
   squarePyramid: {
     symbols: { volume: ['V'], side: ['s'], height: ['h'] },
-    formulas: [['volume', 'V = s^2*h/3']],
+    formulas: [['volume', 'V = (s^2*h)/3']],
     createFigures: (get) => [
       { kind: 'pyramid', length: get('s'), width: get('s'), height: get('h') },
     ],
   },
   rectangularPyramid: {
     symbols: { volume: ['V'], length: ['l'], width: ['w'], height: ['h'] },
-    formulas: [['volume', 'V = l*w*h/3']],
+    formulas: [['volume', 'V = (l*w*h)/3']],
     createFigures: (get) => [
       { kind: 'pyramid', length: get('l'), width: get('w'), height: get('h') },
     ],

@@ -2,6 +2,7 @@ import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
 import type { Language } from '../../learner';
 import { LEGEND_ENTRY, MEASURE_NAMES, MEASURE_TEXT } from '../../locales/geometry/measures';
 import { fillPlaceholders } from '../../locales/rule-text';
+import { createDecimal } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsNode, getVariables, replaceNodes } from '../../math/tree';
@@ -14,11 +15,20 @@ import { isFractionForm, readNumeral } from '../core/numeral';
 import { runUnlessUnsupported } from '../core/template';
 import { createSubstitutionStep } from '../equations/assignments';
 import { solveForVariable } from '../equations/solve-for-variable';
-import { requireValue } from '../equations/strategy';
+import { assertSupported, requireValue } from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
+import { addConversionSteps } from '../units/conversion-steps';
+import type { Quantity } from '../units/quantity';
 import { getUnit } from '../units/read-unit';
-import { formatUnit, hasSameDimension, isSameUnit, raiseUnit, type Unit } from '../units/unit';
+import {
+  formatUnit,
+  getUnitScale,
+  hasSameDimension,
+  isSameUnit,
+  raiseUnit,
+  type Unit,
+} from '../units/unit';
 import { calculateRightSide, finishMeasure, preferDecimal } from './calculate';
 import { planFormulas, type FormulaUse } from './plan-formulas';
 import { readMeasureRequest, type MeasureRequest } from './read-measures';
@@ -40,20 +50,28 @@ const TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
   pythagoras: 'pythagorean-theorem',
 };
 
-/** Returns the unit of length that all givens share, which is empty for plain numbers. Mixed units are refused. */
+/** Returns the smallest unit of length among the givens, which is empty for plain numbers. */
 function getLengthUnit(givens: MeasureRequest['givens']): Unit {
   const units = givens
     .filter(({ quantity }) => quantity.unit.length > 0)
     .map(({ measure, quantity }) => raiseUnit(quantity.unit, 1 / getMeasureDimension(measure)));
-  const [first = []] = units;
-  const isShared = units.every(
-    (unit) =>
-      unit.length === 1 &&
-      hasSameDimension(unit, getUnit('m')) &&
-      unit[0]?.exponent === 1 &&
-      isSameUnit(unit, first),
+  const isLength = (unit: Unit): boolean =>
+    unit.length === 1 && unit[0]?.exponent === 1 && hasSameDimension(unit, getUnit('m'));
+  assertSupported(units.every(isLength), 'units of length');
+  const [smallest = []] = units.toSorted((first, second) =>
+    getUnitScale(first).compare(getUnitScale(second)),
   );
-  return requireValue(isShared ? first : null, 'one unit of length');
+  // A plain number among mixed units could be in any of them.
+  const isAmbiguous =
+    units.length < givens.length && units.some((unit) => !isSameUnit(unit, smallest));
+  assertSupported(!isAmbiguous, 'a unit for every measure');
+  return smallest;
+}
+
+function convertQuantity(derivation: Derivation, quantity: Quantity, unit: Unit): Expression {
+  if (quantity.unit.length === 0 || isSameUnit(quantity.unit, unit)) return quantity.node;
+  assertSupported(readNumeral(quantity.node) !== null, 'a plain number to convert');
+  return createDecimal(addConversionSteps(derivation, quantity, unit).value);
 }
 
 function findFreeSymbol(shape: Shape, measure: Measure, values: Map<string, Expression>): string {
@@ -115,7 +133,8 @@ function applyFormula(
   const isSolvedWithNumbers =
     isLinearIn(formula.left, symbol) &&
     isLinearIn(formula.right, symbol) &&
-    (piValue !== null || !containsNode(formula, isPi));
+    (piValue !== null || !containsNode(formula, isPi)) &&
+    ![...values.values()].some((value) => containsNode(value, isPi));
   if (!isSolvedWithNumbers) solveForVariable(derivation, symbol);
   const equation = getRelation(derivation);
   const assignments = new Map(
@@ -132,12 +151,12 @@ function applyFormula(
   derivation.addStep(step);
   const { left, right } = getRelation(derivation);
   if (left.kind !== 'variable') isolateTerm(derivation, symbol);
-  else requireValue(evaluateNumeric(right) > 0 ? right : null, 'measures that fit together');
+  else assertSupported(evaluateNumeric(right) > 0, 'measures that fit together');
   calculateRightSide(derivation);
 }
 
-function hasImpossibleSides(values: Map<string, Expression>): boolean {
-  const sides = ['a', 'b', 'c']
+function hasImpossibleSides(shape: Shape, values: Map<string, Expression>): boolean {
+  const sides = (shape === SHAPES.isoscelesTriangle ? ['s', 's', 'b'] : ['a', 'b', 'c'])
     .map((symbol) => values.get(symbol))
     .map((side) => (side ? evaluateNumeric(side) : NaN));
   return 2 * Math.max(...sides) >= sides.reduce((sum, side) => sum + side);
@@ -149,9 +168,13 @@ function solveShape(
   { learner, decimalPlaces }: Problem,
 ): MethodResult | null {
   const lengthUnit = getLengthUnit(givens);
+  const derivation = new Derivation(learner);
   const values = new Map<string, Expression>();
   for (const { measure, quantity } of givens)
-    values.set(findFreeSymbol(shape, measure, values), quantity.node);
+    values.set(
+      findFreeSymbol(shape, measure, values),
+      convertQuantity(derivation, quantity, raiseUnit(lengthUnit, getMeasureDimension(measure))),
+    );
   const givenSymbols = [...values.keys()];
   const goals = targets.map((measure) => ({
     measure,
@@ -161,12 +184,6 @@ function solveShape(
     .map(readNumeral)
     .some((numeral) => numeral && isFractionForm(numeral));
 
-  const derivation = new Derivation(learner);
-  derivation.prefersDecimals =
-    !hasFractions &&
-    [...values.values(), ...(piValue ? [piValue] : [])].some(
-      (node) => readNumeral(node)?.form === 'decimal',
-    );
   const uses: FormulaUse[] = [];
   const answers = goals.map(({ measure, symbol }) => {
     for (const use of requireValue(
@@ -197,7 +214,7 @@ function solveShape(
   if (!firstStep || !givenSymbols.every((symbol) => usedSymbols.includes(symbol))) return null;
   if (
     ![...values.values()].every((value) => evaluateNumeric(value) > 0) ||
-    hasImpossibleSides(values)
+    hasImpossibleSides(shape, values)
   )
     return null;
   const getSegment: GetSegment = (symbol) => {

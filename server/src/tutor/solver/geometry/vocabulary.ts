@@ -1,8 +1,7 @@
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../core/instructions';
-import { createInstruction } from '../core/phrases';
+import { createInstruction, isInsideWord } from '../core/phrases';
 
-const WORD_CHARACTER = /[a-zñ\u0900-\u0963]/;
-const SEPARATOR = /[\s,.;:?!()。।]/;
+const SEPARATOR = /[\s,.;:?!()。।ⓐ-ⓓ]/;
 
 /** Articles, prepositions and linking verbs, which carry no information in a list of measures. */
 const LINKING_WORDS = createInstruction(
@@ -40,11 +39,7 @@ export function createPhraseScanner<Tag extends string>(
         .map((length) => text.slice(index, index + length))
         .find(
           (candidate) =>
-            tags.has(candidate) &&
-            !(
-              WORD_CHARACTER.test(candidate.slice(-1)) &&
-              WORD_CHARACTER.test(text.charAt(index + candidate.length))
-            ),
+            tags.has(candidate) && !isInsideWord(candidate.at(-1), text[index + candidate.length]),
         );
       if (!phrase && !SEPARATOR.test(text.charAt(index))) return null;
       const tag = phrase && tags.get(phrase);

@@ -12,7 +12,7 @@ import { createNumberLine, formatIntervals } from './intervals';
 const INEQUALITY_WORDS = createInstruction(
   `inequality, inequalities, linear, compound, double, absolute value, quadratic, polynomial, rational, algebraically,
    graph, graph the solution, graph its solution, graph the solution set, solution set, on the number line,
-   on a number line, any solution, all solutions, final answers, using a sign chart, involving absolute value,
+   on a number line, any solution, all solutions, final answers, your final answer, final answer, graphically, also, using a sign chart, involving absolute value,
    subtraction property of inequality, addition property of inequality, division and multiplication properties of inequality,
    subtraction and addition properties of inequality, that require simplification, using inequality signs,
    inecuación, inecuaciones, desigualdad, desigualdades, grafica, representa, en la recta numérica, 不等式, 不等式组,

@@ -19,7 +19,12 @@ import { applyRules } from '../core/rewrite';
 import { splitTerm } from '../core/term';
 import { isolateIrrationalTerm } from '../equations/radical-equations';
 import { readDifference, requirePolynomial } from '../equations/standard-form';
-import { getIrrationalParts, requireValue, startCase } from '../equations/strategy';
+import {
+  assertSupported,
+  getIrrationalParts,
+  requireValue,
+  startCase,
+} from '../equations/strategy';
 import { getRelation, REVERSED_OPERATORS } from '../linear/inverse-operations';
 import { isolateTerm } from '../linear/isolate-term';
 import { getDegree } from '../polynomials/polynomial';
@@ -148,16 +153,19 @@ function solveJunction(derivation: Derivation, variable: string, junction: Junct
   );
 }
 
+function getBetween({ line }: Derivation): Between {
+  assertSupported(line.kind === 'between', 'a double inequality');
+  return line;
+}
+
 function simplifyBetween(derivation: Derivation): Between {
   applyRules(derivation, ALGEBRA_RULES);
-  const { line } = derivation;
-  return requireValue(line.kind === 'between' ? line : null, 'a double inequality');
+  return getBetween(derivation);
 }
 
 /** Works out all three parts of the current double inequality in one step. */
 function computeParts(derivation: Derivation): Between {
-  const { line } = derivation;
-  const between = requireValue(line.kind === 'between' ? line : null, 'a double inequality');
+  const between = getBetween(derivation);
   const result = mapChildren(between, (part) =>
     writePolynomial(requirePolynomial(part), derivation),
   );
@@ -209,7 +217,7 @@ function solveLinearBetween(derivation: Derivation, variable: string): Interval[
     });
     between = computeParts(derivation);
   }
-  requireValue(between.middle.kind === 'variable' ? between : null, 'an isolated variable');
+  assertSupported(between.middle.kind === 'variable', 'an isolated variable');
   const intervals = intersectIntervals(
     createRay(reverseOperator(between.lowerOperator), between.lower),
     createRay(between.upperOperator, between.upper),

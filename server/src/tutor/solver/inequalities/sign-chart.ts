@@ -10,8 +10,11 @@ import {
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
+import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
+import { isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { getDiscriminant, getQuadraticRoots, readQuadratic } from '../equations/quadratic-roots';
 import {
@@ -22,7 +25,7 @@ import {
 } from '../equations/rational-function';
 import { sortRoots } from '../equations/solve-equation';
 import { moveTermsLeft, readDifference, writeStandardForm } from '../equations/standard-form';
-import { requireValue } from '../equations/strategy';
+import { assertSupported, requireValue } from '../equations/strategy';
 import { factorSide } from '../factoring/factorization';
 import { getRelation } from '../linear/inverse-operations';
 import { getRationalRoots } from '../polynomials/divisibility';
@@ -37,8 +40,6 @@ import {
   writeStatement,
   type Interval,
 } from './intervals';
-import { isNumber } from '../../math/tree';
-import { removeSign } from '../arithmetic/signs';
 
 /** Throws an `unsupported` MathError when the roots are not all rational or those of one quadratic. */
 function getRealRoots(polynomial: Polynomial, variable: string): Expression[] {
@@ -62,7 +63,7 @@ function getTestValue({ lower, upper }: Interval): Fraction {
     if (scaled / scale > lower.value && scaled / scale < upper.value)
       return new Fraction(scaled, scale);
   }
-  return requireValue<Fraction>(null, 'critical points that are apart');
+  throw new MathError('unsupported', 'Two critical points are too close to test between');
 }
 
 /** Brings the current inequality to "factored expression compared with 0". */
@@ -105,7 +106,7 @@ function writeFactoredSide(derivation: Derivation, variable: string): RationalFu
 /** Solves the current polynomial or rational inequality by testing the sign between critical points. */
 export function solveBySignChart(derivation: Derivation, variable: string): Interval[] {
   const { numerator, denominator } = writeFactoredSide(derivation, variable);
-  requireValue(numerator[0], 'a non-zero numerator');
+  assertSupported(numerator.length > 0, 'a non-zero numerator');
   const { left, operator } = getRelation(derivation);
   const poles = getRealRoots(denominator, variable);
   const points = sortRoots([...getRealRoots(numerator, variable), ...poles]);

@@ -7,20 +7,28 @@ import { solveSystem, type SystemMethod } from './solve-system';
 
 const SYSTEM_WORDS = createInstruction(
   `system, systems, linear, nonlinear, simultaneous, simultaneously, pair of, with two variables, with three variables,
-   in two variables, in three variables, for x and y, x and y, any method, method, algebraically, sistema, sistemas,
+   in two variables, in three variables, for x and y, x and y, to solve, use any method, or elimination, or addition,  indicate if no solution exists,
+   point of intersection, lines, any method, method, algebraically, sistema, sistemas,
    lineales, método, 方程组, 二元一次方程组, 三元一次方程组, निकाय, समीकरणों, युग्म, रैखिक`,
 );
 
 const SYSTEM_METHODS: Record<SystemMethod, Instruction> = {
   substitution: createInstruction(
-    'substitution, substitution to solve, sustitución, por sustitución, por el método de sustitución, 代入法, 代入消元法, प्रतिस्थापन विधि',
+    'substitution,  sustitución, por sustitución, por el método de sustitución, 代入法, 代入消元法, प्रतिस्थापन विधि',
   ),
   elimination: createInstruction(
-    `elimination, elimination to solve, by addition, addition method, linear combination, eliminación, por eliminación,
+    `elimination,  by addition, addition method, linear combination, eliminación, por eliminación,
      por reducción, por el método de reducción, por el método de eliminación, 加减法, 加减消元法, 消元法, विलोपन विधि`,
   ),
+  rowReduction: createInstruction(
+    `gaussian elimination, gauss-jordan elimination, row reduction, row operations, a matrix, matrices, an augmented matrix,
+     por el método de gauss, eliminación gaussiana, 高斯消元法`,
+  ),
+  cramer: createInstruction(
+    "cramer's rule, cramers rule, determinants, regla de cramer, por la regla de cramer, 克拉默法则, क्रैमर नियम",
+  ),
   graphing: createInstruction(
-    'by graphing, graphically, gráficamente, por el método gráfico, 图象法, आलेखीय विधि',
+    'by graphing, graphing, a system of linear equations by graphing, graphically, gráficamente, por el método gráfico, 图象法, आलेखीय विधि',
   ),
 };
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];

@@ -6,6 +6,7 @@ import { formatText } from '../../math/format-text';
 import { containsVariable, substituteVariable } from '../../math/tree';
 import type { Derivation, LineStep } from '../core/derivation';
 import { applyRules } from '../core/rewrite';
+import type { Assignments } from '../equations/assignments';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { readDifference } from '../equations/standard-form';
 import { requireValue } from '../equations/strategy';
@@ -29,6 +30,9 @@ export interface SystemContext {
   system: Statement;
 }
 
+/** Finitely many solutions, or infinitely many. */
+export type Solutions = Assignments[] | 'infinite';
+
 /** The result of removing `variable` from all equations but `pivot`. */
 export interface Reduction {
   variable: string;
@@ -42,6 +46,20 @@ export function getRow(equation: Relation): Polynomial {
 
 export function addConsequence({ derivation, system }: SystemContext, step: LineStep): void {
   derivation.addStep({ ...step, comparedLine: system, relation: 'implies' });
+}
+
+/** Concludes from the false `relation` between two numbers that the system has no solution. */
+export function concludeInconsistent(
+  { derivation, system }: SystemContext,
+  relation: Relation,
+): Solutions {
+  derivation.addStep({
+    line: { kind: 'truth', value: false },
+    comparedLine: system,
+    text: SYSTEM_TEXT.inconsistent,
+    parameters: { relation },
+  });
+  return [];
 }
 
 /** Writes "`row` = 0" with its constant on the right. */

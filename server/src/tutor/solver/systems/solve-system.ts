@@ -13,6 +13,7 @@ import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { Derivation } from '../core/derivation';
 import { createFunctionGraph } from '../core/function-graph';
 import type { MethodResult } from '../core/method';
+import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import {
   formatAssignments,
@@ -30,8 +31,11 @@ import {
 } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { RADICAL_RULES } from '../radicals/rules';
+import { solveByCramersRule, solveByRowReduction } from './matrix-methods';
 import {
   addConsequence,
+  concludeInconsistent,
+  type Solutions,
   getLinearCoefficient,
   getRow,
   isSolvedFor,
@@ -40,10 +44,7 @@ import {
   type SystemContext,
 } from './reduce-system';
 
-export type SystemMethod = 'substitution' | 'elimination' | 'graphing';
-
-/** Finitely many solutions, or infinitely many. */
-type Solutions = Assignments[] | 'infinite';
+export type SystemMethod = 'substitution' | 'elimination' | 'graphing' | 'rowReduction' | 'cramer';
 
 const isLinear = (equation: Relation): boolean => getDegree(getRow(equation)) <= 1;
 
@@ -85,15 +86,7 @@ function solveEquations(
   method: SystemMethod,
 ): Solutions {
   const relation = equations.find((equation) => getDegree(getRow(equation)) === 0);
-  if (relation) {
-    context.derivation.addStep({
-      line: { kind: 'truth', value: false },
-      comparedLine: context.system,
-      text: SYSTEM_TEXT.inconsistent,
-      parameters: { relation },
-    });
-    return [];
-  }
+  if (relation) return concludeInconsistent(context, relation);
   const [first, ...others] = equations.filter((equation) => getRow(equation).length > 0);
   if (!first) return 'infinite';
   if (others.length === 0) {
@@ -201,6 +194,8 @@ export function solveSystem(
     variables.length > 3
   )
     return null;
+  if (equations.every(({ left, right }) => left.kind === 'variable' && readNumeral(right)))
+    return null;
   const isLinearSystem = equations.every(isLinear);
   if (
     (!isLinearSystem && variables.length > 2) ||
@@ -214,7 +209,16 @@ export function solveSystem(
     requestedMethod ?? (hasSolvedEquation || !isLinearSystem ? 'substitution' : 'elimination');
 
   let context: SystemContext = { derivation: new Derivation(learner, system), system };
-  const solutions = solveEquations(context, equations, variables, method);
+  const solveByMatrix =
+    method === 'cramer'
+      ? solveByCramersRule
+      : method === 'rowReduction'
+        ? solveByRowReduction
+        : null;
+  if (solveByMatrix && !isLinearSystem) return null;
+  const solutions =
+    solveByMatrix?.(context, equations, variables) ??
+    solveEquations(context, equations, variables, method);
   const topicIds: MethodResult['topicIds'] = ['systems-of-equations'];
   const diagram = createSystemGraph(
     equations,
@@ -224,7 +228,7 @@ export function solveSystem(
   if (solutions === 'infinite') {
     if (!isLinearSystem) return null;
     context.derivation.addStep({
-      markup: formatTex(context.derivation.line),
+      markup: '0 = 0',
       diagram,
       text: SYSTEM_TEXT.dependent,
     });

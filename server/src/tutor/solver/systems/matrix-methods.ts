@@ -1,0 +1,108 @@
+import Fraction from 'fraction.js';
+import { SYSTEM_TEXT } from '../../locales/systems/systems';
+import {
+  createEquation,
+  createQuotient,
+  createRational,
+  createVariable,
+} from '../../math/builders';
+import type { Relation } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { isZero } from '../../math/rational';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { applyRules } from '../core/rewrite';
+import { findDeterminant } from '../matrices/determinant';
+import { formatMatrixTex, getEntry, type Matrix } from '../matrices/matrix';
+import { reduceRows } from '../matrices/row-reduction';
+import { evaluatePolynomial } from '../polynomials/polynomial';
+import {
+  concludeInconsistent,
+  getLinearCoefficient,
+  getRow,
+  type Solutions,
+  type SystemContext,
+} from './reduce-system';
+
+function createAugmentedMatrix(equations: Relation[], variables: string[]): Matrix {
+  const zero = new Fraction(0);
+  return equations
+    .map(getRow)
+    .map((row) => [
+      ...variables.map((name) => getLinearCoefficient(row, name) ?? zero),
+      evaluatePolynomial(row, zero).neg(),
+    ]);
+}
+
+export function solveByRowReduction(
+  context: SystemContext,
+  equations: Relation[],
+  variables: string[],
+): Solutions {
+  const { derivation } = context;
+  const barIndex = variables.length;
+  const matrix = createAugmentedMatrix(equations, variables);
+  derivation.addStep({
+    markup: formatMatrixTex(matrix, { barIndex }),
+    text: SYSTEM_TEXT.writeAugmentedMatrix,
+  });
+  const reduced = reduceRows(derivation, matrix, { isReduced: true, barIndex });
+  const constants = reduced
+    .filter((row) => row.slice(0, barIndex).every(isZero))
+    .map((row) => getEntry([row], 0, barIndex));
+  const contradiction = constants.find((constant) => !isZero(constant));
+  if (contradiction)
+    return concludeInconsistent(
+      context,
+      createEquation(createRational(0), createRational(contradiction)),
+    );
+  if (constants.length > 0) return 'infinite';
+  return [
+    new Map(
+      variables.map((name, index) => [name, createRational(getEntry(reduced, index, barIndex))]),
+    ),
+  ];
+}
+
+export function solveByCramersRule(
+  context: SystemContext,
+  equations: Relation[],
+  variables: string[],
+): Solutions {
+  const { derivation } = context;
+  const augmented = createAugmentedMatrix(equations, variables);
+  const coefficients = augmented.map((row) => row.slice(0, -1));
+  derivation.addStep({
+    markup: `D = ${formatMatrixTex(coefficients, { environment: 'vmatrix' })}`,
+    text: SYSTEM_TEXT.writeCoefficientDeterminant,
+  });
+  const determinant = findDeterminant(derivation, coefficients);
+  if (isZero(determinant)) {
+    derivation.addStep({ markup: 'D = 0', text: SYSTEM_TEXT.zeroDeterminant });
+    return solveByRowReduction(context, equations, variables);
+  }
+  const entries = variables.map((variable, columnIndex) => {
+    const unknown = createVariable(variable);
+    const matrix = coefficients.map((row, rowIndex) =>
+      row.with(columnIndex, getEntry(augmented, rowIndex, variables.length)),
+    );
+    derivation.addStep({
+      markup: `D_{${formatTex(unknown)}} = ${formatMatrixTex(matrix, { environment: 'vmatrix' })}`,
+      text: SYSTEM_TEXT.writeVariableDeterminant,
+      parameters: { variable },
+    });
+    const numerator = findDeterminant(derivation, matrix);
+    derivation.addStep({
+      line: createEquation(
+        unknown,
+        createQuotient(createRational(numerator), createRational(determinant)),
+      ),
+      comparedLine: context.system,
+      relation: 'implies',
+      text: SYSTEM_TEXT.divideDeterminants,
+      parameters: { variable },
+    });
+    applyRules(derivation, ARITHMETIC_RULES);
+    return [variable, createRational(numerator.div(determinant))] as const;
+  });
+  return [new Map(entries)];
+}
