@@ -79,7 +79,9 @@ async function findLegibleOrientation(
 }
 
 function findProblems(page: Page, lines: readonly LineReading[]): ProblemRegion[] {
-  const segments = findSegments(lines.filter((line) => line.legibility >= MIN_LEGIBILITY));
+  const segments = findSegments(
+    lines.map((line) => ({ ...line, isLegible: line.legibility >= MIN_LEGIBILITY })),
+  );
   const padding = OUTLINE_PADDING * page.textHeight;
   return assembleProblems(joinIntoBlocks(segments)).map(
     ({ label, text, left, top, right, bottom }) => ({

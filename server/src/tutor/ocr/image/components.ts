@@ -69,9 +69,17 @@ export function isCharacterShaped(component: Component): boolean {
   );
 }
 
+/** Brackets and answer boxes are taller than digits, and would decide the size of a short text. */
+function isBracketOrBox(component: Component): boolean {
+  const [width, height] = [getWidth(component), getHeight(component)];
+  return width < 0.36 * height || (width > 0.85 * height && component.area < 0.22 * width * height);
+}
+
 /** Estimates the height of a digit, the unit of every distance in the layout analysis. */
 export function estimateTextHeight(components: readonly Component[]): number {
-  const heights = components.filter(isCharacterShaped).map(getHeight);
+  const heights = components
+    .filter((component) => isCharacterShaped(component) && !isBracketOrBox(component))
+    .map(getHeight);
   const roughHeight = getQuantile(heights, 0.8);
   const isNearRoughHeight = (height: number): boolean =>
     height > 0.5 * roughHeight && height < 1.3 * roughHeight;

@@ -1,14 +1,30 @@
 import { findMinimum } from '../collections';
-import type { Component } from './components';
+import type { Component, Span } from './components';
 
 const MAX_SKEW_DEGREES = 20;
 const COARSE_STEP_DEGREES = 0.5;
 const FINE_STEP_DEGREES = 0.1;
 const MAX_SAMPLE_COUNT = 30_000;
+/** With fewer components than this, a slightly sharper profile is chance. */
+const MIN_RELIABLE_COUNT = 12;
+const MIN_CONVINCING_GAIN = 1.08;
+
+/** A span counts as one point, so a bar shows its direction only in pieces. */
+function splitSpan({ y, left, right }: Span, maxLength: number): Span[] {
+  const pieceCount = Math.ceil((right - left) / maxLength);
+  const length = (right - left) / pieceCount;
+  return Array.from({ length: pieceCount }, (_, index) => ({
+    y,
+    left: left + index * length,
+    right: left + (index + 1) * length,
+  }));
+}
 
 /** Returns the clockwise angle of the text lines in degrees: the one with the sharpest row profile. */
 export function estimateSkew(components: readonly Component[], textHeight: number): number {
-  const spans = components.flatMap((component) => component.spans);
+  const spans = components
+    .flatMap((component) => component.spans)
+    .flatMap((span) => splitSpan(span, textHeight / 2));
   const stride = Math.ceil(spans.length / MAX_SAMPLE_COUNT);
   const samples = spans.filter((_, index) => index % stride === 0);
   const extent = Math.max(0, ...components.map(({ right, bottom }) => right + bottom));
@@ -38,5 +54,7 @@ export function estimateSkew(components: readonly Component[], textHeight: numbe
   }
 
   const coarseAngle = searchAngle(0, MAX_SKEW_DEGREES, COARSE_STEP_DEGREES);
-  return searchAngle(coarseAngle, COARSE_STEP_DEGREES, FINE_STEP_DEGREES);
+  const angle = searchAngle(coarseAngle, COARSE_STEP_DEGREES, FINE_STEP_DEGREES);
+  const isConvincing = measureSharpness(angle) > MIN_CONVINCING_GAIN * measureSharpness(0);
+  return components.length >= MIN_RELIABLE_COUNT || isConvincing ? angle : 0;
 }

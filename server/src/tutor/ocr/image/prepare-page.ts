@@ -1,13 +1,7 @@
 import { getHeight, type Box } from '../box';
 import type { ProblemRegion } from '../../tutor-engine';
 import { binarize } from './binarize';
-import {
-  estimateTextHeight,
-  findComponents,
-  findSpans,
-  isCharacterShaped,
-  type Component,
-} from './components';
+import { estimateTextHeight, findComponents, findSpans, type Component } from './components';
 import { estimateSkew } from './estimate-skew';
 import { createPipeline, readGrayImage, type GrayImage } from './gray-image';
 import { measureEdgeWidth } from './measure-blur';
@@ -75,7 +69,7 @@ export async function preparePage(flattened: GrayImage, orientation: number): Pr
   const sourceComponents = findInk(oriented);
   const sourceTextHeight = estimateTextHeight(sourceComponents);
   const characters = sourceComponents.filter(
-    (component) => isCharacterShaped(component) && getHeight(component) < 3 * sourceTextHeight,
+    (component) => getHeight(component) < 3 * sourceTextHeight,
   );
   if (characters.length === 0 || characters.length > MAX_COMPONENT_COUNT) return null;
 

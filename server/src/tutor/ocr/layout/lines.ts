@@ -54,7 +54,7 @@ function areOnOneLine(first: Band, second: Band, textHeight: number): boolean {
   const gap = -getOverlapX(first, second);
   const [left, right] = first.left <= second.left ? [first, second] : [second, first];
   // An exponent barely overlaps its base.
-  if (gap < 0.3 * textHeight && getHeight(right) < 0.85 * textHeight) return true;
+  if (gap < 0.3 * textHeight && getHeight(right) < textHeight) return true;
   return (
     overlap > 0.45 * Math.min(getHeight(first), getHeight(second)) &&
     gap < getMaxGap(left.item, right.item, textHeight)
@@ -119,8 +119,8 @@ interface Line {
 /** An exponent can be too high to link to its line, above all on a tall bracket: (2/3)². */
 function attachHighExponents(lines: readonly Line[], textHeight: number): Line[] {
   const isBaseOf = (item: Item, exponent: Box): boolean =>
-    (isSign(item, ')]') || (item.kind === 'glyph' && getHeight(exponent) < 0.85 * textHeight)) &&
-    Math.abs(exponent.left - item.right) < 0.4 * textHeight &&
+    (isSign(item, ')]') || (item.kind === 'glyph' && getHeight(exponent) < textHeight)) &&
+    Math.abs(exponent.left - item.right) < (item.kind === 'sign' ? 0.7 : 0.4) * textHeight &&
     Math.abs(getCenterY(exponent) - item.top) < 0.5 * textHeight &&
     exponent.top < item.top;
   return lines.filter((line) => {

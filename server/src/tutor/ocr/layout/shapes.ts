@@ -1,6 +1,6 @@
 /** Identifies signs that are one component, which Tesseract confuses or does not know. */
-import { getHeight, getUnion, getWidth } from '../box';
-import type { Component } from '../image/components';
+import { getCenterY, getHeight, getUnion, getWidth } from '../box';
+import { createComponent, type Component } from '../image/components';
 import type { Item } from './items';
 
 /** A line from (x1, y1) to (x2, y2), in fractions of the component's box. */
@@ -26,8 +26,6 @@ const TEMPLATES: SignTemplate[] = [
   { text: '≥', aspectRange: [0.6, 1.2], minHeight: 0.6, strokes: [[0, 0, 1, 0.37], [1, 0.37, 0, 0.75], [0, 1, 1, 1]] },
   { text: '□', aspectRange: [0.85, 6], minHeight: 0.8, strokes: [[0, 0, 1, 0], [1, 0, 1, 1], [0, 1, 1, 1], [0, 0, 0, 1]] },
   { text: '□', aspectRange: [0.92, 1.08], minHeight: 0.8, strokes: [[0.5, 0, 0.85, 0.15], [0.85, 0.15, 1, 0.5], [1, 0.5, 0.85, 0.85], [0.85, 0.85, 0.5, 1], [0.5, 1, 0.15, 0.85], [0.15, 0.85, 0, 0.5], [0, 0.5, 0.15, 0.15], [0.15, 0.15, 0.5, 0]] },
-  { text: '[', aspectRange: [0.14, 0.42], minHeight: 1.08, strokes: [[1, 0, 0, 0], [0, 0, 0, 1], [0, 1, 1, 1]] },
-  { text: ']', aspectRange: [0.14, 0.42], minHeight: 1.08, strokes: [[0, 0, 1, 0], [1, 0, 1, 1], [1, 1, 0, 1]] },
   { text: '≠', aspectRange: [0.6, 1.2], minHeight: 0.65, slack: 1.7, strokes: [[0, 0.35, 1, 0.35], [0, 0.65, 1, 0.65], [0.8, 0, 0.2, 1]] },
   { text: '√', aspectRange: [0.45, 0.9], minHeight: 1.08, slack: 2, strokes: [[0, 0.55, 0.18, 0.52], [0.18, 0.52, 0.52, 1], [0.52, 1, 0.95, 0]] },
   { text: 'π', aspectRange: [1, 1.4], minHeight: 0.5, slack: 1.4, strokes: [[0.08, 0, 1, 0], [0.33, 0, 0.2, 1], [0.7, 0, 0.73, 1]] },
@@ -62,7 +60,7 @@ function matchesStrokes(component: Component, unitStrokes: readonly Stroke[], sl
     0,
   );
   const thickness = component.area / totalLength;
-  if (thickness > 0.3 * Math.max(Math.min(width, height), 0.5 * height)) return false;
+  if (thickness > 0.3 * Math.min(width, height)) return false;
   const scaleX = (x: number): number => component.left + thickness / 2 + x * (width - thickness);
   const scaleY = (y: number): number => component.top + thickness / 2 + y * (height - thickness);
   const strokes = unitStrokes.map(([x1, y1, x2, y2]): Stroke => [
@@ -130,6 +128,21 @@ function identifyParenthesis(component: Component, textHeight: number): string |
   return bulge > 0 ? '(' : ')';
 }
 
+/** A square bracket is a stem, taller than a digit, with both ends turned to the same side. */
+function identifyBracket(component: Component, textHeight: number): string | null {
+  const [width, height] = [getWidth(component), getHeight(component)];
+  if (height < 1.08 * textHeight || width > 0.42 * height) return null;
+  const stem = createComponent(
+    component.spans.filter(({ y }) => Math.abs(y - getCenterY(component)) < 0.36 * height),
+  );
+  const turnsAt = (x: number): boolean =>
+    [component.top, component.bottom].every((y) => hasInkNear(component, x, y, 2));
+  if (getWidth(stem) > 0.65 * width || !turnsAt(component.left) || !turnsAt(component.right))
+    return null;
+  if (stem.left <= component.left + 1) return '[';
+  return stem.right >= component.right - 1 ? ']' : null;
+}
+
 function isBar(component: Component, textHeight: number): boolean {
   const [width, height] = [getWidth(component), getHeight(component)];
   const thickness = component.area / width;
@@ -157,7 +170,11 @@ function identifySign(component: Component, textHeight: number): string | null {
       height >= minHeight * textHeight &&
       matchesStrokes(component, strokes, slack),
   );
-  return template?.text ?? identifyParenthesis(component, textHeight);
+  return (
+    template?.text ??
+    identifyBracket(component, textHeight) ??
+    identifyParenthesis(component, textHeight)
+  );
 }
 
 /** Every horizontal bar is "-" and every dot is "." until its surroundings say more. */

@@ -7,6 +7,7 @@ import {
   formatInstruction,
   hasNotation,
   hasProse,
+  isGarbled,
   isQuestion,
   isSentence,
   startsWithInstruction,
@@ -57,19 +58,18 @@ function isInstruction({ label, text }: Segment): boolean {
 }
 
 function isUnlabelledProblem({ text }: Segment): boolean {
+  if (isGarbled(text)) return false;
   if (!hasProse(text)) return hasNotation(text);
   return isQuestion(text) ? /\d/.test(text) || isSentence(text) : startsWithInstruction(text);
 }
 
-/** A lettered heading, or a numbered tip whose number a problem also has, asks nothing. */
+/** A lettered heading, or a numbered tip on a page with a second numbered list, asks nothing. */
 function isLabelledProblem(block: Segment, blocks: readonly Segment[]): boolean {
   const { label, text } = block;
   if (!label) return false;
   if (/\d/.test(text) || hasNotation(text) || isQuestion(text)) return true;
-  const isRepeated = blocks.some(
-    (other) => other !== block && formatLabel(other) === formatLabel(block),
-  );
-  return label.number !== null && !isRepeated && hasProse(text);
+  const numbered = blocks.filter((other) => other.label?.number);
+  return label.number !== null && hasDistinctLabels(numbered) && hasProse(text);
 }
 
 function selectProblems(blocks: readonly Segment[]): Segment[] {
@@ -85,7 +85,7 @@ function selectProblems(blocks: readonly Segment[]): Segment[] {
     labelled.some(
       (problem) => left > problem.left - digitHeight && left < problem.textLeft + digitHeight,
     );
-  const candidates = unlabelled.filter(isInColumn);
+  const candidates = unlabelled.filter((block) => isInColumn(block) && /\d/.test(block.text));
   const recovered = orderProblems([...labelled, ...candidates]).filter(
     (problem) =>
       problem.label &&

@@ -26,6 +26,7 @@ function continuesBlock(block: Segment, segment: Segment): boolean {
   const isAligned =
     segment.left > block.left - digitHeight || (isCentered && hasProse(segment.text));
   if (segment.label || gap > MAX_DISPLAY_GAP || !isAligned) return false;
+  if (!segment.isLegible && (!block.label || SENTENCE_END.test(block.text))) return false;
   if (!hasProse(block.text)) {
     const isUnfinished = /[-+×÷]$/.test(block.text);
     return gap < MAX_LINE_GAP && (isUnfinished || isSystemOfEquations(block, segment));
@@ -80,7 +81,7 @@ export function joinIntoBlocks(segments: readonly Segment[]): Segment[] {
     const nearest = findMinimum(blocksAbove, (block) => -block.bottom);
     if (nearest && continuesBlock(nearest, segment)) {
       blocks[blocks.indexOf(nearest)] = appendSegment(nearest, segment);
-    } else {
+    } else if (segment.isLegible || segment.label) {
       blocks.push(segment);
     }
   }

@@ -2,7 +2,7 @@
 import { getOverlapY, getHeight, getUnion, type Box } from '../box';
 import { splitAtBoundaries } from '../collections';
 import { joinTokens } from '../recognition/format-notation';
-import type { LineReading, PlacedToken } from '../recognition/read-line';
+import type { PlacedToken } from '../recognition/read-line';
 import { isPageFurniture, removeMarks } from './text-roles';
 
 /** "2a" is `{ number: 2, letter: 'a' }`. At least one of the two is set. */
@@ -18,6 +18,14 @@ export interface Segment extends Box {
   text: string;
   textLeft: number;
   digitHeight: number;
+  /** Illegible text is kept only as a part of a labelled problem. */
+  isLegible: boolean;
+}
+
+export interface LinePart {
+  tokens: PlacedToken[];
+  digitHeight: number;
+  isLegible: boolean;
 }
 
 const LABEL_PATTERN =
@@ -54,11 +62,7 @@ function findLabel(tokens: readonly PlacedToken[]): { label: Label; tokenCount: 
   return null;
 }
 
-function startsProblem(
-  tokens: readonly PlacedToken[],
-  index: number,
-  digitHeight: number,
-): boolean {
+function startsProblem({ tokens, digitHeight }: LinePart, index: number): boolean {
   const [previous, token] = [tokens[index - 1], tokens[index]];
   if (!previous || !token) return false;
   const gap = (token.left - previous.right) / digitHeight;
@@ -72,9 +76,7 @@ function startsProblem(
   return previous.text === '_' && tokens[index - 2]?.text === '=' && /^[\d(]/.test(token.text);
 }
 
-type LinePart = Pick<LineReading, 'tokens' | 'digitHeight'>;
-
-function createSegment({ tokens, digitHeight }: LinePart, bareNumber?: number): Segment {
+function createSegment({ tokens, digitHeight, isLegible }: LinePart, bareNumber?: number): Segment {
   const outer = bareNumber
     ? { label: { number: bareNumber, letter: null }, tokenCount: 1 }
     : findLabel(tokens);
@@ -87,6 +89,7 @@ function createSegment({ tokens, digitHeight }: LinePart, bareNumber?: number): 
     label: outer && { number: outer.label.number, letter: (part ?? outer).label.letter },
     text: removeMarks(joinTokens(textTokens)),
     textLeft: textTokens[0]?.left ?? box.right,
+    isLegible,
     digitHeight,
   };
 }
@@ -148,12 +151,23 @@ function findBareLabels(parts: readonly LinePart[]): Map<LinePart, number> {
   );
 }
 
+/** A label on an illegible line is believed only when it follows a legible one. */
+function removeDoubtfulLabels(segments: readonly Segment[]): Segment[] {
+  const numbers = new Set(
+    segments.filter(({ isLegible }) => isLegible).map(({ label }) => label?.number),
+  );
+  return segments.filter(
+    ({ label, isLegible }) => isLegible || !label || numbers.has((label.number ?? NaN) - 1),
+  );
+}
+
 export function findSegments(lines: readonly LinePart[]): Segment[] {
-  const parts = lines.flatMap(({ tokens, digitHeight }) =>
-    splitAtBoundaries(tokens, (_previous, _current, index) =>
-      startsProblem(tokens, index, digitHeight),
-    ).map((part) => ({ tokens: part, digitHeight })),
+  const parts = lines.flatMap((line) =>
+    splitAtBoundaries(line.tokens, (_previous, _current, index) => startsProblem(line, index)).map(
+      (tokens) => ({ ...line, tokens }),
+    ),
   );
   const bareLabels = findBareLabels(parts);
-  return attachLoneLabels(parts.map((part) => createSegment(part, bareLabels.get(part))));
+  const segments = parts.map((part) => createSegment(part, bareLabels.get(part)));
+  return attachLoneLabels(removeDoubtfulLabels(segments));
 }

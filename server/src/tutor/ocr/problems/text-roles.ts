@@ -44,6 +44,11 @@ export function hasNotation(text: string): boolean {
   );
 }
 
+/** True for the stray dots that handwriting, pictures and broken print turn into. */
+export function isGarbled(text: string): boolean {
+  return /^[·.']|· ?[·.'^]|·$/.test(text.replace(/^\.\d/, ''));
+}
+
 export function isQuestion(text: string): boolean {
   return /[?？]/.test(text);
 }

@@ -1,7 +1,8 @@
-import { getCenterY, getHeight, getWidth } from '../box';
+import { getCenterX, getCenterY, getHeight, getWidth } from '../box';
 import { findHoles } from '../layout/holes';
 import type { Glyph } from '../layout/items';
 import type { Run } from '../layout/notation';
+import { hasInkNear } from '../layout/shapes';
 
 // prettier-ignore
 const TALL_CORRECTIONS: Record<string, string> = {
@@ -19,6 +20,15 @@ function correctLoopedDigit(digit: string, glyph: Glyph): string {
   return position > 0.58 ? '6' : digit;
 }
 
+/** Tesseract reads TeX's italic x as a, c or z. It is wider than z, and inked in the middle. */
+function isItalicX(glyph: Glyph): boolean {
+  return (
+    getWidth(glyph) > 0.97 * getHeight(glyph) &&
+    glyph.components.some((part) => hasInkNear(part, getCenterX(glyph), getCenterY(glyph), 1)) &&
+    findHoles(glyph).length === 0
+  );
+}
+
 function isTall(glyph: Glyph, { baselineY, digitHeight }: Run): boolean {
   return baselineY - glyph.top > 0.88 * digitHeight;
 }
@@ -29,8 +39,7 @@ function correctCharacter(character: string, glyph: Glyph, run: Run): string {
   if (isTall(glyph, run))
     return correctLoopedDigit(TALL_CORRECTIONS[character] ?? character, glyph);
   const lowercase = SHORT_CORRECTIONS[character] ?? character.toLowerCase();
-  // Tesseract reads TeX's italic x as z, which is narrower.
-  return lowercase === 'z' && getWidth(glyph) > 0.97 * getHeight(glyph) ? 'x' : lowercase;
+  return 'acz'.includes(lowercase) && isItalicX(glyph) ? 'x' : lowercase;
 }
 
 /** Corrects characters that Tesseract confuses, from the size and shape of their glyphs. */

@@ -1,8 +1,8 @@
 import type { Language } from '../../learner';
-import { getUnion, sortByLeft, type Box } from '../box';
+import { getHeight, getUnion, sortByLeft, type Box } from '../box';
 import type { Page } from '../image/prepare-page';
 import type { Item } from '../layout/items';
-import { collectRuns, parseRow } from '../layout/notation';
+import { collectRuns, parseRow, type Run } from '../layout/notation';
 import { measureRow } from '../layout/row-metrics';
 import { createToken, type Token } from './format-notation';
 import { hasNonLatinWord } from './prose-words';
@@ -20,6 +20,11 @@ export interface LineReading {
 }
 
 const MIN_WORD_CONFIDENCE = 60;
+
+/** A character that was not read must show, or the problem would silently become another one. */
+function getPlaceholder(run: Run): string {
+  return getHeight(run) > 0.5 * run.digitHeight ? '\uFFFD' : '';
+}
 
 function isStrayMark(token: Token, next: Token | undefined): boolean {
   return token.text === "'" || (token.text === '·' && !/^[\w(√π-]/.test(next?.text ?? ''));
@@ -47,7 +52,7 @@ export async function readLine(
     ),
     ...nodes.map((node) => ({
       ...getUnion([node]),
-      ...createToken(node, (run) => readings.get(run)?.text ?? ''),
+      ...createToken(node, (run) => readings.get(run)?.text || getPlaceholder(run)),
     })),
   ]);
   const judgements = [

@@ -26,7 +26,7 @@ const FULL_ALPHABET = `${DIGITS}abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUV
 const ATTEMPTS: Attempt[] = [
   { alphabet: FULL_ALPHABET, digitHeight: STRIP_DIGIT_HEIGHT, separatesGlyphs: false },
   { alphabet: FULL_ALPHABET, digitHeight: 25, separatesGlyphs: true },
-  { alphabet: `${DIGITS}cmnprsuvwxyXY/`, digitHeight: 31, separatesGlyphs: false },
+  { alphabet: `${DIGITS}mnpsuvwxyXY/`, digitHeight: 31, separatesGlyphs: false },
 ];
 
 const ACCEPTED_SCORE = 97.5;
@@ -63,10 +63,10 @@ function getHeightPenalty(run: Run, text: string): number {
   return isShort && /\d$/.test(text) ? 8 : 0;
 }
 
-/** Notation is mostly a number and then at most one variable. */
+/** Notation is mostly a number and at most one variable. b, c, d, r and z are often misreadings. */
 function getFormPenalty(text: string): number {
-  if (/^\d*[ace-kmnp-y%]?$|^\d+[x/.]\d+$|^(?:sin|cos|tan|log|ln)\d*[a-y]?$/.test(text)) return 0;
-  if (/^\d*[bdz]$/.test(text)) return 2;
+  if (/^\d*[ae-kmnpqs-y%]?$|^\d+[x/.]\d+$|^(?:sin|cos|tan|log|ln)\d*[a-y]?$/.test(text)) return 0;
+  if (/^\d*[bcdrz]$/.test(text)) return 2;
   return /^\$?[\d.]*[a-z]*$|^[A-Z][a-z]*$/.test(text) && !/^[BGT][a-z]?$/.test(text) ? 5 : 10;
 }
 

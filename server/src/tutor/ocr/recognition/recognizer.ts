@@ -39,6 +39,8 @@ export function startTesseract(language: Language): Promise<Worker> {
   return createWorker(code, OEM.LSTM_ONLY, {
     langPath: path.join(path.dirname(packageEntry), '4.0.0_best_int'),
     cacheMethod: 'none',
+    // A failed call rejects its promise. With no handler it would also throw, uncatchably.
+    errorHandler: () => undefined,
   });
 }
 

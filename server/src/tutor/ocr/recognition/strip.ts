@@ -23,6 +23,8 @@ export interface Strip {
 const STRIP_HEIGHT = 48;
 const BASELINE_Y = 36;
 const MARGIN = 4;
+/** Limits the magnification, and so the strip's width, for a row of specks. */
+const MIN_SOURCE_HEIGHT = 9;
 const PART_GAP = 16;
 const EDGE_TOLERANCE = 5;
 export const STRIP_DIGIT_HEIGHT = 28;
@@ -73,7 +75,7 @@ export function drawStrip(
   let nextLeft = MARGIN;
   const placements = parts.map((part) => {
     const crop = cropPart(page, part);
-    const scale = digitHeight / part.digitHeight;
+    const scale = digitHeight / Math.max(MIN_SOURCE_HEIGHT, part.digitHeight);
     const left = nextLeft;
     const right = left + Math.ceil(crop.width * scale);
     nextLeft = right + PART_GAP;
