@@ -1,7 +1,8 @@
 import { getTextAfter, getTextBefore } from './text-context';
 
 const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
-  [/<=>|<->|-->|=>(?= ?\d* ?[A-Z])/g, '->'],
+  [/<=>|<->/g, '↔'],
+  [/-->|=>(?= ?\d* ?[A-Z])/g, '->'],
   [/<=|=</g, '≤'],
   [/>=/g, '≥'],
   // "5!=" and "5!=?" ask for a factorial.

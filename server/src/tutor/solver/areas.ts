@@ -1,3 +1,9 @@
+import { BIOLOGY_AREA } from './biology/area';
+import { CHEMISTRY_AREA } from './chemistry/area';
+import { CIRCUITS_AREA } from './circuits/area';
+import { COMPUTING_AREA } from './computing/area';
+import { STATICS_AREA } from './statics/area';
+import { FORMULAS_AREA } from './formulas/area';
 import { ARITHMETIC_AREA } from './arithmetic/area';
 import { CALCULUS_AREA } from './calculus/area';
 import type { Area } from './core/method';
@@ -19,6 +25,12 @@ import { UNITS_AREA } from './units/area';
 
 /** The first method that takes a problem solves it, so specialized areas come first. */
 export const AREAS: readonly Area[] = [
+  BIOLOGY_AREA,
+  CHEMISTRY_AREA,
+  CIRCUITS_AREA,
+  COMPUTING_AREA,
+  STATICS_AREA,
+  FORMULAS_AREA,
   CALCULUS_AREA,
   MATRIX_AREA,
   TRIGONOMETRY_AREA,
