@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { type RequestBody, type ResponseBody, sendRequest } from '@/lib/api/send-request';
 
@@ -11,10 +12,29 @@ export type ProblemReply = ResponseBody<'post', '/problems'>;
 /** The server's limit for any text that a learner sends. */
 export const MAX_TEXT_LENGTH = 2000;
 
+/** Unique among one profile's requests, which is all that the server needs. */
+function createRequestId(): string {
+  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+}
+
+/** Resending an input whose request failed reuses its `requestId`, so a lost reply costs no solve. */
 export function useCreateProblemMutation(): UseMutationResult<ProblemReply, Error, ProblemInput> {
   const queryClient = useQueryClient();
+  const unansweredRequest = useRef<{ inputKey: string; requestId: string } | null>(null);
+
+  async function sendProblem(input: ProblemInput): Promise<ProblemReply> {
+    const inputKey = JSON.stringify(input);
+    if (unansweredRequest.current?.inputKey !== inputKey) {
+      unansweredRequest.current = { inputKey, requestId: createRequestId() };
+    }
+    const body = { ...input, requestId: unansweredRequest.current.requestId };
+    const reply = await sendRequest('post', '/problems', { scope: 'learner', body });
+    unansweredRequest.current = null;
+    return reply;
+  }
+
   return useMutation({
-    mutationFn: (body) => sendRequest('post', '/problems', { scope: 'learner', body }),
+    mutationFn: sendProblem,
     onSuccess: useSafetyReplyHandler(),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: SOLVE_QUOTA_KEY }),
   });

@@ -89,7 +89,28 @@ describe('typing', () => {
     fireEvent.changeText(getTextBox(), '1'.repeat(2001));
 
     expect(screen.getByText('Use 2,000 characters or fewer.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Solve' })).toBeDisabled();
+    expect(getTextBox()).toHaveDisplayValue('1'.repeat(2001));
+  });
+
+  it('sends text over the limit to the safety check', async () => {
+    await submitText('1'.repeat(2001), { body: { ...DANGER_REPLY, sessionId: null } });
+
+    expect(await screen.findByText(DANGER_CARD.title)).toBeOnTheScreen();
+  });
+
+  it('retries a failed request with the same requestId', async () => {
+    const { requests } = await submitText('2x = 8', {
+      status: 503,
+      body: { code: 'service_unavailable' },
+    });
+    const listBodies = () =>
+      requests.filter(({ route }) => route === 'POST /problems').map(({ body }) => body);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    await waitFor(() => expect(listBodies()).toHaveLength(2));
+    expect(listBodies()[0]).toMatchObject({ requestId: expect.any(String) });
+    expect(listBodies()[1]).toEqual(listBodies()[0]);
   });
 
   it('keeps the text when the request fails', async () => {

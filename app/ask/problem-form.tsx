@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
 import { MAX_TEXT_LENGTH } from '@/hooks/use-problems';
+import { hasErrorCode } from '@/lib/api/api-error';
 
 import { SubmissionFeedback } from './submission-feedback';
 import type { ProblemSubmission } from './use-problem-submission';
@@ -34,7 +35,11 @@ export function ProblemForm({
   const limit = MAX_TEXT_LENGTH.toLocaleString(language);
   // A long paste is kept whole and refused, since a truncated problem is a different problem.
   const isTooLong = text.length > MAX_TEXT_LENGTH;
-  const canSubmit = isOnline && text.trim() !== '' && !isTooLong;
+  // It can still be sent: the server checks it for distress before refusing it.
+  const canSubmit = isOnline && text.trim() !== '';
+  const { error, variables } = submission.mutation;
+  const isRefusedAsTooLong =
+    hasErrorCode(error, 'invalid_request') && (variables?.text.length ?? 0) > MAX_TEXT_LENGTH;
 
   function handleSubmit(): void {
     if (!canSubmit) return;
@@ -44,7 +49,7 @@ export function ProblemForm({
 
   return (
     <>
-      <SubmissionFeedback submission={submission} onRetry={handleSubmit} />
+      {!isRefusedAsTooLong && <SubmissionFeedback submission={submission} onRetry={handleSubmit} />}
       <MathInput
         label={t('problemLabel')}
         placeholder={t('problemPlaceholder')}

@@ -27,7 +27,7 @@ it('solves only the selected problem', async () => {
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Whiteboard'));
   expect(
     requests.filter(({ route }) => route === 'POST /problems').map(({ body }) => body),
-  ).toEqual([SECOND_PROBLEM]);
+  ).toEqual([{ ...SECOND_PROBLEM, requestId: expect.any(String) }]);
 });
 
 it('opens the text as read for fixing', async () => {

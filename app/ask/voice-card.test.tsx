@@ -53,7 +53,11 @@ it('submits the transcript as a spoken problem', async () => {
   await recordFor(2000);
 
   await waitFor(() =>
-    expect(getPostRequests()[1]?.body).toEqual({ text: 'two x equals eight', inputKind: 'voice' }),
+    expect(getPostRequests()[1]?.body).toEqual({
+      text: 'two x equals eight',
+      inputKind: 'voice',
+      requestId: expect.any(String),
+    }),
   );
 });
 

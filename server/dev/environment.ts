@@ -13,3 +13,8 @@ export function getLanAddress(): string {
   const lanAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
   return lanAddress?.address ?? 'localhost';
 }
+
+/** Returns the address of the PostgreSQL database that the dev entry would use. */
+export function getDevDatabaseUrl(): string {
+  return process.env.DATABASE_URL ?? readDefaultEnvironment().DATABASE_URL ?? '';
+}

@@ -54,6 +54,7 @@ CREATE TABLE "problems" (
 	"folded_text" text GENERATED ALWAYS AS (lower(translate(source_text, '−×÷（）＝＋ ', '-*/()=+'))) STORED,
 	"photo_id" uuid,
 	"page_index" integer,
+	"request_id" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -103,7 +104,6 @@ CREATE TABLE "sessions" (
 	"subject" text,
 	"topic_ids" text[] DEFAULT '{}' NOT NULL,
 	"problem_svg" text,
-	"start_text" text,
 	"answer" jsonb,
 	"answer_svg" text,
 	"current_step" integer DEFAULT 0 NOT NULL,
@@ -223,7 +223,7 @@ CREATE INDEX "practice_problems_profile_id_topic_id_created_at_index" ON "practi
 CREATE INDEX "practice_problems_session_id_index" ON "practice_problems" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "photos_profile_id_index" ON "photos" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "photos_created_at_index" ON "photos" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "problems_profile_id_index" ON "problems" USING btree ("profile_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "problems_profile_id_request_id_index" ON "problems" USING btree ("profile_id","request_id");--> statement-breakpoint
 CREATE INDEX "problems_photo_id_index" ON "problems" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "profiles_account_id_index" ON "profiles" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "safety_events_profile_id_shown_at_index" ON "safety_events" USING btree ("profile_id","shown_at");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -51,6 +52,7 @@ export async function buildApp(
     // The TLS-terminating proxy decides the scheme; upgrading would break forms served over HTTP.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await configureApp?.(app);
   await registerOpenApi(app);
   registerErrorHandler(app);

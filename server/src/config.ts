@@ -8,7 +8,7 @@ const commaSeparatedList = z
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: positiveInteger.min(4).default(20),
+  DATABASE_POOL_SIZE: positiveInteger.min(5).default(20),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import openApiDocument from '../openapi.json';
 import { createFakeStoreVerifier } from '../dev/fake-store-verifier';
 import { systemClock } from '../src/clock';
-import { buildTestLesson } from './support/lessons';
+import { buildTestLesson, createBlankImage } from './support/lessons';
+import { createWav } from './support/wav';
 
 const BAD_VALUES = [
   undefined,
@@ -85,8 +86,7 @@ describe('a bad value in any one field', () => {
       'practice-problems': (await lesson.post('/practice-problems', { topicId: 'addition' })).json()
         .id,
     };
-    const scope = operation.security[0]?.accessToken[0];
-    const accessToken = { ...lesson.family, ...lesson }[`${scope}Token`];
+    const accessToken = getAccessToken(lesson, operation);
 
     const fields = listFields(operation);
     const validValues = { path: {}, query: {}, body: {} };
@@ -111,6 +111,68 @@ describe('a bad value in any one field', () => {
         );
         if (response.statusCode === 500) failures.push({ name, badValue });
       }
+    }
+    expect(failures).toEqual([]);
+  });
+});
+
+function getAccessToken(lesson, operation) {
+  return { ...lesson.family, ...lesson }[`${operation.security[0]?.accessToken[0]}Token`];
+}
+
+const MULTIPART_TYPE = 'multipart/form-data; boundary=boundary';
+
+function createPart(disposition, content) {
+  const header = `--boundary\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
+  return Buffer.concat([header, content, '\r\n'].map((chunk) => Buffer.from(chunk)));
+}
+
+function createFilePart(content) {
+  return createPart('name="file"; filename="upload"', content);
+}
+
+function joinParts(...parts) {
+  return Buffer.concat([...parts, Buffer.from('--boundary--\r\n')]);
+}
+
+const JPEG = await createBlankImage().jpeg().toBuffer();
+
+/** Each entry is a content type and a payload that no route accepts. */
+const BAD_BODIES = {
+  'no body': [undefined, undefined],
+  'empty JSON': ['application/json', ''],
+  'truncated JSON': ['application/json', '{"text": "1'],
+  'a JSON array': ['application/json', '[]'],
+  'JSON null': ['application/json', 'null'],
+  'deeply nested JSON': ['application/json', '['.repeat(50_000) + ']'.repeat(50_000)],
+  '2 MB of JSON': ['application/json', JSON.stringify({ text: 'x'.repeat(2_000_000) })],
+  'invalid UTF-8': ['application/json', Buffer.from([0xff, 0xfe, 0x00])],
+  'an unknown content type': ['application/xml', '<text/>'],
+  'multipart without a boundary': ['multipart/form-data', joinParts(createFilePart(JPEG))],
+  'multipart without parts': [MULTIPART_TYPE, joinParts()],
+  'multipart with a text field': [MULTIPART_TYPE, joinParts(createPart('name="file"', 'text'))],
+  'multipart that ends inside its file': [MULTIPART_TYPE, createFilePart(JPEG).subarray(0, -50)],
+  'an empty file': [MULTIPART_TYPE, joinParts(createFilePart(''))],
+  'a text file': [MULTIPART_TYPE, joinParts(createFilePart('text '.repeat(1000)))],
+  'a truncated JPEG': [MULTIPART_TYPE, joinParts(createFilePart(JPEG.subarray(0, 400)))],
+  'a truncated WAV': [MULTIPART_TYPE, joinParts(createFilePart(createWav(1).subarray(0, 30)))],
+  'a 16 MB file': [MULTIPART_TYPE, joinParts(createFilePart(Buffer.alloc(16 * 2 ** 20)))],
+};
+
+describe('a malformed body', () => {
+  const operations = OPERATIONS.filter(([, , operation]) => operation.requestBody);
+
+  it.each(operations)('is refused with a 4xx on %s %s', async (method, path, operation) => {
+    const transcriber = { transcribeRecording: async () => 'one plus one' };
+    const lesson = await buildTestLesson({ runsJobs: false, transcriber });
+    const url = path.replace('{id}', lesson.profileId).replace('{index}', '0');
+    const authorization = `Bearer ${getAccessToken(lesson, operation)}`;
+
+    const failures = [];
+    for (const [description, [contentType, payload]] of Object.entries(BAD_BODIES)) {
+      const headers = { authorization, ...(contentType && { 'content-type': contentType }) };
+      const { statusCode } = await lesson.app.inject({ method, url, headers, payload });
+      if (![400, 413, 415, 422].includes(statusCode)) failures.push({ description, statusCode });
     }
     expect(failures).toEqual([]);
   });

@@ -1,25 +1,25 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  Logger as WorkerLogger,
-  parseCronItems,
-  run,
-  type CronItem,
-  type JobHelpers,
-  type Runner,
-  type TaskList,
-} from 'graphile-worker';
+import { sql } from 'drizzle-orm';
+import { parseCronItems, type CronItem, type RunnerOptions, type TaskList } from 'graphile-worker';
 import { z } from 'zod';
-import { SECOND_MS } from '../clock';
 import type { Database } from '../db/database';
 import type { Logger } from '../logger';
+import { runWorkers, type RunningWorkers } from './run-workers';
 
-const RESTART_DELAY_MS = 2 * SECOND_MS;
+/** Twice the solver's threads, so that they stay busy while other jobs wait for the database. */
+const SOLVER_CONCURRENCY = 4;
+
+/**
+ * Each group has its own workers, so that jobs which wait for a model, SMTP or a store cannot delay
+ * the solver's.
+ */
+export type WorkerGroup = 'general' | 'solver';
 
 export interface JobRunner {
   addTask<Payload>(
     name: string,
     payloadSchema: z.ZodType<Payload>,
-    handler: (payload: Payload, helpers: JobHelpers) => Promise<void>,
+    handler: (payload: Payload) => Promise<void>,
+    group?: WorkerGroup,
   ): void;
   /** Runs `handler` on one of the server processes at each match of `cronPattern`, in UTC. */
   addScheduledTask(name: string, cronPattern: string, handler: () => Promise<void>): void;
@@ -28,74 +28,68 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
+/**
+ * graphile-worker would keep a killed process's jobs locked for four hours. No task is expected to
+ * run for five minutes, and every task is safe to repeat.
+ */
+async function unlockAbandonedJobs(database: Database): Promise<void> {
+  await database.execute(sql`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'
+    ))`);
+}
+
 export function createJobRunner(
   database: Database,
   logger: Logger,
-  concurrency: number,
+  generalConcurrency: number,
 ): JobRunner {
-  const taskList: TaskList = {};
+  const taskLists: Record<WorkerGroup, TaskList> = { general: {}, solver: {} };
   const cronItems: CronItem[] = [];
-  const stopController = new AbortController();
-  let runner: Runner | null = null;
-  let supervision = Promise.resolve();
+  const runningGroups: RunningWorkers[] = [];
 
-  const addTask: JobRunner['addTask'] = (name, payloadSchema, handler) => {
-    taskList[name] = async (payload, helpers) => {
-      try {
-        await handler(payloadSchema.parse(payload), helpers);
-      } catch (error) {
-        logger.error({ err: error, task: name, jobId: helpers.job.id }, 'Job failed');
-        // graphile-worker logs and stores the message, and the original can contain user input.
-        throw new Error(`Task ${name} failed`);
-      }
-    };
-  };
-
-  function startRunner(): Promise<Runner> {
-    return run({
-      pgPool: database.$client,
-      concurrency,
-      taskList,
-      parsedCronItems: parseCronItems(cronItems),
-      noHandleSignals: true,
-      logger: new WorkerLogger(() => (level, message) => {
-        logger[level === 'error' ? 'error' : 'debug'](message);
-      }),
-    });
+  async function startGroup(options: RunnerOptions): Promise<void> {
+    runningGroups.push(await runWorkers({ ...options, pgPool: database.$client }, logger));
   }
 
-  /** graphile-worker exits after some database errors, such as those of a long outage. */
-  async function restartOnExit(): Promise<void> {
-    const { signal } = stopController;
-    while (!signal.aborted) {
-      try {
-        runner ??= await startRunner();
-        await (signal.aborted ? runner.stop() : runner.promise);
-      } catch (error) {
-        logger.error({ err: error }, 'Job runner exited');
-      }
-      runner = null;
-      await sleep(RESTART_DELAY_MS, undefined, { signal }).catch(() => undefined);
-    }
-  }
-
-  return {
-    addTask,
+  const jobRunner: JobRunner = {
+    addTask(name, payloadSchema, handler, group = 'general') {
+      taskLists[group][name] = async (payload, { job }) => {
+        try {
+          await handler(payloadSchema.parse(payload));
+        } catch (error) {
+          logger.error({ err: error, task: name, jobId: job.id }, 'Job failed');
+          // graphile-worker logs and stores the message, and the original can contain user input.
+          throw new Error(`Task ${name} failed`);
+        }
+      };
+    },
 
     addScheduledTask(name, cronPattern, handler) {
-      addTask(name, z.unknown(), handler);
+      jobRunner.addTask(name, z.unknown(), handler);
       cronItems.push({ task: name, match: cronPattern, options: { maxAttempts: 1 } });
     },
 
     async start() {
-      runner = await startRunner();
-      supervision = restartOnExit();
+      await startGroup({
+        taskList: taskLists.general,
+        concurrency: generalConcurrency,
+        parsedCronItems: parseCronItems(cronItems),
+      });
+      await startGroup({
+        taskList: taskLists.solver,
+        concurrency: SOLVER_CONCURRENCY,
+        parsedCronItems: [],
+      });
     },
 
     async stop() {
-      stopController.abort();
-      await runner?.stop();
-      await supervision;
+      await Promise.all(runningGroups.map((workers) => workers.stop()));
     },
   };
+
+  jobRunner.addScheduledTask('unlock_abandoned_jobs', '* * * * *', () =>
+    unlockAbandonedJobs(database),
+  );
+  return jobRunner;
 }

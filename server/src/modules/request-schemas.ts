@@ -6,11 +6,13 @@ export const MAX_TEXT_LENGTH = 2000;
 /** PostgreSQL cannot store U+0000 in a text value. */
 export const storableTextSchema = z
   .string()
-  .max(MAX_TEXT_LENGTH)
   .overwrite((text) => text.replaceAll('\0', ''))
   .trim();
 
-export const learnerTextSchema = storableTextSchema.min(1);
+/** `screenMessage` enforces the length, so that a long message still gets its safety card. */
+export const learnerTextSchema = storableTextSchema
+  .min(1)
+  .describe(`Past ${MAX_TEXT_LENGTH} characters: classified, then refused with invalid_request.`);
 
 export const indexSchema = z.int().min(0).max(MAX_INDEX);
 

@@ -12,6 +12,11 @@ export interface SolveRequest extends Learner {
   image?: Uint8Array;
 }
 
+export interface SolveOptions {
+  /** When true, a problem that the solver does not take is `unsupported` even with a model. */
+  skipsModel?: boolean;
+}
+
 export interface ExplainRequest extends Learner {
   problemText: string;
   steps: Pick<SolutionStep, 'title' | 'narration' | 'explanation' | 'boardMarkup'>[];
@@ -56,7 +61,7 @@ export const ANSWER_GRADES = ['correct', 'incorrect', 'wrong_form', 'unreadable'
 export type AnswerGrade = (typeof ANSWER_GRADES)[number];
 
 export interface CheckLineRequest extends Learner {
-  /** `boardText` of the current step, or the solution's `startText`. */
+  /** `boardText` of the current step. */
   previousText: string;
   lineText: string;
 }
@@ -96,7 +101,11 @@ export interface PageReading {
 /** Every method rejects when `signal` aborts. */
 export interface TutorEngine {
   readonly capabilities: { model: boolean; vision: boolean };
-  solveProblem(request: SolveRequest, signal: AbortSignal): Promise<SolveResult>;
+  solveProblem(
+    request: SolveRequest,
+    signal: AbortSignal,
+    options?: SolveOptions,
+  ): Promise<SolveResult>;
   explainStep(request: ExplainRequest, signal: AbortSignal): Promise<Explanation>;
   classifyMessage(request: ClassifyRequest, signal: AbortSignal): Promise<SafetyLevel>;
   /** True when the topic has a generator or a model is configured. */

@@ -1,5 +1,5 @@
 import { vi } from 'vitest';
-import type { Solution, SolutionStep } from '../../src/tutor/solution';
+import type { Solution, SolutionStep, SolveResult } from '../../src/tutor/solution';
 import type { PageReading, SafetyLevel, TutorEngine } from '../../src/tutor/tutor-engine';
 
 export const PROBLEM_TEXT = '2(x+3)=14';
@@ -54,6 +54,12 @@ export const SOLUTION: Solution = {
   },
 };
 
+export const SOLVED_RESULT: SolveResult = {
+  status: 'solved',
+  solution: SOLUTION,
+  solveDurationMs: 1,
+};
+
 export const PAGE_READING: PageReading = {
   isReadable: true,
   pageText: 'Solving equations',
@@ -69,11 +75,7 @@ export function createFakeTutorEngine() {
   let practiceCount = 0;
   return {
     capabilities: { model: false, vision: false },
-    solveProblem: vi.fn<TutorEngine['solveProblem']>(async () => ({
-      status: 'solved',
-      solution: SOLUTION,
-      solveDurationMs: 1,
-    })),
+    solveProblem: vi.fn<TutorEngine['solveProblem']>(async () => SOLVED_RESULT),
     explainStep: vi.fn<TutorEngine['explainStep']>(async ({ steps, stepIndex }) => ({
       text: steps[stepIndex]?.explanation ?? '',
     })),

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { InjectOptions } from 'fastify';
 import sharp from 'sharp';
 import { onTestFinished, vi } from 'vitest';
+import { createFileForm } from '../../dev/api-client';
 import { RELAXED_RATE_LIMITS } from '../../dev/relaxed-rate-limits';
 import { MINUTE_MS } from '../../src/clock';
 import type { SessionEvent } from '../../src/modules/sessions/schemas';
@@ -9,7 +10,7 @@ import { getSolveQuota } from '../../src/modules/subscriptions/solve-quota';
 import type { SpeechSynthesizer } from '../../src/providers/speech-synthesizer';
 import type { RateLimitName } from '../../src/rate-limiter';
 import type { SolveResult } from '../../src/tutor/solution';
-import { createFakeTutorEngine, PROBLEM_TEXT, SOLUTION } from './fake-tutor-engine';
+import { createFakeTutorEngine, PROBLEM_TEXT, SOLVED_RESULT } from './fake-tutor-engine';
 import { addLearner, createFamily } from './families';
 import { buildTestApp, type TestApp } from './test-app';
 import { createWav } from './wav';
@@ -50,12 +51,6 @@ export async function buildTestLesson({ isSubscribed, profile, ...options }: Les
     return sessionId;
   }
 
-  function uploadFile(url: string, content: Buffer) {
-    const form = new FormData();
-    form.append('file', new Blob([content]), 'upload');
-    return post(url, form);
-  }
-
   async function getRemainingSolveCount() {
     const quota = await getSolveQuota(testApp.database, family.accountId, testApp.clock.getNow());
     return quota.remainingCount;
@@ -65,7 +60,7 @@ export async function buildTestLesson({ isSubscribed, profile, ...options }: Les
   function holdNextSolve() {
     let releaseSolve: () => void;
     const result = new Promise<SolveResult>((resolve) => {
-      releaseSolve = () => resolve({ status: 'solved', solution: SOLUTION, solveDurationMs: 1 });
+      releaseSolve = () => resolve(SOLVED_RESULT);
     });
     tutorEngine.solveProblem.mockReturnValueOnce(result);
     return () => releaseSolve();
@@ -82,7 +77,7 @@ export async function buildTestLesson({ isSubscribed, profile, ...options }: Les
     submitProblem,
     solveProblem,
     getSession: async (sessionId: string) => (await get(`/sessions/${sessionId}`)).json(),
-    uploadFile,
+    uploadFile: (url: string, content: Buffer) => post(url, createFileForm(content)),
     getRemainingSolveCount,
     holdNextSolve,
   };

@@ -17,7 +17,9 @@ interface Reply {
 }
 
 /** Starts a loopback HTTP server for one test. A null reply leaves the request unanswered. */
-export async function startRecordingServer(getReply: (request: RecordedRequest) => Reply | null) {
+export async function startRecordingServer(
+  getReply: (request: RecordedRequest) => Reply | null | Promise<Reply>,
+) {
   const requests: RecordedRequest[] = [];
   const server = createServer(async (request, response) => {
     const recordedRequest = {
@@ -26,7 +28,7 @@ export async function startRecordingServer(getReply: (request: RecordedRequest) 
       body: await buffer(request),
     };
     requests.push(recordedRequest);
-    const reply = getReply(recordedRequest);
+    const reply = await getReply(recordedRequest);
     if (!reply) return;
     response.statusCode = reply.status ?? 200;
     if (Buffer.isBuffer(reply.body)) response.end(reply.body);

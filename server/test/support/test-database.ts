@@ -6,13 +6,13 @@ import {
   dropDatabase,
   replaceDatabaseName,
 } from '../../dev/database-administration';
-import { readDefaultEnvironment } from '../../dev/environment';
+import { getDevDatabaseUrl } from '../../dev/environment';
 import { createDatabase } from '../../src/db/database';
 import { migrateDatabase } from '../../src/db/migrate-database';
 import { createLogger } from '../../src/logger';
 
 export const testDatabaseUrl = replaceDatabaseName(
-  process.env.DATABASE_URL ?? readDefaultEnvironment().DATABASE_URL ?? '',
+  getDevDatabaseUrl(),
   `chalkstep_test_${randomBytes(6).toString('hex')}`,
 );
 

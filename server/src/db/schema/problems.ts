@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { ProblemRegion } from '../../tutor/tutor-engine';
 import { instant } from './columns';
 import { profiles } from './profiles';
@@ -45,7 +45,9 @@ export const problems = pgTable(
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     /** Index into the photo's `regions`. */
     pageIndex: integer(),
+    /** Chosen by the client, so that a repeated submission finds this problem. */
+    requestId: text(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.profileId), index().on(table.photoId)],
+  (table) => [uniqueIndex().on(table.profileId, table.requestId), index().on(table.photoId)],
 );

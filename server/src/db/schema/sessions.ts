@@ -64,7 +64,6 @@ export const sessions = pgTable(
     subject: text({ enum: SUBJECTS }),
     topicIds: text().array().$type<TopicId[]>().notNull().default([]),
     problemSvg: text(),
-    startText: text(),
     answer: jsonb().$type<Omit<Solution['answer'], 'svg' | 'markup'>>(),
     /** Separate from `answer`, so that History's search does not decompress it. */
     answerSvg: text(),

@@ -11,7 +11,7 @@ import { sessions } from '../../db/schema/sessions';
 import type { AnswerGrade } from '../../tutor/tutor-engine';
 import type { LearnerPrincipal } from '../accounts/access-tokens';
 import { createPathItemView, MASTERY_TARGET, startTopics } from '../learning-path/service';
-import { needsTutorResponse, screenText, type ScreeningContext } from '../safety/screening';
+import { needsTutorResponse, screenMessage, type ScreeningContext } from '../safety/screening';
 import { callTutor } from '../tutor-call';
 import type { AnswerResult, GradedAnswer } from './schemas';
 import { createPracticeView, getOwnedPractice } from './service';
@@ -98,7 +98,7 @@ export async function submitAnswer(
   answerText: string,
 ): Promise<AnswerResult> {
   const practice = await getOwnedPractice(context.database, learner, practiceId);
-  const screening = await screenText(context, learner, answerText);
+  const screening = await screenMessage(context, learner, answerText);
   if (!needsTutorResponse(screening, answerText)) return { ...screening, result: null };
 
   await context.rateLimiter.consume('tutorRequest', learner.profileId);

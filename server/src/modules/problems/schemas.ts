@@ -9,6 +9,11 @@ export const submitProblemSchema = z
     photoId: z.uuid().optional(),
     pageIndex: indexSchema.optional(),
     replacesSessionId: z.uuid().optional().describe('The session whose problem this text edits.'),
+    requestId: z
+      .string()
+      .regex(/^[\w-]{8,64}$/)
+      .optional()
+      .describe('A repeated request with this id returns the first one’s session, at no charge.'),
   })
   .refine((body) => (body.photoId === undefined) === (body.pageIndex === undefined), {
     path: ['pageIndex'],

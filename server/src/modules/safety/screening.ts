@@ -1,10 +1,12 @@
 import { randomInt } from 'node:crypto';
 import type { AppContext } from '../../context';
+import { ApiError } from '../../errors';
 import type { Language } from '../../tutor/learner';
 import { classifyByRules } from '../../tutor/safety/classify-by-rules';
 import { getEncouragingLine, isCardLevel } from '../../tutor/safety/safety-messages';
 import type { SafetyLevel } from '../../tutor/tutor-engine';
 import type { LearnerPrincipal } from '../accounts/access-tokens';
+import { MAX_TEXT_LENGTH } from '../request-schemas';
 import { getAudioPath, type SpeechContext } from '../speech/audio-path';
 import type { SpokenText } from '../speech/schemas';
 import { TUTOR_TIMEOUT_MS } from '../tutor-call';
@@ -14,8 +16,17 @@ import type { Screening } from './schemas';
 const MAX_COMPLAINT_WORD_COUNT = 6;
 const ENCOURAGEMENT_INDEX_LIMIT = 100;
 
+/** The phrase rules run on the event loop, so only the two ends of a longer text are classified. */
+const MAX_CLASSIFIED_LENGTH = 10_000;
+
 export type ScreeningContext = SpeechContext &
   Pick<AppContext, 'database' | 'clock' | 'logger' | 'rateLimiter' | 'tutorEngine'>;
+
+function removeExcessMiddle(text: string): string {
+  if (text.length <= MAX_CLASSIFIED_LENGTH) return text;
+  const endLength = MAX_CLASSIFIED_LENGTH / 2;
+  return `${text.slice(0, endLength)}\n${text.slice(-endLength)}`;
+}
 
 /** Never rejects: past the model's rate limit, or if the engine fails, the phrase rules decide. */
 async function classifyText(
@@ -51,7 +62,7 @@ export async function screenText(
   text: string,
   sessionId: string | null = null,
 ): Promise<Screening> {
-  const safetyLevel = await classifyText(context, learner, text);
+  const safetyLevel = await classifyText(context, learner, removeExcessMiddle(text));
   return {
     safetyLevel,
     safetyCard: isCardLevel(safetyLevel)
@@ -60,6 +71,21 @@ export async function screenText(
     encouragement:
       safetyLevel === 'frustration' ? createEncouragement(context, learner.language) : null,
   };
+}
+
+/** Screens a request's `text` field, then refuses it if it is too long and needs no card. */
+export async function screenMessage(
+  context: ScreeningContext,
+  learner: LearnerPrincipal,
+  text: string,
+  sessionId: string | null = null,
+): Promise<Screening> {
+  const screening = await screenText(context, learner, text, sessionId);
+  if (text.length > MAX_TEXT_LENGTH && !screening.safetyCard) {
+    const message = `text exceeds ${MAX_TEXT_LENGTH} characters`;
+    throw new ApiError('invalid_request', message, { fields: ['text'] });
+  }
+  return screening;
 }
 
 function countWords(text: string): number {

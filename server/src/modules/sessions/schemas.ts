@@ -5,7 +5,7 @@ import { LANGUAGES } from '../../tutor/learner';
 import { CODE_LANGUAGES, SUBJECTS, VERIFICATIONS } from '../../tutor/solution';
 import { languageSchema } from '../accounts/schemas';
 import { topicSchema } from '../learning-path/schemas';
-import { indexSchema, storableTextSchema } from '../request-schemas';
+import { indexSchema, MAX_TEXT_LENGTH, storableTextSchema } from '../request-schemas';
 import { safetyCardSchema } from '../safety/schemas';
 import { audioPathSchema } from '../speech/schemas';
 
@@ -59,7 +59,6 @@ export const sessionSchema = z
     subject: z.enum(SUBJECTS).nullable(),
     topics: z.array(topicSchema),
     practiceTopicId: z.string().nullable().describe('The topic for a similar practice problem.'),
-    canTryFirstLine: z.boolean(),
     answer: z
       .object({
         values: z.array(z.string()),
@@ -79,7 +78,7 @@ export const progressSchema = z.object({ currentStep: indexSchema });
 export const historyQuerySchema = z.object({
   cursor: z.string().max(200).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
-  search: storableTextSchema.optional(),
+  search: storableTextSchema.max(MAX_TEXT_LENGTH).optional(),
   subject: z.enum(SUBJECTS).optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;

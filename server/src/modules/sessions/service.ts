@@ -73,7 +73,6 @@ export async function loadSessionView(
     subject: session.subject,
     topics: topicIds.map((topicId) => localizeTopic(topicId, topicLanguage)),
     practiceTopicId: topicIds.find((topicId) => context.tutorEngine.canPractice(topicId)) ?? null,
-    canTryFirstLine: session.startText !== null,
     answer: session.answer && { ...session.answer, svg: session.answerSvg },
     steps: stepRows.map((step) => createStepView(context, step, stepRows.length)),
   };

@@ -1,7 +1,7 @@
 /** The transitions between `solving`, `done` and `failed`, with their quota charges and refunds. */
 import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { addMilliseconds, SECOND_MS } from '../../clock';
-import { getOnlyRow, type Database, type Transaction } from '../../db/database';
+import { getOnlyRow, type Database, type QueryExecutor, type Transaction } from '../../db/database';
 import { problems } from '../../db/schema/problems';
 import { profiles } from '../../db/schema/profiles';
 import { sessions, steps, type FailureCode, type SessionRow } from '../../db/schema/sessions';
@@ -14,7 +14,8 @@ import { refundSolve, reserveSolve } from '../subscriptions/solve-quota';
 import { TUTOR_TIMEOUT_MS } from '../tutor-call';
 import { notifySessionChanged } from './session-notifications';
 
-export const SOLVE_TASK = 'solve_problem';
+export const SOLVER_TASK_NAME = 'solve_by_rules';
+export const MODEL_TASK_NAME = 'solve_by_model';
 export const RETRYABLE_FAILURE_CODES: FailureCode[] = ['timeout', 'tutor_error'];
 
 /** The time that a job has after its deadline to store its own result. */
@@ -27,16 +28,19 @@ export type SolveAttempt = Pick<SessionRow, 'id' | 'attempt'>;
 
 export type NewProblem = Pick<
   typeof problems.$inferInsert,
-  'inputKind' | 'sourceText' | 'photoId' | 'pageIndex'
+  'inputKind' | 'sourceText' | 'photoId' | 'pageIndex' | 'requestId'
 >;
 
 function matchRunningAttempt({ id, attempt }: SolveAttempt): SQL | undefined {
   return and(eq(sessions.id, id), eq(sessions.attempt, attempt), eq(sessions.status, 'solving'));
 }
 
-function enqueueSolve(transaction: Transaction, { id, attempt }: SolveAttempt): Promise<void> {
-  const options = { priority: -1, maxAttempts: SOLVE_JOB_MAX_ATTEMPTS };
-  return enqueueJob(transaction, SOLVE_TASK, { id, attempt }, options);
+export function enqueueSolve(
+  executor: QueryExecutor,
+  taskName: typeof SOLVER_TASK_NAME | typeof MODEL_TASK_NAME,
+  { id, attempt }: SolveAttempt,
+): Promise<void> {
+  return enqueueJob(executor, taskName, { id, attempt }, { maxAttempts: SOLVE_JOB_MAX_ATTEMPTS });
 }
 
 /**
@@ -72,7 +76,7 @@ export async function startSession(
     })
     .returning({ id: sessions.id, attempt: sessions.attempt })
     .then(getOnlyRow);
-  await enqueueSolve(transaction, solveAttempt);
+  await enqueueSolve(transaction, SOLVER_TASK_NAME, solveAttempt);
   return solveAttempt.id;
 }
 
@@ -98,7 +102,7 @@ export async function restartSession(
     .where(and(eq(sessions.id, session.id), inArray(sessions.failureCode, RETRYABLE_FAILURE_CODES)))
     .returning({ id: sessions.id, attempt: sessions.attempt });
   if (!solveAttempt) return;
-  await enqueueSolve(transaction, solveAttempt);
+  await enqueueSolve(transaction, SOLVER_TASK_NAME, solveAttempt);
   await notifySessionChanged(transaction, session.id);
 }
 
@@ -108,7 +112,7 @@ export async function completeSession(
   solveAttempt: SolveAttempt,
   solution: Solution,
 ): Promise<void> {
-  const { subject, topicIds, problemSvg, startText } = solution;
+  const { subject, topicIds, problemSvg } = solution;
   const { values, text, checkText, verification, svg } = solution.answer;
   const [session] = await transaction
     .update(sessions)
@@ -117,7 +121,6 @@ export async function completeSession(
       subject,
       topicIds,
       problemSvg,
-      startText,
       answer: { values, text, checkText, verification },
       answerSvg: svg,
     })

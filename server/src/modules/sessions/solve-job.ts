@@ -3,16 +3,20 @@ import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { problems } from '../../db/schema/problems';
 import { sessions, type FailureCode } from '../../db/schema/sessions';
-import type { SolveRequest } from '../../tutor/tutor-engine';
+import type { SolveOptions, SolveRequest } from '../../tutor/tutor-engine';
 import { getAnonymousLearner } from '../tutor-call';
 import type { SessionRecord } from './session-access';
 import {
   completeSession,
+  enqueueSolve,
   failOverdueSessions,
   failSession,
-  SOLVE_TASK,
+  MODEL_TASK_NAME,
+  SOLVER_TASK_NAME,
   type SolveAttempt,
 } from './session-lifecycle';
+
+const solveAttemptSchema = z.object({ id: z.uuid(), attempt: z.int() });
 
 type SolveContext = Pick<
   AppContext,
@@ -22,9 +26,10 @@ type SolveContext = Pick<
 async function createSolveRequest(
   { tutorEngine, photoStorage }: SolveContext,
   { session, problem }: SessionRecord,
+  { skipsModel }: SolveOptions,
 ): Promise<SolveRequest> {
   const request = { ...getAnonymousLearner(session), text: problem.sourceText };
-  if (!problem.photoId || !tutorEngine.capabilities.vision) return request;
+  if (skipsModel || !problem.photoId || !tutorEngine.capabilities.vision) return request;
   const image = await photoStorage.readPhoto({ profileId: problem.profileId, id: problem.photoId });
   return image ? { ...request, image } : request;
 }
@@ -33,6 +38,7 @@ async function createSolveRequest(
 async function solveAndStore(
   context: SolveContext,
   record: SessionRecord,
+  options: SolveOptions,
 ): Promise<FailureCode | null> {
   const { database, clock, logger, tutorEngine } = context;
   // The timeout includes the time that the job spent in the queue.
@@ -41,8 +47,8 @@ async function solveAndStore(
 
   const signal = AbortSignal.timeout(remainingMs);
   try {
-    const request = await createSolveRequest(context, record);
-    const result = await tutorEngine.solveProblem(request, signal);
+    const request = await createSolveRequest(context, record, options);
+    const result = await tutorEngine.solveProblem(request, signal, options);
     if (result.status === 'invalid') return result.reason;
     if (result.status !== 'solved') return result.status;
     await database.transaction((transaction) =>
@@ -55,7 +61,11 @@ async function solveAndStore(
   }
 }
 
-async function runSolveJob(context: SolveContext, solveAttempt: SolveAttempt): Promise<void> {
+async function runSolveJob(
+  context: SolveContext,
+  solveAttempt: SolveAttempt,
+  options: SolveOptions,
+): Promise<void> {
   const [record] = await context.database
     .select({ session: sessions, problem: problems })
     .from(sessions)
@@ -63,8 +73,15 @@ async function runSolveJob(context: SolveContext, solveAttempt: SolveAttempt): P
     .where(and(eq(sessions.id, solveAttempt.id), eq(sessions.attempt, solveAttempt.attempt)));
   if (record?.session.status !== 'solving') return;
 
-  const failureCode = await solveAndStore(context, record);
+  const failureCode = await solveAndStore(context, record, options);
   if (!failureCode) return;
+  if (
+    failureCode === 'unsupported' &&
+    options.skipsModel &&
+    context.tutorEngine.capabilities.model
+  ) {
+    return enqueueSolve(context.database, MODEL_TASK_NAME, solveAttempt);
+  }
   await context.database.transaction((transaction) =>
     failSession(transaction, solveAttempt, failureCode),
   );
@@ -72,10 +89,16 @@ async function runSolveJob(context: SolveContext, solveAttempt: SolveAttempt): P
 
 export function registerSolveTasks(context: SolveContext): void {
   const { jobRunner, database, clock } = context;
-  jobRunner.addTask(SOLVE_TASK, z.object({ id: z.uuid(), attempt: z.int() }), (solveAttempt) =>
-    runSolveJob(context, solveAttempt),
+  jobRunner.addTask(
+    SOLVER_TASK_NAME,
+    solveAttemptSchema,
+    (solveAttempt) => runSolveJob(context, solveAttempt, { skipsModel: true }),
+    'solver',
   );
-  // graphile-worker keeps a dead process's job locked for four hours.
+  jobRunner.addTask(MODEL_TASK_NAME, solveAttemptSchema, (solveAttempt) =>
+    runSolveJob(context, solveAttempt, { skipsModel: false }),
+  );
+  // Refunds the solves that a killed process was running, even if nobody reads their sessions.
   jobRunner.addScheduledTask('fail_overdue_sessions', '* * * * *', () =>
     failOverdueSessions(database, clock.getNow()),
   );

@@ -9,7 +9,8 @@ import {
   questionSchema,
   reportSchema,
 } from './schemas';
-import { answerQuestion, checkLine, explainStep, reportStep } from './service';
+import { answerQuestion, checkLine, explainStep } from './service';
+import { reportStep } from './step-reports';
 
 export function registerTutoringModule(app: App, context: AppContext): void {
   app.post(

@@ -5,6 +5,12 @@ import { indexSchema, learnerTextSchema } from '../request-schemas';
 import { screeningSchema } from '../safety/schemas';
 import { spokenTextSchema } from '../speech/schemas';
 
+/** A session's id and the index of one of its steps. */
+export interface StepKey {
+  id: string;
+  index: number;
+}
+
 export const questionSchema = z.object({ text: learnerTextSchema });
 
 export const questionResultSchema = screeningSchema.extend({
@@ -17,9 +23,7 @@ export type QuestionResult = z.infer<typeof questionResultSchema>;
 export const reportSchema = z.object({ reason: z.enum(REPORT_REASONS) });
 
 export const lineCheckSchema = z.object({
-  stepIndex: indexSchema
-    .nullable()
-    .describe('The step that the line follows, or null for the line after the problem.'),
+  stepIndex: indexSchema.describe('The step that the line follows.'),
   text: learnerTextSchema,
 });
 export type LineCheck = z.infer<typeof lineCheckSchema>;

@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/database';
-import { sessions, stepReports, tutorReplies, type ReportReason } from '../../db/schema/sessions';
+import { sessions, tutorReplies } from '../../db/schema/sessions';
 import { ApiError } from '../../errors';
-import type { LearnerPrincipal, Principal } from '../accounts/access-tokens';
-import { needsTutorResponse, screenText, type ScreeningContext } from '../safety/screening';
+import type { LearnerPrincipal } from '../accounts/access-tokens';
+import { needsTutorResponse, screenMessage, type ScreeningContext } from '../safety/screening';
 import {
   getOwnedSession,
   getStepRow,
@@ -14,13 +14,7 @@ import { getAudioPath } from '../speech/audio-path';
 import type { SpokenText } from '../speech/schemas';
 import type { Utterance } from '../speech/speech-cache';
 import { callTutor, getAnonymousLearner } from '../tutor-call';
-import type { LineCheck, LineCheckResult, QuestionResult } from './schemas';
-
-/** A session's id and the index of one of its steps. */
-interface StepKey {
-  id: string;
-  index: number;
-}
+import type { LineCheck, LineCheckResult, QuestionResult, StepKey } from './schemas';
 
 async function createReply(
   context: ScreeningContext,
@@ -71,12 +65,12 @@ export async function answerQuestion(
   question: string,
 ): Promise<QuestionResult> {
   const record = await getOwnedSession(context.database, learner, id);
-  const screening = await screenText(context, learner, question, record.session.id);
+  const screening = await screenMessage(context, learner, question, record.session.id);
   if (!needsTutorResponse(screening, question)) return { ...screening, reply: null };
   return { ...screening, reply: await createReply(context, record, index, question) };
 }
 
-/** Checks whether the learner's line follows from a step's line or from the problem. */
+/** Checks whether the learner's line follows from a step's line. */
 export async function checkLine(
   context: ScreeningContext,
   learner: LearnerPrincipal,
@@ -85,36 +79,16 @@ export async function checkLine(
 ): Promise<LineCheckResult> {
   const { database, rateLimiter, tutorEngine } = context;
   const { session } = await getOwnedSession(database, learner, sessionId);
-  const screening = await screenText(context, learner, text, session.id);
+  const screening = await screenMessage(context, learner, text, session.id);
   if (!needsTutorResponse(screening, text)) return { ...screening, verdict: null };
 
   await rateLimiter.consume('tutorRequest', learner.profileId);
-  const previousText =
-    stepIndex === null
-      ? session.startText
-      : (await getStepRow(database, sessionId, stepIndex)).boardText;
+  const { boardText: previousText } = await getStepRow(database, sessionId, stepIndex);
   if (previousText === null) return { ...screening, verdict: 'unchecked' };
 
   const request = { ...getAnonymousLearner(session), previousText, lineText: text };
   const verdict = await callTutor(context, (signal) => tutorEngine.checkLine(request, signal));
   return { ...screening, verdict };
-}
-
-/** Stores one report per step for the operator. A later report replaces the reason. */
-export async function reportStep(
-  { database, clock, logger }: ScreeningContext,
-  principal: Principal,
-  { id, index }: StepKey,
-  reason: ReportReason,
-): Promise<void> {
-  await getOwnedSession(database, principal, id);
-  const { id: stepId } = await getStepRow(database, id, index);
-  const report = { reason, createdAt: clock.getNow() };
-  await database
-    .insert(stepReports)
-    .values({ stepId, ...report })
-    .onConflictDoUpdate({ target: stepReports.stepId, set: report });
-  logger.warn({ stepId, reason }, 'Step reported');
 }
 
 export async function getReplyUtterance(

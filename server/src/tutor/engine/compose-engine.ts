@@ -12,6 +12,7 @@ import {
   type PracticeRequest,
   SAFETY_LEVELS,
   type SafetyLevel,
+  type SolveOptions,
   type SolveRequest,
   type TutorEngine,
 } from '../tutor-engine';
@@ -37,6 +38,8 @@ export interface EngineParts {
 /** How long each model call that has a local fallback may take. */
 const MODEL_TIMEOUTS_MS = { classifyMessage: 2000, explainStep: 20_000, readPage: 20_000 };
 
+const UNSUPPORTED: SolveResult = { status: 'unsupported' };
+
 /** A digit or an operator. */
 const MATH_CHARACTER = /[\p{N}\p{Sm}^*/-]/u;
 
@@ -61,17 +64,35 @@ async function tryModel<Result>(
   }
 }
 
+/** The solver is deterministic, so a retry would repeat its fault. The fault resolves to null. */
+async function trySolver<Name extends 'solveProblem' | 'renderProblem'>(
+  { pool, logger }: EngineParts,
+  operation: Name,
+  { text, language, grade }: SolveRequest,
+  signal: AbortSignal,
+): Promise<ReturnType<(typeof tutorTasks)[Name]> | null> {
+  try {
+    return await pool.runTask(operation, { text, language, grade }, signal);
+  } catch (error) {
+    signal.throwIfAborted();
+    logger.warn({ err: error, operation }, 'Solver failed; treating the problem as unsupported.');
+    return null;
+  }
+}
+
 async function solveProblem(
-  { pool, model }: EngineParts,
+  parts: EngineParts,
   request: SolveRequest,
   signal: AbortSignal,
+  { skipsModel = false }: SolveOptions = {},
 ): Promise<SolveResult> {
-  const { text, language, grade } = request;
-  const solverResult = await pool.runTask('solveProblem', { text, language, grade }, signal);
+  const { pool, model } = parts;
+  const { text, language } = request;
+  const solverResult = (await trySolver(parts, 'solveProblem', request, signal)) ?? UNSUPPORTED;
   // Prose with a stray bracket is not malformed math.
   const isProse = solverResult.status === 'invalid' && !MATH_CHARACTER.test(text);
   if (solverResult.status !== 'unsupported' && !isProse) return solverResult;
-  if (!model) return { status: 'unsupported' };
+  if (!model || skipsModel) return UNSUPPORTED;
 
   const modelResult = await model.solveProblem(request, signal);
   if (modelResult.status !== 'solved') return modelResult;
@@ -144,7 +165,7 @@ export function composeEngine(parts: EngineParts): TutorEngine {
   const { pool, model, pageReader } = parts;
   return {
     capabilities: { model: model !== null, vision: model?.hasVision ?? false },
-    solveProblem: (request, signal) => solveProblem(parts, request, signal),
+    solveProblem: (request, signal, options) => solveProblem(parts, request, signal, options),
     explainStep: (request, signal) => explainStep(parts, request, signal),
     classifyMessage: (request, signal) => classifyMessage(parts, request, signal),
     canPractice: (topicId) => model !== null || hasGenerator(topicId),
@@ -155,8 +176,7 @@ export function composeEngine(parts: EngineParts): TutorEngine {
         : pool.runTask('gradeAnswer', request, signal),
     checkLine: (request, signal) => pool.runTask('checkLine', request, signal),
     detectProblems: (request, signal) => detectProblems(parts, request, signal),
-    renderProblem: ({ text, language, grade }, signal) =>
-      pool.runTask('renderProblem', { text, language, grade }, signal),
+    renderProblem: (request, signal) => trySolver(parts, 'renderProblem', request, signal),
     async close() {
       await Promise.all([pool.close(), pageReader.close()]);
     },

@@ -33,10 +33,11 @@ export async function createWorkerPool<Tasks extends TaskMap<Tasks>>({
   taskTimeoutMs,
   startupTask,
 }: WorkerPoolOptions<Tasks>): Promise<WorkerPool<Tasks>> {
+  const isTypeScript = extname(workerUrl.pathname) === '.ts';
   const pool = new Piscina({
     filename: workerUrl.href,
     name: startupTask.name,
-    execArgv: extname(workerUrl.pathname) === '.ts' ? ['--import', import.meta.resolve('tsx')] : [],
+    execArgv: isTypeScript ? ['--import', import.meta.resolve('tsx')] : [],
     minThreads: threadCount,
     maxThreads: threadCount,
     resourceLimits: RESOURCE_LIMITS,
@@ -45,6 +46,9 @@ export async function createWorkerPool<Tasks extends TaskMap<Tasks>>({
     await Promise.all(Array.from({ length: threadCount }, () => pool.run(startupTask.input)));
   } catch (error) {
     await pool.destroy();
+    // Piscina discards the error of a TypeScript worker that fails to load, and reports "Unknown
+    // file extension" instead. Loading the worker on this thread throws the original error.
+    if (isTypeScript) await import(workerUrl.href);
     throw error;
   }
 

@@ -147,11 +147,12 @@ describe("picking one of a photo's problems", () => {
     expect(response.statusCode).toBe(404);
   });
 
-  test.each([true, false])('vision %s decides whether the tutor gets the page', async (vision) => {
+  test.each([true, false])('vision %s decides whether the model gets the page', async (vision) => {
     const { lesson, photoId } = await buildPhotoLesson();
-    lesson.tutorEngine.capabilities.vision = vision;
+    lesson.tutorEngine.capabilities = { model: true, vision };
+    lesson.tutorEngine.solveProblem.mockResolvedValueOnce({ status: 'unsupported' });
     await lesson.solveProblem({ photoId, pageIndex: 0 });
-    expect('image' in lesson.tutorEngine.solveProblem.mock.calls[0][0]).toBe(vision);
+    expect('image' in lesson.tutorEngine.solveProblem.mock.lastCall[0]).toBe(vision);
   });
 });
 

@@ -27,6 +27,13 @@ describe.each(Object.entries(URL_FACTORIES))('danger in a %s', (_name, createUrl
     expect(response.json().safetyCard.level).toBe('danger');
   });
 
+  test.each([2001, 50_000])('shows the card after %i other characters', async (length) => {
+    const lesson = await buildTestLesson();
+    const text = `${'1'.repeat(length)} ${DANGER_TEXT}`;
+    const response = await lesson.post(await createUrl(lesson), { ...DANGER_BODY, text });
+    expect(response.json().safetyCard.level).toBe('danger');
+  });
+
   test('is neither stored nor logged', async () => {
     const lesson = await buildTestLesson();
     await lesson.post(await createUrl(lesson), DANGER_BODY);
@@ -35,6 +42,19 @@ describe.each(Object.entries(URL_FACTORIES))('danger in a %s', (_name, createUrl
     expect(JSON.stringify([tables, lesson.logLines])).not.toContain(DANGER_TEXT);
   });
 });
+
+test.each(Object.entries(URL_FACTORIES))(
+  'a harmless %s of 2,001 characters is refused with the limit',
+  async (_name, createUrl) => {
+    const lesson = await buildTestLesson();
+    const body = { text: '1'.repeat(2001), stepIndex: 0 };
+    expect((await lesson.post(await createUrl(lesson), body)).json()).toEqual({
+      code: 'invalid_request',
+      message: expect.stringContaining('2000'),
+      fields: ['text'],
+    });
+  },
+);
 
 describe('POST /problems', () => {
   test("danger returns the fixed card in the learner's language, with the crisis line", async () => {

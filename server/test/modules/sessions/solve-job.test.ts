@@ -1,8 +1,9 @@
 import { once } from 'node:events';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { MINUTE_MS } from '../../../src/clock';
 import { TUTOR_TIMEOUT_MS } from '../../../src/modules/tutor-call';
 import type { SolveResult } from '../../../src/tutor/solution';
+import { SOLVED_RESULT } from '../../support/fake-tutor-engine';
 import { buildTestLesson, WAIT_OPTIONS, type TestLesson } from '../../support/lessons';
 import { readAllTables } from '../../support/test-database';
 
@@ -45,6 +46,46 @@ describe('a solve without a solution', () => {
       failureCode: 'timeout',
       canRetry: true,
     });
+  });
+});
+
+describe('with a model', () => {
+  const STORY_TEXT = 'Why do leaves change colour?';
+
+  /** The solver takes every problem but `STORY_TEXT`, for which the model returns `modelResult`. */
+  async function buildModelLesson(modelResult: Promise<SolveResult>) {
+    const lesson = await buildTestLesson({
+      environment: { JOB_CONCURRENCY: '1' },
+      isSubscribed: true,
+    });
+    lesson.tutorEngine.capabilities.model = true;
+    lesson.tutorEngine.solveProblem.mockImplementation(async ({ text }, _signal, options) => {
+      if (text !== STORY_TEXT) return SOLVED_RESULT;
+      return options.skipsModel ? { status: 'unsupported' } : modelResult;
+    });
+    return lesson;
+  }
+
+  test.each<[SolveResult['status'], SolveResult, string]>([
+    ['solved', SOLVED_RESULT, 'done'],
+    ['unsupported', { status: 'unsupported' }, 'failed'],
+  ])("the model's %s result ends the session", async (_status, result, status) => {
+    const lesson = await buildModelLesson(Promise.resolve(result));
+    const sessionId = await lesson.solveProblem({ text: STORY_TEXT });
+    expect((await lesson.getSession(sessionId)).status).toBe(status);
+  });
+
+  test("a stalled model does not hold up the solver's problems", async () => {
+    let releaseModel: (result: SolveResult) => void;
+    const lesson = await buildModelLesson(new Promise((resolve) => (releaseModel = resolve)));
+    onTestFinished(() => releaseModel(SOLVED_RESULT));
+    await Promise.all(Array.from({ length: 6 }, () => lesson.submitProblem({ text: STORY_TEXT })));
+
+    const sessionId = await lesson.submitProblem();
+
+    await expect
+      .poll(() => lesson.getSession(sessionId), WAIT_OPTIONS)
+      .toMatchObject({ status: 'done' });
   });
 });
 

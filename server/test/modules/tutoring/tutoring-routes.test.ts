@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { listStepReports } from '../../../src/modules/tutoring/step-reports';
 import {
   DANGER_TEXT,
   FRUSTRATION_TEXT,
@@ -71,7 +72,7 @@ describe('explanations and questions', () => {
 
 describe('line checks', () => {
   test.each([
-    [null, PROBLEM_TEXT],
+    [0, '2x + 6 = 14'],
     [1, '2x = 8'],
   ])('stepIndex %s checks the line against %s', async (stepIndex, previousText) => {
     const { postToSession, tutorEngine } = await buildSolvedLesson();
@@ -85,11 +86,11 @@ describe('line checks', () => {
 
   test('a line after prose is unchecked', async () => {
     const lesson = await buildTestLesson();
-    const solution = { ...SOLUTION, startText: null };
+    const solution = { ...SOLUTION, steps: [{ ...SOLUTION.steps[0], boardText: null }] };
     const result = { status: 'solved', solution, solveDurationMs: 1 } as const;
     lesson.tutorEngine.solveProblem.mockResolvedValueOnce(result);
     const url = `/sessions/${await lesson.solveProblem()}/line-checks`;
-    const response = await lesson.post(url, { stepIndex: null, text: 'x = 4' });
+    const response = await lesson.post(url, { stepIndex: 0, text: 'x = 4' });
     expect(response.json().verdict).toBe('unchecked');
   });
 });
@@ -99,4 +100,19 @@ test('a step has one report, with the latest reason', async () => {
   await postToSession('steps/0/report', { reason: 'confusing' });
   await postToSession('steps/0/report', { reason: 'incorrect' });
   expect((await readAllTables()).step_reports).toMatchObject([{ reason: 'incorrect' }]);
+});
+
+test("the operator's list has the reported step and its problem, and no learner", async () => {
+  const { postToSession, database, clock } = await buildSolvedLesson();
+  await postToSession('steps/1/report', { reason: 'incorrect' });
+  expect(await listStepReports(database, clock.getNow())).toEqual([
+    {
+      reportedAt: clock.getNow(),
+      reason: 'incorrect',
+      text: PROBLEM_TEXT,
+      language: 'en',
+      grade: '7',
+      step: expect.objectContaining({ index: 1, boardMarkup: '2x = 8' }),
+    },
+  ]);
 });

@@ -21,9 +21,9 @@ const draftStep = {
 
 const ocrReading = { isReadable: true, problems: [], pageText: 'From OCR' };
 
-function buildEngine(model = null) {
+function buildEngine(model = null, tasks = tutorTasks) {
   return composeEngine({
-    pool: { runTask: async (name, input) => tutorTasks[name](input), close: vi.fn() },
+    pool: { runTask: async (name, input) => tasks[name](input), close: vi.fn() },
     model,
     pageReader: { readPage: async () => ocrReading, close: vi.fn() },
     logger: { warn: vi.fn() },
@@ -75,6 +75,15 @@ describe('solveProblem', () => {
     expect(model.solveProblem).not.toHaveBeenCalled();
   });
 
+  it('does not ask the model with skipsModel', async () => {
+    const request = { ...learner, text: CONCEPT_QUESTION };
+    const engine = buildEngine(createSolvingModel());
+
+    expect(await engine.solveProblem(request, signal, { skipsModel: true })).toEqual({
+      status: 'unsupported',
+    });
+  });
+
   it('reports invalid math without asking the model', async () => {
     expect(await solveText('5 ÷ 0', createSolvingModel())).toEqual({
       status: 'invalid',
@@ -112,6 +121,28 @@ describe('solveProblem', () => {
     const { solution } = await solveText(CONCEPT_QUESTION, model);
 
     expect(solution.steps[0]).toMatchObject({ boardSvg: null, boardDescription: 'if (x) {' });
+  });
+});
+
+describe('a fault in the solver', () => {
+  const request = { ...learner, text: '2x = 8' };
+  const renderInvalidTex = () => tutorTasks.renderMarkup('\\frac{1');
+  const tasks = { ...tutorTasks, solveProblem: renderInvalidTex, renderProblem: renderInvalidTex };
+
+  it('makes the problem unsupported when there is no model', async () => {
+    expect(await buildEngine(null, tasks).solveProblem(request, signal)).toEqual({
+      status: 'unsupported',
+    });
+  });
+
+  it('sends the problem to the model', async () => {
+    const result = await buildEngine(createSolvingModel(), tasks).solveProblem(request, signal);
+
+    expect(result.solution.source).toBe('model');
+  });
+
+  it("leaves a photo's problem as text", async () => {
+    expect(await buildEngine(null, tasks).renderProblem(request, signal)).toBeNull();
   });
 });
 

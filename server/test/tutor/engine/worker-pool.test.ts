@@ -33,6 +33,17 @@ describe('createWorkerPool', () => {
     await expect(pool.runTask('doubleNumber', 1, AbortSignal.abort(reason))).rejects.toBe(reason);
   });
 
+  it('rejects with the error of a worker that fails to load', async () => {
+    const brokenPool = createWorkerPool({
+      workerUrl: new URL('./broken-worker.ts', import.meta.url),
+      threadCount: 1,
+      taskTimeoutMs: 4000,
+      startupTask: { name: 'doubleNumber', input: 0 },
+    });
+
+    await expect(brokenPool).rejects.toThrow('The worker failed to load.');
+  });
+
   it('terminates a blocked task and still runs the one queued behind it', async () => {
     const results = await Promise.allSettled([
       pool.runTask('blockForever', undefined, signal),

@@ -1,0 +1,1 @@
+throw new Error('The worker failed to load.');
