@@ -143,4 +143,26 @@ export const COMPLEX_TEXT = {
       'सम्मिश्र संख्याएँ a + bi के रूप में लिखी जाती हैं, जिससे तुलना आसान होती है।',
     ],
   },
+  writeModulus: {
+    en: [
+      'Use the distance from 0',
+      'We square the real part and the imaginary part, add them, and take the square root.',
+      'A complex number is a point in a plane, and the Pythagorean theorem gives its distance from 0.',
+    ],
+    es: [
+      'Usa la distancia al 0',
+      'Elevamos al cuadrado la parte real y la imaginaria, las sumamos y sacamos la raíz.',
+      'Un número complejo es un punto del plano, y el teorema de Pitágoras da su distancia al 0.',
+    ],
+    zh: [
+      '求到原点的距离',
+      '把实部和虚部分别平方，相加后再开方。',
+      '复数是平面上的一个点，用勾股定理可以求出它到原点的距离。',
+    ],
+    hi: [
+      '0 से दूरी निकालें',
+      'वास्तविक और काल्पनिक भाग के वर्ग जोड़कर वर्गमूल लेते हैं।',
+      'सम्मिश्र संख्या तल का एक बिंदु है, और पाइथागोरस प्रमेय 0 से उसकी दूरी देता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -2,9 +2,10 @@ import { FRACTION_OPERATION_TEXT } from '../../locales/arithmetic/fraction-opera
 import { OPERATION_TEXT } from '../../locales/arithmetic/operations';
 import { SIGN_TEXT } from '../../locales/arithmetic/signs';
 import { createDecimal, createFraction, createProduct, createQuotient } from '../../math/builders';
-import type { Expression, QuotientNode } from '../../math/expression';
+import type { Expression, Line, QuotientNode } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { countDecimalPlaces, isInteger, isZero } from '../../math/rational';
+import { containsNode } from '../../math/tree';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
 import { countNegatives } from './multiplication';
@@ -52,6 +53,14 @@ function dividePlainNumbers(dividend: Numeral, divisor: Numeral): Rewrite {
   return { result, text, parameters, topicId: 'negative-numbers' };
 }
 
+/** A decimal that meets such a fraction is converted to a fraction, and must not be converted back. */
+function hasRepeatingFraction(line: Line): boolean {
+  return containsNode(line, (node) => {
+    const numeral = readNumeral(node);
+    return numeral !== null && countDecimalPlaces(numeral.value) === null;
+  });
+}
+
 /** Divides one numeral by another. A fraction of two integers is left to the fraction rules. */
 export function divideNumbers(node: Expression, { derivation }: RuleContext): RuleSteps | null {
   if (node.kind !== 'quotient') return null;
@@ -70,7 +79,9 @@ export function divideNumbers(node: Expression, { derivation }: RuleContext): Ru
   if (divisor.form === 'decimal') return [shiftDecimalPoints(node, dividend, divisor, divisor)];
 
   const quotient = dividend.value.div(divisor.value);
-  const allowsDecimal = derivation.prefersDecimals || dividend.form === 'decimal';
+  const allowsDecimal =
+    dividend.form === 'decimal' ||
+    (derivation.prefersDecimals && !hasRepeatingFraction(derivation.line));
   if (allowsDecimal && countDecimalPlaces(quotient) !== null)
     return [dividePlainNumbers(dividend, divisor)];
   if (dividend.form === 'decimal') return [shiftDecimalPoints(node, dividend, divisor, dividend)];

@@ -1,9 +1,10 @@
 import type { Area } from '../core/method';
 import { FACTOR_METHOD, MONOMIAL_GCF_METHOD } from '../factoring/methods';
-import { LOGARITHM_METHODS } from '../logarithms/methods';
+import { LOGARITHM_METHODS, SPOKEN_LOGARITHM_METHOD } from '../logarithms/methods';
 import { POLYNOMIAL_DIVISION_METHOD } from '../polynomials/division-method';
 import { ESTIMATION_METHODS } from '../radicals/estimation-methods';
 import { COMMON_DENOMINATOR_METHOD } from '../rational-expressions/common-denominator-method';
+import { simplifyUnderConditions } from './conditions-method';
 import { evaluateGivens } from './evaluate-method';
 import { FORM_METHODS } from './form-methods';
 import { EXPRESSION_GENERATORS } from './generators';
@@ -21,6 +22,8 @@ export const EXPRESSIONS_AREA: Area = {
   ],
   textMethods: [
     evaluateGivens,
+    simplifyUnderConditions,
+    SPOKEN_LOGARITHM_METHOD,
     MONOMIAL_GCF_METHOD,
     COMMON_DENOMINATOR_METHOD,
     ...SENTENCE_METHODS,

@@ -3,7 +3,7 @@ import { createEquation, createVariable } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
-import { getVariables } from '../../math/tree';
+import { getVariables, replaceNodes } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { parseCapture } from '../core/template';
@@ -13,6 +13,7 @@ import { addEvaluation } from './substitution';
 
 const EVALUATION_CUE =
   /evalu|\b(?:when|if|for|at|given|where|use|using|cuando|para|si)\b|当|其中|已知|若|यदि|जब|पर|के लिए/i;
+const SPOKEN_ASSIGNMENT = /(?<=\b(?:when|if|and) )([a-z]) is (?=-?\d)/gi;
 const SOLVING_CUE = /solve|resuelv|解|हल/i;
 
 /** Returns the one expression to evaluate: a target, or the formula that a target names. */
@@ -26,7 +27,13 @@ function getEvaluatedExpression({ targets, formulas, values }: Givens): Expressi
 }
 
 function evaluateAtValues(givens: Givens, { learner }: Problem): MethodResult | null {
-  const expression = getEvaluatedExpression(givens);
+  const written = getEvaluatedExpression(givens);
+  // With a given value, "e" and "i" are ordinary variables.
+  const expression =
+    written &&
+    replaceNodes(written, (node) =>
+      node.kind === 'constant' && givens.values.has(node.name) ? createVariable(node.name) : null,
+    );
   const variables = expression ? getVariables(expression) : [];
   if (!expression || variables.length === 0 || !variables.every((name) => givens.values.has(name)))
     return null;
@@ -52,8 +59,9 @@ function evaluateAtValues(givens: Givens, { learner }: Problem): MethodResult | 
 
 /** Evaluates an expression at given values, or an expression in given functions. */
 export function evaluateGivens(problem: Problem): MethodResult | null {
-  if (!problem.text.includes('=') || SOLVING_CUE.test(problem.sourceText)) return null;
-  const givens = readGivens(problem.text);
+  const text = problem.text.replace(SPOKEN_ASSIGNMENT, '$1 = ');
+  if (!text.includes('=') || SOLVING_CUE.test(problem.sourceText)) return null;
+  const givens = readGivens(text);
   if (!givens) return null;
   if (givens.functions.size > 0) return evaluateFunctions(givens, problem);
   const isSystem = givens.targets.length === 0 && !EVALUATION_CUE.test(problem.sourceText);

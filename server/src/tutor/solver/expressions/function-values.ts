@@ -122,6 +122,8 @@ export function evaluateFunctions(givens: Givens, { learner }: Problem): MethodR
   );
   if (
     formulas.size > 0 ||
+    values.has('e') ||
+    values.has('i') ||
     dependsOnGivens ||
     hasUnusedValue ||
     targets.some((target) => target.includes('_'))

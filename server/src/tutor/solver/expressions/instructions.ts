@@ -10,7 +10,7 @@ export const TEXTBOOK_WORDS = createInstruction(
    by a monomial, by a binomial, by a polynomial, a polynomial, completely, fully, property, properties, rule, rules, law, laws,
    formula, pattern, patterns, method, methods, any method, various methods, appropriate, appropriate method, several, by applying, applying, apply,
    exponent, exponents, for exponents, with exponents, as much as possible, where appropriate, when possible, as necessary, as indicated, indicated,
-   to, either method, radical expression, radical expressions, perform the given operations, rewrite, convert,
+   to, either method, radical expression, radical expressions, perform, operations, fracción algebraica, fracciones algebraicas, rewrite, convert,
    only, all, in standard form,
    polinomio, polinomios, monomio, monomios, binomio, binomios, trinomio, trinomios, algebraica, algebraicas,
    expresión racional, radicales, completamente, por completo, al máximo, propiedad, propiedades, leyes, fórmula, exponentes,
@@ -30,7 +30,7 @@ export const EXPAND = createInstruction(
 
 /** Requests that simplifying fulfils. */
 export const REWRITE = createInstruction(
-  `combine, combining, collect, collecting, rationalize, rationalise, rationalizing, square each binomial, in simplest radical form,
+  `combine, combining, collect, collecting, rationalize, rationalise, rationalizing, square each binomial, square the binomial, in simplest radical form,
    as a single fraction, with a single base, with positive exponents, with only positive exponents, without negative exponents,
    in standard form, in descending order, in descending powers, agrupa, combina, racionaliza, racionalice, racionalizar,
    con exponentes positivos, 合并同类项, 分母有理化, 有理化, हर का परिमेयकरण, परिमेयकरण`,
@@ -78,7 +78,7 @@ export const NON_ZERO_VARIABLES = createInstruction(
 );
 
 export const COMPLEX_FORM = createInstruction(
-  `complex number, complex numbers, as a complex number, as a simplified complex number, writing, in terms of i, imaginary numbers,
+  `complex number, complex numbers, as a complex number, as a simplified complex number, writing, in terms of i, in standard form, imaginary numbers,
    in the form a + bi, in the form a+bi, in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
    सम्मिश्र संख्या`,
 );
@@ -105,12 +105,13 @@ export const SIMPLIFICATION_REQUESTS = [
 ];
 
 const PROPERTY_QUESTION =
-  /\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|i)\b)/i;
+  /(?<!rationali[sz]e the )\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|i)\b)/i;
 
 /** "Find the roots of x² - 4" uses only known words, but does not ask for a simplification. */
 export function asksForProperty({ line, sourceText, hasInstruction }: LineProblem): boolean {
   const hasRequest = [...SIMPLIFICATION_REQUESTS, COMPLEX_FORM, APPROXIMATE].some(hasInstruction);
   const namesProperty = [SIMPLIFICATION_WORDS, COMMON_DENOMINATOR].some(hasInstruction);
   if (hasInstruction(ROOT_WORDS) && !containsNode(line, ({ kind }) => kind === 'root')) return true;
+  if (/square (?:each|the) binomial/i.test(sourceText) && line.kind !== 'power') return true;
   return PROPERTY_QUESTION.test(sourceText) || (namesProperty && !hasRequest);
 }

@@ -1,6 +1,6 @@
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
-import { containsNode, containsVariable, getNodes, getVariables } from '../../math/tree';
+import { containsNode, containsVariable, getNodes } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { Derivation } from '../core/derivation';
@@ -51,10 +51,13 @@ export function getExpressionTopicIds(expression: Expression): TopicId[] {
   if (isComplex(expression)) return ['complex-numbers'];
   if (containsRoot(expression)) return ['radical-expressions'];
   if (isRationalExpression(expression)) return ['rational-expressions'];
-  const hasSum = containsNode(expression, ({ kind }) => kind === 'sum');
-  return !hasSum && containsNode(expression, ({ kind }) => kind === 'power')
-    ? ['exponent-rules']
-    : [];
+  const sums = getNodes(expression).filter(({ kind }) => kind === 'sum');
+  if (sums.length === 0)
+    return containsNode(expression, ({ kind }) => kind === 'power')
+      ? ['exponent-rules']
+      : ['like-terms'];
+  // With brackets, the steps name the topic: distributing or expanding.
+  return sums.length === 1 && expression.kind === 'sum' ? ['like-terms'] : [];
 }
 
 function applySimplificationRules(derivation: Derivation, nonNegativeVariables: string[]): void {
@@ -87,11 +90,11 @@ function applySimplificationRules(derivation: Derivation, nonNegativeVariables: 
 /** Simplifies the current line, an expression, and leaves only positive exponents. */
 export function simplifyAlgebraically(
   derivation: Derivation,
-  { assumesPositive = false } = {},
+  positiveVariables: string[] = [],
 ): void {
   const start = getExpression(derivation);
   if (!isAlgebraic(start)) throw new MathError('unsupported', 'The expression is not algebraic');
-  const variables = assumesPositive ? getVariables(start) : getNonNegativeVariables(start);
+  const variables = [...positiveVariables, ...getNonNegativeVariables(start)];
   const work = new Derivation(derivation.learner, start);
   applySimplificationRules(work, variables);
   if (containsNode(work.line, isNonRealRoot)) {

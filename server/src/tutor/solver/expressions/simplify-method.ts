@@ -3,7 +3,13 @@ import { createRational, createRelation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { createAmbiguityError } from '../../math/parse-operators';
-import { containsNode, containsVariable, getNodes, isStatement } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getNodes,
+  getVariables,
+  isStatement,
+} from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -136,9 +142,10 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
 
   if (problem.hasInstruction(COMMON_DENOMINATOR))
     addRuleSteps(derivation, createClearingSteps(line, derivation) ?? []);
-  simplifyAlgebraically(derivation, {
-    assumesPositive: problem.hasInstruction(POSITIVE_VARIABLES),
-  });
+  simplifyAlgebraically(
+    derivation,
+    problem.hasInstruction(POSITIVE_VARIABLES) ? getVariables(line) : [],
+  );
   if (!derivation.steps.some(({ topicId }) => topicId) && topicIds.length === 0)
     topicIds.push('like-terms');
   if (derivation.steps.length === 0) return concludeUnchanged(line, result, problem);

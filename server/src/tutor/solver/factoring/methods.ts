@@ -1,7 +1,7 @@
 import { CONCLUSION_TEXT, PRIME_LABEL } from '../../locales/factoring/conclusions';
 import { createEquation, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { containsVariable, isStatement } from '../../math/tree';
+import { containsVariable, getFactors, isStatement } from '../../math/tree';
 import { Derivation, type LineStep } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { LineMethod, LineProblem, MethodResult, Problem } from '../core/method';
@@ -9,21 +9,23 @@ import { createInstruction } from '../core/phrases';
 import { createTemplateMethod } from '../core/template';
 import { parseExpressionList } from '../expressions/expression-list';
 import { TEXTBOOK_WORDS } from '../expressions/instructions';
-import { addRuleSteps } from '../polynomials/add-steps';
+import { addRuleSteps, createRuleSteps } from '../polynomials/add-steps';
 import { dividePolynomials, getMonomialGcd } from '../polynomials/divisibility';
 import { getDegree, type Polynomial } from '../polynomials/polynomial';
 import { readPolynomial, writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
+import { ALGEBRA_RULES } from '../polynomials/rules';
+import { factorCommonSum } from './common-sum';
 import { createFactorization } from './factorization';
 import { readQuadraticForm } from './trinomials';
 
 const FACTOR = createInstruction(
-  `factor, factorise, factorize, factoring, factor out, factorization, factorisation, in factored form, factoriza, factorice, factorizar,
+  `factor, factorise, factorize, factoring, factor out, factors, as a product, factorization, factorisation, in factored form, factoriza, factorice, factorizar,
    descompón en factores, saca factor común, 因式分解, 分解因式, गुणनखंड, गुणनखण्ड, गुणनखंडन`,
 );
 
 const TECHNIQUE_WORDS = createInstruction(
   `grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method, by pulling out, substitution, perfect square, perfect squares, perfect square trinomial,
-   perfect square trinomials, difference of squares, differences of squares, difference of two squares, sum of cubes, difference of cubes,
+   perfect square trinomials, difference of squares, differences of squares, difference of 2 squares, difference of two squares, sum of cubes, difference of cubes,
    sum or difference of cubes, sums and differences of cubes, sum and difference of cubes, quadratic, over the integers, factor theorem,
    greatest common factor, common factor, gcf, from, out of, prime, if it cannot be factored, if the trinomial cannot be factored,
    if the polynomial cannot be factored, or state that it is prime, of the form x^2+bx+c, of the form x^2+bxy+cy^2, of the form ax^2+bx+c,
@@ -71,11 +73,24 @@ export function factorExpression(
   return result;
 }
 
+/** Takes out a common sum whose exponents are negative or fractional, when a linear factor remains. */
+function factorCommonPower(expression: Expression, { learner }: Problem): MethodResult | null {
+  const step = readPolynomial(expression) ? null : factorCommonSum(expression);
+  const [common, rest] = step ? getFactors(step.result) : [];
+  const polynomial = rest && readPolynomial(rest);
+  if (!step || !common || !rest || !polynomial || getDegree(polynomial) !== 1) return null;
+  const derivation = new Derivation(learner, expression);
+  addRuleSteps(derivation, [step]);
+  const collection = createRuleSteps(rest, ALGEBRA_RULES, learner);
+  addRuleSteps(derivation, collection, (result) => createProduct([common, result]));
+  return { derivation, topicIds: ['factoring'] };
+}
+
 export const FACTOR_METHOD: LineMethod = {
   instructions: [FACTOR, TECHNIQUE_WORDS, TEXTBOOK_WORDS],
   solveLine: (problem: LineProblem) =>
     problem.hasInstruction(FACTOR) && !isStatement(problem.line)
-      ? factorExpression(problem.line, problem)
+      ? (factorExpression(problem.line, problem) ?? factorCommonPower(problem.line, problem))
       : null,
 };
 

@@ -27,6 +27,7 @@ import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import {
   APPROXIMATE,
   EXPAND,
@@ -209,3 +210,26 @@ export const LOGARITHM_METHODS: readonly LineMethod[] = [
     solveLine: convertForm,
   },
 ];
+
+/** "log base 2 of 32". */
+export const SPOKEN_LOGARITHM_METHOD = createTemplateMethod(
+  [
+    'log(?:arithm)? (?:to the )?base {base} of {argument}',
+    'log(?:arithm)? (?:of )?{argument} (?:to the |to |in )?base {base}',
+    'logaritmo (?:en )?base {base} de {argument}',
+    'logaritmo de {argument} en base {base}',
+    '以{base}为底\\s?{argument}的对数',
+  ],
+  (captures, problem) => {
+    const [base, argument] = [parseCapture(captures.base), parseCapture(captures.argument)];
+    if (base.kind === 'sum' || argument.kind === 'sum') return null;
+    const line = createLogarithm(base, argument);
+    const result = solveLogarithmicExpression({
+      ...problem,
+      line,
+      targetVariable: null,
+      hasInstruction: () => false,
+    });
+    return result && { ...result, problemMarkup: formatTex(line) };
+  },
+);

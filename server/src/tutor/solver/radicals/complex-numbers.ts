@@ -12,7 +12,7 @@ import {
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { isNegative } from '../../math/rational';
-import { containsNode, containsVariable, isStatement } from '../../math/tree';
+import { containsNode, containsVariable, getTerms, isStatement } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
 import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
@@ -132,4 +132,24 @@ export function putRealPartFirst(node: Expression, { parent }: RuleContext): Rul
   );
   if (terms.every((term, index) => term === node.terms[index])) return null;
   return [{ result: createSum(terms), text: COMPLEX_TEXT.putRealPartFirst, topicId }];
+}
+
+/** |3 + 4i| becomes √(3² + 4²). */
+export function writeModulus(node: Expression): RuleSteps | null {
+  if (node.kind !== 'call' || node.name !== 'abs' || !isImaginary(node) || containsVariable(node))
+    return null;
+  const terms = getTerms(node.argument).map(splitTerm);
+  const imaginaryCount = terms.filter(({ factors }) => factors.some(isImaginaryUnit)).length;
+  if (imaginaryCount !== 1 || terms.length > 2) return null;
+  const parts = terms.map((term) =>
+    createTerm({ ...term, factors: term.factors.filter((factor) => !isImaginaryUnit(factor)) }),
+  );
+  if (parts.some(isImaginary)) return null;
+  return [
+    {
+      result: createRoot(createSum(parts.map((part) => writePower(part, 2)))),
+      text: COMPLEX_TEXT.writeModulus,
+      topicId,
+    },
+  ];
 }

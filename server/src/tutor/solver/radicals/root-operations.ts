@@ -17,12 +17,11 @@ import { isInteger, isNegative, isZero } from '../../math/rational';
 import { isNumber } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { removeSign } from '../arithmetic/signs';
-import { readNumeral } from '../core/numeral';
 import { embedSteps, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { createRuleSteps } from '../polynomials/add-steps';
 import { writeFraction } from '../polynomials/monomial-fractions';
-import { writePower } from '../polynomials/polynomial-tree';
+import { readPolynomial, writePower } from '../polynomials/polynomial-tree';
 import { areIdentical, multiplyTerms, sortFactors, splitPower } from '../polynomials/powers';
 import {
   containsRoot,
@@ -32,6 +31,7 @@ import {
   mapExponents,
   readRadicand,
   writeRadicand,
+  type IntegerPower,
 } from './radicand';
 
 const topicId = 'radical-expressions';
@@ -123,6 +123,10 @@ function multiplyBoth(
   return createQuotient(multiply(numerator), multiply(denominator));
 }
 
+function isPolynomialPower({ base }: IntegerPower): boolean {
+  return base.kind === 'constant' || readPolynomial(base) !== null;
+}
+
 /** 1/√2 becomes (1·√2)/(√2·√2), and 1/i becomes (1·i)/(i·i). */
 export function rationalizeMonomial(node: Expression): RuleSteps | null {
   if (node.kind !== 'quotient') return null;
@@ -130,7 +134,10 @@ export function rationalizeMonomial(node: Expression): RuleSteps | null {
   const root = factors.find(isRoot);
   const radicand = root && readRadicand(root.radicand);
   const multiplier =
-    root && radicand && !isNegative(radicand.coefficient) && !containsRoot(root.radicand)
+    root &&
+    radicand &&
+    !isNegative(radicand.coefficient) &&
+    radicand.powers.every(isPolynomialPower)
       ? createRoot(
           writeRadicand(
             mapExponents(

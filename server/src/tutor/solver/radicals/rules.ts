@@ -9,6 +9,7 @@ import {
   reduceImaginaryPower,
   replaceImaginarySquare,
   splitComplexFraction,
+  writeModulus,
 } from './complex-numbers';
 import {
   divideRoots,
@@ -68,6 +69,7 @@ export function createComplexRules(radicalRules: readonly Rule[]): Rule[] {
     reduceImaginaryPower,
     multiplyImaginaryUnits,
     ...radicalRules,
+    writeModulus,
     splitComplexFraction,
     putRealPartFirst,
   ];

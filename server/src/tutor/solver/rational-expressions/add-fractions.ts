@@ -12,6 +12,7 @@ import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree'
 import { areIdentical } from '../polynomials/powers';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { divideForms, factorPart, getCommonMultiple } from './factored-forms';
+import { cancelCommonFactors } from './reduce-fraction';
 
 /** A term of a sum as a fraction of polynomials. */
 interface FractionTerm {
@@ -107,6 +108,8 @@ export function addRationalTerms(node: Expression, context: RuleContext): RuleSt
   if (written.every(({ denominator }) => areIdentical(denominator, first.denominator))) {
     return createCombinationSteps(written, first.denominator, context);
   }
+  // A reducible term is reduced first, which keeps the common denominator small.
+  if (written.some((term) => cancelCommonFactors(removeSign(term.node)))) return null;
   const { steps, terms } = factorDenominators(written);
   const common = getCommonDenominator(terms);
   const denominator = writeFactoredForm(common);

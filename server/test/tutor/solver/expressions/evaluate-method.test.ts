@@ -6,6 +6,8 @@ describe('evaluating at given values', () => {
     ['Evaluate 3a^2 - b when a = -2 and b = 5', '7'],
     ['If x = 1/2, evaluate 4x + 1', '3'],
     ['x^2 - y; use x = 3, and y = 4', '5'],
+    ['Evaluate e + f when e = 1 and f = 2', '3'],
+    ['What is 2x + 3 when x is 4?', '11'],
     ['y = 2x + 1 when x = 3', '7'],
     ['Evaluate |x| - x for x = -4', '8'],
     ['f(x) = x^2 - 3x, find f(5)', '10'],

@@ -19,6 +19,7 @@ describe('factoring', () => {
     ['Factor x^2 + 6x + 9 - y^2', '(x − y + 3)(x + y + 3)'],
     ['Factor x^3 - 6x^2 + 11x - 6', '(x − 1)(x − 2)(x − 3)'],
     ['Factor x(x + 2) + 3(x + 2)', '(x + 2)(x + 3)'],
+    ['Factor x(x+1)^(-1/2) + 2(x+1)^(1/2)', '(x + 1)^(−1/2)(3x + 2)'],
     ['Factor x^2 + x + 1', 'x² + x + 1 (prime)'],
     ['Factor x^4 + 1', 'x⁴ + 1 (prime)'],
     ['Factoriza x^2 - 49', '(x − 7)(x + 7)'],

@@ -23,6 +23,7 @@ describe('logarithms', () => {
   });
 
   it.each([
+    ['What is log base 2 of 32?', '5'],
     ['log(100)', '2'],
     ['log_9(√3)', '1/4'],
     ['log(2) + log(5)', '1'],
