@@ -7,14 +7,18 @@ const MAX_SEPARATE_SEGMENTS = 20;
 interface SegmentedProgressProps {
   completedCount: number;
   totalCount: number;
+  /** On a tinted card, the border colour would not show the empty segments. */
+  isOnTint?: boolean;
 }
 
 /** Decorative: the same count must also be given in text. */
 export function SegmentedProgress({
   completedCount,
   totalCount,
+  isOnTint = false,
 }: SegmentedProgressProps): ReactElement {
   const isSeparate = totalCount <= MAX_SEPARATE_SEGMENTS;
+  const emptyClassName = isOnTint ? 'bg-primarySoft opacity-40' : 'bg-border';
   return (
     <View
       aria-hidden
@@ -23,7 +27,7 @@ export function SegmentedProgress({
       {Array.from({ length: totalCount }, (_, index) => (
         <View
           key={index}
-          className={`flex-1 ${isSeparate ? 'rounded-full' : ''} ${index < completedCount ? 'bg-primary' : 'bg-border'}`}
+          className={`flex-1 ${isSeparate ? 'rounded-full' : ''} ${index < completedCount ? 'bg-primary' : emptyClassName}`}
         />
       ))}
     </View>

@@ -2,6 +2,9 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
+/** Bounds the time that one save spends measuring queries. */
+const MAX_QUERY_COUNT = 40;
+
 /** SQLite stores text as UTF-8, in which a Chinese or Hindi character takes three bytes. */
 export function getByteLength(text: string): number {
   return new TextEncoder().encode(text).length;
@@ -25,10 +28,11 @@ function clearQueryError(query: PersistedQuery): PersistedQuery {
 export function serializeWithinBudget(client: PersistedClient, maxBytes: number): string {
   const serialize = (queries: PersistedQuery[]): string =>
     JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const rankedQueries = client.clientState.queries.map(clearQueryError).sort(compareByRetention);
   const keptQueries: PersistedQuery[] = [];
   let remainingBytes = maxBytes - getByteLength(serialize([]));
 
-  for (const query of client.clientState.queries.map(clearQueryError).sort(compareByRetention)) {
+  for (const query of rankedQueries.slice(0, MAX_QUERY_COUNT)) {
     const queryBytes = getByteLength(`${JSON.stringify(query)},`);
     if (queryBytes > remainingBytes) continue;
     keptQueries.push(query);

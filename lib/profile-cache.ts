@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
@@ -26,16 +27,34 @@ const cacheStorage = {
   },
 };
 
+function createProfilePersister(profileId: string): Persister {
+  const persister = createAsyncStoragePersister({
+    storage: cacheStorage,
+    key: KEY_PREFIX + profileId,
+    serialize: (client) => serializeWithinBudget(client, MAX_PROFILE_CACHE_BYTES),
+  });
+  let savedVersion: string | undefined;
+
+  return {
+    ...persister,
+    // Every query event calls this. Rewriting an unchanged row would drop frames while scrolling.
+    async persistClient(client) {
+      const version = client.clientState.queries
+        .map(({ queryHash, state }) => `${queryHash}:${state.dataUpdateCount}`)
+        .join();
+      if (version === savedVersion) return;
+      savedVersion = version;
+      await persister.persistClient(client);
+    },
+  };
+}
+
 /** Returns the options that keep one profile's queries under a storage key of its own. */
 export function createPersistOptions(
   profileId: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({
-      storage: cacheStorage,
-      key: KEY_PREFIX + profileId,
-      serialize: (client) => serializeWithinBudget(client, MAX_PROFILE_CACHE_BYTES),
-    }),
+    persister: createProfilePersister(profileId),
     maxAge: Infinity,
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {

@@ -12,6 +12,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useFirstSessionPageQuery, useSessionList } from '@/hooks/use-session-list';
 import { EMPTY_FILTER, matchesSession } from '@/lib/list-filter';
 
@@ -23,6 +24,7 @@ const SEARCH_DEBOUNCE_MS = 250;
 /** The search and the list of a learner who has sessions. */
 function SearchableHistory(): ReactElement {
   const { t } = useTranslation('history');
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [draftFilter, setDraftFilter] = useState(EMPTY_FILTER);
   const { subject } = draftFilter;
   const search = useDebouncedValue(draftFilter.search.trim(), SEARCH_DEBOUNCE_MS);
@@ -39,7 +41,7 @@ function SearchableHistory(): ReactElement {
 
   return (
     <Screen hasTabBar isScrollable={false}>
-      <PageTitle title={t('title')} />
+      {!isKeyboardVisible && <PageTitle title={t('title')} />}
       <ConnectionBanner query={list.firstPageQuery} offlineMessage={t('offline')} />
       <FilterBar searchLabel={t('search')} filter={draftFilter} onChange={setDraftFilter} />
       {sessions.length > 0 ? (

@@ -50,7 +50,11 @@ export function TopicCard({
       {isCurrent && (
         <View className="flex-row flex-wrap items-center gap-3">
           <View className="min-w-16 flex-1">
-            <SegmentedProgress completedCount={practiceCorrect} totalCount={masteryTarget} />
+            <SegmentedProgress
+              completedCount={practiceCorrect}
+              totalCount={masteryTarget}
+              isOnTint
+            />
           </View>
           {/* The whole card is the button. */}
           <View className="min-h-11 justify-center rounded-card bg-primary px-4">

@@ -24,7 +24,7 @@ export function VideoCard({ video, onPress }: VideoCardProps): ReactElement {
       onPress={onPress}
     >
       {/* YouTube requires a thumbnail of at least 120 by 70. */}
-      <View className="h-[72px] w-32 items-center justify-center overflow-hidden rounded-xl bg-primarySoft">
+      <View className="h-[72px] w-32 items-center justify-center overflow-hidden rounded-xl bg-primary">
         {thumbnailUrl !== null && (
           // The disk cache has no expiry, and YouTube data may be kept for only 30 days.
           <Image source={thumbnailUrl} cachePolicy="none" style={StyleSheet.absoluteFill} />
