@@ -78,6 +78,8 @@ const hasNoBrackets: FormCheck = (typed, shown) =>
   countNodes(typed, ({ kind }) => kind === 'sum') <=
     countNodes(shown, ({ kind }) => kind === 'sum') &&
   typed.kind === shown.kind;
+const isNumeralOrPercent: FormCheck = (typed, shown) =>
+  isWorkedOut(typed.kind === 'call' && typed.name === 'percent' ? typed.argument : typed, shown);
 const hasNoCalculusLeft: FormCheck = (typed) =>
   !containsNode(
     typed,
@@ -105,6 +107,8 @@ const FORM_CHECKS: Partial<Record<TopicId, FormCheck>> = {
   logarithms: (typed, shown) =>
     countNodes(typed, ({ kind }) => kind === 'logarithm') ===
     countNodes(shown, ({ kind }) => kind === 'logarithm'),
+  probability: isNumeralOrPercent,
+  genetics: isNumeralOrPercent,
   derivatives: hasNoCalculusLeft,
   'product-and-quotient-rules': hasNoCalculusLeft,
   'chain-rule': hasNoCalculusLeft,

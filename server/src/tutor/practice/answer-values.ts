@@ -1,5 +1,10 @@
+import { createDecimal } from '../math/builders';
 import type { Expression, Line } from '../math/expression';
 import { tryParseExpression, tryParseLine } from '../math/parse';
+import { parseQuantity } from '../solver/units/quantity';
+import { parseUnit } from '../solver/units/read-unit';
+import { convertValue } from '../solver/units/temperature';
+import { hasSameDimension, isSameUnit } from '../solver/units/unit';
 
 const LIST_SEPARATOR = /^(?:\s*[,;:]\s*(?:and |y (?![-+=]))?| (?:and|or|o|और|या) |或者?|和)/;
 const OPENING_BRACKETS = '([{⟨';
@@ -26,7 +31,7 @@ function splitOutsideBrackets(text: string): string[] {
 export function splitEntries(text: string): string[] {
   const items = splitOutsideBrackets(text);
   if (items.length > 1) return items.flatMap(splitEntries);
-  const content = /^[([{⟨<](.*,.*)[)\]}⟩>]$/.exec(text.trim())?.[1];
+  const content = /^[([{⟨](.*,.*)[)\]}⟩]$/.exec(text.trim())?.[1];
   if (content && splitOutsideBrackets(content).length > 1) return splitEntries(content);
   if (text.split('±').length === 2) return ['+', '-'].map((sign) => text.replace('±', sign));
   return items;
@@ -62,15 +67,41 @@ export function convertRemainder(text: string, divisor: string | undefined): str
   return isProper ? `${parts[1]} ${parts[2]}/${divisor}` : text;
 }
 
-/** Reads typed entries without their names ("x ="), their `units` or a constant of integration. */
-export function parseTypedValues(text: string, units: string[]): Expression[] | null {
-  const entries = splitEntries(text.replace(/^[^=]*=\s*(?=[([⟨<].*,)/, ''));
+/** The unit in which the solver states its answer. */
+export interface AnswerUnit {
+  text: string;
+  /** Whether an equal quantity in another unit, such as 4 MPa for 4000000 Pa, is the same answer. */
+  isConvertible: boolean;
+}
+
+function parseEntry(entry: string, answerUnit: AnswerUnit | null): Expression | null {
+  const text = entry
+    .replace(/^[^=≈]*[=≈]\s*|^\$|\s*\+\s*c$/gi, '')
+    .replace(/ ?(?:degrees?|grados?|度|डिग्री)$/i, '°');
+  if (!answerUnit) return tryParseExpression(text);
+
+  const unit = parseUnit(answerUnit.text);
+  const quantity = unit && parseQuantity(text);
+  if (
+    quantity &&
+    hasSameDimension(quantity.unit, unit) &&
+    (answerUnit.isConvertible || isSameUnit(quantity.unit, unit))
+  ) {
+    return createDecimal(convertValue(quantity.value, quantity.unit, unit));
+  }
+  const hasUnit = text.toLowerCase().endsWith(answerUnit.text.toLowerCase());
+  return tryParseExpression(hasUnit ? text.slice(0, -answerUnit.text.length) : text);
+}
+
+/** Reads typed entries without their names ("x ="), their unit or a constant of integration. */
+export function parseTypedValues(text: string, answerUnit: AnswerUnit | null): Expression[] | null {
+  const entries = splitEntries(
+    text.replace(/^[^=]*=\s*(?=[([⟨<].*,)/, '').replace(/^<(.*)>$/, '($1)'),
+  );
   // Named entries may come in any order: "y = 1, x = 3".
   const areNamed = entries.every((entry) => /^[a-z] ?=/i.test(entry));
-  const values = (areNamed ? entries.toSorted() : entries).map((entry) => {
-    const value = entry.replace(/^[^=≈]*[=≈]\s*/, '').replace(/\s*\+\s*c$/i, '');
-    const unit = units.find((candidate) => value.toLowerCase().endsWith(candidate.toLowerCase()));
-    return tryParseExpression(unit ? value.slice(0, -unit.length) : value);
-  });
+  const values = (areNamed ? entries.toSorted() : entries).map((entry) =>
+    parseEntry(entry, answerUnit),
+  );
   return values.every((value) => value !== null) ? values : null;
 }

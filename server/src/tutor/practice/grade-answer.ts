@@ -15,7 +15,7 @@ import {
   convertRemainder,
   parseExpectedValues,
   parseTypedValues,
-  splitEntries,
+  type AnswerUnit,
 } from './answer-values';
 import { normalizeTypedText } from './read-typed-line';
 
@@ -88,11 +88,11 @@ function gradeStatement(text: string, expected: Statement): AnswerGrade {
   return isSolvedForm(typed) || !isSolvedForm(expected) ? 'correct' : 'wrong_form';
 }
 
-/** Returns the units that follow the numbers of `answerText`, with and without a space. */
-function getUnits(answerText: string): string[] {
-  return splitEntries(answerText).flatMap(
-    (entry) => /(?<=[\dπ)])(?: (?![-+×=])\D\S*(?: \D+)?|[%°]\w?)$/.exec(entry)?.[0].trim() ?? [],
-  );
+/** Returns the unit that follows the last number of `shownText`. */
+function findAnswerUnit(topicId: TopicId, shownText: string): AnswerUnit | null {
+  const text = /(?<=[\dπ)])(?: (?![-+×=])\D\S*(?: \D+)?|[%°]\w?)$/.exec(shownText)?.[0].trim();
+  const isExpression = getTopic(topicId).subject === 'math' && text?.includes('(');
+  return text && !isExpression ? { text, isConvertible: topicId !== 'unit-conversion' } : null;
 }
 
 function gradeValues(
@@ -128,9 +128,11 @@ export function gradeAnswer({ problem, answerText, language, grade }: GradeReque
     throw new Error(`Practice problem "${problem.text}" is ${result.status}`);
   const { answer, startText } = result.solution;
   const shownText = normalizeTypedText(answer.text, 'en') ?? answer.text;
+  // The board writes decimal points in every language, so "7.980" is not ambiguous as a copy of it.
+  if (foldText(normalizeTypedText(answerText, 'en') ?? '') === foldText(shownText))
+    return 'correct';
   const text = normalizeTypedText(answerText, language);
   if (!text) return 'unreadable';
-  if (foldText(text) === foldText(shownText)) return 'correct';
 
   const typedLine = tryParseLine(text);
   if (typedLine && formatText(typedLine) === startText) return 'wrong_form';
@@ -140,14 +142,14 @@ export function gradeAnswer({ problem, answerText, language, grade }: GradeReque
   if (!expectedValues || !firstValue) return 'incorrect';
   if (isStatement(firstValue)) return gradeStatement(text, firstValue);
 
-  const units = getUnits(shownText);
+  const unit = findAnswerUnit(problem.topicId, shownText);
   const typedValues = parseTypedValues(
     convertRemainder(text, /÷ (\d+)/.exec(problem.text)?.[1]),
-    units,
+    unit,
   );
   if (!typedValues) return 'unreadable';
   const expectedExpressions = expectedValues.filter(isExpression);
-  const shownValues = parseTypedValues(shownText, units);
+  const shownValues = parseTypedValues(shownText, unit);
   return gradeValues(
     problem.topicId,
     typedValues,

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { diagramSchema } from '../../../src/tutor/diagrams/diagram-schema';
 import { GRADES, LANGUAGES } from '../../../src/tutor/learner';
 import {
@@ -23,23 +23,24 @@ function generateSolutions({ id: topicId, gradeBand }: Topic) {
 }
 
 describe.each(TOPICS.filter(({ id }) => hasGenerator(id)))('generated $id problems', (topic) => {
+  let solutions;
+  beforeAll(() => {
+    solutions = generateSolutions(topic);
+  });
+
   test('get a verified answer', () => {
-    const unverified = generateSolutions(topic).filter(
-      ({ answer }) => answer.verification !== 'verified',
-    );
+    const unverified = solutions.filter(({ answer }) => answer.verification !== 'verified');
     expect(unverified.map(({ text }) => text)).toEqual([]);
   });
 
   test('get only diagrams within the bounds of the schema', () => {
-    const invalid = generateSolutions(topic).filter(({ steps }) =>
+    const invalid = solutions.filter(({ steps }) =>
       steps.some(({ diagram }) => diagram && !diagramSchema.safeParse(diagram).success),
     );
     expect(invalid.map(({ text }) => text)).toEqual([]);
   });
 
   test('vary enough for mastery', () => {
-    expect(new Set(generateSolutions(topic).map(({ answer }) => answer.text)).size).toBeGreaterThan(
-      1,
-    );
+    expect(new Set(solutions.map(({ answer }) => answer.text)).size).toBeGreaterThan(1);
   });
 });
