@@ -39,6 +39,7 @@ test.each([
   ['d/dx sec^-1(x)', '1/(√(x² − 1) |x|)'],
   ['d/dx tanh(3x)', '3sech²(3x)'],
   ['d/dx sinh^-1(2x)', '2/√(4x² + 1)'],
+  ['Find the derivative of f(x) = x^2 at the point x = 3', '6'],
   ['d/dx arctan(1/x)', '−1/(x² + 1)'],
   ['Find the second derivative of sin(2x)', '−4 sin(2x)'],
   ['d^2/dx^2 (x^5)', '20x³'],

@@ -47,7 +47,7 @@ const TANGENT_LINE = compileClause(
 );
 const POINT = compileClause(
   String.raw`(?:at|en|在)(?: the| el)?(?: point| punto|点)? ?\((?<x>${VALUE}), ?(?<y>${VALUE})\)(?: ?处)?`,
-  String.raw`(?:at|when|where|for|en|cuando|在|当|[,;]) ?(?<variable>[a-zθ]) ?= ?(?<value>${VALUE})(?= ?[处时]|[.,;:]? ?(?:$|¦)|[.,;:] | [a-z]{2})(?: ?[处时])?`,
+  String.raw`(?:at(?: the point)?|when|where|for|en(?: el punto)?|cuando|在|当|[,;]) ?(?<variable>[a-zθ]) ?= ?(?<value>${VALUE})(?= ?[处时]|[.,;:]? ?(?:$|¦)|[.,;:] | [a-z]{2})(?: ?[处时])?`,
   String.raw`(?<hindiVariable>[a-z]) ?= ?(?<hindiValue>${VALUE}) पर`,
 );
 const NAMED_RULES: [RegExp, RuleText][] = [
