@@ -1,9 +1,12 @@
+import { getHeight, getWidth } from '../box';
 import { findMinimum } from '../collections';
 import type { Component, Span } from './components';
 
 const MAX_SKEW_DEGREES = 20;
 const COARSE_STEP_DEGREES = 0.5;
 const FINE_STEP_DEGREES = 0.1;
+/** In text heights. A longer bar is a blank, which a tilt would line up with an equals sign. */
+const MAX_BAR_LENGTH = 2;
 const MAX_SAMPLE_COUNT = 30_000;
 /** With fewer components than this, a slightly sharper profile is chance. */
 const MIN_RELIABLE_COUNT = 12;
@@ -23,6 +26,11 @@ function splitSpan({ y, left, right }: Span, maxLength: number): Span[] {
 /** Returns the clockwise angle of the text lines in degrees: the one with the sharpest row profile. */
 export function estimateSkew(components: readonly Component[], textHeight: number): number {
   const spans = components
+    .filter(
+      (component) =>
+        getWidth(component) < MAX_BAR_LENGTH * textHeight ||
+        getHeight(component) > 0.5 * textHeight,
+    )
     .flatMap((component) => component.spans)
     .flatMap((span) => splitSpan(span, textHeight / 2));
   const stride = Math.ceil(spans.length / MAX_SAMPLE_COUNT);
