@@ -24,8 +24,9 @@ import { POSITIVE_VARIABLES, TEXTBOOK_WORDS } from './instructions';
 import { isAlgebraic } from './simplify-expression';
 
 const AS_POWER = createInstruction(
-  `with a rational exponent, using rational exponents, with a fractional exponent, in exponential form, in exponent form,
-   con exponente racional, con exponente fraccionario, 写成分数指数幂, परिमेय घातांक के रूप में`,
+  `with a rational exponent, using rational exponents, with a fractional exponent,
+   in exponential form, in exponent form, con exponente racional, con exponente fraccionario,
+   写成分数指数幂, परिमेय घातांक के रूप में`,
 );
 const AS_RADICAL = createInstruction(
   'as a radical, as a radical expression, in radical form, using radicals, como radical, en forma radical, 写成根式, करणी के रूप में',
@@ -34,7 +35,8 @@ const DEGREE = createInstruction('degree, grado, 的次数, की घात');
 /** A degree after a number is an angle's unit. */
 const DEGREE_QUESTION = /(?:degree (?:of|for)|grado del?) |的次数|की घात/i;
 const UNDEFINED_VALUES = createInstruction(
-  `for which the rational expression is undefined, for which each rational expression is undefined, for which the expression is undefined,
+  `for which the rational expression is undefined,
+   for which each rational expression is undefined, for which the expression is undefined,
    excluded values, restricted values, valores excluidos`,
 );
 

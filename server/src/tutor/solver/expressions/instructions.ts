@@ -5,17 +5,19 @@ import { createInstruction } from '../core/phrases';
 
 /** Words that describe the expression or name a law. They never change the result. */
 export const TEXTBOOK_WORDS = createInstruction(
-  `polynomial, polynomials, monomial, monomials, binomial, binomials, trinomial, trinomials, algebraic,
-   rational expression, rational expressions, radical, radicals, 
-   by a monomial, by a binomial, by a polynomial, a polynomial, completely, fully, property, properties, rule, rules, law, laws,
-   formula, pattern, patterns, method, methods, any method, various methods, appropriate, appropriate method, several, by applying, applying, apply,
-   exponent, exponents, for exponents, with exponents, as much as possible, where appropriate, when possible, as necessary, as indicated, indicated,
-   to, either method, radical expression, radical expressions, perform, operations, fracción algebraica, fracciones algebraicas, rewrite, convert,
-   only, all, in standard form,
-   polinomio, polinomios, monomio, monomios, binomio, binomios, trinomio, trinomios, algebraica, algebraicas,
-   expresión racional, radicales, completamente, por completo, al máximo, propiedad, propiedades, leyes, fórmula, exponentes,
-   多项式, 单项式, 整式, 分式, 根式, 二次根式, 代数式, 运用, 利用, 公式,
-   बहुपद, बहुपदों, द्विपद, त्रिपद, बीजीय, व्यंजकों, पूर्ण, सर्वसमिका`,
+  `polynomial, polynomials, monomial, monomials, binomial, binomials, trinomial, trinomials,
+   algebraic, rational expression, rational expressions, radical, radicals, by a monomial,
+   by a binomial, by a polynomial, a polynomial, completely, fully, property, properties, rule,
+   rules, law, laws, formula, pattern, patterns, method, methods, any method, various methods,
+   appropriate, appropriate method, several, by applying, applying, apply, exponent, exponents,
+   for exponents, with exponents, as much as possible, where appropriate, when possible,
+   as necessary, as indicated, indicated, to, either method, radical expression,
+   radical expressions, perform, operations, fracción algebraica, fracciones algebraicas, rewrite,
+   convert, only, all, in standard form, polinomio, polinomios, monomio, monomios, binomio,
+   binomios, trinomio, trinomios, algebraica, algebraicas, expresión racional, radicales,
+   completamente, por completo, al máximo, propiedad, propiedades, leyes, fórmula, exponentes,
+   多项式, 单项式, 整式, 分式, 根式, 二次根式, 代数式, 运用, 利用, 公式, बहुपद, बहुपदों, द्विपद, त्रिपद, बीजीय, व्यंजकों,
+   पूर्ण, सर्वसमिका`,
 );
 
 /** These describe a line only when it has a root. */
@@ -24,30 +26,32 @@ export const ROOT_WORDS = createInstruction(
 );
 
 export const EXPAND = createInstruction(
-  `expand, expanded, expansion, multiply out, distribute, distributive, remove the parentheses, remove the brackets, brackets, foil,
-   desarrolla, desarrolle, desarrollar, expande, distributiva, 展开, 去括号, प्रसार, विस्तार, प्रसारित`,
+  `expand, expanded, expansion, multiply out, distribute, distributive, remove the parentheses,
+   remove the brackets, brackets, foil, desarrolla, desarrolle, desarrollar, expande,
+   distributiva, 展开, 去括号, प्रसार, विस्तार, प्रसारित`,
 );
 
 /** Requests that simplifying fulfils. */
 export const REWRITE = createInstruction(
-  `combine, combining, collect, collecting, rationalize, rationalise, rationalizing, square each binomial, square the binomial, in simplest radical form,
-   as a single fraction, with a single base, with positive exponents, with only positive exponents, without negative exponents,
-   in standard form, in descending order, in descending powers, agrupa, combina, racionaliza, racionalice, racionalizar,
-   con exponentes positivos, 合并同类项, 分母有理化, 有理化, हर का परिमेयकरण, परिमेयकरण`,
+  `combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
+   square each binomial, square the binomial, in simplest radical form, as a single fraction,
+   with a single base, with positive exponents, with only positive exponents,
+   without negative exponents, in standard form, in descending order, in descending powers,
+   agrupa, combina, racionaliza, racionalice, racionalizar, con exponentes positivos, 合并同类项,
+   分母有理化, 有理化, हर का परिमेयकरण, परिमेयकरण`,
 );
 
 /** Names of laws and methods that the simplification rules apply. */
 export const SIMPLIFICATION_WORDS = createInstruction(
-  `like terms, commutative, associative, vertical, special products, conjugates, pair of conjugates,
-   binomial squares, binomial theorem, pascal's triangle, power, powers, to a power, power of a product,
-   power of a quotient, negative exponent, negative exponents, zero exponent, rational exponents, positive exponents,
-   positive exponent, only positive exponents, should contain, no negative exponents,
-   do not simplify further, choose, of complex conjugates, the 0 exponent, show, 
-   absolute value signs, absolute values, absolute value, denominator, denominators,
-   complex fraction, complex fractions,
+  `like terms, commutative, associative, vertical, special products, conjugates,
+   pair of conjugates, binomial squares, binomial theorem, pascal's triangle, power, powers,
+   to a power, power of a product, power of a quotient, negative exponent, negative exponents,
+   zero exponent, rational exponents, positive exponents, positive exponent,
+   only positive exponents, should contain, no negative exponents, do not simplify further,
+   choose, of complex conjugates, the 0 exponent, show, absolute value signs, absolute values,
+   absolute value, denominator, denominators, complex fraction, complex fractions,
    complex rational expression, by writing it as division, with a common denominator, fractions,
-   términos semejantes, productos notables, exponentes positivos, denominador,
-   समान पद, समान पदों`,
+   términos semejantes, productos notables, exponentes positivos, denominador, समान पद, समान पदों`,
 );
 
 export const POSITIVE_VARIABLES = createInstruction(
@@ -73,13 +77,15 @@ export const POSITIVE_VARIABLES = createInstruction(
 );
 
 export const NON_ZERO_VARIABLES = createInstruction(
-  `assume all variables are nonzero, assume that all variables are nonzero, assume no denominator is zero,
-   assume that no denominator is zero, assume no denominator equals zero`,
+  `assume all variables are nonzero, assume that all variables are nonzero,
+   assume no denominator is zero, assume that no denominator is zero,
+   assume no denominator equals zero`,
 );
 
 export const COMPLEX_FORM = createInstruction(
-  `complex number, complex numbers, as a complex number, as a simplified complex number, writing, in terms of i, in standard form, imaginary numbers,
-   in the form a + bi, in the form a+bi, in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
+  `complex number, complex numbers, as a complex number, as a simplified complex number, writing,
+   in terms of i, in standard form, imaginary numbers, in the form a + bi, in the form a+bi,
+   in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
    सम्मिश्र संख्या`,
 );
 
@@ -88,8 +94,8 @@ export const COMMON_DENOMINATOR = createInstruction(
 );
 
 export const STATE_EXCLUSIONS = createInstruction(
-  `state the excluded values, state any excluded values, state the restrictions, state any restrictions, state restrictions,
-   on the variable, indica las restricciones`,
+  `state the excluded values, state any excluded values, state the restrictions,
+   state any restrictions, state restrictions, on the variable, indica las restricciones`,
 );
 
 export const APPROXIMATE = createInstruction(
@@ -113,5 +119,7 @@ export function asksForProperty({ line, sourceText, hasInstruction }: LineProble
   const namesProperty = [SIMPLIFICATION_WORDS, COMMON_DENOMINATOR].some(hasInstruction);
   if (hasInstruction(ROOT_WORDS) && !containsNode(line, ({ kind }) => kind === 'root')) return true;
   if (/square (?:each|the) binomial/i.test(sourceText) && line.kind !== 'power') return true;
-  return PROPERTY_QUESTION.test(sourceText) || (namesProperty && !hasRequest);
+  return (
+    /^is /i.test(sourceText) || PROPERTY_QUESTION.test(sourceText) || (namesProperty && !hasRequest)
+  );
 }

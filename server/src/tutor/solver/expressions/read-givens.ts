@@ -20,11 +20,14 @@ export interface Givens {
 
 /** Words that introduce the givens or the target without changing either. */
 const LATIN_WORDS = createInstruction(
-  `evaluate, calculate, compute, determine, simplify, find, what is, suppose, let, given that, given, when, where, with, using, use, then,
-   and, for, the, if, at, of, to, each pair, each set, each, both, following, indicated, values, value, answers, answer, your, polynomial, rational, algebraic, exponential,
-   in simplest form, as indicated, evaluate or find, necessary, remainder theorem, absolute, variables, variable, expressions, expression, functions, function, formula, composite, composition, divide, multiply,
-   evalúa, evalúe, calcula, halla, encuentra, el valor numérico, el valor, valor numérico, numérico, substitute, into, de, las funciones, la función, la expresión,
-   dadas, dada, sean, sea, cuando, para, si, con`,
+  `evaluate, calculate, compute, determine, simplify, find, what is, suppose, let, given that,
+   given, when, where, with, using, use, then, and, for, the, if, at, of, to, each pair, each set,
+   each, both, following, indicated, values, value, answers, answer, your, polynomial, rational,
+   algebraic, exponential, in simplest form, as indicated, evaluate or find, necessary,
+   remainder theorem, absolute, variables, variable, expressions, expression, functions, function,
+   formula, composite, composition, divide, multiply, evalúa, evalúe, calcula, halla, encuentra,
+   el valor numérico, el valor, valor numérico, numérico, substitute, into, de, las funciones,
+   la función, la expresión, dadas, dada, sean, sea, cuando, para, si, con`,
 )
   .toSorted((first, second) => second.length - first.length)
   .join('|');

@@ -19,17 +19,22 @@ import { createFactorization } from './factorization';
 import { readQuadraticForm } from './trinomials';
 
 const FACTOR = createInstruction(
-  `factor, factorise, factorize, factoring, factor out, factors, as a product, factorization, factorisation, in factored form, factoriza, factorice, factorizar,
-   descompón en factores, saca factor común, 因式分解, 分解因式, गुणनखंड, गुणनखण्ड, गुणनखंडन`,
+  `factor, factorise, factorize, factoring, factor out, factors, as a product, factorization,
+   factorisation, in factored form, factoriza, factorice, factorizar, descompón en factores,
+   saca factor común, 因式分解, 分解因式, गुणनखंड, गुणनखण्ड, गुणनखंडन`,
 );
 
 const TECHNIQUE_WORDS = createInstruction(
-  `grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method, by pulling out, substitution, perfect square, perfect squares, perfect square trinomial,
-   perfect square trinomials, difference of squares, differences of squares, difference of 2 squares, difference of two squares, sum of cubes, difference of cubes,
-   sum or difference of cubes, sums and differences of cubes, sum and difference of cubes, quadratic, over the integers, factor theorem,
-   greatest common factor, common factor, gcf, from, out of, prime, if it cannot be factored, if the trinomial cannot be factored,
-   if the polynomial cannot be factored, or state that it is prime, of the form x^2+bx+c, of the form x^2+bxy+cy^2, of the form ax^2+bx+c,
-   por agrupación, agrupación, factor común, diferencia de cuadrados, 提公因式, 十字相乘法, 分组, समूहन`,
+  `grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method,
+   by pulling out, substitution, perfect square, perfect squares, perfect square trinomial,
+   perfect square trinomials, difference of squares, differences of squares,
+   difference of 2 squares, difference of two squares, sum of cubes, difference of cubes,
+   sum or difference of cubes, sums and differences of cubes, sum and difference of cubes,
+   quadratic, over the integers, factor theorem, greatest common factor, common factor, gcf, from,
+   out of, prime, if it cannot be factored, if the trinomial cannot be factored,
+   if the polynomial cannot be factored, or state that it is prime, of the form x^2+bx+c,
+   of the form x^2+bxy+cy^2, of the form ax^2+bx+c, por agrupación, agrupación, factor común,
+   diferencia de cuadrados, 提公因式, 十字相乘法, 分组, समूहन`,
 );
 
 function createPrimeStep(line: Expression, polynomial: Polynomial): LineStep {

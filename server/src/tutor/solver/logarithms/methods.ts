@@ -53,20 +53,23 @@ import {
 const DISPLAYED_DECIMAL_PLACES = 4;
 
 const LOGARITHM_WORDS = createInstruction(
-  `logarithm, logarithms, logs, logarithmic, common, natural, definition, product rule, quotient rule, power rule,
-   for logarithms, power, product property, quotient property, with a leading coefficient of 1, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
+  `logarithm, logarithms, logs, logarithmic, common, natural, definition, product rule,
+   quotient rule, power rule, for logarithms, power, product property, quotient property,
+   with a leading coefficient of 1, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
 );
 const EXPAND_LOGARITHM = createInstruction(
-  `as a sum, as a difference, as a sum or difference, or product of logs, as a sum of logarithms, as a product,
-   as a difference of logarithms, as a product of logarithms`,
+  `as a sum, as a difference, as a sum or difference, or product of logs, as a sum of logarithms,
+   as a product, as a difference of logarithms, as a product of logarithms`,
 );
 const CONDENSE = createInstruction(
-  `condense, condensed, as a single logarithm, to a single logarithm, into a single logarithm, as one logarithm,
-   as a single log, condensa, como un solo logaritmo, 合并为一个对数, एक लघुगणक के रूप में`,
+  `condense, condensed, as a single logarithm, to a single logarithm, into a single logarithm,
+   as one logarithm, as a single log, condensa, como un solo logaritmo, 合并为一个对数,
+   एक लघुगणक के रूप में`,
 );
 const CHANGE_OF_BASE = createInstruction(
-  `change of base, change-of-base, as a quotient of natural logs, to a quotient of natural logarithms, change, as a quotient of natural logarithms, cambio de base, 换底公式,
-   आधार परिवर्तन`,
+  `change of base, change-of-base, as a quotient of natural logs,
+   to a quotient of natural logarithms, change, as a quotient of natural logarithms,
+   cambio de base, 换底公式, आधार परिवर्तन`,
 );
 const LOGARITHMIC_FORM = createInstruction(
   'in logarithmic form, to logarithmic form, from exponential to logarithmic form, en forma logarítmica, 化为对数式, 写成对数式, लघुगणकीय रूप में',
