@@ -29,6 +29,8 @@ import {
 } from './substance';
 
 const DEFAULT_DECIMAL_PLACES = 2;
+/** For a molar mass that enters a calculation: 2.02 for H2 would be 0.2% too large. */
+const WORKING_DECIMAL_PLACES = 3;
 const GRAMS_PER_MOLE = getUnit('g/mol');
 
 const WORDS = new Lexicon({
@@ -75,7 +77,7 @@ function addAtomCountStep(derivation: Derivation, substance: Substance): void {
 export function addMolarMassSteps(
   derivation: Derivation,
   substance: Substance,
-  decimalPlaces = DEFAULT_DECIMAL_PLACES,
+  decimalPlaces = WORKING_DECIMAL_PLACES,
 ): Measurement {
   addAtomCountStep(derivation, substance);
   const contributions = [...substance.atomCounts].map(([element, count]) => {

@@ -13,6 +13,7 @@ export function splitClauses(tokens: Token[]): Clause[] {
   let sentenceIndex = 0;
   let clause: Clause | null = null;
   for (const token of tokens) {
+    if (token.text === ':' && hasTag(clause?.tokens.at(-1), 'ask')) continue;
     if (hasTag(token, 'comma', 'fullStop', 'condition')) {
       sentenceIndex += Number(hasTag(token, 'fullStop'));
       clause = null;

@@ -74,7 +74,8 @@ export const CONTEXT_WORDS = {
   transition: `transition[s], (fall|drop|jump|move)[s][ from], emit[s|ted], released, absorb[s|ed], transición, pasa, salta, emitido, 跃迁, 发出, 放出, संक्रमण, उत्सर्जित`,
   well: `[one-dimensional |1-dimensional |1d |1-d ]box, infinite [square |potential ]well, confined, trapped, caja[ unidimensional], pozo infinito,
     [一维]无限深势阱, 势箱, बॉक्स`,
-  gas: '[ideal ]gas, air, oxygen, nitrogen, hydrogen, neon, argon, gas ideal, [理想]气体, [आदर्श ]गैस',
+  gas: '[ideal ]gas, gas ideal, [理想]气体, [आदर्श ]गैस',
+  gasName: 'air, oxygen, nitrogen, hydrogen, neon, argon, aire, oxígeno, nitrógeno, 空气',
   compression: 'compress(ed|es), expand[s|ed], comprime, expande, 压缩, 膨胀, संपीडित',
   fixedTemperature: `[at ]constant temperature, [the ]temperature (is|stays|remains)[ kept| held] constant, boyle's law, a temperatura constante,
     温度[保持]不变, (स्थिर|नियत) ताप पर`,
@@ -88,7 +89,7 @@ export const CONTEXT_WORDS = {
   /** Subjects that bring physics of their own. No formula accepts them. */
   excluded: `elevator, escalator, spring, pendulum, satellite, astronaut, spacecraft, spaceship, rover, lander, probe, planet, moon, star, asteroid,
     wheel, disk, disc, hoop, flywheel, pulley, ramp, incline, slope, parachute, parachutist, skydiver, feather, raindrop, projectile, echo, sonar, radar,
-    how far apart, mirror, magnet, transformer, diode, neutron, ion, atom[s], nucleus, pair, dozen, half, (total|absolute) pressure, rolling, spinning,
+    how far apart, needs to, (battery|cell) (has|with) [a ]resistance, mirror, magnet, transformer, diode, neutron, ion, atom[s], nucleus, pair, dozen, half, (total|absolute) pressure, rolling, spinning,
     ascensor, resorte, muelle, péndulo, satélite, astronauta, rueda, polea, rampa, eco, espejo,
     电梯, 弹簧, 单摆, 卫星, 宇航员, 斜面, 滑轮, 回声, 月球, लिफ्ट, स्प्रिंग, लोलक, उपग्रह, पहिया, दर्पण`,
 };

@@ -11,13 +11,13 @@ const ARTICLES =
 // prettier-ignore
 export const GRAMMAR_WORDS = {
   /** Begins a question. */
-  ask: `what, what's, find, calculate, compute, determine, work out, solve for, estimate, obtén, where, how (much|many|long|far|fast|high|tall|deep),
+  ask: `what, what's, find, calculate, compute, determine, work out, solve for, convert, estimate, obtén, where, how (much|many|long|far|fast|high|tall|deep),
     how fast (is|was|will) it [be ](moving|going|travel[l]ing),
-    cuánto[ tiempo] tarda[rá], cuál, qué, cuánt(o|a|os|as), dónde, halla[r], halle, calcula[r], calcule, determina[r], encuentra, 求[出], 计算`,
+    convierte, cuánto[ tiempo] tarda[rá], cuál, qué, cuánt(o|a|os|as), dónde, halla[r], halle, calcula[r], calcule, determina[r], encuentra, 求[出], 计算`,
   /** Makes its whole clause a question. */
   askClause: '多少, 多大, 多远, 多长时间, 多久, 多高, 多深, 多快, क्या, कितना, कितनी, कितने, ज्ञात, निकाल(िए|ो|ें), बता(इए|ओ), गणना, = ?',
   /** May precede a unit that is itself the quantity asked for. */
-  howMany: 'how many, cuánt(os|as), 多少, कितने',
+  howMany: 'how many, to, into, cuánt(os|as), 多少, कितने',
   /** May precede the unit of the answer. */
   inUnit: 'in, in units of, en',
   /** Ends a clause. */
@@ -57,7 +57,7 @@ export const GRAMMAR_WORDS = {
     do, does, did, done, doing, has, have, having, with, at, on, for, over, during, there, take[s|n], took, need[s|ed], require[s|d], necessary,
     contain[s|ed|ing], present, exert[s|ed], produce[s|d], give[s], cause[s], get[s], gain[s|ed], possess[es], measure[s|d], use, using, please,
     value[ of], amount of, total, average, constant[ly], uniform[ly], steady, rate, answer, express, made, found, known, approximately, exactly, small, large, heavy, little, big, red, green, blue, yellow, violet,
-    el, la, los, las, lo, le, al, del, su[s], se, este, esta, ese, esa, él, ella, cuy(o|a), con, por, para, sobre, durante, a través de, tiene[n], tendrá, hay, está[n], será, son, posee,
+    datos, el, la, los, las, lo, le, al, del, su[s], se, este, esta, ese, esa, él, ella, cuy(o|a), con, por, para, sobre, durante, a través de, tiene[n], tendrá, hay, está[n], será, son, posee,
     tarda[rá], necesita[n], necesari(o|a), requiere, realiza[do], ejerce[n], produce, adquiere, experimenta, contiene[n], debe, usa, toma, valor, constante, uniformemente, media,
     着, 它, 它们, 此时, 这, 这(辆|台|块|列|根), 大约, 约, 可以, 能, 获得, 得到, 完成, 放, 给, 其, 他, 她, 该, 这个, 此, 一, 以, 在, 内, 中, 上, 时, 处, 了, 有, 个, 做, 用, 把, 将, 使, 对, 被, 所, 受, 受到, 需要, 需, 要, 产生, 具有, 含有, 含, 请, 问, 共, 距, 离,
     है, हैं, था, थी, हो, होगा, होगी, होंगे, होता, होती, में, पर, को, ने, तक, द्वारा, के लिए, वाल(ा|ी|े), (उस|इस|जिस|उन)[का|की|के|में|े], वह, यह, रह(ा|ी|े), कर[ता|ती|ते|ने|ें|ो|ेगा|ेगी],

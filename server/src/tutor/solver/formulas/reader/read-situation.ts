@@ -25,6 +25,8 @@ import {
 
 const MAX_TEXT_LENGTH = 400;
 const MAX_GIVEN_COUNT = 6;
+/** Their names also stand for the thing that has them. */
+const REFERENCED_CONCEPTS: readonly ConceptId[] = ['force', 'mass', 'charge', 'resistance'];
 
 export interface Given {
   quantity: Quantity;
@@ -121,8 +123,17 @@ function readGiven(
   };
 }
 
-/** Returns null unless every question of the text asks for the same one quantity. */
-function readTarget(annotations: Annotations): Situation['target'] | null {
+/** In "How much work does the force do?", the force is a given and is not asked for. */
+function removeReferences(names: Token[], givens: Given[]): Token[] {
+  const givenConcepts = REFERENCED_CONCEPTS.filter((id) =>
+    givens.some(({ concepts }) => concepts.includes(id)),
+  );
+  const askedNames = names.filter((name) => !hasTag(name, ...givenConcepts));
+  return askedNames.length > 0 ? askedNames : names;
+}
+
+/** Returns null unless the text has one question, which asks for one quantity. */
+function readTarget(annotations: Annotations, givens: Given[]): Situation['target'] | null {
   const { clauses, labels } = annotations;
   const isAsked = (token: Token, index: number, tokens: Token[]): boolean =>
     token.unit
@@ -131,7 +142,9 @@ function readTarget(annotations: Annotations): Situation['target'] | null {
   const questions = clauses
     .filter(({ isQuestion }) => isQuestion)
     .map(({ tokens }) => tokens.filter(isAsked));
-  const [names, ...otherQuestions] = questions;
+  const [names, ...otherQuestions] = questions.map((question) =>
+    removeReferences(question, givens),
+  );
   const [unit = null, ...otherUnits] = clauses
     .flatMap(({ tokens }) => tokens)
     .flatMap((token) => (token.unit ? [token.unit] : []));
@@ -194,10 +207,10 @@ export function readSituation(text: string): Situation | null {
       token.quantity ? [readGiven(token, token.quantity, clause, annotations)] : [],
     ),
   );
-  const target = readTarget(annotations);
+  if (!givens.every((given) => given !== null)) return null;
+  const target = readTarget(annotations, givens);
   const [substance = null, ...otherSubstances] = listSubstances(tokens);
   if (!target || otherSubstances.length > 0 || givens.length > MAX_GIVEN_COUNT) return null;
-  if (!givens.every((given) => given !== null)) return null;
   return {
     givens,
     target,

@@ -31,7 +31,11 @@ function isSubjectPosition(tokens: Token[], index: number): boolean {
     tokens[index - 2],
     tokens[index + 1],
   ];
-  if (hasTag(next, 'subject', 'unknown', ...CONCEPT_IDS) && !hasTag(next, 'link', 'work'))
+  if (
+    hasTag(next, 'subject', 'unknown', ...CONCEPT_IDS) &&
+    !hasTag(next, 'link', 'work') &&
+    !next?.isSymbol
+  )
     return false;
   if (index === 0)
     return /^[A-Z]/.test(tokens[0]?.text ?? '') && hasTag(next, 'motion', 'push', 'lift', 'link');

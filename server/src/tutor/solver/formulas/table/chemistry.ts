@@ -24,7 +24,7 @@ const TEMPERATURES = {
   T_2: createStaged('temperature', 'final'),
 };
 
-const GAS_CONTEXTS = ['gas', 'substance', 'container', 'increase', 'decrease'] as const;
+const GAS_CONTEXTS = ['gas', 'gasName', 'substance', 'container', 'increase', 'decrease'] as const;
 const ACIDITY = { topicId: 'acids-and-bases', accepts: ['solution'] } as const;
 
 function isNotWater({ substance }: Situation): boolean {
@@ -51,7 +51,7 @@ const GAS_LAW = { topicId: 'gas-laws', adaptableUnits: ['Pa', 'L'], appliesTo: i
 
 // prettier-ignore
 export const CHEMISTRY_FORMULAS: readonly Formula[] = [
-  { name: 'moles', topicId: 'moles', equation: 'n = m/M', variables: { n: 'amount', m: GRAMS, M: 'molarMass' }, accepts: ['substance'] },
+  { name: 'moles', topicId: 'moles', equation: 'n = m/M', variables: { n: 'amount', m: GRAMS, M: 'molarMass' }, accepts: ['substance', 'gas'] },
   { name: 'particleCount', topicId: 'moles', equation: 'N = n A',
     variables: { N: 'particleCount', n: 'amount', A: { concepts: ['avogadroConstant'], symbol: 'N_A' } }, accepts: ['substance'] },
   { name: 'molarity', topicId: 'molarity', equation: 'c = n/V', variables: { c: 'molarity', n: 'amount', V: LITERS },
@@ -74,7 +74,7 @@ export const CHEMISTRY_FORMULAS: readonly Formula[] = [
   { ...GAS_LAW, name: 'combinedGasLaw', equation: '(P_1 V_1)/T_1 = (P_2 V_2)/T_2', variables: { ...PRESSURES, ...VOLUMES, ...TEMPERATURES },
     accepts: [...GAS_CONTEXTS, 'heating', 'cooling', 'compression'] },
   { ...GAS_LAW, name: 'idealGasLaw', equation: 'P V = n R T', adaptableUnits: ['Pa', 'm^3'], customaryUnits: ['atm', 'L'],
-    variables: { P: 'pressure', V: 'volume', n: 'amount', R: 'gasConstant', T: 'temperature' }, accepts: ['gas', 'substance', 'container'] },
+    variables: { P: 'pressure', V: 'volume', n: 'amount', R: 'gasConstant', T: 'temperature' }, accepts: ['gas', 'gasName', 'substance', 'container'] },
 
   { ...ACIDITY, name: 'pH', equation: 'p = -log(c)', variables: { p: PH, c: { concepts: ['hydrogenIons'], symbol: '[H⁺]' } } },
   { ...ACIDITY, name: 'pOH', equation: 'p = -log(c)', variables: { p: POH, c: HYDROXIDE } },

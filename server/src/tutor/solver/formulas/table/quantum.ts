@@ -61,7 +61,7 @@ export const QUANTUM_FORMULAS: readonly Formula[] = [
   { ...PHOTOELECTRIC, equation: 'K = (h c)/λ - φ', variables: { K: 'kineticEnergy', h: 'planckConstant', c: 'lightSpeed', λ: 'wavelength', φ: 'workFunction' } },
   { ...PHOTOELECTRIC, equation: 'φ = h f_0', variables: { φ: 'workFunction', h: 'planckConstant', f_0: 'thresholdFrequency' } },
   { name: 'deBroglie', topicId: 'quantum-physics', equation: 'λ = h/(m v)', variables: { λ: 'wavelength', h: 'planckConstant', m: PARTICLE_MASS, v: 'speed' },
-    accepts: ['motion'], isValid: isClassical, createDiagram: ({ getLabel }) => createWave(getLabel('λ'), getLabel('v')) },
+    accepts: ['motion', 'electron'], isValid: isClassical, createDiagram: ({ getLabel }) => createWave(getLabel('λ'), getLabel('v')) },
   { name: 'deBroglie', topicId: 'quantum-physics', equation: 'λ = h/p', variables: { λ: 'wavelength', h: 'planckConstant', p: 'momentum' },
     accepts: ['motion', 'electron', 'proton', 'photon'] },
   { name: 'hydrogenLevel', topicId: 'quantum-physics', equation: `E = -${HYDROGEN_ENERGY}/n^2`, unknowns: ['E'],
@@ -73,6 +73,6 @@ export const QUANTUM_FORMULAS: readonly Formula[] = [
     variables: { λ: 'wavelength', R: 'rydbergConstant', n_1: QUANTUM_NUMBER, n_2: 'quantumNumber' } },
   { name: 'particleInBox', topicId: 'quantum-physics', equation: 'E = (n^2 h^2)/(8 m L^2)', unknowns: ['E', 'L'],
     variables: { E: 'energy', n: QUANTUM_NUMBER, h: 'planckConstant', m: PARTICLE_MASS, L: { concepts: ['length'], needsLabel: false } },
-    requires: [['well']], accepts: ['level'], isValid: (values) => hasWholeLevels(values, 'n'),
+    requires: [['well']], accepts: ['level', 'electron'], isValid: (values) => hasWholeLevels(values, 'n'),
     createDiagram: ({ getValue }) => createEnergyLevels([getValue('n')], (level) => level ** 2, 'E₁') },
 ];
