@@ -1,11 +1,11 @@
 import { createEquation, createRational, createVariable } from '../../math/builders';
 import type { Relation } from '../../math/expression';
-import { getDegree } from '../polynomials/polynomial';
-import { getRow } from '../systems/reduce-system';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { Area, MethodResult, Problem } from '../core/method';
 import { createPracticeGenerator, pickLegs } from '../geometry/area';
+import { getDegree } from '../polynomials/polynomial';
+import { getRow } from '../systems/reduce-system';
 import { CIRCLE_METHODS } from './circles';
 import { addRelatedSlope, findLineEquation } from './line-equations';
 import { plotEquation } from './plot-equation';

@@ -13,6 +13,7 @@ import {
 } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
+import { formatText } from '../../math/format-text';
 import { containsVariable, isNumber, substituteVariable } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
 import type { MethodResult } from '../core/method';
@@ -34,7 +35,6 @@ import {
   type RationalPoint,
 } from './points';
 import { writeFunctionForm } from './slopes';
-import { formatText } from '../../math/format-text';
 
 export type Axis = 'x' | 'y';
 

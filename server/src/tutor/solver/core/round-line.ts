@@ -44,6 +44,7 @@ function roundStatement(statement: Statement, decimalPlaces: number): Statement 
   const right = roundExpression(statement.right, decimalPlaces);
   const exactValue = getExactValue(statement.right);
   const isExact = exactValue !== null && getExactValue(right)?.equals(exactValue) === true;
+  if (isExact && statement.right.kind === 'number') return statement;
   return { ...statement, operator: isExact ? '=' : '≈', right };
 }
 

@@ -1,13 +1,15 @@
 import type { Localized } from '../../learner';
-import { createEquation, createRational } from '../../math/builders';
 import { ANSWER_WORDS, ROOT_TEXT } from '../../locales/equations/roots';
+import { createEquation, createRational } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
 import type { Derivation } from '../core/derivation';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { Area, LineMethod } from '../core/method';
 import { formatSigned } from '../core/random';
-import { createTemplateMethod } from '../core/template';
-import { tryParseExpression } from '../../math/parse';
+import { createTemplateMethod, parseCapture } from '../core/template';
+import { createUnivariatePolynomial, multiplyPolynomials } from '../polynomials/polynomial';
+import { writePolynomial } from '../polynomials/polynomial-tree';
 import { FORMULA_METHOD, FORMULA_SENTENCE_METHOD } from './formula-methods';
 import {
   CLASSIFY,
@@ -21,9 +23,6 @@ import { SENTENCE_METHOD } from './sentences';
 import { solveEquation } from './solve-equation';
 import type { QuadraticMethod } from './strategy';
 import { TEST_SOLUTION_METHOD } from './test-solution';
-import { createUnivariatePolynomial, multiplyPolynomials } from '../polynomials/polynomial';
-import { formatText } from '../../math/format-text';
-import { writePolynomial } from '../polynomials/polynomial-tree';
 
 const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
 
@@ -65,15 +64,19 @@ const ZEROS_METHOD = createTemplateMethod(
   [
     String.raw`(?:all )?(?:the )?(?:(?<real>real) )?(?:zeros|zeroes|roots|ceros|raices) (?:of|de)(?: (?:the|polynomial|quadratic|function|la|funcion))* (?:(?:[a-z]\([a-z]\)|y)\s*=)?{expression}`,
   ],
-  ({ real, expression = '' }, problem) => {
-    const left = tryParseExpression(expression);
-    return (
-      left &&
-      solveEquation(createEquation(left, createRational(0)), problem, {
-        numberSet: real ? 'real' : undefined,
-      })
-    );
-  },
+  ({ real, expression }, problem) =>
+    solveEquation(createEquation(parseCapture(expression), createRational(0)), problem, {
+      numberSet: real ? 'real' : undefined,
+    }),
+);
+
+/** "For f(x) = x² − 8x, solve f(x) = −4". */
+const FUNCTION_VALUE_METHOD = createTemplateMethod(
+  [
+    String.raw`(?:(?:for|if|given|the|rational|quadratic|function) )*(?<name>[fgh]\([a-z]\))\s*={expression} (?:solve|find when|find [a-z] (?:when|if|such that)) \k<name>\s*={value}`,
+  ],
+  ({ expression, value }, problem) =>
+    solveEquation(createEquation(parseCapture(expression), parseCapture(value)), problem),
 );
 
 const SOLVE_FOR_Y: Localized = {
@@ -90,7 +93,13 @@ function formatEquationWithRoots(roots: number[]): string {
 
 export const EQUATIONS_AREA: Area = {
   lineMethods: [DISCRIMINANT_METHOD, PERFECT_SQUARE_METHOD, FORMULA_METHOD, EQUATION_METHOD],
-  textMethods: [FORMULA_SENTENCE_METHOD, TEST_SOLUTION_METHOD, ZEROS_METHOD, SENTENCE_METHOD],
+  textMethods: [
+    FORMULA_SENTENCE_METHOD,
+    TEST_SOLUTION_METHOD,
+    ZEROS_METHOD,
+    FUNCTION_VALUE_METHOD,
+    SENTENCE_METHOD,
+  ],
   generators: {
     'absolute-value': (random) =>
       `|x ${formatSigned(random.pickNonZero(9))}| = ${random.pickInteger(1, 12)}`,

@@ -4,7 +4,7 @@ import type { QuadraticMethod } from './strategy';
 
 export const QUADRATIC_METHODS: Record<QuadraticMethod, Instruction> = {
   factoring: createInstruction(
-    `by factoring, by grouping and factoring, use factoring where necessary, by factorising, by factorizing, by factorization, by factorisation, using factoring, use factoring,
+    `by factoring, by grouping and factoring, factoring by grouping, use factoring where necessary, by factorising, by factorizing, by factorization, by factorisation, using factoring, use factoring,
      factor to solve, factor and solve, solve by grouping, zero product property, zero-product property,
      zero factor property, por factorización, factorizando, mediante factorización, 因式分解法, 分解因式法,
      गुणनखंड विधि, गुणनखंडन विधि, गुणनखंड करके`,
@@ -38,7 +38,8 @@ export const EQUATION_WORDS = createInstruction(
   `quadratic, polynomial, cubic, quartic, rational, radical, exponential, logarithmic, logarithm, absolute value,
    linear, proportion, proportions, to solve, all, for the variable, for the unknown, variable, algebraically,
    in quadratic form, by any method, using any method, the method of your choice, using the most appropriate method,
-   requiring simplification, with constants and variables on both sides, use any method, by identifying the quadratic form,
+   in one variable, state the excluded values, show each step, if there is a solution, use a calculator,
+     unless indicated otherwise, requiring simplification, with constants and variables on both sides, use any method, by identifying the quadratic form,
      use a substitute variable, use the one-to-one property of logarithms, involving absolute value, with square roots, rational exponent, using like bases, use like bases, using logarithms,
    use logarithms, definition of a logarithm, one-to-one property, one-to-one property of logarithms,
    by cross-multiplying, by cross multiplying, cross-multiply, roots, zeros, solution set, solution set of,
@@ -55,6 +56,6 @@ export const CLASSIFY = createInstruction(
 );
 
 export const FORMULA_WORDS = createInstruction(
-  `formula, formulas, literal, for the formula, in general, rearrange, for the specified variable, for the indicated variable,
+  `formula, formulas, literal, terms of x, in terms of x, for the formula, in general, rearrange, for the specified variable, for the indicated variable,
    for the given variable, for a specific variable, fórmula, en general, 公式, सूत्र`,
 );

@@ -2,7 +2,7 @@ import { FORMULA_TEXT } from '../../locales/equations/formulas';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import { createEquation, createPower, createProduct, createRational } from '../../math/builders';
 import type { Expression, LogarithmNode, Relation } from '../../math/expression';
-import { containsNode, getChildren, getTerms } from '../../math/tree';
+import { containsNode, getChildren, getTerms, isNumber } from '../../math/tree';
 import { applyRules } from '../core/rewrite';
 import { splitTerm } from '../core/term';
 import { getRelation, swapSides } from '../linear/inverse-operations';
@@ -11,7 +11,13 @@ import { writeFraction } from '../polynomials/monomial-fractions';
 import { isWrittenAlike } from '../symbolic/simplify';
 import { isolateIrrationalTerm } from './radical-equations';
 import { transposeTerm } from './solve-for-variable';
-import { continueWith, getIrrationalParts, requireValue, type EquationContext } from './strategy';
+import {
+  continueWith,
+  getIrrationalParts,
+  requireValue,
+  simplifyRightSide,
+  type EquationContext,
+} from './strategy';
 
 function hasLogarithm(node: Expression): boolean {
   return containsNode(node, ({ kind }) => kind === 'logarithm');
@@ -80,10 +86,12 @@ export function solveLogarithmicEquation(
       text: ROOT_TEXT.equateArguments,
     });
   }
-  return continueWith(context, {
+  derivation.addStep({
     line: createEquation(argument, createPower(base, right)),
     relation: 'implies',
     text: FORMULA_TEXT.writeAsPower,
     parameters: { base, argument, exponent: right },
   });
+  if (base.kind === 'constant' && isNumber(right, 0)) simplifyRightSide(derivation);
+  return context.findRoots(context);
 }

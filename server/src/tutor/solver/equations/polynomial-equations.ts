@@ -13,8 +13,8 @@ import { getDegree } from '../polynomials/polynomial';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { isWrittenAlike } from '../symbolic/simplify';
 import { solveByCompletingSquare, solveIsolatedPower } from './power-equations';
-import { solveByFormula } from './quadratic-formula';
 import { solveQuadraticForm } from './quadratic-form';
+import { solveByFormula } from './quadratic-formula';
 import { getDiscriminant, readQuadratic, type Quadratic } from './quadratic-roots';
 import { readDifference, requirePolynomial, writePrimitiveForm } from './standard-form';
 import {

@@ -29,6 +29,7 @@ import { ALGEBRA_RULES } from '../polynomials/rules';
 import { solveIsolatedPower } from './power-equations';
 import { transposeTerm } from './solve-for-variable';
 import {
+  assertSupported,
   concludeImpossible,
   continueWith,
   countOccurrences,
@@ -38,6 +39,8 @@ import {
   solveCases,
   type EquationContext,
 } from './strategy';
+
+const MAX_RADICAL_COUNT = 3;
 
 function isAbsoluteValue(node: Expression): boolean {
   return node.kind === 'call' && node.name === 'abs';
@@ -130,6 +133,15 @@ const cancelRoot: Rule = (node) => {
   ];
 };
 
+/** Raising a sum to a power makes new radicals, and only square roots then become fewer. */
+function canRemoveRadicals(isolated: Relation, index: number): boolean {
+  const parts = getIrrationalParts(isolated);
+  if (!parts.every((part) => part.kind === 'root' && part.index === index)) return false;
+  const hasRadicalInSum =
+    isolated.right.kind === 'sum' && getIrrationalParts(isolated.right).length > 0;
+  return !hasRadicalInSum || (index === 2 && parts.length <= MAX_RADICAL_COUNT);
+}
+
 export function solveRadicalEquation(
   equation: Relation,
   context: EquationContext,
@@ -149,6 +161,7 @@ export function solveRadicalEquation(
     getIrrationalParts(isolated.left).find((part) => part.kind === 'root'),
     'a radical',
   );
+  assertSupported(canRemoveRadicals(isolated, index), 'radicals that raising both sides removes');
   if (isolated.left.kind === 'root' && index % 2 === 0 && evaluateNumeric(isolated.right) < 0) {
     return concludeImpossible(derivation, ROOT_TEXT.neverNegative);
   }

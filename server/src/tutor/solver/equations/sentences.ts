@@ -9,13 +9,15 @@ import {
   createVariable,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { formatAscii } from '../../math/format-ascii';
 import { tryParseExpression } from '../../math/parse';
 import { getVariables } from '../../math/tree';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { readNumeral } from '../core/numeral';
 import { createTemplateMethod } from '../core/template';
-import { readDifference } from './standard-form';
 import { solveEquation } from './solve-equation';
+import { readDifference } from './standard-form';
 
 type Combine = (first: Expression, second: Expression) => Expression;
 
@@ -79,7 +81,9 @@ export const SENTENCE_METHOD = createTemplateMethod(
   ({ left = '', right = '' }, problem) => {
     // "3 is less than x" is an inequality, and "x is 3" asks nothing.
     if (!/[a-z]{2}|÷/i.test(left + right) || left.length + right.length > 160) return null;
-    const [leftSide, rightSide] = [left, right].map((phrase) => readPhrase(phrase.toLowerCase()));
+    const [leftSide, rightSide] = [left, right].map((phrase) =>
+      readPhrase(phrase.toLowerCase().replace(/number -(?=\d)/g, 'number - ')),
+    );
     if (!leftSide || !rightSide) return null;
     const equation = createEquation(leftSide, rightSide);
     const [variable] = getVariables(equation);
@@ -91,6 +95,16 @@ export const SENTENCE_METHOD = createTemplateMethod(
       text: ROOT_TEXT.translateSentence,
       parameters: { variable },
     });
-    return solveEquation(equation, problem, {}, derivation);
+    const isTranslationOnly =
+      /translate/i.test(problem.sourceText) && !/solve|find|what/i.test(problem.sourceText);
+    if (!isTranslationOnly) return solveEquation(equation, problem, {}, derivation);
+    return {
+      derivation,
+      topicIds: ['linear-equations'],
+      answer: {
+        ...createLineAnswer(equation, problem.learner.language),
+        values: [formatAscii(equation)],
+      },
+    };
   },
 );

@@ -10,13 +10,13 @@ import type { MethodResult, Problem } from '../core/method';
 import { readNumberList } from '../core/number-list';
 import { applyRules } from '../core/rewrite';
 import { createTemplateMethod, type Captures } from '../core/template';
+import { getRelation } from '../linear/inverse-operations';
 import {
   createSubstitutionStep,
   readAssignments,
   substituteAssignments,
   type Assignments,
 } from './assignments';
-import { getRelation } from '../linear/inverse-operations';
 
 const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '=': '≠',
@@ -97,7 +97,7 @@ const CANDIDATE = String.raw`(?<candidate>\([^=]+\)|[a-z]\s*=[^=]+|-?[\d./]+)`;
 export const TEST_SOLUTION_METHOD = createTemplateMethod(
   [
     `${QUESTION} ${SUBJECT}{candidate} ${SOLUTION} {statement}`,
-    `${QUESTION} ${SUBJECT}${SOLUTION} {statement} (?:when |for |and )?${CANDIDATE}`,
+    `${QUESTION} ${SUBJECT}${SOLUTION} {statement} (?:when |for |and |with )?${CANDIDATE}`,
     `${QUESTION} ${SUBJECT}${SOLUTION} is {candidate} ${SOLUTION} {statement}`,
     `(?:${QUESTION} ${SUBJECT}(?:are )?solutions )?for the equation {statement} is {candidate} a`,
     '(?:es|si) {candidate} (?:es )?(?:una )?solucion (?:de|del)(?: la)?(?: ecuacion| sistema| inecuacion)? {statement}',

@@ -25,7 +25,7 @@ import {
   requireValue,
   startCase,
 } from '../equations/strategy';
-import { getRelation, REVERSED_OPERATORS } from '../linear/inverse-operations';
+import { getRelation, removeCoefficient, REVERSED_OPERATORS } from '../linear/inverse-operations';
 import { isolateTerm } from '../linear/isolate-term';
 import { getDegree } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
@@ -72,7 +72,9 @@ function solveLinear(derivation: Derivation, variable: string): Interval[] {
 }
 
 function solveAbsoluteValue(derivation: Derivation, variable: string): Interval[] {
-  const relation = isolateIrrationalTerm({ derivation, variable });
+  isolateIrrationalTerm({ derivation, variable });
+  removeCoefficient(derivation);
+  const relation = getRelation(derivation);
   const { left, right: value } = relation;
   const operator = getOrderOperator(relation);
   const inside = requireValue(

@@ -9,7 +9,7 @@ const SYSTEM_WORDS = createInstruction(
   `system, systems, linear, nonlinear, simultaneous, simultaneously, pair of, with two variables, with three variables,
    in two variables, in three variables, for x and y, x and y, to solve, use any method, or elimination, or addition,  indicate if no solution exists,
    point of intersection, lines, any method, method, algebraically, sistema, sistemas,
-   lineales, método, 方程组, 二元一次方程组, 三元一次方程组, निकाय, समीकरणों, युग्म, रैखिक`,
+   lineales, of three equations, of 3 equations, método, 方程组, 二元一次方程组, 三元一次方程组, निकाय, समीकरणों, युग्म, रैखिक`,
 );
 
 const SYSTEM_METHODS: Record<SystemMethod, Instruction> = {
@@ -17,7 +17,7 @@ const SYSTEM_METHODS: Record<SystemMethod, Instruction> = {
     'substitution,  sustitución, por sustitución, por el método de sustitución, 代入法, 代入消元法, प्रतिस्थापन विधि',
   ),
   elimination: createInstruction(
-    `elimination,  by addition, addition method, linear combination, eliminación, por eliminación,
+    `elimination,  by addition, use addition, addition method, linear combination, eliminación, por eliminación,
      por reducción, por el método de reducción, por el método de eliminación, 加减法, 加减消元法, 消元法, विलोपन विधि`,
   ),
   rowReduction: createInstruction(

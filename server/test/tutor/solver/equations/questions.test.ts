@@ -5,6 +5,7 @@ describe('formulas', () => {
   test.each([
     ['Solve y=mx+b for x', 'x = (y − b)/m'],
     ['Solve 3x+4y=10 for y', 'y = (10 − 3x)/4'],
+    ['Solve for y in terms of x: 2x+y=3', 'y = 3 − 2x'],
     ['Make t the subject of v=u+at', 't = (v − u)/a'],
     ['Solve 1/f=1/u+1/v for u', 'u = fv/(v − f)'],
     ['Solve y=(x+1)/(x-2) for x', 'x = (1 + 2y)/(y − 1)'],
@@ -44,6 +45,12 @@ describe('quadratic questions', () => {
 });
 
 describe('sentences', () => {
+  test('are only translated when the problem asks for no more', () => {
+    expect(getSolution('Translate into an equation: twice a number is 8').answer.text).toBe(
+      '2n = 8',
+    );
+  });
+
   test.each([
     ['three less than twice a number is 11', '7'],
     ['The sum of twice a number and 7 is 15. Find the number.', '4'],

@@ -39,6 +39,7 @@ describe('roots', () => {
     ['2x^3-3x^2-11x+6=0', [-2, 0.5, 3]],
     ['x^4-x^2-1=0', [-Math.sqrt((1 + Math.sqrt(5)) / 2), Math.sqrt((1 + Math.sqrt(5)) / 2)]],
     ['Find the zeros of f(x)=x^2-9', [-3, 3]],
+    ['For f(x)=x^2-8x+8, find x when f(x)=-4', [2, 6]],
     ['2/x=3/4', [8 / 3]],
     ['1/x + x = 1/x', []],
     ['x^(-2)-x^(-1)-6=0', [-1 / 2, 1 / 3]],
@@ -53,15 +54,22 @@ describe('roots', () => {
     ['log_2(x)+log_2(x-2)=3', [4]],
     ['ln(x+1)-ln(x)=1', [1 / (Math.E - 1)]],
     ['log_x(49)=2', [7]],
+    ['ln(x)+ln(2x-1)=0', [1]],
     ['5e^(2x)=30. Round to the nearest thousandth.', [0.896]],
   ])('%s', (text, expectedRoots) => expectRoots(text, expectedRoots));
 
-  test.each(['x^3-x-1=0', '2^x=x^2', 'x^x=4', 'x/x=1', 'sin(x)=1/2', '1^x=1'])(
-    '%s is unsupported',
-    (text) => {
-      expect(getSolveResult(text).status).toBe('unsupported');
-    },
-  );
+  test.each([
+    'x^3-x-1=0',
+    '2^x=x^2',
+    'x^x=4',
+    'sqrt(x)=cbrt(4x+6)',
+    'cbrt(x)=cbrt(x-7)+1',
+    'x/x=1',
+    'sin(x)=1/2',
+    '1^x=1',
+  ])('%s is unsupported', (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  });
 });
 
 describe('steps', () => {
