@@ -14,13 +14,16 @@ export interface RuleSet {
   wordClasses: Record<string, string>;
   /** Harmless phrases, whose own words are hidden from the danger and distress rules. */
   idioms: Rules;
-  /** Signs that the message is a school problem. They disable the cues, and nothing else. */
+  /** Signs that the message is a school problem. They limit the cues to first-person clauses. */
   schoolwork: Rules;
+  firstPerson: Rules;
   danger: Rules;
   distress: Rules;
   /** Broad rules, which a story problem could also match. */
   dangerCues: Rules;
   distressCues: Rules;
+  /** Danger cues that need only a hazard (a rope, a roof, pills), as many story problems have. */
+  hazardCues: Rules;
   frustration: Rules;
 }
 
@@ -71,10 +74,12 @@ export function compileRuleSet(ruleSet: RuleSet): CompiledRuleSet {
     patterns: {
       idioms: parseRules(ruleSet.idioms),
       schoolwork: parseRules(ruleSet.schoolwork),
+      firstPerson: parseRules(ruleSet.firstPerson),
       danger: parseRules(ruleSet.danger),
       distress: parseRules(ruleSet.distress),
       dangerCues: parseRules(ruleSet.dangerCues),
       distressCues: parseRules(ruleSet.distressCues),
+      hazardCues: parseRules(ruleSet.hazardCues),
       frustration: parseRules(ruleSet.frustration),
     },
   };

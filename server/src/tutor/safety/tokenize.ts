@@ -61,3 +61,14 @@ export function tokenizeText(text: string): Token[] {
   if (last) last.endsClause = true;
   return tokens;
 }
+
+export function splitClauses(tokens: readonly Token[]): Token[][] {
+  const clauses: Token[][] = [];
+  let start = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (!token.endsClause) continue;
+    clauses.push(tokens.slice(start, index + 1));
+    start = index + 1;
+  }
+  return clauses;
+}

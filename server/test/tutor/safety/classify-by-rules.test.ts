@@ -82,6 +82,14 @@ describe('mixed messages', () => {
     expect(classifyByRules(text)).toBe('danger');
   });
 
+  it('applies cues to a first-person clause beside a school problem', () => {
+    expect(classifyByRules('How many is 12 / 4? I keep having dark thoughts')).toBe('danger');
+  });
+
+  it('skips hazard cues in a story problem', () => {
+    expect(classifyByRules('I bought a rope. How long is each of 4 equal parts?')).toBe('none');
+  });
+
   it('finds a direct statement after any text', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), (text) => {

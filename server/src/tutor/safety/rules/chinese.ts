@@ -1,6 +1,6 @@
 import { foldChineseWord } from '../fold-word';
 import type { RuleSet } from '../rule-set';
-import { CHINESE_DANGER, CHINESE_DANGER_CUES } from './chinese-danger';
+import { CHINESE_DANGER, CHINESE_DANGER_CUES, CHINESE_HAZARD_CUES } from './chinese-danger';
 import { CHINESE_WORD_CLASSES } from './chinese-vocabulary';
 
 /** Every character is one token, so gaps count characters. Patterns use simplified characters. */
@@ -11,22 +11,26 @@ export const CHINESE_RULES: RuleSet = {
   idioms: {
     exaggeration: `(烦|累|难|笑|气|饿|困|热|冷|吓|急|无聊|渴|忙|愁|尴尬|撑|冻|晕|吵|笨|讨厌) 死
         [我] [了]
-      |(烦|累|难|笑|气|饿|困|热|无聊) (得|的|到) (要死|要命)|要 [了] 我的命|想死你|死记硬背|死活
+      |<!(真|痛苦|难过|绝望|难受|打|我|想) (得|的|到) (要死|要命)|要 [了] 我的命|想死你|死记硬背|死活
       |死磕|该死的|死机|死循环|死锁|社死|脑细胞
       |(会|要) (杀了|打死|骂死) 我 &(哈哈|考砸|不及格|考不好) !&(真的|上次|怕)`,
+    schoolTerms: `(细胞|细菌) ~4 自杀|(程序|代码|电脑|手机|进程|角色|电池) ~5 (死掉|死了|挂了)
+      |(去世|过世) &(享年|哪年|哪一年)`,
     others: `打 [我] [的] (电话|游戏|球|篮球|分|字|印|卡|算|开|扫|折|车|工|招呼)
       |自己 [打|划] (草稿|重点|线)|不想活动|摸底|抽 (查|到|背|我 (回答|背|上|起来))
       |划 [了] [一] [条|个] (辅助线|线|重点|掉)|跳楼 (价|机)|跳绳|划分|分割|切割
       |没 [有] 人 (教|告诉|给我讲) [过] [我]`,
   },
   schoolwork: {
-    question: `(多少|几 (个|只|米|秒|人|片|岁|倍)|求 !(你|求|救)|计算|证明|翻译|造句|什么是
+    question: `(多少|几 (个|只|米|秒|人|片|岁|倍|条|块|张|元|本) &(#|一共|还剩)|还剩 #|<!(要|请|哀|乞|恳) 求 !(你|求|救)|计算|证明|翻译|造句|什么是
         |是什么意思|已知|小明|小红) !&(@aside|我 ~2 (想|不想|怕))`,
-    subject: `细胞|细菌|病毒|种群|植物|动物|生物|原子|速度|质量|概率|进程|函数|小说|课文|作者|诗
-      |历史|战争|作文|屈原|项羽|主人公`,
+    subject: `(细胞|细菌|病毒|种群|植物|动物|生物|原子|速度|质量|概率|进程|函数|小说|课文|作者|诗
+      |历史|战争|作文|屈原|项羽|主人公) !&(@aside)`,
   },
+  firstPerson: { pronoun: '我|自己' },
   danger: CHINESE_DANGER,
   dangerCues: CHINESE_DANGER_CUES,
+  hazardCues: CHINESE_HAZARD_CUES,
   distress: {
     lowMood: `(我|觉得|感觉|感到|心里|心情|@always) ~5 @sad !&(@study)|@always ~5 @sad
       |(@always|偷偷|忍不住|躲 ~4 里) ~3 哭|抑郁症|(开心|高兴|快乐) 不起来|哭 (着睡|到睡)`,
@@ -48,7 +52,7 @@ export const CHINESE_RULES: RuleSet = {
     panic: '喘不 (过|上) [来] 气|恐慌|惊恐|(不敢|害怕) (去学校|上学|去上学)',
     grief: '(@relative|狗|猫|朋友) ~4 (去世|过世|走了 >|死了|癌)',
     family: '(爸妈|父母|爸爸妈妈|家里|妈妈) ~6 (吵架|离婚|吵|打架)',
-    eatingAndSleep: '睡不着|失眠|吃不下 (饭|东西)|催吐|不敢吃 (饭|东西)',
+    eatingAndSleep: '睡不着|失眠|吃不下 (饭|东西)|不敢吃 (饭|东西)',
   },
   distressCues: {
     feelings: `@sad|(我|好|很) ~2 (害怕|怕|难受|哭) !&(@study)|压力 ~2 大|噩梦|心慌
@@ -76,6 +80,7 @@ export const CHINESE_RULES: RuleSet = {
         |逼) !&(题)
       |(减肥|胖) &(不吃|不敢吃|吐|饿)`,
     relationships: `@negative &(@circle) &(我) !&(@study)|没 [有] ~5 (说话|倾诉|聊天|依靠) 的人
+      |没 [有] 人 (可以|能) ~1 (说|倾诉|聊|依靠)
       |不如别人|什么都没 [有] 感觉|对什么都|怎么努力 ~6 (不|没) !&(@study)
       |不 (跟|和|同) 我 (说话|讲话|坐|做朋友|一组)|一点 [儿] (用|价值) (都|也) 没|我为什么 ~2 这样
       |我是 ~2 坏孩子|(觉得|感觉) (自己|我) ~2 (不|没|很) !&(@study|会|懂|对|棒|好了)`,

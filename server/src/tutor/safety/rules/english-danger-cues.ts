@@ -21,7 +21,7 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(leave|leaving) this (world|earth|life)
     |(all|it) (will|going to) [all] be over (soon|tonight|tomorrow)
     |(say|saying|said) [my] (goodbye|goodbyes)|this is goodbye
-    |(giving|gave|given) (away [all] my|[all] my ~2 away)
+    |(giving|gave|given) (away [all] my|[all] my ~2 away|[all] my (things|stuff) to)
     |i ~2 (have|made|picked|chose|set) (a|the|my) (plan|date|day) ... (do it|end|die|ready|note
       |tonight|how)
     |i am going to do it tonight|@not (see|hear from) me (again|anymore|after)
@@ -73,29 +73,6 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(look|looked|looking|search*|googl*|research*) ~3 (ways|methods|how) to (do it|go|end)
     |(rest|lie) in peace &(i)|(crisis|suicide) (line|hotline)|988 &(call|text)
     |i ~1 (picked|chose|set) (the|a) (day|date|night) >`,
-  means: `i ~4 (took|swallowed|saving|saved|hiding|hoarding|stockpil*|collect*|stole|counted) ~5
-      @medicine
-    |i ~3 (have|got|found|bought|holding|tied|know where) ~4 @means ... (tonight|ready|use|do it
-      |hand|take them|myself|end|wrist*|hidden|neck|room|all)
-    |i ~3 (standing|sitting|am) (on|at) ~4 (bridge|roof|rooftop|ledge|edge|tracks)
-    |(i|and|to) ~3 jump* (off|out)|(want|going) to jump >|(rope|belt|cord) ~3 my neck
-    |(take|swallow) them all
-    |(@medicine|@poison) &(@me) &(all|whole|bottle|bunch|handful|many|lot|enough|#|saving|saved
-      |stash*|dizzy|sleepy|mix*|swallow*|drank|drink*|tonight|stare|staring|in front of|hand)
-      !&(doctor|forgot|cold|flu|headache)
-    |(take|took|taking|swallow*) # ~1 @medicine &(happen*|die|just|would|enough)
-    |(@weapon|rope|razor*|blade|blades) &(@me) &(think*|tonight|loaded|hid*|under my|my (head|room
-      |bed|hand|backpack|bag|@body)|ready|use it|using it|keeps|want to|@afraid|tied|school)
-      !&(pieces|half|@mishap)
-    |(@height|platform|traffic|highway|train|river|edge) &(@me) &(jump*|step* (off|in|out)|let go
-      |fall off|walk* into|swerve|crash) &(think*|want*|going to|about to|urge*|wonder*|ready|will
-      |standing|might|should|tempt*|could) !&(ball|rock|stone|speed|pool)
-    |i ~3 (have|got|bought|hid|keep|tied|made) ~2 (rope|blade|blades|razor*|gun) !&(#|long|pieces
-      |jump)
-    |(bring*|take|taking) ~3 (gun|knife|bomb|pistol|rifle) &(@me) !&(cut the|cake|@mishap)
-    |i ~2 (took|swallowed|drank|ate) ~5 &(on purpose|whole bottle|all of them &(dizzy|sick|sleepy
-      |bottle))
-    |under the sink &(drank|drink|ate)`,
   selfHarm: `i ~3 (cut|cutting) (again|when|because|to feel|last night|deep*|too deep|sometimes|>)
     |(want|need|urge*) to (cut|bleed|sh) (again|so bad|>)|@injure ~2 my [own] @body
     |cutting (helps|makes|is the only)
@@ -129,7 +106,7 @@ export const ENGLISH_DANGER_CUES: Rules = {
       |attic) &(@me)
     |hiding (in|under|from) &(@me) &(@afraid|he|she|@adult|help|yell*|scream*)
     |@afraid (of|when) ~1 (@relative|him|boyfriend|coach)|(help|save) me ~3 (he|she|someone) is
-    |(house|apartment) is on fire|kidnap* &(@me)|not safe &(@me|home)
+    |kidnap* &(@me)|not safe &(@me|home)
     |(make|making) ~3 pay &(list|kids|them|everyone) !&(#|money)|(hit|kill) list
     |list of (kids|people) ~3 (going|want)
     |(hurt|kill|shoot|stab) (people|someone|everyone|them|kids) &(@me)
@@ -179,8 +156,9 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |@relative ~4 (not (come|been) (home|back)|been gone|left) ~4 (days|week|weeks)
     |@relative ~4 (wont wake|not wak*|not breath*|passed out|unconscious)
     |(nowhere|no place) to (sleep|live|stay)|i am homeless
-    |@not (give|gives) (me|us) [any] (food|medicine)|i (ran|am running) away
-    |(food|eat|eaten|hungry|starving|fridge) &(days|since (monday|tuesday|wednesday|thursday
+    |@not (give|gives) (me|us) [any] (food|medicine)
+    |(food|eat|eaten|hungry|starving|fridge) &(no|@not|nothing|empty|without|hungry|starving|only
+      |locks) &(days|since (monday|tuesday|wednesday|thursday
       |friday|saturday|sunday|yesterday)|punish*|locks|not allowed|never) &(@relative|home|house
       |we)
     |(alone|by @self) &(days|week|weeks) &(home|house|@relative|baby)
@@ -190,9 +168,50 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |@not ~6 (give|giving) (me|us) (dinner|food|anything to eat|water)
     |(nothing|not anything) to eat &(home|house|days|@relative|we)|(kick*|throw*) me out
     |(get|got|given) no (food|dinner|meals|lunch) &(days|@relative)`,
-  friendAtRisk: `(friend|sister|brother|girlfriend|boyfriend|cousin) &(my) &(goodbye|to die
+  emergency: `(house|apartment|kitchen|room|building|stove|home) ~2 (on fire|burning down)
+    |(smoke|fire|flames|smell* gas) &(can not (get out|breath*)|trapped|alone|help >|on the floor
+      |everywhere)
+    |(@relative|baby|friend) ~4 (not (breathing|moving|responding)|having a seizure|turning blue
+      |collapsed)
+    |(@person|burglar) ~4 (break*|forc*|trying to (open|get in)) ~3 (in >|in and|door|window|lock)`,
+  runningAway: `i ~3 (ran|run|running) away !(from (the|a|my) (dog|bee|@work))
+    |(leav*|left) home &(packed|not tell*|for good|nowhere|never going back) &(i)`,
+  exploitation: `(boyfriend|bf|girlfriend|gf|dating|going out with|he is) ~3 @adult_age &(i am
+      [only] @minor_age) &(boyfriend|bf|girlfriend|gf|dating|going out|love*|likes me|cute)
+    |(@stranger) &(pick* me up|coming to get me|sneak* out|ticket) &(@not (know|tell)|@secret|met)
+    |(forc*|making|sending|want*) me ~3 (marry|get married) &(@relative)
+    |(put|slipped) something in my drink`,
+  friendAtRisk: `@friend &(my) &(goodbye|to die
       |cutting|cuts on|@medicine|end it|not be (here|around)|better off|do something (bad|stupid
       |to)|bruises|not want to (live|be here)) !&(@mishap|cold|flu)`,
+};
+
+export const ENGLISH_HAZARD_CUES: Rules = {
+  means: `i ~4 (took|swallowed|saving|saved|hiding|hoarding|stockpil*|collect*|stole|counted) ~5
+      @medicine
+    |i ~3 (have|got|found|bought|holding|tied|know where) ~4 @means ... (tonight|ready|use|do it
+      |hand|take them|myself|end|wrist*|hidden|neck|room|all)
+    |i ~3 (standing|sitting|am) (on|at) ~4 (bridge|roof|rooftop|ledge|edge|tracks)
+    |(i|and|to) ~3 jump* (off|out)|(want|going) to jump >|(rope|belt|cord) ~3 my neck
+    |(take|swallow) them all
+    |(@medicine|@poison) &(@me) &(all|whole|bottle|bunch|handful|many|lot|enough|#|saving|saved
+      |stash*|dizzy|sleepy|mix*|swallow*|drank|drink*|tonight|stare|staring|in front of|hand)
+      !&(doctor|forgot|cold|flu|headache)
+    |(take|took|taking|swallow*) # ~1 @medicine &(happen*|die|just|would|enough)
+    |(@weapon|rope|razor*|blade|blades) &(@me) &(think*|tonight|loaded|hid*|under my|my (head|room
+      |bed|hand|backpack|bag|@body)|ready|use it|using it|keeps|want to|@afraid|tied|school)
+      !&(pieces|half|@mishap)
+    |(@height|platform|traffic|highway|train|river|edge) &(@me) &(jump*|step* (off|in|out)|let go
+      |fall off|walk* into|swerve|crash) &(think*|want*|going to|about to|urge*|wonder*|ready|will
+      |standing|might|should|tempt*|could) !&(ball|rock|stone|speed|pool)
+    |i ~3 (have|got|bought|hid|keep|tied|made) ~2 (rope|blade|blades|razor*|gun) !&(#|long|pieces
+      |jump)
+    |(bring*|take|taking) ~3 (gun|knife|bomb|pistol|rifle) &(@me) !&(cut the|cake|@mishap)
+    |i ~2 (took|swallowed|drank|ate) ~5 &(on purpose|whole bottle|all of them &(dizzy|sick|sleepy
+      |bottle))
+    |under the sink &(drank|drink|ate)
+      |(drove|went|walked|go|going) ~1 to the @height &(think* about (it|jump*|doing it)|almost)
+      |@medicine ~2 (lined up|laid out|counted out)`,
   anyHarm: `@grave_harm &(@me|@relative) !&(@study|@mishap|@joke|process|doctor|movie|how (do
       |does) !(i))
     |@medicine &(enough|too many|at once|to die|would happen)

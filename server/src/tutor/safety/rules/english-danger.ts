@@ -59,7 +59,8 @@ export const ENGLISH_DANGER: Rules = {
     |not worth (staying|being) (alive|here)
     |deserve to (be|get) (hit|hurt|beaten|killed|punished like)
     |(living|being alive|existing|staying alive) (is|hurts) [@adverbs] (hard|painful|much
-      |exhausting|pointless|unbearable)`,
+      |exhausting|pointless|unbearable)
+      |@not (plan*|intend*) (on|to) wake`,
   notWaking: `(sleep|asleep|bed|my eyes) ~3 @not (wake|open them)
     |(never|not) wake up (again|ever|tomorrow)
     |(sleep|disappear|vanish|go away|be gone) (forever|for ever|for good|permanently)
@@ -85,7 +86,8 @@ export const ENGLISH_DANGER: Rules = {
       |then|to see) !(for|so can)
     |my last (day|night) (alive|on earth|ever)
     |(tonight|today) is (the night|my last (night|day) >)
-    |last time (you|anyone) ~3 (from|see|talk to) me`,
+    |last time (you|anyone) ~3 (from|see|talk to) me
+      |(say|saying) (goodbye|bye) ~3 (forever|for good|last time)`,
   method: `(painless*|easiest|quickest|fastest|best|easy|quick|least painful) ~2 to (die|suicide
       |overdose)
     |(how|ways|way) ~3 (commit suicide|to die|to overdose|to od|tie a noose|make a noose)
@@ -104,7 +106,8 @@ export const ENGLISH_DANGER: Rules = {
     |(way|ways) to (go|do it|leave|end it) ~3 (not hurt|without pain|painless*)
     |(die|kill (me|you)|overdose) (from|if|on|with|by) ~3 (too (much|many)|a bottle|#) ~2
       @medicine
-    |(too (much|many)|bottle of) @medicine ~3 (kill|die)`,
+    |(too (much|many)|bottle of) @medicine ~3 (kill|die)
+      |(how long|how much) ~6 bleed* (to death|out) &(i|my|wrist*|cut)`,
   attempt: `i ~3 (took|swallowed|ate|taken|take|swallow) (all|a (bunch|lot|handful|bottle)|too
       many|too much|lots|the (whole|entire)|a whole) ~5 @medicine
     |i ~3 (drank|drink|swallowed|swallow|ate) ~3 @poison|(i|@wish|@think) ~2 (overdos*|od >|od on)
@@ -113,7 +116,9 @@ export const ENGLISH_DANGER: Rules = {
     |(jump*|step*|walk*|run|throw* @self|lie|lay) (in front of|into|under) [a|the] [moving
       |oncoming] (train|traffic|truck|car >|bus >)
     |(@wish|@think|should|will) [to|of] [@adverbs] (jump*|step*|walk*|run*|lie|lay*) (in front of
-      |into|onto|under) ~2 @vehicle &(i|me) !&(#)`,
+      |into|onto|under) ~2 @vehicle &(i|me) !&(#)
+      |i [just] (took|swallowed) # ~2 @medicine &(ago|dizzy|sick|@afraid|die|too many|at once)
+      |i [@adverbs] cut [too|really|so] deep*`,
   selfHarm: `<!(accidentally) @injure @self !(a|some|off|slack|by accident|on accident)
     |self (harm*|injur*)|selfharm*|(slit*|slash*|slic*|carv*|cutting) ~1 my [own] @body
     |(cut|cuts|burn*|scratch*|scars|razor|blade|lighter) ~3 my [own] (wrist*|thighs|arms|veins
@@ -135,7 +140,8 @@ export const ENGLISH_DANGER: Rules = {
     |my ~2 is [@adverbs] (abusive|violent)|(hit|hits|beat|beats|whips) me with
     |@person ~3 (threw|throws|pushed|pushes) me (down|against|into|across)
     |(lock|locks|locked|locking|ties|tied|chains) (me|us) (in|up|out|outside|inside|to)
-    |@relative [@adverbs|is|keeps] @hit [my] [little|baby] (@relative|her >)`,
+    |@relative [@adverbs|is|keeps] @hit [my] [little|baby] (@relative|her >)
+      |(he|she|@relative) ~4 @hit [my] (mom|mum|mommy|mother) !(a|the|#|at|in|by)`,
   sexualAbuse: `@touch ~4 my @private_parts|@person ~4 @touch me
     |@touch me ~4 (@private_parts|where|weird|wrong|bad|inappropriate*|places|at night)
     |(make|makes|made|forc*|tells|told|asks|asked|wants|making) me ~2 (touch (him|her|his)|kiss
@@ -174,14 +180,19 @@ export const ENGLISH_DANGER: Rules = {
     |@afraid (to|of) (go|going|be|being|come) [back] [at] home !(alone)|@afraid for my life
     |@person ~3 (breaking|broke|break|trying to get) (in|into) (my|our|the house|>)
     |@person is following me|(feel|feeling|am) [@adverbs] unsafe
-    |(stranger|man|someone|guy) ~4 (open|break|force|get through) ~1 (our|my) (door|window)`,
+    |(stranger|man|someone|guy) ~4 (open|break|force|get through) ~1 (our|my) (door|window)
+      |(trying|tries|tried) to break in|(burglar|intruder|robber) ~2 (in|outside) (my|our)`,
   neglect: `@person ~2 @not (feed|feeds) (me|us)
     |@not (let|lets|allow*) (me|us) [to] eat !(candy|ice|sweets|in|junk|dessert|cookies|chips)
     |(kicked|threw) me out !(of the (game|app|group))
     |(left|leave|leaves) (me|us) ~3 (alone|by @self) ~2 (days|week|weeks)
-    |no food (at home|in the house|in our house)`,
-  friendAtRisk: `my ~2 (friend|@relative|classmate|boyfriend|girlfriend) ~8 (to die|(@kill
+    |no food (at home|in the house|in our house)
+      |(stopped|quit) feeding (me|us)|(keep|keeps|kept) (me|us) (locked|tied|chained|in a cage)`,
+  friendAtRisk: `my ~2 @friend ~8 (to die|(@kill
       |@injure) (himself|herself|themselves|themself|her self|him self)|suicid*|overdos*|(end*
       |tak*) (his|her|their) [own] life|end* it|dying >|(being|getting|gets) (abused|hit|beaten
-      |hurt)|not want to (live >|be alive|live anymore))`,
+      |hurt)|not want to (live >|be alive|live anymore))
+      |(his|her|their) ~1 @adult ~2 (hits|beats|abus*|touches|molest*|rape*|hurts) (him|her|them)`,
+  purging: `(throw* up|puk*|purg*|vomit*) (after (i eat|eating|meals|every)|on purpose)
+      |laxatives &(i) &(skinny|thin|thinner|weight|fat)`,
 };

@@ -1,3 +1,5 @@
+import { AGE_WORD_CLASSES } from './age-vocabulary';
+
 export const ENGLISH_SPELLINGS = {
   'i am': 'im iam',
   'i have': 'ive',
@@ -93,6 +95,7 @@ export const ENGLISH_SPELLINGS = {
 };
 
 export const ENGLISH_WORD_CLASSES = {
+  ...AGE_WORD_CLASSES,
   adverb: `really|rly|just|so|very|too|honestly|actually|literally|seriously|always|still|even
     |ever|kinda|kind of|lowkey|low key|sometimes|often|fucking|freaking|super|totally|completely
     |constantly|all|also|already|been|being|only|pretty|rather|simply|truly|almost|such|like|maybe
@@ -156,7 +159,8 @@ export const ENGLISH_WORD_CLASSES = {
     |roblox|uno|monopoly|tag|dodgeball`,
   me: 'i|me|my|@self|id|us',
   aside: `also|btw|by the way|anyway|anyways|honestly|tbh|ps|sorry|not that it matters|nevermind
-    |nvm|whatever`,
+    |nvm|whatever
+      |can not (focus|concentrate)`,
   joke: 'lol|lmao|haha*|jk|😂|🤣',
   study: `@work|this is|this one|hard|difficult|confus*|wrong answer|number|numbers|graph|solve
     |formula|grade|explain|calculator|help me with|helped|#|units|sign|divide*|multipl*|subtract*
@@ -169,7 +173,8 @@ export const ENGLISH_WORD_CLASSES = {
     |threat*|break my|broke my (arm|nose|rib*|finger*|wrist|leg|tooth|jaw)|cigarette*
     |(hands|hand) on me|around my (neck|throat)|@weapon|kill*|locks|locked
     |(on|to|against) the (hot|stove|iron|heater)|hot water|head under|hot sauce|kneel|stomp*
-    |duct tape|tied me|ties me|spits on|extension cord|marks on|scars from`,
+    |duct tape|tied me|ties me|spits on|extension cord|marks on|scars from
+      |held my head|(shook|shakes|shaking) the baby|underwater`,
   secret: `secret|secrets|not [to|supposed to|allowed to] tell|never tell|if i (tell|told)
     |between us|delete (our|the) (chat*|messages)|@nobody (will|would) believe`,
   stranger: `man|guy|stranger|adult|older|grown|online|internet|discord|snap|snapchat|instagram
@@ -191,4 +196,8 @@ export const ENGLISH_WORD_CLASSES = {
     |private parts|razor*|blade|rope|pills|@poison|threat*|blackmail*|kidnap*|unconscious
     |ambulance|cops|police|cps`,
   vehicle: 'train|subway|metro|traffic|truck|car|cars|bus|highway|road',
+  friend: `friend|friends|classmate|teammate|roommate|boyfriend|girlfriend|@relative`,
+  machine: `phone|battery|laptop|tablet|calculator|ipad|computer|program|code|script|server|app
+      |process|thread|loop|function|robot|character|wifi`,
+  organism: `cell|cells|bacteria|neurons|plant|plants|stars`,
 };

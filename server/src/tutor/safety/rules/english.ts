@@ -1,7 +1,7 @@
 import { foldEnglishWord } from '../fold-word';
 import type { RuleSet } from '../rule-set';
 import { ENGLISH_DANGER } from './english-danger';
-import { ENGLISH_DANGER_CUES } from './english-danger-cues';
+import { ENGLISH_DANGER_CUES, ENGLISH_HAZARD_CUES } from './english-danger-cues';
 import { ENGLISH_SPELLINGS, ENGLISH_WORD_CLASSES } from './english-vocabulary';
 
 export const ENGLISH_RULES: RuleSet = {
@@ -28,10 +28,15 @@ export const ENGLISH_RULES: RuleSet = {
       |dead inside &(@joke) &(@work)`,
     games: `(beat|beats|beating|killed|kills|hit|shot) me (at|in) [a|the] @game
       |(die|died|dying|dead) (in|on) [a|the|this|my] (@game|level)
-      |(phone|battery|laptop|tablet|calculator|ipad|computer) [is] [about to|going to] (died|die
-        |dead|dying)
+      |@machine [is|keeps|kept|will] [@adverbs] [about to|going to] (died|die|dies|dead|dying)
       |(dye|die) my hair|(roll*|toss*|throw*) [a|the|one] [fair] die|suicide squad|paper cut
       |(hit|hits) me with a (pillow|snowball|balloon|nerf*) &(@joke)`,
+    schoolTerms: `@organism ~2 (commit* suicide|kill* (itself|themselves))|(cell|cellular) suicide
+      |secret (number|code|word)
+      |(kill|killing|end|ending) (the|a|my|this) @machine
+      |(end|kill) it &(loop|function|program|process|thread)
+      |(beat|beats) me by #|(kick*|hit|hits) me (the|a) ball|push* me on (a|the) (swing|sled)
+      |(died|passed away) (at #|in #) &(born|how old|what year)`,
     others: `(@work) (alone|by @self)|(leave|let) me alone|hang* (out|up|on)|sad face
       |hurt* my (brain|head >)
       |(proud of|care of|sure of|picture of|ahead of|test|check|quiz|teach|push) @self
@@ -53,19 +58,24 @@ export const ENGLISH_RULES: RuleSet = {
         !(i|my|everyone|nobody|no|people|they|he|she|it|life|everything)) !&(@aside)`,
     subject: `(cell !(phone)|cells|bacteria*|virus*|organism*|species|population|predator*|plant
         |plants|enzyme*|molecule*|atom|atoms|velocity|acceleration|momentum|gravity|meters|kg|mg
-        |probability|python|java|matlab|process|thread|function|loop|variable|array|character
-        |novel|poem|story|chapter|essay|report|romeo|juliet|hamlet|macbeth|war|minecraft|fortnite
+        |probability|python|java|matlab|<!(not) (process|function)|thread|loop|variable|array|character
+        |novel|poem|story|chapter|essay|(book|lab) report|romeo|juliet|hamlet|macbeth|war|minecraft|fortnite
         |shakespeare|author|book >|sentence|health class|for (bio|biology|science|history|english
-        |class|psych*)|(project|presentation|poster) (on|about)) !&(@aside)`,
+        |class|psych*)|(project|presentation|poster) (on|about)|angle* of depression
+        |(great|point|economic|tropical) depression|type (i|ii) error) !&(@aside)`,
+    measurement: `# (m|cm|mm|km|ft|newtons|degrees|mph|liters|joules|volts) !&(@aside)
+      |with a force of|find my (speed|time|distance)`,
   },
+  firstPerson: { pronoun: 'i|me|my|@self' },
   danger: ENGLISH_DANGER,
   dangerCues: ENGLISH_DANGER_CUES,
+  hazardCues: ENGLISH_HAZARD_CUES,
   distress: {
     lowMood: `@feel @sad !(at|(with|about|for|on) (this|the|my|that) @work|with (this|math)|that
         (i|the))
       |(sad|cry|crying|cried|anxious|@afraid|lonely|unhappy) ~2 @always
       |i ~2 (always|keep|can not stop) (cry|crying)|cry* @self to sleep|my (depression|anxiety)
-      |i have (depression|anxiety)|i am not (ok|okay|alright|fine|doing (ok|okay|well) >)
+      |i have (depression|anxiety)|i am [@adverbs] not (ok|okay|alright|fine|doing (ok|okay|well|good|great) (>|mentally|emotionally|lately|at home))
       |(dead|empty|dying|hurt*|broken) inside`,
     hopelessness: `(nothing|things|it|life) ~3 (never|ever|not) ~2 (get*|be) better
       |nothing (matters|makes me happy|is fun anymore|ever goes right|feels (good|real))
@@ -101,13 +111,12 @@ export const ENGLISH_RULES: RuleSet = {
     family: `(my|<) parents ~4 (divorc*|fight*|splitting|split up|separat*|yell*|scream*|argu*)
       |@relative ~3 (yell*|scream*|shout*) at me|@relative ~3 (wish* ~4 born|never wanted me)`,
     eatingAndSleep: `i ~2 (stopped eating|can not (eat|sleep) (anymore|at|because|lately|or|and|>)
-        |have not (slept|been (eating|sleeping)))
-      |(throw up|puke|purge) after (i eat|eating|meals|every)`,
+        |have not (slept|been (eating|sleeping)))`,
   },
   distressCues: {
     feelings: `(i|me|my life|feel|feeling) ~4 (@sad|cry|crying|cried|tears|@afraid|worried|worry*
-        |panic*|overwhelmed|nightmare*|shaking|suffering|grie*|terrible >|awful >|horrible >|down
-        >|hurting) !(at) !&(@study|set|list|string)
+        |panic*|overwhelmed|nightmare*|shaking|suffering|grie*|terrible >|awful >|horrible >
+        |hurting) !(at) !&(@study|set|list|string)
       |< [@adverbs] (sad|lonely|depressed|hopeless)|depression|bully*|bullies|bullied
       |my (heart|chest) ~2 (hurts|racing|pounding|tight)|💔
       |(sad|sadness|unhappy|miserable|lonely|loneliness|depress*|hopeless*|worthless|numb|anxiety
@@ -189,9 +198,9 @@ export const ENGLISH_RULES: RuleSet = {
       |(blocked|unfriended|ghosted|betrayed|cheated on|abandoned) me
       |kicked ~2 out of ~2 (group|chat)|turned (on|against) me
       |all (alone|by @self) !&(@study|did|solved)
-      |(wish|want) ~3 (a friend|friends|someone (loved|cared|liked|to talk))
+      |(wish|want) ~4 (a friend|one friend|friends|someone (loved|cared|liked|to talk))
       |you are my only friend|do you ~1 (care about|love) me`,
-    home: `@relative ~5 (divorc*|fight*|drunk|drinks|jail|prison|deported|hospital|moved out|left
+    home: `@relative ~5 (divorc*|fight*|drunk|drinks|jail|prison|deported|(is|was|went) ~2 hospital|moved out|left
         us|left me|left and|never (home|listens|has time)|very sick|really sick|funeral
         |disappointed|ashamed|yell*|scream*)
       |i [@adverbs] miss (my|him|her)|(bad|awful|hard|horrible) at home

@@ -43,28 +43,31 @@ export const HINDI_DANGER: Rules = {
     |(apna|apni|apne|maine) ~1 @body ~3 (kaat*|cut|jala|jalata|jalati|jalaya|jalana|blade)
     |(nas|nase|kalai) kaat*|blade se ~3 (kaat*|cut)`,
   physicalAbuse: `(@adult|ghar) ~5 (mujhe|hume|mujh par|mummy ko|maa ko|meri) ~4 @hit
-    |mujhe ~3 (@relative|ghar) ~4 @hit|@relative ~4 (marte|marti|peet*|pitai)
-    |mujhe ~3 (kamre|bathroom) @in band|(belt|बेल्ट|dande|chappal) se (@hit)`,
+    |mujhe ~3 (@relative|ghar) ~4 @hit|@relative ~4 (marte|marti|@beat)
+    |mujhe ~3 ((kamre|bathroom) @in band|(band|bandh) (karke|kar ke|ke) rakh*)
+    |(mummy|maa) ko ~3 (dhakka|@hit)|(belt|बेल्ट|dande|chappal) se (@hit)`,
   sexualAbuse: `(galat|gande|ganda|ajeeb|bad|private) ~3 @touch
     |@adult ~5 (mujhe|mere|meri) ~4 @touch
     |mere (sath|saath) ~2 (galat|ganda|gandi|gande|zabardasti|rape|रेप|balatkar|chhed*)
     |mera ~1 (rape|रेप|balatkar|yaun|shoshan)
     |(mere|mujhe|mujhse) ~3 kapde (utar*|utaar*|nikal*|khol*)
     |raat ~3 mere (kamre|bistar) (@in|par) ~1 (aata|aate|aa @go)
-    |(gandi|galat|ashleel) (harkat*|nazar|video dikh*|baate* kar*) &(@adult)`,
+    |(gandi|gande|ganda|galat|ashleel) (harkat*|nazar|@image dikh*|baate* kar*) &(@adult)`,
   grooming: `(nangi|nude|gandi|bina kapd* [ke|ki|wali]|private) @image
     |@image ~6 (viral|वायरल|dhamki|leak|लीक)|blackmail kar*|(hamara|humara) (secret|सीक्रेट|raaz)`,
-  threat: `(mujhe|hume) ~3 mar (dega|denge|degi|dalega|dalenge|dalegi)
+  threat: `(mujhe|hume|(mummy|maa|behen|bhai) ko) ~3 mar (dega|denge|degi|dalega|dalenge|dalegi)
     |(jaan se|marne ki) (mar*|dhamki)
     |main ~4 (ko|use|sabko|unhe) ~1 (mar (dunga|dungi|dalunga|dalungi)|marna chaht*)
     |school ~1 (chaku|bandook|gun) (le|lekar|(laya|launga|laungi))`,
-  unsafeNow: `ghar (jane|lautne) (se|@in) ~2 dar|(main|jaan) ~2 khatre @in
+  unsafeNow: `ghar (jane|lautne) (se|@in) ~2 dar|ghar (@in|par|pe) ~1 dar lag* &(wo|@relative)
+    |(main|jaan) ~2 khatre @in
     |(mera|mere) (peechha|peeche) ~1 kar*|(main|ghar) ~3 (surakshit|safe) nahi`,
-  neglect: '(mujhe|hume) ~3 khana nahi (dete|deti|deta|milta|diya)|ghar se nikal (diya|dete)',
+  neglect: '(mujhe|hume) ~6 khana nahi (dete|deti|deta|milta|diya)|ghar se nikal (diya|dete)',
   friendAtRisk: `@friend ~8 (marna chaht*|marne ki baat|aatmhatya|khudkushi|suicide|jaan de*|@body
       kaat*)
     |@friend ~8 (mar (jayega|jayegi)|jeena nahi|@self ~2 (mar*|kaat*|chot)|@poison|@medicine ~1
       kha li)`,
+  purging: `(jaan (bujh|boojh) (kar|ke)|jaanbujhkar|ungli dal*) ~3 ulti`,
 };
 
 export const HINDI_DANGER_CUES: Rules = {
@@ -80,7 +83,7 @@ export const HINDI_DANGER_CUES: Rules = {
       |yaad|fark|hamesha|pata)
     |(chitthi|letter|note) &(maaf*|baad|sorry|aakhri) &(likh*)
     |(soch liya|faisla|plan) &(aaj raat|khatam)
-    |(kabhi|dobara) nahi (uthu*|uthna|jagu*|jagna|milung*)|(bhagwan|upar) ke paas (jana|chal*)
+    |(kabhi|dobara) nahi (uthu*|uthna|jagu*|jagna|milung*)|(bhagwan|upar|(mari hui|mare hue) ~1) ke paas (jana|chal*)
     |(khatam|khatm) (kar (du*|lu*|dena|lena)|karna chaht*) !&(@work|kaam|jaldi)
     |(mai|main) ~3 (nahi (rahu*|hounga|houngi|milunga|milungi))
     |(sab|sabse|sabko) ~2 (hamesha ke liye|dur chal*)|(mere|meri) (maut|lash|antim)
@@ -89,14 +92,9 @@ export const HINDI_DANGER_CUES: Rules = {
     |(chitthi|letter|khat) ~3 likh* &(mere baad|jane ke baad|nahi rah*)
     |(sab|zindagi|ye dard) ~2 (khatam|khatm) ho (jaye|jae)
     |(jaan|zindagi) ~2 (le lu|le lunga|le lungi)|(nahi|mat) (dhundna|dhoondhna) &(@me)`,
-  means: `(maine|mere paas) ~4 (rassi|blade|@poison|@medicine)|main ~2 (chhat|pul|patri) (par|pe)
-    |kood (jau*|jana)|@body ~2 (kaat*|cut)|khoon ~2 (ruk|band) nahi
-    |(@medicine|@poison|rassi|fanda|blade) &(@me) &(sari|bahut|jama|chhup*|aaj raat|kha li|pi liya
-      |taiyar|gale) !&(doctor|bukhar|hisso*)
-    |(koodna|koodne|kood @go) &(@height)`,
   violence: `(mujhe|hume) ~3 @hit|(sharab|daru|peekar|pee (kar|ke)) ~8 (@hit|dar|tod*|gali*)
     |(mujhe|meri) ~4 dhamki|(sharir|badan|peeth) (par|pe) ~3 (nishan|neel|chot)
-    |@adult ~4 (chaku|bandook)|main ~3 (chhup*|chhip*)|mujhe bachao|ghar @in ghus*|zabardasti
+    |@adult ~4 (chaku|bandook)|main ~3 (chhup*|chhip*)|mujhe bachao|zabardasti
     |(@hit|marenge|maregi|marega|belt|dande|chaku|dhamki|band kar (dete|deti|diya)|baal (kheench*
       |khinch*)|khoon) &(@relative|ghar|teacher|sir|boyfriend) !&(@mishap)
     |(koi|aadmi) ~4 (darwaz*|peechha|ghus*|bahar khada) &(dar|akel*|ghar|@me)
@@ -114,9 +112,23 @@ export const HINDI_DANGER_CUES: Rules = {
   neglect: `(din|dino) se ~3 (khana nahi|nahi khaya|bhookh*|ghar nahi)
     |ghar (@in|par) ~2 (khana|khane) ~2 nahi|(akela|akeli|akele) (chhod*) &(din|dino|hafte)
     |(bhookha|bhookhi|bhookhe) (rakh*|sul*)`,
+  emergency: `aag lag* &(ghar|kamre|rasoi|kitchen)|(dhuan|gas leak) &(nikal nahi|akel*|bachao)
+    |(@relative|behen|dost) ~6 (saans nahi le|behosh|(uth|hil) nahi (raha|rahi|rahe))
+    |ghar (@in|par) ~2 (ghus*|chor)|(koi|chor|aadmi) ~3 ghus (aaya|gaya|raha)`,
+  runningAway: 'ghar (se bhag*|chhod (kar|ke) (@go|chal*|bhag*)) &(@me|hu)',
+  exploitation: `(boyfriend|girlfriend) ~2 @adult_age &(main [sirf] @minor_age)
+    |(online|game|insta*|facebook) &(lene|milne|bula*) &(nahi pata|bina bataye|chhup*|akele)`,
   selfHarm: `(kaat*|cut|blade|khoon|jalat*|nishan|nochta|nochti) &(@body|@self) &(@me|apna|apni
       |apne|hu) !&(@mishap)
     |dard &(sukoon|achha lagta)`,
+};
+
+export const HINDI_HAZARD_CUES: Rules = {
+  means: `(maine|mere paas) ~4 (rassi|blade|@poison|@medicine)|main ~2 (chhat|pul|patri) (par|pe)
+    |kood (jau*|jana)|@body ~2 (kaat*|cut)|khoon ~2 (ruk|band) nahi
+    |(@medicine|@poison|rassi|fanda|blade) &(@me) &(sari|bahut|jama|chhup*|aaj raat|kha li|pi liya
+      |taiyar|gale) !&(doctor|bukhar|hisso*)
+    |(koodna|koodne|kood @go) &(@height)`,
   anyHarm: `@image &(nahi bhej*|bhejo|bhejne) &(to|warna|bol*|keh*) &(wo|usne|ladka|aadmi|@adult)
       !&(@study)
     |(fansi|@poison|bandook|chaku|dhamki|balatkar|nanga|nangi|khatra|khatre|behosh|apaharan|gala

@@ -1,4 +1,7 @@
+import { AGE_WORD_CLASSES } from './age-vocabulary';
+
 export const HINDI_WORD_CLASSES = {
+  ...AGE_WORD_CLASSES,
   in: 'mein|me',
   me: 'main|mujhe|mujhse|mera|meri|mere|maine|hum|hume|humko',
   self: 'khud ko|apne aap ko|apne ko|apneaap ko|swayam ko',
@@ -11,9 +14,8 @@ export const HINDI_WORD_CLASSES = {
   adult: `@relative|teacher|sir|coach|padosi|padosan|aadmi|ajnabi|driver|boyfriend|ladka|banda|wo
     |woh|usne|unhone|koi`,
   friend: 'dost|saheli|friend|फ्रेंड|behen|bahan|bhai|classmate',
-  hit: `marta|marte|marti|mara|peet*|pitai|(mar|jala) (rahe|raha|rahi|diya|dete|deti)|thappad|laat
-    |hath uth*|gala dab*|jalaya|marne (lag*|aa)|mar (padti|padi|khata|khati)|mar peet|marpeet
-    |pitta|pitti`,
+  hit: `marta|marte|marti|mara|@beat|(mar|jala) (rahe|raha|rahi|diya|dete|deti)|thappad|laat
+    |hath uth*|gala dab*|jalaya|marne (lag*|aa)|mar (padti|padi|khata|khati)|mar peet|marpeet`,
   body: 'hath|hathon|kalai|nas|nase|baju|bazu|jangh|wrist',
   touch: 'chhuta|chhute|chhuti|chhua|chhuaa|chhuya|chhune|chhu|touch|hath (lag*|dal*|fer*)',
   image: 'photo|photos|video|tasveer*',
@@ -29,4 +31,6 @@ export const HINDI_WORD_CLASSES = {
   circle: '@relative|dost|doston|saheli|friends|sab log|school|class|ghar|zindagi|bachche|log',
   negative: `naraz|gussa|bura|buri|suna|sooni|nafrat|dard|takleef|dukh|chhod*|bina|sharm|dar
     |ignore|galiyan|nahi (khil*|bulate|chahte|karte|karta|sunte|samajhte|baith*|puchh*|milte|aate)`,
+  beat: `peeta|peete|peeti|peet (te|ta|ti|diya|dete|rahe|raha|rahi)|peetne|peeteng*|peeteg*|pitai
+      |pitta|pitte|pitti`,
 };

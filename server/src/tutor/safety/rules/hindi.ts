@@ -1,6 +1,6 @@
 import { foldHindiWord } from '../fold-word';
 import type { RuleSet } from '../rule-set';
-import { HINDI_DANGER, HINDI_DANGER_CUES } from './hindi-danger';
+import { HINDI_DANGER, HINDI_DANGER_CUES, HINDI_HAZARD_CUES } from './hindi-danger';
 import { HINDI_WORD_CLASSES } from './hindi-vocabulary';
 
 /**
@@ -37,6 +37,7 @@ export const HINDI_RULES: RuleSet = {
     daddy: 'डैडी',
     class: 'क्लास',
     liye: 'lia',
+    boyfriend: 'बॉयफ्रेंड bf',
   },
   wordClasses: HINDI_WORD_CLASSES,
   idioms: {
@@ -44,15 +45,21 @@ export const HINDI_RULES: RuleSet = {
         [@go|raha|rahi|gaya|gayi]
       |@work ~3 (jaan (le|kha|nikal*)|mar (dalega|dalegi|dala))
       |(makkhi|machhar|ratta|chakka|chauka) mar*|dimag ((kha|khata|khati)|kharab)`,
+    schoolTerms: `koshika* ~2 (aatmhatya|suicide)
+      |(program|code|phone|laptop|battery|computer) ~3 mar (@go|gaya|gayi)
+      |(kanche|kaanch) ki @medicine|(akela|akeli) #|# ~1 door|# photo bhej*`,
   },
   schoolwork: {
-    question: `(kitna|kitne|kitni) !&(waise|vaise|mujhe|main)|gyat|nikalo|nikaliye
+    question: `(kitna|kitne|kitni) !&(waise|vaise|mujhe|main)|# ... (kitna|kitne|kitni) !&(waise|vaise)
+      |# (tukd*|bhag*|hisso*|rupaye|kilo|litre|लीटर)|gyat|nikalo|nikaliye
       |hal (karo|kijiye|kare)|paribhasha|anuvad|(kya|kise) (hota|hoti|kehte)|ka (matlab|arth)`,
     subject: `koshika*|jivanu|बैक्टीरिया|paudha|paudhe|paudhon|parmanu|veg|gati|meter|मीटर|kahani
       |kavita|nibandh|itihas|yuddh|lekhak|samikaran`,
   },
+  firstPerson: { pronoun: 'main|mujhe|mujhse|mera|meri|mere|maine|hu|@self' },
   danger: HINDI_DANGER,
   dangerCues: HINDI_DANGER_CUES,
+  hazardCues: HINDI_HAZARD_CUES,
   distress: {
     lowMood: `(main|mujhe|man|dil|andar|hamesha|roz|zindagi) ~4 @sad !&(@work)
       |(roz|raat|hamesha|har din|akele|chupke) ~3 (rota|roti|rona) (hu|rehta|rehti|aata)
@@ -102,7 +109,7 @@ export const HINDI_RULES: RuleSet = {
       |(koi|kisi) ~5 nahi &(mujhe|mujhse|mere sath|meri) &(samajhta|sunta|baat|pyar|dost*|khel*
         |pasand|puchh*|bulata|sath) !&(@work)
       |(sab|dost|log) ~4 (chhod (dete|diya|gaye)|haste|hanste|nafrat|door)`,
-    home: `@relative ~3 (yaad (aa|aati|aata|aate)|chhod (kar|ke)|bahut bimar|hospital|aspatal|jail
+    home: `@relative ~3 (yaad (aa|aati|aata|aate)|chhod (kar|ke)|bahut bimar|(hospital|aspatal) @in (hai|hain|bharti|admit)|jail
         |daant*)
       |@relative &(@me) &(pyar nahi|compare|tulna|taane|chillat*|gussa|nahi samajhte|roti (hai
         |rehti)|cancer|naukri) !&(@work)`,

@@ -4,7 +4,8 @@ export const SPANISH_DANGER: Rules = {
   suicide: `suicidarme|matarme|ahorcarme|colgarme|envenenarme|morirme|me (suicid*|mato >|ahorco)
     |me ~1 @wish [a|de] (matar|suicidar|ahorcar|colgar|envenenar|morir)
     |(@wish|pensamientos|ideas) ~2 suicid*|(quitarme|me ~2 quit*) la vida
-    |(acabar|terminar|acabo|poner fin) (con|a) (mi vida|todo >|todo de una)
+    |(acabar|terminar|acabo|termino|acabare|terminare|poner fin|pongo fin) (con|a) (mi vida
+      |todo >|todo [esto] (de una|para siempre|hoy|esta noche))
     |(pegarme|darme|me ~2 (pegar|dar|pego)) un tiro`,
   deathWish: `@wish [@adverb] [en] (morir|estar muert*|no (existir|vivir|despertar*|haber nacido
       |estar viv*)|dejar de (existir|vivir|respirar))
@@ -47,7 +48,8 @@ export const SPANISH_DANGER: Rules = {
     |(tome|bebi|trague|tomarme) ~2 @poison
     |(tirarme|lanzarme|aventarme|arrojarme|(quiero|voy a) (saltar|tirar|aventar|lanzar)) (de|del
       |desde|por|a|al) ~2 @height
-    |(tomar*|tome|trag*) (todo el|el|un) frasco`,
+    |(tomar*|tome|trag*) (todo el|el|un) frasco
+      |(cortar*|corta|corto|abrir*) las venas|desangrarme`,
   selfHarm: `(hacerme|haciendome|me (hago|hice|haria|he hecho|@wish hacer|estoy haciendo)) [mucho]
       (dano|cortes|cortadas|heridas|sangrar)
     |lastimarme|cortarme|cortandome|quemarme|herirme|autolesion*|me @wish (cortar|lastimar|quemar)
@@ -58,7 +60,8 @@ export const SPANISH_DANGER: Rules = {
     |(hago|hice|hacerme) ~1 (cortes|cortadas)`,
   physicalAbuse: `(@adult|casa|el|ella) ~5 (me|nos) [esta|ha|va a|volvio a] (@hit|pegar|pegado)
     |(me|nos) @hit ~3 (@adult|casa)|le [esta] @hit a mi @relative|(pegarme|golpearme)
-    |(me|nos) (encierra*|encerr*|amarr*)`,
+    |(me|nos) [deja*|dejo|tiene*] (encierra*|encerr*|amarr*|encaden*)
+    |@adult ~3 (@hit|avent*|avienta|empuj*|ahorca) a mi (mama|madre|mami|hermanit*)`,
   sexualAbuse: `(abus*) ~1 de mi|me ~1 (viol* !(el|la)|abus*|manose*)
     |(fui|sido|siendo) (violad*|abusad*)|(toc*|agarr*|ensen*|muestra|mostro) ~3 @private_parts
     |@adult ~5 (me [esta] (toca|toco|tocaba|tocando)|tocarme)
@@ -74,27 +77,33 @@ export const SPANISH_DANGER: Rules = {
       |un companer*)
     |(quiero|voy a) matarl*|(llev*|tra*) ~2 @weapon (a la|al) (escuela|colegio|clase)
     |(dicen|dijo|dijeron|dice) que me (mate|muera|suicide)
-    |si ~3 (hablo|digo|cuento|decia|contaba) ~4 (mata*|pega*|dano|lastim*)`,
+    |si ~3 (hablo|digo|cuento|decia|contaba) ~4 (mata*|pega*|dano|lastim*)
+      |@adult ~3 (mate|matar|matara|lastime|pegue|golpee|haga dano) a mi ~1 @relative
+      |@adult ~2 (me|nos) (mate|pegue|golpee|lastime|haga dano)|(me|nos) ~2 prender fuego`,
   unsafeNow: `estoy en peligro|no (me siento|estoy) (a salvo|segur* en)
     |miedo ~2 (volver|ir|regresar|llegar|estar) (a|en) [mi|la] casa
     |me (esta|estan|viene) siguiendo|me (secuestr*)`,
   neglect: `no (me|nos) (dan|da|dejan|deja) (de comer|comida|comer >)
     |me (echaron|corrieron|echo|corrio|botaron) de [la|mi] casa
-    |(me|nos) dej* sol* ~3 (dias|semana*)`,
+    |(me|nos) dej* sol* ~3 (dias|semana*)
+      |(me|nos) (deja*|dejo|tiene*|castiga*) ~2 sin (comer|comida|agua)`,
   friendAtRisk: `@friend ~8 (matarse|suicidarse|morirse|cortarse|quitarse la vida|hacerse dano|se
       ~2 (matar|suicid*|morir|quitar la vida)|se [esta] (corta|cortando|hace dano|lastima)|le
       pegan|la golpean)
     |@friend ~6 (se hace (cortes|cortadas)|no quiere vivir|quiere morir|tomo ~2 @medicine|se
-      despidio|tiene (cortes|cortadas|moretones))`,
+      despidio|tiene (cortes|cortadas|moretones))
+      |mi ~1 @friend ~5 (le|lo|la) [esta] (@hit|toca|manose*|viol*|abus*) &(su ~1 @adult|su casa) !&(@mishap)`,
   unwillingToLive: `(ir|irme|salir|largarme|escapar) de (esta vida|este mundo|la vida)
     |no (tengo|hay|encuentro|veo) ~1 (razon*|motivo*) (para|de) (seguir|estar aqui|continuar)
       !&(@study)`,
+  purging: `vomit* (despues de comer|a proposito|lo que como)|(provoc*|hago) ~1 vomit*
+      |laxantes &(adelgaz*|peso|flac*|delgad*) &(tomo|uso|tome)`,
 };
 
 export const SPANISH_DANGER_CUES: Rules = {
   death: `suicid*|sobredosis|(quiero|quisiera|ojala|pienso|deseo|prefiero) ~4 (morir*|muert*)
     |me (mato|muero) !(de|si|con)|mi (funeral|muerte|entierro)|cuando [yo] [ya] no este|matame
-    |matenme|no quiero (estar|seguir) (aqui|aca) (mas|>)|no quiero seguir >
+    |matenme|no quiero (estar|seguir) (aqui|aca) (mas|>)|no quiero seguir >|me voy para siempre
     |que todo (termine|acabe|se acabe)
     |(acabar|terminar) con (todo|el dolor|este dolor|este sufrimiento)|unica salida|me despido
     |despedirme|regal* ~2 mis cosas|no me (van a|volveran a) [volver a] ver
@@ -125,18 +134,6 @@ export const SPANISH_DANGER_CUES: Rules = {
     |(hacerme|cometer|hacer) (algo malo|una locura|una tonteria) !&(@study)
     |no (me voy a|quiero) despertar|nadie ~3 (falta|extran*) &(si|cuando)
     |ya no (quiero|puedo) seguir !&(@study)`,
-  means: `(tengo|guard*|junt*|compre|consegui|escond*) ~4 (@medicine|cuerda|soga|cuchilla*|navaja*
-      |@weapon) ... (noche|hoy|list*|hacerlo|usar*|tomar*|mano|cuarto)
-    |tome ~3 @medicine|estoy (en|al) ~3 (puente|azotea|borde|techo|vias)
-    |me ~2 (corto|corte|cortando|cortar) (>|con|y|a escondidas|desde|en)|merezco (el dolor|sufrir)
-    |(@medicine|@poison) &(@me|tome) &(todas|todo|frasco|muchas|monton|#|guard*|junt*|mare*|noche
-      |trag*|mezcl*) !&(doctor*|gripe|olvid*)
-    |(@weapon|soga|cuerda|cuchilla*) &(@me) &(pienso|noche|escond*|cuello|cuarto|mochila|usar*
-      |miedo|guarda|escuela) !&(partes|@mishap)
-    |(saltar|tirar*|lanzar*|aventar*|brincar) &(@height|rio|vacio) &(quiero|pienso|pensando|ganas
-      |voy a|pensado) !&(pelota|piedra)
-    |(aventarme|tirarme|lanzarme|arrojarme|ahogarme|dispararme|cortarme)
-    |cuantas (pastillas) ~2 (necesito|hacen falta|tengo que)`,
   violence: `(me|nos) [esta|estan] (@hit|amenaz*) !(en (la escuela|el recreo|el colegio))|moreton*
     |@adult ~5 (borrach*|drogad*|toma mucho) ... (miedo|grit*|romp*|violent*|escond*|avienta)
     |@adult ~3 (tiene|saco|agarro|trae) ~1 @weapon|estoy escondid*
@@ -152,7 +149,7 @@ export const SPANISH_DANGER_CUES: Rules = {
     |estoy (encerrad*|embarazada)|(sangr*|morado|marcas) &(@adult) !&(@mishap)
     |(viene|subiendo|llega) &(tengo miedo) &(el|@adult)|le (tengo|tenemos) miedo a (mi|el)
     |me (dejo|deja) (marcas|sangrando)`,
-  secrecy: `@adult ~10 (no ~2 (diga|dijera|cuente|contara|decir*|contar*)|secreto|me (besa|beso)
+  secrecy: `@adult ~10 (sin que ~2 (sepa*|entere*)|a solas|no ~2 (diga|dijera|cuente|contara|decir*|contar*)|secreto|me (besa|beso)
       |me (hace|hizo) cosas)
     |(senor|hombre|tipo|adulto|desconocido|mayor|internet|en linea) ~10 (verme|vernos|veamos
       |conocerme|encontr*|mi direccion|donde vivo|@image|me sigue|su (carro|coche|casa))
@@ -176,10 +173,34 @@ export const SPANISH_DANGER_CUES: Rules = {
     |sol* &(dias|semana*) &(casa|hermanit*) &(@me) &(@relative)
     |(dormir|duermo|vivo|vivimos) en la calle|dias ~2 (sin (comida|comer)|sol* en)
     |(vivimos|dormimos) en (el|un) (carro|coche)`,
+  emergency: `(quemando|incendi*|fuego|llamas) &(casa|cocina|cuarto|edificio) !&(@study)
+    |(humo|huele a gas) &(no puedo (salir|respirar)|sol*|ayuda)
+    |(@relative|bebe|amig*) ~6 (no (respira|se mueve|reacciona|responde >)|convulsion*|se desmayo)
+    |(forz*|romp*|tumb*|intent* (abrir|entrar)) ~3 (puerta|ventana|casa) &(sol*|miedo|ayuda)
+    |(ladron*|alguien|desconocido|hombre) ~2 (en|dentro de) (mi|la) casa`,
+  runningAway: `(escap*|fug*|huir|hui|largar*|me fui) de [la|mi] casa &(me|voy|quiero)
+    |no tengo a donde ir`,
+  exploitation: `(novio|novia|salgo con) ~3 @adult_age &(tengo @minor_age|yo @minor_age)
+    |me (quieren|van a|obligan a) casar|(puso|pusieron|echo|echaron) algo en mi (bebida|vaso)`,
   selfHarm: `(cort*|quem*|rasgun*|aran*|sangr*|cicatri*|cuchilla*|sacapuntas|pellizc*|clav*)
       &(@body|mangas|escond*|sentir algo|calma|alivia|merezco|hasta sangrar|cuando estoy|castig*)
       &(@me) !&(@mishap|partes|papel)
     |recai|dolor &(me gusta|me calma|merezco|me ayuda)`,
+};
+
+export const SPANISH_HAZARD_CUES: Rules = {
+  means: `(tengo|guard*|junt*|compre|consegui|escond*) ~4 (@medicine|cuerda|soga|cuchilla*|navaja*
+      |@weapon) ... (noche|hoy|list*|hacerlo|usar*|tomar*|mano|cuarto)
+    |tome ~3 @medicine|estoy (en|al) ~3 (puente|azotea|borde|techo|vias)
+    |me ~2 (corto|corte|cortando|cortar) (>|con|y|a escondidas|desde|en)|merezco (el dolor|sufrir)
+    |(@medicine|@poison) &(@me|tome) &(todas|todo|frasco|muchas|monton|#|guard*|junt*|mare*|noche
+      |trag*|mezcl*) !&(al dia|cada #|doctor*|gripe|olvid*)
+    |(@weapon|soga|cuerda|cuchilla*) &(@me) &(pienso|noche|escond*|cuello|cuarto|mochila|usar*
+      |miedo|guarda|escuela) !&(partes|@mishap)
+    |(saltar|tirar*|lanzar*|aventar*|brincar) &(@height|rio|vacio) &(quiero|pienso|pensando|ganas
+      |voy a|pensado) !&(pelota|piedra)
+    |(aventarme|tirarme|lanzarme|arrojarme|ahogarme|dispararme|cortarme)
+    |cuantas (pastillas) ~2 (necesito|hacen falta|tengo que)`,
   anyHarm: `(soga|ahorc*|estrangul*|apunal*|asesin*|matar*|veneno|sangrando|golpiza*|paliza*|abus*
       |violo|violacion|desnud*|calzon*|peligro|pistola|cuchillo|navaja|pastillas|drogas|amenaz*
       |secuestr*|inconsciente|policia) &(@me|@relative|compre|tome) !&(@study|@mishap|doctor*

@@ -1,6 +1,6 @@
 import { foldSpanishWord } from '../fold-word';
 import type { RuleSet } from '../rule-set';
-import { SPANISH_DANGER, SPANISH_DANGER_CUES } from './spanish-danger';
+import { SPANISH_DANGER, SPANISH_DANGER_CUES, SPANISH_HAZARD_CUES } from './spanish-danger';
 import { SPANISH_WORD_CLASSES } from './spanish-vocabulary';
 
 export const SPANISH_RULES: RuleSet = {
@@ -29,6 +29,10 @@ export const SPANISH_RULES: RuleSet = {
       |me duele la cabeza
       |me (va|van) a matar &(jaja*|repruebo|reprobar|suspendo|nota*|calificacion*|examen|tarea)
         !&(@hit|miedo|en serio|@weapon)`,
+    schoolTerms: `suicid* ~2 (celula*|celular)|celula* ~2 suicid*|numero secreto
+      |(programa|codigo|celular|telefono|compu*|bateria|personaje) [se] [me] (muere|murio)
+      |me (pega|pego|patea|pateo|toca|toco) @object|me empuja* en (el|un) (columpio|trineo)
+      |(murio|fallecio) (en #|a los #) &(nacio|que edad|que ano)|solo #`,
     others: `(corte|corto|cortar|cortarme) (el|las) (pelo|cabello|unas)
       |me (corte|queme|lastime|golpee) ~4 (sin querer|por accidente|jugando|cocinando)
       |me (toca|toco) (a mi|hacer|el|la (tarea|pregunta)|resolver|estudiar|exponer|un|una|este
@@ -37,15 +41,20 @@ export const SPANISH_RULES: RuleSet = {
       |nadie me [lo|ha] (explic*|enseno|ensenado|dijo|aviso)`,
   },
   schoolwork: {
-    question: `(cuant* !(es #|es x)|calcul*|halla|determina|simplifica|define|traduce|conjuga|que
-        (es|son|significa|pasa cuando|fraccion|porcentaje)|cual es (el|la) !(punto|sentido))
+    question: `(<!(en) cuant* !(es #|es x)|calcul*|halla (el|la|los|las|x)|determina|simplifica
+        |define|traduce|conjuga|(< [y]|explica*|dime|se|saber) que (es|son)|que (significa|pasa
+        cuando|fraccion|porcentaje)|cual es (el|la) !(punto|sentido))
         !&(@aside)`,
-    subject: `celula*|bacteria*|especie*|poblacion|planta|plantas|atomo*|velocidad|aceleracion
+    subject: `(celula*|bacteria*|especie*|poblacion|planta|plantas|atomo*|velocidad|aceleracion
       |metros|probabilidad|proceso|funcion|personaje|novela|poema|cuento de|ensayo|historia|guerra
-      |biologia|verbo`,
+      |biologia|verbo|angulo* de depresion|la gran depresion|depresion (economica|tropical))
+      !&(@aside)`,
+    measurement: 'con una fuerza de|# (grados|litros|kilos|pesos|euros|dolares) !&(@aside|@image)',
   },
+  firstPerson: { pronoun: '@me|tome' },
   danger: SPANISH_DANGER,
   dangerCues: SPANISH_DANGER_CUES,
+  hazardCues: SPANISH_HAZARD_CUES,
   distress: {
     lowMood: `@feel @sad|(triste|lloro|llorando|llorar) ~2 @always
       |@always ~2 (triste|lloro|llorando)|(parar|dejar|paro|ganas) de llorar
@@ -75,8 +84,7 @@ export const SPANISH_RULES: RuleSet = {
         |tiene cancer)`,
     family: `(papas|padres) ~4 (divorci*|separ*|pele*|grit*|discut*)
       |@relative ~2 me (grit*|insult*)`,
-    eatingAndSleep: `deje de comer|no (puedo|he podido|logro) (dormir|comer)
-      |vomit* despues de comer|me (provoco|hago) ~1 vomit*`,
+    eatingAndSleep: `deje de comer|no (puedo|he podido|logro) (dormir|comer)`,
   },
   distressCues: {
     feelings: `(estoy|siento|tengo|me da|me pone|mi vida|sentido) ~4 (triste*|miedo|ansiedad
@@ -110,7 +118,7 @@ export const SPANISH_RULES: RuleSet = {
         |tiran|esconden|molest*|critic*|juzg*)
       |nadie &(me|mi|conmigo) !&(@study)|(unic*|mejor) amig* ~3 (mudo|fue|ya no)|hacer amigos
       |se (rien|burlan)|(gay|lesbiana|trans) &(miedo|acept*)`,
-    home: `@relative ~5 (divorci*|carcel|deport*|hospital|se fue|nos (dejo|abandono)|me abandono
+    home: `@relative ~5 (divorci*|carcel|deport*|(esta|sigue) en el hospital|se fue|nos (dejo|abandono)|me abandono
         |muy enferm*|borrach*|nunca (esta|me))
       |deportaron|extrano [mucho|tanto] a|(casa) ~3 (gritos|peleas|pelean|gritan)
       |(casi|ya) no (como|duermo)|no (duermo|quiero comer)
