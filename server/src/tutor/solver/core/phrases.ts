@@ -13,7 +13,7 @@ export function foldAccents(text: string): string {
 const PUNCTUATION = /[\s,:;¿¡"“”。।]/;
 const PARENTHESIZED_INSTRUCTION =
   /\(((?:assume|hint|simplify|write|use|if)\b[\p{L}\d\s,.:'-]+)\)/giu;
-const WORD_CHARACTER = /[a-zñ\u0900-\u0963]/i;
+const WORD_CHARACTER = /[a-zñ]|(?![।॥])\p{Script=Devanagari}/iu;
 
 /** Finds known phrases at the two ends of a text, the longest first. */
 export class PhraseTrimmer {
