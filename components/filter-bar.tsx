@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useIsWideWindow } from '@/hooks/use-window-class';
 import type { Subject } from '@/lib/api/lesson-types';
 import type { ListFilter } from '@/lib/list-filter';
 
@@ -16,9 +17,27 @@ interface FilterBarProps {
   onChange: (filter: ListFilter) => void;
 }
 
-/** A search field above a row of subject chips, which scrolls into the screen's gutters. */
+/** A search field above subject chips, which scroll on a phone and wrap on a tablet. */
 export function FilterBar({ searchLabel, filter, onChange }: FilterBarProps): ReactElement {
   const { t } = useTranslation(['filter', 'common']);
+  const isWide = useIsWideWindow();
+
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={t('subjectLabel')}
+      className={`flex-row gap-2 px-4 ${isWide ? 'flex-wrap' : ''}`}
+    >
+      {SUBJECT_OPTIONS.map((subject) => (
+        <Chip
+          key={subject ?? 'all'}
+          label={subject ? t(`common:subjects.${subject}`) : t('allSubjects')}
+          isSelected={subject === filter.subject}
+          onPress={() => onChange({ ...filter, subject })}
+        />
+      ))}
+    </View>
+  );
 
   return (
     <View className="gap-3">
@@ -28,22 +47,17 @@ export function FilterBar({ searchLabel, filter, onChange }: FilterBarProps): Re
         onChangeText={(search) => onChange({ ...filter, search })}
       />
       <View className="-mx-4">
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-        >
-          <View role="radiogroup" aria-label={t('subjectLabel')} className="flex-row gap-2 px-4">
-            {SUBJECT_OPTIONS.map((subject) => (
-              <Chip
-                key={subject ?? 'all'}
-                label={subject ? t(`common:subjects.${subject}`) : t('allSubjects')}
-                isSelected={subject === filter.subject}
-                onPress={() => onChange({ ...filter, subject })}
-              />
-            ))}
-          </View>
-        </ScrollView>
+        {isWide ? (
+          chips
+        ) : (
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+          >
+            {chips}
+          </ScrollView>
+        )}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getSessionKey, SESSION_LISTS_KEY } from '@/hooks/use-sessions';
 import type { SessionSummary } from '@/lib/api/lesson-types';
+import { wrapAnimationFramesInAct } from '@/test/animation-frames';
 import { fillField, pressButton } from '@/test/interactions';
 import { createSession, createSessionSummary } from '@/test/lesson-fixtures';
 import { setOnline } from '@/test/network';
@@ -42,6 +43,8 @@ function replyWithTwoPages({ query }: RecordedRequest) {
 function scrollToEnd() {
   fireEvent(screen.getByTestId('history-list'), 'endReached');
 }
+
+beforeAll(wrapAnimationFramesInAct);
 
 test('sessions are grouped under one heading a day', async () => {
   await renderHistory(() => createPage([EQUATION, SPEED, OLD_SUM]));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { wrapAnimationFramesInAct } from '@/test/animation-frames';
 import { fillField, pressButton } from '@/test/interactions';
 import { createPathItem } from '@/test/lesson-fixtures';
 import { renderScreen } from '@/test/render-app';
@@ -27,6 +28,8 @@ async function renderBrowser() {
   await renderScreen(TopicBrowserScreen);
   await screen.findByText('Limits');
 }
+
+beforeAll(wrapAnimationFramesInAct);
 
 test("the topics of the learner's grade come first", async () => {
   await renderBrowser();

@@ -96,7 +96,8 @@ test('history and path before they have loaded', async ({ page }) => {
 });
 
 test('video', async ({ page }) => {
-  await startAsLearner(page, LEARNER);
+  // Grade 9 is the lowest that has an approved channel in every language.
+  await startAsLearner(page, { ...LEARNER, grade: '9' });
   await startLesson(page, '2(x + 3) = 14', language);
   await finishLesson(page, language);
   const videoCards = getButton(page, /YouTube/);

@@ -4,7 +4,7 @@ export const ask: Translation<'ask'> = {
   greeting: 'नमस्ते, {{name}}',
   subtitle: 'आज क्या हल करें?',
   offlineTitle: 'इंटरनेट चाहिए।',
-  offlineMessage: 'इतिहास और सीखने का रास्ता अब भी खुलेंगे।',
+  offlineMessage: 'इतिहास और मेरी राह अब भी खुलेंगे।',
   problemLabel: 'आपका सवाल',
   problemPlaceholder: 'सवाल लिखें',
   tooLong: 'ज़्यादा से ज़्यादा {{limit}} अक्षर लिखें।',
