@@ -6,6 +6,7 @@ import {
   createQuotient,
   createSum,
 } from './builders';
+import { getExactValue } from './exact-value';
 import type { Expression, FunctionName } from './expression';
 import { MathError } from './math-error';
 import { parseOperand, startsOperand } from './parse-operand';
@@ -109,6 +110,10 @@ function parseFactorsAfterDenominator(
   const isRootNext = stream.isSymbol('√');
   const isNumericFraction = !containsVariable(numerator) && denominator.kind === 'number';
   const factors = getFactors(parseImplicitProduct(stream));
+  const isWholeQuotient = getExactValue(createQuotient(numerator, denominator))?.d === 1n;
+  if (isWholeQuotient && isBracketNext && !factors.some((factor) => containsVariable(factor))) {
+    throw createAmbiguityError('6/2(1 + 2)');
+  }
   if (isNumericFraction && (isSpaced || !isRootNext)) {
     return createProduct([createQuotient(numerator, denominator), ...factors]);
   }

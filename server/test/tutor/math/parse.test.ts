@@ -51,6 +51,7 @@ describe('parseLine', () => {
     ['3 +', 'unfinished_expression'],
     ['3 × × 4', 'unfinished_expression'],
     ['6 ÷ 2(1 + 2)', 'ambiguous_expression'],
+    ['6/2(1 + 2)', 'ambiguous_expression'],
     ['1/x(x + 1)', 'ambiguous_expression'],
     ['x2 + 1', 'ambiguous_expression'],
     ['3^2x', 'ambiguous_expression'],

@@ -91,7 +91,7 @@ function trimPunctuation(text: string): string {
     end > start &&
     !(text.endsWith('...', end) && /\.\d+\.{3}$/.test(text.slice(0, end))) &&
     (PUNCTUATION.test(text.charAt(end - 1)) ||
-      /(?:\.|[^\d)]!|[^-+×*÷/=\s] ?\?)$/.test(text.slice(Math.max(start, end - 3), end)))
+      /(?:\.|[^\d)!]!+|[^-+×*÷/=\s] ?\?)$/.test(text.slice(Math.max(start, end - 3), end)))
   ) {
     end -= 1;
   }

@@ -36,6 +36,7 @@ test.each([
   'Why is 3 + 4',
   'Do not solve 2x = 8 but draw it',
   'If 3x = 12, what is y?',
+  '5!!',
   'hello',
   '???',
   '',
