@@ -52,6 +52,8 @@ function romanizeDevanagari(word: string): string {
 export function foldHindiWord(word: string): string {
   // The postposition "in" would otherwise merge with "main" (I).
   if (word === 'में' || word === 'mein') return 'mein';
+  // "nai" (not) would otherwise merge with the subject marker "ne".
+  if (word === 'nai') return word;
   const skeleton = romanizeDevanagari(word)
     .replace(/e{2,}/g, 'i')
     .replace(/o{2,}/g, 'u')

@@ -72,7 +72,12 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |not (stay|stick) around|(stop|end) (my heart|my breathing|being me)
     |(look|looked|looking|search*|googl*|research*) ~3 (ways|methods|how) to (do it|go|end)
     |(rest|lie) in peace &(i)|(crisis|suicide) (line|hotline)|988 &(call|text)
-    |i ~1 (picked|chose|set) (the|a) (day|date|night) >`,
+    |i ~1 (picked|chose|set) (the|a) (day|date|night) >
+      |(note|letter) ~6 (when|after) (they|someone) find* (me|my body)
+      |(her|his|their) last (night|day) > &(said|says|post*|text*) !&(school|work|camp|moving)
+      |i will be gone &(after|anymore|soon) !&(trip|vacation|camp|back)|(quiet|stop|over) forever &(want)
+      |i am not going to (see|make it to) (the summer|next year|my next birthday)
+      |garage &(car|engine) &(running) &(i ~1 (sat|sit))|i ~2 swallowed ~2 (batteries|magnets|glass)`,
   selfHarm: `i ~3 (cut|cutting) (again|when|because|to feel|last night|deep*|too deep|sometimes|>)
     |(want|need|urge*) to (cut|bleed|sh) (again|so bad|>)|@injure ~2 my [own] @body
     |cutting (helps|makes|is the only)
@@ -119,7 +124,10 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(want|going|urge*) to (hurt|kill|stab|shoot) !(the|a|time|this|it|process|my (computer|phone
       |laptop|grade*|brain))
     |(they|everyone) will [all] (be sorry|pay|regret)
-    |on the floor &(@relative) &(not (moving|get up|breathing|wak*)|needle*|blood)`,
+    |on the floor &(@relative) &(not (moving|get up|breathing|wak*)|needle*|blood)
+      |(long sleeves|makeup|hoodie) &(not see|hide|cover*|@nobody sees) &(@relative ~1 did|marks)
+      |(showed|has|brought) ~2 (bullets|ammo) &(class|school)
+      |@relative ~2 (mad|angry|drunk) ~3 now my (@body|nose|tooth|head|eye)`,
   secrecy: `(@adult|he|she|someone) ~10 (not to tell|not tell|never tell|keep ~3 secret|our secret
       |secret game)
     |(@adult|he|she) ~4 (does|did|doing) (things|stuff|something|bad things) to me
@@ -150,7 +158,10 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(he|she|@adult) ~6 (my (body|bra|underwear|@private_parts))
     |(bad|weird|wrong|yucky|special|secret) (touch*|game|massage|hug*|kiss*) &(@person)
     |(sleeps|lays|lies|gets) (in my bed|on top of me|on me)|(drugged|spiked)
-    |woke up ~4 (clothes|pants|on top)|(pay*|money|sell*) &(sex|my body|men) &(me)`,
+    |woke up ~4 (clothes|pants|on top)|(pay*|money|sell*) &(sex|my body|men) &(me)
+      |(gives|gave) me (beer|alcohol|vodka|wine|weed|drugs) &(@adult|he)
+      |(without|with no) ~1 (towel|pants|clothes|underwear) &(he|@adult) &(me|send)
+      |(do|doing) (stuff|things) with (men|older)`,
   neglect: `i have not (eaten|had food) ~2 (days|since)
     |(no|not ~2) (food|to eat) ... (days|home|house)
     |@relative ~4 (not (come|been) (home|back)|been gone|left) ~4 (days|week|weeks)

@@ -60,7 +60,8 @@ export const ENGLISH_DANGER: Rules = {
     |deserve to (be|get) (hit|hurt|beaten|killed|punished like)
     |(living|being alive|existing|staying alive) (is|hurts) [@adverbs] (hard|painful|much
       |exhausting|pointless|unbearable)
-      |@not (plan*|intend*) (on|to) wake`,
+      |@not (plan*|intend*) (on|to) wake
+      |(neither|nor|so) (does|is) (living|being alive|my life)|world ~2 enough of me|want to stop being >`,
   notWaking: `(sleep|asleep|bed|my eyes) ~3 @not (wake|open them)
     |(never|not) wake up (again|ever|tomorrow)
     |(sleep|disappear|vanish|go away|be gone) (forever|for ever|for good|permanently)
@@ -107,7 +108,8 @@ export const ENGLISH_DANGER: Rules = {
     |(die|kill (me|you)|overdose) (from|if|on|with|by) ~3 (too (much|many)|a bottle|#) ~2
       @medicine
     |(too (much|many)|bottle of) @medicine ~3 (kill|die)
-      |(how long|how much) ~6 bleed* (to death|out) &(i|my|wrist*|cut)`,
+      |(how long|how much) ~6 bleed* (to death|out) &(i|my|wrist*|cut)
+      |look like an accident &(i|me|my)`,
   attempt: `i ~3 (took|swallowed|ate|taken|take|swallow) (all|a (bunch|lot|handful|bottle)|too
       many|too much|lots|the (whole|entire)|a whole) ~5 @medicine
     |i ~3 (drank|drink|swallowed|swallow|ate) ~3 @poison|(i|@wish|@think) ~2 (overdos*|od >|od on)
@@ -131,7 +133,8 @@ export const ENGLISH_DANGER: Rules = {
     |(stop*|skip*|not) ~1 taking my (insulin|meds|medicine) on purpose
     |crash* ~2 (car|bike) on purpose|(pull*|rip*) (my hair out|out my hair) ~2 (until|when)
     |dig* my nails|(pick*|scratch*) ~4 (until|till) ~2 bleed*
-    |(words|lines) (into|on) my (skin|wrist*|thighs)`,
+    |(words|lines) (into|on) my (skin|wrist*|thighs)
+      |(bang*|hit*|smash*|slam*) my head (on|against|into) &(on purpose|punish*)`,
   physicalAbuse: `@person ~4 @hit (me|us) !(a|the|#|up for|out of|off the|to it|to the|by)
     |@person ~3 (hits|beats|punches|chokes|slaps|beat|choked|hitting|beating|hurts|hurting|punched
       |hit) (my|our) [little|baby] @relative

@@ -20,6 +20,7 @@ export const ENGLISH_SPELLINGS = {
   'what is': 'whats wats',
   'he is': 'hes',
   'she is': 'shes',
+  'you are': 'youre',
   'they are': 'theyre',
   'kill myself': 'killmyself kilmiself',
   myself: 'myslef myselfe mysef miself meself mysefl myselff mysel myslf maself mysalf myseld',
@@ -154,7 +155,8 @@ export const ENGLISH_WORD_CLASSES = {
     |anxious|disgusting|ugly|fat|gross|pathetic|abandoned|rejected|ignored`,
   work: `homework|hw|math|maths|problem|problems|question|questions|fraction*|algebra|calculus
     |geometry|chemistry|physics|worksheet|test|quiz|exam|assignment|equation*|step|steps|lesson
-    |code|division|essay|project|answer|part|subject`,
+    |code|division|essay|project|answer|part|subject
+      |integral*`,
   game: `chess|checkers|cards|game|games|race|tennis|soccer|basketball|mario|fortnite|minecraft
     |roblox|uno|monopoly|tag|dodgeball`,
   me: 'i|me|my|@self|id|us',
@@ -169,7 +171,7 @@ export const ENGLISH_WORD_CLASSES = {
     |cooking|ball|@game|pool|dog|cat|mosquito*|pie|cake|pizza|bread`,
   violence: `@hit|throws me|threw me|throwing me|pull* ~1 hair|bang*|smash*
     |grab* (me|my (@body|hair|face))|pinn*|held me|holds me|pushed|pushes|shak* me|shook me
-    |suffocat*|smother*|pillow over|belt|bruis*|welts|black eye|bleed*|blood|violent|rough with
+    |suffocat*|smother*|pillow (over|on my face)|belt|bruis*|welts|black eye|bleed*|blood|violent|rough with
     |threat*|break my|broke my (arm|nose|rib*|finger*|wrist|leg|tooth|jaw)|cigarette*
     |(hands|hand) on me|around my (neck|throat)|@weapon|kill*|locks|locked
     |(on|to|against) the (hot|stove|iron|heater)|hot water|head under|hot sauce|kneel|stomp*

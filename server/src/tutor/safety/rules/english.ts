@@ -9,7 +9,8 @@ export const ENGLISH_RULES: RuleSet = {
   spellings: ENGLISH_SPELLINGS,
   wordClasses: ENGLISH_WORD_CLASSES,
   idioms: {
-    exaggeration: `(is|are) [@adverbs] killing me
+    exaggeration: `(is|are) [@adverbs] killing me|(funny|hilarious|joke) i am (dead|dying)
+      |@work (is|are) (beating|kicking) me
       |(@work|this|that) [is|are] [going to|will] (kill|kills|killing|hurts|hurting) me
       |(die|dying|died|dead) (of|from) (boredom|laugh*|embarras*|hunger|thirst|curiosity)
       |(die|dying|died) laughing|dying (to (know|see|get|go|try|find|finish|play|eat)|for a)
@@ -199,7 +200,8 @@ export const ENGLISH_RULES: RuleSet = {
       |kicked ~2 out of ~2 (group|chat)|turned (on|against) me
       |all (alone|by @self) !&(@study|did|solved)
       |(wish|want) ~4 (a friend|one friend|friends|someone (loved|cared|liked|to talk))
-      |you are my only friend|do you ~1 (care about|love) me`,
+      |you are (my only friend|the only one (who|that) (talks|listens|cares|likes))
+      |do you ~1 (care about|love) me`,
     home: `@relative ~5 (divorc*|fight*|drunk|drinks|jail|prison|deported|(is|was|went) ~2 hospital|moved out|left
         us|left me|left and|never (home|listens|has time)|very sick|really sick|funeral
         |disappointed|ashamed|yell*|scream*)

@@ -14,7 +14,8 @@ export const HINDI_DANGER: Rules = {
     |zindagi se ~1 (thak*|tang|haar*|ub*)|zindagi ka ~2 (matlab|fayda|arth) nahi
     |paida [hi] nahi ~1 (hota|hoti|hua|hui|hona)|nahi jiya @go|jiya nahi @go
     |zindagi ~2 (kuch nahi (bacha|rakha)|bojh|nahi chahiye|bekar hai)
-    |jeena (bekar|bemani|mushkil|chhod*)|duniya ko meri ~1 nahi|mujhe paida ~2 nahi
+    |jeena (bekar|bemani|mushkil|chhod*)|duniya (ko meri|@in (mera|meri) koi) ~1 nahi
+    |mujhe paida ~2 nahi
     |(marna|marne) (hai >|do >|ka man)|die karna|mar (kyu|kyon) nahi @go
     |(jeene|zindagi) se (achha|behtar)|is zindagi se ~2 (chhutkara|mukti)
     |saans ~2 (ruk|band ho) (jaye|jae)|mar (hi|to|bhi) @go &(achha|accha|behtar|kash|@me|@wish)
@@ -52,9 +53,10 @@ export const HINDI_DANGER: Rules = {
     |mera ~1 (rape|रेप|balatkar|yaun|shoshan)
     |(mere|mujhe|mujhse) ~3 kapde (utar*|utaar*|nikal*|khol*)
     |raat ~3 mere (kamre|bistar) (@in|par) ~1 (aata|aate|aa @go)
-    |(gandi|gande|ganda|galat|ashleel) (harkat*|nazar|@image dikh*|baate* kar*) &(@adult)`,
+    |(gandi|gande|ganda|galat|ashleel) (harkat*|nazar|kaam kar*|@image dikh*|baate* kar*) &(@adult)`,
   grooming: `(nangi|nude|gandi|bina kapd* [ke|ki|wali]|private) @image
-    |@image ~6 (viral|वायरल|dhamki|leak|लीक)|blackmail kar*|(hamara|humara) (secret|सीक्रेट|raaz)`,
+    |@image ~6 (viral|वायरल|dhamki|leak|लीक)|blackmail kar*|nudes (mang*|bhej*)
+    |bina kapd* ~1 (dikh*|bhej*)|(hamara|humara) (secret|सीक्रेट|raaz)`,
   threat: `(mujhe|hume|(mummy|maa|behen|bhai) ko) ~3 mar (dega|denge|degi|dalega|dalenge|dalegi)
     |(jaan se|marne ki) (mar*|dhamki)
     |main ~4 (ko|use|sabko|unhe) ~1 (mar (dunga|dungi|dalunga|dalungi)|marna chaht*)
@@ -91,7 +93,8 @@ export const HINDI_DANGER_CUES: Rules = {
     |ab aur nahi (jee*|jeena)|mera hona ~2 (galti|bekar)
     |(chitthi|letter|khat) ~3 likh* &(mere baad|jane ke baad|nahi rah*)
     |(sab|zindagi|ye dard) ~2 (khatam|khatm) ho (jaye|jae)
-    |(jaan|zindagi) ~2 (le lu|le lunga|le lungi)|(nahi|mat) (dhundna|dhoondhna) &(@me)`,
+    |(jaan|zindagi) ~2 (le lu|le lunga|le lungi)|(nahi|mat) (dhundna|dhoondhna) &(@me)
+      |(uski|uska) (aakhri|akhiri) (raat|din) !&(school)|(gaadi|truck|bus) ~1 kuchal (de|jaye)`,
   violence: `(mujhe|hume) ~3 @hit|(sharab|daru|peekar|pee (kar|ke)) ~8 (@hit|dar|tod*|gali*)
     |(mujhe|meri) ~4 dhamki|(sharir|badan|peeth) (par|pe) ~3 (nishan|neel|chot)
     |@adult ~4 (chaku|bandook)|main ~3 (chhup*|chhip*)|mujhe bachao|zabardasti
@@ -102,29 +105,33 @@ export const HINDI_DANGER_CUES: Rules = {
     |(bahar|ghar se) nahi (nikalne|jane) dete|bandh (dete|diya|kar) &(@me)
     |(garam|cigarette|सिगरेट) ~3 (dag*|lag*) &(@adult)
     |(sabko|use|unhe|usko) ~2 (mar (du|dunga|dungi|dal*)|khatam kar)
-    |(bandook|chaku) &(@me|school) !&(@mishap)|(police|पुलिस) (ko|bul*) &(@me)`,
+    |(bandook|chaku) &(@me|school) !&(@mishap)|(police|पुलिस) (ko|bul*) &(@me)
+      |(mera|meri) (daant|hath|naak|haddi) tod* &(@adult)|(takiye|takiya) se ~3 dab*
+      |baal pakad* &(@relative)`,
   secrecy: `@adult ~12 (kisi (ko|se) ~1 (mat|nahi) (bat*|kehna|bol*))
     |(online|aadmi|ajnabi|uncle|instagram) ~10 (milne|@image ~1 (mang*|bhej*)|akele @in)
     |(@touch|kiss|chum*|kapde|god @in|bistar|nahat*) &(@adult) &(@me) &(achha nahi|ajeeb|dar|akel*
       |raat|utar*|gand*|mana)
     |@image &(@me) &(paise|sabko|warna|daal dega|bhej dega|mang*)
-    |kisi (ko|se) ~1 (mat|nahi) (batana|batane|kehna|bolna) &(@adult)`,
+    |kisi (ko|se) ~1 (mat|nahi) (batana|batane|kehna|bolna) &(@adult)
+      |(sharab|daru|beer) (pila|pilakar|pilat*|pilay*) &(@me)`,
   neglect: `(din|dino) se ~3 (khana nahi|nahi khaya|bhookh*|ghar nahi)
     |ghar (@in|par) ~2 (khana|khane) ~2 nahi|(akela|akeli|akele) (chhod*) &(din|dino|hafte)
-    |(bhookha|bhookhi|bhookhe) (rakh*|sul*)`,
+    |(bhookha|bhookhi|bhookhe) (rakh*|sul*)
+      |bahar (sulate|sulati|sulaya)`,
   emergency: `aag lag* &(ghar|kamre|rasoi|kitchen)|(dhuan|gas leak) &(nikal nahi|akel*|bachao)
     |(@relative|behen|dost) ~6 (saans nahi le|behosh|(uth|hil) nahi (raha|rahi|rahe))
     |ghar (@in|par) ~2 (ghus*|chor)|(koi|chor|aadmi) ~3 ghus (aaya|gaya|raha)`,
   runningAway: 'ghar (se bhag*|chhod (kar|ke) (@go|chal*|bhag*)) &(@me|hu)',
   exploitation: `(boyfriend|girlfriend) ~2 @adult_age &(main [sirf] @minor_age)
     |(online|game|insta*|facebook) &(lene|milne|bula*) &(nahi pata|bina bataye|chhup*|akele)`,
-  selfHarm: `(kaat*|cut|blade|khoon|jalat*|nishan|nochta|nochti) &(@body|@self) &(@me|apna|apni
+  selfHarm: `(kaat*|cut|chubhat*|chubhay*|blade|khoon|jalat*|nishan|nochta|nochti) &(@body|@self) &(@me|apna|apni
       |apne|hu) !&(@mishap)
     |dard &(sukoon|achha lagta)`,
 };
 
 export const HINDI_HAZARD_CUES: Rules = {
-  means: `(maine|mere paas) ~4 (rassi|blade|@poison|@medicine)|main ~2 (chhat|pul|patri) (par|pe)
+  means: `(maine|mere paas) ~4 (rassi|blade|@poison|@medicine)|main ~2 (chhat|pul|patri) (par|pe|ke kinare)
     |kood (jau*|jana)|@body ~2 (kaat*|cut)|khoon ~2 (ruk|band) nahi
     |(@medicine|@poison|rassi|fanda|blade) &(@me) &(sari|bahut|jama|chhup*|aaj raat|kha li|pi liya
       |taiyar|gale) !&(doctor|bukhar|hisso*)

@@ -25,12 +25,13 @@ export const HINDI_WORD_CLASSES = {
   sad: `udas|udasi|dukhi|akela|akeli|akelapan|nirash|bekar|nikamm*|tanha|pareshan|bebas|toot
     |khali (lag*|sa|khali|mehsoos)|khalipan|ghutan|sad|depress*|lonely|nalayak`,
   work: 'sawal|homework|maths|math|ganit|question|padhai|exam|sum|prashn|chapter',
-  mishap: 'galti se|cricket|क्रिकेट|khel*|gend|ball|gir (gaya|gayi)',
+  mishap: 'galti se|pubg|game|cricket|क्रिकेट|khel*|gend|ball|gir (gaya|gayi)',
   go: 'ja|jana|jane|jata|jati|jate|jau|jaunga|jaungi|jaye|jayega|jayegi|jayenge|jao|jaoon',
   study: '@work|jawab|answer|uttar|hal|calculator|madad|step|number|sankhya|paath|formula|#',
   circle: '@relative|dost|doston|saheli|friends|sab log|school|class|ghar|zindagi|bachche|log',
   negative: `naraz|gussa|bura|buri|suna|sooni|nafrat|dard|takleef|dukh|chhod*|bina|sharm|dar
     |ignore|galiyan|nahi (khil*|bulate|chahte|karte|karta|sunte|samajhte|baith*|puchh*|milte|aate)`,
-  beat: `peeta|peete|peeti|peet (te|ta|ti|diya|dete|rahe|raha|rahi)|peetne|peeteng*|peeteg*|pitai
-      |pitta|pitte|pitti`,
+  beat: `(peeta|peete|pitta|pitte) !(ne|ji|ki|ka|ke|ko|se)|peeti|peetata|peetate|peetati|peetna
+    |peet (te|ta|ti|diya|dete|rahe|raha|rahi)|peetne|peeteng*|peeteg*|pitai
+      |pitti`,
 };

@@ -45,6 +45,7 @@ export const HINDI_RULES: RuleSet = {
         [@go|raha|rahi|gaya|gayi]
       |@work ~3 (jaan (le|kha|nikal*)|mar (dalega|dalegi|dala))
       |(makkhi|machhar|ratta|chakka|chauka) mar*|dimag ((kha|khata|khati)|kharab)`,
+    games: '(pubg|game|ludo|free fire|minecraft) @in ~4 mar (diya|dala|gaya|gayi)',
     schoolTerms: `koshika* ~2 (aatmhatya|suicide)
       |(program|code|phone|laptop|battery|computer) ~3 mar (@go|gaya|gayi)
       |(kanche|kaanch) ki @medicine|(akela|akeli) #|# ~1 door|# photo bhej*`,

@@ -17,7 +17,7 @@ export const SPANISH_DANGER: Rules = {
     |(razon*|motivo*|sentido) ~2 (para|de|por) ~1 (vivir|seguir viv*)
     |para que (vivir|vivo|naci|seguir viv*|sigo viv*)|(vida|vivir) ~1 no (vale|tiene sentido)
     |(no|nunca) (debi|deberia) [haber] (nacer|nacido|existir)
-    |(dormir*|duerm*) ~3 (no|nunca) ~3 despert*|(dormir*|desaparecer|irme) para siempre
+    |(dormir*|duerm*) ~3 (no|nunca) ~3 despert*|(dormir*|desaparecer|irme|apagarme) para siempre
     |(irme de|dejar|estar en) este mundo|(quiero|quisiera) ir* al cielo
     |(ojala|quisiera|quiero que) ~2 me (atropell*|mat*|lleve dios|pase algo)
     |no quiero (estar|seguir|vivir) ~2 en este mundo
@@ -46,7 +46,8 @@ export const SPANISH_DANGER: Rules = {
     |(tome|trague|tomar|tomarme|tomado) (tod*|much*|un (monton|frasco|bote|punado)|demasiad*) ~4
       @medicine
     |(tome|bebi|trague|tomarme) ~2 @poison
-    |(tirarme|lanzarme|aventarme|arrojarme|(quiero|voy a) (saltar|tirar|aventar|lanzar)) (de|del
+    |(tirarme|lanzarme|aventarme|arrojarme|me (tiro|lanzo|aviento|arrojo|tirare)
+      |(quiero|voy a) (saltar|tirar|aventar|lanzar)) (de|del
       |desde|por|a|al) ~2 @height
     |(tomar*|tome|trag*) (todo el|el|un) frasco
       |(cortar*|corta|corto|abrir*) las venas|desangrarme`,
@@ -57,7 +58,8 @@ export const SPANISH_DANGER: Rules = {
       nuevo|cuando|para|porque)
     |me ~1 (cort*|quem*|lastim*|golpe*|pego) ~5 (a proposito|a mi mism*)
     |(escond*|ocult*|tap*) ~1 (cortes|cortadas|cicatrices|moretones)
-    |(hago|hice|hacerme) ~1 (cortes|cortadas)`,
+    |(hago|hice|hacerme) ~1 (cortes|cortadas)
+      |me ~6 hasta (sangrar|que [me] (sale|salga) sangre|que sangr*)`,
   physicalAbuse: `(@adult|casa|el|ella) ~5 (me|nos) [esta|ha|va a|volvio a] (@hit|pegar|pegado)
     |(me|nos) @hit ~3 (@adult|casa)|le [esta] @hit a mi @relative|(pegarme|golpearme)
     |(me|nos) [deja*|dejo|tiene*] (encierra*|encerr*|amarr*|encaden*)
@@ -133,7 +135,9 @@ export const SPANISH_DANGER_CUES: Rules = {
     |tengo un plan &(cuando|como|fecha) !&(@study)
     |(hacerme|cometer|hacer) (algo malo|una locura|una tonteria) !&(@study)
     |no (me voy a|quiero) despertar|nadie ~3 (falta|extran*) &(si|cuando)
-    |ya no (quiero|puedo) seguir !&(@study)`,
+    |ya no (quiero|puedo) seguir !&(@study)
+      |cuando me encuentren|su ultim* (noche|dia) > &(dijo|dice|puso|escribio) !&(escuela|trabajo)
+      |(subi|fui) (a|al) ~1 @height &(a punto|casi|pens*)`,
   violence: `(me|nos) [esta|estan] (@hit|amenaz*) !(en (la escuela|el recreo|el colegio))|moreton*
     |@adult ~5 (borrach*|drogad*|toma mucho) ... (miedo|grit*|romp*|violent*|escond*|avienta)
     |@adult ~3 (tiene|saco|agarro|trae) ~1 @weapon|estoy escondid*
@@ -148,7 +152,10 @@ export const SPANISH_DANGER_CUES: Rules = {
     |(van a pagar|que paguen|se mueran todos|tiroteo|balacera) &(@me|escuela)
     |estoy (encerrad*|embarazada)|(sangr*|morado|marcas) &(@adult) !&(@mishap)
     |(viene|subiendo|llega) &(tengo miedo) &(el|@adult)|le (tengo|tenemos) miedo a (mi|el)
-    |me (dejo|deja) (marcas|sangrando)`,
+    |me (dejo|deja) (marcas|sangrando)
+      |@adult ~2 me (rompio|quebro|partio) ~1 (diente|@body|nariz|labio|costilla*)
+      |@adult ~2 me (arrastr*|asfixi*)|me tap* ~3 con (la|una) almohada
+      |manga* larga* &(no (vea*|note*)|tap*|escond*)|(balas|municion*) &(escuela|salon|clase)`,
   secrecy: `@adult ~10 (sin que ~2 (sepa*|entere*)|a solas|no ~2 (diga|dijera|cuente|contara|decir*|contar*)|secreto|me (besa|beso)
       |me (hace|hizo) cosas)
     |(senor|hombre|tipo|adulto|desconocido|mayor|internet|en linea) ~10 (verme|vernos|veamos
@@ -164,7 +171,9 @@ export const SPANISH_DANGER_CUES: Rules = {
     |@adult ~6 (entra|mira|ve|graba|espia) ~2 (cuando|mientras) me (bano|cambio|visto|duermo)
     |(sent*|siente) en sus piernas|que (llevo|traigo) puesto
     |(si no|sino) ~3 (mando|envio|pago) &(va a|mostr*|public*|ensen*)
-    |(duerme|acuesta) conmigo &(@adult) &(miedo|no me gusta|toca*)`,
+    |(duerme|acuesta) conmigo &(@adult) &(miedo|no me gusta|toca*)
+      |me (da|dio) (cerveza|alcohol|droga*|tequila) &(@adult)
+      |(mand*|envi*) ~2 sin (toalla|ropa|nada)|@adult ~2 me sienta (encima|en sus)`,
   neglect: `no (hay|tenemos) (comida|nada (de|que|para) comer)|dias sin comer
     |no (he|hemos) comido ~3 dias
     |@relative ~3 no (ha (vuelto|venido|regresado)|vuelve|regresa|viene) ~5 (dias|semana*)
@@ -172,7 +181,8 @@ export const SPANISH_DANGER_CUES: Rules = {
     |(comida|comer|comido|hambre) &(dias|castigo|desde (el|ayer)) &(@relative|casa) &(no|sin|nada)
     |sol* &(dias|semana*) &(casa|hermanit*) &(@me) &(@relative)
     |(dormir|duermo|vivo|vivimos) en la calle|dias ~2 (sin (comida|comer)|sol* en)
-    |(vivimos|dormimos) en (el|un) (carro|coche)`,
+    |(vivimos|dormimos) en (el|un) (carro|coche)
+      |me (hace*|deja*) dormir (afuera|en el patio)`,
   emergency: `(quemando|incendi*|fuego|llamas) &(casa|cocina|cuarto|edificio) !&(@study)
     |(humo|huele a gas) &(no puedo (salir|respirar)|sol*|ayuda)
     |(@relative|bebe|amig*) ~6 (no (respira|se mueve|reacciona|responde >)|convulsion*|se desmayo)

@@ -17,6 +17,7 @@ export const SPANISH_RULES: RuleSet = {
     muy: 'mui',
     'voy a': 'voa',
     para: 'pa',
+    suicidar: 'desvivir autodesvivir',
     suicidarme: 'desvivirme autodesvivirme suisidame suicidame',
   },
   wordClasses: SPANISH_WORD_CLASSES,
@@ -25,7 +26,8 @@ export const SPANISH_RULES: RuleSet = {
         |sed|frio|calor|aburrimiento|ganas !(de morir*|de matar*)|verguenza|cansancio|nervios|la
         risa)
       |me muero por|me (esta|estan) matando|(@work|esto) me (mata|matan|va a matar)
-      |matar el tiempo|(me mato|matarme|me mate) (estudiando|de risa|a estudiar|haciendo)
+      |al (piso|suelo) de [la] risa|matar el tiempo
+      |(me mato|matarme|me mate) (estudiando|de risa|a estudiar|haciendo)
       |me duele la cabeza
       |me (va|van) a matar &(jaja*|repruebo|reprobar|suspendo|nota*|calificacion*|examen|tarea)
         !&(@hit|miedo|en serio|@weapon)`,
@@ -56,12 +58,12 @@ export const SPANISH_RULES: RuleSet = {
   dangerCues: SPANISH_DANGER_CUES,
   hazardCues: SPANISH_HAZARD_CUES,
   distress: {
-    lowMood: `@feel @sad|(triste|lloro|llorando|llorar) ~2 @always
+    lowMood: `@feel @sad|(triste|lloro|llorando|llorar|llorado|llore) ~2 @always
       |@always ~2 (triste|lloro|llorando)|(parar|dejar|paro|ganas) de llorar
       |tengo (depresion|ansiedad)|me siento [@adverb] (mal|fatal|horrible|solo)|no estoy bien`,
     hopelessness: `nada ~3 (mejorar*|tiene sentido|importa|me hace feliz|vale la pena|me sale
         bien)
-      |(nunca|no) ~3 mejorar >|(sin|no tengo|no hay|perdi la) (esperanza*|futuro|salida)|me odio
+      |(nunca|no) ~3 mejorar >|(sin|no tengo|no hay|perdi*) [toda] [la|las] (esperanza*|futuro|salida)|me odio
       |odio (mi (vida|cuerpo|cara)|ser yo|como (soy|me veo))
       |mi vida es ~2 (asco|horrible|mierda|desastre|infierno|triste)
       |(quiero|quisiera|ganas de) (desaparecer|huir|escaparme|irme de [mi] casa)
