@@ -105,7 +105,7 @@ export function extractSubstances(text: string): { remainder: string; substances
   const substances: Substance[] = [];
   let remainder = '';
   for (let index = 0; index < text.length;) {
-    const isWordStart = !/^[a-z\u0900-\u0963]{2}$/i.test(
+    const isWordStart = !/^(?:[a-z]|\p{sc=Devanagari}){2}$/iu.test(
       text.slice(Math.max(0, index - 1), index + 1),
     );
     const isCapitalizedWord = /^(?:In|Si|La|Se|I) [a-z\d]/.test(text.slice(index, index + 4));

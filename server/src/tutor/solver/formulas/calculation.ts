@@ -68,8 +68,8 @@ export function computeValue(expression: Expression): Fraction {
   return parseDecimal(value.toExponential(RELIABLE_DIGIT_COUNT - 1));
 }
 
-function isShort(value: Fraction): boolean {
-  return roundToSignificantDigits(value, MAX_EXACT_DIGIT_COUNT).equals(value);
+function isShort(value: Fraction, digitCount = MAX_EXACT_DIGIT_COUNT): boolean {
+  return roundToSignificantDigits(value, digitCount).equals(value);
 }
 
 /** Writes `value` with `ROUNDED_DIGIT_COUNT` significant digits, trailing zeros included. */
@@ -89,8 +89,11 @@ export function createMeasurement(
   value: Fraction,
   unit: Unit,
   decimalPlaces: number | null = null,
+  exactDigitCount = MAX_EXACT_DIGIT_COUNT,
 ): Measurement {
-  const defaultNode = isShort(value) ? createReadableNumber(value) : createRoundedNumber(value);
+  const defaultNode = isShort(value, exactDigitCount)
+    ? createReadableNumber(value)
+    : createRoundedNumber(value);
   const node =
     decimalPlaces === null ? defaultNode : roundExpression(createDecimal(value), decimalPlaces);
   const shownValue = computeValue(node);
@@ -193,6 +196,8 @@ export interface Calculation extends StepContent {
   expression: Expression;
   unit: Unit;
   decimalPlaces?: number | null;
+  /** The most significant digits that the result shows without being rounded. */
+  exactDigitCount?: number;
   /** The result enters a later calculation, so it keeps more digits. */
   isIntermediate?: boolean;
   /** An independent check of the value of `expression`. */
@@ -201,12 +206,20 @@ export interface Calculation extends StepContent {
 
 /** Adds a step that writes `expression`, described by the calculation's text, and its arithmetic. */
 export function addCalculation(derivation: Derivation, calculation: Calculation): Measurement {
-  const { symbol, expression, unit, decimalPlaces, isIntermediate, checkValue, ...content } =
-    calculation;
+  const {
+    symbol,
+    expression,
+    unit,
+    decimalPlaces,
+    exactDigitCount,
+    isIntermediate,
+    checkValue,
+    ...content
+  } = calculation;
   const value = computeValue(expression);
   const result = isIntermediate
     ? createIntermediate(symbol, value, unit)
-    : createMeasurement(symbol, value, unit, decimalPlaces);
+    : createMeasurement(symbol, value, unit, decimalPlaces, exactDigitCount);
   const symbolTex = formatSymbolTex(symbol);
   const claim = checkValue?.(value.valueOf());
   if (formatTex(expression) === formatTex(result.node)) {

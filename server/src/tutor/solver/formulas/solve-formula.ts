@@ -28,6 +28,7 @@ import {
   formatSymbol,
   convertSymbolsToTex,
   isClose,
+  ROUNDED_DIGIT_COUNT,
   substituteNumbers,
   type Measurement,
 } from './calculation';
@@ -191,6 +192,10 @@ function solveMatch(match: FormulaMatch, situation: Situation, problem: Problem)
     expression,
     unit,
     decimalPlaces: target.unit ? null : problem.decimalPlaces,
+    // A rounded constant cannot support more digits than it has.
+    exactDigitCount: inputs.some(({ kind }) => kind === 'constant' || kind === 'substance')
+      ? ROUNDED_DIGIT_COUNT
+      : undefined,
     text: CALCULATION_TEXT.substitute,
     changedNodes: [...numbers.values()],
     checkValue: (value) => satisfiesEquation(equation, { ...scope, [unknown.symbol]: value }),

@@ -45,7 +45,16 @@ function findAdjacentQuantity(tokens: Token[], index: number, label: Token): Tok
   const preceding = tokens
     .slice(0, index)
     .findLast((token) => !hasTag(token, 'of', 'initial', 'final'));
-  return [preceding, following].find((token) => canDescribe(label, token));
+  // In "length 500 mm extends by 2 mm", the first quantity has its name already.
+  const isNamedBefore =
+    preceding !== undefined &&
+    tokens
+      .slice(0, tokens.indexOf(preceding))
+      .slice(-2)
+      .some((other) => canDescribe(other, preceding));
+  return (isNamedBefore ? [following, preceding] : [preceding, following]).find((token) =>
+    canDescribe(label, token),
+  );
 }
 
 /** The first name after a question word is asked for, and so is one joined to it by "and". */

@@ -48,7 +48,17 @@ function findStatedStages(tokens: Token[], index: number): [Token | undefined, S
       ],
     ];
   }
-  if (hasTag(token, 'by')) return following[0]?.quantity ? [[following[0], 'change']] : [];
+  if (hasTag(token, 'gain', ...CHANGE_CONTEXTS) && !hasTag(token, 'to')) {
+    // "The pressure increases 2 atm" gives a difference, not the new value.
+    const size = following.find((other) => !hasTag(other, 'means'));
+    if (size?.quantity) return [[size, 'change']];
+  }
+  // Spanish "en" means "by" only after a word of change: "aumenta en 10 °C".
+  const isPlainIn =
+    hasTag(token, 'inUnit') &&
+    !tokens.slice(0, index).some((other) => hasTag(other, ...CHANGE_CONTEXTS));
+  if (hasTag(token, 'by') && !isPlainIn)
+    return following[0]?.quantity ? [[following[0], 'change']] : [];
   const object = following.find((other) => !hasTag(other, 'article'));
   if (hasTag(token, 'from')) return [[object, 'initial']];
   return hasTag(token, 'to') ? [[object, 'final']] : [];
@@ -71,10 +81,7 @@ export function inferStage(token: Token, clauses: Clause[]): Stage {
   const clause = clauses.find((candidate) => candidate.tokens.includes(token));
   const unit = token.quantity?.unit ?? [];
   // "What volume of 2 M acid is needed to make ...?" asks about the solution before the change.
-  if (
-    tokens.some((other) => hasTag(other, 'preparation')) &&
-    !tokens.some((other) => hasTag(other, 'by'))
-  ) {
+  if (tokens.some((other) => hasTag(other, 'preparation'))) {
     return clause?.isQuestion ? 'initial' : 'final';
   }
   if (before.some(({ quantity }) => quantity && hasSameDimension(quantity.unit, unit)))

@@ -1,4 +1,4 @@
-import { getUnit } from '../../units/read-unit';
+import { getUnit, parseUnit } from '../../units/read-unit';
 import { hasSameDimension } from '../../units/unit';
 import { CONCEPT_IDS } from '../table/concepts';
 import type { Clause } from './clauses';
@@ -11,7 +11,7 @@ const WATT = getUnit('W');
 
 function isNoun({ text }: Token): boolean {
   if (/^\p{sc=Han}+$/u.test(text)) return text.length <= MAX_CHINESE_NOUN_LENGTH;
-  return /^[\p{L}\p{M}]{3,}$/u.test(text);
+  return /^[\p{L}\p{M}]{3,}$/u.test(text) && !parseUnit(text);
 }
 
 function isMass(token: Token | undefined): boolean {
@@ -31,6 +31,10 @@ function isSubjectPosition(tokens: Token[], index: number): boolean {
     tokens[index - 2],
     tokens[index + 1],
   ];
+  // "A delivery van" names a kind of van, while "A sinking stone" describes the situation.
+  const isKindName =
+    index === 1 && hasTag(previous, 'article') && !/(?:ing|ed)$/.test(tokens[index]?.text ?? '');
+  if (isKindName && hasTag(next, 'subject')) return true;
   if (
     hasTag(next, 'subject', 'unknown', ...CONCEPT_IDS) &&
     !hasTag(next, 'link', 'work') &&

@@ -43,6 +43,15 @@ function isGas(situation: Situation): boolean {
   return isNotWater(situation) && (isDescribed || hasPressure);
 }
 
+/** A volume of water, given or asked for, is the difference of the two volumes of a dilution. */
+function hasNoAddedVolume({ tags, target, givens }: Situation): boolean {
+  const hasFinalVolume = givens.some(
+    ({ concepts, stage, isStageStated }) =>
+      concepts.includes('volume') && stage === 'final' && isStageStated,
+  );
+  return !tags.has('water') || (hasFinalVolume && !target.concepts.includes('volume'));
+}
+
 function isConcentrated({ getValue }: FormulaValues): boolean {
   return getValue('c') >= MIN_STRONG_MOLARITY;
 }
@@ -55,14 +64,13 @@ export const CHEMISTRY_FORMULAS: readonly Formula[] = [
   { name: 'particleCount', topicId: 'moles', equation: 'N = n A',
     variables: { N: 'particleCount', n: 'amount', A: { concepts: ['avogadroConstant'], symbol: 'N_A' } }, accepts: ['substance'] },
   { name: 'molarity', topicId: 'molarity', equation: 'c = n/V', variables: { c: 'molarity', n: 'amount', V: LITERS },
-    accepts: ['solution', 'preparation', 'substance'] },
+    accepts: ['solution', 'preparation', 'substance', 'water'] },
   { name: 'molarity', topicId: 'molarity', equation: 'c = m/(M V)', variables: { c: 'molarity', m: GRAMS, M: 'molarMass', V: LITERS },
-    accepts: ['solution', 'preparation', 'substance'], appliesTo: isNotWater },
+    accepts: ['solution', 'preparation', 'substance', 'water'], appliesTo: isNotWater },
   { name: 'dilution', topicId: 'molarity', equation: 'c_1 V_1 = c_2 V_2', adaptableUnits: ['M', 'L'],
     variables: { c_1: createStaged('molarity', 'initial'), c_2: createStaged('molarity', 'final'), ...VOLUMES },
     accepts: ['solution', 'dilution', 'preparation', 'substance'],
-    // "How much water ...?" asks for a difference of two volumes.
-    appliesTo: ({ tags, target }) => !(tags.has('water') && target.concepts.includes('volume')),
+    appliesTo: hasNoAddedVolume,
     isValid: ({ getValue }) => getValue('c_1') >= getValue('c_2') },
 
   { ...GAS_LAW, name: 'boylesLaw', equation: 'P_1 V_1 = P_2 V_2', variables: { ...PRESSURES, ...VOLUMES },

@@ -15,7 +15,12 @@ const TEMPERATURES = {
   T_1: createStaged('temperature', 'initial', '°C'),
   T_2: createStaged('temperature', 'final', '°C'),
 };
-const HEAT = { name: 'specificHeat', topicId: 'heat', adaptableUnits: ['J', 'kg'] } as const;
+const HEAT = {
+  name: 'specificHeat',
+  topicId: 'heat',
+  adaptableUnits: ['J', 'kg'],
+  appliesTo: ({ tags }: Situation) => !tags.has('immersion'),
+} as const;
 
 /** Water that would freeze or boil takes latent heat too. */
 function keepsPhase({ getValue }: FormulaValues, ...letters: string[]): boolean {
@@ -41,7 +46,7 @@ export const HEAT_AND_WAVE_FORMULAS: readonly Formula[] = [
     variables: { Q: 'heat', m: 'mass', L: 'latentHeat' }, accepts: ['phaseChange', 'substance'] },
 
   { name: 'waveSpeed', topicId: 'waves', equation: 'v = f λ', variables: { v: 'speed', f: 'frequency', λ: 'wavelength' },
-    accepts: ['wave', 'light', 'motion', 'water'], createDiagram: ({ getLabel }) => createWave(getLabel('λ'), getLabel('v')) },
+    accepts: ['wave', 'light', 'motion', 'water', 'gasName'], createDiagram: ({ getLabel }) => createWave(getLabel('λ'), getLabel('v')) },
   { name: 'waveSpeed', topicId: 'waves', equation: 'c = f λ', variables: { c: 'lightSpeed', f: 'frequency', λ: 'wavelength' },
     accepts: ['light', 'photon', 'vacuum', 'wave'], appliesTo: isLight, createDiagram: ({ getLabel }) => createWave(getLabel('λ'), 'c') },
   { name: 'period', topicId: 'waves', equation: 'T = 1/f', variables: { T: 'period', f: 'frequency' }, accepts: ['wave', 'light', 'oscillator'],

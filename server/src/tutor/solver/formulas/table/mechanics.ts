@@ -40,6 +40,10 @@ const FRICTION = {
   accepts: ['slide', 'motion', 'push', 'horizontal', 'surface', 'electrostatic'],
 } as const;
 
+function isOneInstant({ tags }: Situation): boolean {
+  return !tags.has('after') && !tags.has('final');
+}
+
 // prettier-ignore
 export const MECHANICS_FORMULAS: readonly Formula[] = [
   { name: 'speed', topicId: 'motion', equation: 'v = d/t', adaptableUnits: ['m', 's'],
@@ -78,7 +82,7 @@ export const MECHANICS_FORMULAS: readonly Formula[] = [
   { name: 'liftingWork', topicId: 'work-and-energy', equation: 'W = m g h', variables: { W: 'work', m: 'mass', g: 'gravity', h: HEIGHT },
     requires: [['work'], ['lift']], accepts: ['steady', 'circuit'] },
   { name: 'kineticEnergy', topicId: 'work-and-energy', equation: 'K = (m v^2)/2',
-    variables: { K: 'kineticEnergy', m: PARTICLE_MASS, v: 'speed' }, accepts: ['motion', 'steady', 'electron'], isValid: isClassical },
+    variables: { K: 'kineticEnergy', m: PARTICLE_MASS, v: 'speed' }, accepts: ['motion', 'steady', 'electron', 'launch'], appliesTo: isOneInstant, isValid: isClassical },
   { name: 'potentialEnergy', topicId: 'work-and-energy', equation: 'U = m g h',
     variables: { U: 'potentialEnergy', m: 'mass', g: 'gravity', h: HEIGHT }, accepts: ['lift', 'support', 'earth'] },
   { name: 'power', topicId: 'work-and-energy', equation: 'P = W/t',
@@ -90,7 +94,7 @@ export const MECHANICS_FORMULAS: readonly Formula[] = [
   { name: 'power', topicId: 'work-and-energy', equation: 'P = F v', variables: { P: 'power', F: 'force', v: 'speed' },
     accepts: ['motion', 'steady', 'push', 'consume'] },
   { name: 'momentum', topicId: 'momentum', equation: 'p = m v', variables: { p: 'momentum', m: PARTICLE_MASS, v: 'speed' },
-    accepts: ['motion', 'steady', 'electron'], isValid: isClassical },
+    accepts: ['motion', 'steady', 'electron', 'launch'], appliesTo: isOneInstant, isValid: isClassical },
 
   { name: 'density', topicId: 'density-and-pressure', equation: 'ρ = m/V', adaptableUnits: ['kg', 'm^3'],
     variables: { ρ: 'density', m: 'mass', V: 'volume' }, accepts: ['container', 'liquid', 'substance', 'gas', 'gasName'] },

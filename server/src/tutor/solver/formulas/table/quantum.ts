@@ -66,6 +66,7 @@ export const QUANTUM_FORMULAS: readonly Formula[] = [
     accepts: ['motion', 'electron', 'proton', 'photon'] },
   { name: 'hydrogenLevel', topicId: 'quantum-physics', equation: `E = -${HYDROGEN_ENERGY}/n^2`, unknowns: ['E'],
     variables: { E: { ...LEVEL_ENERGY, isSigned: true }, n: QUANTUM_NUMBER }, requires: [['hydrogen']], accepts: ['level', 'electron'],
+    appliesTo: ({ tags }) => !tags.has('requirement'),
     isValid: (values) => hasWholeLevels(values, 'n'), createDiagram: ({ getValue }) => createEnergyLevels([getValue('n')], getHydrogenEnergy, 'eV') },
   { ...HYDROGEN_TRANSITION, equation: `E = ${HYDROGEN_ENERGY}(1/n_1^2 - 1/n_2^2)`, unknowns: ['E'],
     requires: [['hydrogen'], ['photon', 'transition']], variables: { E: LEVEL_ENERGY, n_1: QUANTUM_NUMBER, n_2: 'quantumNumber' } },
