@@ -1,7 +1,7 @@
-// sharp's documentation requires the main thread to load it before any worker thread does.
-import 'sharp';
-
 import { extname } from 'node:path';
+
+// sharp's documentation requires the main thread to load it before any worker thread does.
+import sharp from 'sharp';
 
 import { createWorkerPool } from '../engine/worker-pool';
 import type { DetectRequest, PageReading } from '../tutor-engine';
@@ -17,6 +17,8 @@ const WORKER_URL = new URL(`./ocr-worker${extname(import.meta.url)}`, import.met
 
 /** Starts loading Tesseract at once. Pages are read one at a time, which bounds the memory. */
 export function createPageReader(): PageReader {
+  // No image is processed twice, so the cache would only hold memory.
+  sharp.cache(false);
   const poolPromise = createWorkerPool<typeof OcrTasks>({
     workerUrl: WORKER_URL,
     threadCount: 1,

@@ -59,6 +59,11 @@ describe('a printed page', () => {
     });
   });
 
+  it('reads labels such as Q1 that stand apart from their problems', async () => {
+    const page = createPage(drawRows(['\\text{Q1.}\\qquad 3 + 4', '\\text{Q2.}\\qquad 5 + 6']));
+    expect(await readTexts(page)).toEqual(['3 + 4', '5 + 6']);
+  });
+
   it('keeps a fraction inside a sentence', async () => {
     const page = createPage(
       drawTex('\\text{1. What is } \\tfrac{3}{4} \\text{ of 20 apples?}', 100, 300),

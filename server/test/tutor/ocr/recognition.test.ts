@@ -36,6 +36,15 @@ describe('correctSpelling', () => {
 });
 
 describe('joinTokens', () => {
+  it('reads a cross between a space and a bracket as multiplication', () => {
+    const tokens = ['5', 'x', '(', '6', ')'].map((text) => ({
+      text,
+      kind: 'sign' as const,
+      hasSpaceBefore: text === 'x',
+    }));
+    expect(joinTokens(tokens)).toBe('5 × (6)');
+  });
+
   it.each([
     ['3 x 4', '3 × 4'],
     ['3 x (4 + 1)', '3 × (4 + 1)'],

@@ -75,7 +75,7 @@ function isLabelledProblem(block: Segment, blocks: readonly Segment[]): boolean 
 function selectProblems(blocks: readonly Segment[]): Segment[] {
   const labelled = blocks.filter((block) => isLabelledProblem(block, blocks));
   const unlabelled = blocks.filter((block) => !block.label && isUnlabelledProblem(block));
-  if (labelled.length === 0 || (labelled.length < 3 && unlabelled.length > labelled.length)) {
+  if (unlabelled.length > labelled.length * (labelled.length < 3 ? 1 : 2)) {
     return [...labelled, ...unlabelled];
   }
   // On a numbered page, other notation is an example or the learner's work, unless it takes the

@@ -151,13 +151,13 @@ function findBareLabels(parts: readonly LinePart[]): Map<LinePart, number> {
   );
 }
 
-/** A label on an illegible line is believed only when it follows a legible one. */
+/** A label on an illegible line is believed only when the page has the number before or after it. */
 function removeDoubtfulLabels(segments: readonly Segment[]): Segment[] {
-  const numbers = new Set(
-    segments.filter(({ isLegible }) => isLegible).map(({ label }) => label?.number),
-  );
+  const numbers = new Set(segments.map(({ label }) => label?.number));
+  const hasNeighbour = (number: number): boolean =>
+    numbers.has(number - 1) || numbers.has(number + 1);
   return segments.filter(
-    ({ label, isLegible }) => isLegible || !label || numbers.has((label.number ?? NaN) - 1),
+    ({ label, isLegible }) => isLegible || !label || hasNeighbour(label.number ?? NaN),
   );
 }
 

@@ -62,7 +62,7 @@ function isMultiplicationCross(tokens: readonly Token[], index: number): boolean
   if ([previous, next].some(({ kind, text }) => kind === 'prose' && /\p{L}/u.test(text)))
     return false;
   if (!OPERAND_END.test(previous.text)) return false;
-  const isSpaced = token.hasSpaceBefore && next.hasSpaceBefore;
+  const isSpaced = token.hasSpaceBefore && (next.hasSpaceBefore || next.text === '(');
   return /^[\d_]/.test(next.text) || (isSpaced && /^[a-z(√]/.test(next.text));
 }
 

@@ -65,7 +65,8 @@ function getHeightPenalty(run: Run, text: string): number {
 
 /** Notation is mostly a number and at most one variable. b, c, d, r and z are often misreadings. */
 function getFormPenalty(text: string): number {
-  if (/^\d*[ae-kmnpqs-y%]?$|^\d+[x/.]\d+$|^(?:sin|cos|tan|log|ln)\d*[a-y]?$/.test(text)) return 0;
+  if (/^\d*[ae-kmnpqs-y%]?$|^\d+[x/.]\d+$|^Q\d*$|^(?:sin|cos|tan|log|ln)\d*[a-y]?$/.test(text))
+    return 0;
   if (/^\d*[bcdrz]$/.test(text)) return 2;
   return /^\$?[\d.]*[a-z]*$|^[A-Z][a-z]*$/.test(text) && !/^[BGT][a-z]?$/.test(text) ? 5 : 10;
 }
