@@ -139,6 +139,12 @@ describe('blocks', () => {
     ).toEqual(['[1] Ana has 5 pens. She buys 3 more. How many now?', '[2] 4 + 4']);
   });
 
+  it('finds an unnumbered word problem that ends with an instruction', () => {
+    expect(findProblems('A square is 4 cm wide. Find its area.')).toEqual([
+      '[1] A square is 4 cm wide. Find its area.',
+    ]);
+  });
+
   it('joins centered notation to the stem above it', () => {
     expect(findProblems('1. Simplify:', '                    2x + 3x')).toEqual([
       '[1] Simplify: 2x + 3x',

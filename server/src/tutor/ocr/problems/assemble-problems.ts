@@ -10,6 +10,7 @@ import {
   isGarbled,
   isQuestion,
   isSentence,
+  splitSentences,
   startsWithInstruction,
 } from './text-roles';
 
@@ -60,7 +61,8 @@ function isInstruction({ label, text }: Segment): boolean {
 function isUnlabelledProblem({ text }: Segment): boolean {
   if (isGarbled(text)) return false;
   if (!hasProse(text)) return hasNotation(text);
-  return isQuestion(text) ? /\d/.test(text) || isSentence(text) : startsWithInstruction(text);
+  if (isQuestion(text)) return /\d/.test(text) || isSentence(text);
+  return (/\d/.test(text) || hasNotation(text)) && splitSentences(text).some(startsWithInstruction);
 }
 
 /** A lettered heading, or a numbered tip on a page with a second numbered list, asks nothing. */

@@ -65,6 +65,10 @@ export function isSentence(text: string): boolean {
   return wordCount >= (isQuestion(text) ? 2 : 5);
 }
 
+export function splitSentences(text: string): string[] {
+  return text.split(/(?<=[.!]) (?=\p{Lu})/u);
+}
+
 /** Removes notes such as "(2 marks)". */
 export function removeMarks(text: string): string {
   return text.replace(MARKS, '').trim();
@@ -72,9 +76,7 @@ export function removeMarks(text: string): string {
 
 /** Returns the instruction as it should precede a problem, or '' when nothing of it matters. */
 export function formatInstruction(text: string): string {
-  const instruction = text
-    .replace(SECTION_PREFIX, '')
-    .split(/(?<=[.!]) (?=\p{Lu})/u)
+  const instruction = splitSentences(text.replace(SECTION_PREFIX, ''))
     .filter(
       (sentence, index) =>
         (index === 0 && !/minut/.test(sentence)) ||
