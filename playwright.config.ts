@@ -36,7 +36,10 @@ export default defineConfig({
       origins: [
         {
           origin: settings.previewUrl,
-          localStorage: [{ name: 'chalkstep.dev.apiUrl', value: settings.serverUrl }],
+          localStorage: [
+            { name: 'chalkstep.dev.apiUrl', value: settings.serverUrl },
+            { name: 'chalkstep.dev.fontScale', value: String(settings.screenshotFontScale) },
+          ],
         },
       ],
     },

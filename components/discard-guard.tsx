@@ -15,22 +15,22 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactElement {
   const { t } = useTranslation('profiles');
   const navigation = useNavigation();
   const isLocked = useIsScopeLocked(useViewerScope());
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty && !isLocked, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setHeldAction(action);
+    if (BACK_ACTION_TYPES.includes(action.type)) setPendingAction(action);
     else navigation.dispatch(action);
   });
 
   return (
     <ConfirmSheet
-      isVisible={heldAction !== null}
+      isVisible={pendingAction !== null}
       title={t('discard.title')}
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}
       isDestructive
-      onConfirm={() => heldAction && navigation.dispatch(heldAction)}
-      onClose={() => setHeldAction(null)}
+      onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
+      onClose={() => setPendingAction(null)}
     />
   );
 }

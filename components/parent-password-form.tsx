@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateParentToken } from '@/hooks/use-auth';
+import { useCreateParentTokenMutation } from '@/hooks/use-auth';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
 import { PasswordField } from './password-field';
@@ -17,7 +17,7 @@ interface ParentPasswordFormProps {
 export function ParentPasswordForm({ onUnlock }: ParentPasswordFormProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const getErrorMessage = useErrorMessage();
-  const createToken = useCreateParentToken();
+  const createToken = useCreateParentTokenMutation();
   const { control, handleSubmit, setError } = useForm({ defaultValues: { password: '' } });
 
   const submitForm = handleSubmit((values) =>

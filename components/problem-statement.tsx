@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { MathSvg } from './math-svg/math-svg';
 import { Text } from './ui/text';
 
+/** A matrix or a system shrinks to this height, to fit a card or the top of the board. */
+const MAX_NOTATION_HEIGHT = 80;
+
 interface ProblemStatementProps {
   text: string;
   /** The problem as notation, or null when it is prose. */
@@ -18,5 +21,5 @@ export function ProblemStatement({
   numberOfLines,
 }: ProblemStatementProps): ReactElement {
   if (svg === null) return <Text numberOfLines={numberOfLines}>{text}</Text>;
-  return <MathSvg svg={svg} label={text} fontSize={fontSize} />;
+  return <MathSvg svg={svg} label={text} fontSize={fontSize} maxHeight={MAX_NOTATION_HEIGHT} />;
 }

@@ -27,6 +27,7 @@ export function SegmentedProgress({
       {Array.from({ length: totalCount }, (_, index) => (
         <View
           key={index}
+          testID="progress-segment"
           className={`flex-1 ${isSeparate ? 'rounded-full' : ''} ${index < completedCount ? 'bg-primary' : emptyClassName}`}
         />
       ))}

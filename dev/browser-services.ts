@@ -13,6 +13,11 @@ export function getBrowserApiUrl(): string | null {
   return window.localStorage.getItem('chalkstep.dev.apiUrl');
 }
 
+/** Lets the screenshot tests enlarge the text. */
+export function getBrowserFontScale(): number {
+  return Number(window.localStorage.getItem('chalkstep.dev.fontScale') ?? 1);
+}
+
 /** Stand-ins for the native modules that a browser lacks. */
 export const browserServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling' | 'VideoView'> = {
   tokenStorage: AsyncStorage,

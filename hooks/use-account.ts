@@ -19,14 +19,14 @@ export type Account = ResponseBody<'get', '/account'>;
 const ACCOUNT_QUERY_KEY = ['account'];
 const EXPORT_TIMEOUT_MS = 120_000;
 
-export function useAccount(): UseQueryResult<Account> {
+export function useAccountQuery(): UseQueryResult<Account> {
   return useQuery({
     queryKey: ACCOUNT_QUERY_KEY,
     queryFn: () => sendRequest('get', '/account', { scope: 'account' }),
   });
 }
 
-export function useUpdateRegion(): UseMutationResult<Account, Error, DeviceRegion> {
+export function useUpdateRegionMutation(): UseMutationResult<Account, Error, DeviceRegion> {
   const queryClient = useQueryClient();
 
   return useMutation({
@@ -36,7 +36,7 @@ export function useUpdateRegion(): UseMutationResult<Account, Error, DeviceRegio
   });
 }
 
-export function useChangeEmail(): UseMutationResult<Account, Error, Credentials> {
+export function useChangeEmailMutation(): UseMutationResult<Account, Error, Credentials> {
   const queryClient = useQueryClient();
 
   return useMutation({
@@ -49,7 +49,7 @@ export function useChangeEmail(): UseMutationResult<Account, Error, Credentials>
   });
 }
 
-export function useChangePassword(): UseMutationResult<
+export function useChangePasswordMutation(): UseMutationResult<
   unknown,
   Error,
   RequestBody<'put', '/account/password'>
@@ -59,7 +59,7 @@ export function useChangePassword(): UseMutationResult<
   });
 }
 
-export function useExportFamilyData(): UseMutationResult<void, Error, void> {
+export function useExportFamilyDataMutation(): UseMutationResult<void, Error, void> {
   const { shareFile } = useDeviceServices();
 
   return useMutation({
@@ -77,7 +77,7 @@ export function useExportFamilyData(): UseMutationResult<void, Error, void> {
   });
 }
 
-export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
+export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, void> {
   return useMutation({
     mutationFn: () => sendRequest('delete', '/account', { scope: 'parent' }),
     onSuccess: clearAuthState,

@@ -7,7 +7,7 @@ import { getDeviceRegion } from '@/lib/device-region';
 
 export type Credentials = RequestBody<'post', '/auth/sign-in'>;
 
-export function useSignUp(): UseMutationResult<void, Error, Credentials> {
+export function useSignUpMutation(): UseMutationResult<void, Error, Credentials> {
   return useMutation({
     async mutationFn(credentials) {
       const { accessToken } = await sendRequest('post', '/auth/sign-up', {
@@ -19,7 +19,7 @@ export function useSignUp(): UseMutationResult<void, Error, Credentials> {
   });
 }
 
-export function useSignIn(): UseMutationResult<void, Error, Credentials> {
+export function useSignInMutation(): UseMutationResult<void, Error, Credentials> {
   return useMutation({
     async mutationFn(body) {
       const { accessToken } = await sendRequest('post', '/auth/sign-in', { scope: 'none', body });
@@ -35,13 +35,17 @@ export function signOut(): void {
   if (accountToken) revokeToken(accountToken);
 }
 
-export function useRequestPasswordReset(): UseMutationResult<unknown, Error, { email: string }> {
+export function useRequestPasswordResetMutation(): UseMutationResult<
+  unknown,
+  Error,
+  { email: string }
+> {
   return useMutation({
     mutationFn: (body) => sendRequest('post', '/auth/password-reset', { scope: 'none', body }),
   });
 }
 
-export function useCreateParentToken(): UseMutationResult<
+export function useCreateParentTokenMutation(): UseMutationResult<
   { accessToken: string },
   Error,
   { password: string }

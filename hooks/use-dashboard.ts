@@ -14,7 +14,7 @@ export type Dashboard = ResponseBody<'get', '/profiles/{id}/dashboard'>;
 export type ProfileSession = ResponseBody<'get', '/profiles/{id}/sessions'>['items'][number];
 
 /** `weekOffset` counts back from the current week, whose data stays visible while another loads. */
-export function useDashboard(id: string, weekOffset: number): UseQueryResult<Dashboard> {
+export function useDashboardQuery(id: string, weekOffset: number): UseQueryResult<Dashboard> {
   const language = useLanguage();
 
   return useQuery({
@@ -29,7 +29,7 @@ export function useDashboard(id: string, weekOffset: number): UseQueryResult<Das
   });
 }
 
-export function useProfileSessions(id: string): UseInfiniteQueryResult<ProfileSession[]> {
+export function useProfileSessionsQuery(id: string): UseInfiniteQueryResult<ProfileSession[]> {
   const language = useLanguage();
 
   return useInfiniteQuery({

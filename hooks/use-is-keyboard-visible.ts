@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
-function subscribe(listener: () => void): () => void {
+function subscribeToKeyboard(listener: () => void): () => void {
   const subscriptions = [
     Keyboard.addListener('keyboardDidShow', listener),
     Keyboard.addListener('keyboardDidHide', listener),
@@ -10,5 +10,5 @@ function subscribe(listener: () => void): () => void {
 }
 
 export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 }

@@ -1,10 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-function subscribe(listener: () => void): () => void {
+function subscribeToConnectivity(listener: () => void): () => void {
   return onlineManager.subscribe(listener);
 }
 
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(subscribeToConnectivity, () => onlineManager.isOnline());
 }

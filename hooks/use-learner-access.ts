@@ -13,7 +13,7 @@ import type { Language } from '@/lib/languages';
 import { useOpenProfile } from './use-open-profile';
 import { PROFILES_QUERY_KEY } from './use-profiles';
 
-export function useUnlockProfile({
+export function useUnlockProfileMutation({
   id,
   colorIndex,
 }: OpenProfile): UseMutationResult<void, Error, string> {
@@ -39,7 +39,7 @@ export function useUnlockProfile({
 }
 
 /** Leaves the profile open when the server is unreachable, since no PIN could be checked then. */
-export function useSwitchProfile(): UseMutationResult<unknown, Error, void> {
+export function useSwitchProfileMutation(): UseMutationResult<unknown, Error, void> {
   return useMutation({
     mutationFn: () => sendRequest('post', '/auth/sign-out', { scope: 'learner' }),
     onSuccess: closeProfile,
@@ -49,7 +49,7 @@ export function useSwitchProfile(): UseMutationResult<unknown, Error, void> {
   });
 }
 
-export function useChangeLanguage(): UseMutationResult<unknown, Error, Language> {
+export function useChangeLanguageMutation(): UseMutationResult<unknown, Error, Language> {
   const { id } = useOpenProfile();
   const queryClient = useQueryClient();
 

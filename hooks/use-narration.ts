@@ -6,14 +6,13 @@ import {
   useAudioPlayer,
   useAudioPlayerStatus,
 } from 'expo-audio';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-import { setAudioMode } from '@/lib/audio-mode';
+import { releaseAudioSession, retainAudioSession, setAudioMode } from '@/lib/audio-session';
 
 import { useMediaSourceQueries } from './use-media-source';
-import { useOnBackground } from './use-on-background';
 
 /** Muting applies to every screen until the app restarts. */
 export const useMuteStore = create(() => ({ isMuted: false }));
@@ -29,13 +28,14 @@ export interface Narration {
 function ignoreAudioFailure(): void {}
 
 /** Plays Pip's voice while the calling screen is focused and the app is in the foreground. */
-export function useNarration(): Narration {
+export function useNarration({ ignoresMute = false } = {}): Narration {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const getSourceQuery = useMediaSourceQueries();
   // By default iOS deactivates the audio session 100 ms after a pause, which ends a new recording.
   const player = useAudioPlayer(null, { keepAudioSessionActive: true });
-  const { playing } = useAudioPlayerStatus(player);
+  const { playing, didJustFinish } = useAudioPlayerStatus(player);
+  const [sessionOwner] = useState(() => Symbol('narration'));
   const pendingPlayback = useRef<AbortController>(null);
   const isMounted = useRef(false);
 
@@ -43,7 +43,8 @@ export function useNarration(): Narration {
     pendingPlayback.current?.abort();
     // The native player is released on unmount, and a later call to it throws.
     if (isMounted.current) player.pause();
-  }, [player]);
+    releaseAudioSession(sessionOwner);
+  }, [player, sessionOwner]);
 
   function speak(audioPath: string | null): void {
     stop();
@@ -51,11 +52,12 @@ export function useNarration(): Narration {
       isMounted.current &&
       navigation.isFocused() &&
       AppState.currentState !== 'background' &&
-      !useMuteStore.getState().isMuted;
+      (ignoresMute || !useMuteStore.getState().isMuted);
     if (audioPath === null || !isAudible) return;
 
     const playback = new AbortController();
     pendingPlayback.current = playback;
+    retainAudioSession(sessionOwner);
     Promise.all([queryClient.fetchQuery(getSourceQuery(audioPath)), setAudioMode('playback')])
       .then(([source]) => {
         if (playback.signal.aborted) return;
@@ -70,10 +72,18 @@ export function useNarration(): Narration {
     return () => {
       isMounted.current = false;
       pendingPlayback.current?.abort();
+      releaseAudioSession(sessionOwner);
     };
-  }, []);
+  }, [sessionOwner]);
+  useEffect(() => {
+    if (didJustFinish) releaseAudioSession(sessionOwner);
+  }, [didJustFinish, sessionOwner]);
   useEffect(() => navigation.addListener('blur', stop), [navigation, stop]);
-  useOnBackground(stop);
+  useEffect(() => {
+    // Also on returning to the foreground, where expo-audio resumes whatever it paused itself.
+    const subscription = AppState.addEventListener('change', stop);
+    return () => subscription.remove();
+  }, [stop]);
 
   return { isPlaying: playing, speak, stop };
 }

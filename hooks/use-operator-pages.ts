@@ -5,7 +5,7 @@ import type { LegalDocumentName } from '@/lib/legal-documents';
 
 import { useLanguage } from './use-language';
 
-export function useLegalDocument(
+export function useLegalDocumentQuery(
   document: LegalDocumentName,
 ): UseQueryResult<ResponseBody<'get', '/legal/{document}'>> {
   const language = useLanguage();
@@ -21,7 +21,7 @@ export function useLegalDocument(
   });
 }
 
-export function useSupportContact(): UseQueryResult<ResponseBody<'get', '/support'>> {
+export function useSupportContactQuery(): UseQueryResult<ResponseBody<'get', '/support'>> {
   return useQuery({
     queryKey: ['support'],
     queryFn: () => sendRequest('get', '/support', { scope: 'none' }),

@@ -38,7 +38,7 @@ async function fetchProfiles(): Promise<CachedProfile[]> {
   return items.map(addDeadlines);
 }
 
-export function useProfiles(): UseQueryResult<Profile[]> {
+export function useProfilesQuery(): UseQueryResult<Profile[]> {
   return useQuery({
     queryKey: PROFILES_QUERY_KEY,
     queryFn: fetchProfiles,
@@ -52,7 +52,7 @@ export function useProfiles(): UseQueryResult<Profile[]> {
 
 /** Returns undefined once the profile has been deleted. */
 export function useProfile(profileId: string): Profile | undefined {
-  return useProfiles().data?.find((profile) => profile.id === profileId);
+  return useProfilesQuery().data?.find((profile) => profile.id === profileId);
 }
 
 /** Returns a function that puts a profile from a reply into the cached list. */
@@ -70,14 +70,14 @@ function useStoreProfile(): (reply: ProfileReply) => Promise<void> {
   };
 }
 
-export function useCreateProfile(): UseMutationResult<ProfileReply, Error, NewProfile> {
+export function useCreateProfileMutation(): UseMutationResult<ProfileReply, Error, NewProfile> {
   return useMutation({
     mutationFn: (body) => sendRequest('post', '/profiles', { scope: 'parent', body }),
     onSuccess: useStoreProfile(),
   });
 }
 
-export function useUpdateProfile(
+export function useUpdateProfileMutation(
   id: string,
 ): UseMutationResult<ProfileReply, Error, ProfileUpdate> {
   return useMutation({
@@ -87,7 +87,9 @@ export function useUpdateProfile(
   });
 }
 
-export function useResendConfirmation(id: string): UseMutationResult<ProfileReply, Error, void> {
+export function useResendConfirmationMutation(
+  id: string,
+): UseMutationResult<ProfileReply, Error, void> {
   return useMutation({
     mutationFn: () =>
       sendRequest('post', '/profiles/{id}/confirmation-mail', { scope: 'parent', path: { id } }),
@@ -95,7 +97,7 @@ export function useResendConfirmation(id: string): UseMutationResult<ProfileRepl
   });
 }
 
-export function useResetPin(id: string): UseMutationResult<unknown, Error, string> {
+export function useResetPinMutation(id: string): UseMutationResult<unknown, Error, string> {
   const queryClient = useQueryClient();
 
   return useMutation({
@@ -105,7 +107,7 @@ export function useResetPin(id: string): UseMutationResult<unknown, Error, strin
   });
 }
 
-export function useDeleteProfile(id: string): UseMutationResult<unknown, Error, void> {
+export function useDeleteProfileMutation(id: string): UseMutationResult<unknown, Error, void> {
   const queryClient = useQueryClient();
 
   return useMutation({

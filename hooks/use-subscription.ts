@@ -13,7 +13,7 @@ import type { StorePurchase, SubscriptionPlan } from '@/lib/store-billing';
 import { useDeviceServices } from './use-device-services';
 
 export type Subscription = ResponseBody<'get', '/subscription'>;
-export type PurchaseResult = 'active' | 'inactive' | 'pending' | 'cancelled';
+export type PurchaseStatus = 'active' | 'inactive' | 'pending' | 'cancelled';
 
 const SUBSCRIPTION_QUERY_KEY = ['subscription'];
 
@@ -27,7 +27,7 @@ async function verifyPurchase(purchase: StorePurchase): Promise<Subscription> {
   return subscription;
 }
 
-async function verifyPurchases(purchases: StorePurchase[]): Promise<PurchaseResult> {
+async function verifyPurchases(purchases: StorePurchase[]): Promise<PurchaseStatus> {
   const results = await Promise.allSettled(purchases.map(verifyPurchase));
   if (results.some((result) => result.status === 'fulfilled' && result.value.status === 'active')) {
     return 'active';
@@ -37,7 +37,7 @@ async function verifyPurchases(purchases: StorePurchase[]): Promise<PurchaseResu
   return 'inactive';
 }
 
-export function useSubscription(): UseQueryResult<Subscription> {
+export function useSubscriptionQuery(): UseQueryResult<Subscription> {
   return useQuery({
     queryKey: SUBSCRIPTION_QUERY_KEY,
     queryFn: () => sendRequest('get', '/subscription', { scope: 'parent' }),
@@ -45,7 +45,9 @@ export function useSubscription(): UseQueryResult<Subscription> {
 }
 
 /** Returns the store's plans in the order of `productIds`. */
-export function useSubscriptionPlans(productIds: string[]): UseQueryResult<SubscriptionPlan[]> {
+export function useSubscriptionPlansQuery(
+  productIds: string[],
+): UseQueryResult<SubscriptionPlan[]> {
   const { storeBilling } = useDeviceServices();
 
   return useQuery({
@@ -58,8 +60,8 @@ export function useSubscriptionPlans(productIds: string[]): UseQueryResult<Subsc
 }
 
 function usePurchaseMutation<Variables>(
-  obtainResult: (variables: Variables) => Promise<PurchaseResult>,
-): UseMutationResult<PurchaseResult, Error, Variables> {
+  obtainResult: (variables: Variables) => Promise<PurchaseStatus>,
+): UseMutationResult<PurchaseStatus, Error, Variables> {
   const queryClient = useQueryClient();
 
   return useMutation({
@@ -71,9 +73,9 @@ function usePurchaseMutation<Variables>(
   });
 }
 
-export function usePurchasePlan(
+export function usePurchasePlanMutation(
   accountId: string,
-): UseMutationResult<PurchaseResult, Error, string> {
+): UseMutationResult<PurchaseStatus, Error, string> {
   const { storeBilling } = useDeviceServices();
 
   return usePurchaseMutation(async (productId: string) => {
@@ -84,18 +86,18 @@ export function usePurchasePlan(
   });
 }
 
-export function useRestorePurchases(): UseMutationResult<PurchaseResult, Error, void> {
+export function useRestorePurchasesMutation(): UseMutationResult<PurchaseStatus, Error, void> {
   const { storeBilling } = useDeviceServices();
   return usePurchaseMutation(async () => verifyPurchases(await storeBilling.restorePurchases()));
 }
 
 /** Verifies purchases that completed while the paywall was closed, such as an approved request. */
-export function useRecoverPurchases(): UseMutationResult<PurchaseResult, Error, void> {
+export function useRecoverPurchasesMutation(): UseMutationResult<PurchaseStatus, Error, void> {
   const { storeBilling } = useDeviceServices();
   return usePurchaseMutation(async () => verifyPurchases(await storeBilling.getPurchases()));
 }
 
-export function useManageSubscription(): UseMutationResult<void, Error, void> {
+export function useManageSubscriptionMutation(): UseMutationResult<void, Error, void> {
   const { storeBilling } = useDeviceServices();
   return useMutation({ mutationFn: () => storeBilling.openSubscriptionSettings() });
 }

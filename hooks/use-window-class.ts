@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const NARROW_MAX_WIDTH = 359;
 const WIDE_MIN_WIDTH = 740;
+const SHORT_MAX_HEIGHT = 799;
+const LARGE_TEXT_MIN_SCALE = 1.4;
 
 /** True on a small phone, and on any phone whose large text leaves as little room. */
 export function useIsNarrowWindow(): boolean {
@@ -12,4 +14,14 @@ export function useIsNarrowWindow(): boolean {
 /** True when there is room for two columns, as on a tablet. */
 export function useIsWideWindow(): boolean {
   return useWindowDimensions().width >= WIDE_MIN_WIDTH;
+}
+
+/** True when a screen should shrink its illustration to keep its controls in view. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height <= SHORT_MAX_HEIGHT;
+}
+
+/** True when a row of text and controls should become a column. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_MIN_SCALE;
 }

@@ -26,11 +26,11 @@ function clearQueryError(query: PersistedQuery): PersistedQuery {
  * most recently fetched. A query that does not fit is skipped.
  */
 export function serializeWithinBudget(client: PersistedClient, maxBytes: number): string {
-  const serialize = (queries: PersistedQuery[]): string =>
+  const serializeQueries = (queries: PersistedQuery[]): string =>
     JSON.stringify({ ...client, clientState: { mutations: [], queries } });
   const rankedQueries = client.clientState.queries.map(clearQueryError).sort(compareByRetention);
   const keptQueries: PersistedQuery[] = [];
-  let remainingBytes = maxBytes - getByteLength(serialize([]));
+  let remainingBytes = maxBytes - getByteLength(serializeQueries([]));
 
   for (const query of rankedQueries.slice(0, MAX_QUERY_COUNT)) {
     const queryBytes = getByteLength(`${JSON.stringify(query)},`);
@@ -38,5 +38,5 @@ export function serializeWithinBudget(client: PersistedClient, maxBytes: number)
     keptQueries.push(query);
     remainingBytes -= queryBytes;
   }
-  return serialize(keptQueries);
+  return serializeQueries(keptQueries);
 }

@@ -25,7 +25,7 @@ export function formatCalendarDate(
 }
 
 /** Formats a number of seconds as m:ss. */
-export function formatCountdown(totalSeconds: number): string {
+export function formatDuration(totalSeconds: number): string {
   const seconds = String(totalSeconds % 60).padStart(2, '0');
   return `${Math.floor(totalSeconds / 60)}:${seconds}`;
 }

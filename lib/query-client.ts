@@ -41,9 +41,14 @@ export function createQueryClient(): QueryClient {
 export function connectQueryManagers(): void {
   onlineManager.setEventListener((setOnline) => {
     const reportState = (state: NetworkState): void => setOnline(state.isConnected !== false);
-    void getNetworkStateAsync().then(reportState);
-    const subscription = addNetworkStateListener(reportState);
-    return () => subscription.remove();
+    const refreshState = (): void => void getNetworkStateAsync().then(reportState);
+    refreshState();
+    const subscriptions = [
+      addNetworkStateListener(reportState),
+      // A suspended app can miss the event for a restored connection.
+      AppState.addEventListener('change', refreshState),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   });
 
   focusManager.setEventListener((setFocused) => {

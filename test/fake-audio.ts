@@ -15,6 +15,7 @@ export const useAudioPlayerStatus = () => ({ playing: false });
 export const useAudioRecorder = () => fakeRecorder;
 export const useAudioRecorderState = () => ({ durationMillis: 0, metering: -20 });
 export const setAudioModeAsync = jest.fn(() => Promise.resolve());
+export const setIsAudioActiveAsync = jest.fn(() => Promise.resolve());
 export const preload = jest.fn(() => Promise.resolve());
 export const clearAllPreloadedSources = jest.fn(() => Promise.resolve());
 export const getRecordingPermissionsAsync = jest.fn(() => Promise.resolve({ granted: false }));

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import type { TabScreenProps } from '@/app/navigation/routes';
 import type { AvatarMood } from '@/components/avatar/avatar';
@@ -12,7 +13,7 @@ import { VoiceNotice } from '@/components/voice/voice-notice';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useOpenProfile } from '@/hooks/use-open-profile';
-import { useVoiceRecorder, type VoiceRecorder } from '@/hooks/use-voice-recorder';
+import { useSpeechRecorder, type SpeechRecorder } from '@/hooks/use-speech-recorder';
 
 import { ExamplePicker } from './example-picker';
 import { FreeSolvesNote } from './free-solves-note';
@@ -23,7 +24,7 @@ import { usePhotoPicker } from './use-photo-picker';
 import { useProblemSubmission } from './use-problem-submission';
 import { VoiceCard } from './voice-card';
 
-const AVATAR_MOODS: Record<VoiceRecorder['status'], AvatarMood> = {
+const AVATAR_MOODS: Record<SpeechRecorder['status'], AvatarMood> = {
   idle: 'happy',
   recording: 'listening',
   transcribing: 'thinking',
@@ -40,7 +41,7 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
     onAccepted: () => setText(''),
   });
   const picker = usePhotoPicker((uri) => navigation.navigate('Photo', { uri }));
-  const recorder = useVoiceRecorder({
+  const recorder = useSpeechRecorder({
     onStart: submission.narration.stop,
     onTranscript(transcript) {
       // The text box keeps the transcript if the submission fails.
@@ -49,6 +50,13 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
     },
   });
 
+  const scrollView = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    // The cards above the text box disappear, so the previous offset would scroll past it.
+    if (isKeyboardVisible) scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [isKeyboardVisible]);
+
   function submitText(): void {
     recorder.clearNotice();
     submission.submit({ text, inputKind: 'text' });
@@ -56,7 +64,7 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
 
   return (
     <>
-      <Screen hasTabBar>
+      <Screen hasTabBar scrollViewRef={scrollView}>
         <PageTitle
           title={t('greeting', { name: profile.firstName })}
           subtitle={t('subtitle')}

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { SUBJECT_ICONS } from '@/components/subject-icons';
 import { Chip } from '@/components/ui/chip';
-import type { IconName } from '@/components/ui/icon';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Tag } from '@/components/ui/tag';
 import { useOpenProfile } from '@/hooks/use-open-profile';
@@ -11,13 +11,6 @@ import type { Subject } from '@/lib/api/lesson-types';
 import { SUBJECT_TONES } from '@/lib/theme';
 
 import { getExamples, getExampleSubjects } from './examples';
-
-const SUBJECT_ICONS: Record<Subject, IconName> = {
-  math: 'calculator',
-  science: 'flask',
-  engineering: 'construct',
-  cs: 'code-slash',
-};
 
 interface ExamplePickerProps {
   onPick: (text: string) => void;

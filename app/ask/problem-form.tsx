@@ -4,11 +4,12 @@ import { Keyboard } from 'react-native';
 
 import { MathInput } from '@/components/math-input/math-input';
 import { Button } from '@/components/ui/button';
-import { InlineError } from '@/components/ui/inline-error';
+import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
 import { MAX_TEXT_LENGTH } from '@/hooks/use-problems';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import { hasErrorCode } from '@/lib/api/api-error';
 
 import { SubmissionFeedback } from './submission-feedback';
@@ -32,6 +33,7 @@ export function ProblemForm({
   const { t } = useTranslation('ask');
   const language = useLanguage();
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const limit = MAX_TEXT_LENGTH.toLocaleString(language);
   // A long paste is kept whole and refused, since a truncated problem is a different problem.
   const isTooLong = text.length > MAX_TEXT_LENGTH;
@@ -58,11 +60,18 @@ export function ProblemForm({
         isDisabled={!isOnline}
         autoFocus={autoFocus}
       >
-        <Text variant="caption" color={isTooLong ? 'error' : 'muted'} className="shrink grow px-1">
-          {text.length.toLocaleString(language)} / {limit}
-        </Text>
+        {!hasLargeText && (
+          <Text
+            variant="caption"
+            color={isTooLong ? 'error' : 'muted'}
+            className="shrink grow px-1"
+          >
+            {text.length.toLocaleString(language)} / {limit}
+          </Text>
+        )}
         <Button
           size="small"
+          className="shrink"
           label={t('solve')}
           trailingIcon="arrow-forward"
           isDisabled={!canSubmit}
@@ -70,7 +79,7 @@ export function ProblemForm({
           onPress={handleSubmit}
         />
       </MathInput>
-      {isTooLong && <InlineError message={t('tooLong', { limit })} />}
+      {isTooLong && <ErrorText message={t('tooLong', { limit })} />}
     </>
   );
 }

@@ -44,9 +44,9 @@ export function ProblemNumberButtons({
         const { label, pageIndex } = problem;
         const isSelected = problem === selectedProblem;
         const isSolved = problem.solvedSessionId !== null;
-        const restingFill = isSolved ? 'bg-successTint' : 'bg-primaryTint';
-        const restingColor = isSolved ? 'success' : 'primaryText';
-        const color = isSelected ? 'onPrimary' : restingColor;
+        const unselectedFill = isSolved ? 'bg-successTint' : 'bg-primaryTint';
+        const unselectedColor = isSolved ? 'success' : 'primaryText';
+        const color = isSelected ? 'onPrimary' : unselectedColor;
         return (
           <Pressable
             key={pageIndex}
@@ -54,7 +54,7 @@ export function ProblemNumberButtons({
             aria-checked={isSelected}
             aria-label={t(isSolved ? 'select.solvedProblem' : 'select.problem', { label })}
             onPress={() => onSelect(problem)}
-            className={`min-h-[54px] grow basis-14 flex-row items-center justify-center gap-0.5 rounded-card active:opacity-70 ${isSelected ? 'bg-primary' : restingFill}`}
+            className={`min-h-[54px] grow basis-14 flex-row items-center justify-center gap-0.5 rounded-card active:opacity-70 ${isSelected ? 'bg-primary' : unselectedFill}`}
             style={{ minWidth: BUTTON_MIN_WIDTH }}
           >
             <Text variant="button" color={color} maxFontSizeMultiplier={1.3}>

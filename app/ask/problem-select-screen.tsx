@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { usePhotoQuery } from '@/hooks/use-photos';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import type { PhotoProblem } from '@/lib/api/lesson-types';
 
 import { OutlinedPhoto } from './outlined-photo';
@@ -36,6 +37,7 @@ export function ProblemSelectScreen({
   const { data: photo, error, refetch } = usePhotoQuery(photoId);
   const submission = useProblemSubmission({ transition: 'navigate' });
   const [choice, setChoice] = useState<PhotoProblem>();
+  const hasLargeText = useHasLargeText();
   const header = <Header title={t('select.title')} onBack={() => navigation.goBack()} />;
 
   const problems = photo?.problems ?? [];
@@ -85,8 +87,8 @@ export function ProblemSelectScreen({
       <Screen header={header} footer={footer} isScrollable={false} className="pb-1">
         <OutlinedPhoto photo={photo} selectedProblem={problem} onSelect={setChoice} />
         <ProblemNumberButtons problems={problems} selectedProblem={problem} onSelect={setChoice} />
-        <Card className="flex-row items-center gap-3">
-          <View className="flex-1 gap-1">
+        <Card className={`gap-3 ${hasLargeText ? '' : 'flex-row items-center'}`}>
+          <View className={`gap-1 ${hasLargeText ? '' : 'flex-1'}`}>
             <SectionLabel label={t('select.pipRead')} />
             <ScrollView className="max-h-24" contentContainerClassName="min-h-7 justify-center">
               <ProblemStatement text={problem.text} svg={problem.svg} fontSize={22} />

@@ -119,6 +119,24 @@ it('discards the recording when the app goes to the background', async () => {
   expect(getPostRequests()).toEqual([]);
 });
 
+it('deletes the recording when its screen closes', async () => {
+  const { deleteLocalFile } = await renderAsk();
+  await toggleRecording();
+  screen.unmount();
+
+  expect(deleteLocalFile).toHaveBeenCalledWith(fakeRecorder.uri);
+});
+
+it('leaves the recording mode when the recorder fails', async () => {
+  await renderAsk();
+  fakeRecorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('The microphone is busy.'));
+  await toggleRecording();
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: false }),
+  );
+});
+
 it('does not record when the press ends during the permission prompt', async () => {
   await renderAsk();
   act(() => fireGestureHandler(getByGestureTestId('hold-to-talk'), [{ translationX: 0 }]));

@@ -7,10 +7,10 @@ import { Text } from '@/components/ui/text';
 import { HoldToTalk } from '@/components/voice/hold-to-talk';
 import { MicrophoneBadge } from '@/components/voice/microphone-badge';
 import { RecordingStatus } from '@/components/voice/recording-status';
-import type { VoiceRecorder } from '@/hooks/use-voice-recorder';
+import type { SpeechRecorder } from '@/hooks/use-speech-recorder';
 
 interface VoiceCardProps {
-  recorder: VoiceRecorder;
+  recorder: SpeechRecorder;
   isDisabled: boolean;
 }
 

@@ -11,14 +11,14 @@ import { Header } from '@/components/ui/header';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
-import { useRequestPasswordReset } from '@/hooks/use-auth';
+import { useRequestPasswordResetMutation } from '@/hooks/use-auth';
 
 export function ForgotPasswordScreen({
   navigation,
   route,
 }: RootScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
-  const requestReset = useRequestPasswordReset();
+  const requestReset = useRequestPasswordResetMutation();
   const { control, handleSubmit } = useForm({ defaultValues: { email: route.params.email } });
   const submitForm = handleSubmit((values) => requestReset.mutate(values));
 

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
-import { useLegalDocument } from '@/hooks/use-operator-pages';
+import { useLegalDocumentQuery } from '@/hooks/use-operator-pages';
 import { useAuthStore } from '@/lib/auth-store';
 import { formatCalendarDate, LONG_DATE_FORMAT } from '@/lib/format-date';
 import { LEGAL_TITLE_KEYS, type LegalDocumentName } from '@/lib/legal-documents';
@@ -38,7 +38,7 @@ export function LegalScreen({ route }: LegalScreenProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const navigation = useNavigation();
   const language = useLanguage();
-  const { data: document, error, refetch } = useLegalDocument(route.params.document);
+  const { data: document, error, refetch } = useLegalDocumentQuery(route.params.document);
   const needsApproval = useAuthStore(({ tokens }) => tokens.account !== null && !tokens.parent);
   const [requestedUrl, setRequestedUrl] = useState<string | null>(null);
   const title = t(`common:${LEGAL_TITLE_KEYS[route.params.document]}`);

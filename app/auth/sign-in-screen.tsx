@@ -14,9 +14,9 @@ import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { useSignIn, useSignUp } from '@/hooks/use-auth';
+import { useSignInMutation, useSignUpMutation } from '@/hooks/use-auth';
 import { useFieldErrors } from '@/hooks/use-field-errors';
-import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { useIsShortWindow } from '@/hooks/use-window-class';
 
 type Mode = 'createAccount' | 'signIn';
 
@@ -27,8 +27,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const { t } = useTranslation('auth');
   const [mode, setMode] = useState<Mode>('createAccount');
   const isShortWindow = useIsShortWindow();
-  const signUp = useSignUp();
-  const signIn = useSignIn();
+  const signUp = useSignUpMutation();
+  const signIn = useSignInMutation();
   const mutation = mode === 'signIn' ? signIn : signUp;
   const { control, handleSubmit, setError, setFocus, clearErrors, getValues } = useForm({
     defaultValues: { email: '', password: '' },

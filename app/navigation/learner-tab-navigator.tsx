@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AskScreen } from '@/app/ask/ask-screen';
+import { HistoryScreen } from '@/app/history/history-screen';
+import { PathScreen } from '@/app/path/path-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useOfflinePrefetch } from '@/hooks/use-offline-prefetch';
@@ -9,8 +12,6 @@ import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
 import { playTapHaptic } from '@/lib/haptics';
 
-import { renderLearningTabs } from './learning-screens';
-import { renderLessonTabs } from './lesson-screens';
 import { LearnerTabs } from './navigators';
 import type { LearnerTabParamList } from './routes';
 
@@ -58,8 +59,9 @@ export function LearnerTabNavigator(): ReactElement {
         };
       }}
     >
-      {renderLessonTabs()}
-      {renderLearningTabs()}
+      <LearnerTabs.Screen name="Ask" component={AskScreen} />
+      <LearnerTabs.Screen name="Path" component={PathScreen} />
+      <LearnerTabs.Screen name="History" component={HistoryScreen} />
       <LearnerTabs.Screen name="Settings" component={SettingsScreen} />
     </LearnerTabs.Navigator>
   );

@@ -1,19 +1,26 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { EditProblemScreen } from '@/app/ask/edit-problem-screen';
+import { PhotoScreen } from '@/app/ask/photo-screen';
+import { ProblemSelectScreen } from '@/app/ask/problem-select-screen';
 import { ForgotPasswordScreen } from '@/app/auth/forgot-password-screen';
 import { LegalScreen } from '@/app/auth/legal-screen';
 import { SignInScreen } from '@/app/auth/sign-in-screen';
+import { TopicBrowserScreen } from '@/app/path/topic-browser-screen';
 import { LearnerGate } from '@/app/profiles/learner-gate';
 import { PinPadScreen } from '@/app/profiles/pin-pad-screen';
 import { ProfilePickerScreen } from '@/app/profiles/profile-picker-screen';
 import { SupportScreen } from '@/app/support/support-screen';
+import { VideoPlayerScreen } from '@/app/video/video-player-screen';
+import { PracticeScreen } from '@/app/whiteboard/practice-screen';
+import { SessionReviewScreen } from '@/app/whiteboard/session-review-screen';
+import { SummaryScreen } from '@/app/whiteboard/summary-screen';
+import { WhiteboardScreen } from '@/app/whiteboard/whiteboard-screen';
 import { useTheme } from '@/hooks/use-theme';
 import { useAuthStore } from '@/lib/auth-store';
 
 import { LearnerTabNavigator } from './learner-tab-navigator';
-import { renderLearningScreens } from './learning-screens';
-import { renderLessonScreens } from './lesson-screens';
 import { RootStack, STACK_SCREEN_OPTIONS } from './navigators';
 import { ParentNavigator } from './parent-navigator';
 
@@ -51,8 +58,18 @@ export function RootNavigator(): ReactElement {
           {isProfileOpen && (
             <>
               <RootStack.Screen name="Learner" component={LearnerTabNavigator} />
-              {renderLessonScreens()}
-              {renderLearningScreens()}
+              <RootStack.Screen name="TopicBrowser" component={TopicBrowserScreen} />
+              <RootStack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
+              <RootStack.Screen name="Photo" component={PhotoScreen} />
+              <RootStack.Screen name="EditProblem" component={EditProblemScreen} />
+              <RootStack.Screen name="Summary" component={SummaryScreen} />
+              <RootStack.Screen name="Practice" component={PracticeScreen} />
+              {/* These screens pan and swipe, which the iOS swipe-back gesture would intercept. */}
+              <RootStack.Group screenOptions={{ gestureEnabled: false }}>
+                <RootStack.Screen name="ProblemSelect" component={ProblemSelectScreen} />
+                <RootStack.Screen name="Whiteboard" component={WhiteboardScreen} />
+                <RootStack.Screen name="SessionReview" component={SessionReviewScreen} />
+              </RootStack.Group>
             </>
           )}
           {isSignedIn && <RootStack.Screen name="Parent" component={ParentNavigator} />}

@@ -7,15 +7,15 @@ import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
-import { useAccount, useExportFamilyData } from '@/hooks/use-account';
+import { useAccountQuery, useExportFamilyDataMutation } from '@/hooks/use-account';
 import { signOut } from '@/hooks/use-auth';
 
 import { RegionRow } from './region-row';
 
 export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation(['parent', 'common', 'support']);
-  const { data: account, error, refetch } = useAccount();
-  const exportData = useExportFamilyData();
+  const { data: account, error, refetch } = useAccountQuery();
+  const exportData = useExportFamilyDataMutation();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (

@@ -10,15 +10,15 @@ import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useAccount, useChangeEmail } from '@/hooks/use-account';
+import { useAccountQuery, useChangeEmailMutation } from '@/hooks/use-account';
 import { useFieldErrors } from '@/hooks/use-field-errors';
 
 const FIELD_BY_ERROR_CODE = { email_taken: 'email', wrong_password: 'password' } as const;
 
 export function ChangeEmailScreen({ navigation }: ParentScreenProps<'ChangeEmail'>): ReactElement {
   const { t } = useTranslation(['parent', 'common']);
-  const { data: account } = useAccount();
-  const changeEmail = useChangeEmail();
+  const { data: account } = useAccountQuery();
+  const changeEmail = useChangeEmailMutation();
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { email: '', password: '' },
   });

@@ -10,7 +10,7 @@ import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useChangePassword } from '@/hooks/use-account';
+import { useChangePasswordMutation } from '@/hooks/use-account';
 import { useFieldErrors } from '@/hooks/use-field-errors';
 
 const FIELD_BY_ERROR_CODE = { wrong_password: 'currentPassword' } as const;
@@ -19,7 +19,7 @@ export function ChangePasswordScreen({
   navigation,
 }: ParentScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation(['parent', 'common']);
-  const changePassword = useChangePassword();
+  const changePassword = useChangePasswordMutation();
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
   });

@@ -10,14 +10,14 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { useProfiles } from '@/hooks/use-profiles';
+import { useProfilesQuery } from '@/hooks/use-profiles';
 
 import { OverviewSkeleton } from './profile-overview';
 import { ProfileReport } from './profile-report';
 
 export function DashboardScreen({ navigation }: ParentScreenProps<'Dashboard'>): ReactElement {
   const { t } = useTranslation(['parent', 'profiles']);
-  const { data: profiles, error, refetch } = useProfiles();
+  const { data: profiles, error, refetch } = useProfilesQuery();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedProfile = profiles?.find(({ id }) => id === selectedId) ?? profiles?.[0];
 

@@ -10,13 +10,13 @@ import { Header } from '@/components/ui/header';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
-import { useDeleteAccount } from '@/hooks/use-account';
+import { useDeleteAccountMutation } from '@/hooks/use-account';
 
 export function DeleteAccountScreen({
   navigation,
 }: ParentScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation('parent');
-  const deleteAccount = useDeleteAccount();
+  const deleteAccount = useDeleteAccountMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (

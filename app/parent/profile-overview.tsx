@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useDashboard } from '@/hooks/use-dashboard';
+import { useDashboardQuery } from '@/hooks/use-dashboard';
 import { useLanguage } from '@/hooks/use-language';
 import { formatCalendarDate } from '@/lib/format-date';
 
@@ -37,7 +37,7 @@ function Statistic({ value, label }: { value: number; label: string }): ReactEle
       <Text role="none" variant="title" color="primaryText">
         {value.toLocaleString(language)}
       </Text>
-      <Text variant="caption" color="muted" className="text-center">
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="text-center">
         {label}
       </Text>
     </View>
@@ -76,7 +76,7 @@ export function ProfileOverview({ profileId }: { profileId: string }): ReactElem
     error,
     isPlaceholderData,
     refetch,
-  } = useDashboard(profileId, weekOffset);
+  } = useDashboardQuery(profileId, weekOffset);
   const errorBanner = <ErrorBanner error={error} onRetry={() => refetch()} />;
 
   if (!dashboard) return error ? errorBanner : <OverviewSkeleton />;

@@ -12,7 +12,7 @@ import { ErrorBanner } from '@/components/ui/error-banner';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { useProfileSessions } from '@/hooks/use-dashboard';
+import { useProfileSessionsQuery } from '@/hooks/use-dashboard';
 import { useDayLabel } from '@/hooks/use-day-label';
 import { useGradeLabel } from '@/hooks/use-grade-label';
 import type { Profile } from '@/hooks/use-profiles';
@@ -30,7 +30,7 @@ export function ProfileReport({ profile, navigation }: ProfileReportProps): Reac
   const getDayLabel = useDayLabel();
   const getGradeLabel = useGradeLabel();
   const { id: profileId, firstName: name } = profile;
-  const sessions = useProfileSessions(profileId);
+  const sessions = useProfileSessionsQuery(profileId);
 
   function loadNextPage(): void {
     if (sessions.hasNextPage && !sessions.isFetching) void sessions.fetchNextPage();

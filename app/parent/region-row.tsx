@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { type Account, useUpdateRegion } from '@/hooks/use-account';
+import { type Account, useUpdateRegionMutation } from '@/hooks/use-account';
 import { type DeviceRegion, getDeviceRegion } from '@/lib/device-region';
 import { LANGUAGE_NAMES } from '@/lib/languages';
 
@@ -14,7 +14,7 @@ function formatRegion({ language, timeZone }: DeviceRegion): string {
 /** Shows the account's language and time zone, and offers the device's when they differ. */
 export function RegionRow({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation('parent');
-  const updateRegion = useUpdateRegion();
+  const updateRegion = useUpdateRegionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const deviceRegion = getDeviceRegion();
   const matchesDevice = formatRegion(account) === formatRegion(deviceRegion);

@@ -2,22 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SUBJECT_ICONS } from '@/components/subject-icons';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { useIsNarrowWindow } from '@/hooks/use-window-class';
-import type { CatalogItem, Subject } from '@/lib/api/lesson-types';
+import { useHasLargeText, useIsNarrowWindow } from '@/hooks/use-window-class';
+import type { CatalogItem } from '@/lib/api/lesson-types';
 import { SUBJECT_TONES } from '@/lib/theme';
-
-const SUBJECT_ICONS: Record<Subject, IconName> = {
-  math: 'calculator',
-  science: 'flask',
-  engineering: 'construct',
-  cs: 'code-slash',
-};
 
 interface CatalogCardProps {
   item: CatalogItem;
@@ -29,19 +22,20 @@ interface CatalogCardProps {
 export function CatalogCard({ item, isOnPath, isAdding, onAdd }: CatalogCardProps): ReactElement {
   const { t } = useTranslation(['path', 'common']);
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const { name, subject } = item.topic;
   const subjectName = t(`common:subjects.${subject}`);
 
   return (
-    <Card className="flex-row items-center gap-3">
+    <Card className={`gap-3 ${hasLargeText ? '' : 'flex-row items-center'}`}>
       {!isNarrow && <IconTile icon={SUBJECT_ICONS[subject]} tone={SUBJECT_TONES[subject]} />}
-      <View className="min-h-11 flex-1 justify-center gap-0.5">
+      <View className={`min-h-11 justify-center gap-0.5 ${hasLargeText ? '' : 'flex-1'}`}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="muted">
           {item.canPractice ? subjectName : `${subjectName} · ${t('noPractice')}`}
         </Text>
       </View>
-      <View className="max-w-[45%]">
+      <View className={hasLargeText ? 'items-start' : 'max-w-[45%]'}>
         {isOnPath ? (
           <Tag tone="success" icon="checkmark" label={t('browser.onPath')} />
         ) : (

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { InlineError } from '@/components/ui/inline-error';
-import { useManageSubscription } from '@/hooks/use-subscription';
+import { ErrorText } from '@/components/ui/error-text';
+import { useManageSubscriptionMutation } from '@/hooks/use-subscription';
 
 /** Opens the store's own subscription settings. */
 export function ManageSubscriptionButton(): ReactElement {
   const { t } = useTranslation('paywall');
-  const manageSubscription = useManageSubscription();
+  const manageSubscription = useManageSubscriptionMutation();
 
   return (
     <>
@@ -19,7 +19,7 @@ export function ManageSubscriptionButton(): ReactElement {
         trailingIcon="open-outline"
         onPress={() => manageSubscription.mutate()}
       />
-      {manageSubscription.isError && <InlineError message={t('storeFailed')} />}
+      {manageSubscription.isError && <ErrorText message={t('storeFailed')} />}
     </>
   );
 }

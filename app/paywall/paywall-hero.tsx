@@ -1,46 +1,36 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/avatar/avatar';
+import { GradientCard } from '@/components/ui/gradient-card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useTheme } from '@/hooks/use-theme';
-import { RADII } from '@/lib/theme';
 
 const BENEFITS = ['unlimited', 'family', 'cancel'] as const;
 
 export function PaywallHero(): ReactElement {
   const { t } = useTranslation('paywall');
-  const { colors } = useTheme();
 
   return (
-    <LinearGradient
-      colors={[colors.primary, colors.secondary]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={{ borderRadius: RADII.board }}
-    >
-      <View className="gap-2.5 p-5">
-        <View className="flex-row items-center gap-2 pb-2">
-          <View className="flex-1 gap-1">
-            <Text variant="title" color="onPrimary">
-              {t('title')}
-            </Text>
-            <Text color="onPrimary">{t('subtitle')}</Text>
-          </View>
-          <Avatar mood="happy" tone="light" size={96} />
+    <GradientCard className="gap-2.5 p-5">
+      <View className="flex-row items-center gap-2 pb-2">
+        <View className="flex-1 gap-1">
+          <Text variant="title" color="onPrimary">
+            {t('title')}
+          </Text>
+          <Text color="onPrimary">{t('subtitle')}</Text>
         </View>
-        {BENEFITS.map((benefit) => (
-          <View key={benefit} className="flex-row items-center gap-2.5">
-            <Icon name="checkmark-circle" size={22} color="accent" />
-            <Text variant="control" color="onPrimary" className="flex-1">
-              {t(`benefits.${benefit}`)}
-            </Text>
-          </View>
-        ))}
+        <Avatar mood="happy" tone="light" size={96} />
       </View>
-    </LinearGradient>
+      {BENEFITS.map((benefit) => (
+        <View key={benefit} className="flex-row items-center gap-2.5">
+          <Icon name="checkmark-circle" size={22} color="accent" />
+          <Text variant="control" color="onPrimary" className="flex-1">
+            {t(`benefits.${benefit}`)}
+          </Text>
+        </View>
+      ))}
+    </GradientCard>
   );
 }

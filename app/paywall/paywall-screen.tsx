@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Tag } from '@/components/ui/tag';
 import { useLanguage } from '@/hooks/use-language';
-import { type Subscription, useSubscription } from '@/hooks/use-subscription';
+import { type Subscription, useSubscriptionQuery } from '@/hooks/use-subscription';
 import { formatDate, LONG_DATE_FORMAT } from '@/lib/format-date';
 
 import { ManageSubscriptionButton } from './manage-subscription-button';
@@ -46,7 +46,7 @@ function ActiveSubscription({ current }: Pick<Subscription, 'current'>): ReactEl
 
 export function PaywallScreen({ navigation }: ParentScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation('common');
-  const { data: subscription, error, refetch } = useSubscription();
+  const { data: subscription, error, refetch } = useSubscriptionQuery();
   const header = <Header backIcon="close" onBack={navigation.goBack} />;
 
   if (subscription?.status === 'active') {

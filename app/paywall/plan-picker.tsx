@@ -9,12 +9,12 @@ import { RadioRow } from '@/components/ui/radio-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import {
-  type PurchaseResult,
+  type PurchaseStatus,
   type Subscription,
-  usePurchasePlan,
-  useRecoverPurchases,
-  useRestorePurchases,
-  useSubscriptionPlans,
+  usePurchasePlanMutation,
+  useRecoverPurchasesMutation,
+  useRestorePurchasesMutation,
+  useSubscriptionPlansQuery,
 } from '@/hooks/use-subscription';
 import { ApiError } from '@/lib/api/api-error';
 import type { SubscriptionPlan } from '@/lib/store-billing';
@@ -48,7 +48,7 @@ function PlanCard({ plan, isSelected, onPress }: PlanCardProps): ReactElement {
 }
 
 interface PurchaseNoticeProps {
-  result: PurchaseResult | undefined;
+  result: PurchaseStatus | undefined;
   error: Error | null;
 }
 
@@ -64,10 +64,10 @@ function PurchaseNotice({ result, error }: PurchaseNoticeProps): ReactElement | 
 /** The store's plans with the Subscribe and Restore actions. */
 export function PlanPicker({ subscription }: { subscription: Subscription }): ReactElement {
   const { t } = useTranslation(['paywall', 'common']);
-  const plans = useSubscriptionPlans(subscription.productIds);
-  const purchase = usePurchasePlan(subscription.accountId);
-  const restore = useRestorePurchases();
-  const { mutate: recoverPurchases } = useRecoverPurchases();
+  const plans = useSubscriptionPlansQuery(subscription.productIds);
+  const purchase = usePurchasePlanMutation(subscription.accountId);
+  const restore = useRestorePurchasesMutation();
+  const { mutate: recoverPurchases } = useRecoverPurchasesMutation();
   const [chosenProductId, setChosenProductId] = useState<string>();
   const productId = chosenProductId ?? plans.data?.[0]?.productId;
   const latestAttempt = restore.submittedAt > purchase.submittedAt ? restore : purchase;

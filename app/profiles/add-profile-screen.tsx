@@ -10,7 +10,7 @@ import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useLanguage } from '@/hooks/use-language';
-import { type Profile, useCreateProfile, useProfiles } from '@/hooks/use-profiles';
+import { type Profile, useCreateProfileMutation, useProfilesQuery } from '@/hooks/use-profiles';
 import { normalizePin } from '@/lib/input-rules';
 
 import { PinFields, type PinValues } from './pin-fields';
@@ -20,8 +20,8 @@ const KINDS: Profile['kind'][] = ['child', 'self'];
 
 export function AddProfileScreen({ navigation }: ParentScreenProps<'AddProfile'>): ReactElement {
   const { t } = useTranslation('profiles');
-  const hasSelfProfile = useProfiles().data?.some((profile) => profile.kind === 'self');
-  const createProfile = useCreateProfile();
+  const hasSelfProfile = useProfilesQuery().data?.some((profile) => profile.kind === 'self');
+  const createProfile = useCreateProfileMutation();
   const [kind, setKind] = useState<Profile['kind']>('child');
   const form = useForm<ProfileValues & PinValues>({
     defaultValues: { firstName: '', language: useLanguage(), pin: '', repeatedPin: '' },

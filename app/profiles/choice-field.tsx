@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { InlineError } from '@/components/ui/inline-error';
+import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
 
 interface ChoiceFieldProps<Value> {
@@ -35,7 +35,7 @@ export function ChoiceField<Value extends string>({
           />
         ))}
       </View>
-      <InlineError message={error} />
+      <ErrorText message={error} />
     </View>
   );
 }

@@ -10,7 +10,12 @@ import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
-import { type Profile, useDeleteProfile, useProfile, useUpdateProfile } from '@/hooks/use-profiles';
+import {
+  type Profile,
+  useDeleteProfileMutation,
+  useProfile,
+  useUpdateProfileMutation,
+} from '@/hooks/use-profiles';
 
 import { MissingProfile } from './missing-profile';
 import { ProfileFields, type ProfileValues } from './profile-fields';
@@ -22,8 +27,8 @@ interface ProfileEditorProps extends Pick<ParentScreenProps<'EditProfile'>, 'nav
 function ProfileEditor({ navigation, profile }: ProfileEditorProps): ReactElement {
   const { t } = useTranslation(['profiles', 'common']);
   const { id: profileId, firstName, grade, language } = profile;
-  const updateProfile = useUpdateProfile(profileId);
-  const deleteProfile = useDeleteProfile(profileId);
+  const updateProfile = useUpdateProfileMutation(profileId);
+  const deleteProfile = useDeleteProfileMutation(profileId);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const form = useForm<ProfileValues>({ defaultValues: { firstName, grade, language } });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormField } from '@/components/ui/form-field';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import { isValidPin, normalizePin, PIN_LENGTH } from '@/lib/input-rules';
 
 export interface PinValues {
@@ -24,10 +25,12 @@ const PIN_INPUT_PROPS = {
 export function PinFields(): ReactElement {
   const { t } = useTranslation('profiles');
   const { control } = useFormContext<PinValues>();
+  const hasLargeText = useHasLargeText();
+  const fieldClassName = hasLargeText ? '' : 'flex-1';
 
   return (
-    <View className="flex-row gap-3">
-      <View className="flex-1">
+    <View className={`gap-3 ${hasLargeText ? '' : 'flex-row'}`}>
+      <View className={fieldClassName}>
         <FormField
           control={control}
           name="pin"
@@ -39,7 +42,7 @@ export function PinFields(): ReactElement {
           {...PIN_INPUT_PROPS}
         />
       </View>
-      <View className="flex-1">
+      <View className={fieldClassName}>
         <FormField
           control={control}
           name="repeatedPin"

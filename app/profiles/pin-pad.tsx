@@ -5,17 +5,17 @@ import { View } from 'react-native';
 import { ProfileBadge } from '@/components/profile-badge';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
-import { InlineError } from '@/components/ui/inline-error';
+import { ErrorText } from '@/components/ui/error-text';
 import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
 import { Tag } from '@/components/ui/tag';
 import { useCountdown } from '@/hooks/use-countdown';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useIsShortWindow } from '@/hooks/use-is-short-window';
-import { useUnlockProfile } from '@/hooks/use-learner-access';
+import { useIsShortWindow } from '@/hooks/use-window-class';
+import { useUnlockProfileMutation } from '@/hooks/use-learner-access';
 import { hasErrorCode } from '@/lib/api/api-error';
 import type { OpenProfile } from '@/lib/auth-store';
-import { formatCountdown } from '@/lib/format-date';
+import { formatDuration } from '@/lib/format-date';
 import { playErrorHaptic, playTapHaptic } from '@/lib/haptics';
 import { PIN_LENGTH } from '@/lib/input-rules';
 
@@ -40,7 +40,7 @@ export function PinPad({
   const getErrorMessage = useErrorMessage();
   const isCompact = useIsShortWindow();
   const [digits, setDigits] = useState('');
-  const { mutate: unlockProfile, error, isPending, reset } = useUnlockProfile(profile);
+  const { mutate: unlockProfile, error, isPending, reset } = useUnlockProfileMutation(profile);
   const isLockError = hasErrorCode(error, 'profile_locked');
   const lockSeconds = useCountdown(isLockError ? error.retryAtMs : lockDeadlineMs);
 
@@ -60,14 +60,14 @@ export function PinPad({
 
   function renderStatus(): ReactElement | null {
     if (lockSeconds > 0) {
-      const time = formatCountdown(lockSeconds);
+      const time = formatDuration(lockSeconds);
       return <Tag tone="warning" icon="lock-closed" label={t('pin.locked', { time })} />;
     }
     if (!error || isLockError) return null;
     const message = hasErrorCode(error, 'wrong_pin')
       ? t('pin.wrong', { count: Number(error.body.remainingAttemptCount) })
       : getErrorMessage(error);
-    return <InlineError message={message} />;
+    return <ErrorText message={message} />;
   }
 
   return (

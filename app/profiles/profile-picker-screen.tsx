@@ -11,7 +11,7 @@ import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { type Profile, useProfiles } from '@/hooks/use-profiles';
+import { type Profile, useProfilesQuery } from '@/hooks/use-profiles';
 import { MAX_PROFILE_COUNT } from '@/lib/input-rules';
 
 import { AddProfileTile, ProfileTile, TileCell } from './profile-tiles';
@@ -34,7 +34,7 @@ export function ProfilePickerScreen({
   navigation,
 }: RootScreenProps<'ProfilePicker'>): ReactElement {
   const { t } = useTranslation('profiles');
-  const { data: profiles, error, refetch } = useProfiles();
+  const { data: profiles, error, refetch } = useProfilesQuery();
   const hasProfiles = profiles !== undefined && profiles.length > 0;
 
   function openAddProfile(): void {

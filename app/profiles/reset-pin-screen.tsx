@@ -10,7 +10,7 @@ import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
-import { useProfile, useResetPin } from '@/hooks/use-profiles';
+import { useProfile, useResetPinMutation } from '@/hooks/use-profiles';
 import { normalizePin } from '@/lib/input-rules';
 
 import { MissingProfile } from './missing-profile';
@@ -19,7 +19,7 @@ import { PinFields, type PinValues } from './pin-fields';
 export function ResetPinScreen({ navigation, route }: ParentScreenProps<'ResetPin'>): ReactElement {
   const { t } = useTranslation('profiles');
   const profile = useProfile(route.params.profileId);
-  const resetPin = useResetPin(route.params.profileId);
+  const resetPin = useResetPinMutation(route.params.profileId);
   const form = useForm<PinValues>({ defaultValues: { pin: '', repeatedPin: '' } });
   const submitForm = form.handleSubmit(({ pin }) => resetPin.mutate(normalizePin(pin)));
 

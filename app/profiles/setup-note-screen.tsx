@@ -13,18 +13,18 @@ import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
 import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
-import { useAccount } from '@/hooks/use-account';
+import { useAccountQuery } from '@/hooks/use-account';
 import { useCountdown } from '@/hooks/use-countdown';
-import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { useIsShortWindow } from '@/hooks/use-window-class';
 import { useOnBackground } from '@/hooks/use-on-background';
-import { type Profile, useProfile, useResendConfirmation } from '@/hooks/use-profiles';
-import { formatCountdown } from '@/lib/format-date';
+import { type Profile, useProfile, useResendConfirmationMutation } from '@/hooks/use-profiles';
+import { formatDuration } from '@/lib/format-date';
 
 import { MissingProfile } from './missing-profile';
 
 function ResendControls({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation('profiles');
-  const resend = useResendConfirmation(profile.id);
+  const resend = useResendConfirmationMutation(profile.id);
   const cooldownSeconds = useCountdown(profile.resendDeadlineMs);
   const isCoolingDown = cooldownSeconds > 0;
 
@@ -44,7 +44,7 @@ function ResendControls({ profile }: { profile: Profile }): ReactElement {
       />
       {isCoolingDown && (
         <Text variant="caption" color="muted" className="text-center">
-          {t('setup.resendIn', { time: formatCountdown(cooldownSeconds) })}
+          {t('setup.resendIn', { time: formatDuration(cooldownSeconds) })}
         </Text>
       )}
     </>
@@ -57,7 +57,7 @@ export function SetupNoteScreen({
 }: ParentScreenProps<'SetupNote'>): ReactElement {
   const { t } = useTranslation(['profiles', 'common', 'errors']);
   const profile = useProfile(route.params.profileId);
-  const { data: account } = useAccount();
+  const { data: account } = useAccountQuery();
   const isShortWindow = useIsShortWindow();
 
   // A parent who left to open the link returns to the Profile Picker, not to the password prompt.

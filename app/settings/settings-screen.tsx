@@ -15,7 +15,7 @@ import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
 import { useGradeLabel } from '@/hooks/use-grade-label';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useChangeLanguage, useSwitchProfile } from '@/hooks/use-learner-access';
+import { useChangeLanguageMutation, useSwitchProfileMutation } from '@/hooks/use-learner-access';
 import { useOpenProfile } from '@/hooks/use-open-profile';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/languages';
 
@@ -24,8 +24,8 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
   const profile = useOpenProfile();
   const isOnline = useIsOnline();
   const getGradeLabel = useGradeLabel();
-  const changeLanguage = useChangeLanguage();
-  const switchProfile = useSwitchProfile();
+  const changeLanguage = useChangeLanguageMutation();
+  const switchProfile = useSwitchProfileMutation();
   const selectedLanguage = changeLanguage.isPending ? changeLanguage.variables : profile.language;
 
   return (

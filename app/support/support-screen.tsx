@@ -16,7 +16,7 @@ import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useSupportContact } from '@/hooks/use-operator-pages';
+import { useSupportContactQuery } from '@/hooks/use-operator-pages';
 
 function ContactActions({ email }: { email: string }): ReactElement {
   const { t } = useTranslation('support');
@@ -30,7 +30,12 @@ function ContactActions({ email }: { email: string }): ReactElement {
       <Button label={t('compose')} icon="mail" onPress={() => compose.mutate()} />
       {compose.isError && <Banner tone="info" icon="information-circle" message={t('noMailApp')} />}
       <Card className="items-center gap-3">
-        <Text variant="button" selectable className="text-center">
+        <Text
+          variant="button"
+          selectable
+          maxFontSizeMultiplier={1.4}
+          className="max-w-full text-center"
+        >
           {email}
         </Text>
         <Button
@@ -51,7 +56,7 @@ function ContactActions({ email }: { email: string }): ReactElement {
 export function SupportScreen(): ReactElement {
   const { t } = useTranslation('support');
   const navigation = useNavigation();
-  const { data: contact, error, isPending, refetch } = useSupportContact();
+  const { data: contact, error, isPending, refetch } = useSupportContactQuery();
 
   return (
     <Screen header={<Header title={t('title')} onBack={navigation.goBack} />} className="pt-6">

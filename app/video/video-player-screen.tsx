@@ -9,7 +9,7 @@ import { ParentApprovalSheet } from '@/components/parent-approval-sheet';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
-import { InlineError } from '@/components/ui/inline-error';
+import { ErrorText } from '@/components/ui/error-text';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useDeviceServices } from '@/hooks/use-device-services';
@@ -40,8 +40,8 @@ export function VideoPlayerScreen({
   const [pendingUrl, setPendingUrl] = useState<string | null>(null);
   const [hasLinkFailed, setHasLinkFailed] = useState(false);
   const { videoId, title, channelTitle } = route.params.video;
-  const close = (): void => navigation.goBack();
-  const header = <Header title={t('title')} backIcon="close" onBack={close} />;
+  const closeScreen = (): void => navigation.goBack();
+  const header = <Header title={t('title')} backIcon="close" onBack={closeScreen} />;
 
   useEffect(() => {
     if (status !== 'loading') return undefined;
@@ -65,7 +65,7 @@ export function VideoPlayerScreen({
           action={
             status === 'playback'
               ? { label: t('common:retry'), icon: 'refresh', onPress: () => setStatus('loading') }
-              : { label: t('common:back'), onPress: close }
+              : { label: t('common:back'), onPress: closeScreen }
           }
         />
       </Screen>
@@ -86,14 +86,14 @@ export function VideoPlayerScreen({
           title={title}
           language={language}
           onReady={() => setStatus('ready')}
-          onEnd={close}
+          onEnd={closeScreen}
           onError={setStatus}
           onLinkPress={setPendingUrl}
         />
       </View>
       <Text variant="heading">{title}</Text>
-      <View className="flex-row items-center gap-3">
-        <Text color="muted" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <Text color="muted" className="shrink grow">
           {channelTitle}
         </Text>
         {status === 'loading' && (
@@ -101,7 +101,7 @@ export function VideoPlayerScreen({
         )}
         <YouTubeLabel />
       </View>
-      <InlineError message={hasLinkFailed ? t('linkFailed') : null} />
+      <ErrorText message={hasLinkFailed ? t('linkFailed') : null} />
       <Banner tone="neutral" icon="shield-checkmark" message={t('note')} />
       {pendingUrl !== null && (
         <ParentApprovalSheet

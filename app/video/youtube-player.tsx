@@ -29,11 +29,11 @@ export function YouTubePlayer({
   const webViewRef = useRef<WebView>(null);
   const [reloadCount, setReloadCount] = useState(0);
   const origin = getPageOrigin();
-  const pause = (): void => webViewRef.current?.injectJavaScript(PAUSE_SCRIPT);
+  const pauseVideo = (): void => webViewRef.current?.injectJavaScript(PAUSE_SCRIPT);
   const reportFailure = (): void => onError('playback');
 
   // YouTube forbids background playback.
-  useOnBackground(pause);
+  useOnBackground(pauseVideo);
 
   function isPlayerUrl(url: string): boolean {
     const [address = ''] = url.split(/[?#]/);
@@ -42,7 +42,7 @@ export function YouTubePlayer({
 
   function reportLink(url: string): void {
     if (!isWebUrl(url)) return;
-    pause();
+    pauseVideo();
     onLinkPress(url);
   }
 

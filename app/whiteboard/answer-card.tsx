@@ -25,7 +25,7 @@ export function AnswerCard({ answer }: { answer: SessionAnswer }): ReactElement 
           {text}
         </Text>
       ) : (
-        <MathSvg svg={svg} label={text} fontSize={44} align="center" />
+        <MathSvg svg={svg} label={text} fontSize={44} maxHeight={240} align="center" />
       )}
       <View className="flex-row items-center gap-1.5">
         <Icon

@@ -4,6 +4,8 @@ import { ScrollView, View } from 'react-native';
 
 import { ProblemStatement } from '@/components/problem-statement';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 
 import { DotGrid } from './dot-grid';
 
@@ -17,6 +19,7 @@ interface BoardFrameProps {
 /** The dotted board, with the problem pinned at its top. */
 export function BoardFrame({ problem, onEdit, children }: BoardFrameProps): ReactElement {
   const { t } = useTranslation('common');
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View className="shrink grow overflow-hidden rounded-board border border-border bg-surface">
@@ -30,7 +33,10 @@ export function BoardFrame({ problem, onEdit, children }: BoardFrameProps): Reac
         >
           <ProblemStatement text={problem.text} svg={problem.svg} fontSize={24} />
         </ScrollView>
-        {onEdit && (
+        {onEdit && isNarrow && (
+          <IconButton icon="pencil" color="primaryText" label={t('edit')} onPress={onEdit} />
+        )}
+        {onEdit && !isNarrow && (
           <Button
             variant="plain"
             size="small"

@@ -24,7 +24,7 @@ export function EarlierStep({ step, onPress }: { step: Step; onPress: () => void
         description: `${title}. ${boardDescription}`,
       })}
       onPress={onPress}
-      className="min-h-11 flex-row items-center gap-3 px-3 py-1 active:opacity-60"
+      className="min-h-11 flex-row items-center gap-3 px-3 py-1.5 active:opacity-60"
     >
       <StepNumber stepIndex={index} />
       <View aria-hidden className="flex-1">

@@ -23,7 +23,7 @@ export function LineAttempt({ stepPath, onClose }: LineAttemptProps): ReactEleme
   const lineCheck = useLineCheckMutation(stepPath);
   const verdict = lineCheck.data?.verdict;
   const verdictText = verdict ? t(`attempt.verdicts.${verdict}`) : t('attempt.prompt');
-  const restingMood = verdict === 'follows' ? 'celebrating' : 'idle';
+  const verdictMood = verdict === 'follows' ? 'celebrating' : 'idle';
 
   function checkLine(): void {
     if (text.trim() === '' || lineCheck.isPending) return;
@@ -40,7 +40,7 @@ export function LineAttempt({ stepPath, onClose }: LineAttemptProps): ReactEleme
     <>
       <LessonCaption
         text={lineCheck.data?.encouragement?.text ?? verdictText}
-        mood={lineCheck.isPending ? 'thinking' : restingMood}
+        mood={lineCheck.isPending ? 'thinking' : verdictMood}
       />
       <MessageErrorBanner error={lineCheck.error} onRetry={checkLine} />
       <MathInput

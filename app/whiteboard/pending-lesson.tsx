@@ -22,13 +22,13 @@ interface PendingLessonProps {
 export function PendingLesson({ query, onClose }: PendingLessonProps): ReactElement {
   const { t } = useTranslation('whiteboard');
   const { data: session, error } = query;
-  const retry = (): void => void query.refetch();
+  const reloadSession = (): void => void query.refetch();
   const header = <Header title={t('title')} backIcon="close" onBack={onClose} />;
 
   if (error && !session) {
     return (
       <Screen header={header}>
-        <ErrorState error={error} onRetry={retry} />
+        <ErrorState error={error} onRetry={reloadSession} />
       </Screen>
     );
   }
@@ -46,7 +46,7 @@ export function PendingLesson({ query, onClose }: PendingLessonProps): ReactElem
       }
       controls={
         <>
-          <ErrorBanner error={error} onRetry={retry} />
+          <ErrorBanner error={error} onRetry={reloadSession} />
           <LessonCaption mood="thinking" text={t('solving')} />
         </>
       }

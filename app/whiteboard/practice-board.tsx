@@ -44,7 +44,7 @@ export function PracticeBoard({ problem, earlierHints }: PracticeBoardProps): Re
   return (
     <View className="grow overflow-hidden rounded-board border border-border bg-surface">
       <DotGrid />
-      <View className="flex-row items-center justify-between gap-3 px-4 pt-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-3 px-4 pt-3">
         <TopicChip name={topic.name} subject={topic.subject} />
         <MasteryProgress topicId={topic.id} />
       </View>

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { MathInput } from '@/components/math-input/math-input';
 import { MessageErrorBanner } from '@/components/safety/message-error-banner';
@@ -38,6 +38,13 @@ export function PracticeProblemView({
   const { problem, answerText, caption, answer, hint } = attempt;
   const steps = usePracticeStepsMutation(problem.id);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const scrollView = useRef<ScrollView>(null);
+  const hasFeedback = answer.isSuccess || hint.isSuccess;
+
+  useEffect(() => {
+    // On a small screen, Pip's reply lies below the board.
+    if (hasFeedback && !isKeyboardVisible) scrollView.current?.scrollToEnd();
+  }, [caption, hasFeedback, isKeyboardVisible]);
   const openSteps = (): void =>
     steps.mutate(undefined, { onSuccess: ({ sessionId }) => onOpenSession(sessionId) });
 
@@ -76,7 +83,7 @@ export function PracticeProblemView({
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} scrollViewRef={scrollView}>
       <PracticeBoard
         problem={problem}
         earlierHints={problem.hints.map(({ text }) => text).filter((text) => text !== caption.text)}

@@ -15,8 +15,8 @@ export function PracticeScreen({ navigation, route }: RootScreenProps<'Practice'
   const { t } = useTranslation('practice');
   const [problemNumber, setProblemNumber] = useState(1);
   const query = useNewPracticeProblemQuery(route.params.topicId, `${route.key}:${problemNumber}`);
-  const close = (): void => navigation.popToTop();
-  const header = <Header title={t('title')} backIcon="close" onBack={close} />;
+  const closeScreen = (): void => navigation.popToTop();
+  const header = <Header title={t('title')} backIcon="close" onBack={closeScreen} />;
 
   return (
     <>
@@ -27,7 +27,7 @@ export function PracticeScreen({ navigation, route }: RootScreenProps<'Practice'
           header={header}
           onNextProblem={() => setProblemNumber(problemNumber + 1)}
           onOpenSession={(sessionId) => navigation.replace('Whiteboard', { sessionId })}
-          onDone={close}
+          onDone={closeScreen}
         />
       ) : (
         <Screen header={header}>

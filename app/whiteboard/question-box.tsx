@@ -10,13 +10,13 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { MAX_TEXT_LENGTH } from '@/hooks/use-problems';
 import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
-import type { VoiceRecorder } from '@/hooks/use-voice-recorder';
+import type { SpeechRecorder } from '@/hooks/use-speech-recorder';
 
 interface QuestionBoxProps {
   text: string;
   onChangeText: (text: string) => void;
   onSend: () => void;
-  recorder: VoiceRecorder;
+  recorder: SpeechRecorder;
   isBusy: boolean;
 }
 

@@ -14,7 +14,7 @@ export function ReportStepButton({ stepPath }: { stepPath: StepPath }): ReactEle
   const { t } = useTranslation(['whiteboard', 'common']);
   const [isOpen, setIsOpen] = useState(false);
   const report = useReportMutation(stepPath);
-  const close = (): void => setIsOpen(false);
+  const closeSheet = (): void => setIsOpen(false);
 
   return (
     <>
@@ -24,12 +24,12 @@ export function ReportStepButton({ stepPath }: { stepPath: StepPath }): ReactEle
         label={t('report.title')}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isVisible={isOpen} title={t('report.title')} onClose={close}>
+      <Sheet isVisible={isOpen} title={t('report.title')} onClose={closeSheet}>
         <ErrorBanner error={report.error} />
         {report.isSuccess ? (
           <>
             <Banner tone="success" icon="checkmark-circle" message={t('report.thanks')} />
-            <Button label={t('common:done')} onPress={close} />
+            <Button label={t('common:done')} onPress={closeSheet} />
           </>
         ) : (
           REASONS.map((reason) => (

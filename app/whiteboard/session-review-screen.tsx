@@ -14,8 +14,8 @@ interface SessionReviewScreenProps {
 export function SessionReviewScreen({ route }: SessionReviewScreenProps): ReactElement {
   const navigation = useNavigation();
   const query = useSessionQuery(route.params.sessionId);
-  const close = (): void => navigation.goBack();
+  const closeScreen = (): void => navigation.goBack();
 
-  if (query.data?.status !== 'done') return <PendingLesson query={query} onClose={close} />;
-  return <ReadOnlyLesson session={query.data} onClose={close} />;
+  if (query.data?.status !== 'done') return <PendingLesson query={query} onClose={closeScreen} />;
+  return <ReadOnlyLesson session={query.data} onClose={closeScreen} />;
 }

@@ -7,7 +7,7 @@ import { MessageErrorBanner } from '@/components/safety/message-error-banner';
 import { VoiceNotice } from '@/components/voice/voice-notice';
 import type { Narration } from '@/hooks/use-narration';
 import { useExplanationMutation, useQuestionMutation } from '@/hooks/use-steps';
-import { useVoiceRecorder } from '@/hooks/use-voice-recorder';
+import { useSpeechRecorder } from '@/hooks/use-speech-recorder';
 import type { SpokenText, Step } from '@/lib/api/lesson-types';
 
 import { LessonCaption } from './lesson-caption';
@@ -35,7 +35,7 @@ export function StepConversation({
   const stepPath = { id: sessionId, index: step.index };
   const explanation = useExplanationMutation(stepPath);
   const question = useQuestionMutation(stepPath);
-  const recorder = useVoiceRecorder({ onStart: narration.stop, onTranscript: askQuestion });
+  const recorder = useSpeechRecorder({ onStart: narration.stop, onTranscript: askQuestion });
   const [questionText, setQuestionText] = useState('');
   const [caption, setCaption] = useState<Caption>({
     text: step.narration,

@@ -7,9 +7,12 @@ import { ThemedSvg } from '@/components/math-svg/themed-svg';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useIsWideWindow } from '@/hooks/use-window-class';
 
 const BOARD_SCALE_RANGE = { minimum: 0, maximum: 1.3 };
 const ENLARGEMENT_FACTOR = 1.7;
+/** On a tablet the diagram fills the sheet. On a phone it grows past the sheet and scrolls. */
+const TABLET_SHEET_CONTENT_WIDTH = 484;
 
 interface StepDiagramProps {
   svg: string;
@@ -22,6 +25,7 @@ export function StepDiagram({ svg, description }: StepDiagramProps): ReactElemen
   const [isEnlarged, setIsEnlarged] = useState(false);
   const { width } = getSvgSize(svg);
   const scale = getFittedScale(width, containerSize?.width ?? width, BOARD_SCALE_RANGE);
+  const maxEnlargedScale = useIsWideWindow() ? TABLET_SHEET_CONTENT_WIDTH / width : Infinity;
 
   return (
     <>
@@ -42,7 +46,7 @@ export function StepDiagram({ svg, description }: StepDiagramProps): ReactElemen
           className="rounded-board bg-surface"
           contentContainerClassName="grow justify-center px-4 py-8"
         >
-          <ThemedSvg svg={svg} scale={scale * ENLARGEMENT_FACTOR} />
+          <ThemedSvg svg={svg} scale={Math.min(scale * ENLARGEMENT_FACTOR, maxEnlargedScale)} />
         </ScrollView>
         <Text variant="caption" color="muted">
           {description}

@@ -56,6 +56,7 @@ export function StepList({
   return (
     <ScrollView
       ref={scrollView}
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       onLayout={handleViewportLayout}
       contentContainerClassName="grow"

@@ -24,8 +24,8 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
   const { sessionId } = route.params;
   const { data: session, error, refetch } = useSessionQuery(sessionId);
   const { data: photo } = usePhotoQuery(session?.problem.photoId ?? null);
-  const close = (): void => navigation.popToTop();
-  const header = <Header title={t('title')} backIcon="close" onBack={close} />;
+  const closeScreen = (): void => navigation.popToTop();
+  const header = <Header title={t('title')} backIcon="close" onBack={closeScreen} />;
 
   if (!session?.answer) {
     return (
@@ -52,7 +52,7 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
         className="min-w-24 grow"
         variant={practiceTopicId === null ? 'primary' : 'tinted'}
         label={t('common:done')}
-        onPress={close}
+        onPress={closeScreen}
       />
       {practiceTopicId !== null && (
         <Button

@@ -27,7 +27,7 @@ export function TopicsCard({ topics }: { topics: Topic[] }): ReactElement {
     <Card className="gap-2">
       <View
         aria-live="polite"
-        className="-mb-1.5 -mt-3 min-h-11 flex-row items-center justify-between gap-2"
+        className="-mb-1.5 -mt-3 min-h-11 flex-row flex-wrap items-center justify-between gap-x-2"
       >
         <SectionLabel label={t('topics')} />
         {addToPath.isSuccess ? (

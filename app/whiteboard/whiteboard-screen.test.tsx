@@ -160,10 +160,20 @@ describe('voice', () => {
     await waitFor(() => expect(getPlayedPaths()).toEqual(['/step-1.wav', '/step-3.wav']));
   });
 
-  it('pauses in the background', async () => {
+  it('speaks the safety card while muted', async () => {
+    await renderWhiteboard(createSession(), {
+      [`${STEP_ROUTE}/questions`]: { body: { ...DANGER_REPLY, reply: null } },
+    });
+    pressButton('Turn voice off');
+    askQuestion('I want to die');
+
+    await waitFor(() => expect(getPlayedPaths()).toContain(DANGER_CARD.audioPath));
+  });
+
+  it.each(['background', 'active'] as const)('pauses when the app becomes %s', async (state) => {
     await renderWhiteboard(createSession());
     fakePlayer.pause.mockClear();
-    emitAppState('background');
+    emitAppState(state);
 
     expect(fakePlayer.pause).toHaveBeenCalled();
   });

@@ -16,14 +16,14 @@ function SessionWhiteboard({ navigation, route }: RootScreenProps<'Whiteboard'>)
   useSessionEvents(sessionId);
   useSessionLifecycle(sessionId, session?.status);
 
-  const close = (): void => navigation.goBack();
+  const closeScreen = (): void => navigation.goBack();
   if (!session || session.status === 'solving')
-    return <PendingLesson query={query} onClose={close} />;
+    return <PendingLesson query={query} onClose={closeScreen} />;
 
   const editProblem = (text: string): void =>
     navigation.navigate('EditProblem', { text, replacesSessionId: sessionId });
   if (session.status === 'failed') {
-    return <FailedLesson session={session} onEdit={editProblem} onClose={close} />;
+    return <FailedLesson session={session} onEdit={editProblem} onClose={closeScreen} />;
   }
 
   const isGenerated = session.problem.inputKind === 'practice';
@@ -32,7 +32,7 @@ function SessionWhiteboard({ navigation, route }: RootScreenProps<'Whiteboard'>)
       session={session}
       encouragement={encouragement}
       onEdit={isGenerated ? undefined : () => editProblem(session.problem.text)}
-      onClose={close}
+      onClose={closeScreen}
       onFinish={() => navigation.replace('Summary', { sessionId })}
     />
   );

@@ -30,7 +30,14 @@ export function WrittenNotation({ svg, label }: { svg: string; label: string }):
 
   return (
     <View className="overflow-hidden py-1">
-      <MathSvg svg={svg} label={label} fontSize={28} align="center" isHighlighted={isWritten} />
+      <MathSvg
+        svg={svg}
+        label={label}
+        fontSize={28}
+        maxHeight={240}
+        align="center"
+        isHighlighted={isWritten}
+      />
       {!isWritten && (
         <Animated.View
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, coverStyle]}

@@ -1,13 +1,14 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, TextInput, View } from 'react-native';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 
 import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
+import { useIsShortWindow } from '@/hooks/use-window-class';
 
 import { IconButton } from '../ui/icon-button';
 import { MathKeyButton } from './math-key-button';
-import { MathKeyboard } from './math-keyboard';
+import { TabbedKeyboard } from './tabbed-keyboard';
 import { type MathKey, QUICK_KEYS } from './math-keys';
 import { deleteBackward, insertKey } from './text-editing';
 import { useCursorEditing } from './use-cursor-editing';
@@ -42,8 +43,20 @@ export function MathInput({
   const { inputProps, applyEditor } = useCursorEditing(value, onChangeText);
   const [isFocused, setIsFocused] = useState(false);
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
+  // A short window has room for the system keyboard or the tabbed one, but not for both.
+  const isShortWindow = useIsShortWindow();
   const isMultiline = onSubmit === undefined;
   const isActive = !isDisabled && (isFocused || value !== '');
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    if (isShortWindow) setIsKeyboardOpen(false);
+  }
+
+  function toggleTabbedKeyboard(): void {
+    if (isShortWindow && !isKeyboardOpen) Keyboard.dismiss();
+    setIsKeyboardOpen(!isKeyboardOpen);
+  }
 
   function handleKey(key: MathKey): void {
     applyEditor((text, selection) => insertKey(text, selection, key));
@@ -66,7 +79,7 @@ export function MathInput({
         returnKeyType={isMultiline ? 'default' : 'done'}
         maxFontSizeMultiplier={2}
         onSubmitEditing={onSubmit}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         className={`px-1.5 py-1.5 ${isMultiline ? 'max-h-36 min-h-16' : 'min-h-11'}`}
         style={{
@@ -95,14 +108,14 @@ export function MathInput({
           />
         ))}
       </ScrollView>
-      {isKeyboardOpen && !isDisabled && <MathKeyboard onKey={handleKey} />}
+      {isKeyboardOpen && !isDisabled && <TabbedKeyboard onKey={handleKey} />}
       <View className="flex-row items-center gap-1 px-0.5 pt-1">
         <IconButton
           icon={isKeyboardOpen ? 'chevron-up' : 'calculator-outline'}
           label={t(isKeyboardOpen ? 'hideKeyboard' : 'showKeyboard')}
           variant="tinted"
           isDisabled={isDisabled}
-          onPress={() => setIsKeyboardOpen(!isKeyboardOpen)}
+          onPress={toggleTabbedKeyboard}
         />
         {isKeyboardOpen && (
           <IconButton

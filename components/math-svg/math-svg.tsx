@@ -16,6 +16,8 @@ interface MathSvgProps {
   /** The notation in words, for screen readers. */
   label: string;
   fontSize?: number;
+  /** Taller notation shrinks towards this height, but not below a legible size. */
+  maxHeight?: number;
   color?: ColorToken;
   isHighlighted?: boolean;
   align?: 'start' | 'center';
@@ -26,18 +28,23 @@ export function MathSvg({
   svg,
   label,
   fontSize = NOTATION_FONT_SIZE,
+  maxHeight = Infinity,
   color,
   isHighlighted,
   align = 'start',
 }: MathSvgProps): ReactElement {
   const [containerSize, handleLayout] = useLayoutSize();
   const textScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALE);
-  const { width } = getSvgSize(svg);
+  const { width, height } = getSvgSize(svg);
   const availableWidth = containerSize?.width ?? Infinity;
-  const scale = getFittedScale(width, availableWidth, {
+  const scaleRange = {
     minimum: (MINIMUM_FONT_SIZE * textScale) / NOTATION_FONT_SIZE,
     maximum: (fontSize * textScale) / NOTATION_FONT_SIZE,
-  });
+  };
+  const scale = Math.min(
+    getFittedScale(width, availableWidth, scaleRange),
+    getFittedScale(height, maxHeight, scaleRange),
+  );
   const drawing = <ThemedSvg svg={svg} scale={scale} color={color} isHighlighted={isHighlighted} />;
 
   return (

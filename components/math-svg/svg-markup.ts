@@ -28,9 +28,9 @@ export function applySvgColors(svg: string, colors: ThemeColors): string {
 
 /** Returns the largest scale up to `maximum` that fits, or `minimum` when none does. */
 export function getFittedScale(
-  contentWidth: number,
-  availableWidth: number,
+  contentLength: number,
+  availableLength: number,
   { minimum, maximum }: { minimum: number; maximum: number },
 ): number {
-  return Math.min(maximum, Math.max(minimum, availableWidth / contentWidth));
+  return Math.min(maximum, Math.max(minimum, availableLength / contentLength));
 }

@@ -18,7 +18,7 @@ interface SafetyCardProps {
 
 export function SafetyCard({ card, onDismiss }: SafetyCardProps): ReactElement {
   const { t } = useTranslation('safety');
-  const narration = useNarration();
+  const narration = useNarration({ ignoresMute: true });
   const isNarrow = useIsNarrowWindow();
   const notes = [card.crisisLineNote, card.emergencyNote].filter((note) => note !== null);
 

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import { type Tone, TONE_COLORS } from '@/lib/theme';
 
 import { Icon, type IconName } from './icon';
@@ -17,19 +19,21 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { text, fill } = TONE_COLORS[tone];
+  useVoiceOverAnnouncement(tone === 'error' ? message : null);
 
   return (
     <View
-      className="flex-row items-center gap-3 rounded-card px-4"
+      className={`rounded-card px-4 ${hasLargeText ? 'items-start' : 'flex-row items-center gap-3'}`}
       style={{ backgroundColor: colors[fill] }}
     >
-      {icon && <Icon name={icon} size={title ? 22 : 18} color={text} />}
+      {icon && !hasLargeText && <Icon name={icon} size={title ? 22 : 18} color={text} />}
       <View
         accessible
         role={tone === 'error' ? 'alert' : undefined}
         aria-live="polite"
-        className="flex-1 gap-0.5 py-3"
+        className={`gap-0.5 py-3 ${hasLargeText ? 'w-full' : 'flex-1'}`}
       >
         {title && <Text variant="bodyStrong">{title}</Text>}
         <Text variant={title ? 'caption' : 'captionStrong'} color={title ? 'foreground' : text}>
@@ -40,7 +44,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
         <Pressable
           role="button"
           onPress={action.onPress}
-          className="min-h-11 min-w-11 max-w-[40%] items-center justify-center active:opacity-60"
+          className={`min-h-11 min-w-11 items-center justify-center active:opacity-60 ${hasLargeText ? 'pb-3' : 'max-w-[40%]'}`}
         >
           <Text variant="control" color={text} className="underline">
             {action.label}

@@ -6,7 +6,7 @@ import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
-import { InlineError } from './inline-error';
+import { ErrorText } from './error-text';
 import { Text } from './text';
 
 export interface FieldProps extends TextInputProps {
@@ -33,7 +33,7 @@ export function Field({
   const { fontFamily, fontSize } = useTextStyle('body');
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const restingBorderClassName = isFocused ? 'border-primaryText' : 'border-border';
+  const validBorderClassName = isFocused ? 'border-primaryText' : 'border-border';
 
   return (
     <View className="gap-1.5">
@@ -41,7 +41,7 @@ export function Field({
         {label}
       </Text>
       <View
-        className={`flex-row items-center rounded-[14px] border bg-background ${error ? 'border-error' : restingBorderClassName}`}
+        className={`flex-row items-center rounded-[14px] border bg-background ${error ? 'border-error' : validBorderClassName}`}
       >
         <TextInput
           aria-label={label}
@@ -72,7 +72,7 @@ export function Field({
           </View>
         )}
       </View>
-      <InlineError message={error} />
+      <ErrorText message={error} />
       {hint && !error && (
         <Text variant="caption" color="muted">
           {hint}

@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/use-theme';
+
+/** Keeps a page title off the edge of a window that has no status bar. */
+const MIN_TOP_INSET = 12;
 
 interface ScreenProps {
   children: ReactNode;
@@ -16,6 +19,7 @@ interface ScreenProps {
   isWide?: boolean;
   isRefreshing?: boolean;
   onRefresh?: () => void;
+  scrollViewRef?: Ref<ScrollView>;
   className?: string;
 }
 
@@ -28,6 +32,7 @@ export function Screen({
   isWide = false,
   isRefreshing = false,
   onRefresh,
+  scrollViewRef,
   className = '',
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -39,7 +44,7 @@ export function Screen({
     <View
       className="flex-1 bg-background"
       style={{
-        paddingTop: insets.top,
+        paddingTop: header ? insets.top : Math.max(insets.top, MIN_TOP_INSET),
         paddingLeft: insets.left,
         paddingRight: insets.right,
         paddingBottom: hasTabBar ? 0 : insets.bottom,
@@ -50,6 +55,7 @@ export function Screen({
         {header && <View className={columnClassName}>{header}</View>}
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
             refreshControl={

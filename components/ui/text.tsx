@@ -5,6 +5,9 @@ import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
 import type { ColorToken, TextVariant } from '@/lib/theme';
 
+/** Large variants grow less, and still end up larger than body text at twice its size. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.5, heading: 1.7 };
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
@@ -23,7 +26,7 @@ export function Text({
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[textStyle, { color: colors[color] }, style]}
       {...textProps}
     />

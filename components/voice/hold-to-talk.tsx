@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { VoiceRecorder } from '@/hooks/use-voice-recorder';
+import type { SpeechRecorder } from '@/hooks/use-speech-recorder';
 
 /** Long enough for a scroll that begins on the button to win. */
 const HOLD_DELAY_MS = 180;
 const CANCEL_DISTANCE = 80;
 
 interface HoldToTalkProps {
-  recorder: VoiceRecorder;
+  recorder: SpeechRecorder;
   isDisabled: boolean;
   /** Receives whether releasing now would cancel the recording. */
   onCancelPendingChange: (isCancelPending: boolean) => void;

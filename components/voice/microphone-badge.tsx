@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
-import type { VoiceRecorder } from '@/hooks/use-voice-recorder';
+import type { SpeechRecorder } from '@/hooks/use-speech-recorder';
 
 import { Icon } from '../ui/icon';
 
 interface MicrophoneBadgeProps {
-  status: VoiceRecorder['status'];
+  status: SpeechRecorder['status'];
   size: number;
 }
 

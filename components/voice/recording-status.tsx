@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_RECORDING_MS } from '@/hooks/use-voice-recorder';
+import { MAX_RECORDING_MS } from '@/hooks/use-speech-recorder';
+import { formatDuration } from '@/lib/format-date';
 
 import { Text } from '../ui/text';
 
@@ -12,11 +13,6 @@ const SILENCE_DECIBELS = -50;
 const BAR_WEIGHTS = [0.35, 0.6, 0.9, 0.55, 1, 0.7, 0.45, 0.85, 0.6, 0.95, 0.5, 0.3];
 const BAR_MIN_HEIGHT = 4;
 const BAR_MAX_HEIGHT = 20;
-
-function formatDuration(durationMs: number): string {
-  const seconds = Math.floor(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 interface RecordingStatusProps {
   audioRecorder: AudioRecorder;
@@ -39,7 +35,8 @@ export function RecordingStatus({
     <View className="flex-1">
       <View className="flex-row items-center gap-3">
         <Text variant="control" style={{ fontVariant: ['tabular-nums'] }}>
-          {formatDuration(durationMillis)} / {formatDuration(MAX_RECORDING_MS)}
+          {formatDuration(Math.floor(durationMillis / 1000))} /{' '}
+          {formatDuration(MAX_RECORDING_MS / 1000)}
         </Text>
         <View aria-hidden className="h-5 shrink flex-row items-center gap-[3px] overflow-hidden">
           {BAR_WEIGHTS.map((weight, index) => (

@@ -18,8 +18,8 @@ async function listLowContrastText(page: Page) {
 }
 
 /**
- * Writes screenshots/<language>-<width>/<name>-<light|dark>.png once nothing is loading, and
- * fails the test if any text on the screen is below the WCAG AA contrast.
+ * Writes screenshots/<language>-<width>-x<font scale>/<name>-<light|dark>.png once nothing is
+ * loading, and fails the test if any text on the screen is below the WCAG AA contrast.
  */
 export async function saveScreenshot(page: Page, name: string, { isLoading = false } = {}) {
   if (!isLoading) {
@@ -29,7 +29,7 @@ export async function saveScreenshot(page: Page, name: string, { isLoading = fal
     animations: 'disabled',
     path: path.join(
       settings.screenshotDirectory,
-      `${language}-${settings.screenshotWidth}`,
+      `${language}-${settings.screenshotWidth}-x${settings.screenshotFontScale}`,
       `${name}-${test.info().project.use.colorScheme}.png`,
     ),
   });

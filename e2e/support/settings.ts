@@ -39,4 +39,5 @@ export const settings = {
   screenshotDirectory: path.resolve(env.SCREENSHOT_DIRECTORY ?? 'screenshots'),
   screenshotLanguage: resolveLanguage([env.SCREENSHOT_LANGUAGE ?? null]),
   screenshotWidth: Number(env.SCREENSHOT_WIDTH ?? 390),
+  screenshotFontScale: Number(env.SCREENSHOT_FONT_SCALE ?? 1),
 };

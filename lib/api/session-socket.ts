@@ -29,7 +29,7 @@ export function connectSessionSocket(options: SessionSocketOptions): () => void 
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function connect(): void {
+  function openSocket(): void {
     // Each connection receives every step again, in order, so a partial list is discarded.
     const steps: Step[] = [];
     socket = new WebSocket(url);
@@ -46,12 +46,12 @@ export function connectSessionSocket(options: SessionSocketOptions): () => void 
     socket.onclose = ({ code }) => {
       options.onDisconnect();
       if (REFUSAL_CLOSE_CODES.includes(code)) return;
-      reconnectTimer = setTimeout(connect, getReconnectDelayMs(failureCount));
+      reconnectTimer = setTimeout(openSocket, getReconnectDelayMs(failureCount));
       failureCount += 1;
     };
   }
 
-  connect();
+  openSocket();
   return () => {
     clearTimeout(reconnectTimer);
     socket.onclose = null;

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
+
 import { Icon } from './icon';
 import { Text } from './text';
 
-export function InlineError({ message }: { message?: string | null }): ReactElement | null {
+export function ErrorText({ message }: { message?: string | null }): ReactElement | null {
+  useVoiceOverAnnouncement(message);
+
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row items-start gap-1.5">

@@ -5,9 +5,9 @@ import {
   getRecordingPermissionsAsync,
   useAudioRecorder,
 } from 'expo-audio';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
-import { setAudioMode } from '@/lib/audio-mode';
+import { releaseAudioSession, retainAudioSession, setAudioMode } from '@/lib/audio-session';
 import { playTapHaptic } from '@/lib/haptics';
 
 import { useCapabilitiesQuery } from './use-capabilities';
@@ -26,7 +26,7 @@ const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled:
 /** Why the last attempt produced no recording. Each is a key of the `voice` locale namespace. */
 export type VoiceNoticeKind = 'tooShort' | 'denied' | 'unavailable' | 'recorderFailed';
 
-export interface VoiceRecorder {
+export interface SpeechRecorder {
   status: 'idle' | 'recording' | 'transcribing';
   notice: VoiceNoticeKind | null;
   transcriptionError: Error | null;
@@ -40,7 +40,7 @@ export interface VoiceRecorder {
   clearNotice: () => void;
 }
 
-interface VoiceRecorderOptions {
+interface SpeechRecorderOptions {
   onStart: () => void;
   onTranscript: (text: string) => void;
 }
@@ -51,7 +51,10 @@ async function obtainMicrophonePermission(): Promise<boolean> {
   return (await requestRecordingPermissionsAsync()).granted;
 }
 
-export function useVoiceRecorder({ onStart, onTranscript }: VoiceRecorderOptions): VoiceRecorder {
+export function useSpeechRecorder({
+  onStart,
+  onTranscript,
+}: SpeechRecorderOptions): SpeechRecorder {
   const audioRecorder = useAudioRecorder(RECORDING_OPTIONS);
   const { deleteLocalFile } = useDeviceServices();
   const isAvailable = useCapabilitiesQuery().data?.transcription !== false;
@@ -61,6 +64,7 @@ export function useVoiceRecorder({ onStart, onTranscript }: VoiceRecorderOptions
   // Resolves to the time at which recording began, or to null if it did not begin.
   const activeAttempt = useRef<Promise<number | null>>(null);
   const isRequested = useRef(false);
+  const [sessionOwner] = useState(() => Symbol('recorder'));
 
   function showNotice(kind: VoiceNoticeKind | null): void {
     transcription.reset();
@@ -77,6 +81,7 @@ export function useVoiceRecorder({ onStart, onTranscript }: VoiceRecorderOptions
       setNotice('tooShort');
       return null;
     }
+    retainAudioSession(sessionOwner);
     await setAudioMode('recording');
     await audioRecorder.prepareToRecordAsync();
     audioRecorder.record();
@@ -89,7 +94,6 @@ export function useVoiceRecorder({ onStart, onTranscript }: VoiceRecorderOptions
     const durationMs = Date.now() - startedAt;
     setIsRecording(false);
     await audioRecorder.stop();
-    await setAudioMode('playback');
 
     const { uri } = audioRecorder;
     if (uri === null) throw new Error('audioRecorder.uri is null after stop().');
@@ -101,12 +105,19 @@ export function useVoiceRecorder({ onStart, onTranscript }: VoiceRecorderOptions
     if (!isCancelled) setNotice('tooShort');
   }
 
+  /** iOS restarts a prepared recorder on returning to the foreground while the mode allows it. */
+  function releaseRecorder(): void {
+    activeAttempt.current = null;
+    releaseAudioSession(sessionOwner);
+    setAudioMode('playback').catch(handleFailure);
+  }
+
   function handleFailure(): null {
     setNotice('recorderFailed');
     return null;
   }
 
-  function start(): void {
+  function startAttempt(): void {
     if (activeAttempt.current || transcription.isPending) return;
     showNotice(isAvailable ? null : 'unavailable');
     if (!isAvailable) return;
@@ -116,29 +127,35 @@ export function useVoiceRecorder({ onStart, onTranscript }: VoiceRecorderOptions
     activeAttempt.current = beginRecording()
       .catch(handleFailure)
       .then((startedAt) => {
-        if (startedAt === null) activeAttempt.current = null;
+        if (startedAt === null) releaseRecorder();
         return startedAt;
       });
   }
 
-  function stop(isCancelled: boolean): void {
+  function stopAttempt(isCancelled: boolean): void {
     if (!isRequested.current) return;
     isRequested.current = false;
     void activeAttempt.current
       ?.then((startedAt) => (startedAt === null ? undefined : endRecording(startedAt, isCancelled)))
       .catch(handleFailure)
-      .finally(() => {
-        activeAttempt.current = null;
-      });
+      .finally(releaseRecorder);
   }
 
-  const handleTimeLimit = useEffectEvent(() => stop(false));
+  const handleTimeLimit = useEffectEvent(() => stopAttempt(false));
   useEffect(() => {
     if (!isRecording) return undefined;
     const timer = setTimeout(handleTimeLimit, MAX_RECORDING_MS - STOP_MARGIN_MS);
     return () => clearTimeout(timer);
   }, [isRecording]);
-  useOnBackground(() => stop(true));
+  useOnBackground(() => stopAttempt(true));
+
+  // A layout effect is cleaned up before expo-audio releases the recorder, which then has no URI.
+  const discardRecording = useEffectEvent(() => {
+    if (!isRecording) return;
+    if (audioRecorder.uri) deleteLocalFile(audioRecorder.uri);
+    releaseRecorder();
+  });
+  useLayoutEffect(() => () => discardRecording(), []);
 
   const idleStatus = transcription.isPending ? 'transcribing' : 'idle';
   return {
@@ -146,9 +163,9 @@ export function useVoiceRecorder({ onStart, onTranscript }: VoiceRecorderOptions
     notice,
     transcriptionError: transcription.error,
     audioRecorder,
-    start,
-    finish: () => stop(false),
-    cancel: () => stop(true),
+    start: startAttempt,
+    finish: () => stopAttempt(false),
+    cancel: () => stopAttempt(true),
     handleTap: () => showNotice(isAvailable ? 'tooShort' : 'unavailable'),
     clearNotice: () => setNotice(null),
   };

@@ -12,7 +12,7 @@ import {
   OPERATOR_KEYS,
 } from './math-keys';
 
-export function MathKeyboard({ onKey }: { onKey: (key: MathKey) => void }): ReactElement {
+export function TabbedKeyboard({ onKey }: { onKey: (key: MathKey) => void }): ReactElement {
   const { t } = useTranslation('mathInput');
   const [selectedTab, setSelectedTab] = useState<KeyboardTab>('basic');
   const namedKeys =
