@@ -21,6 +21,7 @@ import {
 import { formatQuantity } from '../units/quantity';
 import { getUnit } from '../units/read-unit';
 import { ATOMIC_MASSES } from './atomic-masses';
+import { restoreLetterCase } from './letter-case';
 import {
   extractSubstances,
   formatSubstance,
@@ -122,7 +123,11 @@ export function addMolarMassSteps(
 
 export function solveMolarMass({ text, learner, decimalPlaces }: Problem): MethodResult | null {
   if (!/mass|weight|masa|peso|量|द्रव्यमान|भार/i.test(text)) return null;
-  const { remainder, substances } = extractSubstances(text);
+  const { remainder, substances } = extractSubstances(
+    text.replace(/\b[a-z][a-z\d()]*(?![\w/'])/g, (word) =>
+      WORDS.readTags(word) ? word : restoreLetterCase(word),
+    ),
+  );
   const tags = WORDS.readTags(remainder);
   const [substance] = substances;
   if (!substance || substances.some(({ formula }) => formula !== substance.formula)) return null;

@@ -49,6 +49,9 @@ export function addTemperatureSteps(
   if (!conversion || !formula) {
     throw new MathError('unsupported', 'The temperature scales have no formula');
   }
+  if (quantity.value.lt(getAbsoluteZero(quantity.unit))) {
+    throw new MathError('unsupported', 'The temperature is below absolute zero');
+  }
   const value = convertValue(quantity.value, quantity.unit, target);
   const line = substituteVariable(formula, 't', quantity.node);
   derivation.addStep({

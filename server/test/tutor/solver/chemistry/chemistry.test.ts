@@ -6,6 +6,9 @@ const PROPERTY_OPTIONS = { seed: 6, numRuns: 40 };
 
 describe('molar mass', () => {
   test.each([
+    ['molar mass of h2o', ['18.02']],
+    ['molar mass of nacl', ['58.44']],
+    ['molar mass of ca(oh)2', ['74.09']],
     ['Molar mass of Ca(OH)2', ['74.09']],
     ['Find the molar mass of CuSO₄·5H₂O', ['249.68']],
     ['molar mass of K4[Fe(CN)6]', ['368.35']],
@@ -17,12 +20,15 @@ describe('molar mass', () => {
     expect(getAnswerValues(text)).toEqual(expected);
   });
 
-  test.each(['Molar mass of Xy2', 'Molar mass of H20', 'Molar mass of H2O and CO2'])(
-    'does not answer %s',
-    (text) => {
-      expect(getSolveResult(text).status).not.toBe('solved');
-    },
-  );
+  test.each([
+    'Molar mass of Xy2',
+    'Molar mass of H20',
+    'molar mass of cocl2',
+    'molar mass of sio2',
+    'Molar mass of H2O and CO2',
+  ])('does not answer %s', (text) => {
+    expect(getSolveResult(text).status).not.toBe('solved');
+  });
 });
 
 describe('balancing', () => {

@@ -13,7 +13,7 @@ import {
   intersectConcepts,
 } from './labels';
 import { findRange, inferStage, readStatedStages, type StatedStage } from './stages';
-import { hasSeveralActors, resolveUnknownSubject } from './subjects';
+import { hasSeveralActors, resolveUnknownSubjects } from './subjects';
 import {
   hasTag,
   tokenizeProblem,
@@ -192,7 +192,7 @@ function listSubstances(tokens: Token[]): Substance[] {
 /** Reads what `text` gives and asks. Returns null when it has a word or a form that is not known. */
 export function readSituation(text: string): Situation | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const tokens = resolveUnknownSubject(tokenizeProblem(text));
+  const tokens = resolveUnknownSubjects(tokenizeProblem(text));
   if (!tokens) return null;
   completeRanges(tokens);
   const clauses = splitClauses(tokens);

@@ -7,21 +7,28 @@ import { hasTag, type Token } from './tokenize';
 
 const MAX_CHINESE_NOUN_LENGTH = 3;
 const KILOGRAM = getUnit('kg');
-const WATT = getUnit('W');
+const OBJECT_UNITS = ['kg', 'W', 'Ω'].map(getUnit);
+const MAX_UNKNOWN_SUBJECT_COUNT = 2;
 
 function isNoun({ text }: Token): boolean {
   if (/^\p{sc=Han}+$/u.test(text)) return text.length <= MAX_CHINESE_NOUN_LENGTH;
   return /^[\p{L}\p{M}]{3,}$/u.test(text) && !parseUnit(text);
 }
 
+function isSameNoun(first: Token, second: Token | undefined): boolean {
+  // "The ball" repeats "a soccer ball".
+  return ` ${second?.text.toLowerCase()}`.endsWith(` ${first.text.toLowerCase()}`);
+}
+
 function isMass(token: Token | undefined): boolean {
   return token?.quantity !== undefined && hasSameDimension(token.quantity.unit, KILOGRAM);
 }
 
-/** Tests for "5 kg" or "60 W", which describe the noun after them. */
+/** Tests for "5 kg", "60 W" or "8 Ω", which describe the noun after them. */
 function describesObject(token: Token | undefined): boolean {
+  const unit = token?.quantity?.unit;
   return (
-    isMass(token) || (token?.quantity !== undefined && hasSameDimension(token.quantity.unit, WATT))
+    unit !== undefined && OBJECT_UNITS.some((objectUnit) => hasSameDimension(unit, objectUnit))
   );
 }
 
@@ -31,40 +38,52 @@ function isSubjectPosition(tokens: Token[], index: number): boolean {
     tokens[index - 2],
     tokens[index + 1],
   ];
+  const followsDescription =
+    describesObject(previous) && (index === 1 || hasTag(beforePrevious, 'article'));
   // "A delivery van" names a kind of van, while "A sinking stone" describes the situation.
   const isKindName =
-    index === 1 && hasTag(previous, 'article') && !/(?:ing|ed)$/.test(tokens[index]?.text ?? '');
+    (followsDescription || (index === 1 && hasTag(previous, 'article'))) &&
+    !/(?:ing|ed)$/.test(tokens[index]?.text ?? '');
   if (isKindName && hasTag(next, 'subject')) return true;
-  if (
+  const precedesNoun =
     hasTag(next, 'subject', 'unknown', ...CONCEPT_IDS) &&
     !hasTag(next, 'link', 'work') &&
-    !next?.isSymbol
-  )
-    return false;
+    !next?.isSymbol;
+  if (precedesNoun) return false;
   if (index === 0)
-    return /^[A-Z]/.test(tokens[0]?.text ?? '') && hasTag(next, 'motion', 'push', 'lift', 'link');
+    return (
+      /^[A-Z]/.test(tokens[0]?.text ?? '') &&
+      hasTag(next, 'motion', 'push', 'lift', 'link', 'auxiliary')
+    );
   // "a 5 kg watermelon", "a 5 g gold ring", "a bag of rice", "5 kg的西瓜"
-  if (describesObject(previous)) return index === 1 || hasTag(beforePrevious, 'article');
+  if (followsDescription) return true;
   if (hasTag(previous, 'material'))
     return describesObject(beforePrevious) || hasTag(beforePrevious, 'article');
   if (hasTag(previous, 'of'))
     return describesObject(beforePrevious) || hasTag(beforePrevious, 'subject');
-  return hasTag(previous, 'article') && (index === 1 || hasTag(beforePrevious, 'of'));
+  // "A hawk ...", "the speed of a hawk", "does a hawk fly", "pushes a mower"
+  return (
+    hasTag(previous, 'article') &&
+    (index === 1 || hasTag(beforePrevious, 'of', 'auxiliary', 'push', 'lift'))
+  );
 }
 
 /**
- * Tags one unknown word as a subject when it stands where only a subject can: "A 5 kg watermelon".
- * Returns null when the text has any other unknown word.
+ * Tags each unknown word as a subject when it first stands where only a subject can: "A 5 kg
+ * watermelon". Returns null when the text has any other unknown word.
  */
-export function resolveUnknownSubject(tokens: Token[]): Token[] | null {
+export function resolveUnknownSubjects(
+  tokens: Token[],
+  remainingCount = MAX_UNKNOWN_SUBJECT_COUNT,
+): Token[] | null {
   const index = tokens.findIndex((token) => hasTag(token, 'unknown'));
   const subject = tokens[index];
   if (!subject) return tokens;
-  if (!isNoun(subject) || !isSubjectPosition(tokens, index)) return null;
+  if (remainingCount === 0 || !isNoun(subject) || !isSubjectPosition(tokens, index)) return null;
   const resolved = tokens.map((token): Token =>
-    token.text === subject.text ? { ...token, tags: ['subject'] } : token,
+    isSameNoun(token, subject) ? { ...token, tags: ['subject'] } : token,
   );
-  return resolved.some((token) => hasTag(token, 'unknown')) ? null : resolved;
+  return resolveUnknownSubjects(resolved, remainingCount - 1);
 }
 
 /** Lists the first noun of each noun phrase: "bag" of "a bag of rice". */
@@ -85,8 +104,6 @@ export function hasSeveralActors(clauses: Clause[]): boolean {
   const tokens = clauses.flatMap((clause) => clause.tokens);
   if (GAITS.filter((gait) => tokens.some((token) => hasTag(token, gait))).length > 1) return true;
   const subjects = listSubjects(tokens);
-  const isSameNoun = (first: Token, second: Token | undefined): boolean =>
-    first.text.toLowerCase() === second?.text.toLowerCase();
   if (subjects.every((subject) => isSameNoun(subject, subjects[0]))) return false;
 
   const getBefore = (token: Token): Token | undefined =>

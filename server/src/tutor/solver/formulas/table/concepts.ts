@@ -66,7 +66,7 @@ const CONCEPT_TABLE = {
   objectDistance: { unit: 'm', symbols: 'u do d_o p', words: 'in front of, delante de, distancia objeto' },
   imageDistance: { unit: 'm', symbols: 'v di d_i q', words: '[real ]image, image position, position of the image, distance (of|to) the image, how far, imagen, distancia imagen, posición de la imagen, प्रतिबिंब', needsLabel: true, isSigned: true },
   charge: { unit: 'C', symbols: 'q Q', words: '[2 ][point ]charges, point charge, [2 ]cargas[ puntuales], [点]电荷, 电量, [बिंदु ]आवेश[ों]', isSigned: true },
-  voltage: { unit: 'V', symbols: 'V U v Vin V_in Vs V_s', words: 'potential difference, (input|supply) voltage, tensión, diferencia de potencial, (voltaje|tensión) de entrada, (输入|电源)电压, वोल्टेज, वोल्टता' },
+  voltage: { unit: 'V', symbols: 'V U v Vin V_in Vs V_s', words: 'potential difference, (voltage|potential) drop, caída de tensión, (input|supply) voltage, tensión, diferencia de potencial, (voltaje|tensión) de entrada, (输入|电源)电压, वोल्टेज, वोल्टता' },
   outputVoltage: { unit: 'V', symbols: 'Vout V_out Vo V_o', words: 'voltage across r[_]2, tensión de salida', needsLabel: true },
   current: { unit: 'A', symbols: 'I i', words: 'electric current, intensidad[ de corriente| de la corriente], corriente eléctrica, विद्युत धारा' },
   resistance: { unit: 'Ω', symbols: 'R', words: '阻值' },

@@ -66,7 +66,7 @@ export const MECHANICS_FORMULAS: readonly Formula[] = [
 
   { name: 'secondLaw', topicId: 'forces', equation: 'F = m a',
     variables: { F: 'force', m: 'mass', a: { concepts: ['acceleration', 'deceleration'], isSigned: false } },
-    accepts: ['motion', 'speedUp', 'slowDown', 'push', 'fromRest', 'horizontal', 'surface', 'frictionless'],
+    accepts: ['motion', 'speedUp', 'slowDown', 'push', 'launch', 'fromRest', 'horizontal', 'surface', 'frictionless'],
     createDiagram: ({ getLabel }) => createFreeBody(getLabel('m'), [[0, getLabel('F')]]) },
   { name: 'weight', topicId: 'forces', equation: 'W = m g', variables: { W: 'weight', m: 'mass', g: 'gravity' }, accepts: ['earth', 'push'],
     createDiagram: ({ getLabel }) => createFreeBody(getLabel('m'), [[270, getLabel('W')]], false) },
