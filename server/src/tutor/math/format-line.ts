@@ -58,7 +58,7 @@ export function isAtom({ kind }: Expression): boolean {
   return kind === 'number' || kind === 'variable' || kind === 'constant';
 }
 
-export function isPostfixCall(node: Expression): boolean {
+function isPostfixCall(node: Expression): boolean {
   return node.kind === 'call' && ['factorial', 'percent', 'degrees'].includes(node.name);
 }
 

@@ -10,7 +10,7 @@ const POSTFIX_SIGNS: Record<string, string> = { factorial: '!', percent: '%', de
 const SIDE_SIGNS = { left: '^-', right: '^+' };
 
 /** Writes an optionally signed integer, such as "-12", in superscript characters. */
-export function formatSuperscript(integerText: string): string {
+function formatSuperscript(integerText: string): string {
   return integerText
     .replace(/[-−]/, '⁻')
     .replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(+digit));

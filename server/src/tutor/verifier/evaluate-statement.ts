@@ -1,5 +1,6 @@
 import { getExactValue } from '../math/exact-value';
-import type { Relation, RelationOperator, Statement } from '../math/expression';
+import type { Relation, Statement } from '../math/expression';
+import { SATISFYING_SIGNS } from '../math/relation-signs';
 import { compareExpressions } from './compare-expressions';
 import { compareEstimates, isEstimate } from './estimate';
 import { evaluate, type Scope } from './evaluate';
@@ -8,17 +9,6 @@ import { checkRounding } from './rounded-number';
 
 /** `undefined` and `unknown` have the same meaning as in `Evaluation`. */
 export type TruthValue = boolean | 'undefined' | 'unknown';
-
-/** The signs of left minus right that satisfy each operator. */
-const SATISFYING_SIGNS: Record<RelationOperator, number[]> = {
-  '=': [0],
-  '≈': [0],
-  '≠': [-1, 1],
-  '<': [-1],
-  '≤': [-1, 0],
-  '>': [1],
-  '≥': [0, 1],
-};
 
 export function evaluateStatement(statement: Statement, scope: Scope): TruthValue {
   return combineRelations(statement, (relation) => evaluateRelation(relation, scope));

@@ -1,31 +1,13 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { diagramSchema } from '../../../src/tutor/diagrams/diagram-schema';
-import { GRADES, LANGUAGES } from '../../../src/tutor/learner';
-import {
-  generateSolverPractice,
-  hasGenerator,
-} from '../../../src/tutor/practice/generate-practice';
-import { TOPICS, type Topic } from '../../../src/tutor/topics/topic-catalog';
-import { getSolution } from './solver-helpers';
+import { generateSolutions, GENERATED_TOPICS } from './generated-solutions';
 
 const SEED_COUNT = 24;
 
-function generateSolutions({ id: topicId, gradeBand }: Topic) {
-  const grades = GRADES.slice(gradeBand.min, gradeBand.max + 1);
-  return Array.from({ length: SEED_COUNT }, (_item, seed) => {
-    const learner = {
-      language: LANGUAGES[seed % LANGUAGES.length],
-      grade: grades[Math.floor(seed / LANGUAGES.length) % grades.length],
-    };
-    const { text } = generateSolverPractice({ topicId, seed, ...learner });
-    return { text, ...getSolution(text, learner) };
-  });
-}
-
-describe.each(TOPICS.filter(({ id }) => hasGenerator(id)))('generated $id problems', (topic) => {
+describe.each(GENERATED_TOPICS)('generated $id problems', (topic) => {
   let solutions;
   beforeAll(() => {
-    solutions = generateSolutions(topic);
+    solutions = generateSolutions(topic, SEED_COUNT);
   });
 
   test('get a verified answer', () => {

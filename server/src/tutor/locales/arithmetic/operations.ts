@@ -23,6 +23,28 @@ export const OPERATION_TEXT = {
       'जोड़ से पता चलता है कि कुल कितने हैं। {first} से {second} आगे गिनो, तो {result} पर पहुँचते हैं।',
     ],
   },
+  addBriefly: {
+    en: [
+      'Add {first} and {second}',
+      '{calculation} is {result}.',
+      'Adding means finding the total of two numbers. The order in which we add them does not matter.',
+    ],
+    es: [
+      'Suma {first} y {second}',
+      '{calculation} es {result}.',
+      'Sumar es hallar el total de dos números. El orden en que los sumamos no importa.',
+    ],
+    zh: [
+      '计算 {first} 加 {second}',
+      '{calculation} 得 {result}。',
+      '加法就是求两个数的和，交换顺序结果不变。',
+    ],
+    hi: [
+      '{first} और {second} जोड़ें',
+      '{calculation} होता है {result}।',
+      'जोड़ने का मतलब है दो संख्याओं का योग निकालना। क्रम बदलने से योग नहीं बदलता।',
+    ],
+  },
   subtract: {
     en: [
       'Take {second} from {first}',
@@ -43,6 +65,28 @@ export const OPERATION_TEXT = {
       '{first} में से {second} घटाएँ',
       'हम {first} में से {second} निकालते हैं। बाकी {result} रहा।',
       'घटाने से पता चलता है कि कितना बचा। जोड़कर जाँच सकते हो: {result} + {second} = {first}।',
+    ],
+  },
+  subtractBriefly: {
+    en: [
+      'Take {second} from {first}',
+      '{calculation} is {result}.',
+      'Subtracting undoes adding: if we add {second} to {result}, we are back at {first}.',
+    ],
+    es: [
+      'Resta {second} a {first}',
+      '{calculation} es {result}.',
+      'Restar deshace la suma: si sumamos {second} a {result}, volvemos a {first}.',
+    ],
+    zh: [
+      '计算 {first} 减 {second}',
+      '{calculation} 得 {result}。',
+      '减法是加法的逆运算：{result} 加上 {second} 又回到 {first}。',
+    ],
+    hi: [
+      '{first} में से {second} घटाएँ',
+      '{calculation} होता है {result}।',
+      'घटाना जोड़ने का उलटा है: {result} में {second} जोड़ें तो फिर {first} मिलता है।',
     ],
   },
   addDecimals: {

@@ -93,88 +93,88 @@ export const DERIVATIVE_TEXT = {
     en: [
       'Use the constant multiple rule',
       'The factor {constant} is a constant, so it moves in front of the derivative.',
-      'Multiplying a function by a constant multiplies its slope by that constant: (cu)′ = cu′.',
+      'Multiplying a function by a constant multiplies its slope by that constant: (c·u)′ = cu′.',
     ],
     es: [
       'Saca el factor constante',
       'El factor {constant} es constante, así que sale delante de la derivada.',
-      'Multiplicar una función por una constante multiplica su pendiente por ella: (cu)′ = cu′.',
+      'Multiplicar una función por una constante multiplica su pendiente por ella: (c·u)′ = cu′.',
     ],
     zh: [
       '提出常数因子',
       '{constant} 是常数，可以提到导数符号外面。',
-      '函数乘一个常数，斜率也乘这个常数：(cu)′ = cu′。',
+      '函数乘一个常数，斜率也乘这个常数：(c·u)′ = cu′。',
     ],
     hi: [
       'अचर गुणज नियम लगाएँ',
       '{constant} अचर है, इसलिए वह अवकलज के बाहर आ जाता है।',
-      'फलन को अचर से गुणा करने पर ढाल भी उसी से गुणा होती है: (cu)′ = cu′।',
+      'फलन को अचर से गुणा करने पर ढाल भी उसी से गुणा होती है: (c·u)′ = cu′।',
     ],
   },
   constantMultiples: {
     en: [
       'Use the constant multiple rule',
       'Each constant factor moves in front of its derivative.',
-      'Multiplying a function by a constant multiplies its slope by that constant: (cu)′ = cu′.',
+      'Multiplying a function by a constant multiplies its slope by that constant: (c·u)′ = cu′.',
     ],
     es: [
       'Saca los factores constantes',
       'Cada factor constante sale delante de su derivada.',
-      'Multiplicar una función por una constante multiplica su pendiente por ella: (cu)′ = cu′.',
+      'Multiplicar una función por una constante multiplica su pendiente por ella: (c·u)′ = cu′.',
     ],
     zh: [
       '提出常数因子',
       '把每一项的常数因子提到导数符号外面。',
-      '函数乘一个常数，斜率也乘这个常数：(cu)′ = cu′。',
+      '函数乘一个常数，斜率也乘这个常数：(c·u)′ = cu′。',
     ],
     hi: [
       'अचर गुणज नियम लगाएँ',
       'हर अचर गुणनखंड अपने अवकलज के बाहर आ जाता है।',
-      'फलन को अचर से गुणा करने पर ढाल भी उसी से गुणा होती है: (cu)′ = cu′।',
+      'फलन को अचर से गुणा करने पर ढाल भी उसी से गुणा होती है: (c·u)′ = cu′।',
     ],
   },
   product: {
     en: [
       'Use the product rule',
       'Here {first} multiplies {second}. We differentiate one factor at a time, keep the other, and add the results.',
-      '(uv)′ = vu′ + uv′. Both factors change, so each adds its own share. It is not the product of the two derivatives.',
+      '(u·v)′ = v·u′ + u·v′. Both factors change, so each adds its own share. It is not the product of the two derivatives.',
     ],
     es: [
       'Usa la regla del producto',
       'Aquí {first} multiplica a {second}. Derivamos un factor cada vez, dejamos el otro y sumamos.',
-      '(uv)′ = vu′ + uv′. Los dos factores cambian y cada uno aporta su parte. No es el producto de las derivadas.',
+      '(u·v)′ = v·u′ + u·v′. Los dos factores cambian y cada uno aporta su parte. No es el producto de las derivadas.',
     ],
     zh: [
       '乘法法则',
       '这是 {first} 与 {second} 的积。每次对一个因式求导，另一个不动，再相加。',
-      '(uv)′ = vu′ + uv′。两个因式都在变化，各贡献一项，并不是两个导数相乘。',
+      '(u·v)′ = v·u′ + u·v′。两个因式都在变化，各贡献一项，并不是两个导数相乘。',
     ],
     hi: [
       'गुणनफल नियम लगाएँ',
       'यहाँ {first} और {second} का गुणा है। बारी-बारी से एक का अवकलन करते हैं, दूसरे को रखते हैं और जोड़ते हैं।',
-      '(uv)′ = vu′ + uv′। दोनों गुणनखंड बदलते हैं, इसलिए दोनों का हिस्सा जुड़ता है। यह अवकलजों का गुणनफल नहीं है।',
+      '(u·v)′ = v·u′ + u·v′। दोनों गुणनखंड बदलते हैं, इसलिए दोनों का हिस्सा जुड़ता है। यह अवकलजों का गुणनफल नहीं है।',
     ],
   },
   quotient: {
     en: [
       'Use the quotient rule',
       "The top is {numerator} and the bottom is {denominator}. We take bottom times the top's derivative, minus top times the bottom's derivative, over the bottom squared.",
-      '(u/v)′ = (vu′ − uv′)/v². The order matters because of the minus sign.',
+      '(u/v)′ = (v·u′ − u·v′)/v². The order matters because of the minus sign.',
     ],
     es: [
       'Usa la regla del cociente',
       'Arriba está {numerator} y abajo {denominator}. Tomamos el de abajo por la derivada del de arriba, menos el de arriba por la derivada del de abajo, entre el de abajo al cuadrado.',
-      '(u/v)′ = (vu′ − uv′)/v². El orden importa por el signo menos.',
+      '(u/v)′ = (v·u′ − u·v′)/v². El orden importa por el signo menos.',
     ],
     zh: [
       '除法法则',
       '分子是 {numerator}，分母是 {denominator}。分母乘分子的导数，减去分子乘分母的导数，再除以分母的平方。',
-      '(u/v)′ = (vu′ − uv′)/v²。中间是减号，顺序不能颠倒。',
+      '(u/v)′ = (v·u′ − u·v′)/v²。中间是减号，顺序不能颠倒。',
     ],
     hi: [
       'भागफल नियम लगाएँ',
       'अंश {numerator} और हर {denominator} है। हर गुणा अंश का अवकलज, घटा अंश गुणा हर का अवकलज, बटा हर का वर्ग लेते हैं।',
-      '(u/v)′ = (vu′ − uv′)/v²। ऋण चिह्न के कारण क्रम ज़रूरी है।',
+      '(u/v)′ = (v·u′ − u·v′)/v²। ऋण चिह्न के कारण क्रम ज़रूरी है।',
     ],
   },
   rewriteAsPower: {
@@ -417,6 +417,28 @@ export const DERIVATIVE_TEXT = {
       'बिंदु का मान रखें',
       'अवकलज में {variable} = {position} रखते हैं।',
       'पहले अवकलन करो, फिर मान रखो। पहले मान रखने पर अचर बचेगा, जिसका अवकलज हमेशा 0 है।',
+    ],
+  },
+  planTangent: {
+    en: [
+      'Differentiate to get the slope',
+      'The slope of the tangent is the derivative at the point, so we differentiate first.',
+      'A line needs a point and a slope. The function gives the point, and its derivative gives the slope.',
+    ],
+    es: [
+      'Deriva para hallar la pendiente',
+      'La pendiente de la tangente es la derivada en el punto, así que primero derivamos.',
+      'Una recta necesita un punto y una pendiente. La función da el punto y su derivada da la pendiente.',
+    ],
+    zh: [
+      '求导得斜率',
+      '切线的斜率就是该点的导数，所以先求导。',
+      '确定直线需要一个点和斜率。函数给出点，导数给出斜率。',
+    ],
+    hi: [
+      'ढाल के लिए अवकलन करें',
+      'स्पर्श रेखा की ढाल उस बिंदु पर अवकलज है, इसलिए पहले अवकलन करते हैं।',
+      'रेखा के लिए एक बिंदु और ढाल चाहिए। बिंदु फलन से मिलता है और ढाल उसके अवकलज से।',
     ],
   },
   findPoint: {

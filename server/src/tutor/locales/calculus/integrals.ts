@@ -198,22 +198,106 @@ export const INTEGRAL_TEXT = {
   partialFractions: {
     en: [
       'Split into partial fractions',
-      'The denominator factors as {factors}. We write a simpler fraction for each factor.',
+      'The denominator is {factors}. We write a simpler fraction for each factor, with letters for the unknown numbers.',
       'Give each fraction an unknown numerator, multiply by the whole denominator, and match the coefficients of each power to find the unknowns.',
     ],
     es: [
       'Descompón en fracciones parciales',
-      'El denominador se factoriza como {factors}. Escribimos una fracción sencilla por cada factor.',
+      'El denominador es {factors}. Escribimos una fracción más simple por cada factor, con letras para los números desconocidos.',
       'Pon una incógnita en cada numerador, multiplica por el denominador completo e iguala los coeficientes de cada potencia.',
     ],
     zh: [
       '分解成部分分式',
-      '分母分解为 {factors}，每个因式对应一个简单分式。',
+      '分母是 {factors}。每个因式对应一个简单分式，未知的系数用字母表示。',
       '给每个分式设待定系数，两边乘分母，再比较同次项系数。',
     ],
     hi: [
       'आंशिक भिन्नों में बाँटें',
-      'हर के गुणनखंड {factors} हैं। हर गुणनखंड के लिए एक सरल भिन्न लिखते हैं।',
+      'हर {factors} है। हर गुणनखंड के लिए एक सरल भिन्न लिखते हैं, और अज्ञात संख्याओं के लिए अक्षर।',
+      'हर भिन्न का अंश अज्ञात मानो, पूरे हर से गुणा करो और समान घातों के गुणांक बराबर रखो।',
+    ],
+  },
+  clearDenominators: {
+    en: [
+      'Clear the denominators',
+      'We multiply both sides by the whole denominator.',
+      'In each fraction its own denominator cancels, and the other factors stay.',
+    ],
+    es: [
+      'Quita los denominadores',
+      'Multiplicamos los dos lados por todo el denominador.',
+      'En cada fracción se cancela su propio denominador y quedan los demás factores.',
+    ],
+    zh: ['去分母', '两边同乘整个分母。', '每个分式约去自己的分母，留下其余的因式。'],
+    hi: [
+      'हर हटाएँ',
+      'दोनों पक्षों को पूरे हर से गुणा करते हैं।',
+      'हर भिन्न में उसका अपना हर कट जाता है और बाकी गुणनखंड रह जाते हैं।',
+    ],
+  },
+  matchCoefficients: {
+    en: [
+      'Match the coefficients',
+      'Each power of {variable} must have the same coefficient on both sides.',
+      'Two polynomials are equal for every {variable} only when their coefficients agree, power by power.',
+    ],
+    es: [
+      'Iguala los coeficientes',
+      'Cada potencia de {variable} debe tener el mismo coeficiente en los dos lados.',
+      'Dos polinomios son iguales para todo {variable} solo si sus coeficientes coinciden, potencia a potencia.',
+    ],
+    zh: [
+      '比较系数',
+      '两边 {variable} 的同次幂的系数必须相等。',
+      '两个多项式恒等，当且仅当同次项的系数都相等。',
+    ],
+    hi: [
+      'गुणांकों की तुलना करें',
+      'दोनों पक्षों में {variable} की हर घात का गुणांक बराबर होना चाहिए।',
+      'दो बहुपद हर {variable} के लिए तभी बराबर होते हैं जब हर घात के गुणांक बराबर हों।',
+    ],
+  },
+  solveCoefficients: {
+    en: [
+      'Solve for the letters',
+      'Solving those equations together gives {solution}.',
+      'These are linear equations, so substitution or elimination solves them. The values make every equation true.',
+    ],
+    es: [
+      'Halla las letras',
+      'Al resolver esas ecuaciones juntas sale {solution}.',
+      'Son ecuaciones lineales, que se resuelven por sustitución o reducción. Los valores cumplen todas las ecuaciones.',
+    ],
+    zh: [
+      '解出待定系数',
+      '解这个方程组，得 {solution}。',
+      '这是一次方程组，可用代入法或消元法求解。这些值使每个方程都成立。',
+    ],
+    hi: [
+      'अक्षरों के मान निकालें',
+      'इन समीकरणों को साथ हल करने पर {solution} मिलता है।',
+      'ये रैखिक समीकरण हैं, जो प्रतिस्थापन या विलोपन से हल होते हैं। ये मान हर समीकरण को सही बनाते हैं।',
+    ],
+  },
+  fillCoefficients: {
+    en: [
+      'Write the partial fractions',
+      'We put those numbers in place of the letters.',
+      'Give each fraction an unknown numerator, multiply by the whole denominator, and match the coefficients of each power to find the unknowns.',
+    ],
+    es: [
+      'Escribe las fracciones simples',
+      'Ponemos esos números en lugar de las letras.',
+      'Pon una incógnita en cada numerador, multiplica por el denominador completo e iguala los coeficientes de cada potencia.',
+    ],
+    zh: [
+      '写出部分分式',
+      '把求出的数代回各个字母。',
+      '给每个分式设待定系数，两边乘分母，再比较同次项系数。',
+    ],
+    hi: [
+      'आंशिक भिन्न लिखें',
+      'अक्षरों की जगह ये संख्याएँ रखते हैं।',
       'हर भिन्न का अंश अज्ञात मानो, पूरे हर से गुणा करो और समान घातों के गुणांक बराबर रखो।',
     ],
   },
@@ -280,6 +364,28 @@ export const INTEGRAL_TEXT = {
     hi: [
       'सीमाएँ रखें',
       '{upper} पर प्रतिअवकलज के मान में से {lower} पर का मान घटाते हैं।',
+      'नतीजा वक्र और अक्ष के बीच का क्षेत्रफल है, जिसमें अक्ष के नीचे का भाग ऋणात्मक गिना जाता है। अचर C कट जाता, इसलिए नहीं लिखते।',
+    ],
+  },
+  subtractAtInfiniteBound: {
+    en: [
+      'Put in the bounds',
+      'At the infinite bound we use the limit we found. Then we subtract the lower value from the upper one.',
+      'The result is the area between the curve and the axis, with parts below the axis counted as negative. A constant C would cancel, so we leave it out.',
+    ],
+    es: [
+      'Sustituye los límites',
+      'En el extremo infinito usamos el límite que hallamos. Luego restamos el valor inferior del superior.',
+      'El resultado es el área entre la curva y el eje, con signo negativo por debajo. La constante C se cancelaría, así que se omite.',
+    ],
+    zh: [
+      '代入上下限',
+      '在无穷的一端用刚求出的极限，再用上限处的值减去下限处的值。',
+      '结果是曲线与坐标轴之间的面积，轴下方的部分算负值。常数 C 会抵消，不必写。',
+    ],
+    hi: [
+      'सीमाएँ रखें',
+      'अनंत वाले सिरे पर अभी निकाली सीमा लेते हैं। फिर ऊपरी मान में से निचला मान घटाते हैं।',
       'नतीजा वक्र और अक्ष के बीच का क्षेत्रफल है, जिसमें अक्ष के नीचे का भाग ऋणात्मक गिना जाता है। अचर C कट जाता, इसलिए नहीं लिखते।',
     ],
   },

@@ -89,6 +89,28 @@ export const METHOD_TEXT = {
       'यह एक ही चरण में प्रतिस्थापन {name} = {inner} है। भाग देने से शृंखला नियम वाला गुणनखंड कट जाता है।',
     ],
   },
+  shiftedInner: {
+    en: [
+      'Integrate with a linear inside',
+      'The inside, {inner}, has the derivative 1, so we integrate as if it were a single letter.',
+      'This is the substitution {name} = {inner} in one go. The division cancels the factor that the chain rule would bring.',
+    ],
+    es: [
+      'Integra con interior lineal',
+      'El interior, {inner}, tiene derivada 1, así que integramos como si fuera una sola letra.',
+      'Es la sustitución {name} = {inner} en un solo paso. La división compensa el factor de la regla de la cadena.',
+    ],
+    zh: [
+      '凑微分',
+      '里面的 {inner} 导数是 1，所以把它看成一个字母直接积分。',
+      '这相当于一步完成换元 {name} = {inner}。除法抵消了链式法则带来的因子。',
+    ],
+    hi: [
+      'रैखिक भाग के साथ समाकलन करें',
+      'अंदर के {inner} का अवकलज 1 है, इसलिए इसे एक अक्षर मानकर समाकलन करते हैं।',
+      'यह एक ही चरण में प्रतिस्थापन {name} = {inner} है। भाग देने से शृंखला नियम वाला गुणनखंड कट जाता है।',
+    ],
+  },
   chooseParts: {
     en: [
       'Choose the parts',

@@ -4,23 +4,45 @@ export const SYMBOLIC_TEXT = {
   simplify: {
     en: [
       'Simplify',
-      'We multiply the numbers together and collect what belongs together. That leaves {result}.',
+      'We multiply out, cancel and combine wherever we can. That leaves {result}.',
       'Multiply the numerical factors, add the exponents of equal bases, combine like terms, and cancel what the top and bottom of a fraction share. The value does not change.',
     ],
     es: [
       'Simplifica',
-      'Multiplicamos los números y juntamos lo que va junto. Queda {result}.',
+      'Multiplicamos, cancelamos y reducimos todo lo posible. Queda {result}.',
       'Multiplica los factores numéricos, suma los exponentes de bases iguales, reduce términos semejantes y cancela los factores comunes de cada fracción. El valor no cambia.',
     ],
     zh: [
       '化简',
-      '把系数相乘，再合并整理，得到 {result}。',
+      '能乘的乘，能约的约，能合并的合并，得到 {result}。',
       '系数相乘，同底数幂的指数相加，合并同类项，再约去分子分母的公因式，值不变。',
     ],
     hi: [
       'सरल करें',
-      'संख्याओं का गुणा करके समान पद इकट्ठे करते हैं। इससे {result} मिलता है।',
+      'जहाँ हो सके, गुणा करते हैं, काटते हैं और पद मिलाते हैं। इससे {result} मिलता है।',
       'संख्यात्मक गुणनखंडों का गुणा करो, समान आधारों के घातांक जोड़ो, समान पद मिलाओ और अंश-हर के साझा गुणनखंड काटो। मान नहीं बदलता।',
+    ],
+  },
+  simplifyTerms: {
+    en: [
+      'Work out each part',
+      'We work out each part on its own before we combine them.',
+      'Multiplying and raising to powers come before adding and subtracting, so each term is finished first.',
+    ],
+    es: [
+      'Calcula cada parte',
+      'Calculamos cada parte por separado antes de juntarlas.',
+      'Los productos y las potencias van antes que las sumas y las restas, así que primero terminamos cada término.',
+    ],
+    zh: [
+      '算出各部分',
+      '先把每一部分单独算出来，再合并。',
+      '先算乘方和乘除，再算加减，所以先把每一项算完。',
+    ],
+    hi: [
+      'हर भाग हल करें',
+      'मिलाने से पहले हर भाग को अलग-अलग हल करते हैं।',
+      'गुणा और घात, जोड़ और घटाव से पहले आते हैं, इसलिए पहले हर पद पूरा करते हैं।',
     ],
   },
   calculate: {

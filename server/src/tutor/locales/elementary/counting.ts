@@ -282,12 +282,12 @@ export const COUNTING_TEXT = {
   findDividend: {
     en: [
       'Multiply to undo dividing',
-      'There are {known} groups with {total} in each, so we multiply to get the whole.',
+      'Dividing by {known} left {total} in each group, so we multiply to get the whole back.',
       'Multiplying puts the equal groups back together.',
     ],
     es: [
       'Multiplica para deshacer la división',
-      'Hay {known} grupos de {total}, así que multiplicamos para hallar el total.',
+      'Al dividir entre {known}, a cada grupo le toca {total}. Multiplicamos para recuperar el total.',
       'Multiplicar vuelve a juntar los grupos iguales.',
     ],
     zh: ['用乘法求被除数', '分成 {known} 份，每份 {total}，相乘就是总数。', '被除数等于商乘除数。'],

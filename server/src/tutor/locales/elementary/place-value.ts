@@ -19,6 +19,28 @@ export const PLACE_TEXT = {
       'यह अंक या तो वही रहेगा या एक बढ़ेगा।',
     ],
   },
+  findSignificantDigit: {
+    en: [
+      'Count the significant figures',
+      'We count from the first digit that is not zero. Figure number {digitCount} is the {digit}, in the {place} place.',
+      'Zeros at the front only show how small a number is, so they are not counted as significant.',
+    ],
+    es: [
+      'Cuenta las cifras significativas',
+      'Contamos desde la primera cifra que no es cero. La cifra número {digitCount} es el {digit}.',
+      'Los ceros del principio solo indican lo pequeño que es el número, así que no cuentan como significativos.',
+    ],
+    zh: [
+      '数有效数字',
+      '从第一个不是 0 的数字数起，第 {digitCount} 个是{place}上的 {digit}。',
+      '前面的 0 只表示数的大小，不算有效数字。',
+    ],
+    hi: [
+      'सार्थक अंक गिनें',
+      'पहले अशून्य अंक से गिनते हैं। अंक क्रमांक {digitCount} पर {digit} है।',
+      'शुरू के शून्य केवल बताते हैं कि संख्या कितनी छोटी है, इसलिए वे सार्थक नहीं गिने जाते।',
+    ],
+  },
   decideUp: {
     en: [
       'Look at the next digit',
@@ -38,6 +60,28 @@ export const PLACE_TEXT = {
     hi: [
       'अगला अंक देखें',
       'उसके दाएँ {nextDigit} है। यह 5 या ज़्यादा है, इसलिए {digit} एक बढ़ेगा।',
+      'आधे या उससे आगे होने पर बढ़ाते हैं। 9 बढ़े तो 0 बनता है और हासिल बाएँ जाता है।',
+    ],
+  },
+  decideUpAndCarry: {
+    en: [
+      'Look at the next digit',
+      'The digit to its right is {nextDigit}. That is 5 or more, so the 9 goes up to 10. We write 0 and carry 1 to the left.',
+      'From halfway on, we round up. If a 9 goes up, it becomes 0 and we carry one to the left.',
+    ],
+    es: [
+      'Mira la cifra siguiente',
+      'La cifra de su derecha es {nextDigit}. Es 5 o más, así que el 9 sube a 10. Escribimos 0 y llevamos 1 a la izquierda.',
+      'Desde la mitad redondeamos hacia arriba. Si sube un 9, pasa a 0 y llevamos uno.',
+    ],
+    zh: [
+      '看下一位',
+      '它右边的数字是 {nextDigit}，满 5 要进 1。9 加 1 得 10，写 0，再向左进 1。',
+      '到了一半就进位。如果是 9，加 1 后写 0，再向前进 1。',
+    ],
+    hi: [
+      'अगला अंक देखें',
+      'इसके दाईं ओर का अंक {nextDigit} है। यह 5 या अधिक है, इसलिए 9 बढ़कर 10 हो जाता है। 0 लिखते हैं और 1 हासिल बाईं ओर ले जाते हैं।',
       'आधे या उससे आगे होने पर बढ़ाते हैं। 9 बढ़े तो 0 बनता है और हासिल बाएँ जाता है।',
     ],
   },
@@ -66,7 +110,7 @@ export const PLACE_TEXT = {
   fillWithZeros: {
     en: [
       'Write the rounded number',
-      'The places after the {place} become zeros, up to the ones. We get {result}.',
+      'Every whole-number place to the right of the {place} becomes 0. We get {result}.',
       'The zeros keep the other digits in their places.',
     ],
     es: [

@@ -114,22 +114,22 @@ export const FORMULA_TEXT = {
   clearFraction: {
     en: [
       'Multiply both sides by {multiplier}',
-      'Multiplying every term by {multiplier} clears the fractions.',
+      'We multiply both sides by {multiplier}, to cancel it from below the fraction bar.',
       'Multiplying undoes dividing. We do it on both sides, so they stay equal.',
     ],
     es: [
       'Multiplica ambos lados por {multiplier}',
-      'Al multiplicar cada término por {multiplier} desaparecen las fracciones.',
+      'Multiplicamos los dos lados por {multiplier}, para quitarlo del denominador.',
       'Multiplicar deshace dividir. Lo hacemos en los dos lados para que sigan iguales.',
     ],
     zh: [
       '两边同时乘 {multiplier}',
-      '每一项都乘 {multiplier}，就去掉了分母。',
+      '两边同乘 {multiplier}，把它从分母中消去。',
       '乘法是除法的逆运算。两边同时乘，等式仍然成立。',
     ],
     hi: [
       'दोनों पक्षों को {multiplier} से गुणा करें',
-      'हर पद को {multiplier} से गुणा करने पर भिन्न हट जाती हैं।',
+      'दोनों पक्षों को {multiplier} से गुणा करते हैं, ताकि यह हर से हट जाए।',
       'गुणा, भाग का उलट है। इसे दोनों पक्षों में करते हैं, ताकि वे बराबर रहें।',
     ],
   },

@@ -577,22 +577,22 @@ export const ROOT_TEXT = {
   showRootsOnGraph: {
     en: [
       'See the solutions on a graph',
-      'With everything on one side, the graph meets the x-axis exactly at {result}.',
+      'With everything on one side, the graph meets the horizontal axis exactly at {result}.',
       'On the x-axis the height is 0, which is just what the equation asks for.',
     ],
     es: [
       'Mira las soluciones en la gráfica',
-      'Con todo en un lado, la gráfica toca el eje x justo en {result}.',
+      'Con todo en un lado, la gráfica toca el eje horizontal justo en {result}.',
       'En el eje x la altura es 0, que es justo lo que pide la ecuación.',
     ],
     zh: [
       '在图上看解',
-      '把各项移到一边后，图象与 x 轴正好交于 {result}。',
+      '把各项移到一边后，图像与横轴正好相交于 {result}。',
       'x 轴上的高度是 0，这正是方程的要求。',
     ],
     hi: [
       'आलेख पर हल देखें',
-      'सब कुछ एक ओर रखने पर आलेख x-अक्ष से ठीक {result} पर मिलता है।',
+      'सब कुछ एक ओर रखने पर आलेख क्षैतिज अक्ष से ठीक {result} पर मिलता है।',
       'x-अक्ष पर ऊँचाई 0 होती है, और समीकरण यही माँगता है।',
     ],
   },

@@ -93,12 +93,12 @@ export const EXPRESSION_TEXT = {
   notReal: {
     en: [
       'Check the sign under the root',
-      '{radicand} is negative, and no real number has a negative even power. So this is not a real number.',
+      '{radicand} is negative, but a real number raised to an even power is never negative. So this is not a real number.',
       'A positive or a negative number multiplied by itself an even number of times is positive. Roots like this need imaginary numbers.',
     ],
     es: [
       'Mira el signo del radicando',
-      '{radicand} es negativo, y ningún número real tiene una potencia par negativa. Así que no es un número real.',
+      '{radicand} es negativo, pero un número real elevado a un exponente par nunca es negativo. Así que esto no es un número real.',
       'Un número positivo o negativo elevado a un exponente par es positivo. Estas raíces necesitan números imaginarios.',
     ],
     zh: [

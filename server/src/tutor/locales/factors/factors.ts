@@ -133,6 +133,24 @@ export const FACTOR_TEXT = {
       'विभाज्य का मतलब है कि भाग में कुछ न बचे।',
     ],
   },
+  concludeOdd: {
+    en: [
+      'Try dividing by {divisor}',
+      'There is 1 left over, so {number} does not split into pairs. It is odd.',
+      'Divisible means that the division leaves nothing over.',
+    ],
+    es: [
+      'Prueba a dividir entre {divisor}',
+      'Sobra 1, así que {number} no se reparte en parejas. Es impar.',
+      'Divisible significa que la división es exacta.',
+    ],
+    zh: ['试除以 {divisor}', '余 1，{number} 不能两个两个分完，是奇数。', '整除就是没有余数。'],
+    hi: [
+      '{divisor} से भाग देकर देखें',
+      '1 शेष बचता है, इसलिए {number} के पूरे जोड़े नहीं बनते। यह विषम है।',
+      'विभाज्य का मतलब है कि भाग में कुछ न बचे।',
+    ],
+  },
   acceptDivisor: {
     en: [
       'Try dividing by {divisor}',
@@ -152,6 +170,28 @@ export const FACTOR_TEXT = {
     hi: [
       '{divisor} से भाग देकर देखें',
       'कुछ शेष नहीं बचता, इसलिए {number}, {divisor} से विभाज्य है।',
+      'यानी {divisor}, {number} का गुणनखंड है।',
+    ],
+  },
+  concludeEven: {
+    en: [
+      'Try dividing by {divisor}',
+      'There is no remainder, so {number} splits into pairs. It is even.',
+      'That makes {divisor} a factor of {number}, and {number} a multiple of {divisor}.',
+    ],
+    es: [
+      'Prueba a dividir entre {divisor}',
+      'No sobra nada, así que {number} se reparte en parejas. Es par.',
+      'Por eso {divisor} es divisor de {number}, y {number} es múltiplo de {divisor}.',
+    ],
+    zh: [
+      '试除以 {divisor}',
+      '没有余数，{number} 正好两个两个分完，是偶数。',
+      '{divisor} 是 {number} 的因数，{number} 是 {divisor} 的倍数。',
+    ],
+    hi: [
+      '{divisor} से भाग देकर देखें',
+      'कुछ शेष नहीं बचता, इसलिए {number} के पूरे जोड़े बनते हैं। यह सम है।',
       'यानी {divisor}, {number} का गुणनखंड है।',
     ],
   },

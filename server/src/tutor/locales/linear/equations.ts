@@ -375,4 +375,26 @@ export const EQUATION_TEXT = {
       'हल वह संख्या है जो मूल समीकरण को सही बनाती है। उसे वापस रखकर तुम हमेशा अपना काम जाँच सकते हो।',
     ],
   },
+  checkIrrationalSides: {
+    en: [
+      'Check the answer',
+      'Put {value} back in for {variable}. The two sides have the same value, so our answer is right.',
+      'A solution is a number that makes the original equation true. Putting it back in is how you can always check your own work.',
+    ],
+    es: [
+      'Comprueba la respuesta',
+      'Ponemos {value} en lugar de {variable}. Los dos lados valen lo mismo, así que la respuesta es correcta.',
+      'Una solución es un número que cumple la ecuación original. Sustituirlo es la forma de comprobar siempre tu trabajo.',
+    ],
+    zh: [
+      '检验答案',
+      '把 {value} 代回 {variable}，两边的值相等，答案正确。',
+      '解就是能使原方程成立的数。代回去算一算，你随时都能自己检验。',
+    ],
+    hi: [
+      'उत्तर जाँचें',
+      '{variable} की जगह {value} रखते हैं। दोनों पक्षों का मान बराबर है, इसलिए हमारा उत्तर सही है।',
+      'हल वह संख्या है जो मूल समीकरण को सही बनाती है। उसे वापस रखकर तुम हमेशा अपना काम जाँच सकते हो।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

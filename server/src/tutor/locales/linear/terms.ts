@@ -110,12 +110,12 @@ export const TERM_TEXT = {
   combineLikeTerms: {
     en: [
       'Combine like terms',
-      '{terms} are the same kind of term. {coefficients} is {total}, so together they make {result}.',
+      'In {terms}, the terms are the same kind. {coefficients} is {total}, so together they make {result}.',
       'Like terms count the same thing, as 3 apples and 2 apples make 5 apples. We combine the numbers in front and keep the rest.',
     ],
     es: [
       'Reduce términos semejantes',
-      '{terms} son términos semejantes. {coefficients} es {total}, así que juntos dan {result}.',
+      'En {terms}, los términos son semejantes. {coefficients} es {total}, así que juntos dan {result}.',
       'Los términos semejantes cuentan lo mismo, como 3 manzanas y 2 manzanas son 5 manzanas. Operamos los números de delante y dejamos el resto igual.',
     ],
     zh: [

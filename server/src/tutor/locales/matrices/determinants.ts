@@ -4,22 +4,22 @@ export const DETERMINANT_TEXT = {
   multiplyDiagonals: {
     en: [
       'Multiply the diagonals and subtract',
-      'We multiply down the main diagonal, then subtract the product of the other diagonal.',
+      'For a 2×2 determinant, we multiply down the main diagonal, then subtract the product of the other diagonal.',
       'For a matrix with rows a, b and c, d, the determinant is ad − bc.',
     ],
     es: [
       'Multiplica las diagonales y resta',
-      'Multiplicamos la diagonal principal y restamos el producto de la otra diagonal.',
+      'En un determinante 2×2, multiplicamos la diagonal principal y restamos el producto de la otra diagonal.',
       'Para una matriz de filas a, b y c, d, el determinante es ad − bc.',
     ],
     zh: [
       '对角线相乘再相减',
-      '主对角线的乘积减去副对角线的乘积。',
+      '二阶行列式等于主对角线的乘积减去副对角线的乘积。',
       '两行分别为 a、b 和 c、d 的矩阵，行列式是 ad − bc。',
     ],
     hi: [
       'विकर्णों का गुणा करके घटाएँ',
-      'मुख्य विकर्ण के गुणनफल में से दूसरे विकर्ण का गुणनफल घटाते हैं।',
+      '2×2 सारणिक के लिए मुख्य विकर्ण का गुणनफल लेकर उसमें से दूसरे विकर्ण का गुणनफल घटाते हैं।',
       'पंक्तियों a, b और c, d वाले आव्यूह का सारणिक ad − bc है।',
     ],
   },

@@ -89,22 +89,22 @@ export const EXPONENT_TEXT = {
     en: [
       'Raise each factor to the power',
       'The exponent {exponent} belongs to every factor in the parentheses.',
-      '(ab)² is ab times ab. Sorting the factors gives a²b². This works for products, but never for sums.',
+      '(a·b)² is ab times ab. Sorting the factors gives a²b². This works for products, but never for sums.',
     ],
     es: [
       'Eleva cada factor',
       'El exponente {exponent} afecta a todos los factores del paréntesis.',
-      '(ab)² es ab por ab. Al ordenar los factores queda a²b². Vale para productos, pero no para sumas.',
+      '(a·b)² es ab por ab. Al ordenar los factores queda a²b². Vale para productos, pero no para sumas.',
     ],
     zh: [
       '每个因式分别乘方',
       '括号里的每个因式都要取 {exponent} 次幂。',
-      '(ab)² 是 ab 乘 ab，整理后是 a²b²。积可以这样算，和不可以。',
+      '(a·b)² 是 ab 乘 ab，整理后是 a²b²。积可以这样算，和不可以。',
     ],
     hi: [
       'हर गुणनखंड पर घात लगाएँ',
       'घातांक {exponent} कोष्ठक के हर गुणनखंड पर लगता है।',
-      '(ab)² यानी ab गुणा ab, जो a²b² है। यह नियम गुणनफल पर चलता है, योग पर नहीं।',
+      '(a·b)² यानी ab गुणा ab, जो a²b² है। यह नियम गुणनफल पर चलता है, योग पर नहीं।',
     ],
   },
   powerOfQuotient: {

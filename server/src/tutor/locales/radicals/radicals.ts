@@ -377,6 +377,28 @@ export const RADICAL_TEXT = {
       'केवल गुणनखंड कटते हैं, इसलिए पहले पूरे अंश को गुणनफल में लिखना होता है।',
     ],
   },
+  negateBothParts: {
+    en: [
+      'Make the denominator positive',
+      'We multiply the top and bottom by −1, so every sign flips.',
+      'Multiplying the top and bottom by the same number keeps the value of a fraction.',
+    ],
+    es: [
+      'Haz positivo el denominador',
+      'Multiplicamos arriba y abajo por −1, así que cambian todos los signos.',
+      'Multiplicar arriba y abajo por el mismo número no cambia el valor de una fracción.',
+    ],
+    zh: [
+      '把分母化为正数',
+      '分子、分母同乘 −1，各项都变号。',
+      '分子和分母同乘一个不为 0 的数，分数的值不变。',
+    ],
+    hi: [
+      'हर को धनात्मक बनाएँ',
+      'अंश और हर को −1 से गुणा करते हैं, इसलिए हर चिह्न बदल जाता है।',
+      'अंश और हर को एक ही संख्या से गुणा करने पर भिन्न का मान नहीं बदलता।',
+    ],
+  },
   reduceIndex: {
     en: [
       'Reduce the index',
@@ -402,22 +424,22 @@ export const RADICAL_TEXT = {
   squareTerms: {
     en: [
       'Work out the squares',
-      '{a} squared is {first}, and {b} squared is {second}.',
+      '{firstSquare} is {first}, and {secondSquare} is {second}.',
       'Squaring undoes a square root, and i² is −1. That is why the conjugate works.',
     ],
     es: [
       'Calcula los cuadrados',
-      '{a} al cuadrado es {first}, y {b} al cuadrado es {second}.',
+      '{firstSquare} es {first}, y {secondSquare} es {second}.',
       'El cuadrado deshace la raíz cuadrada, e i² es −1. Por eso sirve el conjugado.',
     ],
     zh: [
       '算出平方',
-      '{a} 的平方是 {first}，{b} 的平方是 {second}。',
+      '{firstSquare} 得 {first}，{secondSquare} 得 {second}。',
       '平方能去掉二次根号，而 i² 等于 −1，所以要乘共轭式。',
     ],
     hi: [
       'वर्ग निकालें',
-      '{a} का वर्ग {first} है और {b} का वर्ग {second} है।',
+      '{firstSquare} होता है {first}, और {secondSquare} होता है {second}।',
       'वर्ग करने से वर्गमूल हटता है, और i² बराबर −1। इसीलिए संयुग्मी काम आता है।',
     ],
   },

@@ -353,22 +353,22 @@ export const TRIGONOMETRY_TEXT = {
   useCalculator: {
     en: [
       'Use a calculator',
-      'This is not one of the special values, so we use a calculator. To {decimalPlaces} decimal places it is {result}.',
+      'This is not one of the special values, so we use a calculator and round. It is about {result}.',
       'Set the calculator to degrees for an angle with °, and to radians otherwise. Round only at the very end.',
     ],
     es: [
       'Usa la calculadora',
-      'No es un valor notable, así que usamos la calculadora. Con {decimalPlaces} decimales da {result}.',
+      'No es uno de los valores notables, así que usamos la calculadora y redondeamos. Es aproximadamente {result}.',
       'Pon la calculadora en grados si el ángulo lleva °, y en radianes si no. Redondea solo al final.',
     ],
     zh: [
       '用计算器',
-      '这不是特殊值，所以用计算器。保留 {decimalPlaces} 位小数是 {result}。',
+      '这不是特殊值，用计算器算出并四舍五入，约是 {result}。',
       '带 ° 的角用角度模式，否则用弧度模式。最后一步才取近似值。',
     ],
     hi: [
       'कैलकुलेटर लें',
-      'यह विशेष मान नहीं है, इसलिए कैलकुलेटर लेते हैं। {decimalPlaces} दशमलव स्थानों तक यह {result} है।',
+      'यह विशेष मानों में से नहीं है, इसलिए कैलकुलेटर से निकालकर पूर्णांकित करते हैं। यह लगभग {result} है।',
       '° वाले कोण के लिए डिग्री मोड रखो, वरना रेडियन मोड। सन्निकटन सबसे अंत में करो।',
     ],
   },

@@ -92,22 +92,18 @@ export const UNIT_TEXT = {
   combineAmounts: {
     en: [
       'Combine the amounts',
-      'Now every amount is in {target}, so we can work with just the numbers.',
+      'Now every amount has the same unit, so we can work with just the numbers.',
       'Amounts can be added or subtracted only when they are counted in the same unit.',
     ],
     es: [
       'Junta las cantidades',
-      'Ya todo está en {target}, así que podemos operar solo con los números.',
+      'Ahora todas las cantidades tienen la misma unidad, así que operamos solo con los números.',
       'Solo se pueden sumar o restar cantidades que tienen la misma unidad.',
     ],
-    zh: [
-      '合并各量',
-      '现在每个量的单位都是 {target}，只要计算数值就行了。',
-      '单位相同的量才能相加减。',
-    ],
+    zh: ['合并各量', '现在各个量的单位相同，可以只算数字。', '单位相同的量才能相加减。'],
     hi: [
       'मात्राएँ मिलाएँ',
-      'अब हर मात्रा {target} में है, इसलिए केवल संख्याओं से काम कर सकते हैं।',
+      'अब हर मात्रा की इकाई एक ही है, इसलिए केवल संख्याओं से हिसाब कर सकते हैं।',
       'मात्राएँ तभी जोड़ी या घटाई जा सकती हैं जब उनकी इकाई एक हो।',
     ],
   },

@@ -5,7 +5,7 @@ import { createLineAnswer } from '../core/draft-solution';
 import type { Area, MethodResult, Problem } from '../core/method';
 import { createPracticeGenerator, pickLegs } from '../geometry/area';
 import { getDegree } from '../polynomials/polynomial';
-import { getRow } from '../systems/reduce-system';
+import { readEquationRow } from '../systems/reduce-system';
 import { CIRCLE_METHODS } from './circles';
 import { addRelatedSlope, findLineEquation } from './line-equations';
 import { plotEquation } from './plot-equation';
@@ -58,7 +58,7 @@ function findSlopeAndIntercept(derivation: Derivation, equation: Relation): Meth
 }
 
 function rewriteAsFunction(derivation: Derivation, equation: Relation): MethodResult | null {
-  if (getDegree(getRow(equation)) !== 1) return null;
+  if (getDegree(readEquationRow(equation)) !== 1) return null;
 
   writeFunctionForm(derivation, equation);
   return { derivation, topicIds: ['slope-and-lines'] };

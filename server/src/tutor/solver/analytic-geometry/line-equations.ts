@@ -19,7 +19,7 @@ import { transposeTerm } from '../equations/solve-for-variable';
 import { getRelation } from '../linear/inverse-operations';
 import { LINEAR_RULES } from '../linear/term-rules';
 import { getPrimitivePart } from '../polynomials/divisibility';
-import { getRow, writeRow } from '../systems/reduce-system';
+import { readEquationRow, writeRow } from '../systems/reduce-system';
 import { createPointGraph, formatPoint, toPoint, type RationalPoint, type Slope } from './points';
 import type { CoordinateRequest } from './read-request';
 import { addEquationSlope, addTwoPointSlope, writeLinearFunction } from './slopes';
@@ -127,7 +127,7 @@ export function findLineEquation(
 
   const requestsOtherForm = keywords.has('slopeInterceptForm') || keywords.has('standardForm');
   writeLine(derivation, slope, point, keywords.has('pointSlopeForm') && !requestsOtherForm);
-  const standardForm = writeRow(getPrimitivePart(getRow(getRelation(derivation))));
+  const standardForm = writeRow(getPrimitivePart(readEquationRow(getRelation(derivation))));
   if (keywords.has('standardForm') && formatText(standardForm) !== formatText(derivation.line)) {
     derivation.addStep({ line: standardForm, text: COORDINATE_TEXT.standardForm });
   }

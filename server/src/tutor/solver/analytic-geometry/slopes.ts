@@ -20,7 +20,7 @@ import { assertSupported, requireValue } from '../equations/strategy';
 import { calculateRightSide } from '../geometry/calculate';
 import { createUnivariatePolynomial, getCoefficients, getDegree } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
-import { getRow, isSolvedFor } from '../systems/reduce-system';
+import { readEquationRow, isSolvedFor } from '../systems/reduce-system';
 import { writeSolvedFor } from '../systems/solve-system';
 import { createPointGraph, formatPoint, toPoint, type RationalPoint, type Slope } from './points';
 
@@ -77,7 +77,7 @@ export function writeFunctionForm(derivation: Derivation, equation: Relation): E
   if (!isSolvedFor(equation, 'y')) solveForVariable(derivation, 'y');
   if (
     formatText(line).replace(/[()]/g, '') !== formatText(derivation.line).replace(/[()]/g, '') &&
-    getDegree(getRow(line)) === 1
+    getDegree(readEquationRow(line)) === 1
   ) {
     derivation.addStep({ line, text: COORDINATE_TEXT.slopeInterceptForm });
   }
@@ -85,7 +85,7 @@ export function writeFunctionForm(derivation: Derivation, equation: Relation): E
 }
 
 export function addEquationSlope(derivation: Derivation, equation: Relation): Slope {
-  const row = getRow(equation);
+  const row = readEquationRow(equation);
   assertSupported(getDegree(row) === 1, 'a linear equation');
   if (getDegree(row, 'y') < 1) {
     const x = requireValue(writeSolvedFor(equation, 'x'), 'a vertical line').right;

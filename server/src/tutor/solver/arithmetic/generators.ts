@@ -6,7 +6,7 @@ import type { Random } from '../core/random';
 const DENOMINATORS = [2, 3, 4, 5, 6, 8, 10, 12];
 
 /** Returns a proper fraction in lowest terms. */
-export function pickFraction(random: Random): string {
+function pickFraction(random: Random): string {
   const denominator = random.pickItem(DENOMINATORS);
   const numerators = Array.from({ length: denominator - 1 }, (_item, index) => index + 1);
   const numerator = random.pickItem(

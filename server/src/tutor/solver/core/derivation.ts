@@ -18,6 +18,8 @@ export interface StepContent {
   diagram?: Diagram;
   /** A topic that this step uses, added after the method's own topics. */
   topicId?: TopicId;
+  /** Marks a step that only tidies notation. It is hidden when the line reads as before. */
+  isCosmetic?: boolean;
 }
 
 /** A step that replaces the current line. */

@@ -9,7 +9,7 @@ import { MathError } from '../../math/math-error';
 import { isStatement } from '../../math/tree';
 import type { DraftAnswer, DraftSolution, DraftStep, Verification } from '../../solution';
 import { verifyStep } from '../../verifier/verify-step';
-import type { SolverStep } from './derivation';
+import type { Derivation, SolverStep } from './derivation';
 import type { MethodResult, Problem } from './method';
 import { readNumeral } from './numeral';
 import { roundLine } from './round-line';
@@ -94,6 +94,18 @@ function createAnswer(
   return createLineAnswer(derivation.line, learner.language, unit);
 }
 
+function removeUnnoticeableSteps({ steps, startLine }: Derivation): SolverStep[] {
+  const formatWithoutDots = (line: Line): string => formatText(line).replaceAll(' · ', '');
+  let currentLine = startLine;
+  return steps.filter((step, index) => {
+    if (!('line' in step)) return true;
+    const previousLine = currentLine;
+    currentLine = step.line;
+    if (!step.isCosmetic || !previousLine || index === steps.length - 1) return true;
+    return formatWithoutDots(previousLine) !== formatWithoutDots(step.line);
+  });
+}
+
 /** Verifies and narrates the steps of `result`. The answer is verified when every claim is. */
 export function createDraftSolution(result: MethodResult, problem: Problem): DraftSolution {
   const { derivation, checkLine, problemMarkup = null } = result;
@@ -102,7 +114,7 @@ export function createDraftSolution(result: MethodResult, problem: Problem): Dra
 
   const claimVerifications: Verification[] = [];
   let previousLine = derivation.startLine;
-  const steps = derivation.steps.map((step) => {
+  const steps = removeUnnoticeableSteps(derivation).map((step) => {
     const relation = 'line' in step ? (step.relation ?? 'equivalent') : 'start';
     const verification =
       'line' in step && relation !== 'start'

@@ -16,7 +16,7 @@ export type Captures = Record<string, string | undefined>;
  * Compiles a case-insensitive pattern for a whole text. `{name}` captures math, and a space matches
  * spaces and punctuation. Everything else is regular-expression syntax.
  */
-export function compileTemplate(template: string): RegExp {
+function compileTemplate(template: string): RegExp {
   const source = foldAccents(template)
     .replaceAll(' ', SEPARATOR)
     .replace(/\{([a-z]\w*)\}/gi, `(?<$1>${MATH_TEXT})`);

@@ -18,7 +18,7 @@ import { getDigit, getPlaceExponents, getPlaceName, highlightDigit } from './pla
 
 const MAX_NUMBER_LINE_POINT_COUNT = 8;
 
-export function getComparisonOperator(first: Fraction, second: Fraction): '<' | '=' | '>' {
+function getComparisonOperator(first: Fraction, second: Fraction): '<' | '=' | '>' {
   if (first.equals(second)) return '=';
   return first.lt(second) ? '<' : '>';
 }

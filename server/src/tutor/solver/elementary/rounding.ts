@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 import type { Diagram } from '../../diagrams/diagram-schema';
 import { PLACE_TEXT } from '../../locales/elementary/place-value';
+import type { RuleText } from '../../locales/rule-text';
 import { createDecimal } from '../../math/builders';
 import { formatText } from '../../math/format-text';
 import { formatTex } from '../../math/format-tex';
@@ -19,7 +20,7 @@ import { getDigit, getPlaceName, highlightDigit, readPlaceName } from './place-v
 
 const readPhrases = createPhraseReader([
   createInstruction(
-    `round, round off, rounded, rounding, number, numbers, decimal, off, in the following,
+    `round, round off, rounded, rounding, number, numbers, whole number, decimal, off, in the following,
      round to the indicated place value, redondea, redondear, redondee, aproxima, aproximar, número,
      四舍五入, 四舍五入法, पूर्णांकित, सन्निकटित, सन्निकटन`,
   ),
@@ -64,6 +65,7 @@ function roundNumeral(
   numeral: Numeral,
   exponent: number,
   { learner }: Problem,
+  findDigitText: RuleText = PLACE_TEXT.findRoundingDigit,
 ): MethodResult | null {
   const { value, node } = numeral;
   if (value.abs().gt(1e14)) return null;
@@ -77,20 +79,23 @@ function roundNumeral(
   const rounded = roundToPlaces(value, -exponent);
   const result = createDecimal(rounded, Math.max(0, -exponent));
   const nextDigit = getDigit(value, exponent - 1);
+  const digit = getDigit(value, exponent);
+  const roundUpText = digit === 9 ? PLACE_TEXT.decideUpAndCarry : PLACE_TEXT.decideUp;
   const parameters = {
     place: getPlaceName(exponent),
-    digit: getDigit(value, exponent),
+    digit,
+    digitCount: getLeadingExponent(value) + 1 - exponent,
     nextDigit,
     result,
   };
   derivation.addStep({
     markup: highlightDigit(value, exponent),
-    text: PLACE_TEXT.findRoundingDigit,
+    text: findDigitText,
     parameters,
   });
   derivation.addStep({
     markup: highlightDigit(value, exponent - 1),
-    text: nextDigit >= 5 ? PLACE_TEXT.decideUp : PLACE_TEXT.decideDown,
+    text: nextDigit >= 5 ? roundUpText : PLACE_TEXT.decideDown,
     parameters,
     diagram: createNeighbourDiagram(value, exponent),
   });
@@ -131,7 +136,9 @@ export function roundByText(problem: Problem): MethodResult | null {
   const count = CHINESE_COUNTS[capture] ?? Number(capture);
   const countedExponent = digitCountMatch ? getLeadingExponent(numeral.value) + 1 - count : -count;
   const exponent = placeMatch ? readPlaceName(capture) : countedExponent;
-  return exponent === undefined ? null : roundNumeral(numeral, exponent, problem);
+  const findDigitText =
+    match === digitCountMatch ? PLACE_TEXT.findSignificantDigit : PLACE_TEXT.findRoundingDigit;
+  return exponent === undefined ? null : roundNumeral(numeral, exponent, problem, findDigitText);
 }
 
 /** "Round to the nearest tenth: 0.67", where the request is already read as `decimalPlaces`. */

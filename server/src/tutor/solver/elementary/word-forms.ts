@@ -1,9 +1,12 @@
+import { SIGN_TEXT } from '../../locales/arithmetic/signs';
 import { WORD_FORM_TEXT } from '../../locales/elementary/word-forms';
 import {
+  createCall,
   createEquation,
   createFraction,
   createOpposite,
   createRational,
+  createRoot,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
@@ -128,7 +131,7 @@ function findOpposite({ node, value }: Numeral, { learner }: Problem): MethodRes
     relation: 'start',
     claim: createEquation(createOperation('+', [node, result]), createRational(0)),
     changedNodes: [result],
-    text: WORD_FORM_TEXT.changeSign,
+    text: isZero(value) ? SIGN_TEXT.signOfZero : WORD_FORM_TEXT.changeSign,
     parameters: { number: node, result },
   });
   return { derivation, topicIds: ['negative-numbers'] };
@@ -193,6 +196,8 @@ function evaluateMoney(problem: Problem): MethodResult | null {
   return evaluateForGrade(expression, { ...problem, decimalPlaces });
 }
 
+const OF_EACH_NUMBER = '(?: of(?: (?:each|the|following|given|numbers?|integers?|fractions?))*)?';
+
 export const WORD_FORM_METHODS: TextMethod[] = [
   evaluateMoney,
   ...(['+', '−', '×', '÷'] as const).map(createOperationMethod),
@@ -202,6 +207,12 @@ export const WORD_FORM_METHODS: TextMethod[] = [
     ),
   ),
   FRACTION_OF_METHOD,
+  createTemplateMethod([`absolute value${OF_EACH_NUMBER} {a}`], ({ a }, problem) =>
+    evaluateForGrade(createCall('abs', parseNumeral(a).node), problem),
+  ),
+  createTemplateMethod([`square root${OF_EACH_NUMBER} {a}`], ({ a }, problem) =>
+    evaluateForGrade(createRoot(parseNumeral(a).node), problem),
+  ),
   // In many countries a colon is the division sign.
   createTemplateMethod([String.raw`(?<a>[\d.]+)\s:\s(?<b>[\d.]+)`], ({ a, b }, problem) =>
     /simplif|化简|सरल/i.test(problem.sourceText)

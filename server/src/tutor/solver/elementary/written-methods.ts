@@ -140,7 +140,7 @@ function applyLongDivision(
 }
 
 /** Works one operation with counters or on paper. Returns null where one step is enough. */
-export function solveByWrittenMethod(
+function solveByWrittenMethod(
   expression: Expression,
   { learner, decimalPlaces }: Problem,
   hasInstruction: Context['hasInstruction'] = () => false,

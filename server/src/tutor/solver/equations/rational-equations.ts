@@ -29,15 +29,9 @@ import { dividePolynomials, getRationalRoots } from '../polynomials/divisibility
 import { getDegree, type Polynomial } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
 import { multiplyTerms } from '../polynomials/powers';
+import { hasVariableDenominator } from '../rational-expressions/rules';
 import { getPolynomialLcm, readRationalFunction, writeFactored } from './rational-function';
 import { continueWith, requireValue, type EquationContext } from './strategy';
-
-export function hasVariableDenominator(equation: Relation): boolean {
-  return containsNode(
-    equation,
-    (node) => node.kind === 'quotient' && containsVariable(node.denominator),
-  );
-}
 
 function noteRestrictions(
   denominator: Polynomial,

@@ -18,8 +18,8 @@ import { addSubstitutionCheck } from '../linear/solve-linear-equation';
 import { getDegree, type Polynomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
+import { hasVariableDenominator } from '../rational-expressions/rules';
 import { findCandidateRoots } from './find-roots';
-import { hasVariableDenominator } from './rational-equations';
 import { readDifference } from './standard-form';
 import {
   countOccurrences,

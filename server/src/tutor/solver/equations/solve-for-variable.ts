@@ -47,7 +47,7 @@ const INVERSE_FUNCTIONS: Partial<Record<FunctionName, FunctionName>> = {
   tan: 'arctan',
 };
 
-export function expandExpression(expression: Expression): Expression {
+function expandExpression(expression: Expression): Expression {
   return writeForm(expandForm(createForm(expression)));
 }
 
@@ -254,13 +254,26 @@ function collectVariable(derivation: Derivation, variable: string): void {
   });
 }
 
+/** Tests for a formula like 1/f = 1/u + 1/v, whose fractions are all cleared at once. */
+function isReciprocalEquation(derivation: Derivation, variable: string): boolean {
+  const terms = getChildren(getRelation(derivation)).flatMap(getTerms).map(removeSign);
+  const denominatorNames = terms.flatMap((term) =>
+    term.kind === 'quotient' && term.denominator.kind === 'variable' ? [term.denominator.name] : [],
+  );
+  return denominatorNames.length > 2 && denominatorNames.includes(variable);
+}
+
 /**
  * Rearranges the current equation into "`variable` = ..." and returns its right side. Even roots
  * and inverse trigonometric functions give their principal value, as physical quantities need.
  * Throws an `unsupported` MathError when `variable` cannot be isolated.
  */
 export function solveForVariable(derivation: Derivation, variable: string): Expression {
-  if (countOccurrences(derivation.line, variable) !== 1) collectVariable(derivation, variable);
+  if (
+    countOccurrences(derivation.line, variable) !== 1 ||
+    isReciprocalEquation(derivation, variable)
+  )
+    collectVariable(derivation, variable);
   for (;;) {
     const { left, right } = getRelation(derivation);
     if (containsVariable(right, variable)) swapSides(derivation);

@@ -7,7 +7,7 @@ import { Derivation } from '../core/derivation';
 import { applyRules } from '../core/rewrite';
 import { LOGARITHM_VALUE_RULES } from '../logarithms/rules';
 import { getExpression } from '../polynomials/add-steps';
-import { removeNegativeExponents } from '../polynomials/monomial-fractions';
+import { hasNegativeExponent, removeNegativeExponents } from '../polynomials/monomial-fractions';
 import { MONOMIAL_RULES } from '../polynomials/rules';
 import { writeNumericPowerAsRoot } from '../radicals/notation';
 import { containsRoot, isImaginaryUnit } from '../radicals/radicand';
@@ -40,10 +40,12 @@ function isComplex(expression: Expression): boolean {
   return containsNode(expression, (node) => isImaginaryUnit(node) || isNonRealRoot(node));
 }
 
-function hasNegativeExponent(expression: Expression): boolean {
-  return containsNode(
-    expression,
-    (node) => node.kind === 'power' && node.exponent.kind === 'negation',
+function isRootOfComplexValue(node: Expression): boolean {
+  if (node.kind === 'root') return isComplex(node.radicand);
+  return (
+    node.kind === 'power' &&
+    containsNode(node.exponent, ({ kind }) => kind === 'quotient') &&
+    isComplex(node.base)
   );
 }
 
@@ -63,7 +65,7 @@ export function getExpressionTopicIds(expression: Expression): TopicId[] {
 function applySimplificationRules(derivation: Derivation, nonNegativeVariables: string[]): void {
   const start = getExpression(derivation);
   if (isRationalExpression(start)) {
-    if (hasNegativeExponent(start))
+    if (containsNode(start, hasNegativeExponent))
       applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents]);
     applyRules(derivation, RATIONAL_RULES);
     if (derivation.steps.length > 0 || hasVariableDenominator(start)) return;
@@ -82,7 +84,7 @@ function applySimplificationRules(derivation: Derivation, nonNegativeVariables: 
   if (!isComplex(start) && containsVariable(start)) applyRules(derivation, [multiplyRoots]);
   applyRules(derivation, rules);
   applyRules(derivation, [...rules, removeNegativeExponents, writeNumericPowerAsRoot]);
-  if (hasNegativeExponent(start) && isRationalExpression(getExpression(derivation))) {
+  if (containsNode(start, hasNegativeExponent) && isRationalExpression(getExpression(derivation))) {
     applyRules(derivation, RATIONAL_RULES);
   }
 }
@@ -94,6 +96,9 @@ export function simplifyAlgebraically(
 ): void {
   const start = getExpression(derivation);
   if (!isAlgebraic(start)) throw new MathError('unsupported', 'The expression is not algebraic');
+  if (containsNode(start, isRootOfComplexValue)) {
+    throw new MathError('unsupported', 'A root has a radicand that is not real');
+  }
   const variables = [...positiveVariables, ...getNonNegativeVariables(start)];
   const work = new Derivation(derivation.learner, start);
   applySimplificationRules(work, variables);

@@ -233,7 +233,7 @@ export function createFactorization(
     const text = isRearrangement(start, standard)
       ? FACTORING_TEXT.arrangeTerms
       : FACTORING_TEXT.collectTerms;
-    steps.push({ result: standard, text });
+    steps.push({ result: standard, text, isCosmetic: true });
   }
 
   const keepsFractions =

@@ -1,5 +1,6 @@
 import { FACTOR_TEXT } from '../../locales/factors/factors';
 import { NONE_WORD, PARITY_WORDS } from '../../locales/factors/words';
+import type { RuleText } from '../../locales/rule-text';
 import { createEquation, createRational, createSum } from '../../math/builders';
 import type { Relation } from '../../math/expression';
 import { createListAnswer, createYesNoAnswer } from '../core/answers';
@@ -46,12 +47,20 @@ function applyDivisibilityTest(derivation: Derivation, number: number, divisor: 
   return Number(ending);
 }
 
-function addDivisibilitySteps(derivation: Derivation, number: number, divisor: number): boolean {
+function addDivisibilitySteps(
+  derivation: Derivation,
+  number: number,
+  divisor: number,
+  [divisibleText, indivisibleText]: [RuleText, RuleText] = [
+    FACTOR_TEXT.acceptDivisor,
+    FACTOR_TEXT.rejectDivisor,
+  ],
+): boolean {
   const tested = applyDivisibilityTest(derivation, number, divisor);
   const remainder = tested % divisor;
   derivation.addStep({
     claim: createRemainderFact(tested, divisor),
-    text: remainder === 0 ? FACTOR_TEXT.acceptDivisor : FACTOR_TEXT.rejectDivisor,
+    text: remainder === 0 ? divisibleText : indivisibleText,
     parameters: { number, divisor, remainder },
   });
   return remainder === 0;
@@ -98,9 +107,11 @@ const PARITY_METHOD = createTemplateMethod(
   ],
   (captures, { learner }) => {
     const derivation = new Derivation(learner);
-    const parity = addDivisibilitySteps(derivation, parseWholeNumber(captures.number), 2)
-      ? 'even'
-      : 'odd';
+    const isEven = addDivisibilitySteps(derivation, parseWholeNumber(captures.number), 2, [
+      FACTOR_TEXT.concludeEven,
+      FACTOR_TEXT.concludeOdd,
+    ]);
+    const parity = isEven ? 'even' : 'odd';
     const answer = { values: [parity], text: PARITY_WORDS[parity][learner.language], markup: null };
     return { derivation, topicIds: ['factors-and-primes'], answer };
   },

@@ -1,8 +1,9 @@
 import { EQUATION_TEXT } from '../../locales/linear/equations';
 import { createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
-import type { Expression, RelationOperator } from '../../math/expression';
+import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
+import { SATISFYING_SIGNS } from '../../math/relation-signs';
 import { containsVariable, getTerms } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import type { Derivation } from '../core/derivation';
@@ -10,17 +11,6 @@ import { applyFirstRule, applyRules, type Rule } from '../core/rewrite';
 import { clearDenominators, needsClearedDenominators } from './clear-denominators';
 import { getRelation, moveTerm, removeCoefficient, swapSides } from './inverse-operations';
 import { LINEAR_RULES } from './term-rules';
-
-/** The results of `Fraction.compare` for which each operator holds. */
-const SATISFYING_SIGNS: Record<RelationOperator, number[]> = {
-  '=': [0],
-  '≈': [0],
-  '≠': [-1, 1],
-  '<': [-1],
-  '≤': [-1, 0],
-  '>': [1],
-  '≥': [0, 1],
-};
 
 /** Tests that `variable` is only added, and multiplied or divided by what does not contain it. */
 export function isLinearIn(node: Expression, variable: string): boolean {
@@ -57,7 +47,7 @@ export function simplifySides(
 }
 
 /** Replaces a relation between two numbers by "all real numbers" or "no solution". */
-export function concludeFromNumbers(derivation: Derivation, variable: string): void {
+function concludeFromNumbers(derivation: Derivation, variable: string): void {
   const relation = getRelation(derivation);
   const [left, right] = [getExactValue(relation.left), getExactValue(relation.right)];
   if (!left || !right) throw new MathError('unsupported', 'The remaining relation is not numeric');

@@ -30,15 +30,15 @@ export function addSubstitutionCheck(
 ): Line {
   const substituted = { ...value };
   const claim = substituteVariable(equation, variable, substituted);
-  const sideValue = getExactValue(claim.left);
+  const sideValue = getExactValue(claim.left) ?? getExactValue(claim.right);
   derivation.addStep({
     claim,
     changedNodes: [substituted],
-    text: EQUATION_TEXT.checkBySubstitution,
+    text: sideValue ? EQUATION_TEXT.checkBySubstitution : EQUATION_TEXT.checkIrrationalSides,
     parameters: {
       variable: createVariable(variable),
       value,
-      sideValue: sideValue ? derivation.createNumeral(sideValue) : claim.right,
+      ...(sideValue && { sideValue: derivation.createNumeral(sideValue) }),
     },
   });
   return claim;
@@ -50,7 +50,7 @@ function getTopicId({ left, right }: Relation, variable: string): TopicId {
 }
 
 /** Solves an equation that is linear in its only variable and has a rational solution. */
-export function solveLinearEquation(equation: Line, problem: Problem): MethodResult | null {
+function solveLinearEquation(equation: Line, problem: Problem): MethodResult | null {
   if (equation.kind !== 'relation' || equation.operator !== '=') return null;
   const [variable, ...otherVariables] = getVariables(equation);
   if (!variable || otherVariables.length > 0) return null;

@@ -48,7 +48,14 @@ export function simplifyCoefficient(
   const term = splitTerm(node);
   if (term.factors.length === 0 || isStandardTerm(node)) return null;
   const result = createTerm(term, derivation);
-  return [{ result, text: TERM_TEXT.simplifyCoefficient, parameters: { term: node, result } }];
+  return [
+    {
+      result,
+      text: TERM_TEXT.simplifyCoefficient,
+      isCosmetic: true,
+      parameters: { term: node, result },
+    },
+  ];
 }
 
 /** Multiplies a sum by a numeral. A minus sign before the product is distributed with it. */

@@ -5,6 +5,7 @@ import { createDifference, createEquation, createRational, createSum } from '../
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import type { Derivation } from '../core/derivation';
+import { stackLines } from '../core/stack-lines';
 import {
   createEntryClaim,
   formatArrayTex,
@@ -15,7 +16,6 @@ import {
   getRow,
   mapEntries,
   multiplyMatrices,
-  stackLines,
   transposeMatrix,
   writeDotProduct,
   writeProduct,

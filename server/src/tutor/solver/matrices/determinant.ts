@@ -11,8 +11,9 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { isNegative, isZero } from '../../math/rational';
 import type { Derivation } from '../core/derivation';
+import { stackLines } from '../core/stack-lines';
 import { simplifyLine } from '../symbolic/simplify';
-import { formatMatrixTex, getEntry, getRow, stackLines, writeProduct, type Matrix } from './matrix';
+import { formatMatrixTex, getEntry, getRow, writeProduct, type Matrix } from './matrix';
 import { computeDeterminantByElimination } from './row-reduction';
 
 function formatDeterminantTex(matrix: Matrix): string {

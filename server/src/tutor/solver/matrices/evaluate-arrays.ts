@@ -37,7 +37,7 @@ export function getSquareMatrix(value: Value): Matrix {
   return value.rows;
 }
 
-export function createMatrixValue(rows: Matrix | null): Value | null {
+function createMatrixValue(rows: Matrix | null): Value | null {
   return rows && { kind: 'matrix', rows };
 }
 

@@ -115,8 +115,3 @@ export function formatArrayTex(kind: ArrayValue['kind'], cells: Cells): string {
     .map((cell) => formatTex(cell instanceof Fraction ? createRational(cell) : cell));
   return `\\left\\langle ${components.join(', ')}\\right\\rangle `;
 }
-
-/** Stacks lines of TeX, which keeps a long calculation within the width of a phone. */
-export function stackLines(lines: string[]): string {
-  return `\\begin{array}{l}${lines.join(' \\\\ ')}\\end{array}`;
-}

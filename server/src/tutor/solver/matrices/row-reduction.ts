@@ -5,6 +5,7 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { isZero } from '../../math/rational';
 import type { Derivation, NoteStep } from '../core/derivation';
+import { stackLines } from '../core/stack-lines';
 import { createTerm } from '../core/term';
 import {
   areMatricesEqual,
@@ -14,7 +15,6 @@ import {
   getEntry,
   getRow,
   multiplyMatrices,
-  stackLines,
   type Matrix,
 } from './matrix';
 

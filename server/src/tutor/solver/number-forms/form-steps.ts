@@ -25,7 +25,7 @@ export function isPercent(node: Expression): boolean {
   return node.kind === 'call' && node.name === 'percent';
 }
 
-export function createPercent(points: Fraction): Expression {
+function createPercent(points: Fraction): Expression {
   const magnitude = points.abs();
   const number =
     countDecimalPlaces(points) === null ? createMixedNumber(magnitude) : createDecimal(magnitude);

@@ -22,7 +22,7 @@ const MAX_FACTORED_INTEGER = 10n ** 10n;
 const MAX_ROOT_CANDIDATE_COUNT = 5000;
 
 /** Returns null when the quotient would have a negative exponent. */
-export function divideMonomials(dividend: Monomial, divisor: Monomial): Monomial | null {
+function divideMonomials(dividend: Monomial, divisor: Monomial): Monomial | null {
   const exponents = combineExponents(dividend, divisor, (first, second) => first - second);
   if (Object.values(exponents).some((exponent) => exponent < 0)) return null;
   return createMonomial(dividend.coefficient.div(divisor.coefficient), exponents);

@@ -73,7 +73,7 @@ function createConjugateSteps(
 }
 
 /** Returns the steps that multiply every term of `first` by every term of `second`. */
-export function createDistributionSteps(
+function createDistributionSteps(
   first: Expression,
   second: Expression,
   writer: NumeralWriter,

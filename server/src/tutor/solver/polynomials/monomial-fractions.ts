@@ -182,7 +182,7 @@ export function reduceCoefficients(node: Expression): RuleSteps | null {
   return [{ result, text: QUOTIENT_TEXT.reduceCoefficients, parameters: { factor } }];
 }
 
-function hasNegativeExponent(factor: Expression): boolean {
+export function hasNegativeExponent(factor: Expression): boolean {
   return factor.kind === 'power' && factor.exponent.kind === 'negation';
 }
 

@@ -38,7 +38,7 @@ export const MONOMIAL_RULES: readonly Rule[] = [
   dividePowers,
 ];
 
-export const EXPANSION_RULES: readonly Rule[] = [
+const EXPANSION_RULES: readonly Rule[] = [
   expandPowerOfSum,
   multiplySums,
   distributeNumber,
@@ -46,7 +46,7 @@ export const EXPANSION_RULES: readonly Rule[] = [
   distributeMinus,
 ];
 
-export const COLLECTION_RULES: readonly Rule[] = [
+const COLLECTION_RULES: readonly Rule[] = [
   removeParentheses,
   combineLikeTerms,
   orderFactors,

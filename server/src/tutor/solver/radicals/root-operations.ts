@@ -12,11 +12,13 @@ import {
   createRoot,
   createSum,
 } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression, RootNode } from '../../math/expression';
 import { isInteger, isNegative, isZero } from '../../math/rational';
 import { isNumber } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { removeSign } from '../arithmetic/signs';
+import { readNumeral } from '../core/numeral';
 import { embedSteps, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { createRuleSteps } from '../polynomials/add-steps';
@@ -169,6 +171,22 @@ function squareTerm(term: Expression): Expression {
   return createTerm(multiplyTerms([createRational(coefficient.pow(2)), ...squares]));
 }
 
+/** 4(√5 - 1)/4 becomes √5 - 1, which distributing the 4 first would only delay. */
+function cancelBeforeDistributing(
+  numerator: Expression,
+  conjugate: Expression,
+  denominator: Expression,
+): RuleSteps {
+  const [top, bottom] = [readNumeral(numerator)?.value, getExactValue(denominator)];
+  if (!top || !bottom || isZero(top) || isZero(bottom) || ![top, bottom].every(isInteger))
+    return [];
+  const factor = top.gcd(bottom);
+  if (factor.equals(1)) return [];
+  const reduced = createTerm({ coefficient: top.div(factor), factors: [conjugate] });
+  const result = writeFraction(reduced, createRational(bottom.div(factor)));
+  return [{ result, text: QUOTIENT_TEXT.cancelFactor, parameters: { factor } }];
+}
+
 /** Multiplies by the conjugate of a two-term denominator that has a square root or i. */
 export function rationalizeBinomial(
   node: Expression,
@@ -207,7 +225,12 @@ export function rationalizeBinomial(
         {
           result: squares,
           text: RADICAL_TEXT.squareTerms,
-          parameters: { a, b, first: squareTerm(a), second: squareTerm(b) },
+          parameters: {
+            firstSquare: writePower(a, 2),
+            secondSquare: writePower(b, 2),
+            first: squareTerm(a),
+            second: squareTerm(b),
+          },
         },
         ...createRuleSteps(squares, ARITHMETIC_RULES, derivation.learner),
       ],
@@ -217,6 +240,7 @@ export function rationalizeBinomial(
           result,
         ),
     ),
+    ...cancelBeforeDistributing(numerator, conjugate, squares),
   ];
 }
 
@@ -230,6 +254,8 @@ export function reduceSumFraction(node: Expression): RuleSteps | null {
   const factor = writeRadicand(common);
   if (isNumber(factor, 1)) return null;
   const reduced = createSum(terms.map((term) => writeRadicand(divideRadicands(term, common))));
+  const result = writeFraction(reduced, writeRadicand(divideRadicands(divisor, common)));
+  if (getExactValue(factor)?.equals(-1)) return [{ result, text: RADICAL_TEXT.negateBothParts }];
   return [
     {
       result: createQuotient(createProduct([factor, reduced]), node.denominator),
@@ -238,7 +264,7 @@ export function reduceSumFraction(node: Expression): RuleSteps | null {
       parameters: { factor },
     },
     {
-      result: writeFraction(reduced, writeRadicand(divideRadicands(divisor, common))),
+      result,
       text: QUOTIENT_TEXT.cancelFactor,
       parameters: { factor },
     },

@@ -77,5 +77,3 @@ export function createComplexRules(radicalRules: readonly Rule[]): Rule[] {
 
 /** Variables may be negative, so √(x²) becomes |x|. */
 export const RADICAL_RULES: readonly Rule[] = createRadicalRules(isAlwaysNonNegative);
-
-export const COMPLEX_RULES: readonly Rule[] = createComplexRules(RADICAL_RULES);

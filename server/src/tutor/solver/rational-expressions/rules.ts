@@ -1,4 +1,4 @@
-import type { Expression } from '../../math/expression';
+import type { Expression, Line } from '../../math/expression';
 import { containsNode, containsVariable, getNodes } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import type { Rule, RuleContext, RuleSteps } from '../core/rewrite';
@@ -14,9 +14,9 @@ function isFractionTerm(term: Expression): boolean {
   return removeSign(term).kind === 'quotient';
 }
 
-export function hasVariableDenominator(expression: Expression): boolean {
+export function hasVariableDenominator(line: Line): boolean {
   return containsNode(
-    expression,
+    line,
     (node) => node.kind === 'quotient' && containsVariable(node.denominator),
   );
 }

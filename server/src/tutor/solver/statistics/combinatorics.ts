@@ -17,7 +17,7 @@ import { createTemplateMethod, type Captures } from '../core/template';
 import { createFactorProduct, createRange } from '../factors/primes';
 
 const MAX_WRITTEN_FACTOR_COUNT = 12;
-export const MAX_ITEM_COUNT = 200;
+const MAX_ITEM_COUNT = 200;
 
 function isFactorial(node: Expression): node is Expression & { kind: 'call' } {
   return node.kind === 'call' && node.name === 'factorial';
@@ -61,7 +61,7 @@ export function expandFactorial(node: Expression): RuleSteps | null {
 }
 
 /** 10!/7! is 10 × 9 × 8. */
-export function cancelFactorials(node: Expression): RuleSteps | null {
+function cancelFactorials(node: Expression): RuleSteps | null {
   if (node.kind !== 'quotient') return null;
   const readArgument = (part: Expression): number =>
     isFactorial(part) && part.argument.kind === 'number' ? part.argument.value.valueOf() : 0;
@@ -150,7 +150,7 @@ const THINGS =
 
 function createNotationTemplates(letter: string): string[] {
   return [
-    String.raw`${letter}\s?\(${ITEMS}[,;]\s?${CHOSEN}\)`,
+    String.raw`(?:(?:combination|permutation) )?${letter}\s?\(${ITEMS}[,;]\s?${CHOSEN}\)`,
     String.raw`${ITEMS}\s?${letter}\s?_?${CHOSEN}`,
     String.raw`n${letter}r (?:for |when |with )?n\s?=\s?${ITEMS} (?:and )?r\s?=\s?${CHOSEN}`,
   ];

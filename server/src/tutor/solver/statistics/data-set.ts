@@ -10,7 +10,7 @@ import type { Derivation } from '../core/derivation';
 
 export const MAX_VALUE_COUNT = 60;
 
-export function createNodes(values: Fraction[]): Expression[] {
+function createNodes(values: Fraction[]): Expression[] {
   return values.map((value) => createDecimal(value));
 }
 

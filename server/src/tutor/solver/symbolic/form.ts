@@ -5,7 +5,7 @@ import { isInteger, isZero } from '../../math/rational';
 
 /*
  * A normal form for any elementary expression: a sum of products of powers. Topics beyond algebra
- * use it to recognize patterns and to simplify in a single step.
+ * use it to recognize patterns and to simplify without a step for each rule.
  */
 
 export interface Factor {

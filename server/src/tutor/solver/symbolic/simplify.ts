@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 import { SYMBOLIC_TEXT } from '../../locales/core/symbolic';
-import { createDifference, createRational } from '../../math/builders';
+import { createDifference, createRational, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { isInteger, isNegative } from '../../math/rational';
@@ -12,6 +12,7 @@ import {
   isStatement,
   replaceNodes,
 } from '../../math/tree';
+import { copySign, removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { runUnlessUnsupported } from '../core/template';
 import { dividePolynomials, getPolynomialGcd } from '../polynomials/divisibility';
@@ -212,12 +213,37 @@ export function isWrittenAlike(first: Expression, second: Expression): boolean {
   return formatText(first) === formatText(second);
 }
 
-/** Adds one step that simplifies the current line, unless it is simplest already, and returns it. */
+/** Simplifies each term of a sum or of a numerator. Returns null unless several terms change. */
+function simplifyEachTerm(expression: Expression): Expression | null {
+  if (expression.kind === 'quotient') {
+    const numerator = simplifyEachTerm(expression.numerator);
+    return numerator && { ...expression, numerator };
+  }
+  if (expression.kind !== 'sum') return null;
+  const pairs = expression.terms.map((term) => ({
+    term,
+    simplified: copySign(term, simplifyExpression(removeSign(term))),
+  }));
+  const changeCount = pairs.filter(
+    ({ term, simplified }) => !isWrittenAlike(term, simplified),
+  ).length;
+  return changeCount > 1 ? createSum(pairs.map(({ simplified }) => simplified)) : null;
+}
+
+/** Simplifies the current line, first term by term and then as a whole, and returns the result. */
 export function simplifyLine(derivation: Derivation): Expression {
   const { line } = derivation;
   if (isStatement(line)) throw new Error('The current line is a statement');
   const result = simplifyExpression(line);
   if (isWrittenAlike(result, line)) return line;
+  const intermediate = simplifyEachTerm(line);
+  if (intermediate && !isWrittenAlike(intermediate, result)) {
+    derivation.addStep({
+      line: intermediate,
+      changedNodes: [intermediate],
+      text: SYMBOLIC_TEXT.simplifyTerms,
+    });
+  }
   const text = containsVariable(line) ? SYMBOLIC_TEXT.simplify : SYMBOLIC_TEXT.calculate;
   derivation.addStep({ line: result, changedNodes: [result], text, parameters: { result } });
   return result;

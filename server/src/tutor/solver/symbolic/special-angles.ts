@@ -9,7 +9,7 @@ import {
 } from '../../math/builders';
 import type { CallNode, Expression, FunctionName } from '../../math/expression';
 
-export const TRIGONOMETRIC_NAMES = ['sin', 'cos', 'tan', 'sec', 'csc', 'cot'] as const;
+const TRIGONOMETRIC_NAMES = ['sin', 'cos', 'tan', 'sec', 'csc', 'cot'] as const;
 export type TrigonometricName = (typeof TRIGONOMETRIC_NAMES)[number];
 
 export interface UnitCirclePoint {
@@ -44,7 +44,7 @@ export function isTrigonometricCall(
 }
 
 /** Returns the coterminal angle from 0 up to 360. */
-export function normalizeDegrees(degrees: number): number {
+function normalizeDegrees(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
 }
 

@@ -11,14 +11,17 @@ import { formatTex } from '../../math/format-tex';
 import { isZero } from '../../math/rational';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { applyRules } from '../core/rewrite';
+import { requireValue } from '../equations/strategy';
+import { multiplyByMatrix } from '../matrices/arithmetic';
 import { findDeterminant } from '../matrices/determinant';
+import { findInverse } from '../matrices/inverse';
 import { formatMatrixTex, getEntry, type Matrix } from '../matrices/matrix';
 import { reduceRows } from '../matrices/row-reduction';
 import { evaluatePolynomial } from '../polynomials/polynomial';
 import {
   concludeInconsistent,
   getLinearCoefficient,
-  getRow,
+  readEquationRow,
   type Solutions,
   type SystemContext,
 } from './reduce-system';
@@ -26,7 +29,7 @@ import {
 function createAugmentedMatrix(equations: Relation[], variables: string[]): Matrix {
   const zero = new Fraction(0);
   return equations
-    .map(getRow)
+    .map(readEquationRow)
     .map((row) => [
       ...variables.map((name) => getLinearCoefficient(row, name) ?? zero),
       evaluatePolynomial(row, zero).neg(),
@@ -105,4 +108,31 @@ export function solveByCramersRule(
     return [variable, createRational(numerator.div(determinant))] as const;
   });
   return [new Map(entries)];
+}
+
+/** Solves AX = B as X = A⁻¹B. Row reduction takes over when A is singular. */
+export function solveByInverseMatrix(
+  context: SystemContext,
+  equations: Relation[],
+  variables: string[],
+): Solutions {
+  const { derivation } = context;
+  const augmented = createAugmentedMatrix(equations, variables);
+  const coefficients = augmented.map((row) => row.slice(0, -1));
+  const constants = augmented.map((row) => row.slice(-1));
+  const unknownsTex = formatMatrixTex(variables.map((name) => [createVariable(name)]));
+  derivation.addStep({
+    markup: `${formatMatrixTex(coefficients)}${unknownsTex} = ${formatMatrixTex(constants)}`,
+    text: SYSTEM_TEXT.writeMatrixEquation,
+  });
+  const inverse = findInverse(derivation, coefficients, false);
+  if (!inverse) return solveByRowReduction(context, equations, variables);
+  derivation.addStep({
+    markup: `${formatMatrixTex(inverse)}${formatMatrixTex(constants)}`,
+    text: SYSTEM_TEXT.multiplyByInverse,
+  });
+  const product = requireValue(multiplyByMatrix(derivation, inverse, constants), 'a product');
+  return [
+    new Map(variables.map((name, index) => [name, createRational(getEntry(product, index, 0))])),
+  ];
 }

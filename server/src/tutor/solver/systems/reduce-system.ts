@@ -40,7 +40,7 @@ export interface Reduction {
   equations: Relation[];
 }
 
-export function getRow(equation: Relation): Polynomial {
+export function readEquationRow(equation: Relation): Polynomial {
   return requireValue(readDifference(equation), 'a polynomial equation');
 }
 
@@ -91,8 +91,8 @@ export function reduceBySubstitution(
   const { derivation } = context;
   const [choice] = equations
     .flatMap((equation) =>
-      getPolynomialVariables(getRow(equation)).flatMap((variable) => {
-        const coefficient = getLinearCoefficient(getRow(equation), variable);
+      getPolynomialVariables(readEquationRow(equation)).flatMap((variable) => {
+        const coefficient = getLinearCoefficient(readEquationRow(equation), variable);
         if (!coefficient) return [];
         const cost = isSolvedFor(equation, variable)
           ? 0
@@ -125,7 +125,7 @@ export function reduceBySubstitution(
         text: SYSTEM_TEXT.substituteExpression,
         parameters: { variable: unknown, value, equation },
       });
-      const [remainingVariable] = getPolynomialVariables(getRow(equation)).filter(
+      const [remainingVariable] = getPolynomialVariables(readEquationRow(equation)).filter(
         (name) => name !== variable,
       );
       if (remainingVariable) simplifySides(derivation, remainingVariable, ALGEBRA_RULES);
@@ -137,7 +137,7 @@ export function reduceBySubstitution(
 
 function alignEquations(context: SystemContext, equations: Relation[]): Relation[] {
   const aligned = equations.map((equation) => {
-    const row = getRow(equation);
+    const row = readEquationRow(equation);
     return writeRow(
       scalePolynomial(
         row,
@@ -182,12 +182,12 @@ function eliminateVariable(
   variable: string,
 ): Relation {
   const [firstNumber, secondNumber] = requireValue(
-    getMultipliers(getRow(first), getRow(second), variable),
+    getMultipliers(readEquationRow(first), readEquationRow(second), variable),
     'terms that cancel',
   );
   const [upper, lower] = [
-    scalePolynomial(getRow(first), firstNumber),
-    scalePolynomial(getRow(second), secondNumber),
+    scalePolynomial(readEquationRow(first), firstNumber),
+    scalePolynomial(readEquationRow(second), secondNumber),
   ];
   const line: Statement = { kind: 'and', parts: [writeRow(upper), writeRow(lower)] };
   if (!firstNumber.equals(1) && !secondNumber.equals(1)) {
@@ -220,7 +220,7 @@ export function reduceByElimination(
   context: SystemContext,
   equations: Relation[],
 ): Reduction | null {
-  const rows = equations.map(getRow);
+  const rows = equations.map(readEquationRow);
   const [choice] = getPolynomialVariables(rows.flat())
     .flatMap((variable) => {
       const rowsWithVariable = rows.filter((row) => getDegree(row, variable) > 0);

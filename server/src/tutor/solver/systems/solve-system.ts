@@ -31,22 +31,29 @@ import {
 } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { RADICAL_RULES } from '../radicals/rules';
-import { solveByCramersRule, solveByRowReduction } from './matrix-methods';
+import { solveByCramersRule, solveByInverseMatrix, solveByRowReduction } from './matrix-methods';
 import {
   addConsequence,
   concludeInconsistent,
   type Solutions,
   getLinearCoefficient,
-  getRow,
+  readEquationRow,
   isSolvedFor,
   reduceByElimination,
   reduceBySubstitution,
   type SystemContext,
 } from './reduce-system';
 
-export type SystemMethod = 'substitution' | 'elimination' | 'graphing' | 'rowReduction' | 'cramer';
+export type SystemMethod =
+  'substitution' | 'elimination' | 'graphing' | 'rowReduction' | 'cramer' | 'inverseMatrix';
 
-const isLinear = (equation: Relation): boolean => getDegree(getRow(equation)) <= 1;
+const MATRIX_METHODS: Partial<Record<SystemMethod, typeof solveByRowReduction>> = {
+  rowReduction: solveByRowReduction,
+  cramer: solveByCramersRule,
+  inverseMatrix: solveByInverseMatrix,
+};
+
+const isLinear = (equation: Relation): boolean => getDegree(readEquationRow(equation)) <= 1;
 
 function solveLastEquation(
   { derivation }: SystemContext,
@@ -85,9 +92,9 @@ function solveEquations(
   variables: string[],
   method: SystemMethod,
 ): Solutions {
-  const relation = equations.find((equation) => getDegree(getRow(equation)) === 0);
+  const relation = equations.find((equation) => getDegree(readEquationRow(equation)) === 0);
   if (relation) return concludeInconsistent(context, relation);
-  const [first, ...others] = equations.filter((equation) => getRow(equation).length > 0);
+  const [first, ...others] = equations.filter((equation) => readEquationRow(equation).length > 0);
   if (!first) return 'infinite';
   if (others.length === 0) {
     const [variable, ...otherVariables] = variables;
@@ -133,7 +140,7 @@ function formatPoint(point: Assignments, variables: string[], format: typeof for
 
 /** Returns `equation` solved for `variable`, or null unless it is linear in it with a constant coefficient. */
 export function writeSolvedFor(equation: Relation, variable: string): Relation | null {
-  const row = getRow(equation);
+  const row = readEquationRow(equation);
   const coefficient = getLinearCoefficient(row, variable);
   const [rest = []] = collectPowers(row, variable);
   return (
@@ -199,7 +206,7 @@ export function solveSystem(
   const isLinearSystem = equations.every(isLinear);
   if (
     (!isLinearSystem && variables.length > 2) ||
-    getPolynomialVariables(equations.flatMap(getRow)).length < variables.length
+    getPolynomialVariables(equations.flatMap(readEquationRow)).length < variables.length
   )
     return null;
   const hasSolvedEquation = equations.some((equation) =>
@@ -209,12 +216,7 @@ export function solveSystem(
     requestedMethod ?? (hasSolvedEquation || !isLinearSystem ? 'substitution' : 'elimination');
 
   let context: SystemContext = { derivation: new Derivation(learner, system), system };
-  const solveByMatrix =
-    method === 'cramer'
-      ? solveByCramersRule
-      : method === 'rowReduction'
-        ? solveByRowReduction
-        : null;
+  const solveByMatrix = MATRIX_METHODS[method];
   if (solveByMatrix && !isLinearSystem) return null;
   const solutions =
     solveByMatrix?.(context, equations, variables) ??

@@ -217,6 +217,9 @@ function differentiate(request: DerivativeRequest, { learner }: Problem): Method
   if (request.asksForTangentLine && variable === 'y') return null;
   assertOnCurve(request);
   const derivation = new Derivation(learner, createDerivative(operand, variable));
+  if (request.asksForTangentLine) {
+    derivation.addStep({ text: DERIVATIVE_TEXT.planTangent, markup: formatTex(derivation.line) });
+  }
   const findDerivative =
     requiredRule === DERIVATIVE_TEXT.useDefinition ? differentiateByDefinition : addDerivativeSteps;
   const derivative = findDerivative(derivation, request);

@@ -9,8 +9,9 @@ import {
   useProductToSum,
   usePythagoreanIdentity,
 } from './identities';
+import { splitIntoPartialFractions } from './partial-fractions';
 import { integrateByParts, integrateFunctionsByParts } from './parts';
-import { divideImproperFraction, splitIntoPartialFractions } from './rational-functions';
+import { divideImproperFraction } from './rational-functions';
 import {
   expandIntegrand,
   extractConstant,

@@ -10,7 +10,7 @@ import type { Expression, IntegralNode } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
 import { containsNode, containsVariable, replaceNodes } from '../../../math/tree';
 import { embedSteps } from '../../core/rewrite';
-import { stackLines } from '../../matrices/matrix';
+import { stackLines } from '../../core/stack-lines';
 import { readPolynomial } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
 import {
@@ -140,6 +140,12 @@ function solveRecurringIntegral(
     ...first.steps,
     ...embedSteps(second.steps, embed),
   );
+}
+
+/** Integrates by parts with the u that the problem prescribes. */
+export function createPartsTechnique(part: Expression): Technique {
+  return (integral, search) =>
+    solveRecurringIntegral(integral, part, search) ?? applyFormula(integral, part, search);
 }
 
 export const integrateByParts: Technique = (integral, search) => {

@@ -126,7 +126,9 @@ function evaluateBetweenBounds(
     line,
     comparedLine: integral,
     changedNodes: [lower, upper],
-    text: INTEGRAL_TEXT.subtractAtBounds,
+    text: [from, to].every(Number.isFinite)
+      ? INTEGRAL_TEXT.subtractAtBounds
+      : INTEGRAL_TEXT.subtractAtInfiniteBound,
     parameters: { lower, upper },
     diagram: createFunctionGraph({
       variable,

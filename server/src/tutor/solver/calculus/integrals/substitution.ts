@@ -16,12 +16,13 @@ import {
   getChildren,
   getFactors,
   getNodes,
+  isNumber,
   replaceNodes,
   substituteVariable,
 } from '../../../math/tree';
 import type { NoteStep } from '../../core/derivation';
 import type { RuleSteps } from '../../core/rewrite';
-import { stackLines } from '../../matrices/matrix';
+import { stackLines } from '../../core/stack-lines';
 import { createForm } from '../../symbolic/create-form';
 import {
   areFormsEqual,
@@ -191,6 +192,7 @@ export function trySubstitution(
   const replaced =
     replaceIn(ratio) ??
     replaceIn(factorBrackets(ratio)) ??
+    replaceIn(divideForms(createForm(integrand), factorForm(createForm(derivative)))) ??
     replaceIn(createForm(convertToSineAndCosine(writeForm(ratio))));
   if (!replaced) return null;
   const newIntegral = createIntegral(writeForm(createForm(replaced)), name);
@@ -205,7 +207,7 @@ export function trySubstitution(
   if (search.isRoutine && !containsVariable(derivative, variable) && !solvesSums) {
     return createWorking({
       result: simplifyExpression(result),
-      text: METHOD_TEXT.linearInner,
+      text: isNumber(derivative, 1) ? METHOD_TEXT.shiftedInner : METHOD_TEXT.linearInner,
       parameters,
     });
   }

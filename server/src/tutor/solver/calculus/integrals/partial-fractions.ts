@@ -1,0 +1,185 @@
+import Fraction from 'fraction.js';
+import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
+import {
+  createEquation,
+  createProduct,
+  createQuotient,
+  createRational,
+  createSum,
+  createVariable,
+} from '../../../math/builders';
+import type { Expression, Statement } from '../../../math/expression';
+import { formatTex } from '../../../math/format-tex';
+import { isZero } from '../../../math/rational';
+import { isNumber } from '../../../math/tree';
+import type { NoteStep } from '../../core/derivation';
+import { stackLines } from '../../core/stack-lines';
+import { createTerm } from '../../core/term';
+import { createFactorization, type Factor } from '../../factoring/factorization';
+import { getEntry, type Matrix } from '../../matrices/matrix';
+import { computeReducedForm } from '../../matrices/row-reduction';
+import { dividePolynomials, getPrimitivePart } from '../../polynomials/divisibility';
+import {
+  createUnivariatePolynomial,
+  getCoefficients,
+  getDegree,
+  multiplyPolynomials,
+  raisePolynomial,
+  type Polynomial,
+} from '../../polynomials/polynomial';
+import { readPolynomial, writePolynomial, writePower } from '../../polynomials/polynomial-tree';
+import type { PolynomialFraction } from '../../symbolic/simplify';
+import { computeDerivative } from '../derivatives/rules';
+import { readRationalIntegrand, writeNormalFraction } from './rational-functions';
+import { rewriteIntegrand, type Technique } from './technique';
+
+/** C is left for the constant of integration. */
+const COEFFICIENT_NAMES = 'ABDEFG';
+
+/** One partial fraction: an unknown coefficient times `numerator` over `denominator`. */
+interface Part {
+  numerator: Expression;
+  denominator: Expression;
+  /** What the coefficient multiplies once the denominators are cleared. */
+  cofactor: Polynomial;
+}
+
+/** Over a quadratic factor the numerators are its derivative and 1, which both integrate directly. */
+function listParts(factors: Factor[], denominator: Polynomial, variable: string): Part[] {
+  const one = createUnivariatePolynomial([1], variable);
+  return factors.flatMap(({ polynomial: factor, multiplicity }) => {
+    const derivative = readPolynomial(computeDerivative(writePolynomial(factor), variable)) ?? one;
+    const numerators = getDegree(factor) === 2 ? [getPrimitivePart(derivative), one] : [one];
+    return [...Array(multiplicity).keys()].flatMap((index) =>
+      numerators.map((numerator) => ({
+        numerator: writePolynomial(numerator),
+        denominator: writePower(writePolynomial(factor), index + 1),
+        cofactor: multiplyPolynomials(
+          numerator,
+          dividePolynomials(denominator, raisePolynomial(factor, index + 1)).quotient,
+        ),
+      })),
+    );
+  });
+}
+
+/** Returns the augmented matrix with one row per power of the variable, the highest first. */
+function createCoefficientSystem(parts: Part[], numerator: Polynomial): Matrix {
+  const columns = [...parts.map(({ cofactor }) => cofactor), numerator].map(getCoefficients);
+  return parts
+    .map((_part, degree) => columns.map((column) => column?.[degree] ?? new Fraction(0)))
+    .reverse();
+}
+
+function writeSystem(system: Matrix, unknowns: Expression[]): Statement {
+  const parts = system.map((_row, rowIndex) => {
+    const terms = unknowns
+      .map((unknown, index) => ({
+        coefficient: getEntry(system, rowIndex, index),
+        factors: [unknown],
+      }))
+      .filter(({ coefficient }) => !isZero(coefficient))
+      .map((term) => createTerm(term));
+    return createEquation(
+      createSum(terms),
+      createRational(getEntry(system, rowIndex, unknowns.length)),
+    );
+  });
+  return { kind: 'and', parts };
+}
+
+function getCoefficientName(index: number): Expression {
+  return createVariable(COEFFICIENT_NAMES.charAt(index));
+}
+
+function multiplyByName(index: number, factor: Expression): Expression {
+  const name = getCoefficientName(index);
+  return isNumber(factor, 1) ? name : createProduct([name, factor]);
+}
+
+/** Writes an equation with one term of its right side per line. */
+function formatIdentityTex(left: Expression, terms: Expression[]): string {
+  const termLines = terms.map((term, index) => `${index === 0 ? '=' : '+'} ${formatTex(term)}`);
+  return stackLines([formatTex(left), ...termLines]);
+}
+
+/** Derives `values` by undetermined coefficients. */
+function createCoefficientSteps(
+  { numerator }: PolynomialFraction,
+  factors: Expression,
+  parts: Part[],
+  values: Expression[],
+  variable: string,
+): NoteStep[] {
+  const top = writePolynomial(numerator);
+  const system = createCoefficientSystem(parts, numerator);
+  const names = parts.map((_part, index) => getCoefficientName(index));
+  const solution: Statement = {
+    kind: 'and',
+    parts: values.map((value, index) => createEquation(getCoefficientName(index), value)),
+  };
+  const fractions = parts.map((part, index) =>
+    createQuotient(multiplyByName(index, part.numerator), part.denominator),
+  );
+  const products = parts.map((part, index) =>
+    multiplyByName(index, writePolynomial(part.cofactor)),
+  );
+  return [
+    {
+      text: INTEGRAL_TEXT.partialFractions,
+      parameters: { factors },
+      markup: formatIdentityTex(createQuotient(top, factors), fractions),
+    },
+    { text: INTEGRAL_TEXT.clearDenominators, markup: formatIdentityTex(top, products) },
+    {
+      text: INTEGRAL_TEXT.matchCoefficients,
+      parameters: { variable },
+      markup: formatTex(writeSystem(system, names)),
+    },
+    {
+      text: INTEGRAL_TEXT.solveCoefficients,
+      parameters: { solution },
+      markup: formatTex(solution),
+      claim: writeSystem(system, values),
+    },
+  ];
+}
+
+/** 1/(x² - 1) becomes 1/(2(x - 1)) - 1/(2(x + 1)). */
+export const splitIntoPartialFractions: Technique = (integral) => {
+  const { variable } = integral;
+  const fraction = readRationalIntegrand(integral);
+  if (!fraction || getDegree(fraction.numerator) >= getDegree(fraction.denominator)) return null;
+  const factorization = createFactorization(writePolynomial(fraction.denominator));
+  if (!factorization) return null;
+  const monomialFactor = {
+    polynomial: createUnivariatePolynomial([0, 1], variable),
+    multiplicity: getDegree([factorization.monomial]),
+  };
+  const factors = [monomialFactor, ...factorization.factors];
+  if (factors.some(({ polynomial }) => getDegree(polynomial) > 2)) return null;
+
+  const parts = listParts(factors, fraction.denominator, variable);
+  const solved = computeReducedForm(createCoefficientSystem(parts, fraction.numerator));
+  const getValue = (index: number): Expression =>
+    createRational(getEntry(solved, index, parts.length));
+  const terms = parts.flatMap(({ numerator, denominator }, index) =>
+    isNumber(getValue(index), 0)
+      ? []
+      : [writeNormalFraction(createProduct([getValue(index), numerator]), denominator)],
+  );
+  const denominatorCount = factors.reduce((count, { multiplicity }) => count + multiplicity, 0);
+  const working = rewriteIntegrand(integral, createSum(terms), {
+    text: denominatorCount > 1 ? INTEGRAL_TEXT.fillCoefficients : INTEGRAL_TEXT.splitNumerator,
+  });
+  if (!working || denominatorCount === 1) return working;
+  const values = parts.map((_part, index) => getValue(index));
+  const coefficientSteps = createCoefficientSteps(
+    fraction,
+    factorization.result,
+    parts,
+    values,
+    variable,
+  );
+  return { ...working, steps: [...coefficientSteps, ...working.steps] };
+};
