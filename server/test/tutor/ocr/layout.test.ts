@@ -97,6 +97,10 @@ describe('lines', () => {
     expect(await describeTex('3 \\quad + \\quad 4')).toEqual(['0 + 0']);
   });
 
+  it('keeps a minus sign that stands apart from an exponent on the line', async () => {
+    expect(await describeTex('x^2 \\;\\; - 6')).toEqual(['0^0 - 0']);
+  });
+
   it('drops a small frame around a problem', async () => {
     const frame =
       '<rect x="80" y="150" width="200" height="75" fill="none" stroke="black" stroke-width="2"/>';

@@ -16,6 +16,7 @@ import { groupLinked } from './link-items';
 /** In text heights. */
 const MAX_WORD_GAP = 1.7;
 const MAX_DOT_GAP = 2.4;
+const MAX_MINUS_GAP = 2.4;
 const MAX_OPERATOR_GAP = 3.2;
 const MAX_EXPONENT_LENGTH = 4;
 
@@ -45,6 +46,8 @@ function getMaxGap(left: Item, right: Item, textHeight: number): number {
   const expectsOperand = isSign(left, '+÷') || isSign(right, '+÷=');
   const isAnswerSpace = isSign(left, '=') && (isSign(right, '□') || isLongBar(right, textHeight));
   if (expectsOperand || isAnswerSpace) return MAX_OPERATOR_GAP * textHeight;
+  // An exponent is too high to link to the minus sign after it, so its base must reach that far.
+  if (left.kind === 'glyph' && isSign(right, '-')) return MAX_MINUS_GAP * textHeight;
   const glyphHeights = [left, right].map((item) => (item.kind === 'glyph' ? getHeight(item) : 0));
   return MAX_WORD_GAP * Math.max(textHeight, Math.min(...glyphHeights));
 }
