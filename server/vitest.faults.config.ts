@@ -6,7 +6,7 @@ export default defineConfig({
     include: ['test/faults/*.scenario.ts'],
     fileParallelism: false,
     reporters: 'verbose',
-    testTimeout: 120_000,
+    testTimeout: 240_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000, interval: 200 } },
   },

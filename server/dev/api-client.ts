@@ -50,7 +50,7 @@ export function createApiClient(serverUrl: string, accessToken: string): ApiClie
 
 export function createFileForm(content: Buffer): FormData {
   const form = new FormData();
-  form.append('file', new Blob([content]), 'upload');
+  form.append('file', new Blob([new Uint8Array(content)]), 'upload');
   return form;
 }
 

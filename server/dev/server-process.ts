@@ -62,10 +62,16 @@ export interface ServerProcessOptions {
   environment?: Environment;
 }
 
+export function isHealthy(url: string): Promise<boolean> {
+  return fetch(`${url}/health`).then(
+    ({ ok }) => ok,
+    () => false,
+  );
+}
+
 async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void> {
   while (child.exitCode === null && child.signalCode === null) {
-    const response = await fetch(`${url}/health`).catch(() => null);
-    if (response?.ok) return;
+    if (await isHealthy(url)) return;
     await sleep(POLL_INTERVAL_MS);
   }
   throw new Error(`The server exited at start-up with ${child.exitCode ?? child.signalCode}`);
@@ -77,6 +83,7 @@ export async function startServerProcess(
   { command = PRODUCTION_COMMAND, port = BASE_PORT, environment }: ServerProcessOptions = {},
 ): Promise<ServerProcess> {
   const url = `http://127.0.0.1:${port}`;
+  if (await isHealthy(url)) throw new Error(`Another server is using port ${port}`);
   const [program = '', ...programArguments] = command;
   const child = spawn(program, programArguments, {
     cwd: new URL('..', import.meta.url),

@@ -3,6 +3,12 @@ import { ConfigError } from './config';
 
 /** Serves HTTP. On SIGINT or SIGTERM, finishes the running requests and jobs, then exits. */
 export async function listenUntilSignal({ app, context }: Server): Promise<void> {
+  // graphile-worker does not await the query that records a job's end, so a database restart can
+  // reject it with no handler. Node's default would end the process and print the error's message.
+  process.on('unhandledRejection', (error) =>
+    context.logger.error({ err: error }, 'Unhandled rejection'),
+  );
+
   await app.listen({ host: context.config.HOST, port: context.config.PORT });
 
   let isClosing = false;

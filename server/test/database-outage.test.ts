@@ -3,6 +3,7 @@ import { connect, createServer, type Socket } from 'node:net';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { PROBLEM_TEXT } from './support/fake-tutor-engine';
 import { setUpFamilyWithLearner } from './support/families';
+import { buildTestLesson, WAIT_OPTIONS } from './support/lessons';
 import { testDatabaseUrl } from './support/test-database';
 
 /** Forwards to the test database. While interrupted it drops connections, as a restart does. */
@@ -56,6 +57,39 @@ describe('a database outage', () => {
     expect((await sendRequest('GET', '/profiles', accountToken)).json().code).toBe(
       'internal_error',
     );
+  });
+
+  it('does not lose a solve that ends during it', async () => {
+    const proxy = await startDatabaseProxy();
+    const lesson = await buildTestLesson({ environment: { DATABASE_URL: proxy.url } });
+    const releaseSolve = lesson.holdNextSolve();
+    const sessionId = await lesson.submitProblem();
+    await vi.waitFor(
+      () => expect(lesson.tutorEngine.solveProblem).toHaveBeenCalled(),
+      WAIT_OPTIONS,
+    );
+
+    proxy.interrupt();
+    releaseSolve();
+    await vi.waitFor(() => expect(lesson.logLines.join('')).toContain('Job failed'), WAIT_OPTIONS);
+    proxy.resume();
+
+    await expect
+      .poll(() => lesson.getSession(sessionId), WAIT_OPTIONS)
+      .toMatchObject({ status: 'done' });
+  });
+
+  it('returns the connection of a transaction that could not begin', async () => {
+    const proxy = await startDatabaseProxy();
+    const { database } = await setUpFamilyWithLearner({
+      environment: { DATABASE_URL: proxy.url },
+      runsJobs: false,
+    });
+    proxy.interrupt();
+
+    await expect(database.transaction(async () => undefined)).rejects.toThrow();
+
+    await expect.poll(() => database.$client.totalCount, WAIT_OPTIONS).toBe(0);
   });
 
   it('is followed by working requests and jobs', async () => {

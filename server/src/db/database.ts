@@ -9,6 +9,26 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The database or an open transaction. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
+const CASING = 'snake_case';
+
+/**
+ * Replaces Drizzle's `transaction`, which never releases a connection on which BEGIN fails. Each
+ * PostgreSQL restart could shrink the pool for good, and then keep the process from shutting down.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databases = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (runStatements, config) => {
+    const client = await pool.connect();
+    try {
+      const database = databases.get(client) ?? drizzle({ client, casing: CASING });
+      databases.set(client, database);
+      return await database.transaction(runStatements, config);
+    } finally {
+      client.release();
+    }
+  };
+}
+
 /** Creates a lazily connecting pool. Close it with `database.$client.end()`. */
 export function createDatabase(
   config: { DATABASE_URL: string; DATABASE_POOL_SIZE: number },
@@ -26,7 +46,31 @@ export function createDatabase(
     client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
   });
   pool.on('error', () => logger.debug('Idle database connection discarded'));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return Object.assign(drizzle({ client: pool, casing: CASING }), {
+    transaction: createTransactionRunner(pool),
+  });
+}
+
+export function isDatabaseReachable(database: Database): Promise<boolean> {
+  return database.$client.query('select 1').then(
+    () => true,
+    () => false,
+  );
+}
+
+/**
+ * Calls `prepare` once per executor. Building SQL costs Drizzle more CPU time than running it, which
+ * matters for the queries that every request or socket event makes.
+ */
+export function cachePreparedQuery<Query>(
+  prepare: (executor: QueryExecutor) => Query,
+): (executor: QueryExecutor) => Query {
+  const queries = new WeakMap<QueryExecutor, Query>();
+  return (executor) => {
+    const query = queries.get(executor) ?? prepare(executor);
+    queries.set(executor, query);
+    return query;
+  };
 }
 
 /** Returns the row of a query that yields exactly one, such as `INSERT ... RETURNING`. */

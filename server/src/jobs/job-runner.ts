@@ -1,7 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { parseCronItems, type CronItem, type RunnerOptions, type TaskList } from 'graphile-worker';
 import { z } from 'zod';
-import type { Database } from '../db/database';
+import { SECOND_MS } from '../clock';
+import { isDatabaseReachable, type Database } from '../db/database';
 import type { Logger } from '../logger';
 import { runWorkers, type RunningWorkers } from './run-workers';
 
@@ -47,6 +49,11 @@ export function createJobRunner(
   const taskLists: Record<WorkerGroup, TaskList> = { general: {}, solver: {} };
   const cronItems: CronItem[] = [];
   const runningGroups: RunningWorkers[] = [];
+  let isStopping = false;
+
+  async function waitForDatabase(): Promise<void> {
+    while (!isStopping && !(await isDatabaseReachable(database))) await sleep(SECOND_MS);
+  }
 
   async function startGroup(options: RunnerOptions): Promise<void> {
     runningGroups.push(await runWorkers({ ...options, pgPool: database.$client }, logger));
@@ -59,6 +66,8 @@ export function createJobRunner(
           await handler(payloadSchema.parse(payload));
         } catch (error) {
           logger.error({ err: error, task: name, jobId: job.id }, 'Job failed');
+          // graphile-worker tries once to record the failure. In an outage the job would stay locked.
+          await waitForDatabase();
           // graphile-worker logs and stores the message, and the original can contain user input.
           throw new Error(`Task ${name} failed`);
         }
@@ -84,6 +93,7 @@ export function createJobRunner(
     },
 
     async stop() {
+      isStopping = true;
       await Promise.all(runningGroups.map((workers) => workers.stop()));
     },
   };

@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { App, AppContext } from '../context';
+import { isDatabaseReachable } from '../db/database';
 import { ApiError } from '../errors';
 
 export function registerHealthRoute(app: App, { database }: AppContext): void {
@@ -15,9 +15,9 @@ export function registerHealthRoute(app: App, { database }: AppContext): void {
       },
     },
     async () => {
-      await database.execute(sql`select 1`).catch(() => {
+      if (!(await isDatabaseReachable(database))) {
         throw new ApiError('service_unavailable', 'The database is unreachable');
-      });
+      }
       return { status: 'ok' as const };
     },
   );

@@ -32,7 +32,8 @@ export async function createDeployment(environment: Environment = {}) {
     };
   }
 
-  return { ...storage, ...family, profileId, startServer };
+  const startServerPair = () => Promise.all([startServer(0), startServer(1)]);
+  return { ...storage, ...family, profileId, startServer, startServerPair };
 }
 
 /** Starts a model endpoint that answers no request until `resume` is called. */

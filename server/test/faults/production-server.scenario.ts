@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createFileForm } from '../../dev/api-client';
 import { PIN } from '../../dev/insert-family';
+import { isHealthy } from '../../dev/server-process';
 import { createWorksheetPhoto } from '../../dev/worksheet-photo';
 import { photos } from '../../src/db/schema/problems';
 import { RATE_LIMITS } from '../../src/rate-limiter';
@@ -48,14 +49,7 @@ describe('during a solve', () => {
   test('SIGTERM stores the solution before the process exits', async () => {
     const { model, deployment, server, sessionId } = await startStalledSolve();
     const exitCode = server.stop('SIGTERM');
-    await expect
-      .poll(() =>
-        fetch(`${server.url}/health`).then(
-          ({ ok }) => ok,
-          () => false,
-        ),
-      )
-      .toBe(false);
+    await expect.poll(() => isHealthy(server.url)).toBe(false);
     model.resume();
 
     expect(await exitCode).toBe(0);
@@ -69,10 +63,10 @@ describe('during a solve', () => {
     await postgresql.stop();
     model.resume();
     await sleep(3000);
-    const outageStatus = (await fetch(`${server.url}/health`)).status;
+    const wasHealthy = await isHealthy(server.url);
     await postgresql.start();
 
-    expect(outageStatus).toBe(503);
+    expect(wasHealthy).toBe(false);
     expect(await readLesson(learner, sessionId)).toMatchObject(MODEL_LESSON);
     expect((await readLesson(learner, await learner.submitProblem(SOLVER_TEXT))).status).toBe(
       'done',
@@ -99,6 +93,20 @@ describe('during a solve', () => {
     expect(await readLesson(learner, sessionId)).toMatchObject(RETRYABLE_LESSON);
     expect(await getRemainingSolveCount(learner)).toBe(2);
   });
+});
+
+// Longer than a minute, so that it includes a run of the scheduled jobs.
+test('a server works again after a PostgreSQL outage of 70 seconds', async () => {
+  const { model, server, sessionId } = await startStalledSolve();
+  const { learner } = server;
+  await postgresql.stop();
+  model.resume();
+  await sleep(70_000);
+  await postgresql.start();
+
+  expect(await readLesson(learner, sessionId)).toMatchObject(RETRYABLE_LESSON);
+  await learner.requestJson('POST', `/sessions/${sessionId}/retry`);
+  expect(await readLesson(learner, sessionId)).toMatchObject(MODEL_LESSON);
 });
 
 test('an unwritable photo directory refuses photos until it is repaired', async () => {
@@ -138,7 +146,7 @@ describe('two processes on one database', () => {
   /** Sends `requestCount` concurrent requests, alternating processes, and counts each error code. */
   async function countErrorCodes(requestCount: number, sendRequest) {
     const deployment = await createDeployment();
-    const servers = await Promise.all([deployment.startServer(0), deployment.startServer(1)]);
+    const servers = await deployment.startServerPair();
     const countsByCode = {};
     await Promise.all(
       Array.from({ length: requestCount }, async (_value, index) => {
@@ -149,14 +157,15 @@ describe('two processes on one database', () => {
     return countsByCode;
   }
 
-  test('a socket on one gets the steps solved on the other', async () => {
-    const { model, deployment, sessionId } = await startStalledSolve();
-    const { learner } = await deployment.startServer(1);
-    const lesson = readLesson(learner, sessionId);
+  test('a socket on each gets the steps, whichever of them solves', async () => {
+    const model = await startStalledModel();
+    const servers = await (await createDeployment(model.environment)).startServerPair();
+    const sessionId = await servers[0].learner.submitProblem(MODEL_TEXT);
+    const lessons = Promise.all(servers.map(({ learner }) => readLesson(learner, sessionId)));
     await sleep(1000);
     model.resume();
 
-    expect(await lesson).toMatchObject(MODEL_LESSON);
+    expect(await lessons).toMatchObject([MODEL_LESSON, MODEL_LESSON]);
   });
 
   test('share the PIN lockout', async () => {

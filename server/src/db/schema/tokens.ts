@@ -29,7 +29,7 @@ export const accessTokens = pgTable(
   ],
 );
 
-export const LINK_PURPOSES = ['confirm_profile', 'reset_password', 'delete_account'] as const;
+const LINK_PURPOSES = ['confirm_profile', 'reset_password', 'delete_account'] as const;
 export type LinkPurpose = (typeof LINK_PURPOSES)[number];
 
 /** Single-use tokens that are mailed as links. */

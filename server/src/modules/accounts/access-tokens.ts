@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../clock';
 import type { AppContext } from '../../context';
-import type { QueryExecutor } from '../../db/database';
+import { cachePreparedQuery, type QueryExecutor } from '../../db/database';
 import { profiles } from '../../db/schema/profiles';
 import { accessTokens, type Scope } from '../../db/schema/tokens';
 import { ApiError } from '../../errors';
@@ -39,20 +39,25 @@ export async function issueAccessToken(
   return accessToken;
 }
 
-/** Returns the owner of `accessToken`. Throws unless it is valid and has one of `allowedScopes`. */
-export async function authenticateToken(
-  { database, clock }: Pick<AppContext, 'database' | 'clock'>,
-  accessToken: string,
-  allowedScopes: readonly Scope[],
-): Promise<Principal> {
-  const [row] = await database
+const getTokenQuery = cachePreparedQuery((executor) =>
+  executor
     .select({
       token: accessTokens,
       learner: { profileId: profiles.id, grade: profiles.grade, language: profiles.language },
     })
     .from(accessTokens)
     .leftJoin(profiles, eq(profiles.id, accessTokens.profileId))
-    .where(eq(accessTokens.tokenHash, hashToken(accessToken)));
+    .where(eq(accessTokens.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_access_token'),
+);
+
+/** Returns the owner of `accessToken`. Throws unless it is valid and has one of `allowedScopes`. */
+export async function authenticateToken(
+  { database, clock }: Pick<AppContext, 'database' | 'clock'>,
+  accessToken: string,
+  allowedScopes: readonly Scope[],
+): Promise<Principal> {
+  const [row] = await getTokenQuery(database).execute({ tokenHash: hashToken(accessToken) });
   if (!row) throw new ApiError('invalid_token', 'The access token is unknown or revoked');
 
   const { id, scope, accountId, accountTokenId, expiresAt } = row.token;

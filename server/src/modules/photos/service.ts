@@ -8,7 +8,7 @@ import { ApiError } from '../../errors';
 import type { LearnerPrincipal } from '../accounts/access-tokens';
 import type { Photo } from './schemas';
 
-export const PHOTO_RETENTION_DAYS = 30;
+const PHOTO_RETENTION_DAYS = 30;
 
 export type PhotoContext = Pick<AppContext, 'database' | 'clock' | 'logger' | 'photoStorage'>;
 export type PhotoRow = typeof photos.$inferSelect;

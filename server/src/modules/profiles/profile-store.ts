@@ -9,7 +9,7 @@ export interface ProfileKey {
   profileId: string;
 }
 
-export function matchProfile({ accountId, profileId }: ProfileKey): SQL | undefined {
+function matchProfile({ accountId, profileId }: ProfileKey): SQL | undefined {
   return and(eq(profiles.id, profileId), eq(profiles.accountId, accountId));
 }
 

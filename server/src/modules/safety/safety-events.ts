@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { getOnlyRow, type QueryExecutor } from '../../db/database';
+import { cachePreparedQuery, getOnlyRow, type QueryExecutor } from '../../db/database';
 import { safetyEvents, type ClosedReason } from '../../db/schema/safety-events';
 import { ApiError } from '../../errors';
 import type { Language } from '../../tutor/learner';
@@ -45,16 +45,26 @@ export async function openSafetyEvent(
   return createSafetyCard(context, event, language);
 }
 
+const getOpenEventsQuery = cachePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(safetyEvents)
+    .where(
+      and(
+        eq(safetyEvents.sessionId, sql.placeholder('sessionId')),
+        isNull(safetyEvents.closedReason),
+      ),
+    )
+    .orderBy(safetyEvents.shownAt)
+    .prepare('select_open_safety_events'),
+);
+
 export async function listOpenSafetyCards(
   context: SafetyContext,
   sessionId: string,
   language: Language,
 ): Promise<SafetyCard[]> {
-  const events = await context.database
-    .select()
-    .from(safetyEvents)
-    .where(and(eq(safetyEvents.sessionId, sessionId), isNull(safetyEvents.closedReason)))
-    .orderBy(safetyEvents.shownAt);
+  const events = await getOpenEventsQuery(context.database).execute({ sessionId });
   return events.map((event) => createSafetyCard(context, event, language));
 }
 

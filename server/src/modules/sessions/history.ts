@@ -11,7 +11,6 @@ import { TOPICS } from '../../tutor/topics/topic-catalog';
 import type { Principal } from '../accounts/access-tokens';
 import { localizeTopic } from '../learning-path/service';
 import type { ChildHistoryQuery, HistoryPage, HistoryQuery } from './schemas';
-import { matchAccessibleProfiles } from './session-access';
 
 const CURSOR_SEPARATOR = '_';
 const cursorSchema = z.tuple([z.string().regex(/^\d{1,13}$/), z.uuid()]);
@@ -112,7 +111,7 @@ export async function listChildHistory(
     .select({ language: accounts.language })
     .from(profiles)
     .innerJoin(accounts, eq(accounts.id, profiles.accountId))
-    .where(and(eq(profiles.id, profileId), matchAccessibleProfiles(parent)));
+    .where(and(eq(profiles.id, profileId), eq(profiles.accountId, parent.accountId)));
   if (!owner) throw new ApiError('not_found', `Profile ${profileId} was not found`);
   return listHistory(executor, { profileId, language: query.language ?? owner.language }, query);
 }

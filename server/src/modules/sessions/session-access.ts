@@ -1,5 +1,5 @@
-import { and, eq, type SQL } from 'drizzle-orm';
-import type { QueryExecutor } from '../../db/database';
+import { and, eq, sql } from 'drizzle-orm';
+import { cachePreparedQuery, type QueryExecutor } from '../../db/database';
 import { problems } from '../../db/schema/problems';
 import { profiles } from '../../db/schema/profiles';
 import { sessions, steps, type SessionRow, type StepRow } from '../../db/schema/sessions';
@@ -9,13 +9,42 @@ import type { Principal } from '../accounts/access-tokens';
 export interface SessionRecord {
   session: SessionRow;
   problem: typeof problems.$inferSelect;
+  accountId: string;
 }
 
-/** Matches a learner's own profile, or every profile of a parent's account. */
-export function matchAccessibleProfiles(principal: Principal): SQL {
+const getSessionQuery = cachePreparedQuery((executor) =>
+  executor
+    .select({ session: sessions, problem: problems, accountId: profiles.accountId })
+    .from(sessions)
+    .innerJoin(problems, eq(problems.id, sessions.problemId))
+    .innerJoin(profiles, eq(profiles.id, sessions.profileId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('select_session'),
+);
+
+const getStepsQuery = cachePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(steps)
+    .where(eq(steps.sessionId, sql.placeholder('sessionId')))
+    .orderBy(steps.index)
+    .prepare('select_steps'),
+);
+
+/** Checks no access. A request must use `getOwnedSession`. */
+export async function findSession(
+  executor: QueryExecutor,
+  sessionId: string,
+): Promise<SessionRecord | undefined> {
+  const [record] = await getSessionQuery(executor).execute({ sessionId });
+  return record;
+}
+
+/** A learner owns their profile's sessions, and a parent those of the whole account. */
+function isOwner(principal: Principal, { session, accountId }: SessionRecord): boolean {
   return principal.scope === 'learner'
-    ? eq(profiles.id, principal.profileId)
-    : eq(profiles.accountId, principal.accountId);
+    ? principal.profileId === session.profileId
+    : principal.accountId === accountId;
 }
 
 /** Throws `not_found` unless the session exists and `principal` may read it. */
@@ -24,18 +53,13 @@ export async function getOwnedSession(
   principal: Principal,
   sessionId: string,
 ): Promise<SessionRecord> {
-  const [record] = await executor
-    .select({ session: sessions, problem: problems })
-    .from(sessions)
-    .innerJoin(problems, eq(problems.id, sessions.problemId))
-    .innerJoin(profiles, eq(profiles.id, sessions.profileId))
-    .where(and(eq(sessions.id, sessionId), matchAccessibleProfiles(principal)));
-  if (!record) throw new ApiError('not_found', `Session ${sessionId} was not found`);
-  return record;
+  const record = await findSession(executor, sessionId);
+  if (record && isOwner(principal, record)) return record;
+  throw new ApiError('not_found', `Session ${sessionId} was not found`);
 }
 
 export function listStepRows(executor: QueryExecutor, sessionId: string): Promise<StepRow[]> {
-  return executor.select().from(steps).where(eq(steps.sessionId, sessionId)).orderBy(steps.index);
+  return getStepsQuery(executor).execute({ sessionId });
 }
 
 export async function getStepRow(

@@ -1,11 +1,9 @@
-import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
-import { problems } from '../../db/schema/problems';
-import { sessions, type FailureCode } from '../../db/schema/sessions';
+import type { FailureCode } from '../../db/schema/sessions';
 import type { SolveOptions, SolveRequest } from '../../tutor/tutor-engine';
 import { getAnonymousLearner } from '../tutor-call';
-import type { SessionRecord } from './session-access';
+import { findSession, type SessionRecord } from './session-access';
 import {
   completeSession,
   enqueueSolve,
@@ -66,12 +64,9 @@ async function runSolveJob(
   solveAttempt: SolveAttempt,
   options: SolveOptions,
 ): Promise<void> {
-  const [record] = await context.database
-    .select({ session: sessions, problem: problems })
-    .from(sessions)
-    .innerJoin(problems, eq(problems.id, sessions.problemId))
-    .where(and(eq(sessions.id, solveAttempt.id), eq(sessions.attempt, solveAttempt.attempt)));
-  if (record?.session.status !== 'solving') return;
+  const record = await findSession(context.database, solveAttempt.id);
+  if (record?.session.status !== 'solving' || record.session.attempt !== solveAttempt.attempt)
+    return;
 
   const failureCode = await solveAndStore(context, record, options);
   if (!failureCode) return;

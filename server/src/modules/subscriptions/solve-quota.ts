@@ -9,7 +9,7 @@ import { getAccount, lockAccount } from '../accounts/account-store';
 import type { solveQuotaSchema } from './schemas';
 import { isEntitled, listSubscriptions } from './subscription-store';
 
-export const FREE_SOLVES_PER_DAY = 3;
+const FREE_SOLVES_PER_DAY = 3;
 
 function getNextMidnight(instant: Date, timeZone: string): Date {
   const startOfDay = DateTime.fromJSDate(instant, { zone: timeZone }).startOf('day');

@@ -22,7 +22,7 @@ export function isMathOperator(token: SpeechToken | undefined): boolean {
 }
 
 /** Returns whether a word is a product of variables or a chemical symbol, given its neighbors. */
-export function isLetterSequence(tokens: readonly SpeechToken[], index: number): boolean {
+function isLetterSequence(tokens: readonly SpeechToken[], index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (token?.kind !== 'word' || !/^[a-zA-Z]+$/.test(token.text)) return false;
   const { text } = token;
