@@ -43,7 +43,7 @@ export const GRAMMAR_WORDS = {
     runner, athlete, cyclist, sprinter, swimmer, driver, dog, cat, horse, cheetah, bird, crane, motor, engine, machine, pump, lamp, [light ]bulb, heater,
     kettle, toaster, appliance, device, fan, wire, rod, bar, cable, column, piston, hair[ ]dryer, microwave oven, oven, fridge, refrigerator, television, tv, computer, laptop, phone, charger,
     skier, skater, diver, player, climber, hiker, jogger, weightlifter, mechanic, farmer, teacher, shopper, lorry, tractor, aircraft, rocket, (shopping|toy|sports|race|racing) (cart|car),
-    sack, bucket, bottle, package, parcel, barbell, mercury, speaker, loudspeaker, mower, trunk, cabinet, log, canoe, ferry, taxi, tram, helicopter, drone, skateboard, skateboarder, snowboarder, lady, kid, gardener,
+    sack, bucket, bottle, package, parcel, barbell, wrench, [drag ]racer, chemist, scientist, technician, [lemon |orange ]juice, vinegar, milk, coffee, maceta, mercury, speaker, loudspeaker, mower, trunk, cabinet, log, canoe, ferry, taxi, tram, helicopter, drone, skateboard, skateboarder, snowboarder, lady, kid, gardener,
     corredora, nadador[a], jugador[a], conductor[a], obrero, autobus, furgoneta, lancha, mochila, silla, carrito, trineo, manzana, esfera, cubo, bomba, estufa, horno, aparato, foco, cable,
     (铝|铜|钢|金|银)块, 铁球, 钢球, 摩托车, 电动车, 动车, 滑块, 小孩, 男孩, 女孩, 桌子, 水泵, 电炉, 电风扇, 电阻丝, 电阻器, सवार, खिलाड़ी, महिला, बालक, ठेले, ठेला, बोरी, ईंट, गोले, ब्लॉक, नाव, हवाई जहाज, क्रेन, पंखा, इस्त्री, go-kart, subway, load, dumbbell, desk, chair, piano, sofa, hammer, pan, pot, snail, turtle, rabbit, lion, elephant, ${MATERIALS},
     objeto, cuerpo, partícula, muestra, sustancia, bloque, caja, pelota, balón, piedra, libro, coche, auto, automóvil, carro, camión, tren, autobús, moto,

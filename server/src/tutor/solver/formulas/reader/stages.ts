@@ -51,7 +51,9 @@ function findStatedStages(tokens: Token[], index: number): [Token | undefined, S
   if (hasTag(token, 'gain', ...CHANGE_CONTEXTS) && !hasTag(token, 'to')) {
     // "The pressure increases 2 atm" gives a difference, not the new value.
     const size = following.find((other) => !hasTag(other, 'means'));
-    if (size?.quantity) return [[size, 'change']];
+    // The quantity of "dilutes 10 mL of acid" is the object of the verb.
+    const isObject = size === following[0] && hasTag(following[1], 'of');
+    if (size?.quantity && !isObject) return [[size, 'change']];
   }
   // Spanish "en" means "by" only after a word of change: "aumenta en 10 °C".
   const isPlainIn =

@@ -7,7 +7,7 @@ import { hasTag, type Token } from './tokenize';
 
 const MAX_CHINESE_NOUN_LENGTH = 3;
 const KILOGRAM = getUnit('kg');
-const OBJECT_UNITS = ['kg', 'W', 'Ω'].map(getUnit);
+const OBJECT_UNITS = ['kg', 'W', 'Ω', 'mol'].map(getUnit);
 const MAX_UNKNOWN_SUBJECT_COUNT = 2;
 
 function isNoun({ text }: Token): boolean {
@@ -115,7 +115,8 @@ export function hasSeveralActors(clauses: Clause[]): boolean {
   const isActedOn = tokens.some((token) => hasTag(token, 'push', 'lift'));
   if (massOwner && massOwner === subjects[0] && isActedOn) return true;
   // Work and energy pass from one object to the other, so either may be named.
-  if (tokens.some((token) => hasTag(token, 'work', 'power', 'heat', 'circuit'))) return false;
+  if (tokens.some((token) => hasTag(token, 'work', 'power', 'heat', 'circuit', 'stress')))
+    return false;
   const askedSubjects = subjects.filter((subject) =>
     clauses.some((clause) => clause.isQuestion && clause.tokens.includes(subject)),
   );

@@ -25,7 +25,7 @@ export interface Concept {
 const CONCEPT_TABLE = {
   time: { unit: 's', symbols: 't Δt', words: 'time (taken|interval), duration, how long, cuánto[ tiempo] tarda[rá], 多长时间, 多久, 用时' },
   distance: { unit: 'm', symbols: 'd s x r Δx', words: 'displacement, how far, apart, separation, desplazamiento, espacio, separación, 路程, 位移, 多远, विस्थापन, दूर' },
-  height: { unit: 'm', symbols: 'h', words: 'how (high|tall), high, tall, altitude, above [the ]ground, above the floor, alto, sobre el suelo, 高, 多高, 高处, ऊंचाई, ऊँची, ऊंची, ऊपर', needsLabel: true },
+  height: { unit: 'm', symbols: 'h', words: 'how (high|tall), high, tall, altitude, above [the ]ground, above the floor, alto, sobre el suelo, del suelo, (离|距)地面, off the (ground|floor), 高, 多高, 高处, ऊंचाई, ऊँची, ऊंची, ऊपर', needsLabel: true },
   depth: { unit: 'm', symbols: 'h d', words: 'how deep, deep, below the surface, 深, 深处, 多深, गहरे', needsLabel: true },
   length: { unit: 'm', symbols: 'L l', words: 'long, width, wide, largo, ancho, anchura, 长, 原长, 宽度, 宽, लंबे, लंबा, लंबी, चौड़ाई', needsLabel: true },
   extension: { unit: 'm', symbols: 'ΔL Δl', words: '(stretch|extend|elongat)(s|es|ed)[ by], elongation, change in length, se (alarga|estira), 伸长[了], वृद्धि, खिंचता', needsLabel: true },

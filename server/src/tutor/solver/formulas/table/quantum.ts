@@ -20,7 +20,7 @@ const QUANTUM = { topicId: 'quantum-physics', adaptableUnits: ['J'] } as const;
 const PHOTON = {
   ...QUANTUM,
   name: 'photonEnergy',
-  accepts: ['photon', 'light', 'vacuum'],
+  accepts: ['photon', 'light', 'vacuum', 'consume'],
 } as const;
 const PHOTOELECTRIC = {
   ...QUANTUM,
