@@ -51,6 +51,16 @@ const ANTIDERIVATIVE_TOPIC_IDS: TopicId[] = [
   'integration-by-parts',
 ];
 
+/** Their answers are strings of digits or letters, which learners group as they like. */
+const SEQUENCE_TOPIC_IDS: TopicId[] = ['boolean-logic', 'dna-and-proteins'];
+
+function foldSequence(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
+}
+
 /** Ignores case, accents and every space but the one in a mixed number. */
 function foldText(text: string): string {
   return foldAccents(text)
@@ -131,6 +141,9 @@ export function gradeAnswer({ problem, answerText, language, grade }: GradeReque
   // The board writes decimal points in every language, so "7.980" is not ambiguous as a copy of it.
   if (foldText(normalizeTypedText(answerText, 'en') ?? '') === foldText(shownText))
     return 'correct';
+  if (SEQUENCE_TOPIC_IDS.includes(problem.topicId)) {
+    return foldSequence(answerText) === foldSequence(answer.text) ? 'correct' : 'incorrect';
+  }
   const text = normalizeTypedText(answerText, language);
   if (!text) return 'unreadable';
 

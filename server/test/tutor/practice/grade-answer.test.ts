@@ -101,6 +101,14 @@ test.each([
     'correct',
   ],
   ['genetics', 'In the cross Aa × Aa, what is the probability of AA?', '25%', 'correct'],
+  ['boolean-logic', 'Write the truth table for A OR NOT B', '1011', 'correct'],
+  ['boolean-logic', 'Write the truth table for A OR NOT B', '1 1 0 1', 'incorrect'],
+  [
+    'dna-and-proteins',
+    'Transcribe the DNA template strand ATCATT into mRNA.',
+    'UAG-UAA',
+    'correct',
+  ],
 ])('%s: for "%s", "%s" is %s', (topicId, text, answerText, expected) => {
   expect(gradeTypedAnswer(topicId, text, answerText)).toBe(expected);
 });
