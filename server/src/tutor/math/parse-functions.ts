@@ -12,6 +12,7 @@ import type { Expression, FunctionName, LimitNode } from './expression';
 import { MathError } from './math-error';
 import { CLOSING_BRACKETS, parseOperand } from './parse-operand';
 import {
+  createAmbiguityError,
   parseExponent,
   parseFraction,
   parseImplicitProduct,
@@ -110,8 +111,13 @@ export function parseFunction(stream: TokenStream, name: string): Expression {
     throw new MathError('unsupported', `"${name}" has a negative exponent`);
   }
 
+  // Books print ln(2x + 1)³ for the logarithm of a cube, and calculators read it as a cubed logarithm.
+  const isLogarithm = name === 'log' || name === 'ln';
+  const isCompound = containsVariable(argument) && argument.kind !== 'variable';
+  if (isLogarithm && isCompound && stream.isSymbol('^')) throw createAmbiguityError('ln(x + 1)^2');
+
   let result: Expression;
-  if (name === 'log' || name === 'ln') result = createLogarithm(base, argument);
+  if (isLogarithm) result = createLogarithm(base, argument);
   else if (name === 'exp') result = createPower(base, argument);
   else result = createCall(name as FunctionName, argument);
   return exponent ? createPower(result, exponent) : result;

@@ -306,6 +306,50 @@ export const SYSTEM_TEXT = {
       'पंक्ति संक्रियाएँ संख्याओं के साथ वही करती हैं जो हम समीकरणों के साथ करते, पर लिखना कम पड़ता है।',
     ],
   },
+  writeMatrixEquation: {
+    en: [
+      'Write a matrix equation',
+      'The coefficients form the matrix A, and the right sides form the column B.',
+      'Multiplying A by the column of unknowns gives back the left sides, so the system says AX = B.',
+    ],
+    es: [
+      'Escribe una ecuación matricial',
+      'Los coeficientes forman la matriz A y los lados derechos forman la columna B.',
+      'Al multiplicar A por la columna de incógnitas salen los lados izquierdos, así que el sistema dice AX = B.',
+    ],
+    zh: [
+      '写成矩阵方程',
+      '系数组成矩阵 A，等号右边的数组成列 B。',
+      '用 A 乘未知数组成的列，就得到各方程的左边，所以方程组就是 AX = B。',
+    ],
+    hi: [
+      'आव्यूह समीकरण लिखिए',
+      'गुणांकों से आव्यूह A बनता है और दाएँ पक्षों से स्तंभ B।',
+      'A को अज्ञात राशियों के स्तंभ से गुणा करने पर बाएँ पक्ष मिलते हैं, इसलिए निकाय AX = B है।',
+    ],
+  },
+  multiplyByInverse: {
+    en: [
+      'Multiply B by the inverse',
+      'The unknowns are the inverse of A times the column B.',
+      'Multiplying both sides of AX = B by the inverse, on the left, undoes A and leaves X alone.',
+    ],
+    es: [
+      'Multiplica B por la inversa',
+      'Las incógnitas son la inversa de A por la columna B.',
+      'Al multiplicar ambos lados de AX = B por la inversa, por la izquierda, A se cancela y queda solo X.',
+    ],
+    zh: [
+      '用逆矩阵乘 B',
+      '未知数等于 A 的逆矩阵乘列 B。',
+      '在 AX = B 的两边同时左乘逆矩阵，就消去了 A，只剩下 X。',
+    ],
+    hi: [
+      'B को व्युत्क्रम से गुणा कीजिए',
+      'अज्ञात राशियाँ A के व्युत्क्रम और स्तंभ B का गुणनफल हैं।',
+      'AX = B के दोनों पक्षों को बाईं ओर से व्युत्क्रम से गुणा करने पर A हट जाता है और केवल X बचता है।',
+    ],
+  },
   writeCoefficientDeterminant: {
     en: [
       'Set up the main determinant',

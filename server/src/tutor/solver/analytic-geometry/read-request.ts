@@ -25,7 +25,7 @@ const KEYWORD_PHRASES = {
   whether: 'whether, determine if, tell if, decide if, are the lines, neither, si son, 是否',
   horizontal: 'horizontal',
   vertical: 'vertical',
-  distance: 'distance, length, distancia, 距离, दूरी',
+  distance: 'distance, distance d, length, distancia, 距离, दूरी',
   midpoint: 'midpoint, mid-point, punto medio, 中点, मध्यबिंदु, मध्य-बिंदु, मध्य बिंदु',
   vertex: 'vertex, turning point, vértice, 顶点, शीर्ष',
   axis: 'axis of symmetry, equation of the axis of symmetry, eje de simetría, 对称轴, सममिति अक्ष',
@@ -47,7 +47,7 @@ const scanPhrases = createPhraseScanner<Keyword>(
    simplest radical form, exact form, decimal approximation, exact, if it exists, the endpoints and the midpoint, those, based, function, functions, two,
    identify, state, rewrite, or, information, final, all, point-slope formula, slope formula, distance formula,
    midpoint formula, rectangular coordinate system, given slope, each equation, the following functions, from the equation,
-   whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento,
+   described, whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento,
    función, o, 直线, 点, 两点, 经过, 过, 且, 之间, 间, 线段, 坐标,  函数, रेखा, बिंदु, बिंदुओं, गुज़रने, गुजरने, जाने, बीच`,
 );
 
@@ -88,6 +88,9 @@ export function readCoordinateRequest(sourceText: string): CoordinateRequest | n
     .replace(
       /y[- ]intercept (?:at |of |is )?(?=\( ?0 ?,)|x[- ]intercept (?:at |of |is )?(?=\([^,]+, ?0\))|\b2 (?=(?:given )?points)/gi,
       '',
+    )
+    .replace(/(?<=\bline |to the )([xy])-axis/g, (_match, axis) =>
+      axis === 'x' ? 'y = 0' : 'x = 0',
     )
     .replace(/\bf\((-?[\d.]+)\) ?= ?(-?\d+(?:\.\d+)?)/g, '($1, $2)')
     .replace(POINT, (_match, x: string, y: string) => {

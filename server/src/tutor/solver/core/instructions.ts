@@ -1,23 +1,29 @@
 import { createInstruction } from './phrases';
 
 export const SOLVE = createInstruction(
-  `solve, solving, solution, solutions, resuelve, resuelva, resolver, resolvamos, soluciona, solución,
+  `solve, to solve, solving, solution, solutions, resuelve, resuelva, resolver, resolvamos, soluciona, solución,
    soluciones, 解, 求解, 解答, 解出, हल, सुलझाओ`,
 );
 
 export const SIMPLIFY = createInstruction(
-  `simplify, simplified, simplifying, simplifica, simplifique, simplificar, simplificado, 化简, 简化,
+  `simplify, to simplify, simplified, simplifying, simplifica, simplifique, simplificar, simplificado, 化简, 简化,
    सरल`,
 );
 
 export const EVALUATE = createInstruction(
-  `evaluate, calculate, compute, work out, evalúa, evalúe, evaluar, calcula, calcule, calcular, 计算,
+  `evaluate, to evaluate, calculate, compute, work out, evalúa, evalúe, evaluar, calcula, calcule, calcular, 计算,
    算一算, 算一下, 口算, 求值, गणना, परिकलन`,
 );
 
 /** Phrases that never change what is asked, so every method accepts them. */
 const FILLER = createInstruction(
   `find, determine, give, get, what is, what's, whats, what are, what does, how much is, how do i,
+   to the equation, to each equation, to the following equation, to the given equation,
+  
+   your result, your results, your solution, your solutions, your final answer, solution to,
+   solutions to, shown below, as shown, obtain, by hand, mentally, no calculator, analytically,
+   carefully, all work, be sure to, make sure to, you must, justify each step,
+   justify your answer, show work, show each step, show all your work, with steps, steps,
    how do you, how to, can you, could you, help me, help me with, help, i need, tell me, please, pls,
    hi, hello, hey, pip, thanks, thank you, the, each, this, these, following, below, given, exercise,
    exercises, problem, problems, question, in the following exercises, for the following exercises,
@@ -46,23 +52,28 @@ export const NEUTRAL_INSTRUCTIONS = [SOLVE, SIMPLIFY, EVALUATE, FILLER];
 
 /** Words that only join other phrases. They are neutral around a line, but templates see them. */
 export const CONNECTIVES = createInstruction(
-  `of, by, using, use, with, it, is, if, given that, write, express, leave, si, 已知, 如果, 若, यदि, अगर, तो,
+  `of, by, using, use, with, it, is, if, given that, write, express, leave, perform, as indicated,
+   to find, to compute, to calculate, to determine, to obtain, si, 已知, 如果, 若, यदि, अगर, तो,
    de, del, usando, usa, utilizando, escribe,
    expresa, 用, 把, 将, 并, का, की, के, से, है, लिखिए, लिखो`,
 );
 
 export const ADD = createInstruction(
-  'add, sum, sums, addition, suma, sume, sumar, 加法, जोड़िए, जोड़ो, योग, योगफल',
+  `add, sum, sums, addition, suma, sume, sumar, 加法, जोड़िए, जोड़ो, योग, योगफल,
+   additions, adding`,
 );
 export const SUBTRACT = createInstruction(
-  'subtract, difference, differences, subtraction, resta, reste, restar, diferencia, 减法, घटाइए, घटाओ, अंतर',
+  `subtract, difference, differences, subtraction, resta, reste, restar, diferencia, 减法, घटाइए, घटाओ, अंतर,
+   subtractions, subtracting`,
 );
 export const MULTIPLY = createInstruction(
   `multiply, product, products, multiplication, multiplica, multiplique, multiplicar, producto, 乘法,
+   multiplications, multiplying,
    गुणा, गुणनफल`,
 );
 export const DIVIDE = createInstruction(
-  'divide, quotient, quotients, division, divida, dividir, cociente, 除法, भाग दीजिए, भागफल',
+  `divide, quotient, quotients, division, divida, dividir, cociente, 除法, भाग दीजिए, भागफल,
+   divisions, dividing`,
 );
 
 /** "Add or subtract", "Find each product": the operators in the line already say this. */
@@ -70,6 +81,8 @@ export const OPERATION_INSTRUCTIONS = [ADD, SUBTRACT, MULTIPLY, DIVIDE, createIn
 
 export const LOWEST_TERMS = createInstruction(
   `reduce, reduced, in lowest terms, to lowest terms, in simplest form, to simplest form,
+   to lowest form, in lowest form, in reduced form, to simplest terms, in simplest terms,
+   to its lowest terms, in its lowest terms,
    in simplified form, in its simplest form, reducir, en su mínima expresión, a su mínima expresión, 约分,
    最简形式, सरलतम रूप में`,
 );

@@ -6,6 +6,7 @@ import { getVariables } from '../../math/tree';
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
 import type { Instruction, LineProblem, Problem } from './method';
 import { foldAccents, PhraseTrimmer } from './phrases';
+import { removeRemarks } from './remarks';
 import { extractRoundingRequest } from './rounding-request';
 
 const NEUTRAL_TRIMMER = new PhraseTrimmer(NEUTRAL_INSTRUCTIONS);
@@ -21,6 +22,7 @@ const VARIABLE = '([a-zθ])';
 /** These name the unknown at either end of a text whose instruction phrases are already trimmed. */
 const TARGET_PATTERNS = [
   `^(?:for|para|despeja|despejar|despeje|isolate)(?: the variable| la variable)? ${VARIABLE}(?![a-z])(?! ?[-+=*/^(])(?: in\\b| en\\b| if\\b)?`,
+  `^(?:what|which) value of ${VARIABLE} (?:makes (?:the|this) equation true\\??|satisfies|solves)`,
   `^${VARIABLE}(?: ?[:,;] |:|[.?] | (?:in|if|when|en|si|cuando|के लिए|का मान)(?![a-z])|的值)`,
   `(?: for| para|[,;.] ?(?:find|what is|solve for|halla|despeja)(?: the value of| el valor de)?|求|[,;.]) ?${VARIABLE}$`,
 ].map((source) => new RegExp(source, 'i'));
@@ -32,7 +34,7 @@ function trimEmptyRightSide(text: string): string {
 }
 
 export function readProblem(text: string, learner: Learner): Problem {
-  const sourceText = normalizeText(text, learner.language);
+  const sourceText = removeRemarks(normalizeText(text, learner.language));
   const { remainder, decimalPlaces } = extractRoundingRequest(foldAccents(sourceText));
   const trimmed = trimEmptyRightSide(NEUTRAL_TRIMMER.trimPhrases(remainder).remainder);
   return { learner, sourceText, text: trimmed, decimalPlaces };

@@ -15,7 +15,7 @@ const ANSWER =
 /** A request to round the answer. "Round 3.14 to the nearest tenth" has no match. */
 const ROUNDING_REQUEST = new RegExp(
   [
-    `(?:and |then )?(?:round(?:ed|ing)?|give|express|approximate|correct|accurate) ${ANSWER}(?:correct )?to (?:the nearest (?:${PLACE_NAME})|${PLACE_COUNT})`,
+    `(?:and |then )?(?:round(?:ed|ing)?|give|express|approximate|correct|accurate) ${ANSWER}(?:correct )?to (?:the nearest (?:${PLACE_NAME})|the (?:${PLACE_NAME}) place|${PLACE_COUNT})`,
     String.raw`(?:y )?redondea(?:ndo|r|do)? (?:(?:el|la|tu) (?:resultado|respuesta) )?al? (?:\d decimales|(?:la |las )?(?:decima|centesima|milesima|entero)s?(?: mas cercan[oa])?)`,
     '(?:结果|得数)(?:保留[1-4一两二三四]位小数|精确到[十百千万]分位|保留整数)',
     String.raw`उत्तर (?:को )?(?:दशमलव के \d|\d दशमलव) स्थान(?:ों)? तक(?: दीजिए)?`,
@@ -23,7 +23,7 @@ const ROUNDING_REQUEST = new RegExp(
   'i',
 );
 
-const CHINESE_COUNTS: Record<string, number> = { 一: 1, 两: 2, 二: 2, 三: 3, 四: 4 };
+export const CHINESE_COUNTS: Record<string, number> = { 一: 1, 两: 2, 二: 2, 三: 3, 四: 4 };
 
 /** Removes a request to round the answer from `text` and returns its number of decimal places. */
 export function extractRoundingRequest(text: string): {

@@ -57,7 +57,9 @@ const readComparisonPhrases = createPhraseReader([
   COMPARE,
   ORDER,
   NUMBER_WORDS,
-  createInstruction('fill in, fill in the blank, to, completa, con, 填上, 填'),
+  createInstruction(
+    'fill in, fill in the blank, insert, place, correct symbol, appropriate symbol, to, completa, con, 填上, 填',
+  ),
 ]);
 
 /** "using <, > or =" */

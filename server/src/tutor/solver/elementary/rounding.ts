@@ -13,6 +13,7 @@ import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { readNumeralText } from '../core/number-list';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
+import { CHINESE_COUNTS } from '../core/rounding-request';
 import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
 import { isStatement } from '../../math/tree';
 import { divideIntoDecimals } from './divide-numbers';
@@ -43,7 +44,6 @@ const DIGIT_COUNT =
 /** A sentence with one number, followed by a request that points back to it. */
 const STATED_NUMBER =
   /^\D+ (\$?\d+(?:\.\d+)?)[a-z ]*\. round (?:this number|this amount|it|the (?:number|price|population))\s*$/i;
-const CHINESE_COUNTS: Record<string, number> = { 一: 1, 两: 2, 二: 2, 三: 3, 四: 4 };
 
 function createNeighbourDiagram(value: Fraction, exponent: number): Diagram {
   const unit = getPowerOfTen(exponent);

@@ -25,6 +25,7 @@ import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { embedSteps } from '../core/rewrite';
 import { createTemplateMethod, parseCapture } from '../core/template';
+import { createAmountAnswer, CURRENCY_SIGN } from '../percents/amounts';
 import { readPlainOperation } from './plain-operation';
 import { evaluateForGrade } from './written-methods';
 
@@ -183,17 +184,20 @@ const INVERSE_METHOD = createPhraseMethod(
 
 /** Arithmetic on money, such as "$4.99 ÷ 12". A quotient is rounded to cents. */
 function evaluateMoney(problem: Problem): MethodResult | null {
-  if (!problem.text.includes('$')) return null;
+  const sign = CURRENCY_SIGN.exec(problem.text)?.[0];
+  if (!sign) return null;
   const { remainder } = readMoneyPhrases(problem.text);
-  const expression = parseCapture(remainder.replaceAll('$', ''));
+  const expression = parseCapture(remainder.replaceAll(sign, ''));
   const operation = readPlainOperation(expression);
   if (!operation) return null;
   // Dollars divided by dollars give a plain number.
   const isScaled = '×÷'.includes(operation.operator);
-  if (isScaled && remainder.lastIndexOf('$') !== remainder.indexOf('$')) return null;
+  if (isScaled && remainder.lastIndexOf(sign) !== remainder.indexOf(sign)) return null;
   const decimalPlaces =
     operation.operator === '÷' ? (problem.decimalPlaces ?? 2) : problem.decimalPlaces;
-  return evaluateForGrade(expression, { ...problem, decimalPlaces });
+  const moneyProblem = { ...problem, decimalPlaces };
+  const result = evaluateForGrade(expression, moneyProblem);
+  return result && { ...result, answer: createAmountAnswer(result.derivation, moneyProblem) };
 }
 
 const OF_EACH_NUMBER = '(?: of(?: (?:each|the|following|given|numbers?|integers?|fractions?))*)?';

@@ -11,6 +11,7 @@ export const QUADRATIC_METHODS: Record<QuadraticMethod, Instruction> = {
   ),
   squareRoot: createInstruction(
     `square root property, square root method, by taking square roots, by taking the square root,
+   by extracting the roots, by extracting roots, by extraction of roots, square root principle,
      using square roots, by extracting square roots, propiedad de la raíz cuadrada, 直接开平方法, 开平方法, वर्गमूल विधि`,
   ),
   completingSquare: createInstruction(
@@ -30,12 +31,19 @@ export const REAL_ROOTS = createInstruction(
 
 export const COMPLEX_ROOTS = createInstruction(
   `complex, imaginary, complex solutions, complex roots, real and complex, real or complex, real and imaginary,
+   some equations will have complex roots,
    over the complex numbers, complejas, complejos, 在复数范围内, सम्मिश्र`,
 );
 
 /** Names of equation kinds and of habits that every solution here follows. */
 export const EQUATION_WORDS = createInstruction(
   `quadratic, polynomial, cubic, quartic, rational, radical, exponential, logarithmic, logarithm, absolute value,
+   conditional, one-step, two-step, multi-step, multistep, 1-step, 2-step,
+   for the given variable, for the indicated variable, missing number in, missing value in,
+   using set notation, in set notation,
+   by converting the logarithmic equation to exponential form,
+   by converting to exponential form, rational zero theorem, rational root theorem,
+   all real zeros, approximate answer, approximate solution,
    linear, proportion, proportions, to solve, all, for the variable, for the unknown, variable, algebraically,
    in quadratic form, by any method, using any method, the method of your choice, using the most appropriate method,
    in one variable, state the excluded values, show each step, if there is a solution, use a calculator,

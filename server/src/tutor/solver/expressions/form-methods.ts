@@ -37,7 +37,7 @@ const DEGREE_QUESTION = /(?:degree (?:of|for)|grado del?) |的次数|की घ�
 const UNDEFINED_VALUES = createInstruction(
   `for which the rational expression is undefined,
    for which each rational expression is undefined, for which the expression is undefined,
-   excluded values, restricted values, valores excluidos`,
+   excluded values, excluded values for, state the excluded values, state the excluded values for, restricted values, valores excluidos`,
 );
 
 /** 3·3·x·x·x becomes 3²·x³. */

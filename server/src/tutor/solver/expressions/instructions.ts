@@ -6,6 +6,8 @@ import { createInstruction } from '../core/phrases';
 /** Words that describe the expression or name a law. They never change the result. */
 export const TEXTBOOK_WORDS = createInstruction(
   `polynomial, polynomials, monomial, monomials, binomial, binomials, trinomial, trinomials,
+   suitable identities, a suitable identity, suitable identity, operation, zero exponent rule,
+   properties of identities, inverses, and zero,
    algebraic, rational expression, rational expressions, radical, radicals, by a monomial,
    by a binomial, by a polynomial, a polynomial, completely, fully, property, properties, rule,
    rules, law, laws, formula, pattern, patterns, method, methods, any method, various methods,
@@ -27,6 +29,8 @@ export const ROOT_WORDS = createInstruction(
 
 export const EXPAND = createInstruction(
   `expand, expanded, expansion, multiply out, distribute, distributive, remove the parentheses,
+   special product,
+   in expanded form, remove parentheses, clear the parentheses,
    remove the brackets, brackets, foil, desarrolla, desarrolle, desarrollar, expande,
    distributiva, 展开, 去括号, प्रसार, विस्तार, प्रसारित`,
 );
@@ -34,6 +38,9 @@ export const EXPAND = createInstruction(
 /** Requests that simplifying fulfils. */
 export const REWRITE = createInstruction(
   `combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
+   in simple radical form, in simplified radical form, place, using only positive exponents,
+   using positive exponents, so that only positive exponents appear,
+   with no fractional exponents in the denominator,
    square each binomial, square the binomial, in simplest radical form, as a single fraction,
    with a single base, with positive exponents, with only positive exponents,
    without negative exponents, in standard form, in descending order, in descending powers,
@@ -43,7 +50,7 @@ export const REWRITE = createInstruction(
 
 /** Names of laws and methods that the simplification rules apply. */
 export const SIMPLIFICATION_WORDS = createInstruction(
-  `like terms, commutative, associative, vertical, special products, conjugates,
+  `like terms, similar terms, commutative, associative, vertical, special products, conjugates,
    pair of conjugates, binomial squares, binomial theorem, pascal's triangle, power, powers,
    to a power, power of a product, power of a quotient, negative exponent, negative exponents,
    zero exponent, rational exponents, positive exponents, positive exponent,
@@ -78,6 +85,9 @@ export const POSITIVE_VARIABLES = createInstruction(
 
 export const NON_ZERO_VARIABLES = createInstruction(
   `assume all variables are nonzero, assume that all variables are nonzero,
+   assume all denominators are nonzero, assume that all denominators are nonzero,
+   assume variables are nonzero, assume no variable is zero,
+   assume that no variable equals zero,
    assume no denominator is zero, assume that no denominator is zero,
    assume no denominator equals zero`,
 );
@@ -112,14 +122,21 @@ export const SIMPLIFICATION_REQUESTS = [
 
 const PROPERTY_QUESTION =
   /(?<!rationali[sz]e the )\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|i)\b)/i;
+/** A property that is itself the object of the request, as in "the absolute value of the number". */
+const REQUESTED_PROPERTY =
+  /\b(?:find|what is|determine|give|evaluate|calculate|compute) the (?:(?:square |cube )?roots?|exponents?|powers?|denominators?|conjugates?|absolute values?) of\b|difference quotient/i;
 
 /** "Find the roots of x² - 4" uses only known words, but does not ask for a simplification. */
 export function asksForProperty({ line, sourceText, hasInstruction }: LineProblem): boolean {
   const hasRequest = [...SIMPLIFICATION_REQUESTS, COMPLEX_FORM, APPROXIMATE].some(hasInstruction);
   const namesProperty = [SIMPLIFICATION_WORDS, COMMON_DENOMINATOR].some(hasInstruction);
   if (hasInstruction(ROOT_WORDS) && !containsNode(line, ({ kind }) => kind === 'root')) return true;
+  // The expanded form of 8⁴ is 8 · 8 · 8 · 8.
+  if (/expanded form/i.test(sourceText) && !containsNode(line, ({ kind }) => kind === 'sum'))
+    return true;
   if (/square (?:each|the) binomial/i.test(sourceText) && line.kind !== 'power') return true;
   return (
-    /^is /i.test(sourceText) || PROPERTY_QUESTION.test(sourceText) || (namesProperty && !hasRequest)
+    [/^is /i, PROPERTY_QUESTION, REQUESTED_PROPERTY].some((pattern) => pattern.test(sourceText)) ||
+    (namesProperty && !hasRequest)
   );
 }

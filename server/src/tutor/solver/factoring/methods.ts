@@ -26,6 +26,7 @@ const FACTOR = createInstruction(
 
 const TECHNIQUE_WORDS = createInstruction(
   `grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method,
+   removing, taking out, factoring out, greatest common monomial factor, common monomial factor,
    by pulling out, substitution, perfect square, perfect squares, perfect square trinomial,
    perfect square trinomials, difference of squares, differences of squares,
    difference of 2 squares, difference of two squares, sum of cubes, difference of cubes,

@@ -42,7 +42,8 @@ const BY_PRIMES = createInstruction(
   'prime factors, prime factorization, prime factorisation, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
 );
 const LIST_WORDS = createInstruction(
-  'numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的',
+  `numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的,
+   collection, group, whole numbers`,
 );
 
 function addListingSteps(

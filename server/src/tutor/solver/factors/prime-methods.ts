@@ -25,10 +25,12 @@ const MAX_TESTED_PRIME = 10_000;
 const MAX_MULTIPLE_COUNT = 30;
 
 const NUMBER_WORDS = createInstruction(
-  'number, numbers, a, all, list, name, número, todos, todas, escribe, 的, 所有, 全部, 写出, 有哪些, 把, सभी, संख्या',
+  `number, numbers, a, all, list, name, número, todos, todas, escribe, 的, 所有, 全部, 写出, 有哪些, 把, सभी, संख्या,
+   whole number, natural number, positive`,
 );
 const PRIME_FACTORIZATION = createInstruction(
   `prime factorization, prime factorisation, prime factorize, prime factorise, prime decomposition,
+   prime-power factorization,
    prime factors, as a product of primes, as a product of prime factors, as a product of its prime factors,
    as the product of its prime factors, into primes, into prime factors, factor tree, factor, factorize, factorise,
    en factores primos, factores primos, factorización prima, 分解质因数, 质因数分解, अभाज्य गुणनखंडन,
@@ -43,7 +45,8 @@ const FACTORS = createInstruction(
 const PRIME = createInstruction('prime, primo, 质数, 素数, अभाज्य');
 const COMPOSITE = createInstruction('composite, compuesto, 合数, भाज्य');
 const QUESTION_WORDS = createInstruction(
-  'whether, or, identify, as, es, un, o, 是, 是不是, 还是, 吗, क्या, एक, या',
+  `whether, or, identify, as, es, un, o, 是, 是不是, 还是, 吗, क्या, एक, या,
+   tell, state, decide, classify`,
 );
 
 function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | null {

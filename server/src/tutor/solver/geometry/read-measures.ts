@@ -38,6 +38,7 @@ const PI_REQUEST = new RegExp(
 /** These may lack a face, so their surface area is not that of the solid. */
 const OPEN_CONTAINER = /pool|pond|tank|room|silo|tent|dish/i;
 const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 of (?=the|its)/gi;
+const PYTHAGOREAN_CUE = /pythagor|right triangle/i;
 const LINEAR_MEASURE = 'side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
 const ADJECTIVE_MEASURES: Record<string, string> = {
   long: 'length',
@@ -47,6 +48,20 @@ const ADJECTIVE_MEASURES: Record<string, string> = {
   deep: 'height',
   across: 'diameter',
 };
+
+/** In a² + b² = c² the legs are a and b, and the hypotenuse is c. */
+function nameLetteredSides(text: string): string {
+  const givenLetters = [...text.matchAll(/\b([abc]) ?= ?\d/g)].map(([, letter]) => letter);
+  if (!PYTHAGOREAN_CUE.test(text) || new Set(givenLetters).size !== 2) return text;
+  const missingLetter = ['a', 'b', 'c'].find((letter) => !givenLetters.includes(letter));
+  return text
+    .replace(/\b(?:legs? )?[ab] ?=/g, 'leg')
+    .replace(/\b(?:hypotenuse )?c ?=/, 'hypotenuse')
+    .replace(
+      new RegExp(`missing (?:side length|side|length)|(?<=[Ff]ind )${missingLetter}\\b`),
+      missingLetter === 'c' ? 'hypotenuse' : 'leg',
+    );
+}
 
 /** Rewrites the other ways to attach a name to a number, marked "#", into "name #". */
 function putNamesFirst(text: string): string {
@@ -150,7 +165,7 @@ function getShapeNames(tags: Tag[], text: string): ShapeName[] {
 export function readMeasureRequest(sourceText: string): MeasureRequest | null {
   const { remainder } = extractRoundingRequest(foldAccents(sourceText));
   const piRequest = PI_REQUEST.exec(remainder);
-  const text = remainder.replace(PI_REQUEST, ' ').replace(SIDE_COUNT, '');
+  const text = nameLetteredSides(remainder).replace(PI_REQUEST, ' ').replace(SIDE_COUNT, '');
   if (text.includes('#')) return null;
   const quantities = findQuantities(text).map((quantity) => includePi(quantity, text));
   const marked = quantities.reduceRight(

@@ -42,7 +42,7 @@ import {
 } from './shapes';
 
 const MEASURE_WORD =
-  /area|perimet|volum|circu[mn]f|hypot|hipot|cateto|leg|diamet|radi|diagonal|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
+  /area|perimet|volum|circu[mn]f|hypot|pythag|right triangle|hipot|cateto|leg|diamet|radi|diagonal|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
 const TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
   area: 'area',
   surfaceArea: 'area',

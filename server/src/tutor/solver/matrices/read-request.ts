@@ -67,7 +67,8 @@ const IGNORED_CLAUSE = compileClause(
 );
 const FILLER_TRIMMER = createFillerTrimmer(
   `matrix, matrices, vector, vectors, let, for, where, to, in, into, put, reduce, perform, operation, operations, its, be, are, or, scalar,
-   indicated, requested, on, cofactor expansion, expansion by minors, a matrix, matriz, vectores, sea, sean, dada, dadas, dados, para,
+   indicated, requested, on, square, cofactor expansion, expansion by minors, expanding by minors, along the first row, gaussian elimination,
+   a matrix, matriz, vectores, sea, sean, dada, dadas, dados, para,
    矩阵, 向量, 的, 设, 化为, 方向, आव्यूह, सदिश`,
 );
 

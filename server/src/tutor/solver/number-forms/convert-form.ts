@@ -28,16 +28,23 @@ import {
 
 export const CONVERT = createInstruction(
   `convert, change, rewrite, turn, number, numbers, all fractions, convierte, convertir, pasa, transforma,
+   use repeating decimals, rational number, rational numbers, fractional numbers,
    número, बदलिए, बदलो, बदलें`,
 );
 export const TO_DECIMAL = createInstruction(
   `as a decimal, to a decimal, into a decimal, as decimals, to decimals, to decimal, as decimal, in decimal form,
+   to a terminating decimal, as a terminating decimal, to a repeating decimal,
+   as a repeating decimal, as either a terminating or repeating decimal,
+   to its decimal equivalent, to an equivalent decimal,
    to decimal form, as a decimal number, to a decimal number, in decimal notation, to decimal notation,
    a decimal, en decimal, como decimal, en forma decimal, a número decimal, 化成小数, 化为小数, 写成小数, दशमलव में,
    दशमलव रूप में`,
 );
 export const TO_FRACTION = createInstruction(
   `as a fraction, to a fraction, into a fraction, as fractions, to fractions, to fraction, as fraction,
+   to its corresponding improper fraction, as improper fractions, to improper fractions,
+   to an equivalent fraction, to a simplified fraction, to a reduced fraction,
+   as a reduced fraction,
    in fraction form, as a simplified fraction, as an improper fraction, to an improper fraction,
    into an improper fraction, to improper fraction, as a ratio of 2 integers, as the ratio of 2 integers,
    a fracción, en fracción, como fracción, a fracción impropia, como fracción impropia, 化成分数, 化为分数,
@@ -45,12 +52,15 @@ export const TO_FRACTION = createInstruction(
 );
 const TO_MIXED_NUMBER = createInstruction(
   `as a mixed number, to a mixed number, into a mixed number, as mixed numbers, to mixed number,
+   as mixed fractions, to mixed numbers, to its corresponding mixed number,
+   to a proper fraction or a mixed number,
    as a mixed fraction, to a mixed fraction, to a fraction or mixed number, as a fraction or mixed number,
    as a fraction or a mixed number, to a fraction or a mixed number, a número mixto, como número mixto,
    en número mixto, 化成带分数, 化为带分数, मिश्रित भिन्न में, मिश्र भिन्न में`,
 );
 const TO_PERCENT = createInstruction(
   `as a percent, to a percent, into a percent, as a percentage, to a percentage, into a percentage, as percents,
+   to percents, to per cents, as percentages, to percentages, to an equivalent percent,
    to percent, as percent, to percentage, in percent, a porcentaje, en porcentaje, como porcentaje, 化成百分数,
    化为百分数, 写成百分数, प्रतिशत में, प्रतिशत के रूप में`,
 );
@@ -64,7 +74,7 @@ const SOURCE_NOUNS: [Instruction, (node: Expression) => boolean][] = [
   [createInstruction('decimal, decimals'), (node) => node.kind === 'number'],
   [
     createInstruction(
-      'fraction, fractions, improper fraction, mixed number, fraction or mixed number, fracción',
+      'fraction, fractions, improper fraction, improper fractions, mixed number, mixed numbers, mixed fraction, fraction or mixed number, fracción',
     ),
     (node) => node.kind === 'mixedNumber' || node.kind === 'quotient',
   ],

@@ -33,7 +33,7 @@ const TO_STANDARD_FORM = createInstruction('in standard form, to standard form, 
 const TO_PLAIN_NUMBER = createInstruction(
   'in standard notation, to standard notation, as an ordinary number, en notación decimal, सामान्य रूप में',
 );
-const FILLER = createInstruction('as indicated, from scientific notation');
+const FILLER = createInstruction('as indicated, from scientific notation, decimal');
 
 interface Scientific {
   coefficient: Fraction;

@@ -10,7 +10,7 @@ import { factorPart } from './factored-forms';
 
 export const COMMON_DENOMINATOR_METHOD = createTemplateMethod(
   [
-    '(?:lcd|least common denominator|mínimo común denominador)(?: (?:of|for|de))? (?<list>.+)',
+    '(?:lcd|least common denominator|mínimo común denominador)(?: (?:of|for|de))?(?: the (?:rational )?expressions)? (?<list>.+)',
     '(?<list>.+?)的最简公分母',
   ],
   ({ list = '' }, { learner }) => {

@@ -7,6 +7,7 @@ import { solveSystem, type SystemMethod } from './solve-system';
 
 const SYSTEM_WORDS = createInstruction(
   `system, systems, linear, nonlinear, simultaneous, simultaneously, pair of, with two variables, with three variables,
+   a system,
    in two variables, in three variables, for x and y, x and y, to solve, use any method, or elimination, or addition,  indicate if no solution exists,
    point of intersection, lines, any method, method, algebraically, sistema, sistemas,
    lineales, of three equations, of 3 equations, método, 方程组, 二元一次方程组, 三元一次方程组, निकाय, समीकरणों, युग्म, रैखिक`,
@@ -26,6 +27,12 @@ const SYSTEM_METHODS: Record<SystemMethod, Instruction> = {
   ),
   cramer: createInstruction(
     "cramer's rule, cramers rule, determinants, regla de cramer, por la regla de cramer, 克拉默法则, क्रैमर नियम",
+  ),
+  inverseMatrix: createInstruction(
+    `inverse of a 2×2 matrix, inverse of a 3×3 matrix, inverse of a 2 × 2 matrix, inverse of a 3 × 3 matrix,
+     inverse of the coefficient matrix, inverse of the matrix,
+     computing the inverse of the matrix, an inverse matrix, inverse matrix, inverse matrices, matrix inverses,
+     matrix inversion, matriz inversa, 逆矩阵, व्युत्क्रम आव्यूह`,
   ),
   graphing: createInstruction(
     'by graphing, graphing, a system of linear equations by graphing, graphically, gráficamente, por el método gráfico, 图象法, आलेखीय विधि',

@@ -1,3 +1,4 @@
+import { getGradeLevel } from '../../learner';
 import { TRIGONOMETRY_TEXT, UNDEFINED_ANSWER } from '../../locales/trigonometry/values';
 import { createCall } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
@@ -25,9 +26,12 @@ import { addConversionStep, IN_DEGREES, IN_RADIANS } from './convert-angle';
 import { createInverseRule, joinAngles, TRIGONOMETRY_RULES } from './rules';
 
 const DEFAULT_DECIMAL_PLACES = 4;
+/** From this grade on, a whole angle below 2π, as in "sin 2", is in radians. */
+const RADIAN_GRADE_LEVEL = 11;
 
 const TRIGONOMETRY_WORDS = createInstruction(
   `exact, exact values, exact values of, trigonometric function, trigonometric functions, trigonometric,
+   or state that it is undefined,
    trig, function, functions, reference angles, a reference angle, reference angle, unit circle, to,
    a calculator, calculator, without the aid of a calculator, algebraically, half-angle formulas,
    sum and difference formulas, sum or difference formula, to evaluate, side lengths, product,
@@ -64,10 +68,12 @@ function getAssumedUnit(line: Expression, problem: LineProblem): 'degrees' | 'ra
   if (!containsNode(line, hasBareAngle)) return null;
   if (problem.hasInstruction(IN_RADIANS)) return 'radians';
   if (problem.hasInstruction(IN_DEGREES) || hasDegreeSign(line)) return 'degrees';
+  const knowsRadians = getGradeLevel(problem.learner.grade) >= RADIAN_GRADE_LEVEL;
   const isRadianLike = (node: Expression): boolean => {
     const value = isTrigonometricCall(node) && getExactValue(node.argument);
-    const isSmallFraction = value && !isInteger(value) && value.abs().lt(2 * Math.PI);
-    return Boolean(isSmallFraction) || isInverseCall(node) || node.kind === 'constant';
+    const isSmallAngle =
+      value && !isZero(value) && (knowsRadians || !isInteger(value)) && value.abs().lt(2 * Math.PI);
+    return Boolean(isSmallAngle) || isInverseCall(node) || node.kind === 'constant';
   };
   return containsNode(line, isRadianLike) ? 'radians' : 'degrees';
 }

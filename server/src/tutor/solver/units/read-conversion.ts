@@ -18,7 +18,7 @@ const SUBJECT = String.raw`(?:it|he|she|they|(?:the|this|that|his|her) \w+)`;
 /** A sentence that only states one measurement. */
 const STATEMENT = String.raw`[^§]*§(?: [a-z]+){0,4}\.+ `;
 const HEADING = new RegExp(
-  `^(?:(?:convert (?:the units|units|between (?:metric|u\\.s\\.) units)|make (?:the|each) unit conversion|unit conversion|fill in the blanks?|add|subtract|单位换算|填空)[.:,]? *)+`,
+  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|fill in the blanks?|add|subtract|单位换算|填空)[.:,]? *)+`,
   'i',
 );
 /** In a story these words may change the amount. */

@@ -24,7 +24,7 @@ const CLAUSE_START = String.raw`(?<=(?:^|[,.;:?¦\p{Script=Han}\p{Script=Devanag
 
 const NOTATION = new RegExp(
   CLAUSE_START +
-    String.raw`(?:(?<name>[a-z])(?:(?<primes>'+|‴)(?![a-z])|(?<=f)\^(?<index>[3-9])(?=\())(?:\((?<argument>[^()]+)\))?` +
+    String.raw`(?:(?<name>[a-z])(?:(?<primes>'+|‴)(?![a-z])|(?<=f)\^\(*(?<index>[3-9])\)*(?=\())(?:\((?<argument>[^()]+)\))?` +
     String.raw`|d(?:\^(?<power>\d) ?)?(?<dependent>[a-z])?/d(?<variable>[a-zθ])(?:\^(?<lowerPower>\d))?)`,
   'iu',
 );
@@ -65,7 +65,10 @@ const NAMED_RULES: [RegExp, RuleText][] = [
   [compileClause('product rule|regla del producto|乘法法则|गुणनफल नियम'), DERIVATIVE_TEXT.product],
   [compileClause('quotient rule|regla del cociente|除法法则|भागफल नियम'), DERIVATIVE_TEXT.quotient],
   [compileClause('chain rule|regla de la cadena|链式法则|श्?[ृर]+ंखला नियम'), DERIVATIVE_TEXT.chain],
-  [compileClause('power rule|regla de la potencia|幂法则|घात नियम'), DERIVATIVE_TEXT.power],
+  [
+    compileClause('(?:extended |general )?power rule|regla de la potencia|幂法则|घात नियम'),
+    DERIVATIVE_TEXT.power,
+  ],
 ];
 
 /** Returns NaN for a malformed notation such as d²y/dx. */

@@ -1,7 +1,10 @@
+import { createProduct } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
 import { compileClause, RequestText } from '../../core/request-text';
 import { parseCapture } from '../../core/template';
+import { createForm } from '../../symbolic/create-form';
+import { areFormsEqual } from '../../symbolic/form';
 import {
   chooseVariable,
   getMathFragment,
@@ -10,6 +13,7 @@ import {
   VALUE,
 } from '../read-function';
 import { NAMED_TECHNIQUES } from './find-antiderivative';
+import { createPartsTechnique } from './parts';
 import { trySubstitution } from './substitution';
 import type { Technique } from './technique';
 
@@ -19,16 +23,19 @@ export interface IntegralRequest {
   firstTechniques?: readonly Technique[];
 }
 
-const HAS_KEYWORD = /∫|integra|anti-?deriv|primitiva|积分|原函数|समाकल|प्रतिअवकलज/i;
+const HAS_KEYWORD = /∫|^int |integra|anti-?deriv|primitiva|积分|原函数|समाकल|प्रतिअवकलज/i;
 const KEYWORD = compileClause(
   '(?:(?:an |most )?general (?:form (?:for|of) the )?|an )?anti-?derivatives?(?: F\\([a-z]\\))?',
-  '(?:(?:definite or )?(?:in)?definite |improper )?integrals?(?: (?:in)?definida)?|integrate|integra|integrar|integrales',
+  '(?:general )?(?:(?:definite or )?(?:in)?definite |improper )?integrals?(?: (?:in)?definida)?|integrate|^int(?= )|integra|integrar|integrales',
   'antiderivada|primitiva|不?定?积分|原函数|(?:अ?निश्चित )?समाकलन?|प्रतिअवकलज',
 );
 const REMARK = compileClause(
   String.raw`basic integration formulas|a table of integrals|evaluation theorem`,
   String.raw`by using the simplest method\. not all problems require integration by parts|by any method|(?<=¦ )or(?= ¦)`,
   String.raw`if the integral (?:diverges|is not convergent), answer ["“]?diverge(?:s|nt)\.?["”]?`,
+  "(?:don't|do not) forget (?:your|the) constant of integration!?|use c for the constant of integration",
+  'with the indicated choices of u and dv|u and dv are provided|after first making',
+  'involving (?:inverse )?(?:trigonometric|exponential|logarithmic|rational) functions',
   'state whether the integral converges or diverges|which have irreducible quadratic factors',
   'each of these integrals has an infinite discontinuity either at an endpoint or at an interior point of the interval',
   'a (?:calculator or )?CAS|tables can also be used to verify the answers|a general formula',
@@ -37,7 +44,7 @@ const REMARK = compileClause(
 const METHOD_CLAUSES: [RegExp, keyof typeof NAMED_TECHNIQUES][] = [
   [
     compileClause(
-      '(?:integration |integración )?(?:by parts|por partes)|分部积分法?|खंडशः(?: समाकलन)?',
+      '(?:integration[ -]|integración )?(?:by[ -]parts(?: formula)?|por partes)|分部积分法?|खंडशः(?: समाकलन)?',
     ),
     'parts',
   ],
@@ -57,6 +64,9 @@ const METHOD_CLAUSES: [RegExp, keyof typeof NAMED_TECHNIQUES][] = [
 ];
 const GIVEN_SUBSTITUTION = compileClause(
   String.raw`(?:[;,]|with|let|¦) ?u ?= ?(?<inner>[^¦;,]+?)\.?$`,
+);
+const GIVEN_PARTS = compileClause(
+  String.raw`(?:[;,]|with|let|¦) ?u ?= ?(?<part>[^¦;,=]+?)(?:,| and) ?dv ?= ?(?<rest>[^¦;,=]*?) ?d[a-zθ]\.?$`,
 );
 const BOUNDS = [
   String.raw`(?:from|between|desde|entre|de|从) ?(?:[a-z] ?= ?)?(?<lower>${VALUE}) ?(?:to|and|hasta|a|y|到) ?(?:[a-z] ?= ?)?(?<upper>${VALUE}|infinity)`,
@@ -80,6 +90,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
   const methods = METHOD_CLAUSES.filter(([clause]) => request.takeClauses(clause));
   const hasKeyword = request.takeClauses(KEYWORD);
   request.takeClauses(REMARK);
+  const parts = request.takeClause(GIVEN_PARTS);
   const substitution = request.takeClause(GIVEN_SUBSTITUTION);
   const namedVariable = takeVariable(request);
   const boundClauses = BOUNDS.map((clause) => request.takeClause(clause)).filter(
@@ -108,6 +119,13 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
     variable,
     bounds: bounds && { lower: parseBound(bounds.lower), upper: parseBound(bounds.upper) },
   };
+  if (parts) {
+    const part = parseCapture(parts.part);
+    const product = createProduct([part, parseCapture(parts.rest || '1')]);
+    return areFormsEqual(createForm(product), createForm(integral.integrand))
+      ? { integral, firstTechniques: [createPartsTechnique(part)] }
+      : null;
+  }
   if (!substitution)
     return { integral, firstTechniques: methods[0] && NAMED_TECHNIQUES[methods[0][1]] };
   const inner = parseCapture(substitution.inner);

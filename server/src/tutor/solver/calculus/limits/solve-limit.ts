@@ -27,6 +27,7 @@ const KEYWORD = compileClause(
 );
 const REMARK = compileClause(
   '(?:the )?limit laws?|direct substitution|algebraically|by factoring|or explain why the limit does not exist',
+  'or (?:show|state) that it does not exist|if (?:a|the) limit does not exist, explain why|algebraic techniques',
   String.raw`justify each step by indicating the appropriate limit law\(s\)|in each step, indicate the limit law applied`,
   'to show that each limit leads to the indeterminate form 0/0|squeeze theorem|one-sided',
   "with either l'?h[oô]s?pital'?s rule or previously learned methods",

@@ -1,0 +1,35 @@
+const ITEM = '(?:exercise|problem|example|question)s?';
+const ITEM_RANGE = String.raw`\d+(?: ?(?:-|to|through|and) ?\d+)?`;
+const ANSWER = '(?:your|the|all|each|all your) (?:final )?(?:answer|result|solution)s?';
+const SIMPLEST_FORM =
+  '(?:in|to) (?:(?:simplest|simplified|reduced|lowest|exact) form|lowest terms)';
+
+/** Clauses of textbook instructions that leave the question unchanged wherever they stand. */
+const REMARK_SOURCES = [
+  `(?:in|for) (?:each of )?(?:the (?:following|next) ${ITEM}|${ITEM} ${ITEM_RANGE}(?=[,:]))`,
+  `(?:and |then )?(?:be sure to |remember to )?(?:check|verify) ${ANSWER}(?: (?:by substitution|graphically|with a calculator))?(?=[.:)]|$)`,
+  `(?:and |then |be sure to )?(?:express|write|give|leave|state|reduce) ${ANSWER} ${SIMPLEST_FORM}(?:, using improper fractions)?`,
+  '(?:if|when|whenever|where|wherever) (?:possible|necessary|needed|appropriate)(?=[,.:)]|$)',
+  '(?:by using|using|use|by|with) (?:whatever method you (?:choose|like)|(?:a|the|any) method of your choice|(?:an|any|the most) (?:appropriate|convenient) method)',
+  'do not convert any improper fractions to mixed numbers',
+  'write ["“]undefined["”] for expressions that are undefined',
+  'indicate if the operation is undefined',
+  'show your work, using figures or algebra',
+  'without (?:graphing|the (?:aid|use) of a calculator)',
+];
+const REMARK = new RegExp(`(?<![a-z])(?:${REMARK_SOURCES.join('|')})(?![a-z])`, 'gi');
+const OPTIONAL_PLURAL = /(?<=\b(?:operation|solution|value|equation|answer|root|zero))\(s\)/gi;
+const GAP = '¦';
+/** A gap with the punctuation that only belonged to the removed clause. */
+const GAP_PUNCTUATION = /\(¦\.?\)|(?<=^|[.:] )¦[,.:]?|,? ?¦/g;
+
+/** Removes remarks such as "In Exercises 3-8," and "Check your answers." from normalized text. */
+export function removeRemarks(text: string): string {
+  const marked = text.replace(OPTIONAL_PLURAL, 's').replace(REMARK, GAP);
+  if (marked === text) return text;
+  return marked
+    .replace(/¦(?:,? ?¦)+/g, GAP)
+    .replace(GAP_PUNCTUATION, '')
+    .replace(/ {2,}/g, ' ')
+    .trim();
+}
