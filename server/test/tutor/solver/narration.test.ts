@@ -50,3 +50,29 @@ test('a rationalized numerator is cancelled without being distributed first', ()
 test.each(['cbrt((8-12)^(-1/2))', 'cbrt((-4)^(1/2))'])('%s is unsupported', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  ['$5 + $3.50', '$8.50'],
+  ['₹7 ÷ 2', '₹3.50'],
+  ['$4.99 ÷ 12', '$0.42'],
+  ['$2 - $5', '−$3'],
+  ['3e + 2 = 11', 'e = 3'],
+  ['2i + 3i = 10', 'i = 2'],
+])('%s is answered as %s', (text, expectedText) => {
+  expect(getSolution(text).answer.text).toBe(expectedText);
+});
+
+test.each(['|x + 1| < 0', '|x + 1| ≥ 0'])('%s is decided by its signs', (text) => {
+  expect(getStepTitles(text)[0]).toBe('Look at the signs');
+});
+
+test.each([
+  ['10', 'Read the angle in degrees'],
+  ['11', 'Read the angle in radians'],
+] as const)('sin(1) in grade %s starts with "%s"', (grade, expectedTitle) => {
+  expect(getStepTitles('sin(1)', { grade })[0]).toBe(expectedTitle);
+});
+
+test('a power is evaluated in one step from grade 9', () => {
+  expect(getStepTitles('3^4', { grade: '9' })).toEqual(['Work out the power']);
+});

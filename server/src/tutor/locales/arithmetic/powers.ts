@@ -48,22 +48,22 @@ export const POWER_TEXT = {
   computePower: {
     en: [
       'Work out the power',
-      'We multiply {exponent} copies of {base} together to find {power}.',
+      'We multiply {exponent} copies of {base} together: {power} is {result}.',
       'The exponent counts the factors. Powers come before multiplying, dividing, adding and subtracting.',
     ],
     es: [
       'Calcula la potencia',
-      'Multiplicamos {exponent} copias de {base} para obtener {power}.',
+      'Multiplicamos {exponent} factores iguales a {base}: {power} es {result}.',
       'El exponente cuenta los factores. Las potencias van antes de multiplicar, dividir, sumar y restar.',
     ],
     zh: [
       '计算乘方',
-      '把 {exponent} 个 {base} 乘起来，就得到 {power} 的值。',
+      '{exponent} 个 {base} 相乘：{power} 得 {result}。',
       '指数表示因数的个数。要先算乘方，再算乘除和加减。',
     ],
     hi: [
       'घात का मान निकालें',
-      '{power} निकालने के लिए {base} को {exponent} बार लिखकर गुणा करते हैं।',
+      '{base} को {exponent} बार लेकर गुणा करते हैं: {power} होता है {result}।',
       'घातांक गुणनखंड गिनता है। घात को गुणा, भाग, जोड़ और घटाव से पहले हल करते हैं।',
     ],
   },

@@ -177,6 +177,28 @@ export const INEQUALITY_TEXT = {
       'निरपेक्ष मान एक दूरी है, और दूरी 0 या उससे अधिक होती है।',
     ],
   },
+  compareWithZero: {
+    en: [
+      'Look at the signs',
+      'An absolute value is a distance, so it is always 0 or more, and never less than 0.',
+      'Absolute value is a distance, and a distance is 0 or more.',
+    ],
+    es: [
+      'Fíjate en los signos',
+      'Un valor absoluto es una distancia, así que siempre es 0 o más, y nunca menor que 0.',
+      'El valor absoluto es una distancia, y una distancia vale 0 o más.',
+    ],
+    zh: [
+      '观察符号',
+      '绝对值表示距离，总是大于或等于 0，不会小于 0。',
+      '绝对值是距离，距离总是大于或等于 0。',
+    ],
+    hi: [
+      'चिह्न देखें',
+      'निरपेक्ष मान एक दूरी है, इसलिए यह हमेशा 0 या अधिक होता है, 0 से कम कभी नहीं।',
+      'निरपेक्ष मान एक दूरी है, और दूरी 0 या उससे अधिक होती है।',
+    ],
+  },
   combineFractions: {
     en: [
       'Write the left side as one fraction',

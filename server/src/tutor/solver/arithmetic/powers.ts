@@ -1,3 +1,4 @@
+import { getGradeLevel, type Grade } from '../../learner';
 import { POWER_TEXT } from '../../locales/arithmetic/powers';
 import {
   createDecimal,
@@ -12,10 +13,12 @@ import type { Expression } from '../../math/expression';
 import { getExactRoot, isInteger, isNegative, isZero } from '../../math/rational';
 import type Fraction from 'fraction.js';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
-import type { Rewrite, RuleSteps } from '../core/rewrite';
+import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
 import { removeSign } from './signs';
 
 const MAX_EXPANDED_EXPONENT = 5;
+/** From the next grade on, a power is evaluated without writing out its factors. */
+const MAX_EXPANDING_GRADE_LEVEL = 8;
 
 /** Writes `value` as a fraction or as a decimal, whichever `model` is. */
 function createInFormOf(model: Numeral, value: Fraction): Expression {
@@ -37,6 +40,7 @@ function createPowerSteps(
   base: Numeral,
   exponent: Numeral,
   value: Fraction,
+  grade: Grade,
 ): Rewrite[] {
   if (isNegative(exponent.value)) {
     const positivePower = exponent.value.equals(-1)
@@ -53,7 +57,7 @@ function createPowerSteps(
   const parameters = { power: node, base: base.node, exponent: exponent.node, result };
   if (isZero(exponent.value)) return [{ result, text: POWER_TEXT.zeroExponent, parameters }];
   if (exponent.value.equals(1)) return [{ result, text: POWER_TEXT.firstPower, parameters }];
-  if (exponent.value.gt(MAX_EXPANDED_EXPONENT))
+  if (exponent.value.gt(MAX_EXPANDED_EXPONENT) || getGradeLevel(grade) > MAX_EXPANDING_GRADE_LEVEL)
     return [{ result, text: POWER_TEXT.computePower, parameters }];
   const product = createProduct(
     Array<Expression>(exponent.value.valueOf()).fill(base.node),
@@ -66,13 +70,13 @@ function createPowerSteps(
 }
 
 /** Evaluates a power of numerals whose value is rational. */
-export function evaluatePower(node: Expression): RuleSteps | null {
+export function evaluatePower(node: Expression, { derivation }: RuleContext): RuleSteps | null {
   if (node.kind !== 'power') return null;
   const base = readNumeral(node.base);
   const exponent = base && readNumeral(node.exponent);
   const value = exponent && computeExactValue(node);
   if (!base || !exponent || !value) return null;
-  return createPowerSteps(node, base, exponent, value).map((step) => ({
+  return createPowerSteps(node, base, exponent, value, derivation.learner.grade).map((step) => ({
     ...step,
     topicId: 'exponents',
   }));

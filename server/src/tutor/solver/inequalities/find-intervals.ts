@@ -11,7 +11,7 @@ import type { Between, Expression, Junction, Relation } from '../../math/express
 import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
-import { containsVariable, getTerms, mapChildren } from '../../math/tree';
+import { containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
@@ -83,10 +83,11 @@ function solveAbsoluteValue(derivation: Derivation, variable: string): Interval[
   );
   const isWithin = '<≤'.includes(operator);
   const parameters = { value };
-  if (getExactValue(value)?.lt(0) && readPolynomial(inside)) {
+  const isSignTest = isNumber(value, 0) && '<≥'.includes(operator);
+  if ((isSignTest || getExactValue(value)?.lt(0)) && readPolynomial(inside)) {
     derivation.addStep({
       line: { kind: 'truth', value: !isWithin },
-      text: INEQUALITY_TEXT.compareWithNegative,
+      text: isSignTest ? INEQUALITY_TEXT.compareWithZero : INEQUALITY_TEXT.compareWithNegative,
       parameters,
     });
     return isWithin ? [] : [REAL_LINE];

@@ -2,7 +2,7 @@ import { EQUATION_TEXT } from '../../locales/linear/equations';
 import { createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Line, Relation } from '../../math/expression';
-import { getVariables, substituteVariable } from '../../math/tree';
+import { containsVariable, getVariables, replaceNodes, substituteVariable } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS } from '../core/instructions';
@@ -70,8 +70,23 @@ function solveLinearEquation(equation: Line, problem: Problem): MethodResult | n
   };
 }
 
+/** In "3e + 2 = 11" or "2i + 3i = 10", the letter is the unknown and not a constant. */
+function solveForConstantLetter(line: Line, problem: Problem): MethodResult | null {
+  if (line.kind !== 'relation' || containsVariable(line)) return null;
+  const hasOneLetterSide =
+    [line.left, line.right].some(readNumeral) &&
+    [line.left, line.right].every(({ kind }) => kind !== 'constant');
+  if (!hasOneLetterSide) return null;
+  const equation = replaceNodes(line, (node) =>
+    node.kind === 'constant' && ['e', 'i'].includes(node.name) ? createVariable(node.name) : null,
+  );
+  const result = solveLinearEquation(equation, problem);
+  return result?.checkLine ? result : null;
+}
+
 export const LINEAR_EQUATION_METHOD: LineMethod = {
   instructions: [LINEAR_EQUATION_WORDS, LOWEST_TERMS],
   acceptsTargetVariable: true,
-  solveLine: (problem) => solveLinearEquation(problem.line, problem),
+  solveLine: (problem) =>
+    solveLinearEquation(problem.line, problem) ?? solveForConstantLetter(problem.line, problem),
 };

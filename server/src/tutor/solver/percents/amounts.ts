@@ -7,7 +7,7 @@ import type { Problem } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { readNumeral, type Numeral } from '../core/numeral';
 
-const CURRENCY_SIGN = /[$€£₹¥]/;
+export const CURRENCY_SIGN = /[$€£₹¥]/;
 
 /** Parses a numeral that may have a currency sign. */
 export function parseAmount(text: string | undefined): Numeral {
@@ -28,5 +28,5 @@ export function createAmountAnswer(
   const { text } = hasDimes
     ? createLineAnswer(createDecimal(value, 2), problem.learner.language, unit)
     : answer;
-  return { ...answer, text: sign + text.replace('≈ ', `≈ ${sign}`), markup: null };
+  return { ...answer, text: text.replace(/(?:^|≈ )−?/g, (prefix) => prefix + sign), markup: null };
 }
