@@ -18,6 +18,7 @@ test.each([
   ['Is 18 even or odd?', 'It is even.'],
   ['opposite of 0', 'The opposite of 0 is still 0.'],
   ['(3 + 2i)/(1 - 2i)', '(2i)² is −4'],
+  ['2x^2 - 3x - 7 = 0', 'b² is 9 and 4ac is −56'],
   ['2^x = 3^(x+1)', 'The two sides have the same value'],
   ['∫ (3x+5)/(x^2+x-2) dx', 'A = 1/3, B = 8/3'],
 ])('%s is narrated with "%s"', (text, expectedPhrase) => {
@@ -27,6 +28,7 @@ test.each([
 test.each([
   ['Solve 1/f = 1/u + 1/v for u', 'u(v − f) = fv'],
   ['derivative of (2x+1)/(x-3)', '((2x − 6) − (2x + 1))/(x − 3)²'],
+  ['Expand (2x - 3y)^3', '8x³ − 3 · 4x² · 3y + 3 · 2x · 9y² − 27y³'],
   ['integral from 1 to 2 of 3x^2 + 1 dx', '10 − 2'],
 ])('%s passes through %s', (text, expectedLine) => {
   expect(getBoardTexts(text)).toContain(expectedLine);

@@ -176,22 +176,44 @@ export const QUADRATIC_TEXT = {
   computeDiscriminant: {
     en: [
       'Work out the discriminant',
-      'The discriminant is b² − 4ac. Here it comes to {discriminant}.',
+      'We subtract, and the discriminant comes to {discriminant}.',
       'It is the number under the root in the quadratic formula, so its sign tells how many real solutions there are.',
     ],
     es: [
       'Calcula el discriminante',
-      'El discriminante es b² − 4ac. Aquí vale {discriminant}.',
+      'Restamos, y el discriminante da {discriminant}.',
       'Es el número bajo la raíz en la fórmula cuadrática, y su signo indica cuántas soluciones reales hay.',
     ],
     zh: [
       '计算判别式',
-      '判别式是 b² − 4ac，这里等于 {discriminant}。',
+      '相减，得判别式的值是 {discriminant}。',
       '它是求根公式中根号下的数，它的符号决定实数解的个数。',
     ],
     hi: [
       'विविक्तकर निकालें',
-      'विविक्तकर b² − 4ac है। यहाँ इसका मान {discriminant} है।',
+      'घटाने पर विविक्तकर {discriminant} आता है।',
+      'यह द्विघात सूत्र में मूल के अंदर की संख्या है, इसलिए इसका चिह्न वास्तविक हलों की संख्या बताता है।',
+    ],
+  },
+  fillDiscriminant: {
+    en: [
+      'Set up the discriminant',
+      'The discriminant is b² − 4ac. Here b² is {square} and 4ac is {product}.',
+      'It is the number under the root in the quadratic formula, so its sign tells how many real solutions there are.',
+    ],
+    es: [
+      'Plantea el discriminante',
+      'El discriminante es b² − 4ac. Aquí b² es {square} y 4ac es {product}.',
+      'Es el número bajo la raíz en la fórmula cuadrática, y su signo indica cuántas soluciones reales hay.',
+    ],
+    zh: [
+      '列出判别式',
+      '判别式是 b² − 4ac。这里 b² 是 {square}，4ac 是 {product}。',
+      '它是求根公式中根号下的数，它的符号决定实数解的个数。',
+    ],
+    hi: [
+      'विविक्तकर लिखें',
+      'विविक्तकर b² − 4ac है। यहाँ b² का मान {square} और 4ac का मान {product} है।',
       'यह द्विघात सूत्र में मूल के अंदर की संख्या है, इसलिए इसका चिह्न वास्तविक हलों की संख्या बताता है।',
     ],
   },

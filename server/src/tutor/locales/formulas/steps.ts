@@ -4,7 +4,7 @@ export const FORMULA_STEP_TEXT = {
   listGivens: {
     en: [
       'List what we know',
-      'We know {givens}. We are looking for the {name}, {symbol}.',
+      'We know {givens}. We are looking for the {name}, written {symbol}.',
       'Writing each quantity with its symbol and unit shows which formula will connect them.',
     ],
     es: [
@@ -26,7 +26,7 @@ export const FORMULA_STEP_TEXT = {
   nameUnknown: {
     en: [
       'Name what we need',
-      'We are looking for the {name}, {symbol}.',
+      'We are looking for the {name}, written {symbol}.',
       'The words of the problem tell us the other values.',
     ],
     es: [

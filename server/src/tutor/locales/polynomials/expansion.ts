@@ -23,6 +23,24 @@ export const EXPANSION_TEXT = {
       'पहले चिह्न, फिर संख्या, फिर अक्षर निकालो। सब मिलकर {result} बनता है।',
     ],
   },
+  computePowers: {
+    en: [
+      'Work out the powers',
+      'In each term, we raise the number and the letters to their power.',
+      'An exponent outside parentheses applies to every factor inside them.',
+    ],
+    es: [
+      'Calcula las potencias',
+      'En cada término, elevamos el número y las letras a su exponente.',
+      'Un exponente fuera del paréntesis afecta a todos los factores de dentro.',
+    ],
+    zh: ['算出各个幂', '每一项里，系数和字母分别乘方。', '括号外的指数作用于括号里的每个因式。'],
+    hi: [
+      'घातें निकालें',
+      'हर पद में संख्या और अक्षरों की घात निकालते हैं।',
+      'कोष्ठक के बाहर का घातांक अंदर के हर गुणनखंड पर लगता है।',
+    ],
+  },
   multiplyConjugates: {
     en: [
       'Use the difference of squares pattern',

@@ -1,5 +1,4 @@
 import Fraction from 'fraction.js';
-import { diagramSchema } from '../../diagrams/diagram-schema';
 import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
 import { createRational } from '../../math/builders';
 import type { Relation } from '../../math/expression';
@@ -8,6 +7,7 @@ import { formatText } from '../../math/format-text';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import type { Derivation } from '../core/derivation';
 import type { MethodResult } from '../core/method';
+import { createTableDiagram } from '../core/table-diagram';
 import { substituteAssignments } from '../equations/assignments';
 import { readQuadratic } from '../equations/quadratic-roots';
 import { requirePolynomial } from '../equations/standard-form';
@@ -51,13 +51,7 @@ export function plotEquation(derivation: Derivation, equation: Relation): Method
         evaluateClosedStatement(substituteAssignments(equation, new Map(Object.entries(point)))) ===
         true,
     ),
-    diagram: diagramSchema.safeParse({
-      type: 'table',
-      headers: ['x', 'y'],
-      rows,
-      highlightedRow: null,
-      highlightedColumn: 1,
-    }).data,
+    diagram: createTableDiagram(['x', 'y'], rows, { columnIndex: 1 }),
     text: COORDINATE_TEXT.makeTable,
   });
   const diagram = createPointGraph(points, [expression]);

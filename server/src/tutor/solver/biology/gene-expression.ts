@@ -1,8 +1,9 @@
-import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
+import type { Diagram } from '../../diagrams/diagram-schema';
 import { EXPRESSION_LABELS, EXPRESSION_TEXT } from '../../locales/biology/gene-expression';
 import { Derivation } from '../core/derivation';
 import { FUNCTION_WORDS, Lexicon } from '../core/lexicon';
 import type { MethodResult, Problem } from '../core/method';
+import { createTableDiagram } from '../core/table-diagram';
 
 /** NCBI translation table 1, as tabulated in Biopython (`Bio/Data/CodonTable.py`), in UCAG order. */
 const GENETIC_CODE = 'FFLLSSSSYY**CC*WLLLLPPPPHHQQRRRRIIIMTTTTNNKKSSRRVVVVAAAADDEEGGGG';
@@ -81,13 +82,10 @@ function createTable(
   rows: string[][],
   highlightedRow: number | null,
 ): Diagram | undefined {
-  return diagramSchema.safeParse({
-    type: 'table',
-    headers,
-    rows,
-    highlightedRow,
-    highlightedColumn: highlightedRow === null ? 1 : null,
-  }).data;
+  return createTableDiagram(headers, rows, {
+    rowIndex: highlightedRow,
+    columnIndex: highlightedRow === null ? 1 : null,
+  });
 }
 
 function addTranscriptionStep(derivation: Derivation, { bases, strand }: Request): string {

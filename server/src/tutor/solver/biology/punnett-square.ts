@@ -5,7 +5,7 @@ import { createEquation, createFraction, createRational } from '../../math/build
 import { formatTex } from '../../math/format-tex';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
-import { stackLines } from '../formulas/calculation';
+import { stackLines } from '../core/stack-lines';
 import { readCross, sortAlleles, splitGenes } from './read-cross';
 
 function listGametes(genotype: string): string[] {
@@ -125,7 +125,7 @@ export function solvePunnettSquare({ text, learner }: Problem): MethodResult | n
   const values = counts.map(([, count]) => String(count / divisor));
   const ratio = counts.map(([label], index) => `${values[index]} ${label}`).join(' : ');
   const ratioTex = counts
-    .map(([label], index) => `${values[index]}\\,${formatGenotypeTex(label)}`)
+    .map(([label], index) => `{${values[index]}\\,${formatGenotypeTex(label)}}`)
     .join(' : ');
   derivation.addStep({ markup: ratioTex, text: GENETICS_TEXT.writeRatio });
   return { ...result, answer: { values, text: ratio, markup: ratioTex } };

@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
+import type { Diagram } from '../../diagrams/diagram-schema';
 import { BALANCE_TEXT } from '../../locales/chemistry/reactions';
 import { CHEMISTRY_LABELS } from '../../locales/chemistry/molar-mass';
 import { createRational } from '../../math/builders';
@@ -7,7 +7,8 @@ import { formatTex } from '../../math/format-tex';
 import { Derivation, type NoteStep } from '../core/derivation';
 import { FUNCTION_WORDS, Lexicon } from '../core/lexicon';
 import type { MethodResult, Problem } from '../core/method';
-import { stackLines } from '../formulas/calculation';
+import { stackLines } from '../core/stack-lines';
+import { createTableDiagram } from '../core/table-diagram';
 import {
   extractReaction,
   findCoefficients,
@@ -201,20 +202,18 @@ class Balancer {
 
   private createAtomTable(highlightedElement?: string): Diagram | undefined {
     const { language } = this.derivation.learner;
-    return diagramSchema.safeParse({
-      type: 'table',
-      headers: [CHEMISTRY_LABELS.element, CHEMISTRY_LABELS.left, CHEMISTRY_LABELS.right].map(
+    return createTableDiagram(
+      [CHEMISTRY_LABELS.element, CHEMISTRY_LABELS.left, CHEMISTRY_LABELS.right].map(
         (label) => label[language],
       ),
-      rows: this.elements.map((element) => [
+      this.elements.map((element) => [
         element,
         ...(['left', 'right'] as const).map((side) =>
           countSide(this.species, this.coefficients, element, side).toFraction(),
         ),
       ]),
-      highlightedRow: highlightedElement ? this.elements.indexOf(highlightedElement) : null,
-      highlightedColumn: null,
-    }).data;
+      { rowIndex: highlightedElement ? this.elements.indexOf(highlightedElement) : null },
+    );
   }
 }
 

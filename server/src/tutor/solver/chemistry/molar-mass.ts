@@ -1,5 +1,4 @@
 import Fraction from 'fraction.js';
-import { diagramSchema } from '../../diagrams/diagram-schema';
 import { CHEMISTRY_LABELS, MOLAR_MASS_TEXT } from '../../locales/chemistry/molar-mass';
 import {
   createDecimal,
@@ -12,6 +11,7 @@ import { formatTex } from '../../math/format-tex';
 import { Derivation } from '../core/derivation';
 import { FUNCTION_WORDS, Lexicon } from '../core/lexicon';
 import type { MethodResult, Problem } from '../core/method';
+import { createTableDiagram } from '../core/table-diagram';
 import {
   createMeasurement,
   createMeasurementAnswer,
@@ -64,13 +64,7 @@ function addAtomCountStep(derivation: Derivation, substance: Substance): void {
       substance: formatSubstance(substance),
       counts: rows.map(([element, count]) => `${count} ${element}`).join(', '),
     },
-    diagram: diagramSchema.safeParse({
-      type: 'table',
-      headers,
-      rows,
-      highlightedRow: null,
-      highlightedColumn: 1,
-    }).data,
+    diagram: createTableDiagram(headers, rows, { columnIndex: 1 }),
   });
 }
 

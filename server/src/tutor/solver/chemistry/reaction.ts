@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 import { getLcm, isZero } from '../../math/rational';
+import { computeReducedForm } from '../matrices/row-reduction';
 import { formatSubstance, formatSubstanceTex, readFormulaAt, type Substance } from './substance';
 
 const MAX_SPECIES_COUNT = 8;
@@ -60,22 +61,6 @@ export function getAtomCount({ substance }: Species, element: string): number {
   return substance.atomCounts.get(element) ?? 0;
 }
 
-/** Brings `rows` to reduced row echelon form, and returns the rows that are not zero. */
-function reduceRows(rows: Fraction[][], columnCount: number): Fraction[][] {
-  let pivotRows: Fraction[][] = [];
-  let otherRows = rows;
-  for (let column = 0; column < columnCount; column += 1) {
-    const found = otherRows.find((row) => !isZero(row[column] ?? new Fraction(0)));
-    if (!found) continue;
-    const pivotRow = found.map((value) => value.div(found[column] ?? 1));
-    const eliminate = (row: Fraction[]): Fraction[] =>
-      row.map((value, index) => value.sub(pivotRow[index]?.mul(row[column] ?? 0) ?? 0));
-    otherRows = otherRows.filter((row) => row !== found).map(eliminate);
-    pivotRows = [...pivotRows.map(eliminate), pivotRow];
-  }
-  return pivotRows;
-}
-
 /** Returns the smallest whole coefficients, or null unless exactly one ratio balances the atoms. */
 export function findCoefficients(species: Species[]): Fraction[] | null {
   const rows = listElements(species).map((element) =>
@@ -83,7 +68,7 @@ export function findCoefficients(species: Species[]): Fraction[] | null {
       (item) => new Fraction(getAtomCount(item, element) * (item.side === 'left' ? 1 : -1)),
     ),
   );
-  const pivotRows = reduceRows(rows, species.length);
+  const pivotRows = computeReducedForm(rows).filter((row) => !row.every(isZero));
   if (pivotRows.length !== species.length - 1) return null;
   const ratios = [...pivotRows.map((row) => row.at(-1)?.neg() ?? new Fraction(0)), new Fraction(1)];
   if (ratios.some((ratio) => ratio.lte(0))) return null;

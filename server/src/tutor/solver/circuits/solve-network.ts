@@ -3,6 +3,7 @@ import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
 import type { CircuitNetwork } from '../../diagrams/schemas/science-schemas';
 import { NETWORK_TEXT } from '../../locales/circuits/networks';
 import { createQuotient, createRational, createSum } from '../../math/builders';
+import type { Expression, Line } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { Derivation } from '../core/derivation';
@@ -58,6 +59,10 @@ function createSchematic(network: Network, highlighted: Quantity[]): Diagram | u
   }).data;
 }
 
+function formatReciprocalTex(line: Line, changedNodes?: Expression[]): string {
+  return `\\frac{1}{R} = ${formatTex(line, changedNodes)}`;
+}
+
 /** Adds the reciprocals as fractions when they are small, as school does. Returns their sum. */
 function addReciprocals(
   derivation: Derivation,
@@ -68,13 +73,21 @@ function addReciprocals(
   derivation.addStep({
     line: sum,
     relation: 'start',
-    markup: `\\frac{1}{R} = ${formatTex(sum)}`,
+    markup: formatReciprocalTex(sum),
     text: NETWORK_TEXT.combineParallel,
     diagram,
   });
   if (!resistors.every(({ value }) => value.d === 1n && value.lte(MAX_FRACTION_DENOMINATOR)))
     return sum;
-  applyRules(derivation, ARITHMETIC_RULES);
+  const addition = new Derivation(derivation.learner, sum);
+  applyRules(addition, ARITHMETIC_RULES);
+  for (const step of addition.steps) {
+    derivation.addStep(
+      'line' in step
+        ? { ...step, markup: formatReciprocalTex(step.line, step.changedNodes) }
+        : step,
+    );
+  }
   return createRational(
     resistors.reduce((total, { value }) => total.add(value.inverse()), new Fraction(0)),
   );

@@ -1,9 +1,10 @@
-import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
+import type { Diagram } from '../../diagrams/diagram-schema';
 import { BASE_LABELS, BASE_TEXT } from '../../locales/computing/number-bases';
 import { createEquation, createProduct, createRational, createSum } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
+import { createTableDiagram } from '../core/table-diagram';
 import { readBaseConversion } from './read-base-conversion';
 
 const LITERAL_PREFIXES: Record<number, string> = { 2: '0b', 8: '0o', 10: '', 16: '0x' };
@@ -18,13 +19,7 @@ function formatNumeralTex(digits: string, base: number): string {
 }
 
 function createTable(headers: string[], rows: string[][]): Diagram | undefined {
-  return diagramSchema.safeParse({
-    type: 'table',
-    headers,
-    rows,
-    highlightedRow: null,
-    highlightedColumn: headers.length - 1,
-  }).data;
+  return createTableDiagram(headers, rows, { columnIndex: headers.length - 1 });
 }
 
 function addPlaceValueSteps(derivation: Derivation, digits: string, base: number): bigint {

@@ -1,6 +1,7 @@
-import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
+import type { Diagram } from '../../diagrams/diagram-schema';
 import { OPERATOR_RULES, TRUTH_TABLE_TEXT } from '../../locales/computing/truth-tables';
 import { Derivation } from '../core/derivation';
+import { createTableDiagram } from '../core/table-diagram';
 import { createTemplateMethod } from '../core/template';
 import type { MethodResult, Problem } from '../core/method';
 import {
@@ -65,13 +66,9 @@ function solveTruthTable(expression: BooleanExpression, { learner }: Problem): M
     const cells = rows.map((_row, index) =>
       headers.map((header) => columns.get(header)?.[index] ?? ''),
     );
-    return diagramSchema.safeParse({
-      type: 'table',
-      headers,
-      rows: cells,
-      highlightedRow: null,
-      highlightedColumn: labels.length > 0 ? headers.length - 1 : null,
-    }).data;
+    return createTableDiagram(headers, cells, {
+      columnIndex: labels.length > 0 ? headers.length - 1 : null,
+    });
   };
 
   const derivation = new Derivation(learner);

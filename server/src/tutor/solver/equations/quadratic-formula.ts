@@ -44,8 +44,16 @@ export function addDiscriminantStep(derivation: Derivation, quadratic: Quadratic
     createPower(createRational(quadratic.b), createRational(2)),
     createProduct([4, quadratic.a, quadratic.c].map(createRational), 'dot'),
   );
+  const [square, product] = [quadratic.b.mul(quadratic.b), quadratic.a.mul(quadratic.c).mul(4)];
+  const difference = createDifference(createRational(square), createRational(product));
   derivation.addStep({
-    claim: createEquation(calculation, result),
+    claim: createEquation(calculation, difference),
+    changedNodes: [difference],
+    text: QUADRATIC_TEXT.fillDiscriminant,
+    parameters: { square, product },
+  });
+  derivation.addStep({
+    claim: createEquation(difference, result),
     changedNodes: [result],
     text: QUADRATIC_TEXT.computeDiscriminant,
     parameters: { discriminant },

@@ -10,6 +10,7 @@ import {
 import type { Expression } from '../../math/expression';
 import { getVariables, isStatement } from '../../math/tree';
 import { Derivation } from '../core/derivation';
+import { SIMPLIFY } from '../core/instructions';
 import type { Instruction, LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { applyRules, type Rule, type RuleSteps } from '../core/rewrite';
@@ -92,6 +93,8 @@ const UNDEFINED_VALUES_METHOD: LineMethod = {
   solveLine({ line, learner, hasInstruction }) {
     if (
       !hasInstruction(UNDEFINED_VALUES) ||
+      hasInstruction(SIMPLIFY) ||
+      hasInstruction(SIMPLIFY) ||
       line.kind !== 'quotient' ||
       !readPolynomial(line.numerator)
     )

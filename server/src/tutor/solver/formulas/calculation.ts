@@ -20,6 +20,7 @@ import {
   getPowerOfTen,
   roundToSignificantDigits,
 } from '../core/scientific';
+import { stackLines } from '../core/stack-lines';
 import { formatQuantity, formatQuantityTex, type Quantity } from '../units/quantity';
 import type { Unit } from '../units/unit';
 
@@ -163,12 +164,6 @@ export function formatMeasurement(measurement: Measurement): string {
 
 export function formatMeasurementTex(measurement: Measurement): string {
   return `${formatSymbolTex(measurement.symbol)} ${measurement.isRounded ? '\\approx' : '='} ${formatQuantityTex(measurement)}`;
-}
-
-export function stackLines(lines: string[]): string {
-  return lines.length === 1
-    ? lines.join('')
-    : `\\begin{array}{l}${lines.join(' \\\\ ')}\\end{array}`;
 }
 
 /** Works out inner operations one at a time, as long as their results are exact and short. */

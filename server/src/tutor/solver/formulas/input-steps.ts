@@ -11,6 +11,7 @@ import {
   createScientific,
   roundToSignificantDigits,
 } from '../core/scientific';
+import { stackLines } from '../core/stack-lines';
 import { addConversionSteps } from '../units/conversion-steps';
 import { createQuantity, type Quantity } from '../units/quantity';
 import { convertValue, isTemperatureScale } from '../units/temperature';
@@ -22,7 +23,6 @@ import {
   formatSymbolTex,
   parseDecimal,
   ROUNDED_DIGIT_COUNT,
-  stackLines,
   type Measurement,
 } from './calculation';
 import { hasSameScale } from './choose-units';

@@ -1,5 +1,4 @@
 import Fraction from 'fraction.js';
-import { diagramSchema } from '../../diagrams/diagram-schema';
 import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
 import {
   createDecimal,
@@ -16,6 +15,7 @@ import { isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
+import { createTableDiagram } from '../core/table-diagram';
 import { getDiscriminant, getQuadraticRoots, readQuadratic } from '../equations/quadratic-roots';
 import {
   readRationalFunction,
@@ -137,17 +137,15 @@ export function solveBySignChart(derivation: Derivation, variable: string): Inte
         evaluateNumeric(left, { [variable]: testValue.valueOf() }) > 0 === isPositive,
     ),
     text: points.length > 0 ? INEQUALITY_TEXT.testIntervals : INEQUALITY_TEXT.testAnyNumber,
-    diagram: diagramSchema.safeParse({
-      type: 'table',
-      headers: ['', variable, '+ / −'],
-      rows: rows.map(({ interval, testValue, isPositive }) => [
+    diagram: createTableDiagram(
+      ['', variable, '+ / −'],
+      rows.map(({ interval, testValue, isPositive }) => [
         formatIntervals([interval]).text,
         formatText(createDecimal(testValue)),
         isPositive ? '+' : '−',
       ]),
-      highlightedRow: null,
-      highlightedColumn: 2,
-    }).data,
+      { columnIndex: 2 },
+    ),
   });
 
   const zeros = '≤≥'.includes(operator)

@@ -10,7 +10,15 @@ import {
   createSum,
 } from '../../math/builders';
 import type { Expression, Line } from '../../math/expression';
-import { containsNode, containsVariable, getFactors, getTerms, isStatement } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getFactors,
+  getTerms,
+  isNumber,
+  isStatement,
+  replaceNodes,
+} from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
 import { embedSteps, type Rewrite, type RuleContext, type RuleSteps } from '../core/rewrite';
@@ -146,6 +154,29 @@ function getBinomialCoefficients(exponent: number): number[] {
   return row;
 }
 
+/** 3·(2x)²·3y becomes 3·4x²·3y. Returns null when every power is that of a single letter. */
+function createPowerStep(pattern: Expression, writer: NumeralWriter): Rewrite | null {
+  const changedNodes: Expression[] = [];
+  const result = replaceNodes(pattern, (node) => {
+    if (node.kind !== 'power') return null;
+    const exponent = readNumeral(node.exponent);
+    if (
+      exponent?.form !== 'integer' ||
+      exponent.value.lt(2) ||
+      node.base.kind === 'variable' ||
+      isNumber(node.base, 1)
+    )
+      return node;
+    const factors = Array<Expression>(exponent.value.valueOf()).fill(node.base);
+    const power = createTerm(multiplyTerms(factors), writer);
+    changedNodes.push(power);
+    return power;
+  });
+  return changedNodes.length > 0
+    ? { result, changedNodes, text: EXPANSION_TEXT.computePowers }
+    : null;
+}
+
 function createBinomialSteps(
   a: Expression,
   b: Expression,
@@ -168,6 +199,7 @@ function createBinomialSteps(
       ...Array<Expression>(index).fill(b),
     ]);
   }
+  const powerStep = exponent > 2 ? createPowerStep(createSum(patterns), writer) : null;
   const squareText =
     b.kind === 'negation' ? EXPANSION_TEXT.squareDifference : EXPANSION_TEXT.squareSum;
   return [
@@ -177,6 +209,7 @@ function createBinomialSteps(
       parameters: { a, b: removeSign(b), exponent, coefficients: coefficients.join(', ') },
       topicId,
     },
+    ...(powerStep ? [powerStep] : []),
     {
       ...createMultiplicationStep(factorLists, writer),
       diagram: exponent === 2 ? createProductGrid([a, b], [a, b], writer) : undefined,

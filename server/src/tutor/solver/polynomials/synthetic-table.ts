@@ -1,7 +1,8 @@
 import Fraction from 'fraction.js';
-import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
+import type { Diagram } from '../../diagrams/diagram-schema';
 import { createRational } from '../../math/builders';
 import { formatText } from '../../math/format-text';
+import { createTableDiagram } from '../core/table-diagram';
 import { getCoefficients, type Polynomial } from './polynomial';
 
 export interface SyntheticColumn {
@@ -31,17 +32,18 @@ export function createSyntheticTable(
   const formatValue = (value: Fraction): string => formatText(createRational(value));
   const formatCell = (value: Fraction, index: number): string =>
     index <= (lastColumnIndex ?? index) ? formatValue(value) : '';
-  return diagramSchema.safeParse({
-    type: 'table',
-    headers: [formatValue(root), ...columns.map(({ coefficient }) => formatValue(coefficient))],
-    rows: [
+  return createTableDiagram(
+    [formatValue(root), ...columns.map(({ coefficient }) => formatValue(coefficient))],
+    [
       [
         '+',
         ...columns.map(({ product }, index) => (index === 0 ? '' : formatCell(product, index))),
       ],
       ['=', ...columns.map(({ total }, index) => formatCell(total, index))],
     ],
-    highlightedRow: lastColumnIndex === undefined ? 1 : null,
-    highlightedColumn: lastColumnIndex === undefined ? null : lastColumnIndex + 1,
-  }).data;
+    {
+      rowIndex: lastColumnIndex === undefined ? 1 : null,
+      columnIndex: lastColumnIndex === undefined ? null : lastColumnIndex + 1,
+    },
+  );
 }

@@ -19,6 +19,7 @@ import { formatText } from '../../math/format-text';
 import { isNegative, isZero } from '../../math/rational';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
+import { stackLines } from '../core/stack-lines';
 import {
   addCalculation,
   computeValue,
@@ -27,7 +28,6 @@ import {
   formatMeasurement,
   formatMeasurementTex,
   isClose,
-  stackLines,
   type Measurement,
 } from '../formulas/calculation';
 import { getCommonUnit } from '../formulas/choose-units';

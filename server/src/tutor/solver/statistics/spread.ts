@@ -17,10 +17,10 @@ import { getExactRoot } from '../../math/rational';
 import type { Diagram } from '../../diagrams/diagram-schema';
 import type { Derivation } from '../core/derivation';
 import { createFact, type Operator } from '../core/facts';
+import { createTableDiagram } from '../core/table-diagram';
 import { addMeanSteps, addMiddleSteps } from './center';
 import { addSortStep, createDotPlot, formatValuesTex, sumValues } from './data-set';
 
-const MAX_TABLE_ROW_COUNT = 17;
 const MAX_CELL_LENGTH = 16;
 
 function addFactStep(
@@ -88,12 +88,8 @@ function createTable(headers: string[], columns: Fraction[][]): Diagram | undefi
   const rows = firstColumn.map((_value, index) =>
     columns.map((column) => formatText(createDecimal(column[index] ?? 0))),
   );
-  const fits =
-    rows.length <= MAX_TABLE_ROW_COUNT &&
-    rows.flat().every(({ length }) => length <= MAX_CELL_LENGTH);
-  return fits
-    ? { type: 'table', headers, rows, highlightedRow: null, highlightedColumn: headers.length - 1 }
-    : undefined;
+  if (rows.flat().some(({ length }) => length > MAX_CELL_LENGTH)) return undefined;
+  return createTableDiagram(headers, rows, { columnIndex: headers.length - 1 });
 }
 
 /** Adds the steps up to the sum of the squared or absolute deviations from the mean. */
