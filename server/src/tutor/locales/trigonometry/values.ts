@@ -27,22 +27,22 @@ export const TRIGONOMETRY_TEXT = {
   assumeRadians: {
     en: [
       'Read the angle in radians',
-      'The angle has no degree sign, so we read it as radians. If you meant degrees, add °.',
+      'The angle has no degree sign, so we read it as radians. If you meant degrees, add the degree sign.',
       'One radian is about 57°. A half turn is π radians, or 180°.',
     ],
     es: [
       'Lee el ángulo en radianes',
-      'El ángulo no lleva el signo de grados, así que lo leemos en radianes. Si eran grados, añade °.',
+      'El ángulo no lleva el signo de grados, así que lo leemos en radianes. Si eran grados, añade ese signo.',
       'Un radián mide unos 57°. Media vuelta son π radianes, o 180°.',
     ],
     zh: [
       '把角看作弧度',
-      '这个角没有度的符号，我们按弧度来算。如果是角度，请加上 °。',
+      '这个角没有度的符号，我们按弧度来算。如果是角度，请加上度的符号。',
       '1 弧度约为 57°，半圈是 π 弧度，也就是 180°。',
     ],
     hi: [
       'कोण को रेडियन में पढ़ें',
-      'कोण पर डिग्री का चिह्न नहीं है, इसलिए हम उसे रेडियन मानते हैं। डिग्री हो तो ° लगा दो।',
+      'कोण पर डिग्री का चिह्न नहीं है, इसलिए हम उसे रेडियन मानते हैं। डिग्री हो तो यह चिह्न लगा दो।',
       'एक रेडियन लगभग 57° होता है। आधा चक्कर π रेडियन यानी 180° है।',
     ],
   },
@@ -354,22 +354,22 @@ export const TRIGONOMETRY_TEXT = {
     en: [
       'Use a calculator',
       'This is not one of the special values, so we use a calculator and round. It is about {result}.',
-      'Set the calculator to degrees for an angle with °, and to radians otherwise. Round only at the very end.',
+      'Set the calculator to degrees for an angle with a degree sign, and to radians otherwise. Round only at the very end.',
     ],
     es: [
       'Usa la calculadora',
       'No es uno de los valores notables, así que usamos la calculadora y redondeamos. Es aproximadamente {result}.',
-      'Pon la calculadora en grados si el ángulo lleva °, y en radianes si no. Redondea solo al final.',
+      'Pon la calculadora en grados si el ángulo lleva el signo de grados, y en radianes si no. Redondea solo al final.',
     ],
     zh: [
       '用计算器',
       '这不是特殊值，用计算器算出并四舍五入，约是 {result}。',
-      '带 ° 的角用角度模式，否则用弧度模式。最后一步才取近似值。',
+      '带度的符号的角用角度模式，否则用弧度模式。最后一步才取近似值。',
     ],
     hi: [
       'कैलकुलेटर लें',
       'यह विशेष मानों में से नहीं है, इसलिए कैलकुलेटर से निकालकर पूर्णांकित करते हैं। यह लगभग {result} है।',
-      '° वाले कोण के लिए डिग्री मोड रखो, वरना रेडियन मोड। सन्निकटन सबसे अंत में करो।',
+      'डिग्री के चिह्न वाले कोण के लिए डिग्री मोड रखो, वरना रेडियन मोड। सन्निकटन सबसे अंत में करो।',
     ],
   },
   convertToRadians: {
