@@ -42,8 +42,9 @@ export function PracticeProblemView({
   const hasFeedback = answer.isSuccess || hint.isSuccess;
 
   useEffect(() => {
-    // On a small screen, Pip's reply lies below the board.
-    if (hasFeedback && !isKeyboardVisible) scrollView.current?.scrollToEnd();
+    // A small screen shows the problem while the learner types, and Pip's reply afterwards.
+    if (isKeyboardVisible) scrollView.current?.scrollTo({ y: 0 });
+    else if (hasFeedback) scrollView.current?.scrollToEnd();
   }, [caption, hasFeedback, isKeyboardVisible]);
   const openSteps = (): void =>
     steps.mutate(undefined, { onSuccess: ({ sessionId }) => onOpenSession(sessionId) });
