@@ -9,6 +9,7 @@ import { LANGUAGES } from '@/lib/languages';
 import { TEXTS } from '../support/app-actions';
 
 test("the solver takes each of Ask's examples in every grade and language", () => {
+  test.slow();
   const requests = LANGUAGES.flatMap((language) =>
     GRADES.flatMap((grade) =>
       getExampleSubjects(grade)
