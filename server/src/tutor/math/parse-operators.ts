@@ -130,7 +130,9 @@ export function parseImplicitProduct(
 ): Expression {
   const factors = [parsePower(stream)];
   while (startsOperand(stream) && !isEnd()) {
-    if (stream.peek()?.type === 'number' && stream.peek(-1)?.text !== '!') {
+    // In "x^(2)3^x" the number is the base of a new power.
+    const startsPower = stream.isSymbol('^', 1) && stream.isSymbol(')', -1);
+    if (stream.peek()?.type === 'number' && stream.peek(-1)?.text !== '!' && !startsPower) {
       // "x2" and "(x + 1)2" are usually exponents that lost their formatting.
       const isLostExponent =
         stream.isAdjacent('number') && /^[xy)]$/.test(stream.peek(-1)?.text ?? '');

@@ -24,6 +24,17 @@ test.each([
   ['∫ x cos x dx; u = x, dv = cos x dx', ['x*sin(x) + cos(x)']],
   [String.raw`Dot product of \vec u = \langle 1,5\rangle, \vec v = \langle 2,3\rangle`, ['17']],
   ['Solve using an inverse matrix: x + y + z = 9; x - y = -1; x + 2z = 10', ['2', '3', '4']],
+  ['Use the one-to-one property of logarithms to solve ln(4x) = ln(x + 9)', ['3']],
+  ["Use Cramer's rule to solve the 2 × 2 system: x + y = 8; x - y = 2", ['5', '3']],
+  ['lim_(x->0) 3x csc x', ['3']],
+  ['Find the slope for the line tangent to y = x^3 at x = 2', ['12']],
+  ['∫ x^{2}5^{x^{3}} dx', ['(5^(x^3))/(3*log(5))']],
+  ['Use the zero product property to solve (x - 2)(x + 9) = 0', ['-9', '2']],
+  ['Simplify using the properties of zero. 0.5 · 0', ['0']],
+  [
+    String.raw`Differentiate by the definition: \lim_{h\to 0}\frac{f(x+h)-f(x)}{h} f(x) = 7x`,
+    ['7'],
+  ],
   ['Solve using an inverse matrix: x + y = 4; 3x + 3y = 5', []],
 ])('%s gives %j', (text, expected) => {
   expect(getAnswerValues(text)).toEqual(expected);

@@ -47,7 +47,7 @@ const scanPhrases = createPhraseScanner<Keyword>(
    simplest radical form, exact form, decimal approximation, exact, if it exists, the endpoints and the midpoint, those, based, function, functions, two,
    identify, state, rewrite, or, information, final, all, point-slope formula, slope formula, distance formula,
    midpoint formula, rectangular coordinate system, given slope, each equation, the following functions, from the equation,
-   described, whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento,
+   coordinates of each intercept, described, putting, put, for y, in terms of x, whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento,
    función, o, 直线, 点, 两点, 经过, 过, 且, 之间, 间, 线段, 坐标,  函数, रेखा, बिंदु, बिंदुओं, गुज़रने, गुजरने, जाने, बीच`,
 );
 

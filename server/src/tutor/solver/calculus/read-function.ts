@@ -19,13 +19,15 @@ export interface FunctionDefinition {
 
 const FILLER_TRIMMER = createFillerTrimmer(
   `function, functions, for, where, when, let, to, apply, applying, indicated, graph, curve, line, exact, take, if it exists,
-   directly, its, requested, higher-order, higher order, polynomial, trigonometric, exponential, logarithmic, making, provided,
+   directly, its, all, at the specified point, at the given point, at the indicated point, of various orders,
+   leibniz's notation, leibniz notation, requested, higher-order, higher order, polynomial, trigonometric, exponential, logarithmic, making, provided,
    function defined by, función, funciones, para, sea, dada, curva, gráfica, aplica, mediante, por,
    函数, 曲线, 的, 设, 对, 利用, 则, फलन, वक्र, का उपयोग करके, द्वारा`,
 );
 const REMARK = compileClause(
   String.raw`\[T\]|\(you can use a calculator[^)]*\)|, ?[a-z] ?≠ ?0$`,
   '(?:part [12] of the )?fundamental theorem of calculus(?:,? part [12])?',
+  String.raw`\(hint:.*\)\.?$|make sure that the final answer is expressed entirely in terms of the variable [a-z]`,
   'with respect to the (?:given|indicated) variable',
   String.raw`\(?express (?:the|your) answers? in exact form\.?\)?`,
   String.raw`(?<=(?:^|of|function|¦) ?)[fgh]\([a-z]\)(?=[,.:]| [a-z]{2}| ?¦| ?$)`,

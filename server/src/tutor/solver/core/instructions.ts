@@ -18,6 +18,7 @@ export const EVALUATE = createInstruction(
 /** Phrases that never change what is asked, so every method accepts them. */
 const FILLER = createInstruction(
   `find, determine, give, get, what is, what's, whats, what are, what does, how much is, how do i,
+   percent problem,
    to the equation, to each equation, to the following equation, to the given equation,
   
    your result, your results, your solution, your solutions, your final answer, solution to,

@@ -1,8 +1,17 @@
 import type { Instruction } from './method';
 
+const NUMBER_WORDS = ['zero', 'one', 'two', 'three'];
+const NUMBER_WORD = new RegExp(String.raw`\b(?:${NUMBER_WORDS.join('|')})\b`, 'g');
+
+/** Lists `phrase`, and the form with digits that normalization gives its number words. */
+function listSpellings(phrase: string): string[] {
+  const normalized = phrase.replace(NUMBER_WORD, (word) => String(NUMBER_WORDS.indexOf(word)));
+  return normalized === phrase || /^\d$/.test(normalized) ? [phrase] : [phrase, normalized];
+}
+
 /** Builds an instruction from comma-separated phrases. */
 export function createInstruction(phrases: string): Instruction {
-  return phrases.split(',').map((phrase) => foldAccents(phrase.trim()));
+  return phrases.split(',').flatMap((phrase) => listSpellings(foldAccents(phrase.trim())));
 }
 
 /** Removes the accents that Spanish writers often omit. The length of `text` does not change. */
@@ -43,7 +52,7 @@ export class PhraseTrimmer {
   }
 
   private findLeadingPhrase(text: string): string | undefined {
-    if (!/^\p{L}/u.test(text)) return undefined;
+    if (!/^(?:\p{L}|\d[ -]\p{L}{2})/u.test(text)) return undefined;
     return this.lengths
       .map((length) => text.slice(0, length).toLowerCase())
       .find((phrase) => {
@@ -51,7 +60,8 @@ export class PhraseTrimmer {
         const rest = text.slice(phrase.length);
         // In "by + 2 = c" the short word is a product of variables.
         const isOperand = /^[a-z]{2}$/.test(phrase) && /^(?:\s*[+=*/^]| - |[-(])/.test(rest);
-        return !isOperand && !isInsideWord(phrase.at(-1), rest[0]);
+        const isInsideNumber = /\d$/.test(phrase) && /^\.?\d/.test(rest);
+        return !isOperand && !isInsideNumber && !isInsideWord(phrase.at(-1), rest[0]);
       });
   }
 

@@ -1,6 +1,6 @@
 const ITEM = '(?:exercise|problem|example|question)s?';
 const ITEM_RANGE = String.raw`\d+(?: ?(?:-|to|through|and) ?\d+)?`;
-const ANSWER = '(?:your|the|all|each|all your) (?:final )?(?:answer|result|solution)s?';
+const ANSWER = '(?:(?:your|the|all|each|all your) (?:final )?(?:answer|result|solution)s?|answers)';
 const SIMPLEST_FORM =
   '(?:in|to) (?:(?:simplest|simplified|reduced|lowest|exact) form|lowest terms)';
 
@@ -21,7 +21,7 @@ const REMARK = new RegExp(`(?<![a-z])(?:${REMARK_SOURCES.join('|')})(?![a-z])`, 
 const OPTIONAL_PLURAL = /(?<=\b(?:operation|solution|value|equation|answer|root|zero))\(s\)/gi;
 const GAP = '¦';
 /** A gap with the punctuation that only belonged to the removed clause. */
-const GAP_PUNCTUATION = /\(¦\.?\)|(?<=^|[.:] )¦[,.:]?|,? ?¦/g;
+const GAP_PUNCTUATION = /\(¦\.?\)|(?<=^|[.:]) ?¦[,.:]?|,? ?¦/g;
 
 /** Removes remarks such as "In Exercises 3-8," and "Check your answers." from normalized text. */
 export function removeRemarks(text: string): string {

@@ -11,6 +11,7 @@ export const QUADRATIC_METHODS: Record<QuadraticMethod, Instruction> = {
   ),
   squareRoot: createInstruction(
     `square root property, square root method, by taking square roots, by taking the square root,
+   square-root property,
    by extracting the roots, by extracting roots, by extraction of roots, square root principle,
      using square roots, by extracting square roots, propiedad de la raíz cuadrada, 直接开平方法, 开平方法, वर्गमूल विधि`,
   ),
@@ -26,6 +27,7 @@ export const QUADRATIC_METHODS: Record<QuadraticMethod, Instruction> = {
 
 export const REAL_ROOTS = createInstruction(
   `real, real solutions, real roots, if the solutions are not real, state no real solution, over the reals, over the real numbers, reales, en los reales, 实数根, 实数解,
+   all real zeros, real zeros,
    在实数范围内, वास्तविक`,
 );
 
@@ -38,18 +40,20 @@ export const COMPLEX_ROOTS = createInstruction(
 /** Names of equation kinds and of habits that every solution here follows. */
 export const EQUATION_WORDS = createInstruction(
   `quadratic, polynomial, cubic, quartic, rational, radical, exponential, logarithmic, logarithm, absolute value,
-   conditional, one-step, two-step, multi-step, multistep, 1-step, 2-step,
+   one-to-one property, one-to-one property of logarithms, with two radicals,
+   substitution,
+   conditional, one-step, two-step, multi-step, multistep,
    for the given variable, for the indicated variable, missing number in, missing value in,
    using set notation, in set notation,
    by converting the logarithmic equation to exponential form,
    by converting to exponential form, rational zero theorem, rational root theorem,
-   all real zeros, approximate answer, approximate solution,
+   approximate answer, approximate solution,
    linear, proportion, proportions, to solve, all, for the variable, for the unknown, variable, algebraically,
    in quadratic form, by any method, using any method, the method of your choice, using the most appropriate method,
    in one variable, state the excluded values, show each step, if there is a solution, use a calculator,
      unless indicated otherwise, requiring simplification, with constants and variables on both sides, use any method, by identifying the quadratic form,
-     use a substitute variable, use the one-to-one property of logarithms, involving absolute value, with square roots, rational exponent, using like bases, use like bases, using logarithms,
-   use logarithms, definition of a logarithm, one-to-one property, one-to-one property of logarithms,
+     use a substitute variable, involving absolute value, with square roots, rational exponent, using like bases, use like bases, using logarithms,
+   use logarithms, definition of a logarithm,
    by cross-multiplying, by cross multiplying, cross-multiply, roots, zeros, solution set, solution set of,
    check for extraneous solutions, check for extraneous roots, remember to check for extraneous solutions,
    be sure to check all solutions to eliminate extraneous solutions, state any extraneous solutions,

@@ -50,7 +50,7 @@ export const REWRITE = createInstruction(
 
 /** Names of laws and methods that the simplification rules apply. */
 export const SIMPLIFICATION_WORDS = createInstruction(
-  `like terms, similar terms, commutative, associative, vertical, special products, conjugates,
+  `like terms, similar terms, fraction, commutative, associative, vertical, special products, conjugates,
    pair of conjugates, binomial squares, binomial theorem, pascal's triangle, power, powers,
    to a power, power of a product, power of a quotient, negative exponent, negative exponents,
    zero exponent, rational exponents, positive exponents, positive exponent,

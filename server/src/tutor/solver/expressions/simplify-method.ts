@@ -48,7 +48,8 @@ import {
 /** "f(x + 2)" is a function value, unless the letter is in the brackets too. */
 const FUNCTION_VALUE = /(?<![a-z])([fg])\((?![^)]*\1)/i;
 /** Without an instruction, "5 m" is a quantity, "P(A)" a function value and "pH" a word. */
-const NON_ALGEBRAIC_TEXT = /(?<![\^\d])\d+ [a-z]|(?<![a-z\d])[a-z]\(-?[\w.^]+\)|^[a-z ]+$/i;
+const NON_ALGEBRAIC_TEXT =
+  /(?<![\^\d])\d+ (?!root|sqrt)[a-z]|(?<![a-z\d])[a-z]\(-?[\w.^]+\)|^[a-z ]+$/i;
 
 /** In "Suma x + 1 y x - 2" the "y" is the Spanish "and". */
 const SPANISH_CONJUNCTION =

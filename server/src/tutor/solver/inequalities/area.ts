@@ -12,7 +12,7 @@ import { createNumberLine, formatIntervals } from './intervals';
 const INEQUALITY_WORDS = createInstruction(
   `inequality, inequalities, linear, compound, double, absolute value, quadratic, polynomial, rational, algebraically,
    in addition, present, sketch, show, state, shade, on a real number line,
-   on the real number line, one-step, two-step, multi-step, 1-step, 2-step,
+   on the real number line, one-step, two-step, multi-step,
    graph, graph the solution, graph its solution, graph the solution set, solution set, on the number line,
    on a number line, any solution, all solutions, final answers, your final answer, final answer, graphically, also, using a sign chart, involving absolute value,
    subtraction property of inequality, addition property of inequality, division and multiplication properties of inequality,

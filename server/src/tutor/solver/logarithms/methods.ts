@@ -54,6 +54,7 @@ const DISPLAYED_DECIMAL_PLACES = 4;
 
 const LOGARITHM_WORDS = createInstruction(
   `logarithm, logarithms, logs, logarithmic, common, natural, definition, product rule,
+   base b logarithmic,
    quotient rule, power rule, for logarithms, power, product property, quotient property,
    with a leading coefficient of 1, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
 );

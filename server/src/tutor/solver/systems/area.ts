@@ -7,6 +7,7 @@ import { solveSystem, type SystemMethod } from './solve-system';
 
 const SYSTEM_WORDS = createInstruction(
   `system, systems, linear, nonlinear, simultaneous, simultaneously, pair of, with two variables, with three variables,
+   the 2 × 2 system, the 3 × 3 system, the 2×2 system, the 3×3 system,
    a system,
    in two variables, in three variables, for x and y, x and y, to solve, use any method, or elimination, or addition,  indicate if no solution exists,
    point of intersection, lines, any method, method, algebraically, sistema, sistemas,
@@ -30,6 +31,7 @@ const SYSTEM_METHODS: Record<SystemMethod, Instruction> = {
   ),
   inverseMatrix: createInstruction(
     `inverse of a 2×2 matrix, inverse of a 3×3 matrix, inverse of a 2 × 2 matrix, inverse of a 3 × 3 matrix,
+   inverse of a matrix,
      inverse of the coefficient matrix, inverse of the matrix,
      computing the inverse of the matrix, an inverse matrix, inverse matrix, inverse matrices, matrix inverses,
      matrix inversion, matriz inversa, 逆矩阵, व्युत्क्रम आव्यूह`,

@@ -39,7 +39,7 @@ const KEYWORD = compileClause(
   'derivatives?|differentiate|differentiation|derivadas?|deriva|derive|derivar|导函数|导数|求导|अवकलज|अवकलन',
 );
 const TANGENT_SLOPE = compileClause(
-  'slope of the (?:tangent line|line tangent|tangent)|pendiente de la (?:recta )?tangente|切线的?斜率',
+  'slope (?:of|for) the (?:tangent line|line tangent|tangent)|pendiente de la (?:recta )?tangente|切线的?斜率',
 );
 const TANGENT_LINE = compileClause(
   '(?:(?:an )?equations? (?:of|for) (?:the|a) )?(?:tangent line|line (?:that is )?tangent|tangent(?= to))',
@@ -50,10 +50,12 @@ const POINT = compileClause(
   String.raw`(?:at(?: the point)?|when|where|for|en(?: el punto)?|cuando|在|当|[,;]) ?(?<variable>[a-zθ]) ?= ?(?<value>${VALUE})(?= ?[处时]|[.,;:]? ?(?:$|¦)|[.,;:] | [a-z]{2})(?: ?[处时])?`,
   String.raw`(?<hindiVariable>[a-z]) ?= ?(?<hindiValue>${VALUE}) पर`,
 );
+const DEFINITION_FORMULA = String.raw`lim_\(h->0\) ?\(*f\(x ?\+ ?h\) ?- ?f\(x\)\)/\(?h\)*`;
 const NAMED_RULES: [RegExp, RuleText][] = [
   [
     compileClause(
-      '(?:limit )?definition(?: of (?:an?|the) derivative| of derivative)?|(?:from )?first principles?',
+      String.raw`(?:limit )?definition(?: of (?:an?|the) derivative| of derivative)?(?::? ${DEFINITION_FORMULA})?`,
+      '(?:from )?first principles?',
       '(?:la )?definición(?: de (?:la )?derivada)?|(?:导数的)?定义|प्रथम सिद्धांत',
     ),
     DERIVATIVE_TEXT.useDefinition,

@@ -36,6 +36,7 @@ import {
   removeAbsoluteValue,
   rewriteAsQuotient,
   rewriteWithBaseE,
+  rewriteWithSineAndCosine,
   useSineLimit,
   type LimitRule,
 } from './rewrites';
@@ -52,6 +53,7 @@ export const LIMIT_RULES: readonly LimitRule[] = [
   multiplyByConjugate,
   useSineLimit,
   applyLHopitalRule,
+  rewriteWithSineAndCosine,
   rewriteAsQuotient,
   rewriteWithBaseE,
 ];

@@ -43,6 +43,7 @@ import {
   ONE,
   TWO,
 } from '../expressions';
+import { convertToSineAndCosine } from '../integrals/identities';
 import { getBehavior, getSignNearby, isInfinite, isVanishing, type Approach } from './behavior';
 
 /** Returns successive forms of the operand that have the same limit, or null when it does not apply. */
@@ -316,6 +317,15 @@ export const rewriteAsQuotient: LimitRule = (operand, approach) => {
     simplifyExpression(createQuotient(ONE, moved)),
   );
   return getIndeterminateForm(result, approach)
+    ? [{ result, text: LIMIT_TEXT.rewriteAsQuotient }]
+    : null;
+};
+
+/** x cot x becomes x cos x/sin x, which has the form 0/0 from both sides. */
+export const rewriteWithSineAndCosine: LimitRule = (operand, approach) => {
+  if (readQuotient(operand)) return null;
+  const result = writeForm(createForm(convertToSineAndCosine(operand)));
+  return getIndeterminateForm(result, approach) === '0/0'
     ? [{ result, text: LIMIT_TEXT.rewriteAsQuotient }]
     : null;
 };
