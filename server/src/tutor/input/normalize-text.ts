@@ -24,7 +24,9 @@ export function normalizeText(text: string, language: Language): string {
   assertNoFullWidthLabelDot(text);
   const isSpanish = isSpanishText(text, language);
 
-  let result = collapseSpaces(convertLatex(normalizeCharacters(text)));
+  // In a problem the arrow of a vector is only a style, whereas speech reads it aloud.
+  let result = normalizeCharacters(text).replace(/\\vec(?![a-z])/g, '\\mathbf');
+  result = collapseSpaces(convertLatex(result));
   result = removeExerciseLabel(result);
   result = normalizeScripts(result);
   result = normalizeNumberSeparators(result, isSpanish);

@@ -33,7 +33,7 @@ export const FUNCTION_COMMANDS = new Set([
 /** Commands that only style their argument. */
 // prettier-ignore
 export const STYLE_COMMANDS = new Set([
-  'text', 'textrm', 'textbf', 'textit', 'texttt', 'mbox', 'mathrm', 'mathbf', 'vec', 'mathit', 'mathsf',
+  'text', 'textrm', 'textbf', 'textit', 'texttt', 'mbox', 'mathrm', 'mathbf', 'mathit', 'mathsf',
   'mathtt', 'boldsymbol', 'operatorname', 'highlight', 'underline', 'boxed', 'cancel', 'ce', 'pu',
 ]);
 
