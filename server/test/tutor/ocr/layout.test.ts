@@ -114,3 +114,23 @@ describe('lines', () => {
     ]);
   });
 });
+
+describe('broken and touching characters', () => {
+  it('joins the bowl of a b to its stem', async () => {
+    const stem = '<rect x="100" y="172" width="5" height="28"/>';
+    const bowl = '<path d="M106 183h12v15h-12" fill="none" stroke="black" stroke-width="4"/>';
+    expect(await describeLayout(stem + bowl)).toEqual(['0']);
+  });
+
+  it('does not take the detached bar of a 7 for a minus sign', async () => {
+    const bar = '<rect x="100" y="172" width="13" height="4"/>';
+    const stroke = '<path d="M116 172h4l-6 28h-4z"/>';
+    const [items] = await findDrawnLines(bar + stroke);
+    expect(items.map((item) => item.kind)).toEqual(['glyph']);
+  });
+
+  it('separates a minus sign from the digit that it touches', async () => {
+    const minusSign = '<rect x="84" y="187" width="22" height="3"/>';
+    expect(await describeLayout(minusSign + drawTex('6', 100, 200))).toEqual(['-0']);
+  });
+});

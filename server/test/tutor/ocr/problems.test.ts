@@ -71,6 +71,16 @@ describe('labels', () => {
     expect(findProblems('8.      1 + 2')).toEqual(['[8] 1 + 2']);
   });
 
+  it('keeps the whole part of a mixed number out of the label', () => {
+    expect(findProblems('No. 8 2 1/8 + 5')).toEqual(['[8] 2 1/8 + 5']);
+  });
+
+  it('restores the period of an instruction that was read as a comma', () => {
+    expect(findProblems('Solve each equation,', '1. x + 2 = 5')).toEqual([
+      '[1] Solve each equation. x + 2 = 5',
+    ]);
+  });
+
   it('splits close columns at a label', () => {
     expect(findProblems('1. 3 + 4 = _ 2. 5 + 6 = _')).toEqual(['[1] 3 + 4 = _', '[2] 5 + 6 = _']);
   });

@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { readGrayImage } from '../../../src/tutor/ocr/image/gray-image';
 import { collectRuns, parseRow } from '../../../src/tutor/ocr/layout/notation';
 import { correctCharacters } from '../../../src/tutor/ocr/recognition/correct-characters';
 import { correctSpelling } from '../../../src/tutor/ocr/recognition/correct-spelling';
 import { joinTokens } from '../../../src/tutor/ocr/recognition/format-notation';
-import { DIGIT_HEIGHT, drawTex, findDrawnLines } from './drawn-pages';
+import { readRuns } from '../../../src/tutor/ocr/recognition/read-runs';
+import { createPage, DIGIT_HEIGHT, drawTex, findDrawnLines } from './drawn-pages';
 
 describe('correctCharacters', () => {
   it.each([
@@ -25,9 +27,27 @@ describe('correctCharacters', () => {
   });
 });
 
+describe('readRuns', () => {
+  it('flags two touching digits that are read as one', async () => {
+    const svg = drawTex('4', 100, 100) + drawTex('4', 117, 100);
+    const [items] = await findDrawnLines(svg);
+    const runs = collectRuns(parseRow(items, DIGIT_HEIGHT));
+    const recognizeOneDigit = ({ width }: { width: number }) => {
+      const character = { text: '4', confidence: 99, left: width - 10, right: width };
+      return Promise.resolve([{ ...character, characters: [character] }]);
+    };
+    const readings = await readRuns(await readGrayImage(createPage(svg)), runs, recognizeOneDigit);
+    expect([...readings.values()]).toEqual([{ text: '4\uFFFD', isLegible: false }]);
+  });
+});
+
 describe('correctSpelling', () => {
   it('restores the e of an instruction word', () => {
     expect(correctSpelling('Solvc cach cquation.')).toBe('Solve each equation.');
+  });
+
+  it.each(['lind', 'Iind', "l'ind", 'Tind'])('restores the F of %s', (misreading) => {
+    expect(correctSpelling(misreading)).toBe('Find');
   });
 
   it('leaves other words alone', () => {

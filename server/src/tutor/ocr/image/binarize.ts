@@ -1,4 +1,4 @@
-import { createImage, filterExtreme, getBlockMinima, WHITE, type GrayImage } from './gray-image';
+import { createMaskNearInk, WHITE, type GrayImage } from './gray-image';
 
 const BLOCK_SIZE = 4;
 /** A pixel is ink when it has this fraction of the darkness of the darkest pixel near it. */
@@ -24,21 +24,11 @@ function getNeighbourhoodMean({ width, pixels }: GrayImage, index: number): numb
  * strokes, so each pixel is sharpened first and the threshold is local.
  */
 export function binarize(image: GrayImage): GrayImage {
-  const { width, height, pixels } = image;
-  const minima = filterExtreme(getBlockMinima(image, BLOCK_SIZE), 1, 'minimum');
-  const mask = createImage(width, height);
-  for (let y = 0; y < height; y++) {
-    const rowOffset = Math.floor(y / BLOCK_SIZE) * minima.width;
-    for (let x = 0; x < width; x++) {
-      const index = y * width + x;
-      const level = pixels[index] ?? WHITE;
-      if (WHITE - level < MIN_DARKNESS) continue;
-      const localDarkness = WHITE - (minima.pixels[rowOffset + Math.floor(x / BLOCK_SIZE)] ?? 0);
-      if (localDarkness < MIN_LOCAL_DARKNESS) continue;
-      const darkness =
-        WHITE - level + SHARPENING_GAIN * (getNeighbourhoodMean(image, index) - level);
-      if (darkness >= localDarkness * LOCAL_DARKNESS_FRACTION) mask.pixels[index] = 1;
-    }
-  }
-  return mask;
+  const searchArea = { blockSize: BLOCK_SIZE, radius: 1, maxLevel: WHITE - MIN_LOCAL_DARKNESS };
+  return createMaskNearInk(image, searchArea, (index, localLevel) => {
+    const level = image.pixels[index] ?? WHITE;
+    if (WHITE - level < MIN_DARKNESS) return false;
+    const darkness = WHITE - level + SHARPENING_GAIN * (getNeighbourhoodMean(image, index) - level);
+    return darkness >= (WHITE - localLevel) * LOCAL_DARKNESS_FRACTION;
+  });
 }

@@ -28,15 +28,14 @@ export function createComponent(spans: Span[]): Component {
   return component;
 }
 
-export function findSpans({ width, height, pixels }: GrayImage): Span[] {
+/** Ink is 1 and paper is 0. */
+export function findSpans({ width, pixels }: GrayImage): Span[] {
   const spans: Span[] = [];
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (!pixels[y * width + x]) continue;
-      const left = x;
-      while (x < width && pixels[y * width + x]) x++;
-      spans.push({ y, left, right: x });
-    }
+  for (let index = pixels.indexOf(1); index >= 0; index = pixels.indexOf(1, index)) {
+    const y = Math.floor(index / width);
+    const left = index - y * width;
+    while (index < (y + 1) * width && pixels[index]) index++;
+    spans.push({ y, left, right: index - y * width });
   }
   return spans;
 }

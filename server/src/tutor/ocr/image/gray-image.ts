@@ -65,3 +65,29 @@ export function getBlockMinima({ width, height, pixels }: GrayImage, blockSize: 
   }
   return minima;
 }
+
+/**
+ * Returns 1 where `isMarked` holds. It is called only in the `blockSize` squares that have a pixel of
+ * `maxLevel` or darker within `radius` squares, and gets the darkest such level. Most of a page is
+ * blank, and is skipped.
+ */
+export function createMaskNearInk(
+  image: GrayImage,
+  { blockSize, radius, maxLevel }: { blockSize: number; radius: number; maxLevel: number },
+  isMarked: (index: number, localLevel: number) => boolean,
+): GrayImage {
+  const { width, height } = image;
+  const minima = filterExtreme(getBlockMinima(image, blockSize), radius, 'minimum');
+  const mask = createImage(width, height);
+  minima.pixels.forEach((localLevel, blockIndex) => {
+    if (localLevel > maxLevel) return;
+    const left = (blockIndex % minima.width) * blockSize;
+    const top = Math.floor(blockIndex / minima.width) * blockSize;
+    for (let y = top; y < Math.min(height, top + blockSize); y++) {
+      for (let x = left; x < Math.min(width, left + blockSize); x++) {
+        if (isMarked(y * width + x, localLevel)) mask.pixels[y * width + x] = 1;
+      }
+    }
+  });
+  return mask;
+}

@@ -2,6 +2,7 @@ import { getHeight, type Box } from '../box';
 import type { ProblemRegion } from '../../tutor-engine';
 import { binarize } from './binarize';
 import { estimateTextHeight, findComponents, findSpans, type Component } from './components';
+import { darkenFaintBars, darkenHairlines, hasJoinedFragments } from './darken-hairlines';
 import { estimateSkew } from './estimate-skew';
 import { createPipeline, readGrayImage, type GrayImage } from './gray-image';
 import { measureEdgeWidth } from './measure-blur';
@@ -66,7 +67,10 @@ export async function preparePage(flattened: GrayImage, orientation: number): Pr
     orientation === 0
       ? flattened
       : await readGrayImage(createPipeline(flattened).rotate(orientation));
-  const sourceComponents = findInk(oriented);
+  const originalInk = findInk(oriented);
+  const darkenedInk = findInk(darkenHairlines(oriented));
+  const hasHairlines = hasJoinedFragments(originalInk, darkenedInk);
+  const sourceComponents = hasHairlines ? darkenedInk : originalInk;
   const sourceTextHeight = estimateTextHeight(sourceComponents);
   const characters = sourceComponents.filter(
     (component) => getHeight(component) < 3 * sourceTextHeight,
@@ -81,9 +85,10 @@ export async function preparePage(flattened: GrayImage, orientation: number): Pr
   const scaled = await readGrayImage(
     createPipeline(flattened).resize(Math.ceil(flattened.width * scale)),
   );
-  const image = await readGrayImage(
+  const deskewed = await readGrayImage(
     createPipeline(scaled).rotate(degrees, { background: 'white' }),
   );
+  const image = hasHairlines ? darkenHairlines(deskewed) : darkenFaintBars(deskewed);
 
   const ink = findInk(image);
   const textHeight = estimateTextHeight(ink);

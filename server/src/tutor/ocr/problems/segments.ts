@@ -46,10 +46,12 @@ function findLabel(tokens: readonly PlacedToken[]): { label: Label; tokenCount: 
     tokenCount > 0;
     tokenCount--
   ) {
+    // The space stays between two numbers, or "No. 8" would take the 2 of "2 1/8".
     const text = tokens
       .slice(0, tokenCount)
       .map((token) => token.text)
-      .join('');
+      .join(' ')
+      .replace(/(?<!\d) | (?!\d)/g, '');
     const next = tokens[tokenCount];
     const isDecimal = next?.kind === 'run' && !next.hasSpaceBefore && /^\d/.test(next.text);
     // "(3) + 4" and "(2)(5)" start with an operand.

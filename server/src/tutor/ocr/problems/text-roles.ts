@@ -82,6 +82,8 @@ export function formatInstruction(text: string): string {
         (index === 0 && !/minut/.test(sentence)) ||
         (startsWithInstruction(sentence) && !PRESENTATION.test(sentence)),
     )
-    .join(' ');
+    .join(' ')
+    // Blur turns a period into a comma.
+    .replace(/,$/, '.');
   return instruction === '' || /[.:?!。：।]$/.test(instruction) ? instruction : `${instruction}:`;
 }

@@ -1,6 +1,9 @@
 const INSTRUCTION_WORDS = `each the answer answers problem problems equation equations expression
   expressions inequality inequalities solve evaluate calculate complete completely simplest lowest
-  terms number numbers value write reduce divide expand`.split(/\s+/);
+  terms number numbers value write reduce divide expand area`.split(/\s+/);
+
+/** An F without its thin arms is read as I, l, 1 or T. */
+const BROKEN_CAPITAL_F = /^[Il1T]['’]?(?=(?:ind|actor)\b)/;
 
 function getSkeleton(word: string): string {
   return word.toLowerCase().replaceAll('c', 'e');
@@ -10,7 +13,7 @@ const WORDS_BY_SKELETON = new Map(INSTRUCTION_WORDS.map((word) => [getSkeleton(w
 
 /** A thin crossbar turns e into c, and one such letter makes an instruction unknown to the solver. */
 export function correctSpelling(text: string): string {
-  return text.replace(/\p{L}+/gu, (word) => {
+  return text.replace(BROKEN_CAPITAL_F, 'F').replace(/\p{L}+/gu, (word) => {
     const knownWord = WORDS_BY_SKELETON.get(getSkeleton(word));
     if (!knownWord) return word;
     return [...word].map((letter, index) => (letter === 'c' ? knownWord[index] : letter)).join('');

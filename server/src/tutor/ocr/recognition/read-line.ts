@@ -7,7 +7,7 @@ import { measureRow } from '../layout/row-metrics';
 import { createToken, type Token } from './format-notation';
 import { hasNonLatinWord } from './prose-words';
 import { readProse } from './read-prose';
-import { readRuns } from './read-runs';
+import { readRuns, UNREAD_CHARACTER } from './read-runs';
 import type { RecognizeLine } from './recognizer';
 
 export type PlacedToken = Token & Box;
@@ -21,9 +21,8 @@ export interface LineReading {
 
 const MIN_WORD_CONFIDENCE = 60;
 
-/** A character that was not read must show, or the problem would silently become another one. */
 function getPlaceholder(run: Run): string {
-  return getHeight(run) > 0.5 * run.digitHeight ? '\uFFFD' : '';
+  return getHeight(run) > 0.5 * run.digitHeight ? UNREAD_CHARACTER : '';
 }
 
 function isStrayMark(token: Token, next: Token | undefined): boolean {

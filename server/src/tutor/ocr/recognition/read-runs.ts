@@ -29,6 +29,9 @@ const ATTEMPTS: Attempt[] = [
   { alphabet: `${DIGITS}mnpsuvwxyXY/`, digitHeight: 31, separatesGlyphs: false },
 ];
 
+/** A character that was not read must show, or the problem would silently become another one. */
+export const UNREAD_CHARACTER = '\uFFFD';
+
 const ACCEPTED_SCORE = 97.5;
 const LEGIBLE_SCORE = 93;
 
@@ -44,8 +47,21 @@ function createParts(
   }));
 }
 
+/** In digit heights. A wider glyph is two digits that touch. */
+const MAX_DIGIT_WIDTH = 1.15;
+
+/** Tesseract can read two equal digits that touch, such as 44, as one. */
+function hasLostDigit({ glyphs, digitHeight }: Run, text: string): boolean {
+  const wideGlyphs = glyphs.filter((glyph) => getWidth(glyph) > MAX_DIGIT_WIDTH * digitHeight);
+  return (
+    wideGlyphs.length > 0 && /^\d+$/.test(text) && text.length < glyphs.length + wideGlyphs.length
+  );
+}
+
 /** Tesseract sometimes drops or doubles a character with high confidence, which the glyphs show. */
-function getCountPenalty({ glyphs, digitHeight }: Run, text: string): number {
+function getCountPenalty(run: Run, text: string): number {
+  const { glyphs, digitHeight } = run;
+  if (hasLostDigit(run, text)) return 15;
   if (text.length === glyphs.length) return 0;
   const maxCount = glyphs.reduce(
     (sum, glyph) =>
@@ -139,7 +155,10 @@ export async function readRuns(
   return new Map(
     [...bestReadings].map(([run, reading]) => [
       run,
-      { text: reading.text, isLegible: scoreReading(run, reading) >= LEGIBLE_SCORE },
+      {
+        text: hasLostDigit(run, reading.text) ? `${reading.text}${UNREAD_CHARACTER}` : reading.text,
+        isLegible: scoreReading(run, reading) >= LEGIBLE_SCORE,
+      },
     ]),
   );
 }
