@@ -36,6 +36,17 @@ test.each([
     ['7'],
   ],
   ['Solve using an inverse matrix: x + y = 4; 3x + 3y = 5', []],
+  ['Solve 6 · 3^x + 5 = 3^x + 50', ['2']],
+  ['Solve 8 + e^(3k) = 5e^(3k)', ['(log(2))/3']],
+  ['Solve 4 · 5^x - 1 = 5^x - 10', []],
+  ['Write in expanded form: 7^3', ['7*7*7']],
+  ['Write as repeated multiplication: k^4', ['k*k*k*k']],
+  ['Solve the system for x, y, and z. x + y + z = 6; x - y = 0; x - z = 0', ['2', '2', '2']],
+  ['Find all complex roots (real and non-real). x^2 + 49 = 0', ['-7*i', '7*i']],
+  ['Use the rational root theorem to find the real zeros: x^3 - 7x + 6', ['-3', '1', '2']],
+  ['Find the side of a square with area 81 square units', ['9']],
+  ['Leg a is 20 cm and leg b is 21 cm. Find the hypotenuse.', ['29']],
+  [String.raw`Divide: \frac{12,600}{1,050}`, ['12']],
 ])('%s gives %j', (text, expected) => {
   expect(getAnswerValues(text)).toEqual(expected);
 });
@@ -53,7 +64,8 @@ test.each([
   'Use the Pythagorean theorem to find a. a = 8, c = 17',
   '∫ x cos x dx; u = x, dv = sin x dx',
   'Differentiate ln(4x + 1)^3',
-  'Write in expanded form: 7^3',
+  'Write in expanded form: -7^2',
+  'Calculate using k = 5',
 ])('%s is unsupported', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });

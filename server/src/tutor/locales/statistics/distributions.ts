@@ -23,6 +23,46 @@ export const DISTRIBUTION_TEXT = {
       'यह माध्य से दूरी मानक विचलनों में बताता है: ऊपर धनात्मक, नीचे ऋणात्मक।',
     ],
   },
+  stateValueFormula: {
+    en: [
+      'Turn the z-score formula around',
+      'The value is the mean plus the z-score times the standard deviation.',
+      'The z-score counts standard deviations from the mean, so we start at the mean and move that far.',
+    ],
+    es: [
+      'Despeja el valor en la fórmula de z',
+      'El valor es la media más la puntuación z por la desviación estándar.',
+      'La puntuación z cuenta desviaciones desde la media, así que partimos de la media y avanzamos esa distancia.',
+    ],
+    zh: [
+      '把 z 分数公式变形',
+      '数值等于平均数加上 z 分数与标准差的积。',
+      'z 分数表示离平均数有几个标准差，所以从平均数出发，移动这么远。',
+    ],
+    hi: [
+      'z-स्कोर के सूत्र से मान निकालें',
+      'मान यानी माध्य में z-स्कोर और मानक विचलन का गुणनफल जोड़ना।',
+      'z-स्कोर माध्य से दूरी मानक विचलनों में बताता है, इसलिए माध्य से शुरू करके उतनी दूर जाते हैं।',
+    ],
+  },
+  substituteValueFormula: {
+    en: [
+      'Put in the numbers',
+      'The mean is {mean}, the z-score is {zScore} and the standard deviation is {deviation}.',
+      'Multiply first, then add.',
+    ],
+    es: [
+      'Sustituye los números',
+      'La media es {mean}, la puntuación z es {zScore} y la desviación es {deviation}.',
+      'Primero multiplica y luego suma.',
+    ],
+    zh: ['代入数值', '平均数是 {mean}，z 分数是 {zScore}，标准差是 {deviation}。', '先乘后加。'],
+    hi: [
+      'संख्याएँ रखें',
+      'माध्य {mean}, z-स्कोर {zScore} और मानक विचलन {deviation} है।',
+      'पहले गुणा करो, फिर जोड़ो।',
+    ],
+  },
   substituteZScore: {
     en: [
       'Put in the numbers',

@@ -43,7 +43,7 @@ export type Keyword = keyof typeof KEYWORD_PHRASES;
 const scanPhrases = createPhraseScanner<Keyword>(
   KEYWORD_PHRASES,
   `line, lines, straight, linear, point, points, pair, through, passing, passes, goes, going, containing, contains, between,
-   from, joining, joins, segment, endpoints, coordinates, formula, the graph, its graph, a graph, by plotting points, la gráfica, 图象, 图像,  satisfying the conditions, each set of information,
+   from, joining, joins, segment, endpoints, coordinates, formula, the graph, its graph, a graph, by plotting points, la gráfica, 图象, 图像,  satisfying the conditions, satisfying the given conditions, each set of information,
    simplest radical form, exact form, decimal approximation, exact, if it exists, the endpoints and the midpoint, those, based, function, functions, two,
    identify, state, rewrite, or, information, final, all, point-slope formula, slope formula, distance formula,
    midpoint formula, rectangular coordinate system, given slope, each equation, the following functions, from the equation,

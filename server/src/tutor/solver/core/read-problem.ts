@@ -18,6 +18,9 @@ const EMPTY_RIGHT_SIDE = /\s*=\s*(?:[?_]|what|cuanto|多少|几|कितना|
 /** In "x + 1 by x - 2" the short word is not a product of variables. */
 const WORD_BETWEEN_OPERANDS = /[\w)] (?:by|at) [\w(]/i;
 
+/** In "Compute using h = 1" the equation is a given value for a question that is missing. */
+const GIVEN_VALUE = /^[a-z ]*\b(?:using|use|with|usando|usa|utilizando) [a-zθ] ?= ?-?[\d./]+$/i;
+
 const VARIABLE = '([a-zθ])';
 /** These name the unknown at either end of a text whose instruction phrases are already trimmed. */
 const TARGET_PATTERNS = [
@@ -103,6 +106,10 @@ export function createLineReader(
 
     if (WORD_BETWEEN_OPERANDS.test(mathText)) {
       throw new MathError('unsupported', 'A preposition separates two expressions');
+    }
+
+    if (GIVEN_VALUE.test(problem.sourceText)) {
+      throw new MathError('unsupported', 'The text has a given value and no question');
     }
 
     const line = parseLine(mathText);

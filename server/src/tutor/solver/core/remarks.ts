@@ -14,6 +14,9 @@ const REMARK_SOURCES = [
   'do not convert any improper fractions to mixed numbers',
   'write ["“]undefined["”] for expressions that are undefined',
   'indicate if the operation is undefined',
+  String.raw`(?<=complex (?:solutions|zeros|roots) )\(real and non-?real\)`,
+  'for each inequality, also graph the solution and write the solution in interval notation',
+  '(?<=systems? )for x, ?y,? and z',
   'show your work, using figures or algebra',
   'without (?:graphing|the (?:aid|use) of a calculator)',
 ];

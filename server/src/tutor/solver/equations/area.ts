@@ -63,6 +63,7 @@ const EQUATION_METHOD: LineMethod = {
 const ZEROS_METHOD = createTemplateMethod(
   [
     String.raw`(?:all )?(?:the )?(?:(?<real>real) )?(?:zeros|zeroes|roots|ceros|raices) (?:of|de)(?: (?:the|polynomial|quadratic|function|la|funcion))* (?:(?:[a-z]\([a-z]\)|y)\s*=)?{expression}`,
+    String.raw`use the rational (?:0|root) theorem to find (?:all )?(?:the )?(?<real>real) (?:zeros|roots)(?: of)? (?:[a-z]\([a-z]\)\s*=)?{expression}`,
   ],
   ({ real, expression }, problem) =>
     solveEquation(createEquation(parseCapture(expression), createRational(0)), problem, {

@@ -16,10 +16,14 @@ import type { Expression, PowerNode, Relation } from '../../math/expression';
 import { getExactRoot } from '../../math/rational';
 import { containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { applyRules } from '../core/rewrite';
 import { runUnlessUnsupported } from '../core/template';
+import { splitTerm } from '../core/term';
 import { getRelation } from '../linear/inverse-operations';
+import { LINEAR_RULES } from '../linear/term-rules';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { isolateIrrationalTerm } from './radical-equations';
+import { transposeTerm } from './solve-for-variable';
 import {
   assertSupported,
   concludeImpossible,
@@ -109,6 +113,26 @@ function solveByCommonBase(
   return continueWith(context, { line: exponents, text: ROOT_TEXT.equateExponents });
 }
 
+/** Tests for an equation such as "5·2ˣ + 4 = 2ˣ + 36", whose variable occurs only in copies of `power`. */
+function repeatsPower(equation: Relation, power: PowerNode, variable: string): boolean {
+  const terms = [equation.left, equation.right].flatMap(getTerms);
+  const variableTerms = terms.filter((term) => containsVariable(term, variable));
+  return (
+    terms.length > 2 &&
+    variableTerms.length > 1 &&
+    variableTerms.every((term) => isWrittenAlike(createProduct(splitTerm(term).factors), power))
+  );
+}
+
+/** Combines the terms with a variable into one term on the left side. */
+function collectPowers({ derivation, variable }: EquationContext): void {
+  for (const term of getTerms(getRelation(derivation).right)) {
+    if (containsVariable(term)) transposeTerm(derivation, 'right', term, variable);
+  }
+  applyRules(derivation, LINEAR_RULES);
+  assertSupported(getIrrationalParts(derivation.line).length === 1, 'one power after collecting');
+}
+
 export function solveExponentialEquation(
   equation: Relation,
   context: EquationContext,
@@ -117,6 +141,10 @@ export function solveExponentialEquation(
   const power = parts.find(isExponential);
   if (!power) return null;
   const { derivation } = context;
+  if (repeatsPower(equation, power, context.variable)) {
+    collectPowers(context);
+    return context.findRoots(context);
+  }
   if (parts.length === 1 || equation.left.kind === 'sum' || equation.right.kind === 'sum')
     isolateIrrationalTerm(context);
   const isolated = getRelation(derivation);

@@ -1,3 +1,4 @@
+import { POWER_TEXT } from '../../locales/arithmetic/powers';
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
 import { FACTORING_TEXT } from '../../locales/factoring/techniques';
 import {
@@ -12,6 +13,7 @@ import { getVariables, isStatement } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { SIMPLIFY } from '../core/instructions';
 import type { Instruction, LineMethod } from '../core/method';
+import { readNumeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 import { applyRules, type Rule, type RuleSteps } from '../core/rewrite';
 import { factorSide } from '../factoring/factorization';
@@ -32,6 +34,12 @@ const AS_POWER = createInstruction(
 const AS_RADICAL = createInstruction(
   'as a radical, as a radical expression, in radical form, using radicals, como radical, en forma radical, 写成根式, करणी के रूप में',
 );
+const IN_EXPANDED_FORM = createInstruction(
+  `in expanded form, as repeated multiplication, as a repeated multiplication, en forma desarrollada,
+   como multiplicación repetida, 写成连乘的形式, विस्तारित रूप में`,
+);
+const EXPONENTIAL_WORDS = createInstruction('exponential, power, potencia');
+const MAX_FACTOR_COUNT = 12;
 const DEGREE = createInstruction('degree, grado, 的次数, की घात');
 /** A degree after a number is an angle's unit. */
 const DEGREE_QUESTION = /(?:degree (?:of|for)|grado del?) |的次数|की घात/i;
@@ -66,6 +74,26 @@ function createNotationMethod(instruction: Instruction, rules: Rule[]): LineMeth
   };
 }
 
+/** The expanded form of 8⁴ is 8 · 8 · 8 · 8. */
+const EXPANDED_POWER_METHOD: LineMethod = {
+  instructions: [IN_EXPANDED_FORM, EXPONENTIAL_WORDS],
+  solveLine({ line, learner, hasInstruction }) {
+    if (!hasInstruction(IN_EXPANDED_FORM) || line.kind !== 'power') return null;
+    const { base, exponent } = line;
+    const numeral = readNumeral(exponent);
+    const factorCount = numeral?.form === 'integer' ? numeral.value.valueOf() : 0;
+    const isSingleFactor = base.kind === 'variable' || readNumeral(base) !== null;
+    if (!isSingleFactor || factorCount < 2 || factorCount > MAX_FACTOR_COUNT) return null;
+    const derivation = new Derivation(learner, line);
+    derivation.addStep({
+      line: createProduct(Array<Expression>(factorCount).fill(base), 'dot'),
+      text: POWER_TEXT.expandPower,
+      parameters: { power: line, base, exponent },
+    });
+    return { derivation, topicIds: ['exponents'] };
+  },
+};
+
 const DEGREE_METHOD: LineMethod = {
   instructions: [DEGREE, TEXTBOOK_WORDS],
   solveLine({ line, learner, text, hasInstruction }) {
@@ -93,7 +121,6 @@ const UNDEFINED_VALUES_METHOD: LineMethod = {
   solveLine({ line, learner, hasInstruction }) {
     if (
       !hasInstruction(UNDEFINED_VALUES) ||
-      hasInstruction(SIMPLIFY) ||
       hasInstruction(SIMPLIFY) ||
       line.kind !== 'quotient' ||
       !readPolynomial(line.numerator)
@@ -125,6 +152,7 @@ const UNDEFINED_VALUES_METHOD: LineMethod = {
 export const FORM_METHODS: readonly LineMethod[] = [
   createNotationMethod(AS_POWER, [writeRootAsPower, countRepeatedFactors]),
   createNotationMethod(AS_RADICAL, [removeNegativeExponents, writePowerAsRoot]),
+  EXPANDED_POWER_METHOD,
   DEGREE_METHOD,
   UNDEFINED_VALUES_METHOD,
 ];

@@ -68,6 +68,7 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
     [
       `${HEADING}subtract {second} from {first}`,
       `${HEADING}difference (?:of|between) {first} and {second}`,
+      'difference of the polynomials find the difference of {first} and {second}',
       'from {first} subtract {second}',
       'resta {second} de {first}',
       'de {first} resta {second}',

@@ -38,6 +38,7 @@ const PI_REQUEST = new RegExp(
 /** These may lack a face, so their surface area is not that of the solid. */
 const OPEN_CONTAINER = /pool|pond|tank|room|silo|tent|dish/i;
 const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 of (?=the|its)/gi;
+const GENERIC_UNIT = /(?<=#) (?:square |cubic )?units?\b/g;
 const PYTHAGOREAN_CUE = /pythagor|right triangle/i;
 const LINEAR_MEASURE = 'side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
 const ADJECTIVE_MEASURES: Record<string, string> = {
@@ -79,6 +80,7 @@ function putNamesFirst(text: string): string {
     )
     .replace(new RegExp(`(${LINEAR_MEASURE})(s?) (?:(?:of|with|has|have) )?lengths?`, 'g'), '$1$2')
     .replace(new RegExp(`how long (?=(?:is|are) .*(?:${LINEAR_MEASURE}))`), '')
+    .replace(/\b(?:(leg) [ab]|(hypotenuse) c)(?= (?:is|measures) #)/g, '$1$2')
     .replace(/(直角边|斜边|对角线|底边|母线)的?长度?/g, '$1')
     .replace(new RegExp(`((?:${LINEAR_MEASURE})s? (?:is |are |of )?#) long`, 'g'), '$1')
     .replace(
@@ -172,7 +174,7 @@ export function readMeasureRequest(sourceText: string): MeasureRequest | null {
     (result, { start, end }) => `${result.slice(0, start)}#${result.slice(end)}`,
     text,
   );
-  const tags = scanPhrases(putNamesFirst(marked.toLowerCase()));
+  const tags = scanPhrases(putNamesFirst(marked.toLowerCase().replace(GENERIC_UNIT, '')));
   const binding = tags && bindQuantities(tags, quantities, text.includes('वाल'));
   if (!tags || !binding) return null;
   return {

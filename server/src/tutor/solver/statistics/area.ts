@@ -6,7 +6,7 @@ import { findBinomialProbability } from './binomial';
 import { FACTORIAL_METHOD, SELECTION_METHODS } from './combinatorics';
 import { describeData } from './describe-data';
 import type { Statistic } from './read-statistics';
-import { findZScore } from './z-score';
+import { findValueFromZScore, findZScore } from './z-score';
 
 /** Each list sums to 0, and has an integer population standard deviation. */
 const DEVIATION_LISTS = [
@@ -34,7 +34,13 @@ function askForStatistic(statistic: Statistic, random: Random, language: Languag
 
 export const STATISTICS_AREA: Area = {
   lineMethods: [FACTORIAL_METHOD],
-  textMethods: [describeData, findZScore, findBinomialProbability, ...SELECTION_METHODS],
+  textMethods: [
+    describeData,
+    findValueFromZScore,
+    findZScore,
+    findBinomialProbability,
+    ...SELECTION_METHODS,
+  ],
   generators: {
     'mean-median-mode': (random, { language }) =>
       askForStatistic(random.pickItem(['mean', 'median']), random, language),

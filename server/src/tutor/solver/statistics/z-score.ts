@@ -1,5 +1,11 @@
 import { DISTRIBUTION_TEXT } from '../../locales/statistics/distributions';
-import { createDecimal, createDifference, createQuotient } from '../../math/builders';
+import {
+  createDecimal,
+  createDifference,
+  createProduct,
+  createQuotient,
+  createSum,
+} from '../../math/builders';
 import { createDecimalAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
@@ -13,13 +19,16 @@ import { createLabelPattern, extractNumbers } from './labelled-numbers';
 const Z_SCORE =
   /z[- ]?(?:score|value)|standard score|(?:puntuacion|puntaje|valor) z|z ?分数|标准分|z[- ]स्कोर/i;
 /** X ~ N(μ, σ) is not read, because books differ on whether the second number is σ or σ². */
-const PATTERNS = [
+const DISTRIBUTION_PATTERNS = [
   createLabelPattern('mean|average|mu|μ|media|平均数|平均值|均值|माध्य'),
   createLabelPattern(
     'standard deviation|std dev|sd|sigma|σ|s|desviacion estandar|desviacion tipica|标准差|मानक विचलन',
   ),
-  createLabelPattern('x|score|value|raw score'),
 ];
+const VALUE_PATTERN = createLabelPattern('x|score|value|raw score');
+const Z_SCORE_PATTERN = createLabelPattern(`${Z_SCORE.source}|z`);
+const VALUE_QUESTION =
+  /(?:find|what is|what|which) (?:the )?(?:value of x|x[- ]value|raw score|data value|x|value|score)(?![a-z]| ?=| of)|(?:halla|calcula) (?:el valor de )?x(?! ?=)|求 ?x(?! ?=)|x (?:का मान )?ज्ञात/i;
 const readPhrases = createPhraseReader([
   createInstruction(
     `a, an, for, when, where, has, in, to, that, corresponding, corresponds, normal, distribution, data, set, test,
@@ -40,7 +49,7 @@ export function findZScore(problem: Problem): MethodResult | null {
     return null;
   const { values, remainder } = extractNumbers(
     extractRoundingRequest(text).remainder.replace(Z_SCORE, ' '),
-    PATTERNS,
+    [...DISTRIBUTION_PATTERNS, VALUE_PATTERN],
   );
   const [mean, deviation, labelledValue] = values;
   const rest = readPhrases(remainder.replace(/\?/g, ' ')).remainder;
@@ -65,6 +74,33 @@ export function findZScore(problem: Problem): MethodResult | null {
       text: DISTRIBUTION_TEXT.substituteZScore,
       parameters: { value: valueNode, mean: meanNode, deviation: deviationNode },
     },
+  );
+  return { derivation, topicIds: ['z-scores'], answer: createDecimalAnswer(derivation, problem) };
+}
+
+/** Finds the value x = μ + zσ that has a given z-score. */
+export function findValueFromZScore(problem: Problem): MethodResult | null {
+  const text = foldAccents(problem.sourceText);
+  if (!VALUE_QUESTION.test(text)) return null;
+  const { values, remainder } = extractNumbers(
+    extractRoundingRequest(text).remainder.replace(VALUE_QUESTION, ' '),
+    [Z_SCORE_PATTERN, ...DISTRIBUTION_PATTERNS],
+  );
+  const [zScore, mean, deviation] = values;
+  const hasOtherWords = readPhrases(remainder.replace(/\?/g, ' ')).remainder !== '';
+  if (!zScore || !mean || !deviation?.gt(0) || hasOtherWords || text.includes('%')) return null;
+
+  const derivation = new Derivation(problem.learner);
+  const parameters = {
+    zScore: createDecimal(zScore),
+    mean: createDecimal(mean),
+    deviation: createDecimal(deviation),
+  };
+  derivation.addStep({ markup: 'x = \\mu + z\\sigma', text: DISTRIBUTION_TEXT.stateValueFormula });
+  addEvaluationSteps(
+    derivation,
+    createSum([parameters.mean, createProduct([parameters.zScore, parameters.deviation], 'dot')]),
+    { text: DISTRIBUTION_TEXT.substituteValueFormula, parameters },
   );
   return { derivation, topicIds: ['z-scores'], answer: createDecimalAnswer(derivation, problem) };
 }

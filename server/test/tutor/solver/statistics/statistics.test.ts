@@ -23,6 +23,18 @@ test.each([
 });
 
 test.each([
+  [
+    'Find the value that has a z-score of -1.5 when the mean is 40 and the standard deviation is 6',
+    ['31'],
+  ],
+  ['Halla x: z = 2, μ = 50, σ = 4', ['58']],
+  ['求 x：z = 0.5, μ = 50, σ = 4', ['52']],
+  ['z = -2, μ = 50, σ = 4, x ज्ञात कीजिए', ['42']],
+])('finds the value that has a z-score: %s', (text, expected) => {
+  expect(getSolution(text).answer).toMatchObject({ values: expected, verification: 'verified' });
+});
+
+test.each([
   ['Find the z-score of 85 when the mean is 70 and the standard deviation is 10', ['1.5']],
   ['z-score: x = 62, μ = 70, σ = 8', ['-1']],
 ])('finds the z-score: %s', (text, expected) => {
@@ -55,6 +67,7 @@ test.each([
   'mean of the squares of 1, 2, 3',
   'standard deviation of the mean of 1, 2, 3',
   'A score has a z-score of 2, the mean is 70 and the standard deviation is 10',
+  'Find the value that has a z-score of 2 when the mean is 5 and the variance is 9',
   'probability of 3 heads and 2 tails in 5 coin flips',
   'C(3, 5)',
 ])('does not guess at: %s', (text) => {
