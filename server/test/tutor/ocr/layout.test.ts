@@ -129,6 +129,11 @@ describe('broken and touching characters', () => {
     expect(items.map((item) => item.kind)).toEqual(['glyph']);
   });
 
+  it('separates an exponent from the letter that it touches', async () => {
+    const bridge = '<rect x="120" y="182" width="8" height="2"/>';
+    expect(await describeLayout(drawTex('x^2 + 5', 100, 200) + bridge)).toEqual(['0^0 + 0']);
+  });
+
   it('separates a minus sign from the digit that it touches', async () => {
     const minusSign = '<rect x="84" y="187" width="22" height="3"/>';
     expect(await describeLayout(minusSign + drawTex('6', 100, 200))).toEqual(['-0']);

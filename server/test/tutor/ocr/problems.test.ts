@@ -81,6 +81,12 @@ describe('labels', () => {
     ]);
   });
 
+  it('keeps a known instruction that was read with low confidence', () => {
+    const [instruction, problem] = createLines(['Calculate.', '1. 3 + 4']);
+    const segments = findSegments([{ ...instruction, isLegible: false }, problem]);
+    expect(assembleProblems(joinIntoBlocks(segments))[0].text).toBe('Calculate. 3 + 4');
+  });
+
   it('splits close columns at a label', () => {
     expect(findProblems('1. 3 + 4 = _ 2. 5 + 6 = _')).toEqual(['[1] 3 + 4 = _', '[2] 5 + 6 = _']);
   });

@@ -50,6 +50,10 @@ describe('correctSpelling', () => {
     expect(correctSpelling(misreading)).toBe('Find');
   });
 
+  it('restores a u that was read as n', () => {
+    expect(correctSpelling('Calcnlate.')).toBe('Calculate.');
+  });
+
   it('leaves other words alone', () => {
     expect(correctSpelling('Each cat can calculate')).toBe('Each cat can calculate');
   });
@@ -70,6 +74,7 @@ describe('joinTokens', () => {
     ['3 x (4 + 1)', '3 × (4 + 1)'],
     ['3 + x = 4', '3 + x = 4'],
     ['3x + 4', '3x + 4'],
+    ['9x _ = 45', '9 × _ = 45'],
   ])('tells a multiplication cross from the letter in %s', (printed, expected) => {
     const tokens = printed
       .split(' ')

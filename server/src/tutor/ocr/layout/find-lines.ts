@@ -1,6 +1,7 @@
 import type { Component } from '../image/components';
 import { joinCompoundSigns } from './compound-signs';
 import { removeEnclosures } from './enclosures';
+import { detachExponent } from './exponents';
 import { joinFragments } from './fragments';
 import type { Item } from './items';
 import { groupIntoLines } from './lines';
@@ -12,7 +13,8 @@ import { findDiagonalFractions, findStructures } from './structures';
 export function findLines(components: readonly Component[], textHeight: number): Item[][] {
   const shapes = components
     .map((component) => classifyComponent(component, textHeight))
-    .flatMap((item) => detachMinusSign(item, textHeight));
+    .flatMap((item) => detachMinusSign(item, textHeight))
+    .flatMap((item) => detachExponent(item, textHeight));
   const signs = joinCompoundSigns(removeEnclosures(shapes, textHeight), textHeight);
   const characters = joinFragments(findDiagonalFractions(signs, textHeight), textHeight);
   const items = findStructures(characters, textHeight);

@@ -81,7 +81,7 @@ export function joinIntoBlocks(segments: readonly Segment[]): Segment[] {
     const nearest = findMinimum(blocksAbove, (block) => -block.bottom);
     if (nearest && continuesBlock(nearest, segment)) {
       blocks[blocks.indexOf(nearest)] = appendSegment(nearest, segment);
-    } else if (segment.isLegible || segment.label) {
+    } else if (segment.isLegible || segment.label || startsWithInstruction(segment.text)) {
       blocks.push(segment);
     }
   }

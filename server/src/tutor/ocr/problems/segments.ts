@@ -18,7 +18,7 @@ export interface Segment extends Box {
   text: string;
   textLeft: number;
   digitHeight: number;
-  /** Illegible text is kept only as a part of a labelled problem. */
+  /** Illegible text is kept only as an instruction or a part of a labelled problem. */
   isLegible: boolean;
 }
 

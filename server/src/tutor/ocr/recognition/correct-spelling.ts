@@ -6,16 +6,18 @@ const INSTRUCTION_WORDS = `each the answer answers problem problems equation equ
 const BROKEN_CAPITAL_F = /^[Il1T]['’]?(?=(?:ind|actor)\b)/;
 
 function getSkeleton(word: string): string {
-  return word.toLowerCase().replaceAll('c', 'e');
+  return word.toLowerCase().replaceAll('c', 'e').replaceAll('n', 'u');
 }
 
 const WORDS_BY_SKELETON = new Map(INSTRUCTION_WORDS.map((word) => [getSkeleton(word), word]));
 
-/** A thin crossbar turns e into c, and one such letter makes an instruction unknown to the solver. */
+/** A thin crossbar turns e into c, blur confuses n and u, and one such letter makes an instruction unknown to the solver. */
 export function correctSpelling(text: string): string {
   return text.replace(BROKEN_CAPITAL_F, 'F').replace(/\p{L}+/gu, (word) => {
     const knownWord = WORDS_BY_SKELETON.get(getSkeleton(word));
     if (!knownWord) return word;
-    return [...word].map((letter, index) => (letter === 'c' ? knownWord[index] : letter)).join('');
+    return [...word]
+      .map((letter, index) => ('cnu'.includes(letter) ? knownWord[index] : letter))
+      .join('');
   });
 }

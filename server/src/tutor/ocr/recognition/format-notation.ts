@@ -101,7 +101,7 @@ export function joinTokens(sourceTokens: readonly Token[]): string {
   return tokens
     .map((token, index) => (needsSpaceBefore(tokens, index) ? ' ' : '') + token.text)
     .join('')
-    .replace(/(?<=\d) ?x ?(?=\d)/g, ' × ')
+    .replace(/(?<=\d) ?x ?(?=[\d_])/g, ' × ')
     .replace(HAN_SPACING, '')
     .replace(/ ?\.{3,}/g, ' _')
     .replace(/_(?: ?_)+|\( ?\)|\[ ?\]/g, '_')
