@@ -20,7 +20,7 @@ export const useMuteStore = create(() => ({ isMuted: false }));
 export interface Narration {
   isPlaying: boolean;
   /** Replaces the current audio. A null `audioPath` only stops it. */
-  speak: (audioPath: string | null) => void;
+  playAudio: (audioPath: string | null) => void;
   stop: () => void;
 }
 
@@ -46,7 +46,7 @@ export function useNarration({ ignoresMute = false } = {}): Narration {
     releaseAudioSession(sessionOwner);
   }, [player, sessionOwner]);
 
-  function speak(audioPath: string | null): void {
+  function playAudio(audioPath: string | null): void {
     stop();
     const isAudible =
       isMounted.current &&
@@ -85,7 +85,7 @@ export function useNarration({ ignoresMute = false } = {}): Narration {
     return () => subscription.remove();
   }, [stop]);
 
-  return { isPlaying: playing, speak, stop };
+  return { isPlaying: playing, playAudio, stop };
 }
 
 /** Buffers `audioPath` so that it starts at once. The buffers are freed on unmount. */

@@ -46,7 +46,7 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
     onTranscript(transcript) {
       // The text box keeps the transcript if the submission fails.
       setText(transcript);
-      submission.submit({ text: transcript, inputKind: 'voice' });
+      submission.submitProblem({ text: transcript, inputKind: 'voice' });
     },
   });
 
@@ -59,7 +59,7 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
 
   function submitText(): void {
     recorder.clearNotice();
-    submission.submit({ text, inputKind: 'text' });
+    submission.submitProblem({ text, inputKind: 'text' });
   }
 
   return (

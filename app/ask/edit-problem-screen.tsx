@@ -32,7 +32,7 @@ export function EditProblemScreen({
           text={text}
           onChangeText={setText}
           submission={submission}
-          onSubmit={() => submission.submit({ ...route.params, text })}
+          onSubmit={() => submission.submitProblem({ ...route.params, text })}
         />
       </Screen>
       <SafetyOverlay />

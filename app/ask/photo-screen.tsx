@@ -46,7 +46,7 @@ export function PhotoScreen({ navigation, route }: RootScreenProps<'Photo'>): Re
 
   function openProblems({ id, problems: [firstProblem, ...otherProblems] }: Photo): void {
     if (firstProblem && otherProblems.length === 0) {
-      submission.submit(getPhotoProblemInput(id, firstProblem));
+      submission.submitProblem(getPhotoProblemInput(id, firstProblem));
     } else {
       navigation.replace('ProblemSelect', { photoId: id });
     }

@@ -66,7 +66,7 @@ export function ProblemSelectScreen({
 
   const { label, solvedSessionId } = problem;
   const input = getPhotoProblemInput(photoId, problem);
-  const solveProblem = (): void => submission.submit(input);
+  const solveProblem = (): void => submission.submitProblem(input);
   const footer =
     solvedSessionId === null ? (
       <Button

@@ -13,7 +13,7 @@ import {
 export interface ProblemSubmission {
   mutation: UseMutationResult<ProblemReply, Error, ProblemInput>;
   narration: Narration;
-  submit: (input: ProblemInput) => void;
+  submitProblem: (input: ProblemInput) => void;
 }
 
 interface SubmissionOptions {
@@ -35,7 +35,7 @@ export function useProblemSubmission({
   function handleReply({ sessionId, encouragement }: ProblemReply): void {
     onAccepted?.();
     if (sessionId === null) {
-      narration.speak(encouragement?.audioPath ?? null);
+      narration.playAudio(encouragement?.audioPath ?? null);
       return;
     }
     const params = { sessionId, encouragement: encouragement?.text };
@@ -43,11 +43,11 @@ export function useProblemSubmission({
     else navigation.navigate('Whiteboard', params);
   }
 
-  function submit(input: ProblemInput): void {
+  function submitProblem(input: ProblemInput): void {
     if (mutation.isPending) return;
     narration.stop();
     mutation.mutate(input, { onSuccess: handleReply });
   }
 
-  return { mutation, narration, submit };
+  return { mutation, narration, submitProblem };
 }

@@ -33,7 +33,7 @@ export function NarrationButtons({
     isDisabled: !isOnline || isBusy,
     onPress() {
       useMuteStore.setState({ isMuted: false });
-      narration.speak(audioPath);
+      narration.playAudio(audioPath);
     },
   } as const;
 

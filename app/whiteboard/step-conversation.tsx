@@ -46,7 +46,7 @@ export function StepConversation({
 
   function showCaption(nextCaption: Caption): void {
     setCaption(nextCaption);
-    narration.speak(nextCaption.audioPath);
+    narration.playAudio(nextCaption.audioPath);
   }
 
   function explainStep(): void {

@@ -35,7 +35,7 @@ export function usePracticeAttempt(initialProblem: PracticeProblem): PracticeAtt
   function handleAnswerReply({ result, encouragement }: AnswerReply): void {
     if (encouragement) {
       setCaption(encouragement);
-      narration.speak(encouragement.audioPath);
+      narration.playAudio(encouragement.audioPath);
     }
     if (result === null) {
       setAnswerText('');
@@ -67,7 +67,7 @@ export function usePracticeAttempt(initialProblem: PracticeProblem): PracticeAtt
       heading: t('hintNumber', { number: hintedProblem.hints.length }),
       text: newHint.text,
     });
-    narration.speak(newHint.audioPath);
+    narration.playAudio(newHint.audioPath);
   }
 
   function getMood(): AvatarMood {

@@ -13,7 +13,7 @@ export function useStepNarration(steps: Step[], stepIndex: number): Narration {
   const getAudioPath = (index: number): string | null =>
     isOnline ? (steps[index]?.audioPath ?? null) : null;
 
-  const speakStep = useEffectEvent((index: number) => narration.speak(getAudioPath(index)));
+  const speakStep = useEffectEvent((index: number) => narration.playAudio(getAudioPath(index)));
   useEffect(() => speakStep(stepIndex), [stepIndex]);
   useNarrationPrefetch(getAudioPath(stepIndex + 1));
 

@@ -25,7 +25,7 @@ export function SafetyCard({ card, onDismiss }: SafetyCardProps): ReactElement {
   const announceCard = useEffectEvent(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(`${card.title} ${card.body}`);
-    narration.speak(card.audioPath);
+    narration.playAudio(card.audioPath);
   });
   useEffect(() => announceCard(), [card.eventId]);
 

@@ -6,7 +6,7 @@ import { connectSessionSocket } from './session-socket';
 const session = createSession();
 const events = createSessionEvents(session);
 
-function connect() {
+function openSocket() {
   const sockets = stubWebSocket();
   const handlers = { onSession: jest.fn(), onSafetyCard: jest.fn(), onDisconnect: jest.fn() };
   const disconnect = connectSessionSocket({
@@ -21,7 +21,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('sends the token in the first message and not in the URL', () => {
-  const [socket] = connect().sockets;
+  const [socket] = openSocket().sockets;
   socket?.onopen?.();
 
   expect(socket?.url).toBe('ws://api.test/sessions/session-1/events');
@@ -29,7 +29,7 @@ it('sends the token in the first message and not in the URL', () => {
 });
 
 it('delivers each step once when the socket drops between steps', () => {
-  const { sockets, onSession } = connect();
+  const { sockets, onSession } = openSocket();
   sockets[0]?.emitEvents(...events.slice(0, 2));
   sockets[0]?.emitClose();
   jest.runOnlyPendingTimers();
@@ -39,7 +39,7 @@ it('delivers each step once when the socket drops between steps', () => {
 });
 
 it('waits longer after repeated failures', () => {
-  const { sockets } = connect();
+  const { sockets } = openSocket();
   for (let failureCount = 0; failureCount < 4; failureCount += 1) {
     sockets.at(-1)?.emitClose();
     jest.runOnlyPendingTimers();
@@ -51,7 +51,7 @@ it('waits longer after repeated failures', () => {
 });
 
 it('does not reconnect after the server refuses the token', () => {
-  const { sockets } = connect();
+  const { sockets } = openSocket();
   sockets[0]?.emitClose(4403);
   jest.runOnlyPendingTimers();
 
@@ -59,7 +59,7 @@ it('does not reconnect after the server refuses the token', () => {
 });
 
 it('cancels a scheduled reconnection on disconnect', () => {
-  const { sockets, disconnect } = connect();
+  const { sockets, disconnect } = openSocket();
   sockets[0]?.emitClose();
   disconnect();
   jest.runOnlyPendingTimers();

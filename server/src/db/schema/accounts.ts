@@ -1,6 +1,6 @@
 import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { LANGUAGES } from '../../tutor/learner';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 export const accounts = pgTable('accounts', {
   id: uuid().primaryKey().defaultRandom(),
@@ -12,10 +12,10 @@ export const accounts = pgTable('accounts', {
   language: text({ enum: LANGUAGES }).notNull(),
   /** Solves counted in the quota period that ends at `quotaResetsAt`. */
   freeSolveCount: integer().notNull().default(0),
-  quotaResetsAt: instant(),
+  quotaResetsAt: createTimestampColumn(),
   /** The time zone in which `quotaResetsAt` is midnight. */
   quotaTimeZone: text(),
-  createdAt: instant().notNull(),
+  createdAt: createTimestampColumn().notNull(),
 });
 
 export type Account = typeof accounts.$inferSelect;

@@ -1,7 +1,7 @@
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { LANGUAGES } from '../../tutor/learner';
 import type { TopicId } from '../../tutor/topics/topic-catalog';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { profiles } from './profiles';
 import { sessions } from './sessions';
 
@@ -42,7 +42,7 @@ export const practiceProblems = pgTable(
     isCorrect: boolean().notNull().default(false),
     /** The session that shows this problem's steps, once the learner has asked for them. */
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
     index().on(table.profileId, table.topicId, table.createdAt),

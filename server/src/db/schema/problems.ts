@@ -1,7 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { ProblemRegion } from '../../tutor/tutor-engine';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { profiles } from './profiles';
 
 export const INPUT_KINDS = ['text', 'voice', 'photo', 'practice'] as const;
@@ -22,7 +22,7 @@ export const photos = pgTable(
     width: integer().notNull(),
     height: integer().notNull(),
     regions: jsonb().$type<PhotoRegion[]>().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.profileId), index().on(table.createdAt)],
 );
@@ -47,7 +47,7 @@ export const problems = pgTable(
     pageIndex: integer(),
     /** Chosen by the client, so that a repeated submission finds this problem. */
     requestId: text(),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [uniqueIndex().on(table.profileId, table.requestId), index().on(table.photoId)],
 );

@@ -1,7 +1,7 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { GRADES, LANGUAGES } from '../../tutor/learner';
 import { accounts } from './accounts';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 export const PROFILE_KINDS = ['child', 'self'] as const;
 export const PROFILE_STATUSES = ['pending_confirmation', 'active'] as const;
@@ -20,12 +20,12 @@ export const profiles = pgTable(
     status: text({ enum: PROFILE_STATUSES }).notNull(),
     pinHash: text().notNull(),
     failedPinCount: integer().notNull().default(0),
-    lockedUntil: instant(),
+    lockedUntil: createTimestampColumn(),
     /** When the latest confirmation mail was sent; null when SMTP refused it. */
-    confirmationSentAt: instant(),
+    confirmationSentAt: createTimestampColumn(),
     /** When the parent gave consent. Null for self and pending profiles. */
-    confirmedAt: instant(),
-    createdAt: instant().notNull(),
+    confirmedAt: createTimestampColumn(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.accountId)],
 );

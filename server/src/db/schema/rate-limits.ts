@@ -1,8 +1,8 @@
 import { integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 export const rateLimitCounters = pgTable('rate_limit_counters', {
   keyHash: text().primaryKey(),
   requestCount: integer().notNull(),
-  resetsAt: instant().notNull(),
+  resetsAt: createTimestampColumn().notNull(),
 });

@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { profiles } from './profiles';
 import { sessions } from './sessions';
 
@@ -19,7 +19,7 @@ export const safetyEvents = pgTable(
       .references(() => profiles.id, { onDelete: 'cascade' }),
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     level: text({ enum: CARD_LEVELS }).notNull(),
-    shownAt: instant().notNull(),
+    shownAt: createTimestampColumn().notNull(),
     closedReason: text({ enum: CLOSED_REASONS }),
   },
   (table) => [index().on(table.profileId, table.shownAt), index().on(table.sessionId)],

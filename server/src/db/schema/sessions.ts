@@ -18,7 +18,7 @@ import {
   type Solution,
 } from '../../tutor/solution';
 import type { TopicId } from '../../tutor/topics/topic-catalog';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { problems } from './problems';
 import { profiles } from './profiles';
 
@@ -56,9 +56,9 @@ export const sessions = pgTable(
     /** Incremented by each retry, so that an earlier attempt's job cannot write its result. */
     attempt: integer().notNull().default(1),
     /** The time after which a `solving` session is failed, even if its job was lost. */
-    deadlineAt: instant().notNull(),
+    deadlineAt: createTimestampColumn().notNull(),
     /** The quota period to refund if the solve fails. Null when the solve cost nothing. */
-    quotaPeriodEnd: instant(),
+    quotaPeriodEnd: createTimestampColumn(),
     /** The misread session of which this one is the free correction. */
     correctedSessionId: uuid().references((): AnyPgColumn => sessions.id, { onDelete: 'set null' }),
     subject: text({ enum: SUBJECTS }),
@@ -68,8 +68,8 @@ export const sessions = pgTable(
     /** Separate from `answer`, so that History's search does not decompress it. */
     answerSvg: text(),
     currentStep: integer().notNull().default(0),
-    createdAt: instant().notNull(),
-    endedAt: instant(),
+    createdAt: createTimestampColumn().notNull(),
+    endedAt: createTimestampColumn(),
   },
   (table) => [
     index().on(table.profileId, table.createdAt, table.id),
@@ -123,7 +123,7 @@ export const stepReports = pgTable('step_reports', {
     .primaryKey()
     .references(() => steps.id, { onDelete: 'cascade' }),
   reason: text({ enum: REPORT_REASONS }).notNull(),
-  createdAt: instant().notNull(),
+  createdAt: createTimestampColumn().notNull(),
 });
 
 export type SessionRow = typeof sessions.$inferSelect;

@@ -1,5 +1,5 @@
 import { customType, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { profiles } from './profiles';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
@@ -14,7 +14,7 @@ export const speechClips = pgTable(
     /** SHA-256 of the language and the spoken text. */
     textHash: text().notNull(),
     audio: bytea().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.profileId, table.textHash] }),

@@ -1,7 +1,7 @@
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { STORES, SUBSCRIPTION_STATES } from '../../providers/store/store-verifier';
 import { accounts } from './accounts';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 export const subscriptions = pgTable(
   'subscriptions',
@@ -14,10 +14,10 @@ export const subscriptions = pgTable(
       .references(() => accounts.id, { onDelete: 'cascade' }),
     productId: text().notNull(),
     state: text({ enum: SUBSCRIPTION_STATES }).notNull(),
-    expiresAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
     autoRenews: boolean().notNull(),
     /** When the store was asked. An older answer never overwrites a newer one. */
-    checkedAt: instant().notNull(),
+    checkedAt: createTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.purchaseId] }),

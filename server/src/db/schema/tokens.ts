@@ -1,6 +1,6 @@
 import { index, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { profiles } from './profiles';
 
 export const SCOPES = ['account', 'parent', 'learner'] as const;
@@ -20,7 +20,7 @@ export const accessTokens = pgTable(
     /** A learner token outlives its profile, so that the device gets a 403 and stays signed in. */
     profileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     /** Null for account tokens, which last until revoked. */
-    expiresAt: instant(),
+    expiresAt: createTimestampColumn(),
   },
   (table) => [
     index().on(table.accountId),
@@ -43,8 +43,8 @@ export const linkTokens = pgTable(
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     profileId: uuid().references(() => profiles.id, { onDelete: 'cascade' }),
-    expiresAt: instant().notNull(),
-    usedAt: instant(),
+    expiresAt: createTimestampColumn().notNull(),
+    usedAt: createTimestampColumn(),
   },
   (table) => [index().on(table.accountId), index().on(table.profileId)],
 );

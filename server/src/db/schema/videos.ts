@@ -2,7 +2,7 @@ import { date, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-
 import type { Video } from '../../providers/video-provider';
 import { LANGUAGES } from '../../tutor/learner';
 import type { TopicId } from '../../tutor/topics/topic-catalog';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 /** Search results, shared by all accounts. */
 export const videoSearches = pgTable(
@@ -11,7 +11,7 @@ export const videoSearches = pgTable(
     topicId: text().$type<TopicId>().notNull(),
     language: text({ enum: LANGUAGES }).notNull(),
     videos: jsonb().$type<Video[]>().notNull(),
-    fetchedAt: instant().notNull(),
+    fetchedAt: createTimestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.topicId, table.language] })],
 );

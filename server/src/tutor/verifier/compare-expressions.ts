@@ -4,7 +4,7 @@ import type { Expression, Line } from '../math/expression';
 import { containsNode, containsVariable, getNodes } from '../math/tree';
 import type { Verification } from '../solution';
 import { compareEstimates, isEstimate, type Comparison } from './estimate';
-import { evaluate, type Scope } from './evaluate';
+import { evaluateNode, type Scope } from './evaluate';
 import { compareComplex, evaluateComplex, isComplex } from './evaluate-complex';
 import {
   assumesPositiveVariables,
@@ -54,8 +54,8 @@ function compareClosedExpressions(previous: Expression, current: Expression): Ve
   if (isComplex(previous) || isComplex(current)) {
     return compareComplexSamples(previous, current, []);
   }
-  const previousValue = evaluate(previous, {});
-  const currentValue = evaluate(current, {});
+  const previousValue = evaluateNode(previous, {});
+  const currentValue = evaluateNode(current, {});
   if (!isEstimate(previousValue) || currentValue === 'unknown') return 'unchecked';
   if (currentValue === 'undefined') {
     // Direct substitution into a limit, for one, may give 0/0 on purpose.
@@ -70,8 +70,8 @@ function compareRealSamples(
   variables: string[],
 ): Verification {
   const compareAt = (scope: Scope): Comparison => {
-    const previousValue = evaluate(previous, scope);
-    const currentValue = evaluate(current, scope);
+    const previousValue = evaluateNode(previous, scope);
+    const currentValue = evaluateNode(current, scope);
     if (!isEstimate(previousValue) || !isEstimate(currentValue)) return 'unknown';
     return compareEstimates(previousValue, currentValue);
   };

@@ -2,7 +2,7 @@ import type { Statement } from '../math/expression';
 import type { Verification } from '../solution';
 import { findBreakpoints, findZeros, getIntervalSamples } from './critical-points';
 import { isEstimate, type Estimate } from './estimate';
-import { evaluate, type Scope } from './evaluate';
+import { evaluateNode, type Scope } from './evaluate';
 import { evaluateStatement, type TruthValue } from './evaluate-statement';
 import { getRelations, getResidual, isPeriodic } from './line-features';
 
@@ -25,7 +25,9 @@ export function findCriticalPoints(
   return statements.flatMap(getRelations).flatMap((relation) => {
     const { left, right } = relation;
     const isSolved = left.kind === 'variable' && left.name === variable;
-    const solution = isSolved ? evaluate(right, { ...scope, [variable]: 'unknown' }) : 'unknown';
+    const solution = isSolved
+      ? evaluateNode(right, { ...scope, [variable]: 'unknown' })
+      : 'unknown';
     if (isEstimate(solution)) return Number.isFinite(solution.value) ? [solution] : [];
     return [
       ...findZeros(getResidual(relation), variable, scope),

@@ -2,13 +2,13 @@ import { createProduct } from '../math/builders';
 import type { Expression, Relation, RelationOperator } from '../math/expression';
 import {
   compareEstimates,
-  divide,
+  divideEstimates,
   isEstimate,
-  multiply,
-  subtract,
+  multiplyEstimates,
+  subtractEstimates,
   type Estimate,
 } from './estimate';
-import { evaluate } from './evaluate';
+import { evaluateNode } from './evaluate';
 import { getResidual } from './line-features';
 import { MIN_MATCH_COUNT, createExtremeSamples, createSamples } from './sampling';
 
@@ -56,10 +56,10 @@ function findConstantRatio(
 ): number | null {
   const ratios: Estimate[] = [];
   for (const { scope } of createSamples(variables, [previous, current])) {
-    const previousValue = evaluate(previous, scope);
+    const previousValue = evaluateNode(previous, scope);
     if (!isEstimate(previousValue)) continue;
     // An undefined `current` means a smaller domain, which can lose a solution.
-    const ratio = divide(evaluate(current, scope), previousValue);
+    const ratio = divideEstimates(evaluateNode(current, scope), previousValue);
     if (!isEstimate(ratio) || ratio.value === 0) return null;
     ratios.push(ratio);
   }
@@ -68,8 +68,8 @@ function findConstantRatio(
   if (ratios.some((ratio) => compareEstimates(first, ratio) !== 'equal')) return null;
 
   const differsAtExtremeScale = createExtremeSamples(variables).some(({ scope }) => {
-    const scaledPrevious = multiply(first, evaluate(previous, scope));
-    const difference = subtract(scaledPrevious, evaluate(current, scope));
+    const scaledPrevious = multiplyEstimates(first, evaluateNode(previous, scope));
+    const difference = subtractEstimates(scaledPrevious, evaluateNode(current, scope));
     return isEstimate(difference) && difference.value !== 0;
   });
   return differsAtExtremeScale ? null : first.value;

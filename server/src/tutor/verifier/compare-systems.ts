@@ -1,8 +1,16 @@
 import type { Relation, Statement } from '../math/expression';
 import type { Verification } from '../solution';
 import type { SetRelation } from './compare-on-number-line';
-import { ONE, ZERO, divide, isEstimate, multiply, subtract, type Evaluation } from './estimate';
-import { evaluate, type Scope } from './evaluate';
+import {
+  ONE,
+  ZERO,
+  divideEstimates,
+  isEstimate,
+  multiplyEstimates,
+  subtractEstimates,
+  type Evaluation,
+} from './estimate';
+import { evaluateNode, type Scope } from './evaluate';
 import { evaluateStatement } from './evaluate-statement';
 import { getParts, getResidual } from './line-features';
 import { createSamples } from './sampling';
@@ -58,15 +66,15 @@ function convertToRow(equation: Relation, variables: string[]): Row | null {
   if (equation.operator !== '=') return null;
   const residual = getResidual(equation);
   const origin = Object.fromEntries(variables.map((name) => [name, ZERO]));
-  const constant = evaluate(residual, origin);
+  const constant = evaluateNode(residual, origin);
   const coefficients = variables.map((name) =>
-    subtract(evaluate(residual, { ...origin, [name]: ONE }), constant),
+    subtractEstimates(evaluateNode(residual, { ...origin, [name]: ONE }), constant),
   );
   const isLinear = createSamples(variables, [residual]).every(({ scope }) => {
     const remainder = variables.reduce(
       (sum, name, index) =>
-        subtract(sum, multiply(coefficients[index] ?? ZERO, scope[name] ?? ZERO)),
-      subtract(evaluate(residual, scope), constant),
+        subtractEstimates(sum, multiplyEstimates(coefficients[index] ?? ZERO, scope[name] ?? ZERO)),
+      subtractEstimates(evaluateNode(residual, scope), constant),
     );
     return getMagnitude(remainder) === 0;
   });
@@ -86,8 +94,10 @@ function computeRank(rows: Row[]): number {
   if (pivot === undefined) return 0;
   if (!(getMagnitude(pivot) > 0)) return computeRank(rows.map((row) => row.slice(1)));
   const reducedRows = otherRows.map(([first = ZERO, ...tail]) => {
-    const factor = divide(first, pivot);
-    return tail.map((entry, index) => subtract(entry, multiply(factor, pivotTail[index] ?? ZERO)));
+    const factor = divideEstimates(first, pivot);
+    return tail.map((entry, index) =>
+      subtractEstimates(entry, multiplyEstimates(factor, pivotTail[index] ?? ZERO)),
+    );
   });
   return 1 + computeRank(reducedRows);
 }
@@ -118,7 +128,7 @@ function getListedPoints(statement: Statement, variables: string[]): Scope[] | n
     for (const part of getParts(alternative, 'and')) {
       if (part.kind !== 'relation' || part.operator !== '=') return null;
       if (part.left.kind !== 'variable' || part.left.name in point) return null;
-      point[part.left.name] = evaluate(part.right, {});
+      point[part.left.name] = evaluateNode(part.right, {});
     }
     if (!variables.every((name) => isEstimate(point[name] ?? 'unknown'))) return null;
     points.push(point);

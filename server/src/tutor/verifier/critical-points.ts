@@ -16,16 +16,18 @@ function createGeometricSeries(first: number, last: number, ratio: number): numb
   return Array.from({ length }, (_, index) => first * ratio ** index);
 }
 
-function mirror(positions: number[]): number[] {
+function mirrorPositions(positions: number[]): number[] {
   return [...positions.map((position) => -position).reverse(), 0, ...positions];
 }
 
-const WIDE_GRID = mirror([
+const WIDE_GRID = mirrorPositions([
   ...createGeometricSeries(1e-30, 0.05, 1000),
   ...createGeometricSeries(0.05, 1000, 1.31),
   ...createGeometricSeries(2000, 1e30, 30),
 ]);
-const PERIODIC_GRID = mirror(Array.from({ length: 64 }, (_, index) => (index + 1) * 0.1013));
+const PERIODIC_GRID = mirrorPositions(
+  Array.from({ length: 64 }, (_, index) => (index + 1) * 0.1013),
+);
 const BREAKPOINT_OFFSETS = [1e-13, 1e-3, 0.03, 0.3];
 
 /**
@@ -85,7 +87,7 @@ export function getIntervalSamples(points: Estimate[]): number[] {
 
 function createGrid(expression: Expression, variable: string, scope: Scope): number[] {
   const nearBreakpoints = findBreakpoints(expression, variable, scope).flatMap(({ value }) =>
-    mirror(BREAKPOINT_OFFSETS).map((offset) => value + offset * Math.abs(value)),
+    mirrorPositions(BREAKPOINT_OFFSETS).map((offset) => value + offset * Math.abs(value)),
   );
   const grid = isPeriodic(expression) ? PERIODIC_GRID : WIDE_GRID;
   return [...new Set([...grid, ...nearBreakpoints])].sort((left, right) => left - right);

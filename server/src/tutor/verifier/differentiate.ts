@@ -74,7 +74,7 @@ export function expandDerivative(node: DerivativeNode): Expression | null {
   if (cached !== undefined) return cached;
   const { operand, variable } = node;
   const isUnknownFunction = operand.kind === 'variable' && operand.name !== variable;
-  const derivative = isUnknownFunction ? null : differentiate(operand, variable);
+  const derivative = isUnknownFunction ? null : differentiateExpression(operand, variable);
   const result = derivative && getNodes(derivative).length <= MAX_NODE_COUNT ? derivative : null;
   expandedDerivatives.set(node, result);
   return result;
@@ -87,14 +87,14 @@ function isConstant(expression: Expression, variable: string): boolean {
   );
 }
 
-function differentiate(expression: Expression, variable: string): Expression | null {
+function differentiateExpression(expression: Expression, variable: string): Expression | null {
   if (isConstant(expression, variable)) return ZERO;
 
   /** The chain rule: sums each operand's derivative times the partial derivative paired with it. */
   const sumPartials = (...partials: [Expression, Expression][]): Expression | null => {
     const terms: Expression[] = [];
     for (const [operand, partial] of partials) {
-      const derivative = differentiate(operand, variable);
+      const derivative = differentiateExpression(operand, variable);
       if (!derivative) return null;
       if (derivative === ZERO) continue;
       terms.push(createProduct([partial, derivative].filter((factor) => factor !== ONE)));
@@ -150,7 +150,7 @@ function differentiate(expression: Expression, variable: string): Expression | n
     }
     case 'derivative': {
       const inner = expandDerivative(expression);
-      return inner && differentiate(inner, variable);
+      return inner && differentiateExpression(inner, variable);
     }
     case 'integral':
       if (!expression.bounds) return expression.variable === variable ? expression.integrand : null;

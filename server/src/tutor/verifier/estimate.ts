@@ -44,22 +44,22 @@ export function createNonZeroEstimate(value: number, inheritedError: number): Ev
   return createEstimate(value, inheritedError);
 }
 
-export function negate(operand: Evaluation): Evaluation {
+export function negateEstimate(operand: Evaluation): Evaluation {
   return isEstimate(operand) ? { value: -operand.value, error: operand.error } : operand;
 }
 
-export function add(left: Evaluation, right: Evaluation): Evaluation {
+export function addEstimates(left: Evaluation, right: Evaluation): Evaluation {
   if (!isEstimate(left)) return left;
   if (!isEstimate(right)) return right;
   if (!Number.isFinite(left.value)) return 'unknown';
   return createEstimate(left.value + right.value, left.error + right.error);
 }
 
-export function subtract(left: Evaluation, right: Evaluation): Evaluation {
-  return add(left, negate(right));
+export function subtractEstimates(left: Evaluation, right: Evaluation): Evaluation {
+  return addEstimates(left, negateEstimate(right));
 }
 
-export function multiply(left: Evaluation, right: Evaluation): Evaluation {
+export function multiplyEstimates(left: Evaluation, right: Evaluation): Evaluation {
   if (!isEstimate(left)) return left;
   if (!isEstimate(right)) return right;
   const value = left.value * right.value;
@@ -72,7 +72,7 @@ export function multiply(left: Evaluation, right: Evaluation): Evaluation {
   return hasZeroFactor ? createEstimate(0, error) : createNonZeroEstimate(value, error);
 }
 
-export function divide(numerator: Evaluation, denominator: Evaluation): Evaluation {
+export function divideEstimates(numerator: Evaluation, denominator: Evaluation): Evaluation {
   if (!isEstimate(numerator)) return numerator;
   if (!isEstimate(denominator)) return denominator;
   if (denominator.value === 0)
@@ -80,7 +80,10 @@ export function divide(numerator: Evaluation, denominator: Evaluation): Evaluati
   const magnitude = Math.abs(denominator.value);
   if (magnitude <= denominator.error) return 'unknown';
   const reciprocalError = denominator.error / magnitude / (magnitude - denominator.error);
-  return multiply(numerator, createNonZeroEstimate(1 / denominator.value, reciprocalError));
+  return multiplyEstimates(
+    numerator,
+    createNonZeroEstimate(1 / denominator.value, reciprocalError),
+  );
 }
 
 /** Applies a function that is monotonic within the error of `argument`. */

@@ -2,7 +2,7 @@ import Complex from 'complex.js';
 import type { Expression, Line } from '../math/expression';
 import { containsNode } from '../math/tree';
 import { isEstimate, type Comparison } from './estimate';
-import { evaluate } from './evaluate';
+import { evaluateNode } from './evaluate';
 
 export type ComplexScope = Readonly<Record<string, Complex>>;
 
@@ -16,14 +16,14 @@ export function isComplex(line: Line): boolean {
   return containsNode(line, (node) => {
     if (node.kind === 'constant') return node.name === 'i';
     if (node.kind !== 'root' || node.index !== 2) return false;
-    const radicand = evaluate(node.radicand, {});
+    const radicand = evaluateNode(node.radicand, {});
     return isEstimate(radicand) && radicand.value < 0;
   });
 }
 
 /** Returns the principal value, or NaN for a construct that has no complex meaning here. */
 export function evaluateComplex(expression: Expression, scope: ComplexScope): Complex {
-  const real = evaluate(expression, {});
+  const real = evaluateNode(expression, {});
   if (isEstimate(real)) return new Complex(real.value, 0);
   const evaluateChild = (child: Expression): Complex => evaluateComplex(child, scope);
 

@@ -3,7 +3,7 @@ import type { Relation, Statement } from '../math/expression';
 import { SATISFYING_SIGNS } from '../math/relation-signs';
 import { compareExpressions } from './compare-expressions';
 import { compareEstimates, isEstimate } from './estimate';
-import { evaluate, type Scope } from './evaluate';
+import { evaluateNode, type Scope } from './evaluate';
 import { getRelations } from './line-features';
 import { checkRounding } from './rounded-number';
 
@@ -34,9 +34,9 @@ function combineRelations(
 }
 
 function evaluateRelation({ left, operator, right }: Relation, scope: Scope): TruthValue {
-  const leftValue = evaluate(left, scope);
+  const leftValue = evaluateNode(left, scope);
   if (!isEstimate(leftValue)) return leftValue;
-  const rightValue = evaluate(right, scope);
+  const rightValue = evaluateNode(right, scope);
   if (!isEstimate(rightValue)) return rightValue;
   const isDifferent = compareEstimates(leftValue, rightValue) === 'different';
   const sign = isDifferent ? Math.sign(leftValue.value - rightValue.value) : 0;

@@ -5,13 +5,13 @@ import { expandDerivative } from './differentiate';
 import {
   ONE,
   ZERO,
-  add,
+  addEstimates,
   createEstimate,
   createNonZeroEstimate,
-  divide,
+  divideEstimates,
   isEstimate,
-  multiply,
-  negate,
+  multiplyEstimates,
+  negateEstimate,
   type Estimate,
   type Evaluation,
 } from './estimate';
@@ -42,21 +42,21 @@ export function evaluateNumeric(
   const estimates = Object.entries(scope).map(
     ([name, value]) => [name, createEstimate(value)] as const,
   );
-  const result = evaluate(expression, Object.fromEntries(estimates));
+  const result = evaluateNode(expression, Object.fromEntries(estimates));
   return isEstimate(result) ? result.value : NaN;
 }
 
 /** Evaluates `expression` over the reals, with an error bound. */
-export function evaluate(expression: Expression, scope: Scope): Evaluation {
+export function evaluateNode(expression: Expression, scope: Scope): Evaluation {
   switch (expression.kind) {
     case 'number':
       return expression.value.n === 0n
         ? ZERO
         : createNonZeroEstimate(expression.value.valueOf(), 0);
     case 'mixedNumber':
-      return add(
+      return addEstimates(
         createEstimate(Number(expression.whole)),
-        divide(
+        divideEstimates(
           createEstimate(Number(expression.numerator)),
           createEstimate(Number(expression.denominator)),
         ),
@@ -66,35 +66,38 @@ export function evaluate(expression: Expression, scope: Scope): Evaluation {
     case 'constant':
       return CONSTANTS[expression.name];
     case 'negation':
-      return negate(evaluate(expression.operand, scope));
+      return negateEstimate(evaluateNode(expression.operand, scope));
     case 'sum':
       return expression.terms.reduce<Evaluation>(
-        (sum, term) => add(sum, evaluate(term, scope)),
+        (sum, term) => addEstimates(sum, evaluateNode(term, scope)),
         ZERO,
       );
     case 'product':
       return expression.factors.reduce<Evaluation>(
-        (product, factor) => multiply(product, evaluate(factor, scope)),
+        (product, factor) => multiplyEstimates(product, evaluateNode(factor, scope)),
         ONE,
       );
     case 'quotient':
-      return divide(evaluate(expression.numerator, scope), evaluate(expression.denominator, scope));
+      return divideEstimates(
+        evaluateNode(expression.numerator, scope),
+        evaluateNode(expression.denominator, scope),
+      );
     case 'power':
       return evaluatePower(expression, scope);
     case 'root':
       return evaluateRoot(expression, scope);
     case 'logarithm':
-      return divide(
-        computeNaturalLogarithm(evaluate(expression.argument, scope)),
-        computeNaturalLogarithm(evaluate(expression.base, scope)),
+      return divideEstimates(
+        computeNaturalLogarithm(evaluateNode(expression.argument, scope)),
+        computeNaturalLogarithm(evaluateNode(expression.base, scope)),
       );
     case 'call': {
-      const argument = evaluate(expression.argument, scope);
+      const argument = evaluateNode(expression.argument, scope);
       return isEstimate(argument) ? REAL_FUNCTIONS[expression.name](argument) : argument;
     }
     case 'derivative': {
       const derivative = expandDerivative(expression);
-      return derivative ? evaluate(derivative, scope) : 'unknown';
+      return derivative ? evaluateNode(derivative, scope) : 'unknown';
     }
     case 'integral':
       return evaluateIntegral(expression, scope);
@@ -112,14 +115,14 @@ export function createRealFunction(
   const innerScope = { ...scope };
   return (argument) => {
     innerScope[variable] = argument;
-    return evaluate(expression, innerScope);
+    return evaluateNode(expression, innerScope);
   };
 }
 
 function evaluatePower(power: PowerNode, scope: Scope): Evaluation {
-  const base = evaluate(power.base, scope);
+  const base = evaluateNode(power.base, scope);
   if (!isEstimate(base)) return base;
-  const exponent = evaluate(power.exponent, scope);
+  const exponent = evaluateNode(power.exponent, scope);
   if (!isEstimate(exponent)) return exponent;
   if (base.value >= 0) return raiseMagnitude(base, exponent);
 
@@ -133,11 +136,11 @@ function evaluatePower(power: PowerNode, scope: Scope): Evaluation {
 
 function raiseNegativeBase(base: Estimate, exponent: Estimate, isOdd: boolean): Evaluation {
   const magnitude = raiseMagnitude(base, exponent);
-  return isOdd ? negate(magnitude) : magnitude;
+  return isOdd ? negateEstimate(magnitude) : magnitude;
 }
 
 function evaluateRoot(root: RootNode, scope: Scope): Evaluation {
-  const radicand = evaluate(root.radicand, scope);
+  const radicand = evaluateNode(root.radicand, scope);
   if (!isEstimate(radicand)) return radicand;
   const exponent = { value: 1 / root.index, error: Number.EPSILON };
   if (radicand.value >= 0) return raiseMagnitude(radicand, exponent);
@@ -151,8 +154,8 @@ function isSampledOperation({ kind }: Expression): boolean {
 
 function evaluateIntegral(integral: IntegralNode, scope: Scope): Evaluation {
   if (!integral.bounds || containsNode(integral.integrand, isSampledOperation)) return 'unknown';
-  const lower = evaluate(integral.bounds.lower, scope);
-  const upper = evaluate(integral.bounds.upper, scope);
+  const lower = evaluateNode(integral.bounds.lower, scope);
+  const upper = evaluateNode(integral.bounds.upper, scope);
   if (!isEstimate(lower) || !isEstimate(upper)) return 'unknown';
   const integrand = createRealFunction(integral.integrand, integral.variable, scope);
   return computeIntegral(integrand, lower.value, upper.value);
@@ -160,7 +163,7 @@ function evaluateIntegral(integral: IntegralNode, scope: Scope): Evaluation {
 
 function evaluateLimit(limit: LimitNode, scope: Scope): Evaluation {
   if (containsNode(limit.operand, isSampledOperation)) return 'unknown';
-  const target = evaluate(limit.target, scope);
+  const target = evaluateNode(limit.target, scope);
   if (!isEstimate(target)) return 'unknown';
   return computeLimit(createRealFunction(limit.operand, limit.variable, scope), target, limit.side);
 }

@@ -1,4 +1,4 @@
-import { createEstimate, isEstimate, multiply, type Evaluation } from './estimate';
+import { createEstimate, isEstimate, multiplyEstimates, type Evaluation } from './estimate';
 import type { RealFunction } from './evaluate';
 
 const MAX_ABSCISSA = 3.25;
@@ -19,7 +19,8 @@ interface Quadrature {
 /** Integrates by tanh-sinh quadrature. Bounds may be infinite or integrable singularities. */
 export function computeIntegral(integrand: RealFunction, lower: number, upper: number): Evaluation {
   if (lower === upper) return createEstimate(0);
-  if (lower > upper) return multiply(createEstimate(-1), computeIntegral(integrand, upper, lower));
+  if (lower > upper)
+    return multiplyEstimates(createEstimate(-1), computeIntegral(integrand, upper, lower));
 
   let previousValue = NaN;
   for (const stepSize of STEP_SIZES) {

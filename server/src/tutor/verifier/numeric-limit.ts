@@ -23,10 +23,12 @@ export function computeLimit(
   side?: 'left' | 'right',
 ): Evaluation {
   if (!Number.isFinite(target.value)) {
-    return extrapolate((distance) => operand(createEstimate(Math.sign(target.value) / distance)));
+    return extrapolateLimit((distance) =>
+      operand(createEstimate(Math.sign(target.value) / distance)),
+    );
   }
   const approachFrom = (direction: number): Evaluation =>
-    extrapolate((distance) =>
+    extrapolateLimit((distance) =>
       operand(createEstimate(target.value + direction * distance, target.error)),
     );
   if (side) return approachFrom(side === 'left' ? -1 : 1);
@@ -40,7 +42,7 @@ export function computeLimit(
   return compareEstimates(left, right) === 'different' ? 'undefined' : right;
 }
 
-function extrapolate(evaluateAtDistance: (distance: number) => Evaluation): Evaluation {
+function extrapolateLimit(evaluateAtDistance: (distance: number) => Evaluation): Evaluation {
   const samples: Estimate[] = [];
   for (let distance = FIRST_DISTANCE; distance > MIN_DISTANCE; distance /= DISTANCE_RATIO) {
     const sample = evaluateAtDistance(distance);

@@ -76,12 +76,12 @@ export function findSignChanges(compute: (position: number) => number, grid: num
     if (sign === 0) return [position];
     const next = grid[index + 1];
     return next !== undefined && signs[index + 1] === -sign
-      ? [bisect(compute, position, next, sign)]
+      ? [bisectInterval(compute, position, next, sign)]
       : [];
   });
 }
 
-function bisect(
+function bisectInterval(
   compute: (position: number) => number,
   start: number,
   end: number,

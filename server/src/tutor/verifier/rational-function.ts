@@ -1,7 +1,7 @@
 import type { Expression } from '../math/expression';
 import { containsVariable } from '../math/tree';
 import { isEstimate } from './estimate';
-import { evaluate, type Scope } from './evaluate';
+import { evaluateNode, type Scope } from './evaluate';
 import { addPolynomials, multiplyPolynomials, type Polynomial } from './polynomial';
 import { getInteger } from './real-functions';
 
@@ -19,7 +19,7 @@ export function convertToRationalFunction(
   scope: Scope,
 ): RationalFunction | null {
   if (!containsVariable(expression, variable)) {
-    const constant = evaluate(expression, scope);
+    const constant = evaluateNode(expression, scope);
     if (!isEstimate(constant) || !Number.isFinite(constant.value)) return null;
     return createConstant(constant.value);
   }
@@ -42,7 +42,7 @@ export function convertToRationalFunction(
       );
     case 'power': {
       if (containsVariable(expression.exponent, variable)) return null;
-      const exponent = evaluate(expression.exponent, scope);
+      const exponent = evaluateNode(expression.exponent, scope);
       const integer = isEstimate(exponent) ? getInteger(exponent) : null;
       return integer === null ? null : raiseFunction(convert(expression.base), integer);
     }

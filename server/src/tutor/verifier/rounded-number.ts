@@ -4,7 +4,7 @@ import { getChildren } from '../math/tree';
 import type { Verification } from '../solution';
 import { compareExpressions } from './compare-expressions';
 import { compareEstimates, createEstimate, isEstimate, type Estimate } from './estimate';
-import { evaluate } from './evaluate';
+import { evaluateNode } from './evaluate';
 import { isClosed, isIntegerLiteral } from './line-features';
 import { combineVerifications, softenRefutation } from './verdicts';
 
@@ -14,7 +14,7 @@ const MAX_ERROR_SHARE = 0.01;
 /** Checks that `rounded` is `exact` as one rounded number, or with each of its numbers rounded. */
 export function checkRounding(exact: Expression, rounded: Expression): Verification {
   if (getLastDigitValue(rounded) !== null && isClosed(exact)) {
-    const value = evaluate(exact, {});
+    const value = evaluateNode(exact, {});
     return isEstimate(value) ? checkRoundedValue(value, rounded) : 'unchecked';
   }
   if (compareExpressions(exact, rounded) === 'verified') return 'verified';
@@ -41,7 +41,7 @@ function hasSameOperation(left: Expression, right: Expression): boolean {
 /** Checks that `rounded` is `exact` rounded half away from zero to the digits that it shows. */
 export function checkRoundedValue(exact: Estimate, rounded: Expression): Verification {
   const lastDigitValue = getLastDigitValue(rounded);
-  const shown = evaluate(rounded, {});
+  const shown = evaluateNode(rounded, {});
   if (lastDigitValue === null || !isEstimate(shown)) return 'unchecked';
   if (exact.error > MAX_ERROR_SHARE * lastDigitValue) return 'unchecked';
 
@@ -73,7 +73,8 @@ export function getLastDigitValue(expression: Expression): number | null {
       const [mantissa, power, ...rest] = expression.factors;
       if (!mantissa || power?.kind !== 'power' || rest.length > 0) return null;
       const isPowerOfTen = power.base.kind === 'number' && power.base.value.equals(10);
-      const scale = isPowerOfTen && isIntegerLiteral(power.exponent) ? evaluate(power, {}) : null;
+      const scale =
+        isPowerOfTen && isIntegerLiteral(power.exponent) ? evaluateNode(power, {}) : null;
       return scale && isEstimate(scale) ? scaleLastDigit(mantissa, scale.value) : null;
     }
     default:

@@ -99,7 +99,7 @@ describe('generatePractice', () => {
 });
 
 describe('gradeAnswer', () => {
-  async function grade(expectedAnswer, answerText) {
+  async function gradeTypedAnswer(expectedAnswer, answerText) {
     const { tutor, requests } = await startModelTutor([createCompletion({ grade: 'correct' })]);
     const problem = {
       source: 'model',
@@ -116,14 +116,17 @@ describe('gradeAnswer', () => {
     ['36', '35', 'incorrect'],
     ['36', ' ', 'unreadable'],
   ])('grades expected %s and answer "%s" as %s locally', async (expected, answer, result) => {
-    expect(await grade(expected, answer)).toEqual({ result, requestCount: 0 });
+    expect(await gradeTypedAnswer(expected, answer)).toEqual({ result, requestCount: 0 });
   });
 
   it.each([
     ['mitochondria', 'the mitocondria'],
     ['3.14', '3.1416'],
   ])('asks the model about expected %s and answer "%s"', async (expected, answer) => {
-    expect(await grade(expected, answer)).toEqual({ result: 'correct', requestCount: 1 });
+    expect(await gradeTypedAnswer(expected, answer)).toEqual({
+      result: 'correct',
+      requestCount: 1,
+    });
   });
 });
 

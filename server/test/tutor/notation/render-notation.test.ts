@@ -21,7 +21,7 @@ const GLYPH_FORMULAS = [
   tex`\cancelto{0}{x} + \cancel{\text{km}}`,
 ];
 
-async function rasterize(svg, viewBox) {
+async function rasterizeSvg(svg, viewBox) {
   const root = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="300" viewBox="${viewBox}">`;
   return sharp(Buffer.from(svg.replace(/^<svg[^>]*>/, root)))
     .extractChannel('alpha')
@@ -43,8 +43,8 @@ describe('renderNotation', () => {
     const svg = renderNotation(formula);
     const [, viewBox] = /viewBox="([^"]*)"/.exec(svg);
 
-    const actual = await rasterize(svg, viewBox);
-    const expected = await rasterize(liteAdaptor().serializeXML(typesetTex(formula)), viewBox);
+    const actual = await rasterizeSvg(svg, viewBox);
+    const expected = await rasterizeSvg(liteAdaptor().serializeXML(typesetTex(formula)), viewBox);
 
     expect(expected.some((alpha) => alpha > 128)).toBe(true);
     expect(actual.filter((alpha, index) => Math.abs(alpha - expected[index]) > 160)).toHaveLength(

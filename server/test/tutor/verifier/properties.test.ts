@@ -8,7 +8,7 @@ const integer = fc.integer({ min: -60, max: 60 });
 const positive = fc.integer({ min: 1, max: 60 });
 const nonZero = integer.filter((value) => value !== 0);
 
-function verify(previous, current, relation = 'equivalent') {
+function verifyTexts(previous, current, relation = 'equivalent') {
   return verifyStep(parseLine(previous), parseLine(current), relation);
 }
 
@@ -18,8 +18,8 @@ function assertProperty(arbitraries, check) {
 
 /** Checks that `createLine(0)` is verified and that `createLine(offset)` is refuted. */
 function expectOnlyExactLine(previous, createLine, offset) {
-  expect(verify(previous, createLine(0))).toBe('verified');
-  expect(verify(previous, createLine(offset))).toBe('refuted');
+  expect(verifyTexts(previous, createLine(0))).toBe('verified');
+  expect(verifyTexts(previous, createLine(offset))).toBe('refuted');
 }
 
 const { expression } = fc.letrec((tie) => ({
@@ -83,14 +83,14 @@ it('accepts only the solution of a linear system', () => {
 it('never refutes the distributive law', () => {
   assertProperty([expression, expression, expression], (factor, first, second) => {
     const expanded = `(${factor}) * (${first}) + (${factor}) * (${second})`;
-    expect(verify(`(${factor}) * ((${first}) + (${second}))`, expanded)).not.toBe('refuted');
+    expect(verifyTexts(`(${factor}) * ((${first}) + (${second}))`, expanded)).not.toBe('refuted');
   });
 });
 
 it('never refutes the product rule', () => {
   assertProperty([expression, expression], (first, second) => {
     const expanded = `(d/dx(${first})) * (${second}) + (${first}) * (d/dx(${second}))`;
-    expect(verify(`d/dx((${first}) * (${second}))`, expanded)).not.toBe('refuted');
+    expect(verifyTexts(`d/dx((${first}) * (${second}))`, expanded)).not.toBe('refuted');
   });
 });
 
@@ -98,19 +98,19 @@ it('never refutes moving a term across a relation', () => {
   const operator = fc.constantFrom('=', '<', '≥');
   assertProperty([expression, expression, expression, operator], (first, second, right, sign) => {
     const moved = `${first} ${sign} (${right}) - (${second})`;
-    expect(verify(`(${first}) + (${second}) ${sign} ${right}`, moved)).not.toBe('refuted');
+    expect(verifyTexts(`(${first}) + (${second}) ${sign} ${right}`, moved)).not.toBe('refuted');
   });
 });
 
 it('never refutes multiplying an equation by a positive function', () => {
   assertProperty([expression, expression], (left, right) => {
     const scaled = `(x^2 + 1) * (${left}) = (x^2 + 1) * (${right})`;
-    expect(verify(`${left} = ${right}`, scaled)).not.toBe('refuted');
+    expect(verifyTexts(`${left} = ${right}`, scaled)).not.toBe('refuted');
   });
 });
 
 it('never verifies two expressions that differ everywhere', () => {
   assertProperty([expression], (text) => {
-    expect(verify(`abs(${text})`, `2 * abs(${text}) + 1`)).not.toBe('verified');
+    expect(verifyTexts(`abs(${text})`, `2 * abs(${text}) + 1`)).not.toBe('verified');
   });
 });

@@ -14,7 +14,7 @@ export const UP = 90;
 export const LEFT = 180;
 export const DOWN = 270;
 
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 

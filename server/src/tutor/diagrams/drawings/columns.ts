@@ -25,7 +25,7 @@ function getRowHeight(row: Row): number {
   return row.role === 'carry' ? 18 : 29;
 }
 
-function placeRows(rows: Row[]): PlacedRow[] {
+function layOutRows(rows: Row[]): PlacedRow[] {
   const heights = rows.map((row) => getRowHeight(row) + (row.hasRuleBelow ? RULE_GAP : 0));
   return rows.map((row, index) => {
     const top = sumValues(heights.slice(0, index));
@@ -93,7 +93,7 @@ function drawOperatorAndRule(canvas: Canvas, row: PlacedRow, left: number, right
 }
 
 export function drawColumnLayout(canvas: Canvas, diagram: DiagramOfType<'columnLayout'>): void {
-  const rows = placeRows(diagram.rows);
+  const rows = layOutRows(diagram.rows);
   // All columns count, filled or not, so that the layout stays still from one step to the next.
   const right = Math.max(...rows.map(({ cells }) => cells.length)) * COLUMN_WIDTH;
   drawColumnTint(canvas, rows, diagram.highlightedColumn);
@@ -105,7 +105,7 @@ export function drawColumnLayout(canvas: Canvas, diagram: DiagramOfType<'columnL
 
 export function drawLongDivision(canvas: Canvas, diagram: DiagramOfType<'longDivision'>): void {
   // The bracket's bar takes the space of a rule under the quotient.
-  const rows = placeRows(
+  const rows = layOutRows(
     diagram.rows.map((row, index) => ({ ...row, hasRuleBelow: index === 0 || row.hasRuleBelow })),
   );
   const [quotient, dividend] = rows;

@@ -1,6 +1,6 @@
 import { drawTickLabels, drawTickMarks } from '../canvas/axis';
 import type { Canvas } from '../canvas/canvas';
-import { clamp, UP } from '../canvas/geometry';
+import { clampValue, UP } from '../canvas/geometry';
 import { drawLabelToward } from '../canvas/labels';
 import { getLineColor } from '../canvas/marks';
 import { createScale } from '../canvas/scale';
@@ -37,7 +37,7 @@ export function drawDotPlot(canvas: Canvas, { values, markers }: DiagramOfType<'
   const positions = values.map(scale.getOffset);
   const countLevels = (pitch: number): number =>
     Math.max(...stackDots(positions, pitch).map(({ level }) => level)) + 1;
-  const pitch = clamp(MAX_STACK_HEIGHT / countLevels(MAX_DOT_PITCH), 7, MAX_DOT_PITCH);
+  const pitch = clampValue(MAX_STACK_HEIGHT / countLevels(MAX_DOT_PITCH), 7, MAX_DOT_PITCH);
   const top = -countLevels(pitch) * pitch - 18;
 
   canvas.drawLine(

@@ -11,7 +11,7 @@ const ENERGY_RANGE_HEIGHT = 110;
 const MIN_LEVEL_GAP = 24;
 
 /** Returns the y of each level, in the order of `energies`. */
-function placeLevels(energies: number[]): number[] {
+function layOutLevels(energies: number[]): number[] {
   const ascending = [...new Set(energies)].sort((first, second) => first - second);
   const range = Math.max(...energies) - Math.min(...energies);
   const yByEnergy = new Map<number, number>();
@@ -27,7 +27,7 @@ function placeLevels(energies: number[]): number[] {
 }
 
 export function drawEnergyLevels(canvas: Canvas, diagram: DiagramOfType<'energyLevels'>): void {
-  const levelYs = placeLevels(diagram.levels.map(({ energy }) => energy));
+  const levelYs = layOutLevels(diagram.levels.map(({ energy }) => energy));
   const activeIndexes = diagram.transitions.flatMap(({ fromIndex, toIndex }) => [
     fromIndex,
     toIndex,

@@ -17,7 +17,7 @@ const ORIGIN: Point = [0, 0];
 const MIN_ARROW_LENGTH = 22;
 const BODY_HALF_HEIGHT = 21;
 
-function placeVectors(
+function layOutVectors(
   vectors: Vector[],
   maxLength: number,
   getStart: (vector: Vector, index: number) => Point,
@@ -82,7 +82,7 @@ export function drawFreeBody(canvas: Canvas, diagram: DiagramOfType<'freeBody'>)
   ];
   canvas.drawPolygon(corners, { fill: 'accent', stroke: 'accent' });
   canvas.drawText(diagram.bodyLabel, ORIGIN, { color: 'onAccent', fontSize: 14 });
-  drawLabelledArrows(canvas, placeVectors(diagram.forces, 66, getStart));
+  drawLabelledArrows(canvas, layOutVectors(diagram.forces, 66, getStart));
 }
 
 function drawAxes(canvas: Canvas, vectors: PlacedVector[]): void {
@@ -98,7 +98,7 @@ function drawAxes(canvas: Canvas, vectors: PlacedVector[]): void {
 }
 
 export function drawVectors(canvas: Canvas, diagram: DiagramOfType<'vectors'>): void {
-  const vectors = placeVectors(
+  const vectors = layOutVectors(
     diagram.vectors,
     diagram.vectors.length > 2 ? 100 : 135,
     () => ORIGIN,

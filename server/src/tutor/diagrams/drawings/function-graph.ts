@@ -1,6 +1,6 @@
 import { drawTickLabels } from '../canvas/axis';
 import { type Canvas, measureText } from '../canvas/canvas';
-import { clamp, type Point } from '../canvas/geometry';
+import { clampValue, type Point } from '../canvas/geometry';
 import { drawLabelAround, drawTextIfFree, TICK_LABEL_STYLE } from '../canvas/labels';
 import { drawArrow, drawDot, getLineColor } from '../canvas/marks';
 import { formatValue, type Scale } from '../canvas/scale';
@@ -75,7 +75,7 @@ function drawShadedArea(canvas: Canvas, plot: Plot, curve: Curve, bounds: number
     clipPolyline(branch, 0, Math.min(...bounds), Math.max(...bounds)),
   );
   for (const part of parts) {
-    const edge = part.map(([x, y]): Point => [x, clamp(y, minimum, maximum)]);
+    const edge = part.map(([x, y]): Point => [x, clampValue(y, minimum, maximum)]);
     const base = [...part.slice(-1), ...part.slice(0, 1)].map(([x]): Point => [x, 0]);
     canvas.drawPolygon([...edge, ...base].map(plot.toPoint), { fill: 'accent', fillOpacity: 0.4 });
   }

@@ -1,5 +1,5 @@
 import { type Canvas, measureText, type ShapeStyle, type TextStyle } from '../canvas/canvas';
-import { type Box, clamp, getCenter, sumValues } from '../canvas/geometry';
+import { type Box, clampValue, getCenter, sumValues } from '../canvas/geometry';
 import type { DiagramOfType } from '../diagram-schema';
 
 interface Grid {
@@ -56,7 +56,7 @@ function drawLabelledGrid(canvas: Canvas, grid: Grid): void {
 function splitLength(labels: string[], length: number): number[] {
   const weights = labels.map((label) => {
     const magnitude = /\p{L}/u.test(label) ? 10 : Number(label.replace(/[^\d.]/g, '')) || 1;
-    return clamp(1 + Math.log10(magnitude), 1, 3);
+    return clampValue(1 + Math.log10(magnitude), 1, 3);
   });
   return weights.map((weight) => (weight / sumValues(weights)) * length);
 }
@@ -99,7 +99,7 @@ export function drawTable(canvas: Canvas, diagram: DiagramOfType<'table'>): void
   const fontSize = 14;
   const rows = [diagram.headers, ...diagram.rows];
   const textWidths = diagram.headers.map((_, index) => measureColumn(rows, index, fontSize));
-  const extraWidth = clamp((TABLE_WIDTH - sumValues(textWidths)) / textWidths.length, 0, 50);
+  const extraWidth = clampValue((TABLE_WIDTH - sumValues(textWidths)) / textWidths.length, 0, 50);
   const widths = textWidths.map((width) => width + extraWidth);
   const heights = rows.map(() => TABLE_ROW_HEIGHT);
   const frame = { x: 0, y: 0, width: sumValues(widths), height: sumValues(heights) };

@@ -1,7 +1,7 @@
 import type { ColorToken } from '../../svg/markup';
 import { drawTickLabels, drawTickMarks } from '../canvas/axis';
 import type { Canvas } from '../canvas/canvas';
-import { clamp, DOWN, getAngle, getArcPoints, LEFT, RIGHT, UP } from '../canvas/geometry';
+import { clampValue, DOWN, getAngle, getArcPoints, LEFT, RIGHT, UP } from '../canvas/geometry';
 import { drawLabelToward, drawTextIfFree } from '../canvas/labels';
 import { drawArrowHead, drawDimension, drawDot } from '../canvas/marks';
 import { createScale, type Scale } from '../canvas/scale';
@@ -50,7 +50,7 @@ function drawJumps(canvas: Canvas, scale: Scale, jumps: NumberLine['jumps']): vo
     const color: ColorToken = isBackward ? 'highlight' : 'primaryText';
     // A backward jump is higher, so that it stays apart from a forward jump over the same numbers.
     const height =
-      clamp(Math.abs(endX - startX) * 0.3, 16, 34) + (isBackward && hasForwardJump ? 26 : 0);
+      clampValue(Math.abs(endX - startX) * 0.3, 16, 34) + (isBackward && hasForwardJump ? 26 : 0);
     return { startX, endX, centerX: (startX + endX) / 2, height, color, label };
   });
   for (const { startX, endX, centerX, height, color } of arcs) {

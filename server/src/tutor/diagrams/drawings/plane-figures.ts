@@ -1,6 +1,6 @@
 import { type Canvas, getTextBox, measureText } from '../canvas/canvas';
 import {
-  clamp,
+  clampValue,
   createRange,
   getAngle,
   getArcPoints,
@@ -102,7 +102,7 @@ export function drawTriangleBySides(canvas: Canvas, figure: FigureOfKind<'triang
   const cosine =
     (base.value ** 2 + leftSide.value ** 2 - rightSide.value ** 2) /
     (2 * base.value * leftSide.value);
-  const angle = (Math.acos(clamp(cosine, -0.97, 0.97)) * 180) / Math.PI;
+  const angle = (Math.acos(clampValue(cosine, -0.97, 0.97)) * 180) / Math.PI;
   const [apexX, apexY] = movePoint([0, 0], angle, leftSide.value);
   const toPoints = fitLengths(Math.max(base.value, apexX) - Math.min(apexX, 0), -apexY);
   const apex = movePoint([0, 0], angle, toPoints(leftSide.value));
@@ -176,7 +176,7 @@ export function drawRoundFigure(canvas: Canvas, figure: FigureOfKind<'circle' | 
   canvas.drawLine([start, end], { stroke: 'highlight' });
   canvas.drawCircle([0, 0], 3, { fill: 'highlight' });
   const insetX = ROUND_RADIUS - 10 - measureText(figure.label) / 2;
-  const labelX = clamp(insetX, 0, (start[0] + end[0]) / 2);
+  const labelX = clampValue(insetX, 0, (start[0] + end[0]) / 2);
   drawLabelToward(canvas, figure.label, [labelX, 2], UP);
 }
 

@@ -1,5 +1,5 @@
 import type { Canvas } from '../canvas/canvas';
-import { clamp, DOWN, getArcPoints, movePoint, type Point, UP } from '../canvas/geometry';
+import { clampValue, DOWN, getArcPoints, movePoint, type Point, UP } from '../canvas/geometry';
 import { drawLabelToward, drawSideLabel } from '../canvas/labels';
 import { FIGURE_STYLE, GUIDE_STYLE } from '../canvas/marks';
 import { drawOuterHeight, type FigureOfKind, fitLengths } from './plane-figures';
@@ -61,7 +61,7 @@ export function drawRoundSolid(canvas: Canvas, figure: FigureOfKind<'cylinder' |
   const toPoints = fitLengths(2 * figure.radius.value, figure.height.value);
   const radius = toPoints(2 * figure.radius.value) / 2;
   const height = toPoints(figure.height.value);
-  const radii: Point = [radius, clamp(radius * 0.28, 7, height * 0.3)];
+  const radii: Point = [radius, clampValue(radius * 0.28, 7, height * 0.3)];
   const top: Point = [0, -height];
   const frontEdge = getArcPoints([0, 0], radii, 180, 360);
   if (figure.kind === 'cylinder') {

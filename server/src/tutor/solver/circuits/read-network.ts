@@ -34,7 +34,7 @@ const CONNECTIONS: Record<string, Connection> = {
 const GROUP_FIRST = /^R{2,}(?<inner>[SP])(?:[SP]R|R[SP])$/;
 const GROUP_LAST = /^R[SP](?:R{2,}[SP]|[SP]R{2,})$/;
 
-function connect(letter: string | undefined, parts: Network[]): Network | null {
+function connectParts(letter: string | undefined, parts: Network[]): Network | null {
   const connection = CONNECTIONS[letter ?? ''];
   if (parts.length === 1) return parts[0] ?? null;
   return connection && parts.length > 1 ? { connection, parts } : null;
@@ -44,21 +44,21 @@ function connect(letter: string | undefined, parts: Network[]): Network | null {
 function createGroup(pattern: string, parts: Network[]): Network | null {
   const letters = [...pattern.replaceAll('R', '')];
   if (new Set(letters.map((letter) => CONNECTIONS[letter])).size <= 1)
-    return connect(letters[0], parts);
+    return connectParts(letters[0], parts);
   const remaining = [...parts];
   const takeGroup = (letter: string | undefined, count: number): Network[] =>
-    [connect(letter, remaining.splice(0, count)) ?? []].flat();
+    [connectParts(letter, remaining.splice(0, count)) ?? []].flat();
   // As with × and +, "||" binds more tightly.
   if (/^R(?:[sp]R)+$/.test(pattern))
-    return connect(
+    return connectParts(
       's',
       pattern.split('s').flatMap((term) => takeGroup('p', term.split('p').length)),
     );
   const [first, second] = letters;
   if (GROUP_FIRST.test(pattern))
-    return connect(second, [...takeGroup(first, parts.length - 1), ...remaining]);
+    return connectParts(second, [...takeGroup(first, parts.length - 1), ...remaining]);
   return GROUP_LAST.test(pattern)
-    ? connect(first, [...remaining.splice(0, 1), ...takeGroup(second, parts.length - 1)])
+    ? connectParts(first, [...remaining.splice(0, 1), ...takeGroup(second, parts.length - 1)])
     : null;
 }
 

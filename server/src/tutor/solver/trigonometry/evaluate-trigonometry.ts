@@ -7,7 +7,7 @@ import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
 import { isInteger, isZero } from '../../math/rational';
 import { containsNode, containsVariable, isStatement, mapChildren } from '../../math/tree';
-import { evaluate } from '../../verifier/evaluate';
+import { evaluateNode } from '../../verifier/evaluate';
 import { Derivation } from '../core/derivation';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
@@ -89,7 +89,7 @@ function explainUndefined(line: Expression, derivation: Derivation): MethodResul
     text: TRIGONOMETRY_TEXT.undefinedValue,
     parameters: { ...point, ratio, name: line.name, angle: line.argument },
     markup: `${formatTex(line)} \\to ${formatTex(ratio, [ratio])}`,
-    claim: evaluate(line, {}) === 'undefined',
+    claim: evaluateNode(line, {}) === 'undefined',
   });
   const text = UNDEFINED_ANSWER[derivation.learner.language];
   return { derivation, topicIds: ['trigonometry'], answer: { values: [], text, markup: null } };

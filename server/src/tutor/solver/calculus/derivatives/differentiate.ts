@@ -18,7 +18,7 @@ import {
   substituteVariable,
 } from '../../../math/tree';
 import { compareEstimates, isEstimate } from '../../../verifier/estimate';
-import { evaluate, evaluateNumeric } from '../../../verifier/evaluate';
+import { evaluateNode, evaluateNumeric } from '../../../verifier/evaluate';
 import { Derivation } from '../../core/derivation';
 import { createFunctionGraph } from '../../core/function-graph';
 import type { MethodResult, Problem } from '../../core/method';
@@ -186,8 +186,8 @@ function checkValueAtPoint(
   let derivative = operand;
   for (let count = 0; count < order; count++) derivative = createDerivative(derivative, variable);
   const [expected, actual] = [
-    evaluate(derivative, { [variable]: evaluate(position, {}) }),
-    evaluate(value, {}),
+    evaluateNode(derivative, { [variable]: evaluateNode(position, {}) }),
+    evaluateNode(value, {}),
   ];
   const comparison =
     isEstimate(expected) && isEstimate(actual) ? compareEstimates(expected, actual) : 'unknown';
@@ -211,7 +211,7 @@ function formatRequestTex({
   return position ? `${tex}\\Big|_{${position}}` : tex;
 }
 
-function differentiate(request: DerivativeRequest, { learner }: Problem): MethodResult | null {
+function solveDerivative(request: DerivativeRequest, { learner }: Problem): MethodResult | null {
   const { operand, variable, point, requiredRule } = request;
   if (containsNode(operand, ({ kind }) => kind === 'derivative' || kind === 'limit')) return null;
   if (request.asksForTangentLine && variable === 'y') return null;
@@ -249,5 +249,5 @@ function differentiate(request: DerivativeRequest, { learner }: Problem): Method
 
 export function solveDerivativeProblem(problem: Problem): MethodResult | null {
   const request = readDerivativeRequest(problem.text);
-  return request && differentiate(request, problem);
+  return request && solveDerivative(request, problem);
 }

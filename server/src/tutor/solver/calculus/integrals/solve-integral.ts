@@ -13,7 +13,7 @@ import {
 } from '../../../math/tree';
 import { findBreakpoints, findZeros } from '../../../verifier/critical-points';
 import { isEstimate } from '../../../verifier/estimate';
-import { evaluate, evaluateNumeric } from '../../../verifier/evaluate';
+import { evaluateNode, evaluateNumeric } from '../../../verifier/evaluate';
 import { verifyStep } from '../../../verifier/verify-step';
 import { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
@@ -53,7 +53,7 @@ function hasInteriorSingularity(
     (point) =>
       point.value > Math.min(from, to) + BOUND_TOLERANCE &&
       point.value < Math.max(from, to) - BOUND_TOLERANCE &&
-      !isEstimate(evaluate(integrand, { [variable]: point })),
+      !isEstimate(evaluateNode(integrand, { [variable]: point })),
   );
 }
 
