@@ -56,13 +56,11 @@ export async function issueLink(
   const now = clock.getNow();
   const token = generateToken();
   await expireLinks(executor, target, now);
-  await executor
-    .insert(linkTokens)
-    .values({
-      ...target,
-      tokenHash: hashToken(token),
-      expiresAt: addMilliseconds(now, lifetimeMs),
-    });
+  await executor.insert(linkTokens).values({
+    ...target,
+    tokenHash: hashToken(token),
+    expiresAt: addMilliseconds(now, lifetimeMs),
+  });
   return `${config.PUBLIC_URL}${path}/${token}`;
 }
 

@@ -104,15 +104,13 @@ describe('dashboard', () => {
   it('reports safety cards as distinct local dates, with no level or time', async () => {
     const setup = await setUpSubscriber();
     const instants = ['2027-01-05T15:00:00Z', '2027-01-09T01:23:00Z', '2027-01-09T02:34:00Z'];
-    await setup.database
-      .insert(safetyEvents)
-      .values(
-        instants.map((instant) => ({
-          profileId: setup.profileId,
-          level: 'danger' as const,
-          shownAt: new Date(instant),
-        })),
-      );
+    await setup.database.insert(safetyEvents).values(
+      instants.map((instant) => ({
+        profileId: setup.profileId,
+        level: 'danger' as const,
+        shownAt: new Date(instant),
+      })),
+    );
     const dashboard = await fetchDashboard(setup);
     expect(dashboard.safetyCardDates).toEqual(['2027-01-08', '2027-01-05']);
     expect(JSON.stringify(dashboard)).not.toMatch(/danger|\d\d:\d\d/);
