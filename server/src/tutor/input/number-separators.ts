@@ -52,7 +52,7 @@ function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
   if (/[/⁄]$/.test(before) && /^[/⁄]/.test(after)) return true;
   if (/[<⟨〈][-\d ,./]*$/.test(before) && /^[-\d ,./]*[>⟩〉]/.test(after)) return true;
   if (/(?:sqrt|√|∛|log|ln|abs) ?\($/.test(before) && after.startsWith(')')) return false;
-  if (COMMA_GROUPED.test(digits) && /[\d*×÷] ?\(-?$/.test(before)) return false;
+  if (COMMA_GROUPED.test(digits) && /(?:[\d*×÷]|\(-?\d+\)) ?\(-?$/.test(before)) return false;
   // A bracket that is a numerator or a denominator holds one number, not a point.
   const isFractionPart = /\/\(-?$/.test(before) || (/\(-?$/.test(before) && after.startsWith(')/'));
   if (COMMA_GROUPED.test(digits) && isFractionPart) return false;

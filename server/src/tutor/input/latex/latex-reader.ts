@@ -152,7 +152,7 @@ export class LatexReader {
   }
 
   private readRoot(): string {
-    const rootIndex = this.consumeText('[') ? this.readUntil(']').trim() : null;
+    const rootIndex = this.consumeText('[') ? this.readUntil(']').trim() || null : null;
     // "\sqrt(x + 1)" and "\sqrt 16" are typed often, and TeX would take only one character.
     if (rootIndex === null && /^ ?[(\d]/.test(this.source.slice(this.index, this.index + 2))) {
       return '√';

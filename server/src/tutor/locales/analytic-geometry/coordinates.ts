@@ -422,6 +422,50 @@ export const COORDINATE_TEXT = {
       'समान ढाल वाली अलग रेखाएँ समांतर होती हैं। ढालों का गुणनफल −1 हो, या एक खड़ी और एक आड़ी हो, तो वे लंब होती हैं।',
     ],
   },
+  readMinimum: {
+    en: [
+      'Read the minimum',
+      'The parabola opens up, so its minimum value is {value}, at the vertex.',
+      'When a is positive, the vertex is the lowest point, and there is no maximum.',
+    ],
+    es: [
+      'Lee el mínimo',
+      'La parábola abre hacia arriba, así que su valor mínimo es {value}, en el vértice.',
+      'Si a es positivo, el vértice es el punto más bajo y no hay máximo.',
+    ],
+    zh: [
+      '读出最小值',
+      '抛物线开口向上，所以在顶点处取得最小值 {value}。',
+      'a 为正数时，顶点是最低点，没有最大值。',
+    ],
+    hi: [
+      'न्यूनतम मान पढ़ें',
+      'परवलय ऊपर खुलता है, इसलिए न्यूनतम मान शीर्ष पर {value} है।',
+      'a धनात्मक हो तो शीर्ष सबसे नीचा बिंदु होता है और कोई अधिकतम मान नहीं होता।',
+    ],
+  },
+  readMaximum: {
+    en: [
+      'Read the maximum',
+      'The parabola opens down, so its maximum value is {value}, at the vertex.',
+      'When a is negative, the vertex is the highest point, and there is no minimum.',
+    ],
+    es: [
+      'Lee el máximo',
+      'La parábola abre hacia abajo, así que su valor máximo es {value}, en el vértice.',
+      'Si a es negativo, el vértice es el punto más alto y no hay mínimo.',
+    ],
+    zh: [
+      '读出最大值',
+      '抛物线开口向下，所以在顶点处取得最大值 {value}。',
+      'a 为负数时，顶点是最高点，没有最小值。',
+    ],
+    hi: [
+      'अधिकतम मान पढ़ें',
+      'परवलय नीचे खुलता है, इसलिए अधिकतम मान शीर्ष पर {value} है।',
+      'a ऋणात्मक हो तो शीर्ष सबसे ऊँचा बिंदु होता है और कोई न्यूनतम मान नहीं होता।',
+    ],
+  },
   expandQuadratic: {
     en: [
       'Write it as y = ax² + bx + c',

@@ -1,6 +1,50 @@
 import type { RuleText } from '../rule-text';
 
 export const PERCENT_TEXT = {
+  setUpProportion: {
+    en: [
+      'Write the percent proportion',
+      'The part is to the whole as the percent is to 100. We call the unknown n.',
+      'The whole is the number after "of". Percent means out of 100.',
+    ],
+    es: [
+      'Escribe la proporción del porcentaje',
+      'La parte es al total como el porcentaje es a 100. Llamamos n a la incógnita.',
+      'El total es el número que sigue a «de». Por ciento significa de cada 100.',
+    ],
+    zh: [
+      '列出百分数的比例式',
+      '部分比整体，等于百分号前的数比 100。设未知数为 n。',
+      '百分数表示每 100 份中占多少份。',
+    ],
+    hi: [
+      'प्रतिशत का समानुपात लिखें',
+      'भाग और पूर्ण का अनुपात वही है जो प्रतिशत और 100 का। अज्ञात को n मानते हैं।',
+      'प्रतिशत का अर्थ है हर 100 में से।',
+    ],
+  },
+  solveProportion: {
+    en: [
+      'Cross-multiply and divide',
+      'The cross products are equal, so n is {expression}.',
+      'Multiply the two known numbers that lie diagonally opposite, then divide by the number opposite n.',
+    ],
+    es: [
+      'Multiplica en cruz y divide',
+      'Los productos cruzados son iguales, así que n es {expression}.',
+      'Multiplica los dos números conocidos que están en diagonal y divide entre el número opuesto a n.',
+    ],
+    zh: [
+      '交叉相乘再相除',
+      '交叉相乘的积相等，所以 n 是 {expression}。',
+      '把对角上的两个已知数相乘，再除以 n 对角上的数。',
+    ],
+    hi: [
+      'वज्र-गुणा करके भाग दें',
+      'वज्र-गुणनफल बराबर होते हैं, इसलिए n का मान {expression} है।',
+      'तिरछे आमने-सामने की दोनों ज्ञात संख्याओं को गुणा करें, फिर n के सामने वाली संख्या से भाग दें।',
+    ],
+  },
   setUpPart: {
     en: [
       'Multiply the percent by the whole',

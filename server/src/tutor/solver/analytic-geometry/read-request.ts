@@ -15,7 +15,7 @@ const KEYWORD_PHRASES = {
   equation:
     'equation, equation of, equation for, ecuación, ecuación de, 方程, 解析式, 表达式, समीकरण',
   intercepts:
-    'intercepts, x- and y-intercepts, x and y intercepts, x-and y-intercepts, cortes con los ejes, 与坐标轴的交点, अंतःखंड',
+    'intercepts, x- and y-intercepts, x and y intercepts, x-and y-intercepts, y- and x-intercepts, x- and y- intercepts, cortes con los ejes, 与坐标轴的交点, अंतःखंड',
   xIntercept:
     'x-intercept, x-intercepts, x intercept, x intercepts, corte con el eje x, 与x轴的交点, x-अंतःखंड',
   yIntercept:
@@ -28,6 +28,9 @@ const KEYWORD_PHRASES = {
   distance: 'distance, distance d, length, distancia, 距离, दूरी',
   midpoint: 'midpoint, mid-point, punto medio, 中点, मध्यबिंदु, मध्य-बिंदु, मध्य बिंदु',
   vertex: 'vertex, turning point, vértice, 顶点, शीर्ष',
+  minimum: 'minimum value, valor mínimo, 最小值, न्यूनतम मान',
+  maximum: 'maximum value, valor máximo, 最大值, अधिकतम मान',
+  extremum: 'maximum or minimum value, minimum or maximum value, valor máximo o mínimo, 最值',
   axis: 'axis of symmetry, equation of the axis of symmetry, eje de simetría, 对称轴, सममिति अक्ष',
   slopeInterceptForm:
     'slope-intercept form, slope intercept form, forma pendiente-ordenada, 斜截式',
@@ -47,7 +50,7 @@ const scanPhrases = createPhraseScanner<Keyword>(
    simplest radical form, exact form, decimal approximation, exact, if it exists, the endpoints and the midpoint, those, based, function, functions, two,
    identify, state, rewrite, or, information, final, all, point-slope formula, slope formula, distance formula,
    midpoint formula, rectangular coordinate system, given slope, each equation, the following functions, from the equation,
-   coordinates of each intercept, described, putting, put, for y, in terms of x, whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento,
+   polynomial, graphs, if any, coordinates of each intercept, described, putting, put, for y, in terms of x, whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento,
    función, o, 直线, 点, 两点, 经过, 过, 且, 之间, 间, 线段, 坐标,  函数, रेखा, बिंदु, बिंदुओं, गुज़रने, गुजरने, जाने, बीच`,
 );
 
@@ -71,6 +74,10 @@ const GIVEN_INTERCEPT = new RegExp(
   String.raw`(?:(?:y[- ]intercept|ordenada al origen|截距)${LINK}(?:b ?= ?)?|\bb ?= ?)${NUMERAL}(?![\d./]*[xy\d])`,
   'i',
 );
+const INTERCEPT_PAIR = new RegExp(
+  `x[- ]intercept${LINK}${NUMERAL},? (?:and )?y[- ]intercept${LINK}${NUMERAL}`,
+  'i',
+);
 /** Digits, operators, and x or y outside any word. */
 const SIDE = String.raw`(?:[-+*/^()\d ]|\.\d|(?<![a-z])[xy](?![a-z]|-int))+`;
 const EQUATION = new RegExp(`${SIDE}=${SIDE}`, 'g');
@@ -84,7 +91,8 @@ export function readCoordinateRequest(sourceText: string): CoordinateRequest | n
     yIntercept: null,
   };
   const words = extractRoundingRequest(foldAccents(sourceText))
-    .remainder.replace(/\b[fgh]\(x\) ?=/g, 'y =')
+    .remainder.replace(/\b[a-w]\(x\) ?=/g, 'y =')
+    .replace(INTERCEPT_PAIR, '($1, 0), (0, $2)')
     .replace(
       /y[- ]intercept (?:at |of |is )?(?=\( ?0 ?,)|x[- ]intercept (?:at |of |is )?(?=\([^,]+, ?0\))|\b2 (?=(?:given )?points)/gi,
       '',

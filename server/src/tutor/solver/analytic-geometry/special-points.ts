@@ -147,7 +147,8 @@ export function findIntercepts(
     };
   }
   const points = [...new Map(intercepts.map(({ point }) => [formatPoint(point), point])).values()];
-  const solved = writeSolvedFor(equation, 'y');
+  const isSolved = formatText(equation.left) === 'y' && !containsVariable(equation.right, 'y');
+  const solved = isSolved ? equation : writeSolvedFor(equation, 'y');
   const answer = statePoints(derivation, points, points, solved ? [solved.right] : []);
   return {
     derivation,
@@ -160,7 +161,7 @@ export function findIntercepts(
 export function findVertex(
   derivation: Derivation,
   equation: Relation,
-  goal: 'axis' | 'vertex' | 'vertexForm',
+  goal: 'axis' | 'vertex' | 'vertexForm' | 'minimum' | 'maximum' | 'extremum',
 ): MethodResult | null {
   const expression = writeFunctionForm(derivation, equation);
   const quadratic = readQuadratic(requirePolynomial(expression));
@@ -182,6 +183,18 @@ export function findVertex(
   if (goal === 'axis') return { derivation, topicIds: ['quadratic-equations'] };
   derivation.addStep(createSubstitutionStep(expanded, new Map([['x', x]])));
   const vertex = { x, y: calculateRightSide(derivation) };
+  const extremum = a.gt(0) ? 'minimum' : 'maximum';
+  if (goal === 'extremum' || goal === extremum) {
+    derivation.addStep({
+      line: vertex.y,
+      relation: 'start',
+      diagram: createPointGraph([vertex], [expression]),
+      text: a.gt(0) ? COORDINATE_TEXT.readMinimum : COORDINATE_TEXT.readMaximum,
+      parameters: { value: vertex.y },
+    });
+    return { derivation, topicIds: ['quadratic-equations'] };
+  }
+  if (goal === 'minimum' || goal === 'maximum') return null;
   if (goal === 'vertexForm') {
     const square = createTerm({
       coefficient: a,

@@ -69,7 +69,7 @@ export const SUBTRACT = createInstruction(
 );
 export const MULTIPLY = createInstruction(
   `multiply, product, products, multiplication, multiplica, multiplique, multiplicar, producto, 乘法,
-   multiplications, multiplying,
+   multiplications, multiplying, mulitply, mutliply,
    गुणा, गुणनफल`,
 );
 export const DIVIDE = createInstruction(

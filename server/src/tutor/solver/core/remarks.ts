@@ -1,6 +1,9 @@
 const ITEM = '(?:exercise|problem|example|question)s?';
 const ITEM_RANGE = String.raw`\d+(?: ?(?:-|to|through|and) ?\d+)?`;
 const ANSWER = '(?:(?:your|the|all|each|all your) (?:final )?(?:answer|result|solution)s?|answers)';
+const TOOL =
+  '(?:a|your) (?:graphing )?(?:calculator|utility|CAS|computer algebra system|graph)(?: or computer software)?';
+const CONFIRM = '(?:check|verify|confirm|ensure)';
 const SIMPLEST_FORM =
   '(?:in|to) (?:(?:simplest|simplified|reduced|lowest|exact) form|lowest terms)';
 
@@ -17,7 +20,17 @@ const REMARK_SOURCES = [
   String.raw`(?<=complex (?:solutions|zeros|roots) )\(real and non-?real\)`,
   'for each inequality, also graph the solution and write the solution in interval notation',
   '(?<=systems? )for x, ?y,? and z',
+  String.raw`(?<=multiply (?:[a-z]+ ){0,3})using:? ⓐ the distributive property;?(?: [ⓑⓒ] the (?:foil|vertical) method;?)+`,
+  String.raw`where f\(x\) and g\(x\) are given`,
+  'round monetary answers to the nearest cent(?!.*[$€£₹¥])',
   'show your work, using figures or algebra',
+  `(?:and |then )?(?:use ${TOOL}|tables can also be used) to ${CONFIRM} ${ANSWER}(?=[.:)]|$)`,
+  `(?:and |then )?${CONFIRM} ${ANSWER} (?:using|with) ${TOOL}(?=[.:)]|$)`,
+  `(?:and|then) (?:use ${TOOL} to )?graph [a-z ,()]+ to ${CONFIRM} (?:${ANSWER}|[a-z ]+ is correct)(?=[.:]|$)`,
+  '(?<=(?:use|using|with) a )graphing(?= calculator)',
+  String.raw`(?<=evaluate [^.]+)(?:using|with) a calculator(?=\. round)`,
+  String.raw`\(note: some of the problems may [a-z ]+\.?\)`,
+  'if there is no solution, write no solution',
   'without (?:graphing|the (?:aid|use) of a calculator)',
 ];
 const REMARK = new RegExp(`(?<![a-z])(?:${REMARK_SOURCES.join('|')})(?![a-z])`, 'gi');

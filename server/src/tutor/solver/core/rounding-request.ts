@@ -10,12 +10,12 @@ const PLACE_NAME =
   'ten[- ]thousandths?|thousandths?|hundredths?|tenths?|cent|penny|dollar|whole(?: number)?|integer';
 const PLACE_COUNT = String.raw`\d decimal (?:places?|digits?)|\d d\.?p\b`;
 const ANSWER =
-  '(?:it )?(?:(?:your|the|each|all|any) )?(?:(?:final )?(?:answers?|results?|solutions?) )?';
+  '(?:it )?(?:(?:your|the|this|each|all|any) )?(?:(?:final )?(?:answers?|results?|solutions?) )?';
 
 /** A request to round the answer. "Round 3.14 to the nearest tenth" has no match. */
 const ROUNDING_REQUEST = new RegExp(
   [
-    `(?:and |then )?(?:round(?:ed|ing)?|give|express|approximate|correct|accurate) ${ANSWER}(?:correct )?to (?:the nearest (?:${PLACE_NAME})|the (?:${PLACE_NAME}) place|${PLACE_COUNT})`,
+    `(?:and |then )?(?:round(?:ed|ing)?|give|express|approximate|correct|accurate) ${ANSWER}(?:correct )?to (?:the nearest (?:${PLACE_NAME})(?: of a percent)?|the (?:${PLACE_NAME}) place|${PLACE_COUNT})`,
     String.raw`(?:y )?redondea(?:ndo|r|do)? (?:(?:el|la|tu) (?:resultado|respuesta) )?al? (?:\d decimales|(?:la |las )?(?:decima|centesima|milesima|entero)s?(?: mas cercan[oa])?)`,
     '(?:结果|得数)(?:保留[1-4一两二三四]位小数|精确到[十百千万]分位|保留整数)',
     String.raw`उत्तर (?:को )?(?:दशमलव के \d|\d दशमलव) स्थान(?:ों)? तक(?: दीजिए)?`,
@@ -36,5 +36,6 @@ export function extractRoundingRequest(text: string): {
   const decimalPlaces = count
     ? (CHINESE_COUNTS[count] ?? Number(count))
     : (PLACE_NAMES.find(([pattern]) => pattern.test(request))?.[1] ?? null);
-  return { remainder: text.replace(`(${request})`, request).replace(request, ' '), decimalPlaces };
+  const unbracketed = text.replace(`(${request})`, request).replace(`(${request}.)`, request);
+  return { remainder: unbracketed.replace(request, ' '), decimalPlaces };
 }

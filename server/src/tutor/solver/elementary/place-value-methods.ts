@@ -173,6 +173,7 @@ export const PLACE_VALUE_METHODS: TextMethod[] = [
     [
       `(?:place value of )?(?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
       `(?:in|for) (?:the )?(?:number )?${NUMBER} (?:find|what is) the (?:place )?value of (?:the |each )?(?:digit )?${DIGIT}`,
+      `(?:for each number find the )?place value of (?:the |each )?(?:given )?digits?(?: listed)?(?: in the (?:given )?numbers?)? ${NUMBER} ${DIGIT}`,
       `(?:posicional )?(?:del? )?(?:la )?(?:cifra |digito )?${DIGIT} en (?:el numero )?${NUMBER}`,
       `在?\\s*${NUMBER}\\s*中的?\\s*${DIGIT}\\s*表示(?:多少|什么)?`,
       `${NUMBER} में ${DIGIT} का स्थानीय`,

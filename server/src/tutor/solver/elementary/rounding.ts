@@ -30,7 +30,7 @@ const readPhrases = createPhraseReader([
 const NEAREST_PLACE = new RegExp(
   [
     String.raw`to (?:the )?(?:nearest:? |closest )?((?:(?:ten|hundred)[- ])?(?!the|near|clos)[a-z]+(?: number)?)(?: place)?`,
-    String.raw`to (?:the )?nearest (10+|1|0?\.0*1)(?![\d,]|\.\d)`,
+    String.raw`to (?:the )?nearest:? (10+|1|0?\.0*1)(?![\d,]|\.\d)`,
     String.raw`\b(?:al|a las?) ([a-z]+(?: de mil(?:lar|lon)?)?)(?: mas (?:cercan|proxim)[oa]s?)?`,
     String.raw`(?:精确)?到([个十百千万亿分]+位)|保留(整数)`,
     String.raw`निकटतम ((?:दस )?\S+) (?:तक|में)`,

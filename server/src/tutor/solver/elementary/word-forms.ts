@@ -168,7 +168,7 @@ function findReciprocal(numeral: Numeral, { learner }: Problem): MethodResult {
 const INVERSE_METHOD = createPhraseMethod(
   {
     required: [OPPOSITE, RECIPROCAL],
-    optional: [createInstruction('number, fraction, número, 的')],
+    optional: [createInstruction('number, for the number, fraction, número, 的')],
   },
   (reading, problem) => {
     const numeral = parseNumeral(reading.remainder);

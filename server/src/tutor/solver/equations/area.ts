@@ -23,6 +23,7 @@ import { SENTENCE_METHOD } from './sentences';
 import { solveEquation } from './solve-equation';
 import type { QuadraticMethod } from './strategy';
 import { TEST_SOLUTION_METHOD } from './test-solution';
+import { TRANSLATE_PHRASE_METHOD } from './translate-phrase';
 
 const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
 
@@ -100,6 +101,7 @@ export const EQUATIONS_AREA: Area = {
     ZEROS_METHOD,
     FUNCTION_VALUE_METHOD,
     SENTENCE_METHOD,
+    TRANSLATE_PHRASE_METHOD,
   ],
   generators: {
     'absolute-value': (random) =>

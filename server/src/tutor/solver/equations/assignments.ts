@@ -1,5 +1,6 @@
 import { ROOT_TEXT } from '../../locales/equations/roots';
-import { createEquation, createVariable } from '../../math/builders';
+import { createDecimal, createEquation, createVariable } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression, Line } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { tryParseLine } from '../../math/parse';
@@ -17,7 +18,8 @@ export function readAssignments(text: string | undefined): Assignments | null {
     if (line?.kind !== 'relation' || line.operator !== '=' || line.left.kind !== 'variable')
       return null;
     if (containsVariable(line.right) || assignments.has(line.left.name)) return null;
-    assignments.set(line.left.name, line.right);
+    const percent = line.right.kind === 'call' && part.endsWith('%') && getExactValue(line.right);
+    assignments.set(line.left.name, percent ? createDecimal(percent) : line.right);
   }
   return assignments;
 }

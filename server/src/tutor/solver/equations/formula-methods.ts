@@ -17,6 +17,9 @@ import { createRootLine, isComplexValue } from './strategy';
 /** The letters of a named formula stand for positive quantities. */
 const MEASURE_FORMULA = /f[oó]rmula|公式|सूत्र|π/i;
 
+/** I = Prt takes dollars and years, so these units need no conversion. */
+const INTEREST_UNITS = /\$|(?<=\bt ?= ?[\d.]+) years?\b/g;
+
 export function parseEquation(text: string | undefined): Relation | null {
   const line = tryParseLine(text ?? '');
   return line?.kind === 'relation' && line.operator === '=' ? line : null;
@@ -66,7 +69,8 @@ function solveFormula(
   const equation = parseEquation(formula);
   if (!equation || !target || !containsVariable(equation, target)) return null;
   if (values === undefined) return rearrangeFormula(equation, target, problem);
-  const assignments = readAssignments(values);
+  const isInterest = /^I ?= ?Prt$/.test(formula ?? '');
+  const assignments = readAssignments(isInterest ? values.replace(INTEREST_UNITS, '') : values);
   if (!assignments || ![...assignments.keys()].every((name) => containsVariable(equation, name)))
     return null;
   const substituted = substituteAssignments(equation, assignments);
@@ -83,10 +87,13 @@ const FORMULA =
   '(?:(?:use|using|given|in|from|(?:formula )?for (?:the specified variable|the formula for y) solve) )?(?:the )?(?:(?:formula|equation) )?{formula}';
 const TARGET = String.raw`(?:the [a-z]{4,} )?(?<target>[a-z](?:_\w)?)`;
 const VALUES = '(?: for)?(?: in general| (?:(?:when|if|given|where|cuando|si) )?{values})?';
+/** `{values}` admits no words, so a last value in years has its own capture. */
+const VALUES_WITH_YEARS = String.raw` when (?<values>.+ years?)`;
 
 export const FORMULA_SENTENCE_METHOD = createTemplateMethod(
   [
     `${FORMULA} (?:to )?(?:solve for|find|for|para) ${TARGET}${VALUES}`,
+    `${FORMULA} (?:to )?(?:solve for|find) ${TARGET}${VALUES_WITH_YEARS}`,
     `(?:for )?${TARGET} (?:in|from) ${FORMULA} (?:when|if|given) {values}`,
     `make ${TARGET} the subject(?: of)?(?: the)?(?: formula| equation)? {formula}`,
     `(?:rearrange )?${FORMULA} (?:to )?make ${TARGET} the subject`,

@@ -48,10 +48,11 @@ const OPERATION_WORD =
   / (?:plus|minus|[-+÷]|increased|decreased|diminished|divided) | (?:times|×) [\d.]+$/;
 
 /** Reads an English phrase for an expression. Returns null when it is unknown or has two readings. */
-function readPhrase(phrase: string): Expression | null {
+export function readPhrase(phrase: string): Expression | null {
   if (phrase === 'half') return createRational(0.5);
   if (UNKNOWN.test(phrase)) return createVariable('n');
-  if (/^-?(?:[\d./]*|\(\d+\/\d+\))[a-z]?$/.test(phrase)) return tryParseExpression(phrase);
+  if (/^-?(?:[\d./]*|\(\d+\/\d+\))(?:[a-z](?:\^\d)?)?$/.test(phrase))
+    return tryParseExpression(phrase);
   // "The sum of a and b divided by 2" may divide the sum or only b.
   if (
     /(?:sum|difference|product|quotient|ratio) (?:of|between)/.test(phrase) &&

@@ -7,7 +7,7 @@ import { TEXTBOOK_WORDS } from './instructions';
 import { getExpressionTopicIds, simplifyAlgebraically } from './simplify-expression';
 
 const SIGN_CONDITION = '[a-z](?:, ?[a-z])* ?[>≥] ?0';
-const CONDITION = `(?:${SIGN_CONDITION}|[a-z] ?≠ ?-?[\\d./]+)`;
+const CONDITION = `(?:${SIGN_CONDITION}|[-+a-z\\d.]{1,12} ?≠ ?-?(?:[\\d./]+|\\(\\d+/\\d+\\)))`;
 const TRAILING_CONDITIONS = new RegExp(
   `(?:[,;.]? (?:where|for|if|assume|assuming|donde|con|si) |[,;] ?(?:其中|जहाँ )?)(${CONDITION}(?:(?:, ?|,? and )${CONDITION})*)$`,
   'i',

@@ -32,7 +32,7 @@ const AS_POWER = createInstruction(
    写成分数指数幂, परिमेय घातांक के रूप में`,
 );
 const AS_RADICAL = createInstruction(
-  'as a radical, as a radical expression, in radical form, using radicals, como radical, en forma radical, 写成根式, करणी के रूप में',
+  'as a radical, as a radical expression, as a radial expression, in radical form, using radicals, como radical, en forma radical, 写成根式, करणी के रूप में',
 );
 const IN_EXPANDED_FORM = createInstruction(
   `in expanded form, as repeated multiplication, as a repeated multiplication, en forma desarrollada,

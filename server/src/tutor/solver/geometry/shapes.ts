@@ -168,10 +168,11 @@ export const SHAPES = {
     ],
   },
   cube: {
-    symbols: { ...SOLID_SYMBOLS, side: ['s'], length: ['s'] },
+    // The parser does not take S and s in one line as two variables.
+    symbols: { ...SOLID_SYMBOLS, surfaceArea: ['A'], side: ['s'], length: ['s'] },
     formulas: [
       ['volume', 'V = s^3'],
-      ['surfaceArea', 'S = 6*s^2'],
+      ['surfaceArea', 'A = 6*s^2'],
     ],
     createFigures: (get) => [
       { kind: 'cuboid', length: get('s'), width: get('s'), height: get('s') },

@@ -1,4 +1,5 @@
 import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
+import { createRelation } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
 import { getVariables, isStatement } from '../../math/tree';
 import { Derivation } from '../core/derivation';
@@ -6,6 +7,7 @@ import { createLineAnswer } from '../core/draft-solution';
 import type { Area, LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { formatSigned } from '../core/random';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { findIntervals } from './find-intervals';
 import { createNumberLine, formatIntervals } from './intervals';
 
@@ -61,9 +63,33 @@ const INEQUALITY_METHOD: LineMethod = {
   },
 };
 
+/** "Given R(x) = …, find the values of x that make the function less than 0". */
+const FUNCTION_SIGN_METHOD = createTemplateMethod(
+  [
+    String.raw`(?:rational function inequality and write the solution in interval notation given the )?function [a-z]\(x\)\s?=\s?{body} find the values of x that make the function (?:(?<less>less)|greater) than (?<inclusive>or equal to )?{bound}`,
+  ],
+  ({ body, bound, less, inclusive }, problem) => {
+    const [lessOperator, greaterOperator] = inclusive
+      ? (['≤', '≥'] as const)
+      : (['<', '>'] as const);
+    const line = createRelation(
+      parseCapture(body),
+      less ? lessOperator : greaterOperator,
+      parseCapture(bound),
+    );
+    if (getVariables(line).join() !== 'x') return null;
+    return INEQUALITY_METHOD.solveLine({
+      ...problem,
+      line,
+      targetVariable: null,
+      hasInstruction: (instruction) => instruction === INTERVAL_NOTATION,
+    });
+  },
+);
+
 export const INEQUALITIES_AREA: Area = {
   lineMethods: [INEQUALITY_METHOD],
-  textMethods: [],
+  textMethods: [FUNCTION_SIGN_METHOD],
   generators: {
     inequalities(random) {
       const coefficient = random.pickItem([2, 3, 4, 5, -2, -3]);

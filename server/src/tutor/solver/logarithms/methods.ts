@@ -2,6 +2,7 @@ import { LOGARITHM_TEXT } from '../../locales/logarithms/logarithms';
 import {
   createConstant,
   createEquation,
+  createFraction,
   createLogarithm,
   createPower,
   createQuotient,
@@ -54,12 +55,13 @@ const DISPLAYED_DECIMAL_PLACES = 4;
 
 const LOGARITHM_WORDS = createInstruction(
   `logarithm, logarithms, logs, logarithmic, common, natural, definition, product rule,
-   base b logarithmic,
+   base b logarithmic, definition of a logarithm,
    quotient rule, power rule, for logarithms, power, product property, quotient property,
    with a leading coefficient of 1, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
 );
 const EXPAND_LOGARITHM = createInstruction(
-  `as a sum, as a difference, as a sum or difference, or product of logs, as a sum of logarithms,
+  `as a sum, as a difference, as a sum or difference, or product of logs, and/or product of logarithms,
+   as a sum of logarithms,
    as a product, as a difference of logarithms, as a product of logarithms`,
 );
 const CONDENSE = createInstruction(
@@ -70,13 +72,19 @@ const CONDENSE = createInstruction(
 const CHANGE_OF_BASE = createInstruction(
   `change of base, change-of-base, as a quotient of natural logs,
    to a quotient of natural logarithms, change, as a quotient of natural logarithms,
+   either base 10 or base e, in exact form and in approximate form,
    cambio de base, 换底公式, आधार परिवर्तन`,
 );
 const LOGARITHMIC_FORM = createInstruction(
-  'in logarithmic form, to logarithmic form, from exponential to logarithmic form, en forma logarítmica, 化为对数式, 写成对数式, लघुगणकीय रूप में',
+  `in logarithmic form, to logarithmic form, from exponential to logarithmic form,
+   in equivalent logarithmic form, as a logarithmic equation, as an equivalent logarithmic equation,
+   en forma logarítmica, 化为对数式, 写成对数式, लघुगणकीय रूप में`,
 );
 const EXPONENTIAL_FORM = createInstruction(
-  'in exponential form, to exponential form, from logarithmic to exponential form, en forma exponencial, 化为指数式, 写成指数式, घातांकीय रूप में',
+  `in exponential form, to exponential form, from logarithmic to exponential form,
+   from logarithmic equation to exponential form,
+   in equivalent exponential form, as an exponential equation, as an equivalent exponential equation,
+   en forma exponencial, 化为指数式, 写成指数式, घातांकीय रूप में`,
 );
 
 /** Throws when a numeric base or argument is outside the domain of its logarithm. */
@@ -161,6 +169,12 @@ function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
     : result;
 }
 
+function writeRootAsPower(node: Expression): Expression {
+  return node.kind === 'root'
+    ? createPower(node.radicand, createFraction(1n, BigInt(node.index)))
+    : node;
+}
+
 /** Converts between bᶜ = a and log_b(a) = c. */
 function convertForm(problem: LineProblem): MethodResult | null {
   const { line } = problem;
@@ -168,8 +182,8 @@ function convertForm(problem: LineProblem): MethodResult | null {
   const isToLogarithm = problem.hasInstruction(LOGARITHMIC_FORM);
   if (isToLogarithm === problem.hasInstruction(EXPONENTIAL_FORM)) return null;
   const kind = isToLogarithm ? 'power' : 'logarithm';
-  const [source, other] =
-    line.left.kind === kind ? [line.left, line.right] : [line.right, line.left];
+  const left = isToLogarithm ? writeRootAsPower(line.left) : line.left;
+  const [source, other] = left.kind === kind ? [left, line.right] : [line.right, left];
   if (source.kind !== kind || other.kind === kind) return null;
   const { base } = source;
   const [exponent, power] =

@@ -9,10 +9,10 @@ import { createFractionBars } from '../arithmetic/diagrams';
 import { createListAnswer, createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
-import type { TextMethod } from '../core/method';
-import { parseNumeral } from '../core/number-list';
+import type { MethodResult, Problem, TextMethod } from '../core/method';
+import { parseNumeral, splitList } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
-import { createTemplateMethod } from '../core/template';
+import { createTemplateMethod, type Captures } from '../core/template';
 import { addComparisonSteps } from '../elementary/comparison';
 import { createRange, parseWholeNumber } from '../factors/primes';
 
@@ -49,9 +49,41 @@ function addScalingStep(
   return result;
 }
 
+/** Scales every fraction of `list` to the given common denominator. */
+function scaleToDenominator(captures: Captures, { learner }: Problem): MethodResult | null {
+  const fractions = splitList(captures.list ?? '').map(parseFraction);
+  const target = parseWholeNumber(captures.denominator);
+  if (fractions.length > MAX_FRACTION_COUNT) return null;
+  if (fractions.some(({ denominator }) => BigInt(target) % denominator !== 0n)) return null;
+  const derivation = new Derivation(learner);
+  const results = fractions.map((fraction) => {
+    const factor = BigInt(target) / fraction.denominator;
+    if (factor === 1n) return fraction.node;
+    derivation.addStep({
+      line: fraction.node,
+      relation: 'start',
+      claim: createFact('×', [fraction.denominator, factor], target),
+      text: NUMBER_FORM_TEXT.findMultiplier,
+      parameters: { source: fraction.denominator, target, factor },
+    });
+    return addScalingStep(derivation, fraction, factor);
+  });
+  return {
+    derivation,
+    topicIds: ['simplifying-fractions'],
+    answer: createListAnswer(results, learner.language),
+  };
+}
+
 const EQUIVALENT_TO = '(?:(?:that is |that are )?equivalent to|equal to)';
 
 export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
+  createTemplateMethod(
+    [
+      String.raw`(?:change|convert|rewrite|write) (?:to|as) equivalent fractions (?:with|using) the (?:given )?lcd (?<list>.+?) lcd\s?(?:=|is)?\s?(?<denominator>\d+)`,
+    ],
+    scaleToDenominator,
+  ),
   createTemplateMethod(
     [
       `(?:write )?a fraction ${EQUIVALENT_TO} {fraction} (?:with|that has) (?:a )?denominator (?:of )?{denominator}`,
@@ -78,7 +110,7 @@ export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
   ),
   createTemplateMethod(
     [
-      `(?:write |name |list )?{count} (?:equivalent fractions (?:for|to|of)|fractions ${EQUIVALENT_TO}) {fraction}`,
+      `(?:write |name |list )?{count} (?:equivalent fractions (?:for|to|of)|fractions ${EQUIVALENT_TO}) (?:(?:the given|the|each) fraction )?{fraction}`,
       '(?:escribe )?{count} fracciones equivalentes a {fraction}',
       '写出{count}个(?:与|和){fraction}相等的分数',
       '{fraction} की {count} तुल्य भिन्नें?(?: लिखिए)?',

@@ -1,11 +1,12 @@
 import type { Area } from '../core/method';
 import { PERCENT_METHODS } from './percent-methods';
+import { PERCENT_PROPORTION_METHOD } from './percent-proportion';
 import { RATIO_METHODS } from './ratio-methods';
 import { UNIT_RATE_METHOD } from './unit-rate';
 
 export const PERCENTS_AREA: Area = {
   lineMethods: [],
-  textMethods: [...PERCENT_METHODS, ...RATIO_METHODS, UNIT_RATE_METHOD],
+  textMethods: [...PERCENT_METHODS, PERCENT_PROPORTION_METHOD, ...RATIO_METHODS, UNIT_RATE_METHOD],
   generators: {
     percents(random, { language }) {
       const [points, whole] = [5 * random.pickInteger(1, 18), 20 * random.pickInteger(1, 12)];

@@ -40,6 +40,8 @@ const approximateValue = createTemplateMethod(
 const bracketRoot = createTemplateMethod(
   [
     `estimate (?:(?:each|the) (?:square )?root )?{value} ${BETWEEN_INTEGERS}`,
+    // Normalization writes the words "square root" before a radical as a second radical sign.
+    `estimate the √(?=sqrt|√){value} ${BETWEEN_INTEGERS}`,
     `estimate each (?:square )?root ${BETWEEN_INTEGERS} {value}`,
     `between (?:which|what) (?:2|two) (?:consecutive )?(?:whole numbers|integers) (?:is|does) {value}(?: lie| fall)?`,
   ],

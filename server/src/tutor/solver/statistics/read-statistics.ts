@@ -103,13 +103,22 @@ function removeIntroduction(text: string): string {
     );
 }
 
+/** In "Find the mode. Pets in each home: 1, 2, 2" the label follows the request. */
+const DATA_LABEL = /(?<=\. )[a-z](?:[a-z' ’,]|\b1 )*: (?=[-$\d])/i;
+
+function removeDataLabel(text: string): string {
+  return text.replace(DATA_LABEL, (label) =>
+    KEYWORD.test(label) || QUALIFIER.test(label) ? label : '',
+  );
+}
+
 function findPosition(text: string, phrases: Instruction): number {
   return Math.min(...phrases.map((phrase) => text.indexOf(phrase)).filter((index) => index >= 0));
 }
 
 export function readStatisticsRequest(problemText: string): StatisticsRequest | null {
   if (!KEYWORD.test(problemText)) return null;
-  const text = removeIntroduction(problemText).toLowerCase();
+  const text = removeDataLabel(removeIntroduction(problemText)).toLowerCase();
   const reading = readPhrases(text);
   const values =
     readNumberList(reading.remainder.replaceAll('$', ''))?.map(({ value }) => value) ?? [];

@@ -3,13 +3,14 @@ import type { Area, Instruction, LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { createMonomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
+import { CLASSIFY_SYSTEM_METHOD } from './classify-system';
 import { solveSystem, type SystemMethod } from './solve-system';
 
 const SYSTEM_WORDS = createInstruction(
   `system, systems, linear, nonlinear, simultaneous, simultaneously, pair of, with two variables, with three variables,
    the 2 × 2 system, the 3 × 3 system, the 2×2 system, the 3×3 system,
    a system,
-   in two variables, in three variables, for x and y, x and y, to solve, use any method, or elimination, or addition,  indicate if no solution exists,
+   in two variables, in three variables, for x and y, x and y, to solve, use any method, or elimination, or addition, either,  indicate if no solution exists,
    point of intersection, lines, any method, method, algebraically, sistema, sistemas,
    lineales, of three equations, of 3 equations, método, 方程组, 二元一次方程组, 三元一次方程组, निकाय, समीकरणों, युग्म, रैखिक`,
 );
@@ -55,7 +56,7 @@ const SYSTEM_METHOD: LineMethod = {
 };
 
 export const SYSTEMS_AREA: Area = {
-  lineMethods: [SYSTEM_METHOD],
+  lineMethods: [SYSTEM_METHOD, CLASSIFY_SYSTEM_METHOD],
   textMethods: [],
   generators: {
     'systems-of-equations'(random) {

@@ -18,9 +18,11 @@ const SUBJECT = String.raw`(?:it|he|she|they|(?:the|this|that|his|her) \w+)`;
 /** A sentence that only states one measurement. */
 const STATEMENT = String.raw`[^§]*§(?: [a-z]+){0,4}\.+ `;
 const HEADING = new RegExp(
-  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|fill in the blanks?|add|subtract|单位换算|填空)[.:,]? *)+`,
+  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|fill in the blanks?|add|subtract|单位换算|填空)[.:, ]*)+`,
   'i',
 );
+/** In "1 cup of milk contains 8 g of protein" the first amount only names the portion. */
+const PORTION = /^1 [a-z]+ of [a-z]+ (?=contains .*\. convert this )/i;
 /** In a story these words may change the amount. */
 const OPERATION_WORD =
   /\b(?:half|halves|twice|double[sd]?|triple[sd]?|each|every|per|cuts?|more|less|than|times|rest|left|both|back|round trip|mitad|doble|cada|mas|menos)\b/i;
@@ -89,6 +91,7 @@ function matchDimensions(
 export function readConversion(problemText: string): ConversionRequest | null {
   const text = problemText
     .replace(HEADING, '')
+    .replace(PORTION, '')
     .replace(/^((?:how many|cuant[oa]s) \D+ (?:in|en)) (?:an?|one|una?) (?=\D+$)/i, '$1 1 ');
   const quantities = findQuantities(text);
   const [first, last] = [quantities[0], quantities.at(-1)];
