@@ -16,6 +16,13 @@ test.each([
   ['Solve using a proportion: What percent of 80 is 10?', ['12.5']],
   ['One glass of milk contains 8 grams of protein. Convert this to milligrams.', ['8000']],
   ['Find the mode. Pets in one home: 1, 2, 2, 5', ['2']],
+  ['Approximate the area of a circle with radius 10 ft. Use 3.14 for π', ['314']],
+  ['Find the volume of the cube with the given side. 2 inches', ['8']],
+  ['Write the rate as a fraction: 150 miles in 4 hours', ['75/2']],
+  [
+    'Solve by using methods of factoring, the square root principle, or the Quadratic Formula. x^2 - 7x + 10 = 0',
+    ['2', '5'],
+  ],
   ['Surface area of a cube with side 3 m', ['54']],
   ['Translate into an expression: six less than y', ['y - 6']],
   ['Translate into an algebraic expression: 3 times the sum of a and 4', ['3*(a + 4)']],

@@ -23,6 +23,7 @@ const REMARK_SOURCES = [
   String.raw`(?<=multiply (?:[a-z]+ ){0,3})using:? ⓐ the distributive property;?(?: [ⓑⓒ] the (?:foil|vertical) method;?)+`,
   String.raw`where f\(x\) and g\(x\) are given`,
   'round monetary answers to the nearest cent(?!.*[$€£₹¥])',
+  'by using methods of factoring, the (?:square root|√) ?principle, or the quadratic formula',
   'show your work, using figures or algebra',
   `(?:and |then )?(?:use ${TOOL}|tables can also be used) to ${CONFIRM} ${ANSWER}(?=[.:)]|$)`,
   `(?:and |then )?${CONFIRM} ${ANSWER} (?:using|with) ${TOOL}(?=[.:)]|$)`,

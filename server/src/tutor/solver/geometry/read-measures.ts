@@ -67,6 +67,7 @@ function nameLetteredSides(text: string): string {
 /** Rewrites the other ways to attach a name to a number, marked "#", into "name #". */
 function putNamesFirst(text: string): string {
   return text
+    .replace(/with the given (radius|diameter|side) ?[.:][ .]*(?=#)/, '$1 ')
     .replace(
       /with (?:the )?given (?:radius and height|dimensions|radius|circumference)(?= ?[.:])/,
       '',
@@ -167,7 +168,9 @@ function getShapeNames(tags: Tag[], text: string): ShapeName[] {
 export function readMeasureRequest(sourceText: string): MeasureRequest | null {
   const { remainder } = extractRoundingRequest(foldAccents(sourceText));
   const piRequest = PI_REQUEST.exec(remainder);
-  const text = nameLetteredSides(remainder).replace(PI_REQUEST, ' ').replace(SIDE_COUNT, '');
+  // "Approximate" has one answer only when the problem prescribes the value of π.
+  const request = piRequest ? remainder.replace(/\bapproximate\b/i, '') : remainder;
+  const text = nameLetteredSides(request).replace(PI_REQUEST, ' ').replace(SIDE_COUNT, '');
   if (text.includes('#')) return null;
   const quantities = findQuantities(text).map((quantity) => includePi(quantity, text));
   const marked = quantities.reduceRight(

@@ -112,6 +112,23 @@ const QUANTITY_RATIO_METHOD = createPhraseMethod(
   },
 );
 
+const RATE_AS_FRACTION_METHOD = createTemplateMethod(
+  [
+    String.raw`(?:write|express) (?:the|each) rate as a fraction (?<top>\d+) (?<topNoun>[a-z]+) (?:in|per|for) (?<bottom>\d+) (?<bottomNoun>[a-z]+)`,
+  ],
+  ({ top, topNoun, bottom, bottomNoun }, { learner }) => {
+    const [numerator, denominator] = [parseAmount(top), parseAmount(bottom)];
+    if (numerator.value.lte(0) || denominator.value.lte(0)) return null;
+    const derivation = new Derivation(learner);
+    const result = writeRatioAsFraction(derivation, numerator.node, denominator.node);
+    const rate = numerator.value.div(denominator.value);
+    // A rate with denominator 1 is a unit rate, whose noun would need the singular.
+    if (rate.d === 1n) return null;
+    const text = `${rate.n} ${topNoun}/${rate.d} ${bottomNoun}`;
+    return { ...result, answer: { values: [rate.toFraction()], text, markup: null } };
+  },
+);
+
 function solveRatio(problem: Problem): MethodResult | null {
   if (!/\d ?(?::|to|a) ?[$.\d]/.test(problem.text)) return null;
   const reading = readRatioPhrases(problem.text);
@@ -192,5 +209,6 @@ export const RATIO_METHODS: TextMethod[] = [
   SHARE_METHOD,
   solveProportion,
   solveRatio,
+  RATE_AS_FRACTION_METHOD,
   QUANTITY_RATIO_METHOD,
 ];
