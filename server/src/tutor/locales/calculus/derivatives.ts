@@ -419,6 +419,50 @@ export const DERIVATIVE_TEXT = {
       'पहले अवकलन करो, फिर मान रखो। पहले मान रखने पर अचर बचेगा, जिसका अवकलज हमेशा 0 है।',
     ],
   },
+  composeFunctions: {
+    en: [
+      'Put the functions together',
+      'We replace u with its expression, so y is written with one variable.',
+      'y depends on u, and u depends on that variable. So u is the inner function.',
+    ],
+    es: [
+      'Compón las funciones',
+      'Sustituimos u por su expresión, y así y queda con una sola variable.',
+      'y depende de u, y u depende de esa variable. Por eso u es la función interior.',
+    ],
+    zh: [
+      '写出复合函数',
+      '把 u 换成它的表达式，y 就只含一个自变量。',
+      'y 随 u 变化，u 又随这个自变量变化，所以 u 是内层函数。',
+    ],
+    hi: [
+      'फलनों का संयोजन करें',
+      'u की जगह उसका व्यंजक रखते हैं, ताकि y एक ही चर में लिखा जाए।',
+      'y का मान u पर निर्भर है और u उस चर पर। इसलिए u भीतरी फलन है।',
+    ],
+  },
+  takeLogarithm: {
+    en: [
+      'Differentiate the logarithm',
+      'The derivative is the function times the derivative of its logarithm. In the logarithm, factors become terms and exponents come down in front.',
+      'By the chain rule, the derivative of ln|y| is the derivative of y divided by y. We multiply by y to undo that division.',
+    ],
+    es: [
+      'Deriva el logaritmo',
+      'La derivada es la función por la derivada de su logaritmo. En el logaritmo, los factores pasan a ser términos y los exponentes bajan al frente.',
+      'Por la regla de la cadena, la derivada de ln|y| es la derivada de y dividida entre y. Multiplicamos por y para deshacer esa división.',
+    ],
+    zh: [
+      '先取对数再求导',
+      '导数等于函数乘以它的对数的导数。取对数后，因式变成项，指数移到前面。',
+      '由链式法则，ln|y| 的导数等于 y 的导数除以 y，所以再乘以 y。',
+    ],
+    hi: [
+      'लघुगणक का अवकलन करें',
+      'अवकलज, फलन और उसके लघुगणक के अवकलज का गुणनफल है। लघुगणक में गुणनखंड पद बन जाते हैं और घातांक आगे आ जाते हैं।',
+      'शृंखला नियम से ln|y| का अवकलज, y के अवकलज को y से भाग देने पर मिलता है। इसलिए फिर y से गुणा करते हैं।',
+    ],
+  },
   planTangent: {
     en: [
       'Differentiate to get the slope',

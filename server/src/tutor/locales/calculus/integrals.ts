@@ -389,6 +389,28 @@ export const INTEGRAL_TEXT = {
       'नतीजा वक्र और अक्ष के बीच का क्षेत्रफल है, जिसमें अक्ष के नीचे का भाग ऋणात्मक गिना जाता है। अचर C कट जाता, इसलिए नहीं लिखते।',
     ],
   },
+  splitAtSingularity: {
+    en: [
+      'Split at the break',
+      'The function is undefined at {position}, between the bounds. We split the integral there and test the left part.',
+      'We cannot subtract values of the antiderivative across a break. The integral converges only if both parts do.',
+    ],
+    es: [
+      'Separa en la discontinuidad',
+      'La función no está definida en {position}, entre los extremos. Separamos ahí la integral y probamos la parte izquierda.',
+      'No podemos restar valores de la antiderivada a través de una discontinuidad. La integral converge solo si convergen las dos partes.',
+    ],
+    zh: [
+      '在间断点处分段',
+      '函数在上下限之间的 {position} 处没有定义。在这里把积分分段，先看左边一段。',
+      '不能跨过间断点直接把原函数的值相减。两段都收敛，积分才收敛。',
+    ],
+    hi: [
+      'असंतत बिंदु पर बाँटें',
+      'फलन सिरों के बीच {position} पर परिभाषित नहीं है। समाकल को वहीं बाँटकर बायाँ भाग जाँचते हैं।',
+      'असंतत बिंदु के आर-पार प्रतिअवकलज के मान नहीं घटा सकते। दोनों भाग अभिसारी हों तभी समाकल अभिसारी होता है।',
+    ],
+  },
   takeLimitAtBound: {
     en: [
       'Use a limit at the bound',

@@ -7,6 +7,7 @@ import { createPracticeGenerator, pickLegs } from '../geometry/area';
 import { getDegree } from '../polynomials/polynomial';
 import { readEquationRow } from '../systems/reduce-system';
 import { CIRCLE_METHODS } from './circles';
+import { FUNCTION_INTERCEPT_METHODS } from './function-intercepts';
 import { addRelatedSlope, findLineEquation } from './line-equations';
 import { plotEquation } from './plot-equation';
 import { readCoordinateRequest, type CoordinateRequest, type Keyword } from './read-request';
@@ -20,7 +21,7 @@ import {
 import { findDistance, findIntercepts, findMidpoint, findVertex } from './special-points';
 
 const COORDINATE_WORD =
-  /graph|plot|grafica|图象|आलेख|slope|gradient|line|intercept|distanc|length|mid-?point|vert|symmetry|turning|pendiente|recta|medio|eje|斜率|直线|距离|中点|顶点|对称轴|交点|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष/i;
+  /graph|plot|grafica|图象|आलेख|slope|gradient|line|intercept|distanc|length|mid-?point|vert|symmetry|m[ai][xn]im|最|न्यूनतम|अधिकतम|turning|pendiente|recta|medio|eje|斜率|直线|距离|中点|顶点|对称轴|交点|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष/i;
 
 const LINE_KEYWORDS: Keyword[] = [
   'equation',
@@ -87,6 +88,9 @@ function solveForEquation(
   }
   if (asksOnly(request, 'vertex', 'axis'))
     return findVertex(derivation, equation, keywords.has('vertex') ? 'vertex' : 'axis');
+  for (const goal of ['minimum', 'maximum', 'extremum'] as const) {
+    if (asksOnly(request, goal)) return findVertex(derivation, equation, goal);
+  }
   if (asksOnly(request, 'xIntercept')) return findIntercepts(derivation, equation, ['x']);
   if (asksOnly(request, 'yIntercept')) return findIntercepts(derivation, equation, ['y']);
   if (asksOnly(request, 'intercepts', 'xIntercept', 'yIntercept'))
@@ -146,7 +150,7 @@ function solveCoordinates({
 
 export const ANALYTIC_GEOMETRY_AREA: Area = {
   lineMethods: [],
-  textMethods: [solveCoordinates, ...CIRCLE_METHODS],
+  textMethods: [solveCoordinates, ...FUNCTION_INTERCEPT_METHODS, ...CIRCLE_METHODS],
   generators: {
     'slope-and-lines': createPracticeGenerator('slope', (random) => {
       const [x, y, run] = [

@@ -1,5 +1,6 @@
 import type { Area } from '../core/method';
 import { formatSigned, type Random } from '../core/random';
+import { DECOMPOSITION_METHOD } from './decomposition-method';
 import { solveDerivativeProblem } from './derivatives/differentiate';
 import { solveIntegralProblem } from './integrals/solve-integral';
 import { solveLimitProblem } from './limits/solve-limit';
@@ -27,7 +28,7 @@ function generateLimit(random: Random): string {
 }
 
 export const CALCULUS_AREA: Area = {
-  lineMethods: [],
+  lineMethods: [DECOMPOSITION_METHOD],
   textMethods: [solveDerivativeProblem, solveIntegralProblem, solveLimitProblem],
   generators: {
     limits: generateLimit,

@@ -21,7 +21,8 @@ const FILLER_TRIMMER = createFillerTrimmer(
   `function, functions, for, where, when, let, to, apply, applying, indicated, graph, curve, line, exact, take, if it exists,
    directly, its, all, at the specified point, at the given point, at the indicated point, of various orders,
    leibniz's notation, leibniz notation, requested, higher-order, higher order, polynomial, trigonometric, exponential, logarithmic, making, provided,
-   function defined by, función, funciones, para, sea, dada, curva, gráfica, aplica, mediante, por,
+   function defined by, each of, to each of, on the curve, at the indicated values of x, at the given point x,
+   función, funciones, para, sea, dada, curva, gráfica, aplica, mediante, por,
    函数, 曲线, 的, 设, 对, 利用, 则, फलन, वक्र, का उपयोग करके, द्वारा`,
 );
 const REMARK = compileClause(
@@ -29,6 +30,8 @@ const REMARK = compileClause(
   '(?:part [12] of the )?fundamental theorem of calculus(?:,? part [12])?',
   String.raw`\(hint:.*\)\.?$|make sure that the final answer is expressed entirely in terms of the variable [a-z]`,
   'with respect to the (?:given|indicated) variable',
+  'use a (?:graphing )?calculator(?: or computer software)? to graph (?:both )?the function and (?:¦|(?:to )?estimate the value of the ¦|the ¦)',
+  'express answers in exact form',
   String.raw`\(?express (?:the|your) answers? in exact form\.?\)?`,
   String.raw`(?<=(?:^|of|function|¦) ?)[fgh]\([a-z]\)(?=[,.:]| [a-z]{2}| ?¦| ?$)`,
 );

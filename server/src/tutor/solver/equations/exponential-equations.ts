@@ -139,7 +139,14 @@ export function solveExponentialEquation(
 ): Expression[] | null {
   const parts = getIrrationalParts(equation);
   const power = parts.find(isExponential);
-  if (!power) return null;
+  const hasSumDenominator = [equation.left, equation.right].some(
+    (side) =>
+      side.kind === 'quotient' &&
+      side.denominator.kind === 'sum' &&
+      containsVariable(side.denominator),
+  );
+  // The rational strategy must clear that denominator first.
+  if (!power || hasSumDenominator) return null;
   const { derivation } = context;
   if (repeatsPower(equation, power, context.variable)) {
     collectPowers(context);

@@ -34,7 +34,7 @@ export const REAL_ROOTS = createInstruction(
 export const COMPLEX_ROOTS = createInstruction(
   `complex, imaginary, complex solutions, complex roots, real and complex, real or complex, real and imaginary,
    some equations will have complex roots,
-   over the complex numbers, complejas, complejos, 在复数范围内, सम्मिश्र`,
+   over the complex number system, over the complex numbers, complejas, complejos, 在复数范围内, सम्मिश्र`,
 );
 
 /** Names of equation kinds and of habits that every solution here follows. */
@@ -47,7 +47,8 @@ export const EQUATION_WORDS = createInstruction(
    using set notation, in set notation,
    by converting the logarithmic equation to exponential form,
    by converting to exponential form, rational zero theorem, rational root theorem,
-   approximate answer, approximate solution,
+   approximate answer, approximate solution, to help you solve, by rewriting each side with a common base,
+   exact solution for, an exact solution for, solution for,
    linear, proportion, proportions, to solve, all, for the variable, for the unknown, variable, algebraically,
    in quadratic form, by any method, using any method, the method of your choice, using the most appropriate method,
    in one variable, state the excluded values, show each step, if there is a solution, use a calculator,

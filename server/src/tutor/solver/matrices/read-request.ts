@@ -61,6 +61,7 @@ const LIST_SEPARATOR = compileClause('and|(?<= )y(?= )|[,;]|与|和|और|त�
 const IGNORED_CLAUSE = compileClause(
   'if (?:it exists|possible)|if not possible, explain why the operation cannot be performed',
   'indicate if the operation is undefined|si existe',
+  'determinant notation(?= to)|(?:the answer|it) using standard unit vectors|use the formula(?= to)',
   String.raw`(?:^|given )(?:matrix|matrices|vectors?) [a-z](?: and [a-z])?(?=,)|vectors [a-z] and [a-z] are given|det ?\([a-z]\) ?= ?(?=det)`,
   '(?:in|with|that has) the (?:same )?direction (?:of|as)|en la (?:misma )?dirección de',
   String.raw`\b[2-5] ?[x×] ?[2-5](?= matri)`,

@@ -31,7 +31,7 @@ const RADIAN_GRADE_LEVEL = 11;
 
 const TRIGONOMETRY_WORDS = createInstruction(
   `exact, exact values, exact values of, trigonometric function, trigonometric functions, trigonometric,
-   or state that it is undefined,
+   or state that it is undefined, functional values,
    trig, function, functions, reference angles, a reference angle, reference angle, unit circle, to,
    a calculator, calculator, without the aid of a calculator, algebraically, half-angle formulas,
    sum and difference formulas, sum or difference formula, to evaluate, side lengths, product,

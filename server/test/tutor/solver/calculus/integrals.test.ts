@@ -51,8 +51,6 @@ test('shades the area between the bounds', () => {
 });
 
 test.each([
-  '∫_(-1)^(1) 1/x^2 dx',
-  '∫_(-1)^(1) x/(x^2 - 1/4) dx',
   '∫_0^π sec^2 x dx',
   '∫_(-2)^(2) tan x dx',
   '∫_(-2)^(-1) sqrt(x) dx',

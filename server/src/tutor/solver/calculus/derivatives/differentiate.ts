@@ -23,6 +23,7 @@ import { Derivation } from '../../core/derivation';
 import { createFunctionGraph } from '../../core/function-graph';
 import type { MethodResult, Problem } from '../../core/method';
 import { applyRules, type Rule } from '../../core/rewrite';
+import { stackLines } from '../../core/stack-lines';
 import { createForm, tryCreateForm } from '../../symbolic/create-form';
 import { areFormsEqual } from '../../symbolic/form';
 import { expandForm, simplifyExpression, simplifyLine } from '../../symbolic/simplify';
@@ -35,6 +36,7 @@ import {
   factorAndCancel,
   multiplyByConjugate,
 } from '../limits/rewrites';
+import { addLogarithmStep } from './logarithmic';
 import { readDerivativeRequest, type DerivativeRequest } from './read-request';
 import {
   applyQuotientRule,
@@ -77,13 +79,11 @@ function createLineRules(rules: readonly DerivativeRule[]): Rule[] {
 
 function differentiateByDefinition(
   derivation: Derivation,
-  { operand, variable, order }: DerivativeRequest,
+  operand: Expression,
+  variable: string,
 ): Expression {
-  if (order > 1 || containsVariable(operand, 'h') || hasCalculusOperation(operand)) {
-    throw new MathError(
-      'unsupported',
-      'The definition covers first derivatives of functions without h',
-    );
+  if (containsVariable(operand, 'h') || hasCalculusOperation(operand)) {
+    throw new MathError('unsupported', 'The definition covers functions without h');
   }
   const increment = createVariable('h');
   const shifted = substituteVariable(
@@ -108,15 +108,22 @@ function differentiateByDefinition(
 /** Differentiates `order` times, simplifying after each, and returns the last derivative. */
 function addDerivativeSteps(
   derivation: Derivation,
-  { variable, order, requiredRule }: DerivativeRequest,
+  { operand, variable, order, requiredRule }: DerivativeRequest,
 ): Expression {
   const rules = createLineRules(
     requiredRule === DERIVATIVE_TEXT.quotient
       ? [applyQuotientRule, ...DERIVATIVE_RULES]
       : DERIVATIVE_RULES,
   );
-  applyRules(derivation, rules);
-  let derivative = simplifyLine(derivation);
+  function differentiateOnce(expression: Expression): Expression {
+    if (requiredRule === DERIVATIVE_TEXT.useDefinition)
+      return differentiateByDefinition(derivation, expression, variable);
+    applyRules(derivation, rules);
+    return simplifyLine(derivation);
+  }
+  if (requiredRule === DERIVATIVE_TEXT.takeLogarithm)
+    addLogarithmStep(derivation, operand, variable);
+  let derivative = differentiateOnce(operand);
   for (let count = 2; count <= order; count++) {
     derivation.addStep({
       line: createDerivative(derivative, variable),
@@ -124,8 +131,7 @@ function addDerivativeSteps(
       text: DERIVATIVE_TEXT.differentiateAgain,
       parameters: { order: count },
     });
-    applyRules(derivation, rules);
-    derivative = simplifyLine(derivation);
+    derivative = differentiateOnce(derivative);
   }
   return derivative;
 }
@@ -217,13 +223,21 @@ function solveDerivative(request: DerivativeRequest, { learner }: Problem): Meth
   if (request.asksForTangentLine && variable === 'y') return null;
   assertOnCurve(request);
   const derivation = new Derivation(learner, createDerivative(operand, variable));
+  if (request.composition) {
+    derivation.addStep({
+      text: DERIVATIVE_TEXT.composeFunctions,
+      markup: stackLines([formatTex(request.composition), `y = ${formatTex(operand)}`]),
+    });
+  }
   if (request.asksForTangentLine) {
     derivation.addStep({ text: DERIVATIVE_TEXT.planTangent, markup: formatTex(derivation.line) });
   }
-  const findDerivative =
-    requiredRule === DERIVATIVE_TEXT.useDefinition ? differentiateByDefinition : addDerivativeSteps;
-  const derivative = findDerivative(derivation, request);
-  if (requiredRule && !derivation.steps.some(({ text }) => text === requiredRule)) return null;
+  const derivative = addDerivativeSteps(derivation, request);
+  // For a variable exponent, rewriting with base e is logarithmic differentiation.
+  const usedRules = derivation.steps.map(({ text }) =>
+    text === DERIVATIVE_TEXT.rewriteWithBaseE ? DERIVATIVE_TEXT.takeLogarithm : text,
+  );
+  if (requiredRule && !usedRules.includes(requiredRule)) return null;
   const result: MethodResult = {
     derivation,
     topicIds: ['derivatives'],

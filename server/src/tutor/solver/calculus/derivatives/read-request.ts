@@ -1,13 +1,16 @@
 import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
 import type { RuleText } from '../../../locales/rule-text';
-import type { Expression } from '../../../math/expression';
-import { containsVariable } from '../../../math/tree';
+import { createEquation, createVariable } from '../../../math/builders';
+import type { Expression, Statement } from '../../../math/expression';
+import { containsVariable, substituteVariable } from '../../../math/tree';
 import { compileClause, RequestText } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
 import { chooseVariable, readFunction, takeVariable, VALUE } from '../read-function';
 
 export interface DerivativeRequest {
   operand: Expression;
+  /** The given equations y = f(u) and u = g(x), when `operand` is their composition. */
+  composition: Statement | null;
   variable: string;
   order: number;
   point: { x: Expression; y: Expression | null } | null;
@@ -42,27 +45,36 @@ const TANGENT_SLOPE = compileClause(
   'slope (?:of|for) the (?:tangent line|line tangent|tangent)|pendiente de la (?:recta )?tangente|切线的?斜率',
 );
 const TANGENT_LINE = compileClause(
-  '(?:(?:an )?equations? (?:of|for) (?:the|a) )?(?:tangent line|line (?:that is )?tangent|tangent(?= to))',
+  '(?:(?:an )?equations? (?:of|for) (?:the|a) |a )?(?:tangent line(?: T\\(x\\))?|line (?:that is )?tangent|tangent(?= to))',
   'recta tangente(?: a)?|切线(?:的?方程)?|स्पर्श ?रेखा',
 );
 const POINT = compileClause(
   String.raw`(?:at|en|在)(?: the| el)?(?: point| punto|点)? ?\((?<x>${VALUE}), ?(?<y>${VALUE})\)(?: ?处)?`,
-  String.raw`(?:at(?: the point)?|when|where|for|en(?: el punto)?|cuando|在|当|[,;]) ?(?<variable>[a-zθ]) ?= ?(?<value>${VALUE})(?= ?[处时]|[.,;:]? ?(?:$|¦)|[.,;:] | [a-z]{2})(?: ?[处时])?`,
+  String.raw`(?:at(?: the point)?|when|where|for|en(?: el punto)?|cuando|在|当|[,;]) ?(?<variable>[a-zθ]) ?= ?(?<value>${VALUE}|a)(?= ?[处时]|[.,;:]? ?(?:$|¦)|[.,;:] | [a-z]{2})(?: ?[处时])?`,
   String.raw`(?<hindiVariable>[a-z]) ?= ?(?<hindiValue>${VALUE}) पर`,
 );
-const DEFINITION_FORMULA = String.raw`lim_\(h->0\) ?\(*f\(x ?\+ ?h\) ?- ?f\(x\)\)/\(?h\)*`;
+const COMPOSITION_REMARK = compileClause(
+  String.raw`y ?= ?f\(u\) and u ?= ?g\(x\)|\(?dy\)?/\(?dx\)? ?= ?\(*dy\)?/\(?du\)* ?\*?\(*du\)?/\(?dx\)*`,
+);
+const INNER_FUNCTION = compileClause(
+  String.raw`(?:,|;|,? and|,? where) ?u ?= ?(?<inner>[^¦;,=]+?)(?=[,.]? find|[,.]? ?¦|\.?$)`,
+);
+const DEFINITION_FORMULA = String.raw`lim_\(h->0\) ?\(*f'?\(x ?\+ ?h\) ?- ?f'?\(x\)\)/\(?h\)*`;
 const NAMED_RULES: [RegExp, RuleText][] = [
   [
     compileClause(
       String.raw`(?:limit )?definition(?: of (?:an?|the) derivative| of derivative)?(?::? ${DEFINITION_FORMULA})?`,
+      String.raw`f''?\(x\) ?= ?${DEFINITION_FORMULA}`,
       '(?:from )?first principles?',
       '(?:la )?definición(?: de (?:la )?derivada)?|(?:导数的)?定义|प्रथम सिद्धांत',
     ),
     DERIVATIVE_TEXT.useDefinition,
   ],
   [
-    compileClause('logarithmic differentiation|derivación logarítmica|对数求导法'),
-    DERIVATIVE_TEXT.rewriteWithBaseE,
+    compileClause(
+      'logarithmic differentiation|differentiating ln ?y|derivación logarítmica|对数求导法',
+    ),
+    DERIVATIVE_TEXT.takeLogarithm,
   ],
   [compileClause('product rule|regla del producto|乘法法则|गुणनफल नियम'), DERIVATIVE_TEXT.product],
   [compileClause('quotient rule|regla del cociente|除法法则|भागफल नियम'), DERIVATIVE_TEXT.quotient],
@@ -82,6 +94,7 @@ function getNotationOrder({ primes, index, power = '1', lowerPower = '1' }: Capt
 export function readDerivativeRequest(text: string): DerivativeRequest | null {
   if (!HAS_KEYWORD.test(text)) return null;
   const request = new RequestText(text);
+  request.takeClauses(COMPOSITION_REMARK);
   const asksForSlope = request.takeClauses(TANGENT_SLOPE);
   const asksForTangentLine = request.takeClauses(TANGENT_LINE);
   const namedRules = NAMED_RULES.filter(([clause]) => request.takeClauses(clause));
@@ -105,8 +118,16 @@ export function readDerivativeRequest(text: string): DerivativeRequest | null {
   if (isTangent && order !== 1) return null;
 
   const pointClause = request.takeClause(POINT);
-  const definition = readFunction(request);
-  if (!definition) return null;
+  const innerClause = request.takeClause(INNER_FUNCTION);
+  const outer = readFunction(request);
+  if (!outer) return null;
+  const inner = innerClause && parseCapture(innerClause.inner);
+  const isComposable =
+    inner && containsVariable(outer.expression, 'u') && !containsVariable(inner, 'u');
+  if (inner && (!isComposable || outer.name !== 'y' || !containsVariable(inner))) return null;
+  const definition = inner
+    ? { ...outer, expression: substituteVariable(outer.expression, 'u', inner) }
+    : outer;
   // In "d/dx(x²) + 3" the operator may or may not reach the second term.
   const isOperator = notation?.variable !== undefined && notation.dependent === undefined;
   if (isOperator && definition.startsWithGroup && definition.expression.kind === 'sum') return null;
@@ -127,9 +148,18 @@ export function readDerivativeRequest(text: string): DerivativeRequest | null {
   const position = pointClause?.x ?? pointClause?.value ?? pointClause?.hindiValue;
   if (!variable || (position && argument && !argumentName)) return null;
   const x = position ? parseCapture(position) : !argumentName && argument;
-  if (x ? containsVariable(x) : isTangent) return null;
+  const isGeneralPoint =
+    position === 'a' && !isTangent && !containsVariable(definition.expression, 'a');
+  if (x ? containsVariable(x) && !isGeneralPoint : isTangent) return null;
   return {
     operand: definition.expression,
+    composition: inner && {
+      kind: 'and',
+      parts: [
+        createEquation(createVariable('y'), outer.expression),
+        createEquation(createVariable('u'), inner),
+      ],
+    },
     variable,
     order,
     point: x ? { x, y: pointClause?.y ? parseCapture(pointClause.y) : null } : null,

@@ -15,6 +15,7 @@ import { isNumber } from '../../../math/tree';
 import type { NoteStep } from '../../core/derivation';
 import { stackLines } from '../../core/stack-lines';
 import { createTerm } from '../../core/term';
+import { requirePolynomial } from '../../equations/standard-form';
 import { createFactorization, type Factor } from '../../factoring/factorization';
 import { getEntry, type Matrix } from '../../matrices/matrix';
 import { computeReducedForm } from '../../matrices/row-reduction';
@@ -27,10 +28,10 @@ import {
   raisePolynomial,
   type Polynomial,
 } from '../../polynomials/polynomial';
-import { readPolynomial, writePolynomial, writePower } from '../../polynomials/polynomial-tree';
+import { writePolynomial, writePower } from '../../polynomials/polynomial-tree';
 import type { PolynomialFraction } from '../../symbolic/simplify';
 import { computeDerivative } from '../derivatives/rules';
-import { readRationalIntegrand, writeNormalFraction } from './rational-functions';
+import { readUnivariateFraction, writeNormalFraction } from './rational-functions';
 import { rewriteIntegrand, type Technique } from './technique';
 
 /** C is left for the constant of integration. */
@@ -44,12 +45,25 @@ interface Part {
   cofactor: Polynomial;
 }
 
-/** Over a quadratic factor the numerators are its derivative and 1, which both integrate directly. */
-function listParts(factors: Factor[], denominator: Polynomial, variable: string): Part[] {
+/** Returns the linear numerator that stands over a quadratic `factor`, beside the numerator 1. */
+type LinearNumerator = (factor: Polynomial) => Polynomial;
+
+export interface Decomposition {
+  /** The non-zero partial fractions. A quadratic denominator may have two. */
+  fractions: { numerator: Expression; denominator: Expression }[];
+  /** Empty when the denominator is one irreducible factor. */
+  steps: NoteStep[];
+}
+
+function listParts(
+  factors: Factor[],
+  denominator: Polynomial,
+  variable: string,
+  getLinearNumerator: LinearNumerator,
+): Part[] {
   const one = createUnivariatePolynomial([1], variable);
   return factors.flatMap(({ polynomial: factor, multiplicity }) => {
-    const derivative = readPolynomial(computeDerivative(writePolynomial(factor), variable)) ?? one;
-    const numerators = getDegree(factor) === 2 ? [getPrimitivePart(derivative), one] : [one];
+    const numerators = getDegree(factor) === 2 ? [getLinearNumerator(factor), one] : [one];
     return [...Array(multiplicity).keys()].flatMap((index) =>
       numerators.map((numerator) => ({
         numerator: writePolynomial(numerator),
@@ -145,11 +159,13 @@ function createCoefficientSteps(
   ];
 }
 
-/** 1/(x² - 1) becomes 1/(2(x - 1)) - 1/(2(x + 1)). */
-export const splitIntoPartialFractions: Technique = (integral) => {
-  const { variable } = integral;
-  const fraction = readRationalIntegrand(integral);
-  if (!fraction || getDegree(fraction.numerator) >= getDegree(fraction.denominator)) return null;
+/** Returns null unless `fraction` is proper and its denominator has factors of degree 2 at most. */
+export function decomposeFraction(
+  fraction: PolynomialFraction,
+  variable: string,
+  getLinearNumerator: LinearNumerator,
+): Decomposition | null {
+  if (getDegree(fraction.numerator) >= getDegree(fraction.denominator)) return null;
   const factorization = createFactorization(writePolynomial(fraction.denominator));
   if (!factorization) return null;
   const monomialFactor = {
@@ -159,27 +175,39 @@ export const splitIntoPartialFractions: Technique = (integral) => {
   const factors = [monomialFactor, ...factorization.factors];
   if (factors.some(({ polynomial }) => getDegree(polynomial) > 2)) return null;
 
-  const parts = listParts(factors, fraction.denominator, variable);
+  const parts = listParts(factors, fraction.denominator, variable, getLinearNumerator);
   const solved = computeReducedForm(createCoefficientSystem(parts, fraction.numerator));
   const getValue = (index: number): Expression =>
     createRational(getEntry(solved, index, parts.length));
-  const terms = parts.flatMap(({ numerator, denominator }, index) =>
+  const fractions = parts.flatMap(({ numerator, denominator }, index) =>
     isNumber(getValue(index), 0)
       ? []
-      : [writeNormalFraction(createProduct([getValue(index), numerator]), denominator)],
+      : [{ numerator: createProduct([getValue(index), numerator]), denominator }],
   );
   const denominatorCount = factors.reduce((count, { multiplicity }) => count + multiplicity, 0);
-  const working = rewriteIntegrand(integral, createSum(terms), {
-    text: denominatorCount > 1 ? INTEGRAL_TEXT.fillCoefficients : INTEGRAL_TEXT.splitNumerator,
-  });
-  if (!working || denominatorCount === 1) return working;
   const values = parts.map((_part, index) => getValue(index));
-  const coefficientSteps = createCoefficientSteps(
-    fraction,
-    factorization.result,
-    parts,
-    values,
-    variable,
+  const steps =
+    denominatorCount > 1
+      ? createCoefficientSteps(fraction, factorization.result, parts, values, variable)
+      : [];
+  return { fractions, steps };
+}
+
+/** 1/(x² - 1) becomes 1/(2(x - 1)) - 1/(2(x + 1)). */
+export const splitIntoPartialFractions: Technique = (integral) => {
+  const { integrand, variable } = integral;
+  // A quadratic factor's derivative over that factor integrates directly.
+  const getDerivative: LinearNumerator = (factor) =>
+    getPrimitivePart(requirePolynomial(computeDerivative(writePolynomial(factor), variable)));
+  const fraction = readUnivariateFraction(integrand);
+  const decomposition = fraction && decomposeFraction(fraction, variable, getDerivative);
+  if (!decomposition) return null;
+  const { fractions, steps } = decomposition;
+  const terms = fractions.map(({ numerator, denominator }) =>
+    writeNormalFraction(numerator, denominator),
   );
-  return { ...working, steps: [...coefficientSteps, ...working.steps] };
+  const working = rewriteIntegrand(integral, createSum(terms), {
+    text: steps.length > 0 ? INTEGRAL_TEXT.fillCoefficients : INTEGRAL_TEXT.splitNumerator,
+  });
+  return working && { ...working, steps: [...steps, ...working.steps] };
 };

@@ -1,6 +1,6 @@
 import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
 import { createQuotient, createSum } from '../../../math/builders';
-import type { Expression, IntegralNode } from '../../../math/expression';
+import type { Expression } from '../../../math/expression';
 import { getTerms, getVariables } from '../../../math/tree';
 import { dividePolynomials } from '../../polynomials/divisibility';
 import { getDegree } from '../../polynomials/polynomial';
@@ -12,9 +12,9 @@ import { rewriteIntegrand, type Technique } from './technique';
 
 const MAX_DENOMINATOR_DEGREE = 6;
 
-export function readRationalIntegrand({ integrand }: IntegralNode): PolynomialFraction | null {
+export function readUnivariateFraction(expression: Expression): PolynomialFraction | null {
   const fraction =
-    getVariables(integrand).length === 1 && readPolynomialFraction(createForm(integrand));
+    getVariables(expression).length === 1 && readPolynomialFraction(createForm(expression));
   const degree = fraction ? getDegree(fraction.denominator) : 0;
   return fraction && degree >= 1 && degree <= MAX_DENOMINATOR_DEGREE ? fraction : null;
 }
@@ -26,7 +26,7 @@ export function writeNormalFraction(numerator: Expression, denominator: Expressi
 
 /** (x - 3)/(x + 2) becomes 1 - 5/(x + 2). */
 export const divideImproperFraction: Technique = (integral) => {
-  const fraction = readRationalIntegrand(integral);
+  const fraction = readUnivariateFraction(integral.integrand);
   if (!fraction || getDegree(fraction.numerator) < getDegree(fraction.denominator)) return null;
   const { quotient, remainder } = dividePolynomials(fraction.numerator, fraction.denominator);
   const parameters = { quotient: writePolynomial(quotient), remainder: writePolynomial(remainder) };

@@ -38,7 +38,10 @@ const REMARK = compileClause(
   'involving (?:inverse )?(?:trigonometric|exponential|logarithmic|rational) functions',
   'state whether the integral converges or diverges|which have irreducible quadratic factors',
   'each of these integrals has an infinite discontinuity either at an endpoint or at an interior point of the interval',
-  'a (?:calculator or )?CAS|tables can also be used to verify the answers|a general formula',
+  'a (?:calculator or )?CAS|a general formula',
+  'guidelines for integrating powers of trigonometric functions|specified method',
+  'to express the trigonometric integrals in terms of compositions with logarithms',
+  'state whether the improper integral converges or diverges',
   '(?:in terms of )?an inverse trigonometric function|double-angle formulas|technique of completing the square',
 );
 const METHOD_CLAUSES: [RegExp, keyof typeof NAMED_TECHNIQUES][] = [
@@ -68,6 +71,10 @@ const GIVEN_SUBSTITUTION = compileClause(
 const GIVEN_PARTS = compileClause(
   String.raw`(?:[;,]|with|let|¦) ?u ?= ?(?<part>[^¦;,=]+?)(?:,| and) ?dv ?= ?(?<rest>[^¦;,=]*?) ?d[a-zθ]\.?$`,
 );
+/** An antiderivative holds wherever the integrand is defined, so "(x > 1)" does not change it. */
+const DOMAIN_RESTRICTION = compileClause(
+  String.raw`(?: \(|[,;] ?|\. assume (?:that )?)[a-z] ?[<>≤≥] ?-?\d+\)?\.?$`,
+);
 const BOUNDS = [
   String.raw`(?:from|between|desde|entre|de|从) ?(?:[a-z] ?= ?)?(?<lower>${VALUE}) ?(?:to|and|hasta|a|y|到) ?(?:[a-z] ?= ?)?(?<upper>${VALUE}|infinity)`,
   String.raw`(?:over|on|en|在) ?(?:the interval )?\[(?<lower>${VALUE}), ?(?<upper>${VALUE})\]上?`,
@@ -90,6 +97,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
   const methods = METHOD_CLAUSES.filter(([clause]) => request.takeClauses(clause));
   const hasKeyword = request.takeClauses(KEYWORD);
   request.takeClauses(REMARK);
+  const hasRestriction = request.takeClauses(DOMAIN_RESTRICTION);
   const parts = request.takeClause(GIVEN_PARTS);
   const substitution = request.takeClause(GIVEN_SUBSTITUTION);
   const namedVariable = takeVariable(request);
@@ -105,6 +113,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
   const body = fragment.slice(sign?.[0].length).trim();
   const isIntegral = sign !== null || hasKeyword || methods.length > 0;
   if (!isIntegral || otherBounds.length > 0 || body.includes('∫')) return null;
+  if (bounds && hasRestriction) return null;
   const differential = DIFFERENTIAL.exec(body);
   const isBare = differential !== null && /(?:^|\()$/.test(body.slice(0, differential.index));
   const definition = parseFunction(body.replace(DIFFERENTIAL, isBare ? '1' : ''));

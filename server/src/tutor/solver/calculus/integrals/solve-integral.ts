@@ -1,6 +1,13 @@
+import Fraction from 'fraction.js';
 import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
 import { CALCULUS_ANSWERS } from '../../../locales/calculus/prompts';
-import { createCall, createDifference, createSum, createVariable } from '../../../math/builders';
+import {
+  createCall,
+  createDifference,
+  createRational,
+  createSum,
+  createVariable,
+} from '../../../math/builders';
 import type { Expression, IntegralNode, LimitNode } from '../../../math/expression';
 import { formatAscii } from '../../../math/format-ascii';
 import { formatTex } from '../../../math/format-tex';
@@ -26,6 +33,7 @@ import { createIntegral, hasCalculusOperation } from '../expressions';
 import { getInfinitySign } from '../limits/behavior';
 import { deriveLimit, LIMIT_RULES } from '../limits/derive-limit';
 import { findAntiderivative } from './find-antiderivative';
+import { readUnivariateFraction } from './rational-functions';
 import { readIntegralRequest } from './read-request';
 
 type Bounds = NonNullable<IntegralNode['bounds']>;
@@ -39,22 +47,22 @@ const POLE_FUNCTIONS: Record<string, 'sin' | 'cos' | undefined> = {
 };
 const BOUND_TOLERANCE = 1e-9;
 
-function hasInteriorSingularity(
+function findInteriorSingularity(
   integrand: Expression,
   variable: string,
   from: number,
   to: number,
-): boolean {
+): number | undefined {
   const poles = getNodes(integrand).flatMap((node) => {
     const name = node.kind === 'call' && POLE_FUNCTIONS[node.name];
     return name ? findZeros(createCall(name, node.argument), variable, {}) : [];
   });
-  return [...poles, ...findBreakpoints(integrand, variable, {})].some(
+  return [...poles, ...findBreakpoints(integrand, variable, {})].find(
     (point) =>
       point.value > Math.min(from, to) + BOUND_TOLERANCE &&
       point.value < Math.max(from, to) - BOUND_TOLERANCE &&
       !isEstimate(evaluateNode(integrand, { [variable]: point })),
-  );
+  )?.value;
 }
 
 /** Returns the value of the antiderivative at a bound, as a limit where the integral is improper. */
@@ -72,6 +80,36 @@ function evaluateAtBound(derivation: Derivation, limit: LimitNode): Expression |
   return deriveLimit(line, { derivation, rules: LIMIT_RULES, rewriteCount: 0 });
 }
 
+function concludeDivergent(derivation: Derivation, integral: IntegralNode): MethodResult {
+  derivation.addStep({ text: INTEGRAL_TEXT.diverge, markup: formatTex(integral) });
+  const text = CALCULUS_ANSWERS.diverges[derivation.learner.language];
+  return {
+    derivation,
+    topicIds: ['definite-integrals'],
+    answer: { values: [], text, markup: null },
+  };
+}
+
+/** Returns null unless the integrand is a rational function with a pole at a rational `position`. */
+function showDivergenceAtPole(
+  derivation: Derivation,
+  integral: IntegralNode,
+  antiderivative: Expression,
+  position: number,
+): MethodResult | null {
+  const { integrand, variable } = integral;
+  if (!readUnivariateFraction(integrand)) return null;
+  const target = createRational(new Fraction(position).simplify(BOUND_TOLERANCE));
+  derivation.addStep({
+    text: INTEGRAL_TEXT.splitAtSingularity,
+    parameters: { position: target },
+    markup: `${variable} = ${formatTex(target)}`,
+  });
+  const limit = { kind: 'limit', operand: antiderivative, variable, target, side: 'left' } as const;
+  const value = evaluateAtBound(derivation, limit);
+  return value && getInfinitySign(value) ? concludeDivergent(derivation, integral) : null;
+}
+
 function evaluateBetweenBounds(
   derivation: Derivation,
   integral: IntegralNode,
@@ -80,10 +118,12 @@ function evaluateBetweenBounds(
 ): MethodResult | null {
   const { integrand, variable } = integral;
   const [from, to] = [evaluateNumeric(lower), evaluateNumeric(upper)];
-  const hasGap = [integrand, antiderivative].some((part) =>
-    hasInteriorSingularity(part, variable, from, to),
-  );
-  if (hasGap || [from, to].some(Number.isNaN)) return null;
+  const singularity =
+    findInteriorSingularity(integrand, variable, from, to) ??
+    findInteriorSingularity(antiderivative, variable, from, to);
+  if (singularity !== undefined)
+    return showDivergenceAtPole(derivation, integral, antiderivative, singularity);
+  if ([from, to].some(Number.isNaN)) return null;
   const [start, end] = [Math.min(from, to), Math.max(from, to)];
   const innerPoint = [(start + end) / 2, start + 1, end - 1, 0].find(Number.isFinite) ?? 0;
   if (
@@ -102,18 +142,8 @@ function evaluateBetweenBounds(
     });
   });
   if (!upperValue || !lowerValue) return null;
-  const result: MethodResult = { derivation, topicIds: ['definite-integrals'] };
-  if (getInfinitySign(upperValue) || getInfinitySign(lowerValue)) {
-    derivation.addStep({ text: INTEGRAL_TEXT.diverge, markup: formatTex(integral) });
-    return {
-      ...result,
-      answer: {
-        values: [],
-        text: CALCULUS_ANSWERS.diverges[derivation.learner.language],
-        markup: null,
-      },
-    };
-  }
+  if (getInfinitySign(upperValue) || getInfinitySign(lowerValue))
+    return concludeDivergent(derivation, integral);
 
   const line = createDifference(upperValue, lowerValue);
   // Quadrature may not converge near a singular bound, so a checked antiderivative also suffices.
@@ -137,7 +167,7 @@ function evaluateBetweenBounds(
     }),
   });
   simplifyLine(derivation);
-  return result;
+  return { derivation, topicIds: ['definite-integrals'] };
 }
 
 function addIntegrationConstant(derivation: Derivation, antiderivative: Expression): MethodResult {

@@ -32,6 +32,7 @@ import {
   getSingleFactor,
   getSingleTerm,
   type Factor,
+  type Form,
 } from '../../symbolic/form';
 import { divideForms } from '../../symbolic/multiply-forms';
 import { factorBrackets, factorForm, simplifyExpression } from '../../symbolic/simplify';
@@ -172,6 +173,18 @@ export function formatDifferential(name: string, derivative: Expression, variabl
   return `d${name} = ${multiplier}\\,d${variable}`;
 }
 
+/** Returns `integrand`/`derivative` when the numerator is a rational multiple of `derivative`. */
+function cancelNumerator(integrand: Expression, derivative: Expression): Form | null {
+  if (integrand.kind !== 'quotient') return null;
+  const numerator = factorForm(createForm(integrand.numerator));
+  const terms = createForm(derivative);
+  // The leading term decides a bracket's sign, so cos x - sin x may need the other order to cancel.
+  const multiplier = [terms, terms.toReversed()]
+    .map((form) => divideForms(numerator, factorForm(form)))
+    .find(getRational);
+  return multiplier ? divideForms(multiplier, createForm(integrand.denominator)) : null;
+}
+
 export function trySubstitution(
   integral: IntegralNode,
   inner: Expression,
@@ -187,12 +200,13 @@ export function trySubstitution(
   if (createForm(derivative).length === 0) return null;
   const unknown = createVariable(name);
   const ratio = divideForms(createForm(integrand), createForm(derivative));
-  const replaceIn = (form: typeof ratio): Expression | null =>
+  const replaceIn = (form: Form): Expression | null =>
     replaceInner(writeForm(form), inner, unknown, variable, solvesSums);
   const replaced =
     replaceIn(ratio) ??
     replaceIn(factorBrackets(ratio)) ??
     replaceIn(divideForms(createForm(integrand), factorForm(createForm(derivative)))) ??
+    replaceIn(cancelNumerator(integrand, derivative) ?? ratio) ??
     replaceIn(createForm(convertToSineAndCosine(writeForm(ratio))));
   if (!replaced) return null;
   const newIntegral = createIntegral(writeForm(createForm(replaced)), name);

@@ -30,6 +30,7 @@ const REMARK = compileClause(
   'or (?:show|state) that it does not exist|if (?:a|the) limit does not exist, explain why|algebraic techniques',
   String.raw`justify each step by indicating the appropriate limit law\(s\)|in each step, indicate the limit law applied`,
   'to show that each limit leads to the indeterminate form 0/0|squeeze theorem|one-sided',
+  'use a (?:graphing )?calculator to graph the functions? [fgh(x), and]+(?=[.:])',
   "with either l'?h[oô]s?pital'?s rule or previously learned methods",
 );
 const L_HOPITAL = compileClause(
