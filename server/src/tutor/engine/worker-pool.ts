@@ -42,6 +42,10 @@ export async function createWorkerPool<Tasks extends TaskMap<Tasks>>({
     maxThreads: threadCount,
     resourceLimits: RESOURCE_LIMITS,
   });
+  // Piscina emits the failure of a thread that has no task. Without a listener, it ends the process.
+  pool.on('error', (error: Error) =>
+    process.emitWarning(`An idle worker failed with ${error.name}.`),
+  );
   try {
     await Promise.all(Array.from({ length: threadCount }, () => pool.run(startupTask.input)));
   } catch (error) {
