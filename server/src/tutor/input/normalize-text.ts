@@ -1,4 +1,5 @@
 import type { Language } from '../learner';
+import { MathError } from '../math/math-error';
 import { normalizeCharacters } from './characters';
 import { isSpanishText } from './detect-spanish';
 import { assertNoFullWidthLabelDot, removeExerciseLabel } from './exercise-label';
@@ -39,4 +40,14 @@ export function normalizeText(text: string, language: Language): string {
   result = normalizeOperators(result);
   result = collapseSpaces(joinLines(result));
   return convertLetterXToTimes(result);
+}
+
+/** Like `normalizeText`, but returns null for an ambiguous number or malformed LaTeX. */
+export function tryNormalizeText(text: string, language: Language): string | null {
+  try {
+    return normalizeText(text, language);
+  } catch (error) {
+    if (error instanceof MathError) return null;
+    throw error;
+  }
 }

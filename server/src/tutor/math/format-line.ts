@@ -106,7 +106,7 @@ function needsGroupAsFactor(product: ProductNode, index: number, syntax: Syntax)
 
 export function formatLine(root: Line, syntax: Syntax): string {
   function formatGrouped(node: Expression, isGrouped: boolean): string {
-    return isGrouped ? syntax.formatGroup(format(node)) : format(node);
+    return isGrouped ? syntax.formatGroup(formatNode(node)) : formatNode(node);
   }
 
   function formatNegatedOperand(operand: Expression): string {
@@ -152,7 +152,8 @@ export function formatLine(root: Line, syntax: Syntax): string {
         formatGrouped(denominator, isCompound || isDivision(denominator))
       );
     }
-    if (syntax.hasFractionBar) return syntax.formatFraction(format(numerator), format(denominator));
+    if (syntax.hasFractionBar)
+      return syntax.formatFraction(formatNode(numerator), formatNode(denominator));
     const isSelfContained = (node: Expression): boolean =>
       isAtom(node) || ['power', 'root', 'call', 'logarithm'].includes(node.kind);
     const isMonomial = numerator.kind === 'product' && numerator.notation === 'implicit';
@@ -184,48 +185,50 @@ export function formatLine(root: Line, syntax: Syntax): string {
         const { base, exponent } = node;
         const isWholePower = exponent.kind === 'number' && /^\d+$/.test(formatNumber(exponent));
         if (syntax.formatFunctionPower && isWholePower && isTrigonometricFunction(base)) {
-          return syntax.formatFunctionPower(base, exponent, format);
+          return syntax.formatFunctionPower(base, exponent, formatNode);
         }
         const isBare = isAtom(node.base) || (node.base.kind === 'call' && node.base.name === 'abs');
-        return syntax.formatPower(formatGrouped(node.base, !isBare), node.exponent, format);
+        return syntax.formatPower(formatGrouped(node.base, !isBare), node.exponent, formatNode);
       }
       case 'root':
-        return syntax.formatRoot(node, format);
+        return syntax.formatRoot(node, formatNode);
       case 'logarithm':
-        return syntax.formatLogarithm(node, format);
+        return syntax.formatLogarithm(node, formatNode);
       case 'call':
-        return syntax.formatCall(node, format);
+        return syntax.formatCall(node, formatNode);
       default:
-        return syntax.formatCalculus(node, format);
+        return syntax.formatCalculus(node, formatNode);
     }
   }
 
-  function format(line: Line): string {
+  function formatNode(line: Line): string {
     if (!isStatement(line)) {
       const content = formatExpression(line);
       return syntax.decorate?.(line, content) ?? content;
     }
     switch (line.kind) {
       case 'relation':
-        return [format(line.left), syntax.formatOperator(line.operator), format(line.right)].join(
-          ' ',
-        );
+        return [
+          formatNode(line.left),
+          syntax.formatOperator(line.operator),
+          formatNode(line.right),
+        ].join(' ');
       case 'between':
         return [
-          format(line.lower),
+          formatNode(line.lower),
           syntax.formatOperator(line.lowerOperator),
-          format(line.middle),
+          formatNode(line.middle),
           syntax.formatOperator(line.upperOperator),
-          format(line.upper),
+          formatNode(line.upper),
         ].join(' ');
       case 'truth':
         return syntax.formatTruth(line.value);
       default:
-        return syntax.formatJunction(line, format);
+        return syntax.formatJunction(line, formatNode);
     }
   }
 
-  return format(root);
+  return formatNode(root);
 }
 
 /** Formats `node`, in parentheses unless it is a single number, variable or constant. */

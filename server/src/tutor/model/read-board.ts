@@ -1,8 +1,7 @@
-import { normalizeText } from '../input/normalize-text';
+import { tryNormalizeText } from '../input/normalize-text';
 import type { Language } from '../learner';
 import type { Line } from '../math/expression';
-import { MathError } from '../math/math-error';
-import { parseLine } from '../math/parse';
+import { tryParseLine } from '../math/parse';
 import { STATEMENT_WORDS } from '../math/statement-words';
 
 const MAX_BOARD_LENGTH = 400;
@@ -51,10 +50,6 @@ export function readBoard(tex: string, language: Language): Line | null {
 
 /** Returns null unless all of `text` is one line of math. */
 export function readText(text: string, language: Language): Line | null {
-  try {
-    return parseLine(normalizeText(text, language));
-  } catch (error) {
-    if (error instanceof MathError) return null;
-    throw error;
-  }
+  const normalized = tryNormalizeText(text, language);
+  return normalized ? tryParseLine(normalized) : null;
 }

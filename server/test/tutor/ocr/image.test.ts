@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { binarize } from '../../../src/tutor/ocr/image/binarize';
+import { binarizeImage } from '../../../src/tutor/ocr/image/binarize';
 import {
   estimateTextHeight,
   findComponents,
@@ -66,12 +66,12 @@ describe('eraseTexture', () => {
   });
 });
 
-describe('binarize', () => {
+describe('binarizeImage', () => {
   it('keeps a hairline that is lighter than half of the stroke beside it', () => {
     const image = createImage(20, 20, WHITE);
     for (let y = 0; y < 20; y++) image.pixels.fill(0, y * 20, y * 20 + 5);
     image.pixels.fill(170, 10 * 20 + 5, 10 * 20 + 10);
-    expect(binarize(image).pixels[10 * 20 + 7]).toBe(1);
+    expect(binarizeImage(image).pixels[10 * 20 + 7]).toBe(1);
   });
 });
 

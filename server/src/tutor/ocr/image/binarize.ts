@@ -23,7 +23,7 @@ function getNeighbourhoodMean({ width, pixels }: GrayImage, index: number): numb
  * Returns 1 for ink and 0 for paper. Blur leaves a hairline lighter than the gap between two bold
  * strokes, so each pixel is sharpened first and the threshold is local.
  */
-export function binarize(image: GrayImage): GrayImage {
+export function binarizeImage(image: GrayImage): GrayImage {
   const searchArea = { blockSize: BLOCK_SIZE, radius: 1, maxLevel: WHITE - MIN_LOCAL_DARKNESS };
   return createMaskNearInk(image, searchArea, (index, localLevel) => {
     const level = image.pixels[index] ?? WHITE;

@@ -12,11 +12,11 @@ const MAX_SAMPLE_COUNT = 30_000;
 const MIN_RELIABLE_COUNT = 12;
 const MIN_CONVINCING_GAIN = 1.08;
 
-/** A span counts as one point, so a bar shows its direction only in pieces. */
+/** A span counts as one point, so a bar shows its direction only in segments. */
 function splitSpan({ y, left, right }: Span, maxLength: number): Span[] {
-  const pieceCount = Math.ceil((right - left) / maxLength);
-  const length = (right - left) / pieceCount;
-  return Array.from({ length: pieceCount }, (_, index) => ({
+  const segmentCount = Math.ceil((right - left) / maxLength);
+  const length = (right - left) / segmentCount;
+  return Array.from({ length: segmentCount }, (_, index) => ({
     y,
     left: left + index * length,
     right: left + (index + 1) * length,

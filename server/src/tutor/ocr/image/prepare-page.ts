@@ -1,6 +1,6 @@
 import { getHeight, type Box } from '../box';
 import type { ProblemRegion } from '../../tutor-engine';
-import { binarize } from './binarize';
+import { binarizeImage } from './binarize';
 import { estimateTextHeight, findComponents, findSpans, type Component } from './components';
 import { darkenFaintBars, darkenHairlines, hasJoinedFragments } from './darken-hairlines';
 import { estimateSkew } from './estimate-skew';
@@ -34,7 +34,7 @@ function hasDarkPixel({ spans }: Component, { width, pixels }: GrayImage): boole
 }
 
 export function findInk(image: GrayImage): Component[] {
-  const spans = findSpans(binarize(image));
+  const spans = findSpans(binarizeImage(image));
   if (spans.length > MAX_SPAN_COUNT) return [];
   return findComponents(spans).filter((component) => hasDarkPixel(component, image));
 }

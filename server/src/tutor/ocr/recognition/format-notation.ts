@@ -7,7 +7,7 @@ const OPERATORS = '-+×÷·=<>≤≥±≠';
 const HAN_SPACING = / +(?=\p{Script=Han})|(?<=\p{Script=Han}) +/gu;
 const OPERAND_END = /[\p{L}\d)\]_|%°]$/u;
 
-function parenthesize(text: string): string {
+function addParentheses(text: string): string {
   const isAtom = /^(?:[\d.]+|[a-zπ_?]|√?\([^()]*\)|√\d+)$/i.test(text);
   return isAtom ? text : `(${text})`;
 }
@@ -19,11 +19,11 @@ function formatGroup(group: Group, getRunText: GetRunText): string {
     case 'exponent':
       // An asterisk sits as high as an exponent.
       if (first === '*' || first === '%') return '×';
-      return /^[o0°]$/.test(first) && isRound(group) ? '°' : `^${parenthesize(first)}`;
+      return /^[o0°]$/.test(first) && isRound(group) ? '°' : `^${addParentheses(first)}`;
     case 'fraction':
-      return `${/^\d+[a-z]$/.test(first) ? first : parenthesize(first)}/${parenthesize(second)}`;
+      return `${/^\d+[a-z]$/.test(first) ? first : addParentheses(first)}/${addParentheses(second)}`;
     case 'radical':
-      return second ? `root(${first}, ${second})` : `√${parenthesize(first)}`;
+      return second ? `root(${first}, ${second})` : `√${addParentheses(first)}`;
     case 'longDivision':
       return `${joinDigits(first)} ÷ ${joinDigits(second)}`;
     case 'verticalArithmetic': {

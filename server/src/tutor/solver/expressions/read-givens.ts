@@ -14,7 +14,7 @@ export interface Givens {
   /** Equations such as "y = 2x + 1", whose right side has a variable. */
   formulas: Map<string, Expression>;
   functions: Map<string, FunctionDefinition>;
-  /** The remaining pieces of math, as text. */
+  /** The remaining clauses of math, as text. */
   targets: string[];
 }
 
@@ -51,16 +51,16 @@ export function readGivens(text: string): Givens | null {
     functions: new Map(),
     targets: [],
   };
-  const pieces = text
+  const clauses = text
     .replace(SEPARATOR, ';')
     .replace(EQUATION_START, ';')
     .split(';')
-    .map((piece) => piece.trim());
+    .map((clause) => clause.trim());
   const names = new Set<string>();
-  for (const piece of pieces.filter(Boolean)) {
-    const [, name, parameter, rightSide = ''] = EQUATION.exec(piece) ?? [];
+  for (const clause of clauses.filter(Boolean)) {
+    const [, name, parameter, rightSide = ''] = EQUATION.exec(clause) ?? [];
     if (!name) {
-      givens.targets.push(piece);
+      givens.targets.push(clause);
       continue;
     }
     if (names.has(name)) return null;
