@@ -2,7 +2,7 @@ import { Component, type PropsWithChildren, type ReactElement, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/avatar/avatar';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { Screen } from '@/components/ui/screen';
 
 function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
@@ -10,7 +10,7 @@ function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
 
   return (
     <Screen>
-      <EmptyState
+      <IllustratedMessage
         illustration={<Avatar mood="calm" size={128} />}
         title={t('crash.title')}
         message={t('crash.message')}

@@ -9,7 +9,7 @@ import type { ListFilter } from '@/lib/list-filter';
 import { Chip } from './ui/chip';
 import { SearchField } from './ui/search-field';
 
-const SUBJECT_OPTIONS: (Subject | null)[] = [null, 'math', 'science', 'engineering', 'cs'];
+const SUBJECT_FILTERS: (Subject | null)[] = [null, 'math', 'science', 'engineering', 'cs'];
 
 interface FilterBarProps {
   searchLabel: string;
@@ -28,7 +28,7 @@ export function FilterBar({ searchLabel, filter, onChange }: FilterBarProps): Re
       aria-label={t('subjectLabel')}
       className={`flex-row gap-2 px-4 ${isWide ? 'flex-wrap' : ''}`}
     >
-      {SUBJECT_OPTIONS.map((subject) => (
+      {SUBJECT_FILTERS.map((subject) => (
         <Chip
           key={subject ?? 'all'}
           label={subject ? t(`common:subjects.${subject}`) : t('allSubjects')}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from './avatar/avatar';
-import { EmptyState } from './ui/empty-state';
+import { IllustratedMessage } from './ui/illustrated-message';
 
 interface NoMatchStateProps {
   title: string;
@@ -12,7 +12,7 @@ interface NoMatchStateProps {
 export function NoMatchState({ title, onClearFilter }: NoMatchStateProps): ReactElement {
   const { t } = useTranslation('filter');
   return (
-    <EmptyState
+    <IllustratedMessage
       illustration={<Avatar mood="thinking" />}
       title={title}
       message={t('noMatchMessage')}

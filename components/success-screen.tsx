@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from './avatar/avatar';
 import { Button } from './ui/button';
-import { EmptyState } from './ui/empty-state';
+import { IllustratedMessage } from './ui/illustrated-message';
 import { Screen } from './ui/screen';
 
 interface SuccessScreenProps {
@@ -18,7 +18,7 @@ export function SuccessScreen({ title, message, onDone }: SuccessScreenProps): R
 
   return (
     <Screen footer={<Button label={t('done')} onPress={onDone} />}>
-      <EmptyState
+      <IllustratedMessage
         illustration={<Avatar mood="celebrating" size={148} />}
         title={title}
         message={message}

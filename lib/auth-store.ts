@@ -21,7 +21,7 @@ interface AuthState {
   openProfile: OpenProfile | null;
 }
 
-const STORAGE_KEY = 'chalkstep.auth';
+const AUTH_STORAGE_KEY = 'chalkstep.auth';
 
 const SIGNED_OUT_STATE: AuthState = {
   tokens: { account: null, parent: null, learner: null },
@@ -33,12 +33,12 @@ export const useAuthStore = create<AuthState>(() => SIGNED_OUT_STATE);
 /** Loads the stored state and saves every later change. The parent token is never stored. */
 export async function restoreAuthState(storage: TokenStorage): Promise<void> {
   // An Android keystore entry can be unreadable after a backup is restored: that is signed out.
-  const storedState = await storage.getItem(STORAGE_KEY).catch(() => null);
+  const storedState = await storage.getItem(AUTH_STORAGE_KEY).catch(() => null);
   if (storedState) useAuthStore.setState(JSON.parse(storedState) as AuthState);
 
   useAuthStore.subscribe(({ tokens, openProfile }) => {
     const state: AuthState = { tokens: { ...tokens, parent: null }, openProfile };
-    void storage.setItem(STORAGE_KEY, JSON.stringify(state));
+    void storage.setItem(AUTH_STORAGE_KEY, JSON.stringify(state));
   });
 }
 

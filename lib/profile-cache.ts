@@ -10,7 +10,7 @@ import Constants from 'expo-constants';
 import { getAccessToken } from './auth-store';
 import { getByteLength, serializeWithinBudget } from './cache-budget';
 
-const KEY_PREFIX = 'chalkstep.cache.';
+const CACHE_KEY_PREFIX = 'chalkstep.cache.';
 
 /** A profile's cache is one row, and Android cannot read a row of about 2 MB or more. */
 export const MAX_PROFILE_CACHE_BYTES = 1_200_000;
@@ -30,7 +30,7 @@ const cacheStorage = {
 function createProfilePersister(profileId: string): Persister {
   const persister = createAsyncStoragePersister({
     storage: cacheStorage,
-    key: KEY_PREFIX + profileId,
+    key: CACHE_KEY_PREFIX + profileId,
     serialize: (client) => serializeWithinBudget(client, MAX_PROFILE_CACHE_BYTES),
   });
   let savedVersion: string | undefined;
@@ -67,9 +67,9 @@ export function createPersistOptions(
 }
 
 async function listCacheKeys(excludedProfileIds: string[]): Promise<string[]> {
-  const excludedKeys = excludedProfileIds.map((profileId) => KEY_PREFIX + profileId);
+  const excludedKeys = excludedProfileIds.map((profileId) => CACHE_KEY_PREFIX + profileId);
   const keys = await AsyncStorage.getAllKeys();
-  return keys.filter((key) => key.startsWith(KEY_PREFIX) && !excludedKeys.includes(key));
+  return keys.filter((key) => key.startsWith(CACHE_KEY_PREFIX) && !excludedKeys.includes(key));
 }
 
 /** Erases the cache of every profile that is not in `keptProfileIds`. */

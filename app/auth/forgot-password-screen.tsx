@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { EmailField } from '@/components/email-field';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -25,7 +25,7 @@ export function ForgotPasswordScreen({
   return (
     <Screen header={<Header onBack={navigation.goBack} />} className="px-6">
       {requestReset.isSuccess ? (
-        <EmptyState
+        <IllustratedMessage
           illustration={<IconTile icon="mail-unread" tone="success" size={80} />}
           title={t('reset.sentTitle')}
           message={t('reset.sentMessage', { email: requestReset.variables.email.trim() })}

@@ -13,10 +13,10 @@ import { useTheme } from '@/hooks/use-theme';
 import type { SessionSummary } from '@/lib/api/lesson-types';
 
 import { DayRow, SessionRow } from './history-row-view';
-import { createHistoryRows, type HistoryRow } from './history-rows';
+import { createHistoryRows, type HistoryListRow } from './history-rows';
 import { HistorySkeleton } from './history-skeleton';
 
-function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
+function renderRow({ item: row }: { item: HistoryListRow }): ReactElement {
   if (row.type === 'day') return <DayRow timestamp={row.timestamp} />;
   return <SessionRow session={row.session} />;
 }
@@ -47,7 +47,7 @@ interface HistoryListProps {
 export function HistoryList({ sessions, list }: HistoryListProps): ReactElement {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const listRef = useRef<FlashListRef<HistoryRow>>(null);
+  const listRef = useRef<FlashListRef<HistoryListRow>>(null);
   const rows = useMemo(() => createHistoryRows(sessions), [sessions]);
   const { isRefreshing, onRefresh } = usePullToRefresh(list.firstPageQuery.refetch);
   useScrollToTop(listRef);

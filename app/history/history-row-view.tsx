@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SessionCard } from '@/components/session-card';
+import { SessionSummaryCard } from '@/components/session-summary-card';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useDayLabel } from '@/hooks/use-day-label';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -33,7 +33,7 @@ export const SessionRow = memo(function SessionRow({
 
   return (
     <View className="pb-3">
-      <SessionCard
+      <SessionSummaryCard
         session={session}
         timeLabel={formatTime(session.createdAt, language)}
         isUnavailable={!isOnline && cachedSession?.status !== 'done'}

@@ -1,12 +1,12 @@
 import type { SessionSummary } from '@/lib/api/lesson-types';
 
-export type HistoryRow =
+export type HistoryListRow =
   | { type: 'day'; key: string; timestamp: string }
   | { type: 'session'; key: string; session: SessionSummary };
 
 /** Inserts a heading before the first session of each day in the device's time zone. */
-export function createHistoryRows(sessions: SessionSummary[]): HistoryRow[] {
-  const rows: HistoryRow[] = [];
+export function createHistoryRows(sessions: SessionSummary[]): HistoryListRow[] {
+  const rows: HistoryListRow[] = [];
   let previousDay: string | undefined;
 
   for (const session of sessions) {

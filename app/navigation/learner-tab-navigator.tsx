@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AskScreen } from '@/app/ask/ask-screen';
-import { HistoryScreen } from '@/app/history/history-screen';
+import { SessionHistoryScreen } from '@/app/history/session-history-screen';
 import { PathScreen } from '@/app/path/path-screen';
-import { SettingsScreen } from '@/app/settings/settings-screen';
+import { LearnerSettingsScreen } from '@/app/settings/learner-settings-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useOfflinePrefetch } from '@/hooks/use-offline-prefetch';
 import { useTextStyle } from '@/hooks/use-text-style';
@@ -61,8 +61,8 @@ export function LearnerTabNavigator(): ReactElement {
     >
       <LearnerTabs.Screen name="Ask" component={AskScreen} />
       <LearnerTabs.Screen name="Path" component={PathScreen} />
-      <LearnerTabs.Screen name="History" component={HistoryScreen} />
-      <LearnerTabs.Screen name="Settings" component={SettingsScreen} />
+      <LearnerTabs.Screen name="History" component={SessionHistoryScreen} />
+      <LearnerTabs.Screen name="Settings" component={LearnerSettingsScreen} />
     </LearnerTabs.Navigator>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { LegalScreen } from '@/app/auth/legal-screen';
+import { LegalDocumentScreen } from '@/app/auth/legal-document-screen';
 import { AccountScreen } from '@/app/parent/account-screen';
 import { ChangeEmailScreen } from '@/app/parent/change-email-screen';
 import { ChangePasswordScreen } from '@/app/parent/change-password-screen';
 import { DashboardScreen } from '@/app/parent/dashboard-screen';
 import { DeleteAccountScreen } from '@/app/parent/delete-account-screen';
 import { ParentGate } from '@/app/parent/parent-gate';
-import { PaywallScreen } from '@/app/paywall/paywall-screen';
+import { SubscriptionScreen } from '@/app/paywall/subscription-screen';
 import { AddProfileScreen } from '@/app/profiles/add-profile-screen';
 import { EditProfileScreen } from '@/app/profiles/edit-profile-screen';
 import { ResetPinScreen } from '@/app/profiles/reset-pin-screen';
@@ -35,9 +35,9 @@ export function ParentNavigator({ navigation }: RootScreenProps<'Parent'>): Reac
         <ParentStack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
         <ParentStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <ParentStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <ParentStack.Screen name="Paywall" component={PaywallScreen} />
+        <ParentStack.Screen name="Paywall" component={SubscriptionScreen} />
         <ParentStack.Screen name="Support" component={SupportScreen} />
-        <ParentStack.Screen name="Legal" component={LegalScreen} />
+        <ParentStack.Screen name="Legal" component={LegalDocumentScreen} />
       </ParentStack.Navigator>
     </ParentGate>
   );

@@ -5,7 +5,7 @@ import { EditProblemScreen } from '@/app/ask/edit-problem-screen';
 import { PhotoScreen } from '@/app/ask/photo-screen';
 import { ProblemSelectScreen } from '@/app/ask/problem-select-screen';
 import { ForgotPasswordScreen } from '@/app/auth/forgot-password-screen';
-import { LegalScreen } from '@/app/auth/legal-screen';
+import { LegalDocumentScreen } from '@/app/auth/legal-document-screen';
 import { SignInScreen } from '@/app/auth/sign-in-screen';
 import { TopicBrowserScreen } from '@/app/path/topic-browser-screen';
 import { LearnerGate } from '@/app/profiles/learner-gate';
@@ -13,7 +13,7 @@ import { PinPadScreen } from '@/app/profiles/pin-pad-screen';
 import { ProfilePickerScreen } from '@/app/profiles/profile-picker-screen';
 import { SupportScreen } from '@/app/support/support-screen';
 import { VideoPlayerScreen } from '@/app/video/video-player-screen';
-import { PracticeScreen } from '@/app/whiteboard/practice-screen';
+import { TopicPracticeScreen } from '@/app/whiteboard/topic-practice-screen';
 import { SessionReviewScreen } from '@/app/whiteboard/session-review-screen';
 import { SummaryScreen } from '@/app/whiteboard/summary-screen';
 import { WhiteboardScreen } from '@/app/whiteboard/whiteboard-screen';
@@ -63,7 +63,7 @@ export function RootNavigator(): ReactElement {
               <RootStack.Screen name="Photo" component={PhotoScreen} />
               <RootStack.Screen name="EditProblem" component={EditProblemScreen} />
               <RootStack.Screen name="Summary" component={SummaryScreen} />
-              <RootStack.Screen name="Practice" component={PracticeScreen} />
+              <RootStack.Screen name="Practice" component={TopicPracticeScreen} />
               {/* These screens pan and swipe, which the iOS swipe-back gesture would intercept. */}
               <RootStack.Group screenOptions={{ gestureEnabled: false }}>
                 <RootStack.Screen name="ProblemSelect" component={ProblemSelectScreen} />
@@ -74,7 +74,7 @@ export function RootNavigator(): ReactElement {
           )}
           {isSignedIn && <RootStack.Screen name="Parent" component={ParentNavigator} />}
           <RootStack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-          <RootStack.Screen name="Legal" component={LegalScreen} />
+          <RootStack.Screen name="Legal" component={LegalDocumentScreen} />
           <RootStack.Screen name="Support" component={SupportScreen} />
         </RootStack.Navigator>
       </LearnerGate>

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { useAccountQuery, useExportFamilyDataMutation } from '@/hooks/use-account';
 import { signOut } from '@/hooks/use-auth';
 
@@ -21,8 +21,8 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
   return (
     <Screen header={<Header title={t('account.title')} onBack={navigation.goBack} />}>
       <ErrorBanner error={error} onRetry={() => refetch()} />
-      <SettingsGroup>
-        <SettingsRow
+      <MenuGroup>
+        <MenuRow
           icon="sparkles"
           tone={account?.subscriptionStatus === 'active' ? 'success' : 'warning'}
           title={t('account.subscription')}
@@ -30,62 +30,62 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
           onPress={() => navigation.navigate('Paywall')}
         />
         {account && <RegionRow account={account} />}
-      </SettingsGroup>
+      </MenuGroup>
 
-      <SettingsGroup label={t('account.signInLabel')}>
-        <SettingsRow
+      <MenuGroup label={t('account.signInLabel')}>
+        <MenuRow
           icon="mail"
           title={t('account.changeEmail')}
           subtitle={account?.email}
           onPress={() => navigation.navigate('ChangeEmail')}
         />
-        <SettingsRow
+        <MenuRow
           icon="key"
           title={t('account.changePassword')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
-        <SettingsRow
+        <MenuRow
           icon="log-out"
           title={t('account.signOut')}
           onPress={() => setIsConfirmingSignOut(true)}
         />
-      </SettingsGroup>
+      </MenuGroup>
 
-      <SettingsGroup label={t('account.helpLabel')}>
-        <SettingsRow
+      <MenuGroup label={t('account.helpLabel')}>
+        <MenuRow
           icon="help-buoy"
           title={t('support:title')}
           subtitle={t('account.supportHint')}
           onPress={() => navigation.navigate('Support')}
         />
-        <SettingsRow
+        <MenuRow
           icon="shield-checkmark"
           title={t('common:privacyPolicy')}
           onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
         />
-        <SettingsRow
+        <MenuRow
           icon="document-text"
           title={t('common:terms')}
           onPress={() => navigation.navigate('Legal', { document: 'terms' })}
         />
-        <SettingsRow
+        <MenuRow
           icon="download"
           title={t('account.export')}
           subtitle={t('account.exportHint')}
           isLoading={exportData.isPending}
           onPress={() => exportData.mutate()}
         />
-      </SettingsGroup>
+      </MenuGroup>
       <ErrorBanner error={exportData.error} onRetry={() => exportData.mutate()} />
 
-      <SettingsGroup>
-        <SettingsRow
+      <MenuGroup>
+        <MenuRow
           icon="trash"
           tone="error"
           title={t('account.delete')}
           onPress={() => navigation.navigate('DeleteAccount')}
         />
-      </SettingsGroup>
+      </MenuGroup>
 
       <ConfirmSheet
         isVisible={isConfirmingSignOut}

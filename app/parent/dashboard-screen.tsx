@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import type { ParentScreenProps } from '@/app/navigation/routes';
 import { Avatar } from '@/components/avatar/avatar';
 import { Chip } from '@/components/ui/chip';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -27,7 +27,7 @@ export function DashboardScreen({ navigation }: ParentScreenProps<'Dashboard'>):
     }
     if (!selectedProfile) {
       return (
-        <EmptyState
+        <IllustratedMessage
           illustration={<Avatar size={128} />}
           title={t('dashboard.emptyTitle')}
           message={t('dashboard.emptyMessage')}

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import type { ParentScreenProps } from '@/app/navigation/routes';
 import { Avatar } from '@/components/avatar/avatar';
-import { SessionCard } from '@/components/session-card';
+import { SessionSummaryCard } from '@/components/session-summary-card';
 import { Banner } from '@/components/ui/banner';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { SectionLabel } from '@/components/ui/section-label';
-import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useProfileSessionsQuery } from '@/hooks/use-dashboard';
 import { useDayLabel } from '@/hooks/use-day-label';
@@ -52,14 +52,14 @@ export function ProfileReport({ profile, navigation }: ProfileReportProps): Reac
           }}
         />
       )}
-      <SettingsGroup>
-        <SettingsRow
+      <MenuGroup>
+        <MenuRow
           icon="person"
           title={t('dashboard.manage', { name })}
           subtitle={`${getGradeLabel(profile.grade)} · ${LANGUAGE_NAMES[profile.language]}`}
           onPress={() => navigation.navigate('EditProfile', { profileId })}
         />
-      </SettingsGroup>
+      </MenuGroup>
       <SectionLabel label={t('dashboard.lessonsLabel')} />
     </View>
   );
@@ -67,7 +67,7 @@ export function ProfileReport({ profile, navigation }: ProfileReportProps): Reac
   const footer = (
     <View className="gap-3 pb-4">
       {sessions.data?.length === 0 && (
-        <EmptyState
+        <IllustratedMessage
           illustration={<Avatar size={88} />}
           title={t('dashboard.noLessonsTitle')}
           message={t('dashboard.noLessonsMessage', { name })}
@@ -91,7 +91,7 @@ export function ProfileReport({ profile, navigation }: ProfileReportProps): Reac
       keyExtractor={(session) => session.id}
       renderItem={({ item: session }) => (
         <View className="pb-3">
-          <SessionCard
+          <SessionSummaryCard
             session={session}
             timeLabel={getDayLabel(session.createdAt)}
             onPress={() => navigation.navigate('SessionReview', { sessionId: session.id })}

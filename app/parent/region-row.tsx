@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { SettingsRow } from '@/components/ui/settings-row';
+import { MenuRow } from '@/components/ui/menu-row';
 import { type Account, useUpdateRegionMutation } from '@/hooks/use-account';
 import { type DeviceRegion, getDeviceRegion } from '@/lib/device-region';
 import { LANGUAGE_NAMES } from '@/lib/languages';
@@ -22,7 +22,7 @@ export function RegionRow({ account }: { account: Account }): ReactElement {
 
   return (
     <>
-      <SettingsRow
+      <MenuRow
         icon="globe"
         title={t('region.title')}
         subtitle={formatRegion(account)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { SettingsGroup } from '@/components/ui/settings-row';
+import { MenuGroup } from '@/components/ui/menu-row';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import type { Dashboard } from '@/hooks/use-dashboard';
@@ -52,7 +52,7 @@ export function TopicList({ topics }: Pick<Dashboard, 'topics'>): ReactElement {
   const visibleTopics = isExpanded ? topics : topics.slice(0, COLLAPSED_TOPIC_COUNT);
 
   return (
-    <SettingsGroup label={t('dashboard.topicsLabel')}>
+    <MenuGroup label={t('dashboard.topicsLabel')}>
       {visibleTopics.map((topic) => (
         <TopicRow key={topic.id} topic={topic} />
       ))}
@@ -65,6 +65,6 @@ export function TopicList({ topics }: Pick<Dashboard, 'topics'>): ReactElement {
           onPress={() => setIsExpanded(true)}
         />
       )}
-    </SettingsGroup>
+    </MenuGroup>
   );
 }

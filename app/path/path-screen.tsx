@@ -7,7 +7,7 @@ import { Avatar } from '@/components/avatar/avatar';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorState } from '@/components/ui/error-state';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
@@ -68,7 +68,7 @@ export function PathScreen({ navigation }: TabScreenProps<'Path'>): ReactElement
           <ErrorState error={query.error} onRetry={() => void query.refetch()} />
         )}
         {path && (
-          <EmptyState
+          <IllustratedMessage
             illustration={<Avatar size={120} />}
             title={t('emptyTitle')}
             message={t('emptyMessage')}

@@ -9,7 +9,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import {
   type Profile,
   useDeleteProfileMutation,
@@ -53,9 +53,9 @@ function ProfileEditor({ navigation, profile }: ProfileEditorProps): ReactElemen
       <FormProvider {...form}>
         <ProfileFields kind={profile.kind} />
       </FormProvider>
-      <SettingsGroup>
+      <MenuGroup>
         {profile.status === 'pending_confirmation' && (
-          <SettingsRow
+          <MenuRow
             icon="mail-unread"
             tone="warning"
             title={t('edit.confirmation')}
@@ -63,19 +63,19 @@ function ProfileEditor({ navigation, profile }: ProfileEditorProps): ReactElemen
             onPress={() => navigation.navigate('SetupNote', { profileId })}
           />
         )}
-        <SettingsRow
+        <MenuRow
           icon="keypad"
           title={t('edit.resetPin')}
           subtitle={t('edit.resetPinHint')}
           onPress={() => navigation.navigate('ResetPin', { profileId })}
         />
-        <SettingsRow
+        <MenuRow
           icon="trash"
           tone="error"
           title={t('edit.delete')}
           onPress={() => setIsConfirmingDeletion(true)}
         />
-      </SettingsGroup>
+      </MenuGroup>
       <ConfirmSheet
         isVisible={isConfirmingDeletion}
         title={t('edit.deleteTitle', { name: firstName })}

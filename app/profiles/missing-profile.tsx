@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/avatar/avatar';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { Screen } from '@/components/ui/screen';
 
 /** Replaces a screen whose profile was deleted on another device. */
@@ -11,7 +11,7 @@ export function MissingProfile({ onBack }: { onBack: () => void }): ReactElement
 
   return (
     <Screen>
-      <EmptyState
+      <IllustratedMessage
         illustration={<Avatar mood="calm" size={120} />}
         title={t('missing.title')}
         message={t('missing.message')}

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { Avatar } from '@/components/avatar/avatar';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { ErrorState } from '@/components/ui/error-state';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
-import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { type Profile, useProfilesQuery } from '@/hooks/use-profiles';
 import { MAX_PROFILE_COUNT } from '@/lib/input-rules';
@@ -52,7 +52,7 @@ export function ProfilePickerScreen({
     }
     if (profiles.length === 0) {
       return (
-        <EmptyState
+        <IllustratedMessage
           illustration={<Avatar mood="happy" size={148} />}
           title={t('picker.emptyTitle')}
           message={t('picker.emptyMessage')}
@@ -74,14 +74,14 @@ export function ProfilePickerScreen({
     <Screen
       className="pt-8"
       footer={
-        <SettingsGroup>
-          <SettingsRow
+        <MenuGroup>
+          <MenuRow
             icon="lock-closed"
             title={t('picker.dashboard')}
             subtitle={t('picker.dashboardHint')}
             onPress={() => navigation.navigate('Parent', { screen: 'Dashboard' })}
           />
-        </SettingsGroup>
+        </MenuGroup>
       }
     >
       <PageTitle

@@ -11,7 +11,7 @@ import { Header } from '@/components/ui/header';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
-import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Text } from '@/components/ui/text';
 import { useAccountQuery } from '@/hooks/use-account';
 import { useCountdown } from '@/hooks/use-countdown';
@@ -102,15 +102,15 @@ export function SetupNoteScreen({
           onPress={() => navigation.navigate('ChangeEmail')}
         />
       </View>
-      <SettingsGroup>
-        <SettingsRow
+      <MenuGroup>
+        <MenuRow
           icon="search"
           tone="warning"
           title={t('setup.foldersTitle')}
           subtitle={t('setup.folders')}
         />
-        <SettingsRow icon="time" title={t('setup.rulesTitle')} subtitle={t('setup.rules')} />
-      </SettingsGroup>
+        <MenuRow icon="time" title={t('setup.rulesTitle')} subtitle={t('setup.rules')} />
+      </MenuGroup>
       <ResendControls profile={profile} />
     </Screen>
   );

@@ -7,7 +7,7 @@ import type { RootScreenProps } from '@/app/navigation/routes';
 import { Avatar } from '@/components/avatar/avatar';
 import { ParentApprovalSheet } from '@/components/parent-approval-sheet';
 import { Banner } from '@/components/ui/banner';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { Header } from '@/components/ui/header';
 import { ErrorText } from '@/components/ui/error-text';
 import { Screen } from '@/components/ui/screen';
@@ -58,7 +58,7 @@ export function VideoPlayerScreen({
   if (status === 'unavailable' || status === 'playback') {
     return (
       <Screen header={header}>
-        <EmptyState
+        <IllustratedMessage
           illustration={<Avatar mood="calm" size={120} />}
           title={t('errorTitle')}
           message={t(`errors.${status}`)}

@@ -9,7 +9,7 @@ import { SafetyOverlay } from '@/components/safety/safety-overlay';
 import { SolveLimitSheet } from '@/components/solve-limit-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -65,7 +65,7 @@ export function FailedLesson({ session, onEdit, onClose }: FailedLessonProps): R
         <Card>
           <ProblemStatement text={text} svg={svg} fontSize={22} numberOfLines={4} />
         </Card>
-        <EmptyState
+        <IllustratedMessage
           illustration={<Avatar size={112} />}
           title={t(`failure.titles.${kind}`)}
           message={t(`failure.messages.${code}`)}

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { type ReportReason, type StepPath, useReportMutation } from '@/hooks/use-steps';
 
-const REASONS: ReportReason[] = ['incorrect', 'confusing', 'inappropriate'];
+const REPORT_REASONS: ReportReason[] = ['incorrect', 'confusing', 'inappropriate'];
 
 export function ReportStepButton({ stepPath }: { stepPath: StepPath }): ReactElement {
   const { t } = useTranslation(['whiteboard', 'common']);
@@ -32,7 +32,7 @@ export function ReportStepButton({ stepPath }: { stepPath: StepPath }): ReactEle
             <Button label={t('common:done')} onPress={closeSheet} />
           </>
         ) : (
-          REASONS.map((reason) => (
+          REPORT_REASONS.map((reason) => (
             <Button
               key={reason}
               variant="tinted"

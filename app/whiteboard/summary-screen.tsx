@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { usePhotoQuery } from '@/hooks/use-photos';
@@ -75,21 +75,21 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
         </View>
         <AnswerCard answer={answer} />
         {topics.length > 0 && <TopicsCard topics={topics} />}
-        <SettingsGroup>
+        <MenuGroup>
           {photo && solvedCount < pageProblems.length && (
-            <SettingsRow
+            <MenuRow
               icon="document-text"
               title={t('nextOnPage')}
               subtitle={t('pageProgress', { solved: solvedCount, total: pageProblems.length })}
               onPress={() => navigation.popTo('ProblemSelect', { photoId: photo.id })}
             />
           )}
-          <SettingsRow
+          <MenuRow
             icon="list"
             title={t('reviewSteps')}
             onPress={() => navigation.navigate('SessionReview', { sessionId })}
           />
-        </SettingsGroup>
+        </MenuGroup>
         {/* Last, so that a late reply does not move a row that the learner is about to tap. */}
         <VideoSection
           sessionId={sessionId}

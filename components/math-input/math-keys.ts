@@ -27,8 +27,8 @@ export const QUICK_KEYS = [
   defineKey('squareRoot', '√', '√(', ')'),
 ];
 
-export const KEYBOARD_TABS = ['basic', 'algebra', 'calculus', 'greek'] as const;
-export type KeyboardTab = (typeof KEYBOARD_TABS)[number];
+export const KEY_GROUP_NAMES = ['basic', 'algebra', 'calculus', 'greek'] as const;
+export type KeyGroupName = (typeof KEY_GROUP_NAMES)[number];
 
 export const OPERATOR_KEYS = {
   basic: [

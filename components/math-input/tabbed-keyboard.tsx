@@ -6,15 +6,15 @@ import { Text } from '../ui/text';
 import { MathKeyButton } from './math-key-button';
 import {
   GREEK_KEYS,
-  KEYBOARD_TABS,
-  type KeyboardTab,
+  KEY_GROUP_NAMES,
+  type KeyGroupName,
   type MathKey,
   OPERATOR_KEYS,
 } from './math-keys';
 
 export function TabbedKeyboard({ onKey }: { onKey: (key: MathKey) => void }): ReactElement {
   const { t } = useTranslation('mathInput');
-  const [selectedTab, setSelectedTab] = useState<KeyboardTab>('basic');
+  const [selectedTab, setSelectedTab] = useState<KeyGroupName>('basic');
   const namedKeys =
     selectedTab === 'greek'
       ? GREEK_KEYS.map((key) => ({ key, name: key.label }))
@@ -29,7 +29,7 @@ export function TabbedKeyboard({ onKey }: { onKey: (key: MathKey) => void }): Re
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
       >
-        {KEYBOARD_TABS.map((tab) => (
+        {KEY_GROUP_NAMES.map((tab) => (
           <Pressable
             key={tab}
             role="tab"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { hasErrorCode } from '@/lib/api/api-error';
 
-import { EmptyState } from './empty-state';
+import { IllustratedMessage } from './illustrated-message';
 import { IconTile } from './icon-tile';
 
 interface ErrorStateProps {
@@ -19,7 +19,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const icon = hasErrorCode(error, 'network') ? 'cloud-offline' : 'alert-circle';
 
   return (
-    <EmptyState
+    <IllustratedMessage
       illustration={<IconTile icon={icon} tone="warning" size={80} />}
       title={t('loadFailed')}
       message={getErrorMessage(error)}

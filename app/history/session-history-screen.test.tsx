@@ -9,7 +9,7 @@ import { setOnline } from '@/test/network';
 import { renderScreen } from '@/test/render-app';
 import { type RecordedRequest, stubApi } from '@/test/stub-api';
 
-import { HistoryScreen } from './history-screen';
+import { SessionHistoryScreen } from './session-history-screen';
 
 const EQUATION = createSessionSummary('2x = 8');
 const SPEED = createSessionSummary('A train goes 120 km', { subject: 'science', topics: [] });
@@ -24,7 +24,7 @@ async function renderHistory(
     createPage([EQUATION, SPEED]),
 ) {
   const requests = stubApi({ 'GET /sessions': handler });
-  const rendered = await renderScreen(HistoryScreen);
+  const rendered = await renderScreen(SessionHistoryScreen);
   await screen.findByText(EQUATION.problemText);
   return { requests, ...rendered };
 }
@@ -63,7 +63,7 @@ test('a session opens read-only', async () => {
 
 test('an empty history leads to Ask', async () => {
   stubApi({ 'GET /sessions': createPage([]) });
-  const { getCurrentRoute } = await renderScreen(HistoryScreen);
+  const { getCurrentRoute } = await renderScreen(SessionHistoryScreen);
 
   await pressButton('Ask a problem');
 
@@ -155,7 +155,7 @@ test('a failed refresh shows Retry above the saved sessions', async () => {
 });
 
 test('a failed first load can be retried', async () => {
-  await renderScreen(HistoryScreen);
+  await renderScreen(SessionHistoryScreen);
   await screen.findByText("This didn't load");
 
   stubApi({ 'GET /sessions': createPage([EQUATION]) });

@@ -9,7 +9,7 @@ import { IconTile } from './icon-tile';
 import { SectionLabel } from './section-label';
 import { Text } from './text';
 
-interface SettingsRowProps {
+interface MenuRowProps {
   icon: IconName;
   title: string;
   subtitle?: string;
@@ -18,14 +18,14 @@ interface SettingsRowProps {
   isLoading?: boolean;
 }
 
-export function SettingsRow({
+export function MenuRow({
   icon,
   title,
   subtitle,
   tone = 'primary',
   onPress,
   isLoading = false,
-}: SettingsRowProps): ReactElement {
+}: MenuRowProps): ReactElement {
   const { colors } = useTheme();
   const className = 'min-h-16 flex-row items-center gap-3 px-3.5 py-3';
   const content = (
@@ -59,13 +59,13 @@ export function SettingsRow({
   );
 }
 
-interface SettingsGroupProps {
+interface MenuGroupProps {
   children: ReactNode;
   label?: string;
 }
 
 /** A card of rows with a divider between each pair. */
-export function SettingsGroup({ children, label }: SettingsGroupProps): ReactElement {
+export function MenuGroup({ children, label }: MenuGroupProps): ReactElement {
   return (
     <View className={`gap-2 ${label ? 'pt-2' : ''}`}>
       {label && <SectionLabel label={label} />}

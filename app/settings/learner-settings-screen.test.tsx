@@ -6,13 +6,13 @@ import { setOnline } from '@/test/network';
 import { renderScreen, TEST_PROFILE } from '@/test/render-app';
 import { stubApi } from '@/test/stub-api';
 
-import { SettingsScreen } from './settings-screen';
+import { LearnerSettingsScreen } from './learner-settings-screen';
 
 function getOpenProfile() {
   return useAuthStore.getState().openProfile;
 }
 
-beforeEach(() => renderScreen(SettingsScreen));
+beforeEach(() => renderScreen(LearnerSettingsScreen));
 
 test('a chosen language is saved to the profile', async () => {
   stubApi({ [`PATCH /profiles/${TEST_PROFILE.id}`]: {} });

@@ -7,7 +7,7 @@ import { pressButton } from '@/test/interactions';
 import { renderScreen } from '@/test/render-app';
 import { stubApi } from '@/test/stub-api';
 
-import { PaywallScreen } from './paywall-screen';
+import { SubscriptionScreen } from './subscription-screen';
 
 const PLANS: SubscriptionPlan[] = [
   { productId: 'yearly', displayPrice: '79,99 €', period: { unit: 'year', count: 1 } },
@@ -31,7 +31,7 @@ async function renderPaywall(store: Partial<StoreBilling>, refusal?: { body: unk
       refusal ?? { body: Object.assign(subscription, { status: 'active' }) },
   });
   const storeBilling = createFakeStoreBilling({ fetchPlans: async () => PLANS, ...store });
-  await renderScreen(PaywallScreen, { services: { storeBilling } });
+  await renderScreen(SubscriptionScreen, { services: { storeBilling } });
 }
 
 async function subscribeYearly() {

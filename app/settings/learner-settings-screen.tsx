@@ -11,7 +11,7 @@ import { ErrorBanner } from '@/components/ui/error-banner';
 import { PageTitle } from '@/components/ui/page-title';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Screen } from '@/components/ui/screen';
-import { SettingsGroup, SettingsRow } from '@/components/ui/settings-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Text } from '@/components/ui/text';
 import { useGradeLabel } from '@/hooks/use-grade-label';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -19,7 +19,7 @@ import { useChangeLanguageMutation, useSwitchProfileMutation } from '@/hooks/use
 import { useOpenProfile } from '@/hooks/use-open-profile';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/languages';
 
-export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactElement {
+export function LearnerSettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const profile = useOpenProfile();
   const isOnline = useIsOnline();
@@ -39,18 +39,18 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           <Text color="muted">{getGradeLabel(profile.grade)}</Text>
         </View>
       </Card>
-      <SettingsGroup>
-        <SettingsRow
+      <MenuGroup>
+        <MenuRow
           icon="people"
           title={t('switchProfile')}
           subtitle={isOnline ? t('switchProfileHint') : t('common:needsInternet')}
           isLoading={switchProfile.isPending}
           onPress={isOnline ? () => switchProfile.mutate() : undefined}
         />
-      </SettingsGroup>
+      </MenuGroup>
       <ErrorBanner error={switchProfile.error} onRetry={() => switchProfile.mutate()} />
 
-      <SettingsGroup label={t('language')}>
+      <MenuGroup label={t('language')}>
         {LANGUAGES.map((language) => (
           <RadioRow
             key={language}
@@ -63,20 +63,20 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             </Text>
           </RadioRow>
         ))}
-      </SettingsGroup>
+      </MenuGroup>
       <ErrorBanner error={changeLanguage.error} />
       <Text variant="caption" color="muted">
         {t('languageHint')}
       </Text>
 
-      <SettingsGroup>
-        <SettingsRow
+      <MenuGroup>
+        <MenuRow
           icon="shield-checkmark"
           tone="success"
           title={t('common:privacyPolicy')}
           onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
         />
-      </SettingsGroup>
+      </MenuGroup>
       <Text variant="caption" color="muted" className="text-center">
         {t('version', { version: Constants.expoConfig?.version })}
       </Text>

@@ -9,7 +9,7 @@ import {
 import { renderScreen } from '@/test/render-app';
 import { stubApi } from '@/test/stub-api';
 
-import { PracticeScreen } from './practice-screen';
+import { TopicPracticeScreen } from './topic-practice-screen';
 
 const PROBLEM_ROUTE = 'POST /practice-problems/practice-1';
 
@@ -19,7 +19,7 @@ async function renderPractice(handlers: Parameters<typeof stubApi>[0] = {}) {
     createPracticeProblem({ id: 'practice-2', text: '5x = 10' }),
   ];
   stubApi({ 'POST /practice-problems': () => ({ body: problems.shift() }), ...handlers });
-  const rendered = await renderScreen(PracticeScreen, { params: { topicId: TOPIC.id } });
+  const rendered = await renderScreen(TopicPracticeScreen, { params: { topicId: TOPIC.id } });
   await screen.findByText('3x = 12');
   return rendered;
 }

@@ -10,7 +10,7 @@ import { Card } from './ui/card';
 import { Icon } from './ui/icon';
 import { Text } from './ui/text';
 
-interface SessionCardProps {
+interface SessionSummaryCardProps {
   session: SessionSummary;
   /** The session's time or date, already formatted. */
   timeLabel: string;
@@ -19,12 +19,12 @@ interface SessionCardProps {
   onPress: () => void;
 }
 
-export function SessionCard({
+export function SessionSummaryCard({
   session,
   timeLabel,
   isUnavailable = false,
   onPress,
-}: SessionCardProps): ReactElement {
+}: SessionSummaryCardProps): ReactElement {
   const { t } = useTranslation(['summary', 'common']);
   const { problemText, problemSvg, answerText, subject } = session;
   const topicName = session.topics[0]?.name ?? t(`common:subjects.${subject}`);

@@ -44,7 +44,7 @@ function ActiveSubscription({ current }: Pick<Subscription, 'current'>): ReactEl
   );
 }
 
-export function PaywallScreen({ navigation }: ParentScreenProps<'Paywall'>): ReactElement {
+export function SubscriptionScreen({ navigation }: ParentScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation('common');
   const { data: subscription, error, refetch } = useSubscriptionQuery();
   const header = <Header backIcon="close" onBack={navigation.goBack} />;

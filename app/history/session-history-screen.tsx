@@ -7,7 +7,7 @@ import { Avatar } from '@/components/avatar/avatar';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { FilterBar } from '@/components/filter-bar';
 import { NoMatchState } from '@/components/no-match-state';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorState } from '@/components/ui/error-state';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
@@ -63,7 +63,7 @@ function SearchableHistory(): ReactElement {
   );
 }
 
-export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {
+export function SessionHistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {
   const { t } = useTranslation('history');
   const query = useFirstSessionPageQuery(EMPTY_FILTER);
 
@@ -78,7 +78,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
       {query.data && (
         <>
           <ConnectionBanner query={query} offlineMessage={t('offline')} />
-          <EmptyState
+          <IllustratedMessage
             illustration={<Avatar size={120} />}
             title={t('emptyTitle')}
             message={t('emptyMessage')}

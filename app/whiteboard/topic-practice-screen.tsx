@@ -11,7 +11,10 @@ import { useNewPracticeProblemQuery } from '@/hooks/use-practice';
 
 import { PracticeProblemView } from './practice-problem-view';
 
-export function PracticeScreen({ navigation, route }: RootScreenProps<'Practice'>): ReactElement {
+export function TopicPracticeScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Practice'>): ReactElement {
   const { t } = useTranslation('practice');
   const [problemNumber, setProblemNumber] = useState(1);
   const query = useNewPracticeProblemQuery(route.params.topicId, `${route.key}:${problemNumber}`);

@@ -4,19 +4,19 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Text } from './text';
 
-interface EmptyStateProps {
+interface IllustratedMessageProps {
   illustration: ReactNode;
   title: string;
   message: string;
   action?: ButtonProps;
 }
 
-export function EmptyState({
+export function IllustratedMessage({
   illustration,
   title,
   message,
   action,
-}: EmptyStateProps): ReactElement {
+}: IllustratedMessageProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-8">
       <View className="pb-2">{illustration}</View>

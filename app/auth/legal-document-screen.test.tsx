@@ -6,7 +6,7 @@ import { fillField, pressButton } from '@/test/interactions';
 import { renderScreen } from '@/test/render-app';
 import { stubApi } from '@/test/stub-api';
 
-import { LegalScreen } from './legal-screen';
+import { LegalDocumentScreen } from './legal-document-screen';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
@@ -22,7 +22,10 @@ async function pressLinkAsLearner() {
     },
     'POST /auth/parent-token': { body: { accessToken: 'approval-token' } },
   });
-  await renderScreen(LegalScreen, { params: { document: 'terms' }, tokens: { parent: null } });
+  await renderScreen(LegalDocumentScreen, {
+    params: { document: 'terms' },
+    tokens: { parent: null },
+  });
   await pressButton(LINK.label);
 }
 

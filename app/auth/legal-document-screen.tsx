@@ -17,7 +17,7 @@ import { useAuthStore } from '@/lib/auth-store';
 import { formatCalendarDate, LONG_DATE_FORMAT } from '@/lib/format-date';
 import { LEGAL_TITLE_KEYS, type LegalDocumentName } from '@/lib/legal-documents';
 
-interface LegalScreenProps {
+interface LegalDocumentScreenProps {
   route: { params: { document: LegalDocumentName } };
 }
 
@@ -34,7 +34,7 @@ function DocumentSkeleton(): ReactElement {
   );
 }
 
-export function LegalScreen({ route }: LegalScreenProps): ReactElement {
+export function LegalDocumentScreen({ route }: LegalDocumentScreenProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const navigation = useNavigation();
   const language = useLanguage();
