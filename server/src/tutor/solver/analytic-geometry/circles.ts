@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
+import { CIRCLE_TEXT } from '../../locales/analytic-geometry/circles';
 import {
   createEquation,
   createPower,
@@ -59,7 +59,7 @@ function writeCircleEquation(
   derivation.addStep({
     line: createEquation(left, createPower(radius, createRational(2))),
     relation: 'start',
-    text: COORDINATE_TEXT.circleEquation,
+    text: CIRCLE_TEXT.circleEquation,
     parameters: { point: formatPoint(toPoint(center)), radius },
   });
   simplifyRightSide(derivation);
@@ -100,7 +100,7 @@ function findCenterAndRadius(
     );
     derivation.addStep({
       line: createEquation(writePolynomial(groups), createRational(constant)),
-      text: COORDINATE_TEXT.groupCircleTerms,
+      text: CIRCLE_TEXT.groupCircleTerms,
     });
     const terms = [h, k]
       .filter((center) => !isZero(center))
@@ -108,7 +108,7 @@ function findCenterAndRadius(
     if (terms.length > 0) {
       derivation.addStep({
         line: createEquation(squares, createSum([createRational(constant), ...terms])),
-        text: COORDINATE_TEXT.completeCircleSquares,
+        text: CIRCLE_TEXT.completeCircleSquares,
       });
       applyRules(derivation, ARITHMETIC_RULES);
     }
@@ -119,7 +119,7 @@ function findCenterAndRadius(
   derivation.addStep({
     line: createEquation(squares, createPower(radius, createRational(2))),
     markup,
-    text: COORDINATE_TEXT.readCircle,
+    text: CIRCLE_TEXT.readCircle,
     parameters: { point: center.text, radius },
   });
   return {

@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
-import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
+import { LINE_TEXT } from '../../locales/analytic-geometry/lines';
+import { SLOPE_TEXT } from '../../locales/analytic-geometry/slopes';
 import {
   createDifference,
   createEquation,
@@ -44,7 +45,7 @@ export function addRelatedSlope(
           createRational(-1),
         )
       : undefined,
-    text: isPerpendicular ? COORDINATE_TEXT.perpendicularSlope : COORDINATE_TEXT.parallelSlope,
+    text: isPerpendicular ? SLOPE_TEXT.perpendicularSlope : SLOPE_TEXT.parallelSlope,
     parameters: { slope },
   });
   return slope;
@@ -87,7 +88,7 @@ function writeLine(
     return derivation.addStep({
       line,
       relation: 'start',
-      text: slope ? COORDINATE_TEXT.horizontalLine : COORDINATE_TEXT.verticalLine,
+      text: slope ? LINE_TEXT.horizontalLine : LINE_TEXT.verticalLine,
       parameters,
     });
   }
@@ -95,7 +96,7 @@ function writeLine(
     return derivation.addStep({
       line: createEquation(Y, writeLinearFunction(slope, point)),
       relation: 'start',
-      text: COORDINATE_TEXT.fillSlopeIntercept,
+      text: LINE_TEXT.fillSlopeIntercept,
       parameters,
     });
   }
@@ -103,7 +104,7 @@ function writeLine(
     createDifference(Y, point.y.node),
     createProduct([createRational(slope), createDifference(X, point.x.node)]),
   );
-  derivation.addStep({ line, relation: 'start', text: COORDINATE_TEXT.pointSlopeForm, parameters });
+  derivation.addStep({ line, relation: 'start', text: LINE_TEXT.pointSlopeForm, parameters });
   if (keepsPointSlopeForm) return;
   applyRules(derivation, LINEAR_RULES);
   const [, constant] = getTerms(getRelation(derivation).left);
@@ -129,7 +130,7 @@ export function findLineEquation(
   writeLine(derivation, slope, point, keywords.has('pointSlopeForm') && !requestsOtherForm);
   const standardForm = writeRow(getPrimitivePart(readEquationRow(getRelation(derivation))));
   if (keywords.has('standardForm') && formatText(standardForm) !== formatText(derivation.line)) {
-    derivation.addStep({ line: standardForm, text: COORDINATE_TEXT.standardForm });
+    derivation.addStep({ line: standardForm, text: LINE_TEXT.standardForm });
   }
   const { x, y } = toPoint(points.findLast((other) => other !== point) ?? point);
   derivation.addStep({
@@ -145,7 +146,7 @@ export function findLineEquation(
       points.map(toPoint),
       slope ? [writeLinearFunction(slope, point)] : [],
     ),
-    text: COORDINATE_TEXT.checkPoint,
+    text: LINE_TEXT.checkPoint,
     parameters: { point: formatPoint({ x, y }) },
   });
   return { derivation, topicIds: ['slope-and-lines'] };

@@ -1,5 +1,8 @@
 import Fraction from 'fraction.js';
-import { COORDINATE_TEXT, COORDINATE_WORDS } from '../../locales/analytic-geometry/coordinates';
+import { COORDINATE_WORDS } from '../../locales/analytic-geometry/answer-words';
+import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
+import { LINE_TEXT } from '../../locales/analytic-geometry/lines';
+import { SLOPE_TEXT } from '../../locales/analytic-geometry/slopes';
 import {
   createDifference,
   createEquation,
@@ -20,7 +23,7 @@ import { assertSupported, requireValue } from '../equations/strategy';
 import { calculateRightSide } from '../geometry/calculate';
 import { createUnivariatePolynomial, getCoefficients, getDegree } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
-import { readEquationRow, isSolvedFor } from '../systems/reduce-system';
+import { isSolvedFor, readEquationRow } from '../systems/reduce-system';
 import { writeSolvedFor } from '../systems/solve-system';
 import { createPointGraph, formatPoint, toPoint, type RationalPoint, type Slope } from './points';
 
@@ -42,13 +45,13 @@ export function addTwoPointSlope(
   derivation.addStep({
     markup: 'm = \\frac{y_2 - y_1}{x_2 - x_1}',
     diagram,
-    text: COORDINATE_TEXT.slopeFormula,
+    text: SLOPE_TEXT.slopeFormula,
   });
   const difference = createDifference(second.x.node, first.x.node);
   if (!slope) {
     derivation.addStep({
       claim: createEquation(difference, createRational(0)),
-      text: COORDINATE_TEXT.verticalSlope,
+      text: SLOPE_TEXT.verticalSlope,
       parameters: { x: first.x.node },
     });
     return null;
@@ -79,7 +82,7 @@ export function writeFunctionForm(derivation: Derivation, equation: Relation): E
     formatText(line).replace(/[()]/g, '') !== formatText(derivation.line).replace(/[()]/g, '') &&
     getDegree(readEquationRow(line)) === 1
   ) {
-    derivation.addStep({ line, text: COORDINATE_TEXT.slopeInterceptForm });
+    derivation.addStep({ line, text: LINE_TEXT.slopeInterceptForm });
   }
   return line.right;
 }
@@ -92,7 +95,7 @@ export function addEquationSlope(derivation: Derivation, equation: Relation): Sl
     derivation.addStep({
       line: createEquation(createVariable('x'), x),
       comparedLine: equation,
-      text: COORDINATE_TEXT.verticalSlope,
+      text: SLOPE_TEXT.verticalSlope,
       parameters: { x },
     });
     return null;
@@ -110,7 +113,7 @@ export function addEquationSlope(derivation: Derivation, equation: Relation): Sl
     claim: Boolean(start && end?.sub(start).equals(slope)),
     changedNodes: [result],
     diagram: createPointGraph([], [expression]),
-    text: COORDINATE_TEXT.readSlope,
+    text: SLOPE_TEXT.readSlope,
     parameters: { slope },
   });
   return slope;
@@ -166,7 +169,7 @@ export function compareLines(
       [],
       [first, second].flatMap((equation) => writeSolvedFor(equation, 'y')?.right ?? []),
     ),
-    text: COORDINATE_TEXT.compareSlopes,
+    text: SLOPE_TEXT.compareSlopes,
     parameters: {
       first: firstSlope ?? COORDINATE_WORDS.undefinedSlope,
       second: secondSlope ?? COORDINATE_WORDS.undefinedSlope,

@@ -1,4 +1,6 @@
-import { COORDINATE_TEXT, COORDINATE_WORDS } from '../../locales/analytic-geometry/coordinates';
+import { COORDINATE_WORDS } from '../../locales/analytic-geometry/answer-words';
+import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
+import { PARABOLA_TEXT } from '../../locales/analytic-geometry/parabolas';
 import {
   createDifference,
   createEquation,
@@ -168,7 +170,7 @@ export function findVertex(
   if (!quadratic) return null;
   const expanded = createEquation(createVariable('y'), expression);
   if (formatText(expanded) !== formatText(derivation.line))
-    derivation.addStep({ line: expanded, text: COORDINATE_TEXT.expandQuadratic });
+    derivation.addStep({ line: expanded, text: PARABOLA_TEXT.expandQuadratic });
   const { a, b } = quadratic;
   const position = createNegation(
     createQuotient(createRational(b), createProduct([TWO, createRational(a)], 'dot')),
@@ -176,7 +178,7 @@ export function findVertex(
   derivation.addStep({
     line: createEquation(createVariable('x'), position),
     relation: 'start',
-    text: COORDINATE_TEXT.findAxis,
+    text: PARABOLA_TEXT.findAxis,
     parameters: { a, b },
   });
   const x = calculateRightSide(derivation);
@@ -189,7 +191,7 @@ export function findVertex(
       line: vertex.y,
       relation: 'start',
       diagram: createPointGraph([vertex], [expression]),
-      text: a.gt(0) ? COORDINATE_TEXT.readMinimum : COORDINATE_TEXT.readMaximum,
+      text: a.gt(0) ? PARABOLA_TEXT.readMinimum : PARABOLA_TEXT.readMaximum,
       parameters: { value: vertex.y },
     });
     return { derivation, topicIds: ['quadratic-equations'] };
@@ -207,7 +209,7 @@ export function findVertex(
       ),
       comparedLine: expanded,
       diagram: createPointGraph([vertex], [expression]),
-      text: COORDINATE_TEXT.vertexForm,
+      text: PARABOLA_TEXT.vertexForm,
       parameters: { point: formatPoint(vertex) },
     });
     return { derivation, topicIds: ['quadratic-equations'] };

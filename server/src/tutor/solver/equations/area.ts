@@ -1,5 +1,6 @@
 import type { Localized } from '../../learner';
-import { ANSWER_WORDS, ROOT_TEXT } from '../../locales/equations/roots';
+import { ANSWER_WORDS } from '../../locales/equations/answer-words';
+import { ROOT_TEXT } from '../../locales/equations/roots';
 import { createEquation, createRational } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';

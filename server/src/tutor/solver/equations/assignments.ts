@@ -1,4 +1,4 @@
-import { ROOT_TEXT } from '../../locales/equations/roots';
+import { SUBSTITUTION_TEXT } from '../../locales/equations/substitution';
 import { createDecimal, createEquation, createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Line } from '../../math/expression';
@@ -45,7 +45,7 @@ export function createSubstitutionStep(line: Line, assignments: Assignments): Li
     line: substituteAssignments(line, assignments),
     relation: 'start',
     changedNodes: [...assignments.values()],
-    text: ROOT_TEXT.substituteValues,
+    text: SUBSTITUTION_TEXT.substituteValues,
     parameters: { values: formatAssignments(assignments) },
   };
 }

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
+import { EXPONENTIAL_TEXT } from '../../locales/equations/exponentials';
 import { FORMULA_TEXT } from '../../locales/equations/formulas';
-import { ROOT_TEXT } from '../../locales/equations/roots';
 import {
   createConstant,
   createDifference,
@@ -106,11 +106,11 @@ function solveByCommonBase(
   ) {
     context.derivation.addStep({
       line: powers,
-      text: ROOT_TEXT.writeCommonBase,
+      text: EXPONENTIAL_TEXT.writeCommonBase,
       parameters: { base },
     });
   }
-  return continueWith(context, { line: exponents, text: ROOT_TEXT.equateExponents });
+  return continueWith(context, { line: exponents, text: EXPONENTIAL_TEXT.equateExponents });
 }
 
 /** Tests for an equation such as "5·2ˣ + 4 = 2ˣ + 36", whose variable occurs only in copies of `power`. */
@@ -156,7 +156,7 @@ export function solveExponentialEquation(
     isolateIrrationalTerm(context);
   const isolated = getRelation(derivation);
   if (isExponential(isolated.left) && evaluateNumeric(isolated.right) <= 0)
-    return concludeImpossible(derivation, ROOT_TEXT.alwaysPositive);
+    return concludeImpossible(derivation, EXPONENTIAL_TEXT.alwaysPositive);
   const roots = solveByCommonBase(isolated, getSmallestBase(power.base), context);
   if (roots) return roots;
 
@@ -173,5 +173,5 @@ export function solveExponentialEquation(
     line: mapChildren(isolated, (side) => createLogarithm(base, side)),
     text: FORMULA_TEXT.takeLogarithm,
   });
-  return continueWith(context, { line, text: ROOT_TEXT.bringDownExponents });
+  return continueWith(context, { line, text: EXPONENTIAL_TEXT.bringDownExponents });
 }

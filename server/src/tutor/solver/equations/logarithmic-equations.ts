@@ -1,5 +1,5 @@
+import { EXPONENTIAL_TEXT } from '../../locales/equations/exponentials';
 import { FORMULA_TEXT } from '../../locales/equations/formulas';
-import { ROOT_TEXT } from '../../locales/equations/roots';
 import { createEquation, createPower, createProduct, createRational } from '../../math/builders';
 import type { Expression, LogarithmNode, Relation } from '../../math/expression';
 import { containsNode, getChildren, getTerms, isNumber } from '../../math/tree';
@@ -75,7 +75,7 @@ export function solveLogarithmicEquation(
     derivation.addStep({
       line: createEquation(logarithm, other),
       relation: 'implies',
-      text: ROOT_TEXT.combineLogarithms,
+      text: EXPONENTIAL_TEXT.combineLogarithms,
     });
   }
   const { argument } = logarithm;
@@ -83,7 +83,7 @@ export function solveLogarithmicEquation(
     return continueWith(context, {
       line: createEquation(argument, other.argument),
       relation: 'implies',
-      text: ROOT_TEXT.equateArguments,
+      text: EXPONENTIAL_TEXT.equateArguments,
     });
   }
   derivation.addStep({

@@ -1,4 +1,4 @@
-import { ROOT_TEXT } from '../../locales/equations/roots';
+import { SUBSTITUTION_TEXT } from '../../locales/equations/substitution';
 import {
   createDifference,
   createEquation,
@@ -70,7 +70,7 @@ export function solveQuadraticForm(
       line,
       relation: 'start',
       claim: verification === 'verified',
-      text: ROOT_TEXT.substituteVariable,
+      text: SUBSTITUTION_TEXT.substituteVariable,
       parameters,
     },
   );
@@ -80,7 +80,7 @@ export function solveQuadraticForm(
     continueWith(context, {
       line: createEquation(expression, value),
       relation: 'start',
-      text: ROOT_TEXT.substituteBack,
+      text: SUBSTITUTION_TEXT.substituteBack,
       parameters,
     }),
   );

@@ -1,8 +1,10 @@
 import type Fraction from 'fraction.js';
+import { QUADRATIC_FORMULA_TEXT } from '../../locales/equations/quadratic-formula';
 import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
 import {
   createDifference,
   createEquation,
+  createNegation,
   createPower,
   createProduct,
   createQuotient,
@@ -10,7 +12,6 @@ import {
   createRoot,
   createSum,
   createVariable,
-  createNegation,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
@@ -32,7 +33,7 @@ export function addCoefficientStep(derivation: Derivation, quadratic: Quadratic)
     markup: (['a', 'b', 'c'] as const)
       .map((name) => `${name} = ${formatTex(createRational(quadratic[name]))}`)
       .join(',\\quad '),
-    text: QUADRATIC_TEXT.identifyCoefficients,
+    text: QUADRATIC_FORMULA_TEXT.identifyCoefficients,
     parameters: { ...quadratic },
   });
 }
@@ -49,13 +50,13 @@ export function addDiscriminantStep(derivation: Derivation, quadratic: Quadratic
   derivation.addStep({
     claim: createEquation(calculation, difference),
     changedNodes: [difference],
-    text: QUADRATIC_TEXT.fillDiscriminant,
+    text: QUADRATIC_FORMULA_TEXT.fillDiscriminant,
     parameters: { square, product },
   });
   derivation.addStep({
     claim: createEquation(difference, result),
     changedNodes: [result],
-    text: QUADRATIC_TEXT.computeDiscriminant,
+    text: QUADRATIC_FORMULA_TEXT.computeDiscriminant,
     parameters: { discriminant },
   });
   return discriminant;
@@ -67,7 +68,7 @@ export function solveByFormula(quadratic: Quadratic, context: EquationContext): 
   const unknown = formatTex(createVariable(variable));
   derivation.addStep({
     markup: `${unknown} = \\frac{-b \\pm \\sqrt{b^2 - 4ac}}{2a}`,
-    text: QUADRATIC_TEXT.recallFormula,
+    text: QUADRATIC_FORMULA_TEXT.recallFormula,
   });
   addCoefficientStep(derivation, quadratic);
   const discriminant = addDiscriminantStep(derivation, quadratic);
@@ -75,7 +76,7 @@ export function solveByFormula(quadratic: Quadratic, context: EquationContext): 
     derivation.addStep({
       line: { kind: 'truth', value: false },
       markup: `${formatTex(createRational(discriminant))} < 0`,
-      text: QUADRATIC_TEXT.negativeDiscriminant,
+      text: QUADRATIC_FORMULA_TEXT.negativeDiscriminant,
     });
     return [];
   }
@@ -108,8 +109,8 @@ export function solveByFormula(quadratic: Quadratic, context: EquationContext): 
       : root,
     {
       text: isNegative(discriminant)
-        ? QUADRATIC_TEXT.fillComplexFormula
-        : QUADRATIC_TEXT.fillFormula,
+        ? QUADRATIC_FORMULA_TEXT.fillComplexFormula
+        : QUADRATIC_FORMULA_TEXT.fillFormula,
       parameters: { opposite, denominator },
     },
   );
@@ -125,7 +126,7 @@ export function solveByFormula(quadratic: Quadratic, context: EquationContext): 
   derivation.addStep({
     line,
     changedNodes: roots,
-    text: isSimplest ? QUADRATIC_TEXT.listRoots : QUADRATIC_TEXT.separateRoots,
+    text: isSimplest ? QUADRATIC_FORMULA_TEXT.listRoots : QUADRATIC_FORMULA_TEXT.separateRoots,
     parameters: { result: line },
   });
   return roots;

@@ -1,5 +1,6 @@
+import { ANSWER_WORDS } from '../../locales/equations/answer-words';
+import { QUADRATIC_FORMULA_TEXT } from '../../locales/equations/quadratic-formula';
 import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
-import { ANSWER_WORDS } from '../../locales/equations/roots';
 import { createRational, createRelation, createSum } from '../../math/builders';
 import { isZero } from '../../math/rational';
 import { getTerms, getVariables, isStatement } from '../../math/tree';
@@ -30,13 +31,17 @@ const QUADRATIC = createInstruction(
 const DISCRIMINANT_CASES = [
   {
     operator: '<',
-    text: QUADRATIC_TEXT.negativeDiscriminant,
+    text: QUADRATIC_FORMULA_TEXT.negativeDiscriminant,
     answer: ANSWER_WORDS.twoComplexSolutions,
   },
-  { operator: '=', text: QUADRATIC_TEXT.zeroDiscriminant, answer: ANSWER_WORDS.oneRealSolution },
+  {
+    operator: '=',
+    text: QUADRATIC_FORMULA_TEXT.zeroDiscriminant,
+    answer: ANSWER_WORDS.oneRealSolution,
+  },
   {
     operator: '>',
-    text: QUADRATIC_TEXT.positiveDiscriminant,
+    text: QUADRATIC_FORMULA_TEXT.positiveDiscriminant,
     answer: ANSWER_WORDS.twoRealSolutions,
   },
 ] as const;

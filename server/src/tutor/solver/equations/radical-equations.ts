@@ -1,4 +1,5 @@
 import { FORMULA_TEXT } from '../../locales/equations/formulas';
+import { RADICAL_EQUATION_TEXT } from '../../locales/equations/radicals';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import {
   createEquation,
@@ -103,7 +104,7 @@ export function solveAbsoluteValueEquation(
   context.derivation.addStep({
     line: createJunction('or', cases),
     relation: containsVariable(value) ? 'implies' : 'equivalent',
-    text: ROOT_TEXT.splitAbsoluteValue,
+    text: RADICAL_EQUATION_TEXT.splitAbsoluteValue,
     parameters: { value },
   });
   return solveCases(context, cases);
@@ -127,7 +128,7 @@ const cancelRoot: Rule = (node) => {
   return [
     {
       result: node.base.radicand,
-      text: ROOT_TEXT.cancelRoot,
+      text: RADICAL_EQUATION_TEXT.cancelRoot,
       parameters: { result: node.base.radicand },
     },
   ];
@@ -149,7 +150,7 @@ export function solveRadicalEquation(
   if (containsNode(equation, (node) => rewriteFractionalPower(node) !== null)) {
     return continueWith(context, {
       line: replaceNodes(equation, rewriteFractionalPower),
-      text: ROOT_TEXT.writeAsRadical,
+      text: RADICAL_EQUATION_TEXT.writeAsRadical,
     });
   }
   if (!getIrrationalParts(equation).some(({ kind }) => kind === 'root')) return null;

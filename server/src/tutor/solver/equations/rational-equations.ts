@@ -1,5 +1,5 @@
 import { FORMULA_TEXT } from '../../locales/equations/formulas';
-import { ROOT_TEXT } from '../../locales/equations/roots';
+import { RATIONAL_EQUATION_TEXT } from '../../locales/equations/fractions';
 import {
   createEquation,
   createProduct,
@@ -42,7 +42,7 @@ function noteRestrictions(
   const unknown = createVariable(variable);
   derivation.addStep({
     markup: values.map((value) => formatTex(createRelation(unknown, '≠', value))).join(',\\quad '),
-    text: ROOT_TEXT.noteRestrictions,
+    text: RATIONAL_EQUATION_TEXT.noteRestrictions,
     parameters: { variable: unknown, values: values.map((value) => formatText(value)).join(', ') },
   });
 }
@@ -58,7 +58,7 @@ function factorDenominators(equation: Relation, { derivation, variable }: Equati
       : null;
   });
   if (formatText(line) !== formatText(equation))
-    derivation.addStep({ line, text: ROOT_TEXT.factorDenominators });
+    derivation.addStep({ line, text: RATIONAL_EQUATION_TEXT.factorDenominators });
 }
 
 /** Writes a product with its numbers collected in front. */
@@ -85,7 +85,7 @@ function crossMultiply({ left, right }: Relation, context: EquationContext): Exp
   return continueWith(context, {
     line,
     relation: 'implies',
-    text: ROOT_TEXT.crossMultiply,
+    text: RATIONAL_EQUATION_TEXT.crossMultiply,
     topicId: 'proportions',
   });
 }
@@ -119,7 +119,7 @@ export function solveRationalEquation(
   if (containsNode(equation, (node) => rewriteNegativePower(node) !== null)) {
     return continueWith(context, {
       line: replaceNodes(equation, rewriteNegativePower),
-      text: ROOT_TEXT.writeAsFraction,
+      text: RATIONAL_EQUATION_TEXT.writeAsFraction,
     });
   }
   if (!hasVariableDenominator(equation)) return null;
@@ -153,7 +153,7 @@ export function solveRationalEquation(
   return continueWith(context, {
     line: mapChildren(equation, (side) => createSum(getTerms(side).map(clearTerm))),
     relation: 'implies',
-    text: ROOT_TEXT.multiplyByDenominator,
+    text: RATIONAL_EQUATION_TEXT.multiplyByDenominator,
     parameters: { multiplier: writeFactored(common, context.variable) },
   });
 }

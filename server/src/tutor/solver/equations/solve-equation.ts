@@ -1,6 +1,7 @@
 import type { Diagram } from '../../diagrams/diagram-schema';
 import { getGradeLevel } from '../../learner';
-import { ANSWER_WORDS, ROOT_TEXT } from '../../locales/equations/roots';
+import { ANSWER_WORDS } from '../../locales/equations/answer-words';
+import { ROOT_TEXT } from '../../locales/equations/roots';
 import { createRelation } from '../../math/builders';
 import type { Expression, Line, Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';

@@ -1,4 +1,5 @@
-import { ANSWER_WORDS, ROOT_TEXT } from '../../locales/equations/roots';
+import { ANSWER_WORDS } from '../../locales/equations/answer-words';
+import { SUBSTITUTION_TEXT } from '../../locales/equations/substitution';
 import type { Relation, RelationOperator, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { tryParseLine } from '../../math/parse';
@@ -67,7 +68,7 @@ function testSolution(
   const last = getRelation(derivation);
   derivation.addStep({
     claim: isSolution ? last : { ...last, operator: NEGATED_OPERATORS[last.operator] },
-    text: isSolution ? ROOT_TEXT.isSolution : ROOT_TEXT.isNotSolution,
+    text: isSolution ? SUBSTITUTION_TEXT.isSolution : SUBSTITUTION_TEXT.isNotSolution,
     parameters: { statement: last },
   });
   return {

@@ -1,3 +1,4 @@
+import { ABSOLUTE_INEQUALITY_TEXT } from '../../locales/inequalities/absolute-values';
 import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
 import {
   createOpposite,
@@ -87,7 +88,9 @@ function solveAbsoluteValue(derivation: Derivation, variable: string): Interval[
   if ((isSignTest || getExactValue(value)?.lt(0)) && readPolynomial(inside)) {
     derivation.addStep({
       line: { kind: 'truth', value: !isWithin },
-      text: isSignTest ? INEQUALITY_TEXT.compareWithZero : INEQUALITY_TEXT.compareWithNegative,
+      text: isSignTest
+        ? ABSOLUTE_INEQUALITY_TEXT.compareWithZero
+        : ABSOLUTE_INEQUALITY_TEXT.compareWithNegative,
       parameters,
     });
     return isWithin ? [] : [REAL_LINE];
@@ -104,7 +107,7 @@ function solveAbsoluteValue(derivation: Derivation, variable: string): Interval[
             upperOperator: operator,
             upper: value,
           },
-          text: INEQUALITY_TEXT.absoluteValueWithin,
+          text: ABSOLUTE_INEQUALITY_TEXT.absoluteValueWithin,
           parameters,
         }
       : {
@@ -115,7 +118,7 @@ function solveAbsoluteValue(derivation: Derivation, variable: string): Interval[
               createRelation(inside, operator, value),
             ],
           },
-          text: INEQUALITY_TEXT.absoluteValueBeyond,
+          text: ABSOLUTE_INEQUALITY_TEXT.absoluteValueBeyond,
           parameters,
         },
   );

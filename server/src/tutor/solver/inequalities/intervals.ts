@@ -1,5 +1,4 @@
-import type { Diagram } from '../../diagrams/diagram-schema';
-import { diagramSchema } from '../../diagrams/diagram-schema';
+import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
 import { createEquation, createRelation, createVariable } from '../../math/builders';
 import type { Expression, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';

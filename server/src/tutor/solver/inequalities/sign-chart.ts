@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
+import { SIGN_CHART_TEXT } from '../../locales/inequalities/sign-chart';
 import {
   createDecimal,
   createDifference,
@@ -89,7 +89,7 @@ function writeFactoredSide(derivation: Derivation, variable: string): RationalFu
   if (relation.left.kind === 'sum') {
     derivation.addStep({
       line: { ...relation, left: createQuotient(writePolynomial(fraction.numerator), denominator) },
-      text: INEQUALITY_TEXT.combineFractions,
+      text: SIGN_CHART_TEXT.combineFractions,
     });
   }
   const factored = createQuotient(writeFactored(fraction.numerator, variable), denominator);
@@ -97,7 +97,7 @@ function writeFactoredSide(derivation: Derivation, variable: string): RationalFu
   if (hasFactors && !isWrittenAlike(factored, getRelation(derivation).left)) {
     derivation.addStep({
       line: { ...relation, left: factored },
-      text: INEQUALITY_TEXT.factorFraction,
+      text: SIGN_CHART_TEXT.factorFraction,
     });
   }
   return fraction;
@@ -113,7 +113,7 @@ export function solveBySignChart(derivation: Derivation, variable: string): Inte
   if (points.length > 0) {
     derivation.addStep({
       markup: points.map((point) => formatTex(point)).join(',\\quad '),
-      text: INEQUALITY_TEXT.findCriticalPoints,
+      text: SIGN_CHART_TEXT.findCriticalPoints,
       parameters: { values: points.map((point) => formatText(point)).join(', ') },
     });
   }
@@ -136,7 +136,7 @@ export function solveBySignChart(derivation: Derivation, variable: string): Inte
       ({ testValue, isPositive }) =>
         evaluateNumeric(left, { [variable]: testValue.valueOf() }) > 0 === isPositive,
     ),
-    text: points.length > 0 ? INEQUALITY_TEXT.testIntervals : INEQUALITY_TEXT.testAnyNumber,
+    text: points.length > 0 ? SIGN_CHART_TEXT.testIntervals : SIGN_CHART_TEXT.testAnyNumber,
     diagram: createTableDiagram(
       ['', variable, '+ / −'],
       rows.map(({ interval, testValue, isPositive }) => [
@@ -158,6 +158,6 @@ export function solveBySignChart(derivation: Derivation, variable: string): Inte
     ...zeros.map((zero) => ({ lower: createBound(zero, true), upper: createBound(zero, true) })),
   ]);
   const line = writeStatement(intervals, variable);
-  derivation.addStep({ line, text: INEQUALITY_TEXT.selectIntervals, parameters: { result: line } });
+  derivation.addStep({ line, text: SIGN_CHART_TEXT.selectIntervals, parameters: { result: line } });
   return intervals;
 }

@@ -1,4 +1,4 @@
-import { SYSTEM_CLASSES } from '../../locales/systems/systems';
+import { SYSTEM_CLASSES } from '../../locales/systems/answer-words';
 import { createLineAnswer } from '../core/draft-solution';
 import type { LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';

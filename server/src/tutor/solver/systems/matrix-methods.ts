@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { SYSTEM_TEXT } from '../../locales/systems/systems';
+import { MATRIX_METHOD_TEXT } from '../../locales/systems/matrix-methods';
 import {
   createEquation,
   createQuotient,
@@ -46,7 +46,7 @@ export function solveByRowReduction(
   const matrix = createAugmentedMatrix(equations, variables);
   derivation.addStep({
     markup: formatMatrixTex(matrix, { barIndex }),
-    text: SYSTEM_TEXT.writeAugmentedMatrix,
+    text: MATRIX_METHOD_TEXT.writeAugmentedMatrix,
   });
   const reduced = reduceRows(derivation, matrix, { isReduced: true, barIndex });
   const constants = reduced
@@ -76,11 +76,11 @@ export function solveByCramersRule(
   const coefficients = augmented.map((row) => row.slice(0, -1));
   derivation.addStep({
     markup: `D = ${formatMatrixTex(coefficients, { environment: 'vmatrix' })}`,
-    text: SYSTEM_TEXT.writeCoefficientDeterminant,
+    text: MATRIX_METHOD_TEXT.writeCoefficientDeterminant,
   });
   const determinant = findDeterminant(derivation, coefficients);
   if (isZero(determinant)) {
-    derivation.addStep({ markup: 'D = 0', text: SYSTEM_TEXT.zeroDeterminant });
+    derivation.addStep({ markup: 'D = 0', text: MATRIX_METHOD_TEXT.zeroDeterminant });
     return solveByRowReduction(context, equations, variables);
   }
   const entries = variables.map((variable, columnIndex) => {
@@ -90,7 +90,7 @@ export function solveByCramersRule(
     );
     derivation.addStep({
       markup: `D_{${formatTex(unknown)}} = ${formatMatrixTex(matrix, { environment: 'vmatrix' })}`,
-      text: SYSTEM_TEXT.writeVariableDeterminant,
+      text: MATRIX_METHOD_TEXT.writeVariableDeterminant,
       parameters: { variable },
     });
     const numerator = findDeterminant(derivation, matrix);
@@ -101,7 +101,7 @@ export function solveByCramersRule(
       ),
       comparedLine: context.system,
       relation: 'implies',
-      text: SYSTEM_TEXT.divideDeterminants,
+      text: MATRIX_METHOD_TEXT.divideDeterminants,
       parameters: { variable },
     });
     applyRules(derivation, ARITHMETIC_RULES);
@@ -123,13 +123,13 @@ export function solveByInverseMatrix(
   const unknownsTex = formatMatrixTex(variables.map((name) => [createVariable(name)]));
   derivation.addStep({
     markup: `${formatMatrixTex(coefficients)}${unknownsTex} = ${formatMatrixTex(constants)}`,
-    text: SYSTEM_TEXT.writeMatrixEquation,
+    text: MATRIX_METHOD_TEXT.writeMatrixEquation,
   });
   const inverse = findInverse(derivation, coefficients, false);
   if (!inverse) return solveByRowReduction(context, equations, variables);
   derivation.addStep({
     markup: `${formatMatrixTex(inverse)}${formatMatrixTex(constants)}`,
-    text: SYSTEM_TEXT.multiplyByInverse,
+    text: MATRIX_METHOD_TEXT.multiplyByInverse,
   });
   const product = requireValue(multiplyByMatrix(derivation, inverse, constants), 'a product');
   return [

@@ -1,7 +1,8 @@
 import type { Diagram } from '../../diagrams/diagram-schema';
 import type { Learner } from '../../learner';
 import { ROOT_TEXT } from '../../locales/equations/roots';
-import { INFINITELY_MANY_SOLUTIONS, SYSTEM_TEXT } from '../../locales/systems/systems';
+import { INFINITELY_MANY_SOLUTIONS } from '../../locales/systems/answer-words';
+import { SYSTEM_TEXT } from '../../locales/systems/systems';
 import { createEquation, createVariable } from '../../math/builders';
 import type { Junction, Relation, Statement } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
@@ -35,12 +36,12 @@ import { solveByCramersRule, solveByInverseMatrix, solveByRowReduction } from '.
 import {
   addConsequence,
   concludeInconsistent,
-  type Solutions,
   getLinearCoefficient,
-  readEquationRow,
   isSolvedFor,
+  readEquationRow,
   reduceByElimination,
   reduceBySubstitution,
+  type Solutions,
   type SystemContext,
 } from './reduce-system';
 

@@ -1,0 +1,38 @@
+import type { Localized } from '../../learner';
+
+export const ANSWER_WORDS = {
+  yes: { en: 'Yes', es: 'Sí', zh: '是', hi: 'हाँ' },
+  no: { en: 'No', es: 'No', zh: '不是', hi: 'नहीं' },
+  identity: { en: 'an identity', es: 'identidad', zh: '恒等式', hi: 'सर्वसमिका' },
+  contradiction: { en: 'a contradiction', es: 'contradicción', zh: '矛盾方程', hi: 'विरोधाभास' },
+  conditional: {
+    en: 'a conditional equation',
+    es: 'ecuación condicional',
+    zh: '条件等式',
+    hi: 'प्रतिबंधित समीकरण',
+  },
+  noRealSolution: {
+    en: 'No real solution',
+    es: 'Sin solución real',
+    zh: '没有实数解',
+    hi: 'कोई वास्तविक हल नहीं',
+  },
+  oneRealSolution: {
+    en: '1 real solution',
+    es: '1 solución real',
+    zh: '1 个实数解',
+    hi: '1 वास्तविक हल',
+  },
+  twoRealSolutions: {
+    en: '2 real solutions',
+    es: '2 soluciones reales',
+    zh: '2 个实数解',
+    hi: '2 वास्तविक हल',
+  },
+  twoComplexSolutions: {
+    en: 'No real solution (2 complex solutions)',
+    es: 'Sin solución real (2 soluciones complejas)',
+    zh: '没有实数解（有 2 个虚数解）',
+    hi: 'कोई वास्तविक हल नहीं (2 सम्मिश्र हल)',
+  },
+} satisfies Record<string, Localized>;
