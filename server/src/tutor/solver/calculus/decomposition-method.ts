@@ -1,4 +1,4 @@
-import { INTEGRAL_TEXT } from '../../locales/calculus/integrals';
+import { PARTIAL_FRACTION_TEXT } from '../../locales/calculus/partial-fractions';
 import { createSum } from '../../math/builders';
 import { formatText } from '../../math/format-text';
 import { getVariables, isStatement } from '../../math/tree';
@@ -50,7 +50,7 @@ export const DECOMPOSITION_METHOD: LineMethod = {
     });
     const derivation = new Derivation(learner, line);
     for (const step of steps) derivation.addStep(step);
-    derivation.addStep({ line: createSum(terms), text: INTEGRAL_TEXT.fillCoefficients });
+    derivation.addStep({ line: createSum(terms), text: PARTIAL_FRACTION_TEXT.fillCoefficients });
     return { derivation, topicIds: ['rational-expressions'] };
   },
 };

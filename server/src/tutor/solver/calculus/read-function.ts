@@ -2,7 +2,7 @@ import type { Expression } from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
 import { containsVariable } from '../../math/tree';
 import { getFreeVariables } from '../../verifier/line-features';
-import { compileClause, createFillerTrimmer, type RequestText } from '../core/request-text';
+import { compileClause, createFillerTrimmer, RequestText } from '../core/request-text';
 import { parseCapture } from '../core/template';
 
 /** A bound or a position without spaces, such as -2, 0.5, 3π/4, sqrt(3)/2 or ∞. */

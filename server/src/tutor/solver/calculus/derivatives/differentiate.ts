@@ -1,4 +1,6 @@
+import { DERIVATIVE_METHOD_TEXT } from '../../../locales/calculus/derivative-methods';
 import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
+import { TANGENT_TEXT } from '../../../locales/calculus/tangents';
 import {
   createDifference,
   createEquation,
@@ -29,13 +31,9 @@ import { areFormsEqual } from '../../symbolic/form';
 import { expandForm, simplifyExpression, simplifyLine } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { createDerivative, hasCalculusOperation, ZERO } from '../expressions';
+import { multiplyByConjugate } from '../limits/conjugate';
 import { deriveLimit } from '../limits/derive-limit';
-import {
-  combineFractions,
-  expandNumerator,
-  factorAndCancel,
-  multiplyByConjugate,
-} from '../limits/rewrites';
+import { combineFractions, expandNumerator, factorAndCancel } from '../limits/rewrites';
 import { addLogarithmStep } from './logarithmic';
 import { readDerivativeRequest, type DerivativeRequest } from './read-request';
 import {
@@ -96,7 +94,7 @@ function differentiateByDefinition(
   derivation.addStep({
     line: limit,
     changedNodes: [increment],
-    text: DERIVATIVE_TEXT.useDefinition,
+    text: DERIVATIVE_METHOD_TEXT.useDefinition,
     topicId: 'limits',
   });
   const rules = [expandNumerator, factorAndCancel, combineFractions, multiplyByConjugate];
@@ -116,19 +114,19 @@ function addDerivativeSteps(
       : DERIVATIVE_RULES,
   );
   function differentiateOnce(expression: Expression): Expression {
-    if (requiredRule === DERIVATIVE_TEXT.useDefinition)
+    if (requiredRule === DERIVATIVE_METHOD_TEXT.useDefinition)
       return differentiateByDefinition(derivation, expression, variable);
     applyRules(derivation, rules);
     return simplifyLine(derivation);
   }
-  if (requiredRule === DERIVATIVE_TEXT.takeLogarithm)
+  if (requiredRule === DERIVATIVE_METHOD_TEXT.takeLogarithm)
     addLogarithmStep(derivation, operand, variable);
   let derivative = differentiateOnce(operand);
   for (let count = 2; count <= order; count++) {
     derivation.addStep({
       line: createDerivative(derivative, variable),
       relation: 'start',
-      text: DERIVATIVE_TEXT.differentiateAgain,
+      text: DERIVATIVE_METHOD_TEXT.differentiateAgain,
       parameters: { order: count },
     });
     derivative = differentiateOnce(derivative);
@@ -146,7 +144,7 @@ function addTangentSteps(
   const substituted = substituteVariable(operand, variable, position);
   const height = simplifyExpression(substituted);
   derivation.addStep({
-    text: DERIVATIVE_TEXT.findPoint,
+    text: TANGENT_TEXT.findPoint,
     parameters: { position, height },
     claim: createEquation(substituted, height),
   });
@@ -157,7 +155,7 @@ function addTangentSteps(
   derivation.addStep({
     line: createEquation(subtractFrom('y', height), run),
     relation: 'start',
-    text: DERIVATIVE_TEXT.usePointSlope,
+    text: TANGENT_TEXT.usePointSlope,
     parameters: { position, height, slope },
   });
   const tangent = writeForm(expandForm(createForm(createSum([run, height]))));
@@ -165,7 +163,7 @@ function addTangentSteps(
   derivation.addStep({
     line: createEquation(createVariable('y'), tangent),
     changedNodes: [tangent],
-    text: DERIVATIVE_TEXT.solveForY,
+    text: TANGENT_TEXT.solveForY,
     diagram: createFunctionGraph({
       variable,
       curves: [{ expression: operand }, { expression: tangent, isDashed: true }],
@@ -225,17 +223,17 @@ function solveDerivative(request: DerivativeRequest, { learner }: Problem): Meth
   const derivation = new Derivation(learner, createDerivative(operand, variable));
   if (request.composition) {
     derivation.addStep({
-      text: DERIVATIVE_TEXT.composeFunctions,
+      text: DERIVATIVE_METHOD_TEXT.composeFunctions,
       markup: stackLines([formatTex(request.composition), `y = ${formatTex(operand)}`]),
     });
   }
   if (request.asksForTangentLine) {
-    derivation.addStep({ text: DERIVATIVE_TEXT.planTangent, markup: formatTex(derivation.line) });
+    derivation.addStep({ text: TANGENT_TEXT.planTangent, markup: formatTex(derivation.line) });
   }
   const derivative = addDerivativeSteps(derivation, request);
   // For a variable exponent, rewriting with base e is logarithmic differentiation.
   const usedRules = derivation.steps.map(({ text }) =>
-    text === DERIVATIVE_TEXT.rewriteWithBaseE ? DERIVATIVE_TEXT.takeLogarithm : text,
+    text === DERIVATIVE_TEXT.rewriteWithBaseE ? DERIVATIVE_METHOD_TEXT.takeLogarithm : text,
   );
   if (requiredRule && !usedRules.includes(requiredRule)) return null;
   const result: MethodResult = {
@@ -252,7 +250,7 @@ function solveDerivative(request: DerivativeRequest, { learner }: Problem): Meth
     line: substituted,
     relation: 'start',
     changedNodes: [point.x],
-    text: DERIVATIVE_TEXT.substitutePoint,
+    text: DERIVATIVE_METHOD_TEXT.substitutePoint,
     claim: checkValueAtPoint(request, point.x, substituted),
     parameters: { variable, position: point.x },
   });

@@ -1,8 +1,8 @@
-import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
+import { DERIVATIVE_METHOD_TEXT } from '../../../locales/calculus/derivative-methods';
 import { createCall, createProduct, createSum } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
-import type { Derivation } from '../../core/derivation';
+import { Derivation } from '../../core/derivation';
 import { createTerm } from '../../core/term';
 import { createForm } from '../../symbolic/create-form';
 import { getRational, getSingleTerm } from '../../symbolic/form';
@@ -26,6 +26,6 @@ export function addLogarithmStep(
   derivation.addStep({
     line: createProduct([operand, derivative], 'dot'),
     changedNodes: [derivative],
-    text: DERIVATIVE_TEXT.takeLogarithm,
+    text: DERIVATIVE_METHOD_TEXT.takeLogarithm,
   });
 }

@@ -1,3 +1,4 @@
+import { DERIVATIVE_METHOD_TEXT } from '../../../locales/calculus/derivative-methods';
 import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
 import type { RuleText } from '../../../locales/rule-text';
 import { createEquation, createVariable } from '../../../math/builders';
@@ -68,13 +69,13 @@ const NAMED_RULES: [RegExp, RuleText][] = [
       '(?:from )?first principles?',
       '(?:la )?definición(?: de (?:la )?derivada)?|(?:导数的)?定义|प्रथम सिद्धांत',
     ),
-    DERIVATIVE_TEXT.useDefinition,
+    DERIVATIVE_METHOD_TEXT.useDefinition,
   ],
   [
     compileClause(
       'logarithmic differentiation|differentiating ln ?y|derivación logarítmica|对数求导法',
     ),
-    DERIVATIVE_TEXT.takeLogarithm,
+    DERIVATIVE_METHOD_TEXT.takeLogarithm,
   ],
   [compileClause('product rule|regla del producto|乘法法则|गुणनफल नियम'), DERIVATIVE_TEXT.product],
   [compileClause('quotient rule|regla del cociente|除法法则|भागफल नियम'), DERIVATIVE_TEXT.quotient],

@@ -1,12 +1,12 @@
-import { METHOD_TEXT } from '../../../locales/calculus/integration-methods';
+import { TRIGONOMETRIC_TEXT } from '../../../locales/calculus/trigonometric-integrals';
 import { createDifference, createProduct, createSum } from '../../../math/builders';
 import type { Expression, FunctionName, IntegralNode } from '../../../math/expression';
 import { replaceNodes } from '../../../math/tree';
 import { writePower } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
 import { getIntegerExponent, getSingleTerm } from '../../symbolic/form';
-import { createRatio, isTrigonometricCall } from '../../symbolic/special-angles';
 import { isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
+import { createRatio, isTrigonometricCall } from '../../symbolic/special-angles';
 import { compileFormula, type Formula } from '../expressions';
 import { rewriteIntegrand, type Technique } from './technique';
 
@@ -86,7 +86,7 @@ export const usePythagoreanIdentity: Technique = (integral) => {
   const isTangentAlone = powers.length === 1 && ['tan', 'cot'].includes(target.name);
   const squareCount = isTangentAlone ? 1 : Math.max(1, Math.floor((target.power - 1) / 2));
   return rewriteIntegrand(integral, createProduct(replaceSquares(powers, target, squareCount)), {
-    text: METHOD_TEXT.pythagoreanIdentity,
+    text: TRIGONOMETRIC_TEXT.pythagoreanIdentity,
   });
 };
 
@@ -99,7 +99,7 @@ export const useHalfAngleIdentity: Technique = (integral) => {
   });
   if (factors.length === 0 || factors.length < powers.length) return null;
   return rewriteIntegrand(integral, createProduct(factors), {
-    text: METHOD_TEXT.halfAngleIdentity,
+    text: TRIGONOMETRIC_TEXT.halfAngleIdentity,
   });
 };
 
@@ -125,7 +125,7 @@ export const useProductToSum: Technique = (integral) => {
     createDifference(first.angle, second.angle),
   );
   return sum
-    ? rewriteIntegrand(integral, simplifyAngles(sum), { text: METHOD_TEXT.productToSum })
+    ? rewriteIntegrand(integral, simplifyAngles(sum), { text: TRIGONOMETRIC_TEXT.productToSum })
     : null;
 };
 
@@ -144,6 +144,6 @@ export const rewriteWithSineAndCosine: Technique = (integral) => {
   const converted = convertToSineAndCosine(integral.integrand);
   if (isWrittenAlike(converted, integral.integrand)) return null;
   return rewriteIntegrand(integral, simplifyExpression(converted), {
-    text: METHOD_TEXT.useSineAndCosine,
+    text: TRIGONOMETRIC_TEXT.useSineAndCosine,
   });
 };

@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
+import { PARTIAL_FRACTION_TEXT } from '../../../locales/calculus/partial-fractions';
 import {
   createEquation,
   createProduct,
@@ -140,18 +140,18 @@ function createCoefficientSteps(
   );
   return [
     {
-      text: INTEGRAL_TEXT.partialFractions,
+      text: PARTIAL_FRACTION_TEXT.partialFractions,
       parameters: { factors },
       markup: formatIdentityTex(createQuotient(top, factors), fractions),
     },
-    { text: INTEGRAL_TEXT.clearDenominators, markup: formatIdentityTex(top, products) },
+    { text: PARTIAL_FRACTION_TEXT.clearDenominators, markup: formatIdentityTex(top, products) },
     {
-      text: INTEGRAL_TEXT.matchCoefficients,
+      text: PARTIAL_FRACTION_TEXT.matchCoefficients,
       parameters: { variable },
       markup: formatTex(writeSystem(system, names)),
     },
     {
-      text: INTEGRAL_TEXT.solveCoefficients,
+      text: PARTIAL_FRACTION_TEXT.solveCoefficients,
       parameters: { solution },
       markup: formatTex(solution),
       claim: writeSystem(system, values),
@@ -207,7 +207,10 @@ export const splitIntoPartialFractions: Technique = (integral) => {
     writeNormalFraction(numerator, denominator),
   );
   const working = rewriteIntegrand(integral, createSum(terms), {
-    text: steps.length > 0 ? INTEGRAL_TEXT.fillCoefficients : INTEGRAL_TEXT.splitNumerator,
+    text:
+      steps.length > 0
+        ? PARTIAL_FRACTION_TEXT.fillCoefficients
+        : PARTIAL_FRACTION_TEXT.splitNumerator,
   });
   return working && { ...working, steps: [...steps, ...working.steps] };
 };

@@ -1,4 +1,4 @@
-import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
+import { PARTIAL_FRACTION_TEXT } from '../../../locales/calculus/partial-fractions';
 import { createQuotient, createSum } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { getTerms, getVariables } from '../../../math/tree';
@@ -35,7 +35,7 @@ export const divideImproperFraction: Technique = (integral) => {
       ? [writeNormalFraction(parameters.remainder, writePolynomial(fraction.denominator))]
       : [];
   return rewriteIntegrand(integral, createSum([...getTerms(parameters.quotient), ...rest]), {
-    text: INTEGRAL_TEXT.divide,
+    text: PARTIAL_FRACTION_TEXT.divide,
     parameters,
   });
 };

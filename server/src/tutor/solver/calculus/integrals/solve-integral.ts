@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import { DEFINITE_TEXT } from '../../../locales/calculus/definite-integrals';
 import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
 import { CALCULUS_ANSWERS } from '../../../locales/calculus/prompts';
 import {
@@ -74,14 +75,14 @@ function evaluateAtBound(derivation: Derivation, limit: LimitNode): Expression |
   derivation.addStep({
     line,
     relation: 'start',
-    text: INTEGRAL_TEXT.takeLimitAtBound,
+    text: DEFINITE_TEXT.takeLimitAtBound,
     parameters: { bound: target },
   });
   return deriveLimit(line, { derivation, rules: LIMIT_RULES, rewriteCount: 0 });
 }
 
 function concludeDivergent(derivation: Derivation, integral: IntegralNode): MethodResult {
-  derivation.addStep({ text: INTEGRAL_TEXT.diverge, markup: formatTex(integral) });
+  derivation.addStep({ text: DEFINITE_TEXT.diverge, markup: formatTex(integral) });
   const text = CALCULUS_ANSWERS.diverges[derivation.learner.language];
   return {
     derivation,
@@ -101,7 +102,7 @@ function showDivergenceAtPole(
   if (!readUnivariateFraction(integrand)) return null;
   const target = createRational(new Fraction(position).simplify(BOUND_TOLERANCE));
   derivation.addStep({
-    text: INTEGRAL_TEXT.splitAtSingularity,
+    text: DEFINITE_TEXT.splitAtSingularity,
     parameters: { position: target },
     markup: `${variable} = ${formatTex(target)}`,
   });
@@ -157,8 +158,8 @@ function evaluateBetweenBounds(
     comparedLine: integral,
     changedNodes: [lower, upper],
     text: [from, to].every(Number.isFinite)
-      ? INTEGRAL_TEXT.subtractAtBounds
-      : INTEGRAL_TEXT.subtractAtInfiniteBound,
+      ? DEFINITE_TEXT.subtractAtBounds
+      : DEFINITE_TEXT.subtractAtInfiniteBound,
     parameters: { lower, upper },
     diagram: createFunctionGraph({
       variable,
@@ -201,7 +202,7 @@ export function solveIntegralProblem({ text, learner }: Problem): MethodResult |
     derivation.addStep({
       line: indefinite,
       relation: 'start',
-      text: INTEGRAL_TEXT.startWithAntiderivative,
+      text: DEFINITE_TEXT.startWithAntiderivative,
     });
   addRuleSteps(derivation, working.steps, (result) => result);
   const antiderivative = simplifyLine(derivation);

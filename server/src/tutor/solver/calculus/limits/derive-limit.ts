@@ -1,8 +1,8 @@
+import { INDETERMINATE_TEXT } from '../../../locales/calculus/indeterminate-forms';
 import { LIMIT_TEXT } from '../../../locales/calculus/limits';
 import type { RuleText } from '../../../locales/rule-text';
 import { createRelation } from '../../../math/builders';
 import type { Expression, LimitNode } from '../../../math/expression';
-
 import { MathError } from '../../../math/math-error';
 import {
   containsNode,
@@ -10,7 +10,7 @@ import {
   getChildren,
   substituteVariable,
 } from '../../../math/tree';
-import type { Derivation } from '../../core/derivation';
+import { Derivation } from '../../core/derivation';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { isWrittenAlike, simplifyLine } from '../../symbolic/simplify';
 import {
@@ -23,22 +23,22 @@ import {
   type Approach,
   type Behavior,
 } from './behavior';
+import { multiplyByConjugate } from './conjugate';
 import { extractHighestPower } from './highest-power';
 import {
   applyLHopitalRule,
+  rewriteAsQuotient,
+  rewriteAsSineQuotient,
+  rewriteVariablePower,
+  useSineLimit,
+} from './indeterminate-forms';
+import { getIndeterminateForm, readQuotient, type LimitRule } from './limit-rule';
+import {
   combineFractions,
   combineLogarithms,
   expandNumerator,
   factorAndCancel,
-  getIndeterminateForm,
-  multiplyByConjugate,
-  readQuotient,
   removeAbsoluteValue,
-  rewriteAsQuotient,
-  rewriteWithBaseE,
-  rewriteWithSineAndCosine,
-  useSineLimit,
-  type LimitRule,
 } from './rewrites';
 
 const MAX_REWRITE_COUNT = 8;
@@ -53,9 +53,9 @@ export const LIMIT_RULES: readonly LimitRule[] = [
   multiplyByConjugate,
   useSineLimit,
   applyLHopitalRule,
-  rewriteWithSineAndCosine,
+  rewriteAsSineQuotient,
   rewriteAsQuotient,
-  rewriteWithBaseE,
+  rewriteVariablePower,
 ];
 
 interface LimitContext {
@@ -197,7 +197,7 @@ export function deriveLimit(limit: LimitNode, context: LimitContext): LimitValue
   if (form) {
     const markup = form === '0/0' ? '\\frac{0}{0}' : '\\frac{\\infty}{\\infty}';
     derivation.addStep({
-      text: LIMIT_TEXT.indeterminate,
+      text: INDETERMINATE_TEXT.indeterminate,
       parameters: { form, variable, target: limit.target },
       markup,
     });

@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { LIMIT_TEXT } from '../../../locales/calculus/limits';
+import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
 import { createProduct, createQuotient, createVariable } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { isInteger } from '../../../math/rational';
@@ -18,7 +18,7 @@ import { expandForm } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { ONE } from '../expressions';
 import { getBehavior, getInfinitySign, type Approach } from './behavior';
-import { readQuotient, type LimitRule } from './rewrites';
+import { readQuotient, type LimitRule } from './limit-rule';
 
 /** The variable to the power `degree`, times `rest`, which stays bounded at infinity. */
 interface Growth {
@@ -92,11 +92,13 @@ export const extractHighestPower: LimitRule = (operand, approach) => {
     bottom: writeVariablePower(bottom.degree),
   };
   if (isNumber(denominator, 1))
-    return [{ result, text: LIMIT_TEXT.extractHighestPower, parameters }];
+    return [{ result, text: LIMIT_REWRITE_TEXT.extractHighestPower, parameters }];
   return [
     {
       result,
-      text: isNumber(power, 1) ? LIMIT_TEXT.divideByHighestPower : LIMIT_TEXT.compareHighestPowers,
+      text: isNumber(power, 1)
+        ? LIMIT_REWRITE_TEXT.divideByHighestPower
+        : LIMIT_REWRITE_TEXT.compareHighestPowers,
       parameters,
     },
   ];

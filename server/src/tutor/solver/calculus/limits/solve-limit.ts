@@ -19,7 +19,7 @@ import {
   isInfinite,
 } from './behavior';
 import { deriveLimit, LIMIT_RULES } from './derive-limit';
-import { applyLHopitalRule } from './rewrites';
+import { applyLHopitalRule } from './indeterminate-forms';
 
 const HAS_KEYWORD = /lim|极限|सीमा/i;
 const KEYWORD = compileClause(

@@ -1,0 +1,224 @@
+import type { RuleText } from '../rule-text';
+
+export const LIMIT_REWRITE_TEXT = {
+  factor: {
+    en: [
+      'Factor the top and bottom',
+      'Both have the factor {factor}, which is what makes them 0.',
+      'A polynomial that is 0 at a has the factor x − a. Divide by it to find the other factor.',
+    ],
+    es: [
+      'Factoriza arriba y abajo',
+      'Los dos tienen el factor {factor}, que es el que los anula.',
+      'Un polinomio que vale 0 en a tiene el factor x − a. Divide entre él para hallar el otro.',
+    ],
+    zh: [
+      '分子分母因式分解',
+      '分子分母都含因式 {factor}，正是它使两者为 0。',
+      '在 a 处为 0 的多项式含因式 x − a，除以它就得到另一个因式。',
+    ],
+    hi: [
+      'अंश और हर के गुणनखंड करें',
+      'दोनों में गुणनखंड {factor} है, जिसके कारण वे 0 होते हैं।',
+      'जो बहुपद a पर 0 हो, उसका गुणनखंड x − a होता है। उससे भाग देकर दूसरा गुणनखंड मिलता है।',
+    ],
+  },
+  cancel: {
+    en: [
+      'Cancel the common factor',
+      '{variable} gets close to {target} but never equals it, so {factor} is not 0 and we can cancel it.',
+      'The new expression matches the old one everywhere except at the hole, and a limit ignores that one point.',
+    ],
+    es: [
+      'Cancela el factor común',
+      '{variable} se acerca a {target} sin llegar, así que {factor} no es 0 y podemos cancelarlo.',
+      'La nueva expresión coincide con la anterior salvo en el hueco, y el límite no depende de ese punto.',
+    ],
+    zh: [
+      '约去公因式',
+      '{variable} 趋近 {target} 但不等于它，所以 {factor} 不为 0，可以约去。',
+      '新式子与原式只在一个点不同，而极限与这一点无关。',
+    ],
+    hi: [
+      'साझा गुणनखंड काटें',
+      '{variable}, {target} के पास जाता है पर बराबर नहीं होता, इसलिए {factor} शून्य नहीं है और कट सकता है।',
+      'नया व्यंजक केवल एक बिंदु पर पुराने से अलग है, और सीमा उस बिंदु पर निर्भर नहीं करती।',
+    ],
+  },
+  combineFractions: {
+    en: [
+      'Write one simple fraction',
+      'We put everything over a common denominator and cancel what we can.',
+      'Dividing by a fraction is multiplying by its reciprocal. In one simple fraction, common factors are easy to see.',
+    ],
+    es: [
+      'Escribe una sola fracción',
+      'Ponemos todo con denominador común y cancelamos lo que se pueda.',
+      'Dividir entre una fracción es multiplicar por su inversa. En una sola fracción se ven los factores comunes.',
+    ],
+    zh: [
+      '化成一个简单分式',
+      '通分，并约去能约的因式。',
+      '除以分式等于乘它的倒数。化成一个分式后，公因式就容易看出来。',
+    ],
+    hi: [
+      'एक सरल भिन्न बनाएँ',
+      'सबका हर समान करके जो कट सके उसे काटते हैं।',
+      'भिन्न से भाग देना उसके व्युत्क्रम से गुणा करना है। एक ही भिन्न में साझा गुणनखंड साफ़ दिखते हैं।',
+    ],
+  },
+  combineLogarithms: {
+    en: [
+      'Combine the logarithms',
+      'Each logarithm grows without bound, so we join them into one before taking the limit.',
+      'ln a − ln b = ln(a/b), and a number in front of a logarithm becomes an exponent.',
+    ],
+    es: [
+      'Junta los logaritmos',
+      'Cada logaritmo crece sin límite, así que los unimos en uno antes de tomar el límite.',
+      'ln a − ln b = ln(a/b), y un número delante de un logaritmo pasa a ser exponente.',
+    ],
+    zh: [
+      '合并对数',
+      '每个对数都趋于无穷，所以先合并成一个再求极限。',
+      'ln a − ln b = ln(a/b)，对数前的系数可以变成指数。',
+    ],
+    hi: [
+      'लघुगणक मिलाएँ',
+      'हर लघुगणक असीम बढ़ता है, इसलिए सीमा से पहले उन्हें एक में मिलाते हैं।',
+      'ln a − ln b = ln(a/b), और लघुगणक के आगे की संख्या घातांक बन जाती है।',
+    ],
+  },
+  multiplyByConjugate: {
+    en: [
+      'Multiply by the conjugate',
+      'We multiply the top and the bottom by {conjugate}, to get rid of the square root that causes the trouble.',
+      'The conjugate has the same two parts with the opposite sign between them. Multiplying top and bottom by it keeps the value.',
+    ],
+    es: [
+      'Multiplica por el conjugado',
+      'Multiplicamos arriba y abajo por {conjugate} para quitar la raíz que estorba.',
+      'El conjugado tiene las mismas dos partes con el signo contrario. Multiplicar arriba y abajo por él conserva el valor.',
+    ],
+    zh: [
+      '乘共轭式',
+      '分子分母同乘 {conjugate}，去掉碍事的根号。',
+      '共轭式的两部分相同，中间符号相反。分子分母同乘它，值不变。',
+    ],
+    hi: [
+      'संयुग्मी से गुणा करें',
+      'अड़चन वाले वर्गमूल को हटाने के लिए अंश और हर को {conjugate} से गुणा करते हैं।',
+      'संयुग्मी में वही दो भाग उलटे चिह्न के साथ होते हैं। अंश और हर दोनों को गुणा करने से मान नहीं बदलता।',
+    ],
+  },
+  subtractSquares: {
+    en: [
+      'Use the difference of squares',
+      'The two conjugates multiply to {squares}.',
+      '(a − b)(a + b) = a² − b², and squaring removes a square root.',
+    ],
+    es: [
+      'Usa la diferencia de cuadrados',
+      'El producto de los conjugados es {squares}.',
+      '(a − b)(a + b) = a² − b², y el cuadrado elimina la raíz.',
+    ],
+    zh: [
+      '用平方差公式',
+      '两个共轭式的积是 {squares}。',
+      '(a − b)(a + b) = a² − b²，平方后根号就没有了。',
+    ],
+    hi: [
+      'वर्गों का अंतर लें',
+      'दोनों संयुग्मियों का गुणनफल {squares} है।',
+      '(a − b)(a + b) = a² − b², और वर्ग करने से वर्गमूल हट जाता है।',
+    ],
+  },
+  removeAbsoluteValue: {
+    en: [
+      'Remove the absolute value',
+      'On this side, what is inside the bars keeps one sign, so we can write it without them.',
+      'An absolute value leaves a positive quantity as it is, and puts a minus sign in front of a negative one.',
+    ],
+    es: [
+      'Quita el valor absoluto',
+      'De este lado, lo que hay entre barras no cambia de signo, así que podemos quitarlas.',
+      'El valor absoluto deja igual una cantidad positiva y antepone un menos a una negativa.',
+    ],
+    zh: [
+      '去掉绝对值',
+      '在这一侧，绝对值里的式子符号不变，可以去掉绝对值。',
+      '正数的绝对值是它本身，负数的绝对值是它的相反数。',
+    ],
+    hi: [
+      'निरपेक्ष मान हटाएँ',
+      'इस ओर अंदर के व्यंजक का चिह्न एक ही रहता है, इसलिए निरपेक्ष मान हटा सकते हैं।',
+      'निरपेक्ष मान धनात्मक राशि को वैसा ही रखता है और ऋणात्मक के आगे ऋण चिह्न लगाता है।',
+    ],
+  },
+  divideByHighestPower: {
+    en: [
+      'Divide by the highest power',
+      'We divide every term of the top and the bottom by {bottom}.',
+      'Far out, the highest power outweighs the rest, and the other terms shrink to 0. Towards −∞, remember that √(x²) is −x.',
+    ],
+    es: [
+      'Divide entre la mayor potencia',
+      'Dividimos cada término de arriba y de abajo entre {bottom}.',
+      'A lo lejos domina la mayor potencia y los demás términos tienden a 0. Hacia −∞, recuerda que √(x²) es −x.',
+    ],
+    zh: [
+      '同除以最高次幂',
+      '分子分母的每一项都除以 {bottom}。',
+      '趋于无穷时最高次项起主要作用，其余各项趋于 0。趋于 −∞ 时，√(x²) 等于 −x。',
+    ],
+    hi: [
+      'सबसे बड़ी घात से भाग दें',
+      'अंश और हर के हर पद को {bottom} से भाग देते हैं।',
+      'बहुत दूर सबसे बड़ी घात हावी होती है और बाकी पद 0 की ओर जाते हैं। −∞ की ओर √(x²) का मान −x है।',
+    ],
+  },
+  compareHighestPowers: {
+    en: [
+      'Factor out the highest powers',
+      'We take {top} out of the top and {bottom} out of the bottom, and divide those two powers.',
+      'What stays in the fraction settles to a number, so the power in front decides the limit.',
+    ],
+    es: [
+      'Saca las mayores potencias',
+      'Sacamos {top} del numerador y {bottom} del denominador, y dividimos esas dos potencias.',
+      'Lo que queda en la fracción tiende a un número, así que la potencia de delante decide el límite.',
+    ],
+    zh: [
+      '提出最高次幂',
+      '分子提出 {top}，分母提出 {bottom}，再把这两个幂相除。',
+      '剩下的分式趋于一个常数，所以极限由前面的幂决定。',
+    ],
+    hi: [
+      'सबसे बड़ी घातें बाहर निकालें',
+      'अंश से {top} और हर से {bottom} बाहर निकालकर दोनों का भाग करते हैं।',
+      'बची हुई भिन्न एक संख्या की ओर जाती है, इसलिए आगे की घात सीमा तय करती है।',
+    ],
+  },
+  extractHighestPower: {
+    en: [
+      'Factor out the highest power',
+      'We take {top} out of every term.',
+      'What stays in the brackets settles to a number, so the highest power decides the limit.',
+    ],
+    es: [
+      'Saca la mayor potencia',
+      'Sacamos {top} de todos los términos.',
+      'Lo que queda en el paréntesis tiende a un número, así que la mayor potencia decide el límite.',
+    ],
+    zh: [
+      '提出最高次幂',
+      '从每一项中提出 {top}。',
+      '括号里的部分趋于一个常数，所以极限由最高次幂决定。',
+    ],
+    hi: [
+      'सबसे बड़ी घात बाहर निकालें',
+      'हर पद से {top} बाहर निकालते हैं।',
+      'कोष्ठक का भाग एक संख्या की ओर जाता है, इसलिए सबसे बड़ी घात सीमा तय करती है।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

@@ -1,0 +1,118 @@
+import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
+import { INDETERMINATE_TEXT } from '../../../locales/calculus/indeterminate-forms';
+import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
+import { createProduct, createQuotient } from '../../../math/builders';
+import type { Expression, QuotientNode } from '../../../math/expression';
+import { containsNode, containsVariable, isNumber } from '../../../math/tree';
+import type { Rewrite } from '../../core/rewrite';
+import { writePower } from '../../polynomials/polynomial-tree';
+import { createForm } from '../../symbolic/create-form';
+import { createFactorForm, getIntegerExponent, getSingleTerm } from '../../symbolic/form';
+import { isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
+import { writeForm } from '../../symbolic/write-form';
+import { computeDerivative } from '../derivatives/rules';
+import { convertToBaseE, createDerivative, ONE } from '../expressions';
+import { convertToSineAndCosine } from '../integrals/identities';
+import { getBehavior, isInfinite, isVanishing } from './behavior';
+import {
+  getIndeterminateForm,
+  hasVariableDivisor,
+  readQuotient,
+  type LimitRule,
+} from './limit-rule';
+
+/** sin(3x)/x becomes (sin(3x)/(3x))·3, whose first factor tends to 1. */
+export const useSineLimit: LimitRule = (operand, approach) => {
+  const ratios = (getSingleTerm(createForm(operand))?.factors ?? []).flatMap((factor) => {
+    const { base } = factor;
+    const power = getIntegerExponent(factor);
+    const isSmallAngle =
+      base.kind === 'call' &&
+      ['sin', 'tan'].includes(base.name) &&
+      isVanishing(getBehavior(base.argument, approach));
+    if (!isSmallAngle || !power) return [];
+    const ratio =
+      power > 0 ? createQuotient(base, base.argument) : createQuotient(base.argument, base);
+    return [writePower(ratio, Math.abs(power))];
+  });
+  if (ratios.length === 0) return null;
+  const rest = simplifyExpression(createQuotient(operand, createProduct(ratios)));
+  if (!getBehavior(rest, approach)) return null;
+  const paired = createProduct(isNumber(rest, 1) ? ratios : [...ratios, rest], 'dot');
+  const replacing = { result: rest, text: INDETERMINATE_TEXT.useSineLimit };
+  return isWrittenAlike(paired, operand)
+    ? [replacing]
+    : [{ result: paired, changedNodes: ratios, text: INDETERMINATE_TEXT.pairWithAngle }, replacing];
+};
+
+export const applyLHopitalRule: LimitRule = (operand, approach) => {
+  const quotient = readQuotient(operand);
+  const form = getIndeterminateForm(operand, approach);
+  if (!quotient || !form) return null;
+  const mapSides = (
+    transform: (side: Expression, variable: string) => Expression,
+  ): QuotientNode => ({
+    ...quotient,
+    numerator: transform(quotient.numerator, approach.variable),
+    denominator: transform(quotient.denominator, approach.variable),
+  });
+  const result = mapSides(computeDerivative);
+  const steps: Rewrite[] = [
+    {
+      result: mapSides(createDerivative),
+      text: INDETERMINATE_TEXT.lHopital,
+      parameters: { form },
+      topicId: 'derivatives',
+    },
+    {
+      result,
+      text: INDETERMINATE_TEXT.differentiateSides,
+      parameters: { top: result.numerator, bottom: result.denominator },
+    },
+  ];
+  if (![result.numerator, result.denominator].some(hasVariableDivisor)) return steps;
+  return [
+    ...steps,
+    { result: simplifyExpression(result), text: LIMIT_REWRITE_TEXT.combineFractions },
+  ];
+};
+
+/** x ln x becomes ln x/(1/x), and x e⁻ˣ becomes x/eˣ. */
+export const rewriteAsQuotient: LimitRule = (operand, approach) => {
+  const factors = (getSingleTerm(createForm(operand))?.factors ?? []).map((factor) =>
+    writeForm(createFactorForm(factor)),
+  );
+  const behaviors = factors.map((factor) => getBehavior(factor, approach));
+  if (!behaviors.some(isVanishing) || !behaviors.some(isInfinite)) return null;
+  const candidates = factors.filter(
+    (factor, index) =>
+      (isVanishing(behaviors[index] ?? null) || isInfinite(behaviors[index] ?? null)) &&
+      !containsNode(factor, ({ kind }) => kind === 'logarithm'),
+  );
+  const moved =
+    candidates.find((factor) => factor.kind === 'power' && containsVariable(factor.exponent)) ??
+    candidates[0];
+  if (!moved) return null;
+  const result = createQuotient(
+    simplifyExpression(createQuotient(operand, moved)),
+    simplifyExpression(createQuotient(ONE, moved)),
+  );
+  return getIndeterminateForm(result, approach)
+    ? [{ result, text: INDETERMINATE_TEXT.rewriteAsQuotient }]
+    : null;
+};
+
+/** x cot x becomes x cos x/sin x, which has the form 0/0 from both sides. */
+export const rewriteAsSineQuotient: LimitRule = (operand, approach) => {
+  if (readQuotient(operand)) return null;
+  const result = writeForm(createForm(convertToSineAndCosine(operand)));
+  return getIndeterminateForm(result, approach) === '0/0'
+    ? [{ result, text: INDETERMINATE_TEXT.rewriteAsQuotient }]
+    : null;
+};
+
+/** xˣ becomes e^(x ln x). */
+export const rewriteVariablePower: LimitRule = (operand, { variable }) => {
+  const result = convertToBaseE(operand, variable);
+  return result && [{ result, text: DERIVATIVE_TEXT.rewriteWithBaseE }];
+};
