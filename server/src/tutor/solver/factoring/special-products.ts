@@ -1,4 +1,4 @@
-import { FACTORING_TEXT } from '../../locales/factoring/techniques';
+import { SPECIAL_PRODUCT_TEXT } from '../../locales/factoring/special-products';
 import {
   createDifference,
   createNegation,
@@ -50,10 +50,10 @@ function splitSquares(first: Polynomial, second: Polynomial): Split {
     steps: [
       {
         result: createDifference(writeSquare(a), writeSquare(b)),
-        text: FACTORING_TEXT.writeAsSquares,
+        text: SPECIAL_PRODUCT_TEXT.writeAsSquares,
         parameters,
       },
-      { result: writeFactors(factors), text: FACTORING_TEXT.differenceOfSquares, parameters },
+      { result: writeFactors(factors), text: SPECIAL_PRODUCT_TEXT.differenceOfSquares, parameters },
     ],
   };
 }
@@ -88,7 +88,10 @@ export function factorByCompletingSquare(polynomial: Polynomial): Split | null {
     const result = createDifference(writePolynomial(square), term);
     return {
       factors,
-      steps: [{ result, text: FACTORING_TEXT.completeSquare, parameters: { term } }, ...steps],
+      steps: [
+        { result, text: SPECIAL_PRODUCT_TEXT.completeSquare, parameters: { term } },
+        ...steps,
+      ],
     };
   }
   return null;
@@ -117,12 +120,14 @@ export function factorCubes(polynomial: Polynomial): Split | null {
           writeCube(parameters.a),
           isDifference ? createNegation(secondCube) : secondCube,
         ]),
-        text: FACTORING_TEXT.writeAsCubes,
+        text: SPECIAL_PRODUCT_TEXT.writeAsCubes,
         parameters,
       },
       {
         result: writeFactors(factors),
-        text: isDifference ? FACTORING_TEXT.differenceOfCubes : FACTORING_TEXT.sumOfCubes,
+        text: isDifference
+          ? SPECIAL_PRODUCT_TEXT.differenceOfCubes
+          : SPECIAL_PRODUCT_TEXT.sumOfCubes,
         parameters,
       },
     ],
@@ -149,10 +154,10 @@ export function factorPerfectSquare(polynomial: Polynomial): Split | null {
           isDifference ? createNegation(middle) : middle,
           writeSquare(b),
         ]),
-        text: FACTORING_TEXT.recognizePerfectSquare,
+        text: SPECIAL_PRODUCT_TEXT.recognizePerfectSquare,
         parameters: { a, b },
       },
-      { result: writeSquare(writePolynomial(root)), text: FACTORING_TEXT.perfectSquare },
+      { result: writeSquare(writePolynomial(root)), text: SPECIAL_PRODUCT_TEXT.perfectSquare },
     ],
   };
 }

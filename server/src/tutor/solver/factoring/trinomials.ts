@@ -1,5 +1,5 @@
 import type Fraction from 'fraction.js';
-import { FACTORING_TEXT } from '../../locales/factoring/techniques';
+import { TRINOMIAL_TEXT } from '../../locales/factoring/trinomials';
 import { createEquation, createProduct, createRational, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { getExactRoot } from '../../math/rational';
@@ -46,7 +46,7 @@ function createNumberPairStep(
     node.kind === 'negation' ? { ...node, isParenthesized: true } : node,
   );
   return {
-    text: a.equals(1) ? FACTORING_TEXT.findNumberPair : FACTORING_TEXT.findNumberPairForProduct,
+    text: a.equals(1) ? TRINOMIAL_TEXT.findNumberPair : TRINOMIAL_TEXT.findNumberPairForProduct,
     parameters: { a, c, product: a.mul(c), sum: b, first, second },
     claim: {
       kind: 'and',
@@ -69,7 +69,7 @@ export function factorTrinomial(polynomial: Polynomial): Split | null {
   const steps = [createNumberPairStep(form, first, second)];
   if (getDegree([u]) > 1) {
     steps.unshift({
-      text: FACTORING_TEXT.recognizeQuadraticForm,
+      text: TRINOMIAL_TEXT.recognizeQuadraticForm,
       parameters: { unit: writeMonomial(u) },
       claim: createEquation(writeMonomial(multiplyMonomials(u, u)), {
         kind: 'power',
@@ -91,7 +91,7 @@ export function factorTrinomial(polynomial: Polynomial): Split | null {
         ...steps,
         {
           result: writeFactors(factors),
-          text: FACTORING_TEXT.writeBinomials,
+          text: TRINOMIAL_TEXT.writeBinomials,
           parameters: { first, second },
           diagram,
         },
@@ -113,7 +113,7 @@ export function factorTrinomial(polynomial: Polynomial): Split | null {
         {
           result: createSum(nodes),
           changedNodes: nodes.slice(1, 3),
-          text: FACTORING_TEXT.splitMiddleTerm,
+          text: TRINOMIAL_TEXT.splitMiddleTerm,
           parameters: {
             middle: writePolynomial(polynomial.slice(1, 2)),
             parts: writePolynomial(middleTerms),

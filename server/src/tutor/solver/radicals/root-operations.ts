@@ -1,6 +1,7 @@
 import { TERM_TEXT } from '../../locales/linear/terms';
 import { EXPANSION_TEXT } from '../../locales/polynomials/expansion';
 import { QUOTIENT_TEXT } from '../../locales/polynomials/quotients';
+import { ROOT_OPERATION_TEXT } from '../../locales/radicals/root-operations';
 import { RADICAL_TEXT } from '../../locales/radicals/radicals';
 import {
   createDifference,
@@ -77,12 +78,12 @@ export function multiplyRoots(
       [
         {
           result: createRoot(createProduct(radicands, 'dot'), first.index),
-          text: RADICAL_TEXT.multiplyRoots,
+          text: ROOT_OPERATION_TEXT.multiplyRoots,
           topicId,
         },
         {
           result: createRoot(product, first.index),
-          text: RADICAL_TEXT.multiplyRadicands,
+          text: ROOT_OPERATION_TEXT.multiplyRadicands,
           parameters: { product },
         },
       ],
@@ -112,7 +113,7 @@ export function divideRoots(node: Expression): RuleSteps | null {
     createTerm({ ...top, factors: top.factors.with(top.factors.indexOf(upper), root) }),
     createTerm({ ...bottom, factors: bottom.factors.filter((factor) => factor !== lower) }),
   );
-  return [{ result, changedNodes: [root], text: RADICAL_TEXT.divideRoots, topicId }];
+  return [{ result, changedNodes: [root], text: ROOT_OPERATION_TEXT.divideRoots, topicId }];
 }
 
 function multiplyBoth(
@@ -155,7 +156,9 @@ export function rationalizeMonomial(node: Expression): RuleSteps | null {
     {
       result: multiplyBoth(node.numerator, node.denominator, multiplier),
       changedNodes: [multiplier],
-      text: isRoot(multiplier) ? RADICAL_TEXT.rationalize : RADICAL_TEXT.multiplyByImaginaryUnit,
+      text: isRoot(multiplier)
+        ? ROOT_OPERATION_TEXT.rationalize
+        : ROOT_OPERATION_TEXT.multiplyByImaginaryUnit,
       parameters: { multiplier },
     },
   ];
@@ -212,7 +215,7 @@ export function rationalizeBinomial(
     {
       result: multiplyBoth(numerator, denominator, conjugate),
       changedNodes: [conjugate],
-      text: RADICAL_TEXT.multiplyByConjugate,
+      text: ROOT_OPERATION_TEXT.multiplyByConjugate,
       parameters: { conjugate },
     },
     ...embedSteps(
@@ -224,7 +227,7 @@ export function rationalizeBinomial(
         },
         {
           result: squares,
-          text: RADICAL_TEXT.squareTerms,
+          text: ROOT_OPERATION_TEXT.squareTerms,
           parameters: {
             firstSquare: writePower(a, 2),
             secondSquare: writePower(b, 2),
@@ -255,12 +258,13 @@ export function reduceSumFraction(node: Expression): RuleSteps | null {
   if (isNumber(factor, 1)) return null;
   const reduced = createSum(terms.map((term) => writeRadicand(divideRadicands(term, common))));
   const result = writeFraction(reduced, writeRadicand(divideRadicands(divisor, common)));
-  if (getExactValue(factor)?.equals(-1)) return [{ result, text: RADICAL_TEXT.negateBothParts }];
+  if (getExactValue(factor)?.equals(-1))
+    return [{ result, text: ROOT_OPERATION_TEXT.negateBothParts }];
   return [
     {
       result: createQuotient(createProduct([factor, reduced]), node.denominator),
       changedNodes: [factor],
-      text: RADICAL_TEXT.factorNumerator,
+      text: ROOT_OPERATION_TEXT.factorNumerator,
       parameters: { factor },
     },
     {

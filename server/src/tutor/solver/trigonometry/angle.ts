@@ -1,5 +1,5 @@
 import type Fraction from 'fraction.js';
-import { TRIGONOMETRY_TEXT } from '../../locales/trigonometry/values';
+import { ANGLE_TEXT } from '../../locales/trigonometry/angles';
 import {
   createCall,
   createDecimal,
@@ -60,7 +60,7 @@ export function createReferenceStep(angle: Angle): NoteStep {
     ? createDifference(axis, written)
     : createDifference(written, axis);
   return {
-    text: TRIGONOMETRY_TEXT.findReferenceAngle,
+    text: ANGLE_TEXT.findReferenceAngle,
     parameters: { reference, angle: written, quadrant: getQuadrant(angle) },
     claim: createEquation(difference, reference),
   };

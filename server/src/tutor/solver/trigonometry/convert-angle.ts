@@ -1,4 +1,4 @@
-import { TRIGONOMETRY_TEXT } from '../../locales/trigonometry/values';
+import { ANGLE_TEXT } from '../../locales/trigonometry/angles';
 import {
   createCall,
   createConstant,
@@ -64,8 +64,7 @@ export function addConversionStep(
     relation: 'start',
     changedNodes: [factor],
     claim: createEquation(createCall('degrees', degrees), radians),
-    text:
-      unit === 'radians' ? TRIGONOMETRY_TEXT.convertToRadians : TRIGONOMETRY_TEXT.convertToDegrees,
+    text: unit === 'radians' ? ANGLE_TEXT.convertToRadians : ANGLE_TEXT.convertToDegrees,
   });
 }
 
@@ -100,7 +99,7 @@ function addCoterminalStep(derivation: Derivation, angle: Angle): Angle {
   const turns = writeAngle({ ...angle, degrees: coterminal.degrees.sub(angle.degrees) });
   const parameters = { angle: writeAngle(angle), coterminal: writeAngle(coterminal) };
   const claim = createEquation(createSum([parameters.angle, turns]), parameters.coterminal);
-  derivation.addStep({ text: TRIGONOMETRY_TEXT.removeFullTurns, parameters, claim });
+  derivation.addStep({ text: ANGLE_TEXT.removeFullTurns, parameters, claim });
   return coterminal;
 }
 

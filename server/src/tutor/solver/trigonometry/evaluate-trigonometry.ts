@@ -1,4 +1,5 @@
 import { getGradeLevel } from '../../learner';
+import { ANGLE_TEXT } from '../../locales/trigonometry/angles';
 import { TRIGONOMETRY_TEXT, UNDEFINED_ANSWER } from '../../locales/trigonometry/values';
 import { createCall } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
@@ -117,8 +118,7 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   const line = assumedUnit === 'degrees' ? addDegreeSigns(typedLine) : typedLine;
   const derivation = new Derivation(learner, line);
   if (assumedUnit) {
-    const text =
-      assumedUnit === 'degrees' ? TRIGONOMETRY_TEXT.assumeDegrees : TRIGONOMETRY_TEXT.assumeRadians;
+    const text = assumedUnit === 'degrees' ? ANGLE_TEXT.assumeDegrees : ANGLE_TEXT.assumeRadians;
     derivation.addStep({ line, relation: 'start', text });
   }
   const result = {

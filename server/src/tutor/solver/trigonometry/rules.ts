@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 import type { Diagram } from '../../diagrams/diagram-schema';
+import { ANGLE_TEXT } from '../../locales/trigonometry/angles';
 import { RATIO_NAMES, TRIGONOMETRY_TEXT } from '../../locales/trigonometry/values';
 import {
   createCall,
@@ -64,9 +65,7 @@ export const combineAngle: Rule = (node) => {
   const angle = readAngle(node.argument);
   if (!angle) return null;
   const result = createCall(node.name, writeAngle(angle));
-  return [
-    { result, text: TRIGONOMETRY_TEXT.combineAngle, parameters: { angle: writeAngle(angle) } },
-  ];
+  return [{ result, text: ANGLE_TEXT.combineAngle, parameters: { angle: writeAngle(angle) } }];
 };
 
 /** sin 70° cos 25° - cos 70° sin 25° becomes sin(70° - 25°). */
@@ -100,7 +99,7 @@ export const removeFullTurns = createAngleRule((name, angle) => {
   if (coterminal.degrees.equals(angle.degrees)) return null;
   const parameters = { angle: writeAngle(angle), coterminal: writeAngle(coterminal) };
   const result = createCall(name, parameters.coterminal);
-  return [{ result, text: TRIGONOMETRY_TEXT.removeFullTurns, parameters }];
+  return [{ result, text: ANGLE_TEXT.removeFullTurns, parameters }];
 });
 
 /** cos 150° becomes -cos 30°. */
