@@ -1,4 +1,3 @@
-import Fraction from 'fraction.js';
 import { MATRIX_METHOD_TEXT } from '../../locales/systems/matrix-methods';
 import {
   createEquation,
@@ -15,26 +14,10 @@ import { requireValue } from '../equations/strategy';
 import { multiplyByMatrix } from '../matrices/arithmetic';
 import { findDeterminant } from '../matrices/determinant';
 import { findInverse } from '../matrices/inverse';
-import { formatMatrixTex, getEntry, type Matrix } from '../matrices/matrix';
+import { formatMatrixTex, getEntry } from '../matrices/matrix';
 import { reduceRows } from '../matrices/row-reduction';
-import { evaluatePolynomial } from '../polynomials/polynomial';
-import {
-  concludeInconsistent,
-  getLinearCoefficient,
-  readEquationRow,
-  type Solutions,
-  type SystemContext,
-} from './reduce-system';
-
-function createAugmentedMatrix(equations: Relation[], variables: string[]): Matrix {
-  const zero = new Fraction(0);
-  return equations
-    .map(readEquationRow)
-    .map((row) => [
-      ...variables.map((name) => getLinearCoefficient(row, name) ?? zero),
-      evaluatePolynomial(row, zero).neg(),
-    ]);
-}
+import { createSystemMatrices } from '../matrices/system-matrix';
+import { concludeInconsistent, type Solutions, type SystemContext } from './reduce-system';
 
 export function solveByRowReduction(
   context: SystemContext,
@@ -43,7 +26,7 @@ export function solveByRowReduction(
 ): Solutions {
   const { derivation } = context;
   const barIndex = variables.length;
-  const matrix = createAugmentedMatrix(equations, variables);
+  const matrix = createSystemMatrices(equations, variables).augmented;
   derivation.addStep({
     markup: formatMatrixTex(matrix, { barIndex }),
     text: MATRIX_METHOD_TEXT.writeAugmentedMatrix,
@@ -72,8 +55,7 @@ export function solveByCramersRule(
   variables: string[],
 ): Solutions {
   const { derivation } = context;
-  const augmented = createAugmentedMatrix(equations, variables);
-  const coefficients = augmented.map((row) => row.slice(0, -1));
+  const { coefficients, constants } = createSystemMatrices(equations, variables);
   derivation.addStep({
     markup: `D = ${formatMatrixTex(coefficients, { environment: 'vmatrix' })}`,
     text: MATRIX_METHOD_TEXT.writeCoefficientDeterminant,
@@ -86,7 +68,7 @@ export function solveByCramersRule(
   const entries = variables.map((variable, columnIndex) => {
     const unknown = createVariable(variable);
     const matrix = coefficients.map((row, rowIndex) =>
-      row.with(columnIndex, getEntry(augmented, rowIndex, variables.length)),
+      row.with(columnIndex, getEntry(constants, rowIndex, 0)),
     );
     derivation.addStep({
       markup: `D_{${formatTex(unknown)}} = ${formatMatrixTex(matrix, { environment: 'vmatrix' })}`,
@@ -117,9 +99,7 @@ export function solveByInverseMatrix(
   variables: string[],
 ): Solutions {
   const { derivation } = context;
-  const augmented = createAugmentedMatrix(equations, variables);
-  const coefficients = augmented.map((row) => row.slice(0, -1));
-  const constants = augmented.map((row) => row.slice(-1));
+  const { coefficients, constants } = createSystemMatrices(equations, variables);
   const unknownsTex = formatMatrixTex(variables.map((name) => [createVariable(name)]));
   derivation.addStep({
     markup: `${formatMatrixTex(coefficients)}${unknownsTex} = ${formatMatrixTex(constants)}`,
