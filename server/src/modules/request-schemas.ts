@@ -12,7 +12,8 @@ export const storableTextSchema = z
 /** `screenMessage` enforces the length, so that a long message still gets its safety card. */
 export const learnerTextSchema = storableTextSchema
   .min(1)
-  .describe(`Past ${MAX_TEXT_LENGTH} characters: classified, then refused with invalid_request.`);
+  .describe(`Past ${MAX_TEXT_LENGTH} characters: classified, then refused with invalid_request.`)
+  .meta({ 'x-max-length': MAX_TEXT_LENGTH });
 
 export const indexSchema = z.int().min(0).max(MAX_INDEX);
 

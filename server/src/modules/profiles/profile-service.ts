@@ -9,9 +9,12 @@ import type { Principal } from '../accounts/access-tokens';
 import { lockAccount } from '../accounts/account-store';
 import { getResendCooldownSeconds, sendConfirmationIfPossible } from './confirmation-service';
 import { getProfile, listProfiles, setProfileFields } from './profile-store';
-import type { newProfileSchema, profileSchema, profileUpdateSchema } from './schemas';
-
-const MAX_PROFILE_COUNT = 10;
+import {
+  MAX_PROFILE_COUNT,
+  type newProfileSchema,
+  type profileSchema,
+  type profileUpdateSchema,
+} from './schemas';
 
 export function describeProfile(profile: Profile, now: Date): z.infer<typeof profileSchema> {
   const { id, firstName, grade, language, kind, status, createdAt } = profile;

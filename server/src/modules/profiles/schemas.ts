@@ -3,9 +3,10 @@ import { PROFILE_KINDS, PROFILE_STATUSES } from '../../db/schema/profiles';
 import { GRADES } from '../../tutor/learner';
 import { languageSchema } from '../accounts/schemas';
 
+export const MAX_PROFILE_COUNT = 10;
 const MAX_LETTER_COUNT = 30;
 /** Letters with their combining marks and joiners, separated by single spaces, hyphens or apostrophes. */
-const FIRST_NAME_PATTERN = /^\p{L}(?:[\p{M}\p{Join_Control}]|[ '’‐-]?\p{L})*$/u;
+const FIRST_NAME_PATTERN = /^\p{L}(?:\p{M}|\u200C|\u200D|[ '’‐-]?\p{L})*$/u;
 
 const firstNameSchema = z
   .string()
@@ -17,7 +18,11 @@ const firstNameSchema = z
       FIRST_NAME_PATTERN.test(name) && (name.match(/\p{L}/gu) ?? []).length <= MAX_LETTER_COUNT,
     `Expected 1 to ${MAX_LETTER_COUNT} letters, with inner spaces, hyphens or apostrophes`,
   )
-  .meta({ examples: ['Mia'] });
+  .meta({
+    examples: ['Mia'],
+    'x-pattern': FIRST_NAME_PATTERN.source,
+    'x-max-letter-count': MAX_LETTER_COUNT,
+  });
 
 const gradeSchema = z.enum(GRADES);
 
@@ -51,7 +56,7 @@ export const profileSchema = z
   .meta({ id: 'Profile' });
 
 export const profileListSchema = z.object({
-  items: z.array(profileSchema),
+  items: z.array(profileSchema).max(MAX_PROFILE_COUNT),
   nextCursor: z.null().describe('An account’s profiles always fit on one page.'),
 });
 
