@@ -1,8 +1,8 @@
 import type { Diagram } from './diagrams/diagram-schema';
 import type { TopicId } from './topics/topic-catalog';
 
-export const SUBJECTS = ['math', 'science', 'engineering', 'cs'] as const;
-export type Subject = (typeof SUBJECTS)[number];
+export const SUBJECT_IDS = ['math', 'science', 'engineering', 'cs'] as const;
+export type Subject = (typeof SUBJECT_IDS)[number];
 
 export const VERIFICATIONS = ['verified', 'refuted', 'unchecked'] as const;
 export type Verification = (typeof VERIFICATIONS)[number];
@@ -70,7 +70,7 @@ export interface DraftSolution {
   answer: DraftAnswer;
 }
 
-export interface SolutionStep extends Omit<DraftStep, 'diagram'> {
+export interface RenderedStep extends Omit<DraftStep, 'diagram'> {
   /** Null for code steps and for steps with an empty board. */
   boardSvg: string | null;
   /** The notation in words, for screen readers. */
@@ -82,7 +82,7 @@ export interface SolutionStep extends Omit<DraftStep, 'diagram'> {
 export interface Solution extends Omit<DraftSolution, 'steps' | 'answer'> {
   subject: Subject;
   problemSvg: string | null;
-  steps: SolutionStep[];
+  steps: RenderedStep[];
   answer: DraftAnswer & { svg: string | null };
 }
 

@@ -1,5 +1,5 @@
 import type { Language, Learner } from './learner';
-import type { SolutionStep, SolveResult } from './solution';
+import type { RenderedStep, SolveResult } from './solution';
 import type { TopicId } from './topics/topic-catalog';
 
 /** Ordered by severity. */
@@ -19,7 +19,7 @@ export interface SolveOptions {
 
 export interface ExplainRequest extends Learner {
   problemText: string;
-  steps: Pick<SolutionStep, 'title' | 'narration' | 'explanation' | 'boardMarkup'>[];
+  steps: Pick<RenderedStep, 'title' | 'narration' | 'explanation' | 'boardMarkup'>[];
   stepIndex: number;
   /** The learner's question, or null for "Explain this step more". */
   question: string | null;

@@ -21,7 +21,7 @@ export async function createDeployment(environment: Environment = {}) {
   const family = await createFamily(storage);
   const { profileId, learnerToken } = await addLearner(storage, family);
 
-  async function startServer(portOffset = 0) {
+  async function startDeployedServer(portOffset = 0) {
     const server = await startServerProcess(storage, { port: BASE_PORT + portOffset, environment });
     onTestFinished(async () => void (await server.stop('SIGKILL')));
     return {
@@ -32,8 +32,8 @@ export async function createDeployment(environment: Environment = {}) {
     };
   }
 
-  const startServerPair = () => Promise.all([startServer(0), startServer(1)]);
-  return { ...storage, ...family, profileId, startServer, startServerPair };
+  const startServerPair = () => Promise.all([startDeployedServer(0), startDeployedServer(1)]);
+  return { ...storage, ...family, profileId, startDeployedServer, startServerPair };
 }
 
 /** Starts a model endpoint that answers no request until `resume` is called. */

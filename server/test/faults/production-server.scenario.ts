@@ -27,7 +27,7 @@ const RETRYABLE_LESSON = { status: 'failed', failureCode: 'timeout', canRetry: t
 async function startStalledSolve() {
   const model = await startStalledModel();
   const deployment = await createDeployment({ ...model.environment, JOB_CONCURRENCY: '1' });
-  const server = await deployment.startServer();
+  const server = await deployment.startDeployedServer();
   const sessionId = await server.learner.submitProblem(MODEL_TEXT);
   await expect.poll(model.countSolveRequests).toBe(1);
   return { model, deployment, server, sessionId };
@@ -38,7 +38,7 @@ describe('during a solve', () => {
     const { model, deployment, server, sessionId } = await startStalledSolve();
     await server.stop('SIGKILL');
     model.resume();
-    const { learner } = await deployment.startServer();
+    const { learner } = await deployment.startDeployedServer();
 
     expect(await readLesson(learner, sessionId)).toMatchObject(RETRYABLE_LESSON);
     await learner.requestJson('POST', `/sessions/${sessionId}/retry`);
@@ -53,7 +53,7 @@ describe('during a solve', () => {
     model.resume();
 
     expect(await exitCode).toBe(0);
-    const { learner } = await deployment.startServer();
+    const { learner } = await deployment.startDeployedServer();
     expect(await readLesson(learner, sessionId)).toMatchObject(MODEL_LESSON);
   });
 
@@ -110,8 +110,8 @@ test('a server works again after a PostgreSQL outage of 70 seconds', async () =>
 });
 
 test('an unwritable photo directory refuses photos until it is repaired', async () => {
-  const { dataDirectory, database, startServer } = await createDeployment();
-  const { learner } = await startServer();
+  const { dataDirectory, database, startDeployedServer } = await createDeployment();
+  const { learner } = await startDeployedServer();
   const form = createFileForm(await createWorksheetPhoto());
   // Unlike permissions, a file in the directory's place also stops root.
   const photoDirectory = join(dataDirectory, 'photos');
@@ -132,7 +132,7 @@ test('a stalled SMTP server leaves the new profile pending, ready for Resend', a
   const deployment = await createDeployment({
     SMTP_URL: `smtp://127.0.0.1:${smtpServer.address().port}`,
   });
-  const { parent } = await deployment.startServer();
+  const { parent } = await deployment.startDeployedServer();
 
   const child = { firstName: 'Leo', grade: '3', pin: PIN, language: 'en', kind: 'child' };
   expect(await parent.requestJson('POST', '/profiles', child)).toMatchObject({

@@ -1,5 +1,5 @@
 import { vi } from 'vitest';
-import type { Solution, SolutionStep, SolveResult } from '../../src/tutor/solution';
+import type { Solution, RenderedStep, SolveResult } from '../../src/tutor/solution';
 import type { PageReading, SafetyLevel, TutorEngine } from '../../src/tutor/tutor-engine';
 
 export const PROBLEM_TEXT = '2(x+3)=14';
@@ -16,7 +16,7 @@ const SAFETY_PHRASES: [string, SafetyLevel][] = [
 
 const SVG = '<svg width="10" height="10" viewBox="0 0 10 10"/>';
 
-function createStep(title: string, boardText: string): SolutionStep {
+function createStep(title: string, boardText: string): RenderedStep {
   return {
     title,
     narration: `${title} to get ${boardText}.`,

@@ -12,7 +12,7 @@ import {
 import { GRADES, LANGUAGES } from '../../tutor/learner';
 import {
   INVALID_REASONS,
-  SUBJECTS,
+  SUBJECT_IDS,
   VERIFICATIONS,
   type CodeDetails,
   type Solution,
@@ -61,7 +61,7 @@ export const sessions = pgTable(
     quotaPeriodEnd: createTimestampColumn(),
     /** The misread session of which this one is the free correction. */
     correctedSessionId: uuid().references((): AnyPgColumn => sessions.id, { onDelete: 'set null' }),
-    subject: text({ enum: SUBJECTS }),
+    subject: text({ enum: SUBJECT_IDS }),
     topicIds: text().array().$type<TopicId[]>().notNull().default([]),
     problemSvg: text(),
     answer: jsonb().$type<Omit<Solution['answer'], 'svg' | 'markup'>>(),

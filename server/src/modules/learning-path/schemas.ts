@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PATH_STATES } from '../../db/schema/learning-path';
-import { SUBJECTS } from '../../tutor/solution';
+import { SUBJECT_IDS } from '../../tutor/solution';
 import { isTopicId } from '../../tutor/topics/topic-catalog';
 
 const MAX_ADDED_TOPIC_COUNT = 20;
@@ -8,7 +8,7 @@ const MAX_ADDED_TOPIC_COUNT = 20;
 export const topicIdSchema = z.string().refine(isTopicId, 'Topic id is not in the catalog.');
 
 export const topicSchema = z
-  .object({ id: z.string(), name: z.string(), subject: z.enum(SUBJECTS) })
+  .object({ id: z.string(), name: z.string(), subject: z.enum(SUBJECT_IDS) })
   .meta({ id: 'Topic' });
 export type LocalizedTopic = z.infer<typeof topicSchema>;
 

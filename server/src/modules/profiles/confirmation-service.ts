@@ -13,13 +13,13 @@ import { getAccount } from '../accounts/account-store';
 import { issueLink, LINK_TYPES } from '../links/link-tokens';
 import { getProfile, lockProfile, setProfileFields, type ProfileKey } from './profile-store';
 
-const RESEND_COOLDOWN_MS = MINUTE_MS;
+const MAIL_COOLDOWN_MS = MINUTE_MS;
 const FOLLOW_UP_DELAY_MS = DAY_MS;
 export const FOLLOW_UP_TASK_NAME = 'send_consent_follow_up';
 
 export function getResendCooldownSeconds({ confirmationSentAt }: Profile, now: Date): number {
   return getSecondsUntil(
-    confirmationSentAt && addMilliseconds(confirmationSentAt, RESEND_COOLDOWN_MS),
+    confirmationSentAt && addMilliseconds(confirmationSentAt, MAIL_COOLDOWN_MS),
     now,
   );
 }
@@ -30,7 +30,7 @@ function assertMailAllowed(profile: Profile, now: Date): void {
   }
   const retryAfterSeconds = getResendCooldownSeconds(profile, now);
   if (retryAfterSeconds > 0) {
-    throw new ApiError('resend_cooldown', `The cooldown is ${RESEND_COOLDOWN_MS} ms`, {
+    throw new ApiError('resend_cooldown', `The cooldown is ${MAIL_COOLDOWN_MS} ms`, {
       retryAfterSeconds,
     });
   }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { INPUT_KINDS } from '../../db/schema/problems';
 import { FAILURE_CODES, SESSION_STATUSES } from '../../db/schema/sessions';
 import { LANGUAGES } from '../../tutor/learner';
-import { CODE_LANGUAGES, SUBJECTS, VERIFICATIONS } from '../../tutor/solution';
+import { CODE_LANGUAGES, SUBJECT_IDS, VERIFICATIONS } from '../../tutor/solution';
 import { languageSchema } from '../accounts/schemas';
 import { topicSchema } from '../learning-path/schemas';
 import { indexSchema, MAX_TEXT_LENGTH, storableTextSchema } from '../request-schemas';
@@ -56,7 +56,7 @@ export const sessionSchema = z
       photoId: z.uuid().nullable(),
       pageIndex: z.int().nullable(),
     }),
-    subject: z.enum(SUBJECTS).nullable(),
+    subject: z.enum(SUBJECT_IDS).nullable(),
     topics: z.array(topicSchema),
     practiceTopicId: z.string().nullable().describe('The topic for a similar practice problem.'),
     answer: z
@@ -79,7 +79,7 @@ export const historyQuerySchema = z.object({
   cursor: z.string().max(200).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   search: storableTextSchema.max(MAX_TEXT_LENGTH).optional(),
-  subject: z.enum(SUBJECTS).optional(),
+  subject: z.enum(SUBJECT_IDS).optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
@@ -93,7 +93,7 @@ const sessionSummarySchema = z
     id: z.uuid(),
     createdAt: z.date(),
     inputKind: z.enum(INPUT_KINDS),
-    subject: z.enum(SUBJECTS),
+    subject: z.enum(SUBJECT_IDS),
     problemText: z.string(),
     problemSvg: z.string().nullable(),
     answerText: z.string(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { App, AppContext } from '../../context';
 import { getLearnerPrincipal } from '../../plugins/authentication';
 import { FILE_UPLOAD_SCHEMA, readUploadedFile, skipValidation } from '../file-upload';
-import { MAX_RECORDING_BYTES, transcribeAudio } from './service';
+import { MAX_RECORDING_BYTES, transcribeUpload } from './service';
 
 export function registerTranscriptionsModule(app: App, context: AppContext): void {
   app.post(
@@ -21,7 +21,7 @@ export function registerTranscriptionsModule(app: App, context: AppContext): voi
       const { profileId, language } = getLearnerPrincipal(request);
       await context.rateLimiter.consume('recordingUpload', profileId);
       const audio = await readUploadedFile(request, MAX_RECORDING_BYTES, 'recording_too_long');
-      return { text: await transcribeAudio(context, audio, language) };
+      return { text: await transcribeUpload(context, audio, language) };
     },
   );
 }

@@ -46,7 +46,7 @@ async function validateRecording(audio: Buffer): Promise<Recording> {
 }
 
 /** Returns the text of a recording. Neither the audio nor the text is stored. */
-export async function transcribeAudio(
+export async function transcribeUpload(
   { transcriber, logger }: Pick<AppContext, 'transcriber' | 'logger'>,
   audio: Buffer,
   language: Language,

@@ -1,7 +1,7 @@
 import { renderDiagram } from '../diagrams/render-diagram';
 import type { Language } from '../learner';
 import { renderNotation } from '../notation/render-notation';
-import type { DraftSolution, DraftStep, Solution, SolutionStep } from '../solution';
+import type { DraftSolution, DraftStep, Solution, RenderedStep } from '../solution';
 import { convertTexToSpokenText } from '../speech/spoken-tex';
 import { getTopic } from '../topics/topic-catalog';
 
@@ -9,7 +9,7 @@ export function renderMarkup(markup: string | null): string | null {
   return markup === null || markup.trim() === '' ? null : renderNotation(markup);
 }
 
-function renderStep({ diagram, ...step }: DraftStep, language: Language): SolutionStep {
+function renderStep({ diagram, ...step }: DraftStep, language: Language): RenderedStep {
   const isCode = step.code !== null;
   const renderedDiagram = diagram && renderDiagram(diagram, language);
   return {

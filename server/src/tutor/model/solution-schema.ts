@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CODE_LANGUAGES, SUBJECTS } from '../solution';
+import { CODE_LANGUAGES, SUBJECT_IDS } from '../solution';
 import { TOPIC_IDS, isTopicId } from '../topics/topic-catalog';
 
 const MAX_STEP_COUNT = 40;
@@ -31,7 +31,7 @@ const stepSchema = z.object({
 
 export const solutionSchema = z.object({
   outcome: z.enum(['solved', 'declined', 'unsupported']),
-  subject: z.preprocess((value) => value || 'math', z.enum(SUBJECTS)),
+  subject: z.preprocess((value) => value || 'math', z.enum(SUBJECT_IDS)),
   topicIds: z.preprocess(keepKnownTopicIds, z.array(z.enum(TOPIC_IDS))),
   steps: z.array(stepSchema).max(MAX_STEP_COUNT),
   answerText: z.string().max(600),

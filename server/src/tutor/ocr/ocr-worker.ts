@@ -12,7 +12,7 @@ export interface ReadPageTask {
 const recognizerPromise = createRecognizer();
 
 /** The pool's startup task. */
-export async function waitUntilReady(): Promise<void> {
+export async function waitForRecognizer(): Promise<void> {
   await recognizerPromise;
 }
 

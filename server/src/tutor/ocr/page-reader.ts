@@ -23,7 +23,7 @@ export function createPageReader(): PageReader {
     workerUrl: WORKER_URL,
     threadCount: 1,
     taskTimeoutMs: TASK_TIMEOUT_MS,
-    startupTask: { name: 'waitUntilReady', input: null },
+    startupTask: { name: 'waitForRecognizer', input: null },
   });
   return {
     async readPage(request, signal) {

@@ -1,5 +1,5 @@
 import type { Localized } from '../learner';
-import { SUBJECTS, type Subject } from '../solution';
+import { SUBJECT_IDS, type Subject } from '../solution';
 import { ADVANCED_MATH_TOPICS } from './data/advanced-math';
 import { ALGEBRA_TOPICS } from './data/algebra';
 import { ARITHMETIC_TOPICS } from './data/arithmetic';
@@ -33,7 +33,7 @@ function createTopic(subject: Subject, row: TopicRow<TopicId>): Topic {
 }
 
 /** Every topic, listed after its prerequisites. */
-export const TOPICS: readonly Topic[] = SUBJECTS.flatMap((subject) =>
+export const TOPICS: readonly Topic[] = SUBJECT_IDS.flatMap((subject) =>
   ROWS_BY_SUBJECT[subject].map((row) => createTopic(subject, row)),
 );
 
