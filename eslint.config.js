@@ -15,7 +15,7 @@ const NO_COLOR_LITERAL = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['server', '**/dist', '**/.expo', 'test-results', 'lib/api/generated-schema.ts']),
+  globalIgnores(['server', '**/dist', '**/.expo', 'test-results', 'lib/api/generated-*.ts']),
   expoConfig,
   {
     files: ['**/*.js'],

@@ -7,10 +7,17 @@ test.each([
   "o'neil@a.ie",
 ])('accepts the email %j', (email) => expect(isValidEmail(email)).toBe(true));
 
-test.each(['', 'sam', 'sam@example', 'sam@example,com', 'sam lee@example.com', 'a@b@c.com'])(
-  'refuses the email %j',
-  (email) => expect(isValidEmail(email)).toBe(false),
-);
+test.each([
+  '',
+  'sam',
+  'sam@example',
+  'sam@example,com',
+  'sam lee@example.com',
+  'a@b@c.com',
+  'sam..lee@example.com',
+  'sam.@example.com',
+  `${'a'.repeat(250)}@a.ie`,
+])('refuses the email %j', (email) => expect(isValidEmail(email)).toBe(false));
 
 test.each([
   'José',

@@ -8,9 +8,9 @@ import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
-import { MAX_TEXT_LENGTH } from '@/hooks/use-problems';
 import { useHasLargeText } from '@/hooks/use-window-class';
 import { hasErrorCode } from '@/lib/api/api-error';
+import { MAX_TEXT_LENGTH } from '@/lib/api/generated-input-rules';
 
 import { SubmissionFeedback } from './submission-feedback';
 import type { ProblemSubmission } from './use-problem-submission';

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { PIN_LENGTH } from '@/lib/input-rules';
+import { PIN_LENGTH } from '@/lib/api/generated-input-rules';
 
 const SHAKE_OFFSETS = [-12, 12, -8, 8, 0];
 

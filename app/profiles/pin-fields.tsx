@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { FormField } from '@/components/ui/form-field';
 import { useHasLargeText } from '@/hooks/use-window-class';
-import { isValidPin, normalizePin, PIN_LENGTH } from '@/lib/input-rules';
+import { PIN_LENGTH } from '@/lib/api/generated-input-rules';
+import { isValidPin, normalizePin } from '@/lib/input-rules';
 
 export interface PinValues {
   pin: string;

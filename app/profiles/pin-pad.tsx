@@ -14,10 +14,10 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsShortWindow } from '@/hooks/use-window-class';
 import { useUnlockProfileMutation } from '@/hooks/use-learner-access';
 import { hasErrorCode } from '@/lib/api/api-error';
+import { PIN_LENGTH } from '@/lib/api/generated-input-rules';
 import type { OpenProfile } from '@/lib/auth-store';
 import { formatDuration } from '@/lib/format-date';
 import { playErrorHaptic, playTapHaptic } from '@/lib/haptics';
-import { PIN_LENGTH } from '@/lib/input-rules';
 
 import { Keypad } from './keypad';
 import { PinDots } from './pin-dots';

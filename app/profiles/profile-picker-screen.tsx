@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { type Profile, useProfilesQuery } from '@/hooks/use-profiles';
-import { MAX_PROFILE_COUNT } from '@/lib/input-rules';
+import { MAX_PROFILE_COUNT } from '@/lib/api/generated-input-rules';
 
 import { AddProfileTile, ProfileTile, TileCell } from './profile-tiles';
 

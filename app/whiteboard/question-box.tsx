@@ -7,10 +7,10 @@ import { HoldToTalk } from '@/components/voice/hold-to-talk';
 import { MicrophoneBadge } from '@/components/voice/microphone-badge';
 import { RecordingStatus } from '@/components/voice/recording-status';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { MAX_TEXT_LENGTH } from '@/hooks/use-problems';
 import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
 import type { SpeechRecorder } from '@/hooks/use-speech-recorder';
+import { MAX_TEXT_LENGTH } from '@/lib/api/generated-input-rules';
 
 interface QuestionBoxProps {
   text: string;
