@@ -20,12 +20,14 @@ export function ParentPasswordForm({ onUnlock }: ParentPasswordFormProps): React
   const createToken = useCreateParentTokenMutation();
   const { control, handleSubmit, setError } = useForm({ defaultValues: { password: '' } });
 
-  const submitForm = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) => {
+    // The return key stays active, and a repeated wrong password would count twice.
+    if (createToken.isPending) return;
     createToken.mutate(values, {
       onSuccess: ({ accessToken }) => onUnlock(accessToken),
       onError: (error) => setError('password', { message: getErrorMessage(error) }),
-    }),
-  );
+    });
+  });
 
   return (
     <>

@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { revokeToken } from '@/lib/api/http-client';
 import { type RequestBody, sendRequest } from '@/lib/api/send-request';
-import { clearAuthState, getAccessToken, setAccessToken } from '@/lib/auth-store';
+import { setAccessToken } from '@/lib/auth-store';
 import { getDeviceRegion } from '@/lib/device-region';
 
 export type Credentials = RequestBody<'post', '/auth/sign-in'>;
@@ -26,13 +25,6 @@ export function useSignInMutation(): UseMutationResult<void, Error, Credentials>
       setAccessToken('account', accessToken);
     },
   });
-}
-
-/** Signs out at once, so that it also works offline. */
-export function signOut(): void {
-  const accountToken = getAccessToken('account');
-  clearAuthState();
-  if (accountToken) revokeToken(accountToken);
 }
 
 export function useRequestPasswordResetMutation(): UseMutationResult<

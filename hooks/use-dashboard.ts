@@ -11,7 +11,7 @@ import { type ResponseBody, sendRequest } from '@/lib/api/send-request';
 import { useLanguage } from './use-language';
 
 export type Dashboard = ResponseBody<'get', '/profiles/{id}/dashboard'>;
-export type ProfileSession = ResponseBody<'get', '/profiles/{id}/sessions'>['items'][number];
+type ProfileSession = ResponseBody<'get', '/profiles/{id}/sessions'>['items'][number];
 
 /** `weekOffset` counts back from the current week, whose data stays visible while another loads. */
 export function useDashboardQuery(id: string, weekOffset: number): UseQueryResult<Dashboard> {

@@ -9,11 +9,11 @@ import {
 import type { CatalogItem, Path } from '@/lib/api/lesson-types';
 import { sendRequest } from '@/lib/api/send-request';
 
-export const PATH_KEY = ['path'];
+export const PATH_QUERY_KEY = ['path'];
 
 export function usePathQuery(): UseQueryResult<Path> {
   return useQuery({
-    queryKey: PATH_KEY,
+    queryKey: PATH_QUERY_KEY,
     queryFn: ({ signal }) => sendRequest('get', '/path', { scope: 'learner', signal }),
     meta: { cachePriority: 'high' },
   });
@@ -33,6 +33,6 @@ export function useAddToPathMutation(): UseMutationResult<Path, Error, string[]>
   return useMutation({
     mutationFn: (topicIds) =>
       sendRequest('post', '/path/topics', { scope: 'learner', body: { topicIds } }),
-    onSuccess: (path) => queryClient.setQueryData(PATH_KEY, path),
+    onSuccess: (path) => queryClient.setQueryData(PATH_QUERY_KEY, path),
   });
 }

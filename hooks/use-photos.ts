@@ -14,11 +14,11 @@ import { uploadFile } from '@/lib/api/upload-file';
 import { useDeviceServices } from './use-device-services';
 import { useSafetyReplyHandler } from './use-safety-card';
 
-export const PHOTOS_KEY = ['photos'];
+export const PHOTOS_QUERY_KEY = ['photos'];
 
 export function usePhotoQuery(id: string | null): UseQueryResult<Photo> {
   return useQuery({
-    queryKey: [...PHOTOS_KEY, id],
+    queryKey: [...PHOTOS_QUERY_KEY, id],
     queryFn:
       id === null
         ? skipToken
@@ -39,16 +39,11 @@ export function useUploadPhotoMutation(
     async mutationFn(uri) {
       onProgress(0);
       const part = await createUploadPart({ uri, name: 'page.jpg', type: 'image/jpeg' });
-      return uploadFile('/problems/image', {
-        scope: 'learner',
-        fieldName: 'file',
-        part,
-        onProgress,
-      });
+      return uploadFile('/problems/image', part, onProgress);
     },
     onSuccess(reply) {
       handleSafetyReply(reply);
-      if (reply.photo) queryClient.setQueryData([...PHOTOS_KEY, reply.photo.id], reply.photo);
+      if (reply.photo) queryClient.setQueryData([...PHOTOS_QUERY_KEY, reply.photo.id], reply.photo);
     },
   });
 }

@@ -1,4 +1,5 @@
 import {
+  type MutationScope,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -7,11 +8,10 @@ import {
 } from '@tanstack/react-query';
 
 import type { PracticeProblem } from '@/lib/api/lesson-types';
-import { type ResponseBody, sendRequest } from '@/lib/api/send-request';
+import { type ResponseBody, sendRequest, TUTOR_TIMEOUT_MS } from '@/lib/api/send-request';
 
-import { PATH_KEY } from './use-path';
+import { PATH_QUERY_KEY } from './use-path';
 import { useSafetyReplyHandler } from './use-safety-card';
-import { TUTOR_TIMEOUT_MS } from './use-steps';
 
 export type AnswerReply = ResponseBody<'post', '/practice-problems/{id}/answers'>;
 
@@ -34,8 +34,14 @@ export function useNewPracticeProblemQuery(
   });
 }
 
+/** Hints and answers are sent in order, since each reply replaces the problem's whole state. */
+function getProblemScope(id: string): MutationScope {
+  return { id: `practice-problem:${id}` };
+}
+
 export function useHintMutation(id: string): UseMutationResult<PracticeProblem, Error, void> {
   return useMutation({
+    scope: getProblemScope(id),
     mutationFn: () =>
       sendRequest('post', '/practice-problems/{id}/hints', { scope: 'learner', path: { id } }),
   });
@@ -45,6 +51,7 @@ export function useAnswerMutation(id: string): UseMutationResult<AnswerReply, Er
   const queryClient = useQueryClient();
   const handleSafetyReply = useSafetyReplyHandler();
   return useMutation({
+    scope: getProblemScope(id),
     mutationFn: (text) =>
       sendRequest('post', '/practice-problems/{id}/answers', {
         scope: 'learner',
@@ -54,7 +61,7 @@ export function useAnswerMutation(id: string): UseMutationResult<AnswerReply, Er
       }),
     onSuccess(reply) {
       handleSafetyReply(reply);
-      void queryClient.invalidateQueries({ queryKey: PATH_KEY });
+      void queryClient.invalidateQueries({ queryKey: PATH_QUERY_KEY });
     },
   });
 }

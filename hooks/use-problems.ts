@@ -1,16 +1,18 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { type RequestBody, type ResponseBody, sendRequest } from '@/lib/api/send-request';
+import {
+  type RequestBody,
+  type ResponseBody,
+  sendRequest,
+  TUTOR_TIMEOUT_MS,
+} from '@/lib/api/send-request';
 
 import { useSafetyReplyHandler } from './use-safety-card';
-import { SOLVE_QUOTA_KEY } from './use-solve-quota';
+import { SOLVE_QUOTA_QUERY_KEY } from './use-solve-quota';
 
 export type ProblemInput = RequestBody<'post', '/problems'>;
 export type ProblemReply = ResponseBody<'post', '/problems'>;
-
-/** The server's limit for any text that a learner sends. */
-export const MAX_TEXT_LENGTH = 2000;
 
 /** Unique among one profile's requests, which is all that the server needs. */
 function createRequestId(): string {
@@ -28,7 +30,11 @@ export function useCreateProblemMutation(): UseMutationResult<ProblemReply, Erro
       unansweredRequest.current = { inputKey, requestId: createRequestId() };
     }
     const body = { ...input, requestId: unansweredRequest.current.requestId };
-    const reply = await sendRequest('post', '/problems', { scope: 'learner', body });
+    const reply = await sendRequest('post', '/problems', {
+      scope: 'learner',
+      body,
+      timeoutMs: TUTOR_TIMEOUT_MS,
+    });
     unansweredRequest.current = null;
     return reply;
   }
@@ -36,6 +42,6 @@ export function useCreateProblemMutation(): UseMutationResult<ProblemReply, Erro
   return useMutation({
     mutationFn: sendProblem,
     onSuccess: useSafetyReplyHandler(),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: SOLVE_QUOTA_KEY }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: SOLVE_QUOTA_QUERY_KEY }),
   });
 }

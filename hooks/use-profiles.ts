@@ -15,8 +15,8 @@ type ProfileReply = ResponseBody<'post', '/profiles'>;
 type CachedProfile = ProfileReply & { lockDeadlineMs: number; resendDeadlineMs: number };
 
 export type Profile = CachedProfile & { colorIndex: number };
-export type NewProfile = RequestBody<'post', '/profiles'>;
-export type ProfileUpdate = RequestBody<'patch', '/profiles/{id}'>;
+type NewProfile = RequestBody<'post', '/profiles'>;
+type ProfileUpdate = RequestBody<'patch', '/profiles/{id}'>;
 
 export const PROFILES_QUERY_KEY = ['profiles'];
 

@@ -17,12 +17,12 @@ interface SafetyCardState {
 
 // The state lives in the profile's in-memory query cache: a reply that arrives after its screen
 // has closed is shown on the next screen, and never to a sibling.
-const SAFETY_CARD_KEY = ['safety-card'];
+const SAFETY_CARD_QUERY_KEY = ['safety-card'];
 const INITIAL_STATE: SafetyCardState = { card: null, shownEventIds: [] };
 
 /** Shows each event once, although it arrives in the HTTP reply and on the socket. */
 export function showSafetyCard(queryClient: QueryClient, card: VisibleSafetyCard): void {
-  queryClient.setQueryData<SafetyCardState>(SAFETY_CARD_KEY, (state = INITIAL_STATE) => {
+  queryClient.setQueryData<SafetyCardState>(SAFETY_CARD_QUERY_KEY, (state = INITIAL_STATE) => {
     if (card.eventId === null) return { ...state, card };
     if (state.shownEventIds.includes(card.eventId)) return state;
     return { card, shownEventIds: [...state.shownEventIds, card.eventId] };
@@ -46,12 +46,15 @@ interface SafetyCardControls {
 export function useSafetyCard(): SafetyCardControls {
   const queryClient = useQueryClient();
   const reportActivity = useActivityReporter();
-  const { data } = useQuery<SafetyCardState>({ queryKey: SAFETY_CARD_KEY, queryFn: skipToken });
+  const { data } = useQuery<SafetyCardState>({
+    queryKey: SAFETY_CARD_QUERY_KEY,
+    queryFn: skipToken,
+  });
 
   function closeCard(reason: ClosedReason): void {
-    const state = queryClient.getQueryData<SafetyCardState>(SAFETY_CARD_KEY);
+    const state = queryClient.getQueryData<SafetyCardState>(SAFETY_CARD_QUERY_KEY);
     if (!state?.card) return;
-    queryClient.setQueryData<SafetyCardState>(SAFETY_CARD_KEY, { ...state, card: null });
+    queryClient.setQueryData<SafetyCardState>(SAFETY_CARD_QUERY_KEY, { ...state, card: null });
 
     const id = state.card.eventId;
     if (id === null) return;

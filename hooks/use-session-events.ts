@@ -6,7 +6,7 @@ import { useAuthStore } from '@/lib/auth-store';
 
 import { useIsOnline } from './use-is-online';
 import { showSafetyCard } from './use-safety-card';
-import { getSessionKey } from './use-sessions';
+import { getSessionQueryKey } from './use-sessions';
 
 /** Keeps the session's query current from its socket, and over REST while the socket is down. */
 export function useSessionEvents(sessionId: string): void {
@@ -16,7 +16,7 @@ export function useSessionEvents(sessionId: string): void {
 
   useEffect(() => {
     if (accessToken === null || !isOnline) return undefined;
-    const queryKey = getSessionKey(sessionId);
+    const queryKey = getSessionQueryKey(sessionId);
 
     return connectSessionSocket({
       sessionId,

@@ -6,7 +6,7 @@ import { type ResponseBody, sendRequest } from '@/lib/api/send-request';
 import { isFilterEmpty, type ListFilter } from '@/lib/list-filter';
 
 import { useLanguage } from './use-language';
-import { SESSION_LISTS_KEY } from './use-sessions';
+import { SESSION_LISTS_QUERY_KEY } from './use-sessions';
 
 type SessionPage = ResponseBody<'get', '/sessions'>;
 
@@ -41,7 +41,7 @@ async function fetchSessionPage(
 /** The newest sessions that match `filter`. Only the unfiltered page is saved for offline use. */
 export function useFirstSessionPageQuery(filter: ListFilter): UseQueryResult<SessionPage> {
   return useQuery({
-    queryKey: [...SESSION_LISTS_KEY, 'first', filter],
+    queryKey: [...SESSION_LISTS_QUERY_KEY, 'first', filter],
     queryFn: ({ signal }) => fetchSessionPage(filter, null, signal),
     ...(isFilterEmpty(filter) ? { meta: { cachePriority: 'high' } } : { gcTime: 0 }),
   });
@@ -68,7 +68,7 @@ export function useSessionList(filter: ListFilter): SessionList {
   const firstCursor = firstPage?.nextCursor ?? null;
 
   const laterPagesQuery = useInfiniteQuery({
-    queryKey: [...SESSION_LISTS_KEY, 'later', filter, firstCursor, language],
+    queryKey: [...SESSION_LISTS_QUERY_KEY, 'later', filter, firstCursor, language],
     queryFn: ({ pageParam, signal }) => fetchSessionPage(filter, pageParam, signal),
     initialPageParam: firstCursor,
     getNextPageParam: (page) => page.nextCursor,

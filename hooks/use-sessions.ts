@@ -18,15 +18,15 @@ import { useViewerScope } from './use-viewer-scope';
 const SOLVING_POLL_INTERVAL_MS = 5000;
 
 /** The prefix of every query that lists a learner's sessions. */
-export const SESSION_LISTS_KEY = ['sessions', 'list'];
+export const SESSION_LISTS_QUERY_KEY = ['sessions', 'list'];
 
-export function getSessionKey(sessionId: string): QueryKey {
+export function getSessionQueryKey(sessionId: string): QueryKey {
   return ['sessions', 'detail', sessionId];
 }
 
 export function getSessionQueryOptions(id: string, scope: AccessScope): UseQueryOptions<Session> {
   return {
-    queryKey: getSessionKey(id),
+    queryKey: getSessionQueryKey(id),
     queryFn: ({ signal }) => sendRequest('get', '/sessions/{id}', { scope, path: { id }, signal }),
     meta: { cachePriority: scope === 'learner' ? 'low' : undefined },
   };
@@ -45,7 +45,7 @@ export function useRetrySessionMutation(id: string): UseMutationResult<Session, 
     mutationFn: () =>
       sendRequest('post', '/sessions/{id}/retry', { scope: 'learner', path: { id } }),
     // The reply says "solving" and can arrive after the socket's result, so it is not cached.
-    onSettled: () => queryClient.invalidateQueries({ queryKey: getSessionKey(id) }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: getSessionQueryKey(id) }),
   });
 }
 

@@ -24,7 +24,7 @@ const MIN_RECORDING_MS = 600;
 const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled: true };
 
 /** Why the last attempt produced no recording. Each is a key of the `voice` locale namespace. */
-export type VoiceNoticeKind = 'tooShort' | 'denied' | 'unavailable' | 'recorderFailed';
+type VoiceNoticeKind = 'tooShort' | 'denied' | 'unavailable' | 'recorderFailed';
 
 export interface SpeechRecorder {
   status: 'idle' | 'recording' | 'transcribing';
@@ -58,7 +58,7 @@ export function useSpeechRecorder({
   const audioRecorder = useAudioRecorder(RECORDING_OPTIONS);
   const { deleteLocalFile } = useDeviceServices();
   const isAvailable = useCapabilitiesQuery().data?.transcription !== false;
-  const transcription = useTranscriptionMutation();
+  const transcription = useTranscriptionMutation(onTranscript);
   const [isRecording, setIsRecording] = useState(false);
   const [notice, setNotice] = useState<VoiceNoticeKind | null>(null);
   // Resolves to the time at which recording began, or to null if it did not begin.
@@ -98,7 +98,7 @@ export function useSpeechRecorder({
     const { uri } = audioRecorder;
     if (uri === null) throw new Error('audioRecorder.uri is null after stop().');
     if (!isCancelled && durationMs >= MIN_RECORDING_MS) {
-      transcription.mutate(uri, { onSuccess: ({ text }) => onTranscript(text) });
+      transcription.mutate(uri);
       return;
     }
     deleteLocalFile(uri);

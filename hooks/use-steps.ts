@@ -1,13 +1,15 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { SpokenText } from '@/lib/api/lesson-types';
-import { type RequestBody, type ResponseBody, sendRequest } from '@/lib/api/send-request';
+import {
+  type RequestBody,
+  type ResponseBody,
+  sendRequest,
+  TUTOR_TIMEOUT_MS,
+} from '@/lib/api/send-request';
 
 import { useSafetyReplyHandler } from './use-safety-card';
 import { useViewerScope } from './use-viewer-scope';
-
-/** Longer than the server's 30 s limit for a model's reply. */
-export const TUTOR_TIMEOUT_MS = 35_000;
 
 export interface StepPath {
   /** The session's id. */
@@ -30,9 +32,12 @@ export function useExplanationMutation(path: StepPath): UseMutationResult<Spoken
   });
 }
 
+/** `onSent` receives the question's text, also after the calling component has unmounted. */
 export function useQuestionMutation(
   path: StepPath,
+  onSent: (text: string) => void,
 ): UseMutationResult<QuestionReply, Error, string> {
+  const handleSafetyReply = useSafetyReplyHandler();
   return useMutation({
     mutationFn: (text) =>
       sendRequest('post', '/sessions/{id}/steps/{index}/questions', {
@@ -41,7 +46,10 @@ export function useQuestionMutation(
         body: { text },
         timeoutMs: TUTOR_TIMEOUT_MS,
       }),
-    onSuccess: useSafetyReplyHandler(),
+    onSuccess(reply, text) {
+      handleSafetyReply(reply);
+      onSent(text);
+    },
   });
 }
 
@@ -56,6 +64,7 @@ export function useLineCheckMutation({
         scope: 'learner',
         path: { id },
         body: { stepIndex: index, text },
+        timeoutMs: TUTOR_TIMEOUT_MS,
       }),
     onSuccess: useSafetyReplyHandler(),
   });

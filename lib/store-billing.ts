@@ -1,4 +1,4 @@
-export type StoreName = 'app_store' | 'google_play';
+type StoreName = 'app_store' | 'google_play';
 
 export interface SubscriptionPlan {
   productId: string;

@@ -1,6 +1,6 @@
 import type { SessionEvent } from '@/lib/api/lesson-types';
 
-export class FakeWebSocket {
+class FakeWebSocket {
   onopen: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
   onclose: ((event: { code: number }) => void) | null = null;

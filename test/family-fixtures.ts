@@ -19,8 +19,8 @@ export function createProfile(overrides: Partial<ProfileReply> = {}): ProfileRep
 }
 
 /** A stubApi reply with one page of `items`. */
-export function createPageReply(items: unknown[]) {
-  return { body: { items, nextCursor: null } };
+export function createPageReply(items: unknown[], nextCursor: string | null = null) {
+  return { body: { items, nextCursor } };
 }
 
 export function createErrorReply(status: number, code: string, details: object = {}) {

@@ -30,7 +30,7 @@ export const TEST_PROFILE: OpenProfile = {
 
 const TEST_TOKENS = { account: 'account-token', parent: 'parent-token', learner: 'learner-token' };
 
-export interface RenderOptions {
+interface RenderOptions {
   services?: Partial<DeviceServices>;
   language?: Language;
   /** Null renders with no open profile. */

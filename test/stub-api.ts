@@ -27,6 +27,19 @@ function recordRequest(config: InternalAxiosRequestConfig): RecordedRequest {
   };
 }
 
+/** Returns a handler whose requests stay pending until `sendReply` is called. */
+export function deferReply(reply: StubReply): { handler: StubHandler; sendReply: () => void } {
+  let sendReply = () => {};
+  const promise = new Promise<StubReply>((resolve) => {
+    sendReply = () => resolve(reply);
+  });
+  return { handler: () => promise, sendReply };
+}
+
+export function listRequestBodies(requests: RecordedRequest[], route: string): unknown[] {
+  return requests.filter((request) => request.route === route).map(({ body }) => body);
+}
+
 /**
  * Answers the app's requests from `handlers` and returns the growing list of requests.
  * A route with no handler fails like an unreachable server.

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { getPlayedPaths } from '@/test/fake-audio';
+import { fillField, pressButton } from '@/test/interactions';
 import {
   DANGER_CARD,
   DANGER_REPLY,
@@ -10,7 +11,7 @@ import {
 } from '@/test/lesson-fixtures';
 import { setOnline } from '@/test/network';
 import { renderScreen } from '@/test/render-app';
-import { stubApi } from '@/test/stub-api';
+import { deferReply, listRequestBodies, stubApi } from '@/test/stub-api';
 
 import { AskScreen } from './ask-screen';
 
@@ -25,10 +26,6 @@ function getTextBox() {
   return screen.getByLabelText('Your problem');
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function submitText(text: string, reply: { status?: number; body: object }) {
   const requests = stubApi({
     'POST /problems': reply,
@@ -36,7 +33,7 @@ async function submitText(text: string, reply: { status?: number; body: object }
   });
   const rendered = await renderScreen(AskScreen);
   fireEvent.changeText(getTextBox(), text);
-  pressButton('Solve');
+  await pressButton('Solve');
   return { requests, ...rendered };
 }
 
@@ -60,26 +57,26 @@ describe('typing', () => {
     fireEvent(getTextBox(), 'selectionChange', {
       nativeEvent: { selection: { start: 1, end: 1 } },
     });
-    pressButton('Times');
+    await pressButton('Times');
 
     expect(getTextBox()).toHaveDisplayValue('2×3');
   });
 
   it('appends a math key to a picked example', async () => {
     await renderScreen(AskScreen);
-    pressButton('Times');
-    pressButton('¾ + ⅙');
-    pressButton('Plus');
+    await pressButton('Times');
+    await pressButton('¾ + ⅙');
+    await pressButton('Plus');
 
     expect(getTextBox()).toHaveDisplayValue('¾ + ⅙+');
   });
 
   it("inserts from the full keyboard's tabs", async () => {
     await renderScreen(AskScreen);
-    pressButton('More math keys');
+    await pressButton('More math keys');
     fireEvent.press(screen.getByRole('tab', { name: 'Calculus' }));
-    pressButton('Integral');
-    pressButton('Pi');
+    await pressButton('Integral');
+    await pressButton('Pi');
 
     expect(getTextBox()).toHaveDisplayValue('∫ π dx');
   });
@@ -103,10 +100,9 @@ describe('typing', () => {
       status: 503,
       body: { code: 'service_unavailable' },
     });
-    const listBodies = () =>
-      requests.filter(({ route }) => route === 'POST /problems').map(({ body }) => body);
+    const listBodies = () => listRequestBodies(requests, 'POST /problems');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     await waitFor(() => expect(listBodies()).toHaveLength(2));
     expect(listBodies()[0]).toMatchObject({ requestId: expect.any(String) });
@@ -118,6 +114,22 @@ describe('typing', () => {
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(getTextBox()).toHaveDisplayValue('2x = 8');
+  });
+
+  it('keeps text that is typed while the previous problem is being sent', async () => {
+    const { handler, sendReply } = deferReply({
+      body: { ...NO_SAFETY_CONCERN, sessionId: 'session-1' },
+    });
+    stubApi({ 'POST /problems': handler });
+    const { getCurrentRoute } = await renderScreen(AskScreen);
+    fillField('Your problem', '2x = 8');
+    await pressButton('Solve');
+    fillField('Your problem', '3x = 9');
+
+    sendReply();
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Whiteboard'));
+    expect(getTextBox()).toHaveDisplayValue('3x = 9');
   });
 
   it('disables every input while offline', async () => {
@@ -141,14 +153,14 @@ describe('free solves', () => {
 
   it('keeps the text at the limit', async () => {
     await submitText('2x = 8', QUOTA_EXHAUSTED);
-    fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+    await pressButton('Not now');
 
     expect(getTextBox()).toHaveDisplayValue('2x = 8');
   });
 
   it('leads a parent to the paywall at the limit', async () => {
     const { getCurrentRoute } = await submitText('2x = 8', QUOTA_EXHAUSTED);
-    fireEvent.press(await screen.findByRole('button', { name: 'Ask a parent' }));
+    await pressButton('Ask a parent');
 
     expect(getCurrentRoute()).toEqual({ name: 'Parent', params: { screen: 'Paywall' } });
   });
@@ -175,7 +187,7 @@ describe('safety', () => {
     ['Text 988', 'sms:988'],
   ])('opens %s with no parent prompt', async (name, expectedUrl) => {
     await submitText('message', dangerReply);
-    fireEvent.press(await screen.findByRole('button', { name }));
+    await pressButton(name);
 
     expect(openURL).toHaveBeenCalledWith(expectedUrl);
   });
@@ -203,7 +215,7 @@ describe('safety', () => {
 
   it('reports a dismissal', async () => {
     const { requests } = await submitText('message', dangerReply);
-    fireEvent.press(await screen.findByRole('button', { name: 'Close this card' }));
+    await pressButton('Close this card');
 
     await waitFor(() =>
       expect(requests).toContainEqual(
@@ -217,7 +229,7 @@ describe('safety', () => {
 
   it('links a rate-limit message to the crisis line', async () => {
     await submitText('message', { status: 429, body: { code: 'rate_limited' } });
-    fireEvent.press(await screen.findByRole('button', { name: 'Need to talk to someone?' }));
+    await pressButton('Need to talk to someone?');
 
     expect(await screen.findByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
   });

@@ -38,7 +38,8 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
   const [text, setText] = useState('');
   const submission = useProblemSubmission({
     transition: 'navigate',
-    onAccepted: () => setText(''),
+    onAccepted: (sentText) =>
+      setText((currentText) => (currentText === sentText ? '' : currentText)),
   });
   const picker = usePhotoPicker((uri) => navigation.navigate('Photo', { uri }));
   const recorder = useSpeechRecorder({

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { DiscardGuard } from '@/components/discard-guard';
 import { SafetyOverlay } from '@/components/safety/safety-overlay';
 import { Banner } from '@/components/ui/banner';
 import { Header } from '@/components/ui/header';
@@ -34,6 +35,7 @@ export function EditProblemScreen({
           submission={submission}
           onSubmit={() => submission.submitProblem({ ...route.params, text })}
         />
+        <DiscardGuard isDirty={text !== route.params.text} />
       </Screen>
       <SafetyOverlay />
     </>

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { PHOTOS_KEY } from '@/hooks/use-photos';
+import { PHOTOS_QUERY_KEY } from '@/hooks/use-photos';
 import { createPhoto, NO_SAFETY_CONCERN } from '@/test/lesson-fixtures';
 import { renderScreen } from '@/test/render-app';
-import { stubApi } from '@/test/stub-api';
+import { listRequestBodies, stubApi } from '@/test/stub-api';
 
 import { ProblemSelectScreen } from './problem-select-screen';
 
@@ -25,9 +25,9 @@ it('solves only the selected problem', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Solve problem 14' }));
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Whiteboard'));
-  expect(
-    requests.filter(({ route }) => route === 'POST /problems').map(({ body }) => body),
-  ).toEqual([{ ...SECOND_PROBLEM, requestId: expect.any(String) }]);
+  expect(listRequestBodies(requests, 'POST /problems')).toEqual([
+    { ...SECOND_PROBLEM, requestId: expect.any(String) },
+  ]);
 });
 
 it('opens the text as read for fixing', async () => {
@@ -39,7 +39,10 @@ it('opens the text as read for fixing', async () => {
 
 it('ticks a solved problem and selects the one after it', async () => {
   const { queryClient } = await renderWithSecondProblemSelected();
-  act(() => void queryClient.setQueryData([...PHOTOS_KEY, 'photo-1'], createPhoto(LABELS, ['14'])));
+  act(
+    () =>
+      void queryClient.setQueryData([...PHOTOS_QUERY_KEY, 'photo-1'], createPhoto(LABELS, ['14'])),
+  );
 
   expect(await screen.findByRole('radio', { name: 'Problem 14, solved' })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Problem 2a' })).toBeChecked();

@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { usePhotoQuery } from '@/hooks/use-photos';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useHasLargeText } from '@/hooks/use-window-class';
 import type { PhotoProblem } from '@/lib/api/lesson-types';
 
@@ -35,6 +36,7 @@ export function ProblemSelectScreen({
   const { t } = useTranslation('photo');
   const { photoId } = route.params;
   const { data: photo, error, refetch } = usePhotoQuery(photoId);
+  useRefetchOnFocus({ refetch });
   const submission = useProblemSubmission({ transition: 'navigate' });
   const [choice, setChoice] = useState<PhotoProblem>();
   const hasLargeText = useHasLargeText();

@@ -48,6 +48,16 @@ it('converts a library photo to a smaller JPEG', async () => {
   expect(mockResize).toHaveBeenCalledWith({ height: 2400 });
 });
 
+it("deletes the picker's copy of the photo", async () => {
+  const deleteLocalFile = jest.fn();
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValueOnce(PICKER_RESULT);
+  await renderScreen(AskScreen, { services: { deleteLocalFile } });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Choose a photo' }));
+
+  await waitFor(() => expect(deleteLocalFile).toHaveBeenCalledWith('file:///page.heic'));
+});
+
 it('links to Settings when the camera is denied', async () => {
   await renderScreen(AskScreen);
   fireEvent.press(screen.getByRole('button', { name: 'Camera' }));

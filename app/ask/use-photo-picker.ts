@@ -9,9 +9,10 @@ import {
 } from 'expo-image-picker';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useDeviceServices } from '@/hooks/use-device-services';
 import { useOpenProfile } from '@/hooks/use-open-profile';
 
-export type PhotoSource = 'camera' | 'library';
+type PhotoSource = 'camera' | 'library';
 
 /** Keeps small print legible for text recognition, at a fraction of a full photo's upload. */
 const MAX_EDGE_PIXELS = 2400;
@@ -51,13 +52,20 @@ async function getPendingAsset(profileId: string): Promise<ImagePickerAsset | un
 /** Calls `onPhoto` with the URI of a JPEG file. */
 export function usePhotoPicker(onPhoto: (uri: string) => void): PhotoPicker {
   const { id: profileId } = useOpenProfile();
+  const { deleteLocalFile } = useDeviceServices();
   const [isPreparing, setIsPreparing] = useState(false);
   const [notice, setNotice] = useState<PhotoPicker['notice']>(null);
 
   async function deliverAsset(asset: ImagePickerAsset | undefined): Promise<void> {
     if (!asset) return;
     setIsPreparing(true);
-    onPhoto(await convertToJpeg(asset).finally(() => setIsPreparing(false)));
+    try {
+      onPhoto(await convertToJpeg(asset));
+    } finally {
+      setIsPreparing(false);
+      // The picker's copy in the app's cache directory still has the photo's metadata.
+      deleteLocalFile(asset.uri);
+    }
   }
 
   async function launchPicker(source: PhotoSource): Promise<void> {

@@ -20,7 +20,7 @@ interface SubmissionOptions {
   /** `popTo` removes the calling screen, and reuses a whiteboard that lies beneath it. */
   transition: 'navigate' | 'popTo';
   /** Runs when the server has taken the text, with or without a session. */
-  onAccepted?: () => void;
+  onAccepted?: (text: string) => void;
 }
 
 /** Sends a problem and opens its whiteboard, or has Pip answer a message that held no problem. */
@@ -32,8 +32,8 @@ export function useProblemSubmission({
   const mutation = useCreateProblemMutation();
   const narration = useNarration();
 
-  function handleReply({ sessionId, encouragement }: ProblemReply): void {
-    onAccepted?.();
+  function handleReply({ sessionId, encouragement }: ProblemReply, { text }: ProblemInput): void {
+    onAccepted?.(text);
     if (sessionId === null) {
       narration.playAudio(encouragement?.audioPath ?? null);
       return;

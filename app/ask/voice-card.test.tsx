@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -11,6 +11,7 @@ import {
 import { NO_SAFETY_CONCERN } from '@/test/lesson-fixtures';
 import { renderScreen } from '@/test/render-app';
 import { stubApi } from '@/test/stub-api';
+import { advanceTime, recordFor, toggleRecording } from '@/test/voice';
 
 import { AskScreen } from './ask-screen';
 
@@ -25,24 +26,6 @@ async function renderAsk({ hasTranscription = true } = {}) {
   await advanceTime(0);
   const getPostRequests = () => requests.filter(({ route }) => route.startsWith('POST'));
   return { getPostRequests, deleteLocalFile };
-}
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-async function toggleRecording() {
-  fireEvent(
-    screen.getByRole('button', { name: /Start recording|Stop and send/ }),
-    'accessibilityTap',
-  );
-  await advanceTime(0);
-}
-
-async function recordFor(durationMs: number) {
-  await toggleRecording();
-  await advanceTime(durationMs);
-  await toggleRecording();
 }
 
 beforeEach(() => jest.useFakeTimers());

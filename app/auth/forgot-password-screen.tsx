@@ -12,6 +12,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
 import { useRequestPasswordResetMutation } from '@/hooks/use-auth';
+import { useFormSubmission } from '@/hooks/use-form-submission';
 
 export function ForgotPasswordScreen({
   navigation,
@@ -19,8 +20,8 @@ export function ForgotPasswordScreen({
 }: RootScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const requestReset = useRequestPasswordResetMutation();
-  const { control, handleSubmit } = useForm({ defaultValues: { email: route.params.email } });
-  const submitForm = handleSubmit((values) => requestReset.mutate(values));
+  const form = useForm({ defaultValues: { email: route.params.email } });
+  const { submitForm, formError } = useFormSubmission(form, requestReset);
 
   return (
     <Screen header={<Header onBack={navigation.goBack} />} className="px-6">
@@ -39,13 +40,13 @@ export function ForgotPasswordScreen({
             message={t('reset.message')}
           />
           <EmailField
-            control={control}
+            control={form.control}
             name="email"
             label={t('email')}
             returnKeyType="send"
-            onSubmitEditing={() => submitForm()}
+            onSubmitEditing={submitForm}
           />
-          <ErrorBanner error={requestReset.error} onRetry={submitForm} />
+          <ErrorBanner error={formError} onRetry={submitForm} />
           <Button label={t('reset.send')} isLoading={requestReset.isPending} onPress={submitForm} />
         </>
       )}

@@ -8,7 +8,7 @@ import { stubApi } from '@/test/stub-api';
 
 import { LegalDocumentScreen } from './legal-document-screen';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(() => Promise.resolve(true)) }));
 
 const LINK = { label: 'Provider terms', url: 'https://provider.test/terms' };
 
@@ -44,4 +44,14 @@ test('the parent password opens the link and leaves nothing unlocked', async () 
 
   await waitFor(() => expect(openURL).toHaveBeenCalledWith(LINK.url));
   expect(getAccessToken('parent')).toBeNull();
+});
+
+test('a link that the device cannot open is explained', async () => {
+  jest.mocked(openURL).mockRejectedValueOnce(new Error('No handler for the URL.'));
+  await pressLinkAsLearner();
+
+  fillField('Parent password', 'the password');
+  await pressButton('Continue');
+
+  expect(await screen.findByText('This device couldn’t open the link.')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { ParentApprovalSheet } from '@/components/parent-approval-sheet';
 import { Button } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
+import { ErrorText } from '@/components/ui/error-text';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
@@ -35,17 +36,19 @@ function DocumentSkeleton(): ReactElement {
 }
 
 export function LegalDocumentScreen({ route }: LegalDocumentScreenProps): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation(['auth', 'common', 'video']);
   const navigation = useNavigation();
   const language = useLanguage();
   const { data: document, error, refetch } = useLegalDocumentQuery(route.params.document);
   const needsApproval = useAuthStore(({ tokens }) => tokens.account !== null && !tokens.parent);
   const [requestedUrl, setRequestedUrl] = useState<string | null>(null);
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const title = t(`common:${LEGAL_TITLE_KEYS[route.params.document]}`);
 
   function openLink(url: string): void {
     setRequestedUrl(null);
-    void openURL(url);
+    setFailedUrl(null);
+    openURL(url).catch(() => setFailedUrl(url));
   }
 
   return (
@@ -78,6 +81,9 @@ export function LegalDocumentScreen({ route }: LegalDocumentScreenProps): ReactE
               onPress={() => (needsApproval ? setRequestedUrl(url) : openLink(url))}
             />
           ))}
+          {links.some(({ url }) => url === failedUrl) && (
+            <ErrorText message={t('video:linkFailed')} />
+          )}
         </View>
       ))}
       <ParentApprovalSheet

@@ -5,9 +5,7 @@ import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { Avatar } from '@/components/avatar/avatar';
-import { EmailField } from '@/components/email-field';
 import { LegalLinks } from '@/components/legal-links';
-import { PasswordField } from '@/components/password-field';
 import { Button } from '@/components/ui/button';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Screen } from '@/components/ui/screen';
@@ -15,8 +13,10 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useSignInMutation, useSignUpMutation } from '@/hooks/use-auth';
-import { useFieldErrors } from '@/hooks/use-field-errors';
+import { useFormSubmission } from '@/hooks/use-form-submission';
 import { useIsShortWindow } from '@/hooks/use-window-class';
+
+import { CredentialFields } from './credential-fields';
 
 type Mode = 'createAccount' | 'signIn';
 
@@ -30,16 +30,14 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const signUp = useSignUpMutation();
   const signIn = useSignInMutation();
   const mutation = mode === 'signIn' ? signIn : signUp;
-  const { control, handleSubmit, setError, setFocus, clearErrors, getValues } = useForm({
-    defaultValues: { email: '', password: '' },
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const { submitForm, formError } = useFormSubmission(form, mutation, {
+    fieldByErrorCode: FIELD_BY_ERROR_CODE,
   });
-  const { showFieldError, getFormError } = useFieldErrors(setError, FIELD_BY_ERROR_CODE);
-
-  const submitForm = handleSubmit((values) => mutation.mutate(values, { onError: showFieldError }));
 
   function changeMode(nextMode: Mode): void {
     mutation.reset();
-    clearErrors();
+    form.clearErrors();
     setMode(nextMode);
   }
 
@@ -60,24 +58,14 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
           value={mode}
           onChange={changeMode}
         />
-        <EmailField
-          control={control}
-          name="email"
-          label={t('email')}
-          autoComplete="username"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
+        <CredentialFields
+          form={form}
+          emailLabel={t('email')}
+          passwordLabel={t('password')}
+          isNewPassword={mode === 'createAccount'}
+          onSubmit={submitForm}
         />
-        <PasswordField
-          control={control}
-          name="password"
-          label={t('password')}
-          isNew={mode === 'createAccount'}
-          returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
-        />
-        <ErrorBanner error={getFormError(mutation.error)} onRetry={submitForm} />
+        <ErrorBanner error={formError} onRetry={submitForm} />
         <Button label={t(mode)} isLoading={mutation.isPending} onPress={submitForm} />
         <View className={isShortWindow ? '' : 'min-h-11'}>
           {mode === 'signIn' && (
@@ -85,7 +73,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
               label={t('forgotPassword')}
               variant="plain"
               size="small"
-              onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+              onPress={() =>
+                navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+              }
             />
           )}
         </View>

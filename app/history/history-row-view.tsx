@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { useDayLabel } from '@/hooks/use-day-label';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
-import { getSessionKey } from '@/hooks/use-sessions';
+import { getSessionQueryKey } from '@/hooks/use-sessions';
 import type { Session, SessionSummary } from '@/lib/api/lesson-types';
 import { formatTime } from '@/lib/format-date';
 
@@ -29,7 +29,7 @@ export const SessionRow = memo(function SessionRow({
   const navigation = useNavigation();
   const language = useLanguage();
   const isOnline = useIsOnline();
-  const cachedSession = useQueryClient().getQueryData<Session>(getSessionKey(session.id));
+  const cachedSession = useQueryClient().getQueryData<Session>(getSessionQueryKey(session.id));
 
   return (
     <View className="pb-3">

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getSessionKey, SESSION_LISTS_KEY } from '@/hooks/use-sessions';
-import type { SessionSummary } from '@/lib/api/lesson-types';
+import { getSessionQueryKey, SESSION_LISTS_QUERY_KEY } from '@/hooks/use-sessions';
 import { wrapAnimationFramesInAct } from '@/test/animation-frames';
+import { emitAppState } from '@/test/app-state';
+import { createPageReply } from '@/test/family-fixtures';
 import { fillField, pressButton } from '@/test/interactions';
 import { createSession, createSessionSummary } from '@/test/lesson-fixtures';
 import { setOnline } from '@/test/network';
@@ -15,13 +16,9 @@ const EQUATION = createSessionSummary('2x = 8');
 const SPEED = createSessionSummary('A train goes 120 km', { subject: 'science', topics: [] });
 const OLD_SUM = createSessionSummary('7 + 5', { createdAt: '2020-03-04T12:00:00.000Z' });
 
-function createPage(items: SessionSummary[], nextCursor: string | null = null) {
-  return { body: { items, nextCursor } };
-}
-
 async function renderHistory(
   handler: (request: RecordedRequest) => { status?: number; body: object } = () =>
-    createPage([EQUATION, SPEED]),
+    createPageReply([EQUATION, SPEED]),
 ) {
   const requests = stubApi({ 'GET /sessions': handler });
   const rendered = await renderScreen(SessionHistoryScreen);
@@ -37,7 +34,9 @@ async function renderOfflineHistory() {
 }
 
 function replyWithTwoPages({ query }: RecordedRequest) {
-  return query?.cursor === 'second' ? createPage([OLD_SUM]) : createPage([EQUATION], 'second');
+  return query?.cursor === 'second'
+    ? createPageReply([OLD_SUM])
+    : createPageReply([EQUATION], 'second');
 }
 
 function scrollToEnd() {
@@ -45,12 +44,24 @@ function scrollToEnd() {
 }
 
 beforeAll(wrapAnimationFramesInAct);
+afterEach(() => jest.useRealTimers());
 
 test('sessions are grouped under one heading a day', async () => {
-  await renderHistory(() => createPage([EQUATION, SPEED, OLD_SUM]));
+  await renderHistory(() => createPageReply([EQUATION, SPEED, OLD_SUM]));
 
   expect(screen.getAllByRole('heading', { name: 'Today' })).toHaveLength(1);
   expect(screen.getByRole('heading', { name: 'Mar 4, 2020' })).toBeOnTheScreen();
+});
+
+test('Today becomes Yesterday when the app returns on the next day', async () => {
+  await renderHistory();
+  const tomorrow = new Date();
+  tomorrow.setDate(tomorrow.getDate() + 1);
+  jest.useFakeTimers({ now: tomorrow });
+
+  emitAppState('active');
+
+  expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
 });
 
 test('a session opens read-only', async () => {
@@ -62,7 +73,7 @@ test('a session opens read-only', async () => {
 });
 
 test('an empty history leads to Ask', async () => {
-  stubApi({ 'GET /sessions': createPage([]) });
+  stubApi({ 'GET /sessions': createPageReply([]) });
   const { getCurrentRoute } = await renderScreen(SessionHistoryScreen);
 
   await pressButton('Ask a problem');
@@ -84,14 +95,14 @@ test('a refresh requests only the first page', async () => {
   await screen.findByText(OLD_SUM.problemText);
   requests.length = 0;
 
-  await act(() => queryClient.invalidateQueries({ queryKey: SESSION_LISTS_KEY }));
+  await act(() => queryClient.invalidateQueries({ queryKey: SESSION_LISTS_QUERY_KEY }));
 
   expect(requests.map(({ query }) => query?.cursor)).toEqual([undefined]);
 });
 
 test('a failed next page can be retried', async () => {
   await renderHistory(({ query }) =>
-    query?.cursor ? { status: 500, body: {} } : createPage([EQUATION], 'second'),
+    query?.cursor ? { status: 500, body: {} } : createPageReply([EQUATION], 'second'),
   );
   scrollToEnd();
   await screen.findByRole('alert');
@@ -103,7 +114,9 @@ test('a failed next page can be retried', async () => {
 });
 
 test("a search shows the server's matches", async () => {
-  await renderHistory(({ query }) => createPage(query?.search === '7' ? [OLD_SUM] : [EQUATION]));
+  await renderHistory(({ query }) =>
+    createPageReply(query?.search === '7' ? [OLD_SUM] : [EQUATION]),
+  );
 
   fillField('Search problems', ' 7 ');
 
@@ -111,7 +124,7 @@ test("a search shows the server's matches", async () => {
 });
 
 test('a subject with no sessions says so', async () => {
-  await renderHistory(({ query }) => createPage(query?.subject === 'cs' ? [] : [EQUATION]));
+  await renderHistory(({ query }) => createPageReply(query?.subject === 'cs' ? [] : [EQUATION]));
 
   fireEvent.press(screen.getByRole('radio', { name: 'Coding' }));
 
@@ -137,7 +150,7 @@ test('offline, no match is reported only for the saved sessions', async () => {
 
 test('offline, only a session whose steps are not saved is marked', async () => {
   const { queryClient } = await renderHistory();
-  queryClient.setQueryData(getSessionKey(EQUATION.id), createSession());
+  queryClient.setQueryData(getSessionQueryKey(EQUATION.id), createSession());
 
   setOnline(false);
 
@@ -158,7 +171,7 @@ test('a failed first load can be retried', async () => {
   await renderScreen(SessionHistoryScreen);
   await screen.findByText("This didn't load");
 
-  stubApi({ 'GET /sessions': createPage([EQUATION]) });
+  stubApi({ 'GET /sessions': createPageReply([EQUATION]) });
   await pressButton('Retry');
 
   expect(await screen.findByText(EQUATION.problemText)).toBeOnTheScreen();

@@ -13,6 +13,7 @@ import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useFirstSessionPageQuery, useSessionList } from '@/hooks/use-session-list';
 import { EMPTY_FILTER, matchesSession } from '@/lib/list-filter';
 
@@ -66,6 +67,7 @@ function SearchableHistory(): ReactElement {
 export function SessionHistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {
   const { t } = useTranslation('history');
   const query = useFirstSessionPageQuery(EMPTY_FILTER);
+  useRefetchOnFocus(query);
 
   if (query.data && query.data.items.length > 0) return <SearchableHistory />;
   return (

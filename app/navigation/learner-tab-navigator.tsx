@@ -14,6 +14,7 @@ import { playTapHaptic } from '@/lib/haptics';
 
 import { LearnerTabs } from './navigators';
 import type { LearnerTabParamList } from './routes';
+import { renderTabSafetyLayout } from './safety-layouts';
 
 const TAB_BAR_HEIGHT = 62;
 
@@ -60,9 +61,11 @@ export function LearnerTabNavigator(): ReactElement {
       }}
     >
       <LearnerTabs.Screen name="Ask" component={AskScreen} />
-      <LearnerTabs.Screen name="Path" component={PathScreen} />
-      <LearnerTabs.Screen name="History" component={SessionHistoryScreen} />
-      <LearnerTabs.Screen name="Settings" component={LearnerSettingsScreen} />
+      <LearnerTabs.Group screenLayout={renderTabSafetyLayout}>
+        <LearnerTabs.Screen name="Path" component={PathScreen} />
+        <LearnerTabs.Screen name="History" component={SessionHistoryScreen} />
+        <LearnerTabs.Screen name="Settings" component={LearnerSettingsScreen} />
+      </LearnerTabs.Group>
     </LearnerTabs.Navigator>
   );
 }

@@ -8,14 +8,14 @@ import { ForgotPasswordScreen } from '@/app/auth/forgot-password-screen';
 import { LegalDocumentScreen } from '@/app/auth/legal-document-screen';
 import { SignInScreen } from '@/app/auth/sign-in-screen';
 import { TopicBrowserScreen } from '@/app/path/topic-browser-screen';
+import { TopicPracticeScreen } from '@/app/practice/topic-practice-screen';
 import { LearnerGate } from '@/app/profiles/learner-gate';
 import { PinPadScreen } from '@/app/profiles/pin-pad-screen';
 import { ProfilePickerScreen } from '@/app/profiles/profile-picker-screen';
+import { SummaryScreen } from '@/app/summary/summary-screen';
 import { SupportScreen } from '@/app/support/support-screen';
 import { VideoPlayerScreen } from '@/app/video/video-player-screen';
-import { TopicPracticeScreen } from '@/app/whiteboard/topic-practice-screen';
 import { SessionReviewScreen } from '@/app/whiteboard/session-review-screen';
-import { SummaryScreen } from '@/app/whiteboard/summary-screen';
 import { WhiteboardScreen } from '@/app/whiteboard/whiteboard-screen';
 import { useTheme } from '@/hooks/use-theme';
 import { useAuthStore } from '@/lib/auth-store';
@@ -23,6 +23,7 @@ import { useAuthStore } from '@/lib/auth-store';
 import { LearnerTabNavigator } from './learner-tab-navigator';
 import { RootStack, STACK_SCREEN_OPTIONS } from './navigators';
 import { ParentNavigator } from './parent-navigator';
+import { renderStackSafetyLayout } from './safety-layouts';
 
 function useNavigationTheme(): Theme {
   const { colors, isDark } = useTheme();
@@ -58,8 +59,16 @@ export function RootNavigator(): ReactElement {
           {isProfileOpen && (
             <>
               <RootStack.Screen name="Learner" component={LearnerTabNavigator} />
-              <RootStack.Screen name="TopicBrowser" component={TopicBrowserScreen} />
-              <RootStack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
+              <RootStack.Screen
+                name="TopicBrowser"
+                component={TopicBrowserScreen}
+                layout={renderStackSafetyLayout}
+              />
+              <RootStack.Screen
+                name="VideoPlayer"
+                component={VideoPlayerScreen}
+                layout={renderStackSafetyLayout}
+              />
               <RootStack.Screen name="Photo" component={PhotoScreen} />
               <RootStack.Screen name="EditProblem" component={EditProblemScreen} />
               <RootStack.Screen name="Summary" component={SummaryScreen} />
@@ -68,7 +77,11 @@ export function RootNavigator(): ReactElement {
               <RootStack.Group screenOptions={{ gestureEnabled: false }}>
                 <RootStack.Screen name="ProblemSelect" component={ProblemSelectScreen} />
                 <RootStack.Screen name="Whiteboard" component={WhiteboardScreen} />
-                <RootStack.Screen name="SessionReview" component={SessionReviewScreen} />
+                <RootStack.Screen
+                  name="SessionReview"
+                  component={SessionReviewScreen}
+                  layout={renderStackSafetyLayout}
+                />
               </RootStack.Group>
             </>
           )}

@@ -8,7 +8,7 @@ import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { useAccountQuery, useExportFamilyDataMutation } from '@/hooks/use-account';
-import { signOut } from '@/hooks/use-auth';
+import { signOut } from '@/lib/api/revoke-access';
 
 import { RegionRow } from './region-row';
 

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CredentialFields } from '@/app/auth/credential-fields';
 import type { ParentScreenProps } from '@/app/navigation/routes';
-import { EmailField } from '@/components/email-field';
-import { PasswordField } from '@/components/password-field';
 import { Button } from '@/components/ui/button';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAccountQuery, useChangeEmailMutation } from '@/hooks/use-account';
-import { useFieldErrors } from '@/hooks/use-field-errors';
+import { useFormSubmission } from '@/hooks/use-form-submission';
 
 const FIELD_BY_ERROR_CODE = { email_taken: 'email', wrong_password: 'password' } as const;
 
@@ -19,14 +18,11 @@ export function ChangeEmailScreen({ navigation }: ParentScreenProps<'ChangeEmail
   const { t } = useTranslation(['parent', 'common']);
   const { data: account } = useAccountQuery();
   const changeEmail = useChangeEmailMutation();
-  const { control, handleSubmit, setError, setFocus } = useForm({
-    defaultValues: { email: '', password: '' },
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const { submitForm, formError } = useFormSubmission(form, changeEmail, {
+    fieldByErrorCode: FIELD_BY_ERROR_CODE,
+    onSuccess: () => navigation.goBack(),
   });
-  const { showFieldError, getFormError } = useFieldErrors(setError, FIELD_BY_ERROR_CODE);
-
-  const submitForm = handleSubmit((values) =>
-    changeEmail.mutate(values, { onSuccess: () => navigation.goBack(), onError: showFieldError }),
-  );
 
   return (
     <Screen
@@ -36,22 +32,13 @@ export function ChangeEmailScreen({ navigation }: ParentScreenProps<'ChangeEmail
       }
     >
       {account && <Text color="muted">{t('email.current', { email: account.email })}</Text>}
-      <EmailField
-        control={control}
-        name="email"
-        label={t('email.new')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+      <CredentialFields
+        form={form}
+        emailLabel={t('email.new')}
+        passwordLabel={t('password.current')}
+        onSubmit={submitForm}
       />
-      <PasswordField
-        control={control}
-        name="password"
-        label={t('password.current')}
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
-      />
-      <ErrorBanner error={getFormError(changeEmail.error)} />
+      <ErrorBanner error={formError} />
     </Screen>
   );
 }

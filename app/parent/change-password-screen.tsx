@@ -11,7 +11,7 @@ import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useChangePasswordMutation } from '@/hooks/use-account';
-import { useFieldErrors } from '@/hooks/use-field-errors';
+import { useFormSubmission } from '@/hooks/use-form-submission';
 
 const FIELD_BY_ERROR_CODE = { wrong_password: 'currentPassword' } as const;
 
@@ -20,14 +20,10 @@ export function ChangePasswordScreen({
 }: ParentScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation(['parent', 'common']);
   const changePassword = useChangePasswordMutation();
-  const { control, handleSubmit, setError, setFocus } = useForm({
-    defaultValues: { currentPassword: '', newPassword: '' },
+  const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
+  const { submitForm, formError } = useFormSubmission(form, changePassword, {
+    fieldByErrorCode: FIELD_BY_ERROR_CODE,
   });
-  const { showFieldError, getFormError } = useFieldErrors(setError, FIELD_BY_ERROR_CODE);
-
-  const submitForm = handleSubmit((values) =>
-    changePassword.mutate(values, { onError: showFieldError }),
-  );
 
   if (changePassword.isSuccess) {
     return (
@@ -52,22 +48,22 @@ export function ChangePasswordScreen({
     >
       <Text color="muted">{t('password.message')}</Text>
       <PasswordField
-        control={control}
+        control={form.control}
         name="currentPassword"
         label={t('password.current')}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('newPassword')}
+        onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <PasswordField
-        control={control}
+        control={form.control}
         name="newPassword"
         label={t('password.new')}
         isNew
         returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitForm}
       />
-      <ErrorBanner error={getFormError(changePassword.error)} />
+      <ErrorBanner error={formError} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { getAccessToken } from '@/lib/auth-store';
@@ -7,7 +7,7 @@ import { emitAppState } from '@/test/app-state';
 import { createErrorReply } from '@/test/family-fixtures';
 import { fillField, pressButton } from '@/test/interactions';
 import { renderWithProviders } from '@/test/render-app';
-import { stubApi } from '@/test/stub-api';
+import { deferReply, stubApi } from '@/test/stub-api';
 
 import { ParentGate } from './parent-gate';
 
@@ -41,6 +41,16 @@ test('a wrong password shows nothing of them', async () => {
 
   expect(await screen.findByText("That password isn't right.")).toBeOnTheScreen();
   expect(screen.queryByText('Dashboard', { includeHiddenElements: true })).toBeNull();
+});
+
+test('the return key sends no second request while the first is pending', async () => {
+  const requests = stubApi({ 'POST /auth/parent-token': deferReply({}).handler });
+  await submitPassword();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Continue' })).toBeBusy());
+
+  await act(async () => fireEvent(screen.getByLabelText('Parent password'), 'submitEditing'));
+
+  expect(requests).toHaveLength(1);
 });
 
 test('backgrounding locks the screens, even when the server is unreachable', async () => {

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { useIsScopeLocked } from '@/hooks/use-is-scope-locked';
 import { useOnBackground } from '@/hooks/use-on-background';
 import { ViewerScopeContext } from '@/hooks/use-viewer-scope';
-import { lockParentAccess } from '@/lib/api/parent-access';
+import { lockParentAccess } from '@/lib/api/revoke-access';
 import { setAccessToken } from '@/lib/auth-store';
 import { isBackgroundLockSuspended } from '@/lib/background-lock';
 

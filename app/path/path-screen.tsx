@@ -15,6 +15,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePathQuery } from '@/hooks/use-path';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import type { PathItem } from '@/lib/api/lesson-types';
 
 import { MasteryRing } from './mastery-ring';
@@ -38,6 +39,7 @@ export function PathScreen({ navigation }: TabScreenProps<'Path'>): ReactElement
   const { t } = useTranslation('path');
   const isOnline = useIsOnline();
   const query = usePathQuery();
+  useRefetchOnFocus(query);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const [blockedItem, setBlockedItem] = useState<PathItem | null>(null);
   const path = query.data;

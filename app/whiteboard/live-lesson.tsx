@@ -8,16 +8,11 @@ import { useActivityReporter } from '@/hooks/use-activity-reporter';
 import { useSafetyCard } from '@/hooks/use-safety-card';
 import { sendSessionProgress } from '@/hooks/use-sessions';
 import type { Session } from '@/lib/api/lesson-types';
-import { playTapHaptic } from '@/lib/haptics';
 
-import { BoardFrame } from './board-frame';
-import { LessonHeader } from './lesson-header';
-import { LessonLayout } from './lesson-layout';
+import { LessonView } from './lesson-view';
 import { LineAttempt } from './line-attempt';
 import { ReportStepButton } from './report-step-button';
 import { StepConversation } from './step-conversation';
-import { StepList } from './step-list';
-import { StepNavigation } from './step-navigation';
 import { useStepNarration } from './use-step-narration';
 
 interface LiveLessonProps {
@@ -40,6 +35,8 @@ export function LiveLesson({
   const { id, steps } = session;
   const [stepIndex, setStepIndex] = useState(0);
   const [isAttempting, setIsAttempting] = useState(false);
+  // Held here, so that an unsent question survives a change of step.
+  const [questionText, setQuestionText] = useState('');
   const narration = useStepNarration(steps, stepIndex);
   const { closeCard } = useSafetyCard();
   const reportActivity = useActivityReporter();
@@ -47,8 +44,6 @@ export function LiveLesson({
   const stepPath = { id, index: stepIndex };
 
   function selectStep(index: number): void {
-    if (!steps[index]) return;
-    playTapHaptic();
     closeCard('new_step');
     setIsAttempting(false);
     setStepIndex(index);
@@ -62,33 +57,24 @@ export function LiveLesson({
 
   if (!step) return null;
   return (
-    <LessonLayout
-      header={
-        <LessonHeader
-          step={step}
-          stepCount={steps.length}
-          narration={narration}
-          onClose={onClose}
-        />
-      }
-      board={
-        <BoardFrame problem={session.problem} onEdit={onEdit}>
-          <StepList steps={steps} currentStep={step} onSelectStep={selectStep}>
-            <View className="mt-auto flex-row-reverse items-center justify-between">
-              <ReportStepButton stepPath={stepPath} />
-              {step.canTryNextLine && !isAttempting && (
-                <Button
-                  variant="plain"
-                  size="small"
-                  icon="create-outline"
-                  label={t('attempt.start')}
-                  className="shrink"
-                  onPress={startAttempt}
-                />
-              )}
-            </View>
-          </StepList>
-        </BoardFrame>
+    <LessonView
+      session={session}
+      step={step}
+      narration={narration}
+      stepFooter={
+        <View className="mt-auto flex-row-reverse items-center justify-between">
+          <ReportStepButton stepPath={stepPath} />
+          {step.canTryNextLine && !isAttempting && (
+            <Button
+              variant="plain"
+              size="small"
+              icon="create-outline"
+              label={t('attempt.start')}
+              className="shrink"
+              onPress={startAttempt}
+            />
+          )}
+        </View>
       }
       controls={
         isAttempting ? (
@@ -99,18 +85,16 @@ export function LiveLesson({
             sessionId={id}
             step={step}
             narration={narration}
+            questionText={questionText}
+            setQuestionText={setQuestionText}
             encouragement={stepIndex === 0 ? encouragement : undefined}
           />
         )
       }
-      navigation={
-        <StepNavigation
-          stepIndex={stepIndex}
-          stepCount={steps.length}
-          onSelectStep={selectStep}
-          finishAction={{ label: t('finish'), onPress: onFinish }}
-        />
-      }
+      finishAction={{ label: t('finish'), onPress: onFinish }}
+      onSelectStep={selectStep}
+      onEdit={onEdit}
+      onClose={onClose}
       overlay={<SafetyOverlay hasBottomBar />}
     />
   );

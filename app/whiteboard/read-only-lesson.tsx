@@ -3,17 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Session } from '@/lib/api/lesson-types';
-import { playTapHaptic } from '@/lib/haptics';
 
 import { AnswerCard } from './answer-card';
-import { BoardFrame } from './board-frame';
 import { LessonCaption } from './lesson-caption';
-import { LessonHeader } from './lesson-header';
-import { LessonLayout } from './lesson-layout';
+import { LessonView } from './lesson-view';
 import { NarrationButtons } from './narration-buttons';
 import { ReportStepButton } from './report-step-button';
-import { StepList } from './step-list';
-import { StepNavigation } from './step-navigation';
 import { useStepNarration } from './use-step-narration';
 
 interface ReadOnlyLessonProps {
@@ -31,8 +26,6 @@ export function ReadOnlyLesson({ session, onClose }: ReadOnlyLessonProps): React
   const step = steps[stepIndex];
 
   function selectStep(index: number): void {
-    if (!steps[index]) return;
-    playTapHaptic();
     setIsExplained(false);
     setStepIndex(index);
   }
@@ -44,24 +37,17 @@ export function ReadOnlyLesson({ session, onClose }: ReadOnlyLessonProps): React
 
   if (!step) return null;
   return (
-    <LessonLayout
-      header={
-        <LessonHeader
-          step={step}
-          stepCount={steps.length}
-          narration={narration}
-          onClose={onClose}
-        />
-      }
-      board={
-        <BoardFrame problem={session.problem}>
-          <StepList steps={steps} currentStep={step} onSelectStep={selectStep}>
-            {answer && stepIndex === steps.length - 1 && <AnswerCard answer={answer} />}
-            <View className="mt-auto items-end">
-              <ReportStepButton stepPath={{ id, index: stepIndex }} />
-            </View>
-          </StepList>
-        </BoardFrame>
+    <LessonView
+      session={session}
+      step={step}
+      narration={narration}
+      stepFooter={
+        <>
+          {answer && stepIndex === steps.length - 1 && <AnswerCard answer={answer} />}
+          <View className="mt-auto items-end">
+            <ReportStepButton stepPath={{ id, index: stepIndex }} />
+          </View>
+        </>
       }
       controls={
         <>
@@ -76,14 +62,9 @@ export function ReadOnlyLesson({ session, onClose }: ReadOnlyLessonProps): React
           />
         </>
       }
-      navigation={
-        <StepNavigation
-          stepIndex={stepIndex}
-          stepCount={steps.length}
-          onSelectStep={selectStep}
-          finishAction={{ label: t('done'), onPress: onClose }}
-        />
-      }
+      finishAction={{ label: t('done'), onPress: onClose }}
+      onSelectStep={selectStep}
+      onClose={onClose}
     />
   );
 }

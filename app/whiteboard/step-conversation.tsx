@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -20,6 +20,8 @@ interface StepConversationProps {
   sessionId: string;
   step: Step;
   narration: Narration;
+  questionText: string;
+  setQuestionText: Dispatch<SetStateAction<string>>;
   /** Shown above the step's narration. */
   encouragement?: string;
 }
@@ -29,14 +31,17 @@ export function StepConversation({
   sessionId,
   step,
   narration,
+  questionText,
+  setQuestionText,
   encouragement,
 }: StepConversationProps): ReactElement {
   const { t } = useTranslation('whiteboard');
   const stepPath = { id: sessionId, index: step.index };
   const explanation = useExplanationMutation(stepPath);
-  const question = useQuestionMutation(stepPath);
+  const question = useQuestionMutation(stepPath, (sentText) =>
+    setQuestionText((currentText) => (currentText === sentText ? '' : currentText)),
+  );
   const recorder = useSpeechRecorder({ onStart: narration.stop, onTranscript: askQuestion });
-  const [questionText, setQuestionText] = useState('');
   const [caption, setCaption] = useState<Caption>({
     text: step.narration,
     audioPath: step.audioPath,
@@ -59,18 +64,21 @@ export function StepConversation({
   }
 
   function askQuestion(text: string): void {
-    if (text.trim() === '' || question.isPending) return;
-    Keyboard.dismiss();
-    narration.stop();
-    recorder.clearNotice();
     setQuestionText(text);
     question.mutate(text, {
       onSuccess({ reply, encouragement: encouragingLine }) {
-        setQuestionText('');
         if (reply) showCaption({ ...reply, heading: encouragingLine?.text ?? `“${text.trim()}”` });
         else if (encouragingLine) showCaption(encouragingLine);
       },
     });
+  }
+
+  function sendTypedQuestion(): void {
+    if (questionText.trim() === '' || question.isPending) return;
+    Keyboard.dismiss();
+    narration.stop();
+    recorder.clearNotice();
+    askQuestion(questionText);
   }
 
   function getMood(): AvatarMood {
@@ -92,12 +100,12 @@ export function StepConversation({
         isBusy={isThinking || recorder.status !== 'idle'}
         onExplain={explainStep}
       />
-      <MessageErrorBanner error={question.error} onRetry={() => askQuestion(questionText)} />
+      <MessageErrorBanner error={question.error} onRetry={sendTypedQuestion} />
       <VoiceNotice recorder={recorder} />
       <QuestionBox
         text={questionText}
         onChangeText={setQuestionText}
-        onSend={() => askQuestion(questionText)}
+        onSend={sendTypedQuestion}
         recorder={recorder}
         isBusy={isThinking}
       />

@@ -3,7 +3,7 @@ import 'prismjs/components/prism-java';
 import 'prismjs/components/prism-matlab';
 import 'prismjs/components/prism-python';
 
-export interface CodeToken {
+interface CodeToken {
   text: string;
   /** Prism's token type, or `plain`. */
   type: string;

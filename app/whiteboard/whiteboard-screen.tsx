@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { SafetyOverlay } from '@/components/safety/safety-overlay';
 import { useSessionEvents } from '@/hooks/use-session-events';
 import { useSessionQuery } from '@/hooks/use-sessions';
 
@@ -17,8 +18,14 @@ function SessionWhiteboard({ navigation, route }: RootScreenProps<'Whiteboard'>)
   useSessionLifecycle(sessionId, session?.status);
 
   const closeScreen = (): void => navigation.goBack();
-  if (!session || session.status === 'solving')
-    return <PendingLesson query={query} onClose={closeScreen} />;
+  if (!session || session.status === 'solving') {
+    return (
+      <>
+        <PendingLesson query={query} onClose={closeScreen} />
+        <SafetyOverlay />
+      </>
+    );
+  }
 
   const editProblem = (text: string): void =>
     navigation.navigate('EditProblem', { text, replacesSessionId: sessionId });

@@ -9,6 +9,9 @@ import type {
 
 export type { RequestBody, ResponseBody } from './operation-types';
 
+/** Longer than two of the server's 30 s model calls: one classifies the text, and one answers it. */
+export const TUTOR_TIMEOUT_MS = 65_000;
+
 interface RequestOptions {
   scope: RequestScope;
   path?: object;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { VideoSection } from '@/app/video/video-section';
+import { AnswerCard } from '@/app/whiteboard/answer-card';
 import { Avatar } from '@/components/avatar/avatar';
 import { SafetyOverlay } from '@/components/safety/safety-overlay';
 import { Button } from '@/components/ui/button';
@@ -16,7 +17,6 @@ import { Text } from '@/components/ui/text';
 import { usePhotoQuery } from '@/hooks/use-photos';
 import { useSessionQuery } from '@/hooks/use-sessions';
 
-import { AnswerCard } from './answer-card';
 import { TopicsCard } from './topics-card';
 
 export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>): ReactElement {

@@ -7,7 +7,7 @@ import {
   TOPIC,
 } from '@/test/lesson-fixtures';
 import { renderScreen } from '@/test/render-app';
-import { stubApi } from '@/test/stub-api';
+import { deferReply, stubApi } from '@/test/stub-api';
 
 import { TopicPracticeScreen } from './topic-practice-screen';
 
@@ -67,6 +67,22 @@ it('shows a hint', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Hint' }));
 
   expect(await screen.findByText('Undo the multiplication.')).toBeOnTheScreen();
+});
+
+it('stays correct when a slow hint was requested before the answer', async () => {
+  const { handler, sendReply } = deferReply({ body: createPracticeProblem() });
+  const { queryClient } = await renderPractice({
+    ...createAnswerHandler('correct'),
+    [`${PROBLEM_ROUTE}/hints`]: handler,
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Hint' }));
+  submitAnswer('4');
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+
+  sendReply();
+
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(await screen.findByRole('button', { name: 'Next problem' })).toBeOnTheScreen();
 });
 
 it('moves to a new problem after a correct answer', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DotGrid } from '@/app/whiteboard/dot-grid';
 import { MathSvg } from '@/components/math-svg/math-svg';
 import { SegmentedProgress } from '@/components/segmented-progress';
 import { TopicChip } from '@/components/topic-chip';
@@ -9,8 +10,6 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { usePathQuery } from '@/hooks/use-path';
 import type { PracticeProblem } from '@/lib/api/lesson-types';
-
-import { DotGrid } from './dot-grid';
 
 function MasteryProgress({ topicId }: { topicId: string }): ReactElement | null {
   const { t } = useTranslation('practice');
