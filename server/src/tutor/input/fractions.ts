@@ -1,3 +1,5 @@
+import { MathError } from '../math/math-error';
+
 /**
  * Formats a fraction that is one number, such as "¾" or "three quarters", with U+2044. Unlike "/",
  * that slash binds tighter than every operator until `resolveFractionSlashes` replaces it.
@@ -8,6 +10,15 @@ export function formatSlashFraction(
   precedingText = '',
 ): string {
   return `${/\d/.test(precedingText.slice(-1)) ? ' ' : ''}${numerator}⁄${denominator}`;
+}
+
+const DECIMAL_WITH_FRACTION = /\.\d+(?: ?\\[dt]?frac ?(?:\{\d+\} ?\{\d+\}|\d\d)|[¼-¾⅐-⅞])/;
+
+/** Rejects "0.16⅔", which older books use for 0.1666... and which also reads as a product. */
+export function assertNoFractionAfterDecimal(text: string): void {
+  if (DECIMAL_WITH_FRACTION.test(text)) {
+    throw new MathError('ambiguous_expression', 'A fraction directly follows a decimal.');
+  }
 }
 
 const MIXED_NUMBER = /(?<![\d.^_/⁄])(\d+) +(\d+)⁄(\d+)(?=([\^a-zπ(]?))/gi;

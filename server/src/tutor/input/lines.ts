@@ -1,4 +1,5 @@
 const RELATION = /[=<>≤≥≠]/;
+const NUMBER = /^[\d.]+$/;
 
 function getSeparator(previousLine: string, line: string): string {
   const isContinuation = /[-+*×÷/^=<>≤≥,;:.([]$/.test(previousLine) || /^[=<>≤≥)\]]/.test(line);
@@ -12,6 +13,18 @@ function getSeparator(previousLine: string, line: string): string {
   return (areStatements && !startsWithConjunction) || wouldMerge ? '; ' : ' ';
 }
 
+/** A column of three or more addends is printed with a plus sign only before the last. */
+function completeColumnSum(lines: string[]): string[] {
+  const isColumnSum =
+    /^\+ ?[\d.]+$/.test(lines.at(-1) ?? '') &&
+    lines.slice(1, -1).every((line) => NUMBER.test(line));
+  if (!isColumnSum) return lines;
+  return lines.map((line, index) => {
+    const followsNumber = /\d$/.test(lines[index - 1] ?? '');
+    return followsNumber && NUMBER.test(line) ? `+ ${line}` : line;
+  });
+}
+
 /** Joins separate statements with "; " and wrapped lines with a space. */
 export function joinLines(text: string): string {
   if (!text.includes('\n')) return text;
@@ -20,7 +33,7 @@ export function joinLines(text: string): string {
     .map((line) => line.trim())
     // A line of dashes is the rule under a column sum.
     .filter((line) => !/^(?:-{2,})?$/.test(line));
-  return lines
+  return completeColumnSum(lines)
     .map((line, index) => {
       const previousLine = lines[index - 1];
       return previousLine === undefined ? line : getSeparator(previousLine, line) + line;

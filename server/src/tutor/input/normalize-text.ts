@@ -3,7 +3,7 @@ import { MathError } from '../math/math-error';
 import { normalizeCharacters } from './characters';
 import { isSpanishText } from './detect-spanish';
 import { assertNoFullWidthLabelDot, removeExerciseLabel } from './exercise-label';
-import { resolveFractionSlashes } from './fractions';
+import { assertNoFractionAfterDecimal, resolveFractionSlashes } from './fractions';
 import { convertLatex } from './latex/convert-latex';
 import { joinLines } from './lines';
 import { normalizeNumberSeparators } from './number-separators';
@@ -23,6 +23,7 @@ import { collapseSpaces } from './text-context';
  */
 export function normalizeText(text: string, language: Language): string {
   assertNoFullWidthLabelDot(text);
+  assertNoFractionAfterDecimal(text);
   const isSpanish = isSpanishText(text, language);
 
   // In a problem the arrow of a vector is only a style, whereas speech reads it aloud.

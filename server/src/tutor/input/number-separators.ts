@@ -51,6 +51,7 @@ function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
   if (RELATION_BEFORE.test(before) && EQUATION_AFTER.test(after)) return true;
   if (/[/⁄]$/.test(before) && /^[/⁄]/.test(after)) return true;
   if (/[<⟨〈][-\d ,./]*$/.test(before) && /^[-\d ,./]*[>⟩〉]/.test(after)) return true;
+  if (/root\([^(),]*$/.test(before) && after.startsWith(')')) return true;
   if (/(?:sqrt|√|∛|log|ln|abs) ?\($/.test(before) && after.startsWith(')')) return false;
   if (COMMA_GROUPED.test(digits) && /(?:[\d*×÷]|\(-?\d+\)) ?\(-?$/.test(before)) return false;
   // A bracket that is a numerator or a denominator holds one number, not a point.

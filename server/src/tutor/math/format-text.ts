@@ -23,7 +23,9 @@ function getFactorSeparator(previous: Expression, next: Expression): string {
     (previous.kind === 'power' &&
       previous.base.kind !== 'variable' &&
       previous.base.kind !== 'sum');
-  const isNextNamed = ['call', 'logarithm', 'derivative', 'integral', 'limit'].includes(next.kind);
+  const isNextNamed =
+    ['call', 'logarithm', 'derivative', 'integral', 'limit'].includes(next.kind) ||
+    (next.kind === 'root' && next.index > 4);
   const isNextAbsolute = next.kind === 'call' && next.name === 'abs';
   return isPreviousOpen || (isNextNamed && !isNextAbsolute) ? ' ' : '';
 }

@@ -43,17 +43,20 @@ function isBracketNext(stream: TokenStream): boolean {
   return Object.keys(CLOSING_BRACKETS).some((bracket) => stream.isSymbol(bracket));
 }
 
-/** Without brackets, "sin 2x cos x" takes 2x, "sin x(1 - x)" x, and "sin π/6" π/6. */
+/** Without brackets, "sin 2x cos x" takes 2x, "sin x(1 - x)" and "sin xe^x" x, and "sin π/6" π/6. */
 function parseArgument(stream: TokenStream): Expression {
   if (isBracketNext(stream) || stream.isSymbol('|')) return parseOperand(stream);
   const isBracketAfterVariable = (): boolean =>
     isBracketNext(stream) && /^[xytθ]$/.test(stream.peek(-1)?.text ?? '');
+  const isExponentialAfterVariable = (): boolean =>
+    stream.peek(-1)?.type === 'letter' && stream.peek()?.text === 'e' && stream.isSymbol('^', 1);
   const argument = parseImplicitProduct(
     stream,
     () =>
       stream.peek()?.type === 'name' ||
       stream.peek()?.isSpaceBefore === true ||
-      isBracketAfterVariable(),
+      isBracketAfterVariable() ||
+      isExponentialAfterVariable(),
   );
   const isMultipleOfPi =
     !containsVariable(argument) && containsNode(argument, ({ kind }) => kind === 'constant');

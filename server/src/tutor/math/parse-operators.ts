@@ -123,6 +123,21 @@ function parseFactorsAfterDenominator(
   return createQuotient(numerator, createProduct([denominator, ...factors]));
 }
 
+/** Returns whether the next token, a number that follows an operand, can only be a factor. */
+function isNumericFactorNext(stream: TokenStream): boolean {
+  if (stream.isSymbol('!', -1) || stream.isSymbol('!', 1)) return true;
+  if (stream.isSymbol('^', 1) && stream.peek(2)?.type === 'letter') return true;
+  if (!stream.isSymbol(')', -1)) return false;
+  const startsPower = stream.isSymbol('^', 1);
+  // A power of 7 needs no parentheses, so "(7)2" is a product. "log(2)8" may name a base.
+  const followsPlainNumber =
+    stream.peek(-4)?.type !== 'name' &&
+    stream.isSymbol('(', -3) &&
+    stream.peek(-2)?.type === 'number';
+  const isCoefficient = stream.isAdjacent('letter', 1) && !/^[23]$/.test(stream.peek()?.text ?? '');
+  return startsPower || followsPlainNumber || isCoefficient;
+}
+
 /** Parses adjacent factors, stopping early where `isEnd` returns true. */
 export function parseImplicitProduct(
   stream: TokenStream,
@@ -130,9 +145,7 @@ export function parseImplicitProduct(
 ): Expression {
   const factors = [parsePower(stream)];
   while (startsOperand(stream) && !isEnd()) {
-    // In "x^(2)3^x" the number is the base of a new power.
-    const startsPower = stream.isSymbol('^', 1) && stream.isSymbol(')', -1);
-    if (stream.peek()?.type === 'number' && stream.peek(-1)?.text !== '!' && !startsPower) {
+    if (stream.peek()?.type === 'number' && !isNumericFactorNext(stream)) {
       // "x2" and "(x + 1)2" are usually exponents that lost their formatting.
       const isLostExponent =
         stream.isAdjacent('number') && /^[xy)]$/.test(stream.peek(-1)?.text ?? '');

@@ -23,7 +23,7 @@ const TOKEN_PATTERN = new RegExp(
     String.raw`(?<conjunction>(?<= )(?:and|और)(?= )|(?<=[\w)] )y(?= [\w(])|且)`,
     String.raw`(?<=->[^()]{1,12})(?:\^\((?<bracketedSide>[-+])\)|\^?(?<side>[-+]))(?=\s*\))`,
     String.raw`(?<subscripted>[a-zA-Zα-ω]_(?:\d+|[a-zA-Z](?![a-zA-Z])))`,
-    String.raw`(?<letters>[a-zA-Z]+)`,
+    String.raw`(?<letters>[a-zA-Z]+(?:(?<=d)θ)?)`,
     String.raw`(?<greek>[α-ορ-ωΔ])`,
     String.raw`(?<symbol>->|[-+*×÷/^=<>≤≥≠≈()[\]{}|%°!,;_?π∞√∛∜∫])`,
   ].join('|'),
@@ -31,7 +31,7 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 function createLetterTokens(letters: string, hasIntegral: boolean): Omit<Token, 'isSpaceBefore'>[] {
-  const differential = hasIntegral ? /^(.*)d([a-z])$/.exec(letters) : null;
+  const differential = hasIntegral ? /^(.*)d([a-zθ])$/.exec(letters) : null;
   if (differential) {
     const [, leadingLetters = '', variable = ''] = differential;
     return [...createLetterTokens(leadingLetters, false), { type: 'differential', text: variable }];

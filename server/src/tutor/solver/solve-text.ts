@@ -6,8 +6,12 @@ import { AREAS } from './areas';
 import { assertDefined } from './core/assert-defined';
 import { createDraftSolution } from './core/draft-solution';
 import type { MethodResult, Problem } from './core/method';
-import { createLineReader, readProblem, restrictReading } from './core/read-problem';
+import { createLineReader, createProblem, readProblem, restrictReading } from './core/read-problem';
+import { restateRequest } from './core/restate-request';
+import { splitConditionalRounding } from './core/rounding-request';
 import { runUnlessUnsupported } from './core/template';
+
+const TERMINATING_DECIMAL = /^−?[\d.]+$/;
 
 const LINE_METHODS = AREAS.flatMap((area) => area.lineMethods);
 const TEXT_METHODS = AREAS.flatMap((area) => area.textMethods);
@@ -46,17 +50,45 @@ function solveAsText(problem: Problem): DraftSolution | null {
   return null;
 }
 
+type Attempt = () => DraftSolution | null;
+
+/** Returns the first solution of `attempts`. With none, throws their last `MathError`, if any. */
+function solveWithFirstAttempt(attempts: Attempt[]): DraftSolution | null {
+  let inputError: MathError | null = null;
+  for (const attempt of attempts) {
+    try {
+      const solution = runUnlessUnsupported(attempt);
+      if (solution) return solution;
+    } catch (error) {
+      if (!(error instanceof MathError)) throw error;
+      inputError = error;
+    }
+  }
+  if (inputError) throw inputError;
+  return null;
+}
+
+function solveProblem(problem: Problem): DraftSolution | null {
+  // Text that is malformed as a line, such as "H2 + O2 -> H2O", may suit a text method.
+  return solveWithFirstAttempt([() => solveAsLine(problem), () => solveAsText(problem)]);
+}
+
+function solveRestated({ sourceText, learner }: Problem): DraftSolution | null {
+  const solveWording = (text: string): DraftSolution | null =>
+    solveProblem(createProblem(text, learner));
+  const restatedText = restateRequest(sourceText);
+  const cases = splitConditionalRounding(restatedText);
+  if (!cases) return restatedText === sourceText ? null : solveWording(restatedText);
+  const exactSolution = solveWording(cases.exact);
+  return exactSolution && TERMINATING_DECIMAL.test(exactSolution.answer.text)
+    ? exactSolution
+    : solveWording(cases.rounded);
+}
+
 /** Returns the first method's solution, refuted steps included. Throws `MathError` for bad input. */
 export function draftSolution({ text, language, grade }: SolveRequest): DraftSolution | null {
   const problem = readProblem(text, { language, grade });
-  try {
-    return solveAsLine(problem) ?? solveAsText(problem);
-  } catch (error) {
-    // Text that is malformed as a line, such as "H2 + O2 -> H2O", may suit a text method.
-    const solution = error instanceof MathError ? solveAsText(problem) : null;
-    if (solution) return solution;
-    throw error;
-  }
+  return solveWithFirstAttempt([() => solveProblem(problem), () => solveRestated(problem)]);
 }
 
 /** Solves `request.text` by rules. A solution with a refuted step is never returned. */

@@ -43,3 +43,7 @@ test.each([formatText, formatTex])('$name output reads back with the same value'
     { seed: 2, numRuns: 500 },
   );
 });
+
+test('formatText separates a variable from a root that is written by name', () => {
+  expect(formatText(parseLine('y root(x, 6)'))).toBe('y root(x, 6)');
+});

@@ -1,21 +1,32 @@
 import { LatexReader } from './latex-reader';
 
-const LATEX_EVIDENCE = /\\|[\^_]\{|\{,\}/;
+const LATEX_EVIDENCE = /\\|[\^_]\{|\{,\}|\{\}_/;
 
 /** A `$...$` pair. In "$5 and $6" the second sign precedes a digit, so both are currency. */
 const INLINE_MATH = /(?<![\d\\])\$((?! ?\d)[^$]+|[^$]*[^$\s\\]| [^$]+ )(?<!\\)\$(?! ?\d)/g;
+/** Stands for an escaped dollar sign while the delimiters are removed. */
+const CURRENCY_SIGN = '\\textdollar{}';
+const LONG_DIVISION =
+  /(?<![\w.,])([\d.,]+) ?(?:\\overline ?\{ ?(?:\\big)?\)|(?:\) ?\\overline|\\enclose\{longdiv\}|\\longdiv) ?\{)([^{}]+)\}/g;
 
 const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d)\\,(?=\d{3}(?!\d))/g, ''],
   [/\\not ?=/g, '≠'],
+  [LONG_DIVISION, '$2 ÷ $1'],
   [/\{([^{}]*)\\over(?![a-z])([^{}]*)\}/g, '\\frac{$1}{$2}'],
   [/\{([^{}]*)\\choose(?![a-z])([^{}]*)\}/g, '\\binom{$1}{$2}'],
+  // The column specification of an array may nest braces, as in "{*{5}{r}}".
+  [/(?<=\\begin\{array\})\{(?:[^{}]|\{[^{}]*\})*\}/g, '{}'],
   // An array is a matrix, a determinant or a system, depending on the delimiter before it.
-  [/\\left ?[[(]\s*\\begin\{(?:array\}\{[^{}]*|matrix)\}/g, '\\begin{bmatrix}'],
-  [/\\left ?\|\s*\\begin\{(?:array\}\{[^{}]*|matrix)\}/g, '\\begin{vmatrix}'],
-  [/\\left ?\\\{\s*\\begin\{(?:array\}\{[^{}]*|matrix|aligned)\}/g, '\\begin{cases}'],
+  [/\\left ?[[(]\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{bmatrix}'],
+  [/\\left ?\|\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{vmatrix}'],
+  [/\\left ?\\\{\s*\\begin\{(?:array\}\{|matrix|aligned)\}/g, '\\begin{cases}'],
   [/(\\end\{(?:array|matrix)\})\s*\\right ?[\])|]/g, '$1'],
 ];
+
+function removeDelimiters(text: string): string {
+  return text.replaceAll('\\$', CURRENCY_SIGN).replaceAll('$$', ' ').replace(INLINE_MATH, '$1');
+}
 
 /**
  * Converts the LaTeX in `text` to linear notation and leaves other text unchanged.
@@ -23,7 +34,7 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
  * @throws MathError when a group is unclosed or nested too deeply.
  */
 export function convertLatex(text: string): string {
-  const source = text.includes('$') ? text.replaceAll('$$', ' ').replace(INLINE_MATH, '$1') : text;
+  const source = text.includes('$') ? removeDelimiters(text) : text;
   if (!LATEX_EVIDENCE.test(source)) return source;
   const simplifiedSource = SOURCE_REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),

@@ -17,10 +17,11 @@ export const SYMBOL_COMMANDS = new Map(Object.entries({
   pi: 'π', rho: 'ρ', sigma: 'σ', tau: 'τ', phi: 'φ', varphi: 'φ', chi: 'χ', psi: 'ψ', omega: 'ω',
   Gamma: 'Γ', Delta: 'Δ', Theta: 'Θ', Lambda: 'Λ', Pi: 'Π', Sigma: 'Σ', Phi: 'Φ', Psi: 'Ψ',
   Omega: 'Ω',
-  '%': '%', $: '$', '#': '#', '&': '&', _: '_', '{': '{', '}': '}', '\\': '\n',
+  '%': '%', textdollar: '$', '#': '#', '&': '&', _: '_', '{': '{', '}': '}', '\\': '\n',
   ',': ' ', ';': ' ', ':': ' ', ' ': ' ', quad: ' ', qquad: ' ', enspace: ' ',
-  '(': ' ', ')': ' ', '[': ' ', ']': ' ',
+  thinspace: ' ', space: ' ', '(': ' ', ')': ' ', '[': ' ', ']': ' ',
   '!': '', displaystyle: '', textstyle: '', limits: '', hline: '', rm: '', bf: '', strut: '',
+  scriptstyle: '', nolimits: '', hfill: '', nonumber: '', it: '',
 }));
 
 // prettier-ignore
@@ -34,13 +35,13 @@ export const FUNCTION_COMMANDS = new Set([
 // prettier-ignore
 export const STYLE_COMMANDS = new Set([
   'text', 'textrm', 'textbf', 'textit', 'texttt', 'mbox', 'mathrm', 'mathbf', 'mathit', 'mathsf',
-  'mathtt', 'boldsymbol', 'operatorname', 'highlight', 'underline', 'boxed', 'cancel', 'ce', 'pu',
+  'mathtt', 'emph', 'boldsymbol', 'operatorname', 'highlight', 'underline', 'boxed', 'cancel', 'ce', 'pu',
 ]);
 
 /** Commands that print nothing of their first argument. */
 // prettier-ignore
 export const INVISIBLE_COMMANDS = new Set([
-  'color', 'textcolor', 'phantom', 'hphantom', 'vphantom', 'hspace', 'label', 'tag',
+  'color', 'textcolor', 'phantom', 'hphantom', 'vphantom', 'hspace', 'vspace', 'label', 'tag',
 ]);
 
 export const FRACTION_COMMANDS = new Set(['frac', 'dfrac', 'tfrac', 'cfrac']);

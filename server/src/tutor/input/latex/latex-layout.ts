@@ -42,7 +42,10 @@ export function formatEnvironment(name: string, body: string): string {
     .map((row) => row.split('&').map((cell) => cell.trim()))
     .filter((cells) => cells.some((cell) => cell !== ''));
   if (name.endsWith('matrix')) {
-    const matrix = `[${rows.map((cells) => `[${cells.join(', ')}]`).join(', ')}]`;
+    // A column that is empty in every row is only spacing.
+    const isFilled = (_: string, columnIndex: number): boolean =>
+      rows.some((cells) => cells[columnIndex]);
+    const matrix = `[${rows.map((cells) => `[${cells.filter(isFilled).join(', ')}]`).join(', ')}]`;
     return name === 'vmatrix' ? `det(${matrix})` : matrix;
   }
   // A column sum has one digit in each cell.

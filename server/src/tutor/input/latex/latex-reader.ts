@@ -1,5 +1,6 @@
 import { MathError } from '../../math/math-error';
 import { formatScript } from '../scripts';
+import { getTextBefore } from '../text-context';
 import {
   DELIMITER_SIZE_COMMAND,
   FRACTION_COMMANDS,
@@ -18,6 +19,9 @@ import {
 const MAX_NESTING_DEPTH = 64;
 const COMMAND = /\\(?:[a-zA-Z]+|[^])?/y;
 const SPACES = /\s*/y;
+const SCRIPT_AND_BRACE = /[\^_](?:\w+|\{\w+\})\{$/;
+const VERTICAL_POSITION = /\[[tcb]\]/y;
+const ENVIRONMENT_WITH_COLUMNS = /^(?:array|alignedat|alignat\*?)$/;
 const ROW_SPACING = /\[-?[\d.]+[a-z]{2}\]/y;
 
 /** A recursive-descent reader that converts LaTeX to linear notation as it advances. */
@@ -90,10 +94,17 @@ export class LatexReader {
     if (command) return this.readNested(() => this.readCommand(command.slice(1), lastCharacter));
 
     const character = this.source.charAt(this.index++);
-    if (character === '{') return formatGroup(this.readGroup());
+    if (character === '{') return this.readBareGroup();
     if (character === '^' || character === '_') return this.readScript(character);
     const isSourceLineBreak = character === '\n' && this.environmentDepth > 0;
     return character === '~' || isSourceLineBreak ? ' ' : character;
+  }
+
+  private readBareGroup(): string {
+    const followsScript = SCRIPT_AND_BRACE.test(getTextBefore(this.source, this.index));
+    const content = this.readGroup();
+    // In "\log_{10}{9}" the group would otherwise join the subscript.
+    return followsScript && /^\w/.test(content) ? `(${content})` : formatGroup(content);
   }
 
   private readScript(marker: '^' | '_'): string {
@@ -163,7 +174,8 @@ export class LatexReader {
 
   private readEnvironment(): string {
     const name = this.readTrimmedArgument();
-    if (name === 'array') this.readArgument();
+    this.consumePattern(VERTICAL_POSITION);
+    if (ENVIRONMENT_WITH_COLUMNS.test(name)) this.readArgument();
     this.environmentDepth++;
     const body = this.readUntil('\\end');
     this.environmentDepth--;

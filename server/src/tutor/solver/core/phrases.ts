@@ -3,10 +3,34 @@ import type { Instruction } from './method';
 const NUMBER_WORDS = ['zero', 'one', 'two', 'three'];
 const NUMBER_WORD = new RegExp(String.raw`\b(?:${NUMBER_WORDS.join('|')})\b`, 'g');
 
-/** Lists `phrase`, and the form with digits that normalization gives its number words. */
+const ARTICLES = new Set(['the', 'a', 'an', 'each', 'any', 'all', 'its', 'their', 'your']);
+/** These plurals ask for the same as their singulars, unlike "square roots" or "factors". */
+const NEUTRAL_PLURAL =
+  /^(decimal|fraction|percent|percentage|number|expression|equation|function|system|[a-z]+nomial|radical|logarithm|log|exponent|rule|law|formula|method|variable|denominator|answer|integral|limit)s$/;
+const MAX_LOOSE_WORD_COUNT = 10;
+const WORDS = `[a-z]+(?: [a-z]+){1,${MAX_LOOSE_WORD_COUNT - 1}}`;
+const PLAIN_PHRASE = new RegExp(`^${WORDS}$`);
+const LEADING_WORDS = new RegExp(`^${WORDS}(?![a-zñ])`, 'i');
+const TRAILING_WORDS = new RegExp(`(?<![a-zñ])${WORDS}$`, 'i');
+
+/** Spells a phrase without inner articles or plurals: "to the decimals" becomes "to decimal". */
+function getLooseSpelling(words: string[]): string {
+  return words
+    .filter((word, index) => index === 0 || index === words.length - 1 || !ARTICLES.has(word))
+    .map((word) => word.replace(NEUTRAL_PLURAL, '$1'))
+    .join(' ');
+}
+
+/** Lists `phrase`, its loose spelling, and the digits that normalization gives its number words. */
 function listSpellings(phrase: string): string[] {
-  const normalized = phrase.replace(NUMBER_WORD, (word) => String(NUMBER_WORDS.indexOf(word)));
-  return normalized === phrase || /^\d$/.test(normalized) ? [phrase] : [phrase, normalized];
+  const withDigits = phrase.replace(NUMBER_WORD, (word) => String(NUMBER_WORDS.indexOf(word)));
+  return [
+    ...new Set([
+      phrase,
+      /^\d$/.test(withDigits) ? phrase : withDigits,
+      PLAIN_PHRASE.test(phrase) ? getLooseSpelling(phrase.split(' ')) : phrase,
+    ]),
+  ];
 }
 
 /** Builds an instruction from comma-separated phrases. */
@@ -23,6 +47,17 @@ const PUNCTUATION = /[\s,:;¿¡"“”。।]/;
 const PARENTHESIZED_INSTRUCTION =
   /\(((?:assume|hint|simplify|write|use|if)\b[\p{L}\d\s,.:'-]+)\)/giu;
 const WORD_CHARACTER = /[a-zñ]|(?![।॥])\p{Script=Devanagari}/iu;
+
+interface PhraseMatch {
+  phrase: string;
+  /** The length of the matched text, which differs from that of a loosely spelled `phrase`. */
+  length: number;
+}
+
+function chooseLonger(phrase?: string, looseMatch?: PhraseMatch): PhraseMatch | undefined {
+  const isLooseLonger = looseMatch && looseMatch.length > (phrase?.length ?? 0);
+  return isLooseLonger || !phrase ? looseMatch : { phrase, length: phrase.length };
+}
 
 /** Finds known phrases at the two ends of a text, the longest first. */
 export class PhraseTrimmer {
@@ -41,14 +76,37 @@ export class PhraseTrimmer {
     const phrases: string[] = [];
     let remainder = trimPunctuation(text.replace(PARENTHESIZED_INSTRUCTION, ' $1 '));
     for (;;) {
-      const leading = this.findLeadingPhrase(remainder);
-      const phrase = leading ?? this.findTrailingPhrase(remainder);
-      if (!phrase) return { remainder, phrases };
-      phrases.push(phrase);
+      const leading = chooseLonger(
+        this.findLeadingPhrase(remainder),
+        this.findLeadingWords(remainder),
+      );
+      const match =
+        leading ??
+        chooseLonger(this.findTrailingPhrase(remainder), this.findTrailingWords(remainder));
+      if (!match) return { remainder, phrases };
+      phrases.push(match.phrase);
       remainder = trimPunctuation(
-        leading ? remainder.slice(phrase.length) : remainder.slice(0, -phrase.length),
+        leading ? remainder.slice(match.length) : remainder.slice(0, -match.length),
       );
     }
+  }
+
+  private findLeadingWords(text: string): PhraseMatch | undefined {
+    const words = LEADING_WORDS.exec(text)?.[0].toLowerCase().split(' ') ?? [];
+    return this.findLoosePhrase(words.map((_, index) => words.slice(0, words.length - index)));
+  }
+
+  private findTrailingWords(text: string): PhraseMatch | undefined {
+    const words = TRAILING_WORDS.exec(text)?.[0].toLowerCase().split(' ') ?? [];
+    return this.findLoosePhrase(words.map((_, index) => words.slice(index)));
+  }
+
+  /** Returns the first of `candidates` with several words whose loose spelling is known. */
+  private findLoosePhrase(candidates: string[][]): PhraseMatch | undefined {
+    const words = candidates.find(
+      (candidate) => candidate.length > 1 && this.phrases.has(getLooseSpelling(candidate)),
+    );
+    return words && { phrase: getLooseSpelling(words), length: words.join(' ').length };
   }
 
   private findLeadingPhrase(text: string): string | undefined {

@@ -37,7 +37,11 @@ function trimEmptyRightSide(text: string): string {
 }
 
 export function readProblem(text: string, learner: Learner): Problem {
-  const sourceText = removeRemarks(normalizeText(text, learner.language));
+  return createProblem(removeRemarks(normalizeText(text, learner.language)), learner);
+}
+
+/** `sourceText` is already normalized. */
+export function createProblem(sourceText: string, learner: Learner): Problem {
   const { remainder, decimalPlaces } = extractRoundingRequest(foldAccents(sourceText));
   const trimmed = trimEmptyRightSide(NEUTRAL_TRIMMER.trimPhrases(remainder).remainder);
   return { learner, sourceText, text: trimmed, decimalPlaces };

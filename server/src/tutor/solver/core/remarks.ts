@@ -1,3 +1,5 @@
+import { removeClauses } from './remove-clauses';
+
 const ITEM = '(?:exercise|problem|example|question)s?';
 const ITEM_RANGE = String.raw`\d+(?: ?(?:-|to|through|and) ?\d+)?`;
 const ANSWER = '(?:(?:your|the|all|each|all your) (?:final )?(?:answer|result|solution)s?|answers)';
@@ -36,17 +38,8 @@ const REMARK_SOURCES = [
 ];
 const REMARK = new RegExp(`(?<![a-z])(?:${REMARK_SOURCES.join('|')})(?![a-z])`, 'gi');
 const OPTIONAL_PLURAL = /(?<=\b(?:operation|solution|value|equation|answer|root|zero))\(s\)/gi;
-const GAP = '¦';
-/** A gap with the punctuation that only belonged to the removed clause. */
-const GAP_PUNCTUATION = /\(¦\.?\)|(?<=^|[.:]) ?¦[,.:]?|,? ?¦/g;
 
 /** Removes remarks such as "In Exercises 3-8," and "Check your answers." from normalized text. */
 export function removeRemarks(text: string): string {
-  const marked = text.replace(OPTIONAL_PLURAL, 's').replace(REMARK, GAP);
-  if (marked === text) return text;
-  return marked
-    .replace(/¦(?:,? ?¦)+/g, GAP)
-    .replace(GAP_PUNCTUATION, '')
-    .replace(/ {2,}/g, ' ')
-    .trim();
+  return removeClauses(text.replace(OPTIONAL_PLURAL, 's'), REMARK);
 }

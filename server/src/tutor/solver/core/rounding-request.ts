@@ -39,3 +39,12 @@ export function extractRoundingRequest(text: string): {
   const unbracketed = text.replace(`(${request})`, request).replace(`(${request}.)`, request);
   return { remainder: unbracketed.replace(request, ' '), decimalPlaces };
 }
+
+const INEXACT_CONDITION =
+  /if (?:the [a-z ]+ (?:is non-?terminating|does not terminate|is an approximation|is not exact)|the calculator will not provide the exact [a-z]+), ?(?=round)/i;
+
+/** Splits "If the decimal is nonterminating, round to 2 decimal places" into its two cases. */
+export function splitConditionalRounding(text: string): { exact: string; rounded: string } | null {
+  const rounded = text.replace(INEXACT_CONDITION, '');
+  return rounded === text ? null : { exact: extractRoundingRequest(rounded).remainder, rounded };
+}

@@ -1,0 +1,82 @@
+import { removeClauses } from './remove-clauses';
+
+/** Words that add a request or a condition, so that a clause with one of them is not commentary. */
+const REQUEST_WORD =
+  '(?:assum|round|nearest|estimat|approximat|convert|classify|positive|negative|complex|in terms of|(?:and|then) (?:write|express|find|give|state|leave))';
+/** Words without math, up to the end of a sentence or of a parenthesis. */
+const PROSE = String.raw`(?:,? (?!${REQUEST_WORD})(?:[a-z][a-z'/-]+|[a/]|1(?= [a-z]{3})|"[a-z .]+"))*(?=[.:;!)]|$)`;
+const SENTENCE_START = String.raw`(?<=^|[.:;!?] |\()`;
+
+const ITEM = '(?:exercise|problem|example|question)s?';
+const ITEM_RANGE = String.raw`\d+[a-z]?(?:(?: ?- ?| to | through | and |, )\d+[a-z]?)*`;
+const WORK =
+  '(?:(?:all |each |all of |each of )?(?:your|the) |each |all |every |any )?(?:final )?(?:answer|result|solution|work|working|reasoning|calculation|step|operation|sum|difference|product|quotient)s?';
+const REMINDER = "(?:(?:be sure|remember|make sure|do not forget|don't forget) to |always |also )";
+const CALCULATOR =
+  '(?:a|your|the) (?:graphing |scientific )?(?:calculator|graph|utility|number line)';
+const NO_ANSWER =
+  '(?:undefined|not defined|prime|impossible|(?:not |im)possible|not (?:a )?real(?: number)?|diverge(?:s|nt)|(?:does|do) not (?:exist|factor|converge|represent a real number)|not convergent|(?:cannot|can not) be (?:factored|simplified|reduced|done|performed)|no solutions?|not factorable|not conditional)';
+
+const ITEM_REFERENCES = [
+  String.raw`(?:in|for) (?:each of )?(?:the )+(?:following|next|last) (?:\d+ )?${ITEM}`,
+  `(?:in|for) ${ITEM} ${ITEM_RANGE}(?=[,:.]| [a-z]{3})`,
+  `^(?:[a-z]+ ){0,2}(?:practice|review|warm[- ]up|challenge)(?: ${ITEM})?(?=:)`,
+  String.raw`(?<=\()review ${ITEM}(?=\))`,
+  String.raw`^\[T\]`,
+  'in each case',
+  'of (?:the|this) (?:section|chapter)',
+];
+
+const CHECKS = [
+  `(?:and |then |if you can, |you may )*${REMINDER}?(?:(?:use|using) ${CALCULATOR} to )?(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
+  `(?:and |then )*${REMINDER}?check (?:by|for|with|using)${PROSE}`,
+  `(?:and |then |but )*${REMINDER}?(?:show|write down) (?:all )?(?:your work(?:ing)?|(?:the |your )?(?:steps|operations|calculations)|how you)${PROSE}`,
+  `${SENTENCE_START}(?:then )?(?:use|sketch|draw|graph|show)(?: (?!nearest)[a-z]+)+ to (?:check|verify|confirm|illustrate|help you)${PROSE}`,
+  `${SENTENCE_START}compare your (?:answer|result)s? (?:with|to)${PROSE}`,
+  String.raw`${SENTENCE_START}the first \d+ ${ITEM} can be checked${PROSE}`,
+];
+
+const ADVICE = [
+  `${SENTENCE_START}you (?:may|might|can|could|will|need not) (?:use|check|want|wish|need|have need|find it|also use)${PROSE}`,
+  `${SENTENCE_START}(?:some(?: of these| of the)?(?: [a-z]+)?|(?:results?|answers?)|${CALCULATOR}|it) (?:may|might)${PROSE}`,
+  `${SENTENCE_START}(?:not all ${ITEM}|note:? (?:that )?(?:some|each) of the|take care|be careful|work neatly|make sure your calculator|see if you can|no sketch is|answer in complete sentences)${PROSE}`,
+  // A decimal in a hint is usually a constant that the answer depends on.
+  String.raw`(?<=\()hint\b(?:[^().]|\.(?!\d)|\((?:[^()]|\([^()]*\))*\))*(?=\))`,
+  String.raw`${SENTENCE_START}hint:[^.]*(?=\. |\.$)`,
+  "(?:and |but )?(?:do not|don't|without) (?:use |using |the use of |the aid of )(?:a|your) calculator",
+  '(?:and |by )?us(?:e|ing) (?:any|either|the|whichever|whatever) method(?: that)?(?: you (?:like|prefer|choose|wish)(?: best)?)?(?=[.:,]|$)',
+  'by (?:any|either) method',
+  'by (?:inspection(?! or)|reasoning geometrically)',
+  'work (?:on your own|with a (?:friend|partner)) (?:and|to)|(?<=[a-z] )on your own',
+  `to develop (?:an|your) understanding${PROSE}`,
+  `${SENTENCE_START}you (?:may|must) not use a calculator`,
+  'using your knowledge of [a-z]+',
+  'as (?:indicated|directed|required)(?=[.:,])',
+];
+
+/** The solver says so by itself when there is no answer. */
+const FALLBACK_ANSWERS = [
+  `if (?:[a-z]+ ){0,4}${NO_ANSWER},? (?:then )?(?:so )?(?:state|say|write|answer|indicate|explain|identify)${PROSE}`,
+  `(?:or|otherwise,?) (?:state|say|show|indicate|explain|determine|write) (?:that |why )?(?:[a-z]+ ){0,4}${NO_ANSWER}`,
+  '(?:if|when|where|provided) (?:it|they|1|any|the [a-z]+) exists?',
+  'if (?:any(?: should)?(?: appear)?|you can)(?=[,.:)])',
+];
+
+/** The solver's answers are exact and simplified, and take every expression as defined. */
+const DEFAULTS = [
+  '(?:you may )?assum(?:e|ing) (?:that )?(?:all |the |each |every |no )*(?:base|denominator|variable|expression)s? (?:is|are|represents?) (?:non-?(?:zero|0)|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
+  'in which no proper fractions appear',
+  `${SENTENCE_START}(?:then )?${REMINDER}?(?:simplify|reduce)(?: ${WORK})?(?: completely| fully| as much as possible)?(?<!^[a-z ]+)(?=[.)])`,
+  `${SENTENCE_START}(?:give|write|find|leave|express) (?:the |an |your )?exact (?:answer|value|solution)s?(?: for your answers?)?(?=[.)])(?<!^[a-z ]+)`,
+  `(?:and )?(?:give|write|leave|express) ${WORK} (?:in exact form|exactly|as integers or (?:common )?fractions|in terms of the (?:original )?variable(?: x)?)(?=[.;:)])`,
+];
+
+const COMMENTARY = new RegExp(
+  `(?<![a-z])(?:${[ITEM_REFERENCES, CHECKS, ADVICE, FALLBACK_ANSWERS, DEFAULTS].flat().join('|')})(?![a-z])`,
+  'gi',
+);
+
+/** Removes what an English textbook says about an exercise without changing its question. */
+export function removeCommentary(text: string): string {
+  return removeClauses(text, COMMENTARY);
+}

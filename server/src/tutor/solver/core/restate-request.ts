@@ -1,0 +1,119 @@
+import { removeCommentary } from './commentary';
+
+/** A pattern of whole words, and the plainer words that replace each of its matches. */
+type Rewording = readonly [source: string, replacement: string];
+
+const CLAUSE_START = '(?<=^|[.:,] |and |then )';
+const VERB =
+  '(?:find|evaluate|calculate|simplify|solve|factor|expand|multiply|divide|add|subtract|perform|write|convert|reduce|combine)';
+const OBJECT =
+  '(?:equation|expression|inequalit(?:y|ie)|function|integral|limit|system|polynomial|fraction|number|value)s?';
+const OPERATION = '(?:addition|subtraction|multiplication|division|operation|calculation)s?';
+const MATH_NOUN = `(?:${OBJECT}|${OPERATION}|(?:problem|quantit|sum|difference|product|quotient|conversion|power|root|radical|logarithm|percent|decimal|ratio|proportion|(?:mo|bi|tri)nomial|derivative|matri|determinant|vector|line|formula|statement|unknown|variable|point|angle)[a-z]*)`;
+/** Adjectives that only describe math that the solver can see for itself. */
+const DESCRIPTOR =
+  '(?:algebraic|numerical|arithmetic|mathematical|conditional|literal|linear|quadratic|cubic|polynomial|rational|fractional|radical|square root|exponential|logarithmic|trigonometric|absolute[- ]value|simple|basic)';
+const LIST_SEPARATOR = '(?:,? and |,? or |, | )';
+
+const LAW_NAME =
+  '(?:product|quotient|power|exponent|(?:zero|0|negative)[- ]exponent|commutative|associative|addition|subtraction|multiplication|division|addition/subtraction|multiplication/division|limit|algebraic|appropriate)';
+const LAW_SUBJECT =
+  '(?:exponents|indices|powers|products|quotients|radicals|(?:square )?roots|equality|inequalit(?:y|ies)|real numbers|signed numbers|signs|absolute value|order of operations|multiplication|division|addition|subtraction)';
+const LAW_NOUN = '(?:rules?|laws?|propert(?:y|ies)|principles?|facts)';
+/** A general law, which the solver's steps apply wherever it fits. It is not a choice of method. */
+const LAW = `(?:the |a )?(?:(?:${LAW_NAME}${LIST_SEPARATOR})+${LAW_NOUN}(?: (?:of|for) ${LAW_SUBJECT})?|(?:${LAW_NOUN}|(?:algebraic )?definition) (?:of|for) (?:the )?${LAW_SUBJECT}|order of operations|combination of these rules)`;
+const LAWS = `(?:either or both )?${LAW}(?:${LIST_SEPARATOR}${LAW})*`;
+
+const VERB_REWORDINGS: Rewording[] = [
+  [`${CLAUSE_START}(?:now|first|next|also|can you(?: also)?|try to|try and),? (?=[a-z]{3})`, ''],
+  ['make use of|apply', 'use'],
+  ['making use of|by (?:using|applying|means of|use of)|applying|according to', 'using'],
+  [`(?<=^|[.:,] |and |then |to )(?:determine|compute|obtain|work out)(?= )`, 'find'],
+  [`${CLAUSE_START}(?:state|specify|give)(?= the )`, 'find'],
+  ['write (?:down )?the (?:answer|value)s? (?:to|of|for)', 'find'],
+  ['re-?write|express(?= )|write down', 'write'],
+  ['carry out|(?:do|complete)(?= (?:the|each|these|all) (?!square))', 'perform'],
+  ['factori[sz]e', 'factor'],
+];
+
+const NOUN_REWORDINGS: Rewording[] = [
+  ['(?:each|all) (?:1 )?of (?:the following|these)', 'the following'],
+  [
+    `(?:(?:each|all) of the|each|every|these|this|all the)(?= (?:[a-z-]+ ){0,2}${MATH_NOUN})`,
+    'the',
+  ],
+  [
+    `the (?:(?:the|following|given|indicated|specified|designated|requested) )+(?=(?:[a-z-]+ ){0,2}${MATH_NOUN})`,
+    'the ',
+  ],
+  ['(?<!are |is |are given |is given )(?:given |shown |listed )?below(?=[.:,])', ''],
+  ['the (?:quantit(?:y|ies)|problems?|sums(?= below))', 'the expression'],
+  ['the number sentences?', 'the equation'],
+  [`the (?:${DESCRIPTOR}${LIST_SEPARATOR})+(${OBJECT})`, 'the $1'],
+  ['the (?:equation|inequality)s? (?:or|and) (?:equation|inequalit(?:y|ies))s?', 'the equation'],
+  ['(?:the )?(?:method|technique|process) of (?=[a-z])', ''],
+];
+
+const REQUEST_REWORDINGS: Rewording[] = [
+  [`use ${LAWS} to (?=${VERB})`, ''],
+  [`(?:using|by|with) ${LAWS}`, ''],
+  [`use (?:any|your own) method to (?=${VERB})`, ''],
+  [
+    `(?:by performing|perform) (?:the|any|all)(?: indicated)? ${OPERATION}(?: (?:or|and) ${OPERATION})?`,
+    'simplify',
+  ],
+  ['perform the (?:following|expression)', 'simplify'],
+  [
+    'use (?:a|your) calculator to (?=simplify|multiply|divide|add|subtract|find the (?:sum|difference|product))',
+    '',
+  ],
+  ['write the (?:following|sums?|expressions?) as (?:1|a single) number', 'simplify'],
+  ['write the (?:following|expressions?|polynomials?) in factori?[sz]?ed form', 'factor'],
+  [
+    'find the values? of the (?:unknown|variable)s? (?:that|which) (?:will )?(?:makes?|satisf(?:y|ies)) the (?:equation|statement)s?(?: true)?',
+    'solve',
+  ],
+  [
+    '(?:find|what is|write) the decimal (?:representation|notation|form|equivalent)s? (?:of|for)(?: the (?:following|quotient|fraction|number)s?)?',
+    'write as a decimal',
+  ],
+  ['^make the conversions?[.:] (?=convert)', ''],
+  ['make the (?:unit )?conversions?(?: using unit fractions)?', 'convert'],
+];
+
+const ROUNDED =
+  '(?:(?:all |each |each of )?(?:your |the )?(?:final )?(?:answer|result|solution|approximation|quotient|product|decimal|value)s? )?';
+const ROUNDING_REWORDINGS: Rewording[] = [
+  ['(\\d) (?:places?|digits?) after the decimal(?: point)?', '$1 decimal places'],
+  [`(?:unless (?:indicated|stated) otherwise, )?round (?:off )?${ROUNDED}(?:off )?to`, 'round to'],
+  ['round to (\\d) places?', 'round to $1 decimal places'],
+  ['round to ((?:ten-)?(?:tenth|hundredth|thousandth))s', 'round to the nearest $1'],
+  ['if (?:a )?fractions? occurs?, convert (?:it|them) to (?:a )?decimals? rounded to', 'round to'],
+  [
+    '(?:(?:then )?use a calculator to |and then |and )?(?:write|approximate|find)(?: it| the (?:answer|variable|solution)s?| answers?) (?=to (?:the nearest|\\d decimal))',
+    'round ',
+  ],
+];
+
+const REWORDINGS = [VERB_REWORDINGS, NOUN_REWORDINGS, REQUEST_REWORDINGS, ROUNDING_REWORDINGS]
+  .flat()
+  .map(([source, replacement]) => ({
+    pattern: new RegExp(`(?<![a-z])(?:${source})(?:(?<= )|(?![a-z]))`, 'gi'),
+    replacement,
+  }));
+
+/** In "How much is the following? 2 + 2" the question mark is not a blank. */
+const INNER_QUESTION_MARK = /(?<=[a-z]{3})\? (?=[^A-Z])/g;
+const EXTRA_SPACES = / +(?=[ .,:](?![\d.]))/g;
+
+/**
+ * Returns an English request without its commentary and in its plainest words, so that a method
+ * needs to know only one of the ways in which books ask for it. The math is unchanged.
+ */
+export function restateRequest(text: string): string {
+  const reworded = REWORDINGS.reduce(
+    (result, { pattern, replacement }) => result.replace(pattern, replacement),
+    removeCommentary(text),
+  );
+  return reworded.replace(INNER_QUESTION_MARK, ': ').replace(EXTRA_SPACES, '').trim();
+}

@@ -1,0 +1,29 @@
+import { describe, expect, it } from 'vitest';
+import { normalizeText } from '../../../src/tutor/input/normalize-text';
+
+describe('normalizeText: textbook layouts', () => {
+  it.each([
+    [String.raw`$\$4.50 \div 3$`, '$4.50 ÷ 3'],
+    [String.raw`$6\overline{)84}$`, '84 ÷ 6'],
+    [String.raw`6\enclose{longdiv}{1,284}`, '1284 ÷ 6'],
+    [String.raw`\log_{10}{7}`, 'log_10(7)'],
+    [String.raw`\log_2{32}`, 'log_2(32)'],
+    ['{}_6C_2', 'C(6, 2)'],
+    ['root(x-8,3)', 'root(x-8,3)'],
+    ['14\n9\n+ 3', '14 + 9 + 3'],
+    [String.raw`\begin{alignedat}[t]{2} x+y&=1 \\ y&=2 \end{alignedat}`, 'x+y =1; y =2'],
+    [
+      String.raw`\left[\begin{array}{*{3}{r}} 1 && 2 \\ 3 && 4 \end{array}\right]`,
+      '[[1, 2], [3, 4]]',
+    ],
+  ])('converts %s', (text, expected) => {
+    expect(normalizeText(text, 'en')).toBe(expected);
+  });
+
+  it.each(['0.33⅓', String.raw`4.1\frac{1}{2}`])(
+    'rejects the fraction after a decimal in %s',
+    (text) => {
+      expect(() => normalizeText(text, 'en')).toThrow('follows a decimal');
+    },
+  );
+});

@@ -1,0 +1,61 @@
+import { describe, expect, test } from 'vitest';
+import { restateRequest } from '../../../../src/tutor/solver/core/restate-request';
+import { getAnswerValues, getSolveResult } from '../solver-helpers';
+
+describe('restateRequest', () => {
+  test.each([
+    ['For the following 12 problems, add. 3 + 4', 'add. 3 + 4'],
+    ['Multiply. You may check each product on paper. 3 × 4', 'Multiply. 3 × 4'],
+    ['Factor. Some may not be factorable. x^2 - 4', 'Factor. x^2 - 4'],
+    ['Factor. If it cannot be factored, say so. x^2 - 4', 'Factor. x^2 - 4'],
+    ['Solve x^4 = 16 (Hint: let u = (x^2))', 'Solve x^4 = 16'],
+    ['Solve each of the following radical equations: √x = 3', 'Solve the equations: √x = 3'],
+    ['Use the power rule for exponents to simplify (a^2)^3', 'simplify (a^2)^3'],
+    [
+      'Solve. Round each of your answers to 2 places. 3x = 1',
+      'Solve. round to 2 decimal places. 3x = 1',
+    ],
+  ])('turns "%s" into "%s"', (text, expected) => {
+    expect(restateRequest(text)).toBe(expected);
+  });
+
+  test.each([
+    'Check your answer and write it as a percent. 1/4',
+    'Simplify. You may assume x is positive. √(x^2)',
+    'Find the area of a circle of radius 2 (Hint: π is 3.14)',
+    'A tap drips 5 mL every second. 4 jars hold 2 L each.',
+    'You can pick the same topping twice. Choose 2 of 5.',
+    "Use Simpson's rule to find ∫_(0)^(1) x^2 dx",
+    'Use the definition of the derivative to find d/dx x^2',
+  ])('keeps "%s"', (text) => {
+    expect(restateRequest(text)).toBe(text);
+  });
+});
+
+describe('solving a restated request', () => {
+  test.each([
+    [
+      'For problems 3-9, perform the divisions. Use a calculator to check each result. 91 ÷ 7',
+      ['13'],
+    ],
+    ['Perform the multiplications and combine any like terms. 2(x + 3) + x', ['3*x + 6']],
+    ['Find the value of the unknown that makes the equation true: x + 9 = 2', ['-7']],
+    ['Solve (assume all denominators are non-zero): 6/x = 2', ['3']],
+    ['How much is each of the following? 6 × 7', ['42']],
+  ])('answers "%s"', (text, expected) => {
+    expect(getAnswerValues(text)).toEqual(expected);
+  });
+
+  test.each([
+    ['5/16', '0.3125'],
+    ['5/7', '0.71'],
+  ])('rounds %s only when its decimal does not terminate', (fraction, expected) => {
+    const text = `Write as a decimal. If the decimal is nonterminating, round to 2 places. ${fraction}`;
+    expect(getAnswerValues(text)).toEqual([expected]);
+  });
+
+  test('leaves a request with an unknown task to the model', () => {
+    const text = 'Solve each equation and write a story for it. 2x = 6';
+    expect(getSolveResult(text).status).toBe('unsupported');
+  });
+});
