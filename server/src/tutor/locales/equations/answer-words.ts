@@ -1,8 +1,7 @@
 import type { Localized } from '../../learner';
 
 export const ANSWER_WORDS = {
-  yes: { en: 'Yes', es: 'Sí', zh: '是', hi: 'हाँ' },
-  no: { en: 'No', es: 'No', zh: '不是', hi: 'नहीं' },
+  multiplicity: { en: 'multiplicity', es: 'multiplicidad', zh: '重数', hi: 'बहुलता' },
   identity: { en: 'an identity', es: 'identidad', zh: '恒等式', hi: 'सर्वसमिका' },
   contradiction: { en: 'a contradiction', es: 'contradicción', zh: '矛盾方程', hi: 'विरोधाभास' },
   conditional: {

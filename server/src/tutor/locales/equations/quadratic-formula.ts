@@ -243,4 +243,48 @@ export const QUADRATIC_FORMULA_TEXT = {
       'धन-ऋण का चिह्न दो संख्याएँ एक साथ लिखने का छोटा तरीका है।',
     ],
   },
+  orderByPowers: {
+    en: [
+      'Order by powers of {variable}',
+      'We bring every term to one side and order the terms by their power of {variable}.',
+      'The other letters count as numbers, so this is a quadratic equation in {variable}.',
+    ],
+    es: [
+      'Ordena por potencias de {variable}',
+      'Pasamos todos los términos a un lado y los ordenamos por su potencia de {variable}.',
+      'Las demás letras cuentan como números, así que es una ecuación cuadrática en {variable}.',
+    ],
+    zh: [
+      '按 {variable} 的降幂排列',
+      '把所有项移到一边，按 {variable} 的降幂排列。',
+      '其他字母看作已知数，这就是关于 {variable} 的一元二次方程。',
+    ],
+    hi: [
+      '{variable} की घातों के क्रम में लिखें',
+      'सभी पदों को एक ओर लाकर {variable} की घातों के क्रम में लिखते हैं।',
+      'बाकी अक्षरों को संख्या मानते हैं, इसलिए यह {variable} में द्विघात समीकरण है।',
+    ],
+  },
+  findLiteralDiscriminant: {
+    en: [
+      'Find the discriminant',
+      'The coefficients are {a}, {b} and {c}, so the discriminant is {discriminant}.',
+      'The discriminant is the middle coefficient squared, minus 4 times the first and the last.',
+    ],
+    es: [
+      'Halla el discriminante',
+      'Los coeficientes son {a}, {b} y {c}, así que el discriminante es {discriminant}.',
+      'El discriminante es el coeficiente del medio al cuadrado, menos 4 veces el primero por el último.',
+    ],
+    zh: [
+      '求判别式',
+      '三个系数是 {a}、{b} 和 {c}，所以判别式是 {discriminant}。',
+      '判别式等于一次项系数的平方，减去二次项系数与常数项之积的 4 倍。',
+    ],
+    hi: [
+      'विविक्तकर निकालें',
+      'गुणांक {a}, {b} और {c} हैं, इसलिए विविक्तकर {discriminant} है।',
+      'बीच के गुणांक के वर्ग में से पहले और आख़िरी गुणांक के गुणनफल का 4 गुना घटाने पर विविक्तकर मिलता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -235,28 +235,6 @@ export const QUADRATIC_TEXT = {
       'धन-ऋण का चिह्न दो समीकरण बताता है, और वही कदम दोनों को हल करते हैं।',
     ],
   },
-  includeNegativeRoot: {
-    en: [
-      'Include the negative root',
-      'An even power hides the sign, so the negative root works too.',
-      'If the letter stands for a length or another positive quantity, keep only the positive root.',
-    ],
-    es: [
-      'Incluye la raíz negativa',
-      'Una potencia par oculta el signo, así que la raíz negativa también sirve.',
-      'Si la letra representa una longitud u otra cantidad positiva, quédate solo con la raíz positiva.',
-    ],
-    zh: [
-      '别漏了负根',
-      '偶次方会隐藏符号，所以负的方根也成立。',
-      '如果这个字母表示长度等正的量，就只取正根。',
-    ],
-    hi: [
-      'ऋणात्मक मूल भी लें',
-      'सम घात चिह्न छिपा देती है, इसलिए ऋणात्मक मूल भी सही है।',
-      'अगर अक्षर लंबाई जैसी धनात्मक राशि है, तो केवल धनात्मक मूल रखें।',
-    ],
-  },
   appendSquareTerm: {
     en: [
       'Add the last term',

@@ -231,4 +231,26 @@ export const INEQUALITY_TEXT = {
       'छोटी संख्या पहले लिखना संख्या रेखा के क्रम से मेल खाता है।',
     ],
   },
+  roundEndpoints: {
+    en: [
+      'Round the endpoints',
+      'With rounded endpoints, the solution is about {result}.',
+      'The exact endpoints are in the step before. Rounded ones are easier to place on a number line.',
+    ],
+    es: [
+      'Redondea los extremos',
+      'Con los extremos redondeados, la solución es aproximadamente {result}.',
+      'Los extremos exactos están en el paso anterior. Los redondeados son más fáciles de ubicar en la recta numérica.',
+    ],
+    zh: [
+      '端点取近似值',
+      '端点取近似值后，解集约为 {result}。',
+      '准确的端点在上一步。近似值更容易在数轴上标出。',
+    ],
+    hi: [
+      'सिरों को पूर्णांकित करें',
+      'सिरों को पूर्णांकित करने पर हल लगभग {result} है।',
+      'सटीक सिरे पिछले चरण में हैं। पूर्णांकित मान संख्या रेखा पर दिखाना आसान है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -177,28 +177,6 @@ export const SYSTEM_TEXT = {
       'समीकरण एक-दूसरे का खंडन करते हैं, जैसे समांतर रेखाएँ जो कभी नहीं मिलतीं।',
     ],
   },
-  dependent: {
-    en: [
-      'Draw the conclusion',
-      'One equation follows from the rest, so the system has infinitely many solutions.',
-      'That equation adds nothing new. With two unknowns, both equations describe the same line, and all of its points are solutions.',
-    ],
-    es: [
-      'Saca la conclusión',
-      'Una ecuación se deduce del resto, así que el sistema tiene infinitas soluciones.',
-      'Esa ecuación no aporta nada nuevo. Con dos incógnitas, ambas describen la misma recta, y todos sus puntos son soluciones.',
-    ],
-    zh: [
-      '得出结论',
-      '有一个方程可以由其余方程推出，所以方程组有无数个解。',
-      '这个方程没有提供新条件。两个未知数时，两个方程是同一条直线，直线上的点都是解。',
-    ],
-    hi: [
-      'निष्कर्ष निकालें',
-      'एक समीकरण बाकी से निकल आता है, इसलिए निकाय के अनंत हल हैं।',
-      'वह समीकरण कुछ नया नहीं बताता। दो अज्ञात हों, तो दोनों समीकरण एक ही रेखा हैं और उसके सभी बिंदु हल हैं।',
-    ],
-  },
   stateSolution: {
     en: [
       'Write the solution',
@@ -281,6 +259,94 @@ export const SYSTEM_TEXT = {
       'दोनों रेखाएँ खींचें',
       'रेखाएँ एक बिंदु पर कटती हैं, और उसके निर्देशांक ही हल हैं।',
       'रेखा का हर बिंदु उसके समीकरण को संतुष्ट करता है। प्रतिच्छेद बिंदु दोनों को करता है।',
+    ],
+  },
+  dependent: {
+    en: [
+      'Describe all solutions',
+      'No equation is left to fix {variables}, so the system has infinitely many solutions.',
+      'Choose any number for each free variable. These equations then give the other values.',
+    ],
+    es: [
+      'Describe todas las soluciones',
+      'No queda ninguna ecuación que fije {variables}, así que el sistema tiene infinitas soluciones.',
+      'Elige cualquier número para cada variable libre. Estas ecuaciones dan los demás valores.',
+    ],
+    zh: [
+      '写出所有的解',
+      '没有方程能确定 {variables}，所以方程组有无数个解。',
+      '自由变量可以取任何数，再由这些式子求出其他未知数。',
+    ],
+    hi: [
+      'सभी हल लिखें',
+      '{variables} को तय करने वाला कोई समीकरण नहीं बचा, इसलिए निकाय के अनंत हल हैं।',
+      'हर स्वतंत्र चर के लिए कोई भी संख्या चुनें। फिर इन समीकरणों से बाकी मान मिलते हैं।',
+    ],
+  },
+  dropIdentity: {
+    en: [
+      'Drop the true equation',
+      '{relation} is always true, so it tells us nothing new.',
+      'An equation that follows from the others can be left out.',
+    ],
+    es: [
+      'Descarta la ecuación verdadera',
+      '{relation} siempre se cumple, así que no aporta nada nuevo.',
+      'Una ecuación que se deduce de las demás se puede omitir.',
+    ],
+    zh: [
+      '去掉恒成立的方程',
+      '{relation} 总是成立，没有提供新的条件。',
+      '能由其他方程推出的方程可以去掉。',
+    ],
+    hi: [
+      'सदा सत्य समीकरण हटाएँ',
+      '{relation} हमेशा सत्य है, इसलिए इससे कुछ नया पता नहीं चलता।',
+      'जो समीकरण बाकी समीकरणों से निकलता है, उसे छोड़ सकते हैं।',
+    ],
+  },
+  solveForLeadingVariable: {
+    en: [
+      'Solve for {variable}',
+      'With {variable} alone on one side, we have {result}.',
+      'The other variables stay as letters, because no equation fixes them.',
+    ],
+    es: [
+      'Despeja {variable}',
+      'Con {variable} sola en un lado, tenemos {result}.',
+      'Las demás variables quedan como letras, porque ninguna ecuación las fija.',
+    ],
+    zh: [
+      '解出 {variable}',
+      '把 {variable} 单独放在一边，得到 {result}。',
+      '没有方程能确定其他未知数，所以它们仍用字母表示。',
+    ],
+    hi: [
+      '{variable} के लिए हल करें',
+      '{variable} को एक ओर अकेला करने पर {result} मिलता है।',
+      'बाकी चर अक्षर ही रहते हैं, क्योंकि कोई समीकरण उन्हें तय नहीं करता।',
+    ],
+  },
+  eliminateWithLetters: {
+    en: [
+      'Eliminate {variable}',
+      'We multiply the first equation by {first} and the second by {second}, and subtract.',
+      'Both equations then have the same {variable} term, so it cancels. The other letters count as numbers.',
+    ],
+    es: [
+      'Elimina {variable}',
+      'Multiplicamos la primera ecuación por {first} y la segunda por {second}, y restamos.',
+      'Así ambas ecuaciones tienen el mismo término en {variable} y se cancela. Las demás letras cuentan como números.',
+    ],
+    zh: [
+      '消去 {variable}',
+      '第一个方程乘 {first}，第二个方程乘 {second}，再相减。',
+      '这样两个方程中含 {variable} 的项相同，相减就消去了。其他字母看作已知数。',
+    ],
+    hi: [
+      '{variable} का विलोपन करें',
+      'पहले समीकरण को {first} से और दूसरे को {second} से गुणा करके घटाते हैं।',
+      'तब दोनों समीकरणों में {variable} वाला पद एक जैसा होता है और कट जाता है। बाकी अक्षरों को संख्या मानते हैं।',
     ],
   },
 } satisfies Record<string, RuleText>;

@@ -19,12 +19,11 @@ import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult } from '../core/method';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { requirePolynomial } from '../equations/standard-form';
-import { assertSupported, requireValue } from '../equations/strategy';
+import { assertSupported, isSolvedFor, requireValue } from '../equations/strategy';
 import { calculateRightSide } from '../geometry/calculate';
 import { createUnivariatePolynomial, getCoefficients, getDegree } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
-import { isSolvedFor, readEquationRow } from '../systems/reduce-system';
-import { writeSolvedFor } from '../systems/solve-system';
+import { readEquationRow, writeSolvedFor } from '../systems/reduce-system';
 import { createPointGraph, formatPoint, toPoint, type RationalPoint, type Slope } from './points';
 
 export function writeLinearFunction(slope: Fraction, { x, y }: RationalPoint): Expression {

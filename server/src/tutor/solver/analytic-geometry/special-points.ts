@@ -26,7 +26,7 @@ import { readQuadratic } from '../equations/quadratic-roots';
 import { sortRoots } from '../equations/solve-equation';
 import { requirePolynomial } from '../equations/standard-form';
 import { calculateRightSide, finishMeasure } from '../geometry/calculate';
-import { writeSolvedFor } from '../systems/solve-system';
+import { writeSolvedFor } from '../systems/reduce-system';
 import {
   createPointAnswer,
   createPointGraph,

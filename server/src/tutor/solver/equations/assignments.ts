@@ -1,27 +1,43 @@
 import { SUBSTITUTION_TEXT } from '../../locales/equations/substitution';
 import { createDecimal, createEquation, createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
-import type { Expression, Line } from '../../math/expression';
+import type { Expression, Line, Statement } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { tryParseLine } from '../../math/parse';
 import { containsVariable, replaceNodes } from '../../math/tree';
 import type { LineStep } from '../core/derivation';
+import { isEquation } from './strategy';
 
 /** Values by variable name. */
 export type Assignments = ReadonlyMap<string, Expression>;
 
 /** Reads "a = 2, b = 3 and c = 4". Returns null for anything else. */
 export function readAssignments(text: string | undefined): Assignments | null {
-  const assignments = new Map<string, Expression>();
-  for (const part of (text ?? '').split(/\s*(?:[,;]\s*(?:and )?|\sand\s)\s*/)) {
-    const line = tryParseLine(part);
-    if (line?.kind !== 'relation' || line.operator !== '=' || line.left.kind !== 'variable')
-      return null;
-    if (containsVariable(line.right) || assignments.has(line.left.name)) return null;
-    const percent = line.right.kind === 'call' && part.endsWith('%') && getExactValue(line.right);
-    assignments.set(line.left.name, percent ? createDecimal(percent) : line.right);
+  const lines = (text ?? '').split(/\s*(?:[,;]\s*(?:and )?|\sand\s)\s*/).map(tryParseLine);
+  if (!lines.every(isEquation)) return null;
+  const assignments = new Map(separateAssignments(lines).assignments);
+  return assignments.size === lines.length ? assignments : null;
+}
+
+/** Separates statements such as "x = 3", which give a variable a value, from the others. */
+export function separateAssignments(statements: Statement[]): {
+  assignments: [string, Expression][];
+  conditions: Statement[];
+} {
+  const assignments: [string, Expression][] = [];
+  const conditions: Statement[] = [];
+  for (const statement of statements) {
+    if (
+      isEquation(statement) &&
+      statement.left.kind === 'variable' &&
+      !containsVariable(statement.right)
+    ) {
+      const { left, right } = statement;
+      const percent = right.kind === 'call' && right.name === 'percent' && getExactValue(right);
+      assignments.push([left.name, percent ? createDecimal(percent) : right]);
+    } else conditions.push(statement);
   }
-  return assignments;
+  return { assignments, conditions };
 }
 
 export function substituteAssignments<LineType extends Line>(

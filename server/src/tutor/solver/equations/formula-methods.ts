@@ -1,18 +1,21 @@
-import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
-import { createOpposite } from '../../math/builders';
-import type { Expression, Relation } from '../../math/expression';
+import type { Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { tryParseLine } from '../../math/parse';
 import { containsNode, containsVariable, getVariables } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
-import { readNumeral } from '../core/numeral';
 import { createTemplateMethod, type Captures } from '../core/template';
-import { createSubstitutionStep, readAssignments, substituteAssignments } from './assignments';
+import {
+  createSubstitutionStep,
+  readAssignments,
+  substituteAssignments,
+  type Assignments,
+} from './assignments';
 import { EQUATION_WORDS, FORMULA_WORDS } from './instructions';
+import { isEvenPower, solveLiteralQuadratic } from './literal-quadratics';
 import { solveEquation } from './solve-equation';
 import { solveForVariable } from './solve-for-variable';
-import { createRootLine, isComplexValue } from './strategy';
+import { isComplexValue, isEquation } from './strategy';
 
 /** The letters of a named formula stand for positive quantities. */
 const MEASURE_FORMULA = /f[oó]rmula|公式|सूत्र|π/i;
@@ -22,33 +25,26 @@ const INTEREST_UNITS = /\$|(?<=\bt ?= ?[\d.]+) years?\b/g;
 
 export function parseEquation(text: string | undefined): Relation | null {
   const line = tryParseLine(text ?? '');
-  return line?.kind === 'relation' && line.operator === '=' ? line : null;
+  return isEquation(line) ? line : null;
 }
 
-function rearrangeFormula(
+export function rearrangeFormula(
   equation: Relation,
   variable: string,
   { learner, sourceText }: Problem,
 ): MethodResult | null {
-  const hasNode = (predicate: (node: Expression) => boolean): boolean =>
-    containsNode(equation, (node) => containsVariable(node, variable) && predicate(node));
-  if (isComplexValue(equation) || hasNode(({ kind }) => kind === 'call')) return null;
+  const hasCall = containsNode(
+    equation,
+    (node) => node.kind === 'call' && containsVariable(node, variable),
+  );
+  if (isComplexValue(equation) || hasCall) return null;
   const derivation = new Derivation(learner, equation);
-  const value = solveForVariable(derivation, variable);
-  if (
-    hasNode(
-      (node) => node.kind === 'power' && readNumeral(node.exponent)?.value.divisible(2) === true,
-    )
-  ) {
-    // The opposite of the principal root is the other solution only when the root is the last operation.
-    if (value.kind !== 'root') return null;
-    if (!MEASURE_FORMULA.test(sourceText))
-      derivation.addStep({
-        line: createRootLine(variable, [createOpposite(value), value]),
-        comparedLine: equation,
-        text: QUADRATIC_TEXT.includeNegativeRoot,
-      });
-  }
+  const hasEvenPower = containsNode(
+    equation,
+    (node) => isEvenPower(node) && containsVariable(node, variable),
+  );
+  if (hasEvenPower) solveLiteralQuadratic(derivation, variable, MEASURE_FORMULA.test(sourceText));
+  else solveForVariable(derivation, variable);
   return { derivation, topicIds: ['rearranging-formulas'], problemMarkup: formatTex(equation) };
 }
 
@@ -62,6 +58,24 @@ export const FORMULA_METHOD: LineMethod = {
   },
 };
 
+/** Substitutes a value for every variable of `equation` but `target`, and solves for that one. */
+export function solveWithValues(
+  equation: Relation,
+  target: string,
+  assignments: Assignments,
+  problem: Problem,
+): MethodResult | null {
+  if (![...assignments.keys()].every((name) => containsVariable(equation, name))) return null;
+  const substituted = substituteAssignments(equation, assignments);
+  if (getVariables(substituted).join() !== target) return null;
+  const derivation = new Derivation(problem.learner, equation);
+  derivation.addStep(createSubstitutionStep(equation, assignments));
+  const result = solveEquation(substituted, problem, {}, derivation);
+  return (
+    result && { ...result, topicIds: ['rearranging-formulas'], problemMarkup: formatTex(equation) }
+  );
+}
+
 function solveFormula(
   { formula, target, values }: Captures,
   problem: Problem,
@@ -71,16 +85,7 @@ function solveFormula(
   if (values === undefined) return rearrangeFormula(equation, target, problem);
   const isInterest = /^I ?= ?Prt$/.test(formula ?? '');
   const assignments = readAssignments(isInterest ? values.replace(INTEREST_UNITS, '') : values);
-  if (!assignments || ![...assignments.keys()].every((name) => containsVariable(equation, name)))
-    return null;
-  const substituted = substituteAssignments(equation, assignments);
-  if (getVariables(substituted).join() !== target) return null;
-  const derivation = new Derivation(problem.learner, equation);
-  derivation.addStep(createSubstitutionStep(equation, assignments));
-  const result = solveEquation(substituted, problem, {}, derivation);
-  return (
-    result && { ...result, topicIds: ['rearranging-formulas'], problemMarkup: formatTex(equation) }
-  );
+  return assignments && solveWithValues(equation, target, assignments, problem);
 }
 
 const FORMULA =

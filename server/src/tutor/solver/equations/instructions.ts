@@ -72,3 +72,13 @@ export const FORMULA_WORDS = createInstruction(
   `formula, formulas, literal, terms of x, in terms of x, for the formula, in general, rearrange, for the specified variable, for the indicated variable,
    for the given variable, for a specific variable, fórmula, en general, 公式, सूत्र`,
 );
+
+export const DISCRIMINANT = createInstruction(
+  'discriminant, discriminante, 判别式, 根的判别式, 的判别式, विविक्तकर',
+);
+export const ROOT_COUNT = createInstruction(
+  `number of solutions, state how many solutions there are, number of solutions to, number of solutions for, number of real solutions, number of real solutions to,
+   number and type of solutions, number and type of solutions to, number and type of solutions for, nature of the roots,
+   nature of roots, nature of the solutions, número de soluciones, número de soluciones reales, naturaleza de las raíces,
+   根的情况, 的根的情况, मूलों की प्रकृति`,
+);

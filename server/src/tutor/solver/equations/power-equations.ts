@@ -38,7 +38,7 @@ import {
   type EquationContext,
 } from './strategy';
 
-function addPlusMinusStep(
+export function addPlusMinusStep(
   derivation: Derivation,
   base: Expression,
   root: Expression,

@@ -39,7 +39,7 @@ import {
   simplifyExpression,
 } from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
-import { countOccurrences } from './strategy';
+import { countOccurrences, isSolvedFor } from './strategy';
 
 const INVERSE_FUNCTIONS: Partial<Record<FunctionName, FunctionName>> = {
   sin: 'arcsin',
@@ -199,7 +199,13 @@ function undoOperation(derivation: Derivation, variable: string): void {
   });
 }
 
-function clearFractions(derivation: Derivation): void {
+/** Takes one step towards isolating `variable`, which occurs once in the current equation. */
+export function undoNextOperation(derivation: Derivation, variable: string): void {
+  if (containsVariable(getRelation(derivation).right, variable)) swapSides(derivation);
+  else undoOperation(derivation, variable);
+}
+
+export function clearFractions(derivation: Derivation): void {
   const relation = getRelation(derivation);
   const denominators = getChildren(relation)
     .flatMap(getTerms)
@@ -274,10 +280,6 @@ export function solveForVariable(derivation: Derivation, variable: string): Expr
     isReciprocalEquation(derivation, variable)
   )
     collectVariable(derivation, variable);
-  for (;;) {
-    const { left, right } = getRelation(derivation);
-    if (containsVariable(right, variable)) swapSides(derivation);
-    else if (left.kind === 'variable') return right;
-    else undoOperation(derivation, variable);
-  }
+  while (!isSolvedFor(getRelation(derivation), variable)) undoNextOperation(derivation, variable);
+  return getRelation(derivation).right;
 }

@@ -45,6 +45,14 @@ export function createRootLine(variable: string, roots: Expression[]): Statement
   );
 }
 
+export function isSolvedFor({ left, right }: Relation, variable: string): boolean {
+  return left.kind === 'variable' && left.name === variable && !containsVariable(right, variable);
+}
+
+export function isEquation(line: Line | null | undefined): line is Relation & { operator: '=' } {
+  return line?.kind === 'relation' && line.operator === '=';
+}
+
 export function countOccurrences(line: Line, variable: string): number {
   return getNodes(line).filter((node) => node.kind === 'variable' && node.name === variable).length;
 }

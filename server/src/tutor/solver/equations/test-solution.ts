@@ -1,23 +1,32 @@
-import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { SUBSTITUTION_TEXT } from '../../locales/equations/substitution';
-import type { Relation, RelationOperator, Statement } from '../../math/expression';
+import { createEquation, createVariable } from '../../math/builders';
+import type { Expression, Relation, RelationOperator, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import { tryParseLine } from '../../math/parse';
-import { getVariables, isStatement } from '../../math/tree';
+import { containsVariable, getVariables } from '../../math/tree';
+import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
-import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { getParts, getRelations, hasOnlyEquations } from '../../verifier/line-features';
+import { createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
-import { readNumberList } from '../core/number-list';
 import { applyRules } from '../core/rewrite';
-import { createTemplateMethod, type Captures } from '../core/template';
 import { getRelation } from '../linear/inverse-operations';
+import { RADICAL_RULES } from '../radicals/rules';
 import {
   createSubstitutionStep,
-  readAssignments,
+  formatAssignments,
+  separateAssignments,
   substituteAssignments,
   type Assignments,
 } from './assignments';
+import { joinAnswers, labelAnswer } from './join-answers';
+import {
+  getRequestedStatement,
+  readSolvingRequest,
+  SOLVE_WORD,
+  type SolvingRequest,
+} from './prose/solving-request';
+import { assertSupported, createJunction } from './strategy';
 
 const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '=': '≠',
@@ -29,14 +38,53 @@ const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '≥': '<',
 };
 
-/** Reads "x = 3", "3" or "(1, -2)". Bare numbers go to the variables in alphabetical order. */
-function readCandidate(text: string | undefined, variables: string[]): Assignments | null {
-  const numerals = readNumberList(text?.replace(/^\((.*,.*)\)$/, '$1'));
-  const assignments = numerals
-    ? new Map(numerals.map(({ node }, index) => [variables[index] ?? '', node]))
-    : readAssignments(text);
-  return assignments && [...assignments.keys()].sort().join() === variables.join()
-    ? assignments
+const TEST_WORD =
+  /solution|\broot\b|satisf|\btrue\b|on the (?:graph|line|curve|parabola|circle)|soluci|解|हल/i;
+
+interface SolutionTest {
+  statement: Statement;
+  candidates: Assignments[];
+}
+
+/** Bare numbers go to the variables in alphabetical order. A pair is (x, y) even when one of them is absent. */
+function assignCoordinates(coordinates: Expression[], statement: Statement): Assignments | null {
+  const variables = getVariables(statement);
+  const axes = ['x', 'y', 'z'].slice(0, coordinates.length);
+  const names = variables.every((name) => axes.includes(name)) ? axes : variables;
+  if (names.length !== coordinates.length || coordinates.some((value) => containsVariable(value)))
+    return null;
+  return new Map(coordinates.map((value, index) => [names[index] ?? '', value]));
+}
+
+function readSolutionTest(request: SolvingRequest): SolutionTest | null {
+  const lists = request.tokens.flatMap((token) => {
+    if (token.kind === 'tuple') return [token.coordinates];
+    return token.kind === 'expression' ? [[token.expression]] : [];
+  });
+  if (lists.length > 0) {
+    const [definition, ...others] = request.getOperands('function');
+    const graph =
+      definition && others.length === 0 && request.hasKeyword('onGraph')
+        ? createEquation(createVariable('y'), definition.body)
+        : null;
+    const statement = getRequestedStatement(request) ?? graph;
+    const candidates = statement ? lists.map((list) => assignCoordinates(list, statement)) : [];
+    return statement && candidates.every((candidate) => candidate !== null)
+      ? { statement, candidates }
+      : null;
+  }
+  const { conditions, assignments } = separateAssignments(request.statements);
+  if (conditions.length === 0 || (conditions.length > 1 && request.hasKeyword('or'))) return null;
+  const statement = createJunction('and', conditions);
+  const variables = getVariables(statement);
+  const candidates = (
+    variables.length === 1 ? assignments.map((entry) => [entry]) : [assignments]
+  ).map((entries) => new Map(entries));
+  const isComplete = (candidate: Assignments): boolean =>
+    [...candidate.keys()].sort().join() === variables.join();
+  const hasRepeats = variables.length > 1 && assignments.length > variables.length;
+  return candidates.length > 0 && candidates.every(isComplete) && !hasRepeats
+    ? { statement, candidates }
     : null;
 }
 
@@ -46,64 +94,62 @@ function testRelation(
   assignments: Assignments,
 ): boolean {
   derivation.addStep(createSubstitutionStep(relation, assignments));
-  applyRules(derivation, ARITHMETIC_RULES);
-  return evaluateClosedStatement(getRelation(derivation)) === true;
+  applyRules(derivation, RADICAL_RULES);
+  const value = evaluateClosedStatement(getRelation(derivation));
+  assertSupported(typeof value === 'boolean', 'a decidable relation');
+  return value;
 }
 
-function testSolution(
-  { statement: statementText, candidate }: Captures,
-  { learner }: Problem,
-): MethodResult | null {
-  const statement = tryParseLine(statementText ?? '');
-  if (!statement || !isStatement(statement)) return null;
-  const relations: Statement[] = statement.kind === 'and' ? statement.parts : [statement];
-  const assignments = readCandidate(candidate, getVariables(statement));
-  if (!assignments || !relations.every((part) => part.kind === 'relation')) return null;
-  const isDecidable = (relation: Relation): boolean =>
-    typeof evaluateClosedStatement(substituteAssignments(relation, assignments)) === 'boolean';
-  if (!relations.every(isDecidable)) return null;
-
-  const derivation = new Derivation(learner, statement);
-  const isSolution = relations.every((relation) => testRelation(derivation, relation, assignments));
+function testCandidate(
+  derivation: Derivation,
+  statement: Statement,
+  candidate: Assignments,
+): boolean {
+  const holds = (relation: Relation): boolean => testRelation(derivation, relation, candidate);
+  const isDefined =
+    typeof evaluateClosedStatement(substituteAssignments(statement, candidate)) === 'boolean';
+  assertSupported(isDefined, 'a candidate in the domain');
+  const isSolution = getParts(statement, 'or').some((part) => getRelations(part).every(holds));
   const last = getRelation(derivation);
   derivation.addStep({
     claim: isSolution ? last : { ...last, operator: NEGATED_OPERATORS[last.operator] },
     text: isSolution ? SUBSTITUTION_TEXT.isSolution : SUBSTITUTION_TEXT.isNotSolution,
     parameters: { statement: last },
   });
-  return {
-    derivation,
-    topicIds: [
-      relations.length > 1
-        ? 'systems-of-equations'
-        : last.operator === '='
-          ? 'linear-equations'
-          : 'inequalities',
-    ],
-    problemMarkup: formatTex(statement, [], learner.language),
-    answer: {
-      values: [String(isSolution)],
-      text: ANSWER_WORDS[isSolution ? 'yes' : 'no'][learner.language],
-      markup: null,
-    },
-  };
+  return isSolution;
 }
 
-const QUESTION = '(?:(?:decide|tell|state) )?(?:whether|if|is)';
-const SUBJECT = '(?:(?:the|each|given|following|ordered|pair|triple|point|number|value)s? )*';
-const SOLUTION =
-  '(?:is |are )?(?:an? |the )?(?:solution|root)s? (?:of|to|for)(?: (?:the|given|following|system|of|equations?|inequality))*';
-const CANDIDATE = String.raw`(?<candidate>\([^=]+\)|[a-z]\s*=[^=]+|-?[\d./]+)`;
+function getTopicId(statement: Statement): TopicId {
+  if (!hasOnlyEquations(statement)) return 'inequalities';
+  return statement.kind === 'and' ? 'systems-of-equations' : 'linear-equations';
+}
 
-export const TEST_SOLUTION_METHOD = createTemplateMethod(
-  [
-    `${QUESTION} ${SUBJECT}{candidate} ${SOLUTION} {statement}`,
-    `${QUESTION} ${SUBJECT}${SOLUTION} {statement} (?:when |for |and |with )?${CANDIDATE}`,
-    `${QUESTION} ${SUBJECT}${SOLUTION} is {candidate} ${SOLUTION} {statement}`,
-    `(?:${QUESTION} ${SUBJECT}(?:are )?solutions )?for the equation {statement} is {candidate} a`,
-    '(?:es|si) {candidate} (?:es )?(?:una )?solucion (?:de|del)(?: la)?(?: ecuacion| sistema| inecuacion)? {statement}',
-    '{candidate}是(?:不是|否是|否为)?(?:方程组?|不等式)?{statement}(?:的解吗)?',
-    'क्या {candidate} (?:समीकरण )?{statement} का (?:एक )?हल है',
-  ],
-  testSolution,
-);
+/** Tells whether each given value or point satisfies an equation, an inequality or a system. */
+export function testSolutions(problem: Problem): MethodResult | null {
+  const { sourceText, learner } = problem;
+  const request =
+    TEST_WORD.test(sourceText) && !SOLVE_WORD.test(sourceText) ? readSolvingRequest(problem) : null;
+  const keywords = ['question', 'onGraph', 'or', 'zeros', 'substitution'] as const;
+  if (
+    !request?.hasKeyword('question', 'onGraph') ||
+    !request.hasOnly(keywords, ['statement', 'function', 'tuple', 'expression'])
+  )
+    return null;
+  const { statement, candidates = [] } = readSolutionTest(request) ?? {};
+  if (!statement) return null;
+
+  const derivation = new Derivation(learner, statement);
+  const answers = candidates.map((candidate) => {
+    const answer = createYesNoAnswer(
+      testCandidate(derivation, statement, candidate),
+      learner.language,
+    );
+    return candidates.length > 1 ? labelAnswer(formatAssignments(candidate), answer) : answer;
+  });
+  return {
+    derivation,
+    topicIds: [getTopicId(statement)],
+    problemMarkup: formatTex(statement, [], learner.language),
+    answer: joinAnswers(answers),
+  };
+}

@@ -1,63 +1,84 @@
 import { formatText } from '../../math/format-text';
-import type { Area, Instruction, LineMethod } from '../core/method';
-import { createInstruction } from '../core/phrases';
+import { getVariables } from '../../math/tree';
+import type { Area, LineMethod, MethodResult, Problem } from '../core/method';
+import {
+  asksForSolutions,
+  getNamedParameters,
+  getNamedUnknowns,
+  getRequestedStatement,
+  readSolvingRequest,
+  SOLVE_WORD,
+  SOLVING_KEYWORDS,
+  STATEMENT_OPERANDS,
+} from '../equations/prose/solving-request';
 import { createMonomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
-import { CLASSIFY_SYSTEM_METHOD } from './classify-system';
+import { CLASSIFY_SYSTEM_METHOD, classifySystem } from './classify-system';
+import { SYSTEM_METHODS, SYSTEM_WORDS } from './instructions';
+import { solveLiteralSystem } from './literal-systems';
 import { solveSystem, type SystemMethod } from './solve-system';
 
-const SYSTEM_WORDS = createInstruction(
-  `system, systems, linear, nonlinear, simultaneous, simultaneously, pair of, with two variables, with three variables,
-   the 2 × 2 system, the 3 × 3 system, the 2×2 system, the 3×3 system,
-   a system,
-   in two variables, in three variables, for x and y, x and y, to solve, use any method, or elimination, or addition, either,  indicate if no solution exists,
-   point of intersection, lines, any method, method, algebraically, sistema, sistemas,
-   lineales, of three equations, of 3 equations, método, 方程组, 二元一次方程组, 三元一次方程组, निकाय, समीकरणों, युग्म, रैखिक`,
-);
-
-const SYSTEM_METHODS: Record<SystemMethod, Instruction> = {
-  substitution: createInstruction(
-    'substitution,  sustitución, por sustitución, por el método de sustitución, 代入法, 代入消元法, प्रतिस्थापन विधि',
-  ),
-  elimination: createInstruction(
-    `elimination,  by addition, use addition, addition method, linear combination, eliminación, por eliminación,
-     por reducción, por el método de reducción, por el método de eliminación, 加减法, 加减消元法, 消元法, विलोपन विधि`,
-  ),
-  rowReduction: createInstruction(
-    `gaussian elimination, gauss-jordan elimination, row reduction, row operations, a matrix, matrices, an augmented matrix,
-     por el método de gauss, eliminación gaussiana, 高斯消元法`,
-  ),
-  cramer: createInstruction(
-    "cramer's rule, cramers rule, determinants, regla de cramer, por la regla de cramer, 克拉默法则, क्रैमर नियम",
-  ),
-  inverseMatrix: createInstruction(
-    `inverse of a 2×2 matrix, inverse of a 3×3 matrix, inverse of a 2 × 2 matrix, inverse of a 3 × 3 matrix,
-   inverse of a matrix,
-     inverse of the coefficient matrix, inverse of the matrix,
-     computing the inverse of the matrix, an inverse matrix, inverse matrix, inverse matrices, matrix inverses,
-     matrix inversion, matriz inversa, 逆矩阵, व्युत्क्रम आव्यूह`,
-  ),
-  graphing: createInstruction(
-    'by graphing, graphing, a system of linear equations by graphing, graphically, gráficamente, por el método gráfico, 图象法, आलेखीय विधि',
-  ),
-};
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
 
 const SYSTEM_METHOD: LineMethod = {
   instructions: [SYSTEM_WORDS, ...Object.values(SYSTEM_METHODS)],
-  solveLine: ({ line, learner, hasInstruction }) =>
-    line.kind === 'and'
+  solveLine: (problem) =>
+    problem.line.kind === 'and'
       ? solveSystem(
-          line,
-          learner,
-          METHOD_NAMES.find((name) => hasInstruction(SYSTEM_METHODS[name])),
+          problem.line,
+          problem,
+          METHOD_NAMES.find((name) => problem.hasInstruction(SYSTEM_METHODS[name])),
         )
       : null,
 };
 
+function solveSystemRequest(problem: Problem): MethodResult | null {
+  const request = readSolvingRequest(problem);
+  const line = request && getRequestedStatement(request);
+  if (!request || line?.kind !== 'and') return null;
+  const allowedKeywords = [
+    ...METHOD_NAMES,
+    ...SOLVING_KEYWORDS,
+    'classify',
+    'count',
+    'doNotSolve',
+    'systemClass',
+    'intersection',
+  ] as const;
+  if (!request.hasOnly(allowedKeywords, STATEMENT_OPERANDS)) return null;
+  const method = METHOD_NAMES.find((name) => request.hasKeyword(name));
+  const variables = getVariables(line);
+  const unknowns = getNamedUnknowns(request);
+  const parameters = getNamedParameters(request);
+  if (!unknowns.every((name) => variables.includes(name))) return null;
+  if (request.hasKeyword('classify', 'count', 'systemClass')) {
+    const asksForSolution =
+      SOLVE_WORD.test(problem.sourceText) && !request.hasKeyword('doNotSolve');
+    return classifySystem(line, problem, method, asksForSolution);
+  }
+  if (
+    request.hasKeyword('doNotSolve') ||
+    !(asksForSolutions(problem) || unknowns.length > 0 || request.hasKeyword('intersection'))
+  )
+    return null;
+  if (
+    variables.length > 2 &&
+    line.parts.length === 2 &&
+    (parameters.length > 0 || unknowns.length === 2)
+  ) {
+    return solveLiteralSystem(
+      line,
+      problem,
+      unknowns.length > 0 ? unknowns : variables.filter((name) => !parameters.includes(name)),
+    );
+  }
+  // With one named unknown, the other values are not asked for.
+  return unknowns.length === 1 ? null : solveSystem(line, problem, method);
+}
+
 export const SYSTEMS_AREA: Area = {
   lineMethods: [SYSTEM_METHOD, CLASSIFY_SYSTEM_METHOD],
-  textMethods: [],
+  textMethods: [solveSystemRequest],
   generators: {
     'systems-of-equations'(random) {
       const [x, y] = [random.pickNonZero(6), random.pickNonZero(6)];

@@ -17,6 +17,8 @@ import { findInverse } from '../matrices/inverse';
 import { formatMatrixTex, getEntry } from '../matrices/matrix';
 import { reduceRows } from '../matrices/row-reduction';
 import { createSystemMatrices } from '../matrices/system-matrix';
+import { createMonomial, createPolynomial } from '../polynomials/polynomial';
+import { writePolynomial } from '../polynomials/polynomial-tree';
 import { concludeInconsistent, type Solutions, type SystemContext } from './reduce-system';
 
 export function solveByRowReduction(
@@ -41,12 +43,21 @@ export function solveByRowReduction(
       context,
       createEquation(createRational(0), createRational(contradiction)),
     );
-  if (constants.length > 0) return 'infinite';
-  return [
-    new Map(
-      variables.map((name, index) => [name, createRational(getEntry(reduced, index, barIndex))]),
-    ),
-  ];
+  const entries = reduced.flatMap((row) => {
+    const pivotIndex = row.findIndex((entry) => !isZero(entry));
+    const variable = variables[pivotIndex];
+    const freeTerms = row
+      .slice(0, barIndex)
+      .map((entry, index) =>
+        createMonomial(index > pivotIndex ? entry.neg() : 0, { [variables[index] ?? '']: 1 }),
+      );
+    const value = createPolynomial([
+      ...freeTerms,
+      createMonomial(getEntry([row], 0, barIndex), {}),
+    ]);
+    return variable ? [[variable, writePolynomial(value)] as const] : [];
+  });
+  return [new Map(entries)];
 }
 
 export function solveByCramersRule(

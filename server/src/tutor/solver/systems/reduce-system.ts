@@ -9,7 +9,7 @@ import { applyRules } from '../core/rewrite';
 import type { Assignments } from '../equations/assignments';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { readDifference } from '../equations/standard-form';
-import { requireValue } from '../equations/strategy';
+import { isSolvedFor, requireValue } from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import { simplifySides } from '../linear/isolate-term';
 import {
@@ -30,8 +30,8 @@ export interface SystemContext {
   system: Statement;
 }
 
-/** Finitely many solutions, or infinitely many. */
-export type Solutions = Assignments[] | 'infinite';
+/** A variable that a solution does not assign is free, and the other values may contain it. */
+export type Solutions = Assignments[];
 
 /** The result of removing `variable` from all equations but `pivot`. */
 export interface Reduction {
@@ -79,8 +79,22 @@ export function getLinearCoefficient(row: Polynomial, variable: string): Fractio
     : null;
 }
 
-export function isSolvedFor({ left, right }: Relation, variable: string): boolean {
-  return left.kind === 'variable' && left.name === variable && !containsVariable(right, variable);
+/** Returns `equation` solved for `variable`, or null unless it is linear in it with a constant coefficient. */
+export function writeSolvedFor(equation: Relation, variable: string): Relation | null {
+  const row = readEquationRow(equation);
+  const coefficient = getLinearCoefficient(row, variable);
+  const [rest = []] = collectPowers(row, variable);
+  return (
+    coefficient &&
+    createEquation(
+      createVariable(variable),
+      writePolynomial(scalePolynomial(rest, coefficient.inverse().neg())),
+    )
+  );
+}
+
+export function isLinearEquation(equation: Relation): boolean {
+  return getDegree(readEquationRow(equation)) <= 1;
 }
 
 /** Isolates the variable that is easiest to isolate and substitutes it. Returns null when none is linear. */

@@ -1,49 +1,39 @@
 import type { Diagram } from '../../diagrams/diagram-schema';
-import type { Learner } from '../../learner';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import { INFINITELY_MANY_SOLUTIONS } from '../../locales/systems/answer-words';
 import { SYSTEM_TEXT } from '../../locales/systems/systems';
-import { createEquation, createVariable } from '../../math/builders';
-import type { Junction, Relation, Statement } from '../../math/expression';
+import { createVariable } from '../../math/builders';
+import type { Junction, Line, Relation } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { getVariables } from '../../math/tree';
-import { evaluateNumeric } from '../../verifier/evaluate';
+import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
+import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
-import { createFunctionGraph } from '../core/function-graph';
-import type { MethodResult } from '../core/method';
-import { readNumeral } from '../core/numeral';
-import { applyRules } from '../core/rewrite';
+import { createLineAnswer } from '../core/draft-solution';
+import type { MethodResult, Problem } from '../core/method';
 import {
   formatAssignments,
+  separateAssignments,
   substituteAssignments,
   type Assignments,
 } from '../equations/assignments';
-import { findCandidateRoots } from '../equations/find-roots';
-import { sortRoots } from '../equations/solve-equation';
-import { createJunction, requireValue, startCase } from '../equations/strategy';
-import {
-  collectPowers,
-  getDegree,
-  getPolynomialVariables,
-  scalePolynomial,
-} from '../polynomials/polynomial';
-import { writePolynomial } from '../polynomials/polynomial-tree';
-import { RADICAL_RULES } from '../radicals/rules';
+import { labelAnswer } from '../equations/join-answers';
+import { createJunction, isEquation, isSolvedFor } from '../equations/strategy';
+import { getPolynomialVariables } from '../polynomials/polynomial';
+import { solveLiteralSystem } from './literal-systems';
 import { solveByCramersRule, solveByInverseMatrix, solveByRowReduction } from './matrix-methods';
 import {
-  addConsequence,
-  concludeInconsistent,
-  getLinearCoefficient,
-  isSolvedFor,
+  isLinearEquation,
   readEquationRow,
-  reduceByElimination,
-  reduceBySubstitution,
+  writeSolvedFor,
   type Solutions,
   type SystemContext,
 } from './reduce-system';
+import { solveByRemovingVariables } from './remove-variables';
+import { createSystemGraph, formatSolutionPoint, writePoint } from './solution-points';
 
 export type SystemMethod =
   'substitution' | 'elimination' | 'graphing' | 'rowReduction' | 'cramer' | 'inverseMatrix';
@@ -54,124 +44,11 @@ const MATRIX_METHODS: Partial<Record<SystemMethod, typeof solveByRowReduction>> 
   inverseMatrix: solveByInverseMatrix,
 };
 
-const isLinear = (equation: Relation): boolean => getDegree(readEquationRow(equation)) <= 1;
-
-function solveLastEquation(
-  { derivation }: SystemContext,
-  equation: Relation,
-  variable: string,
-): Assignments[] {
-  if (derivation.line !== equation) startCase(derivation, equation);
-  return sortRoots(findCandidateRoots(derivation, variable)).map(
-    (root) => new Map([[variable, root]]),
-  );
-}
-
-function substituteBack(
-  context: SystemContext,
-  pivot: Relation,
-  variable: string,
-  known: Assignments,
-): Assignments[] {
-  const step = {
-    line: substituteAssignments(pivot, known),
-    changedNodes: [...known.values()],
-    text: SYSTEM_TEXT.substituteBack,
-    parameters: { variable, equation: pivot, values: formatAssignments(known) },
-  };
-  const premises = createJunction('and', [pivot, writePoint(known)]);
-  addConsequence({ ...context, system: premises }, step);
-  applyRules(context.derivation, RADICAL_RULES);
-  return sortRoots(findCandidateRoots(context.derivation, variable)).map(
-    (root) => new Map([...known, [variable, root]]),
-  );
-}
-
-function solveEquations(
-  context: SystemContext,
-  equations: Relation[],
-  variables: string[],
-  method: SystemMethod,
-): Solutions {
-  const relation = equations.find((equation) => getDegree(readEquationRow(equation)) === 0);
-  if (relation) return concludeInconsistent(context, relation);
-  const [first, ...others] = equations.filter((equation) => readEquationRow(equation).length > 0);
-  if (!first) return 'infinite';
-  if (others.length === 0) {
-    const [variable, ...otherVariables] = variables;
-    return variable && otherVariables.length === 0
-      ? solveLastEquation(context, first, variable)
-      : 'infinite';
-  }
-  const [preferred, fallback] =
-    method === 'elimination'
-      ? [reduceByElimination, reduceBySubstitution]
-      : [reduceBySubstitution, reduceByElimination];
-  const rows = [first, ...others];
-  const {
-    variable,
-    pivot,
-    equations: reduced,
-  } = requireValue(
-    preferred(context, rows) ?? fallback(context, rows),
-    'a variable that can be removed',
-  );
-  const solutions = solveEquations(
-    context,
-    reduced,
-    variables.filter((name) => name !== variable),
-    method,
-  );
-  return solutions === 'infinite'
-    ? solutions
-    : solutions.flatMap((known) => substituteBack(context, pivot, variable, known));
-}
-
-function writePoint(point: Assignments): Statement {
-  const entries = [...point].sort(([first], [second]) => first.localeCompare(second));
-  return createJunction(
-    'and',
-    entries.map(([name, value]) => createEquation(createVariable(name), value)),
-  );
-}
-
-function formatPoint(point: Assignments, variables: string[], format: typeof formatAscii): string {
-  return `(${variables.map((name) => format(requireValue(point.get(name), `a value of ${name}`))).join(', ')})`;
-}
-
-/** Returns `equation` solved for `variable`, or null unless it is linear in it with a constant coefficient. */
-export function writeSolvedFor(equation: Relation, variable: string): Relation | null {
-  const row = readEquationRow(equation);
-  const coefficient = getLinearCoefficient(row, variable);
-  const [rest = []] = collectPowers(row, variable);
-  return (
-    coefficient &&
-    createEquation(
-      createVariable(variable),
-      writePolynomial(scalePolynomial(rest, coefficient.inverse().neg())),
-    )
-  );
-}
-
-function createSystemGraph(
-  equations: Relation[],
-  variables: string[],
-  points: Assignments[],
-): Diagram | undefined {
-  const solved = equations.flatMap((equation) => writeSolvedFor(equation, 'y') ?? []);
-  if (variables.join() !== 'x,y' || solved.length < equations.length) return undefined;
-  const markers = points.map((point) => {
-    const [x = NaN, y = NaN] = variables.map((name) =>
-      evaluateNumeric(substituteAssignments(createVariable(name), point)),
-    );
-    return { x, y, label: formatPoint(point, variables, formatText), isOpen: false };
-  });
-  return createFunctionGraph({
-    variable: 'x',
-    curves: solved.map(({ right }) => ({ expression: right })),
-    markers,
-  });
-}
+const MAX_VARIABLE_COUNT = 6;
+/** Larger systems are solved in a matrix. */
+const MAX_ELIMINATION_VARIABLE_COUNT = 3;
+const SYSTEM_WORD = /system|sistema|方程组|निकाय/i;
+const TOPIC_IDS: TopicId[] = ['systems-of-equations'];
 
 function addGraphingSteps(context: SystemContext, equations: Relation[]): void {
   for (const equation of equations) {
@@ -186,66 +63,123 @@ function addGraphingSteps(context: SystemContext, equations: Relation[]): void {
   }
 }
 
-/** Solves two or three polynomial equations in as many variables; three must be linear. */
-export function solveSystem(
-  system: Junction,
-  learner: Learner,
-  requestedMethod: SystemMethod | undefined,
-): MethodResult | null {
-  const equations = system.parts.filter(
-    (part) => part.kind === 'relation' && part.operator === '=',
-  ) as Relation[];
-  const variables = getVariables(system);
-  if (
-    equations.length !== system.parts.length ||
-    equations.length !== variables.length ||
-    variables.length > 3
-  )
-    return null;
-  if (equations.every(({ left, right }) => left.kind === 'variable' && readNumeral(right)))
-    return null;
-  const isLinearSystem = equations.every(isLinear);
-  if (
-    (!isLinearSystem && variables.length > 2) ||
-    getPolynomialVariables(equations.flatMap(readEquationRow)).length < variables.length
-  )
-    return null;
+function chooseMethod(equations: Relation[], variables: string[]): SystemMethod {
+  if (variables.length > MAX_ELIMINATION_VARIABLE_COUNT) return 'rowReduction';
   const hasSolvedEquation = equations.some((equation) =>
     variables.some((name) => isSolvedFor(equation, name)),
   );
-  const method =
-    requestedMethod ?? (hasSolvedEquation || !isLinearSystem ? 'substitution' : 'elimination');
+  return hasSolvedEquation || !equations.every(isLinearEquation) ? 'substitution' : 'elimination';
+}
 
-  let context: SystemContext = { derivation: new Derivation(learner, system), system };
+function stateDependentSolution(
+  { derivation, system }: SystemContext,
+  solution: Assignments,
+  diagram: Diagram | undefined,
+): MethodResult {
+  const line = writePoint(solution);
+  const freeVariables = getVariables(system).filter((name) => !solution.has(name));
+  derivation.addStep({
+    line,
+    comparedLine: system,
+    diagram,
+    text: SYSTEM_TEXT.dependent,
+    parameters: { variables: freeVariables.join(', ') },
+  });
+  const answer = labelAnswer(
+    INFINITELY_MANY_SOLUTIONS[derivation.learner.language],
+    createLineAnswer(line, derivation.learner.language),
+  );
+  return {
+    derivation,
+    topicIds: TOPIC_IDS,
+    answer: { ...answer, values: ['true'], markup: null, isRounded: true },
+  };
+}
+
+function addChecks({ derivation, system }: SystemContext, solutions: Solutions): void {
+  for (const point of solutions) {
+    derivation.addStep({
+      claim: substituteAssignments(system, point),
+      changedNodes: [...point.values()],
+      text: SYSTEM_TEXT.checkSolution,
+      parameters: { values: formatAssignments(point) },
+    });
+  }
+}
+
+function createPointsAnswer(
+  solutions: Solutions,
+  variables: string[],
+): Answer & { markup: string } {
+  const formatPoints = (format: (line: Line) => string): string[] =>
+    solutions.map((point) => formatSolutionPoint(point, variables, format));
+  return {
+    values: solutions.flatMap((point) =>
+      variables.map((name) => formatAscii(substituteAssignments(createVariable(name), point))),
+    ),
+    text: `(${variables.join(', ')}) = ${formatPoints(formatText).join(', ')}`,
+    markup: formatPoints(formatTex)
+      .map((point) => `\\left${point.slice(0, -1)}\\right)`)
+      .join(',\\quad '),
+  };
+}
+
+/** Tests for a linear system of any shape, or two polynomial equations in two variables. */
+function isSupportedSystem(
+  equations: Relation[],
+  variables: string[],
+  { sourceText }: Problem,
+): boolean {
+  const assignmentCount = separateAssignments(equations).assignments.length;
+  const isSquare = equations.length === variables.length;
+  // In "P = 2l + 2w, l = 3" a value is given for a question that is missing.
+  if (
+    assignmentCount === equations.length ||
+    (!isSquare && assignmentCount > 0 && !SYSTEM_WORD.test(sourceText))
+  )
+    return false;
+  if (variables.length < 2 || Math.max(variables.length, equations.length) > MAX_VARIABLE_COUNT)
+    return false;
+  if (getPolynomialVariables(equations.flatMap(readEquationRow)).length < variables.length)
+    return false;
+  return equations.every(isLinearEquation) || (isSquare && variables.length === 2);
+}
+
+export function solveSystem(
+  system: Junction,
+  problem: Problem,
+  requestedMethod: SystemMethod | undefined,
+): MethodResult | null {
+  const equations = system.parts;
+  const variables = getVariables(system);
+  if (!equations.every(isEquation)) return null;
+  const hasParameters =
+    variables.length > 2 && variables.filter((name) => /^[w-z]/.test(name)).join() === 'x,y';
+  if (hasParameters && equations.length === 2)
+    return solveLiteralSystem(system, problem, ['x', 'y']);
+  if (!isSupportedSystem(equations, variables, problem)) return null;
+  const isLinearSystem = equations.every(isLinearEquation);
+  const method = requestedMethod ?? chooseMethod(equations, variables);
   const solveByMatrix = MATRIX_METHODS[method];
-  if (solveByMatrix && !isLinearSystem) return null;
+  const needsSquareMatrix = method === 'cramer' || method === 'inverseMatrix';
+  if (
+    (solveByMatrix && !isLinearSystem) ||
+    (needsSquareMatrix && equations.length !== variables.length)
+  )
+    return null;
+
+  const createContext = (): SystemContext => ({
+    derivation: new Derivation(problem.learner, system),
+    system,
+  });
+  const context = createContext();
   const solutions =
     solveByMatrix?.(context, equations, variables) ??
-    solveEquations(context, equations, variables, method);
-  const topicIds: MethodResult['topicIds'] = ['systems-of-equations'];
-  const diagram = createSystemGraph(
-    equations,
-    variables,
-    solutions === 'infinite' ? [] : solutions,
-  );
-  if (solutions === 'infinite') {
-    if (!isLinearSystem) return null;
-    context.derivation.addStep({
-      markup: '0 = 0',
-      diagram,
-      text: SYSTEM_TEXT.dependent,
-    });
-    return {
-      derivation: context.derivation,
-      topicIds,
-      answer: {
-        values: ['true'],
-        text: INFINITELY_MANY_SOLUTIONS[learner.language],
-        markup: null,
-        isRounded: true,
-      },
-    };
-  }
+    solveByRemovingVariables(context, equations, method === 'elimination');
+  const dependentSolution = solutions.find((point) => point.size < variables.length);
+  const diagram = createSystemGraph(equations, variables, dependentSolution ? [] : solutions);
+  if (dependentSolution)
+    return isLinearSystem ? stateDependentSolution(context, dependentSolution, diagram) : null;
   if (
     solutions.some(
       (point) => evaluateClosedStatement(substituteAssignments(system, point)) !== true,
@@ -255,38 +189,20 @@ export function solveSystem(
 
   const isReadFromGraph =
     method === 'graphing' && isLinearSystem && solutions.length === 1 && diagram !== undefined;
-  if (isReadFromGraph) {
-    context = { derivation: new Derivation(learner, system), system };
-    addGraphingSteps(context, equations);
-  }
-  const { derivation } = context;
-  const line = createJunction('or', solutions.map(writePoint));
-  const markup =
-    solutions.length > 1
-      ? solutions
-          .map((point) => `\\left${formatPoint(point, variables, formatTex).slice(0, -1)}\\right)`)
-          .join(',\\quad ')
-      : undefined;
+  const shownContext = isReadFromGraph ? createContext() : context;
+  if (isReadFromGraph) addGraphingSteps(shownContext, equations);
+  const { derivation } = shownContext;
+  const answer = solutions.length > 1 ? createPointsAnswer(solutions, variables) : undefined;
   if (solutions.length > 0 || !isLinearSystem) {
-    const text = isReadFromGraph
-      ? SYSTEM_TEXT.readIntersection
-      : solutions.length > 0
-        ? SYSTEM_TEXT.stateSolution
-        : ROOT_TEXT.stateNoSolution;
-    derivation.addStep({ line, comparedLine: system, markup, diagram, text });
-  }
-  for (const point of solutions) {
+    const solutionText = isReadFromGraph ? SYSTEM_TEXT.readIntersection : SYSTEM_TEXT.stateSolution;
     derivation.addStep({
-      claim: substituteAssignments(system, point),
-      changedNodes: [...point.values()],
-      text: SYSTEM_TEXT.checkSolution,
-      parameters: { values: formatAssignments(point) },
+      line: createJunction('or', solutions.map(writePoint)),
+      comparedLine: system,
+      markup: answer?.markup,
+      diagram,
+      text: solutions.length > 0 ? solutionText : ROOT_TEXT.stateNoSolution,
     });
   }
-  if (!markup) return { derivation, topicIds };
-  const values = solutions.flatMap((point) =>
-    variables.map((name) => formatAscii(substituteAssignments(createVariable(name), point))),
-  );
-  const text = `(${variables.join(', ')}) = ${solutions.map((point) => formatPoint(point, variables, formatText)).join(', ')}`;
-  return { derivation, topicIds, answer: { values, text, markup } };
+  addChecks(shownContext, solutions);
+  return { derivation, topicIds: TOPIC_IDS, answer };
 }

@@ -1,0 +1,123 @@
+import { ANSWER_WORDS } from '../../locales/equations/answer-words';
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import { formatTex } from '../../math/format-tex';
+import { containsVariable, getVariables } from '../../math/tree';
+import type { Derivation } from '../core/derivation';
+import { LOWEST_TERMS } from '../core/instructions';
+import type { LineMethod, MethodResult, Problem } from '../core/method';
+import { separateAssignments } from './assignments';
+import { rearrangeFormula, solveWithValues } from './formula-methods';
+import {
+  CLASSIFY,
+  COMPLEX_ROOTS,
+  EQUATION_WORDS,
+  QUADRATIC_METHODS,
+  REAL_ROOTS,
+} from './instructions';
+import {
+  asksForSolutions,
+  getNamedParameters,
+  getNamedUnknowns,
+  getRequestedStatement,
+  readSolvingRequest,
+  SOLVING_KEYWORDS,
+  STATEMENT_OPERANDS,
+  type SolvingRequest,
+} from './prose/solving-request';
+import { solveEquation, type EquationRequest } from './solve-equation';
+import { isEquation, type QuadraticMethod } from './strategy';
+
+const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
+const EQUATION_KEYWORDS = [
+  ...SOLVING_KEYWORDS,
+  ...METHOD_NAMES,
+  'complex',
+  'classify',
+  'substitution',
+  'graphing',
+  'intervalNotation',
+] as const;
+
+function addClassification(derivation: Derivation): void {
+  const { line, learner } = derivation;
+  const truthKind =
+    line.kind === 'truth' && line.value ? ANSWER_WORDS.identity : ANSWER_WORDS.contradiction;
+  derivation.addStep({
+    markup: formatTex(line, [], learner.language),
+    text: ROOT_TEXT.classifyEquation,
+    parameters: { kind: line.kind === 'truth' ? truthKind : ANSWER_WORDS.conditional },
+  });
+}
+
+export const EQUATION_METHOD: LineMethod = {
+  instructions: [
+    EQUATION_WORDS,
+    REAL_ROOTS,
+    COMPLEX_ROOTS,
+    LOWEST_TERMS,
+    CLASSIFY,
+    ...Object.values(QUADRATIC_METHODS),
+  ],
+  acceptsTargetVariable: true,
+  solveLine(problem) {
+    const { line, hasInstruction } = problem;
+    if (line.kind !== 'relation') return null;
+    const realSet = hasInstruction(REAL_ROOTS) ? 'real' : undefined;
+    const result = solveEquation(line, problem, {
+      quadraticMethod: METHOD_NAMES.find((name) => hasInstruction(QUADRATIC_METHODS[name])),
+      numberSet: hasInstruction(COMPLEX_ROOTS) ? 'complex' : realSet,
+    });
+    if (result && hasInstruction(CLASSIFY)) addClassification(result.derivation);
+    return result;
+  },
+};
+
+export function readEquationOptions(request: SolvingRequest): EquationRequest {
+  const realSet = request.hasKeyword('real', 'rationalOnly') ? 'real' : undefined;
+  return {
+    quadraticMethod: METHOD_NAMES.find((name) => request.hasKeyword(name)),
+    numberSet: request.hasKeyword('complex') ? 'complex' : realSet,
+  };
+}
+
+/** Solves "P = R − C, find R when P = 27 and C = 85". Two variables and no named unknown make a system instead. */
+function solveForRemainingVariable(request: SolvingRequest, problem: Problem): MethodResult | null {
+  const { conditions, assignments } = separateAssignments(request.statements);
+  const [equation, ...otherConditions] = conditions;
+  const values = new Map(assignments);
+  if (!isEquation(equation) || otherConditions.length > 0 || values.size < assignments.length)
+    return null;
+  const [target] = getVariables(equation).filter((name) => !values.has(name));
+  const unknowns = getNamedUnknowns(request);
+  const isRequested =
+    unknowns.length > 0 ? unknowns.join() === target : values.size > 1 && asksForSolutions(problem);
+  return target && isRequested ? solveWithValues(equation, target, values, problem) : null;
+}
+
+/** Solves one equation that stands anywhere among the words of a request. */
+export function solveEquationRequest(problem: Problem): MethodResult | null {
+  const request = readSolvingRequest(problem);
+  if (!request?.hasOnly(EQUATION_KEYWORDS, STATEMENT_OPERANDS)) return null;
+  if (request.statements.length > 1) return solveForRemainingVariable(request, problem);
+  const equation = getRequestedStatement(request);
+  const [unknown, ...otherUnknowns] = getNamedUnknowns(request);
+  const isDefinitionUsed = request.getOperands('function').length > 0;
+  const isRequested =
+    asksForSolutions(problem) ||
+    unknown !== undefined ||
+    request.hasKeyword('classify') ||
+    (isDefinitionUsed && /\b(?:when|where)\b/i.test(problem.sourceText));
+  if (!isEquation(equation) || !isRequested || otherUnknowns.length > 0) return null;
+  if (unknown && !containsVariable(equation, unknown)) return null;
+
+  if (getVariables(equation).length > 1) {
+    const parameters = getNamedParameters(request);
+    const [target, ...otherTargets] = unknown
+      ? [unknown]
+      : getVariables(equation).filter((name) => !parameters.includes(name));
+    return target && otherTargets.length === 0 ? rearrangeFormula(equation, target, problem) : null;
+  }
+  const result = solveEquation(equation, problem, readEquationOptions(request));
+  if (result && request.hasKeyword('classify')) addClassification(result.derivation);
+  return result && { ...result, problemMarkup: formatTex(equation) };
+}

@@ -1,0 +1,159 @@
+import { QUADRATIC_FORMULA_TEXT } from '../../locales/equations/quadratic-formula';
+import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import {
+  createDifference,
+  createEquation,
+  createNegation,
+  createPower,
+  createProduct,
+  createQuotient,
+  createRational,
+  createRoot,
+  createSum,
+  createVariable,
+} from '../../math/builders';
+import type { Expression, PowerNode } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { containsVariable, getNodes, getTerms, isNumber } from '../../math/tree';
+import type { Derivation } from '../core/derivation';
+import { readNumeral } from '../core/numeral';
+import { getRelation } from '../linear/inverse-operations';
+import {
+  collectPowers,
+  createMonomial,
+  multiplyPolynomials,
+  scalePolynomial,
+  subtractPolynomials,
+  type Polynomial,
+} from '../polynomials/polynomial';
+import { writePolynomial, writePower } from '../polynomials/polynomial-tree';
+import { isWrittenAlike } from '../symbolic/simplify';
+import { addPlusMinusStep } from './power-equations';
+import { clearFractions, solveForVariable, undoNextOperation } from './solve-for-variable';
+import { readDifference } from './standard-form';
+import {
+  assertSupported,
+  countOccurrences,
+  createRootLine,
+  requireValue,
+  startCase,
+} from './strategy';
+
+export function isEvenPower(node: Expression): node is PowerNode {
+  return node.kind === 'power' && readNumeral(node.exponent)?.value.divisible(2) === true;
+}
+
+/** Solves the current equation, which has `variable` once, inside the even power `power`. */
+function solveBySquareRoot(
+  derivation: Derivation,
+  variable: string,
+  power: PowerNode,
+  isMeasure: boolean,
+): void {
+  const equation = getRelation(derivation);
+  while (!isWrittenAlike(getRelation(derivation).left, power))
+    undoNextOperation(derivation, variable);
+  const isolated = getRelation(derivation);
+  if (isMeasure && power.base.kind === 'variable') return undoNextOperation(derivation, variable);
+
+  const index = requireValue(readNumeral(power.exponent), 'a numeral').value.valueOf();
+  assertSupported(Number.isInteger(index) && index > 0, 'a positive exponent');
+  const root = createRoot(isolated.right, index);
+  const cases = addPlusMinusStep(derivation, power.base, root, {
+    text: QUADRATIC_TEXT.takeBothRoots,
+    parameters: { base: power.base },
+  });
+  const values = cases.map((line) => {
+    if (power.base.kind === 'variable') return line.right;
+    startCase(derivation, line);
+    return solveForVariable(derivation, variable);
+  });
+  const line = createRootLine(variable, values);
+  derivation.addStep({
+    line,
+    comparedLine: equation,
+    text: ROOT_TEXT.stateSolutions,
+    parameters: { result: line },
+  });
+}
+
+/** Solves the current equation, a quadratic in `variable` with letters as coefficients, by the formula. */
+function solveByLiteralFormula(derivation: Derivation, variable: string): void {
+  clearFractions(derivation);
+  const relation = getRelation(derivation);
+  const difference = requireValue(readDifference(relation), 'a polynomial equation');
+  const isLeadingNegative = collectPowers(difference, variable).at(-1)?.[0]?.coefficient.lt(0);
+  const [c, b, a, ...higher] = collectPowers(
+    scalePolynomial(difference, isLeadingNegative ? -1 : 1),
+    variable,
+  );
+  assertSupported(
+    a !== undefined && b !== undefined && c !== undefined && higher.length === 0,
+    'a quadratic',
+  );
+  const unknown = createVariable(variable);
+  const writeTerm = (coefficient: Polynomial, exponent: number): Expression =>
+    coefficient.length > 1
+      ? createProduct([writePolynomial(coefficient), writePower(unknown, exponent)])
+      : writePolynomial(
+          multiplyPolynomials(coefficient, [createMonomial(1, { [variable]: exponent })]),
+        );
+  const terms = [writeTerm(a, 2), writeTerm(b, 1), ...getTerms(writePolynomial(c))].filter(
+    (term) => !isNumber(term, 0),
+  );
+  const standardForm = createEquation(createSum(terms), createRational(0));
+  if (formatText(standardForm) !== formatText(relation)) {
+    derivation.addStep({
+      line: standardForm,
+      text: QUADRATIC_FORMULA_TEXT.orderByPowers,
+      parameters: { variable: unknown },
+    });
+  }
+  const coefficients = { a: writePolynomial(a), b: writePolynomial(b), c: writePolynomial(c) };
+  const discriminant = subtractPolynomials(
+    multiplyPolynomials(b, b),
+    scalePolynomial(multiplyPolynomials(a, c), 4),
+  );
+  const radicand = writePolynomial(discriminant);
+  const calculation = createDifference(
+    createPower(coefficients.b, createRational(2)),
+    createProduct([createRational(4), coefficients.a, coefficients.c], 'dot'),
+  );
+  derivation.addStep({
+    claim: createEquation(calculation, radicand),
+    changedNodes: [radicand],
+    text: QUADRATIC_FORMULA_TEXT.findLiteralDiscriminant,
+    parameters: { ...coefficients, discriminant: radicand },
+  });
+  const [opposite, denominator] = [
+    writePolynomial(scalePolynomial(b, -1)),
+    writePolynomial(scalePolynomial(a, 2)),
+  ];
+  const values = [createNegation(createRoot(radicand)), createRoot(radicand)].map((term) =>
+    createQuotient(createSum([...(b.length > 0 ? getTerms(opposite) : []), term]), denominator),
+  );
+  derivation.addStep({
+    line: createRootLine(variable, values),
+    text: QUADRATIC_FORMULA_TEXT.fillFormula,
+    parameters: { opposite, denominator },
+  });
+}
+
+/**
+ * Solves the current formula for a variable that is raised to an even power. A measure, such as a
+ * radius, has only the positive root.
+ */
+export function solveLiteralQuadratic(
+  derivation: Derivation,
+  variable: string,
+  isMeasure: boolean,
+): void {
+  if (countOccurrences(derivation.line, variable) > 1)
+    return solveByLiteralFormula(derivation, variable);
+  const [power, ...otherPowers] = getNodes(derivation.line)
+    .filter(isEvenPower)
+    .filter((node) => containsVariable(node, variable));
+  assertSupported(power !== undefined && otherPowers.length === 0, 'one even power');
+  solveBySquareRoot(derivation, variable, power, isMeasure);
+}

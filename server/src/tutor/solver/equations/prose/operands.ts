@@ -1,0 +1,127 @@
+import type { Expression, Statement } from '../../../math/expression';
+import { tryParseExpression, tryParseLine } from '../../../math/parse';
+import { containsVariable, isStatement } from '../../../math/tree';
+import { createBound, type Interval } from '../../inequalities/intervals';
+
+/** The math that stands between the words of a request. */
+export type Operand =
+  | { kind: 'statement'; statement: Statement }
+  | { kind: 'expression'; expression: Expression }
+  | { kind: 'variable'; name: string }
+  | { kind: 'tuple'; coordinates: Expression[] }
+  | { kind: 'interval'; interval: Interval }
+  | { kind: 'function'; name: string; variable: string; body: Expression };
+
+/** The bodies of the functions that a request defines, by their head, such as "f(x)". */
+export type Definitions = ReadonlyMap<string, string>;
+
+const FUNCTION_HEAD = /(?<![a-z])[a-z]\([a-zθ]\)/gi;
+const DEFINITION = /^(?<name>[a-z])\((?!\k<name>)(?<variable>[a-zθ])\) ?= ?(?<body>[^=<>≤≥]+)$/i;
+const FUNCTION_VALUE = /^[fgh]\((?<input>[-\d./]+)\) ?= ?(?<output>[-\d./()]+)$/;
+/** "P" in "P(1, 2)", "P = (1, 2)" and "(x, y) = (1, 2)". */
+const POINT_NAME = /(?:^|(?<=[ ,;]))(?:[A-Z](?:_\d)? ?=? ?|= ?)$/;
+const COORDINATE_NAMES = /^\([a-z](?:_\d)?(?:, ?[a-z](?:_\d)?){1,2}\)$/;
+const LIST = /^(?<opening>[([])(?<content>.*[,;].*)(?<closing>[)\]])$/;
+const SEPARATOR = /^(?:[,;:。।¿]|\.(?!\d)|\?(?! ?[-+=]))/;
+
+/** Returns the index of the bracket that closes the one at `start`, or -1. */
+function findClosingBracket(text: string, start: number): number {
+  let depth = 0;
+  for (let index = start; index < text.length; index += 1) {
+    if ('(['.includes(text.charAt(index))) depth += 1;
+    if (')]'.includes(text.charAt(index))) depth -= 1;
+    if (depth === 0) return index;
+  }
+  return -1;
+}
+
+/**
+ * Splits a run of math at punctuation and around each tuple or interval. A bracket with no partner
+ * in the run is dropped when no math is on its inner side, since it encloses words.
+ */
+export function splitMathRun(run: string): string[] {
+  const pieces: string[] = [];
+  let piece = '';
+  for (let index = 0; index < run.length; index += 1) {
+    const character = run.charAt(index);
+    const end = '(['.includes(character) ? findClosingBracket(run, index) : -1;
+    const group = run.slice(index, end + 1);
+    const enclosesWords =
+      (character === '(' && run.slice(index + 1).trim() === '') ||
+      (character === ')' && piece.trim() === '');
+    if (LIST.test(group)) {
+      pieces.push(piece.replace(POINT_NAME, ''), COORDINATE_NAMES.test(group) ? '' : group);
+      piece = '';
+    } else if (group) piece += group;
+    else if (enclosesWords || SEPARATOR.test(run.slice(index, index + 3))) {
+      pieces.push(piece);
+      piece = '';
+    } else piece += character;
+    index = Math.max(index, end);
+  }
+  return [...pieces, piece].map((text) => text.trim()).filter(Boolean);
+}
+
+/** Finds the definitions among `pieces`. Beside "f(x) = 2x", the piece "f(x) = 6" is an equation. */
+export function readDefinitions(pieces: string[]): Definitions {
+  const definitions = new Map<string, string>();
+  const candidates = pieces
+    .map((piece) => DEFINITION.exec(piece)?.groups)
+    .filter((groups) => groups !== undefined);
+  for (const { name, variable = '', body = '' } of candidates) {
+    const head = `${name}(${variable})`;
+    const isCallOfAnother = candidates.some(
+      (other) => body.includes(`${other.name}(`) && other.name !== variable,
+    );
+    if (!isCallOfAnother && !definitions.get(head)?.includes(variable)) definitions.set(head, body);
+  }
+  return definitions;
+}
+
+function readList(piece: string): Operand[] | null {
+  const { opening, content = '', closing } = LIST.exec(piece)?.groups ?? {};
+  if (content.includes('±')) {
+    const lists = ['-', ''].map((sign) => readList(piece.replace(/(?<=[(,;] ?)± ?/, sign)));
+    return /^[^±]*[(,;] ?±[^±]*$/.test(piece) && lists.every((list) => list !== null)
+      ? lists.flat()
+      : null;
+  }
+  const coordinates = content.split(/[,;]/).map((text) => tryParseExpression(text.trim()));
+  if (!coordinates.every((coordinate) => coordinate !== null)) return null;
+  if (opening === '(' && closing === ')') return [{ kind: 'tuple', coordinates }];
+  const [lower, upper, ...others] = coordinates;
+  if (!lower || !upper || others.length > 0 || coordinates.some((bound) => containsVariable(bound)))
+    return null;
+  const interval = {
+    lower: createBound(lower, opening === '['),
+    upper: createBound(upper, closing === ']'),
+  };
+  return [{ kind: 'interval', interval }];
+}
+
+/** Reads one result of `splitMathRun`. Returns null when it is not math. */
+export function readOperands(piece: string, definitions: Definitions): Operand[] | null {
+  if (LIST.test(piece)) return readList(piece);
+  const { name, variable, body } = DEFINITION.exec(piece)?.groups ?? {};
+  if (name && variable && body && definitions.get(`${name}(${variable})`) === body) {
+    const expression = tryParseExpression(body);
+    return expression && [{ kind: 'function', name, variable, body: expression }];
+  }
+  const heads = [...definitions.keys()];
+  if (heads.some((head) => piece === head || piece === head.charAt(0))) return [];
+  const value = heads.length === 0 && FUNCTION_VALUE.exec(piece)?.groups;
+  if (value) return readList(`(${value.input}, ${value.output})`);
+
+  const line = tryParseLine(
+    piece.replace(FUNCTION_HEAD, (head) =>
+      definitions.has(head) ? `(${definitions.get(head)})` : head,
+    ),
+  );
+  if (!line || heads.some((head) => containsVariable(line, head.charAt(0)))) return null;
+  if (isStatement(line)) return [{ kind: 'statement', statement: line }];
+  return [
+    line.kind === 'variable'
+      ? { kind: 'variable', name: line.name }
+      : { kind: 'expression', expression: line },
+  ];
+}

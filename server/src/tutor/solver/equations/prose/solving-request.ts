@@ -1,0 +1,82 @@
+import { createEquation, createVariable } from '../../../math/builders';
+import type { Expression, Statement } from '../../../math/expression';
+import type { Problem } from '../../core/method';
+import { createJunction, isEquation, isSolvedFor } from '../strategy';
+import type { Operand } from './operands';
+import type { ProseRequest } from './prose-request';
+import { createProseReader } from './read-prose';
+import { SOLVING_WORDS } from './solving-words';
+
+export type SolvingKeyword = Exclude<keyof typeof SOLVING_WORDS, 'filler'>;
+export type SolvingRequest = ProseRequest<SolvingKeyword>;
+
+/** Keywords that any request to solve may have. */
+export const SOLVING_KEYWORDS = ['or', 'termsOf', 'question', 'zeros', 'real', 'graph'] as const;
+export const STATEMENT_OPERANDS = ['statement', 'function', 'variable'] as const;
+
+export const SOLVE_WORD =
+  /\bsolv(?:e|ing)\b|resuelv|resolver|despej|解(?:方程|不等式|下列)|求解|हल (?:कीजिए|कर)/i;
+const SOLUTION_WORD = /solution|\broots?\b|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
+const REQUEST_MARK = /[=<>≤≥≠]|zero|roots|discriminant|ceros|ra[ií]ces|零点|शून्यक/i;
+
+const readRequest = createProseReader<SolvingKeyword>(SOLVING_WORDS);
+
+export function readSolvingRequest(problem: Problem): SolvingRequest | null {
+  return REQUEST_MARK.test(problem.sourceText) ? readRequest(problem) : null;
+}
+
+export function asksForSolutions({ sourceText }: Problem): boolean {
+  return SOLVE_WORD.test(sourceText) || SOLUTION_WORD.test(sourceText);
+}
+
+/** Returns the letters after "in terms of". */
+export function getNamedParameters(request: SolvingRequest): string[] {
+  const operands = request.getOperandsAfter('termsOf');
+  return operands.flatMap((operand) => (operand.kind === 'variable' ? operand.name : []));
+}
+
+/** Returns the letters that stand alone, as in "for x and y", except the parameters. */
+export function getNamedUnknowns(request: SolvingRequest): string[] {
+  const parameters = getNamedParameters(request);
+  const names = request.getOperands('variable').map(({ name }) => name);
+  return [...new Set(names)].filter((name) => !parameters.includes(name));
+}
+
+/**
+ * Joins the statements of `request` by "or" where that word separates all of them, and otherwise by
+ * "and". With no statement, the definitions are the equations, as "f(x) = 2x" is "y = 2x".
+ */
+export function getRequestedStatement(request: SolvingRequest): Statement | null {
+  const { tokens, statements } = request;
+  if (statements.length === 0) {
+    const definitions = request.getOperands('function');
+    const parts = definitions.map(({ body }) => createEquation(createVariable('y'), body));
+    return parts.length > 1 && request.hasKeyword('intersection') ? { kind: 'and', parts } : null;
+  }
+  const orCount = tokens.filter(
+    (token, index) =>
+      token.kind === 'keyword' &&
+      token.tag === 'or' &&
+      tokens[index - 1]?.kind === 'statement' &&
+      tokens[index + 1]?.kind === 'statement',
+  ).length;
+  if (orCount > 0 && orCount < statements.length - 1) return null;
+  return createJunction(orCount > 0 ? 'or' : 'and', statements);
+}
+
+/** Returns the only function of `request`, written as "f(x) = body", as "y = body" or as the body alone. */
+export function getFunctionBody(request: SolvingRequest): Expression | null {
+  const [operand, ...others] = request.tokens.filter(({ kind }) =>
+    ['function', 'statement', 'expression'].includes(kind),
+  );
+  return operand && operand.kind !== 'keyword' && others.length === 0
+    ? readFunctionBody(operand)
+    : null;
+}
+
+export function readFunctionBody(operand: Operand): Expression | null {
+  if (operand.kind === 'function') return operand.body;
+  if (operand.kind === 'expression') return operand.expression;
+  const relation = operand.kind === 'statement' ? operand.statement : null;
+  return isEquation(relation) && isSolvedFor(relation, 'y') ? relation.right : null;
+}

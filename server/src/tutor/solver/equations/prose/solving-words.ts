@@ -1,0 +1,107 @@
+import { LOWEST_TERMS } from '../../core/instructions';
+import type { Instruction } from '../../core/method';
+import { INEQUALITY_WORDS, INTERVAL_NOTATION } from '../../inequalities/instructions';
+import { SYSTEM_METHODS, SYSTEM_WORDS } from '../../systems/instructions';
+import {
+  CLASSIFY,
+  COMPLEX_ROOTS,
+  DISCRIMINANT,
+  EQUATION_WORDS,
+  FORMULA_WORDS,
+  QUADRATIC_METHODS,
+  REAL_ROOTS,
+  ROOT_COUNT,
+} from '../instructions';
+
+const ROOTS = '(solution|root|zero|zeroe|answer)s';
+
+function listPhrases(instruction: Instruction, patterns = ''): string {
+  return [...instruction, patterns].filter(Boolean).join(',');
+}
+
+/** The words of requests to solve, classify or test an equation, an inequality or a system. */
+export const SOLVING_WORDS = {
+  filler: listPhrases(
+    [...EQUATION_WORDS, ...FORMULA_WORDS, ...INEQUALITY_WORDS, ...SYSTEM_WORDS, ...LOWEST_TERMS],
+    `equality, equalities, statement[s], sentence[s], true, make[s], making, hold[s], set[s], solution set[s], set-builder notation, set builder notation,
+     (first|second|third|fourth|higher)( |-)(degree|order), (1|2)( |-)step, multi step, continued, combined, non-linear, non linear, literal, quadratics, polynomials,
+     fractional, square root, cube root, radicals, power[s], exponent[s], logarithms, log equation[s], logs, (common|natural|base 10|base-10) (log|logarithm)[s], (same|common|like) base[s],
+     trigonometric, trig, identities, double[-| ]angle, angle[s], unit circle, absolute-value, absolute values, reciprocal[s] of the coefficient[s], proportional,
+     (addition|subtraction|multiplication|division)[ and (subtraction|division)| or (subtraction|division)|/(subtraction|division)] (property|properties|principle), distributive,
+     isolate, isolating, (combine|combining|collect|collecting) like terms, (clear|clearing|eliminate|eliminating)[ the| all| any] (fractions|decimals|denominators), (both|each) side[s],
+     lcd, least common denominator, cross[ |-](multiplication|products|multiplying), inverse operations, (synthetic|long) division, (factor|remainder) theorem,
+     rational (0|zero|zeros|root|roots) (theorem|test), (1-to-1|one-to-1|1-to-one), (exponential|logarithmic) form, as (a logarithm|logarithms), taking, take,
+     (any|for|avoid|eliminate|discard|reject|watch for|beware of)[ any][ potential| possible] extraneous[ ${ROOTS}| values],
+     (any|the) (restrictions|excluded values|restricted values), (denominators|variables|letters) are (non-zero|nonzero|not 0|non-0), no denominator is 0,
+     if there (is|are) no[ real] solution[s], if no solution exists, (write|state|say|enter|answer)[ that there is] no solution[s], (say|state|indicate) so, otherwise,
+     (as|in) [an ]ordered (pair|triple)[s], ordered (pair|triple)[s], point[s], coordinates, x-value[s], y-value[s], (approximate|approximation|approximations), (1|one) solution for,
+     (the|a|given|each|following|indicated) number[s] (is|are|given), in addition, lie[s], within, interval, over, restricting your attention to, look for opportunities to,
+     triangular form, matrix form, back[ |-]substitution, coefficient matrix, and/or, if the system has (infinite|infinitely many) solutions, parametric (form|solution[s]),
+     (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×| x | by )(2|3), curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
+  ),
+  or: 'or, o, 或, या',
+  termsOf: 'in terms of, en términos de, en función de',
+  question: `whether, if, is, are, does, do, which, verify, check, choose, decide, tell, test, show that, confirm, es, son, si, comprueba, verifica,
+    是不是, 是否, 是, 吗, क्या`,
+  onGraph: '(on|lie on|lies on) the (graph|line|curve|parabola|circle)',
+  zeros: `zero, zeros, zeroes, root, roots, (all |)real (zeros|roots), complex (roots|zeros), rational (zeros|roots), ceros, raíces, 零点, शून्यक, (t-|horizontal |x- or t-)intercept[s]`,
+  rationalOnly: 'rational (zeros|roots|solutions)',
+  possibleZeros:
+    '(possible|potential) rational (zeros|roots), posibles raíces racionales, 可能的有理根, संभावित परिमेय शून्यक',
+  multiplicity: 'multiplicity, multiplicities, multiplicidad, 重数, बहुलता',
+  factorization:
+    '[completely ]factor (it|the polynomial)[ completely], in factored form, as a product of linear factors',
+  givenRoot:
+    '(1|one) of its (zeros|roots), given (factor|zero|root), is a factor, (rest of the|remaining|other)( real|) (zeros|roots)',
+  real: listPhrases(
+    REAL_ROOTS,
+    `real (number|numbers|solution|root|zero|value|values), real-number, (t-|horizontal |x- or t-)intercept[s], (rest of the|remaining|other) real (zeros|roots)`,
+  ),
+  complex: listPhrases(COMPLEX_ROOTS, 'complex (number|numbers|zeros), non-real, nonreal'),
+  classify: listPhrases(
+    CLASSIFY,
+    `identity, contradiction, as conditional, (if the equation is|is) not conditional, clasifica`,
+  ),
+  systemClass: 'consistent, inconsistent, dependent, independent',
+  discriminant: listPhrases(DISCRIMINANT),
+  count: listPhrases(
+    ROOT_COUNT,
+    `(number|type|types|kind|nature|number and (type|types|kind|nature))[ of][ the][ real| distinct| distinct real] (${ROOTS}|x-intercepts),
+     how many[ real| distinct| distinct real] (${ROOTS}|x-intercepts), and what (type|kind), (describe|discuss|comment on) the nature of the ${ROOTS}`,
+  ),
+  doNotSolve: '(do not|you do not need to|without)[ actually] (solve|solving)',
+  intervalNotation: listPhrases(INTERVAL_NOTATION, 'interval form, (using|as) intervals'),
+  graph:
+    'graph, graphs, sketch, draw, plot, illustrate, shade, [real ]number line[s], construct a coordinate system',
+  intersection:
+    'point[s] of intersection, intersection[ point[s]], intersect, punto[s] de intersección, 交点, प्रतिच्छेद बिंदु',
+  less: '(less|smaller) than',
+  atMost: 'less than or equal to, at most',
+  greater: '(greater|larger) than',
+  atLeast: 'greater than or equal to, at least',
+  degrees: 'in degrees, degree measure, en grados, 用角度表示, डिग्री में',
+  radians: 'in radians, radian measure, en radianes, 用弧度表示, रेडियन में',
+  acute: '[positive ]acute, agudo, 锐角, न्यून कोण',
+  factoring: listPhrases(
+    QUADRATIC_METHODS.factoring,
+    'factoring, factorisation, factorization, factorising, grouping, (zero|0)( |-)(factor|product)[s]',
+  ),
+  squareRoot: listPhrases(
+    QUADRATIC_METHODS.squareRoot,
+    '(extraction of|extracting|extracting the|extract) [square ]roots, square roots, √ (property|method|principle)',
+  ),
+  completingSquare: listPhrases(QUADRATIC_METHODS.completingSquare, 'complete the square'),
+  formula: listPhrases(QUADRATIC_METHODS.formula, 'if the equations do not factor'),
+  substitution: listPhrases(SYSTEM_METHODS.substitution),
+  elimination: listPhrases(
+    SYSTEM_METHODS.elimination,
+    'addition, addition/elimination, elimination by addition, linear combinations',
+  ),
+  rowReduction: listPhrases(
+    SYSTEM_METHODS.rowReduction,
+    "matrix, augmented matri(x|ces), gauss[ |-]jordan[ elimination], gauss's method, row[ |-]reduce, row-reducing, [reduced ]row[ |-]echelon form, elementary row operations",
+  ),
+  cramer: listPhrases(SYSTEM_METHODS.cramer, 'cramer’s rule'),
+  inverseMatrix: listPhrases(SYSTEM_METHODS.inverseMatrix, '[1 ]matrix inverse, inverses'),
+  graphing: listPhrases(SYSTEM_METHODS.graphing),
+};

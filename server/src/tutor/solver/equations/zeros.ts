@@ -1,0 +1,267 @@
+import Fraction from 'fraction.js';
+import { ANSWER_WORDS } from '../../locales/equations/answer-words';
+import { ZERO_TEXT } from '../../locales/equations/zeros';
+import {
+  createEquation,
+  createNegation,
+  createOpposite,
+  createRational,
+  createSum,
+  createVariable,
+} from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { formatAscii } from '../../math/format-ascii';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
+import { isInteger, isZero } from '../../math/rational';
+import { getTerms, getVariables, isNumber, isStatement } from '../../math/tree';
+import { getRelations } from '../../verifier/line-features';
+import type { Answer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { MethodResult, Problem } from '../core/method';
+import { stackLines } from '../core/stack-lines';
+import { createTerm } from '../core/term';
+import { dividePolynomials, getDivisors, getPolynomialGcd } from '../polynomials/divisibility';
+import {
+  createUnivariatePolynomial,
+  evaluatePolynomial,
+  getCoefficients,
+  getDegree,
+  getLeadingCoefficient,
+  type Polynomial,
+} from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
+import { separateAssignments } from './assignments';
+import { readEquationOptions } from './equation-methods';
+import { getAnswer, joinAnswers } from './join-answers';
+import type { Operand } from './prose/operands';
+import {
+  getNamedUnknowns,
+  readFunctionBody,
+  readSolvingRequest,
+  SOLVING_KEYWORDS,
+  STATEMENT_OPERANDS,
+  type SolvingRequest,
+} from './prose/solving-request';
+import { splitLinearFactors, writeFactored } from './rational-function';
+import { solveEquation } from './solve-equation';
+import { requirePolynomial } from './standard-form';
+import { assertSupported, isEquation } from './strategy';
+
+const MAX_CANDIDATE_COUNT = 24;
+
+const ZERO_KEYWORDS = [
+  ...SOLVING_KEYWORDS,
+  'complex',
+  'rationalOnly',
+  'multiplicity',
+  'factorization',
+  'givenRoot',
+  'factoring',
+  'squareRoot',
+  'completingSquare',
+  'formula',
+  'graphing',
+] as const;
+
+function countFactor(polynomial: Polynomial, factor: Polynomial): number {
+  const { quotient, remainder } = dividePolynomials(polynomial, factor);
+  return remainder.length === 0 ? 1 + countFactor(quotient, factor) : 0;
+}
+
+/** Throws an `unsupported` MathError when a root that is not rational is repeated. */
+function getMultiplicity(polynomial: Polynomial, root: Expression, variable: string): number {
+  const value = getExactValue(root);
+  if (value) return countFactor(polynomial, createUnivariatePolynomial([value.neg(), 1], variable));
+  const { remainder } = splitLinearFactors(polynomial, variable);
+  const slopes = (getCoefficients(remainder) ?? []).map((coefficient, exponent) =>
+    coefficient.mul(exponent),
+  );
+  const derivative = createUnivariatePolynomial(slopes.slice(1), variable);
+  assertSupported(
+    getDegree(getPolynomialGcd(remainder, derivative)) === 0,
+    'simple irrational roots',
+  );
+  return 1;
+}
+
+function getRoots({ line }: Derivation): Expression[] {
+  return isStatement(line) ? getRelations(line).map(({ right }) => right) : [];
+}
+
+function stateMultiplicities(
+  derivation: Derivation,
+  polynomial: Polynomial,
+  variable: string,
+): Answer {
+  const roots = getRoots(derivation);
+  const counts = roots.map((root) => getMultiplicity(polynomial, root, variable));
+  const word = ANSWER_WORDS.multiplicity[derivation.learner.language];
+  const equations = roots.map((root) => createEquation(createVariable(variable), root));
+  const text = equations
+    .map((equation, index) => `${formatText(equation)} (${word} ${counts[index]})`)
+    .join(', ');
+  const markup = stackLines(
+    equations.map((equation, index) => `${formatTex(equation)}\\text{ (${word} ${counts[index]})}`),
+  );
+  derivation.addStep({ markup, text: ZERO_TEXT.countMultiplicities, parameters: { result: text } });
+  return { values: roots.map((root) => formatAscii(root)), text, markup };
+}
+
+/** Writes one factor for each root found. A factor whose roots were not asked for stays whole. */
+function stateFactorization(
+  derivation: Derivation,
+  polynomial: Polynomial,
+  variable: string,
+): Answer {
+  const { factors, remainder } = splitLinearFactors(polynomial, variable);
+  const otherRoots = getRoots(derivation).filter((root) => !getExactValue(root));
+  assertSupported(
+    otherRoots.length === getDegree(remainder) ||
+      (otherRoots.length === 0 && getDegree(remainder) === 2),
+    'a complete factorization',
+  );
+  const otherFactors = otherRoots.map((root) =>
+    createSum([createVariable(variable), ...getTerms(root).map(createOpposite)]),
+  );
+  const result =
+    otherRoots.length === 0
+      ? writeFactored(polynomial, variable)
+      : createTerm({
+          coefficient: getLeadingCoefficient(remainder),
+          factors: [...factors, ...otherFactors],
+        });
+  derivation.addStep({
+    claim: createEquation(writePolynomial(polynomial), result),
+    changedNodes: [result],
+    text: ZERO_TEXT.writeFactors,
+    parameters: { result },
+  });
+  return { ...createLineAnswer(result, derivation.learner.language), values: [] };
+}
+
+/** Tests that a hint such as "c = 2" or "x − 2" is a zero or a factor of `polynomial`. */
+function isTrueHint(hint: Operand, polynomial: Polynomial): boolean {
+  const [assignment] =
+    hint.kind === 'statement' ? separateAssignments([hint.statement]).assignments : [];
+  const expression = hint.kind === 'expression' ? hint.expression : assignment?.[1];
+  const value = expression && getExactValue(expression);
+  if (value) return isZero(evaluatePolynomial(polynomial, value));
+  const factor = expression && readPolynomial(expression);
+  return Boolean(factor && countFactor(polynomial, factor) > 0);
+}
+
+/** Returns the function whose zeros are asked for. Every other operand must be a true hint. */
+function readFunction(request: SolvingRequest): Expression | null {
+  const operands = request.tokens.filter(
+    (token) => token.kind !== 'keyword' && token.kind !== 'variable',
+  );
+  return (
+    operands
+      .map((operand) => {
+        const relation = operand.kind === 'statement' ? operand.statement : null;
+        const body =
+          readFunctionBody(operand) ??
+          (isEquation(relation) && isNumber(relation.right, 0) ? relation.left : null);
+        const polynomial = body && readPolynomial(body);
+        const hints = operands.filter((other) => other !== operand);
+        const isExplained = hints.every(
+          (hint) => polynomial && getDegree(polynomial) > 1 && isTrueHint(hint, polynomial),
+        );
+        return body && getVariables(body).length === 1 && isExplained ? body : null;
+      })
+      .find(Boolean) ?? null
+  );
+}
+
+/** Finds the zeros of a function, with their multiplicities and its factored form on request. */
+export function findFunctionZeros(problem: Problem): MethodResult | null {
+  const request = readSolvingRequest(problem);
+  if (
+    !request?.hasKeyword('zeros', 'givenRoot') ||
+    !request.hasOnly(ZERO_KEYWORDS, [...STATEMENT_OPERANDS, 'expression'])
+  )
+    return null;
+  const body = readFunction(request);
+  const [variable] = body ? getVariables(body) : [];
+  if (!body || !variable || getNamedUnknowns(request).some((name) => name !== variable))
+    return null;
+  const equation = createEquation(body, createRational(0));
+  const derivation = new Derivation(problem.learner, equation);
+  derivation.addStep({ line: equation, relation: 'start', text: ZERO_TEXT.setToZero });
+  const result = solveEquation(equation, problem, readEquationOptions(request), derivation);
+  const roots = getRoots(derivation);
+  const isIdentity = derivation.line.kind === 'truth' && derivation.line.value;
+  if (!result || isIdentity || (request.hasKeyword('rationalOnly') && !roots.every(getExactValue)))
+    return null;
+  if (!request.hasKeyword('multiplicity', 'factorization')) return result;
+
+  const polynomial = requirePolynomial(body);
+  const answers = [
+    request.hasKeyword('multiplicity') && roots.length > 0
+      ? stateMultiplicities(derivation, polynomial, variable)
+      : getAnswer(result),
+  ];
+  if (request.hasKeyword('factorization'))
+    answers.push(stateFactorization(derivation, polynomial, variable));
+  return { ...result, answer: joinAnswers(answers) };
+}
+
+/** Lists the candidates of the rational root theorem. */
+export function listPossibleZeros(problem: Problem): MethodResult | null {
+  const request = readSolvingRequest(problem);
+  if (
+    !request?.hasKeyword('possibleZeros') ||
+    !request.hasOnly(['possibleZeros'], ['function', 'statement', 'expression'])
+  )
+    return null;
+  const body = readFunction(request);
+  const coefficients = body && getCoefficients(requirePolynomial(body));
+  const [constant, leading] = [coefficients?.[0], coefficients?.at(-1)];
+  if (
+    !coefficients?.every(isInteger) ||
+    !constant ||
+    !leading ||
+    isZero(constant) ||
+    constant.n * leading.n > 10n ** 6n
+  )
+    return null;
+  const derivation = new Derivation(problem.learner, body);
+  const [numerators = [], denominators = []] = (
+    [
+      [constant, ZERO_TEXT.listNumerators],
+      [leading, ZERO_TEXT.listDenominators],
+    ] as const
+  ).map(([number, text]) => {
+    const divisors = getDivisors(number.n);
+    derivation.addStep({
+      markup: divisors.join(',\\ '),
+      claim: divisors.every((divisor) => number.divisible(divisor)),
+      text,
+      parameters: { number, divisors: divisors.join(', ') },
+    });
+    return divisors;
+  });
+  const quotients = denominators.flatMap((denominator) =>
+    numerators.map((numerator) => new Fraction(numerator, denominator)),
+  );
+  const magnitudes = [
+    ...new Map(quotients.map((value) => [value.toFraction(), createRational(value)])).values(),
+  ];
+  if (magnitudes.length > MAX_CANDIDATE_COUNT) return null;
+  const markup = magnitudes.map((value) => `\\pm ${formatTex(value)}`).join(',\\allowbreak\\ ');
+  derivation.addStep({ markup, text: ZERO_TEXT.listQuotients });
+  return {
+    derivation,
+    topicIds: ['polynomial-equations'],
+    answer: {
+      values: magnitudes
+        .flatMap((value) => [value, createNegation(value)])
+        .map((value) => formatAscii(value)),
+      text: magnitudes.map((value) => `±${formatText(value)}`).join(', '),
+      markup,
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
+import { getExactValue } from '../../math/exact-value';
+import type { Statement } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
+import { getVariables } from '../../math/tree';
+import { hasOnlyEquations } from '../../verifier/line-features';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { MethodResult, Problem } from '../core/method';
+import { roundExpression } from '../core/round-line';
+import { findIntervals } from './find-intervals';
+import {
+  createNumberLine,
+  formatIntervals,
+  writeStatement,
+  type Bound,
+  type Interval,
+} from './intervals';
+
+function roundBound(bound: Bound, decimalPlaces: number): Bound {
+  const isShort = bound.node && getExactValue(bound.node)?.mul(10 ** decimalPlaces).d === 1n;
+  return bound.node && !isShort
+    ? { ...bound, node: roundExpression(bound.node, decimalPlaces) }
+    : bound;
+}
+
+/** Adds a step that rounds the endpoints, unless all of them have at most `decimalPlaces` places. */
+function roundIntervals(
+  derivation: Derivation,
+  intervals: Interval[],
+  variable: string,
+  decimalPlaces: number,
+): Interval[] {
+  const rounded = intervals.map(({ lower, upper }) => ({
+    lower: roundBound(lower, decimalPlaces),
+    upper: roundBound(upper, decimalPlaces),
+  }));
+  const line = writeStatement(rounded, variable);
+  if (formatText(line) !== formatText(writeStatement(intervals, variable))) {
+    derivation.addStep({
+      line,
+      relation: 'start',
+      text: INEQUALITY_TEXT.roundEndpoints,
+      parameters: { result: line },
+    });
+  }
+  return rounded;
+}
+
+/** Solves an inequality, or a compound of inequalities, in one variable. */
+export function solveInequality(
+  line: Statement,
+  { learner, decimalPlaces }: Problem,
+  usesIntervalNotation: boolean,
+  derivation = new Derivation(learner, line),
+): MethodResult | null {
+  const [variable, ...otherVariables] = getVariables(line);
+  if (hasOnlyEquations(line) || !variable || variable === '?' || otherVariables.length > 0)
+    return null;
+  const exactIntervals = findIntervals(derivation, variable);
+  const intervals =
+    decimalPlaces === null
+      ? exactIntervals
+      : roundIntervals(derivation, exactIntervals, variable, decimalPlaces);
+  const diagram = createNumberLine(intervals);
+  if (diagram) {
+    derivation.addStep({
+      markup: formatTex(derivation.line, [], learner.language),
+      diagram,
+      text: INEQUALITY_TEXT.drawNumberLine,
+    });
+  }
+  const answer = { ...createLineAnswer(derivation.line, learner.language), isRounded: true };
+  if (!usesIntervalNotation || intervals.length === 0)
+    return { derivation, topicIds: ['inequalities'], answer };
+
+  const notation = formatIntervals(intervals);
+  derivation.addStep({ markup: notation.markup, text: INEQUALITY_TEXT.writeIntervals });
+  return { derivation, topicIds: ['inequalities'], answer: { ...answer, ...notation } };
+}
