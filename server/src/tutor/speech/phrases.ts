@@ -50,6 +50,16 @@ export const PHRASES = {
   dollars: ['{0} dollars', '{0} dólares', '{0} 美元', '{0} डॉलर'],
 } as const satisfies Record<string, Phrase>;
 
+/** Lists and intervals, by their brackets. An interval's brackets say which ends it includes. */
+// prettier-ignore
+export const LIST_PHRASES = new Map<string, Phrase>(Object.entries({
+  '[]': ['open bracket {0} close bracket', 'abre corchete {0} cierra corchete', '左方括号 {0} 右方括号', 'बड़ा कोष्ठक शुरू {0} बड़ा कोष्ठक बंद'],
+  '[)': ['open bracket {0} close parenthesis', 'abre corchete {0} cierra paréntesis', '左方括号 {0} 右圆括号', 'बड़ा कोष्ठक शुरू {0} छोटा कोष्ठक बंद'],
+  '(]': ['open parenthesis {0} close bracket', 'abre paréntesis {0} cierra corchete', '左圆括号 {0} 右方括号', 'छोटा कोष्ठक शुरू {0} बड़ा कोष्ठक बंद'],
+  '{}': ['the set {0}', 'el conjunto {0}', '集合 {0}', 'समुच्चय {0}'],
+  '⟨⟩': ['the vector {0}', 'el vector {0}', '向量 {0}', 'सदिश {0}'],
+} as const));
+
 /** TeX accents, which the LaTeX conversion leaves in place. */
 // prettier-ignore
 export const ACCENT_PHRASES = new Map<string, Phrase>(Object.entries({
@@ -76,6 +86,7 @@ export const OPERATOR_PHRASES = new Map<string, Phrase>(Object.entries({
   '≤': ['is less than or equal to', 'es menor o igual que', '小于或等于', 'छोटा या बराबर है {0} से'],
   '≥': ['is greater than or equal to', 'es mayor o igual que', '大于或等于', 'बड़ा या बराबर है {0} से'],
   '->': PHRASES.gives,
+  '↔': ['swaps with', 'se intercambia con', '交换', 'अदला-बदली'],
   '⇒': ['so', 'entonces', '所以', 'इसलिए'],
   '∈': ['is in', 'pertenece a', '属于', 'अवयव है'],
   '∪': ['union', 'unión', '并', 'सम्मिलन'],

@@ -4,41 +4,42 @@ import {
   CONSTANT_PHRASES,
   formatPhrase,
   FUNCTION_PHRASES,
-  OPERATOR_PHRASES,
+  LIST_PHRASES,
   PHRASES,
   type Phrase,
 } from './phrases';
-import type { SpeechToken } from './speech-tokens';
+import type { GroupToken, SpeechToken } from './speech-tokens';
 import { formatSpokenFraction } from './spoken-numbers';
 import { formatSpokenUnit } from './spoken-units';
-import { isFactorStart, isMathOperator, spellLetters } from './token-kinds';
-
-type GroupToken = Extract<SpeechToken, { kind: 'group' }>;
-
-const POSTFIX_PHRASES: Record<string, Phrase> = {
-  '%': PHRASES.percent,
-  '°': PHRASES.degrees,
-  "'": PHRASES.prime,
-};
+import { TokenCursor } from './token-cursor';
+import { spellLetters } from './token-kinds';
+import {
+  findMatrixRows,
+  findOperatorPhrase,
+  findPostfixPhrase,
+  getJuxtaposition,
+  isAfterSignedScript,
+  isArithmeticOperator,
+  isAtMixedNumber,
+  isCompound,
+  isList,
+  isProseGroup,
+} from './token-meanings';
 
 /** Deeper arguments, as in a long run of "√", are read as separate factors. */
 const MAX_ARGUMENT_DEPTH = 16;
-const ARITHMETIC_OPERATOR = /^[-+±×÷·*]$/;
-
-/** Returns whether `tokens` hold a sum or a list, whose extent a listener needs to hear. */
-function isCompound(tokens: readonly SpeechToken[]): boolean {
-  return tokens.slice(1, -1).some(({ text }) => text === ',' || ARITHMETIC_OPERATOR.test(text));
-}
 
 /** Reads one level of tokens aloud. Each bracket group gets a reader of its own. */
 export class SpeechReader {
-  private index = 0;
+  private readonly cursor: TokenCursor;
   private argumentDepth = 0;
 
   constructor(
-    private readonly tokens: readonly SpeechToken[],
+    tokens: readonly SpeechToken[],
     private readonly language: Language,
-  ) {}
+  ) {
+    this.cursor = new TokenCursor(tokens);
+  }
 
   readAll(): string {
     return this.readWhile(() => true);
@@ -47,14 +48,18 @@ export class SpeechReader {
   private readWhile(shouldContinue: (token: SpeechToken) => boolean): string {
     let output = '';
     let isAfterOperand = false;
-    for (let token = this.peek(); token && shouldContinue(token); token = this.peek()) {
-      if (this.isAtFactor()) {
+    for (
+      let token = this.cursor.peek();
+      token && shouldContinue(token);
+      token = this.cursor.peek()
+    ) {
+      if (this.cursor.isAtFactor()) {
         output += ` ${this.readTerm()}`;
         isAfterOperand = true;
         continue;
       }
-      const phrase = this.getOperatorPhrase(token, isAfterOperand);
-      this.index++;
+      const phrase = findOperatorPhrase(this.cursor, isAfterOperand);
+      this.cursor.takeToken();
       output += phrase
         ? ` ${this.readOperator(phrase)} `
         : (token.hasSpaceBefore ? ' ' : '') + token.text;
@@ -65,71 +70,29 @@ export class SpeechReader {
 
   /** A Hindi comparison encloses its right side, as in "x छोटा है 3 से". */
   private readOperator(phrase: Phrase): string {
-    if (!this.say(phrase, '{0}').includes('{0}')) return this.say(phrase);
+    if (!this.formatPhrase(phrase, '{0}').includes('{0}')) return this.formatPhrase(phrase);
     const rightSide = this.readWhile(
-      ({ text }) => this.isAtFactor() || ARITHMETIC_OPERATOR.test(text),
+      (token) => this.cursor.isAtFactor() || isArithmeticOperator(token),
     );
-    return this.say(phrase, rightSide);
+    return this.formatPhrase(phrase, rightSide);
   }
 
-  private say(phrase: Phrase, ...operands: string[]): string {
+  private formatPhrase(phrase: Phrase, ...operands: string[]): string {
     return formatPhrase(phrase, this.language, ...operands);
-  }
-
-  private peek(offset = 0): SpeechToken | undefined {
-    return this.tokens[this.index + offset];
-  }
-
-  private isAtFactor(offset = 0): boolean {
-    return isFactorStart(this.tokens, this.index + offset);
-  }
-
-  private isAttached(offset = 0): boolean {
-    return this.peek(offset)?.hasSpaceBefore === false;
   }
 
   private readTokens(tokens: readonly SpeechToken[]): string {
     return new SpeechReader(tokens, this.language).readAll();
   }
 
-  private getOperatorPhrase(token: SpeechToken, isAfterOperand: boolean): Phrase | undefined {
-    const isBeforeOperand = this.isAtFactor(1);
-    if (token.text === '-') {
-      const isHyphen =
-        this.isAttached() &&
-        this.isAttached(1) &&
-        this.peek(1)?.kind === 'word' &&
-        !isBeforeOperand;
-      const isWordSuffix =
-        this.isAttached() && !isAfterOperand && /[a-z]$/i.test(this.peek(-1)?.text ?? '');
-      if (isHyphen || isWordSuffix) return undefined;
-      const isSign = !isAfterOperand && (this.isAttached(1) || this.index === 0);
-      return isSign ? PHRASES.negative : PHRASES.minus;
-    }
-    const isBetweenOperands = isAfterOperand && isBeforeOperand;
-    if (token.text === ':' && isBetweenOperands && this.isAttached() === this.isAttached(1)) {
-      return PHRASES.ratio;
-    }
-    if (token.text === '/' && (isAfterOperand || isBeforeOperand)) return OPERATOR_PHRASES.get('÷');
-    if (token.text === '·' && [1, 2].some((offset) => this.isWaterAt(offset)))
-      return PHRASES.hydrate;
-    return OPERATOR_PHRASES.get(token.text);
-  }
-
-  private isWaterAt(offset: number): boolean {
-    return [0, 1, 2].map((index) => this.peek(offset + index)?.text).join('') === 'H2O';
-  }
-
   /** Reads a mixed number, or a product and the denominators after it. */
   private readTerm(): string {
-    const isMixedNumber =
-      [0, 1, 3].every((offset) => this.peek(offset)?.kind === 'number') &&
-      this.peek(2)?.text === '/';
-    if (isMixedNumber) return this.say(PHRASES.mixedNumber, this.readFactor(), this.readTerm());
+    if (isAtMixedNumber(this.cursor))
+      return this.formatPhrase(PHRASES.mixedNumber, this.readFactor(), this.readTerm());
 
     let term = this.readProduct(this.readFactor());
-    while (this.peek()?.text === '/' && this.isAtFactor(1)) {
-      this.index++;
+    while (this.cursor.peek()?.text === '/' && this.cursor.isAtFactor(1)) {
+      this.cursor.takeToken();
       const isDifferential = /^d [a-z]+$/.test(term);
       const denominator = this.readFactor();
       term = isDifferential
@@ -143,76 +106,58 @@ export class SpeechReader {
   /** Reads the factors that are attached to `firstFactor`. */
   private readProduct(firstFactor: string): string {
     let product = firstFactor;
-    while (this.isAttached() && this.isAtFactor()) {
-      const previous = this.peek(-1);
-      const token = this.peek();
-      const isCall = /^[fgh']$/.test(previous?.text ?? '') && token?.text === '(';
-      const isBracketed = previous?.kind === 'group' || token?.kind === 'group';
-      const isFormula =
-        [token, ...(token?.kind === 'group' ? token.children : [])].some((part) =>
-          /^[A-Z]/.test(part?.text ?? ''),
-        ) ||
-        (previous?.kind === 'group' && /^[A-Z]/.test(previous.children[0]?.text ?? ''));
+    while (this.cursor.isAttached() && this.cursor.isAtFactor()) {
+      const juxtaposition = getJuxtaposition(this.cursor);
       const factor = this.readFactor();
-      if (isCall) product = this.say(PHRASES.application, product, factor);
-      else product += ` ${isBracketed && !isFormula ? `${this.say(PHRASES.times)} ` : ''}${factor}`;
+      if (juxtaposition === 'call')
+        product = this.formatPhrase(PHRASES.application, product, factor);
+      else if (juxtaposition === 'times')
+        product += ` ${this.formatPhrase(PHRASES.times)} ${factor}`;
+      else product += ` ${factor}`;
     }
     return product;
   }
 
   private readFactor(): string {
     let factor = this.readPrimary();
-    while (this.isAttached() || this.peek()?.text === '%') {
-      const text = this.peek()?.text ?? '';
-      const phrase =
-        text === '!' && this.isAtFactorial() ? PHRASES.factorial : POSTFIX_PHRASES[text];
+    while (this.cursor.isAttached() || this.cursor.peek()?.text === '%') {
+      const phrase = findPostfixPhrase(this.cursor);
       if (phrase) {
-        this.index++;
-        factor = this.say(phrase, factor);
+        this.cursor.takeToken();
+        factor = this.formatPhrase(phrase, factor);
         continue;
       }
       const subscript = this.readScript('_');
       const exponent = subscript === null ? this.readScript('^') : null;
-      if (subscript !== null) factor = this.say(PHRASES.subscript, factor, subscript);
+      if (subscript !== null) factor = this.formatPhrase(PHRASES.subscript, factor, subscript);
       else if (exponent !== null) factor = this.formatPower(factor, exponent);
       else break;
     }
     return factor;
   }
 
-  /** "The answer is 4!" is an exclamation; "4! = 24" and a board's "4!" are factorials. */
-  private isAtFactorial(): boolean {
-    const hasProse = this.tokens.some(({ kind, text }) => kind === 'word' && text.length > 1);
-    return (
-      !hasProse || isMathOperator(this.peek(1)) || /^[.,]$|^\p{Ll}/u.test(this.peek(1)?.text ?? '')
-    );
-  }
-
   private formatPower(base: string, exponent: string): string {
-    // A final sign marks an ion's charge or the side of a limit.
-    const script = this.peek(-1);
-    const lastToken = script?.kind === 'group' ? script.children.at(-1) : script;
-    if (/^[-+]$/.test(lastToken?.text ?? '')) return `${base} ${exponent}`;
-    if (exponent === '2') return this.say(PHRASES.squared, base);
+    if (isAfterSignedScript(this.cursor)) return `${base} ${exponent}`;
+    if (exponent === '2') return this.formatPhrase(PHRASES.squared, base);
     return exponent === '3'
-      ? this.say(PHRASES.cubed, base)
-      : this.say(PHRASES.power, base, exponent);
+      ? this.formatPhrase(PHRASES.cubed, base)
+      : this.formatPhrase(PHRASES.power, base, exponent);
   }
 
   private readScript(marker: '^' | '_'): string | null {
-    const next = this.peek(1);
-    if (this.peek()?.text !== marker || !next || !this.isAttached(1)) return null;
-    this.index++;
-    if (this.isAtFactor()) return this.readPrimary();
-    const isSigned = next.text === '-' && this.isAtFactor(1) && this.isAttached(1);
-    this.index++;
+    const next = this.cursor.peek(1);
+    if (this.cursor.peek()?.text !== marker || !next || !this.cursor.isAttached(1)) return null;
+    this.cursor.takeToken();
+    if (this.cursor.isAtFactor()) return this.readPrimary();
+    const isSigned = next.text === '-' && this.cursor.isAtFactor(1) && this.cursor.isAttached(1);
+    this.cursor.takeToken();
     return isSigned
-      ? `${this.say(PHRASES.negative)} ${this.readPrimary()}`
+      ? `${this.formatPhrase(PHRASES.negative)} ${this.readPrimary()}`
       : this.readTokens([next]);
   }
 
   private readArgument(): string {
-    if (!this.isAtFactor() || this.argumentDepth >= MAX_ARGUMENT_DEPTH) return '';
+    if (!this.cursor.isAtFactor() || this.argumentDepth >= MAX_ARGUMENT_DEPTH) return '';
     this.argumentDepth++;
     const argument = this.readFactor();
     this.argumentDepth--;
@@ -220,16 +165,16 @@ export class SpeechReader {
   }
 
   private readPrimary(): string {
-    const token = this.tokens[this.index++];
+    const token = this.cursor.takeToken();
     if (!token) return '';
     switch (token.kind) {
       case 'number':
         return token.text.replaceAll(',', '');
       case 'unit':
-        return formatSpokenUnit(token.text, this.language, this.peek(-2)?.text !== '1');
+        return formatSpokenUnit(token.text, this.language, this.cursor.peek(-2)?.text !== '1');
       case 'derivative':
         return this.applyOperator(
-          this.say(PHRASES.derivative, spellLetters(token.text.slice(-1), this.language)),
+          this.formatPhrase(PHRASES.derivative, spellLetters(token.text.slice(-1), this.language)),
         );
       case 'group':
         return this.readGroup(token);
@@ -240,31 +185,25 @@ export class SpeechReader {
     }
   }
 
-  private readGroup({ text, children }: GroupToken): string {
-    const rows = children.filter((child) => child.kind === 'group');
-    if (
-      text === '[' &&
-      rows.length > 0 &&
-      children.length === rows.length * 2 - 1 &&
-      rows[0]?.text === '['
-    ) {
-      return this.say(PHRASES.matrix, rows.map((row) => this.readTokens(row.children)).join('; '));
-    }
+  private readGroup(group: GroupToken): string {
+    const { text, closingText, children } = group;
+    const rows = findMatrixRows(group);
+    if (rows)
+      return this.formatPhrase(PHRASES.matrix, rows.map((row) => this.readTokens(row)).join('; '));
     const content = this.readTokens(children);
-    const isProse = children.some(
-      ({ kind }, index) => kind === 'word' && !isFactorStart(children, index),
-    );
-    if (isProse && text !== '|') return `(${content})`;
-    const isPowerBase = this.peek()?.text === '^' && children.length > 1;
-    const needsBrackets = isCompound(children) || isPowerBase;
-    const operand = needsBrackets ? this.say(PHRASES.group, content) : content;
-    return text === '|' ? this.say(PHRASES.absoluteValue, operand) : operand;
+    if (isProseGroup(group)) return `(${content})`;
+    const listPhrase = isList(group) && LIST_PHRASES.get(text + closingText);
+    if (listPhrase) return this.formatPhrase(listPhrase, content);
+    const isPowerBase = this.cursor.peek()?.text === '^' && children.length > 1;
+    const operand =
+      isCompound(group) || isPowerBase ? this.formatPhrase(PHRASES.group, content) : content;
+    return text === '|' ? this.formatPhrase(PHRASES.absoluteValue, operand) : operand;
   }
 
   /** Applies a spoken function or operator to the factor after it, if there is one. */
   private applyOperator(name: string): string {
     const argument = this.readArgument();
-    return argument === '' ? name : this.say(PHRASES.application, name, argument);
+    return argument === '' ? name : this.formatPhrase(PHRASES.application, name, argument);
   }
 
   private readWord(word: string): string {
@@ -272,31 +211,34 @@ export class SpeechReader {
     if (word === 'root') return this.readIndexedRoot();
     if (word === 'lim') {
       const approach = this.readScript('_')?.replace(
-        this.say(PHRASES.gives),
-        this.say(PHRASES.approaches),
+        this.formatPhrase(PHRASES.gives),
+        this.formatPhrase(PHRASES.approaches),
       );
-      return this.applyOperator(this.say(PHRASES.limit, approach ?? ''));
+      return this.applyOperator(this.formatPhrase(PHRASES.limit, approach ?? ''));
     }
     if (word.startsWith('\\')) {
       const accent = ACCENT_PHRASES.get(word.slice(1));
-      return accent ? this.say(accent, this.readArgument()) : this.readArgument();
+      return accent ? this.formatPhrase(accent, this.readArgument()) : this.readArgument();
     }
     const functionPhrase = FUNCTION_PHRASES.get(word);
     if (!functionPhrase) return spellLetters(word, this.language);
     const base = this.readScript('_');
-    const name = base === null ? this.say(functionPhrase) : this.say(PHRASES.logarithmBase, base);
+    const name =
+      base === null
+        ? this.formatPhrase(functionPhrase)
+        : this.formatPhrase(PHRASES.logarithmBase, base);
     const exponent = this.readScript('^');
     return this.applyOperator(exponent === null ? name : this.formatPower(name, exponent));
   }
 
   /** Reads the arguments of "root(x, n)". */
   private readIndexedRoot(): string {
-    const token = this.peek();
+    const token = this.cursor.peek();
     if (token?.kind !== 'group' || token.children.at(-2)?.text !== ',') return 'root';
-    this.index++;
+    this.cursor.takeToken();
     const radicand = this.readGroup({ ...token, children: token.children.slice(0, -2) });
     const rootIndex = this.readTokens(token.children.slice(-1));
-    return this.say(
+    return this.formatPhrase(
       rootIndex === '3' ? PHRASES.cubeRoot : PHRASES.indexedRoot,
       radicand,
       rootIndex,
@@ -305,17 +247,19 @@ export class SpeechReader {
 
   private readSymbol(symbol: string): string {
     const constant = CONSTANT_PHRASES.get(symbol.toLowerCase());
-    if (constant) return this.say(constant);
-    if (symbol === '$') return this.say(PHRASES.dollars, this.readArgument());
-    if (symbol === '√') return this.say(PHRASES.squareRoot, this.readArgument());
-    if (symbol === '∛') return this.say(PHRASES.cubeRoot, this.readArgument());
-    if (symbol === '∜') return this.say(PHRASES.indexedRoot, this.readArgument(), '4');
+    if (constant) return this.formatPhrase(constant);
+    if (symbol === '$') return this.formatPhrase(PHRASES.dollars, this.readArgument());
+    if (symbol === '√') return this.formatPhrase(PHRASES.squareRoot, this.readArgument());
+    if (symbol === '∛') return this.formatPhrase(PHRASES.cubeRoot, this.readArgument());
+    if (symbol === '∜') return this.formatPhrase(PHRASES.indexedRoot, this.readArgument(), '4');
 
-    const name = this.say(symbol === '∫' ? PHRASES.integral : PHRASES.sum);
+    const name = this.formatPhrase(symbol === '∫' ? PHRASES.integral : PHRASES.sum);
     const lower = this.readScript('_');
     const upper = this.readScript('^');
     return this.applyOperator(
-      lower && upper ? this.say(PHRASES.bounds, name, lower, upper) : `${name} ${lower ?? ''}`,
+      lower && upper
+        ? this.formatPhrase(PHRASES.bounds, name, lower, upper)
+        : `${name} ${lower ?? ''}`,
     );
   }
 }

@@ -6,14 +6,20 @@ interface TokenBase {
   hasSpaceBefore: boolean;
 }
 
+export interface GroupToken extends TokenBase {
+  kind: 'group';
+  closingText: string;
+  children: SpeechToken[];
+}
+
 export type SpeechToken =
-  | (TokenBase & { kind: 'number' | 'word' | 'unit' | 'derivative' | 'symbol' })
-  | (TokenBase & { kind: 'group'; children: SpeechToken[] });
+  (TokenBase & { kind: 'number' | 'word' | 'unit' | 'derivative' | 'symbol' }) | GroupToken;
 
 /** Deeper brackets stay plain symbols, which bounds the reader's recursion. */
 const MAX_GROUP_DEPTH = 32;
 const MAX_UNIT_LENGTH = 32;
-const CLOSING_BRACKETS: Record<string, string> = { '(': ')', '[': ']', '{': '}', '|': '|' };
+/** A half-open interval closes with the other kind of bracket. */
+const BRACKET_PAIRS = ['()', '[]', '(]', '[)', '{}', '⟨⟩', '||'];
 
 const TOKEN = new RegExp(
   String.raw`(\s*)(?:${[
@@ -26,10 +32,13 @@ const TOKEN = new RegExp(
   'uy',
 );
 
-/** "5 m" and "5km" are measures, while "5m" is a product and a lone "m" is a variable. */
-function isUnit(unit: string, previous: SpeechToken | undefined, hasSpaceBefore: boolean): boolean {
+/** "5 m", "5km" and "10⁸ m" are measures, while "5m" and "b² m" are products and "m" is a variable. */
+function isUnit(unit: string, earlierTokens: SpeechToken[], hasSpaceBefore: boolean): boolean {
+  const previous = earlierTokens.at(-1);
+  const isAfterScript =
+    /^[_^]$/.test(earlierTokens.at(-2)?.text ?? '') && earlierTokens.at(-3)?.kind !== 'number';
   const isAfterNumber =
-    previous?.kind === 'number' ||
+    (previous?.kind === 'number' && !isAfterScript) ||
     (previous?.text === ')' && hasSpaceBefore && /\p{L}{2}|\//u.test(unit));
   if (/[Ω°]/.test(unit)) return true;
   if (isAfterNumber) return hasSpaceBefore || /^(?:[kcm]m|kg|mL|Hz|mph)|\//.test(unit);
@@ -48,7 +57,7 @@ function splitIntoTokens(text: string): SpeechToken[] {
     const startIndex = index + spaceLength;
 
     const unit = matchUnitExpression(text.slice(startIndex, startIndex + MAX_UNIT_LENGTH));
-    if (unit && isUnit(unit, tokens.at(-1), hasSpaceBefore)) {
+    if (unit && isUnit(unit, tokens, hasSpaceBefore)) {
       tokens.push({ kind: 'unit', text: unit, hasSpaceBefore });
       index = startIndex + unit.length;
       continue;
@@ -66,13 +75,13 @@ export function tokenizeForSpeech(text: string): SpeechToken[] {
   for (const token of splitIntoTokens(text)) {
     const openIndex = openIndexes.at(-1) ?? -1;
     const opening = tokens[openIndex];
-    if (opening && CLOSING_BRACKETS[opening.text] === token.text) {
+    if (opening && BRACKET_PAIRS.includes(opening.text + token.text)) {
       const children = tokens.splice(openIndex).slice(1);
-      tokens.push({ ...opening, kind: 'group', children });
+      tokens.push({ ...opening, kind: 'group', closingText: token.text, children });
       openIndexes.pop();
       continue;
     }
-    const isOpening = token.kind === 'symbol' && token.text in CLOSING_BRACKETS;
+    const isOpening = BRACKET_PAIRS.some((pair) => pair.charAt(0) === token.text);
     if (isOpening && openIndexes.length < MAX_GROUP_DEPTH) openIndexes.push(tokens.length);
     tokens.push(token);
   }

@@ -5,7 +5,7 @@ import { convertToSpokenText } from './spoken-text';
 
 function convertToLinearText(tex: string): string {
   try {
-    return convertLatex(tex).replaceAll('\n', '; ');
+    return convertLatex(tex.replaceAll('\\allowbreak', '')).replaceAll('\n', '; ');
   } catch (error) {
     // A description must not fail a lesson, so malformed TeX is read as it is.
     if (error instanceof MathError) return tex;

@@ -56,6 +56,7 @@ function isLetterSequence(tokens: readonly SpeechToken[], index: number): boolea
     );
   if (/^[A-Z][a-z]$/.test(text) && (isAttachedLeft || isAttachedRight)) return true;
   if (/^d[txyuv]$/.test(text)) return true;
+  if (text.length <= 3 && isAttachedRight && next?.text === '^') return true;
   if (text.length > 3 || SHORT_WORDS.test(text) || /^(?:st|nd|rd|th)$/.test(text)) return false;
   const isAfterCoefficient = isAttachedLeft && previous?.kind === 'number';
   return text.length === 2
