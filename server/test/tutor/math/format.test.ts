@@ -45,5 +45,5 @@ test.each([formatText, formatTex])('$name output reads back with the same value'
 });
 
 test('formatText separates a variable from a root that is written by name', () => {
-  expect(formatText(parseLine('y root(x, 6)'))).toBe('y root(x, 6)');
+  expect(formatText(parseText('y root(x, 6)'))).toBe('y root(x, 6)');
 });
