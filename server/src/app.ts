@@ -52,6 +52,10 @@ export async function buildApp(
     // The TLS-terminating proxy decides the scheme; upgrading would break forms served over HTTP.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
+  // Without it, iOS keeps responses in an on-disk HTTP cache that sign-out does not erase.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await configureApp?.(app);
   await registerOpenApi(app);

@@ -13,6 +13,11 @@ describe('app', () => {
     expect((await sendRequest('GET', '/health')).json()).toEqual({ status: 'ok' });
   });
 
+  it.each(['/profiles', '/account/export', '/privacy'])('forbids caching %s', async (path) => {
+    const { sendRequest, parentToken } = await setUpFamily();
+    expect((await sendRequest('GET', path, parentToken)).headers['cache-control']).toBe('no-store');
+  });
+
   it('refuses a route that does not declare its access', async () => {
     const { context } = await buildTestApp();
     const { app } = await buildApp(context);

@@ -29,3 +29,8 @@ export async function enqueueJob(
       priority => ${options.priority ?? null}
     )`);
 }
+
+/** Removes the waiting job that was enqueued with `jobKey`, if there is one. */
+export async function removeJob(executor: QueryExecutor, jobKey: string): Promise<void> {
+  await executor.execute(sql`select graphile_worker.remove_job(${jobKey})`);
+}

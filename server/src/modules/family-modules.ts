@@ -6,7 +6,7 @@ import { registerPasswordResetPages } from './accounts/password-reset-pages';
 import { registerDashboardRoutes } from './dashboard/routes';
 import { registerDeletionPages } from './deletion/pages';
 import { registerRetentionTask } from './deletion/retention';
-import { registerFileDeletionTask } from './deletion/service';
+import { registerPurgeTask } from './deletion/service';
 import { registerFamilyExportRoutes } from './family-export/routes';
 import { registerLegalPages } from './legal/pages';
 import { registerLegalRoutes } from './legal/routes';
@@ -37,6 +37,6 @@ export async function registerFamilyModules(app: App, context: AppContext): Prom
   registerAccountLinkTask(context);
   registerFollowUpTask(context);
   registerSubscriptionTasks(context);
-  registerFileDeletionTask(context);
+  registerPurgeTask(context);
   registerRetentionTask(context);
 }

@@ -6,6 +6,7 @@ import type { Notice } from '../locales/en';
 import { LANGUAGES, type Language } from '../tutor/learner';
 import { AVATAR_SVG } from './avatar';
 import { html, type Html } from './html';
+import { getPageUrl } from './page-url';
 import { STYLESHEET } from './theme';
 
 export const PAGE_ROUTE_OPTIONS = { config: { access: 'public' }, schema: { hide: true } } as const;
@@ -80,7 +81,7 @@ export function renderForm(
 
 export function sendPage(
   reply: FastifyReply,
-  { PUBLIC_URL, SUPPORT_EMAIL }: Pick<Config, 'PUBLIC_URL' | 'SUPPORT_EMAIL'>,
+  config: Pick<Config, 'PUBLIC_URL' | 'SUPPORT_EMAIL'>,
   { language, title, content, isDocument }: Page,
 ): FastifyReply {
   const { footer } = MESSAGES[language];
@@ -99,16 +100,13 @@ export function sendPage(
         <header>Chalkstep</header>
         <main class="${isDocument && 'document'}">${content}</main>
         <footer>
-          <a href="${PUBLIC_URL}/privacy?language=${language}">${footer.privacy}</a>
-          <a href="${PUBLIC_URL}/terms?language=${language}">${footer.terms}</a>
-          <a href="mailto:${SUPPORT_EMAIL}">${footer.support}</a>
+          <a href="${getPageUrl(config, '/privacy', language)}">${footer.privacy}</a>
+          <a href="${getPageUrl(config, '/terms', language)}">${footer.terms}</a>
+          <a href="mailto:${config.SUPPORT_EMAIL}">${footer.support}</a>
         </footer>
       </body>
     </html>`;
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('cache-control', 'no-store')
-    .send(document.markup);
+  return reply.type('text/html; charset=utf-8').send(document.markup);
 }
 
 const languageSchema = z.enum(LANGUAGES);

@@ -4,6 +4,7 @@ import type { MailText } from '../locales/en';
 import type { Mail } from '../providers/mail/mailer';
 import type { Language } from '../tutor/learner';
 import { html } from './html';
+import { getPageUrl } from './page-url';
 import { FONT_FAMILY, LIGHT_COLORS as COLORS } from './theme';
 
 /** Mail clients drop stylesheets, so every style is inline. */
@@ -24,7 +25,7 @@ export function renderMail(
   buttonUrl: string,
 ): Mail {
   const privacyLabel = MESSAGES[language].footer.privacy;
-  const privacyUrl = `${config.PUBLIC_URL}/privacy?language=${language}`;
+  const privacyUrl = getPageUrl(config, '/privacy', language);
   const sender = `${config.OPERATOR_NAME} · ${config.OPERATOR_ADDRESS}`;
   const document = html`<!doctype html>
     <html lang="${language}">

@@ -10,9 +10,8 @@ export const profiles = pgTable(
   'profiles',
   {
     id: uuid().primaryKey().defaultRandom(),
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    /** Null from the profile's deletion until its purge job has run. See `deleteProfiles`. */
+    accountId: uuid().references(() => accounts.id, { onDelete: 'cascade' }),
     firstName: text().notNull(),
     grade: text({ enum: GRADES }).notNull(),
     language: text({ enum: LANGUAGES }).notNull(),

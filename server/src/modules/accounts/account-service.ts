@@ -57,11 +57,15 @@ export async function changeEmail(
         .update(profiles)
         .set({ confirmationSentAt: null })
         .where(and(eq(profiles.accountId, accountId), eq(profiles.status, 'pending_confirmation')))
-        .returning({ profileId: profiles.id, accountId: profiles.accountId });
+        .returning({ profileId: profiles.id });
     })
     .catch((error: unknown) => {
       if (getSqlState(error) !== UNIQUE_VIOLATION) throw error;
       throw new ApiError('email_taken', 'An account with this email exists');
     });
-  await Promise.all(pendingProfiles.map((key) => sendConfirmationIfPossible(context, key)));
+  await Promise.all(
+    pendingProfiles.map(({ profileId }) =>
+      sendConfirmationIfPossible(context, { accountId, profileId }),
+    ),
+  );
 }

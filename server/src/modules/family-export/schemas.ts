@@ -15,8 +15,24 @@ const exportedSessionSchema = z.object({
   steps: z.array(z.object({ title: z.string(), narration: z.string(), boardMarkup: z.string() })),
 });
 
-/** The serializer drops every field that is not listed here, such as the PIN's hash. */
-export const exportedProfileSchema = z.object({
+const exportedListsSchema = z.object({
+  sessions: z.array(exportedSessionSchema),
+  photos: z.array(
+    z.object({ id: z.uuid(), createdAt: z.date(), problemTexts: z.array(z.string()) }),
+  ),
+  practiceProblems: z.array(
+    z.object({
+      topicId: z.string(),
+      text: z.string(),
+      isCorrect: z.boolean(),
+      createdAt: z.date(),
+    }),
+  ),
+});
+export type ExportedLists = z.infer<typeof exportedListsSchema>;
+
+/** Parsing drops every field that is not listed here, such as the PIN's hash. */
+export const profileFieldsSchema = z.object({
   ...profileSchema.pick({
     id: true,
     firstName: true,
@@ -27,27 +43,16 @@ export const exportedProfileSchema = z.object({
     createdAt: true,
   }).shape,
   confirmedAt: z.date().nullable(),
-  sessions: z.array(exportedSessionSchema),
-  photos: z.array(
-    z.object({ id: z.uuid(), createdAt: z.date(), problemTexts: z.array(z.string()) }),
-  ),
   path: z.array(z.object({ topicId: z.string(), state: z.string(), practiceCorrect: z.int() })),
-  practiceProblems: z.array(
-    z.object({
-      topicId: z.string(),
-      text: z.string(),
-      isCorrect: z.boolean(),
-      createdAt: z.date(),
-    }),
-  ),
   safetyCardDates: z.array(z.iso.date()),
 });
 
-export const familyExportSchema = z
-  .object({
-    exportedAt: z.date(),
-    account: accountSchema,
-    subscriptions: z.array(storedSubscriptionSchema),
-    profiles: z.array(exportedProfileSchema),
-  })
+export const familyFieldsSchema = z.object({
+  exportedAt: z.date(),
+  account: accountSchema,
+  subscriptions: z.array(storedSubscriptionSchema),
+});
+
+export const familyExportSchema = familyFieldsSchema
+  .extend({ profiles: z.array(profileFieldsSchema.extend(exportedListsSchema.shape)) })
   .meta({ id: 'FamilyExport' });

@@ -61,7 +61,7 @@ export function registerPhotosModule(app: App, context: AppContext): void {
     },
     async (request, reply) => {
       const jpeg = await readPhotoImage(context, getLearnerPrincipal(request), request.params.id);
-      return reply.type('image/jpeg').header('cache-control', 'no-store').send(jpeg);
+      return reply.type('image/jpeg').send(jpeg);
     },
   );
 }

@@ -28,9 +28,9 @@ export function registerConfirmationPages(app: App, context: AppContext): void {
     },
 
     async applyForm(transaction, link) {
-      const { id: profileId, accountId, firstName } = getLinkedProfile(link);
+      const { id: profileId, firstName } = getLinkedProfile(link);
+      const { id: accountId, language } = link.account;
       await confirmProfile(transaction, { accountId, profileId }, context.clock.getNow());
-      const { language } = link.account;
       const notice = MESSAGES[language].confirmation.done(firstName);
       return createNoticePage(language, notice, { tone: 'success' });
     },

@@ -9,7 +9,8 @@ import type { Principal } from '../accounts/access-tokens';
 export interface SessionRecord {
   session: SessionRow;
   problem: typeof problems.$inferSelect;
-  accountId: string;
+  /** Null once the profile is deleted. */
+  accountId: string | null;
 }
 
 const getSessionQuery = cachePreparedQuery((executor) =>

@@ -153,7 +153,7 @@ export async function failSession(
     .update(sessions)
     .set({ status: 'failed', failureCode, quotaPeriodEnd: null })
     .where(eq(sessions.id, solveAttempt.id));
-  await refundSolve(transaction, charge.accountId, charge.quotaPeriodEnd);
+  if (charge.accountId) await refundSolve(transaction, charge.accountId, charge.quotaPeriodEnd);
   await notifySessionChanged(transaction, solveAttempt.id);
 }
 

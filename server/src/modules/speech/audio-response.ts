@@ -16,7 +16,7 @@ export function sendAudio(
     throw new ApiError('range_not_satisfiable', `The audio has ${audio.length} bytes`);
   }
 
-  reply.type('audio/wav').headers({ 'accept-ranges': 'bytes', 'cache-control': 'no-store' });
+  reply.type('audio/wav').header('accept-ranges', 'bytes');
   const isSingleRange = Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1;
   const range = isSingleRange ? ranges[0] : undefined;
   if (!range) return reply.send(audio);

@@ -84,9 +84,31 @@ describe('deleting a profile', () => {
   });
 
   it('answers the profile’s token with 403, which keeps the device signed in', async () => {
-    const { sendRequest, get, profileId, family } = await buildTestLesson();
+    const { sendRequest, get, profileId, family } = await buildTestLesson({ runsJobs: false });
     await sendRequest('DELETE', `/profiles/${profileId}`, family.parentToken);
     expect((await get('/sessions')).json().code).toBe('learner_token_expired');
+  });
+
+  it.each([
+    ['lessons', (sessionId: string) => `/sessions/${sessionId}`],
+    ['dashboard', (_sessionId: string, profileId: string) => `/profiles/${profileId}/dashboard`],
+    ['history', (_sessionId: string, profileId: string) => `/profiles/${profileId}/sessions`],
+  ])('hides its %s before the purge job has run', async (_name, getPath) => {
+    const { sendRequest, submitProblem, profileId, family } = await buildTestLesson({
+      runsJobs: false,
+    });
+    const path = getPath(await submitProblem(), profileId);
+    await sendRequest('DELETE', `/profiles/${profileId}`, family.parentToken);
+    expect((await sendRequest('GET', path, family.parentToken)).statusCode).toBe(404);
+  });
+
+  it('invalidates its confirmation link before the purge job has run', async () => {
+    const setup = await setUpFamily({ runsJobs: false });
+    const { id } = (
+      await setup.sendRequest('POST', '/profiles', setup.parentToken, NEW_CHILD)
+    ).json();
+    await setup.sendRequest('DELETE', `/profiles/${id}`, setup.parentToken);
+    expect((await submitForm(setup, getLatestLinkPath(setup))).statusCode).toBe(404);
   });
 
   it('deletes the files from another process when the first one dies', async () => {

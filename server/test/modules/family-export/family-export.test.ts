@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { practiceProblems } from '../../../src/db/schema/learning-path';
 import { safetyEvents } from '../../../src/db/schema/safety-events';
+import { EXPORT_PAGE_SIZE } from '../../../src/modules/family-export/profile-lists';
+import { familyExportSchema } from '../../../src/modules/family-export/schemas';
 import { addLearner, createFamily, setUpFamilyWithLearner } from '../../support/families';
+import { buildTestLesson, createBlankImage } from '../../support/lessons';
+
+const TIMESTAMP = /^\d{4}-\d\d-\d\dT[\d:]{8}\.\d{3}Z$/;
 
 describe('family export', () => {
   it('contains each session with its steps', async () => {
@@ -21,6 +27,51 @@ describe('family export', () => {
       },
     ]);
   });
+
+  it('has exactly the fields of its schema', async () => {
+    const lesson = await buildTestLesson({ isSubscribed: true });
+    await lesson.solveProblem();
+    await lesson.post('/practice-problems', { topicId: 'addition' });
+    await lesson.uploadFile('/problems/image', await createBlankImage().jpeg().toBuffer());
+    await addLearner(lesson, lesson.family);
+    const { body } = await lesson.sendRequest('GET', '/account/export', lesson.family.parentToken);
+    const family = JSON.parse(body, (_key, value) =>
+      TIMESTAMP.test(value) ? new Date(value) : value,
+    );
+    expect(familyExportSchema.parse(family)).toEqual(family);
+    expect(family.profiles).toContainEqual(
+      expect.objectContaining({
+        sessions: [expect.objectContaining({ createdAt: lesson.clock.getNow() })],
+        photos: [
+          expect.objectContaining({ problemTexts: expect.arrayContaining([expect.any(String)]) }),
+        ],
+        practiceProblems: [expect.objectContaining({ topicId: 'addition' })],
+      }),
+    );
+  });
+
+  it.each([EXPORT_PAGE_SIZE, 2 * EXPORT_PAGE_SIZE + 1])(
+    'contains each of %i rows with one timestamp once',
+    async (rowCount) => {
+      const { sendRequest, database, clock, profileId, parentToken } =
+        await setUpFamilyWithLearner();
+      const texts = Array.from({ length: rowCount }, (_value, index) => `"${index}" \\ 加 1`);
+      const row = { profileId, topicId: 'addition', language: 'en', source: 'solver' } as const;
+      await database
+        .insert(practiceProblems)
+        .values(
+          texts.map((text) => ({
+            ...row,
+            text,
+            hints: [],
+            answerValues: [],
+            createdAt: clock.getNow(),
+          })),
+        );
+      const { profiles } = (await sendRequest('GET', '/account/export', parentToken)).json();
+      expect(profiles[0].practiceProblems.map(({ text }) => text).sort()).toEqual(texts.sort());
+    },
+  );
 
   it('omits hashes, purchase ids and safety levels', async () => {
     const { sendRequest, database, clock, profileId, parentToken } = await setUpFamilyWithLearner(
