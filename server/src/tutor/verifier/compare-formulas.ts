@@ -1,4 +1,5 @@
 import type { Statement } from '../math/expression';
+import { containsVariable } from '../math/tree';
 import type { Verification } from '../solution';
 import {
   evaluateTestPoints,
@@ -16,7 +17,7 @@ import {
   isPeriodic,
 } from './line-features';
 import { convertToRationalFunction } from './rational-function';
-import { MIN_MATCH_COUNT, createScaledSample } from './sampling';
+import { createScaledSample, MIN_MATCH_COUNT } from './sampling';
 
 /** The samples after the required ones are for a narrow domain. */
 const SAMPLE_SCALES = [1, 0.1, -1, 1, 1, 1, 1, 1, 1, 1];
@@ -43,7 +44,7 @@ export function compareFormulas(
   let matchCount = 0;
   let hasDoubt = false;
 
-  for (const variable of selectUnknowns(statements, variables)) {
+  for (const variable of selectUnknowns(previous, current, variables)) {
     for (const [sampleIndex, scale] of SAMPLE_SCALES.entries()) {
       if (sampleIndex >= REQUIRED_SAMPLE_COUNT && matchCount >= MIN_MATCH_COUNT) break;
       if (scale < 0 && ignoresNegativeValues) continue;
@@ -70,12 +71,23 @@ export function compareFormulas(
   return matchCount >= MIN_MATCH_COUNT && !hasDoubt ? 'verified' : 'unchecked';
 }
 
-/** Prefers the variables in which every relation is rational, since all their roots are found. */
-function selectUnknowns(statements: Statement[], variables: string[]): string[] {
-  const residuals = statements.flatMap(getRelations).map(getResidual);
+/**
+ * Prefers the variables in which every relation is rational, since all their roots are found. An
+ * isolated one is enough: varying another finds the zeros of a divisor, as a = b in (a − b)x = a − b.
+ */
+function selectUnknowns(previous: Statement, current: Statement, variables: string[]): string[] {
+  const residuals = [previous, current].flatMap(getRelations).map(getResidual);
   const { scope } = createScaledSample(variables, 0);
   const rationalVariables = variables.filter((variable) =>
     residuals.every((residual) => convertToRationalFunction(residual, variable, scope)),
   );
+  const isIsolated = (variable: string): boolean =>
+    current.kind === 'relation' &&
+    current.operator === '=' &&
+    current.left.kind === 'variable' &&
+    current.left.name === variable &&
+    !containsVariable(current.right, variable);
+  const isolatedVariable = rationalVariables.find(isIsolated);
+  if (isolatedVariable) return [isolatedVariable];
   return rationalVariables.length > 0 ? rationalVariables : variables.slice(0, 2);
 }

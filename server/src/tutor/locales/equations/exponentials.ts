@@ -121,4 +121,26 @@ export const EXPONENTIAL_TEXT = {
       'अलग संख्याओं के लघुगणक हमेशा अलग होते हैं।',
     ],
   },
+  applyPowerRule: {
+    en: [
+      'Use the power rule',
+      'An exponent inside a logarithm becomes a factor in front of it.',
+      'The logarithm of a power of a positive number is the exponent times the logarithm of that number.',
+    ],
+    es: [
+      'Usa la regla de la potencia',
+      'El exponente que está dentro de un logaritmo pasa delante como factor.',
+      'El logaritmo de una potencia de un número positivo es el exponente por el logaritmo de ese número.',
+    ],
+    zh: [
+      '用幂的对数法则',
+      '把真数的指数移到对数前面作系数。',
+      '正数的幂的对数，等于指数乘这个正数的对数。',
+    ],
+    hi: [
+      'घात का नियम लगाएँ',
+      'लघुगणक के अंदर का घातांक उसके आगे गुणक बन जाता है।',
+      'धनात्मक संख्या की घात का लघुगणक, घातांक और उस संख्या के लघुगणक का गुणनफल होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -103,4 +103,48 @@ export const RATIONAL_EQUATION_TEXT = {
       'यह दोनों पक्षों को दोनों हरों से गुणा करने जैसा है।',
     ],
   },
+  stateIdentity: {
+    en: [
+      'Keep every allowed value',
+      'The two sides are always equal, so every number with {result} is a solution.',
+      'A value that makes a denominator 0 is still not a solution.',
+    ],
+    es: [
+      'Conserva todos los valores permitidos',
+      'Los dos lados siempre son iguales, así que todo número con {result} es solución.',
+      'Un valor que anula un denominador sigue sin ser solución.',
+    ],
+    zh: [
+      '保留所有允许的值',
+      '两边总是相等，所以满足 {result} 的数都是解。',
+      '使分母为 0 的值仍然不是解。',
+    ],
+    hi: [
+      'सभी मान्य मान रखें',
+      'दोनों पक्ष हमेशा बराबर हैं, इसलिए {result} वाली हर संख्या हल है।',
+      'जिस मान से कोई हर 0 हो जाए, वह फिर भी हल नहीं है।',
+    ],
+  },
+  setNumeratorToZero: {
+    en: [
+      'Set the numerator equal to 0',
+      'A fraction is 0 only when its numerator is 0.',
+      'The denominator must not be 0, so we check each result afterwards.',
+    ],
+    es: [
+      'Iguala el numerador a 0',
+      'Una fracción es 0 solo cuando su numerador es 0.',
+      'El denominador no puede ser 0, así que después comprobamos cada resultado.',
+    ],
+    zh: [
+      '令分子等于 0',
+      '只有分子为 0，分式的值才是 0。',
+      '分母不能为 0，所以之后要检验每个结果。',
+    ],
+    hi: [
+      'अंश को 0 के बराबर रखें',
+      'भिन्न तभी 0 होती है जब उसका अंश 0 हो।',
+      'हर 0 नहीं होना चाहिए, इसलिए बाद में हर नतीजा जाँचते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -67,4 +67,22 @@ export const RADICAL_EQUATION_TEXT = {
       'जैसे 8 की घात 2/3 का अर्थ है 8 के घनमूल का वर्ग, यानी 4।',
     ],
   },
+  takeReciprocals: {
+    en: [
+      'Take the reciprocal of both sides',
+      'The reciprocal of a power has the opposite exponent.',
+      'Equal numbers that are not 0 have equal reciprocals.',
+    ],
+    es: [
+      'Toma el recíproco de ambos lados',
+      'El recíproco de una potencia tiene el exponente opuesto.',
+      'Dos números iguales y distintos de 0 tienen recíprocos iguales.',
+    ],
+    zh: ['两边取倒数', '幂的倒数，指数变成相反数。', '两个相等且不为 0 的数，它们的倒数也相等。'],
+    hi: [
+      'दोनों पक्षों का व्युत्क्रम लें',
+      'किसी घात के व्युत्क्रम में घातांक का चिह्न उलट जाता है।',
+      'बराबर और अशून्य संख्याओं के व्युत्क्रम भी बराबर होते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -227,4 +227,22 @@ export const ROOT_TEXT = {
       'प्रतिबंधित समीकरण कुछ संख्याओं के लिए सही होता है, सर्वसमिका सबके लिए, और विरोधाभास किसी के लिए नहीं।',
     ],
   },
+  takeCommonFactor: {
+    en: [
+      'Take out the common factor',
+      'We write the left side as a product.',
+      'Dividing by a factor with the variable could lose solutions, so we factor instead.',
+    ],
+    es: [
+      'Saca el factor común',
+      'Escribimos el lado izquierdo como un producto.',
+      'Dividir entre un factor con la variable podría hacernos perder soluciones, por eso factorizamos.',
+    ],
+    zh: ['提取公因式', '把左边写成乘积。', '除以含未知数的因式可能会丢根，所以要提取公因式。'],
+    hi: [
+      'उभयनिष्ठ गुणनखंड निकालें',
+      'बाएँ पक्ष को गुणनफल के रूप में लिखते हैं।',
+      'चर वाले गुणनखंड से भाग देने पर हल छूट सकते हैं, इसलिए गुणनखंड करते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -133,4 +133,84 @@ export const SIGN_CHART_TEXT = {
       'जहाँ व्यंजक 0 है, वह बिंदु केवल "या बराबर" होने पर गिना जाता है। अपरिभाषित बिंदु कभी नहीं गिना जाता।',
     ],
   },
+  solveBoundaryEquation: {
+    en: [
+      'Find where the sides are equal',
+      'First we solve the equation with the same two sides.',
+      'The inequality can change between true and false where its sides are equal, or where one of them stops being defined.',
+    ],
+    es: [
+      'Halla dónde los lados son iguales',
+      'Primero resolvemos la ecuación con los mismos dos lados.',
+      'La desigualdad puede pasar de verdadera a falsa donde sus lados son iguales o donde uno deja de estar definido.',
+    ],
+    zh: [
+      '求两边相等的点',
+      '先解两边相等时的方程。',
+      '只有在两边相等或式子开始没有意义的地方，不等式才可能由成立变为不成立。',
+    ],
+    hi: [
+      'देखें दोनों पक्ष कहाँ बराबर हैं',
+      'पहले इन्हीं दो पक्षों वाला समीकरण हल करते हैं।',
+      'असमिका सत्य से असत्य वहीं हो सकती है जहाँ दोनों पक्ष बराबर हों या कोई पक्ष परिभाषित न रहे।',
+    ],
+  },
+  listBoundaries: {
+    en: [
+      'Mark the boundary points',
+      'The boundary points are {values}.',
+      'These are the true solutions of the equation, and the points where a denominator, an even root or a logarithm reaches its limit.',
+    ],
+    es: [
+      'Marca los puntos frontera',
+      'Los puntos frontera son {values}.',
+      'Son las soluciones verdaderas de la ecuación y los puntos donde un denominador, una raíz par o un logaritmo llega al borde de su dominio.',
+    ],
+    zh: [
+      '标出分界点',
+      '分界点是 {values}。',
+      '分界点包括方程真正的解，以及分母、偶次根式或对数的定义域的端点。',
+    ],
+    hi: [
+      'सीमा बिंदु लिखें',
+      'सीमा बिंदु {values} हैं।',
+      'ये समीकरण के सही हल हैं, और वे बिंदु जहाँ किसी हर, सम मूल या लघुगणक का प्रांत समाप्त होता है।',
+    ],
+  },
+  testInequality: {
+    en: [
+      'Test each interval',
+      'We put one number from each interval into the inequality.',
+      'If it works for that number, it works for the whole interval. A number that makes a side undefined does not work.',
+    ],
+    es: [
+      'Prueba cada intervalo',
+      'Sustituimos un número de cada intervalo en la desigualdad.',
+      'Si se cumple para ese número, se cumple en todo el intervalo. Un número que deja un lado sin definir no sirve.',
+    ],
+    zh: [
+      '检验每个区间',
+      '在每个区间里取一个数代入不等式。',
+      '这个数使不等式成立，整个区间就都成立。使式子没有意义的数不是解。',
+    ],
+    hi: [
+      'हर अंतराल जाँचें',
+      'हर अंतराल की एक संख्या असमिका में रखते हैं।',
+      'वह संख्या सही बैठे तो पूरा अंतराल सही है। जिस संख्या पर कोई पक्ष अपरिभाषित हो, वह हल नहीं है।',
+    ],
+  },
+  keepTrueIntervals: {
+    en: [
+      'Keep the intervals that work',
+      'The solution is: {result}.',
+      'A boundary point belongs to the solution only when the inequality is true at that point.',
+    ],
+    es: [
+      'Conserva los intervalos que cumplen',
+      'La solución es: {result}.',
+      'Un punto frontera pertenece a la solución solo si la desigualdad se cumple en él.',
+    ],
+    zh: ['保留成立的区间', '解集是：{result}。', '分界点只有使不等式成立时才属于解集。'],
+    hi: ['सही अंतराल रखें', 'हल है: {result}।', 'सीमा बिंदु तभी हल में आता है जब उस पर असमिका सत्य हो।'],
+  },
 } satisfies Record<string, RuleText>;

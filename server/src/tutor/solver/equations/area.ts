@@ -11,6 +11,7 @@ import { PERFECT_SQUARE_METHOD } from './perfect-square';
 import { SENTENCE_METHOD } from './sentences';
 import { testSolutions } from './test-solution';
 import { TRANSLATE_PHRASE_METHOD } from './translate-phrase';
+import { solveTrigonometricRequest } from './trigonometric/read-request';
 import { findFunctionZeros, listPossibleZeros } from './zeros';
 
 const SOLVE_FOR_Y: Localized = {
@@ -33,6 +34,7 @@ export const EQUATIONS_AREA: Area = {
     solveDiscriminantRequest,
     listPossibleZeros,
     findFunctionZeros,
+    solveTrigonometricRequest,
     solveEquationRequest,
     SENTENCE_METHOD,
     TRANSLATE_PHRASE_METHOD,

@@ -1,8 +1,10 @@
 import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { ROOT_TEXT } from '../../locales/equations/roots';
+import type { Relation, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import { containsVariable, getVariables } from '../../math/tree';
-import type { Derivation } from '../core/derivation';
+import { containsVariable, getVariables, isNumber, isStatement } from '../../math/tree';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import { getResidual, hasOnlyEquations } from '../../verifier/line-features';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { separateAssignments } from './assignments';
@@ -14,11 +16,11 @@ import {
   QUADRATIC_METHODS,
   REAL_ROOTS,
 } from './instructions';
+import { getAnswer } from './join-answers';
 import {
   asksForSolutions,
   getNamedParameters,
   getNamedUnknowns,
-  getRequestedStatement,
   readSolvingRequest,
   SOLVING_KEYWORDS,
   STATEMENT_OPERANDS,
@@ -38,15 +40,22 @@ const EQUATION_KEYWORDS = [
   'intervalNotation',
 ] as const;
 
-function addClassification(derivation: Derivation): void {
+function addClassification(result: MethodResult): MethodResult {
+  const { derivation } = result;
   const { line, learner } = derivation;
-  const truthKind =
-    line.kind === 'truth' && line.value ? ANSWER_WORDS.identity : ANSWER_WORDS.contradiction;
+  const solvedKind = isStatement(line) && hasOnlyEquations(line) ? 'conditional' : 'identity';
+  const truthKind = line.kind === 'truth' && line.value ? 'identity' : 'contradiction';
+  const kind = ANSWER_WORDS[line.kind === 'truth' ? truthKind : solvedKind];
   derivation.addStep({
     markup: formatTex(line, [], learner.language),
     text: ROOT_TEXT.classifyEquation,
-    parameters: { kind: line.kind === 'truth' ? truthKind : ANSWER_WORDS.conditional },
+    parameters: { kind },
   });
+  const answer = getAnswer(result);
+  return {
+    ...result,
+    answer: { ...answer, text: `${answer.text} (${kind[learner.language]})`, markup: null },
+  };
 }
 
 export const EQUATION_METHOD: LineMethod = {
@@ -67,8 +76,7 @@ export const EQUATION_METHOD: LineMethod = {
       quadraticMethod: METHOD_NAMES.find((name) => hasInstruction(QUADRATIC_METHODS[name])),
       numberSet: hasInstruction(COMPLEX_ROOTS) ? 'complex' : realSet,
     });
-    if (result && hasInstruction(CLASSIFY)) addClassification(result.derivation);
-    return result;
+    return result && hasInstruction(CLASSIFY) ? addClassification(result) : result;
   },
 };
 
@@ -94,12 +102,34 @@ function solveForRemainingVariable(request: SolvingRequest, problem: Problem): M
   return target && isRequested ? solveWithValues(equation, target, values, problem) : null;
 }
 
+/** Tests for a condition such as "x ≠ 3" that only names a value at which `equation` is undefined. */
+function isImpliedRestriction(condition: Statement, equation: Relation): boolean {
+  if (
+    condition.kind !== 'relation' ||
+    condition.operator !== '≠' ||
+    condition.left.kind !== 'variable'
+  )
+    return false;
+  const { name } = condition.left;
+  // A formula is solved for values of its other letters that are not special.
+  if (getVariables(equation).length > 1) return isNumber(condition.right, 0);
+  const isUndefined = Number.isNaN(
+    evaluateNumeric(getResidual(equation), { [name]: evaluateNumeric(condition.right) }),
+  );
+  return containsVariable(equation, name) && isUndefined;
+}
+
 /** Solves one equation that stands anywhere among the words of a request. */
 export function solveEquationRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
   if (!request?.hasOnly(EQUATION_KEYWORDS, STATEMENT_OPERANDS)) return null;
-  if (request.statements.length > 1) return solveForRemainingVariable(request, problem);
-  const equation = getRequestedStatement(request);
+  const [equation, ...conditions] = request.statements;
+  if (
+    !isEquation(equation) ||
+    !conditions.every((condition) => isImpliedRestriction(condition, equation))
+  ) {
+    return solveForRemainingVariable(request, problem);
+  }
   const [unknown, ...otherUnknowns] = getNamedUnknowns(request);
   const isDefinitionUsed = request.getOperands('function').length > 0;
   const isRequested =
@@ -107,7 +137,7 @@ export function solveEquationRequest(problem: Problem): MethodResult | null {
     unknown !== undefined ||
     request.hasKeyword('classify') ||
     (isDefinitionUsed && /\b(?:when|where)\b/i.test(problem.sourceText));
-  if (!isEquation(equation) || !isRequested || otherUnknowns.length > 0) return null;
+  if (!isRequested || otherUnknowns.length > 0) return null;
   if (unknown && !containsVariable(equation, unknown)) return null;
 
   if (getVariables(equation).length > 1) {
@@ -118,6 +148,10 @@ export function solveEquationRequest(problem: Problem): MethodResult | null {
     return target && otherTargets.length === 0 ? rearrangeFormula(equation, target, problem) : null;
   }
   const result = solveEquation(equation, problem, readEquationOptions(request));
-  if (result && request.hasKeyword('classify')) addClassification(result.derivation);
-  return result && { ...result, problemMarkup: formatTex(equation) };
+  return (
+    result && {
+      ...(request.hasKeyword('classify') ? addClassification(result) : result),
+      problemMarkup: formatTex(equation),
+    }
+  );
 }

@@ -8,19 +8,30 @@ import {
   createLogarithm,
   createPower,
   createProduct,
+  createQuotient,
   createRational,
   createSum,
+  createVariable,
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, PowerNode, Relation } from '../../math/expression';
 import { getExactRoot } from '../../math/rational';
-import { containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getTerms,
+  isNumber,
+  mapChildren,
+  replaceNodes,
+} from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { applyRules } from '../core/rewrite';
 import { runUnlessUnsupported } from '../core/template';
-import { splitTerm } from '../core/term';
+import { createTerm, splitTerm } from '../core/term';
 import { getRelation } from '../linear/inverse-operations';
 import { LINEAR_RULES } from '../linear/term-rules';
+import { getCoefficients } from '../polynomials/polynomial';
+import { readPolynomial, writePower } from '../polynomials/polynomial-tree';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { isolateIrrationalTerm } from './radical-equations';
 import { transposeTerm } from './solve-for-variable';
@@ -28,9 +39,11 @@ import {
   assertSupported,
   concludeImpossible,
   continueWith,
+  countOccurrences,
   getIrrationalParts,
   type EquationContext,
 } from './strategy';
+import { getSubstituteName, solveBySubstituting } from './substitution';
 
 const MAX_BASE_EXPONENT = 12;
 
@@ -133,6 +146,64 @@ function collectPowers({ derivation, variable }: EquationContext): void {
   assertSupported(getIrrationalParts(derivation.line).length === 1, 'one power after collecting');
 }
 
+/** Writes `power` as constant · `base`^(slope · x), or returns null. */
+function splitExponential(
+  power: Expression,
+  base: Expression,
+): { constant: Expression; slope: Fraction } | null {
+  if (!isExponential(power)) return null;
+  const logarithm = runUnlessUnsupported(() =>
+    getExactValue(getRationalLogarithm(base, power.base)),
+  );
+  const [offset, slope, ...higher] = getCoefficients(readPolynomial(power.exponent) ?? []) ?? [];
+  if (!logarithm || !offset || !slope || higher.length > 0) return null;
+  return {
+    constant: simplifyExpression(createPower(power.base, createRational(offset))),
+    slope: slope.mul(logarithm),
+  };
+}
+
+/** Solves a sum of powers of one base, such as "4ˣ − 2ˣ⁺¹ = 8" or "eˣ − 3e⁻ˣ = 2", through a new variable. */
+function solveSumOfPowers(
+  equation: Relation,
+  base: Expression,
+  context: EquationContext,
+): Expression[] | null {
+  const parts = getIrrationalParts(equation);
+  const splits = parts.map((part) => splitExponential(part, base));
+  const termCount = [equation.left, equation.right]
+    .flatMap(getTerms)
+    .filter((term) => !isNumber(term, 0)).length;
+  const hasSum =
+    termCount > 2 ||
+    containsNode(
+      equation,
+      (node) =>
+        node.kind === 'quotient' &&
+        node.numerator.kind === 'sum' &&
+        getIrrationalParts(node).length > 1,
+    );
+  const isOnlyInPowers = countOccurrences(equation, context.variable) === parts.length;
+  if (parts.length < 2 || !hasSum || !isOnlyInPowers || !splits.every((split) => split !== null))
+    return null;
+  const unitSlope = splits
+    .map(({ slope }) => slope.abs())
+    .reduce((divisor, slope) => divisor.gcd(slope));
+  const unknown = createVariable(getSubstituteName(context.variable));
+  const line = replaceNodes(equation, (node) => {
+    const split = splits[parts.indexOf(node)];
+    if (!split) return null;
+    const power = writePower(unknown, split.slope.div(unitSlope).abs().valueOf());
+    if (split.slope.lt(0)) return createQuotient(split.constant, power);
+    return isNumber(split.constant, 1) ? power : createProduct([split.constant, power]);
+  });
+  const exponent = createTerm({
+    coefficient: unitSlope,
+    factors: [createVariable(context.variable)],
+  });
+  return solveBySubstituting(line, createPower(base, exponent), context);
+}
+
 export function solveExponentialEquation(
   equation: Relation,
   context: EquationContext,
@@ -145,13 +216,15 @@ export function solveExponentialEquation(
       side.denominator.kind === 'sum' &&
       containsVariable(side.denominator),
   );
-  // The rational strategy must clear that denominator first.
-  if (!power || hasSumDenominator) return null;
+  if (!power) return null;
   const { derivation } = context;
   if (repeatsPower(equation, power, context.variable)) {
     collectPowers(context);
     return context.findRoots(context);
   }
+  const substitutedRoots = solveSumOfPowers(equation, getSmallestBase(power.base), context);
+  // The rational strategy must clear a sum in a denominator first.
+  if (substitutedRoots || hasSumDenominator) return substitutedRoots;
   if (parts.length === 1 || equation.left.kind === 'sum' || equation.right.kind === 'sum')
     isolateIrrationalTerm(context);
   const isolated = getRelation(derivation);

@@ -1,16 +1,19 @@
 import type { Expression, Relation } from '../../math/expression';
 import { MathError } from '../../math/math-error';
-import { containsVariable } from '../../math/tree';
+import { containsNode, containsVariable } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
 import { getRelation, swapSides } from '../linear/inverse-operations';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
+import { hasVariableDenominator } from '../rational-expressions/rules';
+import { solveAbsoluteValueEquation } from './absolute-value-equations';
+import { solveByCommonFactor } from './common-factor';
 import { solveExponentialEquation } from './exponential-equations';
 import { solveLogarithmicEquation } from './logarithmic-equations';
 import { solvePolynomialEquation, solveZeroProduct } from './polynomial-equations';
 import { solveIsolatedPower } from './power-equations';
 import { solveQuadraticForm } from './quadratic-form';
-import { solveAbsoluteValueEquation, solveRadicalEquation } from './radical-equations';
-import { solveRationalEquation } from './rational-equations';
+import { isNegativePower, solveNegativePower, solveRadicalEquation } from './radical-equations';
+import { solveRationalEquation, solveZeroFraction } from './rational-equations';
 import { solveForVariable, undoFactors } from './solve-for-variable';
 import {
   countOccurrences,
@@ -45,11 +48,24 @@ const solveBySubstitution: Strategy = (equation, context) => {
   return parts.length === 0 || isSingleRadical ? null : solveQuadraticForm(equation, context);
 };
 
+/** Fractions, radicals and absolute values have methods of their own. */
+const solveIrrationalProduct: Strategy = (equation, context) => {
+  const parts = getIrrationalParts(equation);
+  const hasOwnMethod =
+    parts.length === 0
+      ? hasVariableDenominator(equation) || containsNode(equation, isNegativePower)
+      : parts.every(({ kind }) => kind === 'root' || kind === 'call');
+  return hasOwnMethod ? null : solveByCommonFactor(equation, context);
+};
+
 const STRATEGIES: readonly Strategy[] = [
   solvePolynomialEquation,
   solveIrrationalLinear,
   solveZeroProduct,
+  solveZeroFraction,
   solveBySubstitution,
+  solveNegativePower,
+  solveIrrationalProduct,
   solveAbsoluteValueEquation,
   solveRadicalEquation,
   solveLogarithmicEquation,
@@ -70,18 +86,15 @@ function findRoots(context: EquationContext): Expression[] {
   throw new MathError('unsupported', 'No strategy applies to the equation');
 }
 
+export function createEquationContext(derivation: Derivation, variable: string): EquationContext {
+  return { derivation, variable, allowsComplexRoots: false, quadraticMethod: null, findRoots };
+}
+
 /** Solves the current equation of `derivation`. The returned candidates may include extraneous roots. */
 export function findCandidateRoots(
   derivation: Derivation,
   variable: string,
   options: Partial<Pick<EquationContext, 'allowsComplexRoots' | 'quadraticMethod'>> = {},
 ): Expression[] {
-  return findRoots({
-    derivation,
-    variable,
-    allowsComplexRoots: false,
-    quadraticMethod: null,
-    findRoots,
-    ...options,
-  });
+  return findRoots({ ...createEquationContext(derivation, variable), ...options });
 }

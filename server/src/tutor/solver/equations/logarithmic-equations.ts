@@ -1,8 +1,24 @@
+import Fraction from 'fraction.js';
 import { EXPONENTIAL_TEXT } from '../../locales/equations/exponentials';
 import { FORMULA_TEXT } from '../../locales/equations/formulas';
-import { createEquation, createPower, createProduct, createRational } from '../../math/builders';
+import {
+  createEquation,
+  createPower,
+  createProduct,
+  createRational,
+  createVariable,
+} from '../../math/builders';
 import type { Expression, LogarithmNode, Relation } from '../../math/expression';
-import { containsNode, getChildren, getTerms, isNumber } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getChildren,
+  getNodes,
+  getTerms,
+  isNumber,
+  replaceNodes,
+} from '../../math/tree';
+import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import { splitTerm } from '../core/term';
 import { getRelation, swapSides } from '../linear/inverse-operations';
@@ -18,6 +34,7 @@ import {
   simplifyRightSide,
   type EquationContext,
 } from './strategy';
+import { getSubstituteName, solveBySubstituting } from './substitution';
 
 function hasLogarithm(node: Expression): boolean {
   return containsNode(node, ({ kind }) => kind === 'logarithm');
@@ -56,12 +73,53 @@ function gatherLogarithms({ derivation, variable }: EquationContext): void {
   applyRules(derivation, LINEAR_RULES);
 }
 
+/** Applies the power rule to log(aⁿ) when log(a) also occurs, which makes a positive. */
+function bringDownPowers(equation: Relation): Relation | null {
+  const logarithms = getNodes(equation).filter((node) => node.kind === 'logarithm');
+  const rewrite = (node: Expression): Expression | null => {
+    if (node.kind !== 'logarithm' || !containsVariable(node.argument)) return null;
+    const { argument } = node;
+    const [base, exponent] =
+      argument.kind === 'root'
+        ? [argument.radicand, createRational(new Fraction(1, argument.index))]
+        : argument.kind === 'power'
+          ? [argument.base, argument.exponent]
+          : [];
+    const plain =
+      base && logarithms.find((other) => isWrittenAlike(other, { ...node, argument: base }));
+    return plain && exponent && readNumeral(exponent)
+      ? createProduct([exponent, { ...plain }])
+      : null;
+  };
+  return logarithms.some(rewrite) ? replaceNodes(equation, rewrite) : null;
+}
+
+/** Solves an equation whose variable occurs only in several copies of one logarithm. */
+function solveForRepeatedLogarithm(
+  equation: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  const [logarithm, ...others] = getIrrationalParts(equation);
+  if (!logarithm || others.length === 0) return null;
+  const name = getSubstituteName(context.variable);
+  const line = replaceNodes(equation, (node) =>
+    isWrittenAlike(node, logarithm) ? createVariable(name) : null,
+  );
+  return containsVariable(line, context.variable)
+    ? null
+    : solveBySubstituting(line, logarithm, context);
+}
+
 export function solveLogarithmicEquation(
   equation: Relation,
   context: EquationContext,
 ): Expression[] | null {
   const base = getIrrationalParts(equation).find((part) => part.kind === 'logarithm')?.base;
   if (!base) return null;
+  const line = bringDownPowers(equation);
+  if (line) return continueWith(context, { line, text: EXPONENTIAL_TEXT.applyPowerRule });
+  const substitutedRoots = solveForRepeatedLogarithm(equation, context);
+  if (substitutedRoots) return substitutedRoots;
   const { derivation } = context;
   const terms = getChildren(equation).flatMap(getTerms);
   const hasOnlyLogarithms = terms.every(hasLogarithm);

@@ -1,7 +1,4 @@
-import { SUBSTITUTION_TEXT } from '../../locales/equations/substitution';
 import {
-  createDifference,
-  createEquation,
   createPower,
   createProduct,
   createRational,
@@ -9,14 +6,13 @@ import {
   createVariable,
 } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
-import { MathError } from '../../math/math-error';
-import { containsVariable, getTerms, mapChildren, substituteVariable } from '../../math/tree';
-import { verifyStep } from '../../verifier/verify-step';
+import { containsVariable, getTerms, mapChildren } from '../../math/tree';
 import { createTerm, splitTerm } from '../core/term';
 import { writePower } from '../polynomials/polynomial-tree';
 import { tryCreateForm } from '../symbolic/create-form';
 import { areFormsEqual } from '../symbolic/form';
-import { continueWith, isComplexValue, type EquationContext } from './strategy';
+import type { EquationContext } from './strategy';
+import { getSubstituteName, solveBySubstituting } from './substitution';
 
 function areEqual(first: Expression, second: Expression): boolean {
   const [firstForm, secondForm] = [tryCreateForm(first), tryCreateForm(second)];
@@ -44,7 +40,7 @@ export function solveQuadraticForm(
       : undefined;
   if (!expression || expression.kind === 'variable') return null;
 
-  const name = context.variable === 'u' ? 'w' : 'u';
+  const name = getSubstituteName(context.variable);
   const replaceTerm = (term: Expression): Expression => {
     if (!containsVariable(term)) return term;
     const power = writePower(
@@ -57,31 +53,5 @@ export function solveQuadraticForm(
     );
   };
   const line = mapChildren(equation, (side) => createSum(getTerms(side).map(replaceTerm)));
-  const restored = substituteVariable(line, name, expression);
-  const verification = verifyStep(
-    createDifference(equation.left, equation.right),
-    createDifference(restored.left, restored.right),
-    'equivalent',
-  );
-  const parameters = { name, expression, variable: createVariable(context.variable) };
-  const values = continueWith(
-    { ...context, variable: name },
-    {
-      line,
-      relation: 'start',
-      claim: verification === 'verified',
-      text: SUBSTITUTION_TEXT.substituteVariable,
-      parameters,
-    },
-  );
-  if (values.some(isComplexValue))
-    throw new MathError('unsupported', `A value of ${name} is not real`);
-  return values.flatMap((value) =>
-    continueWith(context, {
-      line: createEquation(expression, value),
-      relation: 'start',
-      text: SUBSTITUTION_TEXT.substituteBack,
-      parameters,
-    }),
-  );
+  return solveBySubstituting(line, expression, context);
 }

@@ -5,10 +5,11 @@ import {
   createEquation,
   createOpposite,
   createPower,
+  createQuotient,
   createRational,
   createRoot,
 } from '../../math/builders';
-import type { Expression, Relation } from '../../math/expression';
+import type { Expression, PowerNode, Relation } from '../../math/expression';
 import { isInteger } from '../../math/rational';
 import {
   containsNode,
@@ -21,12 +22,12 @@ import {
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { readNumeral } from '../core/numeral';
 import { applyRules, type Rule } from '../core/rewrite';
-import { createTerm, splitTerm } from '../core/term';
 import { getRelation, swapSides } from '../linear/inverse-operations';
 import { isolateTerm } from '../linear/isolate-term';
 import { LINEAR_RULES } from '../linear/term-rules';
 import { writePower } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
+import { simplifyExpression } from '../symbolic/simplify';
 import { solveIsolatedPower } from './power-equations';
 import { transposeTerm } from './solve-for-variable';
 import {
@@ -34,18 +35,12 @@ import {
   concludeImpossible,
   continueWith,
   countOccurrences,
-  createJunction,
   getIrrationalParts,
   requireValue,
-  solveCases,
   type EquationContext,
 } from './strategy';
 
 const MAX_RADICAL_COUNT = 3;
-
-function isAbsoluteValue(node: Expression): boolean {
-  return node.kind === 'call' && node.name === 'abs';
-}
 
 /** Leaves one term with an irrational part alone on the left side, and returns the new equation. */
 export function isolateIrrationalTerm({
@@ -74,47 +69,36 @@ export function isolateIrrationalTerm({
   return getRelation(derivation);
 }
 
-export function solveAbsoluteValueEquation(
-  equation: Relation,
-  context: EquationContext,
-): Expression[] | null {
-  if (!getIrrationalParts(equation).some(isAbsoluteValue)) return null;
-  const { left, right } = isolateIrrationalTerm(context);
-  const { coefficient, factors } = splitTerm(left);
-  const [absoluteValue, ...otherFactors] = factors;
-  const argument =
-    absoluteValue?.kind === 'call' && isAbsoluteValue(absoluteValue) && otherFactors.length === 0
-      ? absoluteValue.argument
-      : null;
-  const inside = createTerm({
-    coefficient,
-    factors: [requireValue(argument, 'one absolute value')],
-  });
-  if (coefficient.gt(0) && evaluateNumeric(right) < 0)
-    return concludeImpossible(context.derivation, ROOT_TEXT.neverNegative);
-  if (isNumber(right, 0)) {
-    return continueWith(context, {
-      line: createEquation(inside, right),
-      text: ROOT_TEXT.onlyZero,
-      parameters: { expression: inside },
-    });
-  }
-  const value = right.kind === 'call' && isAbsoluteValue(right) ? right.argument : right;
-  const cases = [value, createOpposite(value)].map((side) => createEquation(inside, side));
-  context.derivation.addStep({
-    line: createJunction('or', cases),
-    relation: containsVariable(value) ? 'implies' : 'equivalent',
-    text: RADICAL_EQUATION_TEXT.splitAbsoluteValue,
-    parameters: { value },
-  });
-  return solveCases(context, cases);
-}
-
 function rewriteFractionalPower(node: Expression): Expression | null {
   const exponent =
     node.kind === 'power' && containsVariable(node.base) ? readNumeral(node.exponent)?.value : null;
   if (node.kind !== 'power' || !exponent || isInteger(exponent) || exponent.lt(0)) return null;
   return writePower(createRoot(node.base, Number(exponent.d)), Number(exponent.n));
+}
+
+export function isNegativePower(node: Expression): node is PowerNode {
+  return (
+    node.kind === 'power' &&
+    containsVariable(node.base) &&
+    readNumeral(node.exponent)?.value.lt(0) === true
+  );
+}
+
+/** Solves an equation whose only variable is in a power with a negative fraction as exponent. */
+export function solveNegativePower(
+  equation: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  const [power] = getIrrationalParts(equation);
+  if (!power || !isNegativePower(power) || countOccurrences(equation, context.variable) !== 1)
+    return null;
+  const { left, right } = isolateIrrationalTerm(context);
+  assertSupported(isNegativePower(left) && !isNumber(right, 0), 'an isolated power that is not 0');
+  const reciprocal = simplifyExpression(createQuotient(createRational(1), right));
+  return continueWith(context, {
+    line: createEquation(createPower(left.base, createOpposite(left.exponent)), reciprocal),
+    text: RADICAL_EQUATION_TEXT.takeReciprocals,
+  });
 }
 
 /** (√a)² becomes a. */

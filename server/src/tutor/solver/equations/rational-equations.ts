@@ -22,20 +22,36 @@ import {
   mapChildren,
   replaceNodes,
 } from '../../math/tree';
+import { getResidual } from '../../verifier/line-features';
 import { copySign, removeSign } from '../arithmetic/signs';
+import type { Derivation, LineStep } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
+import { applyRules } from '../core/rewrite';
 import { createTerm } from '../core/term';
+import { getRelation } from '../linear/inverse-operations';
 import { dividePolynomials, getRationalRoots } from '../polynomials/divisibility';
 import { getDegree, type Polynomial } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
 import { multiplyTerms } from '../polynomials/powers';
+import { ALGEBRA_RULES } from '../polynomials/rules';
 import { hasVariableDenominator } from '../rational-expressions/rules';
-import { getPolynomialLcm, readRationalFunction, writeFactored } from './rational-function';
-import { continueWith, requireValue, type EquationContext } from './strategy';
+import {
+  getPolynomialLcm,
+  readRationalFunction,
+  splitLinearFactors,
+  writeFactored,
+} from './rational-function';
+import {
+  continueWith,
+  createJunction,
+  getIrrationalParts,
+  requireValue,
+  type EquationContext,
+} from './strategy';
 
 function noteRestrictions(
   denominator: Polynomial,
-  { derivation, variable }: EquationContext,
+  { derivation, variable }: Pick<EquationContext, 'derivation' | 'variable'>,
 ): void {
   const values = getRationalRoots(denominator).map(createRational);
   if (values.length === 0) return;
@@ -90,6 +106,22 @@ function crossMultiply({ left, right }: Relation, context: EquationContext): Exp
   });
 }
 
+/** Solves "irrational numerator / denominator = 0". */
+export function solveZeroFraction(
+  { left, right }: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  if (left.kind !== 'quotient' || !isNumber(right, 0) || !containsVariable(left.denominator))
+    return null;
+  if (getIrrationalParts(left).length === 0) return null;
+  const line = createEquation(left.numerator, right);
+  return continueWith(context, {
+    line,
+    relation: 'implies',
+    text: RATIONAL_EQUATION_TEXT.setNumeratorToZero,
+  });
+}
+
 /** Clears the one fraction of "a/b = irrational constant". */
 function multiplyByDenominator(
   { left, right }: Relation,
@@ -109,6 +141,56 @@ function rewriteNegativePower(node: Expression): Expression | null {
     node.kind === 'power' && containsVariable(node.base) ? readNumeral(node.exponent) : null;
   if (node.kind !== 'power' || exponent?.form !== 'integer' || exponent.value.gte(0)) return null;
   return createQuotient(createRational(1), writePower(node.base, -exponent.value.valueOf()));
+}
+
+/** Creates the step that multiplies each term of `equation` by the common denominator. */
+function createClearingStep(equation: Relation, common: Polynomial, variable: string): LineStep {
+  function clearTerm(term: Expression): Expression {
+    if (isNumber(term, 0)) return term;
+    const { numerator, denominator } = requireValue(
+      readRationalFunction(removeSign(term)),
+      'a polynomial fraction',
+    );
+    const remainingFactors = writeFactored(
+      dividePolynomials(common, denominator).quotient,
+      variable,
+    );
+    return multiplyFactors(copySign(term, writePolynomial(numerator)), remainingFactors);
+  }
+  return {
+    line: mapChildren(equation, (side) => createSum(getTerms(side).map(clearTerm))),
+    relation: 'implies',
+    text: RATIONAL_EQUATION_TEXT.multiplyByDenominator,
+    parameters: { multiplier: writeFactored(common, variable) },
+  };
+}
+
+/**
+ * Solves the current equation when its sides are equal wherever its denominators are not 0, and
+ * returns whether it did.
+ */
+export function solveRationalIdentity(derivation: Derivation, variable: string): boolean {
+  const equation = getRelation(derivation);
+  const difference = readRationalFunction(getResidual(equation));
+  const fractions = getChildren(equation).flatMap(getTerms).map(readRationalFunction);
+  if (difference?.numerator.length !== 0 || !fractions.every((fraction) => fraction !== null))
+    return false;
+  const common = fractions.map(({ denominator }) => denominator).reduce(getPolynomialLcm);
+  if (getDegree(splitLinearFactors(common, variable).remainder) > 0) return false;
+  noteRestrictions(common, { derivation, variable });
+  derivation.addStep(createClearingStep(equation, common, variable));
+  applyRules(derivation, ALGEBRA_RULES);
+  const restrictions = getRationalRoots(common).map((value) =>
+    createRelation(createVariable(variable), '≠', createRational(value)),
+  );
+  const line = createJunction('and', restrictions);
+  derivation.addStep({
+    line,
+    comparedLine: equation,
+    text: RATIONAL_EQUATION_TEXT.stateIdentity,
+    parameters: { result: line },
+  });
+  return true;
 }
 
 /** Clears the denominators of an equation between sums of polynomial fractions. */
@@ -138,22 +220,5 @@ export function solveRationalEquation(
   if (proportionRoots) return proportionRoots;
 
   factorDenominators(equation, context);
-  function clearTerm(term: Expression): Expression {
-    if (isNumber(term, 0)) return term;
-    const { numerator, denominator } = requireValue(
-      readRationalFunction(removeSign(term)),
-      'a polynomial fraction',
-    );
-    const remainingFactors = writeFactored(
-      dividePolynomials(common, denominator).quotient,
-      context.variable,
-    );
-    return multiplyFactors(copySign(term, writePolynomial(numerator)), remainingFactors);
-  }
-  return continueWith(context, {
-    line: mapChildren(equation, (side) => createSum(getTerms(side).map(clearTerm))),
-    relation: 'implies',
-    text: RATIONAL_EQUATION_TEXT.multiplyByDenominator,
-    parameters: { multiplier: writeFactored(common, context.variable) },
-  });
+  return continueWith(context, createClearingStep(equation, common, context.variable));
 }

@@ -1,5 +1,5 @@
 import type { Diagram } from '../../diagrams/diagram-schema';
-import { getGradeLevel } from '../../learner';
+import { getGradeLevel, type Learner } from '../../learner';
 import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import { createRelation } from '../../math/builders';
@@ -14,6 +14,7 @@ import { Derivation } from '../core/derivation';
 import { createFunctionGraph } from '../core/function-graph';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { runUnlessUnsupported } from '../core/template';
 import { isolateTerm } from '../linear/isolate-term';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
 import { getDegree, type Polynomial } from '../polynomials/polynomial';
@@ -21,6 +22,8 @@ import { writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import { findCandidateRoots } from './find-roots';
+import { solveRationalIdentity } from './rational-equations';
+import { splitLinearFactors } from './rational-function';
 import { readDifference } from './standard-form';
 import {
   countOccurrences,
@@ -118,6 +121,22 @@ function createRootGraph(
   });
 }
 
+/** Complex roots count once they are taught, except for a plain power or when they cannot be found. */
+function chooseNumberSet(
+  equation: Relation,
+  polynomial: Polynomial | null,
+  variable: string,
+  learner: Learner,
+): 'real' | 'complex' {
+  if (!polynomial || getGradeLevel(learner.grade) < COMPLEX_GRADE_LEVEL) return 'real';
+  if (getDegree(polynomial) <= 2) return 'complex';
+  if (countOccurrences(equation, variable) === 1) return 'real';
+  const findComplexRoots = (): Expression[] =>
+    findCandidateRoots(new Derivation(learner, equation), variable, { allowsComplexRoots: true });
+  const hasEasyRoots = getDegree(splitLinearFactors(polynomial, variable).remainder) <= 2;
+  return hasEasyRoots || runUnlessUnsupported(findComplexRoots) ? 'complex' : 'real';
+}
+
 /** Solves an equation in one variable, and confirms the roots against the equation as it was given. */
 export function solveEquation(
   equation: Relation,
@@ -144,11 +163,9 @@ export function solveEquation(
     return { derivation, topicIds };
   }
 
-  const isPlainPower =
-    polynomial !== null && getDegree(polynomial) > 2 && countOccurrences(equation, variable) === 1;
-  const numberSet =
-    request.numberSet ??
-    (getGradeLevel(learner.grade) >= COMPLEX_GRADE_LEVEL && !isPlainPower ? 'complex' : 'real');
+  if (!polynomial && solveRationalIdentity(derivation, variable)) return { derivation, topicIds };
+
+  const numberSet = request.numberSet ?? chooseNumberSet(equation, polynomial, variable, learner);
   if (!polynomial && request.numberSet === 'complex') return null;
   const stepCount = derivation.steps.length;
   const candidates = sortRoots(

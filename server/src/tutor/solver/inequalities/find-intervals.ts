@@ -18,11 +18,13 @@ import type { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import { splitTerm } from '../core/term';
+import { isAbsoluteValue } from '../equations/absolute-value-equations';
 import { isolateIrrationalTerm } from '../equations/radical-equations';
 import { readDifference, requirePolynomial } from '../equations/standard-form';
 import {
   assertSupported,
   getIrrationalParts,
+  isSolvedFor,
   requireValue,
   startCase,
 } from '../equations/strategy';
@@ -33,13 +35,16 @@ import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree'
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import {
   createBound,
+  createPointInterval,
   intersectIntervals,
   REAL_LINE,
+  splitNumberLine,
   uniteIntervals,
   writeStatement,
   type Interval,
 } from './intervals';
-import { solveBySignChart } from './sign-chart';
+import { canUseSignChart, solveBySignChart } from './sign-chart';
+import { solveByTestPoints } from './test-points';
 
 type OrderOperator = Between['lowerOperator'];
 
@@ -70,6 +75,14 @@ function solveLinear(derivation: Derivation, variable: string): Interval[] {
     getOrderOperator(relation),
     requireValue(relation.left.kind === 'variable' ? relation.right : null, 'an isolated variable'),
   );
+}
+
+/** Tests that the only irrational part is an absolute value that is added, with at most a number as a factor. */
+function hasOneAbsoluteValueTerm(relation: Relation): boolean {
+  const [part, ...otherParts] = getIrrationalParts(relation);
+  const terms = [relation.left, relation.right].flatMap(getTerms).map(splitTerm);
+  const isTerm = terms.some(({ factors }) => factors.length === 1 && factors[0] === part);
+  return part !== undefined && isAbsoluteValue(part) && otherParts.length === 0 && isTerm;
 }
 
 function solveAbsoluteValue(derivation: Derivation, variable: string): Interval[] {
@@ -146,7 +159,10 @@ function addConclusion(
 function solveJunction(derivation: Derivation, variable: string, junction: Junction): Interval[] {
   const sets = junction.parts.map((part) => {
     if (part.kind === 'relation' && part.left.kind === 'variable' && readNumeral(part.right)) {
-      return createRay(getOrderOperator(part), part.right);
+      if (part.operator === '=') return [createPointInterval(part.right)];
+      return part.operator === '≠'
+        ? splitNumberLine([part.right])
+        : createRay(getOrderOperator(part), part.right);
     }
     startCase(derivation, part);
     return findIntervals(derivation, variable);
@@ -259,10 +275,13 @@ export function findIntervals(derivation: Derivation, variable: string): Interva
   if (line.kind === 'and' || line.kind === 'or') return solveJunction(derivation, variable, line);
   if (line.kind === 'between') return solveBetween(derivation, variable, line);
   const relation = getRelation(derivation);
+  if (relation.operator === '≠' && isSolvedFor(relation, variable))
+    return splitNumberLine([relation.right]);
   getOrderOperator(relation);
-  if (getIrrationalParts(relation).length > 0) return solveAbsoluteValue(derivation, variable);
+  if (hasOneAbsoluteValueTerm(relation)) return solveAbsoluteValue(derivation, variable);
   const difference = readDifference(relation);
-  return difference && getDegree(difference) <= 1
-    ? solveLinear(derivation, variable)
-    : solveBySignChart(derivation, variable);
+  if (difference && getDegree(difference) <= 1) return solveLinear(derivation, variable);
+  return canUseSignChart(relation, variable)
+    ? solveBySignChart(derivation, variable)
+    : solveByTestPoints(derivation, variable);
 }

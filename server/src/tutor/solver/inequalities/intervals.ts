@@ -27,6 +27,19 @@ export function createBound(node: Expression, isClosed: boolean): Bound {
   return { node, value: evaluateNumeric(node), isClosed };
 }
 
+export function createPointInterval(point: Expression): Interval {
+  return { lower: createBound(point, true), upper: createBound(point, true) };
+}
+
+/** Returns the open intervals between the ascending `points`, and beyond them. */
+export function splitNumberLine(points: Expression[]): Interval[] {
+  const bounds = points.map((point) => createBound(point, false));
+  return [REAL_LINE.lower, ...bounds].map((lower, index) => ({
+    lower,
+    upper: bounds[index] ?? REAL_LINE.upper,
+  }));
+}
+
 /** Returns the outer of two bounds in `direction`: 1 for upper bounds and -1 for lower bounds. */
 function getOuterBound(first: Bound, second: Bound, direction: 1 | -1): Bound {
   if (first.value === second.value) return first.isClosed ? first : second;

@@ -1,18 +1,14 @@
 import Fraction from 'fraction.js';
 import { SIGN_CHART_TEXT } from '../../locales/inequalities/sign-chart';
-import {
-  createDecimal,
-  createDifference,
-  createQuotient,
-  createRational,
-} from '../../math/builders';
-import type { Expression } from '../../math/expression';
+import { createDecimal, createQuotient, createRational } from '../../math/builders';
+import type { Expression, Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
 import { isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { getResidual } from '../../verifier/line-features';
 import { removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { createTableDiagram } from '../core/table-diagram';
@@ -33,9 +29,9 @@ import { evaluatePolynomial, getDegree, type Polynomial } from '../polynomials/p
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { isWrittenAlike } from '../symbolic/simplify';
 import {
-  createBound,
+  createPointInterval,
   formatIntervals,
-  REAL_LINE,
+  splitNumberLine,
   uniteIntervals,
   writeStatement,
   type Interval,
@@ -53,7 +49,7 @@ function getRealRoots(polynomial: Polynomial, variable: string): Expression[] {
 }
 
 /** Returns the simplest number inside `interval`. */
-function getTestValue({ lower, upper }: Interval): Fraction {
+export function getTestValue({ lower, upper }: Interval): Fraction {
   if (lower.value < 0 && upper.value > 0) return new Fraction(0);
   for (let scale = 1; scale <= 1e9; scale *= 10) {
     const scaled =
@@ -69,10 +65,6 @@ function getTestValue({ lower, upper }: Interval): Fraction {
 /** Brings the current inequality to "factored expression compared with 0". */
 function writeFactoredSide(derivation: Derivation, variable: string): RationalFunction {
   const original = getRelation(derivation);
-  requireValue(
-    readRationalFunction(createDifference(original.left, original.right)),
-    'a rational inequality',
-  );
   const isPolynomial = readDifference(original) !== null;
   const isFactored =
     isNumber(original.right, 0) && ['product', 'power'].includes(removeSign(original.left).kind);
@@ -103,6 +95,17 @@ function writeFactoredSide(derivation: Derivation, variable: string): RationalFu
   return fraction;
 }
 
+/** Tests for a rational inequality whose critical points are rational or the roots of a quadratic. */
+export function canUseSignChart(relation: Relation, variable: string): boolean {
+  const fraction = readRationalFunction(getResidual(relation));
+  return (
+    fraction !== null &&
+    [fraction.numerator, fraction.denominator].every(
+      (part) => getDegree(splitLinearFactors(part, variable).remainder) <= 2,
+    )
+  );
+}
+
 /** Solves the current polynomial or rational inequality by testing the sign between critical points. */
 export function solveBySignChart(derivation: Derivation, variable: string): Interval[] {
   const { numerator, denominator } = writeFactoredSide(derivation, variable);
@@ -118,9 +121,7 @@ export function solveBySignChart(derivation: Derivation, variable: string): Inte
     });
   }
 
-  const bounds = points.map((point) => createBound(point, false));
-  const rows = [REAL_LINE.lower, ...bounds].map((lower, index) => {
-    const interval = { lower, upper: bounds[index] ?? REAL_LINE.upper };
+  const rows = splitNumberLine(points).map((interval) => {
     const testValue = getTestValue(interval);
     return {
       interval,
@@ -155,7 +156,7 @@ export function solveBySignChart(derivation: Derivation, variable: string): Inte
     ...rows
       .filter(({ isPositive }) => isPositive === '>≥'.includes(operator))
       .map(({ interval }) => interval),
-    ...zeros.map((zero) => ({ lower: createBound(zero, true), upper: createBound(zero, true) })),
+    ...zeros.map(createPointInterval),
   ]);
   const line = writeStatement(intervals, variable);
   derivation.addStep({ line, text: SIGN_CHART_TEXT.selectIntervals, parameters: { result: line } });

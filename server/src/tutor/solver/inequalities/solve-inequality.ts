@@ -4,7 +4,7 @@ import type { Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { getVariables } from '../../math/tree';
-import { hasOnlyEquations } from '../../verifier/line-features';
+import { getRelations, hasOnlyEquations } from '../../verifier/line-features';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
@@ -56,7 +56,17 @@ export function solveInequality(
   derivation = new Derivation(learner, line),
 ): MethodResult | null {
   const [variable, ...otherVariables] = getVariables(line);
-  if (hasOnlyEquations(line) || !variable || variable === '?' || otherVariables.length > 0)
+  const hasEquation = getRelations(line).some(
+    ({ operator }) => operator === '=' || operator === '≠',
+  );
+  // "x = 3, x > 1" tests a value, unless it describes a set.
+  if (
+    hasOnlyEquations(line) ||
+    (hasEquation && !usesIntervalNotation) ||
+    !variable ||
+    variable === '?' ||
+    otherVariables.length > 0
+  )
     return null;
   const exactIntervals = findIntervals(derivation, variable);
   const intervals =

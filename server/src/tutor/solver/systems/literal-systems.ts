@@ -2,8 +2,9 @@ import { EQUATION_TEXT } from '../../locales/linear/equations';
 import { SYSTEM_TEXT } from '../../locales/systems/systems';
 import { createEquation, createProduct, createRational, createVariable } from '../../math/builders';
 import type { Expression, Junction, Relation } from '../../math/expression';
-import { isNumber } from '../../math/tree';
-import { verifyStep } from '../../verifier/verify-step';
+import { getVariables, isNumber } from '../../math/tree';
+import { evaluateStatement } from '../../verifier/evaluate-statement';
+import { createScaledSample } from '../../verifier/sampling';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { createTerm, splitTerm } from '../core/term';
@@ -120,7 +121,11 @@ export function solveLiteralSystem(
   derivation.addStep({
     line,
     relation: 'start',
-    claim: verifyStep(null, substituteAssignments(system, solution), 'auxiliary') === 'verified',
+    claim:
+      evaluateStatement(
+        substituteAssignments(system, solution),
+        createScaledSample(getVariables(system), 0).scope,
+      ) === true,
     text: SYSTEM_TEXT.stateSolution,
   });
   return { derivation, topicIds: ['systems-of-equations'] };

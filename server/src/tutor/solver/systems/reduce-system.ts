@@ -94,7 +94,8 @@ export function writeSolvedFor(equation: Relation, variable: string): Relation |
 }
 
 export function isLinearEquation(equation: Relation): boolean {
-  return getDegree(readEquationRow(equation)) <= 1;
+  const row = readDifference(equation);
+  return row !== null && getDegree(row) <= 1;
 }
 
 /** Isolates the variable that is easiest to isolate and substitutes it. Returns null when none is linear. */

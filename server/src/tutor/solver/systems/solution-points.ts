@@ -6,7 +6,8 @@ import { formatText } from '../../math/format-text';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { createFunctionGraph } from '../core/function-graph';
 import { substituteAssignments, type Assignments } from '../equations/assignments';
-import { createJunction, requireValue } from '../equations/strategy';
+import { readDifference } from '../equations/standard-form';
+import { createJunction, isSolvedFor, requireValue } from '../equations/strategy';
 import { writeSolvedFor } from './reduce-system';
 
 export function writePoint(point: Assignments): Statement {
@@ -30,7 +31,11 @@ export function createSystemGraph(
   variables: string[],
   points: Assignments[],
 ): Diagram | undefined {
-  const solved = equations.flatMap((equation) => writeSolvedFor(equation, 'y') ?? []);
+  const solved = equations.flatMap((equation) =>
+    isSolvedFor(equation, 'y')
+      ? equation
+      : ((readDifference(equation) && writeSolvedFor(equation, 'y')) ?? []),
+  );
   if (variables.join() !== 'x,y' || solved.length < equations.length) return undefined;
   const markers = points.map((point) => {
     const [x = NaN, y = NaN] = variables.map((name) =>

@@ -10,6 +10,7 @@ import { formatText } from '../../math/format-text';
 import { getVariables } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
+import { isPeriodic } from '../../verifier/line-features';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -25,6 +26,7 @@ import { createJunction, isEquation, isSolvedFor } from '../equations/strategy';
 import { getPolynomialVariables } from '../polynomials/polynomial';
 import { solveLiteralSystem } from './literal-systems';
 import { solveByCramersRule, solveByInverseMatrix, solveByRowReduction } from './matrix-methods';
+import { needsNonlinearSubstitution, solveByNonlinearSubstitution } from './nonlinear-substitution';
 import {
   isLinearEquation,
   readEquationRow,
@@ -124,7 +126,7 @@ function createPointsAnswer(
   };
 }
 
-/** Tests for a linear system of any shape, or two polynomial equations in two variables. */
+/** Tests for a linear system of any shape, or two equations in two variables. */
 function isSupportedSystem(
   equations: Relation[],
   variables: string[],
@@ -140,9 +142,9 @@ function isSupportedSystem(
     return false;
   if (variables.length < 2 || Math.max(variables.length, equations.length) > MAX_VARIABLE_COUNT)
     return false;
-  if (getPolynomialVariables(equations.flatMap(readEquationRow)).length < variables.length)
-    return false;
-  return equations.every(isLinearEquation) || (isSquare && variables.length === 2);
+  if (!equations.every(isLinearEquation))
+    return isSquare && variables.length === 2 && !equations.some(isPeriodic);
+  return getPolynomialVariables(equations.flatMap(readEquationRow)).length === variables.length;
 }
 
 export function solveSystem(
@@ -175,7 +177,9 @@ export function solveSystem(
   const context = createContext();
   const solutions =
     solveByMatrix?.(context, equations, variables) ??
-    solveByRemovingVariables(context, equations, method === 'elimination');
+    (needsNonlinearSubstitution(equations)
+      ? solveByNonlinearSubstitution(context, equations, variables)
+      : solveByRemovingVariables(context, equations, method === 'elimination'));
   const dependentSolution = solutions.find((point) => point.size < variables.length);
   const diagram = createSystemGraph(equations, variables, dependentSolution ? [] : solutions);
   if (dependentSolution)

@@ -22,6 +22,8 @@ const FUNCTION_VALUE = /^[fgh]\((?<input>[-\d./]+)\) ?= ?(?<output>[-\d./()]+)$/
 const POINT_NAME = /(?:^|(?<=[ ,;]))(?:[A-Z](?:_\d)? ?=? ?|= ?)$/;
 const COORDINATE_NAMES = /^\([a-z](?:_\d)?(?:, ?[a-z](?:_\d)?){1,2}\)$/;
 const LIST = /^(?<opening>[([])(?<content>.*[,;].*)(?<closing>[)\]])$/;
+/** The sign of "slope = 2" and of "m = undefined", and blanks for answers, as in "m = _ b = _". */
+const LOOSE_EQUALS_SIGN = /^= ?|^(?:[a-z] ?= ?_* ?)+$/i;
 const SEPARATOR = /^(?:[,;:。।¿]|\.(?!\d)|\?(?! ?[-+=]))/;
 
 /** Returns the index of the bracket that closes the one at `start`, or -1. */
@@ -59,7 +61,9 @@ export function splitMathRun(run: string): string[] {
     } else piece += character;
     index = Math.max(index, end);
   }
-  return [...pieces, piece].map((text) => text.trim()).filter(Boolean);
+  return [...pieces, piece]
+    .map((text) => text.trim().replace(LOOSE_EQUALS_SIGN, ''))
+    .filter(Boolean);
 }
 
 /** Finds the definitions among `pieces`. Beside "f(x) = 2x", the piece "f(x) = 6" is an equation. */

@@ -1,13 +1,13 @@
 import type { Statement } from '../../../math/expression';
 import type { Operand } from './operands';
 
-export type Token<Tag> = Operand | { kind: 'keyword'; tag: Tag };
+export type ProseToken<Tag> = Operand | { kind: 'keyword'; tag: Tag };
 
 type OperandOfKind<Kind> = Extract<Operand, { kind: Kind }>;
 
 /** The keywords and the math of a request, in reading order, with nothing left unread. */
 export class ProseRequest<Tag extends string> {
-  constructor(readonly tokens: readonly Token<Tag>[]) {}
+  constructor(readonly tokens: readonly ProseToken<Tag>[]) {}
 
   get keywords(): Tag[] {
     return this.tokens.flatMap((token) => (token.kind === 'keyword' ? token.tag : []));

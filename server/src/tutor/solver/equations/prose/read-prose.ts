@@ -5,13 +5,16 @@ import { foldAccents } from '../../core/phrases';
 import { extractRoundingRequest } from '../../core/rounding-request';
 import { GENERAL_WORDS } from './general-words';
 import { readDefinitions, readOperands, splitMathRun } from './operands';
-import { ProseRequest, type Token } from './prose-request';
+import { ProseRequest, type ProseToken } from './prose-request';
 
 const MAX_TEXT_LENGTH = 900;
 const PART_LABEL =
   /[ⓐ-ⓗ•]|(?<=^|[ :;])(?:\((?:[a-f]|i{1,3})\)|(?<=^|[:;,.] |and )[a-f][.)])(?= \p{L}{2})/gu;
 /** The unknown in "for b P = a + b" is not a factor of P. */
 const TARGET_BEFORE_LINE = /(?<=\bfor [a-zθ])(?= (?:[\d(√|]|[a-z](?![a-z])))/gi;
+/** "x ≠ 3, -3" is two conditions. */
+const EXCLUDED_VALUES =
+  /(?<![-+*/^] ?)(?<=^|[ |:,])([a-z]) ?≠ ?(-?\d+(?:\/\d+)?(?:, ?-?\d+(?:\/\d+)?)*)(?= *(?:$|\.(?!\d)|[;})]|,? [a-z]{2}))/gi;
 const LETTER_RUN = /^[a-zñ]+/i;
 const FOLLOWS_OPERATOR =
   /(?:[-+=*/^<>≤≥·×÷√] ?|[\d)_]|\b(?:sin|cos|tan|sec|csc|cot|log|ln)(?:\^\d)? )$/;
@@ -81,11 +84,17 @@ export function createProseReader<Tag extends string>(
       .replace(/\b([xy]) ?- ?(?=intercept|axis|coordinate|value)/gi, '$1-')
       .replace(PART_LABEL, ';')
       .replace(TARGET_BEFORE_LINE, ':')
+      .replace(EXCLUDED_VALUES, (_match, name: string, values: string) =>
+        values
+          .split(',')
+          .map((value) => `; ${name} ≠ ${value}`)
+          .join(''),
+      )
       .replace(/["“”]/g, '')
       .replace(/ {2,}/g, ' ');
     const items = scanText(text, lexicon, learner.language);
     const definitions = readDefinitions(items.filter((item) => typeof item === 'string'));
-    const tokens: Token<Tag>[] = [];
+    const tokens: ProseToken<Tag>[] = [];
     for (const item of items) {
       if (typeof item === 'string') {
         const operands = readOperands(item, definitions);

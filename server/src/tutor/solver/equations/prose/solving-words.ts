@@ -37,7 +37,7 @@ export const SOLVING_WORDS = {
      (as|in) [an ]ordered (pair|triple)[s], ordered (pair|triple)[s], point[s], coordinates, x-value[s], y-value[s], (approximate|approximation|approximations), (1|one) solution for,
      (the|a|given|each|following|indicated) number[s] (is|are|given), in addition, lie[s], within, interval, over, restricting your attention to, look for opportunities to,
      triangular form, matrix form, back[ |-]substitution, coefficient matrix, and/or, if the system has (infinite|infinitely many) solutions, parametric (form|solution[s]),
-     (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×| x | by )(2|3), curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
+     (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×| x | by )(2|3), ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
   ),
   or: 'or, o, 或, या',
   termsOf: 'in terms of, en términos de, en función de',

@@ -1,0 +1,226 @@
+import { ROOT_TEXT } from '../../../locales/equations/roots';
+import { TRIGONOMETRIC_EQUATION_TEXT } from '../../../locales/equations/trigonometric';
+import {
+  createCall,
+  createConstant,
+  createEquation,
+  createProduct,
+  createQuotient,
+  createRational,
+  createRelation,
+  createSum,
+  createVariable,
+} from '../../../math/builders';
+import type { Expression, Relation } from '../../../math/expression';
+import { formatTex } from '../../../math/format-tex';
+import { getVariables, isNumber } from '../../../math/tree';
+import { createEstimate } from '../../../verifier/estimate';
+import { evaluateNumeric } from '../../../verifier/evaluate';
+import { evaluateStatement } from '../../../verifier/evaluate-statement';
+import { getResidual } from '../../../verifier/line-features';
+import { findSignChanges } from '../../../verifier/polynomial';
+import { copySign, removeSign } from '../../arithmetic/signs';
+import { Derivation } from '../../core/derivation';
+import { createLineAnswer } from '../../core/draft-solution';
+import { createFunctionGraph } from '../../core/function-graph';
+import type { MethodResult, Problem } from '../../core/method';
+import { roundExpression } from '../../core/round-line';
+import { createBound, type Interval } from '../../inequalities/intervals';
+import { createRadianForm } from '../../symbolic/create-form';
+import { simplifyExpression } from '../../symbolic/simplify';
+import { writeForm } from '../../symbolic/write-form';
+import { readAngle, type Angle } from '../../trigonometry/angle';
+import { sortRoots } from '../solve-equation';
+import { assertSupported, createJunction, isComplexValue } from '../strategy';
+import {
+  writeFamily,
+  writeInUnit,
+  type AngleFamily,
+  type TrigonometricContext,
+} from './basic-equations';
+import { findFamilies } from './find-families';
+import { getTrigonometricCalls } from './identities';
+
+const MAX_SOLUTION_COUNT = 24;
+const DEFAULT_DEGREE_PLACES = 2;
+const SCAN_STEP_COUNT = 720;
+const TOLERANCE = 1e-9;
+/** Enough periods of a family to meet each position in which the equation can be undefined. */
+const TESTED_PERIOD_COUNT = 12;
+
+function isSolution(equation: Relation, variable: string, angle: number): boolean {
+  return (
+    evaluateStatement(equation, { [variable]: createEstimate(angle, TOLERANCE) }) === true &&
+    Math.abs(evaluateNumeric(getResidual(equation), { [variable]: angle + TOLERANCE })) < 1e-3
+  );
+}
+
+function listMembers({ start, period }: AngleFamily, { lower, upper }: Interval): Expression[] {
+  const [origin, length] = [evaluateNumeric(start), evaluateNumeric(period)];
+  const firstIndex = Math.ceil(
+    (lower.value - origin) / length + (lower.isClosed ? -TOLERANCE : TOLERANCE),
+  );
+  const lastIndex = Math.floor(
+    (upper.value - origin) / length + (upper.isClosed ? TOLERANCE : -TOLERANCE),
+  );
+  assertSupported(lastIndex - firstIndex < MAX_SOLUTION_COUNT, 'a short list of solutions');
+  return Array.from({ length: Math.max(0, lastIndex - firstIndex + 1) }, (_item, index) =>
+    simplifyExpression(
+      createSum([start, createProduct([createRational(firstIndex + index), period])]),
+    ),
+  );
+}
+
+/** Scans `domain` for a change of sign that is neither a pole nor one of `roots`. */
+function hasMissedRoot(
+  equation: Relation,
+  variable: string,
+  domain: Interval,
+  roots: Expression[],
+): boolean {
+  const positions = roots.map((root) => evaluateNumeric(root));
+  const stepSize = (domain.upper.value - domain.lower.value) / SCAN_STEP_COUNT;
+  const evaluateAt = (position: number): number =>
+    evaluateNumeric(getResidual(equation), { [variable]: position });
+  const grid = Array.from(
+    { length: SCAN_STEP_COUNT },
+    (_item, index) => domain.lower.value + (index + 0.37) * stepSize,
+  );
+  return findSignChanges(evaluateAt, grid).some(
+    (position) =>
+      isSolution(equation, variable, position) &&
+      !positions.some((other) => Math.abs(other - position) < stepSize),
+  );
+}
+
+/** Writes "variable = angle". Degrees that are not exact, and radians on request, are rounded. */
+function writeSolution(
+  angle: Expression,
+  { variable, unit }: TrigonometricContext,
+  decimalPlaces: number | null,
+): Relation {
+  const unknown = createVariable(variable);
+  const isExact = readAngle(angle) !== null;
+  if (unit === 'degrees' && !isExact) {
+    const degrees = createQuotient(
+      createProduct([createRational(180), angle]),
+      createConstant('pi'),
+    );
+    const rounded = roundExpression(degrees, decimalPlaces ?? DEFAULT_DEGREE_PLACES);
+    return createRelation(
+      unknown,
+      '≈',
+      copySign(rounded, createCall('degrees', removeSign(rounded))),
+    );
+  }
+  const isRounded = unit === 'radians' && decimalPlaces !== null && evaluateNumeric(angle) !== 0;
+  return isRounded
+    ? createRelation(unknown, '≈', roundExpression(angle, decimalPlaces))
+    : createEquation(unknown, writeInUnit(angle, unit));
+}
+
+function stateSolutionsInDomain(
+  equation: Relation,
+  families: AngleFamily[],
+  domain: Interval,
+  context: TrigonometricContext,
+  decimalPlaces: number | null,
+): void {
+  const { derivation, variable } = context;
+  const roots = sortRoots(families.flatMap((family) => listMembers(family, domain))).filter(
+    (root) => isSolution(equation, variable, evaluateNumeric(root)),
+  );
+  const line = createJunction(
+    'or',
+    roots.map((root) => writeSolution(root, context, decimalPlaces)),
+  );
+  const markers = roots.map((root) => ({
+    x: evaluateNumeric(root),
+    y: 0,
+    label: '',
+    isOpen: false,
+  }));
+  const isDrawn =
+    context.unit === 'radians' &&
+    getTrigonometricCalls(equation).every(({ name }) => name === 'sin' || name === 'cos');
+  const curves = [
+    { expression: isNumber(equation.right, 0) ? equation.left : getResidual(equation) },
+  ];
+  derivation.addStep({
+    line,
+    relation: 'start',
+    claim: !hasMissedRoot(equation, variable, domain, roots),
+    diagram: isDrawn
+      ? createFunctionGraph({
+          variable,
+          curves,
+          markers,
+          domain: { from: domain.lower.value, to: domain.upper.value },
+        })
+      : undefined,
+    text: roots.length > 0 ? TRIGONOMETRIC_EQUATION_TEXT.keepInterval : ROOT_TEXT.stateNoSolution,
+    parameters: { result: line },
+  });
+}
+
+function stateGeneralSolution(
+  equation: Relation,
+  families: AngleFamily[],
+  context: TrigonometricContext,
+  decimalPlaces: number | null,
+): void {
+  const { derivation, variable, unit } = context;
+  const validFamilies = families.filter(({ start, period }) => {
+    const results = Array.from({ length: TESTED_PERIOD_COUNT }, (_item, index) =>
+      isSolution(equation, variable, evaluateNumeric(start) + index * evaluateNumeric(period)),
+    );
+    assertSupported(
+      new Set(results).size === 1,
+      'a family that is wholly inside or outside the domain',
+    );
+    return results[0];
+  });
+  const parts = validFamilies.map(({ start, period }) => {
+    const solution = writeSolution(start, context, decimalPlaces);
+    return { ...solution, right: writeFamily({ start: solution.right, period }, variable, unit) };
+  });
+  const line = createJunction('or', parts);
+  const turn = {
+    lower: createBound(createRational(0), true),
+    upper: createBound(writeForm(createRadianForm(360)), true),
+  };
+  derivation.addStep({
+    line,
+    relation: 'start',
+    claim: !hasMissedRoot(
+      equation,
+      variable,
+      turn,
+      validFamilies.flatMap((family) => listMembers(family, turn)),
+    ),
+    text: parts.length > 0 ? ROOT_TEXT.stateSolutions : ROOT_TEXT.stateNoSolution,
+    parameters: { result: line },
+  });
+}
+
+/** Gives the solutions in `domain`, whose bounds are in radians, or the general solution with no domain. */
+export function solveTrigonometricEquation(
+  equation: Relation,
+  { learner, decimalPlaces }: Problem,
+  domain: Interval | null,
+  unit: Angle['unit'],
+): MethodResult | null {
+  const [variable, ...otherVariables] = getVariables(equation);
+  if (!variable || otherVariables.length > 0 || isComplexValue(equation)) return null;
+  const context = { derivation: new Derivation(learner, equation), variable, unit };
+  const families = findFamilies(context);
+  if (domain) stateSolutionsInDomain(equation, families, domain, context, decimalPlaces);
+  else stateGeneralSolution(equation, families, context, decimalPlaces);
+  const { derivation } = context;
+  return {
+    derivation,
+    topicIds: ['trigonometry'],
+    problemMarkup: formatTex(equation),
+    answer: { ...createLineAnswer(derivation.line, learner.language), isRounded: true },
+  };
+}
