@@ -63,6 +63,8 @@ export type AnswerGrade = (typeof ANSWER_GRADES)[number];
 export interface CheckLineRequest extends Learner {
   /** `boardText` of the current step. */
   previousText: string;
+  /** `boardText` of each later step that has one, in order. */
+  laterTexts: string[];
   lineText: string;
 }
 

@@ -85,8 +85,10 @@ export async function checkLine(
   await rateLimiter.consume('tutorRequest', learner.profileId);
   const { boardText: previousText } = await getStepRow(database, sessionId, stepIndex);
   if (previousText === null) return { ...screening, verdict: 'unchecked' };
+  const laterSteps = (await listStepRows(database, sessionId)).slice(stepIndex + 1);
+  const laterTexts = laterSteps.flatMap(({ boardText }) => boardText ?? []);
 
-  const request = { ...getAnonymousLearner(session), previousText, lineText: text };
+  const request = { ...getAnonymousLearner(session), previousText, laterTexts, lineText: text };
   const verdict = await callTutor(context, (signal) => tutorEngine.checkLine(request, signal));
   return { ...screening, verdict };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { escapePattern } from '../escape-pattern';
 import type { Language } from '../learner';
 import { isStatement } from '../math/tree';
 import { getTopic } from '../topics/topic-catalog';
@@ -76,8 +77,10 @@ function assertAnswerFollows(reply: PracticeReply, language: Language): void {
 
 /** Drops each hint that states the answer, unless the problem itself contains those words. */
 function selectHints({ problem, answer, hints }: PracticeReply): string[] {
-  const escapedAnswer = answer.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  const answerPattern = new RegExp(`(?<![a-z\\d]|\\d\\.)${escapedAnswer}(?![a-z\\d]|\\.\\d)`, 'i');
+  const answerPattern = new RegExp(
+    `(?<![a-z\\d]|\\d\\.)${escapePattern(answer)}(?![a-z\\d]|\\.\\d)`,
+    'i',
+  );
   if (answerPattern.test(problem)) return hints;
   const safeHints = hints.filter((hint) => !answerPattern.test(hint));
   if (safeHints.length === 0) {

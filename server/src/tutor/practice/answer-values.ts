@@ -93,15 +93,53 @@ function parseEntry(entry: string, answerUnit: AnswerUnit | null): Expression | 
   return tryParseExpression(hasUnit ? text.slice(0, -answerUnit.text.length) : text);
 }
 
-/** Reads typed entries without their names ("x ="), their unit or a constant of integration. */
-export function parseTypedValues(text: string, answerUnit: AnswerUnit | null): Expression[] | null {
-  const entries = splitEntries(
-    text.replace(/^[^=]*=\s*(?=[([⟨<].*,)/, '').replace(/^<(.*)>$/, '($1)'),
+/** Returns "ra" for the entry "R_(A) = 15", and '' for an entry without a name. */
+function getEntryName(entry: string): string {
+  return (/^(\p{L}[\w() ]*)[=≈]/u.exec(entry)?.[1] ?? '').replace(/[_() ]/g, '').toLowerCase();
+}
+
+function listEntries(text: string): string[] {
+  return splitEntries(
+    text
+      .replace(/^[^=]*=\s*(?=[([⟨<].*,)/, '')
+      .replace(/^<(.*)>$/, '($1)')
+      // "x = 1 y = 2" has no separator.
+      .replace(/(?<== ?-?[\d./]+) (?=[a-z] ?=)/gi, ', '),
   );
-  // Named entries may come in any order: "y = 1, x = 3".
-  const areNamed = entries.every((entry) => /^[a-z] ?=/i.test(entry));
-  const values = (areNamed ? entries.toSorted() : entries).map((entry) =>
+}
+
+/** Returns null unless `entries` are several, each with a name of its own. */
+function getDistinctNames(entries: string[]): string[] | null {
+  const names = entries.map(getEntryName);
+  const areDistinct = !names.includes('') && new Set(names).size === names.length;
+  return areDistinct && names.length > 1 ? names : null;
+}
+
+/**
+ * Puts named entries, which may be typed in any order, in the order of the solver's answer
+ * `shownText`. Returns null when that answer names other unknowns.
+ */
+function orderEntries(entries: string[], shownText: string): string[] | null {
+  const names = getDistinctNames(entries);
+  if (!names) return entries;
+  const expectedNames = getDistinctNames(listEntries(shownText)) ?? names.toSorted();
+  if (!names.every((name) => expectedNames.includes(name))) return null;
+  return expectedNames.flatMap((name) => entries[names.indexOf(name)] ?? []);
+}
+
+/** Reads typed entries without their names ("x ="), their unit or a constant of integration. */
+export function parseTypedValues(
+  text: string,
+  shownText: string,
+  answerUnit: AnswerUnit | null,
+): Expression[] | null {
+  const values = orderEntries(listEntries(text), shownText)?.map((entry) =>
     parseEntry(entry, answerUnit),
   );
-  return values.every((value) => value !== null) ? values : null;
+  return values?.every((value) => value !== null) ? values : null;
+}
+
+/** "1 2 5 10" is a list when the answer has several values. */
+export function separateIntegers(text: string, valueCount: number): string {
+  return valueCount > 1 && /^-?\d+(?: -?\d+)+$/.test(text) ? text.replaceAll(' ', ', ') : text;
 }

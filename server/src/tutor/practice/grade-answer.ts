@@ -15,6 +15,7 @@ import {
   convertRemainder,
   parseExpectedValues,
   parseTypedValues,
+  separateIntegers,
   type AnswerUnit,
 } from './answer-values';
 import { normalizeTypedText } from './read-typed-line';
@@ -59,6 +60,11 @@ function foldSequence(text: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\p{L}\d]/gu, '');
+}
+
+/** Writes the words and initials for true and false as 1 and 0. */
+function convertTruthValues(text: string): string {
+  return text.replace(/false|falso|असत्य|假|f/gi, '0').replace(/true|verdadero|सत्य|真|[tv]/gi, '1');
 }
 
 /** Ignores case, accents and every space but the one in a mixed number. */
@@ -142,7 +148,9 @@ export function gradeAnswer({ problem, answerText, language, grade }: GradeReque
   if (foldText(normalizeTypedText(answerText, 'en') ?? '') === foldText(shownText))
     return 'correct';
   if (SEQUENCE_TOPIC_IDS.includes(problem.topicId)) {
-    return foldSequence(answerText) === foldSequence(answer.text) ? 'correct' : 'incorrect';
+    const sequence =
+      problem.topicId === 'boolean-logic' ? convertTruthValues(answerText) : answerText;
+    return foldSequence(sequence) === foldSequence(answer.text) ? 'correct' : 'incorrect';
   }
   const text = normalizeTypedText(answerText, language);
   if (!text) return 'unreadable';
@@ -157,12 +165,16 @@ export function gradeAnswer({ problem, answerText, language, grade }: GradeReque
 
   const unit = findAnswerUnit(problem.topicId, shownText);
   const typedValues = parseTypedValues(
-    convertRemainder(text, /÷ (\d+)/.exec(problem.text)?.[1]),
+    separateIntegers(
+      convertRemainder(text, /÷ (\d+)/.exec(problem.text)?.[1]),
+      expectedValues.length,
+    ),
+    shownText,
     unit,
   );
   if (!typedValues) return 'unreadable';
   const expectedExpressions = expectedValues.filter(isExpression);
-  const shownValues = parseTypedValues(shownText, unit);
+  const shownValues = parseTypedValues(shownText, shownText, unit);
   return gradeValues(
     problem.topicId,
     typedValues,

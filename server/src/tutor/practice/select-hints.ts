@@ -1,3 +1,4 @@
+import { escapePattern } from '../escape-pattern';
 import type { DraftSolution } from '../solution';
 
 const MAX_HINT_COUNT = 3;
@@ -11,8 +12,7 @@ function getResultTexts({ answer }: DraftSolution): string[] {
 
 /** "4" is in "x = 4." but not in "14" or "4.5". */
 function containsResult(text: string, result: string): boolean {
-  const literal = result.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  return new RegExp(`(?<!\\d[./]?)${literal}(?![./]?\\d)`).test(text);
+  return new RegExp(`(?<!\\d[./]?)${escapePattern(result)}(?![./]?\\d)`).test(text);
 }
 
 /** Turns the first steps into hints: what to do and why, leaving out whatever states the answer. */

@@ -72,17 +72,21 @@ describe('explanations and questions', () => {
 
 describe('line checks', () => {
   test.each([
-    [0, '2x + 6 = 14'],
-    [1, '2x = 8'],
-  ])('stepIndex %s checks the line against %s', async (stepIndex, previousText) => {
-    const { postToSession, tutorEngine } = await buildSolvedLesson();
-    const response = await postToSession('line-checks', { stepIndex, text: 'x = 4' });
-    expect(response.json().verdict).toBe('follows');
-    expect(tutorEngine.checkLine.mock.calls[0][0]).toMatchObject({
-      previousText,
-      lineText: 'x = 4',
-    });
-  });
+    [0, '2x + 6 = 14', ['2x = 8', 'x = 4']],
+    [1, '2x = 8', ['x = 4']],
+  ])(
+    'stepIndex %s checks the line against %s, then %j',
+    async (stepIndex, previousText, laterTexts) => {
+      const { postToSession, tutorEngine } = await buildSolvedLesson();
+      const response = await postToSession('line-checks', { stepIndex, text: 'x = 4' });
+      expect(response.json().verdict).toBe('follows');
+      expect(tutorEngine.checkLine.mock.calls[0][0]).toMatchObject({
+        previousText,
+        laterTexts,
+        lineText: 'x = 4',
+      });
+    },
+  );
 
   test('a line after prose is unchecked', async () => {
     const lesson = await buildTestLesson();

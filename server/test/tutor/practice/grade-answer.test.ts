@@ -9,6 +9,8 @@ import { TOPICS, type Topic } from '../../../src/tutor/topics/topic-catalog';
 import { getSolution } from '../solver/solver-helpers';
 
 const SEED_COUNT = 8;
+const BEAM_TEXT =
+  'A simply supported beam of length 6 m has a 18 kN load 1 m from the left support. Find the reactions.';
 
 function gradeTypedAnswer(topicId, text, answerText, learner = { language: 'en', grade: '9' }) {
   const { values } = getSolution(text, learner).answer;
@@ -64,6 +66,15 @@ test.each([
   ['quadratic-equations', 'x² = 9', '±3', 'correct'],
   ['systems-of-equations', '4x + 2y = -4; 3x − y = 7', '(1, -4)', 'correct'],
   ['systems-of-equations', '4x + 2y = -4; 3x − y = 7', 'y = -4, x = 1', 'correct'],
+  ['systems-of-equations', '4x + 2y = -4; 3x − y = 7', 'Y = -4, x = 1', 'correct'],
+  ['systems-of-equations', '4x + 2y = -4; 3x − y = 7', 'x=1 y=-4', 'correct'],
+  ['systems-of-equations', '4x + 2y = -4; 3x − y = 7', 'Y = 1, x = -4', 'incorrect'],
+  ['systems-of-equations', '4x + 2y = -4; 3x − y = 7', 'y = 1, z = -4', 'unreadable'],
+  ['moments-and-beams', BEAM_TEXT, 'RB = 3, RA = 15', 'correct'],
+  ['moments-and-beams', BEAM_TEXT, 'RB = 15, RA = 3', 'incorrect'],
+  ['factors-and-primes', 'List all the factors of 10', '1 2 5 10', 'correct'],
+  ['boolean-logic', 'Write the truth table for A OR NOT B', 'T, F, true, T', 'correct'],
+  ['boolean-logic', 'Write the truth table for A OR NOT B', 'T, T, F, T', 'incorrect'],
   ['systems-of-equations', '4x + 2y = -4; 3x − y = 7', '(-4, 1)', 'incorrect'],
   ['factoring', 'Factor: x² + 6x − 7', '(x-1)(7+x)', 'correct'],
   ['factoring', 'Factor: 2x^3 - 18x', '2x(x^2 - 9)', 'wrong_form'],
