@@ -2,10 +2,10 @@ import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { App, AppContext } from '../src/context';
-import { accounts } from '../src/db/schema/accounts';
 import { profiles } from '../src/db/schema/profiles';
 import { accessTokens, linkTokens } from '../src/db/schema/tokens';
 import { ApiError } from '../src/errors';
+import { findAccountByEmail } from '../src/modules/accounts/account-store';
 import { emailBodySchema } from '../src/modules/accounts/schemas';
 import type { FakeMailer } from './fake-mailer';
 
@@ -22,7 +22,7 @@ export function registerTestControlRoutes(
   mailer: FakeMailer,
 ): void {
   async function getAccountId(email: string): Promise<string> {
-    const [account] = await database.select().from(accounts).where(eq(accounts.email, email));
+    const account = await findAccountByEmail(database, email);
     if (!account) throw new ApiError('not_found', 'No account has this email');
     return account.id;
   }

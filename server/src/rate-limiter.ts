@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { addMilliseconds, getSecondsUntil, HOUR_MS, MINUTE_MS, type Clock } from './clock';
-import { getOnlyRow, type Database } from './db/database';
+import { getOnlyRow, type Database, type QueryExecutor } from './db/database';
 import { rateLimitCounters } from './db/schema/rate-limits';
 import { ApiError } from './errors';
 import { hashToken } from './secrets';
@@ -30,6 +30,8 @@ export interface RateLimiter {
   consume(name: RateLimitName, key: string): Promise<void>;
   /** Uncounts one request, for limits that apply to failures only. */
   refund(name: RateLimitName, key: string): Promise<void>;
+  /** Uncounts every request by `key`, once `executor` commits. */
+  clear(executor: QueryExecutor, name: RateLimitName, key: string): Promise<void>;
 }
 
 export function createRateLimiter(
@@ -72,7 +74,11 @@ export function createRateLimiter(
       await database
         .update(rateLimitCounters)
         .set({ requestCount: sql`greatest(${requestCount} - 1, 0)` })
-        .where(sql`${keyHash} = ${hashKey(name, key)}`);
+        .where(eq(keyHash, hashKey(name, key)));
+    },
+
+    async clear(executor, name, key) {
+      await executor.delete(rateLimitCounters).where(eq(keyHash, hashKey(name, key)));
     },
   };
 }

@@ -12,6 +12,15 @@ export async function getAccount(executor: QueryExecutor, accountId: string): Pr
   return requireAccount(await executor.select().from(accounts).where(eq(accounts.id, accountId)));
 }
 
+/** `email` must be normalized by `emailSchema`. */
+export async function findAccountByEmail(
+  executor: QueryExecutor,
+  email: string,
+): Promise<Account | undefined> {
+  const [account] = await executor.select().from(accounts).where(eq(accounts.email, email));
+  return account;
+}
+
 /** Returns the account and makes other `lockAccount` calls wait until `transaction` ends. */
 export async function lockAccount(transaction: Transaction, accountId: string): Promise<Account> {
   return requireAccount(

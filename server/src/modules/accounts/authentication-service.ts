@@ -8,7 +8,7 @@ import { ApiError } from '../../errors';
 import { hashSecret, verifySecret } from '../../secrets';
 import { expireLinks } from '../links/link-tokens';
 import { issueAccessToken, type Principal } from './access-tokens';
-import { getAccount } from './account-store';
+import { findAccountByEmail, getAccount } from './account-store';
 import type { credentialsSchema, passwordChangeSchema, signUpSchema } from './schemas';
 
 type Context = Pick<AppContext, 'database' | 'clock' | 'rateLimiter'>;
@@ -39,7 +39,7 @@ export async function signIn(
 ): Promise<string> {
   await rateLimiter.consume('signInByAddress', clientAddress);
   await rateLimiter.consume('signInByEmail', email);
-  const [account] = await database.select().from(accounts).where(eq(accounts.email, email));
+  const account = await findAccountByEmail(database, email);
   if (!account || !(await verifySecret(account.passwordHash, password))) {
     throw new ApiError('invalid_credentials', 'The email or password is wrong');
   }

@@ -22,6 +22,9 @@ export function registerPasswordResetPages(app: App, context: AppContext): void 
     async applyForm(transaction, { account }, { password }) {
       const change = { accountId: account.id, password, keptTokenIds: [] };
       await replacePassword(transaction, change, context.clock.getNow());
+      // A parent who forgot the password may have used up both limits by guessing it.
+      await context.rateLimiter.clear(transaction, 'signInByEmail', account.email);
+      await context.rateLimiter.clear(transaction, 'parentPassword', account.id);
       const { done } = MESSAGES[account.language].passwordReset;
       return createNoticePage(account.language, done, { tone: 'success' });
     },

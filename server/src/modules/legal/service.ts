@@ -1,5 +1,6 @@
 import type { Config } from '../../config';
 import type { Language, Localized } from '../../tutor/learner';
+import { getPageUrl } from '../../web/page-url';
 import { LINK_TYPES } from '../links/link-tokens';
 import { createEnglishText } from './documents/en';
 import { createSpanishText } from './documents/es';
@@ -31,7 +32,7 @@ export function getLegalDocument(
   const urls: Record<LegalLinkName, string> = {
     youtubeTerms: 'https://www.youtube.com/t/terms',
     googlePrivacy: 'https://policies.google.com/privacy',
-    accountDeletion: `${config.PUBLIC_URL}${LINK_TYPES.delete_account.path}?language=${language}`,
+    accountDeletion: getPageUrl(config, LINK_TYPES.delete_account.path, language),
   };
   return {
     title: text[name].title,

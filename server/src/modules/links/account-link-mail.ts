@@ -5,6 +5,7 @@ import { accounts } from '../../db/schema/accounts';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { MESSAGES } from '../../locales';
 import { renderMail } from '../../web/render-mail';
+import { findAccountByEmail } from '../accounts/account-store';
 import { issueLink, LINK_TYPES } from './link-tokens';
 
 const TASK_NAME = 'send_account_link';
@@ -27,7 +28,7 @@ export async function requestAccountLink(
 ): Promise<void> {
   await rateLimiter.consume('mailByAddress', clientAddress);
   await rateLimiter.consume('mailByRecipient', email);
-  const [account] = await database.select().from(accounts).where(eq(accounts.email, email));
+  const account = await findAccountByEmail(database, email);
   if (account) {
     await enqueueJob(database, TASK_NAME, { accountId: account.id, purpose }, { maxAttempts: 8 });
   }

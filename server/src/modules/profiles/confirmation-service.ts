@@ -8,6 +8,7 @@ import { profiles, type Profile } from '../../db/schema/profiles';
 import { ApiError } from '../../errors';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { MESSAGES } from '../../locales';
+import { getPageUrl } from '../../web/page-url';
 import { renderMail } from '../../web/render-mail';
 import { getAccount } from '../accounts/account-store';
 import { issueLink, LINK_TYPES } from '../links/link-tokens';
@@ -106,7 +107,7 @@ export function registerFollowUpTask({ config, database, mailer, jobRunner }: Ap
       if (!row) return;
       const { language } = row.account;
       const text = MESSAGES[language].confirmation.followUpMail(row.firstName);
-      const deletionUrl = `${config.PUBLIC_URL}${LINK_TYPES.delete_account.path}?language=${language}`;
+      const deletionUrl = getPageUrl(config, LINK_TYPES.delete_account.path, language);
       await mailer.sendMail(renderMail(config, row.account, text, deletionUrl));
     },
   );

@@ -30,6 +30,22 @@ describe('password reset', () => {
     expect(await canSignIn(setup, setup.email, PASSWORD)).toBe(false);
   });
 
+  it('ends the lockouts that wrong guesses caused', async () => {
+    const setup = await setUpFamily({ rateLimits: RATE_LIMITS });
+    const { sendRequest, email } = setup;
+    for (let count = 0; count < RATE_LIMITS.signInByEmail.maxCount; count += 1) {
+      await canSignIn(setup, email, 'a wrong guess');
+      await sendRequest('POST', '/auth/parent-token', setup.accountToken, {
+        password: 'a wrong guess',
+      });
+    }
+    const credentials = { email, password: NEW_PASSWORD };
+    await submitForm(setup, await requestResetLink(setup), credentials);
+    const { accessToken } = (await sendRequest('POST', '/auth/sign-in', null, credentials)).json();
+    const response = await sendRequest('POST', '/auth/parent-token', accessToken, credentials);
+    expect(response.statusCode).toBe(200);
+  });
+
   it('signs every device out', async () => {
     const setup = await setUpFamily();
     await submitForm(setup, await requestResetLink(setup), { password: NEW_PASSWORD });
