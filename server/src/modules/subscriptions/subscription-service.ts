@@ -77,8 +77,13 @@ async function synchronizePurchase(
   }
   const report = { store, subscription, checkedAt, claimantId };
   const isSaved = await saveStoreReport(context.database, report);
-  if (isSaved && subscription.acknowledge && isEntitlingState(subscription.state)) {
+  if (!isSaved || !subscription.acknowledge || !isEntitlingState(subscription.state)) return;
+  try {
     await callStore(context, store, subscription.acknowledge);
+  } catch (error) {
+    if (!claimantId) throw error;
+    // The subscription is granted, so the buyer's request succeeds and a job acknowledges it.
+    await enqueueRefresh(context, { store, purchaseId });
   }
 }
 

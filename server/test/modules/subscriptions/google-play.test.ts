@@ -47,7 +47,7 @@ async function setUpGooglePlay() {
     acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
     lineItems: createLineItems(30 * DAY_MS),
   };
-  const errorStatuses = { purchase: null, certificates: null };
+  const errorStatuses = { purchase: null, certificates: null, nextAcknowledgement: null };
   const server = await startRecordingServer(({ url: { pathname } }) => {
     if (pathname === '/certificates') {
       const body = { test: googleKeys.publicKey.export({ type: 'spki', format: 'pem' }) };
@@ -60,6 +60,9 @@ async function setUpGooglePlay() {
       pathname ===
       `${PURCHASES_PATH}/subscriptions/chalkstep.monthly/tokens/${PURCHASE_TOKEN}:acknowledge`
     ) {
+      const status = errorStatuses.nextAcknowledgement;
+      errorStatuses.nextAcknowledgement = null;
+      if (status) return { status, body: {} };
       purchase.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
       return { body: {} };
     }
@@ -139,6 +142,14 @@ describe('Google Play purchases', () => {
     await submitPurchase();
     await submitPurchase();
     expect(countAcknowledgements()).toBe(1);
+  });
+
+  it('grants a purchase whose acknowledgement fails, and acknowledges it in a job', async () => {
+    const { purchase, errorStatuses, submitPurchase, waitForJobs } = await setUpGooglePlay();
+    errorStatuses.nextAcknowledgement = 503;
+    expect((await submitPurchase()).status).toBe('active');
+    await waitForJobs();
+    expect(purchase.acknowledgementState).toBe('ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
   });
 
   it('does not acknowledge a pending purchase', async () => {
