@@ -1,6 +1,7 @@
-import OpenAI, { toFile } from 'openai';
+import { toFile } from 'openai';
 import { z } from 'zod';
 import type { Localized } from '../tutor/learner';
+import { createOpenAiClient } from '../tutor/model/openai-client';
 import type { SpeechSynthesizer } from './speech-synthesizer';
 import type { Transcriber } from './transcriber';
 import { setWavSizes } from './wav-header';
@@ -18,13 +19,8 @@ export interface SpeechEndpoint extends AudioEndpoint {
 
 const transcriptionSchema = z.object({ text: z.string() });
 
-function createClient({ baseUrl, apiKey }: AudioEndpoint): OpenAI {
-  // The client requires a key; a server without authentication ignores it.
-  return new OpenAI({ baseURL: baseUrl, apiKey: apiKey ?? 'unused', maxRetries: 1 });
-}
-
 export function createEndpointSynthesizer(endpoint: SpeechEndpoint): SpeechSynthesizer {
-  const client = createClient(endpoint);
+  const client = createOpenAiClient(endpoint);
   return {
     async synthesizeSpeech(text, language, signal) {
       const response = await client.audio.speech.create(
@@ -42,7 +38,7 @@ export function createEndpointSynthesizer(endpoint: SpeechEndpoint): SpeechSynth
 }
 
 export function createEndpointTranscriber(endpoint: AudioEndpoint): Transcriber {
-  const client = createClient(endpoint);
+  const client = createOpenAiClient(endpoint);
   return {
     async transcribeRecording({ audio, extension, mimeType }, language, signal) {
       const file = await toFile(audio, `recording.${extension}`, { type: mimeType });

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   createEndpointSynthesizer,
   createEndpointTranscriber,
@@ -27,6 +27,17 @@ describe('speech endpoint', () => {
       input: 'Hola',
       response_format: 'wav',
     });
+  });
+
+  test('sends no credential that the operator did not configure for it', async () => {
+    vi.stubEnv('OPENAI_ORG_ID', 'another-service');
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const { endpoint, requests } = await startEndpoint(createWav(1));
+    const synthesizer = createEndpointSynthesizer({ ...endpoint, apiKey: undefined });
+    await synthesizer.synthesizeSpeech('Hi', 'en', SIGNAL);
+    expect(Object.keys(requests[0].headers).join()).not.toMatch(
+      /authorization|openai-organization/,
+    );
   });
 
   test('replaces the placeholder sizes of streamed audio', async () => {

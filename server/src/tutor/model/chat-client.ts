@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import OpenAI, { APIError } from 'openai';
+import { APIError } from 'openai';
 import type { ChatCompletionCreateParamsNonStreaming } from 'openai/resources/chat/completions';
 import { z } from 'zod';
 import { ModelError, RejectedReplyError } from './model-error';
+import { createOpenAiClient } from './openai-client';
 import { createCorrectionPrompt } from './prompts/correction-prompt';
 import { parseReply } from './parse-reply';
 
@@ -55,17 +56,7 @@ const completionSchema = z.object({
 });
 
 export function createChatClient(options: ModelOptions): ChatClient {
-  const client = new OpenAI({
-    baseURL: options.baseUrl,
-    // The package requires a key, and reads OPENAI_* variables for every option left undefined.
-    apiKey: options.apiKey ?? 'unused',
-    defaultHeaders: options.apiKey ? {} : { Authorization: null },
-    organization: null,
-    project: null,
-    logLevel: 'off',
-    // Its own retry delay ignores the abort signal.
-    maxRetries: 0,
-  });
+  const client = createOpenAiClient(options);
 
   async function sendRequest(
     body: CompletionBody,
@@ -73,7 +64,8 @@ export function createChatClient(options: ModelOptions): ChatClient {
     signal: AbortSignal,
   ): Promise<unknown> {
     try {
-      return await client.chat.completions.create(body, { signal });
+      // The package never removes its abort listener, so each request gets a signal of its own.
+      return await client.chat.completions.create(body, { signal: AbortSignal.any([signal]) });
     } catch (error) {
       signal.throwIfAborted();
       const delayMs = canRetry ? getRetryDelay(error) : null;
