@@ -242,9 +242,23 @@ export const EXPRESSION_TEXT = {
   },
 } satisfies Record<string, RuleText>;
 
-export const NOT_REAL_ANSWER: Localized = {
-  en: 'Not a real number',
-  es: 'No es un número real',
-  zh: '不是实数',
-  hi: 'वास्तविक संख्या नहीं है',
-};
+export const NOT_REAL_ANSWERS = {
+  real: {
+    en: 'Not a real number',
+    es: 'No es un número real',
+    zh: '不是实数',
+    hi: 'वास्तविक संख्या नहीं है',
+  },
+  realWithNote: {
+    en: 'Not a real number (as a complex number, {value})',
+    es: 'No es un número real (como número complejo, {value})',
+    zh: '不是实数（在复数范围内是 {value}）',
+    hi: 'वास्तविक संख्या नहीं (सम्मिश्र संख्या के रूप में {value})',
+  },
+  complex: {
+    en: '{value} (not a real number)',
+    es: '{value} (no es un número real)',
+    zh: '{value}（不是实数）',
+    hi: '{value} (वास्तविक संख्या नहीं)',
+  },
+} satisfies Record<string, Localized>;

@@ -169,4 +169,48 @@ export const SPECIAL_PRODUCT_TEXT = {
       'a² + 2ab + b² बराबर (a + b)², और a² − 2ab + b² बराबर (a − b)²।',
     ],
   },
+  oddPowers: {
+    en: [
+      'Factor the sum or difference of powers',
+      'Both terms are powers with the odd exponent {exponent}, so {factor} is a factor.',
+      'For an odd n, aⁿ − bⁿ has the factor a − b and aⁿ + bⁿ has the factor a + b. Dividing gives the other factor.',
+    ],
+    es: [
+      'Factoriza la suma o diferencia de potencias',
+      'Los dos términos son potencias de exponente impar {exponent}, así que {factor} es un factor.',
+      'Con n impar, aⁿ − bⁿ tiene el factor a − b y aⁿ + bⁿ tiene el factor a + b. Al dividir sale el otro factor.',
+    ],
+    zh: [
+      '分解奇次幂的和或差',
+      '两项都是 {exponent} 次幂，指数是奇数，所以有因式 {factor}。',
+      'n 为奇数时，aⁿ − bⁿ 有因式 a − b，aⁿ + bⁿ 有因式 a + b，相除得到另一个因式。',
+    ],
+    hi: [
+      'घातों के योग या अंतर के गुणनखंड करें',
+      'दोनों पद विषम घातांक {exponent} वाली घातें हैं, इसलिए {factor} एक गुणनखंड है।',
+      'विषम n के लिए aⁿ − bⁿ का गुणनखंड a − b और aⁿ + bⁿ का गुणनखंड a + b होता है। भाग देने पर दूसरा गुणनखंड मिलता है।',
+    ],
+  },
+  squareOfTrinomial: {
+    en: [
+      'Use the square of a trinomial',
+      'The terms are the squares of the terms of {root} and twice each product of two of them.',
+      '(a + b + c)² is a² + b² + c² + 2ab + 2bc + 2ca.',
+    ],
+    es: [
+      'Usa el cuadrado de un trinomio',
+      'Los términos son los cuadrados de los términos de {root} y el doble de cada producto de dos de ellos.',
+      '(a + b + c)² es a² + b² + c² + 2ab + 2bc + 2ca.',
+    ],
+    zh: [
+      '用三项和的平方公式',
+      '这些项正好是 {root} 各项的平方，加上每两项之积的 2 倍。',
+      '(a + b + c)² 等于 a² + b² + c² + 2ab + 2bc + 2ca。',
+    ],
+    hi: [
+      'त्रिपद के वर्ग का सूत्र लगाएँ',
+      'ये पद {root} के पदों के वर्ग और हर दो पदों के गुणनफल के दुगुने हैं।',
+      '(a + b + c)² का मान a² + b² + c² + 2ab + 2bc + 2ca होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -217,4 +217,26 @@ export const FACTORING_TEXT = {
       'घातांक बताता है कि गुणनखंड कितनी बार आया है।',
     ],
   },
+  factorLowestPowers: {
+    en: [
+      'Take out the lowest powers',
+      'Every term has the factor {common}, so we take it out and subtract its exponents from each term.',
+      'The lowest exponent of a base is common to all terms, even when it is negative or a fraction.',
+    ],
+    es: [
+      'Saca las potencias menores',
+      'Todos los términos tienen el factor {common}. Lo sacamos y restamos sus exponentes en cada término.',
+      'El menor exponente de una base es común a todos los términos, aunque sea negativo o fraccionario.',
+    ],
+    zh: [
+      '提出最低次幂',
+      '每一项都有因式 {common}，把它提出来，各项的指数减去它的指数。',
+      '同一个底数的最小指数是各项共有的，即使它是负数或分数。',
+    ],
+    hi: [
+      'सबसे छोटी घातें बाहर लें',
+      'हर पद में गुणनखंड {common} है। उसे बाहर लेकर हर पद से उसके घातांक घटाते हैं।',
+      'किसी आधार का सबसे छोटा घातांक सभी पदों में उभयनिष्ठ होता है, चाहे वह ऋणात्मक हो या भिन्न।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -195,4 +195,26 @@ export const ROOT_OPERATION_TEXT = {
       'वर्ग करने से वर्गमूल हटता है, और i² बराबर −1। इसीलिए संयुग्मी काम आता है।',
     ],
   },
+  rationalizeNumerator: {
+    en: [
+      'Multiply the top and bottom',
+      'We multiply the numerator and the denominator by {multiplier}, which clears the root from the numerator.',
+      'Multiplying both by the same amount keeps the value of the fraction.',
+    ],
+    es: [
+      'Multiplica arriba y abajo',
+      'Multiplicamos numerador y denominador por {multiplier}, lo que quita la raíz del numerador.',
+      'Multiplicar ambos por lo mismo conserva el valor de la fracción.',
+    ],
+    zh: [
+      '分子分母同乘',
+      '分子和分母同乘 {multiplier}，去掉分子中的根号。',
+      '分子分母同乘一个式子，分数的值不变。',
+    ],
+    hi: [
+      'अंश और हर को गुणा करें',
+      'अंश और हर को {multiplier} से गुणा करते हैं, जिससे अंश का मूल हट जाता है।',
+      'दोनों को एक ही राशि से गुणा करने पर भिन्न का मान नहीं बदलता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

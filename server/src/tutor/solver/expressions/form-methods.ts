@@ -23,7 +23,7 @@ import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree'
 import { groupPowers, mergePowers } from '../polynomials/powers';
 import { writePowerAsRoot, writeRootAsPower } from '../radicals/notation';
 import { findExclusions } from '../rational-expressions/excluded-values';
-import { POSITIVE_VARIABLES, TEXTBOOK_WORDS } from './instructions';
+import { TEXTBOOK_WORDS } from './instructions';
 import { isAlgebraic } from './simplify-expression';
 
 const AS_POWER = createInstruction(
@@ -64,7 +64,7 @@ function countRepeatedFactors(node: Expression): RuleSteps | null {
 
 function createNotationMethod(instruction: Instruction, rules: Rule[]): LineMethod {
   return {
-    instructions: [instruction, TEXTBOOK_WORDS, POSITIVE_VARIABLES],
+    instructions: [instruction, TEXTBOOK_WORDS],
     solveLine({ line, learner, hasInstruction }) {
       if (!hasInstruction(instruction) || isStatement(line) || !isAlgebraic(line)) return null;
       const derivation = new Derivation(learner, line);

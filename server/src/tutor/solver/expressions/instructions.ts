@@ -1,5 +1,5 @@
-import { containsNode } from '../../math/tree';
-import { LOWEST_TERMS, OPERATION_INSTRUCTIONS, SIMPLIFY } from '../core/instructions';
+import { containsNode, containsVariable } from '../../math/tree';
+import { EVALUATE, LOWEST_TERMS, OPERATION_INSTRUCTIONS, SIMPLIFY } from '../core/instructions';
 import type { LineProblem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 
@@ -24,12 +24,15 @@ export const TEXTBOOK_WORDS = createInstruction(
 
 /** These describe a line only when it has a root. */
 export const ROOT_WORDS = createInstruction(
-  'square root, square roots, cube root, cube roots, each root, roots, principal',
+  `square root, square roots, cube root, cube roots, fourth root, fourth roots, nth root, nth roots,
+   higher roots, each root, root, roots, principal, by removing the radical sign, the radicand`,
 );
 
 export const EXPAND = createInstruction(
   `expand, expanded, expansion, multiply out, distribute, distributive, remove the parentheses,
-   special product,
+   special product, expanding, distributing, multiplying out, removing parentheses,
+   removing the parentheses, removing brackets, eliminate the parentheses, without parentheses,
+   without brackets, as a polynomial, as a trinomial, write down the products, in simplest polynomial form,
    in expanded form, remove parentheses, clear the parentheses,
    remove the brackets, brackets, foil, desarrolla, desarrolle, desarrollar, expande,
    distributiva, 展开, 去括号, प्रसार, विस्तार, प्रसारित`,
@@ -44,6 +47,13 @@ export const REWRITE = createInstruction(
    square each binomial, square the binomial, in simplest radical form, as a single fraction,
    with a single base, with positive exponents, with only positive exponents,
    without negative exponents, in standard form, in descending order, in descending powers,
+   in a simpler form, in simpler form, as a simple fraction, as one fraction, as a single quotient,
+   as a single radical, as one radical, under a single radical, as a single power, as a single term,
+   as a single rational expression, as a single expression, in simplest surd form, rationalising,
+   rationalization, with a rational denominator, with rational denominators, only positive exponents,
+   positive exponents only, without using negative exponents, with no negative exponents,
+   without zero or negative exponents, without 0 or negative exponents, with positive indices,
+   eliminate negative exponents, eliminate any negative exponents, cancel, reducing,
    agrupa, combina, racionaliza, racionalice, racionalizar, con exponentes positivos, 合并同类项,
    分母有理化, 有理化, हर का परिमेयकरण, परिमेयकरण`,
 );
@@ -57,59 +67,41 @@ export const SIMPLIFICATION_WORDS = createInstruction(
    only positive exponents, should contain, no negative exponents, do not simplify further,
    choose, of complex conjugates, the 0 exponent, show, absolute value signs, absolute values,
    absolute value, denominator, denominators, complex fraction, complex fractions,
-   complex rational expression, by writing it as division, with a common denominator, fractions,
+   complex rational expression, complex rational expressions, compound fraction, compound fractions,
+   do not leave negative exponents, do not use negative exponents, should not contain negative exponents,
+   absolute value bars, absolute value notation, absolute value symbols, fractional exponents,
+   power of a power, quotient to a power, product to a power, zero exponents, 0 exponents, 0 exponent,
+   square of a binomial, square of a sum, square of a difference, cube of a binomial, squares, cubes,
+   difference of squares, difference of 2 squares, perfect square, perfect squares, conjugate,
+   like radicals, similar radicals, combine-divide, lcd-multiply-divide, demoivre's theorem,
+   de moivre's theorem, in factored form, not a real number, does not represent a real number,
+   as integers, as common fractions, common fractions, by writing it as division, with a common denominator, fractions,
    términos semejantes, productos notables, exponentes positivos, denominador, समान पद, समान पदों`,
-);
-
-export const POSITIVE_VARIABLES = createInstruction(
-  [
-    ...['assume', 'assume that', 'assuming', 'you may assume'].flatMap((verb) =>
-      ['all variables', 'variables', 'the variables', 'all the variables'].flatMap((subject) =>
-        ['are', 'represent'].flatMap((link) =>
-          [
-            'positive',
-            'positive numbers',
-            'positive real numbers',
-            'nonnegative',
-            'non-negative',
-            'nonnegative real numbers',
-            'greater than or equal to zero',
-            'greater than or equal to 0',
-          ].map((condition) => `${verb} ${subject} ${link} ${condition}`),
-        ),
-      ),
-    ),
-    'supón que las variables son positivas, supón que todas las variables son positivas, 字母均为正数, 字母都是正数, सभी चर धनात्मक हैं',
-  ].join(','),
-);
-
-export const NON_ZERO_VARIABLES = createInstruction(
-  `assume all variables are nonzero, assume that all variables are nonzero,
-   assume all denominators are nonzero, assume that all denominators are nonzero,
-   assume variables are nonzero, assume no variable is zero,
-   assume that no variable equals zero,
-   assume no denominator is zero, assume that no denominator is zero,
-   assume no denominator equals zero`,
 );
 
 export const COMPLEX_FORM = createInstruction(
   `complex number, complex numbers, as a complex number, as a simplified complex number, writing,
    in terms of i, in standard form, imaginary numbers, in the form a + bi, in the form a+bi,
-   in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
+   in rectangular form, of the form a + bi, of the form a+bi, imaginary unit, power of i, powers of i,
+   imaginary, complex, in the standard form a + bi, in standard form a + bi, in the form a + ib,
+   in the form a+ib, square root of a negative number, square roots of negative numbers, in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
    सम्मिश्र संख्या`,
 );
 
 export const COMMON_DENOMINATOR = createInstruction(
-  'lcd, least common denominator, mínimo común denominador, 通分',
+  'lcd, least common denominator, lowest common denominator, mínimo común denominador, 通分',
 );
 
 export const STATE_EXCLUSIONS = createInstruction(
   `state the excluded values, state any excluded values, state the restrictions,
-   state any restrictions, state restrictions, on the variable, indica las restricciones`,
+   state any restrictions, state restrictions, state all restrictions, note any restrictions,
+   list any restrictions, identify any restrictions, on the variables, on the domain, to the domain,
+   on the variable, indica las restricciones`,
 );
 
 export const APPROXIMATE = createInstruction(
-  'approximate, a calculator, a calculator to, use a calculator to, to approximate, to evaluate, aproxima, 近似值, सन्निकट',
+  `approximate, a calculator, a calculator to, use a calculator to, to approximate, to evaluate,
+   calculator, approximation, decimal approximation, irrational number, aproxima, 近似值, सन्निकट`,
 );
 
 export const SIMPLIFICATION_REQUESTS = [
@@ -120,23 +112,40 @@ export const SIMPLIFICATION_REQUESTS = [
   ...OPERATION_INSTRUCTIONS,
 ];
 
+/** Verbs that ask for a result without naming its form. */
+const CALCULATE = createInstruction(
+  `find, determine, what is, what's, whats, how much is, value, values, value of, exact value,
+   exact value of, perform, performing, carry out, perform the indicated operation, complete,
+   perform the indicated operations, perform the operation, perform the operations`,
+);
+
 const PROPERTY_QUESTION =
-  /(?<!rationali[sz]e the )\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|i)\b)/i;
+  /(?<!rationali[sz](?:e|ing) the |definition of (?:a |the )?(?:square |cube )?|rules? (?:of|for) |laws of |properties of )\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd|squares|cubes) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|powers|negative|i)\b)/i;
 /** A property that is itself the object of the request, as in "the absolute value of the number". */
-const REQUESTED_PROPERTY =
-  /\b(?:find|what is|determine|give|evaluate|calculate|compute) the (?:(?:square |cube )?roots?|exponents?|powers?|denominators?|conjugates?|absolute values?) of\b|difference quotient/i;
+const REQUESTED_PROPERTY = new RegExp(
+  [
+    String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares|cubes|number) of\b`,
+    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part|equivalent)\b(?! (?:rule|propert|law))`,
+    'difference quotient',
+  ].join('|'),
+  'i',
+);
+const FORM_REQUEST = /\b(?:write|rewrite|express|convert)\b/i;
 
 /** "Find the roots of x² - 4" uses only known words, but does not ask for a simplification. */
 export function asksForProperty({ line, sourceText, hasInstruction }: LineProblem): boolean {
   const hasRequest = [...SIMPLIFICATION_REQUESTS, COMPLEX_FORM, APPROXIMATE].some(hasInstruction);
+  const hasCalculation = hasRequest || [EVALUATE, CALCULATE].some(hasInstruction);
   const namesProperty = [SIMPLIFICATION_WORDS, COMMON_DENOMINATOR].some(hasInstruction);
   if (hasInstruction(ROOT_WORDS) && !containsNode(line, ({ kind }) => kind === 'root')) return true;
   // The expanded form of 8⁴ is 8 · 8 · 8 · 8.
   if (/expanded form/i.test(sourceText) && !containsNode(line, ({ kind }) => kind === 'sum'))
     return true;
   if (/square (?:each|the) binomial/i.test(sourceText) && line.kind !== 'power') return true;
+  // "Write 2 · 2 · 2 using exponents" names a form that simplifying would not keep.
+  if (!hasCalculation && FORM_REQUEST.test(sourceText) && !containsVariable(line)) return true;
   return (
     [/^is /i, PROPERTY_QUESTION, REQUESTED_PROPERTY].some((pattern) => pattern.test(sourceText)) ||
-    (namesProperty && !hasRequest)
+    (namesProperty && !hasRequest && (!hasCalculation || hasInstruction(COMMON_DENOMINATOR)))
   );
 }

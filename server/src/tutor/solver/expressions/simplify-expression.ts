@@ -1,18 +1,33 @@
-import type { Expression } from '../../math/expression';
+import { ROOT_INDEX_TEXT } from '../../locales/radicals/indexes';
+import { createVariable } from '../../math/builders';
+import type { Expression, Line } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
-import { containsNode, containsVariable, getNodes } from '../../math/tree';
+import { containsNode, containsVariable, getNodes, getVariables } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { removeSign } from '../arithmetic/signs';
+import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
-import { applyRules } from '../core/rewrite';
+import { applyFirstRule, applyRules, type RuleContext, type RuleSteps } from '../core/rewrite';
+import { runUnlessUnsupported } from '../core/template';
 import { LOGARITHM_VALUE_RULES } from '../logarithms/rules';
-import { getExpression } from '../polynomials/add-steps';
 import { hasNegativeExponent, removeNegativeExponents } from '../polynomials/monomial-fractions';
-import { MONOMIAL_RULES } from '../polynomials/rules';
+import { joinPrimeBases } from '../polynomials/prime-bases';
+import { EXPANSION_RULES, MONOMIAL_RULES } from '../polynomials/rules';
+import { hasVariableExponent, replaceExponentials } from '../polynomials/variable-change';
 import { writeNumericPowerAsRoot } from '../radicals/notation';
 import { containsRoot, isImaginaryUnit } from '../radicals/radicand';
+import {
+  divideMixedRoots,
+  hasMixedRoots,
+  mergeNestedRoots,
+  multiplyMixedRoots,
+} from '../radicals/root-indexes';
 import { divideRoots, multiplyRoots } from '../radicals/root-operations';
 import { createComplexRules, createRadicalRules, isAlwaysNonNegative } from '../radicals/rules';
+import { createRadicandFactoringRule, type SignTest } from '../radicals/simplify-roots';
+import { cancelCommonFactors } from '../rational-expressions/reduce-fraction';
 import {
   hasVariableDenominator,
   isRationalExpression,
@@ -62,48 +77,123 @@ export function getExpressionTopicIds(expression: Expression): TopicId[] {
   return sums.length === 1 && expression.kind === 'sum' ? ['like-terms'] : [];
 }
 
-function applySimplificationRules(derivation: Derivation, nonNegativeVariables: string[]): void {
-  const start = getExpression(derivation);
+function hasExponential(line: Line): boolean {
+  return containsNode(line, hasVariableExponent);
+}
+
+function simplifyRationalExpression(derivation: Derivation): void {
+  if (containsNode(derivation.line, hasNegativeExponent))
+    applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents]);
+  applyRules(derivation, RATIONAL_RULES);
+}
+
+/** Cancels in the fraction under a root, as in √((x² - 1)/(x - 1)). */
+function reduceRadicand(node: Expression, { parent }: RuleContext): RuleSteps | null {
+  return parent?.kind === 'root' ? cancelCommonFactors(node) : null;
+}
+
+/** Brackets are worked first, so a rule that must see the whole line needs its own pass. */
+function applyWholeLineRules(derivation: Derivation): void {
+  if (hasExponential(derivation.line)) applyFirstRule(derivation, [joinPrimeBases]);
+  if (!containsRoot(getCurrentExpression(derivation))) return;
+  applyRules(derivation, [divideRoots, divideMixedRoots, reduceRadicand]);
+  if (containsVariable(derivation.line)) applyRules(derivation, [multiplyRoots]);
+}
+
+function applySimplificationRules(
+  derivation: Derivation,
+  nonNegativeVariables: string[],
+  keepsBrackets: boolean,
+): void {
+  const start = getCurrentExpression(derivation);
   if (isRationalExpression(start)) {
-    if (containsNode(start, hasNegativeExponent))
-      applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents]);
-    applyRules(derivation, RATIONAL_RULES);
+    simplifyRationalExpression(derivation);
     if (derivation.steps.length > 0 || hasVariableDenominator(start)) return;
   }
-  const radicalRules = createRadicalRules(
-    (base) =>
-      isAlwaysNonNegative(base) ||
-      (base.kind === 'variable' && nonNegativeVariables.includes(base.name)),
-  );
+  const isNonNegative: SignTest = (base) =>
+    isAlwaysNonNegative(base) ||
+    (base.kind === 'variable' && nonNegativeVariables.includes(base.name));
+  const radicalRules = [
+    ...createRadicalRules(isNonNegative),
+    ...(containsRoot(start)
+      ? [createRadicandFactoringRule(isNonNegative), mergeNestedRoots, multiplyMixedRoots]
+      : []),
+  ].filter((rule) => !keepsBrackets || !EXPANSION_RULES.includes(rule));
   const rules = [
     ...LOGARITHM_VALUE_RULES,
     ...(isComplex(start) ? createComplexRules(radicalRules) : radicalRules),
   ];
-  // Brackets are worked first, so a rule that must see the whole line needs its own pass.
-  if (!isComplex(start)) applyRules(derivation, [divideRoots]);
-  if (!isComplex(start) && containsVariable(start)) applyRules(derivation, [multiplyRoots]);
+  if (!isComplex(start)) applyWholeLineRules(derivation);
   applyRules(derivation, rules);
   applyRules(derivation, [...rules, removeNegativeExponents, writeNumericPowerAsRoot]);
-  if (containsNode(start, hasNegativeExponent) && isRationalExpression(getExpression(derivation))) {
+  const result = getCurrentExpression(derivation);
+  if (containsNode(start, hasNegativeExponent) && isRationalExpression(result)) {
     applyRules(derivation, RATIONAL_RULES);
   }
+}
+
+/** Tests for a sum that has a term with a variable exponent, as in (2^(x + 1) + 2ˣ)/2ˣ. */
+function isExponentialSum(node: Expression): boolean {
+  return node.kind === 'sum' && hasExponential(node);
+}
+
+/** Simplifies with a new variable for each exponential. Returns false when that gains nothing. */
+function simplifyByVariableChange(derivation: Derivation): boolean {
+  const start = getCurrentExpression(derivation);
+  const isCandidate = start.kind === 'quotient' || start.kind === 'sum';
+  const change =
+    isCandidate && containsNode(start, isExponentialSum)
+      ? runUnlessUnsupported(() => replaceExponentials(start))
+      : null;
+  if (!change) return false;
+  const work = new Derivation(derivation.learner, change.expression);
+  applySimplificationRules(work, [], false);
+  const countSums = (line: Line): number =>
+    getNodes(line).filter(({ kind }) => kind === 'sum').length;
+  if (countSums(work.line) >= countSums(change.expression)) return false;
+  change.addIntroduction(derivation);
+  for (const step of work.steps) derivation.addStep(step);
+  change.addRestoration(derivation);
+  return true;
+}
+
+export interface SimplificationOptions {
+  positiveVariables?: string[];
+  /** Leaves (x + 1)⁴ and 3(x + 1) as they are. The root of a product always does. */
+  keepsBrackets?: boolean;
 }
 
 /** Simplifies the current line, an expression, and leaves only positive exponents. */
 export function simplifyAlgebraically(
   derivation: Derivation,
-  positiveVariables: string[] = [],
+  { positiveVariables = [], keepsBrackets = false }: SimplificationOptions = {},
 ): void {
-  const start = getExpression(derivation);
+  const start = getCurrentExpression(derivation);
   if (!isAlgebraic(start)) throw new MathError('unsupported', 'The expression is not algebraic');
   if (containsNode(start, isRootOfComplexValue)) {
     throw new MathError('unsupported', 'A root has a radicand that is not real');
   }
+  if (simplifyByVariableChange(derivation)) return;
   const variables = [...positiveVariables, ...getNonNegativeVariables(start)];
+  const assumedVariables = hasMixedRoots(start)
+    ? getVariables(start).filter((name) => !variables.includes(name))
+    : [];
+  variables.push(...assumedVariables);
   const work = new Derivation(derivation.learner, start);
-  applySimplificationRules(work, variables);
+  const isRootOfProduct = (node: Expression): boolean =>
+    node.kind === 'root' && node.radicand.kind !== 'sum' && containsVariable(node);
+  applySimplificationRules(work, variables, keepsBrackets || isRootOfProduct(removeSign(start)));
   if (containsNode(work.line, isNonRealRoot)) {
     throw new MathError('unsupported', 'An even root of a negative number remains');
+  }
+  if (assumedVariables.length > 0 && work.steps.length > 0) {
+    derivation.addStep({
+      markup: assumedVariables
+        .map((name) => `${formatTex(createVariable(name))} > 0`)
+        .join(',\\quad '),
+      text: ROOT_INDEX_TEXT.assumePositive,
+      parameters: { variables: assumedVariables.join(', ') },
+    });
   }
   for (const step of variables.length > 0 ? restrictVerification(work, variables) : work.steps) {
     derivation.addStep(step);

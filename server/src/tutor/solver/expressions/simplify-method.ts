@@ -1,43 +1,39 @@
-import { EXPRESSION_TEXT, NOT_REAL_ANSWER } from '../../locales/expressions/expressions';
-import { createRational, createRelation } from '../../math/builders';
+import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { createAmbiguityError } from '../../math/parse-operators';
-import {
-  containsNode,
-  containsVariable,
-  getNodes,
-  getVariables,
-  isStatement,
-} from '../../math/tree';
+import { containsNode, containsVariable, getNodes, isStatement } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { DIVIDE, MULTIPLY, SOLVE } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { splitTerm } from '../core/term';
+import { createFactorization } from '../factoring/factorization';
 import { factorExpression } from '../factoring/methods';
 import { isLogarithm } from '../logarithms/rules';
 import { addRuleSteps } from '../polynomials/add-steps';
 import { readPolynomial } from '../polynomials/polynomial-tree';
+import { groupPowers } from '../polynomials/powers';
+import { explainNonRealRoot } from '../radicals/non-real-root';
 import { isImaginaryUnit } from '../radicals/radicand';
 import { createClearingSteps } from '../rational-expressions/add-fractions';
 import { findExclusions } from '../rational-expressions/excluded-values';
 import { isRationalExpression } from '../rational-expressions/rules';
-import { getEvenRadicand } from './assumptions';
 import {
   APPROXIMATE,
   asksForProperty,
   COMMON_DENOMINATOR,
   COMPLEX_FORM,
-  NON_ZERO_VARIABLES,
-  POSITIVE_VARIABLES,
+  EXPAND,
   ROOT_WORDS,
   SIMPLIFICATION_REQUESTS,
   SIMPLIFICATION_WORDS,
   STATE_EXCLUSIONS,
   TEXTBOOK_WORDS,
 } from './instructions';
+import { readPositiveVariables } from './read-assumptions';
 import {
   getExpressionTopicIds,
   isAlgebraic,
@@ -68,30 +64,35 @@ function lacksBrackets(expression: Expression, { hasInstruction }: LineProblem):
     );
 }
 
-function explainNonRealRoot(root: Expression, problem: LineProblem): MethodResult {
-  const radicand = getEvenRadicand(root) ?? root;
-  const derivation = new Derivation(problem.learner, problem.line);
-  derivation.addStep({
-    claim: createRelation(radicand, '<', createRational(0)),
-    text: EXPRESSION_TEXT.notReal,
-    parameters: { radicand },
-  });
-  const answer = {
-    values: [],
-    text: NOT_REAL_ANSWER[problem.learner.language],
-    markup: null,
-    isRounded: true,
-  };
-  return { derivation, topicIds: ['roots'], answer };
+/** In an exercise on exponent rules, (x + 1)²(x + 1)³ is left as (x + 1)⁵. */
+function isPowerExercise(line: Expression, { sourceText, hasInstruction }: LineProblem): boolean {
+  const { factors } = splitTerm(line);
+  const hasRepeatedSum = groupPowers(factors).some(
+    (group) =>
+      group.base.kind === 'sum' &&
+      group.factors.length > 1 &&
+      group.factors.some(({ kind }) => kind === 'power'),
+  );
+  const namesRules = /exponent|power rule|indices/i.test(sourceText);
+  return (
+    line.kind !== 'sum' &&
+    containsVariable(line) &&
+    !hasInstruction(EXPAND) &&
+    (namesRules || hasRepeatedSum)
+  );
 }
 
 /** Tests for a form that the rules are known to leave only when it is simplest. */
 function isRecognizedAsSimplest(expression: Expression): boolean {
   return getNodes(expression).every((node) => {
     if (node.kind === 'call') return false;
-    if (node.kind === 'root') return readPolynomial(node.radicand)?.length === 1;
-    if (node.kind === 'power')
-      return readNumeral(node.exponent) !== null && node.base.kind !== 'sum';
+    if (node.kind === 'root') {
+      const radicand = readPolynomial(node.radicand);
+      return radicand?.length === 1 || createFactorization(node.radicand)?.isComplete === true;
+    }
+    if (node.kind === 'power') {
+      return readNumeral(node.exponent) ? node.base.kind !== 'sum' : node.base.kind === 'variable';
+    }
     return (
       node.kind !== 'quotient' || !containsNode(node.denominator, ({ kind }) => kind === 'root')
     );
@@ -133,7 +134,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   const isComplexRequested =
     problem.hasInstruction(COMPLEX_FORM) || containsNode(line, isImaginaryUnit);
   if (isNonRealRoot(removeSign(line)) && !isComplexRequested)
-    return explainNonRealRoot(removeSign(line), problem);
+    return explainNonRealRoot(line, problem);
 
   const derivation = new Derivation(learner, line);
   const topicIds = getExpressionTopicIds(line);
@@ -143,10 +144,10 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
 
   if (problem.hasInstruction(COMMON_DENOMINATOR))
     addRuleSteps(derivation, createClearingSteps(line, derivation) ?? []);
-  simplifyAlgebraically(
-    derivation,
-    problem.hasInstruction(POSITIVE_VARIABLES) ? getVariables(line) : [],
-  );
+  simplifyAlgebraically(derivation, {
+    positiveVariables: readPositiveVariables(problem.sourceText, line),
+    keepsBrackets: isPowerExercise(line, problem),
+  });
   if (!derivation.steps.some(({ topicId }) => topicId) && topicIds.length === 0)
     topicIds.push('like-terms');
   if (derivation.steps.length === 0) return concludeUnchanged(line, result, problem);
@@ -172,8 +173,6 @@ export const SIMPLIFY_METHOD: LineMethod = {
     SIMPLIFICATION_WORDS,
     ROOT_WORDS,
     TEXTBOOK_WORDS,
-    POSITIVE_VARIABLES,
-    NON_ZERO_VARIABLES,
     COMPLEX_FORM,
     COMMON_DENOMINATOR,
     STATE_EXCLUSIONS,

@@ -4,10 +4,10 @@ import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
 import { containsNode, getVariables, replaceNodes } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { getCurrentExpression } from '../core/answers';
 import { assertDefined } from '../core/assert-defined';
 import type { Derivation } from '../core/derivation';
 import { assertLogarithmsDefined } from '../logarithms/methods';
-import { getExpression } from '../polynomials/add-steps';
 import { isNonRealRoot, simplifyAlgebraically } from './simplify-expression';
 
 const RELATIVE_TOLERANCE = 1e-9;
@@ -73,5 +73,5 @@ export function addEvaluation(
     parameters,
   });
   simplifyAlgebraically(derivation);
-  return getExpression(derivation);
+  return getCurrentExpression(derivation);
 }

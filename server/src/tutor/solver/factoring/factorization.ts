@@ -27,14 +27,16 @@ import {
 } from '../polynomials/polynomial-tree';
 import { areIdentical, splitPower } from '../polynomials/powers';
 import { factorCommonSum } from './common-sum';
-import { factorByGrouping, getSignedGcd } from './grouping';
+import { factorByGrouping, factorByUnevenGrouping, getSignedGcd } from './grouping';
 import { isIrreducible } from './irreducibility';
 import { factorByRationalRoot } from './rational-roots';
 import {
   factorByCompletingSquare,
   factorCubes,
   factorDifferenceOfSquares,
+  factorOddPowers,
   factorPerfectSquare,
+  factorTrinomialSquare,
 } from './special-products';
 import type { Split, Technique } from './technique';
 import { factorTrinomial } from './trinomials';
@@ -46,6 +48,9 @@ const TECHNIQUES: readonly Technique[] = [
   factorPerfectSquare,
   factorTrinomial,
   factorByCompletingSquare,
+  factorOddPowers,
+  factorTrinomialSquare,
+  factorByUnevenGrouping,
   factorByRationalRoot,
 ];
 

@@ -1,26 +1,25 @@
 import { CONCLUSION_TEXT, PRIME_LABEL } from '../../locales/factoring/conclusions';
-import { createEquation, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { containsVariable, getFactors, isStatement } from '../../math/tree';
+import { containsVariable, isStatement } from '../../math/tree';
+import { getCurrentExpression } from '../core/answers';
 import { Derivation, type LineStep } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { LineMethod, LineProblem, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { createTemplateMethod } from '../core/template';
-import { parseExpressionList } from '../expressions/expression-list';
 import { TEXTBOOK_WORDS } from '../expressions/instructions';
-import { addRuleSteps, createRuleSteps } from '../polynomials/add-steps';
-import { dividePolynomials, getMonomialGcd } from '../polynomials/divisibility';
-import { getDegree, type Polynomial } from '../polynomials/polynomial';
-import { readPolynomial, writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
-import { ALGEBRA_RULES } from '../polynomials/rules';
+import { addRuleSteps } from '../polynomials/add-steps';
+import { type Polynomial } from '../polynomials/polynomial';
+import { readPolynomial } from '../polynomials/polynomial-tree';
 import { factorCommonSum } from './common-sum';
 import { createFactorization } from './factorization';
+import { factorLowestPowers, factorWithNewBracket, factorWithNewPower } from './other-expressions';
 import { readQuadraticForm } from './trinomials';
 
 const FACTOR = createInstruction(
   `factor, factorise, factorize, factoring, factor out, factors, as a product, factorization,
-   factorisation, in factored form, factoriza, factorice, factorizar, descompón en factores,
+   factorisation, in factored form, factorising, factorizing, factored form, into factors,
+   as the square of a binomial, as a product of factors, in completely factored form,
+   factoriza, factorice, factorizar, descompón en factores,
    saca factor común, 因式分解, 分解因式, गुणनखंड, गुणनखण्ड, गुणनखंडन`,
 );
 
@@ -34,7 +33,19 @@ const TECHNIQUE_WORDS = createInstruction(
    quadratic, over the integers, factor theorem, greatest common factor, common factor, gcf, from,
    out of, prime, if it cannot be factored, if the trinomial cannot be factored,
    if the polynomial cannot be factored, or state that it is prime, of the form x^2+bx+c,
-   of the form x^2+bxy+cy^2, of the form ax^2+bx+c, por agrupación, agrupación, factor común,
+   of the form x^2+bxy+cy^2, of the form ax^2+bx+c, grouping in pairs, by splitting the middle term,
+   splitting the middle term, trial-and-error, guess and check, highest common factor, hcf,
+   greatest common divisor, common factors, common monomial, common binomial, binomial factor,
+   pull out, take out, remove, out, smallest power, lowest power, squares, cubes, product, products,
+   sum, sums, difference, differences, special products, special product, sum of 2 cubes,
+   difference of 2 cubes, sum or difference of 2 cubes, sum and difference of 2 cubes, in quadratic form,
+   first, always search, look, leading coefficient, leading coefficient 1, leading coefficient of 1,
+   may not be factorable, not factorable, factorable, cannot be factored, can not be factored,
+   does not factor, is not factorable, cannot factor, unfactorable, irreducible, state, say so, indicate,
+   indicate this, write prime, identify any prime polynomials, check by multiplying, by multiplying,
+   by expanding, over the rationals, over the rational numbers, using integers, integer coefficients,
+   with positive exponents, with positive exponents only, with only positive exponents,
+   por agrupación, agrupación, factor común,
    diferencia de cuadrados, 提公因式, 十字相乘法, 分组, समूहन`,
 );
 
@@ -79,74 +90,32 @@ export function factorExpression(
   return result;
 }
 
-/** Takes out a common sum whose exponents are negative or fractional, when a linear factor remains. */
-function factorCommonPower(expression: Expression, { learner }: Problem): MethodResult | null {
-  const step = readPolynomial(expression) ? null : factorCommonSum(expression);
-  const [common, rest] = step ? getFactors(step.result) : [];
-  const polynomial = rest && readPolynomial(rest);
-  if (!step || !common || !rest || !polynomial || getDegree(polynomial) !== 1) return null;
-  const derivation = new Derivation(learner, expression);
-  addRuleSteps(derivation, [step]);
-  const collection = createRuleSteps(rest, ALGEBRA_RULES, learner);
-  addRuleSteps(derivation, collection, (result) => createProduct([common, result]));
-  return { derivation, topicIds: ['factoring'] };
+/** Factors each bracket that substituting back has left. Returns false without a proof of completeness. */
+function completeFactoring(derivation: Derivation): boolean {
+  const factorization = createFactorization(getCurrentExpression(derivation), {
+    keepsWrittenForm: true,
+  });
+  addRuleSteps(derivation, factorization?.steps ?? []);
+  return factorization?.isComplete === true;
+}
+
+function factorLine(expression: Expression, problem: Problem): MethodResult | null {
+  const derivation = new Derivation(problem.learner, expression);
+  const result: MethodResult = { derivation, topicIds: ['factoring'] };
+  if (!readPolynomial(expression)) {
+    return factorLowestPowers(derivation) || factorWithNewPower(derivation) ? result : null;
+  }
+  const isFactored =
+    !factorCommonSum(expression) &&
+    factorWithNewBracket(derivation) &&
+    completeFactoring(derivation);
+  return isFactored ? result : factorExpression(expression, problem);
 }
 
 export const FACTOR_METHOD: LineMethod = {
   instructions: [FACTOR, TECHNIQUE_WORDS, TEXTBOOK_WORDS],
   solveLine: (problem: LineProblem) =>
     problem.hasInstruction(FACTOR) && !isStatement(problem.line)
-      ? (factorExpression(problem.line, problem) ?? factorCommonPower(problem.line, problem))
+      ? factorLine(problem.line, problem)
       : null,
 };
-
-const GCF_NAME =
-  '(?:greatest common (?:factor|divisor)|highest common factor|gcf|gcd|hcf|máximo común divisor|mcd)';
-
-/** The greatest common factor of a list of monomials, or of the terms of one polynomial. */
-export const MONOMIAL_GCF_METHOD = createTemplateMethod(
-  [
-    `(?:identify the )?${GCF_NAME}(?: of| de)? (?<list>.+)`,
-    '(?<list>.+?)的(?:最大)?公因式',
-    '(?<list>.+?) का (?:महत्तम समापवर्तक|म\\.?स\\.?)',
-  ],
-  ({ list = '' }, problem) => {
-    const polynomials = parseExpressionList(list).map((item) => readPolynomial(item) ?? []);
-    const monomials = polynomials.flat();
-    const isMonomialList =
-      polynomials.length === 1 || polynomials.every(({ length }) => length === 1);
-    if (!isMonomialList || monomials.length < 2 || getDegree(monomials) < 1) return null;
-    const gcd = getMonomialGcd(monomials);
-    const line = writeMonomial(gcd);
-    const derivation = new Derivation(problem.learner);
-    const cofactors = monomials.map((monomial) => dividePolynomials([monomial], [gcd]).quotient);
-    derivation.addStep({
-      text: CONCLUSION_TEXT.findCommonNumber,
-      parameters: {
-        coefficients: monomials.map(({ coefficient }) => coefficient.abs().toFraction()).join(', '),
-        number: gcd.coefficient,
-      },
-    });
-    derivation.addStep({
-      line,
-      relation: 'start',
-      changedNodes: [line],
-      text: CONCLUSION_TEXT.findCommonPowers,
-      parameters: { result: line },
-    });
-    derivation.addStep({
-      claim: {
-        kind: 'and',
-        parts: monomials.map((monomial, index) =>
-          createEquation(
-            writeMonomial(monomial),
-            createProduct([line, writePolynomial(cofactors[index] ?? [])], 'dot'),
-          ),
-        ),
-      },
-      changedNodes: [line],
-      text: CONCLUSION_TEXT.checkCommonFactor,
-    });
-    return { derivation, topicIds: ['factoring'] };
-  },
-);

@@ -9,16 +9,25 @@ import {
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { isNegative } from '../../math/rational';
+import { dividePolynomials } from '../polynomials/divisibility';
 import {
   addPolynomials,
   arePolynomialsEqual,
+  createPolynomial,
+  getLeadingCoefficient,
   multiplyMonomials,
   raisePolynomial,
   subtractPolynomials,
   type Polynomial,
 } from '../polynomials/polynomial';
 import { writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
-import { getMonomialRoot, negateMonomial, writeFactors, type Split } from './technique';
+import {
+  getMonomialRoot,
+  listPartitions,
+  negateMonomial,
+  writeFactors,
+  type Split,
+} from './technique';
 
 function writeSquare(base: Expression): Expression {
   return createPower(base, createRational(2));
@@ -58,12 +67,13 @@ function splitSquares(first: Polynomial, second: Polynomial): Split {
   };
 }
 
-/** a² - b², where a or b may be a binomial whose square is written out. */
+/** a² - b², where a and b may be binomials whose squares are written out. */
 export function factorDifferenceOfSquares(polynomial: Polynomial): Split | null {
-  if (polynomial.length !== 2 && polynomial.length !== 4) return null;
-  for (const term of polynomial) {
-    const others = polynomial.filter((other) => other !== term);
-    const [added, subtracted] = isNegative(term.coefficient) ? [others, [term]] : [[term], others];
+  if (![2, 4, 6].includes(polynomial.length)) return null;
+  for (const groups of listPartitions(polynomial)) {
+    const [added, subtracted] = isNegative(getLeadingCoefficient(groups[0]))
+      ? [groups[1], groups[0]]
+      : groups;
     const [a, b] = [getSquareRoot(added), getSquareRoot(subtracted.map(negateMonomial))];
     if (a && b) return splitSquares(a, b);
   }
@@ -159,5 +169,41 @@ export function factorPerfectSquare(polynomial: Polynomial): Split | null {
       },
       { result: writeSquare(writePolynomial(root)), text: SPECIAL_PRODUCT_TEXT.perfectSquare },
     ],
+  };
+}
+
+/** a⁵ + b⁵, a⁵ - b⁵ and the same with seventh powers. */
+export function factorOddPowers(polynomial: Polynomial): Split | null {
+  for (const exponent of polynomial.length === 2 ? [5, 7] : []) {
+    const [a, b] = polynomial.map((term) => getMonomialRoot(term, exponent));
+    if (!a || !b) continue;
+    const factors = [
+      [a, b],
+      dividePolynomials(createPolynomial(polynomial), createPolynomial([a, b])).quotient,
+    ];
+    const parameters = { exponent, factor: writePolynomial([a, b]) };
+    return {
+      factors,
+      steps: [{ result: writeFactors(factors), text: SPECIAL_PRODUCT_TEXT.oddPowers, parameters }],
+    };
+  }
+  return null;
+}
+
+/** a² + b² + c² + 2ab + 2bc + 2ca. */
+export function factorTrinomialSquare(polynomial: Polynomial): Split | null {
+  const roots =
+    polynomial.length === 6 ? polynomial.flatMap((term) => getMonomialRoot(term, 2) ?? []) : [];
+  const [a, b, c] = roots;
+  if (!a || !b || !c) return null;
+  const root = [b, negateMonomial(b)]
+    .flatMap((second) => [c, negateMonomial(c)].map((third) => [a, second, third]))
+    .find((candidate) => arePolynomialsEqual(raisePolynomial(candidate, 2), polynomial));
+  if (!root) return null;
+  const base = writePolynomial(root);
+  const text = SPECIAL_PRODUCT_TEXT.squareOfTrinomial;
+  return {
+    factors: [root, root],
+    steps: [{ result: writeSquare(base), text, parameters: { root: base } }],
   };
 }

@@ -32,3 +32,14 @@ export function getMonomialRoot(
   if (!root || !entries.every(([, value]) => Number.isInteger(value))) return null;
   return createMonomial(root, Object.fromEntries(entries));
 }
+
+/** Lists the ways to divide the terms into two groups, of which the first has the leading term. */
+export function listPartitions(polynomial: Polynomial): [Polynomial, Polynomial][] {
+  return Array.from({ length: 2 ** (polynomial.length - 1) - 1 }, (_item, count) => {
+    const isInSecond = (index: number): boolean => (((count + 1) * 2) >> index) % 2 === 1;
+    return [
+      polynomial.filter((_term, index) => !isInSecond(index)),
+      polynomial.filter((_term, index) => isInSecond(index)),
+    ];
+  });
+}

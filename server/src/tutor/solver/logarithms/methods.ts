@@ -21,6 +21,7 @@ import {
   replaceNodes,
 } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
@@ -29,15 +30,9 @@ import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
 import { createTemplateMethod, parseCapture } from '../core/template';
-import {
-  APPROXIMATE,
-  EXPAND,
-  POSITIVE_VARIABLES,
-  TEXTBOOK_WORDS,
-} from '../expressions/instructions';
+import { APPROXIMATE, EXPAND, TEXTBOOK_WORDS } from '../expressions/instructions';
 import { isAlgebraic } from '../expressions/simplify-expression';
 import { LINEAR_RULES } from '../linear/term-rules';
-import { getExpression } from '../polynomials/add-steps';
 import { orderFactors } from '../polynomials/exponent-rules';
 import { removeNegativeExponents } from '../polynomials/monomial-fractions';
 import { MONOMIAL_RULES } from '../polynomials/rules';
@@ -124,7 +119,7 @@ function changeBase(derivation: Derivation): void {
 
 /** Keeps the exact value as the answer, and shows a decimal beside it. */
 function addApproximation(derivation: Derivation): MethodResult['answer'] {
-  const exact = getExpression(derivation);
+  const exact = getCurrentExpression(derivation);
   const rounded = roundExpression(exact, DISPLAYED_DECIMAL_PLACES);
   const claim = { kind: 'relation', left: exact, operator: '≈', right: rounded } as const;
   derivation.addStep({
@@ -211,7 +206,6 @@ export const LOGARITHM_METHODS: readonly LineMethod[] = [
       CONDENSE,
       CHANGE_OF_BASE,
       APPROXIMATE,
-      POSITIVE_VARIABLES,
       TEXTBOOK_WORDS,
       ...OPERATION_INSTRUCTIONS,
     ],

@@ -1,6 +1,5 @@
 import type { Learner } from '../../learner';
 import type { Expression, Line } from '../../math/expression';
-import { MathError } from '../../math/math-error';
 import { isStatement } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { applyRules, embedSteps, type Rule, type RuleSteps } from '../core/rewrite';
@@ -37,10 +36,4 @@ export function createRuleSteps(
 /** Returns the last form in `steps`, or `start` when they have none. */
 export function getLastResult(steps: RuleSteps, start: Expression): Expression {
   return steps.findLast((step) => 'result' in step)?.result ?? start;
-}
-
-export function getExpression({ line }: Derivation): Expression {
-  if (isStatement(line))
-    throw new MathError('unsupported', `A ${line.kind} line is not an expression`);
-  return line;
 }

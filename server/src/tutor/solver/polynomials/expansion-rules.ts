@@ -48,7 +48,7 @@ function createMultiplicationStep(factorLists: Expression[][], writer: NumeralWr
   const result = createSum(
     factorLists.map((factors) => createTerm(multiplyTerms(factors), writer)),
   );
-  return { result, text: EXPANSION_TEXT.computeProducts, parameters: { result } };
+  return { result, text: EXPANSION_TEXT.computeProducts, parameters: { result }, isCosmetic: true };
 }
 
 function createConjugateSteps(

@@ -9,7 +9,7 @@ import {
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
-import { getFactors, isNumber } from '../../math/tree';
+import { containsVariable, getFactors, isNumber } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
 import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
@@ -78,8 +78,8 @@ export function raiseProduct(node: Expression): RuleSteps | null {
   if (node.kind !== 'power' || !['product', 'negation'].includes(node.base.kind)) return null;
   const exponent = readNumeral(node.exponent);
   const { coefficient, factors } = splitTerm(node.base);
-  if (!exponent || factors.length === 0) return null;
-  if (isNegative(coefficient) && exponent.value.d % 2n === 0n) return null;
+  if (factors.length === 0 || !(exponent ?? containsVariable(node.exponent))) return null;
+  if (isNegative(coefficient) && (exponent?.value.d ?? 2n) % 2n === 0n) return null;
   const numerals = coefficient.equals(1) ? [] : [createRational(coefficient)];
   const result = createProduct(
     [...numerals, ...factors].map((base) => createPower(base, node.exponent)),
@@ -96,8 +96,8 @@ export function raiseProduct(node: Expression): RuleSteps | null {
 
 /** (a/b)³ becomes a³/b³, and (a/b)⁻³ becomes (b/a)³. */
 export function raiseQuotient(node: Expression): RuleSteps | null {
-  if (node.kind !== 'power' || readNumeral(node.base) || !readNumeral(node.exponent)) return null;
-  if (node.base.kind !== 'quotient') return null;
+  if (node.kind !== 'power' || node.base.kind !== 'quotient' || readNumeral(node.base)) return null;
+  if (!readNumeral(node.exponent) && !containsVariable(node.exponent)) return null;
   const { exponent } = node;
   const { numerator, denominator } = node.base;
   if (exponent.kind === 'negation') {

@@ -38,7 +38,7 @@ export const MONOMIAL_RULES: readonly Rule[] = [
   dividePowers,
 ];
 
-const EXPANSION_RULES: readonly Rule[] = [
+export const EXPANSION_RULES: readonly Rule[] = [
   expandPowerOfSum,
   multiplySums,
   distributeNumber,

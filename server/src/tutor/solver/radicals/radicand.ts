@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import type { Expression } from '../../math/expression';
+import type { Expression, RootNode } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { isInteger } from '../../math/rational';
 import { containsNode } from '../../math/tree';
@@ -99,8 +99,12 @@ export function divideRadicands(dividend: Radicand, divisor: Radicand): Radicand
   };
 }
 
+export function isRoot(node: Expression): node is RootNode {
+  return node.kind === 'root';
+}
+
 export function containsRoot(node: Expression): boolean {
-  return containsNode(node, ({ kind }) => kind === 'root');
+  return containsNode(node, isRoot);
 }
 
 export function isImaginaryUnit(node: Expression): boolean {

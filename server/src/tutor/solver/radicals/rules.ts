@@ -11,11 +11,11 @@ import {
   splitComplexFraction,
   writeModulus,
 } from './complex-numbers';
+import { rationalizeBinomial, rationalizeMonomial } from './rationalize';
+import { createIndexReductionRule } from './root-indexes';
 import {
   divideRoots,
   multiplyRoots,
-  rationalizeBinomial,
-  rationalizeMonomial,
   reduceSumFraction,
   writeRadicalFraction,
 } from './root-operations';
@@ -48,6 +48,7 @@ export function createRadicalRules(isNonNegative: SignTest): Rule[] {
     factorSquareRadicand,
     createRootExtractionRule(isNonNegative),
     reduceIndex,
+    createIndexReductionRule(isNonNegative),
     createEvenRootPowerRule(isNonNegative),
     removeBarsOfEvenPower,
     multiplyRoots,

@@ -10,11 +10,12 @@ import {
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { getFloorRoot, getGcd, isNegative, isZero } from '../../math/rational';
-import { isNumber } from '../../math/tree';
+import { containsVariable, isNumber } from '../../math/tree';
 import { createDecimalToFractionSteps } from '../arithmetic/fractions';
 import { readNumeral } from '../core/numeral';
 import { embedSteps, type Rewrite, type Rule, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
+import { createFactorization } from '../factoring/factorization';
 import { factorPerfectSquare } from '../factoring/special-products';
 import { createPowerOfPowerSteps, isEvenRootOfEvenPower } from '../polynomials/exponent-rules';
 import { removeNegativeExponents } from '../polynomials/monomial-fractions';
@@ -191,6 +192,24 @@ export function factorSquareRadicand(node: Expression): RuleSteps | null {
   if (node.kind !== 'root' || node.index !== 2 || node.radicand.kind !== 'sum') return null;
   const split = factorPerfectSquare(readPolynomial(node.radicand) ?? []);
   return split && embedSteps(split.steps, (result) => createRoot(result));
+}
+
+/** Creates the rule by which √(4x + 4) becomes √(4(x + 1)), and then 2√(x + 1). */
+export function createRadicandFactoringRule(isNonNegative: SignTest): Rule {
+  const extractRoot = createRootExtractionRule(isNonNegative);
+  return (node, context) => {
+    if (node.kind !== 'root' || node.radicand.kind !== 'sum' || !containsVariable(node))
+      return null;
+    const { index, radicand } = node;
+    const factorization = createFactorization(radicand, { keepsWrittenForm: true });
+    const extraction =
+      factorization && extractRoot(createRoot(factorization.result, index), context);
+    if (!extraction) return null;
+    return [
+      ...embedSteps(factorization.steps, (result) => createRoot(result, index)),
+      ...extraction,
+    ];
+  };
 }
 
 /** ∜25 becomes √5. */

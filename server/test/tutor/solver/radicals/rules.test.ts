@@ -6,10 +6,17 @@ import {
   splitComplexFraction,
 } from '../../../../src/tutor/solver/radicals/complex-numbers';
 import {
-  divideRoots,
-  multiplyRoots,
   rationalizeBinomial,
   rationalizeMonomial,
+} from '../../../../src/tutor/solver/radicals/rationalize';
+import {
+  divideMixedRoots,
+  mergeNestedRoots,
+  multiplyMixedRoots,
+} from '../../../../src/tutor/solver/radicals/root-indexes';
+import {
+  divideRoots,
+  multiplyRoots,
   reduceSumFraction,
 } from '../../../../src/tutor/solver/radicals/root-operations';
 import {
@@ -28,6 +35,10 @@ describe('radicals and complex numbers', () => {
     ['reduceIndex', '∜25', '√5', reduceIndex],
     ['multiplyRoots', '2√3*√5', '2√15', multiplyRoots],
     ['multiplyRoots', '√2*∛2', undefined, multiplyRoots],
+    ['multiplyMixedRoots', '√2*∛5', 'root(2³ · 5², 6)', multiplyMixedRoots],
+    ['multiplyMixedRoots', '√2*∛(-5)', undefined, multiplyMixedRoots],
+    ['divideMixedRoots', '∛4/√2', 'root(4²/2³, 6)', divideMixedRoots],
+    ['mergeNestedRoots', '√(x√x)', '∜(x² · x)', mergeNestedRoots],
     ['divideRoots', '√6/√3', '√(6/3)', divideRoots],
     ['rationalizeMonomial', '5/∛4', '(5 · ∛2)/(∛4 · ∛2)', rationalizeMonomial],
     ['rationalizeBinomial', '1/(√3-1)', '(√3 + 1)/2', rationalizeBinomial],
@@ -58,6 +69,13 @@ describe('radicals and complex numbers', () => {
     ['Rationalize the denominator: 4/(√5 + 1)', '√5 − 1'],
     ['Simplify √(3/8)', '√6/4'],
     ['Simplify √(-25)', 'Not a real number'],
+    ['Simplify √(∛x)', 'root(x, 6)'],
+    ['Simplify ∛(x^2)/√x', 'root(x, 6)'],
+    ['Simplify ∜(x^2)', '√(|x|)'],
+    ['Simplify √(4x + 4) + √(9x + 9)', '5√(x + 1)'],
+    ['Simplify √(x^2 - 7x + 10)/√(x - 2)', '√(x − 5)'],
+    ['Simplify √((x - 3)^2(x + 5)^4)', '(x + 5)²|x − 3|'],
+    ['Rationalize the numerator: (√x - 3)/(x - 9)', '1/(√x + 3)'],
     ['Write in terms of i: √(-25)', '5i'],
     ['√(-4)*√(-9)', '−6'],
     ['(3 + 2i)(1 - 4i)', '11 − 10i'],
@@ -68,6 +86,13 @@ describe('radicals and complex numbers', () => {
     ['Write as a radical: x^(1/2)', '√x'],
   ])('simplifies: %s', (text, expected) => {
     expect(getSolution(text).answer).toMatchObject({ text: expected, verification: 'verified' });
+  });
+
+  it.each([
+    ['9', 'Not a real number (as a complex number, 5i)'],
+    ['11', '5i (not a real number)'],
+  ] as const)('gives both readings of √(-25) in grade %s', (grade, expected) => {
+    expect(getSolution('Simplify √(-25)', { grade }).answer.text).toBe(expected);
   });
 
   it.each(['Simplify √(4 + 2√3)', 'Find the square root: 16x^2 + 0'])(

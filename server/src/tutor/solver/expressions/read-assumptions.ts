@@ -1,0 +1,45 @@
+import type { Line } from '../../math/expression';
+import { getVariables } from '../../math/tree';
+
+const SIGN_CONDITION = String.raw`(?<![\w^*/+-]|[-+] )[a-z](?:(?:, ?|,? and )[a-z])* ?[>≥] ?\d+(?![\w/^]|\.\d)`;
+const SUBJECT =
+  '(?:variables?|letters|bases?|denominators?|divisors?|radicands?|quantities|expressions)';
+const OPENING = [
+  '(?:(?:you|we) (?:may|can|will) )?assum(?:e|ing)',
+  `(?:where |suppose )?(?:all|each|no)(?: of)?(?: the)?(?: variable)? ${SUBJECT}(?= (?:are|is|represents?|denotes?|stand for|equals?) )`,
+].join('|');
+const ASSUMPTION_WORDS = `that all each every any the a an no none of in is are be can could may might will
+  not never and or to than when where throughout necessary these this following given variables? letters
+  bases? denominators? divisors? radicands? quantity quantities expressions? exponents? arguments? factors?
+  constants? values? numbers? integers? represents? representing denotes? stand for equals? have has
+  positive non-?negative non-?zero non-?0 real natural whole rational defined greater
+  0(?![\\d.]\\d) under inside radicals? signs? used appear appearing involved problems? exercises?`;
+const CLAUSE_PART = [
+  'were formed by raising negative (?:quantities|numbers) to even powers',
+  ...ASSUMPTION_WORDS.split(/\s+/),
+].join('|');
+const ASSUMPTION = new RegExp(
+  [
+    `\\b(?:${OPENING})(?:,? (?:${SIGN_CONDITION}|(?:${CLAUSE_PART})(?![\\w(^*/+-]| [-+*])))+`,
+    `(?<=[,;(] ?|(?:where|for|if|with|donde|con|si|जहाँ) |其中)${SIGN_CONDITION}`,
+    'sup[oó]n(?:iendo|ga)? que (?:todas )?las variables son positivas',
+    '字母(?:均为|都是)正数',
+    'सभी चर धनात्मक हैं',
+  ].join('|'),
+  'gi',
+);
+const POSITIVITY = /positiv|non-?negative|greater than|raising negative|正数|धनात्मक/i;
+const EXPONENT_ASSUMPTION = /exponents? (?:are|is|represents?) (?:positive|non-?negative)/gi;
+
+/** Removes clauses such as "Assume that all variables are positive" and "where x > 0". */
+export function removeAssumptions(text: string): string {
+  return text.replace(ASSUMPTION, ' ');
+}
+
+/** Returns the variables of `line` that the assumptions in `text` make non-negative. */
+export function readPositiveVariables(text: string, line: Line): string[] {
+  const clauses = text.match(ASSUMPTION)?.join('; ') ?? '';
+  if (POSITIVITY.test(clauses.replace(EXPONENT_ASSUMPTION, ''))) return getVariables(line);
+  const conditions = clauses.match(new RegExp(SIGN_CONDITION, 'gi')) ?? [];
+  return conditions.flatMap((condition) => condition.match(/\b[a-z]\b/gi) ?? []);
+}

@@ -1,0 +1,116 @@
+import Fraction from 'fraction.js';
+import { FACTORING_TEXT } from '../../locales/factoring/techniques';
+import { createProduct, createSum } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { containsNode, getFactors } from '../../math/tree';
+import { getCurrentExpression } from '../core/answers';
+import type { Derivation } from '../core/derivation';
+import { readNumeral } from '../core/numeral';
+import { createTerm, splitTerm } from '../core/term';
+import { addRuleSteps, createRuleSteps, getLastResult } from '../polynomials/add-steps';
+import { readPolynomial } from '../polynomials/polynomial-tree';
+import { addExponents, areIdentical, createPowerFactors, groupPowers } from '../polynomials/powers';
+import { ALGEBRA_RULES } from '../polynomials/rules';
+import {
+  hasVariableExponent,
+  replaceBrackets,
+  replaceExponentials,
+  replaceFractionalPowers,
+  type VariableChange,
+} from '../polynomials/variable-change';
+import { createFactorization } from './factorization';
+
+/** Returns the exponent of `base` in `term`, or null when it is not a numeral. */
+function getBaseExponent(term: Expression, base: Expression): Fraction | null {
+  const group = groupPowers(splitTerm(term).factors).find((other) =>
+    areIdentical(other.base, base),
+  );
+  return addExponents(group?.exponents ?? []);
+}
+
+/** Splits a sum into its lowest powers and the rest: x^(3/2) + x^(1/2) into x^(1/2) and x + 1. */
+function splitLowestPowers(terms: Expression[]): { common: Expression; rest: Expression } | null {
+  const parts = terms.map(splitTerm);
+  const coefficient = parts.reduce((gcd, part) => gcd.gcd(part.coefficient), new Fraction(0));
+  const commonFactors: Expression[] = [];
+  const restFactors = terms.map((): Expression[] => []);
+  for (const { base } of groupPowers(parts.flatMap(({ factors }) => factors))) {
+    const exponents = terms.map((term) => getBaseExponent(term, base));
+    if (!exponents.every((exponent) => exponent !== null)) return null;
+    const lowest = exponents.reduce((first, second) => (first.lt(second) ? first : second));
+    commonFactors.push(...createPowerFactors(base, lowest));
+    exponents.forEach((exponent, index) =>
+      restFactors[index]?.push(...createPowerFactors(base, exponent.sub(lowest))),
+    );
+  }
+  if (commonFactors.length === 0) return null;
+  const restTerms = parts.map((part, index) =>
+    createTerm({
+      coefficient: part.coefficient.div(coefficient),
+      factors: restFactors[index] ?? [],
+    }),
+  );
+  return {
+    common: createTerm({ coefficient, factors: commonFactors }),
+    rest: createSum(restTerms),
+  };
+}
+
+/** Takes out powers with negative or fractional exponents, when a polynomial remains. */
+export function factorLowestPowers(derivation: Derivation): boolean {
+  const line = getCurrentExpression(derivation);
+  const split = line.kind === 'sum' ? splitLowestPowers(line.terms) : null;
+  if (!split || !readPolynomial(split.rest)?.length) return false;
+  const { common, rest } = split;
+  const embed = (result: Expression): Expression =>
+    createProduct([...getFactors(common), ...getFactors(result)]);
+  const collection = createRuleSteps(rest, ALGEBRA_RULES, derivation.learner);
+  const factorization = createFactorization(getLastResult(collection, rest), {
+    keepsWrittenForm: true,
+  });
+  if (!factorization?.isComplete) return false;
+  derivation.addStep({
+    line: embed(rest),
+    changedNodes: getFactors(common),
+    text: FACTORING_TEXT.factorLowestPowers,
+    parameters: { common },
+  });
+  addRuleSteps(derivation, collection, embed);
+  if (factorization.factors.length > 1 || factorization.result.kind === 'power') {
+    addRuleSteps(derivation, factorization.steps, embed);
+  }
+  return true;
+}
+
+function factorWithChange(derivation: Derivation, change: VariableChange): boolean {
+  const factorization = change.isEmpty
+    ? null
+    : createFactorization(change.expression, { keepsWrittenForm: true });
+  if (!factorization?.isComplete || factorization.result.kind === 'sum') return false;
+  change.addIntroduction(derivation);
+  addRuleSteps(derivation, factorization.steps);
+  change.addRestoration(derivation);
+  return true;
+}
+
+/** Factors x^(2n) - 9 or x^(2/3) - x^(1/3) - 6 as a polynomial in a new variable. */
+export function factorWithNewPower(derivation: Derivation): boolean {
+  const line = getCurrentExpression(derivation);
+  const isExponential = containsNode(line, hasVariableExponent);
+  return factorWithChange(
+    derivation,
+    isExponential ? replaceExponentials(line) : replaceFractionalPowers(line),
+  );
+}
+
+/** Factors (x + 1)² - 5(x + 1) + 6 or (x + y)³ - 8 with a new variable for each bracket. */
+export function factorWithNewBracket(derivation: Derivation): boolean {
+  const line = getCurrentExpression(derivation);
+  const isPowerOfSum = (node: Expression): boolean =>
+    node.kind === 'power' && node.base.kind === 'sum' && readNumeral(node.exponent) !== null;
+  return (
+    line.kind === 'sum' &&
+    containsNode(line, isPowerOfSum) &&
+    factorWithChange(derivation, replaceBrackets(line))
+  );
+}

@@ -1,0 +1,42 @@
+import { containsNode, isStatement } from '../../math/tree';
+import { createQuotient, createRational } from '../../math/builders';
+import { getCurrentExpression } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import type { LineMethod } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { applyRules } from '../core/rewrite';
+import { TEXTBOOK_WORDS } from '../expressions/instructions';
+import { addRuleSteps, createRuleSteps } from '../polynomials/add-steps';
+import {
+  dividePowers,
+  moveQuotientSign,
+  reduceCoefficients,
+} from '../polynomials/monomial-fractions';
+import { isRoot } from './radicand';
+import { createNumeratorSteps } from './rationalize';
+import { RADICAL_RULES } from './rules';
+
+const RATIONALIZE_NUMERATOR = createInstruction(
+  `rationalize the numerator, rationalize each numerator, rationalize the numerators,
+   rationalise the numerator, rationalizing the numerator, racionaliza el numerador, 分子有理化,
+   अंश का परिमेयकरण`,
+);
+
+export const RATIONALIZE_NUMERATOR_METHOD: LineMethod = {
+  instructions: [RATIONALIZE_NUMERATOR, TEXTBOOK_WORDS],
+  solveLine({ line, learner, hasInstruction }) {
+    if (!hasInstruction(RATIONALIZE_NUMERATOR) || isStatement(line)) return null;
+    const derivation = new Derivation(learner, line);
+    const fraction = line.kind === 'quotient' ? line : createQuotient(line, createRational(1));
+    addRuleSteps(derivation, createNumeratorSteps(fraction, { parent: null, derivation }) ?? []);
+    const scaled = getCurrentExpression(derivation);
+    if (derivation.steps.length === 0 || scaled.kind !== 'quotient') return null;
+    addRuleSteps(derivation, createRuleSteps(scaled.numerator, RADICAL_RULES, learner), (result) =>
+      createQuotient(result, scaled.denominator),
+    );
+    applyRules(derivation, [moveQuotientSign, reduceCoefficients, dividePowers]);
+    const result = getCurrentExpression(derivation);
+    const keepsRoot = result.kind === 'quotient' && containsNode(result.numerator, isRoot);
+    return keepsRoot ? null : { derivation, topicIds: ['radical-expressions'] };
+  },
+};
