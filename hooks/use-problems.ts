@@ -1,12 +1,7 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import {
-  type RequestBody,
-  type ResponseBody,
-  sendRequest,
-  TUTOR_TIMEOUT_MS,
-} from '@/lib/api/send-request';
+import { type RequestBody, type ResponseBody, sendRequest } from '@/lib/api/send-request';
 
 import { useSafetyReplyHandler } from './use-safety-card';
 import { SOLVE_QUOTA_QUERY_KEY } from './use-solve-quota';
@@ -30,11 +25,7 @@ export function useCreateProblemMutation(): UseMutationResult<ProblemReply, Erro
       unansweredRequest.current = { inputKey, requestId: createRequestId() };
     }
     const body = { ...input, requestId: unansweredRequest.current.requestId };
-    const reply = await sendRequest('post', '/problems', {
-      scope: 'learner',
-      body,
-      timeoutMs: TUTOR_TIMEOUT_MS,
-    });
+    const reply = await sendRequest('post', '/problems', { scope: 'learner', body });
     unansweredRequest.current = null;
     return reply;
   }

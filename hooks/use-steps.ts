@@ -64,7 +64,6 @@ export function useLineCheckMutation({
         scope: 'learner',
         path: { id },
         body: { stepIndex: index, text },
-        timeoutMs: TUTOR_TIMEOUT_MS,
       }),
     onSuccess: useSafetyReplyHandler(),
   });

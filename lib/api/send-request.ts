@@ -9,8 +9,8 @@ import type {
 
 export type { RequestBody, ResponseBody } from './operation-types';
 
-/** Longer than two of the server's 30 s model calls: one classifies the text, and one answers it. */
-export const TUTOR_TIMEOUT_MS = 65_000;
+/** Longer than the server's 2 s for classifying a text plus its 30 s for a model's reply. */
+export const TUTOR_TIMEOUT_MS = 35_000;
 
 interface RequestOptions {
   scope: RequestScope;
