@@ -35,7 +35,12 @@ export async function createTutorEngine(options: TutorEngineOptions): Promise<Tu
     options.model &&
     createModelTutor({
       ...options.model,
-      findTexError: (tex, signal) => pool.runTask('findTexError', tex, signal),
+      checks: {
+        findTexError: (tex, signal) => pool.runTask('findTexError', tex, signal),
+        verifySolution: (solution, signal) => pool.runTask('verifySolution', solution, signal),
+        isAnswerKeyRefuted: (answerKey, signal) =>
+          pool.runTask('isAnswerKeyRefuted', answerKey, signal),
+      },
     });
   return composeEngine({ pool, model, pageReader: createPageReader(), logger: options.logger });
 }

@@ -7,6 +7,7 @@ import { solveText } from '../solver/solve-text';
 import type { PracticeProblem, PracticeRequest, SolveRequest } from '../tutor-engine';
 import { renderMarkup, renderSolution } from './render-solution';
 
+export { isAnswerKeyRefuted, verifySolution } from '../model/verify-reply';
 export { findTexError } from '../notation/render-notation';
 export { checkLine } from '../practice/check-line';
 export { gradeAnswer } from '../practice/grade-answer';

@@ -16,14 +16,14 @@ import { classifyMessage } from './classify-message';
 import { explainStep } from './explain-step';
 import { gradePractice } from './grade-practice';
 import { readPage } from './read-page';
-import type { FindTexError } from './reply-checks';
+import type { WorkerChecks } from './reply-checks';
 import { solveProblem } from './solve-problem';
 import { writePractice, type ModelPracticeProblem } from './write-practice';
 
 export type { ModelOptions };
 
 export interface ModelTutorOptions extends ModelOptions {
-  findTexError: FindTexError;
+  checks: WorkerChecks;
 }
 
 /**
@@ -46,10 +46,10 @@ export function createModelTutor(options: ModelTutorOptions): ModelTutor {
   const hasVision = Boolean(options.visionModelName);
   return {
     hasVision,
-    solveProblem: (request, signal) => solveProblem(client, options.findTexError, request, signal),
+    solveProblem: (request, signal) => solveProblem(client, options.checks, request, signal),
     explainStep: (request, signal) => explainStep(client, request, signal),
     classifyMessage: (request, signal) => classifyMessage(client, request, signal),
-    generatePractice: (request, signal) => writePractice(client, request, signal),
+    generatePractice: (request, signal) => writePractice(client, options.checks, request, signal),
     gradeAnswer: (request, signal) => gradePractice(client, request, signal),
     async readPage(request, signal) {
       if (!hasVision) throw new Error('readPage requires visionModelName.');

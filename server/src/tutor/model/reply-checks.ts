@@ -1,9 +1,15 @@
 import type { Language } from '../learner';
 import { hasEqualityChain } from '../verifier/equality-chain';
 import { RejectedReplyError } from './model-error';
+import type { AnswerKey, SolutionBoards, SolutionVerdict } from './verify-reply';
 
-/** Resolves to null when `tex` renders, and otherwise to the renderer's error message. */
-export type FindTexError = (tex: string, signal: AbortSignal) => Promise<string | null>;
+/** The checks that must not run on the event loop. */
+export interface WorkerChecks {
+  /** Resolves to null when `tex` renders, and otherwise to the renderer's error message. */
+  findTexError(tex: string, signal: AbortSignal): Promise<string | null>;
+  verifySolution(solution: SolutionBoards, signal: AbortSignal): Promise<SolutionVerdict>;
+  isAnswerKeyRefuted(answerKey: AnswerKey, signal: AbortSignal): Promise<boolean>;
+}
 
 const MARKUP = /\\(?:[a-zA-Z]{2,}\{|times|cdot|div|pi|[([])|\$[^$\s\d][^$]*\$|```/;
 const LANGUAGE_SCRIPTS: Record<Language, RegExp> = {
@@ -40,7 +46,7 @@ export function assertSpokenText(text: string, fieldName: string, language: Lang
 export async function assertBoardTex(
   tex: string,
   fieldName: string,
-  findTexError: FindTexError,
+  checks: WorkerChecks,
   signal: AbortSignal,
 ): Promise<void> {
   if (tex === '') return;
@@ -50,7 +56,7 @@ export async function assertBoardTex(
       `${fieldName} has more than one "=" transformation. Give each one its own step.`,
     );
   }
-  const texError = findSourceError(tex) ?? (await findTexError(tex, signal));
+  const texError = findSourceError(tex) ?? (await checks.findTexError(tex, signal));
   if (texError !== null) {
     throw new RejectedReplyError('invalid_tex', `${fieldName} is not valid TeX: ${texError}`);
   }

@@ -1,7 +1,6 @@
 import { diagramSchema } from '../diagrams/diagram-schema';
 import type { Language } from '../learner';
 import { formatAscii } from '../math/format-ascii';
-import { formatText } from '../math/format-text';
 import type { CodeDetails, DraftSolution, DraftStep, SolveResult } from '../solution';
 import type { SolveRequest } from '../tutor-engine';
 import type { ChatClient } from './chat-client';
@@ -13,16 +12,16 @@ import {
   assertBoardTex,
   assertSpokenText,
   removeMathDelimiters,
-  type FindTexError,
+  type WorkerChecks,
 } from './reply-checks';
 import { solutionSchema, type SolutionReply, type StepReply } from './solution-schema';
-import { verifyBoards, type VerifiedBoard } from './verify-boards';
+import type { BoardVerdict, SolutionVerdict } from './verify-reply';
 
 const MAX_TOPIC_COUNT = 3;
 
 export async function solveProblem(
   client: ChatClient,
-  findTexError: FindTexError,
+  checks: WorkerChecks,
   request: SolveRequest,
   signal: AbortSignal,
 ): Promise<SolveResult<DraftSolution>> {
@@ -33,9 +32,11 @@ export async function solveProblem(
     assertComplete(reply, request.language);
     const boards = [...reply.steps.map(getTex), removeMathDelimiters(reply.answerTex)];
     for (const [index, tex] of boards.entries()) {
-      await assertBoardTex(tex, getBoardName(index, reply), findTexError, signal);
+      await assertBoardTex(tex, getBoardName(index, reply), checks, signal);
     }
-    const solution = createSolution(reply, boards, request);
+    const { text: problemText, language } = request;
+    const verdict = await checks.verifySolution({ problemText, boards, language }, signal);
+    const solution = createSolution(reply, boards, verdict);
     return { status: 'solved', solution, solveDurationMs: performance.now() - startTime };
   }
 
@@ -80,11 +81,9 @@ function assertComplete(reply: SolutionReply, language: Language): void {
 function createSolution(
   reply: SolutionReply,
   boards: string[],
-  { text, language }: SolveRequest,
+  { startText, boardVerdicts }: SolutionVerdict,
 ): DraftSolution {
-  const startLine = readText(text, language);
-  const verifiedBoards = verifyBoards(boards, startLine, language);
-  const refutedIndex = verifiedBoards.findIndex(({ verification }) => verification === 'refuted');
+  const refutedIndex = boardVerdicts.findIndex(({ verification }) => verification === 'refuted');
   if (refutedIndex >= 0) {
     throw new RejectedReplyError(
       'refuted_step',
@@ -97,8 +96,8 @@ function createSolution(
     source: 'model',
     topicIds: topicIds.length > 0 ? topicIds : [`general-${reply.subject}`],
     problemMarkup: null,
-    startText: startLine && formatText(startLine),
-    steps: reply.steps.map((step, index) => createStep(step, verifiedBoards[index])),
+    startText,
+    steps: reply.steps.map((step, index) => createStep(step, boardVerdicts[index])),
     answer: {
       values: reply.answerValues.flatMap((value) => {
         const line = readText(value, 'en');
@@ -112,17 +111,17 @@ function createSolution(
   };
 }
 
-function createStep(step: StepReply, board: VerifiedBoard | undefined): DraftStep {
+function createStep(step: StepReply, verdict: BoardVerdict | undefined): DraftStep {
   const code = createCodeDetails(step);
   return {
     title: step.title,
     narration: step.narration,
     explanation: step.explanation || step.narration,
     boardMarkup: code ? step.board : getTex(step),
-    boardText: board?.line ? formatText(board.line) : null,
+    boardText: verdict?.boardText ?? null,
     code,
     diagram: diagramSchema.safeParse(parseJson(step.diagram)).data ?? null,
-    verification: board?.verification ?? 'unchecked',
+    verification: verdict?.verification ?? 'unchecked',
   };
 }
 

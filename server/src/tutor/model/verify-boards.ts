@@ -34,13 +34,13 @@ export function verifyBoards(
       ? verifyLine(line, CONTINUATION.test(board), earlierLines)
       : 'unchecked';
     // A story's first line of math is its translation, and a repeated line shows nothing new.
-    const canEarnMark =
+    const canBeVerified =
       earlierLines.some((earlier) => earlier !== null) &&
       !earlierLines.some((earlier) => isDeepStrictEqual(earlier, line));
     earlierLines.push(line);
     return {
       line,
-      verification: verification === 'verified' && !canEarnMark ? 'unchecked' : verification,
+      verification: verification === 'verified' && !canBeVerified ? 'unchecked' : verification,
     };
   });
 }
@@ -107,13 +107,13 @@ function verifyCondition(line: Statement, statements: Statement[]): Verification
   });
   if (sources.length === 0) return 'unchecked';
 
-  let hasDoubt = false;
+  let hasUncheckedSource = false;
   for (const source of sources.toReversed()) {
     const verification = verifyAgainstSource(source, line);
     if (verification === 'verified') return verification;
-    hasDoubt ||= verification === 'unchecked';
+    hasUncheckedSource ||= verification === 'unchecked';
   }
-  return hasDoubt ? 'unchecked' : 'refuted';
+  return hasUncheckedSource ? 'unchecked' : 'refuted';
 }
 
 function verifyAgainstSource(source: Statement, line: Statement): Verification {

@@ -1,17 +1,11 @@
 import { z } from 'zod';
 import { escapePattern } from '../escape-pattern';
-import type { Language } from '../learner';
-import { isStatement } from '../math/tree';
 import { getTopic } from '../topics/topic-catalog';
 import type { PracticeProblem, PracticeRequest } from '../tutor-engine';
-import { isClosed } from '../verifier/line-features';
-import { verifyStep } from '../verifier/verify-step';
 import type { ChatClient } from './chat-client';
 import { RejectedReplyError } from './model-error';
 import { createPracticePrompt } from './prompts/practice-prompt';
-import { readText } from './read-board';
-import { assertSpokenText, removeMathDelimiters } from './reply-checks';
-import { verifyBoards } from './verify-boards';
+import { assertSpokenText, removeMathDelimiters, type WorkerChecks } from './reply-checks';
 
 export type ModelPracticeProblem = Omit<PracticeProblem, 'svg'> & { markup: string | null };
 
@@ -26,6 +20,7 @@ type PracticeReply = z.infer<typeof practiceSchema>;
 
 export function writePractice(
   client: ChatClient,
+  checks: WorkerChecks,
   request: PracticeRequest,
   signal: AbortSignal,
 ): Promise<ModelPracticeProblem> {
@@ -38,9 +33,17 @@ export function writePractice(
       input: { topic: getTopic(topicId).name.en, variation: seed },
       maxTokenCount: 2500,
       temperature: 0.8,
-      convertReply(reply) {
+      async convertReply(reply) {
         assertSpokenText([reply.problem, ...reply.hints].join(' '), 'The problem', language);
-        assertAnswerFollows(reply, language);
+        // A wrong answer key would mark a learner's right answer as incorrect.
+        const calculation = removeMathDelimiters(reply.calculation);
+        const answerKey = { calculation, answerText: reply.answer, language };
+        if (await checks.isAnswerKeyRefuted(answerKey, signal)) {
+          throw new RejectedReplyError(
+            'refuted_step',
+            'calculation is false, or its right side is not the answer. Work it out again.',
+          );
+        }
         return {
           source: 'model',
           topicId,
@@ -53,26 +56,6 @@ export function writePractice(
     },
     signal,
   );
-}
-
-/** A wrong answer key would mark a learner's right answer as incorrect. */
-function assertAnswerFollows(reply: PracticeReply, language: Language): void {
-  const [board] = verifyBoards([removeMathDelimiters(reply.calculation)], null, language);
-  const result = board?.line?.kind === 'relation' ? board.line.right : null;
-  const answer = readText(reply.answer, 'en');
-  const contradictsAnswer =
-    result &&
-    answer &&
-    !isStatement(answer) &&
-    isClosed(result) &&
-    isClosed(answer) &&
-    verifyStep(result, answer, 'approximates') === 'refuted';
-  if (board?.verification === 'refuted' || contradictsAnswer) {
-    throw new RejectedReplyError(
-      'refuted_step',
-      'calculation is false, or its right side is not the answer. Work it out again.',
-    );
-  }
 }
 
 /** Drops each hint that states the answer, unless the problem itself contains those words. */

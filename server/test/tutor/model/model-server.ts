@@ -1,4 +1,5 @@
 import { createModelTutor } from '../../../src/tutor/model/model-tutor';
+import { isAnswerKeyRefuted, verifySolution } from '../../../src/tutor/model/verify-reply';
 import { startRecordingServer } from '../../support/recording-server';
 
 export const LEARNER = { language: 'en', grade: '7' };
@@ -36,7 +37,12 @@ export async function startModelTutor(replies, options = {}) {
   const tutor = createModelTutor({
     baseUrl: `${url}/v1`,
     modelName: 'text-model',
-    findTexError: async (tex) => (tex.includes('\\unknown') ? 'Undefined control sequence' : null),
+    checks: {
+      findTexError: async (tex) =>
+        tex.includes('\\unknown') ? 'Undefined control sequence' : null,
+      verifySolution: async (solution) => verifySolution(solution),
+      isAnswerKeyRefuted: async (answerKey) => isAnswerKeyRefuted(answerKey),
+    },
     ...options,
   });
   const getBodies = () => requests.map(({ body }) => JSON.parse(body.toString()));
