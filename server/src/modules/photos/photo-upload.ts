@@ -12,19 +12,21 @@ import { deletePhoto, loadPhotoView, type PhotoContext, type PhotoRow } from './
 
 type UploadContext = PhotoContext & ScreeningContext;
 
+/** One at a time, so that a full page does not queue ahead of other learners' solves. */
 function renderRegions(
   context: UploadContext,
   learner: LearnerPrincipal,
   regions: ProblemRegion[],
 ): Promise<PhotoRegion[]> {
-  return callTutor(context, (signal) =>
-    Promise.all(
-      regions.map(async (region) => {
-        const request = { ...getAnonymousLearner(learner), text: region.text };
-        return { ...region, svg: await context.tutorEngine.renderProblem(request, signal) };
-      }),
-    ),
-  );
+  return callTutor(context, async (signal) => {
+    const renderedRegions: PhotoRegion[] = [];
+    for (const region of regions) {
+      const request = { ...getAnonymousLearner(learner), text: region.text };
+      const svg = await context.tutorEngine.renderProblem(request, signal);
+      renderedRegions.push({ ...region, svg });
+    }
+    return renderedRegions;
+  });
 }
 
 /** The row is committed before the file is written, so that no file exists without a row. */
