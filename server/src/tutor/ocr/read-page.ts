@@ -24,7 +24,7 @@ const ORIENTATIONS = [0, 90, 270, 180];
 const SAMPLE_LINE_COUNT = 6;
 const MIN_LEGIBILITY = 0.5;
 /** When most sampled lines are this legible, no other orientation is tried. */
-const CONVINCING_LEGIBILITY = 0.85;
+const SUFFICIENT_LEGIBILITY = 0.85;
 /** Further lines are the shortest ones, and on so full a page they are the texture of a picture. */
 const MAX_LINE_COUNT = 400;
 /** In text heights. */
@@ -71,7 +71,7 @@ async function findLegibleOrientation(
     );
     const legibility = sample.reduce((sum, line) => sum + line.legibility / sample.length, 0);
     candidates.push({ page, sample, unreadLines: lines.slice(SAMPLE_LINE_COUNT), legibility });
-    const clearLineCount = sample.filter((line) => line.legibility >= CONVINCING_LEGIBILITY).length;
+    const clearLineCount = sample.filter((line) => line.legibility >= SUFFICIENT_LEGIBILITY).length;
     if (clearLineCount > 0.6 * sample.length) break;
   }
   const legible = candidates.filter(({ legibility }) => legibility >= MIN_LEGIBILITY);

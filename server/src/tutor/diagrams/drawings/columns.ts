@@ -5,7 +5,7 @@ import type { DiagramOfType } from '../diagram-schema';
 
 type Row = DiagramOfType<'columnLayout'>['rows'][number];
 
-interface PlacedRow extends Row {
+interface PositionedRow extends Row {
   centerY: number;
   bottom: number;
 }
@@ -25,7 +25,7 @@ function getRowHeight(row: Row): number {
   return row.role === 'carry' ? 18 : 29;
 }
 
-function layOutRows(rows: Row[]): PlacedRow[] {
+function layOutRows(rows: Row[]): PositionedRow[] {
   const heights = rows.map((row) => getRowHeight(row) + (row.hasRuleBelow ? RULE_GAP : 0));
   return rows.map((row, index) => {
     const top = sumValues(heights.slice(0, index));
@@ -42,7 +42,7 @@ function getFilledExtent(rows: Row[]): [left: number, right: number] {
   return [Math.min(...indexes) * COLUMN_WIDTH, (Math.max(...indexes) + 1) * COLUMN_WIDTH];
 }
 
-function drawColumnTint(canvas: Canvas, rows: PlacedRow[], columnIndex: number | null): void {
+function drawColumnTint(canvas: Canvas, rows: PositionedRow[], columnIndex: number | null): void {
   const height = (rows.at(-1)?.bottom ?? 0) + 4;
   // With no highlighted column, the invisible box still reserves the height of rows that are empty.
   const x = (columnIndex ?? 0) * COLUMN_WIDTH;
@@ -50,7 +50,7 @@ function drawColumnTint(canvas: Canvas, rows: PlacedRow[], columnIndex: number |
   canvas.drawRectangle({ x, y: -2, width: COLUMN_WIDTH, height }, { fill }, 8);
 }
 
-function drawCells(canvas: Canvas, row: PlacedRow): void {
+function drawCells(canvas: Canvas, row: PositionedRow): void {
   row.cells.forEach((cell, index) => {
     const x = (index + 0.5) * COLUMN_WIDTH;
     const y = row.centerY;
@@ -74,7 +74,12 @@ function drawCells(canvas: Canvas, row: PlacedRow): void {
   });
 }
 
-function drawOperatorAndRule(canvas: Canvas, row: PlacedRow, left: number, right: number): void {
+function drawOperatorAndRule(
+  canvas: Canvas,
+  row: PositionedRow,
+  left: number,
+  right: number,
+): void {
   const operatorX = left - COLUMN_WIDTH / 2;
   canvas.drawText(row.operator, [operatorX, row.centerY], {
     fontSize: DIGIT_SIZE,

@@ -7,7 +7,7 @@ import type { DiagramOfType } from '../diagram-schema';
 
 type Vector = DiagramOfType<'vectors'>['vectors'][number];
 
-interface PlacedVector extends Vector {
+interface PositionedVector extends Vector {
   start: Point;
   tip: Point;
   color: ColorToken;
@@ -21,7 +21,7 @@ function layOutVectors(
   vectors: Vector[],
   maxLength: number,
   getStart: (vector: Vector, index: number) => Point,
-): PlacedVector[] {
+): PositionedVector[] {
   const largestMagnitude = Math.max(...vectors.map(({ magnitude }) => magnitude));
   return vectors.map((vector, index) => {
     const start = getStart(vector, index);
@@ -31,7 +31,7 @@ function layOutVectors(
   });
 }
 
-function drawLabelledArrows(canvas: Canvas, vectors: PlacedVector[]): void {
+function drawLabelledArrows(canvas: Canvas, vectors: PositionedVector[]): void {
   // Longest first, so that a shorter arrow in the same direction stays visible.
   for (const { start, tip, color } of vectors.toSorted(
     (first, second) => second.magnitude - first.magnitude,
@@ -85,7 +85,7 @@ export function drawFreeBody(canvas: Canvas, diagram: DiagramOfType<'freeBody'>)
   drawLabelledArrows(canvas, layOutVectors(diagram.forces, 66, getStart));
 }
 
-function drawAxes(canvas: Canvas, vectors: PlacedVector[]): void {
+function drawAxes(canvas: Canvas, vectors: PositionedVector[]): void {
   const xValues = vectors.map(({ tip }) => tip[0]);
   const yValues = vectors.map(({ tip }) => tip[1]);
   const right: Point = [Math.max(...xValues, 20) + 26, 0];

@@ -9,7 +9,7 @@ export const PLOT_WIDTH = 264;
 export const PLOT_HEIGHT = 190;
 
 /** Drops the samples near an asymptote, which would flatten the rest of the curve. */
-function removeSpikes(values: number[]): number[] {
+function removeOutliers(values: number[]): number[] {
   const sorted = values.toSorted((first, second) => first - second);
   const tailCount = Math.floor(sorted.length * 0.1);
   const low = sorted[tailCount] ?? 0;
@@ -32,7 +32,7 @@ export function createGraphScales({ curves, markers, shadedArea }: Graph): [x: S
   const mainCurves = solidCurves.length > 0 ? solidCurves : curves;
   const xValues = [...curves.flatMap(({ points }) => points), ...markers].map(({ x }) => x);
   const yValues = [
-    ...mainCurves.flatMap(({ points }) => removeSpikes(points.flatMap(({ y }) => y ?? []))),
+    ...mainCurves.flatMap(({ points }) => removeOutliers(points.flatMap(({ y }) => y ?? []))),
     ...markers.map(({ y }) => y),
     ...(shadedArea ? [0] : []),
   ];
@@ -47,14 +47,16 @@ export function createGraphScales({ curves, markers, shadedArea }: Graph): [x: S
   ];
 }
 
-/** Detects a pole between two samples: a large leap across zero, against the slope on both sides. */
+/** Detects a pole between two samples: a large difference across zero, against the slope on both sides. */
 function hasPoleBefore(points: Curve['points'], index: number): boolean {
   const getY = (offset: number): number => points[index + offset]?.y ?? NaN;
-  const leap = getY(0) - getY(-1);
+  const difference = getY(0) - getY(-1);
   const neighborChanges = [getY(-1) - getY(-2), getY(1) - getY(0)];
   return (
     getY(-1) * getY(0) < 0 &&
-    neighborChanges.every((change) => change * leap < 0 && Math.abs(change) < Math.abs(leap))
+    neighborChanges.every(
+      (change) => change * difference < 0 && Math.abs(change) < Math.abs(difference),
+    )
   );
 }
 

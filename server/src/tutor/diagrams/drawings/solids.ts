@@ -35,13 +35,19 @@ export function drawRectangularSolid(
   figure: FigureOfKind<'cuboid' | 'pyramid'>,
 ): void {
   const { frontLeft, frontRight, backRight, backLeft, height } = projectBase(figure);
-  const raise = (point: Point): Point => movePoint(point, UP, height);
+  const moveToTop = (point: Point): Point => movePoint(point, UP, height);
   if (figure.kind === 'cuboid') {
-    canvas.drawPolygon([frontLeft, frontRight, raise(frontRight), raise(frontLeft)], FIGURE_STYLE);
-    canvas.drawPolygon([frontRight, backRight, raise(backRight), raise(frontRight)], FIGURE_STYLE);
-    canvas.drawPolygon([frontLeft, frontRight, backRight, backLeft].map(raise), FIGURE_STYLE);
-    canvas.drawLine([backLeft, raise(backLeft)], GUIDE_STYLE);
-    drawSideLabel(canvas, figure.height.label, [raise(frontLeft), frontLeft]);
+    canvas.drawPolygon(
+      [frontLeft, frontRight, moveToTop(frontRight), moveToTop(frontLeft)],
+      FIGURE_STYLE,
+    );
+    canvas.drawPolygon(
+      [frontRight, backRight, moveToTop(backRight), moveToTop(frontRight)],
+      FIGURE_STYLE,
+    );
+    canvas.drawPolygon([frontLeft, frontRight, backRight, backLeft].map(moveToTop), FIGURE_STYLE);
+    canvas.drawLine([backLeft, moveToTop(backLeft)], GUIDE_STYLE);
+    drawSideLabel(canvas, figure.height.label, [moveToTop(frontLeft), frontLeft]);
   } else {
     const baseCenter: Point = [backRight[0] / 2, backRight[1] / 2];
     // The apex stays above the base's back edge, however flat the pyramid is.

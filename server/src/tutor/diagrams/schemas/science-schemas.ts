@@ -44,7 +44,7 @@ export type CircuitComponent = z.infer<typeof circuitComponentSchema>;
 export type CircuitNetwork =
   CircuitComponent | { kind: 'series' | 'parallel'; parts: CircuitNetwork[] };
 
-export function listCircuitComponents(network: CircuitNetwork): CircuitComponent[] {
+function listCircuitComponents(network: CircuitNetwork): CircuitComponent[] {
   return 'parts' in network ? network.parts.flatMap(listCircuitComponents) : [network];
 }
 

@@ -10,7 +10,7 @@ const MAX_BAR_LENGTH = 2;
 const MAX_SAMPLE_COUNT = 30_000;
 /** With fewer components than this, a slightly sharper profile is chance. */
 const MIN_RELIABLE_COUNT = 12;
-const MIN_CONVINCING_GAIN = 1.08;
+const MIN_SIGNIFICANT_GAIN = 1.08;
 
 /** A span counts as one point, so a bar shows its direction only in segments. */
 function splitSpan({ y, left, right }: Span, maxLength: number): Span[] {
@@ -63,6 +63,6 @@ export function estimateSkew(components: readonly Component[], textHeight: numbe
 
   const coarseAngle = searchAngle(0, MAX_SKEW_DEGREES, COARSE_STEP_DEGREES);
   const angle = searchAngle(coarseAngle, COARSE_STEP_DEGREES, FINE_STEP_DEGREES);
-  const isConvincing = measureSharpness(angle) > MIN_CONVINCING_GAIN * measureSharpness(0);
-  return components.length >= MIN_RELIABLE_COUNT || isConvincing ? angle : 0;
+  const isSignificant = measureSharpness(angle) > MIN_SIGNIFICANT_GAIN * measureSharpness(0);
+  return components.length >= MIN_RELIABLE_COUNT || isSignificant ? angle : 0;
 }

@@ -27,7 +27,7 @@ function findUpperPart(bar: Item, items: readonly Item[], texts: string): Item |
 }
 
 /** A long division is often typed as a parenthesis and an overline that do not touch. */
-function isRoofOf(bar: Item, bracket: Item, textHeight: number): boolean {
+function isVinculumOf(bar: Item, bracket: Item, textHeight: number): boolean {
   return (
     isSign(bar, '-') &&
     Math.abs(bar.top - bracket.top) < 0.3 * textHeight &&
@@ -55,8 +55,11 @@ export function joinCompoundSigns(sourceItems: readonly Item[], textHeight: numb
     }
   }
   for (const bracket of signs.filter((sign) => isSign(sign, ')'))) {
-    const roof = signs.find((sign) => items.has(sign) && isRoofOf(sign, bracket, textHeight));
-    if (roof) replaceItems(items, [bracket, roof], { kind: 'glyph', ...mergeInk([bracket, roof]) });
+    const vinculum = signs.find(
+      (sign) => items.has(sign) && isVinculumOf(sign, bracket, textHeight),
+    );
+    if (vinculum)
+      replaceItems(items, [bracket, vinculum], { kind: 'glyph', ...mergeInk([bracket, vinculum]) });
   }
   return [...items];
 }

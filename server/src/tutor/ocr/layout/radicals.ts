@@ -12,32 +12,32 @@ import {
 import { splitAtBoundaries } from '../collections';
 import { createStructure, type Item, type Structure } from './items';
 
-/** True for a radical or long division bracket: a roof that ends at the right with no wall. */
-export function hasRoof(item: Item, textHeight: number): boolean {
+/** True for a radical or long division bracket: a vinculum with no stroke under its right end. */
+export function hasVinculum(item: Item, textHeight: number): boolean {
   if (item.kind !== 'glyph') return false;
   if (getHeight(item) < 0.9 * textHeight || getWidth(item) < 0.9 * textHeight) return false;
-  const roofBottom = item.top + 0.25 * getHeight(item);
-  const wallRight = item.right - Math.max(0.45 * textHeight, getWidth(item) - 2 * getHeight(item));
+  const vinculumBottom = item.top + 0.25 * getHeight(item);
+  const stemRight = item.right - Math.max(0.45 * textHeight, getWidth(item) - 2 * getHeight(item));
   return item.components
     .flatMap(({ spans }) => spans)
-    .every(({ y, right }) => y < roofBottom || right < wallRight);
+    .every(({ y, right }) => y < vinculumBottom || right < stemRight);
 }
 
-export function findRoofedStructure(
+export function findVinculumStructure(
   mark: Item,
   items: readonly Item[],
   textHeight: number,
 ): Structure | null {
   const enclosed = items.filter((item) => containsCenter(mark, item));
   const spans = mark.components.flatMap((component) => component.spans);
-  const roofLeft = Math.min(
+  const vinculumLeft = Math.min(
     ...spans.filter(({ y }) => y < mark.top + 0.15 * getHeight(mark)).map(({ left }) => left),
   );
-  const covered = enclosed.filter((item) => getCenterX(item) > roofLeft);
+  const covered = enclosed.filter((item) => getCenterX(item) > vinculumLeft);
   if (!covered.some((item) => getHeight(item) > 0.4 * textHeight)) return null;
   const axisY = getCenterY(getUnion(covered));
 
-  if (roofLeft - mark.left > 0.3 * textHeight) {
+  if (vinculumLeft - mark.left > 0.3 * textHeight) {
     const index = enclosed.filter((item) => !covered.includes(item));
     return createStructure('radical', mark, index.length ? [covered, index] : [covered], axisY);
   }

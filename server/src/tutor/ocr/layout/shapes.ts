@@ -14,7 +14,7 @@ interface SignTemplate {
   /** In text heights. */
   minHeight: number;
   /** Multiplies the tolerance, for a sign whose form varies between fonts. */
-  slack?: number;
+  toleranceFactor?: number;
 }
 
 // prettier-ignore
@@ -26,9 +26,9 @@ const TEMPLATES: SignTemplate[] = [
   { text: '≥', aspectRange: [0.6, 1.2], minHeight: 0.6, strokes: [[0, 0, 1, 0.37], [1, 0.37, 0, 0.75], [0, 1, 1, 1]] },
   { text: '□', aspectRange: [0.85, 6], minHeight: 0.8, strokes: [[0, 0, 1, 0], [1, 0, 1, 1], [0, 1, 1, 1], [0, 0, 0, 1]] },
   { text: '□', aspectRange: [0.92, 1.08], minHeight: 0.8, strokes: [[0.5, 0, 0.85, 0.15], [0.85, 0.15, 1, 0.5], [1, 0.5, 0.85, 0.85], [0.85, 0.85, 0.5, 1], [0.5, 1, 0.15, 0.85], [0.15, 0.85, 0, 0.5], [0, 0.5, 0.15, 0.15], [0.15, 0.15, 0.5, 0]] },
-  { text: '≠', aspectRange: [0.6, 1.2], minHeight: 0.65, slack: 1.7, strokes: [[0, 0.35, 1, 0.35], [0, 0.65, 1, 0.65], [0.8, 0, 0.2, 1]] },
-  { text: '√', aspectRange: [0.45, 0.9], minHeight: 1.08, slack: 2, strokes: [[0, 0.55, 0.18, 0.52], [0.18, 0.52, 0.52, 1], [0.52, 1, 0.95, 0]] },
-  { text: 'π', aspectRange: [1, 1.4], minHeight: 0.5, slack: 1.4, strokes: [[0.08, 0, 1, 0], [0.33, 0, 0.2, 1], [0.7, 0, 0.73, 1]] },
+  { text: '≠', aspectRange: [0.6, 1.2], minHeight: 0.65, toleranceFactor: 1.7, strokes: [[0, 0.35, 1, 0.35], [0, 0.65, 1, 0.65], [0.8, 0, 0.2, 1]] },
+  { text: '√', aspectRange: [0.45, 0.9], minHeight: 1.08, toleranceFactor: 2, strokes: [[0, 0.55, 0.18, 0.52], [0.18, 0.52, 0.52, 1], [0.52, 1, 0.95, 0]] },
+  { text: 'π', aspectRange: [1, 1.4], minHeight: 0.5, toleranceFactor: 1.4, strokes: [[0.08, 0, 1, 0], [0.33, 0, 0.2, 1], [0.7, 0, 0.73, 1]] },
 ];
 
 // prettier-ignore
@@ -53,7 +53,11 @@ function getDistanceToStroke(x: number, y: number, [x1, y1, x2, y2]: Stroke): nu
 }
 
 /** True when every stroke is inked along its length and almost all ink lies on a stroke. */
-function matchesStrokes(component: Component, unitStrokes: readonly Stroke[], slack = 1): boolean {
+function matchesStrokes(
+  component: Component,
+  unitStrokes: readonly Stroke[],
+  toleranceFactor = 1,
+): boolean {
   const [width, height] = [getWidth(component), getHeight(component)];
   const totalLength = unitStrokes.reduce(
     (sum, [x1, y1, x2, y2]) => sum + Math.hypot((x2 - x1) * width, (y2 - y1) * height),
@@ -69,7 +73,7 @@ function matchesStrokes(component: Component, unitStrokes: readonly Stroke[], sl
     scaleX(x2),
     scaleY(y2),
   ]);
-  const tolerance = slack * Math.max(1.2, 0.05 * Math.min(width, height));
+  const tolerance = toleranceFactor * Math.max(1.2, 0.05 * Math.min(width, height));
 
   for (const [x1, y1, x2, y2] of strokes) {
     for (let index = 0; index <= SAMPLES_PER_STROKE; index++) {
@@ -164,11 +168,11 @@ function identifySign(component: Component, textHeight: number): string | null {
   const height = getHeight(component);
   const aspect = getWidth(component) / height;
   const template = TEMPLATES.find(
-    ({ aspectRange: [minAspect, maxAspect], minHeight, strokes, slack }) =>
+    ({ aspectRange: [minAspect, maxAspect], minHeight, strokes, toleranceFactor }) =>
       aspect >= minAspect &&
       aspect <= maxAspect &&
       height >= minHeight * textHeight &&
-      matchesStrokes(component, strokes, slack),
+      matchesStrokes(component, strokes, toleranceFactor),
   );
   return (
     template?.text ??

@@ -2,7 +2,7 @@
 import { getOverlapX, getOverlapY, getWidth } from '../box';
 import { detachFractionBar, findDiagonalFraction, findFraction } from './fractions';
 import { isSign, replaceItems, type Item, type Structure } from './items';
-import { findRoofedStructure, hasRoof } from './radicals';
+import { findVinculumStructure, hasVinculum } from './radicals';
 import { isSlash } from './shapes';
 import { findVerticalArithmetic } from './vertical-arithmetic';
 
@@ -39,7 +39,7 @@ function replaceMarks(
 }
 
 function findMarkedStructure(mark: Item, items: Item[], textHeight: number): Structure | null {
-  if (mark.kind === 'glyph') return findRoofedStructure(mark, items, textHeight);
+  if (mark.kind === 'glyph') return findVinculumStructure(mark, items, textHeight);
   return findFraction(mark, items, textHeight) ?? findVerticalArithmetic(mark, items, textHeight);
 }
 
@@ -52,7 +52,7 @@ export function findStructures(sourceItems: readonly Item[], textHeight: number)
   const items = sourceItems.flatMap((item) => detachFractionBar(item, sourceItems, textHeight));
   // Narrow marks go first, so that an inner structure is one item when its container is found.
   const marks = items
-    .filter((item) => isSign(item, '-') || hasRoof(item, textHeight))
+    .filter((item) => isSign(item, '-') || hasVinculum(item, textHeight))
     .sort((first, second) => getWidth(first) - getWidth(second));
   return replaceMarks(items, marks, textHeight, findMarkedStructure);
 }

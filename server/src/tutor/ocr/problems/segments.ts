@@ -2,8 +2,8 @@
 import { getOverlapY, getHeight, getUnion, type Box } from '../box';
 import { splitAtBoundaries } from '../collections';
 import { joinTokens } from '../recognition/format-notation';
-import type { PlacedToken } from '../recognition/read-line';
-import { isPageFurniture, removeMarks } from './text-roles';
+import type { PositionedToken } from '../recognition/read-line';
+import { isBoilerplate, removeMarks } from './text-roles';
 
 /** "2a" is `{ number: 2, letter: 'a' }`. At least one of the two is set. */
 export interface Label {
@@ -23,7 +23,7 @@ export interface Segment extends Box {
 }
 
 export interface LinePart {
-  tokens: PlacedToken[];
+  tokens: PositionedToken[];
   digitHeight: number;
   isLegible: boolean;
 }
@@ -40,7 +40,9 @@ export function parseLabel(text: string): Label | null {
 }
 
 /** Returns the longest label at the start of `tokens` that a space or the line's end follows. */
-function findLabel(tokens: readonly PlacedToken[]): { label: Label; tokenCount: number } | null {
+function findLabel(
+  tokens: readonly PositionedToken[],
+): { label: Label; tokenCount: number } | null {
   for (
     let tokenCount = Math.min(MAX_LABEL_TOKEN_COUNT, tokens.length);
     tokenCount > 0;
@@ -108,29 +110,33 @@ function getLabelDistance(label: Segment, segment: Segment): number {
 }
 
 /** Gives each label that stands alone to the nearest text, the closest pairs first. */
-function attachLoneLabels(segments: readonly Segment[]): Segment[] {
-  const loneLabels = new Set(segments.filter(({ label, text }) => label && text === ''));
-  const texts = new Set(segments.filter(({ text }) => !isPageFurniture(text)));
-  const pairs = [...loneLabels]
-    .flatMap((lone) =>
-      [...texts].map((target) => ({ lone, target, distance: getLabelDistance(lone, target) })),
+function attachDetachedLabels(segments: readonly Segment[]): Segment[] {
+  const detachedLabels = new Set(segments.filter(({ label, text }) => label && text === ''));
+  const texts = new Set(segments.filter(({ text }) => !isBoilerplate(text)));
+  const pairs = [...detachedLabels]
+    .flatMap((detached) =>
+      [...texts].map((target) => ({
+        detached,
+        target,
+        distance: getLabelDistance(detached, target),
+      })),
     )
     .filter(({ target, distance }) => distance < MAX_LABEL_DISTANCE && !target.label)
     .sort((first, second) => first.distance - second.distance);
 
   const labelled: Segment[] = [];
-  for (const { lone, target } of pairs) {
-    if (!loneLabels.has(lone) || !texts.has(target)) continue;
-    loneLabels.delete(lone);
+  for (const { detached, target } of pairs) {
+    if (!detachedLabels.has(detached) || !texts.has(target)) continue;
+    detachedLabels.delete(detached);
     texts.delete(target);
-    labelled.push({ ...target, ...getUnion([lone, target]), label: lone.label });
+    labelled.push({ ...target, ...getUnion([detached, target]), label: detached.label });
   }
   // A number that is left over may head lettered parts.
-  return [...labelled, ...texts, ...loneLabels];
+  return [...labelled, ...texts, ...detachedLabels];
 }
 
 /** Returns a leading number that has no punctuation but stands apart from the problem. */
-function readBareNumber(tokens: readonly PlacedToken[], digitHeight: number): number | null {
+function readBareNumber(tokens: readonly PositionedToken[], digitHeight: number): number | null {
   const [first, next] = tokens;
   if (first?.kind !== 'run' || !/^\d{1,3}$/.test(first.text)) return null;
   const standsApart =
@@ -154,7 +160,7 @@ function findBareLabels(parts: readonly LinePart[]): Map<LinePart, number> {
 }
 
 /** A label on an illegible line is believed only when the page has the number before or after it. */
-function removeDoubtfulLabels(segments: readonly Segment[]): Segment[] {
+function removeUncertainLabels(segments: readonly Segment[]): Segment[] {
   const numbers = new Set(segments.map(({ label }) => label?.number));
   const hasNeighbour = (number: number): boolean =>
     numbers.has(number - 1) || numbers.has(number + 1);
@@ -171,5 +177,5 @@ export function findSegments(lines: readonly LinePart[]): Segment[] {
   );
   const bareLabels = findBareLabels(parts);
   const segments = parts.map((part) => createSegment(part, bareLabels.get(part)));
-  return attachLoneLabels(removeDoubtfulLabels(segments));
+  return attachDetachedLabels(removeUncertainLabels(segments));
 }

@@ -27,7 +27,7 @@ const MARKS = /[([] ?\d+ ?(?:marks?|points?|pts?|puntos?|分|अंक)\.?(?: ea
 const FUNCTION_NAMES = /sin|cos|tan|sec|csc|cot|log|lim|root/g;
 
 /** True for name lines, footers and empty answer lines. */
-export function isPageFurniture(text: string): boolean {
+export function isBoilerplate(text: string): boolean {
   return FORM_FIELD.test(text) || FOOTER.test(text) || ANSWER_SPACE.test(text);
 }
 

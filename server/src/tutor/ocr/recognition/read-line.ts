@@ -10,10 +10,10 @@ import { readProse } from './read-prose';
 import { readRuns, UNREAD_CHARACTER } from './read-runs';
 import type { RecognizeLine } from './recognizer';
 
-export type PlacedToken = Token & Box;
+export type PositionedToken = Token & Box;
 
 export interface LineReading {
-  tokens: PlacedToken[];
+  tokens: PositionedToken[];
   digitHeight: number;
   /** The fraction of the line's words and numbers that were read with confidence. */
   legibility: number;
@@ -44,7 +44,7 @@ export async function readLine(
   const nodes = parseRow(notationItems, page.textHeight, sharesMetrics ? metrics : undefined);
   const readings = await readRuns(page.image, collectRuns(nodes), recognizeLine);
 
-  const tokens = sortByLeft<PlacedToken>([
+  const tokens = sortByLeft<PositionedToken>([
     ...words.map(
       (word) =>
         ({ ...getUnion([word]), kind: 'prose', text: word.text, hasSpaceBefore: true }) as const,
@@ -54,7 +54,7 @@ export async function readLine(
       ...createToken(node, (run) => readings.get(run)?.text || getPlaceholder(run)),
     })),
   ]);
-  const judgements = [
+  const legibilityFlags = [
     ...words.map((word) => word.confidence >= MIN_WORD_CONFIDENCE),
     ...[...readings.values()].map((reading) => reading.isLegible),
     // Broken print leaves many stray dots.
@@ -69,6 +69,6 @@ export async function readLine(
       )
       .filter((token) => token.text !== ''),
     digitHeight: metrics.digitHeight,
-    legibility: judgements.filter(Boolean).length / Math.max(1, judgements.length),
+    legibility: legibilityFlags.filter(Boolean).length / Math.max(1, legibilityFlags.length),
   };
 }

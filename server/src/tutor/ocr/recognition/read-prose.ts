@@ -36,7 +36,7 @@ function measureGaps(items: readonly Item[]): number[] {
  * Returns the index of the item that starts each word. Tesseract's positions can be off by a
  * character, so each of `wordLefts` moves to the widest gap near it.
  */
-export function findWordStarts(
+function findWordStarts(
   items: readonly Item[],
   wordLefts: readonly number[],
   digitHeight: number,

@@ -134,12 +134,14 @@ export async function readRuns(
   recognizeLine: RecognizeLine,
 ): Promise<Map<Run, RunReading>> {
   const bestReadings = new Map<Run, Reading>();
-  let doubtfulRuns = runs;
+  let uncertainRuns = runs;
   for (const attempt of ATTEMPTS) {
-    if (doubtfulRuns.length === 0) break;
+    if (uncertainRuns.length === 0) break;
     // Tesseract reads a lone character badly, so a single run is drawn twice.
     const drawnRuns =
-      doubtfulRuns.length === 1 ? doubtfulRuns.flatMap((run) => [{ ...run }, run]) : doubtfulRuns;
+      uncertainRuns.length === 1
+        ? uncertainRuns.flatMap((run) => [{ ...run }, run])
+        : uncertainRuns;
     for (const [run, reading] of await readAsWords(page, drawnRuns, attempt, recognizeLine)) {
       if (!runs.includes(run)) continue;
       const candidates = [bestReadings.get(run) ?? reading, reading];
@@ -148,7 +150,7 @@ export async function readRuns(
         findMinimum(candidates, (candidate) => -scoreReading(run, candidate)) ?? reading,
       );
     }
-    doubtfulRuns = [...bestReadings]
+    uncertainRuns = [...bestReadings]
       .filter(([run, reading]) => scoreReading(run, reading) < ACCEPTED_SCORE)
       .map(([run]) => run);
   }

@@ -76,7 +76,10 @@ export async function createRecognizer(): Promise<Recognizer> {
   async function getWorker(language: Language): Promise<Worker> {
     if (language === 'en') return englishWorker;
     if (other?.language !== language) {
-      await other?.worker.terminate();
+      const replacedWorker = other?.worker;
+      // If the new worker fails to start, the terminated one must not be used again.
+      other = null;
+      await replacedWorker?.terminate();
       other = { language, worker: await startLineReader(language) };
     }
     return other.worker;

@@ -29,16 +29,20 @@ const PART_GAP = 16;
 const EDGE_TOLERANCE = 5;
 export const STRIP_DIGIT_HEIGHT = 28;
 /** The gray edge around a component's ink that is copied with it. */
-const HALO = 2;
+const CROP_MARGIN = 2;
 
 /** Returns the part's own pixels on white, without ink that belongs to its neighbours. */
 function cropPart(page: GrayImage, part: StripPart): GrayImage & { left: number; top: number } {
   const box = getUnion(part.components);
-  const [left, top] = [box.left - HALO, box.top - HALO];
-  const crop = createImage(getWidth(box) + 2 * HALO, box.bottom - box.top + 2 * HALO, WHITE);
+  const [left, top] = [box.left - CROP_MARGIN, box.top - CROP_MARGIN];
+  const crop = createImage(
+    getWidth(box) + 2 * CROP_MARGIN,
+    box.bottom - box.top + 2 * CROP_MARGIN,
+    WHITE,
+  );
   for (const span of part.components.flatMap((component) => component.spans)) {
-    for (let y = span.y - HALO; y <= span.y + HALO; y++) {
-      for (let x = span.left - HALO; x < span.right + HALO; x++) {
+    for (let y = span.y - CROP_MARGIN; y <= span.y + CROP_MARGIN; y++) {
+      for (let x = span.left - CROP_MARGIN; x < span.right + CROP_MARGIN; x++) {
         crop.pixels[(y - top) * crop.width + x - left] = page.pixels[y * page.width + x] ?? WHITE;
       }
     }
