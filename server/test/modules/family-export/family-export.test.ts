@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { createApiClient } from '../../../dev/api-client';
 import { practiceProblems } from '../../../src/db/schema/learning-path';
 import { safetyEvents } from '../../../src/db/schema/safety-events';
 import { EXPORT_PAGE_SIZE } from '../../../src/modules/family-export/profile-lists';
@@ -57,21 +58,29 @@ describe('family export', () => {
         await setUpFamilyWithLearner();
       const texts = Array.from({ length: rowCount }, (_value, index) => `"${index}" \\ 加 1`);
       const row = { profileId, topicId: 'addition', language: 'en', source: 'solver' } as const;
-      await database
-        .insert(practiceProblems)
-        .values(
-          texts.map((text) => ({
-            ...row,
-            text,
-            hints: [],
-            answerValues: [],
-            createdAt: clock.getNow(),
-          })),
-        );
+      await database.insert(practiceProblems).values(
+        texts.map((text) => ({
+          ...row,
+          text,
+          hints: [],
+          answerValues: [],
+          createdAt: clock.getNow(),
+        })),
+      );
       const { profiles } = (await sendRequest('GET', '/account/export', parentToken)).json();
       expect(profiles[0].practiceProblems.map(({ text }) => text).sort()).toEqual(texts.sort());
     },
   );
+
+  it('breaks the connection when a query fails midway', async () => {
+    const { app, database, parentToken } = await setUpFamilyWithLearner({ runsJobs: false });
+    const client = createApiClient(await app.listen({ host: '127.0.0.1', port: 0 }), parentToken);
+    vi.spyOn(database, 'execute').mockRejectedValueOnce(new Error('The connection was lost'));
+    const download = client
+      .sendRequest('GET', '/account/export')
+      .then((response) => response.text());
+    await expect(download).rejects.toThrow();
+  });
 
   it('omits hashes, purchase ids and safety levels', async () => {
     const { sendRequest, database, clock, profileId, parentToken } = await setUpFamilyWithLearner(
