@@ -39,7 +39,7 @@ export function SessionSummaryCard({
       }
       className="gap-2"
     >
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <TopicChip name={topicName} subject={subject} />
         <Text variant="caption" color="muted">
           {timeLabel}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLanguage } from '@/hooks/use-language';
-import { useHasLargeText } from '@/hooks/use-window-class';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { formatTime } from '@/lib/format-date';
 
@@ -23,7 +23,7 @@ export function SolveLimitSheet({ error, onClose }: SolveLimitSheetProps): React
   const { t } = useTranslation('ask');
   const navigation = useNavigation();
   const language = useLanguage();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowWindow();
 
   function openPaywall(): void {
     onClose();
@@ -34,7 +34,7 @@ export function SolveLimitSheet({ error, onClose }: SolveLimitSheetProps): React
   return (
     <Sheet isVisible title={t('limit.title')} onClose={onClose}>
       <View className="flex-row items-center gap-3 pb-2">
-        {!hasLargeText && <Avatar mood="happy" size={88} />}
+        {!isNarrow && <Avatar mood="happy" size={88} />}
         <Text className="flex-1">
           {t('limit.message', { time: formatTime(String(error.body.resetsAt), language) })}
         </Text>

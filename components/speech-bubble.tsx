@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useIsNarrowWindow } from '@/hooks/use-window-class';
+import { useHasLargeText, useIsNarrowWindow } from '@/hooks/use-window-class';
+import { bindShortExpressions } from '@/lib/bind-short-expressions';
 
 import { Avatar, type AvatarMood } from './avatar/avatar';
 import { Text } from './ui/text';
@@ -26,12 +27,14 @@ export function SpeechBubble({
   isStacked = false,
 }: SpeechBubbleProps): ReactElement {
   const sideAvatarSize = useIsNarrowWindow() ? 56 : 76;
+  // Large text needs the full width, so Pip moves above the bubble.
+  const isBeside = !useHasLargeText() && !isStacked;
 
   return (
-    <View className={isStacked ? 'items-center gap-3' : 'flex-row items-end gap-1'}>
+    <View className={isBeside ? 'flex-row items-end gap-1' : 'items-center gap-2'}>
       <Avatar mood={mood} size={isStacked ? 160 : sideAvatarSize} />
       <View
-        className={`overflow-hidden rounded-board bg-primaryTint ${isStacked ? 'w-full' : 'flex-1 rounded-bl-md'}`}
+        className={`overflow-hidden rounded-board bg-primaryTint ${isBeside ? 'flex-1 rounded-bl-md' : 'w-full'}`}
       >
         <ScrollView key={text} persistentScrollbar nestedScrollEnabled style={{ maxHeight }}>
           <View accessible aria-live="polite" testID="caption" className="gap-1 px-3.5 py-3">
@@ -40,7 +43,7 @@ export function SpeechBubble({
                 {heading}
               </Text>
             )}
-            <Text>{text}</Text>
+            <Text>{bindShortExpressions(text)}</Text>
           </View>
         </ScrollView>
       </View>

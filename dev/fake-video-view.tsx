@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -24,7 +24,10 @@ export function FakeVideoView({
   };
 
   return (
-    <View className="flex-1 items-center justify-center gap-3 p-4">
+    <ScrollView
+      nestedScrollEnabled
+      contentContainerClassName="grow items-center justify-center gap-3 p-4"
+    >
       <Text variant="captionStrong" color="onPrimary">
         Development stand-in for the YouTube player
       </Text>
@@ -33,6 +36,6 @@ export function FakeVideoView({
           <Button key={label} label={label} variant="inverse" size="small" onPress={onPress} />
         ))}
       </View>
-    </View>
+    </ScrollView>
   );
 }

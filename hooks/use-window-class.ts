@@ -21,6 +21,12 @@ export function useIsShortWindow(): boolean {
   return useWindowDimensions().height <= SHORT_MAX_HEIGHT;
 }
 
+/** False when large text on a small phone needs the height that a decorative picture would take. */
+export function useHasRoomForIllustration(): boolean {
+  const hasLargeText = useHasLargeText();
+  return !(useIsShortWindow() && hasLargeText);
+}
+
 /** True when a row of text and controls should become a column. */
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_MIN_SCALE;

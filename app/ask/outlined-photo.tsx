@@ -45,7 +45,7 @@ function Outline({ problem, photoSize, isSelected, onPress }: OutlineProps): Rea
     >
       {isSelected && <View className="flex-1 opacity-10" style={{ backgroundColor: primary }} />}
       <View
-        className="absolute -left-4 -top-3.5 h-[22px] min-w-[22px] items-center justify-center rounded-md px-1"
+        className="absolute -left-5 -top-4 h-[22px] min-w-[22px] items-center justify-center rounded-md px-1"
         style={{ backgroundColor: isSelected ? primary : primaryTint }}
       >
         <Text

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { GradientCard } from '@/components/ui/gradient-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useIsNarrowWindow } from '@/hooks/use-window-class';
+import { useHasLargeText, useIsNarrowWindow } from '@/hooks/use-window-class';
 
 import type { PhotoPicker } from './use-photo-picker';
 
@@ -20,6 +20,7 @@ interface PhotoCardProps {
 export function PhotoCard({ picker, mood, isDisabled }: PhotoCardProps): ReactElement {
   const { t } = useTranslation('photo');
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
 
   return (
     <GradientCard className="flex-row items-center gap-1 py-[18px] pl-[18px] pr-3">
@@ -47,7 +48,7 @@ export function PhotoCard({ picker, mood, isDisabled }: PhotoCardProps): ReactEl
           />
         </View>
       </View>
-      <Avatar mood={mood} tone="light" size={isNarrow ? 76 : 112} />
+      {!hasLargeText && <Avatar mood={mood} tone="light" size={isNarrow ? 76 : 112} />}
     </GradientCard>
   );
 }

@@ -8,7 +8,7 @@ import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
-import { useHasLargeText } from '@/hooks/use-window-class';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { MAX_TEXT_LENGTH } from '@/lib/api/generated-input-rules';
 
@@ -33,7 +33,7 @@ export function ProblemForm({
   const { t } = useTranslation('ask');
   const language = useLanguage();
   const isOnline = useIsOnline();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowWindow();
   const limit = MAX_TEXT_LENGTH.toLocaleString(language);
   // A long paste is kept whole and refused, since a truncated problem is a different problem.
   const isTooLong = text.length > MAX_TEXT_LENGTH;
@@ -60,7 +60,7 @@ export function ProblemForm({
         isDisabled={!isOnline}
         autoFocus={autoFocus}
       >
-        {!hasLargeText && (
+        {!isNarrow && (
           <Text
             variant="caption"
             color={isTooLong ? 'error' : 'muted'}

@@ -9,12 +9,13 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { usePhotoQuery } from '@/hooks/use-photos';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
-import { useHasLargeText } from '@/hooks/use-window-class';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 import type { PhotoProblem } from '@/lib/api/lesson-types';
 
 import { OutlinedPhoto } from './outlined-photo';
@@ -39,7 +40,7 @@ export function ProblemSelectScreen({
   useRefetchOnFocus({ refetch });
   const submission = useProblemSubmission({ transition: 'navigate' });
   const [choice, setChoice] = useState<PhotoProblem>();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowWindow();
   const header = <Header title={t('select.title')} onBack={() => navigation.goBack()} />;
 
   const problems = photo?.problems ?? [];
@@ -69,6 +70,11 @@ export function ProblemSelectScreen({
   const { label, solvedSessionId } = problem;
   const input = getPhotoProblemInput(photoId, problem);
   const solveProblem = (): void => submission.submitProblem(input);
+  const fixProps = {
+    icon: 'pencil',
+    label: t('select.fix'),
+    onPress: () => navigation.navigate('EditProblem', input),
+  } as const;
   const footer =
     solvedSessionId === null ? (
       <Button
@@ -89,20 +95,18 @@ export function ProblemSelectScreen({
       <Screen header={header} footer={footer} isScrollable={false} className="pb-1">
         <OutlinedPhoto photo={photo} selectedProblem={problem} onSelect={setChoice} />
         <ProblemNumberButtons problems={problems} selectedProblem={problem} onSelect={setChoice} />
-        <Card className={`gap-3 ${hasLargeText ? '' : 'flex-row items-center'}`}>
-          <View className={`gap-1 ${hasLargeText ? '' : 'flex-1'}`}>
+        <Card className="flex-row items-center gap-3">
+          <View className="flex-1 gap-1">
             <SectionLabel label={t('select.pipRead')} />
             <ScrollView className="max-h-24" contentContainerClassName="min-h-7 justify-center">
               <ProblemStatement text={problem.text} svg={problem.svg} fontSize={22} />
             </ScrollView>
           </View>
-          <Button
-            variant="outline"
-            size="small"
-            icon="pencil"
-            label={t('select.fix')}
-            onPress={() => navigation.navigate('EditProblem', input)}
-          />
+          {isNarrow ? (
+            <IconButton variant="tinted" {...fixProps} />
+          ) : (
+            <Button variant="outline" size="small" {...fixProps} />
+          )}
         </Card>
         <SubmissionFeedback submission={submission} onRetry={solveProblem} />
       </Screen>

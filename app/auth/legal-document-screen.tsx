@@ -63,7 +63,7 @@ export function LegalDocumentScreen({ route }: LegalDocumentScreenProps): ReactE
         </Text>
       )}
       {document?.sections.map(({ heading, paragraphs, links }) => (
-        <View key={heading} className="items-start gap-2 pb-2">
+        <View key={heading} className="gap-2 pb-2">
           <Text variant="heading">{heading}</Text>
           {paragraphs.map((paragraph) => (
             <Text key={paragraph} selectable>
@@ -77,7 +77,7 @@ export function LegalDocumentScreen({ route }: LegalDocumentScreenProps): ReactE
               variant="tinted"
               size="small"
               trailingIcon="open-outline"
-              className="max-w-full"
+              className="max-w-full self-start"
               onPress={() => (needsApproval ? setRequestedUrl(url) : openLink(url))}
             />
           ))}

@@ -42,9 +42,11 @@ interface HistoryListProps {
   /** The sessions of `list`, or the cached matches while it has none. */
   sessions: SessionSummary[];
   list: SessionList;
+  /** Scrolls away above the sessions. */
+  banner: ReactElement | null;
 }
 
-export function HistoryList({ sessions, list }: HistoryListProps): ReactElement {
+export function HistoryList({ sessions, list, banner }: HistoryListProps): ReactElement {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<HistoryListRow>>(null);
@@ -67,6 +69,7 @@ export function HistoryList({ sessions, list }: HistoryListProps): ReactElement 
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
+      ListHeaderComponent={banner}
       ListFooterComponent={
         <View className="pb-4">{list.hasNextPage && <NextPageStatus list={list} />}</View>
       }

@@ -15,7 +15,7 @@ import { formatTime } from '@/lib/format-date';
 export function DayRow({ timestamp }: { timestamp: string }): ReactElement {
   const getDayLabel = useDayLabel();
   return (
-    <View className="pb-3 pt-1">
+    <View className="pb-3 pt-2">
       <SectionLabel label={getDayLabel(timestamp)} />
     </View>
   );

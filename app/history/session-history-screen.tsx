@@ -15,6 +15,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useFirstSessionPageQuery, useSessionList } from '@/hooks/use-session-list';
+import { useHasLargeText, useIsShortWindow } from '@/hooks/use-window-class';
 import { EMPTY_FILTER, matchesSession } from '@/lib/list-filter';
 
 import { HistoryList } from './history-list';
@@ -26,6 +27,8 @@ const SEARCH_DEBOUNCE_MS = 250;
 function SearchableHistory(): ReactElement {
   const { t } = useTranslation('history');
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
+  const isBannerPinned = !useHasLargeText() && !isShortWindow;
   const [draftFilter, setDraftFilter] = useState(EMPTY_FILTER);
   const { subject } = draftFilter;
   const search = useDebouncedValue(draftFilter.search.trim(), SEARCH_DEBOUNCE_MS);
@@ -40,16 +43,24 @@ function SearchableHistory(): ReactElement {
     [list.sessions, loadedSessions, search, subject],
   );
 
+  const banner = <ConnectionBanner query={list.firstPageQuery} offlineMessage={t('offline')} />;
+
   return (
     <Screen hasTabBar isScrollable={false}>
       {!isKeyboardVisible && <PageTitle title={t('title')} />}
-      <ConnectionBanner query={list.firstPageQuery} offlineMessage={t('offline')} />
+      {isBannerPinned && banner}
       <FilterBar searchLabel={t('search')} filter={draftFilter} onChange={setDraftFilter} />
       {sessions.length > 0 ? (
         // The key starts each new result at the top.
-        <HistoryList key={`${subject}:${search}`} sessions={sessions} list={list} />
+        <HistoryList
+          key={`${subject}:${search}`}
+          sessions={sessions}
+          list={list}
+          banner={isBannerPinned ? null : banner}
+        />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+          {!isBannerPinned && banner}
           {list.firstPageQuery.isPending ? (
             <HistorySkeleton cardCount={3} />
           ) : (

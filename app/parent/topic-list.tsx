@@ -8,6 +8,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import type { Dashboard } from '@/hooks/use-dashboard';
 import { useTheme } from '@/hooks/use-theme';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import { SUBJECT_TONES, TONE_COLORS } from '@/lib/theme';
 
 const COLLAPSED_TOPIC_COUNT = 4;
@@ -15,6 +16,7 @@ const COLLAPSED_TOPIC_COUNT = 4;
 function TopicRow({ topic }: { topic: Dashboard['topics'][number] }): ReactElement {
   const { t } = useTranslation('parent');
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { name, subject, solvedCount, state } = topic;
   const countLabel = t('dashboard.lessonCount', { count: solvedCount });
   const isMastered = state === 'mastered';
@@ -25,13 +27,15 @@ function TopicRow({ topic }: { topic: Dashboard['topics'][number] }): ReactEleme
       accessible
       role="group"
       aria-label={`${name}, ${countLabel}, ${stateLabel}`}
-      className="flex-row items-center gap-3 px-4 py-2.5"
+      className={`px-4 py-2.5 ${hasLargeText ? 'items-start gap-1' : 'flex-row items-center gap-3'}`}
     >
-      <View
-        className="h-2.5 w-2.5 rounded-full"
-        style={{ backgroundColor: colors[TONE_COLORS[SUBJECT_TONES[subject]].text] }}
-      />
-      <View className="flex-1">
+      {!hasLargeText && (
+        <View
+          className="h-2.5 w-2.5 rounded-full"
+          style={{ backgroundColor: colors[TONE_COLORS[SUBJECT_TONES[subject]].text] }}
+        />
+      )}
+      <View className={hasLargeText ? 'w-full' : 'flex-1'}>
         <Text variant="control">{name}</Text>
         <Text variant="caption" color="muted">
           {countLabel}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import type { Path, PathItem } from '@/lib/api/lesson-types';
 import type { ColorToken } from '@/lib/theme';
 
@@ -31,6 +32,7 @@ interface PathTimelineProps {
 
 export function PathTimeline({ path, onSelectItem }: PathTimelineProps): ReactElement {
   const { items, masteryTarget } = path;
+  const hasLargeText = useHasLargeText();
   const currentItem = items.find((item) => item.state !== 'mastered' && item.canPractice);
 
   return (
@@ -41,15 +43,17 @@ export function PathTimeline({ path, onSelectItem }: PathTimelineProps): ReactEl
         const marker = MARKERS[isCurrent ? 'current' : item.state];
         return (
           <View key={item.topic.id} className="flex-row gap-3">
-            <View className="items-center">
-              <View className={`h-3.5 w-[3px] ${getLineClassName(items[index - 1])}`} />
-              <View
-                className={`h-11 w-11 items-center justify-center rounded-full border ${marker.className}`}
-              >
-                <Icon name={marker.icon} size={20} color={marker.color} />
+            {!hasLargeText && (
+              <View className="items-center">
+                <View className={`h-3.5 w-[3px] ${getLineClassName(items[index - 1])}`} />
+                <View
+                  className={`h-11 w-11 items-center justify-center rounded-full border ${marker.className}`}
+                >
+                  <Icon name={marker.icon} size={20} color={marker.color} />
+                </View>
+                {!isLast && <View className={`w-[3px] flex-1 ${getLineClassName(item)}`} />}
               </View>
-              {!isLast && <View className={`w-[3px] flex-1 ${getLineClassName(item)}`} />}
-            </View>
+            )}
             <View className={`flex-1 ${isLast ? '' : 'pb-3'}`}>
               <TopicCard
                 item={item}

@@ -6,11 +6,13 @@ import { Avatar } from '@/components/avatar/avatar';
 import { GradientCard } from '@/components/ui/gradient-card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-window-class';
 
 const BENEFITS = ['unlimited', 'family', 'cancel'] as const;
 
 export function PaywallHero(): ReactElement {
   const { t } = useTranslation('paywall');
+  const hasLargeText = useHasLargeText();
 
   return (
     <GradientCard className="gap-2.5 p-5">
@@ -21,7 +23,7 @@ export function PaywallHero(): ReactElement {
           </Text>
           <Text color="onPrimary">{t('subtitle')}</Text>
         </View>
-        <Avatar mood="happy" tone="light" size={96} />
+        {!hasLargeText && <Avatar mood="happy" tone="light" size={96} />}
       </View>
       {BENEFITS.map((benefit) => (
         <View key={benefit} className="flex-row items-center gap-2.5">

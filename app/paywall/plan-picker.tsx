@@ -33,9 +33,9 @@ function PlanCard({ plan, isSelected, onPress }: PlanCardProps): ReactElement {
     <RadioRow
       isSelected={isSelected}
       onPress={onPress}
-      className={`min-h-16 rounded-card border-2 ${isSelected ? 'border-primaryText bg-primaryTint' : 'border-border bg-surface'}`}
+      className={`min-h-16 flex-wrap rounded-card border-2 ${isSelected ? 'border-primaryText bg-primaryTint' : 'border-border bg-surface'}`}
     >
-      <Text variant="bodyStrong" className="flex-1">
+      <Text variant="bodyStrong" className="grow">
         {count === 1
           ? t(`singlePeriod.${unit}`)
           : t(`multiplePeriods.${unit}`, { periodCount: count })}

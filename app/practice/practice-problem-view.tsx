@@ -103,7 +103,7 @@ export function PracticeProblemView({
       <MessageErrorBanner error={answer.error} onRetry={attempt.checkAnswer} />
       <MessageErrorBanner hasLearnerWords={false} error={hint.error} onRetry={attempt.revealHint} />
       <MessageErrorBanner hasLearnerWords={false} error={steps.error} onRetry={openSteps} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {!problem.isCorrect && (
           <Button
             variant="outline"
@@ -116,7 +116,7 @@ export function PracticeProblemView({
           />
         )}
         <Button
-          className="flex-1"
+          className="shrink grow"
           variant="outline"
           size="small"
           icon={problem.canOpenSteps ? 'list' : 'lock-closed-outline'}

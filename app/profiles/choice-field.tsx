@@ -13,7 +13,7 @@ interface ChoiceFieldProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A labelled single choice among chips. */
+/** A labelled single choice among chips that fill their rows: four numbers or two words a row. */
 export function ChoiceField<Value extends string>({
   label,
   options,
@@ -31,6 +31,7 @@ export function ChoiceField<Value extends string>({
             label={option.label}
             accessibilityLabel={option.accessibilityLabel}
             isSelected={option.value === value}
+            className={`grow ${Number(option.label) ? 'min-w-[21%]' : 'min-w-[45%]'}`}
             onPress={() => onChange(option.value)}
           />
         ))}

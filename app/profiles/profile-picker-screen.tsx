@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { type Profile, useProfilesQuery } from '@/hooks/use-profiles';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 import { MAX_PROFILE_COUNT } from '@/lib/api/generated-input-rules';
 
 import { AddProfileTile, ProfileTile, TileCell } from './profile-tiles';
@@ -23,7 +24,7 @@ function PickerSkeleton(): ReactElement {
     <SkeletonGroup className={GRID_CLASS_NAME}>
       {[0, 1, 2, 3].map((index) => (
         <TileCell key={index}>
-          <Skeleton className="h-[196px]" />
+          <Skeleton className="h-44" />
         </TileCell>
       ))}
     </SkeletonGroup>
@@ -34,6 +35,7 @@ export function ProfilePickerScreen({
   navigation,
 }: RootScreenProps<'ProfilePicker'>): ReactElement {
   const { t } = useTranslation('profiles');
+  const isNarrow = useIsNarrowWindow();
   const { data: profiles, error, refetch } = useProfilesQuery();
   const hasProfiles = profiles !== undefined && profiles.length > 0;
 
@@ -72,7 +74,8 @@ export function ProfilePickerScreen({
 
   return (
     <Screen
-      className="pt-8"
+      className={isNarrow ? '' : 'pt-8'}
+      hasTallFooter
       footer={
         <MenuGroup>
           <MenuRow
@@ -87,7 +90,7 @@ export function ProfilePickerScreen({
       <PageTitle
         title={t('picker.title')}
         subtitle={hasProfiles ? t('picker.subtitle') : undefined}
-        trailing={hasProfiles && <Avatar size={68} />}
+        trailing={hasProfiles && !isNarrow && <Avatar size={68} />}
       />
       {profiles && <ErrorBanner error={error} onRetry={() => refetch()} />}
       {renderContent()}

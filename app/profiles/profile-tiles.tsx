@@ -8,12 +8,14 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useGradeLabel } from '@/hooks/use-grade-label';
 import type { Profile } from '@/hooks/use-profiles';
+import { useHasLargeText } from '@/hooks/use-window-class';
 
 const TILE_CLASS_NAME =
-  'min-h-[196px] grow items-center justify-center gap-1 rounded-board border px-2 py-4 active:opacity-70';
+  'min-h-44 grow items-center justify-center gap-1 rounded-board border px-1.5 py-4 active:opacity-70';
 
 export function TileCell({ children }: PropsWithChildren): ReactElement {
-  return <View className="w-1/2 p-1.5 sm:w-1/3">{children}</View>;
+  const widthClassName = useHasLargeText() ? 'w-full sm:w-1/2' : 'w-1/2 sm:w-1/3';
+  return <View className={`p-1.5 ${widthClassName}`}>{children}</View>;
 }
 
 interface ProfileTileProps {
@@ -33,12 +35,7 @@ export function ProfileTile({ profile, onPress }: ProfileTileProps): ReactElemen
         className={`border-border bg-surface ${TILE_CLASS_NAME}`}
       >
         <ProfileBadge profile={profile} size={76} />
-        <Text
-          role="none"
-          variant="heading"
-          numberOfLines={2}
-          className="max-w-full pt-1.5 text-center"
-        >
+        <Text role="none" variant="heading" className="max-w-full pt-1.5 text-center">
           {profile.firstName}
         </Text>
         <Text variant="caption" color="muted">

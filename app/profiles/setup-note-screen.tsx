@@ -22,9 +22,13 @@ import { formatDuration } from '@/lib/format-date';
 
 import { MissingProfile } from './missing-profile';
 
-function ResendControls({ profile }: { profile: Profile }): ReactElement {
+interface ResendControlsProps {
+  profile: Profile;
+  resend: ReturnType<typeof useResendConfirmationMutation>;
+}
+
+function ResendControls({ profile, resend }: ResendControlsProps): ReactElement {
   const { t } = useTranslation('profiles');
-  const resend = useResendConfirmationMutation(profile.id);
   const cooldownSeconds = useCountdown(profile.resendDeadlineMs);
   const isCoolingDown = cooldownSeconds > 0;
 
@@ -58,6 +62,7 @@ export function SetupNoteScreen({
   const { t } = useTranslation(['profiles', 'common', 'errors']);
   const profile = useProfile(route.params.profileId);
   const { data: account } = useAccountQuery();
+  const resend = useResendConfirmationMutation(route.params.profileId);
   const isShortWindow = useIsShortWindow();
 
   // A parent who left to open the link returns to the Profile Picker, not to the password prompt.
@@ -84,7 +89,16 @@ export function SetupNoteScreen({
       footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
     >
       {profile.confirmationMailStatus === 'failed' && (
-        <Banner tone="error" icon="alert-circle" message={t('errors:mail_failed')} />
+        <Banner
+          tone="error"
+          icon="alert-circle"
+          message={t('errors:mail_failed')}
+          action={
+            resend.isPending
+              ? undefined
+              : { label: t('common:retry'), onPress: () => resend.mutate() }
+          }
+        />
       )}
       <View>
         <Intro
@@ -111,7 +125,7 @@ export function SetupNoteScreen({
         />
         <MenuRow icon="time" title={t('setup.rulesTitle')} subtitle={t('setup.rules')} />
       </MenuGroup>
-      <ResendControls profile={profile} />
+      <ResendControls profile={profile} resend={resend} />
     </Screen>
   );
 }

@@ -16,12 +16,14 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { usePhotoQuery } from '@/hooks/use-photos';
 import { useSessionQuery } from '@/hooks/use-sessions';
+import { useHasRoomForIllustration } from '@/hooks/use-window-class';
 
 import { TopicsCard } from './topics-card';
 
 export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation(['summary', 'common']);
   const { sessionId } = route.params;
+  const hasRoomForIllustration = useHasRoomForIllustration();
   const { data: session, error, refetch } = useSessionQuery(sessionId);
   const { data: photo } = usePhotoQuery(session?.problem.photoId ?? null);
   const closeScreen = (): void => navigation.popToTop();
@@ -47,7 +49,7 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
   const pageProblems = photo?.problems ?? [];
   const solvedCount = pageProblems.filter(({ solvedSessionId }) => solvedSessionId !== null).length;
   const footer = (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap-reverse gap-2">
       <Button
         className="min-w-24 grow"
         variant={practiceTopicId === null ? 'primary' : 'tinted'}
@@ -66,9 +68,9 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
 
   return (
     <>
-      <Screen header={header} footer={footer}>
+      <Screen header={header} footer={footer} hasTallFooter>
         <View className="items-center gap-1">
-          <Avatar mood="celebrating" size={108} />
+          {hasRoomForIllustration && <Avatar mood="celebrating" size={108} />}
           <Text variant="title" className="text-center">
             {t('heading')}
           </Text>

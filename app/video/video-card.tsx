@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import type { Video } from '@/lib/api/lesson-types';
 
 interface VideoCardProps {
@@ -14,17 +15,18 @@ interface VideoCardProps {
 
 export function VideoCard({ video, onPress }: VideoCardProps): ReactElement {
   const { t } = useTranslation('video');
+  const hasLargeText = useHasLargeText();
   const { title, channelTitle, thumbnailUrl } = video;
 
   return (
     <Pressable
       role="button"
       aria-label={t('cardLabel', { title, channel: channelTitle })}
-      className="flex-row items-center gap-3 active:opacity-70"
+      className={`gap-3 active:opacity-70 ${hasLargeText ? 'pb-2' : 'flex-row items-center'}`}
       onPress={onPress}
     >
       {/* YouTube requires a thumbnail of at least 120 by 70. */}
-      <View className="h-[72px] w-32 items-center justify-center overflow-hidden rounded-xl bg-primary">
+      <View className="h-[70px] w-[124px] items-center justify-center overflow-hidden rounded-xl bg-primary">
         {thumbnailUrl !== null && (
           // The disk cache has no expiry, and YouTube data may be kept for only 30 days.
           <Image source={thumbnailUrl} cachePolicy="none" style={StyleSheet.absoluteFill} />
@@ -33,8 +35,8 @@ export function VideoCard({ video, onPress }: VideoCardProps): ReactElement {
           <Icon name="play" size={16} color="onAccent" />
         </View>
       </View>
-      <View className="flex-1 gap-0.5">
-        <Text variant="control" numberOfLines={2}>
+      <View className={`gap-0.5 ${hasLargeText ? '' : 'flex-1'}`}>
+        <Text variant="control" numberOfLines={3}>
           {title}
         </Text>
         <View className="flex-row items-center gap-1">

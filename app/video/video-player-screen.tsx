@@ -93,7 +93,7 @@ export function VideoPlayerScreen({
       </View>
       <Text variant="heading">{title}</Text>
       <View className="flex-row flex-wrap items-center gap-3">
-        <Text color="muted" className="shrink grow">
+        <Text variant="control" color="muted" className="shrink grow">
           {channelTitle}
         </Text>
         {status === 'loading' && (

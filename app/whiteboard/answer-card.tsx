@@ -8,6 +8,8 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { SessionAnswer } from '@/lib/api/lesson-types';
 
+const MAX_SHORT_ANSWER_LENGTH = 12;
+
 /** Only a verified answer is green and carries the check mark. */
 export function AnswerCard({ answer }: { answer: SessionAnswer }): ReactElement {
   const { t } = useTranslation('summary');
@@ -21,7 +23,10 @@ export function AnswerCard({ answer }: { answer: SessionAnswer }): ReactElement 
         {t('answer')}
       </Text>
       {svg === null ? (
-        <Text variant="heading" className="text-center">
+        <Text
+          variant={text.length <= MAX_SHORT_ANSWER_LENGTH ? 'title' : 'heading'}
+          className="text-center"
+        >
           {text}
         </Text>
       ) : (

@@ -1,52 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-
-import { ProblemStatement } from '@/components/problem-statement';
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { useIsNarrowWindow } from '@/hooks/use-window-class';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { DotGrid } from './dot-grid';
 
-interface BoardFrameProps {
-  /** The problem as understood. */
-  problem: { text: string; svg: string | null };
-  onEdit?: () => void;
-  children: ReactNode;
-}
-
-/** The dotted board, with the problem pinned at its top. */
-export function BoardFrame({ problem, onEdit, children }: BoardFrameProps): ReactElement {
-  const { t } = useTranslation('common');
-  const isNarrow = useIsNarrowWindow();
-
+/** The dotted board. */
+export function BoardFrame({ children }: PropsWithChildren): ReactElement {
   return (
     <View className="shrink grow overflow-hidden rounded-board border border-border bg-surface">
       <DotGrid />
-      <View className="mx-2 flex-row items-center border-b border-border pl-3">
-        <ScrollView
-          persistentScrollbar
-          className="max-h-24"
-          contentContainerClassName="min-h-[52px] justify-center py-2 pr-2"
-          style={{ flex: 1 }}
-        >
-          <ProblemStatement text={problem.text} svg={problem.svg} fontSize={24} />
-        </ScrollView>
-        {onEdit && isNarrow && (
-          <IconButton icon="pencil" color="primaryText" label={t('edit')} onPress={onEdit} />
-        )}
-        {onEdit && !isNarrow && (
-          <Button
-            variant="plain"
-            size="small"
-            icon="pencil"
-            label={t('edit')}
-            className="-mr-2"
-            onPress={onEdit}
-          />
-        )}
-      </View>
       {children}
     </View>
   );

@@ -22,7 +22,7 @@ export function CurrentStep({ step }: { step: Step }): ReactElement {
     >
       <View className="flex-row items-center gap-3">
         <StepNumber stepIndex={step.index} isCurrent />
-        <Text role="heading" variant="bodyStrong" className="flex-1">
+        <Text role="heading" variant="bodyStrong" maxFontSizeMultiplier={1.6} className="flex-1">
           {step.title}
         </Text>
         {step.verification === 'verified' && (

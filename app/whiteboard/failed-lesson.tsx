@@ -61,6 +61,7 @@ export function FailedLesson({ session, onEdit, onClose }: FailedLessonProps): R
       <Screen
         header={<Header title={t('title')} backIcon="close" onBack={onClose} />}
         footer={footer}
+        hasTallFooter
       >
         <Card>
           <ProblemStatement text={text} svg={svg} fontSize={22} numberOfLines={4} />

@@ -6,6 +6,8 @@ import { SpeechBubble } from '@/components/speech-bubble';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useIsWideWindow } from '@/hooks/use-window-class';
 
+import { useIsSinglePageLesson } from './use-is-single-page-lesson';
+
 /** The bubble's largest share of the window's height, so that the board keeps its room. */
 const MAX_HEIGHT_FRACTIONS = { aboveControls: 0.2, besideBoard: 0.35 };
 
@@ -19,12 +21,17 @@ interface LessonCaptionProps {
 export function LessonCaption(props: LessonCaptionProps): ReactElement | null {
   const { height } = useWindowDimensions();
   const isWide = useIsWideWindow();
+  const isSinglePage = useIsSinglePageLesson();
   const maxHeight = height * MAX_HEIGHT_FRACTIONS[isWide ? 'besideBoard' : 'aboveControls'];
 
   if (useIsKeyboardVisible()) return null;
   return (
     <View className={isWide ? 'grow pt-4' : ''}>
-      <SpeechBubble {...props} isStacked={isWide} maxHeight={maxHeight} />
+      <SpeechBubble
+        {...props}
+        isStacked={isWide}
+        maxHeight={isSinglePage ? undefined : maxHeight}
+      />
     </View>
   );
 }

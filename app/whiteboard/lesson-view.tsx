@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Narration } from '@/hooks/use-narration';
+import { useIsShortWindow } from '@/hooks/use-window-class';
 import type { Session, Step } from '@/lib/api/lesson-types';
 import { playTapHaptic } from '@/lib/haptics';
 
 import { BoardFrame } from './board-frame';
+import { BoardProblem } from './board-problem';
 import { LessonHeader } from './lesson-header';
 import { LessonLayout } from './lesson-layout';
 import { StepList } from './step-list';
@@ -38,6 +40,9 @@ export function LessonView({
   onEdit,
   onClose,
 }: LessonViewProps): ReactElement {
+  const isProblemPinned = !useIsShortWindow();
+  const problemRow = <BoardProblem problem={problem} onEdit={onEdit} />;
+
   function selectStep(stepIndex: number): void {
     if (!steps[stepIndex]) return;
     playTapHaptic();
@@ -55,8 +60,14 @@ export function LessonView({
         />
       }
       board={
-        <BoardFrame problem={problem} onEdit={onEdit}>
-          <StepList steps={steps} currentStep={step} onSelectStep={selectStep}>
+        <BoardFrame>
+          {isProblemPinned && problemRow}
+          <StepList
+            steps={steps}
+            currentStep={step}
+            header={!isProblemPinned && problemRow}
+            onSelectStep={selectStep}
+          >
             {stepFooter}
           </StepList>
         </BoardFrame>
@@ -71,6 +82,7 @@ export function LessonView({
         />
       }
       overlay={overlay}
+      stepIndex={step.index}
     />
   );
 }

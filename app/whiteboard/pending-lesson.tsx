@@ -10,6 +10,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import type { Session } from '@/lib/api/lesson-types';
 
 import { BoardFrame } from './board-frame';
+import { BoardProblem } from './board-problem';
 import { LessonCaption } from './lesson-caption';
 import { LessonLayout } from './lesson-layout';
 
@@ -36,7 +37,8 @@ export function PendingLesson({ query, onClose }: PendingLessonProps): ReactElem
     <LessonLayout
       header={header}
       board={
-        <BoardFrame problem={session?.problem ?? { text: '', svg: null }}>
+        <BoardFrame>
+          <BoardProblem problem={session?.problem ?? { text: '', svg: null }} />
           <SkeletonGroup className="gap-3 p-4">
             <Skeleton className="h-7 w-2/3" />
             <Skeleton className="h-7 w-1/2" />

@@ -10,6 +10,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
 import type { SpeechRecorder } from '@/hooks/use-speech-recorder';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 import { MAX_TEXT_LENGTH } from '@/lib/api/generated-input-rules';
 
 interface QuestionBoxProps {
@@ -33,6 +34,7 @@ export function QuestionBox({
   const isOnline = useIsOnline();
   const [isCancelPending, setIsCancelPending] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
+  const placeholder = t(useIsNarrowWindow() ? 'question.shortPlaceholder' : 'question.placeholder');
   const isRecording = recorder.status === 'recording';
 
   return (
@@ -44,11 +46,11 @@ export function QuestionBox({
       ) : (
         <TextInput
           aria-label={t('question.placeholder')}
-          placeholder={isOnline ? t('question.placeholder') : t('common:needsInternet')}
+          placeholder={isOnline ? placeholder : t('common:needsInternet')}
           placeholderTextColor={colors.muted}
           value={text}
           maxLength={MAX_TEXT_LENGTH}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.4}
           returnKeyType="send"
           onChangeText={onChangeText}
           onSubmitEditing={onSend}

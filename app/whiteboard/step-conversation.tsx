@@ -8,6 +8,7 @@ import { VoiceNotice } from '@/components/voice/voice-notice';
 import type { Narration } from '@/hooks/use-narration';
 import { useExplanationMutation, useQuestionMutation } from '@/hooks/use-steps';
 import { useSpeechRecorder } from '@/hooks/use-speech-recorder';
+import { useIsShortWindow } from '@/hooks/use-window-class';
 import type { SpokenText, Step } from '@/lib/api/lesson-types';
 
 import { LessonCaption } from './lesson-caption';
@@ -48,6 +49,8 @@ export function StepConversation({
     heading: encouragement,
   });
   const isThinking = explanation.isPending || question.isPending;
+  // A small phone has room for the caption or the error, and the question box must stay in view.
+  const isCaptionHidden = useIsShortWindow() && question.isError;
 
   function showCaption(nextCaption: Caption): void {
     setCaption(nextCaption);
@@ -56,6 +59,7 @@ export function StepConversation({
 
   function explainStep(): void {
     narration.stop();
+    question.reset();
     explanation.mutate(undefined, {
       onSuccess: showCaption,
       // The step carries a stored explanation, so a failed request only loses the voice.
@@ -89,11 +93,13 @@ export function StepConversation({
 
   return (
     <>
-      <LessonCaption
-        text={isThinking ? t('thinking') : caption.text}
-        heading={isThinking ? undefined : caption.heading}
-        mood={getMood()}
-      />
+      {!isCaptionHidden && (
+        <LessonCaption
+          text={isThinking ? t('thinking') : caption.text}
+          heading={isThinking ? undefined : caption.heading}
+          mood={getMood()}
+        />
+      )}
       <NarrationButtons
         narration={narration}
         audioPath={caption.audioPath}

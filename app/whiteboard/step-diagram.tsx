@@ -1,18 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { getFittedScale, getSvgSize } from '@/components/math-svg/svg-markup';
 import { ThemedSvg } from '@/components/math-svg/themed-svg';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useLayoutSize } from '@/hooks/use-layout-size';
-import { useIsWideWindow } from '@/hooks/use-window-class';
+
+import { EnlargedDiagram } from './enlarged-diagram';
 
 const BOARD_SCALE_RANGE = { minimum: 0, maximum: 1.3 };
-const ENLARGEMENT_FACTOR = 1.7;
-/** On a tablet the diagram fills the sheet. On a phone it grows past the sheet and scrolls. */
-const TABLET_SHEET_CONTENT_WIDTH = 484;
 
 interface StepDiagramProps {
   svg: string;
@@ -25,7 +23,6 @@ export function StepDiagram({ svg, description }: StepDiagramProps): ReactElemen
   const [isEnlarged, setIsEnlarged] = useState(false);
   const { width } = getSvgSize(svg);
   const scale = getFittedScale(width, containerSize?.width ?? width, BOARD_SCALE_RANGE);
-  const maxEnlargedScale = useIsWideWindow() ? TABLET_SHEET_CONTENT_WIDTH / width : Infinity;
 
   return (
     <>
@@ -40,14 +37,7 @@ export function StepDiagram({ svg, description }: StepDiagramProps): ReactElemen
         <ThemedSvg svg={svg} scale={scale} />
       </Pressable>
       <Sheet isVisible={isEnlarged} title={t('diagram.title')} onClose={() => setIsEnlarged(false)}>
-        <ScrollView
-          horizontal
-          persistentScrollbar
-          className="rounded-board bg-surface"
-          contentContainerClassName="grow justify-center px-4 py-8"
-        >
-          <ThemedSvg svg={svg} scale={Math.min(scale * ENLARGEMENT_FACTOR, maxEnlargedScale)} />
-        </ScrollView>
+        <EnlargedDiagram svg={svg} />
         <Text variant="caption" color="muted">
           {description}
         </Text>

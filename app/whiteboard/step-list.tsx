@@ -9,6 +9,7 @@ import type { Step } from '@/lib/api/lesson-types';
 import { CurrentStep } from './current-step';
 import { EarlierStep } from './earlier-step';
 import { StepDiagram } from './step-diagram';
+import { useIsSinglePageLesson } from './use-is-single-page-lesson';
 
 const SWIPE_DISTANCE = 56;
 const SCROLL_MARGIN = 6;
@@ -18,6 +19,8 @@ interface StepListProps {
   currentStep: Step;
   /** May receive an index one outside the range of `steps`, from a swipe. */
   onSelectStep: (stepIndex: number) => void;
+  /** Scrolls away above the steps. */
+  header: ReactNode;
   /** Shown below the current step. */
   children: ReactNode;
 }
@@ -27,6 +30,7 @@ export function StepList({
   steps,
   currentStep,
   onSelectStep,
+  header,
   children,
 }: StepListProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
@@ -34,6 +38,8 @@ export function StepList({
   const [viewportSize, handleViewportLayout] = useLayoutSize();
   const [currentLayout, setCurrentLayout] = useState<LayoutRectangle>();
   const { index, diagramSvg, diagramDescription } = currentStep;
+  // A single page would open with the current step out of view.
+  const earlierSteps = useIsSinglePageLesson() ? [] : steps.slice(0, index);
 
   useEffect(() => {
     if (!currentLayout || !viewportSize) return;
@@ -62,8 +68,9 @@ export function StepList({
       contentContainerClassName="grow"
     >
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} className="grow px-2 pt-1">
-          {steps.slice(0, index).map((step) => (
+        <View collapsable={false} className="grow px-2">
+          <View className="-mx-2 pb-1">{header}</View>
+          {earlierSteps.map((step) => (
             <EarlierStep key={step.index} step={step} onPress={() => onSelectStep(step.index)} />
           ))}
           <View

@@ -13,7 +13,11 @@ export function StepNumber({ stepIndex, isCurrent = false }: StepNumberProps): R
     <View
       className={`min-h-[26px] min-w-[26px] items-center justify-center rounded-lg px-1 ${isCurrent ? 'bg-primary' : 'bg-primaryTint'}`}
     >
-      <Text variant="captionStrong" color={isCurrent ? 'onPrimary' : 'primaryText'}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={1.4}
+        color={isCurrent ? 'onPrimary' : 'primaryText'}
+      >
         {stepIndex + 1}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 
 import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
@@ -77,7 +77,7 @@ export function MathInput({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType={isMultiline ? 'default' : 'done'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.4}
         onSubmitEditing={onSubmit}
         onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
@@ -91,12 +91,7 @@ export function MathInput({
           outlineStyle: 'solid',
         }}
       />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow"
-      >
+      <View className="-mx-1 flex-row">
         {QUICK_KEYS.map((key) => (
           <MathKeyButton
             key={key.id}
@@ -104,12 +99,12 @@ export function MathInput({
             accessibilityLabel={t(`keys.${key.id}`)}
             isDisabled={isDisabled}
             onPress={handleKey}
-            className="min-w-[46px] flex-1"
+            className="flex-1"
           />
         ))}
-      </ScrollView>
+      </View>
       {isKeyboardOpen && !isDisabled && <TabbedKeyboard onKey={handleKey} />}
-      <View className="flex-row items-center gap-1 px-0.5 pt-1">
+      <View className="flex-row flex-wrap items-center gap-1 pt-1">
         <IconButton
           icon={isKeyboardOpen ? 'chevron-up' : 'calculator-outline'}
           label={t(isKeyboardOpen ? 'hideKeyboard' : 'showKeyboard')}
@@ -126,7 +121,7 @@ export function MathInput({
             onPress={() => applyEditor(deleteBackward)}
           />
         )}
-        <View className="flex-1 flex-row items-center justify-end gap-2">{children}</View>
+        <View className="shrink grow flex-row items-center justify-end gap-2">{children}</View>
       </View>
     </View>
   );

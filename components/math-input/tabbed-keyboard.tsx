@@ -37,13 +37,17 @@ export function TabbedKeyboard({ onKey }: { onKey: (key: MathKey) => void }): Re
             onPress={() => setSelectedTab(tab)}
             className={`min-h-11 grow items-center justify-center border-b-2 px-1.5 active:opacity-60 ${tab === selectedTab ? 'border-primaryText' : 'border-border'}`}
           >
-            <Text variant="captionStrong" color={tab === selectedTab ? 'primaryText' : 'muted'}>
+            <Text
+              variant="captionStrong"
+              maxFontSizeMultiplier={1.5}
+              color={tab === selectedTab ? 'primaryText' : 'muted'}
+            >
               {t(`tabs.${tab}`)}
             </Text>
           </Pressable>
         ))}
       </ScrollView>
-      <View className="flex-row flex-wrap">
+      <View className="-mx-1 flex-row flex-wrap">
         {namedKeys.map(({ key, name }) => (
           <MathKeyButton
             key={key.id}

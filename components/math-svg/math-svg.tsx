@@ -5,11 +5,14 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import type { ColorToken } from '@/lib/theme';
 
+import { Icon } from '../ui/icon';
 import { getFittedScale, getSvgSize, NOTATION_FONT_SIZE } from './svg-markup';
 import { ThemedSvg } from './themed-svg';
 
 const MINIMUM_FONT_SIZE = 14;
 const MAXIMUM_FONT_SCALE = 2;
+/** Large text raises the minimum size only this far, because a whole line is easier to follow. */
+const MAXIMUM_SHRUNK_FONT_SCALE = 1.3;
 
 interface MathSvgProps {
   svg: string;
@@ -38,7 +41,8 @@ export function MathSvg({
   const { width, height } = getSvgSize(svg);
   const availableWidth = containerSize?.width ?? Infinity;
   const scaleRange = {
-    minimum: (MINIMUM_FONT_SIZE * textScale) / NOTATION_FONT_SIZE,
+    minimum:
+      (MINIMUM_FONT_SIZE * Math.min(textScale, MAXIMUM_SHRUNK_FONT_SCALE)) / NOTATION_FONT_SIZE,
     maximum: (fontSize * textScale) / NOTATION_FONT_SIZE,
   };
   const scale = Math.min(
@@ -50,9 +54,15 @@ export function MathSvg({
   return (
     <View accessible role="img" aria-label={label} className="w-full" onLayout={handleLayout}>
       {width * scale > availableWidth + 1 ? (
-        <ScrollView horizontal persistentScrollbar contentContainerStyle={{ paddingBottom: 6 }}>
-          {drawing}
-        </ScrollView>
+        <>
+          <ScrollView horizontal persistentScrollbar contentContainerStyle={{ paddingBottom: 6 }}>
+            {drawing}
+          </ScrollView>
+          {/* iOS has no persistent scrollbar to show that the line goes on. */}
+          <View className="items-end">
+            <Icon name="swap-horizontal" size={18} color="primaryText" />
+          </View>
+        </>
       ) : (
         <View className={align === 'center' ? 'items-center' : 'items-start'}>{drawing}</View>
       )}

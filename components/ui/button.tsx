@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import type { ColorToken } from '@/lib/theme';
 
 import { Icon, type IconName } from './icon';
@@ -17,8 +18,8 @@ const VARIANTS = {
 } satisfies Record<string, { className: string; color: ColorToken }>;
 
 const SIZES = {
-  large: { className: 'min-h-[54px] rounded-card px-5', textVariant: 'button', iconSize: 20 },
-  small: { className: 'min-h-11 rounded-full px-4', textVariant: 'control', iconSize: 18 },
+  large: { className: 'min-h-[54px] rounded-card px-4', textVariant: 'button', iconSize: 20 },
+  small: { className: 'min-h-11 rounded-[22px] px-4', textVariant: 'control', iconSize: 18 },
 } as const;
 
 export interface ButtonProps {
@@ -26,6 +27,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
+  /** Left out with large text, which needs the width. */
   icon?: IconName;
   trailingIcon?: IconName;
   isLoading?: boolean;
@@ -47,6 +49,7 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { color, className: variantClassName } = VARIANTS[variant];
   const { textVariant, iconSize, className: sizeClassName } = SIZES[size];
 
@@ -60,7 +63,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClassName} ${variantClassName} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
       {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
+      {icon && !isLoading && !hasLargeText && <Icon name={icon} size={iconSize} color={color} />}
       <Text variant={textVariant} color={color} className="shrink text-center">
         {label}
       </Text>

@@ -12,6 +12,7 @@ interface ChipProps {
   icon?: IconName;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  className?: string;
 }
 
 export function Chip({
@@ -21,6 +22,7 @@ export function Chip({
   icon,
   isDisabled = false,
   accessibilityLabel = label,
+  className = '',
 }: ChipProps): ReactElement {
   const color = isSelected ? 'onPrimary' : 'foreground';
 
@@ -31,7 +33,7 @@ export function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-4 py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-background'} ${isDisabled ? 'opacity-50' : ''}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-[22px] border px-4 py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-background'} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="control" color={color} className="shrink">

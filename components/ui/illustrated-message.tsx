@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasRoomForIllustration } from '@/hooks/use-window-class';
+
 import { Button, type ButtonProps } from './button';
 import { Text } from './text';
 
@@ -17,16 +19,18 @@ export function IllustratedMessage({
   message,
   action,
 }: IllustratedMessageProps): ReactElement {
+  const hasRoomForIllustration = useHasRoomForIllustration();
+
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-8">
-      <View className="pb-2">{illustration}</View>
-      <Text variant="heading" className="text-center">
+    <View className="grow items-center justify-center gap-2 py-6">
+      {hasRoomForIllustration && <View className="pb-2">{illustration}</View>}
+      <Text variant="heading" className="w-full text-center">
         {title}
       </Text>
-      <Text color="muted" className="max-w-[320px] text-center">
+      <Text color="muted" className="w-full max-w-[340px] text-center">
         {message}
       </Text>
-      {action && <Button className="mt-4 min-w-[200px]" {...action} />}
+      {action && <Button className="mt-4 min-w-[200px] max-w-full" {...action} />}
     </View>
   );
 }

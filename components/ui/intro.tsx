@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasRoomForIllustration } from '@/hooks/use-window-class';
+
 import { Text } from './text';
 
 interface IntroProps {
@@ -11,13 +13,15 @@ interface IntroProps {
 
 /** The centred picture, title and line that open a single-purpose screen. */
 export function Intro({ illustration, title, message }: IntroProps): ReactElement {
+  const hasRoomForIllustration = useHasRoomForIllustration();
+
   return (
     <View className="items-center gap-1 pb-2">
-      <View className="pb-3">{illustration}</View>
-      <Text variant="title" className="text-center">
+      {hasRoomForIllustration && <View className="pb-3">{illustration}</View>}
+      <Text variant="title" className="w-full text-center">
         {title}
       </Text>
-      <Text color="muted" className="text-center">
+      <Text color="muted" className="w-full text-center">
         {message}
       </Text>
     </View>

@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import type { Tone } from '@/lib/theme';
 
 import { Icon, type IconName } from './icon';
@@ -27,10 +28,11 @@ export function MenuRow({
   isLoading = false,
 }: MenuRowProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const className = 'min-h-16 flex-row items-center gap-3 px-3.5 py-3';
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} />
+      {!hasLargeText && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'foreground'}>
           {title}

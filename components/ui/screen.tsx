@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/use-theme';
+import { useHasLargeText } from '@/hooks/use-window-class';
 
 /** Keeps a page title off the edge of a window that has no status bar. */
 const MIN_TOP_INSET = 12;
@@ -12,6 +13,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Fixed below the content and above the keyboard. */
   footer?: ReactNode;
+  /** With large text, the footer follows the content instead of covering a third of the window. */
+  hasTallFooter?: boolean;
   /** Set to false when the content brings its own list or scroll view. */
   isScrollable?: boolean;
   /** The tab bar already covers the bottom inset. */
@@ -27,6 +30,7 @@ export function Screen({
   children,
   header,
   footer,
+  hasTallFooter = false,
   isScrollable = true,
   hasTabBar = false,
   isWide = false,
@@ -37,8 +41,12 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFooterFixed = !(useHasLargeText() && hasTallFooter);
   const columnClassName = `w-full self-center px-4 ${isWide ? 'max-w-[1024px]' : 'max-w-[560px]'}`;
   const contentClassName = `${columnClassName} gap-3 ${header ? 'pt-1' : 'pt-4'} ${className}`;
+  const footerView = footer && (
+    <View className={`gap-2 pb-3 pt-2 ${columnClassName}`}>{footer}</View>
+  );
 
   return (
     <View
@@ -70,11 +78,12 @@ export function Screen({
             }
           >
             <View className={`grow pb-4 ${contentClassName}`}>{children}</View>
+            {!isFooterFixed && footerView}
           </ScrollView>
         ) : (
           <View className={`flex-1 ${contentClassName}`}>{children}</View>
         )}
-        {footer && <View className={`gap-2 pb-3 pt-2 ${columnClassName}`}>{footer}</View>}
+        {isFooterFixed && footerView}
       </KeyboardAvoidingView>
     </View>
   );

@@ -38,7 +38,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         enterKeyHint="search"
         placeholderTextColor={colors.muted}
         selectionColor={colors.primarySoft}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.6}
         className="min-h-[50px] min-w-0 flex-1 px-2 py-3 outline-none"
         style={{ fontFamily, fontSize, color: colors.foreground }}
         onChangeText={onChangeText}

@@ -47,7 +47,7 @@ export function Sheet({ children, isVisible, title, onClose }: SheetProps): Reac
               <IconButton icon="close" label={t('close')} color="muted" onPress={onClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-3 px-5 pb-5 pt-1">{children}</View>
+              <View className="gap-3 px-5 pb-5 pt-2">{children}</View>
             </ScrollView>
           </View>
         </KeyboardAvoidingView>

@@ -23,7 +23,7 @@ export function Tag({ label, tone = 'primary', icon }: TagProps): ReactElement {
       style={{ backgroundColor: colors[fill] }}
     >
       {icon && <Icon name={icon} size={13} color={text} />}
-      <Text variant="label" color={text} className="shrink text-center">
+      <Text variant="label" color={text} className="shrink">
         {label}
       </Text>
     </View>

@@ -32,13 +32,17 @@ export function RecordingStatus({
   const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
 
   return (
-    <View className="flex-1">
+    <View className="flex-1 py-1">
       <View className="flex-row items-center gap-3">
-        <Text variant="control" style={{ fontVariant: ['tabular-nums'] }}>
+        <Text
+          variant="control"
+          maxFontSizeMultiplier={1.3}
+          style={{ fontVariant: ['tabular-nums'] }}
+        >
           {formatDuration(Math.floor(durationMillis / 1000))} /{' '}
           {formatDuration(MAX_RECORDING_MS / 1000)}
         </Text>
-        <View aria-hidden className="h-5 shrink flex-row items-center gap-[3px] overflow-hidden">
+        <View aria-hidden className="h-5 flex-1 flex-row items-center gap-[3px] overflow-hidden">
           {BAR_WEIGHTS.map((weight, index) => (
             <View
               key={index}
@@ -48,7 +52,11 @@ export function RecordingStatus({
           ))}
         </View>
       </View>
-      <Text variant="caption" color={isCancelPending ? 'error' : 'muted'}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.3}
+        color={isCancelPending ? 'error' : 'muted'}
+      >
         {t(isCancelPending ? 'releaseToCancel' : 'slideToCancel')}
       </Text>
     </View>

@@ -14,11 +14,14 @@ export const whiteboard = {
   thinking: 'Pip is thinking…',
   question: {
     placeholder: 'Ask Pip about this step',
+    shortPlaceholder: 'Ask Pip',
     send: 'Send question',
   },
   diagram: {
     title: 'Diagram',
     enlarge: 'Opens the diagram larger',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
   },
   code: {
     currentLine: 'Current line: {{code}}',

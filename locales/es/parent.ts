@@ -4,7 +4,7 @@ export const parent: Translation<'parent'> = {
   dashboard: {
     title: 'Panel familiar',
     emptyTitle: 'Aún no hay estudiantes',
-    emptyMessage: 'Agrega un perfil y su progreso aparecerá aquí.',
+    emptyMessage: 'Añade un perfil y su progreso aparecerá aquí.',
     solved_one: 'resuelto',
     solved_other: 'resueltos',
     topics_one: 'tema',

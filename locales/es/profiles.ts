@@ -4,12 +4,12 @@ export const profiles: Translation<'profiles'> = {
   picker: {
     title: '¿Quién aprende hoy?',
     subtitle: 'Toca tu nombre para empezar.',
-    emptyTitle: 'Agrega a tu primer estudiante.',
+    emptyTitle: 'Añade a tu primer estudiante.',
     emptyMessage: 'Un perfil es solo un nombre, un grado y un PIN.',
     dashboard: 'Panel familiar',
     dashboardHint: 'Progreso, perfiles y suscripción',
   },
-  addProfile: 'Agregar perfil',
+  addProfile: 'Añadir perfil',
   awaitingConfirmation: 'Por confirmar',
   pin: {
     greeting: 'Hola, {{name}}',

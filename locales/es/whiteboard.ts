@@ -16,11 +16,14 @@ export const whiteboard: Translation<'whiteboard'> = {
   thinking: 'Pip está pensando…',
   question: {
     placeholder: 'Pregunta sobre este paso',
+    shortPlaceholder: 'Pregunta a Pip',
     send: 'Enviar la pregunta',
   },
   diagram: {
     title: 'Diagrama',
     enlarge: 'Amplía el diagrama',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
   },
   code: {
     currentLine: 'Línea actual: {{code}}',
@@ -54,7 +57,7 @@ export const whiteboard: Translation<'whiteboard'> = {
     noSolveUsed: 'Esto no gastó ninguna solución.',
     titles: {
       retryable: 'Pip se atascó',
-      unsupported: 'Aún no sé resolver este tipo',
+      unsupported: 'Aún no sé resolver problemas así',
       declined: 'Sigamos con la tarea',
       replaced: 'Este problema se editó',
       invalid: 'Revisemos el problema',

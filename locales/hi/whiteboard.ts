@@ -16,11 +16,14 @@ export const whiteboard: Translation<'whiteboard'> = {
   thinking: 'Pip सोच रहा है…',
   question: {
     placeholder: 'इस चरण के बारे में पूछें',
+    shortPlaceholder: 'Pip से पूछें',
     send: 'सवाल भेजें',
   },
   diagram: {
     title: 'चित्र',
     enlarge: 'चित्र को बड़ा करता है',
+    zoomIn: 'बड़ा करें',
+    zoomOut: 'छोटा करें',
   },
   code: {
     currentLine: 'मौजूदा लाइन: {{code}}',

@@ -16,11 +16,14 @@ export const whiteboard: Translation<'whiteboard'> = {
   thinking: 'Pip 正在思考…',
   question: {
     placeholder: '问问 Pip 这一步',
+    shortPlaceholder: '问问 Pip',
     send: '发送问题',
   },
   diagram: {
     title: '图示',
     enlarge: '放大图示',
+    zoomIn: '放大',
+    zoomOut: '缩小',
   },
   code: {
     currentLine: '当前行：{{code}}',
