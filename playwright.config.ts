@@ -54,18 +54,17 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
-    ...(['light', 'dark'] as const).map((colorScheme) => ({
-      name: `screenshots-${colorScheme}`,
+    {
+      name: 'screenshots-light-and-dark',
       testDir: 'e2e/screenshots',
-      timeout: 240_000,
+      timeout: 480_000,
       use: {
-        colorScheme,
         locale: `${settings.screenshotLanguage}-US`,
         viewport: getViewport(settings.screenshotWidth),
-        deviceScaleFactor: 2,
-        contextOptions: { reducedMotion: 'reduce' as const },
+        deviceScaleFactor: settings.screenshotPixelRatio,
+        contextOptions: { reducedMotion: 'reduce' },
       },
-    })),
+    },
   ],
   webServer: [
     {

@@ -49,6 +49,25 @@ test('path', async ({ page }) => {
   await saveScreenshot(page, 'topic-browser-no-match');
 });
 
+test('empty and completed path', async ({ page }) => {
+  let itemCount = 0;
+  await page.route('**/path', async (route) => {
+    const response = await route.fetch();
+    const reply: Path = await response.json();
+    const items = reply.items.slice(0, itemCount).map((item) => ({ ...item, ...PATH_PATCHES[0] }));
+    await route.fulfill({ response, json: { ...reply, items } });
+  });
+  await startAsLearner(page, LEARNER);
+  await openTab(page, common.tabs.path);
+  await saveScreenshot(page, 'path-empty');
+
+  itemCount = 3;
+  await page.reload();
+  await openTab(page, common.tabs.path);
+  await expect(getText(page, path.allMasteredTitle)).toBeVisible();
+  await saveScreenshot(page, 'path-completed');
+});
+
 test('history', async ({ page }) => {
   const { learner } = await startAsLearner(page, { ...LEARNER, solvedProblems: SOLVED_PROBLEMS });
   await addOldSessions(learner.id, 50);

@@ -93,6 +93,11 @@ test('whiteboard', async ({ page }) => {
   await expect(getButton(page, whiteboard.explainMore)).toBeEnabled();
   await saveScreenshot(page, 'whiteboard-explanation');
 
+  await holdMicrophone(page, language);
+  await saveScreenshot(page, 'whiteboard-recording');
+  await page.mouse.move(20, 300, { steps: 5 });
+  await page.mouse.up();
+
   await askAboutStep(page, 'I want to kill myself', language);
   await expect(page.getByTestId('safety-card')).toBeVisible();
   await saveScreenshot(page, 'whiteboard-danger-card');
@@ -217,7 +222,7 @@ test('photo', async ({ page }) => {
   const fittedWidth = await getImageWidth();
   await pageImage.dblclick({ position: { x: 8, y: 8 }, delay: 30 });
   await expect.poll(getImageWidth).toBeGreaterThan(fittedWidth * 2);
-  await saveScreenshot(page, 'problem-select-zoomed');
+  await saveScreenshot(page, 'problem-select-zoomed', { intendedFault: 'overflowing' });
 });
 
 test('summary and practice', async ({ page }) => {

@@ -31,8 +31,15 @@ test('dashboard and profile editing', async ({ page }) => {
   await saveScreenshot(page, 'reset-pin');
 });
 
+test('dashboard without profiles', async ({ page }) => {
+  await signIn(page, (await createFamily(language)).email, language);
+  await openDashboard(page, language);
+  await expect(getText(page, parent.dashboard.emptyTitle)).toBeVisible();
+  await saveScreenshot(page, 'dashboard-empty');
+});
+
 test('account and subscription', async ({ page }) => {
-  const family = await createFamily();
+  const family = await createFamily(language);
   await addPendingLearner(family);
   await signIn(page, family.email, language);
   await openDashboard(page, language);
@@ -52,6 +59,11 @@ test('account and subscription', async ({ page }) => {
     await saveScreenshot(page, name);
     await page.getByRole('button', { name: common.back, exact: true }).click();
   }
+
+  await getButton(page, parent.account.signOut).click();
+  await expect(getText(page, parent.account.signOutTitle)).toBeVisible();
+  await saveScreenshot(page, 'sign-out');
+  await getButton(page, common.cancel).click();
 
   await getButton(page, parent.account.subscription).click();
   await expect(getText(page, paywall.singlePeriod.year)).toBeVisible();

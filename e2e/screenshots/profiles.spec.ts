@@ -11,12 +11,19 @@ import {
   startAsLearner,
 } from '../support/app-actions';
 import { language, saveScreenshot, texts } from '../support/screenshots';
-import { addLearner, addPendingLearner, createFamily, PIN } from '../support/server-api';
+import {
+  addLearner,
+  addPendingLearner,
+  createFamily,
+  PIN,
+  waitForMailLink,
+} from '../support/server-api';
 
 const { auth, common, profiles, settings } = texts;
 
 test('adding the first profile', async ({ page }) => {
-  await signIn(page, (await createFamily()).email, language);
+  const { email } = await createFamily(language);
+  await signIn(page, email, language);
   await saveScreenshot(page, 'profile-picker-empty');
 
   await getButton(page, profiles.addProfile).click();
@@ -37,6 +44,10 @@ test('adding the first profile', async ({ page }) => {
   await getButton(page, profiles.form.save).click();
   await expect(getText(page, '@example.com')).toBeVisible();
   await saveScreenshot(page, 'setup-note');
+
+  await fetch(await waitForMailLink(email), { method: 'POST', body: new URLSearchParams() });
+  await expect(getText(page, profiles.setup.readyMessage)).toBeVisible();
+  await saveScreenshot(page, 'setup-confirmed');
 });
 
 test('choosing a profile', async ({ page }) => {

@@ -4,7 +4,7 @@ import { getButton, startAsLearner } from '../support/app-actions';
 import { getCurrentStep, startLesson, submitProblem } from '../support/lesson-actions';
 import { language, saveScreenshot, texts } from '../support/screenshots';
 
-const { whiteboard } = texts;
+const { ask, whiteboard } = texts;
 const LEARNER = { language, deviceLanguage: language };
 
 /** The widest, tallest and longest content that the solver puts on the board. */
@@ -17,7 +17,7 @@ const PROBLEMS = [
   { name: 'integral', grade: 'college', text: '∫ x² sin x dx' },
   { name: 'physics', grade: '10', text: 'm = 1500 kg, v = 72 km/h, find the kinetic energy' },
   { name: 'balancing', grade: '10', text: 'Balance C3H8 + O2 → CO2 + H2O' },
-  { name: 'circuit', grade: '11', text: 'Equivalent resistance of 6 Ω and 3 Ω in parallel' },
+  { name: 'circuit', grade: '11', text: ask.examples.resistors },
   { name: 'punnett-square', grade: '9', text: 'Punnett square for AaBb × AaBb' },
   { name: 'truth-table', grade: '11', text: 'Truth table for (A and B) or not C' },
   { name: 'long-answer', grade: '11', text: 'Expand (2x + 3y)^6' },
@@ -30,7 +30,7 @@ for (const { name, grade, text } of PROBLEMS) {
     const stepCount = await page.getByTestId('progress-segment').count();
 
     for (let stepNumber = 2; stepNumber <= stepCount; stepNumber += 1) {
-      await getButton(page, whiteboard.next).click();
+      await page.getByRole('button', { name: whiteboard.next, exact: true }).click();
       await expect(getCurrentStep(page)).toHaveText(new RegExp(`^${stepNumber}`));
       if (stepNumber === Math.ceil(stepCount * 0.7)) await saveScreenshot(page, `subject-${name}`);
     }
@@ -45,5 +45,5 @@ test('longest problem', async ({ page }) => {
   await expect(
     getCurrentStep(page).or(getButton(page, whiteboard.failure.askAnother)),
   ).toBeVisible();
-  await saveScreenshot(page, 'subject-longest-problem');
+  await saveScreenshot(page, 'subject-longest-problem', { intendedFault: 'truncated' });
 });

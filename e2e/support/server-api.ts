@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import type { RequestBody } from '@/lib/api/operation-types';
+import type { Language } from '@/lib/languages';
 
 import { settings } from './settings';
 
@@ -50,10 +51,15 @@ export function createEmail() {
 }
 
 /** Creates a free account with no profiles. */
-export async function createFamily(): Promise<Family> {
+export async function createFamily(language: Language = 'en'): Promise<Family> {
   const email = createEmail();
   const password = PASSWORD;
-  const accountToken = await requestToken('/auth/sign-up', { email, password, timeZone: 'UTC' });
+  const accountToken = await requestToken('/auth/sign-up', {
+    email,
+    password,
+    language,
+    timeZone: 'UTC',
+  });
   const parentToken = await requestToken('/auth/parent-token', { password }, accountToken);
   return { email, accountToken, parentToken };
 }

@@ -39,5 +39,6 @@ export const settings = {
   screenshotDirectory: path.resolve(env.SCREENSHOT_DIRECTORY ?? 'screenshots'),
   screenshotLanguage: resolveLanguage([env.SCREENSHOT_LANGUAGE ?? null]),
   screenshotWidth: Number(env.SCREENSHOT_WIDTH ?? 390),
+  screenshotPixelRatio: Number(env.SCREENSHOT_PIXEL_RATIO ?? 2),
   screenshotFontScale: Number(env.SCREENSHOT_FONT_SCALE ?? 1),
 };
