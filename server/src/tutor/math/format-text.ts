@@ -16,6 +16,13 @@ function formatSuperscript(integerText: string): string {
     .replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(+digit));
 }
 
+function startsWithName(node: Expression): boolean {
+  if (node.kind === 'power') return node.base.kind === 'call' && startsWithName(node.base);
+  if (node.kind === 'root') return !ROOT_SIGNS[node.index];
+  if (node.kind === 'call') return node.name !== 'abs';
+  return ['logarithm', 'derivative', 'integral', 'limit'].includes(node.kind);
+}
+
 /** A space keeps "√2 x", "2³ x" and "x sin(x)" from reading as "√(2x)", "2^(3x)" or a word. */
 function getFactorSeparator(previous: Expression, next: Expression): string {
   const isPreviousOpen =
@@ -23,11 +30,7 @@ function getFactorSeparator(previous: Expression, next: Expression): string {
     (previous.kind === 'power' &&
       previous.base.kind !== 'variable' &&
       previous.base.kind !== 'sum');
-  const isNextNamed =
-    ['call', 'logarithm', 'derivative', 'integral', 'limit'].includes(next.kind) ||
-    (next.kind === 'root' && next.index > 4);
-  const isNextAbsolute = next.kind === 'call' && next.name === 'abs';
-  return isPreviousOpen || (isNextNamed && !isNextAbsolute) ? ' ' : '';
+  return isPreviousOpen || startsWithName(next) ? ' ' : '';
 }
 
 function createTextSyntax(language: Language): Syntax {

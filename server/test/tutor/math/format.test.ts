@@ -44,6 +44,9 @@ test.each([formatText, formatTex])('$name output reads back with the same value'
   );
 });
 
-test('formatText separates a variable from a root that is written by name', () => {
-  expect(formatText(parseText('y root(x, 6)'))).toBe('y root(x, 6)');
-});
+test.each(['y root(x, 6)', '2x sech²(x)'])(
+  'formatText keeps the space before the name in %s',
+  (text) => {
+    expect(formatText(parseText(text))).toBe(text);
+  },
+);
