@@ -149,4 +149,70 @@ export const COORDINATE_TEXT = {
       'आलेख दोनों ओर बढ़ता जाता है और समीकरण के सभी हल दिखाता है।',
     ],
   },
+  ruleOutIntercept: {
+    en: [
+      'Set {zero} to 0 for the {axis}-intercept',
+      'With {zero} = 0 the equation cannot be true, so there is no {axis}-intercept.',
+      'The graph never meets this axis.',
+    ],
+    es: [
+      'Haz {zero} igual a 0 para el corte con el eje {axis}',
+      'Con {zero} = 0 la ecuación no puede cumplirse, así que no hay corte con el eje {axis}.',
+      'La gráfica nunca toca este eje.',
+    ],
+    zh: [
+      '令 {zero} = 0，求与 {axis} 轴的交点',
+      '{zero} = 0 时方程不可能成立，所以与 {axis} 轴没有交点。',
+      '图象不会与这条坐标轴相交。',
+    ],
+    hi: [
+      '{axis}-अंतःखंड के लिए {zero} को 0 रखें',
+      '{zero} = 0 पर समीकरण सत्य नहीं हो सकता, इसलिए कोई {axis}-अंतःखंड नहीं है।',
+      'आलेख इस अक्ष से कभी नहीं मिलता।',
+    ],
+  },
+  readQuadrant: {
+    en: [
+      'Look at the signs',
+      'The signs of the coordinates place {point}. {result}.',
+      'The quadrants are numbered counterclockwise, from the top right. A point with a coordinate of 0 is on an axis.',
+    ],
+    es: [
+      'Mira los signos',
+      'Los signos de las coordenadas ubican {point}. {result}.',
+      'Los cuadrantes se numeran en sentido antihorario desde arriba a la derecha. Un punto con una coordenada 0 está en un eje.',
+    ],
+    zh: [
+      '看坐标的符号',
+      '由坐标的符号可以确定 {point} 的位置：{result}。',
+      '象限从右上方开始按逆时针方向编号。有一个坐标是 0 的点在坐标轴上。',
+    ],
+    hi: [
+      'चिह्न देखें',
+      'निर्देशांकों के चिह्नों से {point} की जगह पता चलती है: {result}।',
+      'चतुर्थांश ऊपर दाईं ओर से वामावर्त गिने जाते हैं। जिस बिंदु का कोई निर्देशांक 0 हो, वह अक्ष पर होता है।',
+    ],
+  },
+  useKnownValue: {
+    en: [
+      'Write an equation for {variable}',
+      'We put the coordinates into the formula, and set it equal to {value}.',
+      'The only unknown is {variable}, so we can solve for it.',
+    ],
+    es: [
+      'Escribe una ecuación para {variable}',
+      'Ponemos las coordenadas en la fórmula y la igualamos a {value}.',
+      'La única incógnita es {variable}, así que podemos despejarla.',
+    ],
+    zh: [
+      '列出关于 {variable} 的方程',
+      '把坐标代入公式，令它等于 {value}。',
+      '只有 {variable} 是未知数，所以可以解出来。',
+    ],
+    hi: [
+      '{variable} के लिए समीकरण लिखें',
+      'सूत्र में निर्देशांक रखकर उसे {value} के बराबर करते हैं।',
+      'केवल {variable} अज्ञात है, इसलिए उसे निकाल सकते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

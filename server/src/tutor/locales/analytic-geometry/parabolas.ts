@@ -111,4 +111,88 @@ export const PARABOLA_TEXT = {
       'इस रूप में h और k शीर्ष के निर्देशांक हैं, और a पहले जैसा ही है।',
     ],
   },
+  readOpening: {
+    en: [
+      'Look at the sign of the square',
+      'The coefficient of the square is {a}. {result}.',
+      'A positive coefficient opens the parabola towards positive values, and a negative one towards negative values.',
+    ],
+    es: [
+      'Mira el signo del cuadrado',
+      'El coeficiente del cuadrado es {a}. {result}.',
+      'Un coeficiente positivo abre la parábola hacia los valores positivos, y uno negativo, hacia los negativos.',
+    ],
+    zh: [
+      '看二次项系数的符号',
+      '二次项系数是 {a}，所以{result}。',
+      '系数为正，开口朝正方向；系数为负，开口朝负方向。',
+    ],
+    hi: [
+      'वर्ग के गुणांक का चिह्न देखें',
+      'वर्ग का गुणांक {a} है। परवलय {result}।',
+      'धनात्मक गुणांक से परवलय धन दिशा में खुलता है, और ऋणात्मक से ऋण दिशा में।',
+    ],
+  },
+  readDomain: {
+    en: [
+      'State the domain',
+      'A quadratic function takes every real number.',
+      'It has no denominator, root or logarithm that could rule a number out.',
+    ],
+    es: [
+      'Indica el dominio',
+      'Una función cuadrática admite todos los números reales.',
+      'No tiene denominador, raíz ni logaritmo que excluya algún número.',
+    ],
+    zh: [
+      '写出定义域',
+      '二次函数的自变量可以取任何实数。',
+      '它没有分母、根号或对数，所以没有不能取的数。',
+    ],
+    hi: [
+      'प्रांत लिखें',
+      'द्विघात फलन में हर वास्तविक संख्या रख सकते हैं।',
+      'इसमें कोई हर, मूल या लघुगणक नहीं है जो किसी संख्या को रोके।',
+    ],
+  },
+  readRange: {
+    en: [
+      'State the range',
+      'The values start at the height of the vertex, and go on in the direction in which the parabola opens.',
+      'The vertex is the lowest or the highest point, and it belongs to the graph.',
+    ],
+    es: [
+      'Indica el rango',
+      'Los valores empiezan en la altura del vértice y siguen hacia donde abre la parábola.',
+      'El vértice es el punto más bajo o más alto, y pertenece a la gráfica.',
+    ],
+    zh: [
+      '写出值域',
+      '函数值从顶点的纵坐标开始，沿开口方向一直延伸。',
+      '顶点是图象的最低点或最高点，它也在图象上。',
+    ],
+    hi: [
+      'परिसर लिखें',
+      'मान शीर्ष की ऊँचाई से शुरू होकर उस ओर बढ़ते हैं जिधर परवलय खुलता है।',
+      'शीर्ष सबसे नीचा या सबसे ऊँचा बिंदु है, और वह आलेख पर ही है।',
+    ],
+  },
+  startFromVertex: {
+    en: [
+      'Start from the vertex form',
+      'With the vertex {point}, only the coefficient a is unknown.',
+      'One more point of the parabola fixes a.',
+    ],
+    es: [
+      'Parte de la forma de vértice',
+      'Con el vértice {point}, solo falta el coeficiente a.',
+      'Otro punto de la parábola determina a.',
+    ],
+    zh: ['设顶点式', '顶点是 {point}，只有系数 a 未知。', '再用抛物线上的一个点就能求出 a。'],
+    hi: [
+      'शीर्ष रूप से शुरू करें',
+      'शीर्ष {point} रखने पर केवल गुणांक a अज्ञात है।',
+      'परवलय के एक और बिंदु से a तय होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -133,4 +133,70 @@ export const SLOPE_TEXT = {
       'समान ढाल वाली अलग रेखाएँ समांतर होती हैं। ढालों का गुणनफल −1 हो, या एक खड़ी और एक आड़ी हो, तो वे लंब होती हैं।',
     ],
   },
+  riseOverRun: {
+    en: [
+      'Divide the rise by the run',
+      'The rise is {rise} and the run is {run}.',
+      'Slope tells how far a line goes up for each unit that it goes to the right.',
+    ],
+    es: [
+      'Divide la elevación entre el avance',
+      'La elevación es {rise} y el avance es {run}.',
+      'La pendiente dice cuánto sube una recta por cada unidad que avanza a la derecha.',
+    ],
+    zh: [
+      '竖直变化除以水平变化',
+      '竖直变化是 {rise}，水平变化是 {run}。',
+      '斜率表示直线每向右一个单位上升多少。',
+    ],
+    hi: [
+      'ऊँचाई के बदलाव को क्षैतिज बदलाव से भाग दें',
+      'ऊँचाई में बदलाव {rise} है और क्षैतिज बदलाव {run} है।',
+      'ढाल बताती है कि दाईं ओर एक इकाई चलने पर रेखा कितनी ऊपर जाती है।',
+    ],
+  },
+  readDirection: {
+    en: [
+      'Read the direction',
+      'The slope is {slope}, so the line is: {result}.',
+      'From left to right, a positive slope goes up and a negative slope goes down. A slope of 0 is horizontal, and an undefined slope is vertical.',
+    ],
+    es: [
+      'Lee la dirección',
+      'La pendiente es {slope}, así que la recta es: {result}.',
+      'De izquierda a derecha, una pendiente positiva sube y una negativa baja. Con pendiente 0 es horizontal, y con pendiente no definida, vertical.',
+    ],
+    zh: [
+      '判断方向',
+      '斜率是 {slope}，所以直线的方向是：{result}。',
+      '从左往右看，斜率为正时上升，为负时下降。斜率为 0 时水平，斜率不存在时竖直。',
+    ],
+    hi: [
+      'दिशा देखें',
+      'ढाल {slope} है, इसलिए रेखा है: {result}।',
+      'बाएँ से दाएँ, धनात्मक ढाल ऊपर जाती है और ऋणात्मक नीचे। ढाल 0 हो तो रेखा क्षैतिज है, और अपरिभाषित हो तो ऊर्ध्वाधर।',
+    ],
+  },
+  testCollinearity: {
+    en: [
+      'Compare the slopes',
+      'The slopes are {first} and {second}.',
+      'Three points are on one line exactly when both slopes from the first point are the same.',
+    ],
+    es: [
+      'Compara las pendientes',
+      'Las pendientes son {first} y {second}.',
+      'Tres puntos están en una recta justo cuando las dos pendientes desde el primero son iguales.',
+    ],
+    zh: [
+      '比较斜率',
+      '两个斜率分别是 {first} 和 {second}。',
+      '从第一个点出发的两个斜率相同，三点才在同一条直线上。',
+    ],
+    hi: [
+      'ढालों की तुलना करें',
+      'ढालें {first} और {second} हैं।',
+      'तीन बिंदु तभी एक रेखा पर होते हैं जब पहले बिंदु से दोनों ढालें बराबर हों।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -1,23 +1,25 @@
 import Fraction from 'fraction.js';
 import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
 import { createRational } from '../../math/builders';
-import type { Relation } from '../../math/expression';
+import type { Expression, Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
+import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
-import type { MethodResult } from '../core/method';
+import { createLineAnswer } from '../core/draft-solution';
 import { createTableDiagram } from '../core/table-diagram';
 import { substituteAssignments } from '../equations/assignments';
 import { readQuadratic } from '../equations/quadratic-roots';
 import { requirePolynomial } from '../equations/standard-form';
+import { assertSupported, requireValue } from '../equations/strategy';
 import {
   evaluatePolynomial,
   getCoefficients,
   getDegree,
   type Polynomial,
 } from '../polynomials/polynomial';
-import { createPointGraph } from './points';
+import { assignPoint, createPointGraph, type Point } from './points';
 import { writeFunctionForm } from './slopes';
 
 const MAX_TABLE_SPACING = 10n;
@@ -33,33 +35,41 @@ function choosePositions(polynomial: Polynomial): Fraction[] {
   );
 }
 
-/** Graphs a line or a parabola from a table of points.  */
-export function plotEquation(derivation: Derivation, equation: Relation): MethodResult | null {
+/** Adds a table of points of a line or a parabola, and returns those points and its function. */
+export function addPointTable(
+  derivation: Derivation,
+  equation: Relation,
+): { points: Point[]; expression: Expression } {
   const expression = writeFunctionForm(derivation, equation);
   const polynomial = requirePolynomial(expression);
-  if (getDegree(polynomial) > 2) return null;
+  assertSupported(getDegree(polynomial) <= 2, 'a line or a parabola');
   const points = choosePositions(polynomial).map((x) => ({
     x: createRational(x),
     y: createRational(evaluatePolynomial(polynomial, x)),
   }));
-  const rows = points.map(({ x, y }) => [formatText(x), formatText(y)]);
-  const markup = formatTex(derivation.line);
   derivation.addStep({
-    markup,
+    markup: formatTex(derivation.line),
     claim: points.every(
       (point) =>
-        evaluateClosedStatement(substituteAssignments(equation, new Map(Object.entries(point)))) ===
-        true,
+        evaluateClosedStatement(substituteAssignments(equation, assignPoint(point))) === true,
     ),
-    diagram: createTableDiagram(['x', 'y'], rows, { columnIndex: 1 }),
+    diagram: createTableDiagram(
+      ['x', 'y'],
+      points.map(({ x, y }) => [formatText(x), formatText(y)]),
+      { columnIndex: 1 },
+    ),
     text: COORDINATE_TEXT.makeTable,
   });
-  const diagram = createPointGraph(points, [expression]);
-  derivation.addStep({ markup, diagram, text: COORDINATE_TEXT.drawGraph });
-  return diagram
-    ? {
-        derivation,
-        topicIds: [getDegree(polynomial) === 2 ? 'quadratic-equations' : 'slope-and-lines'],
-      }
-    : null;
+  return { points, expression };
+}
+
+export function plotEquation(derivation: Derivation, equation: Relation): Answer {
+  const { points, expression } = addPointTable(derivation, equation);
+  const diagram = requireValue(createPointGraph(points, [expression]), 'a graph');
+  derivation.addStep({
+    markup: formatTex(derivation.line),
+    diagram,
+    text: COORDINATE_TEXT.drawGraph,
+  });
+  return createLineAnswer(derivation.line, derivation.learner.language);
 }

@@ -1,13 +1,24 @@
 import type Fraction from 'fraction.js';
 import type { Diagram } from '../../diagrams/diagram-schema';
+import { COORDINATE_WORDS } from '../../locales/analytic-geometry/answer-words';
+import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
+import { PART_NAMES } from '../../locales/analytic-geometry/part-names';
+import { createRational } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
+import { containsVariable } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import type { Answer } from '../core/answers';
+import type { Derivation } from '../core/derivation';
 import { createFunctionGraph } from '../core/function-graph';
 import type { MethodResult } from '../core/method';
-import type { Numeral } from '../core/numeral';
+import { readNumeral, type Numeral } from '../core/numeral';
+import { roundExpression } from '../core/round-line';
+import type { Assignments } from '../equations/assignments';
+import { joinAnswers, labelAnswer } from '../equations/join-answers';
 import { createUnivariatePolynomial } from '../polynomials/polynomial';
 import { writePolynomial, writePower } from '../polynomials/polynomial-tree';
 
@@ -27,6 +38,26 @@ export type Slope = Fraction | null;
 
 export function toPoint({ x, y }: RationalPoint): Point {
   return { x: x.node, y: y.node };
+}
+
+/** Returns null unless both coordinates are numerals. */
+export function readRationalPoint(point: Point): RationalPoint | null {
+  const [x, y] = [point.x, point.y].map((node) => {
+    const value = getExactValue(node);
+    return readNumeral(node) ?? (value && readNumeral(createRational(value)));
+  });
+  return x && y ? { x, y } : null;
+}
+
+export function hasVariable({ x, y }: Point): boolean {
+  return containsVariable(x) || containsVariable(y);
+}
+
+export function assignPoint({ x, y }: Point): Assignments {
+  return new Map([
+    ['x', x],
+    ['y', y],
+  ]);
 }
 
 /** Writes (`variable` − `center`)². */
@@ -55,6 +86,7 @@ export function createPointGraph(
   points: Point[],
   expressions: Expression[] = [],
 ): Diagram | undefined {
+  if (points.some(hasVariable)) return undefined;
   return createFunctionGraph({
     variable: 'x',
     curves: expressions.map((expression) => ({ expression })),
@@ -65,4 +97,56 @@ export function createPointGraph(
       isOpen: false,
     })),
   });
+}
+
+/** A solution in progress, with the number of decimal places that the problem asks for. */
+export interface PlaneContext {
+  derivation: Derivation;
+  decimalPlaces: number | null;
+}
+
+/** Rounds `value` to `decimalPlaces`, unless that is null or `value` is an integer. */
+export function roundIfAsked(value: Expression, decimalPlaces: number | null): Expression {
+  const isShort = decimalPlaces === null || getExactValue(value)?.d === 1n;
+  return isShort ? value : roundExpression(value, decimalPlaces);
+}
+
+/** Adds a step that shows `points`, rounded on request, on a graph with `otherPoints` and `expressions`. */
+export function statePoints(
+  { derivation, decimalPlaces }: PlaneContext,
+  points: Point[],
+  otherPoints: Point[],
+  expressions: Expression[],
+): Answer {
+  const answer = createPointAnswer(
+    points.map(({ x, y }) => ({
+      x: roundIfAsked(x, decimalPlaces),
+      y: roundIfAsked(y, decimalPlaces),
+    })),
+  );
+  derivation.addStep({
+    markup: answer.markup,
+    diagram: createPointGraph([...otherPoints, ...points], expressions),
+    text: COORDINATE_TEXT.statePoints,
+    parameters: { points: answer.text },
+  });
+  return { ...answer, isRounded: true };
+}
+
+export function createWordAnswer(
+  word: keyof typeof COORDINATE_WORDS,
+  { learner }: Derivation,
+  values = [JSON.stringify(word)],
+): Answer {
+  return { values, text: COORDINATE_WORDS[word][learner.language], markup: null, isRounded: true };
+}
+
+export type AnswerPart = [name: keyof typeof PART_NAMES, answer: Answer];
+
+/** Joins the answers to several questions, each after its name. One answer needs no name. */
+export function joinParts(parts: AnswerPart[], { learner }: Derivation): Answer {
+  const answers = parts.map(([name, answer]) =>
+    parts.length > 1 ? labelAnswer(PART_NAMES[name][learner.language], answer) : answer,
+  );
+  return joinAnswers(answers);
 }

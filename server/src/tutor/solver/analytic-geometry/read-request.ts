@@ -1,130 +1,176 @@
-import type { Relation } from '../../math/expression';
-import { getVariables } from '../../math/tree';
-import { NUMERAL_SOURCE, parseNumeral } from '../core/number-list';
-import type { Numeral } from '../core/numeral';
-import { foldAccents } from '../core/phrases';
-import { extractRoundingRequest } from '../core/rounding-request';
-import { parseEquation } from '../equations/formula-methods';
-import { readDifference } from '../equations/standard-form';
-import { requireValue } from '../equations/strategy';
-import { createPhraseScanner } from '../geometry/vocabulary';
-import type { RationalPoint } from './points';
+import { createEquation, createRational, createVariable } from '../../math/builders';
+import type { Expression, Relation } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { containsVariable, getVariables, isNumber, substituteVariable } from '../../math/tree';
+import type { Problem } from '../core/method';
+import type { Operand } from '../equations/prose/operands';
+import { createProseReader } from '../equations/prose/read-prose';
+import { assertSupported, isEquation, requireValue } from '../equations/strategy';
+import { REQUEST_WORDS } from './coordinate-words';
+import type { Point } from './points';
 
-const KEYWORD_PHRASES = {
-  slope: 'slope, slopes, gradient, pendiente, 斜率, ढाल, ढलान, प्रवणता',
-  equation:
-    'equation, equation of, equation for, ecuación, ecuación de, 方程, 解析式, 表达式, समीकरण',
-  intercepts:
-    'intercepts, x- and y-intercepts, x and y intercepts, x-and y-intercepts, y- and x-intercepts, x- and y- intercepts, cortes con los ejes, 与坐标轴的交点, अंतःखंड',
-  xIntercept:
-    'x-intercept, x-intercepts, x intercept, x intercepts, corte con el eje x, 与x轴的交点, x-अंतःखंड',
-  yIntercept:
-    'y-intercept, y-intercepts, y intercept, ordenada al origen, corte con el eje y, 与y轴的交点, y-अंतःखंड',
-  parallel: 'parallel, paralela, paralelas, 平行, 平行于, समांतर',
-  perpendicular: 'perpendicular, nor perpendicular, perpendiculares, 垂直, 垂直于, लंब, लंबवत',
-  whether: 'whether, determine if, tell if, decide if, are the lines, neither, si son, 是否',
-  horizontal: 'horizontal',
-  vertical: 'vertical',
-  distance: 'distance, distance d, length, distancia, 距离, दूरी',
-  midpoint: 'midpoint, mid-point, punto medio, 中点, मध्यबिंदु, मध्य-बिंदु, मध्य बिंदु',
-  vertex: 'vertex, turning point, vértice, 顶点, शीर्ष',
-  minimum: 'minimum value, valor mínimo, 最小值, न्यूनतम मान',
-  maximum: 'maximum value, valor máximo, 最大值, अधिकतम मान',
-  extremum: 'maximum or minimum value, minimum or maximum value, valor máximo o mínimo, 最值',
-  axis: 'axis of symmetry, equation of the axis of symmetry, eje de simetría, 对称轴, सममिति अक्ष',
-  slopeInterceptForm:
-    'slope-intercept form, slope intercept form, forma pendiente-ordenada, 斜截式',
-  pointSlopeForm: 'point-slope form, point slope form, forma punto-pendiente, 点斜式',
-  parabola: 'parabola, quadratic, parábola, 抛物线, 二次函数, परवलय',
-  vertexForm: 'vertex form, forma de vértice, 顶点式, शीर्ष रूप',
-  plot: 'graph, plot, sketch, draw, grafica, dibuja, 画出, आलेख खींचिए, आलेख बनाइए',
-  standardForm: 'standard form, forma estándar',
-};
-
-export type Keyword = keyof typeof KEYWORD_PHRASES;
-
-const scanPhrases = createPhraseScanner<Keyword>(
-  KEYWORD_PHRASES,
-  `line, lines, straight, linear, point, points, pair, through, passing, passes, goes, going, containing, contains, between,
-   from, joining, joins, segment, endpoints, coordinates, formula, the graph, its graph, a graph, by plotting points, la gráfica, 图象, 图像,  satisfying the conditions, satisfying the given conditions, each set of information,
-   simplest radical form, exact form, decimal approximation, exact, if it exists, the endpoints and the midpoint, those, based, function, functions, two,
-   identify, state, rewrite, or, information, final, all, point-slope formula, slope formula, distance formula,
-   midpoint formula, rectangular coordinate system, given slope, each equation, the following functions, from the equation,
-   polynomial, graphs, if any, coordinates of each intercept, described, putting, put, for y, in terms of x, whose equation is, with equation, with the equation, recta, rectas, punto, puntos, pasa, entre, segmento,
-   función, o, 直线, 点, 两点, 经过, 过, 且, 之间, 间, 线段, 坐标,  函数, रेखा, बिंदु, बिंदुओं, गुज़रने, गुजरने, जाने, बीच`,
-);
+export type Keyword = Exclude<keyof typeof REQUEST_WORDS, 'filler'>;
 
 export interface CoordinateRequest {
+  /** What is asked or named, in reading order, except what is given. */
   keywords: Set<Keyword>;
-  points: RationalPoint[];
-  /** Polynomial equations in x and y. */
+  /** The points that no keyword names. */
+  points: Point[];
+  /** Equations in x and y. */
   equations: Relation[];
-  slope: Numeral | null;
-  yIntercept: Numeral | null;
+  /** The points after a keyword, as in "center (1, 2)". */
+  namedPoints: Map<Keyword, Point[]>;
+  /** The numbers after a keyword or its letter, as in "slope 2" and "m = 2". */
+  values: Map<Keyword, Expression>;
+  /** The numbers that no keyword names. */
+  numbers: Expression[];
+  directrix: Relation | null;
 }
 
-const NUMERAL = String.raw`(-?\(\d+/\d+\)|${NUMERAL_SOURCE})`;
-const POINT = new RegExp(String.raw`(?:\b[A-Z])?\( ?${NUMERAL} ?[,;] ?${NUMERAL} ?\)`, 'g');
-const LINK = '(?: ?(?:of|is|=|equals|es|de|为|是))? ?';
-const GIVEN_SLOPE = new RegExp(
-  String.raw`(?:(?:slope|gradient|pendiente|斜率|ढाल)${LINK}(?:m ?= ?)?|\bm ?= ?)${NUMERAL}(?![\d./]*[xy\d])`,
-  'i',
-);
-const GIVEN_INTERCEPT = new RegExp(
-  String.raw`(?:(?:y[- ]intercept|ordenada al origen|截距)${LINK}(?:b ?= ?)?|\bb ?= ?)${NUMERAL}(?![\d./]*[xy\d])`,
-  'i',
-);
-const INTERCEPT_PAIR = new RegExp(
-  `x[- ]intercept${LINK}${NUMERAL},? (?:and )?y[- ]intercept${LINK}${NUMERAL}`,
-  'i',
-);
-/** Digits, operators, and x or y outside any word. */
-const SIDE = String.raw`(?:[-+*/^()\d ]|\.\d|(?<![a-z])[xy](?![a-z]|-int))+`;
-const EQUATION = new RegExp(`${SIDE}=${SIDE}`, 'g');
+const COORDINATE_WORD =
+  /graph|plot|slope|gradient|line|intercept|distanc|length|mid-?point|vert|symmetry|m[ai][xn]im|turning|quadra|parabola|circle|cent(?:er|re)|ellipse|hyperbola|conic|foc[ui]|bisector|pair|coordinate|form\b|solutions|equation.*\(.*,|grafica|pendiente|recta|medio|eje|cuadrante|circunferencia|centro|parábola|elipse|hipérbola|coordenada|soluciones|图象|最|斜率|线|距离|中点|顶点|对称轴|交点|象限|圆|坐标|组解|आलेख|न्यूनतम|अधिकतम|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष|चतुर्थांश|वृत्त|परवलय|संरेख|समद्विभाजक|निर्देशांक|3 हल/i;
+const POINT_KEYWORDS: Keyword[] = [
+  'center',
+  'vertex',
+  'focus',
+  'coVertex',
+  'majorAxisEnds',
+  'xIntercept',
+  'yIntercept',
+  'midpoint',
+];
+const VALUE_KEYWORDS: Keyword[] = [
+  'slope',
+  'rise',
+  'run',
+  'radius',
+  'diameter',
+  'distance',
+  'xIntercept',
+  'yIntercept',
+];
+const KEYWORDS_BY_LETTER: Record<string, Keyword> = {
+  m: 'slope',
+  b: 'yIntercept',
+  c: 'yIntercept',
+  r: 'radius',
+  d: 'distance',
+};
+const SEGMENT_NAME = /^[A-Z]{2}$/;
+const [X, Y, ZERO] = [createVariable('x'), createVariable('y'), createRational(0)];
 
-/** Reads points, lines and keywords. Returns null when the text has any other word or number. */
-export function readCoordinateRequest(sourceText: string): CoordinateRequest | null {
-  const request: Omit<CoordinateRequest, 'keywords'> = {
+const readProse = createProseReader<Keyword>(REQUEST_WORDS);
+
+function addPoint(request: CoordinateRequest, point: Point, keyword: Keyword | null): void {
+  const isOffAxis =
+    (keyword === 'xIntercept' && !isNumber(point.y, 0)) ||
+    (keyword === 'yIntercept' && !isNumber(point.x, 0));
+  const isRepeated =
+    keyword !== null &&
+    ['center', 'midpoint', 'yIntercept'].includes(keyword) &&
+    request.namedPoints.has(keyword);
+  if (!keyword || !POINT_KEYWORDS.includes(keyword) || isOffAxis || isRepeated)
+    request.points.push(point);
+  else request.namedPoints.set(keyword, [...(request.namedPoints.get(keyword) ?? []), point]);
+}
+
+function addValue(request: CoordinateRequest, value: Expression, keyword: Keyword | null): void {
+  if (keyword === 'xIntercept') addPoint(request, { x: value, y: ZERO }, keyword);
+  else if (keyword === 'yIntercept') addPoint(request, { x: ZERO, y: value }, keyword);
+  else if (keyword && VALUE_KEYWORDS.includes(keyword) && !request.values.has(keyword))
+    request.values.set(keyword, value);
+  else request.numbers.push(value);
+}
+
+function addEquation(
+  request: CoordinateRequest,
+  equation: Relation,
+  keyword: Keyword | null,
+): void {
+  const { left, right } = equation;
+  const letterKeyword = left.kind === 'variable' ? KEYWORDS_BY_LETTER[left.name] : undefined;
+  if (letterKeyword && !containsVariable(right, 'x'))
+    return addValue(request, right, letterKeyword);
+  assertSupported(/^(?:x|y|x,y)$/.test(getVariables(equation).join()), 'an equation in x and y');
+  if (keyword === 'directrix' && getVariables(equation).length === 1) request.directrix = equation;
+  else request.equations.push(equation);
+}
+
+function addOperand(request: CoordinateRequest, operand: Operand, keyword: Keyword | null): void {
+  if (operand.kind === 'function') {
+    addEquation(
+      request,
+      createEquation(Y, substituteVariable(operand.body, operand.variable, X)),
+      null,
+    );
+  } else if (operand.kind === 'tuple') {
+    const [x, y, ...others] = operand.coordinates;
+    addPoint(
+      request,
+      requireValue(x && y && others.length === 0 ? { x, y } : null, 'a point in the plane'),
+      keyword,
+    );
+  } else if (operand.kind === 'expression') {
+    const { expression } = operand;
+    if (containsVariable(expression, 'x'))
+      addEquation(request, createEquation(Y, expression), null);
+    else if (!SEGMENT_NAME.test(formatText(expression))) addValue(request, expression, keyword);
+  } else if (operand.kind !== 'variable') {
+    const equation =
+      operand.kind === 'statement' && isEquation(operand.statement) ? operand.statement : null;
+    addEquation(request, requireValue(equation, 'an equation'), keyword);
+  }
+}
+
+/** Returns null, or throws an `unsupported` MathError, when the text has any unknown word or math. */
+export function readCoordinateRequest(problem: Problem): CoordinateRequest | null {
+  const prose = COORDINATE_WORD.test(problem.sourceText) ? readProse(problem) : null;
+  if (!prose) return null;
+  const request: CoordinateRequest = {
+    keywords: new Set(),
     points: [],
     equations: [],
-    slope: null,
-    yIntercept: null,
+    namedPoints: new Map(),
+    values: new Map(),
+    numbers: [],
+    directrix: null,
   };
-  const words = extractRoundingRequest(foldAccents(sourceText))
-    .remainder.replace(/\b[a-w]\(x\) ?=/g, 'y =')
-    .replace(INTERCEPT_PAIR, '($1, 0), (0, $2)')
-    .replace(
-      /y[- ]intercept (?:at |of |is )?(?=\( ?0 ?,)|x[- ]intercept (?:at |of |is )?(?=\([^,]+, ?0\))|\b2 (?=(?:given )?points)/gi,
-      '',
-    )
-    .replace(/(?<=\bline |to the )([xy])-axis/g, (_match, axis) =>
-      axis === 'x' ? 'y = 0' : 'x = 0',
-    )
-    .replace(/\bf\((-?[\d.]+)\) ?= ?(-?\d+(?:\.\d+)?)/g, '($1, $2)')
-    .replace(POINT, (_match, x: string, y: string) => {
-      request.points.push({ x: parseNumeral(x), y: parseNumeral(y) });
-      return ' ; ';
-    })
-    .replace(GIVEN_SLOPE, (_match, slope: string) => {
-      request.slope = parseNumeral(slope);
-      return ' ; ';
-    })
-    .replace(GIVEN_INTERCEPT, (_match, intercept: string) => {
-      request.yIntercept = parseNumeral(intercept);
-      return ' ; ';
-    })
-    .replace(EQUATION, (text) => {
-      // A trailing "y" is the Spanish "and".
-      const equation = requireValue(
-        parseEquation(text.trim().replace(/(?<=[\dx)]) y$/, '')),
-        'an equation',
+  let keyword: Keyword | null = null;
+  for (const token of prose.tokens) {
+    if (token.kind !== 'keyword') addOperand(request, token, keyword);
+    else if (token.tag === 'origin') addPoint(request, { x: ZERO, y: ZERO }, keyword);
+    else if (token.tag === 'xAxis' || token.tag === 'yAxis') {
+      assertSupported(
+        keyword === 'parallel' || keyword === 'perpendicular',
+        'an axis that gives a direction',
       );
-      request.equations.push(equation);
-      return ' ; ';
-    });
-  const keywords = scanPhrases(words);
-  const arePolynomials = request.equations.every(
-    (equation) => getVariables(equation).length > 0 && readDifference(equation)?.length,
-  );
-  return keywords && arePolynomials ? { ...request, keywords: new Set(keywords) } : null;
+      request.equations.push(createEquation(token.tag === 'xAxis' ? Y : X, ZERO));
+    } else {
+      // The points after "midpoint" are the ends of a segment, unless one end is missing.
+      keyword = token.tag === 'midpoint' && !prose.hasKeyword('otherEndpoint') ? null : token.tag;
+      request.keywords.add(token.tag);
+    }
+  }
+  for (const given of [...request.namedPoints.keys(), ...request.values.keys(), 'through' as const])
+    request.keywords.delete(given);
+  if (request.directrix) request.keywords.delete('directrix');
+  return request;
+}
+
+/** Tests that the text asks for nothing outside `allowedKeywords`, and for at least one of them. */
+export function asksOnly({ keywords }: CoordinateRequest, ...allowedKeywords: Keyword[]): boolean {
+  return keywords.size > 0 && [...keywords].every((keyword) => allowedKeywords.includes(keyword));
+}
+
+/** Tests that every given number and named point belongs to one of `allowedKeywords`. */
+export function givesOnly(
+  { namedPoints, values, numbers, directrix }: CoordinateRequest,
+  ...allowedKeywords: Keyword[]
+): boolean {
+  const givens = [
+    ...namedPoints.keys(),
+    ...values.keys(),
+    ...(directrix ? ['directrix' as const] : []),
+  ];
+  return numbers.length === 0 && givens.every((keyword) => allowedKeywords.includes(keyword));
 }

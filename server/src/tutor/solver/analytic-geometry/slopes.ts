@@ -13,21 +13,53 @@ import {
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
-import { substituteVariable } from '../../math/tree';
+import { isZero } from '../../math/rational';
+import { isNumber, substituteVariable } from '../../math/tree';
+import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import type { MethodResult } from '../core/method';
+import { roundLine } from '../core/round-line';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { requirePolynomial } from '../equations/standard-form';
-import { assertSupported, isSolvedFor, requireValue } from '../equations/strategy';
+import {
+  assertSupported,
+  isSolvedFor,
+  requireValue,
+  simplifyRightSide,
+} from '../equations/strategy';
 import { calculateRightSide } from '../geometry/calculate';
 import { createUnivariatePolynomial, getCoefficients, getDegree } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
+import { simplifyExpression } from '../symbolic/simplify';
 import { readEquationRow, writeSolvedFor } from '../systems/reduce-system';
-import { createPointGraph, formatPoint, toPoint, type RationalPoint, type Slope } from './points';
+import {
+  createPointGraph,
+  createWordAnswer,
+  formatPoint,
+  toPoint,
+  type PlaneContext,
+  type Point,
+  type RationalPoint,
+  type Slope,
+} from './points';
+
+const SLOPE_FORMULA = 'm = \\frac{y_2 - y_1}{x_2 - x_1}';
 
 export function writeLinearFunction(slope: Fraction, { x, y }: RationalPoint): Expression {
   return writePolynomial(createUnivariatePolynomial([y.value.sub(slope.mul(x.value)), slope], 'x'));
+}
+
+export function writeSlope(first: Point, second: Point): Expression {
+  return createQuotient(createDifference(second.y, first.y), createDifference(second.x, first.x));
+}
+
+function addCoordinates(derivation: Derivation, first: Point, second: Point): void {
+  derivation.addStep({
+    line: createEquation(createVariable('m'), writeSlope(first, second)),
+    relation: 'start',
+    text: COORDINATE_TEXT.fillCoordinates,
+    parameters: { first: formatPoint(first), second: formatPoint(second) },
+  });
 }
 
 export function addTwoPointSlope(
@@ -36,13 +68,14 @@ export function addTwoPointSlope(
   second: RationalPoint,
 ): Slope {
   const run = second.x.value.sub(first.x.value);
+  assertSupported(!isZero(run) || !first.y.value.equals(second.y.value), 'two different points');
   const slope = run.equals(0) ? null : second.y.value.sub(first.y.value).div(run);
   const diagram = createPointGraph(
     [first, second].map(toPoint),
     slope ? [writeLinearFunction(slope, first)] : [],
   );
   derivation.addStep({
-    markup: 'm = \\frac{y_2 - y_1}{x_2 - x_1}',
+    markup: SLOPE_FORMULA,
     diagram,
     text: SLOPE_TEXT.slopeFormula,
   });
@@ -55,21 +88,15 @@ export function addTwoPointSlope(
     });
     return null;
   }
-  derivation.addStep({
-    line: createEquation(
-      createVariable('m'),
-      createQuotient(createDifference(second.y.node, first.y.node), difference),
-    ),
-    relation: 'start',
-    text: COORDINATE_TEXT.fillCoordinates,
-    parameters: { first: formatPoint(toPoint(first)), second: formatPoint(toPoint(second)) },
-  });
+  addCoordinates(derivation, toPoint(first), toPoint(second));
   return requireValue(getExactValue(calculateRightSide(derivation)), 'a rational slope');
 }
 
-/** Starts a chain from `equation`, rewrites it as "y = polynomial in x", and returns that polynomial. */
+/** Rewrites `equation` as "y = polynomial in x", unless earlier steps have, and returns that polynomial. */
 export function writeFunctionForm(derivation: Derivation, equation: Relation): Expression {
   const line = requireValue(writeSolvedFor(equation, 'y'), 'an equation that is linear in y');
+  const isKnown = derivation.steps.some((step) => step.parameters?.equation === equation);
+  if (isKnown) return line.right;
   derivation.addStep({
     line: equation,
     relation: 'start',
@@ -118,70 +145,35 @@ export function addEquationSlope(derivation: Derivation, equation: Relation): Sl
   return slope;
 }
 
-export function createSlopeResult(derivation: Derivation, slope: Slope): MethodResult {
-  const answer = slope
-    ? createLineAnswer(
-        createEquation(createVariable('m'), createRational(slope)),
-        derivation.learner.language,
-      )
-    : {
-        values: [],
-        text: COORDINATE_WORDS.undefinedSlope[derivation.learner.language],
-        markup: null,
-      };
-  return { derivation, topicIds: ['slope-and-lines'], answer };
+export function createSlopeAnswer(
+  { derivation, decimalPlaces }: PlaneContext,
+  slope: Slope,
+): Answer {
+  if (!slope) return createWordAnswer('undefinedSlope', derivation, []);
+  const line = createEquation(createVariable('m'), createRational(slope));
+  if (decimalPlaces === null) return createLineAnswer(line, derivation.learner.language);
+  roundLine(derivation, decimalPlaces);
+  return { ...createLineAnswer(derivation.line, derivation.learner.language), isRounded: true };
 }
 
-function getRelationship(
-  first: Relation,
-  second: Relation,
-  slopes: Slope[],
-): 'parallel' | 'perpendicular' | 'neither' | 'identical' {
-  const [firstSlope, secondSlope] = slopes;
-  const isSameDirection =
-    firstSlope && secondSlope ? firstSlope.equals(secondSlope) : firstSlope === secondSlope;
-  if (isSameDirection) {
-    const [upper, lower] = [first, second].map((equation) =>
-      formatText(requireValue(writeSolvedFor(equation, firstSlope ? 'y' : 'x'), 'a line')),
-    );
-    return upper === lower ? 'identical' : 'parallel';
-  }
-  const isPerpendicular =
-    firstSlope && secondSlope
-      ? firstSlope.mul(secondSlope).equals(-1)
-      : (firstSlope ?? secondSlope)?.equals(0);
-  return isPerpendicular ? 'perpendicular' : 'neither';
-}
-
-/** Tells whether two lines are parallel or perpendicular. The answer is a word, so it has no numeric value. */
-export function compareLines(
-  derivation: Derivation,
-  first: Relation,
-  second: Relation,
-): MethodResult {
-  const slopes = [first, second].map((equation) => addEquationSlope(derivation, equation));
-  const relationship = getRelationship(first, second, slopes);
-  const result = COORDINATE_WORDS[relationship];
-  const [firstSlope, secondSlope] = slopes;
+export function describeDirection(derivation: Derivation, slope: Slope): Answer {
+  const slantedWord = slope?.gt(0) ? 'increasing' : 'decreasing';
+  const straightWord = slope ? 'horizontal' : 'vertical';
+  const word = slope && !isZero(slope) ? slantedWord : straightWord;
   derivation.addStep({
-    diagram: createPointGraph(
-      [],
-      [first, second].flatMap((equation) => writeSolvedFor(equation, 'y')?.right ?? []),
-    ),
-    text: SLOPE_TEXT.compareSlopes,
-    parameters: {
-      first: firstSlope ?? COORDINATE_WORDS.undefinedSlope,
-      second: secondSlope ?? COORDINATE_WORDS.undefinedSlope,
-      result,
-    },
+    text: SLOPE_TEXT.readDirection,
+    parameters: { slope: slope ?? COORDINATE_WORDS.undefinedSlope, result: COORDINATE_WORDS[word] },
   });
-  return {
-    derivation,
-    topicIds: ['slope-and-lines'],
-    answer: {
-      values: [JSON.stringify(relationship)],
-      text: result[derivation.learner.language],
-      markup: null,
-    },
-  };
+  return createWordAnswer(word, derivation);
+}
+
+/** Finds the slope through two points whose coordinates have letters or radicals. */
+export function addSymbolicSlope(derivation: Derivation, first: Point, second: Point): Expression {
+  assertSupported(
+    !isNumber(simplifyExpression(createDifference(second.x, first.x)), 0),
+    'a line that is not vertical',
+  );
+  derivation.addStep({ markup: SLOPE_FORMULA, text: SLOPE_TEXT.slopeFormula });
+  addCoordinates(derivation, first, second);
+  return simplifyRightSide(derivation);
 }

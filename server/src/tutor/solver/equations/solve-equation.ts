@@ -73,7 +73,7 @@ export function sortRoots(roots: Expression[]): Expression[] {
 }
 
 /** Substitutes `root` into the original `equation` in a step of its own. Returns null for an extraneous root. */
-function checkRoot(
+export function checkRoot(
   derivation: Derivation,
   equation: Relation,
   variable: string,

@@ -20,7 +20,7 @@ const DEFINITION = /^(?<name>[a-z])\((?!\k<name>)(?<variable>[a-zθ])\) ?= ?(?<b
 const FUNCTION_VALUE = /^[fgh]\((?<input>[-\d./]+)\) ?= ?(?<output>[-\d./()]+)$/;
 /** "P" in "P(1, 2)", "P = (1, 2)" and "(x, y) = (1, 2)". */
 const POINT_NAME = /(?:^|(?<=[ ,;]))(?:[A-Z](?:_\d)? ?=? ?|= ?)$/;
-const COORDINATE_NAMES = /^\([a-z](?:_\d)?(?:, ?[a-z](?:_\d)?){1,2}\)$/;
+const COORDINATE_NAMES = /^\((?:x(?:_\d)?, ?y(?:_\d)?(?:, ?z)?|h, ?k)\)$/;
 const LIST = /^(?<opening>[([])(?<content>.*[,;].*)(?<closing>[)\]])$/;
 /** The sign of "slope = 2" and of "m = undefined", and blanks for answers, as in "m = _ b = _". */
 const LOOSE_EQUALS_SIGN = /^= ?|^(?:[a-z] ?= ?_* ?)+$/i;

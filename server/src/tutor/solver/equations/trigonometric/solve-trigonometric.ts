@@ -13,7 +13,7 @@ import {
 } from '../../../math/builders';
 import type { Expression, Relation } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
-import { getVariables, isNumber } from '../../../math/tree';
+import { getVariables, isNumber, replaceNodes } from '../../../math/tree';
 import { createEstimate } from '../../../verifier/estimate';
 import { evaluateNumeric } from '../../../verifier/evaluate';
 import { evaluateStatement } from '../../../verifier/evaluate-statement';
@@ -217,10 +217,16 @@ export function solveTrigonometricEquation(
   if (domain) stateSolutionsInDomain(equation, families, domain, context, decimalPlaces);
   else stateGeneralSolution(equation, families, context, decimalPlaces);
   const { derivation } = context;
+  const removeDegreeSign = (node: Expression): Expression | null =>
+    node.kind === 'call' && node.name === 'degrees' ? node.argument : null;
+  const { values } = createLineAnswer(
+    replaceNodes(derivation.line, removeDegreeSign),
+    learner.language,
+  );
   return {
     derivation,
     topicIds: ['trigonometry'],
     problemMarkup: formatTex(equation),
-    answer: { ...createLineAnswer(derivation.line, learner.language), isRounded: true },
+    answer: { ...createLineAnswer(derivation.line, learner.language), values, isRounded: true },
   };
 }

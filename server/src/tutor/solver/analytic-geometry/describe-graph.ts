@@ -1,0 +1,119 @@
+import { PART_NAMES } from '../../locales/analytic-geometry/part-names';
+import { createEquation, createVariable } from '../../math/builders';
+import type { Relation } from '../../math/expression';
+import type { TopicId } from '../../topics/topic-catalog';
+import { createLineAnswer } from '../core/draft-solution';
+import type { MethodResult } from '../core/method';
+import { labelAnswer } from '../equations/join-answers';
+import { readDifference } from '../equations/standard-form';
+import { assertSupported, requireValue } from '../equations/strategy';
+import { getDegree } from '../polynomials/polynomial';
+import { findIntercepts } from './intercepts';
+import { addStandardForm } from './line-equations';
+import { PARABOLA_QUESTIONS, ParabolaAnalysis } from './parabolas';
+import { addPointTable, plotEquation } from './plot-equation';
+import { joinParts, statePoints, type AnswerPart, type PlaneContext, type Slope } from './points';
+import { givesOnly, type CoordinateRequest, type Keyword } from './read-request';
+import {
+  addEquationSlope,
+  createSlopeAnswer,
+  describeDirection,
+  writeFunctionForm,
+} from './slopes';
+
+/** Beside a given equation, these words name what is given or add nothing to the graph that every answer has. */
+const NAMING_KEYWORDS: Keyword[] = ['equation', 'parabola', 'whether', 'plot'];
+const INTERCEPT_AXES = { xIntercept: ['x'], yIntercept: ['y'], intercepts: ['x', 'y'] } as const;
+
+function answerLineQuestion(
+  context: PlaneContext,
+  equation: Relation,
+  question: Keyword,
+  getSlope: () => Slope,
+): AnswerPart {
+  const { derivation } = context;
+  const { language } = derivation.learner;
+  if (question === 'slope') return [question, createSlopeAnswer(context, getSlope())];
+  if (question === 'direction') return [question, describeDirection(derivation, getSlope())];
+  if (question === 'slopeInterceptForm') {
+    return [
+      question,
+      createLineAnswer(
+        createEquation(createVariable('y'), writeFunctionForm(derivation, equation)),
+        language,
+      ),
+    ];
+  }
+  assertSupported(
+    question === 'standardForm' || question === 'generalForm',
+    'a question about a line',
+  );
+  return [question, createLineAnswer(addStandardForm(derivation, equation), language)];
+}
+
+function listQuestions({ keywords }: CoordinateRequest): Keyword[] {
+  const questions = new Set(
+    [...keywords].map((keyword) => (keyword === 'zeros' ? 'xIntercept' : keyword)),
+  );
+  const redundantKeywords: Keyword[] = [
+    ...NAMING_KEYWORDS,
+    ...(questions.has('intercepts') ? (['xIntercept', 'yIntercept'] as const) : []),
+    ...(questions.has('direction') ? (['horizontal', 'vertical'] as const) : []),
+    ...(questions.has('extremum') ? (['minimum', 'maximum'] as const) : []),
+  ];
+  return [...questions].filter((question) => !redundantKeywords.includes(question));
+}
+
+/** Answers each question about the graph of one equation: a line, a parabola or, for intercepts, any curve. */
+export function describeGraph(
+  context: PlaneContext,
+  request: CoordinateRequest,
+): MethodResult | null {
+  const { derivation } = context;
+  const [equation, ...otherEquations] = request.equations;
+  if (!equation || otherEquations.length + request.points.length > 0 || !givesOnly(request))
+    return null;
+  const degree = getDegree(readDifference(equation) ?? []);
+  const topicIds: TopicId[] = [degree === 2 ? 'quadratic-equations' : 'slope-and-lines'];
+  const questions = listQuestions(request);
+  if (questions.length === 0) {
+    return request.keywords.has('plot')
+      ? { derivation, topicIds, answer: plotEquation(derivation, equation) }
+      : null;
+  }
+  if (questions.join() === 'someSolutions' && degree === 1) {
+    return {
+      derivation,
+      topicIds,
+      answer: statePoints(context, addPointTable(derivation, equation).points, [], []),
+    };
+  }
+  // The domain and the range alone are questions about a function.
+  if (questions.every((question) => question === 'domain')) return null;
+
+  let slope: Slope | undefined;
+  let parabola: ParabolaAnalysis | undefined;
+  const getSlope = (): Slope =>
+    slope === undefined ? (slope = addEquationSlope(derivation, equation)) : slope;
+  const parts = questions.map((question): AnswerPart => {
+    if (question === 'xIntercept' || question === 'yIntercept' || question === 'intercepts') {
+      return [question, findIntercepts(context, equation, [...INTERCEPT_AXES[question]])];
+    }
+    if (degree === 1) return answerLineQuestion(context, equation, question, getSlope);
+    parabola ??= new ParabolaAnalysis(context, equation);
+    return parabola.answerQuestion(
+      requireValue(
+        PARABOLA_QUESTIONS.find((known) => known === question),
+        'a question about a parabola',
+      ),
+    );
+  });
+  const isExtremumOnly = questions.join() === 'extremum';
+  const [name, answer] = requireValue(parts[0], 'an answer');
+  const label = PART_NAMES[name][derivation.learner.language];
+  return {
+    derivation,
+    topicIds,
+    answer: isExtremumOnly ? labelAnswer(label, answer) : joinParts(parts, derivation),
+  };
+}

@@ -1,0 +1,109 @@
+import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
+import {
+  createDifference,
+  createEquation,
+  createPower,
+  createQuotient,
+  createRational,
+  createRoot,
+  createSum,
+  createVariable,
+} from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { containsVariable } from '../../math/tree';
+import type { Answer } from '../core/answers';
+import type { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import { findCandidateRoots } from '../equations/find-roots';
+import { requireValue, simplifyRightSide } from '../equations/strategy';
+import { calculateRightSide, finishMeasure } from '../geometry/calculate';
+import {
+  createPointGraph,
+  formatPoint,
+  readRationalPoint,
+  statePoints,
+  type PlaneContext,
+  type Point,
+} from './points';
+
+const TWO = createRational(2);
+
+export function writeDistance(start: Point, end: Point): Expression {
+  return createRoot(
+    createSum(
+      (['x', 'y'] as const).map((axis) =>
+        createPower(createDifference(end[axis], start[axis]), TWO),
+      ),
+    ),
+  );
+}
+
+/** Works out the right side, step by step for rational `points` and in one step for others. */
+function calculateWith(derivation: Derivation, points: Point[]): Expression {
+  return points.every(readRationalPoint)
+    ? calculateRightSide(derivation)
+    : simplifyRightSide(derivation);
+}
+
+export function addDistanceSteps(derivation: Derivation, start: Point, end: Point): Expression {
+  derivation.addStep({
+    markup: 'd = \\sqrt{(x_2 - x_1)^2 + (y_2 - y_1)^2}',
+    diagram: createPointGraph([start, end]),
+    text: COORDINATE_TEXT.distanceFormula,
+  });
+  derivation.addStep({
+    line: createEquation(createVariable('d'), writeDistance(start, end)),
+    relation: 'start',
+    text: COORDINATE_TEXT.fillCoordinates,
+    parameters: { first: formatPoint(start), second: formatPoint(end) },
+  });
+  return calculateWith(derivation, [start, end]);
+}
+
+export function findDistance(
+  { derivation, decimalPlaces }: PlaneContext,
+  start: Point,
+  end: Point,
+): Answer {
+  if (!containsVariable(addDistanceSteps(derivation, start, end)))
+    finishMeasure(derivation, decimalPlaces);
+  return { ...createLineAnswer(derivation.line, derivation.learner.language), isRounded: true };
+}
+
+export function addMidpointSteps(derivation: Derivation, start: Point, end: Point): Point {
+  function addAverage(axis: 'x' | 'y'): Expression {
+    derivation.addStep({
+      line: createEquation(
+        createVariable(axis),
+        createQuotient(createSum([start[axis], end[axis]]), TWO),
+      ),
+      relation: 'start',
+      text: COORDINATE_TEXT.averageCoordinate,
+      parameters: { axis },
+    });
+    return calculateWith(derivation, [start, end]);
+  }
+  return { x: addAverage('x'), y: addAverage('y') };
+}
+
+export function findMidpoint(context: PlaneContext, start: Point, end: Point): Answer {
+  return statePoints(context, [addMidpointSteps(context.derivation, start, end)], [start, end], []);
+}
+
+/** Finds the other end of the segment that has `start` and `midpoint`. */
+export function findEndpoint(context: PlaneContext, start: Point, midpoint: Point): Answer {
+  const { derivation } = context;
+  function solveAxis(axis: 'x' | 'y'): Expression {
+    derivation.addStep({
+      line: createEquation(
+        createQuotient(createSum([start[axis], createVariable(axis)]), TWO),
+        midpoint[axis],
+      ),
+      relation: 'start',
+      text: COORDINATE_TEXT.averageCoordinate,
+      parameters: { axis },
+    });
+    return requireValue(findCandidateRoots(derivation, axis)[0], 'a coordinate');
+  }
+  return statePoints(context, [{ x: solveAxis('x'), y: solveAxis('y') }], [start, midpoint], []);
+}
