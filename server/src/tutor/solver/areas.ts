@@ -11,6 +11,7 @@ import { EQUATIONS_AREA } from './equations/area';
 import { EXPRESSIONS_AREA, NUMERIC_POWERS_AREA } from './expressions/area';
 import { FACTORS_AREA } from './factors/area';
 import { FORMULAS_AREA } from './formulas/area';
+import { FUNCTIONS_AREA } from './functions/area';
 import { GEOMETRY_AREA } from './geometry/area';
 import { INEQUALITIES_AREA } from './inequalities/area';
 import { LINEAR_AREA } from './linear/area';
@@ -55,6 +56,7 @@ export const AREAS: readonly Area[] = [
   EQUATIONS_AREA,
   INEQUALITIES_AREA,
   SYSTEMS_AREA,
+  FUNCTIONS_AREA,
   // Simplifying accepts any remaining expression.
   EXPRESSIONS_AREA,
 ];

@@ -6,7 +6,14 @@ import { AREAS } from './areas';
 import { assertDefined } from './core/assert-defined';
 import { createDraftSolution } from './core/draft-solution';
 import type { MethodResult, Problem } from './core/method';
-import { createLineReader, createProblem, readProblem, restrictReading } from './core/read-problem';
+import {
+  createLineReader,
+  createProblem,
+  readProblem,
+  restrictReading,
+  type LineReading,
+} from './core/read-problem';
+import { createProseLineReader } from './core/read-prose-line';
 import { restateRequest } from './core/restate-request';
 import { splitConditionalRounding } from './core/rounding-request';
 import { runUnlessUnsupported } from './core/template';
@@ -16,7 +23,10 @@ const TERMINATING_DECIMAL = /^−?[\d.]+$/;
 const LINE_METHODS = AREAS.flatMap((area) => area.lineMethods);
 const TEXT_METHODS = AREAS.flatMap((area) => area.textMethods);
 
-const readLineProblem = createLineReader(LINE_METHODS.flatMap((method) => method.instructions));
+const LINE_INSTRUCTIONS = LINE_METHODS.flatMap((method) => method.instructions);
+
+const readLineProblem = createLineReader(LINE_INSTRUCTIONS);
+const readProseLine = createProseLineReader(LINE_INSTRUCTIONS);
 
 function runMethod(problem: Problem, solve: () => MethodResult | null): DraftSolution | null {
   return runUnlessUnsupported(() => {
@@ -26,8 +36,8 @@ function runMethod(problem: Problem, solve: () => MethodResult | null): DraftSol
   });
 }
 
-function solveAsLine(problem: Problem): DraftSolution | null {
-  const reading = readLineProblem(problem);
+function solveAsLine(problem: Problem, reading: LineReading | null): DraftSolution | null {
+  if (!reading) return null;
   const { line } = reading.problem;
   assertDefined(line);
   for (const method of LINE_METHODS) {
@@ -70,7 +80,11 @@ function solveWithFirstAttempt(attempts: Attempt[]): DraftSolution | null {
 
 function solveProblem(problem: Problem): DraftSolution | null {
   // Text that is malformed as a line, such as "H2 + O2 -> H2O", may suit a text method.
-  return solveWithFirstAttempt([() => solveAsLine(problem), () => solveAsText(problem)]);
+  return solveWithFirstAttempt([
+    () => solveAsLine(problem, readLineProblem(problem)),
+    () => solveAsText(problem),
+    () => solveAsLine(problem, readProseLine(problem)),
+  ]);
 }
 
 function solveRestated({ sourceText, learner }: Problem): DraftSolution | null {

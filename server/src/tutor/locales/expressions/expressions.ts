@@ -112,50 +112,6 @@ export const EXPRESSION_TEXT = {
       'धनात्मक हो या ऋणात्मक, सम घात धनात्मक होती है। ऐसे मूलों के लिए काल्पनिक संख्याएँ चाहिए।',
     ],
   },
-  findLeadingTerm: {
-    en: [
-      'Find the term of highest degree',
-      'In standard form, the leading term is {term}.',
-      'The degree of a term is the sum of the exponents on its letters. A plain number has degree 0.',
-    ],
-    es: [
-      'Busca el término de mayor grado',
-      'En forma estándar, el término principal es {term}.',
-      'El grado de un término es la suma de los exponentes de sus letras. Un número solo tiene grado 0.',
-    ],
-    zh: [
-      '找出次数最高的项',
-      '按降幂排列后，首项是 {term}。',
-      '一项的次数是它所有字母的指数之和，常数项的次数是 0。',
-    ],
-    hi: [
-      'सबसे बड़ी घात वाला पद खोजें',
-      'मानक रूप में पहला पद {term} है।',
-      'पद की घात उसके अक्षरों के घातांकों का योग है। केवल संख्या की घात 0 होती है।',
-    ],
-  },
-  readDegree: {
-    en: [
-      'Add its exponents',
-      'The exponents on its letters add up to {degree}, so that is the degree.',
-      'The degree of a polynomial is the highest degree among its terms.',
-    ],
-    es: [
-      'Suma sus exponentes',
-      'Los exponentes de sus letras suman {degree}, y ese es el grado.',
-      'El grado de un polinomio es el mayor grado de sus términos.',
-    ],
-    zh: [
-      '把指数相加',
-      '它的字母的指数之和是 {degree}，这就是多项式的次数。',
-      '多项式的次数是各项次数中最高的那个。',
-    ],
-    hi: [
-      'उसके घातांक जोड़ें',
-      'उसके अक्षरों के घातांकों का योग {degree} है, और यही घात है।',
-      'बहुपद की घात उसके पदों की सबसे बड़ी घात होती है।',
-    ],
-  },
   setDenominatorToZero: {
     en: [
       'Set the denominator equal to 0',
@@ -238,6 +194,50 @@ export const EXPRESSION_TEXT = {
       'मूल लें',
       'इसलिए {root}, {lower} और {upper} के बीच है।',
       'बड़ी संख्या का मूल बड़ा होता है, इसलिए क्रम वही रहता है।',
+    ],
+  },
+  raiseDenominator: {
+    en: [
+      'Move the powers up',
+      'Each factor with a variable leaves the denominator, and its exponent changes sign.',
+      'Dividing by a power is the same as multiplying by the power with the opposite exponent.',
+    ],
+    es: [
+      'Sube las potencias',
+      'Cada factor con variable sale del denominador, y su exponente cambia de signo.',
+      'Dividir entre una potencia es multiplicar por la potencia de exponente opuesto.',
+    ],
+    zh: [
+      '把幂移到分子',
+      '分母中含字母的因式移到上面，指数变号。',
+      '除以一个幂，等于乘指数相反的幂。',
+    ],
+    hi: [
+      'घातों को ऊपर ले जाएँ',
+      'चर वाला हर गुणनखंड हर से निकलता है और उसके घातांक का चिह्न बदल जाता है।',
+      'किसी घात से भाग देना, विपरीत घातांक वाली घात से गुणा करने के बराबर है।',
+    ],
+  },
+  bothSquareRoots: {
+    en: [
+      'Take both signs',
+      '{root} and its opposite both have the square {radicand}.',
+      'Every positive number has one positive and one negative square root.',
+    ],
+    es: [
+      'Toma los dos signos',
+      '{root} y su opuesto tienen por cuadrado {radicand}.',
+      'Todo número positivo tiene una raíz cuadrada positiva y otra negativa.',
+    ],
+    zh: [
+      '取正负两个值',
+      '{root} 和它的相反数，平方都是 {radicand}。',
+      '每个正数都有一正一负两个平方根。',
+    ],
+    hi: [
+      'दोनों चिह्न लें',
+      '{root} और उसके ऋणात्मक, दोनों का वर्ग {radicand} है।',
+      'हर धनात्मक संख्या का एक धनात्मक और एक ऋणात्मक वर्गमूल होता है।',
     ],
   },
 } satisfies Record<string, RuleText>;

@@ -134,6 +134,68 @@ export const CONCLUSION_TEXT = {
       'बचे भागों में कुछ साझा होता, तो हमारा गुणनखंड महत्तम न होता।',
     ],
   },
+  factorOperand: {
+    en: [
+      'Factor {operand}',
+      '{operand} is {result}.',
+      'Shared factors are easy to see once each expression is a product.',
+    ],
+    es: [
+      'Factoriza {operand}',
+      '{operand} es {result}.',
+      'Los factores comunes se ven fácilmente cuando cada expresión es un producto.',
+    ],
+    zh: ['分解 {operand}', '{operand} 等于 {result}。', '每个式子都写成积以后，公因式就一目了然。'],
+    hi: [
+      '{operand} के गुणनखंड करें',
+      '{operand} बराबर {result} है।',
+      'हर व्यंजक गुणनफल बन जाए तो उभयनिष्ठ गुणनखंड आसानी से दिखते हैं।',
+    ],
+  },
+  takeSharedFactors: {
+    en: [
+      'Take the shared factors',
+      'We take each factor that all the expressions have, to its lowest power.',
+      'Nothing larger divides all of them.',
+    ],
+    es: [
+      'Toma los factores comunes',
+      'Tomamos cada factor presente en todas las expresiones, con su menor exponente.',
+      'Nada mayor las divide a todas.',
+    ],
+    zh: [
+      '取公有的因式',
+      '取所有式子都有的因式，各取最低次幂。',
+      '再大的式子就不能整除所有式子了。',
+    ],
+    hi: [
+      'उभयनिष्ठ गुणनखंड लें',
+      'हर वह गुणनखंड लेते हैं जो सभी व्यंजकों में है, उसकी सबसे छोटी घात के साथ।',
+      'इससे बड़ा कोई व्यंजक सबको विभाजित नहीं करता।',
+    ],
+  },
+  takeAllFactors: {
+    en: [
+      'Take every factor',
+      'We take each factor that any of the expressions has, to its highest power.',
+      'Nothing smaller is a multiple of all of them.',
+    ],
+    es: [
+      'Toma todos los factores',
+      'Tomamos cada factor que aparece en alguna expresión, con su mayor exponente.',
+      'Nada menor es múltiplo de todas.',
+    ],
+    zh: [
+      '取所有的因式',
+      '取各式中出现的每个因式，各取最高次幂。',
+      '再小的式子就不是所有式子的倍式了。',
+    ],
+    hi: [
+      'सभी गुणनखंड लें',
+      'किसी भी व्यंजक में आने वाला हर गुणनखंड लेते हैं, उसकी सबसे बड़ी घात के साथ।',
+      'इससे छोटा कोई व्यंजक सबका गुणज नहीं है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const PRIME_LABEL: Localized = { en: 'prime', es: 'primo', zh: '不能分解', hi: 'अभाज्य' };

@@ -275,4 +275,66 @@ export const LOGARITHM_TEXT = {
       'लघुगणक एक घातांक है, इसलिए दोनों रूप एक ही बात कहते हैं।',
     ],
   },
+  joinQuotient: {
+    en: [
+      'Undo the change of base',
+      'A quotient of two logarithms with the same base is one logarithm whose base is {base}.',
+      'This is the change-of-base formula read from right to left.',
+    ],
+    es: [
+      'Deshaz el cambio de base',
+      'Un cociente de dos logaritmos de igual base es un solo logaritmo de base {base}.',
+      'Es la fórmula del cambio de base leída de derecha a izquierda.',
+    ],
+    zh: [
+      '逆用换底公式',
+      '两个同底对数的商，是以 {base} 为底的一个对数。',
+      '这是把换底公式反过来用。',
+    ],
+    hi: [
+      'आधार परिवर्तन को पलटें',
+      'समान आधार के दो लघुगणकों का भागफल आधार {base} वाला एक लघुगणक है।',
+      'यह आधार परिवर्तन का सूत्र दाएँ से बाएँ पढ़ा गया है।',
+    ],
+  },
+  splitArgument: {
+    en: [
+      'Write the number with the known ones',
+      'We write {argument} as {product}, whose logarithms are known.',
+      'The product, quotient and power rules then split the logarithm into those that are given.',
+    ],
+    es: [
+      'Escribe el número con los conocidos',
+      'Escribimos {argument} como {product}, cuyos logaritmos conocemos.',
+      'Las reglas del producto, del cociente y de la potencia lo separan en los logaritmos dados.',
+    ],
+    zh: [
+      '用已知的数表示真数',
+      '把 {argument} 写成 {product}，这些数的对数是已知的。',
+      '再用积、商、幂的对数法则拆成已知的对数。',
+    ],
+    hi: [
+      'संख्या को ज्ञात संख्याओं से लिखें',
+      '{argument} को {product} लिखते हैं, जिनके लघुगणक ज्ञात हैं।',
+      'फिर गुणन, भाग और घात के नियम इसे दिए गए लघुगणकों में बाँट देते हैं।',
+    ],
+  },
+  useGivenValues: {
+    en: [
+      'Use the given logarithms',
+      'We replace each logarithm with its given value.',
+      'What is left has no logarithm to work out.',
+    ],
+    es: [
+      'Usa los logaritmos dados',
+      'Cambiamos cada logaritmo por su valor dado.',
+      'En lo que queda no hay ningún logaritmo por calcular.',
+    ],
+    zh: ['代入已知的对数', '把每个对数换成已知的值。', '剩下的式子里不再有对数。'],
+    hi: [
+      'दिए गए लघुगणक रखें',
+      'हर लघुगणक की जगह उसका दिया हुआ मान रखते हैं।',
+      'जो बचता है, उसमें कोई लघुगणक नहीं निकालना है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -235,4 +235,58 @@ export const DIVISION_TEXT = {
       'भागफल वही रहता है। नया अंश मूल भाग का शेषफल है।',
     ],
   },
+  isFactor: {
+    en: [
+      'Use the factor theorem',
+      'The remainder is 0, so {divisor} is a factor.',
+      'A divisor is a factor exactly when it leaves no remainder.',
+    ],
+    es: [
+      'Usa el teorema del factor',
+      'El resto es 0, así que {divisor} es un factor.',
+      'Un divisor es factor justo cuando no deja resto.',
+    ],
+    zh: ['用因式定理', '余数是 0，所以 {divisor} 是因式。', '除式是因式，当且仅当余数为 0。'],
+    hi: [
+      'गुणनखंड प्रमेय लगाएँ',
+      'शेषफल 0 है, इसलिए {divisor} एक गुणनखंड है।',
+      'भाजक तभी गुणनखंड होता है जब कोई शेषफल न बचे।',
+    ],
+  },
+  isNotFactor: {
+    en: [
+      'Use the factor theorem',
+      'The remainder is not 0, so {divisor} is not a factor.',
+      'A divisor is a factor exactly when it leaves no remainder.',
+    ],
+    es: [
+      'Usa el teorema del factor',
+      'El resto no es 0, así que {divisor} no es un factor.',
+      'Un divisor es factor justo cuando no deja resto.',
+    ],
+    zh: ['用因式定理', '余数不是 0，所以 {divisor} 不是因式。', '除式是因式，当且仅当余数为 0。'],
+    hi: [
+      'गुणनखंड प्रमेय लगाएँ',
+      'शेषफल 0 नहीं है, इसलिए {divisor} गुणनखंड नहीं है।',
+      'भाजक तभी गुणनखंड होता है जब कोई शेषफल न बचे।',
+    ],
+  },
+  divideByKnownFactor: {
+    en: [
+      'Divide by the known factor',
+      'The other factor is the product divided by {divisor}.',
+      'Division undoes multiplication.',
+    ],
+    es: [
+      'Divide entre el factor conocido',
+      'El otro factor es el producto dividido entre {divisor}.',
+      'La división deshace la multiplicación.',
+    ],
+    zh: ['除以已知的因式', '用积除以 {divisor}，就得到另一个因式。', '除法是乘法的逆运算。'],
+    hi: [
+      'ज्ञात गुणनखंड से भाग दें',
+      'गुणनफल को {divisor} से भाग देने पर दूसरा गुणनखंड मिलता है।',
+      'भाग, गुणा को पलट देता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

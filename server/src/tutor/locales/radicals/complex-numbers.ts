@@ -165,4 +165,48 @@ export const COMPLEX_TEXT = {
       'सम्मिश्र संख्या तल का एक बिंदु है, और पाइथागोरस प्रमेय 0 से उसकी दूरी देता है।',
     ],
   },
+  conjugate: {
+    en: [
+      'Change the sign of the imaginary part',
+      'The conjugate keeps the real part and takes the opposite imaginary part.',
+      'The conjugate of a + bi is a − bi, its mirror image in the real axis.',
+    ],
+    es: [
+      'Cambia el signo de la parte imaginaria',
+      'El conjugado conserva la parte real y toma la parte imaginaria opuesta.',
+      'El conjugado de a + bi es a − bi, su reflejo en el eje real.',
+    ],
+    zh: [
+      '改变虚部的符号',
+      '共轭复数的实部不变，虚部取相反数。',
+      'a + bi 的共轭复数是 a − bi，两者关于实轴对称。',
+    ],
+    hi: [
+      'काल्पनिक भाग का चिह्न बदलें',
+      'संयुग्मी में वास्तविक भाग वही रहता है और काल्पनिक भाग का चिह्न बदलता है।',
+      'a + bi का संयुग्मी a − bi है, जो वास्तविक अक्ष में उसका प्रतिबिंब है।',
+    ],
+  },
+  readParts: {
+    en: [
+      'Read the two parts',
+      'The real part is {real}, and the imaginary part is {imaginary}.',
+      'In a + bi, the real part is a and the imaginary part is the real number b.',
+    ],
+    es: [
+      'Lee las dos partes',
+      'La parte real es {real} y la parte imaginaria es {imaginary}.',
+      'En a + bi, la parte real es a y la parte imaginaria es el número real b.',
+    ],
+    zh: [
+      '读出实部和虚部',
+      '实部是 {real}，虚部是 {imaginary}。',
+      '在 a + bi 中，实部是 a，虚部是实数 b。',
+    ],
+    hi: [
+      'दोनों भाग पढ़ें',
+      'वास्तविक भाग {real} है और काल्पनिक भाग {imaginary} है।',
+      'a + bi में वास्तविक भाग a और काल्पनिक भाग वास्तविक संख्या b है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -151,4 +151,26 @@ export const RATIONAL_TEXT = {
       'सभी हर इस गुणनफल को विभाजित करते हैं, और कोई गुणनखंड फ़ालतू नहीं है।',
     ],
   },
+  buildFraction: {
+    en: [
+      'Build up the fraction',
+      'The denominator lacks the factor {multiplier}, so we multiply the top and the bottom by it.',
+      'Multiplying both by the same amount keeps the value of the fraction.',
+    ],
+    es: [
+      'Amplifica la fracción',
+      'Al denominador le falta el factor {multiplier}, así que multiplicamos arriba y abajo por él.',
+      'Multiplicar ambos por lo mismo conserva el valor de la fracción.',
+    ],
+    zh: [
+      '把分式扩大',
+      '分母缺少因式 {multiplier}，所以分子分母同乘它。',
+      '分子分母同乘一个式子，分式的值不变。',
+    ],
+    hi: [
+      'भिन्न को बढ़ाएँ',
+      'हर में गुणनखंड {multiplier} नहीं है, इसलिए अंश और हर को इससे गुणा करते हैं।',
+      'दोनों को एक ही राशि से गुणा करने पर भिन्न का मान नहीं बदलता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -155,4 +155,88 @@ export const ANGLE_TEXT = {
       '180/π एक ही कोण की दो इकाइयों का अनुपात है, इसलिए इससे केवल इकाई बदलती है।',
     ],
   },
+  addAndSubtractTurn: {
+    en: [
+      'Add and subtract a full turn',
+      'From {angle}, full turns lead to {positive} and to {negative}.',
+      'Angles that differ by full turns end in the same position.',
+    ],
+    es: [
+      'Suma y resta una vuelta',
+      'Desde {angle}, con vueltas completas se llega a {positive} y a {negative}.',
+      'Los ángulos que difieren en vueltas completas terminan en la misma posición.',
+    ],
+    zh: [
+      '加减整周角',
+      '{angle} 加减整周角，得到 {positive} 和 {negative}。',
+      '相差整周的角，终边相同。',
+    ],
+    hi: [
+      'पूरा चक्कर जोड़ें और घटाएँ',
+      '{angle} से पूरे चक्कर लगाकर {positive} और {negative} मिलते हैं।',
+      'जिन कोणों में पूरे चक्करों का अंतर हो, वे एक ही स्थान पर समाप्त होते हैं।',
+    ],
+  },
+  joinMinutes: {
+    en: [
+      'Write minutes and seconds as degrees',
+      'A minute is 1/60 of a degree, and a second is 1/3600 of a degree.',
+      'Adding the three parts gives the angle in degrees alone.',
+    ],
+    es: [
+      'Escribe minutos y segundos como grados',
+      'Un minuto es 1/60 de grado, y un segundo es 1/3600 de grado.',
+      'Al sumar las tres partes queda el ángulo solo en grados.',
+    ],
+    zh: ['把分和秒化成度', '1 分是 1/60 度，1 秒是 1/3600 度。', '三部分相加，就是用度表示的角。'],
+    hi: [
+      'मिनट और सेकंड को डिग्री में लिखें',
+      'एक मिनट 1/60 डिग्री और एक सेकंड 1/3600 डिग्री होता है।',
+      'तीनों भाग जोड़ने पर कोण केवल डिग्री में मिलता है।',
+    ],
+  },
+  splitMinutes: {
+    en: [
+      'Turn the rest of a degree into minutes',
+      'The whole degrees are {whole}. The rest, {rest}, times 60 is {result} minutes.',
+      'One degree has 60 minutes.',
+    ],
+    es: [
+      'Pasa el resto de grado a minutos',
+      'Los grados enteros son {whole}. El resto, {rest}, por 60 da {result} minutos.',
+      'Un grado tiene 60 minutos.',
+    ],
+    zh: [
+      '把不足 1 度的部分化成分',
+      '整数部分是 {whole} 度，剩下的 {rest} 乘 60 是 {result} 分。',
+      '1 度等于 60 分。',
+    ],
+    hi: [
+      'बची डिग्री को मिनट में बदलें',
+      'पूरी डिग्री {whole} हैं। बचे {rest} को 60 से गुणा करने पर {result} मिनट मिलते हैं।',
+      'एक डिग्री में 60 मिनट होते हैं।',
+    ],
+  },
+  splitSeconds: {
+    en: [
+      'Turn the rest of a minute into seconds',
+      'The whole minutes are {whole}. The rest, {rest}, times 60 is {result} seconds.',
+      'One minute has 60 seconds.',
+    ],
+    es: [
+      'Pasa el resto de minuto a segundos',
+      'Los minutos enteros son {whole}. El resto, {rest}, por 60 da {result} segundos.',
+      'Un minuto tiene 60 segundos.',
+    ],
+    zh: [
+      '把不足 1 分的部分化成秒',
+      '整数部分是 {whole} 分，剩下的 {rest} 乘 60 是 {result} 秒。',
+      '1 分等于 60 秒。',
+    ],
+    hi: [
+      'बचे मिनट को सेकंड में बदलें',
+      'पूरे मिनट {whole} हैं। बचे {rest} को 60 से गुणा करने पर {result} सेकंड मिलते हैं।',
+      'एक मिनट में 60 सेकंड होते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

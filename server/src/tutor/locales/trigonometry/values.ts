@@ -134,28 +134,6 @@ export const TRIGONOMETRY_TEXT = {
       'sin(A ± B) = sin A cos B ± cos A sin B। cos में चिह्न उलट जाता है: cos(A + B) = cos A cos B − sin A sin B।',
     ],
   },
-  joinAngles: {
-    en: [
-      'Use a sum or difference formula',
-      'This is a sum or difference formula read backwards, so it equals {result}.',
-      'sin A cos B ± cos A sin B = sin(A ± B), and cos A cos B + sin A sin B = cos(A − B).',
-    ],
-    es: [
-      'Usa la fórmula de suma o resta',
-      'Es una fórmula de suma o resta leída al revés, así que equivale a {result}.',
-      'sin A cos B ± cos A sin B = sin(A ± B), y cos A cos B + sin A sin B = cos(A − B).',
-    ],
-    zh: [
-      '逆用和差角公式',
-      '这正是和差角公式的展开式，所以它等于 {result}。',
-      '和差角公式：sin A cos B ± cos A sin B = sin(A ± B)，cos A cos B + sin A sin B = cos(A − B)。',
-    ],
-    hi: [
-      'योग या अंतर का सूत्र लगाएँ',
-      'यह योग या अंतर का सूत्र उलटा लिखा है, इसलिए यह {result} के बराबर है।',
-      'sin A cos B ± cos A sin B = sin(A ± B), और cos A cos B + sin A sin B = cos(A − B)।',
-    ],
-  },
   halveAngle: {
     en: [
       'Use a half-angle formula',

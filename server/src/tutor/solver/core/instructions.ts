@@ -15,6 +15,13 @@ export const EVALUATE = createInstruction(
    算一算, 算一下, 口算, 求值, गणना, परिकलन`,
 );
 
+/** Verbs that ask for a result without naming its form. */
+export const CALCULATE = createInstruction(
+  `find, determine, what is, what's, whats, how much is, value, values, value of, exact value,
+   exact value of, perform, performing, carry out, perform the indicated operation, complete,
+   perform the indicated operations, perform the operation, perform the operations`,
+);
+
 /** Phrases that never change what is asked, so every method accepts them. */
 const FILLER = createInstruction(
   `find, determine, give, get, what is, what's, whats, what are, what does, how much is, how do i,

@@ -1,38 +1,51 @@
 import type { Area } from '../core/method';
-import { MONOMIAL_GCF_METHOD } from '../factoring/gcf-method';
+import { findCommonFactorOrMultiple } from '../factoring/gcf-method';
 import { FACTOR_METHOD } from '../factoring/methods';
-import { LOGARITHM_METHODS, SPOKEN_LOGARITHM_METHOD } from '../logarithms/methods';
+import { FORM_CONVERSION_METHOD } from '../logarithms/form-conversion';
+import { useGivenLogarithms } from '../logarithms/given-logarithms';
+import { LOGARITHM_METHOD, SPOKEN_LOGARITHM_METHOD } from '../logarithms/methods';
+import { findBinomialTerms } from '../polynomials/binomial-term-method';
 import { POLYNOMIAL_DIVISION_METHOD } from '../polynomials/division-method';
+import { answerFactorQuestion, divideInProse } from '../polynomials/division-questions';
+import { describePolynomial } from '../polynomials/feature-method';
+import { BOTH_ROOTS_METHOD } from '../radicals/both-roots-method';
+import { COMPLEX_PARTS_METHOD } from '../radicals/complex-parts-method';
 import { ESTIMATION_METHODS } from '../radicals/estimation-methods';
 import { RATIONALIZE_NUMERATOR_METHOD } from '../radicals/numerator-method';
-import { COMMON_DENOMINATOR_METHOD } from '../rational-expressions/common-denominator-method';
+import { answerDenominatorProblem } from '../rational-expressions/common-denominator-method';
+import { UNDEFINED_VALUES_METHOD } from '../rational-expressions/undefined-values-method';
 import { evaluateGivens } from './evaluate-method';
 import { FORM_METHODS } from './form-methods';
 import { EXPRESSION_GENERATORS } from './generators';
 import { NUMERIC_POWERS_METHOD } from './numeric-powers';
-import { createProseMethod } from './prose-method';
 import { SENTENCE_METHODS } from './sentence-methods';
 import { SIMPLIFY_METHOD } from './simplify-method';
 
-const LINE_METHODS = [
-  FACTOR_METHOD,
-  POLYNOMIAL_DIVISION_METHOD,
-  ...LOGARITHM_METHODS,
-  ...FORM_METHODS,
-  RATIONALIZE_NUMERATOR_METHOD,
-  SIMPLIFY_METHOD,
-];
-
 export const EXPRESSIONS_AREA: Area = {
-  lineMethods: LINE_METHODS,
+  lineMethods: [
+    FACTOR_METHOD,
+    POLYNOMIAL_DIVISION_METHOD,
+    LOGARITHM_METHOD,
+    FORM_CONVERSION_METHOD,
+    ...FORM_METHODS,
+    UNDEFINED_VALUES_METHOD,
+    RATIONALIZE_NUMERATOR_METHOD,
+    BOTH_ROOTS_METHOD,
+    COMPLEX_PARTS_METHOD,
+    SIMPLIFY_METHOD,
+  ],
   textMethods: [
     evaluateGivens,
     SPOKEN_LOGARITHM_METHOD,
-    MONOMIAL_GCF_METHOD,
-    COMMON_DENOMINATOR_METHOD,
     ...SENTENCE_METHODS,
     ...ESTIMATION_METHODS,
-    createProseMethod([NUMERIC_POWERS_METHOD, ...LINE_METHODS]),
+    findCommonFactorOrMultiple,
+    answerDenominatorProblem,
+    divideInProse,
+    answerFactorQuestion,
+    findBinomialTerms,
+    describePolynomial,
+    useGivenLogarithms,
   ],
   generators: EXPRESSION_GENERATORS,
 };

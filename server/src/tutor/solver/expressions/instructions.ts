@@ -1,5 +1,11 @@
-import { containsNode, containsVariable } from '../../math/tree';
-import { EVALUATE, LOWEST_TERMS, OPERATION_INSTRUCTIONS, SIMPLIFY } from '../core/instructions';
+import { containsNode } from '../../math/tree';
+import {
+  CALCULATE,
+  EVALUATE,
+  LOWEST_TERMS,
+  OPERATION_INSTRUCTIONS,
+  SIMPLIFY,
+} from '../core/instructions';
 import type { LineProblem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 
@@ -112,13 +118,6 @@ export const SIMPLIFICATION_REQUESTS = [
   ...OPERATION_INSTRUCTIONS,
 ];
 
-/** Verbs that ask for a result without naming its form. */
-const CALCULATE = createInstruction(
-  `find, determine, what is, what's, whats, how much is, value, values, value of, exact value,
-   exact value of, perform, performing, carry out, perform the indicated operation, complete,
-   perform the indicated operations, perform the operation, perform the operations`,
-);
-
 const PROPERTY_QUESTION =
   /(?<!rationali[sz](?:e|ing) the |definition of (?:a |the )?(?:square |cube )?|rules? (?:of|for) |laws of |properties of )\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd|squares|cubes) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|powers|negative|i)\b)/i;
 /** A property that is itself the object of the request, as in "the absolute value of the number". */
@@ -143,7 +142,7 @@ export function asksForProperty({ line, sourceText, hasInstruction }: LineProble
     return true;
   if (/square (?:each|the) binomial/i.test(sourceText) && line.kind !== 'power') return true;
   // "Write 2 · 2 · 2 using exponents" names a form that simplifying would not keep.
-  if (!hasCalculation && FORM_REQUEST.test(sourceText) && !containsVariable(line)) return true;
+  if (!hasCalculation && FORM_REQUEST.test(sourceText)) return true;
   return (
     [/^is /i, PROPERTY_QUESTION, REQUESTED_PROPERTY].some((pattern) => pattern.test(sourceText)) ||
     (namesProperty && !hasRequest && (!hasCalculation || hasInstruction(COMMON_DENOMINATOR)))

@@ -1,11 +1,18 @@
-import type { Expression } from '../../math/expression';
+import type { Expression, Statement } from '../../math/expression';
 import { containsVariable } from '../../math/tree';
 import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
+import { parseCondition, readPairPieces } from '../functions/pieces';
+
+export interface Piece {
+  body: Expression;
+  /** The inputs to which `body` applies. Null stands for all that no earlier piece takes. */
+  condition: Statement | null;
+}
 
 export interface FunctionDefinition {
-  parameter: string;
-  body: Expression;
+  parameters: [string, ...string[]];
+  pieces: [Piece, ...Piece[]];
 }
 
 /** What a problem such as "If f(x) = 2x and a = 3, find f(a)" states, and what it asks for. */
@@ -14,65 +21,85 @@ export interface Givens {
   /** Equations such as "y = 2x + 1", whose right side has a variable. */
   formulas: Map<string, Expression>;
   functions: Map<string, FunctionDefinition>;
-  /** The remaining clauses of math, as text. */
+  /** The remaining fragments of math, as text. */
   targets: string[];
 }
 
 /** Words that introduce the givens or the target without changing either. */
-const LATIN_WORDS = createInstruction(
-  `evaluate, calculate, compute, determine, simplify, find, what is, suppose, let, given that,
-   given, when, where, with, using, use, then, and, for, the, if, at, of, to, each pair, each set,
-   each, both, following, indicated, values, value, answers, answer, your, polynomial, rational,
-   algebraic, exponential, in simplest form, as indicated, evaluate or find, necessary,
-   remainder theorem, absolute, variables, variable, expressions, expression, functions, function,
-   formula, composite, composition, divide, multiply, evalúa, evalúe, calcula, halla, encuentra,
-   el valor numérico, el valor, valor numérico, numérico, substitute, into, de, las funciones,
-   la función, la expresión, dadas, dada, sean, sea, cuando, para, si, con`,
-)
-  .toSorted((first, second) => second.length - first.length)
-  .join('|');
-const OTHER_WORDS =
-  '先化简|再求值|已知|函数|代数式|其中|的值|计算|当|时|若|设|求|则|和|且|यदि|अगर|जब|और|तथा|हो|है|तो|पर|के लिए|का मान|ज्ञात|कीजिए';
-const SEPARATOR = new RegExp(
-  String.raw`(?<![a-z])(?:${LATIN_WORDS})(?![a-z])|${OTHER_WORDS}|[;:。]|\.(?!\d)|,(?![^()]*\))`,
-  'gi',
+export const GIVEN_WORDS = createInstruction(
+  `substitute, substituting, substitution, replace, plug in, input, inputs, output, assume, assuming,
+   defined by, composite, composition, compositions, compose, divide, multiply, add, subtract,
+   remainder theorem, synthetic division, synthetic substitution, absolute, piecewise, piecewise-defined,
+   as common fractions, as a fraction, as fractions, complex number, complex numbers, in the form a+bi,
+   in the form a + bi, standard, calculator, root, square root, cube root, logarithm, trigonometric,
+   el valor numérico, valor numérico, numérico, compuesta, composición, definida por, a trozos,
+   先化简, 再求值, 代数式, 分段函数, 复合函数`,
 );
+
+const NAME = String.raw`[a-zθ](?:_\w)?`;
+const PARAMETERS = String.raw`\(([a-zθ](?:, ?[a-z])*)\)`;
+const EQUATION = new RegExp(`^(${NAME})(?: ?${PARAMETERS})? ?=([^=]+)$`, 'i');
 /** The Spanish "and" between two equations, and the space before an equation that follows an operand. */
-const EQUATION_START = /(?: y|(?<=[\w)|])) (?=[a-z](?:\([a-z]\))? ?=)/gi;
+const EQUATION_START = /(?: y|(?<=[\w)|}])) (?=[a-z](?:\([a-z]\))? ?=)/i;
+/** "x = 3 2x + 1" and "f(x) = 2x f(3)" have lost the line break before their target. */
+const VALUE_BEFORE_TARGET =
+  /(?<=^[a-z] ?= ?(?:-?[\d.]+|-?\(-?\d+\/\d+\))) (?=[\w(|])(?!\(?\d+\/\d+\)?$)/i;
+const DEFINITION_BEFORE_CALL = /^([a-z])\([a-z]\) ?=.*?[\w)|] (?=\1\()/i;
+const RESTRICTION = /[<≤>≥≠]|^[[(][^,]+,[^,]+[\])]$/;
 
-export const FUNCTION_CALL = /(?<![a-z])[fg]\(/;
-const EQUATION = /^([a-zθ](?:_\w)?)(?:\(([a-z])\))? ?=([^=]+)$/i;
+export const FUNCTION_CALL = /(?<![a-z])[fg] ?\(/;
 
-/** Splits `text` at connecting words. Throws an `unsupported` MathError at any other word. */
-export function readGivens(text: string): Givens | null {
-  const givens: Givens = {
-    values: new Map(),
-    formulas: new Map(),
-    functions: new Map(),
-    targets: [],
-  };
-  const clauses = text
-    .replace(SEPARATOR, ';')
-    .replace(EQUATION_START, ';')
-    .split(';')
-    .map((clause) => clause.trim());
-  const names = new Set<string>();
-  for (const clause of clauses.filter(Boolean)) {
-    const [, name, parameter, rightSide = ''] = EQUATION.exec(clause) ?? [];
-    if (!name) {
-      givens.targets.push(clause);
-      continue;
-    }
-    if (names.has(name)) return null;
-    names.add(name);
-    if (parameter && FUNCTION_CALL.test(rightSide)) {
-      // In "Find R(x) = f(x)/g(x)" the right side is what is asked for.
-      givens.targets.push(rightSide.trim());
-      continue;
-    }
+function splitClauses(fragment: string): string[] {
+  return fragment.split(EQUATION_START).flatMap((clause) => {
+    const end = DEFINITION_BEFORE_CALL.exec(clause)?.[0].length;
+    return end ? [clause.slice(0, end - 1), clause.slice(end)] : [clause];
+  });
+}
+
+/** Limits the last function to the inputs of `text`. A restriction of another letter, "h ≠ 0", is dropped. */
+function addRestriction({ functions, targets }: Givens, text: string): void {
+  const definition = [...functions.values()].at(-1);
+  const [piece, ...otherPieces] = definition?.pieces ?? [];
+  const condition = definition && parseCondition(text, definition.parameters[0]);
+  if (piece && condition && !piece.condition && otherPieces.length === 0)
+    piece.condition = condition;
+  else if (!text.includes('≠') || condition) targets.push(text);
+}
+
+/** Returns false when `clause` defines a name again. */
+function addClause(givens: Givens, clause: string): boolean {
+  const { values, formulas, functions, targets } = givens;
+  const [, name, parameterList, rightSide = ''] = EQUATION.exec(clause) ?? [];
+  const [parameter, ...otherParameters] = parameterList?.split(/, ?/) ?? [];
+  const pieces = name ? readPairPieces(rightSide.trim()) : null;
+  if (!name && RESTRICTION.test(clause)) addRestriction(givens, clause);
+  else if (!name) targets.push(clause);
+  else if ([values, formulas, functions].some((map) => map.has(name))) return false;
+  else if (pieces) functions.set(name, { parameters: ['x'], pieces });
+  // In "Find R(x) = f(x)/g(x)" the right side is what is asked for.
+  else if (parameter && FUNCTION_CALL.test(rightSide)) targets.push(rightSide.trim());
+  else {
     const body = parseCapture(rightSide);
-    if (parameter) givens.functions.set(name, { parameter, body });
-    else (containsVariable(body) ? givens.formulas : givens.values).set(name, body);
+    if (parameter) {
+      functions.set(name, {
+        parameters: [parameter, ...otherParameters],
+        pieces: [{ body, condition: null }],
+      });
+    } else (containsVariable(body) ? formulas : values).set(name, body);
   }
-  return givens;
+  return true;
+}
+
+/** Sorts the math of a problem. Throws an `unsupported` MathError when a definition has a word. */
+export function readGivens(
+  fragments: string[],
+  functions = new Map<string, FunctionDefinition>(),
+): Givens | null {
+  const givens: Givens = { values: new Map(), formulas: new Map(), functions, targets: [] };
+  const clauses = fragments.flatMap(splitClauses);
+  const hasTarget = clauses.some((clause) => !clause.includes('='));
+  const parts = hasTarget
+    ? clauses
+    : clauses.flatMap((clause) => clause.split(VALUE_BEFORE_TARGET));
+  return parts.every((clause) => addClause(givens, clause)) ? givens : null;
 }

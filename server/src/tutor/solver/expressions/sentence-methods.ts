@@ -1,34 +1,40 @@
 import { createDifference, createProduct, createQuotient, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import { containsVariable } from '../../math/tree';
+import { containsNode } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { dividePolynomialExpression, type DivisionRequest } from '../polynomials/division-method';
-import { readPolynomial } from '../polynomials/polynomial-tree';
+import { isImaginaryUnit, isRoot } from '../radicals/radicand';
 import { parseExpressionList } from './expression-list';
-import { simplifyAlgebraically } from './simplify-expression';
+import { getExpressionTopicIds, isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 /** A heading that repeats what the sentence after it asks for. */
 const HEADING =
-  '(?:(?:add|subtract|add or subtract|multiply|divide) (?:the|each) (?:polynomial|monomial)s? )?(?:find the )?';
+  '(?:(?:(?:add|subtract|add or subtract|multiply|divide) (?:the|each) (?:polynomial|monomial)s?|(?:and )?combine (?:any )?like terms) )?(?:find the )?';
 
 function simplifyOperation(expression: Expression, problem: Problem): MethodResult | null {
   const derivation = new Derivation(problem.learner, expression);
   simplifyAlgebraically(derivation);
   return {
     derivation,
-    topicIds: ['like-terms'],
+    topicIds: getExpressionTopicIds(expression).concat('like-terms').slice(0, 1),
     problemMarkup: formatTex(expression, [], problem.learner.language),
   };
 }
 
 /** Single letters are refused, since "the sum of a and b" asks for a translation. */
-function arePolynomialOperands(operands: Expression[]): boolean {
+function areAlgebraicOperands(operands: Expression[]): boolean {
+  const isSymbolic = (node: Expression): boolean =>
+    node.kind === 'variable' || isRoot(node) || isImaginaryUnit(node);
+  // In "4 times 5x + 2" the multiplier may apply to the whole sum.
+  const hasSpokenProduct = (operand: Expression): boolean =>
+    operand.kind === 'sum' &&
+    containsNode(operand, (node) => node.kind === 'product' && node.notation === 'cross');
   return (
-    operands.some((operand) => containsVariable(operand) && operand.kind !== 'variable') &&
-    operands.every(readPolynomial)
+    operands.some((operand) => containsNode(operand, isSymbolic) && operand.kind !== 'variable') &&
+    operands.every((operand) => isAlgebraic(operand) && !hasSpokenProduct(operand))
   );
 }
 
@@ -41,7 +47,7 @@ function createOperationMethod(
       parseCapture(captures.first?.trim()),
       parseCapture(captures.second?.trim()),
     ];
-    return arePolynomialOperands([first, second]) ? solve(first, second, problem) : null;
+    return areAlgebraicOperands([first, second]) ? solve(first, second, problem) : null;
   });
 }
 
@@ -56,20 +62,29 @@ function createDivisionMethod(templates: string[], request: DivisionRequest): Te
 
 const DIVIDED = '{first} (?:is )?divided by {second}';
 
-const addList = createTemplateMethod([`${HEADING}add (?<list>.+)`], ({ list = '' }, problem) => {
-  const terms = parseExpressionList(list);
-  return terms.length > 1 && arePolynomialOperands(terms)
-    ? simplifyOperation(createSum(terms), problem)
-    : null;
-});
+function createListMethod(
+  template: string,
+  join: (operands: Expression[]) => Expression,
+): TextMethod {
+  return createTemplateMethod([`${HEADING}${template} (?<list>.+)`], ({ list = '' }, problem) => {
+    const operands = parseExpressionList(list);
+    return operands.length > 1 && areAlgebraicOperands(operands)
+      ? simplifyOperation(join(operands), problem)
+      : null;
+  });
+}
+
+const RESULT_VERB = 'to (?:get|give|make|produce|obtain|leave)(?: it equal to| a remainder of)?';
 
 export const SENTENCE_METHODS: readonly TextMethod[] = [
   createOperationMethod(
     [
-      `${HEADING}subtract {second} from {first}`,
+      `${HEADING}(?:subtract|take) {second} from {first}`,
+      `(?:what|how much) (?:must|should) be added to {second} ${RESULT_VERB} {first}`,
+      `(?:what|how much) (?:must|should) be subtracted from {first} ${RESULT_VERB} {second}`,
       `${HEADING}difference (?:of|between) {first} and {second}`,
       'difference of the polynomials find the difference of {first} and {second}',
-      'from {first} subtract {second}',
+      'from {first} (?:subtract|take) {second}',
       'resta {second} de {first}',
       'de {first} resta {second}',
       '从{first}中?减去{second}',
@@ -121,5 +136,6 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
     ],
     'remainder',
   ),
-  addList,
+  createListMethod('(?:add|sum of)', createSum),
+  createListMethod('(?:multiply|product of)', createProduct),
 ];

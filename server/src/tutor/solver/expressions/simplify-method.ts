@@ -9,6 +9,7 @@ import { createLineAnswer } from '../core/draft-solution';
 import { DIVIDE, MULTIPLY, SOLVE } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { readPositiveVariables } from '../core/read-assumptions';
 import { splitTerm } from '../core/term';
 import { createFactorization } from '../factoring/factorization';
 import { factorExpression } from '../factoring/methods';
@@ -33,7 +34,6 @@ import {
   STATE_EXCLUSIONS,
   TEXTBOOK_WORDS,
 } from './instructions';
-import { readPositiveVariables } from './read-assumptions';
 import {
   getExpressionTopicIds,
   isAlgebraic,
@@ -50,6 +50,9 @@ const NON_ALGEBRAIC_TEXT =
 /** In "Suma x + 1 y x - 2" the "y" is the Spanish "and". */
 const SPANISH_CONJUNCTION =
   /(?<!\^-?\d*)[\d)] y [\w(]|^(?:suma|multiplica|resta|diferencia|producto).* y [\w(]/i;
+
+/** In "Divide 6x by -2" the word is not a product of variables. */
+const PREPOSITION = /[\w)] by [-√∛∜]\S/;
 
 /** "x² - 1 ÷ x + 1" and "multiply x + 1 × x - 2" probably mean whole polynomials, without brackets. */
 function lacksBrackets(expression: Expression, { hasInstruction }: LineProblem): boolean {
@@ -129,7 +132,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
     NON_ALGEBRAIC_TEXT.test(problem.text)
   )
     return null;
-  if (SPANISH_CONJUNCTION.test(problem.text)) return null;
+  if (SPANISH_CONJUNCTION.test(problem.text) || PREPOSITION.test(problem.text)) return null;
   if (lacksBrackets(line, problem)) throw createAmbiguityError('x + 1 ÷ x - 2');
   const isComplexRequested =
     problem.hasInstruction(COMPLEX_FORM) || containsNode(line, isImaginaryUnit);

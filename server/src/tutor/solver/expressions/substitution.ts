@@ -1,17 +1,29 @@
 import type { RuleText, TextParameters } from '../../locales/rule-text';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
-import { containsNode, getVariables, replaceNodes } from '../../math/tree';
+import { containsNode, containsVariable, getVariables, replaceNodes } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
-import { getCurrentExpression } from '../core/answers';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { createDecimalAnswer, getCurrentExpression, type Answer } from '../core/answers';
 import { assertDefined } from '../core/assert-defined';
 import type { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { Problem } from '../core/method';
+import { readNumeral } from '../core/numeral';
+import { applyRules } from '../core/rewrite';
 import { assertLogarithmsDefined } from '../logarithms/methods';
-import { isNonRealRoot, simplifyAlgebraically } from './simplify-expression';
+import { isImaginaryUnit } from '../radicals/radicand';
+import { simplifyLine } from '../symbolic/simplify';
+import { evaluateSpecialAngles } from '../trigonometry/evaluate-trigonometry';
+import { isAlgebraic, isNonRealRoot, simplifyAlgebraically } from './simplify-expression';
 
 const RELATIVE_TOLERANCE = 1e-9;
 const SAMPLE_VALUE = 1.37;
+const MIN_SHOWN_PLACES = 4;
+const MAX_SHOWN_PLACES = 10;
+const MAX_APPROXIMATED_VALUE = 1e8;
 
 /** Evaluates the values first and the expression after, and compares with `substituted`. */
 function checkSubstitution(
@@ -40,6 +52,17 @@ export function substituteValues(
   return replaceNodes(expression, (node) =>
     node.kind === 'variable' ? (values.get(node.name) ?? null) : null,
   );
+}
+
+function simplifySubstituted(derivation: Derivation): void {
+  const line = getCurrentExpression(derivation);
+  const hasDecimal = containsNode(line, (node) => readNumeral(node)?.form === 'decimal');
+  const isIrrationalDecimal = hasDecimal && !containsVariable(line) && !getExactValue(line);
+  if (isIrrationalDecimal && Number.isFinite(evaluateNumeric(line)))
+    applyRules(derivation, ARITHMETIC_RULES);
+  else if (isAlgebraic(line)) simplifyAlgebraically(derivation);
+  else if (containsVariable(line)) simplifyLine(derivation);
+  else evaluateSpecialAngles(derivation);
 }
 
 export interface Substitution {
@@ -72,6 +95,27 @@ export function addEvaluation(
     text,
     parameters,
   });
-  simplifyAlgebraically(derivation);
+  simplifySubstituted(derivation);
   return getCurrentExpression(derivation);
+}
+
+/** Keeps at least three significant digits of a small value. */
+function countShownPlaces(value: number): number {
+  const leadingPlace = -Math.floor(Math.log10(Math.abs(value)));
+  return leadingPlace < MAX_SHOWN_PLACES
+    ? Math.max(MIN_SHOWN_PLACES, leadingPlace + 2)
+    : MIN_SHOWN_PLACES;
+}
+
+/** Answers with the current line: rounded on request, and with a decimal beside an irrational number. */
+export function createValueAnswer(derivation: Derivation, problem: Problem): Answer {
+  const line = getCurrentExpression(derivation);
+  const isRealNumber = !containsVariable(line) && !containsNode(line, isImaginaryUnit);
+  const isIrrational =
+    isRealNumber &&
+    !getExactValue(line) &&
+    Math.abs(evaluateNumeric(line)) < MAX_APPROXIMATED_VALUE;
+  return isIrrational || problem.decimalPlaces !== null
+    ? createDecimalAnswer(derivation, problem, undefined, countShownPlaces(evaluateNumeric(line)))
+    : createLineAnswer(line, problem.learner.language);
 }

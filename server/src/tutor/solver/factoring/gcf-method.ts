@@ -1,59 +1,111 @@
 import { CONCLUSION_TEXT } from '../../locales/factoring/conclusions';
 import { createEquation, createProduct } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import { containsVariable, getTerms } from '../../math/tree';
 import { Derivation } from '../core/derivation';
-import { createTemplateMethod } from '../core/template';
-import { parseExpressionList } from '../expressions/expression-list';
+import type { MethodResult, Problem } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { createProseReader, getProseText } from '../core/read-prose';
+import { parseCapture } from '../core/template';
 import { dividePolynomials, getMonomialGcd } from '../polynomials/divisibility';
-import { getDegree } from '../polynomials/polynomial';
+import { type Monomial } from '../polynomials/polynomial';
 import { readPolynomial, writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
+import {
+  factorPart,
+  getCommonFactor,
+  getCommonMultiple,
+} from '../rational-expressions/factored-forms';
+import { writeFactoredForm, type FactoredForm } from './factorization';
 
-const GCF_NAME =
-  '(?:greatest common (?:factor|divisor)|highest common factor|gcf|gcd|hcf|máximo común divisor|mcd)';
-
-/** The greatest common factor of a list of monomials, or of the terms of one polynomial. */
-export const MONOMIAL_GCF_METHOD = createTemplateMethod(
-  [
-    `(?:identify the )?${GCF_NAME}(?: of| de)? (?<list>.+)`,
-    '(?<list>.+?)的(?:最大)?公因式',
-    '(?<list>.+?) का (?:महत्तम समापवर्तक|म\\.?स\\.?)',
-  ],
-  ({ list = '' }, problem) => {
-    const polynomials = parseExpressionList(list).map((item) => readPolynomial(item) ?? []);
-    const monomials = polynomials.flat();
-    const isMonomialList =
-      polynomials.length === 1 || polynomials.every(({ length }) => length === 1);
-    if (!isMonomialList || monomials.length < 2 || getDegree(monomials) < 1) return null;
-    const gcd = getMonomialGcd(monomials);
-    const line = writeMonomial(gcd);
-    const derivation = new Derivation(problem.learner);
-    const cofactors = monomials.map((monomial) => dividePolynomials([monomial], [gcd]).quotient);
-    derivation.addStep({
-      text: CONCLUSION_TEXT.findCommonNumber,
-      parameters: {
-        coefficients: monomials.map(({ coefficient }) => coefficient.abs().toFraction()).join(', '),
-        number: gcd.coefficient,
-      },
-    });
-    derivation.addStep({
-      line,
-      relation: 'start',
-      changedNodes: [line],
-      text: CONCLUSION_TEXT.findCommonPowers,
-      parameters: { result: line },
-    });
-    derivation.addStep({
-      claim: {
-        kind: 'and',
-        parts: monomials.map((monomial, index) =>
-          createEquation(
-            writeMonomial(monomial),
-            createProduct([line, writePolynomial(cofactors[index] ?? [])], 'dot'),
-          ),
-        ),
-      },
-      changedNodes: [line],
-      text: CONCLUSION_TEXT.checkCommonFactor,
-    });
-    return { derivation, topicIds: ['factoring'] };
-  },
+const GCF = createInstruction(
+  `greatest common factor, greatest common divisor, highest common factor, greatest common monomial factor,
+   largest common factor, gcf, gcd, hcf, common factors, máximo común divisor, mcd, 最大公因式, 公因式,
+   महत्तम समापवर्तक`,
 );
+const LCM = createInstruction(
+  'least common multiple, lowest common multiple, lcm, mínimo común múltiplo, mcm, 最小公倍式, लघुत्तम समापवर्त्य',
+);
+const CUE = /common|gc[fd]|hcf|lcm|comun|mc[dm]|公[因倍]式|समापव/i;
+/** The Spanish "and" before a number. Elsewhere "y" is a variable. */
+const SPANISH_AND = / y (?=\d)/g;
+
+const readProse = createProseReader([
+  GCF,
+  LCM,
+  createInstruction('identify, list, state, name, 与'),
+]);
+
+function addMonomialGcf(derivation: Derivation, monomials: Monomial[]): void {
+  const gcd = getMonomialGcd(monomials);
+  const line = writeMonomial(gcd);
+  const cofactors = monomials.map((monomial) => dividePolynomials([monomial], [gcd]).quotient);
+  derivation.addStep({
+    text: CONCLUSION_TEXT.findCommonNumber,
+    parameters: {
+      coefficients: monomials.map(({ coefficient }) => coefficient.abs().toFraction()).join(', '),
+      number: gcd.coefficient,
+    },
+  });
+  derivation.addStep({
+    line,
+    relation: 'start',
+    changedNodes: [line],
+    text: CONCLUSION_TEXT.findCommonPowers,
+    parameters: { result: line },
+  });
+  derivation.addStep({
+    claim: {
+      kind: 'and',
+      parts: monomials.map((monomial, index) =>
+        createEquation(
+          writeMonomial(monomial),
+          createProduct([line, writePolynomial(cofactors[index] ?? [])], 'dot'),
+        ),
+      ),
+    },
+    changedNodes: [line],
+    text: CONCLUSION_TEXT.checkCommonFactor,
+  });
+}
+
+function addFactoredResult(
+  derivation: Derivation,
+  operands: Expression[],
+  isMultiple: boolean,
+): void {
+  const forms = operands.map((operand): FactoredForm => {
+    const form = factorPart(operand);
+    if (!form.isComplete)
+      throw new MathError('unsupported', 'An operand is not completely factored');
+    if (form.steps.length > 0) {
+      derivation.addStep({
+        claim: createEquation(operand, form.result),
+        text: CONCLUSION_TEXT.factorOperand,
+        parameters: { operand, result: form.result },
+      });
+    }
+    return form;
+  });
+  const line = writeFactoredForm(forms.reduce(isMultiple ? getCommonMultiple : getCommonFactor));
+  const text = isMultiple ? CONCLUSION_TEXT.takeAllFactors : CONCLUSION_TEXT.takeSharedFactors;
+  derivation.addStep({ line, relation: 'start', changedNodes: [line], text });
+}
+
+/** Finds the greatest common factor or least common multiple of polynomials, or of the terms of one. */
+export function findCommonFactorOrMultiple(problem: Problem): MethodResult | null {
+  const text = getProseText(problem);
+  if (!CUE.test(text)) return null;
+  const { fragments, hasInstruction } = readProse(text.replace(SPANISH_AND, ', '));
+  const isMultiple = hasInstruction(LCM);
+  if (isMultiple === hasInstruction(GCF)) return null;
+  const nodes = fragments.map(parseCapture);
+  const operands = nodes.length === 1 && !isMultiple ? nodes.flatMap(getTerms) : nodes;
+  if (operands.length < 2 || !operands.some((operand) => containsVariable(operand))) return null;
+  const polynomials = operands.map((operand) => readPolynomial(operand) ?? []);
+  const derivation = new Derivation(problem.learner);
+  if (!isMultiple && polynomials.every(({ length }) => length === 1))
+    addMonomialGcf(derivation, polynomials.flat());
+  else addFactoredResult(derivation, operands, isMultiple);
+  return { derivation, topicIds: ['factoring'] };
+}

@@ -1,12 +1,5 @@
 import { LOGARITHM_TEXT } from '../../locales/logarithms/logarithms';
-import {
-  createConstant,
-  createEquation,
-  createFraction,
-  createLogarithm,
-  createPower,
-  createQuotient,
-} from '../../math/builders';
+import { createConstant, createLogarithm, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { isNaturalLogarithm } from '../../math/format-line';
 import { formatTex } from '../../math/format-tex';
@@ -31,16 +24,19 @@ import { applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { APPROXIMATE, EXPAND, TEXTBOOK_WORDS } from '../expressions/instructions';
-import { isAlgebraic } from '../expressions/simplify-expression';
+import { isAlgebraic, simplifyAlgebraically } from '../expressions/simplify-expression';
 import { LINEAR_RULES } from '../linear/term-rules';
 import { orderFactors } from '../polynomials/exponent-rules';
 import { removeNegativeExponents } from '../polynomials/monomial-fractions';
 import { MONOMIAL_RULES } from '../polynomials/rules';
 import { cancelCommonFactors } from '../rational-expressions/reduce-fraction';
 import {
+  absorbExponentCoefficient,
   expandLogarithm,
+  factorArgument,
   invertArgument,
   isLogarithm,
+  joinLogarithmQuotient,
   joinLogarithms,
   LOGARITHM_VALUE_RULES,
   moveCoefficientUp,
@@ -48,20 +44,23 @@ import {
 
 const DISPLAYED_DECIMAL_PLACES = 4;
 
-const LOGARITHM_WORDS = createInstruction(
+export const LOGARITHM_WORDS = createInstruction(
   `logarithm, logarithms, logs, logarithmic, common, natural, definition, product rule,
    base b logarithmic, definition of a logarithm,
    quotient rule, power rule, for logarithms, power, product property, quotient property,
-   with a leading coefficient of 1, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
+   with a leading coefficient of 1, with a coefficient of 1, with coefficient 1, whose coefficient is 1,
+   inverse property, inverse properties, base 10, base e, multiple, multiples, constant multiple, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
 );
 const EXPAND_LOGARITHM = createInstruction(
   `as a sum, as a difference, as a sum or difference, or product of logs, and/or product of logarithms,
-   as a sum of logarithms,
+   as a sum of logarithms, simpler logarithms, simpler logs, sums and differences, sum or difference,
+   sum and difference, in terms of logarithms, powers as factors, and/or, into a sum,
    as a product, as a difference of logarithms, as a product of logarithms`,
 );
 const CONDENSE = createInstruction(
   `condense, condensed, as a single logarithm, to a single logarithm, into a single logarithm,
-   as one logarithm, as a single log, condensa, como un solo logaritmo, 合并为一个对数,
+   combine, single logarithm, single log, one logarithm, one log, in compact form, in condensed form,
+   logarithm of a single quantity, logarithm of a single expression, as one logarithm, as a single log, condensa, como un solo logaritmo, 合并为一个对数,
    एक लघुगणक के रूप में`,
 );
 const CHANGE_OF_BASE = createInstruction(
@@ -69,17 +68,6 @@ const CHANGE_OF_BASE = createInstruction(
    to a quotient of natural logarithms, change, as a quotient of natural logarithms,
    either base 10 or base e, in exact form and in approximate form,
    cambio de base, 换底公式, आधार परिवर्तन`,
-);
-const LOGARITHMIC_FORM = createInstruction(
-  `in logarithmic form, to logarithmic form, from exponential to logarithmic form,
-   in equivalent logarithmic form, as a logarithmic equation, as an equivalent logarithmic equation,
-   en forma logarítmica, 化为对数式, 写成对数式, लघुगणकीय रूप में`,
-);
-const EXPONENTIAL_FORM = createInstruction(
-  `in exponential form, to exponential form, from logarithmic to exponential form,
-   from logarithmic equation to exponential form,
-   in equivalent exponential form, as an exponential equation, as an equivalent exponential equation,
-   en forma exponencial, 化为指数式, 写成指数式, घातांकीय रूप में`,
 );
 
 /** Throws when a numeric base or argument is outside the domain of its logarithm. */
@@ -101,6 +89,27 @@ function condenseLogarithms(derivation: Derivation): void {
   applyRules(derivation, [moveCoefficientUp, joinLogarithms, invertArgument]);
   applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...MONOMIAL_RULES, cancelCommonFactors]);
   applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents, orderFactors]);
+}
+
+export function expandLogarithms(derivation: Derivation): void {
+  applyRules(derivation, [
+    ...LOGARITHM_VALUE_RULES,
+    cancelCommonFactors,
+    expandLogarithm,
+    factorArgument,
+  ]);
+  applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
+}
+
+/** Simplifies the current line when the rules leave no logarithm in it, and otherwise adds no step. */
+function removeLogarithms(derivation: Derivation): boolean {
+  const work = new Derivation(derivation.learner, derivation.line);
+  applyRules(work, [...LOGARITHM_VALUE_RULES, absorbExponentCoefficient, joinLogarithmQuotient]);
+  if (containsVariable(work.line)) applyRules(work, [...LOGARITHM_VALUE_RULES, expandLogarithm]);
+  if (containsNode(work.line, isLogarithm)) return false;
+  simplifyAlgebraically(work);
+  for (const step of work.steps) derivation.addStep(step);
+  return true;
 }
 
 function changeBase(derivation: Derivation): void {
@@ -150,10 +159,10 @@ function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
   }
   if (!problem.hasInstruction(CHANGE_OF_BASE)) applyRules(derivation, LOGARITHM_VALUE_RULES);
   if (problem.hasInstruction(EXPAND) || problem.hasInstruction(EXPAND_LOGARITHM)) {
-    applyRules(derivation, [...LOGARITHM_VALUE_RULES, cancelCommonFactors, expandLogarithm]);
-    applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
+    expandLogarithms(derivation);
     return result;
   }
+  if (!problem.hasInstruction(CHANGE_OF_BASE) && removeLogarithms(derivation)) return result;
   if (countLogarithms() > 1 && problem.decimalPlaces === null) condenseLogarithms(derivation);
   if (!problem.hasInstruction(CHANGE_OF_BASE))
     applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
@@ -164,64 +173,19 @@ function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
     : result;
 }
 
-function writeRootAsPower(node: Expression): Expression {
-  return node.kind === 'root'
-    ? createPower(node.radicand, createFraction(1n, BigInt(node.index)))
-    : node;
-}
-
-/** Converts between bᶜ = a and log_b(a) = c. */
-function convertForm(problem: LineProblem): MethodResult | null {
-  const { line } = problem;
-  if (line.kind !== 'relation' || line.operator !== '=') return null;
-  const isToLogarithm = problem.hasInstruction(LOGARITHMIC_FORM);
-  if (isToLogarithm === problem.hasInstruction(EXPONENTIAL_FORM)) return null;
-  const kind = isToLogarithm ? 'power' : 'logarithm';
-  const left = isToLogarithm ? writeRootAsPower(line.left) : line.left;
-  const [source, other] = left.kind === kind ? [left, line.right] : [line.right, left];
-  if (source.kind !== kind || other.kind === kind) return null;
-  const { base } = source;
-  const [exponent, power] =
-    source.kind === 'power' ? [source.exponent, other] : [other, source.argument];
-  const converted = isToLogarithm
-    ? createEquation(createLogarithm(base, power), exponent)
-    : createEquation(createPower(base, exponent), power);
-  const derivation = new Derivation(problem.learner, line);
-  derivation.addStep({
-    line: converted,
-    // A variable base is taken to be positive, which the verifier cannot assume.
-    relation: containsVariable(base) ? 'start' : 'equivalent',
-    text: LOGARITHM_TEXT.convertForm,
-    parameters: { base, exponent, power },
-  });
-  return { derivation, topicIds: ['logarithms'] };
-}
-
-export const LOGARITHM_METHODS: readonly LineMethod[] = [
-  {
-    instructions: [
-      LOGARITHM_WORDS,
-      EXPAND,
-      EXPAND_LOGARITHM,
-      CONDENSE,
-      CHANGE_OF_BASE,
-      APPROXIMATE,
-      TEXTBOOK_WORDS,
-      ...OPERATION_INSTRUCTIONS,
-    ],
-    solveLine: solveLogarithmicExpression,
-  },
-  {
-    instructions: [
-      LOGARITHMIC_FORM,
-      EXPONENTIAL_FORM,
-      createInstruction('exponential'),
-      LOGARITHM_WORDS,
-      TEXTBOOK_WORDS,
-    ],
-    solveLine: convertForm,
-  },
-];
+export const LOGARITHM_METHOD: LineMethod = {
+  instructions: [
+    LOGARITHM_WORDS,
+    EXPAND,
+    EXPAND_LOGARITHM,
+    CONDENSE,
+    CHANGE_OF_BASE,
+    APPROXIMATE,
+    TEXTBOOK_WORDS,
+    ...OPERATION_INSTRUCTIONS,
+  ],
+  solveLine: solveLogarithmicExpression,
+};
 
 /** "log base 2 of 32". */
 export const SPOKEN_LOGARITHM_METHOD = createTemplateMethod(

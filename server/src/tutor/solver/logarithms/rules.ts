@@ -11,10 +11,11 @@ import {
 } from '../../math/builders';
 import type { Expression, LogarithmNode } from '../../math/expression';
 import { isNegative } from '../../math/rational';
-import { containsNode, getFactors } from '../../math/tree';
+import { containsNode, containsVariable, getFactors } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
-import type { Rule, RuleContext, RuleSteps } from '../core/rewrite';
+import { embedSteps, type Rule, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
+import { createFactorization } from '../factoring/factorization';
 import { areIdentical } from '../polynomials/powers';
 import { getExactLogarithm } from './exact-logarithm';
 
@@ -182,6 +183,60 @@ export function invertArgument(node: Expression, { parent }: RuleContext): RuleS
     createQuotient(createRational(1), node.operand.argument),
   );
   return [{ result, text: LOGARITHM_TEXT.moveCoefficientUp, parameters: { exponent } }];
+}
+
+/** e^(2 ln x) becomes e^(ln x²), and e^(-ln x) becomes e^(ln x⁻¹). */
+export function absorbExponentCoefficient(node: Expression): RuleSteps | null {
+  if (node.kind !== 'power' || isLogarithm(node.exponent)) return null;
+  const { coefficient, factors } = splitTerm(node.exponent);
+  const logarithm = factors.find(isLogarithm);
+  if (!logarithm || !areIdentical(logarithm.base, node.base)) return null;
+  const exponent = createTerm({
+    coefficient,
+    factors: factors.filter((factor) => factor !== logarithm),
+  });
+  const result = createPower(
+    node.base,
+    createLogarithm(node.base, createPower(logarithm.argument, exponent)),
+  );
+  return [{ result, text: LOGARITHM_TEXT.moveCoefficientUp, parameters: { exponent } }];
+}
+
+/** log(25)/log(5) becomes log₅(25), when that is rational. */
+export function joinLogarithmQuotient(node: Expression): RuleSteps | null {
+  if (node.kind !== 'quotient') return null;
+  const { numerator, denominator } = node;
+  if (
+    !isLogarithm(numerator) ||
+    !isLogarithm(denominator) ||
+    !areIdentical(numerator.base, denominator.base)
+  )
+    return null;
+  const result: LogarithmNode = {
+    kind: 'logarithm',
+    base: denominator.argument,
+    argument: numerator.argument,
+  };
+  return (
+    getExactLogarithm(result) && [
+      { result, text: LOGARITHM_TEXT.joinQuotient, parameters: { base: result.base } },
+    ]
+  );
+}
+
+/** log(x² - 4) becomes log((x - 2)(x + 2)), and at once the sum of two logarithms. */
+export function factorArgument(node: Expression): RuleSteps | null {
+  if (!isLogarithm(node) || node.argument.kind !== 'sum' || !containsVariable(node.argument))
+    return null;
+  const factorization = createFactorization(node.argument, { keepsWrittenForm: true });
+  const expansion =
+    factorization && expandLogarithm(createLogarithm(node.base, factorization.result));
+  return (
+    expansion && [
+      ...embedSteps(factorization.steps, (result) => createLogarithm(node.base, result)),
+      ...expansion,
+    ]
+  );
 }
 
 export const LOGARITHM_VALUE_RULES: readonly Rule[] = [undoLogarithm, evaluateLogarithm];

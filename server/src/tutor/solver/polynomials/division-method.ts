@@ -22,17 +22,18 @@ import {
 import { readPolynomial, writePolynomial } from './polynomial-tree';
 import { MONOMIAL_RULES } from './rules';
 
-const LONG_DIVISION = createInstruction(
-  'long division, polynomial long division, división larga, 长除法, 竖式, लंबा भाग',
+export const LONG_DIVISION = createInstruction(
+  'long division, polynomial long division, polynomial division, división larga, 长除法, 竖式, लंबा भाग',
 );
-const SYNTHETIC_DIVISION = createInstruction(
+export const SYNTHETIC_DIVISION = createInstruction(
   'synthetic division, división sintética, regla de ruffini, ruffini, 综合除法, संश्लिष्ट भाग',
 );
-const REMAINDER = createInstruction(
+export const REMAINDER = createInstruction(
   'remainder, remainder theorem, residuo, resto, teorema del residuo, teorema del resto, 余数, 余式, शेषफल',
 );
-const DIVISION_WORDS = createInstruction(
-  `specify, hint, ensure the equation is in the form required by synthetic division,
+export const DIVISION_WORDS = createInstruction(
+  `specify, state, as a sum, sum of a polynomial and an algebraic fraction,
+   as a sum of a polynomial and a fraction, divisor, dividend, hint, ensure the equation is in the form required by synthetic division,
    divide the dividend and divisor by the coefficient of the linear term in the divisor`,
 );
 
@@ -102,14 +103,13 @@ export function dividePolynomialExpression(
   return { derivation, topicIds: ['polynomial-division'] };
 }
 
-function getRequest({ line, hasInstruction }: LineProblem): DivisionRequest | null {
-  if (hasInstruction(REMAINDER) && !hasInstruction(DIVIDE)) return 'remainder';
+export function getDivisionRequest(
+  hasInstruction: LineProblem['hasInstruction'],
+): DivisionRequest | null {
+  const namesDivision = [DIVIDE, LONG_DIVISION, SYNTHETIC_DIVISION].some(hasInstruction);
+  if (hasInstruction(REMAINDER) && !namesDivision) return 'remainder';
   if (hasInstruction(SYNTHETIC_DIVISION)) return 'synthetic';
-  return hasInstruction(DIVIDE) ||
-    hasInstruction(LONG_DIVISION) ||
-    (line.kind === 'quotient' && line.notation === 'obelus')
-    ? 'long'
-    : null;
+  return hasInstruction(DIVIDE) || hasInstruction(LONG_DIVISION) ? 'long' : null;
 }
 
 export const POLYNOMIAL_DIVISION_METHOD: LineMethod = {
@@ -122,9 +122,10 @@ export const POLYNOMIAL_DIVISION_METHOD: LineMethod = {
     TEXTBOOK_WORDS,
   ],
   solveLine(problem) {
-    const request = getRequest(problem);
-    return request && problem.line.kind === 'quotient'
-      ? dividePolynomialExpression(problem.line, request, problem)
-      : null;
+    const { line, hasInstruction } = problem;
+    if (line.kind !== 'quotient') return null;
+    const request =
+      getDivisionRequest(hasInstruction) ?? (line.notation === 'obelus' ? 'long' : null);
+    return request && dividePolynomialExpression(line, request, problem);
   },
 };

@@ -146,7 +146,7 @@ export function distributeTerm(
   );
 }
 
-function getBinomialCoefficients(exponent: number): number[] {
+export function getBinomialCoefficients(exponent: number): number[] {
   const row = [1];
   for (let index = 1; index <= exponent; index += 1) {
     row.push(((row[index - 1] ?? 1) * (exponent - index + 1)) / index);

@@ -14,6 +14,7 @@ import { formatText } from '../../math/format-text';
 import { isNegative } from '../../math/rational';
 import type { Derivation } from '../core/derivation';
 import { dividePolynomials } from './divisibility';
+import { DivisionTableau } from './division-tableau';
 import {
   evaluatePolynomial,
   getLeadingCoefficient,
@@ -50,6 +51,8 @@ export function addLongDivision(
   const { quotient } = dividePolynomials(dividend, divisor);
   const divisorNode = writePolynomial(divisor);
   const divisorLead = writePolynomial(divisor.slice(0, 1));
+  const products = quotient.map((term) => multiplyPolynomials([term], divisor));
+  const tableau = new DivisionTableau(dividend, divisor, products);
   let remainder = dividend;
   for (const term of quotient) {
     const [lead, termNode] = [writePolynomial(remainder.slice(0, 1)), writeMonomial(term)];
@@ -67,18 +70,21 @@ export function addLongDivision(
     };
     derivation.addStep({
       claim: createEquation(createQuotient(lead, divisorLead), termNode),
+      markup: tableau.addQuotientTerm(term),
       changedNodes: [termNode],
       text: DIVISION_TEXT.divideLeadingTerms,
       parameters,
     });
     derivation.addStep({
       claim: createEquation(createProduct([termNode, divisorNode]), productNode),
+      markup: tableau.addProduct(product),
       changedNodes: [productNode],
       text: DIVISION_TEXT.multiplyDivisor,
       parameters,
     });
     derivation.addStep({
       claim: createEquation(difference, parameters.remainder),
+      markup: tableau.addRemainder(remainder),
       changedNodes: [parameters.remainder],
       text: DIVISION_TEXT.subtractProduct,
       parameters,

@@ -44,6 +44,7 @@ const bracketRoot = createTemplateMethod(
     `estimate the √(?=sqrt|√){value} ${BETWEEN_INTEGERS}`,
     `estimate each (?:square )?root ${BETWEEN_INTEGERS} {value}`,
     `between (?:which|what) (?:2|two) (?:consecutive )?(?:whole numbers|integers) (?:is|does) {value}(?: lie| fall)?`,
+    'between (?:which|what) (?:2|two) (?:consecutive )?(?:whole numbers|integers) (?:does )?(?:the|each) (?:following )?(?:irrational )?(?:number|root|square root)s? (?:lies?|falls?)(?: without using a calculator)? {value}',
   ],
   ({ value }, { learner }) => {
     const root = parseCapture(value);

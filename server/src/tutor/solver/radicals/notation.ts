@@ -41,9 +41,9 @@ export function writeRootAsPower(node: Expression, { parent }: RuleContext): Rul
   if (outer.base.kind !== 'root' || (parent?.kind === 'power' && parent.base === node)) return null;
   const inner = splitPower(outer.base.radicand);
   const [outerPower, innerPower] = [readNumeral(outer.exponent), readNumeral(inner.exponent)];
-  if (outerPower?.form !== 'integer' || innerPower?.form !== 'integer') return null;
+  if (outerPower?.form !== 'integer' || !innerPower) return null;
   const power = outerPower.value.mul(innerPower.value);
-  const exponent = createFraction(power.s * power.n, BigInt(outer.base.index));
+  const exponent = createFraction(power.s * power.n, power.d * BigInt(outer.base.index));
   return [
     {
       result: createPower(inner.base, exponent),

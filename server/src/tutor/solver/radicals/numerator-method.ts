@@ -1,4 +1,4 @@
-import { containsNode, isStatement } from '../../math/tree';
+import { isStatement } from '../../math/tree';
 import { createQuotient, createRational } from '../../math/builders';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -6,13 +6,13 @@ import type { LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { TEXTBOOK_WORDS } from '../expressions/instructions';
-import { addRuleSteps, createRuleSteps } from '../polynomials/add-steps';
+import { addRuleSteps, createRuleSteps, getLastResult } from '../polynomials/add-steps';
 import {
   dividePowers,
   moveQuotientSign,
   reduceCoefficients,
 } from '../polynomials/monomial-fractions';
-import { isRoot } from './radicand';
+import { containsRoot } from './radicand';
 import { createNumeratorSteps } from './rationalize';
 import { RADICAL_RULES } from './rules';
 
@@ -22,21 +22,32 @@ const RATIONALIZE_NUMERATOR = createInstruction(
    अंश का परिमेयकरण`,
 );
 
+/** Clears the roots from the numerator of the current line. Returns false when it has none to clear. */
+export function rationalizeNumerator(derivation: Derivation): boolean {
+  const line = getCurrentExpression(derivation);
+  const fraction = line.kind === 'quotient' ? line : createQuotient(line, createRational(1));
+  const steps =
+    containsRoot(fraction.numerator) &&
+    createNumeratorSteps(fraction, { parent: null, derivation });
+  const scaled = steps && getLastResult(steps, line);
+  if (!steps || !scaled || scaled.kind !== 'quotient') return false;
+  addRuleSteps(derivation, steps);
+  addRuleSteps(
+    derivation,
+    createRuleSteps(scaled.numerator, RADICAL_RULES, derivation.learner),
+    (result) => createQuotient(result, scaled.denominator),
+  );
+  applyRules(derivation, [moveQuotientSign, reduceCoefficients, dividePowers]);
+  return true;
+}
+
 export const RATIONALIZE_NUMERATOR_METHOD: LineMethod = {
   instructions: [RATIONALIZE_NUMERATOR, TEXTBOOK_WORDS],
   solveLine({ line, learner, hasInstruction }) {
     if (!hasInstruction(RATIONALIZE_NUMERATOR) || isStatement(line)) return null;
     const derivation = new Derivation(learner, line);
-    const fraction = line.kind === 'quotient' ? line : createQuotient(line, createRational(1));
-    addRuleSteps(derivation, createNumeratorSteps(fraction, { parent: null, derivation }) ?? []);
-    const scaled = getCurrentExpression(derivation);
-    if (derivation.steps.length === 0 || scaled.kind !== 'quotient') return null;
-    addRuleSteps(derivation, createRuleSteps(scaled.numerator, RADICAL_RULES, learner), (result) =>
-      createQuotient(result, scaled.denominator),
-    );
-    applyRules(derivation, [moveQuotientSign, reduceCoefficients, dividePowers]);
-    const result = getCurrentExpression(derivation);
-    const keepsRoot = result.kind === 'quotient' && containsNode(result.numerator, isRoot);
-    return keepsRoot ? null : { derivation, topicIds: ['radical-expressions'] };
+    return rationalizeNumerator(derivation)
+      ? { derivation, topicIds: ['radical-expressions'] }
+      : null;
   },
 };

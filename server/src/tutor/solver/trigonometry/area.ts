@@ -1,7 +1,10 @@
 import type { Area } from '../core/method';
 import type { Random } from '../core/random';
-import { ANGLE_METHODS, ANGLE_TEXT_METHODS } from './convert-angle';
+import { ANGLE_METHODS, findCoterminalAngles } from './convert-angle';
 import { TRIGONOMETRY_METHOD } from './evaluate-trigonometry';
+import { IDENTITY_METHOD } from './identity-method';
+import { convertMinutesAndSeconds } from './minutes-and-seconds';
+import { findRelatedValues } from './related-values';
 
 function generateSpecialValue(random: Random): string {
   const name = random.pickItem(['sin', 'cos', 'tan']);
@@ -10,7 +13,7 @@ function generateSpecialValue(random: Random): string {
 }
 
 export const TRIGONOMETRY_AREA: Area = {
-  lineMethods: [TRIGONOMETRY_METHOD, ...ANGLE_METHODS],
-  textMethods: ANGLE_TEXT_METHODS,
+  lineMethods: [IDENTITY_METHOD, TRIGONOMETRY_METHOD, ...ANGLE_METHODS],
+  textMethods: [findCoterminalAngles, convertMinutesAndSeconds, findRelatedValues],
   generators: { trigonometry: generateSpecialValue },
 };

@@ -1,3 +1,4 @@
+import type Fraction from 'fraction.js';
 import { ANGLE_TEXT } from '../../locales/trigonometry/angles';
 import {
   createCall,
@@ -11,12 +12,16 @@ import {
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { isZero } from '../../math/rational';
 import { containsVariable, isStatement } from '../../math/tree';
+import { formatListTex } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import type { LineMethod, LineProblem, MethodResult } from '../core/method';
+import type { LineMethod, LineProblem, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { createTemplateMethod, parseCapture } from '../core/template';
+import { createProseReader, getOnlyFragment, getProseText } from '../core/read-prose';
+import { parseCapture } from '../core/template';
 import { tryCreateForm } from '../symbolic/create-form';
 import { simplifyLine } from '../symbolic/simplify';
 import {
@@ -36,18 +41,31 @@ export const IN_RADIANS = createInstruction(
   'in radians, radians, radian, rad, radian measure, en radianes, radianes, 弧度, 弧度制, रेडियन में, रेडियन',
 );
 const TO_DEGREES = createInstruction(
-  'to degrees, into degrees, to degree measure, to deg, a grados, 化为角度, 化成角度, 转换为角度, 化为度, 化成度, डिग्री में',
+  'to degrees, into degrees, to degree measure, into degree measure, to deg, a grados, 化为角度, 化成角度, 转换为角度, 化为度, 化成度, डिग्री में',
 );
 const TO_RADIANS = createInstruction(
-  'to radians, into radians, to radian measure, to rad, a radianes, 化为弧度, 化成弧度, 转换为弧度, रेडियन में',
+  'to radians, into radians, to radian measure, into radian measure, to rad, a radianes, 化为弧度, 化成弧度, 转换为弧度, रेडियन में',
 );
 const ANGLE_WORDS = createInstruction(
-  `convert, change, from, angle, angles, angle measure, angle measures, measure, in terms of π, convierte,
+  `convert, change, from, angle, angles, angle measure, angle measures, measure, in terms of π, in terms of pi, as a multiple of π, multiple of π,
+   from degrees, from radians, from degree measure, from radian measure, rewrite, convierte,
    convertir, pasa, ángulo, बदलिए, बदलो, बदलें, कोण`,
 );
 const REFERENCE_ANGLE = createInstruction(
   'reference angle, reference angle for, ángulo de referencia, 参考角, 的参考角, संदर्भ कोण',
 );
+
+const FIRST_TURN =
+  /(?:between|from|entre) 0°? (?:and|to|y) (?:360°?|2π)(?: (?:in )?(?:radians|degrees))?|0°? ?[<≤] ?[θa-z] ?[<≤] ?(?:360°?|2π)|\[0°?, ?(?:360°?|2π)\)|(?:least|smallest) (?:positive|non-?negative)|0°?[到~]360°?/i;
+const BOTH_SIGNS =
+  /(?:2 (?=coterminal|angles))?(?:a|1) positive(?: angle)?,? and (?:a|1|the other) negative|positivo y (?:uno|otro) negativo/i;
+
+const readCoterminalProse = createProseReader([
+  ANGLE_WORDS,
+  createInstruction(
+    'coterminal, which, lies, range, interval, 2 angles, 2 coterminal, 终边相同, 与, 角, 之间, सहावसानी',
+  ),
+]);
 
 /** Starts a line that multiplies `value`, a number of the other unit, by the conversion factor. */
 export function addConversionStep(
@@ -120,19 +138,45 @@ function findReferenceAngle({ line, learner, hasInstruction }: LineProblem): Met
   return createAngleResult(derivation, getReferenceAngle(angle));
 }
 
-const findCoterminalAngle = createTemplateMethod(
-  [
-    '(?:an )?angle between 0°? and (?<turn>360°|2π)(?: in radians)? that is coterminal (?:to|with)(?: the given angle| an angle of)? {angle}',
-  ],
-  (captures, { learner }) => {
-    const angle = readAngle(parseCapture(captures.angle));
-    if (angle?.unit !== (captures.turn === '2π' ? 'radians' : 'degrees')) return null;
-    const derivation = new Derivation(learner);
-    return createAngleResult(derivation, addCoterminalStep(derivation, angle));
-  },
-);
-
-export const ANGLE_TEXT_METHODS = [findCoterminalAngle];
+/** Finds the coterminal angle in the first turn, or one positive and one negative. */
+export function findCoterminalAngles(problem: Problem): MethodResult | null {
+  const text = getProseText(problem);
+  if (!/coterminal|终边相同|सहावसानी/i.test(text)) return null;
+  const range = FIRST_TURN.exec(text);
+  const prose = readCoterminalProse(text.replace(FIRST_TURN, ';').replace(BOTH_SIGNS, ';'));
+  const angle = readAngle(parseCapture(getOnlyFragment(prose)?.replace(/^θ ?= ?/, '')));
+  const isBothSigns = BOTH_SIGNS.test(text);
+  if (!angle || isBothSigns === (range !== null)) return null;
+  const derivation = new Derivation(problem.learner);
+  if (range) {
+    const isOtherUnit = range[0].includes(angle.unit === 'degrees' ? 'π' : '360');
+    return isOtherUnit ? null : createAngleResult(derivation, addCoterminalStep(derivation, angle));
+  }
+  const { degrees } = getCoterminalAngle(angle);
+  const avoidGiven = (value: Fraction, turn: number): Angle => ({
+    ...angle,
+    degrees: value.equals(angle.degrees) ? value.add(turn) : value,
+  });
+  const angles = [
+    avoidGiven(isZero(degrees) ? degrees.add(360) : degrees, 360),
+    avoidGiven(degrees.sub(360), -360),
+  ] as const;
+  const [positive, negative] = [writeAngle(angles[0]), writeAngle(angles[1])];
+  const markup = formatListTex([positive, negative]);
+  derivation.addStep({
+    markup,
+    text: ANGLE_TEXT.addAndSubtractTurn,
+    parameters: { angle: writeAngle(angle), positive, negative },
+  });
+  const values = angles.flatMap(
+    (other) => createAngleResult(derivation, other).answer?.values ?? [],
+  );
+  return {
+    derivation,
+    topicIds: ['trigonometry'],
+    answer: { values, text: `${formatText(positive)}, ${formatText(negative)}`, markup },
+  };
+}
 
 export const ANGLE_METHODS: LineMethod[] = [
   {

@@ -9,28 +9,30 @@ import { MathError } from '../../math/math-error';
 import { isInteger, isZero } from '../../math/rational';
 import { containsNode, containsVariable, isStatement, mapChildren } from '../../math/tree';
 import { evaluateNode } from '../../verifier/evaluate';
+import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { applyRules } from '../core/rewrite';
+import { applyFirstRule, applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
 import { createForm, tryCreateForm } from '../symbolic/create-form';
 import { simplifyLine } from '../symbolic/simplify';
-import {
-  createRatio,
-  getSpecialPoint,
-  INVERSE_FUNCTIONS,
-  isTrigonometricCall,
-} from '../symbolic/special-angles';
+import { createRatio, getSpecialPoint, isTrigonometricCall } from '../symbolic/special-angles';
 import { getCoterminalAngle, hasDegreeSign, readAngle, writeAngle } from './angle';
 import { addConversionStep, IN_DEGREES, IN_RADIANS } from './convert-angle';
-import { createInverseRule, joinAngles, TRIGONOMETRY_RULES } from './rules';
+import { isInverseCall } from './formula-rules';
+import { joinAngles } from './rewrite-identities';
+import { createInverseRule, TRIGONOMETRY_RULES } from './rules';
 
 const DEFAULT_DECIMAL_PLACES = 4;
 /** From this grade on, a whole angle below 2π, as in "sin 2", is in radians. */
 const RADIAN_GRADE_LEVEL = 11;
 
-const TRIGONOMETRY_WORDS = createInstruction(
+/** These use only known words, but ask for another form or another quantity. */
+const OTHER_QUESTION =
+  /\b(?:the|its|a) (?:reciprocal|inverse|cofunction|reference angle|angle) (?:of|for)\b|(?:write|express).* (?:as|in terms of)\b/i;
+
+export const TRIGONOMETRY_WORDS = createInstruction(
   `exact, exact values, exact values of, trigonometric function, trigonometric functions, trigonometric,
    or state that it is undefined, functional values,
    trig, function, functions, reference angles, a reference angle, reference angle, unit circle, to,
@@ -38,14 +40,13 @@ const TRIGONOMETRY_WORDS = createInstruction(
    sum and difference formulas, sum or difference formula, to evaluate, side lengths, product,
    for the following using a sum or difference of two functions, if it is not possible, explain why,
    for the given expression using a sum or difference of two functions, valor exacto, valor exacto de, sin calculadora,
+   circular function, circular functions, inverse, angle, angles, special angles, special triangles,
+   ratio, ratios, sum, difference, half angle, half-angle, double angle, double-angle, addition, subtraction,
+   quotient, reciprocal, even/odd, cofunction, approximate, undefined, your calculator, radians or degrees,
    准确值, 精确值, 三角函数, यथार्थ, सटीक`,
 );
 
-function isInverseCall(node: Expression): boolean {
-  return node.kind === 'call' && node.name in INVERSE_FUNCTIONS;
-}
-
-function hasTrigonometry(expression: Expression): boolean {
+export function hasTrigonometry(expression: Expression): boolean {
   return containsNode(expression, (node) => isTrigonometricCall(node) || isInverseCall(node));
 }
 
@@ -108,11 +109,22 @@ function approximateLine(derivation: Derivation, exact: Expression, decimalPlace
   });
 }
 
+/** Replaces the trigonometric values of the current line with exact ones, as far as the rules go. */
+export function evaluateSpecialAngles(derivation: Derivation): void {
+  // Reports an undefined part to the learner.
+  createForm(getCurrentExpression(derivation));
+  // This rule is the inverse of splitAngle, so it has a pass of its own.
+  applyFirstRule(derivation, [joinAngles]);
+  applyRules(derivation, [createInverseRule('radians'), ...TRIGONOMETRY_RULES]);
+  if (!hasTrigonometry(getCurrentExpression(derivation))) simplifyLine(derivation);
+}
+
 function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   const { line: typedLine, learner } = problem;
   if (isStatement(typedLine) || containsVariable(typedLine) || !hasTrigonometry(typedLine))
     return null;
   if (containsNode(typedLine, (node) => 'variable' in node)) return null;
+  if (OTHER_QUESTION.test(problem.sourceText)) return null;
 
   const assumedUnit = getAssumedUnit(typedLine, problem);
   const line = assumedUnit === 'degrees' ? addDegreeSigns(typedLine) : typedLine;
@@ -128,23 +140,18 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   };
   const explanation = tryCreateForm(line) ? null : explainUndefined(line, derivation);
   if (explanation) return { ...result, ...explanation };
-  // Reports any other undefined part to the learner.
-  createForm(line);
 
   const isAngleInDegrees = isInverseCall(line) && problem.hasInstruction(IN_DEGREES);
   const isUnitUnclear = !isInverseCall(line) && problem.hasInstruction(IN_DEGREES);
   if (isUnitUnclear && containsNode(line, isInverseCall)) return null;
   const unitResult = isAngleInDegrees ? { ...result, unit: '°' } : result;
-  // This rule is the inverse of splitAngle, so it has a pass of its own.
-  applyRules(derivation, [joinAngles]);
-  applyRules(derivation, [createInverseRule('radians'), ...TRIGONOMETRY_RULES]);
+  evaluateSpecialAngles(derivation);
   if (isStatement(derivation.line)) return null;
 
   const isExact = !hasTrigonometry(derivation.line);
   if (!isExact && /exact/i.test(problem.sourceText)) {
     throw new MathError('unsupported', 'The value has no exact form in the rules');
   }
-  if (isExact) simplifyLine(derivation);
   if (isAngleInDegrees) addConversionStep(derivation, derivation.line, 'degrees');
   if (isExact && isAngleInDegrees) simplifyLine(derivation);
   if (!isExact)

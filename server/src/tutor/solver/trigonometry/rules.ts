@@ -14,11 +14,8 @@ import {
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
-import { getNodes } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import type { Rule, RuleSteps } from '../core/rewrite';
-import { createForm } from '../symbolic/create-form';
-import { areFormsEqual } from '../symbolic/form';
 import { simplifyExpression } from '../symbolic/simplify';
 import {
   createRatio,
@@ -37,6 +34,7 @@ import {
   writeAngle,
   type Angle,
 } from './angle';
+import { COMPOUND_ANGLE_RULES, createHalfAngleRule, useReciprocalInverse } from './formula-rules';
 
 /** The squares of the adjacent side, the opposite side and the hypotenuse. */
 const SPECIAL_TRIANGLES: Record<number, [number, number, number]> = {
@@ -66,31 +64,6 @@ export const combineAngle: Rule = (node) => {
   if (!angle) return null;
   const result = createCall(node.name, writeAngle(angle));
   return [{ result, text: ANGLE_TEXT.combineAngle, parameters: { angle: writeAngle(angle) } }];
-};
-
-/** sin 70° cos 25° - cos 70° sin 25° becomes sin(70° - 25°). */
-export const joinAngles: Rule = (node) => {
-  const calls =
-    node.kind === 'sum' && node.terms.length === 2
-      ? getNodes(node).filter(isTrigonometricCall)
-      : [];
-  const [first, second] = calls.map(({ argument }) => argument);
-  if (calls.length !== 4 || !first || !second) return null;
-  const [sinA, cosA] = [createCall('sin', first), createCall('cos', first)];
-  const [sinB, cosB] = [createCall('sin', second), createCall('cos', second)];
-  const [sines, cosines] = [createProduct([sinA, sinB]), createProduct([cosA, cosB])];
-  const [sinCos, cosSin] = [createProduct([sinA, cosB]), createProduct([cosA, sinB])];
-  const [sum, difference] = [createSum([first, second]), createDifference(first, second)];
-  const identities: [expanded: Expression, joined: Expression][] = [
-    [createSum([sinCos, cosSin]), createCall('sin', sum)],
-    [createDifference(sinCos, cosSin), createCall('sin', difference)],
-    [createSum([cosines, sines]), createCall('cos', difference)],
-    [createDifference(cosines, sines), createCall('cos', sum)],
-  ];
-  const result = identities.find(([expanded]) =>
-    areFormsEqual(createForm(expanded), createForm(node)),
-  )?.[1];
-  return result ? [{ result, text: TRIGONOMETRY_TEXT.joinAngles, parameters: { result } }] : null;
 };
 
 /** sin 390° becomes sin 30°. */
@@ -249,5 +222,8 @@ export const TRIGONOMETRY_RULES: readonly Rule[] = [
   readSpecialTriangle,
   splitAngle,
   halveAngle,
+  useReciprocalInverse,
   evaluateComposition,
+  ...COMPOUND_ANGLE_RULES,
+  createHalfAngleRule({}),
 ];

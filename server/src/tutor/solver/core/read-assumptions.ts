@@ -28,12 +28,13 @@ const ASSUMPTION = new RegExp(
   ].join('|'),
   'gi',
 );
+const EMPTY_PARENTHESES = /\( +\.?\)/g;
 const POSITIVITY = /positiv|non-?negative|greater than|raising negative|正数|धनात्मक/i;
 const EXPONENT_ASSUMPTION = /exponents? (?:are|is|represents?) (?:positive|non-?negative)/gi;
 
 /** Removes clauses such as "Assume that all variables are positive" and "where x > 0". */
 export function removeAssumptions(text: string): string {
-  return text.replace(ASSUMPTION, ' ');
+  return text.replace(ASSUMPTION, ' ').replace(EMPTY_PARENTHESES, ' ');
 }
 
 /** Returns the variables of `line` that the assumptions in `text` make non-negative. */

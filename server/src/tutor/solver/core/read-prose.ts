@@ -1,9 +1,9 @@
-import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../core/instructions';
-import { Lexicon } from '../core/lexicon';
-import type { Instruction, Problem } from '../core/method';
-import { foldAccents, isInsideWord } from '../core/phrases';
-import { extractRoundingRequest } from '../core/rounding-request';
-import { DESCRIPTIVE_WORDS } from './descriptive-words';
+import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
+import { Lexicon } from './lexicon';
+import type { Instruction, Problem } from './method';
+import { foldAccents, isInsideWord } from './phrases';
+import { extractRoundingRequest } from './rounding-request';
+import { DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
 
 /** A text split into known phrases and the pieces of math that stand anywhere between them. */
 export interface Prose {
@@ -14,7 +14,12 @@ export interface Prose {
 }
 
 const GAP = '¦';
-export const COMMON_INSTRUCTIONS = [...NEUTRAL_INSTRUCTIONS, CONNECTIVES, DESCRIPTIVE_WORDS];
+export const COMMON_INSTRUCTIONS = [
+  ...NEUTRAL_INSTRUCTIONS,
+  CONNECTIVES,
+  DESCRIPTIVE_WORDS,
+  FORM_WORDS,
+];
 
 /** "ⓐ", "(b)" and "c)" label the parts of an exercise. */
 const PART_LABEL = /[ⓐ-ⓩ]|(?<=^|[a-z]{2} |[,;:.] )\(?[a-h]\)(?= )/g;
@@ -36,11 +41,13 @@ const COMMON_LEXICON = createLexicon(COMMON_INSTRUCTIONS);
 /** In "ax + by" and "2at" a short word is a product of variables. */
 function isOperand(text: string, start: number, end: number): boolean {
   if (FUNCTION_START.test(text.slice(start, start + 5))) return true;
-  if (!/^[a-z]{1,2}$/i.test(text.slice(start, end))) return false;
-  return (
-    /(?:[-+=*×÷/^] ?|[\d)])$/.test(text.slice(Math.max(0, start - 2), start)) ||
-    /^(?: ?[+=*×÷/^]| - |[-()_])/.test(text.slice(end, end + 3))
-  );
+  if (!/^[a-z]{1,3}$/i.test(text.slice(start, end))) return false;
+  const [before, after] = [text.slice(Math.max(0, start - 2), start), text.slice(end, end + 3)];
+  if (end - start === 3)
+    return (
+      (/(?:[-+*×÷/^] ?|\d)$/.test(before) && !/^ [a-z]/i.test(after)) || /^ ?[+=^]/.test(after)
+    );
+  return /(?:[-+=*×÷/^] ?|[\d)])$/.test(before) || /^(?: ?[+=*×÷/^]| - |[-()_])/.test(after);
 }
 
 /** Splits `text` at punctuation outside brackets. */
@@ -62,12 +69,18 @@ function splitAtPunctuation(text: string): string[] {
 function readFragments(text: string): string[] {
   return splitAtPunctuation(text.replace(/^[\s.!]*\)|\(\s*$/g, ''))
     .map((part) => part.trim().replace(/ ?=(?: ?[?_])?$/, ''))
-    .filter((part) => !/^!?$/.test(part));
+    .filter((part) => !/^[!?]?$/.test(part));
 }
 
 /** Returns the text of `problem` with its neutral phrases, and without a request to round. */
 export function getProseText({ sourceText }: Problem): string {
   return extractRoundingRequest(foldAccents(sourceText)).remainder;
+}
+
+/** Returns the only fragment that is not a restriction such as "x ≠ 0". */
+export function getOnlyFragment({ fragments }: Prose): string | null {
+  const [fragment, ...others] = fragments.filter((text) => !text.includes('≠'));
+  return fragment && others.length === 0 ? fragment : null;
 }
 
 /** Creates a reader that knows the phrases of `instructions` and the words that any exercise has. */

@@ -1,0 +1,151 @@
+import { IDENTITY_TEXT } from '../../locales/trigonometry/identities';
+import {
+  createCall,
+  createConstant,
+  createDifference,
+  createNegation,
+  createProduct,
+  createQuotient,
+  createRational,
+  createRoot,
+  createSum,
+} from '../../math/builders';
+import type { Expression, FunctionName } from '../../math/expression';
+import { containsNode } from '../../math/tree';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import { removeSign } from '../arithmetic/signs';
+import type { Rule, RuleSteps } from '../core/rewrite';
+import { createTerm, scaleTerm, splitTerm } from '../core/term';
+import { writePower } from '../polynomials/polynomial-tree';
+import { simplifyExpression } from '../symbolic/simplify';
+import { createRatio, isTrigonometricCall } from '../symbolic/special-angles';
+
+const [ONE, TWO] = [createRational(1), createRational(2)];
+const RECIPROCAL_INVERSES: Partial<Record<FunctionName, FunctionName>> = {
+  arcsec: 'arccos',
+  arccsc: 'arcsin',
+  arccot: 'arctan',
+};
+
+export function isInverseCall(node: Expression): boolean {
+  return node.kind === 'call' && /^arc...$/.test(node.name);
+}
+
+/** Tests for an angle that is not a known number of degrees: it has a letter or an inverse function. */
+function isSymbolicAngle(angle: Expression): boolean {
+  return containsNode(angle, (node) => node.kind === 'variable' || isInverseCall(node));
+}
+
+export function createSineAndCosine(angle: Expression): { sine: Expression; cosine: Expression } {
+  return { sine: createCall('sin', angle), cosine: createCall('cos', angle) };
+}
+
+/** arcsec(2) becomes arccos(1/2), and arccot(-1) becomes π + arctan(-1). */
+export function useReciprocalInverse(node: Expression): RuleSteps | null {
+  const name = node.kind === 'call' && RECIPROCAL_INVERSES[node.name];
+  const value = name ? evaluateNumeric(node.argument) : NaN;
+  if (!name || Number.isNaN(value) || (value === 0 && name !== 'arctan')) return null;
+  const pi = createConstant('pi');
+  const angle =
+    value === 0
+      ? createQuotient(pi, TWO)
+      : createCall(name, simplifyExpression(createQuotient(ONE, node.argument)));
+  const result = name === 'arctan' && value < 0 ? createSum([pi, angle]) : angle;
+  return [{ result, text: IDENTITY_TEXT.useReciprocalInverse, parameters: { call: node, result } }];
+}
+
+/** sin(-x) becomes -sin(x), and cos(-x) becomes cos(x). */
+export function reflectAngle(node: Expression): RuleSteps | null {
+  if (
+    !isTrigonometricCall(node) ||
+    node.argument.kind !== 'negation' ||
+    !isSymbolicAngle(node.argument)
+  )
+    return null;
+  const call = createCall(node.name, node.argument.operand);
+  const result = node.name === 'cos' || node.name === 'sec' ? call : createNegation(call);
+  return [{ result, text: IDENTITY_TEXT.reflectAngle, parameters: { call: node, result } }];
+}
+
+function readMultiple(angle: Expression, multiplier: number): Expression | null {
+  const term = splitTerm(angle);
+  const isMultiple = term.coefficient.equals(multiplier) && isSymbolicAngle(angle);
+  return isMultiple ? createTerm(scaleTerm(term, 1 / multiplier)) : null;
+}
+
+/** tan(x + y) becomes sin(x + y)/cos(x + y), to which the other formulas apply. */
+export function splitCompoundRatio(node: Expression): RuleSteps | null {
+  if (!isTrigonometricCall(node) || node.name === 'sin' || node.name === 'cos') return null;
+  const { argument } = node;
+  const isCompound =
+    argument.kind === 'sum' || readMultiple(argument, 2) || readMultiple(argument, 1 / 2);
+  if (!isCompound || !isSymbolicAngle(argument)) return null;
+  return [
+    {
+      result: createRatio(node.name, createSineAndCosine(argument)),
+      text: IDENTITY_TEXT.useSineAndCosine,
+    },
+  ];
+}
+
+/** sin(x + y) becomes sin(x)cos(y) + cos(x)sin(y). */
+export function expandAngleSum(node: Expression): RuleSteps | null {
+  if (node.kind !== 'call' || (node.name !== 'sin' && node.name !== 'cos')) return null;
+  const [first, signed, ...others] = node.argument.kind === 'sum' ? node.argument.terms : [];
+  if (!first || !signed || others.length > 0 || !isSymbolicAngle(node.argument)) return null;
+  const second = removeSign(signed);
+  const [a, b] = [createSineAndCosine(first), createSineAndCosine(second)];
+  const isSine = node.name === 'sin';
+  const left = createProduct([isSine ? a.sine : a.cosine, b.cosine]);
+  const right = createProduct([isSine ? a.cosine : a.sine, b.sine]);
+  const result =
+    isSine === (second === signed) ? createSum([left, right]) : createDifference(left, right);
+  return [
+    { result, text: IDENTITY_TEXT.expandSum, parameters: { name: node.name, first, second } },
+  ];
+}
+
+/** sin(2x) becomes 2sin(x)cos(x). */
+export function expandDoubleAngle(node: Expression): RuleSteps | null {
+  if (node.kind !== 'call' || (node.name !== 'sin' && node.name !== 'cos')) return null;
+  const angle = readMultiple(node.argument, 2);
+  if (!angle) return null;
+  const { sine, cosine } = createSineAndCosine(angle);
+  const result =
+    node.name === 'sin'
+      ? createProduct([TWO, sine, cosine])
+      : createDifference(writePower(cosine, 2), writePower(sine, 2));
+  return [{ result, text: IDENTITY_TEXT.expandDouble, parameters: { angle } }];
+}
+
+/** Creates the rule by which sin(x/2) becomes ±√((1 - cos x)/2), with its sign at the angles of `scope`. */
+export function createHalfAngleRule(scope: Record<string, number>): Rule {
+  return (node) => {
+    if (node.kind !== 'call' || (node.name !== 'sin' && node.name !== 'cos')) return null;
+    const angle = readMultiple(node.argument, 1 / 2);
+    const value = angle ? evaluateNumeric(node, scope) : NaN;
+    if (!angle || Number.isNaN(value)) return null;
+    const cosine = createCall('cos', angle);
+    const root = createRoot(
+      createQuotient(
+        node.name === 'sin' ? createDifference(ONE, cosine) : createSum([ONE, cosine]),
+        TWO,
+      ),
+    );
+    return [
+      {
+        result: value < 0 ? createNegation(root) : root,
+        text: IDENTITY_TEXT.expandHalf,
+        parameters: { angle },
+      },
+    ];
+  };
+}
+
+/** Writes functions of sums, doubles and opposites with functions of the single angles. */
+export const COMPOUND_ANGLE_RULES: readonly Rule[] = [
+  reflectAngle,
+  splitCompoundRatio,
+  expandAngleSum,
+  expandDoubleAngle,
+];

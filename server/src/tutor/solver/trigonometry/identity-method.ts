@@ -1,0 +1,157 @@
+import { IDENTITY_TEXT } from '../../locales/trigonometry/identities';
+import type { RuleText } from '../../locales/rule-text';
+import type { Expression } from '../../math/expression';
+import {
+  containsNode,
+  containsVariable,
+  getNodes,
+  isStatement,
+  replaceNodes,
+} from '../../math/tree';
+import { getCurrentExpression } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { SIMPLIFY } from '../core/instructions';
+import type { LineMethod, LineProblem, MethodResult } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { applyFirstRule, applyRules, type Rule } from '../core/rewrite';
+import { addRuleSteps } from '../polynomials/add-steps';
+import { areIdentical } from '../polynomials/powers';
+import { simplifyLine } from '../symbolic/simplify';
+import { createRatio, isTrigonometricCall } from '../symbolic/special-angles';
+import { hasTrigonometry, TRIGONOMETRY_WORDS } from './evaluate-trigonometry';
+import { createSineAndCosine, isInverseCall, reflectAngle } from './formula-rules';
+import {
+  convertProductToSum,
+  convertSumToProduct,
+  joinAngles,
+  listAngles,
+} from './rewrite-identities';
+import { TRIGONOMETRY_RULES } from './rules';
+import {
+  applyPythagoreanIdentity,
+  countTerms,
+  readFraction,
+  reduceFraction,
+  writeNamedRatios,
+  writeSineCosineFraction,
+} from './sine-cosine-fraction';
+
+const AS_SUM = createInstruction(
+  'as a sum, as a sum or difference, product-to-sum, product to sum, como suma, 积化和差, योग के रूप में',
+);
+const AS_PRODUCT = createInstruction(
+  'as a product, sum-to-product, sum to product, como producto, 和差化积, गुणनफल के रूप में',
+);
+const AS_ONE_FUNCTION = createInstruction(
+  `as a single function, as a single trigonometric function, single trigonometric function,
+   as the sine or cosine of an angle, of a single angle, do not evaluate, in terms of a single function`,
+);
+const AS_ALGEBRAIC = createInstruction(
+  `in terms of x, algebraic expression, algebraic expressions, algebraic expressions of x,
+   algebraic expression in x, algebraic function of x, reference triangle, right triangle, en términos de x`,
+);
+const EXPAND = createInstruction('expand, desarrolla, 展开, प्रसार');
+const IDENTITY_WORDS = createInstruction(
+  `fundamental, pythagorean, rewrite, of two functions, leave in terms of sine and cosine, identidades,
+   fundamentales, 恒等式, सर्वसमिकाओं`,
+);
+/** A result with more terms, above and below the bar together, is not a simplification. */
+const MAX_RESULT_TERM_COUNT = 3;
+
+function addChangedLine(derivation: Derivation, line: Expression | null, text: RuleText): void {
+  if (line && !areIdentical(line, getCurrentExpression(derivation)))
+    derivation.addStep({ line, text, parameters: { result: line } });
+}
+
+/** Simplifies a line in one angle. Returns false when the result has too many terms. */
+function simplifyInOneAngle(derivation: Derivation, angle: Expression): boolean {
+  const line = replaceNodes(getCurrentExpression(derivation), (node) =>
+    isTrigonometricCall(node) ? createRatio(node.name, createSineAndCosine(angle)) : null,
+  );
+  const written = readFraction(line);
+  if (!written) return false;
+  const combined = reduceFraction(written);
+  const replaced = applyPythagoreanIdentity(combined);
+  const result = reduceFraction(replaced);
+  if (countTerms(result) > MAX_RESULT_TERM_COUNT) return false;
+  addChangedLine(derivation, line, IDENTITY_TEXT.useSineAndCosine);
+  addChangedLine(
+    derivation,
+    writeSineCosineFraction(combined, angle),
+    IDENTITY_TEXT.combineFraction,
+  );
+  addChangedLine(
+    derivation,
+    writeSineCosineFraction(replaced, angle),
+    IDENTITY_TEXT.usePythagoreanIdentity,
+  );
+  addChangedLine(derivation, writeSineCosineFraction(result, angle), IDENTITY_TEXT.cancelFactors);
+  addChangedLine(derivation, writeNamedRatios(result, angle), IDENTITY_TEXT.nameRatio);
+  return true;
+}
+
+function applyRulesAndSimplify(derivation: Derivation, rules: readonly Rule[]): boolean {
+  applyRules(derivation, rules);
+  if (derivation.steps.length > 0) simplifyLine(derivation);
+  return derivation.steps.length > 0;
+}
+
+function simplifyWithIdentities(derivation: Derivation): boolean {
+  const start = getCurrentExpression(derivation);
+  if (applyFirstRule(derivation, [joinAngles])) return true;
+  applyRules(derivation, [reflectAngle]);
+  const hasShift = listAngles(start).some(({ kind }) => kind === 'sum');
+  if (hasShift || listAngles(getCurrentExpression(derivation)).length > 1)
+    applyRulesAndSimplify(derivation, TRIGONOMETRY_RULES);
+  const [angle, ...others] = listAngles(getCurrentExpression(derivation));
+  const isSimplified = !angle || (others.length === 0 && simplifyInOneAngle(derivation, angle));
+  return hasShift || (isSimplified && getNodes(derivation.line).length < getNodes(start).length);
+}
+
+function rewriteLine(derivation: Derivation, { hasInstruction }: LineProblem): boolean {
+  const line = getCurrentExpression(derivation);
+  if (hasInstruction(AS_SUM) || hasInstruction(AS_PRODUCT)) {
+    const steps =
+      (hasInstruction(AS_SUM) && convertProductToSum(line)) ||
+      (hasInstruction(AS_PRODUCT) && convertSumToProduct(line));
+    addRuleSteps(derivation, steps || []);
+    return derivation.steps.length > 0;
+  }
+  if (!containsVariable(line))
+    return hasInstruction(AS_ONE_FUNCTION) && applyFirstRule(derivation, [joinAngles]);
+  if (containsNode(line, isInverseCall)) {
+    return (
+      applyRulesAndSimplify(derivation, TRIGONOMETRY_RULES) &&
+      !hasTrigonometry(getCurrentExpression(derivation))
+    );
+  }
+  if (hasInstruction(EXPAND)) return applyRulesAndSimplify(derivation, TRIGONOMETRY_RULES);
+  return (
+    (hasInstruction(SIMPLIFY) || hasInstruction(AS_ONE_FUNCTION)) &&
+    simplifyWithIdentities(derivation)
+  );
+}
+
+/** Rewrites a trigonometric expression by identities, as opposed to evaluating it. */
+export const IDENTITY_METHOD: LineMethod = {
+  instructions: [
+    AS_SUM,
+    AS_PRODUCT,
+    AS_ONE_FUNCTION,
+    AS_ALGEBRAIC,
+    EXPAND,
+    IDENTITY_WORDS,
+    TRIGONOMETRY_WORDS,
+  ],
+  solveLine(problem): MethodResult | null {
+    const { line, learner } = problem;
+    if (
+      isStatement(line) ||
+      !hasTrigonometry(line) ||
+      containsNode(line, (node) => 'variable' in node)
+    )
+      return null;
+    const derivation = new Derivation(learner, line);
+    return rewriteLine(derivation, problem) ? { derivation, topicIds: ['trigonometry'] } : null;
+  },
+};
