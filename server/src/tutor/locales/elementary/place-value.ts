@@ -233,4 +233,36 @@ export const PLACE_TEXT = {
     zh: ['合起来', '合起来是 {result}。', '每一部分写在自己的数位上。'],
     hi: ['हिस्से मिलाएँ', 'सब मिलकर {result} बनाते हैं।', 'हर हिस्सा संख्या में अपना स्थान भरता है।'],
   },
+  findNeighbourMultiples: {
+    en: [
+      'Find the multiples on both sides',
+      '{number} is from {lower} up to {upper}.',
+      'These are neighbouring multiples of the number we round to.',
+    ],
+    es: [
+      'Halla los múltiplos vecinos',
+      '{number} está entre {lower} y {upper}.',
+      'Son múltiplos consecutivos del número al que redondeamos.',
+    ],
+    zh: ['找出两边的倍数', '{number} 在 {lower} 和 {upper} 之间。', '它们是相邻的两个倍数。'],
+    hi: [
+      'दोनों ओर के गुणज खोजें',
+      '{number}, {lower} और {upper} के बीच है।',
+      'ये उस संख्या के क्रमागत गुणज हैं जिस तक सन्निकटन करना है।',
+    ],
+  },
+  pickNearerMultiple: {
+    en: [
+      'Pick the nearer one',
+      'We round to {result}.',
+      'Take the multiple that is closer. Exactly halfway, round up.',
+    ],
+    es: [
+      'Elige el más cercano',
+      'Redondeamos a {result}.',
+      'Toma el múltiplo más cercano. Justo a la mitad, redondea hacia arriba.',
+    ],
+    zh: ['取较近的一个', '近似数是 {result}。', '取较近的倍数，正好在中间时取较大的。'],
+    hi: ['पास वाला चुनें', 'सन्निकट मान {result} है।', 'पास वाला गुणज लो। ठीक बीच में हो तो बड़ा लो।'],
+  },
 } satisfies Record<string, RuleText>;

@@ -12,3 +12,8 @@ export const COMPARISON_WORDS: Record<'<' | '=' | '>', Localized> = {
   '=': { en: 'equal to', es: 'igual a', zh: '等于', hi: 'के बराबर' },
   '>': { en: 'greater than', es: 'mayor que', zh: '大于', hi: 'से बड़ा' },
 };
+
+export const ESTIMATE_LABELS = {
+  estimate: { en: 'Estimate', es: 'Estimación', zh: '估算值', hi: 'आकलन' },
+  exact: { en: 'Exact value', es: 'Valor exacto', zh: '准确值', hi: 'सही मान' },
+} satisfies Record<string, Localized>;

@@ -12,3 +12,8 @@ export const PARITY_WORDS = {
 } satisfies Record<string, Localized>;
 
 export const NONE_WORD: Localized = { en: 'None', es: 'Ninguno', zh: '没有', hi: 'कोई नहीं' };
+
+export const COMMON_NUMBER_NAMES = {
+  gcf: { en: 'GCF', es: 'mcd', zh: '最大公因数', hi: 'म.स.' },
+  lcm: { en: 'LCM', es: 'mcm', zh: '最小公倍数', hi: 'ल.स.' },
+} satisfies Record<string, Localized>;

@@ -1,4 +1,3 @@
-import type { Localized } from '../../learner';
 import type { RuleText } from '../rule-text';
 
 export const MEASURE_TEXT = {
@@ -200,94 +199,6 @@ export const MEASURE_TEXT = {
       'सटीक रूप में कुछ नहीं छूटता, और पूर्णांकित दशमलव से आकार का अंदाज़ा मिलता है।',
     ],
   },
-  triangleAngles: {
-    en: [
-      'Use the angle sum of a triangle',
-      'The three angles of a triangle add up to 180°. We call the missing one x.',
-      'Tear off the corners of any triangle, and they fit together in a straight line. A right angle is 90°.',
-    ],
-    es: [
-      'Usa la suma de ángulos del triángulo',
-      'Los tres ángulos de un triángulo suman 180°. Llamamos x al que falta.',
-      'Si recortas las esquinas de un triángulo, juntas forman una línea recta. Un ángulo recto mide 90°.',
-    ],
-    zh: [
-      '利用三角形内角和',
-      '三角形的三个内角加起来是 180°。设未知的角为 x。',
-      '把三角形的三个角撕下来，正好拼成一个平角。直角是 90°。',
-    ],
-    hi: [
-      'त्रिभुज के कोणों का योग लगाएँ',
-      'त्रिभुज के तीनों कोणों का योग 180° होता है। अज्ञात कोण को x मानते हैं।',
-      'किसी भी त्रिभुज के कोने फाड़कर जोड़ो, तो सीधी रेखा बनती है। समकोण 90° का होता है।',
-    ],
-  },
-  quadrilateralAngles: {
-    en: [
-      'Use the angle sum of a quadrilateral',
-      'The four angles add up to 360°. We call the missing one x.',
-      'A diagonal cuts a quadrilateral into two triangles, with 180° each.',
-    ],
-    es: [
-      'Usa la suma de ángulos del cuadrilátero',
-      'Los cuatro ángulos suman 360°. Llamamos x al que falta.',
-      'Una diagonal divide el cuadrilátero en dos triángulos de 180° cada uno.',
-    ],
-    zh: [
-      '利用四边形内角和',
-      '四个内角加起来是 360°。设未知的角为 x。',
-      '一条对角线把四边形分成两个三角形，每个是 180°。',
-    ],
-    hi: [
-      'चतुर्भुज के कोणों का योग लगाएँ',
-      'चारों कोणों का योग 360° होता है। अज्ञात कोण को x मानते हैं।',
-      'विकर्ण चतुर्भुज को दो त्रिभुजों में बाँटता है, हर एक में 180°।',
-    ],
-  },
-  complement: {
-    en: [
-      'Use the meaning of complement',
-      'An angle and its complement add up to 90°. We call the complement x.',
-      'Side by side, complementary angles make a square corner.',
-    ],
-    es: [
-      'Usa el significado de complemento',
-      'Un ángulo y su complemento suman 90°. Llamamos x al complemento.',
-      'Juntos, los ángulos complementarios forman una esquina recta.',
-    ],
-    zh: [
-      '利用余角的定义',
-      '一个角与它的余角加起来是 90°。设余角为 x。',
-      '互余的两个角拼在一起是直角。',
-    ],
-    hi: [
-      'पूरक कोण का अर्थ लगाएँ',
-      'कोण और उसके पूरक का योग 90° होता है। पूरक को x मानते हैं।',
-      'पूरक कोण साथ रखने पर समकोण बनाते हैं।',
-    ],
-  },
-  supplement: {
-    en: [
-      'Use the meaning of supplement',
-      'An angle and its supplement add up to 180°. We call the supplement x.',
-      'Side by side, supplementary angles make a straight line.',
-    ],
-    es: [
-      'Usa el significado de suplemento',
-      'Un ángulo y su suplemento suman 180°. Llamamos x al suplemento.',
-      'Juntos, los ángulos suplementarios forman una línea recta.',
-    ],
-    zh: [
-      '利用补角的定义',
-      '一个角与它的补角加起来是 180°。设补角为 x。',
-      '互补的两个角拼在一起是平角。',
-    ],
-    hi: [
-      'संपूरक कोण का अर्थ लगाएँ',
-      'कोण और उसके संपूरक का योग 180° होता है। संपूरक को x मानते हैं।',
-      'संपूरक कोण साथ रखने पर सीधी रेखा बनाते हैं।',
-    ],
-  },
   computePower: {
     en: [
       'Work out the power',
@@ -324,32 +235,48 @@ export const MEASURE_TEXT = {
       'गुणा किसी भी क्रम में कर सकते हैं, इसलिए सबसे आसान जोड़ी से शुरू करो।',
     ],
   },
+  arcLength: {
+    en: [
+      'Use the arc length formula',
+      'An arc is the part of the circumference that its central angle cuts off. Here, {legend}.',
+      'The arc is the same fraction of the circle as its angle is of a full turn, which is 360° or 2π radians.',
+    ],
+    es: [
+      'Usa la fórmula de la longitud de arco',
+      'Un arco es la parte de la circunferencia que abarca su ángulo central. Aquí, {legend}.',
+      'El arco es a la circunferencia lo que su ángulo es a una vuelta completa, de 360° o 2π radianes.',
+    ],
+    zh: [
+      '使用弧长公式',
+      '弧是圆周上圆心角所对的部分。这里，{legend}。',
+      '弧占圆周的几分之几，圆心角就占周角（360° 或 2π 弧度）的几分之几。',
+    ],
+    hi: [
+      'चाप की लंबाई का सूत्र लगाएँ',
+      'चाप परिधि का वह भाग है जिसे उसका केंद्रीय कोण काटता है। यहाँ {legend}।',
+      'चाप वृत्त का उतना ही भाग है जितना उसका कोण पूरे चक्कर, यानी 360° या 2π रेडियन, का है।',
+    ],
+  },
+  choosePi: {
+    en: [
+      'Choose a value for π',
+      'The problem asks for an approximation, so we use {value} for π.',
+      'The digits of π never end. 3.14 suits decimals, and 22/7 suits fractions.',
+    ],
+    es: [
+      'Elige un valor para π',
+      'El problema pide una aproximación, así que usamos {value} como π.',
+      'Las cifras de π no terminan. 3.14 va bien con decimales y 22/7 con fracciones.',
+    ],
+    zh: [
+      '给 π 取近似值',
+      '题目要求近似值，所以 π 取 {value}。',
+      'π 是无限小数。用小数计算时取 3.14，用分数计算时取 22/7。',
+    ],
+    hi: [
+      'π का मान चुनें',
+      'प्रश्न में सन्निकट मान माँगा है, इसलिए π को {value} लेते हैं।',
+      'π के अंक कभी खत्म नहीं होते। दशमलव के साथ 3.14 और भिन्नों के साथ 22/7 ठीक रहता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
-
-export const MEASURE_NAMES = {
-  length: { en: 'length', es: 'largo', zh: '长', hi: 'लंबाई' },
-  width: { en: 'width', es: 'ancho', zh: '宽', hi: 'चौड़ाई' },
-  height: { en: 'height', es: 'altura', zh: '高', hi: 'ऊँचाई' },
-  base: { en: 'base', es: 'base', zh: '底', hi: 'आधार' },
-  side: { en: 'side', es: 'lado', zh: '边长', hi: 'भुजा' },
-  leg: { en: 'leg', es: 'cateto', zh: '直角边', hi: 'समकोण वाली भुजा' },
-  hypotenuse: { en: 'hypotenuse', es: 'hipotenusa', zh: '斜边', hi: 'कर्ण' },
-  radius: { en: 'radius', es: 'radio', zh: '半径', hi: 'त्रिज्या' },
-  diameter: { en: 'diameter', es: 'diámetro', zh: '直径', hi: 'व्यास' },
-  diagonal: { en: 'diagonal', es: 'diagonal', zh: '对角线', hi: 'विकर्ण' },
-  slantHeight: { en: 'slant height', es: 'generatriz', zh: '母线', hi: 'तिर्यक ऊँचाई' },
-  perimeter: { en: 'perimeter', es: 'perímetro', zh: '周长', hi: 'परिमाप' },
-  circumference: { en: 'circumference', es: 'circunferencia', zh: '周长', hi: 'परिधि' },
-  area: { en: 'area', es: 'área', zh: '面积', hi: 'क्षेत्रफल' },
-  surfaceArea: { en: 'surface area', es: 'área total', zh: '表面积', hi: 'पृष्ठीय क्षेत्रफल' },
-  lateralArea: { en: 'lateral area', es: 'área lateral', zh: '侧面积', hi: 'वक्र पृष्ठीय क्षेत्रफल' },
-  volume: { en: 'volume', es: 'volumen', zh: '体积', hi: 'आयतन' },
-} satisfies Record<string, Localized>;
-
-/** Explains one letter of a formula. */
-export const LEGEND_ENTRY: Localized = {
-  en: '{symbol} is the {name}',
-  es: '{symbol} indica {name}',
-  zh: '{symbol} 表示{name}',
-  hi: '{symbol} {name} है',
-};

@@ -151,68 +151,6 @@ export const DETERMINANT_TEXT = {
       'सारणिक 0 वाला आव्यूह अव्युत्क्रमणीय कहलाता है। उसकी एक पंक्ति दूसरी का गुणज होती है।',
     ],
   },
-  subtractLambda: {
-    en: [
-      'Write the characteristic equation',
-      'We subtract λ from the main diagonal and set the determinant equal to 0.',
-      'λ is an eigenvalue when Av = λv for a non-zero vector v. That happens exactly when A − λI has determinant 0.',
-    ],
-    es: [
-      'Escribe la ecuación característica',
-      'Restamos λ en la diagonal principal e igualamos el determinante a 0.',
-      'λ es un valor propio si Av = λv para un vector v no nulo. Eso ocurre justo cuando A − λI tiene determinante 0.',
-    ],
-    zh: [
-      '写出特征方程',
-      '主对角线上的元素减去 λ，再令行列式等于 0。',
-      '存在非零向量 v 使 Av = λv 时，λ 是特征值，这等价于 A − λI 的行列式为 0。',
-    ],
-    hi: [
-      'अभिलाक्षणिक समीकरण लिखें',
-      'मुख्य विकर्ण में से λ घटाकर सारणिक को 0 के बराबर रखते हैं।',
-      'किसी अशून्य सदिश v के लिए Av = λv हो तो λ आइगेन मान है। ऐसा तभी होता है जब A − λI का सारणिक 0 हो।',
-    ],
-  },
-  expandCharacteristic: {
-    en: [
-      'Expand and collect terms',
-      'Multiplying out gives a quadratic equation in λ.',
-      'As a check, the coefficient of λ is minus the sum of the diagonal, and the constant is the determinant.',
-    ],
-    es: [
-      'Desarrolla y agrupa',
-      'Al multiplicar queda una ecuación cuadrática en λ.',
-      'Para comprobar: el coeficiente de λ es el opuesto de la suma de la diagonal, y la constante es el determinante.',
-    ],
-    zh: [
-      '展开并合并',
-      '展开后得到关于 λ 的一元二次方程。',
-      '可以检验：λ 的系数是对角线之和的相反数，常数项是行列式。',
-    ],
-    hi: [
-      'प्रसार करके पद मिलाएँ',
-      'गुणा करने पर λ में द्विघात समीकरण मिलता है।',
-      'जाँच के लिए: λ का गुणांक विकर्ण के योग का विपरीत है और अचर पद सारणिक है।',
-    ],
-  },
-  factorCharacteristic: {
-    en: [
-      'Factor the quadratic',
-      'We write the left side as a product.',
-      'Look for two numbers whose product is the constant and whose sum is the coefficient of λ.',
-    ],
-    es: [
-      'Factoriza',
-      'Escribimos el lado izquierdo como un producto.',
-      'Busca dos números cuyo producto sea la constante y cuya suma sea el coeficiente de λ.',
-    ],
-    zh: ['因式分解', '把左边写成乘积。', '找两个数，积等于常数项，和等于 λ 的系数。'],
-    hi: [
-      'गुणनखंड करें',
-      'बाएँ पक्ष को गुणनफल के रूप में लिखते हैं।',
-      'ऐसी दो संख्याएँ खोजो जिनका गुणनफल अचर पद और योग λ का गुणांक हो।',
-    ],
-  },
   readEigenvalues: {
     en: [
       'Set each factor to zero',

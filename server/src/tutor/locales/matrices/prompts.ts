@@ -2,6 +2,7 @@ import type { Localized } from '../../learner';
 
 export const MATRIX_ANSWERS = {
   noInverse: { en: 'No inverse', es: 'No tiene inversa', zh: '没有逆矩阵', hi: 'व्युत्क्रम नहीं है' },
+  noSolution: { en: 'No solution', es: 'No tiene solución', zh: '无解', hi: 'कोई हल नहीं' },
   undefinedResult: {
     en: 'Not defined',
     es: 'No está definido',

@@ -133,4 +133,62 @@ export const ROW_TEXT = {
       'शून्य पंक्ति का मतलब है कि सारणिक 0 है। ऐसे आव्यूह को अव्युत्क्रमणीय कहते हैं।',
     ],
   },
+  swapNamedRows: {
+    en: [
+      'Swap two rows',
+      'Rows {target} and {source} change places.',
+      'The other rows stay as they are.',
+    ],
+    es: [
+      'Intercambia dos filas',
+      'Las filas {target} y {source} cambian de lugar.',
+      'Las demás filas quedan igual.',
+    ],
+    zh: ['交换两行', '第 {target} 行和第 {source} 行互换位置。', '其余各行不变。'],
+    hi: [
+      'दो पंक्तियाँ बदलें',
+      'पंक्ति {target} और {source} आपस में जगह बदलती हैं।',
+      'बाकी पंक्तियाँ वैसी ही रहती हैं।',
+    ],
+  },
+  scaleNamedRow: {
+    en: [
+      'Multiply row {target}',
+      'We multiply every entry of row {target} by {multiplier}.',
+      'The other rows stay as they are.',
+    ],
+    es: [
+      'Multiplica la fila {target}',
+      'Multiplicamos cada elemento de la fila {target} por {multiplier}.',
+      'Las demás filas quedan igual.',
+    ],
+    zh: ['用数乘第 {target} 行', '第 {target} 行的每个元素都乘 {multiplier}。', '其余各行不变。'],
+    hi: [
+      'पंक्ति {target} को गुणा करें',
+      'पंक्ति {target} के हर अवयव को {multiplier} से गुणा करते हैं।',
+      'बाकी पंक्तियाँ वैसी ही रहती हैं।',
+    ],
+  },
+  addNamedRow: {
+    en: [
+      'Add to row {target}',
+      'We add {multiplier} times row {source} to row {target}, entry by entry.',
+      'Only row {target} changes. Row {source} stays as it is.',
+    ],
+    es: [
+      'Suma a la fila {target}',
+      'Sumamos {multiplier} por la fila {source} a la fila {target}, elemento a elemento.',
+      'Solo cambia la fila {target}. La fila {source} queda igual.',
+    ],
+    zh: [
+      '加到第 {target} 行',
+      '把第 {source} 行的 {multiplier} 倍逐个加到第 {target} 行。',
+      '只有第 {target} 行改变，第 {source} 行不变。',
+    ],
+    hi: [
+      'पंक्ति {target} में जोड़ें',
+      'पंक्ति {source} का {multiplier} गुना पंक्ति {target} के संगत अवयवों में जोड़ते हैं।',
+      'केवल पंक्ति {target} बदलती है। पंक्ति {source} वैसी ही रहती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

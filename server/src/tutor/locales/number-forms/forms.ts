@@ -229,20 +229,20 @@ export const NUMBER_FORM_TEXT = {
   },
   findMultiplier: {
     en: [
-      'Compare the denominators',
+      'Find the multiplier',
       'To get from {source} to {target}, we multiply by {factor}.',
-      'Whatever we do to the bottom, we must also do to the top.',
+      'Whatever we multiply one part of a fraction by, we must multiply the other by too.',
     ],
     es: [
-      'Compara los denominadores',
+      'Halla el multiplicador',
       'Para ir de {source} a {target} multiplicamos por {factor}.',
-      'Lo que hacemos abajo hay que hacerlo arriba.',
+      'El numerador y el denominador se multiplican por el mismo número.',
     ],
-    zh: ['比较分母', '从 {source} 变成 {target}，要乘 {factor}。', '分母怎样变，分子也要怎样变。'],
+    zh: ['找出要乘的数', '从 {source} 变成 {target}，要乘 {factor}。', '分子和分母要乘同一个数。'],
     hi: [
-      'हरों की तुलना करें',
+      'गुणक ज्ञात करें',
       '{source} से {target} बनाने के लिए {factor} से गुणा करते हैं।',
-      'जो हर के साथ करें, वही अंश के साथ करना होगा।',
+      'अंश और हर को एक ही संख्या से गुणा करना होता है।',
     ],
   },
   scaleFraction: {
@@ -287,6 +287,24 @@ export const NUMBER_FORM_TEXT = {
       'स्थानीय मान से लिखें',
       'हर {denominator} है, इसलिए आख़िरी अंक {place} के स्थान पर आता है: {result}।',
       'हर में जितने शून्य हैं, बिंदु के बाद उतने ही स्थान होते हैं।',
+    ],
+  },
+  startConversion: {
+    en: [
+      'Start from {number}',
+      'We convert {number} next.',
+      'A fraction, a decimal and a percent can all name the same number.',
+    ],
+    es: [
+      'Parte de {number}',
+      'Ahora convertimos {number}.',
+      'Una fracción, un decimal y un porcentaje pueden representar el mismo número.',
+    ],
+    zh: ['从 {number} 开始', '接下来转化 {number}。', '分数、小数和百分数可以表示同一个数。'],
+    hi: [
+      '{number} से शुरू करें',
+      'अब {number} को बदलते हैं।',
+      'भिन्न, दशमलव और प्रतिशत एक ही संख्या को दर्शा सकते हैं।',
     ],
   },
 } satisfies Record<string, RuleText>;

@@ -231,4 +231,26 @@ export const SCIENTIFIC_TEXT = {
       'हर स्थान बाएँ जाने पर घातांक 1 बढ़ता है और दाएँ जाने पर 1 घटता है।',
     ],
   },
+  roundCoefficient: {
+    en: [
+      'Round the first factor',
+      'We round the first factor and keep the power of ten. That gives {result}.',
+      'In scientific notation, the first factor holds the digits and the power of ten holds the size.',
+    ],
+    es: [
+      'Redondea el primer factor',
+      'Redondeamos el primer factor y conservamos la potencia de diez. Obtenemos {result}.',
+      'En notación científica, el primer factor lleva las cifras y la potencia de diez indica el tamaño.',
+    ],
+    zh: [
+      '给第一个因数取近似值',
+      '把第一个因数四舍五入，10 的幂不变，得到 {result}。',
+      '科学记数法中，第一个因数表示有效数字，10 的幂表示大小。',
+    ],
+    hi: [
+      'पहले गुणक का सन्निकटन करें',
+      'पहले गुणक का सन्निकटन करते हैं और दस की घात वही रखते हैं। इससे {result} मिलता है।',
+      'वैज्ञानिक संकेतन में पहला गुणक अंक बताता है और दस की घात आकार।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -175,4 +175,102 @@ export const RATIO_TEXT = {
       'इकाई दर में दूसरी मात्रा 1 होती है, जिससे तुलना आसान होती है।',
     ],
   },
+  findCrossProduct: {
+    en: [
+      'Multiply across the equals sign',
+      'We multiply one numerator by the other denominator: {fact}.',
+      'Two ratios are equal exactly when their two cross products are equal.',
+    ],
+    es: [
+      'Multiplica en cruz',
+      'Multiplicamos un numerador por el otro denominador: {fact}.',
+      'Dos razones son iguales solo cuando sus dos productos cruzados son iguales.',
+    ],
+    zh: ['交叉相乘', '用一个分子乘另一个分母：{fact}。', '两个比相等，当且仅当交叉相乘的积相等。'],
+    hi: [
+      'वज्र-गुणा करें',
+      'एक अंश को दूसरे हर से गुणा करते हैं: {fact}।',
+      'दो अनुपात तभी बराबर होते हैं जब उनके दोनों वज्र-गुणनफल बराबर हों।',
+    ],
+  },
+  acceptProportion: {
+    en: [
+      'Compare the cross products',
+      'The cross products are equal, so the two fractions are equal.',
+      'Equal fractions are called equivalent, and they form a proportion.',
+    ],
+    es: [
+      'Compara los productos cruzados',
+      'Los productos cruzados son iguales, así que las dos fracciones son iguales.',
+      'Las fracciones iguales se llaman equivalentes y forman una proporción.',
+    ],
+    zh: ['比较两个积', '两个积相等，所以这两个分数相等。', '两个相等的比可以组成比例。'],
+    hi: [
+      'वज्र-गुणनफलों की तुलना करें',
+      'वज्र-गुणनफल बराबर हैं, इसलिए दोनों भिन्नें बराबर हैं।',
+      'बराबर भिन्नें तुल्य कहलाती हैं और समानुपात बनाती हैं।',
+    ],
+  },
+  rejectProportion: {
+    en: [
+      'Compare the cross products',
+      'The cross products differ, so the two fractions are not equal.',
+      'Fractions that are not equal are not equivalent, and they do not form a proportion.',
+    ],
+    es: [
+      'Compara los productos cruzados',
+      'Los productos cruzados son distintos, así que las dos fracciones no son iguales.',
+      'Las fracciones distintas no son equivalentes ni forman una proporción.',
+    ],
+    zh: ['比较两个积', '两个积不相等，所以这两个分数不相等。', '两个不相等的比不能组成比例。'],
+    hi: [
+      'वज्र-गुणनफलों की तुलना करें',
+      'वज्र-गुणनफल अलग हैं, इसलिए दोनों भिन्नें बराबर नहीं हैं।',
+      'जो भिन्नें बराबर नहीं, वे तुल्य नहीं होतीं और समानुपात नहीं बनातीं।',
+    ],
+  },
+  writeProportion: {
+    en: [
+      'Write the proportion',
+      'Each ratio becomes a fraction, and the two fractions are equal.',
+      'Keep the same order in both ratios: the first number of each goes on top.',
+    ],
+    es: [
+      'Escribe la proporción',
+      'Cada razón se escribe como fracción, y las dos fracciones son iguales.',
+      'Mantén el mismo orden en ambas razones: el primer número de cada una va arriba.',
+    ],
+    zh: [
+      '写出比例',
+      '把每个比写成分数，这两个分数相等。',
+      '两个比的顺序要一致：前项都写在分子上。',
+    ],
+    hi: [
+      'समानुपात लिखें',
+      'हर अनुपात को भिन्न के रूप में लिखते हैं, और दोनों भिन्नें बराबर हैं।',
+      'दोनों अनुपातों में क्रम एक-सा रखो: हर अनुपात की पहली संख्या ऊपर जाती है।',
+    ],
+  },
+  pickBetterBuy: {
+    en: [
+      'Compare the unit prices',
+      'The lower price for one unit is {price}, so that is the better buy.',
+      'Packages of different sizes can be compared fairly only by what one unit costs.',
+    ],
+    es: [
+      'Compara los precios unitarios',
+      'El menor precio por unidad es {price}, así que esa es la mejor compra.',
+      'Los paquetes de distinto tamaño solo se comparan bien por lo que cuesta una unidad.',
+    ],
+    zh: [
+      '比较单价',
+      '较低的单价是 {price}，所以这种更合算。',
+      '大小不同的包装，只有比较单价才公平。',
+    ],
+    hi: [
+      'इकाई मूल्यों की तुलना करें',
+      'एक इकाई का कम मूल्य {price} है, इसलिए वही बेहतर खरीद है।',
+      'अलग आकार के पैकेटों की सही तुलना एक इकाई के मूल्य से ही होती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -7,3 +7,9 @@ export const CHANGE_WORDS = {
 
 export const PER_WORD: Localized = { en: 'per', es: 'por', zh: '每', hi: 'प्रति' };
 export const ITEM_WORD: Localized = { en: 'item', es: 'unidad', zh: '个', hi: 'वस्तु' };
+export const BETTER_BUY_WORD: Localized = {
+  en: 'better buy',
+  es: 'mejor compra',
+  zh: '更合算',
+  hi: 'बेहतर खरीद',
+};

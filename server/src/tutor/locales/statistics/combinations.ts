@@ -135,4 +135,70 @@ export const COMBINATION_TEXT = {
       'सूत्र है n! भाग (n − r)!। हर स्थान पर पिछले से एक विकल्प कम होता है।',
     ],
   },
+  arrangeItems: {
+    en: [
+      'Count the orders',
+      'There are {itemCount} choices for the first place, one fewer for the next, and so on. That is {itemCount} factorial.',
+      'Each choice leaves one item fewer, and the numbers of choices multiply.',
+    ],
+    es: [
+      'Cuenta los órdenes',
+      'Hay {itemCount} opciones para el primer lugar, una menos para el siguiente, y así sucesivamente. Eso es {itemCount} factorial.',
+      'Cada elección deja un elemento menos, y los números de opciones se multiplican.',
+    ],
+    zh: [
+      '数排列的种数',
+      '第一个位置有 {itemCount} 种选法，下一个少一种，依此类推，共 {itemCount} 的阶乘种。',
+      '每选一个就少一个，各步的选法数相乘。',
+    ],
+    hi: [
+      'क्रम गिनें',
+      'पहले स्थान के लिए {itemCount} विकल्प हैं, अगले के लिए एक कम, और इसी तरह आगे। यह {itemCount} का क्रमगुणित है।',
+      'हर चुनाव के बाद एक वस्तु कम बचती है, और विकल्पों की संख्याएँ गुणा होती हैं।',
+    ],
+  },
+  arrangeRepeatedItems: {
+    en: [
+      'Divide out the repeats',
+      'There are {itemCount} letters. We divide by the orders of each repeated letter: {repeats}.',
+      'Swapping two equal letters does not make a new arrangement.',
+    ],
+    es: [
+      'Divide entre las repeticiones',
+      'Hay {itemCount} letras. Dividimos entre los órdenes de cada letra repetida: {repeats}.',
+      'Intercambiar dos letras iguales no da una ordenación nueva.',
+    ],
+    zh: [
+      '除去重复的排列',
+      '共有 {itemCount} 个字母。再除以每个重复字母的排列数：{repeats}。',
+      '交换两个相同的字母，不会得到新的排列。',
+    ],
+    hi: [
+      'दोहराव से भाग दें',
+      'कुल {itemCount} अक्षर हैं। हर दोहराए अक्षर के क्रमों से भाग देते हैं: {repeats}।',
+      'दो एक जैसे अक्षरों को बदलने से नई व्यवस्था नहीं बनती।',
+    ],
+  },
+  countSubsets: {
+    en: [
+      'Decide for each element',
+      'Each of the {itemCount} elements is either in a subset or not, so we multiply that many twos.',
+      'The count includes the empty set and the whole set.',
+    ],
+    es: [
+      'Decide con cada elemento',
+      'Cada uno de los {itemCount} elementos está o no está en el subconjunto, así que multiplicamos esa cantidad de doses.',
+      'La cuenta incluye el conjunto vacío y el conjunto completo.',
+    ],
+    zh: [
+      '逐个考虑每个元素',
+      '{itemCount} 个元素中的每一个都有取或不取两种可能，所以把这么多个 2 相乘。',
+      '其中包括空集和集合本身。',
+    ],
+    hi: [
+      'हर अवयव के लिए तय करें',
+      '{itemCount} अवयवों में से हर एक उपसमुच्चय में होता है या नहीं, इसलिए उतनी बार 2 का गुणा करते हैं।',
+      'इस गिनती में रिक्त समुच्चय और पूरा समुच्चय भी शामिल हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -235,4 +235,22 @@ export const SPREAD_TEXT = {
       'वर्गमूल से इकाई फिर आँकड़ों जैसी हो जाती है।',
     ],
   },
+  averageExtremes: {
+    en: [
+      'Average the two ends',
+      'The midrange is halfway between the least and the greatest value: {result}.',
+      'It uses only the two ends of the data.',
+    ],
+    es: [
+      'Promedia los extremos',
+      'El rango medio está a mitad de camino entre el menor y el mayor valor: {result}.',
+      'Solo usa los dos extremos de los datos.',
+    ],
+    zh: ['求两端的平均数', '中列数是最小值和最大值的平均数：{result}。', '它只用到数据两端的值。'],
+    hi: [
+      'दोनों सिरों का औसत लें',
+      'मध्य-परास सबसे छोटे और सबसे बड़े मान के ठीक बीच है: {result}।',
+      'इसमें आँकड़ों के केवल दोनों सिरे काम आते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

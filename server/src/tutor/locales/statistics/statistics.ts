@@ -147,4 +147,58 @@ export const STATISTIC_TEXT = {
       'बहुलक को दूसरे मानों से ज़्यादा बार आना चाहिए।',
     ],
   },
+  weighValues: {
+    en: [
+      'Multiply each value by its weight',
+      'We multiply each value by its weight and add the products: {sum}.',
+      'A value with the weight 3 counts as if it were listed three times.',
+    ],
+    es: [
+      'Multiplica cada valor por su peso',
+      'Multiplicamos cada valor por su peso y sumamos los productos: {sum}.',
+      'Un valor con peso 3 cuenta como si apareciera tres veces.',
+    ],
+    zh: [
+      '每个值乘它的权',
+      '把每个值乘它的权，再把积相加：{sum}。',
+      '权为 3 的值，相当于出现了三次。',
+    ],
+    hi: [
+      'हर मान को उसके भार से गुणा करें',
+      'हर मान को उसके भार से गुणा करके गुणनफल जोड़ते हैं: {sum}।',
+      'भार 3 वाला मान ऐसे गिना जाता है जैसे वह तीन बार आया हो।',
+    ],
+  },
+  addWeights: {
+    en: [
+      'Add the weights',
+      'The weights add up to {sum}.',
+      'The total weight takes the place of the number of values.',
+    ],
+    es: [
+      'Suma los pesos',
+      'Los pesos suman {sum}.',
+      'El peso total hace el papel del número de valores.',
+    ],
+    zh: ['把权相加', '权的和是 {sum}。', '权的和相当于数据的个数。'],
+    hi: ['भार जोड़ें', 'भारों का योग {sum} है।', 'कुल भार मानों की संख्या की जगह लेता है।'],
+  },
+  divideByWeight: {
+    en: [
+      'Divide by the total weight',
+      'We divide the weighted sum by the total weight.',
+      'The result lies closest to the values with the largest weights.',
+    ],
+    es: [
+      'Divide entre el peso total',
+      'Dividimos la suma ponderada entre el peso total.',
+      'El resultado queda más cerca de los valores con más peso.',
+    ],
+    zh: ['除以权的和', '用加权的和除以权的和。', '结果会偏向权较大的值。'],
+    hi: [
+      'कुल भार से भाग दें',
+      'भारित योग को कुल भार से भाग देते हैं।',
+      'परिणाम अधिक भार वाले मानों के पास रहता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -107,4 +107,48 @@ export const UNIT_TEXT = {
       'मात्राएँ तभी जोड़ी या घटाई जा सकती हैं जब उनकी इकाई एक हो।',
     ],
   },
+  regroup: {
+    en: [
+      'Make whole {large}',
+      '1 {large} is {size} {small}. So {amount} {small} makes {count} {large}, with {rest} {small} left over.',
+      'Divide by the size of the larger unit. The quotient counts the larger units, and the remainder stays in the smaller one.',
+    ],
+    es: [
+      'Forma {large} completos',
+      '1 {large} equivale a {size} {small}. Así que {amount} {small} son {count} {large} y sobran {rest} {small}.',
+      'Divide entre el tamaño de la unidad mayor. El cociente cuenta las unidades mayores y el resto queda en la menor.',
+    ],
+    zh: [
+      '化成 {large}',
+      '1 {large} 是 {size} {small}，所以 {amount} {small} 是 {count} {large}，还余 {rest} {small}。',
+      '除以进率，商是较大单位的数，余数仍用较小的单位。',
+    ],
+    hi: [
+      'पूरे {large} बनाएँ',
+      '1 {large} में {size} {small} होते हैं। इसलिए {amount} {small} से {count} {large} बनते हैं और {rest} {small} बचते हैं।',
+      'बड़ी इकाई के मान से भाग दो। भागफल बड़ी इकाइयाँ गिनता है और शेषफल छोटी इकाई में रहता है।',
+    ],
+  },
+  operateOnAmounts: {
+    en: [
+      'Work with the numbers',
+      'Every amount is in {target}, so we work out {expression}.',
+      'Amounts in one unit are handled like plain numbers, and the result keeps that unit.',
+    ],
+    es: [
+      'Opera con los números',
+      'Todas las cantidades están en {target}, así que calculamos {expression}.',
+      'Las cantidades en una misma unidad se operan como números, y el resultado conserva esa unidad.',
+    ],
+    zh: [
+      '计算数值',
+      '单位都是 {target}，所以计算 {expression}。',
+      '单位相同的量可以像数一样计算，结果的单位不变。',
+    ],
+    hi: [
+      'संख्याओं पर संक्रिया करें',
+      'सभी मात्राएँ {target} में हैं, इसलिए {expression} हल करते हैं।',
+      'एक ही इकाई की मात्राओं पर संख्याओं की तरह संक्रिया होती है, और उत्तर की इकाई वही रहती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -15,7 +15,7 @@ import { ARITHMETIC_RULES } from './rules';
 const ARITHMETIC_WORDS = createInstruction(
   `order of operations, pemdas, bodmas, fraction, fractions, integers, decimals, numbers, mixed numbers,
    rules for order of operations, whole numbers, signed numbers, rational numbers, real numbers,
-   pair of integers, numerical, arithmetic, indicated, operation, operations,
+   pair of integers, numerical, arithmetic, power, powers, root, roots, indicated, operation, operations,
    properties of zero, by converting the mixed numbers to improper fractions,
    fracción, fracciones, orden de las operaciones, jerarquía de operaciones, 分数, 脱式, भिन्न`,
 );

@@ -2,20 +2,37 @@ import { getGradeLevel } from '../../learner';
 import type { Area } from '../core/method';
 import { COMPARISON_METHODS, TRUTH_METHOD } from './comparison-methods';
 import { NEIGHBOUR_METHOD } from './counting';
+import { estimateOperation } from './estimation';
+import { MISSING_FACTOR_METHOD } from './fraction-parts';
+import { INVERSE_METHOD } from './inverses';
 import { MISSING_NUMBER_METHOD } from './missing-number';
+import { evaluateMoney } from './money';
+import { NUMBER_LINE_METHODS } from './number-line';
+import { NUMBER_NAME_METHODS } from './number-names';
+import { PATTERN_METHOD } from './patterns';
 import { getPlaceName } from './place-value';
 import { PLACE_VALUE_METHODS } from './place-value-methods';
-import { ROUND_LINE_METHOD, roundByText } from './rounding';
+import { ROUND_TO_MULTIPLE_METHOD } from './round-to-multiple';
+import { ROUND_LINE_METHOD, roundByText, roundToEachPlace } from './rounding';
 import { WORD_FORM_METHODS } from './word-forms';
 import { WRITTEN_METHOD } from './written-methods';
 
 export const ELEMENTARY_AREA: Area = {
   lineMethods: [WRITTEN_METHOD, MISSING_NUMBER_METHOD, TRUTH_METHOD, ROUND_LINE_METHOD],
   textMethods: [
+    roundToEachPlace,
     roundByText,
+    ROUND_TO_MULTIPLE_METHOD,
+    PATTERN_METHOD,
     NEIGHBOUR_METHOD,
     ...COMPARISON_METHODS,
     ...PLACE_VALUE_METHODS,
+    ...NUMBER_NAME_METHODS,
+    evaluateMoney,
+    INVERSE_METHOD,
+    MISSING_FACTOR_METHOD,
+    estimateOperation,
+    ...NUMBER_LINE_METHODS,
     ...WORD_FORM_METHODS,
   ],
   generators: {

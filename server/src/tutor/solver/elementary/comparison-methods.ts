@@ -21,23 +21,23 @@ import {
 } from './comparison';
 
 const NUMBER_WORDS = createInstruction(
-  `number, numbers, fraction, fractions, decimal, decimals, integers, pair, pairs, set, for, números,
+  `number, numbers, fraction, fractions, decimal, decimals, integers, pair, pairs, set, sets, for, collection, list, real numbers, whole numbers, mixed numbers, each of, two numbers, 2 numbers, números,
    número, fracciones, 数, 各数, संख्या, संख्याओं, में, में से`,
 );
 const COMPARE = createInstruction(
   'compare, compara, comparar, 比较, 比较大小, 比大小, 的大小, तुलना',
 );
 const ORDER = createInstruction(
-  'order, in order, put, arrange, sort, list, ordena, ordenar, 排列, 排序, 按, 的顺序, लगाइए, व्यवस्थित',
+  'order, in order, put, place, them, write down, arrange, sort, list, ordena, ordenar, 排列, 排序, 按, 的顺序, लगाइए, व्यवस्थित',
 );
 const ASCENDING = createInstruction(
   `from least to greatest, least to greatest, from smallest to largest, smallest to largest,
-   from smallest to biggest, from smallest to greatest, in ascending order, in increasing order,
+   from smallest to biggest, from the smallest to the largest, from the least to the most, from lowest to highest, ascending order, increasing order, from smallest to greatest, in ascending order, in increasing order,
    de menor a mayor, 从小到大, आरोही क्रम में, बढ़ते क्रम में`,
 );
 const DESCENDING = createInstruction(
   `from greatest to least, greatest to least, from largest to smallest, largest to smallest,
-   from biggest to smallest, in descending order, in decreasing order, de mayor a menor, 从大到小,
+   from biggest to smallest, from the largest to the smallest, from highest to lowest, descending order, decreasing order, in descending order, in decreasing order, de mayor a menor, 从大到小,
    अवरोही क्रम में, घटते क्रम में`,
 );
 const WHICH = createInstruction(
@@ -50,7 +50,7 @@ const LEAST = createInstruction(
   'less, least, smaller, smallest, menor, más pequeño, 小, 更小, 最小, छोटी, छोटा, सबसे छोटी',
 );
 const TRUE_OR_FALSE = createInstruction(
-  'true or false, true, is it true that, verdadero o falso, 判断, 判断对错, 对吗, 对不对, सही या गलत, सत्य या असत्य',
+  'true or false, true, is it true that, whether, state, indicate, decide, statement, statements, verdadero o falso, 判断, 判断对错, 对吗, 对不对, सही या गलत, सत्य या असत्य',
 );
 
 const readComparisonPhrases = createPhraseReader([
@@ -58,12 +58,12 @@ const readComparisonPhrases = createPhraseReader([
   ORDER,
   NUMBER_WORDS,
   createInstruction(
-    'fill in, fill in the blank, insert, place, correct symbol, appropriate symbol, to, completa, con, 填上, 填',
+    'fill in, fill in the blank, insert, place, fill in the blanks, replace, correct, appropriate, proper, symbol, symbols, sign, signs, relationship, inequality symbol, either, in place of, between, make the statement true, make a true statement, box, blank, in, to, completa, con, 填上, 填',
   ),
 ]);
 
 /** "using <, > or =" */
-const SYMBOL_LIST = /["“]?[<>=]["”]?(?:,? ?(?:or |o |或|या )?["“]?[<>=]["”]?){1,2}/;
+const SYMBOL_LIST = /\(?["“]?[<>=]["”]?(?:[,;]? ?(?:or |o |或|या )?["“]?[<>=]["”]?){1,2}\)?/;
 const BLANK = / ?[_○◯] ?| \? /;
 
 function compareExpressions(
@@ -81,7 +81,10 @@ function compareExpressions(
 function compareNumbers(problem: Problem): MethodResult | null {
   if (!/[_○◯?]|compar|比|तुलना/i.test(problem.text)) return null;
   const reading = readComparisonPhrases(
-    problem.text.replace(SYMBOL_LIST, ' ').replace(/_ ?[({]_+[)}]/, '_'),
+    problem.text
+      .replace(SYMBOL_LIST, ' ')
+      .replace(/_ ?[({]_+[)}]/, '_')
+      .replace(/(?:in place of|replace) (?:the|each) _/i, ''),
   );
   const { remainder } = reading;
   const hasBlank = BLANK.test(remainder);
@@ -104,11 +107,10 @@ function compareNumbers(problem: Problem): MethodResult | null {
 }
 
 function sortNumerals(
+  derivation: Derivation,
   numerals: Numeral[],
   isDescending: boolean,
-  problem: Problem,
-): [Derivation, Numeral[]] {
-  const derivation = new Derivation(problem.learner);
+): Numeral[] {
   addCommonFormSteps(derivation, numerals);
   const sorted = numerals.toSorted((a, b) => a.value.compare(b.value) * (isDescending ? -1 : 1));
   const nodes = sorted.map(({ node }) => node);
@@ -123,19 +125,21 @@ function sortNumerals(
     parameters: { list: nodes.map((node) => formatText(node)).join(', ') },
     diagram: createPointDiagram(sorted),
   });
-  return [derivation, sorted];
+  return sorted;
 }
 
 const ORDER_METHOD = createPhraseMethod(
   { required: [ASCENDING, DESCENDING], optional: [ORDER, NUMBER_WORDS] },
   (reading, problem) => {
-    const numerals = readNumberList(reading.remainder);
+    const expressions = splitList(reading.remainder).map(parseCapture);
     const isDescending = reading.hasInstruction(DESCENDING);
-    if (!numerals || numerals.length < 2 || isDescending === reading.hasInstruction(ASCENDING))
-      return null;
-    const [derivation, sorted] = sortNumerals(numerals, isDescending, problem);
+    if (expressions.length < 2 || isDescending === reading.hasInstruction(ASCENDING)) return null;
+    const derivation = new Derivation(problem.learner);
+    const numerals = expressions.map((expression) => evaluateSide(derivation, expression));
     const answer = createListAnswer(
-      sorted.map(({ node }) => node),
+      sortNumerals(derivation, numerals, isDescending).flatMap(
+        (numeral) => expressions[numerals.indexOf(numeral)] ?? [],
+      ),
       problem.learner.language,
     );
     return { derivation, topicIds: ['comparing-numbers'], answer };
@@ -149,7 +153,8 @@ const EXTREME_METHOD = createPhraseMethod(
     const [first, second, third] = numerals;
     const isGreatest = reading.hasInstruction(GREATEST);
     if (!first || !second || isGreatest === reading.hasInstruction(LEAST)) return null;
-    const [sortingDerivation, [extreme, runnerUp]] = sortNumerals(numerals, isGreatest, problem);
+    const sortingDerivation = new Derivation(problem.learner);
+    const [extreme, runnerUp] = sortNumerals(sortingDerivation, numerals, isGreatest);
     if (!extreme || runnerUp?.value.equals(extreme.value)) return null;
     return {
       derivation: third

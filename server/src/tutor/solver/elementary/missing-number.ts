@@ -14,7 +14,7 @@ import { splitOperation } from './plain-operation';
 import { LAST_ELEMENTARY_LEVEL } from './written-methods';
 
 const MISSING_NUMBER_WORDS = createInstruction(
-  `missing number, fill in the blank, fill in the blanks, fill in, número que falta, completa, 填空,
+  `missing number, missing numbers, missing factor, missing factor(s), missing factors, missing addend, missing value, fill in the blank, fill in the blanks, fill in, número que falta, completa, 填空,
    लुप्त संख्या, रिक्त स्थान भरिए`,
 );
 
@@ -41,9 +41,13 @@ const INVERSES = {
 /** Solves "7 + □ = 15" with the related fact, as it is done before algebra. */
 export const MISSING_NUMBER_METHOD: LineMethod = {
   instructions: [MISSING_NUMBER_WORDS],
-  solveLine({ line, learner }) {
+  solveLine({ line, learner, hasInstruction }) {
     if (line.kind !== 'relation' || line.operator !== '=') return null;
-    if (getGradeLevel(learner.grade) > LAST_ELEMENTARY_LEVEL) return null;
+    if (
+      getGradeLevel(learner.grade) > LAST_ELEMENTARY_LEVEL &&
+      !hasInstruction(MISSING_NUMBER_WORDS)
+    )
+      return null;
     const [side, total] =
       line.left.kind === 'number' ? [line.right, line.left] : [line.left, line.right];
     const operation = splitOperation(side);

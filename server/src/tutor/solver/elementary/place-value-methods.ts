@@ -101,7 +101,7 @@ function solveDigitAtPlace(captures: Captures, problem: Problem): MethodResult |
 }
 
 const EXPANDED_FORM = createInstruction(
-  `in expanded form, expanded form, in expanded notation, en forma desarrollada, forma desarrollada,
+  `in expanded form, expanded form, in expanded notation, expanded notation, en forma desarrollada, forma desarrollada,
    en notación desarrollada, 展开式, विस्तारित रूप में, प्रसारित रूप में`,
 );
 
@@ -171,6 +171,7 @@ const PLACE = String.raw`(?<place>[-\s\u0900-\u097fa-z]+?)`;
 export const PLACE_VALUE_METHODS: TextMethod[] = [
   createTemplateMethod(
     [
+      `(?:value of )?(?:the )?(?:indicated )?digit in the (?:given )?number ${DIGIT} in ${NUMBER}`,
       `(?:place value of )?(?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
       `(?:in|for) (?:the )?(?:number )?${NUMBER} (?:find|what is) the (?:place )?value of (?:the |each )?(?:digit )?${DIGIT}`,
       `(?:for each number find the )?place value of (?:the |each )?(?:given )?digits?(?: listed)?(?: in the (?:given )?numbers?)? ${NUMBER} ${DIGIT}`,
@@ -185,8 +186,9 @@ export const PLACE_VALUE_METHODS: TextMethod[] = [
   ),
   createTemplateMethod(
     [
-      `(?:(?:what|which) )?digit (?:is )?in the ${PLACE} place (?:of|in) (?:the number )?${NUMBER}`,
-      `${PLACE} digit (?:of|in) ${NUMBER}`,
+      `(?:(?:what|which) )?digit (?:is )?in the ${PLACE} (?:place|column|position) (?:of|in) (?:the number )?${NUMBER}`,
+      `${PLACE} digit (?:of|in) (?:the number )?${NUMBER}`,
+      `in (?:the number )?${NUMBER} (?:what|which) digit is in the ${PLACE} (?:place|column|position)`,
       `cifra de las ${PLACE} (?:de|en) ${NUMBER}`,
       `${NUMBER}\\s*的?(?<place>[个十百千万亿分]+位)上?的?(?:数字?)?`,
       `${NUMBER} में ${PLACE} का अंक`,

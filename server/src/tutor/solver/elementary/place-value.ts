@@ -22,7 +22,7 @@ function getNameKey(name: string): string {
 
 // prettier-ignore
 const OTHER_NAMES: [string, number][] = [
-  ['whole number', 0], ['whole', 0], ['integer', 0], ['unit', 0], ['dollar', 0], ['entero', 0], ['整数', 0],
+  ['whole number', 0], ['whole', 0], ['integer', 0], ['unit', 0], ['one', 0], ['dollar', 0], ['entero', 0], ['整数', 0],
   ['पूर्णांक', 0], ['cent', -2], ['penny', -2], ['millar', 3], ['unidad de mil', 3], ['millon', 6],
   ['सौ', 2], ['सैकड़े', 2],
 ];

@@ -3,33 +3,41 @@ import type { Diagram } from '../../diagrams/diagram-schema';
 import { PLACE_TEXT } from '../../locales/elementary/place-value';
 import type { RuleText } from '../../locales/rule-text';
 import { createDecimal } from '../../math/builders';
-import { formatText } from '../../math/format-text';
 import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
 import { roundToPlaces } from '../../math/rational';
+import { isStatement } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { createInstruction } from '../core/phrases';
+import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { readNumeralText } from '../core/number-list';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
 import { CHINESE_COUNTS } from '../core/rounding-request';
 import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
-import { isStatement } from '../../math/tree';
+import { parseCapture } from '../core/template';
+import { joinAnswers } from '../equations/join-answers';
+import { requireValue } from '../equations/strategy';
+import { evaluateSide } from './comparison';
 import { divideIntoDecimals } from './divide-numbers';
 import { getDigit, getPlaceName, highlightDigit, readPlaceName } from './place-value';
+import { readStatedNumeral } from './stated-number';
 
 const readPhrases = createPhraseReader([
+  ...OPERATION_INSTRUCTIONS,
   createInstruction(
     `round, round off, rounded, rounding, number, numbers, whole number, decimal, off, in the following,
-     round to the indicated place value, redondea, redondear, redondee, aproxima, aproximar, número,
+     round to the indicated place value, to the specified position, to the position, to the place, to the indicated place,
+     method of rounding, method of rounding whole numbers, rounding whole numbers, to, decimals, whole numbers, rational, irrational, redondea, redondear, redondee, aproxima, aproximar, número,
      四舍五入, 四舍五入法, पूर्णांकित, सन्निकटित, सन्निकटन`,
   ),
 ]);
 
 const NEAREST_PLACE = new RegExp(
   [
-    String.raw`to (?:the )?(?:nearest:? |closest )?((?:(?:ten|hundred)[- ])?(?!the|near|clos)[a-z]+(?: number)?)(?: place)?`,
+    String.raw`to (?:the )?(?:nearest:? |closest )?((?:(?:ten|hundred)[- ](?=thous|[mb]ill))?(?!the|near|clos)[a-z]+(?: number)?)(?: place)?`,
     String.raw`to (?:the )?nearest:? (10+|1|0?\.0*1)(?![\d,]|\.\d)`,
     String.raw`\b(?:al|a las?) ([a-z]+(?: de mil(?:lar|lon)?)?)(?: mas (?:cercan|proxim)[oa]s?)?`,
     String.raw`(?:精确)?到([个十百千万亿分]+位)|保留(整数)`,
@@ -41,9 +49,17 @@ const PLACE_COUNT =
   /(?:correct )?to (\d) (?:decimal places?|d\.?p\b)|\ba (\d) (?:decimales|cifras decimales)|保留([1-4一两二三四])位小数|(\d) दशमलव स्थान(?:ों)? तक/i;
 const DIGIT_COUNT =
   /(?:correct )?to (\d) (?:significant (?:figures?|digits?)|sig\.? ?figs?|s\.?f\b)|\ba (\d) cifras significativas|保留(\d)[位个]有效数字/i;
-/** A sentence with one number, followed by a request that points back to it. */
-const STATED_NUMBER =
-  /^\D+ (\$?\d+(?:\.\d+)?)[a-z ]*\. round (?:this number|this amount|it|the (?:number|price|population))\s*$/i;
+/** A request that points back to the number of an earlier sentence. */
+const BACK_REFERENCE =
+  /[.,] round(?: (?:this|that|the) \w+| it)?[: ]*(?: (?:dollars?|people|kilometers|miles))?[.;]?$/i;
+/** "To the nearest ⓐ hundredth ⓑ tenth" and "to the nearest ten, hundred and thousand". */
+const PLACE_LIST =
+  /to the nearest:? ((?:(?:[ⓐ-ⓔ] |\([a-e]\) |,? and |, |(?<=nearest:? ))(?:the nearest )?(?:(?:ten|hundred)[- ](?=thous|mill))?(?:whole number|[a-z]+),? ?){2,})(?=[.:]|$)/i;
+const PLACE_LIST_SEPARATOR = /(?:[ⓐ-ⓔ,]|\([a-e]\)|\band\b|the nearest)/i;
+
+const RESULT_REQUEST =
+  /and round|round the (?:answer|result|sum|difference|product|quotient)|correct to/i;
+const UNENDING_DECIMAL = /^(-?\d*\.(\d+))(?:\.{3}|…)$/;
 
 function createNeighbourDiagram(value: Fraction, exponent: number): Diagram {
   const unit = getPowerOfTen(exponent);
@@ -111,14 +127,49 @@ function roundNumeral(
   return { derivation, topicIds: ['rounding'], answer };
 }
 
+/** Reads a number, or works out a calculation. An ellipsis needs a digit beyond `placeCount`. */
+function readRoundedNumeral(derivation: Derivation, text: string, placeCount: number): Numeral {
+  const [, digits, decimals = ''] = UNENDING_DECIMAL.exec(text) ?? [];
+  const shownText = digits && decimals.length > placeCount ? digits : text;
+  return evaluateSide(derivation, parseCapture(shownText.replace(/^\$/, '')));
+}
+
 function getCapture(match: RegExpMatchArray): string {
   return match.slice(1).find(Boolean) ?? '';
+}
+
+/** Rounds one number to each place of a list. */
+export function roundToEachPlace(problem: Problem): MethodResult | null {
+  const match = PLACE_LIST.exec(problem.sourceText);
+  const names =
+    match?.[1]
+      ?.split(PLACE_LIST_SEPARATOR)
+      .map((name) => name.trim())
+      .filter(Boolean) ?? [];
+  const exponents = names.map((name) => readPlaceName(name));
+  const numeral =
+    match && readNumeralText(readPhrases(problem.sourceText.replace(match[0], ' ')).remainder);
+  if (!numeral || exponents.length < 2 || !exponents.every((exponent) => exponent !== undefined))
+    return null;
+  const derivation = new Derivation(problem.learner);
+  const answers = exponents.map((exponent) => {
+    const result = isFractionForm(numeral) ? null : roundNumeral(numeral, exponent, problem);
+    result?.derivation.steps.forEach((step) => derivation.addStep(step));
+    return requireValue(result?.answer, 'a decimal to round');
+  });
+  return { derivation, topicIds: ['rounding'], answer: joinAnswers(answers) };
 }
 
 /** "Round 4,678 to the nearest hundred". */
 export function roundByText(problem: Problem): MethodResult | null {
   const { text } = problem;
-  if (problem.decimalPlaces !== null) return null;
+  const derivation = new Derivation(problem.learner);
+  if (problem.decimalPlaces !== null) {
+    const numeral = /\d(?:\.{3}|…)/.test(text)
+      ? readRoundedNumeral(derivation, readPhrases(text).remainder, problem.decimalPlaces)
+      : readStatedNumeral(text);
+    return numeral && roundNumeral(numeral, -problem.decimalPlaces, problem);
+  }
   if (!/round|nearest|correct to|redonde|aproxim|四舍五入|精确到|保留|निकटतम|स्थान/i.test(text))
     return null;
   const placeMatch = [...text.matchAll(NEAREST_PLACE)].find(
@@ -128,17 +179,28 @@ export function roundByText(problem: Problem): MethodResult | null {
   const match = placeMatch ?? digitCountMatch ?? PLACE_COUNT.exec(text);
   if (!match) return null;
   const request = text.replace(match[0], ' ');
-  const remainder = STATED_NUMBER.exec(request)?.[1] ?? readPhrases(request).remainder;
-  const numeral = readNumeralText(remainder.replace(/^\$/, ''));
-  if (!numeral) return null;
-
   const capture = getCapture(match);
   const count = CHINESE_COUNTS[capture] ?? Number(capture);
-  const countedExponent = digitCountMatch ? getLeadingExponent(numeral.value) + 1 - count : -count;
-  const exponent = placeMatch ? readPlaceName(capture) : countedExponent;
+  const placeExponent = placeMatch ? readPlaceName(capture) : -count;
+  const numeral = BACK_REFERENCE.test(request)
+    ? readStatedNumeral(request.replace(BACK_REFERENCE, ''))
+    : readRoundedNumeral(
+        derivation,
+        readPhrases(request).remainder,
+        digitCountMatch ? Infinity : -(placeExponent ?? 0),
+      );
+  // In "Round the numbers: 12 + 27" the operands are to be rounded, not the result.
+  const roundsOperands = derivation.steps.length > 0 && !RESULT_REQUEST.test(text);
+  if (!numeral || roundsOperands) return null;
+
+  const exponent =
+    match === digitCountMatch ? getLeadingExponent(numeral.value) + 1 - count : placeExponent;
   const findDigitText =
     match === digitCountMatch ? PLACE_TEXT.findSignificantDigit : PLACE_TEXT.findRoundingDigit;
-  return exponent === undefined ? null : roundNumeral(numeral, exponent, problem, findDigitText);
+  const result =
+    exponent === undefined ? null : roundNumeral(numeral, exponent, problem, findDigitText);
+  result?.derivation.steps.unshift(...derivation.steps);
+  return result;
 }
 
 /** "Round to the nearest tenth: 0.67", where the request is already read as `decimalPlaces`. */

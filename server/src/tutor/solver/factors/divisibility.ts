@@ -66,13 +66,18 @@ function addDivisibilitySteps(
   return remainder === 0;
 }
 
-const DIVISORS = String.raw`(?<divisors>(?:[\d,\s]|and|by)+?)`;
-const WHETHER = '(?:(?:use|using) the divisibility tests (?:to )?determine )?(?:whether|if)';
+const DIVISORS = String.raw`(?<divisors>(?:[\d,\s]|and|or|by)+?)`;
+const WHETHER =
+  '(?:(?:use|using) the divisibility tests (?:to )?determine )?(?:(?:state|specify|tell|decide) )?(?:whether|if)';
+
+const SEVERAL_DIVISORS_REMARK =
+  '(?:(?:a number|some numbers) may be divisible by more than 1(?: number)?|write ["“]?none["”]? if [a-z\\s]+(?:other than 1)?)';
 
 const DIVISIBILITY_METHOD = createTemplateMethod(
   [
     `(?:is|${WHETHER}) {number} (?:is )?(?:divisible by|a multiple of) ${DIVISORS}`,
-    `${WHETHER} (?:each|the given|the) number is (?:divisible by|a multiple of) ${DIVISORS}[.:] {number}`,
+    `(?:${WHETHER}|(?:state )?which of) (?:each|the)(?: (?:given|following|whole))* numbers? (?:is|are) (?:divisible by|a multiple of) ${DIVISORS}[.:] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
+    'does {divisors} divide {number}(?: evenly)?',
     `(?:is|${WHETHER}) {divisors} (?:is )?a (?:factor|divisor) of {number}`,
     '(?:es )?{number} (?:es )?(?:divisible (?:por|entre)|multiplo de) {divisors}',
     '{number}能被{divisors}整除吗',
@@ -81,7 +86,9 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
   ],
   (captures, { learner }) => {
     const number = parseWholeNumber(captures.number);
-    const divisors = parseWholeNumbers(captures.divisors?.replaceAll('by ', ''));
+    const divisors = parseWholeNumbers(
+      captures.divisors?.replaceAll('by ', '').replace(/\bor\b/, 'and'),
+    );
     const derivation = new Derivation(learner);
     const accepted = divisors.filter((divisor) =>
       addDivisibilitySteps(derivation, number, divisor),

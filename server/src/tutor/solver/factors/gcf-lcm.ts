@@ -1,13 +1,17 @@
 import { getGradeLevel } from '../../learner';
 import { COMMON_FACTOR_TEXT } from '../../locales/factors/common-factors';
 import { FACTOR_TEXT } from '../../locales/factors/factors';
+import { COMMON_NUMBER_NAMES } from '../../locales/factors/words';
 import { createEquation, createRational } from '../../math/builders';
 import { getGcd, getLcm } from '../../math/rational';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { readNumberList } from '../core/number-list';
-import { createPhraseMethod } from '../core/phrase-method';
+import { createPhraseMethod, type PhraseReading } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { LAST_ELEMENTARY_LEVEL } from '../elementary/written-methods';
+import { joinAnswers } from '../equations/join-answers';
+import { assertSupported } from '../equations/strategy';
 import {
   createFactorProduct,
   createRange,
@@ -43,7 +47,7 @@ const BY_PRIMES = createInstruction(
 );
 const LIST_WORDS = createInstruction(
   `numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的,
-   collection, group, whole numbers`,
+   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers`,
 );
 
 function addListingSteps(
@@ -81,7 +85,10 @@ function addPrimeSteps(
   result: number,
 ): void {
   const factorizations = numbers.map(getPrimeFactors);
-  for (const number of numbers.filter((candidate) => candidate > 1)) {
+  const isFactored = derivation.steps.some(
+    ({ text }) => text === COMMON_FACTOR_TEXT.factorNumber || text === COMMON_FACTOR_TEXT.keepPrime,
+  );
+  for (const number of numbers.filter((candidate) => candidate > 1 && !isFactored)) {
     const primes = getPrimeFactors(number);
     const product = createFactorProduct(primes);
     derivation.addStep({
@@ -119,6 +126,12 @@ function addPrimeSteps(
   });
 }
 
+/** Adds the steps that find the least common multiple of `numbers` from their prime factors. */
+export function addLcmSteps(derivation: Derivation, numbers: number[]): void {
+  const checked = parseWholeNumbers(numbers.join(', '));
+  addPrimeSteps(derivation, checked, false, Number(checked.map(BigInt).reduce(getLcm)));
+}
+
 function readDenominators(text: string): string | undefined {
   const numerals = readNumberList(text);
   if (!numerals?.some(({ form }) => form === 'fraction')) return text;
@@ -126,19 +139,39 @@ function readDenominators(text: string): string | undefined {
   return hasDecimal ? undefined : numerals.map(({ denominator }) => denominator).join(', ');
 }
 
+function addCommonNumberSteps(
+  derivation: Derivation,
+  numbers: number[],
+  isGcf: boolean,
+  { hasInstruction }: PhraseReading,
+): void {
+  const result = Number(numbers.map(BigInt).reduce(isGcf ? getGcd : getLcm));
+  assertSupported(Number.isSafeInteger(result), 'a safe integer');
+  const listLength = Math.max(
+    ...numbers.map((number) => (isGcf ? getDivisors(number).length : result / number)),
+  );
+  const prefersLists =
+    getGradeLevel(derivation.learner.grade) <= LAST_ELEMENTARY_LEVEL && !hasInstruction(BY_PRIMES);
+  const usesLists = hasInstruction(BY_LISTING)
+    ? listLength <= 4 * MAX_LISTED_COUNT
+    : prefersLists && listLength <= MAX_LISTED_COUNT;
+  (usesLists ? addListingSteps : addPrimeSteps)(derivation, numbers, isGcf, result);
+}
+
 export const GCF_LCM_METHOD = createPhraseMethod(
   { required: [GCF, LCM, LCD], optional: [BY_LISTING, BY_PRIMES, LIST_WORDS] },
-  (reading, { learner }) => {
-    if ([GCF, LCM, LCD].filter((instruction) => reading.hasInstruction(instruction)).length > 1)
-      return null;
-    const isGcf = reading.hasInstruction(GCF);
+  (reading, { learner, text }) => {
+    const requested = [GCF, LCM, LCD].filter((instruction) => reading.hasInstruction(instruction));
+    const isPair =
+      requested.length === 2 &&
+      !requested.includes(LCD) &&
+      /\b(?:and|y)\b|[和与]|और/.test(text.replace(reading.remainder, ''));
+    if (requested.length > 1 && !isPair) return null;
     const listText = reading.hasInstruction(LCD)
       ? readDenominators(reading.remainder)
       : reading.remainder;
     const numbers = parseWholeNumbers(listText);
     if (numbers.length < 2 || numbers.length > MAX_NUMBER_COUNT) return null;
-    const result = Number(numbers.map(BigInt).reduce(isGcf ? getGcd : getLcm));
-    if (!Number.isSafeInteger(result)) return null;
 
     const derivation = new Derivation(learner);
     if (listText !== reading.remainder) {
@@ -148,15 +181,16 @@ export const GCF_LCM_METHOD = createPhraseMethod(
         parameters: { list: numbers.join(', ') },
       });
     }
-    const listLength = Math.max(
-      ...numbers.map((number) => (isGcf ? getDivisors(number).length : result / number)),
-    );
-    const prefersLists =
-      getGradeLevel(learner.grade) <= LAST_ELEMENTARY_LEVEL && !reading.hasInstruction(BY_PRIMES);
-    const usesLists = reading.hasInstruction(BY_LISTING)
-      ? listLength <= 4 * MAX_LISTED_COUNT
-      : prefersLists && listLength <= MAX_LISTED_COUNT;
-    (usesLists ? addListingSteps : addPrimeSteps)(derivation, numbers, isGcf, result);
-    return { derivation, topicIds: ['gcf-and-lcm'] };
+    const answers = requested.map((instruction) => {
+      addCommonNumberSteps(derivation, numbers, instruction === GCF, reading);
+      const answer = createLineAnswer(derivation.line, learner.language);
+      const name = COMMON_NUMBER_NAMES[instruction === GCF ? 'gcf' : 'lcm'][learner.language];
+      return { ...answer, text: `${name} = ${answer.text}` };
+    });
+    return {
+      derivation,
+      topicIds: ['gcf-and-lcm'],
+      answer: isPair ? joinAnswers(answers) : undefined,
+    };
   },
 );

@@ -26,18 +26,18 @@ const MAX_MULTIPLE_COUNT = 30;
 
 const NUMBER_WORDS = createInstruction(
   `number, numbers, a, all, list, name, número, todos, todas, escribe, 的, 所有, 全部, 写出, 有哪些, 把, सभी, संख्या,
-   whole number, natural number, positive`,
+   whole number, whole numbers, natural number, natural numbers, positive, each of, in`,
 );
 const PRIME_FACTORIZATION = createInstruction(
   `prime factorization, prime factorisation, prime factorize, prime factorise, prime decomposition,
    prime-power factorization,
-   prime factors, as a product of primes, as a product of prime factors, as a product of its prime factors,
+   prime factors, as a product of primes, as the product of primes, as a product of prime numbers, until all the factors are prime numbers, as a product of prime factors, as a product of its prime factors,
    as the product of its prime factors, into primes, into prime factors, factor tree, factor, factorize, factorise,
    en factores primos, factores primos, factorización prima, 分解质因数, 质因数分解, अभाज्य गुणनखंडन,
    अभाज्य गुणनखंड, अभाज्य गुणनखण्ड`,
 );
 const FACTORIZATION_WORDS = createInstruction(
-  'method, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents',
+  'method, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, for repeated factors, a factor tree',
 );
 const FACTORS = createInstruction(
   'factors, divisors, factor pairs, divisores, factores, 因数, 约数, गुणनखंड, गुणनखण्ड',
@@ -46,7 +46,7 @@ const PRIME = createInstruction('prime, primo, 质数, 素数, अभाज्�
 const COMPOSITE = createInstruction('composite, compuesto, 合数, भाज्य');
 const QUESTION_WORDS = createInstruction(
   `whether, or, identify, as, es, un, o, 是, 是不是, 还是, 吗, क्या, एक, या,
-   tell, state, decide, classify`,
+   tell, state, decide, classify, which, are, which are`,
 );
 
 function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | null {
@@ -127,7 +127,7 @@ const PRIMALITY_METHOD = createPhraseMethod(
   (reading, { learner, sourceText }) => {
     const number = parseWholeNumber(reading.remainder);
     const isQuestion =
-      /\b(?:is|es|or)\b|是|है/i.test(sourceText) && !/what is|find/i.test(sourceText);
+      /\b(?:is|es|or|are)\b|是|है/i.test(sourceText) && !/what is|find (?!wh|if)/i.test(sourceText);
     if (!isQuestion || (getPrimeFactors(number)[0] ?? 0) > MAX_TESTED_PRIME) return null;
     const derivation = new Derivation(learner);
     let kind: keyof typeof PRIMALITY_WORDS = 'neither';
@@ -145,11 +145,14 @@ const PRIMALITY_METHOD = createPhraseMethod(
   },
 );
 
+const EACH_NUMBER = '(?:the|each)(?: (?:of|the|given|following|whole|numbers?))*';
+
 const MULTIPLES_METHOD = createTemplateMethod(
   [
-    '(?:(?:list|write|name) )?(?:the )?(?:first {count} )?multiples of {number}',
-    '(?:(?:list|write|name) )?(?:all )?(?:the )?multiples of {number} (?:that are )?(?:less than|below|under) {bound}',
-    'list all the multiples less than {bound} for the given number {number}',
+    '(?:(?:list|write(?: down)?|name) )?(?:the )?(?:first {count} )?multiples of {number}',
+    '(?:(?:list|write(?: down)?|name) )?(?:all )?(?:the )?multiples of {number} (?:that are )?(?:less than|below|under) {bound}',
+    `(?:list )?(?:all )?(?:the )?multiples less than {bound} (?:for|of) ${EACH_NUMBER} {number}`,
+    `(?:(?:list|write(?: down)?|name) )?(?:the )?first {count} multiples (?:for|of) ${EACH_NUMBER} {number}`,
     '(?:escribe los )?(?:primeros {count} )?multiplos de {number}',
     '(?:写出)?{number}的前{count}个倍数',
     '{number} के पहले {count} गुणज(?: लिखिए)?',

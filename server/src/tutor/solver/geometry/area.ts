@@ -3,6 +3,7 @@ import { fillPlaceholders, type TextParameters } from '../../locales/rule-text';
 import type { Area, Generator } from '../core/method';
 import type { Random } from '../core/random';
 import { solveMissingAngle } from './angles';
+import { POLYGON_ANGLE_METHODS } from './polygon-angles';
 import { solveMeasures } from './solve-measures';
 
 export function createPracticeGenerator(
@@ -31,7 +32,7 @@ function pickSides(random: Random): TextParameters {
 
 export const GEOMETRY_AREA: Area = {
   lineMethods: [],
-  textMethods: [solveMeasures, solveMissingAngle],
+  textMethods: [solveMeasures, solveMissingAngle, ...POLYGON_ANGLE_METHODS],
   generators: {
     perimeter: createPracticeGenerator('perimeter', pickSides),
     area: createPracticeGenerator('area', pickSides),

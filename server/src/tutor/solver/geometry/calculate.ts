@@ -3,7 +3,9 @@ import { MEASURE_TEXT } from '../../locales/geometry/measures';
 import { createDecimal, createRational, createRelation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { countDecimalPlaces, isInteger } from '../../math/rational';
-import type { Derivation } from '../core/derivation';
+import type { Answer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { isFractionForm, readNumeral } from '../core/numeral';
 import { applyRules, type Rule } from '../core/rewrite';
 import { roundExpression, roundLine } from '../core/round-line';
@@ -73,4 +75,22 @@ export function finishMeasure(derivation: Derivation, decimalPlaces: number | nu
     text: MEASURE_TEXT.approximate,
     parameters: { result },
   });
+}
+
+/** Answers with the current equation. An irrational result is followed by its approximation. */
+export function createMeasureAnswer(derivation: Derivation, unit: string | undefined): Answer {
+  const { language } = derivation.learner;
+  const { right } = getRelation(derivation);
+  const answer = createLineAnswer(derivation.line, language, unit);
+  if (readNumeral(right)) return answer;
+  const rounded = createLineAnswer(
+    roundExpression(right, APPROXIMATION_DECIMAL_PLACES),
+    language,
+    unit,
+  );
+  return {
+    ...answer,
+    text: `${answer.text} ≈ ${rounded.text}`,
+    markup: `${answer.markup} \\approx ${rounded.markup}`,
+  };
 }

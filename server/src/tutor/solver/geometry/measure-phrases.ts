@@ -1,11 +1,16 @@
 import type { Measure, ShapeName } from './shapes';
 
-export const SHAPE_PHRASES: Record<ShapeName, string> = {
+/** A sector's unit of angle is read from the angle itself. */
+export const SHAPE_PHRASES: Record<Exclude<ShapeName, 'sectorInRadians'>, string> = {
+  sectorInDegrees: 'sector, circular sector, sector circular, 扇形, त्रिज्यखंड',
+  kite: 'kite, cometa, deltoide, 筝形, पतंग',
+  prism: 'prism, prisma, 棱柱, प्रिज़्म',
+  pyramid: 'pyramid, pirámide, 棱锥, पिरामिड',
   rectangle: 'rectangle, rectangular, rectángulo, 长方形, 矩形, आयत, आयताकार',
-  square: 'square, cuadrado, 正方形, वर्ग, वर्गाकार',
+  square: 'square, squares, cuadrado, 正方形, वर्ग, वर्गाकार',
   triangle: 'triangle, triangular, triángulo, 三角形, त्रिभुज',
   rightTriangle: `right triangle, right-angled triangle, right angled triangle, right-angle triangle, pythagorean theorem,
-    pythagoras, pythagoras theorem, pythagoras' theorem, triángulo rectángulo, teorema de pitágoras, 直角三角形, 勾股定理, समकोण त्रिभुज`,
+    pythagoras, pythagoras theorem, pythagoras' theorem, theorem of pythagoras, pythagoras's theorem, triángulo rectángulo, teorema de pitágoras, 直角三角形, 勾股定理, समकोण त्रिभुज`,
   equilateralTriangle: 'equilateral triangle, triángulo equilátero, 等边三角形, समबाहु त्रिभुज',
   isoscelesTriangle: 'isosceles triangle, triángulo isósceles, 等腰三角形, समद्विबाहु त्रिभुज',
   parallelogram: 'parallelogram, paralelogramo, 平行四边形, समांतर चतुर्भुज',
@@ -18,12 +23,13 @@ export const SHAPE_PHRASES: Record<ShapeName, string> = {
   semicircle: 'semicircle, semi-circle, semicírculo, 半圆, अर्धवृत्त',
   cuboid: `cuboid, box, rectangular box, rectangular prism, rectangular solid, right rectangular prism, ortoedro, caja,
     prisma rectangular, 长方体, घनाभ`,
-  cube: 'cube, cubo, 正方体, 立方体, घन',
-  sphere: 'sphere, spherical, ball, globe, baseball, basketball, esfera, 球, 球体, गोला, गोले',
+  cube: 'cube, cubes, cube-shaped, cubo, 正方体, 立方体, घन',
+  sphere:
+    'sphere, spheres, spherical, ball, globe, baseball, basketball, esfera, 球, 球体, गोला, गोले',
   hemisphere: 'hemisphere, semiesfera, 半球, अर्धगोले',
   cylinder:
-    'cylinder, cylindrical, circular cylinder, right circular cylinder, cilindro, 圆柱, 圆柱体, बेलन',
-  cone: 'cone, conical, cone-shaped, circular cone, right circular cone, cono, 圆锥, शंकु',
+    'cylinder, cylinders, cylindrical, circular cylinder, right circular cylinder, cilindro, 圆柱, 圆柱体, बेलन',
+  cone: 'cone, cones, conical, cone-shaped, circular cone, right circular cone, cono, 圆锥, शंकु',
   squarePyramid: 'square pyramid, square-based pyramid, pirámide cuadrangular, 正四棱锥',
   rectangularPyramid: 'rectangular pyramid, pirámide rectangular',
 };
@@ -37,8 +43,8 @@ export const MEASURE_PHRASES: Record<Measure, string> = {
     dimensiones, 边长, 棱长, 三边, भुजा, भुजाएँ, भुजाएं, किनारा`,
   leg: 'leg, legs, 2 legs, one leg, 1 leg, cateto, catetos, 直角边, 两条直角边, 两直角边, 一条直角边, 另一条直角边',
   hypotenuse: 'hypotenuse, hipotenusa, 斜边, कर्ण',
-  radius: 'radius, base radius, r =, radio, 半径, 底面半径, त्रिज्या',
-  diameter: 'diameter, base diameter, diámetro, 直径, 底面直径, व्यास',
+  radius: 'radius, radii, base radius, r =, radio, 半径, 底面半径, त्रिज्या',
+  diameter: 'diameter, d =, base diameter, diámetro, 直径, 底面直径, व्यास',
   diagonal: 'diagonal, diagonals, diagonales, 对角线, विकर्ण',
   slantHeight: 'slant height, generatriz, 母线, तिर्यक ऊँचाई',
   perimeter: 'perimeter, perímetro, 周长, परिमाप',
@@ -49,12 +55,18 @@ export const MEASURE_PHRASES: Record<Measure, string> = {
     'surface area, total surface area, área total, área superficial, 表面积, पृष्ठीय क्षेत्रफल, कुल पृष्ठीय क्षेत्रफल',
   lateralArea:
     'lateral area, lateral surface area, curved surface area, área lateral, 侧面积, वक्र पृष्ठीय क्षेत्रफल',
+  baseArea:
+    'base area, area of the base, area of its base, área de la base, 底面积, आधार का क्षेत्रफल',
+  arcLength: `arc, arc length, circular arc, length of the arc, length of an arc, length of a circular arc,
+    length of the circular arc, arco, longitud del arco, longitud de arco, 弧长, चाप की लंबाई`,
+  angle: 'angle, central angle, θ =, ángulo, ángulo central, 圆心角, कोण, केंद्रीय कोण',
   volume: 'volume, volumen, 体积, आयतन',
 };
 
 /** Words for things with a shape, for the method, and for which side is meant when only one is left. */
 export const IGNORED_MEASURE_PHRASES = `shape, shaped, in the shape of, properties, property, formula, geometry, other,
-  third, missing, unknown, remaining, equal, in terms of pi, in terms of π, exact, triangles, rectangles, circles, trapezoids,
+  third, missing, unknown, remaining, equal, in terms of pi, in terms of π, exact, heron's formula, heron’s formula, intercepted, subtended, subtends, along,
+  information, measurements, shapes, figure, given, triangles, rectangles, circles, trapezoids,
   triangle properties, rectangle properties, garden, field, room, floor, window, rug, carpet, table, tabletop, pool, mirror, sign,
   flag, park, lot, plot, poster, picture, tile, sail, door, painting, patio, pond, plate, pizza, clock, suitcase, crate,
   drum, van, dish, lid, grill, road, tent, beach, fire pit, exactly like, assume, ’s, 's, can, tank, silo, playground, lawn, otro, tercer, jardín, terreno, mesa, 花坛, 操场, 一块, मैदान, बगीचे, तीसरी, दूसरी`;

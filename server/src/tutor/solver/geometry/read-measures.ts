@@ -1,11 +1,15 @@
+import Fraction from 'fraction.js';
 import { createConstant, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
+import { evaluateNumeric } from '../../verifier/evaluate';
 import { foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
+import { assertSupported } from '../equations/strategy';
 import { findQuantities, type Quantity, type QuantityMatch } from '../units/quantity';
 import { readUnitAt } from '../units/read-unit';
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
+import { nameLetteredSides, putNamesFirst } from './reword-measures';
 import type { Measure, ShapeName } from './shapes';
 import { createPhraseScanner } from './vocabulary';
 
@@ -16,9 +20,11 @@ export interface MeasureRequest {
   targets: Measure[];
   /** The approximation of π that the problem prescribes. */
   piValue: Expression | null;
+  /** Set when the problem asks to approximate and prescribes neither π nor a precision. */
+  isApproximate: boolean;
 }
 
-type Tag = ShapeName | Measure | 'quantity' | 'copula';
+type Tag = keyof typeof SHAPE_PHRASES | Measure | 'quantity' | 'copula';
 
 const scanPhrases = createPhraseScanner<Tag>(
   {
@@ -30,78 +36,58 @@ const scanPhrases = createPhraseScanner<Tag>(
   IGNORED_MEASURE_PHRASES,
 );
 
-const PI_VALUE = String.raw`(3\.14\d*|22/7)`;
+const PI_VALUE = String.raw`(3[.,]14\d*|\(?22/7\)?)`;
 const PI_REQUEST = new RegExp(
-  String.raw`(?:(?:use|using|take|taking|usa|usando|toma) )?(?:(?:π|pi|圆周率) ?(?:=|≈|as|como|取) ?${PI_VALUE}(?: लीजिए| लें)?|${PI_VALUE} (?:for|as|para) (?:π|pi))`,
+  String.raw`(?:(?:use|using|take|taking|usa|usando|toma) )?(?:(?:π|pi|圆周率) ?(?:=|≈|as|como|取) ?${PI_VALUE}(?: लीजिए| लें)?|${PI_VALUE} (?:for|as|para) ?(?:π|pi))`,
   'i',
 );
 /** These may lack a face, so their surface area is not that of the solid. */
 const OPEN_CONTAINER = /pool|pond|tank|room|silo|tent|dish/i;
 const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 of (?=the|its)/gi;
 const GENERIC_UNIT = /(?<=#) (?:square |cubic )?units?\b/g;
-const PYTHAGOREAN_CUE = /pythagor|right triangle/i;
-const LINEAR_MEASURE = 'side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
-const ADJECTIVE_MEASURES: Record<string, string> = {
-  long: 'length',
-  wide: 'width',
-  high: 'height',
-  tall: 'height',
-  deep: 'height',
-  across: 'diameter',
-};
+const APPROXIMATION = /\b(?:approximate(?:ly)?|aproxima(?:d[oa])?)\b|近似|लगभग/i;
+const FRACTION_REMARK = /if measurements are given in fractions, leave answers in fraction form/i;
+/** In a story these words may name a part, a second figure or another calculation. */
+const ALTERING_WORD =
+  /half|halves|quarter|semi|part|piece|slice|open|hollow|without|inside|outside|inscrib|circumscrib|around|surround|border|path|walk|frame|similar|scale|doubl|twice|tripl|times|more|less|fewer|cut|remov|fold|roll|stack|top|bottom|face|wall|cost|fill|full|empty|oval|ellip|ring|annul|segment|shad|agon|lateral|cross|^not$|^no$|^\w+(?:er|est)$(?<!water|barber|paper|container|soccer|counter|poster|her)/;
+const RADIANS = String.raw`\(?\d*\.?\d* ?π(?:/\d+)?\)?(?:/\d+)?\.?(?: rad(?:ians?|ianes)?\b)?|[\d./]+ rad(?:ians?|ianes)?\b`;
+const CENTRAL_ANGLE = new RegExp(
+  String.raw`(?:(?:central )?angle|angulo(?: central)?|圆心角|(?:केंद्रीय )?कोण|θ)(?: θ)? ?(?:of|is|measures|measuring|de|=|[为是])? ?(?:(?<degrees>[\d.]+) ?(?:°|degrees|grados|度)|(?<radians>${RADIANS}))`,
+  'i',
+);
 
-/** In a² + b² = c² the legs are a and b, and the hypotenuse is c. */
-function nameLetteredSides(text: string): string {
-  const givenLetters = [...text.matchAll(/\b([abc]) ?= ?\d/g)].map(([, letter]) => letter);
-  if (!PYTHAGOREAN_CUE.test(text) || new Set(givenLetters).size !== 2) return text;
-  const missingLetter = ['a', 'b', 'c'].find((letter) => !givenLetters.includes(letter));
-  return text
-    .replace(/\b(?:legs? )?[ab] ?=/g, 'leg')
-    .replace(/\b(?:hypotenuse )?c ?=/, 'hypotenuse')
-    .replace(
-      new RegExp(`missing (?:side length|side|length)|(?<=[Ff]ind )${missingLetter}\\b`),
-      missingLetter === 'c' ? 'hypotenuse' : 'leg',
-    );
+/** Unknown words may introduce the thing before its first measure, and be repeated later. */
+function createStoryWordTest(): (word: string, precedingTags: Tag[]) => boolean {
+  const introducedWords = new Set<string>();
+  return (word, precedingTags) => {
+    const stem = word.replace(/['’]?s$/, '');
+    const isIntroduction = !precedingTags.includes('quantity');
+    if (isIntroduction && !ALTERING_WORD.test(word)) introducedWords.add(stem);
+    return introducedWords.has(stem);
+  };
 }
 
-/** Rewrites the other ways to attach a name to a number, marked "#", into "name #". */
-function putNamesFirst(text: string): string {
-  return text
-    .replace(/with the given (radius|diameter|side) ?[.:][ .]*(?=#)/, '$1 ')
-    .replace(
-      /with (?:the )?given (?:radius and height|dimensions|radius|circumference)(?= ?[.:])/,
-      '',
-    )
-    .replace(
-      new RegExp(
-        `lengths? of (?=(?:(?:the|each|its|an?|one|of|other|third|missing) )*(?:${LINEAR_MEASURE}))`,
-        'g',
-      ),
-      '',
-    )
-    .replace(new RegExp(`(${LINEAR_MEASURE})(s?) (?:(?:of|with|has|have) )?lengths?`, 'g'), '$1$2')
-    .replace(new RegExp(`how long (?=(?:is|are) .*(?:${LINEAR_MEASURE}))`), '')
-    .replace(/\b(?:(leg) [ab]|(hypotenuse) c)(?= (?:is|measures) #)/g, '$1$2')
-    .replace(/(直角边|斜边|对角线|底边|母线)的?长度?/g, '$1')
-    .replace(new RegExp(`((?:${LINEAR_MEASURE})s? (?:is |are |of )?#) long`, 'g'), '$1')
-    .replace(
-      new RegExp(
-        `(?<=\\ban? )#\\.? (${LINEAR_MEASURE})|#\\.? (${LINEAR_MEASURE})(?= (?:circle|sphere|square|cube))`,
-        'g',
-      ),
-      '$1$2 #',
-    )
-    .replace(/#\.? (?:on|per) (?:each |a )?(side|edge)/g, '$1 #')
-    .replace(
-      /#\.? (long|wide|high|tall|deep|across)/g,
-      (_match, word: string) => `${ADJECTIVE_MEASURES[word] ?? word} #`,
-    )
-    .replace(
-      /# (?:de|in) (largo|ancho|alto|altura|radio|diametro|lado|base|arista|length|width|height|diameter)/g,
-      '$1 #',
-    )
-    .replace(/#\.?(?: ?(?:by|x|×|por) ?#\.?)+/g, 'dimensions $&')
-    .replace(/(?<=#\.?) ?(?:x|×) ?(?=#)/g, ' ');
+/** Takes the central angle of a sector out of `text`. It has no unit of length. */
+function extractAngle(text: string): {
+  text: string;
+  givens: MeasureRequest['givens'];
+  isInDegrees: boolean;
+} {
+  const { degrees, radians } = CENTRAL_ANGLE.exec(text)?.groups ?? {};
+  const node = tryParseExpression(degrees ?? radians?.replace(/\.?(?: rad.*)?$/i, '') ?? '');
+  if (!node)
+    return {
+      text: text.replace(/in (?:degrees|radians)/i, ''),
+      givens: [],
+      isInDegrees: /degrees/i.test(text),
+    };
+  const value = new Fraction(evaluateNumeric(node));
+  assertSupported(value.lte(degrees ? 360 : 2 * Math.PI + 1e-9), 'at most one full turn');
+  return {
+    text: text.replace(CENTRAL_ANGLE, ''),
+    givens: [{ measure: 'angle', quantity: { value, node, unit: [] } }],
+    isInDegrees: degrees !== undefined,
+  };
 }
 
 /** Gives each quantity the name before it, or, in Hindi word order, the name after it. Other names are asked for. */
@@ -146,8 +132,17 @@ function includePi(quantity: QuantityMatch, text: string): QuantityMatch {
   return { ...quantity, node: createProduct([quantity.node, createConstant('pi')]), unit, end };
 }
 
-function getShapeNames(tags: Tag[], text: string): ShapeName[] {
-  const names = [...new Set(tags.filter((tag): tag is ShapeName => tag in SHAPE_PHRASES))];
+function getShapeNames(tags: Tag[], text: string, isInDegrees: boolean): ShapeName[] {
+  const names = [...new Set(tags.filter((tag): tag is Tag & ShapeName => tag in SHAPE_PHRASES))];
+  if (tags.includes('sectorInDegrees') || tags.includes('arcLength')) {
+    const hasOtherShape = names.some((name) => name !== 'circle' && name !== 'sectorInDegrees');
+    // "The area of the circle" beside an arc is not that of the sector.
+    const isSectorMeant =
+      tags.includes('sectorInDegrees') || !(tags.includes('area') || tags.includes('perimeter'));
+    if (hasOtherShape || !isSectorMeant || /(?:area|perimeter) of (?:the|a) circle/i.test(text))
+      return [];
+    return [isInDegrees ? 'sectorInDegrees' : 'sectorInRadians'];
+  }
   const specificNames = names.some((name) => name.endsWith('Triangle'))
     ? names.filter((name) => name !== 'triangle')
     : names;
@@ -166,23 +161,30 @@ function getShapeNames(tags: Tag[], text: string): ShapeName[] {
 
 /** Reads a text that names one shape, some of its measures, and the measures to find. Returns null for any other word. */
 export function readMeasureRequest(sourceText: string): MeasureRequest | null {
-  const { remainder } = extractRoundingRequest(foldAccents(sourceText));
+  const { remainder, decimalPlaces } = extractRoundingRequest(foldAccents(sourceText));
   const piRequest = PI_REQUEST.exec(remainder);
-  // "Approximate" has one answer only when the problem prescribes the value of π.
-  const request = piRequest ? remainder.replace(/\bapproximate\b/i, '') : remainder;
-  const text = nameLetteredSides(request).replace(PI_REQUEST, ' ').replace(SIDE_COUNT, '');
+  const angle = extractAngle(
+    remainder.replace(FRACTION_REMARK, '').replace(APPROXIMATION, '').replace(PI_REQUEST, ' '),
+  );
+  const text = nameLetteredSides(angle.text).replace(SIDE_COUNT, '');
   if (text.includes('#')) return null;
   const quantities = findQuantities(text).map((quantity) => includePi(quantity, text));
   const marked = quantities.reduceRight(
     (result, { start, end }) => `${result.slice(0, start)}#${result.slice(end)}`,
     text,
   );
-  const tags = scanPhrases(putNamesFirst(marked.toLowerCase().replace(GENERIC_UNIT, '')));
+  const tags = scanPhrases(
+    putNamesFirst(marked.toLowerCase().replace(GENERIC_UNIT, '')),
+    createStoryWordTest(),
+  );
   const binding = tags && bindQuantities(tags, quantities, text.includes('वाल'));
   if (!tags || !binding) return null;
   return {
-    ...binding,
-    shapeNames: getShapeNames(tags, marked),
-    piValue: piRequest && tryParseExpression(piRequest[1] ?? piRequest[2] ?? ''),
+    givens: [...binding.givens, ...angle.givens],
+    targets: binding.targets,
+    shapeNames: getShapeNames(tags, marked, angle.isInDegrees),
+    isApproximate: APPROXIMATION.test(remainder) && !piRequest && decimalPlaces === null,
+    piValue:
+      piRequest && tryParseExpression((piRequest[1] ?? piRequest[2] ?? '').replace(',', '.')),
   };
 }

@@ -1,5 +1,5 @@
 import type { DiagramOfType } from '../../diagrams/diagram-schema';
-import type { MEASURE_NAMES } from '../../locales/geometry/measures';
+import { MEASURE_NAMES } from '../../locales/geometry/measure-names';
 
 export type Measure = keyof typeof MEASURE_NAMES;
 
@@ -11,6 +11,7 @@ export type FormulaKind =
   | 'volume'
   | 'diameter'
   | 'semiperimeter'
+  | 'arcLength'
   | 'pythagoras';
 
 /** The size and the label of a symbol in a drawing. */
@@ -42,6 +43,14 @@ function createRegularPolygon(sideCount: number, ...formulas: Shape['formulas'])
     symbols: { ...PLANE_SYMBOLS, side: ['s'], length: ['s'] },
     formulas: [['perimeter', `P = ${sideCount}*s`], ...formulas],
     createFigures: (get) => [{ kind: 'regularPolygon', sideCount, sideLabel: get('s').label }],
+  };
+}
+
+/** `arcLength` and `area` are the sector's formulas for its unit of angle. */
+function createSector(arcLength: string, area: string): Shape {
+  return {
+    symbols: { ...ROUND_SYMBOLS, ...PLANE_SYMBOLS, arcLength: ['s'], angle: ['θ'] },
+    formulas: [['arcLength', arcLength], ['area', area], ['perimeter', 'P = 2*r + s'], RADIUS],
   };
 }
 
@@ -148,8 +157,19 @@ export const SHAPES = {
     createFigures: createRoundFigures('circle'),
   },
   semicircle: {
-    symbols: { ...ROUND_SYMBOLS, area: ['A'] },
-    formulas: [['area', 'A = (π*r^2)/2'], RADIUS],
+    symbols: { ...ROUND_SYMBOLS, ...PLANE_SYMBOLS },
+    formulas: [['area', 'A = (π*r^2)/2'], ['perimeter', 'P = π*r + 2*r'], RADIUS],
+  },
+  sectorInDegrees: createSector('s = (θ*2*π*r)/360', 'A = (θ*π*r^2)/360'),
+  sectorInRadians: createSector('s = r*θ', 'A = (r^2*θ)/2'),
+  kite: { symbols: { area: ['A'], diagonal: ['p', 'q'] }, formulas: [['area', 'A = (p*q)/2']] },
+  prism: {
+    symbols: { volume: ['V'], baseArea: ['B'], height: ['h'] },
+    formulas: [['volume', 'V = B*h']],
+  },
+  pyramid: {
+    symbols: { volume: ['V'], baseArea: ['B'], height: ['h'] },
+    formulas: [['volume', 'V = (B*h)/3']],
   },
   cuboid: {
     symbols: {
@@ -235,5 +255,6 @@ export type ShapeName = keyof typeof SHAPES;
 /** Returns the power of the unit of length in which `measure` is given. */
 export function getMeasureDimension(measure: Measure): number {
   if (measure === 'volume') return 3;
-  return measure === 'area' || measure === 'surfaceArea' || measure === 'lateralArea' ? 2 : 1;
+  if (measure === 'angle') return 0;
+  return /area$/i.test(measure) ? 2 : 1;
 }

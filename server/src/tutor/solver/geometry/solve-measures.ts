@@ -1,15 +1,13 @@
-import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
-import type { Language } from '../../learner';
-import { LEGEND_ENTRY, MEASURE_NAMES, MEASURE_TEXT } from '../../locales/geometry/measures';
-import { fillPlaceholders } from '../../locales/rule-text';
-import { createDecimal } from '../../math/builders';
-import type { Expression, Relation } from '../../math/expression';
+import Fraction from 'fraction.js';
+import { MEASURE_TEXT } from '../../locales/geometry/measures';
+import { createDecimal, createFraction } from '../../math/builders';
+import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { containsNode, getVariables, replaceNodes } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { Derivation } from '../core/derivation';
-import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
 import { isFractionForm, readNumeral } from '../core/numeral';
 import { runUnlessUnsupported } from '../core/template';
@@ -29,7 +27,8 @@ import {
   raiseUnit,
   type Unit,
 } from '../units/unit';
-import { calculateRightSide, finishMeasure, preferDecimal } from './calculate';
+import { calculateRightSide, createMeasureAnswer, finishMeasure, preferDecimal } from './calculate';
+import { createShapeDiagram, formatLegend } from './describe-shape';
 import { planFormulas, type FormulaUse } from './plan-formulas';
 import { readMeasureRequest, type MeasureRequest } from './read-measures';
 import {
@@ -42,7 +41,7 @@ import {
 } from './shapes';
 
 const MEASURE_WORD =
-  /area|perimet|volum|circu[mn]f|hypot|pythag|right triangle|hipot|cateto|leg|diamet|radi|diagonal|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
+  /area|perimet|volum|circu[mn]f|hypot|pythag|right triangle|hipot|cateto|leg|diamet|radi|diagonal|sector|arc|弧长|चाप|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
 const TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
   area: 'area',
   surfaceArea: 'area',
@@ -62,8 +61,9 @@ function getLengthUnit(givens: MeasureRequest['givens']): Unit {
     getUnitScale(first).compare(getUnitScale(second)),
   );
   // A plain number among mixed units could be in any of them.
+  const lengthCount = givens.filter(({ measure }) => measure !== 'angle').length;
   const isAmbiguous =
-    units.length < givens.length && units.some((unit) => !isSameUnit(unit, smallest));
+    units.length < lengthCount && units.some((unit) => !isSameUnit(unit, smallest));
   assertSupported(!isAmbiguous, 'a unit for every measure');
   return smallest;
 }
@@ -79,46 +79,6 @@ function findFreeSymbol(shape: Shape, measure: Measure, values: Map<string, Expr
     shape.symbols[measure]?.find((symbol) => !values.has(symbol)),
     `a symbol for the ${measure}`,
   );
-}
-
-function formatLegend(shape: Shape, formula: Relation, language: Language): string {
-  const measures = Object.keys(shape.symbols) as Measure[];
-  const usesSides = ['a', 'b', 'c'].every((symbol) => getVariables(formula).includes(symbol));
-  return getVariables(formula)
-    .flatMap((symbol) => {
-      const measure = measures.find(
-        (name) => shape.symbols[name]?.includes(symbol) && !(usesSides && name === 'base'),
-      );
-      return measure
-        ? fillPlaceholders(
-            LEGEND_ENTRY[language],
-            { symbol, name: MEASURE_NAMES[measure] },
-            language,
-          )
-        : [];
-    })
-    .join(', ');
-}
-
-function createShapeDiagram(
-  shape: Shape,
-  get: GetSegment,
-  unknownSymbol: string,
-): Diagram | undefined {
-  const sides = { a: 'height', b: 'base', c: 'hypotenuse' } as Record<string, string | undefined>;
-  const candidates = shape.createFigures
-    ? shape.createFigures(get).map((figure) => ({ type: 'shape', figure }))
-    : [
-        {
-          type: 'rightTriangle',
-          base: get('b'),
-          height: get('a'),
-          hypotenuseLabel: get('c').label,
-          angleLabel: '',
-          highlightedSide: sides[unknownSymbol] ?? null,
-        },
-      ];
-  return candidates.map((candidate) => diagramSchema.safeParse(candidate).data).find(Boolean);
 }
 
 const isPi = (node: Expression): boolean => node.kind === 'constant' && node.name === 'pi';
@@ -162,9 +122,31 @@ function hasImpossibleSides(shape: Shape, values: Map<string, Expression>): bool
   return 2 * Math.max(...sides) >= sides.reduce((sum, side) => sum + side);
 }
 
+function containsFraction(values: Expression[]): boolean {
+  return values.map(readNumeral).some((numeral) => numeral && isFractionForm(numeral));
+}
+
+/** School approximates π by 22/7 beside fractions, and by 3.14 otherwise. */
+function choosePiValue(derivation: Derivation, values: Expression[]): Expression {
+  const value = containsFraction(values)
+    ? createFraction(22n, 7n)
+    : createDecimal(new Fraction('3.14'));
+  derivation.addStep({
+    markup: `\\pi \\approx ${formatTex(value)}`,
+    text: MEASURE_TEXT.choosePi,
+    parameters: { value },
+  });
+  return value;
+}
+
+function formatMeasureUnit(shape: Shape, measure: Measure, lengthUnit: Unit): string | undefined {
+  if (measure === 'angle') return shape === SHAPES.sectorInDegrees ? '°' : 'rad';
+  return formatUnit(raiseUnit(lengthUnit, getMeasureDimension(measure))) || undefined;
+}
+
 function solveShape(
   shape: Shape,
-  { givens, targets, piValue }: MeasureRequest,
+  { givens, targets, piValue: givenPi, isApproximate }: MeasureRequest,
   { learner, decimalPlaces }: Problem,
 ): MethodResult | null {
   const lengthUnit = getLengthUnit(givens);
@@ -180,9 +162,10 @@ function solveShape(
     measure,
     symbol: findFreeSymbol(shape, measure, values),
   }));
-  const hasFractions = [...values.values(), ...(piValue ? [piValue] : [])]
-    .map(readNumeral)
-    .some((numeral) => numeral && isFractionForm(numeral));
+  const usesPi = shape.formulas.some(([, formula]) => formula.includes('π'));
+  const piValue =
+    isApproximate && usesPi ? choosePiValue(derivation, [...values.values()]) : givenPi;
+  const hasFractions = containsFraction([...values.values(), ...(piValue ? [piValue] : [])]);
 
   const uses: FormulaUse[] = [];
   const answers = goals.map(({ measure, symbol }) => {
@@ -202,11 +185,7 @@ function solveShape(
       uses.push(use);
     }
     finishMeasure(derivation, decimalPlaces);
-    return createLineAnswer(
-      derivation.line,
-      learner.language,
-      formatUnit(raiseUnit(lengthUnit, getMeasureDimension(measure))) || undefined,
-    );
+    return createMeasureAnswer(derivation, formatMeasureUnit(shape, measure, lengthUnit));
   });
 
   const usedSymbols = uses.flatMap(({ formula }) => getVariables(formula));

@@ -1,5 +1,6 @@
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../core/instructions';
 import { createInstruction, isInsideWord } from '../core/phrases';
+import type { Tag } from '../formulas/reader/tokenize';
 
 const SEPARATOR = /[\s,.;:?!()。।ⓐ-ⓓ]/;
 
@@ -11,11 +12,14 @@ const LINKING_WORDS = createInstruction(
    उसकी, इसका, इसकी, जिसकी, जिसका, जिसके, वाले, वाला, वाली, तथा, में, किसी, क्या, क्रमशः`,
 );
 
+/** Decides whether a word that is not listed may be skipped, given the tags before it. */
+type WordTest<Tag> = (word: string, precedingTags: Tag[]) => boolean;
+
 /** Creates a function that lists the tags of a text's phrases, or returns null when it has any other word. */
 export function createPhraseScanner<Tag extends string>(
   phrasesByTag: Record<Tag, string>,
   ignoredPhrases: string,
-): (text: string) => Tag[] | null {
+): (text: string, isTolerated?: WordTest<Tag>) => Tag[] | null {
   const tags = new Map<string, Tag | null>();
   for (const phrase of [
     ...NEUTRAL_INSTRUCTIONS.flat(),
@@ -31,7 +35,7 @@ export function createPhraseScanner<Tag extends string>(
     (first, second) => second - first,
   );
 
-  return (sourceText) => {
+  return (sourceText, isTolerated) => {
     const text = sourceText.toLowerCase().replace(/\s+/g, ' ');
     const found: Tag[] = [];
     for (let index = 0; index < text.length;) {
@@ -41,7 +45,12 @@ export function createPhraseScanner<Tag extends string>(
           (candidate) =>
             tags.has(candidate) && !isInsideWord(candidate.at(-1), text[index + candidate.length]),
         );
-      if (!phrase && !SEPARATOR.test(text.charAt(index))) return null;
+      if (!phrase && !SEPARATOR.test(text.charAt(index))) {
+        const word = /^[a-z]{2}[a-z'’-]*/.exec(text.slice(index))?.[0];
+        if (!word || !isTolerated?.(word, found)) return null;
+        index += word.length;
+        continue;
+      }
       const tag = phrase && tags.get(phrase);
       if (tag) found.push(tag);
       index += phrase?.length ?? 1;

@@ -2,7 +2,10 @@ import { MATRIX_PROMPTS } from '../../locales/matrices/prompts';
 import { fillPlaceholders } from '../../locales/rule-text';
 import type { Area, Generator } from '../core/method';
 import type { Random } from '../core/random';
+import { findMinorOrCofactor } from './minors';
+import { applyNamedRowOperations } from './named-row-operations';
 import { solveMatrixProblem } from './solve-matrices';
+import { findVectorFromPoints, resolveVector } from './vector-components';
 
 function formatRows(rows: number[][]): string {
   return JSON.stringify(rows).replaceAll(',', ', ');
@@ -37,7 +40,13 @@ function createGenerator(
 
 export const MATRIX_AREA: Area = {
   lineMethods: [],
-  textMethods: [solveMatrixProblem],
+  textMethods: [
+    applyNamedRowOperations,
+    findMinorOrCofactor,
+    findVectorFromPoints,
+    resolveVector,
+    solveMatrixProblem,
+  ],
   generators: {
     vectors: (random) =>
       pickRows(random, 2, 3)

@@ -1,110 +1,115 @@
 import type Fraction from 'fraction.js';
 import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
+import { EIGENVECTOR_TEXT } from '../../locales/matrices/eigenvectors';
+import type { RuleText, TextParameters } from '../../locales/rule-text';
 import {
   createConstant,
-  createDifference,
   createEquation,
   createNegation,
-  createPower,
   createProduct,
   createQuotient,
   createRational,
   createRoot,
   createSum,
-  createVariable,
 } from '../../math/builders';
-import type { Expression, Line } from '../../math/expression';
-import { formatTex } from '../../math/format-tex';
-import { getExactRoot, isNegative, isZero } from '../../math/rational';
-import { isNumber } from '../../math/tree';
-import type { Derivation } from '../core/derivation';
-import { createTerm } from '../core/term';
+import type { Expression, Relation } from '../../math/expression';
+import { isNegative, isZero } from '../../math/rational';
+import { getFactors, isNumber } from '../../math/tree';
+import { Derivation } from '../core/derivation';
+import { findCandidateRoots } from '../equations/find-roots';
+import { createRootLine } from '../equations/strategy';
+import { getRationalRoots } from '../polynomials/divisibility';
+import { getCoefficients, getDegree } from '../polynomials/polynomial';
+import { readPolynomial, writePower } from '../polynomials/polynomial-tree';
 import { simplifyExpression } from '../symbolic/simplify';
-import { formatMatrixTex, getEntry, mapEntries, writeProduct, type Matrix } from './matrix';
+import { addCharacteristicSteps, addExpansionStep, LAMBDA } from './characteristic-polynomial';
+import type { Matrix } from './matrix';
 
-const LAMBDA = createVariable('λ');
 const ZERO = createRational(0);
 
-function listRoots(roots: Expression[]): Line {
-  const [first, ...others] = roots.map((root) => createEquation(LAMBDA, root));
-  return first && others.length === 0
-    ? first
-    : { kind: 'or', parts: first ? [first, ...others] : [] };
+function equateToZero(left: Expression): Relation {
+  return createEquation(left, ZERO);
 }
 
-function solveByFactoring(derivation: Derivation, roots: Fraction[], isDouble: boolean): void {
-  const factors = roots.map((root) =>
-    isZero(root) ? LAMBDA : createSum([LAMBDA, createRational(root.neg())]),
-  );
-  const product = createProduct(factors);
-  const left = isDouble ? createPower(product, createRational(2)) : product;
-  derivation.addStep({
-    line: createEquation(left, ZERO),
-    changedNodes: [left],
-    text: DETERMINANT_TEXT.factorCharacteristic,
-  });
-  derivation.addStep({
-    line: listRoots(roots.map(createRational)),
-    text: DETERMINANT_TEXT.readEigenvalues,
-  });
+function addRootStep(
+  derivation: Derivation,
+  roots: Expression[],
+  text: RuleText,
+  parameters?: TextParameters,
+): Expression[] {
+  derivation.addStep({ line: createRootLine('λ', roots), text, parameters });
+  return roots;
 }
 
-function solveByFormula(derivation: Derivation, trace: Fraction, discriminant: Fraction): void {
+function solveByFormula(
+  derivation: Derivation,
+  [determinant, negatedTrace]: [Fraction, Fraction],
+): Expression[] {
+  const discriminant = negatedTrace.mul(negatedTrace).sub(determinant.mul(4));
   const magnitude = simplifyExpression(
     createQuotient(createRoot(createRational(discriminant.abs())), createRational(2)),
   );
   const imaginaryFactors = [...(isNumber(magnitude, 1) ? [] : [magnitude]), createConstant('i')];
   const offset = isNegative(discriminant) ? createProduct(imaginaryFactors) : magnitude;
-  const center = isZero(trace) ? [] : [createRational(trace.div(2))];
-  derivation.addStep({
-    line: listRoots([createNegation(offset), offset].map((term) => createSum([...center, term]))),
-    text: DETERMINANT_TEXT.useQuadraticFormula,
-    parameters: { discriminant },
-  });
+  const center = isZero(negatedTrace) ? [] : [createRational(negatedTrace.div(-2))];
+  const roots = [createNegation(offset), offset].map((term) => createSum([...center, term]));
+  return addRootStep(derivation, roots, DETERMINANT_TEXT.useQuadraticFormula, { discriminant });
 }
 
-/** Solves the characteristic equation of a 2×2 matrix. The last line lists the eigenvalues. */
-export function findEigenvalues(derivation: Derivation, matrix: Matrix): void {
-  const [a, b] = [getEntry(matrix, 0, 0), getEntry(matrix, 0, 1)];
-  const [c, d] = [getEntry(matrix, 1, 0), getEntry(matrix, 1, 1)];
-  const subtractLambda = (entry: Fraction): Expression =>
-    createDifference(createRational(entry), LAMBDA);
-  const shifted = mapEntries(matrix, (entry, row, column) =>
-    row === column ? subtractLambda(entry) : entry,
+/** Counts how many derivatives of the polynomial with `coefficients` vanish at `root`. */
+function getMultiplicity(coefficients: Fraction[], root: Fraction): number {
+  const value = coefficients.reduceRight((sum, coefficient) => sum.mul(root).add(coefficient));
+  if (!isZero(value)) return 0;
+  return (
+    1 +
+    getMultiplicity(
+      coefficients.slice(1).map((coefficient, index) => coefficient.mul(index + 1)),
+      root,
+    )
   );
-  derivation.addStep({
-    text: DETERMINANT_TEXT.subtractLambda,
-    markup: `${formatMatrixTex(shifted, { environment: 'vmatrix' })} = ${formatTex(ZERO)}`,
-  });
-  const left = createDifference(createProduct([a, d].map(subtractLambda)), writeProduct(b, c));
-  derivation.addStep({
-    line: createEquation(left, ZERO),
-    relation: 'start',
-    text: DETERMINANT_TEXT.multiplyDiagonals,
-  });
+}
 
-  const [trace, determinant] = [a.add(d), a.mul(d).sub(b.mul(c))];
-  const terms = [
-    { coefficient: trace.neg(), factors: [LAMBDA] },
-    { coefficient: determinant, factors: [] },
-  ].filter(({ coefficient }) => !isZero(coefficient));
-  const polynomial = createSum([
-    createPower(LAMBDA, createRational(2)),
-    ...terms.map((term) => createTerm(term)),
-  ]);
-  derivation.addStep({
-    line: createEquation(polynomial, ZERO),
-    changedNodes: [polynomial],
-    text: DETERMINANT_TEXT.expandCharacteristic,
-  });
+/** Returns the distinct eigenvalues. Beyond 2×2 they must be rational or follow from a quadratic. */
+export function findEigenvalues(derivation: Derivation, matrix: Matrix): Expression[] {
+  const determinant = addCharacteristicSteps(derivation, matrix, equateToZero);
+  const factors = getFactors(determinant);
+  const isFactored =
+    factors.length === matrix.length &&
+    factors.every((factor) => getDegree(readPolynomial(factor) ?? []) === 1);
+  const polynomial = isFactored
+    ? (readPolynomial(determinant) ?? [])
+    : addExpansionStep(derivation, determinant, equateToZero);
+  const coefficients = getCoefficients(polynomial) ?? [];
+  const roots = getRationalRoots(polynomial);
+  const [constant, linear] = coefficients;
+  if (matrix.length === 2 && roots.length === 0 && constant && linear)
+    return solveByFormula(derivation, [constant, linear]);
 
-  const discriminant = trace.mul(trace).sub(determinant.mul(4));
-  const root = getExactRoot(discriminant, 2);
-  if (!root) return solveByFormula(derivation, trace, discriminant);
-  const offsets = isZero(root) ? [root] : [root.neg(), root];
-  solveByFactoring(
-    derivation,
-    offsets.map((offset) => trace.add(offset).div(2)),
-    isZero(root),
-  );
+  const multiplicities = roots.map((root) => getMultiplicity(coefficients, root));
+  if (multiplicities.reduce((sum, count) => sum + count, 0) < matrix.length) {
+    const candidates = findCandidateRoots(derivation, 'λ', { allowsComplexRoots: true });
+    derivation.addStep({
+      line: createRootLine('λ', candidates),
+      comparedLine: equateToZero(determinant),
+      text: EIGENVECTOR_TEXT.listEigenvalues,
+    });
+    return candidates;
+  }
+  if (!isFactored) {
+    const product = createProduct(
+      roots.map((root, index) =>
+        writePower(
+          isZero(root) ? LAMBDA : createSum([LAMBDA, createRational(root.neg())]),
+          multiplicities[index] ?? 1,
+        ),
+      ),
+    );
+    const left = matrix.length % 2 === 0 ? product : createNegation(product);
+    derivation.addStep({
+      line: equateToZero(left),
+      changedNodes: [left],
+      text: EIGENVECTOR_TEXT.factorPolynomial,
+    });
+  }
+  return addRootStep(derivation, roots.map(createRational), DETERMINANT_TEXT.readEigenvalues);
 }

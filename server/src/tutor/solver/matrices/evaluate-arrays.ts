@@ -1,13 +1,14 @@
-import { createRational } from '../../math/builders';
+import { createQuotient, createRational } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, PowerNode, ProductNode } from '../../math/expression';
 import { MathError } from '../../math/math-error';
-import type { Derivation } from '../core/derivation';
+import { Derivation } from '../core/derivation';
 import { addArrays, multiplyByMatrix, scaleArray, transposeWithStep } from './arithmetic';
 import { findInverse } from './inverse';
 import {
+  formatSize,
   getColumnCount,
-  getRow,
+  isVector,
   transposeMatrix,
   type ArrayValue,
   type Matrix,
@@ -26,7 +27,7 @@ function createUnsupportedError(operation: string): MathError {
   return new MathError('unsupported', `The operands do not suit ${operation}`);
 }
 
-export function getSquareMatrix(value: Value): Matrix {
+function getSquareMatrix(value: Value): Matrix {
   if (
     value.kind !== 'matrix' ||
     value.rows.length < 2 ||
@@ -51,22 +52,29 @@ function multiplyValues(
     return scaleArray(derivation, left.value, right);
   if (left.kind !== 'scalar' && right.kind === 'scalar')
     return scaleArray(derivation, right.value, left);
-  if (left.kind === 'matrix' && right.kind !== 'scalar') {
-    const isVector = right.kind === 'vector';
+  if (left.kind === 'scalar' || right.kind === 'scalar') throw createUnsupportedError('a product');
+  // A dot or a cross between two columns of one length is a product of vectors.
+  const areVectors =
+    isVector(left) &&
+    isVector(right) &&
+    formatSize(left.rows) === formatSize(right.rows) &&
+    node.notation !== 'implicit';
+  if (left.kind === 'matrix' && !areVectors) {
+    const isRowVector = right.kind === 'vector';
     const product = multiplyByMatrix(
       derivation,
       left.rows,
-      isVector ? transposeMatrix(right.rows) : right.rows,
+      isRowVector ? transposeMatrix(right.rows) : right.rows,
     );
-    return product && { kind: right.kind, rows: isVector ? transposeMatrix(product) : product };
+    return product && { kind: right.kind, rows: isRowVector ? transposeMatrix(product) : product };
   }
   // The tree does not keep which of "u · v × w" is which sign.
-  if (left.kind === 'vector' && right.kind === 'vector' && node.factors.length === 2) {
-    const [first, second] = [getRow(left.rows, 0), getRow(right.rows, 0)];
-    if (node.notation === 'dot' && first.length === second.length) {
+  if (areVectors && node.factors.length === 2) {
+    const [first, second] = [left.rows.flat(), right.rows.flat()];
+    if (node.notation === 'dot') {
       return { kind: 'scalar', value: findDotProduct(derivation, first, second) };
     }
-    if (node.notation === 'cross' && first.length === 3 && second.length === 3) {
+    if (node.notation === 'cross' && first.length === 3) {
       return findCrossProduct(derivation, first, second);
     }
   }
@@ -124,6 +132,10 @@ export function evaluateArrays(node: Expression, context: EvaluationContext): Va
   if (scalar) return { kind: 'scalar', value: scalar };
   const operand = node.kind === 'variable' && context.operands.get(node.name);
   if (operand) return operand;
+  if (node.kind === 'quotient' && getExactValue(node.denominator)) {
+    const factors = [createQuotient(createRational(1), node.denominator), node.numerator];
+    return evaluateProduct({ kind: 'product', factors, notation: 'implicit' }, context);
+  }
   if (node.kind === 'sum') return evaluateSum(node.terms, context);
   if (node.kind === 'product') return evaluateProduct(node, context);
   if (node.kind === 'power') return evaluatePower(node, context);

@@ -30,6 +30,15 @@ export function getColumnCount(matrix: Matrix): number {
   return getRow(matrix, 0).length;
 }
 
+export function isSquare(matrix: Matrix): boolean {
+  return matrix.length === getColumnCount(matrix);
+}
+
+/** A matrix with one row or one column counts as a vector too. */
+export function isVector(value: ArrayValue | undefined): boolean {
+  return value !== undefined && (value.rows.length === 1 || getColumnCount(value.rows) === 1);
+}
+
 export function formatSize(matrix: Matrix): string {
   return `${matrix.length}×${getColumnCount(matrix)}`;
 }
@@ -104,8 +113,8 @@ export function formatMatrixTex(cells: Cells, options: LayoutOptions = {}): stri
   });
   const body = rows.map((row) => row.join(' & ')).join(' \\\\ ');
   if (barIndex === undefined) return `\\begin{${environment}}${body}\\end{${environment}}`;
-  const columns = 'c'.repeat(barIndex);
-  return `\\left[\\begin{array}{${columns}|${columns}}${body}\\end{array}\\right]`;
+  const columns = `${'c'.repeat(barIndex)}|${'c'.repeat((cells[0]?.length ?? barIndex) - barIndex)}`;
+  return `\\left[\\begin{array}{${columns}}${body}\\end{array}\\right]`;
 }
 
 export function formatArrayTex(kind: ArrayValue['kind'], cells: Cells): string {

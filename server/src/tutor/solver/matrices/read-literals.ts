@@ -1,8 +1,10 @@
 import Fraction from 'fraction.js';
 import { getExactValue } from '../../math/exact-value';
+import type { Line } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
 import { tryParseExpression } from '../../math/parse';
-import { getColumnCount, type ArrayValue, type Matrix } from './matrix';
+import { formatArrayTex, getColumnCount, type ArrayValue, type Matrix } from './matrix';
 
 const MAX_ROW_COUNT = 5;
 const MAX_COLUMN_COUNT = 6;
@@ -81,4 +83,12 @@ export function replaceLiterals(text: string): { text: string; literals: Map<str
     replaced = `${replaced.slice(0, match.index)} ${name} ${replaced.slice(match.index + match[0].length)}`;
   }
   return { text: replaced, literals };
+}
+
+/** Writes `line` in TeX with each variable of `literals` replaced by its matrix or vector. */
+export function formatWithLiterals(line: Line, literals: Map<string, ArrayValue>): string {
+  return formatTex(line).replace(/m_\{(\d+)\}/g, (name, index: string) => {
+    const literal = literals.get(`m_${index}`);
+    return literal ? `{${formatArrayTex(literal.kind, literal.rows)}}` : name;
+  });
 }

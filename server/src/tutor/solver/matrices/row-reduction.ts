@@ -1,10 +1,11 @@
 import type Fraction from 'fraction.js';
 import { ROW_TEXT } from '../../locales/matrices/row-reduction';
+import type { RuleText } from '../../locales/rule-text';
 import { createSum, createVariable } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { isZero } from '../../math/rational';
-import type { Derivation, NoteStep } from '../core/derivation';
+import { Derivation, type NoteStep } from '../core/derivation';
 import { stackLines } from '../core/stack-lines';
 import { createTerm } from '../core/term';
 import {
@@ -18,7 +19,7 @@ import {
   type Matrix,
 } from './matrix';
 
-type RowOperation =
+export type RowOperation =
   | { kind: 'swap'; target: number; source: number }
   | { kind: 'scale'; target: number; multiplier: Fraction }
   | { kind: 'add'; target: number; source: number; multiplier: Fraction };
@@ -91,7 +92,18 @@ export function computeDeterminantByElimination(matrix: Matrix): Fraction {
   );
 }
 
-function describeOperation(operation: RowOperation): NoteStep & { markup: string } {
+type OperationTexts = Record<RowOperation['kind'], RuleText>;
+
+const ELIMINATION_TEXTS: OperationTexts = {
+  swap: ROW_TEXT.swapRows,
+  scale: ROW_TEXT.scaleRow,
+  add: ROW_TEXT.addRowMultiple,
+};
+
+function describeOperation(
+  operation: RowOperation,
+  texts: OperationTexts,
+): NoteStep & { markup: string } {
   const createRowName = (index: number): Expression => createVariable(`R_${index + 1}`);
   const target = formatTex(createRowName(operation.target));
   const rowNumbers = {
@@ -101,7 +113,7 @@ function describeOperation(operation: RowOperation): NoteStep & { markup: string
   const source = createRowName(rowNumbers.source - 1);
   if (operation.kind === 'swap') {
     return {
-      text: ROW_TEXT.swapRows,
+      text: texts.swap,
       parameters: rowNumbers,
       markup: `${target} \\leftrightarrow ${formatTex(source)}`,
     };
@@ -110,13 +122,35 @@ function describeOperation(operation: RowOperation): NoteStep & { markup: string
   const newRow =
     operation.kind === 'scale' ? multiple : createSum([createRowName(operation.target), multiple]);
   return {
-    text: operation.kind === 'scale' ? ROW_TEXT.scaleRow : ROW_TEXT.addRowMultiple,
+    text: texts[operation.kind],
     parameters: { ...rowNumbers, multiplier: operation.multiplier },
     markup: `${formatTex(newRow)} \\to ${target}`,
   };
 }
 
 /** Adds one step per row operation. Each is checked as a product with its elementary matrix. */
+export function addOperationSteps(
+  derivation: Derivation,
+  start: Matrix,
+  operations: RowOperation[],
+  { barIndex, texts = ELIMINATION_TEXTS }: { barIndex?: number; texts?: OperationTexts },
+): Matrix {
+  return operations.reduce((matrix, operation) => {
+    const result = applyOperation(matrix, operation);
+    const elementaryMatrix = applyOperation(createIdentity(matrix.length), operation);
+    const highlightedRows =
+      operation.kind === 'swap' ? [operation.target, operation.source] : [operation.target];
+    const step = describeOperation(operation, texts);
+    derivation.addStep({
+      ...step,
+      markup: stackLines([step.markup, formatMatrixTex(result, { barIndex, highlightedRows })]),
+      claim: areMatricesEqual(multiplyMatrices(elementaryMatrix, matrix), result),
+      topicId: 'row-reduction',
+    });
+    return result;
+  }, start);
+}
+
 export function reduceRows(
   derivation: Derivation,
   start: Matrix,
@@ -126,18 +160,5 @@ export function reduceRows(
   if (operations.length === 0) {
     derivation.addStep({ text: ROW_TEXT.alreadyReduced, markup: formatMatrixTex(start, options) });
   }
-  return operations.reduce((matrix, operation) => {
-    const result = applyOperation(matrix, operation);
-    const elementaryMatrix = applyOperation(createIdentity(matrix.length), operation);
-    const highlightedRows =
-      operation.kind === 'swap' ? [operation.target, operation.source] : [operation.target];
-    const step = describeOperation(operation);
-    derivation.addStep({
-      ...step,
-      markup: stackLines([step.markup, formatMatrixTex(result, { ...options, highlightedRows })]),
-      claim: areMatricesEqual(multiplyMatrices(elementaryMatrix, matrix), result),
-      topicId: 'row-reduction',
-    });
-    return result;
-  }, start);
+  return addOperationSteps(derivation, start, operations, options);
 }

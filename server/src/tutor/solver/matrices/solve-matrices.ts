@@ -1,183 +1,139 @@
 import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
-import { createRational } from '../../math/builders';
-import type { Expression } from '../../math/expression';
-import { formatAscii } from '../../math/format-ascii';
-import { formatTex } from '../../math/format-tex';
+import { createRational, createVariable } from '../../math/builders';
 import { formatText } from '../../math/format-text';
-import { isZero } from '../../math/rational';
+import { replaceNodes } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
-import { transposeWithStep } from './arithmetic';
+import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
-import { findDeterminant } from './determinant';
-import { findEigenvalues } from './eigenvalues';
-import { evaluateArrays, getSquareMatrix } from './evaluate-arrays';
-import { findInverse } from './inverse';
-import {
-  formatArrayTex,
-  getRow,
-  mapEntries,
-  type ArrayValue,
-  type Matrix,
-  type Value,
-} from './matrix';
-import { readMatrixRequest, type MatrixRequest } from './read-request';
-import { reduceRows } from './row-reduction';
-import { findMagnitude, findUnitVector } from './vectors';
+import { stackLines } from '../core/stack-lines';
+import { joinAnswers } from '../equations/join-answers';
+import { createArrayAnswer, createTextAnswer } from './answers';
+import { evaluateArrays } from './evaluate-arrays';
+import { getRow, isVector, type Value } from './matrix';
+import { solveMatrixEquation } from './matrix-equations';
+import { MATRIX_OPERATIONS } from './matrix-operations';
+import { formatWithLiterals } from './read-literals';
+import { readMatrixRequest, type MatrixRequest, type MatrixTask } from './read-request';
+import type { Operation } from './request-words';
+import { createVectorAnswer, type OperationHandler, type TaskContext } from './task-context';
+import { VECTOR_OPERATIONS } from './vector-operations';
 
-const MAX_DETERMINANT_SIZE = 4;
-
-type Operation = NonNullable<MatrixRequest['operation']>;
-type Outcome = Pick<MethodResult, 'topicIds' | 'answer'>;
-
-/** The notation of each operation on the problem's board, before and after its operand. */
-const NOTATIONS: Record<Operation, [prefix: string, suffix: string]> = {
-  determinant: ['\\det ', ''],
-  inverse: ['{', '}^{-1}'],
-  transpose: ['{', '}^{T}'],
-  eigenvalues: ['\\det\\left(', ' - \\lambda I\\right) = 0'],
-  reducedForm: ['\\operatorname{rref}', ''],
-  echelonForm: ['\\operatorname{ref}', ''],
-  magnitude: ['\\left\\|', '\\right\\|'],
-  unitVector: ['\\operatorname{unit}', ''],
+const HANDLERS: Record<Operation, OperationHandler> = {
+  ...MATRIX_OPERATIONS,
+  ...VECTOR_OPERATIONS,
 };
 
-function createArrayAnswer(kind: ArrayValue['kind'], cells: Expression[][]): Outcome['answer'] {
-  const formatRows = (format: (cell: Expression) => string): string[] =>
-    cells.map((row) => row.map(format).join(', '));
-  const nestRows = (rows: string[]): string => `[[${rows.join('], [')}]]`;
-  const [asciiRows, textRows] = [formatRows(formatAscii), formatRows((cell) => formatText(cell))];
-  return {
-    values: [kind === 'matrix' ? nestRows(asciiRows) : `[${asciiRows.join()}]`],
-    text: kind === 'matrix' ? nestRows(textRows) : `⟨${textRows.join()}⟩`,
-    markup: formatArrayTex(kind, cells),
-  };
+interface TaskResult {
+  answer: Answer;
+  topicId: TopicId;
 }
 
-function createArrayOutcome(topicId: TopicId, kind: ArrayValue['kind'], rows: Matrix): Outcome {
-  return {
-    topicIds: [topicId],
-    answer: createArrayAnswer(
-      kind,
-      mapEntries(rows, (entry) => createRational(entry)),
-    ),
-  };
+function fillOperands(pattern: string, operandTexts: string[]): string {
+  return pattern.replace(
+    /#(\d)/g,
+    (_match, position: string) => operandTexts[Number(position) - 1] ?? '',
+  );
 }
 
-function createEmptyOutcome(topicId: TopicId, text: string): Outcome {
-  return { topicIds: [topicId], answer: { values: [], text, markup: null } };
-}
-
-function applyVectorOperation(
-  derivation: Derivation,
-  operation: Operation,
-  { rows }: ArrayValue,
-): Outcome | null {
-  const vector = getRow(rows, 0);
-  if (operation === 'magnitude') {
-    findMagnitude(derivation, vector);
-    return { topicIds: ['vectors'] };
-  }
-  if (operation !== 'unitVector' || vector.every(isZero)) return null;
-  return {
-    topicIds: ['vectors'],
-    answer: createArrayAnswer('vector', [findUnitVector(derivation, vector)]),
-  };
-}
-
-function applyMatrixOperation(
-  derivation: Derivation,
-  request: MatrixRequest,
-  value: ArrayValue,
-): Outcome | null {
-  const { operation } = request;
-  switch (operation) {
-    case 'determinant':
-      if (value.rows.length > MAX_DETERMINANT_SIZE) return null;
-      findDeterminant(derivation, getSquareMatrix(value));
-      return { topicIds: ['determinants'] };
-    case 'inverse': {
-      const inverse = findInverse(derivation, getSquareMatrix(value), request.usesRowReduction);
-      return inverse
-        ? createArrayOutcome('inverse-matrices', 'matrix', inverse)
-        : createEmptyOutcome(
-            'inverse-matrices',
-            MATRIX_ANSWERS.noInverse[derivation.learner.language],
-          );
-    }
-    case 'transpose':
-      return createArrayOutcome('matrices', 'matrix', transposeWithStep(derivation, value.rows));
-    case 'reducedForm':
-    case 'echelonForm': {
-      const rows = reduceRows(derivation, value.rows, { isReduced: operation === 'reducedForm' });
-      return createArrayOutcome('row-reduction', 'matrix', rows);
-    }
-    case 'eigenvalues':
-      if (value.rows.length !== 2) return null;
-      findEigenvalues(derivation, getSquareMatrix(value));
-      return { topicIds: ['eigenvalues'] };
-    default:
-      return null;
-  }
-}
-
-function createOutcome(
-  derivation: Derivation,
-  request: MatrixRequest,
-  value: Value | null,
-): Outcome | null {
-  if (!value)
-    return createEmptyOutcome(
-      'matrices',
-      MATRIX_ANSWERS.undefinedResult[derivation.learner.language],
-    );
-  if (value.kind === 'scalar') return request.operation ? null : { topicIds: ['vectors'] };
-  if (!request.operation) {
-    return createArrayOutcome(
-      value.kind === 'vector' ? 'vectors' : 'matrices',
-      value.kind,
-      value.rows,
-    );
-  }
-  return value.kind === 'vector'
-    ? applyVectorOperation(derivation, request.operation, value)
-    : applyMatrixOperation(derivation, request, value);
-}
-
-/** Reads outer bars as a determinant or a magnitude, and an outer power of -1 as an inverse. */
-function readOuterNotation(request: MatrixRequest): MatrixRequest | null {
-  const { expression, operands } = request;
-  const withOperation = (operation: Operation, operand: Expression): MatrixRequest | null =>
-    (request.operation ?? operation) === operation
-      ? { ...request, operation, expression: operand }
-      : null;
-  if (expression.kind === 'call' && expression.name === 'abs') {
-    const hasVector = [...operands.values()].some(({ kind }) => kind === 'vector');
-    return withOperation(hasVector ? 'magnitude' : 'determinant', expression.argument);
-  }
-  if (expression.kind !== 'power') return request;
-  const exponent = formatAscii(expression.exponent);
-  const operation = exponent === '-1' ? 'inverse' : 'transpose';
-  const isRepeated = /^(?:-1|T)$/.test(exponent) && (request.operation ?? operation) === operation;
-  return isRepeated ? withOperation(operation, expression.base) : request;
-}
-
-function formatRequestTex({ operation, expression, operands }: MatrixRequest): string {
-  const tex = formatTex(expression).replace(/m_\{(\d+)\}/g, (name, index: string) => {
-    const operand = operands.get(`m_${index}`);
-    return operand ? `{${formatArrayTex(operand.kind, operand.rows)}}` : name;
+function formatTaskTex({ operation, operands }: MatrixTask, { literals }: MatrixRequest): string {
+  const texts = operands.map((operand) => {
+    const tex = formatWithLiterals(operand, literals);
+    return operation && operand.kind !== 'variable' ? `\\left(${tex}\\right)` : tex;
   });
-  if (!operation) return tex;
-  const [prefix, suffix] = NOTATIONS[operation];
-  return prefix + (expression.kind === 'variable' ? tex : `\\left(${tex}\\right)`) + suffix;
+  return fillOperands(operation ? HANDLERS[operation].notation : '#1', texts);
+}
+
+/** Labels a result with the problem's own names. An unnamed literal is called A or v. */
+function formatTaskLabel(
+  { operation, operands }: MatrixTask,
+  { names, literals }: MatrixRequest,
+): string {
+  const pattern = operation ? HANDLERS[operation].label : '#1';
+  const texts = operands.map((operand) => {
+    const text = formatText(
+      replaceNodes(operand, (node) => {
+        if (node.kind !== 'variable' || !literals.has(node.name)) return null;
+        const defaultName = isVector(literals.get(node.name)) ? 'v' : 'A';
+        return createVariable(
+          [...names].find(([, literal]) => literal === node.name)?.[0] ?? defaultName,
+        );
+      }),
+    );
+    return operand.kind === 'variable' || /^#1$|[(‖]#1/.test(pattern) ? text : `(${text})`;
+  });
+  return fillOperands(pattern, texts);
+}
+
+function addLabel({ label, answer }: { label: string; answer: Answer }): Answer {
+  return createTextAnswer(label ? `${label} = ${answer.text}` : answer.text, ...answer.values);
+}
+
+function answerValue(value: Value, context: TaskContext): TaskResult {
+  if (value.kind === 'scalar')
+    return {
+      topicId: 'vectors',
+      answer: createLineAnswer(createRational(value.value), context.problem.learner.language),
+    };
+  return value.kind === 'vector'
+    ? { topicId: 'vectors', answer: createVectorAnswer(getRow(value.rows, 0), context.problem) }
+    : { topicId: 'matrices', answer: createArrayAnswer('matrix', value.rows) };
+}
+
+function runTask({ operation, operands }: MatrixTask, context: TaskContext): TaskResult | null {
+  const { derivation, request } = context;
+  const values = operands.map((operand) =>
+    evaluateArrays(operand, { derivation, operands: request.literals }),
+  );
+  if (!values.every((value) => value !== null)) {
+    return {
+      topicId: 'matrices',
+      answer: createTextAnswer(MATRIX_ANSWERS.undefinedResult[derivation.learner.language]),
+    };
+  }
+  if (!operation) return values[0] ? answerValue(values[0], context) : null;
+  if (!values.every((value) => value.kind !== 'scalar')) return null;
+  const answer = HANDLERS[operation].apply(values, context);
+  return answer && { answer, topicId: HANDLERS[operation].topicId };
 }
 
 export function solveMatrixProblem(problem: Problem): MethodResult | null {
-  const writtenRequest = readMatrixRequest(problem.text);
-  const request = writtenRequest && readOuterNotation(writtenRequest);
+  const request = readMatrixRequest(problem.text);
   if (!request) return null;
   const derivation = new Derivation(problem.learner);
-  const value = evaluateArrays(request.expression, { derivation, operands: request.operands });
-  const outcome = createOutcome(derivation, request, value);
-  return outcome && { ...outcome, derivation, problemMarkup: formatRequestTex(request) };
+  const { equation, literals, tasks } = request;
+  if (equation) {
+    const answer = solveMatrixEquation(equation, { derivation, operands: literals });
+    return (
+      answer && {
+        derivation,
+        answer,
+        topicIds: ['matrices'],
+        problemMarkup: formatWithLiterals(equation, literals),
+      }
+    );
+  }
+
+  const results = tasks.flatMap((task) => {
+    const result = runTask(task, { derivation, problem, request });
+    return result ? [{ ...result, label: formatTaskLabel(task, request) }] : [];
+  });
+  const [first] = results;
+  if (!first || results.length < tasks.length) return null;
+  // Matrices and worked-out expressions stay exact, so a request to round them is not honoured.
+  const isRounded = tasks.every(
+    ({ operation }) =>
+      operation !== null &&
+      (operation in VECTOR_OPERATIONS || /determinant|eigenvalues/.test(operation)),
+  );
+  return {
+    derivation,
+    topicIds: results.map(({ topicId }) => topicId),
+    answer: {
+      ...(results.length === 1 ? first.answer : joinAnswers(results.map(addLabel))),
+      isRounded,
+    },
+    problemMarkup: stackLines([...new Set(tasks.map((task) => formatTaskTex(task, request)))]),
+  };
 }

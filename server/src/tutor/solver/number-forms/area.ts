@@ -1,12 +1,22 @@
 import type { Area } from '../core/method';
+import { FRACTION_CLASSIFICATION_METHODS } from './classify-fraction';
 import { NUMBER_FORM_METHOD } from './convert-form';
 import { EQUIVALENT_FRACTION_METHODS } from './equivalent-fractions';
+import { classifyNumbers } from './number-sets';
 import { REPEATING_DECIMAL_METHOD } from './repeating-decimal';
-import { SCIENTIFIC_NOTATION_METHOD } from './scientific-notation';
+import { rewriteStatedNumber, SCIENTIFIC_NOTATION_METHOD } from './scientific-notation';
+import { convertToSeveralForms } from './several-forms';
 
 export const NUMBER_FORMS_AREA: Area = {
   lineMethods: [SCIENTIFIC_NOTATION_METHOD, NUMBER_FORM_METHOD],
-  textMethods: [REPEATING_DECIMAL_METHOD, ...EQUIVALENT_FRACTION_METHODS],
+  textMethods: [
+    rewriteStatedNumber,
+    REPEATING_DECIMAL_METHOD,
+    ...EQUIVALENT_FRACTION_METHODS,
+    ...FRACTION_CLASSIFICATION_METHODS,
+    classifyNumbers,
+    convertToSeveralForms,
+  ],
   generators: {
     'converting-numbers'(random, { language }) {
       const denominator = random.pickItem([4, 5, 10, 20, 25]);

@@ -16,6 +16,7 @@ import type { Instruction, LineMethod, LineProblem, Problem } from '../core/meth
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
+import { roundLine } from '../core/round-line';
 import { divideIntoDecimals } from '../elementary/divide-numbers';
 import { getPlaceName } from '../elementary/place-value';
 import {
@@ -28,15 +29,16 @@ import {
 
 export const CONVERT = createInstruction(
   `convert, change, rewrite, turn, number, numbers, all fractions, convierte, convertir, pasa, transforma,
-   use repeating decimals, rational number, rational numbers, fractional numbers,
+   use repeating decimals, be sure to reduce, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, rational number, rational numbers, fractional numbers,
    número, बदलिए, बदलो, बदलें`,
 );
 export const TO_DECIMAL = createInstruction(
-  `as a decimal, to a decimal, into a decimal, as decimals, to decimals, to decimal, as decimal, in decimal form,
+  `as a decimal, to a decimal, into a decimal, as decimals, to decimals, to decimal, as decimal, in decimal form, until the repeating pattern is determined, until the repeating pattern can be determined,
    to a terminating decimal, as a terminating decimal, to a repeating decimal,
    as a repeating decimal, as either a terminating or repeating decimal,
    to its decimal equivalent, to an equivalent decimal,
-   to decimal form, as a decimal number, to a decimal number, in decimal notation, to decimal notation,
+   to decimal form, as a decimal number, to a decimal number, in decimal notation, to decimal notation, in the decimal notation, decimal equivalent, as a decimal fraction, to a decimal fraction, in decimal,
+   as either a terminating or a repeating decimal, as a terminating or repeating decimal, using the recurring decimal notation,
    a decimal, en decimal, como decimal, en forma decimal, a número decimal, 化成小数, 化为小数, 写成小数, दशमलव में,
    दशमलव रूप में`,
 );
@@ -45,7 +47,8 @@ export const TO_FRACTION = createInstruction(
    to its corresponding improper fraction, as improper fractions, to improper fractions,
    to an equivalent fraction, to a simplified fraction, to a reduced fraction,
    as a reduced fraction,
-   in fraction form, as a simplified fraction, as an improper fraction, to an improper fraction,
+   in fraction form, in fractional form, simplified fractional form, fractional form, as a simple fraction, as a common fraction,
+   to a common fraction, as a ratio, as a rational number, to a proper fraction, to a simple fraction, into fractions, as a simplified fraction, as an improper fraction, to an improper fraction,
    into an improper fraction, to improper fraction, as a ratio of 2 integers, as the ratio of 2 integers,
    a fracción, en fracción, como fracción, a fracción impropia, como fracción impropia, 化成分数, 化为分数,
    写成分数, 化成假分数, भिन्न में, भिन्न के रूप में, विषम भिन्न में`,
@@ -54,15 +57,19 @@ const TO_MIXED_NUMBER = createInstruction(
   `as a mixed number, to a mixed number, into a mixed number, as mixed numbers, to mixed number,
    as mixed fractions, to mixed numbers, to its corresponding mixed number,
    to a proper fraction or a mixed number,
-   as a mixed fraction, to a mixed fraction, to a fraction or mixed number, as a fraction or mixed number,
+   as a mixed fraction, to a mixed number fraction, to fractions or mixed numbers, to a proper fraction or mixed number, to a mixed fraction, to a fraction or mixed number, as a fraction or mixed number,
    as a fraction or a mixed number, to a fraction or a mixed number, a número mixto, como número mixto,
    en número mixto, 化成带分数, 化为带分数, मिश्रित भिन्न में, मिश्र भिन्न में`,
 );
-const TO_PERCENT = createInstruction(
+export const TO_PERCENT = createInstruction(
   `as a percent, to a percent, into a percent, as a percentage, to a percentage, into a percentage, as percents,
    to percents, to per cents, as percentages, to percentages, to an equivalent percent,
    to percent, as percent, to percentage, in percent, a porcentaje, en porcentaje, como porcentaje, 化成百分数,
    化为百分数, 写成百分数, प्रतिशत में, प्रतिशत के रूप में`,
+);
+/** Element n asks for n + 1 decimal places. */
+const PLACE_COUNTS = ['one', 'two', 'three', 'four', 'five', 'six'].map((count) =>
+  createInstruction(`to a ${count}-place decimal`),
 );
 const PERCENT_PRECISION = createInstruction('of a percent');
 
@@ -71,10 +78,13 @@ const SECOND_TARGET = /\b(?:and|y) (?:decimal|percent|fraction|mixed|porcentaje|
 /** Each noun must describe the line: "the percent 0.5" does not mean 0.5. */
 const SOURCE_NOUNS: [Instruction, (node: Expression) => boolean][] = [
   [createInstruction('percent, percents, percentage, porcentaje'), isPercent],
-  [createInstruction('decimal, decimals'), (node) => node.kind === 'number'],
+  [
+    createInstruction('decimal, decimals, decimal fraction, decimal fractions'),
+    (node) => node.kind === 'number',
+  ],
   [
     createInstruction(
-      'fraction, fractions, improper fraction, improper fractions, mixed number, mixed numbers, mixed fraction, fraction or mixed number, fracción',
+      'fraction, fractions, improper fraction, improper fractions, mixed number, mixed numbers, mixed fraction, fraction or mixed number, complex fraction, complex fractions, fracción',
     ),
     (node) => node.kind === 'mixedNumber' || node.kind === 'quotient',
   ],
@@ -142,7 +152,9 @@ function assertUnambiguousPercent(expression: Expression): void {
 }
 
 function getTargets(problem: LineProblem, expression: Expression): typeof WRITERS {
-  const requested = WRITERS.filter(([instruction]) => problem.hasInstruction(instruction));
+  const requested = WRITERS.filter(([instruction]) =>
+    [instruction, ...(instruction === TO_DECIMAL ? PLACE_COUNTS : [])].some(problem.hasInstruction),
+  );
   const isPercentSum =
     expression.kind === 'sum' && expression.terms.map(removeSign).every(isPercent);
   if (requested.length > 0 || !containsNode(expression, isPercent)) return requested;
@@ -155,10 +167,14 @@ export const NUMBER_FORM_METHOD: LineMethod = {
     CONVERT,
     LOWEST_TERMS,
     PERCENT_PRECISION,
+    ...PLACE_COUNTS,
     ...OPERATION_INSTRUCTIONS,
     ...[...WRITERS, ...SOURCE_NOUNS].map(([instruction]) => instruction),
   ],
-  solveLine(problem) {
+  solveLine(lineProblem) {
+    const placeCount =
+      PLACE_COUNTS.findIndex((instruction) => lineProblem.hasInstruction(instruction)) + 1;
+    const problem = { ...lineProblem, decimalPlaces: placeCount || lineProblem.decimalPlaces };
     const { line } = problem;
     if (isStatement(line)) return null;
     const [target, ...otherTargets] = getTargets(problem, line);
@@ -176,10 +192,8 @@ export const NUMBER_FORM_METHOD: LineMethod = {
     if (containsNode(line, isPercent)) derivation.prefersDecimals = isDecimalTarget;
     if (!isDecimalTarget || !readNumeral(line))
       applyRules(derivation, [removePercentSign, ...ARITHMETIC_RULES]);
-    return {
-      derivation,
-      topicIds: ['converting-numbers'],
-      answer: writeResult(derivation, problem),
-    };
+    const answer = writeResult(derivation, problem);
+    if (!answer && placeCount) roundLine(derivation, placeCount);
+    return { derivation, topicIds: ['converting-numbers'], answer };
   },
 };

@@ -1,11 +1,11 @@
-import Fraction from 'fraction.js';
 import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
 import { createEquation, createFraction, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
-import { isInteger, isNegative } from '../../math/rational';
+import { getLcm } from '../../math/rational';
 import { createFractionBars } from '../arithmetic/diagrams';
+import { copySign } from '../arithmetic/signs';
 import { createListAnswer, createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
@@ -14,29 +14,48 @@ import { parseNumeral, splitList } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
 import { createTemplateMethod, type Captures } from '../core/template';
 import { addComparisonSteps } from '../elementary/comparison';
+import { addLcmSteps } from '../factors/gcf-lcm';
 import { createRange, parseWholeNumber } from '../factors/primes';
 
 const MAX_FRACTION_COUNT = 6;
 
 function parseFraction(text: string | undefined): Numeral {
   const numeral = parseNumeral(text);
-  if (numeral.form !== 'fraction' || isNegative(numeral.value)) {
-    throw new MathError('unsupported', 'Expected a positive fraction');
+  if (numeral.form !== 'fraction') {
+    throw new MathError('unsupported', 'Expected a fraction');
   }
   return numeral;
 }
 
-function addScalingStep(
+/** Starts a chain at `fraction`, whose numerator or denominator `source` grows by `factor`. */
+export function addMultiplierStep(
   derivation: Derivation,
-  { numerator, denominator }: Numeral,
+  fraction: Numeral,
+  source: bigint,
+  factor: bigint,
+): void {
+  const target = source * factor;
+  derivation.addStep({
+    line: fraction.node,
+    relation: 'start',
+    claim: createFact('×', [source, factor], target),
+    markup: formatTex(createFact('×', [source, factor], target)),
+    text: NUMBER_FORM_TEXT.findMultiplier,
+    parameters: { source, target, factor },
+  });
+}
+
+export function addScalingStep(
+  derivation: Derivation,
+  { node, numerator, denominator }: Numeral,
   factor: bigint,
 ): Expression {
   const scale = (part: bigint): Expression => createFact('×', [part, factor], 0).left;
-  const result = createFraction(numerator * factor, denominator * factor);
+  const result = copySign(node, createFraction(numerator * factor, denominator * factor));
   derivation.addStep({
     line: result,
     markup: formatTex(
-      createEquation(createQuotient(scale(numerator), scale(denominator)), result),
+      createEquation(copySign(node, createQuotient(scale(numerator), scale(denominator))), result),
       [result],
     ),
     text: NUMBER_FORM_TEXT.scaleFraction,
@@ -49,23 +68,21 @@ function addScalingStep(
   return result;
 }
 
-/** Scales every fraction of `list` to the given common denominator. */
+/** Scales every fraction of `list` to `denominator`, which defaults to their least common one. */
 function scaleToDenominator(captures: Captures, { learner }: Problem): MethodResult | null {
   const fractions = splitList(captures.list ?? '').map(parseFraction);
-  const target = parseWholeNumber(captures.denominator);
+  const denominators = fractions.map(({ denominator }) => denominator);
+  const target = captures.denominator
+    ? BigInt(parseWholeNumber(captures.denominator))
+    : denominators.reduce(getLcm);
   if (fractions.length > MAX_FRACTION_COUNT) return null;
-  if (fractions.some(({ denominator }) => BigInt(target) % denominator !== 0n)) return null;
+  if (denominators.some((denominator) => target % denominator !== 0n)) return null;
   const derivation = new Derivation(learner);
+  if (!captures.denominator) addLcmSteps(derivation, denominators.map(Number));
   const results = fractions.map((fraction) => {
-    const factor = BigInt(target) / fraction.denominator;
+    const factor = target / fraction.denominator;
     if (factor === 1n) return fraction.node;
-    derivation.addStep({
-      line: fraction.node,
-      relation: 'start',
-      claim: createFact('×', [fraction.denominator, factor], target),
-      text: NUMBER_FORM_TEXT.findMultiplier,
-      parameters: { source: fraction.denominator, target, factor },
-    });
+    addMultiplierStep(derivation, fraction, fraction.denominator, factor);
     return addScalingStep(derivation, fraction, factor);
   });
   return {
@@ -75,38 +92,31 @@ function scaleToDenominator(captures: Captures, { learner }: Problem): MethodRes
   };
 }
 
+const REWRITE =
+  '(?:change|convert|rewrite|write|express)(?: (?:the|each|following|given|fractions?))*';
+const AS_EQUIVALENT = '(?: (?:to|as|into)(?: an)?(?: equivalent)? fractions?)?';
+const WITH = '(?:with|using|having|that ha(?:s|ve)|to)';
+const DENOMINATOR = '(?:a |the )?denominator (?:of )?{denominator}';
+const LCD = '(?:the |their |a )?(?:given )?(?:lcd|(?:least |lowest )?common denominator)';
 const EQUIVALENT_TO = '(?:(?:that is |that are )?equivalent to|equal to)';
 
 export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
   createTemplateMethod(
     [
-      String.raw`(?:change|convert|rewrite|write) (?:to|as) equivalent fractions (?:with|using) the (?:given )?lcd (?<list>.+?) lcd\s?(?:=|is)?\s?(?<denominator>\d+)`,
+      String.raw`${REWRITE}${AS_EQUIVALENT} ${WITH} ${LCD} (?<list>.+?) lcd\s?(?:=|is)?\s?(?<denominator>\d+)`,
+      `${REWRITE}${AS_EQUIVALENT} ${WITH} ${LCD} {list}`,
+      `${REWRITE} {list}${AS_EQUIVALENT} ${WITH} (?:${LCD}|${DENOMINATOR})`,
+      `${REWRITE}${AS_EQUIVALENT} ${WITH} ${DENOMINATOR}[.:] {list}`,
+      `(?:write )?a fraction ${EQUIVALENT_TO} {list} ${WITH} ${DENOMINATOR}`,
+      `(?:write )?a fraction ${WITH} ${DENOMINATOR} ${EQUIVALENT_TO} {list}`,
+      '(?:una )?fraccion equivalente a {list} con denominador {denominator}',
+      'reduce a (?:minimo )?comun denominador {list}',
+      '把{list}化成分母是{denominator}的分数',
+      '把{list}通分',
+      '{list} की तुल्य भिन्न जिसका हर {denominator} (?:है|हो)',
+      '{list} को समान हर वाली भिन्नों में बदलिए',
     ],
     scaleToDenominator,
-  ),
-  createTemplateMethod(
-    [
-      `(?:write )?a fraction ${EQUIVALENT_TO} {fraction} (?:with|that has) (?:a )?denominator (?:of )?{denominator}`,
-      `(?:write )?a fraction with (?:a )?denominator (?:of )?{denominator} ${EQUIVALENT_TO} {fraction}`,
-      '(?:re)?write {fraction} (?:as an equivalent fraction )?with (?:a )?denominator (?:of )?{denominator}',
-      '(?:una )?fraccion equivalente a {fraction} con denominador {denominator}',
-      '把{fraction}化成分母是{denominator}的分数',
-      '{fraction} की तुल्य भिन्न जिसका हर {denominator} (?:है|हो)',
-    ],
-    (captures, { learner }) => {
-      const fraction = parseFraction(captures.fraction);
-      const denominator = parseWholeNumber(captures.denominator);
-      const factor = new Fraction(denominator).div(fraction.denominator);
-      if (!isInteger(factor)) return null;
-      const derivation = new Derivation(learner, fraction.node);
-      derivation.addStep({
-        claim: createFact('×', [fraction.denominator, factor], denominator),
-        text: NUMBER_FORM_TEXT.findMultiplier,
-        parameters: { source: fraction.denominator, target: denominator, factor },
-      });
-      addScalingStep(derivation, fraction, factor.n);
-      return { derivation, topicIds: ['simplifying-fractions'] };
-    },
   ),
   createTemplateMethod(
     [

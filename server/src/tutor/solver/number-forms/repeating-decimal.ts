@@ -21,6 +21,24 @@ const NOTATIONS = [
   /^(\d*)\.()(\d) (?:repeating|recurring|periodico)$/,
 ];
 
+export interface RepeatingDecimal {
+  whole: string;
+  /** The decimals before the cycle. */
+  fixed: string;
+  cycle: string;
+}
+
+/** Reads all of `text` as an unsigned repeating decimal, or returns null. */
+export function readRepeatingDecimal(text: string): RepeatingDecimal | null {
+  if (text.length > 3 * MAX_DIGIT_COUNT) return null;
+  const match = NOTATIONS.map((pattern) => pattern.exec(text)).find(Boolean);
+  const [, whole = '', fixed = '', markedCycle = ''] = match ?? [];
+  const cycle = markedCycle.replaceAll('\u0305', '');
+  return match && (whole + fixed + cycle).length <= MAX_DIGIT_COUNT
+    ? { whole, fixed, cycle }
+    : null;
+}
+
 export const REPEATING_DECIMAL_METHOD = createPhraseMethod(
   {
     required: [TO_FRACTION, createInstruction('fracción generatriz')],
@@ -31,11 +49,9 @@ export const REPEATING_DECIMAL_METHOD = createPhraseMethod(
     ],
   },
   ({ remainder: text }, { learner }) => {
-    if (text.length > 3 * MAX_DIGIT_COUNT) return null;
-    const match = NOTATIONS.map((pattern) => pattern.exec(text)).find(Boolean);
-    const [, whole = '', fixed = '', markedCycle = ''] = match ?? [];
-    const cycle = markedCycle.replaceAll('\u0305', '');
-    if (!match || (whole + fixed + cycle).length > MAX_DIGIT_COUNT) return null;
+    const repeating = readRepeatingDecimal(text);
+    if (!repeating) return null;
+    const { whole, fixed, cycle } = repeating;
 
     const formatRepeating = (integer: bigint | string, decimals = ''): string =>
       `${integer || 0}.${decimals}\\overline{${cycle}}`;

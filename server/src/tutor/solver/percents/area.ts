@@ -1,12 +1,23 @@
 import type { Area } from '../core/method';
+import { solveInterest } from './interest';
 import { PERCENT_METHODS } from './percent-methods';
 import { PERCENT_PROPORTION_METHOD } from './percent-proportion';
+import { solvePriceChange } from './price-changes';
+import { solveProportion } from './proportions';
 import { RATIO_METHODS } from './ratio-methods';
 import { UNIT_RATE_METHOD } from './unit-rate';
 
 export const PERCENTS_AREA: Area = {
   lineMethods: [],
-  textMethods: [...PERCENT_METHODS, PERCENT_PROPORTION_METHOD, ...RATIO_METHODS, UNIT_RATE_METHOD],
+  textMethods: [
+    ...PERCENT_METHODS,
+    PERCENT_PROPORTION_METHOD,
+    solveProportion,
+    ...RATIO_METHODS,
+    UNIT_RATE_METHOD,
+    solveInterest,
+    solvePriceChange,
+  ],
   generators: {
     percents(random, { language }) {
       const [points, whole] = [5 * random.pickInteger(1, 18), 20 * random.pickInteger(1, 12)];

@@ -1,96 +1,25 @@
-import type Fraction from 'fraction.js';
-import type { Diagram } from '../../diagrams/diagram-schema';
 import { PERCENT_TEXT } from '../../locales/percents/percents';
 import { CHANGE_WORDS } from '../../locales/percents/words';
-import { createCall, createDecimal, createQuotient } from '../../math/builders';
-import type { Expression } from '../../math/expression';
-import { formatText } from '../../math/format-text';
-import { isNegative, isZero, roundToPlaces } from '../../math/rational';
-import { ARITHMETIC_RULES } from '../arithmetic/rules';
-import { assertDefined } from '../core/assert-defined';
-import { Derivation, type StepContent } from '../core/derivation';
+import { createCall } from '../../math/builders';
+import { isNegative, isZero } from '../../math/rational';
+import { Derivation } from '../core/derivation';
 import { createFact, createOperation } from '../core/facts';
-import type { MethodResult, Problem, TextMethod } from '../core/method';
+import type { TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
-import type { Numeral } from '../core/numeral';
-import { applyRules } from '../core/rewrite';
 import { createTemplateMethod } from '../core/template';
-import { addPercentSteps, getCurrentNumeral, removePercentSign } from '../number-forms/form-steps';
 import { createAmountAnswer, parseAmount } from './amounts';
+import {
+  addChangeSteps,
+  addEvaluationSteps,
+  addPartSteps,
+  createPercentBar,
+  findPercent,
+  showOnLastStep,
+} from './percent-steps';
 
-const MAX_BAR_PERCENT = 300;
-
-/** The bar shows "?" for the `unknown` quantity. */
-function createPercentBar(
-  points: Fraction,
-  whole: Fraction,
-  unknown: 'part' | 'percent' | 'whole' | null,
-): Diagram | undefined {
-  if (points.lte(0) || points.gt(MAX_BAR_PERCENT) || whole.lte(0) || whole.gt(1e12))
-    return undefined;
-  const formatLabel = (value: Fraction): string => {
-    const rounded = roundToPlaces(value, 3);
-    return (rounded.equals(value) ? '' : '≈') + formatText(createDecimal(rounded));
-  };
-  return {
-    type: 'percentBar',
-    percent: points.valueOf(),
-    percentLabel: unknown === 'percent' ? '?' : `${formatLabel(points)}%`,
-    partLabel: unknown === 'part' ? '?' : formatLabel(points.mul(whole).div(100)),
-    wholeLabel: unknown === 'whole' ? '?' : formatLabel(whole),
-  };
-}
-
-/** Starts a chain at `line` and evaluates it in decimals. */
-export function addEvaluationSteps(
-  derivation: Derivation,
-  line: Expression,
-  content: StepContent,
-): Numeral {
-  assertDefined(line);
-  derivation.addStep({ ...content, line, relation: 'start' });
-  derivation.prefersDecimals = true;
-  applyRules(derivation, [removePercentSign, ...ARITHMETIC_RULES]);
-  return getCurrentNumeral(derivation);
-}
-
-function showOnLastStep(derivation: Derivation, diagram: Diagram | undefined): void {
-  const step = derivation.steps.at(-1);
-  if (step) step.diagram = diagram;
-}
-
-function addPartSteps(derivation: Derivation, points: Numeral, whole: Numeral): Numeral {
-  const percent = createCall('percent', points.node);
-  const part = addEvaluationSteps(derivation, createOperation('×', [percent, whole.node]), {
-    text: PERCENT_TEXT.setUpPart,
-    parameters: { percent, whole: whole.node },
-    diagram: createPercentBar(points.value, whole.value, 'part'),
-  });
-  showOnLastStep(derivation, createPercentBar(points.value, whole.value, null));
-  return part;
-}
-
-function findPercent(
-  derivation: Derivation,
-  part: Numeral,
-  whole: Numeral,
-  problem: Problem,
-): MethodResult | null {
-  if (isZero(whole.value)) return null;
-  const points = part.value.div(whole.value).mul(100);
-  addEvaluationSteps(derivation, createQuotient(part.node, whole.node), {
-    text: PERCENT_TEXT.setUpPercent,
-    parameters: { part: part.node, whole: whole.node },
-    diagram: createPercentBar(points, whole.value, 'percent'),
-  });
-  const answer = addPercentSteps(derivation, problem);
-  showOnLastStep(derivation, createPercentBar(points, whole.value, null));
-  return { derivation, topicIds: ['percents'], answer };
-}
-
-const WHAT = '(?:what(?: number| amount)?|[_?x])';
+const WHAT = '(?:what(?: number| amount| value)?|which number|how much|[_?x])';
 const IS = '(?:is|=|equals)';
-const WHAT_PERCENT = '(?:what (?:percent(?:age)?|%)|[_?x]%)';
+const WHAT_PERCENT = '(?:what (?:per\\s?cent(?:age)?|%)|[_?x]%)';
 
 const PART_METHOD = createTemplateMethod(
   [
@@ -167,14 +96,11 @@ const ADJUSTMENT_METHOD = createTemplateMethod(
     const [points, whole] = [parseNumeral(captures.points), parseAmount(captures.whole)];
     if (isNegative(points.value) || isNegative(whole.value)) return null;
     const derivation = new Derivation(problem.learner);
-    const change = addPartSteps(derivation, points, whole).node;
-    addEvaluationSteps(
+    addChangeSteps(
       derivation,
-      createOperation(captures.decrease ? '−' : '+', [whole.node, change]),
-      {
-        text: captures.decrease ? PERCENT_TEXT.subtractChange : PERCENT_TEXT.addChange,
-        parameters: { change, whole: whole.node },
-      },
+      whole,
+      addPartSteps(derivation, points, whole),
+      Boolean(captures.decrease),
     );
     return { derivation, topicIds: ['percents'], answer: createAmountAnswer(derivation, problem) };
   },
@@ -182,6 +108,9 @@ const ADJUSTMENT_METHOD = createTemplateMethod(
 
 const KIND =
   '(?<kind>increase|decrease|change|aumento|disminucion|cambio|variacion|वृद्धि|कमी|परिवर्तन)';
+const PERCENT_CHANGE = `percent(?:age)? (?:of )?${KIND}`;
+/** Words without a number, which only say what changes. */
+const STORY = String.raw`(?:(?:[a-z'’,.\s]|\b1\s)+\s)?`;
 const DIRECTIONS: Record<string, number> = {
   increase: 1,
   aumento: 1,
@@ -196,8 +125,10 @@ const DIRECTIONS: Record<string, number> = {
 
 const CHANGE_METHOD = createTemplateMethod(
   [
-    `percent(?:age)? (?:of )?${KIND} (?:from )?{original} to {final}`,
-    `(?:[a-z'’,.\\s]+\\s)?from {original} to {final} (?:(?:what is|find) the )?percent(?:age)? (?:of )?${KIND}`,
+    `${PERCENT_CHANGE} (?:from )?{original} to {final}`,
+    `${PERCENT_CHANGE} ${STORY}from {original} to {final}`,
+    `${STORY}from {original} to {final} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
+    `${STORY}to {final} from {original} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
     `(?:porcentaje de )?${KIND} (?:porcentual )?de {original} a {final}`,
     '从{original}(?<kind>增加|增长|减少)到{final}(?: )?(?:增加|增长|减少)了百分之(?:几|多少)',
     `{original} से {final} (?:तक |में )?प्रतिशत ${KIND}`,

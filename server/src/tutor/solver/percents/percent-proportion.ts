@@ -11,7 +11,7 @@ import { createOperation } from '../core/facts';
 import { parseNumeral } from '../core/number-list';
 import { createTemplateMethod } from '../core/template';
 import { createAmountAnswer, parseAmount } from './amounts';
-import { addEvaluationSteps } from './percent-methods';
+import { addEvaluationSteps } from './percent-steps';
 
 const BY_PROPORTION = '(?:using|use|with) (?:a )?(?:percent )?proportions?(?: to solve)?';
 const WHAT = 'what(?: number)?';

@@ -1,25 +1,21 @@
 import Fraction from 'fraction.js';
 import { RATIO_TEXT } from '../../locales/percents/ratios';
 import type { RuleText } from '../../locales/rule-text';
-import { createDecimal, createEquation, createQuotient } from '../../math/builders';
+import { createDecimal, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { getGcd, getLcm } from '../../math/rational';
-import { getVariables, substituteVariable } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { createListAnswer } from '../core/answers';
-import { assertDefined } from '../core/assert-defined';
 import { Derivation } from '../core/derivation';
-import { createFact, createOperation } from '../core/facts';
+import { createFact } from '../core/facts';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
-import { readNumeral, type Numeral } from '../core/numeral';
+import type { Numeral } from '../core/numeral';
 import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
-import { createTemplateMethod, parseCapture } from '../core/template';
-import { isLinearIn, isolateTerm } from '../linear/isolate-term';
-import { addSubstitutionCheck } from '../linear/solve-linear-equation';
+import { createTemplateMethod } from '../core/template';
 import { TO_FRACTION } from '../number-forms/convert-form';
 import { addFractionSteps } from '../number-forms/form-steps';
 import { addConversionSteps } from '../units/conversion-steps';
@@ -27,16 +23,15 @@ import { parseQuantity, type Quantity } from '../units/quantity';
 import { isTemperatureScale } from '../units/temperature';
 import { getUnitScale } from '../units/unit';
 import { parseAmount } from './amounts';
+import { readRate, type RateTerm } from './unit-rate';
 
 const MAX_TERM_COUNT = 5;
 
 const RATIO = createInstruction(
   'ratio, ratios, razón, 比, 化简比, 最简整数比, 化成最简整数比, अनुपात',
 );
-const readRatioPhrases = createPhraseReader([RATIO, LOWEST_TERMS, TO_FRACTION]);
-const readProportionPhrases = createPhraseReader([
-  createInstruction('proportion, for x, missing number, proporción, 比例, 解比例, समानुपात'),
-]);
+const RATE = createInstruction('rate, rates, or rate, tasa');
+const readRatioPhrases = createPhraseReader([RATIO, RATE, LOWEST_TERMS, TO_FRACTION]);
 
 function parseRatio(text = ''): Numeral[] {
   const terms = text.split(/:| to | a /).map(parseAmount);
@@ -112,19 +107,23 @@ const QUANTITY_RATIO_METHOD = createPhraseMethod(
   },
 );
 
-const RATE_AS_FRACTION_METHOD = createTemplateMethod(
-  [
-    String.raw`(?:write|express) (?:the|each) rate as a fraction (?<top>\d+) (?<topNoun>[a-z]+) (?:in|per|for) (?<bottom>\d+) (?<bottomNoun>[a-z]+)`,
-  ],
-  ({ top, topNoun, bottom, bottomNoun }, { learner }) => {
-    const [numerator, denominator] = [parseAmount(top), parseAmount(bottom)];
-    if (numerator.value.lte(0) || denominator.value.lte(0)) return null;
+/** The nouns of "140 miles in 6 hours" stay in the fraction, unless they are the same. */
+const RATE_AS_FRACTION_METHOD = createPhraseMethod(
+  { required: [TO_FRACTION], optional: [RATIO, RATE, LOWEST_TERMS] },
+  (reading, { learner }) => {
+    const terms =
+      reading.hasInstruction(RATE) || reading.hasInstruction(RATIO)
+        ? readRate(reading.remainder)
+        : null;
+    if (!terms || terms.some(({ number }) => number.value.lte(0))) return null;
+    const [top, bottom] = terms;
     const derivation = new Derivation(learner);
-    const result = writeRatioAsFraction(derivation, numerator.node, denominator.node);
-    const rate = numerator.value.div(denominator.value);
-    // A rate with denominator 1 is a unit rate, whose noun would need the singular.
-    if (rate.d === 1n) return null;
-    const text = `${rate.n} ${topNoun}/${rate.d} ${bottomNoun}`;
+    const result = writeRatioAsFraction(derivation, top.number.node, bottom.number.node);
+    if (top.noun === bottom.noun && top.sign === bottom.sign) return result;
+    const rate = top.number.value.div(bottom.number.value);
+    const formatTerm = ({ sign, noun }: RateTerm, count: bigint): string =>
+      `${sign}${count} ${count === 1n ? noun.replace(/(?<=[a-z]{3})s$/, '') : noun}`.trim();
+    const text = `${formatTerm(top, rate.n)}/${formatTerm(bottom, rate.d)}`;
     return { ...result, answer: { values: [rate.toFraction()], text, markup: null } };
   },
 );
@@ -179,36 +178,9 @@ const SHARE_METHOD = createTemplateMethod(
   },
 );
 
-/** "a : b = c : x", also written with "::". */
-function solveProportion(problem: Problem): MethodResult | null {
-  if (!/:.+(?:=|::).+:/.test(problem.text)) return null;
-  const sides = readProportionPhrases(problem.text).remainder.split(/=|::/);
-  const terms: Expression[][] = sides.map((side) => side.split(':').map(parseCapture));
-  const [[a, b] = [], [c, d] = []] = terms;
-  if (!a || !b || !c || !d || terms.flat().length !== 4) return null;
-  const crossed = createEquation(createOperation('×', [a, d]), createOperation('×', [b, c]));
-  const [variable, ...otherVariables] = getVariables(crossed);
-  if (!variable || otherVariables.length > 0) return null;
-  if (!isLinearIn(crossed.left, variable) || !isLinearIn(crossed.right, variable)) return null;
-
-  const derivation = new Derivation(problem.learner);
-  derivation.addStep({ line: crossed, relation: 'start', text: RATIO_TEXT.crossMultiply });
-  isolateTerm(derivation, variable);
-  const { line } = derivation;
-  if (line.kind !== 'relation' || !readNumeral(line.right)) return null;
-  const proportion = createEquation(createQuotient(a, b), createQuotient(c, d));
-  assertDefined(substituteVariable(proportion, variable, line.right));
-  return {
-    derivation,
-    topicIds: ['proportions'],
-    checkLine: addSubstitutionCheck(derivation, proportion, variable, line.right),
-  };
-}
-
 export const RATIO_METHODS: TextMethod[] = [
   SHARE_METHOD,
-  solveProportion,
   solveRatio,
-  RATE_AS_FRACTION_METHOD,
   QUANTITY_RATIO_METHOD,
+  RATE_AS_FRACTION_METHOD,
 ];

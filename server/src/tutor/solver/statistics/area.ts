@@ -4,8 +4,10 @@ import type { Area } from '../core/method';
 import type { Random } from '../core/random';
 import { findBinomialProbability } from './binomial';
 import { FACTORIAL_METHOD, SELECTION_METHODS } from './combinatorics';
+import { COUNTING_METHODS } from './counting';
 import { describeData } from './describe-data';
 import type { Statistic } from './read-statistics';
+import { WEIGHTED_MEAN_METHOD } from './weighted-mean';
 import { findValueFromZScore, findZScore } from './z-score';
 
 /** Each list sums to 0, and has an integer population standard deviation. */
@@ -40,6 +42,8 @@ export const STATISTICS_AREA: Area = {
     findZScore,
     findBinomialProbability,
     ...SELECTION_METHODS,
+    ...COUNTING_METHODS,
+    WEIGHTED_MEAN_METHOD,
   ],
   generators: {
     'mean-median-mode': (random, { language }) =>

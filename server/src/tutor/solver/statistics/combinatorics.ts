@@ -23,7 +23,7 @@ function isFactorial(node: Expression): node is Expression & { kind: 'call' } {
   return node.kind === 'call' && node.name === 'factorial';
 }
 
-function createFactorial(number: number): Expression {
+export function createFactorial(number: number): Expression {
   return createCall('factorial', createRational(number));
 }
 
@@ -93,7 +93,7 @@ function cancelFactorials(node: Expression): RuleSteps | null {
 }
 
 /** Cancelling must see a quotient before its parts are expanded, so it runs in a pass of its own. */
-function evaluateFactorials(derivation: Derivation): void {
+export function evaluateFactorials(derivation: Derivation): void {
   applyRules(derivation, [cancelFactorials, addNumbers]);
   applyRules(derivation, [expandFactorial, ...ARITHMETIC_RULES]);
 }
@@ -146,7 +146,7 @@ function countSelections(
 const ITEMS = String.raw`(?<items>\d+)`;
 const CHOSEN = String.raw`(?<chosen>\d+)`;
 const THINGS =
-  '(?: (?:distinct |different )?(?:items|objects|things|elements|people|students|books|elementos|objetos))?';
+  '(?: (?:distinct |different )?(?:items|objects|things|elements|people|students|books|cards|players|flavors|songs|toppings|colors|elementos|objetos))?';
 
 function createNotationTemplates(letter: string): string[] {
   return [
@@ -160,6 +160,8 @@ export const SELECTION_METHODS: TextMethod[] = [
   createTemplateMethod(
     [
       ...createNotationTemplates('C'),
+      String.raw`binomial coefficients? C\(${ITEMS},\s?${CHOSEN}\)`,
+      String.raw`binomial coefficients? \[\[${ITEMS}\],\s\[${CHOSEN}\]\]`,
       `${ITEMS} choose ${CHOSEN}`,
       `(?:number of )?combinations of ${ITEMS}${THINGS} taken ${CHOSEN} at a time`,
       `(?:(?:in )?how many|number of) ways (?:are there )?(?:to|can (?:you|we|I)) (?:choose|select) ${CHOSEN}${THINGS} (?:from|out of) ${ITEMS}${THINGS}`,

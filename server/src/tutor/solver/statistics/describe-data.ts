@@ -14,6 +14,7 @@ import {
   addAbsoluteDeviationSteps,
   addExtremeStep,
   addInterquartileSteps,
+  addMidrangeSteps,
   addQuartileSteps,
   addRangeSteps,
   addRootStep,
@@ -39,6 +40,10 @@ const CALCULATIONS: Record<Statistic, [TopicId, Calculation]> = {
   median: ['mean-median-mode', (derivation, { values }) => [addMedianSteps(derivation, values)]],
   mode: ['mean-median-mode', (derivation, { values }) => addModeSteps(derivation, values)],
   range: ['range-and-quartiles', (derivation, { values }) => [addRangeSteps(derivation, values)]],
+  midrange: [
+    'range-and-quartiles',
+    (derivation, { values }) => [addMidrangeSteps(derivation, values)],
+  ],
   lowerQuartile: [
     'range-and-quartiles',
     (derivation, { values }) => [addQuartileSteps(derivation, values, 'lower')],

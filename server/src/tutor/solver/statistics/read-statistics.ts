@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
-import type { STATISTIC_NAMES } from '../../locales/statistics/words';
+import { STATISTIC_NAMES } from '../../locales/statistics/words';
 import type { Instruction } from '../core/method';
-import { readNumberList } from '../core/number-list';
+import { NUMERAL_SOURCE, readNumberList } from '../core/number-list';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { MAX_VALUE_COUNT } from './data-set';
@@ -19,12 +19,13 @@ const STATISTIC_PHRASES: [Statistic, Instruction][] = [
   [
     'mean',
     createInstruction(
-      'mean, average, arithmetic mean, media, promedio, media aritmética, 平均数, 平均值, माध्य, औसत',
+      'mean, average, arithmetic mean, arithmetic average, arithmetical average, media, promedio, media aritmética, 平均数, 平均值, माध्य, औसत',
     ),
   ],
   ['median', createInstruction('median, second quartile, q2, mediana, 中位数, माध्यिका, माध्यक')],
-  ['mode', createInstruction('mode, modes, mode(s), moda, 众数, बहुलक')],
+  ['mode', createInstruction('mode, modes, mode(s), modal, moda, 众数, बहुलक')],
   ['range', createInstruction('range, rango, recorrido, 极差, परास, परिसर')],
+  ['midrange', createInstruction('midrange, mid-range, rango medio, 中列数, मध्य-परास')],
   [
     'lowerQuartile',
     createInstruction(
@@ -67,7 +68,7 @@ const STATISTIC_PHRASES: [Statistic, Instruction][] = [
 const SAMPLE = createInstruction('sample, muestra, muestral, 样本, प्रतिदर्श');
 const POPULATION = createInstruction('population, población, poblacional, 总体, समष्टि');
 const DATA_WORDS = createInstruction(
-  `identify, for, from, data, data set, dataset, set, list, numbers, number, observations, measurements, quiz, test, exam,
+  `identify, for, from, data, data set, data sets, dataset, set, sets, collection, their, a, list, numbers, number, observations, measurements, quiz, test, exam,
    score, scores, marks, grade, grades, age, ages, height, heights, weight, weights, temperature, temperatures, price,
    prices, time, times, length, lengths, salary, salaries, points, amount, cost, are, y, para, datos, conjunto, estos,
    números, valores, notas, edades, calificaciones, 数据, 1组数据, 一组数据, 这组数据, 的, 和, 与, आँकड़ों, आंकड़ों, संख्याओं, इन, तथा`,
@@ -86,30 +87,41 @@ const KEYWORD = new RegExp(
   'i',
 );
 
-/** "The ages of the players are" before a list. It has no number and does not qualify the data. */
-const INTRODUCTION = /^[a-z' ’]+?(?: (?:are|were|was|is)(?: as follows)?:?|:) (?=[-$\d])/i;
+/** In a story, these words make the list more than plain data. */
 const QUALIFIER =
-  /sample|population|frequenc|weighted|probabilit|square|between|except|missing|total|sum|first|last|new|each of/i;
+  /sample|population|frequenc|weighted|probabilit|square|between|except|missing|total|\bsum|\bnew\b|each of|outlier|remov|drop|add|increas|decreas|lowest|highest|percent|%|speed|rate|\bif\b|\bnot\b|next|grouped|interval/i;
+const NUMBER_LIST = new RegExp(
+  String.raw`\$?${NUMERAL_SOURCE}(?:(?:[,;] ?(?:and )?| and )\$?${NUMERAL_SOURCE}){2,}`,
+);
+/** A count of the values or of their sources, an age, or a year. */
+const STORY_NUMBER = /(?:\b(?:in|of) (?:19|20)\d\d\b|\d+(?=[ -][a-z]))/g;
 
-function removeIntroduction(text: string): string {
-  const introduction = INTRODUCTION.exec(text)?.[0] ?? '';
-  const isPlain = !KEYWORD.test(introduction) && !QUALIFIER.test(introduction);
-  if (!isPlain) return text;
-  // "... of the players" may repeat a noun of the introduction.
-  return text
-    .slice(introduction.length)
-    .replace(/ of the (\w+)$/, (ending, noun: string) =>
-      introduction.includes(noun) ? '' : ending,
-    );
+function getStems(text: string): string[] {
+  return (text.toLowerCase().match(/[a-z]+/g) ?? []).map((word) => word.replace(/s$/, ''));
 }
 
-/** In "Find the mode. Pets in each home: 1, 2, 2" the label follows the request. */
-const DATA_LABEL = /(?<=\. )[a-z](?:[a-z' ’,]|\b1 )*: (?=[-$\d])/i;
-
-function removeDataLabel(text: string): string {
-  return text.replace(DATA_LABEL, (label) =>
-    KEYWORD.test(label) || QUALIFIER.test(label) ? label : '',
+/**
+ * Reduces "The ages of 4 players are 9, 8, 9, 7. Find the mean age of the players" to its request
+ * and its list. Words of the request that repeat the story are dropped.
+ */
+function removeStory(text: string): string {
+  const list = NUMBER_LIST.exec(text)?.[0];
+  if (!list) return text;
+  const sentences = text.replace(list, '§. ').split(/(?<=[.?:]) +/);
+  const request = sentences.filter((sentence) => KEYWORD.test(sentence)).join(' ');
+  const story = sentences.filter((sentence) => !KEYWORD.test(sentence)).join(' ');
+  const isPlain =
+    /[a-z]{2}/i.test(story) &&
+    !QUALIFIER.test(story) &&
+    !/\d|find|what|how many .*\?/i.test(story.replace(STORY_NUMBER, ''));
+  if (!isPlain || !story.includes('§')) return text;
+  const stems = new Set([...getStems(story), 'how', 'much', 'each']);
+  const remainder = readPhrases(request.toLowerCase()).remainder;
+  const words = getStems(remainder).filter(
+    (stem) => !stems.has(stem) && readPhrases(stem).remainder !== '',
   );
+  const repeatsStory = words.length === 0 && !/\d/.test(remainder) && !KEYWORD.test(remainder);
+  return repeatsStory ? `${request.toLowerCase().replace(remainder, '')}: ${list}` : text;
 }
 
 function findPosition(text: string, phrases: Instruction): number {
@@ -118,7 +130,7 @@ function findPosition(text: string, phrases: Instruction): number {
 
 export function readStatisticsRequest(problemText: string): StatisticsRequest | null {
   if (!KEYWORD.test(problemText)) return null;
-  const text = removeDataLabel(removeIntroduction(problemText)).toLowerCase();
+  const text = removeStory(problemText).toLowerCase();
   const reading = readPhrases(text);
   const values =
     readNumberList(reading.remainder.replaceAll('$', ''))?.map(({ value }) => value) ?? [];

@@ -1,4 +1,5 @@
 import type Fraction from 'fraction.js';
+import type { Diagram } from '../../diagrams/diagram-schema';
 import type { RuleText } from '../../locales/rule-text';
 import { SPREAD_TEXT } from '../../locales/statistics/spread';
 import {
@@ -6,6 +7,7 @@ import {
   createDecimal,
   createEquation,
   createPower,
+  createQuotient,
   createRational,
   createRoot,
   type Numeric,
@@ -14,8 +16,7 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { getExactRoot } from '../../math/rational';
-import type { Diagram } from '../../diagrams/diagram-schema';
-import type { Derivation } from '../core/derivation';
+import { Derivation } from '../core/derivation';
 import { createFact, type Operator } from '../core/facts';
 import { createTableDiagram } from '../core/table-diagram';
 import { addMeanSteps, addMiddleSteps } from './center';
@@ -56,6 +57,22 @@ export function addExtremeStep(derivation: Derivation, values: Fraction[]): [Fra
 export function addRangeSteps(derivation: Derivation, values: Fraction[]): Fraction {
   const [min, max] = addExtremeStep(derivation, values);
   return addFactStep(derivation, SPREAD_TEXT.subtractExtremes, '−', [max, min], max.sub(min));
+}
+
+export function addMidrangeSteps(derivation: Derivation, values: Fraction[]): Fraction {
+  const extremes = addExtremeStep(derivation, values);
+  const midrange = sumValues(extremes).div(2);
+  const claim = createEquation(
+    createQuotient(createFact('+', extremes, 0).left, createRational(2)),
+    createDecimal(midrange),
+  );
+  derivation.addStep({
+    claim,
+    changedNodes: [claim.right],
+    text: SPREAD_TEXT.averageExtremes,
+    parameters: { result: claim.right },
+  });
+  return midrange;
 }
 
 /** A quartile is the median of one half. With an odd count, neither half has the median. */

@@ -13,7 +13,7 @@ import { readNumeralText } from '../core/number-list';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction, foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
-import { addEvaluationSteps } from '../percents/percent-methods';
+import { addEvaluationSteps } from '../percents/percent-steps';
 import { createLabelPattern, extractNumbers } from './labelled-numbers';
 
 const Z_SCORE =

@@ -1,6 +1,8 @@
-import type { Area, LineMethod } from '../core/method';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
+import type { Area, LineMethod } from '../core/method';
+import { QUANTITY_COMPARISON_METHOD } from './compare-quantities';
 import { convertUnits } from './convert-units';
+import { solveMixedMeasures } from './mixed-measures';
 
 const PRACTICE_PAIRS = [
   ['km', 'm'],
@@ -15,14 +17,16 @@ const PRACTICE_PAIRS = [
 const SPACED_UNIT_METHOD: LineMethod = {
   instructions: OPERATION_INSTRUCTIONS,
   solveLine(problem) {
-    const result = /\d [a-z]{2}/i.test(problem.text) ? convertUnits(problem) : null;
+    const result = /\d [a-z]{2}/i.test(problem.text)
+      ? (solveMixedMeasures(problem) ?? convertUnits(problem))
+      : null;
     return result && { ...result, problemMarkup: null };
   },
 };
 
 export const UNITS_AREA: Area = {
   lineMethods: [SPACED_UNIT_METHOD],
-  textMethods: [convertUnits],
+  textMethods: [solveMixedMeasures, convertUnits, QUANTITY_COMPARISON_METHOD],
   generators: {
     'unit-conversion'(random, { language }) {
       const [source, target] = random.pickItem(PRACTICE_PAIRS);

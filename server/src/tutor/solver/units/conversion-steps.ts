@@ -5,7 +5,7 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
 import { countDecimalPlaces } from '../../math/rational';
-import type { Derivation } from '../core/derivation';
+import { Derivation } from '../core/derivation';
 import { createReadableNumber, roundToSignificantDigits } from '../core/scientific';
 import { getConversionFactors, type ConversionFactor } from './conversion-factors';
 import { createQuantity, formatQuantity, formatQuantityTex, type Quantity } from './quantity';
@@ -121,12 +121,14 @@ function addCancellationStep(
 
 /**
  * Adds the steps that convert `quantity` to `target`, as a new chain of lines. The returned `value`
- * is exact; its `node` is rounded when the value has no short form.
+ * is exact; its `node` is rounded when the value has no short form. `statedFactor` replaces the exact
+ * factors.
  */
 export function addConversionSteps(
   derivation: Derivation,
   quantity: Quantity,
   target: Unit,
+  statedFactor: ConversionFactor | null = null,
 ): Quantity {
   if (!hasSameDimension(quantity.unit, target)) {
     throw new MathError('unsupported', 'The source and target units differ in dimension');
@@ -135,8 +137,13 @@ export function addConversionSteps(
   if (isTemperatureScale(quantity.unit) || isTemperatureScale(target)) {
     return addTemperatureSteps(derivation, quantity, target);
   }
-  const exact = createQuantity(convertValue(quantity.value, quantity.unit, target), target);
-  const factors = getConversionFactors(quantity.unit, target);
+  const exact = createQuantity(
+    statedFactor
+      ? quantity.value.mul(statedFactor.added.value).div(statedFactor.removed.value)
+      : convertValue(quantity.value, quantity.unit, target),
+    target,
+  );
+  const factors = statedFactor ? [statedFactor] : getConversionFactors(quantity.unit, target);
   addFactorSteps(derivation, quantity, factors);
   addCancellationStep(derivation, quantity, factors, exact);
 

@@ -9,14 +9,16 @@ import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
+import { assertSupported } from '../equations/strategy';
+import type { ConversionFactor } from './conversion-factors';
 import { addConversionSteps } from './conversion-steps';
 import { formatQuantity, formatQuantityTex, type Quantity } from './quantity';
 import { readConversion, type ConversionRequest } from './read-conversion';
-import { isTemperatureScale } from './temperature';
-import { formatUnit, getUnitScale, type Unit } from './unit';
+import { convertValue, isTemperatureScale } from './temperature';
+import { formatUnit, getUnitScale, hasSameDimension, isSameUnit, type Unit } from './unit';
 
 /** Months differ in length, a year is not a whole number of weeks, and "ton" may be metric. */
-function hasAgreedFactor(source: Unit, target: Unit): boolean {
+export function hasAgreedFactor(source: Unit, target: Unit): boolean {
   const symbols = [...source, ...target].map(({ namedUnit }) => namedUnit.symbol);
   const hasSymbol = (...candidates: string[]): boolean =>
     candidates.some((candidate) => symbols.includes(candidate));
@@ -30,7 +32,7 @@ function getSmallestUnit(terms: ConversionRequest['terms']): Unit {
     .reduce((smallest, unit) => (getUnitScale(unit).lt(getUnitScale(smallest)) ? unit : smallest));
 }
 
-function addSumSteps(
+export function addSumSteps(
   derivation: Derivation,
   terms: ConversionRequest['terms'],
   target: Unit,
@@ -54,6 +56,29 @@ function addSumSteps(
   });
   derivation.prefersDecimals = true;
   applyRules(derivation, ARITHMETIC_RULES);
+}
+
+/** Returns the factor that the problem states when it differs from the exact one, and else null. */
+function findStatedFactor(
+  [first, second]: [Quantity, Quantity],
+  terms: ConversionRequest['terms'],
+  target: Unit,
+): ConversionFactor | null {
+  assertSupported(
+    hasSameDimension(first.unit, second.unit) && first.value.gt(0) && second.value.gt(0),
+    'a stated equivalence',
+  );
+  if (convertValue(first.value, first.unit, second.unit).equals(second.value)) return null;
+  const [removed, added] = isSameUnit(second.unit, target) ? [first, second] : [second, first];
+  const isDirect =
+    terms.length === 1 &&
+    terms.every(({ unit }) => isSameUnit(unit, removed.unit)) &&
+    isSameUnit(added.unit, target);
+  assertSupported(
+    isDirect && !isTemperatureScale(target),
+    'a stated factor between the source and the target',
+  );
+  return { removed, added, exponent: 1 };
 }
 
 function createAnswer(derivation: Derivation, result: Quantity, problem: Problem): Answer {
@@ -83,12 +108,13 @@ export function convertUnits(problem: Problem): MethodResult | null {
   if (!request) return null;
   const { terms } = request;
   const target = request.target ?? getSmallestUnit(terms);
-  if (!terms.every(({ unit }) => hasAgreedFactor(unit, target))) return null;
+  const statedFactor = request.equivalence && findStatedFactor(request.equivalence, terms, target);
+  if (!statedFactor && !terms.every(({ unit }) => hasAgreedFactor(unit, target))) return null;
 
   const derivation = new Derivation(problem.learner);
   const [onlyTerm] = terms.length === 1 ? terms : [];
   if (onlyTerm) {
-    const result = addConversionSteps(derivation, onlyTerm, target);
+    const result = addConversionSteps(derivation, onlyTerm, target, statedFactor);
     if (derivation.steps.length === 0) return null;
     const answer = createAnswer(derivation, result, problem);
     return { derivation, topicIds: ['unit-conversion'], answer };

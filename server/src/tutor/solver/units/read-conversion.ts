@@ -1,4 +1,5 @@
-import { findQuantities, type Quantity, type QuantityMatch } from './quantity';
+import { removeHeading } from '../arithmetic/heading';
+import { findQuantities, parseQuantity, type Quantity, type QuantityMatch } from './quantity';
 import { getUnit, parseUnit } from './read-unit';
 import { formatUnit, hasSameDimension, type Unit } from './unit';
 
@@ -7,18 +8,22 @@ export interface ConversionRequest {
   terms: (Quantity & { isSubtracted: boolean })[];
   /** Null for a sum that names no unit for its result. */
   target: Unit | null;
+  /** Two amounts that the problem states to be equal, as in "(1 mi = 1.61 km)". */
+  equivalence: [Quantity, Quantity] | null;
 }
+
+type Conversion = Omit<ConversionRequest, 'equivalence'>;
 
 const TARGET = '(?<target>[^§]+?)';
 const VERB =
   '(?:convert|change|express|write|rewrite|turn|convierte|convertir|convierta|pasa|pasar|expresa|transforma)';
 const MEASURE =
-  '(?:length|height|weight|mass|distance|time|volume|capacity|speed|area|temperature|width|depth|measurement|amount|longitud|altura|peso|masa|distancia)';
+  '(?:length|height|weight|mass|distance|time|volume|capacity|speed|area|temperature|width|depth|measurement|amount|quantity|duration|elevation|altitude|\\w+ (?:length|distance|height|weight)|longitud|altura|peso|masa|distancia)';
 const SUBJECT = String.raw`(?:it|he|she|they|(?:the|this|that|his|her) \w+)`;
 /** A sentence that only states one measurement. */
-const STATEMENT = String.raw`[^§]*§(?: [a-z]+){0,4}\.+ `;
+const STATEMENT = String.raw`[^§]*§(?: [a-z]+){0,9}\.+ `;
 const HEADING = new RegExp(
-  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|fill in the blanks?|add|subtract|单位换算|填空)[.:, ]*)+`,
+  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|convert(?=[.:])|fill in the blanks?|add|subtract|单位换算|填空)[.:, ]*)+`,
   'i',
 );
 /** In "1 cup of milk contains 8 g of protein" the first amount only names the portion. */
@@ -64,17 +69,14 @@ function readTerms(text: string, quantities: QuantityMatch[]): ConversionRequest
 }
 
 /** Readings that apply only when the usual one has the wrong dimension, as in "68 F to C". */
-const ALTERNATIVE_SYMBOLS: Record<string, string> = { F: '°F', C: '°C', oz: 'fl oz' };
+const ALTERNATIVE_SYMBOLS: Record<string, string> = { F: '°F', C: '°C', oz: 'fl oz', T: 'ton' };
 
-function getReadings(unit: Unit): Unit[] {
+export function getReadings(unit: Unit): Unit[] {
   const alternative = ALTERNATIVE_SYMBOLS[formatUnit(unit)];
   return alternative ? [unit, getUnit(alternative)] : [unit];
 }
 
-function matchDimensions(
-  terms: ConversionRequest['terms'],
-  target: Unit,
-): ConversionRequest | null {
+function matchDimensions(terms: ConversionRequest['terms'], target: Unit): Conversion | null {
   for (const targetReading of getReadings(target)) {
     const matched = terms.flatMap((term) => {
       const unit = getReadings(term.unit).find((reading) =>
@@ -87,9 +89,8 @@ function matchDimensions(
   return null;
 }
 
-/** Reads a conversion, or a sum of amounts with units. Returns null for any other text. */
-export function readConversion(problemText: string): ConversionRequest | null {
-  const text = problemText
+function readPlainConversion(problemText: string): Conversion | null {
+  const text = removeHeading(problemText)
     .replace(HEADING, '')
     .replace(PORTION, '')
     .replace(/^((?:how many|cuant[oa]s) \D+ (?:in|en)) (?:an?|one|una?) (?=\D+$)/i, '$1 1 ');
@@ -109,4 +110,20 @@ export function readConversion(problemText: string): ConversionRequest | null {
     if (target) return matchDimensions(terms, target);
   }
   return null;
+}
+
+const EQUIVALENCE =
+  /\.? ?(?:\((?:(?:use|note|recall|hint):? )?|(?:use|using|given|recall|if)(?: the fact)?(?: that)? )([\d.]+ ?[a-z][a-z. ]*?) ?[=≈] ?([\d.]+ ?[a-z][a-z ]*?)\.?(?:\)|$|(?<=\.) |, )/i;
+
+/** Reads a conversion, or a sum of amounts with units. Returns null for any other text. */
+export function readConversion(problemText: string): ConversionRequest | null {
+  const [clause, ...sides] = EQUIVALENCE.exec(problemText) ?? [];
+  const [first, second] = sides.map(parseQuantity);
+  const equivalence: ConversionRequest['equivalence'] = first && second ? [first, second] : null;
+  const text =
+    clause && equivalence
+      ? problemText.replace(clause, ' ').replace(/^[ .]+|[ .]+$/g, '')
+      : problemText;
+  const conversion = readPlainConversion(text);
+  return conversion && { ...conversion, equivalence };
 }

@@ -98,6 +98,6 @@ export const UNIT_ALIASES: Readonly<Record<string, string>> = {
   km: 'km', cm: 'cm', mm: 'mm', kg: 'kg', mg: 'mg', l: 'L', ml: 'mL', cl: 'cL', dl: 'dL', kl: 'kL',
   kwh: 'kWh', kw: 'kW', hz: 'Hz', khz: 'kHz', kpa: 'kPa', kj: 'kJ', ev: 'eV', gm: 'g', mcg: 'μg',
   um: 'μm', uf: 'μF', uc: 'μC', ua: 'μA', micron: 'μm', kilo: 'kg', kohm: 'kΩ', kilohm: 'kΩ', megohm: 'MΩ',
-  cc: 'cm^3', mph: 'mi h^-1', kph: 'km h^-1', kmh: 'km h^-1', kmph: 'km h^-1', mpg: 'mi gal^-1',
+  cc: 'cm^3', da: 'day', ℓ: 'L', mℓ: 'mL', kℓ: 'kL', mph: 'mi h^-1', kph: 'km h^-1', kmh: 'km h^-1', kmph: 'km h^-1', mpg: 'mi gal^-1',
   公里: 'km', 公斤: 'kg', 公分: 'cm', किलो: 'kg',
 };

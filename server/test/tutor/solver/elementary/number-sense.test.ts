@@ -61,9 +61,7 @@ test.each([
 test.each([
   'Round 3.456 down to the nearest tenth',
   'Round 45 and 67 to the nearest ten',
-  'Estimate 347 + 285 by rounding to the nearest ten',
   'What is the value of the 7 in 7,070?',
-  'the opposite of the opposite of 5',
   'half of 18 + 2',
   '3 greater than 2',
 ])('does not guess at: %s', (text) => {

@@ -39,7 +39,6 @@ test.each([
   'number of factors of 12',
   'sum of the factors of 12',
   'smallest prime factor of 15',
-  'GCF and LCM of 4 and 6',
   'GCF of 2.5 and 5',
 ])('does not guess at: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');

@@ -5,8 +5,8 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 
 describe('measures', () => {
   test.each([
-    ['Area of a circle with radius 5 cm', 'A = 25π cm²'],
-    ['circumference of a 6 inch diameter circle', 'C = 6π in'],
+    ['Area of a circle with radius 5 cm', 'A = 25π cm² ≈ 78.54 cm²'],
+    ['circumference of a 6 inch diameter circle', 'C = 6π in ≈ 18.85 in'],
     ['Find the circumference of a circle with radius 7 cm. Use π = 22/7', 'C = 44 cm'],
     ['Find the area of a circle with diameter 10 m. Round to the nearest tenth.', 'A ≈ 78.5 m²'],
     ['Find the radius of a circle with area 25π', 'r = 5'],
@@ -22,7 +22,7 @@ describe('measures', () => {
     ['area of a trapezoid with bases 7 and 16 yards and height 14 yards', 'A = 161 yd²'],
     ['What is the volume of a 3 cm x 4 cm x 5 cm box?', 'V = 60 cm³'],
     ['Volume of a cone with diameter 6 m and height 4 m. Use 3.14 for pi.', 'V = 37.68 m³'],
-    ['surface area of a cone with radius 3 and height 4', 'S = 24π'],
+    ['surface area of a cone with radius 3 and height 4', 'S = 24π ≈ 75.40'],
     ['Find the hypotenuse of a right triangle with legs 6 and 8', 'c = 10'],
     ['A right triangle has hypotenuse 13 and one leg 5. Find the other leg.', 'b = 12'],
   ])('%s', (text, expected) => {

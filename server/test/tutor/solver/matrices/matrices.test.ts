@@ -39,13 +39,11 @@ test('row reduction takes one row operation a step', () => {
 
 test.each([
   'eigenvalues and eigenvectors of [[1,2],[3,4]]',
-  'magnitude and direction of <3, 4>',
   'determinant of [[1,2,3],[4,5,6]]',
   'determinant of [[1,2],[3]]',
   'determinant of [[x,2],[3,4]]',
   'product of <1, 2> and <3, 4>',
   'unit vector of <0, 0>',
-  'subtract [[1,2],[3,4]] from [[5,6],[7,8]]',
   '3(2,5)',
 ])('%s is unsupported', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');

@@ -1,0 +1,124 @@
+import type { RuleText } from '../rule-text';
+
+export const NUMBER_LIST_TEXT = {
+  keepCommonFactors: {
+    en: [
+      'Keep the shared factors',
+      'The factors that are in every list are {list}.',
+      'A common factor divides each of the numbers with nothing left over.',
+    ],
+    es: [
+      'Quédate con los divisores comunes',
+      'Los divisores que están en todas las listas son {list}.',
+      'Un divisor común divide a cada número sin dejar resto.',
+    ],
+    zh: ['找出公有的因数', '每一组里都有的因数是 {list}。', '公因数能整除其中的每一个数。'],
+    hi: [
+      'साझा गुणनखंड चुनें',
+      'हर सूची में आने वाले गुणनखंड {list} हैं।',
+      'सार्व गुणनखंड हर संख्या को पूरा-पूरा विभाजित करता है।',
+    ],
+  },
+  countByLeastMultiple: {
+    en: [
+      'Count by {number}',
+      'The common multiples are the multiples of {number}: {list}.',
+      'Every common multiple is a multiple of the least one.',
+    ],
+    es: [
+      'Cuenta de {number} en {number}',
+      'Los múltiplos comunes son los múltiplos de {number}: {list}.',
+      'Todo múltiplo común es múltiplo del menor de ellos.',
+    ],
+    zh: [
+      '依次写出 {number} 的倍数',
+      '公倍数就是 {number} 的倍数：{list}。',
+      '每个公倍数都是最小公倍数的倍数。',
+    ],
+    hi: [
+      '{number} के गुणज लिखें',
+      'सार्व गुणज {number} के गुणज हैं: {list}।',
+      'हर सार्व गुणज सबसे छोटे सार्व गुणज का गुणज होता है।',
+    ],
+  },
+  listCandidates: {
+    en: [
+      'List the numbers',
+      'We start with all the whole numbers from {first} to {last}.',
+      '1 is not prime, so the list begins at 2 or later.',
+    ],
+    es: [
+      'Escribe los números',
+      'Empezamos con todos los números del {first} al {last}.',
+      'El 1 no es primo, así que la lista empieza en 2 o después.',
+    ],
+    zh: ['列出各数', '先写出从 {first} 到 {last} 的所有整数。', '1 不是质数，所以至少从 2 开始。'],
+    hi: [
+      'संख्याएँ लिखें',
+      '{first} से {last} तक की सभी पूर्ण संख्याओं से शुरू करते हैं।',
+      '1 अभाज्य नहीं है, इसलिए सूची 2 या उसके बाद से शुरू होती है।',
+    ],
+  },
+  crossOutMultiples: {
+    en: [
+      'Cross out the multiples of {prime}',
+      'We remove every multiple of {prime} except {prime} itself.',
+      'A number that survives every prime up to its square root is prime.',
+    ],
+    es: [
+      'Tacha los múltiplos de {prime}',
+      'Quitamos todos los múltiplos de {prime}, salvo el propio {prime}.',
+      'Un número que resiste a todos los primos hasta su raíz cuadrada es primo.',
+    ],
+    zh: [
+      '划去 {prime} 的倍数',
+      '除了 {prime} 本身，划去 {prime} 的所有倍数。',
+      '一个数如果不是它的平方根以内任何质数的倍数，就是质数。',
+    ],
+    hi: [
+      '{prime} के गुणज काटें',
+      '{prime} को छोड़कर {prime} के सभी गुणज हटाते हैं।',
+      'जो संख्या अपने वर्गमूल तक के हर अभाज्य से बच जाए, वह अभाज्य है।',
+    ],
+  },
+  acceptPower: {
+    en: [
+      'Find the base',
+      '{number} is {power}.',
+      'Try whole numbers until their power reaches the given number.',
+    ],
+    es: [
+      'Halla la base',
+      '{number} es {power}.',
+      'Prueba con números enteros hasta que su potencia llegue al número dado.',
+    ],
+    zh: ['找出底数', '{number} 等于 {power}。', '依次试整数，直到它的乘方达到所给的数。'],
+    hi: [
+      'आधार खोजें',
+      '{number} का मान {power} है।',
+      'पूर्ण संख्याएँ तब तक आज़माओ जब तक उनकी घात दी गई संख्या तक न पहुँचे।',
+    ],
+  },
+  rejectPower: {
+    en: [
+      'Look at the nearest powers',
+      '{number} lies between {lower} and {upper}, so no whole number has it as this power.',
+      'There is no whole number between two neighbouring bases.',
+    ],
+    es: [
+      'Mira las potencias más cercanas',
+      '{number} está entre {lower} y {upper}, así que no es esa potencia de ningún entero.',
+      'Entre dos bases consecutivas no hay ningún entero.',
+    ],
+    zh: [
+      '看最接近的乘方',
+      '{number} 在 {lower} 和 {upper} 之间，所以它不是整数的这种乘方。',
+      '两个相邻的整数之间没有别的整数。',
+    ],
+    hi: [
+      'निकटतम घातें देखें',
+      '{number}, {lower} और {upper} के बीच है, इसलिए यह किसी पूर्ण संख्या की ऐसी घात नहीं है।',
+      'दो क्रमागत आधारों के बीच कोई पूर्ण संख्या नहीं होती।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

@@ -1,0 +1,84 @@
+import type { RuleText } from '../rule-text';
+
+export const MATRIX_EQUATION_TEXT = {
+  isolateUnknown: {
+    en: [
+      'Get {name} alone',
+      'We move the other terms across the equals sign and divide by the coefficient of {name}.',
+      'Matrices are added and scaled like numbers, so the same moves solve the equation.',
+    ],
+    es: [
+      'Despeja {name}',
+      'Pasamos los demás términos al otro lado y dividimos entre el coeficiente de {name}.',
+      'Las matrices se suman y se multiplican por un número igual que los números, así que sirven los mismos pasos.',
+    ],
+    zh: [
+      '解出 {name}',
+      '把其他项移到等号另一边，再除以 {name} 的系数。',
+      '矩阵的加法和数乘与数的运算规律相同，所以解法也相同。',
+    ],
+    hi: [
+      '{name} को अकेला करें',
+      'बाकी पदों को बराबर के चिह्न की दूसरी ओर ले जाकर {name} के गुणांक से भाग देते हैं।',
+      'आव्यूहों का जोड़ और अदिश गुणा संख्याओं जैसा होता है, इसलिए वही चरण काम आते हैं।',
+    ],
+  },
+  augment: {
+    en: [
+      'Write the augmented matrix',
+      'We put the known right side beside the coefficients, and row reduce.',
+      'Row operations do not change the solutions.',
+    ],
+    es: [
+      'Escribe la matriz ampliada',
+      'Ponemos el lado derecho junto a los coeficientes y reducimos por filas.',
+      'Las operaciones de fila no cambian las soluciones.',
+    ],
+    zh: ['写出增广矩阵', '把等号右边写在系数旁边，再作行变换。', '行变换不改变方程的解。'],
+    hi: [
+      'संवर्धित आव्यूह लिखें',
+      'दाएँ पक्ष को गुणांकों के बगल में रखकर पंक्ति समानयन करते हैं।',
+      'पंक्ति संक्रियाओं से हल नहीं बदलते।',
+    ],
+  },
+  readSolution: {
+    en: [
+      'Read the solution',
+      'Each unknown has its own pivot, so the solution stands to the right of the bar.',
+      'Multiplying back gives the right side of the equation.',
+    ],
+    es: [
+      'Lee la solución',
+      'Cada incógnita tiene su pivote, así que la solución está a la derecha de la barra.',
+      'Al multiplicar de nuevo se obtiene el lado derecho de la ecuación.',
+    ],
+    zh: ['读出解', '每个未知量都有主元，所以竖线右边就是解。', '代回去相乘，就得到方程的右边。'],
+    hi: [
+      'हल पढ़ें',
+      'हर अज्ञात की अपनी धुरी है, इसलिए हल रेखा के दाईं ओर है।',
+      'वापस गुणा करने पर समीकरण का दायाँ पक्ष मिलता है।',
+    ],
+  },
+  noSolution: {
+    en: [
+      'Notice the impossible row',
+      'One row says that 0 equals a number that is not 0, so there is no solution.',
+      'No values of the unknowns can make that row true.',
+    ],
+    es: [
+      'Observa la fila imposible',
+      'Una fila dice que 0 es igual a un número distinto de 0, así que no hay solución.',
+      'Ningún valor de las incógnitas cumple esa fila.',
+    ],
+    zh: [
+      '注意矛盾的一行',
+      '有一行表示 0 等于一个非零的数，所以无解。',
+      '未知量取任何值都不能使这一行成立。',
+    ],
+    hi: [
+      'असंभव पंक्ति देखें',
+      'एक पंक्ति कहती है कि 0 किसी शून्येतर संख्या के बराबर है, इसलिए कोई हल नहीं है।',
+      'अज्ञातों का कोई मान उस पंक्ति को सही नहीं कर सकता।',
+    ],
+  },
+} satisfies Record<string, RuleText>;

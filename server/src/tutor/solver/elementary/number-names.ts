@@ -1,0 +1,183 @@
+import Fraction from 'fraction.js';
+import { LANGUAGES, type Language } from '../../learner';
+import { NUMBER_NAME_TEXT } from '../../locales/elementary/number-names';
+import { PLACE_TEXT } from '../../locales/elementary/place-value';
+import { createDecimal, createEquation, createRational, createSum } from '../../math/builders';
+import { formatTex } from '../../math/format-tex';
+import { isNegative } from '../../math/rational';
+import { removeSign } from '../arithmetic/signs';
+import { Derivation } from '../core/derivation';
+import { createFact } from '../core/facts';
+import type { Instruction, MethodResult, Problem, TextMethod } from '../core/method';
+import { parseNumeral, readNumeralText } from '../core/number-list';
+import { isFractionForm, type Numeral } from '../core/numeral';
+import { createPhraseMethod } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
+import { getPowerOfTen } from '../core/scientific';
+import { sumValues } from '../statistics/data-set';
+import { getPlaceName, getPlaceParts, highlightDigit } from './place-value';
+import { getPeriodValues, spellInteger } from './spell-integer';
+import { spellNumeral, splitDigits } from './spell-numeral';
+import { readStatedNumeral } from './stated-number';
+
+/** The name is written in the language of the request. */
+const IN_WORDS: Record<Language, Instruction> = {
+  en: createInstruction(
+    `in words, using words, into words, to words, with words, in word form, word form, word name,
+     word names, number name, name, read, spell, spell out, pronounce, pronunciation, as you would read it,
+     in english`,
+  ),
+  es: createInstruction(
+    'con letras, con letra, en letras, con palabras, en palabras, cómo se lee, cómo se escribe',
+  ),
+  zh: createInstruction('读作, 怎么读, 读出, 的读法, 用汉字表示'),
+  hi: createInstruction('शब्दों में, संख्या नाम'),
+};
+const NUMBER_WORDS = createInstruction(
+  `number, numbers, whole number, whole numbers, decimal, decimals, decimal number, decimal fraction,
+   decimal fractions, fraction, fractions, mixed number, a, all, that, out, aloud, writing, for, how,
+   should, be, each of, número, fracción, 数, 各数, संख्या`,
+);
+const NAME_REQUEST_AFTER_STATEMENT =
+  / ?\b(?:name|write) (?:that|this|the) (?:number|amount)(?: in words)?$/i;
+
+function addIntegerSteps(derivation: Derivation, integer: bigint, language: Language): void {
+  const periodValues = getPeriodValues(Number(integer), language);
+  const parts = periodValues.length > 1 ? periodValues : getPlaceParts(new Fraction(integer));
+  if (parts.length < 2) return;
+  const { left, right } = createFact('+', parts, integer);
+  derivation.addStep({
+    claim: createEquation(right, left),
+    text: periodValues.length > 1 ? NUMBER_NAME_TEXT.splitPeriods : PLACE_TEXT.writeExpanded,
+    parameters: { result: left },
+  });
+  if (periodValues.length < 2) return;
+  for (const part of periodValues) {
+    derivation.addStep({
+      markup: `\\highlight{${formatTex(createRational(part))}}`,
+      text: NUMBER_NAME_TEXT.namePart,
+      parameters: { part, name: spellInteger(part, language) },
+    });
+  }
+}
+
+function nameNumeral(numeral: Numeral, language: Language, { learner }: Problem): MethodResult {
+  const name = spellNumeral(numeral, language);
+  const derivation = new Derivation(learner);
+  const magnitude = removeSign(numeral.node);
+  if (magnitude.kind === 'number') {
+    const { whole, decimals } = splitDigits(magnitude);
+    addIntegerSteps(derivation, whole, language);
+    if (decimals) {
+      derivation.addStep({
+        markup: highlightDigit(magnitude.value, -decimals.length),
+        text: NUMBER_NAME_TEXT.findLastPlace,
+        parameters: { place: getPlaceName(-decimals.length) },
+      });
+    }
+  } else {
+    const { numerator, denominator } = magnitude.kind === 'mixedNumber' ? magnitude : numeral;
+    derivation.addStep({
+      markup: formatTex(numeral.node),
+      text: NUMBER_NAME_TEXT.identifyParts,
+      parameters: { numerator, denominator },
+    });
+  }
+  derivation.addStep({
+    markup: formatTex(numeral.node, [numeral.node]),
+    text: NUMBER_NAME_TEXT.writeName,
+    parameters: { name },
+  });
+  return {
+    derivation,
+    topicIds: ['place-value'],
+    answer: { values: [name], text: name, markup: null },
+  };
+}
+
+const NAME_METHOD = createPhraseMethod(
+  { required: Object.values(IN_WORDS), optional: [NUMBER_WORDS] },
+  (reading, problem) => {
+    const language = LANGUAGES.find((candidate) => reading.hasInstruction(IN_WORDS[candidate]));
+    const isWrittenOut = /in words/i.test(problem.text);
+    const numeral =
+      readNumeralText(reading.remainder) ??
+      (isWrittenOut ? readStatedNumeral(reading.remainder) : null);
+    if (!language || !numeral) return null;
+    // "Name the decimal for 3/4" asks for a conversion.
+    const otherForm = isFractionForm(numeral) ? /decimal/i : /(?<!decimal )frac/i;
+    return otherForm.test(problem.text) ? null : nameNumeral(numeral, language, problem);
+  },
+);
+
+/** "One day has 86,400 seconds. Name that number." */
+function nameStatedNumber(problem: Problem): MethodResult | null {
+  if (!NAME_REQUEST_AFTER_STATEMENT.test(problem.text)) return null;
+  const numeral = readStatedNumeral(problem.text.replace(NAME_REQUEST_AFTER_STATEMENT, ''));
+  return numeral && nameNumeral(numeral, 'en', problem);
+}
+
+const IN_DIGITS = createInstruction(
+  `using digits, in digits, with digits, in figures, in numerals, as a numeral, using numerals, as a number,
+   as a whole number, using whole numbers, in standard form, con cifras, en cifras, con números, en números,
+   写作, 用数字表示, अंकों में`,
+);
+const PERIOD_SEPARATOR = /(?<=000|trillion), (?:and )?|(?<=trillion) /i;
+
+/** Normalization has written each comma-separated period in digits, except for "trillion". */
+function readPeriods(text: string): Numeral[] {
+  return text
+    .split(PERIOD_SEPARATOR)
+    .map((period) =>
+      parseNumeral(
+        period.replace(/^(\d{1,3}) trillion$/i, (_match, count: string) => count + '0'.repeat(12)),
+      ),
+    );
+}
+
+/** Each period must fit into the zeros that end the one before it. */
+function areConsecutivePeriods(periods: Numeral[]): boolean {
+  return periods.slice(1).every(({ value }, index) => {
+    const zeros = /(?:000)+$/.exec(String(periods[index]?.value))?.[0] ?? '';
+    return value.gt(0) && value.lt(getPowerOfTen(zeros.length));
+  });
+}
+
+const DIGITS_METHOD = createPhraseMethod(
+  { required: [IN_DIGITS], optional: [NUMBER_WORDS] },
+  ({ remainder }, { learner, text }) => {
+    const periods = readPeriods(remainder);
+    const [first] = periods;
+    if (!first || !areConsecutivePeriods(periods)) return null;
+    // One number "in standard form" may be a request for scientific notation.
+    if (periods.length === 1 && /standard form/i.test(text)) return null;
+    if (periods.length > 1 && (periods.some(isFractionForm) || isNegative(first.value)))
+      return null;
+
+    const derivation = new Derivation(learner);
+    const parts =
+      periods.length === 1 && first.form === 'integer' && first.value.gt(0)
+        ? getPlaceParts(first.value)
+        : periods.map(({ value }) => value);
+    const result = parts.length > 1 ? createDecimal(sumValues(parts)) : first.node;
+    if (parts.length > 1) {
+      const line = createSum(parts.map((part) => createDecimal(part)));
+      derivation.addStep({
+        line,
+        relation: 'start',
+        text: PLACE_TEXT.writeExpanded,
+        parameters: { result: line },
+      });
+    }
+    derivation.addStep({
+      line: result,
+      relation: parts.length > 1 ? 'equivalent' : 'start',
+      changedNodes: [result],
+      text: NUMBER_NAME_TEXT.writeDigits,
+      parameters: { result },
+    });
+    return { derivation, topicIds: ['place-value'] };
+  },
+);
+
+export const NUMBER_NAME_METHODS: TextMethod[] = [NAME_METHOD, nameStatedNumber, DIGITS_METHOD];

@@ -1,0 +1,172 @@
+import { createCall, createNegation, createPower, createRational } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { createOperation, type Operator } from '../core/facts';
+import { readNumeralText } from '../core/number-list';
+import { readNumeral } from '../core/numeral';
+
+const MAX_WORD_COUNT = 40;
+const MAX_NUMBER_COUNT = 8;
+
+/** Returns null when the phrase does not fit these operands. */
+type Combine = (first: Expression, second: Expression) => Expression | null;
+
+function combineWith(operator: Operator): Combine {
+  return (first, second) => createOperation(operator, [first, second]);
+}
+
+function reverseOperands(combine: Combine): Combine {
+  return (first, second) => combine(second, first);
+}
+
+const [add, subtract, multiply, divide] = (['+', '−', '×', '÷'] as const).map(combineWith) as [
+  Combine,
+  Combine,
+  Combine,
+  Combine,
+];
+
+/** With the smaller number first, "the difference between" may be signed or a distance. */
+const subtractSmaller: Combine = (first, second) => {
+  const difference = createOperation('−', [first, second]);
+  return getExactValue(difference)?.gte(0) ? difference : null;
+};
+
+/** "3 of 12" counts items, so only a fraction or a decimal takes a part. */
+const takePart: Combine = (first, second) =>
+  (readNumeral(first)?.form ?? 'integer') === 'integer' ? null : multiply(first, second);
+
+/** Each row reads "prefix A separator B". */
+type BinaryPhrase = readonly [prefix: RegExp, separator: RegExp, combine: Combine];
+
+const NOUN_PHRASES: BinaryPhrase[] = [
+  [/^difference of /, / and /g, subtract],
+  [/^difference between /, / and /g, subtractSmaller],
+  [/^quotient of /, / and /g, divide],
+  [/^/, / of /g, takePart],
+];
+
+/** These are read only as the whole request, since nesting them has several readings. */
+const CLAUSES: BinaryPhrase[] = [
+  [/^add /, / to /g, reverseOperands(add)],
+  [/^(?:subtract|take|take away) /, / (?:away )?from /g, reverseOperands(subtract)],
+  [/^from /, /,? (?:subtract|take|take away) /g, subtract],
+  [/^multiply /, / (?:by|with) /g, multiply],
+  [/^divide /, / by /g, divide],
+  [
+    /^divide /,
+    / into /g,
+    (first, second) =>
+      getExactValue(first)?.lt(getExactValue(second) ?? 0) ? divide(second, first) : null,
+  ],
+  [/^increase /, / by /g, add],
+  [/^(?:decrease|reduce) /, / by /g, subtract],
+  [/^quotient (?:when|if) /, / is divided by /g, divide],
+  [/^product (?:when|if) /, / is multiplied by /g, multiply],
+  [/^how much (?:bigger|greater|larger|more) is /, / than /g, subtractSmaller],
+  [/^how much (?:smaller|less) is /, / than /g, reverseOperands(subtractSmaller)],
+  [/^/, / (?:more than|added to) /g, reverseOperands(add)],
+  [/^/, / (?:less than|fewer than|subtracted from) /g, reverseOperands(subtract)],
+  [/^/, / increased by /g, add],
+  [/^/, / (?:decreased|reduced|diminished) by /g, subtract],
+  [/^/, / divided into /g, reverseOperands(divide)],
+];
+
+/** Each row reads "prefix A, B and C". */
+type ListPhrase = readonly [prefix: RegExp, operator: Operator];
+
+const NOUN_LISTS: ListPhrase[] = [
+  [/^(?:sum|total) of /, '+'],
+  [/^product of /, '×'],
+];
+const CLAUSE_LISTS: ListPhrase[] = [
+  [
+    /^(?:add|add up|add together|sums?|additions?)(?: (?:numbers|following))?(?: mentally)?[:.]? /,
+    '+',
+  ],
+  [/^multiply:? /, '×'],
+];
+const LIST_SEPARATOR = /,? and |[,;] /g;
+
+const UNARY_PHRASES: [prefix: RegExp, apply: (operand: Expression) => Expression][] = [
+  [/^(?:twice|double)(?: of)? /, (operand) => createOperation('×', [operand, createRational(2)])],
+  [/^triple(?: of)? /, (operand) => createOperation('×', [operand, createRational(3)])],
+  [/^(?:a )?half of /, (operand) => createOperation('÷', [operand, createRational(2)])],
+  [/^(?:a )?third of /, (operand) => createOperation('÷', [operand, createRational(3)])],
+  [/^(?:a )?quarter of /, (operand) => createOperation('÷', [operand, createRational(4)])],
+  [/^square of /, (operand) => createPower(operand, createRational(2))],
+  [/^cube of /, (operand) => createPower(operand, createRational(3))],
+  [/^absolute value of /, (operand) => createCall('abs', operand)],
+  [/^opposite of /, createNegation],
+  [/^reciprocal of /, (operand) => createOperation('÷', [createRational(1), operand])],
+];
+
+function removePrefix(phrase: string, prefix: RegExp): string | null {
+  return prefix.test(phrase) ? phrase.replace(prefix, '') : null;
+}
+
+function listSplits(phrase: string, separator: RegExp): [string, string][] {
+  return [...phrase.matchAll(separator)].map(({ 0: match, index }) => [
+    phrase.slice(0, index),
+    phrase.slice(index + match.length),
+  ]);
+}
+
+function readBinaryPhrases(phrase: string, rows: BinaryPhrase[]): Expression[] {
+  return rows.flatMap(([prefix, separator, combine]) =>
+    listSplits(removePrefix(phrase, prefix) ?? '', separator).flatMap(([left, right]) =>
+      readOperands(left).flatMap((first) =>
+        readOperands(right).flatMap((second) => combine(first, second) ?? []),
+      ),
+    ),
+  );
+}
+
+function readLists(phrase: string): Expression[][] {
+  const longerLists = listSplits(phrase, LIST_SEPARATOR).flatMap(([left, right]) =>
+    readOperands(left).flatMap((first) => readLists(right).map((rest) => [first, ...rest])),
+  );
+  return [...readOperands(phrase).map((operand) => [operand]), ...longerLists];
+}
+
+function readListPhrases(phrase: string, rows: ListPhrase[]): Expression[] {
+  return rows.flatMap(([prefix, operator]) => {
+    const rest = removePrefix(phrase, prefix);
+    const lists = rest === null ? [] : readLists(rest).filter(({ length }) => length > 1);
+    return lists.map((operands) => createOperation(operator, operands));
+  });
+}
+
+/** Returns every reading of a number or a noun phrase. */
+function readOperands(phrase: string): Expression[] {
+  if (!/[a-z]/.test(phrase)) {
+    const numeral = readNumeralText(phrase);
+    return numeral ? [numeral.node] : [];
+  }
+  return [
+    ...readBinaryPhrases(phrase, NOUN_PHRASES),
+    ...readListPhrases(phrase, NOUN_LISTS),
+    ...UNARY_PHRASES.flatMap(([prefix, apply]) => {
+      const rest = removePrefix(phrase, prefix);
+      return rest === null ? [] : readOperands(rest).map((operand) => apply(operand));
+    }),
+  ];
+}
+
+/**
+ * Reads an English calculation such as "subtract 5 from the sum of 8 and 9". Returns null unless it
+ * has exactly one reading.
+ */
+export function readOperationPhrase(text: string): Expression | null {
+  const phrase = text.toLowerCase().replace(/\bthe (?:numbers? )?/g, '');
+  const isShort =
+    phrase.split(' ').length <= MAX_WORD_COUNT &&
+    (phrase.match(/\d[\d./ ]*/g) ?? []).length <= MAX_NUMBER_COUNT;
+  if (!isShort || !/[a-z]/.test(phrase)) return null;
+  const [reading = null, ...otherReadings] = [
+    ...readOperands(phrase),
+    ...readBinaryPhrases(phrase, CLAUSES),
+    ...readListPhrases(phrase, CLAUSE_LISTS),
+  ];
+  return otherReadings.length === 0 ? reading : null;
+}

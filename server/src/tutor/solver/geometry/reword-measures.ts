@@ -1,0 +1,70 @@
+const PYTHAGOREAN_CUE = /pythagor|right triangle/i;
+const LINEAR_MEASURE = 'side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
+const ADJECTIVE_MEASURES: Record<string, string> = {
+  long: 'length',
+  wide: 'width',
+  high: 'height',
+  tall: 'height',
+  deep: 'height',
+  across: 'diameter',
+};
+
+/** In a² + b² = c² the legs are a and b, and the hypotenuse is c. */
+export function nameLetteredSides(text: string): string {
+  const givenLetters = [...text.matchAll(/\b([abc]) ?= ?\d/g)].map(([, letter]) => letter);
+  if (new Set(givenLetters).size === 3 && !PYTHAGOREAN_CUE.test(text)) {
+    return text.replace(/\b[abc] ?=/g, /\bsides?\b/.test(text) ? '' : 'side');
+  }
+  if (!PYTHAGOREAN_CUE.test(text) || new Set(givenLetters).size !== 2) return text;
+  const missingLetter = ['a', 'b', 'c'].find((letter) => !givenLetters.includes(letter));
+  return text
+    .replace(/\b(?:legs? )?[ab] ?=/g, 'leg')
+    .replace(/\b(?:hypotenuse )?c ?=/, 'hypotenuse')
+    .replace(
+      new RegExp(`missing (?:side length|side|length)|(?<=[Ff]ind )${missingLetter}\\b`),
+      missingLetter === 'c' ? 'hypotenuse' : 'leg',
+    );
+}
+
+/** Rewrites the other ways to attach a name to a number, marked "#", into "name #". */
+export function putNamesFirst(text: string): string {
+  return text
+    .replace(
+      /with the (?:given|following) (radius|diameter|side|edge)(?: lengths?)? ?[.:][ .]*(?=#)/,
+      '$1 ',
+    )
+    .replace(
+      /with (?:the )?given (?:radius and height|dimensions|radius|circumference)(?= ?[.:])/,
+      '',
+    )
+    .replace(
+      new RegExp(
+        `lengths? of (?=(?:(?:the|each|its|an?|one|of|other|third|missing) )*(?:${LINEAR_MEASURE}))`,
+        'g',
+      ),
+      '',
+    )
+    .replace(new RegExp(`(${LINEAR_MEASURE})(s?) (?:(?:of|with|has|have) )?lengths?`, 'g'), '$1$2')
+    .replace(new RegExp(`how long (?=(?:is|are) .*(?:${LINEAR_MEASURE}))`), '')
+    .replace(/\b(?:(leg) [ab]|(hypotenuse) c)(?= (?:is|measures) #)/g, '$1$2')
+    .replace(/(直角边|斜边|对角线|底边|母线)的?长度?/g, '$1')
+    .replace(new RegExp(`((?:${LINEAR_MEASURE})s? (?:is |are |of )?#) long`, 'g'), '$1')
+    .replace(
+      new RegExp(
+        `(?<=\\ban? )#\\.? (${LINEAR_MEASURE})|#\\.? (${LINEAR_MEASURE})(?= (?:circle|sphere|square|cube))`,
+        'g',
+      ),
+      '$1$2 #',
+    )
+    .replace(/#\.? (?:on|per) (?:each |a |all )?(side|edge)s?/g, '$1 #')
+    .replace(
+      /#\.? (long|wide|high|tall|deep|across)/g,
+      (_match, word: string) => `${ADJECTIVE_MEASURES[word] ?? word} #`,
+    )
+    .replace(
+      /# (?:de|in) (largo|ancho|alto|altura|radio|diametro|lado|base|arista|length|width|height|diameter)/g,
+      '$1 #',
+    )
+    .replace(/#\.?(?: ?(?:by|x|×|por) ?#\.?)+/g, 'dimensions $&')
+    .replace(/(?<=#\.?) ?(?:x|×) ?(?=#)/g, ' ');
+}

@@ -1,0 +1,181 @@
+import { MATRIX_EQUATION_TEXT } from '../../locales/matrices/equations';
+import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
+import {
+  createEquation,
+  createProduct,
+  createRational,
+  createSum,
+  createVariable,
+} from '../../math/builders';
+import type { Expression, Relation, VariableNode } from '../../math/expression';
+import { isZero } from '../../math/rational';
+import { containsVariable, getFactors, getTerms, getVariables } from '../../math/tree';
+import type { Answer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import { createTerm, scaleTerm, splitTerm, type Term } from '../core/term';
+import { assertSupported, createJunction, requireValue } from '../equations/strategy';
+import { sumValues } from '../statistics/data-set';
+import { createArrayAnswer, createTextAnswer } from './answers';
+import { evaluateArrays, type EvaluationContext } from './evaluate-arrays';
+import {
+  areMatricesEqual,
+  formatMatrixTex,
+  formatSize,
+  getColumnCount,
+  getEntry,
+  getRow,
+  isVector,
+  multiplyMatrices,
+  transposeMatrix,
+  type ArrayValue,
+  type Matrix,
+} from './matrix';
+import { formatWithLiterals } from './read-literals';
+import { reduceRows } from './row-reduction';
+
+/** Row reduces [coefficients | constants]. Returns null when there is no solution. */
+function solveLinearSystem(
+  derivation: Derivation,
+  coefficients: Matrix,
+  constants: Matrix,
+): Matrix | null {
+  assertSupported(coefficients.length === constants.length, 'one right side for each row');
+  const barIndex = getColumnCount(coefficients);
+  const augmented = coefficients.map((row, index) => [...row, ...getRow(constants, index)]);
+  derivation.addStep({
+    markup: formatMatrixTex(augmented, { barIndex }),
+    text: MATRIX_EQUATION_TEXT.augment,
+  });
+  const reduced = reduceRows(derivation, augmented, { isReduced: true, barIndex });
+  const emptyRows = reduced.filter((row) => row.slice(0, barIndex).every(isZero));
+  if (!emptyRows.flat().every(isZero)) {
+    derivation.addStep({
+      markup: formatMatrixTex(reduced, { barIndex }),
+      text: MATRIX_EQUATION_TEXT.noSolution,
+    });
+    return null;
+  }
+  assertSupported(reduced.length - emptyRows.length === barIndex, 'a unique solution');
+  const solution = reduced.slice(0, barIndex).map((row) => row.slice(barIndex));
+  derivation.addStep({
+    markup: `\\highlight{${formatMatrixTex(solution)}}`,
+    claim: areMatricesEqual(multiplyMatrices(coefficients, solution), constants),
+    text: MATRIX_EQUATION_TEXT.readSolution,
+  });
+  return solution;
+}
+
+function evaluateArray(node: Expression, context: EvaluationContext): ArrayValue {
+  const value = evaluateArrays(node, context);
+  return requireValue(value && value.kind !== 'scalar' ? value : null, 'a matrix or a vector');
+}
+
+function getColumns({ kind, rows }: ArrayValue): Matrix {
+  return kind === 'vector' ? transposeMatrix(rows) : rows;
+}
+
+/** The parser folds the case of a lone capital, and a matrix of several columns is named by one. */
+function formatName(name: string, value: ArrayValue): string {
+  return isVector(value) ? name : name.toUpperCase();
+}
+
+function createNamedAnswer(variable: string, value: ArrayValue): Answer {
+  const [name, { kind, rows }] = [formatName(variable, value), value];
+  const answer = createArrayAnswer(kind, rows);
+  return { ...answer, text: `${name} = ${answer.text}`, markup: `${name} = ${answer.markup}` };
+}
+
+/** Solves "2A + 3X = B", where the unknown has only numbers as coefficients. */
+function solveBySum(
+  { left, right }: Relation,
+  name: string,
+  context: EvaluationContext,
+): Answer | null {
+  const terms = [
+    ...getTerms(right).map(splitTerm),
+    ...getTerms(left).map((term) => scaleTerm(splitTerm(term), -1)),
+  ];
+  const hasUnknown = ({ factors }: Term): boolean =>
+    factors.some((factor) => containsVariable(factor, name));
+  const [unknownTerms, knownTerms] = [
+    terms.filter(hasUnknown),
+    terms.filter((term) => !hasUnknown(term)),
+  ];
+  if (unknownTerms.some(({ factors }) => factors.length > 1 || factors[0]?.kind !== 'variable'))
+    return null;
+  const coefficient = sumValues(unknownTerms.map((term) => term.coefficient)).neg();
+  if (isZero(coefficient) || knownTerms.length === 0) return null;
+
+  const sign = coefficient.s;
+  const sum = createSum(knownTerms.map((term) => createTerm(scaleTerm(term, sign))));
+  const expression = coefficient.abs().equals(1)
+    ? sum
+    : createProduct([createRational(coefficient.abs().inverse()), sum]);
+  const shownName = formatName(name, requireValue([...context.operands.values()][0], 'an operand'));
+  context.derivation.addStep({
+    markup: `${shownName} = ${formatWithLiterals(expression, context.operands)}`,
+    text: MATRIX_EQUATION_TEXT.isolateUnknown,
+    parameters: { name: shownName },
+  });
+  return createNamedAnswer(name, evaluateArray(expression, context));
+}
+
+/** Solves AX = B, a sum with an unknown matrix, or a combination of vectors with unknown scalars. */
+export function solveMatrixEquation(equation: Relation, context: EvaluationContext): Answer | null {
+  const { derivation, operands } = context;
+  const unknowns = getVariables(equation).filter((name) => !operands.has(name));
+  const [name] = unknowns;
+  if (!name) return null;
+  const isUnknown = (node?: Expression): node is VariableNode =>
+    node?.kind === 'variable' && unknowns.includes(node.name);
+  const noSolution = createTextAnswer(MATRIX_ANSWERS.noSolution[derivation.learner.language]);
+  const terms = getTerms(equation.left).map(splitTerm);
+
+  const [first, last, extra] = terms.length === 1 ? getFactors(equation.left) : [];
+  if (
+    first &&
+    !extra &&
+    containsVariable(first) &&
+    isUnknown(last) &&
+    !containsVariable(equation.right, name)
+  ) {
+    const constants = evaluateArray(equation.right, context);
+    const solution = solveLinearSystem(
+      derivation,
+      evaluateArray(first, context).rows,
+      getColumns(constants),
+    );
+    return solution
+      ? createNamedAnswer(name, {
+          ...constants,
+          rows: getColumns({ ...constants, rows: solution }),
+        })
+      : noSolution;
+  }
+  const scalars = terms.flatMap(({ coefficient, factors: [scalar, array, other] }) =>
+    isUnknown(scalar) && /^[a-z]$/.test(scalar.name) && array && !other
+      ? [{ name: scalar.name, coefficient, array }]
+      : [],
+  );
+  if (scalars.length === 0)
+    return unknowns.length === 1 ? solveBySum(equation, name, context) : null;
+  if (scalars.length < terms.length || scalars.length !== unknowns.length) return null;
+
+  const constants = evaluateArray(equation.right, context);
+  const columns = scalars.map(({ array, coefficient }) => {
+    const { rows } = evaluateArray(array, context);
+    assertSupported(formatSize(rows) === formatSize(constants.rows), 'arrays of one size');
+    return rows.flat().map((entry) => entry.mul(coefficient));
+  });
+  const solution = solveLinearSystem(
+    derivation,
+    transposeMatrix(columns),
+    transposeMatrix([constants.rows.flat()]),
+  );
+  if (!solution) return noSolution;
+  const parts = scalars.map((scalar, index) =>
+    createEquation(createVariable(scalar.name), createRational(getEntry(solution, index, 0))),
+  );
+  return createLineAnswer(createJunction('and', parts), derivation.learner.language);
+}

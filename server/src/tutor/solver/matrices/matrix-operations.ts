@@ -1,0 +1,215 @@
+import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
+import { MATRIX_FORM_NAMES, MATRIX_PROPERTY_TEXT } from '../../locales/matrices/properties';
+import { createEquation, createRational } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { formatAscii } from '../../math/format-ascii';
+import { formatText } from '../../math/format-text';
+import type { TopicId } from '../../topics/topic-catalog';
+import { createYesNoAnswer, type Answer } from '../core/answers';
+import { createLineAnswer } from '../core/draft-solution';
+import { joinAnswers } from '../equations/join-answers';
+import { assertSupported } from '../equations/strategy';
+import { createArrayAnswer, createTextAnswer } from './answers';
+import { transposeWithStep } from './arithmetic';
+import { addCharacteristicSteps, addExpansionStep, LAMBDA } from './characteristic-polynomial';
+import { findDeterminant } from './determinant';
+import { findEigenvalues } from './eigenvalues';
+import { findEigenvalueOfVector, findEigenvectors } from './eigenvectors';
+import { findInverse } from './inverse';
+import { formatMatrixTex, formatSize, isSquare, isVector, type Matrix } from './matrix';
+import { findForm, findKinds, findRank, findTrace, testInverses } from './properties';
+import type { Operation } from './request-words';
+import { reduceRows } from './row-reduction';
+import { createScalarAnswer, type OperationHandler, type TaskContext } from './task-context';
+
+const MAX_DETERMINANT_SIZE = 5;
+const MAX_EIGENVALUE_SIZE = 4;
+
+type MatrixHandler = (matrix: Matrix, context: TaskContext) => Answer | null;
+
+function createHandler(
+  topicId: TopicId,
+  notation: string,
+  label: string,
+  apply: MatrixHandler,
+): OperationHandler {
+  return {
+    topicId,
+    notation,
+    label,
+    apply: ([operand], context) =>
+      operand?.kind === 'matrix' ? apply(operand.rows, context) : null,
+  };
+}
+
+function requireSquare(maxSize: number, apply: MatrixHandler): MatrixHandler {
+  return (matrix, context) =>
+    isSquare(matrix) && matrix.length >= 2 && matrix.length <= maxSize
+      ? apply(matrix, context)
+      : null;
+}
+
+function createReductionHandler(name: string, isReduced: boolean): OperationHandler {
+  return createHandler(
+    'row-reduction',
+    `\\operatorname{${name}}#1`,
+    `${name}(#1)`,
+    (matrix, { derivation }) =>
+      createArrayAnswer('matrix', reduceRows(derivation, matrix, { isReduced })),
+  );
+}
+
+function answerEigenvectors(matrix: Matrix, { derivation, request }: TaskContext): Answer | null {
+  const eigenvalues = request.eigenvalue
+    ? [request.eigenvalue]
+    : findEigenvalues(derivation, matrix).map(getExactValue);
+  if (!eigenvalues.every((eigenvalue) => eigenvalue !== null)) return null;
+  const results = eigenvalues.map((eigenvalue) => {
+    const vectors = findEigenvectors(derivation, matrix, eigenvalue).map((vector) =>
+      createArrayAnswer('vector', [vector]),
+    );
+    assertSupported(vectors.length > 0, 'an eigenvalue of the matrix');
+    const node = createRational(eigenvalue);
+    return createTextAnswer(
+      `λ = ${formatText(node)}: ${vectors.map(({ text }) => text).join(', ')}`,
+      ...(request.eigenvalue ? [] : [formatAscii(node)]),
+      ...vectors.flatMap(({ values }) => values),
+    );
+  });
+  return joinAnswers(results);
+}
+
+function answerEigenvalues(matrix: Matrix, context: TaskContext): Answer | null {
+  const { derivation, request, problem } = context;
+  const vector = /given eigenvector/i.test(problem.sourceText)
+    ? [...request.literals.values()].find(isVector)
+    : undefined;
+  if (!vector) {
+    findEigenvalues(derivation, matrix);
+    return createScalarAnswer(context);
+  }
+  const eigenvalue = findEigenvalueOfVector(derivation, matrix, vector.rows.flat());
+  return (
+    eigenvalue &&
+    createLineAnswer(createEquation(LAMBDA, createRational(eigenvalue)), problem.learner.language)
+  );
+}
+
+const CHARACTERISTIC_NOTATION = '\\det\\left(#1 - \\lambda I\\right)';
+
+export const MATRIX_OPERATIONS = {
+  determinant: createHandler(
+    'determinants',
+    '\\det #1',
+    'det(#1)',
+    requireSquare(MAX_DETERMINANT_SIZE, (matrix, context) => {
+      findDeterminant(context.derivation, matrix);
+      return createScalarAnswer(context);
+    }),
+  ),
+  inverse: createHandler(
+    'inverse-matrices',
+    '{#1}^{-1}',
+    '#1⁻¹',
+    requireSquare(Infinity, (matrix, { derivation, request }) => {
+      const inverse = findInverse(derivation, matrix, request.usesRowReduction);
+      return inverse
+        ? createArrayAnswer('matrix', inverse)
+        : createTextAnswer(MATRIX_ANSWERS.noInverse[derivation.learner.language]);
+    }),
+  ),
+  transpose: createHandler('matrices', '{#1}^{T}', '#1ᵀ', (matrix, { derivation }) =>
+    createArrayAnswer('matrix', transposeWithStep(derivation, matrix)),
+  ),
+  trace: createHandler('matrices', '\\operatorname{tr}#1', 'tr(#1)', (matrix, context) => {
+    const { derivation } = context;
+    if (isSquare(matrix)) {
+      findTrace(derivation, matrix);
+      return createScalarAnswer(context);
+    }
+    derivation.addStep({
+      markup: formatMatrixTex(matrix),
+      text: MATRIX_PROPERTY_TEXT.noTrace,
+      parameters: { size: formatSize(matrix) },
+    });
+    return createTextAnswer(MATRIX_ANSWERS.undefinedResult[derivation.learner.language]);
+  }),
+  rank: createHandler(
+    'row-reduction',
+    '\\operatorname{rank}#1',
+    'rank(#1)',
+    (matrix, { derivation }) => {
+      findRank(derivation, matrix);
+      return createLineAnswer(derivation.line, derivation.learner.language);
+    },
+  ),
+  size: createHandler('matrices', '#1', '', (matrix, { derivation }) => {
+    const size = formatSize(matrix);
+    derivation.addStep({
+      markup: size.replace('×', ' \\times '),
+      text: MATRIX_PROPERTY_TEXT.countRowsAndColumns,
+      parameters: { size },
+    });
+    return createTextAnswer(size, ...size.split('×'));
+  }),
+  kind: createHandler('matrices', '#1', '', (matrix, { derivation }) =>
+    findKinds(derivation, matrix),
+  ),
+  form: createHandler('row-reduction', '#1', '', (matrix, { derivation, problem }) => {
+    const form = findForm(derivation, matrix);
+    const { language } = problem.learner;
+    if (/neither/i.test(problem.text))
+      return createTextAnswer(MATRIX_FORM_NAMES[form][language], form);
+    return createYesNoAnswer(
+      /reduced/i.test(problem.text) ? form === 'reduced' : form !== 'neither',
+      language,
+    );
+  }),
+  reducedForm: createReductionHandler('rref', true),
+  echelonForm: createReductionHandler('ref', false),
+  characteristicPolynomial: createHandler(
+    'eigenvalues',
+    CHARACTERISTIC_NOTATION,
+    'det(#1 − λI)',
+    requireSquare(MAX_EIGENVALUE_SIZE, (matrix, { derivation }) => {
+      const keepExpression = (expression: Expression): Expression => expression;
+      addExpansionStep(
+        derivation,
+        addCharacteristicSteps(derivation, matrix, keepExpression),
+        keepExpression,
+      );
+      return createLineAnswer(derivation.line, derivation.learner.language);
+    }),
+  ),
+  eigenvalues: createHandler(
+    'eigenvalues',
+    `${CHARACTERISTIC_NOTATION} = 0`,
+    '',
+    requireSquare(MAX_EIGENVALUE_SIZE, answerEigenvalues),
+  ),
+  eigenvectors: createHandler(
+    'eigenvalues',
+    '#1\\,v = \\lambda v',
+    '',
+    requireSquare(MAX_EIGENVALUE_SIZE, answerEigenvectors),
+  ),
+  areInverses: {
+    topicId: 'inverse-matrices',
+    notation: '#1#2',
+    label: '',
+    apply([first, second], { derivation }) {
+      if (
+        !first ||
+        !second ||
+        !isSquare(first.rows) ||
+        formatSize(first.rows) !== formatSize(second.rows)
+      )
+        return null;
+      return createYesNoAnswer(
+        testInverses(derivation, first.rows, second.rows),
+        derivation.learner.language,
+      );
+    },
+  },
+} satisfies Partial<Record<Operation, OperationHandler>>;

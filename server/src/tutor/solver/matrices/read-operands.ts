@@ -1,0 +1,66 @@
+import { createIdentity, isSquare, type ArrayValue } from './matrix';
+import { replaceLiterals } from './read-literals';
+import { FILLER_CLAUSE, IGNORED_CLAUSE } from './request-words';
+
+/** Marks the position of a removed clause. */
+export const GAP = '¦';
+
+export interface Operands {
+  /** The text with "§m_0" for a named literal and "m_0" for any other. */
+  text: string;
+  literals: Map<string, ArrayValue>;
+  /** The literal of each name that the text defines. */
+  names: Map<string, string>;
+}
+
+const HAS_LITERAL =
+  /\[\s*\[|\[[^\]]*;|[<⟨〈〈([][-\d\s./()]+,|(?<![a-z])[jk](?![a-z])|matrix.* I ?_?\d/;
+const ACCENT = /\\(?:vec|hat|overrightarrow)\s*\{?(?:\\([ij])math|([a-z]+))\}?/gi;
+/** A literal that an operator follows is only the start of an expression. */
+const DEFINITION =
+  /(?<![\w^])(?<![-+*×·] ?)(?<name>[a-z](?:_\d)?)\s*=\s*(?<literal>m_\d+)(?!\d|\s*[*×^]|\s*(?:[-+]\s*[\d./]*\s*)?m_)/gi;
+
+const IDENTITY = /(?<![a-z\\])I(?: ?_?([2-5]))(?![\d,])|(?<=[-+=\d] ?)I(?![A-Za-z\d]| ?=)/g;
+
+/** Adds a literal for each identity. "I" alone has the size of the square literals, if they agree. */
+function replaceIdentities(text: string, literals: Map<string, ArrayValue>): string {
+  const sizes = [
+    ...new Set(
+      [...literals.values()].filter(({ rows }) => isSquare(rows)).map(({ rows }) => rows.length),
+    ),
+  ];
+  return text.replace(IDENTITY, (match, digit: string | undefined) => {
+    const size = digit ? Number(digit) : sizes.length === 1 && sizes[0];
+    if (!size) return match;
+    const name = `m_${literals.size}`;
+    literals.set(name, { kind: 'matrix', rows: createIdentity(size) });
+    return ` ${name} `;
+  });
+}
+
+/** Finds the matrices and vectors of a text and their names. Returns null when it has none. */
+export function readOperands(problemText: string): Operands | null {
+  if (!HAS_LITERAL.test(problemText)) return null;
+  const { text: literalText, literals } = replaceLiterals(problemText.replace(ACCENT, '$1$2'));
+  const text = replaceIdentities(literalText, literals);
+  const definitions = [...text.matchAll(DEFINITION)].map(({ groups }): [string, string] => [
+    groups?.name ?? '',
+    groups?.literal ?? '',
+  ]);
+  const names = new Map(definitions);
+  if (literals.size === 0 || names.size < definitions.length || /[§¦]/.test(text)) return null;
+  return {
+    text: text.replace(DEFINITION, ' §$<literal> ').replace(/ +/g, ' ').trim(),
+    literals,
+    names,
+  };
+}
+
+const KNOWN_CLAUSES = [IGNORED_CLAUSE, FILLER_CLAUSE].map(({ source }) => new RegExp(source, 'gi'));
+
+/** Tests that `text` has nothing left but literals, their names, gaps and neutral words. */
+export function hasOnlyOperands(text: string, { names }: Pick<Operands, 'names'>): boolean {
+  return KNOWN_CLAUSES.reduce((remainder, clause) => remainder.replace(clause, GAP), text)
+    .split(/[\s¦,;:.?]+/)
+    .every((word) => /^(?:§?m_\d+|y|)$/.test(word) || names.has(word));
+}

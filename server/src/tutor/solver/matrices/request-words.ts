@@ -1,0 +1,136 @@
+import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../core/instructions';
+import { createInstruction } from '../core/phrases';
+import { compileClause } from '../core/request-text';
+
+const WHETHER = '(?:whether|if)(?: or not)?';
+
+/** Earlier clauses are taken first, since "dot product" contains "product". */
+export const OPERATION_CLAUSES = {
+  unitNormal: compileClause(
+    'unit vector (?:that is )?(?:orthogonal|perpendicular|normal) to(?: both)?',
+  ),
+  unitVector: compileClause(
+    'unit vector(?: [a-z](?= in the| ;| +;))?|normali[sz]e|vector unitario',
+    '单位向量',
+    '(?:मात्रक|इकाई) सदिश',
+  ),
+  tripleProduct: compileClause(
+    '(?:triple scalar|scalar triple) product|producto mixto',
+    '混合积',
+    'अदिश त्रिक गुणनफल',
+  ),
+  dotProduct: compileClause(
+    '(?:dot|scalar|inner) products?',
+    'producto (?:punto|escalar)',
+    '点积|点乘|数量积|内积',
+    'अदिश गुणनफल|डॉट गुणनफल',
+  ),
+  crossProduct: compileClause(
+    '(?:cross|vector) products?',
+    'producto (?:cruz|vectorial)',
+    '叉积|叉乘|向量积',
+    'सदिश गुणनफल|क्रॉस गुणनफल',
+  ),
+  scalarProjection: compileClause('scalar projection|proyección escalar|数量投影|अदिश प्रक्षेप'),
+  projection: compileClause(
+    '(?:vector |orthogonal )?projection(?: vector)?|proyección|投影向量|सदिश प्रक्षेप',
+  ),
+  direction: compileClause(
+    'direction angle|(?<=and (?:the |its )?)direction|direction(?= of)|ángulo de dirección|(?<=y (?:la )?)dirección|方向角|दिशा कोण',
+  ),
+  angle: compileClause(
+    '(?:measure of the )?angle(?: θ)? (?:between|formed by)|ángulo (?:entre|que forman)|夹角|के बीच का कोण',
+  ),
+  relation: compileClause(
+    '(?:parallel, (?:orthogonal|perpendicular)|(?:orthogonal|perpendicular), parallel),? or neither',
+  ),
+  isOrthogonal: compileClause(
+    'orthogonal|perpendicular|ortogonales|perpendiculares|是否垂直|लंबवत हैं',
+  ),
+  isParallel: compileClause('parallel|paralelos|是否平行|समांतर हैं'),
+  parallelogramArea: compileClause(
+    'area (?:of the parallelogram|del paralelogramo)|平行四边形的面积|समांतर चतुर्भुज का क्षेत्रफल',
+  ),
+  triangleArea: compileClause('area of the triangle (?:defined|determined|formed|spanned) by'),
+  volume: compileClause(
+    'volume of the parallelepiped|volumen del paralelepípedo|平行六面体的体积|समांतर षट्फलक का आयतन',
+  ),
+  magnitude: compileClause('magnitudes?|lengths?|norms?|magnitud|módulo|norma|模长?|परिमाण'),
+  determinant: compileClause('determin(?:ants?|ate)|determinante|行列式|सारणिक'),
+  areInverses: compileClause(
+    String.raw`are inverses(?: of (?:each other|one another))?|(?<=(?:that|whether|if) (?:matrix )?[a-z] )is the (?:multiplicative )?inverse of|son inversas|互为逆矩阵`,
+  ),
+  inverse: compileClause('(?:multiplicative )?inverses?|invert|inversa|逆矩阵|逆|व्युत्क्रम|प्रतिलोम'),
+  transpose: compileClause('transpose|trans?puesta|traspuesta|转置|परिवर्त'),
+  trace: compileClause('trace|traza|迹|अनुरेख'),
+  rank: compileClause('rank|rango|秩|जाति'),
+  size: compileClause('dimensions?|size|order|dimensiones|tamaño|阶数|कोटि'),
+  kind: compileClause(
+    String.raw`(?:(?:upper(?:/| or )lower |upper |lower )?triangular|diagonal|(?:skew[- ])?symmetric)(?:,?(?: and/or| or| and)? (?:(?:upper |lower )?triangular|diagonal|(?:skew[- ])?symmetric|neither|none of these))+`,
+  ),
+  characteristicPolynomial: compileClause(
+    'characteristic polynomial|polinomio característico|特征多项式|अभिलाक्षणिक बहुपद',
+  ),
+  eigenvectors: compileClause('eigen ?vectors?|vectores propios|autovectores|特征向量|आइगेन सदिश'),
+  eigenvalues: compileClause(
+    'eigen ?values?|valores propios|autovalores|特征值|(?:आइगेन|अभिलाक्षणिक)(?: मान|$)',
+  ),
+  form: compileClause(
+    String.raw`(?<=(?:${WHETHER}|^is) [^.]*)in (?:reduced (?:row[- ])?|row[- ])echelon form(?:, row echelon form only,? or in neither of those forms)?`,
+  ),
+  reducedForm: compileClause(
+    'rref|(?:row[- ])?reduced (?:row[- ])?echelon form|row[- ]reduc(?:e|tion)|gauss[- ]jordan(?: elimination)?',
+    'forma escalonada reducida|reduce por filas|reducción por filas|行最简形|行化简|पंक्ति समानयन',
+  ),
+  echelonForm: compileClause('(?:row[- ])?echelon form|forma escalonada|行阶梯形|सोपानक रूप'),
+};
+
+export type Operation = keyof typeof OPERATION_CLAUSES;
+
+export const ARITHMETIC_CLAUSES = {
+  sum: compileClause('add|sums?|addition|suma|之和|योग|जोड़िए'),
+  difference: compileClause('subtract|differences?|subtraction|resta|diferencia'),
+  product: compileClause('multiply|products?|multiplication|multiplica|producto|乘积|गुणनफल|गुणा'),
+};
+
+/** Clauses that introduce the operands, name a method that is used anyway, or allow for no result. */
+export const IGNORED_CLAUSE = compileClause(
+  String.raw`(?<=^|[.,:] )(?:an? |the |\d )?(?:(?:row|column|and|diagonal|square) )*(?:matrix|matrices|vectors?)(?: (?:[a-z],?|and|an?|matrix|vectors?|(?:one|1) of its eigen(?:value|vector)s))* (?:is|are) (?:given|defined)(?: below)?`,
+  String.raw`(?:^|given )(?:the )?(?:matrix|matrices|vectors?) [a-z](?: and [a-z])?(?=,)|for each pair of matrices [a-z] and [a-z]`,
+  '(?:if|where|when) (?:it exists|they exist|possible|defined|it is defined)|si existe',
+  'if not possible, explain why the operation cannot be performed|indicate if the operation is undefined',
+  'or (?:state|show|explain) (?:that|why) (?:it|the matrix) (?:is (?:not invertible|singular|undefined)|does not exist|has no inverse)',
+  'if (?:it is )?not, (?:state|explain) why(?: not)?',
+  String.raw`determinant notation(?= to)|use the formula(?= to)|det ?\([a-z]\) ?= ?(?=det)`,
+  '(?:in|with|that has) the (?:same )?direction (?:of|as)|en la (?:misma )?dirección de',
+  '(?:cofactor expansion|(?:expansion|expanding) by (?:minors|cofactors))|along (?:the first row|any row or column(?: you choose)?)',
+  'function on a graphing utility|or state that the (?:indicated )?operation is undefined',
+  'gaussian elimination|(?:elementary )?row operations|(?:their|its) determinants? and adjoints?',
+  '(?:and )?(?:show|verify) (?:that )?(?:this|it) is orthogonal to both [a-z] and [a-z]',
+  'for (?:each|the given) eigen(?:value|vector)',
+  '(?:in (?:both )?)?(?:degrees|radians)(?: and (?:degrees|radians))?|0°? ?≤ ?θ ?< ?(?:2π|360°)',
+  '(?:in terms of|using) i(?:,| and) j(?:,? and k)?|(?:using )?standard unit vectors|in component form',
+  String.raw`\b[2-5] ?[x×] ?[2-5](?= (?:matri|determ))`,
+);
+
+const FILLER_WORDS = createInstruction(
+  `matrix, matrices, vector, vectors, let, suppose, consider, for, where, to, in, into, put, reduce,
+   perform, operation, operations, its, their, be, are, or, scalar, indicated, requested, on, onto, along,
+   square, augmented, pair, pairs, both, an, that, state, show, whether, whether or not, make note,
+   corresponding, associated, all, defined, determined, spanned, adjacent sides, quantities, 2 vectors,
+   2 matrices, two, satisfies, satisfy, such that, scalars, column, row, matriz, matrices, vectores, sea,
+   sean, dada, dadas, dados, para, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश, तथा, पर`,
+);
+
+function escapePattern(phrase: string): string {
+  return phrase.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+}
+
+/** Words that may stand anywhere between the operands. A single letter may name an operand. */
+export const FILLER_CLAUSE = compileClause(
+  [...NEUTRAL_INSTRUCTIONS.flat(), ...CONNECTIVES, ...FILLER_WORDS]
+    .filter((phrase) => !/^[a-z]?$/.test(phrase))
+    .sort((first, second) => second.length - first.length)
+    .map(escapePattern)
+    .join('|'),
+);

@@ -1,0 +1,47 @@
+import type Fraction from 'fraction.js';
+import type { Expression } from '../../math/expression';
+import type { TopicId } from '../../topics/topic-catalog';
+import type { Answer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { Problem } from '../core/method';
+import { roundLine } from '../core/round-line';
+import { createArrayAnswer, createUnitTermAnswer } from './answers';
+import type { ArrayValue } from './matrix';
+import type { MatrixRequest } from './read-request';
+
+export interface TaskContext {
+  derivation: Derivation;
+  problem: Problem;
+  request: MatrixRequest;
+}
+
+export interface OperationHandler {
+  topicId: TopicId;
+  /** Writes the request in TeX, with "#1", "#2" and "#3" for the operands. */
+  notation: string;
+  /** Names the result in plain text when there are several. Empty for an answer in words. */
+  label: string;
+  /** Returns null when the operands do not suit the operation. */
+  apply(operands: ArrayValue[], context: TaskContext): Answer | null;
+}
+
+/** Answers with the current line, rounded when the problem asks for that. */
+export function createScalarAnswer({ derivation, problem }: TaskContext): Answer {
+  if (problem.decimalPlaces !== null) roundLine(derivation, problem.decimalPlaces);
+  return createLineAnswer(derivation.line, problem.learner.language);
+}
+
+/** Writes a vector in the notation that the problem uses or asks for. */
+export function createVectorAnswer(
+  components: readonly (Fraction | Expression)[],
+  { sourceText }: Problem,
+): Answer {
+  const usesUnitTerms =
+    components.length <= 3 &&
+    /(?<![a-z])j(?![a-z])|standard unit vectors/.test(sourceText) &&
+    !/component form/i.test(sourceText);
+  return usesUnitTerms
+    ? createUnitTermAnswer(components)
+    : createArrayAnswer('vector', [components]);
+}

@@ -1,0 +1,64 @@
+import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
+import { Derivation } from '../core/derivation';
+import type { Instruction, MethodResult, Problem } from '../core/method';
+import { splitList } from '../core/number-list';
+import { parseCapture } from '../core/template';
+import { getAnswer, joinAnswers } from '../equations/join-answers';
+import { requireValue } from '../equations/strategy';
+import { NUMBER_FORM_METHOD, TO_DECIMAL, TO_FRACTION, TO_PERCENT } from './convert-form';
+
+const MAX_NUMBER_COUNT = 6;
+
+const TARGETS: [noun: RegExp, instruction: Instruction][] = [
+  [/^(?:(?:simplified|reduced|common) )?fractions?$|^fraccion$|^分数$|^भिन्न$/i, TO_FRACTION],
+  [/^decimals?$|^小数$|^दशमलव$/i, TO_DECIMAL],
+  [/^percent(?:age)?s?$|^porcentaje$|^百分数$|^प्रतिशत$/i, TO_PERCENT],
+];
+const TARGET_LIST = [
+  /^(?:write|express|convert|change|escribe|expresa|convierte):? (?:each:? |the )?(?:(?:percent|decimal|fraction|number)s? )?(?:as|to|into|como|a) (?<targets>[^\d.:]+)[.:]? (?<numbers>[-(\d.].*)$/i,
+  /^(?:write|express|convert|change|escribe|expresa|convierte) (?<numbers>[-(\d.][^a-z]*(?:and [^a-z]+)?) (?:as|to|into|como|a) (?<targets>\D+)$/i,
+  /^把(?<numbers>[-\d.][^\p{L}]*)(?:分别)?[化写]成(?<targets>\D+)$/u,
+  /^(?<numbers>[-\d.][^\p{L}]*) को (?<targets>\D+) में (?:बदलिए|लिखिए)$/u,
+];
+const TARGET_SEPARATOR = /,? (?:and|y|और) |, |和/i;
+const TARGET_PREFIX = /^(?:[ⓐ-ⓒ] |\([a-c]\) |both |as |to |como |an? )*/i;
+
+/** Writes one number in several forms, or several numbers in one form. */
+export function convertToSeveralForms(problem: Problem): MethodResult | null {
+  const groups = TARGET_LIST.map((pattern) => pattern.exec(problem.text)?.groups).find(Boolean);
+  const targets = groups?.targets
+    ?.split(TARGET_SEPARATOR)
+    .map(
+      (name) => TARGETS.find(([noun]) => noun.test(name.trim().replace(TARGET_PREFIX, '')))?.[1],
+    );
+  if (!targets?.every((target) => target !== undefined)) return null;
+  const lines = splitList(groups?.numbers ?? '').map(parseCapture);
+  if (targets.length > 1 === lines.length > 1 || lines.length > MAX_NUMBER_COUNT) return null;
+
+  const derivation = new Derivation(problem.learner);
+  const answers = lines.flatMap((line) =>
+    targets.map((target) => {
+      const hasInstruction = (instruction: Instruction): boolean => instruction === target;
+      const result = requireValue(
+        NUMBER_FORM_METHOD.solveLine({
+          ...problem,
+          text: '',
+          line,
+          targetVariable: null,
+          hasInstruction,
+        }),
+        'a conversion',
+      );
+      derivation.addStep({
+        line,
+        relation: 'start',
+        text: NUMBER_FORM_TEXT.startConversion,
+        parameters: { number: line },
+      });
+      result.derivation.steps.forEach((step) => derivation.addStep(step));
+      return getAnswer(result);
+    }),
+  );
+  if (problem.decimalPlaces !== null && !answers.every(({ isRounded }) => isRounded)) return null;
+  return { derivation, topicIds: ['converting-numbers'], answer: joinAnswers(answers) };
+}

@@ -1,0 +1,188 @@
+import type Fraction from 'fraction.js';
+import { RATIO_TEXT } from '../../locales/percents/ratios';
+import {
+  createDecimal,
+  createEquation,
+  createNegation,
+  createQuotient,
+  createRational,
+} from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression, Relation } from '../../math/expression';
+import { formatAscii } from '../../math/format-ascii';
+import { isInteger } from '../../math/rational';
+import { getVariables, substituteVariable } from '../../math/tree';
+import { createYesNoAnswer } from '../core/answers';
+import { assertDefined } from '../core/assert-defined';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import { createOperation } from '../core/facts';
+import type { MethodResult, Problem } from '../core/method';
+import { splitList } from '../core/number-list';
+import { readNumeral } from '../core/numeral';
+import { createPhraseReader } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
+import { parseCapture } from '../core/template';
+import { requireValue } from '../equations/strategy';
+import { isLinearIn, isolateTerm } from '../linear/isolate-term';
+import { addSubstitutionCheck } from '../linear/solve-linear-equation';
+import { addMultiplierStep, addScalingStep } from '../number-forms/equivalent-fractions';
+
+type Terms = [a: Expression, b: Expression, c: Expression, d: Expression];
+
+const SOLVE_WORDS = createInstruction(
+  `proportion, proportions, for x, missing, unknown, number, term, numerator, denominator, or, in, for,
+   sentence, as, a, fill in, fill in the blank, raise to higher terms, equivalent fraction, variable,
+   proporción, numerador, denominador, que falta, completa, 比例, 解比例, 填空, समानुपात, लुप्त, अंश, हर`,
+);
+const TEST_WORDS = createInstruction(
+  `whether, true, false, true or false, indicate, state, tell, decide, are, form, forms, do, does, equivalent, not,
+   pair, pairs, ratios, fractions, statement, specify, that, test, cross products, son, forman, una,
+   equivalentes, 能否组成, 判断, क्या, में, हैं`,
+);
+const WRITE_WORDS = createInstruction(
+  'in fractional form, in fraction form, as fractions, translate, to',
+);
+const readPhrases = createPhraseReader([SOLVE_WORDS, TEST_WORDS, WRITE_WORDS]);
+
+const KEYWORD =
+  /:.+(?:=|::).+:|propor|equivalent|numera|denomina|higher terms| (?:is|are) to |比例|अनुपात|\/ ?\(?[?_]|[?_]\)? ?\//i;
+const VERBAL_PROPORTION = /^(.+) (?:is|are) to (.+),? as (.+) (?:is|are) to (.+)$/i;
+const NOUN = /(?<=[\d)]|\b[a-z]) ([a-z]{2,}(?: [a-z]{2,})*)\.?(?=\)|$)/gi;
+
+/** Removes the nouns of "5 hats", "4 coats", "x hats", "24 coats". They must match by position. */
+function removeNouns(text: string): string {
+  const nouns = [...text.matchAll(NOUN)].map(([, noun = '']) =>
+    noun.toLowerCase().replace(/s\b/g, ''),
+  );
+  const [a, b, c, d] = nouns;
+  const isMatched = nouns.length === 4 && ((a === c && b === d) || (a === b && c === d));
+  return isMatched ? text.replace(NOUN, '') : text;
+}
+
+function readTerms(text: string): Terms | null {
+  const verbalTerms = VERBAL_PROPORTION.exec(text)?.slice(1) ?? [];
+  const colonTerms = text
+    .split(/=|::/)
+    .flatMap((side, _index, sides) =>
+      sides.length === 2 && side.split(':').length === 2 ? side.split(':') : [],
+    );
+  const [a, b, c, d] = verbalTerms.length > 0 ? verbalTerms : colonTerms;
+  const source = removeNouns(d ? `(${a})/(${b}) = (${c})/(${d})` : text);
+  const sides = source.includes('=') ? source.split('=') : splitList(source);
+  const [left, right, ...others] = sides.map(parseCapture).map(splitFraction);
+  return left && right && others.length === 0 ? [...left, ...right] : null;
+}
+
+function splitFraction(node: Expression): [Expression, Expression] | null {
+  if (node.kind === 'quotient') return [node.numerator, node.denominator];
+  const parts = node.kind === 'negation' ? splitFraction(node.operand) : null;
+  return parts && [createNegation(parts[0]), parts[1]];
+}
+
+function createProportion([a, b, c, d]: Terms): Relation {
+  return createEquation(createQuotient(a, b), createQuotient(c, d));
+}
+
+function testProportion(derivation: Derivation, [a, b, c, d]: Terms): boolean {
+  const [first, second] = [
+    [a, d],
+    [b, c],
+  ].map((factors) => {
+    const product = createOperation('×', factors);
+    const value = requireValue(getExactValue(product), 'rational terms');
+    const claim = createEquation(product, createDecimal(value));
+    derivation.addStep({
+      claim,
+      changedNodes: [claim.right],
+      text: RATIO_TEXT.findCrossProduct,
+      parameters: { fact: claim },
+    });
+    return value;
+  }) as [Fraction, Fraction];
+  const isTrue = first.equals(second);
+  derivation.addStep({
+    claim: { ...createProportion([a, b, c, d]), operator: isTrue ? '=' : '≠' },
+    text: isTrue ? RATIO_TEXT.acceptProportion : RATIO_TEXT.rejectProportion,
+  });
+  return isTrue;
+}
+
+/** "3/4 = ?/12" is done by scaling, when the known pair of terms has a whole ratio. */
+function solveByScaling(derivation: Derivation, [a, b, c, d]: Terms): Expression | null {
+  const fraction = readNumeral(createQuotient(a, b));
+  const isNumeratorKnown = d.kind === 'variable';
+  const [source, target] = (isNumeratorKnown ? [a, c] : [b, d]).map(getExactValue);
+  if (
+    !fraction ||
+    !source?.gt(0) ||
+    !target?.gt(source) ||
+    !(isNumeratorKnown || c.kind === 'variable')
+  )
+    return null;
+  const factor = target.div(source);
+  if (!isInteger(factor)) return null;
+  addMultiplierStep(derivation, fraction, source.n, factor.n);
+  addScalingStep(derivation, fraction, factor.n);
+  return createRational(factor.mul(isNumeratorKnown ? fraction.denominator : fraction.numerator));
+}
+
+function solveByCrossProducts(
+  derivation: Derivation,
+  terms: Terms,
+  variable: string,
+): MethodResult | null {
+  const [a, b, c, d] = terms;
+  const crossed = createEquation(createOperation('×', [a, d]), createOperation('×', [b, c]));
+  if (!isLinearIn(crossed.left, variable) || !isLinearIn(crossed.right, variable)) return null;
+  derivation.addStep({ line: crossed, relation: 'start', text: RATIO_TEXT.crossMultiply });
+  isolateTerm(derivation, variable);
+  const { line } = derivation;
+  if (line.kind !== 'relation' || line.left.kind !== 'variable' || !readNumeral(line.right))
+    return null;
+  const proportion = createProportion(terms);
+  assertDefined(substituteVariable(proportion, variable, line.right));
+  return {
+    derivation,
+    topicIds: ['proportions'],
+    checkLine: addSubstitutionCheck(derivation, proportion, variable, line.right),
+  };
+}
+
+/** Solves, tests or only writes a proportion that is given with colons, in words or as fractions. */
+export function solveProportion({ text, sourceText, learner }: Problem): MethodResult | null {
+  if (!KEYWORD.test(text)) return null;
+  const reading = readPhrases(text);
+  const terms = readTerms(reading.remainder);
+  if (!terms) return null;
+  const proportion = createProportion(terms);
+  assertDefined(proportion);
+  const [variable, ...otherVariables] = getVariables(proportion);
+  if (otherVariables.length > 0) return null;
+
+  const derivation = new Derivation(learner);
+  if (VERBAL_PROPORTION.test(reading.remainder)) {
+    derivation.addStep({ line: proportion, relation: 'start', text: RATIO_TEXT.writeProportion });
+    if (reading.hasInstruction(WRITE_WORDS) && !/solve/i.test(sourceText)) {
+      const answer = {
+        ...createLineAnswer(proportion, learner.language),
+        values: [formatAscii(proportion)],
+      };
+      return { derivation, topicIds: ['proportions'], answer };
+    }
+  }
+  if (!variable) {
+    if (!reading.hasInstruction(TEST_WORDS) && !/\bi[sf] /i.test(sourceText)) return null;
+    const answer = createYesNoAnswer(testProportion(derivation, terms), learner.language);
+    return { derivation, topicIds: ['proportions'], answer };
+  }
+  const missingTerm = /propor|:.+:| (?:is|are) to /i.test(text)
+    ? null
+    : solveByScaling(derivation, terms);
+  if (!missingTerm) return solveByCrossProducts(derivation, terms, variable);
+  return {
+    derivation,
+    topicIds: ['simplifying-fractions'],
+    answer: createLineAnswer(missingTerm, learner.language),
+  };
+}

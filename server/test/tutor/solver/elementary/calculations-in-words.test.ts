@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { getAnswerValues, getSolveResult } from '../solver-helpers';
+
+test.each([
+  ['Find the sum of 12, 30 and 9', '51'],
+  ['Add the numbers: 120; 35; 7', '162'],
+  ['Find the difference between 90 and 34', '56'],
+  ['Subtract 15 from the sum of 40 and 22', '47'],
+  ['Add the difference of 9 and 4 to the product of 2 and 6', '17'],
+  ['Perform each subtraction. Subtract 18 from 50', '32'],
+  ['What is the quotient when 96 is divided by 8?', '12'],
+  ['How much bigger is 500 than 320?', '180'],
+  ['Find 1/2 of 2/3 of 18', '6'],
+  ['Find 0.4 of 2.5', '1'],
+  ['the opposite of the opposite of 5', '5'],
+  ['Find the opposite of -(-4)', '-4'],
+  ['2/5 of what number is 6?', '15'],
+  ['What part of 3/4 is 1/2?', '2/3'],
+  ['¿Qué fracción de 12 es 9?', '3/4'],
+  ['一个数的2/3是8，求这个数', '12'],
+  ['किस संख्या का 3/4 9 है?', '12'],
+  ['$20 + 0.05($20)', '21'],
+])('%s is %s', (text, expected) => {
+  expect(getAnswerValues(text)).toEqual([expected]);
+});
+
+test.each([
+  'Find the difference between 3 and 10',
+  'the sum of 2 and the product of 3, 4 and 5',
+  '3 of 12',
+  '$6 ÷ $2 + $1',
+])('%s has no single reading', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

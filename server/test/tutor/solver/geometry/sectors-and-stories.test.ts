@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
+
+test.each([
+  ['Find the area of a sector with radius 4 cm and central angle 90°', ['4*pi']],
+  [
+    'Find the length of the arc of a circle of radius 6 intercepted by a central angle of π/3',
+    ['2*pi'],
+  ],
+  ['Find the central angle of a sector with radius 4 m and arc length 6 m', ['1.5']],
+  ['Halla el área de un sector circular con radio 6 cm y ángulo central de 30°', ['3*pi']],
+  ['扇形的半径为3，圆心角为120°，求弧长', ['2*pi']],
+  ['Find the volume of a prism with base area 12 cm² and height 5 cm', ['60']],
+  ['Find the area of a triangle with a = 13, b = 14 and c = 15', ['84']],
+  ['Approximate the circumference of a circle with radius 10 cm', ['62.8']],
+  ['Approximate the area of a circle with radius 7/2 m', ['77/2']],
+  [
+    'Nina sewed a rectangular blanket. The blanket is 6 feet long by 4 feet wide. What is the area of the blanket?',
+    ['24'],
+  ],
+  ['Find the complement and the supplement of 35°', ['55', '145']],
+  ['Find the sum of the interior angles of a heptagon', ['900']],
+  ['Find each interior angle of a regular polygon with 12 sides', ['150']],
+  ['正五边形的每个外角是多少', ['72']],
+])('%s gives %j', (text, expected) => {
+  expect(getAnswerValues(text)).toEqual(expected);
+});
+
+test('an answer with π is followed by its approximation', () => {
+  expect(getSolution('Area of a circle with radius 2 cm').answer.text).toBe(
+    'A = 4π cm² ≈ 12.57 cm²',
+  );
+});
+
+test.each([
+  'A half pipe is a cylinder with radius 2 m and height 5 m. Find its volume.',
+  'A rectangular rug is 6 feet long by 4 feet wide. Find the area of the stain.',
+  'An arc of a circle with radius 4 has a central angle of 90°. Find the area of the circle.',
+  'Find the area of a sector with radius 4 and central angle 400°',
+  'Find the complement of the supplement of 120°',
+  'Find each interior angle of a hexagon',
+])('does not guess at: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { getAnswerValues, getSolveResult } from '../solver-helpers';
+
+test.each([
+  ['Is 5/8 a proper or improper fraction?', ['proper']],
+  ['Identify as a proper fraction, an improper fraction, or a mixed number: 9/9', ['improper']],
+  ['7/4是真分数还是假分数', ['improper']],
+  ['Name the numerator and denominator of 6/11', ['6', '11']],
+  ['Is √50 rational or irrational?', ['irrational']],
+  ['Is √81 rational or irrational?', ['rational']],
+  ['¿Es 2π racional o irracional?', ['irrational']],
+  ['Is -12/4 an integer?', ['true']],
+  ['Identify whether √(-9) is a real number or not a real number', ['nonReal']],
+  ['Which of the following are whole numbers? -2, 0, 3/4, √16', ['[0, √16]']],
+])('%s gives %j', (text, expected) => {
+  expect(getAnswerValues(text)).toEqual(expected);
+});
+
+test.each(['Is π + e rational or irrational?', 'Is 0,25 an integer or irrational?'])(
+  '%s is not classified',
+  (text) => {
+    expect(getSolveResult(text).status).not.toBe('solved');
+  },
+);

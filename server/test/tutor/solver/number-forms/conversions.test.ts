@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { getAnswerValues } from '../solver-helpers';
+
+test.each([
+  ['Write 45% as a fraction and as a decimal', ['9/20', '0.45']],
+  ['Convert each percent to a decimal: 6%, 52%, and 1.5%', ['0.06', '0.52', '0.015']],
+  ['把0.2化成分数和百分数', ['1/5', '20']],
+  ['Convert 2/7 to a three-place decimal', ['0.286']],
+  ['Rewrite 1/4 and -5/6 with a common denominator', ['3/12', '-10/12']],
+  ['Write 0.00042871 in scientific notation. Round to two decimal places.', ['4.29*10^(-4)']],
+  ['Write 99960 in scientific notation. Round to two decimal places.', ['1*10^5']],
+  ['Divide and write in scientific notation: (5 × 10^6)/(3 × 10^2)', ['1.67*10^4']],
+  ['A lake has 4,200,000 fish. Write this number in scientific notation.', ['4.2*10^6']],
+])('%s gives %j', (text, expected) => {
+  expect(getAnswerValues(text)).toEqual(expected);
+});

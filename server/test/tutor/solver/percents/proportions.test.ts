@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { getAnswerValues, getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
+
+test.each([
+  ['Find the missing numerator: 2/7 = ?/35', ['10']],
+  ['Determine the missing denominator: 4/9 = 12/?', ['27']],
+  ['Find the missing numerator: 6/8 = ?/20', ['15']],
+  ['4 is to 10 as x is to 25', ['10']],
+  ['3 cups are to 2 eggs as x cups are to 8 eggs', ['12']],
+  ['Determine whether the proportion is true: 4/6 = 10/15', ['true']],
+  ['Determine if the pairs of fractions are equivalent: 3/5, 8/15', ['false']],
+  ['Write the proportion in fractional form: 2 is to 3 as 8 is to 12', ['2/3 == 8/12']],
+  ['Write the rate as a fraction: 150 miles in 4 hours', ['75/2']],
+])('%s gives %j', (text, expected) => {
+  expect(getAnswerValues(text)).toEqual(expected);
+});
+
+test('a missing numerator with a whole multiplier is found by scaling', () => {
+  expect(getStepTitles('Find the missing numerator: 2/7 = ?/35')).toEqual([
+    'Find the multiplier',
+    'Multiply top and bottom by 5',
+  ]);
+});
+
+test('the lower unit price is the better buy', () => {
+  expect(
+    getSolution('Which is the better buy: 12 ounces for $3 or 20 ounces for $4?').answer.text,
+  ).toBe('$0.25 per oz; $0.20 per oz (better buy)');
+});
+
+test.each([
+  '3 cups are to 2 eggs as x eggs are to 8 cups',
+  'Which is the better buy: 12 ounces for $3 or 2 pounds for $4?',
+])('terms in different units are not compared: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
