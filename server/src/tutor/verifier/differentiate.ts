@@ -12,7 +12,7 @@ import {
   createSum,
 } from '../math/builders';
 import type { DerivativeNode, Expression, FunctionName } from '../math/expression';
-import { containsNode, containsVariable, getNodes } from '../math/tree';
+import { containsNode, containsVariable, getNodes, substituteVariable } from '../math/tree';
 import { isIndefiniteIntegral } from './line-features';
 
 /*
@@ -152,12 +152,17 @@ function differentiateExpression(expression: Expression, variable: string): Expr
       const inner = expandDerivative(expression);
       return inner && differentiateExpression(inner, variable);
     }
-    case 'integral':
-      if (!expression.bounds) return expression.variable === variable ? expression.integrand : null;
-      return expression.variable === variable &&
-        Object.values(expression.bounds).every((bound) => isConstant(bound, variable))
-        ? ZERO
-        : null;
+    case 'integral': {
+      const { bounds, integrand, variable: boundVariable } = expression;
+      if (!bounds) return boundVariable === variable ? integrand : null;
+      if (boundVariable !== variable && !isConstant(integrand, variable)) return null;
+      const getHeight = (bound: Expression): Expression =>
+        substituteVariable(integrand, boundVariable, bound);
+      return sumPartials(
+        [bounds.upper, getHeight(bounds.upper)],
+        [bounds.lower, createNegation(getHeight(bounds.lower))],
+      );
+    }
     default:
       return null;
   }

@@ -10,7 +10,10 @@ export function getFreeVariables(...lines: Line[]): string[] {
     const innerNames = isBinding ? [...boundNames, node.variable] : boundNames;
     const name = node.kind === 'variable' ? node.name : null;
     if (name && !boundNames.includes(name) && !names.includes(name)) names.push(name);
-    for (const child of getChildren(node)) visit(child, innerNames);
+    // The last child is the operand. Bounds and targets come before it, outside the binding.
+    getChildren(node).forEach((child, index, children) => {
+      visit(child, index === children.length - 1 ? innerNames : boundNames);
+    });
   };
   for (const line of lines) visit(line, []);
   return names.sort();

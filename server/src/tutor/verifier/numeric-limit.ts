@@ -9,9 +9,12 @@ import type { RealFunction } from './evaluate';
 
 const FIRST_DISTANCE = 0.37;
 const MIN_DISTANCE = 1e-30;
-const DISTANCE_RATIO = 3;
+/** The second ratio gives enough samples before an overflow or a cancellation ends them. */
+const DISTANCE_RATIOS = [3, 1.6];
 const MAX_SAMPLE_ERROR = 1e-9;
 const SAMPLE_COUNT = 5;
+/** The numbers of last samples to extrapolate from. Two samples are compared directly. */
+const EXTRAPOLATED_COUNTS = [SAMPLE_COUNT, 2, SAMPLE_COUNT + 2];
 const CONVERGENCE_TOLERANCE = 1e-7;
 const MIN_DIVERGENT_MAGNITUDE = 10;
 const MIN_DIVERGENT_STEP = 0.01;
@@ -43,8 +46,19 @@ export function computeLimit(
 }
 
 function extrapolateLimit(evaluateAtDistance: (distance: number) => Evaluation): Evaluation {
+  for (const ratio of DISTANCE_RATIOS) {
+    const limit = extrapolateSamples(evaluateAtDistance, ratio);
+    if (limit !== 'unknown') return limit;
+  }
+  return 'unknown';
+}
+
+function extrapolateSamples(
+  evaluateAtDistance: (distance: number) => Evaluation,
+  ratio: number,
+): Evaluation {
   const samples: Estimate[] = [];
-  for (let distance = FIRST_DISTANCE; distance > MIN_DISTANCE; distance /= DISTANCE_RATIO) {
+  for (let distance = FIRST_DISTANCE; distance > MIN_DISTANCE; distance /= ratio) {
     const sample = evaluateAtDistance(distance);
     if (sample === 'undefined' && samples.length === 0) continue;
     if (!isEstimate(sample) || !isAccurate(sample)) {
@@ -60,12 +74,13 @@ function extrapolateLimit(evaluateAtDistance: (distance: number) => Evaluation):
   const values = closest.map((sample) => sample.value);
   if (isDivergent(values)) return { value: Math.sign(values[0] ?? 0) * Infinity, error: 0 };
   // Extrapolation suits an error that is a power series, and spoils an exponentially small one.
-  const extrapolated = measureChange(
-    applyRichardson(values.slice(0, -1)),
-    applyRichardson(values.slice(1)),
-  );
-  const direct = measureChange(values.at(-2) ?? NaN, values.at(-1) ?? NaN);
-  const best = direct.error < extrapolated.error ? direct : extrapolated;
+  const best = EXTRAPOLATED_COUNTS.map((count) => {
+    const window = samples.slice(-count).map((sample) => sample.value);
+    return measureChange(
+      applyRichardson(window.slice(0, -1), ratio),
+      applyRichardson(window.slice(1), ratio),
+    );
+  }).reduce((first, second) => (second.error < first.error ? second : first));
   const { value } = best;
   const error = 10 * (best.error + Math.max(...closest.map((sample) => sample.error)));
   return error <= CONVERGENCE_TOLERANCE * Math.max(1, Math.abs(value))
@@ -95,11 +110,12 @@ function isDivergent(values: number[]): boolean {
   );
 }
 
-/** Extrapolates values sampled at geometrically shrinking distances to distance 0. */
-function applyRichardson(values: number[], ratio = DISTANCE_RATIO): number {
+/** Extrapolates values sampled at distances that shrink by `ratio` to distance 0. */
+function applyRichardson(values: number[], ratio: number, order = 1): number {
   if (values.length <= 1) return values[0] ?? NaN;
+  const weight = ratio ** order;
   const improved = values
     .slice(1)
-    .map((value, index) => (ratio * value - (values[index] ?? 0)) / (ratio - 1));
-  return applyRichardson(improved, ratio * DISTANCE_RATIO);
+    .map((value, index) => (weight * value - (values[index] ?? 0)) / (weight - 1));
+  return applyRichardson(improved, ratio, order + 1);
 }

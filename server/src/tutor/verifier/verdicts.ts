@@ -23,3 +23,8 @@ export function combineVerifications(verifications: Verification[]): Verificatio
 export function softenRefutation(verification: Verification): Verification {
   return verification === 'refuted' ? 'unchecked' : verification;
 }
+
+/** Returns undefined for a check that had no result. */
+export function convertToClaim(verification: Verification): boolean | undefined {
+  return verification === 'unchecked' ? undefined : verification === 'verified';
+}

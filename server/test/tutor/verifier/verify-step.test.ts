@@ -99,6 +99,13 @@ describe('calculus', () => {
     ∫_0^2 (3x^2 + 1) dx → 10.001 : refuted
     ∫_0^1 1/sqrt(x) dx → 2 : verified
     ∫_0^∞ e^(-x) dx → 1 : verified
+    ∫_0^1 x^90 dx → 1/91 : verified
+    ∫_0^π |cos(x)| dx → 2 : verified
+    ∫_0^π |cos(x)| dx → 0 : refuted
+    ∫_0^x 2x dx → x^2 : verified
+    d/dx(∫_1^(x^2) sin(t) dt) → 2x sin(x^2) : verified
+    d/dx(∫_1^(x^2) sin(t) dt) → sin(x^2) : refuted
+    lim_(x->∞) x^3 e^(-x^2) → 0 : verified
     ∫_(-1)^2 1/x^2 dx → -3/2 : unchecked
     lim_(x->3) (x^2 - 9)/(x - 3) → 6 : verified
     lim_(x->3) (x^2 - 9)/(x - 3) → 5 : refuted

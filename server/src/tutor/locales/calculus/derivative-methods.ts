@@ -48,22 +48,22 @@ export const DERIVATIVE_METHOD_TEXT = {
   substitutePoint: {
     en: [
       'Substitute the point',
-      'We put {variable} = {position} into the derivative.',
+      'We put {assignments} into the derivative.',
       'Differentiate first and substitute afterwards. Substituting first would leave a constant, whose derivative is always 0.',
     ],
     es: [
       'Sustituye el punto',
-      'Ponemos {variable} = {position} en la derivada.',
+      'Ponemos {assignments} en la derivada.',
       'Primero se deriva y después se sustituye. Al revés quedaría una constante, cuya derivada es siempre 0.',
     ],
     zh: [
       '代入这一点',
-      '把 {variable} = {position} 代入导数。',
+      '把 {assignments} 代入导数。',
       '要先求导再代入。先代入只剩常数，导数总是 0。',
     ],
     hi: [
       'बिंदु का मान रखें',
-      'अवकलज में {variable} = {position} रखते हैं।',
+      'अवकलज में {assignments} रखते हैं।',
       'पहले अवकलन करो, फिर मान रखो। पहले मान रखने पर अचर बचेगा, जिसका अवकलज हमेशा 0 है।',
     ],
   },
@@ -109,6 +109,138 @@ export const DERIVATIVE_METHOD_TEXT = {
       'लघुगणक का अवकलन करें',
       'अवकलज, फलन और उसके लघुगणक के अवकलज का गुणनफल है। लघुगणक में गुणनखंड पद बन जाते हैं और घातांक आगे आ जाते हैं।',
       'शृंखला नियम से ln|y| का अवकलज, y के अवकलज को y से भाग देने पर मिलता है। इसलिए फिर y से गुणा करते हैं।',
+    ],
+  },
+  writeDifferential: {
+    en: [
+      'Write the differential',
+      'The differential is the derivative times the change in the variable, {increment}.',
+      'It is the rise of the tangent line, which is close to the change in the function for a small step.',
+    ],
+    es: [
+      'Escribe el diferencial',
+      'El diferencial es la derivada por el cambio de la variable, {increment}.',
+      'Es lo que sube la recta tangente, casi igual al cambio de la función si el paso es pequeño.',
+    ],
+    zh: [
+      '写出微分',
+      '微分等于导数乘以自变量的改变量 {increment}。',
+      '它是切线的增量。改变量很小时，它近似等于函数的增量。',
+    ],
+    hi: [
+      'अवकल लिखें',
+      'अवकलज को चर के बदलाव {increment} से गुणा करने पर अवकल मिलता है।',
+      'यह स्पर्श रेखा की चढ़ाई है, जो छोटे बदलाव के लिए फलन के बदलाव के लगभग बराबर है।',
+    ],
+  },
+  stayAtZero: {
+    en: [
+      'Continue from 0',
+      'The derivative of 0 is 0, so every later derivative is 0, including that of order {order}.',
+      'Each derivative lowers the degree of a polynomial by 1, until nothing is left.',
+    ],
+    es: [
+      'Sigue desde 0',
+      'La derivada de 0 es 0, así que todas las siguientes son 0, también la de orden {order}.',
+      'Cada derivada baja en 1 el grado de un polinomio, hasta que no queda nada.',
+    ],
+    zh: [
+      '从 0 继续',
+      '0 的导数是 0，所以之后的各阶导数都是 0，{order} 阶导数也是。',
+      '每求一次导，多项式的次数就降低 1，最后变成 0。',
+    ],
+    hi: [
+      '0 से आगे बढ़ें',
+      '0 का अवकलज 0 है, इसलिए आगे के सभी अवकलज 0 हैं, कोटि {order} का भी।',
+      'हर अवकलज बहुपद की घात को 1 घटाता है, जब तक कुछ न बचे।',
+    ],
+  },
+  repeatCycle: {
+    en: [
+      'Use the pattern',
+      'Going up by {period} in order multiplies the result by {ratio}. From order {startOrder} to order {order}, the number of such rounds is {cycleCount}.',
+      'A constant factor passes through every later derivative, so the same pattern repeats for ever.',
+    ],
+    es: [
+      'Usa el patrón',
+      'Subir el orden en {period} multiplica el resultado por {ratio}. Del orden {startOrder} al orden {order}, el número de esas vueltas es {cycleCount}.',
+      'Un factor constante se conserva en las derivadas siguientes, así que el patrón se repite siempre.',
+    ],
+    zh: [
+      '利用规律',
+      '阶数每增加 {period}，结果就乘以 {ratio}。从 {startOrder} 阶到 {order} 阶，共有 {cycleCount} 轮。',
+      '常数因子在以后求导时保持不变，所以这个规律会一直重复。',
+    ],
+    hi: [
+      'प्रतिरूप का उपयोग करें',
+      'कोटि {period} बढ़ने पर परिणाम {ratio} से गुणा हो जाता है। कोटि {startOrder} से कोटि {order} तक ऐसे चक्रों की संख्या {cycleCount} है।',
+      'अचर गुणक आगे के हर अवकलज में बना रहता है, इसलिए यही प्रतिरूप दोहराता रहता है।',
+    ],
+  },
+  splitQuotient: {
+    en: [
+      'Split the fraction',
+      'We give each term of the function its own fraction. Constant terms cancel.',
+      'The limit of a sum is the sum of the limits, and each fraction can be simplified in its own way.',
+    ],
+    es: [
+      'Separa la fracción',
+      'Damos a cada término de la función su propia fracción. Los términos constantes se cancelan.',
+      'El límite de una suma es la suma de los límites, y cada fracción se simplifica a su manera.',
+    ],
+    zh: [
+      '拆开分式',
+      '函数的每一项各写成一个分式，常数项互相抵消。',
+      '和的极限等于极限的和，每个分式可以用各自的方法化简。',
+    ],
+    hi: [
+      'भिन्न को बाँटें',
+      'फलन के हर पद की अलग भिन्न बनाते हैं। अचर पद कट जाते हैं।',
+      'योग की सीमा, सीमाओं का योग है, और हर भिन्न अपने ढंग से सरल हो सकती है।',
+    ],
+  },
+  differentiateUnknown: {
+    en: [
+      'Differentiate in general',
+      'We apply the rules, and write the derivative of each unknown function with a prime.',
+      'The sum, product, quotient and chain rules need no formula for the functions, only their values and slopes.',
+    ],
+    es: [
+      'Deriva en general',
+      'Aplicamos las reglas y escribimos con una prima la derivada de cada función desconocida.',
+      'Las reglas de la suma, el producto, el cociente y la cadena no necesitan fórmulas, solo valores y pendientes.',
+    ],
+    zh: [
+      '先求出导函数',
+      '运用求导法则，未知函数的导数用撇号表示。',
+      '加法、乘法、除法和链式法则不需要解析式，只需要函数值和导数值。',
+    ],
+    hi: [
+      'सामान्य रूप में अवकलन करें',
+      'हम नियम लगाते हैं, और हर अज्ञात फलन के अवकलज को डैश से लिखते हैं।',
+      'योग, गुणनफल, भागफल और श्रृंखला नियम को सूत्र नहीं, केवल मान और ढाल चाहिए।',
+    ],
+  },
+  useGivenValues: {
+    en: [
+      'Put in the given values',
+      'We set {variable} = {position} and replace each function and derivative with its given value.',
+      'In a composition, work from the inside: the value of the inner function is the input of the outer one.',
+    ],
+    es: [
+      'Sustituye los valores dados',
+      'Ponemos {variable} = {position} y cambiamos cada función y derivada por su valor dado.',
+      'En una composición, empieza por dentro: el valor de la función interior es la entrada de la exterior.',
+    ],
+    zh: [
+      '代入已知的值',
+      '令 {variable} = {position}，把每个函数和导数换成已知的值。',
+      '复合函数要由内向外算：内层函数的值是外层函数的自变量。',
+    ],
+    hi: [
+      'दिए गए मान रखें',
+      'हम {variable} = {position} लेकर हर फलन और अवकलज की जगह उसका दिया मान रखते हैं।',
+      'संयोजन में भीतर से चलें: भीतरी फलन का मान बाहरी फलन का निवेश है।',
     ],
   },
 } satisfies Record<string, RuleText>;

@@ -133,4 +133,26 @@ export const INDETERMINATE_TEXT = {
       '0 · ∞ अनिर्धार्य है। भागफल बनने पर यह 0/0 या ∞/∞ हो जाता है, जहाँ लोपिटल नियम लगता है।',
     ],
   },
+  extractDominantTerm: {
+    en: [
+      'Factor out one term',
+      'The form is ∞ − ∞, so we factor out {dominant} and compare the other terms with it.',
+      'Two quantities that both grow can have any difference. Their ratio shows which one grows faster.',
+    ],
+    es: [
+      'Saca un término como factor',
+      'La forma es ∞ − ∞, así que sacamos {dominant} como factor y comparamos con él los demás términos.',
+      'Dos cantidades que crecen pueden tener cualquier diferencia. Su cociente muestra cuál crece más rápido.',
+    ],
+    zh: [
+      '提出一项',
+      '这是 ∞ − ∞ 型，提出 {dominant}，再把其他项与它比较。',
+      '两个都无限增大的量，差可以是任何值。看它们的比值才知道谁增长得快。',
+    ],
+    hi: [
+      'एक पद बाहर निकालें',
+      'रूप ∞ − ∞ है, इसलिए {dominant} को बाहर निकालकर बाकी पदों की उससे तुलना करते हैं।',
+      'दो बढ़ती राशियों का अंतर कुछ भी हो सकता है। उनका अनुपात बताता है कि कौन तेज़ी से बढ़ती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -199,4 +199,48 @@ export const METHOD_TEXT = {
       'समाकल को I कहो। पिछली पंक्ति दोनों ओर I वाला रैखिक समीकरण है।',
     ],
   },
+  chooseRoot: {
+    en: [
+      'Substitute for the root',
+      'Let {name} = {inner}, so that {variable} = {value}.',
+      'The index is the least common multiple of the indexes in the integrand, so each of those roots becomes a whole power.',
+    ],
+    es: [
+      'Sustituye la raíz',
+      'Sea {name} = {inner}, de modo que {variable} = {value}.',
+      'El índice es el mínimo común múltiplo de los índices del integrando, así que cada una de esas raíces se vuelve una potencia entera.',
+    ],
+    zh: [
+      '根式代换',
+      '令 {name} = {inner}，则 {variable} = {value}。',
+      '根指数取被积函数中各根指数的最小公倍数，这些根式就都变成整数次幂。',
+    ],
+    hi: [
+      'मूल का प्रतिस्थापन करें',
+      'मान लें {name} = {inner}, जिससे {variable} = {value}।',
+      'मूल की कोटि समाकल्य के मूलों की कोटियों का लघुत्तम समापवर्त्य है, इसलिए वे सभी मूल पूर्ण घात बन जाते हैं।',
+    ],
+  },
+  replaceVariable: {
+    en: [
+      'Rewrite the integral in {name}',
+      'We replace {variable} everywhere, and d{variable} too.',
+      'The differential changes with the variable. Leaving out its factor is the most common mistake.',
+    ],
+    es: [
+      'Reescribe la integral en {name}',
+      'Sustituimos {variable} en todas partes, y también d{variable}.',
+      'El diferencial cambia con la variable. Olvidar su factor es el error más común.',
+    ],
+    zh: [
+      '把积分改写成关于 {name} 的积分',
+      '把所有的 {variable} 都换掉，d{variable} 也要换。',
+      '微分要随变量一起换，漏掉它的因式是最常见的错误。',
+    ],
+    hi: [
+      'समाकल को {name} में लिखें',
+      'हम हर जगह {variable} को बदलते हैं, और d{variable} को भी।',
+      'चर के साथ अवकल भी बदलता है। उसका गुणनखंड छोड़ देना सबसे आम गलती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

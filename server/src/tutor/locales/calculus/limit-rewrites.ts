@@ -221,4 +221,70 @@ export const LIMIT_REWRITE_TEXT = {
       'कोष्ठक का भाग एक संख्या की ओर जाता है, इसलिए सबसे बड़ी घात सीमा तय करती है।',
     ],
   },
+  invertVariable: {
+    en: [
+      'Change the variable',
+      'Let {name} = 1/{variable}. As {variable} shrinks to 0 on this side, {name} approaches {target}.',
+      'With the reciprocal out of the exponent, differentiating makes the expression simpler.',
+    ],
+    es: [
+      'Cambia de variable',
+      'Sea {name} = 1/{variable}. Cuando {variable} tiende a 0 por este lado, {name} tiende a {target}.',
+      'Sin el recíproco en el exponente, derivar simplifica la expresión.',
+    ],
+    zh: [
+      '换元',
+      '令 {name} = 1/{variable}。当 {variable} 从这一侧趋近于 0 时，{name} 趋近于 {target}。',
+      '指数里没有倒数后，求导就能让式子变简单。',
+    ],
+    hi: [
+      'चर बदलें',
+      'मान लें {name} = 1/{variable}। जब {variable} इस ओर से 0 की ओर जाता है, तब {name}, {target} की ओर जाता है।',
+      'घातांक से व्युत्क्रम हटने पर अवकलन व्यंजक को सरल बनाता है।',
+    ],
+  },
+  divideByExponential: {
+    en: [
+      'Divide by the largest exponential',
+      'We divide every term of the top and the bottom by {power}.',
+      'As the exponent grows, a power with a base between 0 and 1 shrinks to 0, and one with a larger base grows without bound.',
+    ],
+    es: [
+      'Divide entre la mayor exponencial',
+      'Dividimos cada término del numerador y del denominador entre {power}.',
+      'Al crecer el exponente, una potencia de base entre 0 y 1 tiende a 0, y una de base mayor crece sin límite.',
+    ],
+    zh: [
+      '除以最大的指数项',
+      '分子和分母的每一项都除以 {power}。',
+      '指数增大时，底数在 0 和 1 之间的幂趋近于 0，底数大于 1 的幂无限增大。',
+    ],
+    hi: [
+      'सबसे बड़े चरघातांकी से भाग दें',
+      'अंश और हर के हर पद को {power} से भाग देते हैं।',
+      'घातांक बढ़ने पर 0 और 1 के बीच के आधार की घात 0 की ओर जाती है, और बड़े आधार की घात असीमित बढ़ती है।',
+    ],
+  },
+  extractCommonFactor: {
+    en: [
+      'Collect the factors',
+      'We take out the factors that the terms share, and cancel what we can.',
+      'As a product or a quotient, the expression shows which part makes the limit hard.',
+    ],
+    es: [
+      'Agrupa los factores',
+      'Sacamos los factores comunes de los términos y cancelamos lo que se pueda.',
+      'Como producto o cociente, la expresión muestra qué parte complica el límite.',
+    ],
+    zh: [
+      '整理因式',
+      '提出各项的公因式，能约分的就约分。',
+      '写成积或商以后，就能看出是哪一部分使极限难求。',
+    ],
+    hi: [
+      'गुणनखंड इकट्ठे करें',
+      'पदों के उभयनिष्ठ गुणनखंड बाहर निकालते हैं, और जो कट सके उसे काटते हैं।',
+      'गुणनफल या भागफल के रूप में दिखता है कि सीमा किस भाग से कठिन है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -253,4 +253,114 @@ export const LIMIT_TEXT = {
       'संतत फलन की सीमा, अंदर की सीमा पर उस फलन का मान होती है।',
     ],
   },
+  tabulate: {
+    en: [
+      'Make a table of values',
+      'We try values of {variable} closer and closer to {target} and watch the results. Then we confirm the pattern by algebra.',
+      'A table suggests the limit but cannot prove it, because it shows only a few values.',
+    ],
+    es: [
+      'Haz una tabla de valores',
+      'Probamos valores de {variable} cada vez más cerca de {target} y observamos los resultados. Luego lo confirmamos con álgebra.',
+      'Una tabla sugiere el límite, pero no lo demuestra, porque solo muestra unos pocos valores.',
+    ],
+    zh: [
+      '列表观察',
+      '让 {variable} 越来越接近 {target}，观察函数值的变化，再用代数方法确认。',
+      '表格只列出几个值，能帮助猜测极限，但不能证明。',
+    ],
+    hi: [
+      'मानों की सारणी बनाएँ',
+      'हम {variable} के मान {target} के और पास लेकर परिणाम देखते हैं। फिर बीजगणित से पुष्टि करते हैं।',
+      'सारणी सीमा का संकेत देती है, पर उसे सिद्ध नहीं करती, क्योंकि उसमें कुछ ही मान होते हैं।',
+    ],
+  },
+  usePiece: {
+    en: [
+      'Choose the formula',
+      'As {variable} approaches {target}, the function is {formula}.',
+      'A limit depends on the values near the target, and not on the value at the target itself.',
+    ],
+    es: [
+      'Elige la fórmula',
+      'Cuando {variable} tiende a {target}, la función es {formula}.',
+      'Un límite depende de los valores cercanos al punto, no del valor en el punto mismo.',
+    ],
+    zh: [
+      '选择解析式',
+      '当 {variable} 趋近于 {target} 时，函数是 {formula}。',
+      '极限只与附近的函数值有关，与该点的函数值无关。',
+    ],
+    hi: [
+      'सूत्र चुनें',
+      'जब {variable}, {target} की ओर जाता है, तब फलन {formula} है।',
+      'सीमा पास के मानों पर निर्भर करती है, उस बिंदु के मान पर नहीं।',
+    ],
+  },
+  useLeftPiece: {
+    en: [
+      'Approach from the left',
+      'For {variable} just below {target}, the function is {formula}.',
+      'A limit depends on the values near the target, and not on the value at the target itself.',
+    ],
+    es: [
+      'Acércate por la izquierda',
+      'Para {variable} un poco menor que {target}, la función es {formula}.',
+      'Un límite depende de los valores cercanos al punto, no del valor en el punto mismo.',
+    ],
+    zh: [
+      '从左侧趋近',
+      '当 {variable} 略小于 {target} 时，函数是 {formula}。',
+      '极限只与附近的函数值有关，与该点的函数值无关。',
+    ],
+    hi: [
+      'बाईं ओर से पास जाएँ',
+      '{variable} के {target} से थोड़ा कम होने पर फलन {formula} है।',
+      'सीमा पास के मानों पर निर्भर करती है, उस बिंदु के मान पर नहीं।',
+    ],
+  },
+  useRightPiece: {
+    en: [
+      'Approach from the right',
+      'For {variable} just above {target}, the function is {formula}.',
+      'A limit depends on the values near the target, and not on the value at the target itself.',
+    ],
+    es: [
+      'Acércate por la derecha',
+      'Para {variable} un poco mayor que {target}, la función es {formula}.',
+      'Un límite depende de los valores cercanos al punto, no del valor en el punto mismo.',
+    ],
+    zh: [
+      '从右侧趋近',
+      '当 {variable} 略大于 {target} 时，函数是 {formula}。',
+      '极限只与附近的函数值有关，与该点的函数值无关。',
+    ],
+    hi: [
+      'दाईं ओर से पास जाएँ',
+      '{variable} के {target} से थोड़ा अधिक होने पर फलन {formula} है।',
+      'सीमा पास के मानों पर निर्भर करती है, उस बिंदु के मान पर नहीं।',
+    ],
+  },
+  useGivenLimits: {
+    en: [
+      'Use the limit laws',
+      'By the limit laws, we can replace each part with its own limit.',
+      'The limit of a sum, product, power or quotient is that of the limits, as long as no denominator tends to 0.',
+    ],
+    es: [
+      'Usa las leyes de los límites',
+      'Por las leyes de los límites, podemos cambiar cada parte por su propio límite.',
+      'El límite de una suma, producto, potencia o cociente se obtiene con los límites de las partes, si ningún denominador tiende a 0.',
+    ],
+    zh: [
+      '利用极限运算法则',
+      '由极限的运算法则，可以把每一部分换成它的极限。',
+      '只要分母的极限不是 0，和、积、幂、商的极限就等于极限的和、积、幂、商。',
+    ],
+    hi: [
+      'सीमा के नियम लगाएँ',
+      'सीमा के नियमों से हम हर भाग की जगह उसकी सीमा रख सकते हैं।',
+      'योग, गुणनफल, घात या भागफल की सीमा भागों की सीमाओं से मिलती है, बशर्ते कोई हर 0 की ओर न जाए।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -2,6 +2,10 @@ import type { Area } from '../core/method';
 import { formatSigned, type Random } from '../core/random';
 import { DECOMPOSITION_METHOD } from './decomposition-method';
 import { solveDerivativeProblem } from './derivatives/differentiate';
+import { solveGivenValueProblem } from './derivatives/given-values';
+import { solveStationaryProblem } from './derivatives/stationary-points';
+import { solveRegionProblem } from './integrals/regions';
+import { solveInitialValueProblem } from './integrals/solve-initial-value';
 import { solveIntegralProblem } from './integrals/solve-integral';
 import { solveLimitProblem } from './limits/solve-limit';
 
@@ -29,7 +33,15 @@ function generateLimit(random: Random): string {
 
 export const CALCULUS_AREA: Area = {
   lineMethods: [DECOMPOSITION_METHOD],
-  textMethods: [solveDerivativeProblem, solveIntegralProblem, solveLimitProblem],
+  textMethods: [
+    solveStationaryProblem,
+    solveGivenValueProblem,
+    solveDerivativeProblem,
+    solveInitialValueProblem,
+    solveIntegralProblem,
+    solveRegionProblem,
+    solveLimitProblem,
+  ],
   generators: {
     limits: generateLimit,
     derivatives: (random) => `d/dx (${pickPolynomial(random)})`,

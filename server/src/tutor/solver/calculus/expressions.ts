@@ -7,7 +7,7 @@ import {
   createQuotient,
   createRational,
 } from '../../math/builders';
-import type { DerivativeNode, Expression, IntegralNode } from '../../math/expression';
+import type { CallNode, DerivativeNode, Expression, IntegralNode } from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
 import {
   containsNode,
@@ -24,6 +24,16 @@ export const TWO = createRational(2);
 
 export function createDerivative(operand: Expression, variable: string): DerivativeNode {
   return { kind: 'derivative', operand, variable };
+}
+
+export function createHigherDerivative(
+  operand: Expression,
+  variable: string,
+  order: number,
+): Expression {
+  return order === 0
+    ? operand
+    : createHigherDerivative(createDerivative(operand, variable), variable, order - 1);
 }
 
 export function createIntegral(integrand: Expression, variable: string): IntegralNode {
@@ -116,4 +126,8 @@ export function compileFormula(text: string): Formula {
       if (node.kind !== 'variable') return null;
       return node.name === 'x' ? x : a;
     });
+}
+
+export function isAbsoluteValue(node: Expression): node is CallNode & { name: 'abs' } {
+  return node.kind === 'call' && node.name === 'abs';
 }

@@ -1,11 +1,11 @@
 import Fraction from 'fraction.js';
-import { createCall, createConstant, createLogarithm } from '../../math/builders';
+import { createCall, createConstant, createLogarithm, createRational } from '../../math/builders';
 import { computeExactValue } from '../../math/exact-value';
 import type { CallNode, Expression, FunctionName, LogarithmNode } from '../../math/expression';
 import { isNaturalLogarithm } from '../../math/format-line';
 import { MathError } from '../../math/math-error';
 import { getExactRoot, isInteger, isNegative } from '../../math/rational';
-import { getFactors } from '../../math/tree';
+import { containsVariable, getFactors } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import {
   addForms,
@@ -34,6 +34,7 @@ import {
   getSpecialPoint,
   INVERSE_FUNCTIONS,
   isTrigonometricCall,
+  type TrigonometricName,
 } from './special-angles';
 import { writeForm } from './write-form';
 
@@ -50,6 +51,21 @@ const VALUES_AT_ZERO: Partial<Record<FunctionName, number>> = {
   arcsinh: 0,
   arctanh: 0,
 };
+const RECIPROCAL_INVERSES: Partial<Record<FunctionName, FunctionName>> = {
+  arcsec: 'arccos',
+  arccsc: 'arcsin',
+  arccot: 'arctan',
+};
+/** Each hyperbolic function is the same ratio of sinh and cosh as its circular namesake. */
+const CIRCULAR_NAMES: Partial<Record<FunctionName, TrigonometricName>> = {
+  sinh: 'sin',
+  cosh: 'cos',
+  tanh: 'tan',
+  sech: 'sec',
+  csch: 'csc',
+  coth: 'cot',
+};
+
 const ROOT_INDEXES = [7, 5, 3, 2];
 
 const forms = new WeakMap<Expression, Form>();
@@ -68,6 +84,29 @@ function getBareBase(form: Form): Expression | null {
   return factor && getIntegerExponent(factor) === 1 ? factor.base : null;
 }
 
+/** Evaluates arcsec 2 as arccos(1/2) where that is a special angle, and sinh(ln 2) by its definition. */
+function rewriteClosedCall(node: CallNode, argument: Form): Form | null {
+  const { name } = node;
+  const value =
+    argument.length > 0 && !containsVariable(node) ? evaluateNumeric(node.argument) : NaN;
+  if (Number.isNaN(value)) return null;
+  if (name === 'arccosh' && value === 1) return [];
+  const reciprocalName = RECIPROCAL_INVERSES[name];
+  if (reciprocalName && (name !== 'arccot' || value > 0)) {
+    const reciprocal = divideForms(ONE_FORM, argument);
+    return findSpecialValue(
+      { ...node, name: reciprocalName, argument: writeForm(reciprocal) },
+      reciprocal,
+    );
+  }
+  const circularName = CIRCULAR_NAMES[name];
+  const growth = circularName && getRational(createExponentialForm(argument));
+  if (!growth) return null;
+  const sine = createRational(growth.sub(growth.inverse()).div(2));
+  const cosine = createRational(growth.add(growth.inverse()).div(2));
+  return createForm(createRatio(circularName, { sine, cosine }));
+}
+
 function findSpecialValue(node: CallNode, argument: Form): Form | null {
   if (isTrigonometricCall(node)) {
     const degrees = getDegrees(argument)?.mod(360);
@@ -75,6 +114,8 @@ function findSpecialValue(node: CallNode, argument: Form): Form | null {
     const point = degrees ? getSpecialPoint(degrees.valueOf()) : angle && getInversePoint(angle);
     return point && createForm(createRatio(node.name, point));
   }
+  const rewritten = rewriteClosedCall(node, argument);
+  if (rewritten) return rewritten;
   const inverse = INVERSE_FUNCTIONS[node.name];
   const valueAtZero = VALUES_AT_ZERO[node.name];
   if (argument.length === 0 && valueAtZero !== undefined) return createRationalForm(valueAtZero);
@@ -171,8 +212,13 @@ function convertNode(node: Expression): Form {
     case 'product':
       return multiplyForms(...node.factors.map(createForm));
     case 'quotient':
+      // A number divides last, so that it is not distributed over a sum in the numerator.
       return getFactors(node.denominator)
         .map(createForm)
+        .sort(
+          (first, second) =>
+            Number(getRational(first) !== null) - Number(getRational(second) !== null),
+        )
         .reduce(divideForms, createForm(node.numerator));
     case 'power': {
       const [base, exponent] = [createForm(node.base), createForm(node.exponent)];

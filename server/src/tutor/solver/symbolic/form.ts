@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 import type { Numeric } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { isInteger, isZero } from '../../math/rational';
+import { isInteger, isNegative, isZero } from '../../math/rational';
 
 /*
  * A normal form for any elementary expression: a sum of products of powers. Topics beyond algebra
@@ -59,17 +59,29 @@ export function getIntegerExponent({ exponent }: Factor): number | null {
   return value && isInteger(value) ? value.valueOf() : null;
 }
 
+const monomialKeys = new WeakMap<readonly Factor[], string>();
+const formKeys = new WeakMap<Form, string>();
+
 function getMonomialKey({ factors }: Monomial): string {
-  return factors
-    .map(({ key, exponent }) => `${key}^${getFormKey(exponent)}`)
-    .sort()
-    .join('*');
+  if (factors.length === 0) return '';
+  const monomialKey =
+    monomialKeys.get(factors) ??
+    factors
+      .map(({ key, exponent }) => `${key}^${getFormKey(exponent)}`)
+      .sort()
+      .join('*');
+  monomialKeys.set(factors, monomialKey);
+  return monomialKey;
 }
 
 /** Forms that differ only in the order of terms and factors have equal keys. */
 export function getFormKey(form: Form): string {
+  const cachedKey = formKeys.get(form);
+  if (cachedKey) return cachedKey;
   const termKeys = form.map((term) => `${term.coefficient.toFraction()} ${getMonomialKey(term)}`);
-  return `(${termKeys.sort().join('+')})`;
+  const formKey = `(${termKeys.sort().join('+')})`;
+  formKeys.set(form, formKey);
+  return formKey;
 }
 
 export function areFormsEqual(first: Form, second: Form): boolean {
@@ -93,4 +105,15 @@ export function addForms(...forms: Form[]): Form {
 export function scaleForm(form: Form, multiplier: Numeric): Form {
   if (isZero(new Fraction(multiplier))) return [];
   return form.map((term) => ({ ...term, coefficient: term.coefficient.mul(multiplier) }));
+}
+
+/** Returns the factors of `form`, followed by the factors inside its brackets. */
+export function listFactors(form: Form): Factor[] {
+  const factors = form.flatMap((term) => term.factors);
+  return [...factors, ...factors.flatMap(({ inner }) => (inner ? listFactors(inner) : []))];
+}
+
+export function isDivisor({ exponent }: Factor): boolean {
+  const value = getRational(exponent);
+  return value !== null && isNegative(value);
 }

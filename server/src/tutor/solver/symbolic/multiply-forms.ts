@@ -46,6 +46,7 @@ export function convertToMonomial(form: Form): Monomial {
 }
 
 function raiseRational(base: Fraction, exponent: Fraction): Fraction {
+  if (exponent.equals(-1) && base.n !== 0n) return base.inverse();
   const power = createPower(createRational(base), createRational(exponent));
   const value = computeExactValue(power);
   if (!value)
@@ -55,12 +56,15 @@ function raiseRational(base: Fraction, exponent: Fraction): Fraction {
 
 /** Adds the exponents of equal bases, and moves whole powers of numbers into the coefficient. */
 export function multiplyMonomials(...terms: Monomial[]): Monomial {
-  let coefficient = terms.reduce((product, term) => product.mul(term.coefficient), new Fraction(1));
+  let coefficient = terms[0]?.coefficient ?? new Fraction(1);
+  for (const term of terms.slice(1)) coefficient = coefficient.mul(term.coefficient);
   const merged = new Map<string, Factor>();
   for (const factor of terms.flatMap(({ factors }) => factors)) {
     const earlier = merged.get(factor.key);
-    const exponent = earlier ? addForms(earlier.exponent, factor.exponent) : factor.exponent;
-    merged.set(factor.key, { ...(earlier ?? factor), exponent });
+    merged.set(
+      factor.key,
+      earlier ? { ...earlier, exponent: addForms(earlier.exponent, factor.exponent) } : factor,
+    );
   }
   const factors = [...merged.values()].map((factor) => {
     const numeral = readNumeral(factor.base);
@@ -145,8 +149,9 @@ function raiseToRational(form: Form, exponent: Fraction): Form {
   if (isEvenRoot && evaluateNumeric(writeForm(form)) < 0) {
     throw new MathError('undefined_value', 'An even root has a negative radicand');
   }
-  const signedFactorCount = factors.filter((factor) => !hasPositiveBase(factor)).length;
-  if (isEvenRoot && (isNegative(coefficient) || signedFactorCount > 1)) {
+  const countSignedFactors = (): number =>
+    factors.filter((factor) => !hasPositiveBase(factor)).length;
+  if (isEvenRoot && (isNegative(coefficient) || countSignedFactors() > 1)) {
     return createFactorForm(createFactor(form, createRationalForm(exponent)));
   }
   const raisedFactors = factors.map((factor) => raiseFactor(factor, exponent));
@@ -185,7 +190,10 @@ export function divideForms(numerator: Form, denominator: Form): Form {
   const [first, second, ...others] = denominator;
   if (first && second && others.length === 0) {
     const conjugate = [first, ...scaleForm([second], -1)];
-    const norm = getRational(distributeForms(denominator, conjugate));
+    const isSurd = denominator.every(({ factors }) =>
+      factors.every(({ base }) => base.kind === 'number'),
+    );
+    const norm = isSurd ? getRational(distributeForms(denominator, conjugate)) : null;
     if (norm?.n) return scaleForm(distributeForms(numerator, conjugate), norm.inverse());
   }
   return multiplyForms(numerator, raiseForm(denominator, createRationalForm(-1)));

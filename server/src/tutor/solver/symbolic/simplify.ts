@@ -3,7 +3,7 @@ import { SYMBOLIC_TEXT } from '../../locales/core/symbolic';
 import { createDifference, createRational, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
-import { isInteger, isNegative } from '../../math/rational';
+import { isInteger } from '../../math/rational';
 import {
   containsNode,
   containsVariable,
@@ -13,7 +13,7 @@ import {
   replaceNodes,
 } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
-import type { Derivation } from '../core/derivation';
+import { Derivation } from '../core/derivation';
 import { runUnlessUnsupported } from '../core/template';
 import { dividePolynomials, getPolynomialGcd } from '../polynomials/divisibility';
 import { getDegree, type Polynomial } from '../polynomials/polynomial';
@@ -27,6 +27,7 @@ import {
   getIntegerExponent,
   getRational,
   getSingleTerm,
+  isDivisor,
   scaleForm,
   type Factor,
   type Form,
@@ -129,11 +130,6 @@ function hasFactor(form: Form, predicate: (factor: Factor) => boolean): boolean 
 
 const isBracket = ({ inner }: Factor): boolean => inner !== null;
 
-function isDivisor({ exponent }: Factor): boolean {
-  const value = getRational(exponent);
-  return value !== null && isNegative(value);
-}
-
 export interface PolynomialFraction {
   numerator: Polynomial;
   denominator: Polynomial;
@@ -197,15 +193,16 @@ function listCandidates(form: Form): Form[] {
   return [form, expanded, ...transformed];
 }
 
+export function usesDecimals(expression: Expression): boolean {
+  return containsNode(expression, (node) => node.kind === 'number' && !isInteger(node.value));
+}
+
 /** Returns the shortest of the expanded and factored forms. Throws as `createForm` does. */
 export function simplifyExpression(expression: Expression): Expression {
-  const usesDecimals = containsNode(
-    expression,
-    (node) => node.kind === 'number' && !isInteger(node.value),
-  );
+  const isDecimal = usesDecimals(expression);
   return listCandidates(createForm(expression))
     .flatMap((form) => [form, ...listPythagoreanForms(form)])
-    .map((form) => writeForm(addForms(...form.map((term) => multiplyForms([term]))), usesDecimals))
+    .map((form) => writeForm(addForms(...form.map((term) => multiplyForms([term]))), isDecimal))
     .reduce((best, written) => (getNodes(written).length < getNodes(best).length ? written : best));
 }
 

@@ -22,6 +22,19 @@ test.each([
   ['limit of 1/(x-2) as x approaches 2 from the left', 'Check the signs', ['-Infinity']],
   ['lim x->0 |x|/x', 'Compare the two sides', []],
   ['lim x->0 1/x', 'Compare the two sides', []],
+  ['lim x->∞ (5^x + 2^x)/(5^x - 1)', 'Divide by the largest exponential', ['1']],
+  ['lim x->∞ x^2 - e^x', 'Factor out one term', ['-Infinity']],
+  ['lim x->0+ x^2 e^(1/x)', 'Change the variable', ['Infinity']],
+  ['lim x->-∞ x + sqrt(x^2 + 6x)', 'Multiply by the conjugate', ['-3']],
+  ['lim x->2+ sqrt(x^2 - 4x + 4)/(x - 2)', 'Take the root of a square', ['1']],
+  ['lim x->∞ cosh(x)/e^x', 'Write it with exponentials', ['1/2']],
+  ['Use a table of values to estimate lim_(x->1) (x^2-1)/(x-1)', 'Make a table of values', ['2']],
+  ['f(x) = x^2 if x < 1; 3x if x ≥ 1. Find lim_(x->1^-) f(x)', 'Approach from the left', ['1']],
+  ['f(x) = x^2 if x < 1; 3x if x ≥ 1. Find lim_(x->1) f(x)', 'Compare the two sides', []],
+  ['f(x) = x^2 if x < 1; 3x if x ≥ 1. Find lim_(x->2) f(x)', 'Choose the formula', ['6']],
+  ['If lim_(x->3) f(x) = 5, find lim_(x->3) x f(x)', 'Use the limit laws', ['15']],
+  ['Let f(x) = x^2. Find lim_(h->0) (f(3 + h) - f(3))/h', 'Simplify', ['6']],
+  ['Find the limit of the sequence a_n = (3n + 1)/n', 'Divide by the highest power', ['3']],
   ['lim x->0 sin(1/x)', 'Look at the angle', []],
 ])('%s has the step "%s" and the values %j', (text, title, expected) => {
   expect(getStepTitles(text)).toContain(title);
@@ -37,17 +50,26 @@ test.each([
   expect(getAnswerValues(text)).toEqual(['4']);
 });
 
+test("an oscillation after L'Hôpital's rule does not decide the limit", () => {
+  expect(getAnswerValues("Use L'Hopital's rule: lim x->∞ (x + sin x)/x")).toEqual(['1']);
+});
+
 test('marks the hole in the graph', () => {
   const { diagram } = getSolution('lim x->3 (x^2-9)/(x-3)').steps.at(-1);
   expect(diagram.markers).toMatchObject([{ x: 3, y: 6, isOpen: true }]);
 });
 
-test.each(['lim x->0- sqrt(x)', 'lim n->∞ sin(πn)', 'lim x->∞ e^x/x^k', 'lim x->2 f(x)'])(
-  '%s is unsupported',
-  (text) => {
-    expect(getSolveResult(text).status).toBe('unsupported');
-  },
-);
+test.each([
+  'lim x->0- sqrt(x)',
+  'lim n->∞ sin(πn)',
+  'lim x->∞ e^x/x^k',
+  'lim x->2 f(x)',
+  'lim_(n->∞) (2a_n + b_n)',
+  'If lim_(x->3) f(x) = 5, find lim_(x->4) f(x)',
+  'If lim_(x->3) f(x) = 0, find lim_(x->3) 1/f(x)',
+])('%s is unsupported', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
 
 test('a limit at a hole equals the value that mathjs finds nearby', () => {
   const arbitraryRoots = fc.uniqueArray(fc.integer({ min: -6, max: 6 }), {

@@ -3,12 +3,17 @@ import { createCall, createProduct, createSum } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
 import { Derivation } from '../../core/derivation';
-import { createTerm } from '../../core/term';
 import { createForm } from '../../symbolic/create-form';
 import { getRational, getSingleTerm } from '../../symbolic/form';
-import { createDerivative, createNaturalLogarithm } from '../expressions';
+import { writeForm } from '../../symbolic/write-form';
+import {
+  createDerivative,
+  createMultiple,
+  createNaturalLogarithm,
+  isEulerNumber,
+} from '../expressions';
 
-/** Writes y' as y·(ln|y|)' when `operand` is a product of powers with rational exponents. */
+/** Writes y' as y·(ln|y|)' when `operand` is a product of powers. */
 export function addLogarithmStep(
   derivation: Derivation,
   operand: Expression,
@@ -16,12 +21,16 @@ export function addLogarithmStep(
 ): void {
   const factors = getSingleTerm(createForm(operand))?.factors ?? [];
   const terms = factors.flatMap(({ base, exponent }) => {
-    const coefficient = getRational(exponent);
-    if (!coefficient || !containsVariable(base, variable)) return [];
-    const logarithm = createNaturalLogarithm(createCall('abs', base));
-    return [createTerm({ coefficient, factors: [logarithm] })];
+    const written = writeForm(exponent);
+    if (!containsVariable(createSum([base, written]), variable)) return [];
+    if (isEulerNumber(base)) return [written];
+    // A base with any other exponent is positive.
+    const logarithm = createNaturalLogarithm(
+      getRational(exponent) ? createCall('abs', base) : base,
+    );
+    return [createMultiple(written, logarithm)];
   });
-  if (terms.length === 0 || terms.length < factors.length) return;
+  if (terms.length === 0) return;
   const derivative = createDerivative(createSum(terms), variable);
   derivation.addStep({
     line: createProduct([operand, derivative], 'dot'),

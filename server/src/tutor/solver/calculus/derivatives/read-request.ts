@@ -1,170 +1,235 @@
 import { DERIVATIVE_METHOD_TEXT } from '../../../locales/calculus/derivative-methods';
-import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
 import type { RuleText } from '../../../locales/rule-text';
-import { createEquation, createVariable } from '../../../math/builders';
-import type { Expression, Statement } from '../../../math/expression';
-import { containsVariable, substituteVariable } from '../../../math/tree';
+import { createVariable } from '../../../math/builders';
+import type { Expression } from '../../../math/expression';
+import { MathError } from '../../../math/math-error';
+import { containsVariable } from '../../../math/tree';
+import type { Problem } from '../../core/method';
 import { compileClause, RequestText } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
-import { chooseVariable, readFunction, takeVariable, VALUE } from '../read-function';
+import { countPrimes, isConstantText, takeVariable, VALUE } from '../reader/read-function';
+import { createRequest, Statements } from '../reader/statements';
+import { readCurve, type Curve } from './read-curve';
+import {
+  BRACKETED_NOTATION,
+  DERIVATIVE_KEYWORD,
+  DERIVATIVE_NOTATION,
+  DERIVATIVE_REMARK,
+  DIFFERENTIAL_KEYWORD,
+  FIRST_ORDERS,
+  HAS_DERIVATIVE_KEYWORD,
+  LINE_CLAUSES,
+  NAMED_RULES,
+  NUMBERED_ORDER,
+  ORDER_WORDS,
+  PRIMED_EXPRESSION,
+  SLOPE,
+} from './vocabulary';
+
+export type LineKind = 'tangent' | 'normal' | 'linearization';
 
 export interface DerivativeRequest {
-  operand: Expression;
-  /** The given equations y = f(u) and u = g(x), when `operand` is their composition. */
-  composition: Statement | null;
+  curve: Curve;
+  /** The independent variable, or the parameter of a parametric curve. */
   variable: string;
-  order: number;
+  /** The name of the function, for labelling several answers. */
+  name: string;
+  /** The orders of the derivatives that the answer lists, ascending. */
+  orders: number[];
   point: { x: Expression; y: Expression | null } | null;
-  asksForTangentLine: boolean;
+  /** Whether the answer has the values of those derivatives at `point`, and not their formulas. */
+  isEvaluated: boolean;
+  lines: LineKind[];
+  /** Set for a differential: the value of dx, or the symbol itself. */
+  increment: Expression | null;
   /** The text of the rule that the problem names. */
   requiredRule: RuleText | null;
 }
 
-const MAX_ORDER = 6;
+const POINT = new RegExp(
+  String.raw`^(?:[A-Z] ?=? ?|\(x, ?y\) ?= ?)?\( ?(?<x>${VALUE})[,;] ?(?<y>${VALUE}) ?\)$`,
+);
+const ASSIGNMENT = new RegExp(String.raw`^(?<name>d?[a-zθ])(?:_0)? ?= ?(?<value>${VALUE}|a)$`);
+const ORIGIN = compileClause('origin|origen|原点|मूल बिंदु');
+const EVALUATION_BAR = /\|_\(([a-zθ] ?=[^()]+(?:\([^()]*\))?)\)/g;
+const HAS_PROSE = /\p{L}{4}|\p{Script=Han}|\p{Script=Devanagari}|[,;:?]|\. | (?:if|for|si) /u;
 
-const HAS_KEYWORD = /deriv|different|tangent|[a-z]['‴]|\/d[a-zθ]|f\^|导|切线|अवकल|स्पर्श/i;
-/** In "y = x dy/dx" the notation is part of an equation, so it must follow a word or punctuation. */
-const CLAUSE_START = String.raw`(?<=(?:^|[,.;:?¦\p{Script=Han}\p{Script=Devanagari}]|[a-z]{2} )\s*)`;
-
-const NOTATION = new RegExp(
-  CLAUSE_START +
-    String.raw`(?:(?<name>[a-z])(?:(?<primes>'+|‴)(?![a-z])|(?<=f)\^\(*(?<index>[3-9])\)*(?=\())(?:\((?<argument>[^()]+)\))?` +
-    String.raw`|d(?:\^(?<power>\d) ?)?(?<dependent>[a-z])?/d(?<variable>[a-zθ])(?:\^(?<lowerPower>\d))?)`,
-  'iu',
-);
-const ORDER_WORDS = [
-  'first|1st|primera|一阶|प्रथम',
-  'second|2nd|segunda|二阶|द्वितीय|दूसरा',
-  'third|3rd|tercera|三阶|तृतीय|तीसरा',
-  'fourth|4th|cuarta|四阶|चतुर्थ',
-  'fifth|5th|quinta|五阶',
-].map((words) => compileClause(`(?:${words})(?:[- ]order)?`));
-const KEYWORD = compileClause(
-  'derivatives?|differentiate|differentiation|derivadas?|deriva|derive|derivar|导函数|导数|求导|अवकलज|अवकलन',
-);
-const TANGENT_SLOPE = compileClause(
-  'slope (?:of|for) the (?:tangent line|line tangent|tangent)|pendiente de la (?:recta )?tangente|切线的?斜率',
-);
-const TANGENT_LINE = compileClause(
-  '(?:(?:an )?equations? (?:of|for) (?:the|a) |a )?(?:tangent line(?: T\\(x\\))?|line (?:that is )?tangent|tangent(?= to))',
-  'recta tangente(?: a)?|切线(?:的?方程)?|स्पर्श ?रेखा',
-);
-const POINT = compileClause(
-  String.raw`(?:at|en|在)(?: the| el)?(?: point| punto|点)? ?\((?<x>${VALUE}), ?(?<y>${VALUE})\)(?: ?处)?`,
-  String.raw`(?:at(?: the point)?|when|where|for|en(?: el punto)?|cuando|在|当|[,;]) ?(?<variable>[a-zθ]) ?= ?(?<value>${VALUE}|a)(?= ?[处时]|[.,;:]? ?(?:$|¦)|[.,;:] | [a-z]{2})(?: ?[处时])?`,
-  String.raw`(?<hindiVariable>[a-z]) ?= ?(?<hindiValue>${VALUE}) पर`,
-);
-const COMPOSITION_REMARK = compileClause(
-  String.raw`y ?= ?f\(u\) and u ?= ?g\(x\)|\(?dy\)?/\(?dx\)? ?= ?\(*dy\)?/\(?du\)* ?\*?\(*du\)?/\(?dx\)*`,
-);
-const INNER_FUNCTION = compileClause(
-  String.raw`(?:,|;|,? and|,? where) ?u ?= ?(?<inner>[^¦;,=]+?)(?=[,.]? find|[,.]? ?¦|\.?$)`,
-);
-const DEFINITION_FORMULA = String.raw`lim_\(h->0\) ?\(*f'?\(x ?\+ ?h\) ?- ?f'?\(x\)\)/\(?h\)*`;
-const NAMED_RULES: [RegExp, RuleText][] = [
-  [
-    compileClause(
-      String.raw`(?:limit )?definition(?: of (?:an?|the) derivative| of derivative)?(?::? ${DEFINITION_FORMULA})?`,
-      String.raw`f''?\(x\) ?= ?${DEFINITION_FORMULA}`,
-      '(?:from )?first principles?',
-      '(?:la )?definición(?: de (?:la )?derivada)?|(?:导数的)?定义|प्रथम सिद्धांत',
-    ),
-    DERIVATIVE_METHOD_TEXT.useDefinition,
-  ],
-  [
-    compileClause(
-      'logarithmic differentiation|differentiating ln ?y|derivación logarítmica|对数求导法',
-    ),
-    DERIVATIVE_METHOD_TEXT.takeLogarithm,
-  ],
-  [compileClause('product rule|regla del producto|乘法法则|गुणनफल नियम'), DERIVATIVE_TEXT.product],
-  [compileClause('quotient rule|regla del cociente|除法法则|भागफल नियम'), DERIVATIVE_TEXT.quotient],
-  [compileClause('chain rule|regla de la cadena|链式法则|श्?[ृर]+ंखला नियम'), DERIVATIVE_TEXT.chain],
-  [
-    compileClause('(?:extended |general )?power rule|regla de la potencia|幂法则|घात नियम'),
-    DERIVATIVE_TEXT.power,
-  ],
-];
+const NESTED_DERIVATIVE = /derivative of (?:the|its) (?:\w+ )?derivative/i;
 
 /** Returns NaN for a malformed notation such as d²y/dx. */
 function getNotationOrder({ primes, index, power = '1', lowerPower = '1' }: Captures): number {
-  if (primes) return primes === '‴' ? 3 : primes.length;
+  if (primes) return countPrimes(primes);
   return power === lowerPower ? Number(index ?? power) : NaN;
 }
 
-export function readDerivativeRequest(text: string): DerivativeRequest | null {
-  if (!HAS_KEYWORD.test(text)) return null;
-  const request = new RequestText(text);
-  request.takeClauses(COMPOSITION_REMARK);
-  const asksForSlope = request.takeClauses(TANGENT_SLOPE);
-  const asksForTangentLine = request.takeClauses(TANGENT_LINE);
-  const namedRules = NAMED_RULES.filter(([clause]) => request.takeClauses(clause));
-  const namedVariable = takeVariable(request);
-  const orders = ORDER_WORDS.flatMap((clause, index) =>
-    request.takeClauses(clause) ? [index + 1] : [],
+function takeAll(request: RequestText, pattern: RegExp): Captures[] {
+  const clause = request.takeClause(pattern);
+  return clause ? [clause, ...takeAll(request, pattern)] : [];
+}
+
+/** Takes "second", "25th" or "first 3". */
+function takeOrders(request: RequestText): number[] {
+  const count = Number(request.takeClause(FIRST_ORDERS)?.count ?? 0);
+  return [
+    ...Array.from({ length: count }, (_item, index) => index + 1),
+    ...takeAll(request, NUMBERED_ORDER).map(({ order }) => Number(order)),
+    ...ORDER_WORDS.flatMap((clause, index) => (request.takeClauses(clause) ? [index + 1] : [])),
+  ];
+}
+
+/** Returns the only distinct value of `values`, undefined for none, and throws for several. */
+function getOnlyValue(values: (string | undefined)[]): string | undefined {
+  const [value, ...others] = new Set(values.filter(Boolean));
+  if (others.length > 0)
+    throw new MathError('unsupported', `The request has both ${value} and ${others[0]}`);
+  return value;
+}
+
+export function readDerivativeRequest({ text, sourceText }: Problem): DerivativeRequest | null {
+  if (!HAS_DERIVATIVE_KEYWORD.test(text) || NESTED_DERIVATIVE.test(text)) return null;
+  const request = createRequest(
+    text
+      .replace(BRACKETED_NOTATION, '$1/$2 ')
+      .replace(EVALUATION_BAR, ', $1,')
+      .replace(PRIMED_EXPRESSION, 'derivative $1'),
   );
-  const hasKeyword = request.takeClauses(KEYWORD);
-  const notation = request.takeClause(NOTATION);
-  if (notation) orders.push(getNotationOrder(notation));
-  const [order = 1] = orders;
-  const isOneQuestion =
-    orders.every((other) => other === order) &&
-    order >= 1 &&
-    order <= MAX_ORDER &&
-    namedRules.length <= 1;
-  const isTangent = asksForSlope || asksForTangentLine;
-  const asksForDerivative = hasKeyword || notation !== null;
-  if (!isOneQuestion || isTangent === asksForDerivative || (asksForSlope && asksForTangentLine))
+  request.takeClauses(DERIVATIVE_REMARK);
+  const namedRules = NAMED_RULES.filter(([clause]) => request.takeClauses(clause)).map(
+    ([, rule]) => rule,
+  );
+  const asksForSlope = request.takeClauses(SLOPE);
+  const lines = LINE_CLAUSES.filter(([clause]) => request.takeClauses(clause)).map(
+    ([, kind]) => kind,
+  );
+  const namedVariable = takeVariable(request);
+  const wordOrders = takeOrders(request);
+  const hasKeyword = request.takeClauses(DERIVATIVE_KEYWORD);
+  const asksForDifferential = request.takeClauses(DIFFERENTIAL_KEYWORD);
+  const notations = takeAll(request, DERIVATIVE_NOTATION);
+  const isAtOrigin = request.takeClauses(ORIGIN);
+  const usesDefinition = namedRules.includes(DERIVATIVE_METHOD_TEXT.useDefinition);
+  if (
+    !hasKeyword &&
+    !asksForSlope &&
+    !asksForDifferential &&
+    !usesDefinition &&
+    notations.length + lines.length === 0
+  )
     return null;
-  if (isTangent && order !== 1) return null;
 
-  const pointClause = request.takeClause(POINT);
-  const innerClause = request.takeClause(INNER_FUNCTION);
-  const outer = readFunction(request);
-  if (!outer) return null;
-  const inner = innerClause && parseCapture(innerClause.inner);
-  const isComposable =
-    inner && containsVariable(outer.expression, 'u') && !containsVariable(inner, 'u');
-  if (inner && (!isComposable || outer.name !== 'y' || !containsVariable(inner))) return null;
-  const definition = inner
-    ? { ...outer, expression: substituteVariable(outer.expression, 'u', inner) }
-    : outer;
-  // In "d/dx(x²) + 3" the operator may or may not reach the second term.
-  const isOperator = notation?.variable !== undefined && notation.dependent === undefined;
-  if (isOperator && definition.startsWithGroup && definition.expression.kind === 'sum') return null;
-  const names = new Set([definition.name, notation?.name ?? notation?.dependent].filter(Boolean));
-  if (names.size > 1 && !(names.has('y') && names.has('f'))) return null;
+  const statements = new Statements(request);
+  statements.takeRestrictions();
+  statements.takeMentions();
+  const points = statements.takeAll(POINT);
+  const argumentText = getOnlyValue(notations.map(({ argument }) => argument));
+  const argument = argumentText ? parseCapture(argumentText) : null;
+  const argumentName =
+    argument?.kind === 'variable' && argument.name !== 'a' ? argument.name : undefined;
+  const assignments = statements.takeAll(
+    ASSIGNMENT,
+    ({ value = '' }) => value === 'a' || isConstantText(value),
+  );
+  // In "For y = sin x, find d/dx (sin x)" the function is given twice.
+  const curveTexts = statements
+    .takeRest()
+    .filter(
+      (piece, _index, pieces) => !pieces.some((other) => `(${other.split(/ ?= ?/)[1]})` === piece),
+    );
+  // In "y = 5" the only assignment is a constant function.
+  if (curveTexts.length === 0) curveTexts.push(assignments.shift()?.text ?? '');
+  const takeAssignment = (isName: (name: string) => boolean): Captures | undefined => {
+    const index = assignments.findIndex(({ name = '' }) => isName(name));
+    return index < 0 ? undefined : assignments.splice(index, 1)[0];
+  };
 
-  const argument = notation?.argument === undefined ? null : parseCapture(notation.argument);
-  const argumentName = argument?.kind === 'variable' ? argument.name : undefined;
-  const pointName = pointClause?.variable ?? pointClause?.hindiVariable;
-  // Textbooks name the point of tangency "a".
-  const isPointLabel = pointName === 'a' && !containsVariable(definition.expression, 'a');
-  const variable = chooseVariable(definition, [
-    namedVariable,
-    notation?.variable,
-    argumentName,
-    isPointLabel ? undefined : pointName,
-  ]);
-  const position = pointClause?.x ?? pointClause?.value ?? pointClause?.hindiValue;
-  if (!variable || (position && argument && !argumentName)) return null;
-  const x = position ? parseCapture(position) : !argumentName && argument;
-  const isGeneralPoint =
-    position === 'a' && !isTangent && !containsVariable(definition.expression, 'a');
-  if (x ? containsVariable(x) && !isGeneralPoint : isTangent) return null;
+  const reading = readCurve(curveTexts, {
+    name: getOnlyValue(notations.map(({ name, dependent }) => name ?? dependent)),
+    variable: getOnlyValue([
+      namedVariable,
+      argumentName,
+      ...notations.map((notation) => notation.variable ?? notation.subscript),
+    ]),
+    hasOperator: notations.some(({ name, dependent }) => !name && !dependent),
+  });
+  if (!reading) return null;
+  const { curve, variable, name } = reading;
+  // "y' y = x" is a differential equation, and r = f(θ) is a polar curve.
+  if (
+    notations.some((notation) => notation.name ?? notation.dependent) &&
+    !HAS_PROSE.test(sourceText)
+  )
+    return null;
+  if (name === 'r' && variable === 'θ' && (asksForSlope || lines.length > 0)) return null;
+  // Textbooks name the point of tangency "a" or "c".
+  const isPointName = (letter: string): boolean =>
+    letter === variable ||
+    (/^[ac]$/.test(letter) &&
+      curve.kind === 'explicit' &&
+      !containsVariable(curve.operand, letter));
+  const positions = [takeAssignment(isPointName), takeAssignment(isPointName)].flatMap(
+    (item) => item?.value ?? [],
+  );
+  const height =
+    curve.kind === 'implicit' ? takeAssignment((letter) => letter === curve.dependent) : undefined;
+  const increment = takeAssignment((letter) => asksForDifferential && letter === `d${variable}`);
+  if (isAtOrigin) points.push({ x: '0', y: '0' });
+  if (
+    assignments.length > 0 ||
+    points.length > 1 ||
+    (curve.kind === 'parametric' && points.length > 0)
+  )
+    return null;
+  const candidates = [...positions, points[0]?.x, argumentName ? undefined : argumentText];
+  const position =
+    getOnlyValue(candidates.filter((value) => value !== 'a')) ??
+    candidates.find((value) => value === 'a');
+  const heightText = points[0]?.y ?? height?.value;
+  const point = position
+    ? { x: parseCapture(position), y: heightText ? parseCapture(heightText) : null }
+    : null;
+  if (lines.length > 0 && (!point || containsVariable(point.x))) return null;
+  if (
+    point &&
+    containsVariable(point.x) &&
+    (position !== 'a' || curve.kind !== 'explicit' || containsVariable(curve.operand, 'a'))
+  )
+    return null;
+
+  const namedOrders = [...new Set([...wordOrders, ...notations.map(getNotationOrder)])].sort(
+    (first, second) => first - second,
+  );
+  // In "use implicit differentiation to find the tangent", the derivative is only the means.
+  const asksForDerivative =
+    lines.length === 0 ||
+    asksForSlope ||
+    notations.length > 0 ||
+    /derivative.* (?:and|then) /i.test(text);
+  const orders = namedOrders.length > 0 || !asksForDerivative ? namedOrders : [1];
+  if (
+    !orders.every((order) => order >= 1) ||
+    (asksForDifferential &&
+      (curve.kind !== 'explicit' || hasKeyword || lines.length + notations.length > 0))
+  )
+    return null;
   return {
-    operand: definition.expression,
-    composition: inner && {
-      kind: 'and',
-      parts: [
-        createEquation(createVariable('y'), outer.expression),
-        createEquation(createVariable('u'), inner),
-      ],
-    },
+    curve,
     variable,
-    order,
-    point: x ? { x, y: pointClause?.y ? parseCapture(pointClause.y) : null } : null,
-    asksForTangentLine,
-    requiredRule: namedRules[0]?.[1] ?? null,
+    name,
+    orders,
+    point,
+    isEvaluated:
+      point !== null &&
+      (lines.length === 0 || asksForSlope || (argument !== null && !argumentName)),
+    lines,
+    increment: asksForDifferential
+      ? increment
+        ? parseCapture(increment.value)
+        : createVariable(`d${variable}`)
+      : null,
+    // With several named rules, the exercise leaves the choice open.
+    requiredRule:
+      namedRules.length === 1
+        ? (namedRules[0] ?? null)
+        : (namedRules.find((rule) => rule === DERIVATIVE_METHOD_TEXT.useDefinition) ?? null),
   };
 }

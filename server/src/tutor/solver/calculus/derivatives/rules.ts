@@ -13,6 +13,7 @@ import type { Expression } from '../../../math/expression';
 import { MathError } from '../../../math/math-error';
 import {
   containsVariable,
+  getChildren,
   getFactors,
   getTerms,
   isNumber,
@@ -68,7 +69,7 @@ export const applySumRule: DerivativeRule = (operand, variable) => {
 };
 
 export const applyQuotientRule: DerivativeRule = (operand, variable) => {
-  if (operand.kind !== 'quotient' || !containsVariable(operand.denominator, variable)) return null;
+  if (operand.kind !== 'quotient' || !containsVariable(operand, variable)) return null;
   const { numerator, denominator } = operand;
   const difference = createDifference(
     createProduct([denominator, createDerivative(numerator, variable)], 'dot'),
@@ -82,9 +83,10 @@ export const applyQuotientRule: DerivativeRule = (operand, variable) => {
   };
 };
 
-/** A constant numerator is left to the shorter power rule. */
+/** A constant numerator or denominator is left to the shorter rules. */
 const applyQuotientRuleToFunctions: DerivativeRule = (operand, variable) =>
-  operand.kind === 'quotient' && containsVariable(operand.numerator, variable)
+  operand.kind === 'quotient' &&
+  getChildren(operand).every((side) => containsVariable(side, variable))
     ? applyQuotientRule(operand, variable)
     : null;
 

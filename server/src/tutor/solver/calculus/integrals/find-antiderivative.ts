@@ -1,31 +1,49 @@
 import type { Expression, IntegralNode } from '../../../math/expression';
 import { formatText } from '../../../math/format-text';
-import { MathError } from '../../../math/math-error';
 import { getNodes, getTerms, replaceNodes } from '../../../math/tree';
 import { embedSteps } from '../../core/rewrite';
 import {
-  rewriteWithSineAndCosine,
+  mergeSineAndCosine,
+  useDoubleAngleIdentity,
   useHalfAngleIdentity,
   useProductToSum,
-  usePythagoreanIdentity,
-} from './identities';
+} from './angle-identities';
 import { splitIntoPartialFractions } from './partial-fractions';
 import { integrateByParts, integrateFunctionsByParts } from './parts';
+import {
+  applyReductionFormula,
+  insertPythagoreanSum,
+  multiplyByTrigonometricConjugate,
+  usePythagoreanIdentity,
+} from './pythagorean-identities';
 import { divideImproperFraction } from './rational-functions';
 import {
+  substituteCommonRoot,
+  substituteHalfAngleTangent,
+  substituteRoot,
+  substituteRootInFraction,
+  substituteTangent,
+} from './rationalizing';
+import {
+  clearNestedFractions,
   expandIntegrand,
   extractConstant,
   extractConstantBeforeTable,
   rewriteAsPowers,
+  rewriteWithExponentials,
+  rewriteWithSineAndCosine,
+  simplifyRatios,
   splitSum,
 } from './rewriting';
 import { substituteAndSolve, substituteDirectly } from './substitution';
 import { integrateByTable } from './table';
 import type { Technique, Working } from './technique';
+import { substituteTrigonometrically } from './trigonometric-substitution';
 
 const MAX_DEPTH = 14;
-/** These two bound the time that is spent on an integral with no elementary antiderivative. */
-const MAX_ATTEMPT_COUNT = 50;
+/** These three bound the time that is spent on an integral with no elementary antiderivative. */
+const MAX_ATTEMPT_COUNT = 150;
+const MAX_FAILURE_COUNT = 20;
 const MAX_NODE_COUNT = 45;
 
 const TECHNIQUES: readonly Technique[] = [
@@ -33,29 +51,59 @@ const TECHNIQUES: readonly Technique[] = [
   splitSum,
   extractConstantBeforeTable,
   rewriteAsPowers,
+  substituteCommonRoot,
   substituteDirectly,
   extractConstant,
+  clearNestedFractions,
   divideImproperFraction,
   splitIntoPartialFractions,
+  simplifyRatios,
   usePythagoreanIdentity,
+  applyReductionFormula,
+  mergeSineAndCosine,
   useHalfAngleIdentity,
   useProductToSum,
+  insertPythagoreanSum,
   integrateFunctionsByParts,
+  substituteRootInFraction,
   substituteAndSolve,
   expandIntegrand,
+  substituteRoot,
+  substituteTrigonometrically,
+  useDoubleAngleIdentity,
+  multiplyByTrigonometricConjugate,
+  substituteTangent,
   rewriteWithSineAndCosine,
+  rewriteWithExponentials,
+  substituteHalfAngleTangent,
 ];
 
 /** After these, the integrals that remain are still the point of the exercise. */
 const PREPARATORY_TECHNIQUES = [extractConstant, extractConstantBeforeTable];
 /** When one of these applies and a remaining integral fails, other techniques fail on it too. */
-const DECISIVE_TECHNIQUES = [extractConstant, extractConstantBeforeTable, divideImproperFraction];
+const DECISIVE_TECHNIQUES = [
+  extractConstant,
+  extractConstantBeforeTable,
+  divideImproperFraction,
+  splitIntoPartialFractions,
+  clearNestedFractions,
+];
 
 interface SearchState {
   /** The enclosing integrals, the outermost first. */
   ancestors: IntegralNode[];
   isRoutine: boolean;
   budget: { attemptCount: number };
+  /** The texts of the integrals on which every technique has failed. */
+  failures: Set<string>;
+}
+
+function createSearchState(): SearchState {
+  return { ancestors: [], isRoutine: false, budget: { attemptCount: 0 }, failures: new Set() };
+}
+
+function isExhausted({ budget, failures }: SearchState): boolean {
+  return budget.attemptCount > MAX_ATTEMPT_COUNT || failures.size > MAX_FAILURE_COUNT;
 }
 
 function resolveIntegrals(working: Working, state: SearchState): Working | null {
@@ -91,17 +139,14 @@ function searchTechniques(
   techniques: readonly Technique[],
   state: SearchState,
 ): Working | null {
-  const { ancestors, budget } = state;
+  const { ancestors, budget, failures } = state;
   const text = formatText(integral);
   const isCycle = ancestors.some((ancestor) => formatText(ancestor) === text);
   const isOversized =
     integral.integrand.kind !== 'sum' && getNodes(integral).length > MAX_NODE_COUNT;
-  if (isCycle || isOversized || ancestors.length >= MAX_DEPTH) return null;
+  if (isCycle || isOversized || failures.has(text) || ancestors.length >= MAX_DEPTH) return null;
   budget.attemptCount += 1;
-  if (budget.attemptCount > MAX_ATTEMPT_COUNT) {
-    throw new MathError('unsupported', `The search exceeds ${MAX_ATTEMPT_COUNT} integrals`);
-  }
-  const innerState = { ancestors: [...ancestors, integral], isRoutine: true, budget };
+  const innerState = { ancestors: [...ancestors, integral], isRoutine: true, budget, failures };
   const search = {
     isRoutine: state.isRoutine,
     usedVariables: ancestors.map(({ variable }) => variable),
@@ -109,29 +154,41 @@ function searchTechniques(
       searchTechniques(other, TECHNIQUES, innerState),
   };
   for (const technique of techniques) {
+    if (isExhausted(state)) return null;
     const working = technique(integral, search);
     if (!working) continue;
     const isRoutine = state.isRoutine || !PREPARATORY_TECHNIQUES.includes(technique);
     const resolved = resolveIntegrals(working, { ...innerState, isRoutine });
     if (resolved || DECISIVE_TECHNIQUES.includes(technique)) return resolved;
   }
+  failures.add(text);
   return null;
 }
 
 export const NAMED_TECHNIQUES = {
-  substitution: [substituteDirectly, substituteAndSolve, ...TECHNIQUES],
+  substitution: [
+    substituteCommonRoot,
+    substituteDirectly,
+    substituteRootInFraction,
+    substituteAndSolve,
+    ...TECHNIQUES,
+  ],
+  trigonometricSubstitution: [substituteTrigonometrically, ...TECHNIQUES],
   parts: [integrateByParts, ...TECHNIQUES],
   partialFractions: [divideImproperFraction, splitIntoPartialFractions, ...TECHNIQUES],
 } satisfies Record<string, readonly Technique[]>;
+
+export type MethodName = keyof typeof NAMED_TECHNIQUES;
 
 /** Returns the steps to an antiderivative. The first of them comes from `firstTechniques`. */
 export function findAntiderivative(
   integral: IntegralNode,
   firstTechniques = TECHNIQUES,
 ): Working | null {
-  return searchTechniques(integral, firstTechniques, {
-    ancestors: [],
-    isRoutine: false,
-    budget: { attemptCount: 0 },
-  });
+  return searchTechniques(integral, firstTechniques, createSearchState());
+}
+
+/** Returns the steps that work out each integral of `expression` in turn. */
+export function findAntiderivatives(expression: Expression): Working | null {
+  return resolveIntegrals({ steps: [], result: expression }, createSearchState());
 }

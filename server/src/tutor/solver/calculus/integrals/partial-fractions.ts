@@ -10,6 +10,7 @@ import {
 } from '../../../math/builders';
 import type { Expression, Statement } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
+import { formatText } from '../../../math/format-text';
 import { isZero } from '../../../math/rational';
 import { isNumber } from '../../../math/tree';
 import type { NoteStep } from '../../core/derivation';
@@ -31,11 +32,16 @@ import {
 import { writePolynomial, writePower } from '../../polynomials/polynomial-tree';
 import type { PolynomialFraction } from '../../symbolic/simplify';
 import { computeDerivative } from '../derivatives/rules';
-import { readUnivariateFraction, writeNormalFraction } from './rational-functions';
+import { createMultiple } from '../expressions';
+import {
+  readUnivariateFraction,
+  writeNormalFraction,
+  type UnivariateFraction,
+} from './rational-functions';
 import { rewriteIntegrand, type Technique } from './technique';
 
 /** C is left for the constant of integration. */
-const COEFFICIENT_NAMES = 'ABDEFG';
+const COEFFICIENT_NAMES = 'ABDEFGHJ';
 
 /** One partial fraction: an unknown coefficient times `numerator` over `denominator`. */
 interface Part {
@@ -53,6 +59,38 @@ export interface Decomposition {
   fractions: { numerator: Expression; denominator: Expression }[];
   /** Empty when the denominator is one irreducible factor. */
   steps: NoteStep[];
+}
+
+/** Factors each bracket of the denominator alone, since their product may have no rational root. */
+function factorDenominator({ divisors }: UnivariateFraction, variable: string): Factor[] {
+  const factors = new Map<string, Factor>();
+  for (const divisor of divisors) {
+    const factorization = createFactorization(writePolynomial(divisor.polynomial));
+    const monomialFactor = factorization && {
+      polynomial: createUnivariatePolynomial([0, 1], variable),
+      multiplicity: getDegree([factorization.monomial]),
+    };
+    const parts = monomialFactor
+      ? [monomialFactor, ...factorization.factors]
+      : [{ ...divisor, multiplicity: 1 }];
+    for (const { polynomial, multiplicity } of parts) {
+      const key = formatText(writePolynomial(polynomial));
+      const total = (factors.get(key)?.multiplicity ?? 0) + multiplicity * divisor.multiplicity;
+      if (total > 0) factors.set(key, { polynomial, multiplicity: total });
+    }
+  }
+  return [...factors.values()];
+}
+
+function writeFactors(denominator: Polynomial, factors: Factor[]): Expression {
+  const product = multiplyPolynomials(
+    ...factors.map(({ polynomial, multiplicity }) => raisePolynomial(polynomial, multiplicity)),
+  );
+  const constant = writePolynomial(dividePolynomials(denominator, product).quotient);
+  const powers = factors.map(({ polynomial, multiplicity }) =>
+    writePower(writePolynomial(polynomial), multiplicity),
+  );
+  return createMultiple(constant, createProduct(powers));
 }
 
 function listParts(
@@ -161,18 +199,12 @@ function createCoefficientSteps(
 
 /** Returns null unless `fraction` is proper and its denominator has factors of degree 2 at most. */
 export function decomposeFraction(
-  fraction: PolynomialFraction,
+  fraction: UnivariateFraction,
   variable: string,
   getLinearNumerator: LinearNumerator,
 ): Decomposition | null {
   if (getDegree(fraction.numerator) >= getDegree(fraction.denominator)) return null;
-  const factorization = createFactorization(writePolynomial(fraction.denominator));
-  if (!factorization) return null;
-  const monomialFactor = {
-    polynomial: createUnivariatePolynomial([0, 1], variable),
-    multiplicity: getDegree([factorization.monomial]),
-  };
-  const factors = [monomialFactor, ...factorization.factors];
+  const factors = factorDenominator(fraction, variable);
   if (factors.some(({ polynomial }) => getDegree(polynomial) > 2)) return null;
 
   const parts = listParts(factors, fraction.denominator, variable, getLinearNumerator);
@@ -188,7 +220,13 @@ export function decomposeFraction(
   const values = parts.map((_part, index) => getValue(index));
   const steps =
     denominatorCount > 1
-      ? createCoefficientSteps(fraction, factorization.result, parts, values, variable)
+      ? createCoefficientSteps(
+          fraction,
+          writeFactors(fraction.denominator, factors),
+          parts,
+          values,
+          variable,
+        )
       : [];
   return { fractions, steps };
 }

@@ -4,27 +4,26 @@ import {
   createEquation,
   createProduct,
   createQuotient,
-  createRational,
 } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
-import { containsNode, containsVariable, replaceNodes } from '../../../math/tree';
+import { containsNode, containsVariable, isNumber, replaceNodes } from '../../../math/tree';
 import { embedSteps } from '../../core/rewrite';
 import { stackLines } from '../../core/stack-lines';
 import { readPolynomial } from '../../polynomials/polynomial-tree';
+import { readCoefficients } from '../../symbolic/coefficients';
 import { createForm } from '../../symbolic/create-form';
 import {
   createFactorForm,
   getIntegerExponent,
-  getRational,
   getSingleTerm,
   type Factor,
 } from '../../symbolic/form';
 import { simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { computeDerivative } from '../derivatives/rules';
-import { createDerivative, createIntegral, ZERO } from '../expressions';
-import { formatDifferential } from './substitution';
+import { createDerivative, createIntegral, ONE, ZERO } from '../expressions';
+import { formatDifferential } from './change-variable';
 import { createWorking, type Search, type Technique, type Working } from './technique';
 
 /** Factors that become simpler when differentiated come first. */
@@ -57,6 +56,20 @@ function chooseFirstPart({
   return kind && factor && kind !== 'other'
     ? { part: writeForm(createFactorForm(factor)), kind }
     : null;
+}
+
+/** In x eˣ/(x + 1)² the whole numerator is differentiated, since its derivative cancels a factor. */
+function widenPart({ integrand, variable }: IntegralNode, part: Expression): Expression {
+  if (integrand.kind !== 'quotient') return part;
+  const { numerator, denominator } = integrand;
+  const isLinearPower =
+    denominator.kind === 'power' &&
+    readCoefficients(createForm(denominator.base), variable)?.length === 2;
+  const hasExponential = containsNode(
+    numerator,
+    (node) => node.kind === 'power' && containsVariable(node.exponent, variable),
+  );
+  return isLinearPower && hasExponential ? numerator : part;
 }
 
 /** Applies ∫u dv = uv - ∫v du, and also returns the last of those integrals. */
@@ -124,17 +137,15 @@ function solveRecurringIntegral(
   const nextPart = first && chooseFirstPart(first.remaining)?.part;
   const second = nextPart && applyFormula(first.remaining, nextPart, search);
   if (!second) return null;
-  const ratio = getRational(
-    createForm(createQuotient(second.remaining.integrand, integral.integrand)),
-  );
-  if (!ratio || ratio.equals(1)) return null;
+  const ratio = createQuotient(second.remaining.integrand, integral.integrand);
+  const divisor = simplifyExpression(createDifference(ONE, ratio));
+  if (containsVariable(divisor, integral.variable) || isNumber(divisor, 0)) return null;
   const embed = (result: Expression): Expression =>
     replaceNodes(first.result, (node) => (node === first.remaining ? result : null));
   const knownTerms = replaceNodes(embed(second.result), (node) =>
     node === second.remaining ? ZERO : null,
   );
-  const divisor = ratio.neg().add(1);
-  const result = createQuotient(simplifyExpression(knownTerms), createRational(divisor));
+  const result = createQuotient(simplifyExpression(knownTerms), divisor);
   return createWorking(
     { result, text: METHOD_TEXT.solveRecurring, parameters: { divisor } },
     ...first.steps,
@@ -152,7 +163,7 @@ export const integrateByParts: Technique = (integral, search) => {
   const choice = chooseFirstPart(integral);
   if (!choice) return null;
   if (choice.kind === 'sinusoidal') return solveRecurringIntegral(integral, choice.part, search);
-  return applyFormula(integral, choice.part, search);
+  return applyFormula(integral, widenPart(integral, choice.part), search);
 };
 
 /** Products of powers and roots are left to a substitution. */

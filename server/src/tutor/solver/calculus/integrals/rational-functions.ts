@@ -3,20 +3,38 @@ import { createQuotient, createSum } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { getTerms, getVariables } from '../../../math/tree';
 import { dividePolynomials } from '../../polynomials/divisibility';
-import { getDegree } from '../../polynomials/polynomial';
-import { writePolynomial } from '../../polynomials/polynomial-tree';
+import { getDegree, type Polynomial } from '../../polynomials/polynomial';
+import { readPolynomial, writePolynomial } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
-import { readPolynomialFraction, type PolynomialFraction } from '../../symbolic/simplify';
+import { getIntegerExponent, isDivisor } from '../../symbolic/form';
+import {
+  factorForm,
+  readPolynomialFraction,
+  type PolynomialFraction,
+} from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { rewriteIntegrand, type Technique } from './technique';
 
-const MAX_DENOMINATOR_DEGREE = 6;
+const MAX_DENOMINATOR_DEGREE = 8;
 
-export function readUnivariateFraction(expression: Expression): PolynomialFraction | null {
-  const fraction =
-    getVariables(expression).length === 1 && readPolynomialFraction(createForm(expression));
+export interface UnivariateFraction extends PolynomialFraction {
+  /** The brackets and powers whose product is the denominator. */
+  divisors: { polynomial: Polynomial; multiplicity: number }[];
+}
+
+export function readUnivariateFraction(expression: Expression): UnivariateFraction | null {
+  if (getVariables(expression).length !== 1) return null;
+  const form = factorForm(createForm(expression));
+  const fraction = readPolynomialFraction(form);
   const degree = fraction ? getDegree(fraction.denominator) : 0;
-  return fraction && degree >= 1 && degree <= MAX_DENOMINATOR_DEGREE ? fraction : null;
+  if (!fraction || degree < 1 || degree > MAX_DENOMINATOR_DEGREE) return null;
+  const divisors = form
+    .flatMap(({ factors }) => factors.filter(isDivisor))
+    .map((factor) => ({
+      polynomial: readPolynomial(factor.base) ?? [],
+      multiplicity: -(getIntegerExponent(factor) ?? 0),
+    }));
+  return { ...fraction, divisors };
 }
 
 /** Writes a fraction with its sign and its numeric factor in their usual positions. */

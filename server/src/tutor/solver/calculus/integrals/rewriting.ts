@@ -1,10 +1,24 @@
 import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
+import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
+import { TRIGONOMETRIC_TEXT } from '../../../locales/calculus/trigonometric-integrals';
 import { createSum } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
 import { createForm } from '../../symbolic/create-form';
-import { createFactorForm } from '../../symbolic/form';
-import { expandForm } from '../../symbolic/simplify';
+import {
+  areFormsEqual,
+  createFactorForm,
+  getIntegerExponent,
+  isDivisor,
+  listFactors,
+  type Factor,
+} from '../../symbolic/form';
+import {
+  expandForm,
+  factorBrackets,
+  isWrittenAlike,
+  simplifyExpression,
+} from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import {
   createIntegral,
@@ -13,10 +27,15 @@ import {
   splitConstant,
   transformTerm,
 } from '../expressions';
+import {
+  convertToExponentials,
+  convertToSineAndCosine,
+  normalizeTrigonometricPowers,
+} from '../trigonometric-forms';
 import { integrateByTable } from './table';
 import { createWorking, rewriteIntegrand, type Technique } from './technique';
 
-const MAX_EXPANDED_POWER = 6;
+const MAX_EXPANDED_POWER = 10;
 
 export const splitSum: Technique = ({ integrand, variable }) => {
   if (integrand.kind !== 'sum') return null;
@@ -68,3 +87,41 @@ export const expandIntegrand: Technique = (integral) =>
     writeForm(expandForm(createForm(integral.integrand), MAX_EXPANDED_POWER)),
     { text: INTEGRAL_TEXT.expand },
   );
+
+/** 1/(x(x + 1/x)) becomes 1/(x² + 1). */
+export const clearNestedFractions: Technique = (integral) => {
+  const form = createForm(integral.integrand);
+  const isNested = (factor: Factor): boolean =>
+    (getIntegerExponent(factor) ?? 0) < 0 && listFactors(factor.inner ?? []).some(isDivisor);
+  return form.some(({ factors }) => factors.some(isNested))
+    ? rewriteIntegrand(integral, writeForm(factorBrackets(form)), {
+        text: LIMIT_REWRITE_TEXT.combineFractions,
+      })
+    : null;
+};
+
+/** tan x cos x becomes sin x, and 1/cos³x becomes sec³x. */
+export const simplifyRatios: Technique = (integral) => {
+  const form = createForm(integral.integrand);
+  const normalized = normalizeTrigonometricPowers(form);
+  return areFormsEqual(form, normalized)
+    ? null
+    : rewriteIntegrand(integral, writeForm(normalized), {
+        text: TRIGONOMETRIC_TEXT.simplifyRatios,
+      });
+};
+
+/** tan x/(1 + sec x) becomes sin x/(cos x + 1). */
+export const rewriteWithSineAndCosine: Technique = (integral) => {
+  const converted = convertToSineAndCosine(integral.integrand);
+  if (isWrittenAlike(converted, integral.integrand)) return null;
+  return rewriteIntegrand(integral, simplifyExpression(converted), {
+    text: TRIGONOMETRIC_TEXT.useSineAndCosine,
+  });
+};
+
+/** eˣ cosh x becomes (e²ˣ + 1)/2. */
+export const rewriteWithExponentials: Technique = (integral) =>
+  rewriteIntegrand(integral, convertToExponentials(integral.integrand), {
+    text: TRIGONOMETRIC_TEXT.useExponentials,
+  });

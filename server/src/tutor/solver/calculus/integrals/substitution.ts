@@ -20,8 +20,6 @@ import {
   replaceNodes,
   substituteVariable,
 } from '../../../math/tree';
-import type { NoteStep } from '../../core/derivation';
-import type { RuleSteps } from '../../core/rewrite';
 import { stackLines } from '../../core/stack-lines';
 import { createForm } from '../../symbolic/create-form';
 import {
@@ -39,10 +37,9 @@ import { factorBrackets, factorForm, simplifyExpression } from '../../symbolic/s
 import { writeForm } from '../../symbolic/write-form';
 import { computeDerivative } from '../derivatives/rules';
 import { createDerivative, createIntegral, isVariable } from '../expressions';
-import { convertToSineAndCosine } from './identities';
+import { convertToSineAndCosine } from '../trigonometric-forms';
+import { chooseNewVariable, convertToNotes, formatDifferential } from './change-variable';
 import { createWorking, type Search, type Technique, type Working } from './technique';
-
-const NEW_VARIABLE_NAMES = ['u', 'w', 't'];
 
 function isFunction({ kind }: Expression): boolean {
   return ['power', 'root', 'call', 'logarithm'].includes(kind);
@@ -62,7 +59,7 @@ function listCandidates({ integrand, variable }: IntegralNode): Expression[] {
   const powers = (getSingleTerm(createForm(integrand))?.factors ?? []).flatMap(
     ({ base, exponent }) => {
       const degree = isVariable(base, variable) && getRational(exponent)?.add(1);
-      return degree && degree.gt(1) ? [createPower(base, createRational(degree))] : [];
+      return degree && degree.abs().gt(1) ? [createPower(base, createRational(degree.abs()))] : [];
     },
   );
   const isSingleFunction = (node: Expression): boolean =>
@@ -128,7 +125,9 @@ function replaceInner(
     const form = createForm(node);
     if (areFormsEqual(form, innerForm)) return name;
     const multiplier =
-      innerForm.length > 1 && getRational(divideForms(factorForm(form), factorForm(innerForm)));
+      innerForm.length > 1 &&
+      form.length === innerForm.length &&
+      getRational(divideForms(factorForm(form), factorForm(innerForm)));
     if (multiplier) return createProduct([createRational(multiplier), name]);
     const factor = getSingleFactor(form);
     const ratio =
@@ -153,26 +152,6 @@ function replaceInner(
     : null;
 }
 
-/** Shows the forms of the integral in the new variable as side calculations. */
-function convertToNotes(steps: RuleSteps, integral: IntegralNode): NoteStep[] {
-  return steps.map((step) => {
-    if (!('result' in step)) return step;
-    const { result, changedNodes = [result], ...content } = step;
-    return {
-      ...content,
-      markup: formatTex(result, changedNodes),
-      claim: createEquation(integral, result),
-    };
-  });
-}
-
-export function formatDifferential(name: string, derivative: Expression, variable: string): string {
-  const factor = formatTex(derivative);
-  const multiplier =
-    derivative.kind === 'sum' ? `\\left(${factor}\\right)` : factor.replace(/^(-?)1$/, '$1');
-  return `d${name} = ${multiplier}\\,d${variable}`;
-}
-
 /** Returns `integrand`/`derivative` when the numerator is a rational multiple of `derivative`. */
 function cancelNumerator(integrand: Expression, derivative: Expression): Form | null {
   if (integrand.kind !== 'quotient') return null;
@@ -192,9 +171,7 @@ export function trySubstitution(
   solvesSums: boolean,
 ): Working | null {
   const { integrand, variable } = integral;
-  const name = NEW_VARIABLE_NAMES.find(
-    (letter) => !containsVariable(integrand, letter) && !search.usedVariables.includes(letter),
-  );
+  const name = chooseNewVariable(integral, search);
   if (!name) return null;
   const derivative = computeDerivative(inner, variable);
   if (createForm(derivative).length === 0) return null;

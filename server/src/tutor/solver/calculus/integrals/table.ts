@@ -1,29 +1,19 @@
 import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
 import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
-import {
-  createEquation,
-  createPower,
-  createProduct,
-  createQuotient,
-  createRational,
-  createRoot,
-  createSum,
-  createVariable,
-} from '../../../math/builders';
+import { createPower, createQuotient, createSum, createVariable } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
-import { isNegative, isZero } from '../../../math/rational';
-import { containsVariable } from '../../../math/tree';
-import { getCoefficients } from '../../polynomials/polynomial';
-import { readPolynomial } from '../../polynomials/polynomial-tree';
+import { containsVariable, isNumber, replaceNodes } from '../../../math/tree';
 import { createForm } from '../../symbolic/create-form';
 import {
   areFormsEqual,
   getFormKey,
+  getIntegerExponent,
   getRational,
   getSingleFactor,
+  getSingleTerm,
   type Factor,
 } from '../../symbolic/form';
-import { isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
+import { expandForm, isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import {
   compileFormula,
@@ -32,9 +22,9 @@ import {
   isEulerNumber,
   isVariable,
   ONE,
-  TWO,
   type Formula,
 } from '../expressions';
+import { readSquareSum } from './quadratic';
 import { createWorking, type Technique, type Working } from './technique';
 
 const STANDARD_INTEGRALS: [integrand: string, antiderivative: string][] = [
@@ -51,7 +41,6 @@ const STANDARD_INTEGRALS: [integrand: string, antiderivative: string][] = [
   ['1/sin(x)^2', '-cot(x)'],
   ['sec(x) tan(x)', 'sec(x)'],
   ['csc(x) cot(x)', '-csc(x)'],
-  ['sec(x)^3', '(sec(x) tan(x) + ln|sec(x) + tan(x)|)/2'],
   ['sinh(x)', 'cosh(x)'],
   ['cosh(x)', 'sinh(x)'],
   ['tanh(x)', 'ln(cosh(x))'],
@@ -60,7 +49,11 @@ const STANDARD_INTEGRALS: [integrand: string, antiderivative: string][] = [
   ['csch(x)^2', '-coth(x)'],
   ['sech(x) tanh(x)', '-sech(x)'],
   ['csch(x) coth(x)', '-csch(x)'],
-  ['1/(x sqrt(x^2 - 1))', 'arcsec|x|'],
+  ['sech(x)', 'arctan(sinh(x))'],
+  ['csch(x)', 'ln|tanh(x/2)|'],
+  ['1/cosh(x)^2', 'tanh(x)'],
+  ['1/sinh(x)^2', '-coth(x)'],
+  ['|x|', 'x|x|/2'],
 ];
 
 const tablesByVariable = new Map<string, Map<string, Expression>>();
@@ -103,6 +96,10 @@ function applyPowerRule(integral: IntegralNode, { base, exponent }: Factor): Wor
 /** The integrals of (a² + x²)ⁿ, (x² - a²)ⁿ and (a² - x²)ⁿ, by the signs and the exponent n. */
 const QUADRATIC_FORMULAS: Record<string, Formula> = {
   '++ -1': compileFormula('arctan(x/a)/a'),
+  '+- -1': compileFormula('ln|(x + a)/(x - a)|/(2a)'),
+  '-+ -1': compileFormula('ln|(x - a)/(x + a)|/(2a)'),
+  '1/x -+ -1/2': compileFormula('arcsec(|x|/a)/a'),
+  '1/|x| -+ -1/2': compileFormula('arcsec(x/a)/a'),
   '++ -2': compileFormula('x/(2a^2 (x^2 + a^2)) + arctan(x/a)/(2a^3)'),
   '++ -3/2': compileFormula('x/(a^2 sqrt(x^2 + a^2))'),
   '+- -3/2': compileFormula('x/(a^2 sqrt(a^2 - x^2))'),
@@ -115,36 +112,48 @@ const QUADRATIC_FORMULAS: Record<string, Formula> = {
   '-+ 1/2': compileFormula('(x sqrt(x^2 - a^2) - a^2 ln|x + sqrt(x^2 - a^2)|)/2'),
 };
 
-/** Integrates a power of px² + q, completing the square first when there is a linear term. */
-function applyQuadraticFormula(integral: IntegralNode, factor: Factor): Working | null {
-  const polynomial = factor.inner && readPolynomial(factor.base);
-  const [constant, linear, leading, ...higher] = (polynomial && getCoefficients(polynomial)) ?? [];
-  if (!constant || !linear || !leading || higher.length > 0) return null;
-  const shift = linear.div(leading.mul(2));
-  const offset = constant.sub(leading.mul(shift).mul(shift));
-  const signs = [offset, leading].map((value) => (isNegative(value) ? '-' : '+')).join('');
-  const formula = QUADRATIC_FORMULAS[`${signs} ${getRational(factor.exponent)?.toFraction()}`];
-  if (!formula || isZero(offset)) return null;
-
-  const scale = createRoot(createRational(leading.abs()));
-  const shifted = simplifyExpression(
-    createSum([createVariable(integral.variable), createRational(shift)]),
+/** Integrates a power of a quadratic, completing the square first when there is a linear term. */
+function applyQuadraticFormula(
+  { variable }: IntegralNode,
+  factor: Factor,
+  prefix = '',
+): Working | null {
+  const squares = factor.inner && readSquareSum(factor.base, variable);
+  if (!squares) return null;
+  const { signs, argument, scale, radius, steps } = squares;
+  const exponent = getRational(factor.exponent)?.toFraction();
+  const formula = QUADRATIC_FORMULAS[`${prefix}${signs} ${exponent}`];
+  const hasRationalRoots =
+    signs !== '++' &&
+    exponent === '-1' &&
+    getRational(createForm(createQuotient(radius, scale))) !== null;
+  // Rational roots are left to partial fractions.
+  if (!formula || hasRationalRoots || (prefix && !isNumber(squares.shift, 0))) return null;
+  const quadratic = expandForm(createForm(factor.base));
+  const restored = replaceNodes(formula(argument, radius), (node) =>
+    node.kind === 'sum' && areFormsEqual(expandForm(createForm(node)), quadratic)
+      ? factor.base
+      : null,
   );
-  const argument = simplifyExpression(createProduct([scale, shifted]));
-  const radius = simplifyExpression(createRoot(createRational(offset.abs())));
-  const result = simplifyExpression(createQuotient(formula(argument, radius), scale));
-  const completed = createSum([
-    createMultiple(createRational(leading), createPower(shifted, TWO)),
-    createRational(offset),
-  ]);
-  const completing = {
-    text: INTEGRAL_TEXT.completeSquare,
-    claim: createEquation(factor.base, completed),
-  };
+  const result = simplifyExpression(createQuotient(restored, prefix ? ONE : scale));
   return createWorking(
     { result, text: INTEGRAL_TEXT.quadraticFormula, parameters: { argument, radius } },
-    ...(isZero(shift) ? [] : [completing]),
+    ...steps,
   );
+}
+
+/** Integrates 1/(x√(x² − a²)), with or without bars around the first x. */
+function applyArcsecantFormula(integral: IntegralNode): Working | null {
+  const term = getSingleTerm(createForm(integral.integrand));
+  const root = term?.factors.find(({ inner }) => inner);
+  const divisor = term?.factors.find(
+    (factor) => !factor.inner && getIntegerExponent(factor) === -1,
+  )?.base;
+  if (!term?.coefficient.equals(1) || term.factors.length !== 2 || !root || !divisor) return null;
+  const hasBars = divisor.kind === 'call' && divisor.name === 'abs';
+  return isVariable(hasBars ? divisor.argument : divisor, integral.variable)
+    ? applyQuadraticFormula(integral, root, hasBars ? '1/|x| ' : '1/x ')
+    : null;
 }
 
 export const integrateByTable: Technique = (integral) => {
@@ -169,7 +178,7 @@ export const integrateByTable: Technique = (integral) => {
   if (antiderivative) return createStandardWorking(antiderivative);
 
   const factor = getSingleFactor(form);
-  if (!factor) return null;
+  if (!factor) return applyArcsecantFormula(integral);
   const { base, exponent } = factor;
   if (isVariable(base, variable) && !containsVariable(writeForm(exponent), variable))
     return applyPowerRule(integral, factor);

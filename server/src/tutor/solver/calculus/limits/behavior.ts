@@ -1,7 +1,8 @@
 import { createConstant, createNegation, createQuotient } from '../../../math/builders';
 import type { CallNode, Expression, LimitNode, PowerNode } from '../../../math/expression';
 import { containsVariable, getChildren, mapChildren } from '../../../math/tree';
-import { evaluateNumeric } from '../../../verifier/evaluate';
+import { createEstimate, isEstimate } from '../../../verifier/estimate';
+import { evaluateNode, evaluateNumeric } from '../../../verifier/evaluate';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { ONE, TWO, ZERO } from '../expressions';
 
@@ -51,18 +52,29 @@ export function getApproaches({ variable, target, side }: LimitNode): Approach[]
   }));
 }
 
-function sampleNearby(node: Expression, { variable, target, direction }: Approach): number[] {
-  const center = evaluateNumeric(target);
-  return SAMPLE_DISTANCES.map((distance) => {
-    const position = getInfinitySign(target)
-      ? -direction / distance
-      : center + direction * distance;
-    return evaluateNumeric(node, { [variable]: position });
-  }).filter((value) => !Number.isNaN(value));
+/** Returns the position at `distance` from a finite target, or at 1/`distance` towards infinity. */
+export function getNearbyPosition({ target, direction }: Approach, distance: number): number {
+  return getInfinitySign(target)
+    ? -direction / distance
+    : evaluateNumeric(target) + direction * distance;
 }
 
+function sampleNearby(node: Expression, approach: Approach): number[] {
+  return SAMPLE_DISTANCES.map((distance) =>
+    evaluateNumeric(node, { [approach.variable]: getNearbyPosition(approach, distance) }),
+  ).filter((value) => !Number.isNaN(value));
+}
+
+/** A value that only overflows or underflows counts as defined. */
 export function isDefinedNearby(node: Expression, approach: Approach): boolean {
-  return sampleNearby(node, approach).length > 0;
+  const evaluations = SAMPLE_DISTANCES.map((distance) =>
+    evaluateNode(node, {
+      [approach.variable]: createEstimate(getNearbyPosition(approach, distance)),
+    }),
+  );
+  return (
+    evaluations.some(isEstimate) || evaluations.every((evaluation) => evaluation === 'unknown')
+  );
 }
 
 /** Returns the sign that `node` keeps near the target, or 0 when the samples disagree. */
@@ -126,6 +138,7 @@ function getPowerBehavior(
   approach: Approach,
 ): Behavior | null {
   const exponentSign = getSign(exponent);
+  if (exponent.kind === 'bounded') return evaluateNumeric(node.base) > 0 ? BOUNDED : null;
   if (base.kind === 'bounded')
     return exponent.kind === 'finite' && exponentSign > 0 ? BOUNDED : null;
   const magnitude = base.kind === 'infinite' ? Infinity : Math.abs(evaluateNumeric(base.value));
@@ -138,7 +151,7 @@ function getPowerBehavior(
 
 function getCallBehavior(node: CallNode, argument: Behavior, approach: Approach): Behavior | null {
   if (argument.kind === 'finite') {
-    const hasPole = ['tan', 'sec', 'csc', 'cot'].includes(node.name);
+    const hasPole = ['tan', 'sec', 'csc', 'cot', 'coth', 'csch', 'arctanh'].includes(node.name);
     return hasPole ? createUnbounded(getSignNearby(node, approach)) : null;
   }
   if (node.name === 'sin' || node.name === 'cos') return BOUNDED;
@@ -148,8 +161,11 @@ function getCallBehavior(node: CallNode, argument: Behavior, approach: Approach)
     value: argument.sign < 0 ? createNegation(value) : value,
   });
   if (node.name === 'arctan') return applySign(createQuotient(createConstant('pi'), TWO));
-  if (node.name === 'tanh') return applySign(ONE);
-  if (node.name === 'sinh') return argument;
+  if (node.name === 'arcsec')
+    return { kind: 'finite', value: createQuotient(createConstant('pi'), TWO) };
+  if (['sech', 'csch', 'arccsc'].includes(node.name)) return VANISHING;
+  if (node.name === 'tanh' || node.name === 'coth') return applySign(ONE);
+  if (node.name === 'sinh' || node.name === 'arcsinh') return argument;
   return node.name === 'abs' || node.name === 'cosh' ? createUnbounded(1) : null;
 }
 

@@ -9,6 +9,7 @@ import {
 } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { containsNode, containsVariable, isNumber } from '../../../math/tree';
+import { removeSign } from '../../arithmetic/signs';
 import type { Rewrite } from '../../core/rewrite';
 import { createForm } from '../../symbolic/create-form';
 import { expandForm } from '../../symbolic/simplify';
@@ -19,7 +20,8 @@ import { readQuotient, type LimitRule } from './limit-rule';
 
 /** Splits a sum into a term with a square root and the other terms. */
 function splitAtRadical(node: Expression): [first: Expression, second: Expression] | null {
-  if (node.kind !== 'sum') return null;
+  if (node.kind !== 'sum' || node.terms.some((term) => removeSign(term).kind === 'logarithm'))
+    return null;
   const hasRadical = (term: Expression): boolean =>
     containsNode(
       term,
@@ -41,8 +43,7 @@ export const multiplyByConjugate: LimitRule = (operand, approach): Rewrite[] | n
     return behavior === null || (behavior !== undefined && isVanishing(behavior));
   });
   const [first, second] = (side && splitAtRadical(side)) ?? [];
-  if (!first || !second || !getBehavior(first, approach) || !getBehavior(second, approach))
-    return null;
+  if (!first || !second) return null;
   const conjugate = createSum([first, createOpposite(second)]);
   const squares = writeForm(
     expandForm(createForm(createDifference(createPower(first, TWO), createPower(second, TWO)))),

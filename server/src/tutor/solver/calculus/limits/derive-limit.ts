@@ -1,53 +1,77 @@
 import { INDETERMINATE_TEXT } from '../../../locales/calculus/indeterminate-forms';
+import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
 import { LIMIT_TEXT } from '../../../locales/calculus/limits';
-import type { RuleText } from '../../../locales/rule-text';
-import { createRelation } from '../../../math/builders';
+import { createQuotient, createVariable } from '../../../math/builders';
 import type { Expression, LimitNode } from '../../../math/expression';
-import { MathError } from '../../../math/math-error';
+import { formatTex } from '../../../math/format-tex';
 import {
   containsNode,
   containsVariable,
   getChildren,
+  getNodes,
+  isNumber,
   substituteVariable,
 } from '../../../math/tree';
 import { Derivation } from '../../core/derivation';
-import { tryCreateForm } from '../../symbolic/create-form';
+import type { Rewrite } from '../../core/rewrite';
+import { runUnlessUnsupported } from '../../core/template';
+import { createForm } from '../../symbolic/create-form';
 import { isWrittenAlike, simplifyLine } from '../../symbolic/simplify';
+import { writeForm } from '../../symbolic/write-form';
+import { isAbsoluteValue, ONE } from '../expressions';
+import { revealAbsoluteValues } from '../square-radicands';
 import {
   convertToBehavior,
   createInfinity,
   getApproaches,
   getBehavior,
-  getInfinitySign,
-  isVanishing,
+  isInfinite,
   type Approach,
   type Behavior,
 } from './behavior';
+import {
+  concludeFromSides,
+  createNoRuleError,
+  findOscillation,
+  finishLimit,
+  type LimitValue,
+} from './conclusions';
 import { multiplyByConjugate } from './conjugate';
+import { divideByLargestExponential, extractDominantTerm } from './dominant-terms';
 import { extractHighestPower } from './highest-power';
 import {
   applyLHopitalRule,
+  getIndeterminateForm,
   rewriteAsQuotient,
   rewriteAsSineQuotient,
+  rewriteHyperbolicFunctions,
   rewriteVariablePower,
+  simplifyRatioProduct,
   useSineLimit,
 } from './indeterminate-forms';
-import { getIndeterminateForm, readQuotient, type LimitRule } from './limit-rule';
+import { hasVariableDivisor, type LimitRule } from './limit-rule';
 import {
   combineFractions,
   combineLogarithms,
   expandNumerator,
+  extractCommonFactor,
   factorAndCancel,
   removeAbsoluteValue,
+  takeRootOfSquare,
 } from './rewrites';
 
-const MAX_REWRITE_COUNT = 8;
+/** A short search comes first, since L'Hôpital's rule can apply for ever without progress. */
+const REWRITE_LIMITS = [4, 12];
+const MAX_ATTEMPT_COUNT = 40;
+const MAX_NODE_COUNT = 90;
 
 export const LIMIT_RULES: readonly LimitRule[] = [
+  takeRootOfSquare,
   removeAbsoluteValue,
   expandNumerator,
   factorAndCancel,
   extractHighestPower,
+  divideByLargestExponential,
   combineFractions,
   combineLogarithms,
   multiplyByConjugate,
@@ -56,59 +80,17 @@ export const LIMIT_RULES: readonly LimitRule[] = [
   rewriteAsSineQuotient,
   rewriteAsQuotient,
   rewriteVariablePower,
+  simplifyRatioProduct,
+  rewriteHyperbolicFunctions,
+  extractCommonFactor,
+  extractDominantTerm,
 ];
 
 interface LimitContext {
   derivation: Derivation;
   rules: readonly LimitRule[];
   rewriteCount: number;
-}
-
-/** A finite or infinite value, or null for a limit that does not exist. */
-export type LimitValue = Expression | null;
-
-function createUnsupportedError(): MathError {
-  return new MathError('unsupported', 'No rule finds the limit');
-}
-
-function chooseFinalText(
-  { operand, variable, target }: LimitNode,
-  behavior: Behavior,
-  approach: Approach,
-): RuleText {
-  if (behavior.kind === 'infinite') {
-    const denominator = readQuotient(operand)?.denominator;
-    return denominator && isVanishing(getBehavior(denominator, approach))
-      ? LIMIT_TEXT.divideByVanishing
-      : LIMIT_TEXT.growWithoutBound;
-  }
-  if (!getInfinitySign(target) && tryCreateForm(substituteVariable(operand, variable, target)))
-    return LIMIT_TEXT.substitute;
-  const hasOscillation = containsNode(
-    operand,
-    (node) => getBehavior(node, approach)?.kind === 'bounded',
-  );
-  return hasOscillation ? LIMIT_TEXT.squeeze : LIMIT_TEXT.takeLimitsOfParts;
-}
-
-function finishLimit(
-  derivation: Derivation,
-  limit: LimitNode,
-  behavior: Behavior,
-  approach: Approach,
-): Expression {
-  if (behavior.kind === 'bounded') throw createUnsupportedError();
-  const result = behavior.kind === 'finite' ? behavior.value : createInfinity(behavior.sign);
-  derivation.addStep({
-    line: result,
-    comparedLine: limit,
-    changedNodes: [behavior.kind === 'finite' ? limit.target : result],
-    text: approach.knownParts
-      ? LIMIT_TEXT.useInnerLimit
-      : chooseFinalText(limit, behavior, approach),
-    parameters: { result, variable: limit.variable, target: limit.target },
-  });
-  return behavior.kind === 'finite' ? simplifyLine(derivation) : result;
+  budget: { attemptCount: number; maxRewriteCount: number };
 }
 
 function compareSides(limit: LimitNode, context: LimitContext): LimitValue {
@@ -122,25 +104,9 @@ function compareSides(limit: LimitNode, context: LimitContext): LimitValue {
       text,
       parameters: { variable: limit.variable, target: limit.target },
     });
-    return deriveLimit(line, context);
+    return searchLimit(line, context);
   });
-  if (!left || !right) throw createUnsupportedError();
-  if (isWrittenAlike(left, right)) {
-    derivation.addStep({
-      line: right,
-      comparedLine: limit,
-      text: LIMIT_TEXT.sidesAgree,
-      parameters: { result: right },
-    });
-    return right;
-  }
-
-  derivation.addStep({
-    text: LIMIT_TEXT.sidesDiffer,
-    parameters: { left, right },
-    claim: createRelation(left, '≠', right),
-  });
-  return null;
+  return concludeFromSides(derivation, left ?? null, right ?? null, limit);
 }
 
 /** Finds the limit of each indeterminate part first, as under the root of √((4x + 1)/x). */
@@ -154,15 +120,15 @@ function deriveFromParts(limit: LimitNode, approach: Approach, context: LimitCon
       text: LIMIT_TEXT.findInnerLimit,
       parameters: { inner: part },
     });
-    const value = deriveLimit(line, context);
-    if (!value) throw createUnsupportedError();
+    const value = searchLimit(line, context);
+    if (!value) throw createNoRuleError();
     knownParts.set(part, convertToBehavior(value));
   }
   const [behavior, ...otherSides] = getApproaches(limit).map((side) =>
     getBehavior(limit.operand, { ...side, knownParts }),
   );
   if (!behavior || otherSides.some((other) => !areAlike(behavior, other)))
-    throw createUnsupportedError();
+    throw createNoRuleError();
   return finishLimit(context.derivation, limit, behavior, { ...approach, knownParts });
 }
 
@@ -173,25 +139,83 @@ function areAlike(first: Behavior | null, second: Behavior | null): boolean {
   return first?.kind === second?.kind;
 }
 
-function hasAbsoluteValue(expression: Expression): boolean {
-  return containsNode(expression, (node) => node.kind === 'call' && node.name === 'abs');
+/** With t = 1/x, e^(1/x) at 0 becomes eᵗ at infinity. Returns null without such an exponent. */
+function invertVariable(
+  { operand, variable, target }: LimitNode,
+  approach: Approach,
+): LimitNode | null {
+  const hasReciprocalExponent = containsNode(
+    operand,
+    (node) =>
+      node.kind === 'power' &&
+      !containsVariable(node.base) &&
+      hasVariableDivisor(node.exponent) &&
+      isInfinite(getBehavior(node.exponent, approach)),
+  );
+  if (!isNumber(target, 0) || !hasReciprocalExponent) return null;
+  const name = containsVariable(operand, 't') ? 'u' : 't';
+  const inverted = substituteVariable(operand, variable, createQuotient(ONE, createVariable(name)));
+  return {
+    kind: 'limit',
+    operand: writeForm(createForm(inverted)),
+    variable: name,
+    target: createInfinity(approach.direction),
+  };
 }
 
-/** Adds the steps that find `limit`, which is the current line. */
-export function deriveLimit(limit: LimitNode, context: LimitContext): LimitValue {
-  const { derivation, rules, rewriteCount } = context;
+/** Keeps the steps that `derive` adds only when it reaches a result. */
+function attemptSteps(
+  derivation: Derivation,
+  derive: (trial: Derivation) => LimitValue,
+): { value: LimitValue } | null {
+  const trial = new Derivation(derivation.learner, derivation.line);
+  const outcome = runUnlessUnsupported(() => ({ value: derive(trial) }));
+  for (const step of outcome ? trial.steps : []) derivation.addStep(step);
+  return outcome;
+}
+
+function applyRewrites(limit: LimitNode, rewrites: Rewrite[], context: LimitContext): LimitValue {
+  let line = limit;
+  for (const { result, changedNodes = [result], ...content } of rewrites) {
+    line = { ...limit, operand: result };
+    const isConstant = !containsVariable(result, limit.variable);
+    context.derivation.addStep({ ...content, changedNodes, line: isConstant ? result : line });
+    if (isConstant) return simplifyLine(context.derivation);
+  }
+  return searchLimit(line, context);
+}
+
+function searchLimit(limit: LimitNode, context: LimitContext): LimitValue {
+  const { derivation, rules, rewriteCount, budget } = context;
   const [approach, otherSide] = getApproaches(limit);
-  if (!approach || rewriteCount > MAX_REWRITE_COUNT) throw createUnsupportedError();
+  const isExhausted =
+    rewriteCount > budget.maxRewriteCount || budget.attemptCount > MAX_ATTEMPT_COUNT;
+  if (!approach || isExhausted || (rewriteCount > 0 && getNodes(limit).length > MAX_NODE_COUNT))
+    throw createNoRuleError();
   const { operand, variable } = limit;
   const behavior = getBehavior(operand, approach);
+  // After L'Hôpital's rule, an oscillation says nothing about the original limit.
+  const wave = rewriteCount === 0 && behavior?.kind === 'bounded' && findOscillation(limit);
+  if (wave) {
+    derivation.addStep({ text: LIMIT_TEXT.oscillate, markup: `-1 \\le ${formatTex(wave)} \\le 1` });
+    return null;
+  }
+  const inverted = !behavior && invertVariable(limit, approach);
   if (
     otherSide &&
     (!areAlike(behavior, getBehavior(operand, otherSide)) ||
-      (!behavior && hasAbsoluteValue(operand)))
+      inverted ||
+      (!behavior && containsNode(revealAbsoluteValues(operand), isAbsoluteValue)))
   ) {
     return compareSides(limit, context);
   }
   if (behavior) return finishLimit(derivation, limit, behavior, approach);
+
+  if (inverted) {
+    const parameters = { variable, name: inverted.variable, target: inverted.target };
+    derivation.addStep({ line: inverted, text: LIMIT_REWRITE_TEXT.invertVariable, parameters });
+    return searchLimit(inverted, { ...context, rewriteCount: rewriteCount + 1 });
+  }
 
   const form = rewriteCount === 0 && getIndeterminateForm(operand, approach);
   if (form) {
@@ -202,15 +226,31 @@ export function deriveLimit(limit: LimitNode, context: LimitContext): LimitValue
       markup,
     });
   }
+  const innerContext = { ...context, rewriteCount: rewriteCount + 1 };
   for (const rule of rules) {
-    let line = limit;
-    for (const { result, changedNodes = [result], ...content } of rule(operand, approach) ?? []) {
-      line = { ...limit, operand: result };
-      const isConstant = !containsVariable(result, variable);
-      derivation.addStep({ ...content, changedNodes, line: isConstant ? result : line });
-      if (isConstant) return simplifyLine(derivation);
-    }
-    if (line !== limit) return deriveLimit(line, { ...context, rewriteCount: rewriteCount + 1 });
+    const rewrites = runUnlessUnsupported(() => rule(operand, approach));
+    if (!rewrites) continue;
+    budget.attemptCount += 1;
+    const outcome = attemptSteps(derivation, (trial) =>
+      applyRewrites(limit, rewrites, { ...innerContext, derivation: trial }),
+    );
+    if (outcome) return outcome.value;
   }
-  return deriveFromParts(limit, approach, { ...context, rewriteCount: rewriteCount + 1 });
+  return deriveFromParts(limit, approach, innerContext);
+}
+
+/** Adds the steps that find `limit`, which is the current line. Throws when no rule finds it. */
+export function deriveLimit(
+  derivation: Derivation,
+  limit: LimitNode,
+  rules = LIMIT_RULES,
+): LimitValue {
+  for (const maxRewriteCount of REWRITE_LIMITS) {
+    const budget = { attemptCount: 0, maxRewriteCount };
+    const outcome = attemptSteps(derivation, (trial) =>
+      searchLimit(limit, { derivation: trial, rules, rewriteCount: 0, budget }),
+    );
+    if (outcome) return outcome.value;
+  }
+  throw createNoRuleError();
 }

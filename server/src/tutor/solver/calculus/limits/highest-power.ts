@@ -3,7 +3,7 @@ import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
 import { createProduct, createQuotient, createVariable } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { isInteger } from '../../../math/rational';
-import { containsVariable, isNumber } from '../../../math/tree';
+import { containsVariable, isNumber, replaceNodes } from '../../../math/tree';
 import { createForm } from '../../symbolic/create-form';
 import {
   addForms,
@@ -17,7 +17,7 @@ import { distributeForms, multiplyForms, raiseForm } from '../../symbolic/multip
 import { expandForm } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { ONE } from '../expressions';
-import { getBehavior, getInfinitySign, type Approach } from './behavior';
+import { getBehavior, getInfinitySign, type Approach, type Behavior } from './behavior';
 import { readQuotient, type LimitRule } from './limit-rule';
 
 /** The variable to the power `degree`, times `rest`, which stays bounded at infinity. */
@@ -103,3 +103,14 @@ export const extractHighestPower: LimitRule = (operand, approach) => {
     },
   ];
 };
+
+/** Like `getBehavior`, but also settles each polynomial and ratio of powers at infinity. */
+export function getSettledBehavior(node: Expression, approach: Approach): Behavior | null {
+  const behavior = getBehavior(node, approach);
+  if (behavior || !getInfinitySign(approach.target)) return behavior;
+  const settled = replaceNodes(node, (part) => {
+    if (getBehavior(part, approach)) return part;
+    return extractHighestPower(part, approach)?.at(-1)?.result ?? null;
+  });
+  return getBehavior(settled, approach);
+}

@@ -1,25 +1,43 @@
 import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
 import { INDETERMINATE_TEXT } from '../../../locales/calculus/indeterminate-forms';
 import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
+import { TRIGONOMETRIC_TEXT } from '../../../locales/calculus/trigonometric-integrals';
+import { SYMBOLIC_TEXT } from '../../../locales/core/symbolic';
 import { createProduct, createQuotient } from '../../../math/builders';
 import type { Expression, QuotientNode } from '../../../math/expression';
-import { containsNode, containsVariable, isNumber } from '../../../math/tree';
+import { containsNode, containsVariable, getNodes, isNumber } from '../../../math/tree';
 import type { Rewrite } from '../../core/rewrite';
 import { writePower } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
 import { createFactorForm, getIntegerExponent, getSingleTerm } from '../../symbolic/form';
-import { isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
+import {
+  expandForm,
+  factorBrackets,
+  factorForm,
+  isWrittenAlike,
+  simplifyExpression,
+} from '../../symbolic/simplify';
+import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
 import { computeDerivative } from '../derivatives/rules';
 import { convertToBaseE, createDerivative, ONE } from '../expressions';
-import { convertToSineAndCosine } from '../integrals/identities';
-import { getBehavior, isInfinite, isVanishing } from './behavior';
-import {
-  getIndeterminateForm,
-  hasVariableDivisor,
-  readQuotient,
-  type LimitRule,
-} from './limit-rule';
+import { convertToExponentials, convertToSineAndCosine } from '../trigonometric-forms';
+import { getBehavior, isInfinite, isVanishing, type Approach } from './behavior';
+import { getSettledBehavior } from './highest-power';
+import { hasVariableDivisor, readQuotient, type LimitRule } from './limit-rule';
+
+export function getIndeterminateForm(
+  operand: Expression,
+  approach: Approach,
+): '0/0' | '∞/∞' | null {
+  const quotient = readQuotient(operand);
+  if (!quotient) return null;
+  const parts = [quotient.numerator, quotient.denominator].map((part) =>
+    getSettledBehavior(part, approach),
+  );
+  if (parts.every(isVanishing)) return '0/0';
+  return parts.every(isInfinite) ? '∞/∞' : null;
+}
 
 /** sin(3x)/x becomes (sin(3x)/(3x))·3, whose first factor tends to 1. */
 export const useSineLimit: LimitRule = (operand, approach) => {
@@ -70,11 +88,21 @@ export const applyLHopitalRule: LimitRule = (operand, approach) => {
       parameters: { top: result.numerator, bottom: result.denominator },
     },
   ];
-  if (![result.numerator, result.denominator].some(hasVariableDivisor)) return steps;
-  return [
-    ...steps,
-    { result: simplifyExpression(result), text: LIMIT_REWRITE_TEXT.combineFractions },
-  ];
+  const simplified = simplifyExpression(result);
+  if ([result.numerator, result.denominator].some(hasVariableDivisor)) {
+    return [...steps, { result: simplified, text: LIMIT_REWRITE_TEXT.combineFractions }];
+  }
+  // Without cancelling, 3x²/(2x e^(x²)) would never lose its power of x.
+  const countVariables = (expression: Expression): number =>
+    getNodes(expression).filter(({ kind }) => kind === 'variable').length;
+  const isCancelled =
+    !getBehavior(result, approach) && countVariables(simplified) < countVariables(result);
+  return isCancelled
+    ? [
+        ...steps,
+        { result: simplified, text: SYMBOLIC_TEXT.simplify, parameters: { result: simplified } },
+      ]
+    : steps;
 };
 
 /** x ln x becomes ln x/(1/x), and x e⁻ˣ becomes x/eˣ. */
@@ -82,7 +110,7 @@ export const rewriteAsQuotient: LimitRule = (operand, approach) => {
   const factors = (getSingleTerm(createForm(operand))?.factors ?? []).map((factor) =>
     writeForm(createFactorForm(factor)),
   );
-  const behaviors = factors.map((factor) => getBehavior(factor, approach));
+  const behaviors = factors.map((factor) => getSettledBehavior(factor, approach));
   if (!behaviors.some(isVanishing) || !behaviors.some(isInfinite)) return null;
   const candidates = factors.filter(
     (factor, index) =>
@@ -115,4 +143,25 @@ export const rewriteAsSineQuotient: LimitRule = (operand, approach) => {
 export const rewriteVariablePower: LimitRule = (operand, { variable }) => {
   const result = convertToBaseE(operand, variable);
   return result && [{ result, text: DERIVATIVE_TEXT.rewriteWithBaseE }];
+};
+
+/** tan x cos x becomes sin x. */
+export const simplifyRatioProduct: LimitRule = (operand, approach) => {
+  if (!containsNode(operand, isTrigonometricCall)) return null;
+  const result = writeForm(factorBrackets(factorForm(createForm(convertToSineAndCosine(operand)))));
+  const isResolved = getBehavior(result, approach) ?? getIndeterminateForm(result, approach);
+  return isResolved && !isWrittenAlike(result, operand)
+    ? [{ result, text: TRIGONOMETRIC_TEXT.useSineAndCosine }]
+    : null;
+};
+
+/** sinh x/eˣ becomes (eˣ − e⁻ˣ)/(2eˣ). */
+export const rewriteHyperbolicFunctions: LimitRule = (operand) => {
+  const result = convertToExponentials(operand);
+  if (isWrittenAlike(result, operand)) return null;
+  const expanded = writeForm(expandForm(createForm(result)));
+  return [
+    { result, text: TRIGONOMETRIC_TEXT.useExponentials },
+    { result: expanded, text: SYMBOLIC_TEXT.simplify, parameters: { result: expanded } },
+  ];
 };

@@ -1,8 +1,8 @@
-import { createOpposite } from '../../../math/builders';
+import { createOpposite, createQuotient } from '../../../math/builders';
 import type { Expression, QuotientNode } from '../../../math/expression';
-import { containsNode, containsVariable } from '../../../math/tree';
+import { containsNode, containsVariable, isNumber } from '../../../math/tree';
 import type { Rewrite } from '../../core/rewrite';
-import { getBehavior, isInfinite, isVanishing, type Approach } from './behavior';
+import type { Approach } from './behavior';
 
 /** Returns successive forms of the operand that have the same limit, or null when it does not apply. */
 export type LimitRule = (operand: Expression, approach: Approach) => Rewrite[] | null;
@@ -13,19 +13,6 @@ export function readQuotient(node: Expression): QuotientNode | null {
   return quotient && { ...quotient, numerator: createOpposite(quotient.numerator) };
 }
 
-export function getIndeterminateForm(
-  operand: Expression,
-  approach: Approach,
-): '0/0' | '∞/∞' | null {
-  const quotient = readQuotient(operand);
-  if (!quotient) return null;
-  const parts = [quotient.numerator, quotient.denominator].map((part) =>
-    getBehavior(part, approach),
-  );
-  if (parts.every(isVanishing)) return '0/0';
-  return parts.every(isInfinite) ? '∞/∞' : null;
-}
-
 export function hasVariableDivisor(node: Expression): boolean {
   return containsNode(node, (part) => {
     if (part.kind === 'quotient') return containsVariable(part.denominator);
@@ -33,4 +20,8 @@ export function hasVariableDivisor(node: Expression): boolean {
       part.kind === 'power' && part.exponent.kind === 'negation' && !containsVariable(part.exponent)
     );
   });
+}
+
+export function divideUnlessByOne(numerator: Expression, denominator: Expression): Expression {
+  return isNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
 }

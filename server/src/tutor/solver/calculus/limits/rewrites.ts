@@ -1,3 +1,4 @@
+import { DEFINITE_TEXT } from '../../../locales/calculus/definite-integrals';
 import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
 import { SYMBOLIC_TEXT } from '../../../locales/core/symbolic';
 import {
@@ -24,17 +25,10 @@ import { getIntegerExponent } from '../../symbolic/form';
 import { factorBrackets, factorForm, isWrittenAlike } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { createMultiple, createNaturalLogarithm, isEulerNumber } from '../expressions';
+import { revealAbsoluteValues } from '../square-radicands';
 import { getSignNearby } from './behavior';
-import {
-  getIndeterminateForm,
-  hasVariableDivisor,
-  readQuotient,
-  type LimitRule,
-} from './limit-rule';
-
-function divideUnlessByOne(numerator: Expression, denominator: Expression): Expression {
-  return isNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
-}
+import { getIndeterminateForm } from './indeterminate-forms';
+import { divideUnlessByOne, hasVariableDivisor, readQuotient, type LimitRule } from './limit-rule';
 
 /** |x - 2| becomes -(x - 2) to the left of 2. */
 export const removeAbsoluteValue: LimitRule = (operand, approach) => {
@@ -153,4 +147,18 @@ export const combineLogarithms: LimitRule = (operand, approach) => {
   return [
     { result: createSum([logarithm, ...otherTerms]), text: LIMIT_REWRITE_TEXT.combineLogarithms },
   ];
+};
+
+/** √(x² − 6x + 9) becomes |x − 3|. */
+export const takeRootOfSquare: LimitRule = (operand) => {
+  const result = revealAbsoluteValues(operand);
+  return isWrittenAlike(result, operand) ? null : [{ result, text: DEFINITE_TEXT.rootOfSquare }];
+};
+
+/** x e^(1/x) − x becomes x(e^(1/x) − 1), and factors that the top and the bottom share cancel. */
+export const extractCommonFactor: LimitRule = (operand) => {
+  const result = writeForm(factorBrackets(factorForm(createForm(operand))));
+  return isWrittenAlike(result, operand)
+    ? null
+    : [{ result, text: LIMIT_REWRITE_TEXT.extractCommonFactor }];
 };

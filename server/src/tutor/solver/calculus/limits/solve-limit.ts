@@ -2,74 +2,26 @@ import { LIMIT_TEXT } from '../../../locales/calculus/limits';
 import { CALCULUS_ANSWERS } from '../../../locales/calculus/prompts';
 import type { Expression, LimitNode } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
-import { containsVariable, getVariables } from '../../../math/tree';
+import { MathError } from '../../../math/math-error';
+import { containsNode, getVariables } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
 import { Derivation } from '../../core/derivation';
 import { createFunctionGraph } from '../../core/function-graph';
 import type { MethodResult, Problem } from '../../core/method';
-import { compileClause, RequestText } from '../../core/request-text';
-import { parseCapture } from '../../core/template';
-import { hasCalculusOperation } from '../expressions';
-import { getMathFragment, parseFunction, VALUE } from '../read-function';
-import {
-  getApproaches,
-  getBehavior,
-  getInfinitySign,
-  isDefinedNearby,
-  isInfinite,
-} from './behavior';
+import { createTableDiagram } from '../../core/table-diagram';
+import { substituteValues } from '../../expressions/substitution';
+import { tryCreateForm } from '../../symbolic/create-form';
+import { simplifyLine } from '../../symbolic/simplify';
+import { findPiece } from '../reader/named-functions';
+import { getApproaches, getInfinitySign, getNearbyPosition, isDefinedNearby } from './behavior';
+import { concludeFromSides, type LimitValue } from './conclusions';
 import { deriveLimit, LIMIT_RULES } from './derive-limit';
 import { applyLHopitalRule } from './indeterminate-forms';
+import { readLimitRequest, type LimitRequest } from './read-request';
 
-const HAS_KEYWORD = /lim|极限|सीमा/i;
-const KEYWORD = compileClause(
-  String.raw`limits?|límites?|lim(?!\s*_?\s*\(\s*[a-zθ]\s*->)|极限|सीमा`,
-);
-const REMARK = compileClause(
-  '(?:the )?limit laws?|direct substitution|algebraically|by factoring|or explain why the limit does not exist',
-  'or (?:show|state) that it does not exist|if (?:a|the) limit does not exist, explain why|algebraic techniques',
-  String.raw`justify each step by indicating the appropriate limit law\(s\)|in each step, indicate the limit law applied`,
-  'to show that each limit leads to the indeterminate form 0/0|squeeze theorem|one-sided',
-  'use a (?:graphing )?calculator to graph the functions? [fgh(x), and]+(?=[.:])',
-  "with either l'?h[oô]s?pital'?s rule or previously learned methods",
-);
-const L_HOPITAL = compileClause(
-  "(?:regla de )?l'? ?h[oô]s?pital(?:'?s)?(?: rule)?|洛必达(?:法则)?|(?:एल[- ]?हॉस्पिटल|लोपिटल) नियम",
-);
-const TARGET = String.raw`(?<target>${VALUE}|(?:negative |minus |positive |menos |[-+负正])? ?(?:infinity|inf|infinito|无穷大?|अनंत))`;
-const APPROACH = compileClause(
-  String.raw`(?:as |when |cuando |当|जब )?(?<variable>[a-zθ]) ?(?:->|approaches|tends to|goes to|tiende al?|趋近?于|趋向于?) ?${TARGET}` +
-    String.raw`(?:(?<sign>[-+])(?=[\s,]|$))?(?: (?:from the|por la) (?<side>left|right|izquierda|derecha))?时?`,
-);
-
-/** Reads "limit of ... as x approaches 3" and "lim x->3 ...". */
-function readLimitInWords(request: RequestText): LimitNode | null {
-  const { variable, target: targetText, sign, side } = request.takeClause(APPROACH) ?? {};
-  const fragment = getMathFragment(request);
-  if (!variable || !targetText || !fragment) return null;
-  const { expression, parameter = variable } = parseFunction(fragment);
-  if (parameter !== variable) return null;
-  const isInfinity = /inf|无穷|अनंत/i.test(targetText);
-  const infinityText = /^(?:neg|minus|menos|-|负)/i.test(targetText) ? '-∞' : '∞';
-  const [, position, raisedSign] = /^(.*?)(?:\^\(?([-+])?\)?)?$/.exec(targetText) ?? [];
-  const sideText = raisedSign ?? sign ?? side;
-  return {
-    kind: 'limit',
-    operand: expression,
-    variable,
-    target: parseCapture(isInfinity ? infinityText : position),
-    side: sideText === undefined ? undefined : /^[-li]/i.test(sideText) ? 'left' : 'right',
-  };
-}
-
-function readLimit(request: RequestText, text: string): LimitNode | null {
-  request.takeClauses(KEYWORD);
-  if (!/lim\s*_?\s*\(\s*[a-zθ]\s*->/i.test(text)) return readLimitInWords(request);
-  const fragment = getMathFragment(request);
-  const limit =
-    fragment === null ? null : parseCapture(fragment.replace(/(?<=-> ?[-+]?)inf(?:inity)?/i, '∞'));
-  return limit?.kind === 'limit' ? limit : null;
-}
+const NEARBY_DISTANCE = 1e-6;
+const TABLE_DISTANCES = [0.1, 0.01, 0.001];
+const TABLE_DIGIT_COUNT = 6;
 
 function addGraph(
   derivation: Derivation,
@@ -89,52 +41,102 @@ function addGraph(
   });
 }
 
-/** Tests for a sine or cosine whose angle grows without bound. */
-function isOscillating(limit: LimitNode): boolean {
-  const { operand } = limit;
-  if (operand.kind !== 'call' || (operand.name !== 'sin' && operand.name !== 'cos')) return false;
-  return getApproaches(limit).every((approach) =>
-    isInfinite(getBehavior(operand.argument, approach)),
-  );
+/** Adds a table of values that approach the target from each side that `limit` takes. */
+function addTable(derivation: Derivation, limit: LimitNode): void {
+  const { operand, variable, target } = limit;
+  const formatValue = (value: number): string =>
+    Number.isFinite(value)
+      ? String(Number(value.toPrecision(TABLE_DIGIT_COUNT))).replace('-', '−')
+      : '–';
+  const rows = getApproaches(limit).flatMap((approach) => {
+    const distances =
+      approach.direction > 0 && !limit.side && !getInfinitySign(target)
+        ? TABLE_DISTANCES.toReversed()
+        : TABLE_DISTANCES;
+    return distances
+      .map((distance) => getNearbyPosition(approach, distance))
+      .map((position) =>
+        [position, evaluateNumeric(operand, { [variable]: position })].map(formatValue),
+      );
+  });
+  derivation.addStep({
+    text: LIMIT_TEXT.tabulate,
+    parameters: { variable, target },
+    markup: formatTex(limit),
+    diagram: createTableDiagram([variable, `f(${variable})`], rows, {}),
+  });
 }
 
-export function solveLimitProblem({ text, learner }: Problem): MethodResult | null {
-  if (!HAS_KEYWORD.test(text)) return null;
-  const request = new RequestText(text);
-  request.takeClauses(REMARK);
-  const usesLHopital = request.takeClauses(L_HOPITAL);
-  const limit = readLimit(request, text);
-  if (
-    !limit ||
-    hasCalculusOperation(limit.operand) ||
-    containsVariable(limit.target, limit.variable)
-  )
-    return null;
+/** Takes on each side the formula that applies there. */
+function derivePiecewiseLimit(derivation: Derivation, { limit, pieces }: LimitRequest): LimitValue {
+  const sides = getApproaches(limit).map((approach) => {
+    const piece = findPiece(pieces, limit.variable, getNearbyPosition(approach, NEARBY_DISTANCE));
+    return { piece, side: approach.direction < 0 ? ('left' as const) : ('right' as const) };
+  });
+  const [first, second] = sides;
+  const isSplit = second !== undefined && first?.piece !== second.piece;
+  const [left = null, right = null] = sides.slice(0, isSplit ? 2 : 1).map(({ piece, side }) => {
+    const line = { ...limit, operand: piece.body, side: isSplit ? side : limit.side };
+    const sideText = side === 'left' ? LIMIT_TEXT.useLeftPiece : LIMIT_TEXT.useRightPiece;
+    derivation.addStep({
+      line,
+      relation: 'start',
+      text: line.side ? sideText : LIMIT_TEXT.usePiece,
+      parameters: { variable: limit.variable, target: limit.target, formula: piece.body },
+    });
+    return deriveLimit(derivation, line);
+  });
+  return isSplit ? concludeFromSides(derivation, left, right, right ?? limit) : left;
+}
+
+/** Replaces each named function with its given limit, which needs a result that is defined. */
+function applyLimitLaws(derivation: Derivation, { limit, givenLimits }: LimitRequest): LimitValue {
+  const { operand, variable, target } = limit;
+  const line = substituteValues(operand, new Map([...givenLimits, [variable, target]]));
+  const hasZeroRadicand = containsNode(
+    line,
+    (node) => node.kind === 'root' && evaluateNumeric(node.radicand) === 0,
+  );
+  if (!tryCreateForm(line) || Number.isNaN(evaluateNumeric(line)) || hasZeroRadicand) {
+    throw new MathError('unsupported', 'The limit laws give an indeterminate form');
+  }
+  derivation.addStep({
+    line,
+    relation: 'start',
+    changedNodes: [...givenLimits.values()],
+    text: LIMIT_TEXT.useGivenLimits,
+  });
+  return simplifyLine(derivation);
+}
+
+function findLimit(derivation: Derivation, request: LimitRequest): LimitValue {
+  const { limit, usesLHopital } = request;
+  const rules = usesLHopital ? [applyLHopitalRule, ...LIMIT_RULES] : LIMIT_RULES;
+  if (request.pieces.length > 0) return derivePiecewiseLimit(derivation, request);
+  if (request.givenLimits.size > 0) return applyLimitLaws(derivation, request);
   const hasParameter = getVariables(limit).some((name) => name !== limit.variable);
-  // A sequence in n takes only whole values, so sin(πn) does not oscillate.
-  const isSequence = /^[nk]$/.test(limit.variable) && getInfinitySign(limit.target) !== 0;
   if (
     !hasParameter &&
     !getApproaches(limit).every((approach) => isDefinedNearby(limit.operand, approach))
-  )
-    return null;
-
-  const derivation = new Derivation(learner, limit);
-  let value: Expression | null = null;
-  if (isOscillating(limit) && !isSequence) {
-    derivation.addStep({
-      text: LIMIT_TEXT.oscillate,
-      markup: `-1 \\le ${formatTex(limit.operand)} \\le 1`,
-    });
-  } else {
-    const rules = usesLHopital ? [applyLHopitalRule, ...LIMIT_RULES] : LIMIT_RULES;
-    value = deriveLimit(limit, { derivation, rules, rewriteCount: 0 });
+  ) {
+    throw new MathError('unsupported', 'The operand is undefined near the target');
   }
+  if (request.asksForTable && !hasParameter) addTable(derivation, limit);
+  const value = deriveLimit(derivation, limit, rules);
   addGraph(derivation, limit, value);
+  return value;
+}
+
+export function solveLimitProblem({ text, learner }: Problem): MethodResult | null {
+  const request = readLimitRequest(text);
+  if (!request) return null;
+  const hasNamedFunction = request.pieces.length + request.givenLimits.size > 0;
+  const derivation = new Derivation(learner, hasNamedFunction ? null : request.limit);
+  const value = findLimit(derivation, request);
   return {
     derivation,
     topicIds: ['limits'],
-    problemMarkup: formatTex(limit),
+    problemMarkup: hasNamedFunction ? null : formatTex(request.limit),
     answer: value
       ? undefined
       : { values: [], text: CALCULUS_ANSWERS.noLimit[learner.language], markup: null },

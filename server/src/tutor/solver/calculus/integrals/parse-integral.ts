@@ -1,0 +1,76 @@
+import type { Expression, IntegralNode } from '../../../math/expression';
+import { containsVariable } from '../../../math/tree';
+import { compileClause, RequestText } from '../../core/request-text';
+import { parseCapture, type Captures } from '../../core/template';
+import { hasCalculusOperation } from '../expressions';
+import { chooseVariable, parseFunction, VALUE, type ParsedFunction } from '../reader/read-function';
+
+const BOUND_VALUE = String.raw`${VALUE}|-?infinity|[a-c](?![a-z])`;
+
+const BOUNDS = [
+  String.raw`(?:from|between|desde|entre|de|从) ?(?:[a-zθ] ?= ?)?(?<lower>${BOUND_VALUE}) ?(?:to|and|hasta|a|y|到) ?(?:[a-zθ] ?= ?)?(?<upper>${BOUND_VALUE})`,
+  String.raw`(?<=(?:[a-z]{2}|[\u0900-\u097f]) |[,;在间] ?)\[ ?(?<lower>${BOUND_VALUE}), ?(?<upper>${BOUND_VALUE}) ?\]`,
+  String.raw`(?<=(?:on|over|for|interval) )(?<lower>${VALUE}) ?[<≤] ?[a-zθ] ?[<≤] ?(?<upper>${VALUE})`,
+  String.raw`(?<lower>${VALUE}) से (?<upper>${VALUE}) तक`,
+].map((source) => compileClause(source));
+
+const INTEGRAL_BOUND = String.raw`\((?:[^()]|\((?:[^()]|\([^()]*\))*\))+\)|-?(?:\d+(?:\.\d+)?|[a-zπ∞])`;
+
+const INTEGRAL_SIGN = new RegExp(
+  String.raw`^∫(?: ?_(?<lower>${INTEGRAL_BOUND}) ?\^(?<upper>${INTEGRAL_BOUND})| ?\^(?<firstUpper>${INTEGRAL_BOUND}) ?_(?<lastLower>${INTEGRAL_BOUND}))?`,
+);
+
+/** The differential ends the integrand, or ends the numerator of its fraction. */
+export const DIFFERENTIAL = /\*?\s*d ?(?<variable>[a-zθφα])(?=\s*$|\s*\)?\s*\/)/;
+
+/** The parser would read "∫ dt/t" as an integral that is then divided by t. */
+export const FRACTION_DIFFERENTIAL = /d[a-zθ]\)? ?\//;
+
+/** A LaTeX group around the integrand may include the differential. */
+const ENCLOSED_DIFFERENTIAL = /^\((.+) (d[a-zθ])\)$/;
+
+interface IntegralOptions {
+  /** The variable and the bounds that the request gives in words. */
+  variable?: string;
+  bounds?: Captures;
+  parse?: (text: string) => ParsedFunction;
+}
+
+export function parseBound(text: string | undefined): Expression {
+  return parseCapture(text?.replace(/infinity/i, '∞'));
+}
+
+/** Reads "∫_0^1 x dx", "∫ dx/x", "x dx" or "f(x) = x". */
+export function parseIntegralText(
+  text: string,
+  { variable: namedVariable, bounds, parse = parseFunction }: IntegralOptions = {},
+): IntegralNode | null {
+  const sign = INTEGRAL_SIGN.exec(text);
+  const { lower = sign?.groups?.lastLower, upper = sign?.groups?.firstUpper } = sign?.groups ?? {};
+  const body = text.slice(sign?.[0].length).trim().replace(ENCLOSED_DIFFERENTIAL, '($1) $2');
+  if ((lower && bounds) || body.includes('∫')) return null;
+  const differential = DIFFERENTIAL.exec(body);
+  const isBare = differential !== null && /(?:^|\()$/.test(body.slice(0, differential.index));
+  const definition = parse(body.replace(DIFFERENTIAL, isBare ? '1' : ''));
+  const { expression: integrand } = definition;
+  // Any other "d" belongs to a differential in an unexpected position.
+  if (
+    ['d', 'C'].some((name) => containsVariable(integrand, name)) ||
+    hasCalculusOperation(integrand)
+  )
+    return null;
+  const variable = chooseVariable(definition, [namedVariable, differential?.groups?.variable]);
+  const limits = lower ? { lower, upper } : bounds;
+  if (!variable) return null;
+  return {
+    kind: 'integral',
+    integrand,
+    variable,
+    bounds: limits && { lower: parseBound(limits.lower), upper: parseBound(limits.upper) },
+  };
+}
+
+/** Takes "from 0 to 2" or "on [0, 2]" each time that it occurs. */
+export function takeBounds(request: RequestText): Captures[] {
+  return BOUNDS.map((clause) => request.takeClause(clause)).filter((clause) => clause !== null);
+}

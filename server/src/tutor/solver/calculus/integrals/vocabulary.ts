@@ -1,0 +1,64 @@
+import { compileClause } from '../../core/request-text';
+import type { MethodName } from './find-antiderivative';
+
+export const HAS_INTEGRAL_KEYWORD =
+  /∫|^int |integra|anti[- ]?(?:deriv|different)|primitiv|average (?:value|of [a-z] ?[(=])|mean value of|medio de [a-z] ?[(=]|积分|原函数|平均值|समाकल|प्रतिअवकलज|औसत/i;
+
+export const INTEGRAL_KEYWORD = compileClause(
+  '(?:(?:most )?general (?:form (?:for|of) the )?|(?:the )?family of )?(?:anti[- ]?derivatives?|primitives?)|anti-?differentiate',
+  '(?:(?:definite (?:or|and) )?(?:in)?definite (?:or definite )?|improper )?(?:integrals?|integrales)(?: (?:(?:in)?definida|impropia)s?)?',
+  'integrate|integrating|integration|^int(?= )|integra|integrar|integre',
+  'antiderivadas?|primitivas?|(?:不?定|反常|广义)?积分|原函数|(?:अ?निश्चित )?समाकलन?|प्रतिअवकलज',
+);
+
+export const AVERAGE_VALUE = compileClause(
+  '(?:average|mean) value(?! theorem)|average(?= of [a-z]\\(| of y)|(?:valor )?(?:pro)?medio|平均值|औसत(?: मान)?',
+);
+
+const CONVERGENCE =
+  '(?:converges?|is convergent) or (?:diverges?|(?:is )?divergent)|(?:diverges?|is divergent) or (?:converges?|convergent)';
+
+/** Clauses that name tools or ask about convergence, which the solution covers in any case. */
+export const INTEGRAL_REMARK = compileClause(
+  '(?:an? )?(?:integral tables?|tables?(?: of integrals)?)|evaluation theorem|a (?:calculator or )?CAS',
+  `(?:whether|if) (?:it|(?:the|each(?: of the)?)(?: given| following)?(?: improper)? integrals?) (?:${CONVERGENCE}|converges?)`,
+  'if (?:it converges|it is convergent|convergent|it does converge|so)|(?:those|the ones) that (?:converge|are convergent)',
+  '(?:or|otherwise) (?:show|state|explain) (?:that|why) (?:it|they|the integral) diverges?',
+  'indicated choices of u and dv|u and dv are provided|after first making',
+  'which have irreducible quadratic factors|guidelines for integrating powers',
+  'to express the trigonometric integrals in terms of compositions with logarithms',
+  'to convert the integrals? to (?:an )?integrals? of (?:a )?rational functions?',
+  'to reduce the power of the trigonometric function to a trigonometric function raised to the first power',
+  'identify the roots of the integrand to remove absolute values|express the (?:integral|integrand)|in each problem',
+  '(?:in terms of )?an inverse trigonometric function|(?:double|half)-angle|completing the square|long division',
+  '(?:power|sum|constant multiple) rules?|reduction formulas?|symmetry|integrands?|constant of integration',
+  'changing the (?:bounds|limits) of integration|(?<=¦ \\(?)or(?= ¦| evaluate)',
+);
+
+export const METHOD_CLAUSES: [RegExp, MethodName][] = [
+  [
+    compileClause(
+      '(?:integration[ -]|integración )?(?:by[ -]parts|por partes)|分部积分法?|खंडशः(?: समाकलन)?',
+    ),
+    'parts',
+  ],
+  [
+    compileClause(
+      'partial[ -]fractions?(?: (?:decomposition|expansion)s?)?|fracciones parciales|部分分式法?|आंशिक भिन्न(?:ों)?',
+    ),
+    'partialFractions',
+  ],
+  [
+    compileClause(
+      'trig(?:onometric|\\.)? substitutions?|sustitución trigonométrica|三角(?:代换|换元)法?|त्रिकोणमितीय प्रतिस्थापन',
+    ),
+    'trigonometricSubstitution',
+  ],
+  [
+    compileClause(
+      '(?:rationalizing )?(?:(?<![a-z(+*/^-])[uw] ?-? ?)?substitutions?|changes? of variables?',
+      'sustitución|cambio de variable|换元(?:积分)?法|प्रतिस्थापन(?: विधि)?',
+    ),
+    'substitution',
+  ],
+];

@@ -1,0 +1,98 @@
+import { INDETERMINATE_TEXT } from '../../../locales/calculus/indeterminate-forms';
+import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
+import {
+  createPower,
+  createProduct,
+  createQuotient,
+  createSum,
+  createVariable,
+} from '../../../math/builders';
+import type { Expression } from '../../../math/expression';
+import { containsVariable, getTerms, isNumber, substituteVariable } from '../../../math/tree';
+import { evaluateNumeric } from '../../../verifier/evaluate';
+import { removeSign } from '../../arithmetic/signs';
+import { readCoefficients } from '../../symbolic/coefficients';
+import { createForm } from '../../symbolic/create-form';
+import type { Factor } from '../../symbolic/form';
+import { simplifyExpression } from '../../symbolic/simplify';
+import { writeForm } from '../../symbolic/write-form';
+import { createMultiple, ONE, transformTerm, ZERO } from '../expressions';
+import { getBehavior, getInfinitySign, getNearbyPosition } from './behavior';
+import { divideUnlessByOne, readQuotient, type LimitRule } from './limit-rule';
+
+/** Near enough to rank terms by growth, and far enough for eˣ to stay finite. */
+const DOMINANCE_DISTANCE = 0.005;
+
+/** `constant` times `base` raised to the variable. */
+interface ExponentialTerm {
+  constant: Expression;
+  base: Expression;
+}
+
+/** Returns null unless every term of `side` is a constant or has only linear exponents. */
+function readExponentialTerms(side: Expression, variable: string): ExponentialTerm[] | null {
+  const isExponential = ({ base, exponent }: Factor): boolean =>
+    !containsVariable(base) && (readCoefficients(exponent, variable)?.length ?? Infinity) <= 2;
+  const form = createForm(side);
+  if (!form.every(({ factors }) => factors.every(isExponential))) return null;
+  return form.map((term) => {
+    const evaluateAt = (position: Expression): Expression =>
+      substituteVariable(writeForm([term]), variable, position);
+    return {
+      constant: simplifyExpression(evaluateAt(ZERO)),
+      base: simplifyExpression(createQuotient(evaluateAt(ONE), evaluateAt(ZERO))),
+    };
+  });
+}
+
+/** x − eˣ, of the form ∞ − ∞, becomes eˣ(x/eˣ − 1). */
+export const extractDominantTerm: LimitRule = (operand, approach) => {
+  const terms = getTerms(operand).map(removeSign);
+  if (terms.length < 2 || !terms.every((term) => getBehavior(term, approach))) return null;
+  const scope = { [approach.variable]: getNearbyPosition(approach, DOMINANCE_DISTANCE) };
+  const getSize = (term: Expression): number => Math.abs(evaluateNumeric(term, scope));
+  const dominant = terms.reduce((largest, term) =>
+    getSize(term) > getSize(largest) ? term : largest,
+  );
+  const divideTerm = (term: Expression): Expression =>
+    term === dominant ? ONE : createQuotient(term, dominant);
+  const rest = createSum(getTerms(operand).map((term) => transformTerm(term, divideTerm)));
+  return [
+    {
+      result: createProduct([dominant, rest]),
+      text: INDETERMINATE_TEXT.extractDominantTerm,
+      parameters: { dominant },
+    },
+  ];
+};
+
+/** (2ˣ + 1)/3ˣ becomes (2/3)ˣ + (1/3)ˣ, and (eˣ + 1)/(eˣ − 1) becomes (1 + e⁻ˣ)/(1 − e⁻ˣ). */
+export const divideByLargestExponential: LimitRule = (operand, approach) => {
+  const quotient = readQuotient(operand);
+  if (!quotient || !getInfinitySign(approach.target)) return null;
+  const unknown = createVariable(approach.variable);
+  const [top, bottom] = [quotient.numerator, quotient.denominator].map((side) =>
+    readExponentialTerms(side, approach.variable),
+  );
+  const largest = bottom
+    ?.map(({ base }) => base)
+    .sort(
+      (first, second) =>
+        getInfinitySign(approach.target) * (evaluateNumeric(second) - evaluateNumeric(first)),
+    )[0];
+  if (!top || !bottom || !largest) return null;
+  const writeSide = (terms: ExponentialTerm[]): Expression =>
+    createSum(
+      terms.map(({ constant, base }) => {
+        const ratio = simplifyExpression(createQuotient(base, largest));
+        return isNumber(ratio, 1)
+          ? constant
+          : createMultiple(constant, createPower(ratio, unknown));
+      }),
+    );
+  const result = divideUnlessByOne(writeSide(top), writeSide(bottom));
+  const parameters = { power: createPower(largest, unknown) };
+  return getBehavior(result, approach)
+    ? [{ result, text: LIMIT_REWRITE_TEXT.divideByExponential, parameters }]
+    : null;
+};

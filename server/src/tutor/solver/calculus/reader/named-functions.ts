@@ -1,0 +1,94 @@
+import { createVariable } from '../../../math/builders';
+import type { Expression } from '../../../math/expression';
+import { formatText } from '../../../math/format-text';
+import { MathError } from '../../../math/math-error';
+import { createEstimate } from '../../../verifier/estimate';
+import { evaluateStatement } from '../../../verifier/evaluate-statement';
+import { parseCapture } from '../../core/template';
+import type { FunctionDefinition, Piece } from '../../expressions/read-givens';
+import { substituteValues } from '../../expressions/substitution';
+import { replaceCalls } from '../../functions/calls';
+import { isVariable, ZERO } from '../expressions';
+import { parseFunction } from './read-function';
+import { Statements } from './statements';
+
+export type NamedFunctions = Map<string, FunctionDefinition>;
+
+/** A call of a piecewise or unknown function, which stands in an expression as one variable. */
+export interface OpaqueCall {
+  /** The call as written, such as "f(x)". It is also the name of the variable. */
+  key: string;
+  name: string;
+  argument: Expression;
+  /** Empty for an unknown function. */
+  pieces: Piece[];
+}
+
+const DEFINITION = /^[fghpqFG] ?\([a-zθ]\) ?=/;
+
+/** Takes definitions such as "f(x) = x²" into `functions`, and returns their texts. */
+export function takeDefinitions(statements: Statements, functions: NamedFunctions): string[] {
+  const texts = statements
+    .takeAll(DEFINITION, ({ text = '' }) => !text.includes('∫'))
+    .map(({ text = '' }) => text);
+  for (const { name, parameter, expression } of texts.map(parseFunction)) {
+    if (!name || !parameter || functions.has(name))
+      throw new MathError('unsupported', `"${name}" is defined twice`);
+    functions.set(name, {
+      parameters: [parameter],
+      pieces: [{ body: expression, condition: null }],
+    });
+  }
+  return texts;
+}
+
+/** Parses `text` with each formula of `functions` inlined, and every other call kept as a variable. */
+export function parseWithCalls(
+  text: string,
+  functions: NamedFunctions,
+  unknownNames: string[] = [],
+): { expression: Expression; calls: OpaqueCall[] } {
+  const unknown: FunctionDefinition = {
+    parameters: ['x'],
+    pieces: [{ body: ZERO, condition: null }],
+  };
+  const allFunctions = new Map([
+    ...unknownNames.map((name) => [name, unknown] as const),
+    ...functions,
+  ]);
+  const calls: OpaqueCall[] = [];
+  if (allFunctions.size === 0) return { expression: parseCapture(text), calls };
+  const givens = { functions: allFunctions, values: new Map(), formulas: new Map(), targets: [] };
+  const spaced = text.replace(/(?<![a-z])([a-dxt])(?=[fgh]\()/g, '$1 ');
+  const { expression, values } = replaceCalls(
+    spaced,
+    givens,
+    ({ name, definition, values: inputs }) => {
+      const [piece, ...otherPieces] = definition.pieces;
+      if (definition !== unknown && otherPieces.length === 0)
+        return substituteValues(piece.body, inputs);
+      const [argument = ZERO] = inputs.values();
+      const key = `${name}(${formatText(argument)})`;
+      // A condition is in the parameter, so a piecewise function must be called with that letter.
+      if (definition !== unknown && !isVariable(argument, definition.parameters[0])) {
+        throw new MathError(
+          'unsupported',
+          `The argument of the piecewise "${name}" is not its parameter`,
+        );
+      }
+      calls.push({ key, name, argument, pieces: definition === unknown ? [] : definition.pieces });
+      return createVariable(key);
+    },
+  );
+  return { expression: substituteValues(expression, values), calls };
+}
+
+/** Returns the first of `pieces` that applies at `position`. Throws when none does. */
+export function findPiece(pieces: Piece[], variable: string, position: number): Piece {
+  const scope = { [variable]: createEstimate(position) };
+  const piece = pieces.find(
+    ({ condition }) => !condition || evaluateStatement(condition, scope) === true,
+  );
+  if (!piece) throw new MathError('unsupported', `No piece applies at ${variable} = ${position}`);
+  return piece;
+}

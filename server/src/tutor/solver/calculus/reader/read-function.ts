@@ -1,0 +1,74 @@
+import type { Expression } from '../../../math/expression';
+import { tryParseExpression } from '../../../math/parse';
+import { containsVariable } from '../../../math/tree';
+import { getFreeVariables } from '../../../verifier/line-features';
+import { compileClause, RequestText } from '../../core/request-text';
+import { parseCapture } from '../../core/template';
+
+/** A bound or a position without spaces, such as -2, 0.5, 3π/4, sqrt(3)/2 or ∞. */
+export const VALUE = String.raw`[-+]?(?:(?:\d+(?:\.\d+)?|\.\d+)(?!\d)|[π∞e/^]|sqrt|ln ?|√ ?|\((?:[^(),]|\((?:[^(),]|\([^(),]+\))+\))+\))+`;
+
+export interface ParsedFunction {
+  expression: Expression;
+  /** "f" in "f(x) = ...", or "y" in "y = ...". */
+  name?: string;
+  parameter?: string;
+  /** True for "(x + 1) + x", where the opening bracket closes before the end. */
+  startsWithGroup: boolean;
+}
+
+const VARIABLE_CLAUSE = compileClause(
+  String.raw`(?:with respect to(?: the variable)?|w\.?r\.?t\.?(?: to)?|(?:con )?respecto (?:a|de)|关于|对) ?(?<variable>[a-zθ])(?![a-z(]| ?[-+=^*/])`,
+  '(?<hindiVariable>[a-z]) के सापेक्ष',
+);
+const DEFINITION = /^(?<name>[a-zα-ω])(?: ?\((?<parameter>[a-zθ])\))?\s*=\s*(?<body>.+)$/i;
+
+/** Takes a clause such as "with respect to t". */
+export function takeVariable(request: RequestText): string | undefined {
+  const clause = request.takeClause(VARIABLE_CLAUSE);
+  return clause?.variable ?? clause?.hindiVariable;
+}
+
+/** Reads "f(x) = x²", "y = x²" or "x²". */
+export function parseFunction(text: string): ParsedFunction {
+  const { name, parameter, body = text } = DEFINITION.exec(text)?.groups ?? {};
+  return {
+    name,
+    parameter,
+    expression: parseCapture(body),
+    startsWithGroup: /^[([{]/.test(text) && !tryParseExpression(text.slice(1, -1)),
+  };
+}
+
+/** Returns null when the request names two variables, or when a letter may be a second function. */
+export function chooseVariable(
+  { expression, name, parameter }: ParsedFunction,
+  namedVariables: (string | undefined)[],
+): string | null {
+  // The call "f(x)" of an unknown function stands in the expression as a variable.
+  const variables = [
+    ...new Set(getFreeVariables(expression).map((key) => /\((.)\)$/.exec(key)?.[1] ?? key)),
+  ];
+  const named = new Set(
+    [parameter, ...namedVariables].flatMap((variable) => variable?.toLowerCase() ?? []),
+  );
+  const [variable = variables.length === 1 ? variables[0] : 'x', ...others] = named;
+  if (!variable || others.length > 0 || variable === name) return null;
+  if (name && containsVariable(expression, name)) return null;
+  const hasOtherFunction = variables.some(
+    (other) => other !== variable && /^[uvxyz?]$/.test(other),
+  );
+  const hasOtherVariable =
+    !variables.includes(variable) && variables.some((other) => !/^[a-ckmn]$/.test(other));
+  const isMissing = named.size === 0 && variables.length > 1 && !variables.includes(variable);
+  return hasOtherFunction || hasOtherVariable || isMissing ? null : variable;
+}
+
+export function countPrimes(primes: string): number {
+  return primes === '‴' ? 3 : primes.length;
+}
+
+export function isConstantText(text: string): boolean {
+  const expression = tryParseExpression(text);
+  return expression !== null && !containsVariable(expression);
+}

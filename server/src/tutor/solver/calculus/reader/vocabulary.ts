@@ -1,0 +1,84 @@
+import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../../core/instructions';
+import { createInstruction } from '../../core/phrases';
+import { compileClause } from '../../core/request-text';
+
+/** Words that never change a calculus request once its keywords and its named method are read. */
+const FILLER = createInstruction(
+  `function, functions, for, where, when, let, letting, suppose, consider, assume, assuming, to, at, on, in, as, near,
+   about, around, over, through, from, that, such that, which, whose, are, be, being, its, their, all, both, any, also,
+   apply, applying, take, making, try, state, identify, provided, defined, described, indicated, specified, requested,
+   stated, corresponding, respective, appropriate, suitable, necessary, proper, possible, above, next, here, now,
+   graph, graphs, curve, curves, line, lines, circle, ellipse, hyperbola, parabola, relation, cardioid, lemniscate, astroid, point, points, interval, intervals,
+   x-value, x-values, x-coordinate, t-value, abscissa, value of x, values of x, variable, parameter, formula, formulas,
+   formula for, rule, rules, law, laws, property, properties, theorem, theorems, technique, techniques, method, methods,
+   tools, knowledge, basic, standard, known, usual, elementary, general, simple, various, of various orders, directly, direct,
+   exact, algebraically, algebraic, symbolically, analytic, explicitly, fully, completely, if it exists, if they exist,
+   provided it exists, provided they exist, when it exists, where appropriate, when appropriate, if appropriate, whenever possible,
+   where applicable, or otherwise, hence, leibniz's notation, leibniz notation, higher-order, higher order,
+   polynomial, polynomials, rational, radical, trigonometric, trig, inverse trigonometric, inverse trig, hyperbolic, inverse hyperbolic,
+   exponential, exponentials, logarithmic, logarithm, logarithms, natural, composite, composition, involving, containing,
+   identity, identities, implicit, implicitly, piecewise, piecewise-defined, parametric, parametrically,
+   in slope-intercept form, in cartesian coordinates, in exact form, in this section, of this section, from this section,
+   inspection, or integral, together, below, associated, following, make, first make, consider using, exists,
+   function defined by, each of, to each of, whatever, you, like, choose, know, have, learned, necessary,
+   función, funciones, para, sea, dada, dado, donde, cuando, en, curva, gráfica, punto, recta, aplica, mediante, por,
+   regla, reglas, si existe, definida, indicado, indicada, sabiendo que, tal que,
+   函数, 曲线, 的, 设, 对, 利用, 则, 其中, 在, 点, 处, 当, 时, 上, 由, 所确定, 且, 满足, 区间,
+   फलन, वक्र, बिंदु, पर, जहाँ, जब, के लिए, में, अंतराल, का उपयोग करके, द्वारा`,
+);
+
+const FUNCTION_NAME = '(?:arc)?(?:sin|cos|tan|sec|csc|cot)h?|sen|sqrt|root|log|exp|abs|lim';
+
+/** A short word or a last letter next to an operator is math, as in "at + b" and "value of x + 1". */
+function compilePhrase(phrase: string): string {
+  const source = phrase.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  if (/ [a-z]$/.test(phrase))
+    return String.raw`${source}(?=$|[.,:;?]| ¦| (?!${FUNCTION_NAME}|ln)[a-z]{2})`;
+  return /^(?:at|by|an|as|be)$/.test(phrase)
+    ? String.raw`(?<![-+*/^=(] ?|\d)${source}(?![-+*/^=()]| [+*/^=]| - )`
+    : source;
+}
+
+/** Matches one filler phrase, an article, or a label such as "Theorem 2.3" or "[T]". */
+export const FILLER_PHRASE = compileClause(
+  String.raw`\[T\]|^\d+ ?- ?\d+(?= [a-z]{3}| ?¦)|(?:theorem|exercises?|section|example|definition|key idea|equation(?= \(?\d+\.\d+\)?[ ,.][a-z ]))s? \(?\d+(?:\.\d+)*\)?(?: ?- ?\d+)?(?=[,.:]? [a-z]{2}|[.:,]? ?¦)`,
+  String.raw`(?<![-+*/^=(∫)] ?|\d)an? (?=¦|(?!${FUNCTION_NAME})[a-z]{3})`,
+  ...[...new Set([...NEUTRAL_INSTRUCTIONS.flat(), ...CONNECTIVES, ...FILLER])]
+    .filter((phrase) => /\p{L}{2}|\p{Script=Han}|\p{Script=Devanagari}/u.test(phrase))
+    .sort((first, second) => second.length - first.length)
+    .map(compilePhrase),
+);
+
+const TOOL =
+  '(?:an? |your )?(?:graphing )?(?:calculator|utility|computer|technology|software|CAS|graph)';
+
+/** The openings of sentences that advise on the work and ask for no other result. */
+const ADVICE_OPENINGS = [
+  'hints?|note|recall|remember|be careful|be sure|make sure|caution|warning',
+  "(?:do not|don't) (?:forget|simplify|use|worry|bother)",
+  "you (?:may|can|might|will|should|do not|don't|need not)|there is no need",
+  'some (?:of these )?(?:[a-z]+ )?(?:may|can|will)|not all|not every|each of these|most (?:are|of)|these [a-z]+ (?:may|can|will)',
+  '(?:then |and |also )?(?:check|verify|confirm|support|justify|label|illustrate|compare) (?:your|the|each|all|this|by|with)',
+  `(?:then |and )?use ${TOOL}(?: or [a-z ]+)? to (?:graph|check|verify|confirm|support)`,
+  '(?:then |and )?(?:graph|sketch) (?:both|the (?:function|curve) and)',
+  '(?:justify|show) (?:all|your|each)|each step|clearly (?:label|state|indicate|show)|state (?:the|which|any) (?:rules?|laws?|derivative rules?)',
+  '(?:express|give|leave|write|simplify) (?:the |your |all )?(?:final )?(?:answers?|results?)(?! (?:to|using|as a decimal|correct))',
+  'if (?:it|an?|the) (?:(?:limit|integral) )?(?:does not exist|diverges|is (?:not convergent|divergent|infinite))',
+  "if there is a (?:more elementary|simpler)|if l'?h[oô]s?pital'?s rule (?:does not|doesn't)|for (?:each|every|those) [a-z ]*converges?",
+  'use (?:the )?(?:letter )?c (?:for|as)|in each step|does (?:the|your) answer agree',
+  String.raw`(?:assume|here|suppose) (?:that )?(?:[a-z](?:,| and|, and)? )+(?:is an?|are) (?:(?:positive|real|non-?zero|fixed) )*(?:constants?|numbers?)\.?$`,
+  'sugerencia|pista|提示|संकेत',
+];
+export const ADVICE = new RegExp(`^(?:${ADVICE_OPENINGS.join('|')})(?![a-z])`, 'i');
+
+/** Clauses that any calculus request may carry. */
+export const COMMON_REMARK = compileClause(
+  '(?:part [12] of the |(?:first|second) )?fundamental theorem(?: of calculus)?(?:,? part (?:[12]|ii?))?',
+  'with respect to (?:the )?(?:given|indicated|appropriate|independent) variable',
+  '(?:in terms of|as a function of) (?:the variable )?[a-zθ](?: and [a-zθ])?(?![(=]| =)',
+  `(?:then )?use ${TOOL} to graph [fgh]'?\\(x\\)`,
+  'to develop an understanding of|challenge your understanding of limits but can be evaluated using the knowledge gained',
+  '(?:where |with )?(?:[a-z](?:,| and|, and)? )+(?:is an?|are) (?:(?:positive|real|non-?zero|fixed) )*(?:constants?|numbers?)',
+  '(?:by |using )?(?:any|whatever|the simplest) (?:method|means|technique)s?',
+  '(?:but )?(?:do not|without) simplify(?:ing)?',
+);
