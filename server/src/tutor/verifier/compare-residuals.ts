@@ -10,9 +10,10 @@ import {
 } from './estimate';
 import { evaluateNode } from './evaluate';
 import { getResidual } from './line-features';
-import { MIN_MATCH_COUNT, createExtremeSamples, createSamples } from './sampling';
+import { createExtremeSamples, createSamples, MIN_MATCH_COUNT } from './sampling';
 
-const REVERSED_OPERATORS: Record<RelationOperator, RelationOperator> = {
+/** The operator after swapping the sides, or after multiplying both by a negative number. */
+export const REVERSED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '=': '=',
   '≈': '≈',
   '≠': '≠',

@@ -7,8 +7,9 @@ import { compareFormulas } from './compare-formulas';
 import { compareOnNumberLine, type SetRelation } from './compare-on-number-line';
 import { hasProportionalResidual, isSquaredEquation } from './compare-residuals';
 import { compareSystems } from './compare-systems';
+import { findBreakpoints } from './critical-points';
 import { isComplex } from './evaluate-complex';
-import { evaluateClosedStatement } from './evaluate-statement';
+import { evaluateClosedStatement, evaluateStatement } from './evaluate-statement';
 import {
   getFreeVariables,
   getParts,
@@ -31,7 +32,10 @@ export function compareStatements(
   const byRightSides = compareRightSides(previous, current);
   if (byRightSides !== null) return byRightSides;
   if (hasOverlongNumber(previous) || hasOverlongNumber(current)) return 'unchecked';
-  if (isRearrangement(previous, current, variables, relation)) return 'verified';
+  const isSureRearrangement =
+    isRearrangement(previous, current, variables, relation) &&
+    !(variables.length === 1 && differsAtBreakpoint(previous, current, variable, relation));
+  if (isSureRearrangement) return 'verified';
 
   const verification =
     variables.length === 1
@@ -83,6 +87,25 @@ function isRearrangement(
   return previous.parts.every((part, index) => {
     const counterpart = current.parts[index];
     return counterpart && isRearrangement(part, counterpart, variables, relation);
+  });
+}
+
+/** Samples miss a single excluded value, such as x = 1 between (x² − 1)/(x − 1) = 2 and x + 1 = 2. */
+function differsAtBreakpoint(
+  previous: Statement,
+  current: Statement,
+  variable: string,
+  relation: SetRelation,
+): boolean {
+  const breakpoints = [previous, current].flatMap((line) => findBreakpoints(line, variable, {}));
+  return breakpoints.some((point) => {
+    const [before, after] = [previous, current].map((line) =>
+      evaluateStatement(line, { [variable]: point }),
+    );
+    return (
+      (before === true && after === 'undefined') ||
+      (relation === 'equivalent' && before === 'undefined' && after === true)
+    );
   });
 }
 

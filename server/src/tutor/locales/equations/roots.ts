@@ -245,4 +245,22 @@ export const ROOT_TEXT = {
       'चर वाले गुणनखंड से भाग देने पर हल छूट सकते हैं, इसलिए गुणनखंड करते हैं।',
     ],
   },
+  approximateRoots: {
+    en: [
+      'Approximate with a calculator',
+      'As a decimal, that is about {result}.',
+      'The exact form is the answer. The decimal shows how large it is.',
+    ],
+    es: [
+      'Aproxima con la calculadora',
+      'En decimal, es aproximadamente {result}.',
+      'La forma exacta es la respuesta. El decimal muestra su tamaño.',
+    ],
+    zh: ['用计算器求近似值', '写成小数约是 {result}。', '准确值才是答案，小数能看出它有多大。'],
+    hi: [
+      'कैलकुलेटर से अनुमान लगाएँ',
+      'दशमलव में यह लगभग {result} है।',
+      'सटीक रूप ही उत्तर है। दशमलव से उसका आकार पता चलता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -285,4 +285,26 @@ export const TRIGONOMETRIC_EQUATION_TEXT = {
       'नए कोण पुराने कोणों के योग और अंतर के आधे हैं।',
     ],
   },
+  assumeAcuteAngle: {
+    en: [
+      'Look for an acute angle',
+      'No interval is given, so we look for the angle between 0° and 90°.',
+      'That is the angle of a right triangle. To get every angle, ask for all solutions.',
+    ],
+    es: [
+      'Busca un ángulo agudo',
+      'No se da un intervalo, así que buscamos el ángulo entre 0° y 90°.',
+      'Es el ángulo de un triángulo rectángulo. Para obtener todos los ángulos, pide todas las soluciones.',
+    ],
+    zh: [
+      '求锐角',
+      '题目没有给出范围，所以求 0° 到 90° 之间的角。',
+      '这就是直角三角形里的角。如果要所有的角，请写明求所有解。',
+    ],
+    hi: [
+      'न्यून कोण खोजें',
+      'कोई अंतराल नहीं दिया है, इसलिए 0° और 90° के बीच का कोण खोजते हैं।',
+      'यह समकोण त्रिभुज का कोण है। हर कोण चाहिए तो सभी हल पूछें।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

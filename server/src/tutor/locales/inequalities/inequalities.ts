@@ -253,4 +253,26 @@ export const INEQUALITY_TEXT = {
       'सटीक सिरे पिछले चरण में हैं। पूर्णांकित मान संख्या रेखा पर दिखाना आसान है।',
     ],
   },
+  readIntervals: {
+    en: [
+      'Write each interval as an inequality',
+      'A square bracket includes its endpoint, and a round one leaves it out.',
+      'An interval is the set of numbers between its endpoints. Infinity is never included.',
+    ],
+    es: [
+      'Escribe cada intervalo como desigualdad',
+      'Un corchete incluye su extremo y un paréntesis lo excluye.',
+      'Un intervalo es el conjunto de los números entre sus extremos. El infinito nunca se incluye.',
+    ],
+    zh: [
+      '把区间写成不等式',
+      '方括号包含端点，圆括号不包含端点。',
+      '区间是两个端点之间所有数的集合。无穷大不包含在内。',
+    ],
+    hi: [
+      'हर अंतराल को असमिका में लिखें',
+      'बड़ा कोष्ठक अपने सिरे को शामिल करता है, और छोटा कोष्ठक नहीं करता।',
+      'अंतराल उसके सिरों के बीच की संख्याओं का समुच्चय है। अनंत कभी शामिल नहीं होता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -151,4 +151,26 @@ export const MATRIX_METHOD_TEXT = {
       'D शून्य हो, तो निकाय का या तो कोई हल नहीं होता या अनंत हल होते हैं।',
     ],
   },
+  readAugmentedMatrix: {
+    en: [
+      'Write each row as an equation',
+      'Each column belongs to one unknown, and the last column holds the right sides.',
+      'An augmented matrix is a system of equations with the letters left out.',
+    ],
+    es: [
+      'Escribe cada fila como una ecuación',
+      'Cada columna corresponde a una incógnita, y la última tiene los lados derechos.',
+      'Una matriz aumentada es un sistema de ecuaciones sin las letras.',
+    ],
+    zh: [
+      '把每一行写成方程',
+      '每一列对应一个未知数，最后一列是等号右边的数。',
+      '增广矩阵就是省略了字母的方程组。',
+    ],
+    hi: [
+      'हर पंक्ति को समीकरण में लिखें',
+      'हर स्तंभ एक अज्ञात का है, और आख़िरी स्तंभ में दाएँ पक्ष हैं।',
+      'संवर्धित आव्यूह अक्षरों के बिना लिखा समीकरण निकाय ही है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

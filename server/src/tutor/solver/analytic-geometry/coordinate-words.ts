@@ -1,13 +1,15 @@
 /** The words of requests about points, lines and conics. */
 export const REQUEST_WORDS = {
   filler: `line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
-    (line|l|l_|line l_)[ ](1|2), the graph, its graph, a graph, their graphs, graphs, graph of, by plotting points, (slope|distance|midpoint|point-slope|vertex) formula,
-    [rectangular |cartesian ]coordinate (system|plane|grid), cartesian plane, plane, grid, curve, polynomial, rational, absolute value, exponential, logarithmic, radical, square root,
+    the graph, its graph, a graph, their graphs, graphs, graph of, by plotting points, (slope|distance|midpoint|point-slope|vertex) formula,
+    [rectangular |cartesian ]coordinate (system|plane|grid), cartesian plane, plane, grid, 
     simplest radical form, irrational answers, decimal approximation, approximate, based, or, and/or, located, lies, situated, graphing, (an|the) equation[s] (is|are) in slope-intercept form,
     each set of information, for y, in terms of x, whose equation is, with[ the] equation, (has|having)[ the] equation, from the equation, of (the|each|this)[ given| following] equation[s],
     each equation, given equation[s], following equation[s], given by, (with|using) integer coefficients, complet(e|ing) the square[s], in (each|either) case, in each part, label, unit[s],
     the endpoints and the midpoint, if (it|they) (do|does) not exist, (write|state) dne, (and |)where it occurs, discriminant, intercept method, properties of the standard form,
     recta[s], punto[s], segmento, la gráfica, extremos, 直线, 点, 两点, 线段, 坐标, 图象, 图像, रेखा, बिंदु, बिंदुओं, वाले, वाली, जिसकी, जिसका`,
+  otherCurve:
+    'curve, polynomial, rational, absolute value, exponential, logarithmic, radical, square root',
   through: `through, pass, passes, passing, go, goes, going, contain, contains, containing, between, from, join[s], joining, connect[s], connecting, [1 ]end[ ]point[s], un extremo, 一个端点, एक सिरा,
     (point|also) on the (circle|graph|line|parabola), pasa, entre, 经过, 过, 之间, 间, गुज़रने, गुजरने, जाने, बीच`,
   origin: 'origin, origen, 原点, मूल बिंदु',

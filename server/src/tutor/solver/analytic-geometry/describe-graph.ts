@@ -22,7 +22,7 @@ import {
 } from './slopes';
 
 /** Beside a given equation, these words name what is given or add nothing to the graph that every answer has. */
-const NAMING_KEYWORDS: Keyword[] = ['equation', 'parabola', 'whether', 'plot'];
+const NAMING_KEYWORDS: Keyword[] = ['equation', 'parabola', 'otherCurve', 'whether', 'plot'];
 const INTERCEPT_AXES = { xIntercept: ['x'], yIntercept: ['y'], intercepts: ['x', 'y'] } as const;
 
 function answerLineQuestion(
@@ -88,8 +88,8 @@ export function describeGraph(
       answer: statePoints(context, addPointTable(derivation, equation).points, [], []),
     };
   }
-  // The domain and the range alone are questions about a function.
-  if (questions.every((question) => question === 'domain')) return null;
+  const asksForConic = request.keywords.has('whether') && questions.includes('standardForm');
+  if (asksForConic || questions.join() === 'domain') return null;
 
   let slope: Slope | undefined;
   let parabola: ParabolaAnalysis | undefined;

@@ -16,7 +16,7 @@ import { getTerms, getVariables, isNumber } from '../../math/tree';
 import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import type { MethodResult } from '../core/method';
+import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { substituteAssignments } from '../equations/assignments';
@@ -50,6 +50,10 @@ import {
 
 const LINE_FORMS = ['pointSlopeForm', 'slopeInterceptForm', 'standardForm', 'generalForm'] as const;
 type LineForm = (typeof LINE_FORMS)[number];
+
+/** Other curves also pass through two points, so the text must speak of a line. */
+const LINE_WORD =
+  /line|slope|gradient|bisector|\bm ?=|recta|pendiente|mediatriz|直线|斜|平分线|रेखा|ढाल|समद्विभाजक/i;
 
 const [X, Y] = [createVariable('x'), createVariable('y')];
 
@@ -240,6 +244,7 @@ function findBisector(
 export function findLineEquation(
   { derivation }: PlaneContext,
   request: CoordinateRequest,
+  { sourceText }: Problem,
 ): MethodResult | null {
   const { keywords, namedPoints, values } = request;
   const namedForms = LINE_FORMS.filter((form) => keywords.has(form));
@@ -253,12 +258,14 @@ export function findLineEquation(
   ] as const;
   // "With the given slope and y-intercept" may describe values that the exercise gives as m and a point.
   const givenKeywords: Keyword[] = values.has('slope') ? ['yIntercept'] : [];
+  if (keywords.has('horizontal') || keywords.has('vertical')) givenKeywords.push('slope');
   if (
     !isRequested ||
     !asksOnly(request, 'equation', 'plot', ...LINE_FORMS, ...directionKeywords, ...givenKeywords)
   )
     return null;
-  if (!givesOnly(request, 'slope', 'xIntercept', 'yIntercept')) return null;
+  if (!LINE_WORD.test(sourceText) || !givesOnly(request, 'slope', 'xIntercept', 'yIntercept'))
+    return null;
 
   const givenPoints = [...[...namedPoints.values()].flat(), ...request.points];
   const points = givenPoints.map(readRationalPoint);

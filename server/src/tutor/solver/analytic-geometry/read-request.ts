@@ -4,7 +4,7 @@ import { formatText } from '../../math/format-text';
 import { containsVariable, getVariables, isNumber, substituteVariable } from '../../math/tree';
 import type { Problem } from '../core/method';
 import type { Operand } from '../equations/prose/operands';
-import { createProseReader } from '../equations/prose/read-prose';
+import { createTokenReader } from '../equations/prose/read-tokens';
 import { assertSupported, isEquation, requireValue } from '../equations/strategy';
 import { REQUEST_WORDS } from './coordinate-words';
 import type { Point } from './points';
@@ -59,7 +59,7 @@ const KEYWORDS_BY_LETTER: Record<string, Keyword> = {
 const SEGMENT_NAME = /^[A-Z]{2}$/;
 const [X, Y, ZERO] = [createVariable('x'), createVariable('y'), createRational(0)];
 
-const readProse = createProseReader<Keyword>(REQUEST_WORDS);
+const readProse = createTokenReader<Keyword>(REQUEST_WORDS);
 
 function addPoint(request: CoordinateRequest, point: Point, keyword: Keyword | null): void {
   const isOffAxis =
@@ -141,7 +141,9 @@ export function readCoordinateRequest(problem: Problem): CoordinateRequest | nul
     else if (token.tag === 'origin') addPoint(request, { x: ZERO, y: ZERO }, keyword);
     else if (token.tag === 'xAxis' || token.tag === 'yAxis') {
       assertSupported(
-        keyword === 'parallel' || keyword === 'perpendicular',
+        prose.hasKeyword('parallel', 'perpendicular') &&
+          keyword !== 'vertex' &&
+          keyword !== 'center',
         'an axis that gives a direction',
       );
       request.equations.push(createEquation(token.tag === 'xAxis' ? Y : X, ZERO));

@@ -4,14 +4,17 @@ import type { Area } from '../core/method';
 import { formatSigned } from '../core/random';
 import { createUnivariatePolynomial, multiplyPolynomials } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
+import { findConsecutiveIntegers } from './consecutive-integers';
 import { DISCRIMINANT_METHOD, solveDiscriminantRequest } from './discriminant';
+import { writeEquationFromRoots } from './equation-from-roots';
 import { EQUATION_METHOD, solveEquationRequest } from './equation-methods';
 import { FORMULA_METHOD, FORMULA_SENTENCE_METHOD } from './formula-methods';
 import { PERFECT_SQUARE_METHOD } from './perfect-square';
-import { SENTENCE_METHOD } from './sentences';
+import { solveSentence } from './sentences';
 import { testSolutions } from './test-solution';
 import { TRANSLATE_PHRASE_METHOD } from './translate-phrase';
 import { solveTrigonometricRequest } from './trigonometric/read-request';
+import { solveVariation } from './variation';
 import { findFunctionZeros, listPossibleZeros } from './zeros';
 
 const SOLVE_FOR_Y: Localized = {
@@ -36,7 +39,10 @@ export const EQUATIONS_AREA: Area = {
     findFunctionZeros,
     solveTrigonometricRequest,
     solveEquationRequest,
-    SENTENCE_METHOD,
+    solveVariation,
+    writeEquationFromRoots,
+    solveSentence,
+    findConsecutiveIntegers,
     TRANSLATE_PHRASE_METHOD,
   ],
   generators: {

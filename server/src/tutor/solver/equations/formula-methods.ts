@@ -17,8 +17,7 @@ import { solveEquation } from './solve-equation';
 import { solveForVariable } from './solve-for-variable';
 import { isComplexValue, isEquation } from './strategy';
 
-/** The letters of a named formula stand for positive quantities. */
-const MEASURE_FORMULA = /f[oó]rmula|公式|सूत्र|π/i;
+const FORMULA_WORD = /f[oó]rmula|公式|सूत्र/i;
 
 /** I = Prt takes dollars and years, so these units need no conversion. */
 const INTEREST_UNITS = /\$|(?<=\bt ?= ?[\d.]+) years?\b/g;
@@ -26,6 +25,12 @@ const INTEREST_UNITS = /\$|(?<=\bt ?= ?[\d.]+) years?\b/g;
 export function parseEquation(text: string | undefined): Relation | null {
   const line = tryParseLine(text ?? '');
   return isEquation(line) ? line : null;
+}
+
+/** The letters of a formula with π, or of a named formula with no sum, stand for positive quantities. */
+function isMeasureFormula(equation: Relation, sourceText: string): boolean {
+  const hasSum = containsNode(equation, ({ kind }) => kind === 'sum');
+  return sourceText.includes('π') || (FORMULA_WORD.test(sourceText) && !hasSum);
 }
 
 export function rearrangeFormula(
@@ -43,7 +48,8 @@ export function rearrangeFormula(
     equation,
     (node) => isEvenPower(node) && containsVariable(node, variable),
   );
-  if (hasEvenPower) solveLiteralQuadratic(derivation, variable, MEASURE_FORMULA.test(sourceText));
+  if (hasEvenPower)
+    solveLiteralQuadratic(derivation, variable, isMeasureFormula(equation, sourceText));
   else solveForVariable(derivation, variable);
   return { derivation, topicIds: ['rearranging-formulas'], problemMarkup: formatTex(equation) };
 }

@@ -41,7 +41,7 @@ export const COMPLEX_ROOTS = createInstruction(
 export const EQUATION_WORDS = createInstruction(
   `quadratic, polynomial, cubic, quartic, rational, radical, exponential, logarithmic, logarithm, absolute value,
    one-to-one property, one-to-one property of logarithms, with two radicals,
-   substitution,
+   substitution, state the solution,
    conditional, one-step, two-step, multi-step, multistep,
    for the given variable, for the indicated variable, missing number in, missing value in,
    using set notation, in set notation,
@@ -65,7 +65,7 @@ export const EQUATION_WORDS = createInstruction(
 );
 
 export const CLASSIFY = createInstruction(
-  `classify, as a conditional equation, an identity, or a contradiction, state the solution`,
+  `classify, as a conditional equation, an identity, or a contradiction`,
 );
 
 export const FORMULA_WORDS = createInstruction(

@@ -1,111 +1,95 @@
 import { ROOT_TEXT } from '../../locales/equations/roots';
-import {
-  createDifference,
-  createEquation,
-  createProduct,
-  createQuotient,
-  createRational,
-  createSum,
-  createVariable,
-} from '../../math/builders';
-import type { Expression } from '../../math/expression';
+import { createRelation } from '../../math/builders';
+import type { Relation, RelationOperator } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
-import { tryParseExpression } from '../../math/parse';
 import { getVariables } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { readNumeral } from '../core/numeral';
-import { createTemplateMethod } from '../core/template';
+import type { MethodResult, Problem } from '../core/method';
+import { extractRoundingRequest } from '../core/rounding-request';
+import { solveInequality } from '../inequalities/solve-inequality';
+import { readPhrase } from './read-phrase';
 import { solveEquation } from './solve-equation';
-import { readDifference } from './standard-form';
+import { isEquation } from './strategy';
 
-type Combine = (first: Expression, second: Expression) => Expression;
-
-const add: Combine = (first, second) => createSum([first, second]);
-const multiply: Combine = (first, second) =>
-  createProduct([first, second], readNumeral(second) ? 'dot' : 'implicit');
-
-/** The loosest binding comes first. "The sum of a and b" takes the rest of the phrase as b. */
-const BINARY_PHRASES: [RegExp, Combine][] = [
-  [/^(?:the )?sum of (.+?) and (.+)$/, add],
-  [/^(?:the )?difference (?:of|between) (.+?) and (.+)$/, createDifference],
-  [/^(?:the )?product of (.+?) and (.+)$/, multiply],
-  [/^(?:the )?(?:quotient|ratio) of (.+?) and (.+)$/, createQuotient],
-  [/^(\S+) (?:more than|added to) (.+)$/, (first, second) => add(second, first)],
+const MAX_SENTENCE_LENGTH = 160;
+const INTRODUCTION =
+  /^(?:(?:translate|the|given|english|to|into|an?|algebraic|equations?|inequality|or|and|then|solve|each|sentences?|it|number|word|problems?|following|system|of|find|solutions?|write|in|on|interval|notation|graph|line|using|(?:5|five)-step|method|procedure)[ .,:]+)+/;
+const QUESTION =
+  /[.,]? (?:(?:find|what (?:is|are)) (?:the|these|both)(?: 2)? (?:number|integer)s?|what are they)[.?]?$/;
+/** Longer verbs come first. "3 is 2 less than x" has a number between "is" and "less". */
+const VERBS: [string, RelationOperator][] = [
   [
-    /^(\S+) (?:less than|fewer than|subtracted from) (.+)$/,
-    (first, second) => createDifference(second, first),
+    'is (?:less than or equal to|at most|no (?:more|greater) than|not (?:more|greater) than)|≤',
+    '≤',
   ],
-  [/^(\S+) (?:times|×) (the (?:sum|difference) .+)$/, multiply],
-  [/^(.+) (?:plus|increased by|\+) (?!.* (?:minus|decreased by|diminished by|-) )(.+)$/, add],
-  [/^(.+) (?:minus|decreased by|diminished by|-) (.+)$/, createDifference],
-  [/^(.+) (?:divided by|÷) (\S+)$/, createQuotient],
-  [/^(\S+) (?:times|multiplied by|×|of) (.+)$/, multiply],
+  ['is (?:greater than or equal to|at least|no less than|not less than)|≥', '≥'],
+  ['is (?:less|lower|smaller|fewer) than|<', '<'],
+  ['is (?:greater|more|larger|higher) than|exceeds|>', '>'],
+  ['is equal to|is the same as|is|equals|gives|yields|results in|=', '='],
 ];
-const MULTIPLES: Record<string, number> = { twice: 2, double: 2, triple: 3, thrice: 3, half: 0.5 };
-const UNKNOWN = /^(?:a|the|some|the same|that|an unknown) number$|^itself$|^number$/;
-const OPERATION_WORD =
-  / (?:plus|minus|[-+÷]|increased|decreased|diminished|divided) | (?:times|×) [\d.]+$/;
+const PASSIVE_OPERATION =
+  /^(?:when |if )?(.+) is ((?:added to|subtracted from|(?:in|de)creased by|(?:divided|multiplied) by) .+?)(?:,| and|, and) the result is /;
 
-/** Reads an English phrase for an expression. Returns null when it is unknown or has two readings. */
-export function readPhrase(phrase: string): Expression | null {
-  if (phrase === 'half') return createRational(0.5);
-  if (UNKNOWN.test(phrase)) return createVariable('n');
-  if (/^-?(?:[\d./]*|\(\d+\/\d+\))(?:[a-z](?:\^\d)?)?$/.test(phrase))
-    return tryParseExpression(phrase);
-  // "The sum of a and b divided by 2" may divide the sum or only b.
-  if (
-    /(?:sum|difference|product|quotient|ratio) (?:of|between)/.test(phrase) &&
-    OPERATION_WORD.test(phrase)
-  )
-    return null;
-  if (/ than /.test(phrase) && OPERATION_WORD.test(phrase)) return null;
-  for (const [pattern, combine] of BINARY_PHRASES) {
-    const [first, second] = pattern.exec(phrase)?.slice(1).map(readPhrase) ?? [];
-    if (first !== undefined) return first && second ? combine(first, second) : null;
-  }
-  const [, word = '', rest = ''] = /^(\S+) (?:of )?(.+)$/.exec(phrase) ?? [];
-  const operand = Object.hasOwn(MULTIPLES, word) ? readPhrase(rest) : null;
-  return operand && multiply(createRational(MULTIPLES[word] ?? 1), operand);
+/** Returns the lowercase text of a number problem without its instruction and its closing question. */
+export function readNumberStory({ sourceText }: Problem): string {
+  const text = extractRoundingRequest(sourceText).remainder.toLowerCase().trim();
+  const introduction = INTRODUCTION.exec(text)?.[0] ?? '';
+  const storyStart = Math.max(introduction.lastIndexOf('.'), introduction.lastIndexOf(':')) + 1;
+  const hasBareInstruction = storyStart === 0 && /solve|translate/.test(introduction);
+  return text
+    .slice(hasBareInstruction ? introduction.length : storyStart)
+    .replace(QUESTION, '')
+    .replace(/[.?]$/, '')
+    .trim();
 }
 
-const INTRODUCTION =
-  '(?:(?:translate|the|given|english|to|into|an|algebraic|equation|and|then|solve|each|sentence|it|number|word|problem) )*';
-const QUESTION = String.raw`(?:[.,] (?:find|what is) the number)?`;
-const PHRASE = String.raw`[-+×÷/()a-z\d.\x20]+?`;
+/** Reads "phrase, verb, phrase". Returns null when a phrase is unknown or has two readings. */
+export function readSentence(sentence: string): Relation | null {
+  if (sentence.length > MAX_SENTENCE_LENGTH) return null;
+  const active = sentence
+    .replace(PASSIVE_OPERATION, '$1 $2 is ')
+    .replace(/^if /, '')
+    .replace(/number -(?=\d)/g, 'number - ');
+  for (const [verb, operator] of VERBS) {
+    const parts = active.split(new RegExp(` (?:${verb}) `));
+    if (parts.length === 1) continue;
+    const [left, right] = parts.map(readPhrase);
+    return left && right && parts.length === 2 ? createRelation(left, operator, right) : null;
+  }
+  return null;
+}
 
 /** Solves an English sentence such as "Three less than twice a number is 11". */
-export const SENTENCE_METHOD = createTemplateMethod(
-  [
-    `${INTRODUCTION}(?<left>${PHRASE}) (?:is equal to|is the same as|is|equals|gives|=) (?<right>${PHRASE})${QUESTION}`,
-  ],
-  ({ left = '', right = '' }, problem) => {
-    // "3 is less than x" is an inequality, and "x is 3" asks nothing.
-    if (!/[a-z]{2}|÷/i.test(left + right) || left.length + right.length > 160) return null;
-    const [leftSide, rightSide] = [left, right].map((phrase) =>
-      readPhrase(phrase.toLowerCase().replace(/number -(?=\d)/g, 'number - ')),
-    );
-    if (!leftSide || !rightSide) return null;
-    const equation = createEquation(leftSide, rightSide);
-    const [variable] = getVariables(equation);
-    if (!variable || !readDifference(equation)) return null;
-    const derivation = new Derivation(problem.learner, equation);
-    derivation.addStep({
-      line: equation,
-      relation: 'start',
-      text: ROOT_TEXT.translateSentence,
-      parameters: { variable },
-    });
-    const isTranslationOnly =
-      /translate/i.test(problem.sourceText) && !/solve|find|what/i.test(problem.sourceText);
-    if (!isTranslationOnly) return solveEquation(equation, problem, {}, derivation);
+export function solveSentence(problem: Problem): MethodResult | null {
+  const { sourceText, learner } = problem;
+  if (!/ (?:is|equals|gives|yields|results|exceeds|[=<>≤≥]) /i.test(sourceText)) return null;
+  const story = readNumberStory(problem);
+  // "x is 3" asks nothing.
+  const relation = /[a-z]{2}.* [a-z]{2}|[×÷]|[a-z]{2}.*[=<>≤≥]|[=<>≤≥].*[a-z]{2}/.test(story)
+    ? readSentence(story)
+    : null;
+  const [variable] = relation ? getVariables(relation) : [];
+  if (!relation || !variable) return null;
+  const derivation = new Derivation(learner, relation);
+  derivation.addStep({
+    line: relation,
+    relation: 'start',
+    text: ROOT_TEXT.translateSentence,
+    parameters: { variable },
+  });
+  if (/translate/i.test(sourceText) && !/solve|find|what/i.test(sourceText)) {
+    const answer = {
+      ...createLineAnswer(relation, learner.language),
+      values: [formatAscii(relation)],
+    };
     return {
       derivation,
-      topicIds: ['linear-equations'],
-      answer: {
-        ...createLineAnswer(equation, problem.learner.language),
-        values: [formatAscii(equation)],
-      },
+      topicIds: [isEquation(relation) ? 'linear-equations' : 'inequalities'],
+      answer,
     };
-  },
-);
+  }
+  return isEquation(relation)
+    ? solveEquation(relation, problem, { numberSet: 'real' }, derivation)
+    : solveInequality(relation, problem, /interval notation/i.test(sourceText), derivation);
+}

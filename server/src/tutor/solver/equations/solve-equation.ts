@@ -2,25 +2,22 @@ import type { Diagram } from '../../diagrams/diagram-schema';
 import { getGradeLevel, type Learner } from '../../learner';
 import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { ROOT_TEXT } from '../../locales/equations/roots';
-import { createRelation } from '../../math/builders';
 import type { Expression, Line, Relation } from '../../math/expression';
-import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
-import { containsNode, getVariables, substituteVariable } from '../../math/tree';
+import { containsNode, getVariables } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
-import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { Derivation } from '../core/derivation';
 import { createFunctionGraph } from '../core/function-graph';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { runUnlessUnsupported } from '../core/template';
 import { isolateTerm } from '../linear/isolate-term';
-import { addSubstitutionCheck } from '../linear/solve-linear-equation';
 import { getDegree, type Polynomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { hasVariableDenominator } from '../rational-expressions/rules';
+import { approximateRoots, checkRoot, sortRoots } from './check-roots';
 import { findCandidateRoots } from './find-roots';
 import { solveRationalIdentity } from './rational-equations';
 import { splitLinearFactors } from './rational-function';
@@ -30,13 +27,11 @@ import {
   createRootLine,
   getIrrationalParts,
   isComplexValue,
-  requireValue,
   type QuadraticMethod,
 } from './strategy';
 
 /** Complex numbers are taught from this grade on. */
 const COMPLEX_GRADE_LEVEL = 11;
-const SAME_ROOT_TOLERANCE = 1e-12;
 
 export interface EquationRequest {
   quadraticMethod?: QuadraticMethod;
@@ -54,55 +49,6 @@ function getTopicId(equation: Relation, polynomial: Polynomial | null): TopicId 
   return part.kind === 'power' && !readNumeral(part.exponent)
     ? 'exponential-equations'
     : 'radical-equations';
-}
-
-/** Removes repeated values and sorts the real ones in ascending order, before the complex ones. */
-export function sortRoots(roots: Expression[]): Expression[] {
-  const realRoots = roots
-    .filter((root) => !isComplexValue(root))
-    .map((root) => ({ root, value: evaluateNumeric(root) }))
-    .sort((first, second) => first.value - second.value);
-  const distinctRoots = realRoots.filter(
-    ({ value }, index) =>
-      !(
-        value - (realRoots[index - 1]?.value ?? -Infinity) <=
-        SAME_ROOT_TOLERANCE * Math.abs(value)
-      ),
-  );
-  return [...distinctRoots.map(({ root }) => root), ...roots.filter(isComplexValue)];
-}
-
-/** Substitutes `root` into the original `equation` in a step of its own. Returns null for an extraneous root. */
-export function checkRoot(
-  derivation: Derivation,
-  equation: Relation,
-  variable: string,
-  root: Expression,
-): Line | null {
-  const substituted = substituteVariable(equation, variable, root);
-  const isDefined = [substituted.left, substituted.right].every((side) =>
-    Number.isFinite(evaluateNumeric(side)),
-  );
-  const truthValue = isDefined && evaluateClosedStatement(substituted);
-  if (requireValue(typeof truthValue === 'boolean' ? truthValue : null, 'a decidable check')) {
-    return addSubstitutionCheck(derivation, equation, variable, root);
-  }
-  const parameters = { value: root };
-  derivation.addStep(
-    isDefined
-      ? {
-          claim: createRelation(substituted.left, '≠', substituted.right),
-          changedNodes: [root],
-          text: ROOT_TEXT.rejectUnequal,
-          parameters,
-        }
-      : {
-          markup: formatTex({ ...substituted, operator: '≠' }, [root]),
-          text: ROOT_TEXT.rejectUndefined,
-          parameters,
-        },
-  );
-  return null;
 }
 
 function createRootGraph(
@@ -140,10 +86,11 @@ function chooseNumberSet(
 /** Solves an equation in one variable, and confirms the roots against the equation as it was given. */
 export function solveEquation(
   equation: Relation,
-  { learner }: Problem,
+  problem: Problem,
   request: EquationRequest = {},
-  derivation = new Derivation(learner, equation),
+  derivation = new Derivation(problem.learner, equation),
 ): MethodResult | null {
+  const { learner } = problem;
   const [variable, ...otherVariables] = getVariables(equation);
   const hasCalculus = containsNode(equation, ({ kind }) =>
     ['derivative', 'integral', 'limit'].includes(kind),
@@ -208,7 +155,7 @@ export function solveEquation(
         markup: null,
         isRounded: true,
       }
-    : undefined;
+    : approximateRoots(derivation, equation, roots, problem);
   return {
     derivation,
     topicIds,

@@ -118,8 +118,12 @@ export function simplifyRightSide(derivation: Derivation): Expression {
   const relation = getRelation(derivation);
   const result = simplifyExpression(relation.right);
   const isLonger =
-    containsNode(result, ({ kind }) => kind === 'logarithm') &&
-    getNodes(result).length >= getNodes(relation.right).length;
+    containsNode(
+      result,
+      (node) =>
+        node.kind === 'logarithm' ||
+        (node.kind === 'power' && readNumeral(node.exponent)?.form === 'decimal'),
+    ) && getNodes(result).length >= getNodes(relation.right).length;
   if (isLonger || isWrittenAlike(result, relation.right)) return relation.right;
   derivation.addStep({
     line: { ...relation, right: result },

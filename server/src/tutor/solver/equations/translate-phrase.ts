@@ -8,7 +8,7 @@ import { readNumeral } from '../core/numeral';
 import { createTemplateMethod } from '../core/template';
 import { evaluateForGrade } from '../elementary/written-methods';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
-import { readPhrase } from './sentences';
+import { readPhrase } from './read-phrase';
 
 const TRANSLATE =
   'translate (?:(?:the|each|following|given|english|word|phrases?) )*(?:in)?to (?:an )?(?:algebraic )?expressions?(?: and (?:then )?simplify)?';

@@ -14,6 +14,7 @@ import {
   type SolvingRequest,
 } from '../equations/prose/solving-request';
 import { INEQUALITY_WORDS, INTERVAL_NOTATION } from './instructions';
+import { combineIntervals } from './interval-sets';
 import { solveInequality } from './solve-inequality';
 
 const INEQUALITY_METHOD: LineMethod = {
@@ -64,7 +65,7 @@ function solveInequalityRequest(problem: Problem): MethodResult | null {
 
 export const INEQUALITIES_AREA: Area = {
   lineMethods: [INEQUALITY_METHOD],
-  textMethods: [solveInequalityRequest],
+  textMethods: [solveInequalityRequest, combineIntervals],
   generators: {
     inequalities(random) {
       const coefficient = random.pickItem([2, 3, 4, 5, -2, -3]);

@@ -13,6 +13,7 @@ import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
 import { containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
+import { REVERSED_OPERATORS } from '../../verifier/compare-residuals';
 import { removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
@@ -28,7 +29,7 @@ import {
   requireValue,
   startCase,
 } from '../equations/strategy';
-import { getRelation, removeCoefficient, REVERSED_OPERATORS } from '../linear/inverse-operations';
+import { getRelation, removeCoefficient } from '../linear/inverse-operations';
 import { isolateTerm } from '../linear/isolate-term';
 import { getDegree } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';

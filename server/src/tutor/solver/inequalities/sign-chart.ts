@@ -12,6 +12,7 @@ import { getResidual } from '../../verifier/line-features';
 import { removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { createTableDiagram } from '../core/table-diagram';
+import { sortRoots } from '../equations/check-roots';
 import { getDiscriminant, getQuadraticRoots, readQuadratic } from '../equations/quadratic-roots';
 import {
   readRationalFunction,
@@ -19,7 +20,6 @@ import {
   writeFactored,
   type RationalFunction,
 } from '../equations/rational-function';
-import { sortRoots } from '../equations/solve-equation';
 import { moveTermsLeft, readDifference, writeStandardForm } from '../equations/standard-form';
 import { assertSupported, requireValue } from '../equations/strategy';
 import { factorSide } from '../factoring/factorization';

@@ -10,8 +10,8 @@ import { verifyStep } from '../../verifier/verify-step';
 import { Derivation } from '../core/derivation';
 import { createTableDiagram } from '../core/table-diagram';
 import { isAbsoluteValue } from '../equations/absolute-value-equations';
+import { sortRoots } from '../equations/check-roots';
 import { findCandidateRoots } from '../equations/find-roots';
-import { sortRoots } from '../equations/solve-equation';
 import { assertSupported } from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import {

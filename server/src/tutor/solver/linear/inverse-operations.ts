@@ -9,25 +9,16 @@ import {
   createSum,
   createVariable,
 } from '../../math/builders';
-import type { Expression, Relation, RelationOperator } from '../../math/expression';
+import type { Expression, Relation } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { isInteger, isNegative } from '../../math/rational';
 import { containsNode, getTerms, mapChildren } from '../../math/tree';
+import { REVERSED_OPERATORS } from '../../verifier/compare-residuals';
 import { removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { isFractionForm, readNumeral } from '../core/numeral';
 import { splitTerm } from '../core/term';
 import { createBalanceScale } from './balance-scale';
-
-export const REVERSED_OPERATORS: Record<RelationOperator, RelationOperator> = {
-  '=': '=',
-  '≠': '≠',
-  '≈': '≈',
-  '<': '>',
-  '≤': '≥',
-  '>': '<',
-  '≥': '≤',
-};
 
 export function getRelation({ line }: Derivation): Relation {
   if (line.kind !== 'relation')

@@ -13,9 +13,11 @@ import {
 } from '../equations/prose/solving-request';
 import { createMonomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
+import { solveAugmentedMatrix, writeAugmentedMatrix } from './augmented-matrices';
 import { CLASSIFY_SYSTEM_METHOD, classifySystem } from './classify-system';
 import { SYSTEM_METHODS, SYSTEM_WORDS } from './instructions';
 import { solveLiteralSystem } from './literal-systems';
+import { findNumberPair } from './number-pairs';
 import { solveSystem, type SystemMethod } from './solve-system';
 
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
@@ -78,7 +80,7 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
 
 export const SYSTEMS_AREA: Area = {
   lineMethods: [SYSTEM_METHOD, CLASSIFY_SYSTEM_METHOD],
-  textMethods: [solveSystemRequest],
+  textMethods: [solveAugmentedMatrix, writeAugmentedMatrix, solveSystemRequest, findNumberPair],
   generators: {
     'systems-of-equations'(random) {
       const [x, y] = [random.pickNonZero(6), random.pickNonZero(6)];

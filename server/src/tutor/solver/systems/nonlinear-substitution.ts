@@ -10,8 +10,8 @@ import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { getResidual } from '../../verifier/line-features';
 import { splitTerm } from '../core/term';
 import { formatAssignments, substituteAssignments } from '../equations/assignments';
+import { sortRoots } from '../equations/check-roots';
 import { findCandidateRoots } from '../equations/find-roots';
-import { sortRoots } from '../equations/solve-equation';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { readDifference } from '../equations/standard-form';
 import {

@@ -8,8 +8,8 @@ import {
   substituteAssignments,
   type Assignments,
 } from '../equations/assignments';
+import { sortRoots } from '../equations/check-roots';
 import { findCandidateRoots } from '../equations/find-roots';
-import { sortRoots } from '../equations/solve-equation';
 import { createJunction, requireValue, startCase } from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import { getDegree, getPolynomialVariables } from '../polynomials/polynomial';

@@ -7,7 +7,7 @@ test.each([
   ['Slope of the line through (1, 2) and (5, 10)', 'm = 2'],
   ['slope of x = 3', 'Undefined'],
   ['slope of a line perpendicular to y = 2x + 1', 'm = −1/2'],
-  ['Find the slope and y-intercept of 3x+y=5', 'm = −3, (0, 5)'],
+  ['Find the slope and y-intercept of 3x+y=5', 'Slope: m = −3; y-intercept: (0, 5)'],
   ['Find the intercepts of 3x+2y=12', '(4, 0), (0, 6)'],
   ['Write 2x+4y=8 in slope-intercept form', 'y = −(1/2)x + 2'],
   ['Find the equation of the line with slope 3 and y-intercept -2', 'y = 3x − 2'],
@@ -24,7 +24,7 @@ test.each([
   ['midpoint of (1, 2) and (4, -6)', '(5/2, −2)'],
   ['vertex of y=2x^2-4x+1', '(1, −1)'],
   ['Write y=2x^2-4x+1 in vertex form', 'y = 2(x − 1)² − 1'],
-  ['Find the center and radius of the circle x^2+y^2+6x-2y+1=0', '(−3, 1), r = 3'],
+  ['Find the center and radius of the circle x^2+y^2+6x-2y+1=0', 'Center: (−3, 1); Radius: r = 3'],
   ['Write the equation of the circle with center (2, -1) and radius 3', '(x − 2)² + (y + 1)² = 9'],
 ])('%s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
@@ -36,7 +36,6 @@ test('a graph is drawn through the points of its table', () => {
 });
 
 test.each([
-  'Find the equation of the perpendicular bisector of (1, 2) and (3, 4)',
   'Find the equation of the quadratic function whose graph passes through (1, 2) and (3, 4)',
   'distance from (1, 2) to the line y=2x',
   'slope of the line through (1, 2) and (1, 2)',

@@ -24,7 +24,7 @@ export const GENERAL_WORDS = [
    function[s], formula[s], form, fraction[s], decimal[s], radical form, notation, variable[s], unknown[s], letter[s], (1|2|3|4) (variable|unknown)[s],
    (this|these|the next|the following) (1|2|3|4|5|6|7|8|9|1(0|1|2|3|4|5|6|7|8|9)|20|25|30) (problems|exercises), of your (choice|choosing), you (choose|like|prefer|wish),
    if any, if (it|they|any|1) exist[s], (in|to) (simplest|lowest) terms, satisfy, satisfies, satisfying, help[s],
-   dado[s], dada[s], indica, usa, utiliza, aplica, mediante, metodo, por, al, a, cuando, todas, todos, funcion, forma, variable[s], incognita[s], o,
+   como, dado[s], dada[s], indica, usa, utiliza, aplica, mediante, metodo, por, al, a, cuando, todas, todos, funcion, forma, variable[s], incognita[s], o,
    当, 时, 则, 设, 在, 中, 上, 所有, 全部, 函数, 关于, 利用, 这个, 该, 且, 及, 并且, 方法,
    सभी, जब, जहाँ, पर, द्वारा, विधि, फलन, दिए गए, दी गई, प्रत्येक, हो`,
 ].join(',');

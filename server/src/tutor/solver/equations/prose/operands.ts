@@ -24,6 +24,9 @@ const COORDINATE_NAMES = /^\((?:x(?:_\d)?, ?y(?:_\d)?(?:, ?z)?|h, ?k)\)$/;
 const LIST = /^(?<opening>[([])(?<content>.*[,;].*)(?<closing>[)\]])$/;
 /** The sign of "slope = 2" and of "m = undefined", and blanks for answers, as in "m = _ b = _". */
 const LOOSE_EQUALS_SIGN = /^= ?|^(?:[a-z] ?= ?_* ?)+$/i;
+/** Only a space separates the equation from the value in "2x = 6 x = 3" and in "2x = 6 3". */
+const GAP_BETWEEN_PIECES = /(?<=[=<>≤≥].*[\w)]) (?=[a-z] ?=[^=]+$)|(?<=[=<>≤≥].*\d) (?=[\d.]+ *$)/i;
+const CALL = /[a-z]{2,}\([^()]*\)/g;
 const SEPARATOR = /^(?:[,;:。।¿]|\.(?!\d)|\?(?! ?[-+=]))/;
 
 /** Returns the index of the bracket that closes the one at `start`, or -1. */
@@ -35,6 +38,11 @@ function findClosingBracket(text: string, start: number): number {
     if (depth === 0) return index;
   }
   return -1;
+}
+
+/** Tests for one pair of brackets around several items. The comma in "(1 + root(x, 3))" does not count. */
+function isList(text: string): boolean {
+  return findClosingBracket(text, 0) === text.length - 1 && LIST.test(text.replace(CALL, ''));
 }
 
 /**
@@ -51,7 +59,7 @@ export function splitMathRun(run: string): string[] {
     const enclosesWords =
       (character === '(' && run.slice(index + 1).trim() === '') ||
       (character === ')' && piece.trim() === '');
-    if (LIST.test(group)) {
+    if (isList(group) && !/[a-z]{2}$/.test(piece)) {
       pieces.push(piece.replace(POINT_NAME, ''), COORDINATE_NAMES.test(group) ? '' : group);
       piece = '';
     } else if (group) piece += group;
@@ -62,6 +70,7 @@ export function splitMathRun(run: string): string[] {
     index = Math.max(index, end);
   }
   return [...pieces, piece]
+    .flatMap((text) => text.trim().split(GAP_BETWEEN_PIECES))
     .map((text) => text.trim().replace(LOOSE_EQUALS_SIGN, ''))
     .filter(Boolean);
 }
@@ -105,7 +114,7 @@ function readList(piece: string): Operand[] | null {
 
 /** Reads one result of `splitMathRun`. Returns null when it is not math. */
 export function readOperands(piece: string, definitions: Definitions): Operand[] | null {
-  if (LIST.test(piece)) return readList(piece);
+  if (isList(piece)) return readList(piece);
   const { name, variable, body } = DEFINITION.exec(piece)?.groups ?? {};
   if (name && variable && body && definitions.get(`${name}(${variable})`) === body) {
     const expression = tryParseExpression(body);

@@ -4,7 +4,7 @@ import type { Problem } from '../../core/method';
 import { createJunction, isEquation, isSolvedFor } from '../strategy';
 import type { Operand } from './operands';
 import type { ProseRequest } from './prose-request';
-import { createProseReader } from './read-prose';
+import { createTokenReader } from './read-tokens';
 import { SOLVING_WORDS } from './solving-words';
 
 export type SolvingKeyword = Exclude<keyof typeof SOLVING_WORDS, 'filler'>;
@@ -19,7 +19,7 @@ export const SOLVE_WORD =
 const SOLUTION_WORD = /solution|\broots?\b|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
 const REQUEST_MARK = /[=<>≤≥≠]|zero|roots|discriminant|ceros|ra[ií]ces|零点|शून्यक/i;
 
-const readRequest = createProseReader<SolvingKeyword>(SOLVING_WORDS);
+const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS);
 
 export function readSolvingRequest(problem: Problem): SolvingRequest | null {
   return REQUEST_MARK.test(problem.sourceText) ? readRequest(problem) : null;

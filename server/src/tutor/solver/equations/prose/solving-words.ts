@@ -37,7 +37,7 @@ export const SOLVING_WORDS = {
      (as|in) [an ]ordered (pair|triple)[s], ordered (pair|triple)[s], point[s], coordinates, x-value[s], y-value[s], (approximate|approximation|approximations), (1|one) solution for,
      (the|a|given|each|following|indicated) number[s] (is|are|given), in addition, lie[s], within, interval, over, restricting your attention to, look for opportunities to,
      triangular form, matrix form, back[ |-]substitution, coefficient matrix, and/or, if the system has (infinite|infinitely many) solutions, parametric (form|solution[s]),
-     (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×| x | by )(2|3), ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
+     (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×| x | by )(2|3), line up the columns, etc, simultaneously manipulating, educated guess, based on your knowledge of arithmetic, if you can, ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
   ),
   or: 'or, o, 或, या',
   termsOf: 'in terms of, en términos de, en función de',
@@ -69,6 +69,9 @@ export const SOLVING_WORDS = {
     `(number|type|types|kind|nature|number and (type|types|kind|nature))[ of][ the][ real| distinct| distinct real] (${ROOTS}|x-intercepts),
      how many[ real| distinct| distinct real] (${ROOTS}|x-intercepts), and what (type|kind), (describe|discuss|comment on) the nature of the ${ROOTS}`,
   ),
+  /** No method allows this: the answer would be the name of a method. */
+  methodChoice:
+    '(identify|name|state|which|what)[ is][ the][ most appropriate| most convenient| best| easiest] (method|technique), more convenient',
   doNotSolve: '(do not|you do not need to|without)[ actually] (solve|solving)',
   intervalNotation: listPhrases(INTERVAL_NOTATION, 'interval form, (using|as) intervals'),
   graph:
@@ -99,7 +102,7 @@ export const SOLVING_WORDS = {
   ),
   rowReduction: listPhrases(
     SYSTEM_METHODS.rowReduction,
-    "matrix, augmented matri(x|ces), gauss[ |-]jordan[ elimination], gauss's method, row[ |-]reduce, row-reducing, [reduced ]row[ |-]echelon form, elementary row operations",
+    "matrix, augmented matri(x|ces), gauss[ |-]jordan[ elimination], gauss's method, row[ |-]reduce, row-reducing, [reduced ]row[ |-]echelon form, elementary row operations, matrices, matriz aumentada, 增广矩阵, संवर्धित आव्यूह",
   ),
   cramer: listPhrases(SYSTEM_METHODS.cramer, 'cramer’s rule'),
   inverseMatrix: listPhrases(SYSTEM_METHODS.inverseMatrix, '[1 ]matrix inverse, inverses'),

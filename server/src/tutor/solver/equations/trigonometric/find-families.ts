@@ -11,9 +11,9 @@ import { isLinearIn } from '../../linear/isolate-term';
 import { createForm } from '../../symbolic/create-form';
 import { expandForm, isWrittenAlike } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
+import { sortRoots } from '../check-roots';
 import { addZeroProductSteps, findZeroProduct } from '../common-factor';
 import { createEquationContext } from '../find-roots';
-import { sortRoots } from '../solve-equation';
 import { undoNextOperation } from '../solve-for-variable';
 import { moveTermsLeft } from '../standard-form';
 import { assertSupported, countOccurrences, simplifyRightSide, startCase } from '../strategy';
@@ -61,9 +61,12 @@ function applyIdentity(derivation: Derivation): void {
     if (!result) continue;
     derivation.addStep({ line: createEquation(result, right), text });
     const expanded = writeForm(expandForm(createForm(result)));
-    if (
+    const hasBrackets =
       result.kind === 'sum' &&
-      result.terms.some((term) => splitTerm(term).factors.some(({ kind }) => kind === 'sum'))
+      result.terms.some((term) => splitTerm(term).factors.some(({ kind }) => kind === 'sum'));
+    if (
+      hasBrackets ||
+      getTrigonometricCalls(expanded).length < getTrigonometricCalls(result).length
     ) {
       derivation.addStep({
         line: createEquation(expanded, right),

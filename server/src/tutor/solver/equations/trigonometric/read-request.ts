@@ -1,8 +1,14 @@
+import { getGradeLevel } from '../../../learner';
+import { TRIGONOMETRIC_EQUATION_TEXT } from '../../../locales/equations/trigonometric';
 import { createCall, createRational } from '../../../math/builders';
+import type { Relation } from '../../../math/expression';
+import { formatTex } from '../../../math/format-tex';
+import { formatText } from '../../../math/format-text';
 import { containsVariable, getTerms } from '../../../math/tree';
 import { isPeriodic } from '../../../verifier/line-features';
 import type { MethodResult, Problem } from '../../core/method';
 import { readNumeral } from '../../core/numeral';
+import { readInterval } from '../../inequalities/interval-sets';
 import { createBound, type Bound, type Interval } from '../../inequalities/intervals';
 import { hasDegreeSign } from '../../trigonometry/angle';
 import type { ProseToken } from '../prose/prose-request';
@@ -13,12 +19,15 @@ import {
   SOLVING_KEYWORDS,
   STATEMENT_OPERANDS,
   type SolvingKeyword,
+  type SolvingRequest,
 } from '../prose/solving-request';
 import { assertSupported, isEquation, requireValue } from '../strategy';
 import { getTrigonometricCalls } from './identities';
 import { solveTrigonometricEquation } from './solve-trigonometric';
 
 const FUNCTION_NAME = /sin|sen|cos|tan|sec|csc|cot/i;
+const ALL_SOLUTIONS = /\ball\b|general|todas|所有|全部|सभी/i;
+const RADIAN_GRADE_LEVEL = 11;
 const KEYWORDS = [
   ...SOLVING_KEYWORDS,
   'degrees',
@@ -34,13 +43,8 @@ const MIN_DEGREE_BOUND = 90;
 
 /** Reads "[0, 2π)", "(0, π)" or "0 ≤ θ < 2π". */
 function readDomain(token: ProseToken<SolvingKeyword>): Interval[] {
-  if (token.kind === 'interval') return [token.interval];
-  if (token.kind === 'tuple') {
-    const [lower, upper, ...others] = token.coordinates.map((bound) => createBound(bound, false));
-    return [
-      requireValue(lower && upper && others.length === 0 ? { lower, upper } : null, 'an interval'),
-    ];
-  }
+  if (token.kind === 'interval' || token.kind === 'tuple')
+    return [requireValue(readInterval(token), 'an interval')];
   if (token.kind !== 'statement' || token.statement.kind !== 'between') return [];
   const { lower, lowerOperator, middle, upperOperator, upper } = token.statement;
   assertSupported(
@@ -64,6 +68,21 @@ function markDegrees({ lower, upper }: Interval): Interval {
   return { lower: mark(lower), upper: mark(upper) };
 }
 
+/** Before radians are taught, and when "the angle" is asked for, the angle is that of a right triangle. */
+function assumesAcuteAngle(
+  equation: Relation,
+  { sourceText, learner }: Problem,
+  request: SolvingRequest,
+): boolean {
+  if (
+    ALL_SOLUTIONS.test(sourceText) ||
+    request.hasKeyword('radians') ||
+    formatText(equation).includes('π')
+  )
+    return false;
+  return getGradeLevel(learner.grade) < RADIAN_GRADE_LEVEL || /\bthe angle\b/i.test(sourceText);
+}
+
 export function solveTrigonometricRequest(problem: Problem): MethodResult | null {
   const request = FUNCTION_NAME.test(problem.sourceText) ? readSolvingRequest(problem) : null;
   if (!request?.hasOnly(KEYWORDS, [...STATEMENT_OPERANDS, 'interval', 'tuple'])) return null;
@@ -75,7 +94,8 @@ export function solveTrigonometricRequest(problem: Problem): MethodResult | null
   if (!isRequested || !unknowns.every((name) => containsVariable(equation, name))) return null;
 
   const domains = request.tokens.flatMap(readDomain).map(markDegrees);
-  if (request.hasKeyword('acute')) {
+  const isAcuteAssumed = domains.length === 0 && assumesAcuteAngle(equation, problem, request);
+  if (request.hasKeyword('acute') || isAcuteAssumed) {
     domains.push(
       markDegrees({
         lower: createBound(createRational(0), false),
@@ -97,10 +117,12 @@ export function solveTrigonometricRequest(problem: Problem): MethodResult | null
     getTerms(argument).some(readNumeral),
   );
   if (usesDegrees && hasUnmarkedOffset) return null;
-  return solveTrigonometricEquation(
-    equation,
-    problem,
-    domain,
-    usesDegrees && !request.hasKeyword('radians') ? 'degrees' : 'radians',
-  );
+  const unit = usesDegrees && !request.hasKeyword('radians') ? 'degrees' : 'radians';
+  const result = solveTrigonometricEquation(equation, problem, domain, unit);
+  if (!isAcuteAssumed) return result;
+  result?.derivation.steps.unshift({
+    markup: formatTex(equation),
+    text: TRIGONOMETRIC_EQUATION_TEXT.assumeAcuteAngle,
+  });
+  return result?.answer?.values.length ? result : null;
 }

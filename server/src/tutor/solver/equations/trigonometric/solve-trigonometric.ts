@@ -30,7 +30,7 @@ import { createRadianForm } from '../../symbolic/create-form';
 import { simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { readAngle, type Angle } from '../../trigonometry/angle';
-import { sortRoots } from '../solve-equation';
+import { sortRoots } from '../check-roots';
 import { assertSupported, createJunction, isComplexValue } from '../strategy';
 import {
   writeFamily,

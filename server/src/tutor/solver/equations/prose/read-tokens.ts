@@ -15,6 +15,14 @@ const TARGET_BEFORE_LINE = /(?<=\bfor [a-zθ])(?= (?:[\d(√|]|[a-z](?![a-z])))/
 /** "x ≠ 3, -3" is two conditions. */
 const EXCLUDED_VALUES =
   /(?<![-+*/^] ?)(?<=^|[ |:,])([a-z]) ?≠ ?(-?\d+(?:\/\d+)?(?:, ?-?\d+(?:\/\d+)?)*)(?= *(?:$|\.(?!\d)|[;})]|,? [a-z]{2}))/gi;
+const LINE_NUMBER =
+  /(?<=\bline) [12](?=:| (?:and|is|passes|goes|contains)\b|[.?](?: |$))|\bL_?[12]:/gi;
+const REAL_MEMBER = String.raw`[a-z] ?∈ ?(?:\\mathbb\{R\}|ℝ|R)`;
+/** "{x | x > 1}" and "{x : x ∈ ℝ, x > 1}" stand for their condition. */
+const SET_BUILDER = new RegExp(
+  String.raw`\{ ?(?:${REAL_MEMBER}|[a-z]) ?[|:] ?(?:${REAL_MEMBER}[,;])?(?<condition>[^{}]+?) ?\}`,
+  'g',
+);
 const LETTER_RUN = /^[a-zñ]+/i;
 const FOLLOWS_OPERATOR =
   /(?:[-+=*/^<>≤≥·×÷√] ?|[\d)_]|\b(?:sin|cos|tan|sec|csc|cot|log|ln)(?:\^\d)? )$/;
@@ -25,8 +33,9 @@ const AFTER_ARTICLE =
 
 /** Tests whether a short word, such as "by" in "ax + by = c", is a product of variables. */
 function isOperand(word: string, before: string, after: string, language: Language): boolean {
+  if (/\d$/.test(word) && /^(?:[\w(^/]|\.\d| ?[-+*=<>≤≥])/.test(after)) return true;
   if (/^\d/.test(word)) return FOLLOWS_OPERATOR.test(before) || /\.$/.test(before);
-  if (!/^[a-z]{1,2}$/i.test(word)) return false;
+  if (!/^[a-z]{1,2}$/i.test(word)) return word === 'root' && after.startsWith('(');
   if (FOLLOWS_OPERATOR.test(before) || PRECEDES_OPERATOR.test(after)) return true;
   if (word.length === 2) return false;
   if (/a/i.test(word)) return language === 'en' && !AFTER_ARTICLE.test(after);
@@ -68,7 +77,7 @@ function scanText<Tag extends string>(
  * syntax of a `Lexicon`, and its `filler` adds to `GENERAL_WORDS`. The reader returns null when the
  * text has any other word, and reads a problem only once.
  */
-export function createProseReader<Tag extends string>(
+export function createTokenReader<Tag extends string>(
   phrasesByTag: Record<Tag | 'filler', string>,
 ): (problem: Problem) => ProseRequest<Tag> | null {
   const lexicon = new Lexicon({
@@ -82,7 +91,9 @@ export function createProseReader<Tag extends string>(
     const text = extractRoundingRequest(foldAccents(sourceText))
       .remainder.replace(/\(s\)(?<=[a-z]{3}\(s\))/g, 's')
       .replace(/\b([xy]) ?- ?(?=intercept|axis|coordinate|value)/gi, '$1-')
+      .replace(SET_BUILDER, '; $<condition>;')
       .replace(PART_LABEL, ';')
+      .replace(LINE_NUMBER, '')
       .replace(TARGET_BEFORE_LINE, ':')
       .replace(EXCLUDED_VALUES, (_match, name: string, values: string) =>
         values

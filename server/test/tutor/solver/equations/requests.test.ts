@@ -1,0 +1,106 @@
+import { describe, expect, test } from 'vitest';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
+
+describe('math anywhere in the request', () => {
+  test.each([
+    [
+      'Use the method of extraction of roots to solve each of the equations. 3x^2 = 75',
+      'x = −5 or x = 5',
+    ],
+    ['Solve 4x - 3 = 9 by any convenient technique, then state the solution set.', 'x = 3'],
+    ['Solve for w P = 2l + 2w', 'w = (P − 2l)/2'],
+    ['Solve T = a + b for a. Find the value of a when T = 31 and b = 12.', 'a = 19'],
+    ['Solve the linear equation in two variables: y = 7x + 2, if x = 3', 'x = 3, y = 23'],
+    ['Given g(t) = t^2 - 5t, solve g(t) = 6.', 't = −1 or t = 6'],
+    ['f(x) = 3x - 1 and g(x) = x + 7. Solve f(x) = g(x).', 'x = 4'],
+    ['Solve x - 2/x = 1, x ≠ 0', 'x = −1 or x = 2'],
+    [
+      'Write "identity", "contradiction" or "conditional", and solve: 3(m + 1) = 3m + 2',
+      'No solution (a contradiction)',
+    ],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+describe('testing values and points', () => {
+  test.each([
+    [
+      'Determine whether the ordered pair is a solution to the inequality y > 2x - 3: (1, 4)',
+      'Yes',
+    ],
+    ['Determine whether each number is a solution of the equation. 3k + 2 = 17 4', 'No'],
+    ['Verify that the given value is a solution. 5n - 1 = 9, n = 2', 'Yes'],
+    [
+      'Which of the points are solutions of x + 2y = 7? (1, 3), (2, 2)',
+      'x = 1, y = 3: Yes; x = 2, y = 2: No',
+    ],
+    ['Is (3, 8) on the graph of f(x) = x^2 - 1?', 'Yes'],
+    ['Is 5 a solution of -1 < x - 2 < 3?', 'No'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+describe('zeros of a function', () => {
+  test.each([
+    [
+      'Find the zeros of f(x) = (x + 4)^2 (x - 1)^3 and give the multiplicity of each.',
+      'x = −4 (multiplicity 2), x = 1 (multiplicity 3)',
+    ],
+    [
+      'Find the real zeros and factor the polynomial: x^3 - x^2 - 5x + 5, c = 1',
+      'x = −√5 or x = 1 or x = √5; (x − 1)(x + √5)(x − √5)',
+    ],
+    ['List all possible rational zeros of f(x) = 3x^3 + x - 2', '±1, ±2, ±1/3, ±2/3'],
+    ['Write a quadratic equation with solutions -4 and 2/3', '3x² + 10x − 8 = 0'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+describe('discriminants', () => {
+  test.each([
+    [
+      'Find the discriminant of 2x^2 + x - 3 = 0 and state how many real solutions there are.',
+      '25; 2 real solutions',
+    ],
+    [
+      'Use the discriminant to decide how many x-intercepts the graph of y = x^2 - 8x + 16 has.',
+      '1 real solution',
+    ],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+describe('formulas that are quadratic in the unknown', () => {
+  test.each([
+    ['Solve (x - a)^2 = b for x', 'x = −√b + a or x = √b + a'],
+    ['Solve t^2 + kt = 3 for t', 't = (−k − √(k² + 12))/2 or t = (−k + √(k² + 12))/2'],
+    ['Solve the formula p^2 + q^2 = w^2 for q', 'q = −√(w² − p²) or q = √(w² − p²)'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+test.each([
+  ['es', 'Halla los ceros de f(x) = x^2 - 7x + 10', ['2', '5']],
+  ['zh', '求函数 f(x) = x^2 - 7x + 10 的零点', ['2', '5']],
+  ['hi', 'f(x) = x^2 - 7x + 10 के शून्यक ज्ञात कीजिए', ['2', '5']],
+])('in %s: %s', (language, text, expected) => {
+  expect(getAnswerValues(text, { language })).toEqual(expected);
+});
+
+test.each([
+  'Find the sum of the solutions of x^2 - 5x + 6 = 0',
+  'Find the positive solution of x^2 = 9',
+  'Find the extraneous solution of sqrt(x + 2) = x',
+  'Do not solve 2x + 1 = 7',
+  'Identify the most appropriate method to use to solve x^2 + 7x + 12 = 0',
+  'Solve x^2 = 4, x ≠ 2',
+  'Find the real zeros of x^3 - x^2 - 5x + 5, c = 2',
+  'Find the rational zeros of x^3 - x^2 - 5x + 5',
+])('"%s" is unsupported', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -1,0 +1,68 @@
+import { describe, expect, test } from 'vitest';
+import { getSolution, getSolveResult } from '../solver-helpers';
+
+describe('dependent and rectangular systems', () => {
+  test.each([
+    ['3x + 6y = 9; x + 2y = 3', 'Infinitely many solutions: x = −2y + 3'],
+    [
+      'Solve by Gaussian elimination: x + y + z = 4; x - y + 3z = 2; 2x + 4z = 6',
+      'Infinitely many solutions: x = −2z + 3, y = z + 1',
+    ],
+    ['x + y + z = 1; x + y = 2', 'Infinitely many solutions: x = −y + 2, z = −1'],
+    ['x + y = 5; x - y = 1; 2x + y = 8', 'x = 3, y = 2'],
+    ['x + y = 5; x - y = 1; 2x + y = 9', 'No solution'],
+    ['a + b + c + d = 10; a - b = 1; b - c = 1; c - d = 1', 'a = 4, b = 3, c = 2, d = 1'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+describe('letters as coefficients', () => {
+  test.each([
+    ['x + y = p; x - y = q', 'x = (p + q)/2, y = (p − q)/2'],
+    ['Solve for x and y: x + ay = 2; x + by = 2', 'x = 2, y = 0'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+describe('equations that are not linear', () => {
+  test.each([
+    ['x^2 + y^2 = 13; xy = 6', '(x, y) = (−3, −2), (−2, −3), (2, 3), (3, 2)'],
+    ['y = sqrt(x); y = x - 2', 'x = 4, y = 2'],
+    ['Find the points of intersection of f(x) = x^2 and g(x) = x + 2', '(x, y) = (−1, 1), (2, 4)'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+describe('augmented matrices', () => {
+  test.each([
+    ['Write the system as an augmented matrix: 2x - y = 5; 3y = x + 1', '[[2, −1, 5], [−1, 3, 1]]'],
+    ['Solve the system with the augmented matrix [[1, 1, 7], [1, -1, 1]]', 'x = 4, y = 3'],
+    [
+      'Write the system of equations for the augmented matrix [[1, 2, 7], [0, 3, 1]]',
+      'x + 2y = 7, 3y = 1',
+    ],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+describe('a class and a solution', () => {
+  test.each([
+    [
+      'Solve the system and classify it as consistent or inconsistent: x + y = 9; x - y = 1',
+      'One solution: consistent and independent; x = 5, y = 4',
+    ],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
+test.each(['P = 2l + 2w; l = 3', "Solve by Cramer's rule: x + y + z = 1; x - y = 2"])(
+  '"%s" is unsupported',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);
