@@ -279,4 +279,48 @@ export const MEASURE_TEXT = {
       'π के अंक कभी खत्म नहीं होते। दशमलव के साथ 3.14 और भिन्नों के साथ 22/7 ठीक रहता है।',
     ],
   },
+  squareLegs: {
+    en: [
+      'Square the two shorter sides',
+      'We add the squares of the two shorter sides: {fact}.',
+      'In a right triangle, this sum equals the square of the longest side.',
+    ],
+    es: [
+      'Eleva al cuadrado los lados menores',
+      'Sumamos los cuadrados de los dos lados menores: {fact}.',
+      'En un triángulo rectángulo, esta suma es igual al cuadrado del lado mayor.',
+    ],
+    zh: [
+      '求两条较短边的平方和',
+      '把两条较短边的平方相加：{fact}。',
+      '直角三角形中，这个和等于最长边的平方。',
+    ],
+    hi: [
+      'दोनों छोटी भुजाओं का वर्ग करें',
+      'दोनों छोटी भुजाओं के वर्ग जोड़ते हैं: {fact}।',
+      'समकोण त्रिभुज में यह योग सबसे लंबी भुजा के वर्ग के बराबर होता है।',
+    ],
+  },
+  squareLongestSide: {
+    en: [
+      'Compare with the longest side',
+      'For the longest side, {fact}. The triangle is a right triangle exactly when the two results are equal.',
+      'This is the converse of the Pythagorean theorem.',
+    ],
+    es: [
+      'Compara con el lado mayor',
+      'Para el lado mayor, {fact}. El triángulo es rectángulo solo si los dos resultados son iguales.',
+      'Este es el recíproco del teorema de Pitágoras.',
+    ],
+    zh: [
+      '与最长边比较',
+      '对最长边，{fact}。两个结果相等时才是直角三角形。',
+      '这是勾股定理的逆定理。',
+    ],
+    hi: [
+      'सबसे लंबी भुजा से तुलना करें',
+      'सबसे लंबी भुजा के लिए {fact}। त्रिभुज तभी समकोण है जब दोनों परिणाम बराबर हों।',
+      'यह पाइथागोरस प्रमेय का विलोम है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

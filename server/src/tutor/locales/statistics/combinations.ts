@@ -201,4 +201,26 @@ export const COMBINATION_TEXT = {
       'इस गिनती में रिक्त समुच्चय और पूरा समुच्चय भी शामिल हैं।',
     ],
   },
+  substituteCounts: {
+    en: [
+      'Put in the counts',
+      'We replace each count by its value and get {expression}.',
+      'What is left is ordinary arithmetic.',
+    ],
+    es: [
+      'Sustituye los valores',
+      'Sustituimos cada número combinatorio por su valor y obtenemos {expression}.',
+      'Lo que queda es aritmética corriente.',
+    ],
+    zh: [
+      '代入各值',
+      '把每个排列数或组合数换成它的值，得到 {expression}。',
+      '剩下的就是普通的四则运算。',
+    ],
+    hi: [
+      'मान रखें',
+      'हर गिनती की जगह उसका मान रखने पर {expression} मिलता है।',
+      'अब केवल साधारण अंकगणित बचा है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

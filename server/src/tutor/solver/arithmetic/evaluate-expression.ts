@@ -16,8 +16,19 @@ const ARITHMETIC_WORDS = createInstruction(
   `order of operations, pemdas, bodmas, fraction, fractions, integers, decimals, numbers, mixed numbers,
    rules for order of operations, whole numbers, signed numbers, rational numbers, real numbers,
    pair of integers, numerical, arithmetic, power, powers, root, roots, indicated, operation, operations,
-   properties of zero, by converting the mixed numbers to improper fractions,
+   properties of zero, decimal, mixed fractions, power of 10, by the given power of 10,
    fracción, fracciones, orden de las operaciones, jerarquía de operaciones, 分数, 脱式, भिन्न`,
+);
+
+/** The steps do this with every mixed number, and with a decimal beside a fraction. */
+export const BY_IMPROPER_FRACTIONS = createInstruction(
+  ['converting', 'first converting', 'changing', 'first changing']
+    .flatMap((verb) => [
+      `${verb} the mixed numbers to improper fractions`,
+      `${verb} each mixed fraction to an improper fraction`,
+      `${verb} the decimal into a fraction`,
+    ])
+    .join(),
 );
 
 type Operation = 'addition' | 'subtraction' | 'multiplication' | 'division';
@@ -93,7 +104,7 @@ export function evaluateExpression(expression: Expression, problem: Problem): Me
 }
 
 export const ARITHMETIC_METHOD: LineMethod = {
-  instructions: [...OPERATION_INSTRUCTIONS, LOWEST_TERMS, ARITHMETIC_WORDS],
+  instructions: [...OPERATION_INSTRUCTIONS, LOWEST_TERMS, BY_IMPROPER_FRACTIONS, ARITHMETIC_WORDS],
   solveLine: (problem) =>
     isStatement(problem.line) ? null : evaluateExpression(problem.line, problem),
 };

@@ -12,6 +12,7 @@ import { NUMBER_NAME_METHODS } from './number-names';
 import { PATTERN_METHOD } from './patterns';
 import { getPlaceName } from './place-value';
 import { PLACE_VALUE_METHODS } from './place-value-methods';
+import { REMAINDER_METHOD } from './remainders';
 import { ROUND_TO_MULTIPLE_METHOD } from './round-to-multiple';
 import { ROUND_LINE_METHOD, roundByText, roundToEachPlace } from './rounding';
 import { WORD_FORM_METHODS } from './word-forms';
@@ -24,6 +25,7 @@ export const ELEMENTARY_AREA: Area = {
     roundByText,
     ROUND_TO_MULTIPLE_METHOD,
     PATTERN_METHOD,
+    REMAINDER_METHOD,
     NEIGHBOUR_METHOD,
     ...COMPARISON_METHODS,
     ...PLACE_VALUE_METHODS,

@@ -4,6 +4,7 @@ import { createRelation } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
+import { tryParseLine } from '../../math/parse';
 import { createListAnswer, formatListTex } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -12,7 +13,7 @@ import { readNumberList, splitList } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
 import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
-import { parseCapture } from '../core/template';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import {
   addCommonFormSteps,
   addComparisonSteps,
@@ -58,12 +59,13 @@ const readComparisonPhrases = createPhraseReader([
   ORDER,
   NUMBER_WORDS,
   createInstruction(
-    'fill in, fill in the blank, insert, place, fill in the blanks, replace, correct, appropriate, proper, symbol, symbols, sign, signs, relationship, inequality symbol, either, in place of, between, make the statement true, make a true statement, box, blank, in, to, completa, con, 填上, 填',
+    'enter, shaded, in order that, so that, resulting, inequality, is a true statement, fill in, fill in the blank, insert, place, fill in the blanks, replace, correct, appropriate, proper, symbol, symbols, sign, signs, relationship, inequality symbol, either, in place of, between, make the statement true, make a true statement, box, blank, in, to, completa, con, 填上, 填',
   ),
 ]);
 
 /** "using <, > or =" */
-const SYMBOL_LIST = /\(?["“]?[<>=]["”]?(?:[,;]? ?(?:or |o |或|या )?["“]?[<>=]["”]?){1,2}\)?/;
+const SYMBOL_LIST =
+  /< or the symbol >|\(?["“]?[<>=]["”]?(?:[,;]? ?(?:or |o |或|या )?["“]?[<>=]["”]?){1,2}\)?/;
 const BLANK = / ?[_○◯] ?| \? /;
 
 function compareExpressions(
@@ -203,4 +205,31 @@ export const TRUTH_METHOD: LineMethod = {
   },
 };
 
-export const COMPARISON_METHODS: TextMethod[] = [compareNumbers, ORDER_METHOD, EXTREME_METHOD];
+/** "Which statement is true? 3 < 5 or 3 > 5". */
+const TRUE_STATEMENT_METHOD = createTemplateMethod(
+  [String.raw`which (?:(?:of|the|2|given|following) )*statements? is true\?? {first} or {second}`],
+  (captures, problem) => {
+    const [first, second] = [captures.first, captures.second].map((text) =>
+      tryParseLine(text ?? ''),
+    );
+    if (first?.kind !== 'relation' || second?.kind !== 'relation') return null;
+    const [derivation, relation] = compareExpressions(first.left, first.right, problem);
+    const isListed = [first, second].some(
+      (statement) => formatText(statement) === formatText(relation),
+    );
+    const hasSameSides = formatText({ ...second, operator: first.operator }) === formatText(first);
+    if (!isListed || !hasSameSides) return null;
+    return {
+      derivation,
+      topicIds: ['comparing-numbers'],
+      answer: createLineAnswer(relation, problem.learner.language),
+    };
+  },
+);
+
+export const COMPARISON_METHODS: TextMethod[] = [
+  TRUE_STATEMENT_METHOD,
+  compareNumbers,
+  ORDER_METHOD,
+  EXTREME_METHOD,
+];

@@ -59,6 +59,11 @@ const CLAUSES: BinaryPhrase[] = [
     (first, second) =>
       getExactValue(first)?.lt(getExactValue(second) ?? 0) ? divide(second, first) : null,
   ],
+  [
+    /^(?:what |which )?number (?:is |lies )?(?:exactly )?(?:half|mid)way between /,
+    / and /g,
+    (first, second) => divide(createOperation('+', [first, second]), createRational(2)),
+  ],
   [/^increase /, / by /g, add],
   [/^(?:decrease|reduce) /, / by /g, subtract],
   [/^quotient (?:when|if) /, / is divided by /g, divide],
@@ -76,8 +81,8 @@ const CLAUSES: BinaryPhrase[] = [
 type ListPhrase = readonly [prefix: RegExp, operator: Operator];
 
 const NOUN_LISTS: ListPhrase[] = [
-  [/^(?:sum|total) of /, '+'],
-  [/^product of /, '×'],
+  [/^(?:sum|total) of (?:(?:given |following )?numbers[.:] )?/, '+'],
+  [/^product of (?:(?:given |following )?numbers[.:] )?/, '×'],
 ];
 const CLAUSE_LISTS: ListPhrase[] = [
   [
@@ -91,7 +96,7 @@ const LIST_SEPARATOR = /,? and |[,;] /g;
 const UNARY_PHRASES: [prefix: RegExp, apply: (operand: Expression) => Expression][] = [
   [/^(?:twice|double)(?: of)? /, (operand) => createOperation('×', [operand, createRational(2)])],
   [/^triple(?: of)? /, (operand) => createOperation('×', [operand, createRational(3)])],
-  [/^(?:a )?half of /, (operand) => createOperation('÷', [operand, createRational(2)])],
+  [/^(?:(?:a )?half of|halve) /, (operand) => createOperation('÷', [operand, createRational(2)])],
   [/^(?:a )?third of /, (operand) => createOperation('÷', [operand, createRational(3)])],
   [/^(?:a )?quarter of /, (operand) => createOperation('÷', [operand, createRational(4)])],
   [/^square of /, (operand) => createPower(operand, createRational(2))],
@@ -158,7 +163,7 @@ function readOperands(phrase: string): Expression[] {
  * has exactly one reading.
  */
 export function readOperationPhrase(text: string): Expression | null {
-  const phrase = text.toLowerCase().replace(/\bthe (?:numbers? )?/g, '');
+  const phrase = text.toLowerCase().replace(/\bthe (?:numbers? (?=[-\d]))?/g, '');
   const isShort =
     phrase.split(' ').length <= MAX_WORD_COUNT &&
     (phrase.match(/\d[\d./ ]*/g) ?? []).length <= MAX_NUMBER_COUNT;

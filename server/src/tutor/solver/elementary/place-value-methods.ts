@@ -106,7 +106,14 @@ const EXPANDED_FORM = createInstruction(
 );
 
 const EXPANDED_FORM_METHOD = createPhraseMethod(
-  { required: [EXPANDED_FORM], optional: [createInstruction('number, número, 写出')] },
+  {
+    required: [EXPANDED_FORM],
+    optional: [
+      createInstruction(
+        'number, numbers, integer, whole number, decimal, decimal number, número, 写出',
+      ),
+    ],
+  },
   ({ remainder }, { learner }) => {
     const value = parseDecimal(remainder);
     const derivation = new Derivation(learner, createDecimal(value));

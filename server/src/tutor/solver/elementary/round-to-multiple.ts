@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 import { PLACE_TEXT } from '../../locales/elementary/place-value';
-import { createDecimal } from '../../math/builders';
+import { createDecimal, createMixedNumber } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { isNegative, isZero, roundToPlaces } from '../../math/rational';

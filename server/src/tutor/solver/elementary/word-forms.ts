@@ -64,10 +64,11 @@ function evaluateOperation(
 }
 
 const OPERATION_KEYWORD =
-  /\b(?:of|add|sums?|additions?|subtract|take|multiply|divided?|than|by|to|from|between|twice|double|triple)\b/i;
+  /\b(?:of|add|sums?|additions?|subtract|take|multiply|divided?|than|by|to|from|between|twice|halve|double|triple)\b/i;
 const TRANSLATION_REQUEST =
   /^translate [a-z ]*?and (?:then )?simplify(?: it)?(?: if possible)?[.:, ]*/i;
-const QUESTION = /^(?:what|which) number is |,? is what(?: number)?$/i;
+const QUESTION =
+  /^(?:what|which) number is (?!(?:exactly )?(?:half|mid)way)|,? is what(?: number)?$/i;
 
 function evaluateEnglishPhrase(problem: Problem): MethodResult | null {
   if (!OPERATION_KEYWORD.test(problem.text)) return null;

@@ -46,7 +46,7 @@ const PRIME = createInstruction('prime, primo, 质数, 素数, अभाज्�
 const COMPOSITE = createInstruction('composite, compuesto, 合数, भाज्य');
 const QUESTION_WORDS = createInstruction(
   `whether, or, identify, as, es, un, o, 是, 是不是, 还是, 吗, क्या, एक, या,
-   tell, state, decide, classify, which, are, which are`,
+   tell, state, decide, classify, neither, which, are, which are`,
 );
 
 function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | null {

@@ -5,6 +5,7 @@ import type { Random } from '../core/random';
 import { solveMissingAngle } from './angles';
 import { POLYGON_ANGLE_METHODS } from './polygon-angles';
 import { solveMeasures } from './solve-measures';
+import { RIGHT_TRIANGLE_TEST_METHOD } from './test-right-triangle';
 
 export function createPracticeGenerator(
   name: keyof typeof GEOMETRY_PRACTICE,
@@ -32,7 +33,12 @@ function pickSides(random: Random): TextParameters {
 
 export const GEOMETRY_AREA: Area = {
   lineMethods: [],
-  textMethods: [solveMeasures, solveMissingAngle, ...POLYGON_ANGLE_METHODS],
+  textMethods: [
+    solveMeasures,
+    solveMissingAngle,
+    ...POLYGON_ANGLE_METHODS,
+    RIGHT_TRIANGLE_TEST_METHOD,
+  ],
   generators: {
     perimeter: createPracticeGenerator('perimeter', pickSides),
     area: createPracticeGenerator('area', pickSides),

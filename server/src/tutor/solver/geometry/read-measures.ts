@@ -166,7 +166,9 @@ export function readMeasureRequest(sourceText: string): MeasureRequest | null {
   const angle = extractAngle(
     remainder.replace(FRACTION_REMARK, '').replace(APPROXIMATION, '').replace(PI_REQUEST, ' '),
   );
-  const text = nameLetteredSides(angle.text).replace(SIDE_COUNT, '');
+  const text = nameLetteredSides(angle.text)
+    .replace(SIDE_COUNT, '')
+    .replace(/\bb_?[12] ?=/g, 'base');
   if (text.includes('#')) return null;
   const quantities = findQuantities(text).map((quantity) => includePi(quantity, text));
   const marked = quantities.reduceRight(

@@ -30,6 +30,13 @@ export function nameLetteredSides(text: string): string {
 export function putNamesFirst(text: string): string {
   return text
     .replace(
+      /(?:with|having) the (?:given|following) (?:length and width|base and height|length, width,? and height)(?= ?[.:])/,
+      '',
+    )
+    .replace(/pyramid (?:with|has) a square base (?:of |with )?/, 'square pyramid with ')
+    .replace(/(?:triangular|hexagonal|pentagonal) (?=prism|pyramid)/, '')
+    .replace(/(?<=prism.*base area.*)length(?= (?:of |is )?#)/, 'height')
+    .replace(
       /with the (?:given|following) (radius|diameter|side|edge)(?: lengths?)? ?[.:][ .]*(?=#)/,
       '$1 ',
     )

@@ -18,7 +18,7 @@ const HAS_LITERAL =
 const ACCENT = /\\(?:vec|hat|overrightarrow)\s*\{?(?:\\([ij])math|([a-z]+))\}?/gi;
 /** A literal that an operator follows is only the start of an expression. */
 const DEFINITION =
-  /(?<![\w^])(?<![-+*×·] ?)(?<name>[a-z](?:_\d)?)\s*=\s*(?<literal>m_\d+)(?!\d|\s*[*×^]|\s*(?:[-+]\s*[\d./]*\s*)?m_)/gi;
+  /(?<![\w^])(?<![-+*×·] ?)(?!m_\d)(?<name>[a-z](?:_\d)?)\s*=\s*(?<literal>m_\d+)(?!\d|\s*[*×^]|\s*(?:[-+]\s*[\d./]*\s*)?m_)/gi;
 
 const IDENTITY = /(?<![a-z\\])I(?: ?_?([2-5]))(?![\d,])|(?<=[-+=\d] ?)I(?![A-Za-z\d]| ?=)/g;
 

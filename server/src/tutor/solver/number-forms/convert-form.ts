@@ -5,7 +5,7 @@ import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { containsNode, getNodes, isStatement } from '../../math/tree';
-import { writeAsMixedNumber } from '../arithmetic/evaluate-expression';
+import { BY_IMPROPER_FRACTIONS, writeAsMixedNumber } from '../arithmetic/evaluate-expression';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { copySign, removeSign } from '../arithmetic/signs';
 import type { Answer } from '../core/answers';
@@ -29,7 +29,7 @@ import {
 
 export const CONVERT = createInstruction(
   `convert, change, rewrite, turn, number, numbers, all fractions, convierte, convertir, pasa, transforma,
-   use repeating decimals, be sure to reduce, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, rational number, rational numbers, fractional numbers,
+   use repeating decimals, be sure to reduce, repeating bar, notation, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, rational number, rational numbers, fractional numbers,
    número, बदलिए, बदलो, बदलें`,
 );
 export const TO_DECIMAL = createInstruction(
@@ -84,7 +84,7 @@ const SOURCE_NOUNS: [Instruction, (node: Expression) => boolean][] = [
   ],
   [
     createInstruction(
-      'fraction, fractions, improper fraction, improper fractions, mixed number, mixed numbers, mixed fraction, fraction or mixed number, complex fraction, complex fractions, fracción',
+      'fraction, fractions, improper fraction, improper fractions, mixed number, mixed numbers, mixed fraction, mixed fractions, fraction or mixed number, complex fraction, complex fractions, fracción',
     ),
     (node) => node.kind === 'mixedNumber' || node.kind === 'quotient',
   ],
@@ -166,6 +166,7 @@ export const NUMBER_FORM_METHOD: LineMethod = {
   instructions: [
     CONVERT,
     LOWEST_TERMS,
+    BY_IMPROPER_FRACTIONS,
     PERCENT_PRECISION,
     ...PLACE_COUNTS,
     ...OPERATION_INSTRUCTIONS,

@@ -3,7 +3,7 @@ import { createEquation, createFraction, createQuotient } from '../../math/build
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
-import { getLcm } from '../../math/rational';
+import { getLcm, isNegative } from '../../math/rational';
 import { createFractionBars } from '../arithmetic/diagrams';
 import { copySign } from '../arithmetic/signs';
 import { createListAnswer, createYesNoAnswer } from '../core/answers';
@@ -21,6 +21,8 @@ const MAX_FRACTION_COUNT = 6;
 
 function parseFraction(text: string | undefined): Numeral {
   const numeral = parseNumeral(text);
+  if (numeral.form === 'integer' && !isNegative(numeral.value))
+    return { ...numeral, node: createFraction(numeral.numerator, 1n) };
   if (numeral.form !== 'fraction') {
     throw new MathError('unsupported', 'Expected a fraction');
   }

@@ -4,6 +4,7 @@ import { PERCENT_METHODS } from './percent-methods';
 import { PERCENT_PROPORTION_METHOD } from './percent-proportion';
 import { solvePriceChange } from './price-changes';
 import { solveProportion } from './proportions';
+import { QUANTITY_PART_METHOD } from './quantity-parts';
 import { RATIO_METHODS } from './ratio-methods';
 import { UNIT_RATE_METHOD } from './unit-rate';
 
@@ -15,6 +16,7 @@ export const PERCENTS_AREA: Area = {
     solveProportion,
     ...RATIO_METHODS,
     UNIT_RATE_METHOD,
+    QUANTITY_PART_METHOD,
     solveInterest,
     solvePriceChange,
   ],

@@ -18,10 +18,8 @@ import { applyRules } from '../core/rewrite';
 import { createTemplateMethod } from '../core/template';
 import { TO_FRACTION } from '../number-forms/convert-form';
 import { addFractionSteps } from '../number-forms/form-steps';
-import { addConversionSteps } from '../units/conversion-steps';
-import { parseQuantity, type Quantity } from '../units/quantity';
-import { isTemperatureScale } from '../units/temperature';
-import { getUnitScale } from '../units/unit';
+import { convertToCommonUnit } from '../units/common-unit';
+import { parseQuantity } from '../units/quantity';
 import { parseAmount } from './amounts';
 import { readRate, type RateTerm } from './unit-rate';
 
@@ -45,7 +43,7 @@ function parseRatio(text = ''): Numeral[] {
   return terms;
 }
 
-function writeRatioAsFraction(
+export function writeRatioAsFraction(
   derivation: Derivation,
   first: Expression,
   second: Expression,
@@ -60,8 +58,7 @@ function writeRatioAsFraction(
   return { derivation, topicIds: ['ratios-and-rates'] };
 }
 
-function simplifyRatio(terms: Numeral[], { learner }: Problem): MethodResult {
-  const derivation = new Derivation(learner);
+function simplifyRatio(derivation: Derivation, terms: Numeral[]): MethodResult {
   const original = terms.map(({ value }) => value);
   const total = original.reduce((sum, value) => sum.add(value));
   function addRatioStep(values: bigint[], text: RuleText, factor: bigint): void {
@@ -94,16 +91,15 @@ const QUANTITY_RATIO_METHOD = createPhraseMethod(
     required: [RATIO],
     optional: [LOWEST_TERMS, TO_FRACTION, createInstruction('first length to the second length')],
   },
-  ({ remainder }, problem) => {
-    const quantities = remainder.split(/:| to | a /).map(parseQuantity);
-    const [first, second] = quantities;
-    if (!first?.unit.length || !second || quantities.length > 2) return null;
-    if (isTemperatureScale(first.unit) || first.value.lte(0) || second.value.lte(0)) return null;
-    const unit = getUnitScale(first.unit).lt(getUnitScale(second.unit)) ? first.unit : second.unit;
+  ({ remainder, hasInstruction }, problem) => {
+    const [first = null, second = null, third] = remainder.split(/:| to | a /).map(parseQuantity);
+    if (!first?.unit.length || third !== undefined) return null;
     const derivation = new Derivation(problem.learner);
-    const convert = (quantity: Quantity): Expression =>
-      createDecimal(addConversionSteps(derivation, quantity, unit).value);
-    return writeRatioAsFraction(derivation, convert(first), convert(second));
+    const terms = convertToCommonUnit(derivation, first, second);
+    if (!terms || terms.some(({ value }) => value.lte(0))) return null;
+    return remainder.includes(':') && !hasInstruction(TO_FRACTION)
+      ? simplifyRatio(derivation, terms)
+      : writeRatioAsFraction(derivation, terms[0].node, terms[1].node);
   },
 );
 
@@ -139,7 +135,8 @@ function solveRatio(problem: Problem): MethodResult | null {
     return null;
   const terms = parseRatio(reading.remainder);
   const [first, second, third] = terms;
-  if (!reading.hasInstruction(TO_FRACTION)) return simplifyRatio(terms, problem);
+  if (!reading.hasInstruction(TO_FRACTION))
+    return simplifyRatio(new Derivation(problem.learner), terms);
   return first && second && !third
     ? writeRatioAsFraction(new Derivation(problem.learner), first.node, second.node)
     : null;

@@ -7,6 +7,7 @@ import { FACTORIAL_METHOD, SELECTION_METHODS } from './combinatorics';
 import { COUNTING_METHODS } from './counting';
 import { describeData } from './describe-data';
 import type { Statistic } from './read-statistics';
+import { evaluateSelections } from './selection-expressions';
 import { WEIGHTED_MEAN_METHOD } from './weighted-mean';
 import { findValueFromZScore, findZScore } from './z-score';
 
@@ -42,6 +43,7 @@ export const STATISTICS_AREA: Area = {
     findZScore,
     findBinomialProbability,
     ...SELECTION_METHODS,
+    evaluateSelections,
     ...COUNTING_METHODS,
     WEIGHTED_MEAN_METHOD,
   ],

@@ -17,7 +17,7 @@ import { createTemplateMethod, type Captures } from '../core/template';
 import { createFactorProduct, createRange } from '../factors/primes';
 
 const MAX_WRITTEN_FACTOR_COUNT = 12;
-const MAX_ITEM_COUNT = 200;
+export const MAX_ITEM_COUNT = 200;
 
 function isFactorial(node: Expression): node is Expression & { kind: 'call' } {
   return node.kind === 'call' && node.name === 'factorial';

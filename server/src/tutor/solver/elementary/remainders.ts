@@ -1,0 +1,37 @@
+import { createRational } from '../../math/builders';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import { createFact } from '../core/facts';
+import { createTemplateMethod } from '../core/template';
+import { parseWholeNumber } from '../factors/primes';
+import { divideWithRemainder } from './divide-numbers';
+
+const DIVISION = '(?:when|if|of|from) {dividend} (?:is divided by|÷) {divisor}';
+
+/** The capture `only` is set when the quotient is not asked for. */
+export const REMAINDER_METHOD = createTemplateMethod(
+  [
+    `quotient and (?:the )?remainder ${DIVISION}`,
+    `(?<only>remainder) ${DIVISION}`,
+    'divide {dividend} by {divisor} and (?:find|give|write|state) the (?:quotient and (?:the )?)?remainder',
+    '(?:cociente y (?:el )?(?:resto|residuo)|(?<only>resto|residuo)) (?:de|al dividir|de dividir) {dividend} ÷ {divisor}',
+    String.raw`{dividend}\s?÷\s?{divisor}的(?:商和余数|(?<only>余数))`,
+    '{dividend} को {divisor} से भाग देने पर (?:भागफल और शेषफल|(?<only>शेषफल))',
+  ],
+  (captures, { learner }) => {
+    const [dividend, divisor] = [
+      BigInt(parseWholeNumber(captures.dividend)),
+      BigInt(parseWholeNumber(captures.divisor)),
+    ];
+    if (dividend < divisor) return null;
+    const derivation = new Derivation(learner, createFact('÷', [dividend, divisor], 0).left);
+    const answer = divideWithRemainder(derivation, dividend, divisor);
+    return {
+      derivation,
+      topicIds: ['division'],
+      answer: captures.only
+        ? createLineAnswer(createRational(dividend % divisor), learner.language)
+        : answer,
+    };
+  },
+);

@@ -1,0 +1,65 @@
+import { MEASURE_TEXT } from '../../locales/geometry/measures';
+import {
+  createDecimal,
+  createEquation,
+  createPower,
+  createRational,
+  createSum,
+} from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import { createYesNoAnswer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { splitList } from '../core/number-list';
+import { createTemplateMethod, parseCapture } from '../core/template';
+import { requireValue } from '../equations/strategy';
+import { simplifyExpression } from '../symbolic/simplify';
+
+const SIDES = String.raw`(?<sides>(?:[\d.,;/\s√]|and|y|[cm]?m|in|ft|和|और)+?)`;
+const WHETHER = '(?:is|whether|if)';
+
+/** Applies the converse of the Pythagorean theorem to three sides in one unit. */
+export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
+  [
+    `${WHETHER} (?:a|the) triangle with (?:sides|side lengths)(?: of)?(?: lengths?)? ${SIDES} (?:is )?a right(?:-angled)? triangle`,
+    `(?:do|can|whether|if) (?:the )?(?:sides |side lengths |lengths )?${SIDES} (?:can )?(?:form|make|be the sides of) a right(?:-angled)? triangle`,
+    `es rectangulo (?:un|el) triangulo de lados ${SIDES}`,
+    `(?:三边|边长)(?:分别)?为${SIDES}的三角形是直角三角形吗`,
+    `क्या ${SIDES} भुजाओं वाला त्रिभुज समकोण(?: त्रिभुज)? है`,
+  ],
+  ({ sides: text = '' }, { learner }) => {
+    const units = text.match(/\b(?:[cm]?m|in|ft)\b/g) ?? [];
+    const sides = splitList(text.replace(/ ?\b(?:[cm]?m|in|ft)\b\.?/g, '')).map(parseCapture);
+    const squares = sides
+      .map((side) => createPower(side, createRational(2)))
+      .map((square) => ({
+        square,
+        value: requireValue(getExactValue(simplifyExpression(square)), 'a rational square'),
+      }))
+      .sort((first, second) => first.value.compare(second.value));
+    const [short, middle, long, extra] = squares;
+    if (!short?.value.gt(0) || !middle || !long || extra || new Set(units).size > 1) return null;
+
+    const derivation = new Derivation(learner);
+    const sum = short.value.add(middle.value);
+    const facts = [
+      [
+        createEquation(createSum([short.square, middle.square]), createDecimal(sum)),
+        MEASURE_TEXT.squareLegs,
+      ],
+      [createEquation(long.square, createDecimal(long.value)), MEASURE_TEXT.squareLongestSide],
+    ] as const;
+    for (const [fact, ruleText] of facts) {
+      derivation.addStep({
+        claim: fact,
+        changedNodes: [fact.right],
+        text: ruleText,
+        parameters: { fact },
+      });
+    }
+    return {
+      derivation,
+      topicIds: ['pythagorean-theorem'],
+      answer: createYesNoAnswer(sum.equals(long.value), learner.language),
+    };
+  },
+);

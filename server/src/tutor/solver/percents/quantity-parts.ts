@@ -1,0 +1,33 @@
+import { Derivation } from '../core/derivation';
+import { createTemplateMethod } from '../core/template';
+import { convertToCommonUnit } from '../units/common-unit';
+import { parseQuantity } from '../units/quantity';
+import { findPercent } from './percent-steps';
+import { writeRatioAsFraction } from './ratio-methods';
+
+const AMOUNT = String.raw`\d.{0,20}?`;
+
+/** "30 minutes as a percent of 2 hours" compares the amounts in the smaller unit. */
+export const QUANTITY_PART_METHOD = createTemplateMethod(
+  [
+    `(?:write |express )?(?<part>${AMOUNT}) as a (?:fraction|(?<percent>percent(?:age)?)) of (?<whole>${AMOUNT})`,
+    `what (?:fraction|part|(?<percent>percent(?:age)?)) of (?<whole>${AMOUNT}) is (?<part>${AMOUNT})`,
+    `(?<part>${AMOUNT}) is what (?:fraction|part|(?<percent>percent(?:age)?)) of (?<whole>${AMOUNT})`,
+    `que (?:fraccion|(?<percent>porcentaje)) de (?<whole>${AMOUNT}) (?:es|son) (?<part>${AMOUNT})`,
+    `(?<part>${AMOUNT})[是占](?<whole>${AMOUNT})的(?:几|(?<percent>百))分之几`,
+    `(?<part>${AMOUNT}) (?<whole>${AMOUNT}) का (?:कौन सा भाग|कितना (?<percent>प्रतिशत)) है`,
+  ],
+  (captures, problem) => {
+    const derivation = new Derivation(problem.learner);
+    const numerals = convertToCommonUnit(
+      derivation,
+      parseQuantity(captures.part ?? ''),
+      parseQuantity(captures.whole ?? ''),
+    );
+    if (!numerals || numerals.some(({ value }) => value.lte(0))) return null;
+    const [part, whole] = numerals;
+    return captures.percent
+      ? findPercent(derivation, part, whole, problem)
+      : writeRatioAsFraction(derivation, part.node, whole.node);
+  },
+);
