@@ -87,6 +87,7 @@ export const OPERATOR_PHRASES = new Map<string, Phrase>(Object.entries({
   '≥': ['is greater than or equal to', 'es mayor o igual que', '大于或等于', 'बड़ा या बराबर है {0} से'],
   '->': PHRASES.gives,
   '↔': ['swaps with', 'se intercambia con', '交换', 'अदला-बदली'],
+  '∘': ['composed with', 'compuesta con', '复合', 'संयोजन'],
   '⇒': ['so', 'entonces', '所以', 'इसलिए'],
   '∈': ['is in', 'pertenece a', '属于', 'अवयव है'],
   '∪': ['union', 'unión', '并', 'सम्मिलन'],

@@ -72,7 +72,9 @@ function getChildren(token: SpeechToken | undefined): SpeechToken[] {
 /** Tells how the next factor joins the one that it is attached to: f(x), 2(x + 1), or 2x and Mg(OH)₂. */
 export function getJuxtaposition(cursor: TokenCursor): 'call' | 'times' | 'silent' {
   const [previous, token] = [cursor.peek(-1), cursor.peek()];
-  if (/^[fgh']$/.test(previous?.text ?? '') && token?.text === '(') return 'call';
+  const isFunction =
+    /^[fgh']$/.test(previous?.text ?? '') || getChildren(previous).some(({ text }) => text === '∘');
+  if (isFunction && token?.text === '(') return 'call';
   const isBracketed = previous?.kind === 'group' || token?.kind === 'group';
   const isFormula = [token, ...getChildren(token), getChildren(previous)[0]].some((part) =>
     /^[A-Z]/.test(part?.text ?? ''),

@@ -26,6 +26,7 @@ describe('convertToSpokenText', () => {
     ['en', '(−∞, 6]', 'open parenthesis negative infinity, 6 close bracket'],
     ['en', '[1, 4]', 'open bracket 1, 4 close bracket'],
     ['en', '⟨3, −1⟩', 'the vector 3, negative 1'],
+    ['en', '(f ∘ g)(2)', 'f composed with g of 2'],
     ['en', '5! = 120', '5 factorial equals 120'],
     ['es', '3 y −2 dan y = 1/2', '3 y menos 2 dan ye es igual a un medio'],
     ['es', '1.728 km/h', '1 punto 7 2 8 kilómetros por hora'],
