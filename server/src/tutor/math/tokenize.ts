@@ -12,7 +12,7 @@ const MAX_DIGIT_COUNT = 700;
 const MAX_TOKEN_COUNT = 300;
 
 const VECTOR_NOTATION = /<[-\d ./]+,[-\d ,./]+>/;
-const LEIBNIZ_NOTATION = /(?<![a-z])d(?:\^\d ?[a-z]?|[a-z])\/d[a-zθ](?![a-z])/;
+const DERIVATIVE_NOTATION = /(?<![a-z])(?:d(?:\^\d ?[a-z]?|[a-z])\/d[a-zθ](?![a-z])|D_[a-z] ?[[(])/;
 
 const TOKEN_PATTERN = new RegExp(
   [
@@ -57,10 +57,10 @@ function foldLetterCase(tokens: Token[]): void {
 
 /** Splits normalized text into tokens. Throws `MathError` at the first character that is not math. */
 export function tokenizeText(text: string): Token[] {
-  if (LEIBNIZ_NOTATION.test(text)) {
+  if (DERIVATIVE_NOTATION.test(text)) {
     throw new MathError(
       'unsupported',
-      'A derivative such as "dy/dx" is not a quotient of variables',
+      'A derivative such as "dy/dx" or "D_x[y]" is not made of variables',
     );
   }
   if (VECTOR_NOTATION.test(text))

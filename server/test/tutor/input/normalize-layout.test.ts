@@ -8,6 +8,7 @@ describe('normalizeText: textbook layouts', () => {
     [String.raw`6\enclose{longdiv}{1,284}`, '1284 ÷ 6'],
     [String.raw`\log_{10}{7}`, 'log_10(7)'],
     [String.raw`\log_2{32}`, 'log_2(32)'],
+    [String.raw`2x\operatorname{sech}x`, '2x sech x'],
     ['{}_6C_2', 'C(6, 2)'],
     ['root(x-8,3)', 'root(x-8,3)'],
     ['14\n9\n+ 3', '14 + 9 + 3'],

@@ -35,7 +35,7 @@ export const FUNCTION_COMMANDS = new Set([
 // prettier-ignore
 export const STYLE_COMMANDS = new Set([
   'text', 'textrm', 'textbf', 'textit', 'texttt', 'mbox', 'mathrm', 'mathbf', 'mathit', 'mathsf',
-  'mathtt', 'emph', 'boldsymbol', 'operatorname', 'highlight', 'underline', 'boxed', 'cancel', 'ce', 'pu',
+  'mathtt', 'mathop', 'emph', 'boldsymbol', 'highlight', 'underline', 'boxed', 'cancel', 'ce', 'pu',
 ]);
 
 /** Commands that print nothing of their first argument. */

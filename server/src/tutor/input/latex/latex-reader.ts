@@ -124,6 +124,9 @@ export class LatexReader {
 
     const wordSeparator = /[a-z]/i.test(lastCharacter) ? ' ' : '';
     if (FUNCTION_COMMANDS.has(name)) return wordSeparator + this.readFunction(name);
+    if (name === 'operatorname') {
+      return wordSeparator + this.readFunction(this.readTrimmedArgument());
+    }
     if (name === 'sqrt') return wordSeparator + this.readRoot();
     if (FRACTION_COMMANDS.has(name)) {
       const fraction = formatFraction(

@@ -16,7 +16,10 @@ const ALWAYS_ACCEPTED_PHRASES = new Set([...NEUTRAL_INSTRUCTIONS.flat(), ...CONN
 const EMPTY_RIGHT_SIDE = /\s*=\s*(?:[?_]|what|cuanto|多少|几|कितना|कितने|क्या)?$/i;
 
 /** In "x + 1 by x - 2" the short word is not a product of variables. */
-const WORD_BETWEEN_OPERANDS = /[\w)] (?:by|at) [\w(]/i;
+const WORD_BETWEEN_OPERANDS = /[\w)] (?:by|at) -?[\w([|√∛π]/i;
+
+/** In "x² - 1 (b) x² - 4" the letter labels a second problem. */
+const INNER_PART_LABEL = /\S \([b-h]\) (?![+*×÷/=^]|- )/;
 
 /** In "Compute using h = 1" the equation is a given value for a question that is missing. */
 const GIVEN_VALUE = /^[a-z ]*\b(?:using|use|with|usando|usa|utilizando) [a-zθ] ?= ?-?[\d./]+$/i;
@@ -110,6 +113,10 @@ export function createLineReader(
 
     if (WORD_BETWEEN_OPERANDS.test(mathText)) {
       throw new MathError('unsupported', 'A preposition separates two expressions');
+    }
+
+    if (INNER_PART_LABEL.test(mathText)) {
+      throw new MathError('unsupported', 'A part label separates two expressions');
     }
 
     if (GIVEN_VALUE.test(problem.sourceText)) {

@@ -13,6 +13,9 @@ const MATH_NOUN = `(?:${OBJECT}|${OPERATION}|(?:problem|quantit|sum|difference|p
 /** Adjectives that only describe math that the solver can see for itself. */
 const DESCRIPTOR =
   '(?:algebraic|numerical|arithmetic|mathematical|conditional|literal|linear|quadratic|cubic|polynomial|rational|fractional|radical|square root|exponential|logarithmic|trigonometric|absolute[- ]value|simple|basic)';
+/** After "find" or "write", the adjective of "the quadratic function" says what is asked for. */
+const DESCRIBED_OBJECT_START =
+  '(?:solve|simplify|evaluate|factor|expand|multiply|divide|add|subtract|reduce|(?:solution|derivative)s? (?:of|to)) ';
 const LIST_SEPARATOR = '(?:,? and |,? or |, | )';
 
 const LAW_NAME =
@@ -49,7 +52,7 @@ const NOUN_REWORDINGS: Rewording[] = [
   ['(?<!are |is |are given |is given )(?:given |shown |listed )?below(?=[.:,])', ''],
   ['the (?:quantit(?:y|ies)|problems?|sums(?= below))', 'the expression'],
   ['the number sentences?', 'the equation'],
-  [`the (?:${DESCRIPTOR}${LIST_SEPARATOR})+(${OBJECT})`, 'the $1'],
+  [`(?<=${DESCRIBED_OBJECT_START})the (?:${DESCRIPTOR}${LIST_SEPARATOR})+(${OBJECT})`, 'the $1'],
   ['the (?:equation|inequality)s? (?:or|and) (?:equation|inequalit(?:y|ies))s?', 'the equation'],
   ['(?:the )?(?:method|technique|process) of (?=[a-z])', ''],
 ];
@@ -84,6 +87,8 @@ const REQUEST_REWORDINGS: Rewording[] = [
 const ROUNDED =
   '(?:(?:all |each |each of )?(?:your |the )?(?:final )?(?:answer|result|solution|approximation|quotient|product|decimal|value)s? )?';
 const ROUNDING_REWORDINGS: Rewording[] = [
+  ['(solve|evaluate|calculate) (?=to (?:the nearest|\\d decimal))', '$1 and round '],
+  ['giv(?:e|ing) an exact answer as well as an approximation to', 'round to'],
   ['(\\d) (?:places?|digits?) after the decimal(?: point)?', '$1 decimal places'],
   [`(?:unless (?:indicated|stated) otherwise, )?round (?:off )?${ROUNDED}(?:off )?to`, 'round to'],
   ['round to (\\d) places?', 'round to $1 decimal places'],

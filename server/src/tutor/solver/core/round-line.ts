@@ -30,6 +30,10 @@ export function roundExpression(expression: Expression, decimalPlaces: number): 
   return createDecimal(rounded, decimalPlaces);
 }
 
+function isPlainNumber(node: Expression): boolean {
+  return (node.kind === 'negation' ? node.operand : node).kind === 'number';
+}
+
 function roundStatement(statement: Statement, decimalPlaces: number): Statement {
   if (statement.kind === 'truth') return statement;
   if (statement.kind === 'and' || statement.kind === 'or') {
@@ -44,7 +48,7 @@ function roundStatement(statement: Statement, decimalPlaces: number): Statement 
   const right = roundExpression(statement.right, decimalPlaces);
   const exactValue = getExactValue(statement.right);
   const isExact = exactValue !== null && getExactValue(right)?.equals(exactValue) === true;
-  if (isExact && statement.right.kind === 'number') return statement;
+  if (isExact && isPlainNumber(statement.right)) return statement;
   return { ...statement, operator: isExact ? '=' : '≈', right };
 }
 
@@ -56,7 +60,9 @@ export function roundLine(derivation: Derivation, decimalPlaces: number): void {
     : roundExpression(line, decimalPlaces);
   const exactValue = isStatement(line) ? null : getExactValue(line);
   const isSameNumber =
-    line.kind === 'number' && exactValue?.equals(roundToPlaces(exactValue, decimalPlaces));
+    !isStatement(line) &&
+    isPlainNumber(line) &&
+    exactValue?.equals(roundToPlaces(exactValue, decimalPlaces));
   if (isSameNumber || formatTex(rounded) === formatTex(line)) return;
   derivation.addStep({
     text: decimalPlaces === 0 ? ROUNDING_TEXT.roundToInteger : ROUNDING_TEXT.roundToPlaces,

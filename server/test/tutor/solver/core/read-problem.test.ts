@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAnswerValues, getSolveResult } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
 
 test.each([
   ['347 + 285 =', 'en', '632'],
@@ -49,4 +49,15 @@ test('an equation without a right side is unfinished', () => {
     status: 'invalid',
     reason: 'unfinished_expression',
   });
+});
+
+test.each(['Factor (a) x^2 - 9 (b) x^2 - 16', 'Expand 8x^3 by -2x'])(
+  'does not read the two expressions of "%s" as one product',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);
+
+test('does not pad an exact negative root with zeros', () => {
+  expect(getSolution('Solve 2x = -8. Round to 3 decimal places.').answer.text).toBe('x = −4');
 });

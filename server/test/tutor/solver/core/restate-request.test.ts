@@ -24,6 +24,7 @@ describe('restateRequest', () => {
     'Simplify. You may assume x is positive. √(x^2)',
     'Find the area of a circle of radius 2 (Hint: π is 3.14)',
     'A tap drips 5 mL every second. 4 jars hold 2 L each.',
+    'Find the equation of the exponential function through (0, 2) and (1, 6)',
     'You can pick the same topping twice. Choose 2 of 5.',
     "Use Simpson's rule to find ∫_(0)^(1) x^2 dx",
     'Use the definition of the derivative to find d/dx x^2',
