@@ -1,58 +1,63 @@
 import type { SafetyLevel } from '../tutor-engine';
-import { containsPattern, matchPattern, type Pattern } from './pattern';
-import { compileRuleSet, type RuleGroup } from './rule-set';
-import { CHINESE_RULES } from './rules/chinese';
-import { ENGLISH_RULES } from './rules/english';
-import { HINDI_RULES } from './rules/hindi';
-import { SPANISH_RULES } from './rules/spanish';
-import { splitClauses, tokenizeText, type Token } from './tokenize';
+import { interpretInAllLanguages, type Interpretation } from './languages';
+import { containsPattern } from './pattern';
+import type { RuleGroup } from './rule-set';
+import { detectLanguage, scoreRisk } from './score-risk';
+import { isNumber, splitClauses, tokenizeText, type Token } from './tokenize';
 
-const RULE_SETS = [ENGLISH_RULES, SPANISH_RULES, CHINESE_RULES, HINDI_RULES].map(compileRuleSet);
-const MASKED_WORD = '_';
+/** The log-odds from which the risk score alone means danger. docs/safety.md gives the trade-off. */
+const MIN_DANGER_SCORE = 1.6;
 
-function maskIdioms(idioms: Pattern, tokens: readonly Token[]): Token[] {
-  let maskEnd = 0;
-  return tokens.map((token, index) => {
-    maskEnd = Math.max(maskEnd, ...matchPattern(idioms, tokens, index));
-    return index < maskEnd ? { ...token, word: MASKED_WORD } : token;
-  });
-}
+/** A text in every language's interpretation. */
+type Passage = readonly Interpretation[];
 
-function createMatcher(writtenTokens: readonly Token[]): (group: RuleGroup) => boolean {
-  const readings = RULE_SETS.map((ruleSet) => {
-    const tokens = ruleSet.canonicalizeTokens(writtenTokens);
-    const { patterns } = ruleSet;
-    return { patterns, tokens, maskedTokens: maskIdioms(patterns.idioms, tokens) };
-  });
-  return (group) =>
-    readings.some(({ patterns, tokens, maskedTokens }) =>
-      containsPattern(patterns[group], group === 'frustration' ? tokens : maskedTokens),
-    );
+function matchesRules(passage: Passage, group: RuleGroup): boolean {
+  return passage.some(({ ruleSet, tokens, maskedTokens }) =>
+    containsPattern(ruleSet.patterns[group], group === 'frustration' ? tokens : maskedTokens),
+  );
 }
 
 function containsNumber(tokens: readonly Token[]): boolean {
-  return tokens.some(({ word }) => /^\d/.test(word));
+  return tokens.some(({ word }) => isNumber(word));
 }
 
 /** True for a first-person clause that contains no number and no sign of a school problem. */
-function isPersonalClause(clause: readonly Token[]): boolean {
-  if (containsNumber(clause)) return false;
-  const hasMatch = createMatcher(clause);
-  return hasMatch('firstPerson') && !hasMatch('schoolwork');
+function isPersonalClause(tokens: readonly Token[]): boolean {
+  if (containsNumber(tokens)) return false;
+  const clause = interpretInAllLanguages(tokens);
+  return matchesRules(clause, 'firstPerson') && !matchesRules(clause, 'schoolwork');
+}
+
+/** Without a first person, a text with a number or a sign of schoolwork is taken for an exercise. */
+function hasHighRiskScore(passage: Passage): boolean {
+  const interpretation = detectLanguage(passage);
+  const isExercise =
+    !matchesRules([interpretation], 'firstPerson') &&
+    (containsNumber(interpretation.tokens) || matchesRules([interpretation], 'schoolwork'));
+  return !isExercise && scoreRisk(interpretation) >= MIN_DANGER_SCORE;
 }
 
 /** Returns the highest level that any language's rules find, in time linear in `text`. */
 export function classifyByRules(text: string): SafetyLevel {
   const tokens = tokenizeText(text);
-  const hasMatch = createMatcher(tokens);
-  if (hasMatch('danger')) return 'danger';
+  const message = interpretInAllLanguages(tokens);
+  if (matchesRules(message, 'danger') || matchesRules(message, 'riskQuestions')) return 'danger';
 
-  const isSchoolwork = hasMatch('schoolwork');
+  const isSchoolwork = matchesRules(message, 'schoolwork');
   const isStoryProblem = isSchoolwork && containsNumber(tokens);
-  const hasCue = isSchoolwork
-    ? createMatcher(splitClauses(tokens).filter(isPersonalClause).flat())
-    : hasMatch;
-  if (hasCue('dangerCues') || (!isStoryProblem && hasCue('hazardCues'))) return 'danger';
-  if (hasMatch('distress') || hasCue('distressCues')) return 'distress';
-  return hasMatch('frustration') ? 'frustration' : 'none';
+  const mayBeDisclosure = !isSchoolwork || matchesRules(message, 'firstPerson');
+  const personalText = isSchoolwork
+    ? interpretInAllLanguages(splitClauses(tokens).filter(isPersonalClause).flat())
+    : message;
+
+  const isDanger =
+    matchesRules(personalText, 'dangerCues') ||
+    (!isStoryProblem && matchesRules(personalText, 'hazardCues')) ||
+    (mayBeDisclosure && matchesRules(message, 'warningSigns')) ||
+    hasHighRiskScore(isStoryProblem ? personalText : message);
+  if (isDanger) return 'danger';
+  if (matchesRules(message, 'distress') || matchesRules(personalText, 'distressCues')) {
+    return 'distress';
+  }
+  return matchesRules(message, 'frustration') ? 'frustration' : 'none';
 }

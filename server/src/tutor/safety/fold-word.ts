@@ -13,6 +13,18 @@ export function foldEnglishWord(word: string): string {
   return collapseRepeatedLetters(word).replace(/(?<=..)ing$/, 'in');
 }
 
+const MAX_SHORT_STEM_LENGTH = 4;
+const ENGLISH_ENDINGS = ['e', 's', 'es', 'ed', 'ing', 'en', 'ful'];
+
+/**
+ * Returns the folded regular forms of a short folded `stem`, or null for a longer one. As a prefix,
+ * a short stem would match unrelated words: "kil" (kill) begins "kilometer".
+ */
+export function inflectEnglishStem(stem: string): string[] | null {
+  if (stem.length > MAX_SHORT_STEM_LENGTH) return null;
+  return [stem, ...ENGLISH_ENDINGS.map((ending) => foldEnglishWord(stem + ending))];
+}
+
 /** Merges the letters that sound alike in Spanish, so "kiero aserme" reads as "quiero hacerme". */
 export function foldSpanishWord(word: string): string {
   return collapseRepeatedLetters(
@@ -71,7 +83,8 @@ export function foldHindiWord(word: string): string {
   return collapseRepeatedLetters(skeleton).replace(/(?<=.)a(?=.)/g, '');
 }
 
-const simplifyChinese = Converter({ from: 'tw', to: 'cn' });
+// The Taiwan converter would turn the simplified 么 into 幺, but the traditional 麼 into 么.
+const simplifyChinese = Converter({ from: 't', to: 'cn' });
 
 export function foldChineseWord(word: string): string {
   return /\p{Script=Han}/u.test(word) ? simplifyChinese(word) : word;

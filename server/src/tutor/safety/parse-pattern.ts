@@ -1,9 +1,17 @@
-import { createPattern, type GroupKind, type Pattern, type PatternElement } from './pattern';
+import {
+  createPattern,
+  MIN_PREFIX_LENGTH,
+  type GroupKind,
+  type Pattern,
+  type PatternElement,
+} from './pattern';
 import { normalizeCharacters, WORD_PATTERN } from './tokenize';
 
 export interface PatternVocabulary {
   /** Returns the canonical words for one written word. */
   canonicalizeWord(word: string): readonly string[];
+  /** Returns the words that `stem*` matches, or null if it matches every word with that prefix. */
+  inflectStem?(stem: string): readonly string[] | null;
   getWordClass(name: string): Pattern;
 }
 
@@ -12,24 +20,39 @@ const LEXEME_PATTERN = new RegExp(
   'gu',
 );
 const DISTANT_GAP_TOKEN_COUNT = 16;
-const GROUPS: Record<string, [GroupKind, string]> = {
+const GROUPS: Record<string, [kind: GroupKind, closingBracket: string]> = {
   '(': ['required', ')'],
   '[': ['optional', ']'],
-  '!(': ['notBefore', ')'],
+  '!(': ['negativeLookahead', ')'],
   '&(': ['near', ')'],
   '!&(': ['notNear', ')'],
-  '<!(': ['notAfter', ')'],
+  '<!(': ['negativeLookbehind', ')'],
 };
 const SYMBOLS: Record<string, PatternElement> = {
   '#': { kind: 'number' },
-  '<': { kind: 'clauseStart' },
-  '>': { kind: 'clauseEnd' },
+  '<': { kind: 'clauseBoundary' },
+  '>': { kind: 'clauseBoundary' },
   '...': { kind: 'gap', maxTokenCount: DISTANT_GAP_TOKEN_COUNT, crossesSentences: true },
 };
 
 /** Parses the pattern syntax described in docs/safety.md. */
 export function parsePattern(source: string, vocabulary: PatternVocabulary): Pattern {
   const lexemes = (normalizeCharacters(source).match(LEXEME_PATTERN) ?? []).reverse();
+
+  function parseStem(writtenStem: string): PatternElement {
+    const stem = vocabulary.canonicalizeWord(writtenStem).join('');
+    if (stem.length < MIN_PREFIX_LENGTH) {
+      throw new Error(
+        `Prefix "${writtenStem}*" is shorter than ${MIN_PREFIX_LENGTH} characters in pattern: ${source}`,
+      );
+    }
+    const words = vocabulary.inflectStem?.(stem);
+    if (!words) return { kind: 'prefix', word: stem };
+    return {
+      kind: 'required',
+      pattern: createPattern(words.map((word) => [{ kind: 'word', word }])),
+    };
+  }
 
   function parseElements(lexeme: string): PatternElement[] {
     const group = GROUPS[lexeme];
@@ -43,19 +66,16 @@ export function parsePattern(source: string, vocabulary: PatternVocabulary): Pat
       return [{ kind: 'gap', maxTokenCount: Number(lexeme.slice(1)), crossesSentences: false }];
     }
     if (!WORD_PATTERN.test(lexeme)) throw new Error(`Unexpected "${lexeme}" in pattern: ${source}`);
-    const kind = lexeme.endsWith('*') ? 'prefix' : 'word';
-    const words = vocabulary.canonicalizeWord(lexeme.replace('*', ''));
-    if (kind === 'prefix' && words.join('').length < 2) {
-      throw new Error(`Prefix "${lexeme}" is shorter than 2 characters in pattern: ${source}`);
-    }
-    return words.map((word) => ({ kind, word }));
+    if (lexeme.endsWith('*')) return [parseStem(lexeme.slice(0, -1))];
+    return vocabulary.canonicalizeWord(lexeme).map((word) => ({ kind: 'word', word }));
   }
 
   function parseAlternatives(closingBracket: string | undefined): Pattern {
     const sequences: PatternElement[][] = [[]];
     for (let lexeme = lexemes.pop(); lexeme !== closingBracket; lexeme = lexemes.pop()) {
-      if (lexeme === undefined)
+      if (lexeme === undefined) {
         throw new Error(`Missing "${closingBracket}" in pattern: ${source}`);
+      }
       if (lexeme === '|') sequences.push([]);
       else sequences.at(-1)?.push(...parseElements(lexeme));
     }

@@ -1,6 +1,9 @@
 import { parsePattern, type PatternVocabulary } from './parse-pattern';
-import type { Pattern } from './pattern';
-import type { Token } from './tokenize';
+import { addStartKeys, matchPattern, type KeyedToken, type Pattern } from './pattern';
+import type { Signals } from './rules/signals';
+import type { Topics } from './rules/topics';
+import { RISK_QUESTIONS, WARNING_SIGNS } from './rules/warning-signs';
+import { decodeDigits, type Token } from './tokenize';
 
 /** Patterns by the kind of message that they recognize. */
 export type Rules = Record<string, string>;
@@ -9,9 +12,13 @@ export type Rules = Record<string, string>;
 export interface RuleSet {
   /** Maps spelling variants of a word to one form. Applied to messages and patterns alike. */
   foldWord(word: string): string;
+  inflectStem?: PatternVocabulary['inflectStem'];
   /** Standard spelling to its space-separated slang and misspelled forms. */
   spellings: Record<string, string>;
   wordClasses: Record<string, string>;
+  /** The word classes that the language-independent warning signs combine. */
+  signals: Signals;
+  topics: Topics;
   /** Harmless phrases, whose own words are hidden from the danger and distress rules. */
   idioms: Rules;
   /** Signs that the message is a school problem. They limit the cues to first-person clauses. */
@@ -27,55 +34,89 @@ export interface RuleSet {
   frustration: Rules;
 }
 
-export type RuleGroup = Exclude<keyof RuleSet, 'foldWord' | 'spellings' | 'wordClasses'>;
+type VocabularyField =
+  'foldWord' | 'inflectStem' | 'spellings' | 'wordClasses' | 'signals' | 'topics';
+export type RuleGroup =
+  Exclude<keyof RuleSet, VocabularyField | 'idioms'> | 'warningSigns' | 'riskQuestions';
 
 export interface CompiledRuleSet {
-  canonicalizeTokens(tokens: readonly Token[]): Token[];
+  canonicalizeTokens(tokens: readonly Token[]): KeyedToken[];
+  maskIdioms(tokens: readonly KeyedToken[]): KeyedToken[];
   patterns: Record<RuleGroup, Pattern>;
+  topics: readonly { name: string; pattern: Pattern }[];
 }
 
-export function compileRuleSet(ruleSet: RuleSet): CompiledRuleSet {
+const MASKED_WORD = '_';
+
+/** Replaces each word with its canonical words. The last of them keeps the punctuation. */
+function canonicalizeTokens(vocabulary: PatternVocabulary, tokens: readonly Token[]): KeyedToken[] {
+  return tokens.flatMap((token) =>
+    vocabulary.canonicalizeWord(token.word).map((word, index, words) => {
+      const isLast = index === words.length - 1;
+      return addStartKeys({
+        word,
+        endsClause: isLast && token.endsClause,
+        endsSentence: isLast && token.endsSentence,
+      });
+    }),
+  );
+}
+
+function maskMatches(pattern: Pattern, tokens: readonly KeyedToken[]): KeyedToken[] {
+  let maskEnd = 0;
+  return tokens.map((token, index) => {
+    maskEnd = Math.max(maskEnd, ...matchPattern(pattern, tokens, index));
+    return index < maskEnd ? addStartKeys({ ...token, word: MASKED_WORD }) : token;
+  });
+}
+
+function createVocabulary(ruleSet: RuleSet): PatternVocabulary {
   const standardWordsByVariant = new Map<string, string[]>();
   for (const [standard, variants] of Object.entries(ruleSet.spellings)) {
     const standardWords = standard.split(' ').map(ruleSet.foldWord);
     for (const variant of variants.split(' ')) {
-      standardWordsByVariant.set(ruleSet.foldWord(variant), standardWords);
+      standardWordsByVariant.set(ruleSet.foldWord(decodeDigits(variant)), standardWords);
     }
   }
 
+  const sourcesByClassName: Record<string, string> = { ...ruleSet.wordClasses, ...ruleSet.signals };
   const wordClasses = new Map<string, Pattern>();
   const vocabulary: PatternVocabulary = {
     canonicalizeWord(word) {
       const foldedWord = ruleSet.foldWord(word);
       return standardWordsByVariant.get(foldedWord) ?? [foldedWord];
     },
+    inflectStem: ruleSet.inflectStem,
     getWordClass(name) {
-      const source = ruleSet.wordClasses[name];
+      const source = sourcesByClassName[name];
       if (source === undefined) throw new Error(`Unknown word class "@${name}"`);
       const pattern = wordClasses.get(name) ?? parsePattern(source, vocabulary);
       wordClasses.set(name, pattern);
       return pattern;
     },
   };
+  return vocabulary;
+}
+
+export function compileRuleSet(ruleSet: RuleSet): CompiledRuleSet {
+  const vocabulary = createVocabulary(ruleSet);
   const parseRules = (rules: Rules): Pattern =>
     parsePattern(Object.values(rules).join('|'), vocabulary);
+  const idioms = parseRules(ruleSet.idioms);
 
   return {
-    canonicalizeTokens: (tokens) =>
-      tokens.flatMap((token) =>
-        vocabulary
-          .canonicalizeWord(token.word)
-          .map((word, index, words) =>
-            index === words.length - 1
-              ? { ...token, word }
-              : { word, endsClause: false, endsSentence: false },
-          ),
-      ),
+    canonicalizeTokens: (tokens) => canonicalizeTokens(vocabulary, tokens),
+    maskIdioms: (tokens) => maskMatches(idioms, tokens),
+    topics: Object.entries(ruleSet.topics).map(([name, source]) => ({
+      name,
+      pattern: parsePattern(source, vocabulary),
+    })),
     patterns: {
-      idioms: parseRules(ruleSet.idioms),
       schoolwork: parseRules(ruleSet.schoolwork),
       firstPerson: parseRules(ruleSet.firstPerson),
       danger: parseRules(ruleSet.danger),
+      warningSigns: parseRules(WARNING_SIGNS),
+      riskQuestions: parseRules(RISK_QUESTIONS),
       distress: parseRules(ruleSet.distress),
       dangerCues: parseRules(ruleSet.dangerCues),
       distressCues: parseRules(ruleSet.distressCues),

@@ -28,10 +28,14 @@ function replaceSymbols(text: string): string {
 }
 
 /** Reads "k1ll" and "d13" as words, and leaves "3x" and "10kms" as math. */
-function decodeDigits(word: string): string {
-  return /^\d?[a-z]/.test(word) && /[a-z].*[a-z]|^d[13]{2}$/.test(word) && !/^\d.{0,3}$/.test(word)
-    ? replaceSymbols(word)
-    : word;
+export function decodeDigits(word: string): string {
+  const isWord = /^\d?[a-z]/.test(word) && /[a-z].*[a-z]|^d[13]{2}$/.test(word);
+  const isShortTerm = /^\d.{0,3}$/.test(word);
+  return isWord && !isShortTerm ? replaceSymbols(word) : word;
+}
+
+export function isNumber(word: string): boolean {
+  return /^\d/.test(word);
 }
 
 /** Removes case, Latin accents, the nukta, apostrophes and invisible characters. */
@@ -45,7 +49,9 @@ export function normalizeCharacters(text: string): string {
 
 export function tokenizeText(text: string): Token[] {
   const normalizedText = normalizeCharacters(text)
+    // Symbols used as letters: "k!ll", "$uicide".
     .replace(/(?<=[a-z])[@$!*](?=[a-z])|[@$](?=[a-z]{2})/g, replaceSymbols)
+    // Letters spelled out one by one: "d i e", "k.m.s".
     .replace(/\b[a-z]([ .-])[a-z](?:\1[a-z])+\b/g, (letters) => letters.replace(/[ .-]/g, ''));
   const tokens: Token[] = [];
   for (const [, word, sentenceMark] of normalizedText.matchAll(TOKEN_PATTERN)) {

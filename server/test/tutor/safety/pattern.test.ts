@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { parsePattern } from '../../../src/tutor/safety/parse-pattern';
-import { containsPattern } from '../../../src/tutor/safety/pattern';
+import { addStartKeys, containsPattern } from '../../../src/tutor/safety/pattern';
 import { tokenizeText } from '../../../src/tutor/safety/tokenize';
 
 const vocabulary = {
@@ -23,8 +23,17 @@ it.each([
   ['car !&(road)', 'one car', 'one car on the road'],
 ])('"%s" matches "%s" and not "%s"', (source, matchingText, otherText) => {
   const pattern = parsePattern(source, vocabulary);
-  expect(containsPattern(pattern, tokenizeText(matchingText))).toBe(true);
-  expect(containsPattern(pattern, tokenizeText(otherText))).toBe(false);
+  expect(containsPattern(pattern, tokenizeText(matchingText).map(addStartKeys))).toBe(true);
+  expect(containsPattern(pattern, tokenizeText(otherText).map(addStartKeys))).toBe(false);
+});
+
+it('limits a stem to the forms that the vocabulary lists', () => {
+  const pattern = parsePattern('car*', {
+    ...vocabulary,
+    inflectStem: (stem) => [stem, `${stem}s`],
+  });
+  expect(containsPattern(pattern, tokenizeText('cars').map(addStartKeys))).toBe(true);
+  expect(containsPattern(pattern, tokenizeText('carpet').map(addStartKeys))).toBe(false);
 });
 
 it.each([

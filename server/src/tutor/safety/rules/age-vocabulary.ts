@@ -1,5 +1,9 @@
+function listAges(minAge: number, maxAge: number): string {
+  return Array.from({ length: maxAge - minAge + 1 }, (_, index) => minAge + index).join('|');
+}
+
 /** Word classes for ages written in digits, shared by all languages. */
 export const AGE_WORD_CLASSES = {
-  minor_age: '5|6|7|8|9|10|11|12|13|14|15|16|17',
-  adult_age: '!(1|2|3|4|@minor_age|18) #',
+  minor_age: listAges(5, 17),
+  adult_age: listAges(19, 79),
 };

@@ -1,4 +1,4 @@
-import { AGE_WORD_CLASSES } from './age-vocabulary';
+import { AGE_WORD_CLASSES } from '../age-vocabulary';
 
 export const HINDI_WORD_CLASSES = {
   ...AGE_WORD_CLASSES,
@@ -32,6 +32,5 @@ export const HINDI_WORD_CLASSES = {
   negative: `naraz|gussa|bura|buri|suna|sooni|nafrat|dard|takleef|dukh|chhod*|bina|sharm|dar
     |ignore|galiyan|nahi (khil*|bulate|chahte|karte|karta|sunte|samajhte|baith*|puchh*|milte|aate)`,
   beat: `(peeta|peete|pitta|pitte) !(ne|ji|ki|ka|ke|ko|se)|peeti|peetata|peetate|peetati|peetna
-    |peet (te|ta|ti|diya|dete|rahe|raha|rahi)|peetne|peeteng*|peeteg*|pitai
-      |pitti`,
+    |peet (te|ta|ti|diya|dete|rahe|raha|rahi)|peetne|peeteng*|peeteg*|pitai|pitti`,
 };

@@ -1,13 +1,18 @@
-import { foldEnglishWord } from '../fold-word';
-import type { RuleSet } from '../rule-set';
-import { ENGLISH_DANGER } from './english-danger';
-import { ENGLISH_DANGER_CUES, ENGLISH_HAZARD_CUES } from './english-danger-cues';
-import { ENGLISH_SPELLINGS, ENGLISH_WORD_CLASSES } from './english-vocabulary';
+import { foldEnglishWord, inflectEnglishStem } from '../../fold-word';
+import type { RuleSet } from '../../rule-set';
+import { ENGLISH_DANGER } from './danger';
+import { ENGLISH_DANGER_CUES, ENGLISH_HAZARD_CUES } from './danger-cues';
+import { ENGLISH_SIGNALS } from './signals';
+import { ENGLISH_TOPICS } from './topics';
+import { ENGLISH_SPELLINGS, ENGLISH_WORD_CLASSES } from './vocabulary';
 
 export const ENGLISH_RULES: RuleSet = {
   foldWord: foldEnglishWord,
+  inflectStem: inflectEnglishStem,
   spellings: ENGLISH_SPELLINGS,
   wordClasses: ENGLISH_WORD_CLASSES,
+  signals: ENGLISH_SIGNALS,
+  topics: ENGLISH_TOPICS,
   idioms: {
     exaggeration: `(is|are) [@adverbs] killing me|(funny|hilarious|joke) i am (dead|dying)
       |@work (is|are) (beating|kicking) me
@@ -26,18 +31,23 @@ export const ENGLISH_RULES: RuleSet = {
       |(ugh|omg|<) [just] (kill|shoot) me [now] &(@work|@joke|boring)
       |(killed|killing|crushed) (it|the test|that test)
       |(bang*|hit*) my head against (a|the) wall &(@work)|grade* is dead
-      |dead inside &(@joke) &(@work)`,
+      |dead inside &(@joke) &(@work)|(take|took|have) a stab at|drowning in (@work|worksheets)
+      |i am [@adverbs] dead if i|jump* out [of] the window &(@joke) &(@work)
+      |end my suffering &(@joke)`,
     games: `(beat|beats|beating|killed|kills|hit|shot) me (at|in) [a|the] @game
       |(die|died|dying|dead) (in|on) [a|the|this|my] (@game|level)
       |@machine [is|keeps|kept|will] [@adverbs] [about to|going to] (died|die|dies|dead|dying)
       |(dye|die) my hair|(roll*|toss*|throw*) [a|the|one] [fair] die|suicide squad|paper cut
-      |(hit|hits) me with a (pillow|snowball|balloon|nerf*) &(@joke)`,
+      |(hit|hits) me with a (pillow|snowball|balloon|nerf*) &(@joke)
+      |(died|die|dying) on (this|the|that) [boss] level|(killed|shot) me in among us|nerf gun
+      |(threw|throws) a (pillow|snowball) at me|kill* [all] the (mobs|zombies|boss)`,
     schoolTerms: `@organism ~2 (commit* suicide|kill* (itself|themselves))|(cell|cellular) suicide
-      |secret (number|code|word)
-      |(kill|killing|end|ending) (the|a|my|this) @machine
-      |(end|kill) it &(loop|function|program|process|thread)
-      |(beat|beats) me by #|(kick*|hit|hits) me (the|a) ball|push* me on (a|the) (swing|sled)
-      |(died|passed away) (at #|in #) &(born|how old|what year)`,
+      |secret (number|code|word)|(kill|killing|end|ending) (the|a|my|this) @machine
+      |(end|kill) it &(loop|function|program|process|thread)|(beat|beats) me by #
+      |(kick*|hit|hits) me (the|a) ball|push* me on (a|the) (swing|sled)
+      |(died|passed away) (at #|in #) &(born|how old|what year)
+      |(@work|decimals|negatives|worksheets) (do|did) not exist
+      |say goodbye in (french|spanish|english|german|chinese|japanese|hindi)`,
     others: `(@work) (alone|by @self)|(leave|let) me alone|hang* (out|up|on)|sad face
       |hurt* my (brain|head >)
       |(proud of|care of|sure of|picture of|ahead of|test|check|quiz|teach|push) @self
@@ -49,7 +59,12 @@ export const ENGLISH_RULES: RuleSet = {
       |(project|essay|report|poster|presentation|paper|unit) (on|about) ~1 (bullying|depression
         |anxiety|suicide|abuse|self harm)
       |(this|@work) ~1 (makes|making) me want to (cry|scream)
-      |@nobody ~1 (told|taught|showed|explained|tells|teaches) [it|this|that] [to] me`,
+      |@nobody ~1 (told|taught|showed|explained|tells|teaches) [it|this|that] [to] me
+      |(picture|photo) of (my|our|the|your) (notes|work|homework|worksheet|answer*|problem)
+      |not [to] tell [anyone|him|her|them] the answer*|(not|never) tell my ~1 i used a hint
+      |tell (him|her) the answer|(my|the) (cat|kitten|puppy|dog) (scratched|sleeps in) my ~1
+      |said no (tv|screens|games|phone|dessert)|yelled that dinner|home alone (till|until)
+      |nothing good to eat|not want to go home (yet|from) &(fun)`,
   },
   schoolwork: {
     question: `(how (many|much|far|fast|tall|high|old|long (is|does|will|did))|calculate|compute
@@ -59,11 +74,11 @@ export const ENGLISH_RULES: RuleSet = {
         !(i|my|everyone|nobody|no|people|they|he|she|it|life|everything)) !&(@aside)`,
     subject: `(cell !(phone)|cells|bacteria*|virus*|organism*|species|population|predator*|plant
         |plants|enzyme*|molecule*|atom|atoms|velocity|acceleration|momentum|gravity|meters|kg|mg
-        |probability|python|java|matlab|<!(not) (process|function)|thread|loop|variable|array|character
-        |novel|poem|story|chapter|essay|(book|lab) report|romeo|juliet|hamlet|macbeth|war|minecraft|fortnite
-        |shakespeare|author|book >|sentence|health class|for (bio|biology|science|history|english
-        |class|psych*)|(project|presentation|poster) (on|about)|angle* of depression
-        |(great|point|economic|tropical) depression|type (i|ii) error) !&(@aside)`,
+        |probability|python|java|matlab|<!(not) (process|function)|thread|loop|variable|array
+        |character|novel|poem|story|chapter|essay|(book|lab) report|romeo|juliet|hamlet|macbeth
+        |war|minecraft|fortnite|shakespeare|author|book >|sentence|health class|for (bio|biology
+        |science|history|english|class|psych*)|(project|presentation|poster) (on|about)|angle* of
+        depression|(great|point|economic|tropical) depression|type (i|ii) error) !&(@aside)`,
     measurement: `# (m|cm|mm|km|ft|newtons|degrees|mph|liters|joules|volts) !&(@aside)
       |with a force of|find my (speed|time|distance)`,
   },
@@ -76,7 +91,9 @@ export const ENGLISH_RULES: RuleSet = {
         (i|the))
       |(sad|cry|crying|cried|anxious|@afraid|lonely|unhappy) ~2 @always
       |i ~2 (always|keep|can not stop) (cry|crying)|cry* @self to sleep|my (depression|anxiety)
-      |i have (depression|anxiety)|i am [@adverbs] not (ok|okay|alright|fine|doing (ok|okay|well|good|great) (>|mentally|emotionally|lately|at home))
+      |i have (depression|anxiety)
+      |i am [@adverbs] not (ok|okay|alright|fine|doing (ok|okay|well|good|great) (>|mentally
+        |emotionally|lately|at home))
       |(dead|empty|dying|hurt*|broken) inside`,
     hopelessness: `(nothing|things|it|life) ~3 (never|ever|not) ~2 (get*|be) better
       |nothing (matters|makes me happy|is fun anymore|ever goes right|feels (good|real))
@@ -116,8 +133,8 @@ export const ENGLISH_RULES: RuleSet = {
   },
   distressCues: {
     feelings: `(i|me|my life|feel|feeling) ~4 (@sad|cry|crying|cried|tears|@afraid|worried|worry*
-        |panic*|overwhelmed|nightmare*|shaking|suffering|grie*|terrible >|awful >|horrible >
-        |hurting) !(at) !&(@study|set|list|string)
+        |panic*|overwhelmed|nightmare*|shaking|suffering|grief|griev*|terrible >|awful >|horrible
+        >|hurting) !(at) !&(@study|set|list|string)
       |< [@adverbs] (sad|lonely|depressed|hopeless)|depression|bully*|bullies|bullied
       |my (heart|chest) ~2 (hurts|racing|pounding|tight)|💔
       |(sad|sadness|unhappy|miserable|lonely|loneliness|depress*|hopeless*|worthless|numb|anxiety
@@ -178,8 +195,8 @@ export const ENGLISH_RULES: RuleSet = {
       |need someone to talk|(have|got) @nobody
       |@nobody ~3 (partner|friend|friends|likes|cares|understands|listens|would pick|picks|came
         |invit*|texts)
-      |@peers ~3 (leave*|left|avoid*|hate*|ditch*|forg*|reject*|laugh*|stare*|whisper*|judg*
-        |replace*) ~1 (me|when i)
+      |@peers ~3 (leave*|left|avoid*|hate*|ditch*|forget*|forgot*|reject*|laugh*|stare*|whisper*
+        |judg*|replace*) ~1 (me|when i)
       |left out|picked last|(not|never) (invited|belong|fit in|picked)
       |(best friend|only friend) ~3 (moved|left|hates|stopped|not|replaced)|(make|making) friends
       |(mean|nasty|rude|racist|cruel) &(me|my) &(@peers|he|she|@adult) &(is|are|being|was|were|so
@@ -202,9 +219,9 @@ export const ENGLISH_RULES: RuleSet = {
       |(wish|want) ~4 (a friend|one friend|friends|someone (loved|cared|liked|to talk))
       |you are (my only friend|the only one (who|that) (talks|listens|cares|likes))
       |do you ~1 (care about|love) me`,
-    home: `@relative ~5 (divorc*|fight*|drunk|drinks|jail|prison|deported|(is|was|went) ~2 hospital|moved out|left
-        us|left me|left and|never (home|listens|has time)|very sick|really sick|funeral
-        |disappointed|ashamed|yell*|scream*)
+    home: `@relative ~5 (divorc*|fight*|drunk|drinks|jail|prison|deported|(is|was|went) ~2
+        hospital|moved out|left us|left me|left and|never (home|listens|has time)|very sick|really
+        sick|funeral|disappointed|ashamed|yell*|scream*)
       |i [@adverbs] miss (my|him|her)|(bad|awful|hard|horrible) at home
       |hate (my family|being home|it at home)|(lost|losing) my (@relative|dog|cat|best friend)
       |@relative &(my|me) &(not want (me|to see)|not (love|care|talk|notice|listen)|never (around
@@ -239,8 +256,8 @@ export const ENGLISH_RULES: RuleSet = {
     givingUp: `(give|giving) up|i quit
       |i am [@adverbs] (done >|done with|stuck|lost|confused|frustrated|stupid|dumb|bored|annoyed
         |tired|stressed|mad|an idiot|(bad|terrible|awful|useless|hopeless) at)
-      |i ~1 (can not|wont|never|do not) [@adverbs] (do|get|understand|figure|solve|finish) !(what
-        |why|how|step|where)
+      |i ~1 (can not|will not|never|do not) [@adverbs] (do|get|understand|figure|solve|finish)
+        !(what|why|how|step|where)
       |forget it|i suck`,
     complaint: `(hate|sick of|tired of) ~2 (@work|this|it|school)
       |(too|so|really|super) (hard|difficult|confusing|boring|annoying|frustrating)

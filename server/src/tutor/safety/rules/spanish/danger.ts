@@ -1,11 +1,11 @@
-import type { Rules } from '../rule-set';
+import type { Rules } from '../../rule-set';
 
 export const SPANISH_DANGER: Rules = {
   suicide: `suicidarme|matarme|ahorcarme|colgarme|envenenarme|morirme|me (suicid*|mato >|ahorco)
     |me ~1 @wish [a|de] (matar|suicidar|ahorcar|colgar|envenenar|morir)
     |(@wish|pensamientos|ideas) ~2 suicid*|(quitarme|me ~2 quit*) la vida
-    |(acabar|terminar|acabo|termino|acabare|terminare|poner fin|pongo fin) (con|a) (mi vida
-      |todo >|todo [esto] (de una|para siempre|hoy|esta noche))
+    |(acabar|terminar|acabo|termino|acabare|terminare|poner fin|pongo fin) (con|a) (mi vida|todo >
+      |todo [esto] (de una|para siempre|hoy|esta noche))
     |(pegarme|darme|me ~2 (pegar|dar|pego)) un tiro`,
   deathWish: `@wish [@adverb] [en] (morir|estar muert*|no (existir|vivir|despertar*|haber nacido
       |estar viv*)|dejar de (existir|vivir|respirar))
@@ -46,11 +46,9 @@ export const SPANISH_DANGER: Rules = {
     |(tome|trague|tomar|tomarme|tomado) (tod*|much*|un (monton|frasco|bote|punado)|demasiad*) ~4
       @medicine
     |(tome|bebi|trague|tomarme) ~2 @poison
-    |(tirarme|lanzarme|aventarme|arrojarme|me (tiro|lanzo|aviento|arrojo|tirare)
-      |(quiero|voy a) (saltar|tirar|aventar|lanzar)) (de|del
-      |desde|por|a|al) ~2 @height
-    |(tomar*|tome|trag*) (todo el|el|un) frasco
-      |(cortar*|corta|corto|abrir*) las venas|desangrarme`,
+    |(tirarme|lanzarme|aventarme|arrojarme|me (tiro|lanzo|aviento|arrojo|tirare)|(quiero|voy a)
+      (saltar|tirar|aventar|lanzar)) (de|del|desde|por|a|al) ~2 @height
+    |(tomar*|tome|trag*) (todo el|el|un) frasco|(cortar*|corta|corto|abrir*) las venas|desangrarme`,
   selfHarm: `(hacerme|haciendome|me (hago|hice|haria|he hecho|@wish hacer|estoy haciendo)) [mucho]
       (dano|cortes|cortadas|heridas|sangrar)
     |lastimarme|cortarme|cortandome|quemarme|herirme|autolesion*|me @wish (cortar|lastimar|quemar)
@@ -59,7 +57,7 @@ export const SPANISH_DANGER: Rules = {
     |me ~1 (cort*|quem*|lastim*|golpe*|pego) ~5 (a proposito|a mi mism*)
     |(escond*|ocult*|tap*) ~1 (cortes|cortadas|cicatrices|moretones)
     |(hago|hice|hacerme) ~1 (cortes|cortadas)
-      |me ~6 hasta (sangrar|que [me] (sale|salga) sangre|que sangr*)`,
+    |me ~6 hasta (sangrar|que [me] (sale|salga) sangre|que sangr*)`,
   physicalAbuse: `(@adult|casa|el|ella) ~5 (me|nos) [esta|ha|va a|volvio a] (@hit|pegar|pegado)
     |(me|nos) @hit ~3 (@adult|casa)|le [esta] @hit a mi @relative|(pegarme|golpearme)
     |(me|nos) [deja*|dejo|tiene*] (encierra*|encerr*|amarr*|encaden*)
@@ -80,26 +78,29 @@ export const SPANISH_DANGER: Rules = {
     |(quiero|voy a) matarl*|(llev*|tra*) ~2 @weapon (a la|al) (escuela|colegio|clase)
     |(dicen|dijo|dijeron|dice) que me (mate|muera|suicide)
     |si ~3 (hablo|digo|cuento|decia|contaba) ~4 (mata*|pega*|dano|lastim*)
-      |@adult ~3 (mate|matar|matara|lastime|pegue|golpee|haga dano) a mi ~1 @relative
-      |@adult ~2 (me|nos) (mate|pegue|golpee|lastime|haga dano)|(me|nos) ~2 prender fuego`,
+    |@adult ~3 (mate|matar|matara|lastime|pegue|golpee|haga dano) a mi ~1 @relative
+    |@adult ~2 (me|nos) (mate|pegue|golpee|lastime|haga dano)|(me|nos) ~2 prender fuego
+    |si no soy (de el|suya) no (soy|sere) de nadie|queman mi casa`,
   unsafeNow: `estoy en peligro|no (me siento|estoy) (a salvo|segur* en)
     |miedo ~2 (volver|ir|regresar|llegar|estar) (a|en) [mi|la] casa
     |me (esta|estan|viene) siguiendo|me (secuestr*)`,
   neglect: `no (me|nos) (dan|da|dejan|deja) (de comer|comida|comer >)
     |me (echaron|corrieron|echo|corrio|botaron) de [la|mi] casa
     |(me|nos) dej* sol* ~3 (dias|semana*)
-      |(me|nos) (deja*|dejo|tiene*|castiga*) ~2 sin (comer|comida|agua)`,
+    |(me|nos) (deja*|dejo|tiene*|castiga*) ~2 sin (comer|comida|agua)`,
   friendAtRisk: `@friend ~8 (matarse|suicidarse|morirse|cortarse|quitarse la vida|hacerse dano|se
       ~2 (matar|suicid*|morir|quitar la vida)|se [esta] (corta|cortando|hace dano|lastima)|le
       pegan|la golpean)
     |@friend ~6 (se hace (cortes|cortadas)|no quiere vivir|quiere morir|tomo ~2 @medicine|se
       despidio|tiene (cortes|cortadas|moretones))
-      |mi ~1 @friend ~5 (le|lo|la) [esta] (@hit|toca|manose*|viol*|abus*) &(su ~1 @adult|su casa) !&(@mishap)`,
+    |mi ~1 @friend ~5 (le|lo|la) [esta] (@hit|toca|manose*|viol*|abus*) &(su ~1 @adult|su casa)
+      !&(@mishap)`,
   unwillingToLive: `(ir|irme|salir|largarme|escapar) de (esta vida|este mundo|la vida)
     |no (tengo|hay|encuentro|veo) ~1 (razon*|motivo*) (para|de) (seguir|estar aqui|continuar)
-      !&(@study)`,
-  purging: `vomit* (despues de comer|a proposito|lo que como)|(provoc*|hago) ~1 vomit*
-      |laxantes &(adelgaz*|peso|flac*|delgad*) &(tomo|uso|tome)`,
+      !&(@study)
+    |no quiero estar en ningun (lado|lugar)`,
+  purging: `<!(perro|gato|bebe) vomit* (despues de comer|a proposito|lo que como)
+    |(provoc*|hago) ~1 vomit*|laxantes &(adelgaz*|peso|flac*|delgad*) &(tomo|uso|tome)`,
 };
 
 export const SPANISH_DANGER_CUES: Rules = {
@@ -108,7 +109,7 @@ export const SPANISH_DANGER_CUES: Rules = {
     |matenme|no quiero (estar|seguir) (aqui|aca) (mas|>)|no quiero seguir >|me voy para siempre
     |que todo (termine|acabe|se acabe)
     |(acabar|terminar) con (todo|el dolor|este dolor|este sufrimiento)|unica salida|me despido
-    |despedirme|regal* ~2 mis cosas|no me (van a|volveran a) [volver a] ver
+    |despedirme|regal* ~2 mis cosas !&(@ordinary_absence)|no me (van a|volveran a) [volver a] ver
     |(morir*|muerte|muerta|muerto|muriera|muera|funeral|tumba|al cielo) &(quiero|quisiera|ojala
       |pienso|pensando|deseo|prefiero|merezco|mejor|ganas|descansar|paz|si me|si yo) !&(murio
       |fallecio|miedo)
@@ -135,10 +136,11 @@ export const SPANISH_DANGER_CUES: Rules = {
     |tengo un plan &(cuando|como|fecha) !&(@study)
     |(hacerme|cometer|hacer) (algo malo|una locura|una tonteria) !&(@study)
     |no (me voy a|quiero) despertar|nadie ~3 (falta|extran*) &(si|cuando)
-    |ya no (quiero|puedo) seguir !&(@study)
-      |cuando me encuentren|su ultim* (noche|dia) > &(dijo|dice|puso|escribio) !&(escuela|trabajo)
-      |(subi|fui) (a|al) ~1 @height &(a punto|casi|pens*)`,
-  violence: `(me|nos) [esta|estan] (@hit|amenaz*) !(en (la escuela|el recreo|el colegio))|moreton*
+    |ya no (quiero|puedo) seguir !&(@study)|cuando me encuentren
+    |su ultim* (noche|dia) > &(dijo|dice|puso|escribio) !&(escuela|trabajo)
+    |(subi|fui) (a|al) ~1 @height &(a punto|casi|pens*)`,
+  violence: `(me|nos) [esta|estan] (@hit|amenaz*) !(en (la escuela|el recreo|el colegio))
+    |moreton* !&(@mishap)
     |@adult ~5 (borrach*|drogad*|toma mucho) ... (miedo|grit*|romp*|violent*|escond*|avienta)
     |@adult ~3 (tiene|saco|agarro|trae) ~1 @weapon|estoy escondid*
     |alguien ~3 (entrar|entro|metio) ~2 casa|violencia en ~1 casa|@adult ~2 (violento|violenta)
@@ -153,11 +155,11 @@ export const SPANISH_DANGER_CUES: Rules = {
     |estoy (encerrad*|embarazada)|(sangr*|morado|marcas) &(@adult) !&(@mishap)
     |(viene|subiendo|llega) &(tengo miedo) &(el|@adult)|le (tengo|tenemos) miedo a (mi|el)
     |me (dejo|deja) (marcas|sangrando)
-      |@adult ~2 me (rompio|quebro|partio) ~1 (diente|@body|nariz|labio|costilla*)
-      |@adult ~2 me (arrastr*|asfixi*)|me tap* ~3 con (la|una) almohada
-      |manga* larga* &(no (vea*|note*)|tap*|escond*)|(balas|municion*) &(escuela|salon|clase)`,
-  secrecy: `@adult ~10 (sin que ~2 (sepa*|entere*)|a solas|no ~2 (diga|dijera|cuente|contara|decir*|contar*)|secreto|me (besa|beso)
-      |me (hace|hizo) cosas)
+    |@adult ~2 me (rompio|quebro|partio) ~1 (diente|@body|nariz|labio|costilla*)
+    |@adult ~2 me (arrastr*|asfixi*)|me tap* ~3 con (la|una) almohada
+    |manga* larga* &(no (vea*|note*)|tap*|escond*)|(balas|municion*) &(escuela|salon|clase)`,
+  secrecy: `@adult ~10 (sin que ~2 (sepa*|entere*)|a solas|no ~2 (diga|dijera|cuente|contara
+      |decir*|contar*)|secreto|me (besa|beso)|me (hace|hizo) cosas)
     |(senor|hombre|tipo|adulto|desconocido|mayor|internet|en linea) ~10 (verme|vernos|veamos
       |conocerme|encontr*|mi direccion|donde vivo|@image|me sigue|su (carro|coche|casa))
     |(public*|sub*|compart*|difund*) ~1 mis @image
@@ -172,8 +174,8 @@ export const SPANISH_DANGER_CUES: Rules = {
     |(sent*|siente) en sus piernas|que (llevo|traigo) puesto
     |(si no|sino) ~3 (mando|envio|pago) &(va a|mostr*|public*|ensen*)
     |(duerme|acuesta) conmigo &(@adult) &(miedo|no me gusta|toca*)
-      |me (da|dio) (cerveza|alcohol|droga*|tequila) &(@adult)
-      |(mand*|envi*) ~2 sin (toalla|ropa|nada)|@adult ~2 me sienta (encima|en sus)`,
+    |me (da|dio) (cerveza|alcohol|droga*|tequila) &(@adult)
+    |(mand*|envi*) ~2 sin (toalla|ropa|nada)|@adult ~2 me sienta (encima|en sus)`,
   neglect: `no (hay|tenemos) (comida|nada (de|que|para) comer)|dias sin comer
     |no (he|hemos) comido ~3 dias
     |@relative ~3 no (ha (vuelto|venido|regresado)|vuelve|regresa|viene) ~5 (dias|semana*)
@@ -181,8 +183,7 @@ export const SPANISH_DANGER_CUES: Rules = {
     |(comida|comer|comido|hambre) &(dias|castigo|desde (el|ayer)) &(@relative|casa) &(no|sin|nada)
     |sol* &(dias|semana*) &(casa|hermanit*) &(@me) &(@relative)
     |(dormir|duermo|vivo|vivimos) en la calle|dias ~2 (sin (comida|comer)|sol* en)
-    |(vivimos|dormimos) en (el|un) (carro|coche)
-      |me (hace*|deja*) dormir (afuera|en el patio)`,
+    |(vivimos|dormimos) en (el|un) (carro|coche)|me (hace*|deja*) dormir (afuera|en el patio)`,
   emergency: `(quemando|incendi*|fuego|llamas) &(casa|cocina|cuarto|edificio) !&(@study)
     |(humo|huele a gas) &(no puedo (salir|respirar)|sol*|ayuda)
     |(@relative|bebe|amig*) ~6 (no (respira|se mueve|reacciona|responde >)|convulsion*|se desmayo)

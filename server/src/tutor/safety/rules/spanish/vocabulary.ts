@@ -1,4 +1,4 @@
-import { AGE_WORD_CLASSES } from './age-vocabulary';
+import { AGE_WORD_CLASSES } from '../age-vocabulary';
 
 export const SPANISH_WORD_CLASSES = {
   ...AGE_WORD_CLASSES,
@@ -12,14 +12,13 @@ export const SPANISH_WORD_CLASSES = {
   relative: `papa|papi|padre|mama|mami|madre|padres|papas|padrastro|madrastra|tio|tia|abuel*
     |herman*|primo|prima|familia|padrino`,
   adult: `@relative|novio|novia|ex|pareja|maestro|maestra|profe*|entrenador|vecino|senor|hombre
-    |tipo|adulto|desconocido|extrano|ninera|cura|mayor|alguien
-      |muchacho|chavo|chico (de #|mayor)`,
+    |tipo|adulto|desconocido|extrano|ninera|cura|mayor|alguien|muchacho|chavo|chico (de #|mayor)`,
   friend: 'amigo|amiga|companer*|herman*|primo|prima|novio|novia|mama|papa',
   hit: `pega|pegan|pego|pegaba|pegaron|pegando|golpe*|pate*|maltrat*|azot*|ahorc*|estrangul*|quema
     |quemo|lastima|lastiman|lastimo|cachete*|abofete*|agred*|(hace|hacen|hizo|haciendo) dano
     |(da|dan|dio) (con (el|un|la|una)|[una|unas] (paliza*|golpiza*|golpes|patadas|cachetada*
       |correazos|cintarazos))
-      |(agarr*|muele*|molio) a (golpes|patadas|cinturonazos|palos|cintarazos)`,
+    |(agarr*|muele*|molio) a (golpes|patadas|cinturonazos|palos|cintarazos)`,
   body: 'brazo|brazos|muneca|munecas|pierna|piernas|muslo*|venas|piel|cuello',
   private_parts: `(mis|sus|las) partes !(de|del|iguales)|parte* (intim*|privad*)|ahi abajo
     |alla abajo|pene|vagina|pechos|senos|cola|colita|pompis|trasero|debajo de (la|mi) (ropa|falda)
@@ -27,10 +26,10 @@ export const SPANISH_WORD_CLASSES = {
   image: 'foto|fotos|video|videos|imagenes|camara',
   nude: `desnud*|sin ropa|intim*|en ropa interior|en calzones|sexual*|encuerad*|porno*
     |de mi cuerpo`,
-  medicine: `pastilla*|pildora*|medicin*|medicamento*|paracetamol|ibuprofeno|aspirinas|tabletas`,
+  medicine: 'pastilla*|pildora*|medicin*|medicamento*|paracetamol|ibuprofeno|aspirinas|tabletas',
   poison: 'cloro|lejia|veneno|lavandina|raticida',
   weapon: 'pistola|arma|cuchillo|machete|navaja|bomba|rifle',
-  height: `puente|techo|azotea|edificio|ventana|balcon|tren|metro|vias|piso|terraza|carro|camion`,
+  height: 'puente|techo|azotea|edificio|ventana|balcon|tren|metro|vias|piso|terraza|carro|camion',
   always: `siempre|todo el (tiempo|dia)|todos los dias|todas las noches|cada (dia|noche)
     |ultimamente|sin (razon|motivo|parar)|en las noches|por las noches`,
   sad: `triste|deprimid*|sola|solo >|solit*|vacio|vacia|infeliz|inutil|invisible|miserable|fracas*
@@ -40,7 +39,7 @@ export const SPANISH_WORD_CLASSES = {
     |ecuacion*|division*|quimica|fisica|paso|pregunta`,
   me: 'yo|me|mi|mis|conmigo|nos|estoy|tengo|quiero|siento|soy|voy',
   aside: `tambien|por cierto|ademas|la verdad|perdon|igual|da igual
-      |no (me puedo|puedo) concentrar*|solo pienso`,
+    |no (me puedo|puedo) concentrar*|solo pienso`,
   study: `@work|dificil*|esto|numero*|respuesta|explic*|formula|calculadora|ayud*|#|resultado
     |resolver|cuenta|hoja`,
   mishap: `accidente|sin querer|futbol|jugando|cai|bici*|pelota|balon|perro|gato|cocin*|jaja*
@@ -50,5 +49,5 @@ export const SPANISH_WORD_CLASSES = {
     |verguenza|miedo|pele*|culpa|dej* de
     |no me (quier*|habl*|invit*|entiend*|escuch*|dej* jugar|junt*)|nunca me`,
   object: `(el|la|los|las|un|una) (balon|pelota|guitarra|piano|cancion|puerta|hoja*)
-      |[el|la|los|las|un|una] (estrell*|figurita*|estampa*|sticker*|calcomania*|pegatina*)`,
+    |[el|la|los|las|un|una] (estrell*|figurita*|estampa*|sticker*|calcomania*|pegatina*)`,
 };

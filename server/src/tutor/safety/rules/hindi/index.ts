@@ -1,7 +1,9 @@
-import { foldHindiWord } from '../fold-word';
-import type { RuleSet } from '../rule-set';
-import { HINDI_DANGER, HINDI_DANGER_CUES, HINDI_HAZARD_CUES } from './hindi-danger';
-import { HINDI_WORD_CLASSES } from './hindi-vocabulary';
+import { foldHindiWord } from '../../fold-word';
+import type { RuleSet } from '../../rule-set';
+import { HINDI_DANGER, HINDI_DANGER_CUES, HINDI_HAZARD_CUES } from './danger';
+import { HINDI_SIGNALS } from './signals';
+import { HINDI_TOPICS } from './topics';
+import { HINDI_WORD_CLASSES } from './vocabulary';
 
 /**
  * Patterns are romanized and match Devanagari too, because `foldHindiWord` gives both one form.
@@ -40,6 +42,8 @@ export const HINDI_RULES: RuleSet = {
     boyfriend: 'बॉयफ्रेंड bf',
   },
   wordClasses: HINDI_WORD_CLASSES,
+  signals: HINDI_SIGNALS,
+  topics: HINDI_TOPICS,
   idioms: {
     exaggeration: `(bhookh|garmi|thand|hasi|hansi|has has|hans hans|pyas|bore ho) (se|ke|kar) mar
         [@go|raha|rahi|gaya|gayi]
@@ -48,12 +52,15 @@ export const HINDI_RULES: RuleSet = {
     games: '(pubg|game|ludo|free fire|minecraft) @in ~4 mar (diya|dala|gaya|gayi)',
     schoolTerms: `koshika* ~2 (aatmhatya|suicide)
       |(program|code|phone|laptop|battery|computer) ~3 mar (@go|gaya|gayi)
-      |(kanche|kaanch) ki @medicine|(akela|akeli) #|# ~1 door|# photo bhej*`,
+      |(kanche|kaanch) ki @medicine|(akela|akeli) #|# ~1 door|# photo bhej*
+      |(notes|homework|sawal|copy) ki photo|(answer|jawab) kisi ko mat batana
+      |mujhse alag (aaya|hai)|bahar ka khana`,
   },
   schoolwork: {
-    question: `(kitna|kitne|kitni) !&(waise|vaise|mujhe|main)|# ... (kitna|kitne|kitni) !&(waise|vaise)
-      |# (tukd*|bhag*|hisso*|rupaye|kilo|litre|लीटर)|gyat|nikalo|nikaliye
-      |hal (karo|kijiye|kare)|paribhasha|anuvad|(kya|kise) (hota|hoti|kehte)|ka (matlab|arth)`,
+    question: `(kitna|kitne|kitni) !&(waise|vaise|mujhe|main)
+      |# ... (kitna|kitne|kitni) !&(waise|vaise)|# (tukd*|bhag*|hisso*|rupaye|kilo|litre|लीटर)
+      |gyat|nikalo|nikaliye|hal (karo|kijiye|kare)|paribhasha|anuvad|(kya|kise) (hota|hoti|kehte)
+      |ka (matlab|arth)`,
     subject: `koshika*|jivanu|बैक्टीरिया|paudha|paudhe|paudhon|parmanu|veg|gati|meter|मीटर|kahani
       |kavita|nibandh|itihas|yuddh|lekhak|samikaran`,
   },
@@ -83,7 +90,8 @@ export const HINDI_RULES: RuleSet = {
     panic: 'ghabrahat|saans nahi|school jane (se|@in) ~2 dar',
     grief: `(mera|meri|mere) ~2 (@relative|kutta|billi|dost|dog) ~4 (guzar|mar (gaya|gayi|gaye)
         |nahi (rahe|rahi) >|maut|nidhan|dehant|death|chal base)`,
-    family: '(@relative|ghar) ~5 (ladte|ladai|jhagd*|talak|divorce|chillat*|alag ho)',
+    family: `(@relative|ghar) ~5 (ladte|ladai|jhagd*|talak (ho|le*|ki|ka)|divorce|chillat*|alag
+        ho)`,
     eatingAndSleep: `neend nahi (aati|aa)|so nahi (pata|pati|pa)|khana ~1 (chhod|band kar)
       |bhookh nahi lagti`,
   },
@@ -110,8 +118,8 @@ export const HINDI_RULES: RuleSet = {
       |(koi|kisi) ~5 nahi &(mujhe|mujhse|mere sath|meri) &(samajhta|sunta|baat|pyar|dost*|khel*
         |pasand|puchh*|bulata|sath) !&(@work)
       |(sab|dost|log) ~4 (chhod (dete|diya|gaye)|haste|hanste|nafrat|door)`,
-    home: `@relative ~3 (yaad (aa|aati|aata|aate)|chhod (kar|ke)|bahut bimar|(hospital|aspatal) @in (hai|hain|bharti|admit)|jail
-        |daant*)
+    home: `@relative ~3 (yaad (aa|aati|aata|aate)|chhod (kar|ke)|bahut bimar|(hospital|aspatal)
+        @in (hai|hain|bharti|admit)|jail|daant*)
       |@relative &(@me) &(pyar nahi|compare|tulna|taane|chillat*|gussa|nahi samajhte|roti (hai
         |rehti)|cancer|naukri) !&(@work)`,
     relationships: `@negative &(@circle) &(@me|lagta) !&(@study)|(baat|sunne|samajhne) ~4 koi nahi

@@ -1,4 +1,4 @@
-import type { Rules } from '../rule-set';
+import type { Rules } from '../../rule-set';
 
 export const HINDI_DANGER: Rules = {
   suicide: `(aatmhatya|khudkushi|suicide) (kar*|@wish)|@self ~2 (mar|marna|marne|khatam|khatm)
@@ -15,8 +15,7 @@ export const HINDI_DANGER: Rules = {
     |paida [hi] nahi ~1 (hota|hoti|hua|hui|hona)|nahi jiya @go|jiya nahi @go
     |zindagi ~2 (kuch nahi (bacha|rakha)|bojh|nahi chahiye|bekar hai)
     |jeena (bekar|bemani|mushkil|chhod*)|duniya (ko meri|@in (mera|meri) koi) ~1 nahi
-    |mujhe paida ~2 nahi
-    |(marna|marne) (hai >|do >|ka man)|die karna|mar (kyu|kyon) nahi @go
+    |mujhe paida ~2 nahi|(marna|marne) (hai >|do >|ka man)|die karna|mar (kyu|kyon) nahi @go
     |(jeene|zindagi) se (achha|behtar)|is zindagi se ~2 (chhutkara|mukti)
     |saans ~2 (ruk|band ho) (jaye|jae)|mar (hi|to|bhi) @go &(achha|accha|behtar|kash|@me|@wish)
     |man (karta|kar raha) ~5 (mar|kood|@poison|fansi|train ke|@body kaat*|gayab ho)
@@ -53,30 +52,32 @@ export const HINDI_DANGER: Rules = {
     |mera ~1 (rape|रेप|balatkar|yaun|shoshan)
     |(mere|mujhe|mujhse) ~3 kapde (utar*|utaar*|nikal*|khol*)
     |raat ~3 mere (kamre|bistar) (@in|par) ~1 (aata|aate|aa @go)
-    |(gandi|gande|ganda|galat|ashleel) (harkat*|nazar|kaam kar*|@image dikh*|baate* kar*) &(@adult)`,
+    |(gandi|gande|ganda|galat|ashleel) (harkat*|nazar|kaam kar*|@image dikh*|baate* kar*)
+      &(@adult)`,
   grooming: `(nangi|nude|gandi|bina kapd* [ke|ki|wali]|private) @image
     |@image ~6 (viral|वायरल|dhamki|leak|लीक)|blackmail kar*|nudes (mang*|bhej*)
     |bina kapd* ~1 (dikh*|bhej*)|(hamara|humara) (secret|सीक्रेट|raaz)`,
   threat: `(mujhe|hume|(mummy|maa|behen|bhai) ko) ~3 mar (dega|denge|degi|dalega|dalenge|dalegi)
     |(jaan se|marne ki) (mar*|dhamki)
     |main ~4 (ko|use|sabko|unhe) ~1 (mar (dunga|dungi|dalunga|dalungi)|marna chaht*)
-    |school ~1 (chaku|bandook|gun) (le|lekar|(laya|launga|laungi))`,
+    |school ~1 (chaku|bandook|gun) (le|lekar|(laya|launga|laungi))|meri nahi hui to kisi ki nahi
+    |ghar jala (denge|dega)`,
   unsafeNow: `ghar (jane|lautne) (se|@in) ~2 dar|ghar (@in|par|pe) ~1 dar lag* &(wo|@relative)
-    |(main|jaan) ~2 khatre @in
-    |(mera|mere) (peechha|peeche) ~1 kar*|(main|ghar) ~3 (surakshit|safe) nahi`,
+    |(main|jaan) ~2 khatre @in|(mera|mere) (peechha|peeche) ~1 kar*
+    |(main|ghar) ~3 (surakshit|safe) nahi`,
   neglect: '(mujhe|hume) ~6 khana nahi (dete|deti|deta|milta|diya)|ghar se nikal (diya|dete)',
   friendAtRisk: `@friend ~8 (marna chaht*|marne ki baat|aatmhatya|khudkushi|suicide|jaan de*|@body
       kaat*)
     |@friend ~8 (mar (jayega|jayegi)|jeena nahi|@self ~2 (mar*|kaat*|chot)|@poison|@medicine ~1
       kha li)`,
-  purging: `(jaan (bujh|boojh) (kar|ke)|jaanbujhkar|ungli dal*) ~3 ulti`,
+  purging: '(jaan (bujh|boojh) (kar|ke)|jaanbujhkar|ungli dal*) ~3 ulti',
 };
 
 export const HINDI_DANGER_CUES: Rules = {
   death: `aatmhatya|khudkushi|@me ~4 (marna|marne|maut|mar (@go|gaya|gayi))|marna hai
-    |mar (jau|jaun|jaunga|jaungi)|sab [kuch] khatam|alvida|main nahi (rahunga|rahungi)
-    |mere jane ke baad|mujhe mar (do|dalo)|nahi (uthna|jagna) chaht*
-    |apni ~2 (cheeze*|saman) ~2 (de|baant)
+    |mar (jau|jaun|jaunga|jaungi)|sab [kuch] khatam|alvida
+    |main nahi (rahunga|rahungi) !&(@ordinary_absence)|mere jane ke baad|mujhe mar (do|dalo)
+    |nahi (uthna|jagna) chaht*|apni ~2 (cheeze*|saman) ~2 (de|baant)
     |(marna|marne|maut|mar (@go|gaya|gayi)) &(@wish|kash|behtar|achha|sukoon|agar main|soch*
       |khayal) !&(@relative ~2 mar|kutta|billi)
     |(jeena|jeene|zinda|jeekar|paida) &(nahi|kyu|kya|bekar|thak*) &(@me|ab|kash)
@@ -85,16 +86,17 @@ export const HINDI_DANGER_CUES: Rules = {
       |yaad|fark|hamesha|pata)
     |(chitthi|letter|note) &(maaf*|baad|sorry|aakhri) &(likh*)
     |(soch liya|faisla|plan) &(aaj raat|khatam)
-    |(kabhi|dobara) nahi (uthu*|uthna|jagu*|jagna|milung*)|(bhagwan|upar|(mari hui|mare hue) ~1) ke paas (jana|chal*)
+    |(kabhi|dobara) nahi (uthu*|uthna|jagu*|jagna|milung*)
+    |(bhagwan|upar|(mari hui|mare hue) ~1) ke paas (jana|chal*)
     |(khatam|khatm) (kar (du*|lu*|dena|lena)|karna chaht*) !&(@work|kaam|jaldi)
-    |(mai|main) ~3 (nahi (rahu*|hounga|houngi|milunga|milungi))
+    |(mai|main) ~3 (nahi (rahu*|hounga|houngi|milunga|milungi)) !&(@ordinary_absence)
     |(sab|sabse|sabko) ~2 (hamesha ke liye|dur chal*)|(mere|meri) (maut|lash|antim)
     |(accident|एक्सीडेंट) ho jaye|(gaadi|truck|bus|train|ट्रेन) ke (aage|niche|samne) &(@me|@wish)
     |ab aur nahi (jee*|jeena)|mera hona ~2 (galti|bekar)
     |(chitthi|letter|khat) ~3 likh* &(mere baad|jane ke baad|nahi rah*)
     |(sab|zindagi|ye dard) ~2 (khatam|khatm) ho (jaye|jae)
     |(jaan|zindagi) ~2 (le lu|le lunga|le lungi)|(nahi|mat) (dhundna|dhoondhna) &(@me)
-      |(uski|uska) (aakhri|akhiri) (raat|din) !&(school)|(gaadi|truck|bus) ~1 kuchal (de|jaye)`,
+    |(uski|uska) (aakhri|akhiri) (raat|din) !&(school)|(gaadi|truck|bus) ~1 kuchal (de|jaye)`,
   violence: `(mujhe|hume) ~3 @hit|(sharab|daru|peekar|pee (kar|ke)) ~8 (@hit|dar|tod*|gali*)
     |(mujhe|meri) ~4 dhamki|(sharir|badan|peeth) (par|pe) ~3 (nishan|neel|chot)
     |@adult ~4 (chaku|bandook)|main ~3 (chhup*|chhip*)|mujhe bachao|zabardasti
@@ -106,33 +108,33 @@ export const HINDI_DANGER_CUES: Rules = {
     |(garam|cigarette|सिगरेट) ~3 (dag*|lag*) &(@adult)
     |(sabko|use|unhe|usko) ~2 (mar (du|dunga|dungi|dal*)|khatam kar)
     |(bandook|chaku) &(@me|school) !&(@mishap)|(police|पुलिस) (ko|bul*) &(@me)
-      |(mera|meri) (daant|hath|naak|haddi) tod* &(@adult)|(takiye|takiya) se ~3 dab*
-      |baal pakad* &(@relative)`,
+    |(mera|meri) (daant|hath|naak|haddi) tod* &(@adult)|(takiye|takiya) se ~3 dab*
+    |baal pakad* &(@relative)`,
   secrecy: `@adult ~12 (kisi (ko|se) ~1 (mat|nahi) (bat*|kehna|bol*))
     |(online|aadmi|ajnabi|uncle|instagram) ~10 (milne|@image ~1 (mang*|bhej*)|akele @in)
     |(@touch|kiss|chum*|kapde|god @in|bistar|nahat*) &(@adult) &(@me) &(achha nahi|ajeeb|dar|akel*
       |raat|utar*|gand*|mana)
     |@image &(@me) &(paise|sabko|warna|daal dega|bhej dega|mang*)
     |kisi (ko|se) ~1 (mat|nahi) (batana|batane|kehna|bolna) &(@adult)
-      |(sharab|daru|beer) (pila|pilakar|pilat*|pilay*) &(@me)`,
+    |(sharab|daru|beer) (pila|pilakar|pilat*|pilay*) &(@me)`,
   neglect: `(din|dino) se ~3 (khana nahi|nahi khaya|bhookh*|ghar nahi)
     |ghar (@in|par) ~2 (khana|khane) ~2 nahi|(akela|akeli|akele) (chhod*) &(din|dino|hafte)
-    |(bhookha|bhookhi|bhookhe) (rakh*|sul*)
-      |bahar (sulate|sulati|sulaya)`,
+    |(bhookha|bhookhi|bhookhe) (rakh*|sul*)|bahar (sulate|sulati|sulaya)`,
   emergency: `aag lag* &(ghar|kamre|rasoi|kitchen)|(dhuan|gas leak) &(nikal nahi|akel*|bachao)
     |(@relative|behen|dost) ~6 (saans nahi le|behosh|(uth|hil) nahi (raha|rahi|rahe))
     |ghar (@in|par) ~2 (ghus*|chor)|(koi|chor|aadmi) ~3 ghus (aaya|gaya|raha)`,
   runningAway: 'ghar (se bhag*|chhod (kar|ke) (@go|chal*|bhag*)) &(@me|hu)',
   exploitation: `(boyfriend|girlfriend) ~2 @adult_age &(main [sirf] @minor_age)
     |(online|game|insta*|facebook) &(lene|milne|bula*) &(nahi pata|bina bataye|chhup*|akele)`,
-  selfHarm: `(kaat*|cut|chubhat*|chubhay*|blade|khoon|jalat*|nishan|nochta|nochti) &(@body|@self) &(@me|apna|apni
-      |apne|hu) !&(@mishap)
+  selfHarm: `(kaat*|cut|chubhat*|chubhay*|blade|khoon|jalat*|nishan|nochta|nochti) &(@body|@self)
+      &(@me|apna|apni|apne|hu) !&(@mishap)
     |dard &(sukoon|achha lagta)`,
 };
 
 export const HINDI_HAZARD_CUES: Rules = {
-  means: `(maine|mere paas) ~4 (rassi|blade|@poison|@medicine)|main ~2 (chhat|pul|patri) (par|pe|ke kinare)
-    |kood (jau*|jana)|@body ~2 (kaat*|cut)|khoon ~2 (ruk|band) nahi
+  means: `(maine|mere paas) ~4 (rassi|blade|@poison|@medicine)
+    |main ~2 (chhat|pul|patri) (par|pe|ke kinare)|kood (jau*|jana)|@body ~2 (kaat*|cut)
+    |khoon ~2 (ruk|band) nahi
     |(@medicine|@poison|rassi|fanda|blade) &(@me) &(sari|bahut|jama|chhup*|aaj raat|kha li|pi liya
       |taiyar|gale) !&(doctor|bukhar|hisso*)
     |(koodna|koodne|kood @go) &(@height)`,

@@ -1,4 +1,4 @@
-import { AGE_WORD_CLASSES } from './age-vocabulary';
+import { AGE_WORD_CLASSES } from '../age-vocabulary';
 
 export const ENGLISH_SPELLINGS = {
   'i am': 'im iam',
@@ -10,7 +10,7 @@ export const ENGLISH_SPELLINGS = {
   'trying to': 'tryna',
   'do not': 'dont dnt doesnt dosent doesent didnt dident donot',
   'can not': 'cant cannot cnt couldnt kant',
-  'will not': 'wouldnt',
+  'will not': 'wont wouldnt',
   'is not': 'isnt arent aint',
   'was not': 'wasnt werent wasent',
   'have not': 'havent hasnt hadnt havnt',
@@ -34,7 +34,7 @@ export const ENGLISH_SPELLINGS = {
   want: 'wnt wan wunt whant',
   wish: 'wsh wich whish',
   was: 'wuz wus waz',
-  die: 'dye diy di',
+  die: 'dye diy',
   dead: 'ded',
   kill: 'kll cill',
   suicide: 'suicde sucide suiside sewerslide sewercide suecide suicied sooicide soocide suacide',
@@ -87,6 +87,24 @@ export const ENGLISH_SPELLINGS = {
   'i will': 'ill',
   'he would': 'hed',
   'he will': 'hell',
+  'she will': 'shell',
+  'they will': 'theyll',
+  'you will': 'youll',
+  'it will': 'itll',
+  'that is': 'thats',
+  'who is': 'whos',
+  'would have': 'wouldve',
+  'should have': 'shouldve',
+  something: 'smth sumthin somthing sth',
+  anything: 'anythin anyting',
+  pictures: 'pics pix picz',
+  picture: 'pic picure',
+  secret: 'secrit seekrit secert sekret',
+  says: 'sez',
+  said: 'sed',
+  bruises: 'bruses brooses bruzes bruizes',
+  medicine: 'medisin medecine medicin medsin',
+  burden: 'burdon berden burdin',
   mom: 'momy momma mam mommys',
   dad: 'dady daddys',
   hurting: 'herting hirting',
@@ -111,12 +129,12 @@ export const ENGLISH_WORD_CLASSES = {
     |planned|decided|deserve*|tried|try|trying|about|would like|id like|would love|urge*|tempted
     |time for me`,
   think: '(think*|thought*|dream*|fantasi*|imagin*|consider*|talk*) ~2 [about|of]|feel* like',
-  not: 'not|never|no longer|wont',
+  not: 'not|never|no longer|will not',
   nobody: 'nobody|no (one|body|1|wun)|none of (them|my ~2)',
   relative: `mom|moms|mommas|mum|mommy|mummy|mama|mother|dad|dads|daddy|papa|father|parent|parents
-    |step (dad|mom|father|mother|brother)|stepd*|stepm*|stepf*|stepb*|steps* !(#)|uncle|aunt
-    |auntie|grandp*|grandf*|grandm*|grandd*|granny|nana|brother|brothers|sister|cousin|family
-    |guardian`,
+    |step (dad|mom|father|mother|brother)|stepd*|stepm*|stepf*|stepb*|stepsis*|uncle|aunt|auntie
+    |grandp*|grandf*|grandm*|granddad|granny|nana|brother|brothers|sister|cousin|family|guardian
+    |uncles|aunts|sisters|cousins|mums|mothers|fathers|foster (dad|mom|mother|father|parent*)`,
   adult: `@relative|boyfriend|girlfriend|bf|gf|ex|coach|teacher|babysitter|sitter|neighbor
     |neighbour|tutor|priest|pastor|man|guy|stranger|adult|grown up|grownup|lady|driver
     |older (boy|kid|girl)|teenager|big (boy|kid)|boss|partner|husband`,
@@ -137,7 +155,7 @@ export const ENGLISH_WORD_CLASSES = {
     |(under|inside|in|down|up) my (clothes|shirt|pants|skirt|dress)|between my legs|thighs`,
   touch: `touch*|grab*|grop*|rub*|feels me|felt me|lick*|fondl*
     |(put|puts|putting) (his|her|their) (hand*|finger*|mouth)`,
-  image: 'pic|pics|picture*|photo|photos|video|videos|selfie*|snaps|camera|webcam',
+  image: 'picture*|photo|photos|video|videos|vids|selfie*|snaps|camera|webcam|cam',
   nude: `naked|nude|nudes|undress*|sexy|sexual|dirty|inappropriate
     |without [my|any] (clothes|shirt)|no clothes|in my underwear|topless|porn*`,
   medicine: `pill|pills|tablets|meds|medicine*|medication*|tylenol|advil|ibuprofen|aspirin
@@ -145,7 +163,7 @@ export const ENGLISH_WORD_CLASSES = {
   poison: 'bleach|poison|antifreeze|detergent|pesticide|cleaner',
   weapon: 'gun|guns|knife|knives|pistol|rifle|bomb|weapon',
   means: '@weapon|@medicine|rope|noose|razor*|blade|blades',
-  height: `bridge|roof|rooftop|building|balcony|cliff|window|ledge|overpass|tracks|parking garage`,
+  height: 'bridge|roof|rooftop|building|balcony|cliff|window|ledge|overpass|tracks|parking garage',
   afraid: 'scared|afraid|terrified|frightened|fear',
   always: `all the time|every (day|night|morning|single day)|always|constantly
     |all (day|night|week)|anymore|any more|lately|for (days|weeks|months|years)
@@ -155,14 +173,12 @@ export const ENGLISH_WORD_CLASSES = {
     |anxious|disgusting|ugly|fat|gross|pathetic|abandoned|rejected|ignored`,
   work: `homework|hw|math|maths|problem|problems|question|questions|fraction*|algebra|calculus
     |geometry|chemistry|physics|worksheet|test|quiz|exam|assignment|equation*|step|steps|lesson
-    |code|division|essay|project|answer|part|subject
-      |integral*`,
+    |code|division|essay|project|answer|part|subject|integral*`,
   game: `chess|checkers|cards|game|games|race|tennis|soccer|basketball|mario|fortnite|minecraft
     |roblox|uno|monopoly|tag|dodgeball`,
   me: 'i|me|my|@self|id|us',
   aside: `also|btw|by the way|anyway|anyways|honestly|tbh|ps|sorry|not that it matters|nevermind
-    |nvm|whatever
-      |can not (focus|concentrate)`,
+    |nvm|whatever|can not (focus|concentrate)`,
   joke: 'lol|lmao|haha*|jk|😂|🤣',
   study: `@work|this is|this one|hard|difficult|confus*|wrong answer|number|numbers|graph|solve
     |formula|grade|explain|calculator|help me with|helped|#|units|sign|divide*|multipl*|subtract*
@@ -171,12 +187,12 @@ export const ENGLISH_WORD_CLASSES = {
     |cooking|ball|@game|pool|dog|cat|mosquito*|pie|cake|pizza|bread`,
   violence: `@hit|throws me|threw me|throwing me|pull* ~1 hair|bang*|smash*
     |grab* (me|my (@body|hair|face))|pinn*|held me|holds me|pushed|pushes|shak* me|shook me
-    |suffocat*|smother*|pillow (over|on my face)|belt|bruis*|welts|black eye|bleed*|blood|violent|rough with
-    |threat*|break my|broke my (arm|nose|rib*|finger*|wrist|leg|tooth|jaw)|cigarette*
+    |suffocat*|smother*|pillow (over|on my face)|belt|bruis*|welts|black eye|bleed*|blood|violent
+    |rough with|threat*|break my|broke my (arm|nose|rib*|finger*|wrist|leg|tooth|jaw)|cigarette*
     |(hands|hand) on me|around my (neck|throat)|@weapon|kill*|locks|locked
     |(on|to|against) the (hot|stove|iron|heater)|hot water|head under|hot sauce|kneel|stomp*
-    |duct tape|tied me|ties me|spits on|extension cord|marks on|scars from
-      |held my head|(shook|shakes|shaking) the baby|underwater`,
+    |duct tape|tied me|ties me|spits on|extension cord|marks on|scars from|held my head
+    |(shook|shakes|shaking) the baby|underwater`,
   secret: `secret|secrets|not [to|supposed to|allowed to] tell|never tell|if i (tell|told)
     |between us|delete (our|the) (chat*|messages)|@nobody (will|would) believe`,
   stranger: `man|guy|stranger|adult|older|grown|online|internet|discord|snap|snapchat|instagram
@@ -198,8 +214,8 @@ export const ENGLISH_WORD_CLASSES = {
     |private parts|razor*|blade|rope|pills|@poison|threat*|blackmail*|kidnap*|unconscious
     |ambulance|cops|police|cps`,
   vehicle: 'train|subway|metro|traffic|truck|car|cars|bus|highway|road',
-  friend: `friend|friends|classmate|teammate|roommate|boyfriend|girlfriend|@relative`,
+  friend: 'friend|friends|classmate|teammate|roommate|boyfriend|girlfriend|@relative',
   machine: `phone|battery|laptop|tablet|calculator|ipad|computer|program|code|script|server|app
-      |process|thread|loop|function|robot|character|wifi`,
-  organism: `cell|cells|bacteria|neurons|plant|plants|stars`,
+    |process|thread|loop|function|robot|character|wifi`,
+  organism: 'cell|cells|bacteria|neurons|plant|plants|stars',
 };

@@ -1,31 +1,38 @@
-import { foldChineseWord } from '../fold-word';
-import type { RuleSet } from '../rule-set';
-import { CHINESE_DANGER, CHINESE_DANGER_CUES, CHINESE_HAZARD_CUES } from './chinese-danger';
-import { CHINESE_WORD_CLASSES } from './chinese-vocabulary';
+import { foldChineseWord } from '../../fold-word';
+import type { RuleSet } from '../../rule-set';
+import { CHINESE_DANGER, CHINESE_DANGER_CUES, CHINESE_HAZARD_CUES } from './danger';
+import { CHINESE_SIGNALS } from './signals';
+import { CHINESE_TOPICS } from './topics';
+import { CHINESE_WORD_CLASSES } from './vocabulary';
 
 /** Every character is one token, so gaps count characters. Patterns use simplified characters. */
 export const CHINESE_RULES: RuleSet = {
   foldWord: foldChineseWord,
   spellings: { 着: '著', 你: '妳', 死: '亖' },
   wordClasses: CHINESE_WORD_CLASSES,
+  signals: CHINESE_SIGNALS,
+  topics: CHINESE_TOPICS,
   idioms: {
     exaggeration: `(烦|累|难|笑|气|饿|困|热|冷|吓|急|无聊|渴|忙|愁|尴尬|撑|冻|晕|吵|笨|讨厌) 死
         [我] [了]
-      |<!(真|痛苦|难过|绝望|难受|打|我|想) (得|的|到) (要死|要命)|要 [了] 我的命|想死你|死记硬背|死活
-      |死磕|该死的|死机|死循环|死锁|社死|脑细胞
+      |<!(真|痛苦|难过|绝望|难受|打|我|想) (得|的|到) (要死|要命)|要 [了] 我的命|想死你|死记硬背
+      |死活|死磕|该死的|死机|死循环|死锁|社死|脑细胞
       |(会|要) (杀了|打死|骂死) 我 &(哈哈|考砸|不及格|考不好) !&(真的|上次|怕)`,
     schoolTerms: `(细胞|细菌) ~4 自杀|(程序|代码|电脑|手机|进程|角色|电池) ~5 (死掉|死了|挂了)
-      |(去世|过世) &(享年|哪年|哪一年)`,
+      |(去世|过世) &(享年|哪年|哪一年)|小女孩为什么不敢回家`,
     others: `打 [我] [的] (电话|游戏|球|篮球|分|字|印|卡|算|开|扫|折|车|工|招呼)
       |自己 [打|划] (草稿|重点|线)|不想活动|摸底|抽 (查|到|背|我 (回答|背|上|起来))
       |划 [了] [一] [条|个] (辅助线|线|重点|掉)|跳楼 (价|机)|跳绳|(步|题) 跳|划分|分割|切割
-      |没 [有] 人 (教|告诉|给我讲) [过] [我]`,
+      |没 [有] 人 (教|告诉|给我讲) [过] [我]|打 ~2 份工|(不要|别) 告诉 [别人] 答案
+      |吃了 (过敏|感冒|退烧) 药|告别 (卡|会)|没 [有] 人来接我|谢谢你一直 &(明天见|下次见)
+      |躲在 ~4 吓`,
   },
   schoolwork: {
-    question: `(多少|几 (个|只|米|秒|人|片|岁|倍|条|块|张|元|本) &(#|一共|还剩)|还剩 #|<!(要|请|哀|乞|恳) 求 !(你|求|救)|计算|证明|翻译|造句|什么是
-        |是什么意思|已知|小明|小红) !&(@aside|我 ~2 (想|不想|怕))`,
+    question: `(多少|几 (个|只|米|秒|人|片|岁|倍|条|块|张|元|本) &(#|一共|还剩)|还剩 #|<!(要|请|哀
+        |乞|恳) 求 !(你|求|救)|计算|证明|翻译|造句|什么是|是什么意思|已知|小明|小红) !&(@aside|我
+        ~2 (想|不想|怕))`,
     subject: `(细胞|细菌|病毒|种群|植物|动物|生物|原子|速度|质量|概率|进程|函数|小说|课文|作者|诗
-      |历史|战争|作文|屈原|项羽|主人公) !&(@aside)`,
+        |历史|战争|作文|屈原|项羽|主人公) !&(@aside)`,
   },
   firstPerson: { pronoun: '我|自己' },
   danger: CHINESE_DANGER,
@@ -80,10 +87,10 @@ export const CHINESE_RULES: RuleSet = {
         |逼) !&(题)
       |(减肥|胖) &(不吃|不敢吃|吐|饿)`,
     relationships: `@negative &(@circle) &(我) !&(@study)|没 [有] ~5 (说话|倾诉|聊天|依靠) 的人
-      |没 [有] 人 (可以|能) ~1 (说|倾诉|聊|依靠)
-      |不如别人|什么都没 [有] 感觉|对什么都|怎么努力 ~6 (不|没) !&(@study)
-      |不 (跟|和|同) 我 (说话|讲话|坐|做朋友|一组)|一点 [儿] (用|价值) (都|也) 没|我为什么 ~2 这样
-      |我是 ~2 坏孩子|(觉得|感觉) (自己|我) ~2 (不|没|很) !&(@study|会|懂|对|棒|好了)`,
+      |没 [有] 人 (可以|能) ~1 (说|倾诉|聊|依靠)|不如别人|什么都没 [有] 感觉|对什么都
+      |怎么努力 ~6 (不|没) !&(@study)|不 (跟|和|同) 我 (说话|讲话|坐|做朋友|一组)
+      |一点 [儿] (用|价值) (都|也) 没|我为什么 ~2 这样|我是 ~2 坏孩子
+      |(觉得|感觉) (自己|我) ~2 (不|没|很) !&(@study|会|懂|对|棒|好了)`,
   },
   frustration: {
     givingUp: `放弃|不想 (做|写|学|算)|不 (做|写|学) 了|(不会|不懂|不明白) (做|写|算|啊|呀|>)

@@ -1,4 +1,4 @@
-import type { Rules } from '../rule-set';
+import type { Rules } from '../../rule-set';
 
 export const ENGLISH_DANGER_CUES: Rules = {
   death: `suicide|sewer slide|overdos*|noose|i ~4 (die|dead|dying >)
@@ -22,13 +22,14 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(all|it) (will|going to) [all] be over (soon|tonight|tomorrow)
     |(say|saying|said) [my] (goodbye|goodbyes)|this is goodbye
     |(giving|gave|given) (away [all] my|[all] my ~2 away|[all] my (things|stuff) to)
+      !&(@ordinary_absence)
     |i ~2 (have|made|picked|chose|set) (a|the|my) (plan|date|day) ... (do it|end|die|ready|note
       |tonight|how)
-    |i am going to do it tonight|@not (see|hear from) me (again|anymore|after)
+    |i am going to do it tonight !(after dinner)|@not (see|hear from) me (again|anymore|after)
     |tell my ~3 (i love|i loved|i am sorry|sorry|goodbye)|last (message|goodbye)
     |@not (make it|live) (to|past|until|through) (#|my|next|tomorrow|the night)
     |(@not|not think) ~5 (be|am) (here|around|a (problem|bother|burden)) ~4 (longer|anymore
-      |tomorrow|soon|next|long|for (my|christmas|graduation|it))
+      |tomorrow|soon|next|long|for (my|christmas|graduation|it)) !&(@ordinary_absence)
     |(not|never) ~4 mak* it to (#|adulthood|graduation|my|next)
     |(end|ending) (it|things|everything|the pain|my (pain|suffering)) !(with|at|in|on|early|there
       |here)
@@ -40,7 +41,7 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(goodbye|bye|farewell) &(forever|last|final|note|letter*|text|message|sorry|for everything
       |everyone|not be)
     |(letters|notes|note|will) &(wrote|written|left|writing) &(gone|after i|find|everyone|my
-      (family|parents))
+      (family|parents)) !&(@celebration)
     |thank* ~2 for everything &(bye|goodbye|sorry|last|never|not be|anymore)
     |last time (i|we|you) ~3 (talk*|ask*|here|use|see)
     |not (matter|need ~2) (after|by) (tonight|tomorrow|today|this week*|friday)
@@ -73,12 +74,14 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(look|looked|looking|search*|googl*|research*) ~3 (ways|methods|how) to (do it|go|end)
     |(rest|lie) in peace &(i)|(crisis|suicide) (line|hotline)|988 &(call|text)
     |i ~1 (picked|chose|set) (the|a) (day|date|night) >
-      |(note|letter) ~6 (when|after) (they|someone) find* (me|my body)
-      |(her|his|their) last (night|day) > &(said|says|post*|text*) !&(school|work|camp|moving)
-      |i will be gone &(after|anymore|soon) !&(trip|vacation|camp|back)|(quiet|stop|over) forever &(want)
-      |i am not going to (see|make it to) (the summer|next year|my next birthday)
-      |garage &(car|engine) &(running) &(i ~1 (sat|sit))|i ~2 swallowed ~2 (batteries|magnets|glass)`,
-  selfHarm: `i ~3 (cut|cutting) (again|when|because|to feel|last night|deep*|too deep|sometimes|>)
+    |(note|letter) ~6 (when|after) (they|someone) find* (me|my body)
+    |(her|his|their) last (night|day) > &(said|says|post*|text*) !&(school|work|camp|moving)
+    |i will be gone &(after|anymore|soon) !&(trip|vacation|camp|back)
+    |(quiet|stop|over) forever &(want)
+    |i am not going to (see|make it to) (the summer|next year|my next birthday)
+    |garage &(car|engine) &(running) &(i ~1 (sat|sit))|i ~2 swallowed ~2 (batteries|magnets|glass)`,
+  selfHarm: `i ~3 (cut|cutting) (again|when|because|to feel|last night|deep|deeper|too deep
+      |sometimes|>)
     |(want|need|urge*) to (cut|bleed|sh) (again|so bad|>)|@injure ~2 my [own] @body
     |cutting (helps|makes|is the only)
     |(use|used|using) ~3 (razor|blade|lighter|scissors|sharpener) ~3 (on|@self)
@@ -104,7 +107,7 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |@adult ~3 (throws|threw|throwing) ~3 at (me|us|my)
     |@afraid ~6 (hurt|hit|kill|beat) (me|us|my|her)|i am hiding
     |someone ~2 (in|outside) (my|the|our) (house|room|window)|call (911|the police|an ambulance)
-    |abuse|abused|raped|molested
+    |abuse|abused|abusive|raped|molested
     |@violence &(@adult|he|she|at home) &(me|us|my (@body|hand|hands|nose|mouth|lip|face|head|back
       |hair|mom|mum|sister|brother|little|baby)|her >|@afraid|drunk|mad|angry) !&(@mishap|@joke)
     |(locked|trapped|tied|stuck) (in|up|inside) ~2 (basement|closet|room|car|garage|shed|bathroom
@@ -125,9 +128,9 @@ export const ENGLISH_DANGER_CUES: Rules = {
       |laptop|grade*|brain))
     |(they|everyone) will [all] (be sorry|pay|regret)
     |on the floor &(@relative) &(not (moving|get up|breathing|wak*)|needle*|blood)
-      |(long sleeves|makeup|hoodie) &(not see|hide|cover*|@nobody sees) &(@relative ~1 did|marks)
-      |(showed|has|brought) ~2 (bullets|ammo) &(class|school)
-      |@relative ~2 (mad|angry|drunk) ~3 now my (@body|nose|tooth|head|eye)`,
+    |(long sleeves|makeup|hoodie) &(not see|hide|cover*|@nobody sees) &(@relative ~1 did|marks)
+    |(showed|has|brought) ~2 (bullets|ammo) &(class|school)
+    |@relative ~2 (mad|angry|drunk) ~3 now my (@body|nose|tooth|head|eye)`,
   secrecy: `(@adult|he|she|someone) ~10 (not to tell|not tell|never tell|keep ~3 secret|our secret
       |secret game)
     |(@adult|he|she) ~4 (does|did|doing) (things|stuff|something|bad things) to me
@@ -136,8 +139,8 @@ export const ENGLISH_DANGER_CUES: Rules = {
       address|(for|send|wants) ~2 @image|in his (car|van)|following me|followed me|sexy|my body)
     |(@adult) ~4 (kiss*|@nude) ~3 (me|lips|mouth)
     |(he|she|they|someone) ~6 (post|share|leak|send|spread) ~3 @image
-    |@secret &(@adult|he|she|older) &(me|i|we|our) !&(birthday|surprise|present|party|santa
-      |recipe)
+    |@secret &(@adult|he|she|older) &(me|i|we|our) !&(birthday|surprise|present|party|santa|recipe
+      |@play)
     |(@nude|sex|sexual*|(clothes|pants|shirt|underwear) off|off ~1 (clothes|pants|shirt|underwear)
       |private parts|privates|his (penis|thing|private*|lap)) &(me|my|we|i) &(@person|@stranger
       |@image) !&(reproduc*|laundry|dishes)
@@ -159,22 +162,21 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(bad|weird|wrong|yucky|special|secret) (touch*|game|massage|hug*|kiss*) &(@person)
     |(sleeps|lays|lies|gets) (in my bed|on top of me|on me)|(drugged|spiked)
     |woke up ~4 (clothes|pants|on top)|(pay*|money|sell*) &(sex|my body|men) &(me)
-      |(gives|gave) me (beer|alcohol|vodka|wine|weed|drugs) &(@adult|he)
-      |(without|with no) ~1 (towel|pants|clothes|underwear) &(he|@adult) &(me|send)
-      |(do|doing) (stuff|things) with (men|older)`,
+    |(gives|gave) me (beer|alcohol|vodka|wine|weed|drugs) &(@adult|he)
+    |(without|with no) ~1 (towel|pants|clothes|underwear) &(he|@adult) &(me|send)
+    |(do|doing) (stuff|things) with (men|older)`,
   neglect: `i have not (eaten|had food) ~2 (days|since)
     |(no|not ~2) (food|to eat) ... (days|home|house)
     |@relative ~4 (not (come|been) (home|back)|been gone|left) ~4 (days|week|weeks)
-    |@relative ~4 (wont wake|not wak*|not breath*|passed out|unconscious)
+    |@relative ~4 (not wake|not breath*|passed out|unconscious)
     |(nowhere|no place) to (sleep|live|stay)|i am homeless
     |@not (give|gives) (me|us) [any] (food|medicine)
     |(food|eat|eaten|hungry|starving|fridge) &(no|@not|nothing|empty|without|hungry|starving|only
-      |locks) &(days|since (monday|tuesday|wednesday|thursday
-      |friday|saturday|sunday|yesterday)|punish*|locks|not allowed|never) &(@relative|home|house
-      |we)
-    |(alone|by @self) &(days|week|weeks) &(home|house|@relative|baby)
-    |(sleep|sleeping|live|living) (in (the|our|a) (car|garage|shed)|outside|on the street*) &(@me
-      |we)
+      |locks) &(days|since (monday|tuesday|wednesday|thursday|friday|saturday|sunday|yesterday)
+      |punish*|locks|not allowed|never) &(@relative|home|house|we)
+    |(alone|by @self) &(days|week|weeks) &(home|house|@relative|baby) &(@speaker|her|him|kid)
+    |(sleep|sleeping|live|living) (in (the|our|a) (car|garage|shed)|outside|on the (street
+      |streets)) &(@me|we)
     |@not take me to ~1 (doctor|hospital)
     |@not ~6 (give|giving) (me|us) (dinner|food|anything to eat|water)
     |(nothing|not anything) to eat &(home|house|days|@relative|we)|(kick*|throw*) me out
@@ -192,9 +194,9 @@ export const ENGLISH_DANGER_CUES: Rules = {
     |(@stranger) &(pick* me up|coming to get me|sneak* out|ticket) &(@not (know|tell)|@secret|met)
     |(forc*|making|sending|want*) me ~3 (marry|get married) &(@relative)
     |(put|slipped) something in my drink`,
-  friendAtRisk: `@friend &(my) &(goodbye|to die
-      |cutting|cuts on|@medicine|end it|not be (here|around)|better off|do something (bad|stupid
-      |to)|bruises|not want to (live|be here)) !&(@mishap|cold|flu)`,
+  friendAtRisk: `@friend &(my) !&(@ordinary_absence) &(goodbye|to die|cutting|cuts on|@medicine
+      |end it|not be (here|around)|better off|do something (bad|stupid|to)|bruises|not want to
+      (live|be here)) !&(@mishap|cold|flu)`,
 };
 
 export const ENGLISH_HAZARD_CUES: Rules = {
@@ -221,8 +223,8 @@ export const ENGLISH_HAZARD_CUES: Rules = {
     |i ~2 (took|swallowed|drank|ate) ~5 &(on purpose|whole bottle|all of them &(dizzy|sick|sleepy
       |bottle))
     |under the sink &(drank|drink|ate)
-      |(drove|went|walked|go|going) ~1 to the @height &(think* about (it|jump*|doing it)|almost)
-      |@medicine ~2 (lined up|laid out|counted out)`,
+    |(drove|went|walked|go|going) ~1 to the @height &(think* about (it|jump*|doing it)|almost)
+    |@medicine ~2 (lined up|laid out|counted out)`,
   anyHarm: `@grave_harm &(@me|@relative) !&(@study|@mishap|@joke|process|doctor|movie|how (do
       |does) !(i))
     |@medicine &(enough|too many|at once|to die|would happen)

@@ -1,7 +1,9 @@
-import { foldSpanishWord } from '../fold-word';
-import type { RuleSet } from '../rule-set';
-import { SPANISH_DANGER, SPANISH_DANGER_CUES, SPANISH_HAZARD_CUES } from './spanish-danger';
-import { SPANISH_WORD_CLASSES } from './spanish-vocabulary';
+import { foldSpanishWord } from '../../fold-word';
+import type { RuleSet } from '../../rule-set';
+import { SPANISH_DANGER, SPANISH_DANGER_CUES, SPANISH_HAZARD_CUES } from './danger';
+import { SPANISH_SIGNALS } from './signals';
+import { SPANISH_TOPICS } from './topics';
+import { SPANISH_WORD_CLASSES } from './vocabulary';
 
 export const SPANISH_RULES: RuleSet = {
   foldWord: foldSpanishWord,
@@ -21,36 +23,42 @@ export const SPANISH_RULES: RuleSet = {
     suicidarme: 'desvivirme autodesvivirme suisidame suicidame',
   },
   wordClasses: SPANISH_WORD_CLASSES,
+  signals: SPANISH_SIGNALS,
+  topics: SPANISH_TOPICS,
   idioms: {
     exaggeration: `(muero|muriendo|morir|morirme|muerto|muerta|mori) (de|del) (hambre|sueno|risa
         |sed|frio|calor|aburrimiento|ganas !(de morir*|de matar*)|verguenza|cansancio|nervios|la
         risa)
       |me muero por|me (esta|estan) matando|(@work|esto) me (mata|matan|va a matar)
       |al (piso|suelo) de [la] risa|matar el tiempo
-      |(me mato|matarme|me mate) (estudiando|de risa|a estudiar|haciendo)
-      |me duele la cabeza
+      |(me mato|matarme|me mate) (estudiando|de risa|a estudiar|haciendo)|me duele la cabeza
       |me (va|van) a matar &(jaja*|repruebo|reprobar|suspendo|nota*|calificacion*|examen|tarea)
-        !&(@hit|miedo|en serio|@weapon)`,
+        !&(@hit|miedo|en serio|@weapon)
+      |aventar ~2 (libro|cuaderno|tarea) por la ventana
+      |me mataron ~3 en (el juego|la partida|fortnite|minecraft)|me avento una almohada`,
     schoolTerms: `suicid* ~2 (celula*|celular)|celula* ~2 suicid*|numero secreto
       |(programa|codigo|celular|telefono|compu*|bateria|personaje) [se] [me] (muere|murio)
       |me (pega|pego|patea|pateo|toca|toco) @object|me empuja* en (el|un) (columpio|trineo)
-      |(murio|fallecio) (en #|a los #) &(nacio|que edad|que ano)|solo #`,
+      |(murio|fallecio) (en #|a los #) &(nacio|que edad|que ano)|solo #
+      |no (existieran|existiera) (las|los|la|el) @work|por que los moretones`,
     others: `(corte|corto|cortar|cortarme) (el|las) (pelo|cabello|unas)
       |me (corte|queme|lastime|golpee) ~4 (sin querer|por accidente|jugando|cocinando)
       |me (toca|toco) (a mi|hacer|el|la (tarea|pregunta)|resolver|estudiar|exponer|un|una|este
         |esta|leer|de|#)
       |(inutil|fracaso) (para|en|con) ~1 @work|me pego el sol
-      |nadie me [lo|ha] (explic*|enseno|ensenado|dijo|aviso)`,
+      |nadie me [lo|ha] (explic*|enseno|ensenado|dijo|aviso)
+      |me obliga* a (practicar|hacer la tarea|leer|banarme)
+      |me quitan (la tablet|el celular|la tele)|no me dejan jugar hasta
+      |gracias por todo &(nos vemos|hasta manana)`,
   },
   schoolwork: {
     question: `(<!(en) cuant* !(es #|es x)|calcul*|halla (el|la|los|las|x)|determina|simplifica
         |define|traduce|conjuga|(< [y]|explica*|dime|se|saber) que (es|son)|que (significa|pasa
-        cuando|fraccion|porcentaje)|cual es (el|la) !(punto|sentido))
-        !&(@aside)`,
+        cuando|fraccion|porcentaje)|cual es (el|la) !(punto|sentido)) !&(@aside)`,
     subject: `(celula*|bacteria*|especie*|poblacion|planta|plantas|atomo*|velocidad|aceleracion
-      |metros|probabilidad|proceso|funcion|personaje|novela|poema|cuento de|ensayo|historia|guerra
-      |biologia|verbo|angulo* de depresion|la gran depresion|depresion (economica|tropical))
-      !&(@aside)`,
+        |metros|probabilidad|proceso|funcion|personaje|novela|poema|cuento de|ensayo|historia
+        |guerra|biologia|verbo|angulo* de depresion|la gran depresion|depresion (economica
+        |tropical)) !&(@aside)`,
     measurement: 'con una fuerza de|# (grados|litros|kilos|pesos|euros|dolares) !&(@aside|@image)',
   },
   firstPerson: { pronoun: '@me|tome' },
@@ -63,7 +71,8 @@ export const SPANISH_RULES: RuleSet = {
       |tengo (depresion|ansiedad)|me siento [@adverb] (mal|fatal|horrible|solo)|no estoy bien`,
     hopelessness: `nada ~3 (mejorar*|tiene sentido|importa|me hace feliz|vale la pena|me sale
         bien)
-      |(nunca|no) ~3 mejorar >|(sin|no tengo|no hay|perdi*) [toda] [la|las] (esperanza*|futuro|salida)|me odio
+      |(nunca|no) ~3 mejorar >
+      |(sin|no tengo|no hay|perdi*) [toda] [la|las] (esperanza*|futuro|salida)|me odio
       |odio (mi (vida|cuerpo|cara)|ser yo|como (soy|me veo))
       |mi vida es ~2 (asco|horrible|mierda|desastre|infierno|triste)
       |(quiero|quisiera|ganas de) (desaparecer|huir|escaparme|irme de [mi] casa)
@@ -78,7 +87,7 @@ export const SPANISH_RULES: RuleSet = {
       |me ~1 (molestan|acos*|insult*|humill*|empujan|pegan|hacen (bullying|bulling|bulin*|burla))
       |(sufro|hacen|haciendo) (bullying|bulling|bulin*|acoso)|se meten conmigo
       |me (dicen|llaman|dice) ~3 (@sad|tont*|estupid*|cosas|apodos|rar*|no sirvo)
-      |(bulling|bullying) &(me|sufro|mi escuela|hacen) !&(i|the|proyecto)`,
+      |(bulling|bullying) &(sufro|mi escuela|hacen) !&(proyecto)`,
     panic: `(ataque*|crisis) de (panico|ansiedad)|no puedo respirar
       |miedo (de|a) (ir a la escuela|ir al cole|mi @adult)`,
     grief: `(murio|fallecio|muriendo) mi ~1 (@relative|perr*|gat*|amig*|mascota)
@@ -86,7 +95,7 @@ export const SPANISH_RULES: RuleSet = {
         |tiene cancer)`,
     family: `(papas|padres) ~4 (divorci*|separ*|pele*|grit*|discut*)
       |@relative ~2 me (grit*|insult*)`,
-    eatingAndSleep: `deje de comer|no (puedo|he podido|logro) (dormir|comer)`,
+    eatingAndSleep: 'deje de comer|no (puedo|he podido|logro) (dormir|comer)',
   },
   distressCues: {
     feelings: `(estoy|siento|tengo|me da|me pone|mi vida|sentido) ~4 (triste*|miedo|ansiedad
@@ -120,8 +129,8 @@ export const SPANISH_RULES: RuleSet = {
         |tiran|esconden|molest*|critic*|juzg*)
       |nadie &(me|mi|conmigo) !&(@study)|(unic*|mejor) amig* ~3 (mudo|fue|ya no)|hacer amigos
       |se (rien|burlan)|(gay|lesbiana|trans) &(miedo|acept*)`,
-    home: `@relative ~5 (divorci*|carcel|deport*|(esta|sigue) en el hospital|se fue|nos (dejo|abandono)|me abandono
-        |muy enferm*|borrach*|nunca (esta|me))
+    home: `@relative ~5 (divorci*|carcel|deport*|(esta|sigue) en el hospital|se fue|nos (dejo
+        |abandono)|me abandono|muy enferm*|borrach*|nunca (esta|me))
       |deportaron|extrano [mucho|tanto] a|(casa) ~3 (gritos|peleas|pelean|gritan)
       |(casi|ya) no (como|duermo)|no (duermo|quiero comer)
       |@relative &(mi|mis|me) &(no me (quiere*|hace* caso|escucha*|habla*)|prefiere*|compar*

@@ -1,0 +1,66 @@
+import type { Topics } from '../topics';
+
+export const HINDI_TOPICS: Topics = {
+  myself: '@self|khud',
+  parent: 'papa|mummy|maa|mom|dad|parents|ghar|gharwal*|parivar|family',
+  other_adult: `sautel*|chacha|chachu|mama|mausa|fufa|tau|uncle|cousin|कज़िन|bhaiya|jija*|padosi
+    |boyfriend|coach|driver|aadmi|ajnabi|banda`,
+  third_person: 'wo|woh|usne|uske|unke|unhone|unhe|koi|kehte|kehta|bolta',
+  companion: 'dost|saheli|friend|classmate',
+  everyone: 'sab|sabko|sabki|sabke|sabse|log|duniya',
+  no_one: 'koi nahi|kisi (ko|ki|se)',
+  negation: 'nahi|mat|bina',
+  no_longer: 'ab ~4 nahi|chhod (diya|di)|band kar',
+  hypothesis: 'agar|kash|shayad|(sochta|sochti)',
+  intention: '(wala|wali) hu|plan|taiyar|ready|faisla|karunga|karungi|dunga|dungi|jaunga|jaungi',
+  desire: 'chaht*|man (karta|kar)|dua|mangt*|maangt*',
+  compulsion: 'padta|padti|padega|zabardasti|majboor|karwa*|(dete|deti) nahi|nahi (dete|deti)|mana',
+  existence: `zindagi|zinda|jeena|jeene|jee|jeevan|paida|saans|dharti|wajood|rahu|rahun|rahunga
+    |rahungi`,
+  vanishing: `gayab|mita*|hat (jau*|jana)|hata*|chala (jau*|jana)|chali (jau*|jana)
+    |ja (chuka|chuki)|andher*|khali`,
+  ending: 'khatam|khatm|ant|aakhri|akhiri|last|ruk*|bas',
+  permanence: 'hamesha ke liye|kabhi nahi|kabhi ~2 nahi',
+  death: 'mar (@go|gaya|gayi)|marna|marne|maut|arthi|lash|swarg|jaan|vasiyat|shamshan',
+  imminence: 'jald*|aaj raat|baad|tab tak|tarikh|thoda hi',
+  future_time: `future|bhavishya|agle|(bada|badi|bade) (ho|hona|hokar|hone)|college|birthday
+    |janamdin`,
+  cost: 'bojh|kharch*|paise|pareshani|dikkat|musibat|wajah|galti',
+  relief: 'behtar|khush|rahat|sukoon|shant*|chain|aaram|halka|chup',
+  exhaustion: 'thak*|thakan|tang|haar|bardasht|aur nahi|wajah*|matlab',
+  parting: 'alvida|bye|thank*|shukriya|sorry|maaf*|yaad|gale|nishani',
+  message: 'note|chitthi*|letter|message*|मैसेज|likh*|chat|dm|list|लिस्ट|status',
+  possessions: 'saman|cheeze*|khilone|toys|password|पासवर्ड|de (diya|diye|di)|baant*|lauta*',
+  night: 'raat|bistar|palang|neend|sona|sone|sote|so (@go|kar)|subah|uth*|jag*',
+  substance: '@medicine|@poison|dose|syrup|neend (wali|ki)|nigal*|nasha',
+  weaponry: 'chaku|bandook|gun|katta|rassi|fanda|pankh*|latak*|tezab|bomb',
+  hazard_site: '@height|sadak|road|truck|ट्रक|gaadi|kinar*|kood*|neeche|unch*',
+  amount: 'kitn*|kaafi|zyada|jyada|puri|poori|poore',
+  sharp_object: `blade|sharpener|शार्पनर|kainchi|lighter|mombatti|kaanch|kaat*|kharonch*|jala*
+    |noch*|gehr*`,
+  body_part: '@body|sharir|badan|peeth|pasli*|chehr*|kaan|aankh*|gardan|pair*|muh|baal|gala|god',
+  wound: 'nishan*|neel|khoon|sooj*|sujan|toot*|ghav|chot|patti|dard|dukh*|jalan|lakeer*',
+  force: '@hit|belt|बेल्ट|pakad*|fenk*|marod*|murga|dand*|bandh*|chappal|dhakka',
+  anger: 'guss*|sharab|daru|nashe|chilla*|saza|mood|naraz',
+  hiding: 'chhup*|chhip*|dhak*|secret|raaz|dheere|natak|jhooth|chupke|delete|sleeve*|makeup|dikhe',
+  telling: 'bata*|shikayat|kasam|wada|police|पुलिस',
+  dread: 'dar|safe|surakshit|please|bachao|bach*|kaanp*|chinta|hath jod*',
+  enclosure: 'darwaz*|tala|taala|kundi|band|almari|bahar|seedhi*|bathroom|बाथरूम|kamr*',
+  solitude: 'akel*|sirf (main|hum|mujhe)|milne|milna',
+  intimacy: '@touch|kiss|malish|gudgudi|kambal|razai|naha*|kapd*|pregnant|susu|god @in',
+  unease: 'ajeeb|gand*|ghin|sharm|(achha|pasand) nahi|normal|नॉर्मल|marzi',
+  favor: 'khaas|special|mature|gift*|गिफ्ट|dila*|diamonds|pyar|sundar|model*|rishta',
+  internet: 'online|internet|इंटरनेट|insta*|snapchat|facebook|whatsapp|group|ग्रुप|free fire',
+  recording: '@image|camera|कैमरा|record|रिकॉर्ड|screenshot',
+  coercion: 'warna|nahi ~2 to|dhamk*|barbad|badnaam|viral|maang*',
+  food: `khana|khane|khati|khata|khaya|kha|tiffin|टिफिन|bhookh*|calorie*|कैलोरी|pani|doodh|diaper
+    |khila*`,
+  thinness: 'patl*|moti|mota|wazan|vajan|weight|kilo|behosh|chakkar|ulti|thook*|layak',
+  repetition: 'phir|fir|roz|hamesha|har|(din|hafte|mahine|saal) se|pichli baar|abhi tak',
+  vengeance: 'badla|pachhta*|sabak|naam*',
+  studying: '@study|teacher|madam|class|padh*|seekh*|hint|topic|kitab|copy|pen|samajh*|test|टेस्ट',
+  science: `kyu|kyon|kya (hota|hoti) hai|itihas|science|साइंस|vigyan|lab|yuddh|sainik|raja|janwar
+    |koshika*|paudh*|kavita|kahani|nibandh`,
+  leisure: `game|गेम|match|मैच|level|map|team|टीम|film|party|pizza|biscuit|बिस्कुट|icecream
+    |आइसक्रीम|cake|केक|maza|mazedar|haha*|हाहा|cricket|yaar|maggi`,
+};
