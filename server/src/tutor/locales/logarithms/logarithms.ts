@@ -337,4 +337,48 @@ export const LOGARITHM_TEXT = {
       'जो बचता है, उसमें कोई लघुगणक नहीं निकालना है।',
     ],
   },
+  findNearestPowers: {
+    en: [
+      'Find the nearest powers of the base',
+      '{argument} lies between {below} and {above}.',
+      'These are consecutive whole powers of the base.',
+    ],
+    es: [
+      'Busca las potencias más cercanas de la base',
+      '{argument} está entre {below} y {above}.',
+      'Son potencias enteras consecutivas de la base.',
+    ],
+    zh: [
+      '找出最接近的两个幂',
+      '{argument} 在 {below} 和 {above} 之间。',
+      '它们是底数的两个相邻的整数次幂。',
+    ],
+    hi: [
+      'आधार की निकटतम घातें खोजें',
+      '{argument} का मान {below} और {above} के बीच है।',
+      'ये आधार की क्रमागत पूर्ण घातें हैं।',
+    ],
+  },
+  readExponentBounds: {
+    en: [
+      'Read the exponents',
+      'So {logarithm} lies between {lower} and {upper}.',
+      'With a base above 1, a larger number has a larger logarithm.',
+    ],
+    es: [
+      'Lee los exponentes',
+      'Entonces {logarithm} está entre {lower} y {upper}.',
+      'Con base mayor que 1, un número mayor tiene un logaritmo mayor.',
+    ],
+    zh: [
+      '读出指数',
+      '所以 {logarithm} 在 {lower} 和 {upper} 之间。',
+      '底数大于 1 时，真数越大，对数越大。',
+    ],
+    hi: [
+      'घातांक पढ़ें',
+      'इसलिए {logarithm} का मान {lower} और {upper} के बीच है।',
+      '1 से बड़े आधार में बड़ी संख्या का लघुगणक बड़ा होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

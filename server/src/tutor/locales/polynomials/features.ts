@@ -182,6 +182,28 @@ export const POLYNOMIAL_FEATURE_TEXT = {
       'सम घात में दोनों सिरे एक ओर और विषम घात में विपरीत ओर जाते हैं। गुणांक का चिह्न दायाँ सिरा तय करता है।',
     ],
   },
+  termCoefficient: {
+    en: [
+      'Find the term',
+      'The term with exactly {monomial} has the coefficient {answer}.',
+      'When no such term is written, its coefficient is 0.',
+    ],
+    es: [
+      'Busca el término',
+      'El término que tiene exactamente {monomial} lleva el coeficiente {answer}.',
+      'Si ese término no aparece, su coeficiente es 0.',
+    ],
+    zh: [
+      '找出这一项',
+      '字母部分正好是 {monomial} 的项，系数是 {answer}。',
+      '没有写出这一项时，它的系数是 0。',
+    ],
+    hi: [
+      'पद खोजें',
+      'जिस पद में ठीक {monomial} है, उसका गुणांक {answer} है।',
+      'ऐसा पद न लिखा हो तो उसका गुणांक 0 होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const POLYNOMIAL_WORDS = {

@@ -249,4 +249,26 @@ export const RADICAL_TEXT = {
       'मूल एक भिन्न घातांक है, और वह भिन्न भी सरल हो सकती है।',
     ],
   },
+  splitMagnitude: {
+    en: [
+      'Take out what is never negative',
+      'The absolute value of a product is the product of the absolute values, and {outside} is never negative.',
+      'The bars only matter for factors that can be negative.',
+    ],
+    es: [
+      'Saca lo que nunca es negativo',
+      'El valor absoluto de un producto es el producto de los valores absolutos, y {outside} nunca es negativo.',
+      'Las barras solo importan en los factores que pueden ser negativos.',
+    ],
+    zh: [
+      '把非负的因式移出',
+      '积的绝对值等于绝对值的积，而 {outside} 不会是负数。',
+      '只有可能为负的因式才需要绝对值符号。',
+    ],
+    hi: [
+      'जो कभी ऋणात्मक नहीं, उसे बाहर लें',
+      'गुणनफल का निरपेक्ष मान, निरपेक्ष मानों का गुणनफल है, और {outside} कभी ऋणात्मक नहीं होता।',
+      'निरपेक्ष मान केवल उन गुणनखंडों के लिए ज़रूरी है जो ऋणात्मक हो सकते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

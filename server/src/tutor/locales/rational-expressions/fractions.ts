@@ -173,4 +173,26 @@ export const RATIONAL_TEXT = {
       'दोनों को एक ही राशि से गुणा करने पर भिन्न का मान नहीं बदलता।',
     ],
   },
+  keepDenominator: {
+    en: [
+      'Keep the denominator',
+      'This fraction already has the denominator we need. Any sign in front goes into the numerator.',
+      'A minus sign before a fraction applies to its whole numerator.',
+    ],
+    es: [
+      'Conserva el denominador',
+      'Esta fracción ya tiene el denominador buscado. Si lleva signo delante, pasa al numerador.',
+      'Un signo menos delante de una fracción afecta a todo su numerador.',
+    ],
+    zh: [
+      '分母不变',
+      '这个分式的分母已经符合要求，前面如果有负号就移到分子上。',
+      '分式前面的负号作用于整个分子。',
+    ],
+    hi: [
+      'हर वही रखें',
+      'इस भिन्न का हर पहले से वही है जो चाहिए। आगे कोई चिह्न हो तो वह अंश में जाता है।',
+      'भिन्न के आगे का ऋण चिह्न उसके पूरे अंश पर लगता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -15,7 +15,7 @@ export const IDENTITY_TEXT = {
     zh: [
       '用两角和差公式',
       '这个角由 {first} 和 {second} 组成，所以用这两个角的函数值表示 {name}。',
-      'sin(A ± B) = sin A cos B ± cos A sin B，cos(A ± B) = cos A cos B ∓ sin A sin B。',
+      '公式是 sin(A ± B) = sin A cos B ± cos A sin B，cos(A ± B) = cos A cos B ∓ sin A sin B。',
     ],
     hi: [
       'कोणों के योग का सूत्र लगाएँ',

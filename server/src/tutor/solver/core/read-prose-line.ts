@@ -16,10 +16,11 @@ const COMMON_PHRASES = new Set(COMMON_INSTRUCTIONS.flat());
 
 /** Each name before an equals sign, with the requests in which it is only a label. */
 const EXPRESSION_NAMES: [name: RegExp, request: RegExp][] = [
-  [/^[a-z]\([a-z]\) ?= ?/i, /factor|simplif|expand/i],
+  [/^[a-z]\([a-z]\) ?= ?/i, /factor|simplif|expand|exponents|radical (?:form|notation)/i],
   [/^θ ?= ?/, /angle/i],
   [/^z ?= ?/i, /complex number|conjugate|modulus|part\b/i],
 ];
+const DECISION_REQUEST = /\b(?:determine|find|check|verify) if\b|\bwhether\b|^(?:is|are) /i;
 /** The letter in "the values of x for which". */
 const VARIABLE_MENTION = /(?<=values?) of [a-z](?= (?:is|for which|that|makes?) )/i;
 /** "As a fraction", "in exponential form" and "real solutions" limit the answer. */
@@ -38,6 +39,7 @@ export function createProseLineReader(
   const readProse = createProseReader(instructions);
   return (problem) => {
     const fullText = getProseText(problem);
+    if (DECISION_REQUEST.test(fullText)) return null;
     const text = removeAssumptions(fullText);
     const prose = readProse(text.replace(VARIABLE_MENTION, ''));
     const { phrases, fragments, hasInstruction } = prose;

@@ -22,7 +22,7 @@ export const COMMON_INSTRUCTIONS = [
 ];
 
 /** "ⓐ", "(b)" and "c)" label the parts of an exercise. */
-const PART_LABEL = /[ⓐ-ⓩ]|(?<=^|[a-z]{2} |[,;:.] )\(?[a-h]\)(?= )/g;
+const PART_LABEL = /[ⓐ-ⓩ]|(?<=^|[a-z]{2} |[,;:.] )\(?[a-h]\)(?= )|(?<=[^fgh] )\([a-h]\)(?= (?![+*×÷/=^]|- ))/g;
 /** The English "a" and the Spanish "y" are variables before these words. */
 const OPERAND_FOLLOWER =
   '(?:from|by|when|if|for|and|to|is|in|with|as|at|where|of|or|given|using|cuando|si|para|en|por|con)';
@@ -30,6 +30,8 @@ const ONE_LETTER_WORD = new RegExp(
   String.raw`(?<=^|\p{L}{2} |[,;:.] )[ay] (?!${OPERAND_FOLLOWER}\b)(?=[a-z]{2})`,
   'iuy',
 );
+const OPERATION_NAME =
+  /\b(?:absolute value|logarithm|reciprocal|inverse|root|sum|difference|product|quotient|power|cofunction|angle|composition) of (?!(?:(?:the|a|each|two|2) )?(?:given |following )?(?:functions?|angles)\b)|\b(?:add|subtract|multiply|divide)\b[^.:]*\b(?:and|from|by|to)\b(?! simplify)|\binverse (?:sin|cos|tan)/i;
 const FUNCTION_START = /^(?:root\(|log ?[_(\d])/i;
 
 function createLexicon(instructions: readonly Instruction[]): Lexicon<'phrase'> {
@@ -75,6 +77,11 @@ function readFragments(text: string): string[] {
 /** Returns the text of `problem` with its neutral phrases, and without a request to round. */
 export function getProseText({ sourceText }: Problem): string {
   return extractRoundingRequest(foldAccents(sourceText)).remainder;
+}
+
+/** Tests for words that apply an operation to the math after them, as in "the reciprocal of x". */
+export function namesOperation(text: string): boolean {
+  return OPERATION_NAME.test(text);
 }
 
 /** Returns the only fragment that is not a restriction such as "x ≠ 0". */

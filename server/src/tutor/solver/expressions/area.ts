@@ -7,7 +7,7 @@ import { LOGARITHM_METHOD, SPOKEN_LOGARITHM_METHOD } from '../logarithms/methods
 import { findBinomialTerms } from '../polynomials/binomial-term-method';
 import { POLYNOMIAL_DIVISION_METHOD } from '../polynomials/division-method';
 import { answerFactorQuestion, divideInProse } from '../polynomials/division-questions';
-import { describePolynomial } from '../polynomials/feature-method';
+import { describePolynomial, TERM_COEFFICIENT_METHOD } from '../polynomials/feature-method';
 import { BOTH_ROOTS_METHOD } from '../radicals/both-roots-method';
 import { COMPLEX_PARTS_METHOD } from '../radicals/complex-parts-method';
 import { ESTIMATION_METHODS } from '../radicals/estimation-methods';
@@ -45,6 +45,7 @@ export const EXPRESSIONS_AREA: Area = {
     answerFactorQuestion,
     findBinomialTerms,
     describePolynomial,
+    TERM_COEFFICIENT_METHOD,
     useGivenLogarithms,
   ],
   generators: EXPRESSION_GENERATORS,

@@ -1,14 +1,15 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
 import { createEquation, createVariable } from '../../math/builders';
-import type { Expression } from '../../math/expression';
+import type { Expression, Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getVariables, replaceNodes } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { MethodResult, Problem } from '../core/method';
+import { readNumeralText } from '../core/number-list';
 import { removeAssumptions } from '../core/read-assumptions';
-import { createProseReader, getProseText } from '../core/read-prose';
+import { createProseReader, getProseText, namesOperation } from '../core/read-prose';
 import { parseCapture } from '../core/template';
 import { joinFindings } from '../functions/finding';
 import { FUNCTION_CALL, GIVEN_WORDS, readGivens, type Givens } from './read-givens';
@@ -18,6 +19,8 @@ const EVALUATION_CUE =
   /evalu|\b(?:when|if|for|at|given|where|use|using|cuando|para|si)\b|当|其中|已知|若|यदि|जब|पर|के लिए/i;
 const SPOKEN_ASSIGNMENT = /(?<=\b(?:when|if|and) )([a-z]) is (?=-?\d)/gi;
 const SOLVING_CUE = /solv|solution|check|verify|resuelv|soluci|comprueb|解|检验|हल/i;
+
+const ASSIGNMENT = /^([a-z]) ?= ?[^a-z]+$/i;
 
 const readProse = createProseReader([GIVEN_WORDS, LOWEST_TERMS]);
 
@@ -32,8 +35,8 @@ function getEvaluatedExpressions({ targets, formulas, values }: Givens): Express
     : [];
 }
 
-function evaluateAtValues(givens: Givens, problem: Problem): MethodResult | null {
-  const { language } = problem.learner;
+/** Returns the expressions to evaluate, or none unless the values determine all of them. */
+function readExpressions(givens: Givens): Expression[] {
   // With a given value, "e" and "i" are ordinary variables.
   const expressions = getEvaluatedExpressions(givens).map((written) =>
     replaceNodes(written, (node) =>
@@ -43,43 +46,72 @@ function evaluateAtValues(givens: Givens, problem: Problem): MethodResult | null
   const isDetermined = (expression: Expression): boolean =>
     containsVariable(expression) &&
     getVariables(expression).every((name) => givens.values.has(name));
-  if (expressions.length === 0 || !expressions.every(isDetermined)) return null;
-  if (givens.targets.some((target) => FUNCTION_CALL.test(target))) return null;
-  const values = new Map(
-    [...givens.values].filter(([name]) =>
-      expressions.some((expression) => containsVariable(expression, name)),
-    ),
-  );
-  const assignments = [...values].map(([name, value]) =>
-    createEquation(createVariable(name), value),
-  );
-  const derivation = new Derivation(problem.learner);
-  const findings = expressions.map((expression) => {
-    addEvaluation(derivation, {
-      expression,
-      values,
-      text: EXPRESSION_TEXT.substituteValues,
-      parameters: { assignments: assignments.map((line) => formatText(line, language)).join('; ') },
-    });
-    return { label: formatText(expression), ...createValueAnswer(derivation, problem) };
-  });
-  const problemMarkup = [...expressions, ...assignments]
-    .map((line) => formatTex(line, [], language))
-    .join(',\\quad ');
-  return {
-    derivation,
-    topicIds: ['evaluating-expressions'],
-    problemMarkup,
-    answer: joinFindings(findings, ' = '),
-  };
+  const hasCall =
+    givens.functions.size > 0 || givens.targets.some((target) => FUNCTION_CALL.test(target));
+  return !hasCall && expressions.every(isDetermined) ? expressions : [];
 }
 
-/** Evaluates an expression at given values. */
+/** Splits "x = -1, 0, 2" or "x = 1 and x = 2" into one list of fragments for each value. */
+function splitCases(fragments: string[]): string[][] {
+  const start = fragments.findIndex((fragment) => ASSIGNMENT.test(fragment));
+  const name = ASSIGNMENT.exec(fragments[start] ?? '')?.[1];
+  const isValue = (fragment: string, index: number): boolean =>
+    index >= start &&
+    (ASSIGNMENT.exec(fragment)?.[1] === name || readNumeralText(fragment) !== null);
+  const others = fragments.filter((fragment, index) => !isValue(fragment, index));
+  if (!name || others.some((fragment) => ASSIGNMENT.test(fragment))) return [fragments];
+  return fragments
+    .filter(isValue)
+    .map((value) => [...others, value.includes('=') ? value : `${name} = ${value}`]);
+}
+
+function listAssignments({ values }: Givens, expressions: Expression[]): Relation[] {
+  return [...values]
+    .filter(([name]) => expressions.some((expression) => containsVariable(expression, name)))
+    .map(([name, value]) => createEquation(createVariable(name), value));
+}
+
+function evaluateCases(cases: Givens[], expressions: Expression[], problem: Problem): MethodResult {
+  const { language } = problem.learner;
+  const derivation = new Derivation(problem.learner);
+  const findings = cases.flatMap((givens) => {
+    const assignments = listAssignments(givens, expressions)
+      .map((line) => formatText(line, language))
+      .join('; ');
+    return expressions.map((expression) => {
+      addEvaluation(derivation, {
+        expression,
+        values: givens.values,
+        text: EXPRESSION_TEXT.substituteValues,
+        parameters: { assignments },
+      });
+      return {
+        label: cases.length > 1 ? assignments : formatText(expression),
+        ...createValueAnswer(derivation, problem),
+      };
+    });
+  });
+  const problemMarkup = [
+    ...expressions,
+    ...cases.flatMap((givens) => listAssignments(givens, expressions)),
+  ]
+    .map((line) => formatTex(line, [], language))
+    .join(',\\quad ');
+  const answer = joinFindings(findings, cases.length > 1 ? ': ' : ' = ');
+  return { derivation, topicIds: ['evaluating-expressions'], problemMarkup, answer };
+}
+
+/** Evaluates expressions at given values, or one expression at several values of its variable. */
 export function evaluateGivens(problem: Problem): MethodResult | null {
   const text = getProseText(problem).replace(SPOKEN_ASSIGNMENT, '$1 = ');
-  if (!text.includes('=') || SOLVING_CUE.test(text)) return null;
-  const givens = readGivens(readProse(removeAssumptions(text)).fragments);
-  if (!givens || givens.functions.size > 0) return null;
-  const isSystem = givens.targets.length === 0 && !EVALUATION_CUE.test(text);
-  return isSystem ? null : evaluateAtValues(givens, problem);
+  if (!text.includes('=') || SOLVING_CUE.test(text) || namesOperation(text)) return null;
+  const cases = splitCases(readProse(removeAssumptions(text)).fragments).map((fragments) =>
+    readGivens(fragments),
+  );
+  const [first] = cases;
+  if (!first || !cases.every((givens) => givens !== null)) return null;
+  const isSystem = first.targets.length === 0 && !EVALUATION_CUE.test(text);
+  const expressions = isSystem ? [] : readExpressions(first);
+  const isAnswerable = cases.length > 1 ? expressions.length === 1 : expressions.length > 0;
+  return isAnswerable ? evaluateCases(cases, expressions, problem) : null;
 }

@@ -13,7 +13,12 @@ import { readPositiveVariables } from '../core/read-assumptions';
 import { applyRules, type Rule, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { multiplyExponents } from '../polynomials/exponent-rules';
-import { dividePowers, removeNegativeExponents } from '../polynomials/monomial-fractions';
+import {
+  divideFractions,
+  dividePowers,
+  multiplyFractions,
+  removeNegativeExponents,
+} from '../polynomials/monomial-fractions';
 import { groupPowers, mergePowers, splitPower } from '../polynomials/powers';
 import { MONOMIAL_RULES } from '../polynomials/rules';
 import { writePowerAsRoot, writeRootAsPower } from '../radicals/notation';
@@ -26,7 +31,8 @@ const AS_POWER = createInstruction(
    using a rational exponent, with a fractional exponent, with fractional exponents,
    using fractional exponents, in exponential form, to exponential form, in exponent form,
    exponential notation, exponent notation, using exponents, use exponents, with exponents, as a power,
-   as powers, in index form, index notation, con exponente racional, con exponente fraccionario,
+   as powers, as a single power, single exponent, single positive exponent, power notation,
+   in index form, index notation, con exponente racional, con exponente fraccionario,
    usando exponentes, como potencia, 写成分数指数幂, 写成乘方的形式, परिमेय घातांक के रूप में, घातांकीय रूप में`,
 );
 const AS_RADICAL = createInstruction(
@@ -46,7 +52,7 @@ const IN_EXPANDED_FORM = createInstruction(
    como multiplicación repetida, 写成连乘的形式, विस्तारित रूप में`,
 );
 const NOTATION_WORDS = createInstruction(
-  'exponential, power, product, products, expand, repeated, potencia',
+  'exponential, power, positive exponent, positive exponents, product, products, expand, repeated, potencia',
 );
 const MAX_FACTOR_COUNT = 12;
 
@@ -106,10 +112,17 @@ function createNotationMethod(
       const derivation = new Derivation(learner, line);
       applyRules(derivation, rules);
       if (derivation.steps.length === 0 || containsNode(derivation.line, isUnfinished)) return null;
-      const isSimplified = hasInstruction(EVALUATE) || hasInstruction(SIMPLIFY);
+      if (/positive (?:exponent|ind)/i.test(sourceText))
+        applyRules(derivation, [removeNegativeExponents]);
+      const hasProduct = containsNode(derivation.line, ({ kind }) => kind === 'product');
+      if (hasProduct && !containsVariable(line) && /single/i.test(sourceText)) return null;
+      // A simplified product of numeric powers is that product, and not its value.
+      const isNumericPower = line.kind !== 'sum' && !containsVariable(line) && !containsRoot(line);
+      const isSimplified =
+        hasInstruction(SIMPLIFY) && (instruction === AS_RADICAL || !isNumericPower);
       if (
-        isSimplified &&
-        (instruction === AS_RADICAL || (instruction === AS_POWER && containsRoot(line)))
+        [AS_POWER, AS_RADICAL].includes(instruction) &&
+        (isSimplified || hasInstruction(EVALUATE))
       ) {
         simplifyAlgebraically(derivation, {
           positiveVariables: readPositiveVariables(sourceText, line),
@@ -133,7 +146,14 @@ const EXPANDED_POWER_METHOD = createNotationMethod(
 export const FORM_METHODS: readonly LineMethod[] = [
   createNotationMethod(
     AS_POWER,
-    [writeRootAsPower, countRepeatedFactors, multiplyExponents, dividePowers],
+    [
+      writeRootAsPower,
+      multiplyExponents,
+      divideFractions,
+      multiplyFractions,
+      countRepeatedFactors,
+      dividePowers,
+    ],
     isRoot,
   ),
   createNotationMethod(AS_RADICAL, [removeNegativeExponents, writePowerAsRoot], () => false),

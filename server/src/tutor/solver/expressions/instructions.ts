@@ -36,7 +36,7 @@ export const ROOT_WORDS = createInstruction(
 
 export const EXPAND = createInstruction(
   `expand, expanded, expansion, multiply out, distribute, distributive, remove the parentheses,
-   special product, expanding, distributing, multiplying out, removing parentheses,
+   special product, expand each square, expand the square, expand each cube, expanding, distributing, multiplying out, removing parentheses,
    removing the parentheses, removing brackets, eliminate the parentheses, without parentheses,
    without brackets, as a polynomial, as a trinomial, write down the products, in simplest polynomial form,
    in expanded form, remove parentheses, clear the parentheses,
@@ -53,7 +53,9 @@ export const REWRITE = createInstruction(
    square each binomial, square the binomial, in simplest radical form, as a single fraction,
    with a single base, with positive exponents, with only positive exponents,
    without negative exponents, in standard form, in descending order, in descending powers,
-   in a simpler form, in simpler form, as a simple fraction, as one fraction, as a single quotient,
+   in a simpler form, equivalent expression, equivalent expressions, that is equivalent to,
+   with fewer terms, with the fewest terms, with as few terms as possible,
+   in simpler form, as a simple fraction, as one fraction, as a single quotient,
    as a single radical, as one radical, under a single radical, as a single power, as a single term,
    as a single rational expression, as a single expression, in simplest surd form, rationalising,
    rationalization, with a rational denominator, with rational denominators, only positive exponents,
@@ -90,7 +92,7 @@ export const COMPLEX_FORM = createInstruction(
    in terms of i, in standard form, imaginary numbers, in the form a + bi, in the form a+bi,
    in rectangular form, of the form a + bi, of the form a+bi, imaginary unit, power of i, powers of i,
    imaginary, complex, in the standard form a + bi, in standard form a + bi, in the form a + ib,
-   in the form a+ib, square root of a negative number, square roots of negative numbers, in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
+   in the form a+ib, square root of a negative number, negative number, negative numbers, negative radicands, square roots of negative numbers, in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
    सम्मिश्र संख्या`,
 );
 
@@ -124,7 +126,7 @@ const PROPERTY_QUESTION =
 const REQUESTED_PROPERTY = new RegExp(
   [
     String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares|cubes|number) of\b`,
-    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part|equivalent)\b(?! (?:rule|propert|law))`,
+    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part)\b(?! (?:rule|propert|law))`,
     'difference quotient',
   ].join('|'),
   'i',
@@ -141,6 +143,12 @@ export function asksForProperty({ line, sourceText, hasInstruction }: LineProble
   if (/expanded form/i.test(sourceText) && !containsNode(line, ({ kind }) => kind === 'sum'))
     return true;
   if (/square (?:each|the) binomial/i.test(sourceText) && line.kind !== 'power') return true;
+  if (
+    /commutative|associative/i.test(sourceText) &&
+    FORM_REQUEST.test(sourceText) &&
+    !hasInstruction(SIMPLIFY)
+  )
+    return true;
   // "Write 2 · 2 · 2 using exponents" names a form that simplifying would not keep.
   if (!hasCalculation && FORM_REQUEST.test(sourceText)) return true;
   return (

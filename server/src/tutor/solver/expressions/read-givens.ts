@@ -31,7 +31,7 @@ export const GIVEN_WORDS = createInstruction(
    defined by, composite, composition, compositions, compose, divide, multiply, add, subtract,
    remainder theorem, synthetic division, synthetic substitution, absolute, piecewise, piecewise-defined,
    as common fractions, as a fraction, as fractions, complex number, complex numbers, in the form a+bi,
-   in the form a + bi, standard, calculator, root, square root, cube root, logarithm, trigonometric,
+   in the form a + bi, standard, being sure to follow, calculator, root, square root, cube root, logarithm, trigonometric,
    el valor numérico, valor numérico, numérico, compuesta, composición, definida por, a trozos,
    先化简, 再求值, 代数式, 分段函数, 复合函数`,
 );
@@ -43,7 +43,7 @@ const EQUATION = new RegExp(`^(${NAME})(?: ?${PARAMETERS})? ?=([^=]+)$`, 'i');
 const EQUATION_START = /(?: y|(?<=[\w)|}])) (?=[a-z](?:\([a-z]\))? ?=)/i;
 /** "x = 3 2x + 1" and "f(x) = 2x f(3)" have lost the line break before their target. */
 const VALUE_BEFORE_TARGET =
-  /(?<=^[a-z] ?= ?(?:-?[\d.]+|-?\(-?\d+\/\d+\))) (?=[\w(|])(?!\(?\d+\/\d+\)?$)/i;
+  /(?<=^[a-z] ?= ?(?:-?[\d.]+|-?\(-?\d+\/\d+\))) (?=[\w(|]|-\w)(?!\(?\d+\/\d+\)?$)/i;
 const DEFINITION_BEFORE_CALL = /^([a-z])\([a-z]\) ?=.*?[\w)|] (?=\1\()/i;
 const RESTRICTION = /[<≤>≥≠]|^[[(][^,]+,[^,]+[\])]$/;
 

@@ -6,6 +6,7 @@ import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { dividePolynomialExpression, type DivisionRequest } from '../polynomials/division-method';
+import { writePower } from '../polynomials/polynomial-tree';
 import { isImaginaryUnit, isRoot } from '../radicals/radicand';
 import { parseExpressionList } from './expression-list';
 import { getExpressionTopicIds, isAlgebraic, simplifyAlgebraically } from './simplify-expression';
@@ -74,6 +75,20 @@ function createListMethod(
   });
 }
 
+const raiseOperand = createTemplateMethod(
+  [
+    '(?:square|(?<cube>cube))(?: of| (?:the|each) (?:binomial|monomial))? {base}',
+    '(?:cuadrado|(?<cube>cubo)) de {base}',
+  ],
+  ({ base: text, cube }, problem) => {
+    const base = parseCapture(text);
+    const isRaised = base.kind === 'power' && base.base.kind === 'sum';
+    return areAlgebraicOperands([base]) && !isRaised
+      ? simplifyOperation(writePower(base, cube ? 3 : 2), problem)
+      : null;
+  },
+);
+
 const RESULT_VERB = 'to (?:get|give|make|produce|obtain|leave)(?: it equal to| a remainder of)?';
 
 export const SENTENCE_METHODS: readonly TextMethod[] = [
@@ -136,6 +151,7 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
     ],
     'remainder',
   ),
+  raiseOperand,
   createListMethod('(?:add|sum of)', createSum),
   createListMethod('(?:multiply|product of)', createProduct),
 ];

@@ -26,7 +26,11 @@ import {
 } from '../radicals/root-indexes';
 import { divideRoots, multiplyRoots } from '../radicals/root-operations';
 import { createComplexRules, createRadicalRules, isAlwaysNonNegative } from '../radicals/rules';
-import { createRadicandFactoringRule, type SignTest } from '../radicals/simplify-roots';
+import {
+  createRadicandFactoringRule,
+  splitMagnitude,
+  type SignTest,
+} from '../radicals/simplify-roots';
 import { cancelCommonFactors } from '../rational-expressions/reduce-fraction';
 import {
   hasVariableDenominator,
@@ -115,6 +119,7 @@ function applySimplificationRules(
     (base.kind === 'variable' && nonNegativeVariables.includes(base.name));
   const radicalRules = [
     ...createRadicalRules(isNonNegative),
+    ...(isComplex(start) ? [] : [splitMagnitude]),
     ...(containsRoot(start)
       ? [createRadicandFactoringRule(isNonNegative), mergeNestedRoots, multiplyMixedRoots]
       : []),

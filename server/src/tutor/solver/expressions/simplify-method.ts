@@ -54,6 +54,9 @@ const SPANISH_CONJUNCTION =
 /** In "Divide 6x by -2" the word is not a product of variables. */
 const PREPOSITION = /[\w)] by [-√∛∜]\S/;
 
+/** The label of a second part is not a factor. */
+const PART_LABEL = /\S \([b-d]\) (?![+*×÷/=^]|- )/;
+
 /** "x² - 1 ÷ x + 1" and "multiply x + 1 × x - 2" probably mean whole polynomials, without brackets. */
 function lacksBrackets(expression: Expression, { hasInstruction }: LineProblem): boolean {
   if (expression.kind !== 'sum' || !containsVariable(expression)) return false;
@@ -132,7 +135,8 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
     NON_ALGEBRAIC_TEXT.test(problem.text)
   )
     return null;
-  if (SPANISH_CONJUNCTION.test(problem.text) || PREPOSITION.test(problem.text)) return null;
+  if ([SPANISH_CONJUNCTION, PREPOSITION, PART_LABEL].some((pattern) => pattern.test(problem.text)))
+    return null;
   if (lacksBrackets(line, problem)) throw createAmbiguityError('x + 1 ÷ x - 2');
   const isComplexRequested =
     problem.hasInstruction(COMPLEX_FORM) || containsNode(line, isImaginaryUnit);

@@ -2,7 +2,7 @@ import { CONCLUSION_TEXT } from '../../locales/factoring/conclusions';
 import { createEquation, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
-import { containsVariable, getTerms } from '../../math/tree';
+import { containsNode, containsVariable, getTerms } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
@@ -24,9 +24,9 @@ const GCF = createInstruction(
    महत्तम समापवर्तक`,
 );
 const LCM = createInstruction(
-  'least common multiple, lowest common multiple, lcm, mínimo común múltiplo, mcm, 最小公倍式, लघुत्तम समापवर्त्य',
+  'least common multiple, lowest common multiple, least common denominator, least common denominators, lcd, lcm, mínimo común múltiplo, mcm, 最小公倍式, लघुत्तम समापवर्त्य',
 );
-const CUE = /common|gc[fd]|hcf|lcm|comun|mc[dm]|公[因倍]式|समापव/i;
+const CUE = /common|gc[fd]|hcf|lc[md]|comun|mc[dm]|公[因倍]式|समापव/i;
 /** The Spanish "and" before a number. Elsewhere "y" is a variable. */
 const SPANISH_AND = / y (?=\d)/g;
 
@@ -100,8 +100,17 @@ export function findCommonFactorOrMultiple(problem: Problem): MethodResult | nul
   const isMultiple = hasInstruction(LCM);
   if (isMultiple === hasInstruction(GCF)) return null;
   const nodes = fragments.map(parseCapture);
+  // The common factors of a list are all the divisors of its greatest common factor.
+  if (nodes.length > 1 && /(?<!(?:greatest|highest|largest) )common factors/i.test(text))
+    return null;
   const operands = nodes.length === 1 && !isMultiple ? nodes.flatMap(getTerms) : nodes;
   if (operands.length < 2 || !operands.some((operand) => containsVariable(operand))) return null;
+  if (
+    operands.some(
+      (operand) => isMultiple && containsNode(operand, ({ kind }) => kind === 'quotient'),
+    )
+  )
+    return null;
   const polynomials = operands.map((operand) => readPolynomial(operand) ?? []);
   const derivation = new Derivation(problem.learner);
   if (!isMultiple && polynomials.every(({ length }) => length === 1))

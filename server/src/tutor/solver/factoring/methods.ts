@@ -39,7 +39,7 @@ const TECHNIQUE_WORDS = createInstruction(
    pull out, take out, remove, out, smallest power, lowest power, squares, cubes, product, products,
    sum, sums, difference, differences, special products, special product, sum of 2 cubes,
    difference of 2 cubes, sum or difference of 2 cubes, sum and difference of 2 cubes, in quadratic form,
-   first, always search, look, leading coefficient, leading coefficient 1, leading coefficient of 1,
+   first, begin, start, if not, always search, look, leading coefficient, leading coefficient 1, leading coefficient of 1,
    may not be factorable, not factorable, factorable, cannot be factored, can not be factored,
    does not factor, is not factorable, cannot factor, unfactorable, irreducible, state, say so, indicate,
    indicate this, write prime, identify any prime polynomials, check by multiplying, by multiplying,

@@ -4,7 +4,7 @@ import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS, SIMPLIFY, SOLVE } from '../core/instructions';
 import type { MethodResult, Problem } from '../core/method';
-import { createProseReader, getProseText, type Prose } from '../core/read-prose';
+import { createProseReader, getProseText, namesOperation, type Prose } from '../core/read-prose';
 import { parseCapture } from '../core/template';
 import { STATE_EXCLUSIONS } from '../expressions/instructions';
 import { GIVEN_WORDS, readGivens, type Givens } from '../expressions/read-givens';
@@ -24,8 +24,9 @@ import {
 import { answerRate, AVERAGE_RATE, DIFFERENCE_QUOTIENT, extractInterval } from './rates';
 
 const FUNCTION_CUE =
-  /[a-z] ?\([a-zθ](?:, ?[a-z])*\) ?=|= ?\{|domain|domini|range|invers|asym|asint|real number|rate of|定义域|值域|反函数|渐近线|प्रा[ंन]|प्रतिलोम|परिसर/i;
+  /[a-z] ?\([a-zθ](?:, ?[a-z])*\) ?=|= ?\{|domain|domini|range|invers|asym|asint|real number|rate of|amplitud|period|shift|周期|振幅|आयाम|आवर्त|定义域|值域|反函数|渐近线|प्रा[ंन]|प्रतिलोम|परिसर/i;
 const INVERSE_CALL = /^([a-z])\^\(?-1\)?(?: ?\((.+)\))?$/i;
+const NUMBER_PARITY = /(?:even|odd) (?:number|integer|value)|such that/i;
 const YES_NO_CUE = /\b(?:whether|if|are|is|verify|show|son)\b|是否|क्या/i;
 const DECISION_CUE = /whether|decide|classify|verify|show that|for (?:which|what)/i;
 /** In a list of calls, a line break may have become a space. */
@@ -62,7 +63,8 @@ function listTargets({ functions, formulas, values, targets }: Givens): string[]
 function readSubject({ givens, targets }: FunctionRequest): Subject | null {
   const { functions, formulas, values } = givens;
   const [entry, ...otherFunctions] = functions;
-  if (values.size > 0 || otherFunctions.length > 0) return null;
+  // In "x = y²" the domain would be the set of values of x.
+  if (values.size > 0 || otherFunctions.length > 0 || formulas.has('x')) return null;
   if (entry) {
     const [name, { parameters, pieces }] = entry;
     const [variable] = parameters;
@@ -149,7 +151,7 @@ function answerValues({
 }: FunctionRequest): Answer | null {
   const { functions, values, formulas } = givens;
   const [first, ...otherFunctions] = functions;
-  if (!first) return null;
+  if (!first || namesOperation(problem.sourceText)) return null;
   // "f(x) = x² at x = 3" asks for f(x).
   const [firstName, { parameters: inputs }] = first;
   const isImplied =
@@ -201,7 +203,7 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
 /** Answers a question about given functions: their values, or a property such as the domain. */
 export function answerFunctionProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!FUNCTION_CUE.test(text)) return null;
+  if (!FUNCTION_CUE.test(text) || NUMBER_PARITY.test(text)) return null;
   const piecewise = extractPiecewiseFunctions(text);
   const { remainder, interval } = extractInterval(piecewise.remainder);
   const prose = readProse(remainder);

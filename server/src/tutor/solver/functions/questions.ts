@@ -6,6 +6,7 @@ import type { Question } from './finding';
 import { answerInverse } from './inverse';
 import { answerParity } from './parity';
 import { answerRange } from './range';
+import { WAVE_QUESTIONS } from './waves';
 
 export const DOMAIN = createInstruction(
   `domain, domains, natural domain, implied domain, restrictions that must be placed on the variable,
@@ -60,6 +61,7 @@ export const FUNCTION_QUESTIONS: readonly Question[] = [
     label: FEATURE_WORDS.holes,
     findAnswer: answerHoles,
   },
+  ...WAVE_QUESTIONS,
 ];
 
 /** Beside an inverse, a domain or a range may be that of either function, so both sets are given. */

@@ -6,6 +6,15 @@ import { writeMonomial, writePolynomial } from './polynomial-tree';
 /** A wider tableau would not fit a phone. */
 const MAX_COLUMN_COUNT = 6;
 
+/** Encloses the filled cells in "-( )" and underlines them. */
+function markSubtracted(cells: string[]): string[] {
+  const [first, last] = [cells.findIndex(Boolean), cells.findLastIndex(Boolean)];
+  return cells.map(
+    (cell, index) =>
+      cell && `\\underline{${index === first ? '-(' : ''}${cell}${index === last ? ')' : ''}}`,
+  );
+}
+
 /** The written layout of a long division, with one column for each kind of term. */
 export class DivisionTableau {
   private readonly columns: Monomial[];
@@ -54,9 +63,7 @@ export class DivisionTableau {
         polynomial,
         highlighted === 'row' && index === this.rows.length - 1,
       );
-      return isSubtracted
-        ? ['-', ...cells.map((cell) => cell && `\\underline{${cell}}`)]
-        : ['', ...cells];
+      return ['', ...(isSubtracted ? markSubtracted(cells) : cells)];
     });
     const rows = [
       [formatTex(writePolynomial(this.divisor)), ...this.formatCells(this.dividend, false)],

@@ -2,23 +2,25 @@ import { POLYNOMIAL_FEATURE_TEXT, POLYNOMIAL_WORDS } from '../../locales/polynom
 import { createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import { getTerms } from '../../math/tree';
+import { getTerms, getVariables } from '../../math/tree';
 import { createListAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { SIMPLIFY, SOLVE } from '../core/instructions';
 import type { MethodResult, Problem } from '../core/method';
 import { createProseReader, getProseText } from '../core/read-prose';
-import { parseCapture } from '../core/template';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { splitTerm } from '../core/term';
+import { simplifyAlgebraically } from '../expressions/simplify-expression';
 import { joinFindings, type Finding } from '../functions/finding';
 import { FEATURE_PHRASES, FEATURES } from './features';
+import { compareMonomials, getLeadingCoefficient } from './polynomial';
 import { readPolynomial, writePolynomial } from './polynomial-tree';
 import { splitPower } from './powers';
 
 const FUNCTION_NAME = /^(?:[a-z]\([a-z]\)|y) ?= ?/i;
 /** These ask about one particular term, or about each term's degree. */
 const TERM_SELECTION =
-  /degree of (?:each|every) term|coefficients? of (?:the )?(?:linear|quadratic|cubic|constant|[a-z]\b)/i;
+  /degree of (?:each|every) term|coefficients? of (?:the )?(?:linear|quadratic|cubic|constant|[a-z]\b(?!\())/i;
 
 const readProse = createProseReader([FEATURE_PHRASES]);
 
@@ -75,3 +77,37 @@ export function describePolynomial(problem: Problem): MethodResult | null {
   }
   return { derivation, topicIds: ['expanding-polynomials'], answer: joinFindings(findings, ': ') };
 }
+
+/** "The coefficient of x² in 3x² + 5x", for a polynomial in one variable. */
+export const TERM_COEFFICIENT_METHOD = createTemplateMethod(
+  [
+    '(?:write the |identify the |state the )?coefficient of(?: the)? {monomial}(?: term)? in(?: the (?:polynomial|expression|product|expansion of))? {expression}',
+    'coeficiente de {monomial} en {expression}',
+    '{expression}中{monomial}的系数',
+    '{expression} में {monomial} का गुणांक',
+  ],
+  (captures, { learner }) => {
+    const [monomial, expression] = [
+      parseCapture(captures.monomial),
+      parseCapture(captures.expression),
+    ];
+    const [power, ...otherTerms] = readPolynomial(monomial) ?? [];
+    const polynomial = readPolynomial(expression);
+    const hasOneVariable =
+      getVariables(expression).length === 1 &&
+      getVariables(monomial).join() === getVariables(expression).join();
+    if (!polynomial || !power?.coefficient.equals(1) || otherTerms.length > 0 || !hasOneVariable)
+      return null;
+    const derivation = new Derivation(learner, expression);
+    simplifyAlgebraically(derivation);
+    const term = polynomial.filter((other) => compareMonomials(other, power) === 0);
+    const line = derivation.createNumeral(getLeadingCoefficient(term));
+    derivation.addStep({
+      line,
+      relation: 'start',
+      text: POLYNOMIAL_FEATURE_TEXT.termCoefficient,
+      parameters: { monomial, answer: line },
+    });
+    return { derivation, topicIds: ['expanding-polynomials'] };
+  },
+);

@@ -12,7 +12,6 @@ import {
   moveQuotientSign,
   reduceCoefficients,
 } from '../polynomials/monomial-fractions';
-import { containsRoot } from './radicand';
 import { createNumeratorSteps } from './rationalize';
 import { RADICAL_RULES } from './rules';
 
@@ -26,11 +25,9 @@ const RATIONALIZE_NUMERATOR = createInstruction(
 export function rationalizeNumerator(derivation: Derivation): boolean {
   const line = getCurrentExpression(derivation);
   const fraction = line.kind === 'quotient' ? line : createQuotient(line, createRational(1));
-  const steps =
-    containsRoot(fraction.numerator) &&
-    createNumeratorSteps(fraction, { parent: null, derivation });
-  const scaled = steps && getLastResult(steps, line);
-  if (!steps || !scaled || scaled.kind !== 'quotient') return false;
+  const steps = createNumeratorSteps(fraction, { parent: null, derivation }) ?? [];
+  const scaled = getLastResult(steps, line);
+  if (steps.length === 0 || scaled.kind !== 'quotient') return false;
   addRuleSteps(derivation, steps);
   addRuleSteps(
     derivation,

@@ -166,7 +166,7 @@ export function rationalizeBinomial(
 
 /** (√(x + 1) - 1)/x becomes ((x + 1) - 1)/(x(√(x + 1) + 1)), and √2/3 becomes 2/(3√2). */
 export function createNumeratorSteps(node: Expression, context: RuleContext): RuleSteps | null {
-  if (node.kind !== 'quotient') return null;
+  if (node.kind !== 'quotient' || !containsRoot(node.numerator)) return null;
   const { numerator, denominator } = node;
   const reciprocal = createQuotient(denominator, numerator);
   const steps = rationalizeBinomial(reciprocal, context) ?? rationalizeMonomial(reciprocal);

@@ -88,7 +88,11 @@ function addBuiltNumerator(
     scalePolynomial(multiplyPolynomials(top, division.quotient), sign),
   );
   const multiplier = writePolynomial(division.quotient);
-  if (isNumber(multiplier, 1)) return numerator;
+  if (isNumber(multiplier, 1)) {
+    const claim = createEquation(fraction.node, createQuotient(numerator, target));
+    derivation.addStep({ claim, changedNodes: [numerator], text: RATIONAL_TEXT.keepDenominator });
+    return numerator;
+  }
   const scaled = createProduct([fraction.node, createQuotient(multiplier, multiplier)], 'dot');
   derivation.addStep({
     claim: createEquation(scaled, createQuotient(numerator, target)),

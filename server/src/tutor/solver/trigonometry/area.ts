@@ -4,6 +4,7 @@ import { ANGLE_METHODS, findCoterminalAngles } from './convert-angle';
 import { TRIGONOMETRY_METHOD } from './evaluate-trigonometry';
 import { IDENTITY_METHOD } from './identity-method';
 import { convertMinutesAndSeconds } from './minutes-and-seconds';
+import { convertPolarForm } from './polar-forms';
 import { findRelatedValues } from './related-values';
 
 function generateSpecialValue(random: Random): string {
@@ -14,6 +15,11 @@ function generateSpecialValue(random: Random): string {
 
 export const TRIGONOMETRY_AREA: Area = {
   lineMethods: [IDENTITY_METHOD, TRIGONOMETRY_METHOD, ...ANGLE_METHODS],
-  textMethods: [findCoterminalAngles, convertMinutesAndSeconds, findRelatedValues],
+  textMethods: [
+    findCoterminalAngles,
+    convertMinutesAndSeconds,
+    convertPolarForm,
+    findRelatedValues,
+  ],
   generators: { trigonometry: generateSpecialValue },
 };

@@ -13,6 +13,7 @@ import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
+import { namesOperation } from '../core/read-prose';
 import { applyFirstRule, applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
 import { createForm, tryCreateForm } from '../symbolic/create-form';
@@ -28,9 +29,7 @@ const DEFAULT_DECIMAL_PLACES = 4;
 /** From this grade on, a whole angle below 2π, as in "sin 2", is in radians. */
 const RADIAN_GRADE_LEVEL = 11;
 
-/** These use only known words, but ask for another form or another quantity. */
-const OTHER_QUESTION =
-  /\b(?:the|its|a) (?:reciprocal|inverse|cofunction|reference angle|angle) (?:of|for)\b|(?:write|express).* (?:as|in terms of)\b/i;
+const FORM_REQUEST = /(?:write|express).* (?:as|in terms of)\b/i;
 
 export const TRIGONOMETRY_WORDS = createInstruction(
   `exact, exact values, exact values of, trigonometric function, trigonometric functions, trigonometric,
@@ -40,7 +39,8 @@ export const TRIGONOMETRY_WORDS = createInstruction(
    sum and difference formulas, sum or difference formula, to evaluate, side lengths, product,
    for the following using a sum or difference of two functions, if it is not possible, explain why,
    for the given expression using a sum or difference of two functions, valor exacto, valor exacto de, sin calculadora,
-   circular function, circular functions, inverse, angle, angles, special angles, special triangles,
+   circular function, circular functions, inverse trigonometric, inverse functions,
+   angle, angles, special angles, special triangles,
    ratio, ratios, sum, difference, half angle, half-angle, double angle, double-angle, addition, subtraction,
    quotient, reciprocal, even/odd, cofunction, approximate, undefined, your calculator, radians or degrees,
    准确值, 精确值, 三角函数, यथार्थ, सटीक`,
@@ -124,7 +124,7 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   if (isStatement(typedLine) || containsVariable(typedLine) || !hasTrigonometry(typedLine))
     return null;
   if (containsNode(typedLine, (node) => 'variable' in node)) return null;
-  if (OTHER_QUESTION.test(problem.sourceText)) return null;
+  if (FORM_REQUEST.test(problem.sourceText) || namesOperation(problem.sourceText)) return null;
 
   const assumedUnit = getAssumedUnit(typedLine, problem);
   const line = assumedUnit === 'degrees' ? addDegreeSigns(typedLine) : typedLine;

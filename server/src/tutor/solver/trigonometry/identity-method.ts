@@ -52,7 +52,7 @@ const AS_ALGEBRAIC = createInstruction(
 );
 const EXPAND = createInstruction('expand, desarrolla, 展开, प्रसार');
 const IDENTITY_WORDS = createInstruction(
-  `fundamental, pythagorean, rewrite, of two functions, leave in terms of sine and cosine, identidades,
+  `fundamental, pythagorean, sum or difference, sum, difference, product, simplify to one, rewrite, of two functions, leave in terms of sine and cosine, identidades,
    fundamentales, 恒等式, सर्वसमिकाओं`,
 );
 /** A result with more terms, above and below the bar together, is not a simplification. */

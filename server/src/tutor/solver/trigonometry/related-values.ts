@@ -15,7 +15,7 @@ import { createLineAnswer } from '../core/draft-solution';
 import { SOLVE } from '../core/instructions';
 import type { Instruction, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { createProseReader, getProseText, type Prose } from '../core/read-prose';
+import { createProseReader, getProseText, namesOperation, type Prose } from '../core/read-prose';
 import { applyRules } from '../core/rewrite';
 import { roundLine } from '../core/round-line';
 import { joinFindings, type Finding } from '../functions/finding';
@@ -224,7 +224,7 @@ function chooseAngles(
 /** Finds trigonometric values from a ratio and its quadrant, from a point, or several at one angle. */
 export function findRelatedValues(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!CUE.test(text)) return null;
+  if (!CUE.test(text) || namesOperation(text)) return null;
   const quadrants = [...text.matchAll(QUADRANT)].map(readQuadrant);
   const prose = readProse(
     text
@@ -273,9 +273,7 @@ export function findRelatedValues(problem: Problem): MethodResult | null {
     const targets =
       angle && readAngle(angle) && !hasTrigonometry(angle) ? listNamedTargets(prose, angle) : [];
     const isOnlyAngle = statements.length + others.length + quadrants.length === 0;
-    return isOnlyAngle && targets.length > 0 && !/inverse/i.test(text)
-      ? findValues(targets, [], derivation, problem)
-      : null;
+    return isOnlyAngle && targets.length > 0 ? findValues(targets, [], derivation, problem) : null;
   }
   const targets = [
     ...expressions,

@@ -10,7 +10,7 @@ import {
   createSum,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { getNodes, replaceNodes } from '../../math/tree';
+import { getNodes, getVariables, replaceNodes } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { removeSign } from '../arithmetic/signs';
 import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
@@ -146,10 +146,19 @@ function readWave(node: Expression | undefined): { name: 'sin' | 'cos'; angle: E
     : null;
 }
 
+/** Puts the call with the larger angle first, which keeps the difference of the angles positive. */
+function compareAngles(first: Expression, second: Expression): number {
+  const measure = (term: Expression): number => {
+    const [angle = term] = listAngles(term);
+    return evaluateNumeric(angle, Object.fromEntries(getVariables(angle).map((name) => [name, 1])));
+  };
+  return measure(second) - measure(first) || 0;
+}
+
 /** 2 sin(A)cos(B) becomes sin(A + B) + sin(A - B). */
 export function convertProductToSum(node: Expression): RuleSteps | null {
   const { coefficient, factors } = splitTerm(node);
-  const [a, b] = factors.map(readWave);
+  const [a, b] = factors.toSorted(compareAngles).map(readWave);
   if (!a || !b || factors.length > 2) return null;
   const name = a.name === b.name ? 'cos' : 'sin';
   const atSum = createCall(name, createSum([a.angle, b.angle]));
@@ -166,10 +175,11 @@ export function convertProductToSum(node: Expression): RuleSteps | null {
 
 /** sin(A) + sin(B) becomes 2 sin((A + B)/2)cos((A - B)/2). */
 export function convertSumToProduct(node: Expression): RuleSteps | null {
-  const [first, second, ...others] = node.kind === 'sum' ? node.terms : [];
-  const [a, b] = [readWave(first), readWave(second && removeSign(second))];
+  const [first, second, ...others] = node.kind === 'sum' ? node.terms.toSorted(compareAngles) : [];
+  const [a, b] = [first, second].map((term) => readWave(term && removeSign(term)));
   if (!a || a.name !== b?.name || others.length > 0) return null;
-  const isDifference = second?.kind === 'negation';
+  const isNegated = first?.kind === 'negation';
+  const isDifference = (second?.kind === 'negation') !== isNegated;
   const halfSum = createQuotient(createSum([a.angle, b.angle]), TWO);
   const halfDifference = createQuotient(createDifference(a.angle, b.angle), TWO);
   const product = createProduct([
@@ -177,7 +187,8 @@ export function convertSumToProduct(node: Expression): RuleSteps | null {
     createCall((a.name === 'sin') === isDifference ? 'cos' : 'sin', halfSum),
     createCall(isDifference ? 'sin' : 'cos', halfDifference),
   ]);
-  const result = a.name === 'cos' && isDifference ? createNegation(product) : product;
+  const result =
+    (a.name === 'cos' && isDifference) !== isNegated ? createNegation(product) : product;
   return withSimplifiedAngles({
     result,
     text: IDENTITY_TEXT.sumToProduct,

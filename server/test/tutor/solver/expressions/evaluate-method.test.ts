@@ -39,7 +39,7 @@ describe('evaluating at given values', () => {
 
   it.each([
     'Evaluate 3x when y = 2',
-    'Evaluate 5a when a = 2 and a = 3',
+    'Evaluate 5ab when a = 2, b = 1 and a = 3',
     'f(x) = x^2, find f^-1(4)',
     'f(x) = x^2, find g(2)',
     'f(x) = 3x, find g(f(2))',

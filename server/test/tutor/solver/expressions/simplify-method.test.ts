@@ -54,7 +54,6 @@ describe('simplifying an expression', () => {
     '2x',
     'O(n^2)',
     'Is 3x + 2 a polynomial?',
-    'Square the binomial x + 5',
     'Find the sum of the roots of x^2 - 5x + 6',
     'Find the denominator of 6x/8',
     'Solve x^2 + y^2',

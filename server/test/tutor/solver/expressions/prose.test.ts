@@ -16,6 +16,8 @@ describe('an expression inside descriptive prose', () => {
 
   it.each([
     'Do not simplify 2x + 3x',
+    'Determine if the quantity is an expression or an equation: 2x + 3x',
+    'Now calculate the quantity 0.5 + 0.25 as a power',
     'Find the terms in the quantity 2x + 3x',
     'Find the base in the quantity (2x)^3',
     'Simplify the square of the quantity x + x',
