@@ -307,4 +307,26 @@ export const NUMBER_FORM_TEXT = {
       'भिन्न, दशमलव और प्रतिशत एक ही संख्या को दर्शा सकते हैं।',
     ],
   },
+  substituteFractions: {
+    en: [
+      'Use the fractions',
+      'With a fraction for each repeating decimal, we have {expression}.',
+      'A fraction holds the exact value, which no finite list of digits does.',
+    ],
+    es: [
+      'Usa las fracciones',
+      'Con una fracción en lugar de cada decimal periódico tenemos {expression}.',
+      'La fracción da el valor exacto, cosa que ninguna lista finita de cifras consigue.',
+    ],
+    zh: [
+      '换成分数',
+      '把每个循环小数换成分数，得到 {expression}。',
+      '分数表示的是准确值，而有限的几位小数做不到。',
+    ],
+    hi: [
+      'भिन्नें रखें',
+      'हर आवर्ती दशमलव की जगह भिन्न रखने पर {expression} मिलता है।',
+      'भिन्न सही मान देती है, जो सीमित अंकों से नहीं मिलता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -162,6 +162,24 @@ export const MONEY_TEXT = {
     zh: ['减去本金', '利息等于本利和减本金。', '利息只是增加的那一部分。'],
     hi: ['मूलधन घटाएँ', 'ब्याज के लिए मिश्रधन में से मूलधन घटाते हैं।', 'ब्याज केवल वह भाग है जो जुड़ा है।'],
   },
+  roundToCents: {
+    en: [
+      'Round to the nearest cent',
+      'Money has two decimal places, so the amount is {result}.',
+      'Look at the third decimal place. From 5 on, round up.',
+    ],
+    es: [
+      'Redondea al céntimo',
+      'El dinero lleva dos decimales, así que la cantidad es {result}.',
+      'Mira el tercer decimal. A partir de 5, redondea hacia arriba.',
+    ],
+    zh: ['精确到分', '金额保留两位小数，得到 {result}。', '看第三位小数，满 5 就进 1。'],
+    hi: [
+      'पैसों तक सन्निकटन करें',
+      'धनराशि दो दशमलव स्थानों तक लिखते हैं, इसलिए यह {result} है।',
+      'तीसरा दशमलव स्थान देखो। 5 या अधिक हो तो ऊपर की ओर सन्निकटन करो।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const YEAR_WORDS = {

@@ -1,4 +1,5 @@
 import { getGradeLevel } from '../../learner';
+import { MIXED_NUMBER_PARTS_METHOD } from '../arithmetic/mixed-number-parts';
 import type { Area } from '../core/method';
 import { COMPARISON_METHODS, TRUTH_METHOD } from './comparison-methods';
 import { NEIGHBOUR_METHOD } from './counting';
@@ -19,7 +20,13 @@ import { WORD_FORM_METHODS } from './word-forms';
 import { WRITTEN_METHOD } from './written-methods';
 
 export const ELEMENTARY_AREA: Area = {
-  lineMethods: [WRITTEN_METHOD, MISSING_NUMBER_METHOD, TRUTH_METHOD, ROUND_LINE_METHOD],
+  lineMethods: [
+    MIXED_NUMBER_PARTS_METHOD,
+    WRITTEN_METHOD,
+    MISSING_NUMBER_METHOD,
+    TRUTH_METHOD,
+    ROUND_LINE_METHOD,
+  ],
   textMethods: [
     roundToEachPlace,
     roundByText,

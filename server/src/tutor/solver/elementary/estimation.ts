@@ -37,6 +37,8 @@ const ESTIMATION_WORDS = createInstruction(
 );
 const COMPARISON_REMARK =
   /(?:and )?compare (?:this|the)[a-z ]*estimated (?:values?|result)(?: to see if [a-z ]+ reasonable)?/i;
+const EXACT_REQUEST =
+  /(?:exact|actual) (?:value|answer)|(?:then|and) (?:calculate|compute|work out|find|solve)|valor exacto|准确值/i;
 const ROUNDING_PLACE =
   /to (?:the )?nearest (10+\b|(?:(?:ten|hundred)[- ](?=thou|mill))?[a-z]+(?: number)?)/i;
 /** From the thousands on, terms keep two digits. */
@@ -133,7 +135,17 @@ export function estimateOperation({
 
   const rounded = roundOperands(operation.operator, operands, exponent);
   const line = createOperation(operation.operator, rounded);
-  if (!getExactValue(line)) return null;
+  if (
+    !getExactValue(line) ||
+    formatText(line) ===
+      formatText(
+        createOperation(
+          operation.operator,
+          operands.map(({ node }) => node),
+        ),
+      )
+  )
+    return null;
   const derivation = new Derivation(learner);
   derivation.prefersDecimals = !operands.some(isFractionForm);
   derivation.addStep({
@@ -146,7 +158,7 @@ export function estimateOperation({
   if (operation.operator === '+' && reading.hasInstruction(CLUSTERING))
     addClusterStep(derivation, rounded);
   const answers = [evaluateLine(derivation, ESTIMATE_LABELS.estimate)];
-  if (/(?:exact|actual) (?:value|answer)|valor exacto|准确值/i.test(sourceText)) {
+  if (EXACT_REQUEST.test(sourceText)) {
     derivation.addStep({
       line: expression,
       relation: 'start',

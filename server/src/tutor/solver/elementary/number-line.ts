@@ -1,14 +1,11 @@
 import { NUMBER_LINE_TEXT } from '../../locales/elementary/number-line';
-import { NONE_WORD } from '../../locales/factors/words';
-import { createRational } from '../../math/builders';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
-import { createListAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
 import type { TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { createTemplateMethod } from '../core/template';
-import { createRange } from '../factors/primes';
+import { createNumbersAnswer, createRange } from '../factors/primes';
 import { createPointDiagram } from './comparison';
 
 const MAX_LISTED_COUNT = 30;
@@ -67,14 +64,8 @@ const INTEGERS_BETWEEN_METHOD = createTemplateMethod(
     const first = includesEnd(captures.lowerSign) ? lower.value.ceil() : lower.value.floor().add(1);
     const last = includesEnd(captures.upperSign) ? upper.value.floor() : upper.value.ceil().sub(1);
     const leastMember = LEAST_MEMBERS[captures.set?.toLowerCase() ?? ''] ?? -Infinity;
-    const integers = createRange(Math.max(first.valueOf(), leastMember), last.valueOf()).map(
-      createRational,
-    );
-    const { language } = learner;
-    const answer =
-      integers.length > 0
-        ? createListAnswer(integers, language)
-        : { values: [], text: NONE_WORD[language], markup: null };
+    const integers = createRange(Math.max(first.valueOf(), leastMember), last.valueOf());
+    const answer = createNumbersAnswer(integers, learner.language);
     const derivation = new Derivation(learner);
     derivation.addStep({
       markup: answer.markup ?? '\\varnothing',

@@ -46,6 +46,9 @@ const NOUN_PHRASES: BinaryPhrase[] = [
   [/^/, / of /g, takePart],
 ];
 
+/** After a noun phrase, as in "the square of 3 increased by 2", an infix has two readings. */
+const NUMBER_START = /^(?=[-\d./() ]+ (?!of )[a-z])/;
+
 /** These are read only as the whole request, since nesting them has several readings. */
 const CLAUSES: BinaryPhrase[] = [
   [/^add /, / to /g, reverseOperands(add)],
@@ -70,11 +73,11 @@ const CLAUSES: BinaryPhrase[] = [
   [/^product (?:when|if) /, / is multiplied by /g, multiply],
   [/^how much (?:bigger|greater|larger|more) is /, / than /g, subtractSmaller],
   [/^how much (?:smaller|less) is /, / than /g, reverseOperands(subtractSmaller)],
-  [/^/, / (?:more than|added to) /g, reverseOperands(add)],
-  [/^/, / (?:less than|fewer than|subtracted from) /g, reverseOperands(subtract)],
-  [/^/, / increased by /g, add],
-  [/^/, / (?:decreased|reduced|diminished) by /g, subtract],
-  [/^/, / divided into /g, reverseOperands(divide)],
+  [NUMBER_START, / (?:more than|added to) /g, reverseOperands(add)],
+  [NUMBER_START, / (?:less than|fewer than|subtracted from) /g, reverseOperands(subtract)],
+  [NUMBER_START, / increased by /g, add],
+  [NUMBER_START, / (?:decreased|reduced|diminished) by /g, subtract],
+  [NUMBER_START, / divided into /g, reverseOperands(divide)],
 ];
 
 /** Each row reads "prefix A, B and C". */

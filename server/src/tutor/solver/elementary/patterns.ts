@@ -14,7 +14,7 @@ const MIN_TERM_COUNT = 3;
 const MAX_NEW_TERM_COUNT = 10;
 
 const SEQUENCE = String.raw`(?:(?:the|each|this|these|of|following|given|number|arithmetic|geometric)\s)*(?:patterns?|sequences?)`;
-const TERMS = String.raw`(?<terms>-?\d[-\d\s.,;/]*?)(?:[,;\s]*(?:\.{2,}|…|_))*`;
+const TERMS = String.raw`(?<terms>-?\d[-\d\s.,;/]*\d)[,;\s._…]*`;
 
 function findConstantStep(
   values: Fraction[],
@@ -29,14 +29,14 @@ function findConstantStep(
 /** Continues a list with a constant difference or a constant ratio. */
 export const PATTERN_METHOD = createTemplateMethod(
   [
-    String.raw`(?:write(?: down)? |give |list )?(?:the )?next (?:(?<count>\d+) )?(?:numbers?|terms?) (?:in|of) ${SEQUENCE} ${TERMS}`,
+    String.raw`(?:write(?: down)? |give |list )?(?:the )?next (?:(?<count>\d+) )?(?:numbers?|terms?) (?:in|of) ${SEQUENCE} (?:sequence [a-z] |[a-z] )?${TERMS}`,
     String.raw`(?:what|which) number comes next\?? ${TERMS}`,
     String.raw`(?:escribe los )?(?:(?<count>\d+) )?(?:numeros?|terminos?) (?:que siguen? |siguientes? )(?:en|de) la (?:serie|sucesion) ${TERMS}`,
     String.raw`找规律(?: )?写出后面的?(?<count>\d+)个数 ${TERMS}`,
     String.raw`पैटर्न की अगली (?:(?<count>\d+) )?संख्या(?:एँ)?(?: लिखिए)? ${TERMS}`,
   ],
   (captures, { learner }) => {
-    const numerals = readNumberList(captures.terms?.replace(/[,;\s]+$/, '')) ?? [];
+    const numerals = readNumberList(captures.terms) ?? [];
     const values = numerals.map(({ value }) => value);
     const count = Number(captures.count ?? 1);
     let last = values.at(-1);

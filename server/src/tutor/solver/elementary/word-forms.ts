@@ -8,6 +8,9 @@ import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { isFractionForm } from '../core/numeral';
 import { createTemplateMethod } from '../core/template';
+import { createAmountAnswer, CURRENCY_SIGN } from '../percents/amounts';
+import { parseQuantity } from '../units/quantity';
+import { formatUnit } from '../units/unit';
 import { readOperationPhrase } from './operation-phrase';
 import { evaluateForGrade } from './written-methods';
 
@@ -70,11 +73,28 @@ const TRANSLATION_REQUEST =
 const QUESTION =
   /^(?:what|which) number is (?!(?:exactly )?(?:half|mid)way)|,? is what(?: number)?$/i;
 
+/** Only parts of one amount keep its unit or currency, as in "1/2 of 2/3 of 12 kg". */
+const PART_OF_AMOUNT =
+  /^((?:(?:[\d./() ]+|(?:a )?(?:half|third|quarter) )of ?)+?) ((?:\D{1,3})?[\d.]+(?: ?[a-z/]+)?)$/i;
+
 function evaluateEnglishPhrase(problem: Problem): MethodResult | null {
   if (!OPERATION_KEYWORD.test(problem.text)) return null;
   const phrase = removeHeading(problem.text).replace(TRANSLATION_REQUEST, '').replace(QUESTION, '');
-  const expression = readOperationPhrase(phrase);
-  return expression && evaluateTranslation(expression, problem);
+  const [, part, whole = ''] = PART_OF_AMOUNT.exec(phrase) ?? [];
+  const quantity = parseQuantity(whole.replace(CURRENCY_SIGN, ''));
+  if (!part || !quantity || (quantity.unit.length === 0 && !CURRENCY_SIGN.test(whole))) {
+    const expression = readOperationPhrase(phrase);
+    return expression && evaluateTranslation(expression, problem);
+  }
+  const expression = readOperationPhrase(
+    `${part} ${whole
+      .replace(CURRENCY_SIGN, '')
+      .replace(/ ?[a-z].*$/i, '')
+      .trim()}`,
+  );
+  const result = expression && evaluateTranslation(expression, problem);
+  const unit = formatUnit(quantity.unit) || undefined;
+  return result && { ...result, answer: createAmountAnswer(result.derivation, problem, unit) };
 }
 
 function createOperationMethod(operator: Operator): TextMethod {

@@ -1,14 +1,19 @@
 import { FACTOR_TEXT } from '../../locales/factors/factors';
-import { NONE_WORD, PARITY_WORDS } from '../../locales/factors/words';
+import { PARITY_WORDS } from '../../locales/factors/words';
 import type { RuleText } from '../../locales/rule-text';
 import { createEquation, createRational, createSum } from '../../math/builders';
 import type { Relation } from '../../math/expression';
-import { createListAnswer, createYesNoAnswer } from '../core/answers';
+import { createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import type { TextMethod } from '../core/method';
 import { createTemplateMethod } from '../core/template';
-import { createFactorProduct, parseWholeNumber, parseWholeNumbers } from './primes';
+import {
+  createFactorProduct,
+  createNumbersAnswer,
+  parseWholeNumber,
+  parseWholeNumbers,
+} from './primes';
 
 /** Writes "17 = 5 × 3 + 2". */
 export function createRemainderFact(number: number, divisor: number): Relation {
@@ -93,15 +98,33 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
     const accepted = divisors.filter((divisor) =>
       addDivisibilitySteps(derivation, number, divisor),
     );
-    const listAnswer =
-      accepted.length > 0
-        ? createListAnswer(accepted.map(createRational), learner.language)
-        : { values: [], text: NONE_WORD[learner.language], markup: null };
     const answer =
       divisors.length === 1
         ? createYesNoAnswer(accepted.length === 1, learner.language)
-        : listAnswer;
+        : createNumbersAnswer(accepted, learner.language);
     return { derivation, topicIds: ['factors-and-primes'], answer };
+  },
+);
+
+/** Picks from a list the numbers that one divisor divides or, with the capture `not`, does not. */
+const DIVISIBLE_NUMBERS_METHOD = createTemplateMethod(
+  [
+    String.raw`which of (?:the following|these|the)(?: numbers)? (?:is|are) (?<not>not )?(?:divisible by|(?:a )?multiples? of) (?<divisor>\d+)[?:.]+ {numbers}`,
+    String.raw`cuales de (?:estos|los siguientes) numeros (?<not>no )?son (?:divisibles (?:por|entre)|multiplos de) (?<divisor>\d+)[?:.]+ {numbers}`,
+    String.raw`{numbers}中(?: )?哪些数?(?<not>不)?能被(?<divisor>\d+)整除`,
+    String.raw`{numbers} में से कौन सी संख्याएँ (?<divisor>\d+) से विभाज्य (?<not>नहीं )?हैं`,
+  ],
+  (captures, { learner }) => {
+    const divisor = parseWholeNumber(captures.divisor);
+    const derivation = new Derivation(learner);
+    const numbers = parseWholeNumbers(captures.numbers).filter(
+      (number) => addDivisibilitySteps(derivation, number, divisor) !== Boolean(captures.not),
+    );
+    return {
+      derivation,
+      topicIds: ['factors-and-primes'],
+      answer: createNumbersAnswer(numbers, learner.language),
+    };
   },
 );
 
@@ -124,4 +147,8 @@ const PARITY_METHOD = createTemplateMethod(
   },
 );
 
-export const DIVISIBILITY_METHODS: TextMethod[] = [DIVISIBILITY_METHOD, PARITY_METHOD];
+export const DIVISIBILITY_METHODS: TextMethod[] = [
+  DIVISIBILITY_METHOD,
+  DIVISIBLE_NUMBERS_METHOD,
+  PARITY_METHOD,
+];

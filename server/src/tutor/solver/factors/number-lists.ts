@@ -1,15 +1,15 @@
 import { COMMON_FACTOR_TEXT } from '../../locales/factors/common-factors';
 import { NUMBER_LIST_TEXT } from '../../locales/factors/number-lists';
-import { NONE_WORD } from '../../locales/factors/words';
 import { createEquation, createPower, createRational } from '../../math/builders';
 import { getFloorRoot, getGcd, getLcm } from '../../math/rational';
 import type { TopicId } from '../../topics/topic-catalog';
-import { createListAnswer, createYesNoAnswer } from '../core/answers';
+import { createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, TextMethod } from '../core/method';
 import { createTemplateMethod } from '../core/template';
 import { addLcmSteps } from './gcf-lcm';
 import {
+  createNumbersAnswer,
   createRange,
   formatNumbersTex,
   getDivisors,
@@ -31,12 +31,11 @@ function createListResult(
   numbers: number[],
   topicId: TopicId,
 ): MethodResult {
-  const { language } = derivation.learner;
-  const answer =
-    numbers.length > 0
-      ? createListAnswer(numbers.map(createRational), language)
-      : { values: [], text: NONE_WORD[language], markup: null };
-  return { derivation, topicIds: [topicId], answer };
+  return {
+    derivation,
+    topicIds: [topicId],
+    answer: createNumbersAnswer(numbers, derivation.learner.language),
+  };
 }
 
 const COMMON_FACTORS_METHOD = createTemplateMethod(

@@ -31,13 +31,13 @@ const NUMBER_WORDS = createInstruction(
 const PRIME_FACTORIZATION = createInstruction(
   `prime factorization, prime factorisation, prime factorize, prime factorise, prime decomposition,
    prime-power factorization,
-   prime factors, as a product of primes, as the product of primes, as a product of prime numbers, until all the factors are prime numbers, as a product of prime factors, as a product of its prime factors,
+   prime factors, as a product of primes, as the product of primes, as a product of as many factors as possible, as a product of prime numbers, until all the factors are prime numbers, as a product of prime factors, as a product of its prime factors,
    as the product of its prime factors, into primes, into prime factors, factor tree, factor, factorize, factorise,
    en factores primos, factores primos, factorización prima, 分解质因数, 质因数分解, अभाज्य गुणनखंडन,
    अभाज्य गुणनखंड, अभाज्य गुणनखण्ड`,
 );
 const FACTORIZATION_WORDS = createInstruction(
-  'method, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, for repeated factors, a factor tree',
+  'method, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, a factor tree',
 );
 const FACTORS = createInstruction(
   'factors, divisors, factor pairs, divisores, factores, 因数, 约数, गुणनखंड, गुणनखण्ड',

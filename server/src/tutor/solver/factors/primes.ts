@@ -1,7 +1,9 @@
+import type { Language } from '../../learner';
+import { NONE_WORD } from '../../locales/factors/words';
 import { createPower, createProduct, createRational } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
-import { formatListTex } from '../core/answers';
+import { createListAnswer, formatListTex, type Answer } from '../core/answers';
 import { readNumberList } from '../core/number-list';
 
 const MAX_WHOLE_NUMBER = 1e9;
@@ -75,4 +77,11 @@ export function formatNumbersTex(
     nodes,
     nodes.filter((_node, index) => isHighlighted(numbers[index] ?? 0)),
   );
+}
+
+/** Answers with a list of numbers, or with the word for none. */
+export function createNumbersAnswer(numbers: number[], language: Language): Answer {
+  return numbers.length > 0
+    ? createListAnswer(numbers.map(createRational), language)
+    : { values: [], text: NONE_WORD[language], markup: null };
 }

@@ -11,6 +11,7 @@ import { readUnitAt } from '../units/read-unit';
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
 import { nameLetteredSides, putNamesFirst } from './reword-measures';
 import type { Measure, ShapeName } from './shapes';
+import { createStoryWordTest } from './story-words';
 import { createPhraseScanner } from './vocabulary';
 
 export interface MeasureRequest {
@@ -47,25 +48,11 @@ const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 o
 const GENERIC_UNIT = /(?<=#) (?:square |cubic )?units?\b/g;
 const APPROXIMATION = /\b(?:approximate(?:ly)?|aproxima(?:d[oa])?)\b|近似|लगभग/i;
 const FRACTION_REMARK = /if measurements are given in fractions, leave answers in fraction form/i;
-/** In a story these words may name a part, a second figure or another calculation. */
-const ALTERING_WORD =
-  /half|halves|quarter|semi|part|piece|slice|open|hollow|without|inside|outside|inscrib|circumscrib|around|surround|border|path|walk|frame|similar|scale|doubl|twice|tripl|times|more|less|fewer|cut|remov|fold|roll|stack|top|bottom|face|wall|cost|fill|full|empty|oval|ellip|ring|annul|segment|shad|agon|lateral|cross|^not$|^no$|^\w+(?:er|est)$(?<!water|barber|paper|container|soccer|counter|poster|her)/;
 const RADIANS = String.raw`\(?\d*\.?\d* ?π(?:/\d+)?\)?(?:/\d+)?\.?(?: rad(?:ians?|ianes)?\b)?|[\d./]+ rad(?:ians?|ianes)?\b`;
 const CENTRAL_ANGLE = new RegExp(
   String.raw`(?:(?:central )?angle|angulo(?: central)?|圆心角|(?:केंद्रीय )?कोण|θ)(?: θ)? ?(?:of|is|measures|measuring|de|=|[为是])? ?(?:(?<degrees>[\d.]+) ?(?:°|degrees|grados|度)|(?<radians>${RADIANS}))`,
   'i',
 );
-
-/** Unknown words may introduce the thing before its first measure, and be repeated later. */
-function createStoryWordTest(): (word: string, precedingTags: Tag[]) => boolean {
-  const introducedWords = new Set<string>();
-  return (word, precedingTags) => {
-    const stem = word.replace(/['’]?s$/, '');
-    const isIntroduction = !precedingTags.includes('quantity');
-    if (isIntroduction && !ALTERING_WORD.test(word)) introducedWords.add(stem);
-    return introducedWords.has(stem);
-  };
-}
 
 /** Takes the central angle of a sector out of `text`. It has no unit of length. */
 function extractAngle(text: string): {
@@ -177,7 +164,7 @@ export function readMeasureRequest(sourceText: string): MeasureRequest | null {
   );
   const tags = scanPhrases(
     putNamesFirst(marked.toLowerCase().replace(GENERIC_UNIT, '')),
-    createStoryWordTest(),
+    createStoryWordTest(marked.toLowerCase()),
   );
   const binding = tags && bindQuantities(tags, quantities, text.includes('वाल'));
   if (!tags || !binding) return null;

@@ -12,14 +12,14 @@ const LINKING_WORDS = createInstruction(
    उसकी, इसका, इसकी, जिसकी, जिसका, जिसके, वाले, वाला, वाली, तथा, में, किसी, क्या, क्रमशः`,
 );
 
-/** Decides whether a word that is not listed may be skipped, given the tags before it. */
-type WordTest<Tag> = (word: string, precedingTags: Tag[]) => boolean;
+/** Decides whether a word that is not listed may be skipped, given the number of tags before it. */
+type WordTest = (word: string, precedingTagCount: number) => boolean;
 
 /** Creates a function that lists the tags of a text's phrases, or returns null when it has any other word. */
 export function createPhraseScanner<Tag extends string>(
   phrasesByTag: Record<Tag, string>,
   ignoredPhrases: string,
-): (text: string, isTolerated?: WordTest<Tag>) => Tag[] | null {
+): (text: string, isTolerated?: WordTest) => Tag[] | null {
   const tags = new Map<string, Tag | null>();
   for (const phrase of [
     ...NEUTRAL_INSTRUCTIONS.flat(),
@@ -47,7 +47,7 @@ export function createPhraseScanner<Tag extends string>(
         );
       if (!phrase && !SEPARATOR.test(text.charAt(index))) {
         const word = /^[a-z]{2}[a-z'’-]*/.exec(text.slice(index))?.[0];
-        if (!word || !isTolerated?.(word, found)) return null;
+        if (!word || !isTolerated?.(word, found.length)) return null;
         index += word.length;
         continue;
       }

@@ -163,6 +163,8 @@ export function solveMatrixEquation(equation: Relation, context: EvaluationConte
   if (scalars.length < terms.length || scalars.length !== unknowns.length) return null;
 
   const constants = evaluateArray(equation.right, context);
+  // In XA = B the unknown is a matrix, whose capital the parser has folded.
+  if (scalars.length === 1 && !isVector(constants)) return null;
   const columns = scalars.map(({ array, coefficient }) => {
     const { rows } = evaluateArray(array, context);
     assertSupported(formatSize(rows) === formatSize(constants.rows), 'arrays of one size');

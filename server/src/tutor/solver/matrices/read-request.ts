@@ -39,6 +39,12 @@ const OPERAND_COUNTS: Partial<Record<Operation, number>> = {
   tripleProduct: 3, volume: 3,
 };
 
+const PREDICATES: Operation[] = ['relation', 'isOrthogonal', 'isParallel', 'areInverses', 'form'];
+const YES_NO_QUESTION =
+  /^(?:is|are|does|if|son)\b|[.:,] (?:is|are|does) |\bwhether\b|(?:determine|decide|state|check) if|(?:show|verify) that (?!this|it )|是否|互为|हैं$/i;
+/** "The inverse of the product" applies the operation last, and "the product of the inverses" first. */
+const OPERATION_OF_RESULT = /¦ +(?:of|de) +(?:the |la |el )?(?:sum|product|difference|suma)/;
+
 const NAME = String.raw`(§?m_\d+|[a-z])`;
 const PROJECTION_NOTATION = /(proj|comp)_\(?([a-z])\)? ?\(?([a-z])\)?(?![a-z])/gi;
 const PROJECTION_OPERANDS = new RegExp(
@@ -223,6 +229,15 @@ export function readMatrixRequest(problemText: string): MatrixRequest | null {
   if (!isNamed && /\(-?\d+,\d+\)/.test(problemText)) return null;
 
   const arithmetic = takeKeys(named.text, ARITHMETIC_CLAUSES);
+  if (operations.length > 0 && arithmetic.keys.length > 0 && !OPERATION_OF_RESULT.test(named.text))
+    return null;
+  const isQuestion = YES_NO_QUESTION.test(problemText);
+  if (
+    operations.some(
+      (operation) => PREDICATES.includes(operation) !== isQuestion && operation !== 'kind',
+    )
+  )
+    return null;
   const removeShortWord = (word: string): string =>
     operands.names.has(word) || word === 'A' ? word : GAP;
   const isProjection = operations.some((operation) => /projection/i.test(operation));
@@ -289,7 +304,10 @@ export function readMatrixRequest(problemText: string): MatrixRequest | null {
     joined ? [] : plain,
     (joined ? [joined] : compound).map((expression) => readNotation(expression, literals)),
   );
-  return tasks?.length && tasks.length <= MAX_TASK_COUNT
+  // Results for several operands need the operands' names as labels.
+  const isUnlabelled =
+    tasks && tasks.length > Math.max(1, operations.length) && literals.size > names.size;
+  return tasks?.length && tasks.length <= MAX_TASK_COUNT && !isUnlabelled
     ? { ...request, tasks, equation: null }
     : null;
 }

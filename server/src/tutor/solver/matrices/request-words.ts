@@ -58,7 +58,7 @@ export const OPERATION_CLAUSES = {
   magnitude: compileClause('magnitudes?|lengths?|norms?|magnitud|módulo|norma|模长?|परिमाण'),
   determinant: compileClause('determin(?:ants?|ate)|determinante|行列式|सारणिक'),
   areInverses: compileClause(
-    String.raw`are inverses(?: of (?:each other|one another))?|(?<=(?:that|whether|if) (?:matrix )?[a-z] )is the (?:multiplicative )?inverse of|son inversas|互为逆矩阵`,
+    String.raw`are inverses(?: of (?:each other|one another))?|(?<=(?:that|whether|if) (?:matrix )?[a-z] )is the (?:multiplicative )?inverse of|(?<=^is \S+ )the inverse of|son inversas|互为逆矩阵`,
   ),
   inverse: compileClause('(?:multiplicative )?inverses?|invert|inversa|逆矩阵|逆|व्युत्क्रम|प्रतिलोम'),
   transpose: compileClause('transpose|trans?puesta|traspuesta|转置|परिवर्त'),

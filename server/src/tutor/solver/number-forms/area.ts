@@ -2,16 +2,23 @@ import type { Area } from '../core/method';
 import { FRACTION_CLASSIFICATION_METHODS } from './classify-fraction';
 import { NUMBER_FORM_METHOD } from './convert-form';
 import { EQUIVALENT_FRACTION_METHODS } from './equivalent-fractions';
+import { DECIMAL_ARITHMETIC_METHOD, UNREDUCED_FRACTION_METHOD } from './named-conversions';
 import { classifyNumbers } from './number-sets';
-import { REPEATING_DECIMAL_METHOD } from './repeating-decimal';
+import { evaluateRepeatingOperands, REPEATING_DECIMAL_METHOD } from './repeating-decimal';
 import { rewriteStatedNumber, SCIENTIFIC_NOTATION_METHOD } from './scientific-notation';
 import { convertToSeveralForms } from './several-forms';
 
 export const NUMBER_FORMS_AREA: Area = {
-  lineMethods: [SCIENTIFIC_NOTATION_METHOD, NUMBER_FORM_METHOD],
+  lineMethods: [
+    SCIENTIFIC_NOTATION_METHOD,
+    NUMBER_FORM_METHOD,
+    UNREDUCED_FRACTION_METHOD,
+    DECIMAL_ARITHMETIC_METHOD,
+  ],
   textMethods: [
     rewriteStatedNumber,
     REPEATING_DECIMAL_METHOD,
+    evaluateRepeatingOperands,
     ...EQUIVALENT_FRACTION_METHODS,
     ...FRACTION_CLASSIFICATION_METHODS,
     classifyNumbers,

@@ -53,7 +53,7 @@ export const TO_FRACTION = createInstruction(
    a fracción, en fracción, como fracción, a fracción impropia, como fracción impropia, 化成分数, 化为分数,
    写成分数, 化成假分数, भिन्न में, भिन्न के रूप में, विषम भिन्न में`,
 );
-const TO_MIXED_NUMBER = createInstruction(
+export const TO_MIXED_NUMBER = createInstruction(
   `as a mixed number, to a mixed number, into a mixed number, as mixed numbers, to mixed number,
    as mixed fractions, to mixed numbers, to its corresponding mixed number,
    to a proper fraction or a mixed number,

@@ -14,12 +14,12 @@ import { MathError } from '../../math/math-error';
 import { countDecimalPlaces, isNegative } from '../../math/rational';
 import { createDecimalToFractionSteps, createImproperFractionSteps } from '../arithmetic/fractions';
 import { getCurrentExpression, type Answer } from '../core/answers';
-import type { Derivation } from '../core/derivation';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import type { Problem } from '../core/method';
-import { readNumeral, type Numeral } from '../core/numeral';
+import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { applyFirstRule, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
-import { createLineAnswer } from '../core/draft-solution';
 
 export function isPercent(node: Expression): boolean {
   return node.kind === 'call' && node.name === 'percent';
@@ -110,4 +110,15 @@ export function addPercentSteps(derivation: Derivation, problem: Problem): Answe
         markup: `${exact.markup} \\approx ${rounded.markup}`,
       }
     : { ...rounded, isRounded: true };
+}
+
+/** 3/4 becomes 0.75. */
+export function convertFractionToDecimal(node: Expression): RuleSteps | null {
+  const numeral = node.kind === 'negation' ? null : readNumeral(node);
+  if (!numeral || !isFractionForm(numeral) || countDecimalPlaces(numeral.value) === null)
+    return null;
+  const result = createDecimal(numeral.value);
+  return [
+    { result, text: NUMBER_FORM_TEXT.divideFraction, parameters: { fraction: node, result } },
+  ];
 }

@@ -49,6 +49,9 @@ const REQUEST =
   /whether|which|identif|classif|\blist\b|\bis\b|\bor\b|clasifica|\bes\b|cuales|是|या|कौन/i;
 const UNENDING_DECIMAL = /^-?\d*\.\d{3,}(?:\.{3,4}|…)$/;
 
+/** In 0.142857142… the first digits return, so a long cycle may have begun again. */
+const RESTARTING_DIGITS = /\.(\d{2,})\d{3,}\1(?:\.{3,4}|…)$/;
+
 interface ClassifiedNumber {
   kind: NumberKind;
   text: string;
@@ -90,7 +93,7 @@ function classifyNumber(text: string): ClassifiedNumber {
     };
   }
   // Textbooks write an irrational decimal with an ellipsis after digits that show no cycle.
-  if (!repeating && UNENDING_DECIMAL.test(text)) {
+  if (!repeating && UNENDING_DECIMAL.test(text) && !RESTARTING_DIGITS.test(text)) {
     const digits = text.replace(/\.{3,4}|…/, '');
     return { kind: 'irrational', text: `${digits.replace('-', '−')}…`, markup: `${digits}\\ldots` };
   }
@@ -150,6 +153,7 @@ const NUMBER_SET_METHOD = createPhraseMethod(
     const items = splitList(reading.remainder);
     // "0,25" may be one number with a decimal comma.
     if (items.length > MAX_NUMBER_COUNT || /^[^,]*\d,\d[^,]*$/.test(reading.remainder)) return null;
+    if (items.length === 1 && /\blist\b/i.test(sourceText)) return null;
     const numbers = items.map(classifyNumber);
     const derivation = new Derivation(learner);
     for (const { kind, text, markup, evaluation } of numbers) {

@@ -2,13 +2,17 @@ import Fraction from 'fraction.js';
 import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
 import { createEquation, createProduct, createRational, createVariable } from '../../math/builders';
 import { formatDecimal } from '../../math/rational';
+import { evaluateExpression } from '../arithmetic/evaluate-expression';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { LOWEST_TERMS } from '../core/instructions';
-import { createPhraseMethod } from '../core/phrase-method';
+import type { MethodResult, Problem } from '../core/method';
+import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
+import { parseCapture } from '../core/template';
+import { requireValue } from '../equations/strategy';
 import { isolateTerm } from '../linear/isolate-term';
-import { CONVERT, TO_FRACTION } from './convert-form';
+import { CONVERT, NUMBER_FORM_METHOD, TO_FRACTION } from './convert-form';
 
 const MAX_DIGIT_COUNT = 12;
 
@@ -39,6 +43,55 @@ export function readRepeatingDecimal(text: string): RepeatingDecimal | null {
     : null;
 }
 
+/** Adds the steps that turn a repeating decimal into a fraction, and returns its value. */
+function addRepeatingSteps(
+  derivation: Derivation,
+  { whole, fixed, cycle }: RepeatingDecimal,
+): Fraction {
+  const formatRepeating = (integer: bigint | string, decimals = ''): string =>
+    `${integer || 0}.${decimals}\\overline{${cycle}}`;
+  derivation.addStep({
+    markup: `x = ${formatRepeating(whole, fixed)}`,
+    text: NUMBER_FORM_TEXT.nameRepeating,
+    parameters: { cycle },
+  });
+  const [smallScale, largeScale] = [
+    10n ** BigInt(fixed.length),
+    10n ** BigInt((fixed + cycle).length),
+  ];
+  const [smallValue, largeValue] = [BigInt(whole + fixed), BigInt(whole + fixed + cycle)];
+  for (const [scale, value] of [
+    [smallScale, smallValue],
+    [largeScale, largeValue],
+  ] as const) {
+    if (scale === 1n) continue;
+    derivation.addStep({
+      markup: `${scale}x = ${formatRepeating(value)}`,
+      text: NUMBER_FORM_TEXT.shiftRepeating,
+      parameters: { scale, cycle },
+    });
+  }
+
+  const [coefficient, constant] = [largeScale - smallScale, largeValue - smallValue];
+  const expansion = formatDecimal(
+    new Fraction(constant, coefficient),
+    fixed.length + 2 * cycle.length,
+  );
+  derivation.addStep({
+    line: createEquation(
+      createProduct([createRational(coefficient), createVariable('x')]),
+      createRational(constant),
+    ),
+    relation: 'start',
+    // A cycle of nines has the expansion of the next terminating decimal.
+    claim: /^9+$/.test(cycle) ? undefined : expansion.endsWith(`.${fixed}${cycle}${cycle}`),
+    text: NUMBER_FORM_TEXT.subtractRepeating,
+    parameters: { largeValue, smallValue, constant },
+  });
+  isolateTerm(derivation, 'x');
+  return new Fraction(constant, coefficient);
+}
+
 export const REPEATING_DECIMAL_METHOD = createPhraseMethod(
   {
     required: [TO_FRACTION, createInstruction('fracción generatriz')],
@@ -48,57 +101,48 @@ export const REPEATING_DECIMAL_METHOD = createPhraseMethod(
       createInstruction('decimal, repeating decimal, recurring decimal, 循环小数'),
     ],
   },
-  ({ remainder: text }, { learner }) => {
-    const repeating = readRepeatingDecimal(text);
+  ({ remainder }, { learner }) => {
+    const repeating = readRepeatingDecimal(remainder);
     if (!repeating) return null;
-    const { whole, fixed, cycle } = repeating;
-
-    const formatRepeating = (integer: bigint | string, decimals = ''): string =>
-      `${integer || 0}.${decimals}\\overline{${cycle}}`;
     const derivation = new Derivation(learner);
-    derivation.addStep({
-      markup: `x = ${formatRepeating(whole, fixed)}`,
-      text: NUMBER_FORM_TEXT.nameRepeating,
-      parameters: { cycle },
-    });
-    const [smallScale, largeScale] = [
-      10n ** BigInt(fixed.length),
-      10n ** BigInt((fixed + cycle).length),
-    ];
-    const [smallValue, largeValue] = [BigInt(whole + fixed), BigInt(whole + fixed + cycle)];
-    for (const [scale, value] of [
-      [smallScale, smallValue],
-      [largeScale, largeValue],
-    ] as const) {
-      if (scale === 1n) continue;
-      derivation.addStep({
-        markup: `${scale}x = ${formatRepeating(value)}`,
-        text: NUMBER_FORM_TEXT.shiftRepeating,
-        parameters: { scale, cycle },
-      });
-    }
-
-    const [coefficient, constant] = [largeScale - smallScale, largeValue - smallValue];
-    const expansion = formatDecimal(
-      new Fraction(constant, coefficient),
-      fixed.length + 2 * cycle.length,
-    );
-    derivation.addStep({
-      line: createEquation(
-        createProduct([createRational(coefficient), createVariable('x')]),
-        createRational(constant),
-      ),
-      relation: 'start',
-      // A cycle of nines has the expansion of the next terminating decimal.
-      claim: /^9+$/.test(cycle) ? undefined : expansion.endsWith(`.${fixed}${cycle}${cycle}`),
-      text: NUMBER_FORM_TEXT.subtractRepeating,
-      parameters: { largeValue, smallValue, constant },
-    });
-    isolateTerm(derivation, 'x');
-    const answer = createLineAnswer(
-      createRational(new Fraction(constant, coefficient)),
-      learner.language,
-    );
-    return { derivation, topicIds: ['converting-numbers'], answer };
+    const value = createRational(addRepeatingSteps(derivation, repeating));
+    return {
+      derivation,
+      topicIds: ['converting-numbers'],
+      answer: createLineAnswer(value, learner.language),
+    };
   },
 );
+
+const OVERLINED_DECIMAL = /\d*\.\d*\\overline ?\{\d+\}/g;
+const MAX_OPERAND_COUNT = 3;
+const readCalculationPhrases = createPhraseReader(NUMBER_FORM_METHOD.instructions);
+
+/** Turns the repeating decimals of a calculation or a percent into fractions, and then works it out. */
+export function evaluateRepeatingOperands(problem: Problem): MethodResult | null {
+  const operandCount = problem.text.match(OVERLINED_DECIMAL)?.length ?? 0;
+  if (operandCount === 0 || operandCount > MAX_OPERAND_COUNT) return null;
+  const reading = readCalculationPhrases(problem.text);
+  const derivation = new Derivation(problem.learner);
+  const line = parseCapture(
+    reading.remainder.replace(OVERLINED_DECIMAL, (text) => {
+      const value = addRepeatingSteps(
+        derivation,
+        requireValue(readRepeatingDecimal(text), 'a short cycle'),
+      );
+      return `(${value.toFraction()})`;
+    }),
+  );
+  derivation.addStep({
+    line,
+    relation: 'start',
+    text: NUMBER_FORM_TEXT.substituteFractions,
+    parameters: { expression: line },
+  });
+  const hasTarget = /\b(?:to|as|into)\b|%/i.test(problem.text);
+  const result = hasTarget
+    ? NUMBER_FORM_METHOD.solveLine({ ...problem, ...reading, line, targetVariable: null })
+    : evaluateExpression(line, problem);
+  result?.derivation.steps.forEach((step) => derivation.addStep(step));
+  return result && { ...result, derivation };
+}

@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 import { SCIENTIFIC_TEXT } from '../../locales/number-forms/scientific';
 import { createDecimal, createProduct, createQuotient, createRational } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { formatText } from '../../math/format-text';
 import { getFactors, isNumber, isStatement } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { createOperation, type Operator } from '../core/facts';
@@ -57,12 +58,13 @@ function addScalingSteps(
   });
 
   const number = createDecimal(coefficient);
-  derivation.addStep({
-    line: createProduct([number, powers], 'cross'),
-    changedNodes: [number],
-    text: SCIENTIFIC_TEXT.combineNumbers,
-    parameters: { operation: numbers, result: number },
-  });
+  if (formatText(number) !== formatText(numbers))
+    derivation.addStep({
+      line: createProduct([number, powers], 'cross'),
+      changedNodes: [number],
+      text: SCIENTIFIC_TEXT.combineNumbers,
+      parameters: { operation: numbers, result: number },
+    });
   const exponent = isProduct ? first.exponent + second.exponent : first.exponent - second.exponent;
   const exponents = createOperation(isProduct ? '+' : '−', [
     createRational(first.exponent),

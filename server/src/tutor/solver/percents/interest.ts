@@ -21,13 +21,14 @@ import type { MethodResult, Problem } from '../core/method';
 import type { Numeral } from '../core/numeral';
 import { joinAnswers } from '../equations/join-answers';
 import { addPercentSteps } from '../number-forms/form-steps';
-import { assignRoles, createMoneyAnswer, findTargets, readMoneyStory } from './money-story';
+import { createMoneyAnswer } from './amounts';
+import { assignRoles, findTargets, readMoneyStory } from './money-story';
 import { addEvaluationSteps } from './percent-steps';
 
 type Target = 'interest' | 'amount' | 'principal' | 'rate' | 'time';
 
 const LEXICON = new Lexicon({
-  word: `${FUNCTION_WORDS}, simple, compound, compounded, compounds, compounding, interest, principal, rate, time, amount,
+  word: `${FUNCTION_WORDS}, simple, compound, compounded, compounds, compounding, interest, principal, rate, time, amount[s],
     total, balance, value, future, final, worth, formula, use, using, solve, problem, how, much, many, long, years,
     take, at, to, from, into, by, over, after, end, was, were, did, he, she, they, you, his, her, be, been, had, there,
     per (year|annum), p.a, a year, annual, annually, yearly, semi[-| ]annually, half[-| ]yearly, quarterly, monthly, weekly,
@@ -46,7 +47,7 @@ const ROLE_CUES: ['interest' | 'amount', RegExp][] = [
   ],
   [
     'amount',
-    /(?:grows?|amounts?|accumulates?) to ¤|(?:worth|accumulate|repay|repaid|pay back|paid back|have|receives?) ¤|\ba ?= ?¤|(?:total|final|future) (?:amount|value) (?:of|is|was) ¤|balance (?:of|is|was) ¤/,
+    /(?:grows?|amounts?|accumulates?) to ¤|(?:worth|accumulates?|repays?|repaid|pays?|paid|back|owe[sd]?|have|has|receive[sd]?|total(?: of)?) ¤|\ba ?= ?¤|(?:total|final|future) (?:amount|value) (?:of|is|was) ¤|balance (?:of|is|was) ¤/,
   ],
 ];
 
@@ -225,7 +226,7 @@ export function solveInterest(problem: Problem): MethodResult | null {
   const isSimple = /simple|单利|साधारण/.test(outline);
   // A frequency that does not follow "compounded" belongs to a rate or to repeated deposits.
   const hasLooseFrequency =
-    /(?<!compound(?:ed|s|ing)? (?:semi-? ?|half[- ])?)\b(?:quarterly|monthly|weekly|daily)|¤ (?:annually|yearly|per year|a year)/.test(
+    /(?<!compound(?:ed|s|ing)? (?:semi-? ?|half[- ])?)\b(?:quarterly|monthly|weekly|daily)|(?<!%(?: simple| compound)?(?: interest)?(?: rate)? |compound(?:ed|s|ing)? (?:semi-? ?|half[- ])?)\b(?:annually|yearly|per year|per annum|a year)|annual (?:simple |compound )?interest(?! rate)(?<!% annual [a-z ]+)/.test(
       outline,
     );
   if (

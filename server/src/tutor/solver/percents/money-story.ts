@@ -1,15 +1,12 @@
 import { createQuotient, createRational } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { isInteger } from '../../math/rational';
-import { getCurrentExpression, type Answer } from '../core/answers';
-import { Derivation } from '../core/derivation';
 import { Lexicon } from '../core/lexicon';
 import type { Problem } from '../core/method';
 import { NUMERAL_SOURCE, parseNumeral } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
 import { foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
-import { createAmountAnswer, CURRENCY_SIGN } from './amounts';
+import { CURRENCY_SIGN } from './amounts';
 
 /** Stands for an amount of money in `MoneyStory.outline`. */
 export const MONEY_MARK = '¤';
@@ -33,11 +30,12 @@ const TIME = new RegExp(
   'gi',
 );
 const PERSON = /(?<=^|[.:?] |\b(?:did|does|will|would|should|if|and) )\p{Lu}\p{Ll}+(?:['’]s)?/gu;
+/** Goods are named as a subject, or after a verb of trade or a preposition such as "on". */
 const NOUN_PHRASE =
-  /(?<=\b(?:an?|the|his|her|their|that|this|un|una) (?:¤ )?)(?:[a-z]{2,}(?: |(?=[.,?:]|$))){1,3}/g;
+  /(?<=(?:^|[.:?] |\b(?:bought|buys?|sold|sells?|on|of|for|from) )(?:an?|the|his|her|their|that|this|un|una) (?:¤ )?)(?:[a-z]{2,}(?: |(?=[.,?:]|$))){1,3}/g;
 /** As part of a noun phrase, these words change the calculation. */
 const ALTERING_WORD =
-  /half|double|twice|third|quarter|second|additional|extra|further|another|other|\beach|coupon|fee|rebate|down|split|shar|monthly|weekly|daily|payment|install?ment|annuit|effective|difference|profit|loss|salary|remain|\brest\b|change|before|after|includ|exclud|\bnot\b|only|\bpart\b|average|same/;
+  /half|double|twice|third|quarter|second|additional|extra|further|another|other|\beach|coupon|fee|rebate|down|split|shar|monthly|weekly|daily|payment|install?ment|annuit|effective|difference|profit|loss|salary|remain|\brest\b|change|before|after|includ|exclud|\bnot\b|only|\bpart\b|average|same|last|first|present|year|month|\bday|week|\bnet\b|gross|reduc|rais|increas|decreas/;
 
 /** Drops up to three unknown words after an article, such as the goods in "a new beach chair". */
 function removeNouns(text: string, lexicon: Lexicon<string>): string {
@@ -130,14 +128,4 @@ export function findTargets<Target extends string>(
     .filter(({ index }) => index >= 0)
     .sort((first, second) => first.index - second.index)
     .map(({ target }) => target);
-}
-
-/** Answers with the current line as money, rounded to cents unless another precision is requested. */
-export function createMoneyAnswer(derivation: Derivation, problem: Problem): Answer {
-  const line = getCurrentExpression(derivation);
-  const isWholeCents = line.kind === 'number' && isInteger(line.value.mul(100));
-  return createAmountAnswer(derivation, {
-    ...problem,
-    decimalPlaces: problem.decimalPlaces ?? (isWholeCents ? null : 2),
-  });
 }

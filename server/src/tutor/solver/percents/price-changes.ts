@@ -6,7 +6,8 @@ import { FUNCTION_WORDS, Lexicon } from '../core/lexicon';
 import type { MethodResult, Problem } from '../core/method';
 import { joinAnswers } from '../equations/join-answers';
 import { getCurrentNumeral } from '../number-forms/form-steps';
-import { assignRoles, createMoneyAnswer, findTargets, readMoneyStory } from './money-story';
+import { createMoneyAnswer } from './amounts';
+import { assignRoles, findTargets, MONEY_MARK, readMoneyStory } from './money-story';
 import { addChangeSteps, addEvaluationSteps, addPartSteps, findPercent } from './percent-steps';
 
 type Target = 'change' | 'final' | 'rate';
@@ -37,16 +38,28 @@ const ROLE_CUES: [Target, RegExp][] = [
   [
     'change',
     new RegExp(
-      `¤ (?:off|(?:in |of |as a )?${CHANGE_NOUN})|${CHANGE_NOUN}(?: on the(?: \\w+)?)? (?:of|is|was) ¤|discounted (?:by )?¤`,
+      `¤ (?:off|(?:in |of |as a )?${CHANGE_NOUN})|${CHANGE_NOUN}(?: on the(?: \\w+)?)? (?:of|is|was) ¤|(?:discounted(?: by)?|earn(?:s|ed)|receive[sd]) ¤`,
     ),
   ],
   [
     'final',
-    /(?:sale|selling|list|final|discounted|total|new) (?:price|cost|bill)(?: of the(?: \w+)?)? (?:of |is |was )?¤|on sale (?:for|at) ¤|(?:down|up|discounted) to ¤|(?:现价|售价|विक्रय मूल्य)[是为 ]?¤/,
+    /(?:sale|selling|list|final|discounted|total|new) (?:price|cost|bill)(?: of the(?: \w+)?)? (?:of |is |was )?¤|on sale (?:for|at) ¤|sells for ¤|total (?:is |was |of )?¤|(?:down|up|discounted) to ¤|(?:现价|售价|विक्रय मूल्य)[是为 ]?¤/,
   ],
 ];
-/** After these verbs an amount may already include the tax or the discount. */
-const PAID_AMOUNT = /(?:paid|pays?|sold(?: \w+)* for|bought(?: \w+)* (?:for|at)) ¤(?! off)/;
+/** These words say that a price is the one before the change. */
+const ORIGINAL_PRICE =
+  /(?:original(?:ly)?|regular(?:ly)?|wholesale|marked)(?: [a-z]+){0,5} ¤|\b(?:on|of) (?:an? )?¤|(?:原价|अंकित मूल्य)[是为 ]?¤/;
+
+/** Tests whether the price may already include the change, as in "The bill was $53 with tax". */
+function mayIncludeChange(outline: string, kind: Kind, targets: Target[]): boolean {
+  if (kind === 'commission' || ORIGINAL_PRICE.test(outline)) return false;
+  if (kind === 'discount')
+    return (
+      /\b(?:paid|pays?|bought|sold)\b[a-z ]*¤(?! off)/.test(outline) ||
+      outline.search(KEYWORD) < outline.indexOf(MONEY_MARK)
+    );
+  return !targets.includes('final') && /\bwith\b|\b(?:paid|pays?|came|comes)\b/.test(outline);
+}
 
 const TARGETS: [Target, string, string][] = [
   [
@@ -88,12 +101,8 @@ export function solvePriceChange(problem: Problem): MethodResult | null {
   )
     return null;
   const isDiscount = kind === 'discount';
-  if (
-    (kind === 'commission' && (final || targets.includes('final'))) ||
-    (PAID_AMOUNT.test(outline) &&
-      (isDiscount ? !final : kind === 'tax' && /pa(?:id|y)/.test(outline) && rate))
-  )
-    return null;
+  if (kind === 'commission' && (final || targets.includes('final'))) return null;
+  if (!final && mayIncludeChange(outline, kind, targets)) return null;
 
   const derivation = new Derivation(problem.learner);
   const answers: Partial<Record<Target, Answer>> = {};

@@ -1,9 +1,10 @@
 import type Fraction from 'fraction.js';
 import { STATISTIC_NAMES } from '../../locales/statistics/words';
 import type { Instruction } from '../core/method';
-import { NUMERAL_SOURCE, readNumberList } from '../core/number-list';
+import { NUMERAL_SOURCE, readNumberList, splitList } from '../core/number-list';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
+import { removeYears } from '../elementary/stated-number';
 import { MAX_VALUE_COUNT } from './data-set';
 
 export type Statistic = keyof typeof STATISTIC_NAMES;
@@ -89,12 +90,12 @@ const KEYWORD = new RegExp(
 
 /** In a story, these words make the list more than plain data. */
 const QUALIFIER =
-  /sample|population|frequenc|weighted|probabilit|square|between|except|missing|total|\bsum|\bnew\b|each of|outlier|remov|drop|add|increas|decreas|lowest|highest|percent|%|speed|rate|\bif\b|\bnot\b|next|grouped|interval/i;
+  /sample|population|frequenc|weighted|probabilit|square|between|except|missing|total|\bsum|\bnew\b|each of|outlier|remov|drop|add|increas|decreas|lowest|highest|percent|%|speed|rate|\bif\b|\bnot\b|next|grouped|interval|below|above|deviat|differen|doubl|twice|half|times as/i;
 const NUMBER_LIST = new RegExp(
   String.raw`\$?${NUMERAL_SOURCE}(?:(?:[,;] ?(?:and )?| and )\$?${NUMERAL_SOURCE}){2,}`,
 );
-/** A count of the values or of their sources, an age, or a year. */
-const STORY_NUMBER = /(?:\b(?:in|of) (?:19|20)\d\d\b|\d+(?=[ -][a-z]))/g;
+/** The list ends the story, apart from its unit. */
+const STORY_END = /§\.(?: +[a-z]+){0,2}[. ]*$/;
 
 function getStems(text: string): string[] {
   return (text.toLowerCase().match(/[a-z]+/g) ?? []).map((word) => word.replace(/s$/, ''));
@@ -110,11 +111,13 @@ function removeStory(text: string): string {
   const sentences = text.replace(list, '§. ').split(/(?<=[.?:]) +/);
   const request = sentences.filter((sentence) => KEYWORD.test(sentence)).join(' ');
   const story = sentences.filter((sentence) => !KEYWORD.test(sentence)).join(' ');
-  const isPlain =
-    /[a-z]{2}/i.test(story) &&
-    !QUALIFIER.test(story) &&
-    !/\d|find|what|how many .*\?/i.test(story.replace(STORY_NUMBER, ''));
-  if (!isPlain || !story.includes('§')) return text;
+  // A number in the story may only count the values, or be the "one" of "in one week".
+  const valueCount = splitList(list).length;
+  const hasOtherNumber = (removeYears(story).match(/\d+/g) ?? []).some(
+    (number) => ![1, valueCount].includes(Number(number)),
+  );
+  const isPlain = /[a-z]{2}/i.test(story) && !QUALIFIER.test(story) && !/find|what|\?/i.test(story);
+  if (!isPlain || hasOtherNumber || !STORY_END.test(story)) return text;
   const stems = new Set([...getStems(story), 'how', 'much', 'each']);
   const remainder = readPhrases(request.toLowerCase()).remainder;
   const words = getStems(remainder).filter(

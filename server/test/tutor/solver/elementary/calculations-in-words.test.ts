@@ -14,6 +14,11 @@ test.each([
   ['Find 0.4 of 2.5', '1'],
   ['the opposite of the opposite of 5', '5'],
   ['Find the opposite of -(-4)', '-4'],
+  ['What is 2/3 of 18 kg?', '12'],
+  ['What number is halfway between 10 and 24?', '17'],
+  ['What is the remainder when 90 is divided by 7?', '6'],
+  ['100除以7的余数是多少', '2'],
+  ['Which statement is true? 0.41 < 0.409 or 0.41 > 0.409', '0.41 > 0.409'],
   ['2/5 of what number is 6?', '15'],
   ['What part of 3/4 is 1/2?', '2/3'],
   ['¿Qué fracción de 12 es 9?', '3/4'],
@@ -27,6 +32,7 @@ test.each([
 test.each([
   'Find the difference between 3 and 10',
   'the sum of 2 and the product of 3, 4 and 5',
+  'the square of 3 increased by 2',
   '3 of 12',
   '$6 ÷ $2 + $1',
 ])('%s has no single reading', (text) => {

@@ -9,6 +9,7 @@ test.each([
   ['Estimate 1,790 ÷ 58', ['30']],
   ['Estimate 7/8 + 2 5/9', ['7/2']],
   ['Estimate, then find the exact value: 198 + 305', ['500', '503']],
+  ['First estimate 52 × 19, then calculate', ['1000', '988']],
   ['Estima 412 + 389', ['800']],
   ['估算 48×31', ['1500']],
   ['आकलन कीजिए: 412 + 389', ['800']],

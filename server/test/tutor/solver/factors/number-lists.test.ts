@@ -11,6 +11,7 @@ test.each([
   ['Is 196 a perfect square?', ['true']],
   ['Is 100 a perfect cube?', ['false']],
   ['क्या 81 पूर्ण वर्ग है?', ['true']],
+  ['Which of the following numbers are not divisible by 9? 81, 95, 117', ['95']],
   ['Does 7 divide 91?', ['true']],
 ])('%s gives %j', (text, expected) => {
   expect(getAnswerValues(text)).toEqual(expected);

@@ -18,6 +18,8 @@ test.each([
     'Nina sewed a rectangular blanket. The blanket is 6 feet long by 4 feet wide. What is the area of the blanket?',
     ['24'],
   ],
+  ['Is a triangle with sides 9, 12 and 15 a right triangle?', ['true']],
+  ['Do the lengths 4, 5, 7 form a right triangle?', ['false']],
   ['Find the complement and the supplement of 35°', ['55', '145']],
   ['Find the sum of the interior angles of a heptagon', ['900']],
   ['Find each interior angle of a regular polygon with 12 sides', ['150']],
@@ -33,6 +35,9 @@ test('an answer with π is followed by its approximation', () => {
 });
 
 test.each([
+  'A cup is a cylinder with radius 3 and height 5. Find its surface area.',
+  'An orange sits in a cube with side 4. Find the volume of the orange.',
+  'Find the area of the major sector with radius 4 and central angle 90°',
   'A half pipe is a cylinder with radius 2 m and height 5 m. Find its volume.',
   'A rectangular rug is 6 feet long by 4 feet wide. Find the area of the stain.',
   'An arc of a circle with radius 4 has a central angle of 90°. Find the area of the circle.',

@@ -5,6 +5,8 @@ test.each([
   ['Find the missing numerator: 2/7 = ?/35', ['10']],
   ['Determine the missing denominator: 4/9 = 12/?', ['27']],
   ['Find the missing numerator: 6/8 = ?/20', ['15']],
+  ['Express 15 minutes as a percentage of 2 hours', ['12.5']],
+  ['Write 40 cm as a fraction of 2 m', ['1/5']],
   ['4 is to 10 as x is to 25', ['10']],
   ['3 cups are to 2 eggs as x cups are to 8 eggs', ['12']],
   ['Determine whether the proportion is true: 4/6 = 10/15', ['true']],

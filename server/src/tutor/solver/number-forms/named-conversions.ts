@@ -1,0 +1,72 @@
+import { FRACTION_TEXT } from '../../locales/arithmetic/fractions';
+import { getExactValue } from '../../math/exact-value';
+import { isStatement } from '../../math/tree';
+import { createDecimalToFractionSteps } from '../arithmetic/fractions';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { copySign } from '../arithmetic/signs';
+import { Derivation } from '../core/derivation';
+import { OPERATION_INSTRUCTIONS } from '../core/instructions';
+import type { LineMethod } from '../core/method';
+import { readNumeral } from '../core/numeral';
+import { createInstruction } from '../core/phrases';
+import { applyRules } from '../core/rewrite';
+import { CONVERT, TO_FRACTION, TO_MIXED_NUMBER } from './convert-form';
+import { convertFractionToDecimal } from './form-steps';
+
+const UNREDUCED = createInstruction(
+  'do not simplify, do not simplify your answer, do not reduce, without simplifying, without reducing, sin simplificar',
+);
+const BY_DECIMALS = createInstruction(
+  'first converting the fraction into a terminating decimal, converting the fractions to decimals',
+);
+
+/** Writes 3.52 as 352/100 or 3 52/100, as its digits say. */
+export const UNREDUCED_FRACTION_METHOD: LineMethod = {
+  instructions: [
+    UNREDUCED,
+    CONVERT,
+    TO_FRACTION,
+    TO_MIXED_NUMBER,
+    createInstruction('decimal, decimals'),
+  ],
+  solveLine({ line, learner, hasInstruction }) {
+    const numeral = isStatement(line) ? null : readNumeral(line);
+    const isMixed = hasInstruction(TO_MIXED_NUMBER);
+    if (numeral?.form !== 'decimal' || !hasInstruction(UNREDUCED)) return null;
+    const [conversion] =
+      isMixed || hasInstruction(TO_FRACTION) ? createDecimalToFractionSteps(numeral) : [];
+    const fraction = conversion && readNumeral(conversion.result);
+    if (!conversion || !fraction) return null;
+    const derivation = new Derivation(learner, line);
+    derivation.addStep({ ...conversion, line: conversion.result });
+    const { numerator, denominator } = fraction;
+    if (isMixed && numerator > denominator) {
+      const [whole, remainder] = [numerator / denominator, numerator % denominator];
+      const result = copySign(numeral.node, {
+        kind: 'mixedNumber',
+        whole,
+        numerator: remainder,
+        denominator,
+      });
+      derivation.addStep({
+        line: result,
+        changedNodes: [result],
+        text: FRACTION_TEXT.writeMixedNumber,
+        parameters: { numerator, denominator, whole, remainder, result },
+      });
+    }
+    return { derivation, topicIds: ['converting-numbers'] };
+  },
+};
+
+export const DECIMAL_ARITHMETIC_METHOD: LineMethod = {
+  instructions: [BY_DECIMALS, ...OPERATION_INSTRUCTIONS],
+  solveLine({ line, learner, hasInstruction }) {
+    if (!hasInstruction(BY_DECIMALS) || isStatement(line) || !getExactValue(line)) return null;
+    const derivation = new Derivation(learner, line);
+    derivation.prefersDecimals = true;
+    applyRules(derivation, [convertFractionToDecimal]);
+    applyRules(derivation, ARITHMETIC_RULES);
+    return { derivation, topicIds: ['decimals'] };
+  },
+};
