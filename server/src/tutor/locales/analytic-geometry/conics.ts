@@ -333,4 +333,22 @@ export const CONIC_TEXT = {
       'शीर्ष नाभि और नियता के ठीक बीच में है। मानक रूप में गुणक 4p होता है।',
     ],
   },
+  readAxisLines: {
+    en: [
+      'Read the axes',
+      'Both go through the center: {result}.',
+      'The first line holds the vertices and the foci. The second is perpendicular to it.',
+    ],
+    es: [
+      'Lee los ejes',
+      'Los dos pasan por el centro: {result}.',
+      'La primera recta contiene los vértices y los focos. La segunda es perpendicular a ella.',
+    ],
+    zh: ['写出两条对称轴', '两条轴都经过中心：{result}。', '焦点在第一条直线上，第二条与它垂直。'],
+    hi: [
+      'अक्ष पढ़ें',
+      'दोनों केंद्र से गुज़रते हैं: {result}।',
+      'शीर्ष और नाभियाँ पहली रेखा पर हैं। दूसरी उस पर लंब है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

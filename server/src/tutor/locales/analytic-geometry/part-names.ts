@@ -29,6 +29,7 @@ export const PART_NAMES = {
   vertices: { en: 'Vertices', es: 'Vértices', zh: '顶点', hi: 'शीर्ष' },
   coVertices: { en: 'Co-vertices', es: 'Covértices', zh: '短轴或虚轴的端点', hi: 'सह-शीर्ष' },
   axis: { en: 'Axis of symmetry', es: 'Eje de simetría', zh: '对称轴', hi: 'सममिति अक्ष' },
+  axisLines: { en: 'Axes', es: 'Ejes', zh: '对称轴', hi: 'अक्ष' },
   minimum: { en: 'Minimum', es: 'Mínimo', zh: '最小值', hi: 'न्यूनतम मान' },
   maximum: { en: 'Maximum', es: 'Máximo', zh: '最大值', hi: 'अधिकतम मान' },
   domain: { en: 'Domain', es: 'Dominio', zh: '定义域', hi: 'प्रांत' },

@@ -35,3 +35,9 @@ export const ANSWER_WORDS = {
     hi: 'कोई वास्तविक हल नहीं (2 सम्मिश्र हल)',
   },
 } satisfies Record<string, Localized>;
+
+export const DEGREE_WORDS = {
+  linear: { en: 'linear', es: 'lineal', zh: '一次方程', hi: 'रैखिक' },
+  quadratic: { en: 'quadratic', es: 'cuadrática', zh: '二次方程', hi: 'द्विघात' },
+  cubic: { en: 'cubic', es: 'cúbica', zh: '三次方程', hi: 'त्रिघात' },
+} satisfies Record<string, Localized>;

@@ -287,4 +287,48 @@ export const QUADRATIC_FORMULA_TEXT = {
       'बीच के गुणांक के वर्ग में से पहले और आख़िरी गुणांक के गुणनफल का 4 गुना घटाने पर विविक्तकर मिलता है।',
     ],
   },
+  requireZeroDiscriminant: {
+    en: [
+      'Set the discriminant equal to 0',
+      'The coefficients are {a}, {b} and {c}. The roots are equal when the discriminant is 0.',
+      'With a discriminant of 0, both signs in the quadratic formula give the same root.',
+    ],
+    es: [
+      'Iguala el discriminante a 0',
+      'Los coeficientes son {a}, {b} y {c}. Las raíces son iguales cuando el discriminante es 0.',
+      'Con discriminante 0, los dos signos de la fórmula dan la misma raíz.',
+    ],
+    zh: [
+      '令判别式等于 0',
+      '三个系数是 {a}、{b} 和 {c}。判别式为 0 时两根相等。',
+      '判别式为 0 时，求根公式里取正号和取负号得到同一个根。',
+    ],
+    hi: [
+      'विविक्तकर को 0 रखें',
+      'गुणांक {a}, {b} और {c} हैं। विविक्तकर 0 होने पर मूल बराबर होते हैं।',
+      'विविक्तकर 0 हो तो द्विघात सूत्र के दोनों चिह्नों से एक ही मूल मिलता है।',
+    ],
+  },
+  keepQuadraticValues: {
+    en: [
+      'Keep the equation quadratic',
+      'The first coefficient must not be 0, so the answer is: {result}.',
+      'With a first coefficient of 0, the equation would not be quadratic.',
+    ],
+    es: [
+      'Mantén la ecuación cuadrática',
+      'El primer coeficiente no puede ser 0, así que la respuesta es: {result}.',
+      'Con un primer coeficiente de 0, la ecuación no sería cuadrática.',
+    ],
+    zh: [
+      '二次项系数不为 0',
+      '二次项系数不能是 0，所以答案是：{result}。',
+      '二次项系数为 0 时，就不是一元二次方程了。',
+    ],
+    hi: [
+      'समीकरण को द्विघात रखें',
+      'पहला गुणांक 0 नहीं हो सकता, इसलिए उत्तर है: {result}।',
+      'पहला गुणांक 0 होने पर समीकरण द्विघात नहीं रहता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

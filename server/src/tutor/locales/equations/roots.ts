@@ -263,4 +263,26 @@ export const ROOT_TEXT = {
       'सटीक रूप ही उत्तर है। दशमलव से उसका आकार पता चलता है।',
     ],
   },
+  readDegree: {
+    en: [
+      'Find the highest degree',
+      'No term has a higher degree than {term}, so the degree is {degree}.',
+      'The degree of a term is the sum of the exponents of its variables.',
+    ],
+    es: [
+      'Busca el mayor grado',
+      'Ningún término tiene mayor grado que {term}, así que el grado es {degree}.',
+      'El grado de un término es la suma de los exponentes de sus variables.',
+    ],
+    zh: [
+      '找最高次数',
+      '{term} 的次数最高，所以方程的次数是 {degree}。',
+      '一项的次数是它所有未知数的指数之和。',
+    ],
+    hi: [
+      'सबसे बड़ी घात देखें',
+      'किसी पद की घात {term} से अधिक नहीं है, इसलिए घात {degree} है।',
+      'किसी पद की घात उसके चरों के घातांकों का योग है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

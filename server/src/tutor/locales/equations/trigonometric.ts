@@ -307,4 +307,26 @@ export const TRIGONOMETRIC_EQUATION_TEXT = {
       'यह समकोण त्रिभुज का कोण है। हर कोण चाहिए तो सभी हल पूछें।',
     ],
   },
+  joinAngles: {
+    en: [
+      'Use a sum or difference identity',
+      'The two products are the sine or cosine of one combined angle.',
+      'We read the formula for a sum or a difference of angles from right to left.',
+    ],
+    es: [
+      'Usa una identidad de suma o diferencia',
+      'Los dos productos son el seno o el coseno de un solo ángulo.',
+      'Leemos de derecha a izquierda la fórmula de la suma o la diferencia de ángulos.',
+    ],
+    zh: [
+      '用两角和差公式',
+      '这两个乘积可以合成一个角的正弦或余弦。',
+      '把两角和或差的公式反过来用。',
+    ],
+    hi: [
+      'योग या अंतर की सर्वसमिका लगाएँ',
+      'दोनों गुणनफल मिलकर एक ही कोण का sin या cos बनते हैं।',
+      'कोणों के योग या अंतर का सूत्र दाएँ से बाएँ पढ़ते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

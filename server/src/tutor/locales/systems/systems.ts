@@ -349,4 +349,18 @@ export const SYSTEM_TEXT = {
       'तब दोनों समीकरणों में {variable} वाला पद एक जैसा होता है और कट जाता है। बाकी अक्षरों को संख्या मानते हैं।',
     ],
   },
+  chooseFreeValues: {
+    en: [
+      'Choose {freeValues}',
+      'This choice gives the solution {values}.',
+      'Every choice for the free variables gives another solution.',
+    ],
+    es: [
+      'Elige {freeValues}',
+      'Esta elección da la solución {values}.',
+      'Cada elección de las variables libres da otra solución.',
+    ],
+    zh: ['取 {freeValues}', '这样得到一组解 {values}。', '自由变量每取一组值，就得到一组解。'],
+    hi: ['{freeValues} चुनें', 'इससे हल {values} मिलता है।', 'स्वतंत्र चरों के हर चुनाव से एक और हल मिलता है।'],
+  },
 } satisfies Record<string, RuleText>;

@@ -9,7 +9,6 @@ import { readDifference } from '../equations/standard-form';
 import { assertSupported, requireValue } from '../equations/strategy';
 import { getDegree } from '../polynomials/polynomial';
 import { findIntercepts } from './intercepts';
-import { addStandardForm } from './line-equations';
 import { PARABOLA_QUESTIONS, ParabolaAnalysis } from './parabolas';
 import { addPointTable, plotEquation } from './plot-equation';
 import { joinParts, statePoints, type AnswerPart, type PlaneContext, type Slope } from './points';
@@ -20,6 +19,7 @@ import {
   describeDirection,
   writeFunctionForm,
 } from './slopes';
+import { addStandardForm } from './write-line';
 
 /** Beside a given equation, these words name what is given or add nothing to the graph that every answer has. */
 const NAMING_KEYWORDS: Keyword[] = ['equation', 'parabola', 'otherCurve', 'whether', 'plot'];

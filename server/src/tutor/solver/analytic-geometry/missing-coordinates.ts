@@ -44,7 +44,9 @@ export function findCoordinateFromMeasure(
     request.namedPoints.size;
   if (
     extraCount > 0 ||
-    ![...keywords].every((keyword) => keyword === measure || keyword === 'completePair')
+    ![...keywords].every(
+      (keyword) => keyword === measure || keyword === 'completePair' || keyword === 'equation',
+    )
   )
     return null;
   const equation = createEquation(MEASURES[measure](first, second), value);

@@ -16,6 +16,8 @@ export interface CoordinateRequest {
   keywords: Set<Keyword>;
   /** The points that no keyword names. */
   points: Point[];
+  /** The same points, in groups that no keyword separates. */
+  pointGroups: Point[][];
   /** Equations in x and y. */
   equations: Relation[];
   /** The points after a keyword, as in "center (1, 2)". */
@@ -40,6 +42,9 @@ const POINT_KEYWORDS: Keyword[] = [
   'midpoint',
 ];
 const VALUE_KEYWORDS: Keyword[] = [
+  'majorLength',
+  'minorLength',
+  'eccentricity',
   'slope',
   'rise',
   'run',
@@ -72,6 +77,11 @@ function addPoint(request: CoordinateRequest, point: Point, keyword: Keyword | n
   if (!keyword || !POINT_KEYWORDS.includes(keyword) || isOffAxis || isRepeated)
     request.points.push(point);
   else request.namedPoints.set(keyword, [...(request.namedPoints.get(keyword) ?? []), point]);
+}
+
+function closePointGroup({ points, pointGroups }: CoordinateRequest): void {
+  const group = points.slice(pointGroups.flat().length);
+  if (group.length > 0) pointGroups.push(group);
 }
 
 function addValue(request: CoordinateRequest, value: Expression, keyword: Keyword | null): void {
@@ -129,6 +139,7 @@ export function readCoordinateRequest(problem: Problem): CoordinateRequest | nul
   const request: CoordinateRequest = {
     keywords: new Set(),
     points: [],
+    pointGroups: [],
     equations: [],
     namedPoints: new Map(),
     values: new Map(),
@@ -151,8 +162,10 @@ export function readCoordinateRequest(problem: Problem): CoordinateRequest | nul
       // The points after "midpoint" are the ends of a segment, unless one end is missing.
       keyword = token.tag === 'midpoint' && !prose.hasKeyword('otherEndpoint') ? null : token.tag;
       request.keywords.add(token.tag);
+      closePointGroup(request);
     }
   }
+  closePointGroup(request);
   for (const given of [...request.namedPoints.keys(), ...request.values.keys(), 'through' as const])
     request.keywords.delete(given);
   if (request.directrix) request.keywords.delete('directrix');

@@ -7,10 +7,9 @@ import { joinAnswers, labelAnswer } from '../equations/join-answers';
 import { requireValue } from '../equations/strategy';
 import { calculateRightSide } from '../geometry/calculate';
 import { addLineSlope, compareLines, type GivenLine } from './compare-lines';
-import { addRelatedSlope } from './line-equations';
 import { readRationalPoint, type PlaneContext } from './points';
 import { asksOnly, givesOnly, type CoordinateRequest, type Keyword } from './read-request';
-import { createSlopeAnswer } from './slopes';
+import { addRelatedSlope, createSlopeAnswer } from './slopes';
 
 export function findSlopeFromRise(
   context: PlaneContext,

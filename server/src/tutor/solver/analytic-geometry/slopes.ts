@@ -6,6 +6,7 @@ import { SLOPE_TEXT } from '../../locales/analytic-geometry/slopes';
 import {
   createDifference,
   createEquation,
+  createProduct,
   createQuotient,
   createRational,
   createVariable,
@@ -176,4 +177,27 @@ export function addSymbolicSlope(derivation: Derivation, first: Point, second: P
   derivation.addStep({ markup: SLOPE_FORMULA, text: SLOPE_TEXT.slopeFormula });
   addCoordinates(derivation, first, second);
   return simplifyRightSide(derivation);
+}
+
+export function addRelatedSlope(
+  derivation: Derivation,
+  givenSlope: Slope,
+  isPerpendicular: boolean,
+): Slope {
+  if (!givenSlope || givenSlope.equals(0))
+    return (givenSlope === null) === isPerpendicular ? new Fraction(0) : null;
+  const slope = isPerpendicular ? givenSlope.inverse().neg() : givenSlope;
+  derivation.addStep({
+    line: createEquation(createVariable('m'), createRational(slope)),
+    relation: 'start',
+    claim: isPerpendicular
+      ? createEquation(
+          createProduct([givenSlope, slope].map(createRational), 'dot'),
+          createRational(-1),
+        )
+      : undefined,
+    text: isPerpendicular ? SLOPE_TEXT.perpendicularSlope : SLOPE_TEXT.parallelSlope,
+    parameters: { slope },
+  });
+  return slope;
 }

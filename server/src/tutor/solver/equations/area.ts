@@ -5,11 +5,17 @@ import { formatSigned } from '../core/random';
 import { createUnivariatePolynomial, multiplyPolynomials } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { findConsecutiveIntegers } from './consecutive-integers';
-import { DISCRIMINANT_METHOD, solveDiscriminantRequest } from './discriminant';
+import {
+  DISCRIMINANT_METHOD,
+  findEqualRootCondition,
+  solveDiscriminantRequest,
+} from './discriminant';
+import { findEquationDegree } from './equation-degree';
 import { writeEquationFromRoots } from './equation-from-roots';
 import { EQUATION_METHOD, solveEquationRequest } from './equation-methods';
 import { FORMULA_METHOD, FORMULA_SENTENCE_METHOD } from './formula-methods';
-import { PERFECT_SQUARE_METHOD } from './perfect-square';
+import { findSquareConstant, PERFECT_SQUARE_METHOD } from './perfect-square';
+import { identifyCoefficients } from './quadratic-coefficients';
 import { solveSentence } from './sentences';
 import { testSolutions } from './test-solution';
 import { TRANSLATE_PHRASE_METHOD } from './translate-phrase';
@@ -35,6 +41,10 @@ export const EQUATIONS_AREA: Area = {
     FORMULA_SENTENCE_METHOD,
     testSolutions,
     solveDiscriminantRequest,
+    findEqualRootCondition,
+    identifyCoefficients,
+    findSquareConstant,
+    findEquationDegree,
     listPossibleZeros,
     findFunctionZeros,
     solveTrigonometricRequest,

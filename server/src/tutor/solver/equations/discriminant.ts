@@ -1,27 +1,35 @@
 import type { Learner } from '../../learner';
 import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { QUADRATIC_FORMULA_TEXT } from '../../locales/equations/quadratic-formula';
-import { createRational, createRelation } from '../../math/builders';
+import { createEquation, createRational, createRelation } from '../../math/builders';
 import type { Line } from '../../math/expression';
 import { isZero } from '../../math/rational';
-import { isStatement } from '../../math/tree';
+import { getVariables, isStatement } from '../../math/tree';
+import { evaluateNumeric } from '../../verifier/evaluate';
+import { getResidual } from '../../verifier/line-features';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { readPolynomial } from '../polynomials/polynomial-tree';
+import { collectPowers } from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
+import { sortRoots } from './check-roots';
+import { readEquationOptions } from './equation-methods';
+import { findCandidateRoots } from './find-roots';
 import { DISCRIMINANT, ROOT_COUNT } from './instructions';
-import { joinAnswers } from './join-answers';
+import { getAnswer, joinAnswers } from './join-answers';
 import {
   getFunctionBody,
+  getNamedUnknowns,
   getRequestedStatement,
   readSolvingRequest,
   SOLVE_WORD,
 } from './prose/solving-request';
-import { addCoefficientStep, addDiscriminantStep } from './quadratic-formula';
+import { addCoefficientStep, addDiscriminantStep, writeDiscriminant } from './quadratic-formula';
 import { readQuadratic } from './quadratic-roots';
-import { readDifference, writeStandardForm } from './standard-form';
-import { isEquation, requireValue } from './strategy';
+import { solveEquation } from './solve-equation';
+import { readDifference, requirePolynomial, writeStandardForm } from './standard-form';
+import { createRootLine, isEquation, requireValue } from './strategy';
 
 const QUADRATIC = createInstruction(
   'quadratic, to determine, to find, do not solve, cuadrática, 判断, द्विघात',
@@ -96,22 +104,83 @@ export const DISCRIMINANT_METHOD: LineMethod = {
   },
 };
 
+const DISCRIMINANT_KEYWORDS = [
+  'discriminant',
+  'count',
+  'doNotSolve',
+  'question',
+  'or',
+  'real',
+  'graph',
+  'zeros',
+  'formula',
+  'standardForm',
+] as const;
+
 export function solveDiscriminantRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
-  if (!request?.hasKeyword('discriminant', 'count')) return null;
-  const keywords = [
-    'discriminant',
-    'count',
-    'doNotSolve',
-    'question',
-    'or',
-    'real',
-    'graph',
-  ] as const;
-  const asksForRoots = SOLVE_WORD.test(problem.sourceText) && !request.hasKeyword('doNotSolve');
-  if (asksForRoots || !request.hasOnly(keywords, ['statement', 'function', 'expression']))
+  if (
+    !request?.hasKeyword('discriminant', 'count') ||
+    !request.hasOnly(DISCRIMINANT_KEYWORDS, ['statement', 'function', 'expression'])
+  )
     return null;
   const line = getFunctionBody(request) ?? getRequestedStatement(request);
   const goal = getGoal(request.hasKeyword('discriminant'), request.hasKeyword('count'), problem);
-  return line && analyzeDiscriminant(line, problem.learner, goal);
+  const result = line && analyzeDiscriminant(line, problem.learner, goal);
+  const asksForRoots =
+    (SOLVE_WORD.test(problem.sourceText) || /find them/i.test(problem.sourceText)) &&
+    !request.hasKeyword('doNotSolve');
+  if (!result || !asksForRoots) return result;
+  // The formula finds the discriminant on its way to the roots.
+  const solution = isEquation(line)
+    ? solveEquation(line, problem, { ...readEquationOptions(request), quadraticMethod: 'formula' })
+    : null;
+  return (
+    solution && {
+      ...solution,
+      answer: joinAnswers([getAnswer(solution), { ...getAnswer(result), values: [] }]),
+    }
+  );
+}
+
+/** Finds the values of the other letter for which a quadratic equation in x has one repeated root. */
+export function findEqualRootCondition(problem: Problem): MethodResult | null {
+  const request = readSolvingRequest(problem);
+  if (
+    !request?.hasKeyword('equalRoots') ||
+    !request.hasOnly(['equalRoots', 'question', 'discriminant'], ['statement', 'variable'])
+  )
+    return null;
+  const [[equation, ...others], [parameter, ...otherNames]] = [
+    request.statements,
+    getNamedUnknowns(request),
+  ];
+  if (!isEquation(equation) || !parameter || others.length + otherNames.length > 0) return null;
+  const [variable, ...otherVariables] = getVariables(equation).filter((name) => name !== parameter);
+  const [c, b, a, ...higher] = variable
+    ? collectPowers(requirePolynomial(getResidual(equation)), variable)
+    : [];
+  if (!a || !b || !c || higher.length + otherVariables.length > 0) return null;
+
+  const coefficients = { a: writePolynomial(a), b: writePolynomial(b), c: writePolynomial(c) };
+  const condition = createEquation(writeDiscriminant(coefficients), createRational(0));
+  const derivation = new Derivation(problem.learner, equation);
+  derivation.addStep({
+    line: condition,
+    relation: 'start',
+    text: QUADRATIC_FORMULA_TEXT.requireZeroDiscriminant,
+    parameters: coefficients,
+  });
+  const candidates = sortRoots(findCandidateRoots(derivation, parameter));
+  const values = candidates.filter(
+    (value) => evaluateNumeric(coefficients.a, { [parameter]: evaluateNumeric(value) }) !== 0,
+  );
+  const line = createRootLine(parameter, values);
+  derivation.addStep({
+    line,
+    relation: 'start',
+    text: QUADRATIC_FORMULA_TEXT.keepQuadraticValues,
+    parameters: { result: line },
+  });
+  return { derivation, topicIds: ['quadratic-equations'] };
 }

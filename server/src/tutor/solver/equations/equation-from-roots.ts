@@ -11,12 +11,14 @@ import { createTokenReader } from './prose/read-tokens';
 
 const REQUEST_WORD = /quadratic|polynomial|cuadrática|一元二次|द्विघात/i;
 
-const readRequest = createTokenReader<'quadratic' | 'polynomial' | 'equation' | 'roots'>({
-  filler:
-    'standard form, integer coefficients, construct, form, create, whose, cuyas, sean, 为, जिसके',
+const readRequest = createTokenReader<
+  'quadratic' | 'polynomial' | 'equation' | 'roots' | 'construct'
+>({
+  filler: 'standard form, integer coefficients, form, create, whose, cuyas, sean, 为, जिसके',
   quadratic: 'quadratic, cuadrática, 一元二次, द्विघात',
   polynomial: 'polynomial[ of (least|lowest) degree]',
   equation: 'equation, ecuación, 方程, समीकरण',
+  construct: 'construct',
   roots:
     '(with|having|has|whose)[ the][ given| following] (solutions|roots|zeros), (con|cuyas) (soluciones|raíces), 根为, 两根为, जिसके मूल',
 });
@@ -24,7 +26,8 @@ const readRequest = createTokenReader<'quadratic' | 'polynomial' | 'equation' | 
 /** Writes the polynomial, with whole coefficients, that has the given rational roots. */
 export function writeEquationFromRoots(problem: Problem): MethodResult | null {
   const request = REQUEST_WORD.test(problem.sourceText) ? readRequest(problem) : null;
-  if (!request?.hasKeyword('roots') || !request.hasKeyword('quadratic', 'polynomial')) return null;
+  if (!request?.hasKeyword('roots', 'construct') || !request.hasKeyword('quadratic', 'polynomial'))
+    return null;
   const roots = request
     .getOperands('expression')
     .map(({ expression }) => getExactValue(expression));

@@ -2,6 +2,7 @@ import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import type { Relation, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
 import { containsVariable, getVariables, isNumber, isStatement } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { getResidual, hasOnlyEquations } from '../../verifier/line-features';
@@ -38,6 +39,7 @@ const EQUATION_KEYWORDS = [
   'substitution',
   'graphing',
   'intervalNotation',
+  'coefficients',
 ] as const;
 
 function addClassification(result: MethodResult): MethodResult {
@@ -126,7 +128,10 @@ export function solveEquationRequest(problem: Problem): MethodResult | null {
   const [equation, ...conditions] = request.statements;
   if (
     !isEquation(equation) ||
-    !conditions.every((condition) => isImpliedRestriction(condition, equation))
+    !conditions.every(
+      (condition) =>
+        formatText(condition) === formatText(equation) || isImpliedRestriction(condition, equation),
+    )
   ) {
     return solveForRemainingVariable(request, problem);
   }

@@ -2,10 +2,8 @@ import { QUADRATIC_FORMULA_TEXT } from '../../locales/equations/quadratic-formul
 import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import {
-  createDifference,
   createEquation,
   createNegation,
-  createPower,
   createProduct,
   createQuotient,
   createRational,
@@ -30,6 +28,7 @@ import {
 import { writePolynomial, writePower } from '../polynomials/polynomial-tree';
 import { isWrittenAlike } from '../symbolic/simplify';
 import { addPlusMinusStep } from './power-equations';
+import { writeDiscriminant } from './quadratic-formula';
 import { clearFractions, solveForVariable, undoNextOperation } from './solve-for-variable';
 import { readDifference } from './standard-form';
 import {
@@ -116,10 +115,7 @@ function solveByLiteralFormula(derivation: Derivation, variable: string): void {
     scalePolynomial(multiplyPolynomials(a, c), 4),
   );
   const radicand = writePolynomial(discriminant);
-  const calculation = createDifference(
-    createPower(coefficients.b, createRational(2)),
-    createProduct([createRational(4), coefficients.a, coefficients.c], 'dot'),
-  );
+  const calculation = writeDiscriminant(coefficients);
   derivation.addStep({
     claim: createEquation(calculation, radicand),
     changedNodes: [radicand],

@@ -38,13 +38,21 @@ export function addCoefficientStep(derivation: Derivation, quadratic: Quadratic)
   });
 }
 
+export function writeDiscriminant({ a, b, c }: Record<keyof Quadratic, Expression>): Expression {
+  return createDifference(
+    createPower(b, createRational(2)),
+    createProduct([createRational(4), a, c], 'dot'),
+  );
+}
+
 export function addDiscriminantStep(derivation: Derivation, quadratic: Quadratic): Fraction {
   const discriminant = getDiscriminant(quadratic);
   const result = createRational(discriminant);
-  const calculation = createDifference(
-    createPower(createRational(quadratic.b), createRational(2)),
-    createProduct([4, quadratic.a, quadratic.c].map(createRational), 'dot'),
-  );
+  const calculation = writeDiscriminant({
+    a: createRational(quadratic.a),
+    b: createRational(quadratic.b),
+    c: createRational(quadratic.c),
+  });
   const [square, product] = [quadratic.b.mul(quadratic.b), quadratic.a.mul(quadratic.c).mul(4)];
   const difference = createDifference(createRational(square), createRational(product));
   derivation.addStep({

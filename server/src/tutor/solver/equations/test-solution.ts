@@ -129,7 +129,7 @@ export function testSolutions(problem: Problem): MethodResult | null {
   const { sourceText, learner } = problem;
   const request =
     TEST_WORD.test(sourceText) && !SOLVE_WORD.test(sourceText) ? readSolvingRequest(problem) : null;
-  const keywords = ['question', 'onGraph', 'or', 'zeros', 'substitution'] as const;
+  const keywords = ['question', 'onGraph', 'or', 'zeros', 'substitution', 'part'] as const;
   if (
     !request?.hasKeyword('question', 'onGraph') ||
     !request.hasOnly(keywords, ['statement', 'function', 'tuple', 'expression'])

@@ -15,7 +15,15 @@ import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { isInteger, isZero } from '../../math/rational';
-import { getTerms, getVariables, isNumber, isStatement } from '../../math/tree';
+import {
+  containsVariable,
+  getTerms,
+  getVariables,
+  isNumber,
+  isStatement,
+  substituteVariable,
+} from '../../math/tree';
+import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { getRelations } from '../../verifier/line-features';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -26,10 +34,10 @@ import { createTerm } from '../core/term';
 import { dividePolynomials, getDivisors, getPolynomialGcd } from '../polynomials/divisibility';
 import {
   createUnivariatePolynomial,
-  evaluatePolynomial,
   getCoefficients,
   getDegree,
   getLeadingCoefficient,
+  getPolynomialVariables,
   type Polynomial,
 } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
@@ -51,6 +59,8 @@ import { requirePolynomial } from './standard-form';
 import { assertSupported, isEquation } from './strategy';
 
 const MAX_CANDIDATE_COUNT = 24;
+
+const ZEROS_WORD = /zeroe?s|ceros|零点|शून्यक/i;
 
 const ZERO_KEYWORDS = [
   ...SOLVING_KEYWORDS,
@@ -147,8 +157,11 @@ function isTrueHint(hint: Operand, polynomial: Polynomial): boolean {
   const [assignment] =
     hint.kind === 'statement' ? separateAssignments([hint.statement]).assignments : [];
   const expression = hint.kind === 'expression' ? hint.expression : assignment?.[1];
-  const value = expression && getExactValue(expression);
-  if (value) return isZero(evaluatePolynomial(polynomial, value));
+  if (expression && !containsVariable(expression)) {
+    const [variable = ''] = getPolynomialVariables(polynomial);
+    const result = substituteVariable(writePolynomial(polynomial), variable, expression);
+    return evaluateClosedStatement(createEquation(result, createRational(0))) === true;
+  }
   const factor = expression && readPolynomial(expression);
   return Boolean(factor && countFactor(polynomial, factor) > 0);
 }
@@ -185,6 +198,15 @@ export function findFunctionZeros(problem: Problem): MethodResult | null {
   )
     return null;
   const body = readFunction(request);
+  // "Find the root: √(x²)" and "the roots of 16x⁴" ask for radicals.
+  const isBare = request.getOperands('expression').some(({ expression }) => expression === body);
+  if (
+    body &&
+    isBare &&
+    !ZEROS_WORD.test(problem.sourceText) &&
+    (readPolynomial(body)?.length ?? 0) < 2
+  )
+    return null;
   const [variable] = body ? getVariables(body) : [];
   if (!body || !variable || getNamedUnknowns(request).some((name) => name !== variable))
     return null;

@@ -4,7 +4,13 @@ import type { Expression, Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { isInteger } from '../../math/rational';
-import { containsNode, containsVariable, getNodes, substituteVariable } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getNodes,
+  getVariables,
+  substituteVariable,
+} from '../../math/tree';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { verifyStep } from '../../verifier/verify-step';
 import { Derivation } from '../core/derivation';
@@ -17,6 +23,8 @@ import { getRelation } from '../linear/inverse-operations';
 import {
   createPointInterval,
   formatIntervals,
+  intersectIntervals,
+  REAL_LINE,
   splitNumberLine,
   uniteIntervals,
   writeStatement,
@@ -48,6 +56,55 @@ function findDomainEdges(
   });
 }
 
+function holdsAt(relation: Relation, variable: string, value: Expression): boolean {
+  return evaluateClosedStatement(substituteVariable(relation, variable, value)) === true;
+}
+
+function intersectParts(intervals: Interval[], domain: Interval): Interval[] {
+  return intervals
+    .flatMap((interval) => intersectIntervals([interval], [domain]))
+    .filter(({ lower, upper }) => lower.value < upper.value);
+}
+
+/** Tests `relation` at the ascending `points` and between them, and returns where in `domain` it holds. */
+export function testIntervals(
+  derivation: Derivation,
+  relation: Relation,
+  points: Expression[],
+  domain: Interval,
+): Interval[] {
+  const [variable = ''] = getVariables(relation);
+  if (points.length > 0) {
+    derivation.addStep({
+      markup: points.map((point) => formatTex(point)).join(',\\quad '),
+      text: SIGN_CHART_TEXT.listBoundaries,
+      parameters: { values: points.map((point) => formatText(point)).join(', ') },
+    });
+  }
+  const rows = intersectParts(splitNumberLine(points), domain).map((interval) => {
+    const testValue = createDecimal(getTestValue(interval));
+    return { interval, testValue, isSolution: holdsAt(relation, variable, testValue) };
+  });
+  derivation.addStep({
+    markup: formatTex(relation),
+    text: SIGN_CHART_TEXT.testInequality,
+    diagram: createTableDiagram(
+      ['', variable, '✓ / ✗'],
+      rows.map(({ interval, testValue, isSolution }) => [
+        formatIntervals([interval]).text,
+        formatText(testValue),
+        isSolution ? '✓' : '✗',
+      ]),
+      { columnIndex: 2 },
+    ),
+  });
+  const solutions = uniteIntervals([
+    ...rows.filter(({ isSolution }) => isSolution).map(({ interval }) => interval),
+    ...points.filter((point) => holdsAt(relation, variable, point)).map(createPointInterval),
+  ]);
+  return intersectIntervals(solutions, [domain]);
+}
+
 /**
  * Solves the current inequality with radicals, powers, logarithms or absolute values. Its truth can
  * change only where its sides are equal or its domain ends, so one number decides each interval.
@@ -67,38 +124,11 @@ export function solveByTestPoints(derivation: Derivation, variable: string): Int
     relation: 'start',
     text: SIGN_CHART_TEXT.solveBoundaryEquation,
   });
-  const holdsAt = (statement: Relation, value: Expression): boolean =>
-    evaluateClosedStatement(substituteVariable(statement, variable, value)) === true;
-  const roots = findCandidateRoots(derivation, variable).filter((root) => holdsAt(equation, root));
+  const roots = findCandidateRoots(derivation, variable).filter((root) =>
+    holdsAt(equation, variable, root),
+  );
   const points = sortRoots([...roots, ...findDomainEdges(derivation, relation, variable)]);
-  if (points.length > 0) {
-    derivation.addStep({
-      markup: points.map((point) => formatTex(point)).join(',\\quad '),
-      text: SIGN_CHART_TEXT.listBoundaries,
-      parameters: { values: points.map((point) => formatText(point)).join(', ') },
-    });
-  }
-  const rows = splitNumberLine(points).map((interval) => {
-    const testValue = createDecimal(getTestValue(interval));
-    return { interval, testValue, isSolution: holdsAt(relation, testValue) };
-  });
-  derivation.addStep({
-    markup: formatTex(relation),
-    text: SIGN_CHART_TEXT.testInequality,
-    diagram: createTableDiagram(
-      ['', variable, '✓ / ✗'],
-      rows.map(({ interval, testValue, isSolution }) => [
-        formatIntervals([interval]).text,
-        formatText(testValue),
-        isSolution ? '✓' : '✗',
-      ]),
-      { columnIndex: 2 },
-    ),
-  });
-  const intervals = uniteIntervals([
-    ...rows.filter(({ isSolution }) => isSolution).map(({ interval }) => interval),
-    ...points.filter((point) => holdsAt(relation, point)).map(createPointInterval),
-  ]);
+  const intervals = testIntervals(derivation, relation, points, REAL_LINE);
   const line = writeStatement(intervals, variable);
   assertSupported(
     verifyStep(relation, line, 'equivalent') === 'verified',

@@ -18,6 +18,7 @@ import { CLASSIFY_SYSTEM_METHOD, classifySystem } from './classify-system';
 import { SYSTEM_METHODS, SYSTEM_WORDS } from './instructions';
 import { solveLiteralSystem } from './literal-systems';
 import { findNumberPair } from './number-pairs';
+import { addParticularSolutions } from './particular-solutions';
 import { solveSystem, type SystemMethod } from './solve-system';
 
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
@@ -46,6 +47,7 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
     'doNotSolve',
     'systemClass',
     'intersection',
+    'particularSolutions',
   ] as const;
   if (!request.hasOnly(allowedKeywords, STATEMENT_OPERANDS)) return null;
   const method = METHOD_NAMES.find((name) => request.hasKeyword(name));
@@ -75,7 +77,10 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
     );
   }
   // With one named unknown, the other values are not asked for.
-  return unknowns.length === 1 ? null : solveSystem(line, problem, method);
+  const result = unknowns.length === 1 ? null : solveSystem(line, problem, method);
+  return result && request.hasKeyword('particularSolutions')
+    ? addParticularSolutions(result, line)
+    : result;
 }
 
 export const SYSTEMS_AREA: Area = {

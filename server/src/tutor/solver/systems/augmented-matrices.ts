@@ -22,7 +22,7 @@ import { solveSystem } from './solve-system';
 const MATRIX_LITERAL = /\[\[(?<rows>[-\d./(), [\]]+)\]\](?: ?\| ?(?<constants>[-\d./(); ]+))?/;
 const SYSTEM_WORD = /system|augmented|sistema|aumentada|方程组|增广|निकाय|संवर्धित/i;
 const WRITE_MATRIX =
-  /\b(?:as|to|into) (?:an |the |its )?augmented matri(?:x|ces)|augmented matrix (?:for|of)|matriz aumentada|增广矩阵|संवर्धित आव्यूह/i;
+  /\b(?:as|to|into) (?:an |the |its )?augmented matri(?:x|ces)|augmented matrix (?:for|of|from)|matriz aumentada|增广矩阵|संवर्धित आव्यूह/i;
 /** Stands for the matrix while the words around it are read. */
 const PLACEHOLDER_EQUATION = '0 = 0';
 const SHORT_NAMES = ['x', 'y', 'z'];

@@ -64,6 +64,7 @@ export function findCircleEquation(
     !asksOnly(
       request,
       'circle',
+      'conic',
       'equation',
       'standardForm',
       'plot',

@@ -6,6 +6,7 @@ import { getExactValue } from '../../../math/exact-value';
 import { formatAscii } from '../../../math/format-ascii';
 import { formatTex } from '../../../math/format-tex';
 import { isZero } from '../../../math/rational';
+import { evaluateNumeric } from '../../../verifier/evaluate';
 import type { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
 import type { MethodResult } from '../../core/method';
@@ -80,7 +81,19 @@ function findCenter(request: CoordinateRequest): Position {
   return givenCenter ?? { x: average('x'), y: average('y') };
 }
 
-/** Reads an ellipse or a hyperbola from two of its vertices, co-vertices and foci. */
+function readSquare({ values }: CoordinateRequest, keyword: Keyword): Fraction | undefined {
+  const value = values.get(keyword);
+  assertSupported(!value || evaluateNumeric(value) > 0, `a positive ${keyword}`);
+  return (
+    value &&
+    requireValue(
+      getExactValue(simplifyExpression(createPower(value, createRational(2)))),
+      'a rational square',
+    )
+  );
+}
+
+/** Reads an ellipse or a hyperbola from two of its vertices, co-vertices, foci, axis lengths and eccentricity. */
 function readCentralConic(
   derivation: Derivation,
   request: CoordinateRequest,
@@ -92,15 +105,27 @@ function readCentralConic(
     measurePoints(request, center, 'coVertex'),
     measurePoints(request, center, 'focus'),
   ];
-  const majorAxes = [vertex?.axis, focus?.axis, coVertex && getOtherAxis(coVertex.axis)].filter(
-    Boolean,
+  const [majorAxis, ...otherAxes] = new Set(
+    [vertex?.axis, focus?.axis, coVertex && getOtherAxis(coVertex.axis)].filter(Boolean),
   );
-  const [majorAxis] = majorAxes;
-  if (!majorAxis || majorAxes.length !== 2 || majorAxes[1] !== majorAxis) return null;
-  const givenMinor = coVertex?.square.mul(kind === 'ellipse' ? 1 : -1);
-  const major =
-    vertex?.square ?? requireValue(givenMinor && focus?.square.add(givenMinor), 'two distances');
-  const minor = givenMinor ?? major.sub(requireValue(focus, 'a focus').square);
+  const [majorLength, minorLength, eccentricity] = (
+    ['majorLength', 'minorLength', 'eccentricity'] as const
+  ).map((keyword) => readSquare(request, keyword));
+  const givenCount = [vertex, coVertex, focus, majorLength, minorLength, eccentricity].filter(
+    Boolean,
+  ).length;
+  if (!majorAxis || otherAxes.length > 0 || givenCount !== 2) return null;
+  const givenMinor = (coVertex?.square ?? minorLength?.div(4))?.mul(kind === 'ellipse' ? 1 : -1);
+  const major = requireValue(
+    vertex?.square ??
+      majorLength?.div(4) ??
+      (givenMinor && focus?.square.add(givenMinor)) ??
+      (eccentricity && focus?.square.div(eccentricity)),
+    'a major axis',
+  );
+  const minor =
+    givenMinor ??
+    major.sub(requireValue(focus?.square ?? eccentricity?.mul(major), 'a minor axis'));
   if (major.lte(0) || major.lte(minor) || isZero(minor) || minor.gt(0) !== (kind === 'ellipse'))
     return null;
   derivation.addStep({
@@ -160,12 +185,14 @@ export function findConicEquation(
   if (
     !kind ||
     !isRequested ||
-    !asksOnly(request, kind, 'equation', 'standardForm', 'plot') ||
+    !asksOnly(request, kind, 'conic', 'equation', 'standardForm', 'plot') ||
     request.points.length + request.equations.length > 0
   )
     return null;
   const givenKeywords: Keyword[] =
-    kind === 'parabola' ? ['directrix'] : ['center', 'coVertex', 'majorAxisEnds'];
+    kind === 'parabola'
+      ? ['directrix']
+      : ['center', 'coVertex', 'majorAxisEnds', 'majorLength', 'minorLength', 'eccentricity'];
   if (!givesOnly(request, 'vertex', 'focus', ...givenKeywords)) return null;
   const conic =
     kind === 'parabola'

@@ -200,6 +200,17 @@ function answerCentralQuestion(
     return statePair('vertices', majorAxis, major, CONIC_TEXT.findVertices);
   if (question === 'coVertex')
     return statePair('coVertices', getOtherAxis(majorAxis), minor, CONIC_TEXT.findCoVertices);
+  if (question === 'axisLines') {
+    const lines = ([getOtherAxis(majorAxis), majorAxis] as const).map((axis) =>
+      createEquation(createVariable(axis), createRational(conic.center[axis])),
+    );
+    return stateLinePart(
+      derivation,
+      question,
+      createJunction('or', lines),
+      CONIC_TEXT.readAxisLines,
+    );
+  }
   if (question === 'asymptotes' && kind === 'hyperbola')
     return stateLinePart(derivation, question, writeAsymptotes(conic), CONIC_TEXT.findAsymptotes);
   assertSupported(question === 'focus' || question === 'eccentricity', 'a question about a conic');

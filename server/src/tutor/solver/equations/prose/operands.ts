@@ -63,7 +63,10 @@ export function splitMathRun(run: string): string[] {
       pieces.push(piece.replace(POINT_NAME, ''), COORDINATE_NAMES.test(group) ? '' : group);
       piece = '';
     } else if (group) piece += group;
-    else if (enclosesWords || SEPARATOR.test(run.slice(index, index + 3))) {
+    else if (
+      enclosesWords ||
+      (SEPARATOR.test(run.slice(index, index + 3)) && !/[-+] ?\?$/.test(piece + character))
+    ) {
       pieces.push(piece);
       piece = '';
     } else piece += character;
@@ -93,11 +96,12 @@ export function readDefinitions(pieces: string[]): Definitions {
 
 function readList(piece: string): Operand[] | null {
   const { opening, content = '', closing } = LIST.exec(piece)?.groups ?? {};
-  if (content.includes('±')) {
-    const lists = ['-', ''].map((sign) => readList(piece.replace(/(?<=[(,;] ?)± ?/, sign)));
-    return /^[^±]*[(,;] ?±[^±]*$/.test(piece) && lists.every((list) => list !== null)
-      ? lists.flat()
-      : null;
+  const [beforeSign = '', afterSign, ...otherParts] = piece.split(/± ?/);
+  if (otherParts.length > 0) return null;
+  if (afterSign !== undefined) {
+    const plusSign = /[(,;] ?$/.test(beforeSign) ? '' : '+';
+    const lists = ['-', plusSign].map((sign) => readList(beforeSign + sign + afterSign));
+    return lists.every((list) => list !== null) ? lists.flat() : null;
   }
   const coordinates = content.split(/[,;]/).map((text) => tryParseExpression(text.trim()));
   if (!coordinates.every((coordinate) => coordinate !== null)) return null;
@@ -122,6 +126,7 @@ export function readOperands(piece: string, definitions: Definitions): Operand[]
   }
   const heads = [...definitions.keys()];
   if (heads.some((head) => piece === head || piece === head.charAt(0))) return [];
+  if (/^[fgh]\([xt]\)$/.test(piece)) return [];
   const value = heads.length === 0 && FUNCTION_VALUE.exec(piece)?.groups;
   if (value) return readList(`(${value.input}, ${value.output})`);
 

@@ -1,28 +1,12 @@
 import type { Language } from '../../../learner';
 import { Lexicon } from '../../core/lexicon';
 import type { Problem } from '../../core/method';
-import { foldAccents } from '../../core/phrases';
-import { extractRoundingRequest } from '../../core/rounding-request';
 import { GENERAL_WORDS } from './general-words';
 import { readDefinitions, readOperands, splitMathRun } from './operands';
+import { prepareText } from './prepare-text';
 import { ProseRequest, type ProseToken } from './prose-request';
 
 const MAX_TEXT_LENGTH = 900;
-const PART_LABEL =
-  /[ⓐ-ⓗ•]|(?<=^|[ :;])(?:\((?:[a-f]|i{1,3})\)|(?<=^|[:;,.] |and )[a-f][.)])(?= \p{L}{2})/gu;
-/** The unknown in "for b P = a + b" is not a factor of P. */
-const TARGET_BEFORE_LINE = /(?<=\bfor [a-zθ])(?= (?:[\d(√|]|[a-z](?![a-z])))/gi;
-/** "x ≠ 3, -3" is two conditions. */
-const EXCLUDED_VALUES =
-  /(?<![-+*/^] ?)(?<=^|[ |:,])([a-z]) ?≠ ?(-?\d+(?:\/\d+)?(?:, ?-?\d+(?:\/\d+)?)*)(?= *(?:$|\.(?!\d)|[;})]|,? [a-z]{2}))/gi;
-const LINE_NUMBER =
-  /(?<=\bline) [12](?=:| (?:and|is|passes|goes|contains)\b|[.?](?: |$))|\bL_?[12]:/gi;
-const REAL_MEMBER = String.raw`[a-z] ?∈ ?(?:\\mathbb\{R\}|ℝ|R)`;
-/** "{x | x > 1}" and "{x : x ∈ ℝ, x > 1}" stand for their condition. */
-const SET_BUILDER = new RegExp(
-  String.raw`\{ ?(?:${REAL_MEMBER}|[a-z]) ?[|:] ?(?:${REAL_MEMBER}[,;])?(?<condition>[^{}]+?) ?\}`,
-  'g',
-);
 const LETTER_RUN = /^[a-zñ]+/i;
 const FOLLOWS_OPERATOR =
   /(?:[-+=*/^<>≤≥·×÷√] ?|[\d)_]|\b(?:sin|cos|tan|sec|csc|cot|log|ln)(?:\^\d)? )$/;
@@ -88,21 +72,7 @@ export function createTokenReader<Tag extends string>(
 
   function readRequest({ sourceText, learner }: Problem): ProseRequest<Tag> | null {
     if (sourceText.length > MAX_TEXT_LENGTH) return null;
-    const text = extractRoundingRequest(foldAccents(sourceText))
-      .remainder.replace(/\(s\)(?<=[a-z]{3}\(s\))/g, 's')
-      .replace(/\b([xy]) ?- ?(?=intercept|axis|coordinate|value)/gi, '$1-')
-      .replace(SET_BUILDER, '; $<condition>;')
-      .replace(PART_LABEL, ';')
-      .replace(LINE_NUMBER, '')
-      .replace(TARGET_BEFORE_LINE, ':')
-      .replace(EXCLUDED_VALUES, (_match, name: string, values: string) =>
-        values
-          .split(',')
-          .map((value) => `; ${name} ≠ ${value}`)
-          .join(''),
-      )
-      .replace(/["“”]/g, '')
-      .replace(/ {2,}/g, ' ');
+    const text = prepareText(sourceText);
     const items = scanText(text, lexicon, learner.language);
     const definitions = readDefinitions(items.filter((item) => typeof item === 'string'));
     const tokens: ProseToken<Tag>[] = [];

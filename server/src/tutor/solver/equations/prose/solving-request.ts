@@ -11,13 +11,21 @@ export type SolvingKeyword = Exclude<keyof typeof SOLVING_WORDS, 'filler'>;
 export type SolvingRequest = ProseRequest<SolvingKeyword>;
 
 /** Keywords that any request to solve may have. */
-export const SOLVING_KEYWORDS = ['or', 'termsOf', 'question', 'zeros', 'real', 'graph'] as const;
+export const SOLVING_KEYWORDS = [
+  'or',
+  'termsOf',
+  'question',
+  'zeros',
+  'real',
+  'graph',
+  'standardForm',
+] as const;
 export const STATEMENT_OPERANDS = ['statement', 'function', 'variable'] as const;
 
 export const SOLVE_WORD =
   /\bsolv(?:e|ing)\b|resuelv|resolver|despej|解(?:方程|不等式|下列)|求解|हल (?:कीजिए|कर)/i;
 const SOLUTION_WORD = /solution|\broots?\b|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
-const REQUEST_MARK = /[=<>≤≥≠]|zero|roots|discriminant|ceros|ra[ií]ces|零点|शून्यक/i;
+const REQUEST_MARK = /[=<>≤≥≠]|zero|roots|discriminant|square|ceros|ra[ií]ces|零点|शून्यक/i;
 
 const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS);
 

@@ -12,6 +12,7 @@ import {
   REAL_ROOTS,
   ROOT_COUNT,
 } from '../instructions';
+import { PART_MARK } from './prepare-text';
 
 const ROOTS = '(solution|root|zero|zeroe|answer)s';
 
@@ -37,14 +38,22 @@ export const SOLVING_WORDS = {
      (as|in) [an ]ordered (pair|triple)[s], ordered (pair|triple)[s], point[s], coordinates, x-value[s], y-value[s], (approximate|approximation|approximations), (1|one) solution for,
      (the|a|given|each|following|indicated) number[s] (is|are|given), in addition, lie[s], within, interval, over, restricting your attention to, look for opportunities to,
      triangular form, matrix form, back[ |-]substitution, coefficient matrix, and/or, if the system has (infinite|infinitely many) solutions, parametric (form|solution[s]),
-     (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×| x | by )(2|3), line up the columns, etc, simultaneously manipulating, educated guess, based on your knowledge of arithmetic, if you can, ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
+     (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×| x | by )(2|3), (isolate|square|cube|raise|subtract|add|multiply|divide) both sides, the radical first, (product|quotient|power) (rule|property) (for|of) (logarithms|logs|exponents), (laws|rules) of (exponents|logarithms|indices),
+     (in |)a( + |+)bi[ form], (in |the )form a( + |+)bi, surd form, (simplest|simplified) (surd|radical) form, improper fractions, mixed numbers,
+     pronumeral[s], (all|every) real number[s], (there is|there are) no solution[s], 3 possible solutions are given in brackets, balance, balancing, flow[ ]chart[s], backtracking,
+     (the |)corresponding points, (2|both) functions, 1 for each side, or else, sign (chart|diagram|table|analysis|graph)[s], test (point|value)[s], critical (point|value|number)[s],
+     boundary point[s], table of signs, inequality notation, (reverse|flip) the inequality[ sign| symbol], the numbers, what number should replace, (the |as the )subject, ac( |-)(test|method), at which, find them, line, line up the columns, etc, simultaneously manipulating, educated guess, based on your knowledge of arithmetic, if you can, ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
   ),
   or: 'or, o, 或, या',
+  /** Stands for a label such as "(b)" that begins a separate exercise. */
+  part: PART_MARK,
+  particularSolutions: '2 particular solutions',
+  equationDegree: 'by degree, degree, if the term linear, or cubic applies, grado, 次数, घात',
   termsOf: 'in terms of, en términos de, en función de',
-  question: `whether, if, is, are, does, do, which, verify, check, choose, decide, tell, test, show that, confirm, es, son, si, comprueba, verifica,
+  question: `whether[ or not], if, is, are, does, do, which, verify, check, choose, decide, tell, test, show that, confirm, es, son, si, comprueba, verifica,
     是不是, 是否, 是, 吗, क्या`,
   onGraph: '(on|lie on|lies on) the (graph|line|curve|parabola|circle)',
-  zeros: `zero, zeros, zeroes, root, roots, (all |)real (zeros|roots), complex (roots|zeros), rational (zeros|roots), ceros, raíces, 零点, शून्यक, (t-|horizontal |x- or t-)intercept[s]`,
+  zeros: `zero, each[ real] 0, zeros, zeroes, root, roots, (all |)real (zeros|roots), complex (roots|zeros), rational (zeros|roots), ceros, raíces, 零点, शून्यक, (t-|horizontal |x- or t-)intercept[s]`,
   rationalOnly: 'rational (zeros|roots|solutions)',
   possibleZeros:
     '(possible|potential) rational (zeros|roots), posibles raíces racionales, 可能的有理根, संभावित परिमेय शून्यक',
@@ -52,7 +61,7 @@ export const SOLVING_WORDS = {
   factorization:
     '[completely ]factor (it|the polynomial)[ completely], in factored form, as a product of linear factors',
   givenRoot:
-    '(1|one) of its (zeros|roots), given (factor|zero|root), is a factor, (rest of the|remaining|other)( real|) (zeros|roots)',
+    '(1|one) of its (zeros|roots), given (factor|zero|root), is a factor, is a (0|zero), is (1|one) of the zeros, (rest of the|remaining|other)( real|) (zeros|roots)',
   real: listPhrases(
     REAL_ROOTS,
     `real (number|numbers|solution|root|zero|value|values), real-number, (t-|horizontal |x- or t-)intercept[s], (rest of the|remaining|other) real (zeros|roots)`,
@@ -63,6 +72,12 @@ export const SOLVING_WORDS = {
     `identity, contradiction, as conditional, (if the equation is|is) not conditional, clasifica`,
   ),
   systemClass: 'consistent, inconsistent, dependent, independent',
+  coefficients: 'coefficients, coeficientes, 各项系数, गुणांक',
+  standardForm: 'standard form, general form, forma general, 一般形式, मानक रूप',
+  equalRoots: `(2 equal|equal|2 real and equal|real and equal|a repeated|a double|exactly 1[ real]|only 1[ real]) (root|solution)[s], raíces iguales, una raíz doble,
+    有两个相等的实数根, मूल बराबर`,
+  completedSquare: `(value|number|constant|term)[ of c] that (completes the square|makes (it|each trinomial|the trinomial|the expression) a perfect square[ trinomial]),
+    perfect square[ trinomial], square of a binomial, binomial square[d]`,
   discriminant: listPhrases(DISCRIMINANT),
   count: listPhrases(
     ROOT_COUNT,
@@ -77,7 +92,7 @@ export const SOLVING_WORDS = {
   graph:
     'graph, graphs, sketch, draw, plot, illustrate, shade, [real ]number line[s], construct a coordinate system',
   intersection:
-    'point[s] of intersection, intersection[ point[s]], intersect, punto[s] de intersección, 交点, प्रतिच्छेद बिंदु',
+    'point[s] of intersection, intersection[ point[s]], intersect[s], punto[s] de intersección, 交点, प्रतिच्छेद बिंदु',
   less: '(less|smaller) than',
   atMost: 'less than or equal to, at most',
   greater: '(greater|larger) than',

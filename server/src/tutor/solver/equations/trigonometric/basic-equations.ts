@@ -175,6 +175,9 @@ function solvePrimaryEquation(
   const families = angles.map((family) => solveArgument(argument, family, variable));
   derivation.addStep({
     line: writeFamilies(createVariable(variable), families),
+    // A negative factor renumbers the solutions, so the lines differ for one value of k.
+    ...(evaluateNumeric(argument, { [variable]: 1 }) <
+      evaluateNumeric(argument, { [variable]: 0 }) && { relation: 'start' }),
     text: TRIGONOMETRIC_EQUATION_TEXT.solveArgument,
     parameters: { variable: createVariable(variable) },
   });

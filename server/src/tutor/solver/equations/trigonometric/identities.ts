@@ -24,6 +24,7 @@ import {
   replaceNodes,
 } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
+import { verifyStep } from '../../../verifier/verify-step';
 import { createTerm, splitTerm } from '../../core/term';
 import { createRadianForm } from '../../symbolic/create-form';
 import { isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
@@ -93,6 +94,25 @@ const removeNegativeAngle: Identity = (expression, calls) => {
     call,
     ['cos', 'sec'].includes(call.name) ? positive : createNegation(positive),
   );
+};
+
+/** sin A cos B + cos A sin B becomes sin(A + B), and likewise for differences and for cosine. */
+const joinAngles: Identity = (expression, calls) => {
+  const [first, second, ...others] = new Map(
+    calls.map(({ argument }) => [formatText(argument), argument]),
+  ).values();
+  const terms = getTerms(expression);
+  const products = terms.filter((term) => containsVariable(term));
+  if (!first || !second || others.length > 0 || calls.length !== 4 || products.length !== 2)
+    return null;
+  const candidates = [createSum([first, second]), createDifference(first, second)]
+    .map(simplifyExpression)
+    .flatMap((angle) => [createCall('sin', angle), createCall('cos', angle)])
+    .flatMap((call) => [call, createNegation(call)]);
+  const joined = candidates.find(
+    (candidate) => verifyStep(createSum(products), candidate, 'equivalent') === 'verified',
+  );
+  return joined ? createSum([joined, ...terms.filter((term) => !products.includes(term))]) : null;
 };
 
 const expandDoubleAngle: Identity = (expression, calls) => {
@@ -235,6 +255,7 @@ const convertSumToProduct: Identity = (expression, calls) => {
 /** The first identity that applies is used. Each one leads towards one function of one angle, or a product. */
 export const IDENTITIES: readonly { apply: Identity; text: RuleText }[] = [
   { apply: removeNegativeAngle, text: TRIGONOMETRIC_EQUATION_TEXT.removeNegativeAngle },
+  { apply: joinAngles, text: TRIGONOMETRIC_EQUATION_TEXT.joinAngles },
   { apply: expandDoubleAngle, text: TRIGONOMETRIC_EQUATION_TEXT.expandDoubleAngle },
   { apply: replaceSquare, text: TRIGONOMETRIC_EQUATION_TEXT.replaceSquare },
   { apply: useSineAndCosine, text: TRIGONOMETRIC_EQUATION_TEXT.useSineAndCosine },

@@ -10,6 +10,7 @@ import type { MethodResult, Problem } from '../../core/method';
 import { readNumeral } from '../../core/numeral';
 import { readInterval } from '../../inequalities/interval-sets';
 import { createBound, type Bound, type Interval } from '../../inequalities/intervals';
+import { solveTrigonometricInequality } from '../../inequalities/trigonometric-inequalities';
 import { hasDegreeSign } from '../../trigonometry/angle';
 import type { ProseToken } from '../prose/prose-request';
 import {
@@ -37,6 +38,7 @@ const KEYWORDS = [
   'formula',
   'graphing',
   'substitution',
+  'intervalNotation',
 ] as const;
 /** A whole bound of at least this size is in degrees, even with no sign. */
 const MIN_DEGREE_BOUND = 90;
@@ -87,7 +89,7 @@ export function solveTrigonometricRequest(problem: Problem): MethodResult | null
   const request = FUNCTION_NAME.test(problem.sourceText) ? readSolvingRequest(problem) : null;
   if (!request?.hasOnly(KEYWORDS, [...STATEMENT_OPERANDS, 'interval', 'tuple'])) return null;
   const [equation, ...others] = request.statements.filter(({ kind }) => kind !== 'between');
-  if (!isEquation(equation) || others.length > 0 || !isPeriodic(equation)) return null;
+  if (equation?.kind !== 'relation' || others.length > 0 || !isPeriodic(equation)) return null;
   const unknowns = getNamedUnknowns(request);
   const isRequested =
     asksForSolutions(problem) || unknowns.length > 0 || request.keywords.length === 0;
@@ -118,6 +120,8 @@ export function solveTrigonometricRequest(problem: Problem): MethodResult | null
   );
   if (usesDegrees && hasUnmarkedOffset) return null;
   const unit = usesDegrees && !request.hasKeyword('radians') ? 'degrees' : 'radians';
+  if (!isEquation(equation))
+    return domain && !usesDegrees ? solveTrigonometricInequality(equation, problem, domain) : null;
   const result = solveTrigonometricEquation(equation, problem, domain, unit);
   if (!isAcuteAssumed) return result;
   result?.derivation.steps.unshift({

@@ -119,6 +119,16 @@ function writeSolution(
     : createEquation(unknown, writeInUnit(angle, unit));
 }
 
+export function listSolutions(
+  equation: Relation,
+  variable: string,
+  families: AngleFamily[],
+  domain: Interval,
+): Expression[] {
+  const members = sortRoots(families.flatMap((family) => listMembers(family, domain)));
+  return members.filter((root) => isSolution(equation, variable, evaluateNumeric(root)));
+}
+
 function stateSolutionsInDomain(
   equation: Relation,
   families: AngleFamily[],
@@ -127,9 +137,7 @@ function stateSolutionsInDomain(
   decimalPlaces: number | null,
 ): void {
   const { derivation, variable } = context;
-  const roots = sortRoots(families.flatMap((family) => listMembers(family, domain))).filter(
-    (root) => isSolution(equation, variable, evaluateNumeric(root)),
-  );
+  const roots = listSolutions(equation, variable, families, domain);
   const line = createJunction(
     'or',
     roots.map((root) => writeSolution(root, context, decimalPlaces)),

@@ -1,0 +1,125 @@
+import { LINE_TEXT } from '../../locales/analytic-geometry/lines';
+import {
+  createDifference,
+  createEquation,
+  createProduct,
+  createRational,
+  createVariable,
+} from '../../math/builders';
+import type { Relation } from '../../math/expression';
+import { formatText } from '../../math/format-text';
+import { getTerms } from '../../math/tree';
+import type { Answer } from '../core/answers';
+import type { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { MethodResult } from '../core/method';
+import { applyRules } from '../core/rewrite';
+import { substituteAssignments } from '../equations/assignments';
+import { transposeTerm } from '../equations/solve-for-variable';
+import { requireValue } from '../equations/strategy';
+import { getRelation } from '../linear/inverse-operations';
+import { LINEAR_RULES } from '../linear/term-rules';
+import { getPrimitivePart } from '../polynomials/divisibility';
+import { readEquationRow, writeRow } from '../systems/reduce-system';
+import {
+  assignPoint,
+  createPointGraph,
+  formatPoint,
+  joinParts,
+  toPoint,
+  type RationalPoint,
+  type Slope,
+} from './points';
+import { writeLinearFunction } from './slopes';
+
+export const LINE_FORMS = [
+  'pointSlopeForm',
+  'slopeInterceptForm',
+  'standardForm',
+  'generalForm',
+] as const;
+export type LineForm = (typeof LINE_FORMS)[number];
+
+const [X, Y] = [createVariable('x'), createVariable('y')];
+
+function writeLine(
+  derivation: Derivation,
+  slope: Slope,
+  point: RationalPoint,
+  forms: LineForm[],
+): void {
+  const parameters = {
+    point: formatPoint(toPoint(point)),
+    slope: slope ?? '',
+    intercept: point.y.node,
+  };
+  if (!slope || slope.equals(0)) {
+    const line = slope ? createEquation(Y, point.y.node) : createEquation(X, point.x.node);
+    return derivation.addStep({
+      line,
+      relation: 'start',
+      text: slope ? LINE_TEXT.horizontalLine : LINE_TEXT.verticalLine,
+      parameters,
+    });
+  }
+  if (point.x.value.equals(0) && !forms.includes('pointSlopeForm')) {
+    return derivation.addStep({
+      line: createEquation(Y, writeLinearFunction(slope, point)),
+      relation: 'start',
+      text: LINE_TEXT.fillSlopeIntercept,
+      parameters,
+    });
+  }
+  const line = createEquation(
+    createDifference(Y, point.y.node),
+    createProduct([createRational(slope), createDifference(X, point.x.node)]),
+  );
+  derivation.addStep({ line, relation: 'start', text: LINE_TEXT.pointSlopeForm, parameters });
+}
+
+function convertToSlopeInterceptForm(derivation: Derivation): void {
+  applyRules(derivation, LINEAR_RULES);
+  const [, constant] = getTerms(getRelation(derivation).left);
+  if (constant) transposeTerm(derivation, 'left', constant, 'y');
+  applyRules(derivation, LINEAR_RULES);
+}
+
+/** Writes the linear `equation` as Ax + By = C, with whole numbers. */
+export function addStandardForm(derivation: Derivation, equation: Relation): Relation {
+  const line = writeRow(getPrimitivePart(readEquationRow(equation)));
+  const isStated = derivation.steps.length > 0 && formatText(line) === formatText(equation);
+  if (!isStated) derivation.addStep({ line, comparedLine: equation, text: LINE_TEXT.standardForm });
+  return line;
+}
+
+/** Writes the line through the first of `points` in each of `forms`, and checks it at the last. */
+export function stateLine(
+  derivation: Derivation,
+  slope: Slope,
+  points: RationalPoint[],
+  forms: LineForm[],
+): MethodResult {
+  const point = requireValue(
+    points.find(({ x }) => x.value.equals(0) && !forms.includes('pointSlopeForm')) ?? points[0],
+    'a point',
+  );
+  writeLine(derivation, slope, point, forms);
+  const parts = forms.map((form): [LineForm, Answer] => {
+    if (form !== 'pointSlopeForm') convertToSlopeInterceptForm(derivation);
+    if (form === 'standardForm' || form === 'generalForm')
+      addStandardForm(derivation, getRelation(derivation));
+    return [form, createLineAnswer(derivation.line, derivation.learner.language)];
+  });
+  const checkedPoint = toPoint(points.findLast((other) => other !== point) ?? point);
+  derivation.addStep({
+    claim: substituteAssignments(getRelation(derivation), assignPoint(checkedPoint)),
+    changedNodes: [checkedPoint.x, checkedPoint.y],
+    diagram: createPointGraph(
+      points.map(toPoint),
+      slope ? [writeLinearFunction(slope, point)] : [],
+    ),
+    text: LINE_TEXT.checkPoint,
+    parameters: { point: formatPoint(checkedPoint) },
+  });
+  return { derivation, topicIds: ['slope-and-lines'], answer: joinParts(parts, derivation) };
+}
