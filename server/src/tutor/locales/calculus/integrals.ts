@@ -195,4 +195,26 @@ export const INTEGRAL_TEXT = {
       'किसी फलन के सभी प्रतिअवकलजों में अचर का ही अंतर होता है। उत्तर का अवकलन करने पर समाकल्य वापस मिलता है।',
     ],
   },
+  mergeExponentials: {
+    en: [
+      'Write one exponential',
+      'We give the powers the same exponent and multiply their bases.',
+      'a^x · b^x = (ab)^x, and a single exponential is a standard integral.',
+    ],
+    es: [
+      'Escribe una sola exponencial',
+      'Damos a las potencias el mismo exponente y multiplicamos sus bases.',
+      'a^x · b^x = (ab)^x, y una sola exponencial es una integral inmediata.',
+    ],
+    zh: [
+      '合并成一个指数函数',
+      '把各个幂化成相同的指数，再把底数相乘。',
+      'a^x · b^x = (ab)^x，单个指数函数可以直接用公式积分。',
+    ],
+    hi: [
+      'एक चरघातांकी बनाएँ',
+      'घातों का घातांक समान करके उनके आधारों को गुणा करते हैं।',
+      'a^x · b^x = (ab)^x, और अकेले चरघातांकी का समाकल मानक है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -261,4 +261,48 @@ export const TANGENT_TEXT = {
       'गुणनफल तभी 0 है जब कोई गुणनखंड 0 हो, और भिन्न तभी जब अंश 0 हो।',
     ],
   },
+  chooseEasyInput: {
+    en: [
+      'Choose an easy point nearby',
+      'We use the function {operand} at x = {position}, which is close to {input}. First we differentiate it.',
+      'A good point is close to the input and has a value that we know without a calculator.',
+    ],
+    es: [
+      'Elige un punto fácil cercano',
+      'Usamos la función {operand} en x = {position}, que está cerca de {input}. Primero la derivamos.',
+      'Un buen punto está cerca del dato y tiene un valor que conocemos sin calculadora.',
+    ],
+    zh: [
+      '选一个附近好算的点',
+      '考虑函数 {operand} 在 x = {position} 处的情况，它接近 {input}。先求导。',
+      '好的点既接近所给的数，函数值又不用计算器就能知道。',
+    ],
+    hi: [
+      'पास का आसान बिंदु चुनें',
+      'हम फलन {operand} को x = {position} पर लेते हैं, जो {input} के पास है। पहले उसका अवकलन करते हैं।',
+      'अच्छा बिंदु दी गई संख्या के पास होता है, और वहाँ का मान बिना कैलकुलेटर के पता होता है।',
+    ],
+  },
+  evaluateAtEasyInput: {
+    en: [
+      'Find the value and the slope',
+      'At x = {position} the function has the value {height} and the slope {slope}.',
+      'These two numbers fix the tangent line at that point.',
+    ],
+    es: [
+      'Halla el valor y la pendiente',
+      'En x = {position} la función vale {height} y su pendiente es {slope}.',
+      'Estos dos números determinan la recta tangente en ese punto.',
+    ],
+    zh: [
+      '求函数值和斜率',
+      '在 x = {position} 处，函数值是 {height}，斜率是 {slope}。',
+      '这两个数确定了该点的切线。',
+    ],
+    hi: [
+      'मान और ढाल ज्ञात करें',
+      'x = {position} पर फलन का मान {height} और ढाल {slope} है।',
+      'इन दो संख्याओं से उस बिंदु की स्पर्श रेखा तय होती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

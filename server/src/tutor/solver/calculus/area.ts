@@ -1,6 +1,7 @@
 import type { Area } from '../core/method';
 import { formatSigned, type Random } from '../core/random';
 import { DECOMPOSITION_METHOD } from './decomposition-method';
+import { solveApproximationProblem } from './derivatives/approximate-value';
 import { solveDerivativeProblem } from './derivatives/differentiate';
 import { solveGivenValueProblem } from './derivatives/given-values';
 import { solveStationaryProblem } from './derivatives/stationary-points';
@@ -36,6 +37,7 @@ export const CALCULUS_AREA: Area = {
   textMethods: [
     solveStationaryProblem,
     solveGivenValueProblem,
+    solveApproximationProblem,
     solveDerivativeProblem,
     solveInitialValueProblem,
     solveIntegralProblem,

@@ -23,6 +23,7 @@ test.each([
     'Use the reduction formula',
     'sec³(x) tan(x)/4 + 3 sec(x) tan(x)/8 + 3 ln(|sec(x) + tan(x)|)/8 + C',
   ],
+  ['∫ 2^x * 5^x dx', 'Write one exponential', '10^x/ln(10) + C'],
   ['∫ 1/cos(x)^4 dx', 'Simplify the ratios', 'tan(x) + tan³(x)/3 + C'],
   ['∫ x sin(x) cos(x) dx', 'Join the sine and the cosine', '−x cos(2x)/4 + sin(2x)/8 + C'],
   ['∫ sin(2x)/sin(x) dx', 'Use a double-angle identity', '2 sin(x) + C'],
@@ -60,6 +61,8 @@ test.each([
 test.each([
   ['Use integration by parts: ∫ x sqrt(x+1) dx', 'Choose the parts'],
   ['Use substitution to find ∫ x(x^2+1) dx', 'Choose a substitution'],
+  ['∫ cos^5 x dx; u = sin x', 'Use a Pythagorean identity'],
+  ['∫ (x^2 + 2x)(x^3 + 3x^2)^4 dx; u = x^3 + 3x^2', 'Choose a substitution'],
   ['∫ (x+1)^2 dx; u = x + 1', 'Choose a substitution'],
   ['Use trigonometric substitution: ∫ sqrt(16 - x^2) dx', 'Choose a trigonometric substitution'],
   ['∫ x/sqrt(x^2 + 9) dx, x = 3 tan θ', 'Choose a trigonometric substitution'],

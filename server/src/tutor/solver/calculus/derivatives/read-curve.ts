@@ -9,7 +9,7 @@ import {
   substituteVariable,
 } from '../../../math/tree';
 import { hasCalculusOperation } from '../expressions';
-import { FRACTION_DIFFERENTIAL, parseIntegralText } from '../integrals/parse-integral';
+import { parseIntegralText } from '../integrals/parse-integral';
 import { chooseVariable, parseFunction, type ParsedFunction } from '../reader/read-function';
 
 export interface ExplicitCurve {
@@ -32,6 +32,9 @@ export interface ParametricCurve {
 }
 
 export type Curve = ExplicitCurve | ImplicitCurve | ParametricCurve;
+
+/** The parser would read "∫ dt/t" as an integral that is then divided by t. */
+const FRACTION_DIFFERENTIAL = /d[a-zθ]\)? ?\//;
 
 /** What the notation of a request, such as dy/dx or f'(t), says about its curve. */
 interface CurveHints {

@@ -1,21 +1,11 @@
 import { INTEGRAL_PROPERTY_TEXT } from '../../../locales/calculus/integral-properties';
 import { createSum } from '../../../math/builders';
-import type { Expression, IntegralNode } from '../../../math/expression';
+import type { Expression } from '../../../math/expression';
 import { MathError } from '../../../math/math-error';
-import {
-  containsVariable,
-  getChildren,
-  getFactors,
-  getNodes,
-  getTerms,
-  replaceNodes,
-  substituteVariable,
-} from '../../../math/tree';
+import { getChildren, getNodes, replaceNodes, substituteVariable } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
-import { removeSign } from '../../arithmetic/signs';
 import { Derivation } from '../../core/derivation';
 import { isWrittenAlike, simplifyLine } from '../../symbolic/simplify';
-import { hasCalculusOperation } from '../expressions';
 import { findPiece, type OpaqueCall } from '../reader/named-functions';
 import { evaluateDefiniteIntegral } from './definite';
 import {
@@ -43,8 +33,7 @@ export function evaluateCombination(derivation: Derivation, expression: Expressi
   const values: Expression[] = [];
   const line = replaceNodes(expression, (node) => {
     if (node.kind !== 'integral') return null;
-    if (!node.bounds || hasCalculusOperation(node.integrand))
-      throw new MathError('unsupported', 'An integral is indefinite or nested');
+    if (!node.bounds) throw new MathError('unsupported', 'One of several integrals has no bounds');
     values.push(evaluatePart(derivation, { ...node, bounds: node.bounds }));
     return values.at(-1) ?? null;
   });
@@ -78,15 +67,8 @@ export function splitIntoPieces(
   return createSum(parts);
 }
 
-/** Tests whether `expression` is a sum of constant multiples of indefinite integrals in one variable. */
-export function isSumOfAntiderivatives(expression: Expression): boolean {
+/** Tests whether the integrals of `expression` are all indefinite and in one variable. */
+export function hasOnlyAntiderivatives(expression: Expression): boolean {
   const integrals = getNodes(expression).filter((node) => node.kind === 'integral');
-  const [first] = integrals;
-  const isPlain = (node: IntegralNode): boolean =>
-    !node.bounds && node.variable === first?.variable && !hasCalculusOperation(node.integrand);
-  const isMultiple = (term: Expression): boolean => {
-    const [last, ...others] = getFactors(removeSign(term)).toReversed();
-    return last?.kind === 'integral' && !others.some((factor) => containsVariable(factor));
-  };
-  return integrals.every(isPlain) && getTerms(expression).every(isMultiple);
+  return integrals.every(({ bounds, variable }) => !bounds && variable === integrals[0]?.variable);
 }

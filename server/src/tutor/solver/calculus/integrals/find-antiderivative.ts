@@ -29,6 +29,7 @@ import {
   expandIntegrand,
   extractConstant,
   extractConstantBeforeTable,
+  mergeExponentials,
   rewriteAsPowers,
   rewriteWithExponentials,
   rewriteWithSineAndCosine,
@@ -43,7 +44,7 @@ import { substituteTrigonometrically } from './trigonometric-substitution';
 const MAX_DEPTH = 14;
 /** These three bound the time that is spent on an integral with no elementary antiderivative. */
 const MAX_ATTEMPT_COUNT = 150;
-const MAX_FAILURE_COUNT = 20;
+const MAX_FAILURE_COUNT = 14;
 const MAX_NODE_COUNT = 45;
 
 const TECHNIQUES: readonly Technique[] = [
@@ -54,6 +55,7 @@ const TECHNIQUES: readonly Technique[] = [
   substituteCommonRoot,
   substituteDirectly,
   extractConstant,
+  mergeExponentials,
   clearNestedFractions,
   divideImproperFraction,
   splitIntoPartialFractions,

@@ -1,3 +1,4 @@
+import { createNegation, createProduct, createSum } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
 import { compileClause, RequestText } from '../../core/request-text';
@@ -23,11 +24,11 @@ const INTEGRAL_SIGN = new RegExp(
 /** The differential ends the integrand, or ends the numerator of its fraction. */
 export const DIFFERENTIAL = /\*?\s*d ?(?<variable>[a-zθφα])(?=\s*$|\s*\)?\s*\/)/;
 
-/** The parser would read "∫ dt/t" as an integral that is then divided by t. */
-export const FRACTION_DIFFERENTIAL = /d[a-zθ]\)? ?\//;
-
 /** A LaTeX group around the integrand may include the differential. */
 const ENCLOSED_DIFFERENTIAL = /^\((.+) (d[a-zθ])\)$/;
+
+const TERM_START = new RegExp(String.raw`(?=[-+] ?(?:(?![-+])${VALUE})? ?\*? ?∫)`);
+const TERM = new RegExp(String.raw`^(?<sign>[-+])? ?(?<factor>${VALUE})? ?\*? ?(?<rest>∫.+)$`);
 
 interface IntegralOptions {
   /** The variable and the bounds that the request gives in words. */
@@ -73,4 +74,16 @@ export function parseIntegralText(
 /** Takes "from 0 to 2" or "on [0, 2]" each time that it occurs. */
 export function takeBounds(request: RequestText): Captures[] {
   return BOUNDS.map((clause) => request.takeClause(clause)).filter((clause) => clause !== null);
+}
+
+/** Reads constant multiples of integrals joined by plus and minus signs, or returns null. */
+export function parseIntegralSum(text: string): Expression | null {
+  const terms = text.split(TERM_START).map((term) => {
+    const { sign, factor, rest = '' } = TERM.exec(term)?.groups ?? {};
+    const integral = rest ? parseIntegralText(rest.trim()) : null;
+    const multiple =
+      integral && (factor ? createProduct([parseCapture(factor), integral]) : integral);
+    return multiple && sign === '-' ? createNegation(multiple) : multiple;
+  });
+  return terms.every((term) => term !== null) ? createSum(terms) : null;
 }

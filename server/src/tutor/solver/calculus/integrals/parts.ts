@@ -24,7 +24,13 @@ import { writeForm } from '../../symbolic/write-form';
 import { computeDerivative } from '../derivatives/rules';
 import { createDerivative, createIntegral, ONE, ZERO } from '../expressions';
 import { formatDifferential } from './change-variable';
-import { createWorking, type Search, type Technique, type Working } from './technique';
+import {
+  createWorking,
+  hasTranscendentalPart,
+  type Search,
+  type Technique,
+  type Working,
+} from './technique';
 
 /** Factors that become simpler when differentiated come first. */
 const FACTOR_KINDS = ['logarithmic', 'inverse', 'polynomial', 'sinusoidal', 'other'] as const;
@@ -167,13 +173,5 @@ export const integrateByParts: Technique = (integral, search) => {
 };
 
 /** Products of powers and roots are left to a substitution. */
-export const integrateFunctionsByParts: Technique = (integral, search) => {
-  const hasFunction = containsNode(
-    integral.integrand,
-    (node) =>
-      node.kind === 'call' ||
-      node.kind === 'logarithm' ||
-      (node.kind === 'power' && containsVariable(node.exponent)),
-  );
-  return hasFunction ? integrateByParts(integral, search) : null;
-};
+export const integrateFunctionsByParts: Technique = (integral, search) =>
+  hasTranscendentalPart(integral) ? integrateByParts(integral, search) : null;

@@ -14,14 +14,14 @@ import { NAMED_TECHNIQUES, type MethodName } from './find-antiderivative';
 import type { GivenIntegral } from './given-integrals';
 import {
   DIFFERENTIAL,
-  FRACTION_DIFFERENTIAL,
   parseBound,
+  parseIntegralSum,
   parseIntegralText,
   takeBounds,
 } from './parse-integral';
 import { createPartsTechnique } from './parts';
 import { substituteRoot } from './rationalizing';
-import { trySubstitution } from './substitution';
+import { createPrescribedSubstitution } from './substitution';
 import type { Technique } from './technique';
 import { createTrigonometricSubstitution } from './trigonometric-substitution';
 import {
@@ -33,7 +33,7 @@ import {
 } from './vocabulary';
 
 export interface IntegralRequest {
-  /** One integral, or an expression with integrals among its parts. */
+  /** One integral, or a sum of constant multiples of integrals. */
   expression: Expression;
   /** Set when the problem names a method. */
   firstTechniques?: readonly Technique[];
@@ -67,8 +67,7 @@ function createGivenSubstitution(
   { name, value }: Captures,
 ): Technique | null {
   const expression = parseCapture(value);
-  if (name !== variable)
-    return (integral, search) => trySubstitution(integral, expression, search, true);
+  if (name !== variable) return createPrescribedSubstitution(expression);
   if (expression.kind === 'power' && expression.base.kind === 'variable') return substituteRoot;
   const call = getNodes(expression).find(isTrigonometricCall);
   return call ? createTrigonometricSubstitution(call.name) : null;
@@ -147,9 +146,8 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
       !bounds &&
       !asksForAverage &&
       functions.size + givenIntegrals.length + rests.length + assignments.length === 0;
-    return isPlain && !FRACTION_DIFFERENTIAL.test(fragment)
-      ? { ...common, expression: parseCapture(fragment) }
-      : null;
+    const expression = isPlain && parseIntegralSum(fragment);
+    return expression ? { ...common, expression } : null;
   }
   const integral = parseIntegralText(fragment, { variable, bounds, parse });
   if (!integral || (asksForAverage && (!integral.bounds || hasSign))) return null;

@@ -1,7 +1,7 @@
 import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
 import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
 import { TRIGONOMETRIC_TEXT } from '../../../locales/calculus/trigonometric-integrals';
-import { createSum } from '../../../math/builders';
+import { createPower, createSum, createVariable } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
 import { createForm } from '../../symbolic/create-form';
@@ -20,6 +20,7 @@ import {
   simplifyExpression,
 } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
+import { readExponentialTerms } from '../exponential-terms';
 import {
   createIntegral,
   createMultiple,
@@ -125,3 +126,12 @@ export const rewriteWithExponentials: Technique = (integral) =>
   rewriteIntegrand(integral, convertToExponentials(integral.integrand), {
     text: TRIGONOMETRIC_TEXT.useExponentials,
   });
+
+/** 2ˣ·3ˣ becomes 6ˣ. */
+export const mergeExponentials: Technique = (integral) => {
+  const { integrand, variable } = integral;
+  const [term, ...otherTerms] = readExponentialTerms(integrand, variable) ?? [];
+  if (!term || otherTerms.length > 0 || listFactors(createForm(integrand)).length < 2) return null;
+  const power = createMultiple(term.constant, createPower(term.base, createVariable(variable)));
+  return rewriteIntegrand(integral, power, { text: INTEGRAL_TEXT.mergeExponentials });
+};

@@ -12,7 +12,7 @@ import {
 import type { Expression } from '../../../math/expression';
 import { formatAscii } from '../../../math/format-ascii';
 import { formatTex } from '../../../math/format-tex';
-import { containsNode, getTerms } from '../../../math/tree';
+import { getTerms } from '../../../math/tree';
 import type { TopicId } from '../../../topics/topic-catalog';
 import { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
@@ -21,7 +21,7 @@ import { addRuleSteps } from '../../polynomials/add-steps';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { simplifyExpression, simplifyLine } from '../../symbolic/simplify';
 import { isVariable, ONE } from '../expressions';
-import { evaluateCombination, isSumOfAntiderivatives, splitIntoPieces } from './combinations';
+import { evaluateCombination, hasOnlyAntiderivatives, splitIntoPieces } from './combinations';
 import { evaluateDefiniteIntegral } from './definite';
 import { findAntiderivative, findAntiderivatives } from './find-antiderivative';
 import { applyGivenIntegrals } from './given-integrals';
@@ -107,9 +107,8 @@ export function solveIntegralProblem({ text, learner }: Problem): MethodResult |
   const problemMarkup = formatTex(expression);
   if (definite)
     return { ...evaluateDefinite(derivation, definite, firstTechniques), problemMarkup };
-  if (containsNode(expression, ({ kind }) => kind === 'derivative' || kind === 'limit'))
-    return null;
-  if (!isSumOfAntiderivatives(expression)) {
+
+  if (!hasOnlyAntiderivatives(expression)) {
     evaluateCombination(derivation, expression);
     return { derivation, topicIds: ['definite-integrals'], problemMarkup };
   }

@@ -1,156 +1,21 @@
 import { METHOD_TEXT } from '../../../locales/calculus/integration-methods';
-import {
-  createDifference,
-  createEquation,
-  createPower,
-  createProduct,
-  createQuotient,
-  createRational,
-  createVariable,
-} from '../../../math/builders';
+import { createEquation, createProduct, createVariable } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
-import { isInteger } from '../../../math/rational';
-import {
-  containsVariable,
-  getChildren,
-  getFactors,
-  getNodes,
-  isNumber,
-  replaceNodes,
-  substituteVariable,
-} from '../../../math/tree';
+import { containsVariable, isNumber, replaceNodes, substituteVariable } from '../../../math/tree';
 import { stackLines } from '../../core/stack-lines';
 import { createForm } from '../../symbolic/create-form';
-import {
-  areFormsEqual,
-  createFactorForm,
-  getFormKey,
-  getRational,
-  getSingleFactor,
-  getSingleTerm,
-  type Factor,
-  type Form,
-} from '../../symbolic/form';
+import { areFormsEqual, getRational, listFactors, type Form } from '../../symbolic/form';
 import { divideForms } from '../../symbolic/multiply-forms';
 import { factorBrackets, factorForm, simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { computeDerivative } from '../derivatives/rules';
-import { createDerivative, createIntegral, isVariable } from '../expressions';
+import { createDerivative, createIntegral } from '../expressions';
 import { convertToSineAndCosine } from '../trigonometric-forms';
 import { chooseNewVariable, convertToNotes, formatDifferential } from './change-variable';
+import { countInnerFunctions, listInnerFunctions, replaceInner } from './inner-functions';
+import { usePythagoreanIdentity } from './pythagorean-identities';
 import { createWorking, type Search, type Technique, type Working } from './technique';
-
-function isFunction({ kind }: Expression): boolean {
-  return ['power', 'root', 'call', 'logarithm'].includes(kind);
-}
-
-function getInnerNodes(node: Expression): Expression[] {
-  if (node.kind === 'quotient') return getFactors(node.denominator);
-  return isFunction(node) ? getChildren(node) : [];
-}
-
-/** Lists the inner functions of the integrand, the largest first, and then x² for x/(1 + x⁴). */
-function listCandidates({ integrand, variable }: IntegralNode): Expression[] {
-  const normalized = writeForm(createForm(integrand));
-  const nodes = [...getNodes(integrand), ...getNodes(normalized)];
-  const innerFunctions = nodes.flatMap(getInnerNodes);
-  const functions = nodes.filter(isFunction);
-  const powers = (getSingleTerm(createForm(integrand))?.factors ?? []).flatMap(
-    ({ base, exponent }) => {
-      const degree = isVariable(base, variable) && getRational(exponent)?.add(1);
-      return degree && degree.abs().gt(1) ? [createPower(base, createRational(degree.abs()))] : [];
-    },
-  );
-  const isSingleFunction = (node: Expression): boolean =>
-    node.kind !== 'product' ||
-    (node.factors.every(({ kind }) => kind !== 'sum') &&
-      node.factors.filter((factor) => containsVariable(factor, variable)).length === 1);
-  const candidates = [...innerFunctions.filter(isSingleFunction), ...functions, ...powers].filter(
-    (node) =>
-      containsVariable(node, variable) &&
-      !areFormsEqual(createForm(node), createForm(createVariable(variable))),
-  );
-  return [...new Map(candidates.map((node) => [getFormKey(createForm(node)), node])).values()];
-}
-
-/** Counts the radicands, angles, exponents and denominators that are more than a bare variable. */
-function countInnerFunctions({ integrand, variable }: IntegralNode): number {
-  return getNodes(integrand)
-    .flatMap(getInnerNodes)
-    .filter((node) => containsVariable(node, variable) && node.kind !== 'variable').length;
-}
-
-/** Solves u = c·p + k for the power p, such as x² or eˣ. */
-function solveForPower(
-  inner: Expression,
-  name: Expression,
-  variable: string,
-): { power: Factor; value: Expression } | null {
-  const form = createForm(inner);
-  const [term, ...otherTerms] = form.filter((part) =>
-    containsVariable(writeForm([part]), variable),
-  );
-  const [power, ...otherFactors] =
-    term?.factors.filter((factor) =>
-      containsVariable(writeForm(createFactorForm(factor)), variable),
-    ) ?? [];
-  if (!term || !power || otherTerms.length + otherFactors.length > 0) return null;
-  const offset = writeForm(form.filter((part) => part !== term));
-  const scale = writeForm([
-    { ...term, factors: term.factors.filter((factor) => factor !== power) },
-  ]);
-  return { power, value: createQuotient(createDifference(name, offset), scale) };
-}
-
-/** Writes `expression` in terms of `name`, which equals `inner`. Returns null when the variable stays. */
-function replaceInner(
-  expression: Expression,
-  inner: Expression,
-  name: Expression,
-  variable: string,
-  solvesSums: boolean,
-): Expression | null {
-  const innerForm = createForm(inner);
-  // With u = x², the power x⁴ is plainly u². Writing x as u/2 would only rename the variable.
-  const isPower =
-    innerForm.length === 1 &&
-    containsVariable(
-      writeForm(divideForms(innerForm, createForm(createVariable(variable)))),
-      variable,
-    );
-  const solved = solvesSums || isPower ? solveForPower(inner, name, variable) : null;
-  const result = replaceNodes(expression, (node) => {
-    if (!containsVariable(node, variable)) return node;
-    const form = createForm(node);
-    if (areFormsEqual(form, innerForm)) return name;
-    const multiplier =
-      innerForm.length > 1 &&
-      form.length === innerForm.length &&
-      getRational(divideForms(factorForm(form), factorForm(innerForm)));
-    if (multiplier) return createProduct([createRational(multiplier), name]);
-    const factor = getSingleFactor(form);
-    const ratio =
-      solved &&
-      factor?.key === solved.power.key &&
-      getRational(divideForms(factor.exponent, solved.power.exponent));
-    return solved && ratio && isInteger(ratio)
-      ? createPower(solved.value, createRational(ratio))
-      : null;
-  });
-  if (!containsVariable(result, variable)) return result;
-  // With u = √(x - 1), what is left is written through x - 1 = u².
-  const isRoot = solvesSums && inner.kind === 'root' && inner.radicand.kind === 'sum';
-  return isRoot
-    ? replaceInner(
-        result,
-        inner.radicand,
-        createPower(name, createRational(inner.index)),
-        variable,
-        true,
-      )
-    : null;
-}
 
 /** Returns `integrand`/`derivative` when the numerator is a rational multiple of `derivative`. */
 function cancelNumerator(integrand: Expression, derivative: Expression): Form | null {
@@ -164,12 +29,32 @@ function cancelNumerator(integrand: Expression, derivative: Expression): Form | 
   return multiplier ? divideForms(multiplier, createForm(integrand.denominator)) : null;
 }
 
-export function trySubstitution(
+/** Replaces `inner` before dividing by `derivative`, so that factoring the rest cannot break it up. */
+function cancelAroundInner(
+  integrand: Expression,
+  inner: Expression,
+  name: Expression,
+  derivative: Expression,
+): Form {
+  const replaced = replaceNodes(integrand, (node) =>
+    areFormsEqual(createForm(node), createForm(inner)) ? name : null,
+  );
+  return divideForms(factorBrackets(createForm(replaced)), factorForm(createForm(derivative)));
+}
+
+interface Substitution {
+  inner: Expression;
+  derivative: Expression;
+  newIntegral: IntegralNode;
+  solvesSums: boolean;
+}
+
+function changeVariable(
   integral: IntegralNode,
   inner: Expression,
   search: Search,
   solvesSums: boolean,
-): Working | null {
+): Substitution | null {
   const { integrand, variable } = integral;
   const name = chooseNewVariable(integral, search);
   if (!name) return null;
@@ -184,12 +69,22 @@ export function trySubstitution(
     replaceIn(factorBrackets(ratio)) ??
     replaceIn(divideForms(createForm(integrand), factorForm(createForm(derivative)))) ??
     replaceIn(cancelNumerator(integrand, derivative) ?? ratio) ??
-    replaceIn(createForm(convertToSineAndCosine(writeForm(ratio))));
+    replaceIn(createForm(convertToSineAndCosine(writeForm(ratio)))) ??
+    replaceIn(cancelAroundInner(integrand, inner, unknown, derivative));
   if (!replaced) return null;
   const newIntegral = createIntegral(writeForm(createForm(replaced)), name);
   // Inside another technique, a shift that removes no bracket would only prolong the search.
   const isProgress = countInnerFunctions(newIntegral) < countInnerFunctions(integral);
   if (solvesSums && search.isRoutine && !isProgress) return null;
+  return { inner, derivative, newIntegral, solvesSums };
+}
+
+function completeSubstitution(
+  { integrand, variable }: IntegralNode,
+  { inner, derivative, newIntegral, solvesSums }: Substitution,
+  search: Search,
+): Working | null {
+  const name = newIntegral.variable;
   const working = search.integrate(newIntegral);
   if (!working) return null;
 
@@ -227,10 +122,36 @@ export function trySubstitution(
   );
 }
 
+/** Substitutes for the `inner` that the problem prescribes, after a Pythagorean identity if need be. */
+export function createPrescribedSubstitution(inner: Expression): Technique {
+  const substitute: Technique = (integral, search) => {
+    const substitution = changeVariable(integral, inner, search, true);
+    return substitution && completeSubstitution(integral, substitution, search);
+  };
+  return (integral, search) => {
+    const direct = substitute(integral, search);
+    const rewriting = direct ? null : usePythagoreanIdentity(integral, search);
+    const working = rewriting?.result.kind === 'integral' && substitute(rewriting.result, search);
+    return working ? { ...working, steps: [...rewriting.steps, ...working.steps] } : direct;
+  };
+}
+
+/** Tries each inner function that leaves a single factor before those that leave a product. */
 function createSubstitution(solvesSums: boolean): Technique {
   return (integral, search) => {
-    for (const inner of listCandidates(integral)) {
-      const working = trySubstitution(integral, inner, search, solvesSums);
+    const deferred: Substitution[] = [];
+    for (const inner of listInnerFunctions(integral)) {
+      const substitution = changeVariable(integral, inner, search, solvesSums);
+      if (!substitution) continue;
+      const factors = listFactors(createForm(substitution.newIntegral.integrand));
+      const isSimple =
+        solvesSums || factors.filter(({ base }) => containsVariable(base)).length <= 1;
+      const working = isSimple && completeSubstitution(integral, substitution, search);
+      if (working) return working;
+      if (!isSimple) deferred.push(substitution);
+    }
+    for (const substitution of deferred) {
+      const working = completeSubstitution(integral, substitution, search);
       if (working) return working;
     }
     return null;

@@ -1,4 +1,5 @@
 import type { Expression, IntegralNode } from '../../../math/expression';
+import { containsNode, containsVariable } from '../../../math/tree';
 import type { StepContent } from '../../core/derivation';
 import type { Rewrite, RuleSteps } from '../../core/rewrite';
 import { isWrittenAlike } from '../../symbolic/simplify';
@@ -37,4 +38,13 @@ export function rewriteIntegrand(
     result: { ...integral, integrand },
     changedNodes: [integrand],
   });
+}
+
+/** Tests for a named function, a logarithm or an exponential of the variable of `integral`. */
+export function hasTranscendentalPart({ integrand, variable }: IntegralNode): boolean {
+  return containsNode(integrand, (node) =>
+    node.kind === 'power'
+      ? containsVariable(node.exponent, variable)
+      : (node.kind === 'call' || node.kind === 'logarithm') && containsVariable(node, variable),
+  );
 }

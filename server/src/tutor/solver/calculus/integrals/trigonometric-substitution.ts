@@ -55,7 +55,7 @@ import {
   createDefinitionStep,
 } from './change-variable';
 import { readSquareSum, type SquareSum } from './quadratic';
-import type { Technique } from './technique';
+import { hasTranscendentalPart, type Technique } from './technique';
 
 const ANGLE_NAMES = ['θ', 'φ', 't'];
 const MAX_ANGLE_MULTIPLE = 12;
@@ -177,6 +177,7 @@ function rescaleLogarithm(term: Monomial, radius: Expression, variable: string):
 /** x²/√(4 − x²) becomes 4 sin²θ with x = 2 sin θ. */
 export const substituteTrigonometrically: Technique = (integral, search) => {
   const { integrand, variable } = integral;
+  if (hasTranscendentalPart(integral)) return null;
   const match = findQuadratic(integral);
   const triangle = match && TRIANGLES[match.squares.signs];
   const name = chooseNewVariable(integral, search, ANGLE_NAMES);

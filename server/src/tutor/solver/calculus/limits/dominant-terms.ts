@@ -8,42 +8,17 @@ import {
   createVariable,
 } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
-import { containsVariable, getTerms, isNumber, substituteVariable } from '../../../math/tree';
+import { getTerms, isNumber } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
 import { removeSign } from '../../arithmetic/signs';
-import { readCoefficients } from '../../symbolic/coefficients';
-import { createForm } from '../../symbolic/create-form';
-import type { Factor } from '../../symbolic/form';
 import { simplifyExpression } from '../../symbolic/simplify';
-import { writeForm } from '../../symbolic/write-form';
-import { createMultiple, ONE, transformTerm, ZERO } from '../expressions';
+import { readExponentialTerms, type ExponentialTerm } from '../exponential-terms';
+import { createMultiple, ONE, transformTerm } from '../expressions';
 import { getBehavior, getInfinitySign, getNearbyPosition } from './behavior';
 import { divideUnlessByOne, readQuotient, type LimitRule } from './limit-rule';
 
 /** Near enough to rank terms by growth, and far enough for eˣ to stay finite. */
 const DOMINANCE_DISTANCE = 0.005;
-
-/** `constant` times `base` raised to the variable. */
-interface ExponentialTerm {
-  constant: Expression;
-  base: Expression;
-}
-
-/** Returns null unless every term of `side` is a constant or has only linear exponents. */
-function readExponentialTerms(side: Expression, variable: string): ExponentialTerm[] | null {
-  const isExponential = ({ base, exponent }: Factor): boolean =>
-    !containsVariable(base) && (readCoefficients(exponent, variable)?.length ?? Infinity) <= 2;
-  const form = createForm(side);
-  if (!form.every(({ factors }) => factors.every(isExponential))) return null;
-  return form.map((term) => {
-    const evaluateAt = (position: Expression): Expression =>
-      substituteVariable(writeForm([term]), variable, position);
-    return {
-      constant: simplifyExpression(evaluateAt(ZERO)),
-      base: simplifyExpression(createQuotient(evaluateAt(ONE), evaluateAt(ZERO))),
-    };
-  });
-}
 
 /** x − eˣ, of the form ∞ − ∞, becomes eˣ(x/eˣ − 1). */
 export const extractDominantTerm: LimitRule = (operand, approach) => {
