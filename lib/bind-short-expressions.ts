@@ -1,7 +1,7 @@
 const EXPRESSION_PATTERN = /[\w()/²³.]+(?: [+−×÷·=<>≤≥] −?[\w()/²³.]+)+/g;
 
 /** A longer expression might not fit on a line, and would then break inside a number. */
-const MAX_BOUND_LENGTH = 12;
+const MAX_BOUND_LENGTH = 14;
 
 /** Replaces the spaces in short expressions such as "2x + 6" with no-break spaces. */
 export function bindShortExpressions(text: string): string {

@@ -14,7 +14,7 @@ import { ZoomableView } from './zoomable-view';
 
 /** The outlines lie on paper, which is light in both themes. */
 const PAPER_COLORS = THEME_COLORS.light;
-const OUTLINE_PADDING = 4;
+const OUTLINE_PADDING = 6;
 
 interface OutlineProps {
   problem: PhotoProblem;
@@ -25,7 +25,7 @@ interface OutlineProps {
 
 function Outline({ problem, photoSize, isSelected, onPress }: OutlineProps): ReactElement {
   const { x, y, width, height } = problem.boundingBox;
-  const { primary, primarySoft, primaryTint, onPrimary } = PAPER_COLORS;
+  const { primary, primarySoft, background, onPrimary } = PAPER_COLORS;
 
   return (
     // The number buttons give screen readers the same choice at a reliable size.
@@ -33,7 +33,7 @@ function Outline({ problem, photoSize, isSelected, onPress }: OutlineProps): Rea
       aria-hidden
       tabIndex={-1}
       onPress={onPress}
-      className="absolute rounded-lg border-2"
+      className="absolute rounded-[10px] border-2"
       style={{
         left: x * photoSize.width - OUTLINE_PADDING,
         top: y * photoSize.height - OUTLINE_PADDING,
@@ -45,8 +45,11 @@ function Outline({ problem, photoSize, isSelected, onPress }: OutlineProps): Rea
     >
       {isSelected && <View className="flex-1 opacity-10" style={{ backgroundColor: primary }} />}
       <View
-        className="absolute -left-5 -top-4 h-[22px] min-w-[22px] items-center justify-center rounded-md px-1"
-        style={{ backgroundColor: isSelected ? primary : primaryTint }}
+        className="absolute -left-5 -top-4 h-6 min-w-6 items-center justify-center rounded-lg border-2 px-1"
+        style={{
+          backgroundColor: isSelected ? primary : background,
+          borderColor: isSelected ? primary : primarySoft,
+        }}
       >
         <Text
           variant="label"
@@ -76,7 +79,7 @@ export function OutlinedPhoto({
   const { data: source } = useQuery(getSourceQuery(photo.imagePath));
 
   return (
-    <View className="min-h-36 flex-1 overflow-hidden rounded-board bg-border p-3">
+    <View className="min-h-36 flex-1 overflow-hidden rounded-board bg-primaryTint p-2">
       <ZoomableView contentSize={photo}>
         {(photoSize) => (
           <>
@@ -86,7 +89,7 @@ export function OutlinedPhoto({
               accessibilityLabel={t('title')}
               cachePolicy="memory"
               allowDownscaling={false}
-              style={[StyleSheet.absoluteFill, { borderRadius: 8 }]}
+              style={[StyleSheet.absoluteFill, { borderRadius: 12 }]}
             />
             {photo.problems.map((problem) => (
               <Outline

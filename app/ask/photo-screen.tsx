@@ -92,7 +92,7 @@ export function PhotoScreen({ navigation, route }: RootScreenProps<'Photo'>): Re
         header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
         footer={footer}
       >
-        <View className="min-h-40 grow overflow-hidden rounded-board bg-border p-3">
+        <View className="min-h-40 grow overflow-hidden rounded-board bg-primaryTint p-2">
           <Image
             source={{ uri }}
             accessible

@@ -84,7 +84,7 @@ export function SessionHistoryScreen({ navigation }: TabScreenProps<'History'>):
   return (
     <Screen hasTabBar>
       <PageTitle title={t('title')} />
-      {query.isPending && <HistorySkeleton cardCount={4} />}
+      {query.isPending && <HistorySkeleton cardCount={4} hasFilterBar />}
       {query.isLoadingError && (
         <ErrorState error={query.error} onRetry={() => void query.refetch()} />
       )}

@@ -23,7 +23,7 @@ export function MasteryRing({ progress }: { progress: number }): ReactElement {
         unfilledColor={colors.border}
       />
       <View className="absolute inset-0 items-center justify-center">
-        <Text variant="captionStrong" maxFontSizeMultiplier={1.2}>
+        <Text variant="captionStrong" allowFontScaling={false}>
           {`${Math.round(progress * 100)}%`}
         </Text>
       </View>

@@ -33,7 +33,7 @@ function PlanCard({ plan, isSelected, onPress }: PlanCardProps): ReactElement {
     <RadioRow
       isSelected={isSelected}
       onPress={onPress}
-      className={`min-h-16 flex-wrap rounded-card border-2 ${isSelected ? 'border-primaryText bg-primaryTint' : 'border-border bg-surface'}`}
+      className={`min-h-16 flex-wrap content-center rounded-card border-2 ${isSelected ? 'border-primaryText bg-primaryTint' : 'border-border bg-surface'}`}
     >
       <Text variant="bodyStrong" className="grow">
         {count === 1

@@ -53,14 +53,14 @@ export function PracticeBoard({ problem, earlierHints }: PracticeBoardProps): Re
             {text}
           </Text>
         )}
-        {svg !== null && <MathSvg svg={svg} label={text} fontSize={32} align="center" />}
+        {svg !== null && (
+          <MathSvg svg={svg} label={text} fontSize={40} maxHeight={160} align="center" />
+        )}
       </View>
       {earlierHints.map((hint) => (
         <View key={hint} className="flex-row gap-2 border-t border-border bg-surface px-4 py-2.5">
-          <Icon name="bulb" size={16} color="warning" />
-          <Text variant="caption" className="flex-1">
-            {hint}
-          </Text>
+          <Icon name="bulb" size={20} color="warning" />
+          <Text className="flex-1">{hint}</Text>
         </View>
       ))}
     </View>

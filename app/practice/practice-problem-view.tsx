@@ -106,6 +106,7 @@ export function PracticeProblemView({
       <View className="flex-row flex-wrap gap-2">
         {!problem.isCorrect && (
           <Button
+            className="grow"
             variant="outline"
             size="small"
             icon="bulb-outline"

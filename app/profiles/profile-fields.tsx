@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { DimensionValue } from 'react-native';
 
 import { FormField } from '@/components/ui/form-field';
 import { useGradeLabel } from '@/hooks/use-grade-label';
@@ -12,6 +13,12 @@ import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/languages';
 import { ChoiceField } from './choice-field';
 
 export type ProfileValues = Pick<Profile, 'firstName' | 'grade' | 'language'>;
+
+/** Puts the grades in five columns, of which Kindergarten takes three. */
+function getGradeWidth(grade: Grade): DimensionValue | undefined {
+  if (grade === 'K') return '59.7%';
+  return Number(grade) ? '19.9%' : undefined;
+}
 
 /** The name, grade and language fields of the enclosing FormProvider. */
 export function ProfileFields({ kind }: Pick<Profile, 'kind'>): ReactElement {
@@ -45,6 +52,7 @@ export function ProfileFields({ kind }: Pick<Profile, 'kind'>): ReactElement {
           value,
           label: Number(value) ? value : getGradeLabel(value),
           accessibilityLabel: getGradeLabel(value),
+          minWidth: getGradeWidth(value),
         }))}
         value={grade.field.value}
         error={grade.fieldState.error?.message}

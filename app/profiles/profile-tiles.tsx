@@ -11,7 +11,7 @@ import type { Profile } from '@/hooks/use-profiles';
 import { useHasLargeText } from '@/hooks/use-window-class';
 
 const TILE_CLASS_NAME =
-  'min-h-44 grow items-center justify-center gap-1 rounded-board border px-1.5 py-4 active:opacity-70';
+  'min-h-44 grow items-center gap-1 rounded-board border px-1.5 py-5 active:opacity-70';
 
 export function TileCell({ children }: PropsWithChildren): ReactElement {
   const widthClassName = useHasLargeText() ? 'w-full sm:w-1/2' : 'w-1/2 sm:w-1/3';

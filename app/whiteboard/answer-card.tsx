@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { SessionAnswer } from '@/lib/api/lesson-types';
+import { bindShortExpressions } from '@/lib/bind-short-expressions';
 
 const MAX_SHORT_ANSWER_LENGTH = 12;
 
@@ -15,7 +16,10 @@ export function AnswerCard({ answer }: { answer: SessionAnswer }): ReactElement 
   const { t } = useTranslation('summary');
   const { text, svg, checkText } = answer;
   const isVerified = answer.verification === 'verified';
-  const checkedLabel = checkText === null ? t('checked') : t('checkedWith', { check: checkText });
+  const checkedLabel =
+    checkText === null
+      ? t('checked')
+      : t('checkedWith', { check: bindShortExpressions(checkText) });
 
   return (
     <Card tone={isVerified ? 'success' : 'neutral'} className="items-center gap-3">

@@ -24,7 +24,7 @@ export function BoardProblem({ problem, onEdit }: BoardProblemProps): ReactEleme
       <ScrollView
         persistentScrollbar
         nestedScrollEnabled
-        className={hasLargeText ? 'max-h-52' : 'max-h-24'}
+        className={hasLargeText ? 'max-h-56' : 'max-h-24'}
         contentContainerClassName="min-h-[52px] justify-center py-2 pr-2"
         style={{ flex: 1 }}
       >

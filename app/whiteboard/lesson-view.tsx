@@ -40,7 +40,8 @@ export function LessonView({
   onEdit,
   onClose,
 }: LessonViewProps): ReactElement {
-  const isProblemPinned = !useIsShortWindow();
+  // The first step always shows the problem, so that the learner can spot a misreading.
+  const isProblemPinned = !useIsShortWindow() || step.index === 0;
   const problemRow = <BoardProblem problem={problem} onEdit={onEdit} />;
 
   function selectStep(stepIndex: number): void {

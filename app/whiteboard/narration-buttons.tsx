@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { type Narration, useMuteStore } from '@/hooks/use-narration';
-import { useIsNarrowWindow } from '@/hooks/use-window-class';
+import { useHasLargeText, useIsNarrowWindow } from '@/hooks/use-window-class';
 
 interface NarrationButtonsProps {
   narration: Narration;
@@ -25,6 +25,7 @@ export function NarrationButtons({
 }: NarrationButtonsProps): ReactElement | null {
   const { t } = useTranslation('whiteboard');
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const replayProps = {
@@ -41,7 +42,7 @@ export function NarrationButtons({
   return (
     <View className="flex-row items-center gap-2">
       {audioPath !== null &&
-        (isNarrow ? (
+        (isNarrow || hasLargeText ? (
           <IconButton variant="tinted" {...replayProps} />
         ) : (
           <Button variant="outline" size="small" {...replayProps} />

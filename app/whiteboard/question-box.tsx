@@ -10,7 +10,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
 import type { SpeechRecorder } from '@/hooks/use-speech-recorder';
-import { useIsNarrowWindow } from '@/hooks/use-window-class';
+import { useHasLargeText, useIsNarrowWindow } from '@/hooks/use-window-class';
 import { MAX_TEXT_LENGTH } from '@/lib/api/generated-input-rules';
 
 interface QuestionBoxProps {
@@ -34,7 +34,11 @@ export function QuestionBox({
   const isOnline = useIsOnline();
   const [isCancelPending, setIsCancelPending] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
-  const placeholder = t(useIsNarrowWindow() ? 'question.shortPlaceholder' : 'question.placeholder');
+  const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
+  const placeholder = t(
+    isNarrow || hasLargeText ? 'question.shortPlaceholder' : 'question.placeholder',
+  );
   const isRecording = recorder.status === 'recording';
 
   return (

@@ -10,12 +10,14 @@ import Animated, {
 
 import { MathSvg } from '@/components/math-svg/math-svg';
 import { useTheme } from '@/hooks/use-theme';
+import { useIsWideWindow } from '@/hooks/use-window-class';
 
 const WRITE_DURATION_MS = 400;
 
 /** Reveals notation from left to right when it mounts, and then highlights its changed terms. */
 export function WrittenNotation({ svg, label }: { svg: string; label: string }): ReactElement {
   const { colors } = useTheme();
+  const isWide = useIsWideWindow();
   const [isWritten, setIsWritten] = useState(useReducedMotion());
   const revealedPercent = useSharedValue(0);
   const coverStyle = useAnimatedStyle(() => ({
@@ -33,8 +35,8 @@ export function WrittenNotation({ svg, label }: { svg: string; label: string }):
       <MathSvg
         svg={svg}
         label={label}
-        fontSize={28}
-        maxHeight={240}
+        fontSize={isWide ? 36 : 28}
+        maxHeight={isWide ? 320 : 240}
         align="center"
         isHighlighted={isWritten}
       />

@@ -38,7 +38,7 @@ export function SafetyCard({ card, onDismiss }: SafetyCardProps): ReactElement {
       {/* The text scrolls on a small screen, so that the buttons are always in view. */}
       <ScrollView persistentScrollbar contentContainerClassName="gap-2.5">
         {!isNarrow && <Avatar mood="calm" size={72} />}
-        <Text variant="heading" className={isNarrow ? 'pr-9' : ''}>
+        <Text variant="heading" maxFontSizeMultiplier={1.5} className={isNarrow ? 'pr-9' : ''}>
           {card.title}
         </Text>
         <Text>{card.body}</Text>

@@ -28,7 +28,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
     <Pressable
       role="button"
       onPress={action.onPress}
-      className={`min-h-11 min-w-11 justify-center active:opacity-60 ${isStacked ? '-mt-3 self-start' : 'max-w-[40%]'}`}
+      className={`min-h-11 min-w-11 justify-center active:opacity-60 ${isStacked ? '-mt-3 self-start py-2' : 'max-w-[40%]'}`}
     >
       <Text variant="control" color={text} className="underline">
         {action.label}

@@ -12,7 +12,8 @@ interface ChipProps {
   icon?: IconName;
   isDisabled?: boolean;
   accessibilityLabel?: string;
-  className?: string;
+  /** The parent sets the width, so the label may use all of it. */
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -22,7 +23,7 @@ export function Chip({
   icon,
   isDisabled = false,
   accessibilityLabel = label,
-  className = '',
+  isStretched = false,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'onPrimary' : 'foreground';
 
@@ -33,7 +34,7 @@ export function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-[22px] border px-4 py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-background'} ${isDisabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-[22px] border py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-background'} ${isDisabled ? 'opacity-50' : ''} ${isStretched ? 'px-1' : 'px-4'}`}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="control" color={color} className="shrink">

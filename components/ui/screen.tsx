@@ -42,7 +42,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFooterFixed = !(useHasLargeText() && hasTallFooter);
-  const columnClassName = `w-full self-center px-4 ${isWide ? 'max-w-[1024px]' : 'max-w-[560px]'}`;
+  const columnClassName = `w-full self-center px-4 ${isWide ? 'max-w-[1024px]' : 'max-w-[560px] md:max-w-[680px]'}`;
   const contentClassName = `${columnClassName} gap-3 ${header ? 'pt-1' : 'pt-4'} ${className}`;
   const footerView = footer && (
     <View className={`gap-2 pb-3 pt-2 ${columnClassName}`}>{footer}</View>

@@ -5,12 +5,13 @@ import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
 import type { ColorToken, TextVariant } from '@/lib/theme';
 
-/** Large and bold variants grow less than body text, which grows to twice its size. */
+/** Headings, controls and code grow less than body text, which grows to twice its size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.5,
   heading: 1.7,
   button: 1.6,
   control: 1.7,
+  code: 1.4,
 };
 
 export interface TextProps extends NativeTextProps {

@@ -4,7 +4,7 @@ export const practice: Translation<'practice'> = {
   title: 'Práctica',
   prompt: 'Inténtalo tú primero. Pide una pista si te atascas.',
   answerLabel: 'Tu respuesta',
-  check: 'Comprobar mi respuesta',
+  check: 'Comprobar',
   hint: 'Pista',
   hintNumber: 'Pista {{number}}',
   showSteps: 'Ver los pasos',

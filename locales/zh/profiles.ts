@@ -18,7 +18,7 @@ export const profiles: Translation<'profiles'> = {
     deleteDigit: '删除上一位',
     wrong_one: '不对哦，还可以试 {{count}} 次。',
     wrong_other: '不对哦，还可以试 {{count}} 次。',
-    locked: '已锁定，请在 {{time}} 后再试。',
+    locked: '已锁定，倒计时 {{time}}。',
     forgot: '忘记了？问问家长吧。',
   },
   form: {
@@ -52,7 +52,7 @@ export const profiles: Translation<'profiles'> = {
     resend: '重新发送',
     resent: '新链接已发出。',
     readyTitle: '{{name}} 准备好啦！',
-    resendIn: '{{time}} 后可以重新发送。',
+    resendIn: '重新发送倒计时 {{time}}。',
     readyMessage: '点名字并输入 PIN 码就可以开始了。',
   },
   edit: {
