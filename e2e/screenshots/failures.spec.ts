@@ -75,9 +75,16 @@ test('parent screens before they have loaded', async ({ page }) => {
 
   await page.unroute('**/profiles');
   await page.route(/\/(dashboard(\?.*)?|subscription)$/, (route) => route.abort());
+  await page.route(
+    /\/dashboard(\?.*)?$/,
+    async (route) => {
+      await saveScreenshot(page, 'dashboard-loading', { isLoading: true });
+      await route.abort();
+    },
+    { times: 1 },
+  );
   await getButton(page, common.retry).click();
   await openDashboard(page, language);
-  await saveScreenshot(page, 'dashboard-loading', { isLoading: true });
   await expect(getButton(page, common.retry)).toBeVisible();
   await saveScreenshot(page, 'dashboard-error');
 

@@ -12,6 +12,7 @@ import {
   holdMicrophone,
   openPracticeProblem,
   renderWorksheet,
+  slideToCancel,
   startLesson,
   submitPracticeAnswer,
   submitProblem,
@@ -54,7 +55,7 @@ test('ask', async ({ page, context }) => {
 
   await holdMicrophone(page, language);
   await saveScreenshot(page, 'ask-recording');
-  await page.mouse.move(20, 300, { steps: 5 });
+  await slideToCancel(page, language);
   await expect(getText(page, voice.releaseToCancel)).toBeVisible();
   await page.mouse.up();
 
@@ -87,6 +88,8 @@ test('whiteboard', async ({ page }) => {
 
   await getButton(page, new RegExp(`^${whiteboard.diagram.title}`)).click();
   await saveScreenshot(page, 'whiteboard-diagram');
+  await getButton(page, whiteboard.diagram.zoomIn).click();
+  await saveScreenshot(page, 'whiteboard-diagram-zoomed');
   await closeSheet(page);
 
   await getButton(page, whiteboard.explainMore).click();
@@ -95,7 +98,7 @@ test('whiteboard', async ({ page }) => {
 
   await holdMicrophone(page, language);
   await saveScreenshot(page, 'whiteboard-recording');
-  await page.mouse.move(20, 300, { steps: 5 });
+  await slideToCancel(page, language);
   await page.mouse.up();
 
   await askAboutStep(page, 'I want to kill myself', language);

@@ -64,6 +64,15 @@ export async function holdMicrophone(page: Page, language: Language = 'en') {
   await expect(page.getByText(/^0:0[1-9] \/ 1:00$/)).toBeVisible();
 }
 
+/** Slides the held mouse to the left edge, where releasing it cancels the recording. */
+export async function slideToCancel(page: Page, language: Language = 'en') {
+  const { voice } = TEXTS[language];
+  const box = await getButton(page, voice.stopLabel).boundingBox();
+  if (!box) throw new Error('The recording button has no bounding box.');
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2);
+  await page.mouse.move(20, box.y + box.height / 2, { steps: 5 });
+}
+
 /** The dev server has one transcript for all recordings, so tests that speak must run serially. */
 export async function speakText(page: Page, text: string) {
   await fetch(`${settings.serverUrl}/dev/transcript`, {
