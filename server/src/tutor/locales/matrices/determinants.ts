@@ -195,4 +195,48 @@ export const DETERMINANT_TEXT = {
       'मूल (−b ± √(b² − 4ac))/(2a) हैं। विविक्तकर ऋणात्मक हो तो आइगेन मान सम्मिश्र होते हैं।',
     ],
   },
+  expandAlongColumn: {
+    en: [
+      'Expand along column {column}',
+      'We multiply each entry of column {column} by its minor, with alternating signs.',
+      'The minor of an entry is the determinant left when its row and column are crossed out. Zero entries add nothing.',
+    ],
+    es: [
+      'Desarrolla por la columna {column}',
+      'Multiplicamos cada elemento de la columna {column} por su menor, con signos alternos.',
+      'El menor de un elemento es el determinante que queda al tachar su fila y su columna. Los ceros no aportan nada.',
+    ],
+    zh: [
+      '按第 {column} 列展开',
+      '第 {column} 列的每个元素乘它的余子式，符号正负相间。',
+      '划去元素所在的行和列，剩下的行列式就是余子式。等于 0 的元素不用计算。',
+    ],
+    hi: [
+      'स्तंभ {column} के अनुदिश प्रसार करें',
+      'स्तंभ {column} के हर अवयव को उसके उपसारणिक से गुणा करते हैं, और चिह्न बारी-बारी बदलते हैं।',
+      'किसी अवयव की पंक्ति और स्तंभ काटने पर बचा सारणिक उसका उपसारणिक है। शून्य अवयवों से कुछ नहीं जुड़ता।',
+    ],
+  },
+  testDeterminant: {
+    en: [
+      'Compare with zero',
+      'The determinant is {determinant}. A matrix has an inverse exactly when its determinant is not 0.',
+      'A matrix with the determinant 0 is called singular.',
+    ],
+    es: [
+      'Compara con cero',
+      'El determinante es {determinant}. Una matriz tiene inversa solo si su determinante no es 0.',
+      'Una matriz con determinante 0 se llama singular.',
+    ],
+    zh: [
+      '与 0 比较',
+      '行列式是 {determinant}。矩阵可逆，当且仅当行列式不为 0。',
+      '行列式为 0 的矩阵叫作奇异矩阵。',
+    ],
+    hi: [
+      'शून्य से तुलना करें',
+      'सारणिक {determinant} है। आव्यूह का व्युत्क्रम तभी होता है जब सारणिक 0 न हो।',
+      'जिस आव्यूह का सारणिक 0 हो उसे अव्युत्क्रमणीय कहते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -188,6 +188,24 @@ export const MATRIX_PROPERTY_TEXT = {
       'तत्समक आव्यूह के मुख्य विकर्ण पर 1 और बाकी जगह 0 होता है। वर्ग आव्यूहों के लिए गुणा का एक क्रम काफ़ी है।',
     ],
   },
+  subtractRank: {
+    en: [
+      'Subtract the rank',
+      'The nullity is the number of columns minus the rank.',
+      'Each column without a pivot gives one free variable.',
+    ],
+    es: [
+      'Resta el rango',
+      'La nulidad es el número de columnas menos el rango.',
+      'Cada columna sin pivote da una variable libre.',
+    ],
+    zh: ['用列数减秩', '零度等于列数减去秩。', '每个没有主元的列对应一个自由变量。'],
+    hi: [
+      'जाति घटाएँ',
+      'शून्यता के लिए स्तंभों की संख्या में से जाति घटाते हैं।',
+      'बिना धुरी वाला हर स्तंभ एक मुक्त चर देता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 // prettier-ignore

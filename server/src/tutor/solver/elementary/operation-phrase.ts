@@ -5,8 +5,9 @@ import { createOperation, type Operator } from '../core/facts';
 import { readNumeralText } from '../core/number-list';
 import { readNumeral } from '../core/numeral';
 
-const MAX_WORD_COUNT = 40;
-const MAX_NUMBER_COUNT = 8;
+/** The search tries every split, so its cost is exponential in the number of separators. */
+const MAX_SEPARATOR_COUNT = 12;
+const SEPARATOR = /\b(?:of|and|to|from|by|with)\b|[,;] (?!and)/g;
 
 /** Returns null when the phrase does not fit these operands. */
 type Combine = (first: Expression, second: Expression) => Expression | null;
@@ -167,9 +168,7 @@ function readOperands(phrase: string): Expression[] {
  */
 export function readOperationPhrase(text: string): Expression | null {
   const phrase = text.toLowerCase().replace(/\bthe (?:numbers? (?=[-\d]))?/g, '');
-  const isShort =
-    phrase.split(' ').length <= MAX_WORD_COUNT &&
-    (phrase.match(/\d[\d./ ]*/g) ?? []).length <= MAX_NUMBER_COUNT;
+  const isShort = (phrase.match(SEPARATOR) ?? []).length <= MAX_SEPARATOR_COUNT;
   if (!isShort || !/[a-z]/.test(phrase)) return null;
   const [reading = null, ...otherReadings] = [
     ...readOperands(phrase),

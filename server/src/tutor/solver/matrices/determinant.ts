@@ -44,14 +44,34 @@ function findMinor(derivation: Derivation, minor: Matrix): Fraction {
   return value;
 }
 
-/** Expands along the first row with the most zeros. */
-function expandByCofactors(derivation: Derivation, matrix: Matrix): Fraction {
+/** The row or the column along which a determinant is expanded. */
+export interface ExpansionLine {
+  isColumn: boolean;
+  index: number;
+}
+
+/** Returns the first row with the most zeros. */
+function chooseExpansionLine(matrix: Matrix): ExpansionLine {
   const zeroCounts = matrix.map((row) => row.filter(isZero).length);
-  const rowIndex = zeroCounts.indexOf(Math.max(...zeroCounts));
-  const allTerms = getRow(matrix, rowIndex).map((entry, columnIndex) => ({
-    multiplier: entry.mul((-1) ** (rowIndex + columnIndex)),
-    minor: matrix.toSpliced(rowIndex, 1).map((row) => row.toSpliced(columnIndex, 1)),
-  }));
+  return { isColumn: false, index: zeroCounts.indexOf(Math.max(...zeroCounts)) };
+}
+
+export function getMinor(matrix: Matrix, rowIndex: number, columnIndex: number): Matrix {
+  return matrix.toSpliced(rowIndex, 1).map((row) => row.toSpliced(columnIndex, 1));
+}
+
+function expandByCofactors(
+  derivation: Derivation,
+  matrix: Matrix,
+  { isColumn, index }: ExpansionLine,
+): Fraction {
+  const allTerms = matrix.map((_row, position) => {
+    const [rowIndex, columnIndex] = isColumn ? [position, index] : [index, position];
+    return {
+      multiplier: getEntry(matrix, rowIndex, columnIndex).mul((-1) ** (rowIndex + columnIndex)),
+      minor: getMinor(matrix, rowIndex, columnIndex),
+    };
+  });
   const nonZeroTerms = allTerms.filter(({ multiplier }) => !isZero(multiplier));
   const terms = nonZeroTerms.length > 0 ? nonZeroTerms : allTerms.slice(0, 1);
   const termLines = terms.map(({ multiplier, minor }) => {
@@ -59,10 +79,10 @@ function expandByCofactors(derivation: Derivation, matrix: Matrix): Fraction {
     return `${sign}${formatTex(createRational(multiplier.abs()))}${formatDeterminantTex(minor)}`;
   });
   derivation.addStep({
-    text: DETERMINANT_TEXT.expandCofactors,
-    parameters: { row: rowIndex + 1 },
+    text: isColumn ? DETERMINANT_TEXT.expandAlongColumn : DETERMINANT_TEXT.expandCofactors,
+    parameters: { row: index + 1, column: index + 1 },
     markup: stackLines([
-      `${formatMatrixTex(matrix, { environment: 'vmatrix', highlightedRows: [rowIndex] })} =`,
+      `${formatMatrixTex(matrix, { environment: 'vmatrix', highlightedRows: isColumn ? [] : [index] })} =`,
       ...termLines,
     ]),
   });
@@ -89,8 +109,12 @@ function expandByCofactors(derivation: Derivation, matrix: Matrix): Fraction {
 }
 
 /** `matrix` is square, with at least two rows. */
-export function findDeterminant(derivation: Derivation, matrix: Matrix): Fraction {
-  if (matrix.length > 2) return expandByCofactors(derivation, matrix);
+export function findDeterminant(
+  derivation: Derivation,
+  matrix: Matrix,
+  line = chooseExpansionLine(matrix),
+): Fraction {
+  if (matrix.length > 2) return expandByCofactors(derivation, matrix, line);
   const { calculation, value } = applyDiagonalFormula(matrix);
   derivation.addStep({
     line: calculation,

@@ -1,25 +1,40 @@
+import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
 import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
 import { MATRIX_FORM_NAMES, MATRIX_PROPERTY_TEXT } from '../../locales/matrices/properties';
-import { createEquation, createRational } from '../../math/builders';
+import {
+  createDifference,
+  createEquation,
+  createRational,
+  createRelation,
+} from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatText } from '../../math/format-text';
+import { isZero } from '../../math/rational';
 import type { TopicId } from '../../topics/topic-catalog';
-import { createYesNoAnswer, type Answer } from '../core/answers';
+import { createYesNoAnswer, getCurrentExpression, type Answer } from '../core/answers';
 import { createLineAnswer } from '../core/draft-solution';
 import { joinAnswers } from '../equations/join-answers';
 import { assertSupported } from '../equations/strategy';
+import { simplifyLine } from '../symbolic/simplify';
 import { createArrayAnswer, createTextAnswer } from './answers';
 import { transposeWithStep } from './arithmetic';
 import { addCharacteristicSteps, addExpansionStep, LAMBDA } from './characteristic-polynomial';
-import { findDeterminant } from './determinant';
+import { findDeterminant, type ExpansionLine } from './determinant';
 import { findEigenvalues } from './eigenvalues';
 import { findEigenvalueOfVector, findEigenvectors } from './eigenvectors';
 import { findInverse } from './inverse';
-import { formatMatrixTex, formatSize, isSquare, isVector, type Matrix } from './matrix';
+import {
+  formatMatrixTex,
+  formatSize,
+  getColumnCount,
+  isSquare,
+  isVector,
+  type Matrix,
+} from './matrix';
 import { findForm, findKinds, findRank, findTrace, testInverses } from './properties';
-import type { Operation } from './request-words';
+import { EXPANSION_LINE, type Operation } from './request-words';
 import { reduceRows } from './row-reduction';
 import { createScalarAnswer, type OperationHandler, type TaskContext } from './task-context';
 
@@ -96,6 +111,39 @@ function answerEigenvalues(matrix: Matrix, context: TaskContext): Answer | null 
   );
 }
 
+function readExpansionLine(text: string, matrix: Matrix): ExpansionLine | undefined {
+  const [match, ordinal, ordinalColumn, numberedColumn, number] = EXPANSION_LINE.exec(text) ?? [];
+  if (!match) return undefined;
+  const index = ordinal
+    ? ['first', 'second', 'third', 'fourth'].indexOf(ordinal.toLowerCase())
+    : Number(number) - 1;
+  assertSupported(index < matrix.length, 'a row or a column of the matrix');
+  return { isColumn: Boolean(ordinalColumn ?? numberedColumn), index };
+}
+
+function createInvertibilityHandler(asksIfSingular: boolean): OperationHandler {
+  return createHandler(
+    'inverse-matrices',
+    '#1',
+    '',
+    requireSquare(MAX_DETERMINANT_SIZE, (matrix, { derivation, problem }) => {
+      // "Singular or nonsingular" is not answered by yes or no.
+      if (/ or /.test(problem.text)) return null;
+      const determinant = findDeterminant(derivation, matrix);
+      derivation.addStep({
+        claim: createRelation(
+          createRational(determinant),
+          isZero(determinant) ? '=' : '≠',
+          createRational(0),
+        ),
+        text: DETERMINANT_TEXT.testDeterminant,
+        parameters: { determinant },
+      });
+      return createYesNoAnswer(isZero(determinant) === asksIfSingular, derivation.learner.language);
+    }),
+  );
+}
+
 const CHARACTERISTIC_NOTATION = '\\det\\left(#1 - \\lambda I\\right)';
 
 export const MATRIX_OPERATIONS = {
@@ -104,7 +152,7 @@ export const MATRIX_OPERATIONS = {
     '\\det #1',
     'det(#1)',
     requireSquare(MAX_DETERMINANT_SIZE, (matrix, context) => {
-      findDeterminant(context.derivation, matrix);
+      findDeterminant(context.derivation, matrix, readExpansionLine(context.problem.text, matrix));
       return createScalarAnswer(context);
     }),
   ),
@@ -144,6 +192,24 @@ export const MATRIX_OPERATIONS = {
       return createLineAnswer(derivation.line, derivation.learner.language);
     },
   ),
+  nullity: createHandler(
+    'row-reduction',
+    '\\operatorname{nullity}#1',
+    'nullity(#1)',
+    (matrix, context) => {
+      const { derivation } = context;
+      findRank(derivation, matrix);
+      const line = createDifference(
+        createRational(getColumnCount(matrix)),
+        getCurrentExpression(derivation),
+      );
+      derivation.addStep({ line, relation: 'start', text: MATRIX_PROPERTY_TEXT.subtractRank });
+      simplifyLine(derivation);
+      return createScalarAnswer(context);
+    },
+  ),
+  isInvertible: createInvertibilityHandler(false),
+  isSingular: createInvertibilityHandler(true),
   size: createHandler('matrices', '#1', '', (matrix, { derivation }) => {
     const size = formatSize(matrix);
     derivation.addStep({

@@ -3,7 +3,7 @@ import { createPower, createProduct, createRational } from '../../math/builders'
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { simplifyLine } from '../symbolic/simplify';
-import { findDeterminant } from './determinant';
+import { findDeterminant, getMinor } from './determinant';
 import { formatMatrixTex, isSquare } from './matrix';
 import { GAP, hasOnlyOperands, readOperands } from './read-operands';
 
@@ -43,7 +43,7 @@ export function findMinorOrCofactor({ text, learner }: Problem): MethodResult | 
     return null;
 
   const derivation = new Derivation(learner);
-  const minor = rows.toSpliced(rowIndex, 1).map((entries) => entries.toSpliced(columnIndex, 1));
+  const minor = getMinor(rows, rowIndex, columnIndex);
   const parameters = { row: rowIndex + 1, column: columnIndex + 1 };
   derivation.addStep({
     markup: formatMatrixTex(minor, { environment: 'vmatrix' }),

@@ -16,7 +16,7 @@ const MAX_OPERATION_COUNT = 6;
 
 const ROW = String.raw`(?:row |r_?|fila )(\d)`;
 const FACTOR = String.raw`\(?(${NUMERAL_SOURCE})\)?`;
-const TERM = String.raw`(?:\(?-?[\d./]+\)? ?[*×·]? ?)?r_?\d`;
+const TERM = String.raw`(?:\(?-?\d[\d./]*\)? ?[*×·]? ?)?r_?\d`;
 const COMBINATION = String.raw`(-?${TERM}(?: ?[-+] ?(?:\(-)?${TERM}\)?)?)`;
 
 type Reader = (...captures: string[]) => RowOperation[];

@@ -13,6 +13,7 @@ export interface Operands {
   names: Map<string, string>;
 }
 
+const MAX_LITERAL_COUNT = 10;
 const HAS_LITERAL =
   /\[\s*\[|\[[^\]]*;|[<⟨〈〈([][-\d\s./()]+,|(?<![a-z])[jk](?![a-z])|matrix.* I ?_?\d/;
 const ACCENT = /\\(?:vec|hat|overrightarrow)\s*\{?(?:\\([ij])math|([a-z]+))\}?/gi;
@@ -48,7 +49,13 @@ export function readOperands(problemText: string): Operands | null {
     groups?.literal ?? '',
   ]);
   const names = new Map(definitions);
-  if (literals.size === 0 || names.size < definitions.length || /[§¦]/.test(text)) return null;
+  if (
+    literals.size === 0 ||
+    literals.size > MAX_LITERAL_COUNT ||
+    names.size < definitions.length ||
+    /[§¦]/.test(text)
+  )
+    return null;
   return {
     text: text.replace(DEFINITION, ' §$<literal> ').replace(/ +/g, ' ').trim(),
     literals,

@@ -1,11 +1,10 @@
 import type Fraction from 'fraction.js';
-import { createDifference, createProduct, createSum, createVariable } from '../../math/builders';
+import { createVariable } from '../../math/builders';
 import type { Expression, Line, Relation } from '../../math/expression';
-import { formatAscii } from '../../math/format-ascii';
+import { formatText } from '../../math/format-text';
 import { tryParseLine } from '../../math/parse';
 import { containsVariable, getVariables, isStatement } from '../../math/tree';
 import { NUMERAL_SOURCE, readNumeralText } from '../core/number-list';
-import { isVector } from './matrix';
 import { GAP, readOperands, type Operands } from './read-operands';
 import {
   ARITHMETIC_CLAUSES,
@@ -14,14 +13,15 @@ import {
   OPERATION_CLAUSES,
   type Operation,
 } from './request-words';
+import {
+  createTasks,
+  joinOperands,
+  readNotation,
+  removeDuplicates,
+  type MatrixTask,
+} from './tasks';
 
 const MAX_TASK_COUNT = 8;
-
-/** One result to find. With no operation, the only operand is worked out. */
-export interface MatrixTask {
-  operation: Operation | null;
-  operands: Expression[];
-}
 
 export interface MatrixRequest extends Pick<Operands, 'literals' | 'names'> {
   tasks: MatrixTask[];
@@ -32,19 +32,24 @@ export interface MatrixRequest extends Pick<Operands, 'literals' | 'names'> {
   usesRowReduction: boolean;
 }
 
-// prettier-ignore
-const OPERAND_COUNTS: Partial<Record<Operation, number>> = {
-  dotProduct: 2, crossProduct: 2, angle: 2, projection: 2, scalarProjection: 2, relation: 2,
-  isOrthogonal: 2, isParallel: 2, parallelogramArea: 2, triangleArea: 2, unitNormal: 2, areInverses: 2,
-  tripleProduct: 3, volume: 3,
-};
-
-const PREDICATES: Operation[] = ['relation', 'isOrthogonal', 'isParallel', 'areInverses', 'form'];
+const PREDICATES: Operation[] = [
+  'relation',
+  'isOrthogonal',
+  'isParallel',
+  'areInverses',
+  'form',
+  'isInvertible',
+  'isSingular',
+];
 const YES_NO_QUESTION =
   /^(?:is|are|does|if|son)\b|[.:,] (?:is|are|does) |\bwhether\b|(?:determine|decide|state|check) if|(?:show|verify) that (?!this|it )|是否|互为|हैं$/i;
 /** "The inverse of the product" applies the operation last, and "the product of the inverses" first. */
 const OPERATION_OF_RESULT = /¦ +(?:of|de) +(?:the |la |el )?(?:sum|product|difference|suma)/;
 
+/** The steps for the inverse answer both parts of this request. */
+const INVERSE_IF_INVERTIBLE =
+  /(?:whether|if) (?:the matrix|[a-z]) is (?:invertible|non-?singular)[.,;] if (?:it is|so),? find (?:its|the) inverse/i;
+const PART_LABEL = /[ⓐ-ⓗ]|(?<=^|[\w:.,;] )\([a-h]\)(?= )/g;
 const NAME = String.raw`(§?m_\d+|[a-z])`;
 const PROJECTION_NOTATION = /(proj|comp)_\(?([a-z])\)? ?\(?([a-z])\)?(?![a-z])/gi;
 const PROJECTION_OPERANDS = new RegExp(
@@ -120,69 +125,6 @@ function bindOnlyName(fragments: string[], { literals, names }: Operands): Map<s
   return isBound ? new Map([[letter, 'm_0']]) : names;
 }
 
-/** Reads outer bars as a determinant or a magnitude, and an outer power as an inverse or a transpose. */
-function readNotation(expression: Expression, literals: Operands['literals']): MatrixTask {
-  if (expression.kind === 'call' && expression.name === 'abs') {
-    const hasVector = getVariables(expression).some((name) => isVector(literals.get(name)));
-    return { operation: hasVector ? 'magnitude' : 'determinant', operands: [expression.argument] };
-  }
-  const exponent = expression.kind === 'power' ? formatAscii(expression.exponent) : '';
-  if (expression.kind !== 'power' || !/^(?:-1|T)$/.test(exponent))
-    return { operation: null, operands: [expression] };
-  return { operation: exponent === '-1' ? 'inverse' : 'transpose', operands: [expression.base] };
-}
-
-function removeDuplicates<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
-  return [...new Map(items.map((item) => [getKey(item), item])).values()];
-}
-
-function getTaskKey({ operation, operands }: MatrixTask): string {
-  return [operation, ...operands.map((operand) => formatAscii(operand))].join();
-}
-
-/** Joins two listed operands, as in "the product of A and B", by the operation that is named. */
-function joinOperands(
-  [first, second, third]: Expression[],
-  [name, otherName]: string[],
-): Expression | null {
-  if (!first || !second || third || !name || otherName) return null;
-  if (name === 'sum') return createSum([first, second]);
-  return name === 'difference' ? createDifference(first, second) : createProduct([first, second]);
-}
-
-function createTasks(
-  operations: Operation[],
-  plain: Expression[],
-  compound: MatrixTask[],
-): MatrixTask[] | null {
-  // An operation in words applies to the only expression, unless its notation repeats the words.
-  const subjects = removeDuplicates(
-    compound.map(({ operands }) => operands),
-    (operands) => getTaskKey({ operation: null, operands }),
-  );
-  const [subject] = subjects;
-  const expression = compound.find(({ operation }) => operation === null)?.operands[0];
-  if (operations.length === 0) return compound;
-  const namedProduct =
-    operations.join() === `${expression?.kind === 'product' ? expression.notation : ''}Product`;
-  if (namedProduct) return compound;
-  if (subjects.length > 1 || (expression && plain.length > 0)) return null;
-
-  const operands = subject ?? plain;
-  // "The determinant of A⁻¹" nests the notation, whereas "A⁻¹ and its determinant" is unclear.
-  const isNested = compound.some(
-    ({ operation }) => operation && !operations.includes(operation) && !operations.includes('kind'),
-  );
-  if (isNested) return null;
-  const tasks = operations.flatMap((operation): (MatrixTask | null)[] => {
-    const count = OPERAND_COUNTS[operation] ?? 1;
-    if (count > 1) return [operands.length === count ? { operation, operands } : null];
-    return operands.map((operand) => ({ operation, operands: [operand] }));
-  });
-  if (!tasks.every((task) => task !== null)) return null;
-  return removeDuplicates([...compound.filter(({ operation }) => operation), ...tasks], getTaskKey);
-}
-
 /** Drops the operations that only name a method or a given of another one. */
 function selectOperations(operations: Operation[]): Operation[] {
   const has = (operation: Operation): boolean => operations.includes(operation);
@@ -198,11 +140,11 @@ function hasNestedOperations(markedText: string): boolean {
   return /¦ *(?:of|de|的|का|के|की) *(?:the|its|la|su)? *¦|\bits +¦/.test(markedText);
 }
 
-export function readMatrixRequest(problemText: string): MatrixRequest | null {
-  const operands = readOperands(problemText);
-  if (!operands) return null;
-  const { literals } = operands;
-  const spelledText = operands.text
+/** Rewrites "proj_v u" and "tr(A)" in words, and scaling and subtraction in symbols. */
+function rewordOperations(text: string): string {
+  return text
+    .replace(PART_LABEL, ';')
+    .replace(/angle,? (in (?:degrees|radians)),? between/i, '; $1 ; angle between')
     .replace(
       PROJECTION_NOTATION,
       (_match, kind: string, base: string, name: string) =>
@@ -216,98 +158,126 @@ export function readMatrixRequest(problemText: string): MatrixRequest | null {
     .replace(SUBTRACTION, (_match, first: string, second: string) =>
       `${second} - ${first}`.replaceAll('§', ''),
     );
-  const eigenvalue = readNumeralText(EIGENVALUE.exec(spelledText)?.[1])?.value ?? null;
-  const relevant = takeKeys(spelledText.replace(EIGENVALUE, ';'), {
-    ignored: IGNORED_CLAUSE,
-  }).text.replaceAll(GAP, ';');
-  const named = takeKeys(relevant, OPERATION_CLAUSES);
+}
+
+interface NamedOperations {
+  operations: Operation[];
+  arithmeticNames: string[];
+  usesRowReduction: boolean;
+  /** The text with a gap for each operation and each ignored clause. */
+  remainder: string;
+}
+
+/** Takes the operations that `text` names. Returns null when their order or their role is unclear. */
+function takeOperations(text: string, isQuestion: boolean): NamedOperations | null {
+  const relevantText = takeKeys(text, { ignored: IGNORED_CLAUSE }).text.replaceAll(GAP, ';');
+  const named = takeKeys(relevantText, OPERATION_CLAUSES);
+  const arithmetic = takeKeys(named.text, ARITHMETIC_CLAUSES);
   const operations = selectOperations(named.keys);
   if (operations.length > 1 && hasNestedOperations(named.text)) return null;
+  if (operations.length > 0 && arithmetic.keys.length > 0 && !OPERATION_OF_RESULT.test(named.text))
+    return null;
+  const fitsSentence = (operation: Operation): boolean =>
+    operation === 'kind' || PREDICATES.includes(operation) === isQuestion;
+  if (!operations.every(fitsSentence)) return null;
+  return {
+    operations,
+    arithmeticNames: arithmetic.keys,
+    usesRowReduction: named.keys.includes('reducedForm'),
+    remainder: arithmetic.text,
+  };
+}
+
+/** Returns the pieces of math between the neutral words of `text`. An unknown word stays in one. */
+function splitFragments(text: string, { names }: Operands): string[] {
+  const withoutArticles = text.replace(SHORT_WORD, (word) =>
+    names.has(word) || word === 'A' ? word : GAP,
+  );
+  return takeKeys(withoutArticles, { filler: FILLER_CLAUSE })
+    .text.split(SEPARATOR)
+    .map((fragment) => fragment.trim())
+    .filter((fragment) => !/^[() ]*$/.test(fragment));
+}
+
+/** Returns the projected vector and then its base, no names for another operation, or null. */
+function readProjectionNames(text: string, operations: Operation[]): string[] | null {
+  if (!operations.includes('projection') && !operations.includes('scalarProjection')) return [];
+  const names = PROJECTION_OPERANDS.exec(text)?.slice(1).filter(Boolean);
+  return names?.map((name) => name.replace('§', '')) ?? null;
+}
+
+/** Returns the only statement of `lines` when it is an equation and the other lines are names. */
+function readEquation(lines: Line[]): Relation | null {
+  const [line, ...others] = lines.filter(({ kind }) => kind !== 'variable');
+  return line?.kind === 'relation' && line.operator === '=' && others.length === 0 ? line : null;
+}
+
+function isProductOfNames(expression: Expression): boolean {
+  return (
+    expression.kind === 'product' && expression.factors.every(({ kind }) => kind === 'variable')
+  );
+}
+
+function readTasks(
+  lines: Line[],
+  { operations, arithmeticNames }: NamedOperations,
+  literals: Operands['literals'],
+): MatrixTask[] | null {
+  const isKnown = (name: string): boolean => literals.has(name) || name === 'T';
+  const isOperand = (line: Line): line is Expression =>
+    !isStatement(line) && containsVariable(line) && getVariables(line).every(isKnown);
+  if (!lines.every(isOperand)) return null;
+  const expressions = removeDuplicates(lines, (line) => formatText(line));
+  const compound = expressions.filter(({ kind }) => kind !== 'variable');
+  const plain =
+    expressions.length > 0
+      ? expressions.filter(({ kind }) => kind === 'variable')
+      : [...literals.keys()].reverse().map((name) => createVariable(name));
+  const readNotations = (items: Expression[]): MatrixTask[] =>
+    items.map((item) => readNotation(item, literals));
+  if (arithmeticNames.length === 0) return createTasks(operations, plain, readNotations(compound));
+  if (compound.length === 0) {
+    const joined = joinOperands(plain, arithmeticNames);
+    return joined && createTasks(operations, [], readNotations([joined]));
+  }
+  // "The products AB and BA" only describes its expressions, whereas "the sum of 2A and 3B" joins them.
+  const isDescription =
+    plain.length === 0 &&
+    (compound.length === 1 ||
+      (arithmeticNames.join() === 'product' && compound.every(isProductOfNames)));
+  return isDescription ? createTasks(operations, [], readNotations(compound)) : null;
+}
+
+export function readMatrixRequest(problemText: string): MatrixRequest | null {
+  const operands = readOperands(problemText);
+  if (!operands) return null;
+  const { literals } = operands;
+  const text = rewordOperations(operands.text.replace(INVERSE_IF_INVERTIBLE, 'inverse'));
+  const eigenvalue = readNumeralText(EIGENVALUE.exec(text)?.[1])?.value ?? null;
+  const named = takeOperations(
+    text.replace(EIGENVALUE, ';'),
+    YES_NO_QUESTION.test(problemText.replace(INVERSE_IF_INVERTIBLE, '')),
+  );
+  const projectionNames = named && readProjectionNames(text, named.operations);
+  if (!named || !projectionNames) return null;
+  const { operations, usesRowReduction } = named;
   if (eigenvalue && operations.join() !== 'eigenvectors') return null;
   // Without a name or an operation, "3(2,5)" may be a product with a decimal comma.
   const isNamed = operations.length > 0 || operands.names.size > 0 || /vector/i.test(problemText);
   if (!isNamed && /\(-?\d+,\d+\)/.test(problemText)) return null;
 
-  const arithmetic = takeKeys(named.text, ARITHMETIC_CLAUSES);
-  if (operations.length > 0 && arithmetic.keys.length > 0 && !OPERATION_OF_RESULT.test(named.text))
-    return null;
-  const isQuestion = YES_NO_QUESTION.test(problemText);
-  if (
-    operations.some(
-      (operation) => PREDICATES.includes(operation) !== isQuestion && operation !== 'kind',
-    )
-  )
-    return null;
-  const removeShortWord = (word: string): string =>
-    operands.names.has(word) || word === 'A' ? word : GAP;
-  const isProjection = operations.some((operation) => /projection/i.test(operation));
-  const projectionNames = isProjection
-    ? PROJECTION_OPERANDS.exec(spelledText)?.slice(1).filter(Boolean)
-    : [];
-  if (!projectionNames) return null;
-  const fragments = [
-    ...projectionNames.map((name) => name.replace('§', '')),
-    ...takeKeys(arithmetic.text.replace(SHORT_WORD, removeShortWord), {
-      filler: FILLER_CLAUSE,
-    }).text.split(SEPARATOR),
-  ]
-    .map((fragment) => fragment.trim())
-    .filter((fragment) => !/^[() ]*$/.test(fragment));
+  const fragments = [...projectionNames, ...splitFragments(named.remainder, operands)];
   const names = bindOnlyName(fragments, operands);
   const lines = fragments.map((fragment) => parseFragment(fragment, names));
   if (!lines.every((line) => line !== null)) return null;
-  const request = {
-    literals,
-    names,
-    eigenvalue,
-    usesRowReduction: named.keys.includes('reducedForm'),
-  };
+  const request = { literals, names, eigenvalue, usesRowReduction };
+  const equation = operations.length === 0 ? readEquation(lines) : null;
+  if (equation) return { ...request, tasks: [], equation };
 
-  const [equation, ...otherStatements] = lines.filter(isStatement);
-  const expressions = removeDuplicates(
-    lines.flatMap((line) => (isStatement(line) ? [] : [line])),
-    (line) => formatAscii(line),
-  );
-  const variables = expressions.filter(({ kind }) => kind === 'variable');
-  if (equation) {
-    const isAlone =
-      otherStatements.length === 0 &&
-      operations.length === 0 &&
-      variables.length === expressions.length;
-    return isAlone && equation.kind === 'relation' && equation.operator === '='
-      ? { ...request, tasks: [], equation }
-      : null;
-  }
-  const isKnown = (name: string): boolean => literals.has(name) || name === 'T';
-  if (
-    !expressions.every(
-      (expression) => containsVariable(expression) && getVariables(expression).every(isKnown),
-    )
-  )
-    return null;
-
-  const plain =
-    expressions.length > 0
-      ? variables
-      : [...literals.keys()].reverse().map((name) => createVariable(name));
-  const compound = expressions.filter(({ kind }) => kind !== 'variable');
-  const joined = compound.length === 0 ? joinOperands(plain, arithmetic.keys) : null;
-  if (arithmetic.keys.length > 0 && compound.length === 0 && !joined) return null;
-  if (
-    arithmetic.keys.length > 0 &&
-    compound.length > 0 &&
-    (plain.length > 0 || (compound.length > 1 && arithmetic.keys.join() !== 'product'))
-  )
-    return null;
-  const tasks = createTasks(
-    operations,
-    joined ? [] : plain,
-    (joined ? [joined] : compound).map((expression) => readNotation(expression, literals)),
-  );
+  const tasks = readTasks(lines, named, literals) ?? [];
   // Results for several operands need the operands' names as labels.
-  const isUnlabelled =
-    tasks && tasks.length > Math.max(1, operations.length) && literals.size > names.size;
-  return tasks?.length && tasks.length <= MAX_TASK_COUNT && !isUnlabelled
-    ? { ...request, tasks, equation: null }
-    : null;
+  const isUnlabelled = tasks.length > Math.max(1, operations.length) && literals.size > names.size;
+  return tasks.length === 0 || tasks.length > MAX_TASK_COUNT || isUnlabelled
+    ? null
+    : { ...request, tasks, equation: null };
 }

@@ -38,6 +38,8 @@ export const OPERATION_CLAUSES = {
   direction: compileClause(
     'direction angle|(?<=and (?:the |its )?)direction|direction(?= of)|ángulo de dirección|(?<=y (?:la )?)dirección|方向角|दिशा कोण',
   ),
+  distance: compileClause('distance between (?:the )?vectors|distancia entre los vectores'),
+  cosine: compileClause('cosine of the angle(?: θ)? between|coseno del ángulo entre|夹角的余弦值?'),
   angle: compileClause(
     '(?:measure of the )?angle(?: θ)? (?:between|formed by)|ángulo (?:entre|que forman)|夹角|के बीच का कोण',
   ),
@@ -60,18 +62,23 @@ export const OPERATION_CLAUSES = {
   areInverses: compileClause(
     String.raw`are inverses(?: of (?:each other|one another))?|(?<=(?:that|whether|if) (?:matrix )?[a-z] )is the (?:multiplicative )?inverse of|(?<=^is \S+ )the inverse of|son inversas|互为逆矩阵`,
   ),
+  isSingular: compileClause('(?<!non-?)singular|奇异|अव्युत्क्रमणीय'),
+  isInvertible: compileClause('invertible|non-?singular|是否可逆|व्युत्क्रमणीय'),
   inverse: compileClause('(?:multiplicative )?inverses?|invert|inversa|逆矩阵|逆|व्युत्क्रम|प्रतिलोम'),
   transpose: compileClause('transpose|trans?puesta|traspuesta|转置|परिवर्त'),
   trace: compileClause('trace|traza|迹|अनुरेख'),
   rank: compileClause('rank|rango|秩|जाति'),
+  nullity: compileClause('nullity|nulidad|零度|शून्यता'),
   size: compileClause('dimensions?|size|order|dimensiones|tamaño|阶数|कोटि'),
   kind: compileClause(
     String.raw`(?:(?:upper(?:/| or )lower |upper |lower )?triangular|diagonal|(?:skew[- ])?symmetric)(?:,?(?: and/or| or| and)? (?:(?:upper |lower )?triangular|diagonal|(?:skew[- ])?symmetric|neither|none of these))+`,
   ),
   characteristicPolynomial: compileClause(
-    'characteristic polynomial|polinomio característico|特征多项式|अभिलाक्षणिक बहुपद',
+    'characteristic (?:polynomial|equation(?= and))|polinomio característico|特征多项式|अभिलाक्षणिक बहुपद',
   ),
-  eigenvectors: compileClause('eigen ?vectors?|vectores propios|autovectores|特征向量|आइगेन सदिश'),
+  eigenvectors: compileClause(
+    'eigen ?vectors?|(?:basis for (?:each|the) (?:corresponding )?)?eigenspaces?|vectores propios|autovectores|特征向量|आइगेन सदिश',
+  ),
   eigenvalues: compileClause(
     'eigen ?values?|valores propios|autovalores|特征值|(?:आइगेन|अभिलाक्षणिक)(?: मान|$)',
   ),
@@ -93,6 +100,9 @@ export const ARITHMETIC_CLAUSES = {
   product: compileClause('multiply|products?|multiplication|multiplica|producto|乘积|गुणनफल|गुणा'),
 };
 
+export const EXPANSION_LINE =
+  /(?:along|across|down) (?:the (first|second|third|fourth) (?:row|(column))|(?:row|(column)) ([1-4]))/i;
+
 /** Clauses that introduce the operands, name a method that is used anyway, or allow for no result. */
 export const IGNORED_CLAUSE = compileClause(
   String.raw`(?<=^|[.,:] )(?:an? |the |\d )?(?:(?:row|column|and|diagonal|square) )*(?:matrix|matrices|vectors?)(?: (?:[a-z],?|and|an?|matrix|vectors?|(?:one|1) of its eigen(?:value|vector)s))* (?:is|are) (?:given|defined)(?: below)?`,
@@ -100,10 +110,12 @@ export const IGNORED_CLAUSE = compileClause(
   '(?:if|where|when) (?:it exists|they exist|possible|defined|it is defined)|si existe',
   'if not possible, explain why the operation cannot be performed|indicate if the operation is undefined',
   'or (?:state|show|explain) (?:that|why) (?:it|the matrix) (?:is (?:not invertible|singular|undefined)|does not exist|has no inverse)',
-  'if (?:it is )?not, (?:state|explain) why(?: not)?',
+  String.raw`if (?:(?:it is )?not(?: possible)?|\S+ does not exist), (?:state|explain) why(?: not)?`,
+  'doing the computations by hand|indicating the row operations you are using at each step',
+  EXPANSION_LINE.source,
   String.raw`determinant notation(?= to)|use the formula(?= to)|det ?\([a-z]\) ?= ?(?=det)`,
   '(?:in|with|that has) the (?:same )?direction (?:of|as)|en la (?:misma )?dirección de',
-  '(?:cofactor expansion|(?:expansion|expanding) by (?:minors|cofactors))|along (?:the first row|any row or column(?: you choose)?)',
+  '(?:cofactor expansion|(?:expansion|expanding) by (?:minors|cofactors))|along any row or column(?: you choose)?',
   'function on a graphing utility|or state that the (?:indicated )?operation is undefined',
   'gaussian elimination|(?:elementary )?row operations|(?:their|its) determinants? and adjoints?',
   '(?:and )?(?:show|verify) (?:that )?(?:this|it) is orthogonal to both [a-z] and [a-z]',
@@ -114,7 +126,7 @@ export const IGNORED_CLAUSE = compileClause(
 );
 
 const FILLER_WORDS = createInstruction(
-  `matrix, matrices, vector, vectors, let, suppose, consider, for, where, to, in, into, put, reduce,
+  `matrix, matrices, vector, vectors, when, method, multiple, bring, transform, convert, obtain, let, suppose, consider, for, where, to, in, into, put, reduce,
    perform, operation, operations, its, their, be, are, or, scalar, indicated, requested, on, onto, along,
    square, augmented, pair, pairs, both, an, that, state, show, whether, whether or not, make note,
    corresponding, associated, all, defined, determined, spanned, adjacent sides, quantities, 2 vectors,

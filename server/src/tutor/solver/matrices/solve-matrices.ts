@@ -1,5 +1,7 @@
+import type Fraction from 'fraction.js';
 import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
-import { createRational, createVariable } from '../../math/builders';
+import { createDecimal, createRational, createVariable } from '../../math/builders';
+import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { replaceNodes } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
@@ -11,13 +13,14 @@ import { stackLines } from '../core/stack-lines';
 import { joinAnswers } from '../equations/join-answers';
 import { createArrayAnswer, createTextAnswer } from './answers';
 import { evaluateArrays } from './evaluate-arrays';
-import { getRow, isVector, type Value } from './matrix';
+import { getRow, isVector, mapEntries, type Value } from './matrix';
 import { solveMatrixEquation } from './matrix-equations';
 import { MATRIX_OPERATIONS } from './matrix-operations';
 import { formatWithLiterals } from './read-literals';
-import { readMatrixRequest, type MatrixRequest, type MatrixTask } from './read-request';
+import { readMatrixRequest, type MatrixRequest } from './read-request';
 import type { Operation } from './request-words';
 import { createVectorAnswer, type OperationHandler, type TaskContext } from './task-context';
+import type { MatrixTask } from './tasks';
 import { VECTOR_OPERATIONS } from './vector-operations';
 
 const HANDLERS: Record<Operation, OperationHandler> = {
@@ -71,14 +74,19 @@ function addLabel({ label, answer }: { label: string; answer: Answer }): Answer 
 }
 
 function answerValue(value: Value, context: TaskContext): TaskResult {
+  const write = (entry: Fraction): Expression =>
+    /\d\.\d/.test(context.problem.text) ? createDecimal(entry) : createRational(entry);
   if (value.kind === 'scalar')
     return {
       topicId: 'vectors',
-      answer: createLineAnswer(createRational(value.value), context.problem.learner.language),
+      answer: createLineAnswer(write(value.value), context.problem.learner.language),
     };
   return value.kind === 'vector'
-    ? { topicId: 'vectors', answer: createVectorAnswer(getRow(value.rows, 0), context.problem) }
-    : { topicId: 'matrices', answer: createArrayAnswer('matrix', value.rows) };
+    ? {
+        topicId: 'vectors',
+        answer: createVectorAnswer(getRow(value.rows, 0).map(write), context.problem),
+      }
+    : { topicId: 'matrices', answer: createArrayAnswer('matrix', mapEntries(value.rows, write)) };
 }
 
 function runTask({ operation, operands }: MatrixTask, context: TaskContext): TaskResult | null {

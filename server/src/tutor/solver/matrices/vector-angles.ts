@@ -14,6 +14,7 @@ import { formatText } from '../../math/format-text';
 import { isZero } from '../../math/rational';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import type { Answer } from '../core/answers';
+import { Derivation } from '../core/derivation';
 import type { Problem } from '../core/method';
 import { isWrittenAlike, simplifyLine } from '../symbolic/simplify';
 import { writeAngle } from '../trigonometry/angle';
@@ -66,12 +67,8 @@ function createAngleAnswer(radians: number, { decimalPlaces, sourceText }: Probl
   };
 }
 
-/** Neither vector is the zero vector. */
-export function findAngleBetween(
-  { derivation, problem }: TaskContext,
-  first: Row,
-  second: Row,
-): Answer {
+/** Leaves the cosine as the current line. Neither vector is the zero vector. */
+export function findCosine(derivation: Derivation, first: Row, second: Row): Expression {
   const product = findDotProduct(derivation, first, second);
   const magnitudes = [first, second].map((vector) => findMagnitude(derivation, vector));
   const quotient = createQuotient(createRational(product), createProduct(magnitudes, 'dot'));
@@ -81,7 +78,16 @@ export function findAngleBetween(
     markup: `\\cos\\theta = ${formatTex(quotient)}`,
     text: VECTOR_GEOMETRY_TEXT.findCosine,
   });
-  const cosine = evaluateNumeric(simplifyLine(derivation));
+  return simplifyLine(derivation);
+}
+
+export function findAngleBetween(
+  { derivation, problem }: TaskContext,
+  first: Row,
+  second: Row,
+): Answer {
+  const cosine = evaluateNumeric(findCosine(derivation, first, second));
+  const product = computeDotProduct(first, second);
   // Lagrange's identity gives the squared sine exactly, so the angle is accurate near 0 and π too.
   const squaredArea = computeDotProduct(first, first)
     .mul(computeDotProduct(second, second))

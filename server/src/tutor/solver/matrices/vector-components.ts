@@ -9,14 +9,17 @@ import {
 } from '../../math/builders';
 import { containsNode } from '../../math/tree';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
 import { roundExpression } from '../core/round-line';
 import { parseCapture } from '../core/template';
+import { joinAnswers } from '../equations/join-answers';
 import { simplifyExpression } from '../symbolic/simplify';
 import { addEntrySteps } from './arithmetic';
 import { formatArrayTex, formatSize, getEntry, mapEntries } from './matrix';
 import { GAP, hasOnlyOperands, readOperands } from './read-operands';
 import { createVectorAnswer } from './task-context';
+import { findMagnitude } from './vectors';
 
 const START = /initial point|starts at|\bfrom\b|\btail\b|origen|punto inicial|起点|प्रारंभिक बिंदु/i;
 const END =
@@ -29,6 +32,8 @@ const POINT_WORDS = new RegExp(
   ].join('|'),
   'gi',
 );
+
+const MAGNITUDE_REQUEST = /(?<=component form) and (?:the |its )?(?:magnitude|length)/i;
 
 /** Finds the vector between two points, given as "initial" and "terminal" or as "PQ". */
 export function findVectorFromPoints(problem: Problem): MethodResult | null {
@@ -58,7 +63,13 @@ export function findVectorFromPoints(problem: Problem): MethodResult | null {
     formatSize(start.rows) !== formatSize(end.rows)
   )
     return null;
-  if (!hasOnlyOperands(text.replace(pairText, '').replace(POINT_WORDS, GAP), operands)) return null;
+  if (
+    !hasOnlyOperands(
+      text.replace(pairText, '').replace(MAGNITUDE_REQUEST, GAP).replace(POINT_WORDS, GAP),
+      operands,
+    )
+  )
+    return null;
 
   const derivation = new Derivation(problem.learner);
   const calculations = mapEntries(end.rows, (entry, _row, column) =>
@@ -72,7 +83,13 @@ export function findVectorFromPoints(problem: Problem): MethodResult | null {
     calculations,
     result: { kind: 'vector', rows },
   });
-  return { derivation, topicIds: ['vectors'], answer: createVectorAnswer(rows.flat(), problem) };
+  const answer = createVectorAnswer(rows.flat(), problem);
+  if (!MAGNITUDE_REQUEST.test(text)) return { derivation, topicIds: ['vectors'], answer };
+  const magnitude = createLineAnswer(
+    findMagnitude(derivation, rows.flat()),
+    problem.learner.language,
+  );
+  return { derivation, topicIds: ['vectors'], answer: joinAnswers([answer, magnitude]) };
 }
 
 const COMPONENT_REQUEST =

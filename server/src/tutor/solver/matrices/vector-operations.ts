@@ -11,10 +11,10 @@ import { isZero } from '../../math/rational';
 import { createYesNoAnswer, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { roundExpression } from '../core/round-line';
-import { assertSupported } from '../equations/strategy';
+import { assertSupported, requireValue } from '../equations/strategy';
 import { simplifyLine } from '../symbolic/simplify';
 import { createTextAnswer } from './answers';
-import { scaleArray } from './arithmetic';
+import { addArrays, scaleArray } from './arithmetic';
 import { findDeterminant } from './determinant';
 import {
   areMatricesEqual,
@@ -33,7 +33,7 @@ import {
   type OperationHandler,
   type TaskContext,
 } from './task-context';
-import { findAngleBetween, findDirection } from './vector-angles';
+import { findAngleBetween, findCosine, findDirection } from './vector-angles';
 import { findCrossProduct, findDotProduct, findMagnitude, findUnitVector } from './vectors';
 
 type Vectors = [Row, Row, Row];
@@ -148,6 +148,25 @@ export const VECTOR_OPERATIONS = {
       context,
     ),
   ),
+  distance: createHandler(
+    ['\\left\\|#1 - #2\\right\\|', '‖#1 − #2‖'],
+    null,
+    ([first, second], context) => {
+      const difference = addArrays(
+        context.derivation,
+        { kind: 'vector', rows: [first] },
+        { kind: 'vector', rows: [second] },
+        true,
+      );
+      findMagnitude(context.derivation, requireValue(difference, 'a difference').rows.flat());
+      return createScalarAnswer(context);
+    },
+  ),
+  cosine: createHandler([PAIR[0], 'cos θ'], null, ([first, second], context) => {
+    if (isZeroVector(first) || isZeroVector(second)) return null;
+    findCosine(context.derivation, first, second);
+    return createScalarAnswer(context);
+  }),
   angle: createHandler(PAIR, null, ([first, second], context) =>
     isZeroVector(first) || isZeroVector(second) ? null : findAngleBetween(context, first, second),
   ),

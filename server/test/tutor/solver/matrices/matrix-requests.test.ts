@@ -8,6 +8,13 @@ test.each([
   [`Matrices A and B are given. Find A - 2I. ${PAIR}`, ['[[-1, 2], [0, -1]]']],
   ['subtract [[1,2],[3,4]] from [[5,6],[7,8]]', ['[[4, 4], [4, 4]]']],
   ['Find the trace and the determinant of [[4, 1], [2, 3]]', ['7', '10']],
+  ['Find the nullity of [[1, 2, 3], [2, 4, 6]]', ['2']],
+  ['Is the matrix [[2, 6], [1, 3]] invertible?', ['false']],
+  [
+    'Find the determinant by cofactor expansion along the second column: [[1, 2, 0], [3, 0, 1], [2, 1, 1]]',
+    ['-3'],
+  ],
+  ['[[0.5, 1]] + [[1, 0.25]]', ['[[1.5, 1.25]]']],
   ['Find the rank of [[1, 2, 3], [2, 4, 6]]', ['1']],
   ['Find the dimensions of [[1, 2, 3], [2, 4, 6]]', ['2', '3']],
   ['State whether the matrix is in reduced row echelon form: [[1, 2], [0, 1]]', ['false']],

@@ -3,6 +3,9 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 
 test.each([
   ['u = <1, 4>, v = <2, -1>. Find u + v and 3u - v', ['[3, 3]', '[1, 13]']],
+  ['u = <1, 0, 2>, v = <0, 3, 1>. Find u · v and u × v', ['2', '[-6, -1, 3]']],
+  ['Find the distance between the vectors <1, 1> and <4, 5>', ['5']],
+  ['Find the cosine of the angle between <3, 4> and <0, 2>', ['4/5']],
   ['magnitude and direction of <-2, 2>', ['2*sqrt(2)', '135']],
   ['Find the angle between <1, 0> and <1, 1> in radians', ['pi/4']],
   ['Find the angle between <3, 4> and <1, 0>', ['53.13']],
