@@ -89,4 +89,48 @@ export const ABSOLUTE_INEQUALITY_TEXT = {
       'निरपेक्ष मान एक दूरी है, और दूरी 0 या उससे अधिक होती है।',
     ],
   },
+  removeBars: {
+    en: [
+      'Take the case {condition}',
+      'For {condition}, we know the sign inside each absolute value, so we can remove the bars.',
+      'An absolute value keeps what is inside when that is not negative, and takes its opposite otherwise.',
+    ],
+    es: [
+      'Toma el caso {condition}',
+      'Para {condition} conocemos el signo dentro de cada valor absoluto, así que podemos quitar las barras.',
+      'Un valor absoluto conserva lo de dentro si no es negativo, y toma su opuesto si lo es.',
+    ],
+    zh: [
+      '讨论 {condition} 的情况',
+      '当 {condition} 时，每个绝对值里式子的符号是确定的，可以去掉绝对值符号。',
+      '非负数的绝对值是它本身，负数的绝对值是它的相反数。',
+    ],
+    hi: [
+      'स्थिति {condition} लें',
+      '{condition} के लिए हर निरपेक्ष मान के अंदर का चिह्न पता है, इसलिए रेखाएँ हटा सकते हैं।',
+      'अंदर की राशि ऋणात्मक न हो तो निरपेक्ष मान वही रहता है, वरना उसका उलटा होता है।',
+    ],
+  },
+  keepCase: {
+    en: [
+      'Keep what fits the case',
+      'Only numbers with {condition} count here. That leaves: {result}.',
+      'Outside this interval we removed the bars differently, so this result says nothing there.',
+    ],
+    es: [
+      'Conserva lo que encaja en el caso',
+      'Aquí solo cuentan los números con {condition}. Queda: {result}.',
+      'Fuera de este intervalo las barras se quitan de otra forma, así que este resultado no vale allí.',
+    ],
+    zh: [
+      '保留符合条件的解',
+      '这里只能取满足 {condition} 的数，得到：{result}。',
+      '在这个范围以外，去绝对值的方法不同，所以这个结果不适用。',
+    ],
+    hi: [
+      'स्थिति से मेल खाता हल रखें',
+      'यहाँ केवल {condition} वाली संख्याएँ मान्य हैं। बचता है: {result}।',
+      'इस अंतराल के बाहर रेखाएँ अलग ढंग से हटती हैं, इसलिए यह नतीजा वहाँ लागू नहीं होता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -124,7 +124,10 @@ function isImpliedRestriction(condition: Statement, equation: Relation): boolean
 /** Solves one equation that stands anywhere among the words of a request. */
 export function solveEquationRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
-  if (!request?.hasOnly(EQUATION_KEYWORDS, STATEMENT_OPERANDS)) return null;
+  const choiceKeywords = /\b(?:then|and) solve/i.test(problem.sourceText)
+    ? (['methodChoice'] as const)
+    : [];
+  if (!request?.hasOnly([...EQUATION_KEYWORDS, ...choiceKeywords], STATEMENT_OPERANDS)) return null;
   const [equation, ...conditions] = request.statements;
   if (
     !isEquation(equation) ||

@@ -49,7 +49,7 @@ export function readSentence(sentence: string): Relation | null {
   if (sentence.length > MAX_SENTENCE_LENGTH) return null;
   const active = sentence
     .replace(PASSIVE_OPERATION, '$1 $2 is ')
-    .replace(/^if /, '')
+    .replace(/^if |^the number (?=-?\d)/, '')
     .replace(/number -(?=\d)/g, 'number - ');
   for (const [verb, operator] of VERBS) {
     const parts = active.split(new RegExp(` (?:${verb}) `));

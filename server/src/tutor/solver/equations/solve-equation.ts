@@ -12,6 +12,10 @@ import { createFunctionGraph } from '../core/function-graph';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { runUnlessUnsupported } from '../core/template';
+import {
+  needsAbsoluteValueCases,
+  solveByAbsoluteValueCases,
+} from '../inequalities/absolute-value-cases';
 import { isolateTerm } from '../linear/isolate-term';
 import { getDegree, type Polynomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
@@ -111,6 +115,11 @@ export function solveEquation(
   }
 
   if (!polynomial && solveRationalIdentity(derivation, variable)) return { derivation, topicIds };
+
+  if (!polynomial && needsAbsoluteValueCases(equation)) {
+    solveByAbsoluteValueCases(derivation, variable);
+    return { derivation, topicIds };
+  }
 
   const numberSet = request.numberSet ?? chooseNumberSet(equation, polynomial, variable, learner);
   if (!polynomial && request.numberSet === 'complex') return null;

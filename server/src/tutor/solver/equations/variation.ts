@@ -1,4 +1,3 @@
-import type { Language } from '../../learner';
 import { VARIATION_TEXT } from '../../locales/equations/variation';
 import { createEquation, createProduct, createRational, createVariable } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
@@ -62,11 +61,11 @@ function readFactor(token: ProseToken<Keyword> | undefined): Expression | null {
 /** Reads the clause that names the variation, and returns it with all other tokens. */
 function readVariation(
   tokens: readonly ProseToken<Keyword>[],
-  language: Language,
+  sourceText: string,
 ): { variation: Variation; rest: ProseToken<Keyword>[] } | null {
   const verbIndex = tokens.findIndex((token) => isKeyword(token, 'direct', 'inverse'));
   // Chinese and Hindi name the kind of variation after the factor.
-  const outputIndex = verbIndex - (language === 'zh' || language === 'hi' ? 2 : 1);
+  const outputIndex = verbIndex - (/[正反]比|ानुपाती/.test(sourceText) ? 2 : 1);
   const output = tokens[outputIndex];
   if (output?.kind !== 'variable' || isKeyword(tokens[outputIndex - 1], 'square', 'cube'))
     return null;
@@ -135,7 +134,7 @@ function readCases(
 export function solveVariation(problem: Problem): MethodResult | null {
   const request = VARIATION_WORD.test(problem.sourceText) ? readRequest(problem) : null;
   const { variation, rest = [] } =
-    (request && readVariation(request.tokens, problem.learner.language)) ?? {};
+    (request && readVariation(request.tokens, problem.sourceText)) ?? {};
   if (!request || !variation || variation.direct.length + variation.inverse.length === 0)
     return null;
   const general = writeVariation(variation, createVariable('k'));

@@ -60,7 +60,12 @@ function solveInequalityRequest(problem: Problem): MethodResult | null {
     unknowns.length > 0 ||
     request.hasKeyword('intervalNotation', 'graph');
   if (!line || !isRequested || !unknowns.every((name) => containsVariable(line, name))) return null;
-  return solveInequality(line, problem, request.hasKeyword('intervalNotation'));
+  // The inputs of a function are given as intervals, like its domain.
+  return solveInequality(
+    line,
+    problem,
+    request.hasKeyword('intervalNotation', ...comparisonKeywords),
+  );
 }
 
 export const INEQUALITIES_AREA: Area = {

@@ -34,6 +34,7 @@ import { isolateTerm } from '../linear/isolate-term';
 import { getDegree } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
+import { needsAbsoluteValueCases, solveByAbsoluteValueCases } from './absolute-value-cases';
 import {
   createBound,
   createPointInterval,
@@ -280,6 +281,7 @@ export function findIntervals(derivation: Derivation, variable: string): Interva
     return splitNumberLine([relation.right]);
   getOrderOperator(relation);
   if (hasOneAbsoluteValueTerm(relation)) return solveAbsoluteValue(derivation, variable);
+  if (needsAbsoluteValueCases(relation)) return solveByAbsoluteValueCases(derivation, variable);
   const difference = readDifference(relation);
   if (difference && getDegree(difference) <= 1) return solveLinear(derivation, variable);
   return canUseSignChart(relation, variable)

@@ -3,6 +3,11 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 
 describe('lines', () => {
   test.each([
+    [
+      'Find the equation of the line through (0, 5) parallel to the line through (1, 1) and (2, 4)',
+      'y = 3x + 5',
+    ],
+
     ['Find an equation of the line parallel to the line 2x - y = 5 through (1, 4)', 'y = 2x + 2'],
     [
       'Find the point-slope form and the slope-intercept form of the line with m = 2 through P(3, 1)',
@@ -90,6 +95,11 @@ describe('quadratic functions', () => {
 
 describe('conics', () => {
   test.each([
+    [
+      'Find the equation of the ellipse with foci (2, 1 ± 4) and major axis of length 10',
+      '(x − 2)²/9 + (y − 1)²/25 = 1',
+    ],
+
     [
       'Find the center, vertices and foci of 9x^2 + 25y^2 - 18x = 216',
       'Center: (1, 0); Vertices: (−4, 0), (6, 0); Foci: (−3, 0), (5, 0)',

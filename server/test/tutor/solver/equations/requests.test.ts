@@ -59,8 +59,16 @@ describe('zeros of a function', () => {
   });
 });
 
-describe('discriminants', () => {
+describe('questions about coefficients', () => {
   test.each([
+    ['Find k so that kx^2 - 4kx + 8 = 0 has equal roots', 'k = 2'],
+    [
+      'Write the equation in standard form and identify a, b, and c: 4x = 1 - 3x^2',
+      '3x² + 4x − 1 = 0; a = 3, b = 4, c = −1',
+    ],
+    ['Find the value of c that completes the square: x^2 - 14x + c', '49'],
+    ['Classify the equation by degree: xy + 3 = x', '2 (quadratic)'],
+
     [
       'Find the discriminant of 2x^2 + x - 3 = 0 and state how many real solutions there are.',
       '25; 2 real solutions',
@@ -97,6 +105,8 @@ test.each([
   'Find the positive solution of x^2 = 9',
   'Find the extraneous solution of sqrt(x + 2) = x',
   'Do not solve 2x + 1 = 7',
+  'Solve: (a) x + 1 > 3 (b) x < 7',
+  'Is x^2 + 6x + c a perfect square?',
   'Identify the most appropriate method to use to solve x^2 + 7x + 12 = 0',
   'Solve x^2 = 4, x ≠ 2',
   'Find the real zeros of x^3 - x^2 - 5x + 5, c = 2',

@@ -5,6 +5,9 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 
 describe('on an interval', () => {
   test.each([
+    ['Solve sin(-x) = 1/2 on [0, 2π)', 'x = 7π/6 or x = 11π/6'],
+    ['Solve tan(x) ≥ 1 on [0, π]', '[π/4, π/2)'],
+
     ['Solve 2cos(x) + 1 = 0 on [0, 2π)', 'x = 2π/3 or x = 4π/3'],
     ['Solve tan(2θ) = 1, 0 ≤ θ < π', 'θ = π/8 or θ = 5π/8'],
     ['Solve csc(x) = -2 on [0°, 360°)', 'x = 210° or x = 330°'],
@@ -19,6 +22,8 @@ describe('on an interval', () => {
 
 describe('by an identity', () => {
   test.each([
+    ['Solve sin(2x)cos(x) + cos(2x)sin(x) = 1 on [0, π)', 'x = π/6 or x = 5π/6'],
+
     ['Solve sin(2x) = cos(x) on [0, π]', 'x = π/6 or x = π/2 or x = 5π/6'],
     ['Solve 2cos^2(x) + 3sin(x) = 3 on [0, 2π)', 'x = π/6 or x = π/2 or x = 5π/6'],
     ['Solve sin(x) + cos(x) = 0 on [0, 2π)', 'x = 3π/4 or x = 7π/4'],

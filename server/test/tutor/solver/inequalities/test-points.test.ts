@@ -16,6 +16,17 @@ describe('radicals, powers, logarithms and absolute values', () => {
   });
 });
 
+describe('absolute values by cases', () => {
+  test.each([
+    ['|x - 1| + |x + 2| = 3', '−2 ≤ x ≤ 1'],
+    ['|x - 1| + |x + 2| > 3', 'x < −2 or x > 1'],
+    ['|2x - 4| = 2x - 4', 'x ≥ 2'],
+    ['|x| + |x - 4| = |x - 1| + 6', 'x = −3 or x = 9'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
+
 describe('requests', () => {
   test.each([
     [
@@ -24,7 +35,7 @@ describe('requests', () => {
     ],
     [
       'Given f(x) = (x - 1)/(x + 2), find the values of x that make the function less than or equal to 0',
-      '−2 < x ≤ 1',
+      '(−2, 1]',
     ],
     ['Solve x^2 < 7. Round to one decimal place.', '−2.6 < x < 2.6'],
   ])('%s', (text, expected) => {

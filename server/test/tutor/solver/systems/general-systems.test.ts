@@ -3,6 +3,11 @@ import { getSolution, getSolveResult } from '../solver-helpers';
 
 describe('dependent and rectangular systems', () => {
   test.each([
+    [
+      'Solve the system and give 2 particular solutions: x + 3y = 4; 2x + 6y = 8',
+      'Infinitely many solutions: x = −3y + 4; (4, 0), (1, 1)',
+    ],
+
     ['3x + 6y = 9; x + 2y = 3', 'Infinitely many solutions: x = −2y + 3'],
     [
       'Solve by Gaussian elimination: x + y + z = 4; x - y + 3z = 2; 2x + 4z = 6',

@@ -122,7 +122,11 @@ export function readOperands(piece: string, definitions: Definitions): Operand[]
   const { name, variable, body } = DEFINITION.exec(piece)?.groups ?? {};
   if (name && variable && body && definitions.get(`${name}(${variable})`) === body) {
     const expression = tryParseExpression(body);
-    return expression && [{ kind: 'function', name, variable, body: expression }];
+    const isMisnamed =
+      expression && containsVariable(expression) && !containsVariable(expression, variable);
+    return expression && !isMisnamed
+      ? [{ kind: 'function', name, variable, body: expression }]
+      : null;
   }
   const heads = [...definitions.keys()];
   if (heads.some((head) => piece === head || piece === head.charAt(0))) return [];

@@ -7,6 +7,8 @@ import { prepareText } from './prepare-text';
 import { ProseRequest, type ProseToken } from './prose-request';
 
 const MAX_TEXT_LENGTH = 900;
+/** A learner of any language may copy an exercise from an English book. */
+const ENGLISH_WORD = /\b(?:the|find|solve|of|is|and|with|when)\b/i;
 const LETTER_RUN = /^[a-zñ]+/i;
 const FOLLOWS_OPERATOR =
   /(?:[-+=*/^<>≤≥·×÷√] ?|[\d)_]|\b(?:sin|cos|tan|sec|csc|cot|log|ln)(?:\^\d)? )$/;
@@ -22,7 +24,7 @@ function isOperand(word: string, before: string, after: string, language: Langua
   if (!/^[a-z]{1,2}$/i.test(word)) return word === 'root' && after.startsWith('(');
   if (FOLLOWS_OPERATOR.test(before) || PRECEDES_OPERATOR.test(after)) return true;
   if (word.length === 2) return false;
-  if (/a/i.test(word)) return language === 'en' && !AFTER_ARTICLE.test(after);
+  if (language === 'en') return !(/a/i.test(word) && AFTER_ARTICLE.test(after));
   return (
     language !== 'es' || !/^ \S/.test(after) || /(?:^|para |despeja |de |halla )$/i.test(before)
   );
@@ -73,7 +75,7 @@ export function createTokenReader<Tag extends string>(
   function readRequest({ sourceText, learner }: Problem): ProseRequest<Tag> | null {
     if (sourceText.length > MAX_TEXT_LENGTH) return null;
     const text = prepareText(sourceText);
-    const items = scanText(text, lexicon, learner.language);
+    const items = scanText(text, lexicon, ENGLISH_WORD.test(text) ? 'en' : learner.language);
     const definitions = readDefinitions(items.filter((item) => typeof item === 'string'));
     const tokens: ProseToken<Tag>[] = [];
     for (const item of items) {

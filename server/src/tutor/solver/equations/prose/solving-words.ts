@@ -84,7 +84,7 @@ export const SOLVING_WORDS = {
     `(number|type|types|kind|nature|number and (type|types|kind|nature))[ of][ the][ real| distinct| distinct real] (${ROOTS}|x-intercepts),
      how many[ real| distinct| distinct real] (${ROOTS}|x-intercepts), and what (type|kind), (describe|discuss|comment on) the nature of the ${ROOTS}`,
   ),
-  /** No method allows this: the answer would be the name of a method. */
+  /** The answer would be the name of a method, unless the text goes on with "then solve". */
   methodChoice:
     '(identify|name|state|which|what)[ is][ the][ most appropriate| most convenient| best| easiest] (method|technique), more convenient',
   doNotSolve: '(do not|you do not need to|without)[ actually] (solve|solving)',
