@@ -217,4 +217,40 @@ export const ROOT_OPERATION_TEXT = {
       'दोनों को एक ही राशि से गुणा करने पर भिन्न का मान नहीं बदलता।',
     ],
   },
+  recognizePower: {
+    en: [
+      'Spot a perfect power',
+      'What is under the root equals {power}.',
+      'Multiply the power out to check it.',
+    ],
+    es: [
+      'Reconoce una potencia perfecta',
+      'Lo que hay bajo la raíz es igual a {power}.',
+      'Desarrolla la potencia para comprobarlo.',
+    ],
+    zh: ['认出完全乘方', '根号下的式子等于 {power}。', '把这个乘方展开就可以验证。'],
+    hi: ['पूर्ण घात पहचानें', 'मूल के अंदर का व्यंजक {power} के बराबर है।', 'जाँचने के लिए घात का प्रसार करें।'],
+  },
+  takePositiveBase: {
+    en: [
+      'Take the root',
+      '{base} is positive, so it is the square root of its own square.',
+      'A square root undoes the square of a positive number.',
+    ],
+    es: [
+      'Saca la raíz',
+      '{base} es positivo, así que es la raíz cuadrada de su propio cuadrado.',
+      'La raíz cuadrada deshace el cuadrado de un número positivo.',
+    ],
+    zh: [
+      '开平方',
+      '{base} 是正数，所以它就是自己平方的算术平方根。',
+      '对正数先平方再开平方，得到原来的数。',
+    ],
+    hi: [
+      'वर्गमूल लें',
+      '{base} धनात्मक है, इसलिए यह अपने वर्ग का वर्गमूल है।',
+      'वर्गमूल किसी धनात्मक संख्या के वर्ग को उलट देता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -73,4 +73,80 @@ export const POLAR_TEXT = {
     zh: ['求竖直分量', 'y 等于 r 乘这个角的正弦。', '对于复数，它就是虚部。'],
     hi: ['ऊर्ध्वाधर भाग निकालें', 'y का मान r गुणा कोण की ज्या है।', 'सम्मिश्र संख्या में यह काल्पनिक भाग है।'],
   },
+  multiplyNumbers: {
+    en: [
+      'Multiply in polar form',
+      'We multiply the moduli and add the angles.',
+      'Multiplying by a complex number stretches and turns. Full turns change nothing.',
+    ],
+    es: [
+      'Multiplica en forma polar',
+      'Multiplicamos los módulos y sumamos los ángulos.',
+      'Multiplicar por un número complejo estira y gira. Las vueltas completas no cambian nada.',
+    ],
+    zh: ['用三角形式相乘', '模相乘，辐角相加。', '乘一个复数就是伸缩再旋转。整圈不改变结果。'],
+    hi: [
+      'ध्रुवीय रूप में गुणा करें',
+      'हम मापांकों का गुणा करते हैं और कोण जोड़ते हैं।',
+      'सम्मिश्र संख्या से गुणा करने पर खिंचाव और घुमाव होता है। पूरे चक्कर से कुछ नहीं बदलता।',
+    ],
+  },
+  divideNumbers: {
+    en: [
+      'Divide in polar form',
+      'We divide the moduli and subtract the angles.',
+      'Dividing undoes multiplying, which multiplies the moduli and adds the angles.',
+    ],
+    es: [
+      'Divide en forma polar',
+      'Dividimos los módulos y restamos los ángulos.',
+      'Dividir deshace la multiplicación, que multiplica los módulos y suma los ángulos.',
+    ],
+    zh: ['用三角形式相除', '模相除，辐角相减。', '除法是乘法的逆运算，而乘法是模相乘、辐角相加。'],
+    hi: [
+      'ध्रुवीय रूप में भाग दें',
+      'हम मापांकों का भाग देते हैं और कोण घटाते हैं।',
+      'भाग गुणा को उलटता है, जिसमें मापांकों का गुणा और कोणों का योग होता है।',
+    ],
+  },
+  raiseNumber: {
+    en: [
+      'Use De Moivre’s theorem',
+      'We raise the modulus to the power and multiply the angle by the exponent.',
+      'A power repeats a multiplication, and each one adds the angle again.',
+    ],
+    es: [
+      'Usa el teorema de De Moivre',
+      'Elevamos el módulo a la potencia y multiplicamos el ángulo por el exponente.',
+      'Una potencia repite una multiplicación, y cada una vuelve a sumar el ángulo.',
+    ],
+    zh: ['用棣莫弗定理', '模取乘方，辐角乘以指数。', '乘方是重复相乘，每乘一次就再加一次辐角。'],
+    hi: [
+      'द मॉयवर प्रमेय लगाएँ',
+      'हम मापांक की घात लेते हैं और कोण को घातांक से गुणा करते हैं।',
+      'घात में गुणा दोहराया जाता है, और हर बार कोण फिर जुड़ता है।',
+    ],
+  },
+  listRoots: {
+    en: [
+      'List the roots',
+      'Each root has the modulus {radius}. We add full turns to the angle and divide by {index}.',
+      'The roots are evenly spaced around a circle.',
+    ],
+    es: [
+      'Escribe las raíces',
+      'Cada raíz tiene módulo {radius}. Sumamos vueltas completas al ángulo y dividimos entre {index}.',
+      'Las raíces están igualmente espaciadas en una circunferencia.',
+    ],
+    zh: [
+      '列出所有的根',
+      '每个根的模都是 {radius}。把辐角加上整圈，再除以 {index}。',
+      '这些根均匀分布在一个圆上。',
+    ],
+    hi: [
+      'सभी मूल लिखें',
+      'हर मूल का मापांक {radius} है। हम कोण में पूरे चक्कर जोड़कर {index} से भाग देते हैं।',
+      'मूल एक वृत्त पर बराबर दूरी पर होते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

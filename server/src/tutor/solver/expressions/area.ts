@@ -10,10 +10,13 @@ import { answerFactorQuestion, divideInProse } from '../polynomials/division-que
 import { describePolynomial, TERM_COEFFICIENT_METHOD } from '../polynomials/feature-method';
 import { BOTH_ROOTS_METHOD } from '../radicals/both-roots-method';
 import { COMPLEX_PARTS_METHOD } from '../radicals/complex-parts-method';
-import { ESTIMATION_METHODS } from '../radicals/estimation-methods';
+import { findEnclosingIntegers } from '../radicals/estimation-methods';
 import { RATIONALIZE_NUMERATOR_METHOD } from '../radicals/numerator-method';
+import { OPEN_ROOT_METHOD } from '../radicals/open-root-method';
 import { answerDenominatorProblem } from '../rational-expressions/common-denominator-method';
+import { FACTORIAL_QUOTIENT_METHOD } from '../rational-expressions/factorial-method';
 import { UNDEFINED_VALUES_METHOD } from '../rational-expressions/undefined-values-method';
+import { approximateValue } from './approximation-method';
 import { evaluateGivens } from './evaluate-method';
 import { FORM_METHODS } from './form-methods';
 import { EXPRESSION_GENERATORS } from './generators';
@@ -32,13 +35,16 @@ export const EXPRESSIONS_AREA: Area = {
     RATIONALIZE_NUMERATOR_METHOD,
     BOTH_ROOTS_METHOD,
     COMPLEX_PARTS_METHOD,
+    FACTORIAL_QUOTIENT_METHOD,
     SIMPLIFY_METHOD,
   ],
   textMethods: [
     evaluateGivens,
     SPOKEN_LOGARITHM_METHOD,
     ...SENTENCE_METHODS,
-    ...ESTIMATION_METHODS,
+    approximateValue,
+    findEnclosingIntegers,
+    OPEN_ROOT_METHOD,
     findCommonFactorOrMultiple,
     answerDenominatorProblem,
     divideInProse,

@@ -46,7 +46,7 @@ export const EXPAND = createInstruction(
 
 /** Requests that simplifying fulfils. */
 export const REWRITE = createInstruction(
-  `combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
+  `simplifying, simplifying the terms, combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
    in simple radical form, in simplified radical form, place, using only positive exponents,
    using positive exponents, so that only positive exponents appear,
    with no fractional exponents in the denominator,
@@ -92,7 +92,7 @@ export const COMPLEX_FORM = createInstruction(
    in terms of i, in standard form, imaginary numbers, in the form a + bi, in the form a+bi,
    in rectangular form, of the form a + bi, of the form a+bi, imaginary unit, power of i, powers of i,
    imaginary, complex, in the standard form a + bi, in standard form a + bi, in the form a + ib,
-   in the form a+ib, square root of a negative number, negative number, negative numbers, negative radicands, square roots of negative numbers, in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
+   in the form a+ib, √a negative number, negative number, negative numbers, negative radicands, square roots of negative numbers, in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
    सम्मिश्र संख्या`,
 );
 

@@ -4,6 +4,7 @@ import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { containsNode, getChildren, isStatement, replaceNodes } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { OPERATION_INSTRUCTIONS, SIMPLIFY } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
@@ -63,7 +64,7 @@ function simplifyNumericPowers(problem: LineProblem): MethodResult | null {
   if (!derivation.steps.some(({ topicId }) => topicId === 'exponent-rules')) return null;
   applyRules(derivation, [removeNegativeExponents]);
 
-  const value = getExactValue(line);
+  const value = getExactValue(getCurrentExpression(derivation));
   const isSmall =
     value !== null && value.n <= MAX_EVALUATED_POWER && value.d <= MAX_EVALUATED_POWER;
   if (isSmall || ![SIMPLIFY, REWRITE].some(hasInstruction))

@@ -17,6 +17,7 @@ import { joinPrimeBases } from '../polynomials/prime-bases';
 import { EXPANSION_RULES, MONOMIAL_RULES } from '../polynomials/rules';
 import { hasVariableExponent, replaceExponentials } from '../polynomials/variable-change';
 import { writeNumericPowerAsRoot } from '../radicals/notation';
+import { denestSquareRoot, recognizePolynomialPower } from '../radicals/perfect-powers';
 import { containsRoot, isImaginaryUnit } from '../radicals/radicand';
 import {
   divideMixedRoots,
@@ -121,7 +122,13 @@ function applySimplificationRules(
     ...createRadicalRules(isNonNegative),
     ...(isComplex(start) ? [] : [splitMagnitude]),
     ...(containsRoot(start)
-      ? [createRadicandFactoringRule(isNonNegative), mergeNestedRoots, multiplyMixedRoots]
+      ? [
+          createRadicandFactoringRule(isNonNegative),
+          recognizePolynomialPower,
+          denestSquareRoot,
+          mergeNestedRoots,
+          multiplyMixedRoots,
+        ]
       : []),
   ].filter((rule) => !keepsBrackets || !EXPANSION_RULES.includes(rule));
   const rules = [
@@ -155,7 +162,8 @@ function simplifyByVariableChange(derivation: Derivation): boolean {
   applySimplificationRules(work, [], false);
   const countSums = (line: Line): number =>
     getNodes(line).filter(({ kind }) => kind === 'sum').length;
-  if (countSums(work.line) >= countSums(change.expression)) return false;
+  const addsFraction = work.line.kind === 'quotient' && start.kind !== 'quotient';
+  if (addsFraction || countSums(work.line) >= countSums(change.expression)) return false;
   change.addIntroduction(derivation);
   for (const step of work.steps) derivation.addStep(step);
   change.addRestoration(derivation);

@@ -18,6 +18,7 @@ import { addRuleSteps } from '../polynomials/add-steps';
 import { readPolynomial } from '../polynomials/polynomial-tree';
 import { groupPowers } from '../polynomials/powers';
 import { explainNonRealRoot } from '../radicals/non-real-root';
+import { hasOpenRoot } from '../radicals/open-root-method';
 import { isImaginaryUnit } from '../radicals/radicand';
 import { createClearingSteps } from '../rational-expressions/add-fractions';
 import { findExclusions } from '../rational-expressions/excluded-values';
@@ -138,6 +139,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   if ([SPANISH_CONJUNCTION, PREPOSITION, PART_LABEL].some((pattern) => pattern.test(problem.text)))
     return null;
   if (lacksBrackets(line, problem)) throw createAmbiguityError('x + 1 ÷ x - 2');
+  if (hasOpenRoot(problem.text)) throw createAmbiguityError('√x^2 + 1');
   const isComplexRequested =
     problem.hasInstruction(COMPLEX_FORM) || containsNode(line, isImaginaryUnit);
   if (isNonRealRoot(removeSign(line)) && !isComplexRequested)

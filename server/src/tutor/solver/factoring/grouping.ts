@@ -13,7 +13,7 @@ import {
   type Monomial,
   type Polynomial,
 } from '../polynomials/polynomial';
-import { writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
+import { writePolynomial } from '../polynomials/polynomial-tree';
 import { listPartitions, negateMonomial, writeFactors, type Split } from './technique';
 
 const MAX_GROUPED_TERM_COUNT = 6;

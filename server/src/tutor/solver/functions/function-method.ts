@@ -13,6 +13,7 @@ import { answerDomain, answerPiecewiseDomain } from './domain';
 import { joinFindings, type Finding, type Question, type Subject } from './finding';
 import { findTargetValues } from './function-values';
 import { answerInverse, answerInverseValue, decideInverses } from './inverse';
+import { decideOneToOne } from './one-to-one';
 import { extractPiecewiseFunctions } from './pieces';
 import {
   DOMAIN,
@@ -22,12 +23,14 @@ import {
   QUESTION_WORDS,
 } from './questions';
 import { answerRate, AVERAGE_RATE, DIFFERENCE_QUOTIENT, extractInterval } from './rates';
+import { answerSignChange, INTERMEDIATE_VALUE, ZERO_CLAIM } from './sign-change';
 
 const FUNCTION_CUE =
   /[a-z] ?\([a-zθ](?:, ?[a-z])*\) ?=|= ?\{|domain|domini|range|invers|asym|asint|real number|rate of|amplitud|period|shift|周期|振幅|आयाम|आवर्त|定义域|值域|反函数|渐近线|प्रा[ंन]|प्रतिलोम|परिसर/i;
 const INVERSE_CALL = /^([a-z])\^\(?-1\)?(?: ?\((.+)\))?$/i;
 const NUMBER_PARITY = /(?:even|odd) (?:number|integer|value)|such that/i;
 const YES_NO_CUE = /\b(?:whether|if|are|is|verify|show|son)\b|是否|क्या/i;
+const ONE_TO_ONE_QUESTION = /\b(?:whether|if|is)\b.*(?:1|one)-to-(?:1|one)(?! function [a-z]\b)/i;
 const DECISION_CUE = /whether|decide|classify|verify|show that|for (?:which|what)/i;
 /** In a list of calls, a line break may have become a space. */
 const ADJACENT_CALLS = /(?<=\)) (?=\d* ?[a-z] ?\(|\()/i;
@@ -39,6 +42,8 @@ const readProse = createProseReader([
   STATE_EXCLUSIONS,
   AVERAGE_RATE,
   DIFFERENCE_QUOTIENT,
+  INTERMEDIATE_VALUE,
+  ZERO_CLAIM,
   ...FUNCTION_QUESTIONS.map(({ instruction }) => instruction),
 ]);
 
@@ -178,6 +183,10 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
     questions.every((question) => question.instruction === instruction);
   const inverseCall = targets.length === 1 ? INVERSE_CALL.exec(targets[0] ?? '') : null;
   if (inverseCall) return isOnly(INVERSE) ? answerInverseCall(request, inverseCall) : null;
+  if ([INTERMEDIATE_VALUE, ZERO_CLAIM].some(prose.hasInstruction)) {
+    const subject = questions.length === 0 ? readSubject(request) : null;
+    return subject && interval && answerSignChange(derivation, subject, interval, problem);
+  }
   if (
     interval ||
     prose.hasInstruction(AVERAGE_RATE) ||
@@ -191,6 +200,10 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
     return givens.functions.size > 0 && isOnly(DOMAIN)
       ? answerDomainRequest(request, FUNCTION_QUESTIONS.slice(0, 1))
       : null;
+  if (questions.length === 0 && ONE_TO_ONE_QUESTION.test(problem.sourceText)) {
+    const subject = readSubject(request);
+    return subject && decideOneToOne(derivation, subject);
+  }
   if (questions.length === 0)
     return DECISION_CUE.test(problem.sourceText) ? null : answerValues(request);
   if (isOnly(DOMAIN)) return answerDomainRequest(request, questions);

@@ -1,9 +1,11 @@
 import { FEATURE_WORDS } from '../../locales/functions/features';
+import { MAPPING_WORDS } from '../../locales/functions/mappings';
 import { createInstruction } from '../core/phrases';
 import { answerHoles, answerVerticalAsymptotes, createEndAsymptoteSearch } from './asymptotes';
 import { answerDomain } from './domain';
 import type { Question } from './finding';
 import { answerInverse } from './inverse';
+import { answerMonotonicity } from './monotonicity';
 import { answerParity } from './parity';
 import { answerRange } from './range';
 import { WAVE_QUESTIONS } from './waves';
@@ -60,6 +62,13 @@ export const FUNCTION_QUESTIONS: readonly Question[] = [
     ),
     label: FEATURE_WORDS.holes,
     findAnswer: answerHoles,
+  },
+  {
+    instruction: createInstruction(
+      'increasing or decreasing, decreasing or increasing, creciente o decreciente, 单调性, वर्धमान या ह्रासमान',
+    ),
+    label: MAPPING_WORDS.direction,
+    findAnswer: answerMonotonicity,
   },
   ...WAVE_QUESTIONS,
 ];

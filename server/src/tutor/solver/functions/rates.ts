@@ -20,31 +20,44 @@ export const AVERAGE_RATE = createInstruction(
    在区间, 上的, परिवर्तन की औसत दर, अंतराल`,
 );
 
-const RATE_CUE = /rates? of change|tasa de|平均变化率|औसत दर/i;
+const INTERVAL_CUE =
+  /rates? of change|intermediate value|valor intermedio|tasa de|平均变化率|औसत दर/i;
 const END = String.raw`(?:[a-z](?:_\d)? ?= ?)?(-?[\w.π]*[\wπ](?:/\d+| ?\+ ?h)?|-?\(-?\d+/\d+\))`;
 const INTERVAL = new RegExp(
   String.raw`\[([^,[\]]+),([^,[\]]+)\]|(?:as [a-z] (?:changes|varies|goes) )?\b(?:from|between|entre|desde) ${END} (?:to|and|y|hasta) ${END}`,
   'i',
 );
 
-/** Takes the interval, "[1, 4]" or "from x = 1 to x = 4", out of a question about a rate. */
+/** Takes the interval, "[1, 4]" or "from x = 1 to x = 4", out of a question about a rate or a sign change. */
 export function extractInterval(text: string): {
   remainder: string;
   interval: [start: string, end: string] | null;
 } {
-  const match = RATE_CUE.test(text) ? INTERVAL.exec(text) : null;
+  const match = INTERVAL_CUE.test(text) ? INTERVAL.exec(text) : null;
   const [start, end] = match?.slice(1).filter(Boolean) ?? [];
   if (!match || !start || !end) return { remainder: text, interval: null };
   return { remainder: text.replace(match[0], ';'), interval: [start.trim(), end.trim()] };
 }
 
+export function createGivens({ name, variable, expression, restriction }: Subject): Givens {
+  return {
+    functions: new Map([
+      [name, { parameters: [variable], pieces: [{ body: expression, condition: restriction }] }],
+    ]),
+    values: new Map(),
+    formulas: new Map(),
+    targets: [],
+  };
+}
+
 /** Finds the average rate of change over `interval`, or without one the difference quotient. */
 export function answerRate(
   derivation: Derivation,
-  { name, variable, expression, restriction }: Subject,
+  subject: Subject,
   interval: [start: string, end: string] | null,
   problem: Problem,
 ): Answer | null {
+  const { name, variable } = subject;
   const [startText, endText] = interval ?? [variable, `${variable} + h`];
   const [start, end] = [parseCapture(startText), parseCapture(endText)];
   const changeTex = interval ? formatTex(createDifference(end, start)) : 'h';
@@ -55,15 +68,7 @@ export function answerRate(
       : FUNCTION_VALUE_TEXT.writeDifferenceQuotient,
     parameters: { name, start, end },
   });
-  const givens: Givens = {
-    functions: new Map([
-      [name, { parameters: [variable], pieces: [{ body: expression, condition: restriction }] }],
-    ]),
-    values: new Map(),
-    formulas: new Map(),
-    targets: [],
-  };
   const change = interval ? `(${endText} - (${startText}))` : 'h';
   const target = `(${name}(${endText}) - ${name}(${startText}))/${change}`;
-  return findTargetValues(derivation, [target], givens, problem)[0] ?? null;
+  return findTargetValues(derivation, [target], createGivens(subject), problem)[0] ?? null;
 }

@@ -53,7 +53,7 @@ export const LOGARITHM_WORDS = createInstruction(
 );
 const EXPAND_LOGARITHM = createInstruction(
   `as a sum, as a difference, as a sum or difference, or product of logs, and/or product of logarithms,
-   as a sum of logarithms, simpler logarithms, simpler logs, sums and differences, sum or difference,
+   as a sum of logarithms, simpler logarithms, simpler logs, in terms of simpler logarithms, sums and differences, sum or difference,
    sum and difference, in terms of logarithms, powers as factors, and/or, into a sum,
    as a product, as a difference of logarithms, as a product of logarithms`,
 );

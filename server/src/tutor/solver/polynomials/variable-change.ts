@@ -1,12 +1,6 @@
 import Fraction from 'fraction.js';
 import { VARIABLE_CHANGE_TEXT } from '../../locales/polynomials/variable-change';
-import {
-  createEquation,
-  createPower,
-  createProduct,
-  createRational,
-  createVariable,
-} from '../../math/builders';
+import { createPower, createProduct, createRational, createVariable } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';

@@ -5,18 +5,13 @@ import { createPower, createRational } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, LogarithmNode } from '../../math/expression';
 import { getFloorRoot } from '../../math/rational';
-import { containsVariable } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { Derivation } from '../core/derivation';
-import { createLineAnswer } from '../core/draft-solution';
-import type { MethodResult, Problem, TextMethod } from '../core/method';
+import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 import { createProseReader, getOnlyFragment, getProseText } from '../core/read-prose';
-import { roundLine } from '../core/round-line';
-import { extractRoundingRequest } from '../core/rounding-request';
-import { createTemplateMethod, parseCapture } from '../core/template';
-import { isAlgebraic } from '../expressions/simplify-expression';
+import { parseCapture } from '../core/template';
 import { getExactLogarithm } from '../logarithms/exact-logarithm';
 import { isLogarithm } from '../logarithms/rules';
 import { writePower } from '../polynomials/polynomial-tree';
@@ -32,27 +27,6 @@ const readEstimationProse = createProseReader([
      square root, square roots, cube root, cube roots, logarithm, está, 估计`,
   ),
 ]);
-
-/** "Approximate √17 to two decimal places". */
-const approximateValue = createTemplateMethod(
-  [
-    '(?:(?:use a calculator to )?(?:approximate|estimate|round|evaluate) )?(?:y\\s?=\\s?)?{value} (?<precision>(?:correct )?to .+?)(?: using a calculator)?',
-  ],
-  ({ value, precision }, problem) => {
-    const { remainder, decimalPlaces } = extractRoundingRequest(`round ${precision}`);
-    if (decimalPlaces === null || remainder.trim()) return null;
-    const expression = parseCapture(value);
-    if (containsVariable(expression) || getExactValue(expression) || !isAlgebraic(expression))
-      return null;
-    const derivation = new Derivation(problem.learner, expression);
-    roundLine(derivation, decimalPlaces);
-    const answer = {
-      ...createLineAnswer(derivation.line, problem.learner.language),
-      isRounded: true,
-    };
-    return { derivation, topicIds: ['roots'], answer };
-  },
-);
 
 function bracketRoot(root: Expression, learner: Learner): MethodResult | null {
   const radicand = root.kind === 'root' ? readNumeral(root.radicand) : null;
@@ -114,7 +88,7 @@ function bracketLogarithm(logarithm: LogarithmNode, learner: Learner): MethodRes
 }
 
 /** "Between which two consecutive whole numbers does √70 lie?" */
-function findEnclosingIntegers(problem: Problem): MethodResult | null {
+export function findEnclosingIntegers(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   if (!BETWEEN_INTEGERS.test(text)) return null;
   // Normalization writes the words "square root" before a radical as a second radical sign.
@@ -124,5 +98,3 @@ function findEnclosingIntegers(problem: Problem): MethodResult | null {
     ? bracketLogarithm(value, problem.learner)
     : bracketRoot(value, problem.learner);
 }
-
-export const ESTIMATION_METHODS: readonly TextMethod[] = [approximateValue, findEnclosingIntegers];

@@ -44,7 +44,8 @@ function multiplyBoth(
 }
 
 function isPolynomialPower({ base }: IntegerPower): boolean {
-  return base.kind === 'constant' || readPolynomial(base) !== null;
+  const operand = base.kind === 'call' && base.name === 'abs' ? base.argument : base;
+  return operand.kind === 'constant' || readPolynomial(operand) !== null;
 }
 
 /** 1/√2 becomes (1·√2)/(√2·√2), and 1/i becomes (1·i)/(i·i). */

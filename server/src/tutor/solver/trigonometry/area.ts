@@ -1,10 +1,12 @@
 import type { Area } from '../core/method';
 import type { Random } from '../core/random';
+import { findAnglePosition, findCofunction } from './angle-position';
 import { ANGLE_METHODS, findCoterminalAngles } from './convert-angle';
 import { TRIGONOMETRY_METHOD } from './evaluate-trigonometry';
 import { IDENTITY_METHOD } from './identity-method';
 import { convertMinutesAndSeconds } from './minutes-and-seconds';
 import { convertPolarForm } from './polar-forms';
+import { computeInPolarForm } from './polar-operations';
 import { findRelatedValues } from './related-values';
 
 function generateSpecialValue(random: Random): string {
@@ -19,7 +21,10 @@ export const TRIGONOMETRY_AREA: Area = {
     findCoterminalAngles,
     convertMinutesAndSeconds,
     convertPolarForm,
+    computeInPolarForm,
     findRelatedValues,
+    findAnglePosition,
+    findCofunction,
   ],
   generators: { trigonometry: generateSpecialValue },
 };

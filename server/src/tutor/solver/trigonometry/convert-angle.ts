@@ -51,7 +51,7 @@ const ANGLE_WORDS = createInstruction(
    from degrees, from radians, from degree measure, from radian measure, rewrite, convierte,
    convertir, pasa, ángulo, बदलिए, बदलो, बदलें, कोण`,
 );
-const REFERENCE_ANGLE = createInstruction(
+export const REFERENCE_ANGLE = createInstruction(
   'reference angle, reference angle for, ángulo de referencia, 参考角, 的参考角, संदर्भ कोण',
 );
 
@@ -111,7 +111,7 @@ function convertAngle(problem: LineProblem): MethodResult | null {
   return { derivation, topicIds: ['trigonometry'], unit: unit === 'degrees' ? '°' : 'rad' };
 }
 
-function addCoterminalStep(derivation: Derivation, angle: Angle): Angle {
+export function addCoterminalStep(derivation: Derivation, angle: Angle): Angle {
   const coterminal = getCoterminalAngle(angle);
   if (coterminal.degrees.equals(angle.degrees)) return angle;
   const turns = writeAngle({ ...angle, degrees: coterminal.degrees.sub(angle.degrees) });

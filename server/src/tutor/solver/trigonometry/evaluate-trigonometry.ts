@@ -43,6 +43,7 @@ export const TRIGONOMETRY_WORDS = createInstruction(
    angle, angles, special angles, special triangles,
    ratio, ratios, sum, difference, half angle, half-angle, double angle, double-angle, addition, subtraction,
    quotient, reciprocal, even/odd, cofunction, approximate, undefined, your calculator, radians or degrees,
+   angle measurement mode, mode,
    准确值, 精确值, 三角函数, यथार्थ, सटीक`,
 );
 

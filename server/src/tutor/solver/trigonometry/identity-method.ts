@@ -20,6 +20,7 @@ import { simplifyLine } from '../symbolic/simplify';
 import { createRatio, isTrigonometricCall } from '../symbolic/special-angles';
 import { hasTrigonometry, TRIGONOMETRY_WORDS } from './evaluate-trigonometry';
 import { createSineAndCosine, isInverseCall, reflectAngle } from './formula-rules';
+import { reducePowers } from './power-reduction';
 import {
   convertProductToSum,
   convertSumToProduct,
@@ -37,10 +38,10 @@ import {
 } from './sine-cosine-fraction';
 
 const AS_SUM = createInstruction(
-  'as a sum, as a sum or difference, product-to-sum, product to sum, como suma, 积化和差, योग के रूप में',
+  'as a sum, product to a sum, as a sum or difference, product-to-sum, product to sum, como suma, 积化和差, योग के रूप में',
 );
 const AS_PRODUCT = createInstruction(
-  'as a product, sum-to-product, sum to product, como producto, 和差化积, गुणनफल के रूप में',
+  'as a product, sum to a product, sum-to-product, sum to product, como producto, 和差化积, गुणनफल के रूप में',
 );
 const AS_ONE_FUNCTION = createInstruction(
   `as a single function, as a single trigonometric function, single trigonometric function,
@@ -48,11 +49,15 @@ const AS_ONE_FUNCTION = createInstruction(
 );
 const AS_ALGEBRAIC = createInstruction(
   `in terms of x, algebraic expression, algebraic expressions, algebraic expressions of x,
-   algebraic expression in x, algebraic function of x, reference triangle, right triangle, en términos de x`,
+   algebraic expression in x, algebraic function of x, algebraic form, reference triangle, right triangle, en términos de x`,
 );
-const EXPAND = createInstruction('expand, desarrolla, 展开, प्रसार');
+const EXPAND = createInstruction('expand, in terms of sin x and cos x, desarrolla, 展开, प्रसार');
+const REDUCE_POWERS = createInstruction(
+  `power-reducing, power reducing, power-reduction, power reduction, reduce the power, reduce the powers, lowering powers,
+   exponent no higher than 1, first power of the cosine, first power of cosine, 降幂`,
+);
 const IDENTITY_WORDS = createInstruction(
-  `fundamental, pythagorean, sum or difference, sum, difference, product, simplify to one, rewrite, of two functions, leave in terms of sine and cosine, identidades,
+  `fundamental, pythagorean, sum or difference, sum, difference, product, simplify to one, rewrite, change, of two functions, leave in terms of sine and cosine, identidades,
    fundamentales, 恒等式, सर्वसमिकाओं`,
 );
 /** A result with more terms, above and below the bar together, is not a simplification. */
@@ -117,6 +122,7 @@ function rewriteLine(derivation: Derivation, { hasInstruction }: LineProblem): b
     addRuleSteps(derivation, steps || []);
     return derivation.steps.length > 0;
   }
+  if (hasInstruction(REDUCE_POWERS)) return reducePowers(derivation);
   if (!containsVariable(line))
     return hasInstruction(AS_ONE_FUNCTION) && applyFirstRule(derivation, [joinAngles]);
   if (containsNode(line, isInverseCall)) {
@@ -140,6 +146,7 @@ export const IDENTITY_METHOD: LineMethod = {
     AS_ONE_FUNCTION,
     AS_ALGEBRAIC,
     EXPAND,
+    REDUCE_POWERS,
     IDENTITY_WORDS,
     TRIGONOMETRY_WORDS,
   ],

@@ -35,8 +35,8 @@ const RECTANGULAR =
   '(?:rectangular|cartesian|standard|rectangulares|cartesianas|binomica|直角坐标|代数形式|कार्तीय)';
 const TARGET_PREPOSITION =
   '(?:\\b(?:to|into|in|find|a|en) (?:the |a |its |forma |coordenadas )?|化[为成])';
-const TO_POLAR = new RegExp(`${TARGET_PREPOSITION}${POLAR}|${POLAR} (?:रूप|निर्देशांक) में`, 'i');
-const TO_RECTANGULAR = new RegExp(
+export const TO_POLAR = new RegExp(`${TARGET_PREPOSITION}${POLAR}|${POLAR} (?:रूप|निर्देशांक) में`, 'i');
+export const TO_RECTANGULAR = new RegExp(
   `${TARGET_PREPOSITION}${RECTANGULAR}|${RECTANGULAR} (?:रूप|निर्देशांक) में`,
   'i',
 );
@@ -45,14 +45,14 @@ const DEFAULT_RANGES = /r ?[≥>] ?0|0°? ?≤ ?θ ?< ?(?:2π|360°)/g;
 const CIS_FORM = /^(.*?) ?\*? ?cis ?(.+)$/;
 const TRIGONOMETRIC_FORM = /^(.*?) ?[([] ?cos ?(.+?) ?\+ ?i ?\*? ?(?:sin|sen) ?\2 ?[)\]]$/;
 
-const readProse = createProseReader([
-  createInstruction(
-    `polar, trigonometric, rectangular, cartesian, standard, coordinate, coordinates, point, points,
+export const POLAR_WORDS = createInstruction(
+  `polar, trigonometric, rectangular, cartesian, standard, coordinate, coordinates, point, points,
      representation, complex, convert, change, whatever, degrees, radians, polares, rectangulares,
      cartesianas, binómica, coordenadas, punto, número complejo, convierte, 极坐标, 直角坐标, 三角形式,
      代数形式, 化为, 化成, 复数, 点, ध्रुवीय, कार्तीय, रूप, निर्देशांक, में, बदलिए`,
-  ),
-]);
+);
+
+const readProse = createProseReader([POLAR_WORDS]);
 
 function addValue(
   derivation: Derivation,
@@ -66,7 +66,7 @@ function addValue(
   return getCurrentExpression(derivation);
 }
 
-function convertToRectangular(
+export function convertToRectangular(
   derivation: Derivation,
   [radius, angle]: Pair,
   problem: Problem,
@@ -102,7 +102,11 @@ function writeDirection([x, y]: Pair): Expression {
   );
 }
 
-function convertToPolar(derivation: Derivation, [x, y]: Pair, isInDegrees: boolean): Pair | null {
+export function convertToPolar(
+  derivation: Derivation,
+  [x, y]: Pair,
+  isInDegrees: boolean,
+): Pair | null {
   const line = createRoot(createSum([writePower(x, 2), writePower(y, 2)]));
   derivation.addStep({
     line,
@@ -136,7 +140,7 @@ function createPointAnswer(point: Pair, { learner }: Problem): Answer {
   return { values, text: `(${text})`, markup: `\\left(${markup}\\right)` };
 }
 
-function writeComplexNumber(real: Expression, imaginary: Expression): Expression {
+export function writeComplexNumber(real: Expression, imaginary: Expression): Expression {
   const [unit, magnitude] = [createConstant('i'), removeSign(imaginary)];
   const term = copySign(
     imaginary,
@@ -146,6 +150,14 @@ function writeComplexNumber(real: Expression, imaginary: Expression): Expression
     ...(isNumber(real, 0) ? [] : [real]),
     ...(isNumber(imaginary, 0) ? [] : [term]),
   ]);
+}
+
+export function writePolarNumber([radius, angle]: Pair): Expression {
+  const direction = createSum([
+    createCall('cos', angle),
+    createProduct([createConstant('i'), createCall('sin', angle)]),
+  ]);
+  return isNumber(radius, 1) ? direction : createProduct([radius, direction]);
 }
 
 function answerRectangular(
@@ -178,15 +190,7 @@ function answerPolar(derivation: Derivation, fragment: string, problem: Problem)
     /degree|360°|grados/i.test(problem.sourceText),
   );
   if (!polar || point) return polar && createPointAnswer(polar, problem);
-  const [radius, angle] = polar;
-  const direction = createSum([
-    createCall('cos', angle),
-    createProduct([createConstant('i'), createCall('sin', angle)]),
-  ]);
-  return createLineAnswer(
-    isNumber(radius, 1) ? direction : createProduct([radius, direction]),
-    problem.learner.language,
-  );
+  return createLineAnswer(writePolarNumber(polar), problem.learner.language);
 }
 
 /** Converts a point or a complex number between its rectangular and its polar form. */

@@ -41,7 +41,7 @@ import {
 import { TRIGONOMETRY_RULES } from './rules';
 
 const TOLERANCE = 1e-9;
-const FUNCTION_NAMES: Record<TrigonometricName, Instruction> = {
+export const FUNCTION_NAMES: Record<TrigonometricName, Instruction> = {
   sin: createInstruction('sine, seno, 正弦, ज्या'),
   cos: createInstruction('cosine, coseno, 余弦, कोज्या'),
   tan: createInstruction('tangent, tangente, 正切, स्पर्शज्या'),
@@ -55,7 +55,7 @@ const ALL_FUNCTIONS = createInstruction(
 const TERMINAL_SIDE = createInstruction('terminal side, lado terminal, 终边, अंतिम भुजा');
 const ANGLE_PHRASES = createInstruction(
   `lies, terminates, information, standard position, passes through, point, interval, without solving,
-   know, assume, está, razones, trigonométricas, ángulo, pasa por, punto, 是, 角, 经过点, 值, कोण, में, अनुपात`,
+   know, assume, developed, throughout, está, razones, trigonométricas, ángulo, pasa por, punto, 是, 角, 经过点, 值, कोण, में, अनुपात`,
 );
 const QUADRANT_NAMES = [
   'i|1|first|primer|一|पहले',
@@ -93,7 +93,7 @@ function readQuadrant([, ...captures]: RegExpExecArray): number {
 }
 
 /** Lists the functions that the words name, as calls on `angle`. */
-function listNamedTargets(
+export function listNamedTargets(
   { hasInstruction }: Prose,
   angle: Expression,
   givenName?: string,
@@ -155,14 +155,14 @@ function addGivenValue(derivation: Derivation, target: Expression, angles: Given
   simplifyLine(derivation);
 }
 
-function findValues(
+export function listValueFindings(
   targets: Expression[],
   angles: GivenAngle[],
   derivation: Derivation,
   { learner, decimalPlaces }: Problem,
-): MethodResult {
+): Finding[] {
   const scope = createScope(angles);
-  const findings = targets.map((target): Finding => {
+  return targets.map((target): Finding => {
     const label = formatText(target);
     // At a pole, the rounding error of the angle leaves a huge value.
     if (!(Math.abs(evaluateNumeric(target, scope)) < 1 / TOLERANCE)) {
@@ -190,6 +190,15 @@ function findValues(
       throw new MathError('unsupported', 'A value has no exact form');
     return { label, ...createLineAnswer(derivation.line, learner.language), isRounded: true };
   });
+}
+
+function findValues(
+  targets: Expression[],
+  angles: GivenAngle[],
+  derivation: Derivation,
+  problem: Problem,
+): MethodResult {
+  const findings = listValueFindings(targets, angles, derivation, problem);
   return { derivation, topicIds: ['trigonometry'], answer: joinFindings(findings, ' = ') };
 }
 
@@ -202,14 +211,26 @@ function chooseAngles(
   const ratios = statements.flatMap((statement) => readGivenRatio(statement) ?? []);
   const conditions = statements.filter((statement) => !readGivenRatio(statement));
   const names = ratios.map(({ angleName }) => angleName);
-  const hasQuadrants = quadrants.length === ratios.length;
+  const boundedNames = conditions.flatMap(getVariables);
+  // With fewer quadrants than ratios, they belong to the angles that have no other condition.
+  const quadrantNames =
+    quadrants.length === names.length
+      ? names
+      : names.filter((name) => !boundedNames.includes(name));
+  const hasQuadrants = quadrants.length === quadrantNames.length;
   const isKnown = [...conditions, ...targets]
     .flatMap(getVariables)
     .every((name) => names.includes(name));
   if (!isKnown || new Set(names).size < names.length || (quadrants.length > 0 && !hasQuadrants))
     return null;
   const choices = ratios
-    .map((ratio, index) => listMatchingAngles(ratio, conditions, quadrants[index] ?? null))
+    .map((ratio) =>
+      listMatchingAngles(
+        ratio,
+        conditions,
+        quadrants[quadrantNames.indexOf(ratio.angleName)] ?? null,
+      ),
+    )
     .reduce<GivenAngle[][]>(
       (lists, matches) => lists.flatMap((list) => matches.map((angle) => [...list, angle])),
       [[]],

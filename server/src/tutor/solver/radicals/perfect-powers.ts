@@ -1,0 +1,83 @@
+import { ROOT_OPERATION_TEXT } from '../../locales/radicals/root-operations';
+import { createDifference, createRational, createRoot, createSum } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { getExactRoot } from '../../math/rational';
+import { containsVariable } from '../../math/tree';
+import type { RuleSteps } from '../core/rewrite';
+import { splitTerm } from '../core/term';
+import { dividePolynomials } from '../polynomials/divisibility';
+import {
+  addPolynomials,
+  createMonomial,
+  raisePolynomial,
+  scalePolynomial,
+  subtractPolynomials,
+  type Polynomial,
+} from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
+import { isRoot } from './radicand';
+
+const MAX_ROOT_TERM_COUNT = 6;
+
+/** Returns the polynomial whose `index`th power is `polynomial`, or null when there is none. */
+export function getPolynomialRoot(polynomial: Polynomial, index: number): Polynomial | null {
+  const [leadingTerm] = polynomial;
+  const coefficient = leadingTerm && getExactRoot(leadingTerm.coefficient, index);
+  if (!coefficient) return null;
+  const exponents = Object.entries(leadingTerm.exponents).map(
+    ([name, exponent]) => [name, exponent / index] as const,
+  );
+  if (!exponents.every(([, exponent]) => Number.isInteger(exponent))) return null;
+  let root: Polynomial = [createMonomial(coefficient, Object.fromEntries(exponents))];
+  const trialDivisor = scalePolynomial(raisePolynomial(root, index - 1), index);
+  while (root.length <= MAX_ROOT_TERM_COUNT) {
+    const [remainder] = subtractPolynomials(polynomial, raisePolynomial(root, index));
+    if (!remainder) return root;
+    const { quotient } = dividePolynomials([remainder], trialDivisor);
+    if (quotient.length === 0) return null;
+    root = addPolynomials(root, quotient);
+  }
+  return null;
+}
+
+function showPower(base: Expression, index: number): RuleSteps {
+  const power = writePower(base, index);
+  return [
+    {
+      result: createRoot(power, index),
+      text: ROOT_OPERATION_TEXT.recognizePower,
+      parameters: { power },
+    },
+  ];
+}
+
+/** √(x⁴ + 2x³ + 3x² + 2x + 1) becomes √((x² + x + 1)²). */
+export function recognizePolynomialPower(node: Expression): RuleSteps | null {
+  if (!isRoot(node) || node.index > 3 || node.radicand.kind !== 'sum' || !containsVariable(node))
+    return null;
+  const root = getPolynomialRoot(readPolynomial(node.radicand) ?? [], node.index);
+  return root && root.length > 1 ? showPower(writePolynomial(root), node.index) : null;
+}
+
+/** √(7 + 4√3) becomes √4 + √3, since 4 + 3 = 7 and 2√(4·3) = 4√3. */
+export function denestSquareRoot(node: Expression): RuleSteps | null {
+  if (!isRoot(node) || node.index !== 2 || node.radicand.kind !== 'sum') return null;
+  const { terms } = node.radicand;
+  const [sum] = terms.flatMap((term) => getExactValue(term) ?? []);
+  const [surd] = terms.map(splitTerm).filter(({ factors }) => factors.length === 1);
+  const root = surd?.factors[0];
+  const radicand = root && isRoot(root) && root.index === 2 ? getExactValue(root.radicand) : null;
+  if (terms.length !== 2 || !sum?.gt(0) || !surd || !radicand?.gt(0)) return null;
+  const difference = getExactRoot(sum.pow(2).sub(surd.coefficient.pow(2).mul(radicand)), 2);
+  if (!difference?.gt(0)) return null;
+  const larger = createRoot(createRational(sum.add(difference).div(2)));
+  const smaller = createRoot(createRational(sum.sub(difference).div(2)));
+  const result = surd.coefficient.gt(0)
+    ? createSum([larger, smaller])
+    : createDifference(larger, smaller);
+  return [
+    ...showPower(result, 2),
+    { result, text: ROOT_OPERATION_TEXT.takePositiveBase, parameters: { base: result } },
+  ];
+}
