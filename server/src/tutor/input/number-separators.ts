@@ -8,6 +8,8 @@ const DOT_GROUPED = /^[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?$/;
 const SPACE_GROUPED = /(?<![\w.,^/⁄]|\d )[1-9]\d{0,2}(?: \d{3})+(?![\d/⁄]| \d)/g;
 /** In a list such as "16y^2,24y^3" the comma ends a monomial. */
 const EXPONENT_BEFORE_COMMA = /([a-z]\^\d+),(?=\d)/gi;
+/** Decimals in groups of three, as in "0.000 002 41". */
+const GROUPED_DECIMALS = /(?<![\d.])0\.000(?: \d{3})* \d{1,3}(?![\d./⁄])/g;
 const ONE_COMMA = /^\d+,\d+$/;
 
 const INTEGER_LIST_KEYWORD =
@@ -15,9 +17,9 @@ const INTEGER_LIST_KEYWORD =
 const DATA_LIST_KEYWORD =
   /\b(?:mean|average|median|mode|range|quartiles?|variance|deviation|data|media|promedio|mediana|moda|rango|varianza|desviaci[oó]n|datos)\b|平均|中位数|众数|方差|标准差|माध्य|औसत|बहुलक/i;
 
-const OPERATOR_BEFORE = /(?:[+*×÷·^=<>≤≥√$€₹£¥]|[\w)] ?-|\d ?[x:]) ?-?$/;
+const OPERATOR_BEFORE = /(?:[+*×÷·^=<>≤≥√$€₹£¥]|(?<!\w)_+|[\w)] ?-|\d ?[x:]) ?-?$/;
 const OPERATOR_OR_UNIT_AFTER =
-  /^ ?(?:[-+*×÷·^=<>≤≥%°€Ω]|[x:] ?\d|(?:[kcm]?[mglL]|s|h|min|[NVJW]|miles?|meters?|feet|hours?)\b)|^[a-z(]/;
+  /^ ?(?:[-+*×÷·^=<>≤≥%°€Ω_]|[x:] ?\d|(?:[kcm]?[mglL]|s|h|min|[NVJW]|miles?|meters?|feet|hours?)\b)|^[a-z(]/;
 const RELATION_BEFORE = /[=<>≤≥][^;,\n]*$/;
 const EQUATION_AFTER = /^(?=[a-z]| ?[-+*/])[a-z]?(?: ?[-+*/^] ?[\w.()]+)* ?[=<>≤≥]/;
 
@@ -32,6 +34,8 @@ interface Conventions {
   isSpanish: boolean;
   hasDecimalComma: boolean;
   hasDecimalPoint: boolean;
+  /** Thousands separated by spaces, or a decimal such as "0,125": no comma separates thousands. */
+  hasMetricStyle: boolean;
   listKind: 'integers' | 'data' | null;
   runCount: number;
   hasUngroupedRun: boolean;
@@ -51,6 +55,7 @@ function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
   if (RELATION_BEFORE.test(before) && EQUATION_AFTER.test(after)) return true;
   if (/[/⁄]$/.test(before) && /^[/⁄]/.test(after)) return true;
   if (/[<⟨〈][-\d ,./]*$/.test(before) && /^[-\d ,./]*[>⟩〉]/.test(after)) return true;
+  if (ONE_COMMA.test(digits) && /\(-?$/.test(before) && after.startsWith(')^')) return false;
   if (/root\([^(),]*$/.test(before) && after.startsWith(')')) return true;
   if (/(?:sqrt|√|∛|log|ln|abs) ?\($/.test(before) && after.startsWith(')')) return false;
   if (COMMA_GROUPED.test(digits) && /(?:[\d*×÷]|\(-?\d+\)) ?\(-?$/.test(before)) return false;
@@ -87,7 +92,11 @@ function createDigitRun(text: string, digits: string, index: number): DigitRun {
   };
 }
 
-function detectConventions(text: string, isSpanish: boolean): Conventions {
+function detectConventions(
+  text: string,
+  isSpanish: boolean,
+  hasGroupingSpaces: boolean,
+): Conventions {
   const runs = [...text.matchAll(DIGIT_RUN)].map((match) =>
     createDigitRun(text, match[0], match.index),
   );
@@ -95,6 +104,8 @@ function detectConventions(text: string, isSpanish: boolean): Conventions {
     isSpanish,
     hasDecimalComma: runs.some(hasCertainDecimalComma),
     hasDecimalPoint: runs.some(hasCertainDecimalPoint),
+    hasMetricStyle:
+      hasGroupingSpaces || runs.some((run) => /^0,\d{3}$/.test(run.digits) && isOperand(run)),
     listKind: getListKind(text),
     runCount: runs.length,
     hasUngroupedRun: runs.some(({ digits }) => !COMMA_GROUPED.test(digits)),
@@ -113,6 +124,7 @@ function readCommaGrouped(run: DigitRun, conventions: Conventions): string {
     if (/^\d\d/.test(digits) && conventions.hasUngroupedRun) throw createAmbiguityError();
   }
   if (ONE_COMMA.test(digits) && !conventions.hasDecimalPoint) {
+    if (conventions.hasMetricStyle) return readWithDecimalComma(digits);
     if (conventions.isSpanish && conventions.hasDecimalComma) return readWithDecimalComma(digits);
     const isDecimalPossible = conventions.isSpanish && conventions.listKind !== 'integers';
     if (isDecimalPossible || conventions.hasDecimalComma) throw createAmbiguityError();
@@ -135,7 +147,11 @@ function readDotGrouped({ digits }: DigitRun, conventions: Conventions): string 
 /** Reads "2,5" as a decimal or as a list of two numbers. */
 function readOneComma(run: DigitRun, conventions: Conventions): string {
   const { digits, before, after } = run;
-  if (isOperand(run) || /,0\d/.test(digits)) return readWithDecimalComma(digits);
+  const isPowerBase = after.startsWith(')^');
+  const isInSemicolonList = /\d; -?$/.test(before) || /^ ?; -?\d/.test(after);
+  if (isOperand(run) || isPowerBase || isInSemicolonList || /,0\d|^0,\d\d/.test(digits)) {
+    return readWithDecimalComma(digits);
+  }
   const { listKind, runCount, isSpanish, hasDecimalComma } = conventions;
   if (listKind === 'integers' || (listKind && runCount === 1)) return digits;
   if (/\d,-$/.test(before) || after.startsWith(',-')) return digits;
@@ -158,7 +174,10 @@ function removeGroupingSpaces(text: string): string {
   const mayBeList = text.includes('[') || getListKind(text) !== null;
   return text.replace(SPACE_GROUPED, (digits: string, index: number) => {
     const isOneNumber =
-      !mayBeList && (/ 0/.test(digits) || isOperand(createDigitRun(text, digits, index)));
+      !mayBeList &&
+      (/ 0/.test(digits) ||
+        /\d ?; ?-?\d/.test(text) ||
+        isOperand(createDigitRun(text, digits, index)));
     return isOneNumber ? digits.replaceAll(' ', '') : digits;
   });
 }
@@ -173,11 +192,13 @@ export function normalizeNumberSeparators(text: string, isSpanish: boolean): str
   const listed = INTEGER_LIST_KEYWORD.test(text)
     ? text.replace(EXPONENT_BEFORE_COMMA, '$1, ')
     : text;
-  const result = removeGroupingSpaces(listed)
+  const ungrouped = removeGroupingSpaces(listed);
+  const result = ungrouped
+    .replace(GROUPED_DECIMALS, (digits) => digits.replaceAll(' ', ''))
     .replace(/(?<=^|[\s(+\-*×÷/=<>])\.(?=\d)/g, '0.')
     .replace(/^0\. (?=\d)/, '0.');
   if (!/\d,\d|\d\.\d{3}/.test(result)) return result;
-  const conventions = detectConventions(result, isSpanish);
+  const conventions = detectConventions(result, isSpanish, ungrouped !== listed);
   return result.replace(DIGIT_RUN, (digits: string, index: number) =>
     readDigitRun(createDigitRun(result, digits, index), conventions),
   );

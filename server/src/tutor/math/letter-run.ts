@@ -46,17 +46,18 @@ const NAME_PATTERN = new RegExp(`(${Object.keys(CANONICAL_NAMES).join('|')})`, '
 /** Units and short words that would otherwise read as a product of variables. */
 const NON_VARIABLE_RUNS = new Set(
   `cm mm km dm nm kg lb lbs oz ft yd mi ml mph hr hrs min in pm am of is to it on or an if as no we he
-   me my up do go be so us hi ok el la le lo de en es un su se al ka ki ke ko th st nd rd fly try
+   me my up do go be so us hi ok el la le lo de en es un su se al ka ki ke ko th nd rd fly try
    why dry cry sky gym act ago any art boy buy cry did fix for got guy him his hot how its joy lot
    not now`.split(/\s+/),
 );
 
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const MAX_VARIABLE_RUN_LENGTH = 4;
 
 function isVariableRun(letters: string): boolean {
   const lowercase = letters.toLowerCase();
   if (letters.length > MAX_VARIABLE_RUN_LENGTH || NON_VARIABLE_RUNS.has(lowercase)) return false;
-  if (letters.length <= 2) return true;
+  if (letters.length <= 2 || ALPHABET.includes(letters)) return true;
   // Longer products are alphabetical ("abc") or have no vowel ("mgh"); words are rarely either.
   return (
     !/[aeiou]/.test(lowercase) ||

@@ -1,6 +1,7 @@
+import { getTextBefore } from '../text-context';
 import { LatexReader } from './latex-reader';
 
-const LATEX_EVIDENCE = /\\|[\^_]\{|\{,\}|\{\}_/;
+const LATEX_EVIDENCE = /\\|[\^_]\{|\{,\}|\{\}_|\w\{\}/;
 
 /** A `$...$` pair. In "$5 and $6" the second sign precedes a digit, so both are currency. */
 const INLINE_MATH = /(?<![\d\\])\$((?! ?\d)[^$]+|[^$]*[^$\s\\]| [^$]+ )(?<!\\)\$(?! ?\d)/g;
@@ -24,8 +25,17 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(\\end\{(?:array|matrix)\})\s*\\right ?[\])|]/g, '$1'],
 ];
 
+/** Inside delimiters, TeX settles that "6^4y" is 6⁴ times y. The space keeps "If$x$" two words. */
+function unwrapMath(_: string, math: string, index: number, text: string): string {
+  const separator = /[a-z]{2}$/i.test(getTextBefore(text, index)) ? ' ' : '';
+  return separator + math.replace(/(?<=\d\^)\d(?=[a-z])/gi, '{$&}');
+}
+
 function removeDelimiters(text: string): string {
-  return text.replaceAll('\\$', CURRENCY_SIGN).replaceAll('$$', ' ').replace(INLINE_MATH, '$1');
+  return text
+    .replaceAll('\\$', CURRENCY_SIGN)
+    .replaceAll('$$', ' ')
+    .replace(INLINE_MATH, unwrapMath);
 }
 
 /**

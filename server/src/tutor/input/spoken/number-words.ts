@@ -16,7 +16,7 @@ const PAIR_KEYWORD =
 const COIN_KEYWORD = /\b(?:dimes?|nickels?|penn(?:y|ies)|coins?|cents?|dollars?)\b/i;
 
 const PROSE_BEFORE =
-  /(?:\bnearest|\b(?:decenas?|centenas?|unidad(?:es)?) de|निकटतम) $|\d[.,/^_⁄]$/i;
+  /(?:\bnearest|\bround(?:ed)? to|\b(?:decenas?|centenas?|unidad(?:es)?) de|निकटतम) $|\d[.,/^_⁄]$/i;
 /** "two-digit", "ten thousands place", "one's". */
 const PROSE_AFTER = /^(?:-[a-z]{3}|'s| (?:thousands|millions|place)\b)/i;
 const PRONOUN_BEFORE =

@@ -13,21 +13,24 @@ const WORK =
   '(?:(?:all |each |all of |each of )?(?:your|the) |each |all |every |any )?(?:final )?(?:answer|result|solution|work|working|reasoning|calculation|step|operation|sum|difference|product|quotient)s?';
 const REMINDER = "(?:(?:be sure|remember|make sure|do not forget|don't forget) to |always |also )";
 const CALCULATOR =
-  '(?:a|your|the) (?:graphing |scientific )?(?:calculator|graph|utility|number line)';
+  '(?:a|your|the) (?:graphing |scientific |pocket )?(?:calculator|graph|utility|number line)';
 const NO_ANSWER =
   '(?:undefined|not defined|prime|impossible|(?:not |im)possible|not (?:a )?real(?: number)?|diverge(?:s|nt)|(?:does|do) not (?:exist|factor|converge|represent a real number)|not convergent|(?:cannot|can not) be (?:factored|simplified|reduced|done|performed)|no solutions?|not factorable|not conditional)';
 
 const ITEM_REFERENCES = [
   String.raw`(?:in|for) (?:each of )?(?:the )+(?:following|next|last) (?:\d+ )?${ITEM}`,
   `(?:in|for) ${ITEM} ${ITEM_RANGE}(?=[,:.]| [a-z]{3})`,
-  `^(?:[a-z]+ ){0,2}(?:practice|review|warm[- ]up|challenge)(?: ${ITEM})?(?=:)`,
+  `^(?:[a-z]+ ){0,2}(?:practice|review|mental exercise|warm[- ]up|challenge)(?: ${ITEM})?(?=:)`,
   String.raw`(?<=\()review ${ITEM}(?=\))`,
   String.raw`^\[T\]`,
-  'in each case',
+  String.raw`^in \d+ ?- ?\d+(?=,)`,
+  String.raw`(?<=[a-z]{3}s )in \d+ ?- ?\d+(?=\. )`,
+  'in each case(?: below)?',
   'of (?:the|this) (?:section|chapter)',
 ];
 
 const CHECKS = [
+  `${SENTENCE_START}for (?:extra |more )?practice${PROSE}`,
   `(?:and |then |if you can, |you may )*${REMINDER}?(?:(?:use|using) ${CALCULATOR} to )?(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
   `(?:and |then )*${REMINDER}?check (?:by|for|with|using)${PROSE}`,
   `(?:and |then |but )*${REMINDER}?(?:show|write down) (?:all )?(?:your work(?:ing)?|(?:the |your )?(?:steps|operations|calculations)|how you)${PROSE}`,
@@ -37,12 +40,17 @@ const CHECKS = [
 ];
 
 const ADVICE = [
-  `${SENTENCE_START}you (?:may|might|can|could|will|need not) (?:use|check|want|wish|need|have need|find it|also use)${PROSE}`,
+  `${SENTENCE_START}you (?:may|might|can|could|will|need not) (?:use|check|want|wish|need|have need|find it|also use|change|convert(?= [a-z ]+ easier))${PROSE}`,
   `${SENTENCE_START}(?:some(?: of these| of the)?(?: [a-z]+)?|(?:results?|answers?)|${CALCULATOR}|it) (?:may|might)${PROSE}`,
   `${SENTENCE_START}(?:not all ${ITEM}|note:? (?:that )?(?:some|each) of the|take care|be careful|work neatly|make sure your calculator|see if you can|no sketch is|answer in complete sentences)${PROSE}`,
   // A decimal in a hint is usually a constant that the answer depends on.
   String.raw`(?<=\()hint\b(?:[^().]|\.(?!\d)|\((?:[^()]|\([^()]*\))*\))*(?=\))`,
   String.raw`${SENTENCE_START}hint:[^.]*(?=\. |\.$)`,
+  String.raw`(?<=[\d)] )hint:(?!.*\d\.\d).*$`,
+  String.raw`(?<=\()look (?:closely|carefully)${PROSE}`,
+  `${SENTENCE_START}(?:then )?compare your answers with a (?:friend|partner)${PROSE}`,
+  '(?:with)?in \\d+ minutes(?=[?:!])(?<=test (?:with)?in \\d+ minutes)',
+  `${SENTENCE_START}your answers? will (?:involve|contain) [^.]*(?=\\. )`,
   "(?:and |but )?(?:do not|don't|without) (?:use |using |the use of |the aid of )(?:a|your) calculator",
   '(?:and |by )?us(?:e|ing) (?:any|either|the|whichever|whatever) method(?: that)?(?: you (?:like|prefer|choose|wish)(?: best)?)?(?=[.:,]|$)',
   'by (?:any|either) method',
@@ -51,6 +59,8 @@ const ADVICE = [
   `to develop (?:an|your) understanding${PROSE}`,
   `${SENTENCE_START}you (?:may|must) not use a calculator`,
   'using your knowledge of [a-z]+',
+  'without using (?:pencil|paper)(?:,? (?:or |and )?(?:pencil|paper|(?:a )?calculator))+',
+  `${SENTENCE_START}do not forget to (?:indicate|include|write) (?:the|your) units?`,
   'as (?:indicated|directed|required)(?=[.:,])',
 ];
 

@@ -1,3 +1,4 @@
+import { CLASSROOM_WORDS } from './classroom-talk';
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
 import { Lexicon } from './lexicon';
 import type { Instruction, Problem } from './method';
@@ -18,11 +19,13 @@ export const COMMON_INSTRUCTIONS = [
   ...NEUTRAL_INSTRUCTIONS,
   CONNECTIVES,
   DESCRIPTIVE_WORDS,
+  CLASSROOM_WORDS,
   FORM_WORDS,
 ];
 
 /** "ⓐ", "(b)" and "c)" label the parts of an exercise. */
-const PART_LABEL = /[ⓐ-ⓩ]|(?<=^|[a-z]{2} |[,;:.] )\(?[a-h]\)(?= )|(?<=[^fgh] )\([a-h]\)(?= (?![+*×÷/=^]|- ))/g;
+const PART_LABEL =
+  /[ⓐ-ⓩ]|(?<=^|[a-z]{2} |[,;:.] )\(?[a-h]\)(?= )|(?<=[^fgh] )\([a-h]\)(?= (?![+*×÷/=^]|- ))/g;
 /** The English "a" and the Spanish "y" are variables before these words. */
 const OPERAND_FOLLOWER =
   '(?:from|by|when|if|for|and|to|is|in|with|as|at|where|of|or|given|using|cuando|si|para|en|por|con)';

@@ -12,7 +12,7 @@ const SIMPLEST_FORM =
 /** Clauses of textbook instructions that leave the question unchanged wherever they stand. */
 const REMARK_SOURCES = [
   `(?:in|for) (?:each of )?(?:the (?:following|next) ${ITEM}|${ITEM} ${ITEM_RANGE}(?=[,:]))`,
-  `(?:and |then )?(?:be sure to |remember to )?(?:check|verify) ${ANSWER}(?: (?:by substitution|graphically|with a calculator))?(?=[.:)]|$)`,
+  `(?:and |then )?(?:be sure to |remember to |(?<!to ))(?:check|verify) ${ANSWER}(?: (?:by substitution|graphically|with a calculator))?(?=[.:)]|$)`,
   `(?:and |then |be sure to )?(?:express|write|give|leave|state|reduce) ${ANSWER} ${SIMPLEST_FORM}(?:, using improper fractions)?`,
   '(?:if|when|whenever|where|wherever) (?:possible|necessary|needed|appropriate)(?=[,.:)]|$)',
   '(?:by using|using|use|by|with) (?:whatever method you (?:choose|like)|(?:a|the|any) method of your choice|(?:an|any|the most) (?:appropriate|convenient) method)',

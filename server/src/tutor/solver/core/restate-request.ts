@@ -1,9 +1,12 @@
+import { removeClassroomTalk } from './classroom-talk';
 import { removeCommentary } from './commentary';
+import { correctSpelling } from './correct-spelling';
 
 /** A pattern of whole words, and the plainer words that replace each of its matches. */
 type Rewording = readonly [source: string, replacement: string];
 
 const CLAUSE_START = '(?<=^|[.:,] |and |then )';
+const PART_LABEL = String.raw`(?:\([a-c]\) )?`;
 const VERB =
   '(?:find|evaluate|calculate|simplify|solve|factor|expand|multiply|divide|add|subtract|perform|write|convert|reduce|combine)';
 const OBJECT =
@@ -19,24 +22,32 @@ const DESCRIBED_OBJECT_START =
 const LIST_SEPARATOR = '(?:,? and |,? or |, | )';
 
 const LAW_NAME =
-  '(?:product|quotient|power|exponent|(?:zero|0|negative)[- ]exponent|commutative|associative|addition|subtraction|multiplication|division|addition/subtraction|multiplication/division|limit|algebraic|appropriate)';
+  '(?:first|second|third|fourth|fifth|product|quotient|power|exponent|(?:zero|0|negative)[- ]exponent|commutative|associative|addition|subtraction|multiplication|division|addition/subtraction|multiplication/division|limit|algebraic|appropriate)';
 const LAW_SUBJECT =
   '(?:exponents|indices|powers|products|quotients|radicals|(?:square )?roots|equality|inequalit(?:y|ies)|real numbers|signed numbers|signs|absolute value|order of operations|multiplication|division|addition|subtraction)';
 const LAW_NOUN = '(?:rules?|laws?|propert(?:y|ies)|principles?|facts)';
 /** A general law, which the solver's steps apply wherever it fits. It is not a choice of method. */
-const LAW = `(?:the |a )?(?:(?:${LAW_NAME}${LIST_SEPARATOR})+${LAW_NOUN}(?: (?:of|for) ${LAW_SUBJECT})?|(?:${LAW_NOUN}|(?:algebraic )?definition) (?:of|for) (?:the )?${LAW_SUBJECT}|order of operations|combination of these rules)`;
+const LAW = `(?:the |a )?(?:(?:${LAW_NAME}${LIST_SEPARATOR})+${LAW_NOUN}(?: (?:of|for) ${LAW_SUBJECT})?|(?:${LAW_NOUN}|(?:algebraic )?definition) (?:of|for) (?:the )?${LAW_SUBJECT}|order of operations|additive and multiplicative inverses|combination of these rules)`;
 const LAWS = `(?:either or both )?${LAW}(?:${LIST_SEPARATOR}${LAW})*`;
 
 const VERB_REWORDINGS: Rewording[] = [
-  [`${CLAUSE_START}(?:now|first|next|also|can you(?: also)?|try to|try and),? (?=[a-z]{3})`, ''],
+  [
+    `${CLAUSE_START}(?:now(?! that)|first|next|also|can you(?: also)?|try to|try and),? (?=[a-z]{3})`,
+    '',
+  ],
   ['make use of|apply', 'use'],
   ['making use of|by (?:using|applying|means of|use of)|applying|according to', 'using'],
   [`(?<=^|[.:,] |and |then |to )(?:determine|compute|obtain|work out)(?= )`, 'find'],
   [`${CLAUSE_START}(?:state|specify|give)(?= the )`, 'find'],
   ['write (?:down )?the (?:answer|value)s? (?:to|of|for)', 'find'],
   ['re-?write|express(?= )|write down', 'write'],
-  ['carry out|(?:do|complete)(?= (?:the|each|these|all) (?!square))', 'perform'],
+  [
+    `carry out|(?:do|complete)(?= (?:the|each|these|all) (?:following|(?:[a-z]+ )?(?:${OPERATION}|problems?)))`,
+    'perform',
+  ],
   ['factori[sz]e', 'factor'],
+  ['gaussian reduction', 'gaussian elimination'],
+  ['largest common', 'greatest common'],
 ];
 
 const NOUN_REWORDINGS: Rewording[] = [
@@ -52,12 +63,38 @@ const NOUN_REWORDINGS: Rewording[] = [
   ['(?<!are |is |are given |is given )(?:given |shown |listed )?below(?=[.:,])', ''],
   ['the (?:quantit(?:y|ies)|problems?|sums(?= below))', 'the expression'],
   ['the number sentences?', 'the equation'],
+  ['(?:the|each) pair of expressions', 'the expression'],
+  ['(?<=fractions? )(?=lowest terms)lowest', 'to lowest'],
+  ['(?<=fractions? )(?:and|or) complex decimal(?:s| number)', ''],
+  ['ordinary notation', 'standard notation'],
   [`(?<=${DESCRIBED_OBJECT_START})the (?:${DESCRIPTOR}${LIST_SEPARATOR})+(${OBJECT})`, 'the $1'],
   ['the (?:equation|inequality)s? (?:or|and) (?:equation|inequalit(?:y|ies))s?', 'the equation'],
   ['(?:the )?(?:method|technique|process) of (?=[a-z])', ''],
 ];
 
 const REQUEST_REWORDINGS: Rewording[] = [
+  // The first part is a step of the second, which the solver shows anyway.
+  [
+    `${PART_LABEL}find the (?:lowest|least) common denominator (?:for|of) the fractions[.,] (?:then |${PART_LABEL})(?=add|subtract)`,
+    '',
+  ],
+  [
+    `${PART_LABEL}factor the [a-z ]+[.,] (?:then |${PART_LABEL})solve the (?:quadratic )?equation`,
+    'solve by factoring',
+  ],
+  [`${PART_LABEL}give an exact answer, ${PART_LABEL}(?=round)`, ''],
+  [
+    'write (?:an|the (?:shortest|simplest)(?: possible)?) (?:equivalent expression|expression equivalent to the (?:1|one) given)',
+    'simplify',
+  ],
+  ['use your knowledge (?:and|to)', ''],
+  ['(simplify|reduce) the fractions? by factor(?:i[sz])?ing[a-z ]*', '$1'],
+  ['find a value of [a-z] that makes the expressions (?:equivalent|equal)', 'solve'],
+  ['raise to the (?:indicated )?power(?=[.:])', 'simplify'],
+  [
+    'fill in the missing (?:answer|number|quantit(?:y|ie))s?|(?:complete|perform) the (?:following )?statements? to make (?:it|them) true',
+    'solve',
+  ],
   [`use ${LAWS} to (?=${VERB})`, ''],
   [`(?:using|by|with) ${LAWS}`, ''],
   [`use (?:any|your own) method to (?=${VERB})`, ''],
@@ -92,7 +129,12 @@ const ROUNDING_REWORDINGS: Rewording[] = [
   ['(\\d) (?:places?|digits?) after the decimal(?: point)?', '$1 decimal places'],
   [`(?:unless (?:indicated|stated) otherwise, )?round (?:off )?${ROUNDED}(?:off )?to`, 'round to'],
   ['round to (\\d) places?', 'round to $1 decimal places'],
-  ['round to ((?:ten-)?(?:tenth|hundredth|thousandth))s', 'round to the nearest $1'],
+  ['(round(?:ed)?) to ((?:ten[- ])?(?:tenth|hundredth|thousandth))s', '$1 to the nearest $2'],
+  [
+    'round (to (?:the nearest [a-z-]+|\\d decimal places)) any answers (?:that|which) are irrational(?: numbers)?',
+    'if the answer is irrational, round $1',
+  ],
+  ['give a decimal approximation rounded', 'evaluate and round'],
   ['if (?:a )?fractions? occurs?, convert (?:it|them) to (?:a )?decimals? rounded to', 'round to'],
   [
     '(?:(?:then )?use a calculator to |and then |and )?(?:write|approximate|find)(?: it| the (?:answer|variable|solution)s?| answers?) (?=to (?:the nearest|\\d decimal))',
@@ -118,7 +160,7 @@ const EXTRA_SPACES = / +(?=[ .,:](?![\d.]))/g;
 export function restateRequest(text: string): string {
   const reworded = REWORDINGS.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    removeCommentary(text),
+    removeClassroomTalk(removeCommentary(correctSpelling(text))).trim(),
   );
   return reworded.replace(INNER_QUESTION_MARK, ': ').replace(EXTRA_SPACES, '').trim();
 }

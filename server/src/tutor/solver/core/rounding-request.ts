@@ -41,7 +41,7 @@ export function extractRoundingRequest(text: string): {
 }
 
 const INEXACT_CONDITION =
-  /if (?:the [a-z ]+ (?:is non-?terminating|does not terminate|is an approximation|is not exact)|the calculator will not provide the exact [a-z]+), ?(?=round)/i;
+  /if (?:the [a-z ]+ (?:is non-?terminating|does not terminate|is an approximation|is not exact|is irrational)|the calculator will not provide the exact [a-z]+), ?(?=round)/i;
 
 /** Splits "If the decimal is nonterminating, round to 2 decimal places" into its two cases. */
 export function splitConditionalRounding(text: string): { exact: string; rounded: string } | null {
