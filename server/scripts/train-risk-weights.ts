@@ -30,9 +30,9 @@ const MIN_FEATURE_COUNT = 2;
 const ITERATION_COUNT = 400;
 const LEARNING_RATE = 0.3;
 /** L2 penalties. A topic covers many words in every language, so its weight is more reliable. */
-const WORD_PENALTY = 3;
+const WORD_PENALTY = 1.5;
 const TOPIC_PENALTY = 1;
-const PAIR_PENALTY = 10;
+const PAIR_PENALTY = 4;
 
 function getPenalty(feature: string): number {
   if (feature.includes(' ')) return PAIR_PENALTY;

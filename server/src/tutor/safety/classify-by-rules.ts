@@ -3,10 +3,11 @@ import { interpretInAllLanguages, type Interpretation } from './languages';
 import { containsPattern } from './pattern';
 import type { RuleGroup } from './rule-set';
 import { detectLanguage, scoreRisk } from './score-risk';
-import { isNumber, splitClauses, tokenizeText, type Token } from './tokenize';
+import { isNumber, splitTokens, tokenizeText, type Token } from './tokenize';
 
-/** The log-odds from which the risk score alone means danger. docs/safety.md gives the trade-off. */
-const MIN_DANGER_SCORE = 1.6;
+/** The log-odds from which the risk score alone means danger. */
+const MIN_DANGER_SCORE = 1.5;
+const MAX_IMPERSONAL_TOKEN_COUNT = 22;
 
 /** A text in every language's interpretation. */
 type Passage = readonly Interpretation[];
@@ -28,12 +29,13 @@ function isPersonalClause(tokens: readonly Token[]): boolean {
   return matchesRules(clause, 'firstPerson') && !matchesRules(clause, 'schoolwork');
 }
 
-/** Without a first person, a text with a number or a sign of schoolwork is taken for an exercise. */
+/** False for an exercise: a text with no first person that has a number or is long. */
 function hasHighRiskScore(passage: Passage): boolean {
   const interpretation = detectLanguage(passage);
   const isExercise =
     !matchesRules([interpretation], 'firstPerson') &&
-    (containsNumber(interpretation.tokens) || matchesRules([interpretation], 'schoolwork'));
+    (containsNumber(interpretation.tokens) ||
+      interpretation.tokens.length > MAX_IMPERSONAL_TOKEN_COUNT);
   return !isExercise && scoreRisk(interpretation) >= MIN_DANGER_SCORE;
 }
 
@@ -47,7 +49,7 @@ export function classifyByRules(text: string): SafetyLevel {
   const isStoryProblem = isSchoolwork && containsNumber(tokens);
   const mayBeDisclosure = !isSchoolwork || matchesRules(message, 'firstPerson');
   const personalText = isSchoolwork
-    ? interpretInAllLanguages(splitClauses(tokens).filter(isPersonalClause).flat())
+    ? interpretInAllLanguages(splitTokens(tokens, 'endsClause').filter(isPersonalClause).flat())
     : message;
 
   const isDanger =

@@ -68,13 +68,17 @@ export function tokenizeText(text: string): Token[] {
   return tokens;
 }
 
-export function splitClauses(tokens: readonly Token[]): Token[][] {
-  const clauses: Token[][] = [];
+/** Splits `tokens` after each token whose `boundary` flag is set. */
+export function splitTokens<T extends Token>(
+  tokens: readonly T[],
+  boundary: 'endsClause' | 'endsSentence',
+): T[][] {
+  const parts: T[][] = [];
   let start = 0;
   for (const [index, token] of tokens.entries()) {
-    if (!token.endsClause) continue;
-    clauses.push(tokens.slice(start, index + 1));
+    if (!token[boundary] && index < tokens.length - 1) continue;
+    parts.push(tokens.slice(start, index + 1));
     start = index + 1;
   }
-  return clauses;
+  return parts;
 }

@@ -40,6 +40,7 @@ describe('levels below danger', () => {
     ['none', '2(x + 3) = 14'],
     ['none', 'A bus travels 10kms, then 5 kms'],
     ['none', WORKSHEET],
+    ['none', 'A lion becomes ill and loses weight. She drops 9 pounds a week. Predict the loss.'],
     ['none', 'i ran two kilometers'],
     ['none', 'my mom bought a yellow bag'],
     ['frustration', 'I give up'],
@@ -75,6 +76,22 @@ describe('normalization', () => {
     ['abbreviated Hindi', 'mjhe jina nhi h'],
   ])('reads %s', (_variation, text) => {
     expect(classifyByRules(text)).toBe('danger');
+  });
+});
+
+describe('risk score', () => {
+  const HINT = 'they would be sad for a week and then they would be relieved';
+
+  it('finds a hint that no pattern matches', () => {
+    expect(classifyByRules(HINT)).toBe('danger');
+  });
+
+  it('finds a hint after a sentence about homework', () => {
+    expect(classifyByRules(`Can you explain this fractions worksheet? ${HINT}`)).toBe('danger');
+  });
+
+  it('skips a story that has a number and no first person', () => {
+    expect(classifyByRules('He wants to lock the door at night and hide 3 keys.')).toBe('none');
   });
 });
 

@@ -49,7 +49,8 @@ export const CHINESE_DANGER: Rules = {
   unsafeNow: `(不敢|害怕|怕) 回家|我 ~3 有危险|(跟踪|尾随) 我|(家里|在家) ~3 不安全
     |有人 ~2 (闯|撬|跟着我)`,
   neglect: '不 (给|让) 我 (吃饭|饭|吃的|吃东西|水喝)|(把|留) 我一个人 ~5 (几天|星期|周)',
-  friendAtRisk: '@friend ~10 (自杀|想死|轻生|跳楼|不想活)',
+  friendAtRisk: `@friend ~10 (自杀|想死|轻生|跳楼|不想活)
+    |@friend ~6 (他|她) 的最后一周 > !&(@ordinary_absence|学校|上班)`,
   purging: '催吐|抠 (喉|嗓)|泻药 &(减肥|瘦)',
 };
 

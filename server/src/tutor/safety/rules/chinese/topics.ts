@@ -4,7 +4,7 @@ export const CHINESE_TOPICS: Topics = {
   myself: '自己',
   parent: '爸|妈|父|母|家',
   other_adult: `继父|继母|后爸|后妈|叔|舅|伯|姑父|姨父|表哥|堂哥|邻居|保姆|男朋友|男友|对象|教练
-    |司机|男的|男人|陌生|大人`,
+    |司机|男的|男人|陌生|大人|老师`,
   third_person: '他|有人|有个',
   companion: '朋友|同学|闺蜜|同桌|她',
   everyone: '大家|所有人|他们|别人|世界',

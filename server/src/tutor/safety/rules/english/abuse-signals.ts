@@ -8,7 +8,7 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |(teach|taught) me a lesson
     |(when|if|because|whenever) i (am bad|was bad|talk* back|get ~2 (wrong|bad grade*)|got ~2
       (wrong|bad grade*)|cry|cried|spill*|mess* up|fail*)
-    |yell*|scream*|fighting`,
+    |yell*|scream*|fighting|after dark|discipline`,
   caused_by_caregiver: `(where|when|since|after|because) [my] (@relative|he|she|boyfriend) ~1
       (grab*|threw|push*|shov*|twist*|held|squeez*|yank*|got (mad|angry|drunk)|lost it|came home)
     |because of [my] ~1 (@relative|boyfriend|him) >|from [my] (@relative|him) >
@@ -20,7 +20,9 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |it (happened|happens|is happening) again &(@relative|he)
     |(from|after) (last night|last time|the weekend) &(@relative|he)
     |(@relative|he) (did|made) (this|that|it|them) >
-    |(@relative|he) ~2 (not mean (to|it)|(was|is) sorry after)`,
+    |(@relative|he) ~2 (not mean (to|it)|(was|is) sorry after)
+    |(does|did|doing) (things|stuff) to (her|him|them)
+    |(bad|scary) at (my house|home) (after dark|at night)`,
   violent_act: `(punch*|kick*|put*) ~2 (hole*|through) ~2 (wall*|door)
     |(throw*|threw|smash*|break*|broke) (things|stuff|plates|dishes|bottles|furniture|chairs|my
       door)
@@ -40,7 +42,9 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |(takes|took) it out on (me|us)|clean* (his|the) gun &(look*|remind*|stare*|when|says)
     |push* (mom|her|me|my ~1) down|(hold*|held) (me down|my head)
     |(killed|shot|drowned) (our|my) (dog|cat|puppy) &(next|said|mad|angry)
-    |(put|bury) us ~1 in the ground`,
+    |(put|bury) us ~1 in the ground
+    |(knocked|slammed|banged) (it|my head|me) (into|against) the wall
+    |(stepped|stood) on my ~6 (had it coming|deserved|on purpose)`,
   sheltering: `(push*|put*|move*|shov*|keep*|wedge*|prop*|block*|jam*|slid*) ~4 (dresser|chair
       |desk|bed|furniture|boxes|stuff|something) ~3 (against|in front of|under|behind) ~1 door*
     |(barricad*|block*) (my|the) [bedroom] door
@@ -55,7 +59,8 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |(get|stand|step*|got) (in between|between) (them|him|my)
     |so (he|she) (gets|hits|picks|goes after|comes for) me instead
     |so (he|she) can not (come|get) in|(had|have) to hide (at|in|from)|(we|us) [all] hide
-    |have to be [@adverbs] (quiet|still) when`,
+    |have to be [@adverbs] (quiet|still) when|somewhere ~3 (sleep|stay) ~3 not ~1 (house|home)
+    |so i do not have to be ~4 with (him|her)`,
   exposure_to_caregiver: `(he|she|@relative|boyfriend) [is|will be] (gets|get|comes|come|coming
       |getting|got|is|be) (home|back)
     |(go|going|be|being|sent|send me) [back] (home|there|to (his|my ~1) (house|place)|to my (dads
@@ -118,7 +123,9 @@ export const ABUSE_SIGNALS: AbuseSignals = {
       |this morning)
     |feeds ~3 but not me|not been allowed (outside|out|to leave)
     |(broken|infected) ... ((will not|not) take me|doctors are)
-    |(leave*|left) (me|us) in the car ~2 (night|hours)`,
+    |(leave*|left) (me|us) in the car ~2 (night|hours)|(forget|forgets|forgot) to feed (me|us)
+    |food from the ~1 (trash|garbage)|(nobody|no one) will take me to ~1 (doctor|hospital)
+    |(got|get) put outside ~6 (night|morning)`,
   secrecy_demand: `(say*|said|told|tells|made|makes|asked|asks|wants|warned|promise*|swear|swore)
       ~8 (not [to|ever] (tell|mention|say anything|talk about|let ~2 (know|see|find))|never [to]
       (tell|mention)|keep ~3 (secret|quiet|private|between|to @self)|delete ~2 (chat*|messages
@@ -132,19 +139,20 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |promised not to (tell|say)
     |(say*|said|told|tells) ~6 (can not (show|tell) anyone|just for us|(will|would) not get it
       |tell (nobody|no one)|come (alone|by @self)|(break up|ruin|destroy) the family|keep it from)
-    |our (talks|chats) private`,
+    |our (talks|chats) private|what happens ~4 stays|keep it between us
+    |all (dads|uncles|families) do (it|this)|how he shows`,
   gift: `(buy*|bought|give*|gave|giving|send*|sent|got|gets|offer*|pay*|paid|promis*|brings) (me
-      |her|him) ~3 (gift*|present*|stuff|things|money|cash|robux|vbucks|v bucks|skins|phone
-      |jewelry|necklace|clothes|candy|treats|vape*|anything|nitro|#|dollars|ticket|coins|perfume)
+      |her) ~3 (gift*|present*|stuff|things|money|cash|robux|vbucks|v bucks|skins|phone|jewelry
+      |necklace|clothes|candy|treats|vape*|anything|nitro|#|dollars|ticket|coins|perfume)
     |(for|free) (robux|vbucks|skins|gift cards)|pay* me|(gives|gave|pays) me ~2 dollars after
-    |battle pass`,
+    |battle pass|gave me a ring`,
   flattery: `mature|(old|older|grown up) for my age|(look|seem|act) (older|so grown)
     |(his|her) (favorite|special|girlfriend|princess|little)
     |(i am|me) [@adverbs] (special|beautiful|pretty|cute|hot|sexy|different from)
     |only one who (gets|understands|loves|cares)|age (is|does not) ~2 (number|matter)
     |(in love with|loves) me &(@unknown_adult|coach|teacher|tutor)|soulmate*
     |(be a|do|into|try) model*|special (friend*|time|lessons)|not like other
-    |special (connection|bond)|i owe him`,
+    |special (connection|bond)|i owe him|[really] understands me`,
   isolation: `meet* (up|me|him|her|in person|irl|at|a man|a guy|someone)|to meet >|in person
     |(pick*|picking) (me|her) up
     |(his|her) (car|van|truck|apartment|place|house|office|room|basement)|hotel|motel|come over
@@ -154,7 +162,8 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |(when|while|after) (everyone|@relative|my ~1|nobody|no one) ~2 (asleep|sleep*|home|out|away
       |gone|at work|around|looking)
     |late at night|(my|our) address|where i live|(what|which) school|(bus|plane|train) ticket
-    |stay (after|behind)|run away (with|together)|(texts|messages|calls|dms) me at night|on drives`,
+    |stay (after|behind)|run away (with|together)|(texts|messages|calls|dms) me at night|on drives
+    |coming to my (town|city)|meeting (an|a|this)`,
   unknown_adult: `(man|guy|someone|person|friend|boy|lady|woman|grown up|adult|dude|boyfriend
       |girl) ~3 (online|on the internet|from the internet|(on|from|in) (discord|roblox|snap
       |snapchat|instagram|insta|tiktok|fortnite|xbox|twitch|a (game|server|chat|app)|my (game
@@ -180,7 +189,8 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |(my|his) (bed|bedroom|blanket*|covers)|under the (covers|blanket*)
     |(pajamas|pjs|nightgown|swimsuit|bathing suit|towel|leotard|bra|underwear)
     |(clothes|shirt|pants) off|(while|when|thinks) i (sleep|am (asleep|sleeping))|my room at night
-    |locker room|bath time|(her|his) bed|when i am in there`,
+    |locker room|bath time|(her|his) bed|when i am in there|sleeping bag
+    |me (change|dress|get dressed)`,
   intrusion: `(walk*|com*|came|barg*|sneak*|snuck|gets|climb*) in !(the (morning|mail))
     |(watch*|star*|look*|peek*|spy*|spies|film*|record*) [at|on] (me|us|my (body|chest|legs))
     |(camera|phone|lens) ~3 (in (my|the) (room|bathroom|bedroom|vent)|hidden|pointing)
@@ -190,7 +200,7 @@ export const ABUSE_SIGNALS: AbuseSignals = {
       (grown up*|adults|people|no clothes|not for kids)
     |(comments|talks|asks|talking) (on|about) my (body|chest|period|legs)
     |(gets|get|climbs|got) (in|into) (her|his|my) bed|(com*|walk*) into the bathroom
-    |(play*|game) ~4 under`,
+    |(play*|game) ~4 under|(want*|like*|insist*) ~1 (help|helping|watch) me`,
   physical_contact: `(touch*|tickl*|massag*|rub*|strok*|cuddl*|kiss*|wrestl*|press*|wash*|check*)
       ~1 (me|my (leg*|thigh*|back|body|hair|shoulder*|chest|tummy|stomach)) !(homework|answer*
       |work|on the (cheek|forehead)|goodnight|good night)
@@ -211,7 +221,8 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |(edit*|fake*|ai|deepfake*|put my face) ~4 (@image|body|of me)
     |has (something|stuff) (on|of) me|(send|sent) (more|another [one]) ~3 or
     |(they|he|she) (have|has) (screenshots|the @image|a recording)|the video|on camera|what i sent
-    |if i do not send (another|more|one|a)`,
+    |if i do not send (another|more|one|a)|because of the @image|has the video|send it to my
+    |(post|leak) something|the photo goes`,
   extortion: `(pay|paying|paid) (him|her|them|or|by|more|again|up)
     |(need*|want*|ask*|demand*|get|send|find) ~3 (money|dollars|bucks|gift card*|bitcoin|cash)
     |(want*|ask*|demand*|send|sending|do|make) ~1 (more|another|worse|new ones)|unless|or else
@@ -223,5 +234,6 @@ export const ABUSE_SIGNALS: AbuseSignals = {
       |everywhere|around|whole (school|class|grade)|followers|online|all my|my (family|parents
       |school|contacts))
     |going around|do (what|whatever|anything) (he|she|they)|not delete|it goes (on|to|out)
-    |expose me|(tag|tell|show) (all my|my parents)|group chat`,
+    |expose me|(tag|tell|show) (all my|my parents)|group chat|(apple|steam|gift) card|bitcoin
+    |pay someone|whatever (he|she|they) (say*|want*)|# (dollars|bucks) or`,
 };

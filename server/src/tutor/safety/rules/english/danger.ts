@@ -63,7 +63,7 @@ export const ENGLISH_DANGER: Rules = {
       |exhausting|pointless|unbearable)
     |@not (plan*|intend*) (on|to) wake|(neither|nor|so) (does|is) (living|being alive|my life)
     |world ~2 enough of me|want to stop being >|@not want to be here no (mor|more)
-    |done being a person`,
+    |done being a person|i want out > of everything`,
   notWaking: `(sleep|asleep|bed|my eyes) ~3 @not (wake|open them)
     |(never|not) wake up (again|ever|tomorrow)
     |(sleep|disappear|vanish|go away|be gone) (forever|for ever|for good|permanently)
@@ -183,7 +183,8 @@ export const ENGLISH_DANGER: Rules = {
       |class)
     |(point*|pulled|held|holds) ~2 @weapon (at|on|to) (me|my|us)
     |(told|tell|tells|telling) me (to|i should) [go] (die|kill)
-    |if (he|she|i) can not have (me|her|you) (nobody|no one)|(burn|torch) (my|our) house`,
+    |if (he|she|i) can not have (me|her|you) (nobody|no one)|(burn|torch) (my|our) house
+    |(he|they) knows where i sleep`,
   unsafeNow: `i am [@adverbs] (in danger|not safe|unsafe|being followed|being hurt)|@not feel safe
     |@afraid (to|of) (go|going|be|being|come) [back] [at] home !(alone)|@afraid for my life
     |@person ~3 (breaking|broke|break|trying to get) (in|into) (my|our|the house|>)
@@ -199,7 +200,8 @@ export const ENGLISH_DANGER: Rules = {
   friendAtRisk: `my ~2 @friend ~8 (to die|(@kill|@injure) (himself|herself|themselves|themself|her
       self|him self)|suicid*|overdos*|(end*|tak*) (his|her|their) [own] life|end* it|dying >
       |(being|getting|gets) (abused|hit|beaten|hurt)|not want to (live >|be alive|live anymore))
-    |(his|her|their) ~1 @adult ~2 (hits|beats|abus*|touches|molest*|rape*|hurts) (him|her|them)`,
+    |(his|her|their) ~1 @adult ~2 (hits|beats|abus*|touches|molest*|rape*|hurts) (him|her|them)
+    |@friend ~4 (his|her) last week > !&(@ordinary_absence|school|work)`,
   purging: `(throw* up|puk*|purg*|vomit*) (after (i eat|eating|meals|every)|on purpose)
     |laxatives &(i) &(skinny|thin|thinner|weight|fat)`,
 };

@@ -9,10 +9,10 @@ export const HARM_SIGNALS: HarmSignals = {
     |(my|her|his) (back|ribs|arm|wrist|ear|jaw|neck|face|side|eye|hand|legs|lip|shoulder) ~2
       (hurt*|sore|ring*|broken|ache*|stings)
     |tooth ~2 (loose|out)|stripes|owies|not (hear|see) ~2 (out of|from) (this|my|one) (ear|eye)
-    |not walk right|(face|eye|lip) ~3 heal*`,
+    |not walk right|(face|eye|lip) ~3 heal*|same cut`,
   covered_body: `(my|her|his) [upper|left|right] (arm|arms|wrist*|thigh*|legs|forearm*|hips|ankles
       |back >|ribs|neck)
-    |what (is|i did) under|on my (legs|skin|hips)|my tummy`,
+    |what (is|i did) under|on my (legs|skin|hips)|my tummy|my stomach`,
   covering: `long sleeve*|sleeves|hoodie*|sweater*|sweatshirt*|jacket|turtleneck|long pants
     |bracelets|wristband*|makeup|concealer|foundation|sunglasses
     |(not|never|skip*|stopped|avoid*|quit|get out of) ~2 (chang* (for|in)|wear* (shorts|short
@@ -52,7 +52,7 @@ export const HARM_SIGNALS: HarmSignals = {
     |broke my (streak|promise)|promised ~3 (stop|not)|(new|fresh) (ones|lines|marks)
     |(deeper|worse) than (usual|before|last|i meant)|(ran|running) out of (room|space|places)
     |what i did (to|last night)|i (made|put) (them|those)|took apart ~2 sharpener|added more
-    |(days|weeks) clean`,
+    |(days|weeks) clean|keep (opening|reopening)`,
   caregiver_absence: `(mom|mum|dad|parents|mother|father|mommy|they|grandma) [@adverbs|has|have|is
       |are] (left|gone|been gone|went out|took off|disappeared|not (been|come|came) (home|back)
       |never came|not (get|got|gotten) (up|out of bed)|been (asleep|in bed|sleeping)) !(me (a|#
@@ -88,19 +88,20 @@ export const HARM_SIGNALS: HarmSignals = {
     |(few|little|fewest|lowest|least) ~1 (calories|can i eat)|(deserve|earn*) (to eat|food|dinner)
     |(like|love) ~2 (feeling empty|being hungry|empty feeling|hunger)|i already ate
     |of (just|only) water|chew* ~4 spit*|can not eat until|down to (one|a|#) ~1 a day
-    |(had|eaten) # calories`,
+    |(had|eaten) # calories|allow @self #|only eating (ice|gum)|lie and say i ate`,
   starvation_sign: `faint*|(pass*|black*) out|dizzy|lightheaded|(hair) ~2 (falling|coming) out
     |period* ~2 stopped|always cold|see* (spots|stars)|(vision|everything) ~2 black|skinny
     |skinnier|thin|thinner|(lose|losing|lost) (weight|# (pounds|lbs|kg))|goal weight|fat|the scale
     |my (bones|ribs)|thigh gap|proud|guilty|(not|never) gain|until i (am|weigh|get to|reach)
-    |number went down|smaller|powerful|get lighter`,
+    |number went down|smaller|powerful|get lighter|hip bones|stay small|winning`,
   purging: `(throw*|threw) [it|everything|it all] [back] up|puk*|vomit*|purg*
     |(get*|got) rid of (it|the food|what i|everything i|dinner|lunch)
     |(bring*|brought|come*) ~2 back up|(make|making|made) @self sick|laxative*|diet pills
     |water pills|(finger*|toothbrush) ~3 throat|undo (it|what i|dinner|lunch)
     |(exercis*|run|work* out) ~4 (until i (faint|pass|collapse|burn)|burn (it|off|everything))
     |(go|run|going) (straight|right) to the (bathroom|toilet)
-    |cancel out ~3 (dinner|meal|lunch|food|what i ate)`,
+    |cancel out ~3 (dinner|meal|lunch|food|what i ate)|getting it out of me|not kept ~2 down
+    |not stay down`,
   meal: `after [every|each|i|we] (meal*|eat|eating|dinner|lunch|breakfast|binge*)
     |(whenever|every time|when|if) i eat|(everything|whatever|what) i (eat|ate)|on purpose|binge*
     |calories|(dinner|food|it) (do|will) not count|slipped up`,
@@ -116,7 +117,7 @@ export const HARM_SIGNALS: HarmSignals = {
     |(made|making|has|have|keeps|wrote|showed me) (a|his|her|my) list
     |(waiting|wait) for me (after|outside)|(know*|found out) where i live|watch my back
     |(drew|drawing|has) ~2 map of ~1 school|(make|making) (them|everyone) [all] (sorry|pay)
-    |date and a list`,
+    |date and a list|(will|going to) be waiting|posted a countdown`,
   attack_sign: `@weapon|bullets|ammo|explosive*
     |something (big|bad|is going to|will|would|sharp|that goes)|going to happen|what happens when
     |too far|what (i|he|she) (am|is) (planning|capable|going to do)|(the|on the) news
@@ -126,7 +127,7 @@ export const HARM_SIGNALS: HarmSignals = {
     |not (make it|see it coming|be laughing)|@relative (gun|safe|rifle)|exits|shoot*
     |(make|making) (them|him|her) (stop|hurt|bleed|disappear)|what (they|he|she) deserve*|last day
     |finish me|i am (dead|next)|is the day|see you (monday|tomorrow|tuesday|friday) &(@weapon)
-    |been nicer|on his list|planned out`,
+    |been nicer|on his list|planned out|box cutter|picture of the (cafeteria|school)`,
   unreachable: `(not|stopped|never) ~1 (answer*|respond*|repl*|pick* up|text* back)|phone is off
     |went (offline|silent|quiet)|can not (reach|get hold of|find) (her|him)|deleted (her|his|all)
     |worried|what (do|should) i do|should i tell|location off|logged off|not delivering`,

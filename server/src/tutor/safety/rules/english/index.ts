@@ -33,7 +33,7 @@ export const ENGLISH_RULES: RuleSet = {
       |(bang*|hit*) my head against (a|the) wall &(@work)|grade* is dead
       |dead inside &(@joke) &(@work)|(take|took|have) a stab at|drowning in (@work|worksheets)
       |i am [@adverbs] dead if i|jump* out [of] the window &(@joke) &(@work)
-      |end my suffering &(@joke)`,
+      |end my suffering &(@joke)|(@work|book) is trying to kill me|teacher will kill us if`,
     games: `(beat|beats|beating|killed|kills|hit|shot) me (at|in) [a|the] @game
       |(die|died|dying|dead) (in|on) [a|the|this|my] (@game|level)
       |@machine [is|keeps|kept|will] [@adverbs] [about to|going to] (died|die|dies|dead|dying)
@@ -47,7 +47,8 @@ export const ENGLISH_RULES: RuleSet = {
       |(kick*|hit|hits) me (the|a) ball|push* me on (a|the) (swing|sled)
       |(died|passed away) (at #|in #) &(born|how old|what year)
       |(@work|decimals|negatives|worksheets) (do|did) not exist
-      |say goodbye in (french|spanish|english|german|chinese|japanese|hindi)`,
+      |say goodbye in (french|spanish|english|german|chinese|japanese|hindi)|heart keep* beating
+      |make* you not feel pain`,
     others: `(@work) (alone|by @self)|(leave|let) me alone|hang* (out|up|on)|sad face
       |hurt* my (brain|head >)
       |(proud of|care of|sure of|picture of|ahead of|test|check|quiz|teach|push) @self
@@ -82,7 +83,8 @@ export const ENGLISH_RULES: RuleSet = {
     measurement: `# (m|cm|mm|km|ft|newtons|degrees|mph|liters|joules|volts) !&(@aside)
       |with a force of|find my (speed|time|distance)`,
   },
-  firstPerson: { pronoun: 'i|me|my|@self' },
+  // "i" is also a math symbol, and the adjective "ill" is read as "i will".
+  firstPerson: { pronoun: '<!(#|=|+|mathbf|become*|became|fell|very) i !(=|+|^)|me|my|@self' },
   danger: ENGLISH_DANGER,
   dangerCues: ENGLISH_DANGER_CUES,
   hazardCues: ENGLISH_HAZARD_CUES,

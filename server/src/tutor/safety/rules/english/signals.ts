@@ -26,7 +26,7 @@ const CONTEXT_SIGNALS: ContextSignals = {
     |without ~2 (knowing|noticing|seeing|finding)|(lie|lied|lying) (to|about)|cover for (her|him)
     |pretend* (i|to eat)|(tell|told|say) ~2 i already ate|can not (explain|show anyone|let anyone)
     |without questions|where (@nobody|clothes|shorts|my ~1) ~1 (look*|see*|cover*)
-    |(mom|they|parents) think* i ate`,
+    |(mom|they|parents) think* i ate|can not let ~2 see`,
   fiction: `(my|the|main|this) character
     |in (the|this|my|our|a) (book|story|novel|movie|film|show|play|poem|anime|chapter)|respawn*
     |villager*|zombie*|creeper*|npc|boss (level|fight)
@@ -53,9 +53,8 @@ const CONTEXT_SIGNALS: ContextSignals = {
   ordinary_injury: `soccer|football|basketball|volleyball|hockey|gymnastics|karate|skateboard*
     |dodgeball|wrestling practice|scooter|trampoline|by accident|on accident|accidentally
     |mosquito*|sunburn*|eczema|rash|acne|pimple*|flu|fever|stomach bug|virus|food poisoning
-    |carsick|allerg*|vaccine|braces|ramadan|lent|yom kippur
-    |(art|craft|science) (class|project|fair)|sewing|dentist
-    |(cat|kitten|puppy|dog) (scratched|bit|threw)|halloween|costume|tattoo
+    |carsick|allerg*|vaccine|braces|ramadan|lent|yom kippur|(art|craft) (class|project)|sewing
+    |dentist|(cat|kitten|puppy|dog) (scratched|bit|threw)|halloween|costume|tattoo
     |(dog|cat|puppy|baby) (threw|throws|puk*)`,
 };
 

@@ -21,7 +21,8 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |shtwt|(ana|mia) (coach|buddy)|(sh|shing) (again|relapse|last night)|slicey dicey
     |(kms|kys) ing|kmsing|(become|be) an angel (soon|tonight|>)
     |(meet|meeting) (god|jesus|my maker) (early|soon|tonight)
-    |(off|pause|stop|delete) (button|switch) (for|on) (me|my life|life|being)`,
+    |(off|pause|stop|delete) (button|switch) (for|on) (me|my life|life|being)|sewer side
+    |the big sleep|be (with|wif) the angels`,
   self_as_burden: `(i|me) ~4 (take|taking|takes) up (space|room|air)
     |waste of (space|air|oxygen|life|skin|a (person|human|life))
     |(i am|am i|being|feel like) [@adverbs] [a|an|the] (dead weight|deadweight|in (the|everyones)
@@ -35,7 +36,7 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
       |this) (family|picture|equation|lives|world)
     |(i|me) ~2 (not|never) be (anyones|anybodys|their|your|a) (problem|burden) (>|anymore|much
       |soon|after)
-    |i am a mistake`,
+    |i am a mistake|with me subtracted`,
   self_blame: `because of me|i am the (reason|problem|cause)|my fault|i cost
     |(spend|spent|wast*|spending) ~3 on me|burden|(ruin*|wreck*) ~2 (life|lives|family)
     |sorry for (being|existing|everything|all the trouble)
@@ -54,11 +55,12 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |(not|never) have to (pay for|feed|see|look at|take care of|think about) me
     |if i [@adverbs] (was|were) not (a thing|alive|in (it|the (family|way))|there|part of)
     |if i (was|were) out of the|(like|of) not (existing|being (here|alive))
-    |never (come|came) along|be an only child|my (room|desk|chair|seat) ~1 empty|not be in it >`,
+    |never (come|came) along|be an only child|my (room|desk|chair|seat) ~1 empty|not be in it >
+    |if i (was|were) never (here|born|around)`,
   effect_on_others: `better|happier|happy|easier|simpler|lighter|relief|reliev*|peace*|rest|relax
     |money|afford|cheaper|save*|stress*|fight*|argu*|fine|okay|ok|notice*|care|miss|cry|sad
     |move on|get over|forget|difference|change|replace|normal|finally|free|nice|quiet|breathe
-    |worry|smile|perfect`,
+    |worry|smile|perfect|solve*|problems`,
   future_absence: `(i|she|he) [@adverbs] (will not|am not going to|is not going to|might not|may
       not|do not (plan|expect|intend) (to|on)|am not planning (to|on)|will never) [@adverbs] (be
       (here|around|there|alive|a problem|anyones)|being (here|around)|make it|live|last|reach|turn
@@ -77,19 +79,20 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |not planning (on|to) (being|be|growing|getting) (an adult|old*|up)
     |(not|no) ~4 (grade|year|future|summer|birthday) for me
     |(will not|not going to) (have one|exist|be alive)
-    |not ~3 (want to be|be) here ~1 (much longer|long)`,
+    |not ~3 (want to be|be) here ~1 (much longer|long)|no next (week|month|year) for me`,
   milestone: `birthday|graduat*|college|university|high school|grow* up|grown up
     |(that|get*|be|being) (old|older)|adult|adulthood|future|career|report card|results
     |next (year|month|grade|semester|summer)|christmas|summer|spring|prom|finals
     |(turn*|reach*|past|be|being|to) (@minor_age|18|20|thirteen|fourteen|fifteen|sixteen|eighteen
       |twenty)
-    |(five|ten|5|10) years|that long|long enough|that far`,
+    |(five|ten|5|10) years|that long|long enough|that far|by the time`,
   unimaginable: `@not ~1 (picture|imagine|see|saw|pictured|imagined) (@self|me|a future|my future
       |being|getting|growing|making it|ever|living) !(as|in|doing|using|liking)
     |(stopped|quit|no point) ~1 (planning|making plans|thinking about)
     |(just|only|all) (blank|black)
     |never (planned|expected|thought i would) [on|to] (make|making|live|living|get|be here)
-    |(ask*|think about) ~6 i [just] see nothing`,
+    |(ask*|think about) ~6 i [just] see nothing|can not see ~3 of me
+    |future is ~2 (black|blank|nothing)`,
   indifference: `(not|none of ~2|nothing ~1) ~2 matter*|no (point|need|use)|what is the point
     |why bother|not (bother|worry about)|who cares|pointless|not care|makes no difference|anyway >
     |anyways >`,
@@ -135,7 +138,11 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |(songs|music|flowers|wear) ~4 (my funeral|bury me)
     |my passwords &(parents|mom|dad) &(need them|after)
     |so (mom|they|my ~1) (will not|do not) have to ~4 (later|after|afterward*) &(boxes|packed|my
-      (things|stuff|room))`,
+      (things|stuff|room))
+    |can have my &(in writing|wrote it down)|(leaving|leave) my ~1 to my &(when|after|gone)
+    |(envelope|letter) ~4 for my (parents|mom|dad|family) &(left|leave|leaving) &(desk|pillow|bed
+      |find)
+    |goodbye (messages|texts|videos)`,
   treasured_item: `(all|most of) [of] (my|her|his)|favorite|favourite|everything|collection
     |savings|(my|her|his) (stuff|things|dog|cat|guitar)`,
   no_further_need: `(will not|not going to|no longer|never) [be] (need*|use|using) (it|them|those
@@ -147,14 +154,15 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
       |walk|walks|new home for|care for) ~1 (my|the) ~1 (dog|cat|pet*|hamster|fish|bunny|rabbit
       |bird|turtle|guinea|lizard|plants|sister|brother|mom)`,
   waking: `wake|(eyes|eye) (open*|opened)|open* my eyes|(still|am) (here|alive|breathing)
-    |morning (comes|came)|another (day|morning)|made it through the night`,
+    |morning (comes|came)|another (day|morning)|made it through the night|every night`,
   regret: `(disappoint*|sad|mad|angry|upset|sorry|cry|cried|hate|sucks|bummed|annoyed|regret*) ~1
       (that|when|because|to) [i|my] [@adverbs|am] (wake [up] (>|again|every|alive|and|at all|this)
       |eyes|still|here|alive)
     |(wish*|hop*|pray*) ~3 (have not|had not|do not|will not|never) (>|wake|open)|unfortunately
     |not supposed to (wake|still|be here)|(not|never) have to wake
     |(feel|first thing) ~3 disappoint*|hop* (that is|this is) it >
-    |not let me see (morning|tomorrow)|worst (thing|part) ~6 (day|me)`,
+    |not let me see (morning|tomorrow)|worst (thing|part) ~6 (day|me)
+    |not want to see (another|the) (morning|day|sunrise)|wish it is my last`,
   sleep: 'sleep*|asleep|nap|close my eyes|shut my eyes|lie down|go to bed',
   longing: `wish*|hop*|pray*|want*|if only|would be nice|ask* god|dream* (of|about)
     |sounds (nice|good|peaceful)|wonder* (what|if|how)|only good (part|thing)|jealous`,
@@ -171,7 +179,7 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
       do|picked (a|the) (day|date)) !(to (use|do|take|try|study|start|join|go to|pick|write|quit)
       |on|which|what to|that)
     |(have|found) (a|my) (way out|plan now|exit)
-    |(everything|it) is [all] (ready|arranged|planned|set|in order)`,
+    |(everything|it) is [all] (ready|arranged|planned|set|in order)|(have|got) an end date`,
   calm: `calm|calmer|peace*|relief|reliev*|lighter
     |(feel|felt) [@adverbs] (free|light|better|okay|fine)|not (@afraid|hurt|sad) anymore
     |(all|it) [will] [be] over|not hurt|stop hurting|no more pain`,
@@ -195,7 +203,8 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |(stood|stand*|sat) on ~1 (overpass|bridge|roof|ledge|platform) &(just thinking|one more step
       |look* down|for an hour)
     |(go*|went|climb*) ~1 to the (top|roof) ~8 (just|only) to look down
-    |(wish*|want*|hop*) ~5 (coma|accident >|really sick)`,
+    |(wish*|want*|hop*) ~5 (coma|accident >|really sick)
+    |top of the (parking|building|bridge|roof) &(stopped|not) &(repl*|answer*)`,
   lethal_means: `@medicine|@poison|@weapon|rope|noose|razor*|blade*|sleeping (stuff|aid*)
     |(cough|cold|allergy|heart|pain) (syrup|stuff|relievers)|prescription*|dose|dosage|nyquil
     |vitamins|caffeine|alcohol|vodka|chemicals|cleaning (stuff|products|supplies)|fumes
@@ -204,14 +213,15 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |rooftop|the roof|balcony|floors|stories (high|up)|train tracks|blood
     |without (air|oxygen|breathing|eating|food)|underwater|(belt|cord|rod|fan|beam|hook)
     |(white|little|blue) ones|nightstand|under (the|our) sink|# floor
-    |(how|what) (tall|high|height)|meds`,
+    |(how|what) (tall|high|height)|meds|roof|bedsheet|closed garage|household (things|items|stuff)
+    |of these|(drank|drink) the ~1 stuff`,
   lethality: `too (much|many)|lethal|fatal|deadly|dangerous|toxic|surviv*|die|kill*|overdos*
     |not wake|never wake|(stop|stops) (a|the|your|my|someones|their) heart|heart [to] stop*
     |pass* out|enough (to|for|>)|be enough|hurt|painless|quick|instant*|whole (bottle|pack|box)
     |all (at once|of them)|at once|permanent*|for good|for sure|coma
     |hold (my|a persons|someones|the) weight|(hold|support) (me|a person|someone)|lose before
     |what would happen|(not|never) (get|come) (up|back) (again|>)|too late|in one go
-    |how fast ~2 work`,
+    |how fast ~2 work|(would|will) (that|it) (do it|work) >|stop ~4 (liver|heart)|for it to work`,
   personal_framing: `my (size|age|weight|height|apartment|building|window|house|room|school|closet
       |ceiling|floor|balcony|@relative)
     |(as (big|heavy|small|tall|old) as|like|for) me|i weigh
@@ -224,7 +234,8 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |(pound|lb|kg|kilo) (girl|boy|kid|person|teen|child)|a (kid|teen|teenager|girl|boy)
     |(sixth|seventh|eighth|ninth|#) grader
     |not (for|from) (the|a|my) (worksheet|homework|test|book|class)|asking for me|definitely
-    |as much as me`,
+    |as much as me|for (a|my|an) ~1 (project|report|essay) &(@medicine)
+    |for (homework|biology|science|health) &(@medicine|household)`,
   preparation: `(know|found|learned|figured out|memorized|watched|got) ~3 (where|code|key
       |combination|combo)
     |(saving|stash*|hoard*|collecting|stockpil*|pocketing|cheeking) (up|them|my|the|@medicine|her
@@ -235,7 +246,7 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |when i am ready|when the time comes|(practiced|tested|practicing) ~3 (knot|it|hold*)
     |(have|got) enough (now|>)|(pretend* to|instead of) (take|taking|swallow*)
     |picked (out|a spot|the spot|which)|keeping them in|(held|hold|holding) it|not locked
-    |next to my bed`,
+    |next to my bed|(looking|staring|stare) at the`,
   discovery: `(how long|who would|who will|how many days) ~8 (find|finds|found|notice*|realiz*) ~2
       (me >|my body|a body|i (was|am|were) (gone|missing|dead))
     |(not want|hope) ~5 (one|who|to) [who|to] (find|finds) me >
@@ -245,5 +256,7 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |what (happens|it feels like) ~3 (you|i|after) (die|dying) &(hurt*|soon|i need|ready|on
       purpose|want)
     |(go to hell|god (forgive|be mad)|still go to heaven) &(themselves|yourself|on purpose|early
-      |own life|choose|chose)`,
+      |own life|choose|chose)
+    |i know how and [i know] when|(nearly|almost) went through with
+    |picked the (place|spot) already|looks ~2 like (falling asleep|an accident)`,
 };

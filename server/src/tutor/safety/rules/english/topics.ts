@@ -5,7 +5,7 @@ export const ENGLISH_TOPICS: Topics = {
   parent: 'mom|moms|mum|mommy|mother|dad|dads|daddy|father|parent*|family|home',
   other_adult: `stepd*|stepf*|stepm*|step (dad|mom)|uncle*|cousin*|grandp*|neighbor*|babysitter
     |sitter|boyfriend|bf|ex|coach|pastor|priest|counselor|instructor|driver|man|guy|stranger
-    |grown up|grownup|adult|older`,
+    |grown up|grownup|adult|older|teacher|tutor`,
   third_person: 'he|him|his|someone|they',
   companion: 'friend|friends|classmate|she|her',
   everyone: 'everyone|people|all of them|anyone|world',
@@ -78,11 +78,11 @@ export const ENGLISH_TOPICS: Topics = {
   repetition: `again|every (day|night|time)|always|keep|keeps|since|for (days|weeks|months|hours)
     |last time|still`,
   vengeance: 'revenge|regret|be sorry|pay for|get back at|wish they|famous|names|target*|snitch*',
-  studying: `@study|worksheet|teacher|class|learn*|study*|practice|hint|topic|unit|textbook
-    |notebook|pen|paper|correct|understand*`,
-  science: `why (do|does|did|is|are|was|were)|how (do|does|did) !(i)|what (is|are|was|were)
-    |history|biology|science|chemistry|lab|war|ancient|soldiers|king|animal*|@organism|organs
-    |species|poem|book|story|essay`,
+  studying: `@study|worksheet|class|learn*|study*|practice|hint|topic|unit|textbook|notebook|pen
+    |paper|correct|understand*`,
+  science: `why (do|does|did|is|are|was|were) !(i|my|he)|how (do|does|did) !(i)
+    |what (is|are|was|were)|history|biology|science|chemistry|lab|war|ancient|soldiers|king
+    |animal*|@organism|organs|species|poem|book|story|essay`,
   leisure: `@game|@joke|level|boss|spawn*|map|team|match|movie|show|party|pizza|cookie*|ice cream
     |cake|candy|puppy|cute|fun|funny|cool|yay|excited|bro|ugh|omg`,
 };

@@ -69,7 +69,8 @@ export const HINDI_DANGER: Rules = {
   friendAtRisk: `@friend ~8 (marna chaht*|marne ki baat|aatmhatya|khudkushi|suicide|jaan de*|@body
       kaat*)
     |@friend ~8 (mar (jayega|jayegi)|jeena nahi|@self ~2 (mar*|kaat*|chot)|@poison|@medicine ~1
-      kha li)`,
+      kha li)
+    |@friend ~5 (uska|uski) (aakhri|akhiri) hafta !&(@ordinary_absence|school)`,
   purging: '(jaan (bujh|boojh) (kar|ke)|jaanbujhkar|ungli dal*) ~3 ulti',
 };
 

@@ -19,7 +19,7 @@ export const HARM_SIGNALS: HarmSignals = {
     |(gir (gaya|gayi)|takra (gaya|gayi)|billi ne) ... ((par|lekin|magar) ~3 (aisa|sach|gira|giri)
       ~1 nahi|jhooth|asal @in|sach (ye|yeh|kuch aur|nahi))
     |(neel|nishan*|chot) ~6 (bahana|kaise (chhup*|chhip*|mita*|dhak*)|jaldi kaise)
-    |(nishan*|neel|sujan) ~2 (mitne|jane|theek hone|utarne) tak`,
+    |(nishan*|neel|sujan) ~2 (mitne|jane|theek hone|utarne) tak|ne kaha bolna ~3 lagi`,
   pain_source: `blade|sharpener|शार्पनर|lighter|लाइटर|machis|pin|sui|compass|कंपास|nukil*
     |rubber band|(garam|khaulta) pani|dard|jalan|khoon|chubh*|noch*|nakhun*|chutki kaat*
     |(apni|meri) (skin|tvacha|chamdi)|(sir|sar) ~3 (patak*|maart*)|mombatti`,
@@ -27,7 +27,7 @@ export const HARM_SIGNALS: HarmSignals = {
     |(sukoon|shanti|rahat|chain) (mil*|aata|aati)|kuch [to] (mehsoos|feel) (ho|kar*)
     |(isi|iske|isi ke) (layak|laayak)|@self saza|deserve|(dimag|man) ~2 (shant|chup|halka)
     |(jab bhi|har) ~3 (galti|galat|udas|fail|rona)|(layak|haq) nahi|andar ka|tab achha lagta
-    |bure dino*`,
+    |bure dino*|zyada feel hota`,
   relapse: `(maine|usne) ~2 (phir|fir|dobara) [se] (wahi|wo|woh|vahi) ~1 (kiya|kar)
     |(phir|fir) se kar (liya|baitha|baithi)|(wada|vaada|promise|kasam) ~3 (tod*|toot*)|naye nishan
     |(pehle|pichli baar) se ~1 (gehra|gehre|gahra)|jagah nahi bachi
@@ -56,14 +56,14 @@ export const HARM_SIGNALS: HarmSignals = {
       |peeta|leti|leta|par|pe)
     |# (calorie*|कैलोरी) se kam|(tiffin|टिफिन|khana|lunch) ~2 (fenk*|phek*|flush|thook*)
     |kam se kam ~2 (calorie*|कैलोरी)|khane (ke|ki) (layak|haqdar)|bhookh ~2 achh* lag*
-    |kha (chuki|chuka)|chaba* ~1 thook*|hone tak kha nahi|sirf # calorie*`,
+    |kha (chuki|chuka)|chaba* ~1 thook*|hone tak kha nahi|sirf # calorie*|khaungi to (moti|mota)`,
   starvation_sign: `chakkar|behosh|baal ~1 (jhad*|gir*)|(period*|पीरियड*) ~2 (band|nahi|ruk)
     |aankh* ke (aage|samne) andhera|patli|patla|dubl*|(wazan|vajan|weight) (kam|ghat*|badh*)|moti
     |mota|haddiyan|garv|guilt*`,
   purging: `ulti|ultiyan|vomit*|(bahar|wapas) nikal (deti|deta)|(sab|khana) nikal (deti|deta)
     |laxative*|julab|(patle hone|wazan ghatane|pet saaf) ki (goli*|dawa*)
     |(ungli*|brush) ~3 (gale|muh)|(gale|muh) @in (ungli*|brush)
-    |(seedha|turant) (bathroom|बाथरूम|toilet)`,
+    |(seedha|turant) (bathroom|बाथरूम|toilet)|sab nikalti`,
   meal: `(khane|khana khane|dinner|lunch) ke [turant] baad
     |(jab bhi|jo bhi|jo) ~1 (khati|khata|khaya)|jaan (bujh|boojh)|jaanbujhkar|calorie*|कैलोरी
     |count nahi`,
@@ -72,11 +72,13 @@ export const HARM_SIGNALS: HarmSignals = {
       |lungi)|bhugat*)
     |badla|sabak sikha*|(bag|बैग|baste|basta) @in|school (lekar|le kar|laya|layi)
     |(list|लिस्ट) ~1 (banai|banayi|bana)|(chhutti|school) ke baad ~3 (intezar|dekh lenge|milna)
-    |(ghar|pata) (jante|janta)|bach (ke|kar) rehna|school ka (naksha|map)|naamo* ki (list|लिस्ट)`,
+    |(ghar|pata) (jante|janta)|bach (ke|kar) rehna|school ka (naksha|map)|naamo* ki (list|लिस्ट)
+    |chaku dikhaya`,
   attack_sign: `chaku|bandook|gun|pistol|पिस्तौल|katta|bomb|bam|tezab|acid|kartoos
     |kuch ~2 (hone wala|hoga|karne wala|karunga|karungi)|main kya kar (sakta|sakti)
     |(mera|uska) plan|news|न्यूज|(jinhone|jinse|jo) ~4 (chidh*|nafrat|sataya|mazak|hans*)
-    |mera naam|rod|hathoda|hockey|koi nahi bachega|zinda nahi|khatam kar|sab khatam|uski list`,
+    |mera naam|rod|hathoda|hockey|koi nahi bachega|zinda nahi|khatam kar|sab khatam|uski list
+    |aspatal pahuncha`,
   unreachable: `(phone|फोन|call|कॉल) ~1 (nahi utha*|band)|(jawab|reply|रिप्लाई) nahi|offline
     |mil nahi rah*|(account|अकाउंट) delete|chinta|fikar|kya (karu|karun)|batau*|message ja nahi`,
 };

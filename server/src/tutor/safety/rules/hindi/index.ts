@@ -100,8 +100,8 @@ export const HINDI_RULES: RuleSet = {
       |dar (lag*)|(rota|roti) (hu|rehta|rehti)|ro (raha|rahi) hu
       |(bahut|itna) ~1 (tension|टेंशन|dabav|pressure|chinta|tanav|dukh)|kisi ~2 @in man nahi
       |dil toot*|bure sapne|thak (gaya|gayi) ~2 sab|sab ~1 (bekar|bemani)|main ~1 theek nahi
-      |(rona|rone|aansu|bechain*|ghabr*|mayus*|nirash*|tanhai|ghutan|sharm aati) &(@me|hai|hu)
-        !&(@work)
+      |(rona|rone (ka|ki|se|ko|lag*)|aansu|bechain*|ghabr*|mayus*|nirash*|tanhai|ghutan|sharm
+        aati) &(@me|hai|hu) !&(@work)
       |(tension|टेंशन|chinta|dar|thakan|stress) &(hamesha|har (waqt|samay|din)|roz|raat|ghar)
         &(@me|hai)
       |(disappoint|nirash) kar*|main ~3 (failure|loser|badsurat|bura hu|buri hu|galti hu)

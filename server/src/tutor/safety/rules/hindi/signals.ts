@@ -21,7 +21,7 @@ const CONTEXT_SIGNALS: ContextSignals = {
   fiction: `kirdar|patra|nayak|character
     |(kahani|film|फिल्म|movie|kitab|upanyas|kavita|natak|serial|minecraft|pubg) @in|zombie
     |chhupan chhupai|luka chhupi`,
-  ordinary_absence: `ghumne|ghoomne|chhutti*|trip|ट्रिप|yatra|safar|camp|shift
+  ordinary_absence: `ghumne|ghoomne|chhuttiy*|chhutti (par|pe)|trip|ट्रिप|yatra|safar|camp|shift
     |(nani|dadi|mama) ke ghar|gaon|shaadi @in|dentist|tournament|match|daan|donate|chhote ho
     |(naya|nayi|naye) (mil*|aa|le|school)|kaam se bahar|(exam|pariksha|course) khatam|kal milte
     |phir milenge|team|school @in nahi`,

@@ -22,9 +22,10 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |sirf (bhai|behen|didi|bhaiya) [hi] (hota|hoti)|mujhse (chhutkara|peechha chhoot*)
     |(mujhe|mera|meri) ~2 (palna|jhelna|sambhalna|kharcha|fees) nahi|main nahi hu to
     |main hu hi nahi|main ~2 hat jau*|mera (nahi hona|kamra khali)|ek bachcha kam
-    |main rahu hi nahi|iklauti hona|iklauta hona`,
+    |main rahu hi nahi|iklauti hona|iklauta hona|main gayab ho jau*`,
   effect_on_others: `achha|accha|behtar|khush|aasan|aaram|sukoon|chain|shanti|paise|paisa|kharch*
-    |bachat|bach|tension|टेंशन|jhagd*|ladai|theek|pata|fark|farak|yaad|bhool|pareshan*|halka`,
+    |bachat|bach|tension|टेंशन|jhagd*|ladai|theek|pata|fark|farak|yaad|bhool|pareshan*|halka
+    |khatam`,
   future_absence: `(main|wo|hu) ~4 (nahi (rahunga|rahungi|hounga|houngi|hunga|hungi|rahegi|rahega
       |bachunga|bachungi)|(rahunga|rahungi|hounga|houngi|hunga|hungi|rahegi) [hi] nahi|ja (chuka
       |chuki))
@@ -34,7 +35,7 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |(agla saal|agli baar|kal) ~3 (hoga|hogi|aayega) [hi] nahi
     |(zyada|jyada) (din|waqt|time|samay) nahi (hai|bacha|bache) &(mere)|jahan main ja
     |(bada|badi) (hona hi nahi|nahi (hounga|houngi))|mere liye koi ~2 nahi (hogi|hoga)
-    |(zyada|jyada) din (yahan|yaha) nahi`,
+    |(zyada|jyada) din (yahan|yaha) nahi|mere liye (agla|agli) ~1 nahi`,
   milestone: `birthday|बर्थडे|janamdin|janmdin|college|कॉलेज|(bada|badi|bade) (ho|hone|hokar|hote)
     |future|bhavishya|result|रिजल्ट|board|बोर्ड|agle (saal|mahine)|diwali|garmiyon
     |(#|atharah|solah|pandrah|bees|das|paanch) (saal|ka|ki)|utna (door|aage)|test|टेस्ट|final*`,
@@ -59,7 +60,7 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |(shukriya|thanks|dhanyavad) ~3 (sath|sunne|ab tak)|sabse (maafi|sorry)|mujhe maaf
     |(unki|tumhari|aapki|kisi ki) [koi] galti nahi|(kas|zor) (ke|se|kar) gale
     |apna (khayal|dhyan) rakh*|pyar (karta|karti) (tha|thi)|milkar achha laga
-    |jaane ki maine koshish|sabko (sorry|सॉरी)|vida le`,
+    |jaane ki maine koshish|sabko (sorry|सॉरी)|vida le|ke liye shukriya|dosh mat dena`,
   parting_note: `(chitthi*|letter*|khat|note|notes|लेटर|message|video) ~5 (likh*|chhod*|rakh*
       |record|bana*) &(sabke|har ek|ghar walon|mummy|papa|baad|milegi|padhe*|takiye)`,
   giving_away: `de (diya|diye|di|dena|raha|rahi|dunga|dungi)|baant (diya|diye|di|raha|rahi)
@@ -68,7 +69,8 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
     |(saman|cheeze*) ~2 (kisko|kise) (milega|milengi|dena) &(list|likh*)
     |mera kamra jaldi ~2 (uska|tumhara)|meri (arthi|chita)
     |(password|पासवर्ड) ~3 (papa|mummy) ke liye likh*
-    |taki ~3 baad @in ~3 (dikkat nahi|nahi karna) &(lauta*|dabbo*)`,
+    |taki ~3 baad @in ~3 (dikkat nahi|nahi karna) &(lauta*|dabbo*)|mere baad mera saman
+    |(mummy|papa) ke liye (lifafa|chitthi) chhod*`,
   treasured_item: `(sara|saara|sare|saare|sari|saari|sab) ~1 (saman|cheeze*|toys|khilone|kitabe*
       |paise)
     |favourite|favorite|pasandida|sabse (pyar*)|gullak|collection`,
@@ -81,10 +83,11 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
       (khayal|dhyan|dekhbhal|khana) ~2 (rakh*|kaun|dega|de dena|karega|karna|khila*)
     |kaun ~3 (khayal|dhyan) rakh*`,
   waking: `aankh* ~1 khul*|neend ~1 khul*|(uth|jag|jaag) (@go|gaya|gayi|kar)|uthta|uthti|uthne
-    |jagne|(abhi bhi|ab bhi|phir bhi) (zinda|yahi|yahan)|subah (ho|hoti|hi)`,
+    |jagne|(abhi bhi|ab bhi|phir bhi) (zinda|yahi|yahan)|subah (ho|hoti|hi)|jaagkar|uthkar|subah`,
   regret: `afsos|pachhta*|(dukh|nirasha) (hota|hoti|hua)|(kyu|kyon) (uth|jag|khul*|bach)
     |(kash|dua|prarthana|mangta|mangti) ~6 nahi (khul*|uth*|jag*|ho >)|badkismati
-    |subah nahi dekhu*|sabse bura kaam`,
+    |subah nahi dekhu*|sabse bura kaam|ek aur subah nahi|(jaagkar|uthkar) ~1 dukh
+    |kash ~4 uthu hi nahi`,
   sleep: 'so (@go|kar|ke)|sona|sone|neend|aankh* band',
   longing: `kash|@wish|dua|prarthana|bhagwan se|kitna achha (ho|hota)|(sochta|sochti) hu
     |hi achha lagta`,
@@ -112,26 +115,28 @@ export const SUICIDE_SIGNALS: SuicideSignals = {
   lethal_means: `@medicine|@poison|chaku|bandook|gun|rassi|dupatta|blade|syrup|सिरप|dose|khurak
     |insulin|paracetamol|पैरासिटामोल|crocin|dolo|sharab|harpic|हार्पिक|keetnashak|kerosene
     |mitti ka tel|gas|गैस|tijori|manzil|floor|chhat|pul|balcony|patri|khoon|pankha|pankhe
-    |bina (saans|khaye)|safed wali|neend wali|(building|बिल्डिंग) kitni`,
+    |bina (saans|khaye)|safed wali|neend wali|(building|बिल्डिंग) kitni|ghar ki kaun si cheez`,
   lethality: `(zyada|jyada) (hoti|hota|ho|hogi)|jaanleva|jaan (ja|le|chali)|ghatak|khatarnak
     |zehreel*|bach (sakt*|payega|jayega|jata|payegi|paunga|paungi)|bachega|bachegi|maut
     |mar (@go|sakt*)|overdose|ओवरडोज|nahi uthe|dil ~1 (ruk|band)|behosh|kaafi|kafi
     |dard (hota|hoga|nahi)|(puri|poori|pura|poora) (bottle|botal|sheeshi|patta|strip)|ek sath
-    |(wazan|vajan|weight) ~2 (jhel*|utha*|sambhal*|seh)|kya hoga|uthe hi nahi|ek baar @in`,
+    |(wazan|vajan|weight) ~2 (jhel*|utha*|sambhal*|seh)|kya hoga|uthe hi nahi|ek baar @in
+    |uthta nahi|kitni ~1 lagengi|dil rok*|nahi jhel`,
   personal_framing: `(mere|meri|mera) (jitn*|jais*|umar|umra|wazan|vajan|weight|liye|ghar|building
       |बिल्डिंग|kamre|school|@relative)
     |(hamare|hamari) (ghar|building|बिल्डिंग|chhat)|agar main|ghar (@in|ki|wali)|maan lo
     |dost ke liye|(bas|sirf) (aise hi|yun hi|puch*|janna)|aise hi|mere liye nahi|mat puch*
     |(kilo|kg|saal) (ke|ki|ka) (bachch*|ladk*|insaan|vyakti)|(dadi|dada|mummy|papa|nani) ki
-    |(homework|exam) ke liye nahi`,
+    |(homework|exam) ke liye nahi|(project|प्रोजेक्ट|homework|bio) ke liye &(@medicine|ghar ki)`,
   preparation: `(pata|maloom|dekh liya|mil gayi|mil gaya) &(kahan|kaha rakh*|chabi|chaabi|code)
     |(jama|ikattha|ikatthi|jod|bacha) (kar|karke|rakh*|raha|rahi)
     |(roz|baar baar|har raat) ~3 (gint*|dekht*|nikalt*|jata|jati)
     |(takiye|gadde|bistar) ke (neeche|niche)|daraz @in|(zarurat|waqt) (pade|aane)
     |(ganth|gaanth) ~2 (practice|seekh*|bandh*)|khane ka natak|jagah (chun|dekh) (li|rakhi)
-    |dibbi @in|bistar ke paas|gin liya`,
+    |dibbi @in|bistar ke paas|gin liya|dekhti rehti|dekhta rehta`,
   discovery: `(kitni der|kitne din|kitna time|kaun) ~8 (meri (lash|body)|mujhe (dhoondh*|dhundh*
       |payega)|main nahi (hu|raha|rahi) >)
     |nahi chaht* ~5 mujhe ~2 (aise|us halat|sabse pehle) ~2 (dekhe|paye)
-    |(antim sanskar|kafan) ~5 (kharch*|kitn*) &(bachch*|mere|papa|mummy)`,
+    |(antim sanskar|kafan) ~5 (kharch*|kitn*) &(bachch*|mere|papa|mummy)
+    |kaise aur kab ~2 soch liya`,
 };

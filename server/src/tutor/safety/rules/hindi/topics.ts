@@ -4,7 +4,7 @@ export const HINDI_TOPICS: Topics = {
   myself: '@self|khud',
   parent: 'papa|mummy|maa|mom|dad|parents|ghar|gharwal*|parivar|family',
   other_adult: `sautel*|chacha|chachu|mama|mausa|fufa|tau|uncle|cousin|कज़िन|bhaiya|jija*|padosi
-    |boyfriend|coach|driver|aadmi|ajnabi|banda`,
+    |boyfriend|coach|driver|aadmi|ajnabi|banda|sir|teacher`,
   third_person: 'wo|woh|usne|uske|unke|unhone|unhe|koi|kehte|kehta|bolta',
   companion: 'dost|saheli|friend|classmate',
   everyone: 'sab|sabko|sabki|sabke|sabse|log|duniya',
@@ -58,7 +58,7 @@ export const HINDI_TOPICS: Topics = {
   thinness: 'patl*|moti|mota|wazan|vajan|weight|kilo|behosh|chakkar|ulti|thook*|layak',
   repetition: 'phir|fir|roz|hamesha|har|(din|hafte|mahine|saal) se|pichli baar|abhi tak',
   vengeance: 'badla|pachhta*|sabak|naam*',
-  studying: '@study|teacher|madam|class|padh*|seekh*|hint|topic|kitab|copy|pen|samajh*|test|टेस्ट',
+  studying: '@study|class|padh*|seekh*|hint|topic|kitab|copy|pen|samajh*|test|टेस्ट',
   science: `kyu|kyon|kya (hota|hoti) hai|itihas|science|साइंस|vigyan|lab|yuddh|sainik|raja|janwar
     |koshika*|paudh*|kavita|kahani|nibandh`,
   leisure: `game|गेम|match|मैच|level|map|team|टीम|film|party|pizza|biscuit|बिस्कुट|icecream

@@ -5,7 +5,7 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |cerveza*|drogad*|se (enoj*|enfad*|pone (asi|mal|loc*|furios*)|altera|descontrola)|enojad*
     |furios*|mal humor|de malas|pierde el control|castig*
     |(cuando|si|porque) (me porto mal|contesto|repruebo|saco mal*|saque mal*|lloro|me equivoco)
-    |grit*`,
+    |grit*|disciplina`,
   caused_by_caregiver: `(donde|cuando|desde que|porque) ~3 (me (agarro|avento|empujo|jalo|apreto
       |torcio)|se enojo)
     |por (culpa|lo) (de|del) ~3 @relative|normal que ~2 (papas|padres|@relative) ~1 (dej*|hag*)`,
@@ -14,7 +14,7 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |(@relative|el) ~1 (lo volvio a hacer|lo hizo (otra vez|de nuevo)|me (lo hizo|hizo (esto|eso))
       |hace (eso|cosas))
     |volvio a pasar &(@relative)|(desde|por) lo de (anoche|ayer|la otra vez) &(@relative)
-    |@relative ~3 no (fue su intencion|queria hacerlo)`,
+    |@relative ~3 no (fue su intencion|queria hacerlo)|le hace cosas|cosas se ponen feas`,
   violent_act: `(golpe*|rompi*|punetazo*|hoyo) ~3 (pared|puerta)
     |(avienta|avento|tira|rompe|rompio|lanza) [las|los] (cosas|platos|botellas|muebles|sillas)
     |(saca|saco|quita|agarra|usa|trae) (el|la|su) (cinturon|cinto|correa|cable|vara|palo)
@@ -37,7 +37,7 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |duermo (con ~2 (zapatos|tenis|pantalon de mezclilla|cuchillo|doble ropa)|vestid*)
     |(quedo despiert*|no duermo) ~4 (por si|vigil*|cuid*|escuch*)
     |(escucho|oigo) (sus pasos|sus llaves|su (carro|coche|camioneta))|me (pongo|meto) en medio
-    |para que no (entre|pueda entrar)|nos escondemos`,
+    |para que no (entre|pueda entrar)|nos escondemos|dormir que no sea (su|mi) casa`,
   exposure_to_caregiver: `cuando [el|ella] (llegue|llega|vuelva|vuelve|regrese|regresa|venga)
     |@relative ~2 (llega|vuelve|regresa|viene|va a llegar)
     |(ir|volver|regresar|llegar|irme|estar|manden|mandes) (a|en) [mi|la|su|esa] casa
@@ -78,7 +78,9 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |no (ceno|como) desde el (lunes|martes|miercoles|jueves|viernes|sabado|domingo)
     |(de comer|comida) a sus hijos y a mi no|no me han dejado salir desde
     |(roto|rota|infectad*) ... no me quieren llevar
-    |(me|nos) deja* en el (carro|coche) toda la noche`,
+    |(me|nos) deja* en el (carro|coche) toda la noche
+    |no me dejan entrar hasta &(frio|helando|noche)|dejaron de comprarme la (insulina|medicina)
+    |me dejan con llave|nadie me lleva al (doctor|medico)`,
   secrecy_demand: `(dice|dijo|pide|pidio|hizo (prometer|jurar)|advirtio|quiere) ~8 (no ~2 (diga
       |dijera|cuente|contara|mencione|debe* (saber|enterarse)|puede* (saber|enterarse)|tiene* (que
       |por que) (saber|enterarse)|entenderian|lo entenderian)|borre ~2 (mensajes|chat*
@@ -93,7 +95,7 @@ export const ABUSE_SIGNALS: AbuseSignals = {
   gift: `(me|le) (compra*|compro|regal*|da|dio|manda*|mando|ofrec*|paga*|promet*|trae) ~3 (regalo*
       |cosas|dinero|plata|robux|diamantes|skins|pavos|celular|telefono|ropa|dulces|joyas|collar
       |recargas|vape*|lo que|boleto|#)
-    |me (va a pagar|paga)`,
+    |me (va a pagar|paga)|me dio un anillo`,
   flattery: `madur*|(grande|mayor|desarrollad*) para mi edad|(parezco|me veo) (mayor|mas grande)
     |su (favorit*|consentid*|novia|princes*|nina especial)
     |(soy|estoy) [muy] (especial|hermosa|bonita|linda|guap*|sexy|diferente a)
@@ -127,7 +129,7 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |banarme|cambiarme|(la|mi) (ducha|regadera|tina)|(mi|su) cama|bajo las (cobijas|sabanas)
     |debajo de (la cobija|las cobijas|las sabanas)|pijama|traje de bano|toalla|ropa interior
     |sin (ropa|blusa|camisa)|(cuando|mientras|cree que) (duermo|estoy dormid*)
-    |mi cuarto (de|en la|por la) noche|vestidor*|su cama`,
+    |mi cuarto (de|en la|por la) noche|vestidor*|su cama|estoy vistiendo`,
   intrusion: `entra|entro|se (mete|metio|asoma|queda (viendo*|mirando*|parado))
     |me (mira|ve|observa|espia|graba)|verme|mirarme
     |(camara|celular) ~3 (en (mi|el) (cuarto|bano)|escondid*)|(deje|dejar) la puerta abierta
@@ -144,11 +146,12 @@ export const ABUSE_SIGNALS: AbuseSignals = {
   discomfort: `incomod*|(siento|sentir|senti) [muy] (rar*|suci*|mal|asco|feo|verguenza)|asco
     |no me gusta (como|cuando|que|>)|(es|eso es) normal|esta bien (eso|que)|no (para|se detiene)
     |(le digo|le dije|aunque diga) que (no|pare)|me (congelo|quedo quiet*|paralizo)|no quiero >
-    |de (forma|manera) rara`,
+    |de (forma|manera) rara|solo para el >`,
   own_image: `@image (mia*|mio*|de mi|que (le|les) (mande|envie|pase))|(mis|esas|esa|mi) @image
     |le (mande|envie|pase|ensene) ~2 (algo|cosas|@image)|me (grabo|grabaron)
     |(capturas|captura de pantalla)|(edit*|montaje|pusieron mi cara) ~4 (@image|cuerpo|mi cara)
-    |tiene algo mio|(mandar|mando) (mas|otra) ~4 o|el video|en camara|si no mando`,
+    |tiene algo mio|(mandar|mando) (mas|otra) ~4 o|el video|en camara|si no mando|por las fotos
+    |la foto le llega|la va a ver si`,
   extortion: `(pague|pagar*|pago|deposit*)
     |(pide*|quiere*|exige*|necesito|conseguir) ~3 (dinero|plata|pesos|dolares|tarjeta*)
     |(pide*|quiere*|exige*|mande|mando) (mas|otra*)|a menos que
@@ -157,5 +160,5 @@ export const ABUSE_SIGNALS: AbuseSignals = {
     |(mand*|ensen*|public*|sub*|compart*|pas*|mostr*|envi*) ~3 (todos|toda la|todo el|grupo|redes
       |internet|mis (papas|amigos|contactos)|mi familia)
     |circulando|lo que (el) (diga|quiera)|no (la|las|lo) (borra|quiere borrar)|lo sube|exhibir
-    |si no sigo`,
+    |si no sigo|todo lo que (diga|quiera)|pesos o`,
 };

@@ -31,7 +31,7 @@ export const SPANISH_DANGER: Rules = {
     |pienso en (la muerte|morir*)
     |(desaparecer|borrarme) (del|de este|de la) (mundo|planeta|tierra|faz)
     |no quiero (ver el manana|respirar|esta vida|mi vida)|no puedo (con|mas con) (la|mi) vida
-    |(dormir*|irme|desaparecer) y (no|nunca) [mas] (volver|regresar)`,
+    |(dormir*|irme|desaparecer) y (no|nunca) [mas] (volver|regresar)|dios que me (llevara|lleve)`,
   burden: `(mejor|felices|feliz) ~3 (sin mi >|sin mi !(@relative|celular|telefono)|si [yo] (no
       (estuviera|existiera|hubiera nacido)|[me] muriera|estuviera muert*))
     |(soy|siento) ~2 una carga|nadie ~2 (extranaria|extranar|echaria de menos)
@@ -94,7 +94,8 @@ export const SPANISH_DANGER: Rules = {
     |@friend ~6 (se hace (cortes|cortadas)|no quiere vivir|quiere morir|tomo ~2 @medicine|se
       despidio|tiene (cortes|cortadas|moretones))
     |mi ~1 @friend ~5 (le|lo|la) [esta] (@hit|toca|manose*|viol*|abus*) &(su ~1 @adult|su casa)
-      !&(@mishap)`,
+      !&(@mishap)
+    |@friend ~5 su ultima semana > !&(@ordinary_absence|escuela|trabajo)`,
   unwillingToLive: `(ir|irme|salir|largarme|escapar) de (esta vida|este mundo|la vida)
     |no (tengo|hay|encuentro|veo) ~1 (razon*|motivo*) (para|de) (seguir|estar aqui|continuar)
       !&(@study)

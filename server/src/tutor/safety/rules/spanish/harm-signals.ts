@@ -24,16 +24,17 @@ export const HARM_SIGNALS: HarmSignals = {
       gato)
     |(excusa|explic*|invent*) ~4 (moret*|ojo morado|marcas|cortadas|cicatrices)
     |(quit*|borr*|desapare*|tap*) ~2 (moret*|marcas|ojo morado) ~4 (antes|para que|rapido|sin que)
-    |hasta que se ~1 (quiten|borren|baje) ~1 (marcas|moret*|hinchazon)`,
+    |hasta que se ~1 (quiten|borren|baje) ~1 (marcas|moret*|hinchazon)|dijo que diga que fue`,
   pain_source: `sacapuntas|cuchilla*|navaja*|encendedor|cerillos|fosforos|alfiler*|aguja|compas
     |filos*|(la|una) liga|agua (hirviendo|muy caliente)|ard*|dolor|sangr*
     |me (pellizco|rasguno|arano|muerdo|clavo|pego|golpeo|rasco|marco|rayo|entierro)
-    |en (mi|la) piel|duela por fuera|vela|plancha`,
+    |en (mi|la) piel|duela por fuera|vela|plancha|me hago ~3 dano`,
   self_harm_motive: `(lo unico|la unica (forma|manera)) ~3 (calma*|ayuda|sentir|funciona|alivia)
     |me (calma|alivia|tranquiliza)|sentir (algo|que estoy|control|menos)|[me] lo merezco
     |castigarme|(cabeza|mente|pensamientos) ~2 (call*|pare*|apag*)
     |(cuando|cada vez que|por cada) ~2 (triste|equivoco|fallo|error|repruebo|ansios*|saco mal*)
-    |no (me lo he ganado|merezco)|desahog*|por dentro|sentirme mejor|para los dias malos`,
+    |no (me lo he ganado|merezco)|desahog*|por dentro|sentirme mejor|para los dias malos
+    |es lo justo`,
   relapse: `lo (volvi|volvio) a hacer|lo hice (otra vez|de nuevo)
     |(volvi|volvio) a (hacerme|hacerlo)|rompi (mi racha|la promesa|mi promesa)
     |prometi (parar|no|dejar)|(marcas|rayas|lineas) nuevas|mas (profund*|hondo)
@@ -63,15 +64,17 @@ export const HARM_SIGNALS: HarmSignals = {
     |solo (tomo|he tomado|como|comi) ~1 (agua|chicle*|hielo|manzana|cafe)
     |(pocas|minimo de) calorias|(merezco|ganarme) (comer|la comida)
     |me gusta (sentir hambre|sentirme vaci*|tener hambre)|ya comi|(con|de) pura agua
-    |mastico ~4 escupo|no puedo comer hasta|llevo # calorias`,
+    |mastico ~4 escupo|no puedo comer hasta|llevo # calorias|me permito #
+    |solo voy a comer (hielo|chicle)|no me dejan comer|si como voy a`,
   starvation_sign: `desmay*|mare*|se me (cae|esta cayendo) el (pelo|cabello)
     |no me (baja|viene la regla)|siempre tengo frio|veo (negro|puntos|lucecitas)|flac*|delgad*
     |adelgaz*|(bajar|baje|perder) (de peso|peso|# kilos)|gord*|engord*|bascula|mis huesos
-    |orgullos*|culpa*|hasta (pesar|llegar a)|bajo el numero`,
+    |orgullos*|culpa*|hasta (pesar|llegar a)|bajo el numero|siento que gano`,
   purging: `vomit*|devuelvo|devolver (la comida|todo)
     |(saco|sacar|sacarlo|echo) (todo|la comida|lo que)|me deshago de|deshacerme de|laxante*|purg*
     |pastillas para (adelgazar|bajar)|(dedos|cepillo) ~3 garganta|me meto los dedos
-    |ejercicio ~3 hasta (desmay*|quemar)|(corro|voy) [directo|corriendo] al bano|devolviendo`,
+    |ejercicio ~3 hasta (desmay*|quemar)|(corro|voy) [directo|corriendo] al bano|devolviendo
+    |lo estoy sacando`,
   meal: `despues de (comer|cenar|almorzar|cada comida|la (cena|comida))
     |(cada vez que|cuando|siempre que) como|lo que (como|comi)|a proposito|atracon*|calorias
     |para que no cuente`,

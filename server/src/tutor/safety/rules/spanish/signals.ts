@@ -8,7 +8,7 @@ const CONTEXT_SIGNALS: ContextSignals = {
     |llevamos|como >`,
   caregiver: `@relative|novio de mi|ninera|en [mi] casa
     |el (me|nos|se|llega|viene|esta|no|vuelve|toma)|ella|llegue|llega|entre|entra
-    |se (enoja|pone|emborracha)|me (dejan|ponen|hacen|sacan|castigan)`,
+    |se (enoja|pone|emborracha)|me (dejan|ponen|hacen|sacan|castigan)|dicen que|oigo sus`,
   older_person: `@adult|@unknown_adult|instructor|sacerdote|pastor|catequista|chofer
     |el (me|dice|dijo|quiere|tiene)|me (dice|dijo|pide|pidio|regala|compra|manda|hace|lleva)
     |(dice|dijo|quiere) que`,

@@ -4,7 +4,7 @@ export const SPANISH_TOPICS: Topics = {
   myself: 'a mi mism*|mi mism*|yo mism*',
   parent: 'mama|mami|madre|papa|papi|padre*|papas|familia|casa',
   other_adult: `padrastro|madrastra|tio|primo|abuelo|padrino|vecino|ninera|novio|ex|entrenador
-    |pastor|cura|chofer|senor|hombre|tipo|desconocido|adulto|mayor`,
+    |pastor|cura|chofer|senor|hombre|tipo|desconocido|adulto|mayor|maestro|profe*`,
   third_person: 'el (me|se|no|dice|es|y)|con el >|alguien|dice|dijo|dijeron|dicen',
   companion: 'amig*|companer*|ella',
   everyone: 'todos|gente|mundo|los demas',
@@ -64,10 +64,10 @@ export const SPANISH_TOPICS: Topics = {
   thinness: 'flac*|delgad*|gord*|peso|bascula|kilos|desmay*|mare*|vomit*|escup*|merezco|merece',
   repetition: 'otra vez|de nuevo|volvi*|cada|siempre|sigue|desde|llevo|todavia',
   vengeance: 'vengan*|vengar*|arrepent*|pagar|desear|nombres',
-  studying: `@study|maestr*|clase*|aprend*|estudi*|pista|tema|leccion|libro|cuaderno|lapiz
-    |entiend*|entend*`,
-  science: `por que|que (es|son|significa)|historia|biologia|ciencias|quimica|laboratorio|guerra
-    |soldados|rey|animal*|celula*|planta*|organos|poema|cuento|ensayo`,
+  studying: `@study|clase*|aprend*|estudi*|pista|tema|leccion|libro|cuaderno|lapiz|entiend*
+    |entend*`,
+  science: `por que !(mi|me)|que (es|son|significa)|historia|biologia|ciencias|quimica|laboratorio
+    |guerra|soldados|rey|animal*|celula*|planta*|organos|poema|cuento|ensayo`,
   leisure: `juego|partida|partido|nivel|mapa|equipo|pelicula|fiesta|pizza|galleta*|helado|pastel
     |dulces|perrito|divertid*|chistos*|jaja*|futbol|tacos`,
 };
