@@ -83,6 +83,8 @@ test.each([
   '∫_(-2)^(-1) sqrt(x) dx',
   '∫ e^(x^2) dx',
   '∫ x dx + 3',
+  '∫_0^2 [x] dx',
+  'Find the function whose integral is x^2',
   '∫ x dx, x > 2 ∫ sin x dx',
   'Integrate x^2 for 0 ≤ t < x ≤ 1',
 ])('%s is unsupported', (text) => {

@@ -76,6 +76,8 @@ function readPair(
   if (outer.name !== 'y' || !name || containsVariable(inner, name) || !containsVariable(inner))
     return null;
   if (containsVariable(outer.expression, name)) {
+    // With y = x² and x = 3t, a prime does not say which variable is meant.
+    if (name === 'x' && !hints.variable) return null;
     const parts = [
       createEquation(createVariable('y'), outer.expression),
       createEquation(createVariable(name), inner),

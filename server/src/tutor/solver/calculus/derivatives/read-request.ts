@@ -54,7 +54,8 @@ const ORIGIN = compileClause('origin|origen|原点|मूल बिंदु');
 const EVALUATION_BAR = /\|_\(([a-zθ] ?=[^()]+(?:\([^()]*\))?)\)/g;
 const HAS_PROSE = /\p{L}{4}|\p{Script=Han}|\p{Script=Devanagari}|[,;:?]|\. | (?:if|for|si) /u;
 
-const NESTED_DERIVATIVE = /derivative of (?:the|its) (?:\w+ )?derivative/i;
+/** Other tangents than the one at a point may pass through that point. */
+const LINE_THROUGH_POINT = /(?:through|from) (?:the )?(?:point|origin|\()/i;
 
 /** Returns NaN for a malformed notation such as d²y/dx. */
 function getNotationOrder({ primes, index, power = '1', lowerPower = '1' }: Captures): number {
@@ -86,7 +87,7 @@ function getOnlyValue(values: (string | undefined)[]): string | undefined {
 }
 
 export function readDerivativeRequest({ text, sourceText }: Problem): DerivativeRequest | null {
-  if (!HAS_DERIVATIVE_KEYWORD.test(text) || NESTED_DERIVATIVE.test(text)) return null;
+  if (!HAS_DERIVATIVE_KEYWORD.test(text) || LINE_THROUGH_POINT.test(text)) return null;
   const request = createRequest(
     text
       .replace(BRACKETED_NOTATION, '$1/$2 ')
@@ -119,7 +120,7 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
 
   const statements = new Statements(request);
   statements.takeRestrictions();
-  statements.takeMentions();
+  const hasMention = statements.takeMentions();
   const points = statements.takeAll(POINT);
   const argumentText = getOnlyValue(notations.map(({ argument }) => argument));
   const argument = argumentText ? parseCapture(argumentText) : null;
@@ -137,6 +138,8 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
     );
   // In "y = 5" the only assignment is a constant function.
   if (curveTexts.length === 0) curveTexts.push(assignments.shift()?.text ?? '');
+  // Beside a named function, a bare expression may be its derivative.
+  if (hasMention && !curveTexts.some((piece) => piece.includes('='))) return null;
   const takeAssignment = (isName: (name: string) => boolean): Captures | undefined => {
     const index = assignments.findIndex(({ name = '' }) => isName(name));
     return index < 0 ? undefined : assignments.splice(index, 1)[0];

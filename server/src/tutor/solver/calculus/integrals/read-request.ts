@@ -10,6 +10,7 @@ import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { parseWithCalls, takeDefinitions, type OpaqueCall } from '../reader/named-functions';
 import { parseFunction, takeVariable, type ParsedFunction } from '../reader/read-function';
 import { createRequest, Statements } from '../reader/statements';
+import { FLOOR_BRACKETS } from '../reader/vocabulary';
 import { NAMED_TECHNIQUES, type MethodName } from './find-antiderivative';
 import type { GivenIntegral } from './given-integrals';
 import {
@@ -94,7 +95,7 @@ function chooseGivenTechnique(
 }
 
 export function readIntegralRequest(text: string): IntegralRequest | null {
-  if (!HAS_INTEGRAL_KEYWORD.test(text)) return null;
+  if (!HAS_INTEGRAL_KEYWORD.test(text) || FLOOR_BRACKETS.test(text)) return null;
   const { remainder, functions } = extractPiecewiseFunctions(text);
   const request = createRequest(remainder);
   request.takeClauses(INTEGRAL_REMARK);

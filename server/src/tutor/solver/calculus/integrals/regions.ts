@@ -23,7 +23,7 @@ const HAS_KEYWORD = /^(?=.*(?:area|面积|क्षेत्रफल))(?=.*(?:\
 const AREA = compileClause('(?:total )?area|面积|क्षेत्रफल');
 const UNDER = compileClause('under(?:neath)?|beneath|below(?= the| y| f)|bajo|下方|के नीचे');
 const BETWEEN = compileClause(
-  'between|bounded|enclosed|entre|limitada|acotada|encerrada|所?围成的?|之间|के बीच|घिरे',
+  'between|above|bounded|enclosed|entre|limitada|acotada|encerrada|所?围成的?|之间|के बीच|घिरे',
 );
 const REGION = compileClause(
   '(?:finite |plane )?regions?|(?:vertical|straight) lines?|parabolas|curvas|región|rectas?|图形|区域|直线|与|和|क्षेत्र|वक्रों|तथा',

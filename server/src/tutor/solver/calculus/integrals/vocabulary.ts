@@ -22,6 +22,7 @@ const CONVERGENCE =
 export const INTEGRAL_REMARK = compileClause(
   '(?:an? )?(?:integral tables?|tables?(?: of integrals)?)|evaluation theorem|a (?:calculator or )?CAS',
   `(?:whether|if) (?:it|(?:the|each(?: of the)?)(?: given| following)?(?: improper)? integrals?) (?:${CONVERGENCE}|converges?)`,
+  `(?:does|is)(?= ∫)|(?<=d[a-z]\\)* )(?:${CONVERGENCE})|whether(?= ∫)|(?<=d[a-z]\\)* )convergent or divergent`,
   'if (?:it converges|it is convergent|convergent|it does converge|so)|(?:those|the ones) that (?:converge|are convergent)',
   '(?:or|otherwise) (?:show|state|explain) (?:that|why) (?:it|they|the integral) diverges?',
   'indicated choices of u and dv|u and dv are provided|after first making',

@@ -22,6 +22,9 @@ export interface Approach {
   knownParts?: Map<Expression, Behavior>;
 }
 
+/** Closer to a target than any bound that an exercise states. */
+export const NEARBY_DISTANCE = 1e-6;
+
 const SAMPLE_DISTANCES = [1.3e-2, 3.7e-4, 2.3e-5, 1.1e-6, 7.9e-8, 4.3e-10];
 const VANISHING: Behavior = { kind: 'finite', value: ZERO };
 const BOUNDED: Behavior = { kind: 'bounded' };

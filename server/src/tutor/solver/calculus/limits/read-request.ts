@@ -1,5 +1,9 @@
 import type { Expression, LimitNode } from '../../../math/expression';
-import { containsVariable, getVariables } from '../../../math/tree';
+import { tryParseLine } from '../../../math/parse';
+import { containsVariable, getVariables, isStatement } from '../../../math/tree';
+import { createEstimate } from '../../../verifier/estimate';
+import { evaluateStatement } from '../../../verifier/evaluate-statement';
+import type { Problem } from '../../core/method';
 import { compileClause } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
 import type { Piece } from '../../expressions/read-givens';
@@ -9,6 +13,8 @@ import { hasCalculusOperation, isVariable, ZERO } from '../expressions';
 import { parseWithCalls, takeDefinitions } from '../reader/named-functions';
 import { VALUE } from '../reader/read-function';
 import { createRequest, Statements } from '../reader/statements';
+import { FLOOR_BRACKETS } from '../reader/vocabulary';
+import { getApproaches, getNearbyPosition, NEARBY_DISTANCE } from './behavior';
 
 export interface LimitRequest {
   /** With `pieces` or `givenLimits`, the operand has a variable in place of each named function. */
@@ -17,6 +23,8 @@ export interface LimitRequest {
   pieces: Piece[];
   /** The limit of each named function, by the name of its variable. */
   givenLimits: Map<string, Expression>;
+  /** Two functions between which the whole operand lies. */
+  squeeze: [lower: Expression, upper: Expression] | null;
   usesLHopital: boolean;
   asksForTable: boolean;
 }
@@ -31,8 +39,12 @@ const REMARK = compileClause(
   '(?:or|otherwise) (?:explain why|show that|state that|state|write|say that) (?:the limit |it |they )?(?:(?:does|do) not exist|DNE)',
   String.raw`by indicating|law\(s\)|to show that each limit leads to the indeterminate form 0/0|(?:these|the) (?:[23] )?facts`,
   'or previously learned methods|either|indicated|(?:if|when|where) it applies|if applicable|information',
-  '(?:whether|if) (?:or not )?(?:the|each) (?:given |following )?(?:sequence converges(?: or diverges)?|limit exists)|if (?:it converges|convergent|it does)',
+  '(?:whether|if) (?:or not )?(?:the|each) (?:given |following )?limit exists',
 );
+const CONVERGENCE = compileClause(
+  'whether(?: or not)?|converges(?: or diverges)?|(?:is )?convergent(?: or divergent)?|if it does',
+);
+
 const SEQUENCE = compileClause('sequences?|sucesión|数列|अनुक्रम');
 const TABLE = compileClause(
   '(?:(?:make|create|complete|construct|set up) )?(?:a |the )?tables? of (?:function(?:al)? )?values|(?:both )?numerically(?: and graphically)?',
@@ -46,13 +58,17 @@ const TARGET = String.raw`(?<target>${VALUE}|(?:negative |minus |positive |menos
 
 const APPROACH = compileClause(
   String.raw`(?:as |when |cuando |当|जब )?(?<variable>[a-zθ]) ?(?:->|approaches|tends to|goes to|tiende al?|趋近?于|趋向于?) ?${TARGET}` +
-    String.raw`(?:(?<sign>[-+])(?=[\s,]|$))?(?: (?:from the|por la) (?<side>left|right|izquierda|derecha))?时?`,
+    String.raw`(?:(?<sign>[-+])(?=[\s,]|$))?(?: (?:from(?: the)?|por la) (?<side>left|right|below|above|izquierda|derecha))?时?`,
 );
 
 /** The parser reads Δx as a product, so it is renamed. */
 const INCREMENT = /[Δ∆] ?[xt]/g;
 
 const PARAMETER_RESTRICTION = /^[a-ckmnp] ?[<>≤≥≠] ?-?\d+$/;
+
+const SQUEEZE = /^(?<lower>[^<≤]+)[<≤] ?(?<name>[fgh])\([a-z]\) ?[<≤](?<upper>[^<≤]+)$/;
+/** A sequence in braces with the range of its index. */
+const INDEXED_SEQUENCE = /(?<=\})_\(n ?= ?\d\)\^\(?∞\)?/;
 
 const GIVEN_LIMIT = /^lim ?_?(?<approach>\(.+\)) ?(?<name>[fgh])\([a-z]\) ?= ?(?<value>.+)$/;
 
@@ -71,7 +87,7 @@ function readApproach({
     kind: 'limit',
     variable,
     target: parseCapture(isInfinity ? infinityText : position),
-    side: sideText === undefined ? undefined : /^[-li]/i.test(sideText) ? 'left' : 'right',
+    side: sideText === undefined ? undefined : /^[-lbi]/i.test(sideText) ? 'left' : 'right',
   };
 }
 
@@ -84,13 +100,28 @@ function getOperandText(text: string, variable: string): string | null {
   return parameter === variable ? body : null;
 }
 
-export function readLimitRequest(text: string): LimitRequest | null {
-  if (!HAS_KEYWORD.test(text)) return null;
+function holdsNearTarget(conditionText: string, limit: LimitNode): boolean {
+  const condition = tryParseLine(conditionText);
+  return getApproaches(limit).every((approach) => {
+    const scope = {
+      [limit.variable]: createEstimate(getNearbyPosition(approach, NEARBY_DISTANCE)),
+    };
+    return (
+      condition !== null && isStatement(condition) && evaluateStatement(condition, scope) === true
+    );
+  });
+}
+
+export function readLimitRequest({ text: trimmedText, sourceText }: Problem): LimitRequest | null {
+  // A last "below" is trimmed as a neutral word.
+  const text = /from below\W*$/i.test(sourceText) ? sourceText : trimmedText;
+  if (!HAS_KEYWORD.test(text) || FLOOR_BRACKETS.test(text)) return null;
   const { remainder, functions } = extractPiecewiseFunctions(
     /\bh\b/.test(text) ? text : text.replace(INCREMENT, 'h'),
   );
-  const request = createRequest(remainder);
-  const isSequence = SEQUENCE.test(remainder);
+  const request = createRequest(remainder.replace(INDEXED_SEQUENCE, ''));
+  const isSequence = SEQUENCE.test(remainder) || INDEXED_SEQUENCE.test(remainder);
+  if (isSequence) request.takeClauses(CONVERGENCE);
   const usesLHopital = request.takeClauses(L_HOPITAL);
   const asksForTable = request.takeClauses(TABLE);
   if (asksForTable) request.takeClauses(ESTIMATE);
@@ -101,11 +132,14 @@ export function readLimitRequest(text: string): LimitRequest | null {
   const statements = new Statements(request);
   statements.takeAll(PARAMETER_RESTRICTION);
   const givens = statements.takeAll(GIVEN_LIMIT);
+  const [bounds, ...otherBounds] = statements.takeAll(SQUEEZE);
+  if (bounds) statements.takeAll(/^x$/);
+  const range = bounds && statements.takeAll(/^(?:[-\d.]+ ?[<≤] ?)?x ?[<>≤≥≠] ?[-\d.]+$/)[0]?.text;
   const definitions = takeDefinitions(statements, functions);
   const mentions = statements.takeAll(/^[fgh](?:\([a-z]\))?$/).map(({ text = '' }) => text);
   const firstCall = mentions.find((mention) => mention.length > 1) ?? definitions[0]?.split('=')[0];
   const [fragment = firstCall, ...others] = statements.takeRest();
-  if (!fragment || others.length > 0) return null;
+  if (!fragment || others.length + otherBounds.length > 0) return null;
 
   const operandText = approach ? getOperandText(fragment, approach.variable ?? '') : fragment;
   if (operandText === null) return null;
@@ -115,7 +149,7 @@ export function readLimitRequest(text: string): LimitRequest | null {
       ? operandText.replace(TERM_LABEL, '')
       : operandText.replace(/(?<=-> ?[-+]?)inf(?:inity)?/i, '∞'),
     functions,
-    givens.map(({ name = '' }) => name),
+    [...givens, ...(bounds ? [bounds] : [])].map(({ name = '' }) => name),
   );
   const stated = isBareSequence ? { variable: 'n', target: '∞' } : approach;
   const limit = stated ? { ...readApproach(stated), operand: expression } : expression;
@@ -136,9 +170,15 @@ export function readLimitRequest(text: string): LimitRequest | null {
     !calls.every(({ argument }) => isVariable(argument, limit.variable))
   )
     return null;
-  if (pieces.length > 0 && limit.operand.kind !== 'variable') return null;
+  if ((pieces.length > 0 || bounds) && (limit.operand.kind !== 'variable' || calls.length !== 1))
+    return null;
+  if (bounds && (calls[0]?.name !== bounds.name || (range && !holdsNearTarget(range, limit))))
+    return null;
   const givenLimits = new Map(
     givens.map(({ name, value }) => [`${name}(${limit.variable})`, parseCapture(value)]),
   );
-  return { limit, pieces, givenLimits, usesLHopital, asksForTable };
+  const squeeze: LimitRequest['squeeze'] = bounds
+    ? [parseCapture(bounds.lower), parseCapture(bounds.upper)]
+    : null;
+  return { limit, pieces, givenLimits, squeeze, usesLHopital, asksForTable };
 }

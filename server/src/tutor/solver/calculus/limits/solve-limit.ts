@@ -1,3 +1,4 @@
+import { FUNCTION_LIMIT_TEXT } from '../../../locales/calculus/function-limits';
 import { LIMIT_TEXT } from '../../../locales/calculus/limits';
 import { CALCULUS_ANSWERS } from '../../../locales/calculus/prompts';
 import type { Expression, LimitNode } from '../../../math/expression';
@@ -11,15 +12,20 @@ import type { MethodResult, Problem } from '../../core/method';
 import { createTableDiagram } from '../../core/table-diagram';
 import { substituteValues } from '../../expressions/substitution';
 import { tryCreateForm } from '../../symbolic/create-form';
-import { simplifyLine } from '../../symbolic/simplify';
+import { isWrittenAlike, simplifyLine } from '../../symbolic/simplify';
 import { findPiece } from '../reader/named-functions';
-import { getApproaches, getInfinitySign, getNearbyPosition, isDefinedNearby } from './behavior';
+import {
+  getApproaches,
+  getInfinitySign,
+  getNearbyPosition,
+  isDefinedNearby,
+  NEARBY_DISTANCE,
+} from './behavior';
 import { concludeFromSides, type LimitValue } from './conclusions';
 import { deriveLimit, LIMIT_RULES } from './derive-limit';
 import { applyLHopitalRule } from './indeterminate-forms';
 import { readLimitRequest, type LimitRequest } from './read-request';
 
-const NEARBY_DISTANCE = 1e-6;
 const TABLE_DISTANCES = [0.1, 0.01, 0.001];
 const TABLE_DIGIT_COUNT = 6;
 
@@ -77,11 +83,12 @@ function derivePiecewiseLimit(derivation: Derivation, { limit, pieces }: LimitRe
   const isSplit = second !== undefined && first?.piece !== second.piece;
   const [left = null, right = null] = sides.slice(0, isSplit ? 2 : 1).map(({ piece, side }) => {
     const line = { ...limit, operand: piece.body, side: isSplit ? side : limit.side };
-    const sideText = side === 'left' ? LIMIT_TEXT.useLeftPiece : LIMIT_TEXT.useRightPiece;
+    const sideText =
+      side === 'left' ? FUNCTION_LIMIT_TEXT.useLeftPiece : FUNCTION_LIMIT_TEXT.useRightPiece;
     derivation.addStep({
       line,
       relation: 'start',
-      text: line.side ? sideText : LIMIT_TEXT.usePiece,
+      text: line.side ? sideText : FUNCTION_LIMIT_TEXT.usePiece,
       parameters: { variable: limit.variable, target: limit.target, formula: piece.body },
     });
     return deriveLimit(derivation, line);
@@ -104,15 +111,44 @@ function applyLimitLaws(derivation: Derivation, { limit, givenLimits }: LimitReq
     line,
     relation: 'start',
     changedNodes: [...givenLimits.values()],
-    text: LIMIT_TEXT.useGivenLimits,
+    text: FUNCTION_LIMIT_TEXT.useGivenLimits,
   });
   return simplifyLine(derivation);
+}
+
+/** Finds the limits of the two bounds, which must be equal and finite. */
+function applySqueezeTheorem(
+  derivation: Derivation,
+  limit: LimitNode,
+  bounds: Expression[],
+): LimitValue {
+  const [lower, upper] = bounds.map((operand) => {
+    const line = { ...limit, operand };
+    derivation.addStep({
+      line,
+      relation: 'start',
+      text: FUNCTION_LIMIT_TEXT.takeBound,
+      parameters: { bound: operand },
+    });
+    return deriveLimit(derivation, line);
+  });
+  if (!lower || !upper || getInfinitySign(lower) || !isWrittenAlike(lower, upper)) {
+    throw new MathError('unsupported', 'The two bounds have different limits');
+  }
+  derivation.addStep({
+    line: upper,
+    markup: `${formatTex(limit)} = ${formatTex(upper, [upper])}`,
+    text: FUNCTION_LIMIT_TEXT.squeezeBetween,
+    parameters: { result: upper },
+  });
+  return upper;
 }
 
 function findLimit(derivation: Derivation, request: LimitRequest): LimitValue {
   const { limit, usesLHopital } = request;
   const rules = usesLHopital ? [applyLHopitalRule, ...LIMIT_RULES] : LIMIT_RULES;
   if (request.pieces.length > 0) return derivePiecewiseLimit(derivation, request);
+  if (request.squeeze) return applySqueezeTheorem(derivation, limit, request.squeeze);
   if (request.givenLimits.size > 0) return applyLimitLaws(derivation, request);
   const hasParameter = getVariables(limit).some((name) => name !== limit.variable);
   if (
@@ -127,10 +163,12 @@ function findLimit(derivation: Derivation, request: LimitRequest): LimitValue {
   return value;
 }
 
-export function solveLimitProblem({ text, learner }: Problem): MethodResult | null {
-  const request = readLimitRequest(text);
+export function solveLimitProblem(problem: Problem): MethodResult | null {
+  const { learner } = problem;
+  const request = readLimitRequest(problem);
   if (!request) return null;
-  const hasNamedFunction = request.pieces.length + request.givenLimits.size > 0;
+  const hasNamedFunction =
+    request.pieces.length + request.givenLimits.size > 0 || request.squeeze !== null;
   const derivation = new Derivation(learner, hasNamedFunction ? null : request.limit);
   const value = findLimit(derivation, request);
   return {

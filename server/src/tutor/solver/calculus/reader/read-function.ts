@@ -21,7 +21,8 @@ const VARIABLE_CLAUSE = compileClause(
   String.raw`(?:with respect to(?: the variable)?|w\.?r\.?t\.?(?: to)?|(?:con )?respecto (?:a|de)|关于|对) ?(?<variable>[a-zθ])(?![a-z(]| ?[-+=^*/])`,
   '(?<hindiVariable>[a-z]) के सापेक्ष',
 );
-const DEFINITION = /^(?<name>[a-zα-ω])(?: ?\((?<parameter>[a-zθ])\))?\s*=\s*(?<body>.+)$/i;
+const DEFINITION =
+  /^(?:y ?= ?(?=[a-z]\([a-zθ]\) ?=))?(?<name>[a-zα-ω])(?: ?\((?<parameter>[a-zθ])\))?\s*=\s*(?<body>.+)$/i;
 
 /** Takes a clause such as "with respect to t". */
 export function takeVariable(request: RequestText): string | undefined {

@@ -1,11 +1,21 @@
+import { MathError } from '../../../math/math-error';
 import { PhraseTrimmer } from '../../core/phrases';
 import { RequestText } from '../../core/request-text';
 import type { Captures } from '../../core/template';
 import { VALUE } from './read-function';
-import { ADVICE, COMMON_REMARK, FILLER_PHRASE } from './vocabulary';
+import {
+  ADVICE,
+  COMMON_REMARK,
+  FILLER_PHRASE,
+  FUNCTION_KINDS,
+  OTHER_QUESTION,
+  PLAIN_SENTENCE,
+  SIGNIFICANT_WORD,
+} from './vocabulary';
 
 const PUNCTUATION_TRIMMER = new PhraseTrimmer([]);
-const SENTENCE_BREAK = /(?<=[.?!]["”]?) |(?<=[a-z]{3}(?<!hints?|note|recall|remember):) /i;
+const SENTENCE_BREAK =
+  /(?<=[.?!]["”]?) |(?<=[a-z]{3}(?<!hints?|note|recall|remember):) | (?=hint:)/i;
 /** Words, or a condition such as "x > 0", in parentheses that do not follow a function name. */
 const ASIDE =
   /^\s*(?:(?!(?:arc)?(?:sin|cos|tan|sec|csc|cot)|sen|sqrt|root|log|exp|abs|lim|theta|cbrt)[a-z]*[aeiou][a-z]*(?<=[a-z]{3})(?:[ :!,]|(?<=[a-z]{6})$)|[a-zθ] ?[<>≤≥≠])/i;
@@ -13,6 +23,8 @@ const RESTRICTION = new RegExp(
   String.raw`^(?:${VALUE} ?[<≤] ?)?(?:[a-zθ]|\|[a-z]\|) ?(?:[<>≤≥≠] ?(?:${VALUE}|[a-c])|∈ ?[Rℝ])$`,
   'i',
 );
+
+const MENTION = /^(?:y ?= ?)?(?:[fghFLT]\([a-zθ]\)|[fghF])$|^(?:[ay]|\(x, ?y\))$/;
 
 /** Returns the index after the bracket that closes the one at `start`, or -1. */
 export function findGroupEnd(text: string, start: number): number {
@@ -38,10 +50,14 @@ function resolveAsides(text: string): string {
 
 /** Starts to read `text`, without its hints, its advice and the remarks that fit any request. */
 export function createRequest(text: string): RequestText {
+  if (OTHER_QUESTION.test(text))
+    throw new MathError('unsupported', 'A keyword of the text is not its question');
   const sentences = resolveAsides(text.replace(/(?<=[a-z]'+) (?=\()/gi, '')).split(SENTENCE_BREAK);
-  // The first sentence may be the exercise itself.
+  // The first sentence may be the exercise itself, or a request whose verb is already trimmed.
   const isAdvice = (sentence: string, index: number): boolean =>
-    sentences.length > 1 && ADVICE.test(sentence) && (index > 0 || !/[=∫]|lim_/.test(sentence));
+    ADVICE.test(sentence)
+      ? sentences.length > 1 && (index > 0 || !/[=∫]|lim_/.test(sentence))
+      : index > 0 && PLAIN_SENTENCE.test(sentence) && !SIGNIFICANT_WORD.test(sentence);
   const request = new RequestText(
     sentences.filter((sentence, index) => !isAdvice(sentence, index)).join(' '),
   );
@@ -70,6 +86,7 @@ export class Statements {
 
   /** Any word that is not filler stays in a piece, which then fails to parse. */
   constructor(request: RequestText) {
+    request.takeClauses(FUNCTION_KINDS);
     request.takeClauses(FILLER_PHRASE);
     this.texts = request.getFragments(PUNCTUATION_TRIMMER).flatMap(splitFragment);
   }
@@ -89,10 +106,9 @@ export class Statements {
     return this.takeAll(RESTRICTION).length > 0;
   }
 
-  /** Removes mentions such as "f" and "y = f(x)", unless one of them is the only piece. */
-  takeMentions(): void {
-    if (this.texts.length > 1)
-      this.takeAll(/^(?:y ?= ?)?(?:[fghFLT]\([a-zθ]\)|[fghF])$|^(?:[ay]|\(x, ?y\))$/);
+  /** Removes mentions such as "f" unless one is the only piece, and returns whether there was one. */
+  takeMentions(): boolean {
+    return this.texts.length > 1 && this.takeAll(MENTION).length > 0;
   }
 
   takeRest(): string[] {
