@@ -143,7 +143,8 @@ export class LatexReader {
     if (STYLE_COMMANDS.has(name)) {
       const content = this.readArgument();
       const isBlank = (name === 'boxed' || name === 'underline') && /^\??$/.test(content.trim());
-      return isBlank ? '_' : content;
+      if (isBlank) return '_';
+      return /^(?:for|if|and|when|where) /.test(content) ? ` ${content}` : content;
     }
     if (INVISIBLE_COMMANDS.has(name)) {
       this.readArgument();

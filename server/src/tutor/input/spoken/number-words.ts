@@ -16,7 +16,7 @@ const PAIR_KEYWORD =
 const COIN_KEYWORD = /\b(?:dimes?|nickels?|penn(?:y|ies)|coins?|cents?|dollars?)\b/i;
 
 const PROSE_BEFORE =
-  /(?:\bnearest|\bround(?:ed)? to|\b(?:decenas?|centenas?|unidad(?:es)?) de|निकटतम) $|\d[.,/^_⁄]$/i;
+  /(?:\bnearest|\b(?:decenas?|centenas?|unidad(?:es)?) de|निकटतम) $|\d[.,/^_⁄]$/i;
 /** "two-digit", "ten thousands place", "one's". */
 const PROSE_AFTER = /^(?:-[a-z]{3}|'s| (?:thousands|millions|place)\b)/i;
 const PRONOUN_BEFORE =
@@ -31,6 +31,7 @@ function isProse(phrase: string, before: string, after: string): boolean {
   if (/^(?:point|punto|coma|दशमलव) /.test(phrase)) {
     return !(before === '' || endsWithOperator(before) || /\b(?:is|es) $/.test(before));
   }
+  if (phrase === 'ten thousandths' && /\bround(?:ed)? to $/i.test(before)) return true;
   if (/^cien(?:to)?$/.test(phrase)) return /\bpor $/i.test(before) && phrase === 'ciento';
   if (phrase === 'one' || phrase === 'uno') {
     return !startsWithOperator(after) && (PRONOUN_BEFORE.test(before) || PRONOUN_AFTER.test(after));

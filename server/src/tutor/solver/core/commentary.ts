@@ -33,7 +33,7 @@ const CHECKS = [
   `${SENTENCE_START}for (?:extra |more )?practice${PROSE}`,
   `(?:and |then |if you can, |you may )*${REMINDER}?(?:(?:use|using) ${CALCULATOR} to )?(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
   `(?:and |then )*${REMINDER}?check (?:by|for|with|using)${PROSE}`,
-  `(?:and |then |but )*${REMINDER}?(?:show|write down) (?:all )?(?:your work(?:ing)?|(?:the |your )?(?:steps|operations|calculations)|how you)${PROSE}`,
+  `(?:and |then |but )*${REMINDER}?(?:show|showing|writ(?:e|ing) down) (?:all )?(?:(?:the |your )?(?:work|working|reasoning|steps|operations|calculations)|how you)${PROSE}`,
   `${SENTENCE_START}(?:then )?(?:use|sketch|draw|graph|show)(?: (?!nearest)[a-z]+)+ to (?:check|verify|confirm|illustrate|help you)${PROSE}`,
   `${SENTENCE_START}compare your (?:answer|result)s? (?:with|to)${PROSE}`,
   String.raw`${SENTENCE_START}the first \d+ ${ITEM} can be checked${PROSE}`,
@@ -58,14 +58,16 @@ const ADVICE = [
   'work (?:on your own|with a (?:friend|partner)) (?:and|to)|(?<=[a-z] )on your own',
   `to develop (?:an|your) understanding${PROSE}`,
   `${SENTENCE_START}you (?:may|must) not use a calculator`,
-  'using your knowledge of [a-z]+',
-  'without using (?:pencil|paper)(?:,? (?:or |and )?(?:pencil|paper|(?:a )?calculator))+',
+  'using (?:your knowledge of [a-z]+|what you (?:have )?learn(?:ed|t))',
+  '(?:and )?give (?:a reason|reasons) for your answers?',
+  '(?:without using|do not use) (?:pencil|paper)(?:,? (?:or |and )?(?:pencil|paper|(?:a )?calculator))+',
   `${SENTENCE_START}do not forget to (?:indicate|include|write) (?:the|your) units?`,
   'as (?:indicated|directed|required)(?=[.:,])',
 ];
 
 /** The solver says so by itself when there is no answer. */
 const FALLBACK_ANSWERS = [
+  `or (?:state|say|write) "${NO_ANSWER}\\.?"`,
   `if (?:[a-z]+ ){0,4}${NO_ANSWER},? (?:then )?(?:so )?(?:state|say|write|answer|indicate|explain|identify)${PROSE}`,
   `(?:or|otherwise,?) (?:state|say|show|indicate|explain|determine|write) (?:that |why )?(?:[a-z]+ ){0,4}${NO_ANSWER}`,
   '(?:if|when|where|provided) (?:it|they|1|any|the [a-z]+) exists?',

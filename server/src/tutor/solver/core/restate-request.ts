@@ -88,8 +88,12 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'simplify',
   ],
   ['use your knowledge (?:and|to)', ''],
-  ['(simplify|reduce) the fractions? by factor(?:i[sz])?ing[a-z ]*', '$1'],
+  [
+    '(simplify|reduce) the fractions? by factor(?:i[sz])?ing(?: the numerator(?: and the denominator)?)?(?=[.:])',
+    '$1',
+  ],
   ['find a value of [a-z] that makes the expressions (?:equivalent|equal)', 'solve'],
+  ['without (?:using )?(?:0 or |zero or )?negative exponents', 'with positive exponents'],
   ['raise to the (?:indicated )?power(?=[.:])', 'simplify'],
   [
     'fill in the missing (?:answer|number|quantit(?:y|ie))s?|(?:complete|perform) the (?:following )?statements? to make (?:it|them) true',

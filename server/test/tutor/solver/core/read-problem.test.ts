@@ -61,3 +61,10 @@ test.each(['Factor (a) x^2 - 9 (b) x^2 - 16', 'Expand 8x^3 by -2x'])(
 test('does not pad an exact negative root with zeros', () => {
   expect(getSolution('Solve 2x = -8. Round to 3 decimal places.').answer.text).toBe('x = −4');
 });
+
+test.each([
+  ['Solve 3x = 2. Round to two decimal places.', '0.67'],
+  ['Write 2/3 as a decimal rounded to ten thousandths', '0.6667'],
+])('reads the number words of the rounding request in "%s"', (text, expected) => {
+  expect(getAnswerValues(text)).toEqual([expected]);
+});
