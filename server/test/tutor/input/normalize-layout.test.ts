@@ -16,6 +16,7 @@ describe('normalizeText: textbook layouts', () => {
     ['4,1; 4,25; 3,9', '4.1; 4.25; 3.9'],
     ['1,5 __ 1,45', '1.5 _ 1.45'],
     ['0.000 007 5', '0.0000075'],
+    [String.raw`\left\{\begin{alignedat}{4} & a=1 \\ & b=2 \end{alignedat}\right.`, 'a=1; b=2'],
     ['{}_6C_2', 'C(6, 2)'],
     ['root(x-8,3)', 'root(x-8,3)'],
     ['14\n9\n+ 3', '14 + 9 + 3'],

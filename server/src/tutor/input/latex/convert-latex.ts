@@ -21,7 +21,10 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // An array is a matrix, a determinant or a system, depending on the delimiter before it.
   [/\\left ?[[(]\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{bmatrix}'],
   [/\\left ?\|\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{vmatrix}'],
-  [/\\left ?\\\{\s*\\begin\{(?:array\}\{|matrix|aligned)\}/g, '\\begin{cases}'],
+  [
+    /\\left ?\\\{\s*\\begin\{(?:array\}\{|matrix|aligned|alignedat\}(?:\[[tcb]\])?\{\d|gathered|align\*?|split)\}/g,
+    '\\begin{cases}',
+  ],
   [/(\\end\{(?:array|matrix)\})\s*\\right ?[\])|]/g, '$1'],
 ];
 

@@ -10,7 +10,7 @@ export const SYMBOL_COMMANDS = new Map(Object.entries({
   infty: '∞', int: '∫', sum: '∑', prod: '∏', partial: '∂', nabla: '∇', hbar: 'ħ', ell: 'l',
   circ: '∘', degree: '°', prime: "'", angle: '∠', triangle: '△', parallel: '∥', perp: '⊥',
   emptyset: '∅', varnothing: '∅', checkmark: '✓', square: '_', Box: '_',
-  vert: '|', lvert: '|', rvert: '|', mid: '|', '|': '‖', lbrack: '[', rbrack: ']',
+  vert: '|', lvert: '|', rvert: '|', mid: '|', '|': '‖', lbrace: '{', rbrace: '}', lbrack: '[', rbrack: ']',
   langle: '⟨', rangle: '⟩', colon: ':', dots: '...', ldots: '...', cdots: '...',
   alpha: 'α', beta: 'β', gamma: 'γ', delta: 'δ', epsilon: 'ε', varepsilon: 'ε', zeta: 'ζ',
   eta: 'η', theta: 'θ', vartheta: 'θ', kappa: 'κ', lambda: 'λ', mu: 'μ', nu: 'ν', xi: 'ξ',

@@ -26,7 +26,8 @@ const ITEM_REFERENCES = [
   String.raw`^in \d+ ?- ?\d+(?=,)`,
   String.raw`(?<=[a-z]{3}s )in \d+ ?- ?\d+(?=\. )`,
   'in each case(?: below)?',
-  'of (?:the|this) (?:section|chapter)',
+  '(?:of|from|in) (?:the|this) (?:section|chapter)(?! [\\d])',
+  '(?<=\\()unless (?:indicated|stated) otherwise',
 ];
 
 const CHECKS = [
@@ -40,6 +41,13 @@ const CHECKS = [
 ];
 
 const ADVICE = [
+  // A reminder states a known fact, unless it gives a constant or a sign.
+  String.raw`${SENTENCE_START}(?:recall|remember) that (?:(?!positive|negative)[^.<>≤≥])*(?=\. [A-Z])`,
+  `${SENTENCE_START}(?:ideally|in general|we will|we'll),?${PROSE}`,
+  `(?<=(?:simplify|solve|evaluate) (?:the|each) (?:expression|equation)s? )(?:that (?:has|have|involves?)|involving)(?: negative)?${PROSE}`,
+  String.raw`given that i\^2 ?= ?-1`,
+  'whichever is appropriate',
+  'without help from a calculator',
   `${SENTENCE_START}you (?:may|might|can|could|will|need not) (?:use|check|want|wish|need|have need|find it|also use|change|convert(?= [a-z ]+ easier))${PROSE}`,
   `${SENTENCE_START}(?:some(?: of these| of the)?(?: [a-z]+)?|(?:results?|answers?)|${CALCULATOR}|it) (?:may|might)${PROSE}`,
   `${SENTENCE_START}(?:not all ${ITEM}|note:? (?:that )?(?:some|each) of the|take care|be careful|work neatly|make sure your calculator|see if you can|no sketch is|answer in complete sentences)${PROSE}`,
@@ -76,7 +84,7 @@ const FALLBACK_ANSWERS = [
 
 /** The solver's answers are exact and simplified, and take every expression as defined. */
 const DEFAULTS = [
-  '(?:you may )?assum(?:e|ing) (?:that )?(?:all |the |each |every |no )*(?:base|denominator|variable|expression)s? (?:is|are|represents?) (?:non-?(?:zero|0)|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
+  '(?:you may )?assum(?:e|ing) (?:that )?(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?(?:zero|0)|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
   'in which no proper fractions appear',
   `${SENTENCE_START}(?:then )?${REMINDER}?(?:simplify|reduce)(?: ${WORK})?(?: completely| fully| as much as possible)?(?<!^[a-z ]+)(?=[.)])`,
   `${SENTENCE_START}(?:give|write|find|leave|express) (?:the |an |your )?exact (?:answer|value|solution)s?(?: for your answers?)?(?=[.)])(?<!^[a-z ]+)`,

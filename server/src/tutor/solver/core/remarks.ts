@@ -24,7 +24,7 @@ const REMARK_SOURCES = [
   '(?<=systems? )for x, ?y,? and z',
   String.raw`(?<=multiply (?:[a-z]+ ){0,3})using:? ⓐ the distributive property;?(?: [ⓑⓒ] the (?:foil|vertical) method;?)+`,
   String.raw`where f\(x\) and g\(x\) are given`,
-  'round monetary answers to the nearest cent(?!.*[$€£₹¥])',
+  'round (?:monetary answers|dollar amounts) to the nearest (?:cent|hundredth)(?!.*[$€£₹¥])',
   'by using methods of factoring, the (?:square root|√) ?principle, or the quadratic formula',
   'show your work, using figures or algebra',
   `(?:and |then )?(?:use ${TOOL}|tables can also be used) to ${CONFIRM} ${ANSWER}(?=[.:)]|$)`,

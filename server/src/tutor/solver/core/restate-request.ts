@@ -19,6 +19,7 @@ const DESCRIPTOR =
 /** After "find" or "write", the adjective of "the quadratic function" says what is asked for. */
 const DESCRIBED_OBJECT_START =
   '(?:solve|simplify|evaluate|factor|expand|multiply|divide|add|subtract|reduce|(?:solution|derivative)s? (?:of|to)) ';
+const NUMBER_FORM = '(?:decimal|fraction|percent|percentage|mixed number)s?';
 const LIST_SEPARATOR = '(?:,? and |,? or |, | )';
 
 const LAW_NAME =
@@ -66,6 +67,10 @@ const NOUN_REWORDINGS: Rewording[] = [
   ['(?:the|each) pair of expressions', 'the expression'],
   ['(?<=fractions? )(?=lowest terms)lowest', 'to lowest'],
   ['(?<=fractions? )(?:and|or) complex decimal(?:s| number)', ''],
+  [
+    `(?<=convert |write )the ${NUMBER_FORM}(?: (?:and|or) ${NUMBER_FORM})?(?= (?:to|as|into) )`,
+    'the number',
+  ],
   ['ordinary notation', 'standard notation'],
   [`(?<=${DESCRIBED_OBJECT_START})the (?:${DESCRIPTOR}${LIST_SEPARATOR})+(${OBJECT})`, 'the $1'],
   ['the (?:equation|inequality)s? (?:or|and) (?:equation|inequalit(?:y|ies))s?', 'the equation'],
@@ -94,6 +99,12 @@ const REQUEST_REWORDINGS: Rewording[] = [
   ],
   ['find a value of [a-z] that makes the expressions (?:equivalent|equal)', 'solve'],
   ['without (?:using )?(?:0 or |zero or )?negative exponents', 'with positive exponents'],
+  ['find the exact answer in simpl(?:ified|est) form|simplify or solve', 'solve'],
+  [`use this to (?=${VERB})`, ''],
+  [
+    'practice clearing the (?:denominator|fraction)(?:s|\\(s\\))?(?: as a first step)?|clear the fractions by first multiplying both sides by the LCD',
+    'by clearing the fractions',
+  ],
   ['raise to the (?:indicated )?power(?=[.:])', 'simplify'],
   [
     'fill in the missing (?:answer|number|quantit(?:y|ie))s?|(?:complete|perform) the (?:following )?statements? to make (?:it|them) true',
@@ -126,7 +137,7 @@ const REQUEST_REWORDINGS: Rewording[] = [
 ];
 
 const ROUNDED =
-  '(?:(?:all |each |each of )?(?:your |the )?(?:final )?(?:answer|result|solution|approximation|quotient|product|decimal|value)s? )?';
+  '(?:(?:all |each |each of )?(?:your |the )?(?:final )?(?:answer|result|solution|dollar amount|approximation|quotient|product|decimal|value)s? )?';
 const ROUNDING_REWORDINGS: Rewording[] = [
   ['(solve|evaluate|calculate) (?=to (?:the nearest|\\d decimal))', '$1 and round '],
   ['giv(?:e|ing) an exact answer as well as an approximation to', 'round to'],
