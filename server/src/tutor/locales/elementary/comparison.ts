@@ -195,4 +195,22 @@ export const COMPARISON_TEXT = {
       'कथन तभी सही होता है जब चिह्न दोनों ओर के मानों से मेल खाए।',
     ],
   },
+  approximate: {
+    en: [
+      'Estimate {expression}',
+      '{expression} is about {result}.',
+      'A decimal that is close to it is easier to compare.',
+    ],
+    es: [
+      'Aproxima {expression}',
+      '{expression} es aproximadamente {result}.',
+      'Un decimal cercano es más fácil de comparar.',
+    ],
+    zh: ['估算 {expression}', '{expression} 约等于 {result}。', '换成接近的小数就好比较了。'],
+    hi: [
+      '{expression} का निकट मान लें',
+      '{expression} लगभग {result} है।',
+      'निकट के दशमलव से तुलना आसान होती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -9,6 +9,9 @@ const readHeadingPhrases = createPhraseReader([
      number, unknown, missing, quantities`,
   ),
 ]);
+/** The line that a workbook leaves for the answer, as in "807: ____". */
+export const TRAILING_BLANK = /(?<=[\d\p{L})]):? _$/u;
+
 const FIRST_SENTENCE = /^([a-z, ]+)[.:] (?=\S)/i;
 
 /** Removes opening sentences such as "Perform each subtraction." before a complete request. */

@@ -18,11 +18,11 @@ import {
   addCommonFormSteps,
   addComparisonSteps,
   createPointDiagram,
-  evaluateSide,
+  evaluateComparables,
 } from './comparison';
 
 const NUMBER_WORDS = createInstruction(
-  `number, numbers, fraction, fractions, decimal, decimals, integers, pair, pairs, set, sets, for, collection, list, real numbers, whole numbers, mixed numbers, each of, two numbers, 2 numbers, números,
+  `number, numbers, fraction, fractions, decimal, decimals, integers, pair, pairs, set, sets, for, collection, list, real numbers, whole numbers, mixed numbers, values, data set, in, each of, two numbers, 2 numbers, números,
    número, fracciones, 数, 各数, संख्या, संख्याओं, में, में से`,
 );
 const COMPARE = createInstruction(
@@ -42,7 +42,7 @@ const DESCENDING = createInstruction(
    अवरोही क्रम में, घटते क्रम में`,
 );
 const WHICH = createInstruction(
-  'which, which one, cuál, qué, es, 哪个, 哪个数, 谁, कौन सी, कौन सा, कौन-सी, कौन-सा, कौन',
+  'which, which one, circle, underline, draw a circle round, draw a circle around, cuál, qué, es, 哪个, 哪个数, 谁, कौन सी, कौन सा, कौन-सी, कौन-सा, कौन',
 );
 const GREATEST = createInstruction(
   'greater, greatest, bigger, biggest, larger, largest, mayor, más grande, 大, 更大, 最大, बड़ी, बड़ा, सबसे बड़ी',
@@ -74,7 +74,7 @@ function compareExpressions(
   problem: Problem,
 ): [Derivation, Relation] {
   const derivation = new Derivation(problem.learner);
-  const sides = [evaluateSide(derivation, first), evaluateSide(derivation, second)] as const;
+  const sides = evaluateComparables(derivation, [first, second]) as [Numeral, Numeral];
   const { operator } = addComparisonSteps(derivation, ...sides);
   return [derivation, createRelation(first, operator, second)];
 }
@@ -130,14 +130,19 @@ function sortNumerals(
   return sorted;
 }
 
+/** The comma of "root(8, 3)" does not end an item. */
+function splitExpressions(text: string): string[] {
+  return /[a-z]\(/.test(text) ? text.split(/ ?[,;](?![^()]*\)) ?| and /) : splitList(text);
+}
+
 const ORDER_METHOD = createPhraseMethod(
   { required: [ASCENDING, DESCENDING], optional: [ORDER, NUMBER_WORDS] },
   (reading, problem) => {
-    const expressions = splitList(reading.remainder).map(parseCapture);
+    const expressions = splitExpressions(reading.remainder).map(parseCapture);
     const isDescending = reading.hasInstruction(DESCENDING);
     if (expressions.length < 2 || isDescending === reading.hasInstruction(ASCENDING)) return null;
     const derivation = new Derivation(problem.learner);
-    const numerals = expressions.map((expression) => evaluateSide(derivation, expression));
+    const numerals = evaluateComparables(derivation, expressions);
     const answer = createListAnswer(
       sortNumerals(derivation, numerals, isDescending).flatMap(
         (numeral) => expressions[numerals.indexOf(numeral)] ?? [],

@@ -5,6 +5,7 @@ import { COMPARISON_WORDS } from '../../locales/elementary/words';
 import { createDecimal, createEquation, createFraction, createRelation } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Relation } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { countDecimalPlaces, getLcm, isNegative } from '../../math/rational';
@@ -14,9 +15,12 @@ import { getCurrentExpression } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
+import { roundExpression } from '../core/round-line';
+import { getPowerOfTen } from '../core/scientific';
 import { getDigit, getPlaceExponents, getPlaceName, highlightDigit } from './place-value';
 
 const MAX_NUMBER_LINE_POINT_COUNT = 8;
+const APPROXIMATION_PLACE_COUNT = 3;
 
 function getComparisonOperator(first: Fraction, second: Fraction): '<' | '=' | '>' {
   if (first.equals(second)) return '=';
@@ -50,6 +54,32 @@ export function evaluateSide(derivation: Derivation, expression: Expression): Nu
   const numeral = readNumeral(expression);
   if (!numeral) throw new MathError('unsupported', 'A compared value is not rational');
   return numeral;
+}
+
+/**
+ * Like `evaluateSide` for each of `expressions`, with a decimal approximation for an irrational one.
+ * Throws when an approximation is too close to another value to tell them apart.
+ */
+export function evaluateComparables(derivation: Derivation, expressions: Expression[]): Numeral[] {
+  const numerals = expressions.map((expression) => {
+    if (getExactValue(expression)) return evaluateSide(derivation, expression);
+    const result = roundExpression(expression, APPROXIMATION_PLACE_COUNT);
+    derivation.addStep({
+      markup: `${formatTex(expression)} \\approx ${formatTex(result, [result])}`,
+      text: COMPARISON_TEXT.approximate,
+      parameters: { expression, result },
+    });
+    return evaluateSide(derivation, result);
+  });
+  const margin = getPowerOfTen(-APPROXIMATION_PLACE_COUNT);
+  const isDecided = expressions.every(
+    (expression, index) =>
+      getExactValue(expression) ??
+      numerals.filter(({ value }) => numerals[index]?.value.sub(value).abs().lte(margin)).length ===
+        1,
+  );
+  if (!isDecided) throw new MathError('unsupported', 'Two approximations are too close');
+  return numerals;
 }
 
 /** When there are fractions among `numerals`, rewrites all of them in one form, a step each. */

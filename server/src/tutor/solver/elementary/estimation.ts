@@ -33,10 +33,10 @@ const CLUSTERING = createInstruction('clustering');
 const ESTIMATION_WORDS = createInstruction(
   `rounding, rounding off, first, front-end, method, number, numbers, fractions, calculation, computation, to,
    approximate, after you have made an estimate, results may vary, result may vary, answers may vary,
-   exact, actual, redondeando, exacto, 准确值, लगाइए`,
+   exact, actual, answer, answers, for, each of, the numbers, calculations, computations, redondeando, exacto, 准确值, लगाइए`,
 );
 const COMPARISON_REMARK =
-  /(?:and )?compare (?:this|the)[a-z ]*estimated (?:values?|result)(?: to see if [a-z ]+ reasonable)?/i;
+  /(?:and )?compare (?:this|the)[a-z ]*?estimated (?:values?|result)(?: to see if [a-z ]+ reasonable)?/i;
 const EXACT_REQUEST =
   /(?:exact|actual) (?:value|answer)|(?:then|and) (?:calculate|compute|work out|find|solve)|valor exacto|准确值/i;
 const ROUNDING_PLACE =

@@ -49,6 +49,7 @@ const REPLACE = String.raw`can replace [a-z] so that (?:the|each) (?:following )
 const INTEGERS_BETWEEN_METHOD = createTemplateMethod(
   [
     `(?:(?:write|list|name) )?(?:all )?(?:the )?${SET}s (?:that (?:are|lie) )?(?:strictly )?between {lower} and {upper}(?<inclusive> inclusive)?`,
+    `(?:(?:write|list|name) )?(?:all )?(?:the )?${SET}s (?:that (?:are|lie) )?between (?<inclusive>and including) {lower} and {upper}`,
     `(?:what|which) ${SET}s ${REPLACE} ${CHAIN}`,
     `(?:what|which) numbers ${REPLACE} ${CHAIN} [a-z] (?:is )?an? ${SET}`,
     '(?:escribe )?(?:todos )?(?:los )?(?:numeros )?enteros (?:comprendidos )?entre {lower} y {upper}',

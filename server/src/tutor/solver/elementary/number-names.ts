@@ -5,6 +5,7 @@ import { PLACE_TEXT } from '../../locales/elementary/place-value';
 import { createDecimal, createEquation, createRational, createSum } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
 import { isNegative } from '../../math/rational';
+import { TRAILING_BLANK } from '../arithmetic/heading';
 import { removeSign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
@@ -24,7 +25,7 @@ import { readStatedNumeral } from './stated-number';
 const IN_WORDS: Record<Language, Instruction> = {
   en: createInstruction(
     `in words, using words, into words, to words, with words, in word form, word form, word name,
-     word names, number name, name, read, spell, spell out, pronounce, pronunciation, as you would read it,
+     word names, number name, number names, name, names, read, spell, spell out, pronounce, pronunciation, as you would read it,
      in english`,
   ),
   es: createInstruction(
@@ -101,8 +102,8 @@ const NAME_METHOD = createPhraseMethod(
     const language = LANGUAGES.find((candidate) => reading.hasInstruction(IN_WORDS[candidate]));
     const isWrittenOut = /in words/i.test(problem.text);
     const numeral =
-      readNumeralText(reading.remainder) ??
-      (isWrittenOut ? readStatedNumeral(reading.remainder) : null);
+      readNumeralText(reading.remainder.replace(TRAILING_BLANK, '')) ??
+      (isWrittenOut ? readStatedNumeral(reading.remainder, problem) : null);
     if (!language || !numeral) return null;
     // "Name the decimal for 3/4" asks for a conversion.
     const otherForm = isFractionForm(numeral) ? /decimal/i : /(?<!decimal )frac/i;
@@ -113,7 +114,10 @@ const NAME_METHOD = createPhraseMethod(
 /** "One day has 86,400 seconds. Name that number." */
 function nameStatedNumber(problem: Problem): MethodResult | null {
   if (!NAME_REQUEST_AFTER_STATEMENT.test(problem.text)) return null;
-  const numeral = readStatedNumeral(problem.text.replace(NAME_REQUEST_AFTER_STATEMENT, ''));
+  const numeral = readStatedNumeral(
+    problem.text.replace(NAME_REQUEST_AFTER_STATEMENT, ''),
+    problem,
+  );
   return numeral && nameNumeral(numeral, 'en', problem);
 }
 

@@ -50,6 +50,8 @@ const NOUN_PHRASES: BinaryPhrase[] = [
 /** After a noun phrase, as in "the square of 3 increased by 2", an infix has two readings. */
 const NUMBER_START = /^(?=[-\d./() ]+ (?!of )[a-z])/;
 
+const RESULT_SEPARATOR = / to (?:get|make|obtain|give) /g;
+
 /** These are read only as the whole request, since nesting them has several readings. */
 const CLAUSES: BinaryPhrase[] = [
   [/^add /, / to /g, reverseOperands(add)],
@@ -67,6 +69,21 @@ const CLAUSES: BinaryPhrase[] = [
     /^(?:what |which )?number (?:is |lies )?(?:exactly )?(?:half|mid)way between /,
     / and /g,
     (first, second) => divide(createOperation('+', [first, second]), createRational(2)),
+  ],
+  [
+    /^what (?:number )?(?:must|should|do) (?:you|we|be) add(?:ed)? to /,
+    RESULT_SEPARATOR,
+    reverseOperands(subtract),
+  ],
+  [
+    /^what (?:number )?(?:must|should|do) (?:you|we|be) subtract(?:ed)? from /,
+    RESULT_SEPARATOR,
+    subtract,
+  ],
+  [
+    /^what (?:number )?(?:must|should|do) (?:you|we) multiply /,
+    / by to (?:get|make|obtain) /g,
+    reverseOperands(divide),
   ],
   [/^increase /, / by /g, add],
   [/^(?:decrease|reduce) /, / by /g, subtract],
@@ -121,11 +138,15 @@ function listSplits(phrase: string, separator: RegExp): [string, string][] {
   ]);
 }
 
-function readBinaryPhrases(phrase: string, rows: BinaryPhrase[]): Expression[] {
+function readBinaryPhrases(
+  phrase: string,
+  rows: BinaryPhrase[],
+  readOperand = readOperands,
+): Expression[] {
   return rows.flatMap(([prefix, separator, combine]) =>
     listSplits(removePrefix(phrase, prefix) ?? '', separator).flatMap(([left, right]) =>
-      readOperands(left).flatMap((first) =>
-        readOperands(right).flatMap((second) => combine(first, second) ?? []),
+      readOperand(left).flatMap((first) =>
+        readOperand(right).flatMap((second) => combine(first, second) ?? []),
       ),
     ),
   );
@@ -162,6 +183,26 @@ function readOperands(phrase: string): Expression[] {
   ];
 }
 
+const NEXT_CLAUSE = /,? and then |,? then |,? and (?=add|subtract|multiply|divide)/;
+const PREVIOUS_RESULT = /^(?:your )?(?:answer|result)$/;
+
+function readClause(phrase: string): Expression | null {
+  const [reading = null, ...otherReadings] = [
+    ...readOperands(phrase),
+    ...readBinaryPhrases(phrase, CLAUSES),
+    ...readListPhrases(phrase, CLAUSE_LISTS),
+  ];
+  return otherReadings.length === 0 ? reading : null;
+}
+
+/** Reads "add 5 to answer" or "divide answer by 2", where "answer" stands for `previous`. */
+function readFollowingClause(previous: Expression | null, phrase: string): Expression | null {
+  const readOperand = (text: string): Expression[] =>
+    previous && PREVIOUS_RESULT.test(text) ? [previous] : readOperands(text);
+  const [reading = null] = readBinaryPhrases(phrase, CLAUSES, readOperand);
+  return /\b(?:answer|result)\b/.test(phrase) ? reading : null;
+}
+
 /**
  * Reads an English calculation such as "subtract 5 from the sum of 8 and 9". Returns null unless it
  * has exactly one reading.
@@ -170,10 +211,9 @@ export function readOperationPhrase(text: string): Expression | null {
   const phrase = text.toLowerCase().replace(/\bthe (?:numbers? (?=[-\d]))?/g, '');
   const isShort = (phrase.match(SEPARATOR) ?? []).length <= MAX_SEPARATOR_COUNT;
   if (!isShort || !/[a-z]/.test(phrase)) return null;
-  const [reading = null, ...otherReadings] = [
-    ...readOperands(phrase),
-    ...readBinaryPhrases(phrase, CLAUSES),
-    ...readListPhrases(phrase, CLAUSE_LISTS),
-  ];
-  return otherReadings.length === 0 ? reading : null;
+  // The instruction trimmer takes a final "the answer" for filler.
+  const [first = '', ...following] = phrase
+    .replace(/ (?:to|from)$/, '$& answer')
+    .split(NEXT_CLAUSE);
+  return following.reduce(readFollowingClause, readClause(first));
 }

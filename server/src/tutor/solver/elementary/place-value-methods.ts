@@ -182,12 +182,14 @@ export const PLACE_VALUE_METHODS: TextMethod[] = [
       `(?:place value of )?(?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
       `(?:in|for) (?:the )?(?:number )?${NUMBER} (?:find|what is) the (?:place )?value of (?:the |each )?(?:digit )?${DIGIT}`,
       `(?:for each number find the )?place value of (?:the |each )?(?:given )?digits?(?: listed)?(?: in the (?:given )?numbers?)? ${NUMBER} ${DIGIT}`,
+      `in (?:the )?(?:decimal )?(?:number )?${NUMBER} (?:the )?(?:digit )?${DIGIT} is in (?:what|which) (?:place|position)`,
+      `(?:in )?(?:what|which) (?:place|position) is (?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
       `(?:posicional )?(?:del? )?(?:la )?(?:cifra |digito )?${DIGIT} en (?:el numero )?${NUMBER}`,
       `在?\\s*${NUMBER}\\s*中的?\\s*${DIGIT}\\s*表示(?:多少|什么)?`,
       `${NUMBER} में ${DIGIT} का स्थानीय`,
     ],
     (captures, problem) =>
-      /value|valor|表示|स्थानीय/i.test(problem.sourceText)
+      /value|(?:what|which) (?:place|position)|valor|表示|स्थानीय/i.test(problem.sourceText)
         ? solveDigitValue(captures, problem)
         : null,
   ),

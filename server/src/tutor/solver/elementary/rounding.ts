@@ -7,11 +7,12 @@ import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { roundToPlaces } from '../../math/rational';
 import { isStatement } from '../../math/tree';
+import { TRAILING_BLANK } from '../arithmetic/heading';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
-import { readNumeralText } from '../core/number-list';
+import { readNumberList, readNumeralText } from '../core/number-list';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
@@ -30,7 +31,7 @@ const readPhrases = createPhraseReader([
   createInstruction(
     `round, round off, rounded, rounding, number, numbers, whole number, decimal, off, in the following,
      round to the indicated place value, to the specified position, to the position, to the place, to the indicated place,
-     method of rounding, method of rounding whole numbers, rounding whole numbers, to, decimals, whole numbers, rational, irrational, redondea, redondear, redondee, aproxima, aproximar, número,
+     method of rounding, method of rounding whole numbers, rounding whole numbers, to, decimals, whole numbers, roots, indicated, each of, rational, irrational, redondea, redondear, redondee, aproxima, aproximar, número,
      四舍五入, 四舍五入法, पूर्णांकित, सन्निकटित, सन्निकटन`,
   ),
 ]);
@@ -46,7 +47,7 @@ const NEAREST_PLACE = new RegExp(
   'gi',
 );
 const PLACE_COUNT =
-  /(?:correct )?to (\d) (?:decimal places?|d\.?p\b)|\ba (\d) (?:decimales|cifras decimales)|保留([1-4一两二三四])位小数|(\d) दशमलव स्थान(?:ों)? तक/i;
+  /(?:correct )?to (\d) (?:decimal places?|d\.?p\b|(?:place|position|digit)s? after the decimal (?:point|comma)(?: \(1\/10+\))?)|\ba (\d) (?:decimales|cifras decimales)|保留([1-4一两二三四])位小数|(\d) दशमलव स्थान(?:ों)? तक/i;
 const DIGIT_COUNT =
   /(?:correct )?to (\d) (?:significant (?:figures?|digits?)|sig\.? ?figs?|s\.?f\b)|\ba (\d) cifras significativas|保留(\d)[位个]有效数字/i;
 /** A request that points back to the number of an earlier sentence. */
@@ -58,7 +59,7 @@ const PLACE_LIST =
 const PLACE_LIST_SEPARATOR = /(?:[ⓐ-ⓔ,]|\([a-e]\)|\band\b|the nearest)/i;
 
 const RESULT_REQUEST =
-  /and round|round the (?:answer|result|sum|difference|product|quotient)|correct to/i;
+  /^(?!.*(?:round|redonde|पूर्णांकित))|and round|round the (?:answer|result|sum|difference|product|quotient)|correct to/i;
 const UNENDING_DECIMAL = /^(-?\d*\.(\d+))(?:\.{3}|…)$/;
 
 function createNeighbourDiagram(value: Fraction, exponent: number): Diagram {
@@ -138,6 +139,25 @@ function getCapture(match: RegExpMatchArray): string {
   return match.slice(1).find(Boolean) ?? '';
 }
 
+/** Returns null for one number, and for "3,25" or "12 345", which may be one number. */
+function readSeparateNumbers(text: string): Numeral[] | null {
+  const numerals = /\d,\d|^[\d ]+$/.test(text) ? null : readNumberList(text);
+  return numerals && numerals.length > 1 ? numerals : null;
+}
+
+function roundEach(
+  requests: [numeral: Numeral, exponent: number][],
+  problem: Problem,
+): MethodResult {
+  const derivation = new Derivation(problem.learner);
+  const answers = requests.map(([numeral, exponent]) => {
+    const result = isFractionForm(numeral) ? null : roundNumeral(numeral, exponent, problem);
+    result?.derivation.steps.forEach((step) => derivation.addStep(step));
+    return requireValue(result?.answer, 'a decimal to round');
+  });
+  return { derivation, topicIds: ['rounding'], answer: joinAnswers(answers) };
+}
+
 /** Rounds one number to each place of a list. */
 export function roundToEachPlace(problem: Problem): MethodResult | null {
   const match = PLACE_LIST.exec(problem.sourceText);
@@ -151,23 +171,20 @@ export function roundToEachPlace(problem: Problem): MethodResult | null {
     match && readNumeralText(readPhrases(problem.sourceText.replace(match[0], ' ')).remainder);
   if (!numeral || exponents.length < 2 || !exponents.every((exponent) => exponent !== undefined))
     return null;
-  const derivation = new Derivation(problem.learner);
-  const answers = exponents.map((exponent) => {
-    const result = isFractionForm(numeral) ? null : roundNumeral(numeral, exponent, problem);
-    result?.derivation.steps.forEach((step) => derivation.addStep(step));
-    return requireValue(result?.answer, 'a decimal to round');
-  });
-  return { derivation, topicIds: ['rounding'], answer: joinAnswers(answers) };
+  return roundEach(
+    exponents.map((exponent) => [numeral, exponent]),
+    problem,
+  );
 }
 
 /** "Round 4,678 to the nearest hundred". */
 export function roundByText(problem: Problem): MethodResult | null {
-  const { text } = problem;
+  const text = problem.text.replace(TRAILING_BLANK, '');
   const derivation = new Derivation(problem.learner);
   if (problem.decimalPlaces !== null) {
     const numeral = /\d(?:\.{3}|…)/.test(text)
       ? readRoundedNumeral(derivation, readPhrases(text).remainder, problem.decimalPlaces)
-      : readStatedNumeral(text);
+      : readStatedNumeral(text, problem);
     return numeral && roundNumeral(numeral, -problem.decimalPlaces, problem);
   }
   if (!/round|nearest|correct to|redonde|aproxim|四舍五入|精确到|保留|निकटतम|स्थान/i.test(text))
@@ -182,13 +199,17 @@ export function roundByText(problem: Problem): MethodResult | null {
   const capture = getCapture(match);
   const count = CHINESE_COUNTS[capture] ?? Number(capture);
   const placeExponent = placeMatch ? readPlaceName(capture) : -count;
+  const { remainder, hasInstruction } = readPhrases(request);
+  const list = OPERATION_INSTRUCTIONS.some(hasInstruction) ? null : readSeparateNumbers(remainder);
+  if (list && !digitCountMatch && placeExponent !== undefined) {
+    return roundEach(
+      list.map((item) => [item, placeExponent]),
+      problem,
+    );
+  }
   const numeral = BACK_REFERENCE.test(request)
-    ? readStatedNumeral(request.replace(BACK_REFERENCE, ''))
-    : readRoundedNumeral(
-        derivation,
-        readPhrases(request).remainder,
-        digitCountMatch ? Infinity : -(placeExponent ?? 0),
-      );
+    ? readStatedNumeral(request.replace(BACK_REFERENCE, ''), problem)
+    : readRoundedNumeral(derivation, remainder, digitCountMatch ? Infinity : -(placeExponent ?? 0));
   // In "Round the numbers: 12 + 27" the operands are to be rounded, not the result.
   const roundsOperands = derivation.steps.length > 0 && !RESULT_REQUEST.test(text);
   if (!numeral || roundsOperands) return null;

@@ -10,7 +10,7 @@ import { shortenSpanishOne, spellInteger } from './spell-integer';
 const NEGATIVE_PREFIXES: Localized = { en: 'negative ', es: 'menos ', zh: '负', hi: 'ऋण ' };
 const MIXED_NUMBER_LINKS: Localized = { en: ' and ', es: ' y ', zh: '又', hi: ' सही ' };
 
-function spellEnglishDenominator(denominator: bigint, isPlural: boolean): string {
+export function spellEnglishDenominator(denominator: bigint, isPlural: boolean): string {
   if (denominator === 2n) return isPlural ? 'halves' : 'half';
   const ordinal = spellInteger(denominator, 'en')
     .replaceAll(',', '')

@@ -1,3 +1,4 @@
+import type { Problem } from '../core/method';
 import { readNumeralText } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
 
@@ -9,12 +10,17 @@ const OPERATION_WORD =
   /\b(?:half|twice|double|triple|times|each|every|more|less|than|plus|minus|sum|difference|product|quotient|squared?|cubed?|root|percent|hundreds?|thousands?|\w+illions?|find|what|how|factors?|multiples?|digits?|opposite|reciprocal|negative|below)\b/i;
 const LINKING_VERB = /\b(?:is|are|was|were|has|have|had|costs?|makes|earns|paid|bought|weighs)\b/i;
 
+/** `Problem.text` has lost an opening "What is the", so this is tested on `Problem.sourceText`. */
+const QUESTION_WORD =
+  /\b(?:what|how|find|calculate|compute|determine|evaluate|solve|whose|if)\b|\b(?:is|are)\W*$/i;
+
 export function removeYears(text: string): string {
   return text.replace(YEAR, '').replace(/ +/g, ' ').replace(' .', '.').trim();
 }
 
 /** Returns the only number of a statement, apart from a year, or null for any other text. */
-export function readStatedNumeral(text: string): Numeral | null {
+export function readStatedNumeral(text: string, { sourceText }: Problem): Numeral | null {
+  if (QUESTION_WORD.test(sourceText)) return null;
   const statement = removeYears(text);
   if (!LINKING_VERB.test(statement) || OPERATION_WORD.test(statement)) return null;
   return readNumeralText(STATEMENT.exec(statement)?.[1]?.replace('$', ''));

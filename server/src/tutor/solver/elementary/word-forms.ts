@@ -2,6 +2,7 @@ import { WORD_FORM_TEXT } from '../../locales/elementary/word-forms';
 import { createCall, createRational, createRoot } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { removeHeading } from '../arithmetic/heading';
+import { inlineTrailingOperand } from '../arithmetic/trailing-operand';
 import { assertDefined } from '../core/assert-defined';
 import { createOperation, type Operator } from '../core/facts';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
@@ -79,7 +80,10 @@ const PART_OF_AMOUNT =
 
 function evaluateEnglishPhrase(problem: Problem): MethodResult | null {
   if (!OPERATION_KEYWORD.test(problem.text)) return null;
-  const phrase = removeHeading(problem.text).replace(TRANSLATION_REQUEST, '').replace(QUESTION, '');
+  const phrase = removeHeading(problem.text)
+    .replace(TRANSLATION_REQUEST, '')
+    .replace(QUESTION, '')
+    .replace(/\)of /g, ') of ');
   const [, part, whole = ''] = PART_OF_AMOUNT.exec(phrase) ?? [];
   const quantity = parseQuantity(whole.replace(CURRENCY_SIGN, ''));
   if (!part || !quantity || (quantity.unit.length === 0 && !CURRENCY_SIGN.test(whole))) {
@@ -114,7 +118,7 @@ const FRACTION_OF_METHOD = createTemplateMethod(
 const OF_EACH_NUMBER = '(?: of(?: (?:each|the|following|given|numbers?|integers?|fractions?))*)?';
 
 export const WORD_FORM_METHODS: TextMethod[] = [
-  evaluateEnglishPhrase,
+  inlineTrailingOperand(evaluateEnglishPhrase),
   ...(['+', '−', '×', '÷'] as const).map(createOperationMethod),
   ...SCALES.map(([templates, operator, scale]) =>
     createTemplateMethod(templates, ({ a }, problem) =>

@@ -76,13 +76,14 @@ const WHETHER =
   '(?:(?:use|using) the divisibility tests (?:to )?determine )?(?:(?:state|specify|tell|decide) )?(?:whether|if)';
 
 const SEVERAL_DIVISORS_REMARK =
-  '(?:(?:a number|some numbers) may be divisible by more than 1(?: number)?|write ["“]?none["”]? if [a-z\\s]+(?:other than 1)?)';
+  '(?:(?:a number|some numbers) may be divisible by more than 1(?: number)?|write ["“]?none["”]? if [a-z\\s]+(?:\\s1)?(?=\\.))';
 
 const DIVISIBILITY_METHOD = createTemplateMethod(
   [
     `(?:is|${WHETHER}) {number} (?:is )?(?:divisible by|a multiple of) ${DIVISORS}`,
-    `(?:${WHETHER}|(?:state )?which of) (?:each|the)(?: (?:given|following|whole))* numbers? (?:is|are) (?:divisible by|a multiple of) ${DIVISORS}[.:] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
+    `(?:${WHETHER}|(?:state )?which of) (?:each|the)(?: (?:given|following|whole))* numbers? (?:is|are) (?:divisible(?: by)?|a multiple of) ${DIVISORS}[.:] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
     'does {divisors} divide {number}(?: evenly)?',
+    `(?:(?:state|specify) )?which of (?:the (?:digits|numbers) )?${DIVISORS} divides?(?: into)? {number}`,
     `(?:is|${WHETHER}) {divisors} (?:is )?a (?:factor|divisor) of {number}`,
     '(?:es )?{number} (?:es )?(?:divisible (?:por|entre)|multiplo de) {divisors}',
     '{number}能被{divisors}整除吗',

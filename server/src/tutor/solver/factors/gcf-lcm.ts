@@ -47,7 +47,7 @@ const BY_PRIMES = createInstruction(
 );
 const LIST_WORDS = createInstruction(
   `numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的,
-   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers`,
+   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases`,
 );
 
 function addListingSteps(

@@ -9,6 +9,8 @@ import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { createTemplateMethod } from '../core/template';
+import { getAnswer, joinAnswers, labelAnswer } from '../equations/join-answers';
+import { requireValue } from '../equations/strategy';
 import { createRemainderFact } from './divisibility';
 import {
   createFactorProduct,
@@ -19,6 +21,7 @@ import {
   getPrimeFactors,
   getSmallDivisors,
   parseWholeNumber,
+  parseWholeNumbers,
 } from './primes';
 
 const MAX_TESTED_PRIME = 10_000;
@@ -26,18 +29,19 @@ const MAX_MULTIPLE_COUNT = 30;
 
 const NUMBER_WORDS = createInstruction(
   `number, numbers, a, all, list, name, número, todos, todas, escribe, 的, 所有, 全部, 写出, 有哪些, 把, सभी, संख्या,
-   whole number, whole numbers, natural number, natural numbers, positive, each of, in`,
+   whole number, whole numbers, natural number, natural numbers, positive, each of, in, specify, complete set, both`,
 );
 const PRIME_FACTORIZATION = createInstruction(
   `prime factorization, prime factorisation, prime factorize, prime factorise, prime decomposition,
    prime-power factorization,
    prime factors, as a product of primes, as the product of primes, as a product of as many factors as possible, as a product of prime numbers, until all the factors are prime numbers, as a product of prime factors, as a product of its prime factors,
-   as the product of its prime factors, into primes, into prime factors, factor tree, factor, factorize, factorise,
+   as the product of its prime factors, as products of prime factors, as products of primes,
+   as the product of powers of primes, as a product of powers of primes, as the product of prime factors, into primes, into prime factors, factor tree, factor, factorize, factorise,
    en factores primos, factores primos, factorización prima, 分解质因数, 质因数分解, अभाज्य गुणनखंडन,
    अभाज्य गुणनखंड, अभाज्य गुणनखण्ड`,
 );
 const FACTORIZATION_WORDS = createInstruction(
-  'method, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, a factor tree',
+  'method, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, a factor tree, completely, if the number is prime, write "prime, write prime',
 );
 const FACTORS = createInstruction(
   'factors, divisors, factor pairs, divisores, factores, 因数, 约数, गुणनखंड, गुणनखण्ड',
@@ -72,6 +76,23 @@ function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | 
     parameters: { last: rest, result },
   });
   return { derivation, topicIds: ['factors-and-primes'] };
+}
+
+function factorEachNumber(numbers: number[], problem: Problem): MethodResult | null {
+  const results = numbers.map((number) =>
+    requireValue(factorIntoPrimes(number, problem), 'a number above 1'),
+  );
+  if (results.length === 1) return results[0] ?? null;
+  const derivation = new Derivation(problem.learner);
+  for (const { derivation: part } of results) {
+    part.steps.forEach((step, index) =>
+      derivation.addStep(index === 0 ? { ...step, relation: 'start' } : step),
+    );
+  }
+  const answers = results.map((result, index) =>
+    labelAnswer(String(numbers[index]), getAnswer(result)),
+  );
+  return { derivation, topicIds: ['factors-and-primes'], answer: joinAnswers(answers) };
 }
 
 function listFactors(number: number, { learner }: Problem): MethodResult {
@@ -186,9 +207,9 @@ export const PRIME_METHODS: TextMethod[] = [
   createPhraseMethod(
     { required: [PRIME_FACTORIZATION], optional: [NUMBER_WORDS, FACTORIZATION_WORDS] },
     ({ remainder }, problem) =>
-      COUNT_REQUEST.test(problem.text)
+      COUNT_REQUEST.test(problem.text) || /\d(?:,| )\d/.test(remainder)
         ? null
-        : factorIntoPrimes(parseWholeNumber(remainder), problem),
+        : factorEachNumber(parseWholeNumbers(remainder), problem),
   ),
   createPhraseMethod({ required: [FACTORS], optional: [NUMBER_WORDS] }, ({ remainder }, problem) =>
     COUNT_REQUEST.test(problem.text) ? null : listFactors(parseWholeNumber(remainder), problem),

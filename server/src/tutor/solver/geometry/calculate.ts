@@ -77,20 +77,26 @@ export function finishMeasure(derivation: Derivation, decimalPlaces: number | nu
   });
 }
 
-/** Answers with the current equation. An irrational result is followed by its approximation. */
-export function createMeasureAnswer(derivation: Derivation, unit: string | undefined): Answer {
+/** Finishes the current equation and answers with it. An irrational result is given in both forms. */
+export function createMeasureAnswer(
+  derivation: Derivation,
+  decimalPlaces: number | null,
+  unit: string | undefined,
+): Answer {
   const { language } = derivation.learner;
-  const { right } = getRelation(derivation);
+  const exactLine = getRelation(derivation);
+  finishMeasure(derivation, decimalPlaces);
   const answer = createLineAnswer(derivation.line, language, unit);
-  if (readNumeral(right)) return answer;
+  if (readNumeral(exactLine.right)) return answer;
+  const exact = createLineAnswer(exactLine, language, unit);
   const rounded = createLineAnswer(
-    roundExpression(right, APPROXIMATION_DECIMAL_PLACES),
+    roundExpression(exactLine.right, decimalPlaces ?? APPROXIMATION_DECIMAL_PLACES),
     language,
     unit,
   );
   return {
     ...answer,
-    text: `${answer.text} ≈ ${rounded.text}`,
-    markup: `${answer.markup} \\approx ${rounded.markup}`,
+    text: `${exact.text} ≈ ${rounded.text}`,
+    markup: `${exact.markup} \\approx ${rounded.markup}`,
   };
 }

@@ -33,6 +33,11 @@ export function putNamesFirst(text: string): string {
       /(?:with|having) the (?:given|following) (?:length and width|base and height|length, width,? and height)(?= ?[.:])/,
       '',
     )
+    .replace(/(?<=lengths? of )(?:one|1|each) of (?:its|the) (side|edge)s/, '$1')
+    .replace(
+      /(?:with (?:an? |the following )?)(?:radius|radii)(?: of)? ?: (?:r ?= ?)?(?=#)/,
+      'radius ',
+    )
     .replace(/pyramid (?:with|has) a square base (?:of |with )?/, 'square pyramid with ')
     .replace(/(?:triangular|hexagonal|pentagonal) (?=prism|pyramid)/, '')
     .replace(/(?<=prism.*base area.*)length(?= (?:of |is )?#)/, 'height')
@@ -46,7 +51,7 @@ export function putNamesFirst(text: string): string {
     )
     .replace(
       new RegExp(
-        `lengths? of (?=(?:(?:the|each|its|an?|one|of|other|third|missing) )*(?:${LINEAR_MEASURE}))`,
+        `lengths? of (?=(?:(?:the|each|its|an?|one|1|of|other|third|missing) )*(?:${LINEAR_MEASURE}))`,
         'g',
       ),
       '',

@@ -27,7 +27,7 @@ import {
   raiseUnit,
   type Unit,
 } from '../units/unit';
-import { calculateRightSide, createMeasureAnswer, finishMeasure, preferDecimal } from './calculate';
+import { calculateRightSide, createMeasureAnswer, preferDecimal } from './calculate';
 import { createShapeDiagram, formatLegend } from './describe-shape';
 import { planFormulas, type FormulaUse } from './plan-formulas';
 import { readMeasureRequest, type MeasureRequest } from './read-measures';
@@ -184,8 +184,11 @@ function solveShape(
       values.set(use.symbol, getRelation(derivation).right);
       uses.push(use);
     }
-    finishMeasure(derivation, decimalPlaces);
-    return createMeasureAnswer(derivation, formatMeasureUnit(shape, measure, lengthUnit));
+    return createMeasureAnswer(
+      derivation,
+      decimalPlaces,
+      formatMeasureUnit(shape, measure, lengthUnit),
+    );
   });
 
   const usedSymbols = uses.flatMap(({ formula }) => getVariables(formula));

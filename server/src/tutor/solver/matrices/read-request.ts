@@ -150,6 +150,8 @@ function rewordOperations(text: string): string {
       (_match, kind: string, base: string, name: string) =>
         `${kind === 'comp' ? 'scalar ' : ''}projection of ${name} onto ${base}`,
     )
+    .replace(/component of (\S+) (?:in the direction of|along) /i, 'scalar projection of $1 onto ')
+    .replace(/; use a calculator if necessary to find the angle$/i, '; angle between')
     .replace(/\btr ?\((\w+)\)/gi, 'trace of $1')
     .replace(
       SCALING,

@@ -31,9 +31,11 @@ export const OPERATION_CLAUSES = {
     '叉积|叉乘|向量积',
     'सदिश गुणनफल|क्रॉस गुणनफल',
   ),
-  scalarProjection: compileClause('scalar projection|proyección escalar|数量投影|अदिश प्रक्षेप'),
+  scalarProjection: compileClause(
+    'scalar(?= and vector projections)|scalar projection|proyección escalar|数量投影|अदिश प्रक्षेप',
+  ),
   projection: compileClause(
-    '(?:vector |orthogonal )?projection(?: vector)?|proyección|投影向量|सदिश प्रक्षेप',
+    '(?:vector |orthogonal )?projections?(?: vector)?|proyección|投影向量|सदिश प्रक्षेप',
   ),
   direction: compileClause(
     'direction angle|(?<=and (?:the |its )?)direction|direction(?= of)|ángulo de dirección|(?<=y (?:la )?)dirección|方向角|दिशा कोण',
@@ -122,13 +124,14 @@ export const IGNORED_CLAUSE = compileClause(
   'for (?:each|the given) eigen(?:value|vector)',
   '(?:in (?:both )?)?(?:degrees|radians)(?: and (?:degrees|radians))?|0°? ?≤ ?θ ?< ?(?:2π|360°)',
   '(?:in terms of|using) i(?:,| and) j(?:,? and k)?|(?:using )?standard unit vectors|in component form',
+  '(?:coordinate|component) form (?:of|for)|evaluate the expression',
   String.raw`\b[2-5] ?[x×] ?[2-5](?= (?:matri|determ))`,
 );
 
 const FILLER_WORDS = createInstruction(
   `matrix, matrices, vector, vectors, when, method, multiple, bring, transform, convert, obtain, let, suppose, consider, for, where, to, in, into, put, reduce,
    perform, operation, operations, its, their, be, are, or, scalar, indicated, requested, on, onto, along,
-   square, augmented, pair, pairs, both, an, that, state, show, whether, whether or not, make note,
+   square, augmented, pair, pairs, both, an, that, state, show, decide, whether, whether or not, make note,
    corresponding, associated, all, defined, determined, spanned, adjacent sides, quantities, 2 vectors,
    2 matrices, two, satisfies, satisfy, such that, scalars, column, row, matriz, matrices, vectores, sea,
    sean, dada, dadas, dados, para, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश, तथा, पर`,

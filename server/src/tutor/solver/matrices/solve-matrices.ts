@@ -48,7 +48,7 @@ function formatTaskTex({ operation, operands }: MatrixTask, { literals }: Matrix
   return fillOperands(operation ? HANDLERS[operation].notation : '#1', texts);
 }
 
-/** Labels a result with the problem's own names. An unnamed literal is called A or v. */
+/** Labels a result with the problem's own names. Unnamed literals are A, B, C or v, w, u. */
 function formatTaskLabel(
   { operation, operands }: MatrixTask,
   { names, literals }: MatrixRequest,
@@ -58,7 +58,8 @@ function formatTaskLabel(
     const text = formatText(
       replaceNodes(operand, (node) => {
         if (node.kind !== 'variable' || !literals.has(node.name)) return null;
-        const defaultName = isVector(literals.get(node.name)) ? 'v' : 'A';
+        const index = [...literals.keys()].reverse().indexOf(node.name);
+        const defaultName = (isVector(literals.get(node.name)) ? 'vwu' : 'ABC').charAt(index);
         return createVariable(
           [...names].find(([, literal]) => literal === node.name)?.[0] ?? defaultName,
         );

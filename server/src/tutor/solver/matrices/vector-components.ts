@@ -93,7 +93,7 @@ export function findVectorFromPoints(problem: Problem): MethodResult | null {
 }
 
 const COMPONENT_REQUEST =
-  /component form|forma de componentes|componentes del vector|向量的坐标|घटक रूप/i;
+  /(?:component|coordinate) form|forma de componentes|componentes del vector|向量的坐标|घटक रूप/i;
 const MAGNITUDE =
   /(?:(?:‖|\|+) ?[a-z] ?(?:‖|\|+) ?=|(?:magnitude|length|modulo)(?: of| is)?|模为|परिमाण) ?(?<value>[\d√(][\d./√()]*?)(?=\.?(?:[ ,;]|$))/i;
 const ANGLE = String.raw`-?[\d.]+°|-?\(?\d*π(?:/\d+)?\)?(?:/\d+)?`;

@@ -6,7 +6,7 @@ import { DECIMAL_ARITHMETIC_METHOD, UNREDUCED_FRACTION_METHOD } from './named-co
 import { classifyNumbers } from './number-sets';
 import { evaluateRepeatingOperands, REPEATING_DECIMAL_METHOD } from './repeating-decimal';
 import { rewriteStatedNumber, SCIENTIFIC_NOTATION_METHOD } from './scientific-notation';
-import { convertToSeveralForms } from './several-forms';
+import { convertToSeveralForms, PERCENT_BLANK_METHOD } from './several-forms';
 
 export const NUMBER_FORMS_AREA: Area = {
   lineMethods: [
@@ -23,6 +23,7 @@ export const NUMBER_FORMS_AREA: Area = {
     ...FRACTION_CLASSIFICATION_METHODS,
     classifyNumbers,
     convertToSeveralForms,
+    PERCENT_BLANK_METHOD,
   ],
   generators: {
     'converting-numbers'(random, { language }) {

@@ -29,7 +29,7 @@ import {
 
 export const CONVERT = createInstruction(
   `convert, change, rewrite, turn, number, numbers, all fractions, convierte, convertir, pasa, transforma,
-   use repeating decimals, be sure to reduce, repeating bar, notation, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, rational number, rational numbers, fractional numbers,
+   use repeating decimals, be sure to reduce, repeating bar, notation, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, complex decimal, complex decimals, and complex decimals, rational number, rational numbers, fractional numbers,
    número, बदलिए, बदलो, बदलें`,
 );
 export const TO_DECIMAL = createInstruction(
@@ -47,7 +47,7 @@ export const TO_FRACTION = createInstruction(
    to its corresponding improper fraction, as improper fractions, to improper fractions,
    to an equivalent fraction, to a simplified fraction, to a reduced fraction,
    as a reduced fraction,
-   in fraction form, in fractional form, simplified fractional form, fractional form, as a simple fraction, as a common fraction,
+   in fraction form, in fraction notation, in common fraction notation, in fractional form, simplified fractional form, fractional form, as a simple fraction, as a common fraction,
    to a common fraction, as a ratio, as a rational number, to a proper fraction, to a simple fraction, into fractions, as a simplified fraction, as an improper fraction, to an improper fraction,
    into an improper fraction, to improper fraction, as a ratio of 2 integers, as the ratio of 2 integers,
    a fracción, en fracción, como fracción, a fracción impropia, como fracción impropia, 化成分数, 化为分数,
@@ -73,6 +73,7 @@ const PLACE_COUNTS = ['one', 'two', 'three', 'four', 'five', 'six'].map((count) 
 );
 const PERCENT_PRECISION = createInstruction('of a percent');
 
+const UNENDING_DECIMAL = /\.\d+(?:\.{3}|…)/;
 const SECOND_TARGET = /\b(?:and|y) (?:decimal|percent|fraction|mixed|porcentaje|fraccion)/i;
 
 /** Each noun must describe the line: "the percent 0.5" does not mean 0.5. */
@@ -181,7 +182,7 @@ export const NUMBER_FORM_METHOD: LineMethod = {
     const [target, ...otherTargets] = getTargets(problem, line);
     if (!target || otherTargets.length > 0 || !getExactValue(line)) return null;
     assertUnambiguousPercent(line);
-    if (SECOND_TARGET.test(problem.text)) return null;
+    if (SECOND_TARGET.test(problem.text) || UNENDING_DECIMAL.test(problem.text)) return null;
     if (
       SOURCE_NOUNS.some(([noun, fits]) => problem.hasInstruction(noun) && !containsNode(line, fits))
     )

@@ -14,6 +14,7 @@ import { parseNumeral, splitList } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
 import { createTemplateMethod, type Captures } from '../core/template';
 import { addComparisonSteps } from '../elementary/comparison';
+import { spellEnglishDenominator } from '../elementary/spell-numeral';
 import { addLcmSteps } from '../factors/gcf-lcm';
 import { createRange, parseWholeNumber } from '../factors/primes';
 
@@ -94,6 +95,15 @@ function scaleToDenominator(captures: Captures, { learner }: Problem): MethodRes
   };
 }
 
+/** Returns the denominator that a plural such as "tenths" names. */
+function readDenominatorName(name = ''): string | undefined {
+  return [...createRange(2, 100), 1000]
+    .find(
+      (denominator) => spellEnglishDenominator(BigInt(denominator), true) === name.toLowerCase(),
+    )
+    ?.toString();
+}
+
 const REWRITE =
   '(?:change|convert|rewrite|write|express)(?: (?:the|each|following|given|fractions?))*';
 const AS_EQUIVALENT = '(?: (?:to|as|into)(?: an)?(?: equivalent)? fractions?)?';
@@ -119,6 +129,13 @@ export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
       '{list} को समान हर वाली भिन्नों में बदलिए',
     ],
     scaleToDenominator,
+  ),
+  createTemplateMethod(
+    [`${REWRITE} {list} (?:in|as|to|into) (?<name>[a-z-]+(?:ths|thirds|halves))`],
+    ({ list, name }, problem) => {
+      const denominator = readDenominatorName(name);
+      return denominator ? scaleToDenominator({ list, denominator }, problem) : null;
+    },
   ),
   createTemplateMethod(
     [
@@ -148,6 +165,7 @@ export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
     [
       'are (?:the fractions )?{first} and {second} equivalent(?: fractions)?',
       'is {first} equivalent to {second}',
+      '(?:if|whether) (?:the|each) (?:(?:pairs? of|following|given|2) )*fractions (?:is|are) equivalent {first}(?:,\\s|\\sand\\s){second}',
       'son equivalentes {first} y {second}',
       '{first}[和与]{second}相等吗',
       'क्या {first} और {second} तुल्य (?:भिन्न )?हैं',

@@ -158,7 +158,7 @@ export function rewriteStatedNumber(problem: Problem): MethodResult | null {
   const numberText = WRITTEN_NUMBER.exec(removeYears(reading.remainder))?.[0];
   const isStated =
     numberText &&
-    readStatedNumeral(removeYears(reading.remainder).replace(numberText, '2')) !== null;
+    readStatedNumeral(removeYears(reading.remainder).replace(numberText, '2'), problem) !== null;
   if (!numberText || !isStated) return null;
   return SCIENTIFIC_NOTATION_METHOD.solveLine({
     ...problem,

@@ -1,8 +1,9 @@
 import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
+import type { Expression } from '../../math/expression';
 import { Derivation } from '../core/derivation';
 import type { Instruction, MethodResult, Problem } from '../core/method';
-import { splitList } from '../core/number-list';
-import { parseCapture } from '../core/template';
+import { parseNumeral, splitList } from '../core/number-list';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { getAnswer, joinAnswers } from '../equations/join-answers';
 import { requireValue } from '../equations/strategy';
 import { NUMBER_FORM_METHOD, TO_DECIMAL, TO_FRACTION, TO_PERCENT } from './convert-form';
@@ -23,6 +24,26 @@ const TARGET_LIST = [
 const TARGET_SEPARATOR = /,? (?:and|y|और) |, |和/i;
 const TARGET_PREFIX = /^(?:[ⓐ-ⓒ] |\([a-c]\) |both |as |to |como |an? )*/i;
 
+function convertToForm(
+  line: Expression,
+  target: Instruction,
+  problem: Problem,
+): MethodResult | null {
+  return NUMBER_FORM_METHOD.solveLine({
+    ...problem,
+    text: '',
+    line,
+    targetVariable: null,
+    hasInstruction: (instruction) => instruction === target,
+  });
+}
+
+/** "3/4 = _ %" */
+export const PERCENT_BLANK_METHOD = createTemplateMethod(
+  [String.raw`{number}\s?=\s?(?:[_?]|\.{3,})\s?%`],
+  ({ number }, problem) => convertToForm(parseNumeral(number).node, TO_PERCENT, problem),
+);
+
 /** Writes one number in several forms, or several numbers in one form. */
 export function convertToSeveralForms(problem: Problem): MethodResult | null {
   const groups = TARGET_LIST.map((pattern) => pattern.exec(problem.text)?.groups).find(Boolean);
@@ -38,17 +59,7 @@ export function convertToSeveralForms(problem: Problem): MethodResult | null {
   const derivation = new Derivation(problem.learner);
   const answers = lines.flatMap((line) =>
     targets.map((target) => {
-      const hasInstruction = (instruction: Instruction): boolean => instruction === target;
-      const result = requireValue(
-        NUMBER_FORM_METHOD.solveLine({
-          ...problem,
-          text: '',
-          line,
-          targetVariable: null,
-          hasInstruction,
-        }),
-        'a conversion',
-      );
+      const result = requireValue(convertToForm(line, target, problem), 'a conversion');
       derivation.addStep({
         line,
         relation: 'start',

@@ -2,11 +2,14 @@ import { PERCENT_TEXT } from '../../locales/percents/percents';
 import { CHANGE_WORDS } from '../../locales/percents/words';
 import { createCall } from '../../math/builders';
 import { isNegative, isZero } from '../../math/rational';
+import { inlineTrailingOperand } from '../arithmetic/trailing-operand';
 import { Derivation } from '../core/derivation';
 import { createFact, createOperation } from '../core/facts';
 import type { TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { createTemplateMethod } from '../core/template';
+import { parseQuantity } from '../units/quantity';
+import { formatUnit } from '../units/unit';
 import { createAmountAnswer, parseAmount } from './amounts';
 import {
   addChangeSteps,
@@ -24,12 +27,27 @@ const WHAT_PERCENT = '(?:what (?:per\\s?cent(?:age)?|%)|[_?x]%)';
 const PART_METHOD = createTemplateMethod(
   [
     `(?:${WHAT} ${IS} )?{points}% (?:of|del?) {whole}(?: is(?: ${WHAT})?)?`,
+    '(?:an? )?(?:discount|tax|vat|tip|commission|mark-?up) of {points}% on {whole}',
+    '(?:an? )?{points}% (?:discount|tax|vat|tip|commission|mark-?up) on {whole}',
     '{whole}(?:的| का ){points}%',
   ],
   (captures, problem) => {
     const derivation = new Derivation(problem.learner);
     addPartSteps(derivation, parseNumeral(captures.points), parseAmount(captures.whole));
     return { derivation, topicIds: ['percents'], answer: createAmountAnswer(derivation, problem) };
+  },
+);
+
+/** "25% of 8 m = _ m" keeps its unit. */
+const PART_OF_QUANTITY_METHOD = createTemplateMethod(
+  [String.raw`{points}% (?:of|del?) (?<whole>[\d.]+\s(?<unit>[a-z]+))(?:\s=\s_\s\k<unit>)?`],
+  (captures, problem) => {
+    const whole = parseQuantity(captures.whole ?? '');
+    if (!whole?.unit.length) return null;
+    const derivation = new Derivation(problem.learner);
+    addPartSteps(derivation, parseNumeral(captures.points), whole);
+    const answer = createAmountAnswer(derivation, problem, formatUnit(whole.unit));
+    return { derivation, topicIds: ['percents'], answer };
   },
 );
 
@@ -158,9 +176,10 @@ const CHANGE_METHOD = createTemplateMethod(
 );
 
 export const PERCENT_METHODS: TextMethod[] = [
-  PART_METHOD,
+  inlineTrailingOperand(PART_METHOD),
+  inlineTrailingOperand(PART_OF_QUANTITY_METHOD),
   PERCENT_METHOD,
   WHOLE_METHOD,
-  ADJUSTMENT_METHOD,
+  inlineTrailingOperand(ADJUSTMENT_METHOD),
   CHANGE_METHOD,
 ];

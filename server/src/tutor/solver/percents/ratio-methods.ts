@@ -11,6 +11,7 @@ import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
+import { parseNumeral } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
 import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
@@ -142,6 +143,17 @@ function solveRatio(problem: Problem): MethodResult | null {
     : null;
 }
 
+const FRACTION_AS_RATIO_METHOD = createTemplateMethod(
+  [
+    String.raw`write (?:(?:the|each|following|ratios?|rates?|and|or) )+in the form ["“]?a(?: to |:)b[."”\s]+(?:reduce(?: (?:when|if) necessary)? )?{fraction}`,
+  ],
+  ({ fraction }, { learner }) => {
+    const { form, value, numerator, denominator } = parseNumeral(fraction);
+    if (form !== 'fraction' || value.lte(0)) return null;
+    return simplifyRatio(new Derivation(learner), parseRatio(`${numerator}:${denominator}`));
+  },
+);
+
 const SHARE_METHOD = createTemplateMethod(
   [
     '(?:divide|share|split) {total} (?:in|into) (?:the |a )?ratio (?:of )?{ratio}',
@@ -178,6 +190,7 @@ const SHARE_METHOD = createTemplateMethod(
 export const RATIO_METHODS: TextMethod[] = [
   SHARE_METHOD,
   solveRatio,
+  FRACTION_AS_RATIO_METHOD,
   QUANTITY_RATIO_METHOD,
   RATE_AS_FRACTION_METHOD,
 ];

@@ -35,6 +35,13 @@ const LADDERS = [
   ['s', 'min', 'h', 'day', 'week'],
 ].map((symbols) => symbols.map(getUnit));
 
+/** A metric measure is regrouped into units that it does not name only on a request to simplify. */
+const METRIC_LADDERS = [
+  ['mm', 'cm', 'm', 'km'],
+  ['mg', 'g', 'kg'],
+  ['mL', 'L', 'kL'],
+].map((symbols) => symbols.map(getUnit));
+
 /** "§" stands for one measure such as "3 ft 5 in", and "#" for a plain number. */
 const REQUESTS: [pattern: RegExp, operator: Operator, isReversed?: boolean][] = [
   [/^(?:§ ?\+ ?§|add § (?:to|and) §|sum of § and §|suma § y §)$/i, '+'],
@@ -50,6 +57,9 @@ const SIMPLIFICATION =
 const HEADING =
   /^(?:(?:add|subtract|multiply|divide|simplify|denominate|numbers?|and|or|the|answers?|if possible|if necessary)[.:, ]+)+(?=\(?\d|[a-z]{3,} \d)(?<=[.:] )/i;
 const FINAL_SIMPLIFICATION = /,? and simplify.*$/i;
+
+/** A unit of one letter may be a variable, unless the text names denominate numbers or scales it. */
+const UNIT_CUE = /\d [a-z]{2}|denominate|\d [gmlt] [×÷] \d/i;
 
 interface Outline {
   outline: string;
@@ -161,7 +171,7 @@ function createMixedAnswer(parts: Quantity[], values: Fraction[]): Answer {
 
 /** Calculates with measures in mixed units, and regroups the result into those units. */
 export function solveMixedMeasures({ text, sourceText, learner }: Problem): MethodResult | null {
-  if (!/\d ?[a-z]{2}|\d [a-z]\b.*\d [a-z]\b/i.test(text)) return null;
+  if (!UNIT_CUE.test(text) && !/\d[a-z]{2}|\d [a-z]\b.*\d [a-z]\b/i.test(text)) return null;
   const { outline, measures, numbers } = readOutline(
     removeHeading(text.replace(FINAL_SIMPLIFICATION, '')).replace(HEADING, ''),
   );
@@ -179,14 +189,18 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
   const namedUnits = REGROUPING.exec(outline)
     ?.groups?.units?.split(/,? (?:and|y) |, /)
     .map(parseUnit);
-  const ladder = LADDERS.find((units) =>
-    writtenUnits.every((unit) => units.some((rung) => isSameUnit(rung, unit))),
-  );
+  const hasWrittenUnits = (units: Unit[]): boolean =>
+    writtenUnits.every((unit) => units.some((rung) => isSameUnit(rung, unit)));
+  const ladder = LADDERS.find(hasWrittenUnits);
   const isSimplification =
-    SIMPLIFICATION.test(outline) && /simplif/i.test(sourceText) && /\d [a-z]{2}/i.test(text);
+    SIMPLIFICATION.test(outline) && /simplif/i.test(sourceText) && UNIT_CUE.test(text);
   const targets =
     namedUnits ??
-    (isSimplification ? ladder?.filter((unit) => isBetween(unit, smallest)) : undefined);
+    (isSimplification
+      ? (ladder ?? METRIC_LADDERS.find(hasWrittenUnits))?.filter((unit) =>
+          isBetween(unit, smallest),
+        )
+      : undefined);
   if (targets) {
     if (
       !targets.every((unit) => unit !== null) ||
@@ -211,7 +225,7 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
   const [, operator, isReversed] = REQUESTS.find(([pattern]) => pattern.test(outline)) ?? [];
   // "2(3 m)" may be algebra, and single amounts with a sign between them are a plain sum.
   const isMixed = measures.some(({ length }) => length > 1);
-  if (!operator || (!isMixed && (!/\d [a-z]{2}/i.test(text) || /[-+]/.test(outline)))) return null;
+  if (!operator || (!isMixed && (!UNIT_CUE.test(text) || /[-+]/.test(outline)))) return null;
   const amounts = measures.map((measure) =>
     createDecimal(convertMeasure(derivation, measure, smallest)),
   );

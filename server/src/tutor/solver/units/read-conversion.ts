@@ -39,7 +39,7 @@ const DIRECT_PATTERNS = [
   `[_?] ?${TARGET} ?= ?§`,
   `how many ${TARGET} (?:(?:are |is )?(?:there )?in|is|are|make|makes|equals?|=) §(?: of \\w+)?`,
   `number of ${TARGET} in §`,
-  `${VERB} (?:the |each )?(?:\\w+ ){0,2}?(?:to|into|in|a|en) ${TARGET}[.:, ]+§`,
+  `${VERB} (?:the |each )?(?:\\w+ ){0,2}?(?:to|into|in|as|a|en) ${TARGET}[.:, ]+§`,
   `${VERB} [a-z ]+ temperatures? to ${TARGET}[.:, ]+[a-z, ]*§`,
   `(?:a )?cuant[oa]s ${TARGET} (?:hay en|son|tienen?|equivalen(?: a)?) §`,
   `[把将]? ?§ ?(?:换算成|换算为|转换成|转换为|转化为|化成|化为|换成|改写成|(?:等于|是|有|合)(?:多少|几)) ?${TARGET}`,
@@ -93,6 +93,8 @@ function readPlainConversion(problemText: string): Conversion | null {
   const text = removeHeading(problemText)
     .replace(HEADING, '')
     .replace(PORTION, '')
+    .replace(/(?<=[.:] .*\d ?[a-z]+) _$/i, '')
+    .replace(/\((\d+ \d+\/\d+)\) ?/, '$1 ')
     .replace(/^((?:how many|cuant[oa]s) \D+ (?:in|en)) (?:an?|one|una?) (?=\D+$)/i, '$1 1 ');
   const quantities = findQuantities(text);
   const [first, last] = [quantities[0], quantities.at(-1)];

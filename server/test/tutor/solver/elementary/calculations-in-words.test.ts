@@ -25,6 +25,10 @@ test.each([
   ['一个数的2/3是8，求这个数', '12'],
   ['किस संख्या का 3/4 9 है?', '12'],
   ['$20 + 0.05($20)', '21'],
+  ['Add 6 to 14, then multiply the answer by 3', '60'],
+  ['Subtract 2 from 9, then subtract the answer from 20', '13'],
+  ['What must you add to 64 to get 100?', '36'],
+  ['What must you multiply each of these numbers by to get 600? 40', '15'],
 ])('%s is %s', (text, expected) => {
   expect(getAnswerValues(text)).toEqual([expected]);
 });

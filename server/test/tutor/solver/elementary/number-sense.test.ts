@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getSolution, getSolveResult } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
 
 test.each([
   ['Round 4,678 to the nearest hundred', ['4700']],
@@ -60,10 +60,32 @@ test.each([
 
 test.each([
   'Round 3.456 down to the nearest tenth',
-  'Round 45 and 67 to the nearest ten',
   'What is the value of the 7 in 7,070?',
   'half of 18 + 2',
   '3 greater than 2',
 ])('does not guess at: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test('orders a root by its decimal approximation', () => {
+  expect(getAnswerValues('Order from least to greatest: sqrt(7), 2.7, 5/2')).toEqual([
+    '5/2',
+    'sqrt(7)',
+    '2.7',
+  ]);
+});
+
+test('rounds each number of a list', () => {
+  expect(getAnswerValues('Round the numbers to one decimal place: 4.27; 18.03')).toEqual([
+    '4.3',
+    '18.0',
+  ]);
+});
+
+test.each([
+  'Compare sqrt(2) and 1.414',
+  'Round the sum of 2.34 and 6.78 to the nearest tenth',
+  'Round your answer to the nearest tenth. What is the age of a tree whose height is 5 m?',
+])('does not take its numbers for the answer: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });

@@ -72,3 +72,14 @@ test('agrees with mathjs on primality', () => {
     { seed: 1, numRuns: 100 },
   );
 });
+
+test('factors each number of a pair into primes', () => {
+  expect(getAnswerValues('Write both 60 and 77 as products of prime factors')).toEqual([
+    '2^2*3*5',
+    '7*11',
+  ]);
+});
+
+test('picks the divisors of a number from a list', () => {
+  expect(getAnswerValues('Which of the digits 2, 3 or 5 divide into 405?')).toEqual(['3', '5']);
+});

@@ -8,7 +8,10 @@ describe('measures', () => {
     ['Area of a circle with radius 5 cm', 'A = 25π cm² ≈ 78.54 cm²'],
     ['circumference of a 6 inch diameter circle', 'C = 6π in ≈ 18.85 in'],
     ['Find the circumference of a circle with radius 7 cm. Use π = 22/7', 'C = 44 cm'],
-    ['Find the area of a circle with diameter 10 m. Round to the nearest tenth.', 'A ≈ 78.5 m²'],
+    [
+      'Find the area of a circle with diameter 10 m. Round to the nearest tenth.',
+      'A = 25π m² ≈ 78.5 m²',
+    ],
     ['Find the radius of a circle with area 25π', 'r = 5'],
     ['area of a rectangle 12 m long and 5 m wide', 'A = 60 m²'],
     ['area of a rectangle with length 2 m and width 50 cm', 'A = 10000 cm²'],

@@ -36,3 +36,9 @@ test.each([
 ])('%s is unsupported', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test('reads a component in a direction as the scalar projection', () => {
+  expect(
+    getAnswerValues('Find the component of w in the direction of v. w = 5i + 10j, v = 3i + 4j'),
+  ).toEqual(['11']);
+});

@@ -18,3 +18,7 @@ test.each([
 ])('%s gives %j', (text, expected) => {
   expect(getAnswerValues(text)).toEqual(expected);
 });
+
+test('scales a fraction to a denominator given by name', () => {
+  expect(getAnswerValues('Express 3/4 in twelfths')).toEqual(['9/12']);
+});

@@ -73,3 +73,12 @@ test('gives consistent answers in the three forms', () => {
     { seed: 1, numRuns: 100 },
   );
 });
+
+test.each([
+  ['How much is 30% of each of the following? 450', '135'],
+  ['40% of 15 kg = __ kg', '6'],
+  ['Calculate a discount of 8% on $250', '20'],
+  ['3/4 = __ %', '75'],
+])('reads the workbook layout of %s', (text, expected) => {
+  expect(getAnswerValues(text)).toEqual([expected]);
+});

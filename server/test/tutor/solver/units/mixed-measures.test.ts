@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getSolution, getSolveResult } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
 
 test.each([
   ['Convert 75 in to feet and inches', '6 ft 3 in'],
@@ -24,3 +24,7 @@ test.each(['Add 3 ft 2 in to 4 lb 1 oz', 'Convert 10 mi to m (1 mi = 1.6 km)'])(
     expect(getSolveResult(text).status).toBe('unsupported');
   },
 );
+
+test('regroups a metric measure on a request to simplify', () => {
+  expect(getAnswerValues('Simplify the denominate number: 4250 g')).toEqual(['4', '250']);
+});
