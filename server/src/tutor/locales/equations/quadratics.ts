@@ -257,4 +257,26 @@ export const QUADRATIC_TEXT = {
       'पूर्ण वर्ग त्रिपद किसी द्विपद के वर्ग का विस्तार होता है।',
     ],
   },
+  writeLiteralFactors: {
+    en: [
+      'Factor the left side',
+      'With the other letters treated as numbers, it factors as {result}.',
+      'A product is 0 only when one of its factors is 0, so we solve each factor.',
+    ],
+    es: [
+      'Factoriza el lado izquierdo',
+      'Tratando las demás letras como números, queda {result}.',
+      'Un producto es 0 solo si uno de sus factores es 0, así que resolvemos cada factor.',
+    ],
+    zh: [
+      '把左边分解因式',
+      '把其他字母看作已知数，可以分解成 {result}。',
+      '只有某个因式为 0，乘积才是 0，所以分别解每个因式。',
+    ],
+    hi: [
+      'बाएँ पक्ष के गुणनखंड करें',
+      'बाकी अक्षरों को संख्या मानने पर गुणनखंड {result} हैं।',
+      'गुणनफल तभी 0 होता है जब कोई गुणनखंड 0 हो, इसलिए हर गुणनखंड को हल करते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -7,7 +7,7 @@ export const REQUEST_WORDS = {
     each set of information, for y, in terms of x, whose equation is, with[ the] equation, (has|having)[ the] equation, from the equation, of (the|each|this)[ given| following] equation[s],
     each equation, given equation[s], following equation[s], given by, (with|using) integer coefficients, complet(e|ing) the square[s], in (each|either) case, in each part, label, unit[s],
     the endpoints and the midpoint, if (it|they) (do|does) not exist, (write|state) dne, (and |)where it occurs, discriminant, intercept method, properties of the standard form,
-    graphed, plotted, appear[s], determined by, formed by, described by, with the axes, axes, set of axes, gradient-intercept method, slope-intercept method, table[ of values],
+    lie, change, graphed, plotted, appear[s], determined by, formed by, described by, with the axes, axes, set of axes, gradient-intercept method, slope-intercept method, table[ of values],
     (as|in) [an ]ordered pair[s], (reduced|simplified|improper) fraction[s], whole numbers, (exact|decimal) (value|form)[s], surd form, (given|specified) (information|properties|characteristics|conditions), [the ]final form,
     recta[s], punto[s], segmento, la gráfica, extremos, 直线, 点, 两点, 线段, 坐标, 图象, 图像, रेखा, बिंदु, बिंदुओं, वाले, वाली, जिसकी, जिसका`,
   otherCurve:
@@ -36,9 +36,9 @@ export const REQUEST_WORDS = {
   horizontal: 'horizontal, (0|zero) slope, slope (is |of |)zero',
   vertical: 'vertical, (undefined|no) slope, (slope |m )[is |that is ]undefined, undefined',
   direction: 'increasing[ or decreasing], decreasing',
-  collinear: 'collinear, on the same line, colineales, 共线, संरेख',
+  collinear: 'collinear, on (the same|a|1)[ straight] line, colineales, 共线, संरेख',
   distance: 'distance, length, distancia, 距离, दूरी',
-  midpoint: 'midpoint, mid-point, punto medio, 中点, मध्यबिंदु, मध्य-बिंदु, मध्य बिंदु',
+  midpoint: 'midpoint, mid-point[s], midpoints, punto medio, 中点, मध्यबिंदु, मध्य-बिंदु, मध्य बिंदु',
   otherEndpoint: '(other|missing) end[ ]point, otro extremo, 另一个端点, दूसरा सिरा',
   quadrant:
     'quadrant[s], if the point is on an axis, name the axis, or axis, cuadrante, 象限, 第几象限, 哪个象限, चतुर्थांश, किस चतुर्थांश',

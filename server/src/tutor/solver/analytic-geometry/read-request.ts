@@ -61,6 +61,9 @@ const KEYWORDS_BY_LETTER: Record<string, Keyword> = {
   r: 'radius',
   d: 'distance',
 };
+/** "The midpoint of PQ is (1, 2)", but not "the midpoint of PQ if P is (1, 2)". */
+const GIVEN_MIDPOINT =
+  /mid-?point(?:(?!\b(?:if|where|when|given|with|whose|between)\b)[^.?:;(])*(?:\bis|=|\bat)(?: at)? ?[a-z]? ?\(|\) is the mid-?point|has (?:a |the )?mid-?point|punto medio[^.(]* es |中点(?:坐标)?[是为]\(/i;
 const SEGMENT_NAME = /^[A-Z]{2}$/;
 const [X, Y, ZERO] = [createVariable('x'), createVariable('y'), createRational(0)];
 
@@ -146,6 +149,8 @@ export function readCoordinateRequest(problem: Problem): CoordinateRequest | nul
     numbers: [],
     directrix: null,
   };
+  if (prose.hasKeyword('otherEndpoint') || GIVEN_MIDPOINT.test(problem.sourceText))
+    request.keywords.add('otherEndpoint');
   let keyword: Keyword | null = null;
   for (const token of prose.tokens) {
     if (token.kind !== 'keyword') addOperand(request, token, keyword);
@@ -160,7 +165,8 @@ export function readCoordinateRequest(problem: Problem): CoordinateRequest | nul
       request.equations.push(createEquation(token.tag === 'xAxis' ? Y : X, ZERO));
     } else {
       // The points after "midpoint" are the ends of a segment, unless one end is missing.
-      keyword = token.tag === 'midpoint' && !prose.hasKeyword('otherEndpoint') ? null : token.tag;
+      keyword =
+        token.tag === 'midpoint' && !request.keywords.has('otherEndpoint') ? null : token.tag;
       request.keywords.add(token.tag);
       closePointGroup(request);
     }

@@ -13,6 +13,7 @@ import {
 import { findEquationDegree } from './equation-degree';
 import { writeEquationFromRoots } from './equation-from-roots';
 import { EQUATION_METHOD, solveEquationRequest } from './equation-methods';
+import { evaluateAtRoot, findParameterFromPoint } from './follow-up-values';
 import { FORMULA_METHOD, FORMULA_SENTENCE_METHOD } from './formula-methods';
 import { findSquareConstant, PERFECT_SQUARE_METHOD } from './perfect-square';
 import { identifyCoefficients } from './quadratic-coefficients';
@@ -49,6 +50,8 @@ export const EQUATIONS_AREA: Area = {
     findFunctionZeros,
     solveTrigonometricRequest,
     solveEquationRequest,
+    evaluateAtRoot,
+    findParameterFromPoint,
     solveVariation,
     writeEquationFromRoots,
     solveSentence,

@@ -70,25 +70,23 @@ export function checkRoot(
   return null;
 }
 
-/**
- * Shows decimals beside irrational roots when the problem has decimals or asks for an approximation,
- * and returns that answer.
- */
-export function approximateRoots(
-  derivation: Derivation,
+/** Tests that the problem has decimals or asks for an approximation, and does not say how to round. */
+export function needsApproximation(
   equation: Relation,
-  roots: Expression[],
-  { sourceText, decimalPlaces, learner }: Problem,
-): Answer | undefined {
+  { sourceText, decimalPlaces }: Problem,
+): boolean {
   const hasDecimal = containsNode(equation, (node) => readNumeral(node)?.form === 'decimal');
-  if (decimalPlaces !== null || !(hasDecimal || APPROXIMATION_WORD.test(sourceText)))
-    return undefined;
+  return decimalPlaces === null && (hasDecimal || APPROXIMATION_WORD.test(sourceText));
+}
+
+/** Shows decimals beside the current line, which lists `roots`, unless all of them are rational. */
+export function approximateRoots(derivation: Derivation, roots: Expression[]): Answer | undefined {
   if (
     roots.every(readNumeral) ||
     !roots.every((root) => Math.abs(evaluateNumeric(root)) < MAX_APPROXIMATED_VALUE)
   )
     return undefined;
-  const exact = createLineAnswer(derivation.line, learner.language);
+  const exact = createLineAnswer(derivation.line, derivation.learner.language);
   const decimals = roots.map((root) => roundExpression(root, APPROXIMATION_DECIMAL_PLACES));
   const result = decimals.map((decimal) => formatText(decimal)).join(', ');
   derivation.addStep({

@@ -22,6 +22,7 @@ import {
   asksForSolutions,
   getNamedParameters,
   getNamedUnknowns,
+  isNamedUnknownOf,
   readSolvingRequest,
   SOLVING_KEYWORDS,
   STATEMENT_OPERANDS,
@@ -31,6 +32,7 @@ import { solveEquation, type EquationRequest } from './solve-equation';
 import { isEquation, type QuadraticMethod } from './strategy';
 
 const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
+const USUAL_PARAMETERS = ['a', 'b', 'c', 'm', 'n'];
 const EQUATION_KEYWORDS = [
   ...SOLVING_KEYWORDS,
   ...METHOD_NAMES,
@@ -121,6 +123,15 @@ function isImpliedRestriction(condition: Statement, equation: Relation): boolean
   return containsVariable(equation, name) && isUndefined;
 }
 
+/** Returns the one variable that is not a parameter. With none named, x is unknown beside a, b, c, m and n. */
+function inferUnknown(equation: Relation, namedParameters: string[]): string | null {
+  const parameters = namedParameters.length > 0 ? namedParameters : USUAL_PARAMETERS;
+  const [unknown = null, ...others] = getVariables(equation).filter(
+    (name) => !parameters.includes(name),
+  );
+  return others.length === 0 && (namedParameters.length > 0 || unknown === 'x') ? unknown : null;
+}
+
 /** Solves one equation that stands anywhere among the words of a request. */
 export function solveEquationRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
@@ -146,14 +157,11 @@ export function solveEquationRequest(problem: Problem): MethodResult | null {
     request.hasKeyword('classify') ||
     (isDefinitionUsed && /\b(?:when|where)\b/i.test(problem.sourceText));
   if (!isRequested || otherUnknowns.length > 0) return null;
-  if (unknown && !containsVariable(equation, unknown)) return null;
+  if (unknown && !isNamedUnknownOf(equation, unknown, problem)) return null;
 
   if (getVariables(equation).length > 1) {
-    const parameters = getNamedParameters(request);
-    const [target, ...otherTargets] = unknown
-      ? [unknown]
-      : getVariables(equation).filter((name) => !parameters.includes(name));
-    return target && otherTargets.length === 0 ? rearrangeFormula(equation, target, problem) : null;
+    const target = unknown ?? inferUnknown(equation, getNamedParameters(request));
+    return target ? rearrangeFormula(equation, target, problem) : null;
   }
   const result = solveEquation(equation, problem, readEquationOptions(request));
   return (

@@ -14,23 +14,29 @@ import {
 import type { Expression, PowerNode } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getNodes, getTerms, isNumber } from '../../math/tree';
-import type { Derivation } from '../core/derivation';
+import { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
+import { runUnlessUnsupported } from '../core/template';
+import { createTerm, splitTerm } from '../core/term';
+import { factorSide } from '../factoring/factorization';
 import { getRelation } from '../linear/inverse-operations';
+import { isLinearIn } from '../linear/isolate-term';
 import {
   collectPowers,
   createMonomial,
+  getExponent,
+  getPolynomialVariables,
   multiplyPolynomials,
   scalePolynomial,
   subtractPolynomials,
   type Polynomial,
 } from '../polynomials/polynomial';
-import { writePolynomial, writePower } from '../polynomials/polynomial-tree';
-import { isWrittenAlike } from '../symbolic/simplify';
+import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
+import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { addPlusMinusStep } from './power-equations';
 import { writeDiscriminant } from './quadratic-formula';
 import { clearFractions, solveForVariable, undoNextOperation } from './solve-for-variable';
-import { readDifference } from './standard-form';
+import { readDifference, requirePolynomial } from './standard-form';
 import {
   assertSupported,
   countOccurrences,
@@ -41,6 +47,19 @@ import {
 
 export function isEvenPower(node: Expression): node is PowerNode {
   return node.kind === 'power' && readNumeral(node.exponent)?.value.divisible(2) === true;
+}
+
+/** Returns ab for a²b². With both signs in front, it gives the same two values as |ab|. */
+function getMonomialRoot(radicand: Expression, index: number): Expression | null {
+  const [term, ...otherTerms] = readPolynomial(radicand) ?? [];
+  if (!term || otherTerms.length > 0 || term.coefficient.lt(0)) return null;
+  const exponents = getPolynomialVariables([term]).map(
+    (name) => [name, getExponent(term, name) / index] as const,
+  );
+  if (!exponents.every(([, exponent]) => Number.isInteger(exponent))) return null;
+  const number = splitTerm(simplifyExpression(createRoot(createRational(term.coefficient), index)));
+  const powers = exponents.map(([name, exponent]) => writePower(createVariable(name), exponent));
+  return createTerm({ coefficient: number.coefficient, factors: [...powers, ...number.factors] });
 }
 
 /** Solves the current equation, which has `variable` once, inside the even power `power`. */
@@ -59,10 +78,17 @@ function solveBySquareRoot(
   const index = requireValue(readNumeral(power.exponent), 'a numeral').value.valueOf();
   assertSupported(Number.isInteger(index) && index > 0, 'a positive exponent');
   const root = createRoot(isolated.right, index);
-  const cases = addPlusMinusStep(derivation, power.base, root, {
+  let cases = addPlusMinusStep(derivation, power.base, root, {
     text: QUADRATIC_TEXT.takeBothRoots,
     parameters: { base: power.base },
   });
+  const result = getMonomialRoot(isolated.right, index);
+  if (result) {
+    cases = addPlusMinusStep(derivation, power.base, result, {
+      text: QUADRATIC_TEXT.simplifyRoot,
+      parameters: { root, result },
+    });
+  }
   const values = cases.map((line) => {
     if (power.base.kind === 'variable') return line.right;
     startCase(derivation, line);
@@ -77,8 +103,41 @@ function solveBySquareRoot(
   });
 }
 
-/** Solves the current equation, a quadratic in `variable` with letters as coefficients, by the formula. */
-function solveByLiteralFormula(derivation: Derivation, variable: string): void {
+/** Solves the current equation, whose right side is 0, when its left side has two factors with `variable`. */
+function solveByLiteralFactoring(derivation: Derivation, variable: string): boolean {
+  const equation = getRelation(derivation);
+  const trial = new Derivation(
+    derivation.learner,
+    createEquation(writePolynomial(requirePolynomial(equation.left)), equation.right),
+  );
+  runUnlessUnsupported(() => factorSide(trial, 'left'));
+  const { left } = getRelation(trial);
+  const factors = splitTerm(left).factors.filter((factor) => containsVariable(factor, variable));
+  if (factors.length !== 2 || !factors.every((factor) => isLinearIn(factor, variable)))
+    return false;
+
+  derivation.addStep({
+    line: trial.line,
+    changedNodes: [left],
+    text: QUADRATIC_TEXT.writeLiteralFactors,
+    parameters: { result: left },
+  });
+  const values = factors.map((factor) => {
+    startCase(derivation, createEquation(factor, equation.right));
+    return solveForVariable(derivation, variable);
+  });
+  const line = createRootLine(variable, values);
+  derivation.addStep({
+    line,
+    comparedLine: equation,
+    text: ROOT_TEXT.stateSolutions,
+    parameters: { result: line },
+  });
+  return true;
+}
+
+/** Solves the current equation, a quadratic in `variable` with letters as coefficients. */
+function solveGeneralQuadratic(derivation: Derivation, variable: string): void {
   clearFractions(derivation);
   const relation = getRelation(derivation);
   const difference = requireValue(readDifference(relation), 'a polynomial equation');
@@ -109,6 +168,7 @@ function solveByLiteralFormula(derivation: Derivation, variable: string): void {
       parameters: { variable: unknown },
     });
   }
+  if (solveByLiteralFactoring(derivation, variable)) return;
   const coefficients = { a: writePolynomial(a), b: writePolynomial(b), c: writePolynomial(c) };
   const discriminant = subtractPolynomials(
     multiplyPolynomials(b, b),
@@ -146,7 +206,7 @@ export function solveLiteralQuadratic(
   isMeasure: boolean,
 ): void {
   if (countOccurrences(derivation.line, variable) > 1)
-    return solveByLiteralFormula(derivation, variable);
+    return solveGeneralQuadratic(derivation, variable);
   const [power, ...otherPowers] = getNodes(derivation.line)
     .filter(isEvenPower)
     .filter((node) => containsVariable(node, variable));

@@ -11,7 +11,6 @@ import { Derivation } from '../core/derivation';
 import { createFunctionGraph } from '../core/function-graph';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
-import { runUnlessUnsupported } from '../core/template';
 import {
   needsAbsoluteValueCases,
   solveByAbsoluteValueCases,
@@ -21,10 +20,9 @@ import { getDegree, type Polynomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { hasVariableDenominator } from '../rational-expressions/rules';
-import { approximateRoots, checkRoot, sortRoots } from './check-roots';
+import { approximateRoots, checkRoot, needsApproximation, sortRoots } from './check-roots';
 import { findCandidateRoots } from './find-roots';
 import { solveRationalIdentity } from './rational-equations';
-import { splitLinearFactors } from './rational-function';
 import { readDifference } from './standard-form';
 import {
   countOccurrences,
@@ -71,7 +69,7 @@ function createRootGraph(
   });
 }
 
-/** Complex roots count once they are taught, except for a plain power or when they cannot be found. */
+/** Complex roots count once they are taught, except for a plain power such as x³ = 8. */
 function chooseNumberSet(
   equation: Relation,
   polynomial: Polynomial | null,
@@ -79,12 +77,9 @@ function chooseNumberSet(
   learner: Learner,
 ): 'real' | 'complex' {
   if (!polynomial || getGradeLevel(learner.grade) < COMPLEX_GRADE_LEVEL) return 'real';
-  if (getDegree(polynomial) <= 2) return 'complex';
-  if (countOccurrences(equation, variable) === 1) return 'real';
-  const findComplexRoots = (): Expression[] =>
-    findCandidateRoots(new Derivation(learner, equation), variable, { allowsComplexRoots: true });
-  const hasEasyRoots = getDegree(splitLinearFactors(polynomial, variable).remainder) <= 2;
-  return hasEasyRoots || runUnlessUnsupported(findComplexRoots) ? 'complex' : 'real';
+  return getDegree(polynomial) > 2 && countOccurrences(equation, variable) === 1
+    ? 'real'
+    : 'complex';
 }
 
 /** Solves an equation in one variable, and confirms the roots against the equation as it was given. */
@@ -157,14 +152,16 @@ export function solveEquation(
     });
   }
   const hasComplexRoots = roots.length === 0 && polynomial !== null && getDegree(polynomial) > 1;
-  const answer = hasComplexRoots
-    ? {
-        values: [],
-        text: ANSWER_WORDS.noRealSolution[learner.language],
-        markup: null,
-        isRounded: true,
-      }
-    : approximateRoots(derivation, equation, roots, problem);
+  const noRealSolution = {
+    values: [],
+    text: ANSWER_WORDS.noRealSolution[learner.language],
+    markup: null,
+    isRounded: true,
+  };
+  const approximation = needsApproximation(equation, problem)
+    ? approximateRoots(derivation, roots)
+    : undefined;
+  const answer = hasComplexRoots ? noRealSolution : approximation;
   return {
     derivation,
     topicIds,

@@ -1,3 +1,4 @@
+import Fraction from 'fraction.js';
 import { FORMULA_TEXT } from '../../locales/equations/formulas';
 import { EQUATION_TEXT } from '../../locales/linear/equations';
 import {
@@ -16,6 +17,7 @@ import {
 } from '../../math/builders';
 import type { Expression, FunctionName, PowerNode } from '../../math/expression';
 import { MathError } from '../../math/math-error';
+import { isInteger } from '../../math/rational';
 import {
   containsNode,
   containsVariable,
@@ -109,6 +111,12 @@ function divideExpression(dividend: Expression, divisor: Expression): Expression
     return quotient;
   const hasFraction = (node: Expression): boolean =>
     containsNode(node, ({ kind }) => kind === 'quotient');
+  const divisorValue = readNumeral(divisor)?.value;
+  const content = getTerms(dividend).reduce(
+    (gcd, term) => gcd.gcd(splitTerm(term).coefficient),
+    divisorValue ?? new Fraction(1),
+  );
+  if (divisorValue && isInteger(divisorValue) && content.gt(1)) return expandExpression(simplified);
   if (hasFraction(divisor)) return writeForm(factorBrackets(createForm(quotient)));
   if (
     simplified.kind !== 'sum' ||

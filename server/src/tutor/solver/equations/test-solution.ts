@@ -26,7 +26,7 @@ import {
   SOLVE_WORD,
   type SolvingRequest,
 } from './prose/solving-request';
-import { assertSupported, createJunction } from './strategy';
+import { assertSupported, createJunction, isSolvedFor } from './strategy';
 
 const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '=': '≠',
@@ -46,11 +46,20 @@ interface SolutionTest {
   candidates: Assignments[];
 }
 
+/** The pairs of w = z − 2 are (z, w), as those of y = x − 2 are (x, y). */
+function listInputsFirst(statement: Statement, variables: string[]): string[] {
+  const isOutput = (name: string): boolean =>
+    statement.kind === 'relation' && isSolvedFor(statement, name);
+  return variables.toSorted((first, second) => Number(isOutput(first)) - Number(isOutput(second)));
+}
+
 /** Bare numbers go to the variables in alphabetical order. A pair is (x, y) even when one of them is absent. */
 function assignCoordinates(coordinates: Expression[], statement: Statement): Assignments | null {
   const variables = getVariables(statement);
   const axes = ['x', 'y', 'z'].slice(0, coordinates.length);
-  const names = variables.every((name) => axes.includes(name)) ? axes : variables;
+  const names = variables.every((name) => axes.includes(name))
+    ? axes
+    : listInputsFirst(statement, variables);
   if (names.length !== coordinates.length || coordinates.some((value) => containsVariable(value)))
     return null;
   return new Map(coordinates.map((value, index) => [names[index] ?? '', value]));

@@ -1,12 +1,13 @@
 import { createRelation } from '../../math/builders';
 import type { Statement } from '../../math/expression';
-import { containsVariable, isStatement } from '../../math/tree';
+import { isStatement } from '../../math/tree';
 import type { Area, LineMethod, MethodResult, Problem } from '../core/method';
 import { formatSigned } from '../core/random';
 import {
   asksForSolutions,
   getNamedUnknowns,
   getRequestedStatement,
+  isNamedUnknownOf,
   readSolvingRequest,
   SOLVING_KEYWORDS,
   STATEMENT_OPERANDS,
@@ -59,7 +60,8 @@ function solveInequalityRequest(problem: Problem): MethodResult | null {
     asksForSolutions(problem) ||
     unknowns.length > 0 ||
     request.hasKeyword('intervalNotation', 'graph');
-  if (!line || !isRequested || !unknowns.every((name) => containsVariable(line, name))) return null;
+  if (!line || !isRequested || !unknowns.every((name) => isNamedUnknownOf(line, name, problem)))
+    return null;
   // The inputs of a function are given as intervals, like its domain.
   return solveInequality(
     line,

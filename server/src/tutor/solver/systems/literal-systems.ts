@@ -1,4 +1,5 @@
 import { EQUATION_TEXT } from '../../locales/linear/equations';
+import { SYSTEM_SOLUTION_TEXT } from '../../locales/systems/solutions';
 import { SYSTEM_TEXT } from '../../locales/systems/systems';
 import { createEquation, createProduct, createRational, createVariable } from '../../math/builders';
 import type { Expression, Junction, Relation } from '../../math/expression';
@@ -126,7 +127,7 @@ export function solveLiteralSystem(
         substituteAssignments(system, solution),
         createScaledSample(getVariables(system), 0).scope,
       ) === true,
-    text: SYSTEM_TEXT.stateSolution,
+    text: SYSTEM_SOLUTION_TEXT.stateSolution,
   });
   return { derivation, topicIds: ['systems-of-equations'] };
 }

@@ -1,4 +1,4 @@
-import { SYSTEM_TEXT } from '../../locales/systems/systems';
+import { SYSTEM_SOLUTION_TEXT } from '../../locales/systems/solutions';
 import { createRational, createVariable } from '../../math/builders';
 import type { Expression, Junction } from '../../math/expression';
 import { formatText } from '../../math/format-text';
@@ -34,7 +34,7 @@ export function addParticularSolutions(result: MethodResult, system: Junction): 
     derivation.addStep({
       claim: substituteAssignments(system, point),
       changedNodes: [...point.values()],
-      text: SYSTEM_TEXT.chooseFreeValues,
+      text: SYSTEM_SOLUTION_TEXT.chooseFreeValues,
       parameters: { freeValues: formatAssignments(freeValues), values: formatAssignments(point) },
     });
     return formatSolutionPoint(point, variables, formatText);

@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import { SYSTEM_SOLUTION_TEXT } from '../../locales/systems/solutions';
 import { SYSTEM_TEXT } from '../../locales/systems/systems';
 import { createEquation, createVariable } from '../../math/builders';
 import type { Relation, Statement } from '../../math/expression';
@@ -56,7 +57,7 @@ export function concludeInconsistent(
   derivation.addStep({
     line: { kind: 'truth', value: false },
     comparedLine: system,
-    text: SYSTEM_TEXT.inconsistent,
+    text: SYSTEM_SOLUTION_TEXT.inconsistent,
     parameters: { relation },
   });
   return [];

@@ -1,6 +1,7 @@
 import type { Diagram } from '../../diagrams/diagram-schema';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import { INFINITELY_MANY_SOLUTIONS } from '../../locales/systems/answer-words';
+import { SYSTEM_SOLUTION_TEXT } from '../../locales/systems/solutions';
 import { SYSTEM_TEXT } from '../../locales/systems/systems';
 import { createVariable } from '../../math/builders';
 import type { Junction, Line, Relation } from '../../math/expression';
@@ -9,6 +10,7 @@ import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { getVariables } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
+import { evaluateNumeric } from '../../verifier/evaluate';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { isPeriodic } from '../../verifier/line-features';
 import type { Answer } from '../core/answers';
@@ -35,6 +37,7 @@ import {
   type SystemContext,
 } from './reduce-system';
 import { solveByRemovingVariables } from './remove-variables';
+import { simplifySystem } from './simplify-system';
 import { createSystemGraph, formatSolutionPoint, writePoint } from './solution-points';
 
 export type SystemMethod =
@@ -84,7 +87,7 @@ function stateDependentSolution(
     line,
     comparedLine: system,
     diagram,
-    text: SYSTEM_TEXT.dependent,
+    text: SYSTEM_SOLUTION_TEXT.dependent,
     parameters: { variables: freeVariables.join(', ') },
   });
   const answer = labelAnswer(
@@ -98,12 +101,16 @@ function stateDependentSolution(
   };
 }
 
+function getFirstCoordinate(point: Assignments, [name = '']: string[]): number {
+  return evaluateNumeric(substituteAssignments(createVariable(name), point));
+}
+
 function addChecks({ derivation, system }: SystemContext, solutions: Solutions): void {
   for (const point of solutions) {
     derivation.addStep({
       claim: substituteAssignments(system, point),
       changedNodes: [...point.values()],
-      text: SYSTEM_TEXT.checkSolution,
+      text: SYSTEM_SOLUTION_TEXT.checkSolution,
       parameters: { values: formatAssignments(point) },
     });
   }
@@ -175,11 +182,15 @@ export function solveSystem(
     system,
   });
   const context = createContext();
+  const simplified = simplifySystem(context, equations);
   const solutions =
     solveByMatrix?.(context, equations, variables) ??
-    (needsNonlinearSubstitution(equations)
-      ? solveByNonlinearSubstitution(context, equations, variables)
-      : solveByRemovingVariables(context, equations, method === 'elimination'));
+    (needsNonlinearSubstitution(simplified)
+      ? solveByNonlinearSubstitution(context, simplified, variables)
+      : solveByRemovingVariables(context, simplified, method === 'elimination'));
+  solutions.sort(
+    (first, second) => getFirstCoordinate(first, variables) - getFirstCoordinate(second, variables),
+  );
   const dependentSolution = solutions.find((point) => point.size < variables.length);
   const diagram = createSystemGraph(equations, variables, dependentSolution ? [] : solutions);
   if (dependentSolution)
@@ -198,7 +209,9 @@ export function solveSystem(
   const { derivation } = shownContext;
   const answer = solutions.length > 1 ? createPointsAnswer(solutions, variables) : undefined;
   if (solutions.length > 0 || !isLinearSystem) {
-    const solutionText = isReadFromGraph ? SYSTEM_TEXT.readIntersection : SYSTEM_TEXT.stateSolution;
+    const solutionText = isReadFromGraph
+      ? SYSTEM_SOLUTION_TEXT.readIntersection
+      : SYSTEM_SOLUTION_TEXT.stateSolution;
     derivation.addStep({
       line: createJunction('or', solutions.map(writePoint)),
       comparedLine: system,

@@ -42,6 +42,8 @@ describe('slopes', () => {
 
 describe('points', () => {
   test.each([
+    ['Find the midpoint of AB if A is (2, 3) and B is (6, 1).', '(4, 2)'],
+
     [
       'Find the distance and the midpoint between (1, 1) and (7, 9)',
       'Distance: d = 10; Midpoint: (4, 5)',
@@ -57,6 +59,8 @@ describe('points', () => {
 
 describe('missing coordinates', () => {
   test.each([
+    ['The midpoint M of AB is (2, 3). Find A if B is (5, 1).', '(−1, 5)'],
+
     ['Find y so that the line through (1, y) and (5, 9) has slope 2', 'y = 1'],
     ['Find x if the distance between (x, 0) and (1, 4) is 5', 'x = −2 or x = 4'],
     ['Complete the ordered pairs for 2x + 3y = 12: (3, ?), (?, 0)', '(3, 2), (6, 0)'],

@@ -3,6 +3,11 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 
 describe('math anywhere in the request', () => {
   test.each([
+    ['Solve 20x - 50y = 150 for y', 'y = 2x/5 − 3'],
+
+    ['If 4x - 1 = 19, what is the value of 2x + 3?', '13'],
+    ['The point (2, 11) lies on the graph of y = ax^2 + 3. Solve for a.', 'a = 2'],
+
     [
       'Use the method of extraction of roots to solve each of the equations. 3x^2 = 75',
       'x = −5 or x = 5',
@@ -25,6 +30,8 @@ describe('math anywhere in the request', () => {
 
 describe('testing values and points', () => {
   test.each([
+    ['Is (5, 3) a solution of p = q - 2?', 'Yes'],
+
     [
       'Determine whether the ordered pair is a solution to the inequality y > 2x - 3: (1, 4)',
       'Yes',
@@ -84,6 +91,10 @@ describe('questions about coefficients', () => {
 
 describe('formulas that are quadratic in the unknown', () => {
   test.each([
+    ['Solve 3y^2 = 3a^2 b^2 for y', 'y = −ab or y = ab'],
+
+    ['Solve x^2 = 5ax - 6a^2', 'x = 3a or x = 2a'],
+
     ['Solve (x - a)^2 = b for x', 'x = −√b + a or x = √b + a'],
     ['Solve t^2 + kt = 3 for t', 't = (−k − √(k² + 12))/2 or t = (−k + √(k² + 12))/2'],
     ['Solve the formula p^2 + q^2 = w^2 for q', 'q = −√(w² − p²) or q = √(w² − p²)'],
@@ -105,6 +116,8 @@ test.each([
   'Find the positive solution of x^2 = 9',
   'Find the extraneous solution of sqrt(x + 2) = x',
   'Do not solve 2x + 1 = 7',
+  '(a) Solve the inequality x + 1 < 4 (b) Solve the inequality x + 1 > 4',
+  'Solve x + 1 < 4. Then solve x + 1 > 4.',
   'Solve: (a) x + 1 > 3 (b) x < 7',
   'Is x^2 + 6x + c a perfect square?',
   'Identify the most appropriate method to use to solve x^2 + 7x + 12 = 0',

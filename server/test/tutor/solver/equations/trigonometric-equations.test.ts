@@ -5,6 +5,11 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 
 describe('on an interval', () => {
   test.each([
+    [
+      'Find all solutions between 0° and 360°: tan(x) = 2. Round to the nearest degree.',
+      'x ≈ 63° or x ≈ 243°',
+    ],
+
     ['Solve sin(-x) = 1/2 on [0, 2π)', 'x = 7π/6 or x = 11π/6'],
     ['Solve tan(x) ≥ 1 on [0, π]', '[π/4, π/2)'],
 

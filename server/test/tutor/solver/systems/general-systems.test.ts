@@ -33,6 +33,9 @@ describe('letters as coefficients', () => {
 
 describe('equations that are not linear', () => {
   test.each([
+    ['(x + y)/(x - y) = 3; x + 2y = 8', 'x = 4, y = 2'],
+    ['x^2 + y^2 = 25; x^2 + y^2 - 2x - 2y = 11', '(x, y) = (3, 4), (4, 3)'],
+
     ['x^2 + y^2 = 13; xy = 6', '(x, y) = (−3, −2), (−2, −3), (2, 3), (3, 2)'],
     ['y = sqrt(x); y = x - 2', 'x = 4, y = 2'],
     ['Find the points of intersection of f(x) = x^2 and g(x) = x + 2', '(x, y) = (−1, 1), (2, 4)'],

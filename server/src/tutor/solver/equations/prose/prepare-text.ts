@@ -22,8 +22,15 @@ const SET_BUILDER = new RegExp(
 const LABEL_BEFORE_MATH = /(?:[ⓐ-ⓗ]|(?<=^|[ :])\([a-f]\)) (?!\p{L}{2}(?<!si|co|ta|lo|ln|sq))/gu;
 /** The subject that a formula comes from, as in "Physics (force) F = ma". */
 const SUBJECT_LABEL =
-  /\b(?:Geometry|Physics|Chemistry|Electricity|Statistics|Business|Finance|Astronomy) \([a-z' ]+\)/g;
+  /\b(?:Geometry|Physics|Chemistry|Electricity|Statistics|Business|Finance|Astronomy) \([a-z', ]+\)/g;
 const NUMBER_SET = /\{(?<numbers>[-\d./() ]+(?:,[-\d./() ]+)+)\}/g;
+/** A full turn ends where it begins, so its last angle is left out. */
+const ANGLE_RANGE = /\b(?:between|from) (?<lower>0°?) (?:and|to) (?<upper>2π|360°)/g;
+/** The name in "the slope of AB = 2". */
+const SEGMENT_MEASURE = /(?<=(?:slope|gradient|length) of )[A-Z]{2} ?=/g;
+const RELATION_SIGN = /[=<>≤≥]/;
+/** A second "solve", between two relations, begins another exercise. */
+const REPEATED_REQUEST = /\bsolve(?<=\bsolve\b.*[=<>≤≥].*)(?=.*[=<>≤≥])/gi;
 /** Notation that only names a form or its letters. */
 const FORM_NAMES: [RegExp, string][] = [
   [/(?:form:? )?(?:f\(x\)|y) ?= ?a\(x ?- ?h\)\^2 ?\+ ?k(?: form)?/g, 'vertex form'],
@@ -32,12 +39,16 @@ const FORM_NAMES: [RegExp, string][] = [
     'slope-intercept form',
   ],
   [
-    /(?:coefficients |(?<=[Ii]dentify |[Ss]tate |[Nn]ame )(?:the values of )?)a, b,? and c\b/g,
+    /(?:coefficients |values of |(?<=[Ii]dentify |[Ss]tate |[Nn]ame ))a, b,? and c\b(?=.*\^2)/g,
     'coefficients',
   ],
   [/(?<=form[:,]? )ax\^2 ?\+ ?bx ?\+ ?c ?= ?0/g, 'standard form'],
   [/(?<=form[:,]? )[Aa]x ?\+ ?[Bb]y ?= ?[Cc]\b/g, 'standard form'],
 ];
+
+function isBetweenRelations(text: string, index: number): boolean {
+  return RELATION_SIGN.test(text.slice(0, index)) && RELATION_SIGN.test(text.slice(index));
+}
 
 /** Returns `sourceText` without its rounding request, and with layout replaced by words and punctuation. */
 export function prepareText(sourceText: string): string {
@@ -47,13 +58,18 @@ export function prepareText(sourceText: string): string {
   return FORM_NAMES.reduce((text, [pattern, name]) => text.replace(pattern, name), request)
     .replace(LABEL_BEFORE_MATH, partSeparator)
     .replace(SUBJECT_LABEL, '')
+    .replace(ANGLE_RANGE, '; [$<lower>, $<upper>);')
+    .replace(SEGMENT_MEASURE, '')
     .replace(NUMBER_SET, '; $<numbers>;')
     .replace(/\bpositive, acute/g, 'acute')
     .replace(/\b([xy]) - and/g, '$1- and')
     .replace(/\(s\)(?<=[a-z]{3}\(s\))/g, 's')
     .replace(/\b([xy]) ?- ?(?=intercept|axis|coordinate|value)/gi, '$1-')
     .replace(SET_BUILDER, '; $<condition>;')
-    .replace(PART_LABEL, ';')
+    .replace(PART_LABEL, (_label, index: number, text: string) =>
+      isBetweenRelations(text, index) ? PART_MARK : ';',
+    )
+    .replace(REPEATED_REQUEST, `${PART_MARK} solve`)
     .replace(LINE_NUMBER, '')
     .replace(TARGET_BEFORE_LINE, ':')
     .replace(EXCLUDED_VALUES, (_match, name: string, values: string) =>

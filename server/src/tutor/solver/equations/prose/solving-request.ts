@@ -1,5 +1,6 @@
 import { createEquation, createVariable } from '../../../math/builders';
-import type { Expression, Statement } from '../../../math/expression';
+import type { Expression, Line, Statement } from '../../../math/expression';
+import { containsVariable, getVariables } from '../../../math/tree';
 import type { Problem } from '../../core/method';
 import { createJunction, isEquation, isSolvedFor } from '../strategy';
 import type { Operand } from './operands';
@@ -48,6 +49,12 @@ export function getNamedUnknowns(request: SolvingRequest): string[] {
   const parameters = getNamedParameters(request);
   const names = request.getOperands('variable').map(({ name }) => name);
   return [...new Set(names)].filter((name) => !parameters.includes(name));
+}
+
+/** "Solve for x" may head a list of exercises, some of which have another letter as their only variable. */
+export function isNamedUnknownOf(line: Line, name: string, { sourceText }: Problem): boolean {
+  const isHeading = /^solve for x(?::| and )/i.test(sourceText) && getVariables(line).length === 1;
+  return containsVariable(line, name) || isHeading;
 }
 
 /**

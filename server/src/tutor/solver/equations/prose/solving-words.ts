@@ -42,13 +42,14 @@ export const SOLVING_WORDS = {
      (in |)a( + |+)bi[ form], (in |the )form a( + |+)bi, surd form, (simplest|simplified) (surd|radical) form, improper fractions, mixed numbers,
      pronumeral[s], (all|every) real number[s], (there is|there are) no solution[s], 3 possible solutions are given in brackets, balance, balancing, flow[ ]chart[s], backtracking,
      (the |)corresponding points, (2|both) functions, 1 for each side, or else, sign (chart|diagram|table|analysis|graph)[s], test (point|value)[s], critical (point|value|number)[s],
-     boundary point[s], table of signs, inequality notation, (reverse|flip) the inequality[ sign| symbol], the numbers, what number should replace, (the |as the )subject, ac( |-)(test|method), at which, find them, line, line up the columns, etc, simultaneously manipulating, educated guess, based on your knowledge of arithmetic, if you can, ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
+     boundary point[s], table of signs, inequality notation, (reverse|flip) the inequality[ sign| symbol], the numbers, what number should replace, (the |as the )subject, ac( |-)(test|method), at which, find them, line, use a graph to estimate, in terms of a single angle, 2 ways, write down, line up the columns, etc, simultaneously manipulating, educated guess, based on your knowledge of arithmetic, if you can, ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
   ),
   or: 'or, o, 或, या',
   /** Stands for a label such as "(b)" that begins a separate exercise. */
   part: PART_MARK,
   particularSolutions: '2 particular solutions',
-  equationDegree: 'by degree, degree, if the term linear, or cubic applies, grado, 次数, घात',
+  equationDegree:
+    'by degree, in terms of their degree, degree, if the term linear, or cubic applies, grado, 次数, घात',
   termsOf: 'in terms of, en términos de, en función de',
   question: `whether[ or not], if, is, are, does, do, which, verify, check, choose, decide, tell, test, show that, confirm, es, son, si, comprueba, verifica,
     是不是, 是否, 是, 吗, क्या`,

@@ -35,7 +35,6 @@ export type TrigonometricCall = CallNode & { name: TrigonometricName };
 type PrimaryName = 'sin' | 'cos' | 'tan';
 
 const RECIPROCALS = { sec: 'cos', csc: 'sin', cot: 'tan' } as const;
-const SPECIAL_ANGLE_STEP = 15;
 const ANGLE_TOLERANCE = 1e-9;
 
 /** Each solution in one period is a number of half turns, plus or minus the reference angle. */
@@ -96,9 +95,9 @@ export function writeFamily(
 
 function findReferenceAngle(name: PrimaryName, magnitude: Expression): Expression {
   const inverse = createCall(`arc${name}`, magnitude);
-  const stepCount = (evaluateNumeric(inverse) * 180) / Math.PI / SPECIAL_ANGLE_STEP;
-  const isSpecial = Math.abs(stepCount - Math.round(stepCount)) < ANGLE_TOLERANCE;
-  return isSpecial ? createRadians(Math.round(stepCount) * SPECIAL_ANGLE_STEP) : inverse;
+  const degrees = (evaluateNumeric(inverse) * 180) / Math.PI;
+  const isWhole = Math.abs(degrees - Math.round(degrees)) < ANGLE_TOLERANCE;
+  return isWhole ? createRadians(Math.round(degrees)) : inverse;
 }
 
 /** Lists the angles whose function `name` has the reference angle `reference` and the sign of `value`. */

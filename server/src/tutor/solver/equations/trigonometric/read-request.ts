@@ -8,6 +8,7 @@ import { containsVariable, getTerms } from '../../../math/tree';
 import { isPeriodic } from '../../../verifier/line-features';
 import type { MethodResult, Problem } from '../../core/method';
 import { readNumeral } from '../../core/numeral';
+import { createProblem } from '../../core/read-problem';
 import { readInterval } from '../../inequalities/interval-sets';
 import { createBound, type Bound, type Interval } from '../../inequalities/intervals';
 import { solveTrigonometricInequality } from '../../inequalities/trigonometric-inequalities';
@@ -28,6 +29,11 @@ import { solveTrigonometricEquation } from './solve-trigonometric';
 
 const FUNCTION_NAME = /sin|sen|cos|tan|sec|csc|cot/i;
 const ALL_SOLUTIONS = /\ball\b|general|todas|所有|全部|सभी/i;
+const ANGLE_ROUNDINGS: [RegExp, string][] = [
+  [/(?<=round(?:ing)? )(?:the |your |all )?angles /i, ''],
+  [/(?<=to the nearest )degree/i, 'whole number in degrees'],
+  [/(?<=to the nearest )(?:0\.1°|tenth of a degree)/i, 'tenth in degrees'],
+];
 const RADIAN_GRADE_LEVEL = 11;
 const KEYWORDS = [
   ...SOLVING_KEYWORDS,
@@ -85,8 +91,19 @@ function assumesAcuteAngle(
   return getGradeLevel(learner.grade) < RADIAN_GRADE_LEVEL || /\bthe angle\b/i.test(sourceText);
 }
 
-export function solveTrigonometricRequest(problem: Problem): MethodResult | null {
-  const request = FUNCTION_NAME.test(problem.sourceText) ? readSolvingRequest(problem) : null;
+/** Rewords a request to round angles as one to round the answer, which `Problem` understands. */
+function rewordAngleRounding(problem: Problem): Problem {
+  const text = ANGLE_ROUNDINGS.reduce(
+    (result, [pattern, words]) => result.replace(pattern, words),
+    problem.sourceText,
+  );
+  return text === problem.sourceText ? problem : createProblem(text, problem.learner);
+}
+
+export function solveTrigonometricRequest(givenProblem: Problem): MethodResult | null {
+  if (!FUNCTION_NAME.test(givenProblem.sourceText)) return null;
+  const problem = rewordAngleRounding(givenProblem);
+  const request = readSolvingRequest(problem);
   if (!request?.hasOnly(KEYWORDS, [...STATEMENT_OPERANDS, 'interval', 'tuple'])) return null;
   const [equation, ...others] = request.statements.filter(({ kind }) => kind !== 'between');
   if (equation?.kind !== 'relation' || others.length > 0 || !isPeriodic(equation)) return null;

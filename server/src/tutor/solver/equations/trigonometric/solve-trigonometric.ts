@@ -13,11 +13,11 @@ import {
 } from '../../../math/builders';
 import type { Expression, Relation } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
-import { getVariables, isNumber, replaceNodes } from '../../../math/tree';
+import { getVariables, isNumber, isStatement, replaceNodes } from '../../../math/tree';
 import { createEstimate } from '../../../verifier/estimate';
 import { evaluateNumeric } from '../../../verifier/evaluate';
 import { evaluateStatement } from '../../../verifier/evaluate-statement';
-import { getResidual } from '../../../verifier/line-features';
+import { getRelations, getResidual } from '../../../verifier/line-features';
 import { findSignChanges } from '../../../verifier/polynomial';
 import { copySign, removeSign } from '../../arithmetic/signs';
 import { Derivation } from '../../core/derivation';
@@ -30,7 +30,7 @@ import { createRadianForm } from '../../symbolic/create-form';
 import { simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { readAngle, type Angle } from '../../trigonometry/angle';
-import { sortRoots } from '../check-roots';
+import { approximateRoots, sortRoots } from '../check-roots';
 import { assertSupported, createJunction, isComplexValue } from '../strategy';
 import {
   writeFamily,
@@ -227,6 +227,11 @@ export function solveTrigonometricEquation(
   const { derivation } = context;
   const removeDegreeSign = (node: Expression): Expression | null =>
     node.kind === 'call' && node.name === 'degrees' ? node.argument : null;
+  const angles = isStatement(derivation.line)
+    ? getRelations(derivation.line).map(({ right }) => right)
+    : [];
+  const hasInverseFunction = domain !== null && decimalPlaces === null && !angles.every(readAngle);
+  const approximation = hasInverseFunction ? approximateRoots(derivation, angles) : undefined;
   const { values } = createLineAnswer(
     replaceNodes(derivation.line, removeDegreeSign),
     learner.language,
@@ -235,6 +240,10 @@ export function solveTrigonometricEquation(
     derivation,
     topicIds: ['trigonometry'],
     problemMarkup: formatTex(equation),
-    answer: { ...createLineAnswer(derivation.line, learner.language), values, isRounded: true },
+    answer: {
+      ...(approximation ?? createLineAnswer(derivation.line, learner.language)),
+      values,
+      isRounded: true,
+    },
   };
 }

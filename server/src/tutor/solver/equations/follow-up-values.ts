@@ -1,0 +1,78 @@
+import { getExactValue } from '../../math/exact-value';
+import { getVariables, isStatement } from '../../math/tree';
+import type { MethodResult, Problem } from '../core/method';
+import { readNumeral } from '../core/numeral';
+import { applyRules } from '../core/rewrite';
+import { RADICAL_RULES } from '../radicals/rules';
+import { createSubstitutionStep } from './assignments';
+import { solveWithValues } from './formula-methods';
+import { asksForSolutions, getNamedUnknowns, readSolvingRequest } from './prose/solving-request';
+import { solveEquation } from './solve-equation';
+import { isEquation, isSolvedFor } from './strategy';
+
+const VALUE_REQUEST = /value of|what is|evaluate|valor de|的值|का मान/i;
+
+/** Solves "If 3x + 2 = 11, what is the value of 2x?" for an equation with one root. */
+export function evaluateAtRoot(problem: Problem): MethodResult | null {
+  const request = VALUE_REQUEST.test(problem.sourceText) ? readSolvingRequest(problem) : null;
+  if (!request?.hasOnly(['question'], ['statement', 'expression']) || asksForSolutions(problem))
+    return null;
+  const [[equation, ...otherStatements], [operand, ...otherOperands]] = [
+    request.statements,
+    request.getOperands('expression'),
+  ];
+  if (!isEquation(equation) || !operand || otherStatements.length + otherOperands.length > 0)
+    return null;
+  const [variable] = getVariables(equation);
+  if (
+    !variable ||
+    getVariables(operand.expression).join() !== variable ||
+    isSolvedFor(equation, variable)
+  )
+    return null;
+  const result = solveEquation(
+    equation,
+    { ...problem, decimalPlaces: null },
+    { numberSet: 'real' },
+  );
+  const solution = result?.derivation.line;
+  if (!result || !isEquation(solution) || !getExactValue(solution.right)) return null;
+  const { derivation, topicIds } = result;
+  derivation.addStep(
+    createSubstitutionStep(operand.expression, new Map([[variable, solution.right]])),
+  );
+  applyRules(derivation, RADICAL_RULES);
+  return isStatement(derivation.line) || !readNumeral(derivation.line)
+    ? null
+    : { derivation, topicIds };
+}
+
+/** Finds the remaining letter of an equation in x and y from a point of its graph. */
+export function findParameterFromPoint(problem: Problem): MethodResult | null {
+  const request = readSolvingRequest(problem);
+  if (!request?.hasOnly(['question', 'onGraph'], ['statement', 'tuple', 'variable'])) return null;
+  const [[equation, ...otherStatements], [point, ...otherPoints]] = [
+    request.statements,
+    request.getOperands('tuple'),
+  ];
+  const [[x, y, ...otherCoordinates] = [], [unknown, ...otherUnknowns]] = [
+    point?.coordinates,
+    getNamedUnknowns(request),
+  ];
+  const isOnGraph = request.hasKeyword('onGraph') || /\bis a solution\b/i.test(problem.sourceText);
+  if (!isOnGraph || !isEquation(equation) || !x || !y || !unknown) return null;
+  if (
+    otherStatements.length + otherPoints.length + otherCoordinates.length + otherUnknowns.length >
+    0
+  )
+    return null;
+  return solveWithValues(
+    equation,
+    unknown,
+    new Map([
+      ['x', x],
+      ['y', y],
+    ]),
+    problem,
+  );
+}
