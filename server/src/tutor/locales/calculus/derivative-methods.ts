@@ -243,4 +243,26 @@ export const DERIVATIVE_METHOD_TEXT = {
       'संयोजन में भीतर से चलें: भीतरी फलन का मान बाहरी फलन का निवेश है।',
     ],
   },
+  invertSlope: {
+    en: [
+      'Use the inverse function rule',
+      'The function takes {input} to {output}. So the slope of its inverse at {output} is the reciprocal of its own slope at {input}.',
+      'The graph of the inverse is the mirror image in the line y = x, which swaps the rise and the run.',
+    ],
+    es: [
+      'Usa la regla de la función inversa',
+      'La función lleva {input} a {output}. Así que la pendiente de su inversa en {output} es el recíproco de su propia pendiente en {input}.',
+      'La gráfica de la inversa es el reflejo en la recta y = x, que intercambia la subida y el avance.',
+    ],
+    zh: [
+      '利用反函数求导法则',
+      '函数把 {input} 对应到 {output}，所以反函数在 {output} 处的斜率，是原函数在 {input} 处斜率的倒数。',
+      '反函数的图像与原图像关于直线 y = x 对称，横、纵的改变量正好互换。',
+    ],
+    hi: [
+      'प्रतिलोम फलन का नियम लगाएँ',
+      'फलन {input} को {output} पर ले जाता है। इसलिए {output} पर प्रतिलोम की ढाल, {input} पर फलन की ढाल का व्युत्क्रम है।',
+      'प्रतिलोम का ग्राफ़ रेखा y = x में प्रतिबिंब है, जिससे ऊर्ध्व और क्षैतिज बदलाव आपस में बदल जाते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -3,11 +3,12 @@ import { formatSigned, type Random } from '../core/random';
 import { DECOMPOSITION_METHOD } from './decomposition-method';
 import { solveApproximationProblem } from './derivatives/approximate-value';
 import { solveDerivativeProblem } from './derivatives/differentiate';
-import { solveGivenValueProblem } from './derivatives/given-values';
+import { solveGivenValueProblem, solveInverseSlopeProblem } from './derivatives/given-values';
 import { solveStationaryProblem } from './derivatives/stationary-points';
 import { solveRegionProblem } from './integrals/regions';
 import { solveInitialValueProblem } from './integrals/solve-initial-value';
 import { solveIntegralProblem } from './integrals/solve-integral';
+import { solvePiecewiseValueProblem } from './limits/piecewise-value';
 import { solveLimitProblem } from './limits/solve-limit';
 
 function pickBinomial(random: Random): string {
@@ -37,12 +38,14 @@ export const CALCULUS_AREA: Area = {
   textMethods: [
     solveStationaryProblem,
     solveGivenValueProblem,
+    solveInverseSlopeProblem,
     solveApproximationProblem,
     solveDerivativeProblem,
     solveInitialValueProblem,
     solveIntegralProblem,
     solveRegionProblem,
     solveLimitProblem,
+    solvePiecewiseValueProblem,
   ],
   generators: {
     limits: generateLimit,

@@ -50,6 +50,7 @@ test.each([
   '∫_(-1)^1 cos(x)/x dx',
   'If ∫_0^2 f(x) dx = 4, find ∫_0^3 f(x) dx',
   'If ∫_0^2 f(x) dx = 4, find ∫_0^2 x f(x) dx',
+  'Find the area bounded by y = x^3 and y = 4x (the part to the right of the y-axis)',
   'Find the area under y = x^3 from x = -1 to x = 1',
   'Find the area between y = sin x and y = cos x',
 ])('%s is unsupported', (text) => {

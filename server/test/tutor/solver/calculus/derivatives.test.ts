@@ -67,6 +67,12 @@ test.each([
   expect(getSolution(text).answer).toMatchObject({ text: expected, verification: 'verified' });
 });
 
+test('the slope of an inverse is the reciprocal at the matching point', () => {
+  expect(getAnswerValues("If f(2) = 7, f'(2) = 5 and f'(7) = 3, find (f^(-1))'(7)")).toEqual([
+    '1/5',
+  ]);
+});
+
 test('uses the rule that the problem names', () => {
   expect(getStepTitles('Use the quotient rule to differentiate 3/x')[0]).toBe(
     'Use the quotient rule',

@@ -56,6 +56,12 @@ test("an oscillation after L'Hôpital's rule does not decide the limit", () => {
   expect(getAnswerValues("Use L'Hopital's rule: lim x->∞ (x + sin x)/x")).toEqual(['1']);
 });
 
+test('gives the value of a piecewise function that a list of limits asks for', () => {
+  expect(getAnswerValues('Evaluate the limits. f(x) = x^2 if x < 1; 3x if x ≥ 1. f(1)')).toEqual([
+    '3',
+  ]);
+});
+
 test('marks the hole in the graph', () => {
   const { diagram } = getSolution('lim x->3 (x^2-9)/(x-3)').steps.at(-1);
   expect(diagram.markers).toMatchObject([{ x: 3, y: 6, isOpen: true }]);

@@ -9,8 +9,8 @@ import {
   FILLER_PHRASE,
   FUNCTION_KINDS,
   OTHER_QUESTION,
-  PLAIN_SENTENCE,
   SIGNIFICANT_WORD,
+  STUDY_SENTENCE,
 } from './vocabulary';
 
 const PUNCTUATION_TRIMMER = new PhraseTrimmer([]);
@@ -57,7 +57,7 @@ export function createRequest(text: string): RequestText {
   const isAdvice = (sentence: string, index: number): boolean =>
     ADVICE.test(sentence)
       ? sentences.length > 1 && (index > 0 || !/[=∫]|lim_/.test(sentence))
-      : index > 0 && PLAIN_SENTENCE.test(sentence) && !SIGNIFICANT_WORD.test(sentence);
+      : index > 0 && STUDY_SENTENCE.test(sentence) && !SIGNIFICANT_WORD.test(sentence);
   const request = new RequestText(
     sentences.filter((sentence, index) => !isAdvice(sentence, index)).join(' '),
   );

@@ -103,15 +103,15 @@ export const OTHER_QUESTION = compileClause(
 /** Square brackets around a lone variable, or doubled, may be the greatest integer function. */
 export const FLOOR_BRACKETS = /\[ ?[a-z] ?\]|\[\[/;
 
-/** An English sentence of five words or more, without math. */
-export const PLAIN_SENTENCE =
-  /^(?:(?:[a-z'-]{2,}|a|1(?= way| of| method)),? ){4,}[a-z'-]{2,}[.!]$/i;
+/** An English sentence without math, about how to study. */
+export const STUDY_SENTENCE =
+  /^(?=.*\b(?:practice|answers?|work|working|calculator|exercises?|problems?|easy|easier|hard|harder|tedious)\b)(?:(?:[a-z'-]{2,}|a|1(?= way| of| method)),? ){4,}[a-z'-]{2,}[.!]$/i;
 
 /** Words with which a sentence asks for something, or changes what the math means. */
 export const SIGNIFICANT_WORD = compileClause(
   'find|determine|evaluate|compute|calculate|us(?:e|ing)|apply|show|prove|verify|write|rewrite|set|identify|approximate|estimate|state|give',
   'express|choose|decide|classify|sketch|draw|explain|describe|convert|solve|round|locate|list|name|match|test|compare|interpret|create|make',
   'what|which|whether|why|how|not|no|only|assume|let|suppose|treat|take|consider|where|denotes?|means?|represents?|stands?|defined?',
-  'degrees?|base|integer|floor|complex|functions? of|wrong|error|mistake|false|true',
+  'left|right|above|below|between|axis|quadrant|positive|negative|degrees?|base|integer|floor|complex|functions? of|wrong|error|mistake|false|true',
   '(?:anti)?deriv[a-z]*|differenti[a-z]*|integra[a-z]*|limits?|tangents?|normals?|areas?|average',
 );
