@@ -39,10 +39,17 @@ function isLetterSequence(tokens: readonly SpeechToken[], index: number): boolea
     // In "3 y −2" and "de 5 a −1" the sign belongs to the next number.
     const isBeforeSign =
       next?.text === '-' && next.hasSpaceBefore && tokens[index + 2]?.hasSpaceBefore === false;
+    // In "I'm" and in the quoted 'a', the mark is not a prime.
+    const isPrimed =
+      next?.text === "'" &&
+      !next.hasSpaceBefore &&
+      previous?.text !== "'" &&
+      (tokens[index + 2]?.kind !== 'word' || tokens[index + 2]?.hasSpaceBefore === true);
     const endsClause = next === undefined || /^[.,;:?!]$/.test(next.text);
     return (
       isMathOperator(previous) ||
       endsClause ||
+      isPrimed ||
       (!isBeforeSign && (isAttachedRight || (isMathOperator(next) && next.text !== '√')))
     );
   }

@@ -9,6 +9,7 @@ describe('convertToSpokenText', () => {
     ['en', '2x² − 3/4', '2 x squared minus 3 fourths'],
     ['en', '3 1/2 × (−2)', '3 and 1 half times negative 2'],
     ['en', '2(x + 3)', '2 times open parenthesis x plus 3 close parenthesis'],
+    ['en', "We write y' for the slope, not 'a'.", "We write y prime for the slope, not 'a'."],
     ['en', '(−3)²', 'open parenthesis negative 3 close parenthesis squared'],
     ['en', '√9 ≤ |x|', 'the square root of 9 is less than or equal to the absolute value of x'],
     ['en', 'Subtract −3 from x-3.', 'Subtract negative 3 from x minus 3.'],
