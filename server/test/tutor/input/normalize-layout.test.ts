@@ -17,6 +17,7 @@ describe('normalizeText: textbook layouts', () => {
     ['1,5 __ 1,45', '1.5 _ 1.45'],
     ['0.000 007 5', '0.0000075'],
     [String.raw`\left\{\begin{alignedat}{4} & a=1 \\ & b=2 \end{alignedat}\right.`, 'a=1; b=2'],
+    [String.raw`|\begin{array}{cc} 1 & 2 \\ 3 & 4 \end{array}|`, 'det([[1, 2], [3, 4]])'],
     ['{}_6C_2', 'C(6, 2)'],
     ['root(x-8,3)', 'root(x-8,3)'],
     ['14\n9\n+ 3', '14 + 9 + 3'],

@@ -19,13 +19,13 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // The column specification of an array may nest braces, as in "{*{5}{r}}".
   [/(?<=\\begin\{array\})\{(?:[^{}]|\{[^{}]*\})*\}/g, '{}'],
   // An array is a matrix, a determinant or a system, depending on the delimiter before it.
-  [/\\left ?[[(]\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{bmatrix}'],
-  [/\\left ?\|\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{vmatrix}'],
+  [/(?:\\left ?)?(?<!\\)[[(]\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{bmatrix}'],
+  [/(?:\\left ?)?\|\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{vmatrix}'],
   [
-    /\\left ?\\\{\s*\\begin\{(?:array\}\{|matrix|aligned|alignedat\}(?:\[[tcb]\])?\{\d|gathered|align\*?|split)\}/g,
+    /(?:\\left ?)?\\\{\s*\\begin\{(?:array\}\{|matrix|aligned|alignedat\}(?:\[[tcb]\])?\{\d|gathered|align\*?|split)\}/g,
     '\\begin{cases}',
   ],
-  [/(\\end\{(?:array|matrix)\})\s*\\right ?[\])|]/g, '$1'],
+  [/(\\end\{(?:array|matrix)\})\s*(?:\\right ?)?[\])|]/g, '$1'],
 ];
 
 /** Inside delimiters, TeX settles that "6^4y" is 6⁴ times y. The space keeps "If$x$" two words. */

@@ -32,7 +32,7 @@ const ITEM_REFERENCES = [
 
 const CHECKS = [
   `${SENTENCE_START}for (?:extra |more )?practice${PROSE}`,
-  `(?:and |then |if you can, |you may )*${REMINDER}?(?:(?:use|using) ${CALCULATOR} to )?(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
+  `(?:and |then |if you can, |you may )*${REMINDER}?(?:(?:use|using) ${CALCULATOR} to |(?<!to ))(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
   `(?:and |then )*${REMINDER}?check (?:by|for|with|using)${PROSE}`,
   `(?:and |then |but )*${REMINDER}?(?:show|showing|writ(?:e|ing) down) (?:all )?(?:(?:the |your )?(?:work|working|reasoning|steps|operations|calculations)|how you)${PROSE}`,
   `${SENTENCE_START}(?:then )?(?:use|sketch|draw|graph|show)(?: (?!nearest)[a-z]+)+ to (?:check|verify|confirm|illustrate|help you)${PROSE}`,
@@ -44,7 +44,7 @@ const ADVICE = [
   // A reminder states a known fact, unless it gives a constant or a sign.
   String.raw`${SENTENCE_START}(?:recall|remember) that (?:(?!positive|negative)[^.<>≤≥])*(?=\. [A-Z])`,
   `${SENTENCE_START}(?:ideally|in general|we will|we'll),?${PROSE}`,
-  `(?<=(?:simplify|solve|evaluate) (?:the|each) (?:expression|equation)s? )(?:that (?:has|have|involves?)|involving)(?: negative)?${PROSE}`,
+  `(?<=(?:simplify|solve|evaluate) (?:the|each) (?:following |given )?(?:expression|equation)s? )(?:that (?:has|have|involves?)|involving)(?: negative)?${PROSE}`,
   String.raw`given that i\^2 ?= ?-1`,
   'whichever is appropriate',
   'without help from a calculator',

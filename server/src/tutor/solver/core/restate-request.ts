@@ -12,7 +12,8 @@ const VERB =
 const OBJECT =
   '(?:equation|expression|inequalit(?:y|ie)|function|integral|limit|system|polynomial|fraction|number|value)s?';
 const OPERATION = '(?:addition|subtraction|multiplication|division|operation|calculation)s?';
-const MATH_NOUN = `(?:${OBJECT}|${OPERATION}|(?:problem|quantit|sum|difference|product|quotient|conversion|power|root|radical|logarithm|percent|decimal|ratio|proportion|(?:mo|bi|tri)nomial|derivative|matri|determinant|vector|line|formula|statement|unknown|variable|point|angle)[a-z]*)`;
+const MATH_NOUN = `(?:${OBJECT}|${OPERATION}|(?:problem|integer|quantit|sum|difference|product|quotient|conversion|power|root|radical|logarithm|percent|decimal|ratio|proportion|(?:mo|bi|tri)nomial|derivative|matri|determinant|vector|line|formula|statement|unknown|variable|point|angle)[a-z]*)`;
+const NOUN_PHRASE = `(?:(?!(?:as|to|in|using|with|without|by|for|and|are|is) )[a-z-]+ ){0,2}${MATH_NOUN}`;
 /** Adjectives that only describe math that the solver can see for itself. */
 const DESCRIPTOR =
   '(?:algebraic|numerical|arithmetic|mathematical|conditional|literal|linear|quadratic|cubic|polynomial|rational|fractional|radical|square root|exponential|logarithmic|trigonometric|absolute[- ]value|simple|basic)';
@@ -53,12 +54,9 @@ const VERB_REWORDINGS: Rewording[] = [
 
 const NOUN_REWORDINGS: Rewording[] = [
   ['(?:each|all) (?:1 )?of (?:the following|these)', 'the following'],
+  [`(?:(?:each|all) of the|each|every|these|this|all the)(?= ${NOUN_PHRASE})`, 'the'],
   [
-    `(?:(?:each|all) of the|each|every|these|this|all the)(?= (?:[a-z-]+ ){0,2}${MATH_NOUN})`,
-    'the',
-  ],
-  [
-    `the (?:(?:the|following|given|indicated|specified|designated|requested) )+(?=(?:[a-z-]+ ){0,2}${MATH_NOUN})`,
+    `the (?:(?:the|following|given|indicated|specified|designated|requested) )+(?=${NOUN_PHRASE})`,
     'the ',
   ],
   ['(?<!are |is |are given |is given )(?:given |shown |listed )?below(?=[.:,])', ''],
@@ -71,6 +69,7 @@ const NOUN_REWORDINGS: Rewording[] = [
     `(?<=convert |write )the ${NUMBER_FORM}(?: (?:and|or) ${NUMBER_FORM})?(?= (?:to|as|into) )`,
     'the number',
   ],
+  ['(?<=factori[sz]ation of )the integers?', 'the number'],
   ['ordinary notation', 'standard notation'],
   [`(?<=${DESCRIBED_OBJECT_START})the (?:${DESCRIPTOR}${LIST_SEPARATOR})+(${OBJECT})`, 'the $1'],
   ['the (?:equation|inequality)s? (?:or|and) (?:equation|inequalit(?:y|ies))s?', 'the equation'],
