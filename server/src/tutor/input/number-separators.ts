@@ -5,7 +5,7 @@ const DIGIT_RUN = /\d+(?:[.,]\d+)*/g;
 /** Western (1,234,567) or Indian (12,34,567) grouping. */
 const COMMA_GROUPED = /^[1-9](?:\d{0,2}(?:,\d{3})+|\d?(?:,\d\d)+,\d{3})(?:\.\d+)?$/;
 const DOT_GROUPED = /^[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?$/;
-const SPACE_GROUPED = /(?<![\w.,^/⁄]|\d )[1-9]\d{0,2}(?: \d{3})+(?![\d/⁄]| \d)/g;
+const SPACE_GROUPED = /(?:(?<![\w.,^/⁄]|\d )|(?<=\bR))[1-9]\d{0,2}(?: \d{3})+(?![\d/⁄]| \d)/g;
 /** In a list such as "16y^2,24y^3" the comma ends a monomial. */
 const EXPONENT_BEFORE_COMMA = /([a-z]\^\d+),(?=\d)/gi;
 /** Decimals in groups of three, as in "0.000 002 41". */
@@ -17,7 +17,7 @@ const INTEGER_LIST_KEYWORD =
 const DATA_LIST_KEYWORD =
   /\b(?:mean|average|median|mode|range|quartiles?|variance|deviation|data|media|promedio|mediana|moda|rango|varianza|desviaci[oó]n|datos)\b|平均|中位数|众数|方差|标准差|माध्य|औसत|बहुलक/i;
 
-const OPERATOR_BEFORE = /(?:[+*×÷·^=<>≤≥√$€₹£¥]|(?<!\w)_+|[\w)] ?-|\d ?[x:]) ?-?$/;
+const OPERATOR_BEFORE = /(?:[+*×÷·^=<>≤≥√$€₹£¥]|\bR|(?<!\w)_+|[\w)] ?-|\d ?[x:]) ?-?$/;
 const OPERATOR_OR_UNIT_AFTER =
   /^ ?(?:[-+*×÷·^=<>≤≥%°€Ω_]|[x:] ?\d|(?:[kcm]?[mglL]|s|h|min|[NVJW]|miles?|meters?|feet|hours?)\b)|^[a-z(]/;
 const RELATION_BEFORE = /[=<>≤≥][^;,\n]*$/;
@@ -58,7 +58,8 @@ function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
   if (ONE_COMMA.test(digits) && /\(-?$/.test(before) && after.startsWith(')^')) return false;
   if (/root\([^(),]*$/.test(before) && after.startsWith(')')) return true;
   if (/(?:sqrt|√|∛|log|ln|abs) ?\($/.test(before) && after.startsWith(')')) return false;
-  if (COMMA_GROUPED.test(digits) && /(?:[\d*×÷]|\(-?\d+\)) ?\(-?$/.test(before)) return false;
+  if (COMMA_GROUPED.test(digits) && /(?:[\d*×÷]|\d ?[-+]|\(-?\d+\)) ?\(-?$/.test(before))
+    return false;
   // A bracket that is a numerator or a denominator holds one number, not a point.
   const isFractionPart = /\/\(-?$/.test(before) || (/\(-?$/.test(before) && after.startsWith(')/'));
   if (COMMA_GROUPED.test(digits) && isFractionPart) return false;
@@ -155,7 +156,8 @@ function readOneComma(run: DigitRun, conventions: Conventions): string {
   const { listKind, runCount, isSpanish, hasDecimalComma } = conventions;
   if (listKind === 'integers' || (listKind && runCount === 1)) return digits;
   if (/\d,-$/.test(before) || after.startsWith(',-')) return digits;
-  if (!isSpanish && !hasDecimalComma) return digits;
+  const isRounded = runCount <= 2 && /\b(?:round|nearest)\b/i.test(before + after);
+  if (!isSpanish && !hasDecimalComma && !isRounded) return digits;
   if (listKind && runCount === 2 && /^ y \d+(?![\d,])/.test(after)) throw createAmbiguityError();
   return readWithDecimalComma(digits);
 }

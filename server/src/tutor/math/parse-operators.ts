@@ -43,6 +43,21 @@ function isSlashBetweenFractions(stream: TokenStream): boolean {
   );
 }
 
+/** Books disagree on whether a divisor includes a numeric factor or a second division after it. */
+function parseDivisor(stream: TokenStream): Expression {
+  const followsFraction = stream.isSymbol('/', -3);
+  const startsWithNumber = stream.peek()?.type === 'number';
+  if (startsWithNumber && stream.isSymbol('(', 1)) throw createAmbiguityError('6 ÷ 2(1 + 2)');
+  const hasSlash = startsWithNumber && stream.isSymbol('/', 1);
+  const isBracketPair = /^\(-?[\d.]+\)\(/.test(stream.peekText(5));
+  if (isBracketPair) throw createAmbiguityError('6 ÷ (2)(3)');
+  const divisor = parseSigned(stream, parseFraction);
+  if (hasSlash && getExactValue(divisor)?.d === 1n && !followsFraction) {
+    throw createAmbiguityError('240 ÷ 12/4');
+  }
+  return divisor;
+}
+
 function parseProduct(stream: TokenStream): Expression {
   let result = parseSigned(stream, parseFraction);
   let chainedFactors: Expression[] = [result];
@@ -53,10 +68,7 @@ function parseProduct(stream: TokenStream): Expression {
       result = createProduct(chainedFactors, notation);
     } else if (stream.isSymbol('÷') || isSlashBetweenFractions(stream)) {
       stream.readToken();
-      if (stream.peek()?.type === 'number' && stream.isSymbol('(', 1)) {
-        throw createAmbiguityError('6 ÷ 2(1 + 2)');
-      }
-      result = createQuotient(result, parseSigned(stream, parseFraction), 'obelus');
+      result = createQuotient(result, parseDivisor(stream), 'obelus');
       chainedFactors = [result];
     } else return result;
   }

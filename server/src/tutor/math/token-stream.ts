@@ -16,6 +16,12 @@ export class TokenStream {
     return this.tokens[this.index + offset];
   }
 
+  /** Returns the text of the next `tokenCount` tokens, without spaces. */
+  peekText(tokenCount: number): string {
+    const tokens = this.tokens.slice(this.index, this.index + tokenCount);
+    return tokens.map(({ text }) => text).join('');
+  }
+
   isSymbol(text: string, offset = 0): boolean {
     const token = this.peek(offset);
     return token?.type === 'symbol' && token.text === text;

@@ -118,6 +118,7 @@ export class PhraseTrimmer {
         const rest = text.slice(phrase.length);
         // In "by + 2 = c" the short word is a product of variables.
         const isOperand = /^[a-z]{2}$/.test(phrase) && /^(?:\s*[+=*/^]| - |[-(])/.test(rest);
+        if (phrase.endsWith('root') && rest.startsWith('(')) return false;
         const isInsideNumber = /\d$/.test(phrase) && /^\.?\d/.test(rest);
         return !isOperand && !isInsideNumber && !isInsideWord(phrase.at(-1), rest[0]);
       });

@@ -24,7 +24,7 @@ const NUMBER_FORM = '(?:decimal|fraction|percent|percentage|mixed number)s?';
 const LIST_SEPARATOR = '(?:,? and |,? or |, | )';
 
 const LAW_NAME =
-  '(?:first|second|third|fourth|fifth|product|quotient|power|exponent|(?:zero|0|negative)[- ]exponent|commutative|associative|addition|subtraction|multiplication|division|addition/subtraction|multiplication/division|limit|algebraic|appropriate)';
+  '(?:first|second|third|fourth|fifth|product|quotient|power|exponent|(?:zero|0|negative)[- ]exponent|addition|subtraction|multiplication|division|addition/subtraction|multiplication/division|limit|algebraic|appropriate)';
 const LAW_SUBJECT =
   '(?:exponents|indices|powers|products|quotients|radicals|(?:square )?roots|equality|inequalit(?:y|ies)|real numbers|signed numbers|signs|absolute value|order of operations|multiplication|division|addition|subtraction)';
 const LAW_NOUN = '(?:rules?|laws?|propert(?:y|ies)|principles?|facts)';

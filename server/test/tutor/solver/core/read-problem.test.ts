@@ -68,3 +68,7 @@ test.each([
 ])('reads the number words of the rounding request in "%s"', (text, expected) => {
   expect(getAnswerValues(text)).toEqual([expected]);
 });
+
+test('reads "root" before a bracket as the function', () => {
+  expect(getAnswerValues('root(243, 5)')).toEqual(['3']);
+});
