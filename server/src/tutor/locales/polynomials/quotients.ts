@@ -213,4 +213,26 @@ export const QUOTIENT_TEXT = {
       'ऋणात्मक घातांक यानी व्युत्क्रम: x⁻² का अर्थ 1 बटा x² है। केवल वही गुणनखंड जाता है, आगे की संख्या नहीं।',
     ],
   },
+  findFactorByDivision: {
+    en: [
+      'Find the common factor',
+      'Long division by {factor} leaves no remainder above or below the bar, so it is a factor of both.',
+      'When a polynomial is hard to factor, try dividing it by a factor of the other one.',
+    ],
+    es: [
+      'Halla el factor común',
+      'La división entre {factor} no deja resto ni arriba ni abajo, así que es factor de ambos.',
+      'Si un polinomio es difícil de factorizar, prueba a dividirlo entre un factor del otro.',
+    ],
+    zh: [
+      '找出公因式',
+      '分子和分母除以 {factor} 都没有余式，所以它是两者的公因式。',
+      '一个多项式不好分解时，可以试着用另一个的因式去除它。',
+    ],
+    hi: [
+      'उभयनिष्ठ गुणनखंड खोजें',
+      '{factor} से भाग देने पर अंश या हर में कोई शेषफल नहीं बचता, इसलिए यह दोनों का गुणनखंड है।',
+      'किसी बहुपद के गुणनखंड कठिन हों, तो उसे दूसरे के गुणनखंड से भाग देकर देखें।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -111,4 +111,26 @@ export const ROOT_INDEX_TEXT = {
       'ऋणात्मक संख्या का सम मूल वास्तविक नहीं होता, इसलिए कोटि बदलना केवल धनात्मक मानों के लिए सही है।',
     ],
   },
+  assumePositiveFactor: {
+    en: [
+      'Take the variables as positive',
+      'We take {variables} as positive, so the factor can move inside the root.',
+      'An even root is never negative, so a negative factor would lose its sign.',
+    ],
+    es: [
+      'Toma las variables como positivas',
+      'Suponemos que {variables} tiene valor positivo, para poder meter el factor en la raíz.',
+      'Una raíz par nunca es negativa, así que un factor negativo perdería su signo.',
+    ],
+    zh: [
+      '把字母看作正数',
+      '把 {variables} 看作正数，因式才能移到根号内。',
+      '偶次根式不会是负数，负的因式移进去会丢掉符号。',
+    ],
+    hi: [
+      'चरों को धनात्मक मानें',
+      'हम {variables} को धनात्मक मानते हैं, ताकि गुणनखंड मूल के अंदर जा सके।',
+      'सम मूल कभी ऋणात्मक नहीं होता, इसलिए ऋणात्मक गुणनखंड का चिह्न खो जाता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

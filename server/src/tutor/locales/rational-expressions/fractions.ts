@@ -1,3 +1,4 @@
+import type { Localized } from '../../learner';
 import type { RuleText } from '../rule-text';
 
 export const RATIONAL_TEXT = {
@@ -195,4 +196,50 @@ export const RATIONAL_TEXT = {
       'भिन्न के आगे का ऋण चिह्न उसके पूरे अंश पर लगता है।',
     ],
   },
+  returnToSum: {
+    en: [
+      'Go back to the problem',
+      'Now we combine the fractions over that denominator.',
+      'Fractions can be added or subtracted once their denominators match.',
+    ],
+    es: [
+      'Vuelve al problema',
+      'Ahora juntamos las fracciones sobre ese denominador.',
+      'Las fracciones se pueden sumar o restar cuando tienen el mismo denominador.',
+    ],
+    zh: ['回到原题', '现在用这个分母把分式合并。', '分母相同后，分式才能相加减。'],
+    hi: [
+      'प्रश्न पर लौटें',
+      'अब हम भिन्नों को उसी हर पर मिलाते हैं।',
+      'हर समान होने पर ही भिन्नों को जोड़ा या घटाया जा सकता है।',
+    ],
+  },
+  undefinedAtValue: {
+    en: [
+      'Check the value',
+      'When {assignments}, the fraction has no real value.',
+      'A fraction is undefined when its denominator is 0.',
+    ],
+    es: [
+      'Revisa el valor',
+      'Cuando {assignments}, la fracción no tiene valor real.',
+      'Una fracción no está definida cuando su denominador es 0.',
+    ],
+    zh: ['检查这个值', '当 {assignments} 时，分式没有意义。', '分母为 0 时，分式没有意义。'],
+    hi: [
+      'मान जाँचें',
+      '{assignments} होने पर भिन्न का कोई वास्तविक मान नहीं है।',
+      'हर 0 होने पर भिन्न अपरिभाषित होती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
+
+export const RATIONAL_WORDS = {
+  commonDenominator: {
+    en: 'LCD',
+    es: 'Mínimo común denominador',
+    zh: '最简公分母',
+    hi: 'लघुत्तम समान हर',
+  },
+  result: { en: 'Result', es: 'Resultado', zh: '结果', hi: 'परिणाम' },
+} satisfies Record<string, Localized>;

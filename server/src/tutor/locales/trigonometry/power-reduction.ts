@@ -23,18 +23,18 @@ export const POWER_REDUCTION_TEXT = {
     en: [
       'Multiply out',
       'We remove the brackets and collect like terms.',
-      'This shows whether any square is left to reduce.',
+      'Each term of one factor multiplies each term of the other.',
     ],
     es: [
       'Desarrolla',
       'Quitamos los paréntesis y agrupamos los términos semejantes.',
-      'Así se ve si queda algún cuadrado por reducir.',
+      'Cada término de un factor multiplica a cada término del otro.',
     ],
-    zh: ['展开', '去括号并合并同类项。', '这样就能看出是否还有需要降幂的平方。'],
+    zh: ['展开', '去括号并合并同类项。', '一个因式的每一项都要乘另一个因式的每一项。'],
     hi: [
       'प्रसार करें',
       'हम कोष्ठक हटाकर समान पद इकट्ठा करते हैं।',
-      'इससे दिखता है कि घटाने के लिए कोई वर्ग बचा है या नहीं।',
+      'एक गुणनखंड के हर पद का दूसरे के हर पद से गुणा होता है।',
     ],
   },
 } satisfies Record<string, RuleText>;

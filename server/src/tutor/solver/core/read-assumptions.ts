@@ -13,7 +13,7 @@ const ASSUMPTION_WORDS = `that all each every any the a an no none of in is are 
   bases? denominators? divisors? radicands? quantity quantities expressions? exponents? arguments? factors?
   constants? values? numbers? integers? represents? representing denotes? stand for equals? have has
   positive non-?negative non-?zero non-?0 real natural whole rational defined greater
-  0(?![\\d.]\\d) under inside radicals? signs? used appear appearing involved problems? exercises?`;
+  0(?![\\d.]\\d) under inside radicals? signs? containing contain used appear appearing involved problems? exercises?`;
 const CLAUSE_PART = [
   'were formed by raising negative (?:quantities|numbers) to even powers',
   ...ASSUMPTION_WORDS.split(/\s+/),

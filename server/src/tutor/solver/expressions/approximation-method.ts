@@ -15,11 +15,11 @@ import {
 import { roundLine } from '../core/round-line';
 import { extractRoundingRequest } from '../core/rounding-request';
 import { parseCapture } from '../core/template';
-import { assertLogarithmsDefined } from '../logarithms/methods';
+import { assertLogarithmsDefined, LOGARITHM_METHOD } from '../logarithms/methods';
 import { IN_DEGREES, IN_RADIANS } from '../trigonometry/convert-angle';
 import { TRIGONOMETRY_METHOD } from '../trigonometry/evaluate-trigonometry';
 import { APPROXIMATE } from './instructions';
-import { isAlgebraic } from './simplify-expression';
+import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 const PRECISION =
   /\b(?:correct )?to (?:the nearest [a-z-]+(?: thousandth)?|\d decimal (?:places?|digits?)|\d d\.?p\b)/i;
@@ -29,7 +29,8 @@ const readProse = createProseReader([
   IN_DEGREES,
   IN_RADIANS,
   createInstruction(
-    'estimate, round, irrational, logarithm, logarithms, natural, square root, cube root, root, trigonometric',
+    `estimate, round, irrational, logarithm, logarithms, natural, square root, cube root, root, roots, trigonometric,
+     change of base, change-of-base, decimal`,
   ),
 ]);
 
@@ -46,15 +47,13 @@ export function approximateValue(problem: Problem): MethodResult | null {
   const { hasInstruction } = prose;
   const isPlain = isAlgebraic(line) && ![IN_DEGREES, IN_RADIANS].some(hasInstruction);
   assertLogarithmsDefined(line);
+  const lineProblem = { ...problem, decimalPlaces, line, targetVariable: null, hasInstruction };
   const result: MethodResult | null = isPlain
-    ? { derivation: new Derivation(problem.learner, line), topicIds: ['roots'] }
-    : TRIGONOMETRY_METHOD.solveLine({
-        ...problem,
-        decimalPlaces,
-        line,
-        targetVariable: null,
-        hasInstruction,
-      });
+    ? (LOGARITHM_METHOD.solveLine(lineProblem) ?? {
+        derivation: new Derivation(problem.learner, line),
+        topicIds: ['roots'],
+      })
+    : TRIGONOMETRY_METHOD.solveLine(lineProblem);
   if (!result || result.answer) return result;
   const { derivation, unit } = result;
   if (
@@ -70,4 +69,26 @@ export function approximateValue(problem: Problem): MethodResult | null {
       isRounded: true,
     },
   };
+}
+
+/** Answers with the simplified value and its rounded value: "2∛10 ≈ 4.31". */
+export function findExactAndRoundedValue(problem: Problem): MethodResult | null {
+  const { decimalPlaces, learner } = problem;
+  const text = getProseText(problem);
+  if (decimalPlaces === null || !/exact.*approximat/i.test(text) || namesOperation(text))
+    return null;
+  const line = parseCapture(getOnlyFragment(readProse(text)) ?? undefined);
+  if (containsVariable(line) || !isAlgebraic(line)) return null;
+  const derivation = new Derivation(learner, line);
+  simplifyAlgebraically(derivation);
+  const exact = createLineAnswer(derivation.line, learner.language);
+  roundLine(derivation, decimalPlaces);
+  const rounded = createLineAnswer(derivation.line, learner.language);
+  const answer = {
+    values: exact.values,
+    text: `${exact.text} ≈ ${rounded.text}`,
+    markup: `${exact.markup} \\approx ${rounded.markup}`,
+    isRounded: true,
+  };
+  return { derivation, topicIds: ['roots'], answer: exact.text === rounded.text ? exact : answer };
 }

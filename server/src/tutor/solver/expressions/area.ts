@@ -10,13 +10,14 @@ import { answerFactorQuestion, divideInProse } from '../polynomials/division-que
 import { describePolynomial, TERM_COEFFICIENT_METHOD } from '../polynomials/feature-method';
 import { BOTH_ROOTS_METHOD } from '../radicals/both-roots-method';
 import { COMPLEX_PARTS_METHOD } from '../radicals/complex-parts-method';
+import { ENTIRE_RADICAL_METHOD } from '../radicals/entire-radical-method';
 import { findEnclosingIntegers } from '../radicals/estimation-methods';
 import { RATIONALIZE_NUMERATOR_METHOD } from '../radicals/numerator-method';
 import { OPEN_ROOT_METHOD } from '../radicals/open-root-method';
 import { answerDenominatorProblem } from '../rational-expressions/common-denominator-method';
 import { FACTORIAL_QUOTIENT_METHOD } from '../rational-expressions/factorial-method';
 import { UNDEFINED_VALUES_METHOD } from '../rational-expressions/undefined-values-method';
-import { approximateValue } from './approximation-method';
+import { approximateValue, findExactAndRoundedValue } from './approximation-method';
 import { evaluateGivens } from './evaluate-method';
 import { FORM_METHODS } from './form-methods';
 import { EXPRESSION_GENERATORS } from './generators';
@@ -30,6 +31,7 @@ export const EXPRESSIONS_AREA: Area = {
     POLYNOMIAL_DIVISION_METHOD,
     LOGARITHM_METHOD,
     FORM_CONVERSION_METHOD,
+    ENTIRE_RADICAL_METHOD,
     ...FORM_METHODS,
     UNDEFINED_VALUES_METHOD,
     RATIONALIZE_NUMERATOR_METHOD,
@@ -42,6 +44,7 @@ export const EXPRESSIONS_AREA: Area = {
     evaluateGivens,
     SPOKEN_LOGARITHM_METHOD,
     ...SENTENCE_METHODS,
+    findExactAndRoundedValue,
     approximateValue,
     findEnclosingIntegers,
     OPEN_ROOT_METHOD,

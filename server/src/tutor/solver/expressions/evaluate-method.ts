@@ -1,9 +1,13 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
+import { RATIONAL_TEXT } from '../../locales/rational-expressions/fractions';
+import { UNDEFINED_ANSWER } from '../../locales/trigonometry/values';
 import { createEquation, createVariable } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getVariables, replaceNodes } from '../../math/tree';
+import { createEstimate } from '../../verifier/estimate';
+import { evaluateNode, evaluateNumeric } from '../../verifier/evaluate';
 import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { MethodResult, Problem } from '../core/method';
@@ -11,7 +15,7 @@ import { readNumeralText } from '../core/number-list';
 import { removeAssumptions } from '../core/read-assumptions';
 import { createProseReader, getProseText, namesOperation } from '../core/read-prose';
 import { parseCapture } from '../core/template';
-import { joinFindings } from '../functions/finding';
+import { joinFindings, type Finding } from '../functions/finding';
 import { FUNCTION_CALL, GIVEN_WORDS, readGivens, type Givens } from './read-givens';
 import { addEvaluation, createValueAnswer } from './substitution';
 
@@ -20,6 +24,7 @@ const EVALUATION_CUE =
 const SPOKEN_ASSIGNMENT = /(?<=\b(?:when|if|and) )([a-z]) is (?=-?\d)/gi;
 const SOLVING_CUE = /solv|solution|check|verify|resuelv|soluci|comprueb|解|检验|हल/i;
 
+const VALUE_SET = /(?<=set of ([a-z])-values.*)\{([^{}]+)\}/i;
 const ASSIGNMENT = /^([a-z]) ?= ?[^a-z]+$/i;
 
 const readProse = createProseReader([GIVEN_WORDS, LOWEST_TERMS]);
@@ -78,7 +83,18 @@ function evaluateCases(cases: Givens[], expressions: Expression[], problem: Prob
     const assignments = listAssignments(givens, expressions)
       .map((line) => formatText(line, language))
       .join('; ');
-    return expressions.map((expression) => {
+    return expressions.map((expression): Finding => {
+      const scope = Object.fromEntries(
+        [...givens.values].map(([name, value]) => [name, createEstimate(evaluateNumeric(value))]),
+      );
+      if (
+        cases.length > 1 &&
+        expression.kind === 'quotient' &&
+        evaluateNode(expression, scope) === 'undefined'
+      ) {
+        derivation.addStep({ text: RATIONAL_TEXT.undefinedAtValue, parameters: { assignments } });
+        return { label: assignments, values: [], text: UNDEFINED_ANSWER[language], markup: null };
+      }
       addEvaluation(derivation, {
         expression,
         values: givens.values,
@@ -103,7 +119,9 @@ function evaluateCases(cases: Givens[], expressions: Expression[], problem: Prob
 
 /** Evaluates expressions at given values, or one expression at several values of its variable. */
 export function evaluateGivens(problem: Problem): MethodResult | null {
-  const text = getProseText(problem).replace(SPOKEN_ASSIGNMENT, '$1 = ');
+  const text = getProseText(problem)
+    .replace(SPOKEN_ASSIGNMENT, '$1 = ')
+    .replace(VALUE_SET, '$1 = $2');
   if (!text.includes('=') || SOLVING_CUE.test(text) || namesOperation(text)) return null;
   const cases = splitCases(readProse(removeAssumptions(text)).fragments).map((fragments) =>
     readGivens(fragments),

@@ -29,7 +29,7 @@ import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 const AS_POWER = createInstruction(
   `with a rational exponent, with rational exponents, using rational exponents, use rational exponents,
    using a rational exponent, with a fractional exponent, with fractional exponents,
-   using fractional exponents, in exponential form, to exponential form, in exponent form,
+   using fractional exponents, in exponential form, to exponential form, using exponential form, in exponent form,
    exponential notation, exponent notation, using exponents, use exponents, with exponents, as a power,
    as powers, as a single power, single exponent, single positive exponent, power notation,
    in index form, index notation, con exponente racional, con exponente fraccionario,
@@ -52,7 +52,7 @@ const IN_EXPANDED_FORM = createInstruction(
    como multiplicación repetida, 写成连乘的形式, विस्तारित रूप में`,
 );
 const NOTATION_WORDS = createInstruction(
-  'exponential, power, positive exponent, positive exponents, product, products, expand, repeated, potencia',
+  'exponential, power, positive exponent, positive exponents, product, products, expand, repeated, leave, potencia',
 );
 const MAX_FACTOR_COUNT = 12;
 
@@ -111,7 +111,13 @@ function createNotationMethod(
       if (!hasInstruction(instruction) || isStatement(line) || !isAlgebraic(line)) return null;
       const derivation = new Derivation(learner, line);
       applyRules(derivation, rules);
-      if (derivation.steps.length === 0 || containsNode(derivation.line, isUnfinished)) return null;
+      const isPowerSimplification =
+        instruction === AS_POWER && hasInstruction(SIMPLIFY) && containsVariable(line);
+      if (
+        (derivation.steps.length === 0 && !isPowerSimplification) ||
+        containsNode(derivation.line, isUnfinished)
+      )
+        return null;
       if (/positive (?:exponent|ind)/i.test(sourceText))
         applyRules(derivation, [removeNegativeExponents]);
       const hasProduct = containsNode(derivation.line, ({ kind }) => kind === 'product');
@@ -126,6 +132,7 @@ function createNotationMethod(
       ) {
         simplifyAlgebraically(derivation, {
           positiveVariables: readPositiveVariables(sourceText, line),
+          keepsBrackets: isPowerSimplification,
         });
       }
       return {

@@ -16,7 +16,7 @@ export const TEXTBOOK_WORDS = createInstruction(
    properties of identities, inverses, and zero,
    algebraic, rational expression, rational expressions, radical, radicals, by a monomial,
    by a binomial, by a polynomial, a polynomial, completely, fully, property, properties, rule,
-   rules, law, laws, formula, pattern, patterns, method, methods, any method, various methods,
+   first law, second law, third law, fourth law, fifth law, rules, law, laws, formula, pattern, patterns, method, methods, any method, various methods,
    appropriate, appropriate method, several, by applying, applying, apply, exponent, exponents,
    for exponents, with exponents, as much as possible, where appropriate, when possible,
    as necessary, as indicated, indicated, to, either method, radical expression,
@@ -46,7 +46,8 @@ export const EXPAND = createInstruction(
 
 /** Requests that simplifying fulfils. */
 export const REWRITE = createInstruction(
-  `simplifying, simplifying the terms, combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
+  `factor the radicand, in descending powers of x, in descending powers of the variable,
+   simplifying, simplifying the terms, combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
    in simple radical form, in simplified radical form, place, using only positive exponents,
    using positive exponents, so that only positive exponents appear,
    with no fractional exponents in the denominator,
@@ -89,7 +90,8 @@ export const SIMPLIFICATION_WORDS = createInstruction(
 
 export const COMPLEX_FORM = createInstruction(
   `complex number, complex numbers, as a complex number, as a simplified complex number, writing,
-   in terms of i, in standard form, imaginary numbers, in the form a + bi, in the form a+bi,
+   in terms of i, in standard form, imaginary numbers, in terms of imaginary unit i, in terms of the imaginary unit i, imaginary unit i,
+   in standard form a+bi, in the form a + bi, in the form a+bi,
    in rectangular form, of the form a + bi, of the form a+bi, imaginary unit, power of i, powers of i,
    imaginary, complex, in the standard form a + bi, in standard form a + bi, in the form a + ib,
    in the form a+ib, √a negative number, negative number, negative numbers, negative radicands, square roots of negative numbers, in a + bi form, in a+bi form, número complejo, números complejos, en términos de i, 复数,
@@ -101,7 +103,7 @@ export const COMMON_DENOMINATOR = createInstruction(
 );
 
 export const STATE_EXCLUSIONS = createInstruction(
-  `state the excluded values, state any excluded values, state the restrictions,
+  `and determine the restrictions, and find the restrictions, state the excluded values, state any excluded values, state the restrictions,
    state any restrictions, state restrictions, state all restrictions, note any restrictions,
    list any restrictions, identify any restrictions, on the variables, on the domain, to the domain,
    on the variable, indica las restricciones`,
@@ -121,7 +123,7 @@ export const SIMPLIFICATION_REQUESTS = [
 ];
 
 const PROPERTY_QUESTION =
-  /(?<!rationali[sz](?:e|ing) the |definition of (?:a |the )?(?:square |cube )?|rules? (?:of|for) |laws of |properties of )\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd|squares|cubes) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|powers|negative|i)\b)/i;
+  /(?<!rationali[sz](?:e|ing) the |definition of (?:a |the )?(?:square |cube )?|rules? (?:of|for) |laws of |properties of |descending )\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd|squares|cubes) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|powers|negative|imaginary|i)\b)/i;
 /** A property that is itself the object of the request, as in "the absolute value of the number". */
 const REQUESTED_PROPERTY = new RegExp(
   [

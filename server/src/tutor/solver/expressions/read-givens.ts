@@ -28,7 +28,7 @@ export interface Givens {
 /** Words that introduce the givens or the target without changing either. */
 export const GIVEN_WORDS = createInstruction(
   `substitute, substituting, substitution, replace, plug in, input, inputs, output, assume, assuming,
-   defined by, composite, composition, compositions, compose, divide, multiply, add, subtract,
+   defined by, as follows, x-values, composite, composition, compositions, compose, divide, multiply, add, subtract,
    remainder theorem, synthetic division, synthetic substitution, absolute, piecewise, piecewise-defined,
    as common fractions, as a fraction, as fractions, complex number, complex numbers, in the form a+bi,
    in the form a + bi, standard, being sure to follow, calculator, root, square root, cube root, logarithm, trigonometric,

@@ -1,4 +1,10 @@
-import { createDifference, createProduct, createQuotient, createSum } from '../../math/builders';
+import {
+  createDifference,
+  createNegation,
+  createProduct,
+  createQuotient,
+  createSum,
+} from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { containsNode } from '../../math/tree';
@@ -89,6 +95,29 @@ const raiseOperand = createTemplateMethod(
   },
 );
 
+const subtractWithSum = createTemplateMethod(
+  [
+    '(?:subtract|take) {second} from the sum of {first} and {firstAddend}',
+    '(?:subtract|take) the sum of {second} and {secondAddend} from {first}',
+    'from {first} (?:subtract|take) the sum of {second} and {secondAddend}',
+    'from the sum of {first} and {firstAddend} (?:subtract|take) {second}',
+  ],
+  ({ first, firstAddend, second, secondAddend }, problem) => {
+    const [minuends, subtrahends] = [
+      [first, firstAddend],
+      [second, secondAddend],
+    ].map((texts) => texts.filter(Boolean).map(parseCapture));
+    return minuends && subtrahends && areAlgebraicOperands([...minuends, ...subtrahends])
+      ? simplifyOperation(createDifference(createSum(minuends), createSum(subtrahends)), problem)
+      : null;
+  },
+);
+
+const negateOperand = createTemplateMethod(
+  ['opposite of the (?:binomial|trinomial|polynomial) {operand}'],
+  ({ operand }, problem) => simplifyOperation(createNegation(parseCapture(operand)), problem),
+);
+
 const RESULT_VERB = 'to (?:get|give|make|produce|obtain|leave)(?: it equal to| a remainder of)?';
 
 export const SENTENCE_METHODS: readonly TextMethod[] = [
@@ -152,6 +181,8 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
     'remainder',
   ),
   raiseOperand,
+  negateOperand,
+  subtractWithSum,
   createListMethod('(?:add|sum of)', createSum),
   createListMethod('(?:multiply|product of)', createProduct),
 ];

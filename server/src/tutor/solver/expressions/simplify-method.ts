@@ -2,7 +2,7 @@ import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { createAmbiguityError } from '../../math/parse-operators';
-import { containsNode, containsVariable, getNodes, isStatement } from '../../math/tree';
+import { containsNode, containsVariable, getFactors, getNodes, isStatement } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -80,12 +80,15 @@ function isPowerExercise(line: Expression, { sourceText, hasInstruction }: LineP
       group.factors.length > 1 &&
       group.factors.some(({ kind }) => kind === 'power'),
   );
+  const isNestedPower =
+    line.kind === 'power' &&
+    getFactors(line.base).some((factor) => factor.kind === 'power' && factor.base.kind === 'sum');
   const namesRules = /exponent|power rule|indices/i.test(sourceText);
   return (
     line.kind !== 'sum' &&
     containsVariable(line) &&
     !hasInstruction(EXPAND) &&
-    (namesRules || hasRepeatedSum)
+    (namesRules || hasRepeatedSum || isNestedPower)
   );
 }
 

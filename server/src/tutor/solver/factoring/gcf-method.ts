@@ -20,20 +20,22 @@ import { writeFactoredForm, type FactoredForm } from './factorization';
 
 const GCF = createInstruction(
   `greatest common factor, greatest common divisor, highest common factor, greatest common monomial factor,
-   largest common factor, gcf, gcd, hcf, common factors, máximo común divisor, mcd, 最大公因式, 公因式,
+   largest common factor, gcf, gcd, hcf, g.c.f, g.c.d, h.c.f, common factors, máximo común divisor, mcd, 最大公因式, 公因式,
    महत्तम समापवर्तक`,
 );
 const LCM = createInstruction(
-  'least common multiple, lowest common multiple, least common denominator, least common denominators, lcd, lcm, mínimo común múltiplo, mcm, 最小公倍式, लघुत्तम समापवर्त्य',
+  'least common multiple, lowest common multiple, least common denominator, least common denominators, lcd, lcm, l.c.m, mínimo común múltiplo, mcm, 最小公倍式, लघुत्तम समापवर्त्य',
 );
-const CUE = /common|gc[fd]|hcf|lc[md]|comun|mc[dm]|公[因倍]式|समापव/i;
+const CUE = /common|\.c\.[fdm]|gc[fd]|hcf|lc[md]|comun|mc[dm]|公[因倍]式|समापव/i;
 /** The Spanish "and" before a number. Elsewhere "y" is a variable. */
 const SPANISH_AND = / y (?=\d)/g;
 
 const readProse = createProseReader([
   GCF,
   LCM,
-  createInstruction('identify, list, state, name, 与'),
+  createInstruction(
+    'identify, denominators, rational expressions, assume that, list, state, name, 与',
+  ),
 ]);
 
 function addMonomialGcf(derivation: Derivation, monomials: Monomial[]): void {

@@ -12,16 +12,23 @@ import { type Polynomial } from '../polynomials/polynomial';
 import { readPolynomial } from '../polynomials/polynomial-tree';
 import { factorCommonSum } from './common-sum';
 import { createFactorization } from './factorization';
-import { factorLowestPowers, factorWithNewBracket, factorWithNewPower } from './other-expressions';
+import {
+  factorLowestPowers,
+  factorWithNewBracket,
+  factorWithNewPower,
+  factorWithNewRatio,
+} from './other-expressions';
 import { readQuadraticForm } from './trinomials';
 
 const FACTOR = createInstruction(
-  `factor, factorise, factorize, factoring, factor out, factors, as a product, factorization,
+  `factor, factor out -1, factorise, factorize, factoring, factor out, factors, as a product, factorization,
    factorisation, in factored form, factorising, factorizing, factored form, into factors,
    as the square of a binomial, as a product of factors, in completely factored form,
    factoriza, factorice, factorizar, descompón en factores,
    saca factor común, 因式分解, 分解因式, गुणनखंड, गुणनखण्ड, गुणनखंडन`,
 );
+
+const RIGHT_SIDE = createInstruction('right side, right-hand side');
 
 const TECHNIQUE_WORDS = createInstruction(
   `grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method,
@@ -34,7 +41,8 @@ const TECHNIQUE_WORDS = createInstruction(
    out of, prime, if it cannot be factored, if the trinomial cannot be factored,
    if the polynomial cannot be factored, or state that it is prime, of the form x^2+bx+c,
    of the form x^2+bxy+cy^2, of the form ax^2+bx+c, grouping in pairs, by splitting the middle term,
-   splitting the middle term, trial-and-error, guess and check, highest common factor, hcf,
+   splitting the middle term, trial-and-error, guess and check, guess-and-check, largest common factor,
+   negative, negative monomial, negative common factor, highest common factor, hcf,
    greatest common divisor, common factors, common monomial, common binomial, binomial factor,
    pull out, take out, remove, out, smallest power, lowest power, squares, cubes, product, products,
    sum, sums, difference, differences, special products, special product, sum of 2 cubes,
@@ -103,7 +111,11 @@ function factorLine(expression: Expression, problem: Problem): MethodResult | nu
   const derivation = new Derivation(problem.learner, expression);
   const result: MethodResult = { derivation, topicIds: ['factoring'] };
   if (!readPolynomial(expression)) {
-    return factorLowestPowers(derivation) || factorWithNewPower(derivation) ? result : null;
+    return [factorWithNewRatio, factorLowestPowers, factorWithNewPower].some((factor) =>
+      factor(derivation),
+    )
+      ? result
+      : null;
   }
   const isFactored =
     !factorCommonSum(expression) &&
@@ -113,9 +125,11 @@ function factorLine(expression: Expression, problem: Problem): MethodResult | nu
 }
 
 export const FACTOR_METHOD: LineMethod = {
-  instructions: [FACTOR, TECHNIQUE_WORDS, TEXTBOOK_WORDS],
-  solveLine: (problem: LineProblem) =>
-    problem.hasInstruction(FACTOR) && !isStatement(problem.line)
-      ? factorLine(problem.line, problem)
-      : null,
+  instructions: [FACTOR, RIGHT_SIDE, TECHNIQUE_WORDS, TEXTBOOK_WORDS],
+  solveLine(problem: LineProblem) {
+    const { line, hasInstruction } = problem;
+    if (!hasInstruction(FACTOR)) return null;
+    if (!hasInstruction(RIGHT_SIDE)) return isStatement(line) ? null : factorLine(line, problem);
+    return line.kind === 'relation' ? factorLine(line.right, problem) : null;
+  },
 };

@@ -16,8 +16,9 @@ import {
   replaceBrackets,
   replaceExponentials,
   replaceFractionalPowers,
-  type VariableChange,
+  VariableChange,
 } from '../polynomials/variable-change';
+import { isTrigonometricCall } from '../symbolic/special-angles';
 import { createFactorization } from './factorization';
 
 /** Returns the exponent of `base` in `term`, or null when it is not a numeral. */
@@ -113,4 +114,14 @@ export function factorWithNewBracket(derivation: Derivation): boolean {
     containsNode(line, isPowerOfSum) &&
     factorWithChange(derivation, replaceBrackets(line))
   );
+}
+
+/** Factors sin²x - 3sin x + 2 or 2πr² + 2πrh with a new variable for each trigonometric ratio and for π. */
+export function factorWithNewRatio(derivation: Derivation): boolean {
+  const change = new VariableChange(getCurrentExpression(derivation), (node, getVariable) =>
+    isTrigonometricCall(node) || (node.kind === 'constant' && node.name === 'pi')
+      ? getVariable(node)
+      : null,
+  );
+  return factorWithChange(derivation, change);
 }

@@ -35,7 +35,7 @@ const OTHER_FACTOR = createInstruction(
   'other factor, missing factor, otro factor, 另一个因式, दूसरा गुणनखंड',
 );
 const FACTOR_WORDS = createInstruction(
-  `factor, a factor, factor theorem, whether, whether or not, decide, first, second, represents, product, x-c, x - c,
+  `factor, a factor, gcf, factor theorem, whether, whether or not, decide, first, second, represents, product, x-c, x - c,
    teorema del factor, es, producto, 是否是, 是, 因式, 一个, 积, क्या, गुणनखंड, गुणनफल, एक`,
 );
 

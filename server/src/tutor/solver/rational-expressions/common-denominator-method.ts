@@ -1,4 +1,4 @@
-import { RATIONAL_TEXT } from '../../locales/rational-expressions/fractions';
+import { RATIONAL_TEXT, RATIONAL_WORDS } from '../../locales/rational-expressions/fractions';
 import { createEquation, createProduct, createQuotient, createRational } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
@@ -6,16 +6,20 @@ import { containsVariable, getTerms, isNumber } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { createListAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText } from '../core/read-prose';
+import { applyRules } from '../core/rewrite';
 import { parseCapture } from '../core/template';
 import { writeFactoredForm } from '../factoring/factorization';
+import { joinFindings } from '../functions/finding';
 import { dividePolynomials } from '../polynomials/divisibility';
 import { multiplyPolynomials, scalePolynomial } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { getCommonDenominator } from './add-fractions';
 import { factorPart } from './factored-forms';
+import { RATIONAL_RULES } from './rules';
 
 const LCD = createInstruction(
   `lcd, least common denominator, least common denominators, lowest common denominator,
@@ -29,9 +33,10 @@ const SAME_DENOMINATOR = createInstruction(
 const FRACTION_WORDS = createInstruction(
   'denominator, denominators, numerator, convert, change, rewrite, missing, fill in, new, replace, 分式',
 );
+const COMBINE = createInstruction('add or subtract');
 const BLANK_NUMERATOR = /^([^=]+)= ?\(?\(?[?_N]\)?\/([^=]+?)$/;
 
-const readProse = createProseReader([LCD, SAME_DENOMINATOR, FRACTION_WORDS]);
+const readProse = createProseReader([LCD, SAME_DENOMINATOR, COMBINE, FRACTION_WORDS]);
 
 interface SignedFraction {
   node: Expression;
@@ -123,13 +128,20 @@ function findMissingNumerator(text: string, { learner }: Problem): MethodResult 
   };
 }
 
+function combineFractions(derivation: Derivation): MethodResult {
+  applyRules(derivation, RATIONAL_RULES);
+  return { derivation, topicIds: ['rational-expressions'] };
+}
+
 /** Finds the least common denominator of algebraic fractions, or rewrites them over a common one. */
 export function answerDenominatorProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!/lcd|denomina|build|[?_]\)?\/|分母|通分|समान हर/i.test(text)) return null;
+  if (!/lcd|denomina|build|equivalent fractions|replace N|[?_]\)?\/|分母|通分|समान हर/i.test(text))
+    return null;
   const { fragments, hasInstruction } = readProse(text.replaceAll('?/', '_/'));
-  if (fragments.length === 1 && text.includes('='))
-    return findMissingNumerator(fragments[0] ?? '', problem);
+  const [equation, ...otherFragments] = fragments.filter((fragment) => fragment !== 'N');
+  if (equation && otherFragments.length === 0 && text.includes('='))
+    return findMissingNumerator(equation, problem);
   const nodes = fragments.map(parseCapture);
   const isSum = nodes.length === 1 && !/simplif|evaluat|perform/i.test(text);
   const operands = (isSum ? nodes.flatMap(getTerms) : nodes).map(readFraction);
@@ -138,13 +150,34 @@ export function answerDenominatorProblem(problem: Problem): MethodResult | null 
     ? []
     : operands.filter((operand) => !fractions.includes(operand));
   const isRewritten = hasInstruction(SAME_DENOMINATOR);
-  if (fractions.length < 2 || !fractions.some(({ denominator }) => containsVariable(denominator)))
+  const [sum] = nodes;
+  const isCombined = hasInstruction(COMBINE);
+  if (sum && isSum && isRewritten && !hasInstruction(LCD) && /equivalent fractions/i.test(text))
+    return sum.kind === 'sum' && containsVariable(sum)
+      ? combineFractions(new Derivation(problem.learner, sum))
+      : null;
+  if (
+    fractions.length < 2 ||
+    !fractions.some(({ node }) => containsVariable(node)) ||
+    (isCombined && !isSum)
+  )
     return null;
   if (otherGivens.length > 0 || (isRewritten ? isSum : given || !hasInstruction(LCD))) return null;
 
   const derivation = new Derivation(problem.learner);
   const result: MethodResult = { derivation, topicIds: ['rational-expressions'] };
   const common = given?.node ?? addCommonDenominator(derivation, fractions);
+  if (sum && isCombined) {
+    const work = combineFractions(new Derivation(problem.learner, sum)).derivation;
+    derivation.addStep({ line: sum, relation: 'start', text: RATIONAL_TEXT.returnToSum });
+    for (const step of work.steps) derivation.addStep(step);
+    const { language } = problem.learner;
+    const findings = [
+      { label: RATIONAL_WORDS.commonDenominator[language], ...createLineAnswer(common, language) },
+      { label: RATIONAL_WORDS.result[language], ...createLineAnswer(work.line, language) },
+    ];
+    return { ...result, answer: joinFindings(findings, ': ') };
+  }
   if (!isRewritten) return result;
   const built = fractions.map((fraction) =>
     createQuotient(addBuiltNumerator(derivation, fraction, common), common),

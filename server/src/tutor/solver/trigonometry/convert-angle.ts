@@ -35,7 +35,7 @@ import {
 } from './angle';
 
 export const IN_DEGREES = createInstruction(
-  'in degrees, degrees, degree measure, en grados, grados, 角度, 角度制, डिग्री में',
+  'in degrees, of a degree, degrees, degree measure, en grados, grados, 角度, 角度制, डिग्री में',
 );
 export const IN_RADIANS = createInstruction(
   'in radians, radians, radian, rad, radian measure, en radianes, radianes, 弧度, 弧度制, रेडियन में, रेडियन',

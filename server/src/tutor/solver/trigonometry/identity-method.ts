@@ -1,23 +1,27 @@
 import { IDENTITY_TEXT } from '../../locales/trigonometry/identities';
 import type { RuleText } from '../../locales/rule-text';
+import { POWER_REDUCTION_TEXT } from '../../locales/trigonometry/power-reduction';
 import type { Expression } from '../../math/expression';
 import {
   containsNode,
   containsVariable,
+  getChildren,
   getNodes,
   isStatement,
   replaceNodes,
 } from '../../math/tree';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
-import { SIMPLIFY } from '../core/instructions';
+import { MULTIPLY, SIMPLIFY } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { applyFirstRule, applyRules, type Rule } from '../core/rewrite';
 import { addRuleSteps } from '../polynomials/add-steps';
 import { areIdentical } from '../polynomials/powers';
-import { simplifyLine } from '../symbolic/simplify';
+import { createForm } from '../symbolic/create-form';
+import { expandForm, simplifyLine } from '../symbolic/simplify';
 import { createRatio, isTrigonometricCall } from '../symbolic/special-angles';
+import { writeForm } from '../symbolic/write-form';
 import { hasTrigonometry, TRIGONOMETRY_WORDS } from './evaluate-trigonometry';
 import { createSineAndCosine, isInverseCall, reflectAngle } from './formula-rules';
 import { reducePowers } from './power-reduction';
@@ -131,6 +135,15 @@ function rewriteLine(derivation: Derivation, { hasInstruction }: LineProblem): b
       !hasTrigonometry(getCurrentExpression(derivation))
     );
   }
+  const hasBrackets = line.kind !== 'call' && getChildren(line).some(({ kind }) => kind === 'sum');
+  if (hasBrackets && [MULTIPLY, EXPAND].some(hasInstruction)) {
+    addChangedLine(
+      derivation,
+      writeForm(expandForm(createForm(line))),
+      POWER_REDUCTION_TEXT.expandProducts,
+    );
+    return derivation.steps.length > 0;
+  }
   if (hasInstruction(EXPAND)) return applyRulesAndSimplify(derivation, TRIGONOMETRY_RULES);
   return (
     (hasInstruction(SIMPLIFY) || hasInstruction(AS_ONE_FUNCTION)) &&
@@ -146,6 +159,7 @@ export const IDENTITY_METHOD: LineMethod = {
     AS_ONE_FUNCTION,
     AS_ALGEBRAIC,
     EXPAND,
+    MULTIPLY,
     REDUCE_POWERS,
     IDENTITY_WORDS,
     TRIGONOMETRY_WORDS,

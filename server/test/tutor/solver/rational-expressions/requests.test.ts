@@ -1,0 +1,26 @@
+import { describe, expect, it } from 'vitest';
+import { getSolution } from '../solver-helpers';
+
+const LEARNER = { grade: '11' } as const;
+
+describe('common factors', () => {
+  it.each([
+    ['Simplify (x^4 + x^3 + 6x^2 + 5x + 5)/(x^2 + 5)', 'x² + x + 1'],
+    ['Simplify (n + 3)!/(n + 1)!', '(n + 3)(n + 2)'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+});
+
+describe('denominators', () => {
+  it.each([
+    [
+      'Find the LCD, then add or subtract: 1/x + 1/(x + 1)',
+      'LCD: x(x + 1); Result: (2x + 1)/(x(x + 1))',
+    ],
+    ['Replace N with the proper quantity: 3/x = N/(xy)', '3y'],
+    ['Evaluate for the given set of x-values: 4/(x - 1); {1, 3}', 'x = 1: Undefined; x = 3: 2'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+});
