@@ -180,22 +180,22 @@ export const DEFINITE_TEXT = {
   rootOfSquare: {
     en: [
       'Take the root of a square',
-      'The expression under the root is a square, so we can take the root.',
+      'The expression under the root is a square or has one as a factor, so we take the root of that square.',
       'The square root of u² is |u|, which differs from u wherever u is negative.',
     ],
     es: [
       'Saca la raíz de un cuadrado',
-      'Lo que está bajo la raíz es un cuadrado, así que podemos sacar la raíz.',
+      'Lo que está bajo la raíz es un cuadrado o tiene uno como factor, así que sacamos la raíz de ese cuadrado.',
       'La raíz cuadrada de u² es |u|, que no coincide con u donde u es negativo.',
     ],
     zh: [
       '对平方开方',
-      '根号里是一个平方，可以开方。',
+      '根号里是一个平方，或含有平方因式，把它开出来。',
       'u² 的算术平方根是 |u|，u 为负时它不等于 u。',
     ],
     hi: [
       'वर्ग का मूल निकालें',
-      'मूल के भीतर का व्यंजक एक वर्ग है, इसलिए मूल निकाल सकते हैं।',
+      'मूल के भीतर का व्यंजक एक वर्ग है या उसमें वर्ग गुणनखंड है, इसलिए उस वर्ग का मूल निकालते हैं।',
       'u² का वर्गमूल |u| है, जो u के ऋणात्मक होने पर u से अलग होता है।',
     ],
   },

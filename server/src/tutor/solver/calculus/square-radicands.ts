@@ -1,11 +1,27 @@
+import { createProduct, createRoot } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { getExactRoot, isNegative } from '../../math/rational';
 import { containsVariable, getNodes, replaceNodes } from '../../math/tree';
 import { runUnlessUnsupported } from '../core/template';
 import { createForm, tryCreateForm } from '../symbolic/create-form';
-import { areFormsEqual, getRational, scaleForm } from '../symbolic/form';
-import { distributeForms, getAbsoluteForm } from '../symbolic/multiply-forms';
-import { expandForm } from '../symbolic/simplify';
+import {
+  areFormsEqual,
+  createFactorForm,
+  createRationalForm,
+  getIntegerExponent,
+  getRational,
+  getSingleTerm,
+  isDivisor,
+  scaleForm,
+} from '../symbolic/form';
+import {
+  distributeForms,
+  getAbsoluteForm,
+  isNonNegative,
+  multiplyForms,
+  raiseForm,
+} from '../symbolic/multiply-forms';
+import { expandForm, factorForm } from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
 import { compileFormula } from './expressions';
 
@@ -56,6 +72,23 @@ function findBinomialRoot(radicand: Expression): Expression | null {
   return root?.length ? writeForm(getAbsoluteForm(root)) : null;
 }
 
+/** √(x⁴ + 9x²) becomes |x|√(x² + 9), when the other factor is never negative. */
+function extractSquaredPower(radicand: Expression): Expression | null {
+  const term = radicand.kind === 'sum' ? getSingleTerm(factorForm(createForm(radicand))) : null;
+  const square = term?.factors.find(
+    (factor) =>
+      factor.base.kind === 'variable' &&
+      (getIntegerExponent(factor) ?? 1) % 2 === 0 &&
+      !isDivisor(factor),
+  );
+  if (!term || !square) return null;
+  const rest = multiplyForms([
+    { ...term, factors: term.factors.filter((factor) => factor !== square) },
+  ]);
+  const root = raiseForm(createFactorForm(square), createRationalForm(0.5));
+  return isNonNegative(rest) ? createProduct([writeForm(root), createRoot(writeForm(rest))]) : null;
+}
+
 /** Writes √(1 − cos²x) as |sin x|, and √(x² − 6x + 9) as |x − 3|. */
 export function revealAbsoluteValues(expression: Expression): Expression {
   return replaceNodes(expression, (node) =>
@@ -63,7 +96,9 @@ export function revealAbsoluteValues(expression: Expression): Expression {
     node.index === 2 &&
     containsVariable(node) &&
     tryCreateForm(node.radicand)
-      ? (findTrigonometricRoot(node.radicand) ?? findBinomialRoot(node.radicand))
+      ? (findTrigonometricRoot(node.radicand) ??
+        findBinomialRoot(node.radicand) ??
+        extractSquaredPower(node.radicand))
       : null,
   );
 }

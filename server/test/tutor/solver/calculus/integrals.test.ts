@@ -49,6 +49,8 @@ test.each([
 test.each([
   ['Find the antiderivative of f(x) = 3x^2', ['x^3']],
   [String.raw`\int_0^{\pi} \sin x \, dx`, ['2']],
+  ['Find the function whose derivative is 2x', ['x^2']],
+  ['Some integrals look hard. A little algebra often helps. Evaluate ∫ 2x dx.', ['x^2']],
   ['∫_2^0 x dx', ['-2']],
   ['∫_1^∞ 1/x dx', []],
   ['Calcula la integral de x^2 de 0 a 3', ['9']],
@@ -83,6 +85,7 @@ test.each([
   '∫_(-2)^(-1) sqrt(x) dx',
   '∫ e^(x^2) dx',
   '∫ x dx + 3',
+  'Angles are in degrees. This is important. Evaluate ∫ sin x dx.',
   '∫_0^2 [x] dx',
   'Find the function whose integral is x^2',
   '∫ x dx, x > 2 ∫ sin x dx',

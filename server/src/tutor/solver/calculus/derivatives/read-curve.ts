@@ -9,7 +9,7 @@ import {
   substituteVariable,
 } from '../../../math/tree';
 import { hasCalculusOperation } from '../expressions';
-import { parseIntegralText } from '../integrals/parse-integral';
+import { parseIntegralText, unwrapIntegral } from '../integrals/parse-integral';
 import { chooseVariable, parseFunction, type ParsedFunction } from '../reader/read-function';
 
 export interface ExplicitCurve {
@@ -124,7 +124,8 @@ function readImplicit(
 
 function parseDefinition(text: string): ParsedFunction {
   const { head, integral } =
-    /^(?<head>[a-z](?:\([a-z]\))? ?= ?|)(?<integral>∫.+)$/i.exec(text)?.groups ?? {};
+    /^(?<head>[a-z](?:\([a-z]\))? ?= ?|)(?<integral>∫.+)$/i.exec(unwrapIntegral(text))?.groups ??
+    {};
   const expression =
     integral?.lastIndexOf('∫') === 0 &&
     FRACTION_DIFFERENTIAL.test(integral) &&
@@ -143,9 +144,9 @@ export function readCurve(
   if (!text || others.length > 0) return null;
   if (second) return readPair(parseFunction(text), parseFunction(second), hints);
   const isDefinition = !text.includes('=') || /^[a-zα-ω] ?(?:\([a-zθ]\))? ?=/i.test(text);
-  const isSolvedForVariable =
-    text.startsWith(hints.variable ?? 'x') && text.includes('y') && text.includes('=');
+  const isSolvedForVariable = /^x ?=.*y/.test(text) && (hints.variable ?? 'x') === 'x';
   const explicit =
     isDefinition && !isSolvedForVariable ? readExplicit(parseDefinition(text), hints) : null;
-  return explicit ?? readImplicit(text, hints);
+  // "x(y) = ..." defines a function, and is not a product in an equation.
+  return explicit ?? (/^[a-z] ?\([a-z]\) ?=/i.test(text) ? null : readImplicit(text, hints));
 }

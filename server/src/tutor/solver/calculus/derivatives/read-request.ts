@@ -186,6 +186,7 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   const position =
     getOnlyValue(candidates.filter((value) => value !== 'a')) ??
     candidates.find((value) => value === 'a');
+  if (height && !position) return null;
   const heightText = points[0]?.y ?? height?.value;
   const point = position
     ? { x: parseCapture(position), y: heightText ? parseCapture(heightText) : null }

@@ -20,7 +20,7 @@ import { readCurve } from './read-curve';
 
 const HAS_KEYWORD = /horizontal|critical|stationary|criticos|水平|驻点|क्षैतिज|क्रांतिक/i;
 const HORIZONTAL_TANGENT = compileClause(
-  '(?:is|are) horizontal|(?:has |have )?(?:an? )?horizontal(?= tangent)',
+  '(?:is |are )?horizontal(?=[.?]|$)|(?:is|are) horizontal|(?:has |have )?(?:an? )?horizontal(?= tangent)',
   'es horizontal|(?<=tangente )horizontal|水平(?:的)?(?=切线)|(?<=切线)水平|क्षैतिज',
 );
 

@@ -5,13 +5,14 @@ import { compileClause, RequestText } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
 import { hasCalculusOperation } from '../expressions';
 import { chooseVariable, parseFunction, VALUE, type ParsedFunction } from '../reader/read-function';
+import { findGroupEnd } from '../reader/statements';
 
 const BOUND_VALUE = String.raw`${VALUE}|-?infinity|[a-c](?![a-z])`;
 
 const BOUNDS = [
   String.raw`(?:from|between|desde|entre|de|从) ?(?:[a-zθ] ?= ?)?(?<lower>${BOUND_VALUE}) ?(?:to|and|hasta|a|y|到) ?(?:[a-zθ] ?= ?)?(?<upper>${BOUND_VALUE})`,
   String.raw`(?<=(?:[a-z]{2}|[\u0900-\u097f]) |[,;在间] ?)\[ ?(?<lower>${BOUND_VALUE}), ?(?<upper>${BOUND_VALUE}) ?\]`,
-  String.raw`(?<=(?:on|over|for|interval) )(?<lower>${VALUE}) ?[<≤] ?[a-zθ] ?[<≤] ?(?<upper>${VALUE})`,
+  String.raw`(?:(?<=(?:on|over|for|interval) )|/)(?<lower>${VALUE}) ?[<≤] ?[a-zθ] ?[<≤] ?(?<upper>${VALUE})`,
   String.raw`(?<lower>${VALUE}) से (?<upper>${VALUE}) तक`,
 ].map((source) => compileClause(source));
 
@@ -86,4 +87,11 @@ export function parseIntegralSum(text: string): Expression | null {
     return multiple && sign === '-' ? createNegation(multiple) : multiple;
   });
   return terms.every((term) => term !== null) ? createSum(terms) : null;
+}
+
+/** Removes the brackets that enclose a whole integral. */
+export function unwrapIntegral(text: string): string {
+  return /^[([{] ?∫/.test(text) && findGroupEnd(text, 0) === text.length
+    ? text.slice(1, -1).trim()
+    : text;
 }

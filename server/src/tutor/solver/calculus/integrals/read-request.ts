@@ -19,6 +19,7 @@ import {
   parseIntegralSum,
   parseIntegralText,
   takeBounds,
+  unwrapIntegral,
 } from './parse-integral';
 import { createPartsTechnique } from './parts';
 import { substituteRoot } from './rationalizing';
@@ -30,6 +31,7 @@ import {
   HAS_INTEGRAL_KEYWORD,
   INTEGRAL_KEYWORD,
   INTEGRAL_REMARK,
+  KNOWN_DERIVATIVE,
   METHOD_CLAUSES,
 } from './vocabulary';
 
@@ -97,7 +99,7 @@ function chooseGivenTechnique(
 export function readIntegralRequest(text: string): IntegralRequest | null {
   if (!HAS_INTEGRAL_KEYWORD.test(text) || FLOOR_BRACKETS.test(text)) return null;
   const { remainder, functions } = extractPiecewiseFunctions(text);
-  const request = createRequest(remainder);
+  const request = createRequest(remainder.replace(KNOWN_DERIVATIVE, 'antiderivative'));
   request.takeClauses(INTEGRAL_REMARK);
   const methods = METHOD_CLAUSES.filter(([clause]) => request.takeClauses(clause)).map(
     ([, name]) => name,
@@ -119,7 +121,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
   const assignments = hasSign ? statements.takeAll(/^(?<name>[t-z]) ?= ?(?<value>[^∫]+)$/) : [];
   const [fragment, ...others] = statements
     .takeRest()
-    .map((piece) => piece.replace(INTEGRAL_LABEL, ''));
+    .map((piece) => unwrapIntegral(piece.replace(INTEGRAL_LABEL, '')));
   if (!fragment || others.length + otherBounds.length > 0) return null;
   if (!hasSign && !hasKeyword && !asksForAverage && methods.length === 0) return null;
 

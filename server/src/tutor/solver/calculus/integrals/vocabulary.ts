@@ -2,7 +2,7 @@ import { compileClause } from '../../core/request-text';
 import type { MethodName } from './find-antiderivative';
 
 export const HAS_INTEGRAL_KEYWORD =
-  /∫|^int |integra|anti[- ]?(?:deriv|different)|primitiv|average (?:value|of [a-z] ?[(=])|mean value of|medio de [a-z] ?[(=]|积分|原函数|平均值|समाकल|प्रतिअवकलज|औसत/i;
+  /∫|^int |integra|anti[- ]?(?:deriv|different)|primitiv|functions? (?:with|whose) derivative|average (?:value|of [a-z] ?[(=])|mean value of|medio de [a-z] ?[(=]|积分|原函数|平均值|समाकल|प्रतिअवकलज|औसत/i;
 
 export const INTEGRAL_KEYWORD = compileClause(
   '(?:(?:most )?general (?:form (?:for|of) the )?|(?:the )?family of )?(?:anti[- ]?derivatives?|primitives?)|anti-?differentiate',
@@ -22,9 +22,9 @@ const CONVERGENCE =
 export const INTEGRAL_REMARK = compileClause(
   '(?:an? )?(?:integral tables?|tables?(?: of integrals)?)|evaluation theorem|a (?:calculator or )?CAS',
   `(?:whether|if) (?:it|(?:the|each(?: of the)?)(?: given| following)?(?: improper)? integrals?) (?:${CONVERGENCE}|converges?)`,
-  `(?:does|is)(?= ∫)|(?<=d[a-z]\\)* )(?:${CONVERGENCE})|whether(?= ∫)|(?<=d[a-z]\\)* )convergent or divergent`,
+  `(?:does|is|whether)(?: the(?: improper)? integral)?(?= ∫)|(?<=[a-z)] )(?:${CONVERGENCE}|(?:is )?convergent(?: or divergent)?(?=[?.]|$))`,
   'if (?:it converges|it is convergent|convergent|it does converge|so)|(?:those|the ones) that (?:converge|are convergent)',
-  '(?:or|otherwise) (?:show|state|explain) (?:that|why) (?:it|they|the integral) diverges?',
+  '(?:or|otherwise) (?:show|state|explain) (?:that|why) (?:it|they|the integral) (?:diverges?|is divergent)',
   'indicated choices of u and dv|u and dv are provided|after first making',
   'which have irreducible quadratic factors|guidelines for integrating powers',
   'to express the trigonometric integrals in terms of compositions with logarithms',
@@ -63,3 +63,6 @@ export const METHOD_CLAUSES: [RegExp, MethodName][] = [
     'substitution',
   ],
 ];
+
+export const KNOWN_DERIVATIVE =
+  /^(?:describe )?(?:all |a )?functions? (?:with derivative|whose derivative is)\b/i;

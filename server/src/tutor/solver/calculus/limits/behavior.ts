@@ -86,6 +86,10 @@ export function getSignNearby(node: Expression, approach: Approach): number {
   return new Set(signs).size === 1 ? (signs[0] ?? 0) : 0;
 }
 
+export function isWave(node: Expression): boolean {
+  return node.kind === 'call' && (node.name === 'sin' || node.name === 'cos');
+}
+
 export function isVanishing(behavior: Behavior | null): boolean {
   if (behavior?.kind !== 'finite') return false;
   return tryCreateForm(behavior.value)?.length === 0 || evaluateNumeric(behavior.value) === 0;
@@ -157,7 +161,7 @@ function getCallBehavior(node: CallNode, argument: Behavior, approach: Approach)
     const hasPole = ['tan', 'sec', 'csc', 'cot', 'coth', 'csch', 'arctanh'].includes(node.name);
     return hasPole ? createUnbounded(getSignNearby(node, approach)) : null;
   }
-  if (node.name === 'sin' || node.name === 'cos') return BOUNDED;
+  if (isWave(node)) return BOUNDED;
   if (argument.kind === 'bounded') return null;
   const applySign = (value: Expression): Behavior => ({
     kind: 'finite',
@@ -213,7 +217,15 @@ export function getBehavior(node: Expression, approach: Approach): Behavior | nu
 
   const children = getChildren(node);
   const parts = children.flatMap((child) => getBehavior(child, approach) ?? []);
-  if (parts.length < children.length) return null;
+  if (parts.length < children.length) {
+    // A sine or a cosine is bounded whatever its angle does.
+    const isSqueezed =
+      node.kind === 'product' &&
+      parts.some(isVanishing) &&
+      !parts.some(isInfinite) &&
+      children.every((child) => isWave(child) || getBehavior(child, approach));
+    return isSqueezed ? VANISHING : null;
+  }
   const values = parts.flatMap((part) => (part.kind === 'finite' ? [part.value] : []));
   if (values.length === parts.length) {
     const value = mapChildren(node, (child) => values[children.indexOf(child)] ?? child);

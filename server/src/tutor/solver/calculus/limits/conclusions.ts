@@ -23,6 +23,7 @@ import {
   getInfinitySign,
   isInfinite,
   isVanishing,
+  isWave,
   type Approach,
   type Behavior,
 } from './behavior';
@@ -50,7 +51,7 @@ function chooseFinalText(
     return LIMIT_TEXT.substitute;
   const hasOscillation = containsNode(
     operand,
-    (node) => getBehavior(node, approach)?.kind === 'bounded',
+    (node) => isWave(node) && getBehavior(node, approach)?.kind !== 'finite',
   );
   return hasOscillation ? LIMIT_TEXT.squeeze : LIMIT_TEXT.takeLimitsOfParts;
 }
@@ -116,7 +117,7 @@ export function findOscillation(limit: LimitNode): Expression | null {
   // A sequence in n takes only whole values, so sin(πn) does not oscillate.
   if (/^[nk]$/.test(variable) && getInfinitySign(target)) return null;
   const calls = getNodes(operand).filter((node) => node.kind === 'call');
-  const wave = calls.find(({ name }) => name === 'sin' || name === 'cos');
+  const wave = calls.find(isWave);
   if (
     !wave ||
     !getApproaches(limit).every((approach) => isInfinite(getBehavior(wave.argument, approach)))

@@ -42,7 +42,7 @@ const REMARK = compileClause(
   '(?:whether|if) (?:or not )?(?:the|each) (?:given |following )?limit exists',
 );
 const CONVERGENCE = compileClause(
-  'whether(?: or not)?|converges(?: or diverges)?|(?:is )?convergent(?: or divergent)?|if it does',
+  'whether(?: or not)?|converges(?: or diverges)?|(?:is )?convergent(?: or divergent)?|if it does|if so',
 );
 
 const SEQUENCE = compileClause('sequences?|sucesión|数列|अनुक्रम');

@@ -5,7 +5,9 @@ import type { Captures } from '../../core/template';
 import { VALUE } from './read-function';
 import {
   ADVICE,
+  BINDING_BACKGROUND,
   COMMON_REMARK,
+  COMPLETE_REQUEST,
   FILLER_PHRASE,
   FUNCTION_KINDS,
   OTHER_QUESTION,
@@ -48,8 +50,18 @@ function resolveAsides(text: string): string {
   return text;
 }
 
+/** Drops a paragraph of two or more sentences without math that introduces a complete request. */
+function removeBackground(text: string): string {
+  const sentences = text.split(/(?<=[.?!]) (?=[A-Z])/);
+  const start = sentences.findIndex((sentence) => COMPLETE_REQUEST.test(sentence));
+  const isBackground =
+    start >= 2 && !sentences.slice(0, start).some((sentence) => BINDING_BACKGROUND.test(sentence));
+  return isBackground ? sentences.slice(start).join(' ') : text;
+}
+
 /** Starts to read `text`, without its hints, its advice and the remarks that fit any request. */
-export function createRequest(text: string): RequestText {
+export function createRequest(wholeText: string): RequestText {
+  const text = removeBackground(wholeText);
   if (OTHER_QUESTION.test(text))
     throw new MathError('unsupported', 'A keyword of the text is not its question');
   const sentences = resolveAsides(text.replace(/(?<=[a-z]'+) (?=\()/gi, '')).split(SENTENCE_BREAK);

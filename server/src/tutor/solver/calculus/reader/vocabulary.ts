@@ -19,7 +19,7 @@ const FILLER = createInstruction(
    involving, containing,
    identity, identities, implicit, implicitly, piecewise, piecewise-defined, parametric, parametrically,
    in slope-intercept form, in cartesian coordinates, in exact form, in this section, of this section, from this section,
-   inspection, or integral, together, associated, following, make, first make, consider using, exists,
+   inspection, obeys, obey, or integral, together, associated, following, make, first make, consider using, exists,
    function defined by, each of, to each of, whatever, you, like, choose, know, have, learned, necessary,
    función, funciones, para, sea, dada, dado, donde, cuando, en, curva, gráfica, punto, recta, aplica, mediante, por,
    regla, reglas, si existe, definida, indicado, indicada, sabiendo que, tal que,
@@ -65,7 +65,8 @@ const TOOL =
 /** The openings of sentences that advise on the work and ask for no other result. */
 const ADVICE_OPENINGS = [
   'hints?|note|recall|remember|be careful|be sure|make sure|caution|warning',
-  "(?:do not|don't) (?:forget|simplify|use|worry|bother)",
+  "(?:do not|don't) (?:forget|simplify|use|worry|bother|include)",
+  'your (?:final )?answer (?:may|should|must) not|explain(?: your (?:answer|reasoning))?(?=\\.?$)',
   "you (?:may|can|might|will|should|do not|don't|need not)|there is no need",
   'some (?:of these )?(?:[a-z]+ )?(?:may|can|will)|not all|not every|each of these|most (?:are|of)|these [a-z]+ (?:may|can|will)',
   '(?:then |and |also )?(?:check|verify|confirm|support|justify|label|illustrate|compare) (?:your|the|each|all|this|by|with)',
@@ -82,6 +83,8 @@ const ADVICE_OPENINGS = [
 ];
 export const ADVICE = new RegExp(`^(?:${ADVICE_OPENINGS.join('|')})(?![a-z])`, 'i');
 
+const CONSTANTS = String.raw`(?:[a-zα-ω](?:_\w)?(?:,| and|, and)? )+(?:is an?|are) (?:(?:positive|real|non-?zero|fixed) )*(?:constants?|numbers?)`;
+
 /** Clauses that any calculus request may carry. */
 export const COMMON_REMARK = compileClause(
   '(?:part [12] of the |(?:first|second) )?fundamental theorem(?: of calculus)?(?:,? part (?:[12]|ii?))?',
@@ -89,7 +92,8 @@ export const COMMON_REMARK = compileClause(
   '(?:in terms of|as a function of) (?:the variable )?[a-zθ](?: and [a-zθ])?(?![(=]| =)',
   `(?:then )?use ${TOOL} to graph [fgh]'?\\(x\\)`,
   'to develop an understanding of|challenge your understanding of limits but can be evaluated using the knowledge gained',
-  '(?:where |with )?(?:[a-z](?:,| and|, and)? )+(?:is an?|are) (?:(?:positive|real|non-?zero|fixed) )*(?:constants?|numbers?)',
+  String.raw`\((?:where )?${CONSTANTS}\)|(?:where |with )?${CONSTANTS}`,
+  String.raw`for all [a-zθ](?! ?[<>≤≥≠∈])|unless (?:(?:indicated|stated) otherwise|otherwise (?:indicated|stated))|with justification`,
   '(?:by |using )?(?:any|whatever|the simplest) (?:method|means|technique)s?',
   '(?:but )?(?:do not|without) simplify(?:ing)?',
 );
@@ -115,3 +119,11 @@ export const SIGNIFICANT_WORD = compileClause(
   'left|right|above|below|between|axis|quadrant|positive|negative|degrees?|base|integer|floor|complex|functions? of|wrong|error|mistake|false|true',
   '(?:anti)?deriv[a-z]*|differenti[a-z]*|integra[a-z]*|limits?|tangents?|normals?|areas?|average',
 );
+
+/** A sentence that holds a whole request with its math. */
+export const COMPLETE_REQUEST =
+  /^(?:evaluate|calculate|compute|differentiate|integrate|find the (?:(?:anti)?derivative|function))\b.*(?:[=∫]|lim_)/i;
+
+/** What keeps the sentences before a complete request from being mere background. */
+export const BINDING_BACKGROUND =
+  /[=∫^]|\b(?:assum|suppos|let\b|denot|means?\b|degrees|base\b|approximat|estimat|numeric|round|riemann|trapezoid|simpson|midpoint|series|set up|not evaluate)/i;
