@@ -6,7 +6,7 @@ const readHeadingPhrases = createPhraseReader([
   ...OPERATION_INSTRUCTIONS,
   createInstruction(
     `indicated, operation, operations, as directed, make, conversion, conversions, quantity, numbers,
-     number, unknown, missing, quantities`,
+     number, unknown, missing, quantities, reduce all fractions to lowest terms`,
   ),
 ]);
 /** The line that a workbook leaves for the answer, as in "807: ____". */

@@ -13,6 +13,7 @@ import { NUMBER_NAME_METHODS } from './number-names';
 import { PATTERN_METHOD } from './patterns';
 import { getPlaceName } from './place-value';
 import { PLACE_VALUE_METHODS } from './place-value-methods';
+import { RELATED_FACT_METHOD } from './related-fact';
 import { REMAINDER_METHOD } from './remainders';
 import { ROUND_TO_MULTIPLE_METHOD } from './round-to-multiple';
 import { ROUND_LINE_METHOD, roundByText, roundToEachPlace } from './rounding';
@@ -33,6 +34,7 @@ export const ELEMENTARY_AREA: Area = {
     ROUND_TO_MULTIPLE_METHOD,
     PATTERN_METHOD,
     REMAINDER_METHOD,
+    RELATED_FACT_METHOD,
     NEIGHBOUR_METHOD,
     ...COMPARISON_METHODS,
     ...PLACE_VALUE_METHODS,

@@ -51,7 +51,7 @@ const LEAST = createInstruction(
   'less, least, smaller, smallest, menor, más pequeño, 小, 更小, 最小, छोटी, छोटा, सबसे छोटी',
 );
 const TRUE_OR_FALSE = createInstruction(
-  'true or false, true, is it true that, whether, state, indicate, decide, statement, statements, verdadero o falso, 判断, 判断对错, 对吗, 对不对, सही या गलत, सत्य या असत्य',
+  'true or false, true, is it true that, whether, state, indicate, decide, statement, statements, comparison, comparisons, inequality, decide if, is, are, verdadero o falso, 判断, 判断对错, 对吗, 对不对, सही या गलत, सत्य या असत्य',
 );
 
 const readComparisonPhrases = createPhraseReader([
@@ -66,6 +66,8 @@ const readComparisonPhrases = createPhraseReader([
 /** "using <, > or =" */
 const SYMBOL_LIST =
   /< or the symbol >|\(?["“]?[<>=]["”]?(?:[,;]? ?(?:or |o |或|या )?["“]?[<>=]["”]?){1,2}\)?/;
+const RELATION_QUESTION =
+  /^(?:decide |determine )?(?:if|whether) [a-z1 ]+ is (?:(?:(?:greater|less) than|equal to),? (?:or )?){3}[a-z ]+/i;
 const BLANK = / ?[_○◯] ?| \? /;
 
 function compareExpressions(
@@ -85,6 +87,7 @@ function compareNumbers(problem: Problem): MethodResult | null {
   const reading = readComparisonPhrases(
     problem.text
       .replace(SYMBOL_LIST, ' ')
+      .replace(RELATION_QUESTION, 'compare')
       .replace(/_ ?[({]_+[)}]/, '_')
       .replace(/(?:in place of|replace) (?:the|each) _/i, ''),
   );
@@ -132,8 +135,13 @@ function sortNumerals(
 
 /** The comma of "root(8, 3)" does not end an item. */
 function splitExpressions(text: string): string[] {
+  const isSpaceSeparated = !/[,;]| and |\d \d+\/|[-+*×÷^] | [+*×÷^]/.test(text);
+  if (isSpaceSeparated) return text.split(/ +/);
   return /[a-z]\(/.test(text) ? text.split(/ ?[,;](?![^()]*\)) ?| and /) : splitList(text);
 }
+
+const ANSWER_EXAMPLE = /for example, your answer might look like [-\d <>]+\./i;
+const ORDER_SYMBOL = /^use the [<>] symbol to /i;
 
 const ORDER_METHOD = createPhraseMethod(
   { required: [ASCENDING, DESCENDING], optional: [ORDER, NUMBER_WORDS] },
@@ -235,6 +243,10 @@ const TRUE_STATEMENT_METHOD = createTemplateMethod(
 export const COMPARISON_METHODS: TextMethod[] = [
   TRUE_STATEMENT_METHOD,
   compareNumbers,
-  ORDER_METHOD,
+  (problem) =>
+    ORDER_METHOD({
+      ...problem,
+      text: problem.text.replace(ORDER_SYMBOL, '').replace(ANSWER_EXAMPLE, ''),
+    }),
   EXTREME_METHOD,
 ];

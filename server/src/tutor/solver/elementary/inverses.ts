@@ -74,14 +74,18 @@ export const INVERSE_METHOD = createPhraseMethod(
     required: [OPPOSITE, RECIPROCAL],
     optional: [
       createInstruction(
-        'number, numbers, for, fraction, fractions, integer, integers, mixed number, real number, state, name, each of, número, 的',
+        'indicated inverse, number, numbers, for, fraction, fractions, integer, integers, mixed number, real number, state, name, each of, número, 的',
       ),
     ],
   },
   (reading, problem) => {
     // "The opposite of the opposite of 5" repeats a phrase.
     const isNested =
-      (problem.text.match(/opposite|inverse|reciproc|opuesto|数的/gi) ?? []).length > 1;
+      (
+        problem.text
+          .replace('indicated inverse', '')
+          .match(/opposite|inverse|reciproc|opuesto|数的/gi) ?? []
+      ).length > 1;
     if (isNested) return null;
     const derivation = new Derivation(problem.learner);
     const numeral = evaluateSide(derivation, parseCapture(reading.remainder));

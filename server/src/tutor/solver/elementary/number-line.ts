@@ -11,11 +11,12 @@ import { createPointDiagram } from './comparison';
 const MAX_LISTED_COUNT = 30;
 
 const ON_LINE = '(?:on (?:the|a) number line)';
+const FORMULA_REMARK = String.raw`formula d\s?=\s?\|[ab]\s?-\s?[ab]\| gives the distance between any 2 points ${ON_LINE}`;
 const PAIR = '(?:(?:the|each|given|pair|of|numbers|integers|points|following) )*';
 
 const DISTANCE_METHOD = createTemplateMethod(
   [
-    `(?:${ON_LINE} (?:find |what is )?(?:the )?)?(?:distance|how many units (?:are there|apart are))(?: between| from)? ${PAIR}(?:${ON_LINE}[.?]? )?(?:\\?\\s)?{first} (?:and|to) {second}(?: ${ON_LINE})?`,
+    `(?:(?:${FORMULA_REMARK} |${ON_LINE} )(?:find |determine |what is )?(?:the )?)?(?:distance|how many units (?:are there|apart are))(?: between| from)? ${PAIR}(?:${ON_LINE}[.?]? )?(?:\\?\\s)?{first} (?:and|to) {second}(?: ${ON_LINE})?`,
     `(?:${ON_LINE} )?how many units are there between (?:the|each) (?:given )?pair of numbers\\?? {first} and {second}`,
     'distancia entre {first} y {second}(?: en la recta(?: numerica)?)?',
     '数轴上{first}[和与到]{second}(?:之间)?的距离',

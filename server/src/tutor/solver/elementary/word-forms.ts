@@ -70,7 +70,7 @@ function evaluateOperation(
 const OPERATION_KEYWORD =
   /\b(?:of|add|sums?|additions?|subtract|take|multiply|divided?|than|by|to|from|between|twice|halve|double|triple)\b/i;
 const TRANSLATION_REQUEST =
-  /^translate [a-z ]*?and (?:then )?simplify(?: it)?(?: if possible)?[.:, ]*/i;
+  /^translate [a-z ]*?and (?:then )?simplify(?: it)?(?: if possible)?[.:, ]*(?:find )?/i;
 const QUESTION =
   /^(?:what|which) number is (?!(?:exactly )?(?:half|mid)way)|,? is what(?: number)?$/i;
 

@@ -43,7 +43,7 @@ const BY_LISTING = createInstruction(
   'listing multiples, listing factors, listing, multiples method, 列举法',
 );
 const BY_PRIMES = createInstruction(
-  'prime factors, prime factorization, prime factorisation, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
+  'prime factors, prime factorization of each number, prime factorization, prime factorisation, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
 );
 const LIST_WORDS = createInstruction(
   `numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的,

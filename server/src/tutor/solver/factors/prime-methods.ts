@@ -29,7 +29,7 @@ const MAX_MULTIPLE_COUNT = 30;
 
 const NUMBER_WORDS = createInstruction(
   `number, numbers, a, all, list, name, número, todos, todas, escribe, 的, 所有, 全部, 写出, 有哪些, 把, सभी, संख्या,
-   whole number, whole numbers, natural number, natural numbers, positive, each of, in, specify, complete set, both`,
+   whole number, whole numbers, natural number, natural numbers, positive, each of, in, integer, integers, specify, complete set, both`,
 );
 const PRIME_FACTORIZATION = createInstruction(
   `prime factorization, prime factorisation, prime factorize, prime factorise, prime decomposition,
@@ -41,7 +41,7 @@ const PRIME_FACTORIZATION = createInstruction(
    अभाज्य गुणनखंड, अभाज्य गुणनखण्ड`,
 );
 const FACTORIZATION_WORDS = createInstruction(
-  'method, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, a factor tree, completely, if the number is prime, write "prime, write prime',
+  'method, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, a factor tree, composite number, composite numbers, completely, if the number is prime, write "prime, write prime',
 );
 const FACTORS = createInstruction(
   'factors, divisors, factor pairs, divisores, factores, 因数, 约数, गुणनखंड, गुणनखण्ड',

@@ -6,6 +6,7 @@ import { solveMissingAngle } from './angles';
 import { POLYGON_ANGLE_METHODS } from './polygon-angles';
 import { solveMeasures } from './solve-measures';
 import { RIGHT_TRIANGLE_TEST_METHOD } from './test-right-triangle';
+import { measureFromVertices } from './vertices';
 
 export function createPracticeGenerator(
   name: keyof typeof GEOMETRY_PRACTICE,
@@ -38,6 +39,7 @@ export const GEOMETRY_AREA: Area = {
     solveMissingAngle,
     ...POLYGON_ANGLE_METHODS,
     RIGHT_TRIANGLE_TEST_METHOD,
+    measureFromVertices,
   ],
   generators: {
     perimeter: createPracticeGenerator('perimeter', pickSides),

@@ -66,7 +66,7 @@ export const MEASURE_PHRASES: Record<Measure, string> = {
 /** Words for things with a shape, for the method, and for which side is meant when only one is left. */
 export const IGNORED_MEASURE_PHRASES = `shape, shaped, in the shape of, properties, property, formula, geometry, other,
   third, missing, unknown, remaining, equal, in terms of pi, in terms of π, exact, heron's formula, heron’s formula, intercepted, subtended, subtends, along,
-  information, measurements, shapes, figure, given, triangles, rectangles, circles, trapezoids,
+  if, then, given that, information, measurements, shapes, figure, given, triangles, rectangles, circles, trapezoids,
   triangle properties, rectangle properties, garden, field, room, floor, window, rug, carpet, table, tabletop, pool, mirror, sign,
   flag, park, lot, plot, poster, picture, tile, sail, door, painting, patio, pond, plate, pizza, clock, suitcase, crate,
   drum, van, dish, lid, grill, road, tent, beach, fire pit, exactly like, assume, ’s, 's, can, tank, silo, playground, lawn, otro, tercer, jardín, terreno, mesa, 花坛, 操场, 一块, मैदान, बगीचे, तीसरी, दूसरी`;

@@ -5,6 +5,7 @@ import { tryParseExpression } from '../../math/parse';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
+import { parseCapture } from '../core/template';
 import { assertSupported } from '../equations/strategy';
 import { findQuantities, type Quantity, type QuantityMatch } from '../units/quantity';
 import { readUnitAt } from '../units/read-unit';
@@ -44,10 +45,18 @@ const PI_REQUEST = new RegExp(
 );
 /** These may lack a face, so their surface area is not that of the solid. */
 const OPEN_CONTAINER = /pool|pond|tank|room|silo|tent|dish/i;
+/** These are rectangular when they measure "12 ft by 18 ft". */
+const RECTANGULAR_THING =
+  /\b(?:room|floor|garden|field|lot|plot|patio|lawn|rug|carpet|table|poster|picture|painting|window|door|tile|suitcase|crate)\b/i;
 const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 of (?=the|its)/gi;
 const GENERIC_UNIT = /(?<=#) (?:square |cubic )?units?\b/g;
 const APPROXIMATION = /\b(?:approximate(?:ly)?|aproxima(?:d[oa])?)\b|近似|लगभग/i;
 const FRACTION_REMARK = /if measurements are given in fractions, leave answers in fraction form/i;
+const FORMULA_HINT = /\([AVPC] ?= ?(?:\(\d\/\d\)|\d)?(?:[bhlwrsdπ+ ]|\^\d|2)+\)/;
+const EQUAL_LEGS =
+  /(?:2 )?(?:legs of a right triangle both|equal legs of an isosceles right triangle) measure (\S+ [a-z]+)/i;
+const HYPHENATED_DIMENSIONS = /([\d.]+)-by-([\d.]+)-([a-z]+)/;
+const RADICAL = /(?<![\w./^)])\d*(?:sqrt\(\d+\)|√\d+)(?![\d./^(])/g;
 const RADIANS = String.raw`\(?\d*\.?\d* ?π(?:/\d+)?\)?(?:/\d+)?\.?(?: rad(?:ians?|ianes)?\b)?|[\d./]+ rad(?:ians?|ianes)?\b`;
 const CENTRAL_ANGLE = new RegExp(
   String.raw`(?:(?:central )?angle|angulo(?: central)?|圆心角|(?:केंद्रीय )?कोण|θ)(?: θ)? ?(?:of|is|measures|measuring|de|=|[为是])? ?(?:(?<degrees>[\d.]+) ?(?:°|degrees|grados|度)|(?<radians>${RADIANS}))`,
@@ -119,6 +128,23 @@ function includePi(quantity: QuantityMatch, text: string): QuantityMatch {
   return { ...quantity, node: createProduct([quantity.node, createConstant('pi')]), unit, end };
 }
 
+/** Finds the quantities of `text`, with π or a square root included. */
+function findLengths(text: string): QuantityMatch[] {
+  const radicals = [...text.matchAll(RADICAL)].map(({ 0: radical, index: start }) => {
+    const node = parseCapture(radical);
+    const radicalEnd = start + radical.length;
+    const { unit, end } = readUnitAt(text, radicalEnd + 1) ?? { unit: [], end: radicalEnd };
+    return { value: new Fraction(evaluateNumeric(node)), node, unit, start, end };
+  });
+  return findQuantities(text)
+    .filter(
+      ({ start }) => !radicals.some((radical) => radical.start <= start && start < radical.end),
+    )
+    .map((quantity) => includePi(quantity, text))
+    .concat(radicals)
+    .sort((first, second) => first.start - second.start);
+}
+
 function getShapeNames(tags: Tag[], text: string, isInDegrees: boolean): ShapeName[] {
   const names = [...new Set(tags.filter((tag): tag is Tag & ShapeName => tag in SHAPE_PHRASES))];
   if (tags.includes('sectorInDegrees') || tags.includes('arcLength')) {
@@ -143,6 +169,9 @@ function getShapeNames(tags: Tag[], text: string, isInDegrees: boolean): ShapeNa
   if (tags.includes('surfaceArea') && OPEN_CONTAINER.test(text)) return [];
   if (name === 'rectangle' && text.includes('rectangular')) return ['rectangle', 'cuboid'];
   if (name) return [name];
+  const dimensionCount = /#\.?(?: by #\.?)+/.exec(text)?.[0].split('by').length;
+  if (dimensionCount && RECTANGULAR_THING.test(text))
+    return [dimensionCount === 2 ? 'rectangle' : 'cuboid'];
   return tags.includes('circumference') ? ['circle'] : [];
 }
 
@@ -151,13 +180,20 @@ export function readMeasureRequest(sourceText: string): MeasureRequest | null {
   const { remainder, decimalPlaces } = extractRoundingRequest(foldAccents(sourceText));
   const piRequest = PI_REQUEST.exec(remainder);
   const angle = extractAngle(
-    remainder.replace(FRACTION_REMARK, '').replace(APPROXIMATION, '').replace(PI_REQUEST, ' '),
+    remainder
+      .replace(FRACTION_REMARK, '')
+      .replace(FORMULA_HINT, '')
+      .replace(EQUAL_LEGS, 'right triangle with legs $1 and $1')
+      .replace(HYPHENATED_DIMENSIONS, '$1 $3 by $2 $3')
+      .replace(APPROXIMATION, '')
+      .replace(PI_REQUEST, ' '),
   );
   const text = nameLetteredSides(angle.text)
     .replace(SIDE_COUNT, '')
-    .replace(/\bb_?[12] ?=/g, 'base');
+    .replace(/\bb_?[12] ?=/g, 'base')
+    .replace(/\b([bdhlrsw])=/g, '$1 = ');
   if (text.includes('#')) return null;
-  const quantities = findQuantities(text).map((quantity) => includePi(quantity, text));
+  const quantities = findLengths(text);
   const marked = quantities.reduceRight(
     (result, { start, end }) => `${result.slice(0, start)}#${result.slice(end)}`,
     text,

@@ -38,6 +38,13 @@ export function putNamesFirst(text: string): string {
       /(?:with (?:an? |the following )?)(?:radius|radii)(?: of)? ?: (?:r ?= ?)?(?=#)/,
       'radius ',
     )
+    .replace(
+      /(legs|sides?|edges?) of (an? (?:right |equilateral )?(?:triangle|square|cube)) (?:measures?|is|are) (?=#)/,
+      '$2 with $1 ',
+    )
+    .replace(/(?<=dimensions )(?:of )?(#\.?) by (?=#)/, '$1 ')
+    .replace(/^given the (?:base and height|length and width|radius|radius and height) of /, '')
+    .replace(/(?<=(?:radius|diameter) )of the base (?=of)/, '')
     .replace(/pyramid (?:with|has) a square base (?:of |with )?/, 'square pyramid with ')
     .replace(/(?:triangular|hexagonal|pentagonal) (?=prism|pyramid)/, '')
     .replace(/(?<=prism.*base area.*)length(?= (?:of |is )?#)/, 'height')

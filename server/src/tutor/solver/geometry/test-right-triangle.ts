@@ -22,11 +22,12 @@ export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
   [
     `${WHETHER} (?:a|the) triangle with (?:sides|side lengths)(?: of)?(?: lengths?)? ${SIDES} (?:is )?a right(?:-angled)? triangle`,
     `(?:do|can|whether|if) (?:the )?(?:sides |side lengths |lengths )?${SIDES} (?:can )?(?:form|make|be the sides of) a right(?:-angled)? triangle`,
+    String.raw`${WHETHER}(?: or not)? the (?:given )?triangle with legs a and b and hypotenuse c is a right triangle(?: or not)? a\s?=\s?{a} b\s?=\s?{b} (?:and )?c\s?=\s?{c}`,
     `es rectangulo (?:un|el) triangulo de lados ${SIDES}`,
     `(?:三边|边长)(?:分别)?为${SIDES}的三角形是直角三角形吗`,
     `क्या ${SIDES} भुजाओं वाला त्रिभुज समकोण(?: त्रिभुज)? है`,
   ],
-  ({ sides: text = '' }, { learner }) => {
+  ({ a, b, c, sides: text = [a, b, c].join(', ') }, { learner }) => {
     const units = text.match(/\b(?:[cm]?m|in|ft)\b/g) ?? [];
     const sides = splitList(text.replace(/ ?\b(?:[cm]?m|in|ft)\b\.?/g, '')).map(parseCapture);
     const squares = sides
@@ -38,6 +39,9 @@ export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
       .sort((first, second) => first.value.compare(second.value));
     const [short, middle, long, extra] = squares;
     if (!short?.value.gt(0) || !middle || !long || extra || new Set(units).size > 1) return null;
+
+    // A named hypotenuse must be the longest side.
+    if (c && long.square.kind === 'power' && long.square.base !== sides[2]) return null;
 
     const derivation = new Derivation(learner);
     const sum = short.value.add(middle.value);

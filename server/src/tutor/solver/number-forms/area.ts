@@ -2,7 +2,11 @@ import type { Area } from '../core/method';
 import { FRACTION_CLASSIFICATION_METHODS } from './classify-fraction';
 import { NUMBER_FORM_METHOD } from './convert-form';
 import { EQUIVALENT_FRACTION_METHODS } from './equivalent-fractions';
-import { DECIMAL_ARITHMETIC_METHOD, UNREDUCED_FRACTION_METHOD } from './named-conversions';
+import {
+  DECIMAL_ARITHMETIC_METHOD,
+  ROOT_APPROXIMATION_METHOD,
+  UNREDUCED_FRACTION_METHOD,
+} from './named-conversions';
 import { classifyNumbers } from './number-sets';
 import { evaluateRepeatingOperands, REPEATING_DECIMAL_METHOD } from './repeating-decimal';
 import { rewriteStatedNumber, SCIENTIFIC_NOTATION_METHOD } from './scientific-notation';
@@ -24,6 +28,7 @@ export const NUMBER_FORMS_AREA: Area = {
     classifyNumbers,
     convertToSeveralForms,
     PERCENT_BLANK_METHOD,
+    ROOT_APPROXIMATION_METHOD,
   ],
   generators: {
     'converting-numbers'(random, { language }) {

@@ -71,6 +71,11 @@ export const TO_PERCENT = createInstruction(
 const PLACE_COUNTS = ['one', 'two', 'three', 'four', 'five', 'six'].map((count) =>
   createInstruction(`to a ${count}-place decimal`),
 );
+const ROUND_UNLESS_TERMINATING = createInstruction(
+  'if the decimal terminates, give its exact value, otherwise round to at least three significant digits',
+);
+/** Enough for three significant digits from 0.001 on. */
+const FALLBACK_PLACE_COUNT = 5;
 const PERCENT_PRECISION = createInstruction('of a percent');
 
 const UNENDING_DECIMAL = /\.\d+(?:\.{3}|…)/;
@@ -169,6 +174,7 @@ export const NUMBER_FORM_METHOD: LineMethod = {
     LOWEST_TERMS,
     BY_IMPROPER_FRACTIONS,
     PERCENT_PRECISION,
+    ROUND_UNLESS_TERMINATING,
     ...PLACE_COUNTS,
     ...OPERATION_INSTRUCTIONS,
     ...[...WRITERS, ...SOURCE_NOUNS].map(([instruction]) => instruction),
@@ -176,7 +182,13 @@ export const NUMBER_FORM_METHOD: LineMethod = {
   solveLine(lineProblem) {
     const placeCount =
       PLACE_COUNTS.findIndex((instruction) => lineProblem.hasInstruction(instruction)) + 1;
-    const problem = { ...lineProblem, decimalPlaces: placeCount || lineProblem.decimalPlaces };
+    const fallbackPlaces = lineProblem.hasInstruction(ROUND_UNLESS_TERMINATING)
+      ? FALLBACK_PLACE_COUNT
+      : null;
+    const problem = {
+      ...lineProblem,
+      decimalPlaces: placeCount || (lineProblem.decimalPlaces ?? fallbackPlaces),
+    };
     const { line } = problem;
     if (isStatement(line)) return null;
     const [target, ...otherTargets] = getTargets(problem, line);

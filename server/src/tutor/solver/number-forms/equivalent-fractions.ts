@@ -120,6 +120,7 @@ export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
       `${REWRITE} {list}${AS_EQUIVALENT} ${WITH} (?:${LCD}|${DENOMINATOR})`,
       `${REWRITE}${AS_EQUIVALENT} ${WITH} ${DENOMINATOR}[.:] {list}`,
       `(?:write )?a fraction ${EQUIVALENT_TO} {list} ${WITH} ${DENOMINATOR}`,
+      `(?:write )?(?:an |the )?equivalent fraction (?:to|for|of) {list} ${WITH} ${DENOMINATOR}`,
       `(?:write )?a fraction ${WITH} ${DENOMINATOR} ${EQUIVALENT_TO} {list}`,
       '(?:una )?fraccion equivalente a {list} con denominador {denominator}',
       'reduce a (?:minimo )?comun denominador {list}',

@@ -1,15 +1,18 @@
 import { FRACTION_TEXT } from '../../locales/arithmetic/fractions';
 import { getExactValue } from '../../math/exact-value';
-import { isStatement } from '../../math/tree';
+import { containsVariable, isStatement } from '../../math/tree';
 import { createDecimalToFractionSteps } from '../arithmetic/fractions';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { copySign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { LineMethod } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
+import { roundLine } from '../core/round-line';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { CONVERT, TO_FRACTION, TO_MIXED_NUMBER } from './convert-form';
 import { convertFractionToDecimal } from './form-steps';
 
@@ -70,3 +73,21 @@ export const DECIMAL_ARITHMETIC_METHOD: LineMethod = {
     return { derivation, topicIds: ['decimals'] };
   },
 };
+
+const APPROXIMATION_PLACE_COUNT = 5;
+
+/** Approximates an irrational root when the request names no precision. */
+export const ROOT_APPROXIMATION_METHOD = createTemplateMethod(
+  [
+    String.raw`(?:use a calculator to )?approximate (?:with|as) a decimal {value}(?:\s?≈\s?[_?])?`,
+    '(?:approximate|write|express) {value} (?:with|as) a decimal',
+  ],
+  ({ value }, { learner, decimalPlaces }) => {
+    const line = parseCapture(value);
+    if (line.kind !== 'root' || containsVariable(line) || getExactValue(line)) return null;
+    const derivation = new Derivation(learner, line);
+    roundLine(derivation, decimalPlaces ?? APPROXIMATION_PLACE_COUNT);
+    const answer = { ...createLineAnswer(derivation.line, learner.language), isRounded: true };
+    return { derivation, topicIds: ['roots'], answer };
+  },
+);

@@ -1,7 +1,14 @@
 import Fraction from 'fraction.js';
+import { FRACTION_TEXT } from '../../locales/arithmetic/fractions';
 import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
-import { createEquation, createProduct, createRational, createVariable } from '../../math/builders';
-import { formatDecimal } from '../../math/rational';
+import {
+  createEquation,
+  createMixedNumber,
+  createProduct,
+  createRational,
+  createVariable,
+} from '../../math/builders';
+import { formatDecimal, isInteger } from '../../math/rational';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -12,7 +19,7 @@ import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
 import { requireValue } from '../equations/strategy';
 import { isolateTerm } from '../linear/isolate-term';
-import { CONVERT, NUMBER_FORM_METHOD, TO_FRACTION } from './convert-form';
+import { CONVERT, NUMBER_FORM_METHOD, TO_FRACTION, TO_MIXED_NUMBER } from './convert-form';
 
 const MAX_DIGIT_COUNT = 12;
 
@@ -92,20 +99,40 @@ function addRepeatingSteps(
   return new Fraction(constant, coefficient);
 }
 
+/** In "0.\overline{48} = 0.4848..." the right side only explains the bar. */
+const WRITTEN_OUT_CYCLE = /(?<=\}) ?= ?[\d.]+(?:\.{3}|…)$/;
+
 export const REPEATING_DECIMAL_METHOD = createPhraseMethod(
   {
-    required: [TO_FRACTION, createInstruction('fracción generatriz')],
+    required: [TO_FRACTION, TO_MIXED_NUMBER, createInstruction('fracción generatriz')],
     optional: [
       CONVERT,
       LOWEST_TERMS,
       createInstruction('decimal, repeating decimal, recurring decimal, 循环小数'),
     ],
   },
-  ({ remainder }, { learner }) => {
-    const repeating = readRepeatingDecimal(remainder);
+  ({ remainder, hasInstruction }, { learner }) => {
+    const repeating = readRepeatingDecimal(remainder.replace(WRITTEN_OUT_CYCLE, ''));
     if (!repeating) return null;
     const derivation = new Derivation(learner);
-    const value = createRational(addRepeatingSteps(derivation, repeating));
+    const fraction = addRepeatingSteps(derivation, repeating);
+    let value = createRational(fraction);
+    if (hasInstruction(TO_MIXED_NUMBER) && fraction.gt(1) && !isInteger(fraction)) {
+      value = createMixedNumber(fraction);
+      const { n: numerator, d: denominator } = fraction;
+      derivation.addStep({
+        claim: createEquation(createRational(fraction), value),
+        changedNodes: [value],
+        text: FRACTION_TEXT.writeMixedNumber,
+        parameters: {
+          numerator,
+          denominator,
+          whole: numerator / denominator,
+          remainder: numerator % denominator,
+          result: value,
+        },
+      });
+    }
     return {
       derivation,
       topicIds: ['converting-numbers'],

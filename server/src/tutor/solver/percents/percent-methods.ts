@@ -54,6 +54,7 @@ const PART_OF_QUANTITY_METHOD = createTemplateMethod(
 const PERCENT_METHOD = createTemplateMethod(
   [
     `{part} ${IS} ${WHAT_PERCENT} of {whole}`,
+    '(?:answer )?with a percent(?:age)? {part} is [_?] of {whole}',
     `${WHAT_PERCENT} of {whole} ${IS} {part}`,
     `${WHAT_PERCENT} is {part} (?:out )?of {whole}`,
     '(?:write |express )?{part} out of {whole} (?:as a|is what|in) percent(?:age)?',

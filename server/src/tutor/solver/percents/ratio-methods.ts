@@ -30,6 +30,8 @@ const RATIO = createInstruction(
   'ratio, ratios, razón, 比, 化简比, 最简整数比, 化成最简整数比, अनुपात',
 );
 const RATE = createInstruction('rate, rates, or rate, tasa');
+const REDUCED_FORM = createInstruction('in reduced form');
+const BRACKETED_RATE = /^\(\(([^()]+)\)\/\(([^()]+)\)\)$/;
 const readRatioPhrases = createPhraseReader([RATIO, RATE, LOWEST_TERMS, TO_FRACTION]);
 
 function parseRatio(text = ''): Numeral[] {
@@ -106,11 +108,11 @@ const QUANTITY_RATIO_METHOD = createPhraseMethod(
 
 /** The nouns of "140 miles in 6 hours" stay in the fraction, unless they are the same. */
 const RATE_AS_FRACTION_METHOD = createPhraseMethod(
-  { required: [TO_FRACTION], optional: [RATIO, RATE, LOWEST_TERMS] },
+  { required: [TO_FRACTION, REDUCED_FORM], optional: [RATIO, RATE, LOWEST_TERMS] },
   (reading, { learner }) => {
     const terms =
       reading.hasInstruction(RATE) || reading.hasInstruction(RATIO)
-        ? readRate(reading.remainder)
+        ? readRate(reading.remainder.replace(BRACKETED_RATE, '$1/$2').replace(/ ?: ?/, ' to '))
         : null;
     if (!terms || terms.some(({ number }) => number.value.lte(0))) return null;
     const [top, bottom] = terms;

@@ -69,7 +69,7 @@ const STATISTIC_PHRASES: [Statistic, Instruction][] = [
 const SAMPLE = createInstruction('sample, muestra, muestral, 样本, प्रतिदर्श');
 const POPULATION = createInstruction('population, población, poblacional, 总体, समष्टि');
 const DATA_WORDS = createInstruction(
-  `identify, for, from, data, data set, data sets, dataset, set, sets, collection, their, a, list, numbers, number, observations, measurements, quiz, test, exam,
+  `identify, for, from, in, each of, data, data set, data sets, dataset, set, sets, collection, their, a, list, numbers, number, observations, measurements, quiz, test, exam,
    score, scores, marks, grade, grades, age, ages, height, heights, weight, weights, temperature, temperatures, price,
    prices, time, times, length, lengths, salary, salaries, points, amount, cost, are, y, para, datos, conjunto, estos,
    números, valores, notas, edades, calificaciones, 数据, 1组数据, 一组数据, 这组数据, 的, 和, 与, आँकड़ों, आंकड़ों, संख्याओं, इन, तथा`,

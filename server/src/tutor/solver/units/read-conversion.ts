@@ -23,9 +23,12 @@ const SUBJECT = String.raw`(?:it|he|she|they|(?:the|this|that|his|her) \w+)`;
 /** A sentence that only states one measurement. */
 const STATEMENT = String.raw`[^§]*§(?: [a-z]+){0,9}\.+ `;
 const HEADING = new RegExp(
-  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|convert(?=[.:])|fill in the blanks?|add|subtract|单位换算|填空)[.:, ]*)+`,
+  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following(?! temp)|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|convert(?=[.:])|fill in the blanks?|add|subtract|单位换算|填空)[.:, ]*)+`,
   'i',
 );
+/** The conversion states its formula itself. */
+const TEMPERATURE_FORMULA =
+  / (?:given|using)(?: the formula)? (?:C ?= ?\(?5\/9\)? ?\(F ?- ?32\)|F ?= ?\(?9\/5\)? ?C ?\+ ?32)(?:, where [CF] represents degrees [a-z]+)?/i;
 /** In "1 cup of milk contains 8 g of protein" the first amount only names the portion. */
 const PORTION = /^1 [a-z]+ of [a-z]+ (?=contains .*\. convert this )/i;
 /** In a story these words may change the amount. */
@@ -90,7 +93,7 @@ function matchDimensions(terms: ConversionRequest['terms'], target: Unit): Conve
 }
 
 function readPlainConversion(problemText: string): Conversion | null {
-  const text = removeHeading(problemText)
+  const text = removeHeading(problemText.replace(TEMPERATURE_FORMULA, ''))
     .replace(HEADING, '')
     .replace(PORTION, '')
     .replace(/(?<=[.:] .*\d ?[a-z]+) _$/i, '')

@@ -89,3 +89,18 @@ test.each([
 ])('does not take its numbers for the answer: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test('orders fractions that only spaces separate', () => {
+  const text = String.raw`Order from greatest to least: $\frac{1}{3}\quad\frac{5}{4}\quad\frac{1}{2}$`;
+  expect(getAnswerValues(text)).toEqual(['5/4', '1/2', '1/3']);
+});
+
+test('calculates beside a given related fact', () => {
+  const text = 'Given that 12 × 35 = 420. Use this fact to calculate 1.2 × 0.35';
+  expect(getAnswerValues(text)).toEqual(['0.42']);
+});
+
+test('refuses a given related fact that is false', () => {
+  const text = 'Given that 12 × 35 = 400. Use this fact to calculate 1.2 × 0.35';
+  expect(getSolveResult(text).status).not.toBe('solved');
+});

@@ -47,3 +47,18 @@ test.each([
 ])('does not guess at: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  [
+    'If the two legs of a right triangle measure 5 units and 12 units, then find the length of the hypotenuse',
+    '13',
+  ],
+  ['Find the diagonal of a rectangle with dimensions √7 meters by 3 meters', '4'],
+  ['Calculate the area of a 5-by-7-inch picture', '35'],
+  [
+    'Given the base and height of a triangle, calculate the area. (A=(1/2)bh) b=6 feet and h=5 feet',
+    '15',
+  ],
+])('reads the measures of %s', (text, expected) => {
+  expect(getAnswerValues(text)).toEqual([expected]);
+});

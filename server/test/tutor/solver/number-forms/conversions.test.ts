@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAnswerValues } from '../solver-helpers';
+import { getAnswerValues, getSolution } from '../solver-helpers';
 
 test.each([
   ['Write 45% as a fraction and as a decimal', ['9/20', '0.45']],
@@ -21,4 +21,12 @@ test.each([
 
 test('scales a fraction to a denominator given by name', () => {
   expect(getAnswerValues('Express 3/4 in twelfths')).toEqual(['9/12']);
+});
+
+test('approximates a root to five places when no precision is named', () => {
+  expect(getAnswerValues('Approximate √11 as a decimal')).toEqual(['3.31662']);
+});
+
+test('writes a repeating decimal as a mixed number', () => {
+  expect(getSolution('Write as a mixed number: 2.454545...').answer.text).toBe('2 5/11');
 });
