@@ -29,6 +29,8 @@ const FUNCTION_CUE =
   /[a-z] ?\([a-zθ](?:, ?[a-z])*\) ?=|= ?\{|domain|domini|range|invers|asym|asint|real number|rate of|amplitud|period|shift|周期|振幅|आयाम|आवर्त|定义域|值域|反函数|渐近线|प्रा[ंन]|प्रतिलोम|परिसर/i;
 const INVERSE_CALL = /^([a-z])\^\(?-1\)?(?: ?\((.+)\))?$/i;
 const NUMBER_PARITY = /(?:even|odd) (?:number|integer|value)|such that/i;
+/** The parser reads [[x]] as x in two pairs of brackets. */
+const GREATEST_INTEGER = /\[ ?\[[^[\]]+\] ?\]/;
 const YES_NO_CUE = /\b(?:whether|if|are|is|verify|show|son)\b|是否|क्या/i;
 const ONE_TO_ONE_QUESTION = /\b(?:whether|if|is)\b.*(?:1|one)-to-(?:1|one)(?! function [a-z]\b)/i;
 const DECISION_CUE = /whether|decide|classify|verify|show that|for (?:which|what)/i;
@@ -129,7 +131,10 @@ function answerDomainRequest(request: FunctionRequest, questions: Question[]): A
   if (definition && targets.length === 0 && others.length === 0 && definition.pieces.length > 1) {
     return answerPiecewiseDomain(derivation, definition.pieces, definition.parameters[0]);
   }
-  return definition && targets.length > 0 && !readSubject(request)
+  const subject = readSubject(request);
+  if (subject && definition && /\band (?:then )?simplify/i.test(request.problem.sourceText))
+    return answerTargetDomains({ ...request, targets: [`${subject.name}(${subject.variable})`] });
+  return definition && targets.length > 0 && !subject
     ? answerTargetDomains(request)
     : answerQuestions(request, questions);
 }
@@ -216,7 +221,8 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
 /** Answers a question about given functions: their values, or a property such as the domain. */
 export function answerFunctionProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!FUNCTION_CUE.test(text) || NUMBER_PARITY.test(text)) return null;
+  if (!FUNCTION_CUE.test(text) || NUMBER_PARITY.test(text) || GREATEST_INTEGER.test(text))
+    return null;
   const piecewise = extractPiecewiseFunctions(text);
   const { remainder, interval } = extractInterval(piecewise.remainder);
   const prose = readProse(remainder);

@@ -10,6 +10,7 @@ import { getCurrentExpression } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import type { Problem } from '../core/method';
 import type { Givens } from '../expressions/read-givens';
+import { isAlgebraic, simplifyAlgebraically } from '../expressions/simplify-expression';
 import { addEvaluation, createValueAnswer, substituteValues } from '../expressions/substitution';
 import { rationalizeNumerator } from '../radicals/numerator-method';
 import { replaceCalls, type Call } from './calls';
@@ -101,6 +102,7 @@ export function findTargetValues(
           relation: 'start',
           text: EXPRESSION_TEXT.combineFunctionValues,
         });
+        if (value.kind === 'quotient' && isAlgebraic(value)) simplifyAlgebraically(derivation);
       }
       return { label, ...createValueAnswer(derivation, problem) };
     } catch (error) {

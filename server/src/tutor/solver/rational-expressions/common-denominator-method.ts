@@ -33,7 +33,7 @@ const SAME_DENOMINATOR = createInstruction(
 const FRACTION_WORDS = createInstruction(
   'denominator, denominators, numerator, convert, change, rewrite, missing, fill in, new, replace, 分式',
 );
-const COMBINE = createInstruction('add or subtract');
+const COMBINE = createInstruction('add or subtract, add, subtract');
 const BLANK_NUMERATOR = /^([^=]+)= ?\(?\(?[?_N]\)?\/([^=]+?)$/;
 
 const readProse = createProseReader([LCD, SAME_DENOMINATOR, COMBINE, FRACTION_WORDS]);

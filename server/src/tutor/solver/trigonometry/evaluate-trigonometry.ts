@@ -25,7 +25,7 @@ import { isInverseCall } from './formula-rules';
 import { joinAngles } from './rewrite-identities';
 import { createInverseRule, TRIGONOMETRY_RULES } from './rules';
 
-const DEFAULT_DECIMAL_PLACES = 4;
+export const DEFAULT_DECIMAL_PLACES = 4;
 /** From this grade on, a whole angle below 2π, as in "sin 2", is in radians. */
 const RADIAN_GRADE_LEVEL = 11;
 

@@ -22,6 +22,7 @@ import { createForm } from '../symbolic/create-form';
 import { expandForm, simplifyLine } from '../symbolic/simplify';
 import { createRatio, isTrigonometricCall } from '../symbolic/special-angles';
 import { writeForm } from '../symbolic/write-form';
+import { readAngle } from './angle';
 import { hasTrigonometry, TRIGONOMETRY_WORDS } from './evaluate-trigonometry';
 import { createSineAndCosine, isInverseCall, reflectAngle } from './formula-rules';
 import { reducePowers } from './power-reduction';
@@ -127,8 +128,18 @@ function rewriteLine(derivation: Derivation, { hasInstruction }: LineProblem): b
     return derivation.steps.length > 0;
   }
   if (hasInstruction(REDUCE_POWERS)) return reducePowers(derivation);
-  if (!containsVariable(line))
-    return hasInstruction(AS_ONE_FUNCTION) && applyFirstRule(derivation, [joinAngles]);
+  if (!containsVariable(line)) {
+    if (
+      ![AS_ONE_FUNCTION, SIMPLIFY].some(hasInstruction) ||
+      !applyFirstRule(derivation, [joinAngles])
+    )
+      return false;
+    // A simplification that has an exact value is left to the evaluation.
+    const hasExactValue = listAngles(getCurrentExpression(derivation)).every((angle) =>
+      readAngle(angle)?.degrees.divisible(15),
+    );
+    return hasInstruction(AS_ONE_FUNCTION) || !hasExactValue;
+  }
   if (containsNode(line, isInverseCall)) {
     return (
       applyRulesAndSimplify(derivation, TRIGONOMETRY_RULES) &&

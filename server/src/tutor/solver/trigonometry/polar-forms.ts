@@ -28,7 +28,11 @@ import { writePower } from '../polynomials/polynomial-tree';
 import { splitComplexNumber } from '../radicals/complex-parts-method';
 import { simplifyExpression, simplifyLine } from '../symbolic/simplify';
 import { readAngle, writeAngle } from './angle';
-import { evaluateSpecialAngles } from './evaluate-trigonometry';
+import {
+  DEFAULT_DECIMAL_PLACES,
+  evaluateSpecialAngles,
+  hasTrigonometry,
+} from './evaluate-trigonometry';
 
 const POLAR = '(?:polar|trigonometric|polares|极坐标|三角形式|ध्रुवीय)';
 const RECTANGULAR =
@@ -62,7 +66,8 @@ function addValue(
 ): Expression {
   derivation.addStep({ line, relation: 'start', text });
   evaluateSpecialAngles(derivation);
-  if (decimalPlaces !== null) roundLine(derivation, decimalPlaces);
+  if (decimalPlaces !== null || hasTrigonometry(getCurrentExpression(derivation)))
+    roundLine(derivation, decimalPlaces ?? DEFAULT_DECIMAL_PLACES);
   return getCurrentExpression(derivation);
 }
 

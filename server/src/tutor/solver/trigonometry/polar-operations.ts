@@ -5,7 +5,7 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
 import { tryParseLine } from '../../math/parse';
-import { containsVariable, isStatement } from '../../math/tree';
+import { containsNode, containsVariable, isStatement } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { createListAnswer, formatListTex, getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -17,6 +17,7 @@ import { parseCapture } from '../core/template';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
 import { writePower } from '../polynomials/polynomial-tree';
 import { splitComplexNumber } from '../radicals/complex-parts-method';
+import { isImaginaryUnit } from '../radicals/radicand';
 import { simplifyExpression } from '../symbolic/simplify';
 import { getCoterminalAngle, readAngle, writeAngle, type Angle } from './angle';
 import {
@@ -57,6 +58,7 @@ const ROOT_REQUEST = new RegExp(
 );
 const CUE =
   /cis|moivre|polar|trigonometric form|complex .*roots|roots of (?:unity|z\b|.*[\d ]i\b)|\+ ?i ?\*? ?s[ie]n/i;
+const OTHER_REQUEST = /equation|coordinate|(?:polar|trigonometric) forms? of/i;
 const PRINCIPAL_ARGUMENT = createInstruction('principal argument');
 const PRINCIPAL_RANGE_END = 180;
 
@@ -228,7 +230,7 @@ function reduceToPrincipalArgument({ radius, angle }: PolarNumber): PolarNumber 
 /** Multiplies, divides, raises or takes all the roots of complex numbers in polar form. */
 export function computeInPolarForm(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!CUE.test(text)) return null;
+  if (!CUE.test(text) || OTHER_REQUEST.test(text)) return null;
   const derivation = new Derivation(problem.learner);
   const evaluator = new PolarEvaluator(derivation);
   const prose = readProse(
@@ -239,6 +241,9 @@ export function computeInPolarForm(problem: Problem): MethodResult | null {
   const namedIndex = ROOT_INDEXES[ROOT_REQUEST.exec(text)?.[1]?.toLowerCase() ?? ''];
   const isRoot = target.kind === 'root' && !namedIndex;
   if (!namedIndex && !['root', 'power', 'product', 'quotient'].includes(target.kind)) return null;
+  // A real number such as √2 or π/4 has no operation to carry out.
+  if (!namedIndex && !containsVariable(target) && !containsNode(target, isImaginaryUnit))
+    return null;
   const number = evaluator.evaluate(isRoot ? target.radicand : target);
   const index = isRoot ? target.index : namedIndex;
   const results = (index ? evaluator.listRoots(number, index) : [number]).map((result) =>

@@ -23,6 +23,10 @@ describe('functions and one-to-one functions', () => {
 
 describe('other questions', () => {
   it.each([
+    [
+      'State the restrictions and then simplify: f(x) = (2x - 2)/(x - 1)',
+      '2; Domain: (−∞, 1) ∪ (1, ∞) (x ≠ 1)',
+    ],
     ['Is f(x) = 9 - 2x increasing or decreasing?', 'Decreasing'],
     [
       'Write h as a composition of two functions f and g: h(x) = √(4x + 1)',
@@ -38,6 +42,7 @@ describe('other questions', () => {
 
   it.each([
     'Is f(x) = x^2 increasing or decreasing?',
+    'If f(x) = [[x + 0.5]], find f(1)',
     'Use the intermediate value theorem to show that f(x) = x^2 + 1 has a zero between 1 and 2',
   ])('does not answer: %s', (text) => {
     expect(getSolveResult(text, LEARNER).status).not.toBe('solved');

@@ -34,6 +34,7 @@ describe('polar operations', () => {
 describe('algebra with ratios', () => {
   it.each([
     ['Use the power-reducing formulas to rewrite cos^4(x)', '3/8 + cos(2x)/2 + cos(4x)/8'],
+    ['Simplify 2sin(20°)cos(20°)', 'sin(40°)'],
     ['Factor sin^2(x) - 4', '(sin(x) − 2)(sin(x) + 2)'],
   ])('answers: %s', (text, expected) => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
@@ -45,4 +46,9 @@ describe('algebra with ratios', () => {
       expect(getSolveResult(text, LEARNER).status).not.toBe('solved');
     },
   );
+});
+
+it('does not read a polar equation as a complex number', () => {
+  const text = 'Convert the equation from polar into rectangular coordinates: r = √5';
+  expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
 });
