@@ -98,7 +98,7 @@ export function ProblemSelectScreen({
         <Card className="flex-row items-center gap-3">
           <View className="flex-1 gap-1">
             <SectionLabel label={t('select.pipRead')} />
-            <ScrollView className="max-h-24" contentContainerClassName="min-h-7 justify-center">
+            <ScrollView className="max-h-32" contentContainerClassName="min-h-7 justify-center">
               <ProblemStatement text={problem.text} svg={problem.svg} fontSize={22} />
             </ScrollView>
           </View>

@@ -28,7 +28,9 @@ export function CatalogCard({ item, isOnPath, isAdding, onAdd }: CatalogCardProp
 
   return (
     <Card className={`gap-3 ${hasLargeText ? '' : 'flex-row items-center'}`}>
-      {!isNarrow && <IconTile icon={SUBJECT_ICONS[subject]} tone={SUBJECT_TONES[subject]} />}
+      {!isNarrow && !hasLargeText && (
+        <IconTile icon={SUBJECT_ICONS[subject]} tone={SUBJECT_TONES[subject]} />
+      )}
       <View className={`min-h-11 justify-center gap-0.5 ${hasLargeText ? '' : 'flex-1'}`}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="muted">

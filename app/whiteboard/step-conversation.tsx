@@ -14,6 +14,7 @@ import type { SpokenText, Step } from '@/lib/api/lesson-types';
 import { LessonCaption } from './lesson-caption';
 import { NarrationButtons } from './narration-buttons';
 import { QuestionBox } from './question-box';
+import { useIsSinglePageLesson } from './use-is-single-page-lesson';
 
 type Caption = SpokenText & { heading?: string };
 
@@ -49,8 +50,10 @@ export function StepConversation({
     heading: encouragement,
   });
   const isThinking = explanation.isPending || question.isPending;
-  // A small phone has room for the caption or the error, and the question box must stay in view.
-  const isCaptionHidden = useIsShortWindow() && question.isError;
+  const isShortWindow = useIsShortWindow();
+  const isSinglePage = useIsSinglePageLesson();
+  // With little room, the caption would push the error and its help link out of view.
+  const isCaptionHidden = (isShortWindow || isSinglePage) && question.isError;
 
   function showCaption(nextCaption: Caption): void {
     setCaption(nextCaption);

@@ -19,7 +19,7 @@ interface MathSvgProps {
   /** The notation in words, for screen readers. */
   label: string;
   fontSize?: number;
-  /** Taller notation shrinks towards this height, but not below a legible size. */
+  /** Taller notation shrinks towards this height times the font scale, but stays legible. */
   maxHeight?: number;
   color?: ColorToken;
   isHighlighted?: boolean;
@@ -47,7 +47,7 @@ export function MathSvg({
   };
   const scale = Math.min(
     getFittedScale(width, availableWidth, scaleRange),
-    getFittedScale(height, maxHeight, scaleRange),
+    getFittedScale(height, maxHeight * textScale, scaleRange),
   );
   const drawing = <ThemedSvg svg={svg} scale={scale} color={color} isHighlighted={isHighlighted} />;
 
