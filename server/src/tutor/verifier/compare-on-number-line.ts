@@ -14,6 +14,7 @@ export interface TestPoint {
   current: TruthValue;
 }
 
+const SAME_POINT_TOLERANCE = 1e-13;
 const DEFAULT_POSITIONS = [-1.3719043, 0.4318257, 2.7390611];
 
 /** Returns the points at which the truth value of one of `statements` can change. */
@@ -36,6 +37,18 @@ export function findCriticalPoints(
   });
 }
 
+/** Keeps the most precise of points that coincide. A scan misplaces a zero at the edge of a domain. */
+function mergeNearPoints(points: Estimate[]): Estimate[] {
+  return points.filter(
+    (point) =>
+      !points.some(
+        (other) =>
+          other.error < point.error &&
+          Math.abs(other.value - point.value) <= SAME_POINT_TOLERANCE * Math.abs(point.value),
+      ),
+  );
+}
+
 /** Evaluates both statements at every critical point and in every interval between two of them. */
 export function evaluateTestPoints(
   previous: Statement,
@@ -43,7 +56,7 @@ export function evaluateTestPoints(
   variable: string,
   scope: Scope,
 ): TestPoint[] {
-  const criticalPoints = findCriticalPoints([previous, current], variable, scope);
+  const criticalPoints = mergeNearPoints(findCriticalPoints([previous, current], variable, scope));
   const positions =
     criticalPoints.length > 0 ? getIntervalSamples(criticalPoints) : DEFAULT_POSITIONS;
   const points = [...criticalPoints, ...positions.map((value) => ({ value, error: 0 }))];

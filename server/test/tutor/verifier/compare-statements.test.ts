@@ -25,3 +25,9 @@ test('dividing a formula by a difference of letters is confirmed', () => {
 test('a wrong quotient in a formula is refuted', () => {
   expect(compareTexts('(a - b)x = a + b', 'x = 1')).toBe('refuted');
 });
+
+test('a root at the edge of the domain is confirmed', () => {
+  expect(compareTexts('sqrt(2x^2 - 9x + 9) = sqrt((x + 3)(x - 3))', 'x = 3 or x = 6')).toBe(
+    'verified',
+  );
+});

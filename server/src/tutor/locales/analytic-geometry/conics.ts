@@ -351,4 +351,26 @@ export const CONIC_TEXT = {
       'शीर्ष और नाभियाँ पहली रेखा पर हैं। दूसरी उस पर लंब है।',
     ],
   },
+  solveForX: {
+    en: [
+      'Solve for x',
+      'We divide by the factor on the right, and get x alone.',
+      'This is the vertex form of a parabola that opens sideways.',
+    ],
+    es: [
+      'Despeja x',
+      'Dividimos entre el factor de la derecha y dejamos x sola.',
+      'Esta es la forma de vértice de una parábola que abre hacia un lado.',
+    ],
+    zh: [
+      '解出 x',
+      '两边除以右边的系数，再把 x 单独放在一边。',
+      '这就是开口向左或向右的抛物线的顶点式。',
+    ],
+    hi: [
+      'x के लिए हल करें',
+      'दाईं ओर के गुणक से भाग देकर x को अकेला करते हैं।',
+      'यह बगल की ओर खुलने वाले परवलय का शीर्ष रूप है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

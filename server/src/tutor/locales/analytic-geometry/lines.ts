@@ -155,4 +155,22 @@ export const LINE_TEXT = {
       'बिंदु रेखा पर तभी होता है जब वह उसके समीकरण को संतुष्ट करे।',
     ],
   },
+  simplifySigns: {
+    en: [
+      'Simplify the signs',
+      'Subtracting a negative number is the same as adding its opposite.',
+      'The equation is still in point-slope form.',
+    ],
+    es: [
+      'Simplifica los signos',
+      'Restar un número negativo es lo mismo que sumar su opuesto.',
+      'La ecuación sigue en forma punto-pendiente.',
+    ],
+    zh: ['化简符号', '减去一个负数，等于加上它的相反数。', '方程仍然是点斜式。'],
+    hi: [
+      'चिह्न सरल करें',
+      'ऋणात्मक संख्या घटाना उसका उलटा जोड़ने के बराबर है।',
+      'समीकरण अब भी बिंदु-ढाल रूप में है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -2,6 +2,12 @@ import type { Localized } from '../../learner';
 
 export const ANSWER_WORDS = {
   multiplicity: { en: 'multiplicity', es: 'multiplicidad', zh: '重数', hi: 'बहुलता' },
+  complexSolutions: {
+    en: 'complex solutions',
+    es: 'soluciones complejas',
+    zh: '复数解',
+    hi: 'सम्मिश्र हल',
+  },
   identity: { en: 'an identity', es: 'identidad', zh: '恒等式', hi: 'सर्वसमिका' },
   contradiction: { en: 'a contradiction', es: 'contradicción', zh: '矛盾方程', hi: 'विरोधाभास' },
   conditional: {

@@ -143,4 +143,26 @@ export const EXPONENTIAL_TEXT = {
       'धनात्मक संख्या की घात का लघुगणक, घातांक और उस संख्या के लघुगणक का गुणनफल होता है।',
     ],
   },
+  changeBase: {
+    en: [
+      'Change to base {base}',
+      'The other base is a power of {base}, so we divide its logarithm by that exponent.',
+      'This is the change-of-base formula. Logarithms can be combined only when their bases are the same.',
+    ],
+    es: [
+      'Cambia a base {base}',
+      'La otra base es una potencia de {base}, así que dividimos su logaritmo entre ese exponente.',
+      'Es la fórmula de cambio de base. Solo se pueden combinar logaritmos con la misma base.',
+    ],
+    zh: [
+      '换成以 {base} 为底',
+      '另一个底数是 {base} 的幂，所以换底后要除以那个指数。',
+      '这就是换底公式。底数相同的对数才能合并。',
+    ],
+    hi: [
+      'आधार {base} में बदलें',
+      'दूसरा आधार {base} की घात है, इसलिए उसके लघुगणक को उस घातांक से भाग देते हैं।',
+      'यह आधार बदलने का सूत्र है। लघुगणक तभी मिलाए जा सकते हैं जब उनके आधार एक हों।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -7,7 +7,8 @@ export const REQUEST_WORDS = {
     each set of information, for y, in terms of x, whose equation is, with[ the] equation, (has|having)[ the] equation, from the equation, of (the|each|this)[ given| following] equation[s],
     each equation, given equation[s], following equation[s], given by, (with|using) integer coefficients, complet(e|ing) the square[s], in (each|either) case, in each part, label, unit[s],
     the endpoints and the midpoint, if (it|they) (do|does) not exist, (write|state) dne, (and |)where it occurs, discriminant, intercept method, properties of the standard form,
-    lie, change, graphed, plotted, appear[s], determined by, formed by, described by, with the axes, axes, set of axes, gradient-intercept method, slope-intercept method, table[ of values],
+    lie, change, (x|y)-value for which, given point-slope equation, is[ given| written] in (point-slope|standard|general) form, given[ the] (standard|general) form,
+    given (the equation of a|the equation of an|a|an) (circle|ellipse|hyperbola|parabola|line) in (standard|general) form, ordered pair solutions, corresponding (x|y)-values, graphed, plotted, appear[s], determined by, formed by, described by, with the axes, axes, set of axes, gradient-intercept method, slope-intercept method, table[ of values],
     (as|in) [an ]ordered pair[s], (reduced|simplified|improper) fraction[s], whole numbers, (exact|decimal) (value|form)[s], surd form, (given|specified) (information|properties|characteristics|conditions), [the ]final form,
     recta[s], punto[s], segmento, la gráfica, extremos, 直线, 点, 两点, 线段, 坐标, 图象, 图像, रेखा, बिंदु, बिंदुओं, वाले, वाली, जिसकी, जिसका`,
   otherCurve:
@@ -44,6 +45,8 @@ export const REQUEST_WORDS = {
     'quadrant[s], if the point is on an axis, name the axis, or axis, cuadrante, 象限, 第几象限, 哪个象限, चतुर्थांश, किस चतुर्थांश',
   completePair: `complete (the|each)[ given| following] (ordered pair|point|solution)[s], missing (coordinate|value)[s], (a|the) solution (of|to) the equation with the given coordinate,
     coordenada que falta, 所缺的坐标, लुप्त निर्देशांक`,
+  xValues: 'set of x-values, given x-values',
+  yValues: 'set of y-values, given y-values',
   someSolutions:
     '(2|3)[ ordered pair| ordered-pair| different] solutions, 3 ordered pairs that are solutions, 3 soluciones, 三组解, 3 हल',
   slopeInterceptForm:

@@ -11,7 +11,7 @@ import { readDifference } from '../equations/standard-form';
 import { assertSupported, requireValue } from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import { getDegree } from '../polynomials/polynomial';
-import { hasVariable, statePoints, type PlaneContext } from './points';
+import { hasVariable, statePoints, type PlaneContext, type Point } from './points';
 import { asksOnly, givesOnly, type CoordinateRequest } from './read-request';
 import { findEndpoint, writeDistance } from './segments';
 import { writeSlope } from './slopes';
@@ -68,6 +68,17 @@ export function findCoordinateFromMeasure(
   );
 }
 
+/** Returns the given pairs, or one incomplete pair for each number of "the set of x-values". */
+function listIncompletePairs({ keywords, points, numbers }: CoordinateRequest): Point[] {
+  if (keywords.has('xValues') === keywords.has('yValues'))
+    return numbers.length === 0 ? points : [];
+  const blank = createVariable('?');
+  const pairs = numbers.map((value) =>
+    keywords.has('xValues') ? { x: value, y: blank } : { x: blank, y: value },
+  );
+  return points.length === 0 ? pairs : [];
+}
+
 /** Completes ordered pairs such as (2, ?) so that they solve an equation. */
 export function completePairs(
   context: PlaneContext,
@@ -76,18 +87,18 @@ export function completePairs(
   const { derivation } = context;
   const {
     keywords,
-    points,
     equations: [equation, ...otherEquations],
   } = request;
-  const isRequested = [...keywords].every(
-    (keyword) => keyword === 'completePair' || keyword === 'equation',
-  );
+  const points = listIncompletePairs(request);
+  const isRequested =
+    keywords.size === 0 ||
+    asksOnly(request, 'completePair', 'equation', 'xValues', 'yValues', 'plot');
   if (
     !equation ||
     otherEquations.length > 0 ||
     points.length === 0 ||
     !isRequested ||
-    !givesOnly(request)
+    !givesOnly({ ...request, numbers: [] })
   )
     return null;
   if (getDegree(readDifference(equation) ?? []) !== 1 || getVariables(equation).length < 2)

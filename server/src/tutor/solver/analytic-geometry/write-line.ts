@@ -2,8 +2,10 @@ import { LINE_TEXT } from '../../locales/analytic-geometry/lines';
 import {
   createDifference,
   createEquation,
+  createOpposite,
   createProduct,
   createRational,
+  createSum,
   createVariable,
 } from '../../math/builders';
 import type { Relation } from '../../math/expression';
@@ -75,6 +77,15 @@ function writeLine(
     createProduct([createRational(slope), createDifference(X, point.x.node)]),
   );
   derivation.addStep({ line, relation: 'start', text: LINE_TEXT.pointSlopeForm, parameters });
+  if (!forms.includes('pointSlopeForm') || (point.x.value.gte(0) && point.y.value.gte(0))) return;
+  const [xShift, yShift] = [
+    createSum([X, createOpposite(point.x.node)]),
+    createSum([Y, createOpposite(point.y.node)]),
+  ];
+  derivation.addStep({
+    line: createEquation(yShift, createProduct([createRational(slope), xShift])),
+    text: LINE_TEXT.simplifySigns,
+  });
 }
 
 function convertToSlopeInterceptForm(derivation: Derivation): void {

@@ -1,15 +1,34 @@
+import { ROOT_TEXT } from '../../locales/equations/roots';
 import { ZERO_TEXT } from '../../locales/equations/zeros';
-import { createEquation, createProduct, createRational } from '../../math/builders';
+import {
+  createEquation,
+  createOpposite,
+  createProduct,
+  createRational,
+  createSum,
+  createVariable,
+} from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
+import type { Expression, Line } from '../../math/expression';
+import { isInteger } from '../../math/rational';
+import { containsVariable, getTerms } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { createUnivariatePolynomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
+import { createForm } from '../symbolic/create-form';
+import { expandForm } from '../symbolic/simplify';
+import { writeForm } from '../symbolic/write-form';
 import { createTokenReader } from './prose/read-tokens';
+import { requirePolynomial } from './standard-form';
+import { assertSupported } from './strategy';
 
 const REQUEST_WORD = /quadratic|polynomial|cuadrática|一元二次|द्विघात/i;
+
+/** "1 ± √2" and "±3" are two roots each. */
+const BOTH_SIGNS = /(-?\d+|) ?± ?([^,;{}]+?)(?=[,;}]|\.?$)/;
 
 const readRequest = createTokenReader<
   'quadratic' | 'polynomial' | 'equation' | 'roots' | 'construct'
@@ -20,17 +39,29 @@ const readRequest = createTokenReader<
   equation: 'equation, ecuación, 方程, समीकरण',
   construct: 'construct',
   roots:
-    '(with|having|has|whose)[ the][ given| following] (solutions|roots|zeros), (con|cuyas) (soluciones|raíces), 根为, 两根为, जिसके मूल',
+    '(with|having|has|whose|given|and)[ the][ given| following][ set of] (solutions|roots|zeros), (con|cuyas) (soluciones|raíces), 根为, 两根为, जिसके मूल',
 });
 
-/** Writes the polynomial, with whole coefficients, that has the given rational roots. */
+function writeFactor(root: Expression): Expression {
+  const value = getExactValue(root);
+  if (value) return writePolynomial(createUnivariatePolynomial([-value.s * value.n, value.d], 'x'));
+  return createSum([createVariable('x'), ...getTerms(root).map(createOpposite)]);
+}
+
+/** Writes the polynomial, with whole coefficients, that has the given real roots. */
 export function writeEquationFromRoots(problem: Problem): MethodResult | null {
-  const request = REQUEST_WORD.test(problem.sourceText) ? readRequest(problem) : null;
+  if (!REQUEST_WORD.test(problem.sourceText)) return null;
+  const request = readRequest({
+    ...problem,
+    sourceText: problem.sourceText.replace(
+      BOTH_SIGNS,
+      (_match, center: string, offset: string) =>
+        ` ${center}-${offset}, ${center && `${center}+`}${offset}`,
+    ),
+  });
   if (!request?.hasKeyword('roots', 'construct') || !request.hasKeyword('quadratic', 'polynomial'))
     return null;
-  const roots = request
-    .getOperands('expression')
-    .map(({ expression }) => getExactValue(expression));
+  const roots = request.getOperands('expression').map(({ expression }) => expression);
   const hasOtherOperands = request.tokens.some(
     ({ kind }) => kind !== 'keyword' && kind !== 'expression',
   );
@@ -39,29 +70,39 @@ export function writeEquationFromRoots(problem: Problem): MethodResult | null {
     hasOtherOperands ||
     roots.length < 2 ||
     roots.length > maxRootCount ||
-    !roots.every((root) => root !== null)
+    roots.some((root) => containsVariable(root))
   )
     return null;
 
-  const factors = roots.map((root) =>
-    writePolynomial(createUnivariatePolynomial([-root.s * root.n, root.d], 'x')),
-  );
+  const factors = roots.map(writeFactor);
   const product = createProduct(
     factors.toSorted(
       (first, second) => Number(first.kind === 'sum') - Number(second.kind === 'sum'),
     ),
   );
-  const line = request.hasKeyword('equation')
-    ? createEquation(product, createRational(0))
-    : product;
+  const writeLine = (side: Expression): Line =>
+    request.hasKeyword('equation') ? createEquation(side, createRational(0)) : side;
   const derivation = new Derivation(problem.learner);
   derivation.addStep({
-    line,
+    line: writeLine(product),
     relation: 'start',
     text: ZERO_TEXT.writeFactors,
     parameters: { result: product },
   });
-  applyRules(derivation, ALGEBRA_RULES);
+  if (roots.every(getExactValue)) applyRules(derivation, ALGEBRA_RULES);
+  else {
+    const polynomial = requirePolynomial(writeForm(expandForm(createForm(product))));
+    assertSupported(
+      polynomial.every(({ coefficient }) => isInteger(coefficient)),
+      'integer coefficients',
+    );
+    const result = writePolynomial(polynomial);
+    derivation.addStep({
+      line: writeLine(result),
+      text: ROOT_TEXT.simplifyValue,
+      parameters: { result },
+    });
+  }
   return {
     derivation,
     topicIds: [roots.length === 2 ? 'quadratic-equations' : 'polynomial-equations'],

@@ -88,7 +88,7 @@ function expandLogarithm(
   );
 }
 
-function getRationalLogarithm(base: Expression, constant: Expression): Expression {
+export function getRationalLogarithm(base: Expression, constant: Expression): Expression {
   const estimate = Math.log(evaluateNumeric(constant)) / Math.log(evaluateNumeric(base));
   const exponent = createRational(
     Number.isFinite(estimate) ? new Fraction(Math.round(estimate * 60), 60) : 0,

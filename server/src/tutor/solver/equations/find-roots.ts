@@ -45,7 +45,13 @@ function solveIrrationalPower(equation: Relation, context: EquationContext): Exp
 const solveBySubstitution: Strategy = (equation, context) => {
   const parts = getIrrationalParts(equation);
   const isSingleRadical = parts.length === 1 && parts[0]?.kind === 'root';
-  return parts.length === 0 || isSingleRadical ? null : solveQuadraticForm(equation, context);
+  const hasSquaredFraction = containsNode(
+    equation,
+    (node) => node.kind === 'power' && node.base.kind === 'quotient' && containsVariable(node.base),
+  );
+  return (parts.length === 0 && !hasSquaredFraction) || isSingleRadical
+    ? null
+    : solveQuadraticForm(equation, context);
 };
 
 /** Fractions, radicals and absolute values have methods of their own. */

@@ -8,7 +8,9 @@ import {
   createRational,
   createVariable,
 } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression, LogarithmNode, Relation } from '../../math/expression';
+import { formatText } from '../../math/format-text';
 import {
   containsNode,
   containsVariable,
@@ -20,11 +22,13 @@ import {
 } from '../../math/tree';
 import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
-import { splitTerm } from '../core/term';
+import { runUnlessUnsupported } from '../core/template';
+import { createTerm, splitTerm } from '../core/term';
 import { getRelation, swapSides } from '../linear/inverse-operations';
 import { LINEAR_RULES } from '../linear/term-rules';
 import { writeFraction } from '../polynomials/monomial-fractions';
 import { isWrittenAlike } from '../symbolic/simplify';
+import { getRationalLogarithm } from './exponential-equations';
 import { isolateIrrationalTerm } from './radical-equations';
 import { transposeTerm } from './solve-for-variable';
 import {
@@ -94,6 +98,24 @@ function bringDownPowers(equation: Relation): Relation | null {
   return logarithms.some(rewrite) ? replaceNodes(equation, rewrite) : null;
 }
 
+/** Writes every logarithm in `base`, when the other bases are rational powers of it. */
+function changeBases(equation: Relation, base: Expression): Relation | null {
+  const rewrite = (node: Expression): Expression | null => {
+    if (
+      node.kind !== 'logarithm' ||
+      !containsVariable(node.argument) ||
+      isWrittenAlike(node.base, base)
+    )
+      return null;
+    const exponent = getExactValue(getRationalLogarithm(base, node.base));
+    return (
+      exponent && createTerm({ coefficient: exponent.inverse(), factors: [{ ...node, base }] })
+    );
+  };
+  const line = runUnlessUnsupported(() => replaceNodes(equation, rewrite));
+  return line && formatText(line) !== formatText(equation) ? line : null;
+}
+
 /** Solves an equation whose variable occurs only in several copies of one logarithm. */
 function solveForRepeatedLogarithm(
   equation: Relation,
@@ -116,6 +138,13 @@ export function solveLogarithmicEquation(
 ): Expression[] | null {
   const base = getIrrationalParts(equation).find((part) => part.kind === 'logarithm')?.base;
   if (!base) return null;
+  const changed = changeBases(equation, base);
+  if (changed)
+    return continueWith(context, {
+      line: changed,
+      text: EXPONENTIAL_TEXT.changeBase,
+      parameters: { base },
+    });
   const line = bringDownPowers(equation);
   if (line) return continueWith(context, { line, text: EXPONENTIAL_TEXT.applyPowerRule });
   const substitutedRoots = solveForRepeatedLogarithm(equation, context);

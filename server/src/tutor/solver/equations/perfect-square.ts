@@ -80,8 +80,6 @@ export function findSquareConstant(problem: Problem): MethodResult | null {
   return {
     derivation,
     topicIds: ['quadratic-equations'],
-    answer: joinAnswers(
-      /rewrite|write|factor/i.test(problem.sourceText) ? answers : answers.slice(0, 1),
-    ),
+    answer: joinAnswers(/write|factor|=/i.test(problem.sourceText) ? answers : answers.slice(0, 1)),
   };
 }

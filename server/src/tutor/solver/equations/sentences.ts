@@ -14,7 +14,7 @@ import { isEquation } from './strategy';
 
 const MAX_SENTENCE_LENGTH = 160;
 const INTRODUCTION =
-  /^(?:(?:translate|the|given|english|to|into|an?|algebraic|equations?|inequality|or|and|then|solve|each|sentences?|it|number|word|problems?|following|system|of|find|solutions?|write|in|on|interval|notation|graph|line|using|(?:5|five)-step|method|procedure)[ .,:]+)+/;
+  /^(?:(?:translate|the|given|english|to|into|an?|algebraic|equations?|inequality|or|and|then|solve|each|sentences?|it|number|word|problems?|following|system|of|find|solutions?|write|in|on|interval|notation|graph|line|using|(?:5|five)-step|method|procedure|linear|set|up|use)[ .,:]+)+/;
 const QUESTION =
   /[.,]? (?:(?:find|what (?:is|are)) (?:the|these|both)(?: 2)? (?:number|integer)s?|what are they)[.?]?$/;
 /** Longer verbs come first. "3 is 2 less than x" has a number between "is" and "less". */
@@ -28,8 +28,9 @@ const VERBS: [string, RelationOperator][] = [
   ['is (?:greater|more|larger|higher) than|exceeds|>', '>'],
   ['is equal to|is the same as|is|equals|gives|yields|results in|=', '='],
 ];
+const NAMED_NUMBER = /\ba number ([a-z])(?![a-z])/;
 const PASSIVE_OPERATION =
-  /^(?:when |if )?(.+) is ((?:added to|subtracted from|(?:in|de)creased by|(?:divided|multiplied) by) .+?)(?:,| and|, and) the result is /;
+  /^(?:when |if )?(.+) is ((?:added to|subtracted from|(?:in|de)creased by|(?:divided|multiplied) by) .+?)(?:,| and|, and|, then) the result is /;
 
 /** Returns the lowercase text of a number problem without its instruction and its closing question. */
 export function readNumberStory({ sourceText }: Problem): string {
@@ -47,7 +48,10 @@ export function readNumberStory({ sourceText }: Problem): string {
 /** Reads "phrase, verb, phrase". Returns null when a phrase is unknown or has two readings. */
 export function readSentence(sentence: string): Relation | null {
   if (sentence.length > MAX_SENTENCE_LENGTH) return null;
-  const active = sentence
+  const [, name] = NAMED_NUMBER.exec(sentence) ?? [];
+  const active = (
+    name ? sentence.replace(NAMED_NUMBER, name).replaceAll('the number', name) : sentence
+  )
     .replace(PASSIVE_OPERATION, '$1 $2 is ')
     .replace(/^if |^the number (?=-?\d)/, '')
     .replace(/number -(?=\d)/g, 'number - ');

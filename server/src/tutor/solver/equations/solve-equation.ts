@@ -22,6 +22,7 @@ import { ALGEBRA_RULES } from '../polynomials/rules';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import { approximateRoots, checkRoot, needsApproximation, sortRoots } from './check-roots';
 import { findCandidateRoots } from './find-roots';
+import { getDiscriminant, getQuadraticRoots, readQuadratic } from './quadratic-roots';
 import { solveRationalIdentity } from './rational-equations';
 import { readDifference } from './standard-form';
 import {
@@ -34,6 +35,7 @@ import {
 
 /** Complex numbers are taught from this grade on. */
 const COMPLEX_GRADE_LEVEL = 11;
+const HIGH_SCHOOL_GRADE_LEVEL = 9;
 
 export interface EquationRequest {
   quadraticMethod?: QuadraticMethod;
@@ -80,6 +82,21 @@ function chooseNumberSet(
   return getDegree(polynomial) > 2 && countOccurrences(equation, variable) === 1
     ? 'real'
     : 'complex';
+}
+
+/** Some courses teach complex roots early, so those of a quadratic are named from high school on. */
+function describeNoRealSolution(
+  polynomial: Polynomial | null,
+  { grade, language }: Learner,
+): string {
+  const quadratic =
+    polynomial && getGradeLevel(grade) >= HIGH_SCHOOL_GRADE_LEVEL
+      ? readQuadratic(polynomial)
+      : null;
+  const text = ANSWER_WORDS.noRealSolution[language];
+  if (!quadratic || getDiscriminant(quadratic).gte(0)) return text;
+  const roots = getQuadraticRoots(quadratic).map((root) => formatText(root));
+  return `${text} (${ANSWER_WORDS.complexSolutions[language]}: ${roots.join(', ')})`;
 }
 
 /** Solves an equation in one variable, and confirms the roots against the equation as it was given. */
@@ -154,7 +171,7 @@ export function solveEquation(
   const hasComplexRoots = roots.length === 0 && polynomial !== null && getDegree(polynomial) > 1;
   const noRealSolution = {
     values: [],
-    text: ANSWER_WORDS.noRealSolution[learner.language],
+    text: describeNoRealSolution(request.numberSet ? null : polynomial, learner),
     markup: null,
     isRounded: true,
   };

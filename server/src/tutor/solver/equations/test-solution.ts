@@ -20,6 +20,7 @@ import {
   type Assignments,
 } from './assignments';
 import { joinAnswers, labelAnswer } from './join-answers';
+import { ProseRequest } from './prose/prose-request';
 import {
   getRequestedStatement,
   readSolvingRequest,
@@ -83,8 +84,11 @@ function readSolutionTest(request: SolvingRequest): SolutionTest | null {
       : null;
   }
   const { conditions, assignments } = separateAssignments(request.statements);
-  if (conditions.length === 0 || (conditions.length > 1 && request.hasKeyword('or'))) return null;
-  const statement = createJunction('and', conditions);
+  const isUnion = conditions.length > 1 && request.hasKeyword('or');
+  const statement = isUnion
+    ? getRequestedStatement(new ProseRequest(request.tokens.slice(0, -1)))
+    : createJunction('and', conditions);
+  if (conditions.length === 0 || !statement || (isUnion && assignments.length !== 1)) return null;
   const variables = getVariables(statement);
   const candidates = (
     variables.length === 1 ? assignments.map((entry) => [entry]) : [assignments]

@@ -38,7 +38,7 @@ const VARIATION_WORDS = {
   find: 'find, determine, calculate, what is, what will, halla, calcula, encuentra, 求',
   constant:
     'constant[ of (variation|proportionality)], (variation|proportionality) constant, constante[ de proporcionalidad], 比例系数, स्थिरांक',
-  equation: 'equation[s], formula, ecuación, 关系式, 解析式, समीकरण',
+  equation: 'equation[s], formula, model, ecuación, 关系式, 解析式, समीकरण',
 };
 type Keyword = Exclude<keyof typeof VARIATION_WORDS, 'filler'>;
 

@@ -16,14 +16,14 @@ import {
   type Interval,
 } from './intervals';
 
-const REQUEST_MARK = /[∪∩]|inequality|desigualdad|不等式|असमिका/i;
+const REQUEST_MARK = /[∪∩]|inequality|set-builder|desigualdad|不等式|असमिका/i;
 
 const readRequest = createTokenReader<'union' | 'intersection' | 'inequality'>({
   filler:
-    'interval[s], set[s], intersection or union, union or intersection, intervalo, 区间, 表示, 表示为, अंतराल, के रूप में',
+    'interval[s], set[s], [a ]number line graph, graph, intersection or union, union or intersection, intervalo, 区间, 表示, 表示为, अंतराल, के रूप में',
   union: '∪',
   intersection: '∩',
-  inequality: 'inequality, inequalities, desigualdad, 不等式, असमिका',
+  inequality: 'inequality, inequalities, set-builder notation, desigualdad, 不等式, असमिका',
 });
 
 function removeInfiniteNode(bound: Bound): Bound {

@@ -22,7 +22,7 @@ import { solveSystem } from './solve-system';
 const MATRIX_LITERAL = /\[\[(?<rows>[-\d./(), [\]]+)\]\](?: ?\| ?(?<constants>[-\d./(); ]+))?/;
 const SYSTEM_WORD = /system|augmented|sistema|aumentada|方程组|增广|निकाय|संवर्धित/i;
 const WRITE_MATRIX =
-  /\b(?:as|to|into) (?:an |the |its )?augmented matri(?:x|ces)|augmented matrix (?:for|of|from)|matriz aumentada|增广矩阵|संवर्धित आव्यूह/i;
+  /\b(?:as|to|into) (?:an |the |its )?augmented matri(?:x|ces)|augmented matrix (?:for|of|from)|corresponding augmented matrix|matriz aumentada|增广矩阵|संवर्धित आव्यूह/i;
 /** Stands for the matrix while the words around it are read. */
 const PLACEHOLDER_EQUATION = '0 = 0';
 const SHORT_NAMES = ['x', 'y', 'z'];
@@ -94,11 +94,12 @@ export function solveAugmentedMatrix(problem: Problem): MethodResult | null {
 }
 
 export function writeAugmentedMatrix(problem: Problem): MethodResult | null {
-  const request =
-    WRITE_MATRIX.test(problem.sourceText) && !asksForSolutions(problem)
-      ? readSolvingRequest(problem)
-      : null;
-  const equations = request?.hasOnly(['rowReduction'], ['statement']) ? request.statements : [];
+  const request = WRITE_MATRIX.test(problem.sourceText) ? readSolvingRequest(problem) : null;
+  const isRequested = !asksForSolutions(problem) || request?.hasKeyword('doNotSolve');
+  const equations =
+    isRequested && request?.hasOnly(['rowReduction', 'doNotSolve'], ['statement'])
+      ? request.statements
+      : [];
   if (equations.length < 2 || !equations.every(isEquation) || !equations.every(isLinearEquation))
     return null;
   const system: Junction = { kind: 'and', parts: equations };

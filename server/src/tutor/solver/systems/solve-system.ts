@@ -79,10 +79,11 @@ function chooseMethod(equations: Relation[], variables: string[]): SystemMethod 
 function stateDependentSolution(
   { derivation, system }: SystemContext,
   solution: Assignments,
+  variables: string[],
   diagram: Diagram | undefined,
 ): MethodResult {
   const line = writePoint(solution);
-  const freeVariables = getVariables(system).filter((name) => !solution.has(name));
+  const freeVariables = variables.filter((name) => !solution.has(name));
   derivation.addStep({
     line,
     comparedLine: system,
@@ -137,21 +138,21 @@ function createPointsAnswer(
 function isSupportedSystem(
   equations: Relation[],
   variables: string[],
-  { sourceText }: Problem,
+  isNamedSystem: boolean,
 ): boolean {
   const assignmentCount = separateAssignments(equations).assignments.length;
   const isSquare = equations.length === variables.length;
   // In "P = 2l + 2w, l = 3" a value is given for a question that is missing.
-  if (
-    assignmentCount === equations.length ||
-    (!isSquare && assignmentCount > 0 && !SYSTEM_WORD.test(sourceText))
-  )
-    return false;
+  const hasGivenValues = assignmentCount === equations.length || (!isSquare && assignmentCount > 0);
+  if (hasGivenValues && !isNamedSystem) return false;
   if (variables.length < 2 || Math.max(variables.length, equations.length) > MAX_VARIABLE_COUNT)
     return false;
+  const writtenVariables = getVariables({ kind: 'and', parts: equations });
   if (!equations.every(isLinearEquation))
-    return isSquare && variables.length === 2 && !equations.some(isPeriodic);
-  return getPolynomialVariables(equations.flatMap(readEquationRow)).length === variables.length;
+    return isSquare && writtenVariables.length === 2 && !equations.some(isPeriodic);
+  return (
+    getPolynomialVariables(equations.flatMap(readEquationRow)).length === writtenVariables.length
+  );
 }
 
 export function solveSystem(
@@ -160,13 +161,16 @@ export function solveSystem(
   requestedMethod: SystemMethod | undefined,
 ): MethodResult | null {
   const equations = system.parts;
-  const variables = getVariables(system);
-  if (!equations.every(isEquation)) return null;
+  const isNamedSystem = requestedMethod !== undefined || SYSTEM_WORD.test(problem.sourceText);
+  // "y = 2; y = 3" are two lines in the plane.
+  const hasOneAxis = isNamedSystem && /^[xy]$/.test(getVariables(system).join());
+  const variables = hasOneAxis ? ['x', 'y'] : getVariables(system);
+  if (!equations.every(isEquation) || variables.includes('?')) return null;
   const hasParameters =
     variables.length > 2 && variables.filter((name) => /^[w-z]/.test(name)).join() === 'x,y';
   if (hasParameters && equations.length === 2)
     return solveLiteralSystem(system, problem, ['x', 'y']);
-  if (!isSupportedSystem(equations, variables, problem)) return null;
+  if (!isSupportedSystem(equations, variables, isNamedSystem)) return null;
   const isLinearSystem = equations.every(isLinearEquation);
   const method = requestedMethod ?? chooseMethod(equations, variables);
   const solveByMatrix = MATRIX_METHODS[method];
@@ -194,7 +198,9 @@ export function solveSystem(
   const dependentSolution = solutions.find((point) => point.size < variables.length);
   const diagram = createSystemGraph(equations, variables, dependentSolution ? [] : solutions);
   if (dependentSolution)
-    return isLinearSystem ? stateDependentSolution(context, dependentSolution, diagram) : null;
+    return isLinearSystem
+      ? stateDependentSolution(context, dependentSolution, variables, diagram)
+      : null;
   if (
     solutions.some(
       (point) => evaluateClosedStatement(substituteAssignments(system, point)) !== true,

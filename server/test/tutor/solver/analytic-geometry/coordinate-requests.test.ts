@@ -3,6 +3,8 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 
 describe('lines', () => {
   test.each([
+    ['Write the line with slope 2 through (-1, -5) in point-slope form', 'y + 5 = 2(x + 1)'],
+
     [
       'Find the equation of the line through (0, 5) parallel to the line through (1, 1) and (2, 4)',
       'y = 3x + 5',
@@ -59,6 +61,11 @@ describe('points', () => {
 
 describe('missing coordinates', () => {
   test.each([
+    [
+      'Find the ordered pair solutions given the set of x-values. y = 3x - 1; {0, 2}',
+      '(0, −1), (2, 5)',
+    ],
+
     ['The midpoint M of AB is (2, 3). Find A if B is (5, 1).', '(−1, 5)'],
 
     ['Find y so that the line through (1, y) and (5, 9) has slope 2', 'y = 1'],
@@ -99,6 +106,11 @@ describe('quadratic functions', () => {
 
 describe('conics', () => {
   test.each([
+    [
+      'Write x = y^2 - 4y + 3 in standard form, and find the vertex and all intercepts',
+      'Standard form: x = (y − 2)² − 1; Vertex: (−1, 2); Intercepts: (3, 0), (0, 1), (0, 3)',
+    ],
+
     [
       'Find the equation of the ellipse with foci (2, 1 ± 4) and major axis of length 10',
       '(x − 2)²/9 + (y − 1)²/25 = 1',

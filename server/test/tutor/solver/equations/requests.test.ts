@@ -3,6 +3,10 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 
 describe('math anywhere in the request', () => {
   test.each([
+    ['Solve the equation: 5i - 2 = 2i + 10', 'i = 4'],
+    ['Solve the equation e/k = w for e', 'e = kw'],
+    ['Solve ((x + 1)/x)^2 - 5((x + 1)/x) + 6 = 0', 'x = 1/2 or x = 1'],
+
     ['Solve 20x - 50y = 150 for y', 'y = 2x/5 − 3'],
 
     ['If 4x - 1 = 19, what is the value of 2x + 3?', '13'],
@@ -30,6 +34,9 @@ describe('math anywhere in the request', () => {
 
 describe('testing values and points', () => {
   test.each([
+    ['Is the given value a solution to the equation? -x + 2 = -7; x = -5', 'No'],
+    ['Is the given number a solution? x < 1 or x ≥ 4; x = 6', 'Yes'],
+
     ['Is (5, 3) a solution of p = q - 2?', 'Yes'],
 
     [
@@ -51,6 +58,8 @@ describe('testing values and points', () => {
 
 describe('zeros of a function', () => {
   test.each([
+    ['Find a quadratic equation with the following solutions: 2 ± √5', 'x² − 4x − 1 = 0'],
+
     [
       'Find the zeros of f(x) = (x + 4)^2 (x - 1)^3 and give the multiplicity of each.',
       'x = −4 (multiplicity 2), x = 1 (multiplicity 3)',
@@ -68,6 +77,8 @@ describe('zeros of a function', () => {
 
 describe('questions about coefficients', () => {
   test.each([
+    ['Complete the square. x^2 + 12x + ? = (x + ?)^2', '36; (x + 6)²'],
+
     ['Find k so that kx^2 - 4kx + 8 = 0 has equal roots', 'k = 2'],
     [
       'Write the equation in standard form and identify a, b, and c: 4x = 1 - 3x^2',
@@ -126,4 +137,10 @@ test.each([
   'Find the rational zeros of x^3 - x^2 - 5x + 5',
 ])('"%s" is unsupported', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test('from grade 9, an answer with no real solution names the complex ones', () => {
+  expect(getSolution('Solve x^2 + 4x + 13 = 0', { grade: '9' }).answer.text).toBe(
+    'No real solution (complex solutions: −2 − 3i, −2 + 3i)',
+  );
 });

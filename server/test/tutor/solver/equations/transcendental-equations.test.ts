@@ -3,6 +3,8 @@ import { getSolution } from '../solver-helpers';
 
 describe('logarithms of powers', () => {
   test.each([
+    ['log_2(x) + log_4(x) = 6', 'x = 16'],
+
     ['ln(x^3) - 4ln(x) = 1', 'x = 1/e'],
     ['log(x^3) = (log(x))^2', 'x = 1 or x = 1000'],
     ['(2 - ln(x))/x = 0', 'x = e²'],

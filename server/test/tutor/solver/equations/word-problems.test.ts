@@ -41,6 +41,11 @@ describe('two numbers', () => {
 
 describe('one number', () => {
   test.each([
+    [
+      'Translate into a linear equation and then solve. 4 times a number k is equal to 28.',
+      'k = 7',
+    ],
+
     ['Six more than twice k is at most 20', 'k ≤ 7'],
     ['When 4 is added to a number, the result is 19. What is the number?', 'n = 15'],
   ])('%s', (text, expected) => {

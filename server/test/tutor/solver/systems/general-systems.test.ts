@@ -3,6 +3,9 @@ import { getSolution, getSolveResult } from '../solver-helpers';
 
 describe('dependent and rectangular systems', () => {
   test.each([
+    ['Solve by graphing: y = -1; y = 4', 'No solution'],
+    ['Solve by substitution: y = 3; 2y = 6', 'Infinitely many solutions: y = 3'],
+
     [
       'Solve the system and give 2 particular solutions: x + 3y = 4; 2x + 6y = 8',
       'Infinitely many solutions: x = −3y + 4; (4, 0), (1, 1)',

@@ -7,6 +7,7 @@ import {
   createProduct,
   createRational,
   createSum,
+  createVariable,
 } from '../../../math/builders';
 import type { Expression, Relation } from '../../../math/expression';
 import { formatText } from '../../../math/format-text';
@@ -190,5 +191,22 @@ export function addStandardFormSteps(
       parameters: { kind: COORDINATE_WORDS[conic.kind] },
     });
   }
+  return line;
+}
+
+/** Rewrites the current line, a parabola that opens sideways, as x = a(y − k)² + h. */
+export function addSidewaysVertexForm(
+  derivation: Derivation,
+  { center, focalLength }: Parabola,
+): Relation {
+  const square = createTerm({
+    coefficient: focalLength.mul(4).inverse(),
+    factors: [writeShiftedSquare('y', center.y)],
+  });
+  const line = createEquation(
+    createVariable('x'),
+    createSum(isZero(center.x) ? [square] : [square, createRational(center.x)]),
+  );
+  derivation.addStep({ line, text: CONIC_TEXT.solveForX });
   return line;
 }

@@ -52,7 +52,8 @@ function isList(text: string): boolean {
 export function splitMathRun(run: string): string[] {
   const pieces: string[] = [];
   let piece = '';
-  for (let index = 0; index < run.length; index += 1) {
+  // A question mark that touches the word before it is not a blank.
+  for (let index = Number(run.startsWith('?')); index < run.length; index += 1) {
     const character = run.charAt(index);
     const end = '(['.includes(character) ? findClosingBracket(run, index) : -1;
     const group = run.slice(index, end + 1);

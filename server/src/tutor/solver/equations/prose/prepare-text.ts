@@ -31,6 +31,11 @@ const SEGMENT_MEASURE = /(?<=(?:slope|gradient|length) of )[A-Z]{2} ?=/g;
 const RELATION_SIGN = /[=<>≤≥]/;
 /** A second "solve", between two relations, begins another exercise. */
 const REPEATED_REQUEST = /\bsolve(?<=\bsolve\b.*[=<>≤≥].*)(?=.*[=<>≤≥])/gi;
+/** A rule that is quoted before the request, and the assumption that parameters are not 0. */
+const BACKGROUND =
+  /\bRecall that [^.]+\.(?= Use this)|\b[a-z](?:(?:,|,? and) [a-z])* (?:are|is a) non-?zero (?:real )?(?:integer|number|constant)s?/g;
+/** The right side of "x² + 8x + ? = (x + ?)²". */
+const SQUARE_WITH_BLANK = /= ?\([a-z] ?[-+] ?[?_]+ ?\)\^2/g;
 /** Notation that only names a form or its letters. */
 const FORM_NAMES: [RegExp, string][] = [
   [/(?:form:? )?(?:f\(x\)|y) ?= ?a\(x ?- ?h\)\^2 ?\+ ?k(?: form)?/g, 'vertex form'],
@@ -39,7 +44,7 @@ const FORM_NAMES: [RegExp, string][] = [
     'slope-intercept form',
   ],
   [
-    /(?:coefficients |values of |(?<=[Ii]dentify |[Ss]tate |[Nn]ame ))a, b,? and c\b(?=.*\^2)/g,
+    /coefficients,? a, b,? and c\b|(?:values of |(?<=[Ii]dentify |[Ss]tate |[Nn]ame ))a, b,? and c\b(?=.*(?:\^2|\)\())/g,
     'coefficients',
   ],
   [/(?<=form[:,]? )ax\^2 ?\+ ?bx ?\+ ?c ?= ?0/g, 'standard form'],
@@ -58,6 +63,8 @@ export function prepareText(sourceText: string): string {
   return FORM_NAMES.reduce((text, [pattern, name]) => text.replace(pattern, name), request)
     .replace(LABEL_BEFORE_MATH, partSeparator)
     .replace(SUBJECT_LABEL, '')
+    .replace(BACKGROUND, '')
+    .replace(SQUARE_WITH_BLANK, '')
     .replace(ANGLE_RANGE, '; [$<lower>, $<upper>);')
     .replace(SEGMENT_MEASURE, '')
     .replace(NUMBER_SET, '; $<numbers>;')

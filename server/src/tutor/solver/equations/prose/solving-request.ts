@@ -3,6 +3,7 @@ import type { Expression, Line, Statement } from '../../../math/expression';
 import { containsVariable, getVariables } from '../../../math/tree';
 import type { Problem } from '../../core/method';
 import { createJunction, isEquation, isSolvedFor } from '../strategy';
+import { readConstantsAsUnknowns } from './constant-letters';
 import type { Operand } from './operands';
 import type { ProseRequest } from './prose-request';
 import { createTokenReader } from './read-tokens';
@@ -31,7 +32,10 @@ const REQUEST_MARK = /[=<>≤≥≠]|zero|roots|discriminant|square|ceros|ra[ií
 const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS);
 
 export function readSolvingRequest(problem: Problem): SolvingRequest | null {
-  return REQUEST_MARK.test(problem.sourceText) ? readRequest(problem) : null;
+  const request = REQUEST_MARK.test(problem.sourceText) ? readRequest(problem) : null;
+  return request && SOLVE_WORD.test(problem.sourceText)
+    ? readConstantsAsUnknowns(request)
+    : request;
 }
 
 export function asksForSolutions({ sourceText }: Problem): boolean {

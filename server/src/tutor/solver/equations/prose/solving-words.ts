@@ -42,7 +42,7 @@ export const SOLVING_WORDS = {
      (in |)a( + |+)bi[ form], (in |the )form a( + |+)bi, surd form, (simplest|simplified) (surd|radical) form, improper fractions, mixed numbers,
      pronumeral[s], (all|every) real number[s], (there is|there are) no solution[s], 3 possible solutions are given in brackets, balance, balancing, flow[ ]chart[s], backtracking,
      (the |)corresponding points, (2|both) functions, 1 for each side, or else, sign (chart|diagram|table|analysis|graph)[s], test (point|value)[s], critical (point|value|number)[s],
-     boundary point[s], table of signs, inequality notation, (reverse|flip) the inequality[ sign| symbol], the numbers, what number should replace, (the |as the )subject, ac( |-)(test|method), at which, find them, line, use a graph to estimate, in terms of a single angle, 2 ways, write down, line up the columns, etc, simultaneously manipulating, educated guess, based on your knowledge of arithmetic, if you can, ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
+     boundary point[s], table of signs, inequality notation, (reverse|flip) the inequality[ sign| symbol], the numbers, what number should replace, (the |as the )subject, ac( |-)(test|method), at which, find them, line, use a graph to estimate, in terms of a single angle, 2 ways, write down, transformations, neither, negative exponents, rational exponents, additive and multiplicative inverses, clearing the denominator[s], as a first step, given number[s], line up the columns, etc, simultaneously manipulating, educated guess, based on your knowledge of arithmetic, if you can, ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
   ),
   or: 'or, o, 或, या',
   /** Stands for a label such as "(b)" that begins a separate exercise. */
@@ -103,7 +103,7 @@ export const SOLVING_WORDS = {
   acute: '[positive ]acute, agudo, 锐角, न्यून कोण',
   factoring: listPhrases(
     QUADRATIC_METHODS.factoring,
-    'factoring, factorisation, factorization, factorising, grouping, (zero|0)( |-)(factor|product)[s]',
+    'factor the[ quadratic] (trinomial|polynomial|left side), factoring, factorisation, factorization, factorising, grouping, (zero|0)( |-)(factor|product)[s]',
   ),
   squareRoot: listPhrases(
     QUADRATIC_METHODS.squareRoot,
