@@ -19,7 +19,7 @@ import { getExpressionTopicIds, isAlgebraic, simplifyAlgebraically } from './sim
 
 /** A heading that repeats what the sentence after it asks for. */
 const HEADING =
-  '(?:(?:(?:add|subtract|add or subtract|multiply|divide) (?:the|each) (?:polynomial|monomial)s?|(?:and )?combine (?:any )?like terms) )?(?:find the )?';
+  '(?:(?:(?:add|subtract|add or subtract|multiply|divide) (?:the|each) (?:polynomial|monomial)s?|(?:and )?combine (?:any )?like terms|(?:multiply|divide)(?=\\W+find the)) )?(?:find the )?';
 
 function simplifyOperation(expression: Expression, problem: Problem): MethodResult | null {
   const derivation = new Derivation(problem.learner, expression);
@@ -158,7 +158,7 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
     [
       '(?:use long division to )?divide {first} by {second}(?: using long division)?',
       `(?:use long division to find the )?quotient(?: and(?: the)? remainder)? when ${DIVIDED}`,
-      'quotient of {first} and {second}',
+      `${HEADING}quotient of {first} and {second}`,
       DIVIDED,
       'divide {first} por {second}',
       'divide (?<first>[^÷]+)÷(?<second>[^÷]+)',
