@@ -11,7 +11,7 @@ const CALCULATION_NAME =
 /** "Given 65 × 96 = 6240. Use this fact to calculate 0.65 × 0.96". The fact must be true. */
 export const RELATED_FACT_METHOD = createTemplateMethod(
   [
-    String.raw`(?:(?:multiply|divide) the [a-z\s]+\.\s)?(?:(?:it'?s|it is) )?(?:given(?: that)? )?(?<left>${ARITHMETIC})\s?=\s?(?<right>-?[\d.]*\d) ${USE_FACT}${CALCULATION_NAME} (?<calculation>${ARITHMETIC})`,
+    String.raw`(?:(?:multiply|divide) the [a-z\s]+\.\s)?(?:(?:it'?s|it is) )?(?:given )?(?:that )?(?<left>${ARITHMETIC})\s?=\s?(?<right>-?[\d.]*\d) ${USE_FACT}${CALCULATION_NAME} (?<calculation>${ARITHMETIC})`,
   ],
   ({ left, right, calculation }, problem) => {
     const [leftValue, rightValue] = [left, right].map((side) => getExactValue(parseCapture(side)));

@@ -1,6 +1,5 @@
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../core/instructions';
 import { createInstruction, isInsideWord } from '../core/phrases';
-import type { Tag } from '../formulas/reader/tokenize';
 
 const SEPARATOR = /[\s,.;:?!()。।ⓐ-ⓓ]/;
 

@@ -13,7 +13,7 @@ import { isNegative, isZero } from '../../math/rational';
 import type { Derivation } from '../core/derivation';
 import { stackLines } from '../core/stack-lines';
 import { simplifyLine } from '../symbolic/simplify';
-import { formatMatrixTex, getEntry, getRow, writeProduct, type Matrix } from './matrix';
+import { formatMatrixTex, getEntry, writeProduct, type Matrix } from './matrix';
 import { computeDeterminantByElimination } from './row-reduction';
 
 function formatDeterminantTex(matrix: Matrix): string {

@@ -8,7 +8,7 @@ import { createFact, createOperation } from '../core/facts';
 import type { TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { createTemplateMethod } from '../core/template';
-import { parseQuantity } from '../units/quantity';
+import { parseUnit } from '../units/read-unit';
 import { formatUnit } from '../units/unit';
 import { createAmountAnswer, parseAmount } from './amounts';
 import {
@@ -40,13 +40,13 @@ const PART_METHOD = createTemplateMethod(
 
 /** "25% of 8 m = _ m" keeps its unit. */
 const PART_OF_QUANTITY_METHOD = createTemplateMethod(
-  [String.raw`{points}% (?:of|del?) (?<whole>[\d.]+\s(?<unit>[a-z]+))(?:\s=\s_\s\k<unit>)?`],
+  [String.raw`{points}% (?:of|del?) (?<whole>[\d.]+)\s(?<unit>[a-z]+)(?:\s=\s_\s\k<unit>)?`],
   (captures, problem) => {
-    const whole = parseQuantity(captures.whole ?? '');
-    if (!whole?.unit.length) return null;
+    const unit = parseUnit(captures.unit ?? '');
+    if (!unit) return null;
     const derivation = new Derivation(problem.learner);
-    addPartSteps(derivation, parseNumeral(captures.points), whole);
-    const answer = createAmountAnswer(derivation, problem, formatUnit(whole.unit));
+    addPartSteps(derivation, parseNumeral(captures.points), parseNumeral(captures.whole));
+    const answer = createAmountAnswer(derivation, problem, formatUnit(unit));
     return { derivation, topicIds: ['percents'], answer };
   },
 );
