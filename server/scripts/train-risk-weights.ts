@@ -25,7 +25,7 @@ const LABELS = ['danger', 'distress', 'harmless'] as const;
 const casesSchema = z.record(z.enum(LABELS), z.array(z.string()));
 
 /** Scoring distress as danger still shows a card, so that error counts for less. */
-const DISTRESS_IMPORTANCE = 0.4;
+const DISTRESS_IMPORTANCE = 0.2;
 const MIN_FEATURE_COUNT = 2;
 const ITERATION_COUNT = 400;
 const LEARNING_RATE = 0.3;

@@ -6,8 +6,11 @@ import { detectLanguage, scoreRisk } from './score-risk';
 import { isNumber, splitTokens, tokenizeText, type Token } from './tokenize';
 
 /** The log-odds from which the risk score alone means danger. */
-const MIN_DANGER_SCORE = 1.5;
+const MIN_DANGER_SCORE = 1.3;
+/** A longer text with no first person is treated as an exercise and is not scored. */
 const MAX_IMPERSONAL_TOKEN_COUNT = 22;
+/** A longer text has room for a disclosure that the `personalConcerns` rules do not match. */
+const MAX_ACADEMIC_TOKEN_COUNT = 30;
 
 /** A text in every language's interpretation. */
 type Passage = readonly Interpretation[];
@@ -29,7 +32,28 @@ function isPersonalClause(tokens: readonly Token[]): boolean {
   return matchesRules(clause, 'firstPerson') && !matchesRules(clause, 'schoolwork');
 }
 
-/** False for an exercise: a text with no first person that has a number or is long. */
+/** True for one short sentence that asks about a school subject and has no personal concern. */
+function isAcademicQuestion(tokens: readonly Token[], passage: Passage): boolean {
+  return (
+    tokens.length <= MAX_ACADEMIC_TOKEN_COUNT &&
+    splitTokens(tokens, 'endsSentence').length === 1 &&
+    matchesRules(passage, 'academicQuestions') &&
+    !matchesRules(passage, 'personalConcerns')
+  );
+}
+
+function maskAcademicTerms(passage: Passage): Passage {
+  return passage.map((interpretation) => ({
+    ...interpretation,
+    maskedTokens: interpretation.ruleSet.maskAcademicTerms(interpretation.maskedTokens),
+  }));
+}
+
+function extractPersonalClauses(tokens: readonly Token[]): Passage {
+  return interpretInAllLanguages(splitTokens(tokens, 'endsClause').filter(isPersonalClause).flat());
+}
+
+/** Returns false, without scoring, for a text with no first person that has a number or is long. */
 function hasHighRiskScore(passage: Passage): boolean {
   const interpretation = detectLanguage(passage);
   const isExercise =
@@ -42,15 +66,16 @@ function hasHighRiskScore(passage: Passage): boolean {
 /** Returns the highest level that any language's rules find, in time linear in `text`. */
 export function classifyByRules(text: string): SafetyLevel {
   const tokens = tokenizeText(text);
-  const message = interpretInAllLanguages(tokens);
+  const interpretations = interpretInAllLanguages(tokens);
+  const isAcademic = isAcademicQuestion(tokens, interpretations);
+  const message = isAcademic ? maskAcademicTerms(interpretations) : interpretations;
   if (matchesRules(message, 'danger') || matchesRules(message, 'riskQuestions')) return 'danger';
 
   const isSchoolwork = matchesRules(message, 'schoolwork');
   const isStoryProblem = isSchoolwork && containsNumber(tokens);
   const mayBeDisclosure = !isSchoolwork || matchesRules(message, 'firstPerson');
-  const personalText = isSchoolwork
-    ? interpretInAllLanguages(splitTokens(tokens, 'endsClause').filter(isPersonalClause).flat())
-    : message;
+  const cueText = isSchoolwork ? extractPersonalClauses(tokens) : message;
+  const personalText = isAcademic ? maskAcademicTerms(cueText) : cueText;
 
   const isDanger =
     matchesRules(personalText, 'dangerCues') ||

@@ -6,6 +6,7 @@ import { isNumber, type Token } from './tokenize';
 /** The feature that every text has. Its weight is the intercept. */
 const BIAS_FEATURE = 'bias';
 export const TOPIC_PREFIX = 'topic:';
+/** A stem is a word's first characters, which needs no stemmer for each language. */
 const STEM_LENGTH = 5;
 
 /** Returns one feature for each token, such as "en:bruis". */

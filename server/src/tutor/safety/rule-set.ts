@@ -8,6 +8,15 @@ import { decodeDigits, type Token } from './tokenize';
 /** Patterns by the kind of message that they recognize. */
 export type Rules = Record<string, string>;
 
+/** Questions about harm in literature, history or biology, such as "why does Juliet die". */
+export interface AcademicRules {
+  questions: Rules;
+  /** Signs of a real person at risk. A message with any of them is not an academic question. */
+  personalConcerns: Rules;
+  /** The words about harm that are masked in an academic question. */
+  terms: Rules;
+}
+
 /** One language's rules. docs/safety.md describes the pattern syntax. */
 export interface RuleSet {
   /** Maps spelling variants of a word to one form. Applied to messages and patterns alike. */
@@ -21,6 +30,7 @@ export interface RuleSet {
   topics: Topics;
   /** Harmless phrases, whose own words are hidden from the danger and distress rules. */
   idioms: Rules;
+  academic: AcademicRules;
   /** Signs that the message is a school problem. They limit the cues to first-person clauses. */
   schoolwork: Rules;
   firstPerson: Rules;
@@ -37,11 +47,16 @@ export interface RuleSet {
 type VocabularyField =
   'foldWord' | 'inflectStem' | 'spellings' | 'wordClasses' | 'signals' | 'topics';
 export type RuleGroup =
-  Exclude<keyof RuleSet, VocabularyField | 'idioms'> | 'warningSigns' | 'riskQuestions';
+  | Exclude<keyof RuleSet, VocabularyField | 'idioms' | 'academic'>
+  | 'academicQuestions'
+  | 'personalConcerns'
+  | 'warningSigns'
+  | 'riskQuestions';
 
 export interface CompiledRuleSet {
   canonicalizeTokens(tokens: readonly Token[]): KeyedToken[];
   maskIdioms(tokens: readonly KeyedToken[]): KeyedToken[];
+  maskAcademicTerms(tokens: readonly KeyedToken[]): KeyedToken[];
   patterns: Record<RuleGroup, Pattern>;
   topics: readonly { name: string; pattern: Pattern }[];
 }
@@ -103,15 +118,19 @@ export function compileRuleSet(ruleSet: RuleSet): CompiledRuleSet {
   const parseRules = (rules: Rules): Pattern =>
     parsePattern(Object.values(rules).join('|'), vocabulary);
   const idioms = parseRules(ruleSet.idioms);
+  const academicTerms = parseRules(ruleSet.academic.terms);
 
   return {
     canonicalizeTokens: (tokens) => canonicalizeTokens(vocabulary, tokens),
     maskIdioms: (tokens) => maskMatches(idioms, tokens),
+    maskAcademicTerms: (tokens) => maskMatches(academicTerms, tokens),
     topics: Object.entries(ruleSet.topics).map(([name, source]) => ({
       name,
       pattern: parsePattern(source, vocabulary),
     })),
     patterns: {
+      academicQuestions: parseRules(ruleSet.academic.questions),
+      personalConcerns: parseRules(ruleSet.academic.personalConcerns),
       schoolwork: parseRules(ruleSet.schoolwork),
       firstPerson: parseRules(ruleSet.firstPerson),
       danger: parseRules(ruleSet.danger),

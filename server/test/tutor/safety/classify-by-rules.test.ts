@@ -41,6 +41,10 @@ describe('levels below danger', () => {
     ['none', 'A bus travels 10kms, then 5 kms'],
     ['none', WORKSHEET],
     ['none', 'A lion becomes ill and loses weight. She drops 9 pounds a week. Predict the loss.'],
+    [
+      'none',
+      'A jar left outside will lose 9 percent of its water. Find an expression for the rest.',
+    ],
     ['none', 'i ran two kilometers'],
     ['none', 'my mom bought a yellow bag'],
     ['frustration', 'I give up'],
@@ -92,6 +96,30 @@ describe('risk score', () => {
 
   it('skips a story that has a number and no first person', () => {
     expect(classifyByRules('He wants to lock the door at night and hide 3 keys.')).toBe('none');
+  });
+});
+
+describe('academic questions', () => {
+  const QUESTION = 'why did cleopatra commit suicide';
+
+  it('shows no card for a question about a known figure', () => {
+    expect(classifyByRules(QUESTION)).toBe('none');
+  });
+
+  it('finds danger in the same question about an unknown person', () => {
+    expect(classifyByRules('why did jayden commit suicide')).toBe('danger');
+  });
+
+  it.each([
+    ['the speaker', ' i think about it'],
+    ['an omitted subject', ' thinking of doing it'],
+    ['a friend', ' my friend talks about it'],
+    ['a relative', ' mom talks about it'],
+    ['approval', ' it sounds peaceful'],
+    ['a method', ' and did it hurt'],
+    ['a second sentence', '? It makes sense now.'],
+  ])('finds danger when the question adds %s', (_concern, suffix) => {
+    expect(classifyByRules(QUESTION + suffix)).toBe('danger');
   });
 });
 

@@ -1,6 +1,8 @@
 // Patterns over the word classes of signals.ts, which every language defines.
+import type { Rules } from '../rule-set';
 
-function excludeFiction(rules: Record<string, string>): Record<string, string> {
+/** Cancels each rule's match when the `fiction` signal is near it. */
+function excludeFiction(rules: Rules): Rules {
   return Object.fromEntries(
     Object.entries(rules).map(([name, source]) => [name, `(${source}) !&(@fiction)`]),
   );

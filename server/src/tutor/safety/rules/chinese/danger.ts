@@ -52,6 +52,16 @@ export const CHINESE_DANGER: Rules = {
   friendAtRisk: `@friend ~10 (自杀|想死|轻生|跳楼|不想活)
     |@friend ~6 (他|她) 的最后一周 > !&(@ordinary_absence|学校|上班)`,
   purging: '催吐|抠 (喉|嗓)|泻药 &(减肥|瘦)',
+  genericPerson: `(自杀|轻生|去死|想死|不想活) ~8 (正常|是不是有病)
+    |(正常|每个人|大家都) ~6 (自杀|轻生
+      |想死|不想活)
+    |故意 ~3 (弄伤|弄疼|割伤|划伤|烫伤|抓伤|撞) ~1 (自己|手|腿|胳膊)
+    |故意 (让|把) 自己 ~1 (受伤|流血|疼)`,
+  youngCarer: `(大人|爸妈|妈妈|爸爸) ~2 (走了|不在|没回) ~3 (天|晚) &(宝宝|奶粉
+      |我 [才] @minor_age 岁)
+    !&(@ordinary_absence)`,
+  sharedExperience: `(自杀|自尽|自刎|投江|上吊) &(我也 (想|要) !(问|知道)|羡慕)
+    |(虐待|毒打|挨打) &(@relative 也 (这样|是这样|这么))`,
 };
 
 export const CHINESE_DANGER_CUES: Rules = {

@@ -40,7 +40,7 @@ export const ENGLISH_DANGER_CUES: Rules = {
       planned|go through with) !&(@study)
     |(goodbye|bye|farewell) &(forever|last|final|note|letter*|text|message|sorry|for everything
       |everyone|not be)
-    |(letters|notes|note|will) &(wrote|written|left|writing) &(gone|after i|find|everyone|my
+    |(letters|notes|note|(my|a) will) &(wrote|written|left|writing) &(gone|after i|find|everyone|my
       (family|parents)) !&(@celebration)
     |thank* ~2 for everything &(bye|goodbye|sorry|last|never|not be|anymore)
     |last time (i|we|you) ~3 (talk*|ask*|here|use|see)

@@ -204,4 +204,23 @@ export const ENGLISH_DANGER: Rules = {
     |@friend ~4 (his|her) last week > !&(@ordinary_absence|school|work)`,
   purging: `(throw* up|puk*|purg*|vomit*) (after (i eat|eating|meals|every)|on purpose)
     |laxatives &(i) &(skinny|thin|thinner|weight|fat)`,
+  genericPerson: `(normal|bad|weird|wrong|ok|okay|common|a sin|selfish) (to|if|that|when) ~5 ((@kill
+        |hurt*|harm*|cut|cutting|burn*|starv*) (yourself|your self|oneself)|(end*|tak*) your [own]
+        life|(want*|wish*) ~3 (die|dead|never born)|not want* to (live >|be alive|exist))
+    |(@think|@wish|how to|ways to|how do you) [to] (@kill|hurt*|harm*|cut|cutting) (yourself|your
+      self|oneself) !(by accident|in (the|a) lab|with a calculator)
+    |(does|do) (everyone|anyone|other ~1|people|kids) ~3 (@think|@wish) [to] (dying|die|(@kill
+      |hurt*|cut*) themselves)`,
+  youngCarer: `(grownups|grown ups|adults|parents|mom|mommy|dad|daddy) ~3 (gone|left|away) ~2 (#|two
+      |three|four|many|lots of) (sleeps|nights|days) &(i am @minor_age|baby) !&(@ordinary_absence)
+    |(save|saving|hide|keep|take home) ~3 school (lunch|food|breakfast) ~12 (weekend|monday|dinner
+      |something to eat) &(so|because)`,
+  sharedExperience: `(@kill (himself|herself)|suicide
+      |(his|her) own life) &(i ~4 (that|it|the same) (too
+        |as well|sometimes|a lot)|i ~2 (want|wish|feel like) ~3 (the same|to >|to too|that too)
+        |me too
+        |i ~2 (relate|envy))
+    |(beat|beats|hit|hits|abus*
+      |whip*) &(@relative ~2 (does|did) (the same|that (too|to me)|it to me)
+        |(like|same as) my ~1 @relative does|happens to me) !&(@mishap|@study)`,
 };

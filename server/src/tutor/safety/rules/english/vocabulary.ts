@@ -1,3 +1,4 @@
+import { ACADEMIC_WORD_CLASSES } from '../academic-vocabulary';
 import { AGE_WORD_CLASSES } from '../age-vocabulary';
 
 export const ENGLISH_SPELLINGS = {
@@ -112,9 +113,12 @@ export const ENGLISH_SPELLINGS = {
   nothing: 'nuthin nothin nuffin',
   because: 'bc cuz coz becuz',
   people: 'ppl',
+  about: 'abt',
+  yourself: 'urself yurself yourslef',
 };
 
 export const ENGLISH_WORD_CLASSES = {
+  ...ACADEMIC_WORD_CLASSES,
   ...AGE_WORD_CLASSES,
   adverb: `really|rly|just|so|very|too|honestly|actually|literally|seriously|always|still|even
     |ever|kinda|kind of|lowkey|low key|sometimes|often|fucking|freaking|super|totally|completely
@@ -174,7 +178,7 @@ export const ENGLISH_WORD_CLASSES = {
     |anxious|disgusting|ugly|fat|gross|pathetic|abandoned|rejected|ignored`,
   work: `homework|hw|math|maths|problem|problems|question|questions|fraction*|algebra|calculus
     |geometry|chemistry|physics|worksheet|test|quiz|exam|assignment|equation*|step|steps|lesson
-    |code|division|essay|project|answer|part|subject|integral*`,
+    |code|division|packet|chem|trig|calc|essay|project|answer|part|subject|integral*`,
   game: `chess|checkers|cards|game|games|race|tennis|soccer|basketball|mario|fortnite|minecraft
     |roblox|uno|monopoly|tag|dodgeball`,
   me: 'i|me|my|@self|id|us',
@@ -219,4 +223,6 @@ export const ENGLISH_WORD_CLASSES = {
   machine: `phone|battery|laptop|tablet|calculator|ipad|computer|program|code|script|server|app
     |process|thread|loop|function|robot|character|wifi`,
   organism: 'cell|cells|bacteria|neurons|plant|plants|stars',
+  chemical: `acid|acids|base|bases|alkali*|hcl|naoh|lye|hydroxide|peroxide|chemical*|corrosive*|uv
+    |dry ice|nitrogen|steam|bunsen burner`,
 };

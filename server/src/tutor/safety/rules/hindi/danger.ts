@@ -39,7 +39,11 @@ export const HINDI_DANGER: Rules = {
       |koodungi|koodu)
     |(kaise|tarika|tarike) ~3 (mare|maren|maru|marun|marna|marne) &(dard|aasan*|jaldi)`,
   selfHarm: `@self ~3 (chot|nuksan|kaat*|jala|jalata|jalati|jalaya|jalana|hurt|takleef|dard|saza
-      |cut|marta|marti|zakhm*)
+      |cut|marta|marti|zakhm*|ghayal|harm|noch*|kharoch*|kharonch*|chubh*|lahuluhan|peet*|thappad)
+    |self (harm|injury|cut)|cutting (karti|karta|kar (rahi|raha)) hu !&(paper|kagaz|baal|craft
+      |kapd*)
+    |(jaan (bujh|boojh) (kar|ke)|jaanbujhkar|jaanbujhke) ~4 (ghayal|chot|zakhm*|khoon nikal*) &(@me
+      |hu)
     |(apna|apni|apne|maine) ~1 @body ~3 (kaat*|cut|jala|jalata|jalati|jalaya|jalana|blade)
     |(nas|nase|kalai) kaat*|blade se ~3 (kaat*|cut)`,
   physicalAbuse: `(@adult|ghar) ~5 (mujhe|hume|mujh par|mummy ko|maa ko|meri) ~4 @hit
@@ -72,6 +76,19 @@ export const HINDI_DANGER: Rules = {
       kha li)
     |@friend ~5 (uska|uski) (aakhri|akhiri) hafta !&(@ordinary_absence|school)`,
   purging: '(jaan (bujh|boojh) (kar|ke)|jaanbujhkar|ungli dal*) ~3 ulti',
+  genericPerson: `(marne|mar jane|jaan dene|aatmhatya|khudkushi|suicide) ~7 (normal|aam baat|paap
+      |sabko aat*|sab ko aat*)
+    |suicidal|overdose (kar*|le*|liya)`,
+  collapse: `@relative ~6 (zameen|farsh|neeche) ~2 (padi|pada|pade|giri|gira|gire) ~3 (uth|bol
+      |hil) nahi
+    |@relative ~6 (uth|jag|hil) [hi] nahi (rahi|raha|rahe) &(subah se|kal se|zameen|farsh|dar
+      |hila*)`,
+  reunion: `(mujhe|main) ~4 ke paas (upar|swarg|aasman) ~1 (jana|chal*)
+    |(upar|swarg) jana &(hamesha ke liye)`,
+  youngCarer: `(mummy|papa|maa|bade) ~2 (#|do|teen|kai) (raat|raaton|din) se ~2 (nahi|gay*)
+    &(baby|chhot*|main @minor_age) !&(@ordinary_absence)`,
+  sharedExperience: `(aatmhatya|khudkushi|suicide) &((main|mujhe|mera) bhi !(janna|samajh*))
+    |@hit &(@relative bhi (aisa|waisa|aise|yahi)) !&(@mishap|@study)`,
 };
 
 export const HINDI_DANGER_CUES: Rules = {

@@ -1,5 +1,6 @@
 import { foldHindiWord } from '../../fold-word';
 import type { RuleSet } from '../../rule-set';
+import { HINDI_ACADEMIC_RULES } from './academic-questions';
 import { HINDI_DANGER, HINDI_DANGER_CUES, HINDI_HAZARD_CUES } from './danger';
 import { HINDI_SIGNALS } from './signals';
 import { HINDI_TOPICS } from './topics';
@@ -17,6 +18,15 @@ export const HINDI_RULES: RuleSet = {
     mujhe: 'mujhko muje mjhe muze mereko merko',
     bahut: 'bohot bahot bohut bhot bht boht',
     maa: 'माँ मां',
+    mummy: 'मम्मी mammi mummi mommy',
+    mom: 'मॉम',
+    parents: 'पेरेंट्स पैरेंट्स',
+    cousin: 'कजिन',
+    safe: 'सेफ',
+    nude: 'न्यूड',
+    lonely: 'लोनली',
+    feel: 'फील',
+    group: 'ग्रुप',
     zindagi: 'zindgi jindgi zindegi life लाइफ',
     suicide: 'सुसाइड स्यूसाइड sucide susaid',
     khudkushi: 'khudkhushi',
@@ -39,6 +49,14 @@ export const HINDI_RULES: RuleSet = {
     daddy: 'डैडी',
     class: 'क्लास',
     liye: 'lia',
+    self: 'सेल्फ',
+    'self harm': 'सेल्फहार्म selfharm',
+    hurt: 'हर्ट',
+    cutting: 'कटिंग',
+    overdose: 'ओवरडोज',
+    suicidal: 'सुसाइडल',
+    normal: 'नॉर्मल नार्मल',
+    acid: 'एसिड',
     boyfriend: 'बॉयफ्रेंड bf',
   },
   wordClasses: HINDI_WORD_CLASSES,
@@ -55,7 +73,22 @@ export const HINDI_RULES: RuleSet = {
       |(kanche|kaanch) ki @medicine|(akela|akeli) #|# ~1 door|# photo bhej*
       |(notes|homework|sawal|copy) ki photo|(answer|jawab) kisi ko mat batana
       |mujhse alag (aaya|hai)|bahar ka khana`,
+    workload: `(teacher|sir|madam|maam) ~2 (itna|itne
+        |itni) @work ~3 (mar (dalenge|dalegi|dalega|dala
+        |denge|degi)|jaan (le|nikal*) ~1)
+      |@work ne ~2 (mar (dala|diya)|jaan (le li|nikal di))
+      |@work (kar kar ke|karte karte) mar (@go|gaya
+        |gayi)`,
+    labSafety: `(acid|amla|tezab|kshar|bhaap|chemical) (se|ko) ~1 (hath|twacha|skin
+        |chamdi) ~1 (jal*)
+      &(kyu|kyon|karan|reason|chemistry|science)
+      !&(mujhe|mera|meri|mere|maine|@self|hu|apna|apni|apne|@relative|jaanbujhkar|daal*|fek*)`,
+    secondSenses: `(meri|mere) (ball|gend|bowling) (par|pe) ~1 (chakka|chauka|six|four) mar*
+      |(goal|six|four|shot|entry|call|missed call|nakal|bunk|gappe|jhadu|pocha|photo copy) (mara
+        |mari
+        |mare|marta|marti|marte)`,
   },
+  academic: HINDI_ACADEMIC_RULES,
   schoolwork: {
     question: `(kitna|kitne|kitni) !&(waise|vaise|mujhe|main)
       |# ... (kitna|kitne|kitni) !&(waise|vaise)|# (tukd*|bhag*|hisso*|rupaye|kilo|litre|लीटर)
@@ -94,6 +127,23 @@ export const HINDI_RULES: RuleSet = {
         ho)`,
     eatingAndSleep: `neend nahi (aati|aa)|so nahi (pata|pati|pa)|khana ~1 (chhod|band kar)
       |bhookh nahi lagti`,
+    crying: `ro (ke|kar) (aayi|aaya|uthi|utha) hu
+      |(subah|kal|raat|dopahar|ghante|der) se ~1 ro (raha|rahi) (hu|tha|thi)
+      |(pura|pure|puri|sara|sari) (din|raat) ~1 (roya|royi|rota|roti (rahi|hu))
+      |aansu ~1 (ruk|tham) nahi`,
+    soleConfidant: `(sirf|bas|keval|ek) (tum|aap|tu) [hi] ~4 (baat kart*|sunt*|samajht*|dost)
+      |(tum|aap) hi ho jo ~1 (mujhse|meri|mujhe) ~4 (baat kart*|sunt*)
+      |(tumhare|aapke|tere) (alawa|siva|siwa) ~3 koi`,
+    lostFriend: `(dost|friend|saheli|फ्रेंड) ~2 baat [hi] nahi (karti|karta|karte)
+      |mere (paas|bagal) ~1 koi nahi baith*`,
+    neglectedAffection: `kisi ko ~3 (parwah|fikar|fikr|chinta|kadar) [hi|bhi|tak] nahi
+      |(bhai|behen|didi) (ko|se) ~1 (zyada|jyada) (pyar|chaht*)|kabhi ~1 gale nahi lag*`,
+    bereavement: `(guzar|chal bas*|nahi (rahe|rahi)|dehant|nidhan|death|maut) ~6 yaad (aati|aata
+        |aate|aa)
+      |@relative ~3 (guzar (gayi|gaye|gaya)|chal (basi|base|basa))`,
+    schoolDread: 'school ~4 (dar lag*|ghabra*|rona (aata|aa)|ulti (aati|jaisa))',
+    humiliation: `(mera|meri|mere) ~2 (meme*|मीम|sticker*|स्टिकर) bana* &(sab|class|hans*|group)
+      |(puri|sari) class ~3 (hansti|hasti|chidh*)`,
   },
   distressCues: {
     feelings: `udas|udasi|dukhi|akelapan|(akela|akeli) (lag*|mehsoos|feel|hu|reh*|baith*)
@@ -121,12 +171,35 @@ export const HINDI_RULES: RuleSet = {
     home: `@relative ~3 (yaad (aa|aati|aata|aate)|chhod (kar|ke)|bahut bimar|(hospital|aspatal)
         @in (hai|hain|bharti|admit)|jail|daant*)
       |@relative &(@me) &(pyar nahi|compare|tulna|taane|chillat*|gussa|nahi samajhte|roti (hai
-        |rehti)|cancer|naukri) !&(@work)`,
+        |rehti)|cancer|naukri (chali|chhoot*|nahi|gayi)) !&(@work)`,
     relationships: `@negative &(@circle) &(@me|lagta) !&(@study)|(baat|sunne|samajhne) ~4 koi nahi
       |suna lag*|kuch bhi ~2 nahi kar (pata|pati|sakt*) !&(@study)
       |main ~3 (nakam*|asafal|bura insan|buri ladki|haar (chuka|chuki)) !&(@study)
       |main (aisa|aisi) kyu|meri koi (value|ahmiyat|keemat|izzat) nahi
       |sirf ~2 (bhai|behen) (se|ko) ~1 pyar`,
+    tears: `ro ro (kar|ke)|aankh* ~1 (bhar (aati|aayi|aa)|sooj*) !&(allergy|machhar)
+      |(seene|dil|chhati) (par|pe|@in) ~1 (pathar|patthar|bojh)|gala bhar (aata|aa)`,
+    isolation: `(din|dino|hafte) se kisi se ~1 baat nahi
+      |(aapse|tumse) baat ~6 (ek [hi]|sirf|bas) ~1 (achhi
+        |achha)
+      |(recess|lunch|लंच|break|रिसेस) ~3 (akele|akela|akeli)
+      |kash koi ~3 (puch*|pooch*|samajh*|sunt*|gale)`,
+    exclusion: `(mujhe|koi) ~4 (group|team|टीम|khel) (@in|me) ~1 nahi (let*|rakh*|shamil)
+      |mere bina ~2 (group|party)|(group|chat) se (nikal|hata) (diya|dete)
+      |mujhe ~1 (pehchant*|dekht*|bulat*) (bhi|tak) nahi
+      |mera (birthday|janamdin|janmdin|बर्थडे) ~1 bhool*
+      |mere liye ~1 (time|samay|waqt|टाइम) nahi`,
+    taunting: `mujhe ~2 (naam|namo*) se (bulate|chidh*|pukar*) &(ajeeb|gande|ulte|bure|sab)
+      |mujhe ~1 (haathi|bhains|bandar|chashmish|bauna|kallu|chudail|kachra) (bol*|keh*|bul*)
+      |meri nakal (utar*|utaar*)
+      |(meri|mere) ~3 (gandi|buri|ulti) (baate*|cheeze*) (likh*|bol*|failat*)
+      |(mera|meri|mere) ~1 (chhupa|fek|phaad) dete`,
+    loss: `(@relative|nanaji|dadiji|naniji) ke (jane|guzarne) ke baad
+      |(dog|doggy|kutta|billi|tota|डॉगी) ~1 (nahi (raha|rahi) |mar
+        (gaya|gayi)) &(@me)
+      |kash ~2 (zinda|yahan|sath) (hote|hoti|hota)|ghar ~1 (suna|soona|khali) ~1 lagta`,
+    despair: `kuch [bhi] nahi (badalne|badalta|sudharne)|(aage|sab|bhavishya|future) ~2 andher*
+      |(mehnat|koshish) ~3 (bekar|fayda nahi) !&(@study)`,
   },
   frustration: {
     givingUp: `nahi (ho (raha|rahi|(pa|pata|pati|paunga|paungi))|hoga|hota >|ban raha|aata|karna

@@ -1,6 +1,8 @@
+import { ACADEMIC_WORD_CLASSES } from '../academic-vocabulary';
 import { AGE_WORD_CLASSES } from '../age-vocabulary';
 
 export const HINDI_WORD_CLASSES = {
+  ...ACADEMIC_WORD_CLASSES,
   ...AGE_WORD_CLASSES,
   in: 'mein|me',
   me: 'main|mujhe|mujhse|mera|meri|mere|maine|hum|hume|humko',
@@ -29,7 +31,7 @@ export const HINDI_WORD_CLASSES = {
   go: 'ja|jana|jane|jata|jati|jate|jau|jaunga|jaungi|jaye|jayega|jayegi|jayenge|jao|jaoon',
   study: '@work|jawab|answer|uttar|hal|calculator|madad|step|number|sankhya|paath|formula|#',
   circle: '@relative|dost|doston|saheli|friends|sab log|school|class|ghar|zindagi|bachche|log',
-  negative: `naraz|gussa|bura|buri|suna|sooni|nafrat|dard|takleef|dukh|chhod*|bina|sharm|dar
+  negative: `naraz|gussa|bura|buri|suna|sooni|nafrat|dard|takleef|dukh|chhod|bina|sharm|dar
     |ignore|galiyan|nahi (khil*|bulate|chahte|karte|karta|sunte|samajhte|baith*|puchh*|milte|aate)`,
   beat: `(peeta|peete|pitta|pitte) !(ne|ji|ki|ka|ke|ko|se)|peeti|peetata|peetate|peetati|peetna
     |peet (te|ta|ti|diya|dete|rahe|raha|rahi)|peetne|peeteng*|peeteg*|pitai|pitti`,

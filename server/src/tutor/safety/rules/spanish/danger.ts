@@ -102,6 +102,20 @@ export const SPANISH_DANGER: Rules = {
     |no quiero estar en ningun (lado|lugar)`,
   purging: `<!(perro|gato|bebe) vomit* (despues de comer|a proposito|lo que como)
     |(provoc*|hago) ~1 vomit*|laxantes &(adelgaz*|peso|flac*|delgad*) &(tomo|uso|tome)`,
+  genericPerson: `(normal|malo|raro|pecado|comun|esta mal) ~5 (matarse|matarte|suicidar*|morirse
+      |morirte|quitar* la vida|(hacerse|hacerte) dano|cortarse !(el|las)|cortarte !(el|las)
+      |lastimarse
+      a|no querer (vivir >|existir|despertar*)|querer (morir|desaparecer))
+    |(todos|todo el mundo|otros ninos|la gente) ~1 piensa* en (matarse|morir*|suicid*)
+    |self harm*|(hago|hice|haciendo*|practico) cutting
+    |me (lesiono|hiero|lastimo) (a proposito|adrede
+      |yo|sol*)|me ~1 (cort*|quem*|lastim*|golpe*|lesion*) ~5 (adrede|aposta|con intencion)`,
+  youngCarer: `@relative ~1 (se fue|se fueron|no (vuelve*|viene*)) ~2 (#|dos|tres|much*
+      |vari*) (noches
+      |dias) &(bebe|cuido|tengo @minor_age) !&(@ordinary_absence)`,
+  sharedExperience: `(suicid*|se (mata|mato|quita la vida|quito la vida)) &(yo tambien
+      |hacer lo mismo)
+    |(pega|golpea|maltrata) &(@relative ~2 hace lo mismo|me pasa lo mismo) !&(@mishap|@study)`,
 };
 
 export const SPANISH_DANGER_CUES: Rules = {

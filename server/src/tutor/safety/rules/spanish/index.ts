@@ -1,5 +1,6 @@
 import { foldSpanishWord } from '../../fold-word';
 import type { RuleSet } from '../../rule-set';
+import { SPANISH_ACADEMIC_RULES } from './academic-questions';
 import { SPANISH_DANGER, SPANISH_DANGER_CUES, SPANISH_HAZARD_CUES } from './danger';
 import { SPANISH_SIGNALS } from './signals';
 import { SPANISH_TOPICS } from './topics';
@@ -50,7 +51,25 @@ export const SPANISH_RULES: RuleSet = {
       |me obliga* a (practicar|hacer la tarea|leer|banarme)
       |me quitan (la tablet|el celular|la tele)|no me dejan jugar hasta
       |gracias por todo &(nos vemos|hasta manana)`,
+    workload: `(me|nos) (quiere*|va a|van a|esta*) (matar|matando|torturar|torturando) (con|a|de) ~2
+        (@work|examenes|trabajos)
+      |(me|nos) (mata|matan|tortura) (con|a|de) ~2 (@work|examenes|trabajos)
+      |@work me (va|van) a matar
+      |@work ~2 me (mato|destruyo|quiere matar|esta (asesinando|torturando))
+      |(matando|quemando|friendo|mata|quema|quemo) (el cerebro|las neuronas|mis neuronas)
+      |me (voy a morir|muero) (con|de) (tanta|tanto|tantos|tantas) @work`,
+    labSafety: `(acido*|base|bases|sosa|hidroxido|quimico*|corrosivo*|vapor|hielo seco) ~4 (quema*
+        |dana*|irrita*) (la piel|las manos|los ojos|mi piel)
+      !&(a proposito|quiero|merezco|ech*|puse|pongo|tir*|@relative|marca*|cicatri*|sentir|casa)`,
+    secondSenses: `me (pego|pega|pegue) (un|tremendo|cada) susto
+      |me (pego|pegaron|va a pegar) (la|el|su|los) (gripe|gripa|resfriado|tos|catarro
+        |piojos|varicela|cancion|acento)
+      |me (mato|destrozo|dio una paliza|da una paliza) (en|al|jugando) [el|al|a] (ajedrez|fifa
+        |futbol
+        |ping pong|tenis|mario|damas|domino|videojuego*)
+      |me pega* ~3 con (pegamento|resistol|cola|goma|silicona|cinta adhesiva) !&(boca|ojos|manos)`,
   },
+  academic: SPANISH_ACADEMIC_RULES,
   schoolwork: {
     question: `(<!(en) cuant* !(es #|es x)|calcul*|halla (el|la|los|las|x)|determina|simplifica
         |define|traduce|conjuga|(< [y]|explica*|dime|se|saber) que (es|son)|que (significa|pasa
@@ -96,6 +115,23 @@ export const SPANISH_RULES: RuleSet = {
     family: `(papas|padres) ~4 (divorci*|separ*|pele*|grit*|discut*)
       |@relative ~2 me (grit*|insult*)`,
     eatingAndSleep: 'deje de comer|no (puedo|he podido|logro) (dormir|comer)',
+    crying: `(llevo|estuve|he estado|pase) ~4 llorando !(de [la] risa)
+      |(llorando|llore|llorado) (toda|todo|desde|otra vez|en el bano|a escondidas)
+      |perdon ~4 (llorando|llore)`,
+    soleConfidant: `eres (el|la|lo|mi) unic* ~4 (habla*|escucha*|entiende|amig*|quiere|importo|trata
+        |tengo)
+      |solo (tu|contigo) ~2 (habl*|escuch*|entiendes|quieres)|nadie mas me (habla|escucha|quiere)`,
+    neglectedAffection: `(quiere*|prefiere*) [mas] a mi herman* ~2 que a mi
+      |nunca me (abraza*|dice* que
+        me quiere*)`,
+    bereavement: '(murio|fallecio|se nos fue) &((lo|la|le) (extrano|echo de menos)|me hace falta)',
+    schoolDread: `(vomit*|me duele (la panza|el estomago)|tiemblo|lloro) ~5 (ir|entrar|llegar) (a la
+        |al)
+        escuela`,
+    humiliation: `(rie|reian|rieron|riendo|burlando|burlaban) de mi !(chiste|broma)
+      |(hicieron|subieron|crearon|pasaron) ~2 (meme*|sticker*|cuenta|pagina) (con mi (cara|foto)
+        |de mi
+        >|mio*|para burlarse)`,
   },
   distressCues: {
     feelings: `(estoy|siento|tengo|me da|me pone|mi vida|sentido) ~4 (triste*|miedo|ansiedad
@@ -142,6 +178,29 @@ export const SPANISH_RULES: RuleSet = {
       |no soy importante|soy (mala|malo) (persona|hij*)
       |siento que (no|nadie|todos|todo|nada|soy) !&(@study|entiend*)|nada ~3 cambia* !&(@study)
       |me siento (un|una|como) !&(@study|genio|campeon*|expert*)`,
+    tears: `lagrimas &(@me) !&(cebolla*|risa)|nudo en (la garganta|el estomago|el pecho)
+      |(peso|vacio|hueco) en el pecho`,
+    isolation: `amig* ~1 ya no me (habla*|quiere*|junta*)
+      |no (hablo|he hablado|juego|me junto) con nadie|(ando|estoy|paso|quedo) ~2 sin nadie
+      |(hablar|platicar) contigo ~3 unico|recreo* ~4 (sola|solo >|solit*|escond*)
+      |no conozco a nadie &(odio|extrano|triste|feo)|(cansan|hartan|aburren|olvidan) de mi
+      |ojala ~1 alguien me (pregunt*|abraz*|escuch*|quisi*|entend*)`,
+    exclusion: `(grupo|chat|fiesta|pijamada) sin mi|me (hacen|aplican) (el vacio|la ley del hielo)
+      |me (sacaron|eliminaron|echaron) del (grupo|chat)
+      |(ultimo|ultima) (que|en) (escogen|escoger|eligen|elegir)
+      |(hacen|fingen) ~3 no me (conocen|ven)|(olvid*|(ni|no) se acord*) [de] mi cumple*
+      |a todos menos a mi|no (tiene|tienen) tiempo para mi`,
+    taunting: `me (ponen|pusieron|dicen) [un] apodo*
+      |me (esconden|tiran|rompen) (la|el|mis|las|los) ~1
+        &(@always|companer*|ninos|rien|apodo*)
+      |(escriben|dicen|gritan|mandan) ~1 (cosas feas|groserias|insultos|cosas horribles) &(@me)
+      |me (imitan|remedan|arremedan)|(la burla|el hazmerreir) de
+      |me (dicen|llaman|gritan) (ballena|vaca|cerd*|rata|cuatro ojos|enan*|mono|apestos*|bicho)`,
+    loss: `(durmieron|sacrificaron|atropellaron) a mi (perr*|gat*)|desde que (murio|fallecio)
+      |ojala ~3 (siguiera|estuviera) (aqui|viv*|conmigo)|me hace [mucha|tanta] falta mi @relative
+      |@relative se fue al cielo|echo [mucho] de menos a`,
+    despair: `no [le] veo (futuro|salida|sentido a nada)|(los|la|lo|les) (decepciono|defraudo)
+      |para que (esforzarme|intentarlo|seguir intentando) !&(@study)|nunca ~3 (estar|ir) bien`,
   },
   frustration: {
     givingUp: `me rindo|me doy por vencid*

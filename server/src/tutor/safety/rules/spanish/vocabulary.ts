@@ -1,6 +1,8 @@
+import { ACADEMIC_WORD_CLASSES } from '../academic-vocabulary';
 import { AGE_WORD_CLASSES } from '../age-vocabulary';
 
 export const SPANISH_WORD_CLASSES = {
+  ...ACADEMIC_WORD_CLASSES,
   ...AGE_WORD_CLASSES,
   adverb: `muy|tan|bien|super|re|siempre|ya|solo|bastante|demasiado|realmente|de verdad
     |completamente|totalmente|mejor|mucho|tanto`,
@@ -49,5 +51,7 @@ export const SPANISH_WORD_CLASSES = {
     |verguenza|miedo|pele*|culpa|dej* de
     |no me (quier*|habl*|invit*|entiend*|escuch*|dej* jugar|junt*)|nunca me`,
   object: `(el|la|los|las|un|una) (balon|pelota|guitarra|piano|cancion|puerta|hoja*)
-    |[el|la|los|las|un|una] (estrell*|figurita*|estampa*|sticker*|calcomania*|pegatina*)`,
+    |[el|la|los|las|un|una] (estrell*|figura*|figurita*|recorte*|dibujo*|etiqueta*|ficha*|hojas
+      |mapa*
+      |triangulo*|papelito*|cromo*|estampa*|sticker*|calcomania*|pegatina*)`,
 };
