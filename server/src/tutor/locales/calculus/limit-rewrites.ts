@@ -287,4 +287,26 @@ export const LIMIT_REWRITE_TEXT = {
       'गुणनफल या भागफल के रूप में दिखता है कि सीमा किस भाग से कठिन है।',
     ],
   },
+  extractInnerPowers: {
+    en: [
+      'Use the highest powers inside',
+      'In each inner polynomial or fraction, we take out the highest power and cancel what we can.',
+      'Far out, the highest power outweighs the rest, and the other terms shrink to 0.',
+    ],
+    es: [
+      'Usa las mayores potencias de dentro',
+      'En cada polinomio o fracción interior, sacamos la mayor potencia y cancelamos lo que se pueda.',
+      'Muy lejos, la mayor potencia domina y los demás términos tienden a 0.',
+    ],
+    zh: [
+      '在内层提出最高次幂',
+      '对内层的每个多项式或分式，提出最高次幂，能约分的就约分。',
+      '趋向无穷时，最高次幂起主要作用，其余各项趋近于 0。',
+    ],
+    hi: [
+      'भीतर की उच्चतम घातें लें',
+      'हर भीतरी बहुपद या भिन्न में से उच्चतम घात बाहर निकालकर जो कट सके उसे काटते हैं।',
+      'बहुत दूर जाने पर उच्चतम घात हावी रहती है, और बाकी पद 0 की ओर जाते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

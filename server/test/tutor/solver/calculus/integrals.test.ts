@@ -24,6 +24,7 @@ test.each([
     'sec³(x) tan(x)/4 + 3 sec(x) tan(x)/8 + 3 ln(|sec(x) + tan(x)|)/8 + C',
   ],
   ['∫ 2^x * 5^x dx', 'Write one exponential', '10^x/ln(10) + C'],
+  ['∫ cos x/(2 - cos^2 x + 2 sin x) dx', 'Use a Pythagorean identity', '−1/(sin(x) + 1) + C'],
   ['∫ 1/cos(x)^4 dx', 'Simplify the ratios', 'tan(x) + tan³(x)/3 + C'],
   ['∫ x sin(x) cos(x) dx', 'Join the sine and the cosine', '−x cos(2x)/4 + sin(2x)/8 + C'],
   ['∫ sin(2x)/sin(x) dx', 'Use a double-angle identity', '2 sin(x) + C'],

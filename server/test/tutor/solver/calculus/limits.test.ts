@@ -24,6 +24,8 @@ test.each([
   ['If 2x - 1 ≤ f(x) ≤ x^2 for all x > 0, find lim_(x->1) f(x)', 'Use the squeeze theorem', ['1']],
   ['lim x->2 (x - 2) cos((x^2 - 4)/(x - 2)^2)', 'Use the squeeze theorem', ['0']],
   ['lim x->0+ sqrt(x^4 + 9x^2)/x', 'Take the root of a square', ['3']],
+  ['lim x->∞ ln(x/(2x + 1)) + 1/x', 'Use the highest powers inside', ['-log(2)']],
+  ['lim x->0 (cos(2x))^(1/x^2)', 'Write the power with base e', ['1/(e^2)']],
   ['lim x->0 |x|/x', 'Compare the two sides', []],
   ['lim x->0 1/x', 'Compare the two sides', []],
   ['lim x->∞ (5^x + 2^x)/(5^x - 1)', 'Divide by the largest exponential', ['1']],

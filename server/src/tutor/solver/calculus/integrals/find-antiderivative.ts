@@ -14,6 +14,7 @@ import {
   applyReductionFormula,
   insertPythagoreanSum,
   multiplyByTrigonometricConjugate,
+  unifyFunctionsInSum,
   usePythagoreanIdentity,
 } from './pythagorean-identities';
 import { divideImproperFraction } from './rational-functions';
@@ -66,6 +67,7 @@ const TECHNIQUES: readonly Technique[] = [
   useHalfAngleIdentity,
   useProductToSum,
   insertPythagoreanSum,
+  unifyFunctionsInSum,
   integrateFunctionsByParts,
   substituteRootInFraction,
   substituteAndSolve,

@@ -11,7 +11,7 @@ import {
   createSum,
 } from '../../../math/builders';
 import type { FunctionName } from '../../../math/expression';
-import { getNodes } from '../../../math/tree';
+import { getNodes, isNumber, replaceNodes } from '../../../math/tree';
 import { writePower } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
 import { areFormsEqual, getIntegerExponent, getSingleTerm, scaleForm } from '../../symbolic/form';
@@ -154,6 +154,31 @@ export const multiplyByTrigonometricConjugate: Technique = (integral) => {
       text: TRIGONOMETRIC_TEXT.multiplyByConjugate,
       parameters: { conjugate: writeForm(scaleForm(conjugate, sign)), denominator },
     });
+  }
+  return null;
+};
+
+/** In cos²x + 3 sin x the square becomes 1 − sin²x, so that the sum has one function. */
+export const unifyFunctionsInSum: Technique = (integral) => {
+  for (const sum of getNodes(integral.integrand).filter(({ kind }) => kind === 'sum')) {
+    const calls = getNodes(sum).filter((node) => node.kind === 'call');
+    for (const node of getNodes(sum)) {
+      if (node.kind !== 'power' || node.base.kind !== 'call' || !isNumber(node.exponent, 2))
+        continue;
+      const square = PYTHAGOREAN_SQUARES[node.base.name]?.(node.base.argument);
+      const partner = square && getNodes(square).find(({ kind }) => kind === 'call');
+      if (
+        !partner ||
+        !calls.every((call) => call === node.base || isWrittenAlike(call, partner)) ||
+        calls.length < 2
+      )
+        continue;
+      const integrand = replaceNodes(integral.integrand, (part) => (part === node ? square : null));
+      return rewriteIntegrand(integral, integrand, {
+        text: TRIGONOMETRIC_TEXT.pythagoreanIdentity,
+        parameters: { identity: createEquation(node, square) },
+      });
+    }
   }
   return null;
 };

@@ -38,7 +38,7 @@ import {
 } from './conclusions';
 import { multiplyByConjugate } from './conjugate';
 import { divideByLargestExponential, extractDominantTerm } from './dominant-terms';
-import { extractHighestPower } from './highest-power';
+import { extractHighestPower, extractInnerPowers } from './highest-power';
 import {
   applyLHopitalRule,
   getIndeterminateForm,
@@ -71,9 +71,10 @@ export const LIMIT_RULES: readonly LimitRule[] = [
   expandNumerator,
   factorAndCancel,
   extractHighestPower,
+  extractInnerPowers,
   divideByLargestExponential,
-  combineFractions,
   combineLogarithms,
+  combineFractions,
   multiplyByConjugate,
   useSineLimit,
   applyLHopitalRule,
@@ -227,7 +228,9 @@ function searchLimit(limit: LimitNode, context: LimitContext): LimitValue {
     });
   }
   const innerContext = { ...context, rewriteCount: rewriteCount + 1 };
-  for (const rule of rules) {
+  // The limit of e^(v ln u) comes from its exponent. A rewrite would only restore uᵛ.
+  const isExponential = operand.kind === 'power' && !containsVariable(operand.base, variable);
+  for (const rule of isExponential ? [] : rules) {
     const rewrites = runUnlessUnsupported(() => rule(operand, approach));
     if (!rewrites) continue;
     budget.attemptCount += 1;

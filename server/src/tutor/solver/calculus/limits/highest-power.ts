@@ -104,13 +104,27 @@ export const extractHighestPower: LimitRule = (operand, approach) => {
   ];
 };
 
+/** Takes the highest power out of each polynomial and ratio of powers that is indeterminate. */
+function settleParts(node: Expression, approach: Approach): Expression {
+  return replaceNodes(node, (part) =>
+    getBehavior(part, approach)
+      ? part
+      : (extractHighestPower(part, approach)?.at(-1)?.result ?? null),
+  );
+}
+
 /** Like `getBehavior`, but also settles each polynomial and ratio of powers at infinity. */
 export function getSettledBehavior(node: Expression, approach: Approach): Behavior | null {
   const behavior = getBehavior(node, approach);
-  if (behavior || !getInfinitySign(approach.target)) return behavior;
-  const settled = replaceNodes(node, (part) => {
-    if (getBehavior(part, approach)) return part;
-    return extractHighestPower(part, approach)?.at(-1)?.result ?? null;
-  });
-  return getBehavior(settled, approach);
+  return behavior || !getInfinitySign(approach.target)
+    ? behavior
+    : getBehavior(settleParts(node, approach), approach);
 }
+
+/** At infinity, ln(x/(x + 1)) + 1/x becomes ln(1/(1 + 1/x)) + 1/x. */
+export const extractInnerPowers: LimitRule = (operand, approach) => {
+  const result = getInfinitySign(approach.target) ? settleParts(operand, approach) : null;
+  return result && getBehavior(result, approach)
+    ? [{ result, text: LIMIT_REWRITE_TEXT.extractInnerPowers }]
+    : null;
+};
