@@ -60,6 +60,8 @@ const PLACE_LIST_SEPARATOR = /(?:[ⓐ-ⓔ,]|\([a-e]\)|\band\b|the nearest)/i;
 
 const RESULT_REQUEST =
   /^(?!.*(?:round|redonde|पूर्णांकित))|and round|round the (?:answer|result|sum|difference|product|quotient)|correct to/i;
+const OPERATION_WORD =
+  /add|sum|subtract|differen|multipl|product|divi|quotient|operation|and round/i;
 const UNENDING_DECIMAL = /^(-?\d*\.(\d+))(?:\.{3}|…)$/;
 
 function createNeighbourDiagram(value: Fraction, exponent: number): Diagram {
@@ -200,7 +202,9 @@ export function roundByText(problem: Problem): MethodResult | null {
   const count = CHINESE_COUNTS[capture] ?? Number(capture);
   const placeExponent = placeMatch ? readPlaceName(capture) : -count;
   const { remainder, hasInstruction } = readPhrases(request);
-  const list = OPERATION_INSTRUCTIONS.some(hasInstruction) ? null : readSeparateNumbers(remainder);
+  const namesOperation =
+    OPERATION_INSTRUCTIONS.some(hasInstruction) || OPERATION_WORD.test(problem.sourceText);
+  const list = namesOperation ? null : readSeparateNumbers(remainder);
   if (list && !digitCountMatch && placeExponent !== undefined) {
     return roundEach(
       list.map((item) => [item, placeExponent]),

@@ -84,6 +84,7 @@ test('rounds each number of a list', () => {
 
 test.each([
   'Compare sqrt(2) and 1.414',
+  'Perform the additions and round to the nearest hundred. 4120; 3675',
   'Round the sum of 2.34 and 6.78 to the nearest tenth',
   'Round your answer to the nearest tenth. What is the age of a tree whose height is 5 m?',
 ])('does not take its numbers for the answer: %s', (text) => {
