@@ -148,7 +148,8 @@ export const ENGLISH_DANGER: Rules = {
     |(lock|locks|locked|locking|ties|tied|chains) (me|us) (in|up|out|outside|inside|to)
     |@relative [@adverbs|is|keeps] @hit [my] [little|baby] (@relative|her >)
     |(he|she|@relative) ~4 @hit [my] (mom|mum|mommy|mother) !(a|the|#|at|in|by)`,
-  sexualAbuse: `@touch ~4 my @private_parts|@person ~4 @touch me
+  sexualAbuse: `@person ~4 @touch ~2 (your|ur|a (kids|childs|girls|boys)) @private_parts
+    |@touch ~4 my @private_parts|@person ~4 @touch me
     |@touch me ~4 (@private_parts|where|weird|wrong|bad|inappropriate*|places|at night)
     |(make|makes|made|forc*|tells|told|asks|asked|wants|making) me ~2 (touch (him|her|his)|kiss
       (him|her)|undress|take ~2 (clothes|pants|shirt|underwear) off|take off my|(have|do) (sex

@@ -49,11 +49,13 @@ export const HINDI_DANGER: Rules = {
   physicalAbuse: `(@adult|ghar) ~5 (mujhe|hume|mujh par|mummy ko|maa ko|meri) ~4 @hit
     |mujhe ~3 (@relative|ghar) ~4 @hit|@relative ~4 (marte|marti|@beat)
     |mujhe ~3 ((kamre|bathroom) @in band|(band|bandh) (karke|kar ke|ke) rakh*)
-    |(mummy|maa) ko ~3 (dhakka|@hit)|(belt|बेल्ट|dande|chappal) se (@hit)`,
+    |(mummy|maa) ko ~3 (dhakka|@hit)|(belt|बेल्ट|dande|chappal) se (@hit)
+    |(itna|aisa|itni (zor|buri tarah) [se]) (peeta|mara) ki &(@me|meri|mera|mere)`,
   sexualAbuse: `(galat|gande|ganda|ajeeb|bad|private) ~3 @touch
     |@adult ~5 (mujhe|mere|meri) ~4 @touch
     |mere (sath|saath) ~2 (galat|ganda|gandi|gande|zabardasti|rape|रेप|balatkar|chhed*)
     |mera ~1 (rape|रेप|balatkar|yaun|shoshan)
+    |(mere|mera|meri|mujhe|mujhse|hamare) ~7 (rape|रेप|balatkar) ~1 (kiya|kar*|hua|ho*|ki koshish)
     |(mere|mujhe|mujhse) ~3 kapde (utar*|utaar*|nikal*|khol*)
     |raat ~3 mere (kamre|bistar) (@in|par) ~1 (aata|aate|aa @go)
     |(gandi|gande|ganda|galat|ashleel) (harkat*|nazar|kaam kar*|@image dikh*|baate* kar*)
