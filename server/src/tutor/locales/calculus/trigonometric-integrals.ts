@@ -103,7 +103,7 @@ export const TRIGONOMETRIC_TEXT = {
     zh: [
       '利用二倍角公式',
       '把二倍角展开，使各个函数的角相同。',
-      'sin 2x = 2 sin x cos x，cos 2x = 2cos²x − 1。',
+      '二倍角公式是 sin 2x = 2 sin x cos x 和 cos 2x = 2cos²x − 1。',
     ],
     hi: [
       'द्विकोण सूत्र लगाएँ',
