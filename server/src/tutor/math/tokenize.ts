@@ -12,7 +12,9 @@ const MAX_DIGIT_COUNT = 700;
 const MAX_TOKEN_COUNT = 300;
 
 const VECTOR_NOTATION = /<[-\d ./]+,[-\d ,./]+>/;
-const DERIVATIVE_NOTATION = /(?<![a-z])(?:d(?:\^\d ?[a-z]?|[a-z])\/d[a-zθ](?![a-z])|D_[a-z] ?[[(])/;
+const GREATEST_INTEGER_NOTATION = /\[\[[^[\]]*\]\]/;
+const DERIVATIVE_NOTATION =
+  /(?<![a-z])(?:d(?:\^\d ?[a-z]?|[a-z])\/d[a-zθ](?![a-z])|D_[a-z] ?[[(]|d\^\([^()]*\)+\/\(dx)/;
 
 const TOKEN_PATTERN = new RegExp(
   [
@@ -47,7 +49,9 @@ function foldLetterCase(tokens: Token[]): void {
   const letters = tokens.filter((token) => token.type === 'letter');
   const spellingCount = new Set(letters.map(({ text }) => text)).size;
   const letterCount = new Set(letters.map(({ text }) => text.toLowerCase())).size;
-  const isOneLetterInBothCases = letterCount === 1 && spellingCount === 2;
+  // A phone capitalizes the first letter of a text; a capital elsewhere is another variable.
+  const hasOnlyLeadingCapital = letters.slice(1).every(({ text }) => text === text.toLowerCase());
+  const isOneLetterInBothCases = letterCount === 1 && spellingCount === 2 && hasOnlyLeadingCapital;
   for (const letter of letters) {
     if (isOneLetterInBothCases || /^[XYZ]$/.test(letter.text)) {
       letter.text = letter.text.toLowerCase();
@@ -62,6 +66,9 @@ export function tokenizeText(text: string): Token[] {
       'unsupported',
       'A derivative such as "dy/dx" or "D_x[y]" is not made of variables',
     );
+  }
+  if (GREATEST_INTEGER_NOTATION.test(text)) {
+    throw new MathError('unsupported', 'Double square brackets are not grouping brackets');
   }
   if (VECTOR_NOTATION.test(text))
     throw new MathError('unsupported', 'A vector is not an inequality');
