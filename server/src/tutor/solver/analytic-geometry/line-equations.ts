@@ -12,6 +12,7 @@ import type { Expression } from '../../math/expression';
 import { getTerms, getVariables, isNumber } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
+import { readNumeral } from '../core/numeral';
 import { createTerm, splitTerm } from '../core/term';
 import { getAnswer } from '../equations/join-answers';
 import { requireValue } from '../equations/strategy';
@@ -188,6 +189,8 @@ export function findLineEquation(
       : null;
   if (request.pointGroups.length === 2 && points.length === 3)
     return findRelatedLine(derivation, request, forms);
+  derivation.prefersDecimals =
+    givenSlope !== undefined && readNumeral(givenSlope)?.form === 'decimal';
   const slope = addDirection(derivation, request, points);
   if (slope === undefined) return null;
   const result = stateLine(derivation, slope, points, forms);

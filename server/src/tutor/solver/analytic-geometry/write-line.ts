@@ -4,7 +4,6 @@ import {
   createEquation,
   createOpposite,
   createProduct,
-  createRational,
   createSum,
   createVariable,
 } from '../../math/builders';
@@ -74,7 +73,7 @@ function writeLine(
   }
   const line = createEquation(
     createDifference(Y, point.y.node),
-    createProduct([createRational(slope), createDifference(X, point.x.node)]),
+    createProduct([derivation.createNumeral(slope), createDifference(X, point.x.node)]),
   );
   derivation.addStep({ line, relation: 'start', text: LINE_TEXT.pointSlopeForm, parameters });
   if (!forms.includes('pointSlopeForm') || (point.x.value.gte(0) && point.y.value.gte(0))) return;
@@ -83,7 +82,7 @@ function writeLine(
     createSum([Y, createOpposite(point.y.node)]),
   ];
   derivation.addStep({
-    line: createEquation(yShift, createProduct([createRational(slope), xShift])),
+    line: createEquation(yShift, createProduct([derivation.createNumeral(slope), xShift])),
     text: LINE_TEXT.simplifySigns,
   });
 }

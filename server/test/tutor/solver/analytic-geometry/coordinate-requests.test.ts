@@ -3,6 +3,8 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 
 describe('lines', () => {
   test.each([
+    ['Find the equation of the line with slope 1.5 through (3, 2)', 'y = 1.5x − 2.5'],
+
     ['Write the line with slope 2 through (-1, -5) in point-slope form', 'y + 5 = 2(x + 1)'],
 
     [

@@ -29,8 +29,8 @@ const ANGLE_RANGE = /\b(?:between|from) (?<lower>0°?) (?:and|to) (?<upper>2π|3
 /** The name in "the slope of AB = 2". */
 const SEGMENT_MEASURE = /(?<=(?:slope|gradient|length) of )[A-Z]{2} ?=/g;
 const RELATION_SIGN = /[=<>≤≥]/;
-/** A second "solve", between two relations, begins another exercise. */
-const REPEATED_REQUEST = /\bsolve(?<=\bsolve\b.*[=<>≤≥].*)(?=.*[=<>≤≥])/gi;
+/** A second "solve", between two inequalities, begins another exercise. */
+const REPEATED_REQUEST = /\bsolve(?<=\bsolve\b.*[<>≤≥].*)(?=.*[<>≤≥])/gi;
 /** A rule that is quoted before the request, and the assumption that parameters are not 0. */
 const BACKGROUND =
   /\bRecall that [^.]+\.(?= Use this)|\b[a-z](?:(?:,|,? and) [a-z])* (?:are|is a) non-?zero (?:real )?(?:integer|number|constant)s?/g;
