@@ -1,3 +1,4 @@
+import type { Learner } from '../learner';
 import { formatTex } from '../math/format-tex';
 import { MathError } from '../math/math-error';
 import type { DraftSolution, SolveResult } from '../solution';
@@ -6,6 +7,7 @@ import { AREAS } from './areas';
 import { assertDefined } from './core/assert-defined';
 import { createDraftSolution } from './core/draft-solution';
 import type { MethodResult, Problem } from './core/method';
+import { isPartialAnswer } from './core/partial-requests';
 import {
   createLineReader,
   createProblem,
@@ -99,10 +101,29 @@ function solveRestated({ sourceText, learner }: Problem): DraftSolution | null {
     : solveWording(cases.rounded);
 }
 
+function solveInAnyWording(problem: Problem): DraftSolution | null {
+  return solveWithFirstAttempt([() => solveProblem(problem), () => solveRestated(problem)]);
+}
+
+/** Returns the answer to the normalized `text`, or null when it is unsupported or invalid. */
+function tryGetAnswerText(text: string, learner: Learner): string | null {
+  try {
+    return solveInAnyWording(createProblem(text, learner))?.answer.text ?? null;
+  } catch (error) {
+    if (error instanceof MathError) return null;
+    throw error;
+  }
+}
+
 /** Returns the first method's solution, refuted steps included. Throws `MathError` for bad input. */
 export function draftSolution({ text, language, grade }: SolveRequest): DraftSolution | null {
   const problem = readProblem(text, { language, grade });
-  return solveWithFirstAttempt([() => solveProblem(problem), () => solveRestated(problem)]);
+  const solution = solveInAnyWording(problem);
+  if (!solution) return null;
+  const isPartial = isPartialAnswer(problem.sourceText, solution.answer.text, (plainText) =>
+    tryGetAnswerText(plainText, problem.learner),
+  );
+  return isPartial ? null : solution;
 }
 
 /** Solves `request.text` by rules. A solution with a refuted step is never returned. */

@@ -1,10 +1,13 @@
 import { removeClauses } from './remove-clauses';
 
+/** Words that restrict the answer or apply an operation to it. Even a hint may not contain them. */
+const ANSWER_CHANGE = String.raw`\b(?:only (?:the|natural|whole|integer)|(?:double|triple|halve|square|cube) (?:it|the (?:answer|result|solution))|(?:add|multiply) the (?:answer|solution|root)s|half of the (?:answer|result|solution)|(?:wants?|asks for) twice|[a-z] (?:is|must be) (?:positive|negative|a length|an integer))\b`;
+const WITHOUT_ANSWER_CHANGE = `(?![^.]*${ANSWER_CHANGE})`;
 /** Words that add a request or a condition, so that a clause with one of them is not commentary. */
 const REQUEST_WORD =
   '(?:assum|round|nearest|estimat|approximat|convert|classify|positive|negative|complex|in terms of|(?:and|then) (?:write|express|find|give|state|leave))';
 /** Words without math, up to the end of a sentence or of a parenthesis. */
-const PROSE = String.raw`(?:,? (?!${REQUEST_WORD})(?:[a-z][a-z'/-]+|[a/]|1(?= [a-z]{3})|"[a-z .]+"))*(?=[.:;!)]|$)`;
+const PROSE = String.raw`${WITHOUT_ANSWER_CHANGE}(?:,? (?!${REQUEST_WORD})(?:[a-z][a-z'/-]+|[a/]|1(?= [a-z]{3})|"[a-z .]+"))*(?=[.:;!)]|$)`;
 const SENTENCE_START = String.raw`(?<=^|[.:;!?] |\()`;
 
 const ITEM = '(?:exercise|problem|example|question)s?';
@@ -42,7 +45,7 @@ const CHECKS = [
 
 const ADVICE = [
   // A reminder states a known fact, unless it gives a constant or a sign.
-  String.raw`${SENTENCE_START}(?:recall|remember) that (?:(?!positive|negative)[^.<>≤≥])*(?=\. [A-Z])`,
+  String.raw`${SENTENCE_START}(?:recall|remember) that ${WITHOUT_ANSWER_CHANGE}(?:(?!positive|negative)[^.<>≤≥])*(?=\. [A-Z])`,
   `${SENTENCE_START}(?:ideally|in general|we will|we'll),?${PROSE}`,
   `(?<=(?:simplify|solve|evaluate) (?:the|each) (?:following |given )?(?:expression|equation)s? )(?:that (?:has|have|involves?)|involving)(?: negative)?${PROSE}`,
   String.raw`given that i\^2 ?= ?-1`,
@@ -52,9 +55,9 @@ const ADVICE = [
   `${SENTENCE_START}(?:some(?: of these| of the)?(?: [a-z]+)?|(?:results?|answers?)|${CALCULATOR}|it) (?:may|might)${PROSE}`,
   `${SENTENCE_START}(?:not all ${ITEM}|note:? (?:that )?(?:some|each) of the|take care|be careful|work neatly|make sure your calculator|see if you can|no sketch is|answer in complete sentences)${PROSE}`,
   // A decimal in a hint is usually a constant that the answer depends on.
-  String.raw`(?<=\()hint\b(?:[^().]|\.(?!\d)|\((?:[^()]|\([^()]*\))*\))*(?=\))`,
-  String.raw`${SENTENCE_START}hint:[^.]*(?=\. |\.$)`,
-  String.raw`(?<=[\d)] )hint:(?!.*\d\.\d).*$`,
+  String.raw`(?<=\()hint\b${WITHOUT_ANSWER_CHANGE}(?:[^().]|\.(?!\d)|\((?:[^()]|\([^()]*\))*\))*(?=\))`,
+  String.raw`${SENTENCE_START}hint:${WITHOUT_ANSWER_CHANGE}[^.]*(?=\. |\.$)`,
+  String.raw`(?<=[\d)] )hint:${WITHOUT_ANSWER_CHANGE}(?!.*\d\.\d).*$`,
   String.raw`(?<=\()look (?:closely|carefully)${PROSE}`,
   `${SENTENCE_START}(?:then )?compare your answers with a (?:friend|partner)${PROSE}`,
   '(?:with)?in \\d+ minutes(?=[?:!])(?<=test (?:with)?in \\d+ minutes)',

@@ -1,0 +1,79 @@
+import { expect, test } from 'vitest';
+import { getSolveResult } from '../solver-helpers';
+
+const PARTIAL_REQUESTS: Record<string, string[]> = {
+  'a follow-up operation': [
+    'Solve 2x+3=7 and then double the answer',
+    'Solve 2x=8 and find its square root',
+    'Solve 2x+3=7. Then square root it.',
+    'Calculate 12*4 and then divide the answer',
+    'Expand (x+1)^2 and add the terms',
+    'Factor x^2-5x+6 and then solve',
+    'Solve by graphing 2x+3=7 and tell me the slope',
+  ],
+  'an operation on a result': [
+    'Double the solution of 2x+3=7',
+    'Find the absolute value of x if 2x+3=-7',
+    'Find the square root of the discriminant of x^2-6x+5=0',
+    'Find the determinant of the square of [[1,2],[3,4]]',
+    'Find the ratio of the area to the perimeter of a square with side 3',
+    'Find the number of modes of 2,2,4,4,8',
+    'Find the values below the median of 2,4,6,8',
+    'Find the distance of the midpoint of (1,2) and (3,6)',
+    'Find the inverse of the inverse of f(x)=2x+1',
+    '求方程x^2-5x+6=0的根的和',
+  ],
+  'a part of an expression': [
+    'Find the base of 2^5',
+    'In 2^5 what is the exponent?',
+    'Find the index of root(27,3)',
+    'Find the radical in 2+√9',
+    'Find the angle in sin(30)',
+    'Find the integrand of ∫ 2x dx',
+    'Simplify only the parentheses in 2(3+4)',
+    'Evaluate the exponent in x^2 when x=3',
+    'Find the exponents in the prime factorization of 72',
+  ],
+  'a concept': ['What property is used to solve x+3=7', 'Find the rule for 2+4+6'],
+  'another object': [
+    'Complete the pattern 2+4+6',
+    'Find the next term: 2+4+6',
+    'Find a different fraction equal to 1/2',
+    'Write a different equation with the same solution as 2x+3=7',
+    'Find the other solution of x^2-5x+6=0',
+    'Find any extraneous solutions of sqrt(x+2)=x',
+  ],
+  'a restriction on the answer': [
+    'Find the rational solutions of x^3-2x=0',
+    'Find the imaginary solutions of x^3-1=0',
+    'Solve 2x+3=8 as a decimal',
+    'Solve 0.2x=0.5 as a fraction',
+  ],
+  'a request inside commentary': [
+    'Solve x^2=9. Hint: x is negative.',
+    'Solve x^2=9. You may use only natural numbers.',
+    'Solve x^2=9. Show your work and add the solutions.',
+    'Calculate 3+4 (hint: then halve it)',
+  ],
+};
+
+test.each(
+  Object.entries(PARTIAL_REQUESTS).flatMap(([kind, texts]) =>
+    texts.map((text) => ({ kind, text })),
+  ),
+)('a request with $kind is not solved as the plain question: $text', ({ text }) => {
+  expect(getSolveResult(text, { grade: '9' }).status).not.toBe('solved');
+});
+
+test.each([
+  ['Add and subtract. 9-14+3', '−2'],
+  ['Find the power: 2^5', '32'],
+  ['Find the absolute value of -3', '3'],
+  ['Find the number of terms in 3x+2y+5', '3'],
+  ['Find the rational solutions of x^2-4=0', 'x = −2 or x = 2'],
+  ['Solve 2x=8. Hint: divide both sides.', 'x = 4'],
+])('a similar request that is fully understood is solved: %s', (text, expected) => {
+  expect(getSolveResult(text, { grade: '9' })).toMatchObject({
+    solution: { answer: { text: expected } },
+  });
+});
