@@ -45,4 +45,26 @@ export const NUMBER_LINE_TEXT = {
       'सिरा तभी शामिल होता है जब कथन संख्या को उसके बराबर होने दे।',
     ],
   },
+  findNoIntegers: {
+    en: [
+      'Walk along the number line',
+      'Moving right from {lower} to {upper}, we meet no number that fits.',
+      'An end is included only when the statement allows the number to equal it.',
+    ],
+    es: [
+      'Recorre la recta numérica',
+      'De {lower} a {upper}, ningún número cumple la condición.',
+      'Un extremo se incluye solo si el enunciado permite que el número sea igual a él.',
+    ],
+    zh: [
+      '沿数轴从左往右找',
+      '从 {lower} 到 {upper}，没有符合条件的数。',
+      '只有题目允许取等号时，才包括端点。',
+    ],
+    hi: [
+      'संख्या रेखा पर चलें',
+      '{lower} से {upper} तक कोई संख्या शर्त पूरी नहीं करती।',
+      'सिरा तभी शामिल होता है जब कथन संख्या को उसके बराबर होने दे।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

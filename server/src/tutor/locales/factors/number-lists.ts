@@ -102,7 +102,7 @@ export const NUMBER_LIST_TEXT = {
   rejectPower: {
     en: [
       'Look at the nearest powers',
-      '{number} lies between {lower} and {upper}, so no whole number has it as this power.',
+      '{number} lies between {lower} and {upper}, so no whole number as the base gives {number}.',
       'There is no whole number between two neighbouring bases.',
     ],
     es: [

@@ -28,22 +28,22 @@ export const CLASSIFICATION_TEXT = {
     en: [
       'Compare the top with the bottom',
       'The numerator {numerator} is not less than the denominator {denominator}, so the fraction is improper.',
-      'An improper fraction is one whole or more.',
+      'Apart from its sign, an improper fraction is one whole or more.',
     ],
     es: [
       'Compara arriba y abajo',
       'El numerador {numerator} no es menor que el denominador {denominator}, así que la fracción es impropia.',
-      'Una fracción impropia vale un entero o más.',
+      'Sin contar el signo, una fracción impropia vale un entero o más.',
     ],
     zh: [
       '比较分子和分母',
       '分子 {numerator} 不小于分母 {denominator}，所以是假分数。',
-      '假分数大于或等于 1。',
+      '不看符号，假分数大于或等于 1。',
     ],
     hi: [
       'अंश और हर की तुलना करें',
       'अंश {numerator}, हर {denominator} से छोटा नहीं है, इसलिए यह विषम भिन्न है।',
-      'विषम भिन्न एक पूर्ण के बराबर या उससे बड़ी होती है।',
+      'चिह्न छोड़ दें तो विषम भिन्न एक पूर्ण के बराबर या उससे बड़ी होती है।',
     ],
   },
   mixed: {

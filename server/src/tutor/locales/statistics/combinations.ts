@@ -182,7 +182,7 @@ export const COMBINATION_TEXT = {
   countSubsets: {
     en: [
       'Decide for each element',
-      'Each of the {itemCount} elements is either in a subset or not, so we multiply that many twos.',
+      'Each element is either in a subset or not. That is 2 choices per element, or 2 to the power {itemCount}.',
       'The count includes the empty set and the whole set.',
     ],
     es: [

@@ -125,6 +125,8 @@ export const MIXED_NUMBER_PARTS_METHOD: LineMethod = {
       (operator === '−' && first.value.lt(second.value))
     )
       return null;
+    // No step here splits an improper fraction into its whole and its parts.
+    if ([first, second].some(({ form, value }) => form === 'fraction' && value.gte(1))) return null;
     const derivation = new Derivation(learner, line);
     addPartSteps(derivation, operator, [first, second]);
     return { derivation, topicIds: ['mixed-numbers'] };

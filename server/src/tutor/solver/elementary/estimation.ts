@@ -132,8 +132,14 @@ export function estimateOperation({
   )
     return null;
   if (operands.some(({ value }) => value.lte(0))) return null;
+  // The rounding of factors is decimal, so it would turn 1/3 into 0.3.
+  const hasProperFraction = operands.some(
+    (operand) => isFractionForm(operand) && operand.value.lt(1),
+  );
+  if (hasProperFraction && '×÷'.includes(operation.operator)) return null;
 
   const rounded = roundOperands(operation.operator, operands, exponent);
+  if (rounded.every((node) => getExactValue(node)?.equals(0))) return null;
   const line = createOperation(operation.operator, rounded);
   if (
     !getExactValue(line) ||

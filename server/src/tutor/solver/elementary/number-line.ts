@@ -24,6 +24,7 @@ const DISTANCE_METHOD = createTemplateMethod(
   ],
   (captures, problem) => {
     const [first, second] = [parseNumeral(captures.first), parseNumeral(captures.second)];
+    if (first.value.equals(second.value)) return null;
     const [lesser, greater] = first.value.lt(second.value) ? [first, second] : [second, first];
     const line = createOperation('−', [greater.node, lesser.node]);
     const result = evaluateExpression(line, problem);
@@ -65,13 +66,14 @@ const INTEGERS_BETWEEN_METHOD = createTemplateMethod(
       sign === '≤' || Boolean(captures.inclusive);
     const first = includesEnd(captures.lowerSign) ? lower.value.ceil() : lower.value.floor().add(1);
     const last = includesEnd(captures.upperSign) ? upper.value.floor() : upper.value.ceil().sub(1);
+    if (![first, last].every((end) => Number.isSafeInteger(end.valueOf()))) return null;
     const leastMember = LEAST_MEMBERS[captures.set?.toLowerCase() ?? ''] ?? -Infinity;
     const integers = createRange(Math.max(first.valueOf(), leastMember), last.valueOf());
     const answer = createNumbersAnswer(integers, learner.language);
     const derivation = new Derivation(learner);
     derivation.addStep({
       markup: answer.markup ?? '\\varnothing',
-      text: NUMBER_LINE_TEXT.listIntegers,
+      text: integers.length > 0 ? NUMBER_LINE_TEXT.listIntegers : NUMBER_LINE_TEXT.findNoIntegers,
       parameters: { lower: lower.node, upper: upper.node, list: answer.text },
       diagram: createPointDiagram([lower, upper]),
     });

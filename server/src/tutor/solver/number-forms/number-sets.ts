@@ -18,6 +18,7 @@ import { readNumeral } from '../core/numeral';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
+import { assertSupported } from '../equations/strategy';
 import { readRepeatingDecimal } from './repeating-decimal';
 
 type NumberSet = keyof typeof NUMBER_SET_NAMES;
@@ -47,7 +48,11 @@ const QUESTION_WORDS = createInstruction(
 );
 const REQUEST =
   /whether|which|identif|classif|\blist\b|\bis\b|\bor\b|clasifica|\bes\b|cuales|是|या|कौन/i;
-const UNENDING_DECIMAL = /^-?\d*\.\d{3,}(?:\.{3,4}|…)$/;
+const ELLIPSIS = /\.{3,4}$|…$/;
+const UNENDING_DECIMAL = /^-?\d*\.(\d{3,})(?:\.{3,4}|…)$/;
+/** After more decimals than this, equal last digits may be chance, as in 2.645751311… = √7. */
+const MAX_FIXED_DIGIT_COUNT = 3;
+const MAX_COMMON_DENOMINATOR = 20n;
 
 /** In 0.142857142… the first digits return, so a long cycle may have begun again. */
 const RESTARTING_DIGITS = /\.(\d{2,})\d{3,}\1(?:\.{3,4}|…)$/;
@@ -81,10 +86,24 @@ function classifyInexact(node: Expression): NumberKind | null {
   return inexact && others.length === 0 && !hasZero ? classifyInexact(inexact) : null;
 }
 
+/** Tests whether a fraction with a small denominator begins with `decimals`, as 1/7 with 142857. */
+function matchesCommonFraction(decimals: string): boolean {
+  const scale = 10n ** BigInt(decimals.length);
+  for (let denominator = 2n; denominator <= MAX_COMMON_DENOMINATOR; denominator++) {
+    const numerator = (BigInt(decimals) * denominator + scale - 1n) / scale;
+    if ((numerator * scale) / denominator === BigInt(decimals)) return true;
+  }
+  return false;
+}
+
 function classifyNumber(text: string): ClassifiedNumber {
   const repeating = readRepeatingDecimal(text.replace(/^-/, ''));
   if (repeating && !/^[09]+$/.test(repeating.cycle)) {
     const { whole, fixed, cycle } = repeating;
+    assertSupported(
+      !ELLIPSIS.test(text) || fixed.length <= MAX_FIXED_DIGIT_COUNT,
+      'an evident cycle',
+    );
     const start = `${text.startsWith('-') ? '−' : ''}${whole || 0}.${fixed}`;
     return {
       kind: 'rational',
@@ -93,8 +112,13 @@ function classifyNumber(text: string): ClassifiedNumber {
     };
   }
   // Textbooks write an irrational decimal with an ellipsis after digits that show no cycle.
-  if (!repeating && UNENDING_DECIMAL.test(text) && !RESTARTING_DIGITS.test(text)) {
-    const digits = text.replace(/\.{3,4}|…/, '');
+  const decimals = UNENDING_DECIMAL.exec(text)?.[1];
+  if (decimals) {
+    assertSupported(
+      !repeating && !RESTARTING_DIGITS.test(text) && !matchesCommonFraction(decimals),
+      'decimals that cannot start a cycle',
+    );
+    const digits = text.replace(ELLIPSIS, '');
     return { kind: 'irrational', text: `${digits.replace('-', '−')}…`, markup: `${digits}\\ldots` };
   }
   const node = parseCapture(text);

@@ -2,7 +2,7 @@ import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { Area, LineMethod } from '../core/method';
 import { QUANTITY_COMPARISON_METHOD } from './compare-quantities';
 import { convertUnits } from './convert-units';
-import { solveMixedMeasures } from './mixed-measures';
+import { LONE_METRIC_MEASURE, solveMixedMeasures } from './mixed-measures';
 
 const PRACTICE_PAIRS = [
   ['km', 'm'],
@@ -17,9 +17,8 @@ const PRACTICE_PAIRS = [
 const SPACED_UNIT_METHOD: LineMethod = {
   instructions: OPERATION_INSTRUCTIONS,
   solveLine(problem) {
-    const result = /\d [a-z]{2}/i.test(problem.text)
-      ? (solveMixedMeasures(problem) ?? convertUnits(problem))
-      : null;
+    const hasUnit = /\d [a-z]{2}/i.test(problem.text) || LONE_METRIC_MEASURE.test(problem.text);
+    const result = hasUnit ? (solveMixedMeasures(problem) ?? convertUnits(problem)) : null;
     return result && { ...result, problemMarkup: null };
   },
 };

@@ -1,9 +1,9 @@
 import type Fraction from 'fraction.js';
 import { UNIT_TEXT } from '../../locales/units/conversion';
-import { createDecimal, createEquation, createSum } from '../../math/builders';
+import { createDecimal, createEquation, createMixedNumber, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
-import { isInteger, isNegative, isZero } from '../../math/rational';
+import { countDecimalPlaces, isInteger, isNegative, isZero } from '../../math/rational';
 import { removeHeading } from '../arithmetic/heading';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -58,8 +58,15 @@ const HEADING =
   /^(?:(?:add|subtract|multiply|divide|simplify|denominate|numbers?|and|or|the|answers?|if possible|if necessary)[.:, ]+)+(?=\(?\d|[a-z]{3,} \d)(?<=[.:] )/i;
 const FINAL_SIMPLIFICATION = /,? and simplify.*$/i;
 
+/** As algebra, "1050 m" has nothing to simplify, so its letter is a unit. */
+export const LONE_METRIC_MEASURE = /^(?:[Ss]implify:? )?\d+ [gmL]$/;
+
 /** A unit of one letter may be a variable, unless the text names denominate numbers or scales it. */
 const UNIT_CUE = /\d [a-z]{2}|denominate|\d [gmlt] [×÷] \d/i;
+
+function hasUnitCue(text: string): boolean {
+  return UNIT_CUE.test(text) || LONE_METRIC_MEASURE.test(text);
+}
 
 interface Outline {
   outline: string;
@@ -161,7 +168,14 @@ function convertMeasure(derivation: Derivation, measure: Quantity[], unit: Unit)
   return getCurrentNumeral(derivation).value;
 }
 
-function createMixedAnswer(parts: Quantity[], values: Fraction[]): Answer {
+/** Writes 25/3 in as 8 1/3 in. */
+function writeAsMixedQuantity(quantity: Quantity): Quantity {
+  const isTerminating = countDecimalPlaces(quantity.value) !== null;
+  return isTerminating ? quantity : { ...quantity, node: createMixedNumber(quantity.value) };
+}
+
+function createMixedAnswer(quantities: Quantity[], values: Fraction[]): Answer {
+  const parts = quantities.map(writeAsMixedQuantity);
   return {
     values: values.map((value) => formatAscii(createDecimal(value))),
     text: parts.map(formatQuantity).join(' '),
@@ -171,7 +185,7 @@ function createMixedAnswer(parts: Quantity[], values: Fraction[]): Answer {
 
 /** Calculates with measures in mixed units, and regroups the result into those units. */
 export function solveMixedMeasures({ text, sourceText, learner }: Problem): MethodResult | null {
-  if (!UNIT_CUE.test(text) && !/\d[a-z]{2}|\d [a-z]\b.*\d [a-z]\b/i.test(text)) return null;
+  if (!hasUnitCue(text) && !/\d[a-z]{2}|\d [a-z]\b.*\d [a-z]\b/i.test(text)) return null;
   const { outline, measures, numbers } = readOutline(
     removeHeading(text.replace(FINAL_SIMPLIFICATION, '')).replace(HEADING, ''),
   );
@@ -193,7 +207,7 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
     writtenUnits.every((unit) => units.some((rung) => isSameUnit(rung, unit)));
   const ladder = LADDERS.find(hasWrittenUnits);
   const isSimplification =
-    SIMPLIFICATION.test(outline) && /simplif/i.test(sourceText) && UNIT_CUE.test(text);
+    SIMPLIFICATION.test(outline) && /simplif/i.test(sourceText) && hasUnitCue(text);
   const targets =
     namedUnits ??
     (isSimplification
@@ -225,7 +239,7 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
   const [, operator, isReversed] = REQUESTS.find(([pattern]) => pattern.test(outline)) ?? [];
   // "2(3 m)" may be algebra, and single amounts with a sign between them are a plain sum.
   const isMixed = measures.some(({ length }) => length > 1);
-  if (!operator || (!isMixed && (!UNIT_CUE.test(text) || /[-+]/.test(outline)))) return null;
+  if (!operator || (!isMixed && (!hasUnitCue(text) || /[-+]/.test(outline)))) return null;
   const amounts = measures.map((measure) =>
     createDecimal(convertMeasure(derivation, measure, smallest)),
   );

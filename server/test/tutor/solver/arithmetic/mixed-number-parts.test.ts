@@ -27,3 +27,7 @@ test('sums by parts equal the sums of the values', () => {
   });
   fc.assert(property, { seed: 5, numRuns: 60 });
 });
+
+test('an improper fraction is not added by parts', () => {
+  expect(getStepTitles('Add vertically: 2 1/2 + 7/3')).not.toContain('Put the parts together');
+});

@@ -35,3 +35,7 @@ test.each(['Round 2.718... to 3 decimal places', 'Round the numbers to the neare
     expect(getSolveResult(text).status).toBe('unsupported');
   },
 );
+
+test.each(['Estimate 1/3 × 2/7', 'Estimate 1/10 + 1/12'])('%s has no useful rounding', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAnswerValues, getSolveResult } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
 
 test.each([
   ['Find the distance between -6 and 5 on a number line', ['11']],
@@ -20,4 +20,15 @@ test.each(['1, 2, 4', '1, 4, 9, 16'])('the pattern %s is not continued', (terms)
   expect(getSolveResult(`Write the next number in the pattern: ${terms}`).status).toBe(
     'unsupported',
   );
+});
+
+test('an empty list of integers is narrated without a list', () => {
+  expect(getSolution('List the integers between 4 and 5').steps[0]?.narration).toContain(
+    'no number',
+  );
+});
+
+test('integers beyond the safe range are not listed', () => {
+  const text = 'List the integers between 10000000000000000 and 10000000000000005';
+  expect(getSolveResult(text).status).toBe('unsupported');
 });

@@ -22,3 +22,17 @@ test.each(['Is π + e rational or irrational?', 'Is 3,5 an integer or irrational
     expect(getSolveResult(text).status).not.toBe('solved');
   },
 );
+
+test.each([
+  ['0.8333...', 'rational'],
+  ['1.7320508...', 'irrational'],
+])('the digits of %s show that it is %s', (decimal, expected) => {
+  expect(getAnswerValues(`Is ${decimal} rational or irrational?`)).toEqual([expected]);
+});
+
+test.each(['0.142857...', '1.272...', '2.645751311...', '0.010110111...'])(
+  'the digits of %s do not decide whether it repeats',
+  (decimal) => {
+    expect(getSolveResult(`Is ${decimal} rational or irrational?`).status).not.toBe('solved');
+  },
+);

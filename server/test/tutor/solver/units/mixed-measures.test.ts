@@ -4,6 +4,9 @@ import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers'
 test.each([
   ['Convert 75 in to feet and inches', '6 ft 3 in'],
   ['Simplify 40 oz', '2 lb 8 oz'],
+  ['Simplify 1,050 m', '1 km 50 m'],
+  ['Simplify 2500 g', '2 kg 500 g'],
+  ['5 ft 1 in ÷ 3', '1 ft 8 1/3 in'],
   ['Add 3 hr 50 min to 2 hr 25 min', '6 h 15 min'],
   ['Subtract 2 lb 12 oz from 5 lb 3 oz', '2 lb 7 oz'],
   ['4 gal 1 qt - 1 gal 3 qt', '2 gal 2 qt'],
