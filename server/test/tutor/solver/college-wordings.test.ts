@@ -27,6 +27,8 @@ test.each([
   ['Decompose into partial fractions: (5x + 1)/(x^2 - 1)', ['3/(x - 1) + 2/(x + 1)']],
   ['Write as partial fractions: (3x^2 + x + 2)/(x^3 + x)', ['2/x + (x + 1)/(x^2 + 1)']],
   ['Use determinant notation to find a × b, where a = <1,2,0> and b = <0,1,3>', ['[6, -3, 1]']],
+  ['∫_(-1)^1 (x^2 + x)/x dx', ['2']],
+  ['∫_0^2 x dx, x > 0', ['2']],
 ])('solves "%s"', (text, expected) => {
   expect(getSolution(text, COLLEGE).answer.values).toEqual(expected);
 });
@@ -38,6 +40,10 @@ test.each(['∫_(-1)^(1) 1/x^2 dx', '∫_(-1)^(1) x/(x^2 - 1/4) dx'])(
   },
 );
 
+test('the power rule names the value that a variable exponent must not have', () => {
+  expect(getSolution('∫ x^n dx', COLLEGE).steps[0]?.narration).toContain('n + 1 is not 0');
+});
+
 test('logarithmic differentiation of a product starts with the logarithm', () => {
   const text = 'Use logarithmic differentiation to find dy/dx. y = x^2 (x + 1)^3';
   expect(getStepTitles(text, COLLEGE)[0]).toBe('Differentiate the logarithm');
@@ -45,7 +51,6 @@ test('logarithmic differentiation of a product starts with the logarithm', () =>
 
 test.each([
   '∫_(-2)^3 x dx, x > 0',
-  '∫_(-1)^1 (x^2 + x)/x dx',
   'Find dy/dx if y = x^2 and u = 3x',
   'Decompose into partial fractions: 1/(x^2 + 1)',
   'Find the t-intercepts of h(t) = x^2 - 4',

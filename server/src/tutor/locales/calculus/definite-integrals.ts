@@ -27,44 +27,44 @@ export const DEFINITE_TEXT = {
     en: [
       'Put in the bounds',
       'We take the antiderivative at {upper} and subtract its value at {lower}.',
-      'The result is the area between the curve and the axis, with parts below the axis counted as negative. A constant C would cancel, so we leave it out.',
+      'From left to right, the result is the area between the curve and the axis, with parts below the axis counted as negative. A constant C would cancel, so we leave it out.',
     ],
     es: [
       'Sustituye los límites',
       'Tomamos la primitiva en {upper} y restamos su valor en {lower}.',
-      'El resultado es el área entre la curva y el eje, con signo negativo por debajo. La constante C se cancelaría, así que se omite.',
+      'De izquierda a derecha, el resultado es el área entre la curva y el eje, con signo negativo por debajo. La constante C se cancelaría, así que se omite.',
     ],
     zh: [
       '代入上下限',
       '用原函数在 {upper} 处的值减去在 {lower} 处的值。',
-      '结果是曲线与坐标轴之间的面积，轴下方的部分算负值。常数 C 会抵消，不必写。',
+      '从左向右积分时，结果是曲线与坐标轴之间的面积，轴下方的部分算负值。常数 C 会抵消，不必写。',
     ],
     hi: [
       'सीमाएँ रखें',
       '{upper} पर प्रतिअवकलज के मान में से {lower} पर का मान घटाते हैं।',
-      'नतीजा वक्र और अक्ष के बीच का क्षेत्रफल है, जिसमें अक्ष के नीचे का भाग ऋणात्मक गिना जाता है। अचर C कट जाता, इसलिए नहीं लिखते।',
+      'बाएँ से दाएँ समाकलन में नतीजा वक्र और अक्ष के बीच का क्षेत्रफल है, जिसमें अक्ष के नीचे का भाग ऋणात्मक गिना जाता है। अचर C कट जाता, इसलिए नहीं लिखते।',
     ],
   },
   subtractAtInfiniteBound: {
     en: [
       'Put in the bounds',
       'At the infinite bound we use the limit we found. Then we subtract the lower value from the upper one.',
-      'The result is the area between the curve and the axis, with parts below the axis counted as negative. A constant C would cancel, so we leave it out.',
+      'From left to right, the result is the area between the curve and the axis, with parts below the axis counted as negative. A constant C would cancel, so we leave it out.',
     ],
     es: [
       'Sustituye los límites',
       'En el extremo infinito usamos el límite que hallamos. Luego restamos el valor inferior del superior.',
-      'El resultado es el área entre la curva y el eje, con signo negativo por debajo. La constante C se cancelaría, así que se omite.',
+      'De izquierda a derecha, el resultado es el área entre la curva y el eje, con signo negativo por debajo. La constante C se cancelaría, así que se omite.',
     ],
     zh: [
       '代入上下限',
       '在无穷的一端用刚求出的极限，再用上限处的值减去下限处的值。',
-      '结果是曲线与坐标轴之间的面积，轴下方的部分算负值。常数 C 会抵消，不必写。',
+      '从左向右积分时，结果是曲线与坐标轴之间的面积，轴下方的部分算负值。常数 C 会抵消，不必写。',
     ],
     hi: [
       'सीमाएँ रखें',
       'अनंत वाले सिरे पर अभी निकाली सीमा लेते हैं। फिर ऊपरी मान में से निचला मान घटाते हैं।',
-      'नतीजा वक्र और अक्ष के बीच का क्षेत्रफल है, जिसमें अक्ष के नीचे का भाग ऋणात्मक गिना जाता है। अचर C कट जाता, इसलिए नहीं लिखते।',
+      'बाएँ से दाएँ समाकलन में नतीजा वक्र और अक्ष के बीच का क्षेत्रफल है, जिसमें अक्ष के नीचे का भाग ऋणात्मक गिना जाता है। अचर C कट जाता, इसलिए नहीं लिखते।',
     ],
   },
   takeLimitAtBound: {

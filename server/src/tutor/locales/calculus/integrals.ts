@@ -23,6 +23,28 @@ export const INTEGRAL_TEXT = {
       'अवकलन से जाँचो: ढाल {integrand} की रेखा का अवकलज {integrand} है।',
     ],
   },
+  variablePower: {
+    en: [
+      'Use the power rule',
+      'For {power}, we raise the exponent by 1 and divide by the new exponent. This holds as long as {raised} is not 0.',
+      'With the exponent −1 the rule would divide by 0, and the integral is a logarithm instead.',
+    ],
+    es: [
+      'Usa la regla de la potencia',
+      'En {power}, sumamos 1 al exponente y dividimos entre el nuevo exponente. Vale siempre que {raised} no sea 0.',
+      'Con el exponente −1 la regla dividiría entre 0, y la integral es un logaritmo.',
+    ],
+    zh: [
+      '用幂函数积分公式',
+      '对 {power}，把指数加 1，再除以新的指数。这要求 {raised} 不等于 0。',
+      '指数是 −1 时公式的分母为 0，这时积分是对数。',
+    ],
+    hi: [
+      'घात नियम लगाएँ',
+      '{power} में घातांक 1 बढ़ाकर नए घातांक से भाग देते हैं। यह तभी सही है जब {raised} शून्य न हो।',
+      'घातांक −1 होने पर नियम में 0 से भाग आता, और तब समाकल लघुगणक होता है।',
+    ],
+  },
   power: {
     en: [
       'Use the power rule',

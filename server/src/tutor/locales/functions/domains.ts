@@ -4,22 +4,22 @@ export const DOMAIN_TEXT = {
   noRestriction: {
     en: [
       'Look for restrictions',
-      'There is no variable denominator, even root or logarithm here, so every real number is allowed.',
+      'No denominator here can be 0, and no even root or logarithm has a variable inside, so every real number is allowed.',
       'The domain is every input for which the expression has a real value.',
     ],
     es: [
       'Busca restricciones',
-      'No hay denominadores con variable, raíces pares ni logaritmos, así que sirve cualquier número real.',
+      'Ningún denominador puede ser 0 y no hay variables dentro de raíces pares ni de logaritmos, así que sirve cualquier número real.',
       'El dominio son todas las entradas para las que la expresión tiene un valor real.',
     ],
     zh: [
       '看有没有限制',
-      '这里没有含字母的分母、偶次根式或对数，所以可以取任何实数。',
+      '这里没有可能为 0 的分母，也没有含字母的偶次根式或对数，所以可以取任何实数。',
       '定义域是使式子有实数值的所有自变量。',
     ],
     hi: [
       'प्रतिबंध खोजें',
-      'यहाँ चर वाला हर, सम मूल या लघुगणक नहीं है, इसलिए हर वास्तविक संख्या चलेगी।',
+      'यहाँ कोई हर 0 नहीं हो सकता और किसी सम मूल या लघुगणक के अंदर चर नहीं है, इसलिए हर वास्तविक संख्या चलेगी।',
       'प्रांत वे सभी निवेश हैं जिनके लिए व्यंजक का वास्तविक मान होता है।',
     ],
   },

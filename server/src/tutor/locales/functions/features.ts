@@ -134,6 +134,50 @@ export const FEATURE_TEXT = {
       'छिद्र पर फलन परिभाषित नहीं होता, और सरल भिन्न वह ऊँचाई देती है जिसकी ओर आलेख जाता है।',
     ],
   },
+  asymmetricDomain: {
+    en: [
+      'Check the domain',
+      'The domain has an input whose opposite is not in it, so the function is neither even nor odd.',
+      'For either symmetry, every input and its opposite must both be in the domain.',
+    ],
+    es: [
+      'Revisa el dominio',
+      'El dominio tiene una entrada cuya opuesta no está en él, así que la función no es par ni impar.',
+      'Para cualquiera de las dos simetrías, cada entrada y su opuesta deben estar en el dominio.',
+    ],
+    zh: [
+      '检查定义域',
+      '定义域不关于原点对称，所以它是非奇非偶函数。',
+      '要有对称性，每个自变量和它的相反数都要在定义域内。',
+    ],
+    hi: [
+      'प्रांत जाँचें',
+      'प्रांत में ऐसा निवेश है जिसका विपरीत प्रांत में नहीं है, इसलिए फलन न सम है न विषम।',
+      'किसी भी सममिति के लिए हर निवेश और उसका विपरीत, दोनों प्रांत में होने चाहिए।',
+    ],
+  },
+  noHoles: {
+    en: [
+      'Look for holes',
+      'The numerator and denominator share no factor with a variable, so there are no holes.',
+      'A hole comes from a factor that cancels.',
+    ],
+    es: [
+      'Busca huecos',
+      'El numerador y el denominador no comparten ningún factor con variable, así que no hay huecos.',
+      'Un hueco viene de un factor que se cancela.',
+    ],
+    zh: [
+      '看有没有可去间断点',
+      '分子和分母没有含字母的公因式，所以没有可去间断点。',
+      '可去间断点来自能约去的因式。',
+    ],
+    hi: [
+      'छिद्र खोजें',
+      'अंश और हर में चर वाला कोई उभयनिष्ठ गुणनखंड नहीं है, इसलिए कोई छिद्र नहीं है।',
+      'छिद्र उस गुणनखंड से बनता है जो कट जाता है।',
+    ],
+  },
   compareDegrees: {
     en: [
       'Compare the degrees',

@@ -296,23 +296,23 @@ export const IDENTITY_TEXT = {
   findSides: {
     en: [
       'Find the missing side',
-      'The given ratio fixes two of x, y and r for {angle}. The third comes from x² + y² = r², and the quadrant gives the signs: x = {x}, y = {y}, r = {r}.',
-      '(x, y) is a point on the terminal side of the angle, and r is its distance from the origin.',
+      'The given ratio, the Pythagorean theorem and the quadrant put the point ({x}, {y}) on the terminal side of {angle}. Its distance from the origin is {r}.',
+      'The ratio fixes two sides of a right triangle, and the theorem gives the third. The quadrant gives the signs of the coordinates.',
     ],
     es: [
       'Halla el lado que falta',
-      'La razón dada fija dos de x, y, r para {angle}. El tercero sale de x² + y² = r², y el cuadrante da los signos: x = {x}, y = {y}, r = {r}.',
-      '(x, y) es un punto del lado terminal del ángulo, y r es su distancia al origen.',
+      'La razón dada, el teorema de Pitágoras y el cuadrante sitúan el punto ({x}, {y}) en el lado terminal de {angle}. Su distancia al origen es {r}.',
+      'La razón fija dos lados de un triángulo rectángulo y el teorema da el tercero. El cuadrante da los signos de las coordenadas.',
     ],
     zh: [
       '求出第三边',
-      '已知的比值确定了 {angle} 的 x、y、r 中的两个。由 x² + y² = r² 求出第三个，再按象限定符号：x = {x}，y = {y}，r = {r}。',
-      '(x, y) 是角的终边上的一点，r 是它到原点的距离。',
+      '由已知的比值、勾股定理和象限，点 ({x}, {y}) 在 {angle} 的终边上，它到原点的距离是 {r}。',
+      '比值确定直角三角形的两条边，勾股定理给出第三条边，象限决定坐标的符号。',
     ],
     hi: [
       'तीसरी भुजा निकालें',
-      'दिया अनुपात {angle} के लिए x, y और r में से दो तय करता है। तीसरा x² + y² = r² से और चिह्न चतुर्थांश से मिलते हैं: x = {x}, y = {y}, r = {r}।',
-      '(x, y) कोण की अंतिम भुजा पर एक बिंदु है, और r मूल बिंदु से उसकी दूरी।',
+      'दिए अनुपात, पाइथागोरस प्रमेय और चतुर्थांश से बिंदु ({x}, {y}) कोण {angle} की अंतिम भुजा पर है। मूल बिंदु से इसकी दूरी {r} है।',
+      'अनुपात समकोण त्रिभुज की दो भुजाएँ तय करता है और प्रमेय तीसरी देता है। निर्देशांकों के चिह्न चतुर्थांश से मिलते हैं।',
     ],
   },
   findRadius: {
@@ -346,23 +346,23 @@ export const IDENTITY_TEXT = {
   useSides: {
     en: [
       'Put in the sides',
-      'We replace each function with its ratio of x, y and r.',
-      'sin is y/r, cos is x/r and tan is y/x. csc, sec and cot are their reciprocals.',
+      'We replace each function with its ratio of the sides.',
+      'For a point (x, y) at the distance r, sin is y/r, cos is x/r and tan is y/x. csc, sec and cot are their reciprocals.',
     ],
     es: [
       'Sustituye los lados',
-      'Cambiamos cada función por su razón entre x, y, r.',
-      'El seno es y/r, el coseno es x/r y la tangente es y/x. Las otras tres son sus recíprocos.',
+      'Cambiamos cada función por su razón entre los lados.',
+      'Para un punto (x, y) a distancia r, el seno es y/r, el coseno es x/r y la tangente es y/x. Las otras tres son sus recíprocos.',
     ],
     zh: [
       '代入各边',
-      '把每个函数换成 x、y、r 的比。',
-      'sin 是 y/r，cos 是 x/r，tan 是 y/x，其余三个是它们的倒数。',
+      '把每个函数换成对应边的比。',
+      '对到原点距离为 r 的点 (x, y)，sin 是 y/r，cos 是 x/r，tan 是 y/x，其余三个是它们的倒数。',
     ],
     hi: [
       'भुजाएँ रखें',
-      'हर फलन की जगह x, y और r का अनुपात रखते हैं।',
-      'sin यानी y/r, cos यानी x/r और tan यानी y/x। बाकी तीन इनके व्युत्क्रम हैं।',
+      'हर फलन की जगह भुजाओं का अनुपात रखते हैं।',
+      'दूरी r वाले बिंदु (x, y) के लिए sin यानी y/r, cos यानी x/r और tan यानी y/x। बाकी तीन इनके व्युत्क्रम हैं।',
     ],
   },
 } satisfies Record<string, RuleText>;

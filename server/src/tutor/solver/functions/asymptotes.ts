@@ -98,7 +98,7 @@ export function createEndAsymptoteSearch(
   degree: 0 | 1,
 ): (derivation: Derivation, subject: Subject) => Answer | null {
   return (derivation, subject) => {
-    const { top, bottom } = reduceFunction(subject);
+    const { top, bottom, common } = reduceFunction(subject);
     const { quotient, remainder } = dividePolynomials(top, bottom);
     if (remainder.length === 0) return null;
     const line = writePolynomial(quotient);
@@ -107,7 +107,11 @@ export function createEndAsymptoteSearch(
       claim: createEquation(subject.expression, createSum([line, rest])),
       changedNodes: [line],
       text: FEATURE_TEXT.compareDegrees,
-      parameters: { top: getDegree(top), bottom: getDegree(bottom), quotient: line },
+      parameters: {
+        top: getDegree(top) + getDegree(common),
+        bottom: getDegree(bottom) + getDegree(common),
+        quotient: line,
+      },
     });
     return createLinesAnswer(
       derivation,
@@ -133,7 +137,7 @@ export function answerHoles(derivation: Derivation, subject: Subject): Answer | 
       subject.expression,
       writeFraction(writePolynomial(top), writePolynomial(bottom)),
     ),
-    text: FEATURE_TEXT.holes,
+    text: getDegree(common) > 0 ? FEATURE_TEXT.holes : FEATURE_TEXT.noHoles,
     parameters: { factor: writePolynomial(common) },
   });
   if (points.length === 0) return createWordAnswer(null, FEATURE_WORDS.none, derivation);

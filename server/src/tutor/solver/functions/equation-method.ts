@@ -1,9 +1,9 @@
 import { MAPPING_TEXT } from '../../locales/functions/mappings';
-import { createDifference, createProduct } from '../../math/builders';
+import { createDifference, createProduct, createRational } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { tryParseLine } from '../../math/parse';
-import { getVariables } from '../../math/tree';
+import { getVariables, substituteVariable } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -13,6 +13,7 @@ import { createProseReader, getOnlyFragment, getProseText } from '../core/read-p
 import { getPolynomialGcd } from '../polynomials/divisibility';
 import { collectPowers, getDegree } from '../polynomials/polynomial';
 import { readPolynomial } from '../polynomials/polynomial-tree';
+import { isExactZero } from './exact-zero';
 import { QUESTION_WORDS } from './questions';
 
 const TOLERANCE = 1e-9;
@@ -51,8 +52,11 @@ function findTwoOutputs(
   difference: Expression,
 ): { input: number; first: number; second: number } | null {
   for (const x of SAMPLE_INTEGERS) {
+    const section = substituteVariable(difference, 'x', createRational(x));
     const [first, second] = SAMPLE_INTEGERS.filter(
-      (y) => Math.abs(evaluateNumeric(difference, { x, y })) < TOLERANCE,
+      (y) =>
+        Math.abs(evaluateNumeric(section, { y })) < TOLERANCE &&
+        isExactZero(substituteVariable(section, 'y', createRational(y))),
     );
     if (first !== undefined && second !== undefined) return { input: x, first, second };
   }

@@ -20,6 +20,7 @@ import {
   replaceNodes,
   substituteVariable,
 } from '../../math/tree';
+import { findZeros } from '../../verifier/critical-points';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { verifyStep } from '../../verifier/verify-step';
 import { createYesNoAnswer, type Answer } from '../core/answers';
@@ -47,14 +48,33 @@ const DISTANT_INPUTS = [-211.3, -41.7, -12.9, 12.9, 41.7, 211.3];
 
 type Scope = Record<string, number>;
 
+/** With other letters and no restriction, the domain is taken as the real line. */
+function findInputs(subject: Subject, { learner }: Derivation): Interval[] {
+  return getVariables(subject.expression).length > 1 && !subject.restriction
+    ? [REAL_LINE]
+    : findDomain(new Derivation(learner), subject);
+}
+
+/** Tests whether the base of an even power is 0 strictly inside `domain`, where samples can miss it. */
+function hasTurningPoint(expression: Expression, variable: string, domain: Interval[]): boolean {
+  return getNodes(expression)
+    .flatMap((node) => {
+      if (node.kind !== 'power') return [];
+      const numerator = readNumeral(node.exponent)?.value.n;
+      return numerator !== undefined && numerator % 2n === 0n
+        ? findZeros(node.base, variable, {})
+        : [];
+    })
+    .some(({ value }) =>
+      domain.some(
+        ({ lower, upper }) => value > lower.value + TOLERANCE && value < upper.value - TOLERANCE,
+      ),
+    );
+}
+
 /** Returns points at which the function has a value. Other letters get fixed positive values. */
-function listSamples(subject: Subject, derivation: Derivation): Scope[] {
-  const { expression, variable, restriction } = subject;
+function listSamples({ expression, variable }: Subject, domain: Interval[]): Scope[] {
   const constants = getVariables(expression).map((name, index) => [name, 1.3 + index] as const);
-  const domain: Interval[] =
-    constants.length > 1 && !restriction
-      ? [REAL_LINE]
-      : findDomain(new Derivation(derivation.learner), subject);
   const inputs = domain.flatMap((interval) => [
     ...SAMPLE_SHARES.map((share) => pickInput(interval, share)),
     ...DISTANT_INPUTS.filter(
@@ -137,10 +157,12 @@ function findInverse(derivation: Derivation, subject: Subject): Expression | nul
   const { name, variable } = subject;
   const hasCall = containsNode(subject.expression, ({ kind }) => kind === 'call');
   if (containsVariable(subject.expression, 'y') || hasCall) return null;
-  const samples = listSamples(subject, derivation);
+  const domain = findInputs(subject, derivation);
+  const samples = listSamples(subject, domain);
   const isQuadratic = getDegree(readPolynomial(subject.expression) ?? [], variable) === 2;
   const isolated =
     (isQuadratic ? isolateOccurrence(derivation, subject) : null) ?? subject.expression;
+  if (hasTurningPoint(isolated, variable, domain)) return null;
   const expression = orientEvenPowers(derivation, isolated, subject, samples);
   const [input, output] = [createVariable(variable), createVariable('y')];
   const parameters = { name, variable };

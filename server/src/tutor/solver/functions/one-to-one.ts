@@ -1,8 +1,10 @@
 import { MAPPING_TEXT } from '../../locales/functions/mappings';
-import { createRational } from '../../math/builders';
+import { createDifference, createRational } from '../../math/builders';
+import { substituteVariable } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { createYesNoAnswer, type Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
+import { isExactZero } from './exact-zero';
 import { formatCallTex, type Subject } from './finding';
 import { answerInverse } from './inverse';
 
@@ -11,15 +13,27 @@ const SAMPLE_INPUTS = [
   ...Array.from({ length: 12 }, (_item, index) => [index + 1, -index - 1]).flat(),
 ];
 
-function findEqualOutputs({
-  expression,
-  variable,
-}: Subject): [first: number, second: number] | null {
+function hasEqualOutputs(
+  { expression, variable }: Subject,
+  first: number,
+  second: number,
+): boolean {
+  const difference = createDifference(
+    substituteVariable(expression, variable, createRational(first)),
+    substituteVariable(expression, variable, createRational(second)),
+  );
+  return isExactZero(difference);
+}
+
+function findEqualOutputs(subject: Subject): [first: number, second: number] | null {
+  const { expression, variable } = subject;
   const inputsByOutput = new Map<number, number>();
   for (const input of SAMPLE_INPUTS) {
     const output = evaluateNumeric(expression, { [variable]: input });
     const earlierInput = inputsByOutput.get(output);
-    if (earlierInput !== undefined) return [earlierInput, input];
+    if (earlierInput !== undefined) {
+      return hasEqualOutputs(subject, earlierInput, input) ? [earlierInput, input] : null;
+    }
     if (Number.isFinite(output)) inputsByOutput.set(output, input);
   }
   return null;

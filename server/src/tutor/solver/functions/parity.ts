@@ -3,7 +3,9 @@ import { FEATURE_TEXT, FEATURE_WORDS } from '../../locales/functions/features';
 import { createNegation, createVariable } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
 import { getVariables, isNumber } from '../../math/tree';
-import { evaluateNumeric } from '../../verifier/evaluate';
+import { findBreakpoints, getIntervalSamples } from '../../verifier/critical-points';
+import { createEstimate, isEstimate } from '../../verifier/estimate';
+import { evaluateNode, evaluateNumeric } from '../../verifier/evaluate';
 import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { addEvaluation } from '../expressions/substitution';
@@ -15,13 +17,34 @@ const SAMPLE_INPUTS = [
   0.13, 0.37, 0.5, 0.81, 1.29, 2.71, 4.43, 9.17, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10,
 ];
 
+/** Adds the poles and corners of the function, and an input in each interval between them. */
+function listInputs({ expression, variable }: Subject): number[] {
+  const breakpoints = findBreakpoints(expression, variable, {});
+  return [
+    ...SAMPLE_INPUTS,
+    ...breakpoints.map(({ value }) => value),
+    ...getIntervalSamples(breakpoints),
+  ];
+}
+
 /** Tests that the output at -x is `sign` times the output at x, or that both are undefined. */
-function hasSymmetry({ expression, variable }: Subject, sign: 1 | -1): boolean {
-  return SAMPLE_INPUTS.every((input) => {
+function hasSymmetry(subject: Subject, sign: 1 | -1): boolean {
+  const { expression, variable } = subject;
+  return listInputs(subject).every((input) => {
     const output = evaluateNumeric(expression, { [variable]: input });
     const mirrored = evaluateNumeric(expression, { [variable]: -input });
     if (Number.isNaN(output) && Number.isNaN(mirrored)) return true;
     return Math.abs(mirrored - sign * output) <= TOLERANCE * Math.abs(output);
+  });
+}
+
+function hasAsymmetricDomain(subject: Subject): boolean {
+  const { expression, variable } = subject;
+  return listInputs(subject).some((input) => {
+    const outputs = [input, -input].map((value) =>
+      evaluateNode(expression, { [variable]: createEstimate(value) }),
+    );
+    return outputs.includes('undefined') && outputs.some(isEstimate);
   });
 }
 
@@ -42,11 +65,16 @@ export function answerParity(derivation: Derivation, subject: Subject): Answer |
   });
   const parity = isEven ? 'even' : isOdd ? 'odd' : 'neither';
   const relation = { even: '=', odd: '= -', neither: '\\ne \\pm' }[parity];
-  derivation.addStep({
-    markup: `${formatTex(result)} ${relation} ${formatCallTex(name, input)}`,
-    text: FEATURE_TEXT[parity],
-    parameters: { name, variable },
-  });
+  // Cancelling can hide an excluded input, so the result may read like the function itself.
+  derivation.addStep(
+    parity === 'neither' && hasAsymmetricDomain(subject)
+      ? { text: FEATURE_TEXT.asymmetricDomain }
+      : {
+          markup: `${formatTex(result)} ${relation} ${formatCallTex(name, input)}`,
+          text: FEATURE_TEXT[parity],
+          parameters: { name, variable },
+        },
+  );
   const word = isEven && isOdd ? 'both' : parity;
   return createWordAnswer(word, FEATURE_WORDS[word], derivation);
 }

@@ -101,7 +101,11 @@ function mapInterval(operation: Expression, interval: Interval): Interval {
       ? createBound(simplifyExpression(output), bound.isClosed)
       : infinite;
   };
-  const isIncreasing = evaluate(pickInput(interval, 0.4)) <= evaluate(pickInput(interval, 0.6));
+  const rise = evaluate(pickInput(interval, 0.6)) - evaluate(pickInput(interval, 0.4));
+  if (rise === 0 && interval.lower.value < interval.upper.value) {
+    throw new MathError('unsupported', `The ${operation.kind} node is constant on an interval`);
+  }
+  const isIncreasing = rise >= 0;
   const [start, end] = isIncreasing
     ? [interval.lower, interval.upper]
     : [interval.upper, interval.lower];

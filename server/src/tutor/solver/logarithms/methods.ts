@@ -91,7 +91,7 @@ function condenseLogarithms(derivation: Derivation): void {
   applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents, orderFactors]);
 }
 
-export function expandLogarithms(derivation: Derivation): void {
+function expandLogarithms(derivation: Derivation): void {
   applyRules(derivation, [
     ...LOGARITHM_VALUE_RULES,
     cancelCommonFactors,

@@ -74,7 +74,7 @@ function readMultiple(angle: Expression, multiplier: number): Expression | null 
 }
 
 /** tan(x + y) becomes sin(x + y)/cos(x + y), to which the other formulas apply. */
-export function splitCompoundRatio(node: Expression): RuleSteps | null {
+function splitCompoundRatio(node: Expression): RuleSteps | null {
   if (!isTrigonometricCall(node) || node.name === 'sin' || node.name === 'cos') return null;
   const { argument } = node;
   const isCompound =
@@ -89,7 +89,7 @@ export function splitCompoundRatio(node: Expression): RuleSteps | null {
 }
 
 /** sin(x + y) becomes sin(x)cos(y) + cos(x)sin(y). */
-export function expandAngleSum(node: Expression): RuleSteps | null {
+function expandAngleSum(node: Expression): RuleSteps | null {
   if (node.kind !== 'call' || (node.name !== 'sin' && node.name !== 'cos')) return null;
   const [first, signed, ...others] = node.argument.kind === 'sum' ? node.argument.terms : [];
   if (!first || !signed || others.length > 0 || !isSymbolicAngle(node.argument)) return null;

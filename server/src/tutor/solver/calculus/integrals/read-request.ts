@@ -1,6 +1,9 @@
 import { createProduct, createQuotient } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
-import { getNodes } from '../../../math/tree';
+import { tryParseLine } from '../../../math/parse';
+import { getNodes, getVariables, isStatement } from '../../../math/tree';
+import { createEstimate } from '../../../verifier/estimate';
+import { evaluateStatement } from '../../../verifier/evaluate-statement';
 import { parseCapture, type Captures } from '../../core/template';
 import { extractPiecewiseFunctions } from '../../functions/pieces';
 import { createForm } from '../../symbolic/create-form';
@@ -23,6 +26,7 @@ import {
 } from './parse-integral';
 import { createPartsTechnique } from './parts';
 import { substituteRoot } from './rationalizing';
+import { getInnerPosition, getInterval } from './split-interval';
 import { createPrescribedSubstitution } from './substitution';
 import type { Technique } from './technique';
 import { createTrigonometricSubstitution } from './trigonometric-substitution';
@@ -49,6 +53,8 @@ export interface IntegralRequest {
 const GIVEN_INTEGRAL =
   /^∫_(?<lower>\S+?)\^(?<upper>\S+?) ?(?<name>[a-z])\([a-z]\) ?d[a-z] ?= ?(?<value>.+)$/;
 const INTEGRAL_LABEL = /^[A-Z](?:\([a-z]\))? ?= ?(?=∫)/;
+/** The distance inside a bound at which a restriction is tested, since x > 0 allows the bound 0. */
+const BOUND_MARGIN = 1e-6;
 
 /** Returns the technique for "u = x², dv = eˣ dx", or null when the two do not make the integrand. */
 function createGivenParts(
@@ -96,6 +102,21 @@ function chooseGivenTechnique(
     : createGivenSubstitution(integral, assignment);
 }
 
+/** Tests whether `restriction`, such as "x > 0", is false somewhere between the bounds of `integral`. */
+function contradictsBounds(restriction: string, integral: IntegralNode): boolean {
+  const { bounds, variable } = integral;
+  const line = tryParseLine(restriction);
+  if (!bounds || !line || !isStatement(line) || getVariables(line).join() !== variable)
+    return false;
+  const [start, end] = getInterval({ ...integral, bounds });
+  if (!(start < end)) return false;
+  return [start + BOUND_MARGIN, getInnerPosition(start, end), end - BOUND_MARGIN]
+    .filter(Number.isFinite)
+    .some(
+      (position) => evaluateStatement(line, { [variable]: createEstimate(position) }) === false,
+    );
+}
+
 export function readIntegralRequest(text: string): IntegralRequest | null {
   if (!HAS_INTEGRAL_KEYWORD.test(text) || FLOOR_BRACKETS.test(text)) return null;
   const { remainder, functions } = extractPiecewiseFunctions(text);
@@ -113,8 +134,9 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
   const statements = new Statements(request);
   statements.takeMentions();
   const hasSign = text.includes('∫');
+  const restrictions = statements.takeRestrictions();
   // A restriction does not change an antiderivative, but a range may be meant as the bounds.
-  if (statements.takeRestrictions() && !hasSign && /[<≤].*[<≤]/.test(text)) return null;
+  if (restrictions.length > 0 && !hasSign && /[<≤].*[<≤]/.test(text)) return null;
   const givenIntegrals = statements.takeAll(GIVEN_INTEGRAL).map(readGivenIntegral);
   if (hasSign) takeDefinitions(statements, functions);
   const rests = statements.takeAll(/^dv ?= ?(?<value>.+)$/);
@@ -154,6 +176,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
   }
   const integral = parseIntegralText(fragment, { variable, bounds, parse });
   if (!integral || (asksForAverage && (!integral.bounds || hasSign))) return null;
+  if (restrictions.some((restriction) => contradictsBounds(restriction, integral))) return null;
   const given = chooseGivenTechnique(integral, assignments, rests, methods);
   return given === null
     ? null

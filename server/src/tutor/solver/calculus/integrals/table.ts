@@ -86,7 +86,7 @@ function applyPowerRule(integral: IntegralNode, { base, exponent }: Factor): Wor
   return createWorking(
     {
       result: createQuotient(createPower(base, raised), raised),
-      text: INTEGRAL_TEXT.power,
+      text: containsVariable(raised) ? INTEGRAL_TEXT.variablePower : INTEGRAL_TEXT.power,
       parameters: { power, raised },
     },
     ...(isWrittenAlike(power, integral.integrand) ? [] : [rewriting]),

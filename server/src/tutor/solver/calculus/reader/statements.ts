@@ -113,9 +113,9 @@ export class Statements {
     return matches;
   }
 
-  /** Removes conditions such as "x > 0", and returns whether there was one. */
-  takeRestrictions(): boolean {
-    return this.takeAll(RESTRICTION).length > 0;
+  /** Removes conditions such as "x > 0", and returns them. */
+  takeRestrictions(): string[] {
+    return this.takeAll(RESTRICTION).flatMap(({ text }) => text ?? []);
   }
 
   /** Removes mentions such as "f" unless one is the only piece, and returns whether there was one. */
