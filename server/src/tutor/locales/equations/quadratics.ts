@@ -129,6 +129,28 @@ export const QUADRATIC_TEXT = {
       'पूर्ण घातों को मूल से बाहर निकालते हैं। वर्गमूल में −1 का गुणनखंड i बनकर बाहर आता है।',
     ],
   },
+  simplifyLiteralRoot: {
+    en: [
+      'Simplify the root',
+      'With both signs in front, {root} gives the same two values as {result}.',
+      'An even root is never negative, but a letter may be. Taking both signs covers either case.',
+    ],
+    es: [
+      'Simplifica la raíz',
+      'Con los dos signos delante, {root} da los mismos dos valores que {result}.',
+      'Una raíz par nunca es negativa, pero una letra puede serlo. Los dos signos cubren ambos casos.',
+    ],
+    zh: [
+      '化简根式',
+      '前面带上正负号后，{root} 与 {result} 给出相同的两个值。',
+      '偶次根式不会是负数，但字母可能是负数。取正负两个符号就包括了两种情况。',
+    ],
+    hi: [
+      'मूल को सरल करें',
+      'आगे दोनों चिह्न लगाने पर {root} वही दो मान देता है जो {result} देता है।',
+      'सम मूल कभी ऋणात्मक नहीं होता, पर अक्षर का मान हो सकता है। दोनों चिह्न लेने से दोनों स्थितियाँ आ जाती हैं।',
+    ],
+  },
   findSquareTerm: {
     en: [
       'Find the number that completes the square',

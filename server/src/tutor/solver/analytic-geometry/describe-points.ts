@@ -6,8 +6,8 @@ import { containsVariable } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { createYesNoAnswer } from '../core/answers';
 import { createLineAnswer } from '../core/draft-solution';
+import { joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult } from '../core/method';
-import { joinAnswers, labelAnswer } from '../equations/join-answers';
 import { assertSupported, createJunction, requireValue } from '../equations/strategy';
 import { areSameSlopes } from './compare-lines';
 import {

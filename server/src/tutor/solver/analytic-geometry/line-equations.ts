@@ -11,10 +11,10 @@ import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { getTerms, getVariables, isNumber } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
+import { getAnswer } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { createTerm, splitTerm } from '../core/term';
-import { getAnswer } from '../equations/join-answers';
 import { requireValue } from '../equations/strategy';
 import { simplifyExpression } from '../symbolic/simplify';
 import {

@@ -49,6 +49,8 @@ export function findCoordinateFromMeasure(
     )
   )
     return null;
+  const isVertical = readDifference(createEquation(first.x, second.x))?.length === 0;
+  if (measure === 'slope' && isVertical) return null;
   const equation = createEquation(MEASURES[measure](first, second), value);
   const [variable, ...otherVariables] = getVariables(equation);
   if (!variable || otherVariables.length > 0) return null;

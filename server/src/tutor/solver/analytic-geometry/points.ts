@@ -14,11 +14,11 @@ import { evaluateNumeric } from '../../verifier/evaluate';
 import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { createFunctionGraph } from '../core/function-graph';
+import { joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult } from '../core/method';
 import { readNumeral, type Numeral } from '../core/numeral';
 import { roundExpression } from '../core/round-line';
 import type { Assignments } from '../equations/assignments';
-import { joinAnswers, labelAnswer } from '../equations/join-answers';
 import { createUnivariatePolynomial } from '../polynomials/polynomial';
 import { writePolynomial, writePower } from '../polynomials/polynomial-tree';
 

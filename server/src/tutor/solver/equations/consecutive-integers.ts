@@ -6,13 +6,13 @@ import { formatText } from '../../math/format-text';
 import { isInteger } from '../../math/rational';
 import { createListAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
+import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { createUnivariatePolynomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { sortRoots } from './check-roots';
 import { findCandidateRoots } from './find-roots';
-import { joinAnswers } from './join-answers';
 import { readNumberStory } from './sentences';
 
 const NUMBERS = String.raw`(?<count>[2-6]) (?<firstSign>positive )?consecutive (?<secondSign>positive )?(?<parity>even |odd )?(?<noun>integers|(?:whole |natural )?numbers)`;

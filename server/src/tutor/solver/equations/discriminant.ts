@@ -9,6 +9,7 @@ import { evaluateNumeric } from '../../verifier/evaluate';
 import { getResidual } from '../../verifier/line-features';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { getAnswer, joinAnswers } from '../core/join-answers';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { collectPowers } from '../polynomials/polynomial';
@@ -17,7 +18,6 @@ import { sortRoots } from './check-roots';
 import { readEquationOptions } from './equation-methods';
 import { findCandidateRoots } from './find-roots';
 import { DISCRIMINANT, ROOT_COUNT } from './instructions';
-import { getAnswer, joinAnswers } from './join-answers';
 import {
   getFunctionBody,
   getNamedUnknowns,

@@ -7,6 +7,7 @@ import { containsVariable, getVariables, isNumber, isStatement } from '../../mat
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { getResidual, hasOnlyEquations } from '../../verifier/line-features';
 import { LOWEST_TERMS } from '../core/instructions';
+import { getAnswer } from '../core/join-answers';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { separateAssignments } from './assignments';
 import { rearrangeFormula, solveWithValues } from './formula-methods';
@@ -17,7 +18,6 @@ import {
   QUADRATIC_METHODS,
   REAL_ROOTS,
 } from './instructions';
-import { getAnswer } from './join-answers';
 import {
   asksForSolutions,
   getNamedParameters,

@@ -11,7 +11,7 @@ import {
   createSum,
   createVariable,
 } from '../../math/builders';
-import type { Expression, PowerNode } from '../../math/expression';
+import type { Expression, PowerNode, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getNodes, getTerms, isNumber } from '../../math/tree';
 import { Derivation } from '../core/derivation';
@@ -44,6 +44,21 @@ import {
   requireValue,
   startCase,
 } from './strategy';
+
+function addSolutionsStep(
+  derivation: Derivation,
+  equation: Relation,
+  variable: string,
+  values: Expression[],
+): void {
+  const line = createRootLine(variable, values);
+  derivation.addStep({
+    line,
+    comparedLine: equation,
+    text: ROOT_TEXT.stateSolutions,
+    parameters: { result: line },
+  });
+}
 
 export function isEvenPower(node: Expression): node is PowerNode {
   return node.kind === 'power' && readNumeral(node.exponent)?.value.divisible(2) === true;
@@ -85,7 +100,7 @@ function solveBySquareRoot(
   const result = getMonomialRoot(isolated.right, index);
   if (result) {
     cases = addPlusMinusStep(derivation, power.base, result, {
-      text: QUADRATIC_TEXT.simplifyRoot,
+      text: QUADRATIC_TEXT.simplifyLiteralRoot,
       parameters: { root, result },
     });
   }
@@ -94,13 +109,7 @@ function solveBySquareRoot(
     startCase(derivation, line);
     return solveForVariable(derivation, variable);
   });
-  const line = createRootLine(variable, values);
-  derivation.addStep({
-    line,
-    comparedLine: equation,
-    text: ROOT_TEXT.stateSolutions,
-    parameters: { result: line },
-  });
+  addSolutionsStep(derivation, equation, variable, values);
 }
 
 /** Solves the current equation, whose right side is 0, when its left side has two factors with `variable`. */
@@ -126,13 +135,7 @@ function solveByLiteralFactoring(derivation: Derivation, variable: string): bool
     startCase(derivation, createEquation(factor, equation.right));
     return solveForVariable(derivation, variable);
   });
-  const line = createRootLine(variable, values);
-  derivation.addStep({
-    line,
-    comparedLine: equation,
-    text: ROOT_TEXT.stateSolutions,
-    parameters: { result: line },
-  });
+  addSolutionsStep(derivation, equation, variable, values);
   return true;
 }
 

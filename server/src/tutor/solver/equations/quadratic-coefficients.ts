@@ -2,10 +2,10 @@ import Fraction from 'fraction.js';
 import { createEquation, createRational, createVariable } from '../../math/builders';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { getRelation } from '../linear/inverse-operations';
 import { getLeadingCoefficient } from '../polynomials/polynomial';
-import { joinAnswers } from './join-answers';
 import {
   asksForSolutions,
   getRequestedStatement,

@@ -8,6 +8,7 @@ import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { getParts, getRelations, hasOnlyEquations } from '../../verifier/line-features';
 import { createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
+import { joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { getRelation } from '../linear/inverse-operations';
@@ -19,7 +20,6 @@ import {
   substituteAssignments,
   type Assignments,
 } from './assignments';
-import { joinAnswers, labelAnswer } from './join-answers';
 import { ProseRequest } from './prose/prose-request';
 import {
   getRequestedStatement,

@@ -5,6 +5,7 @@ import { isInteger } from '../../math/rational';
 import { getVariables } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
@@ -19,7 +20,6 @@ import {
   type Assignments,
 } from './assignments';
 import { findCandidateRoots } from './find-roots';
-import { joinAnswers } from './join-answers';
 import type { ProseToken } from './prose/prose-request';
 import { createTokenReader } from './prose/read-tokens';
 import { solveEquation } from './solve-equation';

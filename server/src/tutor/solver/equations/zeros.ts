@@ -28,6 +28,7 @@ import { getRelations } from '../../verifier/line-features';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { getAnswer, joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { stackLines } from '../core/stack-lines';
 import { createTerm } from '../core/term';
@@ -43,7 +44,6 @@ import {
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { separateAssignments } from './assignments';
 import { readEquationOptions } from './equation-methods';
-import { getAnswer, joinAnswers } from './join-answers';
 import type { Operand } from './prose/operands';
 import {
   getNamedUnknowns,

@@ -6,11 +6,11 @@ import { createEquation, createRational } from '../../math/builders';
 import { getGcd, getLcm } from '../../math/rational';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { joinAnswers } from '../core/join-answers';
 import { readNumberList } from '../core/number-list';
 import { createPhraseMethod, type PhraseReading } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { LAST_ELEMENTARY_LEVEL } from '../elementary/written-methods';
-import { joinAnswers } from '../equations/join-answers';
 import { assertSupported } from '../equations/strategy';
 import {
   createFactorProduct,

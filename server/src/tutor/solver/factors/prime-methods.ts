@@ -5,11 +5,11 @@ import { getFactors } from '../../math/tree';
 import { createListAnswer, createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
+import { getAnswer, joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { createTemplateMethod } from '../core/template';
-import { getAnswer, joinAnswers, labelAnswer } from '../equations/join-answers';
 import { requireValue } from '../equations/strategy';
 import { createRemainderFact } from './divisibility';
 import {

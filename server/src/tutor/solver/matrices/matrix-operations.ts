@@ -15,7 +15,7 @@ import { isZero } from '../../math/rational';
 import type { TopicId } from '../../topics/topic-catalog';
 import { createYesNoAnswer, getCurrentExpression, type Answer } from '../core/answers';
 import { createLineAnswer } from '../core/draft-solution';
-import { joinAnswers } from '../equations/join-answers';
+import { joinAnswers } from '../core/join-answers';
 import { assertSupported } from '../equations/strategy';
 import { simplifyLine } from '../symbolic/simplify';
 import { createArrayAnswer, createTextAnswer } from './answers';

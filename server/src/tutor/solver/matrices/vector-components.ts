@@ -10,10 +10,10 @@ import {
 import { containsNode } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { roundExpression } from '../core/round-line';
 import { parseCapture } from '../core/template';
-import { joinAnswers } from '../equations/join-answers';
 import { simplifyExpression } from '../symbolic/simplify';
 import { addEntrySteps } from './arithmetic';
 import { formatArrayTex, formatSize, getEntry, mapEntries } from './matrix';

@@ -3,10 +3,10 @@ import { getVariables, replaceNodes } from '../../math/tree';
 import { assertDefined } from '../core/assert-defined';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { parseCapture } from '../core/template';
-import { joinAnswers } from '../equations/join-answers';
 import { assertSupported } from '../equations/strategy';
 import { addSelectionSteps, evaluateFactorials, MAX_ITEM_COUNT } from './combinatorics';
 

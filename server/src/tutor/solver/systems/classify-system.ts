@@ -1,9 +1,9 @@
 import { SYSTEM_CLASSES } from '../../locales/systems/answer-words';
 import type { Junction } from '../../math/expression';
 import { formatText } from '../../math/format-text';
+import { getAnswer } from '../core/join-answers';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { getAnswer } from '../equations/join-answers';
 import { SOLVE_WORD } from '../equations/prose/solving-request';
 import { isEquation } from '../equations/strategy';
 import { getDegree } from '../polynomials/polynomial';

@@ -16,6 +16,7 @@ import { isPeriodic } from '../../verifier/line-features';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { labelAnswer } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import {
   formatAssignments,
@@ -23,7 +24,6 @@ import {
   substituteAssignments,
   type Assignments,
 } from '../equations/assignments';
-import { labelAnswer } from '../equations/join-answers';
 import { createJunction, isEquation, isSolvedFor } from '../equations/strategy';
 import { getPolynomialVariables } from '../polynomials/polynomial';
 import { solveLiteralSystem } from './literal-systems';

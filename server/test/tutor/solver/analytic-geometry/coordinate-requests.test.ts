@@ -168,3 +168,8 @@ test.each([
 ])('"%s" is unsupported', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test('two points on a vertical line get no equation for a slope', () => {
+  const text = 'Find y so that the line through (1, y) and (1, 9) has slope 2';
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -1,7 +1,7 @@
-import type { Answer } from '../core/answers';
-import { createLineAnswer } from '../core/draft-solution';
-import type { MethodResult } from '../core/method';
-import { stackLines } from '../core/stack-lines';
+import type { Answer } from './answers';
+import { createLineAnswer } from './draft-solution';
+import type { MethodResult } from './method';
+import { stackLines } from './stack-lines';
 
 /** Joins the answers to the parts of one question. Words have no TeX, so an answer with words is plain text. */
 export function joinAnswers(answers: Answer[]): Answer {
