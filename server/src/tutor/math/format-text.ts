@@ -49,7 +49,7 @@ function createTextSyntax(language: Language): Syntax {
     formatPower(base, exponent, format) {
       const text = format(exponent);
       if (/^−?\d+$/.test(text)) return base + formatSuperscript(text);
-      return `${base}^${formatOperand(exponent, format, syntax)}`;
+      return `${base}^${formatOperand(exponent, () => text, syntax)}`;
     },
     formatFunctionPower: ({ name, argument }, exponent, format) =>
       `${name}${formatSuperscript(format(exponent))}(${format(argument)})`,

@@ -50,3 +50,8 @@ test.each(['y root(x, 6)', '2x sech²(x)'])(
     expect(formatText(parseText(text))).toBe(text);
   },
 );
+
+test('formatText formats each exponent of a tall power tower once', () => {
+  const tower = `${'x^'.repeat(40)}x`;
+  expect(formatText(parseText(tower)).match(/x/g)).toHaveLength(41);
+});

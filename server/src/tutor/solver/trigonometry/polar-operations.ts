@@ -35,7 +35,7 @@ interface PolarNumber {
   angle: Angle;
 }
 
-const RADIUS = String.raw`((?:\d+(?:[./]\d+)?|√\d+|√\(\d+\)|\(\d+/\d+\))*) ?\*? ?`;
+const RADIUS = String.raw`((?:(?:\d+(?:[./]\d+)?|√\d+)(?!\d)|√\(\d+\)|\(\d+/\d+\)){0,3}) ?\*? ?`;
 const POLAR_LITERAL = new RegExp(
   String.raw`${RADIUS}(?:cis ?(\((?:[^()]|\([^()]*\))+\)|[\d.π/°]+)|\( ?cos ?([^=;,]+?) ?\+ ?i ?\*? ?s[ie]n ?\3 ?\))`,
   'g',

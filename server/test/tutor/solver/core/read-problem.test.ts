@@ -72,3 +72,8 @@ test.each([
 test('reads "root" before a bracket as the function', () => {
   expect(getAnswerValues('root(243, 5)')).toEqual(['3']);
 });
+
+test('refuses a story with a long run of digits without backtracking', () => {
+  const text = `Scientists suspect that a particle weighs about 0.${'0'.repeat(60)}1 gram.`;
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
