@@ -19,6 +19,7 @@ import { createProseLineReader } from './core/read-prose-line';
 import { restateRequest } from './core/restate-request';
 import { splitConditionalRounding } from './core/rounding-request';
 import { runUnlessUnsupported } from './core/template';
+import { isMisreadRequest } from './misread-requests';
 
 const TERMINATING_DECIMAL = /^−?[\d.]+$/;
 
@@ -119,7 +120,7 @@ function tryGetAnswerText(text: string, learner: Learner): string | null {
 export function draftSolution({ text, language, grade }: SolveRequest): DraftSolution | null {
   const problem = readProblem(text, { language, grade });
   const solution = solveInAnyWording(problem);
-  if (!solution) return null;
+  if (!solution || isMisreadRequest(text, problem.sourceText, solution.answer.text)) return null;
   const isPartial = isPartialAnswer(problem.sourceText, solution.answer.text, (plainText) =>
     tryGetAnswerText(plainText, problem.learner),
   );

@@ -177,6 +177,7 @@ function solveGeneralQuadratic(derivation: Derivation, variable: string): void {
     multiplyPolynomials(b, b),
     scalePolynomial(multiplyPolynomials(a, c), 4),
   );
+  assertSupported(discriminant.length > 0, 'a nonzero discriminant');
   const radicand = writePolynomial(discriminant);
   const calculation = writeDiscriminant(coefficients);
   derivation.addStep({

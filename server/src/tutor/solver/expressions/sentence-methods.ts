@@ -88,7 +88,8 @@ const raiseOperand = createTemplateMethod(
   ],
   ({ base: text, cube }, problem) => {
     const base = parseCapture(text);
-    const isRaised = base.kind === 'power' && base.base.kind === 'sum';
+    // In "Square each monomial. (3x)²" the exponent already stands for the verb.
+    const isRaised = base.kind === 'power' && base.base.kind !== 'variable';
     return areAlgebraicOperands([base]) && !isRaised
       ? simplifyOperation(writePower(base, cube ? 3 : 2), problem)
       : null;

@@ -1,5 +1,5 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
-import type { Expression } from '../../math/expression';
+import type { Expression, Line } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { createAmbiguityError } from '../../math/parse-operators';
 import { containsNode, containsVariable, getFactors, getNodes, isStatement } from '../../math/tree';
@@ -57,6 +57,12 @@ const PREPOSITION = /[\w)] by [-√∛∜]\S/;
 
 /** The label of a second part is not a factor. */
 const PART_LABEL = /\S \([b-d]\) (?![+*×÷/=^]|- )/;
+
+const SINGLE_FRACTION = /\bsingle fraction/i;
+
+function isSumWithFraction(line: Line): boolean {
+  return line.kind === 'sum' && line.terms.some((term) => removeSign(term).kind === 'quotient');
+}
 
 /** "x² - 1 ÷ x + 1" and "multiply x + 1 × x - 2" probably mean whole polynomials, without brackets. */
 function lacksBrackets(expression: Expression, { hasInstruction }: LineProblem): boolean {
@@ -160,6 +166,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
     positiveVariables: readPositiveVariables(problem.sourceText, line),
     keepsBrackets: isPowerExercise(line, problem),
   });
+  if (SINGLE_FRACTION.test(problem.sourceText) && isSumWithFraction(derivation.line)) return null;
   if (!derivation.steps.some(({ topicId }) => topicId) && topicIds.length === 0)
     topicIds.push('like-terms');
   if (derivation.steps.length === 0) return concludeUnchanged(line, result, problem);

@@ -33,6 +33,8 @@ const NUMBER_PARITY = /(?:even|odd) (?:number|integer|value)|such that/i;
 const GREATEST_INTEGER = /\[ ?\[[^[\]]+\] ?\]/;
 const YES_NO_CUE = /\b(?:whether|if|are|is|verify|show|son)\b|是否|क्या/i;
 const ONE_TO_ONE_QUESTION = /\b(?:whether|if|is)\b.*(?:1|one)-to-(?:1|one)(?! function [a-z]\b)/i;
+const SIMPLIFICATION_CUE =
+  /\band (?:then )?simplify|\bsimplify (?:the function |[a-z]\([a-z]\) )?and\b/i;
 const DECISION_CUE = /whether|decide|classify|verify|show that|for (?:which|what)/i;
 /** In a list of calls, a line break may have become a space. */
 const ADJACENT_CALLS = /(?<=\)) (?=\d* ?[a-z] ?\(|\()/i;
@@ -132,7 +134,7 @@ function answerDomainRequest(request: FunctionRequest, questions: Question[]): A
     return answerPiecewiseDomain(derivation, definition.pieces, definition.parameters[0]);
   }
   const subject = readSubject(request);
-  if (subject && definition && /\band (?:then )?simplify/i.test(request.problem.sourceText))
+  if (subject && definition && SIMPLIFICATION_CUE.test(request.problem.sourceText))
     return answerTargetDomains({ ...request, targets: [`${subject.name}(${subject.variable})`] });
   return definition && targets.length > 0 && !subject
     ? answerTargetDomains(request)

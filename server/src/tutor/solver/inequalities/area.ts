@@ -1,6 +1,7 @@
 import { createRelation } from '../../math/builders';
 import type { Statement } from '../../math/expression';
-import { isStatement } from '../../math/tree';
+import { containsVariable, isStatement } from '../../math/tree';
+import { getRelations } from '../../verifier/line-features';
 import type { Area, LineMethod, MethodResult, Problem } from '../core/method';
 import { formatSigned } from '../core/random';
 import {
@@ -43,9 +44,23 @@ function readFunctionComparison(request: SolvingRequest): Statement | null {
   return createRelation(definition.body, operator, bound.expression);
 }
 
+/** In "the roots of f(x) = x³ - q³, q > 0" the inequality is a condition on the function. */
+function hasOnlyFunctionConditions(request: SolvingRequest): boolean {
+  const isCondition = (statement: Statement): boolean =>
+    getRelations(statement).every(({ left, right }) =>
+      [left, right].every((side) => side.kind === 'variable' || !containsVariable(side)),
+    );
+  const { statements } = request;
+  return (
+    request.getOperands('function').length > 0 &&
+    statements.length > 0 &&
+    statements.every(isCondition)
+  );
+}
+
 function solveInequalityRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
-  if (!request) return null;
+  if (!request || hasOnlyFunctionConditions(request)) return null;
   const keywords = [...SOLVING_KEYWORDS, 'intervalNotation', 'factoring', 'graphing'] as const;
   const comparisonKeywords = Object.keys(COMPARISON_OPERATORS) as SolvingKeyword[];
   const isComparison = request.hasOnly(

@@ -20,6 +20,8 @@ import {
   showOnLastStep,
 } from './percent-steps';
 
+const MAX_DECREASE_PERCENT = 100;
+
 const WHAT = '(?:what(?: number| amount| value)?|which number|how much|[_?x])';
 const IS = '(?:is|=|equals)';
 const WHAT_PERCENT = '(?:what (?:per\\s?cent(?:age)?|%)|[_?x]%)';
@@ -27,13 +29,15 @@ const WHAT_PERCENT = '(?:what (?:per\\s?cent(?:age)?|%)|[_?x]%)';
 const PART_METHOD = createTemplateMethod(
   [
     `(?:${WHAT} ${IS} )?{points}% (?:of|del?) {whole}(?: is(?: ${WHAT})?)?`,
-    '(?:an? )?(?:discount|tax|vat|tip|commission|mark-?up) of {points}% on {whole}',
-    '(?:an? )?{points}% (?:discount|tax|vat|tip|commission|mark-?up) on {whole}',
+    '(?:an? )?(?:(?<discount>discount)|tax|vat|tip|commission|mark-?up) of {points}% on {whole}',
+    '(?:an? )?{points}% (?:(?<discount>discount)|tax|vat|tip|commission|mark-?up) on {whole}',
     '{whole}(?:的| का ){points}%',
   ],
   (captures, problem) => {
+    const points = parseNumeral(captures.points);
+    if (captures.discount && points.value.gt(MAX_DECREASE_PERCENT)) return null;
     const derivation = new Derivation(problem.learner);
-    addPartSteps(derivation, parseNumeral(captures.points), parseAmount(captures.whole));
+    addPartSteps(derivation, points, parseAmount(captures.whole));
     return { derivation, topicIds: ['percents'], answer: createAmountAnswer(derivation, problem) };
   },
 );
@@ -114,6 +118,7 @@ const ADJUSTMENT_METHOD = createTemplateMethod(
   (captures, problem) => {
     const [points, whole] = [parseNumeral(captures.points), parseAmount(captures.whole)];
     if (isNegative(points.value) || isNegative(whole.value)) return null;
+    if (captures.decrease && points.value.gt(MAX_DECREASE_PERCENT)) return null;
     const derivation = new Derivation(problem.learner);
     addChangeSteps(
       derivation,

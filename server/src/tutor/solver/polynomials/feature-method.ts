@@ -21,6 +21,8 @@ const FUNCTION_NAME = /^(?:[a-z]\([a-z]\)|y) ?= ?/i;
 /** These ask about one particular term, or about each term's degree. */
 const TERM_SELECTION =
   /degree of (?:each|every) term|coefficients? of (?:the )?(?:linear|quadratic|cubic|constant|[a-z]\b(?!\())/i;
+/** No feature names a polynomial by its degree. */
+const DEGREE_NAME_CHOICE = /\blinear,? (?:or )?quadratic/i;
 
 const readProse = createProseReader([FEATURE_PHRASES]);
 
@@ -32,7 +34,8 @@ function isWrittenOut(term: Expression): boolean {
 export function describePolynomial(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   const features = FEATURES.filter(({ cue }) => cue.test(text));
-  if (features.length === 0 || TERM_SELECTION.test(text)) return null;
+  if (features.length === 0 || TERM_SELECTION.test(text) || DEGREE_NAME_CHOICE.test(text))
+    return null;
   const { fragments, hasInstruction } = readProse(text);
   const isList = features.every(({ name }) => name === 'likeTerms');
   if (hasInstruction(SOLVE) || hasInstruction(SIMPLIFY) || (fragments.length > 1 && !isList))

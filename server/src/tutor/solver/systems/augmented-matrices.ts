@@ -27,7 +27,7 @@ const WRITE_MATRIX =
 const PLACEHOLDER_EQUATION = '0 = 0';
 const SHORT_NAMES = ['x', 'y', 'z'];
 
-function readSystem({ rows = '', constants }: Captures): Junction | null {
+function readSystem({ rows = '', constants }: Captures, usesSubscripts: boolean): Junction | null {
   const lastColumn = constants?.split(';');
   const matrix = rows
     .split(/\], ?\[/)
@@ -40,7 +40,7 @@ function readSystem({ rows = '', constants }: Captures): Junction | null {
   )
     return null;
   const names = Array.from({ length: columnCount - 1 }, (_item, index) =>
-    columnCount > 4 ? `x_${index + 1}` : (SHORT_NAMES[index] ?? ''),
+    usesSubscripts || columnCount > 4 ? `x_${index + 1}` : (SHORT_NAMES[index] ?? ''),
   );
   const parts = matrix.map((row) => {
     const terms = names.map((name, index) =>
@@ -59,7 +59,7 @@ function readSystem({ rows = '', constants }: Captures): Junction | null {
 export function solveAugmentedMatrix(problem: Problem): MethodResult | null {
   const { sourceText, learner } = problem;
   const match = SYSTEM_WORD.test(sourceText) ? MATRIX_LITERAL.exec(sourceText) : null;
-  const system = match?.groups && readSystem(match.groups);
+  const system = match?.groups && readSystem(match.groups, sourceText.includes('x_1'));
   const words =
     match &&
     readSolvingRequest({

@@ -3,7 +3,14 @@ import type { RuleText } from '../../../locales/rule-text';
 import { createVariable } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { MathError } from '../../../math/math-error';
-import { containsVariable } from '../../../math/tree';
+import { tryParseLine } from '../../../math/parse';
+import {
+  containsVariable,
+  getVariables,
+  isStatement,
+  substituteVariable,
+} from '../../../math/tree';
+import { evaluateClosedStatement } from '../../../verifier/evaluate-statement';
 import type { Problem } from '../../core/method';
 import { compileClause, RequestText } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
@@ -86,6 +93,14 @@ function getOnlyValue(values: (string | undefined)[]): string | undefined {
   return value;
 }
 
+/** Tests whether the condition `restriction`, such as "x > 0", is false for `variable` = `value`. */
+function excludesValue(restriction: string, variable: string, value: Expression): boolean {
+  const condition = tryParseLine(restriction);
+  if (!condition || !isStatement(condition)) return false;
+  const substituted = substituteVariable(condition, variable, value);
+  return getVariables(substituted).length === 0 && evaluateClosedStatement(substituted) === false;
+}
+
 export function readDerivativeRequest({ text, sourceText }: Problem): DerivativeRequest | null {
   if (!HAS_DERIVATIVE_KEYWORD.test(text) || LINE_THROUGH_POINT.test(text)) return null;
   const request = createRequest(
@@ -119,7 +134,7 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
     return null;
 
   const statements = new Statements(request);
-  statements.takeRestrictions();
+  const restrictions = statements.takeRestrictions();
   const hasMention = statements.takeMentions();
   const points = statements.takeAll(POINT);
   const argumentText = getOnlyValue(notations.map(({ argument }) => argument));
@@ -191,6 +206,8 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   const point = position
     ? { x: parseCapture(position), y: heightText ? parseCapture(heightText) : null }
     : null;
+  if (point && restrictions.some((restriction) => excludesValue(restriction, variable, point.x)))
+    return null;
   if (lines.length > 0 && (!point || containsVariable(point.x))) return null;
   if (
     point &&
