@@ -43,21 +43,29 @@ function isBracketNext(stream: TokenStream): boolean {
   return Object.keys(CLOSING_BRACKETS).some((bracket) => stream.isSymbol(bracket));
 }
 
-/** Without brackets, "sin 2x cos x" takes 2x, "sin x(1 - x)" and "sin xe^x" x, and "sin π/6" π/6. */
+/** Returns whether the next operand starts a new factor after an argument that has no brackets. */
+function isArgumentEnd(stream: TokenStream): boolean {
+  const [previous, next] = [stream.peek(-1), stream.peek()];
+  if (!previous || !next || next.type === 'name') return true;
+  const followsVariable = /^[xytθ]$/.test(previous.text);
+  if (!next.isSpaceBefore) {
+    const isExponential =
+      previous.type === 'letter' && next.text === 'e' && stream.isSymbol('^', 1);
+    return isExponential || (followsVariable && isBracketNext(stream));
+  }
+  const isSimpleFactor = next.text === 'π' || (next.type === 'letter' && !/^[ei]$/.test(next.text));
+  if (isSimpleFactor && followsVariable) throw createAmbiguityError('sin x y');
+  const followsCoefficient = previous.type !== 'symbol' || previous.text === 'π';
+  return !(isSimpleFactor && followsCoefficient);
+}
+
+/**
+ * Without brackets, "sin 2x cos x" takes 2x, "cos 2 π x" 2πx, "sin x(1 - x)" and "sin xe^x" x, and
+ * "sin π/6" π/6.
+ */
 function parseArgument(stream: TokenStream): Expression {
   if (isBracketNext(stream) || stream.isSymbol('|')) return parseOperand(stream);
-  const isBracketAfterVariable = (): boolean =>
-    isBracketNext(stream) && /^[xytθ]$/.test(stream.peek(-1)?.text ?? '');
-  const isExponentialAfterVariable = (): boolean =>
-    stream.peek(-1)?.type === 'letter' && stream.peek()?.text === 'e' && stream.isSymbol('^', 1);
-  const argument = parseImplicitProduct(
-    stream,
-    () =>
-      stream.peek()?.type === 'name' ||
-      stream.peek()?.isSpaceBefore === true ||
-      isBracketAfterVariable() ||
-      isExponentialAfterVariable(),
-  );
+  const argument = parseImplicitProduct(stream, () => isArgumentEnd(stream));
   const isMultipleOfPi =
     !containsVariable(argument) && containsNode(argument, ({ kind }) => kind === 'constant');
   if (isMultipleOfPi && stream.isSymbol('/') && stream.isAdjacent('number', 1)) {
@@ -69,6 +77,8 @@ function parseArgument(stream: TokenStream): Expression {
 
 /** Reads "log_2 8" and "log2(8)"; "log2" with no further operand is the common logarithm of 2. */
 function parseLogarithmBase(stream: TokenStream): Expression {
+  const isNumberThenLetter = stream.peek()?.type === 'number' && stream.peek(1)?.type === 'letter';
+  if (isNumberThenLetter && !stream.isAdjacent('letter', 1)) throw createAmbiguityError('log 2 x');
   const hasBase =
     stream.acceptSymbol('_') ||
     (stream.isAdjacent('number') && (stream.isSymbol('(', 1) || stream.peek(1)?.type === 'number'));

@@ -48,16 +48,14 @@ test.each(TOPICS.filter(({ id }) => hasGenerator(id)))(
     const learner = { language: 'en', grade: GRADES[gradeBand.max] } as const;
     const { text } = generateSolverPractice({ topicId, seed: 1, ...learner });
     const texts = getSolution(text, learner).steps.flatMap(({ boardText }) => boardText ?? []);
-    const verdicts = texts
-      .slice(1)
-      .map((lineText, index) =>
-        checkLine({
-          previousText: texts[index],
-          laterTexts: texts.slice(index + 1),
-          lineText,
-          ...learner,
-        }),
-      );
+    const verdicts = texts.slice(1).map((lineText, index) =>
+      checkLine({
+        previousText: texts[index],
+        laterTexts: texts.slice(index + 1),
+        lineText,
+        ...learner,
+      }),
+    );
     expect(verdicts).not.toContain('does_not_follow');
   },
 );

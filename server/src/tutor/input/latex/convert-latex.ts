@@ -34,8 +34,13 @@ function unwrapMath(_: string, math: string, index: number, text: string): strin
   return separator + math.replace(/(?<=\d\^)\d(?=[a-z])/gi, '{$&}');
 }
 
+/** "$w=-2$ $-w^2$" gives a value and then an expression. Joined, they would be one equation. */
+const VALUE_BEFORE_EXPRESSION =
+  /(\$[a-z] ?=(?:[-\d.{} ]|\\[dt]?frac|\\sqrt|\\pi)+\$) +(?=\$(?!\\[dt]?frac ?\{?\d|\\text|\\mathrm)[^$=<>]+\$)/gi;
+
 function removeDelimiters(text: string): string {
   return text
+    .replace(VALUE_BEFORE_EXPRESSION, '$1; ')
     .replaceAll('\\$', CURRENCY_SIGN)
     .replaceAll('$$', ' ')
     .replace(INLINE_MATH, unwrapMath);

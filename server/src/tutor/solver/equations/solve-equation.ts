@@ -71,14 +71,15 @@ function createRootGraph(
   });
 }
 
-/** Complex roots count once they are taught, except for a plain power such as x³ = 8. */
+/** Complex roots count once they are taught, except in x³ = 8 unless all roots are asked for. */
 function chooseNumberSet(
   equation: Relation,
   polynomial: Polynomial | null,
   variable: string,
-  learner: Learner,
+  { learner, sourceText }: Problem,
 ): 'real' | 'complex' {
   if (!polynomial || getGradeLevel(learner.grade) < COMPLEX_GRADE_LEVEL) return 'real';
+  if (/\ball (?:the )?(?:root|zero)s\b/i.test(sourceText)) return 'complex';
   return getDegree(polynomial) > 2 && countOccurrences(equation, variable) === 1
     ? 'real'
     : 'complex';
@@ -133,7 +134,7 @@ export function solveEquation(
     return { derivation, topicIds };
   }
 
-  const numberSet = request.numberSet ?? chooseNumberSet(equation, polynomial, variable, learner);
+  const numberSet = request.numberSet ?? chooseNumberSet(equation, polynomial, variable, problem);
   if (!polynomial && request.numberSet === 'complex') return null;
   const stepCount = derivation.steps.length;
   const candidates = sortRoots(

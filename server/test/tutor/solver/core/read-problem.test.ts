@@ -77,3 +77,7 @@ test('refuses a story with a long run of digits without backtracking', () => {
   const text = `Scientists suspect that a particle weighs about 0.${'0'.repeat(60)}1 gram.`;
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test('"all roots" of a plain cube includes the complex ones from grade 11', () => {
+  expect(getAnswerValues('Find all roots of f(x) = x^3 - 8', { grade: '11' })).toHaveLength(3);
+});
