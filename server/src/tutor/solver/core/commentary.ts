@@ -35,7 +35,7 @@ const ITEM_REFERENCES = [
 
 const CHECKS = [
   `${SENTENCE_START}for (?:extra |more )?practice${PROSE}`,
-  `(?:and |then |if you can, |you may )*${REMINDER}?(?:(?:use|using) ${CALCULATOR} to |(?<!to ))(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
+  `(?:and |then |if you can, |you may )*(?:${REMINDER}?(?:use|using) ${CALCULATOR} to |${REMINDER}|(?<!to ))(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
   `(?:and |then )*${REMINDER}?check (?:by|for|with|using)${PROSE}`,
   `(?:and |then |but )*${REMINDER}?(?:show|showing|writ(?:e|ing) down) (?:all )?(?:(?:the |your )?(?:work|working|reasoning|steps|operations|calculations)|how you)${PROSE}`,
   `${SENTENCE_START}(?:then )?(?:use|sketch|draw|graph|show)(?: (?!nearest)[a-z]+)+ to (?:check|verify|confirm|illustrate|help you)${PROSE}`,
@@ -78,6 +78,7 @@ const ADVICE = [
 
 /** The solver says so by itself when there is no answer. */
 const FALLBACK_ANSWERS = [
+  'or explain why (?:it|the [a-z]+) does not apply',
   `or (?:state|say|write) "${NO_ANSWER}\\.?"`,
   `if (?:[a-z]+ ){0,4}${NO_ANSWER},? (?:then )?(?:so )?(?:state|say|write|answer|indicate|explain|identify)${PROSE}`,
   `(?:or|otherwise,?) (?:state|say|show|indicate|explain|determine|write) (?:that |why )?(?:[a-z]+ ){0,4}${NO_ANSWER}`,

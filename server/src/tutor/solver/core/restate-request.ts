@@ -70,6 +70,7 @@ const NOUN_REWORDINGS: Rewording[] = [
     'the number',
   ],
   ['(?<=factori[sz]ation of )the integers?', 'the number'],
+  ['rate of change(?= between the 2 (?:given )?points)', 'slope'],
   ['ordinary notation', 'standard notation'],
   [`(?<=${DESCRIBED_OBJECT_START})the (?:${DESCRIPTOR}${LIST_SEPARATOR})+(${OBJECT})`, 'the $1'],
   ['the (?:equation|inequality)s? (?:or|and) (?:equation|inequalit(?:y|ies))s?', 'the equation'],
@@ -104,6 +105,7 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'practice clearing the (?:denominator|fraction)(?:s|\\(s\\))?(?: as a first step)?|clear the fractions by first multiplying both sides by the LCD',
     'by clearing the fractions',
   ],
+  ['use (?:a )?unit fractions? to (?=convert)', ''],
   ['raise to the (?:indicated )?power(?=[.:])', 'simplify'],
   [
     'fill in the missing (?:answer|number|quantit(?:y|ie))s?|(?:complete|perform) the (?:following )?statements? to make (?:it|them) true',

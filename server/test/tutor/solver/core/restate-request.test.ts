@@ -10,6 +10,7 @@ describe('restateRequest', () => {
     ['Find the derivitive of x^2', 'Find the derivative of x^2'],
     ['Calculate the following in the easiest way. 6 × 7', 'Calculate: 6 × 7'],
     ['Recall that a^0 = 1. Simplify 5^0', 'Simplify 5^0'],
+    ['Factor (Remember to check your answer by expanding it.) x^2 - 4', 'Factor x^2 - 4'],
     ['Simlpify 2x + x', 'simplify 2x + x'],
     ['Factor. Some may not be factorable. x^2 - 4', 'Factor. x^2 - 4'],
     ['Factor. If it cannot be factored, say so. x^2 - 4', 'Factor. x^2 - 4'],
