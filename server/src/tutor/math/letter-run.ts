@@ -84,3 +84,16 @@ export function splitLetterRun(letters: string): string[] {
     return [...part];
   });
 }
+
+/**
+ * Tests whether the two `letters` at `index` are a term's variables although they spell a word or a
+ * unit. In "2am + 8m + 5an" each of them also occurs in a term that is spelled differently.
+ */
+export function isProductOfKnownVariables(letters: string, index: number, text: string): boolean {
+  if (!NON_VARIABLE_RUNS.has(letters) || letters.length !== 2 || letters[0] === letters[1]) {
+    return false;
+  }
+  if (!/(?:\d|[-+] ?)$/.test(text.slice(Math.max(0, index - 2), index))) return false;
+  const otherRuns = text.match(/(?<![a-z])[a-z]{1,2}(?![a-z])/g)?.filter((run) => run !== letters);
+  return [...letters].every((letter) => otherRuns?.some((run) => run.includes(letter)));
+}

@@ -1,4 +1,4 @@
-import { splitLetterRun } from './letter-run';
+import { isProductOfKnownVariables, splitLetterRun } from './letter-run';
 import { MathError } from './math-error';
 
 export interface Token {
@@ -99,7 +99,9 @@ export function tokenizeText(text: string): Token[] {
     else if (disjunction) addToken('symbol', 'or');
     else if (conjunction === 'y' && !/=.*=/.test(text)) addToken('letter', 'y');
     else if (conjunction) addToken('symbol', ',');
-    else if (letters) {
+    else if (letters && isProductOfKnownVariables(letters, index, text)) {
+      for (const letter of letters) addToken('letter', letter);
+    } else if (letters) {
       for (const token of createLetterTokens(letters, hasIntegral))
         addToken(token.type, token.text);
     } else addToken(symbol ? 'symbol' : 'letter', match[0]);

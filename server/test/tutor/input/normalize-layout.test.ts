@@ -22,6 +22,7 @@ describe('normalizeText: textbook layouts', () => {
     ['Round to the nearest whole number: 7,62', 'Round to the nearest whole number: 7.62'],
     ['2,500.5+(-1,200.1)', '2500.5+(-1200.1)'],
     ['$w=-3$ $-w^2$', 'w=-3; -w^2'],
+    [String.raw`$a=1,~b=2$ $\sqrt{a+b}$`, 'a=1, b=2; sqrt(a+b)'],
     ['{}_6C_2', 'C(6, 2)'],
     ['root(x-8,3)', 'root(x-8,3)'],
     ['14\n9\n+ 3', '14 + 9 + 3'],

@@ -11,6 +11,7 @@ test.each([
   ['adjacent expressions', 'Evaluate. $5!-2!$ $(5-2)!$'],
   ['sums joined by "times"', 'What is the value of $2 + a$ times $3 - a$?'],
   ['a decimal comma in rounding', 'Round 7,816 to 2 decimal places'],
+  ['factors over the real numbers', 'Factor into linear and irreducible factors. x^4 - x^2 - 3'],
   ['a monomial that is already squared', 'Square each monomial. (3a^2b)^2'],
   ['the sum of a product', 'Find the sum of 6*7'],
   ['a condition on a function', 'Find the set of all roots. f(x)=x^3-8k^3, k>0'],

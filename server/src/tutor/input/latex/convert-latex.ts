@@ -34,13 +34,17 @@ function unwrapMath(_: string, math: string, index: number, text: string): strin
   return separator + math.replace(/(?<=\d\^)\d(?=[a-z])/gi, '{$&}');
 }
 
+const ASSIGNMENT = String.raw`[a-z] ?=(?:[-\d.{} ]|\\[dt]?frac|\\sqrt|\\pi)+`;
+const ASSIGNMENT_SEPARATOR = String.raw`[,;](?:[ ~]|\\q?quad|\\[,; ])*`;
 /** "$w=-2$ $-w^2$" gives a value and then an expression. Joined, they would be one equation. */
-const VALUE_BEFORE_EXPRESSION =
-  /(\$[a-z] ?=(?:[-\d.{} ]|\\[dt]?frac|\\sqrt|\\pi)+\$) +(?=\$(?!\\[dt]?frac ?\{?\d|\\text|\\mathrm)[^$=<>]+\$)/gi;
+const VALUES_BEFORE_EXPRESSION = new RegExp(
+  String.raw`([$]${ASSIGNMENT}(?:${ASSIGNMENT_SEPARATOR}${ASSIGNMENT})*[$]) +(?=[$](?!\\[dt]?frac ?\{?\d|\\text|\\mathrm)[^$=<>]+[$])`,
+  'gi',
+);
 
 function removeDelimiters(text: string): string {
   return text
-    .replace(VALUE_BEFORE_EXPRESSION, '$1; ')
+    .replace(VALUES_BEFORE_EXPRESSION, '$1; ')
     .replaceAll('\\$', CURRENCY_SIGN)
     .replaceAll('$$', ' ')
     .replace(INLINE_MATH, unwrapMath);

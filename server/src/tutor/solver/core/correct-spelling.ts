@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 /** Long words of a request. No other word of a STEM question is one edit away from any of them. */
 const KEYWORDS = `antiderivative approximate calculate circumference denominator derivative
   determinant determine differentiate division equation evaluate expression following hypotenuse
-  inequality integral integrate logarithm numerator percentage perimeter polynomial possible quadratic
+  inequality integral integrate logarithm missing numerator percentage perimeter polynomial possible quadratic
   quotient rectangle simplify subtract triangle`.split(/\s+/);
 
 const LONG_WORD = /(?<![a-z])[a-z]{7,}(?![a-z])/gi;

@@ -106,6 +106,9 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'by clearing the fractions',
   ],
   ['use (?:a )?unit fractions? to (?=convert)', ''],
+  ['solve or factor(?=.*=)', 'solve'],
+  ['solve or factor', 'factor'],
+  ['use an? (?:u-)?substitution to solve', 'solve using substitution'],
   ['raise to the (?:indicated )?power(?=[.:])', 'simplify'],
   [
     'fill in the missing (?:answer|number|quantit(?:y|ie))s?|(?:complete|perform) the (?:following )?statements? to make (?:it|them) true',
