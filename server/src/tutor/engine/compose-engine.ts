@@ -1,7 +1,7 @@
 import type { ModelTutor } from '../model/model-tutor';
-import { hasGenerator } from '../practice/generate-practice';
 import { classifyByRules } from '../safety/classify-by-rules';
 import type { SolveResult } from '../solution';
+import type { TopicId } from '../topics/topic-catalog';
 import {
   type ClassifyRequest,
   type DetectRequest,
@@ -27,6 +27,8 @@ export interface TutorLogger {
 
 export interface EngineParts {
   pool: TutorPool;
+  /** The topics that have a practice generator. Only the workers load the solver, which is large. */
+  generatorTopicIds: readonly TopicId[];
   model: ModelTutor | null;
   pageReader: {
     readPage(request: DetectRequest, signal: AbortSignal): Promise<PageReading>;
@@ -137,11 +139,12 @@ async function classifyMessage(
 }
 
 async function generatePractice(
-  { pool, model }: EngineParts,
+  { pool, model, generatorTopicIds }: EngineParts,
   request: PracticeRequest,
   signal: AbortSignal,
 ): Promise<PracticeProblem> {
-  if (hasGenerator(request.topicId)) return pool.runTask('generatePractice', request, signal);
+  if (generatorTopicIds.includes(request.topicId))
+    return pool.runTask('generatePractice', request, signal);
   if (!model) throw new Error(`Topic "${request.topicId}" has no generator, and model is not set.`);
   const { markup, ...problem } = await model.generatePractice(request, signal);
   return { ...problem, svg: await pool.runTask('renderMarkup', markup, signal) };
@@ -168,7 +171,7 @@ export function composeEngine(parts: EngineParts): TutorEngine {
     solveProblem: (request, signal, options) => solveProblem(parts, request, signal, options),
     explainStep: (request, signal) => explainStep(parts, request, signal),
     classifyMessage: (request, signal) => classifyMessage(parts, request, signal),
-    canPractice: (topicId) => model !== null || hasGenerator(topicId),
+    canPractice: (topicId) => model !== null || parts.generatorTopicIds.includes(topicId),
     generatePractice: (request, signal) => generatePractice(parts, request, signal),
     gradeAnswer: (request, signal) =>
       model && request.problem.source === 'model'

@@ -42,5 +42,16 @@ export async function createTutorEngine(options: TutorEngineOptions): Promise<Tu
           pool.runTask('isAnswerKeyRefuted', answerKey, signal),
       },
     });
-  return composeEngine({ pool, model, pageReader: createPageReader(), logger: options.logger });
+  const generatorTopicIds = await pool.runTask(
+    'listGeneratorTopicIds',
+    undefined,
+    new AbortController().signal,
+  );
+  return composeEngine({
+    pool,
+    generatorTopicIds,
+    model,
+    pageReader: createPageReader(),
+    logger: options.logger,
+  });
 }

@@ -10,6 +10,7 @@ import { renderMarkup, renderSolution } from './render-solution';
 export { isAnswerKeyRefuted, verifySolution } from '../model/verify-reply';
 export { findTexError } from '../notation/render-notation';
 export { checkLine } from '../practice/check-line';
+export { listGeneratorTopicIds } from '../practice/generate-practice';
 export { gradeAnswer } from '../practice/grade-answer';
 export { renderMarkup };
 

@@ -13,6 +13,10 @@ const GENERATORS: Area['generators'] = Object.assign(
   ...AREAS.map((area) => area.generators).reverse(),
 );
 
+export function listGeneratorTopicIds(): TopicId[] {
+  return Object.keys(GENERATORS) as TopicId[];
+}
+
 export function hasGenerator(topicId: TopicId): boolean {
   return topicId in GENERATORS;
 }

@@ -24,6 +24,7 @@ const ocrReading = { isReadable: true, problems: [], pageText: 'From OCR' };
 function buildEngine(model = null, tasks = tutorTasks) {
   return composeEngine({
     pool: { runTask: async (name, input) => tasks[name](input), close: vi.fn() },
+    generatorTopicIds: tutorTasks.listGeneratorTopicIds(),
     model,
     pageReader: { readPage: async () => ocrReading, close: vi.fn() },
     logger: { warn: vi.fn() },
