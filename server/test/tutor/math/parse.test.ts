@@ -44,7 +44,7 @@ describe('parseLine', () => {
     ['sin ω t', 'sin(ω*t)'],
     ['sin 2 π/3', 'sin((2*pi)/3)'],
     ['cos x e^x', 'cos(x)*e^x'],
-    ['3am + 6m + an', '3*a*m + 6*m + a*n'],
+    ['3am + 6m + an + 2n', '3*a*m + 6*m + a*n + 2*n'],
     ['x2^x', 'x*(2^x)'],
     ['sin xe^x', 'sin(x)*e^x'],
     ['3e-4', '3*10^(-4)'],
