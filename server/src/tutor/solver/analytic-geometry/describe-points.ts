@@ -5,10 +5,11 @@ import { createRational, createRelation } from '../../math/builders';
 import { containsVariable } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { createYesNoAnswer } from '../core/answers';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import { createLineAnswer } from '../core/draft-solution';
 import { joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult } from '../core/method';
-import { assertSupported, createJunction, requireValue } from '../equations/strategy';
+import { createJunction } from '../core/statements';
 import { areSameSlopes } from './compare-lines';
 import {
   createPointGraph,

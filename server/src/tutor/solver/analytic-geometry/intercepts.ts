@@ -7,11 +7,13 @@ import { containsVariable, getNodes, substituteVariable } from '../../math/tree'
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import type { Answer } from '../core/answers';
+import { assertSupported } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
+import { isSolvedFor } from '../core/statements';
 import { checkRoot, sortRoots } from '../equations/check-roots';
+import { simplifyRightSide } from '../equations/common-steps';
 import { findCandidateRoots } from '../equations/find-roots';
 import { readDifference } from '../equations/standard-form';
-import { assertSupported, isSolvedFor, simplifyRightSide } from '../equations/strategy';
 import { readPolynomial } from '../polynomials/polynomial-tree';
 import { writeSolvedFor } from '../systems/reduce-system';
 import {

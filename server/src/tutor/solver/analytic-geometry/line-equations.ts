@@ -10,12 +10,12 @@ import {
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { getTerms, getVariables, isNumber } from '../../math/tree';
+import { requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { getAnswer } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { createTerm, splitTerm } from '../core/term';
-import { requireValue } from '../equations/strategy';
 import { simplifyExpression } from '../symbolic/simplify';
 import {
   formatPoint,

@@ -18,6 +18,7 @@ import { formatText } from '../../math/format-text';
 import { isZero } from '../../math/rational';
 import { containsNode } from '../../math/tree';
 import type { Answer } from '../core/answers';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult } from '../core/method';
@@ -26,7 +27,6 @@ import { createSubstitutionStep, substituteAssignments } from '../equations/assi
 import { findCandidateRoots } from '../equations/find-roots';
 import { readQuadratic, type Quadratic } from '../equations/quadratic-roots';
 import { requirePolynomial } from '../equations/standard-form';
-import { assertSupported, requireValue } from '../equations/strategy';
 import { calculateRightSide } from '../geometry/calculate';
 import { createBound, formatIntervals, REAL_LINE, writeStatement } from '../inequalities/intervals';
 import { writePolynomial } from '../polynomials/polynomial-tree';

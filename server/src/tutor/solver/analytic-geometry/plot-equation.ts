@@ -6,13 +6,13 @@ import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import type { Answer } from '../core/answers';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { createTableDiagram } from '../core/table-diagram';
 import { substituteAssignments } from '../equations/assignments';
 import { readQuadratic } from '../equations/quadratic-roots';
 import { requirePolynomial } from '../equations/standard-form';
-import { assertSupported, requireValue } from '../equations/strategy';
 import {
   evaluatePolynomial,
   getCoefficients,

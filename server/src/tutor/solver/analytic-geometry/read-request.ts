@@ -2,10 +2,11 @@ import { createEquation, createRational, createVariable } from '../../math/build
 import type { Expression, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getVariables, isNumber, substituteVariable } from '../../math/tree';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Problem } from '../core/method';
+import { isEquation } from '../core/statements';
 import type { Operand } from '../equations/prose/operands';
 import { createTokenReader } from '../equations/prose/read-tokens';
-import { assertSupported, isEquation, requireValue } from '../equations/strategy';
 import { REQUEST_WORDS } from './coordinate-words';
 import type { Point } from './points';
 

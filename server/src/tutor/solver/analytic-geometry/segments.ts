@@ -12,10 +12,11 @@ import {
 import type { Expression } from '../../math/expression';
 import { containsVariable } from '../../math/tree';
 import type { Answer } from '../core/answers';
+import { requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { simplifyRightSide } from '../equations/common-steps';
 import { findCandidateRoots } from '../equations/find-roots';
-import { requireValue, simplifyRightSide } from '../equations/strategy';
 import { calculateRightSide, finishMeasure } from '../geometry/calculate';
 import {
   createPointGraph,

@@ -17,17 +17,14 @@ import { formatText } from '../../math/format-text';
 import { isZero } from '../../math/rational';
 import { isNumber, substituteVariable } from '../../math/tree';
 import type { Answer } from '../core/answers';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { roundLine } from '../core/round-line';
+import { isSolvedFor } from '../core/statements';
+import { simplifyRightSide } from '../equations/common-steps';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { requirePolynomial } from '../equations/standard-form';
-import {
-  assertSupported,
-  isSolvedFor,
-  requireValue,
-  simplifyRightSide,
-} from '../equations/strategy';
 import { calculateRightSide } from '../geometry/calculate';
 import { createUnivariatePolynomial, getCoefficients, getDegree } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';

@@ -4,17 +4,13 @@ import { createEquation, createOpposite } from '../../math/builders';
 import type { CallNode, Expression, Relation } from '../../math/expression';
 import { containsVariable, isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { assertSupported } from '../core/assert-supported';
+import { getIrrationalParts } from '../core/inspect-line';
+import { createJunction } from '../core/statements';
 import { createTerm, splitTerm } from '../core/term';
+import { concludeImpossible } from './common-steps';
 import { isolateIrrationalTerm } from './radical-equations';
-import {
-  assertSupported,
-  concludeImpossible,
-  continueWith,
-  createJunction,
-  getIrrationalParts,
-  solveCases,
-  type EquationContext,
-} from './strategy';
+import { continueWith, solveCases, type EquationContext } from './strategy';
 
 export function isAbsoluteValue(node: Expression): node is CallNode & { name: 'abs' } {
   return node.kind === 'call' && node.name === 'abs';

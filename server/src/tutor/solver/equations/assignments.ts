@@ -6,7 +6,7 @@ import { formatText } from '../../math/format-text';
 import { tryParseLine } from '../../math/parse';
 import { containsVariable, replaceNodes } from '../../math/tree';
 import type { LineStep } from '../core/derivation';
-import { isEquation } from './strategy';
+import { isEquation } from '../core/statements';
 
 /** Values by variable name. */
 export type Assignments = ReadonlyMap<string, Expression>;

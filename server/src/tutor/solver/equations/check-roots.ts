@@ -7,13 +7,15 @@ import { containsNode, substituteVariable } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { formatListTex, type Answer } from '../core/answers';
+import { requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { isComplexValue } from '../core/inspect-line';
 import type { Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { roundExpression } from '../core/round-line';
+import { createJunction } from '../core/statements';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
-import { createJunction, isComplexValue, requireValue } from './strategy';
 
 const SAME_ROOT_TOLERANCE = 1e-12;
 const APPROXIMATION_DECIMAL_PLACES = 3;

@@ -4,6 +4,7 @@ import { createDifference, createEquation, createRational } from '../../math/bui
 import type { Expression, Relation } from '../../math/expression';
 import { containsVariable, getTerms, isNumber } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
+import { createJunction } from '../core/statements';
 import { runUnlessUnsupported } from '../core/template';
 import { getRelation } from '../linear/inverse-operations';
 import { tryCreateForm } from '../symbolic/create-form';
@@ -11,7 +12,7 @@ import { createFactorForm, getRational, getSingleTerm } from '../symbolic/form';
 import { factorForm } from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
 import { moveTermsLeft } from './standard-form';
-import { createJunction, solveCases, type EquationContext } from './strategy';
+import { solveCases, type EquationContext } from './strategy';
 
 /** A product that is 0 exactly where one of `bases` is, and is defined. */
 export interface ZeroProduct {

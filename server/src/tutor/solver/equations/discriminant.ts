@@ -7,11 +7,13 @@ import { isZero } from '../../math/rational';
 import { getVariables, isStatement } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { getResidual } from '../../verifier/line-features';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { getAnswer, joinAnswers } from '../core/join-answers';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
+import { createRootLine, isEquation } from '../core/statements';
 import { collectPowers } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { sortRoots } from './check-roots';
@@ -29,7 +31,6 @@ import { addCoefficientStep, addDiscriminantStep, writeDiscriminant } from './qu
 import { readQuadratic } from './quadratic-roots';
 import { solveEquation } from './solve-equation';
 import { readDifference, requirePolynomial, writeStandardForm } from './standard-form';
-import { createRootLine, isEquation, requireValue } from './strategy';
 
 const QUADRATIC = createInstruction(
   'quadratic, to determine, to find, do not solve, cuadrática, 判断, द्विघात',

@@ -6,11 +6,11 @@ import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
+import { isEquation } from '../core/statements';
 import { getDegree } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { asksForSolutions, readSolvingRequest } from './prose/solving-request';
 import { readDifference } from './standard-form';
-import { isEquation } from './strategy';
 
 const DEGREE_NAMES = [DEGREE_WORDS.linear, DEGREE_WORDS.quadratic, DEGREE_WORDS.cubic];
 

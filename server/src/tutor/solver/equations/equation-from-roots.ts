@@ -12,6 +12,7 @@ import { getExactValue } from '../../math/exact-value';
 import type { Expression, Line } from '../../math/expression';
 import { isInteger } from '../../math/rational';
 import { containsVariable, getTerms } from '../../math/tree';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
@@ -23,7 +24,6 @@ import { expandForm } from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
 import { createTokenReader } from './prose/read-tokens';
 import { requirePolynomial } from './standard-form';
-import { assertSupported } from './strategy';
 
 const REQUEST_WORD = /quadratic|polynomial|cuadrática|一元二次|द्विघात/i;
 

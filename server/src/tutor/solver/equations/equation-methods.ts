@@ -9,6 +9,7 @@ import { getResidual, hasOnlyEquations } from '../../verifier/line-features';
 import { LOWEST_TERMS } from '../core/instructions';
 import { getAnswer } from '../core/join-answers';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
+import { isEquation } from '../core/statements';
 import { separateAssignments } from './assignments';
 import { rearrangeFormula, solveWithValues } from './formula-methods';
 import {
@@ -29,7 +30,7 @@ import {
   type SolvingRequest,
 } from './prose/solving-request';
 import { solveEquation, type EquationRequest } from './solve-equation';
-import { isEquation, type QuadraticMethod } from './strategy';
+import type { QuadraticMethod } from './strategy';
 
 const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
 const USUAL_PARAMETERS = ['a', 'b', 'c', 'm', 'n'];

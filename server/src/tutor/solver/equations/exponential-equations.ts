@@ -25,6 +25,8 @@ import {
   replaceNodes,
 } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { assertSupported } from '../core/assert-supported';
+import { countOccurrences, getIrrationalParts } from '../core/inspect-line';
 import { applyRules } from '../core/rewrite';
 import { runUnlessUnsupported } from '../core/template';
 import { createTerm, splitTerm } from '../core/term';
@@ -33,16 +35,10 @@ import { LINEAR_RULES } from '../linear/term-rules';
 import { getCoefficients } from '../polynomials/polynomial';
 import { readPolynomial, writePower } from '../polynomials/polynomial-tree';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
+import { concludeImpossible } from './common-steps';
 import { isolateIrrationalTerm } from './radical-equations';
 import { transposeTerm } from './solve-for-variable';
-import {
-  assertSupported,
-  concludeImpossible,
-  continueWith,
-  countOccurrences,
-  getIrrationalParts,
-  type EquationContext,
-} from './strategy';
+import { continueWith, type EquationContext } from './strategy';
 import { getSubstituteName, solveBySubstituting } from './substitution';
 
 const MAX_BASE_EXPONENT = 12;

@@ -2,11 +2,13 @@ import type { Expression, Relation } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { containsNode, containsVariable } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
+import { countOccurrences, getIrrationalParts } from '../core/inspect-line';
 import { getRelation, swapSides } from '../linear/inverse-operations';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import { solveAbsoluteValueEquation } from './absolute-value-equations';
 import { solveByCommonFactor } from './common-factor';
+import { simplifyRightSide } from './common-steps';
 import { solveExponentialEquation } from './exponential-equations';
 import { solveLogarithmicEquation } from './logarithmic-equations';
 import { solvePolynomialEquation, solveZeroProduct } from './polynomial-equations';
@@ -15,13 +17,7 @@ import { solveQuadraticForm } from './quadratic-form';
 import { isNegativePower, solveNegativePower, solveRadicalEquation } from './radical-equations';
 import { solveRationalEquation, solveZeroFraction } from './rational-equations';
 import { solveForVariable, undoFactors } from './solve-for-variable';
-import {
-  countOccurrences,
-  getIrrationalParts,
-  simplifyRightSide,
-  type EquationContext,
-  type Strategy,
-} from './strategy';
+import type { EquationContext, Strategy } from './strategy';
 
 function solveIrrationalLinear(
   { left, right }: Relation,

@@ -3,12 +3,12 @@ import { getVariables, isStatement } from '../../math/tree';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
+import { isEquation, isSolvedFor } from '../core/statements';
 import { RADICAL_RULES } from '../radicals/rules';
 import { createSubstitutionStep } from './assignments';
 import { solveWithValues } from './formula-methods';
 import { asksForSolutions, getNamedUnknowns, readSolvingRequest } from './prose/solving-request';
 import { solveEquation } from './solve-equation';
-import { isEquation, isSolvedFor } from './strategy';
 
 const VALUE_REQUEST = /value of|what is|evaluate|valor de|的值|का मान/i;
 

@@ -3,7 +3,9 @@ import { formatTex } from '../../math/format-tex';
 import { tryParseLine } from '../../math/parse';
 import { containsNode, containsVariable, getVariables } from '../../math/tree';
 import { Derivation } from '../core/derivation';
+import { isComplexValue } from '../core/inspect-line';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
+import { isEquation } from '../core/statements';
 import { createTemplateMethod, type Captures } from '../core/template';
 import {
   createSubstitutionStep,
@@ -15,7 +17,6 @@ import { EQUATION_WORDS, FORMULA_WORDS } from './instructions';
 import { isEvenPower, solveLiteralQuadratic } from './literal-quadratics';
 import { solveEquation } from './solve-equation';
 import { solveForVariable } from './solve-for-variable';
-import { isComplexValue, isEquation } from './strategy';
 
 const FORMULA_WORD = /f[oó]rmula|公式|सूत्र/i;
 

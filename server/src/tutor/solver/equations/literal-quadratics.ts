@@ -14,8 +14,11 @@ import {
 import type { Expression, PowerNode, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getNodes, getTerms, isNumber } from '../../math/tree';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
+import { countOccurrences } from '../core/inspect-line';
 import { readNumeral } from '../core/numeral';
+import { createRootLine } from '../core/statements';
 import { runUnlessUnsupported } from '../core/template';
 import { createTerm, splitTerm } from '../core/term';
 import { factorSide } from '../factoring/factorization';
@@ -33,17 +36,11 @@ import {
 } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
+import { startCase } from './common-steps';
 import { addPlusMinusStep } from './power-equations';
 import { writeDiscriminant } from './quadratic-formula';
 import { clearFractions, solveForVariable, undoNextOperation } from './solve-for-variable';
 import { readDifference, requirePolynomial } from './standard-form';
-import {
-  assertSupported,
-  countOccurrences,
-  createRootLine,
-  requireValue,
-  startCase,
-} from './strategy';
 
 function addSolutionsStep(
   derivation: Derivation,

@@ -20,6 +20,8 @@ import {
   isNumber,
   replaceNodes,
 } from '../../math/tree';
+import { requireValue } from '../core/assert-supported';
+import { getIrrationalParts } from '../core/inspect-line';
 import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import { runUnlessUnsupported } from '../core/template';
@@ -28,16 +30,11 @@ import { getRelation, swapSides } from '../linear/inverse-operations';
 import { LINEAR_RULES } from '../linear/term-rules';
 import { writeFraction } from '../polynomials/monomial-fractions';
 import { isWrittenAlike } from '../symbolic/simplify';
+import { simplifyRightSide } from './common-steps';
 import { getRationalLogarithm } from './exponential-equations';
 import { isolateIrrationalTerm } from './radical-equations';
 import { transposeTerm } from './solve-for-variable';
-import {
-  continueWith,
-  getIrrationalParts,
-  requireValue,
-  simplifyRightSide,
-  type EquationContext,
-} from './strategy';
+import { continueWith, type EquationContext } from './strategy';
 import { getSubstituteName, solveBySubstituting } from './substitution';
 
 function hasLogarithm(node: Expression): boolean {

@@ -4,7 +4,10 @@ import type { Expression, Relation } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { getExactRoot, isZero } from '../../math/rational';
 import { containsVariable, isNumber } from '../../math/tree';
+import { requireValue } from '../core/assert-supported';
+import { countOccurrences } from '../core/inspect-line';
 import { applyRules } from '../core/rewrite';
+import { createJunction } from '../core/statements';
 import { splitTerm } from '../core/term';
 import { factorSide } from '../factoring/factorization';
 import { getRelation } from '../linear/inverse-operations';
@@ -17,13 +20,7 @@ import { solveQuadraticForm } from './quadratic-form';
 import { solveByFormula } from './quadratic-formula';
 import { getDiscriminant, readQuadratic, type Quadratic } from './quadratic-roots';
 import { readDifference, requirePolynomial, writePrimitiveForm } from './standard-form';
-import {
-  countOccurrences,
-  createJunction,
-  requireValue,
-  solveCases,
-  type EquationContext,
-} from './strategy';
+import { solveCases, type EquationContext } from './strategy';
 
 function solveLinear({ derivation, variable }: EquationContext): Expression[] {
   isolateTerm(derivation, variable, ALGEBRA_RULES);

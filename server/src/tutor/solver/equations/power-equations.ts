@@ -17,26 +17,21 @@ import { formatTex } from '../../math/format-tex';
 import { containsVariable, getTerms } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { requireValue } from '../core/assert-supported';
 import type { Derivation, StepContent } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
+import { createJunction, createRootLine } from '../core/statements';
 import { createTerm, scaleTerm } from '../core/term';
 import { getRelation } from '../linear/inverse-operations';
 import { getCoefficients } from '../polynomials/polynomial';
 import { readPolynomial } from '../polynomials/polynomial-tree';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
+import { concludeImpossible } from './common-steps';
 import { getSquareRootTerm, writeSurd, type Quadratic } from './quadratic-roots';
 import { transposeTerm } from './solve-for-variable';
 import { divideEquation } from './standard-form';
-import {
-  concludeImpossible,
-  continueWith,
-  createJunction,
-  createRootLine,
-  requireValue,
-  solveCases,
-  type EquationContext,
-} from './strategy';
+import { continueWith, solveCases, type EquationContext } from './strategy';
 
 export function addPlusMinusStep(
   derivation: Derivation,

@@ -1,9 +1,11 @@
 import Fraction from 'fraction.js';
 import { createEquation, createRational, createVariable } from '../../math/builders';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
+import { isEquation } from '../core/statements';
 import { getRelation } from '../linear/inverse-operations';
 import { getLeadingCoefficient } from '../polynomials/polynomial';
 import {
@@ -19,7 +21,6 @@ import {
   requirePolynomial,
   writeStandardForm,
 } from './standard-form';
-import { isEquation, requireValue } from './strategy';
 
 /** Writes a quadratic equation in standard form, and names its coefficients on request. */
 export function identifyCoefficients(problem: Problem): MethodResult | null {

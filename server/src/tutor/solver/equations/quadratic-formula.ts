@@ -18,6 +18,7 @@ import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { isNegative, isZero } from '../../math/rational';
 import type { Derivation, StepContent } from '../core/derivation';
+import { createRootLine } from '../core/statements';
 import { createTerm } from '../core/term';
 import { isWrittenAlike } from '../symbolic/simplify';
 import {
@@ -26,7 +27,7 @@ import {
   getSquareRootTerm,
   type Quadratic,
 } from './quadratic-roots';
-import { createRootLine, type EquationContext } from './strategy';
+import type { EquationContext } from './strategy';
 
 export function addCoefficientStep(derivation: Derivation, quadratic: Quadratic): void {
   derivation.addStep({

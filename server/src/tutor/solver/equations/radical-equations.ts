@@ -20,6 +20,8 @@ import {
   replaceNodes,
 } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { assertSupported, requireValue } from '../core/assert-supported';
+import { countOccurrences, getIrrationalParts } from '../core/inspect-line';
 import { readNumeral } from '../core/numeral';
 import { applyRules, type Rule } from '../core/rewrite';
 import { getRelation, swapSides } from '../linear/inverse-operations';
@@ -28,17 +30,10 @@ import { LINEAR_RULES } from '../linear/term-rules';
 import { writePower } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { simplifyExpression } from '../symbolic/simplify';
+import { concludeImpossible } from './common-steps';
 import { solveIsolatedPower } from './power-equations';
 import { transposeTerm } from './solve-for-variable';
-import {
-  assertSupported,
-  concludeImpossible,
-  continueWith,
-  countOccurrences,
-  getIrrationalParts,
-  requireValue,
-  type EquationContext,
-} from './strategy';
+import { continueWith, type EquationContext } from './strategy';
 
 const MAX_RADICAL_COUNT = 3;
 

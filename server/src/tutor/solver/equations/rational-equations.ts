@@ -24,9 +24,12 @@ import {
 } from '../../math/tree';
 import { getResidual } from '../../verifier/line-features';
 import { copySign, removeSign } from '../arithmetic/signs';
+import { requireValue } from '../core/assert-supported';
 import type { Derivation, LineStep } from '../core/derivation';
+import { getIrrationalParts } from '../core/inspect-line';
 import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
+import { createJunction } from '../core/statements';
 import { createTerm } from '../core/term';
 import { getRelation } from '../linear/inverse-operations';
 import { dividePolynomials, getRationalRoots } from '../polynomials/divisibility';
@@ -41,13 +44,7 @@ import {
   splitLinearFactors,
   writeFactored,
 } from './rational-function';
-import {
-  continueWith,
-  createJunction,
-  getIrrationalParts,
-  requireValue,
-  type EquationContext,
-} from './strategy';
+import { continueWith, type EquationContext } from './strategy';
 
 function noteRestrictions(
   denominator: Polynomial,

@@ -7,10 +7,10 @@ import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
 import { extractRoundingRequest } from '../core/rounding-request';
+import { isEquation } from '../core/statements';
 import { solveInequality } from '../inequalities/solve-inequality';
 import { readPhrase } from './read-phrase';
 import { solveEquation } from './solve-equation';
-import { isEquation } from './strategy';
 
 const MAX_SENTENCE_LENGTH = 160;
 const INTRODUCTION =

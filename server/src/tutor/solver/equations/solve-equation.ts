@@ -9,8 +9,10 @@ import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { Derivation } from '../core/derivation';
 import { createFunctionGraph } from '../core/function-graph';
+import { countOccurrences, getIrrationalParts, isComplexValue } from '../core/inspect-line';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { createRootLine } from '../core/statements';
 import {
   needsAbsoluteValueCases,
   solveByAbsoluteValueCases,
@@ -25,13 +27,7 @@ import { findCandidateRoots } from './find-roots';
 import { getDiscriminant, getQuadraticRoots, readQuadratic } from './quadratic-roots';
 import { solveRationalIdentity } from './rational-equations';
 import { readDifference } from './standard-form';
-import {
-  countOccurrences,
-  createRootLine,
-  getIrrationalParts,
-  isComplexValue,
-  type QuadraticMethod,
-} from './strategy';
+import type { QuadraticMethod } from './strategy';
 
 /** Complex numbers are taught from this grade on. */
 const COMPLEX_GRADE_LEVEL = 11;

@@ -30,7 +30,9 @@ import {
 } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import type { Derivation, StepContent } from '../core/derivation';
+import { countOccurrences } from '../core/inspect-line';
 import { readNumeral } from '../core/numeral';
+import { isSolvedFor } from '../core/statements';
 import { createTerm, splitTerm } from '../core/term';
 import { getRelation, swapSides } from '../linear/inverse-operations';
 import { createForm } from '../symbolic/create-form';
@@ -41,7 +43,6 @@ import {
   simplifyExpression,
 } from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
-import { countOccurrences, isSolvedFor } from './strategy';
 
 const INVERSE_FUNCTIONS: Partial<Record<FunctionName, FunctionName>> = {
   sin: 'arcsin',

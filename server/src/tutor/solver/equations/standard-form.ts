@@ -4,6 +4,7 @@ import { createDifference, createOpposite, createRational, createSum } from '../
 import type { Expression, Relation } from '../../math/expression';
 import { isInteger } from '../../math/rational';
 import { getTerms, isNumber } from '../../math/tree';
+import { requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { applyRules } from '../core/rewrite';
 import { getRelation, swapSides } from '../linear/inverse-operations';
@@ -11,7 +12,6 @@ import { getPrimitivePart } from '../polynomials/divisibility';
 import { getLeadingCoefficient, scalePolynomial, type Polynomial } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
-import { requireValue } from './strategy';
 
 /** Returns the left side minus the right side, or null unless both are polynomials. */
 export function readDifference({ left, right }: Relation): Polynomial | null {

@@ -4,9 +4,11 @@ import type { Expression, Relation } from '../../math/expression';
 import { substituteVariable } from '../../math/tree';
 import { getResidual } from '../../verifier/line-features';
 import { verifyStep } from '../../verifier/verify-step';
+import { assertSupported } from '../core/assert-supported';
 import type { LineStep } from '../core/derivation';
+import { isComplexValue } from '../core/inspect-line';
 import { getRelation } from '../linear/inverse-operations';
-import { assertSupported, continueWith, isComplexValue, type EquationContext } from './strategy';
+import { continueWith, type EquationContext } from './strategy';
 
 export function getSubstituteName(variable: string): string {
   return variable === 'u' ? 'w' : 'u';

@@ -7,10 +7,12 @@ import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { getParts, getRelations, hasOnlyEquations } from '../../verifier/line-features';
 import { createYesNoAnswer } from '../core/answers';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
+import { createJunction, isSolvedFor } from '../core/statements';
 import { getRelation } from '../linear/inverse-operations';
 import { RADICAL_RULES } from '../radicals/rules';
 import {
@@ -27,7 +29,6 @@ import {
   SOLVE_WORD,
   type SolvingRequest,
 } from './prose/solving-request';
-import { assertSupported, createJunction, isSolvedFor } from './strategy';
 
 const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '=': '≠',

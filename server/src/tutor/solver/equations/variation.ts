@@ -3,11 +3,14 @@ import { createEquation, createProduct, createRational, createVariable } from '.
 import type { Expression, Relation } from '../../math/expression';
 import { isInteger } from '../../math/rational';
 import { getVariables } from '../../math/tree';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { countOccurrences } from '../core/inspect-line';
 import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
+import { isSolvedFor } from '../core/statements';
 import { createTerm, splitTerm } from '../core/term';
 import { getRelation } from '../linear/inverse-operations';
 import { writeFraction } from '../polynomials/monomial-fractions';
@@ -23,7 +26,6 @@ import { findCandidateRoots } from './find-roots';
 import type { ProseToken } from './prose/prose-request';
 import { createTokenReader } from './prose/read-tokens';
 import { solveEquation } from './solve-equation';
-import { countOccurrences, isSolvedFor, requireValue } from './strategy';
 
 const VARIATION_WORD = /var(?:ies|y|ía)|proportional|proporcional|[正反]比|ानुपाती/i;
 

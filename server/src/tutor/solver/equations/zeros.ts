@@ -26,11 +26,13 @@ import {
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { getRelations } from '../../verifier/line-features';
 import type { Answer } from '../core/answers';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { getAnswer, joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { stackLines } from '../core/stack-lines';
+import { isEquation } from '../core/statements';
 import { createTerm } from '../core/term';
 import { dividePolynomials, getDivisors, getPolynomialGcd } from '../polynomials/divisibility';
 import {
@@ -56,7 +58,6 @@ import {
 import { splitLinearFactors, writeFactored } from './rational-function';
 import { solveEquation } from './solve-equation';
 import { requirePolynomial } from './standard-form';
-import { assertSupported, isEquation } from './strategy';
 
 const MAX_CANDIDATE_COUNT = 24;
 

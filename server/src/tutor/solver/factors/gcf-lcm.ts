@@ -4,6 +4,7 @@ import { FACTOR_TEXT } from '../../locales/factors/factors';
 import { COMMON_NUMBER_NAMES } from '../../locales/factors/words';
 import { createEquation, createRational } from '../../math/builders';
 import { getGcd, getLcm } from '../../math/rational';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { joinAnswers } from '../core/join-answers';
@@ -11,7 +12,6 @@ import { readNumberList } from '../core/number-list';
 import { createPhraseMethod, type PhraseReading } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { LAST_ELEMENTARY_LEVEL } from '../elementary/written-methods';
-import { assertSupported } from '../equations/strategy';
 import {
   createFactorProduct,
   createRange,

@@ -3,6 +3,7 @@ import { PRIMALITY_WORDS } from '../../locales/factors/words';
 import { createProduct, createRational } from '../../math/builders';
 import { getFactors } from '../../math/tree';
 import { createListAnswer, createYesNoAnswer } from '../core/answers';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { getAnswer, joinAnswers, labelAnswer } from '../core/join-answers';
@@ -10,7 +11,6 @@ import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { createTemplateMethod } from '../core/template';
-import { requireValue } from '../equations/strategy';
 import { createRemainderFact } from './divisibility';
 import {
   createFactorProduct,

@@ -8,8 +8,8 @@ import { containsVariable, getChildren, getVariables, mapChildren } from '../../
 import { evaluateNumeric } from '../../verifier/evaluate';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
+import { countOccurrences } from '../core/inspect-line';
 import { createTerm } from '../core/term';
-import { countOccurrences } from '../equations/strategy';
 import {
   createBound,
   formatIntervals,

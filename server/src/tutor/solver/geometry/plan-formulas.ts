@@ -1,7 +1,7 @@
 import type { Relation } from '../../math/expression';
 import { parseLine } from '../../math/parse';
 import { getVariables } from '../../math/tree';
-import { requireValue } from '../equations/strategy';
+import { requireValue } from '../core/assert-supported';
 import type { FormulaKind, Shape } from './shapes';
 
 /** A formula and the symbol for which it is solved. */

@@ -8,10 +8,10 @@ import {
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import { createYesNoAnswer } from '../core/answers';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { splitList } from '../core/number-list';
 import { createTemplateMethod, parseCapture } from '../core/template';
-import { requireValue } from '../equations/strategy';
 import { simplifyExpression } from '../symbolic/simplify';
 
 const SIDES = String.raw`(?<sides>(?:[\d.,;/\s√]|and|y|[cm]?m|in|ft|和|और)+?)`;

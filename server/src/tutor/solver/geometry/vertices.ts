@@ -19,12 +19,12 @@ import { isZero } from '../../math/rational';
 import type { Point } from '../analytic-geometry/points';
 import { addDistanceSteps } from '../analytic-geometry/segments';
 import { formatListTex, type Answer } from '../core/answers';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { NUMERAL_SOURCE, parseNumeral } from '../core/number-list';
 import { stackLines } from '../core/stack-lines';
-import { assertSupported, requireValue } from '../equations/strategy';
 import { calculateRightSide, createMeasureAnswer } from './calculate';
 import { createPhraseScanner } from './vocabulary';
 

@@ -11,11 +11,12 @@ import {
   substituteVariable,
 } from '../../math/tree';
 import { getResidual } from '../../verifier/line-features';
+import { requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
+import { getIrrationalParts } from '../core/inspect-line';
 import { isAbsoluteValue } from '../equations/absolute-value-equations';
 import { sortRoots } from '../equations/check-roots';
 import { readDifference, requirePolynomial } from '../equations/standard-form';
-import { getIrrationalParts, requireValue } from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import { isolateTerm } from '../linear/isolate-term';
 import { evaluatePolynomial, getCoefficients } from '../polynomials/polynomial';

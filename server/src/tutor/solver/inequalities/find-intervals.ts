@@ -15,20 +15,17 @@ import { isNegative } from '../../math/rational';
 import { containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
 import { REVERSED_OPERATORS } from '../../verifier/compare-residuals';
 import { removeSign } from '../arithmetic/signs';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
+import { getIrrationalParts } from '../core/inspect-line';
 import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
+import { isSolvedFor } from '../core/statements';
 import { splitTerm } from '../core/term';
 import { isAbsoluteValue } from '../equations/absolute-value-equations';
+import { startCase } from '../equations/common-steps';
 import { isolateIrrationalTerm } from '../equations/radical-equations';
 import { readDifference, requirePolynomial } from '../equations/standard-form';
-import {
-  assertSupported,
-  getIrrationalParts,
-  isSolvedFor,
-  requireValue,
-  startCase,
-} from '../equations/strategy';
 import { getRelation, removeCoefficient } from '../linear/inverse-operations';
 import { isolateTerm } from '../linear/isolate-term';
 import { getDegree } from '../polynomials/polynomial';

@@ -2,9 +2,9 @@ import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
+import { createJunction } from '../core/statements';
 import type { Operand } from '../equations/prose/operands';
 import { createTokenReader } from '../equations/prose/read-tokens';
-import { createJunction } from '../equations/strategy';
 import {
   createBound,
   createNumberLine,

@@ -4,7 +4,7 @@ import type { Expression, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { evaluateNumeric } from '../../verifier/evaluate';
-import { createJunction } from '../equations/strategy';
+import { createJunction } from '../core/statements';
 
 export interface Bound {
   /** Null for an infinite bound. */

@@ -10,6 +10,7 @@ import { isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { getResidual } from '../../verifier/line-features';
 import { removeSign } from '../arithmetic/signs';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { createTableDiagram } from '../core/table-diagram';
 import { sortRoots } from '../equations/check-roots';
@@ -21,7 +22,6 @@ import {
   type RationalFunction,
 } from '../equations/rational-function';
 import { moveTermsLeft, readDifference, writeStandardForm } from '../equations/standard-form';
-import { assertSupported, requireValue } from '../equations/strategy';
 import { factorSide } from '../factoring/factorization';
 import { getRelation } from '../linear/inverse-operations';
 import { getRationalRoots } from '../polynomials/divisibility';

@@ -13,12 +13,12 @@ import {
 } from '../../math/tree';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { verifyStep } from '../../verifier/verify-step';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createTableDiagram } from '../core/table-diagram';
 import { isAbsoluteValue } from '../equations/absolute-value-equations';
 import { sortRoots } from '../equations/check-roots';
 import { findCandidateRoots } from '../equations/find-roots';
-import { assertSupported } from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import {
   createPointInterval,

@@ -1,11 +1,11 @@
 import type Fraction from 'fraction.js';
 import { ROW_TEXT } from '../../locales/matrices/row-reduction';
 import { isZero } from '../../math/rational';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { NUMERAL_SOURCE, parseNumeral } from '../core/number-list';
 import { parseCapture } from '../core/template';
-import { assertSupported, requireValue } from '../equations/strategy';
 import { readPolynomial } from '../polynomials/polynomial-tree';
 import { createArrayAnswer } from './answers';
 import { formatMatrixTex } from './matrix';

@@ -7,9 +7,9 @@ import {
 import { createRational } from '../../math/builders';
 import { isZero } from '../../math/rational';
 import type { Answer } from '../core/answers';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
-import { requireValue } from '../equations/strategy';
 import { simplifyLine } from '../symbolic/simplify';
 import { createTextAnswer } from './answers';
 import { multiplyByMatrix } from './arithmetic';

@@ -11,6 +11,7 @@ import { MathError } from '../../math/math-error';
 import { isInteger, isNegative, isZero } from '../../math/rational';
 import { getChildren } from '../../math/tree';
 import { createYesNoAnswer, type Answer } from '../core/answers';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import type { Instruction, MethodResult, Problem } from '../core/method';
 import { splitList } from '../core/number-list';
@@ -18,7 +19,6 @@ import { readNumeral } from '../core/numeral';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
-import { assertSupported } from '../equations/strategy';
 import { readRepeatingDecimal } from './repeating-decimal';
 
 type NumberSet = keyof typeof NUMBER_SET_NAMES;

@@ -10,6 +10,7 @@ import {
 } from '../../math/builders';
 import { formatDecimal, isInteger } from '../../math/rational';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { LOWEST_TERMS } from '../core/instructions';
@@ -17,7 +18,6 @@ import type { MethodResult, Problem } from '../core/method';
 import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
-import { requireValue } from '../equations/strategy';
 import { isolateTerm } from '../linear/isolate-term';
 import { CONVERT, NUMBER_FORM_METHOD, TO_FRACTION, TO_MIXED_NUMBER } from './convert-form';
 

@@ -1,11 +1,11 @@
 import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
 import type { Expression } from '../../math/expression';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { getAnswer, joinAnswers } from '../core/join-answers';
 import type { Instruction, MethodResult, Problem } from '../core/method';
 import { parseNumeral, splitList } from '../core/number-list';
 import { createTemplateMethod, parseCapture } from '../core/template';
-import { requireValue } from '../equations/strategy';
 import { NUMBER_FORM_METHOD, TO_DECIMAL, TO_FRACTION, TO_PERCENT } from './convert-form';
 
 const MAX_NUMBER_COUNT = 6;

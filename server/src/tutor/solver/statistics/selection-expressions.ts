@@ -1,13 +1,13 @@
 import { COMBINATION_TEXT } from '../../locales/statistics/combinations';
 import { getVariables, replaceNodes } from '../../math/tree';
 import { assertDefined } from '../core/assert-defined';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { parseCapture } from '../core/template';
-import { assertSupported } from '../equations/strategy';
 import { addSelectionSteps, evaluateFactorials, MAX_ITEM_COUNT } from './combinatorics';
 
 const MAX_SELECTION_COUNT = 4;

@@ -6,11 +6,12 @@ import type { Expression, Junction, Relation } from '../../math/expression';
 import { getVariables, isNumber } from '../../math/tree';
 import { evaluateStatement } from '../../verifier/evaluate-statement';
 import { createScaledSample } from '../../verifier/sampling';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
+import { isEquation } from '../core/statements';
 import { createTerm, splitTerm } from '../core/term';
 import { separateAssignments, substituteAssignments } from '../equations/assignments';
-import { assertSupported, isEquation } from '../equations/strategy';
 import { dividePolynomials, getMonomialGcd, getPolynomialGcd } from '../polynomials/divisibility';
 import { writeFraction } from '../polynomials/monomial-fractions';
 import {

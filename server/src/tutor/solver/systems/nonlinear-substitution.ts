@@ -8,18 +8,16 @@ import { formatText } from '../../math/format-text';
 import { containsVariable, getTerms, replaceNodes, substituteVariable } from '../../math/tree';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { getResidual } from '../../verifier/line-features';
+import { requireValue } from '../core/assert-supported';
+import { countOccurrences } from '../core/inspect-line';
+import { isSolvedFor } from '../core/statements';
 import { splitTerm } from '../core/term';
 import { formatAssignments, substituteAssignments } from '../equations/assignments';
 import { sortRoots } from '../equations/check-roots';
+import { simplifyRightSide } from '../equations/common-steps';
 import { findCandidateRoots } from '../equations/find-roots';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { readDifference } from '../equations/standard-form';
-import {
-  countOccurrences,
-  isSolvedFor,
-  requireValue,
-  simplifyRightSide,
-} from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import { isLinearIn } from '../linear/isolate-term';
 import { getPolynomialVariables } from '../polynomials/polynomial';

@@ -2,8 +2,8 @@ import { NUMBER_PROBLEM_TEXT } from '../../locales/equations/number-problems';
 import type { Junction } from '../../math/expression';
 import { getVariables } from '../../math/tree';
 import type { MethodResult, Problem } from '../core/method';
+import { isEquation } from '../core/statements';
 import { readNumberStory, readSentence } from '../equations/sentences';
-import { isEquation } from '../equations/strategy';
 import { solveSystem } from './solve-system';
 
 const PAIR_WORD = /\b2 numbers?\b|\b1 number\b/i;

@@ -5,8 +5,8 @@ import { formatText } from '../../math/format-text';
 import { getVariables, isStatement } from '../../math/tree';
 import { getRelations } from '../../verifier/line-features';
 import type { MethodResult } from '../core/method';
+import { isSolvedFor } from '../core/statements';
 import { formatAssignments, substituteAssignments } from '../equations/assignments';
-import { isSolvedFor } from '../equations/strategy';
 import { simplifyExpression } from '../symbolic/simplify';
 import { formatSolutionPoint } from './solution-points';
 

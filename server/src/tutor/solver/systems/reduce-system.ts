@@ -5,12 +5,13 @@ import { createEquation, createVariable } from '../../math/builders';
 import type { Relation, Statement } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsVariable, substituteVariable } from '../../math/tree';
+import { requireValue } from '../core/assert-supported';
 import type { Derivation, LineStep } from '../core/derivation';
 import { applyRules } from '../core/rewrite';
+import { isSolvedFor } from '../core/statements';
 import type { Assignments } from '../equations/assignments';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { readDifference } from '../equations/standard-form';
-import { isSolvedFor, requireValue } from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import { simplifySides } from '../linear/isolate-term';
 import {

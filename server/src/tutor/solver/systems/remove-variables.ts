@@ -2,15 +2,17 @@ import { SYSTEM_TEXT } from '../../locales/systems/systems';
 import type { Expression, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getVariables } from '../../math/tree';
+import { requireValue } from '../core/assert-supported';
 import { applyRules } from '../core/rewrite';
+import { createJunction } from '../core/statements';
 import {
   formatAssignments,
   substituteAssignments,
   type Assignments,
 } from '../equations/assignments';
 import { sortRoots } from '../equations/check-roots';
+import { startCase } from '../equations/common-steps';
 import { findCandidateRoots } from '../equations/find-roots';
-import { createJunction, requireValue, startCase } from '../equations/strategy';
 import { getRelation } from '../linear/inverse-operations';
 import { getDegree, getPolynomialVariables } from '../polynomials/polynomial';
 import { RADICAL_RULES } from '../radicals/rules';

@@ -4,10 +4,11 @@ import type { Relation, Statement } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatText } from '../../math/format-text';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { requireValue } from '../core/assert-supported';
 import { createFunctionGraph } from '../core/function-graph';
+import { createJunction, isSolvedFor } from '../core/statements';
 import { substituteAssignments, type Assignments } from '../equations/assignments';
 import { readDifference } from '../equations/standard-form';
-import { createJunction, isSolvedFor, requireValue } from '../equations/strategy';
 import { writeSolvedFor } from './reduce-system';
 
 export function writePoint(point: Assignments): Statement {

@@ -18,13 +18,13 @@ import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { labelAnswer } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
+import { createJunction, isEquation, isSolvedFor } from '../core/statements';
 import {
   formatAssignments,
   separateAssignments,
   substituteAssignments,
   type Assignments,
 } from '../equations/assignments';
-import { createJunction, isEquation, isSolvedFor } from '../equations/strategy';
 import { getPolynomialVariables } from '../polynomials/polynomial';
 import { solveLiteralSystem } from './literal-systems';
 import { solveByCramersRule, solveByInverseMatrix, solveByRowReduction } from './matrix-methods';

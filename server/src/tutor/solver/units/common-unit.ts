@@ -1,7 +1,7 @@
 import { createDecimal } from '../../math/builders';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { readNumeral, type Numeral } from '../core/numeral';
-import { requireValue } from '../equations/strategy';
 import { addConversionSteps } from './conversion-steps';
 import { hasAgreedFactor } from './convert-units';
 import type { Quantity } from './quantity';

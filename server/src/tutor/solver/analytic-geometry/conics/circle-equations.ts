@@ -11,9 +11,10 @@ import {
 import type { Expression } from '../../../math/expression';
 import { containsVariable, getTerms, isNumber } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
+import { requireValue } from '../../core/assert-supported';
 import type { Derivation } from '../../core/derivation';
 import type { MethodResult } from '../../core/method';
-import { requireValue, simplifyRightSide } from '../../equations/strategy';
+import { simplifyRightSide } from '../../equations/common-steps';
 import { calculateRightSide } from '../../geometry/calculate';
 import { formatPoint, hasVariable, type PlaneContext, type Point } from '../points';
 import { asksOnly, givesOnly, type CoordinateRequest } from '../read-request';

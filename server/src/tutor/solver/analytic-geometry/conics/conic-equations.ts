@@ -7,16 +7,12 @@ import { formatAscii } from '../../../math/format-ascii';
 import { formatTex } from '../../../math/format-tex';
 import { isZero } from '../../../math/rational';
 import { evaluateNumeric } from '../../../verifier/evaluate';
+import { assertSupported, requireValue } from '../../core/assert-supported';
 import type { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
 import type { MethodResult } from '../../core/method';
+import { createJunction, isSolvedFor } from '../../core/statements';
 import { substituteAssignments } from '../../equations/assignments';
-import {
-  assertSupported,
-  createJunction,
-  isSolvedFor,
-  requireValue,
-} from '../../equations/strategy';
 import { simplifyExpression } from '../../symbolic/simplify';
 import type { Axis } from '../intercepts';
 import {

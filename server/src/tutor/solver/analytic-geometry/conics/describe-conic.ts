@@ -1,7 +1,7 @@
 import { formatAscii } from '../../../math/format-ascii';
 import { createLineAnswer } from '../../core/draft-solution';
 import type { MethodResult } from '../../core/method';
-import { isSolvedFor } from '../../equations/strategy';
+import { isSolvedFor } from '../../core/statements';
 import { findIntercepts } from '../intercepts';
 import { createWordAnswer, joinParts, type AnswerPart, type PlaneContext } from '../points';
 import { givesOnly, type CoordinateRequest, type Keyword } from '../read-request';

@@ -15,10 +15,11 @@ import {
 import type { Expression, Relation, Statement } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
 import { isZero } from '../../../math/rational';
+import { assertSupported } from '../../core/assert-supported';
 import type { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
+import { createJunction } from '../../core/statements';
 import { createTerm, splitTerm } from '../../core/term';
-import { assertSupported, createJunction } from '../../equations/strategy';
 import { createUnivariatePolynomial } from '../../polynomials/polynomial';
 import { writePolynomial } from '../../polynomials/polynomial-tree';
 import { simplifyExpression } from '../../symbolic/simplify';

@@ -2,7 +2,7 @@ import { createEquation, createVariable } from '../../../math/builders';
 import type { Expression, Line, Statement } from '../../../math/expression';
 import { containsVariable, getVariables } from '../../../math/tree';
 import type { Problem } from '../../core/method';
-import { createJunction, isEquation, isSolvedFor } from '../strategy';
+import { createJunction, isEquation, isSolvedFor } from '../../core/statements';
 import { readConstantsAsUnknowns } from './constant-letters';
 import type { Operand } from './operands';
 import type { ProseRequest } from './prose-request';

@@ -14,12 +14,14 @@ import {
 import type { CallNode, Expression, Statement } from '../../../math/expression';
 import { getTerms, substituteVariable } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
+import { createJunction } from '../../core/statements';
 import { createRadianForm } from '../../symbolic/create-form';
 import { simplifyExpression } from '../../symbolic/simplify';
 import type { TrigonometricName } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
 import { readAngle, writeAngle, type Angle } from '../../trigonometry/angle';
-import { concludeImpossible, createJunction, type EquationContext } from '../strategy';
+import { concludeImpossible } from '../common-steps';
+import type { EquationContext } from '../strategy';
 
 /** The solutions `start` + k·`period` for every integer k, in radians. */
 export interface AngleFamily {

@@ -4,7 +4,9 @@ import { MathError } from '../../../math/math-error';
 import { containsVariable, replaceNodes } from '../../../math/tree';
 import { evaluateClosedStatement } from '../../../verifier/evaluate-statement';
 import { getResidual } from '../../../verifier/line-features';
+import { assertSupported } from '../../core/assert-supported';
 import type { Derivation } from '../../core/derivation';
+import { countOccurrences } from '../../core/inspect-line';
 import { splitTerm } from '../../core/term';
 import { getRelation } from '../../linear/inverse-operations';
 import { isLinearIn } from '../../linear/isolate-term';
@@ -13,10 +15,10 @@ import { expandForm, isWrittenAlike } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { sortRoots } from '../check-roots';
 import { addZeroProductSteps, findZeroProduct } from '../common-factor';
+import { simplifyRightSide, startCase } from '../common-steps';
 import { createEquationContext } from '../find-roots';
 import { undoNextOperation } from '../solve-for-variable';
 import { moveTermsLeft } from '../standard-form';
-import { assertSupported, countOccurrences, simplifyRightSide, startCase } from '../strategy';
 import {
   createBackSubstitutionStep,
   findSubstituteValues,

@@ -6,9 +6,11 @@ import { formatTex } from '../../../math/format-tex';
 import { formatText } from '../../../math/format-text';
 import { containsVariable, getTerms } from '../../../math/tree';
 import { isPeriodic } from '../../../verifier/line-features';
+import { assertSupported, requireValue } from '../../core/assert-supported';
 import type { MethodResult, Problem } from '../../core/method';
 import { readNumeral } from '../../core/numeral';
 import { createProblem } from '../../core/read-problem';
+import { isEquation } from '../../core/statements';
 import { readInterval } from '../../inequalities/interval-sets';
 import { createBound, type Bound, type Interval } from '../../inequalities/intervals';
 import { solveTrigonometricInequality } from '../../inequalities/trigonometric-inequalities';
@@ -23,7 +25,6 @@ import {
   type SolvingKeyword,
   type SolvingRequest,
 } from '../prose/solving-request';
-import { assertSupported, isEquation, requireValue } from '../strategy';
 import { getTrigonometricCalls } from './identities';
 import { solveTrigonometricEquation } from './solve-trigonometric';
 

@@ -20,18 +20,20 @@ import { evaluateStatement } from '../../../verifier/evaluate-statement';
 import { getRelations, getResidual } from '../../../verifier/line-features';
 import { findSignChanges } from '../../../verifier/polynomial';
 import { copySign, removeSign } from '../../arithmetic/signs';
+import { assertSupported } from '../../core/assert-supported';
 import { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
 import { createFunctionGraph } from '../../core/function-graph';
+import { isComplexValue } from '../../core/inspect-line';
 import type { MethodResult, Problem } from '../../core/method';
 import { roundExpression } from '../../core/round-line';
+import { createJunction } from '../../core/statements';
 import { createBound, type Interval } from '../../inequalities/intervals';
 import { createRadianForm } from '../../symbolic/create-form';
 import { simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { readAngle, type Angle } from '../../trigonometry/angle';
 import { approximateRoots, sortRoots } from '../check-roots';
-import { assertSupported, createJunction, isComplexValue } from '../strategy';
 import {
   writeFamily,
   writeInUnit,

@@ -1,0 +1,49 @@
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import type { RuleText } from '../../locales/rule-text';
+import type { Expression, Statement } from '../../math/expression';
+import { containsNode, getNodes } from '../../math/tree';
+import type { Derivation } from '../core/derivation';
+import { readNumeral } from '../core/numeral';
+import { getRelation } from '../linear/inverse-operations';
+import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
+
+export function startCase(derivation: Derivation, statement: Statement): void {
+  derivation.addStep({
+    line: statement,
+    relation: 'start',
+    text: ROOT_TEXT.solveCase,
+    parameters: { statement },
+  });
+}
+
+/** Ends a branch whose left side can never equal its right side. */
+export function concludeImpossible(derivation: Derivation, text: RuleText): Expression[] {
+  const { left, right } = getRelation(derivation);
+  derivation.addStep({
+    line: { kind: 'truth', value: false },
+    text,
+    parameters: { expression: left, value: right },
+  });
+  return [];
+}
+
+/** Simplifies the right side of the current equation in one step, and returns it. */
+export function simplifyRightSide(derivation: Derivation): Expression {
+  const relation = getRelation(derivation);
+  const result = simplifyExpression(relation.right);
+  const isLonger =
+    containsNode(
+      result,
+      (node) =>
+        node.kind === 'logarithm' ||
+        (node.kind === 'power' && readNumeral(node.exponent)?.form === 'decimal'),
+    ) && getNodes(result).length >= getNodes(relation.right).length;
+  if (isLonger || isWrittenAlike(result, relation.right)) return relation.right;
+  derivation.addStep({
+    line: { ...relation, right: result },
+    changedNodes: [result],
+    text: ROOT_TEXT.simplifyValue,
+    parameters: { result },
+  });
+  return result;
+}
