@@ -17,6 +17,10 @@ const INTEGER_LIST_KEYWORD =
 const DATA_LIST_KEYWORD =
   /\b(?:mean|average|median|mode|range|quartiles?|variance|deviation|data|media|promedio|mediana|moda|rango|varianza|desviaci[oó]n|datos)\b|平均|中位数|众数|方差|标准差|माध्य|औसत|बहुलक/i;
 
+/** In "Round 7,816 to the nearest tenth" the comma is more likely a decimal separator. */
+const DECIMAL_ROUNDING =
+  /^round\b[^-+*×÷/=]*(?:decimal (?:place|digit)|(?:ten|hundred|thousand)th)[^-+*×÷/=]*$/i;
+
 const OPERATOR_BEFORE = /(?:[+*×÷·^=<>≤≥√$€₹£¥]|\bR|(?<!\w)_+|[\w)] ?-|\d ?[x:]) ?-?$/;
 const OPERATOR_OR_UNIT_AFTER =
   /^ ?(?:[-+*×÷·^=<>≤≥%°€Ω_]|[x:] ?\d|(?:[kcm]?[mglL]|s|h|min|[NVJW]|miles?|meters?|feet|hours?)\b)|^[a-z(]/;
@@ -36,6 +40,7 @@ interface Conventions {
   hasDecimalPoint: boolean;
   /** Thousands separated by spaces, or a decimal such as "0,125": no comma separates thousands. */
   hasMetricStyle: boolean;
+  isDecimalRounding: boolean;
   listKind: 'integers' | 'data' | null;
   runCount: number;
   hasUngroupedRun: boolean;
@@ -107,6 +112,7 @@ function detectConventions(
     hasDecimalPoint: runs.some(hasCertainDecimalPoint),
     hasMetricStyle:
       hasGroupingSpaces || runs.some((run) => /^0,\d{3}$/.test(run.digits) && isOperand(run)),
+    isDecimalRounding: DECIMAL_ROUNDING.test(text),
     listKind: getListKind(text),
     runCount: runs.length,
     hasUngroupedRun: runs.some(({ digits }) => !COMMA_GROUPED.test(digits)),
@@ -127,7 +133,9 @@ function readCommaGrouped(run: DigitRun, conventions: Conventions): string {
   if (ONE_COMMA.test(digits) && !conventions.hasDecimalPoint) {
     if (conventions.hasMetricStyle) return readWithDecimalComma(digits);
     if (conventions.isSpanish && conventions.hasDecimalComma) return readWithDecimalComma(digits);
-    const isDecimalPossible = conventions.isSpanish && conventions.listKind !== 'integers';
+    const isDecimalPossible =
+      conventions.isDecimalRounding ||
+      (conventions.isSpanish && conventions.listKind !== 'integers');
     if (isDecimalPossible || conventions.hasDecimalComma) throw createAmbiguityError();
   }
   return digits.replaceAll(',', '');

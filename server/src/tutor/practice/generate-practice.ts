@@ -17,10 +17,6 @@ export function listGeneratorTopicIds(): TopicId[] {
   return Object.keys(GENERATORS) as TopicId[];
 }
 
-export function hasGenerator(topicId: TopicId): boolean {
-  return topicId in GENERATORS;
-}
-
 export function generateSolverPractice({
   topicId,
   seed,

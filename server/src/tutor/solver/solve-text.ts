@@ -120,7 +120,7 @@ function tryGetAnswerText(text: string, learner: Learner): string | null {
 export function draftSolution({ text, language, grade }: SolveRequest): DraftSolution | null {
   const problem = readProblem(text, { language, grade });
   const solution = solveInAnyWording(problem);
-  if (!solution || isMisreadRequest(text, problem.sourceText, solution.answer.text)) return null;
+  if (!solution || isMisreadRequest(problem.sourceText, solution.answer.text)) return null;
   const isPartial = isPartialAnswer(problem.sourceText, solution.answer.text, (plainText) =>
     tryGetAnswerText(plainText, problem.learner),
   );

@@ -1,11 +1,8 @@
 import { expect, test } from 'vitest';
 import { GRADES } from '../../../src/tutor/learner';
 import { checkLine } from '../../../src/tutor/practice/check-line';
-import {
-  generateSolverPractice,
-  hasGenerator,
-} from '../../../src/tutor/practice/generate-practice';
-import { TOPICS } from '../../../src/tutor/topics/topic-catalog';
+import { generateSolverPractice } from '../../../src/tutor/practice/generate-practice';
+import { GENERATED_TOPICS } from '../solver/generated-solutions';
 import { getSolution } from '../solver/solver-helpers';
 
 test.each([
@@ -42,7 +39,7 @@ test.each([
   );
 });
 
-test.each(TOPICS.filter(({ id }) => hasGenerator(id)))(
+test.each(GENERATED_TOPICS)(
   'no line of a lesson on $id is judged wrong',
   ({ id: topicId, gradeBand }) => {
     const learner = { language: 'en', grade: GRADES[gradeBand.max] } as const;

@@ -1,11 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { GRADES, LANGUAGES } from '../../../src/tutor/learner';
-import {
-  generateSolverPractice,
-  hasGenerator,
-} from '../../../src/tutor/practice/generate-practice';
+import { generateSolverPractice } from '../../../src/tutor/practice/generate-practice';
 import { gradeAnswer } from '../../../src/tutor/practice/grade-answer';
-import { TOPICS, type Topic } from '../../../src/tutor/topics/topic-catalog';
+import { type Topic } from '../../../src/tutor/topics/topic-catalog';
+import { GENERATED_TOPICS } from '../solver/generated-solutions';
 import { getSolution } from '../solver/solver-helpers';
 
 const SEED_COUNT = 8;
@@ -133,7 +131,7 @@ function generateProblems({ id: topicId, gradeBand }: Topic) {
   });
 }
 
-describe.each(TOPICS.filter(({ id }) => hasGenerator(id)))('generated $id problems', (topic) => {
+describe.each(GENERATED_TOPICS)('generated $id problems', (topic) => {
   let problems;
   beforeAll(() => {
     problems = generateProblems(topic);

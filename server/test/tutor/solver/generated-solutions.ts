@@ -1,12 +1,12 @@
 import { GRADES, LANGUAGES } from '../../../src/tutor/learner';
 import {
   generateSolverPractice,
-  hasGenerator,
+  listGeneratorTopicIds,
 } from '../../../src/tutor/practice/generate-practice';
 import { TOPICS, type Topic } from '../../../src/tutor/topics/topic-catalog';
 import { getSolution } from './solver-helpers';
 
-export const GENERATED_TOPICS = TOPICS.filter(({ id }) => hasGenerator(id));
+export const GENERATED_TOPICS = TOPICS.filter(({ id }) => listGeneratorTopicIds().includes(id));
 
 /** Solves one generated problem per seed, cycling through the languages and the topic's grades. */
 export function generateSolutions({ id: topicId, gradeBand }: Topic, seedCount: number) {

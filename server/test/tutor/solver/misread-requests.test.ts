@@ -9,8 +9,6 @@ function getOutcome(text: string): string {
 
 test.each([
   ['adjacent expressions', 'Evaluate. $5!-2!$ $(5-2)!$'],
-  ['sums joined by "times"', 'What is the value of $2 + a$ times $3 - a$?'],
-  ['a decimal comma in rounding', 'Round 7,816 to 2 decimal places'],
   ['factors over the real numbers', 'Factor into linear and irreducible factors. x^4 - x^2 - 3'],
   ['a monomial that is already squared', 'Square each monomial. (3a^2b)^2'],
   ['the sum of a product', 'Find the sum of 6*7'],
@@ -41,6 +39,8 @@ test.each([
   ['Evaluate $2$ $\\frac{1}{2}$ + $\\frac{1}{2}$', '3'],
   ['Evaluate $6$ $·7$', '42'],
   ['What is $3$ times $4$?', '12'],
+  ['What is the value of $2 + a$ times $3 - a$?', '−a² + a + 6'],
+  ['Round 7,816 to 2 decimal places', 'invalid'],
   ['Calculate a discount of 100% on $40', '$40'],
   ["Find f'(2) if f(x)=x^3, x>0", '12'],
   [

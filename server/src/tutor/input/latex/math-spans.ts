@@ -1,0 +1,51 @@
+/** A `$...$` pair. In "$5 and $6" the second sign precedes a digit, so both are currency. */
+const MATH_SPAN = /(?<![\d\\])\$((?! ?\d)[^$]+|[^$]*[^$\s\\]| [^$]+ )(?<!\\)\$(?! ?\d)/g;
+/** Stands for an escaped dollar sign while the delimiters are removed. */
+const CURRENCY_SIGN = '\\textdollar{}';
+
+const OPERATOR = String.raw`[-+*/×·÷^:=<>≤≥,;]|\\(?:times|cdot|div|[lgn]eq?|[lg]t)(?![a-z])`;
+const OPERATOR_AT_END = new RegExp(String.raw`(?:${OPERATOR}|\()\s*$`);
+const OPERATOR_AT_START = new RegExp(String.raw`^\s*(?:${OPERATOR}|\))`);
+const PREFIX_OPERATOR = /\\(?:lim|i?int|sum|[dt]?frac ?\{d\})/;
+const UNIT_AT_START = /^\s*(?:\\?%|\\text|\\mathrm)/;
+const MIXED_NUMBER = /(?:^|=) ?-?\d+ \\[dt]?frac ?\{?\d/;
+const ASSIGNMENT = String.raw`[a-z] ?=(?:[-\d.{} ]|\\[dt]?frac|\\sqrt|\\pi)+`;
+const ASSIGNMENT_SEPARATOR = String.raw`[,;](?:[ ~]|\\q?quad|\\[,; ])*`;
+const ASSIGNMENTS = new RegExp(`^${ASSIGNMENT}(?:${ASSIGNMENT_SEPARATOR}${ASSIGNMENT})*$`, 'i');
+
+const SUM = /^[^=<>]*[\w)}!] ?[-+][^=<>]*$/;
+const OPERATOR_WORD = /^ (?:times|multiplied by|divided by|minus) $/;
+
+/** Tests whether two spans with only spaces between them are two expressions or statements. */
+function areSeparateSpans(first: string, second: string): boolean {
+  if (OPERATOR_AT_END.test(first) || PREFIX_OPERATOR.test(first)) return false;
+  if (UNIT_AT_START.test(second) || MIXED_NUMBER.test(`${first} ${second}`)) return false;
+  // In "$w = 2$ $-w^2$" the minus sign starts an expression.
+  return !OPERATOR_AT_START.test(second) || (ASSIGNMENTS.test(first) && /^\s*-/.test(second));
+}
+
+/**
+ * Joins `parts`, which alternate between prose and the content of a span, and keeps the grouping
+ * that the delimiters gave: "$3!$ $2!$" is not a product, and "$x + 1$ times $2$" is (x + 1) × 2.
+ */
+function joinParts(parts: string[]): string {
+  const convertedParts = parts.map((part, index) => {
+    const [previousPart = '', nextPart = ''] = [parts[index - 1], parts[index + 1]];
+    if (index % 2 === 0) {
+      const isBetweenSpans = previousPart !== '' && nextPart !== '' && /^ +$/.test(part);
+      return isBetweenSpans && areSeparateSpans(previousPart, nextPart) ? '; ' : part;
+    }
+    // TeX settles that "6^4y" is 6⁴ times y.
+    const math = part.replace(/(?<=\d\^)\d(?=[a-z])/gi, '{$&}');
+    const isOperand = [previousPart, nextPart].some((prose) => OPERATOR_WORD.test(prose));
+    // The space keeps "If$x$" two words.
+    const separator = /[a-z]{2}$/i.test(previousPart) ? ' ' : '';
+    return separator + (isOperand && SUM.test(math) ? `(${math})` : math);
+  });
+  return convertedParts.join('');
+}
+
+/** Removes the dollar signs that delimit math in `text`, and keeps those of amounts. */
+export function removeMathDelimiters(text: string): string {
+  return joinParts(text.replaceAll('\\$', CURRENCY_SIGN).replaceAll('$$', ' ').split(MATH_SPAN));
+}

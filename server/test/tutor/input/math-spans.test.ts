@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { removeMathDelimiters } from '../../../src/tutor/input/latex/math-spans';
+
+test.each([
+  ['two expressions', '$3!$ $(4-2)!$', '3!; (4-2)!'],
+  ['two equations', '$x+y=3$ $x-y=1$', 'x+y=3; x-y=1'],
+  ['a given value and a negated expression', '$w=2$ $-w^2$', 'w=2; -w^2'],
+])('adjacent spans with %s are separated', (_name, text, expected) => {
+  expect(removeMathDelimiters(text)).toBe(expected);
+});
+
+test.each([
+  ['a trailing relation', '$f(x)=$ $x^2$', 'f(x)= x^2'],
+  ['a leading operator', '$x$ $+3$', 'x +3'],
+  ['a prefix operator', '$\\int x$ $dx$', '\\int x dx'],
+  ['a mixed number', '$2$ $\\frac{1}{2}$', '2 \\frac{1}{2}'],
+  ['a unit', '$5$ $\\text{cm}$', '5 \\text{cm}'],
+])('adjacent spans with %s stay joined', (_name, text, expected) => {
+  expect(removeMathDelimiters(text)).toBe(expected);
+});
+
+test('a sum beside an operator word keeps its grouping', () => {
+  expect(removeMathDelimiters('$x+1$ times $y$')).toBe('(x+1) times y');
+});
+
+test('amounts keep their dollar signs', () => {
+  expect(removeMathDelimiters('$5 and $6')).toBe('$5 and $6');
+});
