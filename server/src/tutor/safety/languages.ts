@@ -1,10 +1,10 @@
 import { LANGUAGES, type Language } from '../learner';
 import type { KeyedToken } from './pattern';
 import { compileRuleSet, type CompiledRuleSet } from './rule-set';
-import { CHINESE_RULES } from './rules/chinese';
-import { ENGLISH_RULES } from './rules/english';
-import { HINDI_RULES } from './rules/hindi';
-import { SPANISH_RULES } from './rules/spanish';
+import { CHINESE_RULES } from './rules/chinese/index';
+import { ENGLISH_RULES } from './rules/english/index';
+import { HINDI_RULES } from './rules/hindi/index';
+import { SPANISH_RULES } from './rules/spanish/index';
 import type { Token } from './tokenize';
 
 /** A text's tokens under one language's spelling rules. */

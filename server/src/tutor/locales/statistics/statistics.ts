@@ -88,22 +88,22 @@ export const STATISTIC_TEXT = {
   averageMiddles: {
     en: [
       'Go halfway between the two',
-      'Two values share the middle, so we add them and divide by 2. That gives {middle}.',
+      'Two values share the middle, so we add them and divide by 2. That gives {result}.',
       'With an even number of values, the middle falls between two of them.',
     ],
     es: [
       'Toma el punto medio',
-      'Hay dos datos centrales, así que los sumamos y dividimos entre 2. Da {middle}.',
+      'Hay dos datos centrales, así que los sumamos y dividimos entre 2. Da {result}.',
       'Con un número par de datos, el centro cae entre dos.',
     ],
     zh: [
       '取两个数的平均数',
-      '中间有两个数，相加再除以 2，得到 {middle}。',
+      '中间有两个数，相加再除以 2，得到 {result}。',
       '数据个数是偶数时，正中间在两个数之间。',
     ],
     hi: [
       'दोनों का औसत लें',
-      'बीच में दो मान हैं, इसलिए उन्हें जोड़कर 2 से भाग देते हैं। इससे {middle} मिलता है।',
+      'बीच में दो मान हैं, इसलिए उन्हें जोड़कर 2 से भाग देते हैं। इससे {result} मिलता है।',
       'मानों की संख्या सम हो तो मध्य दो मानों के बीच पड़ता है।',
     ],
   },

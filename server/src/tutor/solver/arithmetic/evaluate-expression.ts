@@ -10,7 +10,9 @@ import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { isFractionForm, readNumeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
+import { describeMixedNumber } from './fractions';
 import { ARITHMETIC_RULES } from './rules';
+import { addResultStep } from './steps';
 
 const ARITHMETIC_WORDS = createInstruction(
   `order of operations, pemdas, bodmas, fraction, fractions, integers, decimals, numbers, mixed numbers,
@@ -66,20 +68,11 @@ function getMainTopicIds(expression: Expression, derivation: Derivation): TopicI
 export function writeAsMixedNumber(derivation: Derivation): void {
   const numeral = isStatement(derivation.line) ? null : readNumeral(derivation.line);
   if (numeral?.form !== 'fraction' || numeral.numerator < numeral.denominator) return;
-  const { numerator, denominator } = numeral;
-  const result = createMixedNumber(numeral.value);
-  derivation.addStep({
-    line: result,
-    changedNodes: [result],
-    text: FRACTION_TEXT.writeMixedNumber,
-    parameters: {
-      numerator,
-      denominator,
-      whole: numerator / denominator,
-      remainder: numerator % denominator,
-      result,
-    },
-  });
+  addResultStep(
+    derivation,
+    createMixedNumber(numeral.value),
+    describeMixedNumber(numeral.numerator, numeral.denominator),
+  );
 }
 
 /** Evaluates an expression of numerals, or returns null when its value is not rational. */

@@ -10,6 +10,7 @@ import {
 import type { Expression } from '../../math/expression';
 import { countDecimalPlaces, getGcd, isInteger } from '../../math/rational';
 import { isStatement } from '../../math/tree';
+import type { StepContent } from '../core/derivation';
 import { readNumeral, type Numeral } from '../core/numeral';
 import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
 import { createFractionBars } from './diagrams';
@@ -138,4 +139,13 @@ export function createDecimalToFractionSteps(decimal: Numeral): Rewrite[] {
     ...step,
     result: copySign(decimal.node, step.result),
   }));
+}
+
+/** Describes the division that turns `numerator` over `denominator` into the mixed number {result}. */
+export function describeMixedNumber(numerator: bigint, denominator: bigint): StepContent {
+  const [whole, remainder] = [numerator / denominator, numerator % denominator];
+  return {
+    text: FRACTION_TEXT.writeMixedNumber,
+    parameters: { numerator, denominator, whole, remainder },
+  };
 }

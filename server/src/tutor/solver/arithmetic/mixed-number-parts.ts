@@ -15,6 +15,7 @@ import type { LineMethod } from '../core/method';
 import { readNumeral, type Numeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 import { removeSign } from './signs';
+import { addFactStep, addResultStep } from './steps';
 
 const BY_PARTS = createInstruction(
   `vertical format, vertically, without converting to improper fractions, the whole numbers and fractions separately,
@@ -82,20 +83,14 @@ function addPartSteps(
       MIXED_NUMBER_TEXT.combineWholes,
     ],
   ];
-  for (const [fact, text] of facts)
-    derivation.addStep({ claim: fact, changedNodes: [fact.right], text, parameters: { fact } });
+  for (const [fact, text] of facts) addFactStep(derivation, fact, { text });
   addLine([total], MIXED_NUMBER_TEXT.joinParts);
   const rest = total.numerator % denominator;
   if (rest < total.numerator)
     addLine([{ whole: total.whole + 1n, numerator: rest }], MIXED_NUMBER_TEXT.carryWhole);
   if (rest === 0n || getGcd(rest, denominator) === 1n) return;
   const result = createMixedNumber(numerals[0].value.add(numerals[1].value.mul(sign)));
-  derivation.addStep({
-    line: result,
-    changedNodes: [result],
-    text: MIXED_NUMBER_TEXT.reduceFraction,
-    parameters: { result },
-  });
+  addResultStep(derivation, result, { text: MIXED_NUMBER_TEXT.reduceFraction });
 }
 
 /** Adds or subtracts the wholes and the fractions of two mixed numbers separately, on request. */

@@ -27,13 +27,17 @@ function getPhenotype(genotype: string): string {
 /** The product rule, gene by gene, which does not use the square. */
 function computeProbability(genotype: string, [mother, father]: [string, string]): Fraction {
   return splitGenes(genotype).reduce((probability, gene, index) => {
-    const share = (parent: string, allele = ''): Fraction =>
+    const getAlleleProbability = (parent: string, allele = ''): Fraction =>
       new Fraction((splitGenes(parent)[index] ?? '').split(allele).length - 1, 2);
-    const oneOrder = share(mother, gene[0]).mul(share(father, gene[1]));
+    const oneOrder = getAlleleProbability(mother, gene[0]).mul(
+      getAlleleProbability(father, gene[1]),
+    );
     return probability.mul(
       gene[0] === gene[1]
         ? oneOrder
-        : oneOrder.add(share(mother, gene[1]).mul(share(father, gene[0]))),
+        : oneOrder.add(
+            getAlleleProbability(mother, gene[1]).mul(getAlleleProbability(father, gene[0])),
+          ),
     );
   }, new Fraction(1));
 }

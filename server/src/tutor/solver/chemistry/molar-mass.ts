@@ -8,6 +8,7 @@ import {
   createSum,
 } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
+import { sumValues } from '../arithmetic/values';
 import { Derivation } from '../core/derivation';
 import { FUNCTION_WORDS, Lexicon } from '../core/lexicon';
 import type { MethodResult, Problem } from '../core/method';
@@ -17,7 +18,7 @@ import {
   createMeasurementAnswer,
   formatMeasurementTex,
   type Measurement,
-} from '../formulas/calculation';
+} from '../formulas/measurement';
 import { formatQuantity } from '../units/quantity';
 import { getUnit } from '../units/read-unit';
 import { ATOMIC_MASSES } from './atomic-masses';
@@ -89,7 +90,7 @@ export function addMolarMassSteps(
     });
     return contribution;
   });
-  const total = contributions.reduce((sum, contribution) => sum.add(contribution));
+  const total = sumValues(contributions);
   const totalNode = createDecimal(total);
   if (contributions.length > 1) {
     const claim = createEquation(

@@ -3,7 +3,8 @@ import { createProduct, createQuotient, createRational } from '../../math/builde
 import { Derivation } from '../core/derivation';
 import { FUNCTION_WORDS, Lexicon } from '../core/lexicon';
 import type { MethodResult, Problem } from '../core/method';
-import { addCalculation, createMeasurementAnswer, type Measurement } from '../formulas/calculation';
+import { addCalculation } from '../formulas/calculation';
+import { createMeasurementAnswer, type Measurement } from '../formulas/measurement';
 import { addConversionSteps } from '../units/conversion-steps';
 import { findQuantities, type Quantity } from '../units/quantity';
 import { getUnit } from '../units/read-unit';

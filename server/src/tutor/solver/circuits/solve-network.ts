@@ -1,4 +1,3 @@
-import Fraction from 'fraction.js';
 import { diagramSchema, type Diagram } from '../../diagrams/diagram-schema';
 import type { CircuitNetwork } from '../../diagrams/schemas/science-schemas';
 import { NETWORK_TEXT } from '../../locales/circuits/networks';
@@ -6,20 +5,21 @@ import { createQuotient, createRational, createSum } from '../../math/builders';
 import type { Expression, Line } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { sumValues } from '../arithmetic/values';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
+import { addCalculation } from '../formulas/calculation';
+import { getCommonUnit } from '../formulas/choose-units';
 import {
-  addCalculation,
   computeValue,
   createMeasurementAnswer,
   isClose,
   type Measurement,
-} from '../formulas/calculation';
+} from '../formulas/measurement';
 import { addConversionSteps } from '../units/conversion-steps';
 import { formatQuantity, type Quantity } from '../units/quantity';
 import type { Unit } from '../units/unit';
-import { getCommonUnit } from '../formulas/choose-units';
 import { readNetwork, type Network } from './read-network';
 
 type Group = Exclude<Network, Quantity>;
@@ -88,9 +88,7 @@ function addReciprocals(
         : step,
     );
   }
-  return createRational(
-    resistors.reduce((total, { value }) => total.add(value.inverse()), new Fraction(0)),
-  );
+  return createRational(sumValues(resistors.map(({ value }) => value.inverse())));
 }
 
 function combineGroup(

@@ -2,11 +2,11 @@ import { COMPUTING_PROMPTS } from '../../locales/computing/practice';
 import { fillPlaceholders } from '../../locales/rule-text';
 import type { Area } from '../core/method';
 import { solveBaseConversion } from './number-bases';
-import { solveTruthTableRequest } from './truth-table';
+import { TRUTH_TABLE_METHOD } from './truth-table';
 
 export const COMPUTING_AREA: Area = {
   lineMethods: [],
-  textMethods: [solveBaseConversion, solveTruthTableRequest],
+  textMethods: [solveBaseConversion, TRUTH_TABLE_METHOD],
   generators: {
     'number-bases': (random, { language }) => {
       const value = random.pickInteger(5, 127);

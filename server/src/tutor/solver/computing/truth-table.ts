@@ -107,7 +107,7 @@ function solveTruthTable(expression: BooleanExpression, { learner }: Problem): M
   };
 }
 
-export const solveTruthTableRequest = createTemplateMethod(
+export const TRUTH_TABLE_METHOD = createTemplateMethod(
   [
     '(?:(?:make|draw|write|build|create|construct|complete|generate) (?:an? |the )?|an? )?truth table(?: for| of)?(?: the (?:expression|statement))? (?<expression>.+)',
     '(?:(?:haz|construye|escribe|elabora) (?:la |una ))?tabla de (?:la )?verdad(?: de| para)? (?<expression>.+)',

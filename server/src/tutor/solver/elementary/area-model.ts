@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 import type { Diagram } from '../../diagrams/diagram-schema';
 import { MULTIPLICATION_TEXT } from '../../locales/elementary/multiplication';
 import { createProduct, createRational, createSum } from '../../math/builders';
+import { addFactStep } from '../arithmetic/steps';
 import type { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { ColumnGrid, createColumnLayout, createRow } from './column-grid';
@@ -49,12 +50,9 @@ export function multiplyByAreaModel(
   for (const row of rows) {
     for (const column of columns) {
       products.push(column.mul(row));
-      const claim = createFact('×', [column, row], column.mul(row));
-      derivation.addStep({
-        claim,
-        changedNodes: [claim.right],
+      addFactStep(derivation, createFact('×', [column, row], column.mul(row)), {
         text: MULTIPLICATION_TEXT.fillRectangle,
-        parameters: { column, row, fact: claim },
+        parameters: { column, row },
         diagram: createDiagram(),
       });
     }

@@ -1,15 +1,17 @@
 import { getGradeLevel } from '../../learner';
 import { MIXED_NUMBER_PARTS_METHOD } from '../arithmetic/mixed-number-parts';
 import type { Area } from '../core/method';
-import { COMPARISON_METHODS, TRUTH_METHOD } from './comparison-methods';
+import { compareNumbers } from './comparison-methods';
 import { NEIGHBOUR_METHOD } from './counting';
 import { estimateOperation } from './estimation';
 import { MISSING_FACTOR_METHOD } from './fraction-parts';
 import { INVERSE_METHOD } from './inverses';
 import { MISSING_NUMBER_METHOD } from './missing-number';
 import { evaluateMoney } from './money';
+import { DIGITS_METHOD } from './number-digits';
 import { NUMBER_LINE_METHODS } from './number-line';
 import { NUMBER_NAME_METHODS } from './number-names';
+import { EXTREME_METHOD, orderNumbers } from './ordering';
 import { PATTERN_METHOD } from './patterns';
 import { getPlaceName } from './place-value';
 import { PLACE_VALUE_METHODS } from './place-value-methods';
@@ -17,6 +19,7 @@ import { RELATED_FACT_METHOD } from './related-fact';
 import { REMAINDER_METHOD } from './remainders';
 import { ROUND_TO_MULTIPLE_METHOD } from './round-to-multiple';
 import { ROUND_LINE_METHOD, roundByText, roundToEachPlace } from './rounding';
+import { TRUE_STATEMENT_METHOD, TRUTH_METHOD } from './truth-methods';
 import { WORD_FORM_METHODS } from './word-forms';
 import { WRITTEN_METHOD } from './written-methods';
 
@@ -36,9 +39,13 @@ export const ELEMENTARY_AREA: Area = {
     REMAINDER_METHOD,
     RELATED_FACT_METHOD,
     NEIGHBOUR_METHOD,
-    ...COMPARISON_METHODS,
+    TRUE_STATEMENT_METHOD,
+    compareNumbers,
+    orderNumbers,
+    EXTREME_METHOD,
     ...PLACE_VALUE_METHODS,
     ...NUMBER_NAME_METHODS,
+    DIGITS_METHOD,
     evaluateMoney,
     INVERSE_METHOD,
     MISSING_FACTOR_METHOD,

@@ -2,6 +2,8 @@ import type Fraction from 'fraction.js';
 import type { Diagram } from '../../diagrams/diagram-schema';
 import { COLUMN_TEXT } from '../../locales/elementary/columns';
 import { createDecimal } from '../../math/builders';
+import { addResultStep } from '../arithmetic/steps';
+import { sumValues } from '../arithmetic/values';
 import type { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { ColumnGrid, createColumnLayout, createRow } from './column-grid';
@@ -18,19 +20,12 @@ export function addLineUpStep(derivation: Derivation, grid: ColumnGrid, diagram:
 }
 
 export function addReadResultStep(derivation: Derivation, value: Fraction, diagram: Diagram): void {
-  const result = createDecimal(value);
-  derivation.addStep({
-    line: result,
-    changedNodes: [result],
-    text: COLUMN_TEXT.readResult,
-    parameters: { result },
-    diagram,
-  });
+  addResultStep(derivation, createDecimal(value), { text: COLUMN_TEXT.readResult, diagram });
 }
 
 /** Adds non-negative `addends`, whose sum is the current line, one column a step. */
 export function addInColumns(derivation: Derivation, addends: Fraction[]): void {
-  const total = addends.reduce((sum, addend) => sum.add(addend));
+  const total = sumValues(addends);
   const grid = new ColumnGrid([total, ...addends]);
   const operandRows = grid.createOperandRows(addends, '+');
   const addendDigits = addends.map((addend) => grid.getDigits(addend));

@@ -3,6 +3,7 @@ import type { Diagram } from '../../diagrams/diagram-schema';
 import { COLUMN_TEXT } from '../../locales/elementary/columns';
 import { createEquation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { addFactStep, createCalculation } from '../arithmetic/steps';
 import type { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { getPowerOfTen } from '../core/scientific';
@@ -39,7 +40,7 @@ export function subtractInColumns(
     const values = [donor, donor + 1].map((column) =>
       getPowerOfTen(grid.getExponent(column)).mul(getTopDigit(column)),
     );
-    return createFact('+', values, 0).left;
+    return createCalculation('+', values);
   }
 
   function regroupFrom(donor: number, column: number): void {
@@ -49,10 +50,7 @@ export function subtractInColumns(
     const needed = { top: getTopDigit(column), bottom: bottomDigits[column] ?? 0 };
     topDigits.splice(donor, 2, remaining, received);
     regroupedCells.splice(donor, 2, String(remaining), String(received));
-    const claim = createEquation(before, createPairValue(donor));
-    derivation.addStep({
-      claim,
-      changedNodes: [claim.right],
+    addFactStep(derivation, createEquation(before, createPairValue(donor)), {
       text: donor + 1 === column ? COLUMN_TEXT.regroup : COLUMN_TEXT.regroupAcrossZero,
       parameters: {
         ...needed,

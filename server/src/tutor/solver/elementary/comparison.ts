@@ -12,7 +12,8 @@ import { countDecimalPlaces, getLcm, isNegative } from '../../math/rational';
 import { createFractionBars } from '../arithmetic/diagrams';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { getCurrentExpression } from '../core/answers';
-import type { Derivation } from '../core/derivation';
+import { Derivation } from '../core/derivation';
+import type { Problem } from '../core/method';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
@@ -155,4 +156,15 @@ export function addComparisonSteps(
     diagram: bars ?? createPointDiagram(numerals),
   });
   return claim;
+}
+
+export function compareExpressions(
+  first: Expression,
+  second: Expression,
+  problem: Problem,
+): [Derivation, Relation] {
+  const derivation = new Derivation(problem.learner);
+  const sides = evaluateComparables(derivation, [first, second]) as [Numeral, Numeral];
+  const { operator } = addComparisonSteps(derivation, ...sides);
+  return [derivation, createRelation(first, operator, second)];
 }

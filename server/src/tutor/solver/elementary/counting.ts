@@ -1,9 +1,10 @@
+import Fraction from 'fraction.js';
 import type { Diagram, DiagramOfType } from '../../diagrams/diagram-schema';
 import { COUNTING_TEXT } from '../../locales/elementary/counting';
-import type { RuleText, TextParameters } from '../../locales/rule-text';
 import { createRational } from '../../math/builders';
+import { createNumberLine } from '../arithmetic/diagrams';
+import { addResultStep, createCalculation } from '../arithmetic/steps';
 import { Derivation } from '../core/derivation';
-import { createFact } from '../core/facts';
 import { parseNumeral } from '../core/number-list';
 import { createTemplateMethod } from '../core/template';
 
@@ -20,29 +21,15 @@ function listCounts(start: number, length: number, increment = 1): string {
   return Array.from({ length }, (_item, index) => start + (index + 1) * increment).join(', ');
 }
 
-function addResultStep(
-  derivation: Derivation,
-  value: number,
-  content: { text: RuleText; parameters: TextParameters; diagram: Diagram },
-): void {
-  const result = createRational(value);
-  derivation.addStep({
-    ...content,
-    line: result,
-    changedNodes: [result],
-    parameters: { ...content.parameters, result },
-  });
-}
-
 export function countOn(derivation: Derivation, first: number, second: number): void {
   const [start, added] = [Math.max(first, second), Math.min(first, second)];
   derivation.addStep({
-    line: createFact('+', [start, added], 0).left,
+    line: createCalculation('+', [start, added]),
     text: first === second ? COUNTING_TEXT.showCounters : COUNTING_TEXT.startWithLarger,
     parameters: { start },
     diagram: createCounters('tenFrames', [start]),
   });
-  addResultStep(derivation, start + added, {
+  addResultStep(derivation, createRational(start + added), {
     text: COUNTING_TEXT.countOn,
     parameters: { start, added, counts: listCounts(start, added) },
     diagram: createCounters('tenFrames', [start, added]),
@@ -56,7 +43,7 @@ export function countBack(derivation: Derivation, start: number, removed: number
     parameters: { start },
     diagram: createCounters('tenFrames', [start]),
   });
-  addResultStep(derivation, start - removed, {
+  addResultStep(derivation, createRational(start - removed), {
     text: COUNTING_TEXT.countBack,
     parameters: { start, removed, counts: listCounts(start, removed, -1) },
     diagram: createCounters('tenFrames', [start], removed),
@@ -67,12 +54,12 @@ export function countGroups(derivation: Derivation, groupCount: number, size: nu
   const sizes = Array<number>(groupCount).fill(size);
   const diagram = createCounters('array', sizes);
   derivation.addStep({
-    line: createFact('+', sizes, 0).left,
+    line: createCalculation('+', sizes),
     text: COUNTING_TEXT.makeRows,
     parameters: { groupCount, size },
     diagram,
   });
-  addResultStep(derivation, groupCount * size, {
+  addResultStep(derivation, createRational(groupCount * size), {
     text: COUNTING_TEXT.skipCount,
     parameters: { size, counts: listCounts(0, groupCount, size) },
     diagram,
@@ -81,7 +68,7 @@ export function countGroups(derivation: Derivation, groupCount: number, size: nu
 
 export function shareCounters(derivation: Derivation, total: number, groupCount: number): void {
   const size = total / groupCount;
-  addResultStep(derivation, size, {
+  addResultStep(derivation, createRational(size), {
     text: COUNTING_TEXT.share,
     parameters: { total, groupCount },
     diagram: createCounters('groups', Array<number>(groupCount).fill(size)),
@@ -104,23 +91,14 @@ export const NEIGHBOUR_METHOD = createTemplateMethod(
     const start = value.valueOf();
     const isBefore = captures.before !== undefined;
     const end = isBefore ? start - 1 : start + 1;
-    const derivation = new Derivation(
-      learner,
-      createFact(isBefore ? '−' : '+', [start, 1], end).left,
-    );
-    addResultStep(derivation, end, {
+    const derivation = new Derivation(learner, createCalculation(isBefore ? '−' : '+', [start, 1]));
+    addResultStep(derivation, createRational(end), {
       text: isBefore ? COUNTING_TEXT.findPrevious : COUNTING_TEXT.findNext,
       parameters: { start },
-      diagram: {
-        type: 'numberLine',
-        points: [start, end].map((point) => ({
-          value: point,
-          label: String(point),
-          isOpen: false,
-        })),
-        jumps: [{ from: start, to: end, label: isBefore ? '−1' : '+1' }],
-        intervals: [],
-      },
+      diagram: createNumberLine(
+        [value, new Fraction(end)],
+        [{ from: start, to: end, label: isBefore ? '−1' : '+1' }],
+      ),
     });
     return { derivation, topicIds: ['counting'] };
   },

@@ -11,10 +11,10 @@ import {
 } from '../../math/builders';
 import { formatAscii } from '../../math/format-ascii';
 import { countDecimalPlaces, formatDecimal, isNegative, roundToPlaces } from '../../math/rational';
+import { addResultStep, createCalculation } from '../arithmetic/steps';
 import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { createFact } from '../core/facts';
 import { getPowerOfTen } from '../core/scientific';
 import { addLongDivisionSteps, type LongDivision } from './long-division';
 
@@ -40,7 +40,7 @@ export function divideWithRemainder(
     parameters: { quotient, remainder },
     diagram: division.createDiagram(label),
   });
-  const product = createFact('×', [quotient, divisor], dividend).left;
+  const product = createCalculation('×', [quotient, divisor]);
   const claim = createEquation(
     label ? createSum([product, createRational(remainder)]) : product,
     createRational(dividend),
@@ -77,12 +77,9 @@ function shiftPoints(
   const multiplier = getPowerOfTen(countDecimalPlaces(divisor) ?? 0);
   const shifted = [dividend.mul(multiplier), divisor.mul(multiplier)] as const;
   if (multiplier.gt(1)) {
-    const result = createFact('÷', [...shifted], 0).left;
-    derivation.addStep({
-      line: result,
-      changedNodes: [result],
+    addResultStep(derivation, createCalculation('÷', [...shifted]), {
       text: OPERATION_TEXT.shiftDecimalPoints,
-      parameters: { multiplier, decimal: createDecimal(divisor), result },
+      parameters: { multiplier, decimal: createDecimal(divisor) },
     });
   }
   return [shifted[0], shifted[1].n];
@@ -111,13 +108,7 @@ export function divideIntoDecimals(
     const text = isNegative(value)
       ? DIVISION_TEXT.readNegativeQuotient
       : DIVISION_TEXT.readQuotient;
-    derivation.addStep({
-      line: quotient,
-      changedNodes: [quotient],
-      text,
-      parameters: { quotient },
-      diagram,
-    });
+    addResultStep(derivation, quotient, { text, parameters: { quotient }, diagram });
     return { ...createLineAnswer(quotient, language), isRounded: true };
   }
 

@@ -24,7 +24,7 @@ import { createInstruction, foldAccents } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
 import { parseCapture } from '../core/template';
-import { readPlaceName } from './place-value';
+import { PLACE_PREFIX, readPlaceName } from './place-value';
 import { splitOperation } from './plain-operation';
 import { roundToMultiple } from './round-to-multiple';
 
@@ -39,8 +39,10 @@ const COMPARISON_REMARK =
   /(?:and )?compare (?:this|the)[a-z ]*?estimated (?:values?|result)(?: to see if [a-z ]+ reasonable)?/i;
 const EXACT_REQUEST =
   /(?:exact|actual) (?:value|answer)|(?:then|and) (?:calculate|compute|work out|find|solve)|valor exacto|准确值/i;
-const ROUNDING_PLACE =
-  /to (?:the )?nearest (10+\b|(?:(?:ten|hundred)[- ](?=thou|mill))?[a-z]+(?: number)?)/i;
+const ROUNDING_PLACE = new RegExp(
+  String.raw`to (?:the )?nearest (10+\b|${PLACE_PREFIX}[a-z]+(?: number)?)`,
+  'i',
+);
 /** From the thousands on, terms keep two digits. */
 const MIN_TWO_DIGIT_EXPONENT = 3;
 
@@ -141,17 +143,10 @@ export function estimateOperation({
   const rounded = roundOperands(operation.operator, operands, exponent);
   if (rounded.every((node) => getExactValue(node)?.equals(0))) return null;
   const line = createOperation(operation.operator, rounded);
-  if (
-    !getExactValue(line) ||
-    formatText(line) ===
-      formatText(
-        createOperation(
-          operation.operator,
-          operands.map(({ node }) => node),
-        ),
-      )
-  )
-    return null;
+  const isUnchanged = rounded.every((node, index) =>
+    getExactValue(node)?.equals(operands[index]?.value ?? 0),
+  );
+  if (isUnchanged || !getExactValue(line)) return null;
   const derivation = new Derivation(learner);
   derivation.prefersDecimals = !operands.some(isFractionForm);
   derivation.addStep({

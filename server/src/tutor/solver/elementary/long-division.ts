@@ -4,6 +4,7 @@ import { DIVISION_TEXT } from '../../locales/elementary/division';
 import { createDecimal } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
+import { addFactStep, createCalculation } from '../arithmetic/steps';
 import type { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { getPowerOfTen } from '../core/scientific';
@@ -52,7 +53,7 @@ export function addLongDivisionSteps(
   });
 
   derivation.addStep({
-    markup: formatTex(createFact('÷', [dividend, divisor], 0).left),
+    markup: formatTex(createCalculation('÷', [dividend, divisor])),
     text: grid.decimalPlaces > 0 ? DIVISION_TEXT.setUpDecimal : DIVISION_TEXT.setUp,
     parameters: { dividend: createDecimal(dividend), divisor },
     diagram: createDiagram(null),
@@ -107,12 +108,9 @@ export function addLongDivisionSteps(
       diagram: createDiagram(column),
     });
     workRows.push(createRow('operand', alignAt(remainder, column)));
-    const claim = createFact('−', [current, product], remainder);
-    derivation.addStep({
-      claim,
-      changedNodes: [claim.right],
+    addFactStep(derivation, createFact('−', [current, product], remainder), {
       text: DIVISION_TEXT.subtract,
-      parameters: { fact: claim, divisor },
+      parameters: { divisor },
       diagram: createDiagram(column),
     });
   }

@@ -4,6 +4,7 @@ import { MULTIPLICATION_TEXT } from '../../locales/elementary/multiplication';
 import { createDecimal, createEquation, createRational, createSum } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
 import { countDecimalPlaces } from '../../math/rational';
+import { addFactStep, addResultStep, createCalculation } from '../arithmetic/steps';
 import type { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
@@ -14,7 +15,7 @@ import { getDigit, getPlaceExponents, getPlaceParts } from './place-value';
 /** Past this many digit products, each row is one step. */
 const MAX_DIGIT_STEP_COUNT = 12;
 
-interface Working {
+interface ProductLayout {
   grid: ColumnGrid;
   top: Fraction;
   /** The two factors and the finished partial products. */
@@ -22,7 +23,11 @@ interface Working {
 }
 
 /** Multiplies each digit of the top number by the one non-zero digit of `part`. */
-function addDigitSteps(derivation: Derivation, { grid, top, rows }: Working, part: Fraction): void {
+function addDigitSteps(
+  derivation: Derivation,
+  { grid, top, rows }: ProductLayout,
+  part: Fraction,
+): void {
   const shift = getLeadingExponent(part);
   const multiplier = getDigit(part, shift);
   const carryCells = grid.createEmptyCells();
@@ -30,7 +35,7 @@ function addDigitSteps(derivation: Derivation, { grid, top, rows }: Working, par
   for (const exponent of getPlaceExponents(top).reverse()) {
     const digit = getDigit(top, exponent);
     const value = digit * multiplier + carry;
-    const product = createFact('×', [digit, multiplier], value).left;
+    const product = createCalculation('×', [digit, multiplier]);
     const claim = createEquation(
       carry ? createSum([product, createRational(carry)]) : product,
       createRational(value),
@@ -56,15 +61,19 @@ function addDigitSteps(derivation: Derivation, { grid, top, rows }: Working, par
   }
 }
 
-function addPartialProducts(derivation: Derivation, working: Working, parts: Fraction[]): void {
-  const { grid, top, rows } = working;
+function addPartialProducts(
+  derivation: Derivation,
+  layout: ProductLayout,
+  parts: Fraction[],
+): void {
+  const { grid, top, rows } = layout;
   const showsDigits = parts.length * getPlaceExponents(top).length <= MAX_DIGIT_STEP_COUNT;
   for (const part of parts) {
     const cells = grid.getCells(top.mul(part));
     const zeroCount = getLeadingExponent(part);
     if (showsDigits && zeroCount > 0) {
       derivation.addStep({
-        markup: formatTex(createFact('×', [top, part], 0).left),
+        markup: formatTex(createCalculation('×', [top, part])),
         text: MULTIPLICATION_TEXT.startRow,
         parameters: { digit: getDigit(part, zeroCount), part, zeros: '0'.repeat(zeroCount) },
         diagram: createColumnLayout([
@@ -73,7 +82,7 @@ function addPartialProducts(derivation: Derivation, working: Working, parts: Fra
         ]),
       });
     }
-    if (showsDigits) addDigitSteps(derivation, working, part);
+    if (showsDigits) addDigitSteps(derivation, layout, part);
     else {
       const claim = createFact('×', [top, part], top.mul(part));
       derivation.addStep({
@@ -100,7 +109,7 @@ export function multiplyInColumns(derivation: Derivation, first: Fraction, secon
   const grid = new ColumnGrid([total]);
   const factorRows = grid.createOperandRows([top, bottom], '×');
   derivation.addStep({
-    markup: formatTex(createFact('×', [top, bottom], 0).left),
+    markup: formatTex(createCalculation('×', [top, bottom])),
     text: placeCount > 0 ? MULTIPLICATION_TEXT.ignorePoints : MULTIPLICATION_TEXT.stackFactors,
     parameters: { top, bottom },
     diagram: createColumnLayout(factorRows),
@@ -115,22 +124,16 @@ export function multiplyInColumns(derivation: Derivation, first: Fraction, secon
     createRow('result', grid.getCells(total)),
   ]);
   if (parts.length > 1) {
-    const claim = createFact('+', products, total);
-    derivation.addStep({
-      claim,
-      changedNodes: [claim.right],
+    addFactStep(derivation, createFact('+', products, total), {
       text: MULTIPLICATION_TEXT.addParts,
       parameters: { result: total },
       diagram,
     });
   }
   if (placeCount === 0) return addReadResultStep(derivation, total, diagram);
-  const result = createDecimal(first.mul(second));
-  derivation.addStep({
-    line: result,
-    changedNodes: [result],
+  addResultStep(derivation, createDecimal(first.mul(second)), {
     text: MULTIPLICATION_TEXT.restorePoint,
-    parameters: { placeCount, total, result },
+    parameters: { placeCount, total },
     topicId: 'decimals',
   });
 }

@@ -2,20 +2,17 @@ import Fraction from 'fraction.js';
 import { LANGUAGES, type Language } from '../../learner';
 import { NUMBER_NAME_TEXT } from '../../locales/elementary/number-names';
 import { PLACE_TEXT } from '../../locales/elementary/place-value';
-import { createDecimal, createEquation, createRational, createSum } from '../../math/builders';
+import { createEquation, createRational } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
-import { isNegative } from '../../math/rational';
 import { TRAILING_BLANK } from '../arithmetic/heading';
 import { removeSign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import type { Instruction, MethodResult, Problem, TextMethod } from '../core/method';
-import { parseNumeral, readNumeralText } from '../core/number-list';
+import { readNumeralText } from '../core/number-list';
 import { isFractionForm, type Numeral } from '../core/numeral';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
-import { getPowerOfTen } from '../core/scientific';
-import { sumValues } from '../statistics/data-set';
 import { getPlaceName, getPlaceParts, highlightDigit } from './place-value';
 import { getPeriodValues, spellInteger } from './spell-integer';
 import { spellNumeral, splitDigits } from './spell-numeral';
@@ -34,7 +31,7 @@ const IN_WORDS: Record<Language, Instruction> = {
   zh: createInstruction('读作, 怎么读, 读出, 的读法, 用汉字表示'),
   hi: createInstruction('शब्दों में, संख्या नाम'),
 };
-const NUMBER_WORDS = createInstruction(
+export const NAMED_NUMBER_WORDS = createInstruction(
   `number, numbers, whole number, whole numbers, decimal, decimals, decimal number, decimal fraction,
    decimal fractions, fraction, fractions, mixed number, a, all, that, out, aloud, writing, for, how,
    should, be, each of, número, fracción, 数, 各数, संख्या`,
@@ -97,7 +94,7 @@ function nameNumeral(numeral: Numeral, language: Language, { learner }: Problem)
 }
 
 const NAME_METHOD = createPhraseMethod(
-  { required: Object.values(IN_WORDS), optional: [NUMBER_WORDS] },
+  { required: Object.values(IN_WORDS), optional: [NAMED_NUMBER_WORDS] },
   (reading, problem) => {
     const language = LANGUAGES.find((candidate) => reading.hasInstruction(IN_WORDS[candidate]));
     const isWrittenOut = /in words/i.test(problem.text);
@@ -121,67 +118,4 @@ function nameStatedNumber(problem: Problem): MethodResult | null {
   return numeral && nameNumeral(numeral, 'en', problem);
 }
 
-const IN_DIGITS = createInstruction(
-  `using digits, in digits, with digits, in figures, in numerals, as a numeral, using numerals, as a number,
-   as a whole number, using whole numbers, in standard form, con cifras, en cifras, con números, en números,
-   写作, 用数字表示, अंकों में`,
-);
-const PERIOD_SEPARATOR = /(?<=000|trillion), (?:and )?|(?<=trillion) /i;
-
-/** Normalization has written each comma-separated period in digits, except for "trillion". */
-function readPeriods(text: string): Numeral[] {
-  return text
-    .split(PERIOD_SEPARATOR)
-    .map((period) =>
-      parseNumeral(
-        period.replace(/^(\d{1,3}) trillion$/i, (_match, count: string) => count + '0'.repeat(12)),
-      ),
-    );
-}
-
-/** Each period must fit into the zeros that end the one before it. */
-function areConsecutivePeriods(periods: Numeral[]): boolean {
-  return periods.slice(1).every(({ value }, index) => {
-    const zeros = /(?:000)+$/.exec(String(periods[index]?.value))?.[0] ?? '';
-    return value.gt(0) && value.lt(getPowerOfTen(zeros.length));
-  });
-}
-
-const DIGITS_METHOD = createPhraseMethod(
-  { required: [IN_DIGITS], optional: [NUMBER_WORDS] },
-  ({ remainder }, { learner, text }) => {
-    const periods = readPeriods(remainder);
-    const [first] = periods;
-    if (!first || !areConsecutivePeriods(periods)) return null;
-    // One number "in standard form" may be a request for scientific notation.
-    if (periods.length === 1 && /standard form/i.test(text)) return null;
-    if (periods.length > 1 && (periods.some(isFractionForm) || isNegative(first.value)))
-      return null;
-
-    const derivation = new Derivation(learner);
-    const parts =
-      periods.length === 1 && first.form === 'integer' && first.value.gt(0)
-        ? getPlaceParts(first.value)
-        : periods.map(({ value }) => value);
-    const result = parts.length > 1 ? createDecimal(sumValues(parts)) : first.node;
-    if (parts.length > 1) {
-      const line = createSum(parts.map((part) => createDecimal(part)));
-      derivation.addStep({
-        line,
-        relation: 'start',
-        text: PLACE_TEXT.writeExpanded,
-        parameters: { result: line },
-      });
-    }
-    derivation.addStep({
-      line: result,
-      relation: parts.length > 1 ? 'equivalent' : 'start',
-      changedNodes: [result],
-      text: NUMBER_NAME_TEXT.writeDigits,
-      parameters: { result },
-    });
-    return { derivation, topicIds: ['place-value'] };
-  },
-);
-
-export const NUMBER_NAME_METHODS: TextMethod[] = [NAME_METHOD, nameStatedNumber, DIGITS_METHOD];
+export const NUMBER_NAME_METHODS: TextMethod[] = [NAME_METHOD, nameStatedNumber];

@@ -3,6 +3,7 @@ import { PATTERN_TEXT } from '../../locales/elementary/patterns';
 import { createEquation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { isNegative, isZero } from '../../math/rational';
+import { addFactStep } from '../arithmetic/steps';
 import { createListAnswer, formatListTex } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
@@ -58,7 +59,8 @@ export const PATTERN_METHOD = createTemplateMethod(
       parameters: { step: derivation.createNumeral(step) },
     });
     const isDecrease = difference !== null && isNegative(step);
-    const operator = difference ? (isDecrease ? '−' : '+') : '×';
+    const additiveOperator = isDecrease ? '−' : '+';
+    const operator = difference ? additiveOperator : '×';
     const terms: Expression[] = [];
     while (terms.length < count) {
       const operands = [last, isDecrease ? step.neg() : step].map((value) =>
@@ -69,12 +71,7 @@ export const PATTERN_METHOD = createTemplateMethod(
         createOperation(operator, operands),
         derivation.createNumeral(last),
       );
-      derivation.addStep({
-        claim,
-        changedNodes: [claim.right],
-        text: PATTERN_TEXT.continuePattern,
-        parameters: { fact: claim },
-      });
+      addFactStep(derivation, claim, { text: PATTERN_TEXT.continuePattern });
       terms.push(claim.right);
     }
     return {

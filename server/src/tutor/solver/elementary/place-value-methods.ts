@@ -5,6 +5,8 @@ import { PLACE_TEXT } from '../../locales/elementary/place-value';
 import { createDecimal, createSum } from '../../math/builders';
 import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
+import { addFactStep, createCalculation } from '../arithmetic/steps';
+import { sumValues } from '../arithmetic/values';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { createFact } from '../core/facts';
@@ -62,10 +64,7 @@ function describeDigit(value: Fraction, exponent: number, { learner }: Problem):
     parameters,
     diagram: createChart(value, learner.language, exponent),
   });
-  const claim = createFact('×', [digit, unit], unit.mul(digit));
-  derivation.addStep({
-    claim,
-    changedNodes: [claim.right],
+  addFactStep(derivation, createFact('×', [digit, unit], unit.mul(digit)), {
     text: PLACE_TEXT.findDigitValue,
     parameters,
   });
@@ -121,8 +120,8 @@ const EXPANDED_FORM_METHOD = createPhraseMethod(
     const diagram = createChart(value, learner.language);
     const products = getPlaceExponents(value)
       .filter((exponent) => getDigit(value, exponent) > 0)
-      .map(
-        (exponent) => createFact('×', [getDigit(value, exponent), getPowerOfTen(exponent)], 0).left,
+      .map((exponent) =>
+        createCalculation('×', [getDigit(value, exponent), getPowerOfTen(exponent)]),
       );
     derivation.addStep({ line: createSum(products), text: PLACE_TEXT.pairDigits, diagram });
     const result = createSum(parts);
@@ -151,12 +150,8 @@ function composeNumber({ text, learner }: Problem): MethodResult | null {
   if (parts.length < 2 || parts.length < partTexts.length) return null;
   const derivation = new Derivation(learner);
   const values = parts.map(({ count, unit }) => unit.mul(count));
-  const products = parts.map(({ count, unit }) => createFact('×', [count, unit], 0).left);
-  const sum = createFact(
-    '+',
-    values,
-    values.reduce((total, value) => total.add(value)),
-  );
+  const products = parts.map(({ count, unit }) => createCalculation('×', [count, unit]));
+  const sum = createFact('+', values, sumValues(values));
   derivation.addStep({ line: createSum(products), relation: 'start', text: PLACE_TEXT.pairDigits });
   derivation.addStep({
     line: sum.left,

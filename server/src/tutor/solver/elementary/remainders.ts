@@ -1,7 +1,7 @@
 import { createRational } from '../../math/builders';
+import { createCalculation } from '../arithmetic/steps';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { createFact } from '../core/facts';
 import { createTemplateMethod } from '../core/template';
 import { parseWholeNumber } from '../factors/primes';
 import { divideWithRemainder } from './divide-numbers';
@@ -24,7 +24,7 @@ export const REMAINDER_METHOD = createTemplateMethod(
       BigInt(parseWholeNumber(captures.divisor)),
     ];
     if (dividend < divisor) return null;
-    const derivation = new Derivation(learner, createFact('÷', [dividend, divisor], 0).left);
+    const derivation = new Derivation(learner, createCalculation('÷', [dividend, divisor]));
     const answer = divideWithRemainder(derivation, dividend, divisor);
     return {
       derivation,

@@ -28,13 +28,13 @@ export const ROUND_TO_MULTIPLE_METHOD = createTemplateMethod(
   (captures, { learner }) => {
     const [number, unit] = [parseNumeral(captures.number), parseNumeral(captures.unit)];
     if (isZero(unit.value) || isNegative(number.value)) return null;
-    const write = isFractionForm(unit)
+    const createNumeral = isFractionForm(unit)
       ? createMixedNumber
       : (value: Fraction): Expression => createDecimal(value);
     const lowerValue = number.value.div(unit.value).floor().mul(unit.value);
-    const [lower, upper] = [write(lowerValue), write(lowerValue.add(unit.value))];
+    const [lower, upper] = [createNumeral(lowerValue), createNumeral(lowerValue.add(unit.value))];
     const rounded = roundToMultiple(number.value, unit.value);
-    const result = write(rounded);
+    const result = createNumeral(rounded);
     const derivation = new Derivation(learner);
     derivation.addStep({
       claim: {

@@ -1,29 +1,19 @@
-import Fraction from 'fraction.js';
-import type { Diagram } from '../../diagrams/diagram-schema';
 import { PLACE_TEXT } from '../../locales/elementary/place-value';
-import type { RuleText } from '../../locales/rule-text';
-import { createDecimal } from '../../math/builders';
-import { formatTex } from '../../math/format-tex';
-import { formatText } from '../../math/format-text';
-import { roundToPlaces } from '../../math/rational';
 import { isStatement } from '../../math/tree';
 import { TRAILING_BLANK } from '../arithmetic/heading';
-import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
-import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
-import { joinAnswers } from '../core/join-answers';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { readNumberList, readNumeralText } from '../core/number-list';
-import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
+import { readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { CHINESE_COUNTS } from '../core/rounding-request';
-import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
+import { getLeadingExponent } from '../core/scientific';
 import { parseCapture } from '../core/template';
 import { evaluateSide } from './comparison';
-import { divideIntoDecimals } from './divide-numbers';
-import { getDigit, getPlaceName, highlightDigit, readPlaceName } from './place-value';
+import { PLACE_PREFIX, readPlaceName } from './place-value';
+import { roundEach, roundNumeral } from './rounding-steps';
 import { readStatedNumeral } from './stated-number';
 
 const readPhrases = createPhraseReader([
@@ -38,7 +28,7 @@ const readPhrases = createPhraseReader([
 
 const NEAREST_PLACE = new RegExp(
   [
-    String.raw`to (?:the )?(?:nearest:? |closest )?((?:(?:ten|hundred)[- ](?=thous|[mb]ill))?(?!the|near|clos)[a-z]+(?: number)?)(?: place)?`,
+    String.raw`to (?:the )?(?:nearest:? |closest )?(${PLACE_PREFIX}(?!the|near|clos)[a-z]+(?: number)?)(?: place)?`,
     String.raw`to (?:the )?nearest:? (10+|1|0?\.0*1)(?![\d,]|\.\d)`,
     String.raw`\b(?:al|a las?) ([a-z]+(?: de mil(?:lar|lon)?)?)(?: mas (?:cercan|proxim)[oa]s?)?`,
     String.raw`(?:精确)?到([个十百千万亿分]+位)|保留(整数)`,
@@ -46,16 +36,26 @@ const NEAREST_PLACE = new RegExp(
   ].join('|'),
   'gi',
 );
-const PLACE_COUNT =
-  /(?:correct )?to (\d) (?:decimal places?|d\.?p\b|(?:place|position|digit)s? after the decimal (?:point|comma)(?: \(1\/10+\))?)|\ba (\d) (?:decimales|cifras decimales)|保留([1-4一两二三四])位小数|(\d) दशमलव स्थान(?:ों)? तक/i;
+const PLACE_COUNT = new RegExp(
+  [
+    String.raw`(?:correct )?to (\d) (?:decimal places?|d\.?p\b|(?:place|position|digit)s? after the decimal (?:point|comma)(?: \(1/10+\))?)`,
+    String.raw`\ba (\d) (?:decimales|cifras decimales)`,
+    '保留([1-4一两二三四])位小数',
+    String.raw`(\d) दशमलव स्थान(?:ों)? तक`,
+  ].join('|'),
+  'i',
+);
 const DIGIT_COUNT =
   /(?:correct )?to (\d) (?:significant (?:figures?|digits?)|sig\.? ?figs?|s\.?f\b)|\ba (\d) cifras significativas|保留(\d)[位个]有效数字/i;
 /** A request that points back to the number of an earlier sentence. */
 const BACK_REFERENCE =
   /[.,] round(?: (?:this|that|the) \w+| it)?[: ]*(?: (?:dollars?|people|kilometers|miles))?[.;]?$/i;
+const ITEM_START = String.raw`(?:[ⓐ-ⓔ] |\([a-e]\) |,? and |, |(?<=nearest:? ))`;
 /** "To the nearest ⓐ hundredth ⓑ tenth" and "to the nearest ten, hundred and thousand". */
-const PLACE_LIST =
-  /to the nearest:? ((?:(?:[ⓐ-ⓔ] |\([a-e]\) |,? and |, |(?<=nearest:? ))(?:the nearest )?(?:(?:ten|hundred)[- ](?=thous|mill))?(?:whole number|[a-z]+),? ?){2,})(?=[.:]|$)/i;
+const PLACE_LIST = new RegExp(
+  `to the nearest:? ((?:${ITEM_START}(?:the nearest )?${PLACE_PREFIX}(?:whole number|[a-z]+),? ?){2,})(?=[.:]|$)`,
+  'i',
+);
 const PLACE_LIST_SEPARATOR = /(?:[ⓐ-ⓔ,]|\([a-e]\)|\band\b|the nearest)/i;
 
 const RESULT_REQUEST =
@@ -63,72 +63,6 @@ const RESULT_REQUEST =
 const OPERATION_WORD =
   /add|sum|subtract|differen|multipl|product|divi|quotient|operation|and round/i;
 const UNENDING_DECIMAL = /^(-?\d*\.(\d+))(?:\.{3}|…)$/;
-
-function createNeighbourDiagram(value: Fraction, exponent: number): Diagram {
-  const unit = getPowerOfTen(exponent);
-  const lower = value.div(unit).floor().mul(unit);
-  const points = lower.equals(value) ? [value] : [lower, value, lower.add(unit)];
-  return {
-    type: 'numberLine',
-    points: points.map((point) => ({
-      value: point.valueOf(),
-      label: formatText(createDecimal(point)),
-      isOpen: false,
-    })),
-    jumps: [],
-    intervals: [],
-  };
-}
-
-function roundNumeral(
-  numeral: Numeral,
-  exponent: number,
-  { learner }: Problem,
-  findDigitText: RuleText = PLACE_TEXT.findRoundingDigit,
-): MethodResult | null {
-  const { value, node } = numeral;
-  if (value.abs().gt(1e14)) return null;
-  const derivation = new Derivation(learner, node);
-  if (isFractionForm(numeral)) {
-    if (exponent > 0) return null;
-    const denominator = new Fraction(numeral.denominator);
-    const answer = divideIntoDecimals(derivation, value.mul(denominator), denominator, -exponent);
-    return { derivation, topicIds: ['rounding'], answer };
-  }
-  const rounded = roundToPlaces(value, -exponent);
-  const result = createDecimal(rounded, Math.max(0, -exponent));
-  const nextDigit = getDigit(value, exponent - 1);
-  const digit = getDigit(value, exponent);
-  const roundUpText = digit === 9 ? PLACE_TEXT.decideUpAndCarry : PLACE_TEXT.decideUp;
-  const parameters = {
-    place: getPlaceName(exponent),
-    digit,
-    digitCount: getLeadingExponent(value) + 1 - exponent,
-    nextDigit,
-    result,
-  };
-  derivation.addStep({
-    markup: highlightDigit(value, exponent),
-    text: findDigitText,
-    parameters,
-  });
-  derivation.addStep({
-    markup: highlightDigit(value, exponent - 1),
-    text: nextDigit >= 5 ? roundUpText : PLACE_TEXT.decideDown,
-    parameters,
-    diagram: createNeighbourDiagram(value, exponent),
-  });
-  derivation.addStep({
-    line: result,
-    relation: 'start',
-    claim: rounded.sub(value).abs().mul(2).lte(getPowerOfTen(exponent)),
-    markup: `${formatTex(node)} \\approx ${formatTex(result, [result])}`,
-    text: exponent > 0 ? PLACE_TEXT.fillWithZeros : PLACE_TEXT.dropDigits,
-    parameters,
-  });
-  const answer = { ...createLineAnswer(result, learner.language), isRounded: true };
-  return { derivation, topicIds: ['rounding'], answer };
-}
 
 /** Reads a number, or works out a calculation. An ellipsis needs a digit beyond `placeCount`. */
 function readRoundedNumeral(derivation: Derivation, text: string, placeCount: number): Numeral {
@@ -145,19 +79,6 @@ function getCapture(match: RegExpMatchArray): string {
 function readSeparateNumbers(text: string): Numeral[] | null {
   const numerals = /\d,\d|^[\d ]+$/.test(text) ? null : readNumberList(text);
   return numerals && numerals.length > 1 ? numerals : null;
-}
-
-function roundEach(
-  requests: [numeral: Numeral, exponent: number][],
-  problem: Problem,
-): MethodResult {
-  const derivation = new Derivation(problem.learner);
-  const answers = requests.map(([numeral, exponent]) => {
-    const result = isFractionForm(numeral) ? null : roundNumeral(numeral, exponent, problem);
-    result?.derivation.steps.forEach((step) => derivation.addStep(step));
-    return requireValue(result?.answer, 'a decimal to round');
-  });
-  return { derivation, topicIds: ['rounding'], answer: joinAnswers(answers) };
 }
 
 /** Rounds one number to each place of a list. */

@@ -6,6 +6,7 @@ import { countDecimalPlaces, isInteger, isZero } from '../../math/rational';
 import { isStatement } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
+import { sumValues } from '../arithmetic/values';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createFact, type Operator } from '../core/facts';
@@ -86,15 +87,23 @@ function applyCounters(
   if (operator === '÷' && isTableFact(right, left / right)) shareCounters(derivation, left, right);
 }
 
+/** Two operands have several non-zero digits, and one has three digits or more. */
+function isBeyondMentalAddition(operands: Fraction[]): boolean {
+  return (
+    operands.filter((value) => getPlaceParts(value).length > 1).length > 1 &&
+    operands.some((value) => countDigits(value) > 2)
+  );
+}
+
 function applyColumns({ operator, first, second, others }: PlainOperation, context: Context): void {
   const operands = [first, second, ...others];
-  const largest = operator === '+' ? operands.reduce((sum, value) => sum.add(value)) : first;
+  const largest = operator === '+' ? sumValues(operands) : first;
   const isCountable = operands.every(isInteger) && largest.lte(MAX_COUNTED_VALUE);
-  const isLong =
-    context.level <= LAST_ELEMENTARY_LEVEL || context.hasInstruction(COLUMNS)
-      ? !isCountable && operands.some((value) => countDigits(value) > 1)
-      : operands.filter((value) => countDigits(value) > 1 && getPlaceParts(value).length > 1)
-          .length > 1 && operands.some((value) => countDigits(value) > 2);
+  const isColumnPractice =
+    context.level <= LAST_ELEMENTARY_LEVEL || context.hasInstruction(COLUMNS);
+  const isLong = isColumnPractice
+    ? !isCountable && operands.some((value) => countDigits(value) > 1)
+    : isBeyondMentalAddition(operands);
   if (!isLong || operands.length > MAX_ADDEND_COUNT) return;
   if (operator === '+') addInColumns(context.derivation, operands);
   else subtractInColumns(context.derivation, first, second);

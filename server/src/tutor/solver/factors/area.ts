@@ -1,12 +1,21 @@
 import type { Area } from '../core/method';
 import { DIVISIBILITY_METHODS } from './divisibility';
+import { FACTORIZATION_METHODS } from './factorization';
 import { GCF_LCM_METHOD } from './gcf-lcm';
+import { MULTIPLES_METHOD } from './multiples';
 import { NUMBER_LIST_METHODS } from './number-lists';
-import { PRIME_METHODS } from './prime-methods';
+import { PRIMALITY_METHOD } from './primality';
 
 export const FACTORS_AREA: Area = {
   lineMethods: [],
-  textMethods: [GCF_LCM_METHOD, ...PRIME_METHODS, ...DIVISIBILITY_METHODS, ...NUMBER_LIST_METHODS],
+  textMethods: [
+    GCF_LCM_METHOD,
+    ...FACTORIZATION_METHODS,
+    PRIMALITY_METHOD,
+    MULTIPLES_METHOD,
+    ...DIVISIBILITY_METHODS,
+    ...NUMBER_LIST_METHODS,
+  ],
   generators: {
     'factors-and-primes'(random, { language }) {
       const number = random.pickInteger(2, 5) * random.pickItem([3, 5, 7]);

@@ -4,6 +4,7 @@ import { FACTOR_TEXT } from '../../locales/factors/factors';
 import { COMMON_NUMBER_NAMES } from '../../locales/factors/words';
 import { createEquation, createRational } from '../../math/builders';
 import { getGcd, getLcm } from '../../math/rational';
+import { addResultStep } from '../arithmetic/steps';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -117,10 +118,7 @@ function addPrimeSteps(
     parameters: { product },
   });
   if (chosenPrimes.length < 2) return;
-  const line = createRational(result);
-  derivation.addStep({
-    line,
-    changedNodes: [line],
+  addResultStep(derivation, createRational(result), {
     text: COMMON_FACTOR_TEXT.multiplyPrimes,
     parameters: { result },
   });

@@ -1,34 +1,21 @@
-import Fraction from 'fraction.js';
 import { CALCULATION_TEXT } from '../../locales/formulas/calculation';
 import type { RuleText } from '../../locales/rule-text';
-import { createDecimal, createProduct } from '../../math/builders';
-import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
-import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
-import { MathError } from '../../math/math-error';
-import { isZero } from '../../math/rational';
-import { getChildren, getTerms, isNumber, mapChildren, replaceNodes } from '../../math/tree';
-import { evaluateNumeric } from '../../verifier/evaluate';
+import { getChildren, isNumber, mapChildren, replaceNodes } from '../../math/tree';
 import type { Derivation, StepContent } from '../core/derivation';
-import type { MethodResult } from '../core/method';
-import { roundExpression } from '../core/round-line';
-import {
-  createPowerOfTen,
-  createReadableNumber,
-  getLeadingExponent,
-  getPowerOfTen,
-  roundToSignificantDigits,
-} from '../core/scientific';
-import { stackLines } from '../core/stack-lines';
-import { formatQuantity, formatQuantityTex, type Quantity } from '../units/quantity';
+import { createReadableNumber } from '../core/scientific';
+import { formatQuantity } from '../units/quantity';
 import type { Unit } from '../units/unit';
-
-export const ROUNDED_DIGIT_COUNT = 4;
-const MAX_EXACT_DIGIT_COUNT = 6;
-/** Fewer digits than a double holds, so that cos 60° is exactly 0.5. */
-const RELIABLE_DIGIT_COUNT = 12;
-const RELATIVE_TOLERANCE = 1e-9;
+import {
+  computeValue,
+  createIntermediate,
+  createMeasurement,
+  formatMeasurementTex,
+  formatSymbolTex,
+  isShort,
+  type Measurement,
+} from './measurement';
 
 const OPERATION_TEXT: Partial<Record<Expression['kind'], RuleText>> = {
   power: CALCULATION_TEXT.computePower,
@@ -36,78 +23,6 @@ const OPERATION_TEXT: Partial<Record<Expression['kind'], RuleText>> = {
   quotient: CALCULATION_TEXT.divide,
   sum: CALCULATION_TEXT.combineTerms,
 };
-
-/** A named result. `value` is unrounded, and `node` is the number on the board. */
-export interface Measurement extends Quantity {
-  /** A variable name with an optional subscript: "v₀", "R_x". */
-  symbol: string;
-  isRounded: boolean;
-}
-
-export function isClose(first: number, second: number, tolerance = RELATIVE_TOLERANCE): boolean {
-  return Math.abs(first - second) <= tolerance * Math.max(Math.abs(first), Math.abs(second));
-}
-
-/** Parses a decimal with an optional exponent: "6.626e-34". */
-export function parseDecimal(text: string): Fraction {
-  const [coefficient = '0', exponent = '0'] = text.split('e');
-  return new Fraction(coefficient).mul(getPowerOfTen(Number(exponent)));
-}
-
-/** Throws an `unsupported` MathError when `expression` has no real value. */
-export function computeValue(expression: Expression): Fraction {
-  const exactValue = getExactValue(expression);
-  if (exactValue) return exactValue;
-  const value = evaluateNumeric(expression, {});
-  if (!Number.isFinite(value))
-    throw new MathError('unsupported', 'The result is not a real number');
-  // Terms that cancel, as in cos 60° + cos 120°, leave only a rounding error.
-  const scale = Math.max(
-    ...getTerms(expression).map((term) => Math.abs(evaluateNumeric(term, {}))),
-  );
-  if (Math.abs(value) < RELATIVE_TOLERANCE * scale) return new Fraction(0);
-  return parseDecimal(value.toExponential(RELIABLE_DIGIT_COUNT - 1));
-}
-
-function isShort(value: Fraction, digitCount = MAX_EXACT_DIGIT_COUNT): boolean {
-  return roundToSignificantDigits(value, digitCount).equals(value);
-}
-
-/** Writes `value` with `ROUNDED_DIGIT_COUNT` significant digits, trailing zeros included. */
-function createRoundedNumber(value: Fraction): Expression {
-  const rounded = roundToSignificantDigits(value, ROUNDED_DIGIT_COUNT);
-  const exponent = getLeadingExponent(rounded);
-  if (createReadableNumber(rounded).kind !== 'product') {
-    return createDecimal(rounded, Math.max(0, ROUNDED_DIGIT_COUNT - 1 - exponent));
-  }
-  const coefficient = createDecimal(rounded.div(getPowerOfTen(exponent)), ROUNDED_DIGIT_COUNT - 1);
-  return createProduct([coefficient, createPowerOfTen(exponent)], 'cross');
-}
-
-/** Keeps a short value exact. Rounds any other to `decimalPlaces`, or to significant digits. */
-export function createMeasurement(
-  symbol: string,
-  value: Fraction,
-  unit: Unit,
-  decimalPlaces: number | null = null,
-  exactDigitCount = MAX_EXACT_DIGIT_COUNT,
-): Measurement {
-  const defaultNode = isShort(value, exactDigitCount)
-    ? createReadableNumber(value)
-    : createRoundedNumber(value);
-  const node =
-    decimalPlaces === null ? defaultNode : roundExpression(createDecimal(value), decimalPlaces);
-  const shownValue = computeValue(node);
-  if (isZero(shownValue) && !isZero(value)) {
-    throw new MathError('unsupported', `The result rounds to 0 at ${decimalPlaces} decimal places`);
-  }
-  return { symbol, value, node, unit, isRounded: !shownValue.equals(value) };
-}
-
-function createIntermediate(symbol: string, value: Fraction, unit: Unit): Measurement {
-  const node = createReadableNumber(roundToSignificantDigits(value, MAX_EXACT_DIGIT_COUNT));
-  return { symbol, value, node, unit, isRounded: !isShort(value) };
-}
 
 function isWrittenNumber(node: Expression): boolean {
   if (node.kind === 'negation') return isWrittenNumber(node.operand);
@@ -139,31 +54,6 @@ export function substituteNumbers(
   if (expression.kind === 'variable') return numbers.get(expression.name) ?? expression;
   const node = mapChildren(expression, (child) => substituteNumbers(child, numbers));
   return node.kind === 'product' ? { ...node, notation: 'cross' } : node;
-}
-
-/** Converts the Unicode scripts of symbols in `tex`, and sets pH and [H⁺] upright. */
-export function convertSymbolsToTex(tex: string): string {
-  return tex
-    .replace(/[₀-₉ᵢₙₒᵤₜ]+/g, (subscript) => `_{${subscript.normalize('NFKC')}}`)
-    .replace(/pO?H|O?H(?=[⁺⁻])/g, '\\text{$&}')
-    .replaceAll('⁺', '^+')
-    .replaceAll('⁻', '^-');
-}
-
-export function formatSymbolTex(symbol: string): string {
-  return convertSymbolsToTex(symbol.replace(/_(.+)/, '_{$1}'));
-}
-
-export function formatSymbol(symbol: string): string {
-  return symbol.replace('_', '');
-}
-
-export function formatMeasurement(measurement: Measurement): string {
-  return `${formatSymbol(measurement.symbol)} ${measurement.isRounded ? '≈' : '='} ${formatQuantity(measurement)}`;
-}
-
-export function formatMeasurementTex(measurement: Measurement): string {
-  return `${formatSymbolTex(measurement.symbol)} ${measurement.isRounded ? '\\approx' : '='} ${formatQuantityTex(measurement)}`;
 }
 
 /** Works out inner operations one at a time, as long as their results are exact and short. */
@@ -243,15 +133,4 @@ export function addCalculation(derivation: Derivation, calculation: Calculation)
     parameters: { result: formatQuantity(result) },
   });
   return result;
-}
-
-export function createMeasurementAnswer(
-  measurements: Measurement[],
-): NonNullable<MethodResult['answer']> {
-  return {
-    values: measurements.map(({ node }) => formatAscii(node)),
-    text: measurements.map(formatMeasurement).join(', '),
-    markup: stackLines(measurements.map(formatMeasurementTex)),
-    isRounded: true,
-  };
 }

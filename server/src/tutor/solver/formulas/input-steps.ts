@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 import type { Localized } from '../../learner';
-import { FORMULA_STEP_TEXT } from '../../locales/formulas/steps';
 import { CONCEPT_NAMES } from '../../locales/formulas/names';
+import { FORMULA_STEP_TEXT } from '../../locales/formulas/steps';
 import { MathError } from '../../math/math-error';
 import { isNegative, isZero } from '../../math/rational';
 import { addMolarMassSteps } from '../chemistry/molar-mass';
@@ -16,6 +16,8 @@ import { addConversionSteps } from '../units/conversion-steps';
 import { createQuantity, type Quantity } from '../units/quantity';
 import { convertValue, isTemperatureScale } from '../units/temperature';
 import { isSameUnit, type Unit } from '../units/unit';
+import { hasSameScale } from './choose-units';
+import type { FormulaMatch, Input, Slot } from './match-formula';
 import {
   formatMeasurement,
   formatMeasurementTex,
@@ -24,9 +26,7 @@ import {
   parseDecimal,
   ROUNDED_DIGIT_COUNT,
   type Measurement,
-} from './calculation';
-import { hasSameScale } from './choose-units';
-import type { FormulaMatch, Input, Slot } from './match-formula';
+} from './measurement';
 import type { Situation } from './reader/read-situation';
 
 const MIN_SCIENTIFIC_CONSTANT = 1e6;

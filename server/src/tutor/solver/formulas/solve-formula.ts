@@ -18,20 +18,7 @@ import { solveForVariable } from '../equations/solve-for-variable';
 import { formatQuantity, type Quantity } from '../units/quantity';
 import { convertValue } from '../units/temperature';
 import type { Unit } from '../units/unit';
-import {
-  addCalculation,
-  computeValue,
-  createMeasurement,
-  createMeasurementAnswer,
-  formatMeasurement,
-  formatMeasurementTex,
-  formatSymbol,
-  convertSymbolsToTex,
-  isClose,
-  ROUNDED_DIGIT_COUNT,
-  substituteNumbers,
-  type Measurement,
-} from './calculation';
+import { addCalculation, substituteNumbers } from './calculation';
 import { chooseUnits } from './choose-units';
 import {
   addGivensStep,
@@ -42,6 +29,18 @@ import {
   isSlowing,
 } from './input-steps';
 import { matchFormula, type FormulaMatch, type Slot } from './match-formula';
+import {
+  computeValue,
+  convertSymbolsToTex,
+  createMeasurement,
+  createMeasurementAnswer,
+  formatMeasurement,
+  formatMeasurementTex,
+  formatSymbol,
+  isClose,
+  ROUNDED_DIGIT_COUNT,
+  type Measurement,
+} from './measurement';
 import { readSituation, type Situation } from './reader/read-situation';
 import type { FormulaValues } from './table/formula';
 

@@ -27,19 +27,19 @@ export function formatLegend(shape: Shape, formula: Relation, language: Language
 
 export function createShapeDiagram(
   shape: Shape,
-  get: GetSegment,
+  getSegment: GetSegment,
   unknownSymbol: string,
 ): Diagram | undefined {
   const sides = { a: 'height', b: 'base', c: 'hypotenuse' } as Record<string, string | undefined>;
   if (!shape.createFigures && shape !== SHAPES.rightTriangle) return undefined;
   const candidates = shape.createFigures
-    ? shape.createFigures(get).map((figure) => ({ type: 'shape', figure }))
+    ? shape.createFigures(getSegment).map((figure) => ({ type: 'shape', figure }))
     : [
         {
           type: 'rightTriangle',
-          base: get('b'),
-          height: get('a'),
-          hypotenuseLabel: get('c').label,
+          base: getSegment('b'),
+          height: getSegment('a'),
+          hypotenuseLabel: getSegment('c').label,
           angleLabel: '',
           highlightedSide: sides[unknownSymbol] ?? null,
         },

@@ -1,15 +1,10 @@
-import Fraction from 'fraction.js';
-import { createConstant, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
-import { evaluateNumeric } from '../../verifier/evaluate';
-import { assertSupported } from '../core/assert-supported';
 import { foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
-import { parseCapture } from '../core/template';
-import { findQuantities, type Quantity, type QuantityMatch } from '../units/quantity';
-import { readUnitAt } from '../units/read-unit';
+import type { Quantity } from '../units/quantity';
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
+import { extractAngle, findLengths } from './read-quantities';
 import { nameLetteredSides, putNamesFirst } from './reword-measures';
 import type { Measure, ShapeName } from './shapes';
 import { createStoryWordTest } from './story-words';
@@ -56,35 +51,6 @@ const FORMULA_HINT = /\([AVPC] ?= ?(?:\(\d\/\d\)|\d)?(?:[bhlwrsdπ+ ]|\^\d|2)+\)
 const EQUAL_LEGS =
   /(?:2 )?(?:legs of a right triangle both|equal legs of an isosceles right triangle) measure (\S+ [a-z]+)/i;
 const HYPHENATED_DIMENSIONS = /([\d.]+)-by-([\d.]+)-([a-z]+)/;
-const RADICAL = /(?<![\w./^)])\d*(?:sqrt\(\d+\)|√\d+)(?![\d./^(])/g;
-const RADIANS = String.raw`\(?\d*\.?\d* ?π(?:/\d+)?\)?(?:/\d+)?\.?(?: rad(?:ians?|ianes)?\b)?|[\d./]+ rad(?:ians?|ianes)?\b`;
-const CENTRAL_ANGLE = new RegExp(
-  String.raw`(?:(?:central )?angle|angulo(?: central)?|圆心角|(?:केंद्रीय )?कोण|θ)(?: θ)? ?(?:of|is|measures|measuring|de|=|[为是])? ?(?:(?<degrees>[\d.]+) ?(?:°|degrees|grados|度)|(?<radians>${RADIANS}))`,
-  'i',
-);
-
-/** Takes the central angle of a sector out of `text`. It has no unit of length. */
-function extractAngle(text: string): {
-  text: string;
-  givens: MeasureRequest['givens'];
-  isInDegrees: boolean;
-} {
-  const { degrees, radians } = CENTRAL_ANGLE.exec(text)?.groups ?? {};
-  const node = tryParseExpression(degrees ?? radians?.replace(/\.?(?: rad.*)?$/i, '') ?? '');
-  if (!node)
-    return {
-      text: text.replace(/in (?:degrees|radians)/i, ''),
-      givens: [],
-      isInDegrees: /degrees/i.test(text),
-    };
-  const value = new Fraction(evaluateNumeric(node));
-  assertSupported(value.lte(degrees ? 360 : 2 * Math.PI + 1e-9), 'at most one full turn');
-  return {
-    text: text.replace(CENTRAL_ANGLE, ''),
-    givens: [{ measure: 'angle', quantity: { value, node, unit: [] } }],
-    isInDegrees: degrees !== undefined,
-  };
-}
 
 /** Gives each quantity the name before it, or, in Hindi word order, the name after it. Other names are asked for. */
 function bindQuantities(
@@ -116,33 +82,6 @@ function bindQuantities(
     (tag, index): tag is Measure => tag !== 'quantity' && !usedIndexes.has(index),
   );
   return { givens, targets: [...new Set(targets)] };
-}
-
-/** Extends a number that is followed by π, as in "25π cm²". `value` stays that of the number. */
-function includePi(quantity: QuantityMatch, text: string): QuantityMatch {
-  const piText =
-    quantity.unit.length === 0 ? /^ ?(?:π|pi\b) ?/.exec(text.slice(quantity.end))?.[0] : undefined;
-  if (!piText) return quantity;
-  const piEnd = quantity.end + piText.length;
-  const { unit, end } = readUnitAt(text, piEnd) ?? { unit: [], end: piEnd };
-  return { ...quantity, node: createProduct([quantity.node, createConstant('pi')]), unit, end };
-}
-
-/** Finds the quantities of `text`, with π or a square root included. */
-function findLengths(text: string): QuantityMatch[] {
-  const radicals = [...text.matchAll(RADICAL)].map(({ 0: radical, index: start }) => {
-    const node = parseCapture(radical);
-    const radicalEnd = start + radical.length;
-    const { unit, end } = readUnitAt(text, radicalEnd + 1) ?? { unit: [], end: radicalEnd };
-    return { value: new Fraction(evaluateNumeric(node)), node, unit, start, end };
-  });
-  return findQuantities(text)
-    .filter(
-      ({ start }) => !radicals.some((radical) => radical.start <= start && start < radical.end),
-    )
-    .map((quantity) => includePi(quantity, text))
-    .concat(radicals)
-    .sort((first, second) => first.start - second.start);
 }
 
 function getShapeNames(tags: Tag[], text: string, isInDegrees: boolean): ShapeName[] {

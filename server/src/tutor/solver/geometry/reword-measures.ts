@@ -26,64 +26,72 @@ export function nameLetteredSides(text: string): string {
     );
 }
 
+type Rewording = [pattern: RegExp, replacement: string];
+
+/** Remove or shorten words that stand between a name and its number. */
+const DESCRIPTIONS: Rewording[] = [
+  [
+    /(?:with|having) the (?:given|following) (?:length and width|base and height|length, width,? and height)(?= ?[.:])/,
+    '',
+  ],
+  [/(?<=lengths? of )(?:one|1|each) of (?:its|the) (side|edge)s/, '$1'],
+  [/(?:with (?:an? |the following )?)(?:radius|radii)(?: of)? ?: (?:r ?= ?)?(?=#)/, 'radius '],
+  [
+    /(legs|sides?|edges?) of (an? (?:right |equilateral )?(?:triangle|square|cube)) (?:measures?|is|are) (?=#)/,
+    '$2 with $1 ',
+  ],
+  [/(?<=dimensions )(?:of )?(#\.?) by (?=#)/, '$1 '],
+  [/^given the (?:base and height|length and width|radius|radius and height) of /, ''],
+  [/(?<=(?:radius|diameter) )of the base (?=of)/, ''],
+  [/pyramid (?:with|has) a square base (?:of |with )?/, 'square pyramid with '],
+  [/(?:triangular|hexagonal|pentagonal) (?=prism|pyramid)/, ''],
+  [/(?<=prism.*base area.*)length(?= (?:of |is )?#)/, 'height'],
+  [/with the (?:given|following) (radius|diameter|side|edge)(?: lengths?)? ?[.:][ .]*(?=#)/, '$1 '],
+  [/with (?:the )?given (?:radius and height|dimensions|radius|circumference)(?= ?[.:])/, ''],
+];
+
+/** In "side length" and "the length of the leg", the length is not a measure of its own. */
+const LENGTH_WORDS: Rewording[] = [
+  [
+    new RegExp(
+      `lengths? of (?=(?:(?:the|each|its|an?|one|1|of|other|third|missing) )*(?:${LINEAR_MEASURE}))`,
+      'g',
+    ),
+    '',
+  ],
+  [new RegExp(`(${LINEAR_MEASURE})(s?) (?:(?:of|with|has|have) )?lengths?`, 'g'), '$1$2'],
+  [new RegExp(`how long (?=(?:is|are) .*(?:${LINEAR_MEASURE}))`), ''],
+  [/\b(?:(leg) [ab]|(hypotenuse) c)(?= (?:is|measures) #)/g, '$1$2'],
+  [/(直角边|斜边|对角线|底边|母线)的?长度?/g, '$1'],
+  [new RegExp(`((?:${LINEAR_MEASURE})s? (?:is |are |of )?#) long`, 'g'), '$1'],
+];
+
+/** Move a name that follows its number, or add the name that "by" implies. */
+const NAMES_AFTER_NUMBERS: Rewording[] = [
+  [
+    new RegExp(
+      `(?<=\\ban? )#\\.? (${LINEAR_MEASURE})|#\\.? (${LINEAR_MEASURE})(?= (?:circle|sphere|square|cube))`,
+      'g',
+    ),
+    '$1$2 #',
+  ],
+  [/#\.? (?:on|per) (?:each |a |all )?(side|edge)s?/g, '$1 #'],
+  ...Object.entries(ADJECTIVE_MEASURES).map(([adjective, measure]): Rewording => [
+    new RegExp(String.raw`#\.? ${adjective}`, 'g'),
+    `${measure} #`,
+  ]),
+  [
+    /# (?:de|in) (largo|ancho|alto|altura|radio|diametro|lado|base|arista|length|width|height|diameter)/g,
+    '$1 #',
+  ],
+  [/#\.?(?: ?(?:by|x|×|por) ?#\.?)+/g, 'dimensions $&'],
+  [/(?<=#\.?) ?(?:x|×) ?(?=#)/g, ' '],
+];
+
 /** Rewrites the other ways to attach a name to a number, marked "#", into "name #". */
 export function putNamesFirst(text: string): string {
-  return text
-    .replace(
-      /(?:with|having) the (?:given|following) (?:length and width|base and height|length, width,? and height)(?= ?[.:])/,
-      '',
-    )
-    .replace(/(?<=lengths? of )(?:one|1|each) of (?:its|the) (side|edge)s/, '$1')
-    .replace(
-      /(?:with (?:an? |the following )?)(?:radius|radii)(?: of)? ?: (?:r ?= ?)?(?=#)/,
-      'radius ',
-    )
-    .replace(
-      /(legs|sides?|edges?) of (an? (?:right |equilateral )?(?:triangle|square|cube)) (?:measures?|is|are) (?=#)/,
-      '$2 with $1 ',
-    )
-    .replace(/(?<=dimensions )(?:of )?(#\.?) by (?=#)/, '$1 ')
-    .replace(/^given the (?:base and height|length and width|radius|radius and height) of /, '')
-    .replace(/(?<=(?:radius|diameter) )of the base (?=of)/, '')
-    .replace(/pyramid (?:with|has) a square base (?:of |with )?/, 'square pyramid with ')
-    .replace(/(?:triangular|hexagonal|pentagonal) (?=prism|pyramid)/, '')
-    .replace(/(?<=prism.*base area.*)length(?= (?:of |is )?#)/, 'height')
-    .replace(
-      /with the (?:given|following) (radius|diameter|side|edge)(?: lengths?)? ?[.:][ .]*(?=#)/,
-      '$1 ',
-    )
-    .replace(
-      /with (?:the )?given (?:radius and height|dimensions|radius|circumference)(?= ?[.:])/,
-      '',
-    )
-    .replace(
-      new RegExp(
-        `lengths? of (?=(?:(?:the|each|its|an?|one|1|of|other|third|missing) )*(?:${LINEAR_MEASURE}))`,
-        'g',
-      ),
-      '',
-    )
-    .replace(new RegExp(`(${LINEAR_MEASURE})(s?) (?:(?:of|with|has|have) )?lengths?`, 'g'), '$1$2')
-    .replace(new RegExp(`how long (?=(?:is|are) .*(?:${LINEAR_MEASURE}))`), '')
-    .replace(/\b(?:(leg) [ab]|(hypotenuse) c)(?= (?:is|measures) #)/g, '$1$2')
-    .replace(/(直角边|斜边|对角线|底边|母线)的?长度?/g, '$1')
-    .replace(new RegExp(`((?:${LINEAR_MEASURE})s? (?:is |are |of )?#) long`, 'g'), '$1')
-    .replace(
-      new RegExp(
-        `(?<=\\ban? )#\\.? (${LINEAR_MEASURE})|#\\.? (${LINEAR_MEASURE})(?= (?:circle|sphere|square|cube))`,
-        'g',
-      ),
-      '$1$2 #',
-    )
-    .replace(/#\.? (?:on|per) (?:each |a |all )?(side|edge)s?/g, '$1 #')
-    .replace(
-      /#\.? (long|wide|high|tall|deep|across)/g,
-      (_match, word: string) => `${ADJECTIVE_MEASURES[word] ?? word} #`,
-    )
-    .replace(
-      /# (?:de|in) (largo|ancho|alto|altura|radio|diametro|lado|base|arista|length|width|height|diameter)/g,
-      '$1 #',
-    )
-    .replace(/#\.?(?: ?(?:by|x|×|por) ?#\.?)+/g, 'dimensions $&')
-    .replace(/(?<=#\.?) ?(?:x|×) ?(?=#)/g, ' ');
+  return [...DESCRIPTIONS, ...LENGTH_WORDS, ...NAMES_AFTER_NUMBERS].reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
 }

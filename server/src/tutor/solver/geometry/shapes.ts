@@ -22,7 +22,7 @@ export interface Shape {
   symbols: Partial<Record<Measure, string[]>>;
   formulas: [FormulaKind, string][];
   /** A figure with an unknown size fails the diagram schema, so the first complete one is drawn. */
-  createFigures?(get: GetSegment): DiagramOfType<'shape'>['figure'][];
+  createFigures?(getSegment: GetSegment): DiagramOfType<'shape'>['figure'][];
 }
 
 const RADIUS: [FormulaKind, string] = ['diameter', 'r = d/2'];
@@ -31,10 +31,10 @@ const SOLID_SYMBOLS = { volume: ['V'], surfaceArea: ['S'] };
 const PLANE_SYMBOLS = { area: ['A'], perimeter: ['P'] };
 
 function createRoundFigures(kind: 'circle' | 'sphere'): Shape['createFigures'] {
-  return (get) => [
-    get('d').label
-      ? { kind, segment: 'diameter', label: get('d').label }
-      : { kind, segment: 'radius', label: get('r').label },
+  return (getSegment) => [
+    getSegment('d').label
+      ? { kind, segment: 'diameter', label: getSegment('d').label }
+      : { kind, segment: 'radius', label: getSegment('r').label },
   ];
 }
 
@@ -42,7 +42,9 @@ function createRegularPolygon(sideCount: number, ...formulas: Shape['formulas'])
   return {
     symbols: { ...PLANE_SYMBOLS, side: ['s'], length: ['s'] },
     formulas: [['perimeter', `P = ${sideCount}*s`], ...formulas],
-    createFigures: (get) => [{ kind: 'regularPolygon', sideCount, sideLabel: get('s').label }],
+    createFigures: (getSegment) => [
+      { kind: 'regularPolygon', sideCount, sideLabel: getSegment('s').label },
+    ],
   };
 }
 
@@ -70,7 +72,9 @@ export const SHAPES = {
       ['perimeter', 'P = 2*l + 2*w'],
       ['pythagoras', 'd^2 = l^2 + w^2'],
     ],
-    createFigures: (get) => [{ kind: 'rectangle', width: get('l'), height: get('w') }],
+    createFigures: (getSegment) => [
+      { kind: 'rectangle', width: getSegment('l'), height: getSegment('w') },
+    ],
   },
   square: {
     symbols: { ...PLANE_SYMBOLS, side: ['s'], length: ['s'], diagonal: ['d'] },
@@ -79,7 +83,9 @@ export const SHAPES = {
       ['perimeter', 'P = 4*s'],
       ['pythagoras', 'd^2 = 2*s^2'],
     ],
-    createFigures: (get) => [{ kind: 'rectangle', width: get('s'), height: get('s') }],
+    createFigures: (getSegment) => [
+      { kind: 'rectangle', width: getSegment('s'), height: getSegment('s') },
+    ],
   },
   triangle: {
     symbols: { ...PLANE_SYMBOLS, base: ['b'], side: ['a', 'b', 'c'], height: ['h'] },
@@ -89,9 +95,14 @@ export const SHAPES = {
       ['semiperimeter', 's = (a + b + c)/2'],
       ['area', 'A = sqrt(s(s - a)(s - b)(s - c))'],
     ],
-    createFigures: (get) => [
-      { kind: 'triangle', base: get('b'), height: get('h') },
-      { kind: 'triangleBySides', base: get('c'), leftSide: get('a'), rightSide: get('b') },
+    createFigures: (getSegment) => [
+      { kind: 'triangle', base: getSegment('b'), height: getSegment('h') },
+      {
+        kind: 'triangleBySides',
+        base: getSegment('c'),
+        leftSide: getSegment('a'),
+        rightSide: getSegment('b'),
+      },
     ],
   },
   rightTriangle: {
@@ -116,9 +127,14 @@ export const SHAPES = {
       ['perimeter', 'P = 2*s + b'],
       ['area', 'A = (b*h)/2'],
     ],
-    createFigures: (get) => [
-      { kind: 'triangle', base: get('b'), height: get('h') },
-      { kind: 'triangleBySides', base: get('b'), leftSide: get('s'), rightSide: get('s') },
+    createFigures: (getSegment) => [
+      { kind: 'triangle', base: getSegment('b'), height: getSegment('h') },
+      {
+        kind: 'triangleBySides',
+        base: getSegment('b'),
+        leftSide: getSegment('s'),
+        rightSide: getSegment('s'),
+      },
     ],
   },
   parallelogram: {
@@ -127,13 +143,20 @@ export const SHAPES = {
       ['area', 'A = b*h'],
       ['perimeter', 'P = 2*b + 2*s'],
     ],
-    createFigures: (get) => [{ kind: 'parallelogram', base: get('b'), height: get('h') }],
+    createFigures: (getSegment) => [
+      { kind: 'parallelogram', base: getSegment('b'), height: getSegment('h') },
+    ],
   },
   trapezoid: {
     symbols: { area: ['A'], base: ['a', 'b'], height: ['h'] },
     formulas: [['area', 'A = ((a + b)*h)/2']],
-    createFigures: (get) => [
-      { kind: 'trapezoid', topBase: get('a'), bottomBase: get('b'), height: get('h') },
+    createFigures: (getSegment) => [
+      {
+        kind: 'trapezoid',
+        topBase: getSegment('a'),
+        bottomBase: getSegment('b'),
+        height: getSegment('h'),
+      },
     ],
   },
   rhombus: {
@@ -183,8 +206,8 @@ export const SHAPES = {
       ['volume', 'V = l*w*h'],
       ['surfaceArea', 'S = 2(l*w + l*h + w*h)'],
     ],
-    createFigures: (get) => [
-      { kind: 'cuboid', length: get('l'), width: get('w'), height: get('h') },
+    createFigures: (getSegment) => [
+      { kind: 'cuboid', length: getSegment('l'), width: getSegment('w'), height: getSegment('h') },
     ],
   },
   cube: {
@@ -194,8 +217,8 @@ export const SHAPES = {
       ['volume', 'V = s^3'],
       ['surfaceArea', 'A = 6*s^2'],
     ],
-    createFigures: (get) => [
-      { kind: 'cuboid', length: get('s'), width: get('s'), height: get('s') },
+    createFigures: (getSegment) => [
+      { kind: 'cuboid', length: getSegment('s'), width: getSegment('s'), height: getSegment('s') },
     ],
   },
   sphere: {
@@ -215,7 +238,9 @@ export const SHAPES = {
       ['surfaceArea', 'L = 2*π*r*h'],
       RADIUS,
     ],
-    createFigures: (get) => [{ kind: 'cylinder', radius: get('r'), height: get('h') }],
+    createFigures: (getSegment) => [
+      { kind: 'cylinder', radius: getSegment('r'), height: getSegment('h') },
+    ],
   },
   cone: {
     symbols: {
@@ -232,20 +257,22 @@ export const SHAPES = {
       ['pythagoras', 'l^2 = r^2 + h^2'],
       RADIUS,
     ],
-    createFigures: (get) => [{ kind: 'cone', radius: get('r'), height: get('h') }],
+    createFigures: (getSegment) => [
+      { kind: 'cone', radius: getSegment('r'), height: getSegment('h') },
+    ],
   },
   squarePyramid: {
     symbols: { volume: ['V'], side: ['s'], height: ['h'] },
     formulas: [['volume', 'V = (s^2*h)/3']],
-    createFigures: (get) => [
-      { kind: 'pyramid', length: get('s'), width: get('s'), height: get('h') },
+    createFigures: (getSegment) => [
+      { kind: 'pyramid', length: getSegment('s'), width: getSegment('s'), height: getSegment('h') },
     ],
   },
   rectangularPyramid: {
     symbols: { volume: ['V'], length: ['l'], width: ['w'], height: ['h'] },
     formulas: [['volume', 'V = (l*w*h)/3']],
-    createFigures: (get) => [
-      { kind: 'pyramid', length: get('l'), width: get('w'), height: get('h') },
+    createFigures: (getSegment) => [
+      { kind: 'pyramid', length: getSegment('l'), width: getSegment('w'), height: getSegment('h') },
     ],
   },
 } satisfies Record<string, Shape>;

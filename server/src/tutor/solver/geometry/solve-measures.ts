@@ -81,7 +81,9 @@ function findFreeSymbol(shape: Shape, measure: Measure, values: Map<string, Expr
   );
 }
 
-const isPi = (node: Expression): boolean => node.kind === 'constant' && node.name === 'pi';
+function isPi(node: Expression): boolean {
+  return node.kind === 'constant' && node.name === 'pi';
+}
 
 /** Adds the steps that find `symbol` from `formula`, after the formula itself has been written. */
 function applyFormula(

@@ -7,6 +7,7 @@ import {
   createSum,
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
+import { addFactStep } from '../arithmetic/steps';
 import { createYesNoAnswer } from '../core/answers';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
@@ -53,12 +54,7 @@ export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
       [createEquation(long.square, createDecimal(long.value)), MEASURE_TEXT.squareLongestSide],
     ] as const;
     for (const [fact, ruleText] of facts) {
-      derivation.addStep({
-        claim: fact,
-        changedNodes: [fact.right],
-        text: ruleText,
-        parameters: { fact },
-      });
+      addFactStep(derivation, fact, { text: ruleText });
     }
     return {
       derivation,

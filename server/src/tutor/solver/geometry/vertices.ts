@@ -18,6 +18,7 @@ import { formatText } from '../../math/format-text';
 import { isZero } from '../../math/rational';
 import type { Point } from '../analytic-geometry/points';
 import { addDistanceSteps } from '../analytic-geometry/segments';
+import { getExtremes } from '../arithmetic/values';
 import { formatListTex, type Answer } from '../core/answers';
 import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
@@ -67,9 +68,8 @@ function addSideSteps(derivation: Derivation, start: Vertex, end: Vertex): Expre
 }
 
 function getSpread(values: Fraction[]): Fraction {
-  return values
-    .reduce((max, value) => (value.gt(max) ? value : max))
-    .sub(values.reduce((min, value) => (value.lt(min) ? value : min)));
+  const [min, max] = getExtremes(values);
+  return max.sub(min);
 }
 
 /** Returns the bases and the height of a shape whose vertices lie on two parallel grid lines. */

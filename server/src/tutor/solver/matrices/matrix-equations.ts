@@ -10,13 +10,13 @@ import {
 import type { Expression, Relation, VariableNode } from '../../math/expression';
 import { isZero } from '../../math/rational';
 import { containsVariable, getFactors, getTerms, getVariables } from '../../math/tree';
+import { sumValues } from '../arithmetic/values';
 import type { Answer } from '../core/answers';
 import { assertSupported, requireValue } from '../core/assert-supported';
-import { Derivation } from '../core/derivation';
+import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { createJunction } from '../core/statements';
 import { createTerm, scaleTerm, splitTerm, type Term } from '../core/term';
-import { sumValues } from '../statistics/data-set';
 import { createArrayAnswer, createTextAnswer } from './answers';
 import { evaluateArrays, type EvaluationContext } from './evaluate-arrays';
 import {

@@ -8,6 +8,7 @@ import { containsNode, getNodes, isStatement } from '../../math/tree';
 import { BY_IMPROPER_FRACTIONS, writeAsMixedNumber } from '../arithmetic/evaluate-expression';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { copySign, removeSign } from '../arithmetic/signs';
+import { addResultStep } from '../arithmetic/steps';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
@@ -98,12 +99,9 @@ const SOURCE_NOUNS: [Instruction, (node: Expression) => boolean][] = [
 
 function writeDecimalFraction(derivation: Derivation, { value, denominator }: Numeral): undefined {
   const placeCount = String(denominator).length - 1;
-  const result = createDecimal(value, placeCount);
-  derivation.addStep({
-    line: result,
-    changedNodes: [result],
+  addResultStep(derivation, createDecimal(value, placeCount), {
     text: NUMBER_FORM_TEXT.readDecimalFraction,
-    parameters: { denominator, place: getPlaceName(-placeCount), result },
+    parameters: { denominator, place: getPlaceName(-placeCount) },
   });
 }
 

@@ -6,6 +6,7 @@ import { MathError } from '../../math/math-error';
 import { getLcm, isNegative } from '../../math/rational';
 import { createFractionBars } from '../arithmetic/diagrams';
 import { copySign } from '../arithmetic/signs';
+import { createCalculation } from '../arithmetic/steps';
 import { createListAnswer, createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
@@ -53,7 +54,7 @@ export function addScalingStep(
   { node, numerator, denominator }: Numeral,
   factor: bigint,
 ): Expression {
-  const scale = (part: bigint): Expression => createFact('×', [part, factor], 0).left;
+  const scale = (part: bigint): Expression => createCalculation('×', [part, factor]);
   const result = copySign(node, createFraction(numerator * factor, denominator * factor));
   derivation.addStep({
     line: result,

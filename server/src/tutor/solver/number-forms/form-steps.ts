@@ -13,8 +13,9 @@ import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { countDecimalPlaces, isNegative } from '../../math/rational';
 import { createDecimalToFractionSteps, createImproperFractionSteps } from '../arithmetic/fractions';
+import { addResultStep } from '../arithmetic/steps';
 import { getCurrentExpression, type Answer } from '../core/answers';
-import { Derivation } from '../core/derivation';
+import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { Problem } from '../core/method';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
@@ -69,12 +70,9 @@ export function addPercentSteps(derivation: Derivation, problem: Problem): Answe
   const points = value.mul(100);
   const terminates = countDecimalPlaces(value) !== null;
   if (terminates && (form === 'fraction' || form === 'mixed')) {
-    const result = createDecimal(value);
-    derivation.addStep({
-      line: result,
-      changedNodes: [result],
+    addResultStep(derivation, createDecimal(value), {
       text: NUMBER_FORM_TEXT.divideFraction,
-      parameters: { fraction: node, result },
+      parameters: { fraction: node },
     });
   }
   const percent = createPercent(points);

@@ -1,9 +1,9 @@
-import { FRACTION_TEXT } from '../../locales/arithmetic/fractions';
 import { getExactValue } from '../../math/exact-value';
 import { containsVariable, isStatement } from '../../math/tree';
-import { createDecimalToFractionSteps } from '../arithmetic/fractions';
+import { createDecimalToFractionSteps, describeMixedNumber } from '../arithmetic/fractions';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { copySign } from '../arithmetic/signs';
+import { addResultStep } from '../arithmetic/steps';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
@@ -51,12 +51,7 @@ export const UNREDUCED_FRACTION_METHOD: LineMethod = {
         numerator: remainder,
         denominator,
       });
-      derivation.addStep({
-        line: result,
-        changedNodes: [result],
-        text: FRACTION_TEXT.writeMixedNumber,
-        parameters: { numerator, denominator, whole, remainder, result },
-      });
+      addResultStep(derivation, result, describeMixedNumber(numerator, denominator));
     }
     return { derivation, topicIds: ['converting-numbers'] };
   },

@@ -1,5 +1,4 @@
 import Fraction from 'fraction.js';
-import { FRACTION_TEXT } from '../../locales/arithmetic/fractions';
 import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
 import {
   createEquation,
@@ -10,6 +9,8 @@ import {
 } from '../../math/builders';
 import { formatDecimal, isInteger } from '../../math/rational';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
+import { describeMixedNumber } from '../arithmetic/fractions';
+import { addFactStep, copySteps } from '../arithmetic/steps';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -119,18 +120,10 @@ export const REPEATING_DECIMAL_METHOD = createPhraseMethod(
     let value = createRational(fraction);
     if (hasInstruction(TO_MIXED_NUMBER) && fraction.gt(1) && !isInteger(fraction)) {
       value = createMixedNumber(fraction);
-      const { n: numerator, d: denominator } = fraction;
-      derivation.addStep({
-        claim: createEquation(createRational(fraction), value),
-        changedNodes: [value],
-        text: FRACTION_TEXT.writeMixedNumber,
-        parameters: {
-          numerator,
-          denominator,
-          whole: numerator / denominator,
-          remainder: numerator % denominator,
-          result: value,
-        },
+      const { text, parameters } = describeMixedNumber(fraction.n, fraction.d);
+      addFactStep(derivation, createEquation(createRational(fraction), value), {
+        text,
+        parameters: { ...parameters, result: value },
       });
     }
     return {
@@ -170,6 +163,6 @@ export function evaluateRepeatingOperands(problem: Problem): MethodResult | null
   const result = hasTarget
     ? NUMBER_FORM_METHOD.solveLine({ ...problem, ...reading, line, targetVariable: null })
     : evaluateExpression(line, problem);
-  result?.derivation.steps.forEach((step) => derivation.addStep(step));
+  if (result) copySteps(derivation, result.derivation);
   return result && { ...result, derivation };
 }

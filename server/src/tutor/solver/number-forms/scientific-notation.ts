@@ -6,6 +6,7 @@ import { formatTex } from '../../math/format-tex';
 import { countDecimalPlaces, isZero } from '../../math/rational';
 import { isStatement } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { addResultStep } from '../arithmetic/steps';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
@@ -42,12 +43,9 @@ const FILLER = createInstruction(
 );
 
 function addDecimalStep(derivation: Derivation, value: Fraction, { exponent }: Scientific): void {
-  const result = createDecimal(value);
-  derivation.addStep({
-    line: result,
-    changedNodes: [result],
+  addResultStep(derivation, createDecimal(value), {
     text: exponent < 0 ? SCIENTIFIC_TEXT.movePointLeft : SCIENTIFIC_TEXT.movePointRight,
-    parameters: { placeCount: Math.abs(exponent), result },
+    parameters: { placeCount: Math.abs(exponent) },
   });
 }
 
@@ -70,9 +68,7 @@ function addNormalizingSteps(
     });
   const exponentText =
     shift < 0 ? SCIENTIFIC_TEXT.writeNegativePower : SCIENTIFIC_TEXT.writePositivePower;
-  derivation.addStep({
-    line: result,
-    changedNodes: [result],
+  addResultStep(derivation, result, {
     text: current ? SCIENTIFIC_TEXT.adjustCoefficient : exponentText,
     parameters,
   });

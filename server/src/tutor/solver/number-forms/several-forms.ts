@@ -1,5 +1,6 @@
 import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
 import type { Expression } from '../../math/expression';
+import { copySteps } from '../arithmetic/steps';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { getAnswer, joinAnswers } from '../core/join-answers';
@@ -66,7 +67,7 @@ export function convertToSeveralForms(problem: Problem): MethodResult | null {
         text: NUMBER_FORM_TEXT.startConversion,
         parameters: { number: line },
       });
-      result.derivation.steps.forEach((step) => derivation.addStep(step));
+      copySteps(derivation, result.derivation);
       return getAnswer(result);
     }),
   );

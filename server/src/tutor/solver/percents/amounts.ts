@@ -5,7 +5,7 @@ import { formatTex } from '../../math/format-tex';
 import { countDecimalPlaces } from '../../math/rational';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { createDecimalAnswer, getCurrentExpression, type Answer } from '../core/answers';
-import { Derivation } from '../core/derivation';
+import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { Problem } from '../core/method';
 import { parseNumeral } from '../core/number-list';
@@ -33,8 +33,8 @@ export function createAmountAnswer(
   const answer = createDecimalAnswer(derivation, problem, unit);
   const value = readNumeral(getCurrentExpression(derivation))?.value;
   if (!sign || !value) return answer;
-  const hasDimes = countDecimalPlaces(value) === 1;
-  const { text } = hasDimes
+  const hasOneDecimalPlace = countDecimalPlaces(value) === 1;
+  const { text } = hasOneDecimalPlace
     ? createLineAnswer(createDecimal(value, 2), problem.learner.language, unit)
     : answer;
   return { ...answer, text: text.replace(/(?:^|≈ )−?/g, (prefix) => prefix + sign), markup: null };

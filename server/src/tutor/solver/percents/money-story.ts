@@ -72,21 +72,17 @@ export function readMoneyStory(
     parseNumeral(match.slice(1).find(Boolean)),
   );
   const duration = time && parseNumeral(time[1]?.replace(/^a$/i, '1'));
-  const numerals = [
-    ...amounts,
-    ...(rate ? [parseNumeral(rate[1])] : []),
-    ...(duration ? [duration] : []),
-  ];
-  if (numerals.some(({ value }) => value.lte(0))) return null;
+  const isInMonths = Boolean(time?.[2]);
+  const points = rate ? parseNumeral(rate[1]) : null;
+  if ([...amounts, points, duration].some((numeral) => numeral?.value.lte(0))) return null;
   return {
     outline,
     amounts,
-    rate: numerals[rate ? amounts.length : -1] ?? null,
-    years: duration
-      ? time[2]
+    rate: points,
+    years:
+      duration && isInMonths
         ? createQuotient(duration.node, createRational(12))
-        : duration.node
-      : null,
+        : (duration?.node ?? null),
   };
 }
 

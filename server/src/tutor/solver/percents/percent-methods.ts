@@ -2,9 +2,10 @@ import { PERCENT_TEXT } from '../../locales/percents/percents';
 import { CHANGE_WORDS } from '../../locales/percents/words';
 import { createCall } from '../../math/builders';
 import { isNegative, isZero } from '../../math/rational';
+import { createCalculation } from '../arithmetic/steps';
 import { inlineTrailingOperand } from '../arithmetic/trailing-operand';
 import { Derivation } from '../core/derivation';
-import { createFact, createOperation } from '../core/facts';
+import { createOperation } from '../core/facts';
 import type { TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { createTemplateMethod } from '../core/template';
@@ -169,7 +170,7 @@ const CHANGE_METHOD = createTemplateMethod(
     // A decrease is reported as a positive amount, and a change keeps its sign.
     const operands =
       direction === -1 ? [original.value, final.value] : [final.value, original.value];
-    const change = addEvaluationSteps(derivation, createFact('−', operands, 0).left, {
+    const change = addEvaluationSteps(derivation, createCalculation('−', operands), {
       text: PERCENT_TEXT.findChange,
       parameters: { original: original.node, final: final.node },
     });

@@ -1,13 +1,13 @@
 import type Fraction from 'fraction.js';
 import type { Diagram } from '../../diagrams/diagram-schema';
 import { PERCENT_TEXT } from '../../locales/percents/percents';
-import { createCall, createDecimal, createQuotient } from '../../math/builders';
+import { createCall, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { formatText } from '../../math/format-text';
-import { isZero, roundToPlaces } from '../../math/rational';
+import { isZero } from '../../math/rational';
+import { formatDiagramLabel } from '../arithmetic/diagrams';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { assertDefined } from '../core/assert-defined';
-import { Derivation, type StepContent } from '../core/derivation';
+import type { Derivation, StepContent } from '../core/derivation';
 import { createOperation } from '../core/facts';
 import type { MethodResult, Problem } from '../core/method';
 import type { Numeral } from '../core/numeral';
@@ -24,16 +24,13 @@ export function createPercentBar(
 ): Diagram | undefined {
   if (points.lte(0) || points.gt(MAX_BAR_PERCENT) || whole.lte(0) || whole.gt(1e12))
     return undefined;
-  const formatLabel = (value: Fraction): string => {
-    const rounded = roundToPlaces(value, 3);
-    return (rounded.equals(value) ? '' : '≈') + formatText(createDecimal(rounded));
-  };
+
   return {
     type: 'percentBar',
     percent: points.valueOf(),
-    percentLabel: unknown === 'percent' ? '?' : `${formatLabel(points)}%`,
-    partLabel: unknown === 'part' ? '?' : formatLabel(points.mul(whole).div(100)),
-    wholeLabel: unknown === 'whole' ? '?' : formatLabel(whole),
+    percentLabel: unknown === 'percent' ? '?' : `${formatDiagramLabel(points)}%`,
+    partLabel: unknown === 'part' ? '?' : formatDiagramLabel(points.mul(whole).div(100)),
+    wholeLabel: unknown === 'whole' ? '?' : formatDiagramLabel(whole),
   };
 }
 

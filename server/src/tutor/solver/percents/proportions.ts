@@ -12,6 +12,7 @@ import type { Expression, Relation } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { isInteger } from '../../math/rational';
 import { getVariables, substituteVariable } from '../../math/tree';
+import { addFactStep } from '../arithmetic/steps';
 import { createYesNoAnswer } from '../core/answers';
 import { assertDefined } from '../core/assert-defined';
 import { requireValue } from '../core/assert-supported';
@@ -91,12 +92,8 @@ function testProportion(derivation: Derivation, [a, b, c, d]: Terms): boolean {
   ].map((factors) => {
     const product = createOperation('×', factors);
     const value = requireValue(getExactValue(product), 'rational terms');
-    const claim = createEquation(product, createDecimal(value));
-    derivation.addStep({
-      claim,
-      changedNodes: [claim.right],
+    addFactStep(derivation, createEquation(product, createDecimal(value)), {
       text: RATIO_TEXT.findCrossProduct,
-      parameters: { fact: claim },
     });
     return value;
   }) as [Fraction, Fraction];

@@ -6,6 +6,8 @@ import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { getGcd, getLcm } from '../../math/rational';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { addFactStep } from '../arithmetic/steps';
+import { sumValues } from '../arithmetic/values';
 import { createListAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
@@ -63,7 +65,7 @@ export function writeRatioAsFraction(
 
 function simplifyRatio(derivation: Derivation, terms: Numeral[]): MethodResult {
   const original = terms.map(({ value }) => value);
-  const total = original.reduce((sum, value) => sum.add(value));
+  const total = sumValues(original);
   function addRatioStep(values: bigint[], text: RuleText, factor: bigint): void {
     const newTotal = values.reduce((sum, value) => sum + value);
     derivation.addStep({
@@ -166,7 +168,7 @@ const SHARE_METHOD = createTemplateMethod(
   (captures, { learner }) => {
     const total = parseAmount(captures.total).value;
     const terms = parseRatio(captures.ratio).map(({ value }) => value);
-    const partCount = terms.reduce((sum, term) => sum.add(term));
+    const partCount = sumValues(terms);
     const size = total.div(partCount);
     const derivation = new Derivation(learner);
     const steps = [
@@ -178,7 +180,7 @@ const SHARE_METHOD = createTemplateMethod(
       })),
     ];
     for (const { claim, text } of steps) {
-      derivation.addStep({ claim, text, changedNodes: [claim.right], parameters: { fact: claim } });
+      addFactStep(derivation, claim, { text });
     }
     const shares = terms.map((term) => createDecimal(term.mul(size)));
     return {

@@ -11,8 +11,9 @@ import {
 import { formatTex } from '../../math/format-tex';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
-import { addCalculation, createMeasurementAnswer, isClose } from '../formulas/calculation';
+import { addCalculation } from '../formulas/calculation';
 import { getCommonUnit } from '../formulas/choose-units';
+import { createMeasurementAnswer, isClose } from '../formulas/measurement';
 import { addConversionSteps } from '../units/conversion-steps';
 import { formatQuantity, type Quantity } from '../units/quantity';
 import { formatUnit, raiseUnit, splitUnit, type Unit } from '../units/unit';

@@ -20,8 +20,9 @@ import { isNegative, isZero } from '../../math/rational';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { stackLines } from '../core/stack-lines';
+import { addCalculation } from '../formulas/calculation';
+import { getCommonUnit } from '../formulas/choose-units';
 import {
-  addCalculation,
   computeValue,
   createMeasurement,
   createMeasurementAnswer,
@@ -29,8 +30,7 @@ import {
   formatMeasurementTex,
   isClose,
   type Measurement,
-} from '../formulas/calculation';
-import { getCommonUnit } from '../formulas/choose-units';
+} from '../formulas/measurement';
 import { addConversionSteps } from '../units/conversion-steps';
 import { formatQuantity } from '../units/quantity';
 import type { Unit } from '../units/unit';

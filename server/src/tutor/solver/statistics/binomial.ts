@@ -14,13 +14,14 @@ import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { roundToPlaces } from '../../math/rational';
+import { addFactStep, createCalculation } from '../arithmetic/steps';
+import { sumValues } from '../arithmetic/values';
 import { Derivation } from '../core/derivation';
 import { createFact, createOperation } from '../core/facts';
 import type { MethodResult, Problem } from '../core/method';
 import { createReadableNumber, roundToSignificantDigits } from '../core/scientific';
 import { createRange } from '../factors/primes';
 import { addSelectionSteps } from './combinatorics';
-import { sumValues } from './data-set';
 import { readBinomialRequest, type BinomialRequest } from './read-binomial';
 
 const MAX_TERM_COUNT = 13;
@@ -56,11 +57,9 @@ function addTermStep(
     createPower(createDecimal(failure), createRational(failureCount)),
   ];
   const claim = createResultRelation(createProduct(factors, 'cross'), value);
-  derivation.addStep({
-    claim,
-    changedNodes: [claim.right],
+  addFactStep(derivation, claim, {
     text: DISTRIBUTION_TEXT.computeTerm,
-    parameters: { successCount, failureCount, wayCount, fact: claim },
+    parameters: { successCount, failureCount, wayCount },
   });
   return value;
 }
@@ -110,7 +109,7 @@ export function findBinomialProbability(problem: Problem): MethodResult | null {
   const value = usesComplement ? total.neg().add(1) : total;
   const { decimalPlaces } = problem;
   const shown = createResultRelation(
-    createFact('−', [1, roundToSignificantDigits(total, SHOWN_DIGIT_COUNT)], 0).left,
+    createCalculation('−', [1, roundToSignificantDigits(total, SHOWN_DIGIT_COUNT)]),
     value,
   );
   if (usesComplement) {

@@ -1,31 +1,48 @@
 import type Fraction from 'fraction.js';
+import type { Diagram } from '../../diagrams/diagram-schema';
 import type { RuleText } from '../../locales/rule-text';
 import { STATISTIC_TEXT } from '../../locales/statistics/statistics';
 import { createDecimal, createEquation, createQuotient, createRational } from '../../math/builders';
+import { addFactStep, createCalculation } from '../arithmetic/steps';
+import { sumValues } from '../arithmetic/values';
 import type { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
-import { addSortStep, createDotPlot, formatValues, formatValuesTex, sumValues } from './data-set';
+import { addSortStep, createDotPlot, formatValues, formatValuesTex } from './data-set';
 
 export function addMeanSteps(derivation: Derivation, values: Fraction[]): Fraction {
   const [sum, count] = [sumValues(values), values.length];
   const mean = sum.div(count);
   const addition = createFact('+', values, sum);
-  derivation.addStep({
-    claim: addition,
-    changedNodes: [addition.right],
+  addFactStep(derivation, addition, {
     text: STATISTIC_TEXT.addValues,
     parameters: { sum: addition.right },
     diagram: createDotPlot(values),
   });
   const division = createFact('÷', [sum, count], mean);
-  derivation.addStep({
-    claim: division,
-    changedNodes: [division.right],
+  addFactStep(derivation, division, {
     text: STATISTIC_TEXT.divideByCount,
     parameters: { count, mean: division.right },
     diagram: createDotPlot(values, [mean]),
   });
   return mean;
+}
+
+/** Adds one step that averages `values`. `text` may name the average as {result}. */
+export function addAverageStep(
+  derivation: Derivation,
+  values: Fraction[],
+  text: RuleText,
+  diagram?: Diagram,
+): Fraction {
+  const average = sumValues(values).div(values.length);
+  const result = createDecimal(average);
+  const quotient = createQuotient(createCalculation('+', values), createRational(values.length));
+  addFactStep(derivation, createEquation(quotient, result), {
+    text,
+    parameters: { result },
+    diagram,
+  });
+  return average;
 }
 
 /** Adds the steps for the middle of `sorted`. `text` introduces the list that is searched. */
@@ -53,17 +70,12 @@ export function addMiddleSteps(
     diagram: middles.length === 1 ? createDotPlot(sorted, [middle]) : undefined,
   });
   if (middles.length === 2) {
-    const claim = createEquation(
-      createQuotient(createFact('+', middles, 0).left, createRational(2)),
-      createDecimal(middle),
+    addAverageStep(
+      derivation,
+      middles,
+      STATISTIC_TEXT.averageMiddles,
+      createDotPlot(sorted, [middle]),
     );
-    derivation.addStep({
-      claim,
-      changedNodes: [claim.right],
-      text: STATISTIC_TEXT.averageMiddles,
-      parameters: { middle: claim.right },
-      diagram: createDotPlot(sorted, [middle]),
-    });
   }
   return middle;
 }

@@ -4,7 +4,7 @@ import { STATISTIC_TEXT } from '../../locales/statistics/statistics';
 import { createDecimal } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
-import { roundToPlaces } from '../../math/rational';
+import { formatDiagramLabel } from '../arithmetic/diagrams';
 import { formatListTex } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 
@@ -12,10 +12,6 @@ export const MAX_VALUE_COUNT = 60;
 
 function createNodes(values: Fraction[]): Expression[] {
   return values.map((value) => createDecimal(value));
-}
-
-export function sumValues(values: Fraction[]): Fraction {
-  return values.reduce((sum, value) => sum.add(value));
 }
 
 export function formatValues(values: Fraction[]): string {
@@ -40,11 +36,9 @@ export function createDotPlot(values: Fraction[], markers: Fraction[] = []): Dia
   return {
     type: 'dotPlot',
     values: values.map((value) => value.valueOf()),
-    markers: markers.slice(0, MAX_MARKER_COUNT).map((value) => {
-      const rounded = roundToPlaces(value, 3);
-      const label = (rounded.equals(value) ? '' : '≈') + formatText(createDecimal(rounded));
-      return { value: value.valueOf(), label };
-    }),
+    markers: markers
+      .slice(0, MAX_MARKER_COUNT)
+      .map((value) => ({ value: value.valueOf(), label: formatDiagramLabel(value) })),
   };
 }
 

@@ -7,7 +7,6 @@ import {
   createDecimal,
   createEquation,
   createPower,
-  createQuotient,
   createRational,
   createRoot,
   type Numeric,
@@ -16,35 +15,33 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { getExactRoot } from '../../math/rational';
-import { Derivation } from '../core/derivation';
+import { addFactStep } from '../arithmetic/steps';
+import { getExtremes, sumValues } from '../arithmetic/values';
+import type { Derivation } from '../core/derivation';
 import { createFact, type Operator } from '../core/facts';
 import { createTableDiagram } from '../core/table-diagram';
-import { addMeanSteps, addMiddleSteps } from './center';
-import { addSortStep, createDotPlot, formatValuesTex, sumValues } from './data-set';
+import { addAverageStep, addMeanSteps, addMiddleSteps } from './center';
+import { addSortStep, createDotPlot, formatValuesTex } from './data-set';
 
 const MAX_CELL_LENGTH = 16;
 
-function addFactStep(
+function addOperationStep(
   derivation: Derivation,
   text: RuleText,
   operator: Operator,
   operands: Numeric[],
   result: Fraction,
 ): Fraction {
-  const claim = createFact(operator, operands, result);
-  derivation.addStep({
-    claim,
-    changedNodes: [claim.right],
+  addFactStep(derivation, createFact(operator, operands, result), {
     text,
-    parameters: { result: claim.right },
+    parameters: { result: createDecimal(result) },
   });
   return result;
 }
 
 export function addExtremeStep(derivation: Derivation, values: Fraction[]): [Fraction, Fraction] {
   const sorted = addSortStep(derivation, values);
-  const min = values.reduce((least, value) => (value.lt(least) ? value : least));
-  const max = values.reduce((greatest, value) => (value.gt(greatest) ? value : greatest));
+  const [min, max] = getExtremes(values);
   derivation.addStep({
     markup: formatValuesTex(sorted, [0, sorted.length - 1]),
     text: SPREAD_TEXT.findExtremes,
@@ -56,23 +53,15 @@ export function addExtremeStep(derivation: Derivation, values: Fraction[]): [Fra
 
 export function addRangeSteps(derivation: Derivation, values: Fraction[]): Fraction {
   const [min, max] = addExtremeStep(derivation, values);
-  return addFactStep(derivation, SPREAD_TEXT.subtractExtremes, '−', [max, min], max.sub(min));
+  return addOperationStep(derivation, SPREAD_TEXT.subtractExtremes, '−', [max, min], max.sub(min));
 }
 
 export function addMidrangeSteps(derivation: Derivation, values: Fraction[]): Fraction {
-  const extremes = addExtremeStep(derivation, values);
-  const midrange = sumValues(extremes).div(2);
-  const claim = createEquation(
-    createQuotient(createFact('+', extremes, 0).left, createRational(2)),
-    createDecimal(midrange),
+  return addAverageStep(
+    derivation,
+    addExtremeStep(derivation, values),
+    SPREAD_TEXT.averageExtremes,
   );
-  derivation.addStep({
-    claim,
-    changedNodes: [claim.right],
-    text: SPREAD_TEXT.averageExtremes,
-    parameters: { result: claim.right },
-  });
-  return midrange;
 }
 
 /** A quartile is the median of one half. With an odd count, neither half has the median. */
@@ -91,7 +80,7 @@ export function addQuartileSteps(
 export function addInterquartileSteps(derivation: Derivation, values: Fraction[]): Fraction {
   const lower = addQuartileSteps(derivation, values, 'lower');
   const upper = addQuartileSteps(derivation, values, 'upper');
-  return addFactStep(
+  return addOperationStep(
     derivation,
     SPREAD_TEXT.subtractQuartiles,
     '−',
@@ -144,12 +133,12 @@ function addDeviationSteps(
       [values, deviations, sizes],
     ),
   });
-  return addFactStep(derivation, SPREAD_TEXT.addDeviations, '+', sizes, sumValues(sizes));
+  return addOperationStep(derivation, SPREAD_TEXT.addDeviations, '+', sizes, sumValues(sizes));
 }
 
 export function addAbsoluteDeviationSteps(derivation: Derivation, values: Fraction[]): Fraction {
   const sum = addDeviationSteps(derivation, values, false);
-  return addFactStep(
+  return addOperationStep(
     derivation,
     SPREAD_TEXT.averageDistances,
     '÷',
@@ -166,7 +155,7 @@ export function addVarianceSteps(
   const sum = addDeviationSteps(derivation, values, true);
   const divisor = values.length - Number(isSample);
   const text = isSample ? SPREAD_TEXT.divideForSample : SPREAD_TEXT.divideForPopulation;
-  return addFactStep(derivation, text, '÷', [sum, divisor], sum.div(divisor));
+  return addOperationStep(derivation, text, '÷', [sum, divisor], sum.div(divisor));
 }
 
 export function addRootStep(derivation: Derivation, variance: Fraction): Expression {

@@ -1,12 +1,14 @@
 import { STATISTIC_TEXT } from '../../locales/statistics/statistics';
 import { createDecimal, createEquation, createSum } from '../../math/builders';
+import { addFactStep, createCalculation } from '../arithmetic/steps';
+import { sumValues } from '../arithmetic/values';
 import { createDecimalAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createFact, createOperation } from '../core/facts';
 import { readNumberList } from '../core/number-list';
 import { createTemplateMethod } from '../core/template';
 import { addEvaluationSteps } from '../percents/percent-steps';
-import { MAX_VALUE_COUNT, sumValues } from './data-set';
+import { MAX_VALUE_COUNT } from './data-set';
 
 export const WEIGHTED_MEAN_METHOD = createTemplateMethod(
   [
@@ -32,7 +34,7 @@ export const WEIGHTED_MEAN_METHOD = createTemplateMethod(
     const derivation = new Derivation(problem.learner);
     const pairs = values.map((value, index) => [value, weights[index] ?? value] as const);
     const weightedSum = createDecimal(sumValues(pairs.map(([value, weight]) => value.mul(weight))));
-    const products = pairs.map((pair) => createFact('×', [...pair], 0).left);
+    const products = pairs.map((pair) => createCalculation('×', [...pair]));
     derivation.addStep({
       claim: createEquation(createSum(products), weightedSum),
       changedNodes: [weightedSum],
@@ -40,9 +42,7 @@ export const WEIGHTED_MEAN_METHOD = createTemplateMethod(
       parameters: { sum: weightedSum },
     });
     const claim = createFact('+', weights, sumValues(weights));
-    derivation.addStep({
-      claim,
-      changedNodes: [claim.right],
+    addFactStep(derivation, claim, {
       text: STATISTIC_TEXT.addWeights,
       parameters: { sum: claim.right },
     });

@@ -25,6 +25,11 @@ const DISTRIBUTION_PATTERNS = [
     'standard deviation|std dev|sd|sigma|σ|s|desviacion estandar|desviacion tipica|标准差|मानक विचलन',
   ),
 ];
+/** A z-score that is given belongs to the inverse problem. */
+const GIVEN_Z_SCORE = new RegExp(
+  String.raw`(?:has|with|given|whose) (?:an? )?(?:${Z_SCORE.source})|(?:${Z_SCORE.source}) ?(?:is|=) ?-?\d`,
+  'i',
+);
 const VALUE_PATTERN = createLabelPattern('x|score|value|raw score');
 const Z_SCORE_PATTERN = createLabelPattern(`${Z_SCORE.source}|z`);
 const VALUE_QUESTION =
@@ -39,14 +44,7 @@ const readPhrases = createPhraseReader([
 export function findZScore(problem: Problem): MethodResult | null {
   const text = foldAccents(problem.sourceText);
   if (!Z_SCORE.test(text)) return null;
-  // A z-score that is given belongs to the inverse problem.
-  if (
-    new RegExp(
-      `(?:has|with|given|whose) (?:an? )?(?:${Z_SCORE.source})|(?:${Z_SCORE.source}) ?(?:is|=) ?-?\\d`,
-      'i',
-    ).test(text)
-  )
-    return null;
+  if (GIVEN_Z_SCORE.test(text)) return null;
   const { values, remainder } = extractNumbers(
     extractRoundingRequest(text).remainder.replace(Z_SCORE, ' '),
     [...DISTRIBUTION_PATTERNS, VALUE_PATTERN],

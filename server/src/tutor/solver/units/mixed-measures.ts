@@ -5,10 +5,11 @@ import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { countDecimalPlaces, isInteger, isNegative, isZero } from '../../math/rational';
 import { removeHeading } from '../arithmetic/heading';
+import { createCalculation } from '../arithmetic/steps';
 import type { Answer } from '../core/answers';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
-import { createFact, createOperation, type Operator } from '../core/facts';
+import { createOperation, type Operator } from '../core/facts';
 import type { MethodResult, Problem } from '../core/method';
 import { getCurrentNumeral } from '../number-forms/form-steps';
 import { addEvaluationSteps } from '../percents/percent-steps';
@@ -27,7 +28,7 @@ import { isTemperatureScale } from './temperature';
 import { formatUnit, getUnitScale, hasSameDimension, isSameUnit, type Unit } from './unit';
 
 /** The units that a US measure or a time is regrouped into, smallest first. */
-const LADDERS = [
+const CUSTOMARY_UNIT_SERIES = [
   ['in', 'ft', 'yd', 'mi'],
   ['oz', 'lb', 'ton'],
   ['tsp', 'tbsp'],
@@ -36,7 +37,7 @@ const LADDERS = [
 ].map((symbols) => symbols.map(getUnit));
 
 /** A metric measure is regrouped into units that it does not name only on a request to simplify. */
-const METRIC_LADDERS = [
+const METRIC_UNIT_SERIES = [
   ['mm', 'cm', 'm', 'km'],
   ['mg', 'g', 'kg'],
   ['mL', 'L', 'kL'],
@@ -137,10 +138,7 @@ function addRegroupingSteps(
   const rest = amount.sub(count.mul(size));
   const [amountNode, restNode] = [createDecimal(amount), createDecimal(rest)];
   derivation.addStep({
-    claim: createEquation(
-      amountNode,
-      createSum([createFact('×', [count, size], 0).left, restNode]),
-    ),
+    claim: createEquation(amountNode, createSum([createCalculation('×', [count, size]), restNode])),
     text: UNIT_TEXT.regroup,
     parameters: {
       large: formatUnit(large),
@@ -204,14 +202,14 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
     ?.groups?.units?.split(/,? (?:and|y) |, /)
     .map(parseUnit);
   const hasWrittenUnits = (units: Unit[]): boolean =>
-    writtenUnits.every((unit) => units.some((rung) => isSameUnit(rung, unit)));
-  const ladder = LADDERS.find(hasWrittenUnits);
+    writtenUnits.every((unit) => units.some((candidate) => isSameUnit(candidate, unit)));
+  const series = CUSTOMARY_UNIT_SERIES.find(hasWrittenUnits);
   const isSimplification =
     SIMPLIFICATION.test(outline) && /simplif/i.test(sourceText) && hasUnitCue(text);
   const targets =
     namedUnits ??
     (isSimplification
-      ? (ladder ?? METRIC_LADDERS.find(hasWrittenUnits))?.filter((unit) =>
+      ? (series ?? METRIC_UNIT_SERIES.find(hasWrittenUnits))?.filter((unit) =>
           isBetween(unit, smallest),
         )
       : undefined);
@@ -252,8 +250,8 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
     parameters: { expression, target: formatUnit(smallest) },
   });
   if (isNegative(value)) return null;
-  const largest = /simplif/i.test(sourceText) && isMixed ? ladder?.at(-1) : writtenUnits.at(-1);
-  const rungs = ladder?.filter((unit) => isBetween(unit, smallest, largest));
-  const parts = addRegroupingSteps(derivation, value, rungs ?? writtenUnits);
+  const largest = /simplif/i.test(sourceText) && isMixed ? series?.at(-1) : writtenUnits.at(-1);
+  const regroupedUnits = series?.filter((unit) => isBetween(unit, smallest, largest));
+  const parts = addRegroupingSteps(derivation, value, regroupedUnits ?? writtenUnits);
   return { ...result, answer: createMixedAnswer(parts, [value]) };
 }

@@ -62,10 +62,10 @@ function readTerms(text: string, quantities: QuantityMatch[]): ConversionRequest
   let isSubtracted = false;
   for (const [index, quantity] of quantities.entries()) {
     const previousEnd = quantities[index - 1]?.end ?? quantity.start;
-    const joint = /^\.?,? ?(?:([-+])|and|y)? ?$/.exec(text.slice(previousEnd, quantity.start));
+    const separator = /^\.?,? ?(?:([-+])|and|y)? ?$/.exec(text.slice(previousEnd, quantity.start));
     const isSignAmbiguous = quantities.length > 1 && quantity.node.kind === 'negation';
-    if (!joint || quantity.unit.length === 0 || isSignAmbiguous) return null;
-    if (joint[1]) isSubtracted = joint[1] === '-';
+    if (!separator || quantity.unit.length === 0 || isSignAmbiguous) return null;
+    if (separator[1]) isSubtracted = separator[1] === '-';
     terms.push({ ...quantity, isSubtracted });
   }
   return terms;

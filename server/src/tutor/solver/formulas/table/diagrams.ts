@@ -1,6 +1,6 @@
 import type { Diagram } from '../../../diagrams/diagram-schema';
 import type { CircuitComponent } from '../../../diagrams/schemas/science-schemas';
-import { ROUNDED_DIGIT_COUNT } from '../calculation';
+import { ROUNDED_DIGIT_COUNT } from '../measurement';
 
 const MAX_LEVEL_COUNT = 6;
 const MIN_LEVEL_COUNT = 3;

@@ -1,8 +1,8 @@
 import { FACTOR_TEXT } from '../../locales/factors/factors';
-import { PRIMALITY_WORDS } from '../../locales/factors/words';
 import { createProduct, createRational } from '../../math/builders';
 import { getFactors } from '../../math/tree';
-import { createListAnswer, createYesNoAnswer } from '../core/answers';
+import { addResultStep } from '../arithmetic/steps';
+import { createListAnswer } from '../core/answers';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
@@ -10,12 +10,9 @@ import { getAnswer, joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
-import { createTemplateMethod } from '../core/template';
-import { createRemainderFact } from './divisibility';
 import {
   createFactorProduct,
   createPowerProduct,
-  createRange,
   formatNumbersTex,
   getDivisors,
   getPrimeFactors,
@@ -24,10 +21,7 @@ import {
   parseWholeNumbers,
 } from './primes';
 
-const MAX_TESTED_PRIME = 10_000;
-const MAX_MULTIPLE_COUNT = 30;
-
-const NUMBER_WORDS = createInstruction(
+export const WHOLE_NUMBER_WORDS = createInstruction(
   `number, numbers, a, all, list, name, número, todos, todas, escribe, 的, 所有, 全部, 写出, 有哪些, 把, सभी, संख्या,
    whole number, whole numbers, natural number, natural numbers, positive, each of, in, integer, integers, specify, complete set, both`,
 );
@@ -46,12 +40,6 @@ const FACTORIZATION_WORDS = createInstruction(
 const FACTORS = createInstruction(
   'factors, divisors, factor pairs, divisores, factores, 因数, 约数, गुणनखंड, गुणनखण्ड',
 );
-const PRIME = createInstruction('prime, primo, 质数, 素数, अभाज्य');
-const COMPOSITE = createInstruction('composite, compuesto, 合数, भाज्य');
-const QUESTION_WORDS = createInstruction(
-  `whether, or, identify, as, es, un, o, 是, 是不是, 还是, 吗, क्या, एक, या,
-   tell, state, decide, classify, neither, which, are, which are`,
-);
 
 function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | null {
   const primes = getPrimeFactors(number);
@@ -68,12 +56,9 @@ function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | 
     });
     rest /= prime;
   }
-  const result = createPowerProduct(primes);
-  derivation.addStep({
-    line: result,
-    changedNodes: [result],
+  addResultStep(derivation, createPowerProduct(primes), {
     text: FACTOR_TEXT.finishFactorization,
-    parameters: { last: rest, result },
+    parameters: { last: rest },
   });
   return { derivation, topicIds: ['factors-and-primes'] };
 }
@@ -114,106 +99,21 @@ function listFactors(number: number, { learner }: Problem): MethodResult {
   return { derivation, topicIds: ['factors-and-primes'], answer };
 }
 
-/** Adds the trial divisions of `number`, and returns whether it is prime. */
-function addPrimalitySteps(derivation: Derivation, number: number): boolean {
-  const [smallest = number] = getPrimeFactors(number);
-  const limit = Math.floor(Math.sqrt(number));
-  for (const prime of createRange(2, Math.min(limit, smallest - 1))) {
-    if (getPrimeFactors(prime).length > 1) continue;
-    derivation.addStep({
-      claim: createRemainderFact(number, prime),
-      text: FACTOR_TEXT.rejectDivisor,
-      parameters: { number, divisor: prime, remainder: number % prime },
-    });
-  }
-  if (smallest < number) {
-    derivation.addStep({
-      claim: createFact('×', [smallest, number / smallest], number),
-      text: FACTOR_TEXT.concludeComposite,
-      parameters: { number, divisor: smallest },
-    });
-    return false;
-  }
-  derivation.addStep({
-    claim: getDivisors(number).length === 2,
-    markup: formatNumbersTex([1, number]),
-    text: FACTOR_TEXT.concludePrime,
-    parameters: { number, next: limit + 1 },
-  });
-  return true;
-}
-
-const PRIMALITY_METHOD = createPhraseMethod(
-  { required: [PRIME, COMPOSITE], optional: [NUMBER_WORDS, QUESTION_WORDS] },
-  (reading, { learner, sourceText }) => {
-    const number = parseWholeNumber(reading.remainder);
-    const isQuestion =
-      /\b(?:is|es|or|are)\b|是|है/i.test(sourceText) && !/what is|find (?!wh|if)/i.test(sourceText);
-    if (!isQuestion || (getPrimeFactors(number)[0] ?? 0) > MAX_TESTED_PRIME) return null;
-    const derivation = new Derivation(learner);
-    let kind: keyof typeof PRIMALITY_WORDS = 'neither';
-    if (number === 1) derivation.addStep({ markup: '1', text: FACTOR_TEXT.concludeOne });
-    else kind = addPrimalitySteps(derivation, number) ? 'prime' : 'composite';
-    const [asksPrime, asksComposite] = [
-      reading.hasInstruction(PRIME),
-      reading.hasInstruction(COMPOSITE),
-    ];
-    const answer =
-      asksPrime && asksComposite
-        ? { values: [kind], text: PRIMALITY_WORDS[kind][learner.language], markup: null }
-        : createYesNoAnswer(kind === (asksPrime ? 'prime' : 'composite'), learner.language);
-    return { derivation, topicIds: ['factors-and-primes'], answer };
-  },
-);
-
-const EACH_NUMBER = '(?:the|each)(?: (?:of|the|given|following|whole|numbers?))*';
-
-const MULTIPLES_METHOD = createTemplateMethod(
-  [
-    '(?:(?:list|write(?: down)?|name) )?(?:the )?(?:first {count} )?multiples of {number}',
-    '(?:(?:list|write(?: down)?|name) )?(?:all )?(?:the )?multiples of {number} (?:that are )?(?:less than|below|under) {bound}',
-    `(?:list )?(?:all )?(?:the )?multiples less than {bound} (?:for|of) ${EACH_NUMBER} {number}`,
-    `(?:(?:list|write(?: down)?|name) )?(?:the )?first {count} multiples (?:for|of) ${EACH_NUMBER} {number}`,
-    '(?:escribe los )?(?:primeros {count} )?multiplos de {number}',
-    '(?:写出)?{number}的前{count}个倍数',
-    '{number} के पहले {count} गुणज(?: लिखिए)?',
-  ],
-  (captures, { learner }) => {
-    const number = parseWholeNumber(captures.number);
-    const count = captures.bound
-      ? Math.floor((parseWholeNumber(captures.bound) - 1) / number)
-      : parseWholeNumber(captures.count ?? '10');
-    if (count < 1 || count > MAX_MULTIPLE_COUNT) return null;
-    const multiples = createRange(1, count).map((index) => index * number);
-    const derivation = new Derivation(learner);
-    derivation.addStep({
-      claim: multiples.every(
-        (multiple, index) => multiple - (multiples[index - 1] ?? 0) === number,
-      ),
-      markup: formatNumbersTex(multiples),
-      text: FACTOR_TEXT.listMultiples,
-      parameters: { number, list: multiples.join(', ') },
-    });
-    const answer = createListAnswer(multiples.map(createRational), learner.language);
-    return { derivation, topicIds: ['factors-and-primes'], answer };
-  },
-);
-
 /** "The number of factors of 12" asks for a count, not for the list. */
 const COUNT_REQUEST =
   /(?:number|numero) (?:of|de) (?:all |the |los )*(?:prime|factor|divisor)|की संख्या/i;
 
-export const PRIME_METHODS: TextMethod[] = [
+export const FACTORIZATION_METHODS: TextMethod[] = [
   createPhraseMethod(
-    { required: [PRIME_FACTORIZATION], optional: [NUMBER_WORDS, FACTORIZATION_WORDS] },
+    { required: [PRIME_FACTORIZATION], optional: [WHOLE_NUMBER_WORDS, FACTORIZATION_WORDS] },
     ({ remainder }, problem) =>
       COUNT_REQUEST.test(problem.text) || /\d(?:,| )\d/.test(remainder)
         ? null
         : factorEachNumber(parseWholeNumbers(remainder), problem),
   ),
-  createPhraseMethod({ required: [FACTORS], optional: [NUMBER_WORDS] }, ({ remainder }, problem) =>
-    COUNT_REQUEST.test(problem.text) ? null : listFactors(parseWholeNumber(remainder), problem),
+  createPhraseMethod(
+    { required: [FACTORS], optional: [WHOLE_NUMBER_WORDS] },
+    ({ remainder }, problem) =>
+      COUNT_REQUEST.test(problem.text) ? null : listFactors(parseWholeNumber(remainder), problem),
   ),
-  PRIMALITY_METHOD,
-  MULTIPLES_METHOD,
 ];

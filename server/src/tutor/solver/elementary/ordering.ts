@@ -1,0 +1,114 @@
+import { COMPARISON_TEXT } from '../../locales/elementary/comparison';
+import { createRelation } from '../../math/builders';
+import { formatText } from '../../math/format-text';
+import { createListAnswer, formatListTex } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { MethodResult, Problem } from '../core/method';
+import { readNumberList, splitList } from '../core/number-list';
+import type { Numeral } from '../core/numeral';
+import { createPhraseMethod } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
+import { parseCapture } from '../core/template';
+import {
+  addCommonFormSteps,
+  compareExpressions,
+  createPointDiagram,
+  evaluateComparables,
+} from './comparison';
+import { COMPARED_NUMBER_WORDS, ORDER } from './comparison-methods';
+
+const ASCENDING = createInstruction(
+  `from least to greatest, least to greatest, from smallest to largest, smallest to largest,
+   from smallest to biggest, from the smallest to the largest, from the least to the most, from lowest to highest, ascending order, increasing order, from smallest to greatest, in ascending order, in increasing order,
+   de menor a mayor, 从小到大, आरोही क्रम में, बढ़ते क्रम में`,
+);
+const DESCENDING = createInstruction(
+  `from greatest to least, greatest to least, from largest to smallest, largest to smallest,
+   from biggest to smallest, from the largest to the smallest, from highest to lowest, descending order, decreasing order, in descending order, in decreasing order, de mayor a menor, 从大到小,
+   अवरोही क्रम में, घटते क्रम में`,
+);
+const WHICH = createInstruction(
+  'which, which one, circle, underline, draw a circle round, draw a circle around, cuál, qué, es, 哪个, 哪个数, 谁, कौन सी, कौन सा, कौन-सी, कौन-सा, कौन',
+);
+const GREATEST = createInstruction(
+  'greater, greatest, bigger, biggest, larger, largest, mayor, más grande, 大, 更大, 最大, बड़ी, बड़ा, सबसे बड़ी',
+);
+const LEAST = createInstruction(
+  'less, least, smaller, smallest, menor, más pequeño, 小, 更小, 最小, छोटी, छोटा, सबसे छोटी',
+);
+
+function sortNumerals(
+  derivation: Derivation,
+  numerals: Numeral[],
+  isDescending: boolean,
+): Numeral[] {
+  addCommonFormSteps(derivation, numerals);
+  const sorted = numerals.toSorted((a, b) => a.value.compare(b.value) * (isDescending ? -1 : 1));
+  const nodes = sorted.map(({ node }) => node);
+  const parts = nodes.flatMap((node, index) => {
+    const next = nodes[index + 1];
+    return next ? [createRelation(node, isDescending ? '≥' : '≤', next)] : [];
+  });
+  derivation.addStep({
+    claim: { kind: 'and', parts },
+    markup: formatListTex(nodes),
+    text: isDescending ? COMPARISON_TEXT.sortDescending : COMPARISON_TEXT.sortAscending,
+    parameters: { list: nodes.map((node) => formatText(node)).join(', ') },
+    diagram: createPointDiagram(sorted),
+  });
+  return sorted;
+}
+
+/** The comma of "root(8, 3)" does not end an item. */
+function splitExpressions(text: string): string[] {
+  const isSpaceSeparated = !/[,;]| and |\d \d+\/|[-+*×÷^] | [+*×÷^]/.test(text);
+  if (isSpaceSeparated) return text.split(/ +/);
+  return /[a-z]\(/.test(text) ? text.split(/ ?[,;](?![^()]*\)) ?| and /) : splitList(text);
+}
+
+const ANSWER_EXAMPLE = /for example, your answer might look like [-\d <>]+\./i;
+const ORDER_SYMBOL = /^use the [<>] symbol to /i;
+
+const ORDER_METHOD = createPhraseMethod(
+  { required: [ASCENDING, DESCENDING], optional: [ORDER, COMPARED_NUMBER_WORDS] },
+  (reading, problem) => {
+    const expressions = splitExpressions(reading.remainder).map(parseCapture);
+    const isDescending = reading.hasInstruction(DESCENDING);
+    if (expressions.length < 2 || isDescending === reading.hasInstruction(ASCENDING)) return null;
+    const derivation = new Derivation(problem.learner);
+    const numerals = evaluateComparables(derivation, expressions);
+    const answer = createListAnswer(
+      sortNumerals(derivation, numerals, isDescending).flatMap(
+        (numeral) => expressions[numerals.indexOf(numeral)] ?? [],
+      ),
+      problem.learner.language,
+    );
+    return { derivation, topicIds: ['comparing-numbers'], answer };
+  },
+);
+
+export const EXTREME_METHOD = createPhraseMethod(
+  { required: [GREATEST, LEAST], optional: [WHICH, COMPARED_NUMBER_WORDS] },
+  (reading, problem) => {
+    const numerals = readNumberList(reading.remainder.replace(/,? (?:or|o|या) |还是/, ', ')) ?? [];
+    const [first, second, third] = numerals;
+    const isGreatest = reading.hasInstruction(GREATEST);
+    if (!first || !second || isGreatest === reading.hasInstruction(LEAST)) return null;
+    const sortingDerivation = new Derivation(problem.learner);
+    const [extreme, nextNumeral] = sortNumerals(sortingDerivation, numerals, isGreatest);
+    if (!extreme || nextNumeral?.value.equals(extreme.value)) return null;
+    return {
+      derivation: third
+        ? sortingDerivation
+        : compareExpressions(first.node, second.node, problem)[0],
+      topicIds: ['comparing-numbers'],
+      answer: createLineAnswer(extreme.node, problem.learner.language),
+    };
+  },
+);
+
+export function orderNumbers(problem: Problem): MethodResult | null {
+  const text = problem.text.replace(ORDER_SYMBOL, '').replace(ANSWER_EXAMPLE, '');
+  return ORDER_METHOD({ ...problem, text });
+}

@@ -1,0 +1,76 @@
+import { FACTOR_TEXT } from '../../locales/factors/factors';
+import { PRIMALITY_WORDS } from '../../locales/factors/words';
+import { createYesNoAnswer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { createFact } from '../core/facts';
+import { createPhraseMethod } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
+import { createRemainderFact } from './divisibility';
+import { WHOLE_NUMBER_WORDS } from './factorization';
+import {
+  createRange,
+  formatNumbersTex,
+  getDivisors,
+  getPrimeFactors,
+  parseWholeNumber,
+} from './primes';
+
+const MAX_TESTED_PRIME = 10_000;
+const PRIME = createInstruction('prime, primo, 质数, 素数, अभाज्य');
+const COMPOSITE = createInstruction('composite, compuesto, 合数, भाज्य');
+const QUESTION_WORDS = createInstruction(
+  `whether, or, identify, as, es, un, o, 是, 是不是, 还是, 吗, क्या, एक, या,
+   tell, state, decide, classify, neither, which, are, which are`,
+);
+
+/** Adds the trial divisions of `number`, and returns whether it is prime. */
+function addPrimalitySteps(derivation: Derivation, number: number): boolean {
+  const [smallest = number] = getPrimeFactors(number);
+  const limit = Math.floor(Math.sqrt(number));
+  for (const prime of createRange(2, Math.min(limit, smallest - 1))) {
+    if (getPrimeFactors(prime).length > 1) continue;
+    derivation.addStep({
+      claim: createRemainderFact(number, prime),
+      text: FACTOR_TEXT.rejectDivisor,
+      parameters: { number, divisor: prime, remainder: number % prime },
+    });
+  }
+  if (smallest < number) {
+    derivation.addStep({
+      claim: createFact('×', [smallest, number / smallest], number),
+      text: FACTOR_TEXT.concludeComposite,
+      parameters: { number, divisor: smallest },
+    });
+    return false;
+  }
+  derivation.addStep({
+    claim: getDivisors(number).length === 2,
+    markup: formatNumbersTex([1, number]),
+    text: FACTOR_TEXT.concludePrime,
+    parameters: { number, next: limit + 1 },
+  });
+  return true;
+}
+
+export const PRIMALITY_METHOD = createPhraseMethod(
+  { required: [PRIME, COMPOSITE], optional: [WHOLE_NUMBER_WORDS, QUESTION_WORDS] },
+  (reading, { learner, sourceText }) => {
+    const number = parseWholeNumber(reading.remainder);
+    const isQuestion =
+      /\b(?:is|es|or|are)\b|是|है/i.test(sourceText) && !/what is|find (?!wh|if)/i.test(sourceText);
+    if (!isQuestion || (getPrimeFactors(number)[0] ?? 0) > MAX_TESTED_PRIME) return null;
+    const derivation = new Derivation(learner);
+    let kind: keyof typeof PRIMALITY_WORDS = 'neither';
+    if (number === 1) derivation.addStep({ markup: '1', text: FACTOR_TEXT.concludeOne });
+    else kind = addPrimalitySteps(derivation, number) ? 'prime' : 'composite';
+    const [asksPrime, asksComposite] = [
+      reading.hasInstruction(PRIME),
+      reading.hasInstruction(COMPOSITE),
+    ];
+    const answer =
+      asksPrime && asksComposite
+        ? { values: [kind], text: PRIMALITY_WORDS[kind][learner.language], markup: null }
+        : createYesNoAnswer(kind === (asksPrime ? 'prime' : 'composite'), learner.language);
+    return { derivation, topicIds: ['factors-and-primes'], answer };
+  },
+);
