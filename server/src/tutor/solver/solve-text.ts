@@ -7,7 +7,6 @@ import { AREAS } from './areas';
 import { assertDefined } from './core/assert-defined';
 import { createDraftSolution } from './core/draft-solution';
 import type { MethodResult, Problem } from './core/method';
-import { isPartialAnswer } from './core/partial-requests';
 import {
   createLineReader,
   createProblem,
@@ -16,10 +15,11 @@ import {
   type LineReading,
 } from './core/read-problem';
 import { createProseLineReader } from './core/read-prose-line';
-import { restateRequest } from './core/restate-request';
 import { splitConditionalRounding } from './core/rounding-request';
 import { runUnlessUnsupported } from './core/template';
 import { isMisreadRequest } from './misread-requests';
+import { isPartialAnswer } from './wording/partial-requests';
+import { restateRequest } from './wording/restate-request';
 
 const TERMINATING_DECIMAL = /^−?[\d.]+$/;
 

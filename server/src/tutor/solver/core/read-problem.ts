@@ -3,10 +3,10 @@ import type { Learner } from '../../learner';
 import { MathError } from '../../math/math-error';
 import { parseLine } from '../../math/parse';
 import { getVariables } from '../../math/tree';
+import { removeCommentary } from '../wording/commentary';
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
 import type { Instruction, LineProblem, Problem } from './method';
 import { foldAccents, PhraseTrimmer } from './phrases';
-import { removeRemarks } from './remarks';
 import { extractRoundingRequest } from './rounding-request';
 
 const NEUTRAL_TRIMMER = new PhraseTrimmer(NEUTRAL_INSTRUCTIONS);
@@ -40,7 +40,7 @@ function trimEmptyRightSide(text: string): string {
 }
 
 export function readProblem(text: string, learner: Learner): Problem {
-  return createProblem(removeRemarks(normalizeText(text, learner.language)), learner);
+  return createProblem(removeCommentary(normalizeText(text, learner.language)), learner);
 }
 
 /** `sourceText` is already normalized. */

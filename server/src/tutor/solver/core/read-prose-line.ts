@@ -1,7 +1,6 @@
 import { tryParseLine } from '../../math/parse';
 import { isStatement } from '../../math/tree';
-import { CLASSROOM_WORDS } from './classroom-talk';
-import { DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
+import { CLASSROOM_WORDS, DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
 import { CALCULATE, EVALUATE, SIMPLIFY, SOLVE } from './instructions';
 import type { Instruction, Problem } from './method';
 import { removeAssumptions } from './read-assumptions';

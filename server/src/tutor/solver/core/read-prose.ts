@@ -1,10 +1,9 @@
-import { CLASSROOM_WORDS } from './classroom-talk';
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
 import { Lexicon } from './lexicon';
 import type { Instruction, Problem } from './method';
 import { foldAccents, isInsideWord } from './phrases';
 import { extractRoundingRequest } from './rounding-request';
-import { DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
+import { CLASSROOM_WORDS, DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
 
 /** A text split into known phrases and the pieces of math that stand anywhere between them. */
 export interface Prose {

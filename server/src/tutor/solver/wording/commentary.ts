@@ -16,9 +16,12 @@ const WORK =
   '(?:(?:all |each |all of |each of )?(?:your|the) |each |all |every |any )?(?:final )?(?:answer|result|solution|work|working|reasoning|calculation|step|operation|sum|difference|product|quotient)s?';
 const REMINDER = "(?:(?:be sure|remember|make sure|do not forget|don't forget) to |always |also )";
 const CALCULATOR =
-  '(?:a|your|the) (?:graphing |scientific |pocket )?(?:calculator|graph|utility|number line)';
+  '(?:a|your|the) (?:graphing |scientific |pocket )?(?:calculator|graph|utility|number line|CAS|computer algebra system)(?: or computer software)?';
+const CONFIRM = '(?:check|verify|confirm|ensure)';
+const SIMPLEST_FORM =
+  '(?:in|to) (?:(?:simplest|simplified|reduced|lowest|exact) form|lowest terms)';
 const NO_ANSWER =
-  '(?:undefined|not defined|prime|impossible|(?:not |im)possible|not (?:a )?real(?: number)?|diverge(?:s|nt)|(?:does|do) not (?:exist|factor|converge|represent a real number)|not convergent|(?:cannot|can not) be (?:factored|simplified|reduced|done|performed)|no solutions?|not factorable|not conditional)';
+  '(?:undefined|not defined|prime|impossible|(?:not |im)possible|not (?:a )?real(?: number)?|diverge(?:s|nt)|(?:does|do) not (?:exist|factor|converge|represent a real number)|not convergent|(?:cannot|can not) be (?:factored|simplified|reduced|done|performed)|no solutions?|not factorable|not conditional(?!, identify))';
 
 const ITEM_REFERENCES = [
   String.raw`(?:in|for) (?:each of )?(?:the )+(?:following|next|last) (?:\d+ )?${ITEM}`,
@@ -35,10 +38,11 @@ const ITEM_REFERENCES = [
 
 const CHECKS = [
   `${SENTENCE_START}for (?:extra |more )?practice${PROSE}`,
-  `(?:and |then |if you can, |you may )*(?:${REMINDER}?(?:use|using) ${CALCULATOR} to |${REMINDER}|(?<!to ))(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
+  `(?:and |then |if you can, |you may )*(?:${REMINDER}?(?:use|using) ${CALCULATOR} to |tables can also be used to |${REMINDER}|(?<!to ))(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
   `(?:and |then )*${REMINDER}?check (?:by|for|with|using)${PROSE}`,
   `(?:and |then |but )*${REMINDER}?(?:show|showing|writ(?:e|ing) down) (?:all )?(?:(?:the |your )?(?:work|working|reasoning|steps|operations|calculations)|how you)${PROSE}`,
   `${SENTENCE_START}(?:then )?(?:use|sketch|draw|graph|show)(?: (?!nearest)[a-z]+)+ to (?:check|verify|confirm|illustrate|help you)${PROSE}`,
+  `(?:and|then) (?:use ${CALCULATOR} to )?graph [a-z ,()]+ to ${CONFIRM} (?:${WORK}|[a-z ]+ is correct)(?=[.:]|$)`,
   `${SENTENCE_START}compare your (?:answer|result)s? (?:with|to)${PROSE}`,
   String.raw`${SENTENCE_START}the first \d+ ${ITEM} can be checked${PROSE}`,
 ];
@@ -50,7 +54,6 @@ const ADVICE = [
   `(?<=(?:simplify|solve|evaluate) (?:the|each) (?:following |given )?(?:expression|equation)s? )(?:that (?:has|have|involves?)|involving)(?: negative)?${PROSE}`,
   String.raw`given that i\^2 ?= ?-1`,
   'whichever is appropriate',
-  'without help from a calculator',
   `${SENTENCE_START}you (?:may|might|can|could|will|need not) (?:use|check|want|wish|need|have need|find it|also use|change|convert(?= [a-z ]+ easier))${PROSE}`,
   `${SENTENCE_START}(?:some(?: of these| of the)?(?: [a-z]+)?|(?:results?|answers?)|${CALCULATOR}|it) (?:may|might)${PROSE}`,
   `${SENTENCE_START}(?:not all ${ITEM}|note:? (?:that )?(?:some|each) of the|take care|be careful|work neatly|make sure your calculator|see if you can|no sketch is|answer in complete sentences)${PROSE}`,
@@ -62,9 +65,10 @@ const ADVICE = [
   `${SENTENCE_START}(?:then )?compare your answers with a (?:friend|partner)${PROSE}`,
   '(?:with)?in \\d+ minutes(?=[?:!])(?<=test (?:with)?in \\d+ minutes)',
   `${SENTENCE_START}your answers? will (?:involve|contain) [^.]*(?=\\. )`,
-  "(?:and |but )?(?:do not|don't|without) (?:use |using |the use of |the aid of )(?:a|your) calculator",
-  '(?:and |by )?us(?:e|ing) (?:any|either|the|whichever|whatever) method(?: that)?(?: you (?:like|prefer|choose|wish)(?: best)?)?(?=[.:,]|$)',
-  'by (?:any|either) method',
+  "(?:and |but )?(?:do not|don't|without) (?:use |using |the use of |the aid of |help from )(?:a|your) calculator",
+  'without graphing',
+  '(?<=(?:use|using|with) a )graphing(?= calculator)',
+  String.raw`(?<=evaluate [^.]+)(?:using|with) a calculator(?=\. round)`,
   'by (?:inspection(?! or)|reasoning geometrically)',
   'work (?:on your own|with a (?:friend|partner)) (?:and|to)|(?<=[a-z] )on your own',
   `to develop (?:an|your) understanding${PROSE}`,
@@ -76,6 +80,15 @@ const ADVICE = [
   'as (?:indicated|directed|required)(?=[.:,])',
 ];
 
+/** Any choice of method includes the solver's. */
+const FREE_CHOICES = [
+  '(?:and |by )?us(?:e|ing) (?:any|either|the|whichever|whatever) method(?: that)?(?: you (?:like|prefer|choose|wish)(?: best)?)?(?=[.:,]|$)',
+  '(?:by using|using|use|by|with) (?:whatever method you (?:choose|like)|(?:a|the|any) method of your choice|(?:an|any|the most) (?:appropriate|convenient) method)',
+  'by (?:any|either) method',
+  'by using methods of factoring, the (?:square root|√) ?principle, or the quadratic formula',
+  '(?<=multiply (?:[a-z]+ ){0,3})using:? ⓐ the distributive property;?(?: [ⓑⓒ] the (?:foil|vertical) method;?)+',
+];
+
 /** The solver says so by itself when there is no answer. */
 const FALLBACK_ANSWERS = [
   'or explain why (?:it|the [a-z]+) does not apply',
@@ -83,12 +96,22 @@ const FALLBACK_ANSWERS = [
   `if (?:[a-z]+ ){0,4}${NO_ANSWER},? (?:then )?(?:so )?(?:state|say|write|answer|indicate|explain|identify)${PROSE}`,
   `(?:or|otherwise,?) (?:state|say|show|indicate|explain|determine|write) (?:that |why )?(?:[a-z]+ ){0,4}${NO_ANSWER}`,
   '(?:if|when|where|provided) (?:it|they|1|any|the [a-z]+) exists?',
+  'write ["“]undefined["”] for expressions that are undefined',
+  'indicate if the operation is undefined',
+  '(?:if|when|whenever|where|wherever) (?:possible|necessary|needed|appropriate)(?=[,.:)]|$)',
   'if (?:any(?: should)?(?: appear)?|you can)(?=[,.:)])',
 ];
 
 /** The solver's answers are exact and simplified, and take every expression as defined. */
 const DEFAULTS = [
   '(?:you may )?assum(?:e|ing) (?:that )?(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?(?:zero|0)|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
+  `(?:and |then |be sure to )?(?:express|write|give|leave|state|reduce) ${WORK} ${SIMPLEST_FORM}(?:, using improper fractions)?`,
+  'do not convert any improper fractions to mixed numbers',
+  String.raw`(?<=complex (?:solutions|zeros|roots) )\(real and non-?real\)`,
+  'for each inequality, also graph the solution and write the solution in interval notation',
+  '(?<=systems? )for x, ?y,? and z',
+  String.raw`where f\(x\) and g\(x\) are given`,
+  'round (?:monetary answers|dollar amounts) to the nearest (?:cent|hundredth)(?!.*[$€£₹¥])',
   'in which no proper fractions appear',
   `${SENTENCE_START}(?:then )?${REMINDER}?(?:simplify|reduce)(?: ${WORK})?(?: completely| fully| as much as possible)?(?<!^[a-z ]+)(?=[.)])`,
   `${SENTENCE_START}(?:give|write|find|leave|express) (?:the |an |your )?exact (?:answer|value|solution)s?(?: for your answers?)?(?=[.)])(?<!^[a-z ]+)`,
@@ -96,11 +119,13 @@ const DEFAULTS = [
 ];
 
 const COMMENTARY = new RegExp(
-  `(?<![a-z])(?:${[ITEM_REFERENCES, CHECKS, ADVICE, FALLBACK_ANSWERS, DEFAULTS].flat().join('|')})(?![a-z])`,
+  `(?<![a-z])(?:${[ITEM_REFERENCES, CHECKS, ADVICE, FREE_CHOICES, FALLBACK_ANSWERS, DEFAULTS].flat().join('|')})(?![a-z])`,
   'gi',
 );
 
+const OPTIONAL_PLURAL = /(?<=\b(?:operation|solution|value|equation|answer|root|zero))\(s\)/gi;
+
 /** Removes what an English textbook says about an exercise without changing its question. */
 export function removeCommentary(text: string): string {
-  return removeClauses(text, COMMENTARY);
+  return removeClauses(text.replace(OPTIONAL_PLURAL, 's'), COMMENTARY);
 }

@@ -1,20 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { restateRequest } from '../../../../src/tutor/solver/core/restate-request';
+import { restateRequest } from '../../../../src/tutor/solver/wording/restate-request';
 import { getAnswerValues, getSolveResult } from '../solver-helpers';
 
 describe('restateRequest', () => {
   test.each([
-    ['For the following 12 problems, add. 3 + 4', 'add. 3 + 4'],
-    ['Multiply. You may check each product on paper. 3 × 4', 'Multiply. 3 × 4'],
     ['Let us see how well you remember the work. 6 × 7', '6 × 7'],
     ['Find the derivitive of x^2', 'Find the derivative of x^2'],
     ['Calculate the following in the easiest way. 6 × 7', 'Calculate: 6 × 7'],
-    ['Recall that a^0 = 1. Simplify 5^0', 'Simplify 5^0'],
-    ['Factor (Remember to check your answer by expanding it.) x^2 - 4', 'Factor x^2 - 4'],
     ['Simlpify 2x + x', 'simplify 2x + x'],
-    ['Factor. Some may not be factorable. x^2 - 4', 'Factor. x^2 - 4'],
-    ['Factor. If it cannot be factored, say so. x^2 - 4', 'Factor. x^2 - 4'],
-    ['Solve x^4 = 16 (Hint: let u = (x^2))', 'Solve x^4 = 16'],
     ['Solve each of the following radical equations: √x = 3', 'Solve the equations: √x = 3'],
     ['Use the power rule for exponents to simplify (a^2)^3', 'simplify (a^2)^3'],
     [
@@ -26,15 +19,10 @@ describe('restateRequest', () => {
   });
 
   test.each([
-    'Check your answer and write it as a percent. 1/4',
-    'Simplify. You may assume x is positive. √(x^2)',
-    'Find the area of a circle of radius 2 (Hint: π is 3.14)',
     'A tap drips 5 mL every second. 4 jars hold 2 L each.',
     'Find the equation of the exponential function through (0, 2) and (1, 6)',
     'Let us see which is wrong. 2 + 2 = 5',
     'What is the friction on the integrals?',
-    'Remember that x < 0. Simplify √(x^2)',
-    'You can pick the same topping twice. Choose 2 of 5.',
     "Use Simpson's rule to find ∫_(0)^(1) x^2 dx",
     'Use the definition of the derivative to find d/dx x^2',
   ])('keeps "%s"', (text) => {

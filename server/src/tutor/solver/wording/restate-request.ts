@@ -1,5 +1,4 @@
 import { removeClassroomTalk } from './classroom-talk';
-import { removeCommentary } from './commentary';
 import { correctSpelling } from './correct-spelling';
 
 /** A pattern of whole words, and the plainer words that replace each of its matches. */
@@ -173,13 +172,13 @@ const INNER_QUESTION_MARK = /(?<=[a-z]{3})\? (?=[^A-Z])/g;
 const EXTRA_SPACES = / +(?=[ .,:](?![\d.]))/g;
 
 /**
- * Returns an English request without its commentary and in its plainest words, so that a method
+ * Returns an English request in its plainest words, so that a method
  * needs to know only one of the ways in which books ask for it. The math is unchanged.
  */
 export function restateRequest(text: string): string {
   const reworded = REWORDINGS.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    removeClassroomTalk(removeCommentary(correctSpelling(text))).trim(),
+    removeClassroomTalk(correctSpelling(text)).trim(),
   );
   return reworded.replace(INNER_QUESTION_MARK, ': ').replace(EXTRA_SPACES, '').trim();
 }

@@ -1,24 +1,6 @@
-import type { Instruction } from './method';
-import { createInstruction } from './phrases';
-
-/** Words with which a workbook talks to its reader. None has a meaning in math. */
-export const CLASSROOM_WORDS = createInstruction(
-  `ability, able, accurate, accurately, acquired, activity, actually, afterwards, already, always,
-   assignment, attention, because, been, before, begin, being, best, book, care, careful,
-   carefully, challenge, challenging, chapter, choice, choose, class, classmate, classmates,
-   classwork, clearly, closely, comfortable, confidence, continue, convenient, conventions, could,
-   develop, difficult, difficulty, discussed, earlier, easier, easiest, easy, educator, efficient,
-   efficiently, enable, encircle, enjoy, establish, extra, familiar, feel, forget, friend, fun,
-   gained, going, good, great, group work, hand, handy, hard, helpful, homework, however, idea,
-   improve, improving, instructor, just, keep, know, learn, learned, learning, learnt, lesson,
-   let's, like to, logic, look, loose, luck, manage, math, mathematical, mathematics, maths, might,
-   mind, much, neat, neatly, newly, notebook, okay, opportunity, our, own, page, paper, partner,
-   pen, pencil, pocket, practise, prefer, previous, previously, problem-solving, quick, quiz,
-   ready, really, refresh, refresher, revise, revised, revision, see, shortest, shouldn't, simply,
-   since, skill, skills, smart, start, still, stuck, studied, study, tackle, task, tasks, teacher,
-   test, textbook, things, think, today, together, trouble, understand, understanding, useful,
-   very, want, warm-up, well, what you, wish, workbook, working, worksheet, would, yourself`,
-);
+import { CLASSROOM_WORDS } from '../core/descriptive-words';
+import type { Instruction } from '../core/method';
+import { createInstruction } from '../core/phrases';
 
 /** Words that hold a sentence together, and requests that name no particular result. */
 const SENTENCE_WORDS = createInstruction(
