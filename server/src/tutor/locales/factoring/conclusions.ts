@@ -196,6 +196,50 @@ export const CONCLUSION_TEXT = {
       'इससे छोटा कोई व्यंजक सबका गुणज नहीं है।',
     ],
   },
+  factorByRoots: {
+    en: [
+      'Factor the quadratic by its roots',
+      'The roots of {quadratic} are {roots}. Each root gives one linear factor.',
+      'The quadratic formula gives the roots r and s, and then ax² + bx + c = a(x − r)(x − s).',
+    ],
+    es: [
+      'Factoriza el cuadrático con sus raíces',
+      'Las raíces de {quadratic} son {roots}. Cada raíz da un factor lineal.',
+      'La fórmula general da las raíces r y s, y entonces ax² + bx + c = a(x − r)(x − s).',
+    ],
+    zh: [
+      '用根分解二次式',
+      '{quadratic} 的根是 {roots}。每个根对应一个一次因式。',
+      '用求根公式求出两根 r 和 s，则 ax² + bx + c = a(x − r)(x − s)。',
+    ],
+    hi: [
+      'मूलों से द्विघात के गुणनखंड करें',
+      '{quadratic} के मूल {roots} हैं। हर मूल से एक रैखिक गुणनखंड मिलता है।',
+      'द्विघात सूत्र से मूल r और s मिलते हैं, और तब ax² + bx + c = a(x − r)(x − s)।',
+    ],
+  },
+  keepIrreducibleQuadratic: {
+    en: [
+      'Check the quadratic factor',
+      'The discriminant of {quadratic} is negative, so it has no real factors and stays as it is.',
+      'A real linear factor would give a real root, and a negative discriminant means that there is none.',
+    ],
+    es: [
+      'Revisa el factor cuadrático',
+      'El discriminante de {quadratic} es negativo, así que no tiene factores reales y se queda igual.',
+      'Un factor lineal real daría una raíz real, y con discriminante negativo no hay ninguna.',
+    ],
+    zh: [
+      '检查二次因式',
+      '{quadratic} 的判别式小于 0，所以它在实数范围内不能再分解。',
+      '有实系数一次因式就有实根，而判别式小于 0 时没有实根。',
+    ],
+    hi: [
+      'द्विघात गुणनखंड जाँचें',
+      '{quadratic} का विविक्तकर ऋणात्मक है, इसलिए इसके वास्तविक गुणनखंड नहीं हैं और यह ऐसा ही रहता है।',
+      'वास्तविक रैखिक गुणनखंड से वास्तविक मूल मिलता, पर ऋणात्मक विविक्तकर होने पर ऐसा कोई मूल नहीं होता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const PRIME_LABEL: Localized = { en: 'prime', es: 'primo', zh: '不能分解', hi: 'अभाज्य' };

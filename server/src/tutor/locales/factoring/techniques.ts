@@ -239,4 +239,26 @@ export const FACTORING_TEXT = {
       'किसी आधार का सबसे छोटा घातांक सभी पदों में उभयनिष्ठ होता है, चाहे वह ऋणात्मक हो या भिन्न।',
     ],
   },
+  factorNamedMonomial: {
+    en: [
+      'Factor out {factor}',
+      'We divide each term by {factor}, which leaves {rest}.',
+      'This is the distributive property in reverse. Dividing a term by a negative changes its sign.',
+    ],
+    es: [
+      'Saca {factor} como factor',
+      'Dividimos cada término entre {factor}, y queda {rest}.',
+      'Es la propiedad distributiva al revés. Dividir un término entre un negativo le cambia el signo.',
+    ],
+    zh: [
+      '提出 {factor}',
+      '每一项都除以 {factor}，得到 {rest}。',
+      '这是分配律的逆用。除以负数时，各项都要变号。',
+    ],
+    hi: [
+      '{factor} बाहर निकालें',
+      'हर पद को {factor} से भाग देने पर {rest} बचता है।',
+      'यह वितरण नियम का उलटा है। ऋणात्मक से भाग देने पर पद का चिह्न बदल जाता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -212,22 +212,22 @@ export const LOGARITHM_TEXT = {
   changeBase: {
     en: [
       'Change the base',
-      'We divide the natural logarithm of the argument by the natural logarithm of the base.',
+      'We divide the logarithm of the argument by the logarithm of the old base, both to base {base}.',
       'Calculators have keys for base 10 and base e. The change of base formula works with either.',
     ],
     es: [
       'Cambia de base',
-      'Dividimos el logaritmo natural del argumento entre el logaritmo natural de la base.',
+      'Dividimos el logaritmo del argumento entre el logaritmo de la base anterior, ambos en base {base}.',
       'Las calculadoras tienen base 10 y base e. La fórmula del cambio de base sirve con ambas.',
     ],
     zh: [
       '运用换底公式',
-      '用真数的自然对数除以底数的自然对数。',
+      '都以 {base} 为底，用真数的对数除以原底数的对数。',
       '计算器上有以 10 和 e 为底的对数，换底公式用哪个都可以。',
     ],
     hi: [
       'आधार बदलें',
-      'राशि के प्राकृतिक लघुगणक को आधार के प्राकृतिक लघुगणक से भाग देते हैं।',
+      'आधार {base} लेकर, संख्या के लघुगणक को पुराने आधार के लघुगणक से भाग देते हैं।',
       'कैलकुलेटर में आधार 10 और e होते हैं। आधार परिवर्तन का सूत्र दोनों से चलता है।',
     ],
   },
@@ -379,6 +379,46 @@ export const LOGARITHM_TEXT = {
       'घातांक पढ़ें',
       'इसलिए {logarithm} का मान {lower} और {upper} के बीच है।',
       '1 से बड़े आधार में बड़ी संख्या का लघुगणक बड़ा होता है।',
+    ],
+  },
+  splitExponentSum: {
+    en: [
+      'Split the exponent',
+      'A sum in an exponent is a product of powers with the same base.',
+      'This is the product rule for exponents, read backwards.',
+    ],
+    es: [
+      'Separa el exponente',
+      'Una suma en el exponente es un producto de potencias de la misma base.',
+      'Es la regla del producto de potencias, leída al revés.',
+    ],
+    zh: ['拆开指数', '指数相加，就是同底数幂相乘。', '这是同底数幂乘法法则的逆用。'],
+    hi: [
+      'घातांक को अलग करें',
+      'घातांक में योग का अर्थ है समान आधार की घातों का गुणनफल।',
+      'यह घातांकों के गुणन नियम का उलटा है।',
+    ],
+  },
+  writeConstantAsLogarithm: {
+    en: [
+      'Write the number as a logarithm',
+      '{constant} equals {logarithm}, which can join the other logarithm.',
+      'The logarithm of a power of the base is its exponent.',
+    ],
+    es: [
+      'Escribe el número como logaritmo',
+      '{constant} es igual a {logarithm}, que se puede unir al otro logaritmo.',
+      'El logaritmo de una potencia de la base es su exponente.',
+    ],
+    zh: [
+      '把常数写成对数',
+      '{constant} 等于 {logarithm}，这样就能和另一个对数合并。',
+      '底数的幂的对数就是它的指数。',
+    ],
+    hi: [
+      'संख्या को लघुगणक के रूप में लिखें',
+      '{constant} का मान {logarithm} है, जिसे दूसरे लघुगणक से मिला सकते हैं।',
+      'आधार की किसी घात का लघुगणक उसका घातांक होता है।',
     ],
   },
 } satisfies Record<string, RuleText>;

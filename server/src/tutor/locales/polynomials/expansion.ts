@@ -195,4 +195,26 @@ export const EXPANSION_TEXT = {
       'इसे मानक रूप कहते हैं। पद किसी भी क्रम में जुड़ सकते हैं, इसलिए मान नहीं बदलता।',
     ],
   },
+  orderTermsAscending: {
+    en: [
+      'Put the terms in ascending order',
+      'We write the lowest power first and work up. Each term keeps its sign.',
+      'Terms can be added in any order, so the value does not change.',
+    ],
+    es: [
+      'Ordena los términos de forma ascendente',
+      'Escribimos primero la potencia menor y vamos subiendo. Cada término conserva su signo.',
+      'Los términos se pueden sumar en cualquier orden, así que el valor no cambia.',
+    ],
+    zh: [
+      '按升幂排列',
+      '从次数最低的项写起，每一项都带着自己的符号。',
+      '加法可以交换顺序，所以值不变。',
+    ],
+    hi: [
+      'पदों को आरोही क्रम में रखें',
+      'सबसे छोटी घात पहले लिखकर आगे बढ़ते हैं। हर पद का चिह्न वही रहता है।',
+      'पदों को किसी भी क्रम में जोड़ सकते हैं, इसलिए मान नहीं बदलता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -227,28 +227,6 @@ export const RADICAL_TEXT = {
       'बराबर करणियों को गुणा करने पर अंदर की राशियाँ गुणा होती हैं।',
     ],
   },
-  reduceIndex: {
-    en: [
-      'Reduce the index',
-      '{radicand} is {power}, so we divide that exponent and the index by {factor}.',
-      'A root is a fractional exponent, and that fraction can be reduced like any other.',
-    ],
-    es: [
-      'Simplifica el índice',
-      '{radicand} es {power}, así que dividimos ese exponente y el índice entre {factor}.',
-      'Una raíz es un exponente fraccionario, y esa fracción se simplifica como cualquier otra.',
-    ],
-    zh: [
-      '约简根指数',
-      '{radicand} 就是 {power}，把这个指数和根指数同时除以 {factor}。',
-      '方根就是分数指数，这个分数也可以约分。',
-    ],
-    hi: [
-      'करणी घात को सरल करें',
-      '{radicand} बराबर {power}, इसलिए उस घातांक और करणी घात को {factor} से भाग देते हैं।',
-      'मूल एक भिन्न घातांक है, और वह भिन्न भी सरल हो सकती है।',
-    ],
-  },
   splitMagnitude: {
     en: [
       'Take out what is never negative',

@@ -253,4 +253,48 @@ export const ROOT_OPERATION_TEXT = {
       'वर्गमूल किसी धनात्मक संख्या के वर्ग को उलट देता है।',
     ],
   },
+  completeCubes: {
+    en: [
+      'Multiply to make cubes',
+      'With a = {a} and b = {b}, we multiply the top and the bottom by a² − ab + b², which is {multiplier}.',
+      'A conjugate only removes square roots. Cube roots need the pattern for a sum or difference of cubes.',
+    ],
+    es: [
+      'Multiplica para formar cubos',
+      'Con a = {a} y b = {b}, multiplicamos arriba y abajo por a² − ab + b², que es {multiplier}.',
+      'El conjugado solo quita raíces cuadradas. Las raíces cúbicas necesitan la suma o diferencia de cubos.',
+    ],
+    zh: [
+      '凑成立方和或立方差',
+      '令 a = {a}，b = {b}，分子和分母同乘 a² − ab + b²，即 {multiplier}。',
+      '共轭式只能去掉平方根，立方根要用立方和或立方差公式。',
+    ],
+    hi: [
+      'घन बनाने के लिए गुणा करें',
+      'a = {a} और b = {b} लेकर अंश और हर को a² − ab + b², यानी {multiplier} से गुणा करते हैं।',
+      'संयुग्मी से केवल वर्गमूल हटते हैं। घनमूल के लिए घनों के योग या अंतर का सूत्र चाहिए।',
+    ],
+  },
+  multiplyToCubes: {
+    en: [
+      'Use the pattern for cubes',
+      'In the denominator the middle products cancel, and only the two cubes remain.',
+      'For any a and b, (a + b)(a² − ab + b²) = a³ + b³.',
+    ],
+    es: [
+      'Usa el patrón de los cubos',
+      'En el denominador se cancelan los productos intermedios y solo quedan los dos cubos.',
+      'Para cualesquiera a y b, (a + b)(a² − ab + b²) = a³ + b³.',
+    ],
+    zh: [
+      '运用立方公式',
+      '分母中间的各项互相抵消，只剩下两个立方。',
+      '对任意 a 和 b，都有 (a + b)(a² − ab + b²) = a³ + b³。',
+    ],
+    hi: [
+      'घनों का सूत्र लगाएँ',
+      'हर में बीच के गुणनफल कट जाते हैं और केवल दोनों घन बचते हैं।',
+      'किसी भी a और b के लिए (a + b)(a² − ab + b²) = a³ + b³।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

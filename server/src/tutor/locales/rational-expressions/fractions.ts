@@ -115,20 +115,16 @@ export const RATIONAL_TEXT = {
   factorDenominator: {
     en: [
       'Factor the denominator',
-      '{denominator} factors as {result}.',
+      '{operand} factors as {result}.',
       'Factoring shows which factors the denominators share.',
     ],
     es: [
       'Factoriza el denominador',
-      '{denominator} se factoriza como {result}.',
+      '{operand} se factoriza como {result}.',
       'Al factorizar se ve qué factores comparten los denominadores.',
     ],
-    zh: ['分解分母', '{denominator} 分解为 {result}。', '分解以后才能看出各分母有哪些相同的因式。'],
-    hi: [
-      'हर के गुणनखंड करें',
-      '{denominator} के गुणनखंड {result} हैं।',
-      'गुणनखंडों से दिखता है कि हरों में क्या साझा है।',
-    ],
+    zh: ['分解分母', '{operand} 分解为 {result}。', '分解以后才能看出各分母有哪些相同的因式。'],
+    hi: ['हर के गुणनखंड करें', '{operand} के गुणनखंड {result} हैं।', 'गुणनखंडों से दिखता है कि हरों में क्या साझा है।'],
   },
   listFactors: {
     en: [

@@ -19,6 +19,7 @@ import { assertLogarithmsDefined, LOGARITHM_METHOD } from '../logarithms/methods
 import { IN_DEGREES, IN_RADIANS } from '../trigonometry/convert-angle';
 import { TRIGONOMETRY_METHOD } from '../trigonometry/evaluate-trigonometry';
 import { APPROXIMATE } from './instructions';
+import { parseNamedExpression } from './parse-operands';
 import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 const PRECISION =
@@ -42,7 +43,7 @@ export function approximateValue(problem: Problem): MethodResult | null {
   const { remainder, decimalPlaces } = extractRoundingRequest(`round ${precision}`);
   if (decimalPlaces === null || remainder.trim()) return null;
   const prose = readProse(text.replace(PRECISION, ';'));
-  const line = parseCapture(getOnlyFragment(prose)?.replace(/^y ?= ?/, ''));
+  const line = parseNamedExpression(getOnlyFragment(prose));
   if (containsVariable(line) || getExactValue(line)) return null;
   const { hasInstruction } = prose;
   const isPlain = isAlgebraic(line) && ![IN_DEGREES, IN_RADIANS].some(hasInstruction);

@@ -1,4 +1,5 @@
 import type { Area } from '../core/method';
+import { FACTOR_OUT_GCF_METHOD, FACTOR_OUT_MONOMIAL_METHOD } from '../factoring/factor-out-methods';
 import { findCommonFactorOrMultiple } from '../factoring/gcf-method';
 import { FACTOR_METHOD } from '../factoring/methods';
 import { FORM_CONVERSION_METHOD } from '../logarithms/form-conversion';
@@ -22,11 +23,13 @@ import { evaluateGivens } from './evaluate-method';
 import { FORM_METHODS } from './form-methods';
 import { EXPRESSION_GENERATORS } from './generators';
 import { NUMERIC_POWERS_METHOD } from './numeric-powers';
+import { writeAsPowerFunction } from './power-function-method';
 import { SENTENCE_METHODS } from './sentence-methods';
 import { SIMPLIFY_METHOD } from './simplify-method';
 
 export const EXPRESSIONS_AREA: Area = {
   lineMethods: [
+    FACTOR_OUT_GCF_METHOD,
     FACTOR_METHOD,
     POLYNOMIAL_DIVISION_METHOD,
     LOGARITHM_METHOD,
@@ -44,6 +47,8 @@ export const EXPRESSIONS_AREA: Area = {
     evaluateGivens,
     SPOKEN_LOGARITHM_METHOD,
     ...SENTENCE_METHODS,
+    FACTOR_OUT_MONOMIAL_METHOD,
+    writeAsPowerFunction,
     findExactAndRoundedValue,
     approximateValue,
     findEnclosingIntegers,

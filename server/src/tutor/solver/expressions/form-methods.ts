@@ -1,17 +1,12 @@
-import { POWER_TEXT } from '../../locales/arithmetic/powers';
-import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
-import { FACTORING_TEXT } from '../../locales/factoring/techniques';
-import { createOpposite, createPower, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { containsNode, containsVariable, getFactors, isStatement } from '../../math/tree';
+import { containsNode, containsVariable, isStatement } from '../../math/tree';
+import type { TopicId } from '../../topics/topic-catalog';
 import { Derivation } from '../core/derivation';
 import { EVALUATE, SIMPLIFY } from '../core/instructions';
-import type { Instruction, LineMethod } from '../core/method';
-import { readNumeral } from '../core/numeral';
+import type { Instruction, LineMethod, LineProblem, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { readPositiveVariables } from '../core/read-assumptions';
-import { applyRules, type Rule, type RuleContext, type RuleSteps } from '../core/rewrite';
-import { createTerm, splitTerm } from '../core/term';
+import { applyRules } from '../core/rewrite';
 import { multiplyExponents } from '../polynomials/exponent-rules';
 import {
   divideFractions,
@@ -19,11 +14,12 @@ import {
   multiplyFractions,
   removeNegativeExponents,
 } from '../polynomials/monomial-fractions';
-import { groupPowers, mergePowers, splitPower } from '../polynomials/powers';
 import { MONOMIAL_RULES } from '../polynomials/rules';
 import { writePowerAsRoot, writeRootAsPower } from '../radicals/notation';
 import { containsRoot, isRoot } from '../radicals/radicand';
+import { hasVariableDenominator } from '../rational-expressions/rules';
 import { TEXTBOOK_WORDS } from './instructions';
+import { countRepeatedFactors, raiseDenominator, writeRepeatedFactors } from './notation-rules';
 import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 const AS_POWER = createInstruction(
@@ -54,128 +50,91 @@ const IN_EXPANDED_FORM = createInstruction(
 const NOTATION_WORDS = createInstruction(
   'exponential, power, positive exponent, positive exponents, product, products, expand, repeated, leave, potencia',
 );
-const MAX_FACTOR_COUNT = 12;
 
-/** 3·3·x·x·x becomes 3²·x³. */
-function countRepeatedFactors(node: Expression, { parent }: RuleContext): RuleSteps | null {
-  const groups =
-    node.kind === 'product' && parent?.kind !== 'product' ? groupPowers(getFactors(node)) : [];
-  if (!groups.some(({ factors }) => factors.length > 1)) return null;
-  const result = createProduct(groups.flatMap(mergePowers), 'dot');
-  return [{ result, text: FACTORING_TEXT.mergeFactors, topicId: 'exponents' }];
+/** Adds the steps that write `line` in one notation. Returns false when the line cannot have it. */
+type NotationWriter = (derivation: Derivation, line: Expression, problem: LineProblem) => boolean;
+
+function applyPositiveExponentRequest(derivation: Derivation, { sourceText }: Problem): void {
+  if (/positive (?:exponent|ind)/i.test(sourceText))
+    applyRules(derivation, [removeNegativeExponents]);
 }
 
-/** 3/(2x⁴) becomes (3/2)x⁻⁴. */
-function raiseDenominator(node: Expression): RuleSteps | null {
-  if (node.kind !== 'quotient' || !containsVariable(node.denominator)) return null;
-  const [top, bottom] = [splitTerm(node.numerator), splitTerm(node.denominator)];
-  const raised = bottom.factors
-    .map(splitPower)
-    .map(({ base, exponent }) => createPower(base, createOpposite(exponent)));
-  const coefficient = top.coefficient.div(bottom.coefficient);
-  const result = createTerm({ coefficient, factors: [...top.factors, ...raised] });
-  return [
-    {
-      result,
-      changedNodes: raised,
-      text: EXPRESSION_TEXT.raiseDenominator,
-      topicId: 'exponent-rules',
-    },
-  ];
-}
+const writeAsPower: NotationWriter = (derivation, line, problem) => {
+  const { hasInstruction, sourceText } = problem;
+  const isNumeric = !containsVariable(line);
+  applyRules(derivation, [
+    writeRootAsPower,
+    multiplyExponents,
+    divideFractions,
+    multiplyFractions,
+    countRepeatedFactors,
+    dividePowers,
+  ]);
+  const keepsBrackets = hasInstruction(SIMPLIFY) && !isNumeric;
+  if ((derivation.steps.length === 0 && !keepsBrackets) || containsNode(derivation.line, isRoot))
+    return false;
+  applyPositiveExponentRequest(derivation, problem);
+  const hasProduct = containsNode(derivation.line, ({ kind }) => kind === 'product');
+  if (hasProduct && isNumeric && /single/i.test(sourceText)) return false;
+  // A simplified product of numeric powers is that product, and not its value.
+  const isNumericPower = isNumeric && line.kind !== 'sum' && !containsRoot(line);
+  if (hasInstruction(EVALUATE) || (hasInstruction(SIMPLIFY) && !isNumericPower)) {
+    simplifyAlgebraically(derivation, {
+      positiveVariables: readPositiveVariables(sourceText, line),
+      keepsBrackets,
+    });
+  }
+  return true;
+};
 
-/** x³ becomes x·x·x. */
-function writeRepeatedFactors(node: Expression): RuleSteps | null {
-  const numeral = node.kind === 'power' ? readNumeral(node.exponent) : null;
+const writeAsRadical: NotationWriter = (derivation, line, { hasInstruction, sourceText }) => {
+  applyRules(derivation, [removeNegativeExponents, writePowerAsRoot]);
+  if (derivation.steps.length === 0) return false;
+  if ([SIMPLIFY, EVALUATE].some(hasInstruction)) {
+    simplifyAlgebraically(derivation, {
+      positiveVariables: readPositiveVariables(sourceText, line),
+    });
+  }
+  return true;
+};
+
+const writeWithoutDenominator: NotationWriter = (derivation) => {
+  applyRules(derivation, [...MONOMIAL_RULES, raiseDenominator]);
+  return !hasVariableDenominator(derivation.line);
+};
+
+const writeWithoutExponents: NotationWriter = (derivation, line, { sourceText }) => {
+  // The expanded form of (x + 1)² is a sum.
   if (
-    node.kind !== 'power' ||
-    numeral?.form !== 'integer' ||
-    numeral.value.lt(2) ||
-    numeral.value.gt(MAX_FACTOR_COUNT)
+    /expanded form|desarrollada/i.test(sourceText) &&
+    containsNode(line, ({ kind }) => kind === 'sum')
   )
-    return null;
-  const { base, exponent } = node;
-  const result = createProduct(Array<Expression>(numeral.value.valueOf()).fill(base), 'dot');
-  return [{ result, text: POWER_TEXT.expandPower, parameters: { power: node, base, exponent } }];
-}
+    return false;
+  applyRules(derivation, [writeRepeatedFactors]);
+  return !containsNode(derivation.line, ({ kind }) => kind === 'power');
+};
 
-/** `isUnfinished` tests for a node that the notation must not have. */
 function createNotationMethod(
   instruction: Instruction,
-  rules: Rule[],
-  isUnfinished: (node: Expression) => boolean,
+  writeNotation: NotationWriter,
+  topicId: TopicId = 'exponent-rules',
 ): LineMethod {
   return {
     instructions: [instruction, NOTATION_WORDS, TEXTBOOK_WORDS],
-    solveLine({ line, learner, hasInstruction, sourceText }) {
-      if (!hasInstruction(instruction) || isStatement(line) || !isAlgebraic(line)) return null;
-      const derivation = new Derivation(learner, line);
-      applyRules(derivation, rules);
-      const isPowerSimplification =
-        instruction === AS_POWER && hasInstruction(SIMPLIFY) && containsVariable(line);
-      if (
-        (derivation.steps.length === 0 && !isPowerSimplification) ||
-        containsNode(derivation.line, isUnfinished)
-      )
+    solveLine(problem) {
+      const { line } = problem;
+      if (!problem.hasInstruction(instruction) || isStatement(line) || !isAlgebraic(line))
         return null;
-      if (/positive (?:exponent|ind)/i.test(sourceText))
-        applyRules(derivation, [removeNegativeExponents]);
-      const hasProduct = containsNode(derivation.line, ({ kind }) => kind === 'product');
-      if (hasProduct && !containsVariable(line) && /single/i.test(sourceText)) return null;
-      // A simplified product of numeric powers is that product, and not its value.
-      const isNumericPower = line.kind !== 'sum' && !containsVariable(line) && !containsRoot(line);
-      const isSimplified =
-        hasInstruction(SIMPLIFY) && (instruction === AS_RADICAL || !isNumericPower);
-      if (
-        [AS_POWER, AS_RADICAL].includes(instruction) &&
-        (isSimplified || hasInstruction(EVALUATE))
-      ) {
-        simplifyAlgebraically(derivation, {
-          positiveVariables: readPositiveVariables(sourceText, line),
-          keepsBrackets: isPowerSimplification,
-        });
-      }
-      return {
-        derivation,
-        topicIds: [instruction === IN_EXPANDED_FORM ? 'exponents' : 'exponent-rules'],
-      };
+      const derivation = new Derivation(problem.learner, line);
+      return writeNotation(derivation, line, problem) ? { derivation, topicIds: [topicId] } : null;
     },
   };
 }
 
-const EXPANDED_POWER_METHOD = createNotationMethod(
-  IN_EXPANDED_FORM,
-  [writeRepeatedFactors],
-  ({ kind }) => kind === 'power',
-);
-
 /** Methods that rewrite an expression in a named notation. */
 export const FORM_METHODS: readonly LineMethod[] = [
-  createNotationMethod(
-    AS_POWER,
-    [
-      writeRootAsPower,
-      multiplyExponents,
-      divideFractions,
-      multiplyFractions,
-      countRepeatedFactors,
-      dividePowers,
-    ],
-    isRoot,
-  ),
-  createNotationMethod(AS_RADICAL, [removeNegativeExponents, writePowerAsRoot], () => false),
-  createNotationMethod(
-    WITHOUT_DENOMINATOR,
-    [...MONOMIAL_RULES, raiseDenominator],
-    (node) => node.kind === 'quotient' && containsVariable(node.denominator),
-  ),
-  {
-    ...EXPANDED_POWER_METHOD,
-    // The expanded form of (x + 1)² is a sum.
-    solveLine: (problem) =>
-      /expanded form|desarrollada/i.test(problem.sourceText) &&
-      containsNode(problem.line, ({ kind }) => kind === 'sum')
-        ? null
-        : EXPANDED_POWER_METHOD.solveLine(problem),
-  },
+  createNotationMethod(AS_POWER, writeAsPower),
+  createNotationMethod(AS_RADICAL, writeAsRadical),
+  createNotationMethod(WITHOUT_DENOMINATOR, writeWithoutDenominator),
+  createNotationMethod(IN_EXPANDED_FORM, writeWithoutExponents, 'exponents'),
 ];

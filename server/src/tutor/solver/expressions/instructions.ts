@@ -1,12 +1,4 @@
-import { containsNode } from '../../math/tree';
-import {
-  CALCULATE,
-  EVALUATE,
-  LOWEST_TERMS,
-  OPERATION_INSTRUCTIONS,
-  SIMPLIFY,
-} from '../core/instructions';
-import type { LineProblem } from '../core/method';
+import { LOWEST_TERMS, OPERATION_INSTRUCTIONS, SIMPLIFY } from '../core/instructions';
 import { createInstruction } from '../core/phrases';
 
 /** Words that describe the expression or name a law. They never change the result. */
@@ -46,14 +38,15 @@ export const EXPAND = createInstruction(
 
 /** Requests that simplifying fulfils. */
 export const REWRITE = createInstruction(
-  `factor the radicand, in descending powers of x, in descending powers of the variable,
+  `factor the radicand, 
    simplifying, simplifying the terms, combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
    in simple radical form, in simplified radical form, place, using only positive exponents,
    using positive exponents, so that only positive exponents appear,
    with no fractional exponents in the denominator,
-   square each binomial, square the binomial, in simplest radical form, as a single fraction,
+   square each binomial, square the binomial, square each monomial, square the monomial,
+   square each trinomial, square the trinomial, cube each binomial, cube the binomial, cube each monomial, cube the monomial, in simplest radical form, as a single fraction,
    with a single base, with positive exponents, with only positive exponents,
-   without negative exponents, in standard form, in descending order, in descending powers,
+   without negative exponents, in standard form,
    in a simpler form, equivalent expression, equivalent expressions, that is equivalent to,
    with fewer terms, with the fewest terms, with as few terms as possible,
    in simpler form, as a simple fraction, as one fraction, as a single quotient,
@@ -114,48 +107,22 @@ export const APPROXIMATE = createInstruction(
    calculator, approximation, decimal approximation, irrational number, aproxima, 近似值, सन्निकट`,
 );
 
+export const DESCENDING_ORDER = createInstruction(
+  `in descending order, in descending powers, in descending powers of x, in descending powers of the variable,
+   in standard form, en orden descendente, 降幂排列, अवरोही क्रम में`,
+);
+
+export const ASCENDING_ORDER = createInstruction(
+  `in ascending order, in ascending powers, in ascending powers of x, in ascending powers of the variable,
+   en orden ascendente, 升幂排列, आरोही क्रम में`,
+);
+
 export const SIMPLIFICATION_REQUESTS = [
   SIMPLIFY,
   EXPAND,
   REWRITE,
+  DESCENDING_ORDER,
+  ASCENDING_ORDER,
   LOWEST_TERMS,
   ...OPERATION_INSTRUCTIONS,
 ];
-
-const PROPERTY_QUESTION =
-  /(?<!rationali[sz](?:e|ing) the |definition of (?:a |the )?(?:square |cube )?|rules? (?:of|for) |laws of |properties of |descending )\b(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd|squares|cubes) (?:of|in|for) (?!(?:a|the|each|exponents|logarithms|complex|products?|quotients?|powers|negative|imaginary|i)\b)/i;
-/** A property that is itself the object of the request, as in "the absolute value of the number". */
-const REQUESTED_PROPERTY = new RegExp(
-  [
-    String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares|cubes|number) of\b`,
-    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part)\b(?! (?:rule|propert|law))`,
-    'difference quotient',
-    'find the lcd',
-  ].join('|'),
-  'i',
-);
-const FORM_REQUEST = /\b(?:write|rewrite|express|convert)\b/i;
-
-/** "Find the roots of x² - 4" uses only known words, but does not ask for a simplification. */
-export function asksForProperty({ line, sourceText, hasInstruction }: LineProblem): boolean {
-  const hasRequest = [...SIMPLIFICATION_REQUESTS, COMPLEX_FORM, APPROXIMATE].some(hasInstruction);
-  const hasCalculation = hasRequest || [EVALUATE, CALCULATE].some(hasInstruction);
-  const namesProperty = [SIMPLIFICATION_WORDS, COMMON_DENOMINATOR].some(hasInstruction);
-  if (hasInstruction(ROOT_WORDS) && !containsNode(line, ({ kind }) => kind === 'root')) return true;
-  // The expanded form of 8⁴ is 8 · 8 · 8 · 8.
-  if (/expanded form/i.test(sourceText) && !containsNode(line, ({ kind }) => kind === 'sum'))
-    return true;
-  if (/square (?:each|the) binomial/i.test(sourceText) && line.kind !== 'power') return true;
-  if (
-    /commutative|associative/i.test(sourceText) &&
-    FORM_REQUEST.test(sourceText) &&
-    !hasInstruction(SIMPLIFY)
-  )
-    return true;
-  // "Write 2 · 2 · 2 using exponents" names a form that simplifying would not keep.
-  if (!hasCalculation && FORM_REQUEST.test(sourceText)) return true;
-  return (
-    [/^is /i, PROPERTY_QUESTION, REQUESTED_PROPERTY].some((pattern) => pattern.test(sourceText)) ||
-    (namesProperty && !hasRequest && (!hasCalculation || hasInstruction(COMMON_DENOMINATOR)))
-  );
-}

@@ -17,7 +17,8 @@ import {
   removeNegativeExponents,
 } from '../polynomials/monomial-fractions';
 import { areIdentical } from '../polynomials/powers';
-import { asksForProperty, REWRITE, SIMPLIFICATION_WORDS, TEXTBOOK_WORDS } from './instructions';
+import { REWRITE, SIMPLIFICATION_WORDS, TEXTBOOK_WORDS } from './instructions';
+import { asksForProperty } from './property-requests';
 
 /** A larger result of a simplification is left as a power. */
 const MAX_EVALUATED_POWER = 10_000n;

@@ -36,8 +36,10 @@ export const GIVEN_WORDS = createInstruction(
    先化简, 再求值, 代数式, 分段函数, 复合函数`,
 );
 
-const NAME = String.raw`[a-zθ](?:_\w)?`;
-const PARAMETERS = String.raw`\(([a-zθ](?:, ?[a-z])*)\)`;
+/** A Latin or Greek letter other than π. */
+const LETTER = '[a-zα-ορ-ω]';
+const NAME = String.raw`${LETTER}(?:_\w)?`;
+const PARAMETERS = String.raw`\((${LETTER}(?:, ?${LETTER})*)\)`;
 const EQUATION = new RegExp(`^(${NAME})(?: ?${PARAMETERS})? ?=([^=]+)$`, 'i');
 /** The Spanish "and" between two equations, and the space before an equation that follows an operand. */
 const EQUATION_START = /(?: y|(?<=[\w)|}])) (?=[a-z](?:\([a-z]\))? ?=)/i;

@@ -14,7 +14,7 @@ import { createTemplateMethod, parseCapture } from '../core/template';
 import { dividePolynomialExpression, type DivisionRequest } from '../polynomials/division-method';
 import { writePower } from '../polynomials/polynomial-tree';
 import { isImaginaryUnit, isRoot } from '../radicals/radicand';
-import { parseExpressionList } from './expression-list';
+import { parseExpressionList } from './parse-operands';
 import { getExpressionTopicIds, isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 /** A heading that repeats what the sentence after it asks for. */
@@ -88,6 +88,7 @@ const raiseOperand = createTemplateMethod(
   ],
   ({ base: text, cube }, problem) => {
     const base = parseCapture(text);
+    if (/complet/i.test(problem.sourceText)) return null;
     // In "Square each monomial. (3x)²" the exponent already stands for the verb.
     const isRaised = base.kind === 'power' && base.base.kind !== 'variable';
     return areAlgebraicOperands([base]) && !isRaised

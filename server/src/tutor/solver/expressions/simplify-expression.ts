@@ -3,7 +3,13 @@ import { createVariable } from '../../math/builders';
 import type { Expression, Line } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
-import { containsNode, containsVariable, getNodes, getVariables } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getChildren,
+  getNodes,
+  getVariables,
+} from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { removeSign } from '../arithmetic/signs';
@@ -117,7 +123,8 @@ function applySimplificationRules(
   }
   const isNonNegative: SignTest = (base) =>
     isAlwaysNonNegative(base) ||
-    (base.kind === 'variable' && nonNegativeVariables.includes(base.name));
+    (base.kind === 'variable' && nonNegativeVariables.includes(base.name)) ||
+    (['sum', 'product', 'number'].includes(base.kind) && getChildren(base).every(isNonNegative));
   const radicalRules = [
     ...createRadicalRules(isNonNegative),
     ...(isComplex(start) ? [] : [splitMagnitude]),

@@ -1,9 +1,12 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
+import { EXPANSION_TEXT } from '../../locales/polynomials/expansion';
 import type { Expression, Line } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { createAmbiguityError } from '../../math/parse-operators';
+import { isNegative } from '../../math/rational';
 import { containsNode, containsVariable, getFactors, getNodes, isStatement } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
+import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { DIVIDE, MULTIPLY, SOLVE } from '../core/instructions';
@@ -15,19 +18,20 @@ import { createFactorization } from '../factoring/factorization';
 import { factorExpression } from '../factoring/methods';
 import { isLogarithm } from '../logarithms/rules';
 import { addRuleSteps } from '../polynomials/add-steps';
-import { readPolynomial } from '../polynomials/polynomial-tree';
-import { groupPowers } from '../polynomials/powers';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
+import { areIdentical, groupPowers } from '../polynomials/powers';
 import { explainNonRealRoot } from '../radicals/non-real-root';
 import { hasOpenRoot } from '../radicals/open-root-method';
-import { isImaginaryUnit } from '../radicals/radicand';
+import { containsImaginaryUnit, containsRoot } from '../radicals/radicand';
 import { createClearingSteps } from '../rational-expressions/add-fractions';
 import { findExclusions } from '../rational-expressions/excluded-values';
 import { isRationalExpression } from '../rational-expressions/rules';
 import {
   APPROXIMATE,
-  asksForProperty,
+  ASCENDING_ORDER,
   COMMON_DENOMINATOR,
   COMPLEX_FORM,
+  DESCENDING_ORDER,
   EXPAND,
   ROOT_WORDS,
   SIMPLIFICATION_REQUESTS,
@@ -35,6 +39,7 @@ import {
   STATE_EXCLUSIONS,
   TEXTBOOK_WORDS,
 } from './instructions';
+import { asksForProperty } from './property-requests';
 import {
   getExpressionTopicIds,
   isAlgebraic,
@@ -57,6 +62,9 @@ const PREPOSITION = /[\w)] by [-√∛∜]\S/;
 
 /** The label of a second part is not a factor. */
 const PART_LABEL = /\S \([b-d]\) (?![+*×÷/=^]|- )/;
+
+/** "x ≥ 3" can settle the sign inside an absolute value, and the rules use only bounds of 0. */
+const NONZERO_BOUND = /[>≥] ?[1-9]/;
 
 const SINGLE_FRACTION = /\bsingle fraction/i;
 
@@ -103,14 +111,18 @@ function isRecognizedAsSimplest(expression: Expression): boolean {
   return getNodes(expression).every((node) => {
     if (node.kind === 'call') return false;
     if (node.kind === 'root') {
-      const radicand = readPolynomial(node.radicand);
-      return radicand?.length === 1 || createFactorization(node.radicand)?.isComplete === true;
+      const [term, ...otherTerms] = readPolynomial(node.radicand) ?? [];
+      if (term && otherTerms.length === 0) return !isNegative(term.coefficient);
+      return createFactorization(node.radicand)?.isComplete === true;
     }
     if (node.kind === 'power') {
       return readNumeral(node.exponent) ? node.base.kind !== 'sum' : node.base.kind === 'variable';
     }
+    if (node.kind !== 'quotient') return true;
+    const hasSum = containsNode(node, ({ kind }) => kind === 'sum');
     return (
-      node.kind !== 'quotient' || !containsNode(node.denominator, ({ kind }) => kind === 'root')
+      !containsRoot(node.denominator) &&
+      !(hasSum && containsVariable(node.denominator) && !isRationalExpression(node))
     );
   });
 }
@@ -136,6 +148,18 @@ function concludeUnchanged(
   return result;
 }
 
+/** Sorts the terms of a polynomial when the problem names their order. */
+function applyOrderRequest(derivation: Derivation, { hasInstruction }: LineProblem): void {
+  if (![ASCENDING_ORDER, DESCENDING_ORDER].some(hasInstruction)) return;
+  const current = getCurrentExpression(derivation);
+  const polynomial = readPolynomial(current);
+  if (!polynomial) return;
+  const isAscending = hasInstruction(ASCENDING_ORDER);
+  const line = writePolynomial(isAscending ? polynomial.toReversed() : polynomial, derivation);
+  const text = isAscending ? EXPANSION_TEXT.orderTermsAscending : EXPANSION_TEXT.orderTerms;
+  if (current.kind === 'sum' && !areIdentical(line, current)) derivation.addStep({ line, text });
+}
+
 function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   const { line, learner } = problem;
   if (isStatement(line) || !isAlgebraic(line) || containsNode(line, isLogarithm)) return null;
@@ -149,8 +173,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
     return null;
   if (lacksBrackets(line, problem)) throw createAmbiguityError('x + 1 ÷ x - 2');
   if (hasOpenRoot(problem.text)) throw createAmbiguityError('√x^2 + 1');
-  const isComplexRequested =
-    problem.hasInstruction(COMPLEX_FORM) || containsNode(line, isImaginaryUnit);
+  const isComplexRequested = problem.hasInstruction(COMPLEX_FORM) || containsImaginaryUnit(line);
   if (isNonRealRoot(removeSign(line)) && !isComplexRequested)
     return explainNonRealRoot(line, problem);
 
@@ -166,6 +189,9 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
     positiveVariables: readPositiveVariables(problem.sourceText, line),
     keepsBrackets: isPowerExercise(line, problem),
   });
+  const hasBars = containsNode(derivation.line, ({ kind }) => kind === 'call');
+  if (hasBars && NONZERO_BOUND.test(problem.sourceText)) return null;
+  applyOrderRequest(derivation, problem);
   if (SINGLE_FRACTION.test(problem.sourceText) && isSumWithFraction(derivation.line)) return null;
   if (!derivation.steps.some(({ topicId }) => topicId) && topicIds.length === 0)
     topicIds.push('like-terms');

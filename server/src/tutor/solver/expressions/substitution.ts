@@ -14,7 +14,7 @@ import type { Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import { assertLogarithmsDefined } from '../logarithms/methods';
-import { isImaginaryUnit } from '../radicals/radicand';
+import { containsImaginaryUnit } from '../radicals/radicand';
 import { simplifyLine } from '../symbolic/simplify';
 import { evaluateSpecialAngles } from '../trigonometry/evaluate-trigonometry';
 import { isAlgebraic, isNonRealRoot, simplifyAlgebraically } from './simplify-expression';
@@ -110,7 +110,7 @@ function countShownPlaces(value: number): number {
 /** Answers with the current line: rounded on request, and with a decimal beside an irrational number. */
 export function createValueAnswer(derivation: Derivation, problem: Problem): Answer {
   const line = getCurrentExpression(derivation);
-  const isRealNumber = !containsVariable(line) && !containsNode(line, isImaginaryUnit);
+  const isRealNumber = !containsVariable(line) && !containsImaginaryUnit(line);
   const isIrrational =
     isRealNumber &&
     !getExactValue(line) &&

@@ -16,6 +16,7 @@ import {
   getDegree,
   getLeadingCoefficient,
   multiplyMonomials,
+  raiseMonomial,
   type Monomial,
   type Polynomial,
 } from '../polynomials/polynomial';
@@ -105,10 +106,6 @@ export function mergeFactors(factors: Factor[]): Factor[] {
     else merged.push({ ...factor });
   }
   return merged;
-}
-
-function raiseMonomial(monomial: Monomial, exponent: number): Monomial {
-  return Array<Monomial>(exponent).fill(monomial).reduce(multiplyMonomials, createMonomial(1));
 }
 
 /** Reads the factors that are already written, expanding what is inside each. */

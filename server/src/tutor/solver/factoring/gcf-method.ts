@@ -1,7 +1,6 @@
 import { CONCLUSION_TEXT } from '../../locales/factoring/conclusions';
 import { createEquation, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { MathError } from '../../math/math-error';
 import { containsNode, containsVariable, getTerms } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
@@ -9,16 +8,16 @@ import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText } from '../core/read-prose';
 import { parseCapture } from '../core/template';
 import { dividePolynomials, getMonomialGcd } from '../polynomials/divisibility';
-import { type Monomial } from '../polynomials/polynomial';
+import type { Monomial } from '../polynomials/polynomial';
 import { readPolynomial, writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
 import {
-  factorPart,
+  addFactorizations,
   getCommonFactor,
   getCommonMultiple,
 } from '../rational-expressions/factored-forms';
-import { writeFactoredForm, type FactoredForm } from './factorization';
+import { writeFactoredForm } from './factorization';
 
-const GCF = createInstruction(
+export const GCF = createInstruction(
   `greatest common factor, greatest common divisor, highest common factor, greatest common monomial factor,
    largest common factor, gcf, gcd, hcf, g.c.f, g.c.d, h.c.f, common factors, máximo común divisor, mcd, 最大公因式, 公因式,
    महत्तम समापवर्तक`,
@@ -76,19 +75,7 @@ function addFactoredResult(
   operands: Expression[],
   isMultiple: boolean,
 ): void {
-  const forms = operands.map((operand): FactoredForm => {
-    const form = factorPart(operand);
-    if (!form.isComplete)
-      throw new MathError('unsupported', 'An operand is not completely factored');
-    if (form.steps.length > 0) {
-      derivation.addStep({
-        claim: createEquation(operand, form.result),
-        text: CONCLUSION_TEXT.factorOperand,
-        parameters: { operand, result: form.result },
-      });
-    }
-    return form;
-  });
+  const forms = addFactorizations(derivation, operands, CONCLUSION_TEXT.factorOperand);
   const line = writeFactoredForm(forms.reduce(isMultiple ? getCommonMultiple : getCommonFactor));
   const text = isMultiple ? CONCLUSION_TEXT.takeAllFactors : CONCLUSION_TEXT.takeSharedFactors;
   derivation.addStep({ line, relation: 'start', changedNodes: [line], text });

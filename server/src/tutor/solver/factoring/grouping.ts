@@ -10,11 +10,12 @@ import {
   createPolynomial,
   getLeadingCoefficient,
   getPolynomialVariables,
+  negateMonomial,
   type Monomial,
   type Polynomial,
 } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
-import { listPartitions, negateMonomial, writeFactors, type Split } from './technique';
+import { listPartitions, writeFactors, type Split } from './technique';
 
 const MAX_GROUPED_TERM_COUNT = 6;
 

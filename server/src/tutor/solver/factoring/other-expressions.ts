@@ -64,7 +64,7 @@ export function factorLowestPowers(derivation: Derivation): boolean {
   if (!split || !readPolynomial(split.rest)?.length) return false;
   const { common, rest } = split;
   const embed = (result: Expression): Expression =>
-    createProduct([...getFactors(common), ...getFactors(result)]);
+    createTerm(splitTerm(createProduct([common, result])));
   const collection = createRuleSteps(rest, ALGEBRA_RULES, derivation.learner);
   const factorization = createFactorization(getLastResult(collection, rest), {
     keepsWrittenForm: true,

@@ -15,19 +15,15 @@ import {
   arePolynomialsEqual,
   createPolynomial,
   getLeadingCoefficient,
+  getMonomialRoot,
   multiplyMonomials,
+  negateMonomial,
   raisePolynomial,
   subtractPolynomials,
   type Polynomial,
 } from '../polynomials/polynomial';
 import { writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
-import {
-  getMonomialRoot,
-  listPartitions,
-  negateMonomial,
-  writeFactors,
-  type Split,
-} from './technique';
+import { listPartitions, writeFactors, type Split } from './technique';
 
 function writeSquare(base: Expression): Expression {
   return createPower(base, createRational(2));

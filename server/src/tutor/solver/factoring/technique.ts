@@ -1,8 +1,7 @@
 import { createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { getExactRoot } from '../../math/rational';
 import type { RuleSteps } from '../core/rewrite';
-import { createMonomial, type Monomial, type Polynomial } from '../polynomials/polynomial';
+import type { Polynomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 
 export interface Split {
@@ -16,21 +15,6 @@ export type Technique = (polynomial: Polynomial) => Split | null;
 
 export function writeFactors(factors: Polynomial[]): Expression {
   return createProduct(factors.map((factor) => writePolynomial(factor)));
-}
-
-export function negateMonomial(monomial: Monomial): Monomial {
-  return { ...monomial, coefficient: monomial.coefficient.neg() };
-}
-
-/** Returns the monomial whose `index`th power is `monomial`, or null. */
-export function getMonomialRoot(
-  { coefficient, exponents }: Monomial,
-  index: number,
-): Monomial | null {
-  const root = getExactRoot(coefficient, index);
-  const entries = Object.entries(exponents).map(([name, value]) => [name, value / index] as const);
-  if (!root || !entries.every(([, value]) => Number.isInteger(value))) return null;
-  return createMonomial(root, Object.fromEntries(entries));
 }
 
 /** Lists the ways to divide the terms into two groups, of which the first has the leading term. */

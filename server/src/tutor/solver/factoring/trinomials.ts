@@ -5,9 +5,10 @@ import type { Expression } from '../../math/expression';
 import { getExactRoot } from '../../math/rational';
 import type { NoteStep } from '../core/derivation';
 import {
-  createMonomial,
   compareMonomials,
+  createMonomial,
   getDegree,
+  getMonomialRoot,
   multiplyMonomials,
   type Monomial,
   type Polynomial,
@@ -15,7 +16,7 @@ import {
 import { writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { createProductGrid } from '../polynomials/product-grid';
 import { splitGroups } from './grouping';
-import { getMonomialRoot, writeFactors, type Split } from './technique';
+import { writeFactors, type Split } from './technique';
 
 /** The polynomial a·u² + b·uv + c·v², where u and v are monomials with the coefficient 1. */
 export interface QuadraticForm {

@@ -4,6 +4,7 @@ import { formatTex } from '../../math/format-tex';
 import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import type { Instruction } from '../core/method';
+import type { Givens } from '../expressions/read-givens';
 
 /** The function that a question is about. */
 export interface Subject {
@@ -50,4 +51,15 @@ export function joinFindings(findings: Finding[], separator: ' = ' | ': '): Answ
 
 export function formatCallTex(name: string, ...inputs: Expression[]): string {
   return `${name}\\left(${inputs.map((input) => formatTex(input)).join(', ')}\\right)`;
+}
+
+export function createGivens({ name, variable, expression, restriction }: Subject): Givens {
+  return {
+    functions: new Map([
+      [name, { parameters: [variable], pieces: [{ body: expression, condition: restriction }] }],
+    ]),
+    values: new Map(),
+    formulas: new Map(),
+    targets: [],
+  };
 }

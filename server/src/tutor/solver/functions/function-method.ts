@@ -10,7 +10,7 @@ import { STATE_EXCLUSIONS } from '../expressions/instructions';
 import { GIVEN_WORDS, readGivens, type Givens } from '../expressions/read-givens';
 import { inlineCalls } from './calls';
 import { answerDomain, answerPiecewiseDomain } from './domain';
-import { joinFindings, type Finding, type Question, type Subject } from './finding';
+import { createGivens, joinFindings, type Finding, type Question, type Subject } from './finding';
 import { findTargetValues } from './function-values';
 import { answerInverse, answerInverseValue, decideInverses } from './inverse';
 import { decideOneToOne } from './one-to-one';
@@ -29,12 +29,11 @@ const FUNCTION_CUE =
   /[a-z] ?\([a-zθ](?:, ?[a-z])*\) ?=|= ?\{|domain|domini|range|invers|asym|asint|real number|rate of|amplitud|period|shift|周期|振幅|आयाम|आवर्त|定义域|值域|反函数|渐近线|प्रा[ंन]|प्रतिलोम|परिसर/i;
 const INVERSE_CALL = /^([a-z])\^\(?-1\)?(?: ?\((.+)\))?$/i;
 const NUMBER_PARITY = /(?:even|odd) (?:number|integer|value)|such that/i;
-/** The parser reads [[x]] as x in two pairs of brackets. */
-const GREATEST_INTEGER = /\[ ?\[[^[\]]+\] ?\]/;
+
 const YES_NO_CUE = /\b(?:whether|if|are|is|verify|show|son)\b|是否|क्या/i;
 const ONE_TO_ONE_QUESTION = /\b(?:whether|if|is)\b.*(?:1|one)-to-(?:1|one)(?! function [a-z]\b)/i;
 const SIMPLIFICATION_CUE =
-  /\band (?:then )?simplify|\bsimplify (?:the function |[a-z]\([a-z]\) )?and\b/i;
+  /^(?:simplify|reduce|multiply|divide|add|subtract|perform)\b|\band (?:then )?simplify|\bsimplify (?:the function |[a-z]\([a-z]\) )?and\b/i;
 const DECISION_CUE = /whether|decide|classify|verify|show that|for (?:which|what)/i;
 /** In a list of calls, a line break may have become a space. */
 const ADJACENT_CALLS = /(?<=\)) (?=\d* ?[a-z] ?\(|\()/i;
@@ -115,6 +114,7 @@ function answerTargetDomains({
   const label = FEATURE_WORDS.domain[problem.learner.language];
   const asksForRule =
     prose.hasInstruction(SIMPLIFY) ||
+    SIMPLIFICATION_CUE.test(problem.sourceText) ||
     /\b(?:and|then) (?:\w+ ){0,2}(?:domain|restriction)/i.test(problem.sourceText);
   const findings = targets.map((target): Finding => {
     const expression = inlineCalls(target, givens);
@@ -134,8 +134,10 @@ function answerDomainRequest(request: FunctionRequest, questions: Question[]): A
     return answerPiecewiseDomain(derivation, definition.pieces, definition.parameters[0]);
   }
   const subject = readSubject(request);
-  if (subject && definition && SIMPLIFICATION_CUE.test(request.problem.sourceText))
-    return answerTargetDomains({ ...request, targets: [`${subject.name}(${subject.variable})`] });
+  if (subject && SIMPLIFICATION_CUE.test(request.problem.sourceText)) {
+    const call = `${subject.name}(${subject.variable})`;
+    return answerTargetDomains({ ...request, givens: createGivens(subject), targets: [call] });
+  }
   return definition && targets.length > 0 && !subject
     ? answerTargetDomains(request)
     : answerQuestions(request, questions);
@@ -223,8 +225,7 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
 /** Answers a question about given functions: their values, or a property such as the domain. */
 export function answerFunctionProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!FUNCTION_CUE.test(text) || NUMBER_PARITY.test(text) || GREATEST_INTEGER.test(text))
-    return null;
+  if (!FUNCTION_CUE.test(text) || NUMBER_PARITY.test(text)) return null;
   const piecewise = extractPiecewiseFunctions(text);
   const { remainder, interval } = extractInterval(piecewise.remainder);
   const prose = readProse(remainder);

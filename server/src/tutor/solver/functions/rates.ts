@@ -6,8 +6,7 @@ import type { Derivation } from '../core/derivation';
 import type { Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
-import type { Givens } from '../expressions/read-givens';
-import { formatCallTex, type Subject } from './finding';
+import { createGivens, formatCallTex, type Subject } from './finding';
 import { findTargetValues } from './function-values';
 
 export const DIFFERENCE_QUOTIENT = createInstruction(
@@ -37,17 +36,6 @@ export function extractInterval(text: string): {
   const [start, end] = match?.slice(1).filter(Boolean) ?? [];
   if (!match || !start || !end) return { remainder: text, interval: null };
   return { remainder: text.replace(match[0], ';'), interval: [start.trim(), end.trim()] };
-}
-
-export function createGivens({ name, variable, expression, restriction }: Subject): Givens {
-  return {
-    functions: new Map([
-      [name, { parameters: [variable], pieces: [{ body: expression, condition: restriction }] }],
-    ]),
-    values: new Map(),
-    formulas: new Map(),
-    targets: [],
-  };
 }
 
 /** Finds the average rate of change over `interval`, or without one the difference quotient. */

@@ -6,9 +6,8 @@ import type { Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
 import { readPolynomial } from '../polynomials/polynomial-tree';
-import { joinFindings, type Subject } from './finding';
+import { createGivens, joinFindings, type Subject } from './finding';
 import { findTargetValues } from './function-values';
-import { createGivens } from './rates';
 
 export const INTERMEDIATE_VALUE = createInstruction(
   'intermediate value theorem, teorema del valor intermedio',

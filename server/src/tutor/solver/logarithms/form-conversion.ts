@@ -6,8 +6,7 @@ import { Derivation } from '../core/derivation';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { TEXTBOOK_WORDS } from '../expressions/instructions';
-
-import { LOGARITHM_WORDS } from './methods';
+import { LOGARITHM_WORDS } from './instructions';
 
 const LOGARITHMIC_FORM = createInstruction(
   `in logarithmic form, to logarithmic form, from exponential to logarithmic form,
@@ -23,7 +22,7 @@ const EXPONENTIAL_FORM = createInstruction(
    en forma exponencial, 化为指数式, 写成指数式, घातांकीय रूप में`,
 );
 
-function writeRootAsPower(node: Expression): Expression {
+function convertRootToPower(node: Expression): Expression {
   return node.kind === 'root'
     ? createPower(node.radicand, createFraction(1n, BigInt(node.index)))
     : node;
@@ -36,7 +35,7 @@ function convertForm(problem: LineProblem): MethodResult | null {
   const isToLogarithm = problem.hasInstruction(LOGARITHMIC_FORM);
   if (isToLogarithm === problem.hasInstruction(EXPONENTIAL_FORM)) return null;
   const kind = isToLogarithm ? 'power' : 'logarithm';
-  const left = isToLogarithm ? writeRootAsPower(line.left) : line.left;
+  const left = isToLogarithm ? convertRootToPower(line.left) : line.left;
   const [source, other] = left.kind === kind ? [left, line.right] : [line.right, left];
   if (source.kind !== kind || other.kind === kind) return null;
   const { base } = source;

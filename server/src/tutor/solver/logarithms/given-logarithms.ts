@@ -19,7 +19,7 @@ import { APPROXIMATE } from '../expressions/instructions';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
 import { writePower } from '../polynomials/polynomial-tree';
 import { areIdentical } from '../polynomials/powers';
-import { LOGARITHM_WORDS } from './methods';
+import { LOGARITHM_WORDS } from './instructions';
 import { expandLogarithm, isLogarithm, LOGARITHM_VALUE_RULES } from './rules';
 
 interface GivenLogarithm {

@@ -1,7 +1,11 @@
 import { LOGARITHM_TEXT } from '../../locales/logarithms/logarithms';
-import { createConstant, createLogarithm, createQuotient } from '../../math/builders';
+import {
+  createConstant,
+  createLogarithm,
+  createQuotient,
+  createRational,
+} from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { isNaturalLogarithm } from '../../math/format-line';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
@@ -19,8 +23,7 @@ import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
-import { createInstruction } from '../core/phrases';
-import { applyRules } from '../core/rewrite';
+import { applyRules, type Rule } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { APPROXIMATE, EXPAND, TEXTBOOK_WORDS } from '../expressions/instructions';
@@ -28,8 +31,13 @@ import { isAlgebraic, simplifyAlgebraically } from '../expressions/simplify-expr
 import { LINEAR_RULES } from '../linear/term-rules';
 import { orderFactors } from '../polynomials/exponent-rules';
 import { removeNegativeExponents } from '../polynomials/monomial-fractions';
+import { areIdentical } from '../polynomials/powers';
 import { MONOMIAL_RULES } from '../polynomials/rules';
 import { cancelCommonFactors } from '../rational-expressions/reduce-fraction';
+import { tryCreateForm } from '../symbolic/create-form';
+import { getRational } from '../symbolic/form';
+import { simplifyLine } from '../symbolic/simplify';
+import { CHANGE_OF_BASE, CONDENSE, EXPAND_LOGARITHM, LOGARITHM_WORDS } from './instructions';
 import {
   absorbExponentCoefficient,
   expandLogarithm,
@@ -40,35 +48,11 @@ import {
   joinLogarithms,
   LOGARITHM_VALUE_RULES,
   moveCoefficientUp,
+  splitExponentSum,
+  writeConstantAsLogarithm,
 } from './rules';
 
 const DISPLAYED_DECIMAL_PLACES = 4;
-
-export const LOGARITHM_WORDS = createInstruction(
-  `logarithm, logarithms, logs, logarithmic, common, natural, definition, product rule,
-   base b logarithmic, definition of a logarithm,
-   quotient rule, power rule, for logarithms, power, product property, quotient property,
-   with a leading coefficient of 1, with a coefficient of 1, with coefficient 1, whose coefficient is 1,
-   inverse property, inverse properties, base 10, base e, multiple, multiples, constant multiple, as much as possible, logaritmo, logaritmos, 对数, लघुगणक`,
-);
-const EXPAND_LOGARITHM = createInstruction(
-  `as a sum, as a difference, as a sum or difference, or product of logs, and/or product of logarithms,
-   as a sum of logarithms, simpler logarithms, simpler logs, in terms of simpler logarithms, sums and differences, sum or difference,
-   sum and difference, in terms of logarithms, powers as factors, and/or, into a sum,
-   as a product, as a difference of logarithms, as a product of logarithms`,
-);
-const CONDENSE = createInstruction(
-  `condense, condensed, as a single logarithm, to a single logarithm, into a single logarithm,
-   combine, single logarithm, single log, one logarithm, one log, in compact form, in condensed form,
-   logarithm of a single quantity, logarithm of a single expression, as one logarithm, as a single log, condensa, como un solo logaritmo, 合并为一个对数,
-   एक लघुगणक के रूप में`,
-);
-const CHANGE_OF_BASE = createInstruction(
-  `change of base, change-of-base, as a quotient of natural logs,
-   to a quotient of natural logarithms, change, as a quotient of natural logarithms,
-   either base 10 or base e, in exact form and in approximate form,
-   cambio de base, 换底公式, आधार परिवर्तन`,
-);
 
 /** Throws when a numeric base or argument is outside the domain of its logarithm. */
 export function assertLogarithmsDefined(expression: Expression): void {
@@ -85,8 +69,8 @@ export function assertLogarithmsDefined(expression: Expression): void {
   }
 }
 
-function condenseLogarithms(derivation: Derivation): void {
-  applyRules(derivation, [moveCoefficientUp, joinLogarithms, invertArgument]);
+function condenseLogarithms(derivation: Derivation, extraRules: Rule[] = []): void {
+  applyRules(derivation, [moveCoefficientUp, joinLogarithms, ...extraRules, invertArgument]);
   applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...MONOMIAL_RULES, cancelCommonFactors]);
   applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents, orderFactors]);
 }
@@ -104,7 +88,12 @@ function expandLogarithms(derivation: Derivation): void {
 /** Simplifies the current line when the rules leave no logarithm in it, and otherwise adds no step. */
 function removeLogarithms(derivation: Derivation): boolean {
   const work = new Derivation(derivation.learner, derivation.line);
-  applyRules(work, [...LOGARITHM_VALUE_RULES, absorbExponentCoefficient, joinLogarithmQuotient]);
+  applyRules(work, [
+    ...LOGARITHM_VALUE_RULES,
+    absorbExponentCoefficient,
+    splitExponentSum,
+    joinLogarithmQuotient,
+  ]);
   if (containsVariable(work.line)) applyRules(work, [...LOGARITHM_VALUE_RULES, expandLogarithm]);
   if (containsNode(work.line, isLogarithm)) return false;
   simplifyAlgebraically(work);
@@ -112,18 +101,39 @@ function removeLogarithms(derivation: Derivation): boolean {
   return true;
 }
 
-function changeBase(derivation: Derivation): void {
+/** Returns the base that a change of base must use, or null when 10 and e both serve. */
+function readTargetBase({ hasInstruction, sourceText }: LineProblem): Expression | null {
+  const [isCommon, isNatural] = [/common log|base 10/i, /natural log|base e\b/i].map((pattern) =>
+    pattern.test(sourceText),
+  );
+  if (!hasInstruction(CHANGE_OF_BASE) || isCommon === isNatural) return null;
+  return isCommon ? createRational(10) : createConstant('e');
+}
+
+function changeBase(derivation: Derivation, targetBase: Expression | null): void {
+  const base = targetBase ?? createConstant('e');
   const quotients: Expression[] = [];
   const line = replaceNodes(derivation.line, (node) => {
-    if (!isLogarithm(node) || isNaturalLogarithm(node) || isNumber(node.base, 10)) return null;
-    const takeLogarithm = (argument: Expression): Expression =>
-      createLogarithm(createConstant('e'), argument);
-    const quotient = createQuotient(takeLogarithm(node.argument), takeLogarithm(node.base));
+    if (
+      !isLogarithm(node) ||
+      areIdentical(node.base, base) ||
+      (!targetBase && isNumber(node.base, 10))
+    )
+      return null;
+    const quotient = createQuotient(
+      createLogarithm(base, node.argument),
+      createLogarithm(base, node.base),
+    );
     quotients.push(quotient);
     return quotient;
   });
   if (quotients.length > 0)
-    derivation.addStep({ line, changedNodes: quotients, text: LOGARITHM_TEXT.changeBase });
+    derivation.addStep({
+      line,
+      changedNodes: quotients,
+      text: LOGARITHM_TEXT.changeBase,
+      parameters: { base },
+    });
 }
 
 /** Keeps the exact value as the answer, and shows a decimal beside it. */
@@ -154,23 +164,25 @@ function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
   const countLogarithms = (): number => getNodes(derivation.line).filter(isLogarithm).length;
 
   if (problem.hasInstruction(CONDENSE)) {
-    condenseLogarithms(derivation);
-    return countLogarithms() <= 1 ? result : null;
+    condenseLogarithms(derivation, [writeConstantAsLogarithm]);
+    return countLogarithms() <= 1 && derivation.line.kind !== 'sum' ? result : null;
   }
-  if (!problem.hasInstruction(CHANGE_OF_BASE)) applyRules(derivation, LOGARITHM_VALUE_RULES);
-  if (problem.hasInstruction(EXPAND) || problem.hasInstruction(EXPAND_LOGARITHM)) {
+  const isBaseChanged = problem.hasInstruction(CHANGE_OF_BASE);
+  if (!isBaseChanged) applyRules(derivation, LOGARITHM_VALUE_RULES);
+  if ([EXPAND, EXPAND_LOGARITHM].some(problem.hasInstruction)) {
     expandLogarithms(derivation);
     return result;
   }
-  if (!problem.hasInstruction(CHANGE_OF_BASE) && removeLogarithms(derivation)) return result;
+  if (!isBaseChanged && removeLogarithms(derivation)) return result;
   if (countLogarithms() > 1 && problem.decimalPlaces === null) condenseLogarithms(derivation);
-  if (!problem.hasInstruction(CHANGE_OF_BASE))
-    applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
-  const isIrrational = countLogarithms() > 0 && !containsVariable(line);
-  if (isIrrational || problem.hasInstruction(CHANGE_OF_BASE)) changeBase(derivation);
-  return isIrrational && problem.decimalPlaces === null
-    ? { ...result, answer: addApproximation(derivation) }
-    : result;
+  if (!isBaseChanged) applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
+  const isNumeric = countLogarithms() > 0 && !containsVariable(line);
+  if (isNumeric || isBaseChanged) changeBase(derivation, readTargetBase(problem));
+  if (!isNumeric || problem.decimalPlaces !== null) return result;
+  const form = tryCreateForm(getCurrentExpression(derivation));
+  if (!form || !getRational(form)) return { ...result, answer: addApproximation(derivation) };
+  simplifyLine(derivation);
+  return result;
 }
 
 export const LOGARITHM_METHOD: LineMethod = {

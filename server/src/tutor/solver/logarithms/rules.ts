@@ -11,8 +11,9 @@ import {
 } from '../../math/builders';
 import type { Expression, LogarithmNode } from '../../math/expression';
 import { isNegative } from '../../math/rational';
-import { containsNode, containsVariable, getFactors } from '../../math/tree';
+import { containsNode, containsVariable, getFactors, isNumber } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
+import { readNumeral } from '../core/numeral';
 import { embedSteps, type Rule, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { createFactorization } from '../factoring/factorization';
@@ -200,6 +201,42 @@ export function absorbExponentCoefficient(node: Expression): RuleSteps | null {
     createLogarithm(node.base, createPower(logarithm.argument, exponent)),
   );
   return [{ result, text: LOGARITHM_TEXT.moveCoefficientUp, parameters: { exponent } }];
+}
+
+/** 10^(2 + log 3) becomes 10²·10^(log 3). */
+export function splitExponentSum(node: Expression): RuleSteps | null {
+  if (
+    node.kind !== 'power' ||
+    node.exponent.kind !== 'sum' ||
+    !containsNode(node.exponent, isLogarithm)
+  )
+    return null;
+  const result = createProduct(
+    node.exponent.terms.map((term) => createPower(node.base, term)),
+    'dot',
+  );
+  return [{ result, text: LOGARITHM_TEXT.splitExponentSum }];
+}
+
+/** 2 + log₃(x) becomes log₃(3²) + log₃(x). */
+export function writeConstantAsLogarithm(
+  node: Expression,
+  { parent }: RuleContext,
+): RuleSteps | null {
+  if (node.kind !== 'sum' || parent) return null;
+  const logarithm = node.terms.map(removeSign).find(isLogarithm);
+  const term = node.terms.find((other) => readNumeral(other));
+  if (!logarithm || !term) return null;
+  const [constant, { base }] = [removeSign(term), logarithm];
+  const written = createLogarithm(base, isNumber(constant, 1) ? base : createPower(base, constant));
+  return [
+    {
+      result: createSum(node.terms.with(node.terms.indexOf(term), copySign(term, written))),
+      changedNodes: [written],
+      text: LOGARITHM_TEXT.writeConstantAsLogarithm,
+      parameters: { constant, logarithm: written },
+    },
+  ];
 }
 
 /** log(25)/log(5) becomes log₅(25), when that is rational. */

@@ -2,6 +2,7 @@ import { DIVISION_TEXT } from '../../locales/polynomials/division';
 import { createProduct, createQuotient, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
+import { MathError } from '../../math/math-error';
 import { containsVariable } from '../../math/tree';
 import { createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -10,8 +11,9 @@ import { DIVIDE } from '../core/instructions';
 import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText } from '../core/read-prose';
-import { parseCapture } from '../core/template';
+import { parseNamedExpression } from '../expressions/parse-operands';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
+import { hasVariableDenominator } from '../rational-expressions/rules';
 import { dividePolynomials } from './divisibility';
 import {
   dividePolynomialExpression,
@@ -24,15 +26,14 @@ import {
 import { getDegree } from './polynomial';
 import { readPolynomial, writePolynomial } from './polynomial-tree';
 
-const FUNCTION_NAME = /^[a-z]\([a-z]\) ?= ?/i;
 const DIVISION_ALGORITHM =
   /\b[pf]\(x\) ?= ?(?:[dg]\(x\) ?\*? ?q\(x\)|q\(x\) ?\*? ?[dg]\(x\)) ?\+ ?r(?:\(x\))?/i;
 const FACTOR_QUESTION =
   /\b(?:whether|if|is)\b.* a factor of|es (?:un )?factor de|是否是.*的因式|क्या.*गुणनखंड/i;
-const MISSING_FACTOR = /^([^=]+)=([^=?_]+?) ?\*? ?\( ?[?_] ?\)$/;
+const MISSING_FACTOR = /^([^=]+)=([^=?_]+?) ?\*? ?\( ?[?_]* ?\)$/;
 
 const OTHER_FACTOR = createInstruction(
-  'other factor, missing factor, otro factor, 另一个因式, दूसरा गुणनखंड',
+  'other factor, missing factor, factored form, factorization, otro factor, 另一个因式, दूसरा गुणनखंड',
 );
 const FACTOR_WORDS = createInstruction(
   `factor, a factor, gcf, factor theorem, whether, whether or not, decide, first, second, represents, product, x-c, x - c,
@@ -58,9 +59,7 @@ const readFactorProse = createProseReader([
 ]);
 
 function parseOperands(texts: string[]): [Expression, Expression] | null {
-  const [first, second, ...others] = texts.map((text) =>
-    parseCapture(text.trim().replace(FUNCTION_NAME, '')),
-  );
+  const [first, second, ...others] = texts.map(parseNamedExpression);
   const hasVariable = first && second && (containsVariable(first) || containsVariable(second));
   return hasVariable && others.length === 0 ? [first, second] : null;
 }
@@ -137,6 +136,8 @@ function findOtherFactor(product: Expression, divisor: Expression, problem: Prob
     product.kind === 'sum' ? dividePolynomialExpression(line, 'long', problem) : null;
   if (division) for (const step of division.derivation.steps) derivation.addStep(step);
   else simplifyAlgebraically(derivation, { keepsBrackets: true });
+  if (hasVariableDenominator(derivation.line))
+    throw new MathError('unsupported', 'The divisor is not a factor');
   return { derivation, topicIds: ['factoring'] };
 }
 
@@ -153,6 +154,8 @@ export function answerFactorQuestion(problem: Problem): MethodResult | null {
       ? testFactor(operands, hasInstruction(SYNTHETIC_DIVISION), problem)
       : null;
   }
+  // Without a blank, "the factored form" does not ask for a quotient.
+  if (!blank && /factored form|factorization/i.test(text)) return null;
   const [first, second] = operands;
   const isFactorFirst = /is a factor of|es (?:un )?factor de/i.test(text);
   return isFactorFirst

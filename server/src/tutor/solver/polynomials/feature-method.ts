@@ -10,6 +10,7 @@ import type { MethodResult, Problem } from '../core/method';
 import { createProseReader, getProseText } from '../core/read-prose';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { splitTerm } from '../core/term';
+import { parseNamedExpression } from '../expressions/parse-operands';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
 import { joinFindings, type Finding } from '../functions/finding';
 import { FEATURE_PHRASES, FEATURES } from './features';
@@ -17,7 +18,6 @@ import { compareMonomials, getLeadingCoefficient } from './polynomial';
 import { readPolynomial, writePolynomial } from './polynomial-tree';
 import { splitPower } from './powers';
 
-const FUNCTION_NAME = /^(?:[a-z]\([a-z]\)|y) ?= ?/i;
 /** These ask about one particular term, or about each term's degree. */
 const TERM_SELECTION =
   /degree of (?:each|every) term|coefficients? of (?:the )?(?:linear|quadratic|cubic|constant|[a-z]\b(?!\())/i;
@@ -40,9 +40,7 @@ export function describePolynomial(problem: Problem): MethodResult | null {
   const isList = features.every(({ name }) => name === 'likeTerms');
   if (hasInstruction(SOLVE) || hasInstruction(SIMPLIFY) || (fragments.length > 1 && !isList))
     return null;
-  const expression = createSum(
-    fragments.map((fragment) => parseCapture(fragment.replace(FUNCTION_NAME, ''))),
-  );
+  const expression = createSum(fragments.map(parseNamedExpression));
   const polynomial = readPolynomial(expression);
   if (!polynomial?.length) return null;
 

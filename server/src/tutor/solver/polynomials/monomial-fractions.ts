@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
-import { QUOTIENT_TEXT } from '../../locales/polynomials/quotients';
 import { EXPONENT_TEXT } from '../../locales/polynomials/exponents';
+import { QUOTIENT_TEXT } from '../../locales/polynomials/quotients';
 import {
   createDifference,
   createNegation,
@@ -25,7 +25,7 @@ export function writeFraction(numerator: Expression, denominator: Expression): E
   return isNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
 }
 
-function splitFraction(node: Expression): [top: Expression, bottom: Expression] {
+export function splitFraction(node: Expression): [top: Expression, bottom: Expression] {
   if (node.kind === 'negation') {
     const [top, bottom] = splitFraction(node.operand);
     return [createNegation(top), bottom];
@@ -38,7 +38,8 @@ function isSymbolicFraction(node: Expression): boolean {
   return magnitude.kind === 'quotient' && !readNumeral(magnitude.denominator);
 }
 
-function multiplyParts(parts: Expression[]): Expression {
+/** Multiplies `parts` without their factors of 1. */
+export function multiplyParts(parts: Expression[]): Expression {
   return createProduct(
     parts.filter((part) => !isNumber(part, 1)),
     'dot',

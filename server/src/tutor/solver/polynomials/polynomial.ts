@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 import type { Numeric } from '../../math/builders';
 import { MathError } from '../../math/math-error';
-import { isZero } from '../../math/rational';
+import { getExactRoot, isZero } from '../../math/rational';
 
 const MAX_TERM_PRODUCT_COUNT = 2500;
 
@@ -97,6 +97,25 @@ export function multiplyMonomials(first: Monomial, second: Monomial): Monomial {
     first.coefficient.mul(second.coefficient),
     combineExponents(first, second, (left, right) => left + right),
   );
+}
+
+export function negateMonomial(monomial: Monomial): Monomial {
+  return { ...monomial, coefficient: monomial.coefficient.neg() };
+}
+
+/** Returns the monomial whose `index`th power is `monomial`, or null. */
+export function getMonomialRoot(
+  { coefficient, exponents }: Monomial,
+  index: number,
+): Monomial | null {
+  const root = getExactRoot(coefficient, index);
+  const entries = Object.entries(exponents).map(([name, value]) => [name, value / index] as const);
+  if (!root || !entries.every(([, value]) => Number.isInteger(value))) return null;
+  return createMonomial(root, Object.fromEntries(entries));
+}
+
+export function raiseMonomial(monomial: Monomial, exponent: number): Monomial {
+  return Array<Monomial>(exponent).fill(monomial).reduce(multiplyMonomials, createMonomial(1));
 }
 
 export function scalePolynomial(polynomial: Polynomial, multiplier: Numeric): Polynomial {

@@ -12,22 +12,18 @@ import {
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { isNegative } from '../../math/rational';
-import { containsNode, containsVariable, getTerms, isStatement } from '../../math/tree';
+import { containsVariable, getTerms, isStatement } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
 import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { writePower } from '../polynomials/polynomial-tree';
 import { areIdentical } from '../polynomials/powers';
-import { isImaginaryUnit } from './radicand';
+import { containsImaginaryUnit, isImaginaryUnit } from './radicand';
 
 const topicId = 'complex-numbers';
 const UNIT = createConstant('i');
 const POWER_CYCLE = [createRational(1), UNIT, createRational(-1), createNegation(UNIT)];
-
-function isImaginary(node: Expression): boolean {
-  return containsNode(node, isImaginaryUnit);
-}
 
 /** √(-12) becomes √12·i. */
 export function extractImaginaryUnit(node: Expression): RuleSteps | null {
@@ -114,7 +110,7 @@ export function multiplyImaginaryUnits(
 /** (3 + 4i)/5 becomes 3/5 + 4i/5. */
 export function splitComplexFraction(node: Expression): RuleSteps | null {
   if (node.kind !== 'quotient' || node.numerator.kind !== 'sum') return null;
-  if (!readNumeral(node.denominator) || !isImaginary(node.numerator)) return null;
+  if (!readNumeral(node.denominator) || !containsImaginaryUnit(node.numerator)) return null;
   const result = createSum(
     node.numerator.terms.map((term) =>
       copySign(term, createQuotient(removeSign(term), node.denominator)),
@@ -128,7 +124,7 @@ export function putRealPartFirst(node: Expression, { parent }: RuleContext): Rul
   if (node.kind !== 'sum' || (parent && !isStatement(parent)) || containsVariable(node))
     return null;
   const terms = node.terms.toSorted(
-    (first, second) => Number(isImaginary(first)) - Number(isImaginary(second)),
+    (first, second) => Number(containsImaginaryUnit(first)) - Number(containsImaginaryUnit(second)),
   );
   if (terms.every((term, index) => term === node.terms[index])) return null;
   return [{ result: createSum(terms), text: COMPLEX_TEXT.putRealPartFirst, topicId }];
@@ -136,7 +132,12 @@ export function putRealPartFirst(node: Expression, { parent }: RuleContext): Rul
 
 /** |3 + 4i| becomes √(3² + 4²). */
 export function writeModulus(node: Expression): RuleSteps | null {
-  if (node.kind !== 'call' || node.name !== 'abs' || !isImaginary(node) || containsVariable(node))
+  if (
+    node.kind !== 'call' ||
+    node.name !== 'abs' ||
+    !containsImaginaryUnit(node) ||
+    containsVariable(node)
+  )
     return null;
   const terms = getTerms(node.argument).map(splitTerm);
   const imaginaryCount = terms.filter(({ factors }) => factors.some(isImaginaryUnit)).length;
@@ -144,7 +145,7 @@ export function writeModulus(node: Expression): RuleSteps | null {
   const parts = terms.map((term) =>
     createTerm({ ...term, factors: term.factors.filter((factor) => !isImaginaryUnit(factor)) }),
   );
-  if (parts.some(isImaginary)) return null;
+  if (parts.some(containsImaginaryUnit)) return null;
   return [
     {
       result: createRoot(createSum(parts.map((part) => writePower(part, 2)))),

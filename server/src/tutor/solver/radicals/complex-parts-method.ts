@@ -11,7 +11,7 @@ import { createInstruction } from '../core/phrases';
 import { createTerm, splitTerm } from '../core/term';
 import { COMPLEX_FORM } from '../expressions/instructions';
 import { isNonRealRoot, simplifyAlgebraically } from '../expressions/simplify-expression';
-import { isImaginaryUnit } from './radicand';
+import { containsImaginaryUnit, isImaginaryUnit } from './radicand';
 
 const CONJUGATE = createInstruction('conjugate, complex conjugate, conjugado, 共轭复数, संयुग्मी');
 const MODULUS = createInstruction('modulus, absolute value, magnitude, módulo, 的模, मापांक');
@@ -22,22 +22,18 @@ const IMAGINARY_PART = createInstruction(
   'imaginary part, real and imaginary parts, parte imaginaria, 虚部, काल्पनिक भाग',
 );
 
-function isImaginaryTerm(term: Expression): boolean {
-  return containsNode(term, isImaginaryUnit);
-}
-
 /** Splits a number in the form a + bi into a and b. */
 export function splitComplexNumber(number: Expression): [real: Expression, imaginary: Expression] {
   const terms = getTerms(number);
   const imaginary = terms
-    .filter(isImaginaryTerm)
+    .filter(containsImaginaryUnit)
     .map(splitTerm)
     .map(({ coefficient, factors }) =>
       createTerm({ coefficient, factors: factors.filter((factor) => !isImaginaryUnit(factor)) }),
     );
-  if (imaginary.some(isImaginaryTerm))
+  if (imaginary.some(containsImaginaryUnit))
     throw new MathError('unsupported', 'The number is not in the form a + bi');
-  return [createSum(terms.filter((term) => !isImaginaryTerm(term))), createSum(imaginary)];
+  return [createSum(terms.filter((term) => !containsImaginaryUnit(term))), createSum(imaginary)];
 }
 
 /** Finds the conjugate, the modulus, or the real and imaginary parts of a complex number. */
@@ -70,12 +66,12 @@ export const COMPLEX_PARTS_METHOD: LineMethod = {
     const [real, imaginary] = splitComplexNumber(number);
     if (isConjugate) {
       const terms = getTerms(number).map((term) =>
-        isImaginaryTerm(term) ? createOpposite(term) : term,
+        containsImaginaryUnit(term) ? createOpposite(term) : term,
       );
       derivation.addStep({
         line: createSum(terms),
         relation: 'start',
-        changedNodes: terms.filter(isImaginaryTerm),
+        changedNodes: terms.filter(containsImaginaryUnit),
         text: COMPLEX_TEXT.conjugate,
       });
       return result;

@@ -28,7 +28,7 @@ const readEstimationProse = createProseReader([
   ),
 ]);
 
-function bracketRoot(root: Expression, learner: Learner): MethodResult | null {
+function findRootBounds(root: Expression, learner: Learner): MethodResult | null {
   const radicand = root.kind === 'root' ? readNumeral(root.radicand) : null;
   if (root.kind !== 'root' || !radicand?.value.gt(0) || getExactValue(root)) return null;
   const floor = getFloorRoot(radicand.value.floor().n, root.index);
@@ -59,7 +59,7 @@ function bracketRoot(root: Expression, learner: Learner): MethodResult | null {
   return { derivation, topicIds: ['roots'] };
 }
 
-function bracketLogarithm(logarithm: LogarithmNode, learner: Learner): MethodResult | null {
+function findLogarithmBounds(logarithm: LogarithmNode, learner: Learner): MethodResult | null {
   const { base, argument } = logarithm;
   const value = evaluateNumeric(logarithm);
   if (
@@ -95,6 +95,6 @@ export function findEnclosingIntegers(problem: Problem): MethodResult | null {
   const prose = readEstimationProse(text.replace(BETWEEN_INTEGERS, ';').replace(/√(?=sqrt|√)/, ''));
   const value = parseCapture(getOnlyFragment(prose) ?? undefined);
   return isLogarithm(value)
-    ? bracketLogarithm(value, problem.learner)
-    : bracketRoot(value, problem.learner);
+    ? findLogarithmBounds(value, problem.learner)
+    : findRootBounds(value, problem.learner);
 }

@@ -9,7 +9,7 @@ import { splitTerm } from '../core/term';
 import { dividePolynomials } from '../polynomials/divisibility';
 import {
   addPolynomials,
-  createMonomial,
+  getMonomialRoot,
   raisePolynomial,
   scalePolynomial,
   subtractPolynomials,
@@ -22,14 +22,9 @@ const MAX_ROOT_TERM_COUNT = 6;
 
 /** Returns the polynomial whose `index`th power is `polynomial`, or null when there is none. */
 export function getPolynomialRoot(polynomial: Polynomial, index: number): Polynomial | null {
-  const [leadingTerm] = polynomial;
-  const coefficient = leadingTerm && getExactRoot(leadingTerm.coefficient, index);
-  if (!coefficient) return null;
-  const exponents = Object.entries(leadingTerm.exponents).map(
-    ([name, exponent]) => [name, exponent / index] as const,
-  );
-  if (!exponents.every(([, exponent]) => Number.isInteger(exponent))) return null;
-  let root: Polynomial = [createMonomial(coefficient, Object.fromEntries(exponents))];
+  const leadingTerm = polynomial[0] && getMonomialRoot(polynomial[0], index);
+  if (!leadingTerm) return null;
+  let root: Polynomial = [leadingTerm];
   const trialDivisor = scalePolynomial(raisePolynomial(root, index - 1), index);
   while (root.length <= MAX_ROOT_TERM_COUNT) {
     const [remainder] = subtractPolynomials(polynomial, raisePolynomial(root, index));
@@ -41,8 +36,9 @@ export function getPolynomialRoot(polynomial: Polynomial, index: number): Polyno
   return null;
 }
 
-function showPower(base: Expression, index: number): RuleSteps {
-  const power = writePower(base, index);
+/** Returns the step that writes the radicand of a root of `index` as `base` to the power `exponent`. */
+export function createPowerSteps(base: Expression, exponent: number, index = exponent): RuleSteps {
+  const power = writePower(base, exponent);
   return [
     {
       result: createRoot(power, index),
@@ -57,7 +53,7 @@ export function recognizePolynomialPower(node: Expression): RuleSteps | null {
   if (!isRoot(node) || node.index > 3 || node.radicand.kind !== 'sum' || !containsVariable(node))
     return null;
   const root = getPolynomialRoot(readPolynomial(node.radicand) ?? [], node.index);
-  return root && root.length > 1 ? showPower(writePolynomial(root), node.index) : null;
+  return root && root.length > 1 ? createPowerSteps(writePolynomial(root), node.index) : null;
 }
 
 /** √(7 + 4√3) becomes √4 + √3, since 4 + 3 = 7 and 2√(4·3) = 4√3. */
@@ -77,7 +73,7 @@ export function denestSquareRoot(node: Expression): RuleSteps | null {
     ? createSum([larger, smaller])
     : createDifference(larger, smaller);
   return [
-    ...showPower(result, 2),
+    ...createPowerSteps(result, 2),
     { result, text: ROOT_OPERATION_TEXT.takePositiveBase, parameters: { base: result } },
   ];
 }

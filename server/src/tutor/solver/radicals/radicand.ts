@@ -110,3 +110,7 @@ export function containsRoot(node: Expression): boolean {
 export function isImaginaryUnit(node: Expression): boolean {
   return node.kind === 'constant' && node.name === 'i';
 }
+
+export function containsImaginaryUnit(node: Expression): boolean {
+  return containsNode(node, isImaginaryUnit);
+}

@@ -13,16 +13,17 @@ import {
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { isInteger, isNegative, isZero } from '../../math/rational';
-import { isNumber } from '../../math/tree';
+import { containsVariable, getTerms, isNumber } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
-import { removeSign } from '../arithmetic/signs';
+import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
 import { embedSteps, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
-import { createRuleSteps } from '../polynomials/add-steps';
-import { writeFraction } from '../polynomials/monomial-fractions';
+import { createRuleSteps, getLastResult } from '../polynomials/add-steps';
+import { multiplyParts, writeFraction } from '../polynomials/monomial-fractions';
 import { readPolynomial, writePower } from '../polynomials/polynomial-tree';
 import { multiplyTerms } from '../polynomials/powers';
+import { MONOMIAL_RULES } from '../polynomials/rules';
 import {
   containsRoot,
   isImaginaryUnit,
@@ -32,6 +33,8 @@ import {
   writeRadicand,
   type IntegerPower,
 } from './radicand';
+import { multiplyRoots } from './root-operations';
+import { raiseRoot } from './simplify-roots';
 
 function multiplyBoth(
   numerator: Expression,
@@ -162,6 +165,78 @@ export function rationalizeBinomial(
         ),
     ),
     ...cancelBeforeDistributing(numerator, conjugate, squares),
+  ];
+}
+
+/** 1/(∛2 + 1) is multiplied by ∛4 - ∛2 + 1, which makes the denominator a sum of cubes. */
+export function rationalizeCubeRoots(
+  node: Expression,
+  { derivation }: RuleContext,
+): RuleSteps | null {
+  if (node.kind !== 'quotient') return null;
+  const { numerator, denominator } = node;
+  const [a, b, ...otherTerms] = getTerms(denominator);
+  const factors = getTerms(denominator)
+    .flatMap((term) => splitTerm(term).factors)
+    .filter(containsRoot);
+  const isCubeRoot = (factor: Expression): boolean =>
+    isRoot(factor) && factor.index === 3 && !containsRoot(factor.radicand);
+  if (!a || !b || otherTerms.length > 0 || factors.length === 0 || !factors.every(isCubeRoot))
+    return null;
+  const magnitude = removeSign(b);
+  const pattern = createSum([
+    writePower(a, 2),
+    createOpposite(copySign(b, createProduct([a, magnitude], 'dot'))),
+    writePower(magnitude, 2),
+  ]);
+  const multiplier = getLastResult(
+    createRuleSteps(pattern, [raiseRoot, multiplyRoots, ...MONOMIAL_RULES], derivation.learner),
+    pattern,
+  );
+  const cubes = createSum([writePower(a, 3), copySign(b, writePower(magnitude, 3))]);
+  const parameters = { multiplier, a, b };
+  return [
+    {
+      result: multiplyBoth(numerator, denominator, multiplier),
+      changedNodes: [multiplier],
+      text: ROOT_OPERATION_TEXT.completeCubes,
+      parameters,
+    },
+    {
+      result: createQuotient(multiplyParts([numerator, multiplier]), cubes),
+      changedNodes: [cubes],
+      text: ROOT_OPERATION_TEXT.multiplyToCubes,
+    },
+  ];
+}
+
+/** 1/(1 + √2 + √3) is multiplied by 1 + √2 - √3, which leaves at most two terms below. */
+export function rationalizeTrinomial(node: Expression): RuleSteps | null {
+  if (node.kind !== 'quotient' || containsVariable(node.denominator)) return null;
+  const [first, second, third, ...otherTerms] = getTerms(node.denominator);
+  if (!first || !second || !third || otherTerms.length > 0) return null;
+  const factors = [first, second, third].flatMap((term) => splitTerm(term).factors);
+  if (
+    factors.length < 2 ||
+    !factors.every((factor) => isRoot(factor) && factor.index === 2 && readNumeral(factor.radicand))
+  )
+    return null;
+  const conjugate = createSum([first, second, createOpposite(third)]);
+  const [a, b] = [createSum([first, second]), removeSign(third)];
+  const squares = createDifference(writePower(a, 2), writePower(b, 2));
+  return [
+    {
+      result: multiplyBoth(node.numerator, node.denominator, conjugate),
+      changedNodes: [conjugate],
+      text: ROOT_OPERATION_TEXT.multiplyByConjugate,
+      parameters: { conjugate },
+    },
+    {
+      result: createQuotient(multiplyParts([node.numerator, conjugate]), squares),
+      changedNodes: [squares],
+      text: EXPANSION_TEXT.multiplyConjugates,
+      parameters: { a, b },
+    },
   ];
 }
 

@@ -8,6 +8,7 @@ import { embedSteps, type Rule, type RuleContext, type RuleSteps } from '../core
 import { createTerm, splitTerm } from '../core/term';
 import { writeFraction } from '../polynomials/monomial-fractions';
 import { writePower } from '../polynomials/polynomial-tree';
+import { createPowerSteps } from './perfect-powers';
 import { getPrimePowers, isRoot, mapExponents, readRadicand, writeRadicand } from './radicand';
 import { shareFactor } from './root-operations';
 import type { SignTest } from './simplify-roots';
@@ -95,7 +96,7 @@ export function multiplyMixedRoots(node: Expression, { parent }: RuleContext): R
   );
 }
 
-/** ∛(x²)/√x becomes the sixth root of (x²)²/x³. It undoes `reduceIndex`, so it needs its own pass. */
+/** ∛(x²)/√x becomes the sixth root of (x²)²/x³. It undoes index reduction, so it needs its own pass. */
 export function divideMixedRoots(node: Expression): RuleSteps | null {
   if (node.kind !== 'quotient') return null;
   const [top, bottom] = [splitTerm(node.numerator), splitTerm(node.denominator)];
@@ -129,7 +130,7 @@ export function divideMixedRoots(node: Expression): RuleSteps | null {
 export function createIndexReductionRule(isNonNegative: SignTest): Rule {
   return (node) => {
     const radicand = isRoot(node) ? readRadicand(node.radicand) : null;
-    if (!isRoot(node) || !radicand?.powers.length || !radicand.coefficient.gt(0)) return null;
+    if (!isRoot(node) || !radicand?.coefficient.gt(0)) return null;
     const exponents = [...getPrimePowers(radicand.coefficient.n), ...radicand.powers];
     const factor = Number(
       exponents.map(({ exponent }) => BigInt(exponent)).reduce(getGcd, BigInt(node.index)),
@@ -141,6 +142,13 @@ export function createIndexReductionRule(isNonNegative: SignTest): Rule {
       return { base: needsBars ? createCall('abs', base) : base, exponent };
     });
     const result = createRoot(writeRadicand({ ...reduced, powers }), node.index / factor);
-    return [{ result, text: ROOT_INDEX_TEXT.divideIndex, parameters: { factor }, topicId }];
+    const step = {
+      result,
+      text: ROOT_INDEX_TEXT.divideIndex,
+      parameters: { factor },
+      topicId,
+    } as const;
+    if (powers.length > 0) return [step];
+    return [...createPowerSteps(writeRadicand(reduced), factor, node.index), step];
   };
 }

@@ -11,7 +11,12 @@ import {
   splitComplexFraction,
   writeModulus,
 } from './complex-numbers';
-import { rationalizeBinomial, rationalizeMonomial } from './rationalize';
+import {
+  rationalizeBinomial,
+  rationalizeCubeRoots,
+  rationalizeMonomial,
+  rationalizeTrinomial,
+} from './rationalize';
 import { createIndexReductionRule } from './root-indexes';
 import {
   divideRoots,
@@ -25,7 +30,6 @@ import {
   factorSquareRadicand,
   moveSignOutOfOddRoot,
   raiseRoot,
-  reduceIndex,
   removeBarsOfEvenPower,
   removeNegativeExponentsInRoot,
   splitRootOfFraction,
@@ -47,7 +51,6 @@ export function createRadicalRules(isNonNegative: SignTest): Rule[] {
     splitRootOfFraction,
     factorSquareRadicand,
     createRootExtractionRule(isNonNegative),
-    reduceIndex,
     createIndexReductionRule(isNonNegative),
     createEvenRootPowerRule(isNonNegative),
     removeBarsOfEvenPower,
@@ -58,6 +61,8 @@ export function createRadicalRules(isNonNegative: SignTest): Rule[] {
     ...ALGEBRA_RULES,
     rationalizeMonomial,
     rationalizeBinomial,
+    rationalizeCubeRoots,
+    rationalizeTrinomial,
   ];
 }
 

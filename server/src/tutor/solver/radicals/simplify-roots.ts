@@ -9,7 +9,7 @@ import {
   createRoot,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { getFloorRoot, getGcd, isNegative, isZero } from '../../math/rational';
+import { isNegative, isZero } from '../../math/rational';
 import { containsVariable, isNumber } from '../../math/tree';
 import { createDecimalToFractionSteps } from '../arithmetic/fractions';
 import { readNumeral } from '../core/numeral';
@@ -20,13 +20,7 @@ import { factorPerfectSquare } from '../factoring/special-products';
 import { createPowerOfPowerSteps, isEvenRootOfEvenPower } from '../polynomials/exponent-rules';
 import { removeNegativeExponents } from '../polynomials/monomial-fractions';
 import { readPolynomial, writePower } from '../polynomials/polynomial-tree';
-import {
-  getPrimePowers,
-  mapExponents,
-  readRadicand,
-  writeRadicand,
-  type IntegerPower,
-} from './radicand';
+import { mapExponents, readRadicand, writeRadicand, type IntegerPower } from './radicand';
 
 const topicId = 'radical-expressions';
 
@@ -228,25 +222,6 @@ export function createRadicandFactoringRule(isNonNegative: SignTest): Rule {
       ...extraction,
     ];
   };
-}
-
-/** ∜25 becomes √5. */
-export function reduceIndex(node: Expression): RuleSteps | null {
-  const radicand = node.kind === 'root' ? readNumeral(node.radicand) : null;
-  if (node.kind !== 'root' || radicand?.form !== 'integer' || !radicand.value.gt(1)) return null;
-  const exponents = getPrimePowers(radicand.numerator).map(({ exponent }) => BigInt(exponent));
-  const factor = Number(exponents.reduce(getGcd, BigInt(node.index)));
-  if (factor === 1 || factor === node.index) return null;
-  const base = createRational(getFloorRoot(radicand.numerator, factor));
-  const parameters = { radicand: radicand.node, power: writePower(base, factor), factor };
-  return [
-    {
-      result: createRoot(base, node.index / factor),
-      text: RADICAL_TEXT.reduceIndex,
-      parameters,
-      topicId,
-    },
-  ];
 }
 
 /** A root cannot be simplified while its radicand has a negative exponent. */

@@ -7,7 +7,7 @@ import { copySign, removeSign } from '../arithmetic/signs';
 import { embedSteps, type Rewrite, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { writeFactoredForm, type FactoredForm } from '../factoring/factorization';
 import { createRuleSteps, getLastResult } from '../polynomials/add-steps';
-import { writeFraction } from '../polynomials/monomial-fractions';
+import { splitFraction, writeFraction } from '../polynomials/monomial-fractions';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { areIdentical } from '../polynomials/powers';
 import { ALGEBRA_RULES } from '../polynomials/rules';
@@ -15,20 +15,20 @@ import { divideForms, factorPart, getCommonMultiple } from './factored-forms';
 import { cancelCommonFactors } from './reduce-fraction';
 
 /** A term of a sum as a fraction of polynomials. */
-interface FractionTerm {
+export interface FractionTerm {
   /** The term as written, whose sign is not part of `numerator`. */
   node: Expression;
   numerator: Expression;
   denominator: Expression;
 }
 
+export function readFractionTerm(node: Expression): FractionTerm {
+  const [numerator, denominator] = splitFraction(removeSign(node));
+  return { node, numerator, denominator };
+}
+
 function readFractionTerms(node: Expression): FractionTerm[] | null {
-  const terms = getTerms(node).map((term) => {
-    const magnitude = removeSign(term);
-    return magnitude.kind === 'quotient'
-      ? { node: term, numerator: magnitude.numerator, denominator: magnitude.denominator }
-      : { node: term, numerator: magnitude, denominator: createRational(1) };
-  });
+  const terms = getTerms(node).map(readFractionTerm);
   return terms.every(
     ({ numerator, denominator }) =>
       readPolynomial(numerator) && readPolynomial(denominator)?.length,
@@ -45,7 +45,7 @@ function writeTerms(terms: FractionTerm[]): Expression {
   );
 }
 
-export function getCommonDenominator(terms: { denominator: Expression }[]): FactoredForm {
+function getCommonDenominator(terms: { denominator: Expression }[]): FactoredForm {
   return terms
     .map(({ denominator }): FactoredForm => factorPart(denominator))
     .reduce(getCommonMultiple, factorPart(createRational(1)));

@@ -1,15 +1,14 @@
 import { RATIONAL_TEXT, RATIONAL_WORDS } from '../../locales/rational-expressions/fractions';
-import { createEquation, createProduct, createQuotient, createRational } from '../../math/builders';
+import { createEquation, createProduct, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { containsVariable, getTerms, isNumber } from '../../math/tree';
-import { removeSign } from '../arithmetic/signs';
-import { createListAnswer } from '../core/answers';
+import { createListAnswer, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { createProseReader, getProseText } from '../core/read-prose';
+import { createProseReader, getProseText, type Prose } from '../core/read-prose';
 import { applyRules } from '../core/rewrite';
 import { parseCapture } from '../core/template';
 import { writeFactoredForm } from '../factoring/factorization';
@@ -17,8 +16,8 @@ import { joinFindings } from '../functions/finding';
 import { dividePolynomials } from '../polynomials/divisibility';
 import { multiplyPolynomials, scalePolynomial } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
-import { getCommonDenominator } from './add-fractions';
-import { factorPart } from './factored-forms';
+import { readFractionTerm, type FractionTerm } from './add-fractions';
+import { addFactorizations, getCommonMultiple } from './factored-forms';
 import { RATIONAL_RULES } from './rules';
 
 const LCD = createInstruction(
@@ -30,42 +29,22 @@ const SAME_DENOMINATOR = createInstruction(
    build up, equivalent rational expressions, equivalent fractions, equivalent expressions,
    común denominador, 通分, समान हर`,
 );
+const EQUIVALENT_FRACTIONS = createInstruction('equivalent fractions');
+
 const FRACTION_WORDS = createInstruction(
   'denominator, denominators, numerator, convert, change, rewrite, missing, fill in, new, replace, 分式',
 );
 const COMBINE = createInstruction('add or subtract, add, subtract');
+const CUE = /lcd|denomina|build|equivalent fractions|replace N|[?_]\)?\/|分母|通分|समान हर/i;
+
 const BLANK_NUMERATOR = /^([^=]+)= ?\(?\(?[?_N]\)?\/([^=]+?)$/;
 
 const readProse = createProseReader([LCD, SAME_DENOMINATOR, COMBINE, FRACTION_WORDS]);
 
-interface SignedFraction {
-  node: Expression;
-  numerator: Expression;
-  denominator: Expression;
-}
-
-function readFraction(node: Expression): SignedFraction {
-  const magnitude = removeSign(node);
-  const { numerator, denominator } =
-    magnitude.kind === 'quotient'
-      ? magnitude
-      : { numerator: magnitude, denominator: createRational(1) };
-  return { node, numerator, denominator };
-}
-
-function addCommonDenominator(derivation: Derivation, fractions: SignedFraction[]): Expression {
-  for (const { denominator } of fractions) {
-    const { result, steps, isComplete } = factorPart(denominator);
-    if (!isComplete) throw new MathError('unsupported', 'A denominator is not completely factored');
-    if (steps.length === 0) continue;
-    derivation.addStep({
-      claim: createEquation(denominator, result),
-      changedNodes: [result],
-      text: RATIONAL_TEXT.factorDenominator,
-      parameters: { denominator, result },
-    });
-  }
-  const line = writeFactoredForm(getCommonDenominator(fractions));
+function addCommonDenominator(derivation: Derivation, fractions: FractionTerm[]): Expression {
+  const denominators = fractions.map(({ denominator }) => denominator);
+  const forms = addFactorizations(derivation, denominators, RATIONAL_TEXT.factorDenominator);
+  const line = writeFactoredForm(forms.reduce(getCommonMultiple));
   derivation.addStep({
     line,
     relation: 'start',
@@ -78,7 +57,7 @@ function addCommonDenominator(derivation: Derivation, fractions: SignedFraction[
 /** Returns the numerator that `fraction` has over `target`, a multiple of its denominator. */
 function addBuiltNumerator(
   derivation: Derivation,
-  fraction: SignedFraction,
+  fraction: FractionTerm,
   target: Expression,
 ): Expression {
   const [top, bottom, common] = [fraction.numerator, fraction.denominator, target].map(
@@ -118,69 +97,88 @@ function findMissingNumerator(text: string, { learner }: Problem): MethodResult 
   const derivation = new Derivation(learner);
   const numerator = addBuiltNumerator(
     derivation,
-    readFraction(parseCapture(left)),
+    readFractionTerm(parseCapture(left)),
     target.denominator,
   );
-  return {
-    derivation,
-    topicIds: ['rational-expressions'],
-    answer: createListAnswer([numerator], learner.language),
-  };
+  return createResult(derivation, createListAnswer([numerator], learner.language));
 }
 
-function combineFractions(derivation: Derivation): MethodResult {
-  applyRules(derivation, RATIONAL_RULES);
-  return { derivation, topicIds: ['rational-expressions'] };
+function hasDenominator({ denominator }: FractionTerm): boolean {
+  return !isNumber(denominator, 1);
+}
+
+function areAlgebraicFractions(fractions: FractionTerm[]): boolean {
+  return fractions.length > 1 && fractions.some(({ node }) => containsVariable(node));
+}
+
+function createResult(derivation: Derivation, answer?: Answer): MethodResult {
+  return { derivation, topicIds: ['rational-expressions'], answer };
+}
+
+/** Finds the least common denominator of the terms of `sum`, and on request the sum itself. */
+function answerSumRequest(
+  sum: Expression,
+  { hasInstruction }: Prose,
+  { learner }: Problem,
+): MethodResult | null {
+  const fractions = getTerms(sum).map(readFractionTerm).filter(hasDenominator);
+  const work = new Derivation(learner, sum);
+  applyRules(work, RATIONAL_RULES);
+  if (!hasInstruction(LCD)) {
+    return hasInstruction(EQUIVALENT_FRACTIONS) && sum.kind === 'sum' && containsVariable(sum)
+      ? createResult(work)
+      : null;
+  }
+  if (!areAlgebraicFractions(fractions) || hasInstruction(SAME_DENOMINATOR)) return null;
+  const derivation = new Derivation(learner);
+  const common = addCommonDenominator(derivation, fractions);
+  if (!hasInstruction(COMBINE)) return createResult(derivation);
+  derivation.addStep({ line: sum, relation: 'start', text: RATIONAL_TEXT.returnToSum });
+  for (const step of work.steps) derivation.addStep(step);
+  const { language } = learner;
+  const findings = [
+    { label: RATIONAL_WORDS.commonDenominator[language], ...createLineAnswer(common, language) },
+    { label: RATIONAL_WORDS.result[language], ...createLineAnswer(work.line, language) },
+  ];
+  return createResult(derivation, joinFindings(findings, ': '));
+}
+
+/** The one operand that is not a fraction, if any, is the denominator to build up to. */
+function answerListRequest(
+  operands: FractionTerm[],
+  { hasInstruction }: Prose,
+  { learner }: Problem,
+): MethodResult | null {
+  const fractions = operands.filter(hasDenominator);
+  const [target, ...otherTargets] = operands.filter((operand) => !hasDenominator(operand));
+  if (!areAlgebraicFractions(fractions) || otherTargets.length > 0 || hasInstruction(COMBINE))
+    return null;
+  const derivation = new Derivation(learner);
+  const common = target?.node ?? addCommonDenominator(derivation, fractions);
+  if (!hasInstruction(SAME_DENOMINATOR))
+    return hasInstruction(LCD) && !target ? createResult(derivation) : null;
+  const built = fractions.map((fraction) =>
+    createQuotient(addBuiltNumerator(derivation, fraction, common), common),
+  );
+  return createResult(derivation, createListAnswer(built, learner.language));
 }
 
 /** Finds the least common denominator of algebraic fractions, or rewrites them over a common one. */
 export function answerDenominatorProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!/lcd|denomina|build|equivalent fractions|replace N|[?_]\)?\/|分母|通分|समान हर/i.test(text))
-    return null;
-  const { fragments, hasInstruction } = readProse(text.replaceAll('?/', '_/'));
-  const [equation, ...otherFragments] = fragments.filter((fragment) => fragment !== 'N');
-  if (equation && otherFragments.length === 0 && text.includes('='))
-    return findMissingNumerator(equation, problem);
-  const nodes = fragments.map(parseCapture);
-  const isSum = nodes.length === 1 && !/simplif|evaluat|perform/i.test(text);
-  const operands = (isSum ? nodes.flatMap(getTerms) : nodes).map(readFraction);
-  const fractions = operands.filter(({ denominator }) => !isNumber(denominator, 1));
-  const [given, ...otherGivens] = isSum
-    ? []
-    : operands.filter((operand) => !fractions.includes(operand));
-  const isRewritten = hasInstruction(SAME_DENOMINATOR);
-  const [sum] = nodes;
-  const isCombined = hasInstruction(COMBINE);
-  if (sum && isSum && isRewritten && !hasInstruction(LCD) && /equivalent fractions/i.test(text))
-    return sum.kind === 'sum' && containsVariable(sum)
-      ? combineFractions(new Derivation(problem.learner, sum))
-      : null;
-  if (
-    fractions.length < 2 ||
-    !fractions.some(({ node }) => containsVariable(node)) ||
-    (isCombined && !isSum)
-  )
-    return null;
-  if (otherGivens.length > 0 || (isRewritten ? isSum : given || !hasInstruction(LCD))) return null;
-
-  const derivation = new Derivation(problem.learner);
-  const result: MethodResult = { derivation, topicIds: ['rational-expressions'] };
-  const common = given?.node ?? addCommonDenominator(derivation, fractions);
-  if (sum && isCombined) {
-    const work = combineFractions(new Derivation(problem.learner, sum)).derivation;
-    derivation.addStep({ line: sum, relation: 'start', text: RATIONAL_TEXT.returnToSum });
-    for (const step of work.steps) derivation.addStep(step);
-    const { language } = problem.learner;
-    const findings = [
-      { label: RATIONAL_WORDS.commonDenominator[language], ...createLineAnswer(common, language) },
-      { label: RATIONAL_WORDS.result[language], ...createLineAnswer(work.line, language) },
-    ];
-    return { ...result, answer: joinFindings(findings, ': ') };
+  if (!CUE.test(text)) return null;
+  const prose = readProse(text.replaceAll('?/', '_/'));
+  const [first, ...others] = prose.fragments.filter((fragment) => fragment !== 'N');
+  if (!first) return null;
+  if (others.length > 0) {
+    return answerListRequest(
+      prose.fragments.map(parseCapture).map(readFractionTerm),
+      prose,
+      problem,
+    );
   }
-  if (!isRewritten) return result;
-  const built = fractions.map((fraction) =>
-    createQuotient(addBuiltNumerator(derivation, fraction, common), common),
-  );
-  return { ...result, answer: createListAnswer(built, problem.learner.language) };
+  if (first.includes('=')) return findMissingNumerator(first, problem);
+  return /simplif|evaluat|perform/i.test(text)
+    ? null
+    : answerSumRequest(parseCapture(first), prose, problem);
 }

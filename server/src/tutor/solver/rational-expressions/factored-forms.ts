@@ -1,18 +1,21 @@
+import type { RuleText } from '../../locales/rule-text';
+import { createEquation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
+import type { Derivation } from '../core/derivation';
 import {
   createFactorization,
   mergeFactors,
   type FactoredForm,
   type Factorization,
 } from '../factoring/factorization';
+import { getMonomialGcd } from '../polynomials/divisibility';
 import {
   arePolynomialsEqual,
   combineExponents,
   createMonomial,
   type Polynomial,
 } from '../polynomials/polynomial';
-import { getMonomialGcd } from '../polynomials/divisibility';
 
 export function factorPart(node: Expression): Factorization {
   const factorization = createFactorization(node);
@@ -72,4 +75,26 @@ export function getCommonMultiple(first: FactoredForm, second: FactoredForm): Fa
 export function divideForms(dividend: FactoredForm, divisor: FactoredForm): FactoredForm {
   const coefficient = dividend.monomial.coefficient.div(divisor.monomial.coefficient);
   return combineForms(dividend, divisor, coefficient, (first, second) => first - second);
+}
+
+/** Factors each of `operands` completely, with a step of `text` for each one that changes. */
+export function addFactorizations(
+  derivation: Derivation,
+  operands: Expression[],
+  text: RuleText,
+): FactoredForm[] {
+  return operands.map((operand) => {
+    const factorization = factorPart(operand);
+    const { result, steps, isComplete } = factorization;
+    if (!isComplete) throw new MathError('unsupported', 'An operand is not completely factored');
+    if (steps.length > 0) {
+      derivation.addStep({
+        claim: createEquation(operand, result),
+        changedNodes: [result],
+        text,
+        parameters: { operand, result },
+      });
+    }
+    return factorization;
+  });
 }

@@ -60,3 +60,23 @@ describe('evaluating lists', () => {
     },
   );
 });
+
+describe('powers and the order of terms', () => {
+  it.each([
+    ['Square each monomial. (5t^3)^2', '25t⁶'],
+    ['Write as a power function: f(x) = 4/x^3', '4x⁻³'],
+    ['Write 1/sqrt(x) in the form x^n', 'x^(−1/2)'],
+    ['Write in descending order: 5 + 2x', '2x + 5'],
+    ['Write in ascending order: 3 - x^2 + 2x', '3 + 2x − x²'],
+    ['Evaluate 2α + β where α = 3 and β = 4', '10'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each(['Write 3/x in the form x^n', 'Write as a power function: y = x + 1'])(
+    'leaves %s unsupported',
+    (text) => {
+      expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+    },
+  );
+});

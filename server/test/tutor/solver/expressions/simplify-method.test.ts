@@ -62,3 +62,22 @@ describe('simplifying an expression', () => {
     expect(getSolveResult(text).status).toBe('unsupported');
   });
 });
+
+describe('conditions and forms that are not simplest', () => {
+  it.each([
+    ['Simplify √((x + 3)^2), where x > 0', 'x + 3'],
+    [
+      'Simplify (x^2 - 9)/(x + 3) and state the domain',
+      'x − 3; Domain: (−∞, −3) ∪ (−3, ∞) (x ≠ −3)',
+    ],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+
+  it.each(['Simplify √((x - 3)^2), where x ≥ 3', 'Simplify √(-16x^2)'])(
+    'leaves %s unsupported',
+    (text) => {
+      expect(getSolveResult(text).status).toBe('unsupported');
+    },
+  );
+});

@@ -43,3 +43,23 @@ describe('functions that fixed samples misjudge', () => {
     expect(getStepTitles(text, LEARNER).at(-1)).toBe('Check the domain');
   });
 });
+
+describe('parity by symbolic comparison', () => {
+  it.each([
+    ['Is f(x) = |x - 1| + |x + 1| even, odd or neither?', 'Even'],
+    ['Is f(x) = ∛(x^3 - x) even, odd or neither?', 'Odd'],
+    ['Is f(x) = ln((1 - x)/(1 + x)) even, odd or neither?', 'Odd'],
+    ['Is f(x) = x/(e^x - 1) + x/2 even, odd or neither?', 'Even'],
+    ['Is f(x) = sin(x^3 + x) even, odd or neither?', 'Odd'],
+    ['Is f(x) = (x^3 - x)/(x^2 + 1) even, odd or neither?', 'Odd'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each([
+    'Is f(x) = x^2 + x/10^15 even, odd or neither?',
+    'Is f(x) = x^2 + e^(x - 100) even, odd or neither?',
+  ])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+  });
+});

@@ -44,3 +44,15 @@ describe('logarithms', () => {
     expect(getSolveResult(text).status).toBe('unsupported');
   });
 });
+
+describe('constants and bases of logarithms', () => {
+  it.each([
+    ['Condense 2 + log_3(x)', 'log_3(9x)'],
+    ['Write log_3(7) in terms of common logarithms', 'log(7)/log(3) ≈ 1.7712'],
+    ['Write log(7) as a quotient of natural logs', 'ln(7)/ln(10) ≈ 0.8451'],
+    ['Evaluate log_2(5) * log_5(8)', '3'],
+    ['Evaluate 10^(2 + log(3))', '300'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});

@@ -22,9 +22,9 @@ import {
 import {
   moveSignOutOfOddRoot,
   raiseRoot,
-  reduceIndex,
   splitRootOfFraction,
 } from '../../../../src/tutor/solver/radicals/simplify-roots';
+import { createIndexReductionRule } from '../../../../src/tutor/solver/radicals/root-indexes';
 import { applyRuleOnce, getSolution, getSolveResult } from '../solver-helpers';
 
 describe('radicals and complex numbers', () => {
@@ -32,7 +32,7 @@ describe('radicals and complex numbers', () => {
     ['moveSignOutOfOddRoot', '∛(-16)', '−∛16', moveSignOutOfOddRoot],
     ['splitRootOfFraction', '√(3/4)', '√3/√4', splitRootOfFraction],
     ['raiseRoot', '(√5)^2', '5', raiseRoot],
-    ['reduceIndex', '∜25', '√5', reduceIndex],
+    ['createIndexReductionRule', '∜25', '√5', createIndexReductionRule(() => false)],
     ['multiplyRoots', '2√3*√5', '2√15', multiplyRoots],
     ['multiplyRoots', '√2*∛2', undefined, multiplyRoots],
     ['multiplyMixedRoots', '√2*∛5', 'root(2³ · 5², 6)', multiplyMixedRoots],

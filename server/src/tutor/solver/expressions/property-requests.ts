@@ -1,0 +1,68 @@
+import { containsNode, isNumber } from '../../math/tree';
+import { CALCULATE, EVALUATE, SIMPLIFY } from '../core/instructions';
+import type { LineProblem } from '../core/method';
+import {
+  APPROXIMATE,
+  COMMON_DENOMINATOR,
+  COMPLEX_FORM,
+  ROOT_WORDS,
+  SIMPLIFICATION_REQUESTS,
+  SIMPLIFICATION_WORDS,
+} from './instructions';
+
+const PROPERTY =
+  '(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd|squares|cubes)';
+/** After these words a property is part of the name of a law or of a form. */
+const LAW_PREFIX =
+  'rationali[sz](?:e|ing) the |definition of (?:a |the )?(?:square |cube )?|rules? (?:of|for) |laws of |properties of |(?:de|a)scending ';
+const LAW_SUBJECT =
+  'a|the|each|exponents|logarithms|complex|products?|quotients?|powers|negative|imaginary|i';
+/** A property of the math that follows it, as in "the roots of x² - 4". */
+const PROPERTY_QUESTION = new RegExp(
+  String.raw`(?<!${LAW_PREFIX})\b${PROPERTY} (?:of|in|for) (?!(?:${LAW_SUBJECT})\b)`,
+  'i',
+);
+const RAISING_REQUEST = /\b(?:square|(?<cube>cube)) (?:each|the) (?:mono|bino|trino)mial/i;
+
+/** A property that is itself the object of the request, as in "the absolute value of the number". */
+const REQUESTED_PROPERTY = new RegExp(
+  [
+    String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares|cubes|number) of\b`,
+    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part)\b(?! (?:rule|propert|law))`,
+    'difference quotient',
+    'find the lcd',
+  ].join('|'),
+  'i',
+);
+
+const FORM_REQUEST = /\b(?:write|rewrite|express|convert)\b/i;
+
+/** "Find the roots of x² - 4" uses only known words, but does not ask for a simplification. */
+export function asksForProperty({ line, sourceText, hasInstruction }: LineProblem): boolean {
+  const hasRequest = [...SIMPLIFICATION_REQUESTS, COMPLEX_FORM, APPROXIMATE].some(hasInstruction);
+  const hasCalculation = hasRequest || [EVALUATE, CALCULATE].some(hasInstruction);
+  const namesProperty = [SIMPLIFICATION_WORDS, COMMON_DENOMINATOR].some(hasInstruction);
+  if (hasInstruction(ROOT_WORDS) && !containsNode(line, ({ kind }) => kind === 'root')) return true;
+  // The expanded form of 8⁴ is 8 · 8 · 8 · 8.
+  if (/expanded form/i.test(sourceText) && !containsNode(line, ({ kind }) => kind === 'sum'))
+    return true;
+  // "Square the monomial" is a simplification only when the line already has that exponent.
+  const raising = RAISING_REQUEST.exec(sourceText);
+  const isRaised =
+    line.kind === 'power' &&
+    line.base.kind !== 'variable' &&
+    isNumber(line.exponent, raising?.groups?.cube ? 3 : 2);
+  if (raising && !isRaised) return true;
+  if (
+    /commutative|associative/i.test(sourceText) &&
+    FORM_REQUEST.test(sourceText) &&
+    !hasInstruction(SIMPLIFY)
+  )
+    return true;
+  // "Write 2 · 2 · 2 using exponents" names a form that simplifying would not keep.
+  if (!hasCalculation && FORM_REQUEST.test(sourceText)) return true;
+  return (
+    [/^is /i, PROPERTY_QUESTION, REQUESTED_PROPERTY].some((pattern) => pattern.test(sourceText)) ||
+    (namesProperty && !hasRequest && (!hasCalculation || hasInstruction(COMMON_DENOMINATOR)))
+  );
+}

@@ -1,0 +1,46 @@
+import { describe, expect, it } from 'vitest';
+import { getSolution, getSolveResult } from '../solver-helpers';
+
+const LEARNER = { grade: '11' } as const;
+
+describe('taking out one factor', () => {
+  it.each([
+    ['Factor out the greatest common factor: 3x^3 - 27x', '3x(x² − 9)'],
+    [
+      'Factor out the greatest common factor, then factor completely: 3x^3 - 27x',
+      '3x(x − 3)(x + 3)',
+    ],
+    ['Factor out the negative of the GCF: 4x - 12x^2', '−4x(3x − 1)'],
+    ['Factor out -1: 7 - x', '−(x − 7)'],
+    ['Factor out 2x from 4x^3 - 16x', '2x(2x² − 8)'],
+    ['Complete each factored form. 10x^2 + 15x = 5x( )', '2x + 3'],
+    ['Factor x^(-2) - 4', '−x⁻²(2x − 1)(2x + 1)'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each(['Factor out x^2 from x^3 + x', 'Complete the factored form: x^2 + 1 = (x + 1)(?)'])(
+    'leaves %s unsupported',
+    (text) => {
+      expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+    },
+  );
+});
+
+describe('factoring over the real and the complex numbers', () => {
+  it.each([
+    ['Factor into linear and irreducible quadratic factors: x^4 - 9', '(x − √3)(x + √3)(x² + 3)'],
+    ['Factor x^2 - 2x - 1 over the reals', '(x − 1 − √2)(x − 1 + √2)'],
+    ['Factor x^2 + 1 over the complex numbers', '(x − i)(x + i)'],
+    ['Write as a product of linear factors: x^3 + 4x', 'x(x − 2i)(x + 2i)'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each(['Factor into linear and irreducible factors: x^4 - x^2 - 5'])(
+    'leaves %s unsupported',
+    (text) => {
+      expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+    },
+  );
+});
