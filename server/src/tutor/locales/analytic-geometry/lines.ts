@@ -173,4 +173,18 @@ export const LINE_TEXT = {
       'समीकरण अब भी बिंदु-ढाल रूप में है।',
     ],
   },
+  generalForm: {
+    en: [
+      'Write the general form',
+      'We clear any fractions and bring every term to the left side.',
+      'The general form of a line is Ax + By + C = 0.',
+    ],
+    es: [
+      'Escribe la forma general',
+      'Quitamos las fracciones y pasamos todos los términos a la izquierda.',
+      'La forma general de una recta es Ax + By + C = 0.',
+    ],
+    zh: ['写成一般式', '去掉分母，把所有项移到左边。', '直线的一般式是 Ax + By + C = 0。'],
+    hi: ['व्यापक रूप लिखें', 'भिन्न हटाकर सभी पद बाईं ओर लाते हैं।', 'रेखा का व्यापक रूप Ax + By + C = 0 है।'],
+  },
 } satisfies Record<string, RuleText>;

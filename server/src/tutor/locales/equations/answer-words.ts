@@ -22,6 +22,8 @@ export const ANSWER_WORDS = {
     zh: '没有实数解',
     hi: 'कोई वास्तविक हल नहीं',
   },
+  rationalRoots: { en: 'rational', es: 'en los racionales', zh: '有理数', hi: 'परिमेय' },
+  irrationalRoots: { en: 'irrational', es: 'en los irracionales', zh: '无理数', hi: 'अपरिमेय' },
   oneRealSolution: {
     en: '1 real solution',
     es: '1 solución real',

@@ -63,4 +63,26 @@ export const NUMBER_PROBLEM_TEXT = {
       'दो अज्ञात संख्याओं के लिए दो समीकरण चाहिए।',
     ],
   },
+  rejectFirstNumber: {
+    en: [
+      'Reject a value',
+      '{value} is not the kind of number that the problem asks for, so we reject it.',
+      'The equation allows any number. The problem also says whether the numbers are whole, even, odd or positive.',
+    ],
+    es: [
+      'Descarta un valor',
+      '{value} no es del tipo de número que pide el problema, así que lo descartamos.',
+      'La ecuación admite cualquier número. El problema dice además si son enteros, pares, impares o positivos.',
+    ],
+    zh: [
+      '舍去不合题意的值',
+      '{value} 不是题目要求的那类数，所以舍去。',
+      '方程允许任何数，而题目还规定了它们是整数、偶数、奇数或正数。',
+    ],
+    hi: [
+      'एक मान छोड़ें',
+      '{value} उस तरह की संख्या नहीं है जो सवाल में माँगी गई है, इसलिए इसे छोड़ते हैं।',
+      'समीकरण में कोई भी संख्या आ सकती है। सवाल यह भी बताता है कि संख्याएँ पूर्णांक, सम, विषम या धनात्मक हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -285,4 +285,58 @@ export const ROOT_TEXT = {
       'किसी पद की घात उसके चरों के घातांकों का योग है।',
     ],
   },
+  writeInRequestedForm: {
+    en: [
+      'Write the answer in the form asked for',
+      'In the form that the problem asks for, this is {result}.',
+      'The value stays the same. Only the way we write it changes.',
+    ],
+    es: [
+      'Escribe la respuesta en la forma pedida',
+      'En la forma que pide el problema, es {result}.',
+      'El valor es el mismo. Solo cambia la forma de escribirlo.',
+    ],
+    zh: ['按要求的形式写答案', '写成题目要求的形式是 {result}。', '数值不变，只是写法不同。'],
+    hi: [
+      'उत्तर माँगे गए रूप में लिखें',
+      'सवाल में माँगे गए रूप में यह {result} है।',
+      'मान वही रहता है। केवल लिखने का तरीका बदलता है।',
+    ],
+  },
+  keepRationalRoots: {
+    en: [
+      'Keep the rational solutions',
+      'The problem asks only for rational solutions. That leaves: {result}.',
+      'A rational number is an integer or a fraction of two integers.',
+    ],
+    es: [
+      'Quédate con las soluciones racionales',
+      'El problema pide solo las soluciones racionales. Queda: {result}.',
+      'Un número racional es un entero o una fracción de dos enteros.',
+    ],
+    zh: ['保留有理数解', '题目只要求有理数解，剩下：{result}。', '有理数是整数或两个整数的比。'],
+    hi: [
+      'परिमेय हल रखें',
+      'सवाल में केवल परिमेय हल पूछे गए हैं। बचता है: {result}।',
+      'परिमेय संख्या कोई पूर्णांक या दो पूर्णांकों की भिन्न होती है।',
+    ],
+  },
+  keepNonRealRoots: {
+    en: [
+      'Keep the solutions that are not real',
+      'The problem asks only for solutions that are not real. That leaves: {result}.',
+      'A number that is not real has a part with i.',
+    ],
+    es: [
+      'Quédate con las soluciones no reales',
+      'El problema pide solo las soluciones no reales. Queda: {result}.',
+      'Un número no real tiene una parte con i.',
+    ],
+    zh: ['保留虚数解', '题目只要求虚数解，剩下：{result}。', '虚数含有带 i 的部分。'],
+    hi: [
+      'अवास्तविक हल रखें',
+      'सवाल में केवल अवास्तविक हल पूछे गए हैं। बचता है: {result}।',
+      'अवास्तविक संख्या में i वाला भाग होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

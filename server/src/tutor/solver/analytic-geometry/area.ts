@@ -1,6 +1,7 @@
 import { Derivation } from '../core/derivation';
 import type { Area, MethodResult, Problem } from '../core/method';
 import { runUnlessUnsupported } from '../core/template';
+import { supportNumberForms } from '../equations/number-forms';
 import { createPracticeGenerator, pickLegs } from '../geometry/area';
 import { findCircleEquation } from './conics/circle-equations';
 import { findConicEquation } from './conics/conic-equations';
@@ -53,7 +54,7 @@ function solveCoordinates(problem: Problem): MethodResult | null {
   return null;
 }
 
-export const ANALYTIC_GEOMETRY_AREA: Area = {
+export const ANALYTIC_GEOMETRY_AREA: Area = supportNumberForms({
   lineMethods: [],
   textMethods: [solveCoordinates],
   generators: {
@@ -70,4 +71,4 @@ export const ANALYTIC_GEOMETRY_AREA: Area = {
       return { a: `(${x}, ${y})`, b: `(${x + a}, ${y + b})` };
     }),
   },
-};
+});

@@ -1,6 +1,6 @@
 import { COORDINATE_WORDS } from '../../locales/analytic-geometry/answer-words';
 import { SLOPE_TEXT } from '../../locales/analytic-geometry/slopes';
-import { createEquation, createVariable } from '../../math/builders';
+import { createEquation, createRational, createVariable } from '../../math/builders';
 import type { Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { isZero } from '../../math/rational';
@@ -60,6 +60,7 @@ export function compareLines(
   derivation: Derivation,
   firstLine: GivenLine,
   secondLine: GivenLine,
+  includesSlopes: boolean,
 ): MethodResult {
   const slopes = [firstLine, secondLine].map((line) => addLineSlope(derivation, line));
   const [first, second] = [getLineEquation(firstLine), getLineEquation(secondLine)];
@@ -78,9 +79,13 @@ export function compareLines(
       result,
     },
   });
-  return {
-    derivation,
-    topicIds: ['slope-and-lines'],
-    answer: createWordAnswer(relationship, derivation),
-  };
+  const answer = createWordAnswer(relationship, derivation);
+  const { language } = derivation.learner;
+  const [firstText, secondText] = slopes.map((slope) =>
+    slope ? formatText(createRational(slope)) : COORDINATE_WORDS.undefinedSlope[language],
+  );
+  const text = includesSlopes
+    ? `${answer.text} (m₁: ${firstText}; m₂: ${secondText})`
+    : answer.text;
+  return { derivation, topicIds: ['slope-and-lines'], answer: { ...answer, text } };
 }

@@ -1,3 +1,5 @@
+import { METHOD_CHOICE } from '../equations/prose/general-words';
+
 /** The words of requests about points, lines and conics. */
 export const REQUEST_WORDS = {
   filler: `line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
@@ -7,10 +9,12 @@ export const REQUEST_WORDS = {
     each set of information, for y, in terms of x, whose equation is, with[ the] equation, (has|having)[ the] equation, from the equation, of (the|each|this)[ given| following] equation[s],
     each equation, given equation[s], following equation[s], given by, (with|using) integer coefficients, complet(e|ing) the square[s], in (each|either) case, in each part, label, unit[s],
     the endpoints and the midpoint, if (it|they) (do|does) not exist, (write|state) dne, (and |)where it occurs, discriminant, intercept method, properties of the standard form,
-    lie, change, (x|y)-value for which, given point-slope equation, is[ given| written] in (point-slope|standard|general) form, given[ the] (standard|general) form,
+    lie, change, y-value for which, given point-slope equation, is[ given| written] in (point-slope|standard|general) form, given[ the] (standard|general) form,
     given (the equation of a|the equation of an|a|an) (circle|ellipse|hyperbola|parabola|line) in (standard|general) form, ordered pair solutions, corresponding (x|y)-values, graphed, plotted, appear[s], determined by, formed by, described by, with the axes, axes, set of axes, gradient-intercept method, slope-intercept method, table[ of values],
     (as|in) [an ]ordered pair[s], (reduced|simplified|improper) fraction[s], whole numbers, (exact|decimal) (value|form)[s], surd form, (given|specified) (information|properties|characteristics|conditions), [the ]final form,
     recta[s], punto[s], segmento, la gráfica, extremos, 直线, 点, 两点, 线段, 坐标, 图象, 图像, रेखा, बिंदु, बिंदुओं, वाले, वाली, जिसकी, जिसका`,
+  methodChoice: METHOD_CHOICE,
+  extremumInput: 'x-value (for|at) which',
   otherCurve:
     'curve, polynomial, rational, absolute value, exponential, logarithmic, radical, square root',
   through: `through, pass, passes, passing, go, goes, going, contain, contains, containing, between, from, join[s], joining, connect[s], connecting, intersecting it, [1 ]end[ ]point[s], un extremo, 一个端点, एक सिरा,

@@ -48,7 +48,7 @@ function answerLineQuestion(
     question === 'standardForm' || question === 'generalForm',
     'a question about a line',
   );
-  return [question, createLineAnswer(addStandardForm(derivation, equation), language)];
+  return [question, createLineAnswer(addStandardForm(derivation, equation, question), language)];
 }
 
 function listQuestions({ keywords }: CoordinateRequest): Keyword[] {

@@ -1,12 +1,6 @@
 import Fraction from 'fraction.js';
 import { LINE_TEXT } from '../../locales/analytic-geometry/lines';
-import {
-  createDifference,
-  createEquation,
-  createProduct,
-  createSum,
-  createVariable,
-} from '../../math/builders';
+import { createDifference, createEquation, createProduct, createSum } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { getTerms, getVariables, isNumber } from '../../math/tree';
@@ -22,6 +16,8 @@ import {
   joinParts,
   readRationalPoint,
   toPoint,
+  X,
+  Y,
   type PlaneContext,
   type Point,
   type RationalPoint,
@@ -41,8 +37,6 @@ import { LINE_FORMS, stateLine, type LineForm } from './write-line';
 /** Other curves also pass through two points, so the text must speak of a line. */
 const LINE_WORD =
   /line|slope|gradient|bisector|\bm ?=|recta|pendiente|mediatriz|直线|斜|平分线|रेखा|ढाल|समद्विभाजक/i;
-
-const [X, Y] = [createVariable('x'), createVariable('y')];
 
 /** Returns undefined unless the request fixes the direction of the line in exactly one way. */
 function addDirection(

@@ -4,6 +4,7 @@ import { containsVariable, getVariables } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { assertSupported, requireValue } from '../core/assert-supported';
 import type { MethodResult, Problem } from '../core/method';
+import { getOnlyItem } from '../core/only-item';
 import { applyRules } from '../core/rewrite';
 import { createSubstitutionStep } from '../equations/assignments';
 import { findCandidateRoots } from '../equations/find-roots';
@@ -52,8 +53,8 @@ export function findCoordinateFromMeasure(
   const isVertical = readDifference(createEquation(first.x, second.x))?.length === 0;
   if (measure === 'slope' && isVertical) return null;
   const equation = createEquation(MEASURES[measure](first, second), value);
-  const [variable, ...otherVariables] = getVariables(equation);
-  if (!variable || otherVariables.length > 0) return null;
+  const variable = getOnlyItem(getVariables(equation));
+  if (!variable) return null;
   derivation.addStep({
     line: equation,
     relation: 'start',

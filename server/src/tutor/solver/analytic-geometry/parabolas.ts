@@ -14,6 +14,7 @@ import {
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Relation } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { isZero } from '../../math/rational';
 import { containsNode } from '../../math/tree';
@@ -40,6 +41,8 @@ import {
   statePoints,
   toPoint,
   writeShiftedSquare,
+  X,
+  Y,
   type AnswerPart,
   type PlaneContext,
   type Point,
@@ -55,15 +58,14 @@ export const PARABOLA_QUESTIONS = [
   'minimum',
   'maximum',
   'extremum',
+  'extremumInput',
   'vertexForm',
   'standardForm',
   'generalForm',
   'domain',
   'range',
 ] as const;
-export type ParabolaQuestion = (typeof PARABOLA_QUESTIONS)[number];
-
-const [X, Y] = [createVariable('x'), createVariable('y')];
+type ParabolaQuestion = (typeof PARABOLA_QUESTIONS)[number];
 
 function writeVertexForm(a: Fraction, vertex: RationalPoint): Relation {
   const square = createTerm({ coefficient: a, factors: [writeShiftedSquare('x', vertex.x.value)] });
@@ -103,6 +105,7 @@ export class ParabolaAnalysis {
       case 'opening':
         return ['direction', this.findOpening()];
       case 'axis':
+      case 'extremumInput':
         return ['axis', createLineAnswer(createEquation(X, this.findAxis()), language)];
       case 'vertex':
         return [
@@ -181,9 +184,16 @@ export class ParabolaAnalysis {
       text: kind === 'minimum' ? PARABOLA_TEXT.readMinimum : PARABOLA_TEXT.readMaximum,
       parameters: { value },
     });
+    const answer = createLineAnswer(value, this.derivation.learner.language);
+    const input = createEquation(X, roundIfAsked(vertex.x, this.context.decimalPlaces));
     return [
       kind,
-      { ...createLineAnswer(value, this.derivation.learner.language), isRounded: true },
+      {
+        values: answer.values,
+        text: `${answer.text} (${formatText(input)})`,
+        markup: `${answer.markup}\\quad (${formatTex(input)})`,
+        isRounded: true,
+      },
     ];
   }
 

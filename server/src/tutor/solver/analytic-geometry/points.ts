@@ -3,7 +3,7 @@ import type { Diagram } from '../../diagrams/diagram-schema';
 import { COORDINATE_WORDS } from '../../locales/analytic-geometry/answer-words';
 import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
 import { PART_NAMES } from '../../locales/analytic-geometry/part-names';
-import { createRational } from '../../math/builders';
+import { createRational, createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
@@ -21,6 +21,9 @@ import { roundExpression } from '../core/round-line';
 import type { Assignments } from '../equations/assignments';
 import { createUnivariatePolynomial } from '../polynomials/polynomial';
 import { writePolynomial, writePower } from '../polynomials/polynomial-tree';
+
+export const X = createVariable('x');
+export const Y = createVariable('y');
 
 export interface Point {
   x: Expression;

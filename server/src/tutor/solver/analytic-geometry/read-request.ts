@@ -1,4 +1,4 @@
-import { createEquation, createRational, createVariable } from '../../math/builders';
+import { createEquation, createRational } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getVariables, isNumber, substituteVariable } from '../../math/tree';
@@ -8,7 +8,7 @@ import { isEquation } from '../core/statements';
 import type { Operand } from '../equations/prose/operands';
 import { createTokenReader } from '../equations/prose/read-tokens';
 import { REQUEST_WORDS } from './coordinate-words';
-import type { Point } from './points';
+import { X, Y, type Point } from './points';
 
 export type Keyword = Exclude<keyof typeof REQUEST_WORDS, 'filler'>;
 
@@ -66,7 +66,7 @@ const KEYWORDS_BY_LETTER: Record<string, Keyword> = {
 const GIVEN_MIDPOINT =
   /mid-?point(?:(?!\b(?:if|where|when|given|with|whose|between)\b)[^.?:;(])*(?:\bis|=|\bat)(?: at)? ?[a-z]? ?\(|\) is the mid-?point|has (?:a |the )?mid-?point|punto medio[^.(]* es |中点(?:坐标)?[是为]\(/i;
 const SEGMENT_NAME = /^[A-Z]{2}$/;
-const [X, Y, ZERO] = [createVariable('x'), createVariable('y'), createRational(0)];
+const ZERO = createRational(0);
 
 const readProse = createTokenReader<Keyword>(REQUEST_WORDS);
 

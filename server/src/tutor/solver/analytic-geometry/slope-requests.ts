@@ -109,5 +109,5 @@ export function compareGivenLines(
     !givesOnly(request)
   )
     return null;
-  return compareLines(derivation, first, second);
+  return compareLines(derivation, first, second, request.keywords.has('slope'));
 }

@@ -4,8 +4,8 @@ import {
   createEquation,
   createOpposite,
   createProduct,
+  createRational,
   createSum,
-  createVariable,
 } from '../../math/builders';
 import type { Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
@@ -17,10 +17,11 @@ import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { substituteAssignments } from '../equations/assignments';
-import { transposeTerm } from '../equations/solve-for-variable';
+import { transposeTerm } from '../equations/transpose-terms';
 import { getRelation } from '../linear/inverse-operations';
 import { LINEAR_RULES } from '../linear/term-rules';
 import { getPrimitivePart } from '../polynomials/divisibility';
+import { writePolynomial } from '../polynomials/polynomial-tree';
 import { readEquationRow, writeRow } from '../systems/reduce-system';
 import {
   assignPoint,
@@ -28,6 +29,8 @@ import {
   formatPoint,
   joinParts,
   toPoint,
+  X,
+  Y,
   type RationalPoint,
   type Slope,
 } from './points';
@@ -40,8 +43,6 @@ export const LINE_FORMS = [
   'generalForm',
 ] as const;
 export type LineForm = (typeof LINE_FORMS)[number];
-
-const [X, Y] = [createVariable('x'), createVariable('y')];
 
 function writeLine(
   derivation: Derivation,
@@ -94,11 +95,19 @@ function convertToSlopeInterceptForm(derivation: Derivation): void {
   applyRules(derivation, LINEAR_RULES);
 }
 
-/** Writes the linear `equation` as Ax + By = C, with whole numbers. */
-export function addStandardForm(derivation: Derivation, equation: Relation): Relation {
-  const line = writeRow(getPrimitivePart(readEquationRow(equation)));
+/** Writes the linear `equation` with whole numbers, as Ax + By = C or in general form, Ax + By + C = 0. */
+export function addStandardForm(
+  derivation: Derivation,
+  equation: Relation,
+  form: 'standardForm' | 'generalForm',
+): Relation {
+  const row = getPrimitivePart(readEquationRow(equation));
+  const line =
+    form === 'standardForm'
+      ? writeRow(row)
+      : createEquation(writePolynomial(row), createRational(0));
   const isStated = derivation.steps.length > 0 && formatText(line) === formatText(equation);
-  if (!isStated) derivation.addStep({ line, comparedLine: equation, text: LINE_TEXT.standardForm });
+  if (!isStated) derivation.addStep({ line, comparedLine: equation, text: LINE_TEXT[form] });
   return line;
 }
 
@@ -117,7 +126,7 @@ export function stateLine(
   const parts = forms.map((form): [LineForm, Answer] => {
     if (form !== 'pointSlopeForm') convertToSlopeInterceptForm(derivation);
     if (form === 'standardForm' || form === 'generalForm')
-      addStandardForm(derivation, getRelation(derivation));
+      addStandardForm(derivation, getRelation(derivation), form);
     return [form, createLineAnswer(derivation.line, derivation.learner.language)];
   });
   const checkedPoint = toPoint(points.findLast((other) => other !== point) ?? point);

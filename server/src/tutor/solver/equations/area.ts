@@ -5,24 +5,23 @@ import { formatSigned } from '../core/random';
 import { createUnivariatePolynomial, multiplyPolynomials } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { findConsecutiveIntegers } from './consecutive-integers';
-import {
-  DISCRIMINANT_METHOD,
-  findEqualRootCondition,
-  solveDiscriminantRequest,
-} from './discriminant';
+import { DISCRIMINANT_METHOD, solveDiscriminantRequest } from './discriminant';
+import { findEqualRootCondition } from './equal-roots';
 import { findEquationDegree } from './equation-degree';
 import { writeEquationFromRoots } from './equation-from-roots';
 import { EQUATION_METHOD, solveEquationRequest } from './equation-methods';
 import { evaluateAtRoot, findParameterFromPoint } from './follow-up-values';
 import { FORMULA_METHOD, FORMULA_SENTENCE_METHOD } from './formula-methods';
+import { supportNumberForms } from './number-forms';
 import { findSquareConstant, PERFECT_SQUARE_METHOD } from './perfect-square';
+import { listPossibleZeros } from './possible-zeros';
 import { identifyCoefficients } from './quadratic-coefficients';
 import { solveSentence } from './sentences';
 import { testSolutions } from './test-solution';
 import { TRANSLATE_PHRASE_METHOD } from './translate-phrase';
 import { solveTrigonometricRequest } from './trigonometric/read-request';
 import { solveVariation } from './variation';
-import { findFunctionZeros, listPossibleZeros } from './zeros';
+import { findFunctionZeros } from './zeros';
 
 const SOLVE_FOR_Y: Localized = {
   en: 'Solve for y:',
@@ -36,7 +35,7 @@ function formatEquationWithRoots(roots: number[]): string {
   return `${formatText(writePolynomial(multiplyPolynomials(...factors)))} = 0`;
 }
 
-export const EQUATIONS_AREA: Area = {
+export const EQUATIONS_AREA: Area = supportNumberForms({
   lineMethods: [DISCRIMINANT_METHOD, PERFECT_SQUARE_METHOD, FORMULA_METHOD, EQUATION_METHOD],
   textMethods: [
     FORMULA_SENTENCE_METHOD,
@@ -82,4 +81,4 @@ export const EQUATIONS_AREA: Area = {
     'logarithmic-equations': (random) =>
       `log_${random.pickInteger(2, 5)}(x ${formatSigned(random.pickNonZero(9))}) = ${random.pickInteger(2, 3)}`,
   },
-};
+});

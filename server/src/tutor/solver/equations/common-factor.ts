@@ -15,7 +15,7 @@ import { moveTermsLeft } from './standard-form';
 import { solveCases, type EquationContext } from './strategy';
 
 /** A product that is 0 exactly where one of `bases` is, and is defined. */
-export interface ZeroProduct {
+interface ZeroProduct {
   product: Expression;
   bases: Expression[];
 }

@@ -1,6 +1,8 @@
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import type { RuleText } from '../../locales/rule-text';
 import type { Expression, Statement } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
 import { containsNode, getNodes } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
@@ -46,4 +48,18 @@ export function simplifyRightSide(derivation: Derivation): Expression {
     parameters: { result },
   });
   return result;
+}
+
+/** Adds a note that lists `points`, which `text` names as `values`, unless there are none. */
+export function addPointListStep(
+  derivation: Derivation,
+  points: Expression[],
+  text: RuleText,
+): void {
+  if (points.length === 0) return;
+  derivation.addStep({
+    markup: points.map((point) => formatTex(point)).join(',\\quad '),
+    text,
+    parameters: { values: points.map((point) => formatText(point)).join(', ') },
+  });
 }

@@ -1,9 +1,19 @@
 import { NUMBER_PROBLEM_TEXT } from '../../locales/equations/number-problems';
-import { createEquation, createProduct, createRational, createSum } from '../../math/builders';
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import {
+  createEquation,
+  createProduct,
+  createRational,
+  createRelation,
+  createSum,
+  createVariable,
+} from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { isInteger } from '../../math/rational';
+import type { TopicId } from '../../topics/topic-catalog';
 import { createListAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { joinAnswers } from '../core/join-answers';
@@ -44,16 +54,33 @@ export function findConsecutiveIntegers(problem: Problem): MethodResult | null {
     text: NUMBER_PROBLEM_TEXT.nameConsecutive,
     parameters: { numbers: numbers.map((number) => formatText(number)).join(', ') },
   });
-  const mustBePositive = Boolean(firstSign ?? secondSign) || /whole|natural/.test(noun);
+  const isPositive = Boolean(firstSign ?? secondSign) || noun.includes('natural');
+  const wholeMinimum = noun.includes('whole') ? 0 : -Infinity;
+  const minimum = isPositive ? 1 : wholeMinimum;
   const lists = sortRoots(findCandidateRoots(derivation, 'n')).flatMap((root) => {
     const first = getExactValue(root);
     const hasParity =
       first && isInteger(first) && (!parity || first.divisible(2) === (parity === 'even '));
-    return hasParity && !(mustBePositive && first.lte(0))
-      ? [offsets.map((offset) => createRational(first.add(offset)))]
-      : [];
+    if (hasParity && first.valueOf() >= minimum)
+      return [offsets.map((offset) => createRational(first.add(offset)))];
+    derivation.addStep({
+      markup: formatTex(createRelation(createVariable('n'), '≠', root)),
+      text: NUMBER_PROBLEM_TEXT.rejectFirstNumber,
+      parameters: { value: root },
+    });
+    return [];
   });
-  if (lists.length === 0) return null;
+  const topicIds: TopicId[] = [
+    operation === 'product' ? 'quadratic-equations' : 'linear-equations',
+  ];
+  if (lists.length === 0) {
+    derivation.addStep({
+      line: { kind: 'truth', value: false },
+      relation: 'start',
+      text: ROOT_TEXT.stateNoSolution,
+    });
+    return { derivation, topicIds };
+  }
   const answers = lists.map((list) => {
     const answer = createListAnswer(list, problem.learner.language);
     derivation.addStep({
@@ -63,9 +90,10 @@ export function findConsecutiveIntegers(problem: Problem): MethodResult | null {
     });
     return answer;
   });
+  // Rounding leaves integers unchanged, so a request to round is met.
   return {
     derivation,
-    topicIds: [operation === 'product' ? 'quadratic-equations' : 'linear-equations'],
-    answer: { ...joinAnswers(answers), isRounded: true },
+    topicIds,
+    answer: { ...joinAnswers(answers), isRounded: problem.decimalPlaces !== null },
   };
 }

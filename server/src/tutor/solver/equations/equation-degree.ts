@@ -20,7 +20,7 @@ export function findEquationDegree(problem: Problem): MethodResult | null {
   if (!request?.hasKeyword('equationDegree') || asksForSolutions(problem)) return null;
   const [equation, ...others] = request.statements;
   if (
-    !request.hasOnly(['equationDegree', 'classify', 'question', 'or'], ['statement']) ||
+    !request.hasOnly(['equationDegree', 'classify', 'decision', 'question', 'or'], ['statement']) ||
     !isEquation(equation) ||
     others.length > 0
   )

@@ -12,13 +12,8 @@ import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { isEquation } from '../core/statements';
 import { separateAssignments } from './assignments';
 import { rearrangeFormula, solveWithValues } from './formula-methods';
-import {
-  CLASSIFY,
-  COMPLEX_ROOTS,
-  EQUATION_WORDS,
-  QUADRATIC_METHODS,
-  REAL_ROOTS,
-} from './instructions';
+import { CLASSIFY, EQUATION_WORDS, QUADRATIC_METHODS } from './instructions';
+import { NUMBER_SETS, readNumberSet } from './number-sets';
 import {
   asksForSolutions,
   getNamedParameters,
@@ -27,6 +22,7 @@ import {
   readSolvingRequest,
   SOLVING_KEYWORDS,
   STATEMENT_OPERANDS,
+  type SolvingKeyword,
   type SolvingRequest,
 } from './prose/solving-request';
 import { solveEquation, type EquationRequest } from './solve-equation';
@@ -38,6 +34,8 @@ const EQUATION_KEYWORDS = [
   ...SOLVING_KEYWORDS,
   ...METHOD_NAMES,
   'complex',
+  'rational',
+  'nonReal',
   'classify',
   'substitution',
   'graphing',
@@ -66,8 +64,7 @@ function addClassification(result: MethodResult): MethodResult {
 export const EQUATION_METHOD: LineMethod = {
   instructions: [
     EQUATION_WORDS,
-    REAL_ROOTS,
-    COMPLEX_ROOTS,
+    ...Object.values(NUMBER_SETS),
     LOWEST_TERMS,
     CLASSIFY,
     ...Object.values(QUADRATIC_METHODS),
@@ -76,20 +73,19 @@ export const EQUATION_METHOD: LineMethod = {
   solveLine(problem) {
     const { line, hasInstruction } = problem;
     if (line.kind !== 'relation') return null;
-    const realSet = hasInstruction(REAL_ROOTS) ? 'real' : undefined;
+
     const result = solveEquation(line, problem, {
       quadraticMethod: METHOD_NAMES.find((name) => hasInstruction(QUADRATIC_METHODS[name])),
-      numberSet: hasInstruction(COMPLEX_ROOTS) ? 'complex' : realSet,
+      numberSet: readNumberSet((name) => hasInstruction(NUMBER_SETS[name])),
     });
     return result && hasInstruction(CLASSIFY) ? addClassification(result) : result;
   },
 };
 
 export function readEquationOptions(request: SolvingRequest): EquationRequest {
-  const realSet = request.hasKeyword('real', 'rationalOnly') ? 'real' : undefined;
   return {
     quadraticMethod: METHOD_NAMES.find((name) => request.hasKeyword(name)),
-    numberSet: request.hasKeyword('complex') ? 'complex' : realSet,
+    numberSet: readNumberSet((name) => request.hasKeyword(name)),
   };
 }
 
@@ -133,13 +129,18 @@ function inferUnknown(equation: Relation, namedParameters: string[]): string | n
   return others.length === 0 && (namedParameters.length > 0 || unknown === 'x') ? unknown : null;
 }
 
+/** Choosing a method and deciding on a class are acceptable only beside the request that they lead to. */
+function listKeywords(request: SolvingRequest, { sourceText }: Problem): SolvingKeyword[] {
+  const keywords: SolvingKeyword[] = [...EQUATION_KEYWORDS];
+  if (/\b(?:then|and) solve/i.test(sourceText)) keywords.push('methodChoice');
+  if (request.hasKeyword('classify')) keywords.push('decision');
+  return keywords;
+}
+
 /** Solves one equation that stands anywhere among the words of a request. */
 export function solveEquationRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
-  const choiceKeywords = /\b(?:then|and) solve/i.test(problem.sourceText)
-    ? (['methodChoice'] as const)
-    : [];
-  if (!request?.hasOnly([...EQUATION_KEYWORDS, ...choiceKeywords], STATEMENT_OPERANDS)) return null;
+  if (!request?.hasOnly(listKeywords(request, problem), STATEMENT_OPERANDS)) return null;
   const [equation, ...conditions] = request.statements;
   if (
     !isEquation(equation) ||

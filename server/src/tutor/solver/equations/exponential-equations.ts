@@ -32,14 +32,14 @@ import { runUnlessUnsupported } from '../core/template';
 import { createTerm, splitTerm } from '../core/term';
 import { getRelation } from '../linear/inverse-operations';
 import { LINEAR_RULES } from '../linear/term-rules';
-import { getCoefficients } from '../polynomials/polynomial';
-import { readPolynomial, writePower } from '../polynomials/polynomial-tree';
+import { writePower } from '../polynomials/polynomial-tree';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { concludeImpossible } from './common-steps';
 import { isolateIrrationalTerm } from './radical-equations';
-import { transposeTerm } from './solve-for-variable';
+import { readLinear } from './standard-form';
 import { continueWith, type EquationContext } from './strategy';
 import { getSubstituteName, solveBySubstituting } from './substitution';
+import { transposeTerm } from './transpose-terms';
 
 const MAX_BASE_EXPONENT = 12;
 
@@ -134,7 +134,7 @@ function repeatsPower(equation: Relation, power: PowerNode, variable: string): b
 }
 
 /** Combines the terms with a variable into one term on the left side. */
-function collectPowers({ derivation, variable }: EquationContext): void {
+function combinePowers({ derivation, variable }: EquationContext): void {
   for (const term of getTerms(getRelation(derivation).right)) {
     if (containsVariable(term)) transposeTerm(derivation, 'right', term, variable);
   }
@@ -151,11 +151,11 @@ function splitExponential(
   const logarithm = runUnlessUnsupported(() =>
     getExactValue(getRationalLogarithm(base, power.base)),
   );
-  const [offset, slope, ...higher] = getCoefficients(readPolynomial(power.exponent) ?? []) ?? [];
-  if (!logarithm || !offset || !slope || higher.length > 0) return null;
+  const exponent = readLinear(power.exponent);
+  if (!logarithm || !exponent) return null;
   return {
-    constant: simplifyExpression(createPower(power.base, createRational(offset))),
-    slope: slope.mul(logarithm),
+    constant: simplifyExpression(createPower(power.base, createRational(exponent.constant))),
+    slope: exponent.slope.mul(logarithm),
   };
 }
 
@@ -215,7 +215,7 @@ export function solveExponentialEquation(
   if (!power) return null;
   const { derivation } = context;
   if (repeatsPower(equation, power, context.variable)) {
-    collectPowers(context);
+    combinePowers(context);
     return context.findRoots(context);
   }
   const substitutedRoots = solveSumOfPowers(equation, getSmallestBase(power.base), context);

@@ -2,6 +2,7 @@ import { getExactValue } from '../../math/exact-value';
 import { getVariables, isStatement } from '../../math/tree';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { getOnlyItem } from '../core/only-item';
 import { applyRules } from '../core/rewrite';
 import { isEquation, isSolvedFor } from '../core/statements';
 import { RADICAL_RULES } from '../radicals/rules';
@@ -17,12 +18,9 @@ export function evaluateAtRoot(problem: Problem): MethodResult | null {
   const request = VALUE_REQUEST.test(problem.sourceText) ? readSolvingRequest(problem) : null;
   if (!request?.hasOnly(['question'], ['statement', 'expression']) || asksForSolutions(problem))
     return null;
-  const [[equation, ...otherStatements], [operand, ...otherOperands]] = [
-    request.statements,
-    request.getOperands('expression'),
-  ];
-  if (!isEquation(equation) || !operand || otherStatements.length + otherOperands.length > 0)
-    return null;
+  const equation = getOnlyItem(request.statements);
+  const operand = getOnlyItem(request.getOperands('expression'));
+  if (!isEquation(equation) || !operand) return null;
   const [variable] = getVariables(equation);
   if (
     !variable ||
@@ -51,20 +49,11 @@ export function evaluateAtRoot(problem: Problem): MethodResult | null {
 export function findParameterFromPoint(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
   if (!request?.hasOnly(['question', 'onGraph'], ['statement', 'tuple', 'variable'])) return null;
-  const [[equation, ...otherStatements], [point, ...otherPoints]] = [
-    request.statements,
-    request.getOperands('tuple'),
-  ];
-  const [[x, y, ...otherCoordinates] = [], [unknown, ...otherUnknowns]] = [
-    point?.coordinates,
-    getNamedUnknowns(request),
-  ];
+  const equation = getOnlyItem(request.statements);
+  const unknown = getOnlyItem(getNamedUnknowns(request));
+  const [x, y, ...otherCoordinates] = getOnlyItem(request.getOperands('tuple'))?.coordinates ?? [];
   const isOnGraph = request.hasKeyword('onGraph') || /\bis a solution\b/i.test(problem.sourceText);
-  if (!isOnGraph || !isEquation(equation) || !x || !y || !unknown) return null;
-  if (
-    otherStatements.length + otherPoints.length + otherCoordinates.length + otherUnknowns.length >
-    0
-  )
+  if (!isOnGraph || !isEquation(equation) || !x || !y || !unknown || otherCoordinates.length > 0)
     return null;
   return solveWithValues(
     equation,

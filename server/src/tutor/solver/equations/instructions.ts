@@ -32,9 +32,16 @@ export const REAL_ROOTS = createInstruction(
 );
 
 export const COMPLEX_ROOTS = createInstruction(
-  `complex, imaginary, complex solutions, complex roots, real and complex, real or complex, real and imaginary,
+  `complex, complex solutions, complex roots, real and complex, real or complex, real and imaginary,
    some equations will have complex roots,
    over the complex number system, over the complex numbers, complejas, complejos, 在复数范围内, सम्मिश्र`,
+);
+
+export const RATIONAL_ROOTS = createInstruction(
+  'rational solutions, rational roots, rational zeros, soluciones racionales, raíces racionales, 有理根, परिमेय मूल',
+);
+export const NON_REAL_ROOTS = createInstruction(
+  'imaginary, non-real, nonreal, imaginarias, 虚根, काल्पनिक',
 );
 
 /** Names of equation kinds and of habits that every solution here follows. */

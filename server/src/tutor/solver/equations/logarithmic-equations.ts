@@ -26,16 +26,16 @@ import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import { runUnlessUnsupported } from '../core/template';
 import { createTerm, splitTerm } from '../core/term';
-import { getRelation, swapSides } from '../linear/inverse-operations';
+import { getRelation } from '../linear/inverse-operations';
 import { LINEAR_RULES } from '../linear/term-rules';
 import { writeFraction } from '../polynomials/monomial-fractions';
 import { isWrittenAlike } from '../symbolic/simplify';
 import { simplifyRightSide } from './common-steps';
 import { getRationalLogarithm } from './exponential-equations';
 import { isolateIrrationalTerm } from './radical-equations';
-import { transposeTerm } from './solve-for-variable';
 import { continueWith, type EquationContext } from './strategy';
 import { getSubstituteName, solveBySubstituting } from './substitution';
+import { gatherTerms } from './transpose-terms';
 
 function hasLogarithm(node: Expression): boolean {
   return containsNode(node, ({ kind }) => kind === 'logarithm');
@@ -64,13 +64,7 @@ function condenseLogarithms(side: Expression, base: Expression): LogarithmNode {
 }
 
 function gatherLogarithms({ derivation, variable }: EquationContext): void {
-  if (!hasLogarithm(getRelation(derivation).left)) swapSides(derivation);
-  for (const side of ['right', 'left'] as const) {
-    const misplacedTerms = getTerms(getRelation(derivation)[side]).filter(
-      (term) => hasLogarithm(term) === (side === 'right'),
-    );
-    for (const term of misplacedTerms) transposeTerm(derivation, side, term, variable);
-  }
+  gatherTerms(derivation, variable, hasLogarithm);
   applyRules(derivation, LINEAR_RULES);
 }
 

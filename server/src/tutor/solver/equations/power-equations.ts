@@ -24,14 +24,12 @@ import { applyRules } from '../core/rewrite';
 import { createJunction, createRootLine } from '../core/statements';
 import { createTerm, scaleTerm } from '../core/term';
 import { getRelation } from '../linear/inverse-operations';
-import { getCoefficients } from '../polynomials/polynomial';
-import { readPolynomial } from '../polynomials/polynomial-tree';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { concludeImpossible } from './common-steps';
 import { getSquareRootTerm, writeSurd, type Quadratic } from './quadratic-roots';
-import { transposeTerm } from './solve-for-variable';
-import { divideEquation } from './standard-form';
+import { divideEquation, readLinear } from './standard-form';
 import { continueWith, solveCases, type EquationContext } from './strategy';
+import { transposeTerm } from './transpose-terms';
 
 export function addPlusMinusStep(
   derivation: Derivation,
@@ -55,8 +53,9 @@ function solveBothSigns(
   square: Fraction,
   { derivation, variable }: EquationContext,
 ): Expression[] | null {
-  const [constant, slope, ...higher] = getCoefficients(readPolynomial(base) ?? []) ?? [];
-  if (!constant || !slope || higher.length > 0) return null;
+  const linear = readLinear(base);
+  if (!linear) return null;
+  const { slope, constant } = linear;
   const offset = scaleTerm(getSquareRootTerm(square), slope.abs().inverse());
   const roots = [scaleTerm(offset, -1), offset].map((term) =>
     writeSurd(constant.neg().div(slope), term),

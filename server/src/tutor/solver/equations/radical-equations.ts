@@ -32,8 +32,8 @@ import { ALGEBRA_RULES } from '../polynomials/rules';
 import { simplifyExpression } from '../symbolic/simplify';
 import { concludeImpossible } from './common-steps';
 import { solveIsolatedPower } from './power-equations';
-import { transposeTerm } from './solve-for-variable';
 import { continueWith, type EquationContext } from './strategy';
+import { transposeTerm } from './transpose-terms';
 
 const MAX_RADICAL_COUNT = 3;
 

@@ -16,7 +16,7 @@ const MAX_SENTENCE_LENGTH = 160;
 const INTRODUCTION =
   /^(?:(?:translate|the|given|english|to|into|an?|algebraic|equations?|inequality|or|and|then|solve|each|sentences?|it|number|word|problems?|following|system|of|find|solutions?|write|in|on|interval|notation|graph|line|using|(?:5|five)-step|method|procedure|linear|set|up|use)[ .,:]+)+/;
 const QUESTION =
-  /[.,]? (?:(?:find|what (?:is|are)) (?:the|these|both)(?: 2)? (?:number|integer)s?|what are they)[.?]?$/;
+  /[.,]? (?:(?:find|what (?:is|are)) (?:the|these|both)(?: 2)? (?:number|integer)s?|what are they|find them)[.?]?$/;
 /** Longer verbs come first. "3 is 2 less than x" has a number between "is" and "less". */
 const VERBS: [string, RelationOperator][] = [
   [

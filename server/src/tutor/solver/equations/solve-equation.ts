@@ -4,7 +4,7 @@ import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import type { Expression, Line, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
-import { containsNode, getVariables } from '../../math/tree';
+import { containsNode, containsVariable, getVariables, isNumber } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { Derivation } from '../core/derivation';
@@ -12,6 +12,7 @@ import { createFunctionGraph } from '../core/function-graph';
 import { countOccurrences, getIrrationalParts, isComplexValue } from '../core/inspect-line';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { getOnlyItem } from '../core/only-item';
 import { createRootLine } from '../core/statements';
 import {
   needsAbsoluteValueCases,
@@ -22,8 +23,10 @@ import { getDegree, type Polynomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { hasVariableDenominator } from '../rational-expressions/rules';
-import { approximateRoots, checkRoot, needsApproximation, sortRoots } from './check-roots';
+import { approximateRoots, needsApproximation } from './approximate-roots';
+import { checkRoot, sortRoots } from './check-roots';
 import { findCandidateRoots } from './find-roots';
+import { keepRootsInSet, type NumberSet } from './number-sets';
 import { getDiscriminant, getQuadraticRoots, readQuadratic } from './quadratic-roots';
 import { solveRationalIdentity } from './rational-equations';
 import { readDifference } from './standard-form';
@@ -36,7 +39,7 @@ const HIGH_SCHOOL_GRADE_LEVEL = 9;
 export interface EquationRequest {
   quadraticMethod?: QuadraticMethod;
   /** Set when the problem says which numbers count. The learner's grade decides otherwise. */
-  numberSet?: 'real' | 'complex';
+  numberSet?: NumberSet;
 }
 
 function getTopicId(equation: Relation, polynomial: Polynomial | null): TopicId {
@@ -73,7 +76,7 @@ function chooseNumberSet(
   polynomial: Polynomial | null,
   variable: string,
   { learner, sourceText }: Problem,
-): 'real' | 'complex' {
+): NumberSet {
   if (!polynomial || getGradeLevel(learner.grade) < COMPLEX_GRADE_LEVEL) return 'real';
   if (/\ball (?:the )?(?:root|zero)s\b/i.test(sourceText)) return 'complex';
   return getDegree(polynomial) > 2 && countOccurrences(equation, variable) === 1
@@ -96,6 +99,53 @@ function describeNoRealSolution(
   return `${text} (${ANSWER_WORDS.complexSolutions[language]}: ${roots.join(', ')})`;
 }
 
+/** Tests for calculus, the unit i, or x⁰ in a polynomial, which would be read as 1 even at x = 0. */
+function hasUnsupportedNode(equation: Relation): boolean {
+  const isPolynomial = readDifference(equation) !== null;
+  return (
+    isComplexValue(equation) ||
+    containsNode(equation, (node) =>
+      node.kind === 'power'
+        ? isPolynomial && isNumber(node.exponent, 0) && containsVariable(node.base)
+        : ['derivative', 'integral', 'limit'].includes(node.kind),
+    )
+  );
+}
+
+/** Solves the current equation when its solutions can fill an interval, and returns whether it did. */
+function solveAsIdentity(derivation: Derivation, equation: Relation, variable: string): boolean {
+  const polynomial = readDifference(equation);
+  if (polynomial?.length === 0) isolateTerm(derivation, variable, ALGEBRA_RULES);
+  if (polynomial) return polynomial.length === 0;
+  if (solveRationalIdentity(derivation, variable)) return true;
+  const needsCases = needsAbsoluteValueCases(equation);
+  if (needsCases) solveByAbsoluteValueCases(derivation, variable);
+  return needsCases;
+}
+
+/** Lists `roots` in a last step, unless the current line does so and there is no graph to show. */
+function stateRoots(
+  derivation: Derivation,
+  equation: Relation,
+  variable: string,
+  roots: Expression[],
+  hasBranches: boolean,
+): void {
+  const line = createRootLine(variable, roots);
+  const polynomial = readDifference(equation);
+  const diagram = polynomial ? createRootGraph(polynomial, variable, roots) : undefined;
+  const isStated = !hasBranches && formatText(line) === formatText(derivation.line);
+  if (isStated && !diagram) return;
+  const text = isStated ? ROOT_TEXT.showRootsOnGraph : ROOT_TEXT.stateSolutions;
+  derivation.addStep({
+    line,
+    comparedLine: equation,
+    diagram,
+    text: roots.length > 0 ? text : ROOT_TEXT.stateNoSolution,
+    parameters: { result: line },
+  });
+}
+
 /** Solves an equation in one variable, and confirms the roots against the equation as it was given. */
 export function solveEquation(
   equation: Relation,
@@ -103,83 +153,44 @@ export function solveEquation(
   request: EquationRequest = {},
   derivation = new Derivation(problem.learner, equation),
 ): MethodResult | null {
-  const { learner } = problem;
-  const [variable, ...otherVariables] = getVariables(equation);
-  const hasCalculus = containsNode(equation, ({ kind }) =>
-    ['derivative', 'integral', 'limit'].includes(kind),
-  );
-  if (
-    equation.operator !== '=' ||
-    !variable ||
-    otherVariables.length > 0 ||
-    hasCalculus ||
-    isComplexValue(equation)
-  )
-    return null;
+  const variable = getOnlyItem(getVariables(equation));
+  if (equation.operator !== '=' || !variable || hasUnsupportedNode(equation)) return null;
   const polynomial = readDifference(equation);
   const topicIds = [getTopicId(equation, polynomial)];
-  if (polynomial?.length === 0) {
-    isolateTerm(derivation, variable, ALGEBRA_RULES);
-    return { derivation, topicIds };
-  }
-
-  if (!polynomial && solveRationalIdentity(derivation, variable)) return { derivation, topicIds };
-
-  if (!polynomial && needsAbsoluteValueCases(equation)) {
-    solveByAbsoluteValueCases(derivation, variable);
-    return { derivation, topicIds };
-  }
-
   const numberSet = request.numberSet ?? chooseNumberSet(equation, polynomial, variable, problem);
-  if (!polynomial && request.numberSet === 'complex') return null;
+  const allowsComplexRoots = numberSet === 'complex' || numberSet === 'nonReal';
+  if (solveAsIdentity(derivation, equation, variable)) return { derivation, topicIds };
+  if (allowsComplexRoots && !polynomial) return null;
+
   const stepCount = derivation.steps.length;
+  const quadraticMethod = request.quadraticMethod ?? null;
   const candidates = sortRoots(
-    findCandidateRoots(derivation, variable, {
-      allowsComplexRoots: polynomial !== null && numberSet === 'complex',
-      quadraticMethod: request.quadraticMethod ?? null,
-    }),
+    findCandidateRoots(derivation, variable, { allowsComplexRoots, quadraticMethod }),
   );
   if (derivation.steps.length === stepCount) return null;
+  const hasBranches = derivation.steps
+    .slice(stepCount)
+    .some((step) => 'line' in step && step.relation === 'start');
 
   const checkLines: Line[] = [];
-  const roots = candidates.filter((root) => {
+  const allRoots = candidates.filter((root) => {
     // A polynomial equation has no extraneous root, and substituting a surd would not fit the board.
     if (polynomial && !readNumeral(root)) return true;
     const checkLine = checkRoot(derivation, equation, variable, root);
     if (checkLine) checkLines.push(checkLine);
     return checkLine !== null;
   });
-  const line = createRootLine(variable, roots);
-  const diagram = polynomial ? createRootGraph(polynomial, variable, roots) : undefined;
-  const hasBranches = derivation.steps
-    .slice(stepCount)
-    .some((step) => 'line' in step && step.relation === 'start');
-  const isStated = !hasBranches && formatText(line) === formatText(derivation.line);
-  if (diagram || !isStated) {
-    const text = isStated ? ROOT_TEXT.showRootsOnGraph : ROOT_TEXT.stateSolutions;
-    derivation.addStep({
-      line,
-      comparedLine: equation,
-      diagram,
-      text: roots.length > 0 ? text : ROOT_TEXT.stateNoSolution,
-      parameters: { result: line },
-    });
+  stateRoots(derivation, equation, variable, allRoots, hasBranches);
+  if (allRoots.length === 0 && polynomial && getDegree(polynomial) > 1) {
+    const text = describeNoRealSolution(request.numberSet ? null : polynomial, problem.learner);
+    return { derivation, topicIds, answer: { values: [], text, markup: null, isRounded: true } };
   }
-  const hasComplexRoots = roots.length === 0 && polynomial !== null && getDegree(polynomial) > 1;
-  const noRealSolution = {
-    values: [],
-    text: describeNoRealSolution(request.numberSet ? null : polynomial, learner),
-    markup: null,
-    isRounded: true,
-  };
-  const approximation = needsApproximation(equation, problem)
-    ? approximateRoots(derivation, roots)
-    : undefined;
-  const answer = hasComplexRoots ? noRealSolution : approximation;
+
+  const roots = keepRootsInSet(derivation, variable, allRoots, numberSet);
   return {
     derivation,
     topicIds,
-    answer,
-    checkLine: roots.length === 1 ? checkLines[0] : undefined,
+    answer: needsApproximation(equation, problem) ? approximateRoots(derivation, roots) : undefined,
+    checkLine: allRoots.length === 1 ? checkLines[0] : undefined,
   };
 }

@@ -43,6 +43,7 @@ import {
   simplifyExpression,
 } from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
+import { gatherTerms, transposeTerm } from './transpose-terms';
 
 const INVERSE_FUNCTIONS: Partial<Record<FunctionName, FunctionName>> = {
   sin: 'arcsin',
@@ -61,31 +62,6 @@ function addEquation(
   content: StepContent,
 ): void {
   derivation.addStep({ changedNodes: [right], ...content, line: createEquation(left, right) });
-}
-
-/** Moves `term` to the other side in one step. */
-export function transposeTerm(
-  derivation: Derivation,
-  side: 'left' | 'right',
-  term: Expression,
-  variable: string,
-): void {
-  const relation = getRelation(derivation);
-  const otherSide = side === 'left' ? 'right' : 'left';
-  const opposite = createOpposite(term);
-  const otherTerms = getTerms(relation[otherSide]).filter((other) => !isNumber(other, 0));
-  const terms = getTerms(relation[side]);
-  derivation.addStep({
-    line: {
-      ...relation,
-      [side]: createSum(terms.toSpliced(terms.indexOf(term), 1)),
-      [otherSide]: createSum([...otherTerms, opposite]),
-    },
-    changedNodes: [opposite],
-    text:
-      term.kind === 'negation' ? EQUATION_TEXT.addToBothSides : EQUATION_TEXT.subtractFromBothSides,
-    parameters: { term: removeSign(term), variable: createVariable(variable) },
-  });
 }
 
 function multiplySides(
@@ -248,13 +224,7 @@ function collectVariable(derivation: Derivation, variable: string): void {
   ) {
     derivation.addStep({ line: expanded, text: FORMULA_TEXT.expandBrackets, parameters });
   }
-  if (!containsVariable(expanded.left, variable)) swapSides(derivation);
-  for (const side of ['right', 'left'] as const) {
-    const misplacedTerms = getTerms(getRelation(derivation)[side]).filter(
-      (term) => containsVariable(term, variable) === (side === 'right'),
-    );
-    for (const term of misplacedTerms) transposeTerm(derivation, side, term, variable);
-  }
+  gatherTerms(derivation, variable, (term) => containsVariable(term, variable));
   const { left, right } = getRelation(derivation);
   const coefficient = expandExpression(createQuotient(left, unknown));
   if (containsVariable(coefficient, variable) || isNumber(coefficient, 0)) {

@@ -9,13 +9,24 @@ import type { Derivation } from '../core/derivation';
 import { applyRules } from '../core/rewrite';
 import { getRelation, swapSides } from '../linear/inverse-operations';
 import { getPrimitivePart } from '../polynomials/divisibility';
-import { getLeadingCoefficient, scalePolynomial, type Polynomial } from '../polynomials/polynomial';
+import {
+  getCoefficients,
+  getLeadingCoefficient,
+  scalePolynomial,
+  type Polynomial,
+} from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 
 /** Returns the left side minus the right side, or null unless both are polynomials. */
 export function readDifference({ left, right }: Relation): Polynomial | null {
   return readPolynomial(createDifference(left, right));
+}
+
+/** Reads `expression` as slope · x + constant. Returns null unless it has one variable and degree 1. */
+export function readLinear(expression: Expression): { slope: Fraction; constant: Fraction } | null {
+  const [constant, slope, ...higher] = getCoefficients(readPolynomial(expression) ?? []) ?? [];
+  return constant && slope && higher.length === 0 ? { slope, constant } : null;
 }
 
 export function requirePolynomial(expression: Expression): Polynomial {

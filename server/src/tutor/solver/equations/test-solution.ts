@@ -143,9 +143,17 @@ export function testSolutions(problem: Problem): MethodResult | null {
   const { sourceText, learner } = problem;
   const request =
     TEST_WORD.test(sourceText) && !SOLVE_WORD.test(sourceText) ? readSolvingRequest(problem) : null;
-  const keywords = ['question', 'onGraph', 'or', 'zeros', 'substitution', 'part'] as const;
+  const keywords = [
+    'decision',
+    'question',
+    'onGraph',
+    'or',
+    'zeros',
+    'substitution',
+    'part',
+  ] as const;
   if (
-    !request?.hasKeyword('question', 'onGraph') ||
+    !request?.hasKeyword('decision', 'question', 'onGraph') ||
     !request.hasOnly(keywords, ['statement', 'function', 'tuple', 'expression'])
   )
     return null;

@@ -1,9 +1,7 @@
-import Fraction from 'fraction.js';
 import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { ZERO_TEXT } from '../../locales/equations/zeros';
 import {
   createEquation,
-  createNegation,
   createOpposite,
   createRational,
   createSum,
@@ -14,7 +12,6 @@ import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
-import { isInteger, isZero } from '../../math/rational';
 import {
   containsVariable,
   getTerms,
@@ -34,7 +31,7 @@ import type { MethodResult, Problem } from '../core/method';
 import { stackLines } from '../core/stack-lines';
 import { isEquation } from '../core/statements';
 import { createTerm } from '../core/term';
-import { dividePolynomials, getDivisors, getPolynomialGcd } from '../polynomials/divisibility';
+import { dividePolynomials, getPolynomialGcd } from '../polynomials/divisibility';
 import {
   createUnivariatePolynomial,
   getCoefficients,
@@ -59,14 +56,13 @@ import { splitLinearFactors, writeFactored } from './rational-function';
 import { solveEquation } from './solve-equation';
 import { requirePolynomial } from './standard-form';
 
-const MAX_CANDIDATE_COUNT = 24;
-
 const ZEROS_WORD = /zeroe?s|ceros|零点|शून्यक/i;
 
 const ZERO_KEYWORDS = [
   ...SOLVING_KEYWORDS,
   'complex',
-  'rationalOnly',
+  'rational',
+  'nonReal',
   'multiplicity',
   'factorization',
   'givenRoot',
@@ -168,7 +164,7 @@ function isTrueHint(hint: Operand, polynomial: Polynomial): boolean {
 }
 
 /** Returns the function whose zeros are asked for. Every other operand must be a true hint. */
-function readFunction(request: SolvingRequest): Expression | null {
+export function readZeroFunction(request: SolvingRequest): Expression | null {
   const operands = request.tokens.filter(
     (token) => token.kind !== 'keyword' && token.kind !== 'variable',
   );
@@ -198,7 +194,7 @@ export function findFunctionZeros(problem: Problem): MethodResult | null {
     !request.hasOnly(ZERO_KEYWORDS, [...STATEMENT_OPERANDS, 'expression'])
   )
     return null;
-  const body = readFunction(request);
+  const body = readZeroFunction(request);
   // "Find the root: √(x²)" and "the roots of 16x⁴" ask for radicals.
   const isBare = request.getOperands('expression').some(({ expression }) => expression === body);
   if (
@@ -217,8 +213,7 @@ export function findFunctionZeros(problem: Problem): MethodResult | null {
   const result = solveEquation(equation, problem, readEquationOptions(request), derivation);
   const roots = getRoots(derivation);
   const isIdentity = derivation.line.kind === 'truth' && derivation.line.value;
-  if (!result || isIdentity || (request.hasKeyword('rationalOnly') && !roots.every(getExactValue)))
-    return null;
+  if (!result || isIdentity) return null;
   if (!request.hasKeyword('multiplicity', 'factorization')) return result;
 
   const polynomial = requirePolynomial(body);
@@ -230,61 +225,4 @@ export function findFunctionZeros(problem: Problem): MethodResult | null {
   if (request.hasKeyword('factorization'))
     answers.push(stateFactorization(derivation, polynomial, variable));
   return { ...result, answer: joinAnswers(answers) };
-}
-
-/** Lists the candidates of the rational root theorem. */
-export function listPossibleZeros(problem: Problem): MethodResult | null {
-  const request = readSolvingRequest(problem);
-  if (
-    !request?.hasKeyword('possibleZeros') ||
-    !request.hasOnly(['possibleZeros'], ['function', 'statement', 'expression'])
-  )
-    return null;
-  const body = readFunction(request);
-  const coefficients = body && getCoefficients(requirePolynomial(body));
-  const [constant, leading] = [coefficients?.[0], coefficients?.at(-1)];
-  if (
-    !coefficients?.every(isInteger) ||
-    !constant ||
-    !leading ||
-    isZero(constant) ||
-    constant.n * leading.n > 10n ** 6n
-  )
-    return null;
-  const derivation = new Derivation(problem.learner, body);
-  const [numerators = [], denominators = []] = (
-    [
-      [constant, ZERO_TEXT.listNumerators],
-      [leading, ZERO_TEXT.listDenominators],
-    ] as const
-  ).map(([number, text]) => {
-    const divisors = getDivisors(number.n);
-    derivation.addStep({
-      markup: divisors.join(',\\ '),
-      claim: divisors.every((divisor) => number.divisible(divisor)),
-      text,
-      parameters: { number, divisors: divisors.join(', ') },
-    });
-    return divisors;
-  });
-  const quotients = denominators.flatMap((denominator) =>
-    numerators.map((numerator) => new Fraction(numerator, denominator)),
-  );
-  const magnitudes = [
-    ...new Map(quotients.map((value) => [value.toFraction(), createRational(value)])).values(),
-  ];
-  if (magnitudes.length > MAX_CANDIDATE_COUNT) return null;
-  const markup = magnitudes.map((value) => `\\pm ${formatTex(value)}`).join(',\\allowbreak\\ ');
-  derivation.addStep({ markup, text: ZERO_TEXT.listQuotients });
-  return {
-    derivation,
-    topicIds: ['polynomial-equations'],
-    answer: {
-      values: magnitudes
-        .flatMap((value) => [value, createNegation(value)])
-        .map((value) => formatAscii(value)),
-      text: magnitudes.map((value) => `±${formatText(value)}`).join(', '),
-      markup,
-    },
-  };
 }

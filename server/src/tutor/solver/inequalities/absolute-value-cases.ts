@@ -16,11 +16,10 @@ import type { Derivation } from '../core/derivation';
 import { getIrrationalParts } from '../core/inspect-line';
 import { isAbsoluteValue } from '../equations/absolute-value-equations';
 import { sortRoots } from '../equations/check-roots';
-import { readDifference, requirePolynomial } from '../equations/standard-form';
+import { readDifference, readLinear, requirePolynomial } from '../equations/standard-form';
 import { getRelation } from '../linear/inverse-operations';
 import { isolateTerm } from '../linear/isolate-term';
-import { evaluatePolynomial, getCoefficients } from '../polynomials/polynomial';
-import { readPolynomial } from '../polynomials/polynomial-tree';
+import { evaluatePolynomial } from '../polynomials/polynomial';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { isLinearEquation } from '../systems/reduce-system';
 import { findIntervals } from './find-intervals';
@@ -45,11 +44,8 @@ interface Region {
 function listRegions(relation: Relation): Region[] | null {
   const parts = getIrrationalParts(relation);
   const zeros = parts.map((part) => {
-    const [constant, slope, ...higher] =
-      (isAbsoluteValue(part) && getCoefficients(readPolynomial(part.argument) ?? [])) || [];
-    return constant && slope && higher.length === 0
-      ? createRational(constant.neg().div(slope))
-      : null;
+    const linear = isAbsoluteValue(part) ? readLinear(part.argument) : null;
+    return linear && createRational(linear.constant.neg().div(linear.slope));
   });
   if (zeros.length === 0 || !zeros.every((zero) => zero !== null)) return null;
   const regions = splitNumberLine(sortRoots(zeros)).map(({ lower, upper }) => {

@@ -4,6 +4,7 @@ import { containsVariable, isStatement } from '../../math/tree';
 import { getRelations } from '../../verifier/line-features';
 import type { Area, LineMethod, MethodResult, Problem } from '../core/method';
 import { formatSigned } from '../core/random';
+import { supportNumberForms } from '../equations/number-forms';
 import {
   asksForSolutions,
   getNamedUnknowns,
@@ -85,7 +86,7 @@ function solveInequalityRequest(problem: Problem): MethodResult | null {
   );
 }
 
-export const INEQUALITIES_AREA: Area = {
+export const INEQUALITIES_AREA: Area = supportNumberForms({
   lineMethods: [INEQUALITY_METHOD],
   textMethods: [solveInequalityRequest, combineIntervals],
   generators: {
@@ -95,4 +96,4 @@ export const INEQUALITIES_AREA: Area = {
       return `${coefficient}x ${formatSigned(constant)} ${random.pickItem(['<', '≤', '>', '≥'])} ${coefficient * random.pickNonZero(8) + constant}`;
     },
   },
-};
+});

@@ -18,6 +18,8 @@ export interface Interval {
   upper: Bound;
 }
 
+const SCAN_OFFSET = 0.37;
+
 export const REAL_LINE: Interval = {
   lower: { node: null, value: -Infinity, isClosed: false },
   upper: { node: null, value: Infinity, isClosed: false },
@@ -150,4 +152,13 @@ export function createNumberLine(intervals: Interval[]): Diagram | undefined {
       to: upper.node && upper.value,
     })),
   }).data;
+}
+
+/** Returns `count` evenly spaced numbers inside the bounded `interval`, offset to miss special values. */
+export function createScanGrid({ lower, upper }: Interval, count: number): number[] {
+  const spacing = (upper.value - lower.value) / count;
+  return Array.from(
+    { length: count },
+    (_item, index) => lower.value + (index + SCAN_OFFSET) * spacing,
+  );
 }

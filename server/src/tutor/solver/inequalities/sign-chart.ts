@@ -14,6 +14,7 @@ import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { createTableDiagram } from '../core/table-diagram';
 import { sortRoots } from '../equations/check-roots';
+import { addPointListStep } from '../equations/common-steps';
 import { getDiscriminant, getQuadraticRoots, readQuadratic } from '../equations/quadratic-roots';
 import {
   readRationalFunction,
@@ -113,13 +114,7 @@ export function solveBySignChart(derivation: Derivation, variable: string): Inte
   const { left, operator } = getRelation(derivation);
   const poles = getRealRoots(denominator, variable);
   const points = sortRoots([...getRealRoots(numerator, variable), ...poles]);
-  if (points.length > 0) {
-    derivation.addStep({
-      markup: points.map((point) => formatTex(point)).join(',\\quad '),
-      text: SIGN_CHART_TEXT.findCriticalPoints,
-      parameters: { values: points.map((point) => formatText(point)).join(', ') },
-    });
-  }
+  addPointListStep(derivation, points, SIGN_CHART_TEXT.findCriticalPoints);
 
   const rows = splitNumberLine(points).map((interval) => {
     const testValue = getTestValue(interval);

@@ -8,6 +8,7 @@ import { getRelations, hasOnlyEquations } from '../../verifier/line-features';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
+import { getOnlyItem } from '../core/only-item';
 import { roundExpression } from '../core/round-line';
 import { findIntervals } from './find-intervals';
 import {
@@ -55,7 +56,7 @@ export function solveInequality(
   usesIntervalNotation: boolean,
   derivation = new Derivation(learner, line),
 ): MethodResult | null {
-  const [variable, ...otherVariables] = getVariables(line);
+  const variable = getOnlyItem(getVariables(line));
   const hasEquation = getRelations(line).some(
     ({ operator }) => operator === '=' || operator === '≠',
   );
@@ -64,8 +65,7 @@ export function solveInequality(
     hasOnlyEquations(line) ||
     (hasEquation && !usesIntervalNotation) ||
     !variable ||
-    variable === '?' ||
-    otherVariables.length > 0
+    variable === '?'
   )
     return null;
   const exactIntervals = findIntervals(derivation, variable);

@@ -18,6 +18,7 @@ import { Derivation } from '../core/derivation';
 import { createTableDiagram } from '../core/table-diagram';
 import { isAbsoluteValue } from '../equations/absolute-value-equations';
 import { sortRoots } from '../equations/check-roots';
+import { addPointListStep } from '../equations/common-steps';
 import { findCandidateRoots } from '../equations/find-roots';
 import { getRelation } from '../linear/inverse-operations';
 import {
@@ -74,13 +75,7 @@ export function testIntervals(
   domain: Interval,
 ): Interval[] {
   const [variable = ''] = getVariables(relation);
-  if (points.length > 0) {
-    derivation.addStep({
-      markup: points.map((point) => formatTex(point)).join(',\\quad '),
-      text: SIGN_CHART_TEXT.listBoundaries,
-      parameters: { values: points.map((point) => formatText(point)).join(', ') },
-    });
-  }
+  addPointListStep(derivation, points, SIGN_CHART_TEXT.listBoundaries);
   const rows = intersectParts(splitNumberLine(points), domain).map((interval) => {
     const testValue = createDecimal(getTestValue(interval));
     return { interval, testValue, isSolution: holdsAt(relation, variable, testValue) };

@@ -8,13 +8,20 @@ import { evaluateStatement } from '../../verifier/evaluate-statement';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
+import { getOnlyItem } from '../core/only-item';
 import { sortRoots } from '../equations/check-roots';
 import { findFamilies } from '../equations/trigonometric/find-families';
 import { getTrigonometricCalls } from '../equations/trigonometric/identities';
 import { listSolutions } from '../equations/trigonometric/solve-trigonometric';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import type { TrigonometricName } from '../symbolic/special-angles';
-import { createNumberLine, formatIntervals, writeStatement, type Interval } from './intervals';
+import {
+  createNumberLine,
+  createScanGrid,
+  formatIntervals,
+  writeStatement,
+  type Interval,
+} from './intervals';
 import { testIntervals } from './test-points';
 
 const SCAN_STEP_COUNT = 360;
@@ -43,14 +50,10 @@ function findRoots(
 function agreesOnGrid(
   relation: Relation,
   variable: string,
-  { lower, upper }: Interval,
+  domain: Interval,
   intervals: Interval[],
 ): boolean {
-  return Array.from(
-    { length: SCAN_STEP_COUNT },
-    (_item, index) =>
-      lower.value + ((index + 0.37) * (upper.value - lower.value)) / SCAN_STEP_COUNT,
-  ).every(
+  return createScanGrid(domain, SCAN_STEP_COUNT).every(
     (angle) =>
       (evaluateStatement(relation, { [variable]: createEstimate(angle) }) === true) ===
       intervals.some((interval) => interval.lower.value < angle && angle < interval.upper.value),
@@ -63,13 +66,8 @@ export function solveTrigonometricInequality(
   { learner }: Problem,
   domain: Interval,
 ): MethodResult | null {
-  const [variable, ...otherVariables] = getVariables(relation);
-  if (
-    !variable ||
-    otherVariables.length > 0 ||
-    !'<≤>≥'.includes(relation.operator) ||
-    hasVariableDenominator(relation)
-  )
+  const variable = getOnlyItem(getVariables(relation));
+  if (!variable || !'<≤>≥'.includes(relation.operator) || hasVariableDenominator(relation))
     return null;
   const derivation = new Derivation(learner, relation);
   const equation = createEquation(relation.left, relation.right);

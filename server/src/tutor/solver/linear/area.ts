@@ -1,5 +1,6 @@
 import type { Area } from '../core/method';
 import { formatSigned, type Random } from '../core/random';
+import { supportNumberForms } from '../equations/number-forms';
 import { LINEAR_EQUATION_METHOD } from './solve-linear-equation';
 
 function generateLinearEquation(random: Random): string {
@@ -15,7 +16,7 @@ function generateLinearEquation(random: Random): string {
   ]);
 }
 
-export const LINEAR_AREA: Area = {
+export const LINEAR_AREA: Area = supportNumberForms({
   lineMethods: [LINEAR_EQUATION_METHOD],
   textMethods: [],
   generators: {
@@ -30,4 +31,4 @@ export const LINEAR_AREA: Area = {
       return `${numerator}/${denominator} = x/${denominator * random.pickInteger(2, 9)}`;
     },
   },
-};
+});

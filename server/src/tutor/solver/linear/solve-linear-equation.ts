@@ -8,7 +8,9 @@ import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { getOnlyItem } from '../core/only-item';
 import { createInstruction } from '../core/phrases';
+import { approximateRoots, needsApproximation } from '../equations/approximate-roots';
 import { isLinearIn, isolateTerm } from './isolate-term';
 
 const LINEAR_EQUATION_WORDS = createInstruction(
@@ -52,8 +54,8 @@ function getTopicId({ left, right }: Relation, variable: string): TopicId {
 /** Solves an equation that is linear in its only variable and has a rational solution. */
 function solveLinearEquation(equation: Line, problem: Problem): MethodResult | null {
   if (equation.kind !== 'relation' || equation.operator !== '=') return null;
-  const [variable, ...otherVariables] = getVariables(equation);
-  if (!variable || otherVariables.length > 0) return null;
+  const variable = getOnlyItem(getVariables(equation));
+  if (!variable) return null;
   if (!isLinearIn(equation.left, variable) || !isLinearIn(equation.right, variable)) return null;
 
   const derivation = new Derivation(problem.learner, equation);
@@ -63,11 +65,11 @@ function solveLinearEquation(equation: Line, problem: Problem): MethodResult | n
   if (line.kind === 'truth') return { derivation, topicIds };
   if (line.kind !== 'relation' || line.left.kind !== 'variable' || !readNumeral(line.right))
     return null;
-  return {
-    derivation,
-    topicIds,
-    checkLine: addSubstitutionCheck(derivation, equation, variable, line.right),
-  };
+  const checkLine = addSubstitutionCheck(derivation, equation, variable, line.right);
+  const answer = needsApproximation(equation, problem)
+    ? approximateRoots(derivation, [line.right])
+    : undefined;
+  return { derivation, topicIds, checkLine, answer };
 }
 
 /** In "3e + 2 = 11" or "2i + 3i = 10", the letter is the unknown and not a constant. */

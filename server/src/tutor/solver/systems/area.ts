@@ -1,6 +1,7 @@
 import { formatText } from '../../math/format-text';
 import { getVariables } from '../../math/tree';
 import type { Area, LineMethod, MethodResult, Problem } from '../core/method';
+import { supportNumberForms } from '../equations/number-forms';
 import {
   asksForSolutions,
   getNamedParameters,
@@ -48,6 +49,7 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
     'systemClass',
     'intersection',
     'particularSolutions',
+    'decision',
   ] as const;
   if (!request.hasOnly(allowedKeywords, STATEMENT_OPERANDS)) return null;
   const method = METHOD_NAMES.find((name) => request.hasKeyword(name));
@@ -61,7 +63,7 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
     return classifySystem(line, problem, method, asksForSolution);
   }
   if (
-    request.hasKeyword('doNotSolve') ||
+    request.hasKeyword('doNotSolve', 'decision') ||
     !(asksForSolutions(problem) || unknowns.length > 0 || request.hasKeyword('intersection'))
   )
     return null;
@@ -83,7 +85,7 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
     : result;
 }
 
-export const SYSTEMS_AREA: Area = {
+export const SYSTEMS_AREA: Area = supportNumberForms({
   lineMethods: [SYSTEM_METHOD, CLASSIFY_SYSTEM_METHOD],
   textMethods: [solveAugmentedMatrix, writeAugmentedMatrix, solveSystemRequest, findNumberPair],
   generators: {
@@ -94,4 +96,4 @@ export const SYSTEMS_AREA: Area = {
       return `${formatRow(random.pickInteger(1, 4), random.pickInteger(1, 3))}; ${formatRow(random.pickInteger(1, 3), -1)}`;
     },
   },
-};
+});

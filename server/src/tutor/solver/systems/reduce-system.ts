@@ -36,7 +36,7 @@ export interface SystemContext {
 export type Solutions = Assignments[];
 
 /** The result of removing `variable` from all equations but `pivot`. */
-export interface Reduction {
+interface Reduction {
   variable: string;
   pivot: Relation;
   equations: Relation[];

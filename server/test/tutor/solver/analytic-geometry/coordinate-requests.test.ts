@@ -96,7 +96,7 @@ describe('quadratic functions', () => {
       'Find the vertex, the axis of symmetry and the range of f(x) = x^2 - 6x + 4',
       'Vertex: (3, −5); Axis of symmetry: x = 3; Range: [−5, ∞)',
     ],
-    ['Find the maximum or minimum value of y = -x^2 + 2x', 'Maximum: 1'],
+    ['Find the maximum or minimum value of y = -x^2 + 2x', 'Maximum: 1 (x = 1)'],
     [
       'Find the equation of the parabola with vertex (2, 1) that passes through (4, 13)',
       'y = 3(x − 2)² + 1',
@@ -172,4 +172,24 @@ test.each([
 test('two points on a vertical line get no equation for a slope', () => {
   const text = 'Find y so that the line through (1, y) and (1, 9) has slope 2';
   expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test.each([
+  [
+    'Find the x-value for which y = x^2 - 6x has a minimum',
+    'Axis of symmetry: x = 3; Minimum: −9 (x = 3)',
+  ],
+  ['Find the equation of the line through (1, 2) with slope 3 in general form', '3x − y − 1 = 0'],
+  [
+    'Find the slopes of y = 2x + 1 and y = 2x - 4. Are the lines parallel?',
+    'Parallel (m₁: 2; m₂: 2)',
+  ],
+])('the answer has every part and the form that is asked for: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test('a choice of graphing method is not answered with the graph', () => {
+  expect(
+    getSolveResult('Determine the most convenient method to graph the line: x - y = 3').status,
+  ).toBe('unsupported');
 });

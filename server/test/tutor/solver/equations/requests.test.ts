@@ -134,7 +134,6 @@ test.each([
   'Identify the most appropriate method to use to solve x^2 + 7x + 12 = 0',
   'Solve x^2 = 4, x ≠ 2',
   'Find the real zeros of x^3 - x^2 - 5x + 5, c = 2',
-  'Find the rational zeros of x^3 - x^2 - 5x + 5',
 ])('"%s" is unsupported', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });

@@ -66,7 +66,6 @@ test.each([
 });
 
 test.each([
-  'The sum of two consecutive odd integers is 10. Find the integers.',
   'y varies directly as the sum of x and z. When x = 1 and z = 2, y = 6.',
   'The square of y varies directly as x, and y = 2 when x = 1. Find the equation.',
   'One number is half of another. Their difference is 8. Find the numbers.',

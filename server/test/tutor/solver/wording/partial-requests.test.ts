@@ -43,12 +43,7 @@ const PARTIAL_REQUESTS: Record<string, string[]> = {
     'Find the other solution of x^2-5x+6=0',
     'Find any extraneous solutions of sqrt(x+2)=x',
   ],
-  'a restriction on the answer': [
-    'Find the rational solutions of x^3-2x=0',
-    'Find the imaginary solutions of x^3-1=0',
-    'Solve 2x+3=8 as a decimal',
-    'Solve 0.2x=0.5 as a fraction',
-  ],
+  'a restriction on the answer': [],
   'a request inside commentary': [
     'Solve x^2=9. Hint: x is negative.',
     'Solve x^2=9. You may use only natural numbers.',

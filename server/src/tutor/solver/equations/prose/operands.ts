@@ -13,7 +13,7 @@ export type Operand =
   | { kind: 'function'; name: string; variable: string; body: Expression };
 
 /** The bodies of the functions that a request defines, by their head, such as "f(x)". */
-export type Definitions = ReadonlyMap<string, string>;
+type Definitions = ReadonlyMap<string, string>;
 
 const FUNCTION_HEAD = /(?<![a-z])[a-z]\([a-zθ]\)/gi;
 const DEFINITION = /^(?<name>[a-z])\((?!\k<name>)(?<variable>[a-zθ])\) ?= ?(?<body>[^=<>≤≥]+)$/i;
@@ -25,7 +25,8 @@ const LIST = /^(?<opening>[([])(?<content>.*[,;].*)(?<closing>[)\]])$/;
 /** The sign of "slope = 2" and of "m = undefined", and blanks for answers, as in "m = _ b = _". */
 const LOOSE_EQUALS_SIGN = /^= ?|^(?:[a-z] ?= ?_* ?)+$/i;
 /** Only a space separates the equation from the value in "2x = 6 x = 3" and in "2x = 6 3". */
-const GAP_BETWEEN_PIECES = /(?<=[=<>≤≥].*[\w)]) (?=[a-z] ?=[^=]+$)|(?<=[=<>≤≥].*\d) (?=[\d.]+ *$)/i;
+const GAP_BETWEEN_FRAGMENTS =
+  /(?<=[=<>≤≥].*[\w)]) (?=[a-z] ?=[^=]+$)|(?<=[=<>≤≥].*\d) (?=[\d.]+ *$)/i;
 const CALL = /[a-z]{2,}\([^()]*\)/g;
 const SEPARATOR = /^(?:[,;:。।¿]|\.(?!\d)|\?(?! ?[-+=]))/;
 
@@ -50,8 +51,8 @@ function isList(text: string): boolean {
  * in the run is dropped when no math is on its inner side, since it encloses words.
  */
 export function splitMathRun(run: string): string[] {
-  const pieces: string[] = [];
-  let piece = '';
+  const fragments: string[] = [];
+  let fragment = '';
   // A question mark that touches the word before it is not a blank.
   for (let index = Number(run.startsWith('?')); index < run.length; index += 1) {
     const character = run.charAt(index);
@@ -59,31 +60,31 @@ export function splitMathRun(run: string): string[] {
     const group = run.slice(index, end + 1);
     const enclosesWords =
       (character === '(' && run.slice(index + 1).trim() === '') ||
-      (character === ')' && piece.trim() === '');
-    if (isList(group) && !/[a-z]{2}$/.test(piece)) {
-      pieces.push(piece.replace(POINT_NAME, ''), COORDINATE_NAMES.test(group) ? '' : group);
-      piece = '';
-    } else if (group) piece += group;
+      (character === ')' && fragment.trim() === '');
+    if (isList(group) && !/[a-z]{2}$/.test(fragment)) {
+      fragments.push(fragment.replace(POINT_NAME, ''), COORDINATE_NAMES.test(group) ? '' : group);
+      fragment = '';
+    } else if (group) fragment += group;
     else if (
       enclosesWords ||
-      (SEPARATOR.test(run.slice(index, index + 3)) && !/[-+] ?\?$/.test(piece + character))
+      (SEPARATOR.test(run.slice(index, index + 3)) && !/[-+] ?\?$/.test(fragment + character))
     ) {
-      pieces.push(piece);
-      piece = '';
-    } else piece += character;
+      fragments.push(fragment);
+      fragment = '';
+    } else fragment += character;
     index = Math.max(index, end);
   }
-  return [...pieces, piece]
-    .flatMap((text) => text.trim().split(GAP_BETWEEN_PIECES))
+  return [...fragments, fragment]
+    .flatMap((text) => text.trim().split(GAP_BETWEEN_FRAGMENTS))
     .map((text) => text.trim().replace(LOOSE_EQUALS_SIGN, ''))
     .filter(Boolean);
 }
 
-/** Finds the definitions among `pieces`. Beside "f(x) = 2x", the piece "f(x) = 6" is an equation. */
-export function readDefinitions(pieces: string[]): Definitions {
+/** Finds the definitions among `fragments`. Beside "f(x) = 2x", the fragment "f(x) = 6" is an equation. */
+export function readDefinitions(fragments: string[]): Definitions {
   const definitions = new Map<string, string>();
-  const candidates = pieces
-    .map((piece) => DEFINITION.exec(piece)?.groups)
+  const candidates = fragments
+    .map((fragment) => DEFINITION.exec(fragment)?.groups)
     .filter((groups) => groups !== undefined);
   for (const { name, variable = '', body = '' } of candidates) {
     const head = `${name}(${variable})`;
@@ -95,9 +96,9 @@ export function readDefinitions(pieces: string[]): Definitions {
   return definitions;
 }
 
-function readList(piece: string): Operand[] | null {
-  const { opening, content = '', closing } = LIST.exec(piece)?.groups ?? {};
-  const [beforeSign = '', afterSign, ...otherParts] = piece.split(/± ?/);
+function readList(fragment: string): Operand[] | null {
+  const { opening, content = '', closing } = LIST.exec(fragment)?.groups ?? {};
+  const [beforeSign = '', afterSign, ...otherParts] = fragment.split(/± ?/);
   if (otherParts.length > 0) return null;
   if (afterSign !== undefined) {
     const plusSign = /[(,;] ?$/.test(beforeSign) ? '' : '+';
@@ -118,9 +119,9 @@ function readList(piece: string): Operand[] | null {
 }
 
 /** Reads one result of `splitMathRun`. Returns null when it is not math. */
-export function readOperands(piece: string, definitions: Definitions): Operand[] | null {
-  if (isList(piece)) return readList(piece);
-  const { name, variable, body } = DEFINITION.exec(piece)?.groups ?? {};
+export function readOperands(fragment: string, definitions: Definitions): Operand[] | null {
+  if (isList(fragment)) return readList(fragment);
+  const { name, variable, body } = DEFINITION.exec(fragment)?.groups ?? {};
   if (name && variable && body && definitions.get(`${name}(${variable})`) === body) {
     const expression = tryParseExpression(body);
     const isMisnamed =
@@ -130,13 +131,13 @@ export function readOperands(piece: string, definitions: Definitions): Operand[]
       : null;
   }
   const heads = [...definitions.keys()];
-  if (heads.some((head) => piece === head || piece === head.charAt(0))) return [];
-  if (/^[fgh]\([xt]\)$/.test(piece)) return [];
-  const value = heads.length === 0 && FUNCTION_VALUE.exec(piece)?.groups;
+  if (heads.some((head) => fragment === head || fragment === head.charAt(0))) return [];
+  if (/^[fgh]\([xt]\)$/.test(fragment)) return [];
+  const value = heads.length === 0 && FUNCTION_VALUE.exec(fragment)?.groups;
   if (value) return readList(`(${value.input}, ${value.output})`);
 
   const line = tryParseLine(
-    piece.replace(FUNCTION_HEAD, (head) =>
+    fragment.replace(FUNCTION_HEAD, (head) =>
       definitions.has(head) ? `(${definitions.get(head)})` : head,
     ),
   );

@@ -1,6 +1,7 @@
 import type { Language } from '../../../learner';
 import { Lexicon } from '../../core/lexicon';
 import type { Problem } from '../../core/method';
+import type { Tag } from '../../formulas/reader/tokenize';
 import { GENERAL_WORDS } from './general-words';
 import { readDefinitions, readOperands, splitMathRun } from './operands';
 import { prepareText } from './prepare-text';
@@ -30,7 +31,7 @@ function isOperand(word: string, before: string, after: string, language: Langua
   );
 }
 
-/** Splits `text` into the tags of its phrases and the pieces of math between them. */
+/** Splits `text` into the tags of its phrases and the fragments of math between them. */
 function scanText<Tag extends string>(
   text: string,
   lexicon: Lexicon<Tag>,

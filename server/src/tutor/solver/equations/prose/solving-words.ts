@@ -8,10 +8,13 @@ import {
   DISCRIMINANT,
   EQUATION_WORDS,
   FORMULA_WORDS,
+  NON_REAL_ROOTS,
   QUADRATIC_METHODS,
+  RATIONAL_ROOTS,
   REAL_ROOTS,
   ROOT_COUNT,
 } from '../instructions';
+import { METHOD_CHOICE } from './general-words';
 import { PART_MARK } from './prepare-text';
 
 const ROOTS = '(solution|root|zero|zeroe|answer)s';
@@ -30,16 +33,16 @@ export const SOLVING_WORDS = {
      trigonometric, trig, identities, double[-| ]angle, angle[s], unit circle, absolute-value, absolute values, reciprocal[s] of the coefficient[s], proportional,
      (addition|subtraction|multiplication|division)[ and (subtraction|division)| or (subtraction|division)|/(subtraction|division)] (property|properties|principle), distributive,
      isolate, isolating, (combine|combining|collect|collecting) like terms, (clear|clearing|eliminate|eliminating)[ the| all| any] (fractions|decimals|denominators), (both|each) side[s],
-     lcd, least common denominator, cross[ |-](multiplication|products|multiplying), inverse operations, (synthetic|long) division, (factor|remainder) theorem,
+     (by|using|use|with) the (lcd|least common denominator), the (lcd|least common denominator) and, cross[ |-](multiplication|products|multiplying), inverse operations, (synthetic|long) division, (factor|remainder) theorem,
      rational (0|zero|zeros|root|roots) (theorem|test), (1-to-1|one-to-1|1-to-one), (exponential|logarithmic) form, as (a logarithm|logarithms), taking, take,
      (any|for|avoid|eliminate|discard|reject|watch for|beware of)[ any][ potential| possible] extraneous[ ${ROOTS}| values],
      (any|the) (restrictions|excluded values|restricted values), (denominators|variables|letters) are (non-zero|nonzero|not 0|non-0), no denominator is 0,
      if there (is|are) no[ real] solution[s], if no solution exists, (write|state|say|enter|answer)[ that there is] no solution[s], (say|state|indicate) so, otherwise,
      (as|in) [an ]ordered (pair|triple)[s], ordered (pair|triple)[s], point[s], coordinates, x-value[s], y-value[s], (approximate|approximation|approximations), (1|one) solution for,
      (the|a|given|each|following|indicated) number[s] (is|are|given), in addition, lie[s], within, interval, over, restricting your attention to, look for opportunities to,
-     triangular form, matrix form, back[ |-]substitution, coefficient matrix, and/or, if the system has (infinite|infinitely many) solutions, parametric (form|solution[s]),
+     triangular form, matrix form, back[ |-]substitution, (of|using) the coefficient matrix, and/or, if the system has (infinite|infinitely many) solutions, parametric (form|solution[s]),
      (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×| x | by )(2|3), (isolate|square|cube|raise|subtract|add|multiply|divide) both sides, the radical first, (product|quotient|power) (rule|property) (for|of) (logarithms|logs|exponents), (laws|rules) of (exponents|logarithms|indices),
-     (in |)a( + |+)bi[ form], (in |the )form a( + |+)bi, surd form, (simplest|simplified) (surd|radical) form, improper fractions, mixed numbers,
+     (in |)a( + |+)bi[ form], (in |the )form a( + |+)bi, surd form, (simplest|simplified) (surd|radical) form, improper fraction[s], mixed number[s],
      pronumeral[s], (all|every) real number[s], (there is|there are) no solution[s], 3 possible solutions are given in brackets, balance, balancing, flow[ ]chart[s], backtracking,
      (the |)corresponding points, (2|both) functions, 1 for each side, or else, sign (chart|diagram|table|analysis|graph)[s], test (point|value)[s], critical (point|value|number)[s],
      boundary point[s], table of signs, inequality notation, (reverse|flip) the inequality[ sign| symbol], the numbers, what number should replace, (the |as the )subject, ac( |-)(test|method), at which, find them, line, use a graph to estimate, in terms of a single angle, 2 ways, write down, transformations, neither, negative exponents, rational exponents, additive and multiplicative inverses, clearing the denominator[s], as a first step, given number[s], line up the columns, etc, simultaneously manipulating, educated guess, based on your knowledge of arithmetic, if you can, ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
@@ -51,11 +54,14 @@ export const SOLVING_WORDS = {
   equationDegree:
     'by degree, in terms of their degree, degree, if the term linear, or cubic applies, grado, 次数, घात',
   termsOf: 'in terms of, en términos de, en función de',
-  question: `whether[ or not], if, is, are, does, do, which, verify, check, choose, decide, tell, test, show that, confirm, es, son, si, comprueba, verifica,
+  /** Asks for a yes or a no, which a list of solutions does not answer. */
+  decision: 'whether[ or not], (determine|decide|tell|check|see) if, (show|verify|confirm) that',
+  question: `if, is, are, does, do, which, verify, check, choose, decide, tell, test, confirm, es, son, si, comprueba, verifica,
     是不是, 是否, 是, 吗, क्या`,
   onGraph: '(on|lie on|lies on) the (graph|line|curve|parabola|circle)',
   zeros: `zero, each[ real] 0, zeros, zeroes, root, roots, (all |)real (zeros|roots), complex (roots|zeros), rational (zeros|roots), ceros, raíces, 零点, शून्यक, (t-|horizontal |x- or t-)intercept[s]`,
-  rationalOnly: 'rational (zeros|roots|solutions)',
+  rational: listPhrases(RATIONAL_ROOTS),
+  nonReal: listPhrases(NON_REAL_ROOTS),
   possibleZeros:
     '(possible|potential) rational (zeros|roots), posibles raíces racionales, 可能的有理根, संभावित परिमेय शून्यक',
   multiplicity: 'multiplicity, multiplicities, multiplicidad, 重数, बहुलता',
@@ -67,7 +73,7 @@ export const SOLVING_WORDS = {
     REAL_ROOTS,
     `real (number|numbers|solution|root|zero|value|values), real-number, (t-|horizontal |x- or t-)intercept[s], (rest of the|remaining|other) real (zeros|roots)`,
   ),
-  complex: listPhrases(COMPLEX_ROOTS, 'complex (number|numbers|zeros), non-real, nonreal'),
+  complex: listPhrases(COMPLEX_ROOTS, 'complex (number|numbers|zeros)'),
   classify: listPhrases(
     CLASSIFY,
     `identity, contradiction, as conditional, (if the equation is|is) not conditional, clasifica`,
@@ -86,8 +92,7 @@ export const SOLVING_WORDS = {
      how many[ real| distinct| distinct real] (${ROOTS}|x-intercepts), and what (type|kind), (describe|discuss|comment on) the nature of the ${ROOTS}`,
   ),
   /** The answer would be the name of a method, unless the text goes on with "then solve". */
-  methodChoice:
-    '(identify|name|state|which|what)[ is][ the][ most appropriate| most convenient| best| easiest] (method|technique), more convenient',
+  methodChoice: METHOD_CHOICE,
   doNotSolve: '(do not|you do not need to|without)[ actually] (solve|solving)',
   intervalNotation: listPhrases(INTERVAL_NOTATION, 'interval form, (using|as) intervals'),
   graph:

@@ -26,14 +26,16 @@ import { createLineAnswer } from '../../core/draft-solution';
 import { createFunctionGraph } from '../../core/function-graph';
 import { isComplexValue } from '../../core/inspect-line';
 import type { MethodResult, Problem } from '../../core/method';
+import { getOnlyItem } from '../../core/only-item';
 import { roundExpression } from '../../core/round-line';
 import { createJunction } from '../../core/statements';
-import { createBound, type Interval } from '../../inequalities/intervals';
+import { createBound, createScanGrid, type Interval } from '../../inequalities/intervals';
 import { createRadianForm } from '../../symbolic/create-form';
 import { simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { readAngle, type Angle } from '../../trigonometry/angle';
-import { approximateRoots, sortRoots } from '../check-roots';
+import { approximateRoots } from '../approximate-roots';
+import { sortRoots } from '../check-roots';
 import {
   writeFamily,
   writeInUnit,
@@ -84,11 +86,7 @@ function hasMissedRoot(
   const stepSize = (domain.upper.value - domain.lower.value) / SCAN_STEP_COUNT;
   const evaluateAt = (position: number): number =>
     evaluateNumeric(getResidual(equation), { [variable]: position });
-  const grid = Array.from(
-    { length: SCAN_STEP_COUNT },
-    (_item, index) => domain.lower.value + (index + 0.37) * stepSize,
-  );
-  return findSignChanges(evaluateAt, grid).some(
+  return findSignChanges(evaluateAt, createScanGrid(domain, SCAN_STEP_COUNT)).some(
     (position) =>
       isSolution(equation, variable, position) &&
       !positions.some((other) => Math.abs(other - position) < stepSize),
@@ -220,8 +218,8 @@ export function solveTrigonometricEquation(
   domain: Interval | null,
   unit: Angle['unit'],
 ): MethodResult | null {
-  const [variable, ...otherVariables] = getVariables(equation);
-  if (!variable || otherVariables.length > 0 || isComplexValue(equation)) return null;
+  const variable = getOnlyItem(getVariables(equation));
+  if (!variable || isComplexValue(equation)) return null;
   const context = { derivation: new Derivation(learner, equation), variable, unit };
   const families = findFamilies(context);
   if (domain) stateSolutionsInDomain(equation, families, domain, context, decimalPlaces);

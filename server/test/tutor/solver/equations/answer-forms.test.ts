@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
+
+test.each([
+  ['Solve 2x + 3 = 8 as a decimal', 'x = 2.5'],
+  ['Solve 3x = 10. Give a decimal approximation.', 'x = 10/3 (≈ 3.333)'],
+  ['Solve 0.2x = 0.5 as a fraction', 'x = 5/2'],
+  ['Solve 4x + 3 = 8. Write the answer as a mixed number.', 'x = 1 1/4'],
+  ['Solve 4x < 7 as a decimal', 'x < 1.75'],
+  ['Solve x + y = 1, x - y = 2. Write the answers as decimals.', 'x = 1.5, y = −0.5'],
+  ['Solve 0.3x = 1', 'x = 10/3 (≈ 3.333)'],
+  [
+    'Solve 2^x = 7. Find the exact answer and then approximate it to two decimal places.',
+    'x = ln(7)/ln(2); x ≈ 2.81',
+  ],
+])('numbers are written in the requested form: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Find the rational solutions of x^3 - 2x = 0', 'x = 0'],
+  ['Find the rational zeros of x^3 - x^2 - 5x + 5', 'x = 1'],
+  ['Find the imaginary solutions of x^3 + 4x = 0', 'x = −2i or x = 2i'],
+  ['Find the real and imaginary solutions of x^3 + 4x = 0', 'x = 0 or x = −2i or x = 2i'],
+])('only the roots in the requested set are given: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Describe the nature of the roots of x^2 - 3x + 1 = 0', '2 real solutions (irrational)'],
+  ['Identify a, b and c in 5x - 2 - 3x^2 = 0', 'a = −3, b = 5, c = −2'],
+  ['The sum of two consecutive odd integers is 10. Find the integers.', 'No solution'],
+  ['The sum of two consecutive whole numbers is 1. Find the numbers.', '0, 1'],
+])('%s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test('a first number of the wrong sign is rejected in a step', () => {
+  expect(
+    getStepTitles('The product of two consecutive positive integers is 56. Find them.'),
+  ).toContain('Reject a value');
+});
+
+test.each([
+  'Decide whether the given values are solutions of the equation: 5x = 20; z = 3',
+  'What is the LCD for solving 1/x + 1/2 = 1?',
+  'Solve x^0 = 1',
+])('"%s" is not answered with a list of solutions', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
