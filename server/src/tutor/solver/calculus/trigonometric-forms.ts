@@ -12,19 +12,10 @@ import {
 } from '../symbolic/form';
 import { multiplyForms } from '../symbolic/multiply-forms';
 import { isWrittenAlike } from '../symbolic/simplify';
-import { createRatio, isTrigonometricCall } from '../symbolic/special-angles';
+import { isTrigonometricCall } from '../symbolic/special-angles';
 import { writeForm } from '../symbolic/write-form';
+import { convertToSineAndCosine } from '../trigonometry/sine-and-cosine';
 import { compileFormula, type Formula } from './expressions';
-
-export function convertToSineAndCosine(expression: Expression): Expression {
-  return replaceNodes(expression, (node) => {
-    if (!isTrigonometricCall(node)) return null;
-    return createRatio(node.name, {
-      sine: { ...node, name: 'sin' },
-      cosine: { ...node, name: 'cos' },
-    });
-  });
-}
 
 const EXPONENTIAL_FORMS: Partial<Record<FunctionName, Formula>> = {
   sinh: compileFormula('(e^x - e^(-x))/2'),

@@ -21,7 +21,7 @@ const COMBINATION = String.raw`(-?${TERM}(?: ?[-+] ?(?:\(-)?${TERM}\)?)?)`;
 
 type Reader = (...captures: string[]) => RowOperation[];
 
-const toIndex = (digit: string): number => Number(digit) - 1;
+const parseRowIndex = (digit: string): number => Number(digit) - 1;
 
 function createScaling(target: number, multiplier: Fraction): RowOperation[] {
   assertSupported(!isZero(multiplier), 'a non-zero row multiplier');
@@ -33,8 +33,8 @@ function createAddition(target: string, source: string, factor: string): RowOper
   return [
     {
       kind: 'add',
-      target: toIndex(target),
-      source: toIndex(source),
+      target: parseRowIndex(target),
+      source: parseRowIndex(source),
       multiplier: parseNumeral(factor).value,
     },
   ];
@@ -52,7 +52,7 @@ function readCombination(text: string, target: string): RowOperation[] {
     'the replaced row in the combination',
   );
   return [
-    ...createScaling(toIndex(target), own.coefficient),
+    ...createScaling(parseRowIndex(target), own.coefficient),
     ...terms
       .filter((term) => term !== own)
       .flatMap(({ digit, coefficient }) => createAddition(target, digit, coefficient.toFraction())),
@@ -60,7 +60,7 @@ function readCombination(text: string, target: string): RowOperation[] {
 }
 
 const readSwap: Reader = (target = '', source = '') => [
-  { kind: 'swap', target: toIndex(target), source: toIndex(source) },
+  { kind: 'swap', target: parseRowIndex(target), source: parseRowIndex(source) },
 ];
 
 const CLAUSES: [source: string, read: Reader][] = [
@@ -90,7 +90,7 @@ const CLAUSES: [source: string, read: Reader][] = [
   [
     `multiply ${ROW} by ${FACTOR} and add ${ROW} to it`,
     (target = '', factor = '', source = '') => [
-      ...createScaling(toIndex(target), parseNumeral(factor).value),
+      ...createScaling(parseRowIndex(target), parseNumeral(factor).value),
       ...createAddition(target, source, '1'),
     ],
   ],
@@ -100,7 +100,7 @@ const CLAUSES: [source: string, read: Reader][] = [
   ],
   [
     `(?:multiply|multiplica la) ${ROW} (?:by|por|×) ${FACTOR}`,
-    (target = '', factor = '') => createScaling(toIndex(target), parseNumeral(factor).value),
+    (target = '', factor = '') => createScaling(parseRowIndex(target), parseNumeral(factor).value),
   ],
 ];
 const PATTERNS = CLAUSES.map(([source, read]) => ({

@@ -70,19 +70,19 @@ export function findForm(derivation: Derivation, matrix: Matrix): keyof typeof M
 }
 
 export function findKinds(derivation: Derivation, matrix: Matrix): Answer {
-  const holds = (test: (entry: Fraction, row: number, column: number) => boolean): boolean =>
+  const testEntries = (test: (entry: Fraction, row: number, column: number) => boolean): boolean =>
     mapEntries(matrix, test).flat().every(Boolean);
-  const isUpper = holds((entry, row, column) => row <= column || isZero(entry));
-  const isLower = holds((entry, row, column) => row >= column || isZero(entry));
-  const mirrors = (sign: number): boolean =>
+  const isUpper = testEntries((entry, row, column) => row <= column || isZero(entry));
+  const isLower = testEntries((entry, row, column) => row >= column || isZero(entry));
+  const equalsSignedTranspose = (sign: number): boolean =>
     isSquare(matrix) &&
-    holds((entry, row, column) => entry.mul(sign).equals(getEntry(matrix, column, row)));
+    testEntries((entry, row, column) => entry.mul(sign).equals(getEntry(matrix, column, row)));
   const tests: [MatrixKind, boolean][] = [
     ['upperTriangular', isUpper],
     ['lowerTriangular', isLower],
     ['diagonal', isUpper && isLower],
-    ['symmetric', mirrors(1)],
-    ['skewSymmetric', mirrors(-1)],
+    ['symmetric', equalsSignedTranspose(1)],
+    ['skewSymmetric', equalsSignedTranspose(-1)],
   ];
   const found = tests.filter(([, isTrue]) => isTrue).map(([kind]) => kind);
   const kinds = (found.length > 0 ? found : (['none'] as const))

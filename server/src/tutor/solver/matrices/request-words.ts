@@ -1,3 +1,4 @@
+import { escapePattern } from '../../escape-pattern';
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../core/instructions';
 import { createInstruction } from '../core/phrases';
 import { compileClause } from '../core/request-text';
@@ -136,10 +137,6 @@ const FILLER_WORDS = createInstruction(
    2 matrices, two, satisfies, satisfy, such that, scalars, column, row, matriz, matrices, vectores, sea,
    sean, dada, dadas, dados, para, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश, तथा, पर`,
 );
-
-function escapePattern(phrase: string): string {
-  return phrase.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-}
 
 /** Words that may stand anywhere between the operands. A single letter may name an operand. */
 export const FILLER_CLAUSE = compileClause(

@@ -1,6 +1,5 @@
 import Fraction from 'fraction.js';
 import { POSITION_TEXT, POSITION_WORDS } from '../../locales/trigonometry/positions';
-import { createCall, createEquation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
@@ -24,25 +23,14 @@ import {
   writeAngle,
   type Angle,
 } from './angle';
-import { addCoterminalStep, REFERENCE_ANGLE } from './convert-angle';
-import { hasTrigonometry, TRIGONOMETRY_WORDS } from './evaluate-trigonometry';
-import { FUNCTION_NAMES, listNamedTargets, listValueFindings } from './related-values';
+import { REFERENCE_ANGLE, addCoterminalStep } from './coterminal-angles';
+import { TRIGONOMETRY_WORDS, hasTrigonometry } from './evaluate-trigonometry';
+import { FUNCTION_NAMES, listNamedTargets, listValueFindings } from './function-values';
 
 const QUADRANT_NUMERALS = ['I', 'II', 'III', 'IV'];
 const QUADRANT = createInstruction('quadrant, cuadrante, 象限, 第几象限, चतुर्थांश');
 const CONDITIONAL_ROUNDING = /if the angle is not [^.,]*,/i;
 const REFERENCE_AS_OPERAND = /(?:of|with) (?:the |its |a )?reference angle/i;
-const COFUNCTIONS = {
-  sin: 'cos',
-  cos: 'sin',
-  tan: 'cot',
-  cot: 'tan',
-  sec: 'csc',
-  csc: 'sec',
-} as const;
-const COFUNCTION_REQUEST =
-  /(?:in terms of|as) (?:its |the |a )?co-?function|co-?function (?:of|with the same value)|su cofuncion/i;
-const COFUNCTION_BLANK = /= ?([a-z]{3}) ?\(?[_?]+°?\)?°?/i;
 
 const readProse = createProseReader([
   QUADRANT,
@@ -53,10 +41,6 @@ const readProse = createProseReader([
     `state, name, identify, which, what, does, lie, lies, terminates, terminal side, terminal point, determined,
      standard position, sign, signs, condition, conditions, satisfies, satisfying, information, está, qué, 是, 在, 角, कोण, किस, में`,
   ),
-]);
-const readCofunctionProse = createProseReader([
-  TRIGONOMETRY_WORDS,
-  createInstruction('cofunctions, co-function, complementary, complement, rewrite, cofunción'),
 ]);
 
 function createQuadrantFinding(quadrant: number, { learner }: Derivation): Finding {
@@ -180,30 +164,4 @@ export function findAnglePosition(problem: Problem): MethodResult | null {
   return findings.length > 0
     ? { derivation, topicIds: ['trigonometry'], answer: joinFindings(findings, ': ') }
     : null;
-}
-
-/** Writes sin 20° as cos 70°, or fills the blank of "sin 20° = cos(__°)". */
-export function findCofunction(problem: Problem): MethodResult | null {
-  const text = getProseText(problem);
-  const blank = COFUNCTION_BLANK.exec(text);
-  if (blank ? !/co-?function/i.test(text) : !COFUNCTION_REQUEST.test(text)) return null;
-  const call = parseCapture(
-    getOnlyFragment(readCofunctionProse(text.replace(COFUNCTION_BLANK, ';'))) ?? undefined,
-  );
-  const angle = isTrigonometricCall(call) && readAngle(call.argument);
-  if (!angle || (blank && blank[1] !== COFUNCTIONS[call.name])) return null;
-  const complement = writeAngle({ ...angle, degrees: angle.degrees.neg().add(90) });
-  const cofunction = createCall(COFUNCTIONS[call.name], complement);
-  const derivation = new Derivation(problem.learner);
-  derivation.addStep({
-    claim: createEquation(call, cofunction),
-    changedNodes: [cofunction],
-    text: POSITION_TEXT.useCofunction,
-    parameters: { angle: call.argument, complement },
-  });
-  return {
-    derivation,
-    topicIds: ['trigonometry'],
-    answer: createLineAnswer(blank ? complement : cofunction, problem.learner.language),
-  };
 }

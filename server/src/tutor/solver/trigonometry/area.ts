@@ -1,7 +1,9 @@
 import type { Area } from '../core/method';
 import type { Random } from '../core/random';
-import { findAnglePosition, findCofunction } from './angle-position';
-import { ANGLE_METHODS, findCoterminalAngles } from './convert-angle';
+import { findAnglePosition } from './angle-position';
+import { findCofunction } from './cofunctions';
+import { ANGLE_CONVERSION_METHOD } from './convert-angle';
+import { REFERENCE_ANGLE_METHOD, findCoterminalAngles } from './coterminal-angles';
 import { TRIGONOMETRY_METHOD } from './evaluate-trigonometry';
 import { IDENTITY_METHOD } from './identity-method';
 import { convertMinutesAndSeconds } from './minutes-and-seconds';
@@ -16,7 +18,12 @@ function generateSpecialValue(random: Random): string {
 }
 
 export const TRIGONOMETRY_AREA: Area = {
-  lineMethods: [IDENTITY_METHOD, TRIGONOMETRY_METHOD, ...ANGLE_METHODS],
+  lineMethods: [
+    IDENTITY_METHOD,
+    TRIGONOMETRY_METHOD,
+    ANGLE_CONVERSION_METHOD,
+    REFERENCE_ANGLE_METHOD,
+  ],
   textMethods: [
     findCoterminalAngles,
     convertMinutesAndSeconds,

@@ -19,6 +19,7 @@ import { createTerm, scaleTerm, splitTerm } from '../core/term';
 import { writePower } from '../polynomials/polynomial-tree';
 import { simplifyExpression } from '../symbolic/simplify';
 import { createRatio, isTrigonometricCall } from '../symbolic/special-angles';
+import { createSineAndCosine, isSineOrCosine } from './sine-and-cosine';
 
 const [ONE, TWO] = [createRational(1), createRational(2)];
 const RECIPROCAL_INVERSES: Partial<Record<FunctionName, FunctionName>> = {
@@ -34,10 +35,6 @@ export function isInverseCall(node: Expression): boolean {
 /** Tests for an angle that is not a known number of degrees: it has a letter or an inverse function. */
 function isSymbolicAngle(angle: Expression): boolean {
   return containsNode(angle, (node) => node.kind === 'variable' || isInverseCall(node));
-}
-
-export function createSineAndCosine(angle: Expression): { sine: Expression; cosine: Expression } {
-  return { sine: createCall('sin', angle), cosine: createCall('cos', angle) };
 }
 
 /** arcsec(2) becomes arccos(1/2), and arccot(-1) becomes π + arctan(-1). */
@@ -75,7 +72,7 @@ function readMultiple(angle: Expression, multiplier: number): Expression | null 
 
 /** tan(x + y) becomes sin(x + y)/cos(x + y), to which the other formulas apply. */
 function splitCompoundRatio(node: Expression): RuleSteps | null {
-  if (!isTrigonometricCall(node) || node.name === 'sin' || node.name === 'cos') return null;
+  if (!isTrigonometricCall(node) || isSineOrCosine(node)) return null;
   const { argument } = node;
   const isCompound =
     argument.kind === 'sum' || readMultiple(argument, 2) || readMultiple(argument, 1 / 2);
@@ -90,7 +87,7 @@ function splitCompoundRatio(node: Expression): RuleSteps | null {
 
 /** sin(x + y) becomes sin(x)cos(y) + cos(x)sin(y). */
 function expandAngleSum(node: Expression): RuleSteps | null {
-  if (node.kind !== 'call' || (node.name !== 'sin' && node.name !== 'cos')) return null;
+  if (!isSineOrCosine(node)) return null;
   const [first, signed, ...others] = node.argument.kind === 'sum' ? node.argument.terms : [];
   if (!first || !signed || others.length > 0 || !isSymbolicAngle(node.argument)) return null;
   const second = removeSign(signed);
@@ -107,7 +104,7 @@ function expandAngleSum(node: Expression): RuleSteps | null {
 
 /** sin(2x) becomes 2sin(x)cos(x). */
 export function expandDoubleAngle(node: Expression): RuleSteps | null {
-  if (node.kind !== 'call' || (node.name !== 'sin' && node.name !== 'cos')) return null;
+  if (!isSineOrCosine(node)) return null;
   const angle = readMultiple(node.argument, 2);
   if (!angle) return null;
   const { sine, cosine } = createSineAndCosine(angle);
@@ -121,7 +118,7 @@ export function expandDoubleAngle(node: Expression): RuleSteps | null {
 /** Creates the rule by which sin(x/2) becomes ±√((1 - cos x)/2), with its sign at the angles of `scope`. */
 export function createHalfAngleRule(scope: Record<string, number>): Rule {
   return (node) => {
-    if (node.kind !== 'call' || (node.name !== 'sin' && node.name !== 'cos')) return null;
+    if (!isSineOrCosine(node)) return null;
     const angle = readMultiple(node.argument, 1 / 2);
     const value = angle ? evaluateNumeric(node, scope) : NaN;
     if (!angle || Number.isNaN(value)) return null;

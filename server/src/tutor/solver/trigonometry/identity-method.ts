@@ -1,5 +1,5 @@
-import { IDENTITY_TEXT } from '../../locales/trigonometry/identities';
 import type { RuleText } from '../../locales/rule-text';
+import { IDENTITY_TEXT } from '../../locales/trigonometry/identities';
 import { POWER_REDUCTION_TEXT } from '../../locales/trigonometry/power-reduction';
 import type { Expression } from '../../math/expression';
 import {
@@ -8,7 +8,6 @@ import {
   getChildren,
   getNodes,
   isStatement,
-  replaceNodes,
 } from '../../math/tree';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -20,11 +19,10 @@ import { addRuleSteps } from '../polynomials/add-steps';
 import { areIdentical } from '../polynomials/powers';
 import { createForm } from '../symbolic/create-form';
 import { expandForm, simplifyLine } from '../symbolic/simplify';
-import { createRatio, isTrigonometricCall } from '../symbolic/special-angles';
 import { writeForm } from '../symbolic/write-form';
 import { readAngle } from './angle';
-import { hasTrigonometry, TRIGONOMETRY_WORDS } from './evaluate-trigonometry';
-import { createSineAndCosine, isInverseCall, reflectAngle } from './formula-rules';
+import { TRIGONOMETRY_WORDS, hasTrigonometry } from './evaluate-trigonometry';
+import { isInverseCall, reflectAngle } from './formula-rules';
 import { reducePowers } from './power-reduction';
 import {
   convertProductToSum,
@@ -33,6 +31,7 @@ import {
   listAngles,
 } from './rewrite-identities';
 import { TRIGONOMETRY_RULES } from './rules';
+import { convertToSineAndCosine } from './sine-and-cosine';
 import {
   applyPythagoreanIdentity,
   countTerms,
@@ -75,9 +74,7 @@ function addChangedLine(derivation: Derivation, line: Expression | null, text: R
 
 /** Simplifies a line in one angle. Returns false when the result has too many terms. */
 function simplifyInOneAngle(derivation: Derivation, angle: Expression): boolean {
-  const line = replaceNodes(getCurrentExpression(derivation), (node) =>
-    isTrigonometricCall(node) ? createRatio(node.name, createSineAndCosine(angle)) : null,
-  );
+  const line = convertToSineAndCosine(getCurrentExpression(derivation));
   const written = readFraction(line);
   if (!written) return false;
   const combined = reduceFraction(written);

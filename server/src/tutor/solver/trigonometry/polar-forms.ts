@@ -13,8 +13,9 @@ import {
 import type { Expression } from '../../math/expression';
 import { containsVariable, getFactors, isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { createPointAnswer } from '../analytic-geometry/points';
 import { copySign, removeSign } from '../arithmetic/signs';
-import { createListAnswer, getCurrentExpression, type Answer } from '../core/answers';
+import { getCurrentExpression, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
@@ -140,11 +141,6 @@ export function convertToPolar(
   return [radius, angle];
 }
 
-function createPointAnswer(point: Pair, { learner }: Problem): Answer {
-  const { values, text, markup } = createListAnswer(point, learner.language);
-  return { values, text: `(${text})`, markup: `\\left(${markup}\\right)` };
-}
-
 export function writeComplexNumber(real: Expression, imaginary: Expression): Expression {
   const [unit, magnitude] = [createConstant('i'), removeSign(imaginary)];
   const term = copySign(
@@ -178,7 +174,7 @@ function answerRectangular(
   if (!polar || polar.some((part) => containsVariable(part))) return null;
   const result = convertToRectangular(derivation, polar, problem);
   const answer = point
-    ? createPointAnswer(result, problem)
+    ? createPointAnswer([{ x: result[0], y: result[1] }])
     : createLineAnswer(writeComplexNumber(...result), problem.learner.language);
   return { ...answer, isRounded: true };
 }
@@ -194,7 +190,7 @@ function answerPolar(derivation: Derivation, fragment: string, problem: Problem)
     rectangular,
     /degree|360°|grados/i.test(problem.sourceText),
   );
-  if (!polar || point) return polar && createPointAnswer(polar, problem);
+  if (!polar || point) return polar && createPointAnswer([{ x: polar[0], y: polar[1] }]);
   return createLineAnswer(writePolarNumber(polar), problem.learner.language);
 }
 

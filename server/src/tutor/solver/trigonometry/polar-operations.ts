@@ -3,11 +3,11 @@ import { POLAR_TEXT } from '../../locales/trigonometry/polar';
 import { createEquation, createProduct, createQuotient, createRoot } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import { MathError } from '../../math/math-error';
 import { tryParseLine } from '../../math/parse';
 import { containsNode, containsVariable, isStatement } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { createListAnswer, formatListTex, getCurrentExpression } from '../core/answers';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
@@ -21,11 +21,11 @@ import { isImaginaryUnit } from '../radicals/radicand';
 import { simplifyExpression } from '../symbolic/simplify';
 import { getCoterminalAngle, readAngle, writeAngle, type Angle } from './angle';
 import {
-  convertToPolar,
-  convertToRectangular,
   POLAR_WORDS,
   TO_POLAR,
   TO_RECTANGULAR,
+  convertToPolar,
+  convertToRectangular,
   writeComplexNumber,
   writePolarNumber,
 } from './polar-forms';
@@ -71,15 +71,11 @@ const readProse = createProseReader([
   ),
 ]);
 
-function throwUnsupported(message: string): never {
-  throw new MathError('unsupported', message);
-}
-
 function createPolarNumber(radius: Expression, angle: Expression): PolarNumber {
-  if (!(evaluateNumeric(radius) > 0)) throwUnsupported('The radius is not positive');
+  assertSupported(evaluateNumeric(radius) > 0, 'a positive radius');
   return {
     radius,
-    angle: readAngle(angle) ?? throwUnsupported('The angle is not a rational number of degrees'),
+    angle: requireValue(readAngle(angle), 'a rational number of degrees'),
   };
 }
 
@@ -99,8 +95,10 @@ class PolarEvaluator {
     return text.replace(
       POLAR_LITERAL,
       (_match, radius: string, cisAngle?: string, cosineAngle?: string) => {
-        const name =
-          LITERAL_NAMES[this.literals.size] ?? throwUnsupported('Too many polar numbers');
+        const name = requireValue(
+          LITERAL_NAMES[this.literals.size],
+          `at most ${LITERAL_NAMES.length} polar numbers`,
+        );
         this.literals.set(
           name,
           createPolarNumber(parseCapture(radius || '1'), parseCapture(cisAngle ?? cosineAngle)),
@@ -116,7 +114,7 @@ class PolarEvaluator {
       // Deleting the definition stops the recursion of a circular one.
       this.definitions.delete(node.name);
       if (definition) this.literals.set(node.name, this.evaluate(definition));
-      return this.literals.get(node.name) ?? throwUnsupported(`${node.name} is not defined`);
+      return requireValue(this.literals.get(node.name), `a definition of ${node.name}`);
     }
     const exponent = node.kind === 'power' ? readNumeral(node.exponent) : null;
     if (node.kind === 'power' && exponent?.form === 'integer') {
@@ -176,7 +174,7 @@ class PolarEvaluator {
   }
 
   private convertNumber(node: Expression): PolarNumber {
-    if (containsVariable(node)) throwUnsupported('The operation has no polar rule');
+    assertSupported(!containsVariable(node), 'a product, a quotient or an integer power');
     const work = new Derivation(this.derivation.learner, node);
     simplifyAlgebraically(work);
     const polar = convertToPolar(
@@ -184,7 +182,7 @@ class PolarEvaluator {
       splitComplexNumber(getCurrentExpression(work)),
       false,
     );
-    return createPolarNumber(...(polar ?? throwUnsupported('Zero has no angle')));
+    return createPolarNumber(...requireValue(polar, 'a non-zero number'));
   }
 
   private addResult(
@@ -210,13 +208,10 @@ function readTarget(fragments: string[], { definitions }: PolarEvaluator): Expre
   for (const line of fragments.map(tryParseLine)) {
     if (line?.kind === 'relation' && line.operator === '=' && line.left.kind === 'variable')
       definitions.set(line.left.name, line.right);
-    else
-      targets.push(
-        line && !isStatement(line) ? line : throwUnsupported('A fragment is not an expression'),
-      );
+    else targets.push(requireValue(line && !isStatement(line) ? line : null, 'an expression'));
   }
   const [target, ...others] = targets.length > 0 ? targets : definitions.values();
-  return target && others.length === 0 ? target : throwUnsupported('The text has no single target');
+  return requireValue(others.length === 0 ? target : null, 'exactly one target');
 }
 
 function reduceToPrincipalArgument({ radius, angle }: PolarNumber): PolarNumber {

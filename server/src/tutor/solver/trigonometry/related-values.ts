@@ -1,57 +1,34 @@
-import { FUNCTION_VALUE_TEXT } from '../../locales/functions/values';
 import { IDENTITY_TEXT } from '../../locales/trigonometry/identities';
-import { UNDEFINED_ANSWER } from '../../locales/trigonometry/values';
-import { createCall, createEquation, createSum, createVariable } from '../../math/builders';
-import type { Expression, Line, Statement } from '../../math/expression';
-import { formatTex } from '../../math/format-tex';
-import { formatText } from '../../math/format-text';
-import { MathError } from '../../math/math-error';
+import { createEquation, createSum, createVariable } from '../../math/builders';
+import type { Expression, Statement } from '../../math/expression';
 import { tryParseLine } from '../../math/parse';
-import { containsVariable, getVariables, isStatement, replaceNodes } from '../../math/tree';
+import { containsVariable, getVariables, isStatement } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
-import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
-import { createLineAnswer } from '../core/draft-solution';
 import { SOLVE } from '../core/instructions';
-import type { Instruction, MethodResult, Problem } from '../core/method';
+import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { createProseReader, getProseText, namesOperation, type Prose } from '../core/read-prose';
-import { applyRules } from '../core/rewrite';
-import { roundLine } from '../core/round-line';
-import { joinFindings, type Finding } from '../functions/finding';
+import { createProseReader, getProseText, namesOperation } from '../core/read-prose';
+import { joinFindings } from '../functions/finding';
 import { readPairs } from '../functions/pieces';
 import { writePower } from '../polynomials/polynomial-tree';
-import { simplifyLine } from '../symbolic/simplify';
-import { isTrigonometricCall, type TrigonometricName } from '../symbolic/special-angles';
 import { readAngle } from './angle';
+import { TRIGONOMETRY_WORDS, hasTrigonometry } from './evaluate-trigonometry';
 import {
-  evaluateSpecialAngles,
-  hasTrigonometry,
-  TRIGONOMETRY_WORDS,
-} from './evaluate-trigonometry';
-import { createHalfAngleRule } from './formula-rules';
+  ALL_FUNCTIONS,
+  FUNCTION_NAMES,
+  createScope,
+  listNamedTargets,
+  listValueFindings,
+} from './function-values';
 import {
   findRadius,
   listMatchingAngles,
   measureAngle,
   readGivenRatio,
-  writeSideRatio,
   type GivenAngle,
 } from './given-angles';
-import { TRIGONOMETRY_RULES } from './rules';
 
-const TOLERANCE = 1e-9;
-export const FUNCTION_NAMES: Record<TrigonometricName, Instruction> = {
-  sin: createInstruction('sine, seno, 正弦, ज्या'),
-  cos: createInstruction('cosine, coseno, 余弦, कोज्या'),
-  tan: createInstruction('tangent, tangente, 正切, स्पर्शज्या'),
-  csc: createInstruction('cosecant, cosecante, 余割'),
-  sec: createInstruction('secant, secante, 正割'),
-  cot: createInstruction('cotangent, cotangente, 余切'),
-};
-const ALL_FUNCTIONS = createInstruction(
-  'remaining, other, six, 6 trigonometric, 6 trig, 6 circular, 5 trigonometric, demás, restantes, seis, 其余, 六个, शेष, छहों',
-);
 const TERMINAL_SIDE = createInstruction('terminal side, lado terminal, 终边, अंतिम भुजा');
 const ANGLE_PHRASES = createInstruction(
   `lies, terminates, information, standard position, passes through, point, interval, without solving,
@@ -82,29 +59,10 @@ const readProse = createProseReader([
   ...Object.values(FUNCTION_NAMES),
 ]);
 
-function createScope(angles: GivenAngle[]): Record<string, number> {
-  return Object.fromEntries(angles.map(({ name, radians }) => [name, radians]));
-}
-
 function readQuadrant([, ...captures]: RegExpExecArray): number {
   const word = captures.find(Boolean)?.toLowerCase() ?? '';
   const index = QUADRANT_NAMES.findIndex((names) => names.split('|').includes(word));
   return index >= 0 ? index + 1 : Number(/^ob|钝/.test(word)) + 1;
-}
-
-/** Lists the functions that the words name, as calls on `angle`. */
-export function listNamedTargets(
-  { hasInstruction }: Prose,
-  angle: Expression,
-  givenName?: string,
-): Expression[] {
-  return (Object.keys(FUNCTION_NAMES) as TrigonometricName[])
-    .filter(
-      (name) =>
-        hasInstruction(FUNCTION_NAMES[name]) ||
-        (hasInstruction(ALL_FUNCTIONS) && name !== givenName),
-    )
-    .map((name) => createCall(name, angle));
 }
 
 function addSidesStep(derivation: Derivation, { name, sides }: GivenAngle, isPoint: boolean): void {
@@ -115,80 +73,6 @@ function addSidesStep(derivation: Derivation, { name, sides }: GivenAngle, isPoi
     ),
     text: isPoint ? IDENTITY_TEXT.findRadius : IDENTITY_TEXT.findSides,
     parameters: { ...sides, angle: name },
-  });
-}
-
-/** Expands `target` into functions of the given angles and puts in their sides. */
-function addGivenValue(derivation: Derivation, target: Expression, angles: GivenAngle[]): void {
-  const scope = createScope(angles);
-  const expected = evaluateNumeric(target, scope);
-  const agrees = (line: Line): boolean =>
-    !isStatement(line) && Math.abs(evaluateNumeric(line, scope) - expected) < TOLERANCE;
-  const work = new Derivation(derivation.learner, target);
-  applyRules(work, [...TRIGONOMETRY_RULES, createHalfAngleRule(scope)]);
-  if (work.steps.length > 0)
-    derivation.addStep({
-      line: target,
-      relation: 'start',
-      text: IDENTITY_TEXT.startTarget,
-      parameters: { target },
-    });
-  // The sign of a half angle holds only for the given angles, so each line is checked at those.
-  for (const step of work.steps)
-    derivation.addStep(
-      'line' in step ? { ...step, relation: 'start', claim: agrees(step.line) } : step,
-    );
-  const line = replaceNodes(getCurrentExpression(work), (node) => {
-    const angle =
-      isTrigonometricCall(node) && angles.find(({ name }) => name === formatText(node.argument));
-    return angle ? writeSideRatio(node.name, angle.sides) : null;
-  });
-  if (containsVariable(line)) throw new MathError('unsupported', 'An angle remains in the target');
-  const markup = `${formatTex(target)} = ${formatTex(line, [line])}`;
-  derivation.addStep({
-    line,
-    markup,
-    relation: 'start',
-    claim: agrees(line),
-    text: IDENTITY_TEXT.useSides,
-  });
-  simplifyLine(derivation);
-}
-
-export function listValueFindings(
-  targets: Expression[],
-  angles: GivenAngle[],
-  derivation: Derivation,
-  { learner, decimalPlaces }: Problem,
-): Finding[] {
-  const scope = createScope(angles);
-  return targets.map((target): Finding => {
-    const label = formatText(target);
-    // At a pole, the rounding error of the angle leaves a huge value.
-    if (!(Math.abs(evaluateNumeric(target, scope)) < 1 / TOLERANCE)) {
-      derivation.addStep({ text: FUNCTION_VALUE_TEXT.undefinedValue, parameters: { target } });
-      return {
-        label,
-        values: [],
-        text: UNDEFINED_ANSWER[learner.language],
-        markup: null,
-        isRounded: true,
-      };
-    }
-    if (angles.length > 0) addGivenValue(derivation, target, angles);
-    else {
-      derivation.addStep({
-        line: target,
-        relation: 'start',
-        text: IDENTITY_TEXT.startTarget,
-        parameters: { target },
-      });
-      evaluateSpecialAngles(derivation);
-    }
-    if (decimalPlaces !== null) roundLine(derivation, decimalPlaces);
-    if (hasTrigonometry(getCurrentExpression(derivation)))
-      throw new MathError('unsupported', 'A value has no exact form');
-    return { label, ...createLineAnswer(derivation.line, learner.language), isRounded: true };
   });
 }
 

@@ -20,7 +20,7 @@ import { areIdentical } from '../polynomials/powers';
 import { simplifyExpression } from '../symbolic/simplify';
 import { isTrigonometricCall } from '../symbolic/special-angles';
 import { readAngle, writeAngle } from './angle';
-import { createSineAndCosine } from './formula-rules';
+import { createSineAndCosine, isSineOrCosine } from './sine-and-cosine';
 
 const [ONE, TWO] = [createRational(1), createRational(2)];
 const MAX_MULTIPLIER_DENOMINATOR = 12n;
@@ -32,7 +32,7 @@ function simplifyAngle(angle: Expression): Expression {
 }
 
 /** Returns `first` and a step that works out its angles. */
-function withSimplifiedAngles(first: Rewrite): RuleSteps {
+function appendAngleStep(first: Rewrite): RuleSteps {
   const result = replaceNodes(first.result, (node) =>
     isTrigonometricCall(node) ? createCall(node.name, simplifyAngle(node.argument)) : null,
   );
@@ -135,15 +135,15 @@ export function joinAngles(node: Expression, { parent }: RuleContext): RuleSteps
     const coefficient = findMultiplier(node, expanded, angles);
     const result = coefficient && createTerm({ coefficient, factors: [joined] });
     if (result)
-      return withSimplifiedAngles({ result, text: IDENTITY_TEXT.contract, parameters: { result } });
+      return appendAngleStep({ result, text: IDENTITY_TEXT.contract, parameters: { result } });
   }
   return null;
 }
 
-function readWave(node: Expression | undefined): { name: 'sin' | 'cos'; angle: Expression } | null {
-  return node?.kind === 'call' && (node.name === 'sin' || node.name === 'cos')
-    ? { name: node.name, angle: node.argument }
-    : null;
+function readSineOrCosine(
+  node: Expression | undefined,
+): { name: 'sin' | 'cos'; angle: Expression } | null {
+  return node && isSineOrCosine(node) ? { name: node.name, angle: node.argument } : null;
 }
 
 /** Puts the call with the larger angle first, which keeps the difference of the angles positive. */
@@ -158,7 +158,7 @@ function compareAngles(first: Expression, second: Expression): number {
 /** 2 sin(A)cos(B) becomes sin(A + B) + sin(A - B). */
 export function convertProductToSum(node: Expression): RuleSteps | null {
   const { coefficient, factors } = splitTerm(node);
-  const [a, b] = factors.toSorted(compareAngles).map(readWave);
+  const [a, b] = factors.toSorted(compareAngles).map(readSineOrCosine);
   if (!a || !b || factors.length > 2) return null;
   const name = a.name === b.name ? 'cos' : 'sin';
   const atSum = createCall(name, createSum([a.angle, b.angle]));
@@ -166,7 +166,7 @@ export function convertProductToSum(node: Expression): RuleSteps | null {
   const [left, right] = name === 'cos' ? [atDifference, atSum] : [atSum, atDifference];
   const terms = b.name === 'sin' ? createDifference(left, right) : createSum([left, right]);
   const result = createTerm({ coefficient: coefficient.div(2), factors: [terms] });
-  return withSimplifiedAngles({
+  return appendAngleStep({
     result,
     text: IDENTITY_TEXT.productToSum,
     parameters: { first: a.angle, second: b.angle },
@@ -176,7 +176,7 @@ export function convertProductToSum(node: Expression): RuleSteps | null {
 /** sin(A) + sin(B) becomes 2 sin((A + B)/2)cos((A - B)/2). */
 export function convertSumToProduct(node: Expression): RuleSteps | null {
   const [first, second, ...others] = node.kind === 'sum' ? node.terms.toSorted(compareAngles) : [];
-  const [a, b] = [first, second].map((term) => readWave(term && removeSign(term)));
+  const [a, b] = [first, second].map((term) => readSineOrCosine(term && removeSign(term)));
   if (!a || a.name !== b?.name || others.length > 0) return null;
   const isNegated = first?.kind === 'negation';
   const isDifference = (second?.kind === 'negation') !== isNegated;
@@ -189,7 +189,7 @@ export function convertSumToProduct(node: Expression): RuleSteps | null {
   ]);
   const result =
     (a.name === 'cos' && isDifference) !== isNegated ? createNegation(product) : product;
-  return withSimplifiedAngles({
+  return appendAngleStep({
     result,
     text: IDENTITY_TEXT.sumToProduct,
     parameters: { first: a.angle, second: b.angle },

@@ -40,8 +40,7 @@ function differentiateWithCalls(
   variable: string,
   calls: OpaqueCall[],
 ): Expression {
-  const distinctCalls = [...new Map(calls.map((call) => [call.key, call])).values()];
-  const terms = distinctCalls
+  const terms = calls
     .filter(({ key }) => containsVariable(expression, key))
     .map(({ key, name, argument }) =>
       createProduct([

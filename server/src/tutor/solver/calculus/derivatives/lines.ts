@@ -10,7 +10,7 @@ import {
 } from '../../../math/builders';
 import type { Expression, Relation } from '../../../math/expression';
 import { formatText } from '../../../math/format-text';
-import { getTerms, isNumber } from '../../../math/tree';
+import { containsVariable, getTerms, isNumber } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
 import { Derivation } from '../../core/derivation';
 import { createFunctionGraph } from '../../core/function-graph';
@@ -95,13 +95,14 @@ export function addLineSteps(derivation: Derivation, kind: LineKind, contact: Co
     line,
     changedNodes: [right],
     text: TANGENT_TEXT.solveForY,
-    diagram: operand
-      ? createFunctionGraph({
-          variable,
-          curves: [{ expression: operand }, { expression: right, isDashed: true }],
-          markers: [marker],
-        })
-      : undefined,
+    diagram:
+      operand && !containsVariable(position)
+        ? createFunctionGraph({
+            variable,
+            curves: [{ expression: operand }, { expression: right, isDashed: true }],
+            markers: [marker],
+          })
+        : undefined,
   });
   return line;
 }

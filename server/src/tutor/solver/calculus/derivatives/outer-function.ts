@@ -10,11 +10,12 @@ import type { Expression, FunctionName } from '../../../math/expression';
 import { containsVariable, isNumber } from '../../../math/tree';
 import { simplifyExpression } from '../../symbolic/simplify';
 import {
+  ONE,
   compileFormula,
   createMultiple,
   createNaturalLogarithm,
+  isAbsoluteValue,
   isEulerNumber,
-  ONE,
   type Formula,
 } from '../expressions';
 
@@ -80,7 +81,7 @@ export function readOuterFunction(node: Expression, variable: string): OuterFunc
   if (node.kind === 'logarithm' && !containsVariable(node.base, variable)) {
     const scale = isEulerNumber(node.base) ? [] : [createNaturalLogarithm(node.base)];
     const { argument: typed } = node;
-    const hasBars = typed.kind === 'call' && typed.name === 'abs';
+    const hasBars = isAbsoluteValue(typed);
     return {
       inner: hasBars ? typed.argument : typed,
       text: DERIVATIVE_TEXT.logarithm,

@@ -18,8 +18,8 @@ import { Derivation } from '../../core/derivation';
 import { substituteValues } from '../../expressions/substitution';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { simplifyExpression, simplifyLine } from '../../symbolic/simplify';
-import { createHigherDerivative, hasCalculusOperation, ONE } from '../expressions';
-import { convertToSineAndCosine } from '../trigonometric-forms';
+import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
+import { ONE, createHigherDerivative, hasCalculusOperation } from '../expressions';
 import { MAX_STEPWISE_ORDER } from './explicit';
 import type { DerivativeRequest } from './read-request';
 

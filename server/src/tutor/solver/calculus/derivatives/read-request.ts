@@ -2,21 +2,13 @@ import { DERIVATIVE_METHOD_TEXT } from '../../../locales/calculus/derivative-met
 import type { RuleText } from '../../../locales/rule-text';
 import { createVariable } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
-import { MathError } from '../../../math/math-error';
-import { tryParseLine } from '../../../math/parse';
-import {
-  containsVariable,
-  getVariables,
-  isStatement,
-  substituteVariable,
-} from '../../../math/tree';
-import { evaluateClosedStatement } from '../../../verifier/evaluate-statement';
 import type { Problem } from '../../core/method';
-import { compileClause, RequestText } from '../../core/request-text';
+import { RequestText, compileClause } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
-import { countPrimes, isConstantText, takeVariable, VALUE } from '../reader/read-function';
-import { createRequest, Statements } from '../reader/statements';
+import { countPrimes, getOnlyValue, isConstantText, takeVariable } from '../reader/read-function';
+import { Statements, createRequest } from '../reader/statements';
 import { readCurve, type Curve } from './read-curve';
+import { ASSIGNMENT, POINT, readPoint, type GivenPoint } from './read-point';
 import {
   BRACKETED_NOTATION,
   DERIVATIVE_KEYWORD,
@@ -43,7 +35,7 @@ export interface DerivativeRequest {
   name: string;
   /** The orders of the derivatives that the answer lists, ascending. */
   orders: number[];
-  point: { x: Expression; y: Expression | null } | null;
+  point: GivenPoint | null;
   /** Whether the answer has the values of those derivatives at `point`, and not their formulas. */
   isEvaluated: boolean;
   lines: LineKind[];
@@ -53,10 +45,6 @@ export interface DerivativeRequest {
   requiredRule: RuleText | null;
 }
 
-const POINT = new RegExp(
-  String.raw`^(?:[A-Z] ?=? ?|\(x, ?y\) ?= ?)?\( ?(?<x>${VALUE})[,;] ?(?<y>${VALUE}) ?\)$`,
-);
-const ASSIGNMENT = new RegExp(String.raw`^(?<name>d?[a-zθ])(?:_0)? ?= ?(?<value>${VALUE}|a)$`);
 const ORIGIN = compileClause('origin|origen|原点|मूल बिंदु');
 const EVALUATION_BAR = /\|_\(([a-zθ] ?=[^()]+(?:\([^()]*\))?)\)/g;
 const HAS_PROSE = /\p{L}{4}|\p{Script=Han}|\p{Script=Devanagari}|[,;:?]|\. | (?:if|for|si) /u;
@@ -83,22 +71,6 @@ function takeOrders(request: RequestText): number[] {
     ...takeAll(request, NUMBERED_ORDER).map(({ order }) => Number(order)),
     ...ORDER_WORDS.flatMap((clause, index) => (request.takeClauses(clause) ? [index + 1] : [])),
   ];
-}
-
-/** Returns the only distinct value of `values`, undefined for none, and throws for several. */
-function getOnlyValue(values: (string | undefined)[]): string | undefined {
-  const [value, ...others] = new Set(values.filter(Boolean));
-  if (others.length > 0)
-    throw new MathError('unsupported', `The request has both ${value} and ${others[0]}`);
-  return value;
-}
-
-/** Tests whether the condition `restriction`, such as "x > 0", is false for `variable` = `value`. */
-function excludesValue(restriction: string, variable: string, value: Expression): boolean {
-  const condition = tryParseLine(restriction);
-  if (!condition || !isStatement(condition)) return false;
-  const substituted = substituteVariable(condition, variable, value);
-  return getVariables(substituted).length === 0 && evaluateClosedStatement(substituted) === false;
 }
 
 export function readDerivativeRequest({ text, sourceText }: Problem): DerivativeRequest | null {
@@ -155,10 +127,6 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   if (curveTexts.length === 0) curveTexts.push(assignments.shift()?.text ?? '');
   // Beside a named function, a bare expression may be its derivative.
   if (hasMention && !curveTexts.some((piece) => piece.includes('='))) return null;
-  const takeAssignment = (isName: (name: string) => boolean): Captures | undefined => {
-    const index = assignments.findIndex(({ name = '' }) => isName(name));
-    return index < 0 ? undefined : assignments.splice(index, 1)[0];
-  };
 
   const reading = readCurve(curveTexts, {
     name: getOnlyValue(notations.map(({ name, dependent }) => name ?? dependent)),
@@ -178,43 +146,14 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   )
     return null;
   if (name === 'r' && variable === 'θ' && (asksForSlope || lines.length > 0)) return null;
-  // Textbooks name the point of tangency "a" or "c".
-  const isPointName = (letter: string): boolean =>
-    letter === variable ||
-    (/^[ac]$/.test(letter) &&
-      curve.kind === 'explicit' &&
-      !containsVariable(curve.operand, letter));
-  const positions = [takeAssignment(isPointName), takeAssignment(isPointName)].flatMap(
-    (item) => item?.value ?? [],
-  );
-  const height =
-    curve.kind === 'implicit' ? takeAssignment((letter) => letter === curve.dependent) : undefined;
-  const increment = takeAssignment((letter) => asksForDifferential && letter === `d${variable}`);
-  if (isAtOrigin) points.push({ x: '0', y: '0' });
-  if (
-    assignments.length > 0 ||
-    points.length > 1 ||
-    (curve.kind === 'parametric' && points.length > 0)
-  )
-    return null;
-  const candidates = [...positions, points[0]?.x, argumentName ? undefined : argumentText];
-  const position =
-    getOnlyValue(candidates.filter((value) => value !== 'a')) ??
-    candidates.find((value) => value === 'a');
-  if (height && !position) return null;
-  const heightText = points[0]?.y ?? height?.value;
-  const point = position
-    ? { x: parseCapture(position), y: heightText ? parseCapture(heightText) : null }
-    : null;
-  if (point && restrictions.some((restriction) => excludesValue(restriction, variable, point.x)))
-    return null;
-  if (lines.length > 0 && (!point || containsVariable(point.x))) return null;
-  if (
-    point &&
-    containsVariable(point.x) &&
-    (position !== 'a' || curve.kind !== 'explicit' || containsVariable(curve.operand, 'a'))
-  )
-    return null;
+  const increment = assignments.find((item) => asksForDifferential && item.name === `d${variable}`);
+  const point = readPoint(reading, {
+    pairs: isAtOrigin ? [...points, { x: '0', y: '0' }] : points,
+    assignments: assignments.filter((item) => item !== increment),
+    argument: argumentName ? undefined : argumentText,
+    restrictions,
+  });
+  if (lines.length > 0 && !point) return null;
 
   const namedOrders = [...new Set([...wordOrders, ...notations.map(getNotationOrder)])].sort(
     (first, second) => first - second,
@@ -232,6 +171,7 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
       (curve.kind !== 'explicit' || hasKeyword || lines.length + notations.length > 0))
   )
     return null;
+  const differential = increment ? parseCapture(increment.value) : createVariable(`d${variable}`);
   return {
     curve,
     variable,
@@ -242,11 +182,7 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
       point !== null &&
       (lines.length === 0 || asksForSlope || (argument !== null && !argumentName)),
     lines,
-    increment: asksForDifferential
-      ? increment
-        ? parseCapture(increment.value)
-        : createVariable(`d${variable}`)
-      : null,
+    increment: asksForDifferential ? differential : null,
     // With several named rules, the exercise leaves the choice open.
     requiredRule:
       namedRules.length === 1

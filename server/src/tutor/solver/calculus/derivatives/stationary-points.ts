@@ -2,18 +2,17 @@ import { TANGENT_TEXT } from '../../../locales/calculus/tangents';
 import { createEquation, createSum } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { containsVariable, getVariables, substituteVariable } from '../../../math/tree';
-import { createListAnswer } from '../../core/answers';
+import { createPointAnswer } from '../../analytic-geometry/points';
 import { Derivation } from '../../core/derivation';
 import type { MethodResult, Problem } from '../../core/method';
 import { compileClause } from '../../core/request-text';
-import { stackLines } from '../../core/stack-lines';
 import { createForm, tryCreateForm } from '../../symbolic/create-form';
-import { getRational, getSingleTerm, isDivisor, listFactors, ONE_FORM } from '../../symbolic/form';
+import { ONE_FORM, getRational, getSingleTerm, isDivisor, listFactors } from '../../symbolic/form';
 import { multiplyForms } from '../../symbolic/multiply-forms';
 import { factorForm, simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { createDerivative, hasCalculusOperation, isAbsoluteValue, ZERO } from '../expressions';
-import { createRequest, Statements } from '../reader/statements';
+import { ZERO, createDerivative, hasCalculusOperation, isAbsoluteValue } from '../expressions';
+import { Statements, createRequest } from '../reader/statements';
 import { solveForRoots } from '../solve-for-roots';
 import { differentiateLine } from './explicit';
 import { readCurve } from './read-curve';
@@ -117,12 +116,12 @@ export function solveStationaryProblem(problem: Problem): MethodResult | null {
       parameters: { position, height },
       claim: createEquation(evaluateAt(operand, position), height),
     });
-    return createListAnswer([position, height], learner.language);
+    return { x: position, y: height };
   });
-  const answer = {
-    values: points.flatMap(({ values }) => values),
-    text: points.map((point) => `(${point.text})`).join(', '),
-    markup: stackLines(points.map(({ markup }) => `\\left(${markup}\\right)`)),
+  return {
+    derivation,
+    topicIds: ['derivatives'],
+    problemMarkup: null,
+    answer: createPointAnswer(points),
   };
-  return { derivation, topicIds: ['derivatives'], problemMarkup: null, answer };
 }

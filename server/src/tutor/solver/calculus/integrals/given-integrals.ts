@@ -51,16 +51,16 @@ function combineGivens(
 ): Expression {
   const path = findPath(givens, integral.bounds.lower, integral.bounds.upper);
   if (!path) throw new MathError('unsupported', 'The given integrals do not span the bounds');
-  const addUp = (write: (given: GivenIntegral) => Expression): Expression =>
+  const sumAlongPath = (write: (given: GivenIntegral) => Expression): Expression =>
     createSum(
       path.map(({ given, isReversed }) =>
         isReversed ? createNegation(write(given)) : write(given),
       ),
     );
-  const sum = addUp(({ value }) => value);
+  const sum = sumAlongPath(({ value }) => value);
   const value = simplifyExpression(sum);
   if (path.length !== 1 || path[0]?.isReversed) {
-    const parts = addUp(({ lower, upper }) => ({ ...integral, bounds: { lower, upper } }));
+    const parts = sumAlongPath(({ lower, upper }) => ({ ...integral, bounds: { lower, upper } }));
     derivation.addStep({
       text: INTEGRAL_PROPERTY_TEXT.joinIntervals,
       parameters: { value },
@@ -78,8 +78,8 @@ export function applyGivenIntegrals(
   { calls, givenIntegrals }: IntegralRequest,
 ): void {
   const { integrand, variable } = integral;
-  const distinctCalls = [...new Map(calls.map((call) => [call.key, call])).values()];
-  const terms = distinctCalls.map((call) => ({
+
+  const terms = calls.map((call) => ({
     call,
     coefficient: computeDerivative(integrand, call.key),
     part: { ...integral, integrand: createVariable(call.key) },

@@ -21,8 +21,9 @@ import {
 } from '../../symbolic/form';
 import { simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
+import { isSineOrCosine } from '../../trigonometry/sine-and-cosine';
 import { computeDerivative } from '../derivatives/rules';
-import { createDerivative, createIntegral, ONE, ZERO } from '../expressions';
+import { ONE, ZERO, createDerivative, createIntegral } from '../expressions';
 import { formatDifferential } from './change-variable';
 import {
   createWorking,
@@ -42,9 +43,7 @@ function classifyFactor(factor: Factor): FactorKind {
   if (base.kind === 'logarithm') return 'logarithmic';
   if (base.kind !== 'call') return readPolynomial(base) ? 'polynomial' : 'other';
   if (base.name.startsWith('arc')) return 'inverse';
-  return (base.name === 'sin' || base.name === 'cos') && getIntegerExponent(factor) === 1
-    ? 'sinusoidal'
-    : 'other';
+  return isSineOrCosine(base) && getIntegerExponent(factor) === 1 ? 'sinusoidal' : 'other';
 }
 
 function chooseFirstPart({

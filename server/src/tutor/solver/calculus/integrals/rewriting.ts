@@ -20,6 +20,7 @@ import {
   simplifyExpression,
 } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
+import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
 import { readExponentialTerms } from '../exponential-terms';
 import {
   createIntegral,
@@ -28,11 +29,7 @@ import {
   splitConstant,
   transformTerm,
 } from '../expressions';
-import {
-  convertToExponentials,
-  convertToSineAndCosine,
-  normalizeTrigonometricPowers,
-} from '../trigonometric-forms';
+import { convertToExponentials, normalizeTrigonometricPowers } from '../trigonometric-forms';
 import { integrateByTable } from './table';
 import { createWorking, rewriteIntegrand, type Technique } from './technique';
 

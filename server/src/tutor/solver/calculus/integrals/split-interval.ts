@@ -146,14 +146,14 @@ function findExactBreakpoints(integral: DefiniteIntegral, expression: Expression
     ...getInterval(integral),
   );
   const written = positions.flatMap((position) => writePosition(position) ?? []);
-  const isHarmless = (position: number): boolean =>
+  const isRegularPoint = (position: number): boolean =>
     !containsNode(expression, isAbsoluteValue) &&
     isEstimate(
       evaluateNode(expression, { [integral.variable]: createEstimate(position, TOLERANCE) }),
     );
   if (
     written.length >= MAX_PIECE_COUNT ||
-    positions.some((position) => !writePosition(position) && !isHarmless(position))
+    positions.some((position) => !writePosition(position) && !isRegularPoint(position))
   ) {
     throw new MathError('unsupported', 'The interval has too many breakpoints, or an inexact one');
   }

@@ -9,9 +9,9 @@ import { areFormsEqual, getRational, listFactors, type Form } from '../../symbol
 import { divideForms } from '../../symbolic/multiply-forms';
 import { factorBrackets, factorForm, simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
+import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
 import { computeDerivative } from '../derivatives/rules';
 import { createDerivative, createIntegral } from '../expressions';
-import { convertToSineAndCosine } from '../trigonometric-forms';
 import { chooseNewVariable, convertToNotes, formatDifferential } from './change-variable';
 import { countInnerFunctions, listInnerFunctions, replaceInner } from './inner-functions';
 import { usePythagoreanIdentity } from './pythagorean-identities';

@@ -16,12 +16,13 @@ import {
 import { expandForm, isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import {
+  ONE,
   compileFormula,
   createMultiple,
   createNaturalLogarithm,
+  isAbsoluteValue,
   isEulerNumber,
   isVariable,
-  ONE,
   type Formula,
 } from '../expressions';
 import { readSquareSum } from './quadratic';
@@ -150,7 +151,7 @@ function applyArcsecantFormula(integral: IntegralNode): Working | null {
     (factor) => !factor.inner && getIntegerExponent(factor) === -1,
   )?.base;
   if (!term?.coefficient.equals(1) || term.factors.length !== 2 || !root || !divisor) return null;
-  const hasBars = divisor.kind === 'call' && divisor.name === 'abs';
+  const hasBars = isAbsoluteValue(divisor);
   return isVariable(hasBars ? divisor.argument : divisor, integral.variable)
     ? applyQuadraticFormula(integral, root, hasBars ? '1/|x| ' : '1/x ')
     : null;

@@ -4,6 +4,7 @@ import { containsVariable, getChildren, mapChildren } from '../../../math/tree';
 import { createEstimate, isEstimate } from '../../../verifier/estimate';
 import { evaluateNode, evaluateNumeric } from '../../../verifier/evaluate';
 import { tryCreateForm } from '../../symbolic/create-form';
+import { isSineOrCosine } from '../../trigonometry/sine-and-cosine';
 import { ONE, TWO, ZERO } from '../expressions';
 
 /** What an expression does as its variable approaches a target from one side. */
@@ -86,10 +87,6 @@ export function getSignNearby(node: Expression, approach: Approach): number {
   return new Set(signs).size === 1 ? (signs[0] ?? 0) : 0;
 }
 
-export function isWave(node: Expression): boolean {
-  return node.kind === 'call' && (node.name === 'sin' || node.name === 'cos');
-}
-
 export function isVanishing(behavior: Behavior | null): boolean {
   if (behavior?.kind !== 'finite') return false;
   return tryCreateForm(behavior.value)?.length === 0 || evaluateNumeric(behavior.value) === 0;
@@ -161,7 +158,7 @@ function getCallBehavior(node: CallNode, argument: Behavior, approach: Approach)
     const hasPole = ['tan', 'sec', 'csc', 'cot', 'coth', 'csch', 'arctanh'].includes(node.name);
     return hasPole ? createUnbounded(getSignNearby(node, approach)) : null;
   }
-  if (isWave(node)) return BOUNDED;
+  if (isSineOrCosine(node)) return BOUNDED;
   if (argument.kind === 'bounded') return null;
   const applySign = (value: Expression): Behavior => ({
     kind: 'finite',
@@ -223,7 +220,7 @@ export function getBehavior(node: Expression, approach: Approach): Behavior | nu
       node.kind === 'product' &&
       parts.some(isVanishing) &&
       !parts.some(isInfinite) &&
-      children.every((child) => isWave(child) || getBehavior(child, approach));
+      children.every((child) => isSineOrCosine(child) || getBehavior(child, approach));
     return isSqueezed ? VANISHING : null;
   }
   const values = parts.flatMap((part) => (part.kind === 'finite' ? [part.value] : []));

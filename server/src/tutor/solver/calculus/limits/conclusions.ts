@@ -15,6 +15,7 @@ import { Derivation } from '../../core/derivation';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { areFormsEqual } from '../../symbolic/form';
 import { simplifyExpression, simplifyLine } from '../../symbolic/simplify';
+import { isSineOrCosine } from '../../trigonometry/sine-and-cosine';
 import { ONE, ZERO } from '../expressions';
 import {
   createInfinity,
@@ -23,7 +24,6 @@ import {
   getInfinitySign,
   isInfinite,
   isVanishing,
-  isWave,
   type Approach,
   type Behavior,
 } from './behavior';
@@ -51,7 +51,7 @@ function chooseFinalText(
     return LIMIT_TEXT.substitute;
   const hasOscillation = containsNode(
     operand,
-    (node) => isWave(node) && getBehavior(node, approach)?.kind !== 'finite',
+    (node) => isSineOrCosine(node) && getBehavior(node, approach)?.kind !== 'finite',
   );
   return hasOscillation ? LIMIT_TEXT.squeeze : LIMIT_TEXT.takeLimitsOfParts;
 }
@@ -117,7 +117,7 @@ export function findOscillation(limit: LimitNode): Expression | null {
   // A sequence in n takes only whole values, so sin(πn) does not oscillate.
   if (/^[nk]$/.test(variable) && getInfinitySign(target)) return null;
   const calls = getNodes(operand).filter((node) => node.kind === 'call');
-  const wave = calls.find(isWave);
+  const wave = calls.find(isSineOrCosine);
   if (
     !wave ||
     !getApproaches(limit).every((approach) => isInfinite(getBehavior(wave.argument, approach)))

@@ -14,9 +14,9 @@ import type { Rewrite } from '../../core/rewrite';
 import { createForm } from '../../symbolic/create-form';
 import { expandForm } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { ONE, TWO } from '../expressions';
+import { TWO } from '../expressions';
 import { getBehavior, isVanishing } from './behavior';
-import { readQuotient, type LimitRule } from './limit-rule';
+import { splitFraction, type LimitRule } from './limit-rule';
 
 /** Splits a sum into a term with a square root and the other terms. */
 function splitAtRadical(node: Expression): [first: Expression, second: Expression] | null {
@@ -34,10 +34,7 @@ function splitAtRadical(node: Expression): [first: Expression, second: Expressio
 
 /** (√x - 2)/(x - 4) becomes (x - 4)/((x - 4)(√x + 2)). */
 export const multiplyByConjugate: LimitRule = (operand, approach): Rewrite[] | null => {
-  const { numerator, denominator } = readQuotient(operand) ?? {
-    numerator: operand,
-    denominator: ONE,
-  };
+  const { numerator, denominator } = splitFraction(operand);
   const side = [numerator, denominator].find((part) => {
     const behavior = splitAtRadical(part) ? getBehavior(part, approach) : undefined;
     return behavior === null || (behavior !== undefined && isVanishing(behavior));

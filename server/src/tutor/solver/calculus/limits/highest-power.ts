@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
-import { createProduct, createQuotient, createVariable } from '../../../math/builders';
+import { createProduct, createVariable } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { isInteger } from '../../../math/rational';
 import { containsVariable, isNumber, replaceNodes } from '../../../math/tree';
@@ -16,9 +16,9 @@ import {
 import { distributeForms, multiplyForms, raiseForm } from '../../symbolic/multiply-forms';
 import { expandForm } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { ONE } from '../expressions';
+import { isVariable } from '../expressions';
 import { getBehavior, getInfinitySign, type Approach, type Behavior } from './behavior';
-import { readQuotient, type LimitRule } from './limit-rule';
+import { divideUnlessByOne, splitFraction, type LimitRule } from './limit-rule';
 
 /** The variable to the power `degree`, times `rest`, which stays bounded at infinity. */
 interface Growth {
@@ -33,7 +33,7 @@ function createVariablePower(variable: string, degree: Fraction): Form {
 function getFactorGrowth(factor: Factor, approach: Approach): Growth | null {
   const form = createFactorForm(factor);
   const exponent = getRational(factor.exponent);
-  if (exponent && factor.base.kind === 'variable' && factor.base.name === approach.variable) {
+  if (exponent && isVariable(factor.base, approach.variable)) {
     return { degree: exponent, rest: createRationalForm(1) };
   }
   if (!exponent || !factor.inner || !containsVariable(factor.base, approach.variable)) {
@@ -72,10 +72,7 @@ function getGrowth(form: Form, approach: Approach): Growth | null {
 /** At infinity, (3x² + 1)/(x² - x) becomes (3 + 1/x²)/(1 - 1/x). */
 export const extractHighestPower: LimitRule = (operand, approach) => {
   if (!getInfinitySign(approach.target)) return null;
-  const { numerator, denominator } = readQuotient(operand) ?? {
-    numerator: operand,
-    denominator: ONE,
-  };
+  const { numerator, denominator } = splitFraction(operand);
   const [top, bottom] = [numerator, denominator].map((side) =>
     getGrowth(createForm(side), approach),
   );
@@ -83,7 +80,7 @@ export const extractHighestPower: LimitRule = (operand, approach) => {
   const writeVariablePower = (degree: Fraction): Expression =>
     writeForm(createVariablePower(approach.variable, degree));
   const [topRest, bottomRest] = [writeForm(top.rest), writeForm(bottom.rest)];
-  const rest = isNumber(bottomRest, 1) ? topRest : createQuotient(topRest, bottomRest);
+  const rest = divideUnlessByOne(topRest, bottomRest);
   const power = writeVariablePower(top.degree.sub(bottom.degree));
   const result = isNumber(power, 1) ? rest : createProduct([power, rest], 'dot');
   if (!getBehavior(result, approach)) return null;
@@ -105,7 +102,7 @@ export const extractHighestPower: LimitRule = (operand, approach) => {
 };
 
 /** Takes the highest power out of each polynomial and ratio of powers that is indeterminate. */
-function settleParts(node: Expression, approach: Approach): Expression {
+function extractPowersOfParts(node: Expression, approach: Approach): Expression {
   return replaceNodes(node, (part) =>
     getBehavior(part, approach)
       ? part
@@ -113,17 +110,17 @@ function settleParts(node: Expression, approach: Approach): Expression {
   );
 }
 
-/** Like `getBehavior`, but also settles each polynomial and ratio of powers at infinity. */
-export function getSettledBehavior(node: Expression, approach: Approach): Behavior | null {
+/** Like `getBehavior`, but also resolves each polynomial and ratio of powers at infinity. */
+export function getBehaviorByDegree(node: Expression, approach: Approach): Behavior | null {
   const behavior = getBehavior(node, approach);
   return behavior || !getInfinitySign(approach.target)
     ? behavior
-    : getBehavior(settleParts(node, approach), approach);
+    : getBehavior(extractPowersOfParts(node, approach), approach);
 }
 
 /** At infinity, ln(x/(x + 1)) + 1/x becomes ln(1/(1 + 1/x)) + 1/x. */
 export const extractInnerPowers: LimitRule = (operand, approach) => {
-  const result = getInfinitySign(approach.target) ? settleParts(operand, approach) : null;
+  const result = getInfinitySign(approach.target) ? extractPowersOfParts(operand, approach) : null;
   return result && getBehavior(result, approach)
     ? [{ result, text: LIMIT_REWRITE_TEXT.extractInnerPowers }]
     : null;

@@ -10,21 +10,21 @@ import type { Rewrite } from '../../core/rewrite';
 import { writePower } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
 import { createFactorForm, getIntegerExponent, getSingleTerm } from '../../symbolic/form';
-import {
-  expandForm,
-  factorBrackets,
-  factorForm,
-  isWrittenAlike,
-  simplifyExpression,
-} from '../../symbolic/simplify';
+import { expandForm, isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
 import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
+import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
 import { computeDerivative } from '../derivatives/rules';
-import { convertToBaseE, createDerivative, ONE } from '../expressions';
-import { convertToExponentials, convertToSineAndCosine } from '../trigonometric-forms';
+import { ONE, convertToBaseE, createDerivative } from '../expressions';
+import { convertToExponentials } from '../trigonometric-forms';
 import { getBehavior, isInfinite, isVanishing, type Approach } from './behavior';
-import { getSettledBehavior } from './highest-power';
-import { hasVariableDivisor, readQuotient, type LimitRule } from './limit-rule';
+import { getBehaviorByDegree } from './highest-power';
+import {
+  extractCommonFactors,
+  hasVariableDivisor,
+  readQuotient,
+  type LimitRule,
+} from './limit-rule';
 
 export function getIndeterminateForm(
   operand: Expression,
@@ -33,7 +33,7 @@ export function getIndeterminateForm(
   const quotient = readQuotient(operand);
   if (!quotient) return null;
   const parts = [quotient.numerator, quotient.denominator].map((part) =>
-    getSettledBehavior(part, approach),
+    getBehaviorByDegree(part, approach),
   );
   if (parts.every(isVanishing)) return '0/0';
   return parts.every(isInfinite) ? '∞/∞' : null;
@@ -110,7 +110,7 @@ export const rewriteAsQuotient: LimitRule = (operand, approach) => {
   const factors = (getSingleTerm(createForm(operand))?.factors ?? []).map((factor) =>
     writeForm(createFactorForm(factor)),
   );
-  const behaviors = factors.map((factor) => getSettledBehavior(factor, approach));
+  const behaviors = factors.map((factor) => getBehaviorByDegree(factor, approach));
   if (!behaviors.some(isVanishing) || !behaviors.some(isInfinite)) return null;
   const candidates = factors.filter(
     (factor, index) =>
@@ -148,7 +148,7 @@ export const rewriteVariablePower: LimitRule = (operand, { variable }) => {
 /** tan x cos x becomes sin x. */
 export const simplifyRatioProduct: LimitRule = (operand, approach) => {
   if (!containsNode(operand, isTrigonometricCall)) return null;
-  const result = writeForm(factorBrackets(factorForm(createForm(convertToSineAndCosine(operand)))));
+  const result = extractCommonFactors(convertToSineAndCosine(operand));
   const isResolved = getBehavior(result, approach) ?? getIndeterminateForm(result, approach);
   return isResolved && !isWrittenAlike(result, operand)
     ? [{ result, text: TRIGONOMETRIC_TEXT.useSineAndCosine }]

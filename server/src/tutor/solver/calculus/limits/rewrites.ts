@@ -22,20 +22,30 @@ import { getDegree } from '../../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
 import { getIntegerExponent } from '../../symbolic/form';
-import { factorBrackets, factorForm, isWrittenAlike } from '../../symbolic/simplify';
+import { isWrittenAlike } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { createMultiple, createNaturalLogarithm, isEulerNumber } from '../expressions';
+import {
+  createMultiple,
+  createNaturalLogarithm,
+  isAbsoluteValue,
+  isEulerNumber,
+} from '../expressions';
 import { revealAbsoluteValues } from '../square-radicands';
 import { getSignNearby } from './behavior';
 import { getIndeterminateForm } from './indeterminate-forms';
-import { divideUnlessByOne, hasVariableDivisor, readQuotient, type LimitRule } from './limit-rule';
+import {
+  divideUnlessByOne,
+  extractCommonFactors,
+  hasVariableDivisor,
+  readQuotient,
+  type LimitRule,
+} from './limit-rule';
 
 /** |x - 2| becomes -(x - 2) to the left of 2. */
 export const removeAbsoluteValue: LimitRule = (operand, approach) => {
   const changedNodes: Expression[] = [];
   const result = replaceNodes(operand, (node) => {
-    const sign =
-      node.kind === 'call' && node.name === 'abs' && getSignNearby(node.argument, approach);
+    const sign = isAbsoluteValue(node) && getSignNearby(node.argument, approach);
     if (!sign) return null;
     const replacement = sign > 0 ? node.argument : createNegation(node.argument);
     changedNodes.push(replacement);
@@ -109,7 +119,7 @@ export const combineFractions: LimitRule = (operand) => {
   const quotient = readQuotient(operand);
   const parts = quotient ? [quotient.numerator, quotient.denominator] : getFactors(operand);
   if (!parts.some((part) => part.kind === 'sum' && hasVariableDivisor(part))) return null;
-  const result = writeForm(factorBrackets(factorForm(createForm(operand))));
+  const result = extractCommonFactors(operand);
   return isWrittenAlike(result, operand)
     ? null
     : [{ result, text: LIMIT_REWRITE_TEXT.combineFractions }];
@@ -157,7 +167,7 @@ export const takeRootOfSquare: LimitRule = (operand) => {
 
 /** x e^(1/x) − x becomes x(e^(1/x) − 1), and factors that the top and the bottom share cancel. */
 export const extractCommonFactor: LimitRule = (operand) => {
-  const result = writeForm(factorBrackets(factorForm(createForm(operand))));
+  const result = extractCommonFactors(operand);
   return isWrittenAlike(result, operand)
     ? null
     : [{ result, text: LIMIT_REWRITE_TEXT.extractCommonFactor }];

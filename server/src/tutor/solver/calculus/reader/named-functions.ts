@@ -56,8 +56,8 @@ export function parseWithCalls(
     ...unknownNames.map((name) => [name, unknown] as const),
     ...functions,
   ]);
-  const calls: OpaqueCall[] = [];
-  if (allFunctions.size === 0) return { expression: parseCapture(text), calls };
+  if (allFunctions.size === 0) return { expression: parseCapture(text), calls: [] };
+  const calls = new Map<string, OpaqueCall>();
   const givens = { functions: allFunctions, values: new Map(), formulas: new Map(), targets: [] };
   const spaced = text.replace(/(?<![a-z])([a-dxt])(?=[fgh]\()/g, '$1 ');
   const { expression, values } = replaceCalls(
@@ -76,11 +76,16 @@ export function parseWithCalls(
           `The argument of the piecewise "${name}" is not its parameter`,
         );
       }
-      calls.push({ key, name, argument, pieces: definition === unknown ? [] : definition.pieces });
+      calls.set(key, {
+        key,
+        name,
+        argument,
+        pieces: definition === unknown ? [] : definition.pieces,
+      });
       return createVariable(key);
     },
   );
-  return { expression: substituteValues(expression, values), calls };
+  return { expression: substituteValues(expression, values), calls: [...calls.values()] };
 }
 
 /** Returns the first of `pieces` that applies at `position`. Throws when none does. */

@@ -1,8 +1,9 @@
 import type { Expression } from '../../../math/expression';
+import { MathError } from '../../../math/math-error';
 import { tryParseExpression } from '../../../math/parse';
 import { containsVariable } from '../../../math/tree';
 import { getFreeVariables } from '../../../verifier/line-features';
-import { compileClause, RequestText } from '../../core/request-text';
+import { RequestText, compileClause } from '../../core/request-text';
 import { parseCapture } from '../../core/template';
 
 /** A bound or a position without spaces, such as -2, 0.5, 3π/4, sqrt(3)/2 or ∞. */
@@ -72,4 +73,12 @@ export function countPrimes(primes: string): number {
 export function isConstantText(text: string): boolean {
   const expression = tryParseExpression(text);
   return expression !== null && !containsVariable(expression);
+}
+
+/** Returns the only distinct value of `values`, undefined for none, and throws for several. */
+export function getOnlyValue(values: (string | undefined)[]): string | undefined {
+  const [value, ...others] = new Set(values.filter(Boolean));
+  if (others.length > 0)
+    throw new MathError('unsupported', `The request has both ${value} and ${others[0]}`);
+  return value;
 }

@@ -1,3 +1,4 @@
+import { escapePattern } from '../../../escape-pattern';
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../../core/instructions';
 import { createInstruction } from '../../core/phrases';
 import { compileClause } from '../../core/request-text';
@@ -40,7 +41,7 @@ export const FUNCTION_KINDS = compileClause(
 
 /** A short word or a last letter next to an operator is math, as in "at + b" and "value of x + 1". */
 function compilePhrase(phrase: string): string {
-  const source = phrase.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  const source = escapePattern(phrase);
   if (/ [a-z]$/.test(phrase)) return String.raw`${source}(?=$|[.,:;?]|${NEXT_WORD})`;
   // Before math, as in "the derivative is 2x", the verb states a fact and asks for nothing.
   if (/^(?:is|are|be|equals?(?: to)?)$/.test(phrase)) return `${source}(?=$|[.,:;?]|${NEXT_WORD})`;

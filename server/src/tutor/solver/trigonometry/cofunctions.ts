@@ -1,0 +1,56 @@
+import { POSITION_TEXT } from '../../locales/trigonometry/positions';
+import { createCall, createEquation } from '../../math/builders';
+import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import type { MethodResult, Problem } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { createProseReader, getOnlyFragment, getProseText } from '../core/read-prose';
+import { parseCapture } from '../core/template';
+import { isTrigonometricCall } from '../symbolic/special-angles';
+import { readAngle, writeAngle } from './angle';
+import { TRIGONOMETRY_WORDS } from './evaluate-trigonometry';
+
+const COFUNCTIONS = {
+  sin: 'cos',
+  cos: 'sin',
+  tan: 'cot',
+  cot: 'tan',
+  sec: 'csc',
+  csc: 'sec',
+} as const;
+
+const COFUNCTION_REQUEST =
+  /(?:in terms of|as) (?:its |the |a )?co-?function|co-?function (?:of|with the same value)|su cofuncion/i;
+
+const COFUNCTION_BLANK = /= ?([a-z]{3}) ?\(?[_?]+°?\)?°?/i;
+
+const readCofunctionProse = createProseReader([
+  TRIGONOMETRY_WORDS,
+  createInstruction('cofunctions, co-function, complementary, complement, rewrite, cofunción'),
+]);
+
+/** Writes sin 20° as cos 70°, or fills the blank of "sin 20° = cos(__°)". */
+export function findCofunction(problem: Problem): MethodResult | null {
+  const text = getProseText(problem);
+  const blank = COFUNCTION_BLANK.exec(text);
+  if (blank ? !/co-?function/i.test(text) : !COFUNCTION_REQUEST.test(text)) return null;
+  const call = parseCapture(
+    getOnlyFragment(readCofunctionProse(text.replace(COFUNCTION_BLANK, ';'))) ?? undefined,
+  );
+  const angle = isTrigonometricCall(call) && readAngle(call.argument);
+  if (!angle || (blank && blank[1] !== COFUNCTIONS[call.name])) return null;
+  const complement = writeAngle({ ...angle, degrees: angle.degrees.neg().add(90) });
+  const cofunction = createCall(COFUNCTIONS[call.name], complement);
+  const derivation = new Derivation(problem.learner);
+  derivation.addStep({
+    claim: createEquation(call, cofunction),
+    changedNodes: [cofunction],
+    text: POSITION_TEXT.useCofunction,
+    parameters: { angle: call.argument, complement },
+  });
+  return {
+    derivation,
+    topicIds: ['trigonometry'],
+    answer: createLineAnswer(blank ? complement : cofunction, problem.learner.language),
+  };
+}
