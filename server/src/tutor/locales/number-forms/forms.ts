@@ -245,6 +245,28 @@ export const NUMBER_FORM_TEXT = {
       'अंश और हर को एक ही संख्या से गुणा करना होता है।',
     ],
   },
+  divideParts: {
+    en: [
+      'Divide top and bottom by {factor}',
+      'That gives {result}, the same amount in larger pieces.',
+      'Joining the pieces in groups of {factor} changes the count of pieces, not how much we have.',
+    ],
+    es: [
+      'Divide arriba y abajo entre {factor}',
+      'Queda {result}, la misma cantidad en partes más grandes.',
+      'Juntar las partes en grupos de {factor} cambia el número de partes, no la cantidad.',
+    ],
+    zh: [
+      '分子分母同除以 {factor}',
+      '得到 {result}，大小不变，每一份变大了。',
+      '每 {factor} 份合成一份，份数变了，总量不变。',
+    ],
+    hi: [
+      'अंश और हर को {factor} से भाग दें',
+      'इससे {result} मिलता है, वही मात्रा बड़े हिस्सों में।',
+      'हर {factor} हिस्सों को मिलाने से हिस्सों की गिनती बदलती है, मात्रा नहीं।',
+    ],
+  },
   scaleFraction: {
     en: [
       'Multiply top and bottom by {factor}',

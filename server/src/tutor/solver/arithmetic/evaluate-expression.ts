@@ -1,4 +1,5 @@
 import { FRACTION_TEXT } from '../../locales/arithmetic/fractions';
+import { MIXED_NUMBER_TEXT } from '../../locales/arithmetic/mixed-numbers';
 import { createMixedNumber } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
@@ -18,7 +19,8 @@ const ARITHMETIC_WORDS = createInstruction(
   `order of operations, pemdas, bodmas, fraction, fractions, integers, decimals, numbers, mixed numbers,
    rules for order of operations, whole numbers, signed numbers, rational numbers, real numbers,
    pair of integers, numerical, arithmetic, power, powers, root, roots, indicated, operation, operations,
-   properties of zero, decimal, mixed fractions, power of 10, by the given power of 10,
+   properties of zero, decimal, mixed fractions, for, to its lowest term, to lowest term, cancel, cancel as many factors as possible,
+   reduce to standard form, as much as possible, power of 10, by the given power of 10,
    fracción, fracciones, orden de las operaciones, jerarquía de operaciones, 分数, 脱式, भिन्न`,
 );
 
@@ -90,6 +92,13 @@ export function evaluateExpression(expression: Expression, problem: Problem): Me
       line: expression,
       text: FRACTION_TEXT.confirmLowestTerms,
       parameters: { numerator: numeral.numerator, denominator: numeral.denominator },
+      topicId: 'simplifying-fractions',
+    });
+  }
+  const isReducible = numeral?.form === 'mixed' && numeral.denominator !== numeral.value.d;
+  if (isReducible && /simpl|reduc|lowest/i.test(problem.sourceText)) {
+    addResultStep(derivation, createMixedNumber(numeral.value), {
+      text: MIXED_NUMBER_TEXT.reduceFraction,
       topicId: 'simplifying-fractions',
     });
   }

@@ -1,6 +1,8 @@
 import { getGradeLevel } from '../../learner';
 import { MIXED_NUMBER_PARTS_METHOD } from '../arithmetic/mixed-number-parts';
+import { withPlainWording } from '../arithmetic/plain-wording';
 import type { Area } from '../core/method';
+import { evaluateColonDivision } from './colon-division';
 import { compareNumbers } from './comparison-methods';
 import { NEIGHBOUR_METHOD } from './counting';
 import { estimateOperation } from './estimation';
@@ -8,6 +10,7 @@ import { MISSING_FACTOR_METHOD } from './fraction-parts';
 import { INVERSE_METHOD } from './inverses';
 import { MISSING_NUMBER_METHOD } from './missing-number';
 import { evaluateMoney } from './money';
+import { NAMED_OPERATION_METHODS } from './named-operations';
 import { DIGITS_METHOD } from './number-digits';
 import { NUMBER_LINE_METHODS } from './number-line';
 import { NUMBER_NAME_METHODS } from './number-names';
@@ -32,26 +35,30 @@ export const ELEMENTARY_AREA: Area = {
     ROUND_LINE_METHOD,
   ],
   textMethods: [
-    roundToEachPlace,
-    roundByText,
-    ROUND_TO_MULTIPLE_METHOD,
+    ...withPlainWording([
+      roundToEachPlace,
+      roundByText,
+      ROUND_TO_MULTIPLE_METHOD,
+      compareNumbers,
+      orderNumbers,
+      EXTREME_METHOD,
+      ...PLACE_VALUE_METHODS,
+      INVERSE_METHOD,
+      ...NAMED_OPERATION_METHODS,
+    ]),
     PATTERN_METHOD,
     REMAINDER_METHOD,
     RELATED_FACT_METHOD,
     NEIGHBOUR_METHOD,
     TRUE_STATEMENT_METHOD,
-    compareNumbers,
-    orderNumbers,
-    EXTREME_METHOD,
-    ...PLACE_VALUE_METHODS,
     ...NUMBER_NAME_METHODS,
     DIGITS_METHOD,
     evaluateMoney,
-    INVERSE_METHOD,
     MISSING_FACTOR_METHOD,
     estimateOperation,
     ...NUMBER_LINE_METHODS,
     ...WORD_FORM_METHODS,
+    evaluateColonDivision,
   ],
   generators: {
     counting(random, { language }) {

@@ -1,3 +1,4 @@
+import type { Relation } from '../../math/expression';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
 import { splitList } from '../core/number-list';
@@ -22,20 +23,34 @@ const readComparisonPhrases = createPhraseReader([
   ORDER,
   COMPARED_NUMBER_WORDS,
   createInstruction(
-    'enter, shaded, in order that, so that, resulting, inequality, is a true statement, fill in, fill in the blank, insert, place, fill in the blanks, replace, correct, appropriate, proper, symbol, symbols, sign, signs, relationship, inequality symbol, either, in place of, between, make the statement true, make a true statement, box, blank, in, to, completa, con, 填上, 填',
+    `enter, shaded, in order that, so that, resulting, inequality, is a true statement, fill in,
+   fill, insert, place, replace, correct, appropriate, proper, symbol, symbols, sign, signs,
+   relation, relationship, either, in place of, between, make, statement, statements, sentence,
+   true, a, an, box, boxes, blank, blanks, space, spaces, circle, comma, out of, in, to, completa,
+   con, 填上, 填`,
   ),
 ]);
 
+const SYMBOL = '["“]?[<>=≤≥]["”]?';
 /** "using <, > or =" */
-const SYMBOL_LIST =
-  /< or the symbol >|\(?["“]?[<>=]["”]?(?:[,;]? ?(?:or |o |或|या )?["“]?[<>=]["”]?){1,2}\)?/;
+const SYMBOL_LIST = new RegExp(
+  String.raw`\(?${SYMBOL}(?:[,;]? ?(?:or |and |o |或|या )?(?:the symbol )?${SYMBOL}){1,2}\)?`,
+);
 const RELATION_QUESTION =
   /^(?:decide |determine )?(?:if|whether) [a-z1 ]+ is (?:(?:(?:greater|less) than|equal to),? (?:or )?){3}[a-z ]+/i;
-const BLANK = / ?[_○◯] ?| \? /;
+const SYMBOL_WORD = /\b(?:symbol|sign|insert|replace)/i;
+const BLANK = / ?[_○◯] ?| (?:\?|\.{3}) /;
+
+/** Writes `relation` with ≤ or ≥ when `symbols` offers only these. */
+function chooseOfferedSymbol(relation: Relation, symbols = '='): Relation {
+  if (/[<>=]/.test(symbols)) return relation;
+  return { ...relation, operator: relation.operator === '<' ? '≤' : '≥' };
+}
 
 /** "5 _ 7" and "Compare 3/4 and 2/3". */
 export function compareNumbers(problem: Problem): MethodResult | null {
-  if (!/[_○◯?]|compar|比|तुलना/i.test(problem.text)) return null;
+  const symbols = SYMBOL_LIST.exec(problem.text)?.[0];
+  if (!symbols && !/[_○◯?]|compar|比|तुलना/i.test(problem.text)) return null;
   const reading = readComparisonPhrases(
     problem.text
       .replace(SYMBOL_LIST, ' ')
@@ -45,7 +60,8 @@ export function compareNumbers(problem: Problem): MethodResult | null {
   );
   const { remainder } = reading;
   const hasBlank = BLANK.test(remainder);
-  if (!hasBlank && !reading.hasInstruction(COMPARE)) return null;
+  if (!hasBlank && !reading.hasInstruction(COMPARE) && !(symbols && SYMBOL_WORD.test(problem.text)))
+    return null;
   const sides = hasBlank ? remainder.split(BLANK) : splitList(remainder);
   // In "3 + _ - 2" the blank is an operand, and "101_2" is a number with its base.
   const isOperand = /[-+×*÷/^(] ?[_○◯?]|[_○◯?] ?[+×*÷/^)]|_ - /.test(remainder);
@@ -59,6 +75,6 @@ export function compareNumbers(problem: Problem): MethodResult | null {
   return {
     derivation,
     topicIds: ['comparing-numbers'],
-    answer: createLineAnswer(relation, problem.learner.language),
+    answer: createLineAnswer(chooseOfferedSymbol(relation, symbols), problem.learner.language),
   };
 }

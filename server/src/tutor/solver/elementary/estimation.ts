@@ -31,7 +31,7 @@ import { roundToMultiple } from './round-to-multiple';
 const ESTIMATE = createInstruction('estimate, estimating, estima, estimar, 估算, आकलन, अनुमान');
 const CLUSTERING = createInstruction('clustering');
 const ESTIMATION_WORDS = createInstruction(
-  `rounding, rounding off, first, front-end, method, number, numbers, fractions, calculation, computation, to,
+  `rounding, rounding off, first, method, number, numbers, fractions, calculation, computation, to,
    approximate, after you have made an estimate, results may vary, result may vary, answers may vary,
    exact, actual, answer, answers, for, each of, the numbers, calculations, computations, redondeando, exacto, 准确值, लगाइए`,
 );
@@ -45,6 +45,8 @@ const ROUNDING_PLACE = new RegExp(
 );
 /** From the thousands on, terms keep two digits. */
 const MIN_TWO_DIGIT_EXPONENT = 3;
+/** So do terms in the hundreds when all are below this, where one digit is too coarse. */
+const MIN_ONE_DIGIT_HUNDREDS = 250;
 
 const readPhrases = createPhraseReader([
   ESTIMATE,
@@ -61,7 +63,8 @@ function roundTerms(terms: Numeral[]): Expression[] {
     );
   }
   const exponent = Math.min(...terms.map(({ value }) => getLeadingExponent(value)));
-  const unit = getPowerOfTen(exponent - Number(exponent >= MIN_TWO_DIGIT_EXPONENT));
+  const isCoarse = exponent === 2 && terms.every(({ value }) => value.lt(MIN_ONE_DIGIT_HUNDREDS));
+  const unit = getPowerOfTen(exponent - Number(exponent >= MIN_TWO_DIGIT_EXPONENT || isCoarse));
   return terms.map(({ value }) => createDecimal(roundToMultiple(value, unit)));
 }
 

@@ -22,10 +22,10 @@ import { parseCapture } from '../core/template';
 import { evaluateSide } from './comparison';
 
 const OPPOSITE = createInstruction(
-  'opposite, additive inverse, opuesto, inverso aditivo, 相反数, योज्य प्रतिलोम',
+  'opposite, opposites, negative of, additive inverse, opuesto, inverso aditivo, 相反数, योज्य प्रतिलोम',
 );
 const RECIPROCAL = createInstruction(
-  'reciprocal, multiplicative inverse, recíproco, inverso multiplicativo, 倒数, व्युत्क्रम, गुणात्मक प्रतिलोम',
+  'reciprocal, reciprocals, multiplicative inverse, recíproco, inverso multiplicativo, 倒数, व्युत्क्रम, गुणात्मक प्रतिलोम',
 );
 
 function findOpposite(derivation: Derivation, { node, value }: Numeral): MethodResult {
@@ -69,6 +69,10 @@ function findReciprocal(derivation: Derivation, numeral: Numeral): MethodResult 
   return { derivation, topicIds: ['dividing-fractions'] };
 }
 
+/** In "Divide using the reciprocal" the inverse is a method, and not the result. */
+const NAMED_METHOD =
+  /\b(?:us(?:e|ing)|by|with) (?:the |its |an? )?(?:recipro|opposite|\w+ inverse)/i;
+
 export const INVERSE_METHOD = createPhraseMethod(
   {
     required: [OPPOSITE, RECIPROCAL],
@@ -84,9 +88,9 @@ export const INVERSE_METHOD = createPhraseMethod(
       (
         problem.text
           .replace('indicated inverse', '')
-          .match(/opposite|inverse|reciproc|opuesto|数的/gi) ?? []
+          .match(/opposite|negative|inverse|reciproc|opuesto|数的/gi) ?? []
       ).length > 1;
-    if (isNested) return null;
+    if (isNested || NAMED_METHOD.test(problem.sourceText)) return null;
     const derivation = new Derivation(problem.learner);
     const numeral = evaluateSide(derivation, parseCapture(reading.remainder));
     return reading.hasInstruction(OPPOSITE)

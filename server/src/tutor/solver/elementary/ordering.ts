@@ -5,7 +5,7 @@ import { createListAnswer, formatListTex } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
-import { readNumberList, splitList } from '../core/number-list';
+import { splitList } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
@@ -20,12 +20,13 @@ import { COMPARED_NUMBER_WORDS, ORDER } from './comparison-methods';
 
 const ASCENDING = createInstruction(
   `from least to greatest, least to greatest, from smallest to largest, smallest to largest,
-   from smallest to biggest, from the smallest to the largest, from the least to the most, from lowest to highest, ascending order, increasing order, from smallest to greatest, in ascending order, in increasing order,
+   from smallest to biggest, from the smallest to the largest, from the least to the most, from lowest to highest, ascending order, increasing order, from smallest to greatest, from least to most, from small to large, from least to largest,
+   starting with the smallest, smallest first, in ascending order, in increasing order,
    de menor a mayor, 从小到大, आरोही क्रम में, बढ़ते क्रम में`,
 );
 const DESCENDING = createInstruction(
   `from greatest to least, greatest to least, from largest to smallest, largest to smallest,
-   from biggest to smallest, from the largest to the smallest, from highest to lowest, descending order, decreasing order, in descending order, in decreasing order, de mayor a menor, 从大到小,
+   from biggest to smallest, from the largest to the smallest, from highest to lowest, from greatest to smallest, from large to small, starting with the largest, largest first, descending order, decreasing order, in descending order, in decreasing order, de mayor a menor, 从大到小,
    अवरोही क्रम में, घटते क्रम में`,
 );
 const WHICH = createInstruction(
@@ -91,19 +92,21 @@ const ORDER_METHOD = createPhraseMethod(
 export const EXTREME_METHOD = createPhraseMethod(
   { required: [GREATEST, LEAST], optional: [WHICH, COMPARED_NUMBER_WORDS] },
   (reading, problem) => {
-    const numerals = readNumberList(reading.remainder.replace(/,? (?:or|o|या) |还是/, ', ')) ?? [];
-    const [first, second, third] = numerals;
+    const expressions = splitExpressions(
+      reading.remainder.replace(/,? (?:or|o|या) |还是/, ', ').replace(/ is$/, ''),
+    ).map(parseCapture);
+    const [first, second, third] = expressions;
     const isGreatest = reading.hasInstruction(GREATEST);
     if (!first || !second || isGreatest === reading.hasInstruction(LEAST)) return null;
-    const sortingDerivation = new Derivation(problem.learner);
-    const [extreme, nextNumeral] = sortNumerals(sortingDerivation, numerals, isGreatest);
-    if (!extreme || nextNumeral?.value.equals(extreme.value)) return null;
+    const derivation = new Derivation(problem.learner);
+    const numerals = evaluateComparables(derivation, expressions);
+    const [extreme, nextNumeral] = sortNumerals(derivation, numerals, isGreatest);
+    const result = extreme && expressions[numerals.indexOf(extreme)];
+    if (!result || nextNumeral?.value.equals(extreme.value)) return null;
     return {
-      derivation: third
-        ? sortingDerivation
-        : compareExpressions(first.node, second.node, problem)[0],
+      derivation: third ? derivation : compareExpressions(first, second, problem)[0],
       topicIds: ['comparing-numbers'],
-      answer: createLineAnswer(extreme.node, problem.learner.language),
+      answer: createLineAnswer(result, problem.learner.language),
     };
   },
 );

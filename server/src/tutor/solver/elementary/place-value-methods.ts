@@ -173,10 +173,10 @@ const PLACE = String.raw`(?<place>[-\s\u0900-\u097fa-z]+?)`;
 export const PLACE_VALUE_METHODS: TextMethod[] = [
   createTemplateMethod(
     [
-      `(?:value of )?(?:the )?(?:indicated )?digit in the (?:given )?number ${DIGIT} in ${NUMBER}`,
+      `(?:place value of )?(?:the |each )?(?:given |indicated )?digit ${DIGIT} (?:in )?${NUMBER}(?<=\\d\\d|\\.\\d)`,
       `(?:place value of )?(?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
       `(?:in|for) (?:the )?(?:number )?${NUMBER} (?:find|what is) the (?:place )?value of (?:the |each )?(?:digit )?${DIGIT}`,
-      `(?:for each number find the )?place value of (?:the |each )?(?:given )?digits?(?: listed)?(?: in the (?:given )?numbers?)? ${NUMBER} ${DIGIT}`,
+      `place value of (?:the |each )?(?:given |indicated )?digits?(?: listed)? ${NUMBER} (?:\\([a-e]\\) )?${DIGIT}`,
       `in (?:the )?(?:decimal )?(?:number )?${NUMBER} (?:the )?(?:digit )?${DIGIT} is in (?:what|which) (?:place|position)`,
       `(?:in )?(?:what|which) (?:place|position) is (?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
       `(?:posicional )?(?:del? )?(?:la )?(?:cifra |digito )?${DIGIT} en (?:el numero )?${NUMBER}`,
@@ -190,8 +190,8 @@ export const PLACE_VALUE_METHODS: TextMethod[] = [
   ),
   createTemplateMethod(
     [
-      `(?:(?:what|which) )?digit (?:is )?in the ${PLACE} (?:place|column|position) (?:of|in) (?:the number )?${NUMBER}`,
-      `${PLACE} digit (?:of|in) (?:the number )?${NUMBER}`,
+      `(?:(?:what|which) )?digit (?:is )?in the ${PLACE} (?:place|column|position)\\?? (?:(?:of|in) )?(?:the number )?${NUMBER}`,
+      `${PLACE} digit (?:(?:of|in) )?(?:the number )?${NUMBER}`,
       `in (?:the number )?${NUMBER} (?:what|which) digit is in the ${PLACE} (?:place|column|position)`,
       `cifra de las ${PLACE} (?:de|en) ${NUMBER}`,
       `${NUMBER}\\s*的?(?<place>[个十百千万亿分]+位)上?的?(?:数字?)?`,

@@ -1,3 +1,4 @@
+import type Fraction from 'fraction.js';
 import { PLACE_TEXT } from '../../locales/elementary/place-value';
 import { isStatement } from '../../math/tree';
 import { TRAILING_BLANK } from '../arithmetic/heading';
@@ -9,7 +10,7 @@ import { readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { CHINESE_COUNTS } from '../core/rounding-request';
-import { getLeadingExponent } from '../core/scientific';
+import { getLeadingExponent, roundToSignificantDigits } from '../core/scientific';
 import { parseCapture } from '../core/template';
 import { evaluateSide } from './comparison';
 import { PLACE_PREFIX, readPlaceName } from './place-value';
@@ -46,14 +47,14 @@ const PLACE_COUNT = new RegExp(
   'i',
 );
 const DIGIT_COUNT =
-  /(?:correct )?to (\d) (?:significant (?:figures?|digits?)|sig\.? ?figs?|s\.?f\b)|\ba (\d) cifras significativas|保留(\d)[位个]有效数字/i;
+  /(?:correct )?to ([1-9]) (?:significant (?:figures?|digits?)|sig\.? ?figs?|s\.?f\b)|\ba ([1-9]) cifras significativas|保留([1-9])[位个]有效数字/i;
 /** A request that points back to the number of an earlier sentence. */
 const BACK_REFERENCE =
   /[.,] round(?: (?:this|that|the) \w+| it)?[: ]*(?: (?:dollars?|people|kilometers|miles))?[.;]?$/i;
 const ITEM_START = String.raw`(?:[ⓐ-ⓔ] |\([a-e]\) |,? and |, |(?<=nearest:? ))`;
 /** "To the nearest ⓐ hundredth ⓑ tenth" and "to the nearest ten, hundred and thousand". */
 const PLACE_LIST = new RegExp(
-  `to the nearest:? ((?:${ITEM_START}(?:the nearest )?${PLACE_PREFIX}(?:whole number|[a-z]+),? ?){2,})(?=[.:]|$)`,
+  `to the nearest:? ((?:${ITEM_START}(?:the nearest )?${PLACE_PREFIX}(?:whole number|[a-z]+|10+),? ?){2,})(?=[.:]|$)`,
   'i',
 );
 const PLACE_LIST_SEPARATOR = /(?:[ⓐ-ⓔ,]|\([a-e]\)|\band\b|the nearest)/i;
@@ -69,6 +70,11 @@ function readRoundedNumeral(derivation: Derivation, text: string, placeCount: nu
   const [, digits, decimals = ''] = UNENDING_DECIMAL.exec(text) ?? [];
   const shownText = digits && decimals.length > placeCount ? digits : text;
   return evaluateSide(derivation, parseCapture(shownText.replace(/^\$/, '')));
+}
+
+/** Rounding 9.99 to 2 significant digits carries into the tens, so the last digit is the ones. */
+function getLastSignificantExponent(value: Fraction, digitCount: number): number {
+  return getLeadingExponent(roundToSignificantDigits(value, digitCount)) + 1 - digitCount;
 }
 
 function getCapture(match: RegExpMatchArray): string {
@@ -100,9 +106,22 @@ export function roundToEachPlace(problem: Problem): MethodResult | null {
   );
 }
 
+const INDICATED_PLACE =
+  /to the (?:(?:indicated|given|specified|stated) (?:place(?: value)?|position)|place(?: value)? (?:indicated|given|shown))/i;
+const TRAILING_PLACE =
+  /[;,.:]? \(?(?:(?:to )?(?:the )?nearest )?([a-z][a-z -]+?|10+|\d decimal places?)(?: place)?\)?$/i;
+
+/** Reads "Round to the indicated place: 4,567; hundreds" as "Round to the nearest hundreds: 4,567". */
+function inlineIndicatedPlace(text: string): string {
+  const place = INDICATED_PLACE.test(text) ? TRAILING_PLACE.exec(text)?.[1] : undefined;
+  if (!place) return text;
+  const request = place.includes('decimal') ? `to ${place}` : `to the nearest ${place}`;
+  return text.replace(TRAILING_PLACE, '').replace(INDICATED_PLACE, request);
+}
+
 /** "Round 4,678 to the nearest hundred". */
 export function roundByText(problem: Problem): MethodResult | null {
-  const text = problem.text.replace(TRAILING_BLANK, '');
+  const text = inlineIndicatedPlace(problem.text.replace(TRAILING_BLANK, ''));
   const derivation = new Derivation(problem.learner);
   if (problem.decimalPlaces !== null) {
     const numeral = /\d(?:\.{3}|…)/.test(text)
@@ -110,7 +129,11 @@ export function roundByText(problem: Problem): MethodResult | null {
       : readStatedNumeral(text, problem);
     return numeral && roundNumeral(numeral, -problem.decimalPlaces, problem);
   }
-  if (!/round|nearest|correct to|redonde|aproxim|四舍五入|精确到|保留|निकटतम|स्थान/i.test(text))
+  if (
+    !/round|nearest|correct to|significant|decimal place|redonde|aproxim|四舍五入|精确到|保留|निकटतम|स्थान/i.test(
+      text,
+    )
+  )
     return null;
   const placeMatch = [...text.matchAll(NEAREST_PLACE)].find(
     (match) => readPlaceName(getCapture(match)) !== undefined,
@@ -140,7 +163,7 @@ export function roundByText(problem: Problem): MethodResult | null {
   if (!numeral || roundsOperands) return null;
 
   const exponent =
-    match === digitCountMatch ? getLeadingExponent(numeral.value) + 1 - count : placeExponent;
+    match === digitCountMatch ? getLastSignificantExponent(numeral.value, count) : placeExponent;
   const findDigitText =
     match === digitCountMatch ? PLACE_TEXT.findSignificantDigit : PLACE_TEXT.findRoundingDigit;
   const result =

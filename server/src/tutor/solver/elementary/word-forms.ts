@@ -1,5 +1,5 @@
 import { WORD_FORM_TEXT } from '../../locales/elementary/word-forms';
-import { createCall, createRational, createRoot } from '../../math/builders';
+import { createRational } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { removeHeading } from '../arithmetic/heading';
 import { inlineTrailingOperand } from '../arithmetic/trailing-operand';
@@ -47,7 +47,7 @@ const SCALES: [templates: string[], operator: Operator, scale: number][] = [
   [['triple de {a}', '{a} का तिगुना'], '×', 3],
 ];
 
-function evaluateTranslation(expression: Expression, problem: Problem): MethodResult | null {
+export function evaluateTranslation(expression: Expression, problem: Problem): MethodResult | null {
   assertDefined(expression);
   const result = evaluateForGrade(expression, problem);
   result?.derivation.steps.unshift({
@@ -115,8 +115,6 @@ const FRACTION_OF_METHOD = createTemplateMethod(
   },
 );
 
-const OF_EACH_NUMBER = '(?: of(?: (?:each|the|following|given|numbers?|integers?|fractions?))*)?';
-
 export const WORD_FORM_METHODS: TextMethod[] = [
   inlineTrailingOperand(evaluateEnglishPhrase),
   ...(['+', '−', '×', '÷'] as const).map(createOperationMethod),
@@ -126,16 +124,4 @@ export const WORD_FORM_METHODS: TextMethod[] = [
     ),
   ),
   FRACTION_OF_METHOD,
-  createTemplateMethod([`absolute value${OF_EACH_NUMBER} {a}`], ({ a }, problem) =>
-    evaluateForGrade(createCall('abs', parseNumeral(a).node), problem),
-  ),
-  createTemplateMethod([`square root${OF_EACH_NUMBER} {a}`], ({ a }, problem) =>
-    evaluateForGrade(createRoot(parseNumeral(a).node), problem),
-  ),
-  // In many countries a colon is the division sign.
-  createTemplateMethod([String.raw`(?<a>[\d.]+)\s:\s(?<b>[\d.]+)`], ({ a, b }, problem) =>
-    /simplif|化简|सरल/i.test(problem.sourceText)
-      ? null
-      : evaluateOperation('÷', [parseNumeral(a).node, parseNumeral(b).node], problem),
-  ),
 ];

@@ -1,3 +1,4 @@
+import { withPlainWording } from '../arithmetic/plain-wording';
 import type { Area } from '../core/method';
 import { DIVISIBILITY_METHODS } from './divisibility';
 import { FACTORIZATION_METHODS } from './factorization';
@@ -8,14 +9,14 @@ import { PRIMALITY_METHOD } from './primality';
 
 export const FACTORS_AREA: Area = {
   lineMethods: [],
-  textMethods: [
+  textMethods: withPlainWording([
     GCF_LCM_METHOD,
     ...FACTORIZATION_METHODS,
     PRIMALITY_METHOD,
     MULTIPLES_METHOD,
     ...DIVISIBILITY_METHODS,
     ...NUMBER_LIST_METHODS,
-  ],
+  ]),
   generators: {
     'factors-and-primes'(random, { language }) {
       const number = random.pickInteger(2, 5) * random.pickItem([3, 5, 7]);

@@ -3,7 +3,7 @@ import { PARITY_WORDS } from '../../locales/factors/words';
 import type { RuleText } from '../../locales/rule-text';
 import { createEquation, createRational, createSum } from '../../math/builders';
 import type { Relation } from '../../math/expression';
-import { createYesNoAnswer } from '../core/answers';
+import { createYesNoAnswer, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import type { TextMethod } from '../core/method';
@@ -72,25 +72,26 @@ function addDivisibilitySteps(
 }
 
 const DIVISORS = String.raw`(?<divisors>(?:[\d,\s]|and|or|by)+?)`;
-const WHETHER =
-  '(?:(?:use|using) the divisibility tests (?:to )?determine )?(?:(?:state|specify|tell|decide) )?(?:whether|if)';
+const WHETHER = '(?:is|whether|if)';
+const DIVISIBLE = '(?:(?:evenly |exactly )?divisible(?: by)?|(?:a )?multiples? of)';
 
 const SEVERAL_DIVISORS_REMARK =
   '(?:(?:a number|some numbers) may be divisible by more than 1(?: number)?|write ["“]?none["”]? if [a-z\\s]+(?:\\s1)?(?=\\.))';
 
 const DIVISIBILITY_METHOD = createTemplateMethod(
   [
-    `(?:is|${WHETHER}) {number} (?:is )?(?:divisible by|a multiple of) ${DIVISORS}`,
-    `(?:${WHETHER}|(?:state )?which of) (?:each|the)(?: (?:given|following|whole))* numbers? (?:is|are) (?:divisible(?: by)?|a multiple of) ${DIVISORS}[.:] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
-    'does {divisors} divide {number}(?: evenly)?',
-    `(?:(?:state|specify) )?which of (?:the (?:digits|numbers) )?${DIVISORS} divides?(?: into)? {number}`,
-    `(?:is|${WHETHER}) {divisors} (?:is )?a (?:factor|divisor) of {number}`,
+    `${WHETHER} {number} (?:is )?${DIVISIBLE} ${DIVISORS}`,
+    `(?:(?:whether|if) )?(?:is|are) ${DIVISIBLE} ${DIVISORS}[.:?] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
+    `which (?:is|are) divisible(?: by)? (?=\\d+,)${DIVISORS}[.:?] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
+    'does {divisors} divide {number}(?: evenly| exactly)?',
+    `which(?: of)? (?:the digits )?${DIVISORS} (?:divides?(?: into)?|(?:is a|are) (?:factor|divisor)s?(?: of)?) {number}`,
+    `${WHETHER} {divisors} (?:is )?a (?:factor|divisor) of {number}`,
     '(?:es )?{number} (?:es )?(?:divisible (?:por|entre)|multiplo de) {divisors}',
     '{number}能被{divisors}整除吗',
     '{number}是{divisors}的倍数吗',
     '(?:क्या )?{number} {divisors} से विभाज्य है',
   ],
-  (captures, { learner }) => {
+  (captures, { learner, sourceText }) => {
     const number = parseWholeNumber(captures.number);
     const divisors = parseWholeNumbers(
       captures.divisors?.replaceAll('by ', '').replace(/\bor\b/, 'and'),
@@ -99,10 +100,13 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
     const accepted = divisors.filter((divisor) =>
       addDivisibilitySteps(derivation, number, divisor),
     );
-    const answer =
-      divisors.length === 1
-        ? createYesNoAnswer(accepted.length === 1, learner.language)
-        : createNumbersAnswer(accepted, learner.language);
+    const getVerdict = (divisor: number): Answer =>
+      createYesNoAnswer(accepted.includes(divisor), learner.language);
+    const list = createNumbersAnswer(accepted, learner.language);
+    const [onlyDivisor] = divisors.length === 1 ? divisors : [];
+    const text = divisors.map((divisor) => `${divisor}: ${getVerdict(divisor).text}`).join('; ');
+    const listAnswer = /which/i.test(sourceText) ? list : { ...list, text, markup: null };
+    const answer = onlyDivisor ? getVerdict(onlyDivisor) : listAnswer;
     return { derivation, topicIds: ['factors-and-primes'], answer };
   },
 );
@@ -110,7 +114,7 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
 /** Picks from a list the numbers that one divisor divides or, with the capture `not`, does not. */
 const DIVISIBLE_NUMBERS_METHOD = createTemplateMethod(
   [
-    String.raw`which of (?:the following|these|the)(?: numbers)? (?:is|are) (?<not>not )?(?:divisible by|(?:a )?multiples? of) (?<divisor>\d+)[?:.]+ {numbers}`,
+    String.raw`which(?: numbers?)? (?:is|are) (?<not>not )?(?:divisible by|(?:a )?multiples? of) (?<divisor>\d+)[?:.]+ {numbers}`,
     String.raw`cuales de (?:estos|los siguientes) numeros (?<not>no )?son (?:divisibles (?:por|entre)|multiplos de) (?<divisor>\d+)[?:.]+ {numbers}`,
     String.raw`{numbers}中(?: )?哪些数?(?<not>不)?能被(?<divisor>\d+)整除`,
     String.raw`{numbers} में से कौन सी संख्याएँ (?<divisor>\d+) से विभाज्य (?<not>नहीं )?हैं`,
@@ -129,9 +133,12 @@ const DIVISIBLE_NUMBERS_METHOD = createTemplateMethod(
   },
 );
 
+const EVEN_OR_ODD = '(?:an )?(?:even or (?:an )?odd|odd or (?:an )?even)(?: number)?';
+
 const PARITY_METHOD = createTemplateMethod(
   [
-    'is {number} (?:even or odd|odd or even)',
+    `(?:${WHETHER} )?{number} (?:is |as )?${EVEN_OR_ODD}`,
+    `(?:(?:whether|if) )?(?:is|are|as) ${EVEN_OR_ODD}\\?? {number}`,
     '(?:es )?{number} (?:es )?par o impar',
     '{number}是(?:奇数还是偶数|偶数还是奇数)',
     '{number} सम (?:है )?या विषम(?: है)?',

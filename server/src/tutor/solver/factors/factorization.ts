@@ -1,10 +1,13 @@
 import { FACTOR_TEXT } from '../../locales/factors/factors';
+import { PRIMALITY_WORDS } from '../../locales/factors/words';
 import { createProduct, createRational } from '../../math/builders';
+import type { Expression } from '../../math/expression';
 import { getFactors } from '../../math/tree';
 import { addResultStep } from '../arithmetic/steps';
 import { createListAnswer } from '../core/answers';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { createFact } from '../core/facts';
 import { getAnswer, joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
@@ -30,16 +33,25 @@ const PRIME_FACTORIZATION = createInstruction(
    prime-power factorization,
    prime factors, as a product of primes, as the product of primes, as a product of as many factors as possible, as a product of prime numbers, until all the factors are prime numbers, as a product of prime factors, as a product of its prime factors,
    as the product of its prime factors, as products of prime factors, as products of primes,
-   as the product of powers of primes, as a product of powers of primes, as the product of prime factors, into primes, into prime factors, factor tree, factor, factorize, factorise,
+   as the product of powers of primes, as a product of powers of primes, as the product of prime factors, as product of powers of their prime factors,
+   as a product of powers of prime factors, as a product of powers of its prime factors, product of primes,
+   product of prime factors, product of its prime factors, product of their prime factors, into primes, into prime factors, factor tree, factor, factorize, factorise,
    en factores primos, factores primos, factorización prima, 分解质因数, 质因数分解, अभाज्य गुणनखंडन,
    अभाज्य गुणनखंड, अभाज्य गुणनखण्ड`,
 );
 const FACTORIZATION_WORDS = createInstruction(
-  'method, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, a factor tree, composite number, composite numbers, completely, if the number is prime, write "prime, write prime',
+  'as, method, division method, repeated division, in exponential form, in exponent form, index notation, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, a factor tree, composite number, composite numbers, completely, if the number is prime, write "prime, write prime',
 );
 const FACTORS = createInstruction(
-  'factors, divisors, factor pairs, divisores, factores, 因数, 约数, गुणनखंड, गुणनखण्ड',
+  'factors, divisors, divisores, factores, 因数, 约数, गुणनखंड, गुणनखण्ड',
 );
+
+const FACTOR_PAIRS = createInstruction(
+  `factor pairs, pairs of factors, as a product of two factors, as a product of two whole numbers,
+   as a product of two numbers, as the product of two factors, as the product of two whole numbers,
+   as a multiplication between two factors, as a product, pares de factores, 因数对, गुणनखंड युग्म`,
+);
+const ALL_WAYS = createInstruction('ways, possible, different, to write, to express, to factor');
 
 function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | null {
   const primes = getPrimeFactors(number);
@@ -56,11 +68,18 @@ function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | 
     });
     rest /= prime;
   }
-  addResultStep(derivation, createPowerProduct(primes), {
+  const result = createPowerProduct(primes);
+  addResultStep(derivation, result, {
     text: FACTOR_TEXT.finishFactorization,
     parameters: { last: rest },
   });
-  return { derivation, topicIds: ['factors-and-primes'] };
+  const answer = createLineAnswer(result, learner.language);
+  const remark = primes.length === 1 ? ` (${PRIMALITY_WORDS.prime[learner.language]})` : '';
+  return {
+    derivation,
+    topicIds: ['factors-and-primes'],
+    answer: { ...answer, text: answer.text + remark },
+  };
 }
 
 function factorEachNumber(numbers: number[], problem: Problem): MethodResult | null {
@@ -80,15 +99,28 @@ function factorEachNumber(numbers: number[], problem: Problem): MethodResult | n
   return { derivation, topicIds: ['factors-and-primes'], answer: joinAnswers(answers) };
 }
 
-function listFactors(number: number, { learner }: Problem): MethodResult {
-  const derivation = new Derivation(learner);
-  for (const divisor of getSmallDivisors(number)) {
+/** Adds a step for each pair of factors of `number`, and returns the pairs as products. */
+function addPairSteps(derivation: Derivation, number: number): Expression[] {
+  return getSmallDivisors(number).map((divisor) => {
+    const claim = createFact('×', [divisor, number / divisor], number);
     derivation.addStep({
-      claim: createFact('×', [divisor, number / divisor], number),
+      claim,
       text: FACTOR_TEXT.findPair,
       parameters: { number, divisor, partner: number / divisor },
     });
-  }
+    return claim.left;
+  });
+}
+
+function listFactorPairs(number: number, { learner }: Problem): MethodResult {
+  const derivation = new Derivation(learner);
+  const answer = createListAnswer(addPairSteps(derivation, number), learner.language);
+  return { derivation, topicIds: ['factors-and-primes'], answer };
+}
+
+function listFactors(number: number, { learner }: Problem): MethodResult {
+  const derivation = new Derivation(learner);
+  addPairSteps(derivation, number);
   const divisors = getDivisors(number);
   derivation.addStep({
     markup: formatNumbersTex(divisors),
@@ -101,7 +133,7 @@ function listFactors(number: number, { learner }: Problem): MethodResult {
 
 /** "The number of factors of 12" asks for a count, not for the list. */
 const COUNT_REQUEST =
-  /(?:number|numero) (?:of|de) (?:all |the |los )*(?:prime|factor|divisor)|की संख्या/i;
+  /(?:number|numero) (?:of|de) (?:all |the |los )*(?:prime|factor|divisor|pair|way|possible|different)|की संख्या/i;
 
 export const FACTORIZATION_METHODS: TextMethod[] = [
   createPhraseMethod(
@@ -115,5 +147,12 @@ export const FACTORIZATION_METHODS: TextMethod[] = [
     { required: [FACTORS], optional: [WHOLE_NUMBER_WORDS] },
     ({ remainder }, problem) =>
       COUNT_REQUEST.test(problem.text) ? null : listFactors(parseWholeNumber(remainder), problem),
+  ),
+  createPhraseMethod(
+    { required: [FACTOR_PAIRS], optional: [WHOLE_NUMBER_WORDS, ALL_WAYS] },
+    ({ remainder }, problem) =>
+      COUNT_REQUEST.test(problem.text)
+        ? null
+        : listFactorPairs(parseWholeNumber(remainder), problem),
   ),
 ];

@@ -41,14 +41,14 @@ const LCD = createInstruction(
    最小公分母, लघुत्तम समान हर`,
 );
 const BY_LISTING = createInstruction(
-  'listing multiples, listing factors, listing, multiples method, 列举法',
+  'lists, listing multiples, listing factors, listing, multiples method, 列举法',
 );
 const BY_PRIMES = createInstruction(
-  'prime factors, prime factorization of each number, prime factorization, prime factorisation, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
+  'prime factors, prime factorization of each number, prime factorization, prime factorizations, prime factorisation, factor trees, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
 );
 const LIST_WORDS = createInstruction(
   `numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的,
-   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases`,
+   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases, their, to identify`,
 );
 
 function addListingSteps(
@@ -150,9 +150,10 @@ function addCommonNumberSteps(
   );
   const prefersLists =
     getGradeLevel(derivation.learner.grade) <= LAST_ELEMENTARY_LEVEL && !hasInstruction(BY_PRIMES);
-  const usesLists = hasInstruction(BY_LISTING)
-    ? listLength <= 4 * MAX_LISTED_COUNT
-    : prefersLists && listLength <= MAX_LISTED_COUNT;
+  const usesLists =
+    hasInstruction(BY_LISTING) && !hasInstruction(BY_PRIMES)
+      ? listLength <= 4 * MAX_LISTED_COUNT
+      : prefersLists && listLength <= MAX_LISTED_COUNT;
   (usesLists ? addListingSteps : addPrimeSteps)(derivation, numbers, isGcf, result);
 }
 

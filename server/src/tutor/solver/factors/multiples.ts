@@ -7,14 +7,12 @@ import { createRange, formatNumbersTex, parseWholeNumber } from './primes';
 
 const MAX_MULTIPLE_COUNT = 30;
 
-const EACH_NUMBER = '(?:the|each)(?: (?:of|the|given|following|whole|numbers?))*';
-
 export const MULTIPLES_METHOD = createTemplateMethod(
   [
     '(?:(?:list|write(?: down)?|name) )?(?:the )?(?:first {count} )?multiples of {number}',
     '(?:(?:list|write(?: down)?|name) )?(?:all )?(?:the )?multiples of {number} (?:that are )?(?:less than|below|under) {bound}',
-    `(?:list )?(?:all )?(?:the )?multiples less than {bound} (?:for|of) ${EACH_NUMBER} {number}`,
-    `(?:(?:list|write(?: down)?|name) )?(?:the )?first {count} multiples (?:for|of) ${EACH_NUMBER} {number}`,
+    `(?:list )?(?:all )?(?:the )?multiples less than {bound} {number}`,
+    `(?:(?:list|write(?: down)?|name) )?(?:the )?first {count} multiples {number}`,
     '(?:escribe los )?(?:primeros {count} )?multiplos de {number}',
     '(?:写出)?{number}的前{count}个倍数',
     '{number} के पहले {count} गुणज(?: लिखिए)?',

@@ -145,6 +145,7 @@ const PRIME_LIST_METHOD = createTemplateMethod(
 const PERFECT_POWER_METHOD = createTemplateMethod(
   [
     '(?:is|whether|if) {number} (?:is )?a (?:perfect (?:square|(?<cube>cube))|square number)',
+    String.raw`(?:(?:whether|if|which) )?(?:is|are) (?:a )?(?:perfect (?:square|(?<cube>cube))|square number)s?(?: or not)?\?? {number}`,
     '(?:es )?{number} (?:es )?un (?:cuadrado|(?<cube>cubo)) perfecto',
     '{number}是(?:不是)?完全(?:平方|(?<cube>立方))数吗?',
     '(?:क्या )?{number} (?:एक )?पूर्ण (?:वर्ग|(?<cube>घन)) है',

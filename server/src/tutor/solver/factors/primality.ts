@@ -55,9 +55,10 @@ function addPrimalitySteps(derivation: Derivation, number: number): boolean {
 export const PRIMALITY_METHOD = createPhraseMethod(
   { required: [PRIME, COMPOSITE], optional: [WHOLE_NUMBER_WORDS, QUESTION_WORDS] },
   (reading, { learner, sourceText }) => {
-    const number = parseWholeNumber(reading.remainder);
+    const number = parseWholeNumber(reading.remainder.replace(/ is$/, ''));
     const isQuestion =
-      /\b(?:is|es|or|are)\b|是|है/i.test(sourceText) && !/what is|find (?!wh|if)/i.test(sourceText);
+      /\b(?:is|es|or|are)\b|是|है/i.test(sourceText) &&
+      !/what is|find (?!wh|if|out)/i.test(sourceText);
     if (!isQuestion || (getPrimeFactors(number)[0] ?? 0) > MAX_TESTED_PRIME) return null;
     const derivation = new Derivation(learner);
     let kind: keyof typeof PRIMALITY_WORDS = 'neither';

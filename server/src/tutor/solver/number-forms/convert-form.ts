@@ -12,7 +12,7 @@ import { addResultStep } from '../arithmetic/steps';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
-import { LOWEST_TERMS, OPERATION_INSTRUCTIONS } from '../core/instructions';
+import { LOWEST_TERMS, OPERATION_INSTRUCTIONS, SIMPLIFY } from '../core/instructions';
 import type { Instruction, LineMethod, LineProblem, Problem } from '../core/method';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
@@ -20,6 +20,7 @@ import { applyRules } from '../core/rewrite';
 import { roundLine } from '../core/round-line';
 import { divideIntoDecimals } from '../elementary/divide-numbers';
 import { getPlaceName } from '../elementary/place-value';
+import { readPlainOperation } from '../elementary/plain-operation';
 import {
   addFractionSteps,
   addPercentSteps,
@@ -30,7 +31,7 @@ import {
 
 export const CONVERT = createInstruction(
   `convert, change, rewrite, turn, number, numbers, all fractions, convierte, convertir, pasa, transforma,
-   use repeating decimals, be sure to reduce, repeating bar, notation, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, complex decimal, complex decimals, and complex decimals, rational number, rational numbers, fractional numbers,
+   use repeating decimals, be sure to reduce, repeating bar, notation, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, translate, translate the name, complex decimal, complex decimals, and complex decimals, rational number, rational numbers, fractional numbers,
    número, बदलिए, बदलो, बदलें`,
 );
 export const TO_DECIMAL = createInstruction(
@@ -38,7 +39,7 @@ export const TO_DECIMAL = createInstruction(
    to a terminating decimal, as a terminating decimal, to a repeating decimal,
    as a repeating decimal, as either a terminating or repeating decimal,
    to its decimal equivalent, to an equivalent decimal,
-   to decimal form, as a decimal number, to a decimal number, in decimal notation, to decimal notation, in the decimal notation, decimal equivalent, as a decimal fraction, to a decimal fraction, in decimal,
+   to decimal form, into decimal form, into a decimal number, as a decimal number, to a decimal number, in decimal notation, to decimal notation, in the decimal notation, decimal equivalent, as a decimal fraction, to a decimal fraction, in decimal,
    as either a terminating or a repeating decimal, as a terminating or repeating decimal, using the recurring decimal notation,
    a decimal, en decimal, como decimal, en forma decimal, a número decimal, 化成小数, 化为小数, 写成小数, दशमलव में,
    दशमलव रूप में`,
@@ -50,7 +51,7 @@ export const TO_FRACTION = createInstruction(
    as a reduced fraction,
    in fraction form, in fraction notation, in common fraction notation, in fractional form, simplified fractional form, fractional form, as a simple fraction, as a common fraction,
    to a common fraction, as a ratio, as a rational number, to a proper fraction, to a simple fraction, into fractions, as a simplified fraction, as an improper fraction, to an improper fraction,
-   into an improper fraction, to improper fraction, as a ratio of 2 integers, as the ratio of 2 integers,
+   into an improper fraction, to improper fraction, as a ratio of 2 integers, as the ratio of 2 integers, in the form p/q, in the form a/b,
    a fracción, en fracción, como fracción, a fracción impropia, como fracción impropia, 化成分数, 化为分数,
    写成分数, 化成假分数, भिन्न में, भिन्न के रूप में, विषम भिन्न में`,
 );
@@ -59,7 +60,9 @@ export const TO_MIXED_NUMBER = createInstruction(
    as mixed fractions, to mixed numbers, to its corresponding mixed number,
    to a proper fraction or a mixed number,
    as a mixed fraction, to a mixed number fraction, to fractions or mixed numbers, to a proper fraction or mixed number, to a mixed fraction, to a fraction or mixed number, as a fraction or mixed number,
-   as a fraction or a mixed number, to a fraction or a mixed number, a número mixto, como número mixto,
+   as a fraction or a mixed number, to a fraction or a mixed number, to a whole or mixed number, as a whole or mixed number,
+   to a mixed number or a whole number, as a mixed number or a whole number, as a whole number or a mixed number,
+   to a whole number or a mixed number, as a mixed or whole number, to a mixed or whole number, a número mixto, como número mixto,
    en número mixto, 化成带分数, 化为带分数, मिश्रित भिन्न में, मिश्र भिन्न में`,
 );
 export const TO_PERCENT = createInstruction(
@@ -77,6 +80,10 @@ const ROUND_UNLESS_TERMINATING = createInstruction(
 );
 /** Enough for three significant digits from 0.001 on. */
 const FALLBACK_PLACE_COUNT = 5;
+/** A calculator shows a decimal. */
+const BY_CALCULATOR = createInstruction(
+  'use a calculator, using a calculator, with a calculator, use your calculator',
+);
 const PERCENT_PRECISION = createInstruction('of a percent');
 
 const UNENDING_DECIMAL = /\.\d+(?:\.{3}|…)/;
@@ -84,7 +91,10 @@ const SECOND_TARGET = /\b(?:and|y) (?:decimal|percent|fraction|mixed|porcentaje|
 
 /** Each noun must describe the line: "the percent 0.5" does not mean 0.5. */
 const SOURCE_NOUNS: [Instruction, (node: Expression) => boolean][] = [
-  [createInstruction('percent, percents, percentage, porcentaje'), isPercent],
+  [
+    createInstruction('percent, percents, percentage, percentages, per cents, porcentaje'),
+    isPercent,
+  ],
   [
     createInstruction('decimal, decimals, decimal fraction, decimal fractions'),
     (node) => node.kind === 'number',
@@ -161,7 +171,12 @@ function getTargets(problem: LineProblem, expression: Expression): typeof WRITER
   );
   const isPercentSum =
     expression.kind === 'sum' && expression.terms.map(removeSign).every(isPercent);
-  if (requested.length > 0 || !containsNode(expression, isPercent)) return requested;
+  const isDivision =
+    readPlainOperation(expression)?.operator === '÷' &&
+    ![SIMPLIFY, LOWEST_TERMS].some(problem.hasInstruction);
+  const needsDecimal =
+    containsNode(expression, isPercent) || (isDivision && problem.hasInstruction(BY_CALCULATOR));
+  if (requested.length > 0 || !needsDecimal) return requested;
   return [isPercentSum ? [TO_PERCENT, addPercentSteps] : [TO_DECIMAL, writeDecimal]];
 }
 
@@ -172,6 +187,7 @@ export const NUMBER_FORM_METHOD: LineMethod = {
     LOWEST_TERMS,
     BY_IMPROPER_FRACTIONS,
     PERCENT_PRECISION,
+    BY_CALCULATOR,
     ROUND_UNLESS_TERMINATING,
     ...PLACE_COUNTS,
     ...OPERATION_INSTRUCTIONS,

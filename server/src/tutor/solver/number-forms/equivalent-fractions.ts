@@ -6,9 +6,11 @@ import { MathError } from '../../math/math-error';
 import { getLcm, isNegative } from '../../math/rational';
 import { createFractionBars } from '../arithmetic/diagrams';
 import { copySign } from '../arithmetic/signs';
-import { createCalculation } from '../arithmetic/steps';
+import { addFactStep, createCalculation } from '../arithmetic/steps';
 import { createListAnswer, createYesNoAnswer } from '../core/answers';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { createFact } from '../core/facts';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral, splitList } from '../core/number-list';
@@ -72,6 +74,48 @@ export function addScalingStep(
   return result;
 }
 
+function addDivisionStep(
+  derivation: Derivation,
+  { node, numerator, denominator }: Numeral,
+  factor: bigint,
+): Expression {
+  assertSupported(numerator % factor === 0n && denominator % factor === 0n, 'a common factor');
+  const divide = (part: bigint): Expression => createCalculation('÷', [part, factor]);
+  const result = copySign(node, createFraction(numerator / factor, denominator / factor));
+  const quotient = copySign(node, createQuotient(divide(numerator), divide(denominator)));
+  addFactStep(derivation, createEquation(quotient, result), {
+    text: NUMBER_FORM_TEXT.divideParts,
+    parameters: { factor, result },
+  });
+  return result;
+}
+
+const SCALE_BY_FACTOR_METHOD = createTemplateMethod(
+  [
+    String.raw`(?:(?<expand>expand|amplifica)|cancel)?(?: the fraction)?\s?{fraction} (?:by|por) (?<factor>\d+)`,
+  ],
+  (captures, { learner, sourceText }) => {
+    const [fraction, factor] = [
+      parseNumeral(captures.fraction),
+      BigInt(parseWholeNumber(captures.factor)),
+    ];
+    // "Reduce 3/4 by 2" may be a subtraction, so only "simplify" and "cancel" divide both parts.
+    const isScaling = captures.expand ?? /^(?:simplif|cancel)/i.test(sourceText);
+    if (!isScaling || fraction.form !== 'fraction' || factor === 1n) return null;
+    const derivation = new Derivation(learner, fraction.node);
+    const result = (captures.expand ? addScalingStep : addDivisionStep)(
+      derivation,
+      fraction,
+      factor,
+    );
+    return {
+      derivation,
+      topicIds: ['simplifying-fractions'],
+      answer: createLineAnswer(result, learner.language),
+    };
+  },
+);
+
 /** Scales every fraction of `list` to `denominator`, which defaults to their least common one. */
 function scaleToDenominator(captures: Captures, { learner }: Problem): MethodResult | null {
   const fractions = splitList(captures.list ?? '').map(parseFraction);
@@ -80,12 +124,17 @@ function scaleToDenominator(captures: Captures, { learner }: Problem): MethodRes
     ? BigInt(parseWholeNumber(captures.denominator))
     : denominators.reduce(getLcm);
   if (fractions.length > MAX_FRACTION_COUNT) return null;
-  if (denominators.some((denominator) => target % denominator !== 0n)) return null;
+  if (
+    denominators.some((denominator) => target % denominator !== 0n && denominator % target !== 0n)
+  )
+    return null;
   const derivation = new Derivation(learner);
   if (!captures.denominator) addLcmSteps(derivation, denominators.map(Number));
   const results = fractions.map((fraction) => {
     const factor = target / fraction.denominator;
     if (factor === 1n) return fraction.node;
+    if (target < fraction.denominator)
+      return addDivisionStep(derivation, fraction, fraction.denominator / target);
     addMultiplierStep(derivation, fraction, fraction.denominator, factor);
     return addScalingStep(derivation, fraction, factor);
   });
@@ -106,20 +155,22 @@ function readDenominatorName(name = ''): string | undefined {
 }
 
 const REWRITE =
-  '(?:change|convert|rewrite|write|express)(?: (?:the|each|following|given|fractions?))*';
-const AS_EQUIVALENT = '(?: (?:to|as|into)(?: an)?(?: equivalent)? fractions?)?';
+  '(?:change|convert|rewrite|write|express|expand|reduce|rename)(?: (?:the|each|following|given|fractions?))*';
+const AS_EQUIVALENT = '(?: (?:to|as|into)(?: an?)?(?: equivalent)? fractions?)?';
 const WITH = '(?:with|using|having|that ha(?:s|ve)|to)';
 const DENOMINATOR = '(?:a |the )?denominator (?:of )?{denominator}';
 const LCD = '(?:the |their |a )?(?:given )?(?:lcd|(?:least |lowest )?common denominator)';
 const EQUIVALENT_TO = '(?:(?:that is |that are )?equivalent to|equal to)';
 
 export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
+  SCALE_BY_FACTOR_METHOD,
   createTemplateMethod(
     [
       String.raw`${REWRITE}${AS_EQUIVALENT} ${WITH} ${LCD} (?<list>.+?) lcd\s?(?:=|is)?\s?(?<denominator>\d+)`,
       `${REWRITE}${AS_EQUIVALENT} ${WITH} ${LCD} {list}`,
       `${REWRITE} {list}${AS_EQUIVALENT} ${WITH} (?:${LCD}|${DENOMINATOR})`,
       `${REWRITE}${AS_EQUIVALENT} ${WITH} ${DENOMINATOR}[.:] {list}`,
+      `{list} to a fraction ${WITH} ${DENOMINATOR}`,
       `(?:write )?a fraction ${EQUIVALENT_TO} {list} ${WITH} ${DENOMINATOR}`,
       `(?:write )?(?:an |the )?equivalent fraction (?:to|for|of) {list} ${WITH} ${DENOMINATOR}`,
       `(?:write )?a fraction ${WITH} ${DENOMINATOR} ${EQUIVALENT_TO} {list}`,

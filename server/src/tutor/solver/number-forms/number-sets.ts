@@ -47,7 +47,7 @@ const QUESTION_WORDS = createInstruction(
    是, 还是, 哪些, 中, 数, या, हैं, संख्या, संख्याएँ, कौन सी, में`,
 );
 const REQUEST =
-  /whether|which|identif|classif|\blist\b|\bis\b|\bor\b|clasifica|\bes\b|cuales|是|या|कौन/i;
+  /whether|\bif\b|which|identif|classif|\blist\b|\bis\b|\bor\b|clasifica|\bes\b|cuales|是|या|कौन/i;
 const ELLIPSIS = /\.{3,4}$|…$/;
 const UNENDING_DECIMAL = /^-?\d*\.(\d{3,})(?:\.{3,4}|…)$/;
 /** After more decimals than this, equal last digits may be chance, as in 2.645751311… = √7. */
@@ -107,7 +107,7 @@ function classifyNumber(text: string): ClassifiedNumber {
     const start = `${text.startsWith('-') ? '−' : ''}${whole || 0}.${fixed}`;
     return {
       kind: 'rational',
-      text: `${start}${cycle.repeat(2)}…`,
+      text: `${start}${cycle.repeat(cycle.length === 1 ? 3 : 2)}…`,
       markup: `${start.replace('−', '-')}\\overline{${cycle}}`,
     };
   }
@@ -205,7 +205,15 @@ const NUMBER_SET_METHOD = createPhraseMethod(
   },
 );
 
+const ALL_SETS =
+  /(?:all )?(?:the )?(?:sub)?sets? (?:of (?:the )?(?:real )?numbers )?to which (?:the|each)(?: following| given)?(?: real)? numbers? belongs?/i;
+const REAL_NUMBERS_AS_SUBJECT = /(?<=(?:following|each|given|these) )real numbers?/i;
+
 /** Says which of the named sets each number belongs to. The sets may be lettered as parts. */
 export function classifyNumbers(problem: Problem): MethodResult | null {
-  return NUMBER_SET_METHOD({ ...problem, text: problem.text.replace(/[ⓐ-ⓔ] |\([a-e]\) /g, '') });
+  const text = problem.text
+    .replace(/[ⓐ-ⓔ] |\([a-e]\) |,? giving reasons/g, '')
+    .replace(ALL_SETS, 'natural, whole, integer, rational, irrational, real')
+    .replace(REAL_NUMBERS_AS_SUBJECT, 'numbers');
+  return NUMBER_SET_METHOD({ ...problem, text });
 }

@@ -3,7 +3,8 @@ import { SCIENTIFIC_TEXT } from '../../locales/number-forms/scientific';
 import { createDecimal } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import { formatTex } from '../../math/format-tex';
-import { countDecimalPlaces, isZero } from '../../math/rational';
+import { formatText } from '../../math/format-text';
+import { countDecimalPlaces, isInteger, isZero } from '../../math/rational';
 import { isStatement } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { addResultStep } from '../arithmetic/steps';
@@ -34,9 +35,11 @@ const TO_SCIENTIFIC = createInstruction(
    科学记数法, वैज्ञानिक संकेतन में`,
 );
 /** This names scientific notation in some countries and a plain decimal in others. */
-const TO_STANDARD_FORM = createInstruction('in standard form, to standard form, मानक रूप में');
+const TO_STANDARD_FORM = createInstruction(
+  'in standard form, to standard form, into standard form, मानक रूप में',
+);
 const TO_PLAIN_NUMBER = createInstruction(
-  'in standard notation, to standard notation, as an ordinary number, to standard decimal form, in standard decimal form, in decimal form, without exponents, en notación decimal, सामान्य रूप में',
+  'in usual form, in the usual form, in ordinary form, in ordinary notation, into standard notation, in standard notation, to standard notation, as an ordinary number, to standard decimal form, in standard decimal form, in decimal form, without exponents, en notación decimal, सामान्य रूप में',
 );
 const FILLER = createInstruction(
   'as indicated, from scientific notation, from scientific form, from standard form, decimal, used',
@@ -137,6 +140,16 @@ export const SCIENTIFIC_NOTATION_METHOD: LineMethod = {
       ...createLineAnswer(derivation.line, problem.learner.language),
       isRounded: true,
     };
+    // A whole number is in "standard form" already in the US, so both forms are shown.
+    const isAmbiguous =
+      line.kind === 'number' &&
+      isInteger(value) &&
+      placeCount === null &&
+      !problem.hasInstruction(TO_SCIENTIFIC);
+    if (isAmbiguous) {
+      answer.text = `${formatText(line)} = ${answer.text}`;
+      answer.markup = `${formatTex(line)} = ${answer.markup}`;
+    }
     return { derivation, topicIds: ['scientific-notation'], answer };
   },
 };

@@ -17,13 +17,13 @@ const TARGETS: [noun: RegExp, instruction: Instruction][] = [
   [/^percent(?:age)?s?$|^porcentaje$|^百分数$|^प्रतिशत$/i, TO_PERCENT],
 ];
 const TARGET_LIST = [
-  /^(?:write|express|convert|change|escribe|expresa|convierte):? (?:each:? |the )?(?:(?:percent|decimal|fraction|number)s? )?(?:as|to|into|como|a) (?<targets>[^\d.:]+)[.:]? (?<numbers>[-(\d.].*)$/i,
-  /^(?:write|express|convert|change|escribe|expresa|convierte) (?<numbers>[-(\d.][^a-z]*(?:and [^a-z]+)?) (?:as|to|into|como|a) (?<targets>\D+)$/i,
+  /^(?:write|express|convert|change|escribe|expresa|convierte):? (?:each:? |the )?(?:(?:percent|decimal|fraction|number)s? )?(?:as|to|into|in|como|a) (?<targets>[^\d.:]+)[.:]? (?<numbers>[-(\d.].*)$/i,
+  /^(?:write|express|convert|change|escribe|expresa|convierte) (?<numbers>[-(\d.][^a-z]*(?:and [^a-z]+)?) (?:as|to|into|in|como|a) (?<targets>\D+)$/i,
   /^把(?<numbers>[-\d.][^\p{L}]*)(?:分别)?[化写]成(?<targets>\D+)$/u,
   /^(?<numbers>[-\d.][^\p{L}]*) को (?<targets>\D+) में (?:बदलिए|लिखिए)$/u,
 ];
-const TARGET_SEPARATOR = /,? (?:and|y|और) |, |和/i;
-const TARGET_PREFIX = /^(?:[ⓐ-ⓒ] |\([a-c]\) |both |as |to |como |an? )*/i;
+const TARGET_SEPARATOR = /,? (?:and|y|और) |, |和| (?=\([b-c]\) )/i;
+const TARGET_AFFIX = /^(?:[ⓐ-ⓒ] |\([a-c]\) |both |then |as |to |in |como |an? )*| form$/gi;
 
 function convertToForm(
   line: Expression,
@@ -50,9 +50,7 @@ export function convertToSeveralForms(problem: Problem): MethodResult | null {
   const groups = TARGET_LIST.map((pattern) => pattern.exec(problem.text)?.groups).find(Boolean);
   const targets = groups?.targets
     ?.split(TARGET_SEPARATOR)
-    .map(
-      (name) => TARGETS.find(([noun]) => noun.test(name.trim().replace(TARGET_PREFIX, '')))?.[1],
-    );
+    .map((name) => TARGETS.find(([noun]) => noun.test(name.trim().replace(TARGET_AFFIX, '')))?.[1]);
   if (!targets?.every((target) => target !== undefined)) return null;
   const lines = splitList(groups?.numbers ?? '').map(parseCapture);
   if (targets.length > 1 === lines.length > 1 || lines.length > MAX_NUMBER_COUNT) return null;

@@ -37,7 +37,13 @@ export function createAmountAnswer(
   const { text } = hasOneDecimalPlace
     ? createLineAnswer(createDecimal(value, 2), problem.learner.language, unit)
     : answer;
-  return { ...answer, text: text.replace(/(?:^|≈ )−?/g, (prefix) => prefix + sign), markup: null };
+  // Money is not written as a fraction.
+  const decimalText = text.replace(/^[^≈]*\/[^≈]*(?=≈)/, '');
+  return {
+    ...answer,
+    text: decimalText.replace(/^(?:≈ )?−?/, (prefix) => prefix + sign),
+    markup: null,
+  };
 }
 
 /** Answers with the current line as money, rounded to cents unless another precision is requested. */

@@ -64,6 +64,8 @@ const PERCENT_METHOD = createTemplateMethod(
     `${WHAT_PERCENT} is {part} (?:out )?of {whole}`,
     '(?:write |express )?{part} out of {whole} (?:as a|is what|in) percent(?:age)?',
     '(?:write |express )?{part} as a percent(?:age)? of {whole}',
+    '(?:(?:write|express) as a )?percent(?:age)?: {part} out of {whole}',
+    '(?:write|express|convert) (?:the ratio )?{part}(?: to |\\s?:\\s?){whole} (?:as|to|into) a percent(?:age)?',
     'que (?:porcentaje|tanto por ciento) de {whole} (?:es|son|representa) {part}',
     'que (?:porcentaje|tanto por ciento) (?:es|son|representa) {part} de {whole}',
     '{part}[是占]{whole}的百分之(?:几|多少)',
@@ -79,11 +81,15 @@ const PERCENT_METHOD = createTemplateMethod(
     ),
 );
 
+const WHOLE = '(?:number|total|amount|(?:whole )?quantity|whole)';
+
 const WHOLE_METHOD = createTemplateMethod(
   [
     `{part} ${IS} {points}% of ${WHAT}`,
     `{points}% of ${WHAT} ${IS} {part}`,
-    '(?:if )?{points}% of a number is {part} (?:what is|find) the number',
+    `(?:if )?{points}% of (?:a|the) ${WHOLE} is {part} (?:what is|find) (?:the|that) ${WHOLE}`,
+    `${WHOLE} if {points}% of (?:it|(?:a|the) ${WHOLE}) is {part}`,
+    `${WHOLE} (?:of which|whose) {points}% is {part}`,
     '{part} es el {points}% de que numero',
     '(?:si el )?{points}% de un numero es {part} (?:cual es|halla) (?:el|ese) numero',
     '[1一]个数的{points}%是{part}(?: )?求?这个数',
@@ -133,7 +139,10 @@ const ADJUSTMENT_METHOD = createTemplateMethod(
 
 const KIND =
   '(?<kind>increase|decrease|change|aumento|disminucion|cambio|variacion|वृद्धि|कमी|परिवर्तन)';
-const PERCENT_CHANGE = `percent(?:age)? (?:of )?${KIND}`;
+const PERCENT_CHANGE = String.raw`per\s?cent(?:age)? (?:of )?(?:increase or (?:percent )?decrease|${KIND})`;
+const VALUE = String.raw`(?: (?:amount|value|price|number|quantity))?(?: is| was|\s?=)?`;
+const BEFORE = `(?:original|old|initial)${VALUE}`;
+const AFTER = `(?:new|final)${VALUE}`;
 /** Words without a number, which only say what changes. */
 const STORY = String.raw`(?:(?:[a-z'’,.\s]|\b1\s)+\s)?`;
 const DIRECTIONS: Record<string, number> = {
@@ -151,6 +160,7 @@ const DIRECTIONS: Record<string, number> = {
 const CHANGE_METHOD = createTemplateMethod(
   [
     `${PERCENT_CHANGE} (?:from )?{original} to {final}`,
+    `${PERCENT_CHANGE} ${BEFORE} {original} (?:and )?${AFTER} {final}`,
     `${PERCENT_CHANGE} ${STORY}from {original} to {final}`,
     `${STORY}from {original} to {final} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
     `${STORY}to {final} from {original} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
@@ -161,7 +171,10 @@ const CHANGE_METHOD = createTemplateMethod(
   (captures, problem) => {
     const [original, final] = [parseAmount(captures.original), parseAmount(captures.final)];
     const difference = final.value.sub(original.value);
-    const direction = DIRECTIONS[captures.kind?.toLowerCase() ?? ''];
+    // "Increase or decrease" leaves the direction to the numbers.
+    const direction = captures.kind
+      ? DIRECTIONS[captures.kind.toLowerCase()]
+      : Number(difference.s);
     const isPercentage = /percent|porcent|百分|प्रतिशत/i.test(problem.text);
     if (!isPercentage || original.value.lte(0) || isZero(difference)) return null;
     if (direction && direction !== Number(difference.s)) return null;

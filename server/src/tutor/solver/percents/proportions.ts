@@ -68,7 +68,10 @@ function readTerms(text: string): Terms | null {
     .flatMap((side, _index, sides) =>
       sides.length === 2 && side.split(':').length === 2 ? side.split(':') : [],
     );
-  const [a, b, c, d] = verbalTerms.length > 0 ? verbalTerms : colonTerms;
+  const listedTerms = splitList(text).flatMap((item) => item.split(':'));
+  const isList = listedTerms.length === 4 && listedTerms.every((term) => /^[\d. ]+$/.test(term));
+  const [a, b, c, d] =
+    [verbalTerms, colonTerms, isList ? listedTerms : []].find(({ length }) => length > 0) ?? [];
   const source = removeNouns(d ? `(${a})/(${b}) = (${c})/(${d})` : text);
   const sides = source.includes('=') ? source.split('=') : splitList(source);
   const [left, right, ...others] = sides.map(parseCapture).map(splitFraction);
@@ -160,7 +163,8 @@ export function solveProportion({ text, sourceText, learner }: Problem): MethodR
   const derivation = new Derivation(learner);
   if (VERBAL_PROPORTION.test(reading.remainder)) {
     derivation.addStep({ line: proportion, relation: 'start', text: RATIO_TEXT.writeProportion });
-    if (reading.hasInstruction(WRITE_WORDS) && !/solve/i.test(sourceText)) {
+    const isWritten = reading.hasInstruction(WRITE_WORDS) || /\bwrite\b/i.test(sourceText);
+    if (isWritten && !/solve|whether|true/i.test(sourceText)) {
       const answer = {
         ...createLineAnswer(proportion, learner.language),
         values: [formatAscii(proportion)],
@@ -169,7 +173,7 @@ export function solveProportion({ text, sourceText, learner }: Problem): MethodR
     }
   }
   if (!variable) {
-    if (!reading.hasInstruction(TEST_WORDS) && !/\bi[sf] /i.test(sourceText)) return null;
+    if (!reading.hasInstruction(TEST_WORDS) && !/\bi[sf] (?!to )/i.test(sourceText)) return null;
     const answer = createYesNoAnswer(testProportion(derivation, terms), learner.language);
     return { derivation, topicIds: ['proportions'], answer };
   }

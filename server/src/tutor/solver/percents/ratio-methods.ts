@@ -3,6 +3,7 @@ import { RATIO_TEXT } from '../../locales/percents/ratios';
 import type { RuleText } from '../../locales/rule-text';
 import { createDecimal, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { getGcd, getLcm } from '../../math/rational';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
@@ -23,7 +24,7 @@ import { TO_FRACTION } from '../number-forms/convert-form';
 import { addFractionSteps } from '../number-forms/form-steps';
 import { convertToCommonUnit } from '../units/common-unit';
 import { parseQuantity } from '../units/quantity';
-import { parseAmount } from './amounts';
+import { CURRENCY_SIGN, parseAmount } from './amounts';
 import { readRate, type RateTerm } from './unit-rate';
 
 const MAX_TERM_COUNT = 5;
@@ -160,12 +161,13 @@ const FRACTION_AS_RATIO_METHOD = createTemplateMethod(
 
 const SHARE_METHOD = createTemplateMethod(
   [
-    '(?:divide|share|split) {total} (?:in|into) (?:the |a )?ratio (?:of )?{ratio}',
+    '(?:divide|share|split) {total} (?:in|into) (?:the |a )?ratio (?:of )?{ratio}(?: (?:between|among) [a-z]+(?: [a-z]+)? and [a-z]+)?',
     '(?:reparte|divide) {total} en (?:la )?(?:razon|proporcion) {ratio}',
     '[把将]?{total}按{ratio}(?:的比例?)?(?:分配|分成[\\d两]部分|分)',
     '{total} को {ratio} (?:के अनुपात )?में (?:बाँटिए|बांटिए|बाँटो|विभाजित)',
   ],
-  (captures, { learner }) => {
+  (captures, problem) => {
+    const { learner } = problem;
     const total = parseAmount(captures.total).value;
     const terms = parseRatio(captures.ratio).map(({ value }) => value);
     const partCount = sumValues(terms);
@@ -183,10 +185,13 @@ const SHARE_METHOD = createTemplateMethod(
       addFactStep(derivation, claim, { text });
     }
     const shares = terms.map((term) => createDecimal(term.mul(size)));
+    const answer = createListAnswer(shares, learner.language);
+    const sign = CURRENCY_SIGN.exec(problem.text)?.[0];
+    const text = shares.map((share) => sign + formatText(share)).join(', ');
     return {
       derivation,
       topicIds: ['ratios-and-rates'],
-      answer: createListAnswer(shares, learner.language),
+      answer: sign ? { ...answer, text, markup: null } : answer,
     };
   },
 );

@@ -1,3 +1,4 @@
+import { withPlainWording } from '../arithmetic/plain-wording';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { Area, LineMethod } from '../core/method';
 import { QUANTITY_COMPARISON_METHOD } from './compare-quantities';
@@ -25,7 +26,11 @@ const SPACED_UNIT_METHOD: LineMethod = {
 
 export const UNITS_AREA: Area = {
   lineMethods: [SPACED_UNIT_METHOD],
-  textMethods: [solveMixedMeasures, convertUnits, QUANTITY_COMPARISON_METHOD],
+  textMethods: [
+    solveMixedMeasures,
+    ...withPlainWording([convertUnits]),
+    QUANTITY_COMPARISON_METHOD,
+  ],
   generators: {
     'unit-conversion'(random, { language }) {
       const [source, target] = random.pickItem(PRACTICE_PAIRS);

@@ -23,7 +23,7 @@ const SUBJECT = String.raw`(?:it|he|she|they|(?:the|this|that|his|her) \w+)`;
 /** A sentence that only states one measurement. */
 const STATEMENT = String.raw`[^§]*§(?: [a-z]+){0,9}\.+ `;
 const HEADING = new RegExp(
-  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following(?! temp)|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|convert(?=[.:])|fill in the blanks?|add|subtract|单位换算|填空)[.:, ]*)+`,
+  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following(?! temp| (?:to|into) )|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|convert(?=[.:])|fill in the blanks?|add|subtract|单位换算|填空)[.:, ]*)+`,
   'i',
 );
 /** The conversion states its formula itself. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAnswerValues, getSolveResult } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
 
 test.each([
   ['Find the sum of 12, 30 and 9', '51'],
@@ -41,4 +41,12 @@ test.each([
   '$6 ÷ $2 + $1',
 ])('%s has no single reading', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test.each([
+  ['Calculate (-54):6', '−9'],
+  ['Calculate 3/4 : 5/8', '6/5'],
+  ['Compute 2 + 12:4', '5'],
+])('reads a colon as division on a request to calculate: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
 });

@@ -105,3 +105,29 @@ test('refuses a given related fact that is false', () => {
   const text = 'Given that 12 × 35 = 400. Use this fact to calculate 1.2 × 0.35';
   expect(getSolveResult(text).status).not.toBe('solved');
 });
+
+test.each([
+  ['Round 9.97 to 2 significant figures', '10'],
+  ['Round 0.0997 to 2 significant figures', '0.10'],
+])('counts significant digits after a carry: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Round to the indicated place value: 7,351; hundreds', '7400'],
+  ['Replace the comma by the proper symbol, < or >: -2, -9', '−2 > −9'],
+  ['Insert ≤ or ≥ in the space: -6 _ 1', '−6 ≤ 1'],
+  ['Find the cube root of: 1,728', '12'],
+  ['Find to three decimal places the square root of: 3', '1.732'],
+  ['Find the absolute value of each number. -|-4|', '−4'],
+])('reads a request that precedes its numbers: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  'Round 345 to 0 significant figures',
+  'Solve using reciprocals: 8 ÷ 2/3',
+  'Find the square roots of: 49',
+])('refuses another question with the same words: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

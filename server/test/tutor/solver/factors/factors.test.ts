@@ -83,3 +83,13 @@ test('factors each number of a pair into primes', () => {
 test('picks the divisors of a number from a list', () => {
   expect(getAnswerValues('Which of the digits 2, 3 or 5 divide into 405?')).toEqual(['3', '5']);
 });
+
+test.each([
+  ['List all ways to write 18 as a product', '1 × 18, 2 × 9, 3 × 6'],
+  ['Find the factor pairs of 16', '1 × 16, 2 × 8, 4 × 4'],
+  ['Find the prime factorization of 29', '29 (Prime)'],
+  ['Is 21 divisible by 3 and 5?', '3: Yes; 5: No'],
+  ['Determine if 119 is prime or composite', 'Composite'],
+])('answers in the requested form: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

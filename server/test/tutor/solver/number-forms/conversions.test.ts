@@ -30,3 +30,15 @@ test('approximates a root to five places when no precision is named', () => {
 test('writes a repeating decimal as a mixed number', () => {
   expect(getSolution('Write as a mixed number: 2.454545...').answer.text).toBe('2 5/11');
 });
+
+test.each([
+  ['Expand 2/7 by 3', '6/21'],
+  ['Simplify 24/36 by 4', '6/9'],
+  ['Write 12/30 as a fraction with denominator 5', '2/5'],
+  ['Simplify 3 4/6', '3 2/3'],
+  ['Use a calculator to divide: 5 ÷ 8', '0.625'],
+  ['Write 72,000 in standard form', '72000 = 7.2 × 10⁴'],
+  ['Convert each percent to (a) a decimal (b) a fraction. 35%', '0.35; 7/20'],
+])('writes the requested form: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -82,3 +82,11 @@ test.each([
 ])('reads the workbook layout of %s', (text, expected) => {
   expect(getAnswerValues(text)).toEqual([expected]);
 });
+
+test.each([
+  ['Find the total if 8% of the total is 20', '250'],
+  ['Find the percent increase or decrease from 50 to 40', '20% (decrease)'],
+  ['Find the percent change. Original: 20; New: 23', '15% (increase)'],
+])('reads named quantities: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -36,3 +36,12 @@ test.each([
 ])('terms in different units are not compared: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  ['Write the sentence as a proportion: 2 is to 7 as 6 is to 21', '2/7 = 6/21'],
+  ['Are the ratios 3:4 and 9:12 equivalent?', 'Yes'],
+  ['Divide $70 in the ratio 2:5', '$20, $50'],
+  ['Find the unit price: 7 oz for $2.99', '≈ $0.43 per oz'],
+])('answers in the requested form: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
