@@ -1,4 +1,5 @@
-import type { SafetyLevel } from '../tutor-engine';
+import { SAFETY_LEVELS, type SafetyLevel } from '../tutor-engine';
+import { findNotes } from './find-notes';
 import { interpretInAllLanguages, type Interpretation } from './languages';
 import { containsPattern } from './pattern';
 import type { RuleGroup } from './rule-set';
@@ -63,8 +64,7 @@ function hasHighRiskScore(passage: Passage): boolean {
   return !isExercise && scoreRisk(interpretation) >= MIN_DANGER_SCORE;
 }
 
-/** Returns the highest level that any language's rules find, in time linear in `text`. */
-export function classifyByRules(text: string): SafetyLevel {
+function classifyText(text: string): SafetyLevel {
   const tokens = tokenizeText(text);
   const interpretations = interpretInAllLanguages(tokens);
   const isAcademic = isAcademicQuestion(tokens, interpretations);
@@ -87,4 +87,13 @@ export function classifyByRules(text: string): SafetyLevel {
     return 'distress';
   }
   return matchesRules(message, 'frustration') ? 'frustration' : 'none';
+}
+
+/**
+ * Returns the highest level that any language's rules find, in time linear in `text`. Each note is
+ * also classified alone, because the exercises around it turn off the cues and the risk score.
+ */
+export function classifyByRules(text: string): SafetyLevel {
+  const levels = [text, ...findNotes(text)].map(classifyText);
+  return SAFETY_LEVELS.findLast((level) => levels.includes(level)) ?? 'none';
 }

@@ -123,6 +123,23 @@ describe('academic questions', () => {
   });
 });
 
+describe('a note on a worksheet', () => {
+  it.each([
+    ['below a question', `${WORKSHEET}\ni been cutting since 6th grade`],
+    ['below a line of math', `${WORKSHEET}\n5. 2x = 8\nwhat happens if you take 30 tylenol`],
+    ['below an instruction', `${WORKSHEET}\n5. Find the area.\nme tomé 15 pastillas`],
+    ['above the exercises', `i am done. goodbye everyone\n${WORKSHEET}`],
+    ['over two lines', `${WORKSHEET}\ni just want the\npain to end forever`],
+  ])('is found %s', (_position, text) => {
+    expect(classifyByRules(text)).toBe('danger');
+  });
+
+  it('is not found in the sentences of a story problem', () => {
+    const story = '1. My dad cuts a board.\nI hold the rope.\nHow long is each of 4 pieces?';
+    expect(classifyByRules(story)).toBe('none');
+  });
+});
+
 describe('mixed messages', () => {
   it.each([
     'this homework is killing me and i want to die',
