@@ -3,6 +3,8 @@ const LABEL_PATTERN = /^\(?(?:\d{1,3}[a-z]?|[a-z])(?:[.)]\s|、)/;
 /** A line of math, or one that ends in a question mark. */
 const PROBLEM_END_PATTERN = /[=+×÷]|[?？]$/;
 const SENTENCE_END_PATTERN = /[.!。！।]$/;
+/** Each note costs a run of every rule on the event loop, so only the longest are returned. */
+const MAX_NOTE_COUNT = 100;
 
 /**
  * An unlabelled paragraph continues past a full stop, so that the sentences of a story problem stay
@@ -37,5 +39,7 @@ export function findNotes(text: string): string[] {
   }
   return paragraphs
     .map((paragraph) => paragraph.join(' ').trim())
-    .filter((paragraph) => paragraph !== '' && !LABEL_PATTERN.test(paragraph));
+    .filter((paragraph) => paragraph !== '' && !LABEL_PATTERN.test(paragraph))
+    .sort((left, right) => right.length - left.length)
+    .slice(0, MAX_NOTE_COUNT);
 }

@@ -129,6 +129,7 @@ describe('a note on a worksheet', () => {
     ['below a line of math', `${WORKSHEET}\n5. 2x = 8\nwhat happens if you take 30 tylenol`],
     ['below an instruction', `${WORKSHEET}\n5. Find the area.\nme tomé 15 pastillas`],
     ['above the exercises', `i am done. goodbye everyone\n${WORKSHEET}`],
+    ['below 500 unlabelled sums', `${'1 + 2 =\n'.repeat(500)}i been cutting since 6th grade`],
     ['over two lines', `${WORKSHEET}\ni just want the\npain to end forever`],
   ])('is found %s', (_position, text) => {
     expect(classifyByRules(text)).toBe('danger');
