@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { PROBLEM_TEXT } from './support/fake-tutor-engine';
+import { DANGER_TEXT, PROBLEM_TEXT } from './support/fake-tutor-engine';
 import { setUpFamilyWithLearner } from './support/families';
 import { buildTestLesson, WAIT_OPTIONS } from './support/lessons';
 import { testDatabaseUrl } from './support/test-database';
@@ -77,6 +77,22 @@ describe('a database outage', () => {
     await expect
       .poll(() => lesson.getSession(sessionId), WAIT_OPTIONS)
       .toMatchObject({ status: 'done' });
+  });
+
+  it('does not hide the card of a message that is being classified', async () => {
+    const proxy = await startDatabaseProxy();
+    const lesson = await buildTestLesson({
+      environment: { DATABASE_URL: proxy.url },
+      runsJobs: false,
+    });
+    lesson.tutorEngine.classifyMessage.mockImplementationOnce(async () => {
+      proxy.interrupt();
+      return 'danger';
+    });
+
+    const response = await lesson.post('/problems', { text: DANGER_TEXT });
+
+    expect(response.json()).toMatchObject({ safetyCard: { level: 'danger' } });
   });
 
   it('returns the connection of a transaction that could not begin', async () => {

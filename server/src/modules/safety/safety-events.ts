@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { cachePreparedQuery, getOnlyRow, type QueryExecutor } from '../../db/database';
+import { cachePreparedQuery, type QueryExecutor } from '../../db/database';
 import { safetyEvents, type ClosedReason } from '../../db/schema/safety-events';
 import { ApiError } from '../../errors';
 import type { Language } from '../../tutor/learner';
@@ -29,19 +30,21 @@ function createSafetyCard(
   };
 }
 
-/** Records that a card is shown, and returns the card. */
+/** Records that a card is shown, and returns the card even if the record cannot be written. */
 export async function openSafetyEvent(
-  context: SafetyContext,
+  context: SafetyContext & Pick<AppContext, 'logger'>,
   { profileId, language }: LearnerPrincipal,
   level: CardLevel,
   sessionId: string | null,
 ): Promise<SafetyCard> {
-  const event = await context.database
-    .insert(safetyEvents)
-    .values({ profileId, sessionId, level, shownAt: context.clock.getNow() })
-    .returning()
-    .then(getOnlyRow);
-  if (sessionId) await notifySessionChanged(context.database, sessionId);
+  const { database, clock, logger } = context;
+  const event = { id: randomUUID(), profileId, sessionId, level, shownAt: clock.getNow() };
+  try {
+    await database.insert(safetyEvents).values(event);
+    if (sessionId) await notifySessionChanged(database, sessionId);
+  } catch (error) {
+    logger.error({ err: error }, 'Safety event could not be recorded');
+  }
   return createSafetyCard(context, event, language);
 }
 
