@@ -5,7 +5,6 @@ import type { AppContext } from '../../context';
 import { ApiError } from '../../errors';
 import type { Recording } from '../../providers/transcriber';
 import type { Language } from '../../tutor/learner';
-import { MAX_TEXT_LENGTH } from '../request-schemas';
 
 /** Twice the size of 60 s at the app's 128 kbit/s. */
 export const MAX_RECORDING_BYTES = 2 * 1024 * 1024;
@@ -64,5 +63,5 @@ export async function transcribeUpload(
   if (!/[\p{L}\p{N}]/u.test(transcript)) {
     throw new ApiError('no_speech_detected', 'The transcript has no letter or digit');
   }
-  return transcript.trim().slice(0, MAX_TEXT_LENGTH);
+  return transcript.trim();
 }

@@ -25,6 +25,13 @@ test('returns the transcript of a 60 s recording', async () => {
   expect(await uploadRecording(createWav(60))).toEqual({ text: TRANSCRIPT });
 });
 
+test('returns a long transcript whole, so that its end is classified too', async () => {
+  const { uploadRecording, transcribeRecording } = await buildVoiceLesson();
+  const text = 'a'.repeat(2001);
+  transcribeRecording.mockResolvedValueOnce(text);
+  expect(await uploadRecording()).toEqual({ text });
+});
+
 test("passes the detected file type and the learner's language", async () => {
   const { uploadRecording, transcribeRecording } = await buildVoiceLesson();
   await uploadRecording();
