@@ -12,7 +12,7 @@ import { audioPathSchema } from '../speech/schemas';
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;
 
-export const stepSchema = z
+const stepSchema = z
   .object({
     index: z.int(),
     title: z.string(),

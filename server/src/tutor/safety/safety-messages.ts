@@ -23,7 +23,7 @@ interface SafetyMessages {
   encouragingLines: readonly [string, ...string[]];
 }
 
-export const CRISIS_NUMBER = '988';
+const CRISIS_NUMBER = '988';
 
 // The danger body names no parent, because a parent can be the source of the danger.
 const MESSAGES: Localized<SafetyMessages> = {

@@ -18,7 +18,7 @@ export function createCurve(label, evaluate, from, to) {
 }
 
 /** Each character of `digits` is one cell, and a space is an empty cell. */
-export function createRow(role, digits, fields = {}) {
+function createRow(role, digits, fields = {}) {
   const cells = [...digits].map((digit) => digit.trim());
   return {
     role,
@@ -35,7 +35,7 @@ export function createMeasure(value) {
   return { value, label: `${value} cm` };
 }
 
-export function createVector(label, magnitude, angleDegrees, isHighlighted = false) {
+function createVector(label, magnitude, angleDegrees, isHighlighted = false) {
   return { label, magnitude, angleDegrees, isHighlighted };
 }
 
