@@ -12,13 +12,25 @@ export function formatSlashFraction(
   return `${/\d/.test(precedingText.slice(-1)) ? ' ' : ''}${numerator}⁄${denominator}`;
 }
 
-const DECIMAL_WITH_FRACTION = /\.\d+(?: ?\\[dt]?frac ?(?:\{\d+\} ?\{\d+\}|\d\d)|[¼-¾⅐-⅞])/;
+const DECIMAL_WITH_FRACTION = /(\d*\.(\d+)) ?(\\[dt]?frac ?(?:\{\d+\} ?\{\d+\}|\d\d)|[¼-¾⅐-⅞])/g;
+const CONVERSION_REQUEST =
+  /\b(?:convert|write|express|change)\b.*\b(?:to|as|into) (?:an? )?(?:proper |common |simple )?(?:fraction|decimal|percent|mixed)/i;
 
-/** Rejects "0.16⅔", which older books use for 0.1666... and which also reads as a product. */
-export function assertNoFractionAfterDecimal(text: string): void {
-  if (DECIMAL_WITH_FRACTION.test(text)) {
-    throw new MathError('ambiguous_expression', 'A fraction directly follows a decimal.');
-  }
+/**
+ * Writes "0.16⅔" as 0.16 + (⅔)/100 in a request to convert it.
+ *
+ * @throws MathError in any other text, where it also reads as a product.
+ */
+export function expandFractionsAfterDecimals(text: string): string {
+  return text.replace(
+    DECIMAL_WITH_FRACTION,
+    (_, decimal: string, digits: string, fraction: string) => {
+      if (!CONVERSION_REQUEST.test(text)) {
+        throw new MathError('ambiguous_expression', 'A fraction directly follows a decimal.');
+      }
+      return `(${decimal} + (${fraction})/${10 ** digits.length})`;
+    },
+  );
 }
 
 const MIXED_NUMBER = /(?<![\d.^_/⁄])(\d+) +(\d+)⁄(\d+)(?=([\^a-zπ(]?))/gi;

@@ -3,7 +3,7 @@ import { MathError } from '../math/math-error';
 import { normalizeCharacters } from './characters';
 import { isSpanishText } from './detect-spanish';
 import { assertNoFullWidthLabelDot, removeExerciseLabel } from './exercise-label';
-import { assertNoFractionAfterDecimal, resolveFractionSlashes } from './fractions';
+import { expandFractionsAfterDecimals, resolveFractionSlashes } from './fractions';
 import { convertLatex } from './latex/convert-latex';
 import { joinLines } from './lines';
 import { normalizeNumberSeparators } from './number-separators';
@@ -23,12 +23,11 @@ import { collapseSpaces } from './text-context';
  */
 export function normalizeText(text: string, language: Language): string {
   assertNoFullWidthLabelDot(text);
-  assertNoFractionAfterDecimal(text);
   const isSpanish = isSpanishText(text, language);
 
   // In a problem the arrow of a vector is only a style, whereas speech reads it aloud.
   let result = normalizeCharacters(text).replace(/\\vec(?![a-z])/g, '\\mathbf');
-  result = collapseSpaces(convertLatex(result));
+  result = collapseSpaces(convertLatex(expandFractionsAfterDecimals(result)));
   result = removeExerciseLabel(result);
   result = normalizeScripts(result);
   result = normalizeNumberSeparators(result, isSpanish);

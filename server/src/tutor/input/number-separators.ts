@@ -69,7 +69,7 @@ function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
   const isFractionPart = /\/\(-?$/.test(before) || (/\(-?$/.test(before) && after.startsWith(')/'));
   if (COMMA_GROUPED.test(digits) && isFractionPart) return false;
   const isFirstElement = /(?:[([{] ?|\d,|\[[^\]]*; ?)-?(?:\d+[/⁄])?$/.test(before);
-  const isLastElement = /^(?:[/⁄]\d+)?(?: ?[)\]}]|,-|;[^[]*\])/.test(after);
+  const isLastElement = /^(?:[/⁄]\d+|°)?(?: ?[)\]}]|,-|;[^[]*\])/.test(after);
   return isFirstElement && isLastElement;
 }
 

@@ -17,7 +17,6 @@ import {
 import { createProseLineReader } from './core/read-prose-line';
 import { splitConditionalRounding } from './core/rounding-request';
 import { runUnlessUnsupported } from './core/template';
-import { isMisreadRequest } from './misread-requests';
 import { isPartialAnswer } from './wording/partial-requests';
 import { restateRequest } from './wording/restate-request';
 
@@ -120,7 +119,7 @@ function tryGetAnswerText(text: string, learner: Learner): string | null {
 export function draftSolution({ text, language, grade }: SolveRequest): DraftSolution | null {
   const problem = readProblem(text, { language, grade });
   const solution = solveInAnyWording(problem);
-  if (!solution || isMisreadRequest(problem.sourceText, solution.answer.text)) return null;
+  if (!solution) return null;
   const isPartial = isPartialAnswer(problem.sourceText, solution.answer.text, (plainText) =>
     tryGetAnswerText(plainText, problem.learner),
   );

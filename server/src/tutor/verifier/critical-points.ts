@@ -33,15 +33,23 @@ const BREAKPOINT_OFFSETS = [1e-13, 1e-3, 0.03, 0.3];
 /**
  * Returns the zeros of `expression` as a function of `variable`. Each error is a radius within
  * which the true zero lies. The list is complete for rational functions; otherwise it comes from
- * a scan.
+ * a scan, which is denser near the `breakpoints` of `expression`.
  */
-export function findZeros(expression: Expression, variable: string, scope: Scope): Estimate[] {
+export function findZeros(
+  expression: Expression,
+  variable: string,
+  scope: Scope,
+  breakpoints?: Estimate[],
+): Estimate[] {
   if (!containsVariable(expression, variable)) return [];
   const compute = createRealFunction(expression, variable, scope);
   const rational = convertToRationalFunction(expression, variable, scope);
   const positions = rational
     ? findRealRoots(rational.numerator)
-    : scanForZeros(compute, createGrid(expression, variable, scope));
+    : scanForZeros(
+        compute,
+        createGrid(expression, breakpoints ?? findBreakpoints(expression, variable, scope)),
+      );
   return positions.flatMap((position) => encloseZero(compute, position) ?? []);
 }
 
@@ -49,7 +57,7 @@ export function findZeros(expression: Expression, variable: string, scope: Scope
 export function findBreakpoints(line: Line, variable: string, scope: Scope): Estimate[] {
   const operand = getRestrictedOperand(line);
   const inner = getChildren(line).flatMap((child) => findBreakpoints(child, variable, scope));
-  return operand ? [...findZeros(operand, variable, scope), ...inner] : inner;
+  return operand ? [...findZeros(operand, variable, scope, inner), ...inner] : inner;
 }
 
 /** Returns the operand at whose zeros `node` stops being smooth. */
@@ -85,8 +93,8 @@ export function getIntervalSamples(points: Estimate[]): number[] {
   return [first.value - getMargin(first), ...between, last.value + getMargin(last)];
 }
 
-function createGrid(expression: Expression, variable: string, scope: Scope): number[] {
-  const nearBreakpoints = findBreakpoints(expression, variable, scope).flatMap(({ value }) =>
+function createGrid(expression: Expression, breakpoints: Estimate[]): number[] {
+  const nearBreakpoints = breakpoints.flatMap(({ value }) =>
     mirrorPositions(BREAKPOINT_OFFSETS).map((offset) => value + offset * Math.abs(value)),
   );
   const grid = isPeriodic(expression) ? PERIODIC_GRID : WIDE_GRID;

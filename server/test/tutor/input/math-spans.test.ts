@@ -23,6 +23,14 @@ test('a sum beside an operator word keeps its grouping', () => {
   expect(removeMathDelimiters('$x+1$ times $y$')).toBe('(x+1) times y');
 });
 
+test('a wide space separates the items of a list', () => {
+  expect(removeMathDelimiters('$5 \\quad -2 \\quad 6$')).toBe('5; -2; 6');
+});
+
+test('a number after a bracket is a factor', () => {
+  expect(removeMathDelimiters('$(x+6)7$')).toBe('(x+6)(7)');
+});
+
 test('amounts keep their dollar signs', () => {
   expect(removeMathDelimiters('$5 and $6')).toBe('$5 and $6');
 });

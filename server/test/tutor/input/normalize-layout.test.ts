@@ -42,3 +42,23 @@ describe('normalizeText: textbook layouts', () => {
     },
   );
 });
+
+describe('normalizeText: printed variants', () => {
+  it.each([
+    ["f\\,''(x)", "f''(x)"],
+    ['(6,210°)', '(6,210°)'],
+    ['\\left[\\begin{array}{cc}1&2\\end {array}\\right]', '[[1, 2]]'],
+    ['the vector \\binom{3}{-2}', 'the vector [[3], [-2]]'],
+    ['a non-zero number', 'a non-zero number'],
+    ['seventy-one hundred-thousandths', '(71/100000)'],
+    ['Write 0.3⅔ as a fraction', 'Write (0.3 + (2/3)/10) as a fraction'],
+  ])('reads %s as %s', (text, expected) => {
+    expect(normalizeText(text, 'en')).toBe(expected);
+  });
+
+  it('rejects a spelled fraction directly after a number', () => {
+    expect(() => normalizeText('ninety-one one hundred sevenths', 'en')).toThrow(
+      expect.objectContaining({ reason: 'ambiguous_number' }),
+    );
+  });
+});

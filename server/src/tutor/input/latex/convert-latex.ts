@@ -9,6 +9,9 @@ const LONG_DIVISION =
 const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d)\\,(?=\d{3}(?!\d))/g, ''],
   [/\\not ?=/g, '≠'],
+  [/(?<=\\(?:begin|end)) +/g, ''],
+  [/\\vv(?![a-z])/g, '\\overrightarrow'],
+  [/(?<=vectors?\b.{0,300})\\d?binom\{([^{}]*)\}\{([^{}]*)\}/gi, '[[$1], [$2]]'],
   [LONG_DIVISION, '$2 ÷ $1'],
   [/\{([^{}]*)\\over(?![a-z])([^{}]*)\}/g, '\\frac{$1}{$2}'],
   [/\{([^{}]*)\\choose(?![a-z])([^{}]*)\}/g, '\\binom{$1}{$2}'],

@@ -13,6 +13,10 @@ const ASSIGNMENT = String.raw`[a-z] ?=(?:[-\d.{} ]|\\[dt]?frac|\\sqrt|\\pi)+`;
 const ASSIGNMENT_SEPARATOR = String.raw`[,;](?:[ ~]|\\q?quad|\\[,; ])*`;
 const ASSIGNMENTS = new RegExp(`^${ASSIGNMENT}(?:${ASSIGNMENT_SEPARATOR}${ASSIGNMENT})*$`, 'i');
 
+const TEXT_AT_END = /\\(?:text|mbox)\w* ?\{[^{}]*\}\s*$/;
+/** A wide space, but not the blank in "\underline{\quad}". */
+const WIDE_SPACE = /(?<!\{\s*)(?:\s*\\q?quad(?![a-z]))+\s*(?![\s}])/g;
+
 const SUM = /^[^=<>]*[\w)}!] ?[-+][^=<>]*$/;
 const OPERATOR_WORD = /^ (?:times|multiplied by|divided by|minus) $/;
 
@@ -22,6 +26,27 @@ function areSeparateSpans(first: string, second: string): boolean {
   if (UNIT_AT_START.test(second) || MIXED_NUMBER.test(`${first} ${second}`)) return false;
   // In "$w = 2$ $-w^2$" the minus sign starts an expression.
   return !OPERATOR_AT_START.test(second) || (ASSIGNMENTS.test(first) && /^\s*-/.test(second));
+}
+
+/** Writes "; " for each wide space between two expressions, as in "5 \quad -2 \quad 6". */
+function separateAtWideSpaces(math: string): string {
+  if (math.includes('\\begin')) return math;
+  return math.replace(WIDE_SPACE, (space: string, index: number) => {
+    const [before, after] = [math.slice(0, index), math.slice(index + space.length)];
+    const isSeparator =
+      before !== '' &&
+      after !== '' &&
+      !TEXT_AT_END.test(before) &&
+      areSeparateSpans(before, after.replace(/^-(?! )/, ''));
+    return isSeparator ? '; ' : space;
+  });
+}
+
+/** TeX has no lost exponents, so "6^4y" is 6⁴ times y and "(x + 6)7" is a product. */
+function makeProductsExplicit(math: string): string {
+  return math
+    .replace(/(?<=\d\^)\d(?=[a-z])/gi, '{$&}')
+    .replace(/(?<!log.{0,9}|\{|\\big)\)(\d+(?:\.\d+)?)(?![\d.a-z^/\\])/g, ')($1)');
 }
 
 /**
@@ -35,8 +60,7 @@ function joinParts(parts: string[]): string {
       const isBetweenSpans = previousPart !== '' && nextPart !== '' && /^ +$/.test(part);
       return isBetweenSpans && areSeparateSpans(previousPart, nextPart) ? '; ' : part;
     }
-    // TeX settles that "6^4y" is 6⁴ times y.
-    const math = part.replace(/(?<=\d\^)\d(?=[a-z])/gi, '{$&}');
+    const math = makeProductsExplicit(separateAtWideSpaces(part));
     const isOperand = [previousPart, nextPart].some((prose) => OPERATOR_WORD.test(prose));
     // The space keeps "If$x$" two words.
     const separator = /[a-z]{2}$/i.test(previousPart) ? ' ' : '';

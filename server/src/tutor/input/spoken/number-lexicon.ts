@@ -46,6 +46,8 @@ export const ENGLISH_ORDINALS = [
 const ENGLISH_DENOMINATORS: [string, number][] = [
   ...ENGLISH_ORDINALS,
   ...Object.entries({ half: 2, quarter: 4, thousandth: 1e3, millionth: 1e6 }),
+  ...Object.entries({ 'ten-thousandth': 1e4, 'hundred-thousandth': 1e5 }),
+  ...Object.entries({ 'ten-millionth': 1e7, 'hundred-millionth': 1e8 }),
 ];
 
 export const ENGLISH_LEXICON: NumberLexicon = {

@@ -1,3 +1,4 @@
+import { MathError } from '../../math/math-error';
 import { foldWord, getTextAfter, getTextBefore } from '../text-context';
 import {
   ENGLISH_LEXICON,
@@ -8,7 +9,8 @@ import {
 import { readNumberPhrase } from './number-phrase';
 import { endsWithOperator, startsWithOperator } from './operator-words';
 
-const WORD = /[a-záéíóúüñ]+|[\u0900-\u0963]+|\d+(?:\.\d+)?/gi;
+const WORD =
+  /(?:ten|hundred)-(?:thousand|million)ths?|[a-záéíóúüñ]+|[\u0900-\u0963]+|\d+(?:\.\d+)?/gi;
 
 /** Instructions that take two operands joined by "and". */
 const PAIR_KEYWORD =
@@ -16,7 +18,7 @@ const PAIR_KEYWORD =
 const COIN_KEYWORD = /\b(?:dimes?|nickels?|penn(?:y|ies)|coins?|cents?|dollars?)\b/i;
 
 const PROSE_BEFORE =
-  /(?:\bnearest|\b(?:decenas?|centenas?|unidad(?:es)?) de|निकटतम) $|\d[.,/^_⁄]$/i;
+  /(?:\bnearest|\b(?:decenas?|centenas?|unidad(?:es)?) de|निकटतम) $|\bnon-$|\d[.,/^_⁄]$/i;
 /** "two-digit", "ten thousands place", "one's". */
 const PROSE_AFTER = /^(?:-[a-z]{3}|'s| (?:thousands|millions|place)\b)/i;
 const PRONOUN_BEFORE =
@@ -112,6 +114,12 @@ function convertWithLexicon(text: string, lexicon: NumberLexicon): string {
         isProse(phrase, getTextBefore(text, startIndex), getTextAfter(text, endIndex))
       )
         continue;
+      if (copiedLength > 0 && startIndex === copiedLength + 1 && reading.value.includes('⁄')) {
+        throw new MathError(
+          'ambiguous_number',
+          'A spelled fraction follows a number without "and".',
+        );
+      }
       output += text.slice(copiedLength, startIndex) + reading.value;
       copiedLength = endIndex;
     }

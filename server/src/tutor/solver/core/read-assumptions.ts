@@ -2,6 +2,11 @@ import type { Line } from '../../math/expression';
 import { getVariables } from '../../math/tree';
 
 const SIGN_CONDITION = String.raw`(?<![\w^*/+-]|[-+] )[a-z](?:(?:, ?|,? and )[a-z])* ?[>≥] ?\d+(?![\w/^]|\.\d)`;
+const VARIABLES = '[a-zα-ω](?:(?:, ?|,? and )[a-zα-ω])*';
+const PROPERTY =
+  '(?:(?:fixed |unknown |all |any |an? )?(?:positive|non-?negative|non-?zero|real|constants?)(?: real)?(?: numbers?| constants?| integers?)?|≠ ?0(?![\\d.]\\d))';
+/** "Assume that a and b are positive" and "where k is a constant" name their variables. */
+const NAMED_ASSUMPTION = `(?:(?:you may )?assum(?:e|ing)(?: that)?|where) ${VARIABLES} ?(?:is |are |represents? )?${PROPERTY}(?=[.,;:)]|$)`;
 const SUBJECT =
   '(?:variables?|letters|bases?|denominators?|divisors?|radicands?|quantities|expressions)';
 const OPENING = [
@@ -12,7 +17,7 @@ const ASSUMPTION_WORDS = `that all each every any the a an no none of in is are 
   not never and or to than when where throughout necessary these this following given variables? letters
   bases? denominators? divisors? radicands? quantity quantities expressions? exponents? arguments? factors?
   constants? values? numbers? integers? represents? representing denotes? stand for equals? have has
-  positive non-?negative non-?zero non-?0 real natural whole rational defined greater
+  positive non-?negative non-?zero real natural whole rational defined greater
   0(?![\\d.]\\d) under inside radicals? signs? containing contain used appear appearing involved problems? exercises?`;
 const CLAUSE_PART = [
   'were formed by raising negative (?:quantities|numbers) to even powers',
@@ -20,6 +25,7 @@ const CLAUSE_PART = [
 ].join('|');
 const ASSUMPTION = new RegExp(
   [
+    NAMED_ASSUMPTION,
     `\\b(?:${OPENING})(?:,? (?:${SIGN_CONDITION}|(?:${CLAUSE_PART})(?![\\w(^*/+-]| [-+*])))+`,
     `(?<=[,;(] ?|(?:where|for|if|with|donde|con|si|जहाँ) |其中)${SIGN_CONDITION}`,
     'sup[oó]n(?:iendo|ga)? que (?:todas )?las variables son positivas',
@@ -37,10 +43,18 @@ export function removeAssumptions(text: string): string {
   return text.replace(ASSUMPTION, ' ').replace(EMPTY_PARENTHESES, ' ');
 }
 
+function listNamedVariables(clause: string): string[] {
+  return clause.replace(/ (?:is|are|represents?) .*/, '').match(/(?<!\p{L})\p{L}(?!\p{L})/gu) ?? [];
+}
+
 /** Returns the variables of `line` that the assumptions in `text` make non-negative. */
 export function readPositiveVariables(text: string, line: Line): string[] {
-  const clauses = text.match(ASSUMPTION)?.join('; ') ?? '';
-  if (POSITIVITY.test(clauses.replace(EXPONENT_ASSUMPTION, ''))) return getVariables(line);
-  const conditions = clauses.match(new RegExp(SIGN_CONDITION, 'gi')) ?? [];
-  return conditions.flatMap((condition) => condition.match(/\b[a-z]\b/gi) ?? []);
+  return (text.match(ASSUMPTION) ?? []).flatMap((clause) => {
+    if (POSITIVITY.test(clause.replace(EXPONENT_ASSUMPTION, ''))) {
+      return new RegExp(NAMED_ASSUMPTION, 'i').test(clause)
+        ? listNamedVariables(clause)
+        : getVariables(line);
+    }
+    return (clause.match(new RegExp(SIGN_CONDITION, 'gi')) ?? []).flatMap(listNamedVariables);
+  });
 }

@@ -15,11 +15,8 @@ const ALWAYS_ACCEPTED_PHRASES = new Set([...NEUTRAL_INSTRUCTIONS.flat(), ...CONN
 /** "3 + 4 =", "3 + 4 = ?" and "3 + 4 = 多少" all ask for the value of the left side. */
 const EMPTY_RIGHT_SIDE = /\s*=\s*(?:[?_]|what|cuanto|多少|几|कितना|कितने|क्या)?$/i;
 
-/** In "x + 1 by x - 2" the short word is not a product of variables. */
-const WORD_BETWEEN_OPERANDS = /[\w)] (?:by|at) -?[\w([|√∛π]/i;
-
-/** In "x² - 1 (b) x² - 4" the letter labels a second problem. */
-const INNER_PART_LABEL = /\S \([b-h]\) (?![+*×÷/=^]|- )/;
+/** The word in "x + 1 by x - 2" and the label in "x² - 1 (b) x² - 4" are not variables. */
+const EXPRESSION_SEPARATOR = /[\w)] (?:by|at) -?[\w([|√∛π]|\S \([b-h]\) (?![+*×÷/=^]|- )/i;
 
 /** In "Compute using h = 1" the equation is a given value for a question that is missing. */
 const GIVEN_VALUE = /^[a-z ]*\b(?:using|use|with|usando|usa|utilizando) [a-zθ] ?= ?-?[\d./]+$/i;
@@ -111,12 +108,8 @@ export function createLineReader(
     const mathText = (inner ?? outer).remainder;
     if (!/[\d\p{L}]/u.test(mathText)) throw new MathError('unsupported', 'The text has no operand');
 
-    if (WORD_BETWEEN_OPERANDS.test(mathText)) {
-      throw new MathError('unsupported', 'A preposition separates two expressions');
-    }
-
-    if (INNER_PART_LABEL.test(mathText)) {
-      throw new MathError('unsupported', 'A part label separates two expressions');
+    if (EXPRESSION_SEPARATOR.test(mathText)) {
+      throw new MathError('unsupported', 'The text has several expressions');
     }
 
     if (GIVEN_VALUE.test(problem.sourceText)) {

@@ -25,7 +25,7 @@ const NO_ANSWER =
 
 const ITEM_REFERENCES = [
   String.raw`(?:in|for) (?:each of )?(?:the )+(?:following|next|last) (?:\d+ )?${ITEM}`,
-  `(?:in|for) ${ITEM} ${ITEM_RANGE}(?=[,:.]| [a-z]{3})`,
+  `(?:in|for) ${ITEM} ${ITEM_RANGE}(?=[,:.]| [a-z]{2})`,
   `^(?:[a-z]+ ){0,2}(?:practice|review|mental exercise|warm[- ]up|challenge)(?: ${ITEM})?(?=:)`,
   String.raw`(?<=\()review ${ITEM}(?=\))`,
   String.raw`^\[T\]`,
@@ -104,7 +104,7 @@ const FALLBACK_ANSWERS = [
 
 /** The solver's answers are exact and simplified, and take every expression as defined. */
 const DEFAULTS = [
-  '(?:you may )?assum(?:e|ing) (?:that )?(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?(?:zero|0)|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
+  '(?:you may )?assum(?:e|ing) (?:that )?(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?zero|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
   `(?:and |then |be sure to )?(?:express|write|give|leave|state|reduce) ${WORK} ${SIMPLEST_FORM}(?:, using improper fractions)?`,
   'do not convert any improper fractions to mixed numbers',
   String.raw`(?<=complex (?:solutions|zeros|roots) )\(real and non-?real\)`,
@@ -113,7 +113,7 @@ const DEFAULTS = [
   String.raw`where f\(x\) and g\(x\) are given`,
   'round (?:monetary answers|dollar amounts) to the nearest (?:cent|hundredth)(?!.*[$€£₹¥])',
   'in which no proper fractions appear',
-  `${SENTENCE_START}(?:then )?${REMINDER}?(?:simplify|reduce)(?: ${WORK})?(?: completely| fully| as much as possible)?(?<!^[a-z ]+)(?=[.)])`,
+  `${SENTENCE_START}(?:then )?${REMINDER}?(?:simplify|reduce)(?: ${WORK})?(?: completely| fully| as much as possible)?(?<!^[a-z ]+|assum[^.]*\\. [a-z ]+)(?=[.)])`,
   `${SENTENCE_START}(?:give|write|find|leave|express) (?:the |an |your )?exact (?:answer|value|solution)s?(?: for your answers?)?(?=[.)])(?<!^[a-z ]+)`,
   `(?:and )?(?:give|write|leave|express) ${WORK} (?:in exact form|exactly|as integers or (?:common )?fractions|in terms of the (?:original )?variable(?: x)?)(?=[.;:)])`,
 ];

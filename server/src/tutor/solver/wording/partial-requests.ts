@@ -65,6 +65,7 @@ const OPERATIONS_ON_RESULTS: Modifier[] = [
   ],
   [`(?<=${ASK} the ${QUANTITY}) (?:of|from) (?=the ${QUANTITY})`, ' and '],
   [String.raw`the (inverse|transpose|integral) of (?=the \1 of )`, ''],
+  [String.raw`(?<=${ASK} )the sum of (?=[\d.]+ ?[*×÷] ?[\d.]+${CLAUSE_END})`, ''],
   ['(?<=的[解根])的[和积差]', ''],
 ];
 
@@ -107,32 +108,17 @@ const MODIFIERS = [FOLLOW_UP_OPERATIONS, OPERATIONS_ON_RESULTS, PARTS_AND_CONCEP
   .flat()
   .map(([source, replacement]) => ({ pattern: new RegExp(source, 'i'), replacement }));
 
-/** Each restriction on the answer, with a pattern for an answer text that violates it. */
-const RESTRICTIONS: [request: RegExp, violation: RegExp][] = [
-  [/\bfind (?:the|all|all the) rational (?:solution|root|zero)s of\b/i, /^[a-z] = .*[√∛]/],
-  [
-    /\bfind (?:the|all|all the) (?:imaginary|non-?real) (?:solution|root|zero)s\b/i,
-    /(?:^| )[a-z] = −?[\d/]+(?: or |$)/,
-  ],
-  [/^solve\b(?!.*fraction).*(?:as a decimal|in decimal form)/i, /^[a-z] = −?\d+\/\d+$/],
-  [/^solve\b(?!.*decimal).*(?:as a fraction|in fraction form)/i, /^[a-z] = −?\d+\.\d+$/],
-];
-
 /**
- * Tests whether `answerText` ignores a part of the normalized request `text`: it violates a
- * restriction, or `getAnswerText` gives the same answer for the request without a modifier.
+ * Tests whether `answerText` ignores a part of the normalized request `text`, because
+ * `getAnswerText` gives the same answer for the request without a modifier.
  */
 export function isPartialAnswer(
   text: string,
   answerText: string,
   getAnswerText: (plainText: string) => string | null,
 ): boolean {
-  return (
-    RESTRICTIONS.some(([request, violation]) => request.test(text) && violation.test(answerText)) ||
-    MODIFIERS.some(
-      ({ pattern, replacement }) =>
-        pattern.test(text) &&
-        getAnswerText(text.replace(pattern, replacement).trim()) === answerText,
-    )
+  return MODIFIERS.some(
+    ({ pattern, replacement }) =>
+      pattern.test(text) && getAnswerText(text.replace(pattern, replacement).trim()) === answerText,
   );
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { solveText } from '../../../src/tutor/solver/solve-text';
+import { solveText } from '../../../../src/tutor/solver/solve-text';
 
 /** Returns the answer text, or the status when `text` is not solved. */
 function getOutcome(text: string): string {
