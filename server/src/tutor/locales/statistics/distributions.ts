@@ -85,6 +85,46 @@ export const DISTRIBUTION_TEXT = {
       'पहले ऊपर का हल करो, फिर भाग दो।',
     ],
   },
+  findBinomialMean: {
+    en: [
+      'Multiply n by p',
+      'The mean of a binomial distribution is n times p: {fact}.',
+      'On average each trial adds p successes, and there are n trials.',
+    ],
+    es: [
+      'Multiplica n por p',
+      'La media de una distribución binomial es n por p: {fact}.',
+      'En promedio cada ensayo aporta p éxitos, y hay n ensayos.',
+    ],
+    zh: ['n 乘 p', '二项分布的均值是 n 乘 p：{fact}。', '平均每次试验成功 p 次，一共有 n 次试验。'],
+    hi: [
+      'n को p से गुणा करें',
+      'द्विपद बंटन का माध्य n गुणा p होता है: {fact}।',
+      'औसतन हर परीक्षण से p सफलताएँ मिलती हैं, और परीक्षण n हैं।',
+    ],
+  },
+  findBinomialVariance: {
+    en: [
+      'Find the variance',
+      'The variance is n times p times 1 − p: {fact}.',
+      'One trial has the variance p times 1 − p, and the variances of independent trials add up.',
+    ],
+    es: [
+      'Halla la varianza',
+      'La varianza es n por p por 1 − p: {fact}.',
+      'Un ensayo tiene varianza p por 1 − p, y las varianzas de ensayos independientes se suman.',
+    ],
+    zh: [
+      '求方差',
+      '方差是 n 乘 p 再乘 1 − p：{fact}。',
+      '一次试验的方差是 p 乘 1 − p，独立试验的方差可以相加。',
+    ],
+    hi: [
+      'प्रसरण निकालें',
+      'प्रसरण n गुणा p गुणा 1 − p होता है: {fact}।',
+      'एक परीक्षण का प्रसरण p गुणा 1 − p है, और स्वतंत्र परीक्षणों के प्रसरण जुड़ते हैं।',
+    ],
+  },
   stateBinomial: {
     en: [
       'Write the binomial formula',

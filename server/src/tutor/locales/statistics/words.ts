@@ -6,6 +6,8 @@ export const STATISTIC_NAMES = {
   median: { en: 'Median', es: 'Mediana', zh: '中位数', hi: 'माध्यिका' },
   mode: { en: 'Mode', es: 'Moda', zh: '众数', hi: 'बहुलक' },
   range: { en: 'Range', es: 'Rango', zh: '极差', hi: 'परास' },
+  minimum: { en: 'Minimum', es: 'Mínimo', zh: '最小值', hi: 'न्यूनतम' },
+  maximum: { en: 'Maximum', es: 'Máximo', zh: '最大值', hi: 'अधिकतम' },
   midrange: { en: 'Midrange', es: 'Rango medio', zh: '中列数', hi: 'मध्य-परास' },
   lowerQuartile: { en: 'Q1', es: 'Q1', zh: 'Q1', hi: 'Q1' },
   upperQuartile: { en: 'Q3', es: 'Q3', zh: 'Q3', hi: 'Q3' },

@@ -36,7 +36,7 @@ const scanPhrases = createPhraseScanner<Figure | 'missing' | 'number'>(
       'third, fourth, other, missing, remaining, unknown, tercer, cuarto, otro, que falta, 第三个, 第四个, 另一个, तीसरा, चौथा, दूसरा',
     number: '#',
   },
-  `angle, angles, interior, small, acute, one, two, three, degrees, degree, °, properties, triangles, triangle properties, size, measure, given,
+  `angle, angles, interior, small, acute, one, two, three, degrees, degree, °, properties, triangles, triangle properties, will, size, measure, given,
    ángulo, ángulos, dos, tres, agudo, grados, 角, 内角, 锐角, 度, 两个, 三个, कोण, दो, तीन, डिग्री, न्यून`,
 );
 
@@ -60,13 +60,13 @@ function addMissingAngleSteps(derivation: Derivation, figure: Figure, angles: Ex
 /** Finds the angle that completes a triangle, a quadrilateral, a right angle or a straight angle. */
 export function solveMissingAngle({ text: problemText, learner }: Problem): MethodResult | null {
   if (!ANGLE_WORD.test(problemText) || problemText.includes('#')) return null;
-  const text = problemText.replace(ANGLE_COUNT, '');
+  const text = problemText.replace(ANGLE_COUNT, '').replace(/[ⓐⓑ] |\([ab]\) /g, '');
   const tags = scanPhrases(text.replace(NUMBER, '#')) ?? [];
   const figures = [...new Set(tags.filter((tag): tag is Figure => tag in ANGLE_SUMS))];
   const [figure, otherFigure] = figures;
   const isPolygon = figures.some((name) => name !== 'complement' && name !== 'supplement');
   // "The complement of the supplement" nests the two, whereas "and" lists them.
-  const isList = /plement[a-z ]* and (?:ⓑ )?(?:the )?[cs]\w+plement/i.test(text);
+  const isList = /plement[a-z ]* and (?:the )?[cs]\w+plement/i.test(text);
   if (!figure || (otherFigure && (isPolygon || !isList))) return null;
   const angles = (text.match(NUMBER) ?? []).map((angle) => parseNumeral(angle).node);
   const namesMissingAngle =

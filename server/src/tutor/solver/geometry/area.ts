@@ -5,6 +5,7 @@ import type { Random } from '../core/random';
 import { solveMissingAngle } from './angles';
 import { POLYGON_ANGLE_METHODS } from './polygon-angles';
 import { solveMeasures } from './solve-measures';
+import { solveSymbolicMeasure } from './symbolic-measures';
 import { RIGHT_TRIANGLE_TEST_METHOD } from './test-right-triangle';
 import { measureFromVertices } from './vertices';
 
@@ -36,6 +37,7 @@ export const GEOMETRY_AREA: Area = {
   lineMethods: [],
   textMethods: [
     solveMeasures,
+    solveSymbolicMeasure,
     solveMissingAngle,
     ...POLYGON_ANGLE_METHODS,
     RIGHT_TRIANGLE_TEST_METHOD,

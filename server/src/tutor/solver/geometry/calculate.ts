@@ -4,7 +4,7 @@ import { createDecimal, createRational, createRelation } from '../../math/builde
 import type { Expression } from '../../math/expression';
 import { countDecimalPlaces, isInteger } from '../../math/rational';
 import type { Answer } from '../core/answers';
-import { Derivation } from '../core/derivation';
+import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { isFractionForm, readNumeral } from '../core/numeral';
 import { applyRules, type Rule } from '../core/rewrite';
@@ -86,7 +86,7 @@ export function createMeasureAnswer(
   const { language } = derivation.learner;
   const exactLine = getRelation(derivation);
   finishMeasure(derivation, decimalPlaces);
-  const answer = createLineAnswer(derivation.line, language, unit);
+  const answer = { ...createLineAnswer(derivation.line, language, unit), isRounded: true };
   if (readNumeral(exactLine.right)) return answer;
   const exact = createLineAnswer(exactLine, language, unit);
   const rounded = createLineAnswer(

@@ -13,8 +13,8 @@ export const SHAPE_PHRASES: Record<Exclude<ShapeName, 'sectorInRadians'>, string
     pythagoras, pythagoras theorem, pythagoras' theorem, theorem of pythagoras, pythagoras's theorem, triángulo rectángulo, teorema de pitágoras, 直角三角形, 勾股定理, समकोण त्रिभुज`,
   equilateralTriangle: 'equilateral triangle, triángulo equilátero, 等边三角形, समबाहु त्रिभुज',
   isoscelesTriangle: 'isosceles triangle, triángulo isósceles, 等腰三角形, समद्विबाहु त्रिभुज',
-  parallelogram: 'parallelogram, paralelogramo, 平行四边形, समांतर चतुर्भुज',
-  trapezoid: 'trapezoid, trapezium, trapecio, 梯形, समलंब',
+  parallelogram: 'parallelogram, parallelograms, paralelogramo, 平行四边形, समांतर चतुर्भुज',
+  trapezoid: 'trapezoid, trapezium, trapezoidal, trapecio, 梯形, समलंब',
   rhombus: 'rhombus, rombo, 菱形, समचतुर्भुज',
   regularPentagon: 'regular pentagon, pentágono regular, 正五边形',
   regularHexagon: 'regular hexagon, hexágono regular, 正六边形',
@@ -23,13 +23,13 @@ export const SHAPE_PHRASES: Record<Exclude<ShapeName, 'sectorInRadians'>, string
   semicircle: 'semicircle, semi-circle, semicírculo, 半圆, अर्धवृत्त',
   cuboid: `cuboid, box, rectangular box, rectangular prism, rectangular solid, right rectangular prism, ortoedro, caja,
     prisma rectangular, 长方体, घनाभ`,
-  cube: 'cube, cubes, cube-shaped, cubo, 正方体, 立方体, घन',
+  cube: 'cube, cubes, cubical, cubo, 正方体, 立方体, घन',
   sphere:
     'sphere, spheres, spherical, ball, globe, baseball, basketball, esfera, 球, 球体, गोला, गोले',
   hemisphere: 'hemisphere, semiesfera, 半球, अर्धगोले',
   cylinder:
     'cylinder, cylinders, cylindrical, circular cylinder, right circular cylinder, cilindro, 圆柱, 圆柱体, बेलन',
-  cone: 'cone, cones, conical, cone-shaped, circular cone, right circular cone, cono, 圆锥, शंकु',
+  cone: 'cone, cones, conical, circular cone, right circular cone, cono, 圆锥, शंकु',
   squarePyramid: 'square pyramid, square-based pyramid, pirámide cuadrangular, 正四棱锥',
   rectangularPyramid: 'rectangular pyramid, pirámide rectangular',
 };
@@ -37,7 +37,8 @@ export const SHAPE_PHRASES: Record<Exclude<ShapeName, 'sectorInRadians'>, string
 export const MEASURE_PHRASES: Record<Measure, string> = {
   length: 'length, how long, l =, largo, longitud, 长, लंबाई, लम्बाई',
   width: 'width, breadth, how wide, w =, ancho, anchura, 宽, चौड़ाई',
-  height: 'height, altitude, depth, how tall, how high, h =, altura, alto, 高, ऊँचाई, ऊंचाई',
+  height:
+    'height, altitude, vertical height, depth, how tall, how high, h =, altura, alto, 高, ऊँचाई, ऊंचाई',
   base: 'base, bases, parallel sides, b =, base mayor, base menor, 底, 底边, 上底, 下底, आधार, समांतर भुजाएँ',
   side: `side, sides, edge, edges, dimensions, base side, base edge, 2 sides, 3 sides, one side, 1 side, s =, lado, lados, arista,
     dimensiones, 边长, 棱长, 三边, भुजा, भुजाएँ, भुजाएं, किनारा`,
@@ -64,7 +65,8 @@ export const MEASURE_PHRASES: Record<Measure, string> = {
 };
 
 /** Words for things with a shape, for the method, and for which side is meant when only one is left. */
-export const IGNORED_MEASURE_PHRASES = `shape, shaped, in the shape of, properties, property, formula, geometry, other,
+export const IGNORED_MEASURE_PHRASES = `shape, shaped, shaped like, like, in the shape of, closed, solid, respectively, corresponding, centre, center,
+  subtended at the centre by, subtended at the center by, another, will, land, measurement, perpendicular, properties, property, formula, geometry, other,
   third, missing, unknown, remaining, equal, in terms of pi, in terms of π, exact, heron's formula, heron’s formula, intercepted, subtended, subtends, along,
   if, then, given that, information, measurements, shapes, figure, given, triangles, rectangles, circles, trapezoids,
   triangle properties, rectangle properties, garden, field, room, floor, window, rug, carpet, table, tabletop, pool, mirror, sign,

@@ -2,10 +2,11 @@ import type { Expression } from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
 import { foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
-import type { Quantity } from '../units/quantity';
+import { parseUnit } from '../units/read-unit';
+import type { Unit } from '../units/unit';
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
-import { extractAngle, findLengths } from './read-quantities';
-import { nameLetteredSides, putNamesFirst } from './reword-measures';
+import { extractAngle, findLengths, type Size } from './read-quantities';
+import { nameLetteredSides, nameRightTriangleSides, putNamesFirst } from './reword-measures';
 import type { Measure, ShapeName } from './shapes';
 import { createStoryWordTest } from './story-words';
 import { createPhraseScanner } from './vocabulary';
@@ -13,8 +14,10 @@ import { createPhraseScanner } from './vocabulary';
 export interface MeasureRequest {
   /** The shapes that the words allow, the most likely first. */
   shapeNames: ShapeName[];
-  givens: { measure: Measure; quantity: Quantity }[];
+  givens: { measure: Measure; quantity: Size }[];
   targets: Measure[];
+  /** The unit in which the result is asked for, such as m². */
+  requestedUnit: Unit | null;
   /** The approximation of π that the problem prescribes. */
   piValue: Expression | null;
   /** Set when the problem asks to approximate and prescribes neither π nor a precision. */
@@ -28,12 +31,12 @@ const scanPhrases = createPhraseScanner<Tag>(
     ...SHAPE_PHRASES,
     ...MEASURE_PHRASES,
     quantity: '#',
-    copula: 'is, are, =, equals, measures, es, mide, 是, 为',
+    copula: 'is, are, =, equals, measures, measure, es, mide, 是, 为',
   },
   IGNORED_MEASURE_PHRASES,
 );
 
-const PI_VALUE = String.raw`(3[.,]14\d*|\(?22/7\)?)`;
+const PI_VALUE = String.raw`(3[.,]14\d*|\(22/7\)|22/7)`;
 const PI_REQUEST = new RegExp(
   String.raw`(?:(?:use|using|take|taking|usa|usando|toma) )?(?:(?:π|pi|圆周率) ?(?:=|≈|as|como|取) ?${PI_VALUE}(?: लीजिए| लें)?|${PI_VALUE} (?:for|as|para) ?(?:π|pi))`,
   'i',
@@ -44,6 +47,12 @@ const OPEN_CONTAINER = /pool|pond|tank|room|silo|tent|dish/i;
 const RECTANGULAR_THING =
   /\b(?:room|floor|garden|field|lot|plot|patio|lawn|rug|carpet|table|poster|picture|painting|window|door|tile|suitcase|crate)\b/i;
 const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 of (?=the|its)/gi;
+const REQUESTED_UNIT =
+  /(?<![\d)] ?),? \(?in ((?:square |cubic |sq\.? )?[a-z]+(?:\^[23])?)\)?(?=[.?]|$| (?:of|if)\b)/i;
+/** In "3a" the letter is a variable, and "a square that measures 5" does not say what is 5. */
+const UNNAMED_SIZE = /#[a-z]|\b(?:that|which|it) (?:is|measures) #/;
+const ANNOUNCEMENT = /\b(?:given|following)\b|\b[rdhlw] =/i;
+const PART_LABEL = /\([a-d]\) /g;
 const GENERIC_UNIT = /(?<=#) (?:square |cubic )?units?\b/g;
 const APPROXIMATION = /\b(?:approximate(?:ly)?|aproxima(?:d[oa])?)\b|近似|लगभग/i;
 const FRACTION_REMARK = /if measurements are given in fractions, leave answers in fraction form/i;
@@ -52,12 +61,16 @@ const EQUAL_LEGS =
   /(?:2 )?(?:legs of a right triangle both|equal legs of an isosceles right triangle) measure (\S+ [a-z]+)/i;
 const HYPHENATED_DIMENSIONS = /([\d.]+)-by-([\d.]+)-([a-z]+)/;
 
+/** A shape may have several of these, so one can be given and another asked for. */
+const REPEATED_MEASURES: Measure[] = ['side', 'leg', 'base', 'diagonal', 'length'];
+
 /** Gives each quantity the name before it, or, in Hindi word order, the name after it. Other names are asked for. */
 function bindQuantities(
   tags: Tag[],
-  quantities: Quantity[],
-  isNameAfter: boolean,
+  quantities: Size[],
+  text: string,
 ): Pick<MeasureRequest, 'givens' | 'targets'> | null {
+  const isNameAfter = text.includes('वाल');
   // In "perimeter of a square of 5 cm" the number is not the perimeter.
   const followsShape = (tag: Tag, index: number): boolean =>
     tag === 'quantity' && (tags[index - 1] ?? '') in SHAPE_PHRASES;
@@ -78,8 +91,14 @@ function bindQuantities(
     usedIndexes.add(nameIndex);
     givens.push({ measure, quantity });
   }
+  // In "with the given radius: radius 5", the first name only announces the value.
+  const isAnnouncement = (tag: Measure, index: number): boolean =>
+    ANNOUNCEMENT.test(text) &&
+    !REPEATED_MEASURES.includes(tag) &&
+    [...usedIndexes].some((used) => used > index && sequence[used] === tag);
   const targets = sequence.filter(
-    (tag, index): tag is Measure => tag !== 'quantity' && !usedIndexes.has(index),
+    (tag, index): tag is Measure =>
+      tag !== 'quantity' && !usedIndexes.has(index) && !isAnnouncement(tag, index),
   );
   return { givens, targets: [...new Set(targets)] };
 }
@@ -111,11 +130,19 @@ function getShapeNames(tags: Tag[], text: string, isInDegrees: boolean): ShapeNa
   const dimensionCount = /#\.?(?: by #\.?)+/.exec(text)?.[0].split('by').length;
   if (dimensionCount && RECTANGULAR_THING.test(text))
     return [dimensionCount === 2 ? 'rectangle' : 'cuboid'];
-  return tags.includes('circumference') ? ['circle'] : [];
+  if (tags.includes('circumference')) return ['circle'];
+  // "The properties of circles" names the shape only when nothing else does.
+  const pluralName = /(?:following|these|given) (circle|rectangle|triangle|trapezoid)s/.exec(
+    text,
+  )?.[1];
+  return pluralName && !tags.includes('side') ? [pluralName as ShapeName] : [];
 }
 
 /** Reads a text that names one shape, some of its measures, and the measures to find. Returns null for any other word. */
-export function readMeasureRequest(sourceText: string): MeasureRequest | null {
+export function readMeasureRequest(
+  sourceText: string,
+  expressionPattern?: RegExp,
+): MeasureRequest | null {
   const { remainder, decimalPlaces } = extractRoundingRequest(foldAccents(sourceText));
   const piRequest = PI_REQUEST.exec(remainder);
   const angle = extractAngle(
@@ -127,25 +154,28 @@ export function readMeasureRequest(sourceText: string): MeasureRequest | null {
       .replace(APPROXIMATION, '')
       .replace(PI_REQUEST, ' '),
   );
-  const text = nameLetteredSides(angle.text)
+  const unitText = REQUESTED_UNIT.exec(angle.text);
+  const requestedUnit = parseUnit(unitText?.[1] ?? '');
+  const request = unitText && requestedUnit ? angle.text.replace(unitText[0], '') : angle.text;
+  const text = nameLetteredSides(nameRightTriangleSides(request.replace(PART_LABEL, '')))
     .replace(SIDE_COUNT, '')
     .replace(/\bb_?[12] ?=/g, 'base')
     .replace(/\b([bdhlrsw])=/g, '$1 = ');
   if (text.includes('#')) return null;
-  const quantities = findLengths(text);
+  const quantities = findLengths(text, expressionPattern);
   const marked = quantities.reduceRight(
     (result, { start, end }) => `${result.slice(0, start)}#${result.slice(end)}`,
     text,
   );
-  const tags = scanPhrases(
-    putNamesFirst(marked.toLowerCase().replace(GENERIC_UNIT, '')),
-    createStoryWordTest(marked.toLowerCase()),
-  );
-  const binding = tags && bindQuantities(tags, quantities, text.includes('वाल'));
+  const outline = putNamesFirst(marked.toLowerCase().replace(GENERIC_UNIT, ''));
+  if (UNNAMED_SIZE.test(outline)) return null;
+  const tags = scanPhrases(outline, createStoryWordTest(marked.toLowerCase()));
+  const binding = tags && bindQuantities(tags, quantities, text);
   if (!tags || !binding) return null;
   return {
     givens: [...binding.givens, ...angle.givens],
-    targets: binding.targets,
+    targets: binding.targets.filter((target) => target !== 'angle' || angle.givens.length === 0),
+    requestedUnit,
     shapeNames: getShapeNames(tags, marked, angle.isInDegrees),
     isApproximate: APPROXIMATION.test(remainder) && !piRequest && decimalPlaces === null,
     piValue:

@@ -1,12 +1,15 @@
-import Fraction from 'fraction.js';
 import { createConstant, createProduct } from '../../math/builders';
 import { tryParseExpression } from '../../math/parse';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { assertSupported } from '../core/assert-supported';
 import { parseCapture } from '../core/template';
-import { findQuantities, type QuantityMatch } from '../units/quantity';
+import { findQuantities, type Quantity, type QuantityMatch } from '../units/quantity';
 import { readUnitAt } from '../units/read-unit';
 import type { MeasureRequest } from './read-measures';
+
+/** A given measure. Its number may have π, a root or a variable. */
+export type Size = Omit<Quantity, 'value'>;
+export type SizeMatch = Omit<QuantityMatch, 'value'>;
 
 const RADICAL = /(?<![\w./^)])\d*(?:sqrt\(\d+\)|√\d+)(?![\d./^(])/g;
 const RADIANS = String.raw`\(?\d*\.?\d* ?π(?:/\d+)?\)?(?:/\d+)?\.?(?: rad(?:ians?|ianes)?\b)?|[\d./]+ rad(?:ians?|ianes)?\b`;
@@ -29,17 +32,19 @@ export function extractAngle(text: string): {
       givens: [],
       isInDegrees: /degrees/i.test(text),
     };
-  const value = new Fraction(evaluateNumeric(node));
-  assertSupported(value.lte(degrees ? 360 : 2 * Math.PI + 1e-9), 'at most one full turn');
+  assertSupported(
+    evaluateNumeric(node) <= (degrees ? 360 : 2 * Math.PI + 1e-9),
+    'at most one full turn',
+  );
   return {
     text: text.replace(CENTRAL_ANGLE, ''),
-    givens: [{ measure: 'angle', quantity: { value, node, unit: [] } }],
+    givens: [{ measure: 'angle', quantity: { node, unit: [] } }],
     isInDegrees: degrees !== undefined,
   };
 }
 
-/** Extends a number that is followed by π, as in "25π cm²". `value` stays that of the number. */
-function includePi(quantity: QuantityMatch, text: string): QuantityMatch {
+/** Extends a number that is followed by π, as in "25π cm²". */
+function includePi(quantity: QuantityMatch, text: string): SizeMatch {
   const piText =
     quantity.unit.length === 0 ? /^ ?(?:π|pi\b) ?/.exec(text.slice(quantity.end))?.[0] : undefined;
   if (!piText) return quantity;
@@ -48,19 +53,18 @@ function includePi(quantity: QuantityMatch, text: string): QuantityMatch {
   return { ...quantity, node: createProduct([quantity.node, createConstant('pi')]), unit, end };
 }
 
-/** Finds the quantities of `text`, with π or a square root included. */
-export function findLengths(text: string): QuantityMatch[] {
-  const radicals = [...text.matchAll(RADICAL)].map(({ 0: radical, index: start }) => {
-    const node = parseCapture(radical);
-    const radicalEnd = start + radical.length;
-    const { unit, end } = readUnitAt(text, radicalEnd + 1) ?? { unit: [], end: radicalEnd };
-    return { value: new Fraction(evaluateNumeric(node)), node, unit, start, end };
-  });
+/** Finds the quantities of `text`, with π included, and those that `expressionPattern` matches. */
+export function findLengths(text: string, expressionPattern = RADICAL): SizeMatch[] {
+  const expressions = [...text.matchAll(expressionPattern)].map(
+    ({ 0: expression, index: start }) => {
+      const expressionEnd = start + expression.length;
+      const { unit, end } = readUnitAt(text, expressionEnd + 1) ?? { unit: [], end: expressionEnd };
+      return { node: parseCapture(expression), unit, start, end };
+    },
+  );
   return findQuantities(text)
-    .filter(
-      ({ start }) => !radicals.some((radical) => radical.start <= start && start < radical.end),
-    )
+    .filter(({ start }) => !expressions.some((match) => match.start <= start && start < match.end))
     .map((quantity) => includePi(quantity, text))
-    .concat(radicals)
+    .concat(expressions)
     .sort((first, second) => first.start - second.start);
 }

@@ -26,10 +26,35 @@ export function nameLetteredSides(text: string): string {
     );
 }
 
+const RIGHT_ANGLE_VERTEX =
+  /,? ?(?:which is |is |with (?:a |the |its )?|has (?:a |its )?)?(?:right[- ]angled? at ([A-Z])\b|m?∠ ?([A-Z]) ?= ?90°)/;
+const TRIANGLE_NAME = /(?:△ ?|(?<=[Tt]riangle ))([A-Z]{3})\b|\b([A-Z]{3}) is (?=an? )/;
+
+/** In a triangle PQR with its right angle at P, PQ and PR are the legs and QR is the hypotenuse. */
+export function nameRightTriangleSides(text: string): string {
+  const vertex = RIGHT_ANGLE_VERTEX.exec(text)?.slice(1).find(Boolean);
+  const name = TRIANGLE_NAME.exec(text)?.slice(1).find(Boolean);
+  if (!vertex || !name?.includes(vertex)) return text;
+  const side = new RegExp(String.raw`\b([${name}])(?!\1)[${name}]\b`, 'g');
+  const sides = (text.match(side) ?? []).map((letters) => [...letters].sort().join(''));
+  if (new Set(sides).size < sides.length) return text;
+  return `right triangle ${text.replace(RIGHT_ANGLE_VERTEX, '').replace(TRIANGLE_NAME, '')}`.replace(
+    side,
+    (letters) => (letters.includes(vertex) ? 'leg' : 'hypotenuse'),
+  );
+}
+
 type Rewording = [pattern: RegExp, replacement: string];
 
 /** Remove or shorten words that stand between a name and its number. */
 const DESCRIPTIONS: Rewording[] = [
+  [
+    /(?<=(?:radius|height|diameter|width|length|area|volume|perimeter),? |angle of )[a-zθ](?=[.,?]|$| (?:if|of|is|when)\b)(?<! a)/g,
+    '',
+  ],
+  [/\b(?:top|bottom|upper|lower|shorter|longer|smaller|larger) (?=base|parallel side)/g, ''],
+  [/(?<=base )triangle (?=area)/, ''],
+  [/(?<=(?:cuboid|box|prism) (?:has|with) (?:an? )?)base (?:of )?(?=#\.? ?(?:by|×) ?#)/, ''],
   [
     /(?:with|having) the (?:given|following) (?:length and width|base and height|length, width,? and height)(?= ?[.:])/,
     '',

@@ -164,10 +164,11 @@ export const SHAPES = {
     formulas: [
       ['area', 'A = (p*q)/2'],
       ['perimeter', 'P = 4*s'],
+      ['pythagoras', 's^2 = (p/2)^2 + (q/2)^2'],
     ],
   },
   regularPentagon: createRegularPolygon(5),
-  regularHexagon: createRegularPolygon(6),
+  regularHexagon: createRegularPolygon(6, ['area', 'A = (3*s^2*sqrt(3))/2']),
   regularOctagon: createRegularPolygon(8),
   circle: {
     symbols: { ...ROUND_SYMBOLS, area: ['A'], circumference: ['C'], perimeter: ['C'] },
@@ -201,9 +202,11 @@ export const SHAPES = {
       width: ['w'],
       height: ['h'],
       side: ['l', 'w', 'h'],
+      baseArea: ['B'],
     },
     formulas: [
       ['volume', 'V = l*w*h'],
+      ['volume', 'V = B*h'],
       ['surfaceArea', 'S = 2(l*w + l*h + w*h)'],
     ],
     createFigures: (getSegment) => [
@@ -227,8 +230,8 @@ export const SHAPES = {
     createFigures: createRoundFigures('sphere'),
   },
   hemisphere: {
-    symbols: { ...ROUND_SYMBOLS, volume: ['V'] },
-    formulas: [['volume', 'V = (2*π*r^3)/3'], RADIUS],
+    symbols: { ...ROUND_SYMBOLS, volume: ['V'], lateralArea: ['L'] },
+    formulas: [['volume', 'V = (2*π*r^3)/3'], ['surfaceArea', 'L = 2*π*r^2'], RADIUS],
   },
   cylinder: {
     symbols: { ...ROUND_SYMBOLS, ...SOLID_SYMBOLS, height: ['h'], lateralArea: ['L'] },
@@ -262,8 +265,12 @@ export const SHAPES = {
     ],
   },
   squarePyramid: {
-    symbols: { volume: ['V'], side: ['s'], height: ['h'] },
-    formulas: [['volume', 'V = (s^2*h)/3']],
+    symbols: { volume: ['V'], surfaceArea: ['A'], side: ['s'], height: ['h'], slantHeight: ['l'] },
+    formulas: [
+      ['volume', 'V = (s^2*h)/3'],
+      ['surfaceArea', 'A = s^2 + 2*s*l'],
+      ['pythagoras', 'l^2 = h^2 + (s/2)^2'],
+    ],
     createFigures: (getSegment) => [
       { kind: 'pyramid', length: getSegment('s'), width: getSegment('s'), height: getSegment('h') },
     ],

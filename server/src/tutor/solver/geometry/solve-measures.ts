@@ -17,7 +17,6 @@ import { solveForVariable } from '../equations/solve-for-variable';
 import { getRelation } from '../linear/inverse-operations';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { addConversionSteps } from '../units/conversion-steps';
-import type { Quantity } from '../units/quantity';
 import { getUnit } from '../units/read-unit';
 import {
   formatUnit,
@@ -31,6 +30,7 @@ import { calculateRightSide, createMeasureAnswer, preferDecimal } from './calcul
 import { createShapeDiagram, formatLegend } from './describe-shape';
 import { planFormulas, type FormulaUse } from './plan-formulas';
 import { readMeasureRequest, type MeasureRequest } from './read-measures';
+import type { Size } from './read-quantities';
 import {
   getMeasureDimension,
   SHAPES,
@@ -40,17 +40,17 @@ import {
   type Shape,
 } from './shapes';
 
-const MEASURE_WORD =
-  /area|perimet|volum|circu[mn]f|hypot|pythag|right triangle|hipot|cateto|leg|diamet|radi|diagonal|sector|arc|弧长|चाप|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
-const TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
+export const MEASURE_WORD =
+  /area|perimet|volum|circu[mn]f|hypot|pythag|right[- ](?:tri)?angle|rhombus|90°|hipot|cateto|leg|diamet|radi|diagonal|sector|arc|弧长|चाप|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
+export const MEASURE_TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
   area: 'area',
   surfaceArea: 'area',
   volume: 'volume',
   pythagoras: 'pythagorean-theorem',
 };
 
-/** Returns the smallest unit of length among the givens, which is empty for plain numbers. */
-function getLengthUnit(givens: MeasureRequest['givens']): Unit {
+/** Returns the requested unit of length, or the smallest given one. It is empty for plain numbers. */
+export function getLengthUnit({ givens, targets, requestedUnit }: MeasureRequest): Unit {
   const units = givens
     .filter(({ quantity }) => quantity.unit.length > 0)
     .map(({ measure, quantity }) => raiseUnit(quantity.unit, 1 / getMeasureDimension(measure)));
@@ -65,16 +65,27 @@ function getLengthUnit(givens: MeasureRequest['givens']): Unit {
   const isAmbiguous =
     units.length < lengthCount && units.some((unit) => !isSameUnit(unit, smallest));
   assertSupported(!isAmbiguous, 'a unit for every measure');
-  return smallest;
+  if (!requestedUnit) return smallest;
+  const [target, ...otherTargets] = targets;
+  const unit = target ? raiseUnit(requestedUnit, 1 / getMeasureDimension(target)) : [];
+  assertSupported(
+    isLength(unit) && otherTargets.length === 0 && units.length === lengthCount,
+    'one result in a power of a unit of length',
+  );
+  return unit;
 }
 
-function convertQuantity(derivation: Derivation, quantity: Quantity, unit: Unit): Expression {
-  if (quantity.unit.length === 0 || isSameUnit(quantity.unit, unit)) return quantity.node;
-  assertSupported(readNumeral(quantity.node) !== null, 'a plain number to convert');
-  return createDecimal(addConversionSteps(derivation, quantity, unit).value);
+function convertSize(derivation: Derivation, size: Size, unit: Unit): Expression {
+  if (size.unit.length === 0 || isSameUnit(size.unit, unit)) return size.node;
+  const { value } = requireValue(readNumeral(size.node), 'a plain number to convert');
+  return createDecimal(addConversionSteps(derivation, { ...size, value }, unit).value);
 }
 
-function findFreeSymbol(shape: Shape, measure: Measure, values: Map<string, Expression>): string {
+export function findFreeSymbol(
+  shape: Shape,
+  measure: Measure,
+  values: Map<string, Expression>,
+): string {
   return requireValue(
     shape.symbols[measure]?.find((symbol) => !values.has(symbol)),
     `a symbol for the ${measure}`,
@@ -141,23 +152,28 @@ function choosePiValue(derivation: Derivation, values: Expression[]): Expression
   return value;
 }
 
-function formatMeasureUnit(shape: Shape, measure: Measure, lengthUnit: Unit): string | undefined {
+export function formatMeasureUnit(
+  shape: Shape,
+  measure: Measure,
+  lengthUnit: Unit,
+): string | undefined {
   if (measure === 'angle') return shape === SHAPES.sectorInDegrees ? '°' : 'rad';
   return formatUnit(raiseUnit(lengthUnit, getMeasureDimension(measure))) || undefined;
 }
 
 function solveShape(
   shape: Shape,
-  { givens, targets, piValue: givenPi, isApproximate }: MeasureRequest,
+  request: MeasureRequest,
   { learner, decimalPlaces }: Problem,
 ): MethodResult | null {
-  const lengthUnit = getLengthUnit(givens);
+  const { givens, targets, piValue: givenPi, isApproximate } = request;
+  const lengthUnit = getLengthUnit(request);
   const derivation = new Derivation(learner);
   const values = new Map<string, Expression>();
   for (const { measure, quantity } of givens)
     values.set(
       findFreeSymbol(shape, measure, values),
-      convertQuantity(derivation, quantity, raiseUnit(lengthUnit, getMeasureDimension(measure))),
+      convertSize(derivation, quantity, raiseUnit(lengthUnit, getMeasureDimension(measure))),
     );
   const givenSymbols = [...values.keys()];
   const goals = targets.map((measure) => ({
@@ -216,7 +232,7 @@ function solveShape(
     derivation,
     topicIds: uses
       .toReversed()
-      .map(({ kind }) => TOPIC_IDS[kind] ?? 'perimeter')
+      .map(({ kind }) => MEASURE_TOPIC_IDS[kind] ?? 'perimeter')
       .slice(0, goals.length),
     answer: {
       values: answers.flatMap((answer) => answer.values),
@@ -227,18 +243,26 @@ function solveShape(
   };
 }
 
+/** Returns the result for the first of the request's shapes that `solve` supports. */
+export function solveFirstShape(
+  { shapeNames }: MeasureRequest,
+  solve: (shape: Shape) => MethodResult | null,
+): MethodResult | null {
+  for (const name of shapeNames) {
+    const result = runUnlessUnsupported(() => solve(SHAPES[name]));
+    if (result) return result;
+  }
+  return null;
+}
+
 /** Finds a perimeter, area, volume or missing length of a shape from its other measures. */
 export function solveMeasures(problem: Problem): MethodResult | null {
   const request = MEASURE_WORD.test(problem.text) ? readMeasureRequest(problem.sourceText) : null;
   if (
     !request ||
     request.targets.length === 0 ||
-    !request.givens.every(({ quantity }) => quantity.value.gt(0))
+    !request.givens.every(({ quantity }) => evaluateNumeric(quantity.node) > 0)
   )
     return null;
-  for (const name of request.shapeNames) {
-    const result = runUnlessUnsupported(() => solveShape(SHAPES[name], request, problem));
-    if (result) return result;
-  }
-  return null;
+  return solveFirstShape(request, (shape) => solveShape(shape, request, problem));
 }

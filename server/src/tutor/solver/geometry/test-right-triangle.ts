@@ -16,13 +16,21 @@ import { createTemplateMethod, parseCapture } from '../core/template';
 import { simplifyExpression } from '../symbolic/simplify';
 
 const SIDES = String.raw`(?<sides>(?:[\d.,;/\s√]|and|y|[cm]?m|in|ft|和|और)+?)`;
+const LENGTHS = '(?:sides|side lengths|lengths(?: of sides)?|measures)';
+const WITH_SIDES = `(?:with|whose) (?:the (?:given|following) )?${LENGTHS}(?: of| are| measure)?(?: lengths?)?`;
+const FORM =
+  '(?:(?:can|could) )?(?:form|make|(?:be|are) the (?:sides|side lengths|lengths of the sides) of)';
+const RIGHT_TRIANGLE = 'a right(?:-angled| angled)? triangle';
 const WHETHER = '(?:is|whether|if)';
 
 /** Applies the converse of the Pythagorean theorem to three sides in one unit. */
 export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
   [
-    `${WHETHER} (?:a|the) triangle with (?:sides|side lengths)(?: of)?(?: lengths?)? ${SIDES} (?:is )?a right(?:-angled)? triangle`,
-    `(?:do|can|whether|if) (?:the )?(?:sides |side lengths |lengths )?${SIDES} (?:can )?(?:form|make|be the sides of) a right(?:-angled)? triangle`,
+    `${WHETHER} (?:a|the) triangle ${WITH_SIDES} ${SIDES} (?:is )?${RIGHT_TRIANGLE}`,
+    `${WHETHER} (?:a|the|each) triangle ${WITH_SIDES} (?:is )?${RIGHT_TRIANGLE}\\?? ${SIDES}`,
+    `(?:do|can|${WHETHER}) (?:the )?(?:${LENGTHS} )?${SIDES} ${FORM} ${RIGHT_TRIANGLE}`,
+    `(?:do|can|which of|${WHETHER}) (?:the|these)(?: following| given)?(?: ${LENGTHS})? ${FORM} ${RIGHT_TRIANGLE}\\?? ${SIDES}`,
+    String.raw`${WHETHER} \(?(?<sides>\d+,\s?\d+,\s?\d+)\)? (?:is )?a pythagorean triplet?`,
     String.raw`${WHETHER}(?: or not)? the (?:given )?triangle with legs a and b and hypotenuse c is a right triangle(?: or not)? a\s?=\s?{a} b\s?=\s?{b} (?:and )?c\s?=\s?{c}`,
     `es rectangulo (?:un|el) triangulo de lados ${SIDES}`,
     `(?:三边|边长)(?:分别)?为${SIDES}的三角形是直角三角形吗`,

@@ -200,7 +200,7 @@ export function measureFromVertices({
   const answers = measures.map((measure): Answer => {
     if (measure === 'perimeter') addPerimeterSteps(derivation, vertices);
     else (shape === 'circle' ? addCircleSteps : addAreaSteps)(derivation, vertices);
-    return { ...createMeasureAnswer(derivation, decimalPlaces, undefined), isRounded: true };
+    return createMeasureAnswer(derivation, decimalPlaces, undefined);
   });
   return { derivation, topicIds: measures, answer: joinAnswers(answers) };
 }

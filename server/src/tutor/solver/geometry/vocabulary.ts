@@ -35,7 +35,7 @@ export function createPhraseScanner<Tag extends string>(
   );
 
   return (sourceText, isTolerated) => {
-    const text = sourceText.toLowerCase().replace(/\s+/g, ' ');
+    const text = sourceText.toLowerCase().replace(/\s+|-(?=shaped)/g, ' ');
     const found: Tag[] = [];
     for (let index = 0; index < text.length;) {
       const phrase = lengths

@@ -1,13 +1,15 @@
 import type { Language } from '../../learner';
 import { STATISTIC_NAMES } from '../../locales/statistics/words';
+import { withPlainWording } from '../arithmetic/plain-wording';
 import type { Area } from '../core/method';
 import type { Random } from '../core/random';
 import { findBinomialProbability } from './binomial';
+import { findBinomialMoments } from './binomial-moments';
 import { FACTORIAL_METHOD, SELECTION_METHODS } from './combinatorics';
 import { COUNTING_METHODS } from './counting';
 import { describeData } from './describe-data';
-import type { Statistic } from './read-statistics';
 import { evaluateSelections } from './selection-expressions';
+import type { Statistic } from './statistic-phrases';
 import { WEIGHTED_MEAN_METHOD } from './weighted-mean';
 import { findValueFromZScore, findZScore } from './z-score';
 
@@ -42,7 +44,8 @@ export const STATISTICS_AREA: Area = {
     findValueFromZScore,
     findZScore,
     findBinomialProbability,
-    ...SELECTION_METHODS,
+    findBinomialMoments,
+    ...withPlainWording(SELECTION_METHODS),
     evaluateSelections,
     ...COUNTING_METHODS,
     WEIGHTED_MEAN_METHOD,

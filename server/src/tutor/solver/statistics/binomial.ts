@@ -24,7 +24,7 @@ import { createRange } from '../factors/primes';
 import { addSelectionSteps } from './combinatorics';
 import { readBinomialRequest, type BinomialRequest } from './read-binomial';
 
-const MAX_TERM_COUNT = 13;
+const MAX_TERM_COUNT = 25;
 const SHOWN_DIGIT_COUNT = 4;
 
 function countCombinations(itemCount: number, chosenCount: number): Fraction {

@@ -145,8 +145,14 @@ function countSelections(
 
 const ITEMS = String.raw`(?<items>\d+)`;
 const CHOSEN = String.raw`(?<chosen>\d+)`;
-const THINGS =
-  '(?: (?:distinct |different )?(?:items|objects|things|elements|people|students|books|cards|players|flavors|songs|toppings|colors|elementos|objetos))?';
+/** Nouns such as "officers" or "digits" are absent, since they suggest an order or repetition. */
+const NOUNS =
+  'items|objects|things|elements|people|persons|members|students|children|friends|employees|candidates|players|books|cards|flavors|songs|movies|toppings|colors|questions|elementos|objetos';
+const THINGS = `(?: (?:distinct |different )?(?:${NOUNS}))?`;
+/** The members of these have no order. */
+const GROUP = '(?:committee|team|group|subset|sample|panel)';
+const WAYS = '(?:(?:in )?how many|number of) (?:different )?ways';
+const FROM_ITEMS = `(?:from|out of) (?:a (?:group|set|class|club) of )?${ITEMS}${THINGS}`;
 
 function createNotationTemplates(letter: string): string[] {
   return [
@@ -164,7 +170,9 @@ export const SELECTION_METHODS: TextMethod[] = [
       String.raw`binomial coefficients? \[\[${ITEMS}\],\s\[${CHOSEN}\]\]`,
       `${ITEMS} choose ${CHOSEN}`,
       `(?:number of )?combinations of ${ITEMS}${THINGS} taken ${CHOSEN} at a time`,
-      `(?:(?:in )?how many|number of) ways (?:are there )?(?:to|can (?:you|we|I)) (?:choose|select) ${CHOSEN}${THINGS} (?:from|out of) ${ITEMS}${THINGS}`,
+      `${WAYS} (?:are there )?(?:to|can (?:you|we|I)) (?:choose|select) (?:a ${GROUP} of )?${CHOSEN}${THINGS} ${FROM_ITEMS}`,
+      `${WAYS} can (?:a ${GROUP} of )?${CHOSEN}${THINGS} be (?:chosen|selected) ${FROM_ITEMS}`,
+      `how many (?:different )?${GROUP}s of ${CHOSEN}${THINGS} can be (?:chosen|selected|formed) ${FROM_ITEMS}`,
       `combinaciones de ${ITEMS}${THINGS} en ${CHOSEN}`,
       `从${ITEMS}个中选${CHOSEN}个的组合数`,
       `${ITEMS} में से ${CHOSEN} के संचय`,

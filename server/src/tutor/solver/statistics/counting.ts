@@ -6,7 +6,7 @@ import { createTemplateMethod } from '../core/template';
 import { parseWholeNumber } from '../factors/primes';
 import { createFactorial, evaluateFactorials } from './combinatorics';
 
-const MAX_ITEM_COUNT = 20;
+const MAX_ARRANGED_COUNT = 20;
 const MAX_ELEMENT_COUNT = 100;
 
 const WAYS =
@@ -64,7 +64,7 @@ const ROW_METHOD = createTemplateMethod(
   ],
   ({ items }, { learner }) => {
     const itemCount = parseWholeNumber(items);
-    if (itemCount < 2 || itemCount > MAX_ITEM_COUNT) return null;
+    if (itemCount < 2 || itemCount > MAX_ARRANGED_COUNT) return null;
     return createCountResult(new Derivation(learner), {
       line: createFactorial(itemCount),
       text: COMBINATION_TEXT.arrangeItems,

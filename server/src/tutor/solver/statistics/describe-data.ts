@@ -8,8 +8,9 @@ import type { TopicId } from '../../topics/topic-catalog';
 import { createDecimalAnswer, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
+import { createMoneyAnswer } from '../percents/amounts';
 import { addMeanSteps, addMedianSteps, addModeSteps } from './center';
-import { readStatisticsRequest, type Statistic, type StatisticsRequest } from './read-statistics';
+import { readStatisticsRequest, type StatisticsRequest } from './read-statistics';
 import {
   addAbsoluteDeviationSteps,
   addExtremeStep,
@@ -20,6 +21,7 @@ import {
   addRootStep,
   addVarianceSteps,
 } from './spread';
+import type { Statistic } from './statistic-phrases';
 
 type Calculation = (
   derivation: Derivation,
@@ -40,6 +42,14 @@ const CALCULATIONS: Record<Statistic, [TopicId, Calculation]> = {
   median: ['mean-median-mode', (derivation, { values }) => [addMedianSteps(derivation, values)]],
   mode: ['mean-median-mode', (derivation, { values }) => addModeSteps(derivation, values)],
   range: ['range-and-quartiles', (derivation, { values }) => [addRangeSteps(derivation, values)]],
+  minimum: [
+    'range-and-quartiles',
+    (derivation, { values }) => [addExtremeStep(derivation, values)[0]],
+  ],
+  maximum: [
+    'range-and-quartiles',
+    (derivation, { values }) => [addExtremeStep(derivation, values)[1]],
+  ],
   midrange: [
     'range-and-quartiles',
     (derivation, { values }) => [addMidrangeSteps(derivation, values)],
@@ -84,14 +94,15 @@ const CALCULATIONS: Record<Statistic, [TopicId, Calculation]> = {
 };
 
 /** Rounds in a chain of its own, because one solution may have several results. */
-function createResultAnswer(
+export function createResultAnswer(
   derivation: Derivation,
   result: Fraction | Expression,
   problem: Problem,
+  isMoney = false,
 ): Answer {
   const line = result instanceof Fraction ? createDecimal(result) : result;
   const rounding = new Derivation(problem.learner, line);
-  const answer = createDecimalAnswer(rounding, problem);
+  const answer = (isMoney ? createMoneyAnswer : createDecimalAnswer)(rounding, problem);
   for (const step of rounding.steps) derivation.addStep({ ...step, comparedLine: line });
   return answer;
 }
@@ -113,10 +124,11 @@ export function describeData(problem: Problem): MethodResult | null {
   if (!request) return null;
   const { language } = problem.learner;
   const derivation = new Derivation(problem.learner);
+  const isMoney = problem.text.includes('$');
   const results = request.statistics.map((statistic) => {
     const [topicId, calculate] = CALCULATIONS[statistic];
     const answers = calculate(derivation, request).map((result) =>
-      createResultAnswer(derivation, result, problem),
+      createResultAnswer(derivation, result, problem, isMoney && statistic !== 'variance'),
     );
     const kind = DATA_KINDS[request.isSample ? 'sample' : 'population'][language];
     const label =

@@ -1,12 +1,13 @@
 import type Fraction from 'fraction.js';
 import { NUMERAL_SOURCE, parseNumeral } from '../core/number-list';
 
+const SYMBOL = String.raw`(?:(?: of)? (?:[xzμσs]|\\bar\{x\})(?= ?=))?`;
 const LINK = String.raw`(?: ?[=:] ?| is | of | de | es |[是为]| )?`;
 
 /** Compiles a pattern for a number after one of `labels`: "mean of 70", "μ = 70". */
 export function createLabelPattern(labels: string): RegExp {
   return new RegExp(
-    String.raw`(?<![a-z])(?:${labels})${LINK}(?<number>${NUMERAL_SOURCE})(?<percent>%)?`,
+    String.raw`(?<![a-z])(?:${labels})${SYMBOL}${LINK}(?<number>${NUMERAL_SOURCE})(?<percent>%)?`,
     'i',
   );
 }

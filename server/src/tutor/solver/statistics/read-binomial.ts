@@ -8,29 +8,36 @@ import { createLabelPattern, extractNumbers } from './labelled-numbers';
 
 const MAX_TRIAL_COUNT = 100;
 
-export interface BinomialRequest {
+interface BinomialDistribution {
   trialCount: number;
   probability: Fraction;
+}
+
+export interface BinomialRequest extends BinomialDistribution {
   /** The numbers of successes that make up the event, in ascending order. */
   successCounts: number[];
 }
 
 const KEYWORD = /binom|probabili|[~∼] ?b|p\(x|概率|二项|प्रायिकता|द्विपद/i;
 const COIN = /\b(?:heads?|tails?|caras?)\b|正面|चित/i;
-const DISTRIBUTION = new RegExp(String.raw`x ?[~∼] ?b(?:in)?\((\d+), ?(${NUMERAL_SOURCE})\)`, 'i');
+const DISTRIBUTION = new RegExp(
+  String.raw`x ?[~∼] ?b(?:in(?:omial)?)?\((\d+), ?(${NUMERAL_SOURCE})\)`,
+  'i',
+);
 
 const TRIAL_PATTERNS = [
   createLabelPattern('n'),
   /(?<number>\d+) ?(?:independent )?(?:trials|(?:fair )?(?:coin )?(?:flips|tosses)|(?:fair )?coins|times|ensayos|lanzamientos|次试验|परीक्षणों)/i,
 ];
 const PROBABILITY_PATTERN = createLabelPattern(
-  'p|(?:probability of success|success probability)(?: p)?|probabilidad de exito',
+  'p|(?:probability of (?:a )?success(?: on (?:each|a single) trial)?|success probability)(?: p)?|probabilidad de exito',
 );
 
+const INTERVAL = /(?<lower>\d+) ?(?<lowerSign>[<≤]) ?x ?(?<upperSign>[<≤]) ?(?<upper>\d+)/i;
 /** Each event captures its bound, and returns the first and last number of successes. */
 const EVENTS: [RegExp, (bound: number, trialCount: number) => [number, number]][] = [
   [
-    /(?:x ?≥|at least|al menos|至少|कम से कम) ?(?<number>\d+)/i,
+    /(?:x ?≥|at least|no (?:fewer|less) than|al menos|至少|कम से कम) ?(?<number>\d+)/i,
     (bound, trialCount) => [bound, trialCount],
   ],
   [/(?:x ?≤|at most|no more than|a lo sumo|至多|अधिकतम) ?(?<number>\d+)/i, (bound) => [0, bound]],
@@ -45,47 +52,67 @@ const EVENTS: [RegExp, (bound: number, trialCount: number) => [number, number]][
 
 const readPhrases = createPhraseReader([
   createInstruction(
-    `binomial, probability, distribution, experiment, random variable, formula, x, let, suppose, be, a, an, for, in, when,
+    `binomial, probability, distribution, experiment, random variable, parameters, indicated, assume, that, follows,
+     procedure, yields, technology, flip, toss, we, there, are, formula, x, let, suppose, be, a, an, for, in, when,
      where, has, getting, obtaining, success, successes, head, heads, tail, tails, fair, coin, flipped, tossed, flipping,
      tossing, you flip, you toss, probabilidad, distribución, éxitos, caras, obtener, en, con, para, y, una, moneda,
      二项分布, 概率, 次成功, 的, 中, द्विपद, बंटन, प्रायिकता, सफलताओं, में`,
   ),
 ]);
 
-export function readBinomialRequest(problemText: string): BinomialRequest | null {
-  if (!KEYWORD.test(problemText)) return null;
+/** Returns the numbers of successes in the one event of `text`, and the text without that event. */
+function readEvent(
+  text: string,
+  trialCount: number,
+): { successCounts: number[]; remainder: string } | null {
+  const { lower, lowerSign, upperSign, upper } = INTERVAL.exec(text)?.groups ?? {};
+  if (lower && upper) {
+    const last = Number(upper) - Number(upperSign === '<');
+    const successCounts = createRange(
+      Number(lower) + Number(lowerSign === '<'),
+      Math.min(last, trialCount),
+    );
+    return { successCounts, remainder: text.replace(INTERVAL, ' ') };
+  }
+  const { values: bounds, remainder } = extractNumbers(
+    text,
+    EVENTS.map(([pattern]) => pattern),
+  );
+  const index = bounds.findIndex(Boolean);
+  const [bound, getRange] = [bounds[index], EVENTS[index]?.[1]];
+  if (!bound || !getRange || bound.gt(trialCount) || bounds.filter(Boolean).length > 1) return null;
+  return { successCounts: createRange(...getRange(bound.valueOf(), trialCount)), remainder };
+}
+
+/** Returns n and p, and the text without them. A coin with no stated probability is fair. */
+export function readDistribution(
+  problemText: string,
+): (BinomialDistribution & { remainder: string }) | null {
+  const namesBothSides = /head/i.test(problemText) && /tail/i.test(problemText);
+  if (!KEYWORD.test(problemText) || namesBothSides) return null;
   const text = problemText
     .replace(DISTRIBUTION, 'binomial n = $1, p = $2')
-    .replace(/p ?\((x[^()]*)\)/i, ' $1 ');
-  const { values, remainder } = extractNumbers(text, [
-    ...TRIAL_PATTERNS,
-    PROBABILITY_PATTERN,
-    ...EVENTS.map(([pattern]) => pattern),
-  ]);
-  const [labelledCount, countedTrials, givenProbability, ...bounds] = values;
+    .replace(/\bp ?\((\d+)\)/i, 'P(X = $1)')
+    .replace(/\bp ?\(((?:\d+ ?[<≤] ?)?x[^()]*)\)/i, ' $1 ');
+  const { values, remainder } = extractNumbers(text, [...TRIAL_PATTERNS, PROBABILITY_PATTERN]);
+  const [labelledCount, countedTrials, givenProbability] = values;
   const trials = labelledCount ?? countedTrials;
   const isCoin = COIN.test(text) && /coin|flip|toss|moneda/i.test(text);
   const probability = givenProbability ?? (isCoin ? new Fraction(1, 2) : undefined);
-  const eventIndex = bounds.findIndex(Boolean);
-  const [bound, event] = [bounds[eventIndex], EVENTS[eventIndex]];
-  const isUnderstood =
-    readPhrases(remainder).remainder === '' && bounds.filter(Boolean).length === 1;
-  if (
-    !trials ||
-    !probability ||
-    !bound ||
-    !event ||
-    !isUnderstood ||
-    (labelledCount && countedTrials)
-  )
-    return null;
-  if (!isInteger(trials) || trials.lt(1) || trials.gt(MAX_TRIAL_COUNT) || bound.gt(trials))
-    return null;
-  if (probability.lte(0) || probability.gte(1)) return null;
-  const trialCount = trials.valueOf();
-  return {
-    trialCount,
-    probability,
-    successCounts: createRange(...event[1](bound.valueOf(), trialCount)),
-  };
+  if (!trials || !probability || (labelledCount && countedTrials)) return null;
+  if (!isInteger(trials) || trials.lt(1) || probability.lte(0) || probability.gte(1)) return null;
+  return { trialCount: trials.valueOf(), probability, remainder };
+}
+
+export function hasOnlyBinomialWords(text: string): boolean {
+  return readPhrases(text).remainder === '';
+}
+
+export function readBinomialRequest(problemText: string): BinomialRequest | null {
+  const distribution = readDistribution(problemText);
+  if (!distribution || distribution.trialCount > MAX_TRIAL_COUNT) return null;
+  const { trialCount, probability, remainder } = distribution;
+  const event = readEvent(remainder, trialCount);
+  if (!event || !hasOnlyBinomialWords(event.remainder)) return null;
+  return { trialCount, probability, successCounts: event.successCounts };
 }

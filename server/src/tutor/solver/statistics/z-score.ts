@@ -14,10 +14,11 @@ import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction, foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
 import { addEvaluationSteps } from '../percents/percent-steps';
+import { removeSharedUnit } from '../units/quantity';
 import { createLabelPattern, extractNumbers } from './labelled-numbers';
 
 const Z_SCORE =
-  /z[- ]?(?:score|value)|standard score|(?:puntuacion|puntaje|valor) z|z ?分数|标准分|z[- ]स्कोर/i;
+  /z[- ]?(?:score|value)s?|standard(?:ized)? scores?|(?:puntuacion|puntaje|valor) z|z ?分数|标准分|z[- ]स्कोर/i;
 /** X ~ N(μ, σ) is not read, because books differ on whether the second number is σ or σ². */
 const DISTRIBUTION_PATTERNS = [
   createLabelPattern('mean|average|mu|μ|media|平均数|平均值|均值|माध्य'),
@@ -30,19 +31,32 @@ const GIVEN_Z_SCORE = new RegExp(
   String.raw`(?:has|with|given|whose) (?:an? )?(?:${Z_SCORE.source})|(?:${Z_SCORE.source}) ?(?:is|=) ?-?\d`,
   'i',
 );
-const VALUE_PATTERN = createLabelPattern('x|score|value|raw score');
+const VALUE_PATTERN = createLabelPattern('x|score|value|raw score|measurement|observation');
 const Z_SCORE_PATTERN = createLabelPattern(`${Z_SCORE.source}|z`);
 const VALUE_QUESTION =
   /(?:find|what is|what|which) (?:the )?(?:value of x|x[- ]value|raw score|data value|x|value|score)(?![a-z]| ?=| of)|(?:halla|calcula) (?:el valor de )?x(?! ?=)|求 ?x(?! ?=)|x (?:का मान )?ज्ञात/i;
 const readPhrases = createPhraseReader([
   createInstruction(
     `a, an, for, when, where, has, in, to, that, corresponding, corresponds, normal, distribution, data, set, test,
-     exam, population, suppose, para, con, y, una, 的, 为, के लिए, जब, हो`,
+     exam, population, sample, suppose, we, have, are, normally,
+     distributed, random, variable, measurement, observation, score, scores, x, para, con, y, una, 的, 为, के लिए, जब, हो`,
   ),
 ]);
 
+/** "Heights of women are normally distributed with": the subject only names the data. */
+const SUBJECT =
+  /^[a-z' -]+? (?=(?:is|are) (?:approximately )?normally distributed|(?:has|have) an? (?:normal distribution|mean))/i;
+
+function getRequestText({ sourceText }: Problem): string {
+  return removeSharedUnit(
+    foldAccents(sourceText)
+      .replace(SUBJECT, '')
+      .replace(/\bapproximately /i, ''),
+  );
+}
+
 export function findZScore(problem: Problem): MethodResult | null {
-  const text = foldAccents(problem.sourceText);
+  const text = getRequestText(problem);
   if (!Z_SCORE.test(text)) return null;
   if (GIVEN_Z_SCORE.test(text)) return null;
   const { values, remainder } = extractNumbers(
@@ -78,7 +92,7 @@ export function findZScore(problem: Problem): MethodResult | null {
 
 /** Finds the value x = μ + zσ that has a given z-score. */
 export function findValueFromZScore(problem: Problem): MethodResult | null {
-  const text = foldAccents(problem.sourceText);
+  const text = getRequestText(problem);
   if (!VALUE_QUESTION.test(text)) return null;
   const { values, remainder } = extractNumbers(
     extractRoundingRequest(text).remainder.replace(VALUE_QUESTION, ' '),

@@ -225,6 +225,12 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
       convertMeasure(derivation, quantities, units[0] ?? smallest),
       units,
     );
+    // "5 cm in m and km" and "5 km in m and cm" ask for two conversions.
+    const isRegrouping =
+      !namedUnits ||
+      (targets[0] === units.at(-1) &&
+        (parts.length > 1 || isBetween(units.at(-1) ?? smallest, smallest)));
+    if (!isRegrouping) return null;
     return {
       ...result,
       answer: createMixedAnswer(

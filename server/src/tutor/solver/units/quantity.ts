@@ -67,3 +67,16 @@ export function formatQuantity({ node, unit }: Pick<Quantity, 'node' | 'unit'>):
 export function formatQuantityTex({ node, unit }: Pick<Quantity, 'node' | 'unit'>): string {
   return unit.length === 0 ? formatTex(node) : `${formatTex(node)}\\,${formatUnitTex(unit)}`;
 }
+
+/** Removes the unit after each number of `text`, when all numbers that have one share it. */
+export function removeSharedUnit(text: string): string {
+  const quantities = findQuantities(text).filter(({ unit }) => unit.length > 0);
+  if (new Set(quantities.map(({ unit }) => formatUnit(unit))).size !== 1) return text;
+  return quantities.reduceRight(
+    (result, { start, end }) =>
+      result.slice(0, start) +
+      (text.slice(start, end).match(NUMBER_PATTERN)?.[0] ?? '') +
+      result.slice(end),
+    text,
+  );
+}

@@ -62,3 +62,25 @@ test.each([
 ])('reads the measures of %s', (text, expected) => {
   expect(getAnswerValues(text)).toEqual([expected]);
 });
+
+test.each([
+  ['Find the circumference of a circle of radius 21 cm (Take π = 22/7)', 'C = 132 cm'],
+  ['Find the area in square feet of a rectangle with length 4 ft and width 9 in', 'A = 3 ft²'],
+  ['The diagonals of a rhombus measure 6 cm and 8 cm. Find its perimeter.', 'P = 20 cm'],
+  ['In triangle DEF, ∠E = 90°, DE = 9 and EF = 12. Find DF', 'c = 15'],
+  [
+    'A logo is shaped like a rhombus. The diagonals measure 4 cm and 5 cm. Find its area.',
+    'A = 10 cm²',
+  ],
+  ['Is (7, 24, 25) a Pythagorean triple?', 'Yes'],
+])('honors the stated value of π, unit and names: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  'Find the area and perimeter of a square that measures 8 cm',
+  'Find the radius of a sphere with the volume of a sphere with radius 3',
+  'In triangle DEF, ∠E = 90°, DE = 9 and EF = 12. Find EG',
+])('refuses a size that has no clear name: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAnswerValues, getSolveResult } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
 
 test.each([
   ['Evaluate C(6, 2) · C(3, 1)', ['45']],
@@ -25,5 +25,42 @@ test.each([
   'The scores were 4, 6, 8 and 9. Find the mean of the even scores.',
   'In how many ways can 5 people be seated at a round table?',
 ])('does not guess at: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test.each([
+  ['Find the mean for the pulse of 4 runners. 60 64 70 66', 'Mean: 65'],
+  [
+    'For the population 1 1 5 5 compute the population standard deviation σ.',
+    'Standard deviation (population): 2',
+  ],
+  [
+    'We survey some pupils. Their answers were 2, 4, 6. What is the variance?',
+    'Variance (sample): 4',
+  ],
+  [
+    'The rods measure 12 cm, 15 cm, 11 cm. Find the highest and lowest values.',
+    'Maximum: 15; Minimum: 11',
+  ],
+  ['Her bills were $10.50, $12 and $9.25. Find the mean.', 'Mean: $10.58'],
+  [
+    'Lengths are normally distributed with mean 20 cm and standard deviation 4 cm. Find the z-score of 26 cm.',
+    '1.5',
+  ],
+  ['How many ways can a team of 2 be chosen from 7 players?', '21'],
+])('reads the data of a story: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  'The ages of 4 boys and girls are 3, 4, 6, 7. Find the mean age of the girls.',
+  'Scores were 3, 4, 6. Then Ana scored 3 points. Find the mean.',
+  'Find the geometric mean of 1, 2, 4',
+  'Find the mean of the cubes of 3 numbers: 1, 2, 4',
+  'The heights are 150 cm, 1.6 m, 145 cm. Find the mean.',
+  'For the data 1, 2, 3, find the standard deviation of the mean',
+  'How many ways can 3 officers be chosen from 10 people?',
+  'Find the probability of at least 2 heads and a tail in 4 coin tosses',
+])('refuses a story that selects or changes values: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });

@@ -112,3 +112,14 @@ test('agrees with mathjs on combinations and permutations', () => {
     { seed: 1, numRuns: 50 },
   );
 });
+
+test.each([
+  ['X ~ B(4, 0.5). Find P(1 ≤ X < 3)', '0.625'],
+  ['X is a binomial random variable with parameters n = 3 and p = 0.2. Find P(2)', '0.096'],
+  [
+    'Find the mean and standard deviation of a binomial distribution with n = 100 and p = 0.2',
+    'Mean: 20; Standard deviation: 4',
+  ],
+])('reads a binomial request: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -31,3 +31,10 @@ test.each(['Add 3 ft 2 in to 4 lb 1 oz', 'Convert 10 mi to m (1 mi = 1.6 km)'])(
 test('regroups a metric measure on a request to simplify', () => {
   expect(getAnswerValues('Simplify the denominate number: 4250 g')).toEqual(['4', '250']);
 });
+
+test.each(['Express 7 cm in meters and kilometers', 'Convert 3 km to m and cm'])(
+  'refuses two separate conversions: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);

@@ -1,0 +1,99 @@
+import { NUMERAL_SOURCE, splitList } from '../core/number-list';
+import { removeYears } from '../elementary/stated-number';
+import { readStatisticPhrases, STATISTIC_KEYWORD } from './statistic-phrases';
+
+/** In a story, these words make the list more than plain data. */
+const QUALIFIER = new RegExp(
+  [
+    'frequenc|weighted|probabilit|grouped|interval|cumulative|deviat|differen|square|percent|%|speed|\\brates?\\b',
+    'except|missing|outlier|remov|drop|exclud|\\b(?:not|only|if|new|next|first \\D|last \\D|other|rest)\\b',
+    'cube|root|reciprocal|absolute|logarithm|prime|positive|negative|\\b(?:even|odd)\\b',
+    'total|\\bsum|\\badd|increas|decreas|doubl|twice|half|times as|between|each of (?!the following)',
+    '(?:below|above|under|over|than) (?:the |\\d)',
+  ].join('|'),
+  'i',
+);
+const SAMPLE_CUE = /sample|survey|randomly|at random/i;
+const ITEM = String.raw`\$?${NUMERAL_SOURCE}`;
+const NUMBER_LIST = new RegExp(
+  String.raw`(?<![\w.])(?:${ITEM}(?:(?:[,;] ?(?:and )?| and )${ITEM}){2,}|-?[\d.]*\d(?: -?[\d.]*\d){2,}(?!/))`,
+  'g',
+);
+/** A number that names or bounds the data, and is not one of its values. */
+const LABEL_NUMBER = /\b(?:out of|grade|class|data set|set) \d+|\bn ?= ?(?=\d)/gi;
+const ASK = '(?:find|calculate|compute|determine|identify|give|state|what)';
+const SENTENCE_BREAK = new RegExp(String.raw`(?<=[.?:]) +| (?=${ASK}\b)`, 'i');
+const GENERIC_STEMS = ['how', 'much', 'each', 'his', 'her', 'period', 'obtained', 'recorded'];
+
+function getStems(text: string): string[] {
+  return (text.toLowerCase().match(/[a-z]+/g) ?? []).map((word) => word.replace(/s$/, ''));
+}
+
+function isRequestOnly(text: string): boolean {
+  return readStatisticPhrases(text).remainder === '';
+}
+
+/** Tests whether `words` only describe `valueCount` values. Their count is the only number allowed. */
+function isDescription(words: string, valueCount: number): boolean {
+  const numbers =
+    removeYears(words)
+      .replace(LABEL_NUMBER, '')
+      .match(/[\d.]*\d/g) ?? [];
+  return (
+    numbers.every((number) => [1, valueCount].includes(Number(number))) &&
+    !QUALIFIER.test(words) &&
+    !STATISTIC_KEYWORD.test(words) &&
+    !new RegExp(String.raw`\b${ASK}\b|\?`, 'i').test(words)
+  );
+}
+
+/** A subject that is not the story's own may select some values: "the mean age of the girls". */
+function repeatsStory(subject: string, story: string): boolean {
+  const stems = [...getStems(story.replace(/[a-z]+ and [a-z]+/gi, '')), ...GENERIC_STEMS];
+  return getStems(subject).every((stem) => stems.includes(stem) || isRequestOnly(stem));
+}
+
+/** With no story, a subject after the statistic's name must count the values: "for 10 patients". */
+function countsValues(subject: string, request: string, valueCount: number): boolean {
+  if (subject === '') return true;
+  const before = request.slice(0, request.indexOf(subject));
+  return (
+    STATISTIC_KEYWORD.test(before) &&
+    /\b(?:for|of)\b/.test(before) &&
+    new RegExp(String.raw`\b${valueCount}\b`).test(request)
+  );
+}
+
+/**
+ * Reduces "The ages of 4 players are 9, 8, 9, 7. Find the mean age of the players" to its request
+ * and its list. Returns any other text unchanged.
+ */
+export function removeStory(text: string): string {
+  const [list, otherList] = text.match(NUMBER_LIST) ?? [];
+  if (!list || otherList) return text;
+  const sentences = text
+    .replace(list, '§')
+    .replace(/[{[(]§[}\])]/, '§')
+    .split(SENTENCE_BREAK);
+  const [request, otherRequest] = sentences.filter((sentence) => STATISTIC_KEYWORD.test(sentence));
+  if (!request || otherRequest) return text;
+  const story = sentences
+    .filter((sentence) => sentence !== request && !isRequestOnly(sentence))
+    .join(' ');
+  const subject = readStatisticPhrases(request.replace('§', '')).remainder;
+
+  // More text after the list may add a value: "Then Tom scored 3 points."
+  const endsWithList = !/§(?:.*[.:] +\S|.*\b(?:and|then)\b)/i.test(story);
+  const valueCount = splitList(list).length;
+  const isAboutAllValues =
+    getStems(story).length > 0
+      ? repeatsStory(subject, story)
+      : countsValues(subject, request, valueCount);
+  if (!endsWithList || !isAboutAllValues || !isDescription(`${story} ${subject}`, valueCount))
+    return text;
+  const kinds = [
+    SAMPLE_CUE.test(text) && !/population/i.test(request) && 'sample',
+    /population/i.test(story) && 'population',
+  ];
+  return [...kinds.filter(Boolean), request.replace('§', '').replace(subject, ''), list].join(': ');
+}
