@@ -39,7 +39,7 @@ const readProse = createProseReader([
   ...Object.values(FUNCTION_NAMES),
   createInstruction(
     `state, name, identify, which, what, does, lie, lies, terminates, terminal side, terminal point, determined,
-     standard position, sign, signs, condition, conditions, satisfies, satisfying, information, está, qué, 是, 在, 角, कोण, किस, में`,
+     standard position, or on which axis, sign, signs, condition, conditions, satisfies, satisfying, information, está, qué, 是, 在, 角, कोण, किस, में`,
   ),
 ]);
 

@@ -65,3 +65,12 @@ export function createReferenceStep(angle: Angle): NoteStep {
     claim: createEquation(difference, reference),
   };
 }
+
+export const COFUNCTIONS = {
+  sin: 'cos',
+  cos: 'sin',
+  tan: 'cot',
+  cot: 'tan',
+  sec: 'csc',
+  csc: 'sec',
+} as const;

@@ -7,21 +7,14 @@ import { createInstruction } from '../core/phrases';
 import { createProseReader, getOnlyFragment, getProseText } from '../core/read-prose';
 import { parseCapture } from '../core/template';
 import { isTrigonometricCall } from '../symbolic/special-angles';
-import { readAngle, writeAngle } from './angle';
+import { COFUNCTIONS, readAngle, writeAngle } from './angle';
 import { TRIGONOMETRY_WORDS } from './evaluate-trigonometry';
-
-const COFUNCTIONS = {
-  sin: 'cos',
-  cos: 'sin',
-  tan: 'cot',
-  cot: 'tan',
-  sec: 'csc',
-  csc: 'sec',
-} as const;
 
 const COFUNCTION_REQUEST =
   /(?:in terms of|as) (?:its |the |a )?co-?function|co-?function (?:of|with the same value)|su cofuncion/i;
 
+const ANGLE_BOUND =
+  /as an? [a-z ]*(?:function|ratio) of an? (?:positive )?(?:acute )?angle (?<side>less|smaller|greater|larger) than (?:45°|\(?π\/4\)?)/i;
 const COFUNCTION_BLANK = /= ?([a-z]{3}) ?\(?[_?]+°?\)?°?/i;
 
 const readCofunctionProse = createProseReader([
@@ -33,12 +26,22 @@ const readCofunctionProse = createProseReader([
 export function findCofunction(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   const blank = COFUNCTION_BLANK.exec(text);
-  if (blank ? !/co-?function/i.test(text) : !COFUNCTION_REQUEST.test(text)) return null;
+  const side = ANGLE_BOUND.exec(text)?.groups?.side;
+  if (blank ? !/co-?function/i.test(text) : !side && !COFUNCTION_REQUEST.test(text)) return null;
   const call = parseCapture(
-    getOnlyFragment(readCofunctionProse(text.replace(COFUNCTION_BLANK, ';'))) ?? undefined,
+    getOnlyFragment(
+      readCofunctionProse(text.replace(COFUNCTION_BLANK, ';').replace(ANGLE_BOUND, ';')),
+    ) ?? undefined,
   );
   const angle = isTrigonometricCall(call) && readAngle(call.argument);
   if (!angle || (blank && blank[1] !== COFUNCTIONS[call.name])) return null;
+  if (
+    side &&
+    (angle.degrees.lte(0) ||
+      angle.degrees.gt(90) ||
+      angle.degrees.gt(45) !== /less|smaller/i.test(side))
+  )
+    return null;
   const complement = writeAngle({ ...angle, degrees: angle.degrees.neg().add(90) });
   const cofunction = createCall(COFUNCTIONS[call.name], complement);
   const derivation = new Derivation(problem.learner);

@@ -1,3 +1,4 @@
+import { SYMBOLIC_TEXT } from '../../locales/core/symbolic';
 import { ANGLE_TEXT } from '../../locales/trigonometry/angles';
 import {
   createCall,
@@ -11,18 +12,19 @@ import {
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { containsVariable, isStatement } from '../../math/tree';
+import { createDecimalAnswer, getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { tryCreateForm } from '../symbolic/create-form';
-import { simplifyLine } from '../symbolic/simplify';
+import { createForm, tryCreateForm } from '../symbolic/create-form';
+import { writeForm } from '../symbolic/write-form';
 import { hasDegreeSign, readAngle, type Angle } from './angle';
 
 export const IN_DEGREES = createInstruction(
-  'in degrees, of a degree, degrees, degree measure, en grados, grados, 角度, 角度制, डिग्री में',
+  'in degrees, of a degree, degrees, degree measure, degree measures, en grados, grados, 角度, 角度制, डिग्री में',
 );
 export const IN_RADIANS = createInstruction(
-  'in radians, radians, radian, rad, radian measure, en radianes, radianes, 弧度, 弧度制, रेडियन में, रेडियन',
+  'in radians, radians, radian, rad, radian measure, radian measures, en radianes, radianes, 弧度, 弧度制, रेडियन में, रेडियन',
 );
 const TO_DEGREES = createInstruction(
   'to degrees, into degrees, to degree measure, into degree measure, to deg, a grados, 化为角度, 化成角度, 转换为角度, 化为度, 化成度, डिग्री में',
@@ -31,13 +33,14 @@ const TO_RADIANS = createInstruction(
   'to radians, into radians, to radian measure, into radian measure, to rad, a radianes, 化为弧度, 化成弧度, 转换为弧度, रेडियन में',
 );
 export const ANGLE_WORDS = createInstruction(
-  `convert, change, from, angle, angles, angle measure, angle measures, measure, in terms of π, in terms of pi, as a multiple of π, multiple of π,
-   from degrees, from radians, from degree measure, from radian measure, rewrite, convierte,
+  `convert, change, from, angle, angles, angle measure, angle measures, measure, in terms of π, in terms of pi, as a multiple of π, multiple of π, as multiples of π, multiples of π, to, from degrees, from radians, from degree measure, from radian measure, rewrite, convierte,
    convertir, pasa, ángulo, बदलिए, बदलो, बदलें, कोण`,
 );
 
+const RADIAN_QUESTION = /(?:find|what is|give) the radian measure/i;
+
 /** Starts a line that multiplies `value`, a number of the other unit, by the conversion factor. */
-export function addConversionStep(
+export function addConversionFactor(
   derivation: Derivation,
   value: Expression,
   unit: Angle['unit'],
@@ -55,7 +58,26 @@ export function addConversionStep(
   });
 }
 
-function getTargetUnit({ hasInstruction }: LineProblem, angle: Expression): Angle['unit'] | null {
+/** Converts `value` exactly: to a fraction of π, or to a decimal number of degrees where there is one. */
+export function addConversionSteps(
+  derivation: Derivation,
+  value: Expression,
+  unit: Angle['unit'],
+): void {
+  addConversionFactor(derivation, value, unit);
+  const result = writeForm(createForm(getCurrentExpression(derivation)), unit === 'degrees');
+  derivation.addStep({
+    line: result,
+    changedNodes: [result],
+    text: SYMBOLIC_TEXT.calculate,
+    parameters: { result },
+  });
+}
+
+function getTargetUnit(
+  { hasInstruction, sourceText }: LineProblem,
+  angle: Expression,
+): Angle['unit'] | null {
   if (hasDegreeSign(angle)) {
     const asksForRadians = hasInstruction(TO_RADIANS) || hasInstruction(IN_RADIANS);
     return asksForRadians && !hasInstruction(TO_DEGREES) ? 'radians' : null;
@@ -63,6 +85,7 @@ function getTargetUnit({ hasInstruction }: LineProblem, angle: Expression): Angl
   if (hasInstruction(TO_RADIANS)) return hasInstruction(TO_DEGREES) ? null : 'radians';
   if (hasInstruction(TO_DEGREES)) return 'degrees';
   if (!hasInstruction(IN_DEGREES)) return null;
+  if (RADIAN_QUESTION.test(sourceText)) return 'radians';
   return hasInstruction(IN_RADIANS) || readAngle(angle) ? 'degrees' : null;
 }
 
@@ -75,9 +98,13 @@ function convertAngle(problem: LineProblem): MethodResult | null {
   const value = unit === 'degrees' ? line : degrees && createDecimal(degrees);
   if (!value) return null;
   const derivation = new Derivation(problem.learner);
-  addConversionStep(derivation, value, unit);
-  simplifyLine(derivation);
-  return { derivation, topicIds: ['trigonometry'], unit: unit === 'degrees' ? '°' : 'rad' };
+  addConversionSteps(derivation, value, unit);
+  if (unit === 'radians') return { derivation, topicIds: ['trigonometry'], unit: 'rad' };
+  return {
+    derivation,
+    topicIds: ['trigonometry'],
+    answer: createDecimalAnswer(derivation, problem, '°'),
+  };
 }
 
 export const ANGLE_CONVERSION_METHOD: LineMethod = {

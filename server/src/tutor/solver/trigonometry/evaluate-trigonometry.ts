@@ -9,7 +9,7 @@ import { MathError } from '../../math/math-error';
 import { isInteger, isZero } from '../../math/rational';
 import { containsNode, containsVariable, isStatement, mapChildren } from '../../math/tree';
 import { evaluateNode } from '../../verifier/evaluate';
-import { getCurrentExpression } from '../core/answers';
+import { createDecimalAnswer, getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
@@ -20,16 +20,20 @@ import { createForm, tryCreateForm } from '../symbolic/create-form';
 import { simplifyLine } from '../symbolic/simplify';
 import { createRatio, getSpecialPoint, isTrigonometricCall } from '../symbolic/special-angles';
 import { getCoterminalAngle, hasDegreeSign, readAngle, writeAngle } from './angle';
-import { addConversionStep, IN_DEGREES, IN_RADIANS } from './convert-angle';
+import { IN_DEGREES, IN_RADIANS, addConversionFactor } from './convert-angle';
+import { addComplementaryInverses, cancelAcuteAngles, cancelInverse } from './exact-combinations';
 import { isInverseCall } from './formula-rules';
 import { joinAngles } from './rewrite-identities';
-import { createInverseRule, TRIGONOMETRY_RULES } from './rules';
+import { TRIGONOMETRY_RULES, createInverseRule } from './rules';
 
 export const DEFAULT_DECIMAL_PLACES = 4;
 /** From this grade on, a whole angle below 2π, as in "sin 2", is in radians. */
 const RADIAN_GRADE_LEVEL = 11;
 
-const FORM_REQUEST = /(?:write|express).* (?:as|in terms of)\b/i;
+const FORM_REQUEST = /(?:write|express)(?! (?:your|the) (?:final )?answer).* (?:as|in terms of)\b/i;
+const EXACT_REQUEST = /exact|precisely|radicals|surd/i;
+const CALCULATOR_REQUEST =
+  /(?<!not |without |n't )\b(?:use|using|with) (?:a|your) (?:scientific )?calculator/i;
 
 export const TRIGONOMETRY_WORDS = createInstruction(
   `exact, exact values, exact values of, trigonometric function, trigonometric functions, trigonometric,
@@ -42,8 +46,10 @@ export const TRIGONOMETRY_WORDS = createInstruction(
    circular function, circular functions, inverse trigonometric, inverse functions,
    angle, angles, special angles, special triangles,
    ratio, ratios, sum, difference, half angle, half-angle, double angle, double-angle, addition, subtraction,
-   quotient, reciprocal, even/odd, cofunction, approximate, undefined, your calculator, radians or degrees,
-   angle measurement mode, mode,
+   quotient, reciprocal, even/odd, cofunction, approximate, undefined, your calculator, radicals, surds, surd form, in surd form, in radical form, radical form, simplest surd form, precisely,
+   not as decimals, principal value, principal values, tables, without tables, without using tables,
+   rational denominator, with a rational denominator, even-odd, periodic, periodicity, the fact that, angle sum, compound angle,
+   reduction formulae, reduction formulas, complementary angles, state any undefined, known values, radians or degrees, angle measurement mode, mode,
    准确值, 精确值, 三角函数, यथार्थ, सटीक`,
 );
 
@@ -74,9 +80,9 @@ function getAssumedUnit(line: Expression, problem: LineProblem): 'degrees' | 'ra
   const knowsRadians = getGradeLevel(problem.learner.grade) >= RADIAN_GRADE_LEVEL;
   const isRadianLike = (node: Expression): boolean => {
     const value = isTrigonometricCall(node) && getExactValue(node.argument);
-    const isSmallAngle =
-      value && !isZero(value) && (knowsRadians || !isInteger(value)) && value.abs().lt(2 * Math.PI);
-    return Boolean(isSmallAngle) || isInverseCall(node) || node.kind === 'constant';
+    if (!value) return isInverseCall(node) || node.kind === 'constant';
+    if (!isInteger(value) && problem.learner.grade === 'college') return true;
+    return !isZero(value) && (knowsRadians || !isInteger(value)) && value.abs().lt(2 * Math.PI);
   };
   return containsNode(line, isRadianLike) ? 'radians' : 'degrees';
 }
@@ -116,7 +122,9 @@ export function evaluateSpecialAngles(derivation: Derivation): void {
   createForm(getCurrentExpression(derivation));
   // This rule is the inverse of splitAngle, so it has a pass of its own.
   applyFirstRule(derivation, [joinAngles]);
+  applyRules(derivation, [cancelInverse, addComplementaryInverses]);
   applyRules(derivation, [createInverseRule('radians'), ...TRIGONOMETRY_RULES]);
+  cancelAcuteAngles(derivation);
   if (!hasTrigonometry(getCurrentExpression(derivation))) simplifyLine(derivation);
 }
 
@@ -150,14 +158,20 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   if (isStatement(derivation.line)) return null;
 
   const isExact = !hasTrigonometry(derivation.line);
-  if (!isExact && /exact/i.test(problem.sourceText)) {
+  if (!isExact && EXACT_REQUEST.test(problem.sourceText)) {
     throw new MathError('unsupported', 'The value has no exact form in the rules');
   }
-  if (isAngleInDegrees) addConversionStep(derivation, derivation.line, 'degrees');
+  if (isAngleInDegrees) addConversionFactor(derivation, derivation.line, 'degrees');
   if (isExact && isAngleInDegrees) simplifyLine(derivation);
   if (!isExact)
     approximateLine(derivation, derivation.line, problem.decimalPlaces ?? DEFAULT_DECIMAL_PLACES);
-  return unitResult;
+  const showsDecimal = isExact && !isAngleInDegrees && CALCULATOR_REQUEST.test(problem.sourceText);
+  return showsDecimal
+    ? {
+        ...result,
+        answer: createDecimalAnswer(derivation, problem, undefined, DEFAULT_DECIMAL_PLACES),
+      }
+    : unitResult;
 }
 
 export const TRIGONOMETRY_METHOD: LineMethod = {

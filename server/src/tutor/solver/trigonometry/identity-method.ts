@@ -49,7 +49,7 @@ const AS_PRODUCT = createInstruction(
 );
 const AS_ONE_FUNCTION = createInstruction(
   `as a single function, as a single trigonometric function, single trigonometric function,
-   as the sine or cosine of an angle, of a single angle, do not evaluate, in terms of a single function`,
+   as the sine or cosine of an angle, of a single angle, do not evaluate, to one trigonometric expression, using a single trigonometric function, in terms of a single function`,
 );
 const AS_ALGEBRAIC = createInstruction(
   `in terms of x, algebraic expression, algebraic expressions, algebraic expressions of x,
@@ -58,10 +58,10 @@ const AS_ALGEBRAIC = createInstruction(
 const EXPAND = createInstruction('expand, in terms of sin x and cos x, desarrolla, 展开, प्रसार');
 const REDUCE_POWERS = createInstruction(
   `power-reducing, power reducing, power-reduction, power reduction, reduce the power, reduce the powers, lowering powers,
-   exponent no higher than 1, first power of the cosine, first power of cosine, 降幂`,
+   exponent no higher than 1, first power of the cosine, first power of cosine, with no powers, in terms of first powers, 降幂`,
 );
 const IDENTITY_WORDS = createInstruction(
-  `fundamental, pythagorean, sum or difference, sum, difference, product, simplify to one, rewrite, change, of two functions, leave in terms of sine and cosine, identidades,
+  `fundamental, pythagorean, sum or difference, sum, difference, product, simplify to one, rewrite, change, of two functions, leave in terms of sine and cosine, in terms of sines and cosines, in terms of sine and cosine, identidades,
    fundamentales, 恒等式, सर्वसमिकाओं`,
 );
 /** A result with more terms, above and below the bar together, is not a simplification. */

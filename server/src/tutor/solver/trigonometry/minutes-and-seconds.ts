@@ -16,6 +16,7 @@ import { createFact } from '../core/facts';
 import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText } from '../core/read-prose';
+import { IN_RADIANS, addConversionSteps } from './convert-angle';
 
 const ANGLE =
   /(-?)(\d+(?:\.\d+)?)° ?(?:(\d+) ?['′](?!['′]))? ?(?:(\d+(?:\.\d+)?) ?(?:''|′′|["″]))?/;
@@ -29,8 +30,9 @@ const TO_WHOLE_SECOND = /round(?: \w+){0,4} to the nearest second/i;
 const readProse = createProseReader([
   TO_MINUTES,
   TO_DECIMAL,
+  IN_RADIANS,
   createInstruction(
-    'convert, change, angle, angles, measure, degree, degrees, convierte, grados, 化成, डिग्री, में, बदलिए',
+    'convert, change, angle, angles, measure, measures, degree, degrees, convierte, grados, 化成, डिग्री, में, बदलिए',
   ),
 ]);
 
@@ -56,7 +58,11 @@ export function convertMinutesAndSeconds(problem: Problem): MethodResult | null 
     text.replace(match, ';').replace(TO_WHOLE_SECOND, ''),
   );
   const hasMinutes = minutes !== undefined || seconds !== undefined;
-  if (fragments.length > 0 || !hasInstruction(hasMinutes ? TO_DECIMAL : TO_MINUTES)) return null;
+  const isToRadians = hasInstruction(IN_RADIANS);
+  const isRequested = hasMinutes
+    ? hasInstruction(TO_DECIMAL) !== isToRadians
+    : hasInstruction(TO_MINUTES) && !isToRadians;
+  if (fragments.length > 0 || !isRequested) return null;
   const derivation = new Derivation(problem.learner);
   const result = { derivation, topicIds: ['angles' as const] };
   if (hasMinutes) {
@@ -77,7 +83,10 @@ export function convertMinutesAndSeconds(problem: Problem): MethodResult | null 
     });
     const line = createDecimal(computeExactValue(getCurrentExpression(derivation)) ?? 0);
     derivation.addStep({ line, text: SYMBOLIC_TEXT.calculate, parameters: { result: line } });
-    return { ...result, answer: createDecimalAnswer(derivation, problem, '°', 4) };
+    if (!isToRadians)
+      return { ...result, answer: createDecimalAnswer(derivation, problem, '°', 4) };
+    addConversionSteps(derivation, line, 'radians');
+    return { ...result, unit: 'rad' };
   }
   const [wholeDegrees, allMinutes] = splitUnit(
     derivation,

@@ -24,7 +24,7 @@ import { createProseReader, getOnlyFragment, getProseText } from '../core/read-p
 import { roundLine } from '../core/round-line';
 import { parseCapture } from '../core/template';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
-import { readPairs, type Pair } from '../functions/pieces';
+import type { Pair } from '../functions/pieces';
 import { writePower } from '../polynomials/polynomial-tree';
 import { splitComplexNumber } from '../radicals/complex-parts-method';
 import { simplifyExpression, simplifyLine } from '../symbolic/simplify';
@@ -34,6 +34,7 @@ import {
   evaluateSpecialAngles,
   hasTrigonometry,
 } from './evaluate-trigonometry';
+import { readCoordinates } from './read-coordinates';
 
 const POLAR = '(?:polar|trigonometric|polares|极坐标|三角形式|ध्रुवीय)';
 const RECTANGULAR =
@@ -52,7 +53,7 @@ const TRIGONOMETRIC_FORM = /^(.*?) ?[([] ?cos ?(.+?) ?\+ ?i ?\*? ?(?:sin|sen) ?\
 
 export const POLAR_WORDS = createInstruction(
   `polar, trigonometric, rectangular, cartesian, standard, coordinate, coordinates, point, points,
-     representation, complex, convert, change, whatever, degrees, radians, polares, rectangulares,
+     representation, complex, put, convert, change, whatever, degrees, radians, polares, rectangulares,
      cartesianas, binómica, coordenadas, punto, número complejo, convierte, 极坐标, 直角坐标, 三角形式,
      代数形式, 化为, 化成, 复数, 点, ध्रुवीय, कार्तीय, रूप, निर्देशांक, में, बदलिए`,
 );
@@ -166,11 +167,9 @@ function answerRectangular(
   fragment: string,
   problem: Problem,
 ): Answer | null {
-  const [point] = readPairs(`{${fragment}}`) ?? [];
+  const point = readCoordinates(fragment);
   const [, radius, angle] = CIS_FORM.exec(fragment) ?? TRIGONOMETRIC_FORM.exec(fragment) ?? [];
-  const polar: Pair | undefined = angle
-    ? [parseCapture(radius || '1'), parseCapture(angle)]
-    : point;
+  const polar: Pair | null = angle ? [parseCapture(radius || '1'), parseCapture(angle)] : point;
   if (!polar || polar.some((part) => containsVariable(part))) return null;
   const result = convertToRectangular(derivation, polar, problem);
   const answer = point
@@ -180,7 +179,7 @@ function answerRectangular(
 }
 
 function answerPolar(derivation: Derivation, fragment: string, problem: Problem): Answer | null {
-  const [point] = readPairs(`{${fragment}}`) ?? [];
+  const point = readCoordinates(fragment);
   const work = point ? null : new Derivation(problem.learner, parseCapture(fragment));
   if (work) simplifyAlgebraically(work);
   const rectangular = point ?? (work && splitComplexNumber(getCurrentExpression(work)));

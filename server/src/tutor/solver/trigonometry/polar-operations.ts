@@ -35,9 +35,9 @@ interface PolarNumber {
   angle: Angle;
 }
 
-const RADIUS = String.raw`((?:(?:\d+(?:[./]\d+)?|√\d+)(?!\d)|√\(\d+\)|\(\d+/\d+\)){0,3}) ?\*? ?`;
+const RADIUS = String.raw`((?:(?:\d+(?:[./]\d+)?|√\d+)(?!\d)|(?:√|sqrt)\(\d+\)|\(\d+/\d+\)){0,3}) ?\*? ?`;
 const POLAR_LITERAL = new RegExp(
-  String.raw`${RADIUS}(?:cis ?(\((?:[^()]|\([^()]*\))+\)|[\d.π/°]+)|\( ?cos ?([^=;,]+?) ?\+ ?i ?\*? ?s[ie]n ?\3 ?\))`,
+  String.raw`${RADIUS}(?:cis ?(\((?:[^()]|\((?:[^()]|\([^()]*\))*\))+\)|[\d.π/°]+)|\( ?cos ?([^=;,]+?) ?\+ ?i ?\*? ?s[ie]n ?\3 ?\))`,
   'g',
 );
 /** The variables that stand for the polar numbers of the text while it is parsed. */
@@ -57,7 +57,7 @@ const ROOT_REQUEST = new RegExp(
   'i',
 );
 const CUE =
-  /cis|moivre|polar|trigonometric form|complex .*roots|roots of (?:unity|z\b|.*[\d ]i\b)|\+ ?i ?\*? ?s[ie]n/i;
+  /cis|moivre|polar|trigonometric form|complex .*roots|\d (?:cube|fourth|fifth|sixth) roots of|roots of (?:unity|z\b|-?i\b|.*[-+\d ]i\b)|\+ ?i ?\*? ?s[ie]n/i;
 const OTHER_REQUEST = /equation|coordinate|(?:polar|trigonometric) forms? of/i;
 const PRINCIPAL_ARGUMENT = createInstruction('principal argument');
 const PRINCIPAL_RANGE_END = 180;

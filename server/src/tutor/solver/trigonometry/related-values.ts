@@ -1,17 +1,23 @@
+import type { Language } from '../../learner';
 import { IDENTITY_TEXT } from '../../locales/trigonometry/identities';
-import { createEquation, createSum, createVariable } from '../../math/builders';
+import { createCall, createEquation, createSum, createVariable } from '../../math/builders';
 import type { Expression, Statement } from '../../math/expression';
 import { tryParseLine } from '../../math/parse';
+import { isInteger } from '../../math/rational';
+import { STATEMENT_WORDS } from '../../math/statement-words';
 import { containsVariable, getVariables, isStatement } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { SOLVE } from '../core/instructions';
+import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText, namesOperation } from '../core/read-prose';
 import { joinFindings } from '../functions/finding';
-import { readPairs } from '../functions/pieces';
 import { writePower } from '../polynomials/polynomial-tree';
+import { createForm } from '../symbolic/create-form';
+import { isWrittenAlike } from '../symbolic/simplify';
 import { readAngle } from './angle';
 import { TRIGONOMETRY_WORDS, hasTrigonometry } from './evaluate-trigonometry';
 import {
@@ -28,10 +34,12 @@ import {
   readGivenRatio,
   type GivenAngle,
 } from './given-angles';
+import { readCoordinates } from './read-coordinates';
+import { listAngles } from './rewrite-identities';
 
 const TERMINAL_SIDE = createInstruction('terminal side, lado terminal, 终边, अंतिम भुजा');
 const ANGLE_PHRASES = createInstruction(
-  `lies, terminates, information, standard position, passes through, point, interval, without solving,
+  `lies, terminates, information, standard position, passes through, point, one of, interval, without solving,
    know, assume, developed, throughout, está, razones, trigonométricas, ángulo, pasa por, punto, 是, 角, 经过点, 值, कोण, में, अनुपात`,
 );
 const QUADRANT_NAMES = [
@@ -76,6 +84,13 @@ function addSidesStep(derivation: Derivation, { name, sides }: GivenAngle, isPoi
   });
 }
 
+function joinCases(answers: Answer[], language: Language): Answer {
+  const [first, ...others] = answers;
+  if (first && others.length === 0) return first;
+  const text = answers.map((answer) => answer.text).join(` ${STATEMENT_WORDS.or[language]} `);
+  return { ...joinAnswers(answers), text, markup: null };
+}
+
 function findValues(
   targets: Expression[],
   angles: GivenAngle[],
@@ -86,14 +101,21 @@ function findValues(
   return { derivation, topicIds: ['trigonometry'], answer: joinFindings(findings, ' = ') };
 }
 
-/** Returns one angle for each ratio, or null unless the targets have the same values at all that fit. */
-function chooseAngles(
+/** Lists the cases that give the targets different values. A case has one angle for each angle name. */
+function listCases(
   statements: Statement[],
   quadrants: number[],
   targets: Expression[],
-): GivenAngle[] | null {
-  const ratios = statements.flatMap((statement) => readGivenRatio(statement) ?? []);
-  const conditions = statements.filter((statement) => !readGivenRatio(statement));
+): GivenAngle[][] {
+  // A second ratio of the same angle is a condition on it.
+  const ratioStatements = statements.filter((statement, index) => {
+    const name = readGivenRatio(statement)?.angleName;
+    return (
+      name && statements.findIndex((other) => readGivenRatio(other)?.angleName === name) === index
+    );
+  });
+  const ratios = ratioStatements.flatMap((statement) => readGivenRatio(statement) ?? []);
+  const conditions = statements.filter((statement) => !ratioStatements.includes(statement));
   const names = ratios.map(({ angleName }) => angleName);
   const boundedNames = conditions.flatMap(getVariables);
   // With fewer quadrants than ratios, they belong to the angles that have no other condition.
@@ -105,8 +127,7 @@ function chooseAngles(
   const isKnown = [...conditions, ...targets]
     .flatMap(getVariables)
     .every((name) => names.includes(name));
-  if (!isKnown || new Set(names).size < names.length || (quadrants.length > 0 && !hasQuadrants))
-    return null;
+  if (!isKnown || (quadrants.length > 0 && !hasQuadrants)) return [];
   const choices = ratios
     .map((ratio) =>
       listMatchingAngles(
@@ -123,7 +144,18 @@ function chooseAngles(
     const scope = createScope(angles);
     return targets.map((target) => Math.round(evaluateNumeric(target, scope) * 1e6) + 0).join();
   });
-  return new Set(outputs).size === 1 ? (choices[0] ?? null) : null;
+  const cases = choices.filter((_angles, index) => outputs.indexOf(outputs[index] ?? '') === index);
+  if (conditions.length + quadrants.length > 0) return cases.length === 1 ? cases : [];
+  // Half of an angle depends on its turn too, so the cases of the first turn would not be all.
+  const hasFractionalAngle = targets
+    .flatMap(listAngles)
+    .some((angle) =>
+      createForm(angle).some(
+        ({ coefficient, factors }) =>
+          !isInteger(coefficient) && factors.some(({ base }) => containsVariable(base)),
+      ),
+    );
+  return hasFractionalAngle || (cases.length > 1 && ratios.length > 1) ? [] : cases;
 }
 
 /** Finds trigonometric values from a ratio and its quadrant, from a point, or several at one angle. */
@@ -144,9 +176,7 @@ export function findRelatedValues(problem: Problem): MethodResult | null {
   if (prose.hasInstruction(SOLVE)) return null;
   const derivation = new Derivation(problem.learner);
   const fragments = prose.fragments.filter((fragment) => !/^[a-zθαβ]$/i.test(fragment));
-  const [[x, y] = []] = fragments.flatMap(
-    (fragment) => readPairs(`{${fragment.replace(/^[A-Z] ?/, '')}}`) ?? [],
-  );
+  const [x, y] = fragments.map(readCoordinates).find(Boolean) ?? [];
   const lines = fragments.flatMap(
     (fragment) => tryParseLine(fragment.replace(/^θ ?= ?/, '')) ?? [],
   );
@@ -180,15 +210,24 @@ export function findRelatedValues(problem: Problem): MethodResult | null {
     const isOnlyAngle = statements.length + others.length + quadrants.length === 0;
     return isOnlyAngle && targets.length > 0 ? findValues(targets, [], derivation, problem) : null;
   }
+  const givenCall = createCall(ratio.name, createVariable(ratio.angleName));
   const targets = [
-    ...expressions,
+    ...expressions.filter((expression) => !isWrittenAlike(expression, givenCall)),
     ...listNamedTargets(prose, createVariable(ratio.angleName), ratio.name),
   ];
-  const angles =
+  const cases =
     targets.length > 0 && targets.every(hasTrigonometry)
-      ? chooseAngles(statements, quadrants, targets)
-      : null;
-  if (!angles) return null;
-  for (const angle of angles) addSidesStep(derivation, angle, false);
-  return findValues(targets, angles, derivation, problem);
+      ? listCases(statements, quadrants, targets)
+      : [];
+  const answers = cases.map((angles) => {
+    for (const angle of angles) addSidesStep(derivation, angle, false);
+    return joinFindings(listValueFindings(targets, angles, derivation, problem), ' = ');
+  });
+  return answers.length > 0
+    ? {
+        derivation,
+        topicIds: ['trigonometry'],
+        answer: joinCases(answers, problem.learner.language),
+      }
+    : null;
 }

@@ -59,7 +59,6 @@ describe('related values', () => {
   });
 
   it.each([
-    'If sin x = 3/5, find cos x',
     'If sin x = 3/5 and x is in quadrant III, find cos x',
     'If sin x = 3/5 and x is acute, find the reciprocal of cos x',
     'Find the sine of the reference angle of 210°',
