@@ -213,4 +213,22 @@ export const MATRIX_TEXT = {
       'परिवर्त में आव्यूह अपने मुख्य विकर्ण पर पलट जाता है।',
     ],
   },
+  combineScalars: {
+    en: [
+      'Combine the numbers',
+      'Both results are numbers, so we put them into the expression.',
+      'Determinants, magnitudes and dot products are ordinary numbers.',
+    ],
+    es: [
+      'Combina los números',
+      'Los dos resultados son números, así que los ponemos en la expresión.',
+      'Los determinantes, los módulos y los productos escalares son números corrientes.',
+    ],
+    zh: ['合并数值', '两个结果都是数，把它们代入式子。', '行列式、模和数量积都是普通的数。'],
+    hi: [
+      'संख्याओं को मिलाएँ',
+      'दोनों परिणाम संख्याएँ हैं, इसलिए उन्हें व्यंजक में रखते हैं।',
+      'सारणिक, परिमाण और अदिश गुणनफल साधारण संख्याएँ होते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

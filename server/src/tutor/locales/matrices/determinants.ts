@@ -239,4 +239,70 @@ export const DETERMINANT_TEXT = {
       'जिस आव्यूह का सारणिक 0 हो उसे अव्युत्क्रमणीय कहते हैं।',
     ],
   },
+  undoRowOperations: {
+    en: [
+      'Account for the row operations',
+      'We multiply the product of the diagonal by −1 for each swap, and by each number that a row was divided by.',
+      "A triangular matrix's determinant is the product of its diagonal. Adding a multiple of one row to another does not change a determinant.",
+    ],
+    es: [
+      'Ten en cuenta las operaciones de fila',
+      'Multiplicamos el producto de la diagonal por −1 por cada intercambio, y por cada número entre el que se dividió una fila.',
+      'El determinante de una matriz triangular es el producto de su diagonal. Sumar a una fila un múltiplo de otra no cambia el determinante.',
+    ],
+    zh: [
+      '计入行变换的影响',
+      '把对角线上各数的积乘以每次交换带来的 −1，再乘以各行曾除以的数。',
+      '三角矩阵的行列式等于对角线上各数的积。把一行的倍数加到另一行不改变行列式。',
+    ],
+    hi: [
+      'पंक्ति संक्रियाओं का हिसाब लगाएँ',
+      'विकर्ण के गुणनफल को हर अदला-बदली के लिए −1 से, और हर उस संख्या से गुणा करते हैं जिससे किसी पंक्ति को भाग दिया गया था।',
+      'त्रिभुजीय आव्यूह का सारणिक उसके विकर्ण का गुणनफल होता है। एक पंक्ति का गुणज दूसरी में जोड़ने से सारणिक नहीं बदलता।',
+    ],
+  },
+  listCofactors: {
+    en: [
+      'Write the matrix of cofactors',
+      'We replace each entry with its minor, and change the sign where the row and column numbers have an odd sum.',
+      "An entry's minor is the determinant of what is left without its row and its column.",
+    ],
+    es: [
+      'Escribe la matriz de cofactores',
+      'Cambiamos cada elemento por su menor, y cambiamos el signo donde los números de fila y columna suman un número impar.',
+      'El menor de un elemento es el determinante de lo que queda al quitar su fila y su columna.',
+    ],
+    zh: [
+      '写出代数余子式矩阵',
+      '把每个元素换成它的余子式，行号与列号之和为奇数的位置要变号。',
+      '一个元素的余子式是划去它所在的行和列后剩下部分的行列式。',
+    ],
+    hi: [
+      'सहखंडों का आव्यूह लिखें',
+      'हर अवयव की जगह उसका उपसारणिक रखते हैं, और जहाँ पंक्ति और स्तंभ संख्या का योग विषम है वहाँ चिह्न बदलते हैं।',
+      'किसी अवयव का उपसारणिक उसकी पंक्ति और स्तंभ हटाने पर बचे भाग का सारणिक होता है।',
+    ],
+  },
+  divideAdjugate: {
+    en: [
+      'Divide the adjugate by the determinant',
+      'The inverse is the adjugate divided by the determinant, {determinant}.',
+      'A matrix times its adjugate is the determinant times the identity.',
+    ],
+    es: [
+      'Divide la adjunta entre el determinante',
+      'La inversa es la adjunta dividida entre el determinante, {determinant}.',
+      'Una matriz por su adjunta es el determinante por la identidad.',
+    ],
+    zh: [
+      '用伴随矩阵除以行列式',
+      '逆矩阵等于伴随矩阵除以行列式 {determinant}。',
+      '矩阵乘以它的伴随矩阵，等于行列式乘以单位矩阵。',
+    ],
+    hi: [
+      'सहखंडज को सारणिक से भाग दें',
+      'व्युत्क्रम पाने के लिए सहखंडज को सारणिक {determinant} से भाग देते हैं।',
+      'किसी आव्यूह और उसके सहखंडज का गुणनफल सारणिक और तत्समक आव्यूह का गुणनफल होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -1,6 +1,8 @@
 import type { Localized } from '../../learner';
 
 export const MATRIX_ANSWERS = {
+  singular: { en: 'Singular', es: 'Singular', zh: '奇异', hi: 'अव्युत्क्रमणीय' },
+  nonsingular: { en: 'Nonsingular', es: 'No singular', zh: '非奇异', hi: 'व्युत्क्रमणीय' },
   noInverse: { en: 'No inverse', es: 'No tiene inversa', zh: '没有逆矩阵', hi: 'व्युत्क्रम नहीं है' },
   noSolution: { en: 'No solution', es: 'No tiene solución', zh: '无解', hi: 'कोई हल नहीं' },
   undefinedResult: {

@@ -1,4 +1,3 @@
-import Fraction from 'fraction.js';
 import { createProduct, createRational, createSum, createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
@@ -9,15 +8,10 @@ import { isZero } from '../../math/rational';
 import { copySign, removeSign } from '../arithmetic/signs';
 import type { Answer } from '../core/answers';
 import { createTerm } from '../core/term';
-import { formatArrayTex, mapEntries, type ArrayValue } from './matrix';
+import type { Vector } from './cells';
+import { formatArrayTex, type ArrayValue, type Cells } from './matrix';
 
-export function createArrayAnswer(
-  kind: ArrayValue['kind'],
-  cells: readonly (readonly (Fraction | Expression)[])[],
-): Answer {
-  const nodes = mapEntries(cells, (cell) =>
-    cell instanceof Fraction ? createRational(cell) : cell,
-  );
+export function createArrayAnswer(kind: ArrayValue['kind'], nodes: Cells): Answer {
   const formatRows = (format: (cell: Expression) => string): string[] =>
     nodes.map((row) => row.map(format).join(', '));
   const nestRows = (rows: string[]): string => `[[${rows.join('], [')}]]`;
@@ -30,10 +24,10 @@ export function createArrayAnswer(
 }
 
 /** Writes a vector answer with the unit vectors i, j and k. */
-export function createUnitTermAnswer(components: readonly (Fraction | Expression)[]): Answer {
-  const terms = components.flatMap((component, index) => {
+export function createUnitTermAnswer(components: Vector): Answer {
+  const terms = components.flatMap((node, index) => {
     const name = createVariable('ijk'.charAt(index));
-    const node = component instanceof Fraction ? createRational(component) : component;
+
     const coefficient = getExactValue(node);
     if (coefficient)
       return isZero(coefficient)

@@ -1,13 +1,19 @@
-import type Fraction from 'fraction.js';
 import { MATRIX_TEXT } from '../../locales/matrices/arithmetic';
-import type { RuleText, TextParameters } from '../../locales/rule-text';
-import { createDifference, createEquation, createRational, createSum } from '../../math/builders';
+import { createDifference, createEquation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import type { Derivation } from '../core/derivation';
+import type { Derivation, StepContent } from '../core/derivation';
+import { createOperation } from '../core/facts';
 import { stackLines } from '../core/stack-lines';
 import {
   createEntryClaim,
+  requireRationalCells,
+  simplifyEntry,
+  writeCells,
+  writeMatrixProduct,
+  writeProduct,
+} from './cells';
+import {
   formatArrayTex,
   formatMatrixTex,
   formatSize,
@@ -15,35 +21,30 @@ import {
   getEntry,
   getRow,
   mapEntries,
-  multiplyMatrices,
   transposeMatrix,
-  writeDotProduct,
-  writeProduct,
   type ArrayValue,
+  type Cells,
   type Matrix,
 } from './matrix';
 
-export interface EntryCalculation {
-  text: RuleText;
-  parameters?: TextParameters;
-  calculations: Expression[][];
-  result: ArrayValue;
-}
-
-/** Shows the calculation of every entry, and then the result. */
+/** Shows the calculation of every entry of `calculations`, and then the result. */
 export function addEntrySteps(
   derivation: Derivation,
-  entryCalculation: EntryCalculation,
+  calculations: ArrayValue,
+  content: StepContent,
 ): ArrayValue {
-  const { text, parameters, calculations, result } = entryCalculation;
-  const cells = result.kind === 'vector' ? calculations.flat().map((cell) => [cell]) : calculations;
-  derivation.addStep({ text, parameters, markup: formatMatrixTex(cells) });
+  const { kind, rows } = calculations;
+  const result = mapEntries(rows, simplifyEntry);
+  derivation.addStep({
+    ...content,
+    markup: formatMatrixTex(kind === 'vector' ? transposeMatrix(rows) : rows),
+  });
   derivation.addStep({
     text: MATRIX_TEXT.calculateEntries,
-    markup: `\\highlight{${formatArrayTex(result.kind, result.rows)}}`,
-    claim: createEntryClaim(calculations, result.rows),
+    markup: `\\highlight{${formatArrayTex(kind, result)}}`,
+    claim: createEntryClaim(rows, result),
   });
-  return result;
+  return { kind, rows: result };
 }
 
 /** Returns null, after a step that says why, when the sizes differ. */
@@ -59,80 +60,79 @@ export function addArrays(
     derivation.addStep({ text: MATRIX_TEXT.sumSizeMismatch, parameters, markup });
     return null;
   }
-  const calculations = mapEntries(left.rows, (entry, row, column) => {
-    const [first, second] = [
-      createRational(entry),
-      createRational(getEntry(right.rows, row, column)),
-    ];
-    if (isSubtraction) return createDifference(first, second);
-    return createSum([
-      first,
-      second.kind === 'negation' ? { ...second, isParenthesized: true } : second,
-    ]);
+  const rows = mapEntries(left.rows, (entry, row, column) => {
+    const other = getEntry(right.rows, row, column);
+    return isSubtraction ? createDifference(entry, other) : createOperation('+', [entry, other]);
   });
-  const rows = mapEntries(left.rows, (entry, row, column) =>
-    entry.add(getEntry(right.rows, row, column).mul(isSubtraction ? -1 : 1)),
+  return addEntrySteps(
+    derivation,
+    { ...left, rows },
+    { text: isSubtraction ? MATRIX_TEXT.subtract : MATRIX_TEXT.add },
   );
-  const text = isSubtraction ? MATRIX_TEXT.subtract : MATRIX_TEXT.add;
-  return addEntrySteps(derivation, { text, calculations, result: { ...left, rows } });
 }
 
 export function scaleArray(
   derivation: Derivation,
-  scalar: Fraction,
+  scalar: Expression,
   array: ArrayValue,
 ): ArrayValue {
-  return addEntrySteps(derivation, {
-    text: MATRIX_TEXT.scale,
-    parameters: { scalar },
-    calculations: mapEntries(array.rows, (entry) => writeProduct(scalar, entry)),
-    result: { ...array, rows: mapEntries(array.rows, (entry) => entry.mul(scalar)) },
-  });
+  const rows = mapEntries(array.rows, (entry) => writeProduct(scalar, entry));
+  return addEntrySteps(
+    derivation,
+    { ...array, rows },
+    { text: MATRIX_TEXT.scale, parameters: { scalar } },
+  );
 }
 
 /** Returns null, after a step that says why, when the inner sizes differ. */
-export function multiplyByMatrix(
-  derivation: Derivation,
-  left: Matrix,
-  right: Matrix,
-): Matrix | null {
+export function multiplyCells(derivation: Derivation, left: Cells, right: Cells): Cells | null {
   const parameters = { leftSize: formatSize(left), rightSize: formatSize(right) };
   const markup = `(${left.length} \\times \\highlight{${getColumnCount(left)}})(\\highlight{${right.length}} \\times ${getColumnCount(right)})`;
   if (getColumnCount(left) !== right.length) {
     derivation.addStep({ text: MATRIX_TEXT.productSizeMismatch, parameters, markup });
     return null;
   }
-  const product = multiplyMatrices(left, right);
+  const calculations = writeMatrixProduct(left, right);
+  const product = mapEntries(calculations, simplifyEntry);
   derivation.addStep({
     text: MATRIX_TEXT.checkProductSize,
     parameters: { ...parameters, size: formatSize(product) },
     markup,
   });
-  for (const [rowIndex, row] of left.entries()) {
-    const calculations = transposeMatrix(right).map((column) => writeDotProduct(row, column));
-    const lines = calculations.map((calculation, columnIndex) => {
-      const entry = createRational(getEntry(product, rowIndex, columnIndex));
+  for (const [rowIndex, row] of calculations.entries()) {
+    const lines = row.map((calculation, columnIndex) => {
+      const entry = getEntry(product, rowIndex, columnIndex);
       return formatTex(createEquation(calculation, entry), [entry]);
     });
     derivation.addStep({
       text: MATRIX_TEXT.multiplyRow,
       parameters: { row: rowIndex + 1 },
       markup: stackLines(lines),
-      claim: createEntryClaim([calculations], [getRow(product, rowIndex)]),
+      claim: createEntryClaim([row], [getRow(product, rowIndex)]),
     });
   }
   derivation.addStep({ text: MATRIX_TEXT.assembleProduct, markup: formatMatrixTex(product) });
   return product;
 }
 
-export function transposeWithStep(derivation: Derivation, matrix: Matrix): Matrix {
+/** `multiplyCells` for rational entries. */
+export function multiplyByMatrix(
+  derivation: Derivation,
+  left: Matrix,
+  right: Matrix,
+): Matrix | null {
+  const product = multiplyCells(derivation, writeCells(left), writeCells(right));
+  return product && requireRationalCells(product);
+}
+
+export function transposeWithStep(derivation: Derivation, matrix: Cells): Cells {
   const result = transposeMatrix(matrix);
   derivation.addStep({
     text: MATRIX_TEXT.transpose,
     parameters: { size: formatSize(result) },
     markup: `${formatMatrixTex(matrix, { highlightedRows: [0] })}^{T} = ${formatMatrixTex(result)}`,
     claim: matrix.every((row, rowIndex) =>
-      row.every((entry, columnIndex) => entry.equals(getEntry(result, columnIndex, rowIndex))),
+      row.every((entry, columnIndex) => entry === getEntry(result, columnIndex, rowIndex)),
     ),
   });
   return result;

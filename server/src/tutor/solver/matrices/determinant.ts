@@ -1,48 +1,35 @@
-import Fraction from 'fraction.js';
+import type Fraction from 'fraction.js';
+import { SYMBOLIC_TEXT } from '../../locales/core/symbolic';
 import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
 import {
   createDifference,
   createEquation,
-  createNegation,
+  createOpposite,
   createRational,
   createSum,
 } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import { isNegative, isZero } from '../../math/rational';
-import type { Derivation } from '../core/derivation';
+import { isNumber } from '../../math/tree';
+import { copySign, removeSign } from '../arithmetic/signs';
+import { Derivation } from '../core/derivation';
 import { stackLines } from '../core/stack-lines';
-import { simplifyLine } from '../symbolic/simplify';
-import { formatMatrixTex, getEntry, writeProduct, type Matrix } from './matrix';
-import { computeDeterminantByElimination } from './row-reduction';
-
-function formatDeterminantTex(matrix: Matrix): string {
-  return formatMatrixTex(matrix, { environment: 'vmatrix' });
-}
-
-/** Returns ad - bc, as written and as a value. */
-function applyDiagonalFormula(matrix: Matrix): { calculation: Expression; value: Fraction } {
-  const [a, b] = [getEntry(matrix, 0, 0), getEntry(matrix, 0, 1)];
-  const [c, d] = [getEntry(matrix, 1, 0), getEntry(matrix, 1, 1)];
-  return {
-    calculation: createDifference(writeProduct(a, d), writeProduct(b, c)),
-    value: a.mul(d).sub(b.mul(c)),
-  };
-}
-
-function findMinor(derivation: Derivation, minor: Matrix): Fraction {
-  if (minor.length > 2) return findDeterminant(derivation, minor);
-  const { calculation, value } = applyDiagonalFormula(minor);
-  const result = createRational(value);
-  const claim = createEquation(calculation, result);
-  derivation.addStep({
-    text: DETERMINANT_TEXT.findMinor,
-    parameters: { result },
-    markup: stackLines([formatDeterminantTex(minor), formatTex(claim, [result])]),
-    claim,
-  });
-  return value;
-}
+import { runUnlessUnsupported } from '../core/template';
+import { isWrittenAlike, simplifyLine } from '../symbolic/simplify';
+import {
+  requireRational,
+  requireRationalCells,
+  simplifyEntry,
+  writeCells,
+  writeProduct,
+} from './cells';
+import { formatMatrixTex, getEntry, type Cells, type Matrix } from './matrix';
+import {
+  computeDeterminantByElimination,
+  listDeterminantFactors,
+  reduceRows,
+} from './row-reduction';
 
 /** The row or the column along which a determinant is expanded. */
 export interface ExpansionLine {
@@ -50,33 +37,87 @@ export interface ExpansionLine {
   index: number;
 }
 
+function formatDeterminantTex(matrix: Cells): string {
+  return formatMatrixTex(matrix, { environment: 'vmatrix' });
+}
+
+/** Writes ad − bc. */
+function writeDiagonalFormula(matrix: Cells): Expression {
+  return createDifference(
+    writeProduct(getEntry(matrix, 0, 0), getEntry(matrix, 1, 1)),
+    writeProduct(getEntry(matrix, 0, 1), getEntry(matrix, 1, 0)),
+  );
+}
+
+/** Compares `line` with the determinant by elimination. Returns undefined unless the entries are rational. */
+export function checkByElimination(matrix: Cells, line: Expression): boolean | undefined {
+  const entries = runUnlessUnsupported(() => requireRationalCells(matrix));
+  return entries
+    ? getExactValue(line)?.equals(computeDeterminantByElimination(entries))
+    : undefined;
+}
+
+/** Works out the current line with its brackets multiplied out. */
+function finishDeterminant(derivation: Derivation): Expression {
+  const line = simplifyLine(derivation);
+  const result = simplifyEntry(line);
+  if (!isWrittenAlike(result, line))
+    derivation.addStep({ line: result, text: SYMBOLIC_TEXT.simplify, parameters: { result } });
+  return result;
+}
+
+export function findMinor(derivation: Derivation, minor: Cells): Expression {
+  if (minor.length > 2) return expandDeterminant(derivation, minor);
+  const calculation = writeDiagonalFormula(minor);
+  const result = simplifyEntry(calculation);
+  const claim = createEquation(calculation, result);
+  derivation.addStep({
+    text: DETERMINANT_TEXT.findMinor,
+    parameters: { result },
+    markup: stackLines([formatDeterminantTex(minor), formatTex(claim, [result])]),
+    claim,
+  });
+  return result;
+}
+
 /** Returns the first row with the most zeros. */
-function chooseExpansionLine(matrix: Matrix): ExpansionLine {
-  const zeroCounts = matrix.map((row) => row.filter(isZero).length);
+function chooseExpansionLine(matrix: Cells): ExpansionLine {
+  const zeroCounts = matrix.map((row) => row.filter((entry) => isNumber(entry, 0)).length);
   return { isColumn: false, index: zeroCounts.indexOf(Math.max(...zeroCounts)) };
 }
 
-export function getMinor(matrix: Matrix, rowIndex: number, columnIndex: number): Matrix {
+export function getMinor(matrix: Cells, rowIndex: number, columnIndex: number): Cells {
   return matrix.toSpliced(rowIndex, 1).map((row) => row.toSpliced(columnIndex, 1));
+}
+
+/** Gives `entry` the sign of the position, as in a cofactor. */
+export function applyCofactorSign(
+  entry: Expression,
+  rowIndex: number,
+  columnIndex: number,
+): Expression {
+  return (rowIndex + columnIndex) % 2 === 0 || isNumber(entry, 0) ? entry : createOpposite(entry);
 }
 
 function expandByCofactors(
   derivation: Derivation,
-  matrix: Matrix,
+  matrix: Cells,
   { isColumn, index }: ExpansionLine,
-): Fraction {
+): Expression {
   const allTerms = matrix.map((_row, position) => {
     const [rowIndex, columnIndex] = isColumn ? [position, index] : [index, position];
     return {
-      multiplier: getEntry(matrix, rowIndex, columnIndex).mul((-1) ** (rowIndex + columnIndex)),
+      multiplier: applyCofactorSign(getEntry(matrix, rowIndex, columnIndex), rowIndex, columnIndex),
       minor: getMinor(matrix, rowIndex, columnIndex),
     };
   });
-  const nonZeroTerms = allTerms.filter(({ multiplier }) => !isZero(multiplier));
+  const nonZeroTerms = allTerms.filter(({ multiplier }) => !isNumber(multiplier, 0));
   const terms = nonZeroTerms.length > 0 ? nonZeroTerms : allTerms.slice(0, 1);
   const termLines = terms.map(({ multiplier, minor }) => {
-    const sign = isNegative(multiplier) ? '-' : '+';
-    return `${sign}${formatTex(createRational(multiplier.abs()))}${formatDeterminantTex(minor)}`;
+    const magnitude = removeSign(multiplier);
+    const factor =
+      magnitude.kind === 'sum' ? `\\left(${formatTex(magnitude)}\\right)` : formatTex(magnitude);
+    return `${magnitude === multiplier ? '+' : '-'}${factor}${formatDeterminantTex(minor)}`;
   });
   derivation.addStep({
     text: isColumn ? DETERMINANT_TEXT.expandAlongColumn : DETERMINANT_TEXT.expandCofactors,
@@ -86,44 +127,56 @@ function expandByCofactors(
       ...termLines,
     ]),
   });
-  const products = terms.map(
-    ({ multiplier, minor }) => [multiplier, findMinor(derivation, minor)] as const,
-  );
-  const value = products.reduce(
-    (sum, [multiplier, minor]) => sum.add(multiplier.mul(minor)),
-    new Fraction(0),
+  const line = createSum(
+    terms.map(({ multiplier, minor }) =>
+      copySign(multiplier, writeProduct(removeSign(multiplier), findMinor(derivation, minor))),
+    ),
   );
   derivation.addStep({
-    line: createSum(
-      products.map(([multiplier, minor]) => {
-        const product = writeProduct(multiplier.abs(), minor);
-        return isNegative(multiplier) ? createNegation(product) : product;
-      }),
-    ),
+    line,
     relation: 'start',
     text: DETERMINANT_TEXT.combineMinors,
-    claim: value.equals(computeDeterminantByElimination(matrix)),
+    claim: checkByElimination(matrix, line),
   });
-  simplifyLine(derivation);
-  return value;
+  return finishDeterminant(derivation);
 }
 
 /** `matrix` is square, with at least two rows. */
-export function findDeterminant(
+export function expandDeterminant(
   derivation: Derivation,
-  matrix: Matrix,
-  line = chooseExpansionLine(matrix),
-): Fraction {
-  if (matrix.length > 2) return expandByCofactors(derivation, matrix, line);
-  const { calculation, value } = applyDiagonalFormula(matrix);
+  matrix: Cells,
+  expansionLine = chooseExpansionLine(matrix),
+): Expression {
+  if (matrix.length > 2) return expandByCofactors(derivation, matrix, expansionLine);
+  const line = writeDiagonalFormula(matrix);
   derivation.addStep({
-    line: calculation,
+    line,
     relation: 'start',
     text: DETERMINANT_TEXT.multiplyDiagonals,
-    markup: `${formatDeterminantTex(matrix)} = ${formatTex(calculation, [calculation])}`,
-    claim: value.equals(computeDeterminantByElimination(matrix)),
+    markup: `${formatDeterminantTex(matrix)} = ${formatTex(line, [line])}`,
+    claim: checkByElimination(matrix, line),
     topicId: 'determinants',
   });
+  return finishDeterminant(derivation);
+}
+
+/** `expandDeterminant` for rational entries. */
+export function findDeterminant(derivation: Derivation, matrix: Matrix): Fraction {
+  return requireRational(expandDeterminant(derivation, writeCells(matrix)));
+}
+
+/** Row reduces `matrix` to a triangular one, and undoes the effect of the operations on its determinant. */
+export function findDeterminantByReduction(derivation: Derivation, matrix: Matrix): void {
+  reduceRows(derivation, matrix, { isReduced: false });
+  const line = writeProduct(
+    ...listDeterminantFactors(matrix).map((factor) => createRational(factor)),
+  );
+  const expanded = findDeterminant(new Derivation(derivation.learner), matrix);
+  derivation.addStep({
+    line,
+    relation: 'start',
+    text: DETERMINANT_TEXT.undoRowOperations,
+    claim: requireRational(line).equals(expanded),
+  });
   simplifyLine(derivation);
-  return value;
 }

@@ -1,20 +1,26 @@
-import { createQuotient, createRational } from '../../math/builders';
+import { MATRIX_TEXT } from '../../locales/matrices/arithmetic';
+import { createDifference, createQuotient, createRational } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, PowerNode, ProductNode } from '../../math/expression';
 import { MathError } from '../../math/math-error';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
-import { addArrays, multiplyByMatrix, scaleArray, transposeWithStep } from './arithmetic';
-import { findInverse } from './inverse';
+import { createOperation } from '../core/facts';
+import { simplifyLine } from '../symbolic/simplify';
+import { addArrays, multiplyCells, scaleArray, transposeWithStep } from './arithmetic';
+import { writeProduct } from './cells';
+import { expandDeterminant } from './determinant';
+import { invertCells } from './inverse';
 import {
   formatSize,
   getColumnCount,
   isVector,
   transposeMatrix,
   type ArrayValue,
-  type Matrix,
+  type Cells,
   type Value,
 } from './matrix';
-import { findCrossProduct, findDotProduct } from './vectors';
+import { findCrossProduct, findDotProduct, findMagnitude } from './vectors';
 
 const MAX_MATRIX_POWER = 5;
 
@@ -27,7 +33,7 @@ function createUnsupportedError(operation: string): MathError {
   return new MathError('unsupported', `The operands do not suit ${operation}`);
 }
 
-function getSquareMatrix(value: Value): Matrix {
+function getSquareMatrix(value: Value): Cells {
   if (
     value.kind !== 'matrix' ||
     value.rows.length < 2 ||
@@ -38,8 +44,25 @@ function getSquareMatrix(value: Value): Matrix {
   return value.rows;
 }
 
-function createMatrixValue(rows: Matrix | null): Value | null {
+function createMatrixValue(rows: Cells | null): Value | null {
   return rows && { kind: 'matrix', rows };
+}
+
+/** Joins `values`, which must be scalars, by `write` and works out the result. */
+function combineScalars(
+  derivation: Derivation,
+  values: Value[],
+  write: (...scalars: Expression[]) => Expression,
+): Value {
+  const scalars = values.map((value) =>
+    requireValue(value.kind === 'scalar' ? value.value : null, 'a scalar'),
+  );
+  derivation.addStep({
+    line: write(...scalars),
+    relation: 'start',
+    text: MATRIX_TEXT.combineScalars,
+  });
+  return { kind: 'scalar', value: simplifyLine(derivation) };
 }
 
 function multiplyValues(
@@ -52,7 +75,8 @@ function multiplyValues(
     return scaleArray(derivation, left.value, right);
   if (left.kind !== 'scalar' && right.kind === 'scalar')
     return scaleArray(derivation, right.value, left);
-  if (left.kind === 'scalar' || right.kind === 'scalar') throw createUnsupportedError('a product');
+  if (left.kind === 'scalar' || right.kind === 'scalar')
+    return combineScalars(derivation, [left, right], writeProduct);
   // A dot or a cross between two columns of one length is a product of vectors.
   const areVectors =
     isVector(left) &&
@@ -61,7 +85,7 @@ function multiplyValues(
     node.notation !== 'implicit';
   if (left.kind === 'matrix' && !areVectors) {
     const isRowVector = right.kind === 'vector';
-    const product = multiplyByMatrix(
+    const product = multiplyCells(
       derivation,
       left.rows,
       isRowVector ? transposeMatrix(right.rows) : right.rows,
@@ -91,8 +115,38 @@ function evaluateProduct(node: ProductNode, context: EvaluationContext): Value |
   return product;
 }
 
+function addValues(
+  derivation: Derivation,
+  left: Value,
+  right: Value,
+  isSubtraction: boolean,
+): Value | null {
+  if (left.kind !== right.kind) throw createUnsupportedError('a sum');
+  if (left.kind !== 'scalar' && right.kind !== 'scalar')
+    return addArrays(derivation, left, right, isSubtraction);
+  return combineScalars(
+    derivation,
+    [left, right],
+    isSubtraction ? createDifference : (...terms) => createOperation('+', terms),
+  );
+}
+
+/** Bars around a vector give its magnitude, and around a matrix its determinant. */
+function evaluateBars(argument: Expression, context: EvaluationContext): Value | null {
+  const value = evaluateArrays(argument, context);
+  if (!value) return null;
+  const { derivation } = context;
+  const isMagnitude = value.kind !== 'scalar' && isVector(value);
+  return {
+    kind: 'scalar',
+    value: isMagnitude
+      ? findMagnitude(derivation, value.rows.flat())
+      : expandDeterminant(derivation, getSquareMatrix(value)),
+  };
+}
+
 function evaluateSum(terms: Expression[], context: EvaluationContext): Value | null {
-  let sum: ArrayValue | null = null;
+  let sum: Value | null = null;
   for (const term of terms) {
     const isSubtraction: boolean = sum !== null && term.kind === 'negation';
     const value = evaluateArrays(
@@ -100,9 +154,7 @@ function evaluateSum(terms: Expression[], context: EvaluationContext): Value | n
       context,
     );
     if (!value) return null;
-    if (value.kind === 'scalar' || (sum && sum.kind !== value.kind))
-      throw createUnsupportedError('a sum');
-    sum = sum ? addArrays(context.derivation, sum, value, isSubtraction) : value;
+    sum = sum ? addValues(context.derivation, sum, value, isSubtraction) : value;
     if (!sum) return null;
   }
   return sum;
@@ -117,25 +169,27 @@ function evaluatePower({ base, exponent }: PowerNode, context: EvaluationContext
   }
   const matrix = getSquareMatrix(value);
   const power = getExactValue(exponent)?.valueOf() ?? NaN;
-  if (power === -1) return createMatrixValue(findInverse(derivation, matrix, false));
-  if (!Number.isInteger(power) || power < 2 || power > MAX_MATRIX_POWER)
+  const factorCount = Math.abs(power);
+  if (!Number.isInteger(power) || power === 1 || factorCount < 1 || factorCount > MAX_MATRIX_POWER)
     throw createUnsupportedError('a power');
-  let product: Matrix | null = matrix;
-  for (let count = 1; product && count < power; count++)
-    product = multiplyByMatrix(derivation, product, matrix);
+  const factor = power < 0 ? invertCells(derivation, matrix) : matrix;
+  let product = factor;
+  for (let count = 1; factor && product && count < factorCount; count++)
+    product = multiplyCells(derivation, product, factor);
   return createMatrixValue(product);
 }
 
 /** Works out `node` with one group of steps per operation. Returns null when it is undefined. */
 export function evaluateArrays(node: Expression, context: EvaluationContext): Value | null {
   const scalar = getExactValue(node);
-  if (scalar) return { kind: 'scalar', value: scalar };
+  if (scalar) return { kind: 'scalar', value: createRational(scalar) };
   const operand = node.kind === 'variable' && context.operands.get(node.name);
   if (operand) return operand;
   if (node.kind === 'quotient' && getExactValue(node.denominator)) {
     const factors = [createQuotient(createRational(1), node.denominator), node.numerator];
     return evaluateProduct({ kind: 'product', factors, notation: 'implicit' }, context);
   }
+  if (node.kind === 'call' && node.name === 'abs') return evaluateBars(node.argument, context);
   if (node.kind === 'sum') return evaluateSum(node.terms, context);
   if (node.kind === 'product') return evaluateProduct(node, context);
   if (node.kind === 'power') return evaluatePower(node, context);

@@ -1,39 +1,70 @@
-import { ROW_TEXT } from '../../locales/matrices/row-reduction';
 import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
-import { createRational } from '../../math/builders';
+import { ROW_TEXT } from '../../locales/matrices/row-reduction';
+import { createQuotient, createRational } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
-import { isZero } from '../../math/rational';
-import type { Derivation } from '../core/derivation';
-import { scaleArray } from './arithmetic';
-import { findDeterminant } from './determinant';
+import { containsVariable, isNumber } from '../../math/tree';
+import { assertSupported } from '../core/assert-supported';
+import { Derivation } from '../core/derivation';
+import { scaleArray, transposeWithStep } from './arithmetic';
+import {
+  createEntryClaim,
+  requireRationalCells,
+  simplifyEntry,
+  writeCells,
+  writeMatrixProduct,
+} from './cells';
+import {
+  applyCofactorSign,
+  checkByElimination,
+  expandDeterminant,
+  findMinor,
+  getMinor,
+} from './determinant';
 import {
   areMatricesEqual,
   createIdentity,
   formatMatrixTex,
   getEntry,
   getRow,
-  multiplyMatrices,
+  mapEntries,
+  type Cells,
   type Matrix,
 } from './matrix';
-import { computeDeterminantByElimination, reduceRows } from './row-reduction';
+import { reduceRows } from './row-reduction';
 
-function invertByFormula(derivation: Derivation, matrix: Matrix): Matrix | null {
-  const determinant = findDeterminant(derivation, matrix);
-  if (isZero(determinant)) return null;
-  const adjugate = [
-    [getEntry(matrix, 1, 1), getEntry(matrix, 0, 1).neg()],
-    [getEntry(matrix, 1, 0).neg(), getEntry(matrix, 0, 0)],
-  ];
-  derivation.addStep({
-    text: DETERMINANT_TEXT.useInverseFormula,
-    parameters: { determinant },
-    markup: `\\frac{1}{${formatTex(createRational(determinant))}}${formatMatrixTex(adjugate, { highlightedRows: [0, 1] })}`,
+/** Returns the transpose of the matrix of cofactors. */
+export function findAdjugate(derivation: Derivation, matrix: Cells): Cells {
+  const cofactors = mapEntries(matrix, (_entry, row, column) => {
+    const minor = getMinor(matrix, row, column);
+    const value = minor.length === 1 ? getEntry(minor, 0, 0) : findMinor(derivation, minor);
+    return simplifyEntry(applyCofactorSign(value, row, column));
   });
-  if (determinant.equals(1)) return adjugate;
-  return scaleArray(derivation, determinant.inverse(), { kind: 'matrix', rows: adjugate }).rows;
+  derivation.addStep({ text: DETERMINANT_TEXT.listCofactors, markup: formatMatrixTex(cofactors) });
+  return transposeWithStep(derivation, cofactors);
 }
 
-function invertByRowReduction(derivation: Derivation, matrix: Matrix): Matrix | null {
+function invertByAdjugate(derivation: Derivation, matrix: Cells): Cells | null {
+  const determinant = expandDeterminant(derivation, matrix);
+  assertSupported(!containsVariable(determinant), 'a determinant that is known to be 0 or not');
+  if (isNumber(determinant, 0)) return null;
+  // The formula for a 2×2 matrix gives the adjugate without steps of its own.
+  const hasFormula = matrix.length === 2;
+  const adjugate = findAdjugate(
+    hasFormula ? new Derivation(derivation.learner) : derivation,
+    matrix,
+  );
+  derivation.addStep({
+    text: hasFormula ? DETERMINANT_TEXT.useInverseFormula : DETERMINANT_TEXT.divideAdjugate,
+    parameters: { determinant },
+    markup: `\\frac{1}{${formatTex(determinant)}}${formatMatrixTex(adjugate, { highlightedRows: [...adjugate.keys()] })}`,
+  });
+  if (isNumber(determinant, 1)) return adjugate;
+  const reciprocal = simplifyEntry(createQuotient(createRational(1), determinant));
+  return scaleArray(derivation, reciprocal, { kind: 'matrix', rows: adjugate }).rows;
+}
+
+function invertByRowReduction(derivation: Derivation, cells: Cells): Cells | null {
+  const matrix = requireRationalCells(cells);
   const size = matrix.length;
   const identity = createIdentity(size);
   const augmented = matrix.map((row, index) => [...row, ...getRow(identity, index)]);
@@ -42,29 +73,52 @@ function invertByRowReduction(derivation: Derivation, matrix: Matrix): Matrix | 
     markup: formatMatrixTex(augmented, { barIndex: size }),
   });
   const reduced = reduceRows(derivation, augmented, { isReduced: true, barIndex: size });
-  return areMatricesEqual(identity, reduced) ? reduced.map((row) => row.slice(size)) : null;
+  return areMatricesEqual(identity, reduced)
+    ? writeCells(reduced.map((row) => row.slice(size)))
+    : null;
 }
 
+export type InversionMethod = 'adjugate' | 'rowReduction';
+
 /** Returns null, after a step that says why, when the square `matrix` is singular. */
+export function invertCells(
+  derivation: Derivation,
+  matrix: Cells,
+  method: InversionMethod = matrix.length === 2 ? 'adjugate' : 'rowReduction',
+): Cells | null {
+  const inverse = (method === 'adjugate' ? invertByAdjugate : invertByRowReduction)(
+    derivation,
+    matrix,
+  );
+  if (!inverse) {
+    derivation.addStep({
+      text: method === 'adjugate' ? DETERMINANT_TEXT.zeroDeterminant : ROW_TEXT.zeroRow,
+      markup: `${formatMatrixTex(matrix, { environment: 'vmatrix' })} = \\highlight{0}`,
+      claim: checkByElimination(matrix, createRational(0)),
+    });
+    return null;
+  }
+  derivation.addStep({
+    text: DETERMINANT_TEXT.checkInverse,
+    markup: `\\highlight{${formatMatrixTex(inverse)}}`,
+    claim: createEntryClaim(
+      writeMatrixProduct(matrix, inverse),
+      writeCells(createIdentity(matrix.length)),
+    ),
+  });
+  return inverse;
+}
+
+/** `invertCells` for rational entries. */
 export function findInverse(
   derivation: Derivation,
   matrix: Matrix,
   usesRowReduction: boolean,
 ): Matrix | null {
-  const invert = matrix.length === 2 && !usesRowReduction ? invertByFormula : invertByRowReduction;
-  const inverse = invert(derivation, matrix);
-  derivation.addStep(
-    inverse
-      ? {
-          text: DETERMINANT_TEXT.checkInverse,
-          markup: `\\highlight{${formatMatrixTex(inverse)}}`,
-          claim: areMatricesEqual(createIdentity(matrix.length), multiplyMatrices(matrix, inverse)),
-        }
-      : {
-          text: invert === invertByFormula ? DETERMINANT_TEXT.zeroDeterminant : ROW_TEXT.zeroRow,
-          markup: `${formatMatrixTex(matrix, { environment: 'vmatrix' })} = \\highlight{0}`,
-          claim: isZero(computeDeterminantByElimination(matrix)),
-        },
+  const inverse = invertCells(
+    derivation,
+    writeCells(matrix),
+    usesRowReduction ? 'rowReduction' : undefined,
   );
-  return inverse;
+  return inverse && requireRationalCells(inverse);
 }

@@ -18,6 +18,7 @@ import { createLineAnswer } from '../core/draft-solution';
 import { createJunction } from '../core/statements';
 import { createTerm, scaleTerm, splitTerm, type Term } from '../core/term';
 import { createArrayAnswer, createTextAnswer } from './answers';
+import { requireRational, requireRationalCells, writeCells } from './cells';
 import { evaluateArrays, type EvaluationContext } from './evaluate-arrays';
 import {
   areMatricesEqual,
@@ -30,6 +31,7 @@ import {
   multiplyMatrices,
   transposeMatrix,
   type ArrayValue,
+  type Cells,
   type Matrix,
 } from './matrix';
 import { formatWithLiterals } from './read-literals';
@@ -72,7 +74,7 @@ function evaluateArray(node: Expression, context: EvaluationContext): ArrayValue
   return requireValue(value && value.kind !== 'scalar' ? value : null, 'a matrix or a vector');
 }
 
-function getColumns({ kind, rows }: ArrayValue): Matrix {
+function getColumns({ kind, rows }: ArrayValue): Cells {
   return kind === 'vector' ? transposeMatrix(rows) : rows;
 }
 
@@ -144,13 +146,13 @@ export function solveMatrixEquation(equation: Relation, context: EvaluationConte
     const constants = evaluateArray(equation.right, context);
     const solution = solveLinearSystem(
       derivation,
-      evaluateArray(first, context).rows,
-      getColumns(constants),
+      requireRationalCells(evaluateArray(first, context).rows),
+      requireRationalCells(getColumns(constants)),
     );
     return solution
       ? createNamedAnswer(name, {
           ...constants,
-          rows: getColumns({ ...constants, rows: solution }),
+          rows: getColumns({ ...constants, rows: writeCells(solution) }),
         })
       : noSolution;
   }
@@ -169,12 +171,12 @@ export function solveMatrixEquation(equation: Relation, context: EvaluationConte
   const columns = scalars.map(({ array, coefficient }) => {
     const { rows } = evaluateArray(array, context);
     assertSupported(formatSize(rows) === formatSize(constants.rows), 'arrays of one size');
-    return rows.flat().map((entry) => entry.mul(coefficient));
+    return rows.flat().map((entry) => requireRational(entry).mul(coefficient));
   });
   const solution = solveLinearSystem(
     derivation,
     transposeMatrix(columns),
-    transposeMatrix([constants.rows.flat()]),
+    transposeMatrix([constants.rows.flat().map(requireRational)]),
   );
   if (!solution) return noSolution;
   const parts = scalars.map((scalar, index) =>

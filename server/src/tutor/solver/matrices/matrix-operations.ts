@@ -20,18 +20,24 @@ import { joinAnswers } from '../core/join-answers';
 import { simplifyLine } from '../symbolic/simplify';
 import { createArrayAnswer, createTextAnswer } from './answers';
 import { transposeWithStep } from './arithmetic';
-import { addCharacteristicSteps, addExpansionStep, LAMBDA } from './characteristic-polynomial';
-import { findDeterminant, type ExpansionLine } from './determinant';
+import { requireRational, requireRationalCells, writeCells } from './cells';
+import { LAMBDA, addCharacteristicSteps, addExpansionStep } from './characteristic-polynomial';
+import {
+  expandDeterminant,
+  findDeterminant,
+  findDeterminantByReduction,
+  type ExpansionLine,
+} from './determinant';
 import { findEigenvalues } from './eigenvalues';
 import { findEigenvalueOfVector, findEigenvectors } from './eigenvectors';
-import { findInverse } from './inverse';
+import { findAdjugate, invertCells } from './inverse';
 import {
   formatMatrixTex,
   formatSize,
   getColumnCount,
   isSquare,
   isVector,
-  type Matrix,
+  type Cells,
 } from './matrix';
 import { findForm, findKinds, findRank, findTrace, testInverses } from './properties';
 import { EXPANSION_LINE, type Operation } from './request-words';
@@ -39,9 +45,10 @@ import { reduceRows } from './row-reduction';
 import { createScalarAnswer, type OperationHandler, type TaskContext } from './task-context';
 
 const MAX_DETERMINANT_SIZE = 5;
+const MAX_ADJUGATE_SIZE = 4;
 const MAX_EIGENVALUE_SIZE = 4;
 
-type MatrixHandler = (matrix: Matrix, context: TaskContext) => Answer | null;
+type MatrixHandler = (matrix: Cells, context: TaskContext) => Answer | null;
 
 function createHandler(
   topicId: TopicId,
@@ -71,18 +78,22 @@ function createReductionHandler(name: string, isReduced: boolean): OperationHand
     `\\operatorname{${name}}#1`,
     `${name}(#1)`,
     (matrix, { derivation }) =>
-      createArrayAnswer('matrix', reduceRows(derivation, matrix, { isReduced })),
+      createArrayAnswer(
+        'matrix',
+        writeCells(reduceRows(derivation, requireRationalCells(matrix), { isReduced })),
+      ),
   );
 }
 
-function answerEigenvectors(matrix: Matrix, { derivation, request }: TaskContext): Answer | null {
+function answerEigenvectors(cells: Cells, { derivation, request }: TaskContext): Answer | null {
+  const matrix = requireRationalCells(cells);
   const eigenvalues = request.eigenvalue
     ? [request.eigenvalue]
     : findEigenvalues(derivation, matrix).map(getExactValue);
   if (!eigenvalues.every((eigenvalue) => eigenvalue !== null)) return null;
   const results = eigenvalues.map((eigenvalue) => {
     const vectors = findEigenvectors(derivation, matrix, eigenvalue).map((vector) =>
-      createArrayAnswer('vector', [vector]),
+      createArrayAnswer('vector', writeCells([vector])),
     );
     assertSupported(vectors.length > 0, 'an eigenvalue of the matrix');
     const node = createRational(eigenvalue);
@@ -95,7 +106,8 @@ function answerEigenvectors(matrix: Matrix, { derivation, request }: TaskContext
   return joinAnswers(results);
 }
 
-function answerEigenvalues(matrix: Matrix, context: TaskContext): Answer | null {
+function answerEigenvalues(cells: Cells, context: TaskContext): Answer | null {
+  const matrix = requireRationalCells(cells);
   const { derivation, request, problem } = context;
   const vector = /given eigenvector/i.test(problem.sourceText)
     ? [...request.literals.values()].find(isVector)
@@ -104,14 +116,18 @@ function answerEigenvalues(matrix: Matrix, context: TaskContext): Answer | null 
     findEigenvalues(derivation, matrix);
     return createScalarAnswer(context);
   }
-  const eigenvalue = findEigenvalueOfVector(derivation, matrix, vector.rows.flat());
+  const eigenvalue = findEigenvalueOfVector(
+    derivation,
+    matrix,
+    vector.rows.flat().map(requireRational),
+  );
   return (
     eigenvalue &&
     createLineAnswer(createEquation(LAMBDA, createRational(eigenvalue)), problem.learner.language)
   );
 }
 
-function readExpansionLine(text: string, matrix: Matrix): ExpansionLine | undefined {
+function readExpansionLine(text: string, matrix: Cells): ExpansionLine | undefined {
   const [match, ordinal, ordinalColumn, numberedColumn, number] = EXPANSION_LINE.exec(text) ?? [];
   if (!match) return undefined;
   const index = ordinal
@@ -127,9 +143,7 @@ function createInvertibilityHandler(asksIfSingular: boolean): OperationHandler {
     '#1',
     '',
     requireSquare(MAX_DETERMINANT_SIZE, (matrix, { derivation, problem }) => {
-      // "Singular or nonsingular" is not answered by yes or no.
-      if (/ or /.test(problem.text)) return null;
-      const determinant = findDeterminant(derivation, matrix);
+      const determinant = findDeterminant(derivation, requireRationalCells(matrix));
       derivation.addStep({
         claim: createRelation(
           createRational(determinant),
@@ -139,7 +153,11 @@ function createInvertibilityHandler(asksIfSingular: boolean): OperationHandler {
         text: DETERMINANT_TEXT.testDeterminant,
         parameters: { determinant },
       });
-      return createYesNoAnswer(isZero(determinant) === asksIfSingular, derivation.learner.language);
+      const { language } = problem.learner;
+      if (!/ or (?!not\b)/.test(problem.text))
+        return createYesNoAnswer(isZero(determinant) === asksIfSingular, language);
+      const kind = isZero(determinant) ? 'singular' : 'nonsingular';
+      return createTextAnswer(MATRIX_ANSWERS[kind][language], kind);
     }),
   );
 }
@@ -152,7 +170,10 @@ export const MATRIX_OPERATIONS = {
     '\\det #1',
     'det(#1)',
     requireSquare(MAX_DETERMINANT_SIZE, (matrix, context) => {
-      findDeterminant(context.derivation, matrix, readExpansionLine(context.problem.text, matrix));
+      const { derivation, problem, request } = context;
+      if (request.method === 'rowReduction')
+        findDeterminantByReduction(derivation, requireRationalCells(matrix));
+      else expandDeterminant(derivation, matrix, readExpansionLine(problem.text, matrix));
       return createScalarAnswer(context);
     }),
   ),
@@ -161,11 +182,19 @@ export const MATRIX_OPERATIONS = {
     '{#1}^{-1}',
     '#1⁻¹',
     requireSquare(Infinity, (matrix, { derivation, request }) => {
-      const inverse = findInverse(derivation, matrix, request.usesRowReduction);
+      const inverse = invertCells(derivation, matrix, request.method);
       return inverse
         ? createArrayAnswer('matrix', inverse)
         : createTextAnswer(MATRIX_ANSWERS.noInverse[derivation.learner.language]);
     }),
+  ),
+  adjugate: createHandler(
+    'inverse-matrices',
+    '\\operatorname{adj}#1',
+    'adj(#1)',
+    requireSquare(MAX_ADJUGATE_SIZE, (matrix, { derivation }) =>
+      createArrayAnswer('matrix', findAdjugate(derivation, matrix)),
+    ),
   ),
   transpose: createHandler('matrices', '{#1}^{T}', '#1ᵀ', (matrix, { derivation }) =>
     createArrayAnswer('matrix', transposeWithStep(derivation, matrix)),
@@ -188,7 +217,7 @@ export const MATRIX_OPERATIONS = {
     '\\operatorname{rank}#1',
     'rank(#1)',
     (matrix, { derivation }) => {
-      findRank(derivation, matrix);
+      findRank(derivation, requireRationalCells(matrix));
       return createLineAnswer(derivation.line, derivation.learner.language);
     },
   ),
@@ -198,7 +227,7 @@ export const MATRIX_OPERATIONS = {
     'nullity(#1)',
     (matrix, context) => {
       const { derivation } = context;
-      findRank(derivation, matrix);
+      findRank(derivation, requireRationalCells(matrix));
       const line = createDifference(
         createRational(getColumnCount(matrix)),
         getCurrentExpression(derivation),
@@ -220,10 +249,10 @@ export const MATRIX_OPERATIONS = {
     return createTextAnswer(size, ...size.split('×'));
   }),
   kind: createHandler('matrices', '#1', '', (matrix, { derivation }) =>
-    findKinds(derivation, matrix),
+    findKinds(derivation, requireRationalCells(matrix)),
   ),
   form: createHandler('row-reduction', '#1', '', (matrix, { derivation, problem }) => {
-    const form = findForm(derivation, matrix);
+    const form = findForm(derivation, requireRationalCells(matrix));
     const { language } = problem.learner;
     if (/neither/i.test(problem.text))
       return createTextAnswer(MATRIX_FORM_NAMES[form][language], form);
@@ -233,6 +262,7 @@ export const MATRIX_OPERATIONS = {
     );
   }),
   reducedForm: createReductionHandler('rref', true),
+  rowReduction: createReductionHandler('rref', true),
   echelonForm: createReductionHandler('ref', false),
   characteristicPolynomial: createHandler(
     'eigenvalues',
@@ -242,7 +272,7 @@ export const MATRIX_OPERATIONS = {
       const keepExpression = (expression: Expression): Expression => expression;
       addExpansionStep(
         derivation,
-        addCharacteristicSteps(derivation, matrix, keepExpression),
+        addCharacteristicSteps(derivation, requireRationalCells(matrix), keepExpression),
         keepExpression,
       );
       return createLineAnswer(derivation.line, derivation.learner.language);
@@ -273,7 +303,11 @@ export const MATRIX_OPERATIONS = {
       )
         return null;
       return createYesNoAnswer(
-        testInverses(derivation, first.rows, second.rows),
+        testInverses(
+          derivation,
+          requireRationalCells(first.rows),
+          requireRationalCells(second.rows),
+        ),
         derivation.learner.language,
       );
     },

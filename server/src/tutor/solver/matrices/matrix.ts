@@ -1,36 +1,40 @@
 import Fraction from 'fraction.js';
-import { createEquation, createProduct, createRational, createSum } from '../../math/builders';
-import type { Expression, Statement } from '../../math/expression';
+import { createRational } from '../../math/builders';
+import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 
 export type Row = readonly Fraction[];
 export type Matrix = readonly Row[];
 
+/** Like a `Matrix`, but the entries may be irrational or contain variables. */
+export type Cells = Grid<Expression>;
+type Grid<Entry> = readonly (readonly Entry[])[];
+
 export type Value =
-  | { kind: 'scalar'; value: Fraction }
-  | { kind: 'matrix'; rows: Matrix }
+  | { kind: 'scalar'; value: Expression }
+  | { kind: 'matrix'; rows: Cells }
   /** A vector has one row. */
-  | { kind: 'vector'; rows: Matrix };
+  | { kind: 'vector'; rows: Cells };
 
 export type ArrayValue = Exclude<Value, { kind: 'scalar' }>;
 
-export function getRow(matrix: Matrix, rowIndex: number): Row {
+export function getRow<Entry>(matrix: Grid<Entry>, rowIndex: number): readonly Entry[] {
   const row = matrix[rowIndex];
   if (!row) throw new RangeError(`The matrix has no row ${rowIndex}`);
   return row;
 }
 
-export function getEntry(matrix: Matrix, rowIndex: number, columnIndex: number): Fraction {
+export function getEntry<Entry>(matrix: Grid<Entry>, rowIndex: number, columnIndex: number): Entry {
   const entry = getRow(matrix, rowIndex)[columnIndex];
   if (!entry) throw new RangeError(`The matrix has no column ${columnIndex}`);
   return entry;
 }
 
-export function getColumnCount(matrix: Matrix): number {
+export function getColumnCount(matrix: Grid<unknown>): number {
   return getRow(matrix, 0).length;
 }
 
-export function isSquare(matrix: Matrix): boolean {
+export function isSquare(matrix: Grid<unknown>): boolean {
   return matrix.length === getColumnCount(matrix);
 }
 
@@ -39,12 +43,12 @@ export function isVector(value: ArrayValue | undefined): boolean {
   return value !== undefined && (value.rows.length === 1 || getColumnCount(value.rows) === 1);
 }
 
-export function formatSize(matrix: Matrix): string {
+export function formatSize(matrix: Grid<unknown>): string {
   return `${matrix.length}×${getColumnCount(matrix)}`;
 }
 
 export function mapEntries<Entry, Result>(
-  matrix: readonly (readonly Entry[])[],
+  matrix: Grid<Entry>,
   transform: (entry: Entry, rowIndex: number, columnIndex: number) => Result,
 ): Result[][] {
   return matrix.map((row, rowIndex) =>
@@ -52,7 +56,7 @@ export function mapEntries<Entry, Result>(
   );
 }
 
-export function transposeMatrix(matrix: Matrix): Matrix {
+export function transposeMatrix<Entry>(matrix: Grid<Entry>): Grid<Entry> {
   return getRow(matrix, 0).map((_entry, columnIndex) =>
     matrix.map((_row, rowIndex) => getEntry(matrix, rowIndex, columnIndex)),
   );
@@ -80,24 +84,6 @@ export function areMatricesEqual(first: Matrix, second: Matrix): boolean {
     .every(Boolean);
 }
 
-export function writeProduct(...factors: Fraction[]): Expression {
-  return createProduct(factors.map(createRational), 'dot');
-}
-
-export function writeDotProduct(first: Row, second: Row): Expression {
-  return createSum(first.map((entry, index) => writeProduct(entry, getEntry([second], 0, index))));
-}
-
-/** States that each calculation equals the entry of `result` in the same position. */
-export function createEntryClaim(calculations: Expression[][], result: Matrix): Statement {
-  const equations = mapEntries(calculations, (calculation, row, column) =>
-    createEquation(calculation, createRational(getEntry(result, row, column))),
-  );
-  return { kind: 'and', parts: equations.flat() };
-}
-
-type Cells = readonly (readonly (Fraction | Expression)[])[];
-
 interface LayoutOptions {
   environment?: 'bmatrix' | 'vmatrix';
   highlightedRows?: number[];
@@ -105,9 +91,9 @@ interface LayoutOptions {
   barIndex?: number;
 }
 
-export function formatMatrixTex(cells: Cells, options: LayoutOptions = {}): string {
+export function formatMatrixTex(cells: Matrix | Cells, options: LayoutOptions = {}): string {
   const { environment = 'bmatrix', highlightedRows = [], barIndex } = options;
-  const rows = mapEntries(cells, (cell, rowIndex) => {
+  const rows = mapEntries<Fraction | Expression, string>(cells, (cell, rowIndex) => {
     const node = cell instanceof Fraction ? createRational(cell) : cell;
     return formatTex(node, highlightedRows.includes(rowIndex) ? [node] : []);
   });
@@ -119,8 +105,6 @@ export function formatMatrixTex(cells: Cells, options: LayoutOptions = {}): stri
 
 export function formatArrayTex(kind: ArrayValue['kind'], cells: Cells): string {
   if (kind === 'matrix') return formatMatrixTex(cells);
-  const components = cells
-    .flat()
-    .map((cell) => formatTex(cell instanceof Fraction ? createRational(cell) : cell));
+  const components = cells.flat().map((cell) => formatTex(cell));
   return `\\left\\langle ${components.join(', ')}\\right\\rangle `;
 }

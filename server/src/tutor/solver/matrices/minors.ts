@@ -3,7 +3,7 @@ import { createPower, createProduct, createRational } from '../../math/builders'
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { simplifyLine } from '../symbolic/simplify';
-import { findDeterminant, getMinor } from './determinant';
+import { expandDeterminant, getMinor } from './determinant';
 import { formatMatrixTex, isSquare } from './matrix';
 import { GAP, hasOnlyOperands, readOperands } from './read-operands';
 
@@ -50,7 +50,7 @@ export function findMinorOrCofactor({ text, learner }: Problem): MethodResult | 
     text: MATRIX_PROPERTY_TEXT.deleteRowAndColumn,
     parameters,
   });
-  const value = createRational(findDeterminant(derivation, minor));
+  const value = expandDeterminant(derivation, minor);
   if (isCofactor) {
     const sign = createPower(createRational(-1), createRational(rowIndex + columnIndex + 2));
     derivation.addStep({

@@ -8,6 +8,7 @@ import { NUMERAL_SOURCE, parseNumeral } from '../core/number-list';
 import { parseCapture } from '../core/template';
 import { readPolynomial } from '../polynomials/polynomial-tree';
 import { createArrayAnswer } from './answers';
+import { requireRationalCells, writeCells } from './cells';
 import { formatMatrixTex } from './matrix';
 import { GAP, hasOnlyOperands, readOperands } from './read-operands';
 import { addOperationSteps, type RowOperation } from './row-reduction';
@@ -108,7 +109,7 @@ const PATTERNS = CLAUSES.map(([source, read]) => ({
   read,
 }));
 const METHOD_WORDS =
-  /\b(?:row operations?|sequentially|in order|apply|aplica)\b|第|行变换|संक्रिया|लगाइए/gi;
+  /\([a-h]\)|\b(?:row operations?|sequentially|in order|apply|aplica)\b|第|行变换|संक्रिया|लगाइए/gi;
 
 /** Applies the row operations that the text names, in their order, to its only matrix. */
 export function applyNamedRowOperations({ text, learner }: Problem): MethodResult | null {
@@ -150,11 +151,13 @@ export function applyNamedRowOperations({ text, learner }: Problem): MethodResul
     scale: ROW_TEXT.scaleNamedRow,
     add: ROW_TEXT.addNamedRow,
   };
-  const result = addOperationSteps(derivation, matrix.rows, operations, { texts });
+  const result = addOperationSteps(derivation, requireRationalCells(matrix.rows), operations, {
+    texts,
+  });
   return {
     derivation,
     topicIds: ['row-reduction'],
-    answer: createArrayAnswer('matrix', result),
+    answer: createArrayAnswer('matrix', writeCells(result)),
     problemMarkup: formatMatrixTex(matrix.rows),
   };
 }

@@ -21,14 +21,15 @@ import {
   isSquare,
   mapEntries,
   transposeMatrix,
+  type Cells,
   type Matrix,
 } from './matrix';
 import { computeReducedForm, reduceRows } from './row-reduction';
 
 type MatrixKind = keyof typeof MATRIX_KIND_NAMES;
 
-export function findTrace(derivation: Derivation, matrix: Matrix): void {
-  const diagonal = matrix.map((_row, index) => createRational(getEntry(matrix, index, index)));
+export function findTrace(derivation: Derivation, matrix: Cells): void {
+  const diagonal = matrix.map((_row, index) => getEntry(matrix, index, index));
   const line = createOperation('+', diagonal);
   derivation.addStep({ line, relation: 'start', text: MATRIX_PROPERTY_TEXT.addDiagonal });
   simplifyLine(derivation);

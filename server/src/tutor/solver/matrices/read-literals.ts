@@ -1,16 +1,21 @@
-import Fraction from 'fraction.js';
+import { createRational, createSum } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
-import type { Line } from '../../math/expression';
+import type { Expression, Line } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
 import { tryParseExpression } from '../../math/parse';
-import { formatArrayTex, getColumnCount, type ArrayValue, type Matrix } from './matrix';
+import { assertSupported, requireValue } from '../core/assert-supported';
+import { tryCreateForm } from '../symbolic/create-form';
+import { simplifyEntry, type Vector } from './cells';
+import { formatArrayTex, getColumnCount, type ArrayValue, type Cells } from './matrix';
 
 const MAX_ROW_COUNT = 5;
 const MAX_COLUMN_COUNT = 6;
 
 const NUMBER = String.raw`(?:\d*\.?\d+(?:/\d+)?|\(-?\d+/\d+\))`;
-const ENTRY = String.raw`\s*[-+]?\s*${NUMBER}\s*`;
+/** A rational multiple of π or of a square root. */
+const IRRATIONAL = String.raw`(?:\(?[-\d/]*(?:sqrt\(\d+\)|π)(?:\)?/\d+)?\)?|\(\([-\d]*sqrt\(\d+\)\)/\d+\))`;
+const ENTRY = String.raw`\s*[-+]?\s*(?:${NUMBER}|${IRRATIONAL})\s*`;
 const LIST = `${ENTRY}(?:,${ENTRY})+`;
 const UNIT_TERM = String.raw`(?:${NUMBER} ?)?[ijk](?![a-z])`;
 
@@ -19,41 +24,48 @@ const LITERAL = new RegExp(
     String.raw`(?<nested>\[(?:\s*\[[^[\]]+\]\s*[,;]?)+\s*\])`,
     String.raw`\[(?<rowList>[^[\];]+(?:;[^[\];]+)+)\]`,
     String.raw`[<⟨〈〈([](?<components>${LIST})[>⟩〉〉)\]]`,
+    // After an operand, "<" is a sign of inequality.
+    String.raw`(?:[⟨〈〈]|(?<![\d)] ?|(?<![a-z])[a-wyz] ?)<)(?<expressions>[^<>⟨⟩〈〉〈〉=,]+(?:,[^<>⟨⟩〈〉〈〉=,]+)+)[>⟩〉〉]`,
     String.raw`(?<![\w)])(?<unitTerms>(?:-\s*)?${UNIT_TERM}(?:\s*[-+]\s*${UNIT_TERM})+|(?<== ?)-?${UNIT_TERM})`,
   ].join('|'),
   'g',
 );
 
-function parseEntry(text: string): Fraction {
-  const expression = tryParseExpression(text);
-  const value = expression && getExactValue(expression);
-  if (!value) throw new MathError('unsupported', 'An entry is not a rational number');
-  return value;
+function parseEntry(text: string): Expression {
+  const expression = requireValue(tryParseExpression(text), 'an expression as an entry');
+  const value = getExactValue(expression);
+  assertSupported(value !== null || tryCreateForm(expression) !== null, 'a real entry');
+  return value ? createRational(value) : expression;
 }
 
-function parseRow(text: string): Fraction[] {
+function parseRow(text: string): Vector {
   if (/\d,\d{3}/.test(text) && /, /.test(text)) {
     throw new MathError('ambiguous_number', 'A comma may separate thousands or entries');
   }
-  return text
-    .trim()
-    .split(text.includes(',') ? ',' : /\s+/)
-    .map(parseEntry);
+  // Spaces separate numbers, but they may also stand inside an expression.
+  const isSpaced = !text.includes(',') && !/[\p{L}]| [-+*/] /u.test(text);
+  const entries = text.trim().split(isSpaced ? /\s+/ : ',');
+  assertSupported(
+    isSpaced || entries.length > 1 || !/[\w)] +-?[\w(]/.test(text),
+    'commas between entries with letters',
+  );
+  return entries.map(parseEntry);
 }
 
-function parseUnitTerms(text: string, dimension: number): Fraction[] {
+function parseUnitTerms(text: string, dimension: number): Vector {
   const terms = [...text.replaceAll(' ', '').matchAll(/([-+]?)([^ijk]*)([ijk])/g)];
   return [...'ijk'.slice(0, dimension)].map((name) =>
-    terms
-      .filter((term) => term[3] === name)
-      .reduce(
-        (sum, [, sign = '', magnitude]) => sum.add(parseEntry(sign + (magnitude || '1'))),
-        new Fraction(0),
+    simplifyEntry(
+      createSum(
+        terms
+          .filter((term) => term[3] === name)
+          .map(([, sign = '', magnitude]) => parseEntry(sign + (magnitude || '1'))),
       ),
+    ),
   );
 }
 
-function assertRectangular(rows: Matrix): void {
+function assertRectangular(rows: Cells): void {
   const columnCount = getColumnCount(rows);
   if (rows.some((row) => row.length !== columnCount)) {
     throw new MathError('unsupported', 'The rows of a matrix differ in length');
@@ -72,7 +84,13 @@ export function replaceLiterals(text: string): { text: string; literals: Map<str
   const dimension = /(?<![a-z])k(?![a-z])|cross|cruz|vectorial|×/i.test(text) ? 3 : 2;
   let replaced = text;
   for (const match of [...text.matchAll(LITERAL)].reverse()) {
-    const { nested, rowList, components, unitTerms = '' } = match.groups ?? {};
+    const {
+      nested,
+      rowList,
+      expressions,
+      components = expressions,
+      unitTerms = '',
+    } = match.groups ?? {};
     const rowTexts = nested?.match(/(?<=\[)[^[\]]+(?=\])/g) ?? rowList?.split(';');
     const rows = rowTexts?.map(parseRow) ?? [
       components ? parseRow(components) : parseUnitTerms(unitTerms, dimension),

@@ -1,3 +1,4 @@
+import { writeCells } from './cells';
 import { createIdentity, isSquare, type ArrayValue } from './matrix';
 import { replaceLiterals } from './read-literals';
 import { FILLER_CLAUSE, IGNORED_CLAUSE } from './request-words';
@@ -15,8 +16,10 @@ export interface Operands {
 
 const MAX_LITERAL_COUNT = 10;
 const HAS_LITERAL =
-  /\[\s*\[|\[[^\]]*;|[<⟨〈〈([][-\d\s./()]+,|(?<![a-z])[jk](?![a-z])|matrix.* I ?_?\d/;
+  /\[\s*\[|\[[^\]]*;|[<⟨〈〈].*,.*[>⟩〉〉]|[([](?:[-\d\s./()π√]|sqrt)+,|(?<![a-z])[jk](?![a-z])|matrix.* I ?_?\d/;
 const ACCENT = /\\(?:vec|hat|overrightarrow)\s*\{?(?:\\([ij])math|([a-z]+))\}?/gi;
+/** In "component form ⟨a, b⟩" the letters only show the shape of the answer. */
+const ANSWER_PATTERN = /(?<=form) [<⟨〈]a, ?b(?:, ?c)?[>⟩〉]/;
 /** A literal that an operator follows is only the start of an expression. */
 const DEFINITION =
   /(?<![\w^])(?<![-+*×·] ?)(?!m_\d)(?<name>[a-z](?:_\d)?)\s*=\s*(?<literal>m_\d+)(?!\d|\s*[*×^]|\s*(?:[-+]\s*[\d./]*\s*)?m_)/gi;
@@ -34,7 +37,7 @@ function replaceIdentities(text: string, literals: Map<string, ArrayValue>): str
     const size = digit ? Number(digit) : sizes.length === 1 && sizes[0];
     if (!size) return match;
     const name = `m_${literals.size}`;
-    literals.set(name, { kind: 'matrix', rows: createIdentity(size) });
+    literals.set(name, { kind: 'matrix', rows: writeCells(createIdentity(size)) });
     return ` ${name} `;
   });
 }
@@ -42,7 +45,9 @@ function replaceIdentities(text: string, literals: Map<string, ArrayValue>): str
 /** Finds the matrices and vectors of a text and their names. Returns null when it has none. */
 export function readOperands(problemText: string): Operands | null {
   if (!HAS_LITERAL.test(problemText)) return null;
-  const { text: literalText, literals } = replaceLiterals(problemText.replace(ACCENT, '$1$2'));
+  const { text: literalText, literals } = replaceLiterals(
+    problemText.replace(ACCENT, '$1$2').replace(ANSWER_PATTERN, ''),
+  );
   const text = replaceIdentities(literalText, literals);
   const definitions = [...text.matchAll(DEFINITION)].map(({ groups }): [string, string] => [
     groups?.name ?? '',

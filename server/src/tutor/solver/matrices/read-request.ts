@@ -5,12 +5,15 @@ import { formatText } from '../../math/format-text';
 import { tryParseLine } from '../../math/parse';
 import { containsVariable, getVariables, isStatement } from '../../math/tree';
 import { NUMERAL_SOURCE, readNumeralText } from '../core/number-list';
+import type { InversionMethod } from './inverse';
 import { GAP, readOperands, type Operands } from './read-operands';
 import {
+  ADJUGATE_METHOD,
   ARITHMETIC_CLAUSES,
   FILLER_CLAUSE,
   IGNORED_CLAUSE,
   OPERATION_CLAUSES,
+  ROW_METHOD,
   type Operation,
 } from './request-words';
 import {
@@ -29,7 +32,8 @@ export interface MatrixRequest extends Pick<Operands, 'literals' | 'names'> {
   equation: Relation | null;
   /** From "λ = 4". */
   eigenvalue: Fraction | null;
-  usesRowReduction: boolean;
+  /** The method that the request names for an inverse or a determinant. */
+  method: InversionMethod | undefined;
 }
 
 const PREDICATES: Operation[] = [
@@ -41,8 +45,9 @@ const PREDICATES: Operation[] = [
   'isInvertible',
   'isSingular',
 ];
+const ECHELON_OPERATIONS: Operation[] = ['rowReduction', 'reducedForm', 'echelonForm'];
 const YES_NO_QUESTION =
-  /^(?:is|are|does|if|son)\b|[.:,] (?:is|are|does) |\bwhether\b|(?:determine|decide|state|check) if|(?:show|verify) that (?!this|it )|是否|互为|हैं$/i;
+  /^singular or non-?singular|^(?:is|are|does|if|son)\b|[.:,] (?:is|are|does) |\bwhether\b|(?:determine|decide|state|check) if|(?:show|verify) that (?!this|it )|是否|互为|हैं$/i;
 /** "The inverse of the product" applies the operation last, and "the product of the inverses" first. */
 const OPERATION_OF_RESULT = /¦ +(?:of|de) +(?:the |la |el )?(?:sum|product|difference|suma)/;
 
@@ -95,8 +100,8 @@ function takeKeys<Key extends string>(
 function parseFragment(fragment: string, names: Map<string, string>): Line | null {
   const text = fragment
     .replace(/det(?= ?det)/, '')
-    .replace(/det\s*(\([^()]*\)|\w+)/g, '|$1|')
     .replace(/‖|\|\|/g, '|')
+    .replace(/det\s*(\([^()]*\)|\w+)/g, '(|$1|)')
     .replace(/(?<= )x(?= )/g, (letter) =>
       names.has(letter) || fragment.includes('=') ? letter : '×',
     )
@@ -130,8 +135,13 @@ function selectOperations(operations: Operation[]): Operation[] {
   const has = (operation: Operation): boolean => operations.includes(operation);
   return operations.filter(
     (operation) =>
-      !(operation === 'reducedForm' && operations.length > 1) &&
-      !(operation === 'eigenvalues' && has('eigenvectors')),
+      !(operation === 'rowReduction' && operations.length > 1) &&
+      !(
+        operation === 'reducedForm' &&
+        operations.some((other) => !ECHELON_OPERATIONS.includes(other))
+      ) &&
+      !(operation === 'eigenvalues' && has('eigenvectors')) &&
+      !(operation === 'isInvertible' && has('isSingular')),
   );
 }
 
@@ -165,9 +175,18 @@ function rewordOperations(text: string): string {
 interface NamedOperations {
   operations: Operation[];
   arithmeticNames: string[];
-  usesRowReduction: boolean;
+  method: InversionMethod | undefined;
   /** The text with a gap for each operation and each ignored clause. */
   remainder: string;
+}
+
+function readMethod(text: string, operations: Operation[]): InversionMethod | undefined {
+  if (
+    operations.some((operation) => ECHELON_OPERATIONS.includes(operation)) ||
+    ROW_METHOD.test(text)
+  )
+    return 'rowReduction';
+  return ADJUGATE_METHOD.test(text) ? 'adjugate' : undefined;
 }
 
 /** Takes the operations that `text` names. Returns null when their order or their role is unclear. */
@@ -185,7 +204,7 @@ function takeOperations(text: string, isQuestion: boolean): NamedOperations | nu
   return {
     operations,
     arithmeticNames: arithmetic.keys,
-    usesRowReduction: named.keys.includes('reducedForm'),
+    method: readMethod(text, named.keys),
     remainder: arithmetic.text,
   };
 }
@@ -262,7 +281,7 @@ export function readMatrixRequest(problemText: string): MatrixRequest | null {
   );
   const projectionNames = named && readProjectionNames(text, named.operations);
   if (!named || !projectionNames) return null;
-  const { operations, usesRowReduction } = named;
+  const { operations, method } = named;
   if (eigenvalue && operations.join() !== 'eigenvectors') return null;
   // Without a name or an operation, "3(2,5)" may be a product with a decimal comma.
   const isNamed = operations.length > 0 || operands.names.size > 0 || /vector/i.test(problemText);
@@ -272,7 +291,7 @@ export function readMatrixRequest(problemText: string): MatrixRequest | null {
   const names = bindOnlyName(fragments, operands);
   const lines = fragments.map((fragment) => parseFragment(fragment, names));
   if (!lines.every((line) => line !== null)) return null;
-  const request = { literals, names, eigenvalue, usesRowReduction };
+  const request = { literals, names, eigenvalue, method };
   const equation = operations.length === 0 ? readEquation(lines) : null;
   if (equation) return { ...request, tasks: [], equation };
 

@@ -1,4 +1,5 @@
 import { escapePattern } from '../../escape-pattern';
+import { CLASSROOM_WORDS, DESCRIPTIVE_WORDS } from '../core/descriptive-words';
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../core/instructions';
 import { createInstruction } from '../core/phrases';
 import { compileClause } from '../core/request-text';
@@ -44,7 +45,7 @@ export const OPERATION_CLAUSES = {
   distance: compileClause('distance between (?:the )?vectors|distancia entre los vectores'),
   cosine: compileClause('cosine of the angle(?: θ)? between|coseno del ángulo entre|夹角的余弦值?'),
   angle: compileClause(
-    '(?:measure of the )?angle(?: θ)? (?:between|formed by)|ángulo (?:entre|que forman)|夹角|के बीच का कोण',
+    '(?:measure of the )?angles?(?: θ)? (?:between|formed by)|ángulo (?:entre|que forman)|夹角|के बीच का कोण',
   ),
   relation: compileClause(
     '(?:parallel, (?:orthogonal|perpendicular)|(?:orthogonal|perpendicular), parallel),? or neither',
@@ -60,13 +61,16 @@ export const OPERATION_CLAUSES = {
   volume: compileClause(
     'volume of the parallelepiped|volumen del paralelepípedo|平行六面体的体积|समांतर षट्फलक का आयतन',
   ),
-  magnitude: compileClause('magnitudes?|lengths?|norms?|magnitud|módulo|norma|模长?|परिमाण'),
+  magnitude: compileClause(
+    'magnitudes?|modulus|lengths?|norms?|magnitud|módulo|norma|模长?|परिमाण',
+  ),
   determinant: compileClause('determin(?:ants?|ate)|determinante|行列式|सारणिक'),
   areInverses: compileClause(
     String.raw`are inverses(?: of (?:each other|one another))?|(?<=(?:that|whether|if) (?:matrix )?[a-z] )is the (?:multiplicative )?inverse of|(?<=^is \S+ )the inverse of|son inversas|互为逆矩阵`,
   ),
   isSingular: compileClause('(?<!non-?)singular|奇异|अव्युत्क्रमणीय'),
   isInvertible: compileClause('invertible|non-?singular|是否可逆|व्युत्क्रमणीय'),
+  adjugate: compileClause('(?:classical )?adjoints?|adjugates?|adj|adjunta|伴随矩阵|सहखंडज'),
   inverse: compileClause('(?:multiplicative )?inverses?|invert|inversa|逆矩阵|逆|व्युत्क्रम|प्रतिलोम'),
   transpose: compileClause('transpose|trans?puesta|traspuesta|转置|परिवर्त'),
   trace: compileClause('trace|traza|迹|अनुरेख'),
@@ -89,8 +93,11 @@ export const OPERATION_CLAUSES = {
     String.raw`(?<=(?:${WHETHER}|^is) [^.]*)in (?:reduced (?:row[- ])?|row[- ])echelon form(?:, row echelon form only,? or in neither of those forms)?`,
   ),
   reducedForm: compileClause(
-    'rref|(?:row[- ])?reduced (?:row[- ])?echelon form|row[- ]reduc(?:e|tion)|gauss[- ]jordan(?: elimination)?',
-    'forma escalonada reducida|reduce por filas|reducción por filas|行最简形|行化简|पंक्ति समानयन',
+    'rref|(?:row[- ])?reduced (?:row[- ])?echelon form|forma escalonada reducida|行最简形',
+  ),
+  rowReduction: compileClause(
+    'row[- ]reduc(?:e|tion)|gauss[- ]jordan(?: elimination| reduction)?',
+    'reduce por filas|reducción por filas|行化简|पंक्ति समानयन',
   ),
   echelonForm: compileClause('(?:row[- ])?echelon form|forma escalonada|行阶梯形|सोपानक रूप'),
 };
@@ -104,7 +111,14 @@ export const ARITHMETIC_CLAUSES = {
 };
 
 export const EXPANSION_LINE =
-  /(?:along|across|down) (?:the (first|second|third|fourth) (?:row|(column))|(?:row|(column)) ([1-4]))/i;
+  /(?:(?:by )?expanding )?(?:along|across|down|on) (?:the (first|second|third|fourth) (?:row|(column))|(?:row|(column)) ([1-4]))/i;
+
+export const ROW_METHOD = compileClause(
+  "gaussian elimination|gauss'?s? (?:method|elimination)|(?:elementary )?row operations|elementary (?:row )?(?:transformations|operations)",
+);
+export const ADJUGATE_METHOD = compileClause(
+  '(?<=(?:using|use|by|with) )(?:(?:their|its|the) )?(?:determinants? and )?(?:adjoint|adjugate)s?(?: (?:method|formula))?',
+);
 
 /** Clauses that introduce the operands, name a method that is used anyway, or allow for no result. */
 export const IGNORED_CLAUSE = compileClause(
@@ -120,7 +134,10 @@ export const IGNORED_CLAUSE = compileClause(
   '(?:in|with|that has) the (?:same )?direction (?:of|as)|en la (?:misma )?dirección de',
   '(?:cofactor expansion|(?:expansion|expanding) by (?:minors|cofactors))|along any row or column(?: you choose)?',
   'function on a graphing utility|or state that the (?:indicated )?operation is undefined',
-  'gaussian elimination|(?:elementary )?row operations|(?:their|its) determinants? and adjoints?',
+  ROW_METHOD.source,
+  ADJUGATE_METHOD.source,
+  String.raw`or (?:state|write) ['"“]?(?:not defined|undefined)['"”]?|in [Rℝ]\^\(?\d\)?|use the determinant(?= to decide)|(?<=between )each 2`,
+  '(?<=operations )between|(?:and )?(?:then )?check by multiplying(?: it)? out',
   '(?:and )?(?:show|verify) (?:that )?(?:this|it) is orthogonal to both [a-z] and [a-z]',
   'for (?:each|the given) eigen(?:value|vector)',
   '(?:in (?:both )?)?(?:degrees|radians)(?: and (?:degrees|radians))?|0°? ?≤ ?θ ?< ?(?:2π|360°)',
@@ -130,17 +147,26 @@ export const IGNORED_CLAUSE = compileClause(
 );
 
 const FILLER_WORDS = createInstruction(
-  `matrix, matrices, vector, vectors, when, method, multiple, bring, transform, convert, obtain, let, suppose, consider, for, where, to, in, into, put, reduce,
-   perform, operation, operations, its, their, be, are, or, scalar, indicated, requested, on, onto, along,
-   square, augmented, pair, pairs, both, an, that, state, show, decide, whether, whether or not, make note,
-   corresponding, associated, all, defined, determined, spanned, adjacent sides, quantities, 2 vectors,
-   2 matrices, two, satisfies, satisfy, such that, scalars, column, row, matriz, matrices, vectores, sea,
-   sean, dada, dadas, dados, para, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश, तथा, पर`,
+  `matrix, matrices, vector, vectors, multiple, bring, transform, convert, to, in, put, reduce, be, or, scalar, on,
+   onto, along, square, augmented, an, state, show, decide, whether, whether or not, make note, associated,
+   determined, spanned, adjacent sides, 2 vectors, 2 matrices, two, satisfies, satisfy, such that, scalars,
+   column, row, matriz, vectores, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश, तथा, पर`,
+);
+
+/** Common words that name another result or another operand in a request about matrices. */
+const RESERVED_WORDS = createInstruction(
+  `identity, identities, combination, linear, quadratic, cubic, polynomial, polynomials, function, functions, variable, variables,
+   number, numbers, set, sets, part, pattern, patterns, same, different, unlike, again, further, next, previous, before,
+   above, special, general, shortest, from, through, about, extra, property, properties, own`,
+);
+/** A word of two letters could be a product of two matrices. */
+const COMMON_WORDS = [...DESCRIPTIVE_WORDS, ...CLASSROOM_WORDS].filter(
+  (word) => !/^[a-z]{2}$/.test(word) && !RESERVED_WORDS.includes(word),
 );
 
 /** Words that may stand anywhere between the operands. A single letter may name an operand. */
 export const FILLER_CLAUSE = compileClause(
-  [...NEUTRAL_INSTRUCTIONS.flat(), ...CONNECTIVES, ...FILLER_WORDS]
+  [...NEUTRAL_INSTRUCTIONS.flat(), ...CONNECTIVES, ...COMMON_WORDS, ...FILLER_WORDS]
     .filter((phrase) => !/^[a-z]?$/.test(phrase))
     .sort((first, second) => second.length - first.length)
     .map(escapePattern)

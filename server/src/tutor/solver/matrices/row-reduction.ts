@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 import { ROW_TEXT } from '../../locales/matrices/row-reduction';
 import type { RuleText } from '../../locales/rule-text';
 import { createSum, createVariable } from '../../math/builders';
@@ -79,17 +79,22 @@ export function computeReducedForm(matrix: Matrix): Matrix {
   return listOperations(matrix, { isReduced: true }).reduce(applyOperation, matrix);
 }
 
-/** Computes a determinant without cofactors, as a check of the expansion. */
-export function computeDeterminantByElimination(matrix: Matrix): Fraction {
+/** Lists the determinant of the echelon form, then -1 for each swap and each divisor of a row. */
+export function listDeterminantFactors(matrix: Matrix): Fraction[] {
   const operations = listOperations(matrix, { isReduced: false });
   const lastIndex = matrix.length - 1;
-  return operations.reduce(
-    (determinant, operation) => {
-      if (operation.kind === 'swap') return determinant.neg();
-      return operation.kind === 'scale' ? determinant.div(operation.multiplier) : determinant;
-    },
+  return [
     getEntry(operations.reduce(applyOperation, matrix), lastIndex, lastIndex),
-  );
+    ...operations.flatMap((operation) => {
+      if (operation.kind === 'swap') return [new Fraction(-1)];
+      return operation.kind === 'scale' ? [operation.multiplier.inverse()] : [];
+    }),
+  ];
+}
+
+/** Computes a determinant without cofactors, as a check of the expansion. */
+export function computeDeterminantByElimination(matrix: Matrix): Fraction {
+  return listDeterminantFactors(matrix).reduce((product, factor) => product.mul(factor));
 }
 
 type OperationTexts = Record<RowOperation['kind'], RuleText>;

@@ -1,6 +1,6 @@
-import type Fraction from 'fraction.js';
 import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
-import { createDecimal, createRational, createVariable } from '../../math/builders';
+import { createDecimal, createVariable } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { replaceNodes } from '../../math/tree';
@@ -75,8 +75,10 @@ function addLabel({ label, answer }: { label: string; answer: Answer }): Answer 
 }
 
 function answerValue(value: Value, context: TaskContext): TaskResult {
-  const write = (entry: Fraction): Expression =>
-    /\d\.\d/.test(context.problem.text) ? createDecimal(entry) : createRational(entry);
+  const write = (entry: Expression): Expression => {
+    const exact = /\d\.\d/.test(context.problem.text) && getExactValue(entry);
+    return exact ? createDecimal(exact) : entry;
+  };
   if (value.kind === 'scalar')
     return {
       topicId: 'vectors',

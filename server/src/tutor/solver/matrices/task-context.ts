@@ -1,5 +1,3 @@
-import type Fraction from 'fraction.js';
-import type { Expression } from '../../math/expression';
 import type { TopicId } from '../../topics/topic-catalog';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -7,6 +5,7 @@ import { createLineAnswer } from '../core/draft-solution';
 import type { Problem } from '../core/method';
 import { roundLine } from '../core/round-line';
 import { createArrayAnswer, createUnitTermAnswer } from './answers';
+import type { Vector } from './cells';
 import type { ArrayValue } from './matrix';
 import type { MatrixRequest } from './read-request';
 
@@ -33,10 +32,7 @@ export function createScalarAnswer({ derivation, problem }: TaskContext): Answer
 }
 
 /** Writes a vector in the notation that the problem uses or asks for. */
-export function createVectorAnswer(
-  components: readonly (Fraction | Expression)[],
-  { sourceText }: Problem,
-): Answer {
+export function createVectorAnswer(components: Vector, { sourceText }: Problem): Answer {
   const usesUnitTerms =
     components.length <= 3 &&
     /(?<![a-z])j(?![a-z])|standard unit vectors/.test(sourceText) &&

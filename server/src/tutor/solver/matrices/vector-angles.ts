@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 import { VECTOR_GEOMETRY_TEXT } from '../../locales/matrices/vector-geometry';
 import {
   createDecimal,
+  createDifference,
   createEquation,
   createProduct,
   createQuotient,
@@ -11,14 +12,15 @@ import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
-import { isZero } from '../../math/rational';
+import { isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import type { Answer } from '../core/answers';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import type { Problem } from '../core/method';
 import { isWrittenAlike, simplifyLine } from '../symbolic/simplify';
 import { writeAngle } from '../trigonometry/angle';
-import { computeDotProduct, type Row } from './matrix';
+import { simplifyEntry, writeDotProduct, writeProduct, type Vector } from './cells';
 import type { TaskContext } from './task-context';
 import { findDotProduct, findMagnitude } from './vectors';
 
@@ -33,6 +35,7 @@ function roundNumber(value: number, decimalPlaces: number): Expression {
 
 /** Gives both units, and as its value the one that the problem names, degrees by default. */
 function createAngleAnswer(radians: number, { decimalPlaces, sourceText }: Problem): Answer {
+  assertSupported(Number.isFinite(radians), 'numeric components');
   const degrees = (radians * 180) / Math.PI;
   const specialDegrees = Math.round(degrees / SPECIAL_ANGLE_STEP) * SPECIAL_ANGLE_STEP;
   const isExact = Math.abs(degrees - specialDegrees) < 1e-11;
@@ -68,10 +71,10 @@ function createAngleAnswer(radians: number, { decimalPlaces, sourceText }: Probl
 }
 
 /** Leaves the cosine as the current line. Neither vector is the zero vector. */
-export function findCosine(derivation: Derivation, first: Row, second: Row): Expression {
+export function findCosine(derivation: Derivation, first: Vector, second: Vector): Expression {
   const product = findDotProduct(derivation, first, second);
   const magnitudes = [first, second].map((vector) => findMagnitude(derivation, vector));
-  const quotient = createQuotient(createRational(product), createProduct(magnitudes, 'dot'));
+  const quotient = createQuotient(product, createProduct(magnitudes, 'dot'));
   derivation.addStep({
     line: quotient,
     relation: 'start',
@@ -83,16 +86,22 @@ export function findCosine(derivation: Derivation, first: Row, second: Row): Exp
 
 export function findAngleBetween(
   { derivation, problem }: TaskContext,
-  first: Row,
-  second: Row,
+  first: Vector,
+  second: Vector,
 ): Answer {
   const cosine = evaluateNumeric(findCosine(derivation, first, second));
-  const product = computeDotProduct(first, second);
+  const product = writeDotProduct(first, second);
   // Lagrange's identity gives the squared sine exactly, so the angle is accurate near 0 and π too.
-  const squaredArea = computeDotProduct(first, first)
-    .mul(computeDotProduct(second, second))
-    .sub(product.mul(product));
-  const radians = Math.atan2(Math.sqrt(squaredArea.valueOf()), product.valueOf());
+  const squaredArea = simplifyEntry(
+    createDifference(
+      writeProduct(writeDotProduct(first, first), writeDotProduct(second, second)),
+      writeProduct(product, product),
+    ),
+  );
+  const radians = Math.atan2(
+    Math.sqrt(evaluateNumeric(squaredArea)),
+    evaluateNumeric(simplifyEntry(product)),
+  );
   const answer = createAngleAnswer(radians, problem);
   derivation.addStep({
     markup: `\\highlight{${answer.markup}}`,
@@ -106,21 +115,19 @@ export function findAngleBetween(
 /** Returns the angle from the positive x-axis to a non-zero plane vector, below one full turn. */
 export function findDirection(
   { derivation, problem }: TaskContext,
-  x: Fraction,
-  y: Fraction,
+  x: Expression,
+  y: Expression,
 ): Answer {
-  if (!isZero(x) && !isZero(y)) {
-    const claim = createEquation(
-      createQuotient(createRational(y), createRational(x)),
-      createRational(y.div(x)),
-    );
+  if (!isNumber(x, 0) && !isNumber(y, 0)) {
+    const ratio = createQuotient(y, x);
+    const claim = createEquation(ratio, simplifyEntry(ratio));
     derivation.addStep({
       claim,
       markup: `\\tan\\theta = ${formatTex(isWrittenAlike(claim.left, claim.right) ? claim.left : claim)}`,
       text: VECTOR_GEOMETRY_TEXT.writeTangent,
     });
   }
-  const signedAngle = Math.atan2(y.valueOf(), x.valueOf());
+  const signedAngle = Math.atan2(evaluateNumeric(y), evaluateNumeric(x));
   const answer = createAngleAnswer(
     signedAngle < 0 ? signedAngle + 2 * Math.PI : signedAngle,
     problem,

@@ -1,12 +1,6 @@
 import { MATRIX_TEXT } from '../../locales/matrices/arithmetic';
 import { VECTOR_GEOMETRY_TEXT } from '../../locales/matrices/vector-geometry';
-import {
-  createCall,
-  createDifference,
-  createProduct,
-  createRational,
-  createRelation,
-} from '../../math/builders';
+import { createCall, createDifference, createProduct, createRelation } from '../../math/builders';
 import { containsNode } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -28,7 +22,7 @@ const POINT_WORDS = new RegExp(
   [
     START.source,
     END.source,
-    String.raw`equivalent vector whose initial point is the origin|position vector|components?(?: form)?|componentes|坐标|points? [A-Z] and [A-Z] are given|points?|has|⟨a, ?b⟩|〈a, ?b〉|(?<=vector )[a-z]\b|\b(?:[Aa]|un)(?= (?:vector|¦))`,
+    String.raw`equivalent vector whose initial point is the origin|position vector|components?(?: form)?|componentes|坐标|points? [A-Z] and [A-Z] are given|points?|has|(?<=vector )[a-z]\b|\b(?:[Aa]|un)(?= (?:vector|¦))`,
   ].join('|'),
   'gi',
 );
@@ -72,17 +66,14 @@ export function findVectorFromPoints(problem: Problem): MethodResult | null {
     return null;
 
   const derivation = new Derivation(problem.learner);
-  const calculations = mapEntries(end.rows, (entry, _row, column) =>
-    createDifference(createRational(entry), createRational(getEntry(start.rows, 0, column))),
+  const differences = mapEntries(end.rows, (entry, _row, column) =>
+    createDifference(entry, getEntry(start.rows, 0, column)),
   );
-  const rows = mapEntries(end.rows, (entry, _row, column) =>
-    entry.sub(getEntry(start.rows, 0, column)),
+  const { rows } = addEntrySteps(
+    derivation,
+    { kind: 'vector', rows: differences },
+    { text: VECTOR_GEOMETRY_TEXT.subtractPoints },
   );
-  addEntrySteps(derivation, {
-    text: VECTOR_GEOMETRY_TEXT.subtractPoints,
-    calculations,
-    result: { kind: 'vector', rows },
-  });
   const answer = createVectorAnswer(rows.flat(), problem);
   if (!MAGNITUDE_REQUEST.test(text)) return { derivation, topicIds: ['vectors'], answer };
   const magnitude = createLineAnswer(

@@ -1,4 +1,3 @@
-import Fraction from 'fraction.js';
 import {
   VECTOR_GEOMETRY_TEXT,
   VECTOR_RELATION_NAMES,
@@ -8,6 +7,7 @@ import { createCall, createQuotient, createRational, createRelation } from '../.
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { isZero } from '../../math/rational';
+import { containsVariable, isNumber } from '../../math/tree';
 import { createYesNoAnswer, type Answer } from '../core/answers';
 import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
@@ -15,7 +15,8 @@ import { roundExpression } from '../core/round-line';
 import { simplifyLine } from '../symbolic/simplify';
 import { createTextAnswer } from './answers';
 import { addArrays, scaleArray } from './arithmetic';
-import { findDeterminant } from './determinant';
+import { requireRational, type Vector } from './cells';
+import { expandDeterminant } from './determinant';
 import {
   areMatricesEqual,
   computeDotProduct,
@@ -23,7 +24,6 @@ import {
   getEntry,
   getRow,
   isVector,
-  type Row,
 } from './matrix';
 import type { Operation } from './request-words';
 import { computeReducedForm } from './row-reduction';
@@ -36,7 +36,7 @@ import {
 import { findAngleBetween, findCosine, findDirection } from './vector-angles';
 import { findCrossProduct, findDotProduct, findMagnitude, findUnitVector } from './vectors';
 
-type Vectors = [Row, Row, Row];
+type Vectors = [Vector, Vector, Vector];
 
 /** `dimension` is the required number of components, or null for any. Operands must agree in it. */
 function createHandler(
@@ -63,42 +63,37 @@ function createHandler(
   };
 }
 
-function isZeroVector(vector: Row): boolean {
-  return vector.every(isZero);
+function isZeroVector(vector: Vector): boolean {
+  return vector.every((component) => isNumber(component, 0));
 }
 
-function createRoundedVectorAnswer(
-  components: readonly (Fraction | Expression)[],
-  { problem }: TaskContext,
-): Answer {
+function createRoundedVectorAnswer(components: Vector, { problem }: TaskContext): Answer {
   const { decimalPlaces } = problem;
-  const round = (component: Fraction | Expression): Fraction | Expression =>
-    decimalPlaces === null
-      ? component
-      : roundExpression(
-          component instanceof Fraction ? createRational(component) : component,
-          decimalPlaces,
-        );
+  const round = (component: Expression): Expression =>
+    decimalPlaces === null ? component : roundExpression(component, decimalPlaces);
   return createVectorAnswer(components.map(round), problem);
 }
 
-function testOrthogonal(derivation: Derivation, first: Row, second: Row): boolean {
+function testOrthogonal(derivation: Derivation, first: Vector, second: Vector): boolean {
   const product = findDotProduct(derivation, first, second);
+  assertSupported(!containsVariable(product), 'a dot product that is known to be 0 or not');
+  const isOrthogonal = isNumber(product, 0);
   derivation.addStep({
-    claim: createRelation(createRational(product), isZero(product) ? '=' : '≠', createRational(0)),
+    claim: createRelation(product, isOrthogonal ? '=' : '≠', createRational(0)),
     text: VECTOR_GEOMETRY_TEXT.testOrthogonal,
     parameters: { product },
   });
-  return isZero(product);
+  return isOrthogonal;
 }
 
 /** `second` is not the zero vector. */
-function testParallel(derivation: Derivation, first: Row, second: Row): boolean {
+function testParallel(derivation: Derivation, firstVector: Vector, secondVector: Vector): boolean {
+  const [first, second] = [firstVector.map(requireRational), secondVector.map(requireRational)];
   const multiplier = computeDotProduct(first, second).div(computeDotProduct(second, second));
   const isParallel = areMatricesEqual([first], [second.map((entry) => entry.mul(multiplier))]);
   const factor = isParallel ? `= ${formatTex(createRational(multiplier))}` : '\\ne k';
   derivation.addStep({
-    markup: `${formatArrayTex('vector', [first])} ${factor}${formatArrayTex('vector', [second])}`,
+    markup: `${formatArrayTex('vector', [firstVector])} ${factor}${formatArrayTex('vector', [secondVector])}`,
     claim: isParallel === getRow(computeReducedForm([first, second]), 1).every(isZero),
     text: isParallel ? VECTOR_GEOMETRY_TEXT.acceptParallel : VECTOR_GEOMETRY_TEXT.rejectParallel,
     parameters: { multiplier },
@@ -114,7 +109,7 @@ function addScalarChain(context: TaskContext, line: Expression, text: RuleText):
 /** Returns the magnitude of the cross product. Plane vectors get a third component of 0. */
 function findParallelogramArea({ derivation }: TaskContext, [first, second]: Vectors): Expression {
   assertSupported(first.length <= 3, 'at most three components');
-  const extend = (vector: Row): Row => [...vector, new Fraction(0)].slice(0, 3);
+  const extend = (vector: Vector): Vector => [...vector, createRational(0)].slice(0, 3);
   return findMagnitude(
     derivation,
     findCrossProduct(derivation, extend(first), extend(second)).rows.flat(),
@@ -180,13 +175,13 @@ export const VECTOR_OPERATIONS = {
         findDotProduct(derivation, first, second),
         findDotProduct(derivation, second, second),
       ];
-      addScalarChain(
+      const multiplier = addScalarChain(
         context,
-        createQuotient(createRational(top), createRational(bottom)),
+        createQuotient(top, bottom),
         VECTOR_GEOMETRY_TEXT.divideDotProducts,
       );
       return createRoundedVectorAnswer(
-        scaleArray(derivation, top.div(bottom), { kind: 'vector', rows: [second] }).rows.flat(),
+        scaleArray(derivation, multiplier, { kind: 'vector', rows: [second] }).rows.flat(),
         context,
       );
     },
@@ -196,7 +191,7 @@ export const VECTOR_OPERATIONS = {
     null,
     ([first, second], context) => {
       if (isZeroVector(second)) return null;
-      const product = createRational(findDotProduct(context.derivation, first, second));
+      const product = findDotProduct(context.derivation, first, second);
       addScalarChain(
         context,
         createQuotient(product, findMagnitude(context.derivation, second)),
@@ -253,7 +248,7 @@ export const VECTOR_OPERATIONS = {
     },
   ),
   volume: createHandler(['#1,\\ #2,\\ #3', 'V'], 3, (vectors, context) => {
-    const determinant = createRational(findDeterminant(context.derivation, vectors));
+    const determinant = expandDeterminant(context.derivation, vectors);
     addScalarChain(context, createCall('abs', determinant), VECTOR_GEOMETRY_TEXT.takeAbsoluteValue);
     return createScalarAnswer(context);
   }),

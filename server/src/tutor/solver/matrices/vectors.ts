@@ -1,10 +1,8 @@
-import type Fraction from 'fraction.js';
 import { MATRIX_TEXT } from '../../locales/matrices/arithmetic';
 import { VECTOR_TEXT } from '../../locales/matrices/vectors';
 import {
   createDifference,
   createEquation,
-  createNegation,
   createPower,
   createQuotient,
   createRational,
@@ -12,65 +10,59 @@ import {
   createSum,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { isNegative } from '../../math/rational';
+import { copySign, removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { simplifyExpression, simplifyLine } from '../symbolic/simplify';
 import { addEntrySteps } from './arithmetic';
-import {
-  computeDotProduct,
-  formatArrayTex,
-  getEntry,
-  writeDotProduct,
-  writeProduct,
-  type ArrayValue,
-  type Row,
-} from './matrix';
+import { simplifyEntry, writeDotProduct, writeProduct, type Vector } from './cells';
+import { formatArrayTex, getEntry, type ArrayValue } from './matrix';
 
-function createSumOfSquares(components: Expression[]): Expression {
+function createSumOfSquares(components: Vector): Expression {
   return createSum(components.map((component) => createPower(component, createRational(2))));
 }
 
-export function findDotProduct(derivation: Derivation, first: Row, second: Row): Fraction {
+export function findDotProduct(derivation: Derivation, first: Vector, second: Vector): Expression {
   derivation.addStep({
     line: writeDotProduct(first, second),
     relation: 'start',
     text: VECTOR_TEXT.dotProduct,
   });
-  simplifyLine(derivation);
-  return computeDotProduct(first, second);
+  return simplifyLine(derivation);
 }
 
 /** Both vectors have three components. */
-export function findCrossProduct(derivation: Derivation, first: Row, second: Row): ArrayValue {
-  const getDiagonal = (firstIndex: number, secondIndex: number): [Fraction, Fraction] => [
-    getEntry([first], 0, firstIndex % 3),
-    getEntry([second], 0, secondIndex % 3),
-  ];
-  const diagonals = [0, 1, 2].map(
-    (index) => [getDiagonal(index + 1, index + 2), getDiagonal(index + 2, index + 1)] as const,
+export function findCrossProduct(
+  derivation: Derivation,
+  first: Vector,
+  second: Vector,
+): ArrayValue {
+  const multiplyComponents = (firstIndex: number, secondIndex: number): Expression =>
+    writeProduct(getEntry([first], 0, firstIndex % 3), getEntry([second], 0, secondIndex % 3));
+  const calculations = [0, 1, 2].map((index) =>
+    createDifference(
+      multiplyComponents(index + 1, index + 2),
+      multiplyComponents(index + 2, index + 1),
+    ),
   );
-  const components = diagonals.map(([[a, d], [b, c]]) => a.mul(d).sub(b.mul(c)));
-  const result = addEntrySteps(derivation, {
-    text: VECTOR_TEXT.crossProduct,
-    calculations: [
-      diagonals.map(([down, up]) => createDifference(writeProduct(...down), writeProduct(...up))),
-    ],
-    result: { kind: 'vector', rows: [components] },
-  });
+  const result = addEntrySteps(
+    derivation,
+    { kind: 'vector', rows: [calculations] },
+    { text: VECTOR_TEXT.crossProduct },
+  );
   const parts = [first, second].map((vector) =>
-    createEquation(writeDotProduct(vector, components), createRational(0)),
+    createEquation(writeDotProduct(vector, result.rows.flat()), createRational(0)),
   );
   derivation.addStep({ text: VECTOR_TEXT.checkCrossProduct, claim: { kind: 'and', parts } });
   return result;
 }
 
-export function findMagnitude(derivation: Derivation, vector: Row): Expression {
+export function findMagnitude(derivation: Derivation, vector: Vector): Expression {
   derivation.addStep({
-    line: createRoot(createSumOfSquares(vector.map(createRational))),
+    line: createRoot(createSumOfSquares(vector)),
     relation: 'start',
     text: VECTOR_TEXT.magnitude,
   });
-  const total = createRational(computeDotProduct(vector, vector));
+  const total = simplifyEntry(createSumOfSquares(vector));
   derivation.addStep({
     line: createRoot(total),
     changedNodes: [total],
@@ -81,12 +73,11 @@ export function findMagnitude(derivation: Derivation, vector: Row): Expression {
 }
 
 /** `vector` is not the zero vector. */
-export function findUnitVector(derivation: Derivation, vector: Row): Expression[] {
+export function findUnitVector(derivation: Derivation, vector: Vector): Expression[] {
   const magnitude = findMagnitude(derivation, vector);
-  const quotients = vector.map((component) => {
-    const quotient = createQuotient(createRational(component.abs()), magnitude);
-    return isNegative(component) ? createNegation(quotient) : quotient;
-  });
+  const quotients = vector.map((component) =>
+    copySign(component, createQuotient(removeSign(component), magnitude)),
+  );
   const components = quotients.map(simplifyExpression);
   const [dividedMarkup, markup] = [
     formatArrayTex('vector', [quotients]),

@@ -41,7 +41,6 @@ test.each([
   'eigenvalues and eigenvectors of [[1,2],[3,4]]',
   'determinant of [[1,2,3],[4,5,6]]',
   'determinant of [[1,2],[3]]',
-  'determinant of [[x,2],[3,4]]',
   'product of <1, 2> and <3, 4>',
   'unit vector of <0, 0>',
   '3(2,5)',

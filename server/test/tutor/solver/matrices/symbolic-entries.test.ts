@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
+
+const COLLEGE = { grade: 'college' } as const;
+
+test.each([
+  ['determinant of [[x, 2], [3, 4]]', '4x − 6'],
+  ['determinant of [[x + 1, 1, 2], [x - 1, x, 0], [2, 1, -x]]', '−x³ − 3x − 2'],
+  ['inverse of [[cos(t), -sin(t)], [sin(t), cos(t)]]', '[[cos(t), sin(t)], [−sin(t), cos(t)]]'],
+  ['[[a, b], [c, d]]^2', '[[a² + bc, ab + bd], [ac + cd, bc + d²]]'],
+  ['<a, b, 0> x <1, 2, 3>', '⟨3b, −3a, 2a − b⟩'],
+  ['magnitude of <3t, 4t>', '5|t|'],
+  ['angle between <1, sqrt(3)> and <1, 0>', 'θ = 60° = π/3 rad'],
+  ['adjugate of [[1, 2], [3, 4]]', '[[4, −2], [−3, 1]]'],
+  ['Find det(A)det(B) if A = [[3, 1], [0, 1]], B = [[2, 0], [1, 3]]', '18'],
+  ['Is [[1, 2], [2, 4]] singular or nonsingular?', 'Singular'],
+  [
+    'Find the echelon form and the reduced echelon form of [[1, 2], [3, 4]]',
+    'ref(A) = [[1, 2], [0, 1]]; rref(A) = [[1, 0], [0, 1]]',
+  ],
+])('%s gives %s', (text, expected) => {
+  expect(getSolution(text, COLLEGE).answer.text).toBe(expected);
+});
+
+test.each([
+  'inverse of [[a, b], [c, d]]',
+  'rank of [[a, 1], [2, 3]]',
+  'Are <k, 1> and <4, 3> perpendicular?',
+  'Find the angle between <k, 1> and <4, 3>',
+])('%s is unsupported', (text) => {
+  expect(getSolveResult(text, COLLEGE).status).toBe('unsupported');
+});
+
+test.each([
+  [
+    'Use row reduction to find the determinant of [[0, 2], [3, 1]]',
+    'Account for the row operations',
+  ],
+  [
+    'Invert [[1, 0, 2], [2, 1, 3], [4, 1, 8]] using the adjoint',
+    'Divide the adjugate by the determinant',
+  ],
+])('%s has the step "%s"', (text, expected) => {
+  expect(getStepTitles(text, COLLEGE)).toContain(expected);
+});
