@@ -239,4 +239,48 @@ export const INTEGRAL_TEXT = {
       'a^x · b^x = (ab)^x, और अकेले चरघातांकी का समाकल मानक है।',
     ],
   },
+  absorbConstant: {
+    en: [
+      'Add the constant',
+      'We add C. It stands for any constant, so it also takes in the constant terms.',
+      'A constant term does not change the derivative, so it need not be written beside C.',
+    ],
+    es: [
+      'Suma la constante',
+      'Sumamos C. Representa cualquier constante, así que también absorbe los términos constantes.',
+      'Un término constante no cambia la derivada, por eso no hace falta escribirlo junto a C.',
+    ],
+    zh: [
+      '加上常数',
+      '加上 C。它表示任意常数，所以常数项也并入其中。',
+      '常数项不影响导数，因此不必写在 C 旁边。',
+    ],
+    hi: [
+      'अचर जोड़ें',
+      'C जोड़ते हैं। यह कोई भी अचर हो सकता है, इसलिए अचर पद भी इसी में समा जाते हैं।',
+      'अचर पद से अवकलज नहीं बदलता, इसलिए उसे C के साथ अलग से लिखने की ज़रूरत नहीं।',
+    ],
+  },
+  reverseProductRule: {
+    en: [
+      'Recognize a product rule',
+      'The integrand is the derivative of {result}, by the product rule.',
+      'An exponential times the sum of a function and its derivative is the derivative of one product.',
+    ],
+    es: [
+      'Reconoce la regla del producto',
+      'El integrando es la derivada de {result}, por la regla del producto.',
+      'Una exponencial por la suma de una función y su derivada es la derivada de un solo producto.',
+    ],
+    zh: [
+      '逆用乘积法则',
+      '由乘积法则，被积函数正是 {result} 的导数。',
+      '指数函数乘以一个函数与其导数之和，是一个乘积的导数。',
+    ],
+    hi: [
+      'गुणनफल नियम पहचानें',
+      'गुणनफल नियम से समाकल्य {result} का अवकलज है।',
+      'चरघातांकी फलन और किसी फलन तथा उसके अवकलज के योग का गुणनफल एक ही गुणनफल का अवकलज होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -309,4 +309,26 @@ export const LIMIT_REWRITE_TEXT = {
       'बहुत दूर जाने पर उच्चतम घात हावी रहती है, और बाकी पद 0 की ओर जाते हैं।',
     ],
   },
+  convertDifferenceToProduct: {
+    en: [
+      'Write the difference as a product',
+      'A trigonometric identity turns the difference of the two values into a product.',
+      'The product contains the sine of an angle that tends to 0, whose limit we know.',
+    ],
+    es: [
+      'Escribe la diferencia como producto',
+      'Una identidad trigonométrica convierte la diferencia de los dos valores en un producto.',
+      'El producto contiene el seno de un ángulo que tiende a 0, cuyo límite conocemos.',
+    ],
+    zh: [
+      '把差化为积',
+      '用三角恒等式把两个函数值的差化为积。',
+      '积中含有一个趋于 0 的角的正弦，它的极限是已知的。',
+    ],
+    hi: [
+      'अंतर को गुणनफल में बदलें',
+      'त्रिकोणमितीय सर्वसमिका दोनों मानों के अंतर को गुणनफल में बदल देती है।',
+      'गुणनफल में 0 की ओर जाते कोण की ज्या है, जिसकी सीमा हम जानते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

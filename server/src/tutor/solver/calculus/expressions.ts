@@ -2,12 +2,19 @@ import {
   createConstant,
   createLogarithm,
   createNegation,
+  createOpposite,
   createPower,
   createProduct,
   createQuotient,
   createRational,
 } from '../../math/builders';
-import type { CallNode, DerivativeNode, Expression, IntegralNode } from '../../math/expression';
+import type {
+  CallNode,
+  DerivativeNode,
+  Expression,
+  IntegralNode,
+  QuotientNode,
+} from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
 import {
   containsNode,
@@ -130,4 +137,15 @@ export function compileFormula(text: string): Formula {
 
 export function isAbsoluteValue(node: Expression): node is CallNode & { name: 'abs' } {
   return node.kind === 'call' && node.name === 'abs';
+}
+
+export function readQuotient(node: Expression): QuotientNode | null {
+  if (node.kind !== 'negation') return node.kind === 'quotient' ? node : null;
+  const quotient = readQuotient(node.operand);
+  return quotient && { ...quotient, numerator: createOpposite(quotient.numerator) };
+}
+
+/** Like `readQuotient`, but any other node has the denominator 1. */
+export function splitFraction(node: Expression): Pick<QuotientNode, 'numerator' | 'denominator'> {
+  return readQuotient(node) ?? { numerator: node, denominator: ONE };
 }

@@ -13,7 +13,7 @@ test.each([
   ['∫_2^x t^3 dt', 'x⁴/4 − 4'],
   ['∫_0^1 x dx + 3∫_1^2 x^2 dx', '15/2'],
   ['∫_1^4 dt/t - ∫_1^2 dt/t', 'ln(2)'],
-  ['Does ∫_2^∞ 1/x^2 dx converge or diverge? If it converges, find the value.', '1/2'],
+  ['Does ∫_2^∞ 1/x^2 dx converge or diverge? If it converges, find the value.', 'Converges: 1/2'],
   ['Let f(x) = x^2 + 2. Find ∫_0^3 f(x) dx', '15'],
   ['f(x) = 2x if x < 1; 2 if x ≥ 1. Find ∫_0^3 f(x) dx', '5'],
   ['If ∫_0^5 f(x) dx = 9 and ∫_0^2 f(x) dx = 4, find ∫_5^2 (2f(x) + 1) dx', '−13'],

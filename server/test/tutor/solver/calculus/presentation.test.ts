@@ -32,6 +32,16 @@ const PROBLEMS = [
   'lim x->∞ (5^x + 2^x)/(5^x - 1)',
   'lim x->∞ x^2 - e^x',
   'lim x->0+ x e^(1/x)',
+  'Use geometry to evaluate ∫_(-2)^2 (|x| - 1 + sqrt(4 - x^2)) dx',
+  'Use geometry to evaluate ∫_1^2 x dx',
+  'Differentiate sin x from first principles',
+  '∫ e^x (1/x - 1/x^2) dx',
+  '∫_1^x 1/t^2 dt',
+  'arcsin(sin 4)',
+  'sin 20°/cos 70°',
+  'Invert [[1, 0, 2], [2, 1, 3], [4, 1, 8]] using the adjoint',
+  'Use row reduction to find the determinant of [[0, 2], [3, 1]]',
+  'determinant of [[x + 1, 1, 2], [x - 1, x, 0], [2, 1, -x]]',
 ];
 
 testPresentation(PROBLEMS, 'college');

@@ -11,6 +11,7 @@ import { getExactValue } from '../../../math/exact-value';
 import type { Expression } from '../../../math/expression';
 import { containsVariable, substituteVariable } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
+import { createDecimalAnswer } from '../../core/answers';
 import { Derivation } from '../../core/derivation';
 import type { MethodResult, Problem } from '../../core/method';
 import { compileClause } from '../../core/request-text';
@@ -18,7 +19,7 @@ import { parseCapture } from '../../core/template';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { simplifyExpression, simplifyLine } from '../../symbolic/simplify';
 import { createDerivative, isEulerNumber } from '../expressions';
-import { createRequest, Statements } from '../reader/statements';
+import { Statements, createRequest } from '../reader/statements';
 import { differentiateLine } from './explicit';
 
 const METHOD = compileClause(
@@ -31,6 +32,7 @@ const ESTIMATE = compileClause(
 const HAS_KEYWORD = /approximat|estima|aproxim|近似|估计|सन्निकट/i;
 /** The largest distance from the easy input, as a share of that input, or outright when it is 0. */
 const MAX_DISTANCE_RATIO = 0.25;
+const SHOWN_DECIMAL_PLACES = 4;
 const VARIABLE = createVariable('x');
 
 /** `operand`, a function of x, has an easy value at `center`, which is close to `input`. */
@@ -95,7 +97,8 @@ function readApproximation(text: string): Approximation | null {
 }
 
 /** Estimates a value such as √26 with the tangent line at the nearest easy input. */
-export function solveApproximationProblem({ text, learner }: Problem): MethodResult | null {
+export function solveApproximationProblem(problem: Problem): MethodResult | null {
+  const { text, learner } = problem;
   const approximation = HAS_KEYWORD.test(text) ? readApproximation(text) : null;
   if (!approximation) return null;
   const { operand, input } = approximation;
@@ -135,5 +138,9 @@ export function solveApproximationProblem({ text, learner }: Problem): MethodRes
     parameters: { position, height, slope },
   });
   simplifyLine(derivation);
-  return { derivation, topicIds: ['derivatives'] };
+  return {
+    derivation,
+    topicIds: ['derivatives'],
+    answer: createDecimalAnswer(derivation, problem, undefined, SHOWN_DECIMAL_PLACES),
+  };
 }

@@ -26,12 +26,14 @@ import { applyRules, type Rule } from '../../core/rewrite';
 import { createForm } from '../../symbolic/create-form';
 import { factorForm, simplifyExpression, simplifyLine } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { createDerivative, hasCalculusOperation, ONE, transformTerm, ZERO } from '../expressions';
+import { ONE, ZERO, createDerivative, hasCalculusOperation, transformTerm } from '../expressions';
 import { multiplyByConjugate } from '../limits/conjugate';
 import { deriveLimit } from '../limits/derive-limit';
+import { useSineLimit } from '../limits/indeterminate-forms';
 import type { LimitRule } from '../limits/limit-rule';
 import {
   combineFractions,
+  convertDifferenceToProduct,
   expandNumerator,
   extractCommonFactor,
   factorAndCancel,
@@ -40,8 +42,8 @@ import { addLogarithmStep } from './logarithmic';
 import type { ExplicitCurve } from './read-curve';
 import type { DerivativeRequest } from './read-request';
 import {
-  applyQuotientRule,
   DERIVATIVE_RULES,
+  applyQuotientRule,
   differentiateLinear,
   findDerivativeRewrite,
   type DerivativeRule,
@@ -111,13 +113,17 @@ function differentiateByDefinition(
   const rules = [
     expandNumerator,
     factorAndCancel,
+    convertDifferenceToProduct,
+    useSineLimit,
     combineFractions,
     multiplyByConjugate,
     extractCommonFactor,
   ];
   const needsSplit =
     operand.kind === 'sum' &&
-    operand.terms.some((term) => containsNode(term, ({ kind }) => kind === 'root'));
+    operand.terms.some((term) =>
+      containsNode(term, ({ kind }) => kind === 'root' || kind === 'call'),
+    );
   const terms = getTerms(operand).filter((term) => containsVariable(term, variable));
   const line = needsSplit
     ? { ...limit, operand: createSum(terms.map((term) => transformTerm(term, writeQuotient))) }

@@ -10,7 +10,12 @@ import {
 } from '../../../math/tree';
 import { hasCalculusOperation } from '../expressions';
 import { parseIntegralText, unwrapIntegral } from '../integrals/parse-integral';
-import { chooseVariable, parseFunction, type ParsedFunction } from '../reader/read-function';
+import {
+  assertShallow,
+  chooseVariable,
+  parseFunction,
+  type ParsedFunction,
+} from '../reader/read-function';
 
 export interface ExplicitCurve {
   kind: 'explicit';
@@ -88,7 +93,9 @@ function readPair(
       parts,
     });
   }
-  const parameters = getVariables(createSum([inner, outer.expression]));
+  const coordinates = createSum([inner, outer.expression]);
+  assertShallow(coordinates);
+  const parameters = getVariables(coordinates);
   const variable =
     parameters.length === 1 ? parameters[0] : parameters.find((letter) => 'tθ'.includes(letter));
   if (
@@ -114,6 +121,7 @@ function readImplicit(
     name === variable
   )
     return null;
+  assertShallow(equation);
   const others = getVariables(equation).filter((letter) => letter !== name && letter !== variable);
   const hasBoth = containsVariable(equation, name) && containsVariable(equation, variable);
   if (!hasBoth || others.some((letter) => !/^[a-ckmnprC]$/.test(letter))) return null;

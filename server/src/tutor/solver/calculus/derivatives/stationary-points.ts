@@ -28,7 +28,7 @@ const CRITICAL_POINTS = compileClause(
 );
 
 const POSITION_QUESTION = compileClause(
-  String.raw`(?:what|which) (?:x-)?values?(?: of x)?|x-coordinates?|values?\(s\)|points?\(s\)|does|locate|if any`,
+  String.raw`(?:what|which) (?:x-)?values?(?: of x)?|x-coordinates?|values?\(s\)|points?\(s\)|does|locate|if any|domains?(?= of)`,
 );
 
 const TANGENT = compileClause('tangents?|(?:recta )?tangente|切线|स्पर्श ?रेखा');

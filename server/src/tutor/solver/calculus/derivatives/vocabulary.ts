@@ -5,7 +5,7 @@ import { compileClause } from '../../core/request-text';
 import type { LineKind } from './read-request';
 
 export const HAS_DERIVATIVE_KEYWORD =
-  /deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient|slope of (?:the (?:curve|graph|function)|[fgh]\()|rate of change|first princ|[a-z)\]]['‴]|\/\(?d[a-zθ]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(|导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन/i;
+  /deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient|slope (?:function|of (?:the (?:curve|graph|function)|[fgh]\(|y ?=.* at ))|rate of change|first princ|[a-z)\]]['‴]|\/\(?d[a-zθ]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(|导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन/i;
 
 /** In "y = x dy/dx" the notation is part of an equation, so it must follow a word or punctuation. */
 const CLAUSE_START = String.raw`(?<=(?:^|[,.;:?¦\p{Script=Han}\p{Script=Devanagari}]|[a-z]{2} )\s*)`;
@@ -28,8 +28,8 @@ export const BRACKETED_NOTATION = /\(\((d\^\d+ ?[a-z]?)\)\/\((d[a-zθ]\^\d+)\)\)
 export const PRIMED_EXPRESSION = /^([([].+[)\]])'$/;
 
 const ORDINALS = [
-  'first|primera|一阶|प्रथम',
-  'second|segunda|二阶|द्वितीय|दूसरा',
+  'first(?=[- ]order|,? (?:and (?:the )?)?(?:second|2nd)| deriv| differential)|primera|一阶|प्रथम',
+  'second|twice(?=$|[.:,]| with)|segunda|二阶|द्वितीय|दूसरा',
   'third|tercera|三阶|तृतीय|तीसरा',
   'fourth|cuarta|四阶|चतुर्थ',
   'fifth|quinta|五阶',
@@ -42,14 +42,15 @@ export const NUMBERED_ORDER = compileClause(
 export const FIRST_ORDERS = compileClause(String.raw`first (?<count>[2-6])(?= derivatives)`);
 
 export const DERIVATIVE_KEYWORD = compileClause(
-  'derivatives?|differentiate|differentiating|differentiation|derivadas?|deriva|derive|derivar|derivación(?: implícita)?',
+  'derivatives?|differential coefficients?|(?:derived|gradient|slope) function',
+  'differentiate|differentiating|differentiation|derivadas?|deriva|derive|derivar|derivación(?: implícita)?',
   '(?<!average )(?:instantaneous )?rate of change|razón de cambio instantánea|(?:隐函数的?)?(?:导函数|导数|求导)|(?:अस्पष्ट )?(?:अवकलज|अवकलन)',
 );
 export const DIFFERENTIAL_KEYWORD = compileClause(
   String.raw`differentials?(?: d[yf](?![a-z/]))?(?! equation)|diferencial(?: dy(?!/))?|微分(?: ?dy(?!/))?|अवकल(?= |$)`,
 );
 export const SLOPE = compileClause(
-  '(?:slopes?|gradients?) (?:of|for) (?:the |a )?(?:tangent lines?|lines? tangent|tangents?|curve|graph|function)|slope(?= of [fgh]\\()',
+  '(?:slopes?|gradients?) (?:of|for) (?:the |a )?(?:tangent lines?|lines? tangent|tangents?|curve|graph|function)|(?:slope|gradient)(?= of [fgh]\\(| of y ?=.* at )',
   'pendiente de la (?:recta )?tangente|切线的?斜率|स्पर्श ?रेखा की (?:ढाल|प्रवणता)',
 );
 
@@ -73,6 +74,7 @@ export const DERIVATIVE_REMARK = compileClause(
   String.raw`y ?= ?f\(u\) and u ?= ?g\(x\)|\(?dy\)?/\(?dx\)? ?= ?\(*dy\)?/\(?du\)* ?\*?\(*du\)?/\(?dx\)*`,
   String.raw`(?:near|at) x ?= ?a(?= for the)|given x and dx|in the form y ?= ?mx ?\+ ?[bc]`,
   '(?:(?:sum|difference|power|product|quotient|chain)(?:,| and(?:/or)?| or|, and|, or) )+(?:sum|difference|power|product|quotient|chain) rules?',
+  'x and y are (?:connected|related)|without eliminating the parameter',
   '(?:sum|difference|constant(?: multiple)?|derivative|differentiation) (?:rules?|formulas?)|(?:rules?|formulas?) (?:of|for) (?:derivatives|differentiation)',
 );
 
@@ -83,7 +85,7 @@ export const NAMED_RULES: [RegExp, RuleText][] = [
     compileClause(
       String.raw`(?:formal )?(?:limit )?definition(?: of (?:an? |the )?derivative)?(?::? ${DEFINITION_FORMULA})?`,
       String.raw`f''?\(x\) ?= ?${DEFINITION_FORMULA}`,
-      '(?:from )?first principles?|limit process|(?:the )?limit of (?:the|a) difference quotient|(?:delta|Δ)[ -](?:method|process)',
+      '(?:from )?(?:the )?first principles?|limit process|(?:the )?limit of (?:the|a) difference quotient|(?:delta|Δ)[ -](?:method|process)',
       '(?:la )?definición(?: de (?:la )?derivada)?|(?:导数的)?定义|प्रथम सिद्धांत',
     ),
     DERIVATIVE_METHOD_TEXT.useDefinition,

@@ -67,8 +67,11 @@ export function splitIntoPieces(
   return createSum(parts);
 }
 
-/** Tests whether the integrals of `expression` are all indefinite and in one variable. */
-export function hasOnlyAntiderivatives(expression: Expression): boolean {
+/** Returns the variable of the integrals of `expression`, or null unless all are indefinite and share it. */
+export function getAntiderivativeVariable(expression: Expression): string | null {
   const integrals = getNodes(expression).filter((node) => node.kind === 'integral');
-  return integrals.every(({ bounds, variable }) => !bounds && variable === integrals[0]?.variable);
+  const variable = integrals[0]?.variable ?? null;
+  return integrals.every((integral) => !integral.bounds && integral.variable === variable)
+    ? variable
+    : null;
 }

@@ -19,13 +19,14 @@ import { createFunctionGraph } from '../../core/function-graph';
 import { addRuleSteps } from '../../polynomials/add-steps';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { isWrittenAlike, simplifyExpression, simplifyLine } from '../../symbolic/simplify';
-import { createIntegral, isAbsoluteValue, ZERO } from '../expressions';
+import { ZERO, createIntegral, isAbsoluteValue } from '../expressions';
 import { getInfinitySign } from '../limits/behavior';
 import type { LimitValue } from '../limits/conclusions';
 import { deriveLimit } from '../limits/derive-limit';
 import { revealAbsoluteValues } from '../square-radicands';
 import { findAntiderivative } from './find-antiderivative';
 import {
+  findPolesAndBreakpoints,
   getInterval,
   isDefinedBetweenBounds,
   splitAtCorners,
@@ -227,6 +228,8 @@ export function evaluateDefiniteIntegral(
   });
   addRuleSteps(derivation, working.steps);
   const antiderivative = simplifyLine(derivation);
+  if (!hasNumericBounds && findPolesAndBreakpoints(integrand, variable).length > 0)
+    derivation.addStep({ text: DEFINITE_TEXT.assumeContinuity, markup: formatTex(integral) });
   const pieces = hasNumericBounds ? splitAtSingularities(integral, antiderivative) : [integral];
   if (pieces.length === 1) return subtractAtBounds(derivation, integral, antiderivative);
   const positions = pieces.slice(1).map((piece) => formatText(piece.bounds.lower));

@@ -9,7 +9,7 @@ import {
   useProductToSum,
 } from './angle-identities';
 import { splitIntoPartialFractions } from './partial-fractions';
-import { integrateByParts, integrateFunctionsByParts } from './parts';
+import { integrateByParts, integrateFunctionsByParts, reverseProductRule } from './parts';
 import {
   applyReductionFormula,
   insertPythagoreanSum,
@@ -68,6 +68,7 @@ const TECHNIQUES: readonly Technique[] = [
   useProductToSum,
   insertPythagoreanSum,
   unifyFunctionsInSum,
+  reverseProductRule,
   integrateFunctionsByParts,
   substituteRootInFraction,
   substituteAndSolve,

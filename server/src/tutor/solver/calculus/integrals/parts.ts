@@ -1,3 +1,4 @@
+import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
 import { METHOD_TEXT } from '../../../locales/calculus/integration-methods';
 import {
   createDifference,
@@ -19,11 +20,18 @@ import {
   getSingleTerm,
   type Factor,
 } from '../../symbolic/form';
-import { simplifyExpression } from '../../symbolic/simplify';
+import { expandForm, simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { isSineOrCosine } from '../../trigonometry/sine-and-cosine';
 import { computeDerivative } from '../derivatives/rules';
-import { ONE, ZERO, createDerivative, createIntegral } from '../expressions';
+import {
+  ONE,
+  ZERO,
+  createDerivative,
+  createIntegral,
+  isEulerNumber,
+  isVariable,
+} from '../expressions';
 import { formatDifferential } from './change-variable';
 import {
   createWorking,
@@ -174,3 +182,25 @@ export const integrateByParts: Technique = (integral, search) => {
 /** Products of powers and roots are left to a substitution. */
 export const integrateFunctionsByParts: Technique = (integral, search) =>
   hasTranscendentalPart(integral) ? integrateByParts(integral, search) : null;
+
+/** eˣ(1/x − 1/x²) is the derivative of eˣ/x, although neither of its terms has an elementary integral. */
+export const reverseProductRule: Technique = ({ integrand, variable }) => {
+  const exponential = getSingleTerm(createForm(integrand))?.factors.find(
+    ({ base, exponent }) => isEulerNumber(base) && isVariable(writeForm(exponent), variable),
+  );
+  if (!exponential) return null;
+  const terms = expandForm(createForm(integrand), 1);
+  const result =
+    terms.length === 2 &&
+    terms
+      .map((term) => writeForm([term]))
+      .find((term) =>
+        isNumber(
+          simplifyExpression(createDifference(computeDerivative(term, variable), integrand)),
+          0,
+        ),
+      );
+  return result
+    ? createWorking({ result, text: INTEGRAL_TEXT.reverseProductRule, parameters: { result } })
+    : null;
+};

@@ -26,7 +26,14 @@ import { factorBrackets, isWrittenAlike, simplifyExpression } from '../../symbol
 import { createRatio, isTrigonometricCall } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
 import { computeDerivative } from '../derivatives/rules';
-import { compileFormula, createDerivative, ONE, TWO, type Formula } from '../expressions';
+import {
+  ONE,
+  TWO,
+  compileFormula,
+  createDerivative,
+  isVariable,
+  type Formula,
+} from '../expressions';
 import {
   applyInverseSubstitution,
   chooseNewVariable,
@@ -164,7 +171,12 @@ function createTangentSubstitution(divisor: Expression, sine: Formula, cosine: F
 
     const derivative = writeForm(createForm(TANGENT_DIFFERENTIAL(unknown, slope)));
     const restore = (expression: Expression): Expression =>
-      substituteVariable(expression, name, inner);
+      replaceNodes(expression, (node) => {
+        // On each branch, arctan(tan x) differs from x by a constant.
+        if (node.kind === 'call' && node.name === 'arctan' && isVariable(node.argument, name))
+          return innerAngle;
+        return isVariable(node, name) ? inner : null;
+      });
     const parameters = { name, inner, variable, ...point };
     const defining = {
       text: TRIGONOMETRIC_TEXT.chooseTangent,

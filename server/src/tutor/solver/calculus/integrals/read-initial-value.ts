@@ -32,12 +32,17 @@ const PROBLEM_NAME = compileClause(
   'problema de valor inicial|ecuación diferencial|solución (?:general|particular)|初值问题|初始条件|微分方程|[通特]解|अवकल समीकरण|प्रारंभिक मान समस्या',
 );
 const CONNECTIVE = compileClause(
-  "satisf(?:y|ies|ying)|subject|pass(?:es|ing)?|conditions?|specific|particular|unique|information|(?<=[^ ,=] )(?:y|con)(?= [a-z]'*\\()|pasa|过|से होकर जाने वाला",
+  "satisf(?:y|ies|ying)|subject|pass(?:es|ing)?|conditions?|specific|particular|unique|whose (?:gradient|slope|derivative) is(?= dy)|(?<=[^ ,=] )(?:y|con)(?= [a-z]'*\\()|pasa|过|से होकर जाने वाला",
 );
 const PRIMES = String.raw`(?<primes>'*|‴)`;
 const CONDITION = new RegExp(
   String.raw`^(?<name>[a-z])${PRIMES}\( ?(?<position>${VALUE}) ?\) ?= ?(?<value>.+)$`,
   'i',
+);
+/** "y = 2 when x = 1". */
+const VALUE_AT_POSITION = new RegExp(
+  String.raw`(?<![a-z/])(?<name>[a-z]'*) ?= ?(?<value>${VALUE}) (?:when|at|for) [xtθ] ?= ?(?<position>${VALUE})`,
+  'g',
 );
 const POINT = new RegExp(String.raw`^\((?<position>${VALUE}), ?(?<value>${VALUE})\)$`);
 const EQUATION = new RegExp(
@@ -87,7 +92,7 @@ function readIntegrand(text: string, name = 'F'): Omit<InitialValueRequest, 'con
 
 export function readInitialValueRequest({ text, sourceText }: Problem): InitialValueRequest | null {
   if (!HAS_KEYWORD.test(text)) return null;
-  const request = createRequest(text);
+  const request = createRequest(text.replace(VALUE_AT_POSITION, '$<name>($<position>) = $<value>'));
   const isNamed = request.takeClauses(PROBLEM_NAME);
   const asksForAntiderivative = request.takeClauses(INTEGRAL_KEYWORD);
   request.takeClauses(CONNECTIVE);
@@ -96,7 +101,7 @@ export function readInitialValueRequest({ text, sourceText }: Problem): InitialV
   const conditions = [...givenValues, ...statements.takeAll(POINT)].map(readCondition);
   const [equation, ...otherEquations] = statements.takeAll(EQUATION);
   statements.takeRestrictions();
-  const mentions = statements.takeAll(/^[fghyF](?:\([a-zθ]\))?$|^[a-z]\([a-zθ]\)$/);
+  const mentions = statements.takeAll(/^[fghxyF](?:\([a-zθ]\))?$|^[a-z]\([a-zθ]\)$/);
   const [integrand, ...others] = statements.takeRest();
   if (otherEquations.length + others.length > 0 || (equation && integrand)) return null;
 

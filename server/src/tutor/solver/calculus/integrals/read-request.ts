@@ -12,7 +12,7 @@ import { simplifyExpression } from '../../symbolic/simplify';
 import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { parseWithCalls, takeDefinitions, type OpaqueCall } from '../reader/named-functions';
 import { parseFunction, takeVariable, type ParsedFunction } from '../reader/read-function';
-import { createRequest, Statements } from '../reader/statements';
+import { Statements, createRequest } from '../reader/statements';
 import { FLOOR_BRACKETS } from '../reader/vocabulary';
 import { NAMED_TECHNIQUES, type MethodName } from './find-antiderivative';
 import type { GivenIntegral } from './given-integrals';
@@ -32,6 +32,7 @@ import type { Technique } from './technique';
 import { createTrigonometricSubstitution } from './trigonometric-substitution';
 import {
   AVERAGE_VALUE,
+  GEOMETRIC_METHOD,
   HAS_INTEGRAL_KEYWORD,
   INTEGRAL_KEYWORD,
   INTEGRAL_REMARK,
@@ -45,6 +46,7 @@ export interface IntegralRequest {
   /** Set when the problem names a method. */
   firstTechniques?: readonly Technique[];
   asksForAverage: boolean;
+  asksForGeometry: boolean;
   /** The calls of piecewise or unknown functions in the integrand. */
   calls: OpaqueCall[];
   givenIntegrals: GivenIntegral[];
@@ -121,6 +123,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
   if (!HAS_INTEGRAL_KEYWORD.test(text) || FLOOR_BRACKETS.test(text)) return null;
   const { remainder, functions } = extractPiecewiseFunctions(text);
   const request = createRequest(remainder.replace(KNOWN_DERIVATIVE, 'antiderivative'));
+  const asksForGeometry = request.takeClauses(GEOMETRIC_METHOD);
   request.takeClauses(INTEGRAL_REMARK);
   const methods = METHOD_CLAUSES.filter(([clause]) => request.takeClauses(clause)).map(
     ([, name]) => name,
@@ -162,6 +165,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
   const method = methods.at(-1);
   const common = {
     asksForAverage,
+    asksForGeometry,
     calls,
     givenIntegrals,
     firstTechniques: method && NAMED_TECHNIQUES[method],

@@ -10,20 +10,24 @@ import { createFunctionGraph } from '../../core/function-graph';
 import type { MethodResult, Problem } from '../../core/method';
 import { compileClause } from '../../core/request-text';
 import { isWrittenAlike } from '../../symbolic/simplify';
-import { createIntegral, hasCalculusOperation, ZERO } from '../expressions';
+import { ZERO, createIntegral, hasCalculusOperation } from '../expressions';
 import { parseFunction } from '../reader/read-function';
-import { createRequest, Statements } from '../reader/statements';
+import { Statements, createRequest } from '../reader/statements';
 import { solveForRoots } from '../solve-for-roots';
 import { evaluateCombination } from './combinations';
 import { evaluateDefiniteIntegral } from './definite';
 import { parseBound, takeBounds } from './parse-integral';
 import { getInnerPosition, getInterval, splitAtCorners } from './split-interval';
+import { INTEGRAL_REMARK } from './vocabulary';
 
 const HAS_KEYWORD = /^(?=.*(?:area|面积|क्षेत्रफल))(?=.*(?:\by|[fg]\(x\)) ?=)/i;
 const AREA = compileClause('(?:total )?area|面积|क्षेत्रफल');
-const UNDER = compileClause('under(?:neath)?|beneath|below(?= the| y| f)|bajo|下方|के नीचे');
+const UNDER = compileClause('under(?:neath)?|beneath|below(?= the| y| f| by)|bajo|下方|के नीचे');
+const ABOVE = compileClause('above');
+/** In "above y = x² and below y = 4" the lower graph comes first. */
+const LOWER_GRAPH_FIRST = /^(?:[^=]|\bx ?=)*\b(?:above (?!by)|below by )(?![^=]*axis)/i;
 const BETWEEN = compileClause(
-  'between|above|bounded|enclosed|entre|limitada|acotada|encerrada|所?围成的?|之间|के बीच|घिरे',
+  'between|bounded|enclosed|entre|limitada|acotada|encerrada|所?围成的?|之间|के बीच|घिरे',
 );
 const REGION = compileClause(
   '(?:finite |plane )?regions?|(?:vertical|straight) lines?|parabolas|curvas|región|rectas?|图形|区域|直线|与|和|क्षेत्र|वक्रों|तथा',
@@ -38,16 +42,18 @@ interface Region {
   first: Expression;
   second: Expression;
   edges: Expression[];
-  /** True for "the area under a curve", which needs the curve above the axis. */
-  isUnderCurve: boolean;
+  /** True when "under" or "above" says that `first` is the upper graph throughout. */
+  isOrdered: boolean;
 }
 
 function readRegion(text: string): Region | null {
   const request = createRequest(text);
+  request.takeClauses(INTEGRAL_REMARK);
   const bounds = takeBounds(request);
   const isUnderCurve = request.takeClauses(UNDER);
+  const isOrdered = request.takeClauses(ABOVE) || isUnderCurve;
   const isBetween = request.takeClauses(BETWEEN);
-  if (!request.takeClauses(AREA) || !(isUnderCurve || isBetween) || bounds.length > 1) return null;
+  if (!request.takeClauses(AREA) || !(isOrdered || isBetween) || bounds.length > 1) return null;
   const [hasHorizontalAxis, hasVerticalAxis] = [HORIZONTAL_AXIS, VERTICAL_AXIS].map((axis) =>
     request.takeClauses(axis),
   );
@@ -62,6 +68,7 @@ function readRegion(text: string): Region | null {
     ...(hasVerticalAxis ? ['0'] : []),
   ].map(parseBound);
   const graphs = statements.takeRest().map(parseFunction);
+  if (LOWER_GRAPH_FIRST.test(text)) graphs.reverse();
   const [first, second, ...others] = [
     ...graphs.map(({ expression }) => expression),
     ...(hasHorizontalAxis || (isUnderCurve && graphs.length === 1) ? [ZERO] : []),
@@ -79,7 +86,7 @@ function readRegion(text: string): Region | null {
     graphs.every(({ name }) => name) &&
     getVariables(both).join('') === 'x' &&
     !hasCalculusOperation(both);
-  return isFunctionOfX ? { first, second, edges, isUnderCurve } : null;
+  return isFunctionOfX ? { first, second, edges, isOrdered } : null;
 }
 
 /** Returns the two edges, ascending, with intersections of the graphs for those that are not given. */
@@ -127,8 +134,7 @@ export function solveRegionProblem(problem: Problem): MethodResult | null {
     };
   });
   const line = createSum(parts);
-  const isAmbiguous =
-    region.isUnderCurve && parts.some(({ integrand }) => integrand !== difference);
+  const isAmbiguous = region.isOrdered && parts.some(({ integrand }) => integrand !== difference);
   if (isAmbiguous || (isPeriodic(whole) && verifyStep(whole, line, 'equivalent') !== 'verified'))
     return null;
   const [from, to] = getInterval(whole);

@@ -12,7 +12,7 @@ import type { Expression } from '../../../math/expression';
 import { formatAscii } from '../../../math/format-ascii';
 import { formatTex } from '../../../math/format-tex';
 import { MathError } from '../../../math/math-error';
-import { containsVariable, getTerms, substituteVariable } from '../../../math/tree';
+import { containsVariable, getTerms, isNumber, substituteVariable } from '../../../math/tree';
 import { convertToClaim } from '../../../verifier/verdicts';
 import { verifyStep } from '../../../verifier/verify-step';
 import { Derivation } from '../../core/derivation';
@@ -121,7 +121,10 @@ export function solveInitialValueProblem(problem: Problem): MethodResult | null 
     const newConstant =
       CONSTANT_NAMES.find((constant) => !containsVariable(antiderivative, constant)) ?? 'C';
     current = addFunctionStep(
-      createSum([...getTerms(antiderivative), createVariable(newConstant)]),
+      createSum([
+        ...(isNumber(antiderivative, 0) ? [] : getTerms(antiderivative)),
+        createVariable(newConstant),
+      ]),
       INITIAL_VALUE_TEXT.addUnknownConstant,
       newConstant,
     );

@@ -12,31 +12,40 @@ import {
 import type { Expression } from '../../../math/expression';
 import { formatAscii } from '../../../math/format-ascii';
 import { formatTex } from '../../../math/format-tex';
-import { getTerms } from '../../../math/tree';
-import type { TopicId } from '../../../topics/topic-catalog';
+import { containsVariable, getTerms } from '../../../math/tree';
 import { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
+import { getAnswer, labelAnswer } from '../../core/join-answers';
 import type { MethodResult, Problem } from '../../core/method';
 import { addRuleSteps } from '../../polynomials/add-steps';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { simplifyExpression, simplifyLine } from '../../symbolic/simplify';
-import { isVariable, ONE } from '../expressions';
-import { evaluateCombination, hasOnlyAntiderivatives, splitIntoPieces } from './combinations';
+import { ONE, isVariable } from '../expressions';
+import { evaluateCombination, getAntiderivativeVariable, splitIntoPieces } from './combinations';
 import { evaluateDefiniteIntegral } from './definite';
 import { findAntiderivative, findAntiderivatives } from './find-antiderivative';
 import { applyGivenIntegrals } from './given-integrals';
 import { readIntegralRequest, type IntegralRequest } from './read-request';
+import { evaluateByGeometry } from './signed-areas';
 import type { DefiniteIntegral } from './split-interval';
-import type { Technique } from './technique';
+import { CONVERGENCE_QUESTION } from './vocabulary';
 
-function addIntegrationConstant(derivation: Derivation, antiderivative: Expression): MethodResult {
+/** Adds C to `sum`, an antiderivative in `variable`, whose own constant terms become a part of C. */
+function addIntegrationConstant(
+  derivation: Derivation,
+  sum: Expression,
+  variable: string,
+): MethodResult {
   const constant = createVariable('C');
+  const terms = getTerms(sum).filter((term) => containsVariable(term, variable));
+  const hasConstantTerm = terms.length > 0 && terms.length < getTerms(sum).length;
+  const antiderivative = hasConstantTerm ? createSum(terms) : sum;
   const line = createSum([...getTerms(antiderivative), constant]);
   derivation.addStep({
     line,
     comparedLine: derivation.startLine ?? undefined,
     changedNodes: [constant],
-    text: INTEGRAL_TEXT.addConstant,
+    text: hasConstantTerm ? INTEGRAL_TEXT.absorbConstant : INTEGRAL_TEXT.addConstant,
   });
   const answer = {
     ...createLineAnswer(line, derivation.learner.language),
@@ -48,14 +57,23 @@ function addIntegrationConstant(derivation: Derivation, antiderivative: Expressi
 function evaluateDefinite(
   derivation: Derivation,
   integral: DefiniteIntegral,
-  firstTechniques?: readonly Technique[],
+  { firstTechniques }: IntegralRequest,
+  problem: Problem,
 ): MethodResult {
-  const topicIds: TopicId[] = ['definite-integrals'];
-  if (evaluateDefiniteIntegral(integral, { derivation, firstTechniques }) !== 'divergent')
-    return { derivation, topicIds };
-  derivation.addStep({ text: DEFINITE_TEXT.diverge, markup: formatTex(integral) });
-  const text = CALCULUS_ANSWERS.diverges[derivation.learner.language];
-  return { derivation, topicIds, answer: { values: [], text, markup: null } };
+  const { language } = problem.learner;
+  const result: MethodResult = { derivation, topicIds: ['definite-integrals'] };
+  if (evaluateDefiniteIntegral(integral, { derivation, firstTechniques }) === 'divergent') {
+    derivation.addStep({ text: DEFINITE_TEXT.diverge, markup: formatTex(integral) });
+    return {
+      ...result,
+      answer: { values: [], text: CALCULUS_ANSWERS.diverges[language], markup: null },
+    };
+  }
+  if (!CONVERGENCE_QUESTION.test(problem.text) || problem.decimalPlaces !== null) return result;
+  return {
+    ...result,
+    answer: labelAnswer(CALCULUS_ANSWERS.converges[language], getAnswer(result)),
+  };
 }
 
 function findAverageValue(derivation: Derivation, integral: DefiniteIntegral): MethodResult | null {
@@ -93,12 +111,17 @@ function evaluateWithCalls(
   return { derivation, topicIds: ['definite-integrals'] };
 }
 
-export function solveIntegralProblem({ text, learner }: Problem): MethodResult | null {
+export function solveIntegralProblem(problem: Problem): MethodResult | null {
+  const { text, learner } = problem;
   const request = readIntegralRequest(text);
   if (!request) return null;
   const { expression, firstTechniques } = request;
   const definite = expression.kind === 'integral' &&
     expression.bounds && { ...expression, bounds: expression.bounds };
+  if (request.asksForGeometry) {
+    const isPlain = definite && request.calls.length === 0 && !request.asksForAverage;
+    return isPlain ? evaluateByGeometry(new Derivation(learner, definite), definite) : null;
+  }
   if (request.calls.length > 0)
     return definite ? evaluateWithCalls(new Derivation(learner), definite, request) : null;
   if (definite && request.asksForAverage)
@@ -106,9 +129,10 @@ export function solveIntegralProblem({ text, learner }: Problem): MethodResult |
   const derivation = new Derivation(learner, expression);
   const problemMarkup = formatTex(expression);
   if (definite)
-    return { ...evaluateDefinite(derivation, definite, firstTechniques), problemMarkup };
+    return { ...evaluateDefinite(derivation, definite, request, problem), problemMarkup };
 
-  if (!hasOnlyAntiderivatives(expression)) {
+  const variable = getAntiderivativeVariable(expression);
+  if (!variable) {
     evaluateCombination(derivation, expression);
     return { derivation, topicIds: ['definite-integrals'], problemMarkup };
   }
@@ -119,5 +143,8 @@ export function solveIntegralProblem({ text, learner }: Problem): MethodResult |
       : findAntiderivatives(expression);
   if (!working) return null;
   addRuleSteps(derivation, working.steps);
-  return { ...addIntegrationConstant(derivation, simplifyLine(derivation)), problemMarkup };
+  return {
+    ...addIntegrationConstant(derivation, simplifyLine(derivation), variable),
+    problemMarkup,
+  };
 }

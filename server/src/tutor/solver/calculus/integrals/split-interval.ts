@@ -58,7 +58,7 @@ function writePosition(position: number): Expression | null {
   return null;
 }
 
-function findPolesAndBreakpoints(expression: Expression, variable: string): number[] {
+export function findPolesAndBreakpoints(expression: Expression, variable: string): number[] {
   const poles = getNodes(expression).flatMap((node) => {
     const name = node.kind === 'call' && POLE_FUNCTIONS[node.name];
     return name ? findZeros(createCall(name, node.argument), variable, {}) : [];

@@ -1,8 +1,19 @@
 import { METHOD_TEXT } from '../../../locales/calculus/integration-methods';
-import { createEquation, createProduct, createVariable } from '../../../math/builders';
+import {
+  createEquation,
+  createProduct,
+  createQuotient,
+  createVariable,
+} from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
-import { containsVariable, isNumber, replaceNodes, substituteVariable } from '../../../math/tree';
+import {
+  containsVariable,
+  getFactors,
+  isNumber,
+  replaceNodes,
+  substituteVariable,
+} from '../../../math/tree';
 import { stackLines } from '../../core/stack-lines';
 import { createForm } from '../../symbolic/create-form';
 import { areFormsEqual, getRational, listFactors, type Form } from '../../symbolic/form';
@@ -11,22 +22,28 @@ import { factorBrackets, factorForm, simplifyExpression } from '../../symbolic/s
 import { writeForm } from '../../symbolic/write-form';
 import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
 import { computeDerivative } from '../derivatives/rules';
-import { createDerivative, createIntegral } from '../expressions';
+import { createDerivative, createIntegral, splitFraction } from '../expressions';
 import { chooseNewVariable, convertToNotes, formatDifferential } from './change-variable';
 import { countInnerFunctions, listInnerFunctions, replaceInner } from './inner-functions';
 import { usePythagoreanIdentity } from './pythagorean-identities';
 import { createWorking, type Search, type Technique, type Working } from './technique';
 
-/** Returns `integrand`/`derivative` when the numerator is a rational multiple of `derivative`. */
-function cancelNumerator(integrand: Expression, derivative: Expression): Form | null {
-  if (integrand.kind !== 'quotient') return null;
-  const numerator = factorForm(createForm(integrand.numerator));
+/** Returns `integrand`/`derivative` when a factor of the numerator is a rational multiple of `derivative`. */
+function cancelFactor(integrand: Expression, derivative: Expression): Form | null {
+  const { numerator, denominator } = splitFraction(integrand);
+  const factors = getFactors(numerator);
   const terms = createForm(derivative);
-  // The leading term decides a bracket's sign, so cos x - sin x may need the other order to cancel.
-  const multiplier = [terms, terms.toReversed()]
-    .map((form) => divideForms(numerator, factorForm(form)))
-    .find(getRational);
-  return multiplier ? divideForms(multiplier, createForm(integrand.denominator)) : null;
+  for (const [index, factor] of factors.entries()) {
+    // The leading term decides a bracket's sign, so cos x - sin x may need the other order to cancel.
+    const multiplier = [terms, terms.toReversed()]
+      .map((form) => divideForms(factorForm(createForm(factor)), factorForm(form)))
+      .find(getRational);
+    if (multiplier)
+      return createForm(
+        createQuotient(createProduct(factors.with(index, writeForm(multiplier))), denominator),
+      );
+  }
+  return null;
 }
 
 /** Replaces `inner` before dividing by `derivative`, so that factoring the rest cannot break it up. */
@@ -68,7 +85,7 @@ function changeVariable(
     replaceIn(ratio) ??
     replaceIn(factorBrackets(ratio)) ??
     replaceIn(divideForms(createForm(integrand), factorForm(createForm(derivative)))) ??
-    replaceIn(cancelNumerator(integrand, derivative) ?? ratio) ??
+    replaceIn(cancelFactor(integrand, derivative) ?? ratio) ??
     replaceIn(createForm(convertToSineAndCosine(writeForm(ratio)))) ??
     replaceIn(cancelAroundInner(integrand, inner, unknown, derivative));
   if (!replaced) return null;

@@ -13,7 +13,12 @@ import {
   getSingleTerm,
   type Factor,
 } from '../../symbolic/form';
-import { expandForm, isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
+import {
+  expandForm,
+  factorForm,
+  isWrittenAlike,
+  simplifyExpression,
+} from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import {
   ONE,
@@ -131,11 +136,13 @@ function applyQuadraticFormula(
   // Rational roots are left to partial fractions.
   if (!formula || hasRationalRoots || (prefix && !isNumber(squares.shift, 0))) return null;
   const quadratic = expandForm(createForm(factor.base));
-  const restored = replaceNodes(formula(argument, radius), (node) =>
-    node.kind === 'sum' && areFormsEqual(expandForm(createForm(node)), quadratic)
+  const restored = replaceNodes(formula(argument, radius), (node) => {
+    if (node.kind === 'call' && /^arc(?:sin|tan)$/.test(node.name))
+      return { ...node, argument: writeForm(factorForm(expandForm(createForm(node.argument)))) };
+    return node.kind === 'sum' && areFormsEqual(expandForm(createForm(node)), quadratic)
       ? factor.base
-      : null,
-  );
+      : null;
+  });
   const result = simplifyExpression(createQuotient(restored, prefix ? ONE : scale));
   return createWorking(
     { result, text: INTEGRAL_TEXT.quadraticFormula, parameters: { argument, radius } },

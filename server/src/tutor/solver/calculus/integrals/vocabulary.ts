@@ -2,12 +2,12 @@ import { compileClause } from '../../core/request-text';
 import type { MethodName } from './find-antiderivative';
 
 export const HAS_INTEGRAL_KEYWORD =
-  /∫|^int |integra|anti[- ]?(?:deriv|different)|primitiv|functions? (?:with|whose) derivative|average (?:value|of [a-z] ?[(=])|mean value of|medio de [a-z] ?[(=]|积分|原函数|平均值|समाकल|प्रतिअवकलज|औसत/i;
+  /∫|^int |integra|anti[- ]?(?:deriv|different)|primitiv|functions? (?:[FGy] )?(?:with|whose) derivative|average (?:value|of [a-z] ?[(=])|mean value of|medio de [a-z] ?[(=]|积分|原函数|平均值|समाकल|प्रतिअवकलज|औसत/i;
 
 export const INTEGRAL_KEYWORD = compileClause(
   '(?:(?:most )?general (?:form (?:for|of) the )?|(?:the )?family of )?(?:anti[- ]?derivatives?|primitives?)|anti-?differentiate',
   '(?:(?:definite (?:or|and) )?(?:in)?definite (?:or definite )?|improper )?(?:integrals?|integrales)(?: (?:(?:in)?definida|impropia)s?)?',
-  'integrate|integrating|integration|^int(?= )|integra|integrar|integre',
+  'integrate|integrating|integrations?|^int(?= )|integra|integrar|integre',
   'antiderivadas?|primitivas?|(?:不?定|反常|广义)?积分|原函数|(?:अ?निश्चित )?समाकलन?|प्रतिअवकलज',
 );
 
@@ -16,12 +16,14 @@ export const AVERAGE_VALUE = compileClause(
 );
 
 const CONVERGENCE =
-  '(?:converges?|is convergent) or (?:diverges?|(?:is )?divergent)|(?:diverges?|is divergent) or (?:converges?|convergent)';
+  '(?:converges?|(?:is|are) convergent) or (?:diverges?|(?:is |are )?divergent)|(?:diverges?|is divergent) or (?:converges?|convergent)';
 
 /** Clauses that name tools or ask about convergence, which the solution covers in any case. */
 export const INTEGRAL_REMARK = compileClause(
   '(?:an? )?(?:integral tables?|tables?(?: of integrals)?)|evaluation theorem|a (?:calculator or )?CAS',
-  `(?:whether|if) (?:it|(?:the|each(?: of the)?)(?: given| following)?(?: improper)? integrals?) (?:${CONVERGENCE}|converges?)`,
+  '(?:in)?definite or (?:in)?definite(?! integral)|(?<=by parts )(?:twice|repeatedly|more than once)|test (?=.* for convergence)|for convergence',
+  '(?:remembering to |and )?(?:add|include|including) (?:an?|the) (?:arbitrary )?constant(?: of integration)?|(?<=integrals )that (?:converge|are convergent)',
+  `(?:whether|if)(?: or not)? (?:it|(?:the|each(?: of the)?)(?: given| following)?(?: improper)? integrals?) (?:${CONVERGENCE}|converges?)`,
   `(?:does|is|whether)(?: the(?: improper)? integral)?(?= ∫)|(?<=[a-z)] )(?:${CONVERGENCE}|(?:is )?convergent(?: or divergent)?(?=[?.]|$))`,
   'if (?:it converges|it is convergent|convergent|it does converge|so)|(?:those|the ones) that (?:converge|are convergent)',
   '(?:or|otherwise) (?:show|state|explain) (?:that|why) (?:it|they|the integral) (?:diverges?|is divergent)',
@@ -65,4 +67,14 @@ export const METHOD_CLAUSES: [RegExp, MethodName][] = [
 ];
 
 export const KNOWN_DERIVATIVE =
-  /^(?:describe )?(?:all |a )?functions? (?:with derivative|whose derivative is)\b/i;
+  /^(?:describe )?(?:all |a )?functions? (?:[FGy] )?(?:with derivative|whose derivative is)\b/i;
+
+export const GEOMETRIC_METHOD = compileClause(
+  'interpret(?:ing)? (?:it|them|each|the integrals?) (?:geometrically|(?:as|in terms of) (?:an? |the )?(?:net )?(?:signed )?areas?)',
+  '(?:(?:known |basic )?(?:area|geometric|geometry) formulas?|formulas? (?:from|of) geometry)|geometry|geometrically|(?:net )?signed areas?(?= to | ?[.:]|$)',
+  'without (?:using )?calculus|(?:usando|con) geometría|几何意义|ज्यामिति',
+);
+
+export const CONVERGENCE_QUESTION = compileClause(
+  '(?:whether|^if|determine if|^is|^does) [^.]*converge(?:s|nt)?|for convergence',
+);

@@ -16,7 +16,7 @@ import { tryCreateForm } from '../../symbolic/create-form';
 import { areFormsEqual } from '../../symbolic/form';
 import { simplifyExpression, simplifyLine } from '../../symbolic/simplify';
 import { isSineOrCosine } from '../../trigonometry/sine-and-cosine';
-import { ONE, ZERO } from '../expressions';
+import { ONE, ZERO, readQuotient } from '../expressions';
 import {
   createInfinity,
   getApproaches,
@@ -27,7 +27,6 @@ import {
   type Approach,
   type Behavior,
 } from './behavior';
-import { readQuotient } from './limit-rule';
 
 /** A finite or infinite value, or null for a limit that does not exist. */
 export type LimitValue = Expression | null;

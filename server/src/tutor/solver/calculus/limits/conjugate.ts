@@ -14,9 +14,9 @@ import type { Rewrite } from '../../core/rewrite';
 import { createForm } from '../../symbolic/create-form';
 import { expandForm } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { TWO } from '../expressions';
+import { TWO, splitFraction } from '../expressions';
 import { getBehavior, isVanishing } from './behavior';
-import { splitFraction, type LimitRule } from './limit-rule';
+import type { LimitRule } from './limit-rule';
 
 /** Splits a sum into a term with a square root and the other terms. */
 function splitAtRadical(node: Expression): [first: Expression, second: Expression] | null {

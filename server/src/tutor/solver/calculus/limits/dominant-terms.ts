@@ -13,9 +13,9 @@ import { evaluateNumeric } from '../../../verifier/evaluate';
 import { removeSign } from '../../arithmetic/signs';
 import { simplifyExpression } from '../../symbolic/simplify';
 import { readExponentialTerms, type ExponentialTerm } from '../exponential-terms';
-import { createMultiple, ONE, transformTerm } from '../expressions';
+import { ONE, createMultiple, readQuotient, transformTerm } from '../expressions';
 import { getBehavior, getInfinitySign, getNearbyPosition } from './behavior';
-import { divideUnlessByOne, readQuotient, type LimitRule } from './limit-rule';
+import { divideUnlessByOne, type LimitRule } from './limit-rule';
 
 /** Near enough to rank terms by growth, and far enough for eˣ to stay finite. */
 const DOMINANCE_DISTANCE = 0.005;

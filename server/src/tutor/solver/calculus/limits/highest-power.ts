@@ -16,9 +16,9 @@ import {
 import { distributeForms, multiplyForms, raiseForm } from '../../symbolic/multiply-forms';
 import { expandForm } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { isVariable } from '../expressions';
+import { isVariable, splitFraction } from '../expressions';
 import { getBehavior, getInfinitySign, type Approach, type Behavior } from './behavior';
-import { divideUnlessByOne, splitFraction, type LimitRule } from './limit-rule';
+import { divideUnlessByOne, type LimitRule } from './limit-rule';
 
 /** The variable to the power `degree`, times `rest`, which stays bounded at infinity. */
 interface Growth {

@@ -15,16 +15,11 @@ import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
 import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
 import { computeDerivative } from '../derivatives/rules';
-import { ONE, convertToBaseE, createDerivative } from '../expressions';
+import { ONE, convertToBaseE, createDerivative, readQuotient } from '../expressions';
 import { convertToExponentials } from '../trigonometric-forms';
 import { getBehavior, isInfinite, isVanishing, type Approach } from './behavior';
 import { getBehaviorByDegree } from './highest-power';
-import {
-  extractCommonFactors,
-  hasVariableDivisor,
-  readQuotient,
-  type LimitRule,
-} from './limit-rule';
+import { extractCommonFactors, hasVariableDivisor, type LimitRule } from './limit-rule';
 
 export function getIndeterminateForm(
   operand: Expression,

@@ -1,21 +1,14 @@
-import { createOpposite, createQuotient } from '../../../math/builders';
-import type { Expression, QuotientNode } from '../../../math/expression';
+import { createQuotient } from '../../../math/builders';
+import type { Expression } from '../../../math/expression';
 import { containsNode, containsVariable, isNumber } from '../../../math/tree';
 import type { Rewrite } from '../../core/rewrite';
 import { createForm } from '../../symbolic/create-form';
 import { factorBrackets, factorForm } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { ONE } from '../expressions';
 import type { Approach } from './behavior';
 
 /** Returns successive forms of the operand that have the same limit, or null when it does not apply. */
 export type LimitRule = (operand: Expression, approach: Approach) => Rewrite[] | null;
-
-export function readQuotient(node: Expression): QuotientNode | null {
-  if (node.kind !== 'negation') return node.kind === 'quotient' ? node : null;
-  const quotient = readQuotient(node.operand);
-  return quotient && { ...quotient, numerator: createOpposite(quotient.numerator) };
-}
 
 export function hasVariableDivisor(node: Expression): boolean {
   return containsNode(node, (part) => {
@@ -28,11 +21,6 @@ export function hasVariableDivisor(node: Expression): boolean {
 
 export function divideUnlessByOne(numerator: Expression, denominator: Expression): Expression {
   return isNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
-}
-
-/** Like `readQuotient`, but any other node has the denominator 1. */
-export function splitFraction(node: Expression): Pick<QuotientNode, 'numerator' | 'denominator'> {
-  return readQuotient(node) ?? { numerator: node, denominator: ONE };
 }
 
 /** Writes `node` over a common denominator, with the common factor out of every bracket. */

@@ -9,12 +9,12 @@ import { parseCapture, type Captures } from '../../core/template';
 import type { Piece } from '../../expressions/read-givens';
 import { extractPiecewiseFunctions } from '../../functions/pieces';
 import { isWrittenAlike } from '../../symbolic/simplify';
-import { hasCalculusOperation, isVariable, ZERO } from '../expressions';
+import { ZERO, hasCalculusOperation, isVariable } from '../expressions';
 import { parseWithCalls, takeDefinitions } from '../reader/named-functions';
-import { VALUE } from '../reader/read-function';
-import { createRequest, Statements } from '../reader/statements';
+import { VALUE, assertShallow } from '../reader/read-function';
+import { Statements, createRequest } from '../reader/statements';
 import { FLOOR_BRACKETS } from '../reader/vocabulary';
-import { getApproaches, getNearbyPosition, NEARBY_DISTANCE } from './behavior';
+import { NEARBY_DISTANCE, getApproaches, getNearbyPosition } from './behavior';
 
 export interface LimitRequest {
   /** With `pieces` or `givenLimits`, the operand has a variable in place of each named function. */
@@ -27,6 +27,7 @@ export interface LimitRequest {
   squeeze: [lower: Expression, upper: Expression] | null;
   usesLHopital: boolean;
   asksForTable: boolean;
+  isSequence: boolean;
 }
 
 const HAS_KEYWORD = /l[ií]m|极限|सीमा/i;
@@ -36,9 +37,9 @@ const KEYWORD = compileClause(
 );
 const REMARK = compileClause(
   '(?:direct )?substitution|factoring|factorization|rationaliz(?:ing|ation)|conjugates?|continuity|squeeze|sandwich|at infinity',
-  '(?:or|otherwise) (?:explain why|show that|state that|state|write|say that) (?:the limit |it |they )?(?:(?:does|do) not exist|DNE)',
+  "(?:or|otherwise) (?:explain why|show that|state that|state|write|say that) (?:the limit |it |they )?(?:(?:does|do)(?: not|n't) exist|DNE)",
   String.raw`by indicating|law\(s\)|to show that each limit leads to the indeterminate form 0/0|(?:these|the) (?:[23] )?facts`,
-  'or previously learned methods|either|indicated|(?:if|when|where) it applies|if applicable|information',
+  'or previously learned methods|either|indicated|(?:if|when|where) it applies|if applicable',
   '(?:whether|if) (?:or not )?(?:the|each) (?:given |following )?limit exists',
 );
 const CONVERGENCE = compileClause(
@@ -57,10 +58,14 @@ const L_HOPITAL = compileClause(
 const TARGET = String.raw`(?<target>${VALUE}|(?:negative |minus |positive |menos |[-+负正])? ?(?:infinity|inf|infinito|无穷大?|अनंत)|[a-c](?![a-z]))`;
 
 const APPROACH = compileClause(
-  String.raw`(?:as |when |cuando |当|जब )?(?<variable>[a-zθ]) ?(?:->|approaches|tends to|goes to|tiende al?|趋近?于|趋向于?) ?${TARGET}` +
-    String.raw`(?:(?<sign>[-+])(?=[\s,]|$))?(?: (?:from(?: the)?|por la) (?<side>left|right|below|above|izquierda|derecha))?时?`,
+  String.raw`(?:as |when |cuando |当|जब )?(?<variable>[a-zθ]) ?(?:->|approaches|tends to|goes to|tiende al?|趋近?于|趋向于?) ?${TARGET}(?:(?<sign>[-+])(?=[\s,]|$))?时?`,
 );
-
+const LEFT_SIDE = compileClause(
+  'from(?: the)? (?:left|below)|left(?:[- ]hand(?:ed)?|-sided)?(?= limit)|por la izquierda',
+);
+const RIGHT_SIDE = compileClause(
+  'from(?: the)? (?:right|above)|right(?:[- ]hand(?:ed)?|-sided)?(?= limit)|por la derecha',
+);
 /** The parser reads Δx as a product, so it is renamed. */
 const INCREMENT = /[Δ∆] ?[xt]/g;
 
@@ -70,24 +75,21 @@ const SQUEEZE = /^(?<lower>[^<≤]+)[<≤] ?(?<name>[fgh])\([a-z]\) ?[<≤](?<up
 /** A sequence in braces with the range of its index. */
 const INDEXED_SEQUENCE = /(?<=\})_\(n ?= ?\d\)\^\(?∞\)?/;
 
+const SIDES: Record<string, LimitNode['side']> = { '-': 'left', '+': 'right' };
+const GIVEN_VALUE = /^[fgh]\(-?[\d./]+\) ?=/;
 const GIVEN_LIMIT = /^lim ?_?(?<approach>\(.+\)) ?(?<name>[fgh])\([a-z]\) ?= ?(?<value>.+)$/;
 
-/** Reads "as x approaches 3 from the left" or "x->3-". */
-function readApproach({
-  variable = '',
-  target = '',
-  sign,
-  side,
-}: Captures): Omit<LimitNode, 'operand'> {
+/** Reads "as x approaches 3" or "x->3-". */
+function readApproach({ variable = '', target = '', sign }: Captures): Omit<LimitNode, 'operand'> {
   const isInfinity = /inf|无穷|अनंत/i.test(target);
   const infinityText = /^(?:neg|minus|menos|-|负)/i.test(target) ? '-∞' : '∞';
   const [, position, raisedSign] = /^(.*?)(?:\^\(?([-+])?\)?)?$/.exec(target) ?? [];
-  const sideText = raisedSign ?? sign ?? side;
+  const sideText = raisedSign ?? sign;
   return {
     kind: 'limit',
     variable,
     target: parseCapture(isInfinity ? infinityText : position),
-    side: sideText === undefined ? undefined : /^[-lbi]/i.test(sideText) ? 'left' : 'right',
+    side: sideText ? SIDES[sideText] : undefined,
   };
 }
 
@@ -122,6 +124,10 @@ export function readLimitRequest({ text: trimmedText, sourceText }: Problem): Li
   const request = createRequest(remainder.replace(INDEXED_SEQUENCE, ''));
   const isSequence = SEQUENCE.test(remainder) || INDEXED_SEQUENCE.test(remainder);
   if (isSequence) request.takeClauses(CONVERGENCE);
+  const [isFromLeft, isFromRight] = [LEFT_SIDE, RIGHT_SIDE].map((side) =>
+    request.takeClauses(side),
+  );
+  if (isFromLeft && isFromRight) return null;
   const usesLHopital = request.takeClauses(L_HOPITAL);
   const asksForTable = request.takeClauses(TABLE);
   if (asksForTable) request.takeClauses(ESTIMATE);
@@ -132,6 +138,8 @@ export function readLimitRequest({ text: trimmedText, sourceText }: Problem): Li
   const statements = new Statements(request);
   statements.takeAll(PARAMETER_RESTRICTION);
   const givens = statements.takeAll(GIVEN_LIMIT);
+  // A limit does not depend on the value at a single point.
+  if (givens.length > 0) statements.takeAll(GIVEN_VALUE);
   const [bounds, ...otherBounds] = statements.takeAll(SQUEEZE);
   if (bounds) statements.takeAll(/^x$/);
   const range = bounds && statements.takeAll(/^(?:[-\d.]+ ?[<≤] ?)?x ?[<>≤≥≠] ?[-\d.]+$/)[0]?.text;
@@ -152,33 +160,35 @@ export function readLimitRequest({ text: trimmedText, sourceText }: Problem): Li
     [...givens, ...(bounds ? [bounds] : [])].map(({ name = '' }) => name),
   );
   const stated = isBareSequence ? { variable: 'n', target: '∞' } : approach;
-  const limit = stated ? { ...readApproach(stated), operand: expression } : expression;
+  const typed = stated ? { ...readApproach(stated), operand: expression } : expression;
   if (
-    limit.kind !== 'limit' ||
-    hasCalculusOperation(limit.operand) ||
-    containsVariable(limit.target, limit.variable)
+    typed.kind !== 'limit' ||
+    hasCalculusOperation(typed.operand) ||
+    containsVariable(typed.target, typed.variable)
   )
     return null;
+  const namedSide = isFromLeft ? 'left' : 'right';
+  const limit = isFromLeft || isFromRight ? ({ ...typed, side: namedSide } as const) : typed;
+  if (typed.side && typed.side !== limit.side) return null;
+  assertShallow(limit);
   // The term a_n of an unknown sequence is not a constant.
   if (getVariables(limit).some((name) => name.endsWith(`_${limit.variable}`))) return null;
 
   const hasSameApproach = ({ approach: givenApproach }: Captures): boolean =>
     isWrittenAlike(parseCapture(`lim_${givenApproach} 0`), { ...limit, operand: ZERO });
   const pieces = calls.flatMap((call) => call.pieces);
-  if (
-    !givens.every(hasSameApproach) ||
-    !calls.every(({ argument }) => isVariable(argument, limit.variable))
-  )
-    return null;
+  const usableGivens = givens.filter(hasSameApproach);
+  if (givens.length > 0 && usableGivens.length === 0) return null;
+  if (!calls.every(({ argument }) => isVariable(argument, limit.variable))) return null;
   if ((pieces.length > 0 || bounds) && (limit.operand.kind !== 'variable' || calls.length !== 1))
     return null;
   if (bounds && (calls[0]?.name !== bounds.name || (range && !holdsNearTarget(range, limit))))
     return null;
   const givenLimits = new Map(
-    givens.map(({ name, value }) => [`${name}(${limit.variable})`, parseCapture(value)]),
+    usableGivens.map(({ name, value }) => [`${name}(${limit.variable})`, parseCapture(value)]),
   );
   const squeeze: LimitRequest['squeeze'] = bounds
     ? [parseCapture(bounds.lower), parseCapture(bounds.upper)]
     : null;
-  return { limit, pieces, givenLimits, squeeze, usesLHopital, asksForTable };
+  return { limit, pieces, givenLimits, squeeze, usesLHopital, asksForTable, isSequence };
 }

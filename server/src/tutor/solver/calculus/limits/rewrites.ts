@@ -2,6 +2,7 @@ import { DEFINITE_TEXT } from '../../../locales/calculus/definite-integrals';
 import { LIMIT_REWRITE_TEXT } from '../../../locales/calculus/limit-rewrites';
 import { SYMBOLIC_TEXT } from '../../../locales/core/symbolic';
 import {
+  createDifference,
   createNegation,
   createPower,
   createProduct,
@@ -9,11 +10,12 @@ import {
   createRational,
   createSum,
 } from '../../../math/builders';
-import type { Expression } from '../../../math/expression';
+import type { Expression, FunctionName } from '../../../math/expression';
 import {
   containsNode,
   containsVariable,
   getFactors,
+  getNodes,
   isNumber,
   replaceNodes,
 } from '../../../math/tree';
@@ -22,13 +24,19 @@ import { getDegree } from '../../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
 import { getIntegerExponent } from '../../symbolic/form';
-import { isWrittenAlike } from '../../symbolic/simplify';
+import { isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
+import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
 import {
+  ONE,
+  compileFormula,
   createMultiple,
   createNaturalLogarithm,
   isAbsoluteValue,
   isEulerNumber,
+  readQuotient,
+  splitFraction,
+  type Formula,
 } from '../expressions';
 import { revealAbsoluteValues } from '../square-radicands';
 import { getSignNearby } from './behavior';
@@ -37,7 +45,6 @@ import {
   divideUnlessByOne,
   extractCommonFactors,
   hasVariableDivisor,
-  readQuotient,
   type LimitRule,
 } from './limit-rule';
 
@@ -171,4 +178,33 @@ export const extractCommonFactor: LimitRule = (operand) => {
   return isWrittenAlike(result, operand)
     ? null
     : [{ result, text: LIMIT_REWRITE_TEXT.extractCommonFactor }];
+};
+
+/** The differences f(x) − f(a) as products, which have a sine of a small angle as a factor. */
+const DIFFERENCE_FORMULAS: Partial<Record<FunctionName, Formula>> = {
+  sin: compileFormula('2 cos((x + a)/2) sin((x - a)/2)'),
+  cos: compileFormula('-2 sin((x + a)/2) sin((x - a)/2)'),
+  tan: compileFormula('sin(x - a)/(cos(x) cos(a))'),
+  cot: compileFormula('-sin(x - a)/(sin(x) sin(a))'),
+  sec: compileFormula('2 sin((x + a)/2) sin((x - a)/2)/(cos(x) cos(a))'),
+  csc: compileFormula('-2 cos((x + a)/2) sin((x - a)/2)/(sin(x) sin(a))'),
+};
+
+/** (sin(x + h) − sin x)/h becomes 2 cos(x + h/2) sin(h/2)/h. */
+export const convertDifferenceToProduct: LimitRule = (operand) => {
+  const { numerator, denominator } = splitFraction(operand);
+  const terms = numerator.kind === 'sum' ? numerator.terms : [];
+  const [first, second] = terms.map((term) => getNodes(term).find(isTrigonometricCall));
+  if (!first || !second || first.name !== second.name) return null;
+  const multiplier = simplifyExpression(createQuotient(terms[0] ?? ONE, first));
+  const remainder = createDifference(
+    numerator,
+    createProduct([multiplier, createDifference(first, second)]),
+  );
+  const formula = DIFFERENCE_FORMULAS[first.name]?.(first.argument, second.argument);
+  if (!formula || !isNumber(simplifyExpression(remainder), 0)) return null;
+  const result = writeForm(
+    createForm(createQuotient(createProduct([multiplier, formula]), denominator)),
+  );
+  return [{ result, text: LIMIT_REWRITE_TEXT.convertDifferenceToProduct }];
 };

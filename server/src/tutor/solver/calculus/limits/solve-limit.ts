@@ -1,11 +1,15 @@
+import type { Language } from '../../../learner';
 import { FUNCTION_LIMIT_TEXT } from '../../../locales/calculus/function-limits';
 import { LIMIT_TEXT } from '../../../locales/calculus/limits';
 import { CALCULUS_ANSWERS } from '../../../locales/calculus/prompts';
 import type { Expression, LimitNode } from '../../../math/expression';
+import { formatAscii } from '../../../math/format-ascii';
 import { formatTex } from '../../../math/format-tex';
+import { formatText } from '../../../math/format-text';
 import { MathError } from '../../../math/math-error';
 import { containsNode, getVariables } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
+import type { Answer } from '../../core/answers';
 import { Derivation } from '../../core/derivation';
 import { createFunctionGraph } from '../../core/function-graph';
 import type { MethodResult, Problem } from '../../core/method';
@@ -15,14 +19,14 @@ import { tryCreateForm } from '../../symbolic/create-form';
 import { isWrittenAlike, simplifyLine } from '../../symbolic/simplify';
 import { findPiece } from '../reader/named-functions';
 import {
+  NEARBY_DISTANCE,
   getApproaches,
   getInfinitySign,
   getNearbyPosition,
   isDefinedNearby,
-  NEARBY_DISTANCE,
 } from './behavior';
 import { concludeFromSides, type LimitValue } from './conclusions';
-import { deriveLimit, LIMIT_RULES } from './derive-limit';
+import { LIMIT_RULES, deriveLimit } from './derive-limit';
 import { applyLHopitalRule } from './indeterminate-forms';
 import { readLimitRequest, type LimitRequest } from './read-request';
 
@@ -163,6 +167,18 @@ function findLimit(derivation: Derivation, request: LimitRequest): LimitValue {
   return value;
 }
 
+/** Returns the answer in words when there is no finite limit to state. */
+function describeDivergence(
+  value: LimitValue,
+  { isSequence }: LimitRequest,
+  language: Language,
+): Answer | undefined {
+  if (!value) return { values: [], text: CALCULUS_ANSWERS.noLimit[language], markup: null };
+  if (!isSequence || !getInfinitySign(value)) return undefined;
+  const text = `${CALCULUS_ANSWERS.sequenceDiverges[language]} (${formatText(value)})`;
+  return { values: [formatAscii(value)], text, markup: null };
+}
+
 export function solveLimitProblem(problem: Problem): MethodResult | null {
   const { learner } = problem;
   const request = readLimitRequest(problem);
@@ -175,8 +191,6 @@ export function solveLimitProblem(problem: Problem): MethodResult | null {
     derivation,
     topicIds: ['limits'],
     problemMarkup: hasNamedFunction ? null : formatTex(request.limit),
-    answer: value
-      ? undefined
-      : { values: [], text: CALCULUS_ANSWERS.noLimit[learner.language], markup: null },
+    answer: describeDivergence(value, request, learner.language),
   };
 }

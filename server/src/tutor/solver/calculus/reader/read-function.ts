@@ -1,8 +1,9 @@
-import type { Expression } from '../../../math/expression';
+import type { Expression, Line } from '../../../math/expression';
 import { MathError } from '../../../math/math-error';
 import { tryParseExpression } from '../../../math/parse';
-import { containsVariable } from '../../../math/tree';
+import { containsVariable, getChildren } from '../../../math/tree';
 import { getFreeVariables } from '../../../verifier/line-features';
+import { assertSupported } from '../../core/assert-supported';
 import { RequestText, compileClause } from '../../core/request-text';
 import { parseCapture } from '../../core/template';
 
@@ -18,12 +19,28 @@ export interface ParsedFunction {
   startsWithGroup: boolean;
 }
 
+/** The time to verify a step doubles with each function that is nested in another. */
+const MAX_FUNCTION_DEPTH = 5;
+
 const VARIABLE_CLAUSE = compileClause(
   String.raw`(?:with respect to(?: the variable)?|w\.?r\.?t\.?(?: to)?|(?:con )?respecto (?:a|de)|关于|对) ?(?<variable>[a-zθ])(?![a-z(]| ?[-+=^*/])`,
   '(?<hindiVariable>[a-z]) के सापेक्ष',
 );
 const DEFINITION =
   /^(?:y ?= ?(?=[a-z]\([a-zθ]\) ?=))?(?<name>[a-zα-ω])(?: ?\((?<parameter>[a-zθ])\))?\s*=\s*(?<body>.+)$/i;
+
+function getFunctionDepth(line: Line): number {
+  const isFunction = ['call', 'logarithm', 'root'].includes(line.kind);
+  return Number(isFunction) + Math.max(0, ...getChildren(line).map(getFunctionDepth));
+}
+
+/** Rejects `line` as `unsupported` when it nests more than `MAX_FUNCTION_DEPTH` functions. */
+export function assertShallow(line: Line): void {
+  assertSupported(
+    getFunctionDepth(line) <= MAX_FUNCTION_DEPTH,
+    `at most ${MAX_FUNCTION_DEPTH} nested functions`,
+  );
+}
 
 /** Takes a clause such as "with respect to t". */
 export function takeVariable(request: RequestText): string | undefined {
@@ -47,6 +64,7 @@ export function chooseVariable(
   { expression, name, parameter }: ParsedFunction,
   namedVariables: (string | undefined)[],
 ): string | null {
+  assertShallow(expression);
   // The call "f(x)" of an unknown function stands in the expression as a variable.
   const variables = [
     ...new Set(getFreeVariables(expression).map((key) => /\((.)\)$/.exec(key)?.[1] ?? key)),

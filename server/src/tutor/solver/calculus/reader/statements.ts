@@ -20,12 +20,14 @@ const SENTENCE_BREAK =
   /(?<=[.?!]["”]?) |(?<=[a-z]{3}(?<!hints?|note|recall|remember):) | (?=hint:)/i;
 /** Words, or a condition such as "x > 0", in parentheses that do not follow a function name. */
 const ASIDE =
-  /^\s*(?:(?!(?:arc)?(?:sin|cos|tan|sec|csc|cot)|sen|sqrt|root|log|exp|abs|lim|theta|cbrt)[a-z]*[aeiou][a-z]*(?<=[a-z]{3})(?:[ :!,]|(?<=[a-z]{6})$)|[a-zθ] ?[<>≤≥≠])/i;
+  /^\s*(?:(?!(?:arc)?(?:sin|cos|tan|sec|csc|cot)|sen|sqrt|root|log|exp|abs|lim|theta|cbrt)[a-z]*[aeiou][a-z]*(?<=[a-z]{3})(?:[ :!,]|(?<=[a-z]{6})$)|(?:if|or|in|do|it) [a-z]{2}|[a-zθ] ?[<>≤≥≠])/i;
 const RESTRICTION = new RegExp(
   String.raw`^(?:${VALUE} ?[<≤] ?)?(?:[a-zθ]|\|[a-z]\|) ?(?:[<>≤≥≠] ?(?:${VALUE}|[a-c])|∈ ?[Rℝ])$`,
   'i',
 );
 
+/** The parts of a request may be its givens. Parts that are separate questions leave extra pieces. */
+const PART_LABEL = /(?<=^| )\([a-h]\) (?=lim|∫|[a-z]{4})/g;
 const MENTION = /^(?:y ?= ?)?(?:[fghFLT]\([a-zθ]\)|[fghF])$|^(?:[ay]|\(x, ?y\))$/;
 
 /** Returns the index after the bracket that closes the one at `start`, or -1. */
@@ -61,7 +63,7 @@ function removeBackground(text: string): string {
 
 /** Starts to read `text`, without its hints, its advice and the remarks that fit any request. */
 export function createRequest(wholeText: string): RequestText {
-  const text = removeBackground(wholeText);
+  const text = removeBackground(wholeText).replace(PART_LABEL, '; ');
   if (OTHER_QUESTION.test(text))
     throw new MathError('unsupported', 'A keyword of the text is not its question');
   const sentences = resolveAsides(text.replace(/(?<=[a-z]'+) (?=\()/gi, '')).split(SENTENCE_BREAK);

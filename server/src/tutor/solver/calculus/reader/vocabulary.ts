@@ -1,32 +1,38 @@
 import { escapePattern } from '../../../escape-pattern';
+import { CLASSROOM_WORDS, DESCRIPTIVE_WORDS } from '../../core/descriptive-words';
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../../core/instructions';
 import { createInstruction } from '../../core/phrases';
 import { compileClause } from '../../core/request-text';
 
-/** Words that never change a calculus request once its keywords and its named method are read. */
-const FILLER = createInstruction(
-  `function, functions, for, where, when, let, letting, suppose, consider, assume, assuming, to, at, on, in, as, near,
-   about, around, over, through, from, that, such that, which, are, be, being, its, their, all, both, any, also,
-   apply, applying, take, making, try, state, identify, provided, defined, described, indicated, specified, requested,
-   stated, corresponding, respective, appropriate, suitable, necessary, proper, possible, next, here, now,
-   graph, graphs, curve, curves, line, lines, circle, ellipse, hyperbola, parabola, relation, cardioid, lemniscate, astroid, point, points, interval, intervals,
-   x-value, x-values, x-coordinate, t-value, abscissa, value of x, values of x, variable, parameter, formula, formulas,
-   formula for, rule, rules, law, laws, property, properties, theorem, theorems, technique, techniques, method, methods,
-   tools, knowledge, basic, standard, known, usual, elementary, general, simple, various, of various orders, directly, direct,
-   exact, algebraically, algebraic, symbolically, analytic, explicitly, fully, completely, if it exists, if they exist,
-   provided it exists, provided they exist, when it exists, where appropriate, when appropriate, if appropriate, whenever possible,
-   where applicable, or otherwise, hence, leibniz's notation, leibniz notation, higher-order, higher order,
-   polynomial, polynomials, exponentials, logarithms,
-   involving, containing,
-   identity, identities, implicit, implicitly, piecewise, piecewise-defined, parametric, parametrically,
-   in slope-intercept form, in cartesian coordinates, in exact form, in this section, of this section, from this section,
-   inspection, obeys, obey, or integral, together, associated, following, make, first make, consider using, exists,
-   function defined by, each of, to each of, whatever, you, like, choose, know, have, learned, necessary,
-   función, funciones, para, sea, dada, dado, donde, cuando, en, curva, gráfica, punto, recta, aplica, mediante, por,
-   regla, reglas, si existe, definida, indicado, indicada, sabiendo que, tal que,
-   函数, 曲线, 的, 设, 对, 利用, 则, 其中, 在, 点, 处, 当, 时, 上, 由, 所确定, 且, 满足, 区间,
-   फलन, वक्र, बिंदु, पर, जहाँ, जब, के लिए, में, अंतराल, का उपयोग करके, द्वारा`,
+/** Common words that name a method, a side or another result in a calculus request. */
+const RESERVED_WORDS = createInstruction(
+  `definition, definitions, above, below, test, again, further, once, part, linear, quadratic, cubic,
+   multivariable, same, different, unlike, previous, before, continue, set, sets, shortest, extra`,
 );
+
+/** Words that never change a calculus request once its keywords and its named method are read. */
+const CALCULUS_WORDS = createInstruction(
+  `letting, assume, assuming, near, around, over, such that, which, take, making, state, identify,
+   decide, graph, graphs, curve, curves, line, lines, circle, ellipse, hyperbola, parabola, relation,
+   cardioid, lemniscate, astroid, point, points, interval, intervals, x-value, x-values, x-coordinate,
+   t-value, abscissa, value of x, values of x, parameter, formula for, theorem, theorems, tools,
+   standard, known, usual, elementary, of various orders, direct, symbolically, analytic, explicitly,
+   provided it exists, provided they exist, when it exists, or otherwise, leibniz's notation,
+   leibniz notation, higher-order, higher order, exponentials, logarithms, implicit, implicitly,
+   piecewise, piecewise-defined, parametric, parametrically, in slope-intercept form,
+   in cartesian coordinates, in exact form, in simplest form, in its simplest form,
+   in their simplest form, inspection, obeys, obey, associated, first make, exists,
+   whatever, like, algebra, manipulation, manipulations, information, facts, particular, curva, gráfica,
+   punto, recta, mediante, por, si existe, definida, sabiendo que, tal que, 曲线, 对, 在, 点, 处, 上, 由,
+   所确定, 满足, 区间, वक्र, बिंदु, में, अंतराल, का उपयोग करके, द्वारा`,
+);
+
+const FILLER = [
+  ...NEUTRAL_INSTRUCTIONS.flat(),
+  ...CONNECTIVES,
+  ...CALCULUS_WORDS,
+  ...[...DESCRIPTIVE_WORDS, ...CLASSROOM_WORDS].filter((word) => !RESERVED_WORDS.includes(word)),
+];
 
 const FUNCTION_NAME = '(?:arc)?(?:sin|cos|tan|sec|csc|cot)h?|sen|sqrt|root|log|exp|abs|lim';
 
@@ -45,7 +51,7 @@ function compilePhrase(phrase: string): string {
   if (/ [a-z]$/.test(phrase)) return String.raw`${source}(?=$|[.,:;?]|${NEXT_WORD})`;
   // Before math, as in "the derivative is 2x", the verb states a fact and asks for nothing.
   if (/^(?:is|are|be|equals?(?: to)?)$/.test(phrase)) return `${source}(?=$|[.,:;?]|${NEXT_WORD})`;
-  return /^(?:at|by|an|as)$/.test(phrase)
+  return /^(?:at|by|an|as|do|so|us|we)$/.test(phrase)
     ? String.raw`(?<![-+*/^=(] ?|\d)${source}(?![-+*/^=()]| [+*/^=]| - )`
     : source;
 }
@@ -54,7 +60,7 @@ function compilePhrase(phrase: string): string {
 export const FILLER_PHRASE = compileClause(
   String.raw`\[T\]|(?:^|in )\d+ ?- ?\d+(?=[,.:] | [a-z]{3}| ?¦)|(?:theorem|exercises?|section|example|definition|key idea|equation(?= \(?\d+\.\d+\)?[ ,.][a-z ]))s? \(?\d+(?:\.\d+)*\)?(?: ?- ?\d+)?(?=[,.:]? [a-z]{2}|[.:,]? ?¦)`,
   String.raw`(?<![-+*/^=(∫)] ?|\d)an? (?=¦|(?!${FUNCTION_NAME})[a-z]{3})`,
-  ...[...new Set([...NEUTRAL_INSTRUCTIONS.flat(), ...CONNECTIVES, ...FILLER])]
+  ...[...new Set(FILLER)]
     .filter((phrase) => /\p{L}{2}|\p{Script=Han}|\p{Script=Devanagari}/u.test(phrase))
     .sort((first, second) => second.length - first.length)
     .map(compilePhrase),
@@ -69,31 +75,49 @@ const ADVICE_OPENINGS = [
   "(?:do not|don't) (?:forget|simplify|use|worry|bother|include)",
   'your (?:final )?answer (?:may|should|must) not|explain(?: your (?:answer|reasoning))?(?=\\.?$)',
   "you (?:may|can|might|will|should|do not|don't|need not)|there is no need",
-  'some (?:of these )?(?:[a-z]+ )?(?:may|can|will)|not all|not every|each of these|most (?:are|of)|these [a-z]+ (?:may|can|will)',
-  '(?:then |and |also )?(?:check|verify|confirm|support|justify|label|illustrate|compare) (?:your|the|each|all|this|by|with)',
+  '(?:some|many|most|several) (?:of (?:these|the|them) )?(?:[a-z]+ )?(?:may|might|can|will|require|need|are|do)',
+  'not all|not every|each of these|most of|these [a-z]+ (?:may|can|will)|perhaps|possibly|throughout',
+  '(?:then |and |also )?(?:check|verify|confirm|support|justify|motivate|label|illustrate|compare) (?:your|the|each|all|this|by|with)',
   `(?:then |and )?use ${TOOL}(?: or [a-z ]+)? to (?:graph|check|verify|confirm|support)`,
   '(?:then |and )?(?:graph|sketch) (?:both|the (?:function|curve) and)',
   '(?:justify|show) (?:all|your|each)|each step|clearly (?:label|state|indicate|show)|state (?:the|which|any) (?:rules?|laws?|derivative rules?)',
   '(?:express|give|leave|write|simplify) (?:the |your |all )?(?:final )?(?:answers?|results?)(?! (?:to|using|as a decimal|correct))',
-  'if (?:it|an?|the) (?:(?:limit|integral) )?(?:does not exist|diverges|is (?:not convergent|divergent|infinite))',
+  "(?:if|for) (?:it|an?|the|any) (?:(?:limit|integral|answer) )?(?:that )?(?:does(?: not|n't) exist|diverges|is (?:not convergent|divergent|infinite))",
+  'if (?:it is )?not possible|(?:identify|state|name) the (?:type of )?indeterminate form',
   "if there is a (?:more elementary|simpler)|if l'?h[oô]s?pital'?s rule (?:does not|doesn't)|for (?:each|every|those) [a-z ]*converges?",
   '(?:in [a-z ]+, )?it is understood that the arguments',
   'use (?:the )?(?:letter )?c (?:for|as)|in each step|does (?:the|your) answer agree',
-  String.raw`(?:assume|here|suppose) (?:that )?(?:[a-z](?:,| and|, and)? )+(?:is an?|are) (?:(?:positive|real|non-?zero|fixed) )*(?:constants?|numbers?)\.?$`,
+
   'sugerencia|pista|提示|संकेत',
 ];
 export const ADVICE = new RegExp(`^(?:${ADVICE_OPENINGS.join('|')})(?![a-z])`, 'i');
 
-const CONSTANTS = String.raw`(?:[a-zα-ω](?:_\w)?(?:,| and|, and)? )+(?:is an?|are) (?:(?:positive|real|non-?zero|fixed) )*(?:constants?|numbers?)`;
+const LETTER_LIST = String.raw`[a-zα-ω](?:_\w)?(?:(?:, ?| and |, and )[a-zα-ω](?:_\w)?)*(?![a-z(])`;
+const CONSTANT_NOUN =
+  '(?:(?:positive|real|non-?(?:zero|0)|fixed|unknown|arbitrary|given),? )*(?:constant|number|integer)s?';
+/** "a and b are constants" or "for some constant a". */
+const CONSTANTS = `(?:(?:it is (?:to be )?understood that|where|with) )?${LETTER_LIST} (?:is an?|are|being|be) ${CONSTANT_NOUN}|for (?:some|any|the|an?) ${CONSTANT_NOUN} ${LETTER_LIST}(?! ?[=<>≤≥])`;
+/** "a, b ≠ 0" and "a + b ≠ 0" keep a denominator from being 0, which the solver assumes anyway. */
+const NON_ZERO_PARAMETERS = String.raw`(?<=[,;)a-z] |[,;])(?<![-+*/=] )(?:[a-dkmnp] ?[,+] ?)*[a-dkmnp] ?≠ ?0(?![\d.]\d)`;
+
+const PREPARATION =
+  '(?:simplify|expand|factor|factori[sz]|rewrit|multiply|divid|rationali[sz]|cancell?|combin|splitt|guess|revers)ing';
+const PREPARED_PART =
+  '(?:the|its?|by|out|and|first|checking|numerator|denominator|expression|function|integrand|conjugate|brackets|fractions?|terms?|chain rule|(?:highest|largest) power(?: of [a-z])?)';
 
 /** Clauses that any calculus request may carry. */
 export const COMMON_REMARK = compileClause(
   '(?:part [12] of the |(?:first|second) )?fundamental theorem(?: of calculus)?(?:,? part (?:[12]|ii?))?',
-  'with respect to (?:the )?(?:given|indicated|appropriate|independent) variable',
+  'with respect to (?:the )?(?:given|indicated|implied|appropriate|independent) variable',
   '(?:in terms of|as a function of) (?:the variable )?[a-zθ](?: and [a-zθ])?(?![(=]| =)',
   `(?:then )?use ${TOOL} to graph [fgh]'?\\(x\\)`,
   'to develop an understanding of|challenge your understanding of limits but can be evaluated using the knowledge gained',
-  String.raw`\((?:where )?${CONSTANTS}\)|(?:where |with )?${CONSTANTS}`,
+  String.raw`\((?:${CONSTANTS})\)|${CONSTANTS}`,
+  NON_ZERO_PARAMETERS,
+  `by (?:first )?${PREPARATION}(?: ${PREPARED_PART})*`,
+  '^first,?(?= (?:simplify|expand|rewrite))|(?:expand|rewrite) the (?:integrand|function|expression)(?: (?:using|as|with) powers(?: of [a-z])?)?(?: first)?(?=,? (?:and|then|before) )',
+  '(?:that )?(?:[a-z] is|the equations? defines? [a-z](?: implicitly)? as) an? (?:differentiable |implicit )?function of [a-z](?![a-z(])',
+  '(?:to )?answer (?:each of )?the (?:following )?questions(?: below)?|^FTC|(?<=the )FTC',
   String.raw`for all [a-zθ](?! ?[<>≤≥≠∈])|unless (?:(?:indicated|stated) otherwise|otherwise (?:indicated|stated))|with justification`,
   '(?:by |using )?(?:any|whatever|the simplest) (?:method|means|technique)s?',
   '(?:but )?(?:do not|without) simplify(?:ing)?',
@@ -103,6 +127,9 @@ export const COMMON_REMARK = compileClause(
 export const OTHER_QUESTION = compileClause(
   '(?:with|has|having|con) (?:an? |the )?(?:(?:anti)?derivative|integral|limit|derivada)(?! rules?| laws?| formulas?| tables?| definition)',
   'logarithmic derivative|derivative of (?:the|its) (?:[a-z]+ )?derivative',
+  '(?<=^|(?:find|identify|state) (?:the|a) )(?:graphs?|points?|x-coordinates?|x-values?|abscissa|lines?|functions?|numbers?|variables?) (?:of|for|through) (?:the |its )?(?:(?:anti)?derivative|integral|tangent|normal|lim(?:it)?)',
+  '^graph (?:the|its) (?:(?:anti)?derivative|tangent|normal)',
+  '^(?:(?:identify|state|choose|which|decide on) (?:the |an? )?)?(?:best |appropriate |correct )?(?:method|technique|strategy|procedure|identity)s?(?= (?:for|to|you|is|would|should|can) )',
 );
 
 /** Square brackets around a lone variable, or doubled, may be the greatest integer function. */

@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import { getSolution, getSolveResult } from '../solver-helpers';
+
+const COLLEGE = { grade: 'college' } as const;
+
+test.each([
+  ['Find the differential coefficient of x^4', '4x³'],
+
+  ['Differentiate x^4 twice', '12x²'],
+  ['First simplify, then find the second derivative of x^3', '6x'],
+  ['For some constants a and b, differentiate (x - a)(x + b)', '2x + b − a'],
+  ['Find the slope of y = x^3 at x = 2', '12'],
+  ['Find the tangent line to y = x^2 at x = a', 'y = 2ax − a²'],
+  ['Differentiate 3cos(2x + 1) from first principles', '−6 sin(2x + 1)'],
+  ["Assume y is a function of x. Find y' if x^2 + y^2 = 9", '−x/y'],
+  ['Find lim_(x->0) 1/x from below', '−∞'],
+  ['Find the right-hand limit of 1/x as x approaches 0', '∞'],
+  ['lim_(x->0) sin(a x)/sin(b x), a, b ≠ 0', 'a/b'],
+  ['Evaluate the limit by multiplying by the conjugate. lim_(x->9) (sqrt(x) - 3)/(x - 9)', '1/6'],
+  ['If lim_(x->2) f(x) = 5, lim_(x->4) f(x) = 1 and f(2) = 7, find lim_(x->2) 3f(x)', '15'],
+  ['Find the limit of the sequence a_n = n^2', 'The sequence diverges (∞)'],
+  ['Find y if dy/dx = 3x^2 and y = 2 when x = 1', 'y(x) = x³ + 1'],
+  ['Find the area above y = x^2 and below y = 4', '32/3'],
+  ['∫ (4x + 6)(x^2 + 3x - 1)^5 dx', '(x² + 3x − 1)⁶/3 + C'],
+  ['∫ (x - 1)/(x + 1) dx, u = x + 1', 'x − 2 ln(|x + 1|) + C'],
+  ['∫ 1/(x^2 + x + 1) dx', '2√3 arctan(√3 (2x + 1)/3)/3 + C'],
+  ['∫ e^x (1/x - 1/x^2) dx', 'e^x/x + C'],
+  ['∫ 1/(1 + tan x) dx', 'ln(|tan(x) + 1|)/2 − ln(tan²(x) + 1)/4 + x/2 + C'],
+])('%s gives %s', (text, expected) => {
+  expect(getSolution(text, COLLEGE).answer.text).toBe(expected);
+});
+
+test.each([
+  'Graph the derivative of x^2',
+  'Find the x-coordinate of the tangent line to y = x^2 at x = 1',
+  'Identify the method for ∫ x e^x dx',
+  'Use the first derivative test on f(x) = x^3 - 3x',
+  'Use the definition of the integral to evaluate ∫_0^1 x dx',
+  'Find the area above the x-axis bounded by y = x^3 - x',
+  'Find lim_(x->0^+) 1/x from the left',
+])('%s is unsupported', (text) => {
+  expect(getSolveResult(text, COLLEGE).status).toBe('unsupported');
+});
+
+test('a derivative of 6 nested logarithms is unsupported', () => {
+  const text = `d/dx ${'ln('.repeat(6)}x${')'.repeat(6)}`;
+  expect(getSolveResult(text, COLLEGE).status).toBe('unsupported');
+});
