@@ -187,4 +187,44 @@ export const LINE_TEXT = {
     zh: ['写成一般式', '去掉分母，把所有项移到左边。', '直线的一般式是 Ax + By + C = 0。'],
     hi: ['व्यापक रूप लिखें', 'भिन्न हटाकर सभी पद बाईं ओर लाते हैं।', 'रेखा का व्यापक रूप Ax + By + C = 0 है।'],
   },
+  choosePointOnLine: {
+    en: [
+      'Choose a point on one line',
+      'The lines are parallel, so we can measure from any point of one of them, such as {point}.',
+      'Parallel lines are the same distance apart everywhere.',
+    ],
+    es: [
+      'Elige un punto de una recta',
+      'Las rectas son paralelas, así que podemos medir desde cualquier punto de una, como {point}.',
+      'Dos rectas paralelas están a la misma distancia en todas partes.',
+    ],
+    zh: [
+      '在一条直线上取一点',
+      '两直线平行，所以可以从其中一条上的任意一点量起，比如 {point}。',
+      '平行线间的距离处处相等。',
+    ],
+    hi: [
+      'एक रेखा पर बिंदु चुनें',
+      'रेखाएँ समांतर हैं, इसलिए किसी एक के किसी भी बिंदु, जैसे {point}, से नाप सकते हैं।',
+      'समांतर रेखाओं के बीच की दूरी हर जगह बराबर होती है।',
+    ],
+  },
+  pointDistanceFormula: {
+    en: [
+      'Recall the formula',
+      'This formula gives the distance from a point to a line in general form.',
+      'The distance is measured along the perpendicular from the point to the line.',
+    ],
+    es: [
+      'Recuerda la fórmula',
+      'Esta fórmula da la distancia de un punto a una recta en forma general.',
+      'La distancia se mide sobre la perpendicular del punto a la recta.',
+    ],
+    zh: ['回忆公式', '这个公式给出点到一般式直线的距离。', '距离是从点到直线的垂线段的长度。'],
+    hi: [
+      'सूत्र याद करें',
+      'यह सूत्र किसी बिंदु से व्यापक रूप वाली रेखा की दूरी देता है।',
+      'दूरी बिंदु से रेखा पर डाले गए लंब के अनुदिश नापी जाती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -301,4 +301,44 @@ export const QUADRATIC_TEXT = {
       'गुणनफल तभी 0 होता है जब कोई गुणनखंड 0 हो, इसलिए हर गुणनखंड को हल करते हैं।',
     ],
   },
+  factorLeadingCoefficient: {
+    en: [
+      'Factor out the first coefficient',
+      'We take {a} out of the terms with the variable.',
+      'Completing the square needs a squared term whose coefficient is 1.',
+    ],
+    es: [
+      'Saca el primer coeficiente',
+      'Sacamos {a} de los términos con la variable.',
+      'Para completar el cuadrado, el término al cuadrado debe tener coeficiente 1.',
+    ],
+    zh: ['提出二次项系数', '从含未知数的项中提出 {a}。', '配方时，二次项的系数要是 1。'],
+    hi: [
+      'पहला गुणांक बाहर निकालें',
+      'चर वाले पदों में से {a} बाहर निकालते हैं।',
+      'वर्ग पूरा करने के लिए वर्ग वाले पद का गुणांक 1 होना चाहिए।',
+    ],
+  },
+  addAndSubtractTerm: {
+    en: [
+      'Add and subtract it',
+      'We add {square} and take it away again, so the value stays the same.',
+      'An expression has no other side, so whatever we add must also be subtracted.',
+    ],
+    es: [
+      'Súmalo y réstalo',
+      'Sumamos {square} y lo restamos de nuevo, así que el valor no cambia.',
+      'Una expresión no tiene otro lado, así que lo que se suma también se resta.',
+    ],
+    zh: [
+      '加上再减去',
+      '加上 {square} 再减去它，式子的值不变。',
+      '式子没有另一边，所以加上的数还要减去。',
+    ],
+    hi: [
+      'जोड़ें और घटाएँ',
+      '{square} जोड़कर फिर घटा देते हैं, इसलिए मान वही रहता है।',
+      'व्यंजक का कोई दूसरा पक्ष नहीं होता, इसलिए जो जोड़ें उसे घटाना भी पड़ता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -339,4 +339,26 @@ export const ROOT_TEXT = {
       'अवास्तविक संख्या में i वाला भाग होता है।',
     ],
   },
+  keepRootsInRange: {
+    en: [
+      'Apply the condition',
+      'Only solutions with {condition} count. That leaves: {result}.',
+      'The equation can have more solutions than the problem allows.',
+    ],
+    es: [
+      'Aplica la condición',
+      'Solo cuentan las soluciones con {condition}. Queda: {result}.',
+      'La ecuación puede tener más soluciones de las que permite el problema.',
+    ],
+    zh: [
+      '按条件取舍',
+      '只有满足 {condition} 的解才符合题意，剩下：{result}。',
+      '方程的解可能比题目允许的多。',
+    ],
+    hi: [
+      'शर्त लगाएँ',
+      'केवल {condition} वाले हल गिने जाते हैं। बचता है: {result}।',
+      'समीकरण के हल उससे ज़्यादा हो सकते हैं जितने सवाल में मान्य हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

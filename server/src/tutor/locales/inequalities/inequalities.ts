@@ -275,4 +275,26 @@ export const INEQUALITY_TEXT = {
       'अंतराल उसके सिरों के बीच की संख्याओं का समुच्चय है। अनंत कभी शामिल नहीं होता।',
     ],
   },
+  listIntegers: {
+    en: [
+      'Pick the integers',
+      'Of these numbers, the problem asks for: {result}.',
+      'An inequality has many solutions. Here only certain integers among them count.',
+    ],
+    es: [
+      'Elige los enteros',
+      'De estos números, el problema pide: {result}.',
+      'Una desigualdad tiene muchas soluciones. Aquí solo cuentan ciertos enteros.',
+    ],
+    zh: [
+      '找出整数',
+      '在这些数中，题目要的是：{result}。',
+      '不等式有很多解，这里只取其中符合要求的整数。',
+    ],
+    hi: [
+      'पूर्णांक चुनें',
+      'इन संख्याओं में से सवाल में ये माँगी गई हैं: {result}।',
+      'असमिका के कई हल होते हैं। यहाँ उनमें से कुछ पूर्णांक ही गिने जाते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

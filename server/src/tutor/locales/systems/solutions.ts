@@ -121,4 +121,26 @@ export const SYSTEM_SOLUTION_TEXT = {
     zh: ['取 {freeValues}', '这样得到一组解 {values}。', '自由变量每取一组值，就得到一组解。'],
     hi: ['{freeValues} चुनें', 'इससे हल {values} मिलता है।', 'स्वतंत्र चरों के हर चुनाव से एक और हल मिलता है।'],
   },
+  writeVectors: {
+    en: [
+      'Write the solution with vectors',
+      'The constants form one vector, and the coefficients of each free variable, if there is one, form another.',
+      'The first vector is one solution. Adding multiples of the others gives all the rest.',
+    ],
+    es: [
+      'Escribe la solución con vectores',
+      'Las constantes forman un vector, y los coeficientes de cada variable libre, si la hay, forman otro.',
+      'El primer vector es una solución. Al sumar múltiplos de los demás se obtienen todas.',
+    ],
+    zh: [
+      '用向量写出解',
+      '常数组成一个向量；如果有自由变量，每个自由变量的系数各组成一个向量。',
+      '第一个向量是一个特解，加上其余向量的倍数就得到所有解。',
+    ],
+    hi: [
+      'हल को सदिशों में लिखें',
+      'अचर पदों से एक सदिश बनता है, और यदि कोई मुक्त चर हो तो उसके गुणांकों से दूसरा।',
+      'पहला सदिश एक हल है। बाकी सदिशों के गुणज जोड़ने से सभी हल मिलते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

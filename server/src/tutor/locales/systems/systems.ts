@@ -265,4 +265,40 @@ export const SYSTEM_TEXT = {
       'वर्ग वाले पद कट जाते हैं और एक रैखिक समीकरण बचता है।',
     ],
   },
+  nameReciprocals: {
+    en: [
+      'Name the reciprocals',
+      'With {values}, the system is linear.',
+      'The unknowns occur only in denominators, so we first solve for their reciprocals.',
+    ],
+    es: [
+      'Nombra los recíprocos',
+      'Con {values}, el sistema es lineal.',
+      'Las incógnitas solo están en los denominadores, así que primero hallamos sus recíprocos.',
+    ],
+    zh: ['换元', '设 {values}，方程组就成了一次方程组。', '未知数只在分母中，所以先求它们的倒数。'],
+    hi: [
+      'व्युत्क्रमों को नाम दें',
+      '{values} लेने पर निकाय रैखिक हो जाता है।',
+      'अज्ञात केवल हरों में हैं, इसलिए पहले उनके व्युत्क्रम निकालते हैं।',
+    ],
+  },
+  takeReciprocals: {
+    en: [
+      'Take the reciprocals',
+      'Each denominator is the reciprocal of the value that we found.',
+      'If 1 over a number is known, flipping that value gives the number.',
+    ],
+    es: [
+      'Toma los recíprocos',
+      'Cada denominador es el recíproco del valor que hallamos.',
+      'Si se conoce 1 entre un número, al invertir ese valor se obtiene el número.',
+    ],
+    zh: ['取倒数', '每个分母都是所求值的倒数。', '知道一个数的倒数，再取一次倒数就得到这个数。'],
+    hi: [
+      'व्युत्क्रम लें',
+      'हर एक हर, निकाले गए मान का व्युत्क्रम है।',
+      'किसी संख्या का व्युत्क्रम पता हो, तो उसे पलटने से वह संख्या मिलती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -8,7 +8,8 @@ import { findConicEquation } from './conics/conic-equations';
 import { describeConic } from './conics/describe-conic';
 import { describeGraph } from './describe-graph';
 import { describeSegment, findQuadrants, testCollinearity } from './describe-points';
-import { findLineEquation } from './line-equations';
+import { findDistanceToLine } from './line-distance';
+import { describeGivenLine, findLineEquation } from './line-equations';
 import { completePairs, findCoordinateFromMeasure, findOtherEndpoint } from './missing-coordinates';
 import { findParabolaEquation } from './parabolas';
 import type { PlaneContext } from './points';
@@ -27,6 +28,8 @@ const COORDINATE_METHODS: readonly CoordinateMethod[] = [
   findRelatedSlopes,
   compareGivenLines,
   findLineEquation,
+  describeGivenLine,
+  findDistanceToLine,
   describeGraph,
   describeConic,
   findCircleEquation,

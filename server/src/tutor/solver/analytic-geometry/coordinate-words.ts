@@ -2,7 +2,7 @@ import { METHOD_CHOICE } from '../equations/prose/general-words';
 
 /** The words of requests about points, lines and conics. */
 export const REQUEST_WORDS = {
-  filler: `line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
+  filler: `reduce, drawn, line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
     the graph, its graph, a graph, their graphs, graphs, graph of, by plotting points, (slope|distance|midpoint|point-slope|vertex) formula,
     [rectangular |cartesian ]coordinate (system|plane|grid), cartesian plane, plane, grid, 
     simplest radical form, irrational answers, decimal approximation, approximate, based, or, and/or, located, lies, situated, graphing, (an|the) equation[s] (is|are) in slope-intercept form,
@@ -22,27 +22,28 @@ export const REQUEST_WORDS = {
   origin: 'origin, origen, 原点, मूल बिंदु',
   xAxis: 'x-axis, eje x, x轴, x-अक्ष',
   yAxis: 'y-axis, eje y, y轴, y-अक्ष',
-  slope: 'slope[s], gradient[s], rate of change, pendiente[s], 斜率, ढाल, ढलान, प्रवणता',
+  slope:
+    'slope[s], slope and[ the] intercept, gradient[s], rate of change, pendiente[s], 斜率, ढाल, ढलान, प्रवणता',
   rise: 'rise[s], elevación, 竖直变化, ऊँचाई में बदलाव',
   run: 'run[s], avance, 水平变化, क्षैतिज बदलाव',
   equation: 'equation[s], linear function, formula for, ecuación, 方程, 解析式, 表达式, समीकरण',
   intercepts: `intercepts, (each|all) intercept, (x|y)[-] and (x|y)( |-)intercept[s], x-and y-intercept[s], (horizontal and vertical|vertical and horizontal) intercepts,
     cortes con los ejes, 与坐标轴的交点, अंतःखंड`,
   xIntercept:
-    'x( |-)intercept[s], horizontal intercept[s], corte con el eje x, 与x轴的交点, x-अंतःखंड',
+    'x( |-)intercept[s], (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the x-axis, horizontal intercept[s], corte con el eje x, 与x轴的交点, x-अंतःखंड',
   yIntercept:
-    'y( |-)intercept[s], vertical intercept[s], ordenada al origen, corte con el eje y, 与y轴的交点, 截距, y-अंतःखंड',
+    'y( |-)intercept[s], slope and[ the] intercept, (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the y-axis, vertical intercept[s], ordenada al origen, corte con el eje y, 与y轴的交点, 截距, y-अंतःखंड',
   zeros: '[real ]zeros',
   parallel: 'parallel, paralela[s], 平行, 平行于, समांतर',
   perpendicular: '[nor ]perpendicular, perpendiculares, 垂直, 垂直于, लंब, लंबवत',
-  bisector: 'perpendicular bisector, mediatriz, 垂直平分线, लंब समद्विभाजक',
+  bisector: '(perpendicular|right) bisector, mediatriz, 垂直平分线, लंब समद्विभाजक',
   whether:
     'whether, (determine|tell|decide) if, (are|is) (the|each pair of) lines, decide, tell, classify, neither, si son, 是否',
   horizontal: 'horizontal, (0|zero) slope, slope (is |of |)zero',
   vertical: 'vertical, (undefined|no) slope, (slope |m )[is |that is ]undefined, undefined',
   direction: 'increasing[ or decreasing], decreasing',
   collinear: 'collinear, on (the same|a|1)[ straight] line, colineales, 共线, संरेख',
-  distance: 'distance, length, distancia, 距离, दूरी',
+  distance: '[perpendicular |shortest ]distance, how far[ apart], length, distancia, 距离, दूरी',
   midpoint: 'midpoint, mid-point[s], midpoints, punto medio, 中点, मध्यबिंदु, मध्य-बिंदु, मध्य बिंदु',
   otherEndpoint: '(other|missing) end[ ]point, otro extremo, 另一个端点, दूसरा सिरा',
   quadrant:

@@ -8,7 +8,7 @@ import { labelAnswer } from '../core/join-answers';
 import type { MethodResult } from '../core/method';
 import { readDifference } from '../equations/standard-form';
 import { getDegree } from '../polynomials/polynomial';
-import { findIntercepts } from './intercepts';
+import { findIntercepts, INTERCEPT_AXES } from './intercepts';
 import { PARABOLA_QUESTIONS, ParabolaAnalysis } from './parabolas';
 import { addPointTable, plotEquation } from './plot-equation';
 import { joinParts, statePoints, type AnswerPart, type PlaneContext, type Slope } from './points';
@@ -23,8 +23,6 @@ import { addStandardForm } from './write-line';
 
 /** Beside a given equation, these words name what is given or add nothing to the graph that every answer has. */
 const NAMING_KEYWORDS: Keyword[] = ['equation', 'parabola', 'otherCurve', 'whether', 'plot'];
-const INTERCEPT_AXES = { xIntercept: ['x'], yIntercept: ['y'], intercepts: ['x', 'y'] } as const;
-
 function answerLineQuestion(
   context: PlaneContext,
   equation: Relation,

@@ -81,3 +81,9 @@ export function findIntercepts(context: PlaneContext, equation: Relation, axes: 
     values: intercepts.map(({ value }) => formatAscii(roundIfAsked(value, decimalPlaces))),
   };
 }
+
+export const INTERCEPT_AXES = {
+  xIntercept: ['x'],
+  yIntercept: ['y'],
+  intercepts: ['x', 'y'],
+} as const;

@@ -1,16 +1,20 @@
 import Fraction from 'fraction.js';
 import { LINE_TEXT } from '../../locales/analytic-geometry/lines';
+import { PART_NAMES } from '../../locales/analytic-geometry/part-names';
 import { createDifference, createEquation, createProduct, createSum } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { getTerms, getVariables, isNumber } from '../../math/tree';
 import { requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
-import { getAnswer } from '../core/join-answers';
+import { createLineAnswer } from '../core/draft-solution';
+import { getAnswer, joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { createTerm, splitTerm } from '../core/term';
+import { getRelation } from '../linear/inverse-operations';
 import { simplifyExpression } from '../symbolic/simplify';
+import { findIntercepts, INTERCEPT_AXES } from './intercepts';
 import {
   formatPoint,
   joinParts,
@@ -155,7 +159,11 @@ export function findLineEquation(
     'bisector',
   ] as const;
   // "With the given slope and y-intercept" may describe values that the exercise gives as m and a point.
-  const givenKeywords: Keyword[] = values.has('slope') ? ['yIntercept'] : [];
+  const givenKeywords: Keyword[] =
+    values.has('slope') &&
+    [...request.points, ...(namedPoints.get('yIntercept') ?? [])].some(({ x }) => isNumber(x, 0))
+      ? ['yIntercept']
+      : [];
   const asksForSlope =
     keywords.has('slope') && request.points.length === 2 && request.equations.length === 0;
   if (asksForSlope || keywords.has('horizontal') || keywords.has('vertical'))
@@ -200,4 +208,41 @@ export function findLineEquation(
       derivation,
     ),
   };
+}
+
+/** Finds the equation of a line as `findLineEquation` does, and then its intercepts or its graph. */
+export function describeGivenLine(
+  context: PlaneContext,
+  request: CoordinateRequest,
+  problem: Problem,
+): MethodResult | null {
+  const { derivation } = context;
+  const { keywords } = request;
+  const questions = (['xIntercept', 'yIntercept', 'intercepts'] as const).filter((question) =>
+    keywords.has(question),
+  );
+  const isPlotted = keywords.has('plot') && request.values.has('slope');
+  if (request.equations.length > 0 || (questions.length === 0 && !isPlotted)) return null;
+  const lineKeywords = [...keywords].filter(
+    (keyword) => !questions.some((question) => question === keyword),
+  );
+  const result = findLineEquation(
+    context,
+    { ...request, keywords: new Set([...lineKeywords, 'equation']) },
+    problem,
+  );
+  if (!result) return null;
+  const equation = getRelation(derivation);
+  const parts = questions.map((question) =>
+    labelAnswer(
+      PART_NAMES[question][derivation.learner.language],
+      findIntercepts(context, equation, [...INTERCEPT_AXES[question]]),
+    ),
+  );
+  const lineAnswer = {
+    ...createLineAnswer(equation, derivation.learner.language),
+    ...result.answer,
+  };
+  const isLineAsked = questions.length === 0 || lineKeywords.some((keyword) => keyword !== 'plot');
+  return { ...result, answer: joinAnswers(isLineAsked ? [lineAnswer, ...parts] : parts) };
 }

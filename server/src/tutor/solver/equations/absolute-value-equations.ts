@@ -21,6 +21,8 @@ export function solveAbsoluteValueEquation(
   context: EquationContext,
 ): Expression[] | null {
   if (!getIrrationalParts(equation).some(isAbsoluteValue)) return null;
+  // The rational strategy clears a denominator first.
+  if (equation.left.kind === 'quotient' && containsVariable(equation.left.denominator)) return null;
   const { left, right } = isolateIrrationalTerm(context);
   const { coefficient, factors } = splitTerm(left);
   assertSupported(factors.some(isAbsoluteValue), 'an absolute value as a factor');

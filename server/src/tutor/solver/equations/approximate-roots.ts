@@ -33,6 +33,12 @@ function isTerminating(root: Expression): boolean {
   return value !== null && countDecimalPlaces(value) !== null;
 }
 
+/** A small root gets enough places for two significant digits. */
+function choosePlaces(root: Expression): number {
+  const leadingPlace = -Math.floor(Math.log10(Math.abs(evaluateNumeric(root)) || 1));
+  return Math.max(APPROXIMATION_DECIMAL_PLACES, leadingPlace + 1);
+}
+
 /** Shows decimals beside the current line, which lists `roots`, unless all of them terminate. */
 export function approximateRoots(derivation: Derivation, roots: Expression[]): Answer | undefined {
   if (
@@ -41,7 +47,7 @@ export function approximateRoots(derivation: Derivation, roots: Expression[]): A
   )
     return undefined;
   const exact = createLineAnswer(derivation.line, derivation.learner.language);
-  const decimals = roots.map((root) => roundExpression(root, APPROXIMATION_DECIMAL_PLACES));
+  const decimals = roots.map((root) => roundExpression(root, choosePlaces(root)));
   const result = decimals.map((decimal) => formatText(decimal)).join(', ');
   derivation.addStep({
     claim: createJunction(

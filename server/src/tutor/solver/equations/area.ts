@@ -4,6 +4,7 @@ import type { Area } from '../core/method';
 import { formatSigned } from '../core/random';
 import { createUnivariatePolynomial, multiplyPolynomials } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
+import { countLinearSolutions } from './classify-equation';
 import { findConsecutiveIntegers } from './consecutive-integers';
 import { DISCRIMINANT_METHOD, solveDiscriminantRequest } from './discriminant';
 import { findEqualRootCondition } from './equal-roots';
@@ -41,6 +42,7 @@ export const EQUATIONS_AREA: Area = supportNumberForms({
     FORMULA_SENTENCE_METHOD,
     testSolutions,
     solveDiscriminantRequest,
+    countLinearSolutions,
     findEqualRootCondition,
     identifyCoefficients,
     findSquareConstant,

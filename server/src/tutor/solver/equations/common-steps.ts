@@ -29,18 +29,20 @@ export function concludeImpossible(derivation: Derivation, text: RuleText): Expr
   return [];
 }
 
-/** Simplifies the right side of the current equation in one step, and returns it. */
+function isDecimalPower(node: Expression): boolean {
+  return node.kind === 'power' && readNumeral(node.exponent)?.form === 'decimal';
+}
+
+/** Simplifies the right side of the current equation in one step, unless that makes it harder to read, and returns it. */
 export function simplifyRightSide(derivation: Derivation): Expression {
   const relation = getRelation(derivation);
   const result = simplifyExpression(relation.right);
-  const isLonger =
-    containsNode(
-      result,
-      (node) =>
-        node.kind === 'logarithm' ||
-        (node.kind === 'power' && readNumeral(node.exponent)?.form === 'decimal'),
-    ) && getNodes(result).length >= getNodes(relation.right).length;
-  if (isLonger || isWrittenAlike(result, relation.right)) return relation.right;
+  const hasLongerLogarithm =
+    containsNode(result, ({ kind }) => kind === 'logarithm') &&
+    getNodes(result).length >= getNodes(relation.right).length;
+  const splitsPower = containsNode(relation.right, isDecimalPower) && !readNumeral(result);
+  if (hasLongerLogarithm || splitsPower || isWrittenAlike(result, relation.right))
+    return relation.right;
   derivation.addStep({
     line: { ...relation, right: result },
     changedNodes: [result],

@@ -1,21 +1,22 @@
-import { ANSWER_WORDS } from '../../locales/equations/answer-words';
-import { ROOT_TEXT } from '../../locales/equations/roots';
+import { createRational, createRelation, createVariable } from '../../math/builders';
 import type { Relation, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
-import { containsVariable, getVariables, isNumber, isStatement } from '../../math/tree';
+import { containsVariable, getChildren, getVariables, isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
-import { getResidual, hasOnlyEquations } from '../../verifier/line-features';
+import { getRelations, getResidual } from '../../verifier/line-features';
 import { LOWEST_TERMS } from '../core/instructions';
-import { getAnswer } from '../core/join-answers';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
+import { getOnlyItem } from '../core/only-item';
 import { isEquation } from '../core/statements';
 import { separateAssignments } from './assignments';
+import { addClassification } from './classify-equation';
 import { rearrangeFormula, solveWithValues } from './formula-methods';
 import { CLASSIFY, EQUATION_WORDS, QUADRATIC_METHODS } from './instructions';
 import { NUMBER_SETS, readNumberSet } from './number-sets';
 import {
   asksForSolutions,
+  asksWhere,
   getNamedParameters,
   getNamedUnknowns,
   isNamedUnknownOf,
@@ -29,7 +30,8 @@ import { solveEquation, type EquationRequest } from './solve-equation';
 import type { QuadraticMethod } from './strategy';
 
 const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
-const USUAL_PARAMETERS = ['a', 'b', 'c', 'm', 'n'];
+const USUAL_PARAMETERS = ['a', 'b', 'c', 'd', 'k', 'm', 'n', 'p', 'q'];
+const SIGN_OPERATORS = { positiveRoots: '>', negativeRoots: '<' } as const;
 const EQUATION_KEYWORDS = [
   ...SOLVING_KEYWORDS,
   ...METHOD_NAMES,
@@ -41,25 +43,9 @@ const EQUATION_KEYWORDS = [
   'graphing',
   'intervalNotation',
   'coefficients',
+  'positiveRoots',
+  'negativeRoots',
 ] as const;
-
-function addClassification(result: MethodResult): MethodResult {
-  const { derivation } = result;
-  const { line, learner } = derivation;
-  const solvedKind = isStatement(line) && hasOnlyEquations(line) ? 'conditional' : 'identity';
-  const truthKind = line.kind === 'truth' && line.value ? 'identity' : 'contradiction';
-  const kind = ANSWER_WORDS[line.kind === 'truth' ? truthKind : solvedKind];
-  derivation.addStep({
-    markup: formatTex(line, [], learner.language),
-    text: ROOT_TEXT.classifyEquation,
-    parameters: { kind },
-  });
-  const answer = getAnswer(result);
-  return {
-    ...result,
-    answer: { ...answer, text: `${answer.text} (${kind[learner.language]})`, markup: null },
-  };
-}
 
 export const EQUATION_METHOD: LineMethod = {
   instructions: [
@@ -120,7 +106,7 @@ function isImpliedRestriction(condition: Statement, equation: Relation): boolean
   return containsVariable(equation, name) && isUndefined;
 }
 
-/** Returns the one variable that is not a parameter. With none named, x is unknown beside a, b, c, m and n. */
+/** Returns the one variable that is not a parameter. With none named, x is unknown beside `USUAL_PARAMETERS`. */
 function inferUnknown(equation: Relation, namedParameters: string[]): string | null {
   const parameters = namedParameters.length > 0 ? namedParameters : USUAL_PARAMETERS;
   const [unknown = null, ...others] = getVariables(equation).filter(
@@ -137,35 +123,53 @@ function listKeywords(request: SolvingRequest, { sourceText }: Problem): Solving
   return keywords;
 }
 
+/** Tests for a condition such as "x > 0" or "0 ≤ x < 5" on the only variable of `equation`. */
+function isRangeCondition(condition: Statement, equation: Relation): boolean {
+  const variable = getOnlyItem(getVariables(equation));
+  const subject = getOnlyItem(getChildren(condition).filter((side) => containsVariable(side)));
+  const isOrder = getRelations(condition).every(({ operator }) => '<≤>≥'.includes(operator));
+  return isOrder && subject?.kind === 'variable' && subject.name === variable;
+}
+
+function readSignConditions(request: SolvingRequest, variable: string): Statement[] {
+  return (['positiveRoots', 'negativeRoots'] as const)
+    .filter((keyword) => request.hasKeyword(keyword))
+    .map((keyword) =>
+      createRelation(createVariable(variable), SIGN_OPERATORS[keyword], createRational(0)),
+    );
+}
+
 /** Solves one equation that stands anywhere among the words of a request. */
 export function solveEquationRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
   if (!request?.hasOnly(listKeywords(request, problem), STATEMENT_OPERANDS)) return null;
-  const [equation, ...conditions] = request.statements;
-  if (
-    !isEquation(equation) ||
-    !conditions.every(
-      (condition) =>
-        formatText(condition) === formatText(equation) || isImpliedRestriction(condition, equation),
-    )
-  ) {
-    return solveForRemainingVariable(request, problem);
+  const [equation, ...others] = request.statements;
+  const [variable = '', ...parameters] = equation ? getVariables(equation) : [];
+  const signConditions = readSignConditions(request, variable);
+  if (!isEquation(equation) || signConditions.length > (parameters.length > 0 ? 0 : 1)) return null;
+  const conditions = others.filter(
+    (other) => formatText(other) !== formatText(equation) && !isImpliedRestriction(other, equation),
+  );
+  if (!conditions.every((condition) => isRangeCondition(condition, equation))) {
+    return signConditions.length > 0 ? null : solveForRemainingVariable(request, problem);
   }
+
   const [unknown, ...otherUnknowns] = getNamedUnknowns(request);
-  const isDefinitionUsed = request.getOperands('function').length > 0;
   const isRequested =
     asksForSolutions(problem) ||
+    asksWhere(request, problem) ||
     unknown !== undefined ||
-    request.hasKeyword('classify') ||
-    (isDefinitionUsed && /\b(?:when|where)\b/i.test(problem.sourceText));
+    request.hasKeyword('classify');
   if (!isRequested || otherUnknowns.length > 0) return null;
   if (unknown && !isNamedUnknownOf(equation, unknown, problem)) return null;
-
-  if (getVariables(equation).length > 1) {
+  if (parameters.length > 0) {
     const target = unknown ?? inferUnknown(equation, getNamedParameters(request));
     return target ? rearrangeFormula(equation, target, problem) : null;
   }
-  const result = solveEquation(equation, problem, readEquationOptions(request));
+  const result = solveEquation(equation, problem, {
+    ...readEquationOptions(request),
+    conditions: [...conditions, ...signConditions],
+  });
   return (
     result && {
       ...(request.hasKeyword('classify') ? addClassification(result) : result),

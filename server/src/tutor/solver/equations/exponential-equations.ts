@@ -35,10 +35,10 @@ import { LINEAR_RULES } from '../linear/term-rules';
 import { writePower } from '../polynomials/polynomial-tree';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { concludeImpossible } from './common-steps';
-import { isolateIrrationalTerm } from './radical-equations';
+import { isNegativePower, isolateIrrationalTerm } from './radical-equations';
 import { readLinear } from './standard-form';
 import { continueWith, type EquationContext } from './strategy';
-import { getSubstituteName, solveBySubstituting } from './substitution';
+import { getSubstituteName, solveBySubstituting, solveForIrrationalPart } from './substitution';
 import { transposeTerm } from './transpose-terms';
 
 const MAX_BASE_EXPONENT = 12;
@@ -219,8 +219,10 @@ export function solveExponentialEquation(
     return context.findRoots(context);
   }
   const substitutedRoots = solveSumOfPowers(equation, getSmallestBase(power.base), context);
-  // The rational strategy must clear a sum in a denominator first.
-  if (substitutedRoots || hasSumDenominator) return substitutedRoots;
+  if (substitutedRoots) return substitutedRoots;
+  if (containsNode(equation, isNegativePower)) return solveForIrrationalPart(equation, context);
+  // With one power, the rational strategy clears the denominator.
+  if (hasSumDenominator) return parts.length > 1 ? solveForIrrationalPart(equation, context) : null;
   if (parts.length === 1 || equation.left.kind === 'sum' || equation.right.kind === 'sum')
     isolateIrrationalTerm(context);
   const isolated = getRelation(derivation);

@@ -1,6 +1,9 @@
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import { createDecimal } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression, Relation } from '../../math/expression';
 import { MathError } from '../../math/math-error';
-import { containsNode, containsVariable } from '../../math/tree';
+import { containsNode, containsVariable, replaceNodes } from '../../math/tree';
 import type { Derivation } from '../core/derivation';
 import { countOccurrences, getIrrationalParts } from '../core/inspect-line';
 import { getRelation, swapSides } from '../linear/inverse-operations';
@@ -17,7 +20,22 @@ import { solveQuadraticForm } from './quadratic-form';
 import { isNegativePower, solveNegativePower, solveRadicalEquation } from './radical-equations';
 import { solveRationalEquation, solveZeroFraction } from './rational-equations';
 import { solveForVariable, undoFactors } from './solve-for-variable';
-import type { EquationContext, Strategy } from './strategy';
+import { continueWith, type EquationContext, type Strategy } from './strategy';
+import { solveIrrationalQuadratic } from './symbolic-quadratics';
+
+function solveWithoutPercents(equation: Relation, context: EquationContext): Expression[] | null {
+  const rewrite = (node: Expression): Expression | null => {
+    const value = node.kind === 'call' && node.name === 'percent' ? getExactValue(node) : null;
+    return value && createDecimal(value);
+  };
+  if (!containsNode(equation, (node) => rewrite(node) !== null)) return null;
+  const line = replaceNodes(equation, rewrite);
+  return continueWith(context, {
+    line,
+    text: ROOT_TEXT.simplifyValue,
+    parameters: { result: line },
+  });
+}
 
 function solveIrrationalLinear(
   { left, right }: Relation,
@@ -61,6 +79,7 @@ const solveIrrationalProduct: Strategy = (equation, context) => {
 };
 
 const STRATEGIES: readonly Strategy[] = [
+  solveWithoutPercents,
   solvePolynomialEquation,
   solveIrrationalLinear,
   solveZeroProduct,
@@ -74,6 +93,7 @@ const STRATEGIES: readonly Strategy[] = [
   solveExponentialEquation,
   solveRationalEquation,
   solveIrrationalPower,
+  solveIrrationalQuadratic,
 ];
 
 function findRoots(context: EquationContext): Expression[] {

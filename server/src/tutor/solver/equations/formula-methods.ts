@@ -5,8 +5,11 @@ import { containsNode, containsVariable, getVariables } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { isComplexValue } from '../core/inspect-line';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
+import { applyRules } from '../core/rewrite';
 import { isEquation } from '../core/statements';
 import { createTemplateMethod, type Captures } from '../core/template';
+import { combineLikeTerms } from '../linear/term-rules';
+import { getDegree } from '../polynomials/polynomial';
 import {
   createSubstitutionStep,
   readAssignments,
@@ -17,6 +20,7 @@ import { EQUATION_WORDS, FORMULA_WORDS } from './instructions';
 import { isEvenPower, solveLiteralQuadratic } from './literal-quadratics';
 import { solveEquation } from './solve-equation';
 import { solveForVariable } from './solve-for-variable';
+import { readDifference } from './standard-form';
 
 const FORMULA_WORD = /f[oó]rmula|公式|सूत्र/i;
 
@@ -45,11 +49,14 @@ export function rearrangeFormula(
   );
   if (isComplexValue(equation) || hasCall) return null;
   const derivation = new Derivation(learner, equation);
+  applyRules(derivation, [combineLikeTerms]);
   const hasEvenPower = containsNode(
     equation,
     (node) => isEvenPower(node) && containsVariable(node, variable),
   );
-  if (hasEvenPower)
+  const degree = getDegree(readDifference(equation) ?? [], variable);
+  // The squares may cancel, or come from a product such as x(x + a).
+  if (degree === 2 || (hasEvenPower && degree !== 1))
     solveLiteralQuadratic(derivation, variable, isMeasureFormula(equation, sourceText));
   else solveForVariable(derivation, variable);
   return { derivation, topicIds: ['rearranging-formulas'], problemMarkup: formatTex(equation) };

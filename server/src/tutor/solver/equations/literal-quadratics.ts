@@ -1,19 +1,8 @@
-import { QUADRATIC_FORMULA_TEXT } from '../../locales/equations/quadratic-formula';
 import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
 import { ROOT_TEXT } from '../../locales/equations/roots';
-import {
-  createEquation,
-  createNegation,
-  createProduct,
-  createQuotient,
-  createRational,
-  createRoot,
-  createSum,
-  createVariable,
-} from '../../math/builders';
+import { createEquation, createRational, createRoot, createVariable } from '../../math/builders';
 import type { Expression, PowerNode, Relation } from '../../math/expression';
-import { formatText } from '../../math/format-text';
-import { containsVariable, getNodes, getTerms, isNumber } from '../../math/tree';
+import { containsVariable, getNodes } from '../../math/tree';
 import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { countOccurrences } from '../core/inspect-line';
@@ -24,23 +13,17 @@ import { createTerm, splitTerm } from '../core/term';
 import { factorSide } from '../factoring/factorization';
 import { getRelation } from '../linear/inverse-operations';
 import { isLinearIn } from '../linear/isolate-term';
-import {
-  collectPowers,
-  createMonomial,
-  getExponent,
-  getPolynomialVariables,
-  multiplyPolynomials,
-  scalePolynomial,
-  subtractPolynomials,
-  type Polynomial,
-} from '../polynomials/polynomial';
+import { getExponent, getPolynomialVariables } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { startCase } from './common-steps';
 import { addPlusMinusStep } from './power-equations';
-import { writeDiscriminant } from './quadratic-formula';
 import { clearFractions, solveForVariable, undoNextOperation } from './solve-for-variable';
-import { readDifference, requirePolynomial } from './standard-form';
+import {
+  addStandardFormStep,
+  readSymbolicQuadratic,
+  solveBySymbolicFormula,
+} from './symbolic-quadratics';
 
 function addSolutionsStep(
   derivation: Derivation,
@@ -112,9 +95,11 @@ function solveBySquareRoot(
 /** Solves the current equation, whose right side is 0, when its left side has two factors with `variable`. */
 function solveByLiteralFactoring(derivation: Derivation, variable: string): boolean {
   const equation = getRelation(derivation);
+  const polynomial = readPolynomial(equation.left);
+  if (!polynomial) return false;
   const trial = new Derivation(
     derivation.learner,
-    createEquation(writePolynomial(requirePolynomial(equation.left)), equation.right),
+    createEquation(writePolynomial(polynomial), equation.right),
   );
   runUnlessUnsupported(() => factorSide(trial, 'left'));
   const { left } = getRelation(trial);
@@ -139,62 +124,13 @@ function solveByLiteralFactoring(derivation: Derivation, variable: string): bool
 /** Solves the current equation, a quadratic in `variable` with letters as coefficients. */
 function solveGeneralQuadratic(derivation: Derivation, variable: string): void {
   clearFractions(derivation);
-  const relation = getRelation(derivation);
-  const difference = requireValue(readDifference(relation), 'a polynomial equation');
-  const isLeadingNegative = collectPowers(difference, variable).at(-1)?.[0]?.coefficient.lt(0);
-  const [c, b, a, ...higher] = collectPowers(
-    scalePolynomial(difference, isLeadingNegative ? -1 : 1),
-    variable,
-  );
-  assertSupported(
-    a !== undefined && b !== undefined && c !== undefined && higher.length === 0,
+  const coefficients = requireValue(
+    readSymbolicQuadratic(getRelation(derivation), variable),
     'a quadratic',
   );
-  const unknown = createVariable(variable);
-  const writeTerm = (coefficient: Polynomial, exponent: number): Expression =>
-    coefficient.length > 1
-      ? createProduct([writePolynomial(coefficient), writePower(unknown, exponent)])
-      : writePolynomial(
-          multiplyPolynomials(coefficient, [createMonomial(1, { [variable]: exponent })]),
-        );
-  const terms = [writeTerm(a, 2), writeTerm(b, 1), ...getTerms(writePolynomial(c))].filter(
-    (term) => !isNumber(term, 0),
-  );
-  const standardForm = createEquation(createSum(terms), createRational(0));
-  if (formatText(standardForm) !== formatText(relation)) {
-    derivation.addStep({
-      line: standardForm,
-      text: QUADRATIC_FORMULA_TEXT.orderByPowers,
-      parameters: { variable: unknown },
-    });
-  }
-  if (solveByLiteralFactoring(derivation, variable)) return;
-  const coefficients = { a: writePolynomial(a), b: writePolynomial(b), c: writePolynomial(c) };
-  const discriminant = subtractPolynomials(
-    multiplyPolynomials(b, b),
-    scalePolynomial(multiplyPolynomials(a, c), 4),
-  );
-  assertSupported(discriminant.length > 0, 'a nonzero discriminant');
-  const radicand = writePolynomial(discriminant);
-  const calculation = writeDiscriminant(coefficients);
-  derivation.addStep({
-    claim: createEquation(calculation, radicand),
-    changedNodes: [radicand],
-    text: QUADRATIC_FORMULA_TEXT.findLiteralDiscriminant,
-    parameters: { ...coefficients, discriminant: radicand },
-  });
-  const [opposite, denominator] = [
-    writePolynomial(scalePolynomial(b, -1)),
-    writePolynomial(scalePolynomial(a, 2)),
-  ];
-  const values = [createNegation(createRoot(radicand)), createRoot(radicand)].map((term) =>
-    createQuotient(createSum([...(b.length > 0 ? getTerms(opposite) : []), term]), denominator),
-  );
-  derivation.addStep({
-    line: createRootLine(variable, values),
-    text: QUADRATIC_FORMULA_TEXT.fillFormula,
-    parameters: { opposite, denominator },
-  });
+  addStandardFormStep(derivation, variable, coefficients);
+  if (!solveByLiteralFactoring(derivation, variable))
+    solveBySymbolicFormula(derivation, variable, coefficients);
 }
 
 /**

@@ -1,13 +1,7 @@
 import Fraction from 'fraction.js';
 import { EXPONENTIAL_TEXT } from '../../locales/equations/exponentials';
 import { FORMULA_TEXT } from '../../locales/equations/formulas';
-import {
-  createEquation,
-  createPower,
-  createProduct,
-  createRational,
-  createVariable,
-} from '../../math/builders';
+import { createEquation, createPower, createProduct, createRational } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, LogarithmNode, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
@@ -34,7 +28,7 @@ import { simplifyRightSide } from './common-steps';
 import { getRationalLogarithm } from './exponential-equations';
 import { isolateIrrationalTerm } from './radical-equations';
 import { continueWith, type EquationContext } from './strategy';
-import { getSubstituteName, solveBySubstituting } from './substitution';
+import { solveForIrrationalPart } from './substitution';
 import { gatherTerms } from './transpose-terms';
 
 function hasLogarithm(node: Expression): boolean {
@@ -107,22 +101,6 @@ function changeBases(equation: Relation, base: Expression): Relation | null {
   return line && formatText(line) !== formatText(equation) ? line : null;
 }
 
-/** Solves an equation whose variable occurs only in several copies of one logarithm. */
-function solveForRepeatedLogarithm(
-  equation: Relation,
-  context: EquationContext,
-): Expression[] | null {
-  const [logarithm, ...others] = getIrrationalParts(equation);
-  if (!logarithm || others.length === 0) return null;
-  const name = getSubstituteName(context.variable);
-  const line = replaceNodes(equation, (node) =>
-    isWrittenAlike(node, logarithm) ? createVariable(name) : null,
-  );
-  return containsVariable(line, context.variable)
-    ? null
-    : solveBySubstituting(line, logarithm, context);
-}
-
 export function solveLogarithmicEquation(
   equation: Relation,
   context: EquationContext,
@@ -138,7 +116,8 @@ export function solveLogarithmicEquation(
     });
   const line = bringDownPowers(equation);
   if (line) return continueWith(context, { line, text: EXPONENTIAL_TEXT.applyPowerRule });
-  const substitutedRoots = solveForRepeatedLogarithm(equation, context);
+  const substitutedRoots =
+    getIrrationalParts(equation).length > 1 ? solveForIrrationalPart(equation, context) : null;
   if (substitutedRoots) return substitutedRoots;
   const { derivation } = context;
   const terms = getChildren(equation).flatMap(getTerms);

@@ -1,8 +1,10 @@
-import { isComplexValue } from '../core/inspect-line';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import { getExactValue } from '../../math/exact-value';
-import type { Expression } from '../../math/expression';
-import type { Derivation } from '../core/derivation';
+import type { Expression, Statement } from '../../math/expression';
+import { substituteVariable } from '../../math/tree';
+import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
+import type { Derivation, StepContent } from '../core/derivation';
+import { isComplexValue } from '../core/inspect-line';
 import type { Instruction } from '../core/method';
 import { createRootLine } from '../core/statements';
 import { COMPLEX_ROOTS, NON_REAL_ROOTS, RATIONAL_ROOTS, REAL_ROOTS } from './instructions';
@@ -17,9 +19,13 @@ export const NUMBER_SETS: Record<NumberSet, Instruction> = {
   complex: COMPLEX_ROOTS,
 };
 
-const ROOT_FILTERS = {
+interface RootFilter extends StepContent {
+  isKept: (root: Expression) => boolean;
+}
+
+const SET_FILTERS: Partial<Record<NumberSet, RootFilter>> = {
   rational: {
-    isKept: (root: Expression): boolean => getExactValue(root) !== null,
+    isKept: (root) => getExactValue(root) !== null,
     text: ROOT_TEXT.keepRationalRoots,
   },
   nonReal: { isKept: isComplexValue, text: ROOT_TEXT.keepNonRealRoots },
@@ -33,18 +39,42 @@ export function readNumberSet(isNamed: (name: NumberSet) => boolean): NumberSet 
   return realSet;
 }
 
-/** Returns the `roots` in `numberSet`, and adds a step when that drops any. */
-export function keepRootsInSet(
+/** Returns the `roots` that satisfy `isKept`, and adds a step when that drops any. */
+function keepRoots(
+  derivation: Derivation,
+  variable: string,
+  roots: Expression[],
+  { isKept, text, parameters }: RootFilter,
+): Expression[] {
+  const keptRoots = roots.filter(isKept);
+  const line = createRootLine(variable, keptRoots);
+  if (keptRoots.length < roots.length)
+    derivation.addStep({
+      line,
+      relation: 'start',
+      text,
+      parameters: { ...parameters, result: line },
+    });
+  return keptRoots;
+}
+
+/** Returns the `roots` that are in `numberSet` and satisfy `conditions`. */
+export function keepRequestedRoots(
   derivation: Derivation,
   variable: string,
   roots: Expression[],
   numberSet: NumberSet,
+  conditions: Statement[],
 ): Expression[] {
-  if (numberSet === 'real' || numberSet === 'complex') return roots;
-  const { isKept, text } = ROOT_FILTERS[numberSet];
-  const keptRoots = roots.filter(isKept);
-  const line = createRootLine(variable, keptRoots);
-  if (keptRoots.length < roots.length)
-    derivation.addStep({ line, relation: 'start', text, parameters: { result: line } });
-  return keptRoots;
+  const conditionFilters = conditions.map((condition): RootFilter => ({
+    isKept: (root) =>
+      evaluateClosedStatement(substituteVariable(condition, variable, root)) === true,
+    text: ROOT_TEXT.keepRootsInRange,
+    parameters: { condition },
+  }));
+  const setFilter = SET_FILTERS[numberSet];
+  return [...(setFilter ? [setFilter] : []), ...conditionFilters].reduce(
+    (kept, filter) => keepRoots(derivation, variable, kept, filter),
+    roots,
+  );
 }

@@ -1,5 +1,7 @@
+import type Fraction from 'fraction.js';
 import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
-import { createSum } from '../../math/builders';
+import { ROOT_TEXT } from '../../locales/equations/roots';
+import { createNegation, createRational, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { isZero } from '../../math/rational';
 import { getTerms, getVariables, isStatement } from '../../math/tree';
@@ -8,7 +10,9 @@ import { createLineAnswer } from '../core/draft-solution';
 import { joinAnswers } from '../core/join-answers';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { readPolynomial } from '../polynomials/polynomial-tree';
+import { createTerm, splitTerm } from '../core/term';
+import { createUnivariatePolynomial } from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { addSquareTermStep } from './power-equations';
 import { asksForSolutions, readSolvingRequest } from './prose/solving-request';
 import { readQuadratic } from './quadratic-roots';
@@ -42,6 +46,45 @@ function completeSquare(derivation: Derivation, binomial: Expression): Expressio
   return term;
 }
 
+/** Rewrites the current line, ax² + bx + c, as a(x + h)² + k. Returns false when it has no such term bx. */
+function rewriteAsSquare(derivation: Derivation, trinomial: Expression): boolean {
+  const quadratic = readQuadratic(readPolynomial(trinomial) ?? []);
+  const [variable] = getVariables(trinomial);
+  if (!variable || !quadratic || isZero(quadratic.b)) return false;
+  const { a, b, c } = quadratic;
+  const writeLine = (groupTerms: Expression[], constant: Fraction): Expression =>
+    createSum([
+      ...(a.equals(1)
+        ? groupTerms
+        : [createTerm({ coefficient: a, factors: [createSum(groupTerms)] })]),
+      ...(isZero(constant) ? [] : [createRational(constant)]),
+    ]);
+  const terms = getTerms(writePolynomial(createUnivariatePolynomial([0, b.div(a), 1], variable)));
+  if (!a.equals(1))
+    derivation.addStep({
+      line: writeLine(terms, c),
+      text: QUADRATIC_TEXT.factorLeadingCoefficient,
+      parameters: { a },
+    });
+  const { term, square } = addSquareTermStep(derivation, b.div(a), variable);
+  const opposite = createNegation(term);
+  derivation.addStep({
+    line: writeLine([...terms, term, opposite], c),
+    changedNodes: [term],
+    text: QUADRATIC_TEXT.addAndSubtractTerm,
+    parameters: { square: term },
+  });
+  derivation.addStep({
+    line: writeLine([square, opposite], c),
+    changedNodes: [square],
+    text: QUADRATIC_TEXT.writeSquare,
+    parameters: { square },
+  });
+  const result = writeLine([square], c.sub(b.mul(b).div(a).div(4)));
+  derivation.addStep({ line: result, text: ROOT_TEXT.simplifyValue, parameters: { result } });
+  return true;
+}
+
 export const PERFECT_SQUARE_METHOD: LineMethod = {
   instructions: [COMPLETE_SQUARE, BINOMIAL_SQUARE],
   solveLine({ line, learner, hasInstruction }) {
@@ -51,7 +94,7 @@ export const PERFECT_SQUARE_METHOD: LineMethod = {
   },
 };
 
-/** Finds the missing constant of "x² + 6x + c" or "x² + 6x + ?" that makes a perfect square. */
+/** Finds the missing constant of "x² + 6x + c" or "x² + 6x + ?" that makes a perfect square, or rewrites a trinomial around one. */
 export function findSquareConstant(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
   if (!request?.hasKeyword('completedSquare', 'completingSquare') || asksForSolutions(problem))
@@ -68,9 +111,17 @@ export function findSquareConstant(problem: Problem): MethodResult | null {
     return null;
   const terms = getTerms(operand.expression);
   const hasBlank = terms.length === 3 && terms[2]?.kind === 'variable';
-  // "Is x² + 6x a perfect square?" and "Complete the square: x² + 6x" do not ask for the constant.
   const asksForConstant = hasBlank || request.hasKeyword('completedSquare');
-  if (!asksForConstant || !/complet|make/i.test(problem.sourceText)) return null;
+  const isMonicBinomial =
+    terms.length === 2 && splitTerm(terms[0] ?? operand.expression).coefficient.equals(1);
+  if (!asksForConstant && !isMonicBinomial) {
+    const derivation = new Derivation(problem.learner, operand.expression);
+    return rewriteAsSquare(derivation, operand.expression)
+      ? { derivation, topicIds: ['quadratic-equations'] }
+      : null;
+  }
+  // "Is x² + 6x a perfect square?" does not ask for the constant.
+  if (!/complet|make/i.test(problem.sourceText)) return null;
   const derivation = new Derivation(problem.learner);
   const term = completeSquare(derivation, createSum(hasBlank ? terms.slice(0, 2) : terms));
   if (!term) return null;
@@ -80,6 +131,10 @@ export function findSquareConstant(problem: Problem): MethodResult | null {
   return {
     derivation,
     topicIds: ['quadratic-equations'],
-    answer: joinAnswers(/write|factor|=/i.test(problem.sourceText) ? answers : answers.slice(0, 1)),
+    answer: joinAnswers(
+      !asksForConstant || /write|factor|=/i.test(problem.sourceText)
+        ? answers
+        : answers.slice(0, 1),
+    ),
   };
 }

@@ -1,6 +1,5 @@
 import Fraction from 'fraction.js';
 import { createEquation, createRational, createVariable } from '../../math/builders';
-import { isNumber } from '../../math/tree';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -37,7 +36,7 @@ export function identifyCoefficients(problem: Problem): MethodResult | null {
   const { language } = problem.learner;
   const derivation = new Derivation(problem.learner, equation);
   const polynomial = writeStandardForm(derivation);
-  if (getLeadingCoefficient(polynomial).lt(0) && !isNumber(equation.right, 0))
+  if (getLeadingCoefficient(polynomial).lt(0) && !readQuadratic(requirePolynomial(equation.left)))
     divideEquation(derivation, new Fraction(-1));
   const standardForm = createLineAnswer(derivation.line, language);
   const answers = request.hasKeyword('standardForm') ? [standardForm] : [];

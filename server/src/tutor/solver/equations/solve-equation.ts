@@ -2,7 +2,7 @@ import type { Diagram } from '../../diagrams/diagram-schema';
 import { getGradeLevel, type Learner } from '../../learner';
 import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { ROOT_TEXT } from '../../locales/equations/roots';
-import type { Expression, Line, Relation } from '../../math/expression';
+import type { Expression, Line, Relation, Statement } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsNode, containsVariable, getVariables, isNumber } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
@@ -26,7 +26,7 @@ import { hasVariableDenominator } from '../rational-expressions/rules';
 import { approximateRoots, needsApproximation } from './approximate-roots';
 import { checkRoot, sortRoots } from './check-roots';
 import { findCandidateRoots } from './find-roots';
-import { keepRootsInSet, type NumberSet } from './number-sets';
+import { keepRequestedRoots, type NumberSet } from './number-sets';
 import { getDiscriminant, getQuadraticRoots, readQuadratic } from './quadratic-roots';
 import { solveRationalIdentity } from './rational-equations';
 import { readDifference } from './standard-form';
@@ -34,12 +34,17 @@ import type { QuadraticMethod } from './strategy';
 
 /** Complex numbers are taught from this grade on. */
 const COMPLEX_GRADE_LEVEL = 11;
+/** From this grade on, a request for all roots includes the complex ones. */
+const ALL_ROOTS_GRADE_LEVEL = 10;
+const ALL_ROOTS_REQUEST = /\ball (?:the )?(?:root|zero|solution)s\b/i;
 const HIGH_SCHOOL_GRADE_LEVEL = 9;
 
 export interface EquationRequest {
   quadraticMethod?: QuadraticMethod;
   /** Set when the problem says which numbers count. The learner's grade decides otherwise. */
   numberSet?: NumberSet;
+  /** Inequalities in the variable that a root must satisfy. */
+  conditions?: Statement[];
 }
 
 function getTopicId(equation: Relation, polynomial: Polynomial | null): TopicId {
@@ -77,8 +82,11 @@ function chooseNumberSet(
   variable: string,
   { learner, sourceText }: Problem,
 ): NumberSet {
-  if (!polynomial || getGradeLevel(learner.grade) < COMPLEX_GRADE_LEVEL) return 'real';
-  if (/\ball (?:the )?(?:root|zero)s\b/i.test(sourceText)) return 'complex';
+  if (!polynomial) return 'real';
+  const gradeLevel = getGradeLevel(learner.grade);
+  if (gradeLevel >= ALL_ROOTS_GRADE_LEVEL && ALL_ROOTS_REQUEST.test(sourceText)) return 'complex';
+  if (gradeLevel < COMPLEX_GRADE_LEVEL) return 'real';
+
   return getDegree(polynomial) > 2 && countOccurrences(equation, variable) === 1
     ? 'real'
     : 'complex';
@@ -159,7 +167,9 @@ export function solveEquation(
   const topicIds = [getTopicId(equation, polynomial)];
   const numberSet = request.numberSet ?? chooseNumberSet(equation, polynomial, variable, problem);
   const allowsComplexRoots = numberSet === 'complex' || numberSet === 'nonReal';
-  if (solveAsIdentity(derivation, equation, variable)) return { derivation, topicIds };
+  const { conditions = [] } = request;
+  if (solveAsIdentity(derivation, equation, variable))
+    return conditions.length > 0 ? null : { derivation, topicIds };
   if (allowsComplexRoots && !polynomial) return null;
 
   const stepCount = derivation.steps.length;
@@ -186,7 +196,7 @@ export function solveEquation(
     return { derivation, topicIds, answer: { values: [], text, markup: null, isRounded: true } };
   }
 
-  const roots = keepRootsInSet(derivation, variable, allRoots, numberSet);
+  const roots = keepRequestedRoots(derivation, variable, allRoots, numberSet, conditions);
   return {
     derivation,
     topicIds,

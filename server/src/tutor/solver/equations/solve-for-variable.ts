@@ -36,13 +36,9 @@ import { isSolvedFor } from '../core/statements';
 import { createTerm, splitTerm } from '../core/term';
 import { getRelation, swapSides } from '../linear/inverse-operations';
 import { createForm } from '../symbolic/create-form';
-import {
-  expandForm,
-  factorBrackets,
-  isWrittenAlike,
-  simplifyExpression,
-} from '../symbolic/simplify';
+import { factorBrackets, isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
+import { expandExpression } from './standard-form';
 import { gatherTerms, transposeTerm } from './transpose-terms';
 
 const INVERSE_FUNCTIONS: Partial<Record<FunctionName, FunctionName>> = {
@@ -50,10 +46,6 @@ const INVERSE_FUNCTIONS: Partial<Record<FunctionName, FunctionName>> = {
   cos: 'arccos',
   tan: 'arctan',
 };
-
-function expandExpression(expression: Expression): Expression {
-  return writeForm(expandForm(createForm(expression)));
-}
 
 function addEquation(
   derivation: Derivation,

@@ -17,6 +17,9 @@ import {
 } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
+import { createForm } from '../symbolic/create-form';
+import { expandForm } from '../symbolic/simplify';
+import { writeForm } from '../symbolic/write-form';
 
 /** Returns the left side minus the right side, or null unless both are polynomials. */
 export function readDifference({ left, right }: Relation): Polynomial | null {
@@ -85,4 +88,8 @@ export function writePrimitiveForm(derivation: Derivation): Polynomial {
   );
   derivation.prefersDecimals = false;
   return primitive;
+}
+
+export function expandExpression(expression: Expression): Expression {
+  return writeForm(expandForm(createForm(expression)));
 }

@@ -1,13 +1,14 @@
 import { SUBSTITUTION_TEXT } from '../../locales/equations/substitution';
 import { createEquation, createVariable } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
-import { substituteVariable } from '../../math/tree';
+import { containsVariable, replaceNodes, substituteVariable } from '../../math/tree';
 import { getResidual } from '../../verifier/line-features';
 import { verifyStep } from '../../verifier/verify-step';
 import { assertSupported } from '../core/assert-supported';
 import type { LineStep } from '../core/derivation';
-import { isComplexValue } from '../core/inspect-line';
+import { getIrrationalParts, isComplexValue } from '../core/inspect-line';
 import { getRelation } from '../linear/inverse-operations';
+import { isWrittenAlike } from '../symbolic/simplify';
 import { continueWith, type EquationContext } from './strategy';
 
 export function getSubstituteName(variable: string): string {
@@ -69,4 +70,18 @@ export function solveBySubstituting(
   return findSubstituteValues(line, expression, context).flatMap((value) =>
     continueWith(context, createBackSubstitutionStep(expression, value, context.variable)),
   );
+}
+
+/** Solves an equation whose variable occurs only in copies of one power or logarithm. */
+export function solveForIrrationalPart(
+  equation: Relation,
+  context: EquationContext,
+): Expression[] | null {
+  const [part] = getIrrationalParts(equation);
+  if (!part) return null;
+  const name = getSubstituteName(context.variable);
+  const line = replaceNodes(equation, (node) =>
+    isWrittenAlike(node, part) ? createVariable(name) : null,
+  );
+  return containsVariable(line, context.variable) ? null : solveBySubstituting(line, part, context);
 }

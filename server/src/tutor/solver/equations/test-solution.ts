@@ -1,8 +1,16 @@
+import { ROOT_TEXT } from '../../locales/equations/roots';
 import { SUBSTITUTION_TEXT } from '../../locales/equations/substitution';
 import { createEquation, createVariable } from '../../math/builders';
-import type { Expression, Relation, RelationOperator, Statement } from '../../math/expression';
+import { getExactValue } from '../../math/exact-value';
+import type {
+  Expression,
+  Line,
+  Relation,
+  RelationOperator,
+  Statement,
+} from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import { containsVariable, getVariables } from '../../math/tree';
+import { containsNode, containsVariable, getVariables } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { getParts, getRelations, hasOnlyEquations } from '../../verifier/line-features';
@@ -114,15 +122,32 @@ function testRelation(
   return value;
 }
 
+function dividesByZero(line: Line): boolean {
+  return containsNode(
+    line,
+    (node) => node.kind === 'quotient' && getExactValue(node.denominator)?.equals(0) === true,
+  );
+}
+
 function testCandidate(
   derivation: Derivation,
   statement: Statement,
   candidate: Assignments,
 ): boolean {
   const holds = (relation: Relation): boolean => testRelation(derivation, relation, candidate);
-  const isDefined =
-    typeof evaluateClosedStatement(substituteAssignments(statement, candidate)) === 'boolean';
-  assertSupported(isDefined, 'a candidate in the domain');
+  const substituted = substituteAssignments(statement, candidate);
+  if (statement.kind === 'relation' && dividesByZero(substituted)) {
+    derivation.addStep({
+      markup: formatTex(substituted, [...candidate.values()]),
+      text: ROOT_TEXT.rejectUndefined,
+      parameters: { value: formatAssignments(candidate) },
+    });
+    return false;
+  }
+  assertSupported(
+    typeof evaluateClosedStatement(substituted) === 'boolean',
+    'a candidate in the domain',
+  );
   const isSolution = getParts(statement, 'or').some((part) => getRelations(part).every(holds));
   const last = getRelation(derivation);
   derivation.addStep({

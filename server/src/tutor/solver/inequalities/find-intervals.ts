@@ -12,7 +12,7 @@ import type { Between, Expression, Junction, Relation } from '../../math/express
 import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
-import { containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
+import { containsNode, containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
 import { REVERSED_OPERATORS } from '../../verifier/compare-residuals';
 import { removeSign } from '../arithmetic/signs';
 import { assertSupported, requireValue } from '../core/assert-supported';
@@ -248,7 +248,11 @@ function solveLinearBetween(derivation: Derivation, variable: string): Interval[
 
 function solveBetween(derivation: Derivation, variable: string, between: Between): Interval[] {
   const { lower, lowerOperator, middle, upperOperator, upper } = between;
-  const hasOneBar = middle.kind === 'quotient' && middle.numerator.kind === 'sum';
+  const hasOneBar = containsNode(
+    middle,
+    (node) =>
+      node.kind === 'quotient' && containsNode(node.numerator, ({ kind }) => kind === 'sum'),
+  );
   if (
     getExactValue(lower) &&
     getExactValue(upper) &&

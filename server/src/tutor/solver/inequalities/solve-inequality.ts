@@ -10,6 +10,12 @@ import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { roundExpression } from '../core/round-line';
+import { isSolvedFor } from '../core/statements';
+import { readDifference } from '../equations/standard-form';
+import { getRelation } from '../linear/inverse-operations';
+import { isolateTerm } from '../linear/isolate-term';
+import { getDegree } from '../polynomials/polynomial';
+import { ALGEBRA_RULES } from '../polynomials/rules';
 import { findIntervals } from './find-intervals';
 import {
   createNumberLine,
@@ -88,4 +94,20 @@ export function solveInequality(
   const notation = formatIntervals(intervals);
   derivation.addStep({ markup: notation.markup, text: INEQUALITY_TEXT.writeIntervals });
   return { derivation, topicIds: ['inequalities'], answer: { ...answer, ...notation } };
+}
+
+/** Isolates `variable` in a linear inequality with several variables. */
+export function rearrangeInequality(
+  line: Statement,
+  variable: string,
+  { learner }: Problem,
+): MethodResult | null {
+  const row =
+    line.kind === 'relation' && '<≤>≥'.includes(line.operator) ? readDifference(line) : null;
+  if (!row || getDegree(row) !== 1 || getDegree(row, variable) !== 1) return null;
+  const derivation = new Derivation(learner, line);
+  isolateTerm(derivation, variable, ALGEBRA_RULES);
+  return isSolvedFor(getRelation(derivation), variable)
+    ? { derivation, topicIds: ['inequalities'] }
+    : null;
 }

@@ -1,6 +1,7 @@
 import { formatText } from '../../math/format-text';
 import { getVariables } from '../../math/tree';
 import type { Area, LineMethod, MethodResult, Problem } from '../core/method';
+import { getOnlyItem } from '../core/only-item';
 import { supportNumberForms } from '../equations/number-forms';
 import {
   asksForSolutions,
@@ -19,7 +20,7 @@ import { CLASSIFY_SYSTEM_METHOD, classifySystem } from './classify-system';
 import { SYSTEM_METHODS, SYSTEM_WORDS } from './instructions';
 import { solveLiteralSystem } from './literal-systems';
 import { findNumberPair } from './number-pairs';
-import { addParticularSolutions } from './particular-solutions';
+import { addParticularSolutions, selectVariable, writeVectorSolution } from './solution-forms';
 import { solveSystem, type SystemMethod } from './solve-system';
 
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
@@ -49,6 +50,7 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
     'systemClass',
     'intersection',
     'particularSolutions',
+    'vectorForm',
     'decision',
   ] as const;
   if (!request.hasOnly(allowedKeywords, STATEMENT_OPERANDS)) return null;
@@ -57,7 +59,9 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
   const unknowns = getNamedUnknowns(request);
   const parameters = getNamedParameters(request);
   if (!unknowns.every((name) => variables.includes(name))) return null;
-  if (request.hasKeyword('classify', 'count', 'systemClass')) {
+  if (request.hasKeyword('classify', 'count', 'systemClass') && !request.hasKeyword('vectorForm')) {
+    // A named letter, as in "for which values of k", is a parameter.
+    if (unknowns.length > 0 && unknowns.length < variables.length) return null;
     const asksForSolution =
       SOLVE_WORD.test(problem.sourceText) && !request.hasKeyword('doNotSolve');
     return classifySystem(line, problem, method, asksForSolution);
@@ -78,11 +82,12 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
       unknowns.length > 0 ? unknowns : variables.filter((name) => !parameters.includes(name)),
     );
   }
-  // With one named unknown, the other values are not asked for.
-  const result = unknowns.length === 1 ? null : solveSystem(line, problem, method);
-  return result && request.hasKeyword('particularSolutions')
-    ? addParticularSolutions(result, line)
-    : result;
+  const result = solveSystem(line, problem, method);
+  if (!result) return null;
+  const unknown = getOnlyItem(unknowns);
+  if (unknown) return selectVariable(result, unknown);
+  if (request.hasKeyword('vectorForm')) return writeVectorSolution(result, line);
+  return request.hasKeyword('particularSolutions') ? addParticularSolutions(result, line) : result;
 }
 
 export const SYSTEMS_AREA: Area = supportNumberForms({

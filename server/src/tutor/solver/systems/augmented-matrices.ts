@@ -66,7 +66,7 @@ export function solveAugmentedMatrix(problem: Problem): MethodResult | null {
       ...problem,
       sourceText: sourceText.replace(match[0], `; ${PLACEHOLDER_EQUATION};`),
     });
-  const keywords = ['rowReduction', 'decision', 'question', 'or', 'systemClass'] as const;
+  const keywords = ['rowReduction', 'question', 'or', 'systemClass'] as const;
   if (
     !system ||
     !words?.hasOnly(keywords, ['statement', 'variable']) ||

@@ -8,6 +8,7 @@ import { formatText } from '../../math/format-text';
 import { containsVariable, getTerms, replaceNodes, substituteVariable } from '../../math/tree';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { getResidual } from '../../verifier/line-features';
+import { removeSign } from '../arithmetic/signs';
 import { requireValue } from '../core/assert-supported';
 import { countOccurrences } from '../core/inspect-line';
 import { isSolvedFor } from '../core/statements';
@@ -94,7 +95,7 @@ export function solveByNonlinearSubstitution(
     parameters: { variable, value, equation },
   });
   const line = replaceNodes(getRelation(derivation), (node) =>
-    node.kind === 'power' && node.base === value && value.kind === 'quotient'
+    node.kind === 'power' && node.base === value && removeSign(value).kind === 'quotient'
       ? simplifyExpression(node)
       : null,
   );

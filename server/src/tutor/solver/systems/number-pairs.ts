@@ -7,7 +7,7 @@ import { readNumberStory, readSentence } from '../equations/sentences';
 import { solveSystem } from './solve-system';
 
 const PAIR_WORD = /\b2 numbers?\b|\b1 number\b/i;
-const PAIR = '(?:the )?(?:2 numbers?|numbers)';
+const PAIR = '(?:the )?(?:same )?(?:2 numbers?|numbers)';
 const OPERATION = '(sum|difference|product)';
 
 /** Each wording of the two numbers, and the phrase in x and y that replaces it. */
@@ -16,7 +16,7 @@ const REPLACEMENTS: [RegExp, string][] = [
     new RegExp(`^(?:find )?2 numbers (?:whose|have a|with a) ${OPERATION} (?:is|of)`),
     'their $1 is',
   ],
-  [new RegExp(` and (?:whose |their |the |a )?${OPERATION} (?:is|of)`), '. their $1 is'],
+  [new RegExp(`,? and (?:whose |their |the |a )?${OPERATION} (?:is|of)`), '. their $1 is'],
   [
     new RegExp(`(?:the )?${OPERATION} (?:of|between) ${PAIR}|their ${OPERATION}`, 'g'),
     'the $1$2 of x and y',

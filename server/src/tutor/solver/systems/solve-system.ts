@@ -29,6 +29,7 @@ import { getPolynomialVariables } from '../polynomials/polynomial';
 import { solveLiteralSystem } from './literal-systems';
 import { solveByCramersRule, solveByInverseMatrix, solveByRowReduction } from './matrix-methods';
 import { needsNonlinearSubstitution, solveByNonlinearSubstitution } from './nonlinear-substitution';
+import { solveForReciprocals } from './reciprocal-systems';
 import {
   isLinearEquation,
   readEquationRow,
@@ -145,6 +146,10 @@ function isSupportedSystem(
   // In "P = 2l + 2w, l = 3" a value is given for a question that is missing.
   const hasGivenValues = assignmentCount === equations.length || (!isSquare && assignmentCount > 0);
   if (hasGivenValues && !isNamedSystem) return false;
+  const hasParameter = [/^[a-n]/i, /^[x-z]/].every((pattern) =>
+    variables.some((name) => pattern.test(name)),
+  );
+  if (hasParameter && equations.length < variables.length) return false;
   if (variables.length < 2 || Math.max(variables.length, equations.length) > MAX_VARIABLE_COUNT)
     return false;
   const writtenVariables = getVariables({ kind: 'and', parts: equations });
@@ -189,6 +194,7 @@ export function solveSystem(
   const simplified = simplifySystem(context, equations);
   const solutions =
     solveByMatrix?.(context, equations, variables) ??
+    solveForReciprocals(context, variables) ??
     (needsNonlinearSubstitution(simplified)
       ? solveByNonlinearSubstitution(context, simplified, variables)
       : solveByRemovingVariables(context, simplified, method === 'elimination'));

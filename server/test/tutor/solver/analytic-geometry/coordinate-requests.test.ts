@@ -193,3 +193,12 @@ test('a choice of graphing method is not answered with the graph', () => {
     getSolveResult('Determine the most convenient method to graph the line: x - y = 3').status,
   ).toBe('unsupported');
 });
+
+test.each([
+  ['Find the distance from (1, 2) to the line 3x + 4y = 1', 'd = 2'],
+  ['Find the distance between the parallel lines 3x + 4y = 1 and 6x + 8y = 32', 'd = 3'],
+  ['Find the x-intercept of the line through (1, 2) and (3, 8)', 'x-intercept: (1/3, 0)'],
+  ['Where does y = 2x - 6 cross the x-axis?', '(3, 0)'],
+])('a line is measured: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

@@ -48,3 +48,30 @@ test.each([
 ])('"%s" is not answered with a list of solutions', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  ['Solve x^2 = 9, x > 0', 'x = 3'],
+  ['Find the negative root of x^2 - x - 6 = 0', 'x = −2'],
+  ['Find all solutions of x^4 = 16', 'x = −2 or x = 2 or x = −2i or x = 2i'],
+])('a condition selects the roots: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each([
+  ['How many solutions does 2x + 3 = 2x + 5 have?', 'No solution'],
+  ['How many solutions does 2x + 4 = 2(x + 2) have?', 'Infinitely many solutions'],
+  [
+    'Does 2x = 6 have one solution, no solution, or infinitely many solutions?',
+    '1 real solution: x = 3',
+  ],
+])('a linear equation is classified by its number of solutions: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Complete the square: x^2 + 6x', '9; (x + 3)²'],
+  ['Complete the square: 2x^2 - 8x + 3', '2(x − 2)² − 5'],
+  ['Write x^2 + 6x + 2 in the form (x + a)^2 + b', '(x + 3)² − 7'],
+])('a square is completed: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

@@ -124,7 +124,6 @@ test.each([
 
 test.each([
   'Find the sum of the solutions of x^2 - 5x + 6 = 0',
-  'Find the positive solution of x^2 = 9',
   'Find the extraneous solution of sqrt(x + 2) = x',
   'Do not solve 2x + 1 = 7',
   '(a) Solve the inequality x + 1 < 4 (b) Solve the inequality x + 1 > 4',
@@ -143,3 +142,26 @@ test('from grade 9, an answer with no real solution names the complex ones', () 
     'No real solution (complex solutions: −2 − 3i, −2 + 3i)',
   );
 });
+
+test.each([
+  ['What value of x makes 2x + 6 and 4x - 2 equal?', 'x = 4'],
+  ['For what values of x is 2x + 6 less than 4x - 2?', 'x > 4'],
+  ['Find the values of x for which 2x - 6 is negative', 'x < 3'],
+])('a comparison in words is a statement: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Solve by first multiplying both sides by the LCD: x/2 + 1/3 = 2', 'x = 10/3'],
+  ['Solve A = lw for w, where l is the length and w is the width', 'w = A/l'],
+  ['Is the value in brackets a solution or not? n + 5 = 9 (n = 4)', 'Yes'],
+])('a way of working or a legend leaves the question unchanged: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each([['Is x = 2 a solution of 1/(x - 2) = 3?', 'No']])(
+  'a value that makes a denominator 0 is not a solution: %s',
+  (text, expected) => {
+    expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+  },
+);

@@ -56,3 +56,14 @@ describe('decimals beside an irrational root', () => {
     expect(getSolution(text).answer.text).toBe(expected);
   });
 });
+
+test.each([
+  ['Solve 60e^x/(e^x + 3) = 30', 'x = ln(3)'],
+  ['Solve 8(1 + 2^x)^(-1) = 4', 'x = 0'],
+  ['Solve ln(x) + ln(x - 2) = 1', 'x = (2 + √(4 + 4e))/2'],
+  ['Solve |x - 1|/|x + 2| = 2', 'x = −5 or x = −1'],
+  ['Solve 0.1(x - 2) = 25%', 'x = 4.5'],
+  ['Solve log(x) = -4.5', 'x = 10^(−4.5) (≈ 0.000032)'],
+])('a power, a logarithm or an absolute value in a quotient: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

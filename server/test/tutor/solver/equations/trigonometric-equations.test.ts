@@ -86,3 +86,13 @@ test('every root of a quadratic in cosine is listed, and each solves it', () => 
     { seed: 5, numRuns: 20 },
   );
 });
+
+test.each([
+  ['Solve tan(x) = √2 - 1 on [0, 2π)', 'x = π/8 or x = 9π/8'],
+  [
+    'Find all solutions of tan(x) = 1 and then list those in [0, 2π)',
+    'x = π/4 + πk; x = π/4 or x = 5π/4',
+  ],
+])('angles are exact and complete: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

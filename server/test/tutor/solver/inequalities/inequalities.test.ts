@@ -66,3 +66,26 @@ test.each([
     );
   },
 );
+
+test.each([
+  ['List the integers that satisfy -3 < 2x + 1 < 7', '−1, 0, 1, 2'],
+  ['Solve 5x < 22 when x is a natural number', '1, 2, 3, 4'],
+  ['Solve -4x > 10 when x is an integer', '…, −5, −4, −3'],
+  ['Find the smallest integer that satisfies 2x + 1 > 9', '5'],
+])('integer solutions are listed: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Solve -6 < 3(x - 1)/2 ≤ 0', '−3 < x ≤ 1'],
+  ['Solve for y: 2x - y < 6', 'y > −6 + 2x'],
+])('a fraction or a second variable: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each(['Find the largest integer that satisfies 2x + 1 > 9'])(
+  'an unbounded set has no such integer: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);

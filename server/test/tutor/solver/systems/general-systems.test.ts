@@ -77,3 +77,28 @@ test.each(['P = 2l + 2w; l = 3', "Solve by Cramer's rule: x + y + z = 1; x - y =
     expect(getSolveResult(text).status).toBe('unsupported');
   },
 );
+
+test.each([
+  ['Solve 2/x + 3/y = 2; 4/x - 9/y = -1', 'x = 2, y = 3'],
+  ['Solve 2/(x + y) + 1/(x - y) = 3/2; 4/(x + y) - 1/(x - y) = 0', 'x = 5/2, y = 3/2'],
+  ['Solve x + y = 2x - y = 6', 'x = 4, y = 2'],
+  ['Solve the system x^2 + y^2 = 5; xy = -2', '(x, y) = (−2, 1), (−1, 2), (1, −2), (2, −1)'],
+])('a system in another shape: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Solve the system for y: x + y = 5; x - y = 1', 'y = 2'],
+  [
+    'Solve the system and give the solution in vector form: x - z = 1; y + 2z = 3',
+    '(x, y, z) = (1, 3, 0) + z(1, −2, 1)',
+  ],
+])('the answer has the requested shape: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each([
+  'For which values of k does the system have 1 solution, no solution, or infinite solutions? x_1 + x_2 = 1; 2x_1 + 2x_2 = k',
+])('a parameter is not an unknown: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -1,6 +1,7 @@
+import { createEquation } from '../../../math/builders';
 import type { Expression, Statement } from '../../../math/expression';
 import { tryParseExpression, tryParseLine } from '../../../math/parse';
-import { containsVariable, isStatement } from '../../../math/tree';
+import { containsVariable, getVariables, isStatement } from '../../../math/tree';
 import { createBound, type Interval } from '../../inequalities/intervals';
 
 /** The math that stands between the words of a request. */
@@ -118,9 +119,21 @@ function readList(fragment: string): Operand[] | null {
   return [{ kind: 'interval', interval }];
 }
 
+/** Reads "x + y = 2x − y = 6" as two equations. In "y = 2x = 6" the first side may be only a name. */
+function readChain(fragment: string): Operand[] | null {
+  const [first, second, last, ...others] = fragment
+    .split('=')
+    .map((side) => tryParseExpression(side.trim()));
+  if (!first || !second || !last || others.length > 0 || first.kind === 'variable') return null;
+  const equations = [first, second].map((side) => createEquation(side, last));
+  const hasTwoVariables = getVariables({ kind: 'and', parts: equations }).length === 2;
+  return hasTwoVariables ? equations.map((statement) => ({ kind: 'statement', statement })) : null;
+}
+
 /** Reads one result of `splitMathRun`. Returns null when it is not math. */
 export function readOperands(fragment: string, definitions: Definitions): Operand[] | null {
   if (isList(fragment)) return readList(fragment);
+  if (fragment.split('=').length === 3 && definitions.size === 0) return readChain(fragment);
   const { name, variable, body } = DEFINITION.exec(fragment)?.groups ?? {};
   if (name && variable && body && definitions.get(`${name}(${variable})`) === body) {
     const expression = tryParseExpression(body);

@@ -34,6 +34,28 @@ const REPEATED_REQUEST = /\bsolve(?<=\bsolve\b.*[<>≤≥].*)(?=.*[<>≤≥])/gi
 /** A rule that is quoted before the request, and the assumption that parameters are not 0. */
 const BACKGROUND =
   /\bRecall that [^.]+\.(?= Use this)|\b[a-z](?:(?:,|,? and) [a-z])* (?:are|is a) non-?zero (?:real )?(?:integer|number|constant)s?/g;
+const QUANTITY =
+  '(?:distance|rate|time|speed|area|perimeter|volume|length|width|height|base|radius|principal|interest|mass|force)';
+/** What the letters of a formula stand for, as in "where d = distance and t is the time". */
+const LETTER_LEGEND = new RegExp(
+  String.raw`\b(?:where|and) [a-z] ?(?:=|is|represents) ?(?:the )?${QUANTITY}(?:, [a-z] ?(?:=|is|represents) ?(?:the )?${QUANTITY})*\b`,
+  'gi',
+);
+/** A formula that is quoted after its name. */
+const QUOTED_FORMULA =
+  /(?<=(?:slope|distance) formula),? [md] ?= ?[-+/^√()xy_12 ]+(?=[,:.]| [a-z]{2})/g;
+/** The value to test in "n + 5 = 19 (n = 1)". */
+const BRACKETED_VALUE = /(?<=[\w)]) \((?<value>[a-z] ?= ?-?[\d./]+)\)/g;
+/** Quotation marks, but not an apostrophe or a prime. */
+const QUOTES = /["“”]|(?<=^| )['‘](?<words>[a-z ]{4,})['’]/gi;
+
+const SOLUTION_COUNT =
+  '(?:(?:exactly )?1|a unique|no|infinitely many|infinite|an infinite number of)(?: solutions?)?';
+const SOLUTION_COUNT_CHOICE = new RegExp(
+  `${SOLUTION_COUNT}, ${SOLUTION_COUNT},? or ${SOLUTION_COUNT}`,
+  'gi',
+);
+
 /** The right side of "x² + 8x + ? = (x + ?)²". */
 const SQUARE_WITH_BLANK = /= ?\([a-z] ?[-+] ?[?_]+ ?\)\^2/g;
 /** Notation that only names a form or its letters. */
@@ -48,7 +70,11 @@ const FORM_NAMES: [RegExp, string][] = [
     'coefficients',
   ],
   [/(?<=form[:,]? )ax\^2 ?\+ ?bx ?\+ ?c ?= ?0/g, 'standard form'],
-  [/(?<=form[:,]? )[Aa]x ?\+ ?[Bb]y ?= ?[Cc]\b/g, 'standard form'],
+  [/(?<=form[:,]? )ax ?\+ ?by ?= ?c\b/gi, 'standard form'],
+  [/(?<=form[:,]? )ax ?\+ ?by ?\+ ?c ?= ?0/gi, 'general form'],
+  [/(?<=form[:,]? )a?\(x ?[-+] ?[a-p]\)\^2 ?\+ ?[b-q]\b/g, 'completing the square'],
+  [/(?<=form),? where a, b,? and c,? are integers/gi, ''],
+  [/(?<=slope|point) - (?=intercept|slope)/gi, '-'],
 ];
 
 function isBetweenRelations(text: string, index: number): boolean {
@@ -62,7 +88,12 @@ export function prepareText(sourceText: string): string {
   const request = extractRoundingRequest(foldAccents(sourceText)).remainder;
   return FORM_NAMES.reduce((text, [pattern, name]) => text.replace(pattern, name), request)
     .replace(LABEL_BEFORE_MATH, partSeparator)
+    .replace(QUOTES, '$<words>')
     .replace(SUBJECT_LABEL, '')
+    .replace(LETTER_LEGEND, '')
+    .replace(QUOTED_FORMULA, '')
+    .replace(BRACKETED_VALUE, '; $<value>')
+    .replace(SOLUTION_COUNT_CHOICE, 'number of solutions')
     .replace(BACKGROUND, '')
     .replace(SQUARE_WITH_BLANK, '')
     .replace(ANGLE_RANGE, '; [$<lower>, $<upper>);')
@@ -85,6 +116,6 @@ export function prepareText(sourceText: string): string {
         .map((value) => `; ${name} ≠ ${value}`)
         .join(''),
     )
-    .replace(/["“”]/g, '')
+
     .replace(/ {2,}/g, ' ');
 }

@@ -8,6 +8,7 @@ import type { Operand } from './operands';
 import type { ProseRequest } from './prose-request';
 import { createTokenReader } from './read-tokens';
 import { SOLVING_WORDS } from './solving-words';
+import { readWordedComparison } from './worded-comparisons';
 
 export type SolvingKeyword = Exclude<keyof typeof SOLVING_WORDS, 'filler'>;
 export type SolvingRequest = ProseRequest<SolvingKeyword>;
@@ -27,12 +28,14 @@ export const STATEMENT_OPERANDS = ['statement', 'function', 'variable'] as const
 export const SOLVE_WORD =
   /\bsolv(?:e|ing)\b|resuelv|resolver|despej|解(?:方程|不等式|下列)|求解|हल (?:कीजिए|कर)/i;
 const SOLUTION_WORD = /solution|\broots?\b|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
-const REQUEST_MARK = /[=<>≤≥≠]|zero|roots|discriminant|square|ceros|ra[ií]ces|零点|शून्यक/i;
+const REQUEST_MARK =
+  /[=<>≤≥≠]|zero|roots|values? of|discriminant|square|the form\b|ceros|ra[ií]ces|零点|शून्यक/i;
 
 const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS);
 
 export function readSolvingRequest(problem: Problem): SolvingRequest | null {
-  const request = REQUEST_MARK.test(problem.sourceText) ? readRequest(problem) : null;
+  const words = REQUEST_MARK.test(problem.sourceText) ? readRequest(problem) : null;
+  const request = words && readWordedComparison(words);
   return request && SOLVE_WORD.test(problem.sourceText)
     ? readConstantsAsUnknowns(request)
     : request;
@@ -40,6 +43,11 @@ export function readSolvingRequest(problem: Problem): SolvingRequest | null {
 
 export function asksForSolutions({ sourceText }: Problem): boolean {
   return SOLVE_WORD.test(sourceText) || SOLUTION_WORD.test(sourceText);
+}
+
+/** Tests for a request such as "Find where f(x) > g(x)" about functions that it defines. */
+export function asksWhere(request: SolvingRequest, { sourceText }: Problem): boolean {
+  return request.getOperands('function').length > 0 && /\b(?:when|where)\b/i.test(sourceText);
 }
 
 /** Returns the letters after "in terms of". */

@@ -19,6 +19,76 @@ import { PART_MARK } from './prepare-text';
 
 const ROOTS = '(solution|root|zero|zeroe|answer)s';
 
+/** Names of the kinds of statement and of their parts. */
+const STATEMENT_WORDS = `equality, equalities, statement[s], sentence[s], number sentences, true, make[s], making,
+  hold[s], (first|second|third|fourth|higher)( |-)(degree|order), (1|2)( |-)step, multi step,
+  continued, combined, non-linear, non linear, literal, fractional, square root, cube root,
+  radicals, power[s], exponent[s], logarithms, log equation[s], logs,
+  (common|natural|base 10|base-10) (log|logarithm)[s], (same|common|like) base[s],
+  trigonometric, trig, double[-| ]angle, angle[s], absolute-value, absolute values,
+  proportional, (pure|affected|incomplete|complete) quadratic[s], 
+  (negative|rational) exponents, pronumeral[s], (2|3|4) (linear |simultaneous |)equations,
+  (2|3)( × |×|× | ×| x | by )(2|3), (2|both) functions, line, curves, graphs,
+  [same ](set of axes|axes|coordinate plane|grid), case, (the |as the )subject,
+  (the|a|given|each|following|indicated) number[s] (is|are|given), the numbers, given number[s],
+  (distance|interest|area|perimeter|volume|circumference|temperature) formula,
+  formula for the (area|perimeter|volume|circumference|surface area) of a (triangle|rectangle|trapezoid|circle|cylinder|cone|box|prism),
+  (denominators|variables|letters) are (non-zero|nonzero|not 0|non-0), no denominator is 0,
+  lie[s], within, interval, over, restricting your attention to, at which, ∈,
+  equivalent equation that`;
+
+/** Ways of working that the steps follow wherever they fit. */
+const METHOD_WORDS = `(by|you) first, step[s] you will use to separate, first the step you will use to separate,
+  (by|by first|or|and|then|first) (adding|subtracting|multiplying|dividing), undo,
+  undoing[ the| each] operation[s], transpose, transposing, transposition, rearranging,
+  manipulating, reducing[ them],
+  equating[ the] (exponents|indices|arguments|expressions|values),
+  setting[ the][ 2] (exponents|arguments|expressions|equations) equal,
+  [by the ]reciprocal[s] of the coefficient[s], by the reciprocal,
+  (addition|subtraction|multiplication|division)[ and (subtraction|division)| or (subtraction|division)|/(subtraction|division)] (property|properties|principle),
+  distributive, distributing, isolate, isolating,
+  (combine|combining|collect|collecting) like terms,
+  (clear|clearing|eliminate|eliminating|removing)[ of][ the| all| any] (fractions|decimals|denominator|denominators|parentheses|brackets),
+  (both|each) side[s], (by|using|use|with) the (lcd|lcm|least common denominator),
+  the (lcd|least common denominator) and, cross[ |-](multiplication|products|multiply|multiplying),
+  inverse operations, additive and multiplicative inverses, (synthetic|long) division,
+  (factor|remainder) theorem, rational (0|zero|zeros|root|roots) (theorem|test),
+  (1-to-1|one-to-1|1-to-one), (exponential|logarithmic) form, as (a logarithm|logarithms),
+  taking, take,
+  (isolate|square|squaring|cube|cubing|raise|raising|subtract|add|multiply|divide) both sides,
+  the radical first,
+  (product|quotient|power) (rule|property) (for|of) (logarithms|logs|exponents),
+  (laws|rules) of (exponents|logarithms|indices), unit circle, in terms of a single angle,
+  look for opportunities to, triangular form, matrix form, back[ |-]substitution,
+  (of|using) the coefficient matrix, line up the columns, simultaneously manipulating, balance,
+  balancing, flow[ ]chart[s], backtracking, sign (chart|diagram|table|analysis|graph)[s],
+  test (point|value)[s], critical (point|value|number)[s], boundary point[s], table of signs,
+  related equation, (reverse|flip) the inequality[ sign| symbol], ac( |-)(test|method),
+  transformations, inspection, trial and (error|improvement), guess and check, educated guess,
+  use a graph to estimate, 1 for each side, 2 ways, at least (once|1 time), as a first step,
+  based on your knowledge of arithmetic, remember that every positive number has 2 square roots`;
+
+/** Names of the answer, and remarks that every answer here satisfies. */
+const RESULT_WORDS = `solution set[s], set-builder notation, set builder notation, inequality notation,
+  (general|unique) solution[s], (1|one) solution for, range of values,
+  (as|in) [an ]ordered (pair|triple)[s], ordered (pair|triple)[s], point[s], coordinates,
+  (the |)corresponding points, x-value[s], y-value[s],
+  (approximate|approximation|approximations), parametric (form|solution[s]),
+  (in |)a( + |+)bi[ form], (in |the )form a( + |+)bi, surd form,
+  (simplest|simplified) (surd|radical) form, improper fraction[s], mixed number[s],
+  exact (answer|solution|value)s only, only exact (answer|solution|value)s,
+  (all|every) real number[s],
+  (any|for|avoid|eliminate|discard|reject|watch for|beware of)[ any][ potential| possible] extraneous[ ${ROOTS}| values],
+  (any|the) (restrictions|excluded values|restricted values),
+  reject any (value|solution)[s][ of x] that (is|are) not in the domain,
+  if there (is|are) no[ real] solution[s], if no solution exists,
+  (write|state|say|enter|answer)[ that there is] no solution[s],
+  (there is|there are) no solution[s], if the system has (infinite|infinitely many) solutions,
+  conclude many solutions or no solutions, (say|state|indicate) so, the number that,
+  what number (does|should replace), stand[s] for, 3 possible solutions are given in brackets,
+  but only 1 is correct, find them, write down, otherwise, or else, or not, and/or, neither,
+  in addition, etc, if you can, discover, predict`;
+
 function listPhrases(instruction: Instruction, patterns = ''): string {
   return [...instruction, patterns].filter(Boolean).join(',');
 }
@@ -27,25 +97,7 @@ function listPhrases(instruction: Instruction, patterns = ''): string {
 export const SOLVING_WORDS = {
   filler: listPhrases(
     [...EQUATION_WORDS, ...FORMULA_WORDS, ...INEQUALITY_WORDS, ...SYSTEM_WORDS, ...LOWEST_TERMS],
-    `equality, equalities, statement[s], sentence[s], true, make[s], making, hold[s], set[s], solution set[s], set-builder notation, set builder notation,
-     (first|second|third|fourth|higher)( |-)(degree|order), (1|2)( |-)step, multi step, continued, combined, non-linear, non linear, literal, quadratics, polynomials,
-     fractional, square root, cube root, radicals, power[s], exponent[s], logarithms, log equation[s], logs, (common|natural|base 10|base-10) (log|logarithm)[s], (same|common|like) base[s],
-     trigonometric, trig, identities, double[-| ]angle, angle[s], unit circle, absolute-value, absolute values, reciprocal[s] of the coefficient[s], proportional,
-     (addition|subtraction|multiplication|division)[ and (subtraction|division)| or (subtraction|division)|/(subtraction|division)] (property|properties|principle), distributive,
-     isolate, isolating, (combine|combining|collect|collecting) like terms, (clear|clearing|eliminate|eliminating)[ the| all| any] (fractions|decimals|denominators), (both|each) side[s],
-     (by|using|use|with) the (lcd|least common denominator), the (lcd|least common denominator) and, cross[ |-](multiplication|products|multiplying), inverse operations, (synthetic|long) division, (factor|remainder) theorem,
-     rational (0|zero|zeros|root|roots) (theorem|test), (1-to-1|one-to-1|1-to-one), (exponential|logarithmic) form, as (a logarithm|logarithms), taking, take,
-     (any|for|avoid|eliminate|discard|reject|watch for|beware of)[ any][ potential| possible] extraneous[ ${ROOTS}| values],
-     (any|the) (restrictions|excluded values|restricted values), (denominators|variables|letters) are (non-zero|nonzero|not 0|non-0), no denominator is 0,
-     if there (is|are) no[ real] solution[s], if no solution exists, (write|state|say|enter|answer)[ that there is] no solution[s], (say|state|indicate) so, otherwise,
-     (as|in) [an ]ordered (pair|triple)[s], ordered (pair|triple)[s], point[s], coordinates, x-value[s], y-value[s], (approximate|approximation|approximations), (1|one) solution for,
-     (the|a|given|each|following|indicated) number[s] (is|are|given), in addition, lie[s], within, interval, over, restricting your attention to, look for opportunities to,
-     triangular form, matrix form, back[ |-]substitution, (of|using) the coefficient matrix, and/or, if the system has (infinite|infinitely many) solutions, parametric (form|solution[s]),
-     (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×| x | by )(2|3), (isolate|square|cube|raise|subtract|add|multiply|divide) both sides, the radical first, (product|quotient|power) (rule|property) (for|of) (logarithms|logs|exponents), (laws|rules) of (exponents|logarithms|indices),
-     (in |)a( + |+)bi[ form], (in |the )form a( + |+)bi, surd form, (simplest|simplified) (surd|radical) form, improper fraction[s], mixed number[s],
-     pronumeral[s], (all|every) real number[s], (there is|there are) no solution[s], 3 possible solutions are given in brackets, balance, balancing, flow[ ]chart[s], backtracking,
-     (the |)corresponding points, (2|both) functions, 1 for each side, or else, sign (chart|diagram|table|analysis|graph)[s], test (point|value)[s], critical (point|value|number)[s],
-     boundary point[s], table of signs, inequality notation, (reverse|flip) the inequality[ sign| symbol], the numbers, what number should replace, (the |as the )subject, ac( |-)(test|method), at which, find them, line, use a graph to estimate, in terms of a single angle, 2 ways, write down, transformations, neither, negative exponents, rational exponents, additive and multiplicative inverses, clearing the denominator[s], as a first step, given number[s], line up the columns, etc, simultaneously manipulating, educated guess, based on your knowledge of arithmetic, if you can, ∈, general solution[s], inspection, trial and (error|improvement), number sentences, but only 1 is correct, case, curves, graphs, discover, predict, remember that every positive number has 2 square roots`,
+    [STATEMENT_WORDS, METHOD_WORDS, RESULT_WORDS].join(','),
   ),
   or: 'or, o, 或, या',
   /** Stands for a label such as "(b)" that begins a separate exercise. */
@@ -53,7 +105,7 @@ export const SOLVING_WORDS = {
   particularSolutions: '2 particular solutions',
   equationDegree:
     'by degree, in terms of their degree, degree, if the term linear, or cubic applies, grado, 次数, घात',
-  termsOf: 'in terms of, en términos de, en función de',
+  termsOf: 'in terms of, (is|as) a function of, en términos de, en función de',
   /** Asks for a yes or a no, which a list of solutions does not answer. */
   decision: 'whether[ or not], (determine|decide|tell|check|see) if, (show|verify|confirm) that',
   question: `if, is, are, does, do, which, verify, check, choose, decide, tell, test, confirm, es, son, si, comprueba, verifica,
@@ -83,8 +135,7 @@ export const SOLVING_WORDS = {
   standardForm: 'standard form, general form, forma general, 一般形式, मानक रूप',
   equalRoots: `(2 equal|equal|2 real and equal|real and equal|a repeated|a double|exactly 1[ real]|only 1[ real]) (root|solution)[s], raíces iguales, una raíz doble,
     有两个相等的实数根, मूल बराबर`,
-  completedSquare: `(value|number|constant|term)[ of c] that (completes the square|makes (it|each trinomial|the trinomial|the expression) a perfect square[ trinomial]),
-    perfect square[ trinomial], square of a binomial, binomial square[d]`,
+  completedSquare: `(value|number|constant|term)[ of c] that (completes the square|makes (it|each trinomial|the trinomial|the expression) a perfect square[ trinomial]), add a term to, perfect square[ trinomial], square of a binomial, binomial square[d]`,
   discriminant: listPhrases(DISCRIMINANT),
   count: listPhrases(
     ROOT_COUNT,
@@ -98,17 +149,28 @@ export const SOLVING_WORDS = {
   graph:
     'graph, graphs, sketch, draw, plot, illustrate, shade, [real ]number line[s], construct a coordinate system',
   intersection:
-    'point[s] of intersection, intersection[ point[s]], intersect[s], punto[s] de intersección, 交点, प्रतिच्छेद बिंदु',
+    'point[s] of intersection, intersection[ point[s]], intersect[s], meet[s], cross[es], coincide[s], punto[s] de intersección, 交点, प्रतिच्छेद बिंदु',
   less: '(less|smaller) than',
   atMost: 'less than or equal to, at most',
   greater: '(greater|larger) than',
   atLeast: 'greater than or equal to, at least',
+  equal: 'equal, equals, equal to, the same value',
+  isPositive: '(is|be) positive',
+  isNegative: '(is|be) negative',
+  positiveRoots: 'positive[ real] (solution|root|value)[s]',
+  negativeRoots: 'negative[ real] (solution|root|value)[s]',
+  integers: 'integer[s], (integer|integral) (solution|value)[s], enteros, 整数解, पूर्णांक',
+  naturalNumbers: 'natural number[s], positive integer[s]',
+  wholeNumbers: 'whole number[s], non-negative integer[s]',
+  least: '(smallest|least)',
+  greatest: '(largest|greatest)',
+  vectorForm: 'vectors, vector (form|notation), as a vector',
   degrees: 'in degrees, degree measure, en grados, 用角度表示, डिग्री में',
   radians: 'in radians, radian measure, en radianes, 用弧度表示, रेडियन में',
   acute: '[positive ]acute, agudo, 锐角, न्यून कोण',
   factoring: listPhrases(
     QUADRATIC_METHODS.factoring,
-    'factor the[ quadratic] (trinomial|polynomial|left side), factoring, factorisation, factorization, factorising, grouping, (zero|0)( |-)(factor|product)[s]',
+    'factor the[ quadratic] (trinomial|polynomial|left side), factoring, factorisation, factorization, factorising, grouping, (zero|0|null)( |-)(factor|product)[s], the factored form, (writing|rewriting) (it|the equation) in factored form, setting each factor equal to (0|zero), splitting the middle term',
   ),
   squareRoot: listPhrases(
     QUADRATIC_METHODS.squareRoot,
@@ -116,16 +178,19 @@ export const SOLVING_WORDS = {
   ),
   completingSquare: listPhrases(QUADRATIC_METHODS.completingSquare, 'complete the square'),
   formula: listPhrases(QUADRATIC_METHODS.formula, 'if the equations do not factor'),
-  substitution: listPhrases(SYSTEM_METHODS.substitution),
+  substitution: listPhrases(SYSTEM_METHODS.substitution, 'substituting, comparison'),
   elimination: listPhrases(
     SYSTEM_METHODS.elimination,
-    'addition, addition/elimination, elimination by addition, linear combinations',
+    'addition, [by ]addition (or|and) subtraction, equating coefficients, addition/elimination, elimination by addition, linear combinations',
   ),
   rowReduction: listPhrases(
     SYSTEM_METHODS.rowReduction,
     "matrix, augmented matri(x|ces), gauss[ |-]jordan[ elimination], gauss's method, row[ |-]reduce, row-reducing, [reduced ]row[ |-]echelon form, elementary row operations, matrices, matriz aumentada, 增广矩阵, संवर्धित आव्यूह",
   ),
   cramer: listPhrases(SYSTEM_METHODS.cramer, 'cramer’s rule'),
-  inverseMatrix: listPhrases(SYSTEM_METHODS.inverseMatrix, '[1 ]matrix inverse, inverses'),
+  inverseMatrix: listPhrases(
+    SYSTEM_METHODS.inverseMatrix,
+    '[1 ]matrix inverse, inverses, inverse of a (2|3)( ×|× )(2|3) matrix',
+  ),
   graphing: listPhrases(SYSTEM_METHODS.graphing),
 };

@@ -97,9 +97,10 @@ export function writeFamily(
 
 function findReferenceAngle(name: PrimaryName, magnitude: Expression): Expression {
   const inverse = createCall(`arc${name}`, magnitude);
-  const degrees = (evaluateNumeric(inverse) * 180) / Math.PI;
-  const isWhole = Math.abs(degrees - Math.round(degrees)) < ANGLE_TOLERANCE;
-  return isWhole ? createRadians(Math.round(degrees)) : inverse;
+  // Half degrees cover the multiples of π/8.
+  const halfDegrees = (evaluateNumeric(inverse) * 360) / Math.PI;
+  const isExact = Math.abs(halfDegrees - Math.round(halfDegrees)) < ANGLE_TOLERANCE;
+  return isExact ? createRadians(Math.round(halfDegrees) / 2) : inverse;
 }
 
 /** Lists the angles whose function `name` has the reference angle `reference` and the sign of `value`. */

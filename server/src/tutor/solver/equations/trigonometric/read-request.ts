@@ -31,6 +31,7 @@ import { solveTrigonometricEquation } from './solve-trigonometric';
 const FUNCTION_NAME = /sin|sen|cos|tan|sec|csc|cot/i;
 const ALL_SOLUTIONS = /\ball\b|general|todas|所有|全部|सभी/i;
 const ANGLE_ROUNDINGS: [RegExp, string][] = [
+  [/(?<=solutions) (?=to \d decimal)/i, ' and round '],
   [/(?<=round(?:ing)? )(?:the |your |all )?angles /i, ''],
   [/(?<=to the nearest )degree/i, 'whole number in degrees'],
   [/(?<=to the nearest )(?:0\.1°|tenth of a degree)/i, 'tenth in degrees'],

@@ -11,6 +11,7 @@ import {
   createSum,
   createVariable,
 } from '../../../math/builders';
+import { getExactValue } from '../../../math/exact-value';
 import type { Expression, Relation } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
 import { getVariables, isNumber, isStatement, replaceNodes } from '../../../math/tree';
@@ -25,6 +26,7 @@ import { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
 import { createFunctionGraph } from '../../core/function-graph';
 import { isComplexValue } from '../../core/inspect-line';
+import { joinAnswers } from '../../core/join-answers';
 import type { MethodResult, Problem } from '../../core/method';
 import { getOnlyItem } from '../../core/only-item';
 import { roundExpression } from '../../core/round-line';
@@ -49,6 +51,8 @@ const MAX_SOLUTION_COUNT = 24;
 const DEFAULT_DEGREE_PLACES = 2;
 const SCAN_STEP_COUNT = 720;
 const TOLERANCE = 1e-9;
+const GENERAL_THEN_LISTED =
+  /\b(?:all|general)\b.*\b(?:then|and) (?:list|find|give|state) (?:those|the)\b/i;
 /** Enough periods of a family to meet each position in which the equation can be undefined. */
 const TESTED_PERIOD_COUNT = 12;
 
@@ -214,7 +218,7 @@ function stateGeneralSolution(
 /** Gives the solutions in `domain`, whose bounds are in radians, or the general solution with no domain. */
 export function solveTrigonometricEquation(
   equation: Relation,
-  { learner, decimalPlaces }: Problem,
+  { learner, decimalPlaces, sourceText }: Problem,
   domain: Interval | null,
   unit: Angle['unit'],
 ): MethodResult | null {
@@ -222,15 +226,20 @@ export function solveTrigonometricEquation(
   if (!variable || isComplexValue(equation)) return null;
   const context = { derivation: new Derivation(learner, equation), variable, unit };
   const families = findFamilies(context);
-  if (domain) stateSolutionsInDomain(equation, families, domain, context, decimalPlaces);
-  else stateGeneralSolution(equation, families, context, decimalPlaces);
   const { derivation } = context;
+  const asksForBoth = domain !== null && GENERAL_THEN_LISTED.test(sourceText);
+  if (!domain || asksForBoth) stateGeneralSolution(equation, families, context, decimalPlaces);
+  const generalAnswers = asksForBoth ? [createLineAnswer(derivation.line, learner.language)] : [];
+  if (domain) stateSolutionsInDomain(equation, families, domain, context, decimalPlaces);
   const removeDegreeSign = (node: Expression): Expression | null =>
     node.kind === 'call' && node.name === 'degrees' ? node.argument : null;
   const angles = isStatement(derivation.line)
     ? getRelations(derivation.line).map(({ right }) => right)
     : [];
-  const hasInverseFunction = domain !== null && decimalPlaces === null && !angles.every(readAngle);
+  const hasInverseFunction =
+    domain !== null &&
+    decimalPlaces === null &&
+    !angles.every((angle) => readAngle(angle) ?? getExactValue(angle));
   const approximation = hasInverseFunction ? approximateRoots(derivation, angles) : undefined;
   const { values } = createLineAnswer(
     replaceNodes(derivation.line, removeDegreeSign),
@@ -241,7 +250,10 @@ export function solveTrigonometricEquation(
     topicIds: ['trigonometry'],
     problemMarkup: formatTex(equation),
     answer: {
-      ...(approximation ?? createLineAnswer(derivation.line, learner.language)),
+      ...joinAnswers([
+        ...generalAnswers,
+        approximation ?? createLineAnswer(derivation.line, learner.language),
+      ]),
       values,
       isRounded: true,
     },
