@@ -25,7 +25,12 @@ export function showSafetyCard(queryClient: QueryClient, card: VisibleSafetyCard
   queryClient.setQueryData<SafetyCardState>(SAFETY_CARD_QUERY_KEY, (state = INITIAL_STATE) => {
     if (card.eventId === null) return { ...state, card };
     if (state.shownEventIds.includes(card.eventId)) return state;
-    return { card, shownEventIds: [...state.shownEventIds, card.eventId] };
+    // A distress card has no crisis line, so it must not replace a card that has one.
+    const keepsVisibleCard = state.card?.level === 'danger' && card.level === 'distress';
+    return {
+      card: keepsVisibleCard ? state.card : card,
+      shownEventIds: [...state.shownEventIds, card.eventId],
+    };
   });
 }
 

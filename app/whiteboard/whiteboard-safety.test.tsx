@@ -55,6 +55,19 @@ it('stays when the socket sends the steps again', async () => {
   expect(screen.getByTestId('safety-card')).toBeOnTheScreen();
 });
 
+it('keeps the crisis line when a distress card arrives later', async () => {
+  const { sockets } = await renderWithCard();
+  const safetyCard = { ...DANGER_CARD, eventId: 'event-2', level: 'distress' } as const;
+
+  await act(async () => {
+    sockets[0]?.emitEvents({ type: 'safety', safetyCard });
+    // TanStack Query notifies components from a timer.
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+
+  expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+});
+
 it('does not reopen when the socket repeats a closed card', async () => {
   const { sockets } = await renderWithCard();
   await pressButton('Close this card');

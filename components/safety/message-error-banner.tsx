@@ -10,7 +10,15 @@ import { Button } from '../ui/button';
 import { ErrorBanner } from '../ui/error-banner';
 
 /** With these codes the server may not have classified the learner's words. */
-const UNCLASSIFIED_CODES = ['network', 'timeout', 'transcription_failed'];
+const UNCLASSIFIED_CODES = [
+  'network',
+  'timeout',
+  'internal_error',
+  'unknown',
+  'learner_token_expired',
+  'transcription_failed',
+  'transcription_unavailable',
+];
 
 interface MessageErrorBannerProps {
   error: unknown;
