@@ -20,7 +20,11 @@ export default {
         Object.keys(THEME_COLORS.light).map((token) => [token, `var(--color-${token})`]),
       ),
     },
-    extend: { borderRadius: { card: `${RADII.card}px`, board: `${RADII.board}px` } },
+    extend: {
+      borderRadius: Object.fromEntries(
+        Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`]),
+      ),
+    },
   },
   plugins: [
     plugin(({ addBase }) => {

@@ -5,8 +5,11 @@ import { ScrollView, View } from 'react-native';
 import { useIsWideWindow } from '@/hooks/use-window-class';
 import type { Subject } from '@/lib/api/lesson-types';
 import type { ListFilter } from '@/lib/list-filter';
+import { SUBJECT_TONES, TONE_COLORS } from '@/lib/theme';
 
+import { SUBJECT_ICONS } from './subject-icons';
 import { Chip } from './ui/chip';
+import { Icon } from './ui/icon';
 import { SearchField } from './ui/search-field';
 
 const SUBJECT_FILTERS: (Subject | null)[] = [null, 'math', 'science', 'engineering', 'cs'];
@@ -32,6 +35,19 @@ export function FilterBar({ searchLabel, filter, onChange }: FilterBarProps): Re
         <Chip
           key={subject ?? 'all'}
           label={subject ? t(`common:subjects.${subject}`) : t('allSubjects')}
+          leading={
+            subject && (
+              <Icon
+                name={SUBJECT_ICONS[subject]}
+                size={17}
+                color={
+                  subject === filter.subject
+                    ? 'onPrimary'
+                    : TONE_COLORS[SUBJECT_TONES[subject]].text
+                }
+              />
+            )
+          }
           isSelected={subject === filter.subject}
           onPress={() => onChange({ ...filter, subject })}
         />

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { ColorToken } from '@/lib/theme';
+
 import { MathSvg } from './math-svg/math-svg';
 import { Text } from './ui/text';
 
@@ -12,6 +14,7 @@ interface ProblemStatementProps {
   svg: string | null;
   fontSize?: number;
   numberOfLines?: number;
+  color?: ColorToken;
 }
 
 export function ProblemStatement({
@@ -19,7 +22,21 @@ export function ProblemStatement({
   svg,
   fontSize,
   numberOfLines,
+  color,
 }: ProblemStatementProps): ReactElement {
-  if (svg === null) return <Text numberOfLines={numberOfLines}>{text}</Text>;
-  return <MathSvg svg={svg} label={text} fontSize={fontSize} maxHeight={MAX_NOTATION_HEIGHT} />;
+  if (svg === null)
+    return (
+      <Text color={color} numberOfLines={numberOfLines}>
+        {text}
+      </Text>
+    );
+  return (
+    <MathSvg
+      svg={svg}
+      label={text}
+      fontSize={fontSize}
+      color={color}
+      maxHeight={MAX_NOTATION_HEIGHT}
+    />
+  );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '@/hooks/use-theme';
 import type { OpenProfile } from '@/lib/auth-store';
-import { PROFILE_COLORS } from '@/lib/theme';
+import { getProfileColor } from '@/lib/theme';
 
 import { Text } from './ui/text';
 
@@ -12,22 +13,32 @@ const INITIAL_PATTERN = /^\p{L}(?:(?!\u094D)\p{M})*/u;
 interface ProfileBadgeProps {
   profile: Pick<OpenProfile, 'firstName' | 'colorIndex'>;
   size: number;
+  /** A white disc with a coloured initial, for a coloured background. */
+  isInverse?: boolean;
 }
 
-export function ProfileBadge({ profile, size }: ProfileBadgeProps): ReactElement {
-  const backgroundColor = PROFILE_COLORS[profile.colorIndex % PROFILE_COLORS.length];
+export function ProfileBadge({
+  profile,
+  size,
+  isInverse = false,
+}: ProfileBadgeProps): ReactElement {
+  const { onPrimary } = useTheme().colors;
+  const profileColor = getProfileColor(profile);
 
   return (
     <View
       aria-hidden
       className="items-center justify-center rounded-full"
-      style={{ width: size, height: size, backgroundColor }}
+      style={{ width: size, height: size, backgroundColor: isInverse ? onPrimary : profileColor }}
     >
       <Text
         variant="button"
-        color="onPrimary"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.42, lineHeight: size * 0.7 }}
+        style={{
+          fontSize: size * 0.46,
+          lineHeight: size * 0.74,
+          color: isInverse ? profileColor : onPrimary,
+        }}
       >
         {INITIAL_PATTERN.exec(profile.firstName)?.[0].toUpperCase()}
       </Text>

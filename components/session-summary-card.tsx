@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 import type { SessionSummary } from '@/lib/api/lesson-types';
+import { SUBJECT_TONES, TONE_COLORS } from '@/lib/theme';
 
 import { ProblemStatement } from './problem-statement';
-import { TopicChip } from './topic-chip';
+import { TopicTile } from './topic-glyph';
 import { Card } from './ui/card';
 import { Icon } from './ui/icon';
 import { Text } from './ui/text';
@@ -27,7 +29,9 @@ export function SessionSummaryCard({
 }: SessionSummaryCardProps): ReactElement {
   const { t } = useTranslation(['summary', 'common']);
   const { problemText, problemSvg, answerText, subject } = session;
-  const topicName = session.topics[0]?.name ?? t(`common:subjects.${subject}`);
+  const isNarrow = useIsNarrowWindow();
+  const [topic] = session.topics;
+  const topicName = topic?.name ?? t(`common:subjects.${subject}`);
   const isVerified = session.verification === 'verified';
   const description = `${problemText}. ${t('answer')}: ${answerText}. ${topicName}. ${timeLabel}`;
 
@@ -37,18 +41,27 @@ export function SessionSummaryCard({
       accessibilityLabel={
         isUnavailable ? `${description}. ${t('common:needsInternet')}` : description
       }
-      className="gap-2"
+      className="flex-row gap-3"
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <TopicChip name={topicName} subject={subject} />
-        <Text variant="caption" color="muted">
-          {timeLabel}
-        </Text>
-      </View>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-1.5">
-          <ProblemStatement text={problemText} svg={problemSvg} fontSize={20} numberOfLines={3} />
-          <View className="flex-row items-center gap-1">
+      {!isNarrow && <TopicTile topic={{ id: topic?.id ?? '', subject }} size={48} />}
+      <View className="flex-1 gap-2">
+        <View className={`flex-row justify-between gap-x-3 ${isNarrow ? 'flex-wrap' : ''}`}>
+          <Text
+            variant="captionStrong"
+            color={TONE_COLORS[SUBJECT_TONES[subject]].text}
+            className="shrink"
+          >
+            {topicName}
+          </Text>
+          <Text variant="caption" color="muted">
+            {timeLabel}
+          </Text>
+        </View>
+        <ProblemStatement text={problemText} svg={problemSvg} fontSize={21} numberOfLines={3} />
+        <View className="flex-row items-center justify-between gap-3">
+          <View
+            className={`shrink flex-row items-center gap-1 rounded-xl px-2.5 py-1 ${isVerified ? 'bg-successTint' : 'bg-background'}`}
+          >
             {isVerified && <Icon name="checkmark-circle" size={16} color="success" />}
             <Text
               variant="captionStrong"
@@ -59,12 +72,12 @@ export function SessionSummaryCard({
               {answerText}
             </Text>
           </View>
+          <Icon
+            name={isUnavailable ? 'cloud-offline-outline' : 'chevron-forward'}
+            size={18}
+            color="muted"
+          />
         </View>
-        <Icon
-          name={isUnavailable ? 'cloud-offline-outline' : 'chevron-forward'}
-          size={18}
-          color="muted"
-        />
       </View>
     </Card>
   );

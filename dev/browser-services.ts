@@ -22,6 +22,11 @@ export function getBrowserFontScale(): number {
 export const browserServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling' | 'VideoView'> = {
   tokenStorage: AsyncStorage,
 
+  async requestCameraPermission() {
+    const { state } = await navigator.permissions.query({ name: 'camera' });
+    return state !== 'denied';
+  },
+
   async createUploadPart({ uri, name, type }) {
     const blob = await fetchBlob(uri);
     return new File([blob], name, { type: blob.type || type });

@@ -33,7 +33,7 @@ export function FakeVideoView({
       </Text>
       <View className="flex-row flex-wrap justify-center gap-2">
         {Object.entries(actions).map(([label, onPress]) => (
-          <Button key={label} label={label} variant="inverse" size="small" onPress={onPress} />
+          <Button key={label} label={label} variant="tinted" size="small" onPress={onPress} />
         ))}
       </View>
     </ScrollView>

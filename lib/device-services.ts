@@ -51,6 +51,8 @@ export interface DeviceServices {
   storeBilling: StoreBilling;
   /** Plays one video, and fills its parent. */
   VideoView: ComponentType<VideoViewProps>;
+  /** Resolves to whether the camera may be used, after asking if the system still allows that. */
+  requestCameraPermission(): Promise<boolean>;
   createUploadPart(file: LocalFile): Promise<UploadPart>;
   createMediaSource(url: string, headers: Record<string, string>): Promise<MediaSource>;
   deleteLocalFile(uri: string): void;

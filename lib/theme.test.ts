@@ -19,7 +19,9 @@ const TEXT_ON_FILL: [ColorToken, ColorToken][] = [
     ['foreground', fill],
   ]),
   ['onPrimary', 'primary'],
-  ['onPrimary', 'secondary'],
+  ['onPrimary', 'heroStart'],
+  ['onPrimary', 'heroEnd'],
+  ['background', 'success'],
   ['onAccent', 'accent'],
 ];
 

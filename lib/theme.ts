@@ -10,11 +10,18 @@ const lightColors = {
   primaryText: '#4F46E5',
   primaryTint: '#EFEEFD',
   primarySoft: '#8F89EE',
-  secondary: '#7C3AED',
+  primaryEdge: '#3730A3',
+  primaryTintEdge: '#D9D6FA',
+  heroStart: '#4F46E5',
+  heroEnd: '#7C3AED',
   onPrimary: '#FFFFFF',
   onPrimaryTint: '#FFFFFF2E',
+  onPrimaryShade: '#0F0F1433',
   accent: '#FBBF24',
+  accentEdge: '#D9930D',
   onAccent: '#0F0F14',
+  rose: '#FB7185',
+  mint: '#6EE7B7',
   success: '#047857',
   successTint: '#E7F8F1',
   warning: '#92400E',
@@ -40,11 +47,18 @@ const darkColors: ThemeColors = {
   primaryText: '#A5B4FC',
   primaryTint: '#232145',
   primarySoft: '#4540A8',
-  secondary: '#7C3AED',
+  primaryEdge: '#3D36B8',
+  primaryTintEdge: '#34315F',
+  heroStart: '#2F2A8C',
+  heroEnd: '#4C1D95',
   onPrimary: '#FFFFFF',
   onPrimaryTint: '#FFFFFF2E',
+  onPrimaryShade: '#0F0F1447',
   accent: '#FBBF24',
+  accentEdge: '#D9930D',
   onAccent: '#0F0F14',
+  rose: '#FB7185',
+  mint: '#6EE7B7',
   success: '#34D399',
   successTint: '#102A23',
   warning: '#FBBF24',
@@ -62,7 +76,7 @@ export const THEME_COLORS: Record<'light' | 'dark', ThemeColors> = {
   dark: darkColors,
 };
 
-/** Fills for the initial on a profile badge. Each carries `onPrimary` text in both themes. */
+/** The learners' own colours. Each carries `onPrimary` text in both themes. */
 export const PROFILE_COLORS = [
   '#4F46E5',
   '#0F766E',
@@ -73,6 +87,10 @@ export const PROFILE_COLORS = [
   '#15803D',
   '#C2410C',
 ] as const;
+
+export function getProfileColor({ colorIndex }: { colorIndex: number }): string {
+  return PROFILE_COLORS[colorIndex % PROFILE_COLORS.length] ?? PROFILE_COLORS[0];
+}
 
 export type Tone = 'primary' | 'success' | 'warning' | 'error' | 'info' | 'neutral';
 
@@ -92,7 +110,7 @@ export const SUBJECT_TONES = {
   cs: 'info',
 } as const satisfies Record<string, Tone>;
 
-export const RADII = { card: 16, board: 20 } as const;
+export const RADII = { card: 16, board: 20, sheet: 28 } as const;
 
 export const FONT_FAMILIES = {
   '400': 'Inter_400Regular',
@@ -103,6 +121,7 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const TEXT_VARIANTS = {
+  display: { fontSize: 36, lineHeight: 42, fontWeight: '800', letterSpacing: -1 },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.5 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
   button: { fontSize: 17, lineHeight: 22, fontWeight: '700', letterSpacing: 0 },

@@ -18,6 +18,7 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}): Dev
     tokenStorage: { getItem: () => Promise.resolve(null), setItem: () => Promise.resolve() },
     storeBilling: createFakeStoreBilling(),
     VideoView: () => null,
+    requestCameraPermission: () => Promise.resolve(true),
     createUploadPart: (file) => Promise.resolve(file),
     createMediaSource: (uri, headers) => Promise.resolve({ uri, headers }),
     deleteLocalFile: () => undefined,

@@ -15,6 +15,8 @@ jest.mock(
 jest.mock('expo-audio', () => jest.requireActual('./fake-audio'));
 // The real icon loads its font after the first render, which updates state outside act().
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+// The real one can pass a fake timer's handle to Node's clearImmediate, which stalls the event loop.
+jest.mock('expo-status-bar', () => ({ StatusBar: 'StatusBar' }));
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

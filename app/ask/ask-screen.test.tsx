@@ -138,7 +138,7 @@ describe('typing', () => {
 
     expect(screen.getByText('Needs internet.')).toBeOnTheScreen();
     expect(getTextBox()).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Camera' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Take a photo' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Start recording' })).toBeDisabled();
   });
 });

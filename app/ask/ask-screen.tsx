@@ -1,23 +1,21 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import type { TabScreenProps } from '@/app/navigation/routes';
 import type { AvatarMood } from '@/components/avatar/avatar';
-import { ProfileBadge } from '@/components/profile-badge';
 import { SafetyOverlay } from '@/components/safety/safety-overlay';
 import { Banner } from '@/components/ui/banner';
-import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { VoiceNotice } from '@/components/voice/voice-notice';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useOpenProfile } from '@/hooks/use-open-profile';
 import { useSpeechRecorder, type SpeechRecorder } from '@/hooks/use-speech-recorder';
 
+import { AskGreeting } from './ask-greeting';
 import { ExamplePicker } from './example-picker';
 import { FreeSolvesNote } from './free-solves-note';
-import { PhotoCard } from './photo-card';
+import { PhotoButtons } from './photo-buttons';
 import { PhotoPickerNotice } from './photo-picker-notice';
 import { ProblemForm } from './problem-form';
 import { usePhotoPicker } from './use-photo-picker';
@@ -32,7 +30,6 @@ const AVATAR_MOODS: Record<SpeechRecorder['status'], AvatarMood> = {
 
 export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
   const { t } = useTranslation('ask');
-  const profile = useOpenProfile();
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState('');
@@ -51,6 +48,9 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
     },
   });
 
+  // Disabling the card during a recording would cancel its gesture.
+  const canRecord = isOnline && (!submission.mutation.isPending || recorder.status === 'recording');
+
   const scrollView = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -63,14 +63,21 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
     submission.submitProblem({ text, inputKind: 'text' });
   }
 
+  // Hiding the hero and the voice card keeps the text box and its Solve button above the keyboard.
+  const heroContent = !isKeyboardVisible && (
+    <View className="pb-4">
+      <AskGreeting mood={AVATAR_MOODS[recorder.status]} />
+      <PhotoButtons picker={picker} isDisabled={!isOnline} />
+    </View>
+  );
+
   return (
     <>
-      <Screen hasTabBar scrollViewRef={scrollView}>
-        <PageTitle
-          title={t('greeting', { name: profile.firstName })}
-          subtitle={t('subtitle')}
-          trailing={<ProfileBadge profile={profile} size={44} />}
-        />
+      <Screen
+        hasTabBar
+        hero={{ content: heroContent, doodles: isKeyboardVisible ? undefined : 'trailing' }}
+        scrollViewRef={scrollView}
+      >
         {!isOnline && (
           <Banner
             tone="warning"
@@ -79,16 +86,10 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
             message={t('offlineMessage')}
           />
         )}
-        {/* Hiding these keeps the text box and its Solve button above the keyboard. */}
         {!isKeyboardVisible && (
           <>
-            <PhotoCard
-              picker={picker}
-              mood={AVATAR_MOODS[recorder.status]}
-              isDisabled={!isOnline}
-            />
             <PhotoPickerNotice notice={picker.notice} />
-            <VoiceCard recorder={recorder} isDisabled={!isOnline} />
+            <VoiceCard recorder={recorder} isDisabled={!canRecord} />
             <VoiceNotice recorder={recorder} />
           </>
         )}

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { SUBJECT_ICONS } from '@/components/subject-icons';
-import { Chip } from '@/components/ui/chip';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
 import { useOpenProfile } from '@/hooks/use-open-profile';
+import { useTheme } from '@/hooks/use-theme';
 import type { Subject } from '@/lib/api/lesson-types';
-import { SUBJECT_TONES } from '@/lib/theme';
+import { SUBJECT_TONES, TONE_COLORS } from '@/lib/theme';
 
 import { getExamples, getExampleSubjects } from './examples';
 
@@ -21,6 +22,8 @@ export function ExamplePicker({ onPick, isDisabled }: ExamplePickerProps): React
   const { t } = useTranslation(['ask', 'common']);
   const { grade } = useOpenProfile();
   const [selectedSubject, setSelectedSubject] = useState<Subject>('math');
+  const { colors } = useTheme();
+  const tone = TONE_COLORS[SUBJECT_TONES[selectedSubject]];
   const subjects = getExampleSubjects(grade);
   const texts = getExamples(selectedSubject, grade).map((example) =>
     typeof example === 'string' ? example : t(`examples.${example.key}`),
@@ -57,7 +60,18 @@ export function ExamplePicker({ onPick, isDisabled }: ExamplePickerProps): React
       )}
       <View className="flex-row flex-wrap gap-2">
         {texts.map((text) => (
-          <Chip key={text} label={text} isDisabled={isDisabled} onPress={() => onPick(text)} />
+          <Pressable
+            key={text}
+            role="button"
+            disabled={isDisabled}
+            onPress={() => onPick(text)}
+            className={`min-h-11 max-w-full grow justify-center rounded-[14px] px-3.5 py-1 active:opacity-70 ${isDisabled ? 'opacity-50' : ''}`}
+            style={{ backgroundColor: colors[tone.fill] }}
+          >
+            <Text variant="control" color={tone.text} className="text-center">
+              {text}
+            </Text>
+          </Pressable>
         ))}
       </View>
     </View>

@@ -5,16 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Size } from '@/components/math-svg/svg-markup';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useMediaSourceQueries } from '@/hooks/use-media-source';
+import { useHasLargeText, useIsShortWindow } from '@/hooks/use-window-class';
 import type { Photo, PhotoProblem } from '@/lib/api/lesson-types';
-import { THEME_COLORS } from '@/lib/theme';
+import { RADII, THEME_COLORS } from '@/lib/theme';
 
 import { ZoomableView } from './zoomable-view';
 
 /** The outlines lie on paper, which is light in both themes. */
 const PAPER_COLORS = THEME_COLORS.light;
-const OUTLINE_PADDING = 6;
+const OUTLINE_PADDING = 9;
 
 interface OutlineProps {
   problem: PhotoProblem;
@@ -25,7 +27,7 @@ interface OutlineProps {
 
 function Outline({ problem, photoSize, isSelected, onPress }: OutlineProps): ReactElement {
   const { x, y, width, height } = problem.boundingBox;
-  const { primary, primarySoft, background, onPrimary } = PAPER_COLORS;
+  const { primary, primaryTint, primarySoft, accent, onPrimary } = PAPER_COLORS;
 
   return (
     // The number buttons give screen readers the same choice at a reliable size.
@@ -33,7 +35,7 @@ function Outline({ problem, photoSize, isSelected, onPress }: OutlineProps): Rea
       aria-hidden
       tabIndex={-1}
       onPress={onPress}
-      className="absolute rounded-[10px] border-2"
+      className="absolute rounded-xl border-2"
       style={{
         left: x * photoSize.width - OUTLINE_PADDING,
         top: y * photoSize.height - OUTLINE_PADDING,
@@ -43,16 +45,18 @@ function Outline({ problem, photoSize, isSelected, onPress }: OutlineProps): Rea
         zIndex: isSelected ? 1 : 0,
       }}
     >
-      {isSelected && <View className="flex-1 opacity-10" style={{ backgroundColor: primary }} />}
+      {isSelected && (
+        <View className="flex-1 rounded-[10px] opacity-25" style={{ backgroundColor: accent }} />
+      )}
       <View
-        className="absolute -left-5 -top-4 h-6 min-w-6 items-center justify-center rounded-lg border-2 px-1"
+        className="absolute -left-5 -top-5 h-7 min-w-7 items-center justify-center rounded-full border-2 px-1"
         style={{
-          backgroundColor: isSelected ? primary : background,
+          backgroundColor: isSelected ? primary : primaryTint,
           borderColor: isSelected ? primary : primarySoft,
         }}
       >
         <Text
-          variant="label"
+          variant="captionStrong"
           allowFontScaling={false}
           style={{ color: isSelected ? onPrimary : primary }}
         >
@@ -75,34 +79,46 @@ export function OutlinedPhoto({
   onSelect,
 }: OutlinedPhotoProps): ReactElement {
   const { t } = useTranslation('photo');
+  const isShortWindow = useIsShortWindow();
+  const hasLargeText = useHasLargeText();
   const getSourceQuery = useMediaSourceQueries();
   const { data: source } = useQuery(getSourceQuery(photo.imagePath));
 
   return (
-    <View className="min-h-36 flex-1 overflow-hidden rounded-board bg-primaryTint p-2">
-      <ZoomableView contentSize={photo}>
-        {(photoSize) => (
-          <>
-            <Image
-              source={source}
-              accessible
-              accessibilityLabel={t('title')}
-              cachePolicy="memory"
-              allowDownscaling={false}
-              style={[StyleSheet.absoluteFill, { borderRadius: 12 }]}
-            />
-            {photo.problems.map((problem) => (
-              <Outline
-                key={problem.pageIndex}
-                problem={problem}
-                photoSize={photoSize}
-                isSelected={problem.pageIndex === selectedProblem.pageIndex}
-                onPress={() => onSelect(problem)}
+    <View className="grow gap-3 pb-4">
+      {!isShortWindow && !hasLargeText && (
+        <View className="flex-row items-center gap-1.5 self-center rounded-full bg-onPrimaryShade px-3.5 py-1.5">
+          <Icon name="sparkles" size={16} color="accent" />
+          <Text variant="control" color="onPrimary" className="shrink">
+            {t('select.foundCount', { count: photo.problems.length })}
+          </Text>
+        </View>
+      )}
+      <View className="min-h-36 grow overflow-hidden rounded-board">
+        <ZoomableView contentSize={photo}>
+          {(photoSize) => (
+            <>
+              <Image
+                source={source}
+                accessible
+                accessibilityLabel={t('title')}
+                cachePolicy="memory"
+                allowDownscaling={false}
+                style={[StyleSheet.absoluteFill, { borderRadius: RADII.board }]}
               />
-            ))}
-          </>
-        )}
-      </ZoomableView>
+              {photo.problems.map((problem) => (
+                <Outline
+                  key={problem.pageIndex}
+                  problem={problem}
+                  photoSize={photoSize}
+                  isSelected={problem.pageIndex === selectedProblem.pageIndex}
+                  onPress={() => onSelect(problem)}
+                />
+              ))}
+            </>
+          )}
+        </ZoomableView>
+      </View>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { Avatar } from '@/components/avatar/avatar';
 import { ProblemStatement } from '@/components/problem-statement';
 import { SafetyOverlay } from '@/components/safety/safety-overlay';
 import { Button } from '@/components/ui/button';
@@ -41,7 +42,7 @@ export function ProblemSelectScreen({
   const submission = useProblemSubmission({ transition: 'navigate' });
   const [choice, setChoice] = useState<PhotoProblem>();
   const isNarrow = useIsNarrowWindow();
-  const header = <Header title={t('select.title')} onBack={() => navigation.goBack()} />;
+  const headerProps = { title: t('select.title'), onBack: () => navigation.goBack() };
 
   const problems = photo?.problems ?? [];
   const chosenProblem = choice && problems[choice.pageIndex];
@@ -53,7 +54,7 @@ export function ProblemSelectScreen({
 
   if (!photo || !problem) {
     return (
-      <Screen header={header}>
+      <Screen header={<Header {...headerProps} />}>
         {error ? (
           <ErrorState error={error} onRetry={() => void refetch()} />
         ) : (
@@ -79,6 +80,7 @@ export function ProblemSelectScreen({
     solvedSessionId === null ? (
       <Button
         label={t('select.solve', { label })}
+        trailingIcon="arrow-forward"
         isLoading={submission.mutation.isPending}
         onPress={solveProblem}
       />
@@ -92,10 +94,19 @@ export function ProblemSelectScreen({
 
   return (
     <>
-      <Screen header={header} footer={footer} isScrollable={false} className="pb-1">
-        <OutlinedPhoto photo={photo} selectedProblem={problem} onSelect={setChoice} />
+      <Screen
+        header={<Header {...headerProps} isOnHero />}
+        hero={{
+          content: <OutlinedPhoto photo={photo} selectedProblem={problem} onSelect={setChoice} />,
+          isExpanded: true,
+        }}
+        footer={footer}
+        isScrollable={false}
+        className="pb-1"
+      >
         <ProblemNumberButtons problems={problems} selectedProblem={problem} onSelect={setChoice} />
-        <Card className="flex-row items-center gap-3">
+        <Card className="flex-row items-center gap-3 py-3">
+          {!isNarrow && <Avatar size={56} />}
           <View className="flex-1 gap-1">
             <SectionLabel label={t('select.pipRead')} />
             <ScrollView className="max-h-32" contentContainerClassName="min-h-7 justify-center">

@@ -11,7 +11,6 @@ const mockResize = jest.fn();
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(() => Promise.resolve(null)),
   launchImageLibraryAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(() => Promise.resolve({ granted: false })),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -59,8 +58,9 @@ it("deletes the picker's copy of the photo", async () => {
 });
 
 it('links to Settings when the camera is denied', async () => {
-  await renderScreen(AskScreen);
-  fireEvent.press(screen.getByRole('button', { name: 'Camera' }));
+  const requestCameraPermission = () => Promise.resolve(false);
+  await renderScreen(AskScreen, { services: { requestCameraPermission } });
+  fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });

@@ -5,7 +5,6 @@ import {
   type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import { useEffect, useEffectEvent, useState } from 'react';
 
@@ -52,7 +51,7 @@ async function getPendingAsset(profileId: string): Promise<ImagePickerAsset | un
 /** Calls `onPhoto` with the URI of a JPEG file. */
 export function usePhotoPicker(onPhoto: (uri: string) => void): PhotoPicker {
   const { id: profileId } = useOpenProfile();
-  const { deleteLocalFile } = useDeviceServices();
+  const { deleteLocalFile, requestCameraPermission } = useDeviceServices();
   const [isPreparing, setIsPreparing] = useState(false);
   const [notice, setNotice] = useState<PhotoPicker['notice']>(null);
 
@@ -69,7 +68,7 @@ export function usePhotoPicker(onPhoto: (uri: string) => void): PhotoPicker {
   }
 
   async function launchPicker(source: PhotoSource): Promise<void> {
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    if (source === 'camera' && !(await requestCameraPermission())) {
       setNotice('denied');
       return;
     }

@@ -44,7 +44,8 @@ export function useProblemSubmission({
   }
 
   function submitProblem(input: ProblemInput): void {
-    if (mutation.isPending) return;
+    // A transcript can arrive during another submission, and must still reach the classifier.
+    if (mutation.isPending && input.inputKind !== 'voice') return;
     narration.stop();
     mutation.mutate(input, { onSuccess: handleReply });
   }

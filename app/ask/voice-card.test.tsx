@@ -8,9 +8,10 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from '@/test/fake-audio';
+import { fillField, pressButton } from '@/test/interactions';
 import { NO_SAFETY_CONCERN } from '@/test/lesson-fixtures';
 import { renderScreen } from '@/test/render-app';
-import { stubApi } from '@/test/stub-api';
+import { deferReply, listRequestBodies, stubApi } from '@/test/stub-api';
 import { advanceTime, recordFor, toggleRecording } from '@/test/voice';
 
 import { AskScreen } from './ask-screen';
@@ -143,4 +144,46 @@ it('explains a server with no transcription, without asking for the microphone',
 
   expect(screen.getByText(/isn’t set up here yet/)).toBeOnTheScreen();
   expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+});
+
+describe('with a typed problem that is still being sent', () => {
+  async function renderWithSlowServer() {
+    const transcription = deferReply({ body: { text: 'spoken words' } });
+    const requests = stubApi({
+      'GET /capabilities': { body: { transcription: true } },
+      'POST /transcriptions': transcription.handler,
+      'POST /problems': deferReply({ body: { ...NO_SAFETY_CONCERN, sessionId: null } }).handler,
+    });
+    await renderScreen(AskScreen);
+    await advanceTime(0);
+    return { requests, sendTranscript: transcription.sendReply };
+  }
+
+  async function submitTypedProblem() {
+    fillField('Your problem', '2x = 8');
+    await pressButton('Solve');
+    await advanceTime(0);
+  }
+
+  it('does not start a recording', async () => {
+    await renderWithSlowServer();
+
+    await submitTypedProblem();
+
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeDisabled();
+  });
+
+  it('still submits an earlier recording', async () => {
+    const { requests, sendTranscript } = await renderWithSlowServer();
+    await recordFor(2000);
+    await submitTypedProblem();
+
+    sendTranscript();
+    await advanceTime(0);
+
+    expect(listRequestBodies(requests, 'POST /problems')).toMatchObject([
+      { text: '2x = 8' },
+      { text: 'spoken words' },
+    ]);
+  });
 });

@@ -8,6 +8,19 @@ import { HoldToTalk } from '@/components/voice/hold-to-talk';
 import { MicrophoneBadge } from '@/components/voice/microphone-badge';
 import { RecordingStatus } from '@/components/voice/recording-status';
 import type { SpeechRecorder } from '@/hooks/use-speech-recorder';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
+
+const WAVEFORM_BAR_HEIGHTS = [8, 16, 26, 14, 30, 20, 10];
+
+function Waveform(): ReactElement {
+  return (
+    <View aria-hidden className="flex-row items-center gap-[3px]">
+      {WAVEFORM_BAR_HEIGHTS.map((height) => (
+        <View key={height} className="w-1 rounded-full bg-primarySoft" style={{ height }} />
+      ))}
+    </View>
+  );
+}
 
 interface VoiceCardProps {
   recorder: SpeechRecorder;
@@ -17,6 +30,7 @@ interface VoiceCardProps {
 export function VoiceCard({ recorder, isDisabled }: VoiceCardProps): ReactElement {
   const { t } = useTranslation('voice');
   const [isCancelPending, setIsCancelPending] = useState(false);
+  const isNarrow = useIsNarrowWindow();
   const { status, audioRecorder } = recorder;
   const recordingTone = isCancelPending ? 'error' : 'primary';
 
@@ -28,7 +42,7 @@ export function VoiceCard({ recorder, isDisabled }: VoiceCardProps): ReactElemen
     >
       <Card
         tone={status === 'recording' ? recordingTone : 'neutral'}
-        className="flex-row items-center gap-3"
+        className="flex-row items-center gap-3 py-3"
       >
         <MicrophoneBadge status={status} size={48} />
         {status === 'recording' ? (
@@ -41,6 +55,7 @@ export function VoiceCard({ recorder, isDisabled }: VoiceCardProps): ReactElemen
             </Text>
           </View>
         )}
+        {status === 'idle' && !isNarrow && <Waveform />}
       </Card>
     </HoldToTalk>
   );

@@ -13,6 +13,7 @@ import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
 import { useRequestPasswordResetMutation } from '@/hooks/use-auth';
 import { useFormSubmission } from '@/hooks/use-form-submission';
+import { addEmailBreaks } from '@/lib/add-email-breaks';
 
 export function ForgotPasswordScreen({
   navigation,
@@ -27,15 +28,17 @@ export function ForgotPasswordScreen({
     <Screen header={<Header onBack={navigation.goBack} />} className="px-6">
       {requestReset.isSuccess ? (
         <IllustratedMessage
-          illustration={<IconTile icon="mail-unread" tone="success" size={80} />}
+          illustration={<IconTile isSolid icon="mail-unread" tone="success" size={80} />}
           title={t('reset.sentTitle')}
-          message={t('reset.sentMessage', { email: requestReset.variables.email.trim() })}
+          message={t('reset.sentMessage', {
+            email: addEmailBreaks(requestReset.variables.email.trim()),
+          })}
           action={{ label: t('common:done'), onPress: navigation.goBack }}
         />
       ) : (
         <>
           <Intro
-            illustration={<IconTile icon="key" size={72} />}
+            illustration={<IconTile isSolid icon="key" size={72} />}
             title={t('reset.title')}
             message={t('reset.message')}
           />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
-import { Avatar } from '@/components/avatar/avatar';
 import { LegalLinks } from '@/components/legal-links';
 import { Button } from '@/components/ui/button';
 import { ErrorBanner } from '@/components/ui/error-banner';
@@ -17,6 +16,7 @@ import { useFormSubmission } from '@/hooks/use-form-submission';
 import { useIsShortWindow } from '@/hooks/use-window-class';
 
 import { CredentialFields } from './credential-fields';
+import { WelcomeHero } from './welcome-hero';
 
 type Mode = 'createAccount' | 'signIn';
 
@@ -42,17 +42,11 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   }
 
   return (
-    <Screen className="px-6">
-      <View className="grow-[2] justify-center gap-3">
-        <View className="items-center gap-1 pb-3">
-          <Avatar mood="happy" size={isShortWindow ? 72 : 124} />
-          <Text variant="title" style={{ fontSize: 34, lineHeight: 42 }}>
-            Chalkstep
-          </Text>
-          <Text color="muted" className="text-center">
-            {t('tagline')}
-          </Text>
-        </View>
+    <Screen
+      hero={{ content: <WelcomeHero />, doodles: 'trailing', isExpanded: true }}
+      className="px-5 pt-5"
+    >
+      <View className="gap-3">
         <SegmentedControl
           options={MODES.map((value) => ({ value, label: t(value) }))}
           value={mode}
@@ -67,7 +61,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         />
         <ErrorBanner error={formError} onRetry={submitForm} />
         <Button label={t(mode)} isLoading={mutation.isPending} onPress={submitForm} />
-        <View className={isShortWindow ? '' : 'min-h-11'}>
+        <View className={isShortWindow ? '' : '-my-2 min-h-11'}>
           {mode === 'signIn' && (
             <Button
               label={t('forgotPassword')}
@@ -83,9 +77,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       <View className="-mb-3">
         {!isShortWindow && (
           <View className="flex-row flex-wrap justify-center gap-2 pb-3">
-            <Tag tone="success" label={t('noAds')} />
-            <Tag tone="success" label={t('noChat')} />
-            <Tag tone="success" label={t('parentDashboard')} />
+            <Tag tone="success" icon="checkmark" label={t('noAds')} />
+            <Tag tone="success" icon="checkmark" label={t('noChat')} />
+            <Tag tone="success" icon="checkmark" label={t('parentDashboard')} />
           </View>
         )}
         <Text variant="caption" color="muted" className="-mb-2 text-center">

@@ -7,9 +7,10 @@ import { Avatar } from '@/components/avatar/avatar';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { FilterBar } from '@/components/filter-bar';
 import { NoMatchState } from '@/components/no-match-state';
+import { PeekingAvatar } from '@/components/peeking-avatar';
 import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorState } from '@/components/ui/error-state';
-import { PageTitle } from '@/components/ui/page-title';
+import { HeroTitle } from '@/components/ui/hero-title';
 import { Screen } from '@/components/ui/screen';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
@@ -28,7 +29,7 @@ function SearchableHistory(): ReactElement {
   const { t } = useTranslation('history');
   const isKeyboardVisible = useIsKeyboardVisible();
   const isShortWindow = useIsShortWindow();
-  const isBannerPinned = !useHasLargeText() && !isShortWindow;
+  const hasSpareHeight = !useHasLargeText() && !isShortWindow;
   const [draftFilter, setDraftFilter] = useState(EMPTY_FILTER);
   const { subject } = draftFilter;
   const search = useDebouncedValue(draftFilter.search.trim(), SEARCH_DEBOUNCE_MS);
@@ -43,12 +44,18 @@ function SearchableHistory(): ReactElement {
     [list.sessions, loadedSessions, search, subject],
   );
 
+  const title = !isKeyboardVisible && (
+    <HeroTitle
+      title={t('title')}
+      subtitle={hasSpareHeight ? t('subtitle') : undefined}
+      trailing={hasSpareHeight && <PeekingAvatar />}
+    />
+  );
   const banner = <ConnectionBanner query={list.firstPageQuery} offlineMessage={t('offline')} />;
 
   return (
-    <Screen hasTabBar isScrollable={false}>
-      {!isKeyboardVisible && <PageTitle title={t('title')} />}
-      {isBannerPinned && banner}
+    <Screen hasTabBar hero={{ content: title }} isScrollable={false}>
+      {hasSpareHeight && banner}
       <FilterBar searchLabel={t('search')} filter={draftFilter} onChange={setDraftFilter} />
       {sessions.length > 0 ? (
         // The key starts each new result at the top.
@@ -56,11 +63,11 @@ function SearchableHistory(): ReactElement {
           key={`${subject}:${search}`}
           sessions={sessions}
           list={list}
-          banner={isBannerPinned ? null : banner}
+          banner={hasSpareHeight ? null : banner}
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
-          {!isBannerPinned && banner}
+          {!hasSpareHeight && banner}
           {list.firstPageQuery.isPending ? (
             <HistorySkeleton cardCount={3} />
           ) : (
@@ -82,8 +89,7 @@ export function SessionHistoryScreen({ navigation }: TabScreenProps<'History'>):
 
   if (query.data && query.data.items.length > 0) return <SearchableHistory />;
   return (
-    <Screen hasTabBar>
-      <PageTitle title={t('title')} />
+    <Screen hasTabBar hero={{ content: <HeroTitle title={t('title')} />, doodles: 'trailing' }}>
       {query.isPending && <HistorySkeleton cardCount={4} hasFilterBar />}
       {query.isLoadingError && (
         <ErrorState error={query.error} onRetry={() => void query.refetch()} />

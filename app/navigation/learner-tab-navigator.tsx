@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AskScreen } from '@/app/ask/ask-screen';
@@ -16,7 +17,7 @@ import { LearnerTabs } from './navigators';
 import type { LearnerTabParamList } from './routes';
 import { renderTabSafetyLayout } from './safety-layouts';
 
-const TAB_BAR_HEIGHT = 62;
+const TAB_BAR_HEIGHT = 66;
 
 const TABS = {
   Ask: { labelKey: 'tabs.ask', icon: 'sparkles-outline', focusedIcon: 'sparkles' },
@@ -49,13 +50,18 @@ export function LearnerTabNavigator(): ReactElement {
           tabBarLabelPosition: 'below-icon',
           tabBarAllowFontScaling: false,
           tabBarLabelStyle: { fontWeight: 'normal', ...labelStyle },
-          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
+          tabBarIconStyle: { width: 56, height: 32 },
           tabBarIcon: ({ focused }) => (
-            <Icon
-              name={focused ? focusedIcon : icon}
-              size={24}
-              color={focused ? 'primaryText' : 'muted'}
-            />
+            <View
+              className={`h-8 w-14 items-center justify-center rounded-2xl ${focused ? 'bg-primaryTint' : 'bg-transparent'}`}
+            >
+              <Icon
+                name={focused ? focusedIcon : icon}
+                size={22}
+                color={focused ? 'primaryText' : 'muted'}
+              />
+            </View>
           ),
         };
       }}

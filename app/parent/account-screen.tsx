@@ -2,12 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ParentScreenProps } from '@/app/navigation/routes';
+import { HeroNote } from '@/components/hero-note';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { useAccountQuery, useExportFamilyDataMutation } from '@/hooks/use-account';
+import { addEmailBreaks } from '@/lib/add-email-breaks';
 import { signOut } from '@/lib/api/revoke-access';
 
 import { RegionRow } from './region-row';
@@ -19,7 +21,10 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
-    <Screen header={<Header title={t('account.title')} onBack={navigation.goBack} />}>
+    <Screen
+      hero={{ content: <HeroNote message={t('account.intro')} /> }}
+      header={<Header isOnHero title={t('account.title')} onBack={navigation.goBack} />}
+    >
       <ErrorBanner error={error} onRetry={() => refetch()} />
       <MenuGroup>
         <MenuRow
@@ -36,7 +41,7 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
         <MenuRow
           icon="mail"
           title={t('account.changeEmail')}
-          subtitle={account?.email}
+          subtitle={account && addEmailBreaks(account.email)}
           onPress={() => navigation.navigate('ChangeEmail')}
         />
         <MenuRow
@@ -54,22 +59,26 @@ export function AccountScreen({ navigation }: ParentScreenProps<'Account'>): Rea
       <MenuGroup label={t('account.helpLabel')}>
         <MenuRow
           icon="help-buoy"
+          tone="info"
           title={t('support:title')}
           subtitle={t('account.supportHint')}
           onPress={() => navigation.navigate('Support')}
         />
         <MenuRow
           icon="shield-checkmark"
+          tone="info"
           title={t('common:privacyPolicy')}
           onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
         />
         <MenuRow
           icon="document-text"
+          tone="info"
           title={t('common:terms')}
           onPress={() => navigation.navigate('Legal', { document: 'terms' })}
         />
         <MenuRow
           icon="download"
+          tone="info"
           title={t('account.export')}
           subtitle={t('account.exportHint')}
           isLoading={exportData.isPending}

@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAccountQuery, useChangeEmailMutation } from '@/hooks/use-account';
 import { useFormSubmission } from '@/hooks/use-form-submission';
+import { addEmailBreaks } from '@/lib/add-email-breaks';
 
 const FIELD_BY_ERROR_CODE = { email_taken: 'email', wrong_password: 'password' } as const;
 
@@ -31,7 +32,9 @@ export function ChangeEmailScreen({ navigation }: ParentScreenProps<'ChangeEmail
         <Button label={t('common:save')} isLoading={changeEmail.isPending} onPress={submitForm} />
       }
     >
-      {account && <Text color="muted">{t('email.current', { email: account.email })}</Text>}
+      {account && (
+        <Text color="muted">{t('email.current', { email: addEmailBreaks(account.email) })}</Text>
+      )}
       <CredentialFields
         form={form}
         emailLabel={t('email.new')}

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { ParentScreenProps } from '@/app/navigation/routes';
 import { Avatar } from '@/components/avatar/avatar';
+import { ProfileBadge } from '@/components/profile-badge';
 import { Chip } from '@/components/ui/chip';
 import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorState } from '@/components/ui/error-state';
@@ -44,14 +45,22 @@ export function DashboardScreen({ navigation }: ParentScreenProps<'Dashboard'>):
         <View className="-mx-4">
           <ScrollView horizontal showsHorizontalScrollIndicator={false}>
             <View role="radiogroup" className="flex-row gap-2 px-4">
-              {profiles.map(({ id, firstName }) => (
-                <Chip
-                  key={id}
-                  label={firstName}
-                  isSelected={id === selectedProfile.id}
-                  onPress={() => setSelectedId(id)}
-                />
-              ))}
+              {profiles.map((profile) => {
+                const isSelected = profile.id === selectedProfile.id;
+                return (
+                  <Chip
+                    key={profile.id}
+                    label={profile.firstName}
+                    leading={
+                      <View className="-ml-2.5">
+                        <ProfileBadge profile={profile} size={30} isInverse={isSelected} />
+                      </View>
+                    }
+                    isSelected={isSelected}
+                    onPress={() => setSelectedId(profile.id)}
+                  />
+                );
+              })}
             </View>
           </ScrollView>
         </View>

@@ -33,7 +33,7 @@ export function DeleteAccountScreen({
       }
     >
       <Intro
-        illustration={<IconTile icon="trash" tone="error" size={72} />}
+        illustration={<IconTile isSolid icon="trash" tone="error" size={72} />}
         title={t('deletion.title')}
         message={t('deletion.message')}
       />

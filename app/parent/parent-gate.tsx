@@ -6,8 +6,8 @@ import { LockOverlay } from '@/components/lock-overlay';
 import { ParentPasswordForm } from '@/components/parent-password-form';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
+import { HeroIntro } from '@/components/ui/hero-intro';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Intro } from '@/components/ui/intro';
 import { Screen } from '@/components/ui/screen';
 import { useIsScopeLocked } from '@/hooks/use-is-scope-locked';
 import { useOnBackground } from '@/hooks/use-on-background';
@@ -31,13 +31,20 @@ function ParentPrompt({ onLeave, onForgotPassword }: PromptProps): ReactElement 
     void queryClient.invalidateQueries();
   }
 
+  const intro = (
+    <HeroIntro
+      illustration={<IconTile icon="lock-closed" size={72} />}
+      title={t('gate.title')}
+      message={t('gate.message')}
+    />
+  );
+
   return (
-    <Screen header={<Header backIcon="close" onBack={onLeave} />} className="px-6">
-      <Intro
-        illustration={<IconTile icon="lock-closed" size={72} />}
-        title={t('gate.title')}
-        message={t('gate.message')}
-      />
+    <Screen
+      header={<Header isOnHero backIcon="close" onBack={onLeave} />}
+      hero={{ content: intro, doodles: 'centered' }}
+      className="px-5 pt-6"
+    >
       <ParentPasswordForm onUnlock={handleUnlock} />
       <Button label={t('forgotPassword')} variant="plain" size="small" onPress={onForgotPassword} />
     </Screen>

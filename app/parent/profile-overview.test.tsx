@@ -40,12 +40,16 @@ beforeEach(async () => {
       body: createDashboard(Number(query?.weekOffset)),
     }),
   });
-  await renderWithProviders(<ProfileOverview profileId="mia" />);
+  await renderWithProviders(<ProfileOverview profileId="mia" firstName="Mia" />);
   await screen.findByText('Jan 18 – Jan 24');
 });
 
 test('each bar is read with its day and count', () => {
   expect(screen.getByLabelText('Wednesday, January 20: 2')).toBeOnTheScreen();
+});
+
+test("the headline totals the week's problems", () => {
+  expect(screen.getByRole('heading', { name: 'Mia solved 21 problems' })).toBeOnTheScreen();
 });
 
 test('safety cards are shown as dates, with the year when it differs', () => {

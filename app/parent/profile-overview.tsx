@@ -4,40 +4,62 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { ErrorBanner } from '@/components/ui/error-banner';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { SectionLabel } from '@/components/ui/section-label';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useDashboardQuery } from '@/hooks/use-dashboard';
 import { useLanguage } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
+import { useIsNarrowWindow } from '@/hooks/use-window-class';
 import { formatCalendarDate } from '@/lib/format-date';
+import { type Tone, TONE_COLORS } from '@/lib/theme';
 
 import { TopicList } from './topic-list';
 import { WeeklyChart } from './weekly-chart';
 
+/** A number with four digits leaves no room for the icon beside it. */
+const MIN_WIDE_VALUE = 1000;
+
 export function OverviewSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
+      <Skeleton className="h-60 rounded-3xl" />
       <View className="flex-row gap-2">
         {[0, 1, 2].map((index) => (
           <Skeleton key={index} className="h-20 flex-1" />
         ))}
       </View>
-      <Skeleton className="h-52" />
     </SkeletonGroup>
   );
 }
 
-function Statistic({ value, label }: { value: number; label: string }): ReactElement {
+interface StatisticProps {
+  value: number;
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+function Statistic({ value, label, icon, tone }: StatisticProps): ReactElement {
   const language = useLanguage();
+  const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
+  const { text, fill } = TONE_COLORS[tone];
 
   return (
     <View
       accessible
-      className="flex-1 items-center rounded-card border border-border bg-surface px-1 py-3"
+      className={`flex-1 rounded-card py-2.5 ${isNarrow ? 'items-center px-1' : 'px-3.5'}`}
+      style={{ backgroundColor: colors[fill] }}
     >
-      <Text role="none" variant="title" color="primaryText">
-        {value.toLocaleString(language)}
-      </Text>
-      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="text-center">
+      <View className="flex-row items-center justify-between">
+        <Text role="none" variant="title" color={text}>
+          {value.toLocaleString(language)}
+        </Text>
+        {!isNarrow && value < MIN_WIDE_VALUE && <Icon name={icon} size={20} color={text} />}
+      </View>
+      <Text variant="caption" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </View>
@@ -67,8 +89,13 @@ function SafetyNotice({ dates, today }: { dates: string[]; today: string }): Rea
   );
 }
 
-/** A learner's totals, weekly chart, safety-card dates and topics. */
-export function ProfileOverview({ profileId }: { profileId: string }): ReactElement {
+interface ProfileOverviewProps {
+  profileId: string;
+  firstName: string;
+}
+
+/** A learner's weekly chart, safety-card dates, totals and topics. */
+export function ProfileOverview({ profileId, firstName }: ProfileOverviewProps): ReactElement {
   const { t } = useTranslation('parent');
   const [weekOffset, setWeekOffset] = useState(0);
   const {
@@ -85,15 +112,8 @@ export function ProfileOverview({ profileId }: { profileId: string }): ReactElem
   return (
     <>
       {errorBanner}
-      <View className="flex-row gap-2">
-        <Statistic value={solvedCount} label={t('dashboard.solved', { count: solvedCount })} />
-        <Statistic value={topicCount} label={t('dashboard.topics', { count: topicCount })} />
-        <Statistic
-          value={masteredCount}
-          label={t('dashboard.mastered', { count: masteredCount })}
-        />
-      </View>
       <WeeklyChart
+        firstName={firstName}
         days={dashboard.days}
         today={today}
         hasEarlierWeek={dashboard.hasEarlierWeek && !isPlaceholderData}
@@ -102,6 +122,29 @@ export function ProfileOverview({ profileId }: { profileId: string }): ReactElem
         onLaterWeek={() => setWeekOffset(weekOffset - 1)}
       />
       {safetyCardDates.length > 0 && <SafetyNotice dates={safetyCardDates} today={today} />}
+      <View className="gap-2 pt-1">
+        <SectionLabel label={t('dashboard.totalsLabel')} />
+        <View className="flex-row gap-2">
+          <Statistic
+            icon="checkmark-done"
+            tone="primary"
+            value={solvedCount}
+            label={t('dashboard.solved', { count: solvedCount })}
+          />
+          <Statistic
+            icon="shapes"
+            tone="info"
+            value={topicCount}
+            label={t('dashboard.topics', { count: topicCount })}
+          />
+          <Statistic
+            icon="trophy"
+            tone="success"
+            value={masteredCount}
+            label={t('dashboard.mastered', { count: masteredCount })}
+          />
+        </View>
+      </View>
       {topics.length > 0 && <TopicList topics={topics} />}
     </>
   );

@@ -39,7 +39,7 @@ export function ProfileReport({ profile, navigation }: ProfileReportProps): Reac
   const header = (
     <View className="gap-3 pb-2">
       {profile.status === 'active' ? (
-        <ProfileOverview profileId={profileId} />
+        <ProfileOverview profileId={profileId} firstName={name} />
       ) : (
         <Banner
           tone="warning"

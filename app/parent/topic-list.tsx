@@ -2,22 +2,21 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TopicTile } from '@/components/topic-glyph';
 import { Button } from '@/components/ui/button';
 import { MenuGroup } from '@/components/ui/menu-row';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import type { Dashboard } from '@/hooks/use-dashboard';
-import { useTheme } from '@/hooks/use-theme';
-import { useHasLargeText } from '@/hooks/use-window-class';
-import { SUBJECT_TONES, TONE_COLORS } from '@/lib/theme';
+import { useHasLargeText, useIsNarrowWindow } from '@/hooks/use-window-class';
 
 const COLLAPSED_TOPIC_COUNT = 4;
 
 function TopicRow({ topic }: { topic: Dashboard['topics'][number] }): ReactElement {
   const { t } = useTranslation('parent');
-  const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   const hasLargeText = useHasLargeText();
-  const { name, subject, solvedCount, state } = topic;
+  const { name, solvedCount, state } = topic;
   const countLabel = t('dashboard.lessonCount', { count: solvedCount });
   const isMastered = state === 'mastered';
   const stateLabel = t(isMastered ? 'dashboard.topicMastered' : 'dashboard.topicInProgress');
@@ -27,14 +26,9 @@ function TopicRow({ topic }: { topic: Dashboard['topics'][number] }): ReactEleme
       accessible
       role="group"
       aria-label={`${name}, ${countLabel}, ${stateLabel}`}
-      className={`px-4 py-2.5 ${hasLargeText ? 'items-start gap-1' : 'flex-row items-center gap-3'}`}
+      className={`px-3.5 py-2.5 ${hasLargeText ? 'items-start gap-1' : 'flex-row items-center gap-3'}`}
     >
-      {!hasLargeText && (
-        <View
-          className="h-2.5 w-2.5 rounded-full"
-          style={{ backgroundColor: colors[TONE_COLORS[SUBJECT_TONES[subject]].text] }}
-        />
-      )}
+      {!isNarrow && <TopicTile topic={topic} size={40} />}
       <View className={hasLargeText ? 'w-full' : 'flex-1'}>
         <Text variant="control">{name}</Text>
         <Text variant="caption" color="muted">

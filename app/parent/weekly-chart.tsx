@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
+import { HeroFill } from '@/components/ui/hero-fill';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import type { Dashboard } from '@/hooks/use-dashboard';
@@ -24,7 +24,7 @@ function DayBar({ day: { date, solvedCount }, today, scaleCount }: DayBarProps):
   const { t } = useTranslation('parent');
   const language = useLanguage();
   const isToday = date === today;
-  const filledClassName = isToday ? 'bg-primary' : 'bg-primarySoft';
+  const filledClassName = isToday ? 'bg-accent' : 'bg-onPrimary';
   const fullDate = formatCalendarDate(date, language, {
     weekday: 'long',
     month: 'long',
@@ -39,18 +39,15 @@ function DayBar({ day: { date, solvedCount }, today, scaleCount }: DayBarProps):
       className="flex-1 items-center justify-end gap-1"
     >
       {date <= today && (
-        <Text variant="captionStrong" color={solvedCount > 0 ? 'foreground' : 'muted'}>
+        <Text variant="captionStrong" color="onPrimary">
           {solvedCount}
         </Text>
       )}
       <View
-        className={`w-full max-w-12 rounded-lg ${solvedCount > 0 ? filledClassName : 'bg-border'}`}
+        className={`w-full max-w-7 rounded-[10px] ${solvedCount > 0 ? filledClassName : 'bg-onPrimaryTint'}`}
         style={{ height: Math.max(MIN_BAR_HEIGHT, (solvedCount / scaleCount) * MAX_BAR_HEIGHT) }}
       />
-      <Text
-        variant={isToday ? 'captionStrong' : 'caption'}
-        color={isToday ? 'primaryText' : 'muted'}
-      >
+      <Text variant={isToday ? 'captionStrong' : 'caption'} color="onPrimary">
         {formatCalendarDate(date, language, { weekday: 'narrow' })}
       </Text>
     </View>
@@ -58,12 +55,14 @@ function DayBar({ day: { date, solvedCount }, today, scaleCount }: DayBarProps):
 }
 
 interface WeeklyChartProps extends Pick<Dashboard, 'days' | 'today' | 'hasEarlierWeek'> {
+  firstName: string;
   hasLaterWeek: boolean;
   onEarlierWeek: () => void;
   onLaterWeek: () => void;
 }
 
 export function WeeklyChart({
+  firstName,
   days,
   today,
   hasEarlierWeek,
@@ -74,39 +73,43 @@ export function WeeklyChart({
   const { t } = useTranslation('parent');
   const language = useLanguage();
   const scaleCount = Math.max(MIN_SCALE_COUNT, ...days.map((day) => day.solvedCount));
+  const solvedCount = days.reduce((sum, day) => sum + day.solvedCount, 0);
   const dateLabels = days.map(({ date }) =>
     formatCalendarDate(date, language, { month: 'short', day: 'numeric' }),
   );
 
   return (
-    <Card className="gap-1 pt-3">
+    <View className="gap-1 overflow-hidden rounded-3xl px-4 pb-3 pt-1.5">
+      <HeroFill />
       <View className="-mr-2.5 flex-row items-center">
-        <View className="flex-1">
-          <Text variant="bodyStrong">{t('dashboard.chartTitle')}</Text>
-          <Text variant="caption" color="muted">
-            {`${dateLabels.at(0)} – ${dateLabels.at(-1)}`}
-          </Text>
-        </View>
+        <Text variant="captionStrong" color="onPrimary" className="flex-1">
+          {`${dateLabels.at(0)} – ${dateLabels.at(-1)}`}
+        </Text>
         <IconButton
           icon="chevron-back"
           label={t('dashboard.previousWeek')}
-          color={hasEarlierWeek ? 'primaryText' : 'muted'}
+          color="onPrimary"
           isDisabled={!hasEarlierWeek}
           onPress={onEarlierWeek}
         />
         <IconButton
           icon="chevron-forward"
           label={t('dashboard.nextWeek')}
-          color={hasLaterWeek ? 'primaryText' : 'muted'}
+          color="onPrimary"
           isDisabled={!hasLaterWeek}
           onPress={onLaterWeek}
         />
       </View>
+      <Text variant="heading" color="onPrimary" className="-mt-2 pb-2">
+        {solvedCount > 0
+          ? t('dashboard.weekSummary', { name: firstName, count: solvedCount })
+          : t('dashboard.emptyWeek')}
+      </Text>
       <View className="min-h-32 flex-row gap-2">
         {days.map((day) => (
           <DayBar key={day.date} day={day} today={today} scaleCount={scaleCount} />
         ))}
       </View>
-    </Card>
+    </View>
   );
 }

@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SUBJECT_ICONS } from '@/components/subject-icons';
+import { TopicTile } from '@/components/topic-glyph';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useHasLargeText, useIsNarrowWindow } from '@/hooks/use-window-class';
 import type { CatalogItem } from '@/lib/api/lesson-types';
-import { SUBJECT_TONES } from '@/lib/theme';
 
 interface CatalogCardProps {
   item: CatalogItem;
@@ -28,9 +26,7 @@ export function CatalogCard({ item, isOnPath, isAdding, onAdd }: CatalogCardProp
 
   return (
     <Card className={`gap-3 ${hasLargeText ? '' : 'flex-row items-center'}`}>
-      {!isNarrow && !hasLargeText && (
-        <IconTile icon={SUBJECT_ICONS[subject]} tone={SUBJECT_TONES[subject]} />
-      )}
+      {!isNarrow && !hasLargeText && <TopicTile topic={item.topic} size={44} />}
       <View className={`min-h-11 justify-center gap-0.5 ${hasLargeText ? '' : 'flex-1'}`}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="muted">

@@ -14,16 +14,16 @@ export function MasteryRing({ progress }: { progress: number }): ReactElement {
       <Circle
         animated={false}
         progress={progress}
-        size={58}
-        thickness={6}
+        size={64}
+        thickness={7}
         borderWidth={0}
         // A round cap would draw a dot at 0%.
         strokeCap={progress > 0 ? 'round' : 'butt'}
-        color={progress === 1 ? colors.success : colors.primary}
-        unfilledColor={colors.border}
+        color={colors.accent}
+        unfilledColor={colors.onPrimaryTint}
       />
       <View className="absolute inset-0 items-center justify-center">
-        <Text variant="captionStrong" allowFontScaling={false}>
+        <Text variant="captionStrong" color="onPrimary" allowFontScaling={false}>
           {`${Math.round(progress * 100)}%`}
         </Text>
       </View>

@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorState } from '@/components/ui/error-state';
-import { PageTitle } from '@/components/ui/page-title';
+import { HeroTitle } from '@/components/ui/hero-title';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -26,9 +26,12 @@ function PathSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
       {Array.from({ length: 6 }, (_, index) => (
-        <View key={index} className="flex-row items-center gap-3">
-          <Skeleton className="h-11 w-11 rounded-full" />
-          <Skeleton className="h-[74px] flex-1" />
+        <View
+          key={index}
+          className={`items-center gap-3 py-2 ${index % 2 === 0 ? 'flex-row' : 'flex-row-reverse'}`}
+        >
+          <Skeleton className="h-16 w-16 rounded-full" />
+          <Skeleton className="h-12 flex-1" />
         </View>
       ))}
     </SkeletonGroup>
@@ -63,8 +66,7 @@ export function PathScreen({ navigation }: TabScreenProps<'Path'>): ReactElement
 
   if (!path || path.items.length === 0) {
     return (
-      <Screen hasTabBar>
-        <PageTitle title={t('title')} />
+      <Screen hasTabBar hero={{ content: <HeroTitle title={t('title')} />, doodles: 'trailing' }}>
         {query.isPending && <PathSkeleton />}
         {query.isLoadingError && (
           <ErrorState error={query.error} onRetry={() => void query.refetch()} />
@@ -84,13 +86,16 @@ export function PathScreen({ navigation }: TabScreenProps<'Path'>): ReactElement
   const topicCount = path.items.length;
   const masteredCount = path.items.filter((item) => item.state === 'mastered').length;
 
+  const title = (
+    <HeroTitle
+      title={t('title')}
+      subtitle={t('masteredCount', { mastered: masteredCount, count: topicCount })}
+      trailing={<MasteryRing progress={masteredCount / topicCount} />}
+    />
+  );
+
   return (
-    <Screen hasTabBar {...pullToRefresh}>
-      <PageTitle
-        title={t('title')}
-        subtitle={t('masteredCount', { mastered: masteredCount, count: topicCount })}
-        trailing={<MasteryRing progress={masteredCount / topicCount} />}
-      />
+    <Screen hasTabBar hero={{ content: title, doodles: 'trailing' }} {...pullToRefresh}>
       <ConnectionBanner query={query} offlineMessage={t('offline')} />
       {masteredCount === topicCount && (
         <Banner

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/avatar/avatar';
-import { GradientCard } from '@/components/ui/gradient-card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useHasLargeText } from '@/hooks/use-window-class';
+import { useHasLargeText, useIsNarrowWindow } from '@/hooks/use-window-class';
 
 const BENEFITS = ['unlimited', 'family', 'cancel'] as const;
 
 export function PaywallHero(): ReactElement {
   const { t } = useTranslation('paywall');
+  const isNarrow = useIsNarrowWindow();
   const hasLargeText = useHasLargeText();
 
   return (
-    <GradientCard className="gap-2.5 p-5">
+    <View className="gap-2.5 px-1 pb-6">
       <View className="flex-row items-center gap-2 pb-2">
         <View className="flex-1 gap-1">
           <Text variant="title" color="onPrimary">
@@ -23,7 +23,7 @@ export function PaywallHero(): ReactElement {
           </Text>
           <Text color="onPrimary">{t('subtitle')}</Text>
         </View>
-        {!hasLargeText && <Avatar mood="happy" tone="light" size={96} />}
+        {!hasLargeText && <Avatar mood="happy" tone="light" size={isNarrow ? 80 : 116} />}
       </View>
       {BENEFITS.map((benefit) => (
         <View key={benefit} className="flex-row items-center gap-2.5">
@@ -33,6 +33,6 @@ export function PaywallHero(): ReactElement {
           </Text>
         </View>
       ))}
-    </GradientCard>
+    </View>
   );
 }

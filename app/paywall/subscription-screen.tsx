@@ -47,11 +47,14 @@ function ActiveSubscription({ current }: Pick<Subscription, 'current'>): ReactEl
 export function SubscriptionScreen({ navigation }: ParentScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation('common');
   const { data: subscription, error, refetch } = useSubscriptionQuery();
-  const header = <Header backIcon="close" onBack={navigation.goBack} />;
+  const headerProps = { backIcon: 'close', onBack: navigation.goBack } as const;
 
   if (subscription?.status === 'active') {
     return (
-      <Screen header={header} footer={<Button label={t('done')} onPress={navigation.goBack} />}>
+      <Screen
+        header={<Header {...headerProps} />}
+        footer={<Button label={t('done')} onPress={navigation.goBack} />}
+      >
         <ActiveSubscription current={subscription.current} />
       </Screen>
     );
@@ -59,7 +62,7 @@ export function SubscriptionScreen({ navigation }: ParentScreenProps<'Paywall'>)
 
   if (!subscription) {
     return (
-      <Screen header={header}>
+      <Screen header={<Header {...headerProps} />}>
         {error ? (
           <ErrorState error={error} onRetry={() => refetch()} />
         ) : (
@@ -74,8 +77,10 @@ export function SubscriptionScreen({ navigation }: ParentScreenProps<'Paywall'>)
   }
 
   return (
-    <Screen header={header}>
-      <PaywallHero />
+    <Screen
+      header={<Header {...headerProps} isOnHero />}
+      hero={{ content: <PaywallHero />, doodles: 'trailing' }}
+    >
       <PlanPicker subscription={subscription} />
       <View>
         <ManageSubscriptionButton />

@@ -16,6 +16,7 @@ import type { PracticeProblem } from '@/lib/api/lesson-types';
 
 import { MasteryCelebration } from './mastery-celebration';
 import { PracticeBoard } from './practice-board';
+import { PracticeTopic } from './practice-topic';
 import { usePracticeAttempt } from './use-practice-attempt';
 
 interface PracticeProblemViewProps {
@@ -50,15 +51,13 @@ export function PracticeProblemView({
     steps.mutate(undefined, { onSuccess: ({ sessionId }) => onOpenSession(sessionId) });
 
   if (attempt.isNewlyMastered) {
-    const buttons = (
-      <>
+    return (
+      <Screen
+        header={header}
+        hero={{ content: <MasteryCelebration topic={problem.topic} />, isExpanded: true }}
+      >
         <Button label={t('common:done')} onPress={onDone} />
         <Button variant="tinted" label={t('mastered.keepGoing')} onPress={onNextProblem} />
-      </>
-    );
-    return (
-      <Screen header={header} footer={buttons}>
-        <MasteryCelebration topic={problem.topic} />
       </Screen>
     );
   }
@@ -84,7 +83,12 @@ export function PracticeProblemView({
   );
 
   return (
-    <Screen header={header} footer={footer} scrollViewRef={scrollView}>
+    <Screen
+      header={header}
+      hero={{ content: !isKeyboardVisible && <PracticeTopic topic={problem.topic} /> }}
+      footer={footer}
+      scrollViewRef={scrollView}
+    >
       <PracticeBoard
         problem={problem}
         earlierHints={problem.hints.map(({ text }) => text).filter((text) => text !== caption.text)}

@@ -19,7 +19,7 @@ export function TopicPracticeScreen({
   const [problemNumber, setProblemNumber] = useState(1);
   const query = useNewPracticeProblemQuery(route.params.topicId, `${route.key}:${problemNumber}`);
   const closeScreen = (): void => navigation.popToTop();
-  const header = <Header title={t('title')} backIcon="close" onBack={closeScreen} />;
+  const headerProps = { title: t('title'), backIcon: 'close', onBack: closeScreen } as const;
 
   return (
     <>
@@ -27,13 +27,13 @@ export function TopicPracticeScreen({
         <PracticeProblemView
           key={query.data.id}
           initialProblem={query.data}
-          header={header}
+          header={<Header {...headerProps} isOnHero />}
           onNextProblem={() => setProblemNumber(problemNumber + 1)}
           onOpenSession={(sessionId) => navigation.replace('Whiteboard', { sessionId })}
           onDone={closeScreen}
         />
       ) : (
-        <Screen header={header}>
+        <Screen header={<Header {...headerProps} />}>
           {query.error ? (
             <ErrorState error={query.error} onRetry={() => setProblemNumber(problemNumber + 1)} />
           ) : (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ParentScreenProps } from '@/app/navigation/routes';
 import { DiscardGuard } from '@/components/discard-guard';
+import { HeroNote } from '@/components/hero-note';
 import { Button } from '@/components/ui/button';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Header } from '@/components/ui/header';
@@ -36,7 +37,8 @@ export function AddProfileScreen({ navigation }: ParentScreenProps<'AddProfile'>
 
   return (
     <Screen
-      header={<Header title={t('addProfile')} onBack={navigation.goBack} />}
+      header={<Header isOnHero title={t('addProfile')} onBack={navigation.goBack} />}
+      hero={{ content: <HeroNote message={t('form.intro')} /> }}
       className="gap-4"
       footer={
         <>

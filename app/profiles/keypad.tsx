@@ -12,15 +12,15 @@ const DIGIT_ROWS = [
 ];
 
 interface KeypadProps {
-  keySize: number;
+  keyHeight: number;
   isDisabled: boolean;
   onDigit: (digit: string) => void;
   onDelete: () => void;
 }
 
-export function Keypad({ keySize, isDisabled, onDigit, onDelete }: KeypadProps): ReactElement {
+export function Keypad({ keyHeight, isDisabled, onDigit, onDelete }: KeypadProps): ReactElement {
   const { t } = useTranslation('profiles');
-  const keyStyle = { width: keySize, height: keySize };
+  const keyStyle = { flex: 1, height: keyHeight };
 
   function renderDigitKey(digit: string): ReactElement {
     return (
@@ -30,9 +30,9 @@ export function Keypad({ keySize, isDisabled, onDigit, onDelete }: KeypadProps):
         disabled={isDisabled}
         onPress={() => onDigit(digit)}
         style={keyStyle}
-        className="items-center justify-center rounded-full border border-border bg-surface active:bg-primaryTint"
+        className="items-center justify-center rounded-board border-b-4 border-border bg-surface active:bg-primaryTint"
       >
-        <Text variant="control" allowFontScaling={false} style={{ fontSize: 28, lineHeight: 36 }}>
+        <Text variant="button" allowFontScaling={false} style={{ fontSize: 28, lineHeight: 36 }}>
           {digit}
         </Text>
       </Pressable>
@@ -40,13 +40,15 @@ export function Keypad({ keySize, isDisabled, onDigit, onDelete }: KeypadProps):
   }
 
   return (
-    <View className={isDisabled ? 'opacity-40' : ''} style={{ gap: keySize / 5 }}>
+    <View
+      className={`w-full max-w-[360px] gap-2.5 self-center px-2 ${isDisabled ? 'opacity-40' : ''}`}
+    >
       {DIGIT_ROWS.map((digits) => (
-        <View key={digits.join()} className="flex-row justify-center gap-6">
+        <View key={digits.join()} className="flex-row gap-2.5">
           {digits.map(renderDigitKey)}
         </View>
       ))}
-      <View className="flex-row justify-center gap-6">
+      <View className="flex-row gap-2.5">
         <View style={keyStyle} />
         {renderDigitKey('0')}
         <Pressable
@@ -55,7 +57,7 @@ export function Keypad({ keySize, isDisabled, onDigit, onDelete }: KeypadProps):
           disabled={isDisabled}
           onPress={onDelete}
           style={keyStyle}
-          className="items-center justify-center rounded-full active:opacity-60"
+          className="items-center justify-center active:opacity-60"
         >
           <Icon name="backspace-outline" size={28} />
         </Pressable>

@@ -22,7 +22,6 @@ export function PinDots({ enteredCount, isRejected }: PinDotsProps): ReactElemen
   const { t } = useTranslation('profiles');
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const emptyClassName = isRejected ? 'border-error' : 'border-muted';
 
   useEffect(() => {
     if (!isRejected) return;
@@ -40,7 +39,7 @@ export function PinDots({ enteredCount, isRejected }: PinDotsProps): ReactElemen
         {Array.from({ length: PIN_LENGTH }, (_, index) => (
           <View
             key={index}
-            className={`h-[18px] w-[18px] rounded-full border-2 ${index < enteredCount ? 'border-primary bg-primary' : emptyClassName}`}
+            className={`h-5 w-5 rounded-full border-2 border-onPrimary ${index < enteredCount ? 'bg-onPrimary' : 'bg-transparent'}`}
           />
         ))}
       </View>

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProfileBadge } from '@/components/profile-badge';
+import { RingedProfileBadge } from '@/components/ringed-profile-badge';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { ErrorText } from '@/components/ui/error-text';
-import { Intro } from '@/components/ui/intro';
+import { HeroIntro } from '@/components/ui/hero-intro';
 import { Screen } from '@/components/ui/screen';
 import { Tag } from '@/components/ui/tag';
 import { useCountdown } from '@/hooks/use-countdown';
@@ -18,6 +18,7 @@ import { PIN_LENGTH } from '@/lib/api/generated-input-rules';
 import type { OpenProfile } from '@/lib/auth-store';
 import { formatDuration } from '@/lib/format-date';
 import { playErrorHaptic, playTapHaptic } from '@/lib/haptics';
+import { getProfileColor } from '@/lib/theme';
 
 import { Keypad } from './keypad';
 import { PinDots } from './pin-dots';
@@ -70,23 +71,33 @@ export function PinPad({
     return <ErrorText message={message} />;
   }
 
+  const greeting = (
+    <HeroIntro
+      illustration={<RingedProfileBadge profile={profile} size={isCompact ? 44 : 92} />}
+      title={t('pin.greeting', { name: profile.firstName })}
+      message={t('pin.prompt')}
+    >
+      <PinDots enteredCount={digits.length} isRejected={error !== null} />
+    </HeroIntro>
+  );
+
   return (
-    <Screen header={<Header onBack={onBack} />}>
-      <View className="grow justify-center gap-2">
-        <Intro
-          illustration={<ProfileBadge profile={profile} size={isCompact ? 56 : 88} />}
-          title={t('pin.greeting', { name: profile.firstName })}
-          message={t('pin.prompt')}
-        />
-        <PinDots enteredCount={digits.length} isRejected={error !== null} />
-        <View className="min-h-9 items-center justify-center">{renderStatus()}</View>
-        <Keypad
-          keySize={isCompact ? 56 : 78}
-          isDisabled={lockSeconds > 0}
-          onDigit={appendDigit}
-          onDelete={() => !isPending && setDigits(digits.slice(0, -1))}
-        />
-      </View>
+    <Screen
+      header={<Header isOnHero onBack={onBack} />}
+      hero={{
+        content: greeting,
+        color: getProfileColor(profile),
+        doodles: 'centered',
+        isExpanded: true,
+      }}
+    >
+      <View className="-my-2 min-h-7 items-center justify-center">{renderStatus()}</View>
+      <Keypad
+        keyHeight={isCompact ? 48 : 68}
+        isDisabled={lockSeconds > 0}
+        onDigit={appendDigit}
+        onDelete={() => !isPending && setDigits(digits.slice(0, -1))}
+      />
       <Button label={t('pin.forgot')} variant="plain" size="small" onPress={onForgot} />
     </Screen>
   );

@@ -4,27 +4,28 @@ import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { Avatar } from '@/components/avatar/avatar';
+import { Halo } from '@/components/illustrations/halo';
 import { IllustratedMessage } from '@/components/ui/illustrated-message';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { ErrorState } from '@/components/ui/error-state';
-import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { type Profile, useProfilesQuery } from '@/hooks/use-profiles';
-import { useIsNarrowWindow } from '@/hooks/use-window-class';
+import { useIsShortWindow } from '@/hooks/use-window-class';
 import { MAX_PROFILE_COUNT } from '@/lib/api/generated-input-rules';
 
 import { AddProfileTile, ProfileTile, TileCell } from './profile-tiles';
 
-const GRID_CLASS_NAME = '-m-1.5 flex-row flex-wrap pt-3';
+const GRID_CLASS_NAME = '-m-1.5 flex-row flex-wrap pt-2';
 
 function PickerSkeleton(): ReactElement {
   return (
     <SkeletonGroup className={GRID_CLASS_NAME}>
       {[0, 1, 2, 3].map((index) => (
         <TileCell key={index}>
-          <Skeleton className="h-44" />
+          <Skeleton className="h-52 rounded-3xl" />
         </TileCell>
       ))}
     </SkeletonGroup>
@@ -35,7 +36,7 @@ export function ProfilePickerScreen({
   navigation,
 }: RootScreenProps<'ProfilePicker'>): ReactElement {
   const { t } = useTranslation('profiles');
-  const isNarrow = useIsNarrowWindow();
+  const isShortWindow = useIsShortWindow();
   const { data: profiles, error, refetch } = useProfilesQuery();
   const hasProfiles = profiles !== undefined && profiles.length > 0;
 
@@ -74,7 +75,6 @@ export function ProfilePickerScreen({
 
   return (
     <Screen
-      className={isNarrow ? '' : 'pt-8'}
       hasTallFooter
       footer={
         <MenuGroup>
@@ -87,11 +87,23 @@ export function ProfilePickerScreen({
         </MenuGroup>
       }
     >
-      <PageTitle
-        title={t('picker.title')}
-        subtitle={hasProfiles ? t('picker.subtitle') : undefined}
-        trailing={hasProfiles && !isNarrow && <Avatar size={68} />}
-      />
+      <View className="items-center gap-0.5">
+        {hasProfiles && !isShortWindow && (
+          <View className="pb-2">
+            <Halo>
+              <Avatar mood="happy" size={96} />
+            </Halo>
+          </View>
+        )}
+        <Text variant="title" className="text-center">
+          {t('picker.title')}
+        </Text>
+        {hasProfiles && (
+          <Text color="muted" className="text-center">
+            {t('picker.subtitle')}
+          </Text>
+        )}
+      </View>
       {profiles && <ErrorBanner error={error} onRetry={() => refetch()} />}
       {renderContent()}
     </Screen>

@@ -2,16 +2,18 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { ProfileBadge } from '@/components/profile-badge';
+import { ChalkDoodles } from '@/components/illustrations/chalk-doodles';
+import { RingedProfileBadge } from '@/components/ringed-profile-badge';
 import { Icon } from '@/components/ui/icon';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useGradeLabel } from '@/hooks/use-grade-label';
 import type { Profile } from '@/hooks/use-profiles';
 import { useHasLargeText } from '@/hooks/use-window-class';
+import { getProfileColor } from '@/lib/theme';
 
 const TILE_CLASS_NAME =
-  'min-h-44 grow items-center gap-1 rounded-board border px-1.5 py-5 active:opacity-70';
+  'min-h-52 grow items-center justify-center gap-1.5 rounded-3xl px-1.5 py-4 active:opacity-70';
 
 export function TileCell({ children }: PropsWithChildren): ReactElement {
   const widthClassName = useHasLargeText() ? 'w-full sm:w-1/2' : 'w-1/2 sm:w-1/3';
@@ -32,15 +34,21 @@ export function ProfileTile({ profile, onPress }: ProfileTileProps): ReactElemen
       <Pressable
         role="button"
         onPress={onPress}
-        className={`border-border bg-surface ${TILE_CLASS_NAME}`}
+        className={TILE_CLASS_NAME}
+        style={{ backgroundColor: getProfileColor(profile) }}
       >
-        <ProfileBadge profile={profile} size={76} />
-        <Text role="none" variant="heading" className="max-w-full pt-1.5 text-center">
+        <View className="absolute inset-x-0 top-0 h-28">
+          <ChalkDoodles layout="tile" />
+        </View>
+        <RingedProfileBadge profile={profile} size={72} />
+        <Text role="none" variant="heading" color="onPrimary" className="max-w-full text-center">
           {profile.firstName}
         </Text>
-        <Text variant="caption" color="muted">
-          {getGradeLabel(profile.grade)}
-        </Text>
+        <View className="max-w-full rounded-xl bg-onPrimaryShade px-2.5 py-1">
+          <Text variant="label" color="onPrimary">
+            {getGradeLabel(profile.grade)}
+          </Text>
+        </View>
         {profile.status === 'pending_confirmation' && (
           <Tag tone="warning" label={t('awaitingConfirmation')} />
         )}
@@ -57,9 +65,9 @@ export function AddProfileTile({ onPress }: { onPress: () => void }): ReactEleme
       <Pressable
         role="button"
         onPress={onPress}
-        className={`border-dashed border-primaryText ${TILE_CLASS_NAME}`}
+        className={`border-2 border-dashed border-primaryTintEdge bg-surface ${TILE_CLASS_NAME}`}
       >
-        <View className="h-[76px] w-[76px] items-center justify-center rounded-full bg-primaryTint">
+        <View className="h-[68px] w-[68px] items-center justify-center rounded-full bg-primaryTint">
           <Icon name="add" size={34} color="primaryText" />
         </View>
         <Text variant="bodyStrong" color="primaryText" className="pt-1.5 text-center">

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { addEmailBreaks } from '@/lib/add-email-breaks';
 import { createErrorReply, createPageReply, createProfile } from '@/test/family-fixtures';
 import { pressButton } from '@/test/interactions';
 import { renderScreen } from '@/test/render-app';
@@ -24,7 +25,7 @@ function renderSetupNote(resendReply: { body: unknown } = { body: PENDING_PROFIL
 test('the note shows the address and the rules of the link', async () => {
   await renderSetupNote();
 
-  expect(await screen.findByText('sam@example.com')).toBeOnTheScreen();
+  expect(await screen.findByText(addEmailBreaks('sam@example.com'))).toBeOnTheScreen();
   expect(screen.getByText('The link works once')).toBeOnTheScreen();
   expect(screen.getByText(/expires after 24 hours/)).toBeOnTheScreen();
 });

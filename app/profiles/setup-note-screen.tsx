@@ -18,6 +18,7 @@ import { useCountdown } from '@/hooks/use-countdown';
 import { useIsShortWindow } from '@/hooks/use-window-class';
 import { useOnBackground } from '@/hooks/use-on-background';
 import { type Profile, useProfile, useResendConfirmationMutation } from '@/hooks/use-profiles';
+import { addEmailBreaks } from '@/lib/add-email-breaks';
 import { formatDuration } from '@/lib/format-date';
 
 import { MissingProfile } from './missing-profile';
@@ -102,12 +103,12 @@ export function SetupNoteScreen({
       )}
       <View>
         <Intro
-          illustration={<IconTile icon="mail-unread" size={isShortWindow ? 48 : 80} />}
+          illustration={<IconTile isSolid icon="mail-unread" size={isShortWindow ? 48 : 80} />}
           title={t('setup.title')}
           message={t('setup.message', { name })}
         />
         <Text variant="button" className="text-center">
-          {account?.email ?? '…'}
+          {account ? addEmailBreaks(account.email) : '…'}
         </Text>
         <Button
           label={t('setup.changeEmail')}

@@ -1,14 +1,12 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { TabScreenProps } from '@/app/navigation/routes';
-import { ProfileBadge } from '@/components/profile-badge';
+import { RingedProfileBadge } from '@/components/ringed-profile-badge';
 import { Banner } from '@/components/ui/banner';
-import { Card } from '@/components/ui/card';
 import { ErrorBanner } from '@/components/ui/error-banner';
-import { PageTitle } from '@/components/ui/page-title';
+import { HeroTitle } from '@/components/ui/hero-title';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Screen } from '@/components/ui/screen';
 import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
@@ -17,28 +15,36 @@ import { useGradeLabel } from '@/hooks/use-grade-label';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useChangeLanguageMutation, useSwitchProfileMutation } from '@/hooks/use-learner-access';
 import { useOpenProfile } from '@/hooks/use-open-profile';
+import { useHasLargeText } from '@/hooks/use-window-class';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/languages';
+import { getProfileColor } from '@/lib/theme';
+
+import { GreetingBubble } from './greeting-bubble';
 
 export function LearnerSettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const profile = useOpenProfile();
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const getGradeLabel = useGradeLabel();
   const changeLanguage = useChangeLanguageMutation();
   const switchProfile = useSwitchProfileMutation();
   const selectedLanguage = changeLanguage.isPending ? changeLanguage.variables : profile.language;
 
+  const title = (
+    <HeroTitle
+      title={t('common:tabs.settings')}
+      subtitle={`${profile.firstName} · ${getGradeLabel(profile.grade)}`}
+      trailing={!hasLargeText && <RingedProfileBadge profile={profile} size={56} />}
+    />
+  );
+
   return (
-    <Screen hasTabBar>
-      <PageTitle title={t('common:tabs.settings')} />
+    <Screen
+      hasTabBar
+      hero={{ content: title, color: getProfileColor(profile), doodles: 'trailing' }}
+    >
       {!isOnline && <Banner tone="warning" icon="cloud-offline" message={t('offline')} />}
-      <Card className="flex-row items-center gap-4">
-        <ProfileBadge profile={profile} size={56} />
-        <View className="flex-1">
-          <Text variant="heading">{profile.firstName}</Text>
-          <Text color="muted">{getGradeLabel(profile.grade)}</Text>
-        </View>
-      </Card>
       <MenuGroup>
         <MenuRow
           icon="people"
@@ -58,9 +64,15 @@ export function LearnerSettingsScreen({ navigation }: TabScreenProps<'Settings'>
             isDisabled={!isOnline || changeLanguage.isPending}
             onPress={() => changeLanguage.mutate(language)}
           >
-            <Text variant={language === selectedLanguage ? 'bodyStrong' : 'body'}>
+            <Text
+              variant={language === selectedLanguage ? 'bodyStrong' : 'body'}
+              className="flex-1"
+            >
               {LANGUAGE_NAMES[language]}
             </Text>
+            {!hasLargeText && (
+              <GreetingBubble language={language} isSelected={language === selectedLanguage} />
+            )}
           </RadioRow>
         ))}
       </MenuGroup>

@@ -5,33 +5,31 @@ import { View } from 'react-native';
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { VideoSection } from '@/app/video/video-section';
 import { AnswerCard } from '@/app/whiteboard/answer-card';
-import { Avatar } from '@/components/avatar/avatar';
+import { CelebratingAvatar } from '@/components/celebrating-avatar';
 import { SafetyOverlay } from '@/components/safety/safety-overlay';
 import { Button } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
+import { HeroIntro } from '@/components/ui/hero-intro';
 import { Screen } from '@/components/ui/screen';
 import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
 import { usePhotoQuery } from '@/hooks/use-photos';
 import { useSessionQuery } from '@/hooks/use-sessions';
-import { useHasRoomForIllustration } from '@/hooks/use-window-class';
 
 import { TopicsCard } from './topics-card';
 
 export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation(['summary', 'common']);
   const { sessionId } = route.params;
-  const hasRoomForIllustration = useHasRoomForIllustration();
   const { data: session, error, refetch } = useSessionQuery(sessionId);
   const { data: photo } = usePhotoQuery(session?.problem.photoId ?? null);
   const closeScreen = (): void => navigation.popToTop();
-  const header = <Header title={t('title')} backIcon="close" onBack={closeScreen} />;
+  const headerProps = { title: t('title'), backIcon: 'close', onBack: closeScreen } as const;
 
   if (!session?.answer) {
     return (
-      <Screen header={header}>
+      <Screen header={<Header {...headerProps} />}>
         {error ? (
           <ErrorState error={error} onRetry={() => void refetch()} />
         ) : (
@@ -66,16 +64,20 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
     </View>
   );
 
+  const celebration = (
+    <HeroIntro illustration={<CelebratingAvatar size={120} />} title={t('heading')}>
+      <AnswerCard answer={answer} />
+    </HeroIntro>
+  );
+
   return (
     <>
-      <Screen header={header} footer={footer} hasTallFooter>
-        <View className="items-center gap-1">
-          {hasRoomForIllustration && <Avatar mood="celebrating" size={108} />}
-          <Text variant="title" className="text-center">
-            {t('heading')}
-          </Text>
-        </View>
-        <AnswerCard answer={answer} />
+      <Screen
+        header={<Header {...headerProps} isOnHero />}
+        hero={{ content: celebration }}
+        footer={footer}
+        hasTallFooter
+      >
         {topics.length > 0 && <TopicsCard topics={topics} />}
         <MenuGroup>
           {photo && solvedCount < pageProblems.length && (
@@ -89,6 +91,7 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
           <MenuRow
             icon="list"
             title={t('reviewSteps')}
+            subtitle={t('stepCount', { count: session.steps.length })}
             onPress={() => navigation.navigate('SessionReview', { sessionId })}
           />
         </MenuGroup>

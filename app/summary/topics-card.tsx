@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TopicChip } from '@/components/topic-chip';
+import { TopicTile } from '@/components/topic-glyph';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
 import { useAddToPathMutation } from '@/hooks/use-path';
 import type { Topic } from '@/lib/api/lesson-types';
 import { playSuccessHaptic } from '@/lib/haptics';
@@ -24,7 +25,7 @@ export function TopicsCard({ topics }: { topics: Topic[] }): ReactElement {
   }
 
   return (
-    <Card className="gap-2">
+    <Card className="gap-1 px-3.5 pb-3">
       <View
         aria-live="polite"
         className="-mb-1.5 -mt-3 min-h-11 flex-row flex-wrap items-center justify-between gap-x-2"
@@ -44,9 +45,14 @@ export function TopicsCard({ topics }: { topics: Topic[] }): ReactElement {
           />
         )}
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        {topics.map(({ id, name, subject }) => (
-          <TopicChip key={id} name={name} subject={subject} />
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+        {topics.map((topic) => (
+          <View key={topic.id} className="max-w-full flex-row items-center gap-1.5">
+            <TopicTile topic={topic} size={28} />
+            <Text variant="captionStrong" className="shrink">
+              {topic.name}
+            </Text>
+          </View>
         ))}
       </View>
       <ErrorBanner error={addToPath.error} onRetry={addTopics} />

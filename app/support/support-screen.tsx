@@ -17,6 +17,7 @@ import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useSupportContactQuery } from '@/hooks/use-operator-pages';
+import { addEmailBreaks } from '@/lib/add-email-breaks';
 
 function ContactActions({ email }: { email: string }): ReactElement {
   const { t } = useTranslation('support');
@@ -30,13 +31,8 @@ function ContactActions({ email }: { email: string }): ReactElement {
       <Button label={t('compose')} icon="mail" onPress={() => compose.mutate()} />
       {compose.isError && <Banner tone="info" icon="information-circle" message={t('noMailApp')} />}
       <Card className="items-center gap-3">
-        <Text
-          variant="button"
-          selectable
-          maxFontSizeMultiplier={1.4}
-          className="max-w-full text-center"
-        >
-          {email}
+        <Text variant="button" maxFontSizeMultiplier={1.4} className="max-w-full text-center">
+          {addEmailBreaks(email)}
         </Text>
         <Button
           label={t(copy.data ? 'copied' : 'copy')}

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { ChalkDoodles } from '@/components/illustrations/chalk-doodles';
+import { HeroFill } from '@/components/ui/hero-fill';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-window-class';
@@ -26,7 +28,9 @@ export function VideoCard({ video, onPress }: VideoCardProps): ReactElement {
       onPress={onPress}
     >
       {/* YouTube requires a thumbnail of at least 120 by 70. */}
-      <View className="h-[70px] w-[124px] items-center justify-center overflow-hidden rounded-xl bg-primary">
+      <View className="h-[70px] w-[124px] items-center justify-center overflow-hidden rounded-xl">
+        <HeroFill />
+        <ChalkDoodles layout="tile" />
         {thumbnailUrl !== null && (
           // The disk cache has no expiry, and YouTube data may be kept for only 30 days.
           <Image source={thumbnailUrl} cachePolicy="none" style={StyleSheet.absoluteFill} />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MathSvg } from '@/components/math-svg/math-svg';
-import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { SessionAnswer } from '@/lib/api/lesson-types';
@@ -22,21 +21,25 @@ export function AnswerCard({ answer }: { answer: SessionAnswer }): ReactElement 
       : t('checkedWith', { check: bindShortExpressions(checkText) });
 
   return (
-    <Card tone={isVerified ? 'success' : 'neutral'} className="items-center gap-3">
-      <Text variant="overline" color={isVerified ? 'success' : 'muted'} className="uppercase">
-        {t('answer')}
-      </Text>
-      {svg === null ? (
-        <Text
-          variant={text.length <= MAX_SHORT_ANSWER_LENGTH ? 'title' : 'heading'}
-          className="text-center"
-        >
-          {text}
+    <View className="overflow-hidden rounded-3xl bg-background">
+      <View className="items-center gap-2 p-4">
+        <Text variant="overline" color={isVerified ? 'success' : 'muted'} className="uppercase">
+          {t('answer')}
         </Text>
-      ) : (
-        <MathSvg svg={svg} label={text} fontSize={44} maxHeight={240} align="center" />
-      )}
-      <View className="flex-row items-center gap-1.5">
+        {svg === null ? (
+          <Text
+            variant={text.length <= MAX_SHORT_ANSWER_LENGTH ? 'title' : 'heading'}
+            className="text-center"
+          >
+            {text}
+          </Text>
+        ) : (
+          <MathSvg svg={svg} label={text} fontSize={48} maxHeight={240} align="center" />
+        )}
+      </View>
+      <View
+        className={`flex-row items-center justify-center gap-1.5 px-4 py-2.5 ${isVerified ? 'bg-successTint' : 'bg-warningTint'}`}
+      >
         <Icon
           name={isVerified ? 'checkmark-circle' : 'information-circle'}
           size={17}
@@ -46,6 +49,6 @@ export function AnswerCard({ answer }: { answer: SessionAnswer }): ReactElement 
           {isVerified ? checkedLabel : t('unchecked')}
         </Text>
       </View>
-    </Card>
+    </View>
   );
 }

@@ -10,17 +10,25 @@ import { useHasLargeText, useIsNarrowWindow } from '@/hooks/use-window-class';
 interface BoardProblemProps {
   /** The problem as understood. */
   problem: { text: string; svg: string | null };
+  /** Set when the problem is the board's first row instead of the hero's content. */
+  isOnBoard?: boolean;
   onEdit?: () => void;
 }
 
-/** The first row of the board. A long problem scrolls inside it. */
-export function BoardProblem({ problem, onEdit }: BoardProblemProps): ReactElement {
+/** The lesson's problem with its Edit action. A long problem scrolls inside it. */
+export function BoardProblem({
+  problem,
+  isOnBoard = false,
+  onEdit,
+}: BoardProblemProps): ReactElement {
   const { t } = useTranslation('common');
   const isNarrow = useIsNarrowWindow();
   const hasLargeText = useHasLargeText();
 
   return (
-    <View className="mx-2 flex-row items-center border-b border-border pl-3">
+    <View
+      className={`flex-row items-center ${isOnBoard ? 'mx-2 border-b border-border pl-3' : 'pb-2 pl-1'}`}
+    >
       <ScrollView
         persistentScrollbar
         nestedScrollEnabled
@@ -28,18 +36,27 @@ export function BoardProblem({ problem, onEdit }: BoardProblemProps): ReactEleme
         contentContainerClassName="min-h-[52px] justify-center py-2 pr-2"
         style={{ flex: 1 }}
       >
-        <ProblemStatement text={problem.text} svg={problem.svg} fontSize={24} />
+        <ProblemStatement
+          text={problem.text}
+          svg={problem.svg}
+          fontSize={isOnBoard ? 24 : 28}
+          color={isOnBoard ? 'foreground' : 'onPrimary'}
+        />
       </ScrollView>
       {onEdit && isNarrow && (
-        <IconButton icon="pencil" color="primaryText" label={t('edit')} onPress={onEdit} />
+        <IconButton
+          icon="pencil"
+          color={isOnBoard ? 'primaryText' : 'onPrimary'}
+          label={t('edit')}
+          onPress={onEdit}
+        />
       )}
       {onEdit && !isNarrow && (
         <Button
-          variant="plain"
+          variant={isOnBoard ? 'plain' : 'translucent'}
           size="small"
           icon="pencil"
           label={t('edit')}
-          className="-mr-2"
           onPress={onEdit}
         />
       )}

@@ -18,7 +18,7 @@ export function CurrentStep({ step }: { step: Step }): ReactElement {
   return (
     <View
       testID="current-step"
-      className="gap-2 rounded-card border border-primaryText bg-background p-3"
+      className="gap-2 rounded-board border-2 border-b-4 border-primary bg-background p-3"
     >
       <View className="flex-row items-center gap-3">
         <StepNumber stepIndex={step.index} isCurrent />
@@ -27,7 +27,7 @@ export function CurrentStep({ step }: { step: Step }): ReactElement {
         </Text>
         {step.verification === 'verified' && (
           <View accessible role="img" aria-label={t('checked')}>
-            <Icon name="checkmark-circle" size={19} color="success" />
+            <Icon name="checkmark-circle" size={22} color="success" />
           </View>
         )}
       </View>

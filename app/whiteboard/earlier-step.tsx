@@ -24,8 +24,9 @@ export function EarlierStep({ step, onPress }: { step: Step; onPress: () => void
         description: `${title}. ${boardDescription}`,
       })}
       onPress={onPress}
-      className="min-h-11 flex-row items-center gap-3 px-3 py-1.5 active:opacity-60"
+      className="min-h-11 flex-row items-center gap-3 px-3.5 py-1.5 active:opacity-60"
     >
+      <View className="absolute -bottom-5 left-[27px] top-1/2 w-0.5 bg-primaryTintEdge" />
       <StepNumber stepIndex={index} />
       <View aria-hidden className="flex-1">
         {boardSvg !== null && getSvgSize(boardSvg).height <= MAX_NOTATION_HEIGHT ? (

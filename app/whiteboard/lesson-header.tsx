@@ -32,6 +32,7 @@ export function LessonHeader({
   return (
     <View className="pb-2">
       <Header
+        isOnHero
         title={t('stepOfCount', { number: step.index + 1, total: stepCount })}
         backIcon="close"
         onBack={onClose}
@@ -40,6 +41,7 @@ export function LessonHeader({
             <IconButton
               icon={isMuted ? 'volume-mute-outline' : 'volume-medium-outline'}
               label={t(isMuted ? 'unmute' : 'mute')}
+              color="onPrimary"
               onPress={toggleMute}
             />
           )

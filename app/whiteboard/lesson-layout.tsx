@@ -9,6 +9,8 @@ import { useIsSinglePageLesson } from './use-is-single-page-lesson';
 
 interface LessonLayoutProps {
   header: ReactNode;
+  /** Shown in the hero, above the board. */
+  problem: ReactNode;
   board: ReactNode;
   controls: ReactNode;
   navigation: ReactNode;
@@ -24,6 +26,7 @@ interface LessonLayoutProps {
  */
 export function LessonLayout({
   header,
+  problem,
   board,
   controls,
   navigation,
@@ -34,6 +37,7 @@ export function LessonLayout({
   const isSideBySide = useIsWideWindow();
   const isSinglePage = useIsSinglePageLesson();
   const controlsWidth = isSideBySide ? 'w-[340px]' : '';
+  const hero = { content: <View className="min-h-1">{problem}</View> };
   const page = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -44,12 +48,12 @@ export function LessonLayout({
     <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
       <View className="flex-1">
         {isSinglePage ? (
-          <Screen header={header} hasTabBar scrollViewRef={page}>
+          <Screen header={header} hero={hero} hasTabBar scrollViewRef={page}>
             <View>{board}</View>
             {controls}
           </Screen>
         ) : (
-          <Screen header={header} isScrollable={false} hasTabBar isWide={isSideBySide}>
+          <Screen header={header} hero={hero} isScrollable={false} hasTabBar isWide={isSideBySide}>
             <View className={`flex-1 pb-1 ${isSideBySide ? 'flex-row gap-4' : 'gap-2.5'}`}>
               <View className="min-h-32 flex-1">{board}</View>
               {/* An error or a keyboard can make the controls taller than the space that the board leaves. */}

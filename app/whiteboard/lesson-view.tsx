@@ -42,7 +42,6 @@ export function LessonView({
 }: LessonViewProps): ReactElement {
   // The first step always shows the problem, so that the learner can spot a misreading.
   const isProblemPinned = !useIsShortWindow() || step.index === 0;
-  const problemRow = <BoardProblem problem={problem} onEdit={onEdit} />;
 
   function selectStep(stepIndex: number): void {
     if (!steps[stepIndex]) return;
@@ -60,13 +59,15 @@ export function LessonView({
           onClose={onClose}
         />
       }
+      problem={isProblemPinned && <BoardProblem problem={problem} onEdit={onEdit} />}
       board={
         <BoardFrame>
-          {isProblemPinned && problemRow}
           <StepList
             steps={steps}
             currentStep={step}
-            header={!isProblemPinned && problemRow}
+            header={
+              !isProblemPinned && <BoardProblem isOnBoard problem={problem} onEdit={onEdit} />
+            }
             onSelectStep={selectStep}
           >
             {stepFooter}

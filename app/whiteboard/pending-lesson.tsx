@@ -24,21 +24,21 @@ export function PendingLesson({ query, onClose }: PendingLessonProps): ReactElem
   const { t } = useTranslation('whiteboard');
   const { data: session, error } = query;
   const reloadSession = (): void => void query.refetch();
-  const header = <Header title={t('title')} backIcon="close" onBack={onClose} />;
+  const headerProps = { title: t('title'), backIcon: 'close', onBack: onClose } as const;
 
   if (error && !session) {
     return (
-      <Screen header={header}>
+      <Screen header={<Header {...headerProps} />}>
         <ErrorState error={error} onRetry={reloadSession} />
       </Screen>
     );
   }
   return (
     <LessonLayout
-      header={header}
+      header={<Header {...headerProps} isOnHero />}
+      problem={<BoardProblem problem={session?.problem ?? { text: '', svg: null }} />}
       board={
         <BoardFrame>
-          <BoardProblem problem={session?.problem ?? { text: '', svg: null }} />
           <SkeletonGroup className="gap-3 p-4">
             <Skeleton className="h-7 w-2/3" />
             <Skeleton className="h-7 w-1/2" />

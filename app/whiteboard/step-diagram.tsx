@@ -32,7 +32,7 @@ export function StepDiagram({ svg, description }: StepDiagramProps): ReactElemen
         accessibilityHint={t('diagram.enlarge')}
         onPress={() => setIsEnlarged(true)}
         onLayout={handleLayout}
-        className="mx-3 items-center pt-3 active:opacity-70"
+        className="mx-1 grow items-center justify-center pt-3 active:opacity-70"
       >
         <ThemedSvg svg={svg} scale={scale} />
       </Pressable>

@@ -12,7 +12,7 @@ import { StepDiagram } from './step-diagram';
 import { useIsSinglePageLesson } from './use-is-single-page-lesson';
 
 const SWIPE_DISTANCE = 56;
-const SCROLL_MARGIN = 6;
+const SCROLL_MARGIN = 10;
 
 interface StepListProps {
   steps: Step[];
@@ -69,7 +69,7 @@ export function StepList({
     >
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} className="grow px-2">
-          <View className="-mx-2 pb-1">{header}</View>
+          <View className="-mx-2 pb-2.5">{header}</View>
           {earlierSteps.map((step) => (
             <EarlierStep key={step.index} step={step} onPress={() => onSelectStep(step.index)} />
           ))}

@@ -11,7 +11,7 @@ interface StepNumberProps {
 export function StepNumber({ stepIndex, isCurrent = false }: StepNumberProps): ReactElement {
   return (
     <View
-      className={`min-h-[26px] min-w-[26px] items-center justify-center rounded-lg px-1 ${isCurrent ? 'bg-primary' : 'bg-primaryTint'}`}
+      className={`min-h-7 min-w-7 items-center justify-center rounded-full px-1 ${isCurrent ? 'bg-primary' : 'border-2 border-primaryTintEdge bg-background'}`}
     >
       <Text
         variant="captionStrong"

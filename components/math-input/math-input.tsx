@@ -4,7 +4,7 @@ import { Keyboard, TextInput, View } from 'react-native';
 
 import { useTextStyle } from '@/hooks/use-text-style';
 import { useTheme } from '@/hooks/use-theme';
-import { useIsShortWindow } from '@/hooks/use-window-class';
+import { useIsNarrowWindow, useIsShortWindow } from '@/hooks/use-window-class';
 
 import { IconButton } from '../ui/icon-button';
 import { MathKeyButton } from './math-key-button';
@@ -12,6 +12,9 @@ import { TabbedKeyboard } from './tabbed-keyboard';
 import { type MathKey, QUICK_KEYS } from './math-keys';
 import { deleteBackward, insertKey } from './text-editing';
 import { useCursorEditing } from './use-cursor-editing';
+
+/** Seven keys would be under 44 points wide on a small phone, so the last joins the bottom row. */
+const NARROW_ROW_KEY_COUNT = 6;
 
 interface MathInputProps {
   label: string;
@@ -45,6 +48,7 @@ export function MathInput({
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
   // A short window has room for the system keyboard or the tabbed one, but not for both.
   const isShortWindow = useIsShortWindow();
+  const rowKeyCount = useIsNarrowWindow() ? NARROW_ROW_KEY_COUNT : QUICK_KEYS.length;
   const isMultiline = onSubmit === undefined;
   const isActive = !isDisabled && (isFocused || value !== '');
 
@@ -60,6 +64,19 @@ export function MathInput({
 
   function handleKey(key: MathKey): void {
     applyEditor((text, selection) => insertKey(text, selection, key));
+  }
+
+  function renderQuickKey(key: (typeof QUICK_KEYS)[number], className: string): ReactElement {
+    return (
+      <MathKeyButton
+        key={key.id}
+        mathKey={key}
+        accessibilityLabel={t(`keys.${key.id}`)}
+        isDisabled={isDisabled}
+        onPress={handleKey}
+        className={className}
+      />
+    );
   }
 
   return (
@@ -81,7 +98,7 @@ export function MathInput({
         onSubmitEditing={onSubmit}
         onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
-        className={`px-1.5 py-1.5 ${isMultiline ? 'max-h-36 min-h-16' : 'min-h-11'}`}
+        className={`px-1.5 py-1.5 ${isMultiline ? 'max-h-36 min-h-14' : 'min-h-11'}`}
         style={{
           fontFamily,
           fontSize: 19,
@@ -92,19 +109,11 @@ export function MathInput({
         }}
       />
       <View className="-mx-1 flex-row">
-        {QUICK_KEYS.map((key) => (
-          <MathKeyButton
-            key={key.id}
-            mathKey={key}
-            accessibilityLabel={t(`keys.${key.id}`)}
-            isDisabled={isDisabled}
-            onPress={handleKey}
-            className="flex-1"
-          />
-        ))}
+        {QUICK_KEYS.slice(0, rowKeyCount).map((key) => renderQuickKey(key, 'flex-1'))}
       </View>
       {isKeyboardOpen && !isDisabled && <TabbedKeyboard onKey={handleKey} />}
       <View className="flex-row flex-wrap items-center gap-1 pt-1">
+        {QUICK_KEYS.slice(rowKeyCount).map((key) => renderQuickKey(key, '-ml-1 w-[46px]'))}
         <IconButton
           icon={isKeyboardOpen ? 'chevron-up' : 'calculator-outline'}
           label={t(isKeyboardOpen ? 'hideKeyboard' : 'showKeyboard')}

@@ -27,9 +27,10 @@ export function MathKeyButton({
       onPress={() => onPress(mathKey)}
       className={`p-0.5 active:opacity-50 ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
-      <View className="h-11 items-center justify-center rounded-xl border border-border bg-surface">
+      <View className="h-11 items-center justify-center rounded-xl border-b-2 border-primaryTintEdge bg-primaryTint">
         <Text
           variant={mathKey.label.length > 3 ? 'captionStrong' : 'button'}
+          color="primaryText"
           maxFontSizeMultiplier={1.2}
         >
           {mathKey.label}

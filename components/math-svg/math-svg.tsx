@@ -60,7 +60,7 @@ export function MathSvg({
           </ScrollView>
           {/* iOS has no persistent scrollbar to show that the line goes on. */}
           <View className="items-end">
-            <Icon name="swap-horizontal" size={18} color="primaryText" />
+            <Icon name="swap-horizontal" size={18} color={color ?? 'primaryText'} />
           </View>
         </>
       ) : (

@@ -24,7 +24,7 @@ export function CrisisLineButtons(): ReactElement {
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-3">
       {hasFailed && <Banner tone="warning" message={t('linkFailed', { number: CRISIS_NUMBER })} />}
       <Button
         icon="call"

@@ -6,9 +6,9 @@ import { useNarration } from '@/hooks/use-narration';
 import type { VisibleSafetyCard } from '@/hooks/use-safety-card';
 import { useIsNarrowWindow } from '@/hooks/use-window-class';
 
-import { Avatar } from '../avatar/avatar';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
+import { CaringScene } from './caring-scene';
 import { CrisisLineButtons } from './crisis-line-buttons';
 
 interface SafetyCardProps {
@@ -19,7 +19,7 @@ interface SafetyCardProps {
 export function SafetyCard({ card, onDismiss }: SafetyCardProps): ReactElement {
   const { t } = useTranslation('safety');
   const narration = useNarration({ ignoresMute: true });
-  const isNarrow = useIsNarrowWindow();
+  const hasScene = !useIsNarrowWindow();
   const notes = [card.crisisLineNote, card.emergencyNote].filter((note) => note !== null);
 
   const announceCard = useEffectEvent(() => {
@@ -33,22 +33,37 @@ export function SafetyCard({ card, onDismiss }: SafetyCardProps): ReactElement {
     <View
       role="alert"
       testID="safety-card"
-      className="w-full max-w-[480px] shrink gap-3 self-center rounded-3xl border border-border bg-background p-5"
+      className="w-full max-w-[480px] shrink self-center overflow-hidden rounded-sheet border border-border bg-background"
     >
       {/* The text scrolls on a small screen, so that the buttons are always in view. */}
-      <ScrollView persistentScrollbar contentContainerClassName="gap-2.5">
-        {!isNarrow && <Avatar mood="calm" size={72} />}
-        <Text variant="heading" maxFontSizeMultiplier={1.5} className={isNarrow ? 'pr-9' : ''}>
-          {card.title}
-        </Text>
-        <Text>{card.body}</Text>
-        {notes.map((note) => (
-          <Text key={note} variant="caption" color="muted">
-            {note}
+      <ScrollView persistentScrollbar>
+        {hasScene && <CaringScene />}
+        <View className={`gap-2.5 px-5 ${hasScene ? 'pt-1' : 'pt-5'}`}>
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={1.5}
+            className={hasScene ? 'text-center' : 'pr-9'}
+          >
+            {card.title}
           </Text>
-        ))}
+          <Text className={hasScene ? 'text-center' : ''}>{card.body}</Text>
+          {notes.length > 0 && (
+            <View className="gap-1.5 rounded-card bg-surface px-3.5 py-3">
+              {notes.map((note) => (
+                <Text
+                  key={note}
+                  variant="caption"
+                  color="muted"
+                  className={hasScene ? 'text-center' : ''}
+                >
+                  {note}
+                </Text>
+              ))}
+            </View>
+          )}
+        </View>
       </ScrollView>
-      {card.level === 'danger' && <CrisisLineButtons />}
+      <View className="px-5 pb-5">{card.level === 'danger' && <CrisisLineButtons />}</View>
       <View className="absolute right-3 top-3 rounded-full bg-background">
         <IconButton icon="close" color="muted" label={t('close')} onPress={onDismiss} />
       </View>

@@ -13,9 +13,15 @@ const VARIANTS = {
   tinted: { className: 'bg-primaryTint', color: 'primaryText' },
   outline: { className: 'border border-border', color: 'foreground' },
   plain: { className: '', color: 'primaryText' },
-  inverse: { className: 'bg-onPrimary', color: 'primary' },
+  translucent: { className: 'bg-onPrimaryShade', color: 'onPrimary' },
   danger: { className: 'bg-errorTint', color: 'error' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
+
+/** The darker lower edge of a large filled button. */
+const EDGE_CLASS_NAMES: Partial<Record<keyof typeof VARIANTS, string>> = {
+  primary: 'border-b-4 border-primaryEdge',
+  tinted: 'border-b-4 border-primaryTintEdge',
+};
 
 const SIZES = {
   large: { className: 'min-h-[54px] rounded-card px-4', textVariant: 'button', iconSize: 20 },
@@ -52,6 +58,7 @@ export function Button({
   const hasLargeText = useHasLargeText();
   const { color, className: variantClassName } = VARIANTS[variant];
   const { textVariant, iconSize, className: sizeClassName } = SIZES[size];
+  const edgeClassName = (size === 'large' && EDGE_CLASS_NAMES[variant]) || '';
 
   return (
     <Pressable
@@ -60,10 +67,12 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClassName} ${variantClassName} ${isDisabled ? 'opacity-50' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClassName} ${variantClassName} ${edgeClassName} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
       {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
-      {icon && !isLoading && !hasLargeText && <Icon name={icon} size={iconSize} color={color} />}
+      {icon && !isLoading && !hasLargeText && (
+        <Icon name={icon} size={iconSize} color={variant === 'outline' ? 'primaryText' : color} />
+      )}
       <Text variant={textVariant} color={color} className="shrink text-center">
         {label}
       </Text>

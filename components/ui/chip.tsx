@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
-import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 interface ChipProps {
@@ -9,7 +8,8 @@ interface ChipProps {
   onPress: () => void;
   /** When defined, the chip is one option of a single choice and has the radio role. */
   isSelected?: boolean;
-  icon?: IconName;
+  /** An icon or a badge before the label. */
+  leading?: ReactNode;
   isDisabled?: boolean;
   accessibilityLabel?: string;
   /** The parent sets the width, so the label may use all of it. */
@@ -20,7 +20,7 @@ export function Chip({
   label,
   onPress,
   isSelected,
-  icon,
+  leading,
   isDisabled = false,
   accessibilityLabel = label,
   isStretched = false,
@@ -36,7 +36,7 @@ export function Chip({
       onPress={onPress}
       className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-[22px] border py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-background'} ${isDisabled ? 'opacity-50' : ''} ${isStretched ? 'px-1' : 'px-4'}`}
     >
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {leading}
       <Text variant="control" color={color} className="shrink">
         {label}
       </Text>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { hasErrorCode } from '@/lib/api/api-error';
 
+import { Avatar } from '../avatar/avatar';
 import { IllustratedMessage } from './illustrated-message';
 import { IconTile } from './icon-tile';
 
@@ -20,7 +22,14 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
 
   return (
     <IllustratedMessage
-      illustration={<IconTile icon={icon} tone="warning" size={80} />}
+      illustration={
+        <View>
+          <Avatar mood="calm" size={120} />
+          <View className="absolute -bottom-2 -right-4">
+            <IconTile icon={icon} tone="warning" size={44} />
+          </View>
+        </View>
+      }
       title={t('loadFailed')}
       message={getErrorMessage(error)}
       action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}

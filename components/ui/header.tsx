@@ -10,10 +10,19 @@ interface HeaderProps {
   onBack?: () => void;
   backIcon?: 'back' | 'close';
   trailing?: ReactNode;
+  /** Set when the screen has a hero, which lies behind the header. */
+  isOnHero?: boolean;
 }
 
-export function Header({ title, onBack, backIcon = 'back', trailing }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  onBack,
+  backIcon = 'back',
+  trailing,
+  isOnHero = false,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation('common');
+  const color = isOnHero ? 'onPrimary' : 'foreground';
 
   return (
     <View className="-mx-2.5 min-h-14 flex-row items-center">
@@ -22,6 +31,7 @@ export function Header({ title, onBack, backIcon = 'back', trailing }: HeaderPro
           <IconButton
             icon={backIcon === 'back' ? 'chevron-back' : 'close'}
             label={t(backIcon)}
+            color={color}
             onPress={onBack}
           />
         )}
@@ -31,6 +41,7 @@ export function Header({ title, onBack, backIcon = 'back', trailing }: HeaderPro
           <Text
             role="heading"
             variant="button"
+            color={color}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}
             className="text-center"

@@ -9,11 +9,10 @@ const VARIANTS = {
   plain: { className: '', color: 'foreground' },
   tinted: { className: 'bg-primaryTint', color: 'primaryText' },
   primary: { className: 'bg-primary', color: 'onPrimary' },
-  translucent: { className: 'bg-onPrimaryTint', color: 'onPrimary' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
 
 const SIZE_CLASS_NAMES = {
-  large: 'h-[54px] w-[54px] rounded-card',
+  large: 'h-[54px] w-[54px] rounded-card border-b-4 border-primaryTintEdge',
   small: 'h-11 w-11 rounded-full',
 };
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useHasRoomForIllustration } from '@/hooks/use-window-class';
 
+import { Halo } from '../illustrations/halo';
 import { Button, type ButtonProps } from './button';
 import { Text } from './text';
 
@@ -23,7 +24,11 @@ export function IllustratedMessage({
 
   return (
     <View className="grow items-center justify-center gap-2 py-6">
-      {hasRoomForIllustration && <View className="pb-2">{illustration}</View>}
+      {hasRoomForIllustration && (
+        <View className="pb-3">
+          <Halo>{illustration}</Halo>
+        </View>
+      )}
       <Text variant="heading" className="w-full text-center">
         {title}
       </Text>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useHasRoomForIllustration } from '@/hooks/use-window-class';
 
+import { Halo } from '../illustrations/halo';
 import { Text } from './text';
 
 interface IntroProps {
@@ -17,7 +18,11 @@ export function Intro({ illustration, title, message }: IntroProps): ReactElemen
 
   return (
     <View className="items-center gap-1 pb-2">
-      {hasRoomForIllustration && <View className="pb-3">{illustration}</View>}
+      {hasRoomForIllustration && (
+        <View className="pb-3">
+          <Halo>{illustration}</Halo>
+        </View>
+      )}
       <Text variant="title" className="w-full text-center">
         {title}
       </Text>

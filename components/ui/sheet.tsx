@@ -42,7 +42,7 @@ export function Sheet({ children, isVisible, title, onClose }: SheetProps): Reac
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           {backdrop}
           <View
-            className={`w-full max-w-[560px] shrink self-center border border-border bg-background ${isWide ? 'rounded-[28px]' : 'rounded-t-[28px] border-b-0'}`}
+            className={`w-full max-w-[560px] shrink self-center border border-border bg-background ${isWide ? 'rounded-sheet' : 'rounded-t-sheet border-b-0'}`}
             style={{ paddingBottom: isWide ? 0 : insets.bottom }}
           >
             <View className="flex-row items-center gap-2 pl-5 pr-2.5 pt-4">

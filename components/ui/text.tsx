@@ -7,6 +7,7 @@ import type { ColorToken, TextVariant } from '@/lib/theme';
 
 /** Headings, controls and code grow less than body text, which grows to twice its size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
   title: 1.5,
   heading: 1.7,
   button: 1.6,
@@ -27,7 +28,7 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const textStyle = useTextStyle(variant);
-  const isHeading = variant === 'title' || variant === 'heading';
+  const isHeading = variant === 'display' || variant === 'title' || variant === 'heading';
 
   return (
     <NativeText

@@ -40,7 +40,7 @@ test('check 12: after an offline cold start, Ask is disabled and History loads',
 
   await expect(getText(page, 'Needs internet.')).toBeVisible();
   await expect(getField(page, 'Your problem')).not.toBeEditable();
-  await expect(getButton(page, 'Camera')).toBeDisabled();
+  await expect(getButton(page, 'Take a photo')).toBeDisabled();
 
   await openTab(page, 'History');
   await expect(getText(page, 'You’re offline. Saved lessons still open.')).toBeVisible();

@@ -24,6 +24,14 @@ test('the last math key is in view', async ({ page }) => {
   await expect(getButton(page, mathInput.keys.squareRoot)).toBeInViewport(FULLY_VISIBLE);
 });
 
+test('a math key is at least 44 points wide', async ({ page }) => {
+  await startAsLearner(page);
+
+  const box = await getButton(page, mathInput.keys.plus).boundingBox();
+
+  expect(box?.width).toBeGreaterThanOrEqual(44);
+});
+
 test('an enlarged diagram opens whole', async ({ page }) => {
   await openThirdStep(page);
 

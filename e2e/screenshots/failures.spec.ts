@@ -10,11 +10,18 @@ import {
   signIn,
   startAsLearner,
 } from '../support/app-actions';
-import { askAboutStep, startLesson, submitProblem } from '../support/lesson-actions';
+import {
+  askAboutStep,
+  choosePhoto,
+  renderWorksheet,
+  startLesson,
+  submitProblem,
+  WORKSHEET_PROBLEMS,
+} from '../support/lesson-actions';
 import { language, saveScreenshot, texts } from '../support/screenshots';
 import { addLearner, callServer, createFamily, PIN } from '../support/server-api';
 
-const { common, errors, parent, path, profiles, safety, voice } = texts;
+const { common, errors, parent, path, photo, profiles, safety, voice } = texts;
 const LEARNER = { language, deviceLanguage: language };
 
 test('denied microphone and failed messages', async ({ page }) => {
@@ -41,6 +48,24 @@ test('denied microphone and failed messages', async ({ page }) => {
   await askAboutStep(page, '?', language);
   await expect(getText(page, errors.network)).toBeVisible();
   await saveScreenshot(page, 'whiteboard-question-failed');
+});
+
+test('denied camera and unreadable photo', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: 'denied' }) as PermissionStatus;
+  });
+  await startAsLearner(page, LEARNER);
+  await getButton(page, photo.takePhoto).click();
+  await getButton(page, common.openSettings).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'ask-camera-denied');
+
+  await page.route('**/problems/image', (route) =>
+    route.fulfill({ status: 422, json: { code: 'photo_unreadable' } }),
+  );
+  const image = await renderWorksheet(page, WORKSHEET_PROBLEMS);
+  await choosePhoto(page, getButton(page, photo.library), image);
+  await expect(getText(page, errors.photo_unreadable)).toBeVisible();
+  await saveScreenshot(page, 'photo-unreadable');
 });
 
 test('practice before it has loaded, and a crash', async ({ page }) => {

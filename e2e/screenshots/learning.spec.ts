@@ -10,7 +10,12 @@ import { language, saveScreenshot, texts } from '../support/screenshots';
 
 const { common, filter, history, path, video } = texts;
 const LEARNER = { language, deviceLanguage: language };
-const SOLVED_PROBLEMS = ['3/4 + 1/6', 'x^2 - 5x + 6 = 0', '2(x + 3) = 14'];
+const SOLVED_PROBLEMS = [
+  '3/4 + 1/6',
+  texts.ask.examples.current,
+  texts.ask.examples.speed,
+  '2(x + 3) = 14',
+];
 
 const PATH_PATCHES: Partial<Path['items'][number]>[] = [
   { state: 'mastered', practiceCorrect: 3, canPractice: true },

@@ -54,9 +54,14 @@ test('choosing a profile', async ({ page }) => {
   const family = await createFamily();
   await addLearner(family, { firstName: 'Mia', grade: '3' });
   await addLearner(family, { firstName: 'Leo', grade: '8' });
-  await addPendingLearner(family, { firstName: 'Maximiliano-Alejandro', grade: 'K' });
+  await addPendingLearner(family, { firstName: 'Ana', grade: 'college' });
   await signIn(page, family.email, language);
   await saveScreenshot(page, 'profile-picker');
+
+  await addPendingLearner(family, { firstName: 'Maximiliano-Alejandro', grade: 'K' });
+  await page.reload();
+  await getButton(page, /^Maximiliano/).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'profile-picker-long-name');
 
   await getButton(page, /^Leo/).click();
   await enterPin(page, '00');

@@ -88,9 +88,9 @@ export async function renderWorksheet(page: Page, problems: string[]) {
   const sheetPage = await page.context().newPage();
   await sheetPage.setViewportSize({ width: 850, height: 1100 });
   await sheetPage.setContent(`
-    <body style="margin: 0; padding: 70px 80px; background: #fffefa; font: 40px serif">
-      <h1 style="font-size: 46px; margin: 0">Solving equations</h1>
-      ${problems.map((text, index) => `<p style="margin: 130px 0">${index + 1}.&emsp;${text}</p>`).join('')}
+    <body style="margin: 0; padding: 70px 110px; background: #fffefa; font: 54px serif">
+      <h1 style="font-size: 58px; margin: 0">Solving equations</h1>
+      ${problems.map((text, index) => `<p style="margin: 140px 0 0">${index + 1}.&emsp;${text}</p>`).join('')}
     </body>`);
   const image = await sheetPage.screenshot();
   await sheetPage.close();

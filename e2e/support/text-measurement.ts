@@ -75,8 +75,8 @@ export function measureTexts(): MeasuredText[] {
     const style = getComputedStyle(element);
     const measureMatch = ({ 0: match, index }: RegExpExecArray) =>
       measureLines(node, index, index + match.length);
-    // Chinese may break between any two characters, and an email or web address anywhere.
-    const words = [...node.data.matchAll(/\S+@\S+|www\.\S+|[\p{sc=Latin}\p{sc=Devanagari}\d]+/gu)];
+    // Chinese may break between any two characters, and a web address anywhere.
+    const words = [...node.data.matchAll(/www\.\S+|[\p{sc=Latin}\p{sc=Devanagari}\d]+/gu)];
     return {
       text: node.data,
       // Spaces are left out, because one at the end of a line hangs outside its element.
@@ -86,7 +86,7 @@ export function measureTexts(): MeasuredText[] {
         (element.scrollWidth > element.clientWidth ||
           element.scrollHeight > element.clientHeight + parseFloat(style.fontSize) / 2),
       splitWords: words
-        .filter((word) => !/[@.]/.test(word[0]))
+        .filter((word) => !word[0].startsWith('www.'))
         .filter((word) => new Set(measureMatch(word).map((line) => line.top)).size > 1)
         .map(([word]) => word),
     };

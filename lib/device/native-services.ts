@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 
@@ -19,6 +20,7 @@ function deleteLocalFile(uri: string): void {
 /** The services that work in Expo Go as well as in a store build. */
 export const nativeServices: Omit<DeviceServices, 'apiUrl' | 'storeBilling' | 'VideoView'> = {
   tokenStorage: { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync },
+  requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
   createUploadPart: (file) => Promise.resolve(file),
   createMediaSource: (uri, headers) => Promise.resolve({ uri, headers }),
   deleteLocalFile,

@@ -1,5 +1,6 @@
 export const history = {
   title: 'History',
+  subtitle: 'Replay any lesson.',
   search: 'Search problems',
   offline: 'You’re offline. Saved lessons still open.',
   olderNeedInternet: 'Older lessons need internet.',

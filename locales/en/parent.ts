@@ -9,7 +9,10 @@ export const parent = {
     topics_other: 'topics',
     mastered_one: 'mastered',
     mastered_other: 'mastered',
-    chartTitle: 'Problems solved',
+    weekSummary_one: '{{name}} solved {{count}} problem',
+    weekSummary_other: '{{name}} solved {{count}} problems',
+    emptyWeek: 'No problems solved this week',
+    totalsLabel: 'All time',
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
     day: '{{date}}: {{solvedCount}}',
@@ -30,6 +33,7 @@ export const parent = {
   },
   account: {
     title: 'Account',
+    intro: 'Your plan, your sign-in and your family’s data.',
     subscription: 'Subscription',
     plan: {
       free: 'Free plan',

@@ -1,7 +1,6 @@
 export const photo = {
-  cardTitle: 'Take a photo',
-  cardMessage: 'One problem or the whole page.',
-  camera: 'Camera',
+  takePhoto: 'Take a photo',
+  takePhotoHint: 'One problem or the whole page.',
   library: 'Choose a photo',
   denied: 'Pip needs the camera to see your page. Turn it on in Settings, or type the problem.',
   pickerFailed: 'That photo didn’t open. Try another one, or type the problem.',
@@ -19,6 +18,8 @@ export const photo = {
     title: 'Pick a problem',
     problem: 'Problem {{label}}',
     solvedProblem: 'Problem {{label}}, solved',
+    foundCount_one: 'Pip found {{count}} problem',
+    foundCount_other: 'Pip found {{count}} problems',
     pipRead: 'Pip read',
     fix: 'Fix',
     solve: 'Solve problem {{label}}',

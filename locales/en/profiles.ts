@@ -20,6 +20,7 @@ export const profiles = {
     forgot: 'Forgot it? Ask a parent.',
   },
   form: {
+    intro: 'Tell Pip who it will be teaching.',
     child: 'My child',
     self: 'Myself',
     firstName: 'First name',

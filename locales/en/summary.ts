@@ -9,6 +9,8 @@ export const summary = {
   addToPath: 'Add to path',
   addedToPath: 'First on your path',
   reviewSteps: 'See the steps again',
+  stepCount_one: '{{count}} small step',
+  stepCount_other: '{{count}} small steps',
   nextOnPage: 'Next problem on this page',
   pageProgress: '{{solved}} of {{total}} solved',
   trySimilar: 'Try a similar one',

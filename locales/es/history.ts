@@ -2,6 +2,7 @@ import type { Translation } from '../translation';
 
 export const history: Translation<'history'> = {
   title: 'Historial',
+  subtitle: 'Repasa cualquier lección.',
   search: 'Buscar problemas',
   offline: 'Sin conexión. Las lecciones guardadas sí se abren.',
   olderNeedInternet: 'Las lecciones anteriores necesitan internet.',

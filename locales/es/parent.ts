@@ -11,7 +11,10 @@ export const parent: Translation<'parent'> = {
     topics_other: 'temas',
     mastered_one: 'dominado',
     mastered_other: 'dominados',
-    chartTitle: 'Problemas resueltos',
+    weekSummary_one: '{{name}} resolvió {{count}} problema',
+    weekSummary_other: '{{name}} resolvió {{count}} problemas',
+    emptyWeek: 'Ningún problema resuelto esta semana',
+    totalsLabel: 'En total',
     previousWeek: 'Semana anterior',
     nextWeek: 'Semana siguiente',
     day: '{{date}}: {{solvedCount}}',
@@ -32,6 +35,7 @@ export const parent: Translation<'parent'> = {
   },
   account: {
     title: 'Cuenta',
+    intro: 'Tu plan, tu acceso y los datos de tu familia.',
     subscription: 'Suscripción',
     plan: {
       free: 'Plan gratis',

@@ -1,9 +1,8 @@
 import type { Translation } from '../translation';
 
 export const photo: Translation<'photo'> = {
-  cardTitle: 'Toma una foto',
-  cardMessage: 'Un problema o toda la página.',
-  camera: 'Cámara',
+  takePhoto: 'Toma una foto',
+  takePhotoHint: 'Un problema o toda la página.',
   library: 'Elegir una foto',
   denied: 'Pip necesita la cámara para ver tu página. Actívala en Ajustes o escribe el problema.',
   pickerFailed: 'Esa foto no se abrió. Prueba con otra o escribe el problema.',
@@ -21,6 +20,8 @@ export const photo: Translation<'photo'> = {
     title: 'Elige un problema',
     problem: 'Problema {{label}}',
     solvedProblem: 'Problema {{label}}, resuelto',
+    foundCount_one: 'Pip encontró {{count}} problema',
+    foundCount_other: 'Pip encontró {{count}} problemas',
     pipRead: 'Pip leyó',
     fix: 'Corregir',
     solve: 'Resolver el problema {{label}}',

@@ -22,6 +22,7 @@ export const profiles: Translation<'profiles'> = {
     forgot: '¿Lo olvidaste? Pide ayuda a un adulto.',
   },
   form: {
+    intro: 'Dile a Pip a quién va a enseñar.',
     child: 'Mi hijo o hija',
     self: 'Yo',
     firstName: 'Nombre',

@@ -11,6 +11,8 @@ export const summary: Translation<'summary'> = {
   addToPath: 'Añadir a mi ruta',
   addedToPath: 'Primero en tu ruta',
   reviewSteps: 'Ver los pasos otra vez',
+  stepCount_one: '{{count}} paso pequeño',
+  stepCount_other: '{{count}} pasos pequeños',
   nextOnPage: 'Siguiente problema de la página',
   pageProgress: 'Resueltos: {{solved}} de {{total}}',
   trySimilar: 'Uno parecido',

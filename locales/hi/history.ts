@@ -2,6 +2,7 @@ import type { Translation } from '../translation';
 
 export const history: Translation<'history'> = {
   title: 'इतिहास',
+  subtitle: 'कोई भी पाठ फिर से देखें।',
   search: 'सवाल खोजें',
   offline: 'आप ऑफ़लाइन हैं। सहेजे हुए पाठ अब भी खुलेंगे।',
   olderNeedInternet: 'पुराने पाठों के लिए इंटरनेट चाहिए।',

@@ -11,7 +11,10 @@ export const parent: Translation<'parent'> = {
     topics_other: 'विषय',
     mastered_one: 'महारत',
     mastered_other: 'महारत',
-    chartTitle: 'हल किए गए सवाल',
+    weekSummary_one: '{{name}} ने {{count}} सवाल हल किया',
+    weekSummary_other: '{{name}} ने {{count}} सवाल हल किए',
+    emptyWeek: 'इस हफ़्ते कोई सवाल हल नहीं हुआ',
+    totalsLabel: 'अब तक',
     previousWeek: 'पिछला हफ़्ता',
     nextWeek: 'अगला हफ़्ता',
     day: '{{date}}: {{solvedCount}}',
@@ -32,6 +35,7 @@ export const parent: Translation<'parent'> = {
   },
   account: {
     title: 'खाता',
+    intro: 'आपका प्लान, साइन-इन और परिवार का डेटा।',
     subscription: 'सदस्यता',
     plan: {
       free: 'मुफ़्त प्लान',

@@ -1,9 +1,8 @@
 import type { Translation } from '../translation';
 
 export const photo: Translation<'photo'> = {
-  cardTitle: 'फ़ोटो लें',
-  cardMessage: 'एक सवाल या पूरा पन्ना।',
-  camera: 'कैमरा',
+  takePhoto: 'फ़ोटो लें',
+  takePhotoHint: 'एक सवाल या पूरा पन्ना।',
   library: 'फ़ोटो चुनें',
   denied: 'आपका पन्ना देखने के लिए Pip को कैमरा चाहिए। सेटिंग में चालू करें, या सवाल लिखें।',
   pickerFailed: 'वह फ़ोटो नहीं खुली। दूसरी आज़माएँ, या सवाल लिखें।',
@@ -21,6 +20,8 @@ export const photo: Translation<'photo'> = {
     title: 'सवाल चुनें',
     problem: 'सवाल {{label}}',
     solvedProblem: 'सवाल {{label}}, हल हो गया',
+    foundCount_one: 'Pip को {{count}} सवाल मिला',
+    foundCount_other: 'Pip को {{count}} सवाल मिले',
     pipRead: 'Pip ने पढ़ा',
     fix: 'सुधारें',
     solve: 'सवाल {{label}} हल करें',

@@ -22,6 +22,7 @@ export const profiles: Translation<'profiles'> = {
     forgot: 'भूल गए? किसी बड़े से पूछें।',
   },
   form: {
+    intro: 'Pip को बताइए कि किसे पढ़ाना है।',
     child: 'मेरा बच्चा',
     self: 'मैं खुद',
     firstName: 'पहला नाम',

@@ -11,6 +11,8 @@ export const summary: Translation<'summary'> = {
   addToPath: 'राह में जोड़ें',
   addedToPath: 'राह में सबसे आगे',
   reviewSteps: 'चरण फिर देखें',
+  stepCount_one: '{{count}} छोटा चरण',
+  stepCount_other: '{{count}} छोटे चरण',
   nextOnPage: 'इस पन्ने का अगला सवाल',
   pageProgress: '{{total}} में से {{solved}} हल हुए',
   trySimilar: 'ऐसा ही एक और करें',

@@ -2,6 +2,7 @@ import type { Translation } from '../translation';
 
 export const history: Translation<'history'> = {
   title: '历史',
+  subtitle: '随时回看每一课。',
   search: '搜索题目',
   offline: '当前离线，已保存的课程仍可打开。',
   olderNeedInternet: '更早的课程需要联网查看。',

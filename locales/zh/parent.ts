@@ -11,7 +11,10 @@ export const parent: Translation<'parent'> = {
     topics_other: '知识点',
     mastered_one: '已掌握',
     mastered_other: '已掌握',
-    chartTitle: '解决的题目',
+    weekSummary_one: '{{name}} 解决了 {{count}} 道题',
+    weekSummary_other: '{{name}} 解决了 {{count}} 道题',
+    emptyWeek: '这一周没有解题记录',
+    totalsLabel: '累计',
     previousWeek: '上一周',
     nextWeek: '下一周',
     day: '{{date}}：{{solvedCount}}',
@@ -32,6 +35,7 @@ export const parent: Translation<'parent'> = {
   },
   account: {
     title: '账户',
+    intro: '管理订阅、登录方式和家庭数据。',
     subscription: '订阅',
     plan: {
       free: '免费版',

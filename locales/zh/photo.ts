@@ -1,9 +1,8 @@
 import type { Translation } from '../translation';
 
 export const photo: Translation<'photo'> = {
-  cardTitle: '拍照提问',
-  cardMessage: '一道题或一整页都可以。',
-  camera: '相机',
+  takePhoto: '拍照提问',
+  takePhotoHint: '一道题或一整页都可以。',
   library: '从相册选择',
   denied: 'Pip 需要相机才能看到题目。请在“设置”中开启，或输入题目。',
   pickerFailed: '这张照片打不开。换一张试试，或输入题目。',
@@ -21,6 +20,8 @@ export const photo: Translation<'photo'> = {
     title: '选一道题',
     problem: '第 {{label}} 题',
     solvedProblem: '第 {{label}} 题，已解答',
+    foundCount_one: 'Pip 找到了 {{count}} 道题',
+    foundCount_other: 'Pip 找到了 {{count}} 道题',
     pipRead: 'Pip 读到的是',
     fix: '修改',
     solve: '解第 {{label}} 题',

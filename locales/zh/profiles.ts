@@ -22,6 +22,7 @@ export const profiles: Translation<'profiles'> = {
     forgot: '忘记了？问问家长吧。',
   },
   form: {
+    intro: '告诉 Pip 它要教谁。',
     child: '我的孩子',
     self: '我自己',
     firstName: '名字',

@@ -11,6 +11,8 @@ export const summary: Translation<'summary'> = {
   addToPath: '加入学习路径',
   addedToPath: '已排在路径最前',
   reviewSteps: '再看一遍步骤',
+  stepCount_one: '共 {{count}} 小步',
+  stepCount_other: '共 {{count}} 小步',
   nextOnPage: '本页的下一题',
   pageProgress: '已解 {{solved}} 题，共 {{total}} 题',
   trySimilar: '试一道类似的',
