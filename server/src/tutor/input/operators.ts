@@ -15,6 +15,8 @@ const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/ ?· ?(?=(?:\d+ ?)?(?:H2O|NH3))/g, '·'],
   [/·(?!(?:\d+ ?)?(?:H2O|NH3))/g, '*'],
   [/、 ?/g, ', '],
+  // Older books multiply with a point on the line.
+  [/(?<=\))\.(?=\()/g, '*'],
   [/(?<=(?<![a-z])[a-z]) (?='+ ?\()/gi, ''],
   [/_{2,}|(?<![\w\])])(?:\( ?\)|\[ ?\])/g, '_'],
   [/\^ ?-(\d+(?:\.\d+)?)(?![\w.^])/g, '^(-$1)'],

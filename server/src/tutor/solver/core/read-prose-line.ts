@@ -20,7 +20,8 @@ const EXPRESSION_NAMES: [name: RegExp, request: RegExp][] = [
   [/^θ ?= ?/, /angle/i],
   [/^z ?= ?/i, /complex number|conjugate|modulus|part\b/i],
 ];
-const DECISION_REQUEST = /\b(?:determine|find|check|verify) if\b|\bwhether\b|^(?:is|are) /i;
+const DECISION_REQUEST =
+  /\b(?:determine|find|check|verify) if\b|\bwhether\b|^(?:is|are) |^what is the (?:[a-z]+ )?(?:method|way|strategy)/i;
 /** The letter in "the values of x for which". */
 const VARIABLE_MENTION = /(?<=values?) of [a-z](?= (?:is|for which|that|makes?) )/i;
 /** "As a fraction", "in exponential form" and "real solutions" limit the answer. */

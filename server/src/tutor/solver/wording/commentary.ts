@@ -23,7 +23,14 @@ const SIMPLEST_FORM =
 const NO_ANSWER =
   '(?:undefined|not defined|prime|impossible|(?:not |im)possible|not (?:a )?real(?: number)?|diverge(?:s|nt)|(?:does|do) not (?:exist|factor|converge|represent a real number)|not convergent|(?:cannot|can not) be (?:factored|simplified|reduced|done|performed)|no solutions?|not factorable|not conditional(?!, identify))';
 
+/** A curriculum standard such as "3.OA.7" or "A.REI.4", which worksheets quote with its text. */
+const STANDARD = String.raw`(?:[K\d]|HS[A-Z]|(?:AI+-)?[A-Z])[.-][A-Z]{2,3}(?:\.[A-D])?\.\d+[a-z]?`;
+
 const ITEM_REFERENCES = [
+  String.raw`(?<=\()${STANDARD}[a-z ,&-]*(?=\))`,
+  String.raw`^${STANDARD} (?:(?!${REQUEST_WORD}|scientific)[a-z ,-]|(?<=within )\d+|\d(?= [a-z]{3}))*(?=\.| \d[^a-z]*=)`,
+  `^${ITEM} \\d+ ?- ?\\d+(?=:)`,
+  `(?:see|refer to) ${ITEM} ${ITEM_RANGE}(?=[.:)])`,
   String.raw`(?:in|for) (?:each of )?(?:the )+(?:following|next|last) (?:\d+ )?${ITEM}`,
   `(?:in|for) ${ITEM} ${ITEM_RANGE}(?=[,:.]| [a-z]{2})`,
   `^(?:[a-z]+ ){0,2}(?:practice|review|mental exercise|warm[- ]up|challenge)(?: ${ITEM})?(?=:)`,
@@ -50,7 +57,8 @@ const CHECKS = [
 const ADVICE = [
   // A reminder states a known fact, unless it gives a constant or a sign.
   String.raw`${SENTENCE_START}(?:recall|remember) that ${WITHOUT_ANSWER_CHANGE}(?:(?!positive|negative)[^.<>≤≥])*(?=\. [A-Z])`,
-  `${SENTENCE_START}(?:ideally|in general|we will|we'll),?${PROSE}`,
+  `${SENTENCE_START}(?:ideally|in general|we will|we'll|if you get stuck|these are examples of),?${PROSE}`,
+  `${SENTENCE_START}before attempting this ${ITEM}${PROSE}(?:: ?${PROSE})?`,
   `(?<=(?:simplify|solve|evaluate) (?:the|each) (?:following |given )?(?:expression|equation)s? )(?:that (?:has|have|involves?)|involving)(?: negative)?${PROSE}`,
   String.raw`given that i\^2 ?= ?-1`,
   'whichever is appropriate',
@@ -92,8 +100,8 @@ const FREE_CHOICES = [
 /** The solver says so by itself when there is no answer. */
 const FALLBACK_ANSWERS = [
   'or explain why (?:it|the [a-z]+) does not apply',
-  `or (?:state|say|write) "${NO_ANSWER}\\.?"`,
-  `if (?:[a-z]+ ){0,4}${NO_ANSWER},? (?:then )?(?:so )?(?:state|say|write|answer|indicate|explain|identify)${PROSE}`,
+  `or (?:state|say|write) ["']${NO_ANSWER}\\.?["']`,
+  `if (?:[a-z]+ ){0,4}${NO_ANSWER},? (?:then )?(?:so )?(?:state|say|write|answer|indicate|explain|identify)(?: "${NO_ANSWER}\\."|${PROSE})`,
   `(?:or|otherwise,?) (?:state|say|show|indicate|explain|determine|write) (?:that |why )?(?:[a-z]+ ){0,4}${NO_ANSWER}`,
   '(?:if|when|where|provided) (?:it|they|1|any|the [a-z]+) exists?',
   'write ["“]undefined["”] for expressions that are undefined',
@@ -104,7 +112,7 @@ const FALLBACK_ANSWERS = [
 
 /** The solver's answers are exact and simplified, and take every expression as defined. */
 const DEFAULTS = [
-  '(?:you may )?assum(?:e|ing) (?:that )?(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?zero|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
+  '(?:you may )?assum(?:e|ing) (?:that )*(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?zero|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
   `(?:and |then |be sure to )?(?:express|write|give|leave|state|reduce) ${WORK} ${SIMPLEST_FORM}(?:, using improper fractions)?`,
   'do not convert any improper fractions to mixed numbers',
   String.raw`(?<=complex (?:solutions|zeros|roots) )\(real and non-?real\)`,

@@ -1,5 +1,5 @@
-import { removeClassroomTalk } from './classroom-talk';
 import { correctSpelling } from './correct-spelling';
+import { removeInertClauses } from './inert-clauses';
 
 /** A pattern of whole words, and the plainer words that replace each of its matches. */
 type Rewording = readonly [source: string, replacement: string];
@@ -15,7 +15,7 @@ const MATH_NOUN = `(?:${OBJECT}|${OPERATION}|(?:problem|integer|quantit|sum|diff
 const NOUN_PHRASE = `(?:(?!(?:as|to|in|using|with|without|by|for|and|are|is) )[a-z-]+ ){0,2}${MATH_NOUN}`;
 /** Adjectives that only describe math that the solver can see for itself. */
 const DESCRIPTOR =
-  '(?:algebraic|numerical|arithmetic|mathematical|conditional|literal|linear|quadratic|cubic|polynomial|rational|fractional|radical|square root|exponential|logarithmic|trigonometric|absolute[- ]value|simple|basic)';
+  '(?:algebraic|numerical|arithmetic|mathematical|conditional|literal|linear|quadratic|cubic|polynomial|rational|fractional|radical|square root|exponential|logarithmic|trigonometric|absolute[- ]value|simple|basic|pure|affected|(?:2|3|two|three|four)-(?:part|step|term))';
 /** After "find" or "write", the adjective of "the quadratic function" says what is asked for. */
 const DESCRIBED_OBJECT_START =
   '(?:solve|simplify|evaluate|factor|expand|multiply|divide|add|subtract|reduce|(?:solution|derivative)s? (?:of|to)) ';
@@ -39,14 +39,24 @@ const VERB_REWORDINGS: Rewording[] = [
   ['make use of|apply', 'use'],
   ['making use of|by (?:using|applying|means of|use of)|applying|according to', 'using'],
   [`(?<=^|[.:,] |and |then |to )(?:determine|compute|obtain|work out)(?= )`, 'find'],
-  [`${CLAUSE_START}(?:state|specify|give)(?= the )`, 'find'],
+  [`${CLAUSE_START}(?:state|specify|give|required)(?= the )`, 'find'],
   ['write (?:down )?the (?:answer|value)s? (?:to|of|for)', 'find'],
-  ['re-?write|express(?= )|write down', 'write'],
+  [
+    're-?write|express(?= )|write (?:down|out)|provide(?= your)|put(?= (?:the|each|your) )',
+    'write',
+  ],
+  ['suppos(?:e|ing)(?: that)?(?= [a-z] ?=)|if it is given that', 'if'],
+  ['(?<= [a-z] )stands for(?= -?\\d)', '='],
   [
     `carry out|(?:do|complete)(?= (?:the|each|these|all) (?:following|(?:[a-z]+ )?(?:${OPERATION}|problems?)))`,
     'perform',
   ],
-  ['factori[sz]e', 'factor'],
+  ['factori[sz]e|resolve into (?:2 |its )?factors', 'factor'],
+  ['(?:tidy up|cancel down)(?= )', 'simplify'],
+  ['(add|multiply) together', '$1'],
+  ['extract(?= the)', 'find'],
+  ['gather', 'collect'],
+  ['copy and complete(?: the statement)?', 'complete'],
   ['gaussian reduction', 'gaussian elimination'],
   ['largest common', 'greatest common'],
 ];
@@ -70,6 +80,12 @@ const NOUN_REWORDINGS: Rewording[] = [
   ],
   ['(?<=factori[sz]ation of )the integers?', 'the number'],
   ['rate of change(?= between the 2 (?:given )?points)', 'slope'],
+  ['inequations?', 'inequality'],
+  ['modulus(?= equation| inequalit)', 'absolute value'],
+  ['indicial', 'exponential'],
+  ['similar terms', 'like terms'],
+  ['top-heavy', 'improper'],
+  ['mixed numerals?', 'mixed number'],
   ['ordinary notation', 'standard notation'],
   [`(?<=${DESCRIBED_OBJECT_START})the (?:${DESCRIPTOR}${LIST_SEPARATOR})+(${OBJECT})`, 'the $1'],
   ['the (?:equation|inequality)s? (?:or|and) (?:equation|inequalit(?:y|ies))s?', 'the equation'],
@@ -125,8 +141,11 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'use (?:a|your) calculator to (?=simplify|multiply|divide|add|subtract|find the (?:sum|difference|product))',
     '',
   ],
-  ['write the (?:following|sums?|expressions?) as (?:1|a single) number', 'simplify'],
-  ['write the (?:following|expressions?|polynomials?) in factori?[sz]?ed form', 'factor'],
+  ['write the (?:following|sums?|expressions?) as (?:1|a single) (?:real )?number', 'simplify'],
+  [
+    'write the (?:following|expressions?|polynomials?) in (?:its |their )?(?:simplest |fully |completely )?factori?[sz]?ed form',
+    'factor',
+  ],
   [
     'find the values? of the (?:unknown|variable)s? (?:that|which) (?:will )?(?:makes?|satisf(?:y|ies)) the (?:equation|statement)s?(?: true)?',
     'solve',
@@ -142,7 +161,20 @@ const REQUEST_REWORDINGS: Rewording[] = [
 const ROUNDED =
   '(?:(?:all |each |each of )?(?:your |the )?(?:final )?(?:answer|result|solution|dollar amount|approximation|quotient|product|decimal|value)s? )?';
 const ROUNDING_REWORDINGS: Rewording[] = [
-  ['(solve|evaluate|calculate) (?=to (?:the nearest|\\d decimal))', '$1 and round '],
+  ['(?<=\\d )(?:d\\. ?p\\.|places of decimals|decimals(?=[.:,)]|$))', 'decimal places'],
+  ['(?:giv|leav)ing (your answers?)', 'give $1'],
+  [
+    '(solve|evaluate|calculate|find),? (?:correct |accurate )?(to (?:the nearest [a-z-]+|\\d decimal places?)),?',
+    '$1 round $2',
+  ],
+  [
+    '\\(round off, if necessary, to (\\d) (?:decimal )?(?:digits|places)\\)',
+    '. round to $1 decimal places',
+  ],
+  [
+    '(?<!(?:round|rounded|correct|accurate|answers?|off|it) )(?<=(?:solve|evaluate|calculate|find) .*)(?=to (?:the nearest (?:tenth|hundredth|thousandth)|\\d decimal places?)(?:[.:]|$))to(?<!round.*)',
+    'round to',
+  ],
   ['giv(?:e|ing) an exact answer as well as an approximation to', 'round to'],
   ['(\\d) (?:places?|digits?) after the decimal(?: point)?', '$1 decimal places'],
   [`(?:unless (?:indicated|stated) otherwise, )?round (?:off )?${ROUNDED}(?:off )?to`, 'round to'],
@@ -167,6 +199,8 @@ const REWORDINGS = [VERB_REWORDINGS, NOUN_REWORDINGS, REQUEST_REWORDINGS, ROUNDI
     replacement,
   }));
 
+/** A worksheet repeats the expression before its answer line: "Reduce 6/8. 6/8 = _". */
+const ANSWER_LINE = /( (\S.{0,40}?)(?= |[.?]).*[.?]) \2 ?=(?: ?_)?$/;
 /** In "How much is the following? 2 + 2" the question mark is not a blank. */
 const INNER_QUESTION_MARK = /(?<=[a-z]{3})\? (?=[^A-Z])/g;
 const EXTRA_SPACES = / +(?=[ .,:](?![\d.]))/g;
@@ -178,7 +212,7 @@ const EXTRA_SPACES = / +(?=[ .,:](?![\d.]))/g;
 export function restateRequest(text: string): string {
   const reworded = REWORDINGS.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    removeClassroomTalk(correctSpelling(text)).trim(),
+    removeInertClauses(correctSpelling(text.replace(ANSWER_LINE, '$1'))).trim(),
   );
   return reworded.replace(INNER_QUESTION_MARK, ': ').replace(EXTRA_SPACES, '').trim();
 }

@@ -15,6 +15,9 @@ test.each([
   ['Factor. Some may not be factorable. x^2 - 4', 'Factor. x^2 - 4'],
   ['Factor. If it cannot be factored, say so. x^2 - 4', 'Factor. x^2 - 4'],
   ['Solve x^4 = 16 (Hint: let u = (x^2))', 'Solve x^4 = 16'],
+  ['3.OA.7 Multiply within 100 4 × 3 =', '4 × 3 ='],
+  ['Solve. (A.REI.3 Linear equations) 2x = 6', 'Solve. 2x = 6'],
+  ['Simplify. See Examples 2 through 4. 2x + x', 'Simplify. 2x + x'],
 ])('removeCommentary turns "%s" into "%s"', (text, expected) => {
   expect(removeCommentary(text)).toBe(expected);
 });
@@ -23,6 +26,7 @@ test.each([
   'Write 6/9 in lowest terms',
   'Check the answer 4 in 2x = 8',
   'Find f(s)',
+  '5.NBT.4 Round the sum to tenths 3.45 + 1.2 =',
   'Check your answer and write it as a percent. 1/4',
   'Simplify. You may assume x is positive. √(x^2)',
   'Find the area of a circle of radius 2 (Hint: π is 3.14)',

@@ -7,6 +7,8 @@ describe('restateRequest', () => {
     ['Let us see how well you remember the work. 6 × 7', '6 × 7'],
     ['Find the derivitive of x^2', 'Find the derivative of x^2'],
     ['Calculate the following in the easiest way. 6 × 7', 'Calculate: 6 × 7'],
+    ['Reduce 6/8. 6/8 = _', 'Reduce 6/8.'],
+    ['Resolve into factors: x^2 - 4', 'factor: x^2 - 4'],
     ['Simlpify 2x + x', 'simplify 2x + x'],
     ['Solve each of the following radical equations: √x = 3', 'Solve the equations: √x = 3'],
     ['Use the power rule for exponents to simplify (a^2)^3', 'simplify (a^2)^3'],
