@@ -199,22 +199,18 @@ export const EXPRESSION_TEXT = {
   raiseDenominator: {
     en: [
       'Move the powers up',
-      'Each factor with a variable leaves the denominator, and its exponent changes sign.',
+      'Each power leaves the denominator, and its exponent changes sign.',
       'Dividing by a power is the same as multiplying by the power with the opposite exponent.',
     ],
     es: [
       'Sube las potencias',
-      'Cada factor con variable sale del denominador, y su exponente cambia de signo.',
+      'Cada potencia sale del denominador, y su exponente cambia de signo.',
       'Dividir entre una potencia es multiplicar por la potencia de exponente opuesto.',
     ],
-    zh: [
-      '把幂移到分子',
-      '分母中含字母的因式移到上面，指数变号。',
-      '除以一个幂，等于乘指数相反的幂。',
-    ],
+    zh: ['把幂移到分子', '分母中的幂移到上面，指数变号。', '除以一个幂，等于乘指数相反的幂。'],
     hi: [
       'घातों को ऊपर ले जाएँ',
-      'चर वाला हर गुणनखंड हर से निकलता है और उसके घातांक का चिह्न बदल जाता है।',
+      'प्रत्येक घात हर से निकलती है और उसके घातांक का चिह्न बदल जाता है।',
       'किसी घात से भाग देना, विपरीत घातांक वाली घात से गुणा करने के बराबर है।',
     ],
   },

@@ -213,4 +213,26 @@ export const SPECIAL_PRODUCT_TEXT = {
       '(a + b + c)² का मान a² + b² + c² + 2ab + 2bc + 2ca होता है।',
     ],
   },
+  threeCubes: {
+    en: [
+      'Use the identity for three cubes',
+      'This is a³ + b³ + c³ − 3abc with a = {a}, b = {b} and c = {c}, so one factor is a + b + c.',
+      'The other factor is a² + b² + c² − ab − bc − ca.',
+    ],
+    es: [
+      'Usa la identidad de los tres cubos',
+      'Esto es a³ + b³ + c³ − 3abc con a = {a}, b = {b} y c = {c}, así que un factor es a + b + c.',
+      'El otro factor es a² + b² + c² − ab − bc − ca.',
+    ],
+    zh: [
+      '运用三项立方和公式',
+      '这是 a³ + b³ + c³ − 3abc，其中 a = {a}，b = {b}，c = {c}，所以一个因式是 a + b + c。',
+      '另一个因式是 a² + b² + c² − ab − bc − ca。',
+    ],
+    hi: [
+      'तीन घनों की सर्वसमिका लगाएँ',
+      'यह a³ + b³ + c³ − 3abc है, जहाँ a = {a}, b = {b} और c = {c}, इसलिए एक गुणनखंड a + b + c है।',
+      'दूसरा गुणनखंड a² + b² + c² − ab − bc − ca है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

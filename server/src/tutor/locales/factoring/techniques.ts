@@ -261,4 +261,48 @@ export const FACTORING_TEXT = {
       'यह वितरण नियम का उलटा है। ऋणात्मक से भाग देने पर पद का चिह्न बदल जाता है।',
     ],
   },
+  collectPowers: {
+    en: [
+      'Collect the powers of {variable}',
+      'We group the terms by their power of {variable}, and treat the other letters like numbers.',
+      'A polynomial in several letters is a polynomial in any one of them, whose coefficients hold the rest.',
+    ],
+    es: [
+      'Agrupa las potencias de {variable}',
+      'Agrupamos los términos según su potencia de {variable} y tratamos las otras letras como números.',
+      'Un polinomio con varias letras es un polinomio en cualquiera de ellas, y sus coeficientes contienen las demás.',
+    ],
+    zh: [
+      '按 {variable} 的幂整理',
+      '把各项按 {variable} 的次数分组，其他字母当作常数。',
+      '含多个字母的多项式可以看成其中一个字母的多项式，其余字母都在系数里。',
+    ],
+    hi: [
+      '{variable} की घातें इकट्ठा करें',
+      'पदों को {variable} की घात के अनुसार समूह में रखते हैं और बाकी अक्षरों को संख्या मानते हैं।',
+      'कई अक्षरों वाला बहुपद किसी एक अक्षर का बहुपद होता है, जिसके गुणांकों में बाकी अक्षर होते हैं।',
+    ],
+  },
+  factorAsQuadratic: {
+    en: [
+      'Factor it as a quadratic in {variable}',
+      'We look for two brackets that give the first and last parts, with cross products that add to the middle part. One of them is {common}.',
+      'This works like any trinomial, except that the coefficients contain letters.',
+    ],
+    es: [
+      'Factoriza como cuadrático en {variable}',
+      'Buscamos dos paréntesis que den la primera y la última parte, y cuyos productos cruzados sumen la parte central. Uno es {common}.',
+      'Funciona como en cualquier trinomio, solo que los coeficientes tienen letras.',
+    ],
+    zh: [
+      '看成 {variable} 的二次式来分解',
+      '找两个因式，使首尾两部分相符，交叉相乘之和等于中间部分。其中一个是 {common}。',
+      '这和十字相乘法一样，只是系数里含有字母。',
+    ],
+    hi: [
+      'इसे {variable} का द्विघात मानकर गुणनखंड करें',
+      'ऐसे दो कोष्ठक खोजते हैं जिनसे पहला और अंतिम भाग बने और तिरछे गुणनफलों का योग बीच का भाग हो। उनमें से एक {common} है।',
+      'यह किसी भी त्रिपद जैसा है, बस गुणांकों में अक्षर हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

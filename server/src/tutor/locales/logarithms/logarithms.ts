@@ -421,4 +421,44 @@ export const LOGARITHM_TEXT = {
       'आधार की किसी घात का लघुगणक उसका घातांक होता है।',
     ],
   },
+  takeCommonLogarithm: {
+    en: [
+      'Take the logarithm',
+      'We first find the common logarithm of the whole expression.',
+      'Logarithms turn products into sums, quotients into differences and powers into products.',
+    ],
+    es: [
+      'Toma el logaritmo',
+      'Primero hallamos el logaritmo decimal de toda la expresión.',
+      'Los logaritmos convierten productos en sumas, cocientes en restas y potencias en productos.',
+    ],
+    zh: ['取对数', '先求整个式子的常用对数。', '对数把乘法变成加法，除法变成减法，乘方变成乘法。'],
+    hi: [
+      'लघुगणक लें',
+      'पहले पूरे व्यंजक का साधारण लघुगणक निकालते हैं।',
+      'लघुगणक गुणा को जोड़ में, भाग को घटाव में और घात को गुणा में बदल देता है।',
+    ],
+  },
+  takeAntilogarithm: {
+    en: [
+      'Take the antilogarithm',
+      'The number whose logarithm is {exponent} is about {rounded}.',
+      'Raising 10 to the logarithm gives the number back.',
+    ],
+    es: [
+      'Toma el antilogaritmo',
+      'El número cuyo logaritmo es {exponent} es aproximadamente {rounded}.',
+      'Elevar 10 al logaritmo devuelve el número.',
+    ],
+    zh: [
+      '求真数',
+      '对数为 {exponent} 的数约是 {rounded}。',
+      '以 10 为底、以这个对数为指数，就得到原来的数。',
+    ],
+    hi: [
+      'प्रतिलघुगणक लें',
+      'जिस संख्या का लघुगणक {exponent} है, वह लगभग {rounded} है।',
+      '10 पर लघुगणक की घात लगाने से संख्या वापस मिलती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -289,4 +289,26 @@ export const DIVISION_TEXT = {
       'भाग, गुणा को पलट देता है।',
     ],
   },
+  setRemainderToZero: {
+    en: [
+      'Set the remainder to 0',
+      '{divisor} is a factor, so the remainder must be 0.',
+      'By the factor theorem, a divisor is a factor exactly when it leaves no remainder.',
+    ],
+    es: [
+      'Iguala el residuo a 0',
+      '{divisor} es un factor, así que el residuo debe ser 0.',
+      'Por el teorema del factor, un divisor es factor justo cuando no deja residuo.',
+    ],
+    zh: [
+      '令余数为 0',
+      '{divisor} 是因式，所以余数必须是 0。',
+      '根据因式定理，除式是因式当且仅当没有余数。',
+    ],
+    hi: [
+      'शेषफल को 0 के बराबर रखें',
+      '{divisor} गुणनखंड है, इसलिए शेषफल 0 होना चाहिए।',
+      'गुणनखंड प्रमेय के अनुसार, भाजक तभी गुणनखंड है जब कुछ शेष न बचे।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

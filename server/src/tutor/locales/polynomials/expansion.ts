@@ -217,4 +217,26 @@ export const EXPANSION_TEXT = {
       'पदों को किसी भी क्रम में जोड़ सकते हैं, इसलिए मान नहीं बदलता।',
     ],
   },
+  splitNumbers: {
+    en: [
+      'Start from a round number',
+      'We write each number as a nearby round number plus or minus the rest.',
+      'Round numbers are easy to multiply, and an identity does the remaining work.',
+    ],
+    es: [
+      'Parte de un número redondo',
+      'Escribimos cada número como un número redondo cercano más o menos el resto.',
+      'Los números redondos son fáciles de multiplicar, y una identidad hace lo demás.',
+    ],
+    zh: [
+      '凑成整十整百的数',
+      '把每个数写成附近的整十或整百数加上或减去一个数。',
+      '这样的数容易相乘，其余交给乘法公式。',
+    ],
+    hi: [
+      'पास की सरल संख्या से शुरू करें',
+      'हर संख्या को पास की सरल संख्या में कुछ जोड़कर या घटाकर लिखते हैं।',
+      'ऐसी संख्याओं का गुणा आसान है, और बाकी काम सर्वसमिका कर देती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

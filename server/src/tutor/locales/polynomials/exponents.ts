@@ -239,4 +239,26 @@ export const EXPONENT_TEXT = {
       'हर गुणनखंड {base} की घात में हो तो केवल घातांकों से काम चल जाता है।',
     ],
   },
+  joinBases: {
+    en: [
+      'Join the bases',
+      'The powers all have the exponent {exponent}, so their bases can go under one exponent.',
+      'This is the rule for a power of a product or quotient, read backwards.',
+    ],
+    es: [
+      'Une las bases',
+      'Todas las potencias tienen exponente {exponent}, así que sus bases pueden ir bajo un solo exponente.',
+      'Es la regla de la potencia de un producto o cociente, leída al revés.',
+    ],
+    zh: [
+      '合并底数',
+      '各个幂的指数都是 {exponent}，所以底数可以写在同一个指数下。',
+      '这是积或商的乘方法则的逆用。',
+    ],
+    hi: [
+      'आधारों को मिलाएँ',
+      'सभी घातों का घातांक {exponent} है, इसलिए उनके आधार एक ही घातांक के नीचे आ सकते हैं।',
+      'यह गुणनफल या भागफल की घात के नियम का उलटा है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -232,4 +232,28 @@ export const POLYNOMIAL_WORDS = {
   binomial: { en: 'Binomial', es: 'Binomio', zh: '二项式', hi: 'द्विपद' },
   trinomial: { en: 'Trinomial', es: 'Trinomio', zh: '三项式', hi: 'त्रिपद' },
   polynomial: { en: 'Polynomial', es: 'Polinomio', zh: '多项式', hi: 'बहुपद' },
+  degreeName: {
+    en: 'Type by degree',
+    es: 'Tipo según el grado',
+    zh: '按次数分类',
+    hi: 'घात के अनुसार प्रकार',
+  },
+  linear: {
+    en: 'Linear',
+    es: 'Lineal',
+    zh: '一次式',
+    hi: 'रैखिक',
+  },
+  quadratic: {
+    en: 'Quadratic',
+    es: 'Cuadrático',
+    zh: '二次式',
+    hi: 'द्विघात',
+  },
+  cubic: {
+    en: 'Cubic',
+    es: 'Cúbico',
+    zh: '三次式',
+    hi: 'त्रिघात',
+  },
 } satisfies Record<string, Localized>;

@@ -228,6 +228,28 @@ export const RATIONAL_TEXT = {
       'हर 0 होने पर भिन्न अपरिभाषित होती है।',
     ],
   },
+  excludeZeroFactors: {
+    en: [
+      'State the restrictions',
+      'No factor of an original denominator may be 0, even one that cancels.',
+      'Division by 0 is undefined, so these conditions also hold for the simplified form.',
+    ],
+    es: [
+      'Indica las restricciones',
+      'Ningún factor de un denominador original puede ser 0, aunque se cancele.',
+      'La división entre 0 no está definida, así que estas condiciones también valen para la forma simplificada.',
+    ],
+    zh: [
+      '写出限制条件',
+      '原分母的每个因式都不能为 0，约去的因式也一样。',
+      '除以 0 没有意义，所以化简后的式子也要满足这些条件。',
+    ],
+    hi: [
+      'प्रतिबंध बताएँ',
+      'मूल हर का कोई भी गुणनखंड 0 नहीं हो सकता, चाहे वह कट ही जाए।',
+      '0 से भाग अपरिभाषित है, इसलिए ये शर्तें सरल रूप पर भी लागू होती हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const RATIONAL_WORDS = {

@@ -13,16 +13,20 @@ export function getEvenRadicand(node: Expression): Expression | null {
   return node.kind === 'power' && exponent && exponent.value.d % 2n === 0n ? node.base : null;
 }
 
-/** Returns the variables that cannot be negative where `expression` is real: x in √(2x³y²). */
-export function getNonNegativeVariables(expression: Expression): string[] {
+/** Returns the bases that cannot be negative where `expression` is real: x in √(2x³y²). */
+export function listNonNegativeBases(expression: Expression): Expression[] {
   return getNodes(expression).flatMap((node) => {
     const evenRadicand = getEvenRadicand(node);
     const radicand = evenRadicand && readRadicand(evenRadicand);
     const [odd, ...others] = radicand?.powers.filter(({ exponent }) => exponent % 2 === 1) ?? [];
-    return radicand?.coefficient.gt(0) && odd?.base.kind === 'variable' && others.length === 0
-      ? [odd.base.name]
-      : [];
+    return radicand?.coefficient.gt(0) && odd && others.length === 0 ? [odd.base] : [];
   });
+}
+
+export function getNonNegativeVariables(expression: Expression): string[] {
+  return listNonNegativeBases(expression).flatMap((base) =>
+    base.kind === 'variable' ? base.name : [],
+  );
 }
 
 /** Returns the steps of `derivation`, each verified for non-negative values of `variables` only. */

@@ -21,7 +21,7 @@ import { addEvaluation, createValueAnswer } from './substitution';
 
 const EVALUATION_CUE =
   /evalu|\b(?:when|if|for|at|given|where|use|using|cuando|para|si)\b|当|其中|已知|若|यदि|जब|पर|के लिए/i;
-const SPOKEN_ASSIGNMENT = /(?<=\b(?:when|if|and) )([a-z]) is (?=-?\d)/gi;
+const SPOKEN_ASSIGNMENT = /(?<=\b(?:when|if|and) )([a-z]) (?:is|stands for) (?=-?\d)/gi;
 const SOLVING_CUE = /solv|solution|check|verify|resuelv|soluci|comprueb|解|检验|हल/i;
 
 const VALUE_SET = /(?<=set of ([a-z])-values.*)\{([^{}]+)\}/i;

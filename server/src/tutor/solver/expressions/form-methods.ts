@@ -1,12 +1,14 @@
 import type { Expression } from '../../math/expression';
-import { containsNode, containsVariable, isStatement } from '../../math/tree';
+import { containsNode, containsVariable, getChildren, isStatement } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
+import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { EVALUATE, SIMPLIFY } from '../core/instructions';
 import type { Instruction, LineMethod, LineProblem, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { readPositiveVariables } from '../core/read-assumptions';
 import { applyRules } from '../core/rewrite';
+import { addRuleSteps } from '../polynomials/add-steps';
 import { multiplyExponents } from '../polynomials/exponent-rules';
 import {
   divideFractions,
@@ -14,6 +16,7 @@ import {
   multiplyFractions,
   removeNegativeExponents,
 } from '../polynomials/monomial-fractions';
+import { createPrimePowerSteps } from '../polynomials/prime-bases';
 import { MONOMIAL_RULES } from '../polynomials/rules';
 import { writePowerAsRoot, writeRootAsPower } from '../radicals/notation';
 import { containsRoot, isRoot } from '../radicals/radicand';
@@ -23,7 +26,8 @@ import { countRepeatedFactors, raiseDenominator, writeRepeatedFactors } from './
 import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 const AS_POWER = createInstruction(
-  `with a rational exponent, with rational exponents, using rational exponents, use rational exponents,
+  `as a term with a rational exponent, in power notation,
+   with a rational exponent, with rational exponents, using rational exponents, use rational exponents,
    using a rational exponent, with a fractional exponent, with fractional exponents,
    using fractional exponents, in exponential form, to exponential form, using exponential form, in exponent form,
    exponential notation, exponent notation, using exponents, use exponents, with exponents, as a power,
@@ -31,25 +35,40 @@ const AS_POWER = createInstruction(
    in index form, index notation, con exponente racional, con exponente fraccionario,
    usando exponentes, como potencia, 写成分数指数幂, 写成乘方的形式, परिमेय घातांक के रूप में, घातांकीय रूप में`,
 );
+const AS_SINGLE_POWER = createInstruction(
+  'as a power, as a single power, single exponent, single positive exponent',
+);
+
 const AS_RADICAL = createInstruction(
   `as a radical, as radicals, as a radical expression, as a radial expression, in radical form,
    to radical form, radical notation, using radicals, using a radical, in surd form, como radical,
    en forma radical, 写成根式, करणी के रूप में`,
 );
 const WITHOUT_DENOMINATOR = createInstruction(
-  `using negative exponents, with negative exponents, using a negative exponent, with a negative exponent,
+  `with no denominator, in which no denominator appears,
+   using negative exponents, with negative exponents, using a negative exponent, with a negative exponent,
    so that no denominator appears, without a denominator, without denominators, without fractions,
    con exponentes negativos, 写成负整数指数幂, ऋणात्मक घातांक के रूप में`,
 );
 const IN_EXPANDED_FORM = createInstruction(
-  `in expanded form, as repeated multiplication, as a repeated multiplication, without exponents,
+  `in expanded form, as repeated multiplication, repeated multiplication, as a repeated multiplication, without exponents,
    without using exponents, so that no exponents appear, do not compute the actual value,
    do not find the actual value, do not find the value, en forma desarrollada,
    como multiplicación repetida, 写成连乘的形式, विस्तारित रूप में`,
 );
 const NOTATION_WORDS = createInstruction(
-  'exponential, power, positive exponent, positive exponents, product, products, expand, repeated, leave, potencia',
+  `equivalent expression, negative exponents, to show, exponential expression,
+   exponential, power, positive exponent, positive exponents, product, products, expand, repeated, leave, potencia`,
 );
+
+const POWER_NOTATION_RULES = [
+  writeRootAsPower,
+  multiplyExponents,
+  divideFractions,
+  multiplyFractions,
+  countRepeatedFactors,
+  dividePowers,
+];
 
 /** Adds the steps that write `line` in one notation. Returns false when the line cannot have it. */
 type NotationWriter = (derivation: Derivation, line: Expression, problem: LineProblem) => boolean;
@@ -59,23 +78,42 @@ function applyPositiveExponentRequest(derivation: Derivation, { sourceText }: Pr
     applyRules(derivation, [removeNegativeExponents]);
 }
 
+/** Tests for 512 and for 2³·4/32, which become powers only through their prime factors. */
+function needsPrimeBases(
+  { line, steps }: Derivation,
+  { hasInstruction, sourceText }: LineProblem,
+): boolean {
+  // In "simplify each expression with exponents" the phrase only describes the expression.
+  if (hasInstruction(EVALUATE) || /simplify.* with exponents/i.test(sourceText)) return false;
+  if (line.kind === 'number') return steps.length === 0 && !hasInstruction(SIMPLIFY);
+  return (
+    ['product', 'quotient'].includes(line.kind) && [AS_SINGLE_POWER, SIMPLIFY].some(hasInstruction)
+  );
+}
+
 const writeAsPower: NotationWriter = (derivation, line, problem) => {
   const { hasInstruction, sourceText } = problem;
   const isNumeric = !containsVariable(line);
-  applyRules(derivation, [
-    writeRootAsPower,
-    multiplyExponents,
-    divideFractions,
-    multiplyFractions,
-    countRepeatedFactors,
-    dividePowers,
-  ]);
+  const isSingle = hasInstruction(AS_SINGLE_POWER);
+  applyRules(
+    derivation,
+    isNumeric && isSingle && containsRoot(line) ? [writeRootAsPower] : POWER_NOTATION_RULES,
+  );
+  if (isNumeric && needsPrimeBases(derivation, problem)) {
+    addRuleSteps(derivation, createPrimePowerSteps(getCurrentExpression(derivation)) ?? []);
+    if (!containsNode(derivation.line, ({ kind }) => kind === 'power')) return false;
+  }
   const keepsBrackets = hasInstruction(SIMPLIFY) && !isNumeric;
   if ((derivation.steps.length === 0 && !keepsBrackets) || containsNode(derivation.line, isRoot))
     return false;
+  if (
+    isNumeric &&
+    isSingle &&
+    getChildren(derivation.line).length > 0 &&
+    derivation.line.kind !== 'power'
+  )
+    return false;
   applyPositiveExponentRequest(derivation, problem);
-  const hasProduct = containsNode(derivation.line, ({ kind }) => kind === 'product');
-  if (hasProduct && isNumeric && /single/i.test(sourceText)) return false;
   // A simplified product of numeric powers is that product, and not its value.
   const isNumericPower = isNumeric && line.kind !== 'sum' && !containsRoot(line);
   if (hasInstruction(EVALUATE) || (hasInstruction(SIMPLIFY) && !isNumericPower)) {
@@ -98,9 +136,17 @@ const writeAsRadical: NotationWriter = (derivation, line, { hasInstruction, sour
   return true;
 };
 
-const writeWithoutDenominator: NotationWriter = (derivation) => {
-  applyRules(derivation, [...MONOMIAL_RULES, raiseDenominator]);
-  return !hasVariableDenominator(derivation.line);
+const writeWithoutDenominator: NotationWriter = (derivation, line) => {
+  if (containsVariable(line)) {
+    applyRules(derivation, [...MONOMIAL_RULES, raiseDenominator]);
+    return !hasVariableDenominator(derivation.line);
+  }
+  const hasQuotient = (): boolean =>
+    containsNode(derivation.line, ({ kind }) => kind === 'quotient');
+  applyRules(derivation, [raiseDenominator]);
+  if (hasQuotient())
+    addRuleSteps(derivation, createPrimePowerSteps(getCurrentExpression(derivation)) ?? []);
+  return !hasQuotient();
 };
 
 const writeWithoutExponents: NotationWriter = (derivation, line, { sourceText }) => {

@@ -3,7 +3,8 @@ import { createInstruction } from '../core/phrases';
 
 /** Words that describe the expression or name a law. They never change the result. */
 export const TEXTBOOK_WORDS = createInstruction(
-  `polynomial, polynomials, monomial, monomials, binomial, binomials, trinomial, trinomials,
+  `identity, identities, quadratic identities, algebraic identities, without tables, without using tables,
+   polynomial, polynomials, monomial, monomials, binomial, binomials, trinomial, trinomials,
    suitable identities, a suitable identity, suitable identity, operation, zero exponent rule,
    properties of identities, inverses, and zero,
    algebraic, rational expression, rational expressions, radical, radicals, by a monomial,
@@ -27,7 +28,9 @@ export const ROOT_WORDS = createInstruction(
 );
 
 export const EXPAND = createInstruction(
-  `expand, expanded, expansion, multiply out, distribute, distributive, remove the parentheses,
+  `expansions, to form a quadratic expression, as a quadratic expression, as a quadratic trinomial,
+   open the brackets,
+   expand, expanded, expansion, multiply out, distribute, distributive, remove the parentheses,
    special product, expand each square, expand the square, expand each cube, expanding, distributing, multiplying out, removing parentheses,
    removing the parentheses, removing brackets, eliminate the parentheses, without parentheses,
    without brackets, as a polynomial, as a trinomial, write down the products, in simplest polynomial form,
@@ -38,18 +41,21 @@ export const EXPAND = createInstruction(
 
 /** Requests that simplifying fulfils. */
 export const REWRITE = createInstruction(
-  `factor the radicand, 
+  `factorise the expressions and divide them,
+   cancel down, in surd form, simplest possible surds, in terms of the simplest possible surds, as a single surd,
+   with mixed indices, with mixed indexes, factorise and divide, factor and divide,
+   factor the radicand, 
    simplifying, simplifying the terms, combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
    in simple radical form, in simplified radical form, place, using only positive exponents,
    using positive exponents, so that only positive exponents appear,
    with no fractional exponents in the denominator,
    square each binomial, square the binomial, square each monomial, square the monomial,
-   square each trinomial, square the trinomial, cube each binomial, cube the binomial, cube each monomial, cube the monomial, in simplest radical form, as a single fraction,
+   square each trinomial, square the trinomial, cube each binomial, cube the binomial, cube each monomial, cube the monomial, in simplest radical form,
    with a single base, with positive exponents, with only positive exponents,
    without negative exponents, in standard form,
    in a simpler form, equivalent expression, equivalent expressions, that is equivalent to,
    with fewer terms, with the fewest terms, with as few terms as possible,
-   in simpler form, as a simple fraction, as one fraction, as a single quotient,
+   in simpler form, as a simple fraction,
    as a single radical, as one radical, under a single radical, as a single power, as a single term,
    as a single rational expression, as a single expression, in simplest surd form, rationalising,
    rationalization, with a rational denominator, with rational denominators, only positive exponents,
@@ -82,7 +88,10 @@ export const SIMPLIFICATION_WORDS = createInstruction(
 );
 
 export const COMPLEX_FORM = createInstruction(
-  `complex number, complex numbers, as a complex number, as a simplified complex number, writing,
+  `in the form a + i b, in the form a+i b, in the form of a+i b, in the form of a + ib, in the form of a+ib,
+   in the form of a + bi, in the form of a+bi, in the form x + iy, in the form x+iy, in the form x + yi,
+   to the standard form, in cartesian form,
+   complex number, complex numbers, as a complex number, as a simplified complex number, writing,
    in terms of i, in standard form, imaginary numbers, in terms of imaginary unit i, in terms of the imaginary unit i, imaginary unit i,
    in standard form a+bi, in the form a + bi, in the form a+bi,
    in rectangular form, of the form a + bi, of the form a+bi, imaginary unit, power of i, powers of i,
@@ -107,6 +116,12 @@ export const APPROXIMATE = createInstruction(
    calculator, approximation, decimal approximation, irrational number, aproxima, 近似值, सन्निकट`,
 );
 
+export const SINGLE_FRACTION = createInstruction(
+  `as a single fraction, to a single fraction, into a single fraction, as one fraction, as a single quotient,
+   reduce to a fraction, change to a fraction, change to an improper fraction, over a common denominator,
+   como una sola fracción, 化为一个分式, एक भिन्न के रूप में`,
+);
+
 export const DESCENDING_ORDER = createInstruction(
   `in descending order, in descending powers, in descending powers of x, in descending powers of the variable,
    in standard form, en orden descendente, 降幂排列, अवरोही क्रम में`,
@@ -121,6 +136,7 @@ export const SIMPLIFICATION_REQUESTS = [
   SIMPLIFY,
   EXPAND,
   REWRITE,
+  SINGLE_FRACTION,
   DESCENDING_ORDER,
   ASCENDING_ORDER,
   LOWEST_TERMS,

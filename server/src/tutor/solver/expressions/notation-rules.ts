@@ -7,6 +7,7 @@ import { containsVariable, getFactors } from '../../math/tree';
 import { readNumeral } from '../core/numeral';
 import type { RuleContext, RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
+import { writeWithDots } from '../polynomials/exponent-rules';
 import { groupPowers, mergePowers, splitPower } from '../polynomials/powers';
 
 const MAX_FACTOR_COUNT = 12;
@@ -22,13 +23,14 @@ export function countRepeatedFactors(node: Expression, { parent }: RuleContext):
 
 /** 3/(2x⁴) becomes (3/2)x⁻⁴. */
 export function raiseDenominator(node: Expression): RuleSteps | null {
-  if (node.kind !== 'quotient' || !containsVariable(node.denominator)) return null;
+  if (node.kind !== 'quotient' || readNumeral(node.denominator)) return null;
   const [top, bottom] = [splitTerm(node.numerator), splitTerm(node.denominator)];
   const raised = bottom.factors
     .map(splitPower)
     .map(({ base, exponent }) => createPower(base, createOpposite(exponent)));
   const coefficient = top.coefficient.div(bottom.coefficient);
-  const result = createTerm({ coefficient, factors: [...top.factors, ...raised] });
+  const term = createTerm({ coefficient, factors: [...top.factors, ...raised] });
+  const result = containsVariable(term) ? term : writeWithDots(term);
   return [
     {
       result,

@@ -1,14 +1,16 @@
-import { containsVariable } from '../../math/tree';
+import type { Expression } from '../../math/expression';
+import { containsVariable, getTerms } from '../../math/tree';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { removeAssumptions } from '../core/read-assumptions';
 import { createProseReader, getOnlyFragment, getProseText } from '../core/read-prose';
-import { applyRules } from '../core/rewrite';
+import { applyRules, type Rule } from '../core/rewrite';
 import { splitTerm } from '../core/term';
+import { addTermwiseDivision } from '../polynomials/division-method';
 import { splitPower } from '../polynomials/powers';
-import { MONOMIAL_RULES } from '../polynomials/rules';
+import { ALGEBRA_RULES } from '../polynomials/rules';
 import { writeRootAsPower } from '../radicals/notation';
 import { raiseDenominator } from './notation-rules';
 import { parseNamedExpression } from './parse-operands';
@@ -21,28 +23,49 @@ const POWER_FUNCTION = new RegExp(
 );
 const POWER_FORM = new RegExp(`(?:in|into) the form ${GENERAL_POWER}`, 'i');
 
-const readProse = createProseReader([createInstruction('rewrite, convert')]);
+const POWER_SUM = new RegExp(
+  `as a sum of (?:power functions|powers of [t-z]|terms of the form ${GENERAL_POWER})`,
+  'i',
+);
 
-/** Writes a term as a number times one power of its variable: 3/√x becomes 3x^(-1/2). */
+const readProse = createProseReader([
+  createInstruction('rewrite, convert, negative exponents, distributive, product'),
+]);
+
+function isPowerTerm(term: Expression): boolean {
+  const [power, ...otherPowers] = splitTerm(term)
+    .factors.filter((factor) => containsVariable(factor))
+    .map(splitPower);
+  return (
+    !power ||
+    (power.base.kind === 'variable' &&
+      !containsVariable(power.exponent) &&
+      otherPowers.length === 0)
+  );
+}
+
+/** Writes each term as a number times one power of its variable: 3/√x becomes 3x^(-1/2). */
 export function writeAsPowerFunction(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  const request = POWER_FUNCTION.exec(text) ?? POWER_FORM.exec(text);
+  const request = POWER_SUM.exec(text) ?? POWER_FUNCTION.exec(text) ?? POWER_FORM.exec(text);
   if (!request) return null;
   const line = parseNamedExpression(
     getOnlyFragment(readProse(removeAssumptions(text.replace(request[0], ';')))),
   );
   const derivation = new Derivation(problem.learner, line);
-  applyRules(derivation, [writeRootAsPower, ...MONOMIAL_RULES, raiseDenominator]);
-  const { coefficient, factors } = splitTerm(getCurrentExpression(derivation));
-  const [power, ...otherPowers] = factors
-    .filter((factor) => containsVariable(factor))
-    .map(splitPower);
-  const isPower =
-    power?.base.kind === 'variable' &&
-    !containsVariable(power.exponent) &&
-    otherPowers.length === 0;
-  const allowsCoefficient = POWER_FUNCTION.test(text) || request.groups?.coefficient !== undefined;
-  return isPower && (allowsCoefficient || (coefficient.equals(1) && factors.length === 1))
+  if (line.kind === 'quotient' && line.numerator.kind === 'sum')
+    addTermwiseDivision(derivation, line);
+  const writeVariableRoot: Rule = (node, context) =>
+    containsVariable(node) ? writeRootAsPower(node, context) : null;
+  applyRules(derivation, [writeVariableRoot, ...ALGEBRA_RULES]);
+  applyRules(derivation, [raiseDenominator]);
+  const result = getCurrentExpression(derivation);
+  const allowsCoefficient =
+    !POWER_FORM.test(request[0]) || request.groups?.coefficient !== undefined;
+  const hasShape =
+    POWER_SUM.test(text) ||
+    (result.kind !== 'sum' && (allowsCoefficient || result.kind === 'power'));
+  return hasShape && getTerms(result).every(isPowerTerm)
     ? { derivation, topicIds: ['exponent-rules'] }
     : null;
 }

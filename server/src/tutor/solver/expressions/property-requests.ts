@@ -16,7 +16,7 @@ const PROPERTY =
 const LAW_PREFIX =
   'rationali[sz](?:e|ing) the |definition of (?:a |the )?(?:square |cube )?|rules? (?:of|for) |laws of |properties of |(?:de|a)scending ';
 const LAW_SUBJECT =
-  'a|the|each|exponents|logarithms|complex|products?|quotients?|powers|negative|imaginary|i';
+  'a|the|each|exponents|logarithms|complex|products?|quotients?|powers|negative|imaginary|i|expanded|simplest|standard|lowest';
 /** A property of the math that follows it, as in "the roots of x² - 4". */
 const PROPERTY_QUESTION = new RegExp(
   String.raw`(?<!${LAW_PREFIX})\b${PROPERTY} (?:of|in|for) (?!(?:${LAW_SUBJECT})\b)`,
@@ -29,7 +29,7 @@ const REQUESTED_PROPERTY = new RegExp(
   [
     String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares|cubes|number) of\b`,
     String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part)\b(?! (?:rule|propert|law))`,
-    'difference quotient',
+
     'find the lcd',
   ].join('|'),
   'i',
@@ -43,6 +43,11 @@ export function asksForProperty({ line, sourceText, hasInstruction }: LineProble
   const hasCalculation = hasRequest || [EVALUATE, CALCULATE].some(hasInstruction);
   const namesProperty = [SIMPLIFICATION_WORDS, COMMON_DENOMINATOR].some(hasInstruction);
   if (hasInstruction(ROOT_WORDS) && !containsNode(line, ({ kind }) => kind === 'root')) return true;
+  if (
+    /difference quotient/i.test(sourceText) &&
+    !(line.kind === 'quotient' && hasInstruction(SIMPLIFY))
+  )
+    return true;
   // The expanded form of 8⁴ is 8 · 8 · 8 · 8.
   if (/expanded form/i.test(sourceText) && !containsNode(line, ({ kind }) => kind === 'sum'))
     return true;

@@ -21,6 +21,9 @@ import { getExpressionTopicIds, isAlgebraic, simplifyAlgebraically } from './sim
 const HEADING =
   '(?:(?:(?:add|subtract|add or subtract|multiply|divide) (?:the|each) (?:polynomial|monomial)s?|(?:and )?combine (?:any )?like terms|(?:multiply|divide)(?=\\W+find the)) )?(?:find the )?';
 
+const OPERAND_NAMES =
+  '(?: (?:the following(?: (?:expression|[a-z]+nomial)s)?|the (?:expression|[a-z]+nomial)s))?';
+
 function simplifyOperation(expression: Expression, problem: Problem): MethodResult | null {
   const derivation = new Derivation(problem.learner, expression);
   simplifyAlgebraically(derivation);
@@ -73,12 +76,15 @@ function createListMethod(
   template: string,
   join: (operands: Expression[]) => Expression,
 ): TextMethod {
-  return createTemplateMethod([`${HEADING}${template} (?<list>.+)`], ({ list = '' }, problem) => {
-    const operands = parseExpressionList(list);
-    return operands.length > 1 && areAlgebraicOperands(operands)
-      ? simplifyOperation(join(operands), problem)
-      : null;
-  });
+  return createTemplateMethod(
+    [`${HEADING}${template}${OPERAND_NAMES} (?<list>.+)`],
+    ({ list = '' }, problem) => {
+      const operands = parseExpressionList(list);
+      return operands.length > 1 && areAlgebraicOperands(operands)
+        ? simplifyOperation(join(operands), problem)
+        : null;
+    },
+  );
 }
 
 const raiseOperand = createTemplateMethod(
@@ -127,10 +133,12 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
     [
       `${HEADING}(?:subtract|take) {second} from {first}`,
       `(?:what|how much) (?:must|should) be added to {second} ${RESULT_VERB} {first}`,
-      `(?:what|how much) (?:must|should) be subtracted from {first} ${RESULT_VERB} {second}`,
+      `(?:what|how much) (?:must|should) be (?:subtracted|taken(?: away)?) from {first} ${RESULT_VERB} {second}`,
       `${HEADING}difference (?:of|between) {first} and {second}`,
       'difference of the polynomials find the difference of {first} and {second}',
       'from {first} (?:subtract|take) {second}',
+      'by how much does {first} exceed {second}',
+      'excess of {first} over {second}',
       'resta {second} de {first}',
       'de {first} resta {second}',
       '从{first}中?减去{second}',
@@ -140,7 +148,7 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
   ),
   createOperationMethod(
     [
-      `${HEADING}(?:sum of|add) {first} (?:and|to) {second}`,
+      `${HEADING}(?:sum of|add)${OPERAND_NAMES} {first} (?:and|to) {second}`,
       'suma (?:de )?{first} (?:y|con) {second}',
       '{first}[与和]{second}的和',
       '{first} और {second} (?:का योग|को जोड़िए)',
@@ -149,7 +157,7 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
   ),
   createOperationMethod(
     [
-      `${HEADING}(?:product of|multiply) {first} (?:and|by) {second}`,
+      `${HEADING}(?:product of|multiply)${OPERAND_NAMES} {first} (?:and|by) {second}`,
       'multiplica (?<first>[^×]+)×(?<second>[^×]+)',
       '{first}[与和]{second}的积',
       '{first} और {second} का गुणनफल',
@@ -158,7 +166,7 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
   ),
   createDivisionMethod(
     [
-      '(?:use long division to )?divide {first} by {second}(?: using long division)?',
+      '(?:use long division to |arrange and )?divide {first} by {second}(?: using long division)?',
       `(?:use long division to find the )?quotient(?: and(?: the)? remainder)? when ${DIVIDED}`,
       `${HEADING}quotient of {first} and {second}`,
       DIVIDED,
@@ -183,6 +191,7 @@ export const SENTENCE_METHODS: readonly TextMethod[] = [
     'remainder',
   ),
   raiseOperand,
+
   negateOperand,
   subtractWithSum,
   createListMethod('(?:add|sum of)', createSum),

@@ -7,24 +7,39 @@ import {
   containsNode,
   containsVariable,
   getChildren,
+  getFactors,
   getNodes,
   getVariables,
+  isStatement,
 } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { removeSign } from '../arithmetic/signs';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
+import { readNumeral } from '../core/numeral';
 import { applyFirstRule, applyRules, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { runUnlessUnsupported } from '../core/template';
+import { factorLowestPowers } from '../factoring/other-expressions';
 import { LOGARITHM_VALUE_RULES } from '../logarithms/rules';
-import { hasNegativeExponent, removeNegativeExponents } from '../polynomials/monomial-fractions';
+import { joinEqualExponents, mergeRepeatedSums } from '../polynomials/exponent-rules';
+import {
+  hasNegativeExponent,
+  removeNegativeExponents,
+  splitFraction,
+  writeFraction,
+} from '../polynomials/monomial-fractions';
+import { areIdentical, splitPower } from '../polynomials/powers';
 import { joinPrimeBases } from '../polynomials/prime-bases';
 import { EXPANSION_RULES, MONOMIAL_RULES } from '../polynomials/rules';
-import { hasVariableExponent, replaceExponentials } from '../polynomials/variable-change';
+import {
+  hasVariableExponent,
+  replaceExponentials,
+  replaceFractionalPowers,
+} from '../polynomials/variable-change';
 import { writeNumericPowerAsRoot } from '../radicals/notation';
 import { denestSquareRoot, recognizePolynomialPower } from '../radicals/perfect-powers';
-import { containsRoot, isImaginaryUnit } from '../radicals/radicand';
+import { containsRoot, isImaginaryUnit, isRoot } from '../radicals/radicand';
 import {
   divideMixedRoots,
   hasMixedRoots,
@@ -44,7 +59,12 @@ import {
   isRationalExpression,
   RATIONAL_RULES,
 } from '../rational-expressions/rules';
-import { getEvenRadicand, getNonNegativeVariables, restrictVerification } from './assumptions';
+import {
+  getEvenRadicand,
+  getNonNegativeVariables,
+  listNonNegativeBases,
+  restrictVerification,
+} from './assumptions';
 
 /** Tests that `expression` has nothing that needs trigonometry, calculus or a blank filled in. */
 export function isAlgebraic(expression: Expression): boolean {
@@ -105,7 +125,8 @@ function reduceRadicand(node: Expression, { parent }: RuleContext): RuleSteps | 
 
 /** Brackets are worked first, so a rule that must see the whole line needs its own pass. */
 function applyWholeLineRules(derivation: Derivation): void {
-  if (hasExponential(derivation.line)) applyFirstRule(derivation, [joinPrimeBases]);
+  if (hasExponential(derivation.line))
+    applyFirstRule(derivation, [joinEqualExponents, joinPrimeBases]);
   if (!containsRoot(getCurrentExpression(derivation))) return;
   applyRules(derivation, [divideRoots, divideMixedRoots, reduceRadicand]);
   if (containsVariable(derivation.line)) applyRules(derivation, [multiplyRoots]);
@@ -121,13 +142,16 @@ function applySimplificationRules(
     simplifyRationalExpression(derivation);
     if (derivation.steps.length > 0 || hasVariableDenominator(start)) return;
   }
+  const oddBases = listNonNegativeBases(start);
   const isNonNegative: SignTest = (base) =>
     isAlwaysNonNegative(base) ||
+    oddBases.some((other) => areIdentical(other, base)) ||
     (base.kind === 'variable' && nonNegativeVariables.includes(base.name)) ||
     (['sum', 'product', 'number'].includes(base.kind) && getChildren(base).every(isNonNegative));
   const radicalRules = [
     ...createRadicalRules(isNonNegative),
     ...(isComplex(start) ? [] : [splitMagnitude]),
+    ...(keepsBrackets ? [mergeRepeatedSums] : []),
     ...(containsRoot(start)
       ? [
           createRadicandFactoringRule(isNonNegative),
@@ -156,15 +180,49 @@ function isExponentialSum(node: Expression): boolean {
   return node.kind === 'sum' && hasExponential(node);
 }
 
-/** Simplifies with a new variable for each exponential. Returns false when that gains nothing. */
+function isFractionalPower(node: Expression): boolean {
+  return (
+    node.kind === 'power' &&
+    containsVariable(node.base) &&
+    readNumeral(node.exponent)?.value.divisible(1) === false
+  );
+}
+
+/** Simplifies a sum with fractional powers, alone or as a numerator, by taking out its lowest powers. */
+function simplifyByLowestPowers(derivation: Derivation): boolean {
+  const start = getCurrentExpression(derivation);
+  const [numerator, denominator] = splitFraction(start);
+  const powers = getNodes(start).filter(isFractionalPower).map(splitPower);
+  const isCandidate =
+    powers.length > 0 &&
+    (start.kind === 'quotient' || powers.every(({ base }) => base.kind === 'sum'));
+  const work = new Derivation(derivation.learner, numerator);
+  if (!isCandidate || !factorLowestPowers(work)) return false;
+  for (const step of work.steps) {
+    derivation.addStep(
+      'line' in step && !isStatement(step.line)
+        ? { ...step, line: writeFraction(step.line, denominator) }
+        : step,
+    );
+  }
+  applyRules(derivation, MONOMIAL_RULES);
+  applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents]);
+  return true;
+}
+
+/** Simplifies with a new variable for each exponential or fractional power. Returns false when that gains nothing. */
 function simplifyByVariableChange(derivation: Derivation): boolean {
   const start = getCurrentExpression(derivation);
   const isCandidate = start.kind === 'quotient' || start.kind === 'sum';
-  const change =
-    isCandidate && containsNode(start, isExponentialSum)
-      ? runUnlessUnsupported(() => replaceExponentials(start))
-      : null;
-  if (!change) return false;
+  const dividesByFractionalSum =
+    start.kind === 'quotient' &&
+    start.denominator.kind === 'sum' &&
+    containsNode(start.denominator, isFractionalPower);
+  const change = runUnlessUnsupported(() => {
+    if (isCandidate && containsNode(start, isExponentialSum)) return replaceExponentials(start);
+    return dividesByFractionalSum ? replaceFractionalPowers(start) : null;
+  });
+  if (!change || change.isEmpty) return false;
   const work = new Derivation(derivation.learner, change.expression);
   applySimplificationRules(work, [], false);
   const countSums = (line: Line): number =>
@@ -193,7 +251,7 @@ export function simplifyAlgebraically(
   if (containsNode(start, isRootOfComplexValue)) {
     throw new MathError('unsupported', 'A root has a radicand that is not real');
   }
-  if (simplifyByVariableChange(derivation)) return;
+  if (simplifyByVariableChange(derivation) || simplifyByLowestPowers(derivation)) return;
   const variables = [...positiveVariables, ...getNonNegativeVariables(start)];
   const assumedVariables = hasMixedRoots(start)
     ? getVariables(start).filter((name) => !variables.includes(name))
@@ -202,7 +260,12 @@ export function simplifyAlgebraically(
   const work = new Derivation(derivation.learner, start);
   const isRootOfProduct = (node: Expression): boolean =>
     node.kind === 'root' && node.radicand.kind !== 'sum' && containsVariable(node);
-  applySimplificationRules(work, variables, keepsBrackets || isRootOfProduct(removeSign(start)));
+  const factors = getFactors(removeSign(start));
+  applySimplificationRules(
+    work,
+    variables,
+    keepsBrackets || (factors.every(isRoot) && factors.some(isRootOfProduct)),
+  );
   if (containsNode(work.line, isNonRealRoot)) {
     throw new MathError('unsupported', 'An even root of a negative number remains');
   }

@@ -9,23 +9,28 @@ import { removeSign } from '../arithmetic/signs';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { DIVIDE, MULTIPLY, SOLVE } from '../core/instructions';
+import { SOLVE } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { readPositiveVariables } from '../core/read-assumptions';
+import { applyRules } from '../core/rewrite';
 import { splitTerm } from '../core/term';
 import { createFactorization } from '../factoring/factorization';
 import { factorExpression } from '../factoring/methods';
 import { isLogarithm } from '../logarithms/rules';
 import { addRuleSteps } from '../polynomials/add-steps';
+import { hasNegativeExponent } from '../polynomials/monomial-fractions';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { areIdentical, groupPowers } from '../polynomials/powers';
+import { ALGEBRA_RULES } from '../polynomials/rules';
 import { explainNonRealRoot } from '../radicals/non-real-root';
-import { hasOpenRoot } from '../radicals/open-root-method';
+import { hasOpenRoot, OPEN_ROOT_METHOD } from '../radicals/open-root-method';
 import { containsImaginaryUnit, containsRoot } from '../radicals/radicand';
 import { createClearingSteps } from '../rational-expressions/add-fractions';
-import { findExclusions } from '../rational-expressions/excluded-values';
-import { isRationalExpression } from '../rational-expressions/rules';
+import { findExclusions, findRestrictions } from '../rational-expressions/excluded-values';
+import { hasVariableDenominator, isRationalExpression } from '../rational-expressions/rules';
+import { hasMisreadLetters, lacksBrackets } from './ambiguous-lines';
+import { combineFractions } from './combine-fractions';
 import {
   APPROXIMATE,
   ASCENDING_ORDER,
@@ -36,6 +41,7 @@ import {
   ROOT_WORDS,
   SIMPLIFICATION_REQUESTS,
   SIMPLIFICATION_WORDS,
+  SINGLE_FRACTION,
   STATE_EXCLUSIONS,
   TEXTBOOK_WORDS,
 } from './instructions';
@@ -47,42 +53,11 @@ import {
   simplifyAlgebraically,
 } from './simplify-expression';
 
-/** "f(x + 2)" is a function value, unless the letter is in the brackets too. */
-const FUNCTION_VALUE = /(?<![a-z])([fg])\((?![^)]*\1)/i;
-/** Without an instruction, "5 m" is a quantity, "P(A)" a function value and "pH" a word. */
-const NON_ALGEBRAIC_TEXT =
-  /(?<![\^\d])\d+ (?!root|sqrt)[a-z]|(?<![a-z\d])[a-z]\(-?[\w.^]+\)|^[a-z ]+$/i;
-
-/** In "Suma x + 1 y x - 2" the "y" is the Spanish "and". */
-const SPANISH_CONJUNCTION =
-  /(?<!\^-?\d*)[\d)] y [\w(]|^(?:suma|multiplica|resta|diferencia|producto).* y [\w(]/i;
-
-/** In "Divide 6x by -2" the word is not a product of variables. */
-const PREPOSITION = /[\w)] by [-√∛∜]\S/;
-
-/** The label of a second part is not a factor. */
-const PART_LABEL = /\S \([b-d]\) (?![+*×÷/=^]|- )/;
-
 /** "x ≥ 3" can settle the sign inside an absolute value, and the rules use only bounds of 0. */
 const NONZERO_BOUND = /[>≥] ?[1-9]/;
 
-const SINGLE_FRACTION = /\bsingle fraction/i;
-
 function isSumWithFraction(line: Line): boolean {
   return line.kind === 'sum' && line.terms.some((term) => removeSign(term).kind === 'quotient');
-}
-
-/** "x² - 1 ÷ x + 1" and "multiply x + 1 × x - 2" probably mean whole polynomials, without brackets. */
-function lacksBrackets(expression: Expression, { hasInstruction }: LineProblem): boolean {
-  if (expression.kind !== 'sum' || !containsVariable(expression)) return false;
-  return expression.terms
-    .map(removeSign)
-    .some((term, index) =>
-      term.kind === 'quotient'
-        ? term.notation === 'obelus' &&
-          (hasInstruction(DIVIDE) || (index > 0 && containsVariable(term.denominator)))
-        : term.kind === 'product' && term.notation === 'cross' && hasInstruction(MULTIPLY),
-    );
 }
 
 /** In an exercise on exponent rules, (x + 1)²(x + 1)³ is left as (x + 1)⁵. */
@@ -160,18 +135,45 @@ function applyOrderRequest(derivation: Derivation, { hasInstruction }: LineProbl
   if (current.kind === 'sum' && !areIdentical(line, current)) derivation.addStep({ line, text });
 }
 
+/** Tests for fractions such as those of (x + 1/x)², which expand like any other terms. */
+function hasOnlyMonomialDenominators(expression: Expression): boolean {
+  return (
+    isRationalExpression(expression) &&
+    hasVariableDenominator(expression) &&
+    !containsNode(
+      expression,
+      (node) =>
+        hasNegativeExponent(node) ||
+        (node.kind === 'quotient' && containsNode(node, ({ kind }) => kind === 'sum')),
+    )
+  );
+}
+
+/** Answers with the simplified line and the conditions under which `expression` is defined. */
+function stateRestrictions(expression: Expression, result: MethodResult): MethodResult | null {
+  const { derivation } = result;
+  const { language } = derivation.learner;
+  const restrictions = containsRoot(expression) ? null : findRestrictions(expression);
+  if (!restrictions) return null;
+  derivation.addStep(restrictions.step);
+  const { values, text, markup } = createLineAnswer(derivation.line, language);
+  return {
+    ...result,
+    answer: {
+      values,
+      text: `${text}; ${formatText(restrictions.conditions, language)}`,
+      markup: `${markup},\\quad ${restrictions.step.markup}`,
+    },
+  };
+}
+
 function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   const { line, learner } = problem;
   if (isStatement(line) || !isAlgebraic(line) || containsNode(line, isLogarithm)) return null;
-  if (FUNCTION_VALUE.test(problem.text) || asksForProperty(problem)) return null;
-  if (
-    !SIMPLIFICATION_REQUESTS.some(problem.hasInstruction) &&
-    NON_ALGEBRAIC_TEXT.test(problem.text)
-  )
-    return null;
-  if ([SPANISH_CONJUNCTION, PREPOSITION, PART_LABEL].some((pattern) => pattern.test(problem.text)))
-    return null;
+  if (hasMisreadLetters(problem) || asksForProperty(problem)) return null;
   if (lacksBrackets(line, problem)) throw createAmbiguityError('x + 1 ÷ x - 2');
+  const wholeRoot = line.kind === 'sum' ? OPEN_ROOT_METHOD(problem) : null;
+  if (wholeRoot) return wholeRoot;
   if (hasOpenRoot(problem.text)) throw createAmbiguityError('√x^2 + 1');
   const isComplexRequested = problem.hasInstruction(COMPLEX_FORM) || containsImaginaryUnit(line);
   if (isNonRealRoot(removeSign(line)) && !isComplexRequested)
@@ -185,31 +187,27 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
 
   if (problem.hasInstruction(COMMON_DENOMINATOR))
     addRuleSteps(derivation, createClearingSteps(line, derivation) ?? []);
-  simplifyAlgebraically(derivation, {
-    positiveVariables: readPositiveVariables(problem.sourceText, line),
-    keepsBrackets: isPowerExercise(line, problem),
-  });
+  if (problem.hasInstruction(EXPAND) && hasOnlyMonomialDenominators(line))
+    applyRules(derivation, ALGEBRA_RULES);
+  else {
+    simplifyAlgebraically(derivation, {
+      positiveVariables: readPositiveVariables(problem.sourceText, line),
+      keepsBrackets: isPowerExercise(line, problem),
+    });
+  }
+  const isSingleFraction = problem.hasInstruction(SINGLE_FRACTION);
+  combineFractions(derivation, isSingleFraction);
+  if (isSingleFraction && isSumWithFraction(derivation.line)) return null;
   const hasBars = containsNode(derivation.line, ({ kind }) => kind === 'call');
   if (hasBars && NONZERO_BOUND.test(problem.sourceText)) return null;
   applyOrderRequest(derivation, problem);
-  if (SINGLE_FRACTION.test(problem.sourceText) && isSumWithFraction(derivation.line)) return null;
   if (!derivation.steps.some(({ topicId }) => topicId) && topicIds.length === 0)
     topicIds.push('like-terms');
+  if (problem.hasInstruction(STATE_EXCLUSIONS)) return stateRestrictions(line, result);
   if (derivation.steps.length === 0) return concludeUnchanged(line, result, problem);
-
   const exclusions = isRationalExpression(line) ? findExclusions(line) : null;
   if (exclusions) derivation.addStep(exclusions.step);
-  if (!problem.hasInstruction(STATE_EXCLUSIONS)) return result;
-  if (!exclusions) return null;
-  const { values, text, markup } = createLineAnswer(derivation.line, learner.language);
-  return {
-    ...result,
-    answer: {
-      values,
-      text: `${text}; ${formatText(exclusions.conditions, learner.language)}`,
-      markup: `${markup},\\quad ${exclusions.step.markup}`,
-    },
-  };
+  return result;
 }
 
 export const SIMPLIFY_METHOD: LineMethod = {

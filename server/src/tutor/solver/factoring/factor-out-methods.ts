@@ -30,7 +30,9 @@ const EXTRACTION_WORDS = createInstruction(
 );
 const COMMON_FACTOR = [
   ...GCF,
-  ...createInstruction('common factor, common monomial factor, common monomial, factor común'),
+  ...createInstruction(
+    'common factor, resolve into two factors, common monomial factor, common monomial, factor común',
+  ),
 ];
 /** These words ask for more than the common factor. */
 const FURTHER_FACTORING = /complet|fully|then|first|before|and factor|further/i;

@@ -31,6 +31,7 @@ import { factorCommonSum } from './common-sum';
 import { factorByGrouping, factorByUnevenGrouping, getSignedGcd } from './grouping';
 import { isIrreducible } from './irreducibility';
 import { factorByRationalRoot } from './rational-roots';
+import { factorInOneVariable, factorThreeCubes } from './several-variables';
 import {
   factorByCompletingSquare,
   factorCubes,
@@ -51,8 +52,10 @@ const TECHNIQUES: readonly Technique[] = [
   factorByCompletingSquare,
   factorOddPowers,
   factorTrinomialSquare,
+  factorThreeCubes,
   factorByUnevenGrouping,
   factorByRationalRoot,
+  factorInOneVariable,
 ];
 
 export interface Factor {

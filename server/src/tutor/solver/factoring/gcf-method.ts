@@ -1,6 +1,8 @@
+import Fraction from 'fraction.js';
 import { CONCLUSION_TEXT } from '../../locales/factoring/conclusions';
 import { createEquation, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { isInteger } from '../../math/rational';
 import { containsNode, containsVariable, getTerms } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
@@ -76,7 +78,12 @@ function addFactoredResult(
   isMultiple: boolean,
 ): void {
   const forms = addFactorizations(derivation, operands, CONCLUSION_TEXT.factorOperand);
-  const line = writeFactoredForm(forms.reduce(isMultiple ? getCommonMultiple : getCommonFactor));
+  const form = forms.reduce(isMultiple ? getCommonMultiple : getCommonFactor);
+  // Fractional coefficients have no greatest common factor.
+  const coefficient = isInteger(form.monomial.coefficient)
+    ? form.monomial.coefficient
+    : new Fraction(1);
+  const line = writeFactoredForm({ ...form, monomial: { ...form.monomial, coefficient } });
   const text = isMultiple ? CONCLUSION_TEXT.takeAllFactors : CONCLUSION_TEXT.takeSharedFactors;
   derivation.addStep({ line, relation: 'start', changedNodes: [line], text });
 }

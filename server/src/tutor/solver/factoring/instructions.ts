@@ -1,7 +1,11 @@
 import { createInstruction } from '../core/phrases';
 
 export const FACTOR = createInstruction(
-  `factor, factorise, factorize, factoring, factor out, factors, as a product, factorization,
+  `resolve into factors, resolve into two factors, resolve into prime factors, separate into factors,
+   split into factors, decompose into factors, in factorized form, in factorised form,
+   as a product of two binomials, as the product of two binomials, as a product of binomials,
+   as a product of two factors,
+   factor, factorise, factorize, factoring, factor out, factors, as a product, factorization,
    factorisation, in factored form, factorising, factorizing, factored form, into factors,
    as the square of a binomial, as a product of factors, in completely factored form,
    factoriza, factorice, factorizar, descompón en factores,
@@ -9,7 +13,10 @@ export const FACTOR = createInstruction(
 );
 
 export const TECHNIQUE_WORDS = createInstruction(
-  `grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method,
+  `ac-method,  reverse foil, decomposition, u-substitution, into two binomials,
+   into binomials, distributive, distributive law, distributive property, factor out -1, factor further, factored,
+   if it can, of each term, perfect cube, perfect cubes, regrouping, by inspection, quadratic identities,
+   grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method,
    removing, taking out, factoring out, greatest common monomial factor, common monomial factor,
    by pulling out, substitution, perfect square, perfect squares, perfect square trinomial,
    perfect square trinomials, difference of squares, differences of squares,

@@ -4,6 +4,7 @@ import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS, SIMPLIFY, SOLVE } from '../core/instructions';
 import type { MethodResult, Problem } from '../core/method';
+import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText, namesOperation, type Prose } from '../core/read-prose';
 import { parseCapture } from '../core/template';
 import { STATE_EXCLUSIONS } from '../expressions/instructions';
@@ -35,11 +36,22 @@ const ONE_TO_ONE_QUESTION = /\b(?:whether|if|is)\b.*(?:1|one)-to-(?:1|one)(?! fu
 const SIMPLIFICATION_CUE =
   /^(?:simplify|reduce|multiply|divide|add|subtract|perform)\b|\band (?:then )?simplify|\bsimplify (?:the function |[a-z]\([a-z]\) )?and\b/i;
 const DECISION_CUE = /whether|decide|classify|verify|show that|for (?:which|what)/i;
+/** Every input is real unless the problem says otherwise. */
+const REAL_INPUT =
+  /, (?:where )?[a-z] (?:is a real number|∈ ?[Rℝ])|\bfor real numbers [a-z](?: (?:or|and) [a-z])?/gi;
+
 /** In a list of calls, a line break may have become a space. */
 const ADJACENT_CALLS = /(?<=\)) (?=\d* ?[a-z] ?\(|\()/i;
 
+/** In "the sum f + g" the noun only names the math after it. */
+const OPERATION_NAMES = createInstruction('sum, difference, product, quotient');
+
+const NAMED_OPERATION =
+  /\b(?:sum|difference|product|(?<!difference )quotient)\b(?! (?:quotient|\(*[a-z]\)? ?[-+*/]))/i;
+
 const readProse = createProseReader([
   GIVEN_WORDS,
+  OPERATION_NAMES,
   LOWEST_TERMS,
   QUESTION_WORDS,
   STATE_EXCLUSIONS,
@@ -216,7 +228,10 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
   if (questions.length === 0)
     return DECISION_CUE.test(problem.sourceText) ? null : answerValues(request);
   if (isOnly(DOMAIN)) return answerDomainRequest(request, questions);
-  if (isOnly(INVERSE) && givens.functions.size === 2) {
+  if (
+    isOnly(INVERSE) &&
+    (givens.functions.size === 2 || /\bare inverse/i.test(problem.sourceText))
+  ) {
     return YES_NO_CUE.test(problem.sourceText) ? decideInverses(derivation, givens) : null;
   }
   return answerQuestions(request, questions);
@@ -226,13 +241,13 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
 export function answerFunctionProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   if (!FUNCTION_CUE.test(text) || NUMBER_PARITY.test(text)) return null;
-  const piecewise = extractPiecewiseFunctions(text);
+  const piecewise = extractPiecewiseFunctions(text.replace(REAL_INPUT, ''));
   const { remainder, interval } = extractInterval(piecewise.remainder);
   const prose = readProse(remainder);
   const givens = prose.hasInstruction(SOLVE)
     ? null
     : readGivens(prose.fragments, piecewise.functions);
-  if (!givens) return null;
+  if (!givens || (prose.hasInstruction(OPERATION_NAMES) && NAMED_OPERATION.test(text))) return null;
   const derivation = new Derivation(problem.learner);
   const answer = answerRequest(
     { problem, prose, givens, targets: listTargets(givens), derivation },

@@ -86,7 +86,8 @@ export function listInverseQuestions(questions: Question[]): Question[] {
 
 /** Words around a question about a function that do not change it. */
 export const QUESTION_WORDS = createInstruction(
-  `state, identify, specify, name, list, decide, tell, classify, whether, whether or not, or not, neither,
+  `is defined by, is defined as, with the domain given, real function, real functions, or both,
+   state, identify, specify, name, list, decide, tell, classify, whether, whether or not, or not, neither,
    nor, implied, interval notation, set notation, set-builder notation, set builder notation, intervals,
    an interval, inequality notation, 1-to-1, on the given domain, with the given domain,
    on the restricted domain, on the indicated domain, independent variable, of each other,

@@ -1,21 +1,24 @@
 import { LOGARITHM_TEXT } from '../../locales/logarithms/logarithms';
 import { createEquation, createFraction, createLogarithm, createPower } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { containsVariable } from '../../math/tree';
+import { containsNode, containsVariable } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { TEXTBOOK_WORDS } from '../expressions/instructions';
 import { LOGARITHM_WORDS } from './instructions';
+import { isLogarithm } from './rules';
 
 const LOGARITHMIC_FORM = createInstruction(
-  `in logarithmic form, to logarithmic form, from exponential to logarithmic form,
+  `in logarithmic notation, in log notation, statement involving a logarithm,
+   in logarithmic form, to logarithmic form, from exponential to logarithmic form,
    into logarithmic form, in log form, to log form, logarithmic form, equivalent logarithmic equation,
    as a logarithm, logarithmic statement, in equivalent logarithmic form, as a logarithmic equation, as an equivalent logarithmic equation,
    en forma logarítmica, 化为对数式, 写成对数式, लघुगणकीय रूप में`,
 );
 const EXPONENTIAL_FORM = createInstruction(
-  `in exponential form, to exponential form, from logarithmic to exponential form,
+  `in index form, to index form, in index notation, statement involving an exponent,
+   in exponential form, to exponential form, from logarithmic to exponential form,
    from logarithmic equation to exponential form,
    into exponential form, exponential form, equivalent exponential equation, exponential statement,
    in equivalent exponential form, as an exponential equation, as an equivalent exponential equation,
@@ -32,8 +35,12 @@ function convertRootToPower(node: Expression): Expression {
 function convertForm(problem: LineProblem): MethodResult | null {
   const { line } = problem;
   if (line.kind !== 'relation' || line.operator !== '=') return null;
-  const isToLogarithm = problem.hasInstruction(LOGARITHMIC_FORM);
-  if (isToLogarithm === problem.hasInstruction(EXPONENTIAL_FORM)) return null;
+  // With both forms named, the line's own form is the source.
+  const namesBoth = [LOGARITHMIC_FORM, EXPONENTIAL_FORM].every(problem.hasInstruction);
+  const isToLogarithm = namesBoth
+    ? !containsNode(line, isLogarithm)
+    : problem.hasInstruction(LOGARITHMIC_FORM);
+  if (!isToLogarithm && !problem.hasInstruction(EXPONENTIAL_FORM)) return null;
   const kind = isToLogarithm ? 'power' : 'logarithm';
   const left = isToLogarithm ? convertRootToPower(line.left) : line.left;
   const [source, other] = left.kind === kind ? [left, line.right] : [line.right, left];

@@ -1,22 +1,20 @@
 import { LOGARITHM_TEXT } from '../../locales/logarithms/logarithms';
-import {
-  createLogarithm,
-  createProduct,
-  createQuotient,
-  createRational,
-} from '../../math/builders';
+import { createLogarithm, createProduct, createRational } from '../../math/builders';
 import type { Expression, LogarithmNode } from '../../math/expression';
 import { tryParseLine } from '../../math/parse';
-import { containsNode, isNumber, replaceNodes } from '../../math/tree';
+import { containsNode, getNodes, replaceNodes } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText } from '../core/read-prose';
 import { applyRules, type Rule } from '../core/rewrite';
-import { parseCapture } from '../core/template';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { APPROXIMATE } from '../expressions/instructions';
+import { parseExpressionList } from '../expressions/parse-operands';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
+import { LINEAR_RULES } from '../linear/term-rules';
+import { writeFraction } from '../polynomials/monomial-fractions';
 import { writePower } from '../polynomials/polynomial-tree';
 import { areIdentical } from '../polynomials/powers';
 import { LOGARITHM_WORDS } from './instructions';
@@ -55,9 +53,9 @@ function writeWithFactors(integer: bigint, factors: bigint[]): Expression | null
 }
 
 /** Creates the rule by which log(12) becomes log(2²·3), given log(2) and log(3). */
-function createArgumentRule(givens: GivenLogarithm[]): Rule {
-  const factors = givens
-    .flatMap(({ logarithm }) => [logarithm.argument, logarithm.base].map(readNumeral))
+function createArgumentRule(logarithms: LogarithmNode[]): Rule {
+  const factors = logarithms
+    .flatMap(({ argument, base }) => [argument, base].map(readNumeral))
     .flatMap((numeral) =>
       numeral?.form === 'integer' && numeral.value.gt(1) ? [numeral.numerator] : [],
     );
@@ -65,10 +63,16 @@ function createArgumentRule(givens: GivenLogarithm[]): Rule {
     const numeral =
       isLogarithm(node) && node.argument.kind === 'number' ? readNumeral(node.argument) : null;
     if (!isLogarithm(node) || !numeral?.value.gt(0)) return null;
-    const [top, bottom] = [numeral.numerator, numeral.denominator].map((part) =>
-      writeWithFactors(part, factors),
-    );
-    const product = top && bottom && (isNumber(bottom, 1) ? top : createQuotient(top, bottom));
+    // 5 has no given factor, but it is 10/2.
+    const [product] = [
+      1n,
+      ...factors.flatMap((factor) => [factor, factor ** 2n, factor ** 3n]),
+    ].flatMap((multiplier) => {
+      const [top, bottom] = [numeral.numerator, numeral.denominator].map((part) =>
+        writeWithFactors(part * multiplier, factors),
+      );
+      return top && bottom ? writeFraction(top, bottom) : [];
+    });
     const result = product && createLogarithm(node.base, product);
     const expansion = result && expandLogarithm(result);
     if (!expansion) return null;
@@ -104,7 +108,11 @@ export function useGivenLogarithms(problem: Problem): MethodResult | null {
   const derivation = new Derivation(problem.learner, start);
   applyRules(
     derivation,
-    [...LOGARITHM_VALUE_RULES, expandLogarithm, createArgumentRule(givens)].map(skipGiven),
+    [
+      ...LOGARITHM_VALUE_RULES,
+      expandLogarithm,
+      createArgumentRule(givens.map(({ logarithm }) => logarithm)),
+    ].map(skipGiven),
   );
   const line = replaceNodes(derivation.line, findValue);
   if (containsNode(line, isLogarithm)) return null;
@@ -117,3 +125,28 @@ export function useGivenLogarithms(problem: Problem): MethodResult | null {
   simplifyAlgebraically(derivation);
   return { derivation, topicIds: ['logarithms'] };
 }
+
+/** "Write log 12 in terms of log 2 and log 3." */
+export const NAMED_LOGARITHMS_METHOD = createTemplateMethod(
+  [
+    '(?:write|express|expand) {expression} in terms of (?<list>.+)',
+    '(?:write|express|expand)(?: the following)? in terms of (?<list>[^:]+):\\s?{expression}',
+  ],
+  ({ expression, list = '' }, { learner }) => {
+    const named = parseExpressionList(list);
+    const logarithms = named.filter(isLogarithm);
+    if (logarithms.length < named.length) return null;
+    const derivation = new Derivation(learner, parseCapture(expression));
+    applyRules(derivation, [
+      ...LOGARITHM_VALUE_RULES,
+      expandLogarithm,
+      createArgumentRule(logarithms),
+    ]);
+    applyRules(derivation, LINEAR_RULES);
+    const isNamed = (node: Expression): boolean =>
+      logarithms.some((logarithm) => areIdentical(logarithm, node));
+    return getNodes(derivation.line).filter(isLogarithm).every(isNamed)
+      ? { derivation, topicIds: ['logarithms'] }
+      : null;
+  },
+);

@@ -23,7 +23,9 @@ export const CONDENSE = createInstruction(
 );
 
 export const CHANGE_OF_BASE = createInstruction(
-  `change of base, change-of-base, as a quotient of natural logs,
+  `using natural logarithms, using common logarithms, as a ratio of logs, as an equivalent ratio of logs,
+   to base e, to base 10,
+   change of base, change-of-base, as a quotient of natural logs,
    to a quotient of natural logarithms, change, as a quotient of natural logarithms,
    either base 10 or base e, in exact form and in approximate form,
    in terms of common logarithms, in terms of natural logarithms, as a quotient of common logarithms,

@@ -47,8 +47,10 @@ import {
   joinLogarithmQuotient,
   joinLogarithms,
   LOGARITHM_VALUE_RULES,
+  matchBases,
   moveCoefficientUp,
   splitExponentSum,
+  splitIntegerArgument,
   writeConstantAsLogarithm,
 } from './rules';
 
@@ -137,9 +139,12 @@ function changeBase(derivation: Derivation, targetBase: Expression | null): void
 }
 
 /** Keeps the exact value as the answer, and shows a decimal beside it. */
-function addApproximation(derivation: Derivation): MethodResult['answer'] {
+function addApproximation(
+  derivation: Derivation,
+  decimalPlaces: number | null,
+): MethodResult['answer'] {
   const exact = getCurrentExpression(derivation);
-  const rounded = roundExpression(exact, DISPLAYED_DECIMAL_PLACES);
+  const rounded = roundExpression(exact, decimalPlaces ?? DISPLAYED_DECIMAL_PLACES);
   const claim = { kind: 'relation', left: exact, operator: '≈', right: rounded } as const;
   derivation.addStep({
     claim,
@@ -152,6 +157,7 @@ function addApproximation(derivation: Derivation): MethodResult['answer'] {
     values: createLineAnswer(exact, language).values,
     text: formatText(claim, language),
     markup: formatTex(claim, [], language),
+    isRounded: true,
   };
 }
 
@@ -163,13 +169,16 @@ function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
   const result: MethodResult = { derivation, topicIds: ['logarithms'] };
   const countLogarithms = (): number => getNodes(derivation.line).filter(isLogarithm).length;
 
-  if (problem.hasInstruction(CONDENSE)) {
-    condenseLogarithms(derivation, [writeConstantAsLogarithm]);
+  const isExpanded = [EXPAND, EXPAND_LOGARITHM].some(problem.hasInstruction);
+  // "Expand or condense" leaves the direction to the line.
+  if (problem.hasInstruction(CONDENSE) && !(isExpanded && isLogarithm(line))) {
+    condenseLogarithms(derivation, [writeConstantAsLogarithm, matchBases]);
     return countLogarithms() <= 1 && derivation.line.kind !== 'sum' ? result : null;
   }
   const isBaseChanged = problem.hasInstruction(CHANGE_OF_BASE);
   if (!isBaseChanged) applyRules(derivation, LOGARITHM_VALUE_RULES);
-  if ([EXPAND, EXPAND_LOGARITHM].some(problem.hasInstruction)) {
+  if (isExpanded) {
+    if (!containsVariable(line)) applyRules(derivation, [splitIntegerArgument]);
     expandLogarithms(derivation);
     return result;
   }
@@ -178,9 +187,11 @@ function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
   if (!isBaseChanged) applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
   const isNumeric = countLogarithms() > 0 && !containsVariable(line);
   if (isNumeric || isBaseChanged) changeBase(derivation, readTargetBase(problem));
-  if (!isNumeric || problem.decimalPlaces !== null) return result;
+  if (!isNumeric || (problem.decimalPlaces !== null && !/\bexact/i.test(problem.sourceText)))
+    return result;
   const form = tryCreateForm(getCurrentExpression(derivation));
-  if (!form || !getRational(form)) return { ...result, answer: addApproximation(derivation) };
+  if (!form || !getRational(form))
+    return { ...result, answer: addApproximation(derivation, problem.decimalPlaces) };
   simplifyLine(derivation);
   return result;
 }
@@ -203,7 +214,7 @@ export const LOGARITHM_METHOD: LineMethod = {
 export const SPOKEN_LOGARITHM_METHOD = createTemplateMethod(
   [
     'log(?:arithm)? (?:to the )?base {base} of {argument}',
-    'log(?:arithm)? (?:of )?{argument} (?:to the |to |in )?base {base}',
+    'log(?:arithms?)? (?:of )?{argument} (?:to the |to |in )?base {base}',
     'logaritmo (?:en )?base {base} de {argument}',
     'logaritmo de {argument} en base {base}',
     '以{base}为底\\s?{argument}的对数',

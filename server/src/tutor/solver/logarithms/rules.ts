@@ -10,14 +10,15 @@ import {
   createSum,
 } from '../../math/builders';
 import type { Expression, LogarithmNode } from '../../math/expression';
-import { isNegative } from '../../math/rational';
-import { containsNode, containsVariable, getFactors, isNumber } from '../../math/tree';
+import { isInteger, isNegative, isZero } from '../../math/rational';
+import { containsNode, containsVariable, getFactors, getNodes, isNumber } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
 import { embedSteps, type Rule, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { createFactorization } from '../factoring/factorization';
 import { areIdentical } from '../polynomials/powers';
+import { writePrimeFactors } from '../polynomials/prime-bases';
 import { getExactLogarithm } from './exact-logarithm';
 
 const topicId = 'logarithms';
@@ -235,6 +236,49 @@ export function writeConstantAsLogarithm(
       changedNodes: [written],
       text: LOGARITHM_TEXT.writeConstantAsLogarithm,
       parameters: { constant, logarithm: written },
+    },
+  ];
+}
+
+/** In log₂(x) + log₄(y), the second term becomes (1/2) log₂(y). */
+export function matchBases(node: Expression, { derivation }: RuleContext): RuleSteps | null {
+  const base = getNodes(derivation.line).find(isLogarithm)?.base;
+  if (!isLogarithm(node) || !base || areIdentical(node.base, base)) return null;
+  const exponent = getExactLogarithm({ kind: 'logarithm', base, argument: node.base });
+  if (!exponent || isZero(exponent)) return null;
+  const logarithm = createLogarithm(base, node.argument);
+  return [
+    {
+      result: createQuotient(logarithm, createLogarithm(base, node.base)),
+      text: LOGARITHM_TEXT.changeBase,
+      parameters: { base },
+    },
+    {
+      result: createTerm({ coefficient: exponent.inverse(), factors: [logarithm] }),
+      text: LOGARITHM_TEXT.readExponent,
+      parameters: {
+        base,
+        argument: node.base,
+        exponent,
+        power: createPower(base, createRational(exponent)),
+      },
+    },
+  ];
+}
+
+/** log(12) becomes log(2²·3). */
+export function splitIntegerArgument(node: Expression): RuleSteps | null {
+  if (!isLogarithm(node) || node.argument.kind !== 'number' || !isInteger(node.argument.value))
+    return null;
+  const product = writePrimeFactors(node.argument.value.n);
+  if (product.kind === 'number') return null;
+  const parameters = { argument: node.argument, product };
+  return [
+    {
+      result: createLogarithm(node.base, product),
+      changedNodes: [product],
+      text: LOGARITHM_TEXT.splitArgument,
+      parameters,
     },
   ];
 }

@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 import { MathError } from '../../math/math-error';
 import { isNegative, isZero } from '../../math/rational';
 import {
+  addPolynomials,
   collectPowers,
   combineExponents,
   createConstantPolynomial,
@@ -10,13 +11,17 @@ import {
   getCoefficients,
   getDegree,
   getLeadingCoefficient,
+  getMonomialRoot,
   getPolynomialVariables,
   multiplyPolynomials,
+  raisePolynomial,
   scalePolynomial,
   subtractPolynomials,
   type Monomial,
   type Polynomial,
 } from './polynomial';
+
+const MAX_ROOT_TERM_COUNT = 6;
 
 const MAX_FACTORED_INTEGER = 10n ** 10n;
 const MAX_ROOT_CANDIDATE_COUNT = 5000;
@@ -104,6 +109,22 @@ export function getPolynomialGcd(first: Polynomial, second: Polynomial): Polynom
   }
   const content = getPolynomialGcd(getContent(first, variable), getContent(second, variable));
   return multiplyPolynomials(content, dividend);
+}
+
+/** Returns the polynomial whose `index`th power is `polynomial`, or null when there is none. */
+export function getPolynomialRoot(polynomial: Polynomial, index: number): Polynomial | null {
+  const leadingTerm = polynomial[0] && getMonomialRoot(polynomial[0], index);
+  if (!leadingTerm) return null;
+  let root: Polynomial = [leadingTerm];
+  const trialDivisor = scalePolynomial(raisePolynomial(root, index - 1), index);
+  while (root.length <= MAX_ROOT_TERM_COUNT) {
+    const [remainder] = subtractPolynomials(polynomial, raisePolynomial(root, index));
+    if (!remainder) return root;
+    const { quotient } = dividePolynomials([remainder], trialDivisor);
+    if (quotient.length === 0) return null;
+    root = addPolynomials(root, quotient);
+  }
+  return null;
 }
 
 /** Returns the positive divisors of the positive `integer` in ascending order. */

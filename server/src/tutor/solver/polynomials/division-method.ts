@@ -1,29 +1,30 @@
 import { DIVISION_TEXT } from '../../locales/polynomials/division';
-import { createQuotient, createRational, createSum } from '../../math/builders';
-import { getExactValue } from '../../math/exact-value';
+import { createEquation, createQuotient, createRational, createSum } from '../../math/builders';
 import type { Expression, QuotientNode } from '../../math/expression';
-import { containsVariable, getTerms, substituteVariable } from '../../math/tree';
-import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { containsVariable, getNodes, getTerms, substituteVariable } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { DIVIDE } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { TEXTBOOK_WORDS } from '../expressions/instructions';
+import { simplifyAlgebraically } from '../expressions/simplify-expression';
+import { readCoefficients } from '../symbolic/coefficients';
+import { createForm } from '../symbolic/create-form';
+import { getRational, scaleForm } from '../symbolic/form';
+import { writeForm } from '../symbolic/write-form';
 import { dividePolynomials } from './divisibility';
-import { addLongDivision, addSyntheticDivision, getLinearRoot } from './long-division';
-import {
-  getDegree,
-  getLeadingCoefficient,
-  getPolynomialVariables,
-  type Polynomial,
-} from './polynomial';
+import { addLongDivision, addSyntheticDivision } from './long-division';
+import { getDegree, getPolynomialVariables } from './polynomial';
 import { readPolynomial, writePolynomial } from './polynomial-tree';
 import { MONOMIAL_RULES } from './rules';
 
 export const LONG_DIVISION = createInstruction(
-  'long division, polynomial long division, polynomial division, división larga, 长除法, 竖式, लंबा भाग',
+  `reduce to integral or mixed expressions, to a mixed expression, to mixed expressions, as a mixed expression,
+   to a mixed quantity,
+   long division, polynomial long division, polynomial division, división larga, 长除法, 竖式, लंबा भाग`,
 );
 export const SYNTHETIC_DIVISION = createInstruction(
   'synthetic division, división sintética, regla de ruffini, ruffini, 综合除法, संश्लिष्ट भाग',
@@ -32,14 +33,17 @@ export const REMAINDER = createInstruction(
   'remainder, remainder theorem, residuo, resto, teorema del residuo, teorema del resto, 余数, 余式, शेषफल',
 );
 export const DIVISION_WORDS = createInstruction(
-  `specify, state, as a sum, sum of a polynomial and an algebraic fraction,
+  `arrange, reduce,
+   specify, state, as a sum, sum of a polynomial and an algebraic fraction,
    as a sum of a polynomial and a fraction, divisor, dividend, hint, ensure the equation is in the form required by synthetic division,
    divide the dividend and divisor by the coefficient of the linear term in the divisor`,
 );
 
 export type DivisionRequest = 'long' | 'synthetic' | 'remainder';
 
-function addTermwiseDivision(
+const MAX_DIVIDEND_DEGREE = 200;
+
+export function addTermwiseDivision(
   derivation: Derivation,
   { numerator, denominator }: QuotientNode,
 ): void {
@@ -54,24 +58,44 @@ function addTermwiseDivision(
   applyRules(derivation, MONOMIAL_RULES);
 }
 
-function addRemainderTheorem(
-  derivation: Derivation,
-  dividend: Polynomial,
-  divisor: Polynomial,
-): void {
-  const [variable = ''] = getPolynomialVariables(divisor);
-  const root = createRational(getLinearRoot(divisor));
-  const line = substituteVariable(writePolynomial(dividend), variable, root);
-  const { remainder } = dividePolynomials(dividend, divisor);
+/** The variable of a division is the first one that is written in the divisor. */
+function getMainVariable({ denominator }: QuotientNode): string | undefined {
+  return getNodes(denominator).find((node) => node.kind === 'variable')?.name;
+}
+
+/** Adds the step that substitutes the root of a linear divisor. Returns false for any other divisor. */
+export function addRemainderSubstitution(derivation: Derivation, node: QuotientNode): boolean {
+  const variable = getMainVariable(node);
+  if (!variable || !readCoefficients(createForm(node.numerator), variable, MAX_DIVIDEND_DEGREE))
+    return false;
+  const [constant, slope, ...higher] =
+    readCoefficients(createForm(node.denominator), variable) ?? [];
+  const leading = slope && getRational(slope);
+  if (!constant || !leading || higher.length > 0) return false;
+  const root = writeForm(scaleForm(constant, leading.inverse().neg()));
+  const substitute = (part: Expression): Expression => substituteVariable(part, variable, root);
   derivation.addStep({
-    line,
+    line: substitute(node.numerator),
     relation: 'start',
-    claim: getExactValue(line)?.equals(getLeadingCoefficient(remainder)),
+    claim: createEquation(substitute(node.denominator), createRational(0)),
     changedNodes: [root],
     text: DIVISION_TEXT.useRemainderTheorem,
     parameters: { root },
   });
-  applyRules(derivation, ARITHMETIC_RULES);
+  return true;
+}
+
+function findRemainder(node: QuotientNode, problem: Problem): MethodResult | null {
+  const derivation = new Derivation(problem.learner, node);
+  if (addRemainderSubstitution(derivation, node)) {
+    simplifyAlgebraically(derivation);
+    return { derivation, topicIds: ['polynomial-division'] };
+  }
+  const [dividend, divisor] = [readPolynomial(node.numerator), readPolynomial(node.denominator)];
+  if (!dividend || !divisor || divisor.length < 2) return null;
+  const result = dividePolynomialExpression(node, 'long', problem);
+  const remainder = writePolynomial(dividePolynomials(dividend, divisor).remainder);
+  return result && { ...result, answer: createLineAnswer(remainder, problem.learner.language) };
 }
 
 /** Divides a sum by a monomial, or one polynomial by another of no higher degree. */
@@ -81,6 +105,7 @@ export function dividePolynomialExpression(
   problem: Problem,
 ): MethodResult | null {
   if (node.kind !== 'quotient' || !containsVariable(node)) return null;
+  if (request === 'remainder') return findRemainder(node, problem);
   const [dividend, divisor] = [readPolynomial(node.numerator), readPolynomial(node.denominator)];
   if (!dividend?.length || !divisor?.length) return null;
   const dividesFractions = [node.numerator, node.denominator].some(
@@ -92,12 +117,15 @@ export function dividePolynomialExpression(
     getDegree(divisor) === 1 && getPolynomialVariables([...dividend, ...divisor]).length === 1;
   if (request !== 'long' && !isLinear) return null;
 
-  if (request === 'remainder') addRemainderTheorem(derivation, dividend, divisor);
-  else if (divisor.length === 1 && request === 'long') {
+  const { quotient, remainder } = dividePolynomials(dividend, divisor);
+  const variable = getMainVariable(node);
+  // With several variables, the order of the terms may leave a remainder that could be divided further.
+  const isFinished = getDegree(remainder, variable) < getDegree(divisor, variable);
+  if (divisor.length === 1 && request === 'long') {
     if (node.numerator.kind !== 'sum' || getTerms(node.numerator).length !== dividend.length)
       return null;
     addTermwiseDivision(derivation, node);
-  } else if (dividePolynomials(dividend, divisor).quotient.length === 0) return null;
+  } else if (quotient.length === 0 || !isFinished) return null;
   else if (request === 'synthetic') addSyntheticDivision(derivation, dividend, divisor);
   else addLongDivision(derivation, dividend, divisor);
   return { derivation, topicIds: ['polynomial-division'] };

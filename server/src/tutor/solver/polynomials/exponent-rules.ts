@@ -1,3 +1,4 @@
+import { FACTORING_TEXT } from '../../locales/factoring/techniques';
 import { EXPONENT_TEXT } from '../../locales/polynomials/exponents';
 import {
   createPower,
@@ -9,13 +10,21 @@ import {
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
-import { containsVariable, getFactors, isNumber } from '../../math/tree';
+import { containsVariable, getChildren, getFactors, isNumber, mapChildren } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
 import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { readPolynomial } from './polynomial-tree';
-import { addExponents, groupPowers, mergePowers, sortFactors } from './powers';
+import {
+  addExponents,
+  areIdentical,
+  groupPowers,
+  mergePowers,
+  multiplyTerms,
+  sortFactors,
+  splitPower,
+} from './powers';
 
 const topicId = 'exponent-rules';
 
@@ -111,7 +120,7 @@ export function raiseQuotient(node: Expression): RuleSteps | null {
   return [{ result, text: EXPONENT_TEXT.powerOfQuotient, parameters: { exponent }, topicId }];
 }
 
-function writeWithDots(term: Expression): Expression {
+export function writeWithDots(term: Expression): Expression {
   return copySign(term, createProduct(getFactors(removeSign(term)), 'dot'));
 }
 
@@ -179,4 +188,40 @@ export function orderFactors(
   if (isOrdered && !hasNeedlessSign) return null;
   const result = createTerm({ coefficient, factors: sorted }, derivation);
   return [{ result, text: EXPONENT_TEXT.orderFactors, parameters: { result } }];
+}
+
+/** 3ˣ·4ˣ becomes (3·4)ˣ, and 6ˣ/2ˣ becomes (6/2)ˣ, when that is the whole line. */
+export function joinEqualExponents(node: Expression, { parent }: RuleContext): RuleSteps | null {
+  if (parent || (node.kind !== 'product' && node.kind !== 'quotient')) return null;
+  const powers = getChildren(node).map(splitPower);
+  const exponent = powers[0]?.exponent;
+  if (
+    !exponent ||
+    !containsVariable(exponent) ||
+    groupPowers(getChildren(node)).length < powers.length
+  )
+    return null;
+  if (!powers.every((power) => readNumeral(power.base) && areIdentical(power.exponent, exponent)))
+    return null;
+  const bases = mapChildren(node, (child) => splitPower(child).base);
+  const base = bases.kind === 'product' ? createProduct(bases.factors, 'dot') : bases;
+  return [
+    {
+      result: createPower(base, exponent),
+      text: EXPONENT_TEXT.joinBases,
+      parameters: { exponent },
+      topicId,
+    },
+  ];
+}
+
+/** 2(x + 1)(x + 1) becomes 2(x + 1)², for a line whose brackets are not expanded. */
+export function mergeRepeatedSums(node: Expression, { parent }: RuleContext): RuleSteps | null {
+  if (node.kind !== 'product' || parent?.kind === 'product') return null;
+  const isRepeated = groupPowers(getFactors(node)).some(
+    ({ base, factors }) => base.kind === 'sum' && factors.length > 1,
+  );
+  return isRepeated
+    ? [{ result: createTerm(multiplyTerms([node])), text: FACTORING_TEXT.mergeFactors }]
+    : null;
 }

@@ -14,15 +14,13 @@ import { parseNamedExpression } from '../expressions/parse-operands';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
 import { joinFindings, type Finding } from '../functions/finding';
 import { FEATURE_PHRASES, FEATURES } from './features';
-import { compareMonomials, getLeadingCoefficient } from './polynomial';
+import { compareMonomials, getDegree, getLeadingCoefficient } from './polynomial';
 import { readPolynomial, writePolynomial } from './polynomial-tree';
 import { splitPower } from './powers';
 
 /** These ask about one particular term, or about each term's degree. */
 const TERM_SELECTION =
   /degree of (?:each|every) term|coefficients? of (?:the )?(?:linear|quadratic|cubic|constant|[a-z]\b(?!\())/i;
-/** No feature names a polynomial by its degree. */
-const DEGREE_NAME_CHOICE = /\blinear,? (?:or )?quadratic/i;
 
 const readProse = createProseReader([FEATURE_PHRASES]);
 
@@ -34,8 +32,7 @@ function isWrittenOut(term: Expression): boolean {
 export function describePolynomial(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   const features = FEATURES.filter(({ cue }) => cue.test(text));
-  if (features.length === 0 || TERM_SELECTION.test(text) || DEGREE_NAME_CHOICE.test(text))
-    return null;
+  if (features.length === 0 || TERM_SELECTION.test(text) || /\bexample/i.test(text)) return null;
   const { fragments, hasInstruction } = readProse(text);
   const isList = features.every(({ name }) => name === 'likeTerms');
   if (hasInstruction(SOLVE) || hasInstruction(SIMPLIFY) || (fragments.length > 1 && !isList))
@@ -62,6 +59,11 @@ export function describePolynomial(problem: Problem): MethodResult | null {
     });
   }
   const [leadingTerm = standard] = getTerms(standard);
+  // These steps state a number, and the answer may be its name.
+  const countsByText: Partial<Record<string, number>> = {
+    type: needsStandardForm ? polynomial.length : terms.length,
+    degree: getDegree(polynomial),
+  };
   for (const { name, text: textName, readsWrittenTerms, findAnswer } of features) {
     // The coefficient of (2x)³ is not the one that is written.
     if (name === 'coefficients' && !terms.every(isWrittenOut)) return null;
@@ -72,7 +74,7 @@ export function describePolynomial(problem: Problem): MethodResult | null {
         ? formatTex(expression)
         : formatTex(standard, /^(?:degree|lead|end)/.test(name) ? [leadingTerm] : []),
       text: POLYNOMIAL_FEATURE_TEXT[textName],
-      parameters: { term: leadingTerm, answer: name === 'type' ? polynomial.length : answer.text },
+      parameters: { term: leadingTerm, answer: countsByText[textName] ?? answer.text },
     });
     findings.push({ label: POLYNOMIAL_WORDS[name][language], ...answer });
   }

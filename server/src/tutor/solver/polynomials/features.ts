@@ -35,7 +35,8 @@ export interface Feature {
 
 /** The words of the cues, and others that go with them. */
 export const FEATURE_PHRASES: Instruction = createInstruction(
-  `degree, degrees, leading term, leading coefficient, lead coefficient, constant term, end behavior,
+  `each term, by degree, by its degree,
+   degree, degrees, leading term, leading coefficient, lead coefficient, constant term, end behavior,
    end behaviour, long run behavior, coefficient, coefficients, numerical coefficient, like terms,
    similar terms, how many terms, type, kind, other polynomial, none of these, none of those, classify,
    identify, state, name, list, specify, indicate, whether, present, in standard form, in descending order,
@@ -44,6 +45,8 @@ export const FEATURE_PHRASES: Instruction = createInstruction(
    polinomio, monomio, binomio, trinomio, 次数, 系数, 首项, 首项系数, 常数项, 同类项, 项数, 多项式, 单项式,
    घात, गुणांक, अग्र गुणांक, अग्र पद, अचर पद, समान पद, बहुपद`,
 );
+
+const DEGREE_NAMES = ['linear', 'quadratic', 'cubic'] as const;
 
 const TYPE_NAMES = ['monomial', 'binomial', 'trinomial'] as const;
 
@@ -98,6 +101,15 @@ export const FEATURES: readonly Feature[] = [
     },
   },
   {
+    name: 'degreeName',
+    text: 'degree',
+    cue: /\blinear,? (?:or )?quadratic/i,
+    findAnswer({ polynomial, language }) {
+      const name = DEGREE_NAMES[getDegree(polynomial) - 1];
+      return name ? { values: [name], text: POLYNOMIAL_WORDS[name][language], markup: null } : null;
+    },
+  },
+  {
     name: 'termCount',
     text: 'type',
     cue: /(?<!by (?:the |its )?)number of terms|how many terms|numero de terminos|项数/i,
@@ -107,14 +119,14 @@ export const FEATURES: readonly Feature[] = [
   {
     name: 'terms',
     text: 'terms',
-    cue: /(?:identify|list|name|state|write) (?:all |the |each )*terms|list them|(?:identifica|indica) los terminos(?! sem)/i,
+    cue: /(?:identify|list|name|state|specify|write) (?:(?:all |the )*terms|each term)|list them|(?:identifica|indica) los terminos(?! sem)/i,
     readsWrittenTerms: true,
     findAnswer: ({ terms, language }) => createListAnswer(terms, language),
   },
   {
     name: 'likeTerms',
     text: 'likeTerms',
-    cue: /(?:identify|list|name|find) (?:all |the |any |sets of |pairs of )*(?:like|similar) terms|(?:identifica|indica) los terminos semejantes|同类项/i,
+    cue: /(?:identify|list|name|find) (?:all |the |any |sets of |pairs of |groups of )*(?:like|similar) terms|(?:identifica|indica) los terminos semejantes|同类项/i,
     readsWrittenTerms: true,
     findAnswer: findLikeTerms,
   },

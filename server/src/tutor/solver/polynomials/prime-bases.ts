@@ -1,6 +1,7 @@
 import { EXPONENT_TEXT } from '../../locales/polynomials/exponents';
 import { PRIME_BASE_TEXT } from '../../locales/polynomials/prime-bases';
 import {
+  createFraction,
   createNegation,
   createPower,
   createProduct,
@@ -10,7 +11,7 @@ import {
 import type { Expression } from '../../math/expression';
 import { getChildren, getNodes, isNumber, mapChildren } from '../../math/tree';
 import { readNumeral } from '../core/numeral';
-import type { RuleContext, RuleSteps } from '../core/rewrite';
+import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
 import { getPrimePowers } from '../radicals/radicand';
 import {
   addPolynomials,
@@ -30,7 +31,7 @@ interface BasePower {
   isDivisor: boolean;
 }
 
-function writePrimeFactors(integer: bigint): Expression {
+export function writePrimeFactors(integer: bigint): Expression {
   const powers = getPrimePowers(integer).map(({ prime, exponent }) =>
     writePower(createRational(prime), exponent),
   );
@@ -72,6 +73,8 @@ function readPowers(node: Expression): BasePower[] | null {
       const divisors = bottom?.map((power) => ({ ...power, isDivisor: !power.isDivisor }));
       return top && divisors ? [...top, ...divisors] : null;
     }
+    case 'root':
+      return readPowers(createPower(node.radicand, createFraction(1n, BigInt(node.index))));
     case 'power': {
       const [powers, outer] = [readPowers(node.base), readPolynomial(node.exponent)];
       if (!powers || !outer) return null;
@@ -119,31 +122,42 @@ export function joinPrimeBases(node: Expression, { parent }: RuleContext): RuleS
   const hasNumericBase = (part: Expression): boolean =>
     part.kind === 'power' && hasVariableExponent(part) && readNumeral(part.base) !== null;
   const powers = !parent && getNodes(node).some(hasNumericBase) ? readPowers(node) : null;
-  const groups = groupByBase(powers ?? []);
-  const sharesPrime = groups.some(
+  const sharesPrime = groupByBase(powers ?? []).some(
     (group) => group.base.kind === 'number' && group.powers.length > 1,
   );
-  if (!powers || !sharesPrime || new Set(listNumericBases(node)).size < 2) return null;
+  return sharesPrime && new Set(listNumericBases(node)).size > 1
+    ? createPrimePowerSteps(node)
+    : null;
+}
+
+/** Returns the steps that write `node` with one power of each prime and variable, or null. */
+export function createPrimePowerSteps(node: Expression): RuleSteps | null {
+  const powers = readPowers(node);
+  if (!powers) return null;
+  const groups = groupByBase(powers);
   const joined = groups.map((group) => {
     const terms = group.powers.map(({ exponent, isDivisor }) =>
       isDivisor ? createNegation(writePolynomial(exponent)) : writePolynomial(exponent),
     );
     return writeBasePower(group.base, createSum(terms));
   });
-  const totals = groups.map((group) => {
+  const totals = groups.flatMap((group) => {
     const total = addPolynomials(
       ...group.powers.map(({ exponent, isDivisor }) =>
         scalePolynomial(exponent, isDivisor ? -1 : 1),
       ),
     );
-    return writeBasePower(group.base, writePolynomial(total));
+    return total.length > 0 ? writeBasePower(group.base, writePolynomial(total)) : [];
   });
   const result = createProduct(totals, 'dot');
   const topicId = 'exponent-rules';
-  return [
-    { result: factorBases(node), text: PRIME_BASE_TEXT.writePrimeBases, isCosmetic: true },
-    { result: writePowers(powers), text: PRIME_BASE_TEXT.distributeExponents, isCosmetic: true },
+  const steps: Rewrite[] = [
+    { result: factorBases(node), text: PRIME_BASE_TEXT.writePrimeBases },
+    { result: writePowers(powers), text: PRIME_BASE_TEXT.distributeExponents },
     { result: createProduct(joined, 'dot'), text: PRIME_BASE_TEXT.joinPowers, topicId },
     { result, text: EXPONENT_TEXT.computeExponents, parameters: { result } },
   ];
+  return steps.filter(
+    (step, index) => !areIdentical(step.result, steps[index - 1]?.result ?? node),
+  );
 }

@@ -1,7 +1,8 @@
 import Fraction from 'fraction.js';
 import { VARIABLE_CHANGE_TEXT } from '../../locales/polynomials/variable-change';
+import type { TextParameter } from '../../locales/rule-text';
 import { createPower, createProduct, createRational, createVariable } from '../../math/builders';
-import type { Expression } from '../../math/expression';
+import type { Expression, Line } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { isInteger } from '../../math/rational';
@@ -10,6 +11,7 @@ import { verifyStep } from '../../verifier/verify-step';
 import { getCurrentExpression } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
+import type { RuleSteps } from '../core/rewrite';
 import { createTerm, scaleTerm, splitTerm } from '../core/term';
 import { getPrimePowers } from '../radicals/radicand';
 import { getDegree, getPolynomialVariables } from './polynomial';
@@ -31,6 +33,7 @@ export class VariableChange {
       node: Expression,
       getVariable: (part: Expression) => Expression,
     ) => Expression | null,
+    private readonly names = NEW_NAMES,
   ) {
     this.expression = replaceNodes(original, (node) => {
       const replacement = replacePart(node, (part) => this.getVariable(part));
@@ -47,7 +50,7 @@ export class VariableChange {
     const usedNames = [...getVariables(this.original), ...this.definitions.keys()];
     const name =
       [...this.definitions].find(([, definition]) => areIdentical(definition, part))?.[0] ??
-      NEW_NAMES.find((candidate) => !usedNames.includes(candidate));
+      this.names.find((candidate) => !usedNames.includes(candidate));
     if (!name) throw new MathError('unsupported', 'No variable name is free');
     this.definitions.set(name, part);
     return createVariable(name);
@@ -65,6 +68,28 @@ export class VariableChange {
       return term.factors.length === 0
         ? createProduct(createPowerFactors(part.base, term.coefficient))
         : createPower(part.base, createTerm(term));
+    });
+  }
+
+  /** Returns `steps` in the original variables, for a change that the learner does not see. */
+  restoreSteps(steps: RuleSteps): RuleSteps {
+    const restore = <LineType extends Line>(line: LineType): LineType =>
+      replaceNodes(line, (node) =>
+        node.kind === 'variable' ? (this.definitions.get(node.name) ?? null) : null,
+      );
+    const restoreParameter = (value: TextParameter): TextParameter =>
+      typeof value === 'object' && 'kind' in value ? restore(value) : value;
+    return steps.flatMap((step) => {
+      if (!('result' in step)) return [];
+      const entries = Object.entries(step.parameters ?? {}).map(
+        ([name, value]) => [name, restoreParameter(value)] as const,
+      );
+      return {
+        result: restore(step.result),
+        text: step.text,
+        isCosmetic: step.isCosmetic,
+        parameters: Object.fromEntries(entries),
+      };
     });
   }
 

@@ -1,5 +1,11 @@
 import { COMPLEX_TEXT } from '../../locales/radicals/complex-numbers';
-import { createCall, createOpposite, createSum } from '../../math/builders';
+import {
+  createCall,
+  createOpposite,
+  createQuotient,
+  createRational,
+  createSum,
+} from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
@@ -15,6 +21,10 @@ import { containsImaginaryUnit, isImaginaryUnit } from './radicand';
 
 const CONJUGATE = createInstruction('conjugate, complex conjugate, conjugado, 共轭复数, संयुग्मी');
 const MODULUS = createInstruction('modulus, absolute value, magnitude, módulo, 的模, मापांक');
+const RECIPROCAL = createInstruction(
+  'multiplicative inverse, reciprocal, inverso multiplicativo, 倒数, गुणात्मक प्रतिलोम',
+);
+
 const REAL_PART = createInstruction(
   'real part, real and imaginary parts, parte real, 实部, वास्तविक भाग',
 );
@@ -36,11 +46,12 @@ export function splitComplexNumber(number: Expression): [real: Expression, imagi
   return [createSum(terms.filter((term) => !containsImaginaryUnit(term))), createSum(imaginary)];
 }
 
-/** Finds the conjugate, the modulus, or the real and imaginary parts of a complex number. */
+/** Finds the conjugate, the modulus, the reciprocal, or the real and imaginary parts of a complex number. */
 export const COMPLEX_PARTS_METHOD: LineMethod = {
   instructions: [
     CONJUGATE,
     MODULUS,
+    RECIPROCAL,
     REAL_PART,
     IMAGINARY_PART,
     COMPLEX_FORM,
@@ -49,7 +60,10 @@ export const COMPLEX_PARTS_METHOD: LineMethod = {
   solveLine({ line, learner, hasInstruction, sourceText }) {
     const [isConjugate, isModulus] = [hasInstruction(CONJUGATE), hasInstruction(MODULUS)];
     const partFlags = [hasInstruction(REAL_PART), hasInstruction(IMAGINARY_PART)];
-    if ([isConjugate, isModulus, partFlags.includes(true)].filter(Boolean).length !== 1)
+    const isReciprocal = hasInstruction(RECIPROCAL);
+    if (
+      [isConjugate, isModulus, isReciprocal, partFlags.includes(true)].filter(Boolean).length !== 1
+    )
       return null;
     if (
       isStatement(line) ||
@@ -58,10 +72,11 @@ export const COMPLEX_PARTS_METHOD: LineMethod = {
     )
       return null;
     if (!containsNode(line, (node) => isImaginaryUnit(node) || isNonRealRoot(node))) return null;
-    const derivation = new Derivation(learner, isModulus ? createCall('abs', line) : line);
+    const operand = isReciprocal ? createQuotient(createRational(1), line) : line;
+    const derivation = new Derivation(learner, isModulus ? createCall('abs', line) : operand);
     simplifyAlgebraically(derivation);
     const result = { derivation, topicIds: ['complex-numbers' as const] };
-    if (isModulus) return result;
+    if (isModulus || isReciprocal) return result;
     const number = getCurrentExpression(derivation);
     const [real, imaginary] = splitComplexNumber(number);
     if (isConjugate) {

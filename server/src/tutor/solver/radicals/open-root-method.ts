@@ -4,8 +4,8 @@ import { containsVariable } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
+import { getPolynomialRoot } from '../polynomials/divisibility';
 import { readPolynomial } from '../polynomials/polynomial-tree';
-import { getPolynomialRoot } from './perfect-powers';
 
 const OPEN_ROOT = /^[^√∛]*[√∛] ?[a-z]\^[^√∛=]*[-+][^√∛=]*$/i;
 
@@ -17,7 +17,7 @@ export function hasOpenRoot(text: string): boolean {
 /** Reads "the square root of x² + 6x + 9" as one radicand when that is a perfect power. */
 export const OPEN_ROOT_METHOD = createTemplateMethod(
   [
-    '(?:(?:simplify|extract) )?(?:√|(?<cube>∛)|(?:square|(?<cubeWord>cube)) root of the (?:following|polynomial|expression) )\\s?{radicand}',
+    '(?:(?:simplify|extract)(?: the)? )?(?:√|(?<cube>∛)|(?:square|(?<cubeWord>cube)) root of(?: the (?:following|polynomial|expression))?)[\\s:]*{radicand}',
   ],
   ({ radicand: text, cube, cubeWord }, { learner }) => {
     const [radicand, index] = [parseCapture(text), (cube ?? cubeWord) ? 3 : 2];

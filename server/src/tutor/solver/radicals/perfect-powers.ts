@@ -6,35 +6,9 @@ import { getExactRoot } from '../../math/rational';
 import { containsVariable } from '../../math/tree';
 import type { RuleSteps } from '../core/rewrite';
 import { splitTerm } from '../core/term';
-import { dividePolynomials } from '../polynomials/divisibility';
-import {
-  addPolynomials,
-  getMonomialRoot,
-  raisePolynomial,
-  scalePolynomial,
-  subtractPolynomials,
-  type Polynomial,
-} from '../polynomials/polynomial';
+import { getPolynomialRoot } from '../polynomials/divisibility';
 import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
 import { isRoot } from './radicand';
-
-const MAX_ROOT_TERM_COUNT = 6;
-
-/** Returns the polynomial whose `index`th power is `polynomial`, or null when there is none. */
-export function getPolynomialRoot(polynomial: Polynomial, index: number): Polynomial | null {
-  const leadingTerm = polynomial[0] && getMonomialRoot(polynomial[0], index);
-  if (!leadingTerm) return null;
-  let root: Polynomial = [leadingTerm];
-  const trialDivisor = scalePolynomial(raisePolynomial(root, index - 1), index);
-  while (root.length <= MAX_ROOT_TERM_COUNT) {
-    const [remainder] = subtractPolynomials(polynomial, raisePolynomial(root, index));
-    if (!remainder) return root;
-    const { quotient } = dividePolynomials([remainder], trialDivisor);
-    if (quotient.length === 0) return null;
-    root = addPolynomials(root, quotient);
-  }
-  return null;
-}
 
 /** Returns the step that writes the radicand of a root of `index` as `base` to the power `exponent`. */
 export function createPowerSteps(base: Expression, exponent: number, index = exponent): RuleSteps {

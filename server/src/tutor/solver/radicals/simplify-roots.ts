@@ -10,7 +10,7 @@ import {
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { isNegative, isZero } from '../../math/rational';
-import { containsVariable, isNumber } from '../../math/tree';
+import { containsVariable, getFactors, isNumber } from '../../math/tree';
 import { createDecimalToFractionSteps } from '../arithmetic/fractions';
 import { readNumeral } from '../core/numeral';
 import { embedSteps, type Rewrite, type Rule, type RuleSteps } from '../core/rewrite';
@@ -210,8 +210,8 @@ export function factorSquareRadicand(node: Expression): RuleSteps | null {
 export function createRadicandFactoringRule(isNonNegative: SignTest): Rule {
   const extractRoot = createRootExtractionRule(isNonNegative);
   return (node, context) => {
-    if (node.kind !== 'root' || node.radicand.kind !== 'sum' || !containsVariable(node))
-      return null;
+    if (node.kind !== 'root' || !containsVariable(node)) return null;
+    if (!getFactors(node.radicand).some(({ kind }) => kind === 'sum')) return null;
     const { index, radicand } = node;
     const factorization = createFactorization(radicand, { keepsWrittenForm: true });
     const extraction =

@@ -25,14 +25,16 @@ const LCD = createInstruction(
    mínimo común denominador, 最简公分母, लघुत्तम समान हर`,
 );
 const SAME_DENOMINATOR = createInstruction(
-  `same denominator, same denominators, common denominator, common denominators, like denominators,
+  `with lowest common denominator, with least common denominator, with the lcd, over the lcd,
+   over the least common denominator, over the lowest common denominator,
+   same denominator, same denominators, common denominator, common denominators, like denominators,
    build up, equivalent rational expressions, equivalent fractions, equivalent expressions,
    común denominador, 通分, समान हर`,
 );
 const EQUIVALENT_FRACTIONS = createInstruction('equivalent fractions');
 
 const FRACTION_WORDS = createInstruction(
-  'denominator, denominators, numerator, convert, change, rewrite, missing, fill in, new, replace, 分式',
+  'reduce, denominator, denominators, numerator, convert, change, rewrite, missing, fill in, new, replace, 分式',
 );
 const COMBINE = createInstruction('add or subtract, add, subtract');
 const CUE = /lcd|denomina|build|equivalent fractions|replace N|[?_]\)?\/|分母|通分|समान हर/i;

@@ -7,10 +7,18 @@ import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getNodes, getVariables, substituteVariable } from '../../math/tree';
 import type { NoteStep } from '../core/derivation';
-import { createFactorization } from '../factoring/factorization';
+import { createFactorization, mergeFactors } from '../factoring/factorization';
 import { getRationalRoots } from '../polynomials/divisibility';
-import { getCoefficients, getDegree, type Polynomial } from '../polynomials/polynomial';
-import { readPolynomial } from '../polynomials/polynomial-tree';
+import { hasNegativeExponent } from '../polynomials/monomial-fractions';
+import {
+  createMonomial,
+  getCoefficients,
+  getDegree,
+  getPolynomialVariables,
+  scalePolynomial,
+  type Polynomial,
+} from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 
 export interface Exclusions {
   /** In ascending order. */
@@ -28,9 +36,21 @@ function hasOnlyRationalRealRoots(factor: Polynomial): boolean {
   );
 }
 
+/** Lists what `expression` divides by. A divisor that is a fraction is 0 only where its numerator is. */
+function listDivisors(expression: Expression): Expression[] {
+  const getNumerator = (node: Expression): Expression =>
+    node.kind === 'quotient' ? getNumerator(node.numerator) : node;
+  return getNodes(expression).flatMap((node) => {
+    if (node.kind === 'power' && hasNegativeExponent(node))
+      return containsVariable(node.base) ? getNumerator(node.base) : [];
+    return node.kind === 'quotient' && containsVariable(node.denominator)
+      ? getNumerator(node.denominator)
+      : [];
+  });
+}
+
 /** Returns the real zeros of a divisor, or null when some of them may be irrational. */
 function getZeros(divisor: Expression): Fraction[] | null {
-  if (divisor.kind === 'quotient') return getZeros(divisor.numerator);
   const polynomial = readPolynomial(divisor);
   const factors = createFactorization(divisor)?.factors;
   return polynomial && factors?.every((factor) => hasOnlyRationalRealRoots(factor.polynomial))
@@ -42,11 +62,7 @@ function getZeros(divisor: Expression): Fraction[] | null {
 export function findExclusions(expression: Expression): Exclusions | null {
   const [variable, ...otherVariables] = getVariables(expression);
   if (!variable || otherVariables.length > 0) return null;
-  const zeros = getNodes(expression).flatMap((node) =>
-    node.kind === 'quotient' && containsVariable(node.denominator)
-      ? getZeros(node.denominator)
-      : [],
-  );
+  const zeros = listDivisors(expression).flatMap(getZeros);
   if (!zeros.every((zero) => zero !== null)) return null;
   const values = zeros
     .filter((zero, index) => zeros.findIndex((other) => other.equals(zero)) === index)
@@ -70,4 +86,35 @@ export function findExclusions(expression: Expression): Exclusions | null {
     },
   };
   return { values, conditions, step };
+}
+
+/** Lists the conditions under which no divisor is 0, for any number of variables. Returns null when it cannot. */
+export function findRestrictions(
+  expression: Expression,
+): Pick<Exclusions, 'conditions' | 'step'> | null {
+  if (getVariables(expression).length === 1) return findExclusions(expression);
+  const forms = listDivisors(expression).map((divisor) => createFactorization(divisor));
+  if (!forms.every((form) => form !== null)) return null;
+  const factors = mergeFactors(
+    forms.flatMap(({ monomial, factors: sums }) => [
+      ...getPolynomialVariables([monomial]).map((name) => ({
+        polynomial: [createMonomial(1, { [name]: 1 })],
+        multiplicity: 1,
+      })),
+      ...sums,
+    ]),
+  );
+  if (factors.length === 0) return null;
+  const parts = factors.map(({ polynomial }) =>
+    createRelation(
+      writePolynomial(polynomial.slice(0, 1)),
+      '≠',
+      writePolynomial(scalePolynomial(polynomial.slice(1), -1)),
+    ),
+  );
+  const markup = parts.map((part) => formatTex(part)).join(',\\quad ');
+  return {
+    conditions: { kind: 'and', parts },
+    step: { markup, text: RATIONAL_TEXT.excludeZeroFactors },
+  };
 }

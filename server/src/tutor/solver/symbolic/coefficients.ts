@@ -6,7 +6,11 @@ import { writeForm } from './write-form';
 const MAX_DEGREE = 12;
 
 /** Returns the coefficients of a polynomial in `variable`, the constant first, or null. */
-export function readCoefficients(form: Form, variable: string): Form[] | null {
+export function readCoefficients(
+  form: Form,
+  variable: string,
+  maxDegree = MAX_DEGREE,
+): Form[] | null {
   const termsByDegree = new Map<number, Monomial[]>();
   for (const term of expandForm(form)) {
     const power = term.factors.find(
@@ -14,7 +18,7 @@ export function readCoefficients(form: Form, variable: string): Form[] | null {
     );
     const degree = power ? getIntegerExponent(power) : 0;
     const rest = { ...term, factors: term.factors.filter((factor) => factor !== power) };
-    if (degree === null || degree < 0 || degree > MAX_DEGREE) return null;
+    if (degree === null || degree < 0 || degree > maxDegree) return null;
     if (containsVariable(writeForm([rest]), variable)) return null;
     termsByDegree.set(degree, [...(termsByDegree.get(degree) ?? []), rest]);
   }

@@ -80,3 +80,22 @@ describe('powers and the order of terms', () => {
     },
   );
 });
+
+describe('numbers as powers', () => {
+  it.each([
+    ['Write as a single power: (5^2 * 5^-1)/(5^3 √5)', '5^(−5/2)'],
+    ['Write with a single exponent: 2^3 * 4^2', '2⁷'],
+    ['Write in exponential notation: 243', '3⁵'],
+    ['Simplify each expression with exponents: 4^3', '64'],
+    ['Write 8^x as a power of 2', '2^(3x)'],
+    ['Write 0.001 as a power of 10', '10⁻³'],
+    ['Use negative exponents to rewrite with no denominator: 7^3/11^4', '7³ · 11⁻⁴'],
+    ['Write as a sum of power functions: (x^2 + 3x)/√x', 'x^(3/2) + 3x^(1/2)'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each(['Write 12 as a power of 2'])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+  });
+});

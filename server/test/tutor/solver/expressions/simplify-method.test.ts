@@ -81,3 +81,17 @@ describe('conditions and forms that are not simplest', () => {
     },
   );
 });
+
+describe('fractions with irrational parts', () => {
+  it.each([
+    ['Simplify 2/(√3 + 1) - 1/(√3 - 1)', '(√3 − 3)/2'],
+    ['Write as a single fraction: √5/2 + 1/3', '(3√5 + 2)/6'],
+    ['Simplify (x^2 - 3)/(x - √3)', 'x + √3'],
+    ['Simplify (a - b)/(a^(1/2) + b^(1/2))', 'a^(1/2) − b^(1/2)'],
+    ['Simplify (2x(x + 1)^(1/2) - x^2(x + 1)^(-1/2))/(x + 1)', 'x(x + 2)/(x + 1)^(3/2)'],
+    ['Expand (x + 2/x)^2', 'x² + 4 + 4/x²'],
+    ['Simplify 2^x * 5^x', '10^x'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});

@@ -44,3 +44,14 @@ describe('factoring over the real and the complex numbers', () => {
     },
   );
 });
+
+describe('factoring in several variables', () => {
+  it.each([
+    ['Resolve into factors: x^2 + xy - 2y^2 + 4x + 5y + 3', '(x + 2y + 1)(x − y + 3)'],
+    ['Factorise 8x^3 + y^3 + z^3 - 6xyz', '(2x + y + z)(4x² − 2xy − 2xz + y² − yz + z²)'],
+    ['Collect the powers of x: ax^2 + bx - cx^2 - x', '(a − c)x² + (b − 1)x'],
+    ['Find the GCF of 1.5(a + 2)^2 and 0.7(a + 2)', 'a + 2'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+});

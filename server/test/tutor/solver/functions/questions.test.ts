@@ -90,3 +90,17 @@ describe('features of a graph', () => {
     },
   );
 });
+
+describe('words that do not ask for a domain', () => {
+  it.each([
+    ['A function f is defined by f(x) = 2x - 7. Find f(1).', '−5'],
+    ['Find the range of f(x) = x^2 + 1, x is a real number.', '[1, ∞)'],
+    ['Simplify the product f * g: f(x) = x, g(x) = x + 2', 'x² + 2x'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each(['If f(x) = 2x, find the sum of f(1) and f(2)'])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+  });
+});

@@ -78,3 +78,31 @@ describe('common factors and denominators', () => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
   });
 });
+
+describe('remainders and factors', () => {
+  it.each([
+    ['Find the remainder when x^3 + 2x is divided by x^2 + 1', 'x'],
+    ['Find the remainder when x^3 - ax^2 + 4x - a is divided by x - a', '3a'],
+    ['Find k if x - 2 is a factor of x^2 + x + k', 'k = −6'],
+    ['Is g(x) a factor of p(x)? p(x) = x^3 + 1, g(x) = x + 1', 'Yes'],
+    ['Determine the missing factor: x^(2n) + x^n = x^n(?)', 'x^n + 1'],
+    ['Classify the polynomial as linear, quadratic, or cubic: 2 - 3x^2 + x', 'Quadratic'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each(['Give an example of a trinomial of degree 2'])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+  });
+});
+
+describe('arithmetic by an identity', () => {
+  it.each([
+    ['Use a suitable identity to evaluate 98^2', '(100 − 2)²', '9604'],
+    ['Calculate 53 × 47 using the difference of squares', '(50 + 3)(50 − 3)', '2491'],
+    ['Evaluate by factoring: 61^2 - 59^2', '(61 − 59)(61 + 59)', '240'],
+  ])('%s starts with %s', (text, firstLine, expected) => {
+    const { steps, answer } = getSolution(text);
+    expect([steps[0]?.boardText, answer.text]).toEqual([firstLine, expected]);
+  });
+});

@@ -24,3 +24,15 @@ describe('denominators', () => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
   });
 });
+
+describe('restrictions', () => {
+  it.each([
+    ['State the restrictions and simplify: (6x^3)/(4x^2)', '3x/2; x ≠ 0'],
+    ['State the restrictions and simplify: (x + 1)/(x^2 - 4)', '(x + 1)/(x² − 4); x ≠ −2, x ≠ 2'],
+    ['State the restrictions and simplify: (2xy)/(4x^2 - 4xy)', 'y/(2(x − y)); x ≠ 0, x ≠ y'],
+    ['State the restrictions: 1/(x - 5)', 'x ≠ 5'],
+    ['Express with lowest common denominator: 1/x, 2/x^2', 'x/x², 2/x²'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+});

@@ -1,0 +1,46 @@
+import type { Expression } from '../../math/expression';
+import { containsVariable } from '../../math/tree';
+import { removeSign } from '../arithmetic/signs';
+import { DIVIDE, MULTIPLY } from '../core/instructions';
+import type { LineProblem } from '../core/method';
+import { SIMPLIFICATION_REQUESTS } from './instructions';
+
+/** "f(x + 2)" is a function value, unless the letter is in the brackets too. */
+const FUNCTION_VALUE = /(?<![a-z])([fg])\((?![^)]*\1)/i;
+
+/** Without an instruction, "5 m" is a quantity, "P(A)" a function value and "pH" a word. */
+const NON_ALGEBRAIC_TEXT =
+  /(?<![\^\d])\d+ (?!root|sqrt)[a-z]|(?<![a-z\d])[a-z]\(-?[\w.^]+\)|^[a-z ]+$/i;
+
+/** In "Suma x + 1 y x - 2" the "y" is the Spanish "and". */
+const SPANISH_CONJUNCTION =
+  /(?<!\^-?\d*)[\d)] y [\w(]|^(?:suma|multiplica|resta|diferencia|producto).* y [\w(]/i;
+
+/** In "Divide 6x by -2" the word is not a product of variables. */
+const PREPOSITION = /[\w)] by [-√∛∜]\S/;
+
+/** The label of a second part is not a factor. */
+const PART_LABEL = /\S \([b-d]\) (?![+*×÷/=^]|- )/;
+
+/** "x² - 1 ÷ x + 1" and "multiply x + 1 × x - 2" probably mean whole polynomials, without brackets. */
+export function lacksBrackets(expression: Expression, { hasInstruction }: LineProblem): boolean {
+  if (expression.kind !== 'sum' || !containsVariable(expression)) return false;
+  return expression.terms
+    .map(removeSign)
+    .some((term, index) =>
+      term.kind === 'quotient'
+        ? term.notation === 'obelus' &&
+          (hasInstruction(DIVIDE) || (index > 0 && containsVariable(term.denominator)))
+        : term.kind === 'product' && term.notation === 'cross' && hasInstruction(MULTIPLY),
+    );
+}
+
+/** Tests for text that parses as an expression only because its words or labels read as variables. */
+export function hasMisreadLetters({ text, hasInstruction }: LineProblem): boolean {
+  return (
+    [FUNCTION_VALUE, SPANISH_CONJUNCTION, PREPOSITION, PART_LABEL].some((pattern) =>
+      pattern.test(text),
+    ) ||
+    (!SIMPLIFICATION_REQUESTS.some(hasInstruction) && NON_ALGEBRAIC_TEXT.test(text))
+  );
+}

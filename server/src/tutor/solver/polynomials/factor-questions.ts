@@ -1,0 +1,155 @@
+import { DIVISION_TEXT } from '../../locales/polynomials/division';
+import { createEquation, createQuotient, createRational } from '../../math/builders';
+import type { Expression, QuotientNode } from '../../math/expression';
+import { MathError } from '../../math/math-error';
+import { containsNode, containsVariable, getVariables } from '../../math/tree';
+import { createYesNoAnswer, getCurrentExpression } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import type { MethodResult, Problem } from '../core/method';
+import { createInstruction } from '../core/phrases';
+import { createProseReader, getProseText } from '../core/read-prose';
+import { createTemplateMethod } from '../core/template';
+import { solveForVariable } from '../equations/solve-for-variable';
+import { parseNamedExpression, parseOperands, resolveNames } from '../expressions/parse-operands';
+import { simplifyAlgebraically } from '../expressions/simplify-expression';
+import { hasVariableDenominator } from '../rational-expressions/rules';
+import { dividePolynomials } from './divisibility';
+import {
+  addRemainderSubstitution,
+  addTermwiseDivision,
+  dividePolynomialExpression,
+  REMAINDER,
+  SYNTHETIC_DIVISION,
+} from './division-method';
+import { getDegree } from './polynomial';
+import { readPolynomial } from './polynomial-tree';
+
+const FACTOR_QUESTION =
+  /\b(?:whether|if|is)\b.* a factor of|es (?:un )?factor de|是否是.*的因式|क्या.*गुणनखंड/i;
+
+const MISSING_FACTOR = /^([^=]+)=([^=?_]+?) ?\*? ?\( ?[?_]* ?\)$/;
+
+const OTHER_FACTOR = createInstruction(
+  'other factor, missing factor, factored form, factorization, otro factor, 另一个因式, दूसरा गुणनखंड',
+);
+
+const FACTOR_WORDS = createInstruction(
+  `factor, a factor, gcf, factor theorem, whether, whether or not, decide, first, second, represents, product, x-c, x - c,
+   teorema del factor, es, producto, 是否是, 是, 因式, 一个, 积, क्या, गुणनखंड, गुणनफल, एक`,
+);
+
+const readFactorProse = createProseReader([
+  OTHER_FACTOR,
+  FACTOR_WORDS,
+  SYNTHETIC_DIVISION,
+  REMAINDER,
+]);
+
+function testFactor(
+  operands: Expression[],
+  isSynthetic: boolean,
+  problem: Problem,
+): MethodResult | null {
+  const [divisor, dividend] = operands;
+  const [bottom, top] = operands.map(readPolynomial);
+  if (
+    !divisor ||
+    !dividend ||
+    !top ||
+    !bottom ||
+    getDegree(bottom) < 1 ||
+    getDegree(top) <= getDegree(bottom)
+  )
+    return null;
+  const quotient = createQuotient(dividend, divisor);
+  const result =
+    (isSynthetic ? dividePolynomialExpression(quotient, 'synthetic', problem) : null) ??
+    dividePolynomialExpression(quotient, 'remainder', problem);
+  const isFactor = dividePolynomials(top, bottom).remainder.length === 0;
+  result?.derivation.addStep({
+    text: isFactor ? DIVISION_TEXT.isFactor : DIVISION_TEXT.isNotFactor,
+    parameters: { divisor },
+  });
+  return result && { ...result, answer: createYesNoAnswer(isFactor, problem.learner.language) };
+}
+
+function findOtherFactor(product: Expression, divisor: Expression, problem: Problem): MethodResult {
+  const line = createQuotient(product, divisor);
+  const derivation = new Derivation(problem.learner);
+  derivation.addStep({
+    line,
+    relation: 'start',
+    text: DIVISION_TEXT.divideByKnownFactor,
+    parameters: { divisor },
+  });
+  const division =
+    product.kind === 'sum' ? dividePolynomialExpression(line, 'long', problem) : null;
+  if (division) for (const step of division.derivation.steps) derivation.addStep(step);
+  else {
+    if (product.kind === 'sum' && !containsNode(divisor, ({ kind }) => kind === 'sum'))
+      addTermwiseDivision(derivation, {
+        kind: 'quotient',
+        numerator: product,
+        denominator: divisor,
+        notation: 'fraction',
+      });
+    simplifyAlgebraically(derivation, { keepsBrackets: true });
+  }
+  if (hasVariableDenominator(derivation.line))
+    throw new MathError('unsupported', 'The divisor is not a factor');
+  return { derivation, topicIds: ['factoring'] };
+}
+
+/** Answers "Is x - 2 a factor of x³ - 8?" and "One factor of 6x² is 2x. Find the other factor." */
+export function answerFactorQuestion(problem: Problem): MethodResult | null {
+  const text = getProseText(problem);
+  if (!/factor|因式|गुणनखंड/i.test(text)) return null;
+  const { fragments, hasInstruction } = readFactorProse(text);
+  const blank = fragments.length === 1 ? MISSING_FACTOR.exec(fragments[0] ?? '') : null;
+  const operands = parseOperands(blank?.slice(1) ?? resolveNames(fragments));
+  if (!operands) return null;
+  if (!hasInstruction(OTHER_FACTOR)) {
+    return FACTOR_QUESTION.test(text)
+      ? testFactor(operands, hasInstruction(SYNTHETIC_DIVISION), problem)
+      : null;
+  }
+  // Without a blank, "the factored form" does not ask for a quotient.
+  if (!blank && /factored form|factorization/i.test(text)) return null;
+  const [first, second] = operands;
+  const isFactorFirst = /is a factor of|es (?:un )?factor de/i.test(text);
+  return isFactorFirst
+    ? findOtherFactor(second, first, problem)
+    : findOtherFactor(first, second, problem);
+}
+
+/** "Find k if x - 1 is a factor of x² + x + k." */
+export const FACTOR_CONDITION_METHOD = createTemplateMethod(
+  [
+    '(?<unknown>[a-z]) (?:if|so that|such that|for which|given that|when) {divisor} is a factor of(?: the polynomial)? {dividend}',
+  ],
+  ({ unknown = '', divisor, dividend }, { learner }) => {
+    const [numerator, denominator] = [
+      parseNamedExpression(dividend),
+      parseNamedExpression(divisor),
+    ];
+    const derivation = new Derivation(learner);
+    const node: QuotientNode = { kind: 'quotient', numerator, denominator, notation: 'fraction' };
+    if (containsVariable(denominator, unknown) || !addRemainderSubstitution(derivation, node))
+      return null;
+    simplifyAlgebraically(derivation);
+    const remainder = getCurrentExpression(derivation);
+    if (
+      getVariables(remainder).join() !== unknown ||
+      getDegree(readPolynomial(remainder) ?? []) !== 1
+    )
+      return null;
+    derivation.addStep({
+      line: createEquation(remainder, createRational(0)),
+      relation: 'start',
+      text: DIVISION_TEXT.setRemainderToZero,
+      parameters: { divisor: denominator },
+    });
+    solveForVariable(derivation, unknown);
+    return { derivation, topicIds: ['polynomial-division'] };
+  },
+);
