@@ -46,6 +46,9 @@ describe('normalizeText: textbook layouts', () => {
 describe('normalizeText: printed variants', () => {
   it.each([
     ["f\\,''(x)", "f''(x)"],
+    ['$68^\\circ$F', '68°F'],
+    ['$r$is 5', 'r is 5'],
+    ['$\\sigma ^{2}$', 'σ^2'],
     ['(6,210°)', '(6,210°)'],
     ['\\left[\\begin{array}{cc}1&2\\end {array}\\right]', '[[1, 2]]'],
     ['the vector \\binom{3}{-2}', 'the vector [[3], [-2]]'],

@@ -9,6 +9,8 @@ const LONG_DIVISION =
 const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d)\\,(?=\d{3}(?!\d))/g, ''],
   [/\\not ?=/g, '≠'],
+  [/(?<=\\[a-z]+) (?=\^)/gi, ''],
+  [/\^\\circ ?(?=[CF]\b)/g, '°'],
   [/(?<=\\(?:begin|end)) +/g, ''],
   [/\\vv(?![a-z])/g, '\\overrightarrow'],
   [/(?<=vectors?\b.{0,300})\\d?binom\{([^{}]*)\}\{([^{}]*)\}/gi, '[[$1], [$2]]'],

@@ -3,7 +3,7 @@
 export const SYMBOL_COMMANDS = new Map(Object.entries({
   times: '×', div: '÷', cdot: '·', ast: '*', pm: '±', mp: '∓',
   le: '≤', leq: '≤', leqslant: '≤', ge: '≥', geq: '≥', geqslant: '≥', lt: '<', gt: '>',
-  ne: '≠', neq: '≠', approx: '≈', equiv: '≡', in: '∈', cup: '∪', cap: '∩',
+  ne: '≠', neq: '≠', approx: '≈', sim: '~', equiv: '≡', in: '∈', cup: '∪', cap: '∩',
   land: '∧', wedge: '∧', lor: '∨', vee: '∨', neg: '¬', lnot: '¬', oplus: '⊕',
   to: '->', rightarrow: '->', longrightarrow: '->', rightleftharpoons: '->',
   Rightarrow: '⇒', implies: '⇒', leftarrow: '←', gets: '←', leftrightarrow: '↔',

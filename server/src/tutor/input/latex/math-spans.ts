@@ -17,6 +17,8 @@ const TEXT_AT_END = /\\(?:text|mbox)\w* ?\{[^{}]*\}\s*$/;
 /** A wide space, but not the blank in "\underline{\quad}". */
 const WIDE_SPACE = /(?<!\{\s*)(?:\s*\\q?quad(?![a-z]))+\s*(?![\s}])/g;
 
+/** The suffix of "$n$th" is not a word. */
+const WORD_AT_START = /^(?!th\b)[a-z]/i;
 const SUM = /^[^=<>]*[\w)}!] ?[-+][^=<>]*$/;
 const OPERATOR_WORD = /^ (?:times|multiplied by|divided by|minus) $/;
 
@@ -62,9 +64,10 @@ function joinParts(parts: string[]): string {
     }
     const math = makeProductsExplicit(separateAtWideSpaces(part));
     const isOperand = [previousPart, nextPart].some((prose) => OPERATOR_WORD.test(prose));
-    // The space keeps "If$x$" two words.
-    const separator = /[a-z]{2}$/i.test(previousPart) ? ' ' : '';
-    return separator + (isOperand && SUM.test(math) ? `(${math})` : math);
+    // The spaces keep "If$x$is" three words.
+    const spaceBefore = /[a-z]{2}$/i.test(previousPart) ? ' ' : '';
+    const spaceAfter = /[a-z]$/i.test(math) && WORD_AT_START.test(nextPart) ? ' ' : '';
+    return spaceBefore + (isOperand && SUM.test(math) ? `(${math})` : math) + spaceAfter;
   });
   return convertedParts.join('');
 }
