@@ -49,6 +49,8 @@ describe('normalizeText: printed variants', () => {
     ['$68^\\circ$F', '68°F'],
     ['$r$is 5', 'r is 5'],
     ['$\\sigma ^{2}$', 'σ^2'],
+    ['45 ○ 54', '45 _ 54'],
+    ['(f○g)(2)', '(f○g)(2)'],
     ['(6,210°)', '(6,210°)'],
     ['\\left[\\begin{array}{cc}1&2\\end {array}\\right]', '[[1, 2]]'],
     ['the vector \\binom{3}{-2}', 'the vector [[3], [-2]]'],

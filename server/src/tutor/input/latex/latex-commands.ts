@@ -9,7 +9,7 @@ export const SYMBOL_COMMANDS = new Map(Object.entries({
   Rightarrow: '⇒', implies: '⇒', leftarrow: '←', gets: '←', leftrightarrow: '↔',
   infty: '∞', int: '∫', sum: '∑', prod: '∏', partial: '∂', nabla: '∇', hbar: 'ħ', ell: 'l',
   circ: '∘', degree: '°', prime: "'", angle: '∠', triangle: '△', parallel: '∥', perp: '⊥',
-  emptyset: '∅', varnothing: '∅', checkmark: '✓', square: '_', Box: '_', bigcirc: '_',
+  emptyset: '∅', varnothing: '∅', checkmark: '✓', square: '_', Box: '_', bigcirc: '○',
   vert: '|', lvert: '|', rvert: '|', mid: '|', '|': '‖', lbrace: '{', rbrace: '}', lbrack: '[', rbrack: ']',
   langle: '⟨', rangle: '⟩', colon: ':', dots: '...', ldots: '...', cdots: '...',
   alpha: 'α', beta: 'β', gamma: 'γ', delta: 'δ', epsilon: 'ε', varepsilon: 'ε', zeta: 'ζ',
