@@ -3,6 +3,7 @@ import { removeMathDelimiters } from '../../../src/tutor/input/latex/math-spans'
 
 test.each([
   ['two expressions', '$3!$ $(4-2)!$', '3!; (4-2)!'],
+  ['a negated expression', '$3A$ $-B$', '3A; -B'],
   ['two equations', '$x+y=3$ $x-y=1$', 'x+y=3; x-y=1'],
   ['a given value and a negated expression', '$w=2$ $-w^2$', 'w=2; -w^2'],
 ])('adjacent spans with %s are separated', (_name, text, expected) => {

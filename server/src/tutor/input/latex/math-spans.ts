@@ -6,13 +6,11 @@ const CURRENCY_SIGN = '\\textdollar{}';
 const OPERATOR = String.raw`[-+*/×·÷^:=<>≤≥,;]|\\(?:times|cdot|div|[lgn]eq?|[lg]t)(?![a-z])`;
 const OPERATOR_AT_END = new RegExp(String.raw`(?:${OPERATOR}|\()\s*$`);
 const OPERATOR_AT_START = new RegExp(String.raw`^\s*(?:${OPERATOR}|\))`);
+/** In "$3A$ $-B$" the minus sign starts an expression. */
+const SIGN_AT_START = /^\s*-\S/;
 const PREFIX_OPERATOR = /\\(?:lim|i?int|sum|[dt]?frac ?\{d\})/;
 const UNIT_AT_START = /^\s*(?:\\?%|\\text|\\mathrm)/;
 const MIXED_NUMBER = /(?:^|=) ?-?\d+ \\[dt]?frac ?\{?\d/;
-const ASSIGNMENT = String.raw`[a-z] ?=(?:[-\d.{} ]|\\[dt]?frac|\\sqrt|\\pi)+`;
-const ASSIGNMENT_SEPARATOR = String.raw`[,;](?:[ ~]|\\q?quad|\\[,; ])*`;
-const ASSIGNMENTS = new RegExp(`^${ASSIGNMENT}(?:${ASSIGNMENT_SEPARATOR}${ASSIGNMENT})*$`, 'i');
-
 const TEXT_AT_END = /\\(?:text|mbox)\w* ?\{[^{}]*\}\s*$/;
 /** A wide space, but not the blank in "\underline{\quad}". */
 const WIDE_SPACE = /(?<!\{\s*)(?:\s*\\q?quad(?![a-z]))+\s*(?![\s}])/g;
@@ -26,8 +24,7 @@ const OPERATOR_WORD = /^ (?:times|multiplied by|divided by|minus) $/;
 function areSeparateSpans(first: string, second: string): boolean {
   if (OPERATOR_AT_END.test(first) || PREFIX_OPERATOR.test(first)) return false;
   if (UNIT_AT_START.test(second) || MIXED_NUMBER.test(`${first} ${second}`)) return false;
-  // In "$w = 2$ $-w^2$" the minus sign starts an expression.
-  return !OPERATOR_AT_START.test(second) || (ASSIGNMENTS.test(first) && /^\s*-/.test(second));
+  return SIGN_AT_START.test(second) || !OPERATOR_AT_START.test(second);
 }
 
 /** Writes "; " for each wide space between two expressions, as in "5 \quad -2 \quad 6". */
@@ -36,10 +33,7 @@ function separateAtWideSpaces(math: string): string {
   return math.replace(WIDE_SPACE, (space: string, index: number) => {
     const [before, after] = [math.slice(0, index), math.slice(index + space.length)];
     const isSeparator =
-      before !== '' &&
-      after !== '' &&
-      !TEXT_AT_END.test(before) &&
-      areSeparateSpans(before, after.replace(/^-(?! )/, ''));
+      before !== '' && after !== '' && !TEXT_AT_END.test(before) && areSeparateSpans(before, after);
     return isSeparator ? '; ' : space;
   });
 }
