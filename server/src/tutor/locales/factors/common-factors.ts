@@ -23,6 +23,50 @@ export const COMMON_FACTOR_TEXT = {
       '1 से शुरू करके ऐसे जोड़े ढूँढो जिनका गुणनफल {number} हो।',
     ],
   },
+  divideWithRemainder: {
+    en: [
+      'Divide {number} by {divisor}',
+      'The remainder is {remainder}.',
+      'The divisor and the remainder have the same common factors as the two numbers, so we go on with them until the remainder is 0.',
+    ],
+    es: [
+      'Divide {number} entre {divisor}',
+      'El resto es {remainder}.',
+      'El divisor y el resto tienen los mismos divisores comunes que los dos números, así que seguimos con ellos hasta que el resto sea 0.',
+    ],
+    zh: [
+      '用 {number} 除以 {divisor}',
+      '余数是 {remainder}。',
+      '除数和余数的公因数与原来两个数的相同，所以用它们继续除，直到余数为 0。',
+    ],
+    hi: [
+      '{number} को {divisor} से भाग दें',
+      'शेषफल {remainder} है।',
+      'भाजक और शेषफल के सार्व गुणनखंड वही हैं जो दोनों संख्याओं के, इसलिए शेषफल 0 होने तक इन्हीं से आगे बढ़ते हैं।',
+    ],
+  },
+  takeLastDivisor: {
+    en: [
+      'Take the last divisor',
+      'It left no remainder, so the greatest common factor is {result}.',
+      'A number that divides another exactly is the greatest common factor of the two.',
+    ],
+    es: [
+      'Toma el último divisor',
+      'No dejó resto, así que el máximo común divisor es {result}.',
+      'Un número que divide exactamente a otro es el máximo común divisor de los dos.',
+    ],
+    zh: [
+      '取最后一个除数',
+      '这次没有余数，所以最大公因数是 {result}。',
+      '一个数能整除另一个数时，它就是这两个数的最大公因数。',
+    ],
+    hi: [
+      'अंतिम भाजक लें',
+      'इस बार शेष नहीं बचा, इसलिए महत्तम समापवर्तक {result} है।',
+      'जो संख्या दूसरी को पूरा बाँट दे, वही दोनों का महत्तम समापवर्तक है।',
+    ],
+  },
   pickGreatest: {
     en: [
       'Pick the greatest common factor',

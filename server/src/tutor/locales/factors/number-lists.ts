@@ -81,6 +81,72 @@ export const NUMBER_LIST_TEXT = {
       'जो संख्या अपने वर्गमूल तक के हर अभाज्य से बच जाए, वह अभाज्य है।',
     ],
   },
+  takeOneOfEachGroup: {
+    en: [
+      'Group the equal primes',
+      'The primes form groups of {index}. The root takes one from each group: {result}.',
+      'A root undoes a power, so {index} equal factors under it give one factor.',
+    ],
+    es: [
+      'Agrupa los primos iguales',
+      'Los primos forman grupos de {index}. La raíz toma uno de cada grupo: {result}.',
+      'La raíz deshace la potencia, así que {index} factores iguales dan un solo factor.',
+    ],
+    zh: [
+      '把相同的质因数分组',
+      '质因数每 {index} 个一组，每组取一个：{result}。',
+      '开方是乘方的逆运算，根号下 {index} 个相同的因数得到一个因数。',
+    ],
+    hi: [
+      'समान अभाज्यों के समूह बनाएँ',
+      'अभाज्य {index} के समूहों में आते हैं। मूल हर समूह से एक लेता है: {result}।',
+      'मूल घात का उल्टा है, इसलिए {index} समान गुणनखंडों से एक गुणनखंड मिलता है।',
+    ],
+  },
+  splitIntoEqualFactors: {
+    en: [
+      'Split off factors of {base}',
+      'We divide by {base} until 1 is left. That gives {result}.',
+      'Each division takes out one factor of {base}.',
+    ],
+    es: [
+      'Separa factores {base}',
+      'Dividimos entre {base} hasta que queda 1. Así obtenemos {result}.',
+      'Cada división saca un factor {base}.',
+    ],
+    zh: [
+      '拆出因数 {base}',
+      '连续除以 {base}，直到剩下 1，得到 {result}。',
+      '每除一次就拆出一个因数 {base}。',
+    ],
+    hi: [
+      '{base} के गुणनखंड निकालें',
+      '1 बचने तक {base} से भाग देते हैं। इससे {result} मिलता है।',
+      'हर भाग से {base} का एक गुणनखंड निकलता है।',
+    ],
+  },
+  countFactors: {
+    en: [
+      'Count the factors',
+      'There are {exponent} equal factors, so the power is {result}.',
+      'The exponent says how many times the base is a factor.',
+    ],
+    es: [
+      'Cuenta los factores',
+      'Hay {exponent} factores iguales, así que la potencia es {result}.',
+      'El exponente indica cuántas veces la base es factor.',
+    ],
+    zh: [
+      '数一数因数',
+      '一共有 {exponent} 个相同的因数，所以写成 {result}。',
+      '指数表示底数作为因数出现的次数。',
+    ],
+    hi: [
+      'गुणनखंड गिनें',
+      '{exponent} समान गुणनखंड हैं, इसलिए घात {result} है।',
+      'घातांक बताता है कि आधार कितनी बार गुणनखंड है।',
+    ],
+  },
   acceptPower: {
     en: [
       'Find the base',

@@ -155,6 +155,28 @@ export const MEASURE_TEXT = {
       'तीनों भुजाएँ पता हों, तो यह सूत्र बिना ऊँचाई के क्षेत्रफल देता है।',
     ],
   },
+  halfDiagonals: {
+    en: [
+      'Use the Pythagorean theorem',
+      'The diagonals of a rhombus cut each other in half at right angles, so a side is the hypotenuse over two halves. Here, {legend}.',
+      'The diagonals split the rhombus into four equal right triangles.',
+    ],
+    es: [
+      'Usa el teorema de Pitágoras',
+      'Las diagonales de un rombo se cortan por la mitad en ángulo recto, así que un lado es la hipotenusa de dos mitades. Aquí, {legend}.',
+      'Las diagonales dividen el rombo en cuatro triángulos rectángulos iguales.',
+    ],
+    zh: [
+      '用勾股定理',
+      '菱形的对角线互相垂直平分，所以边是两条半对角线所成直角三角形的斜边。这里，{legend}。',
+      '两条对角线把菱形分成四个全等的直角三角形。',
+    ],
+    hi: [
+      'पाइथागोरस प्रमेय लगाएँ',
+      'समचतुर्भुज के विकर्ण एक-दूसरे को समकोण पर आधा काटते हैं, इसलिए भुजा दो आधे विकर्णों पर बना कर्ण है। यहाँ, {legend}।',
+      'विकर्ण समचतुर्भुज को चार बराबर समकोण त्रिभुजों में बाँटते हैं।',
+    ],
+  },
   pythagoras: {
     en: [
       'Use the Pythagorean theorem',

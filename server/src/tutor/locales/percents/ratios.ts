@@ -81,6 +81,24 @@ export const RATIO_TEXT = {
       'पद पूर्ण संख्याएँ हों और सार्व गुणनखंड केवल 1 हो, तो अनुपात सरलतम है।',
     ],
   },
+  divideTerm: {
+    en: [
+      'Divide a term by {divisor}',
+      '{fact}.',
+      'Dividing both terms by the same number keeps the ratio, and makes one of them 1.',
+    ],
+    es: [
+      'Divide un término entre {divisor}',
+      '{fact}.',
+      'Dividir ambos términos entre el mismo número conserva la razón y convierte uno de ellos en 1.',
+    ],
+    zh: ['把一项除以 {divisor}', '{fact}。', '前项和后项同除以一个数，比值不变，其中一项变成 1。'],
+    hi: [
+      'एक पद को {divisor} से भाग दें',
+      '{fact}।',
+      'दोनों पदों को एक ही संख्या से भाग देने पर अनुपात नहीं बदलता, और एक पद 1 बन जाता है।',
+    ],
+  },
   countParts: {
     en: [
       'Count the parts',

@@ -19,6 +19,24 @@ export const STATISTIC_TEXT = {
       'दोहराए गए मान भी रखो और बाद में गिन लो कि कोई छूटा तो नहीं।',
     ],
   },
+  writeMeanEquation: {
+    en: [
+      'Write an equation for the mean',
+      'The sum of the {count} values, divided by {count}, must be the mean.',
+      'The unknown value counts like any other.',
+    ],
+    es: [
+      'Escribe una ecuación para la media',
+      'La suma de los {count} valores, dividida entre {count}, debe ser la media.',
+      'El valor desconocido cuenta como cualquier otro.',
+    ],
+    zh: ['按平均数列方程', '{count} 个数的和除以 {count} 就是平均数。', '未知的数也算其中的一个。'],
+    hi: [
+      'माध्य का समीकरण लिखें',
+      '{count} मानों के योग को {count} से भाग देने पर माध्य मिलना चाहिए।',
+      'अज्ञात मान भी बाकी मानों की तरह गिना जाता है।',
+    ],
+  },
   addValues: {
     en: [
       'Add the values',

@@ -14,13 +14,14 @@ import { applyRules } from '../core/rewrite';
 import { describeMixedNumber } from './fractions';
 import { ARITHMETIC_RULES } from './rules';
 import { addResultStep } from './steps';
+import { asksForValue, STRATEGY_WORDS } from './strategy-words';
 
 const ARITHMETIC_WORDS = createInstruction(
   `order of operations, pemdas, bodmas, fraction, fractions, integers, decimals, numbers, mixed numbers,
    rules for order of operations, whole numbers, signed numbers, rational numbers, real numbers,
    pair of integers, numerical, arithmetic, power, powers, root, roots, indicated, operation, operations,
-   properties of zero, decimal, mixed fractions, for, to its lowest term, to lowest term, cancel, cancel as many factors as possible,
-   reduce to standard form, as much as possible, power of 10, by the given power of 10,
+   properties of zero, decimal, mixed fractions, for, to its lowest term, to lowest term, cancel, cancel down, cancel as many factors as possible,
+   reduce to standard form, as much as possible, raise, extract, power of 10, by the given power of 10,
    fracción, fracciones, orden de las operaciones, jerarquía de operaciones, 分数, 脱式, भिन्न`,
 );
 
@@ -28,8 +29,10 @@ const ARITHMETIC_WORDS = createInstruction(
 export const BY_IMPROPER_FRACTIONS = createInstruction(
   ['converting', 'first converting', 'changing', 'first changing']
     .flatMap((verb) => [
-      `${verb} the mixed numbers to improper fractions`,
-      `${verb} each mixed fraction to an improper fraction`,
+      ...['to', 'into'].flatMap((preposition) => [
+        `${verb} the mixed numbers ${preposition} improper fractions`,
+        `${verb} each mixed fraction ${preposition} an improper fraction`,
+      ]),
       `${verb} the decimal into a fraction`,
     ])
     .join(),
@@ -105,8 +108,22 @@ export function evaluateExpression(expression: Expression, problem: Problem): Me
   return { derivation, topicIds: getMainTopicIds(expression, derivation) };
 }
 
+/** Beside a lone number, these words ask for another form of it, and not for its lowest terms. */
+const OTHER_FORM = /decimal|notation|\b(?:model|raise|root|power)/i;
+
 export const ARITHMETIC_METHOD: LineMethod = {
-  instructions: [...OPERATION_INSTRUCTIONS, LOWEST_TERMS, BY_IMPROPER_FRACTIONS, ARITHMETIC_WORDS],
-  solveLine: (problem) =>
-    isStatement(problem.line) ? null : evaluateExpression(problem.line, problem),
+  instructions: [
+    ...OPERATION_INSTRUCTIONS,
+    LOWEST_TERMS,
+    BY_IMPROPER_FRACTIONS,
+    ARITHMETIC_WORDS,
+    STRATEGY_WORDS,
+  ],
+  solveLine(problem) {
+    const { line, sourceText } = problem;
+    if (isStatement(line) || !asksForValue(problem)) return null;
+    return readNumeral(line) && OTHER_FORM.test(sourceText)
+      ? null
+      : evaluateExpression(line, problem);
+  },
 };

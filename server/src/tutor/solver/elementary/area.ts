@@ -8,7 +8,8 @@ import { NEIGHBOUR_METHOD } from './counting';
 import { estimateOperation } from './estimation';
 import { MISSING_FACTOR_METHOD } from './fraction-parts';
 import { INVERSE_METHOD } from './inverses';
-import { MISSING_NUMBER_METHOD } from './missing-number';
+import { MENTAL_ADDITION_METHOD } from './mental-addition';
+import { MISSING_NUMBER_EQUATION_METHOD, MISSING_NUMBER_METHOD } from './missing-number';
 import { evaluateMoney } from './money';
 import { NAMED_OPERATION_METHODS } from './named-operations';
 import { DIGITS_METHOD } from './number-digits';
@@ -29,8 +30,10 @@ import { WRITTEN_METHOD } from './written-methods';
 export const ELEMENTARY_AREA: Area = {
   lineMethods: [
     MIXED_NUMBER_PARTS_METHOD,
+    MENTAL_ADDITION_METHOD,
     WRITTEN_METHOD,
     MISSING_NUMBER_METHOD,
+    MISSING_NUMBER_EQUATION_METHOD,
     TRUTH_METHOD,
     ROUND_LINE_METHOD,
   ],

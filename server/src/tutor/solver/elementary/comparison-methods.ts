@@ -15,7 +15,7 @@ const COMPARE = createInstruction(
   'compare, compara, comparar, 比较, 比较大小, 比大小, 的大小, तुलना',
 );
 export const ORDER = createInstruction(
-  'order, in order, put, place, them, write down, arrange, sort, list, ordena, ordenar, 排列, 排序, 按, 的顺序, लगाइए, व्यवस्थित',
+  'order, in order, in order of size, put, place, them, write down, arrange, sort, list, ordena, ordenar, 排列, 排序, 按, 的顺序, लगाइए, व्यवस्थित',
 );
 
 const readComparisonPhrases = createPhraseReader([

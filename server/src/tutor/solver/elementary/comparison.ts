@@ -18,7 +18,14 @@ import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
 import { getPowerOfTen } from '../core/scientific';
-import { getDigit, getPlaceExponents, getPlaceName, highlightDigit } from './place-value';
+import { removePercentSign } from '../number-forms/form-steps';
+import {
+  getDigit,
+  getPlaceExponents,
+  getPlaceName,
+  hasPlaceName,
+  highlightDigit,
+} from './place-value';
 
 const MAX_NUMBER_LINE_POINT_COUNT = 8;
 const APPROXIMATION_PLACE_COUNT = 3;
@@ -48,7 +55,7 @@ export function evaluateSide(derivation: Derivation, expression: Expression): Nu
       text: COMPARISON_TEXT.evaluateSide,
       parameters: { expression },
     });
-    applyRules(derivation, ARITHMETIC_RULES);
+    applyRules(derivation, [removePercentSign, ...ARITHMETIC_RULES]);
     const result = readNumeral(getCurrentExpression(derivation));
     if (result) return result;
   }
@@ -137,7 +144,8 @@ export function addComparisonSteps(
   const numerals = [first, second];
   const hasNegative = numerals.some(({ value }) => isNegative(value));
   addCommonFormSteps(derivation, numerals);
-  if (!hasNegative && !numerals.some(isFractionForm))
+  const hasPlaceNames = numerals.every(({ value }) => getPlaceExponents(value).every(hasPlaceName));
+  if (!hasNegative && !numerals.some(isFractionForm) && hasPlaceNames)
     addFirstDifferenceStep(derivation, first.value, second.value);
 
   const operator = getComparisonOperator(first.value, second.value);

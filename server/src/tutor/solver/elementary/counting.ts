@@ -80,7 +80,7 @@ const AFTER = '(?:after|despues del?|后面?|बाद)';
 
 export const NEIGHBOUR_METHOD = createTemplateMethod(
   [
-    `(?:what |which )?(?:number )?(?:comes |is )?(?:just |right )?(?:${BEFORE}|${AFTER}) {number}`,
+    `(?:what |which |write the )?(?:number )?(?:that )?(?:comes |is )?(?:just |right )?(?:${BEFORE}|${AFTER}) {number}`,
     `(?:que )?numero (?:va |viene |esta )?(?:${BEFORE}|${AFTER}) {number}`,
     `{number}(?:${BEFORE}|${AFTER})的?[1一]?个?数`,
     `{number} (?:के|से) (?:ठीक )?(?:${BEFORE}|${AFTER})(?: कौन(?:-| )सी संख्या आती है| क्या आता है| की संख्या)?`,

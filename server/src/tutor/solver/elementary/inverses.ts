@@ -19,6 +19,7 @@ import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { embedSteps } from '../core/rewrite';
 import { parseCapture } from '../core/template';
+import { BY_CALCULATOR, writeDecimal } from '../number-forms/convert-form';
 import { evaluateSide } from './comparison';
 
 const OPPOSITE = createInstruction(
@@ -77,6 +78,7 @@ export const INVERSE_METHOD = createPhraseMethod(
   {
     required: [OPPOSITE, RECIPROCAL],
     optional: [
+      BY_CALCULATOR,
       createInstruction(
         'indicated inverse, number, numbers, for, fraction, fractions, integer, integers, mixed number, real number, state, name, each of, número, 的',
       ),
@@ -93,8 +95,10 @@ export const INVERSE_METHOD = createPhraseMethod(
     if (isNested || NAMED_METHOD.test(problem.sourceText)) return null;
     const derivation = new Derivation(problem.learner);
     const numeral = evaluateSide(derivation, parseCapture(reading.remainder));
-    return reading.hasInstruction(OPPOSITE)
-      ? findOpposite(derivation, numeral)
-      : findReciprocal(derivation, numeral);
+    if (reading.hasInstruction(OPPOSITE)) return findOpposite(derivation, numeral);
+    const result = findReciprocal(derivation, numeral);
+    return reading.hasInstruction(BY_CALCULATOR)
+      ? { ...result, answer: writeDecimal(derivation, problem) }
+      : result;
   },
 );

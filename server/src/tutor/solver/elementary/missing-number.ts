@@ -4,17 +4,23 @@ import { createDecimal, createEquation, createVariable } from '../../math/builde
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { isInteger, isNegative, isZero } from '../../math/rational';
+import { getVariables } from '../../math/tree';
 import { createNumberLineJump } from '../arithmetic/diagrams';
 import { Derivation } from '../core/derivation';
 import { createOperation, type Operator } from '../core/facts';
+import { countOccurrences } from '../core/inspect-line';
 import type { LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';
+import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
 import { splitOperation } from './plain-operation';
 import { LAST_ELEMENTARY_LEVEL } from './written-methods';
 
 const MISSING_NUMBER_WORDS = createInstruction(
-  `missing number, missing numbers, missing factor, missing factor(s), missing factors, missing addend, missing value, fill in the blank, fill in the blanks, fill in, número que falta, completa, 填空,
+  `missing number, missing numbers, missing factor, missing factor(s), missing factors, missing addend,
+   missing value, missing divisor, missing dividend, unknown number, unknown factor, unknown addend,
+   what number makes this true, what number makes the equation true, the number that makes the equation true,
+   copy and complete, fill in the blank, fill in the blanks, fill in the box, fill in, número que falta, completa, 填空,
    लुप्त संख्या, रिक्त स्थान भरिए`,
 );
 
@@ -53,7 +59,8 @@ export const MISSING_NUMBER_METHOD: LineMethod = {
     const operation = splitOperation(side);
     if (operation?.operands.length !== 2 || total.kind !== 'number') return null;
     const blankIndex = operation.operands.findIndex(
-      (node) => node.kind === 'variable' && node.name === '?',
+      (node) =>
+        node.kind === 'variable' && (node.name === '?' || hasInstruction(MISSING_NUMBER_WORDS)),
     );
     const known = operation.operands[1 - blankIndex];
     if (known?.kind !== 'number' || isZero(known.value) || isZero(total.value)) return null;
@@ -65,7 +72,8 @@ export const MISSING_NUMBER_METHOD: LineMethod = {
     const value = getExactValue(inverse);
     if (!value || isNegative(value) || (operator === '÷' && !isInteger(value))) return null;
 
-    const blank = createVariable('?');
+    const [name = '?'] = getVariables(line);
+    const blank = createVariable(name);
     const result = createDecimal(value);
     const derivation = new Derivation(learner, line);
     derivation.addStep({
@@ -81,7 +89,28 @@ export const MISSING_NUMBER_METHOD: LineMethod = {
       parameters: { fact: createEquation(inverse, result), result },
       diagram: textKey === 'findAddend' ? createNumberLineJump(known.value, value) : undefined,
     });
-    const checkLine = addSubstitutionCheck(derivation, line, '?', result);
+    const checkLine = addSubstitutionCheck(derivation, line, name, result);
     return { derivation, topicIds: ['missing-numbers'], checkLine };
+  },
+};
+
+/** Finds a missing number that no single related fact gives, as in "6 + 7 = □ + 9". */
+export const MISSING_NUMBER_EQUATION_METHOD: LineMethod = {
+  instructions: [MISSING_NUMBER_WORDS],
+  solveLine({ line, learner, hasInstruction }) {
+    if (!hasInstruction(MISSING_NUMBER_WORDS) || line.kind !== 'relation' || line.operator !== '=')
+      return null;
+    const [name, otherName] = getVariables(line);
+    if (!name || otherName || countOccurrences(line, name) > 1) return null;
+    if (![line.left, line.right].every((side) => isLinearIn(side, name))) return null;
+    const derivation = new Derivation(learner, line);
+    isolateTerm(derivation, name);
+    const solved = derivation.line;
+    if (solved.kind !== 'relation' || solved.left.kind !== 'variable') return null;
+    return {
+      derivation,
+      topicIds: ['missing-numbers'],
+      checkLine: addSubstitutionCheck(derivation, line, name, solved.right),
+    };
   },
 };

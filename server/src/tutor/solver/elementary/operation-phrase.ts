@@ -55,9 +55,15 @@ const RESULT_SEPARATOR = / to (?:get|make|obtain|give) /g;
 /** These are read only as the whole request, since nesting them has several readings. */
 const CLAUSES: BinaryPhrase[] = [
   [/^add /, / to /g, reverseOperands(add)],
-  [/^(?:subtract|take|take away) /, / (?:away )?from /g, reverseOperands(subtract)],
+  [/^(?:subtract|take away|take|count back) /, / (?:away )?from /g, reverseOperands(subtract)],
   [/^from /, /,? (?:subtract|take|take away) /g, subtract],
+  [/^count on /, / from /g, reverseOperands(add)],
   [/^multiply /, / (?:by|with) /g, multiply],
+  [/^(?:share|divide|split) /, / (?:equally |evenly )?(?:among|between) /g, divide],
+  [/^how many times (?:is|does) /, / (?:contained in|go into|fit into) /g, reverseOperands(divide)],
+  [/^how many /, /'?s (?:are (?:there )?in|make) /g, reverseOperands(divide)],
+  [/^(?:by )?how much does /, / exceed /g, subtractSmaller],
+  [/^dividend is /, / and divisor is /g, divide],
   [/^divide /, / by /g, divide],
   [
     /^divide /,
@@ -85,11 +91,21 @@ const CLAUSES: BinaryPhrase[] = [
     / by to (?:get|make|obtain) /g,
     reverseOperands(divide),
   ],
+  [
+    /^(?:by )?what (?:number )?(?:must|should) /,
+    / be multiplied (?:by )?to (?:get|make|obtain|give) /g,
+    reverseOperands(divide),
+  ],
+  [/^how many more does /, / need to make /g, reverseOperands(subtractSmaller)],
+  [/^how much (?:less|smaller) than /, / is /g, subtractSmaller],
+  [/^how much (?:more|greater|larger) than /, / is /g, reverseOperands(subtractSmaller)],
+  [/^/, / times as (?:many|much|large) as /g, multiply],
   [/^increase /, / by /g, add],
   [/^(?:decrease|reduce) /, / by /g, subtract],
   [/^quotient (?:when|if) /, / is divided by /g, divide],
   [/^product (?:when|if) /, / is multiplied by /g, multiply],
-  [/^how much (?:bigger|greater|larger|more) is /, / than /g, subtractSmaller],
+  [/^how (?:much|many) (?:bigger|greater|larger|more) is /, / than /g, subtractSmaller],
+  [/^by how much is /, / (?:bigger|greater|larger|more) than /g, subtractSmaller],
   [/^how much (?:smaller|less) is /, / than /g, reverseOperands(subtractSmaller)],
   [NUMBER_START, / (?:more than|added to) /g, reverseOperands(add)],
   [NUMBER_START, / (?:less than|fewer than|subtracted from) /g, reverseOperands(subtract)],
@@ -107,7 +123,7 @@ const NOUN_LISTS: ListPhrase[] = [
 ];
 const CLAUSE_LISTS: ListPhrase[] = [
   [
-    /^(?:add|add up|add together|sums?|additions?)(?: (?:numbers|following))?(?: mentally)?[:.]? /,
+    /^(?:add up|add together|add|sums?|additions?)(?: (?:numbers|following))?(?: mentally)?[:.]? /,
     '+',
   ],
   [/^multiply:? /, '×'],
@@ -122,6 +138,8 @@ const UNARY_PHRASES: [prefix: RegExp, apply: (operand: Expression) => Expression
   [/^(?:a )?quarter of /, (operand) => createOperation('÷', [operand, createRational(4)])],
   [/^square of /, (operand) => createPower(operand, createRational(2))],
   [/^cube of /, (operand) => createPower(operand, createRational(3))],
+  [/^successor of /, (operand) => createOperation('+', [operand, createRational(1)])],
+  [/^predecessor of /, (operand) => createOperation('−', [operand, createRational(1)])],
   [/^absolute value of /, (operand) => createCall('abs', operand)],
   [/^opposite of /, createNegation],
   [/^reciprocal of /, (operand) => createOperation('÷', [createRational(1), operand])],

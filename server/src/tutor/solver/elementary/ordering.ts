@@ -33,10 +33,10 @@ const WHICH = createInstruction(
   'which, which one, circle, underline, draw a circle round, draw a circle around, cuál, qué, es, 哪个, 哪个数, 谁, कौन सी, कौन सा, कौन-सी, कौन-सा, कौन',
 );
 const GREATEST = createInstruction(
-  'greater, greatest, bigger, biggest, larger, largest, mayor, más grande, 大, 更大, 最大, बड़ी, बड़ा, सबसे बड़ी',
+  'greater, greatest, more, bigger, biggest, larger, largest, mayor, más grande, 大, 更大, 最大, बड़ी, बड़ा, सबसे बड़ी',
 );
 const LEAST = createInstruction(
-  'less, least, smaller, smallest, menor, más pequeño, 小, 更小, 最小, छोटी, छोटा, सबसे छोटी',
+  'less, least, fewer, smaller, smallest, menor, más pequeño, 小, 更小, 最小, छोटी, छोटा, सबसे छोटी',
 );
 
 function sortNumerals(

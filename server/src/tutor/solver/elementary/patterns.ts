@@ -31,6 +31,7 @@ function findConstantStep(
 export const PATTERN_METHOD = createTemplateMethod(
   [
     String.raw`(?:write(?: down)? |give |list )?(?:the )?next (?:(?<count>\d+) )?(?:numbers?|terms?) (?:in|of) ${SEQUENCE} (?:sequence [a-z] |[a-z] )?${TERMS}`,
+    String.raw`(?:(?:skip )?count (?:on |back )?(?:by|in) (?:\d+s?|[a-z]+s)|(?:(?:continue|extend) )?${SEQUENCE}) (?<terms>-?\d[-\d\s.,;/]*\d)(?<blanks>(?:[,;]\s?_)+)`,
     String.raw`(?:what|which) number comes next\?? ${TERMS}`,
     String.raw`(?:escribe los )?(?:(?<count>\d+) )?(?:numeros?|terminos?) (?:que siguen? |siguientes? )(?:en|de) la (?:serie|sucesion) ${TERMS}`,
     String.raw`找规律(?: )?写出后面的?(?<count>\d+)个数 ${TERMS}`,
@@ -39,7 +40,7 @@ export const PATTERN_METHOD = createTemplateMethod(
   (captures, { learner }) => {
     const numerals = readNumberList(captures.terms) ?? [];
     const values = numerals.map(({ value }) => value);
-    const count = Number(captures.count ?? 1);
+    const count = Number(captures.count ?? captures.blanks?.match(/_/g)?.length ?? 1);
     let last = values.at(-1);
     if (!last || values.length < MIN_TERM_COUNT || count < 1 || count > MAX_NEW_TERM_COUNT)
       return null;

@@ -138,7 +138,7 @@ const EXPANDED_FORM_METHOD = createPhraseMethod(
 /** "4 hundreds, 2 tens and 3 ones". */
 function composeNumber({ text, learner }: Problem): MethodResult | null {
   const partTexts = text
-    .replace(/^(?:what number is|write) /i, '')
+    .replace(/^(?:what number is|write(?: the number)?:?) /i, '')
     .split(/,? (?:and|y|और) |[,+] ?| (?=\d)/);
   const parts = partTexts.flatMap((partText) => {
     const [, count = '', name] = /^(\d{1,3}) ([\p{L}\p{M} ]+)$/u.exec(partText.trim()) ?? [];
@@ -179,12 +179,15 @@ export const PLACE_VALUE_METHODS: TextMethod[] = [
       `place value of (?:the |each )?(?:given |indicated )?digits?(?: listed)? ${NUMBER} (?:\\([a-e]\\) )?${DIGIT}`,
       `in (?:the )?(?:decimal )?(?:number )?${NUMBER} (?:the )?(?:digit )?${DIGIT} is in (?:what|which) (?:place|position)`,
       `(?:in )?(?:what|which) (?:place|position) is (?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
+      `(?:the )?(?:digit )?${DIGIT} (?:stand for|represent|worth) in (?:the number )?${NUMBER}`,
       `(?:posicional )?(?:del? )?(?:la )?(?:cifra |digito )?${DIGIT} en (?:el numero )?${NUMBER}`,
       `在?\\s*${NUMBER}\\s*中的?\\s*${DIGIT}\\s*表示(?:多少|什么)?`,
       `${NUMBER} में ${DIGIT} का स्थानीय`,
     ],
     (captures, problem) =>
-      /value|(?:what|which) (?:place|position)|valor|表示|स्थानीय/i.test(problem.sourceText)
+      /value|stand for|represent|worth|(?:what|which) (?:place|position)|valor|表示|स्थानीय/i.test(
+        problem.sourceText,
+      )
         ? solveDigitValue(captures, problem)
         : null,
   ),

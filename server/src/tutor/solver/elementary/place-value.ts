@@ -9,6 +9,10 @@ import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
 /** Regular-expression source for the optional first word of a name such as "ten thousand". */
 export const PLACE_PREFIX = '(?:(?:ten|hundred)[- ](?=thous|[mb]ill))?';
 
+export function hasPlaceName(exponent: number): boolean {
+  return exponent - MIN_PLACE_EXPONENT in PLACE_NAMES;
+}
+
 /** Throws an `unsupported` MathError for an exponent that school has no name for. */
 export function getPlaceName(exponent: number): Localized {
   const name = PLACE_NAMES[exponent - MIN_PLACE_EXPONENT];

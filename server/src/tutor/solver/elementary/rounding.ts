@@ -20,7 +20,7 @@ import { readStatedNumeral } from './stated-number';
 const readPhrases = createPhraseReader([
   ...OPERATION_INSTRUCTIONS,
   createInstruction(
-    `round, round off, rounded, rounding, number, numbers, whole number, decimal, off, in the following,
+    `round, correct, round off, rounded, rounding, number, numbers, whole number, decimal, off, in the following,
      round to the indicated place value, to the specified position, to the position, to the place, to the indicated place,
      method of rounding, method of rounding whole numbers, rounding whole numbers, to, decimals, whole numbers, roots, indicated, each of, rational, irrational, redondea, redondear, redondee, aproxima, aproximar, número,
      四舍五入, 四舍五入法, पूर्णांकित, सन्निकटित, सन्निकटन`,
@@ -29,7 +29,7 @@ const readPhrases = createPhraseReader([
 
 const NEAREST_PLACE = new RegExp(
   [
-    String.raw`to (?:the )?(?:nearest:? |closest )?(${PLACE_PREFIX}(?!the|near|clos)[a-z]+(?: number)?)(?: place)?`,
+    String.raw`(?:correct )?to (?:the )?(?:nearest:? |closest )?(${PLACE_PREFIX}(?!the|near|clos)[a-z]+(?: number)?)(?: place)?`,
     String.raw`to (?:the )?nearest:? (10+|1|0?\.0*1)(?![\d,]|\.\d)`,
     String.raw`\b(?:al|a las?) ([a-z]+(?: de mil(?:lar|lon)?)?)(?: mas (?:cercan|proxim)[oa]s?)?`,
     String.raw`(?:精确)?到([个十百千万亿分]+位)|保留(整数)`,
@@ -39,7 +39,7 @@ const NEAREST_PLACE = new RegExp(
 );
 const PLACE_COUNT = new RegExp(
   [
-    String.raw`(?:correct )?to (\d) (?:decimal places?|d\.?p\b|(?:place|position|digit)s? after the decimal (?:point|comma)(?: \(1/10+\))?)`,
+    String.raw`(?:correct )?to (\d) (?:decimal places?|places? of decimals|d\.?p\b|(?:place|position|digit)s? after the decimal (?:point|comma)(?: \(1/10+\))?)`,
     String.raw`\ba (\d) (?:decimales|cifras decimales)`,
     '保留([1-4一两二三四])位小数',
     String.raw`(\d) दशमलव स्थान(?:ों)? तक`,
@@ -130,7 +130,7 @@ export function roundByText(problem: Problem): MethodResult | null {
     return numeral && roundNumeral(numeral, -problem.decimalPlaces, problem);
   }
   if (
-    !/round|nearest|correct to|significant|decimal place|redonde|aproxim|四舍五入|精确到|保留|निकटतम|स्थान/i.test(
+    !/round|nearest|correct to|significant|decimal place|places? of dec|\d (?:s\.?f|d\.?p)\b|redonde|aproxim|四舍五入|精确到|保留|निकटतम|स्थान/i.test(
       text,
     )
   )

@@ -9,6 +9,7 @@ import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { isFractionForm } from '../core/numeral';
 import { createTemplateMethod } from '../core/template';
+import { readDenominatorName } from '../number-forms/equivalent-fractions';
 import { createAmountAnswer, CURRENCY_SIGN } from '../percents/amounts';
 import { parseQuantity } from '../units/quantity';
 import { formatUnit } from '../units/unit';
@@ -68,11 +69,21 @@ function evaluateOperation(
 }
 
 const OPERATION_KEYWORD =
-  /\b(?:of|add|sums?|additions?|subtract|take|multiply|divided?|than|by|to|from|between|twice|halve|double|triple)\b/i;
+  /\b(?:of|add|sums?|additions?|subtract|take|multiply|divided?|than|by|to|from|between|twice|halve|double|triple|how|times|among|dividend|makes?)\b/i;
 const TRANSLATION_REQUEST =
   /^translate [a-z ]*?and (?:then )?simplify(?: it)?(?: if possible)?[.:, ]*(?:find )?/i;
-const QUESTION =
-  /^(?:what|which) number is (?!(?:exactly )?(?:half|mid)way)|,? is what(?: number)?$/i;
+const QUESTION = new RegExp(
+  [
+    '^(?:(?:what|which) number|(?:write the )?number that) is (?!(?:exactly )?(?:half|mid)way)',
+    '^(?:required|write(?: down)?) (?=the (?:sum|product|difference|quotient|successor|predecessor) )',
+    ',? is (?:what(?: number)?|_)$',
+    String.raw`(?<=divisor is [\d.]+)[.,] (?:what is|find) the quotient$`,
+  ].join('|'),
+  'i',
+);
+/** Beside a decimal, "how many tenths" may ask for one digit. */
+const COUNTED_PARTS = /^how many ([a-z-]+(?:ths|thirds|halves))(?!.*\.\d)/i;
+const ADDENDS_AND_BLANK = /^(\d+ and \d+) makes? (?:_|what|how many)$/i;
 
 /** Only parts of one amount keep its unit or currency, as in "1/2 of 2/3 of 12 kg". */
 const PART_OF_AMOUNT =
@@ -83,6 +94,11 @@ function evaluateEnglishPhrase(problem: Problem): MethodResult | null {
   const phrase = removeHeading(problem.text)
     .replace(TRANSLATION_REQUEST, '')
     .replace(QUESTION, '')
+    .replace(ADDENDS_AND_BLANK, 'sum of $1')
+    .replace(COUNTED_PARTS, (words, name: string) => {
+      const denominator = readDenominatorName(name);
+      return denominator ? `how many 1/${denominator}s` : words;
+    })
     .replace(/\)of /g, ') of ');
   const [, part, whole = ''] = PART_OF_AMOUNT.exec(phrase) ?? [];
   const quantity = parseQuantity(whole.replace(CURRENCY_SIGN, ''));

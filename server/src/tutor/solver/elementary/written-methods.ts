@@ -6,6 +6,7 @@ import { countDecimalPlaces, isInteger, isZero } from '../../math/rational';
 import { isStatement } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
+import { asksForValue, STRATEGY_WORDS } from '../arithmetic/strategy-words';
 import { sumValues } from '../arithmetic/values';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -25,20 +26,21 @@ import { getPlaceExponents, getPlaceParts } from './place-value';
 import { readPlainOperation, type PlainOperation } from './plain-operation';
 
 const COLUMNS = createInstruction(
-  `long division, long multiplication, column addition, column subtraction, column method, in columns,
+  `long division, short division, long multiplication, column addition, column subtraction, column method, in columns,
    standard algorithm, vertically, regrouping, división larga, en columnas, en vertical, llevando, 竖式,
    列竖式, 笔算, लंबी भाग विधि, स्तंभ विधि`,
 );
 const REMAINDER = createInstruction(
-  `with remainder, with remainders, with a remainder, quotient and remainder, quotient and the remainder,
+  `with remainder, with remainders, with a remainder, giving the remainder, and the remainder, quotient and remainder, quotient and the remainder,
    con resto, con residuo, 有余数的除法, भागफल और शेषफल`,
 );
 const AREA_MODEL = createInstruction(
-  'area model, an area model, box method, partial products, modelo de área, 面积模型, क्षेत्रफल मॉडल',
+  'area model, an area model, box method, grid method, partial products, modelo de área, 面积模型, क्षेत्रफल मॉडल',
 );
 const CHECK = createInstruction(
   'check by adding, check by multiplying, check by multiplication, check by addition, model',
 );
+const OPERAND_WORDS = createInstruction('numbers, whole numbers, decimals, indicated');
 const METHOD_INSTRUCTIONS = [COLUMNS, REMAINDER, AREA_MODEL, CHECK];
 
 export const LAST_ELEMENTARY_LEVEL = 5;
@@ -200,10 +202,10 @@ function addSubtractionCheck({ derivation }: MethodResult, expression: Expressio
 }
 
 export const WRITTEN_METHOD: LineMethod = {
-  instructions: [...OPERATION_INSTRUCTIONS, ...METHOD_INSTRUCTIONS],
+  instructions: [...OPERATION_INSTRUCTIONS, ...METHOD_INSTRUCTIONS, STRATEGY_WORDS, OPERAND_WORDS],
   solveLine(problem) {
     const { line } = problem;
-    if (isStatement(line)) return null;
+    if (isStatement(line) || !asksForValue(problem)) return null;
     const hasInstruction = (instruction: Instruction): boolean =>
       problem.hasInstruction(instruction);
     if (!METHOD_INSTRUCTIONS.some(hasInstruction)) return solveByWrittenMethod(line, problem);

@@ -2,15 +2,18 @@ import { withPlainWording } from '../arithmetic/plain-wording';
 import type { Area } from '../core/method';
 import { DIVISIBILITY_METHODS } from './divisibility';
 import { FACTORIZATION_METHODS } from './factorization';
-import { GCF_LCM_METHOD } from './gcf-lcm';
+import { DESCRIBED_GCF_LCM_METHOD, GCF_LCM_METHOD } from './gcf-lcm';
 import { MULTIPLES_METHOD } from './multiples';
 import { NUMBER_LIST_METHODS } from './number-lists';
+import { PERFECT_POWER_METHODS } from './perfect-powers';
 import { PRIMALITY_METHOD } from './primality';
 
 export const FACTORS_AREA: Area = {
   lineMethods: [],
   textMethods: withPlainWording([
     GCF_LCM_METHOD,
+    DESCRIBED_GCF_LCM_METHOD,
+    ...PERFECT_POWER_METHODS,
     ...FACTORIZATION_METHODS,
     PRIMALITY_METHOD,
     MULTIPLES_METHOD,

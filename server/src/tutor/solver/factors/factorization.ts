@@ -40,7 +40,7 @@ const PRIME_FACTORIZATION = createInstruction(
    अभाज्य गुणनखंड, अभाज्य गुणनखण्ड`,
 );
 const FACTORIZATION_WORDS = createInstruction(
-  'as, method, division method, repeated division, in exponential form, in exponent form, index notation, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, a factor tree, composite number, composite numbers, completely, if the number is prime, write "prime, write prime',
+  'as, are, resolve, to write, to express, decompose, method, division method, repeated division, in exponential form, in exponent form, index notation, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, any repeated factors, repeated factors, a factor tree, composite number, composite numbers, completely, if the number is prime, write "prime, write prime',
 );
 const FACTORS = createInstruction(
   'factors, divisors, divisores, factores, 因数, 约数, गुणनखंड, गुणनखण्ड',
@@ -53,7 +53,7 @@ const FACTOR_PAIRS = createInstruction(
 );
 const ALL_WAYS = createInstruction('ways, possible, different, to write, to express, to factor');
 
-function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | null {
+export function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | null {
   const primes = getPrimeFactors(number);
   if (primes.length === 0) return null;
   const derivation = new Derivation(learner, createRational(number));

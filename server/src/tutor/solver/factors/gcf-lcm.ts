@@ -12,7 +12,9 @@ import { joinAnswers } from '../core/join-answers';
 import { readNumberList } from '../core/number-list';
 import { createPhraseMethod, type PhraseReading } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
+import { createTemplateMethod } from '../core/template';
 import { LAST_ELEMENTARY_LEVEL } from '../elementary/written-methods';
+import { createRemainderFact } from './divisibility';
 import {
   createFactorProduct,
   createRange,
@@ -26,7 +28,7 @@ const MAX_NUMBER_COUNT = 6;
 const MAX_LISTED_COUNT = 16;
 
 const GCF = createInstruction(
-  `gcf, gcd, hcf, h.c.f, greatest common factor (gcf), greatest common divisor (gcd),
+  `gcf, gcd, g.c.d, g.c.f, hcf, h.c.f, greatest common measure, largest common factor, greatest common factor (gcf), greatest common divisor (gcd),
    highest common factor (hcf), greatest common factor, greatest common divisor, highest common factor,
    mcd, m.c.d, máximo común divisor, 最大公因数, 最大公约数, महत्तम समापवर्तक, म.स.प, म.स, मसप`,
 );
@@ -41,14 +43,17 @@ const LCD = createInstruction(
    最小公分母, लघुत्तम समान हर`,
 );
 const BY_LISTING = createInstruction(
-  'lists, listing multiples, listing factors, listing, multiples method, 列举法',
+  'lists, lists of factors, lists of multiples, listing the factors, listing the multiples, listing multiples, listing factors, listing, multiples method, 列举法',
 );
 const BY_PRIMES = createInstruction(
   'prime factors, prime factorization of each number, prime factorization, prime factorizations, prime factorisation, factor trees, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
 );
+const BY_EUCLID = createInstruction(
+  "euclid's algorithm, euclid's division algorithm, euclidean algorithm, algoritmo de euclides, 辗转相除法, यूक्लिड विभाजन एल्गोरिथ्म",
+);
 const LIST_WORDS = createInstruction(
   `numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的,
-   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases, their, to identify`,
+   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases, ladder method, division method, their, to identify`,
 );
 
 function addListingSteps(
@@ -130,6 +135,27 @@ export function addLcmSteps(derivation: Derivation, numbers: number[]): void {
   addPrimeSteps(derivation, checked, false, Number(checked.map(BigInt).reduce(getLcm)));
 }
 
+function addEuclidSteps(derivation: Derivation, numbers: number[]): void {
+  const result = numbers.reduce((first, second) => {
+    let [number, divisor] = [Math.max(first, second), Math.min(first, second)];
+    for (; divisor > 0; [number, divisor] = [divisor, number % divisor]) {
+      derivation.addStep({
+        claim: createRemainderFact(number, divisor),
+        text: COMMON_FACTOR_TEXT.divideWithRemainder,
+        parameters: { number, divisor, remainder: number % divisor },
+      });
+    }
+    return number;
+  });
+  derivation.addStep({
+    line: createRational(result),
+    relation: 'start',
+    claim: numbers.every((number) => number % result === 0),
+    text: COMMON_FACTOR_TEXT.takeLastDivisor,
+    parameters: { result },
+  });
+}
+
 function readDenominators(text: string): string | undefined {
   const numerals = readNumberList(text);
   if (!numerals?.some(({ form }) => form === 'fraction')) return text;
@@ -145,6 +171,7 @@ function addCommonNumberSteps(
 ): void {
   const result = Number(numbers.map(BigInt).reduce(isGcf ? getGcd : getLcm));
   assertSupported(Number.isSafeInteger(result), 'a safe integer');
+  if (isGcf && hasInstruction(BY_EUCLID)) return addEuclidSteps(derivation, numbers);
   const listLength = Math.max(
     ...numbers.map((number) => (isGcf ? getDivisors(number).length : result / number)),
   );
@@ -158,7 +185,7 @@ function addCommonNumberSteps(
 }
 
 export const GCF_LCM_METHOD = createPhraseMethod(
-  { required: [GCF, LCM, LCD], optional: [BY_LISTING, BY_PRIMES, LIST_WORDS] },
+  { required: [GCF, LCM, LCD], optional: [BY_EUCLID, BY_LISTING, BY_PRIMES, LIST_WORDS] },
   (reading, { learner, text }) => {
     const requested = [GCF, LCM, LCD].filter((instruction) => reading.hasInstruction(instruction));
     const isPair =
@@ -192,4 +219,14 @@ export const GCF_LCM_METHOD = createPhraseMethod(
       answer: isPair ? joinAnswers(answers) : undefined,
     };
   },
+);
+
+/** "The smallest number that is divisible by 15 and 20" describes their LCM. */
+export const DESCRIBED_GCF_LCM_METHOD = createTemplateMethod(
+  [
+    '(?:smallest|least) (?:positive |natural )?(?:number|integer) (?:(?:that|which) is )?(?:(?:exactly |evenly )?divisible by|a multiple of) (?:both |each of )?{divisors}',
+    '(?:largest|greatest|highest) (?:number|integer) (?:that|which) (?:(?:exactly |evenly )?divides|is a (?:factor|divisor) of) (?:both |each of )?{multiples}(?: evenly| without a remainder)?',
+  ],
+  ({ divisors, multiples }, problem) =>
+    GCF_LCM_METHOD({ ...problem, text: divisors ? `lcm ${divisors}` : `gcf ${multiples}` }),
 );

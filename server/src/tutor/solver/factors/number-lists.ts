@@ -1,9 +1,7 @@
 import { COMMON_FACTOR_TEXT } from '../../locales/factors/common-factors';
 import { NUMBER_LIST_TEXT } from '../../locales/factors/number-lists';
-import { createEquation, createPower, createRational } from '../../math/builders';
-import { getFloorRoot, getGcd, getLcm } from '../../math/rational';
+import { getGcd, getLcm } from '../../math/rational';
 import type { TopicId } from '../../topics/topic-catalog';
-import { createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, TextMethod } from '../core/method';
 import { createTemplateMethod } from '../core/template';
@@ -40,7 +38,7 @@ function createListResult(
 
 const COMMON_FACTORS_METHOD = createTemplateMethod(
   [
-    `${LIST}common (?:factors|divisors) ${OF_NUMBERS}`,
+    `${LIST}(?:positive )?common (?:factors|divisors) ${OF_NUMBERS}`,
     'divisores comunes de {numbers}',
     `(?:写出)?${NUMBERS}的(?:所有)?公因数`,
     `${NUMBERS} के सार्व गुणनखंड(?: लिखिए)?`,
@@ -142,42 +140,8 @@ const PRIME_LIST_METHOD = createTemplateMethod(
   },
 );
 
-const PERFECT_POWER_METHOD = createTemplateMethod(
-  [
-    '(?:is|whether|if) {number} (?:is )?a (?:perfect (?:square|(?<cube>cube))|square number)',
-    String.raw`(?:(?:whether|if|which) )?(?:is|are) (?:a )?(?:perfect (?:square|(?<cube>cube))|square number)s?(?: or not)?\?? {number}`,
-    '(?:es )?{number} (?:es )?un (?:cuadrado|(?<cube>cubo)) perfecto',
-    '{number}是(?:不是)?完全(?:平方|(?<cube>立方))数吗?',
-    '(?:क्या )?{number} (?:एक )?पूर्ण (?:वर्ग|(?<cube>घन)) है',
-  ],
-  (captures, { learner }) => {
-    const [number, exponent] = [parseWholeNumber(captures.number), captures.cube ? 3 : 2];
-    const base = getFloorRoot(BigInt(number), exponent);
-    const [lower, upper] = [
-      createPower(createRational(base), createRational(exponent)),
-      createPower(createRational(base + 1n), createRational(exponent)),
-    ];
-    const isPerfect = base ** BigInt(exponent) === BigInt(number);
-    const middle = createRational(number);
-    const derivation = new Derivation(learner);
-    derivation.addStep({
-      claim: isPerfect
-        ? createEquation(middle, lower)
-        : { kind: 'between', lower, lowerOperator: '<', middle, upperOperator: '<', upper },
-      text: isPerfect ? NUMBER_LIST_TEXT.acceptPower : NUMBER_LIST_TEXT.rejectPower,
-      parameters: { number, power: lower, lower, upper },
-    });
-    return {
-      derivation,
-      topicIds: ['exponents'],
-      answer: createYesNoAnswer(isPerfect, learner.language),
-    };
-  },
-);
-
 export const NUMBER_LIST_METHODS: TextMethod[] = [
   COMMON_FACTORS_METHOD,
   COMMON_MULTIPLES_METHOD,
   PRIME_LIST_METHOD,
-  PERFECT_POWER_METHOD,
 ];

@@ -21,7 +21,7 @@ export const SHAPE_PHRASES: Record<Exclude<ShapeName, 'sectorInRadians'>, string
   regularOctagon: 'regular octagon, octágono regular, 正八边形',
   circle: 'circle, circular, círculo, 圆, 圆形, वृत्त, वृत्ताकार',
   semicircle: 'semicircle, semi-circle, semicírculo, 半圆, अर्धवृत्त',
-  cuboid: `cuboid, box, rectangular box, rectangular prism, rectangular solid, right rectangular prism, ortoedro, caja,
+  cuboid: `cuboid, block, box, rectangular box, rectangular prism, rectangular solid, right rectangular prism, ortoedro, caja,
     prisma rectangular, 长方体, घनाभ`,
   cube: 'cube, cubes, cubical, cubo, 正方体, 立方体, घन',
   sphere:
@@ -48,7 +48,7 @@ export const MEASURE_PHRASES: Record<Measure, string> = {
   diameter: 'diameter, d =, base diameter, diámetro, 直径, 底面直径, व्यास',
   diagonal: 'diagonal, diagonals, diagonales, 对角线, विकर्ण',
   slantHeight: 'slant height, generatriz, 母线, तिर्यक ऊँचाई',
-  perimeter: 'perimeter, perímetro, 周长, परिमाप',
+  perimeter: 'perimeter, distance around, perímetro, 周长, परिमाप',
   circumference:
     'circumference, circunferencia, longitud de la circunferencia, longitud de una circunferencia, परिधि',
   area: 'area, 面积, क्षेत्रफल',
@@ -65,7 +65,7 @@ export const MEASURE_PHRASES: Record<Measure, string> = {
 };
 
 /** Words for things with a shape, for the method, and for which side is meant when only one is left. */
-export const IGNORED_MEASURE_PHRASES = `shape, shaped, shaped like, like, in the shape of, closed, solid, respectively, corresponding, centre, center,
+export const IGNORED_MEASURE_PHRASES = `shape, shaped, shaped like, like, in the shape of, closed, solid, described, required, a formula, respectively, corresponding,
   subtended at the centre by, subtended at the center by, another, will, land, measurement, perpendicular, properties, property, formula, geometry, other,
   third, missing, unknown, remaining, equal, in terms of pi, in terms of π, exact, heron's formula, heron’s formula, intercepted, subtended, subtends, along,
   if, then, given that, information, measurements, shapes, figure, given, triangles, rectangles, circles, trapezoids,

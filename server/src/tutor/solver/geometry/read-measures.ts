@@ -50,7 +50,7 @@ const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 o
 const REQUESTED_UNIT =
   /(?<![\d)] ?),? \(?in ((?:square |cubic |sq\.? )?[a-z]+(?:\^[23])?)\)?(?=[.?]|$| (?:of|if)\b)/i;
 /** In "3a" the letter is a variable, and "a square that measures 5" does not say what is 5. */
-const UNNAMED_SIZE = /#[a-z]|\b(?:that|which|it) (?:is|measures) #/;
+const UNNAMED_SIZE = /#[a-z]|\b(?:that|which|it) (?:is|measures) #(?!\.? by)/;
 const ANNOUNCEMENT = /\b(?:given|following)\b|\b[rdhlw] =/i;
 const PART_LABEL = /\([a-d]\) /g;
 const GENERIC_UNIT = /(?<=#) (?:square |cubic )?units?\b/g;
@@ -159,7 +159,7 @@ export function readMeasureRequest(
   const request = unitText && requestedUnit ? angle.text.replace(unitText[0], '') : angle.text;
   const text = nameLetteredSides(nameRightTriangleSides(request.replace(PART_LABEL, '')))
     .replace(SIDE_COUNT, '')
-    .replace(/\bb_?[12] ?=/g, 'base')
+    .replace(/\bb_?[12] ?=/g, 'base ')
     .replace(/\b([bdhlrsw])=/g, '$1 = ');
   if (text.includes('#')) return null;
   const quantities = findLengths(text, expressionPattern);

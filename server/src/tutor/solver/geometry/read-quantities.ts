@@ -14,7 +14,7 @@ export type SizeMatch = Omit<QuantityMatch, 'value'>;
 const RADICAL = /(?<![\w./^)])\d*(?:sqrt\(\d+\)|√\d+)(?![\d./^(])/g;
 const RADIANS = String.raw`\(?\d*\.?\d* ?π(?:/\d+)?\)?(?:/\d+)?\.?(?: rad(?:ians?|ianes)?\b)?|[\d./]+ rad(?:ians?|ianes)?\b`;
 const CENTRAL_ANGLE = new RegExp(
-  String.raw`(?:(?:central )?angle|angulo(?: central)?|圆心角|(?:केंद्रीय )?कोण|θ)(?: θ)? ?(?:of|is|measures|measuring|de|=|[为是])? ?(?:(?<degrees>[\d.]+) ?(?:°|degrees|grados|度)|(?<radians>${RADIANS}))`,
+  String.raw`(?:(?:central )?angle|angulo(?: central)?|圆心角|(?:केंद्रीय )?कोण|θ)(?: θ| (?:of the sector|subtended at the cent(?:er|re)))? ?(?:of|is|measures|measuring|de|=|[为是])? ?(?:(?<degrees>[\d.]+) ?(?:°|degrees|grados|度)|(?<radians>${RADIANS}))`,
   'i',
 );
 

@@ -1,11 +1,14 @@
-const PYTHAGOREAN_CUE = /pythagor|right triangle/i;
+const PYTHAGOREAN_CUE = /pythagor|right triangle|hypotenuse/i;
 const LINEAR_MEASURE = 'side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
+const NAMED_MEASURE =
+  'length|width|breadth|base|(?:slant )?height|altitude|radius|diameter|area|perimeter';
 const ADJECTIVE_MEASURES: Record<string, string> = {
   long: 'length',
   wide: 'width',
   high: 'height',
   tall: 'height',
   deep: 'height',
+  thick: 'height',
   across: 'diameter',
 };
 
@@ -18,10 +21,17 @@ export function nameLetteredSides(text: string): string {
   if (!PYTHAGOREAN_CUE.test(text) || new Set(givenLetters).size !== 2) return text;
   const missingLetter = ['a', 'b', 'c'].find((letter) => !givenLetters.includes(letter));
   return text
+    .replace(
+      /(?:if )?c is the (?:(?:measure|length) of the )?hypotenuse(?: of a right triangle)?/i,
+      'right triangle',
+    )
+    .replace(new RegExp(`,? ${missingLetter} ?= ?[?_]`), '')
     .replace(/\b(?:legs? )?[ab] ?=/g, 'leg')
     .replace(/\b(?:hypotenuse )?c ?=/, 'hypotenuse')
     .replace(
-      new RegExp(`missing (?:side length|side|length)|(?<=[Ff]ind )${missingLetter}\\b`),
+      new RegExp(
+        `(?:missing|unknown) (?:side length|side|length|measure)|(?<=[Ff]ind )${missingLetter}\\b`,
+      ),
       missingLetter === 'c' ? 'hypotenuse' : 'leg',
     );
 }
@@ -48,6 +58,22 @@ type Rewording = [pattern: RegExp, replacement: string];
 
 /** Remove or shorten words that stand between a name and its number. */
 const DESCRIPTIONS: Rewording[] = [
+  [
+    new RegExp(
+      String.raw`(${NAMED_MEASURE}) and (?:the )?(${NAMED_MEASURE})( of an? [a-z ]+?)? are (#\.?) and (?=#)`,
+    ),
+    '$3 $1 $4 $2 ',
+  ],
+  [
+    /(?:which|that) are #\.? apart|(?:the )?distance between (?:them|the parallel sides) is #/,
+    'height #',
+  ],
+  [
+    /leave (?:π|pi) in (?:the|your) answer|leave (?:the|your) answer in (?:simplest )?(?:radical|surd) form/,
+    '',
+  ],
+  [/(?<=right triangle.*)the perpendicular(?= (?:is )?#)/, 'height'],
+  [/(?<=with )# (sides|edges|legs)/, '$1 #'],
   [
     /(?<=(?:radius|height|diameter|width|length|area|volume|perimeter),? |angle of )[a-zθ](?=[.,?]|$| (?:if|of|is|when)\b)(?<! a)/g,
     '',

@@ -12,6 +12,7 @@ export type FormulaKind =
   | 'diameter'
   | 'semiperimeter'
   | 'arcLength'
+  | 'halfDiagonals'
   | 'pythagoras';
 
 /** The size and the label of a symbol in a drawing. */
@@ -164,7 +165,7 @@ export const SHAPES = {
     formulas: [
       ['area', 'A = (p*q)/2'],
       ['perimeter', 'P = 4*s'],
-      ['pythagoras', 's^2 = (p/2)^2 + (q/2)^2'],
+      ['halfDiagonals', 's^2 = (p/2)^2 + (q/2)^2'],
     ],
   },
   regularPentagon: createRegularPolygon(5),

@@ -41,11 +41,12 @@ import {
 } from './shapes';
 
 export const MEASURE_WORD =
-  /area|perimet|volum|circu[mn]f|hypot|pythag|right[- ](?:tri)?angle|rhombus|90°|hipot|cateto|leg|diamet|radi|diagonal|sector|arc|弧长|चाप|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
+  /area|perimet|volum|circu[mn]f|hypot|pythag|right[- ](?:tri)?angle|rhombus|around|90°|hipot|cateto|leg|diamet|radi|diagonal|sector|arc|弧长|चाप|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
 export const MEASURE_TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
   area: 'area',
   surfaceArea: 'area',
   volume: 'volume',
+  halfDiagonals: 'pythagorean-theorem',
   pythagoras: 'pythagorean-theorem',
 };
 

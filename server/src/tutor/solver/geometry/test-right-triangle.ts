@@ -29,6 +29,7 @@ export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
     `${WHETHER} (?:a|the) triangle ${WITH_SIDES} ${SIDES} (?:is )?${RIGHT_TRIANGLE}`,
     `${WHETHER} (?:a|the|each) triangle ${WITH_SIDES} (?:is )?${RIGHT_TRIANGLE}\\?? ${SIDES}`,
     `(?:do|can|${WHETHER}) (?:the )?(?:${LENGTHS} )?${SIDES} ${FORM} ${RIGHT_TRIANGLE}`,
+    String.raw`(?:do|${WHETHER}) (?:the numbers )?(?<sides>\d+,\s?\d+,?\s?(?:and\s)?\d+) (?:form|are) a pythagorean triplet?`,
     `(?:do|can|which of|${WHETHER}) (?:the|these)(?: following| given)?(?: ${LENGTHS})? ${FORM} ${RIGHT_TRIANGLE}\\?? ${SIDES}`,
     String.raw`${WHETHER} \(?(?<sides>\d+,\s?\d+,\s?\d+)\)? (?:is )?a pythagorean triplet?`,
     String.raw`${WHETHER}(?: or not)? the (?:given )?triangle with legs a and b and hypotenuse c is a right triangle(?: or not)? a\s?=\s?{a} b\s?=\s?{b} (?:and )?c\s?=\s?{c}`,

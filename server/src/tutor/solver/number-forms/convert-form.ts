@@ -28,49 +28,15 @@ import {
   isPercent,
   removePercentSign,
 } from './form-steps';
+import { TO_DECIMAL, TO_FRACTION, TO_MIXED_NUMBER, TO_PERCENT } from './target-forms';
 
 export const CONVERT = createInstruction(
-  `convert, change, rewrite, turn, number, numbers, all fractions, convierte, convertir, pasa, transforma,
-   use repeating decimals, be sure to reduce, repeating bar, notation, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, translate, translate the name, complex decimal, complex decimals, and complex decimals, rational number, rational numbers, fractional numbers,
+  `convert, change, rename, for, long division, to write, to express, to convert, where p and q are integers,
+   where a and b are integers, rewrite, turn, number, numbers, all fractions, convierte, convertir, pasa, transforma,
+   use repeating decimals, be sure to reduce, repeating bar, bar notation, if it repeats, notation, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, translate, translate the name, complex decimal, complex decimals, and complex decimals, rational number, rational numbers, fractional numbers,
    número, बदलिए, बदलो, बदलें`,
 );
-export const TO_DECIMAL = createInstruction(
-  `as a decimal, to a decimal, into a decimal, as decimals, to decimals, to decimal, as decimal, in decimal form, until the repeating pattern is determined, until the repeating pattern can be determined,
-   to a terminating decimal, as a terminating decimal, to a repeating decimal,
-   as a repeating decimal, as either a terminating or repeating decimal,
-   to its decimal equivalent, to an equivalent decimal,
-   to decimal form, into decimal form, into a decimal number, as a decimal number, to a decimal number, in decimal notation, to decimal notation, in the decimal notation, decimal equivalent, as a decimal fraction, to a decimal fraction, in decimal,
-   as either a terminating or a repeating decimal, as a terminating or repeating decimal, using the recurring decimal notation,
-   a decimal, en decimal, como decimal, en forma decimal, a número decimal, 化成小数, 化为小数, 写成小数, दशमलव में,
-   दशमलव रूप में`,
-);
-export const TO_FRACTION = createInstruction(
-  `as a fraction, to a fraction, into a fraction, as fractions, to fractions, to fraction, as fraction,
-   to its corresponding improper fraction, as improper fractions, to improper fractions,
-   to an equivalent fraction, to a simplified fraction, to a reduced fraction,
-   as a reduced fraction,
-   in fraction form, in fraction notation, in common fraction notation, in fractional form, simplified fractional form, fractional form, as a simple fraction, as a common fraction,
-   to a common fraction, as a ratio, as a rational number, to a proper fraction, to a simple fraction, into fractions, as a simplified fraction, as an improper fraction, to an improper fraction,
-   into an improper fraction, to improper fraction, as a ratio of 2 integers, as the ratio of 2 integers, in the form p/q, in the form a/b,
-   a fracción, en fracción, como fracción, a fracción impropia, como fracción impropia, 化成分数, 化为分数,
-   写成分数, 化成假分数, भिन्न में, भिन्न के रूप में, विषम भिन्न में`,
-);
-export const TO_MIXED_NUMBER = createInstruction(
-  `as a mixed number, to a mixed number, into a mixed number, as mixed numbers, to mixed number,
-   as mixed fractions, to mixed numbers, to its corresponding mixed number,
-   to a proper fraction or a mixed number,
-   as a mixed fraction, to a mixed number fraction, to fractions or mixed numbers, to a proper fraction or mixed number, to a mixed fraction, to a fraction or mixed number, as a fraction or mixed number,
-   as a fraction or a mixed number, to a fraction or a mixed number, to a whole or mixed number, as a whole or mixed number,
-   to a mixed number or a whole number, as a mixed number or a whole number, as a whole number or a mixed number,
-   to a whole number or a mixed number, as a mixed or whole number, to a mixed or whole number, a número mixto, como número mixto,
-   en número mixto, 化成带分数, 化为带分数, मिश्रित भिन्न में, मिश्र भिन्न में`,
-);
-export const TO_PERCENT = createInstruction(
-  `as a percent, to a percent, into a percent, as a percentage, to a percentage, into a percentage, as percents,
-   to percents, to per cents, as percentages, to percentages, to an equivalent percent,
-   to percent, as percent, to percentage, in percent, a porcentaje, en porcentaje, como porcentaje, 化成百分数,
-   化为百分数, 写成百分数, प्रतिशत में, प्रतिशत के रूप में`,
-);
+
 /** Element n asks for n + 1 decimal places. */
 const PLACE_COUNTS = ['one', 'two', 'three', 'four', 'five', 'six'].map((count) =>
   createInstruction(`to a ${count}-place decimal`),
@@ -81,12 +47,13 @@ const ROUND_UNLESS_TERMINATING = createInstruction(
 /** Enough for three significant digits from 0.001 on. */
 const FALLBACK_PLACE_COUNT = 5;
 /** A calculator shows a decimal. */
-const BY_CALCULATOR = createInstruction(
+export const BY_CALCULATOR = createInstruction(
   'use a calculator, using a calculator, with a calculator, use your calculator',
 );
 const PERCENT_PRECISION = createInstruction('of a percent');
 
 const UNENDING_DECIMAL = /\.\d+(?:\.{3}|…)/;
+const NAMED_FRACTION_TARGET = /\b(?:to|as|into) (?:[a-z]+ ){0,2}(?:fraction|mixed)/i;
 const SECOND_TARGET = /\b(?:and|y) (?:decimal|percent|fraction|mixed|porcentaje|fraccion)/i;
 
 /** Each noun must describe the line: "the percent 0.5" does not mean 0.5. */
@@ -115,7 +82,7 @@ function writeDecimalFraction(derivation: Derivation, { value, denominator }: Nu
   });
 }
 
-function writeDecimal(derivation: Derivation, problem: Problem): Answer | undefined {
+export function writeDecimal(derivation: Derivation, problem: Problem): Answer | undefined {
   const numeral = getCurrentNumeral(derivation);
   if (!isFractionForm(numeral)) return undefined;
   if (/^10{1,6}$/.test(String(numeral.denominator)))
@@ -150,6 +117,7 @@ function writeMixedNumber(derivation: Derivation): undefined {
 const WRITERS: [Instruction, (derivation: Derivation, problem: Problem) => Answer | undefined][] = [
   [TO_DECIMAL, writeDecimal],
   [TO_FRACTION, writeFraction],
+
   [TO_MIXED_NUMBER, writeMixedNumber],
   [TO_PERCENT, addPercentSteps],
 ];
@@ -176,7 +144,8 @@ function getTargets(problem: LineProblem, expression: Expression): typeof WRITER
     ![SIMPLIFY, LOWEST_TERMS].some(problem.hasInstruction);
   const needsDecimal =
     containsNode(expression, isPercent) || (isDivision && problem.hasInstruction(BY_CALCULATOR));
-  if (requested.length > 0 || !needsDecimal) return requested;
+  if (requested.length > 0 || !needsDecimal || NAMED_FRACTION_TARGET.test(problem.text))
+    return requested;
   return [isPercentSum ? [TO_PERCENT, addPercentSteps] : [TO_DECIMAL, writeDecimal]];
 }
 

@@ -146,7 +146,7 @@ function scaleToDenominator(captures: Captures, { learner }: Problem): MethodRes
 }
 
 /** Returns the denominator that a plural such as "tenths" names. */
-function readDenominatorName(name = ''): string | undefined {
+export function readDenominatorName(name = ''): string | undefined {
   return [...createRange(2, 100), 1000]
     .find(
       (denominator) => spellEnglishDenominator(BigInt(denominator), true) === name.toLowerCase(),
@@ -155,7 +155,7 @@ function readDenominatorName(name = ''): string | undefined {
 }
 
 const REWRITE =
-  '(?:change|convert|rewrite|write|express|expand|reduce|rename)(?: (?:the|each|following|given|fractions?))*';
+  '(?:change|convert|rewrite|write|express|expand|reduce|rename|build(?: up)?|raise)(?: (?:the|each|following|given|fractions?))*';
 const AS_EQUIVALENT = '(?: (?:to|as|into)(?: an?)?(?: equivalent)? fractions?)?';
 const WITH = '(?:with|using|having|that ha(?:s|ve)|to)';
 const DENOMINATOR = '(?:a |the )?denominator (?:of )?{denominator}';

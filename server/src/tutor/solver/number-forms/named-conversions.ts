@@ -13,8 +13,9 @@ import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { roundLine } from '../core/round-line';
 import { createTemplateMethod, parseCapture } from '../core/template';
-import { CONVERT, TO_FRACTION, TO_MIXED_NUMBER } from './convert-form';
+import { CONVERT } from './convert-form';
 import { convertFractionToDecimal } from './form-steps';
+import { TO_FRACTION, TO_MIXED_NUMBER } from './target-forms';
 
 const UNREDUCED = createInstruction(
   'do not simplify, do not simplify your answer, do not reduce, without simplifying, without reducing, sin simplificar',

@@ -20,13 +20,15 @@ import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
 import { isolateTerm } from '../linear/isolate-term';
-import { CONVERT, NUMBER_FORM_METHOD, TO_FRACTION, TO_MIXED_NUMBER } from './convert-form';
+import { CONVERT, NUMBER_FORM_METHOD } from './convert-form';
+import { TO_FRACTION, TO_MIXED_NUMBER } from './target-forms';
 
 const MAX_DIGIT_COUNT = 12;
 
 /** Each pattern captures the whole part, the decimals before the cycle, and the cycle. */
 const NOTATIONS = [
   /^(\d*)\.(\d*)\\(?:overline|bar) ?[{(](\d+)[})]$/,
+  /^(\d*)\.(\d*)\\dot ?\{?(\d(?:\}?\d*\\dot ?\{?\d)?)\}?$/,
   /^(\d*)\.(\d*)\((\d+)\)$/,
   /^(\d*)\.(\d*)((?:\d\u0305)+)$/,
   /^(\d*)\.(\d*?)(\d+?)\3+ ?(?:\.\.\.|…|repeating|recurring)$/,
@@ -45,7 +47,7 @@ export function readRepeatingDecimal(text: string): RepeatingDecimal | null {
   if (text.length > 3 * MAX_DIGIT_COUNT) return null;
   const match = NOTATIONS.map((pattern) => pattern.exec(text)).find(Boolean);
   const [, whole = '', fixed = '', markedCycle = ''] = match ?? [];
-  const cycle = markedCycle.replaceAll('\u0305', '');
+  const cycle = markedCycle.replace(/\D/g, '');
   return match && (whole + fixed + cycle).length <= MAX_DIGIT_COUNT
     ? { whole, fixed, cycle }
     : null;

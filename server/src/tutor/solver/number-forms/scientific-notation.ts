@@ -24,14 +24,15 @@ import {
 } from '../core/scientific';
 import { parseCapture } from '../core/template';
 import { readStatedNumeral, removeYears } from '../elementary/stated-number';
-import { CONVERT, TO_DECIMAL } from './convert-form';
+import { CONVERT } from './convert-form';
 import { combineOperands, type Scientific } from './scientific-operations';
+import { TO_DECIMAL } from './target-forms';
 
 const DEFAULT_PLACE_COUNT = 2;
 
 const TO_SCIENTIFIC = createInstruction(
   `in scientific notation, to scientific notation, into scientific notation, using scientific notation,
-   scientific notation, in scientific form, to scientific form, en notación científica, a notación científica, 用科学记数法表示, 用科学计数法表示,
+   scientific notation, in standard index form, in scientific form, to scientific form, en notación científica, a notación científica, 用科学记数法表示, 用科学计数法表示,
    科学记数法, वैज्ञानिक संकेतन में`,
 );
 /** This names scientific notation in some countries and a plain decimal in others. */

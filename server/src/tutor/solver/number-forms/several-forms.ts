@@ -7,7 +7,8 @@ import { getAnswer, joinAnswers } from '../core/join-answers';
 import type { Instruction, MethodResult, Problem } from '../core/method';
 import { parseNumeral, splitList } from '../core/number-list';
 import { createTemplateMethod, parseCapture } from '../core/template';
-import { NUMBER_FORM_METHOD, TO_DECIMAL, TO_FRACTION, TO_PERCENT } from './convert-form';
+import { NUMBER_FORM_METHOD } from './convert-form';
+import { TO_DECIMAL, TO_FRACTION, TO_PERCENT } from './target-forms';
 
 const MAX_NUMBER_COUNT = 6;
 

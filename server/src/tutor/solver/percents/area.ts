@@ -1,9 +1,10 @@
+import { withPlainWording } from '../arithmetic/plain-wording';
 import type { Area } from '../core/method';
 import { solveInterest } from './interest';
 import { PERCENT_METHODS } from './percent-methods';
 import { PERCENT_PROPORTION_METHOD } from './percent-proportion';
 import { solvePriceChange } from './price-changes';
-import { solveProportion } from './proportions';
+import { PROPORTIONAL_METHOD, solveProportion } from './proportions';
 import { QUANTITY_PART_METHOD } from './quantity-parts';
 import { RATIO_METHODS } from './ratio-methods';
 import { UNIT_RATE_METHOD } from './unit-rate';
@@ -11,10 +12,13 @@ import { UNIT_RATE_METHOD } from './unit-rate';
 export const PERCENTS_AREA: Area = {
   lineMethods: [],
   textMethods: [
-    ...PERCENT_METHODS,
-    PERCENT_PROPORTION_METHOD,
-    solveProportion,
-    ...RATIO_METHODS,
+    ...withPlainWording([
+      ...PERCENT_METHODS,
+      PERCENT_PROPORTION_METHOD,
+      solveProportion,
+      PROPORTIONAL_METHOD,
+      ...RATIO_METHODS,
+    ]),
     UNIT_RATE_METHOD,
     QUANTITY_PART_METHOD,
     solveInterest,

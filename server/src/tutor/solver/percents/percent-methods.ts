@@ -9,8 +9,9 @@ import { createOperation } from '../core/facts';
 import type { TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { createTemplateMethod } from '../core/template';
+import { findQuantities, removeSharedUnit } from '../units/quantity';
 import { parseUnit } from '../units/read-unit';
-import { formatUnit } from '../units/unit';
+import { formatUnit, isSameUnit } from '../units/unit';
 import { createAmountAnswer, parseAmount } from './amounts';
 import {
   addChangeSteps,
@@ -43,26 +44,13 @@ const PART_METHOD = createTemplateMethod(
   },
 );
 
-/** "25% of 8 m = _ m" keeps its unit. */
-const PART_OF_QUANTITY_METHOD = createTemplateMethod(
-  [String.raw`{points}% (?:of|del?) (?<whole>[\d.]+)\s(?<unit>[a-z]+)(?:\s=\s_\s\k<unit>)?`],
-  (captures, problem) => {
-    const unit = parseUnit(captures.unit ?? '');
-    if (!unit) return null;
-    const derivation = new Derivation(problem.learner);
-    addPartSteps(derivation, parseNumeral(captures.points), parseNumeral(captures.whole));
-    const answer = createAmountAnswer(derivation, problem, formatUnit(unit));
-    return { derivation, topicIds: ['percents'], answer };
-  },
-);
-
 const PERCENT_METHOD = createTemplateMethod(
   [
     `{part} ${IS} ${WHAT_PERCENT} of {whole}`,
     '(?:answer )?with a percent(?:age)? {part} is [_?] of {whole}',
     `${WHAT_PERCENT} of {whole} ${IS} {part}`,
     `${WHAT_PERCENT} is {part} (?:out )?of {whole}`,
-    '(?:write |express )?{part} out of {whole} (?:as a|is what|in) percent(?:age)?',
+    '(?:write |express )?{part}(?: parts)? out of {whole} (?:as a|is what|in) percent(?:age)?',
     '(?:write |express )?{part} as a percent(?:age)? of {whole}',
     '(?:(?:write|express) as a )?percent(?:age)?: {part} out of {whole}',
     '(?:write|express|convert) (?:the ratio )?{part}(?: to |\\s?:\\s?){whole} (?:as|to|into) a percent(?:age)?',
@@ -87,6 +75,7 @@ const WHOLE_METHOD = createTemplateMethod(
   [
     `{part} ${IS} {points}% of ${WHAT}`,
     `{points}% of ${WHAT} ${IS} {part}`,
+    'of what number is {part} {points}%',
     `(?:if )?{points}% of (?:a|the) ${WHOLE} is {part} (?:what is|find) (?:the|that) ${WHOLE}`,
     `${WHOLE} if {points}% of (?:it|(?:a|the) ${WHOLE}) is {part}`,
     `${WHOLE} (?:of which|whose) {points}% is {part}`,
@@ -116,7 +105,7 @@ const ADJUSTMENT_METHOD = createTemplateMethod(
   [
     '(?:increase|(?<decrease>decrease|reduce)) {whole} by {points}%',
     '{whole} (?:increased|(?<decrease>decreased|reduced|discounted)) by {points}%',
-    '{points}% (?:more than|(?<decrease>less than|off(?: of)?)) {whole}',
+    `(?:${WHAT} ${IS} )?{points}% (?:more than|(?<decrease>less than|off(?: of)?)) {whole}`,
     '(?:aumenta|(?<decrease>disminuye|reduce)) {whole} (?:en )?(?:un )?{points}%',
     '{whole}(?:增加|(?<decrease>减少)){points}%后?',
     '比{whole}(?:多|(?<decrease>少)){points}%的数',
@@ -161,6 +150,7 @@ const CHANGE_METHOD = createTemplateMethod(
   [
     `${PERCENT_CHANGE} (?:from )?{original} to {final}`,
     `${PERCENT_CHANGE} ${BEFORE} {original} (?:and )?${AFTER} {final}`,
+    `${PERCENT_CHANGE} (?:when|if) {original} (?:becomes|(?:is )?(?:increase[sd]|decrease[sd]|reduced|raised|change[sd]|rises|falls) to) {final}`,
     `${PERCENT_CHANGE} ${STORY}from {original} to {final}`,
     `${STORY}from {original} to {final} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
     `${STORY}to {final} from {original} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
@@ -175,8 +165,7 @@ const CHANGE_METHOD = createTemplateMethod(
     const direction = captures.kind
       ? DIRECTIONS[captures.kind.toLowerCase()]
       : Number(difference.s);
-    const isPercentage = /percent|porcent|百分|प्रतिशत/i.test(problem.text);
-    if (!isPercentage || original.value.lte(0) || isZero(difference)) return null;
+    if (original.value.lte(0) || isZero(difference)) return null;
     if (direction && direction !== Number(difference.s)) return null;
 
     const derivation = new Derivation(problem.learner);
@@ -195,11 +184,45 @@ const CHANGE_METHOD = createTemplateMethod(
   },
 );
 
+/** In "30% of n is 18. What is n?" the letter only names the unknown. */
+const NAMED_UNKNOWN =
+  /^(.*% of )([a-z])\b(?: [a-z]+(?= is))?(.*)[.,] (?:what is|find) (?:the value of )?\2$/i;
+const PERCENT_WORD = /%|per ?cent|porcent|por ciento|百分|प्रतिशत/i;
+const HEADING_WORD =
+  'find|the|each|of|a|an|and|or|to|missing|number|whole|part|base|amount|rate|percent|percentage|write|solve|use|using|translate|equation|answer|question|problem';
+/** A heading before a question that is complete by itself, and a way to work that the steps replace. */
+const HEADING = new RegExp(
+  [
+    String.raw`^(?:(?:${HEADING_WORD}) )*(?:${HEADING_WORD})[.:] (?=.*(?:\bwhat\b|[_?]))`,
+    '^percent of (?:the|each|a) number[.:] ',
+    '^use (?:mental math|a multiplier|a decimal|a fraction|an? (?:percent )?equation) to (?:find |calculate )?',
+  ].join('|'),
+  'i',
+);
+const BLANK_WITH_UNIT = / = _ ([a-z]+)$/i;
+
+/** Lets `method` read amounts that share one unit, as in "25% of 8 m", and keeps it in an amount found. */
+function acceptUnit(method: TextMethod): TextMethod {
+  return (problem) => {
+    if (!PERCENT_WORD.test(problem.text)) return null;
+    const text = problem.text.replace(HEADING, '').replace(NAMED_UNKNOWN, '$1what$3');
+    const [unit] = findQuantities(text)
+      .map((quantity) => quantity.unit)
+      .filter(({ length }) => length > 0);
+    if (!unit) return method({ ...problem, text });
+    const blankUnit = parseUnit(BLANK_WITH_UNIT.exec(text)?.[1] ?? '');
+    const question =
+      blankUnit && isSameUnit(blankUnit, unit) ? text.replace(BLANK_WITH_UNIT, '') : text;
+    const result = method({ ...problem, text: removeSharedUnit(question) });
+    if (!result?.answer || result.answer.text.includes('%')) return result;
+    return { ...result, answer: createAmountAnswer(result.derivation, problem, formatUnit(unit)) };
+  };
+}
+
 export const PERCENT_METHODS: TextMethod[] = [
-  inlineTrailingOperand(PART_METHOD),
-  inlineTrailingOperand(PART_OF_QUANTITY_METHOD),
+  PART_METHOD,
   PERCENT_METHOD,
   WHOLE_METHOD,
-  inlineTrailingOperand(ADJUSTMENT_METHOD),
+  ADJUSTMENT_METHOD,
   CHANGE_METHOD,
-];
+].map((method) => inlineTrailingOperand(acceptUnit(method)));

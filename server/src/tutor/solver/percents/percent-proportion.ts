@@ -13,14 +13,15 @@ import { createTemplateMethod } from '../core/template';
 import { createAmountAnswer, parseAmount } from './amounts';
 import { addEvaluationSteps } from './percent-steps';
 
-const BY_PROPORTION = '(?:using|use|with) (?:a )?(?:percent )?proportions?(?: to solve)?';
+const BY_PROPORTION =
+  '(?:using|use|with|write and solve|set up and solve) (?:a |the )?(?:percent )?proportions?(?: to (?:solve|find|answer (?:the|each) question))?';
 const WHAT = 'what(?: number)?';
 
 /** Solves part/whole = points/100 for the one capture that is absent. */
 export const PERCENT_PROPORTION_METHOD = createTemplateMethod(
   [
     `${WHAT} is {points}% of {whole}`,
-    `{points}% of {whole} is ${WHAT}`,
+    `{points}% of {whole}(?: is ${WHAT})?`,
     `{part} is {points}% of ${WHAT}`,
     `{points}% of ${WHAT} is {part}`,
     'what percent of {whole} is {part}',

@@ -6,6 +6,7 @@ import {
   createNegation,
   createQuotient,
   createRational,
+  createVariable,
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Relation } from '../../math/expression';
@@ -20,11 +21,11 @@ import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { createOperation } from '../core/facts';
 import type { MethodResult, Problem } from '../core/method';
-import { splitList } from '../core/number-list';
+import { readNumberList, splitList } from '../core/number-list';
 import { readNumeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
-import { parseCapture } from '../core/template';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
 import { addMultiplierStep, addScalingStep } from '../number-forms/equivalent-fractions';
@@ -33,12 +34,13 @@ type Terms = [a: Expression, b: Expression, c: Expression, d: Expression];
 
 const SOLVE_WORDS = createInstruction(
   `proportion, proportions, for x, missing, unknown, number, term, numerator, denominator, or, in, for,
-   sentence, as, a, fill in, fill in the blank, raise to higher terms, equivalent fraction, variable,
+   sentence, as, a, fill in, fill in the blank, raise to higher terms, equivalent fraction, equivalent ratio, equivalent ratios,
+   that makes the two fractions equivalent, that makes the fractions equivalent, to make the fractions equivalent, variable,
    proporción, numerador, denominador, que falta, completa, 比例, 解比例, 填空, समानुपात, लुप्त, अंश, हर`,
 );
 const TEST_WORDS = createInstruction(
   `whether, true, false, true or false, indicate, state, tell, decide, are, form, forms, do, does, equivalent, not,
-   pair, pairs, ratios, fractions, statement, specify, that, test, cross products, son, forman, una,
+   pair, pairs, ratios, fractions, statement, in proportion, specify, that, test, cross products, son, forman, una,
    equivalentes, 能否组成, 判断, क्या, में, हैं`,
 );
 const WRITE_WORDS = createInstruction(
@@ -48,6 +50,7 @@ const readPhrases = createPhraseReader([SOLVE_WORDS, TEST_WORDS, WRITE_WORDS]);
 
 const KEYWORD =
   /:.+(?:=|::).+:|propor|equivalent|numera|denomina|higher terms| (?:is|are) to |比例|अनुपात|\/ ?\(?[?_]|[?_]\)? ?\//i;
+const NAMED_UNKNOWN = /(?<=value|number) [?_](?= that| to)|^(?:for )?[a-z](?: if| in| when|:) /;
 const VERBAL_PROPORTION = /^(.+) (?:is|are) to (.+),? as (.+) (?:is|are) to (.+)$/i;
 const NOUN = /(?<=[\d)]|\b[a-z]) ([a-z]{2,}(?: [a-z]{2,})*)\.?(?=\)|$)/gi;
 
@@ -152,7 +155,7 @@ function solveByCrossProducts(
 /** Solves, tests or only writes a proportion that is given with colons, in words or as fractions. */
 export function solveProportion({ text, sourceText, learner }: Problem): MethodResult | null {
   if (!KEYWORD.test(text)) return null;
-  const reading = readPhrases(text);
+  const reading = readPhrases(text.replace(NAMED_UNKNOWN, ''));
   const terms = readTerms(reading.remainder);
   if (!terms) return null;
   const proportion = createProportion(terms);
@@ -187,3 +190,21 @@ export function solveProportion({ text, sourceText, learner }: Problem): MethodR
     answer: createLineAnswer(missingTerm, learner.language),
   };
 }
+
+/** The fourth proportional x to a, b and c has a : b = c : x. The third one has c = b. */
+export const PROPORTIONAL_METHOD = createTemplateMethod(
+  ['(?:fourth|(?<third>third)) proportional (?:to|of) {numbers}'],
+  ({ third, numbers }, { learner }) => {
+    const nodes = (readNumberList(numbers) ?? []).map(({ node }) => node);
+    const [a, b, c = b] = nodes;
+    if (!a || !b || !c || nodes.length !== (third ? 2 : 3)) return null;
+    const terms: Terms = [a, b, c, createVariable('x')];
+    const derivation = new Derivation(learner);
+    derivation.addStep({
+      line: createProportion(terms),
+      relation: 'start',
+      text: RATIO_TEXT.writeProportion,
+    });
+    return solveByCrossProducts(derivation, terms, 'x');
+  },
+);

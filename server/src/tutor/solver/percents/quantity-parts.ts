@@ -11,6 +11,7 @@ const AMOUNT = String.raw`\d.{0,20}?`;
 export const QUANTITY_PART_METHOD = createTemplateMethod(
   [
     `(?:write |express )?(?<part>${AMOUNT}) as a (?:fraction|(?<percent>percent(?:age)?)) of (?<whole>${AMOUNT})`,
+    `(?:write|express) the first (?:quantity |amount |number )?as a (?:fraction|(?<percent>percent(?:age)?)) of the second (?<part>${AMOUNT})(?: (?:of|and) |,\\s)(?<whole>${AMOUNT})`,
     `what (?:fraction|part|(?<percent>percent(?:age)?)) of (?<whole>${AMOUNT}) is (?<part>${AMOUNT})`,
     `(?<part>${AMOUNT}) is what (?:fraction|part|(?<percent>percent(?:age)?)) of (?<whole>${AMOUNT})`,
     `que (?:fraccion|(?<percent>porcentaje)) de (?<whole>${AMOUNT}) (?:es|son) (?<part>${AMOUNT})`,

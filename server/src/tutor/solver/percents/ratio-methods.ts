@@ -3,39 +3,48 @@ import { RATIO_TEXT } from '../../locales/percents/ratios';
 import type { RuleText } from '../../locales/rule-text';
 import { createDecimal, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { getGcd, getLcm } from '../../math/rational';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { addFactStep } from '../arithmetic/steps';
 import { sumValues } from '../arithmetic/values';
 import { createListAnswer } from '../core/answers';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { LOWEST_TERMS } from '../core/instructions';
+import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
-import type { Numeral } from '../core/numeral';
+import { readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { createTemplateMethod } from '../core/template';
-import { TO_FRACTION } from '../number-forms/convert-form';
 import { addFractionSteps } from '../number-forms/form-steps';
+import { TO_FRACTION } from '../number-forms/target-forms';
 import { convertToCommonUnit } from '../units/common-unit';
-import { parseQuantity } from '../units/quantity';
+import { formatQuantity, parseQuantity } from '../units/quantity';
 import { CURRENCY_SIGN, parseAmount } from './amounts';
+import { findPercent } from './percent-steps';
 import { readRate, type RateTerm } from './unit-rate';
 
 const MAX_TERM_COUNT = 5;
 
 const RATIO = createInstruction(
-  'ratio, ratios, razón, 比, 化简比, 最简整数比, 化成最简整数比, अनुपात',
+  'ratio, ratios, as a ratio, razón, 比, 化简比, 最简整数比, 化成最简整数比, अनुपात',
 );
 const RATE = createInstruction('rate, rates, or rate, tasa');
 const REDUCED_FORM = createInstruction('in reduced form');
+const FRACTION_WORD = /frac|分数|भिन्न/i;
 const BRACKETED_RATE = /^\(\(([^()]+)\)\/\(([^()]+)\)\)$/;
-const readRatioPhrases = createPhraseReader([RATIO, RATE, LOWEST_TERMS, TO_FRACTION]);
+const readRatioPhrases = createPhraseReader([
+  RATIO,
+  RATE,
+  LOWEST_TERMS,
+  TO_FRACTION,
+  createInstruction('to whole numbers, using whole numbers, with whole numbers'),
+]);
 
 function parseRatio(text = ''): Numeral[] {
   const terms = text.split(/:| to | a /).map(parseAmount);
@@ -95,17 +104,21 @@ function simplifyRatio(derivation: Derivation, terms: Numeral[]): MethodResult {
 const QUANTITY_RATIO_METHOD = createPhraseMethod(
   {
     required: [RATIO],
-    optional: [LOWEST_TERMS, TO_FRACTION, createInstruction('first length to the second length')],
+    optional: [
+      LOWEST_TERMS,
+      TO_FRACTION,
+      createInstruction('first length to the second length, first to the second'),
+    ],
   },
-  ({ remainder, hasInstruction }, problem) => {
+  ({ remainder }, problem) => {
     const [first = null, second = null, third] = remainder.split(/:| to | a /).map(parseQuantity);
     if (!first?.unit.length || third !== undefined) return null;
     const derivation = new Derivation(problem.learner);
     const terms = convertToCommonUnit(derivation, first, second);
     if (!terms || terms.some(({ value }) => value.lte(0))) return null;
-    return remainder.includes(':') && !hasInstruction(TO_FRACTION)
-      ? simplifyRatio(derivation, terms)
-      : writeRatioAsFraction(derivation, terms[0].node, terms[1].node);
+    return FRACTION_WORD.test(problem.text)
+      ? writeRatioAsFraction(derivation, terms[0].node, terms[1].node)
+      : simplifyRatio(derivation, terms);
   },
 );
 
@@ -141,7 +154,7 @@ function solveRatio(problem: Problem): MethodResult | null {
     return null;
   const terms = parseRatio(reading.remainder);
   const [first, second, third] = terms;
-  if (!reading.hasInstruction(TO_FRACTION))
+  if (!FRACTION_WORD.test(problem.text))
     return simplifyRatio(new Derivation(problem.learner), terms);
   return first && second && !third
     ? writeRatioAsFraction(new Derivation(problem.learner), first.node, second.node)
@@ -161,15 +174,21 @@ const FRACTION_AS_RATIO_METHOD = createTemplateMethod(
 
 const SHARE_METHOD = createTemplateMethod(
   [
-    '(?:divide|share|split) {total} (?:in|into) (?:the |a )?ratio (?:of )?{ratio}(?: (?:between|among) [a-z]+(?: [a-z]+)? and [a-z]+)?',
+    '(?:divide|share|split) {total}(?: into (?<count>\\d) parts)? (?:in|into) (?:the |a )?ratio (?:of )?{ratio}(?: (?:between|among) [a-z]+(?: [a-z]+)? and [a-z]+)?',
+    '(?<count>\\d) numbers are in the ratio (?:of )?{ratio} (?:and|if) their sum is {total} (?:find|what are) the numbers',
     '(?:reparte|divide) {total} en (?:la )?(?:razon|proporcion) {ratio}',
     '[把将]?{total}按{ratio}(?:的比例?)?(?:分配|分成[\\d两]部分|分)',
     '{total} को {ratio} (?:के अनुपात )?में (?:बाँटिए|बांटिए|बाँटो|विभाजित)',
   ],
   (captures, problem) => {
     const { learner } = problem;
-    const total = parseAmount(captures.total).value;
+    const quantity = requireValue(
+      parseQuantity(captures.total?.replace(CURRENCY_SIGN, '') ?? ''),
+      'an amount',
+    );
+    const total = quantity.value;
     const terms = parseRatio(captures.ratio).map(({ value }) => value);
+    if (captures.count && Number(captures.count) !== terms.length) return null;
     const partCount = sumValues(terms);
     const size = total.div(partCount);
     const derivation = new Derivation(learner);
@@ -186,17 +205,66 @@ const SHARE_METHOD = createTemplateMethod(
     }
     const shares = terms.map((term) => createDecimal(term.mul(size)));
     const answer = createListAnswer(shares, learner.language);
-    const sign = CURRENCY_SIGN.exec(problem.text)?.[0];
-    const text = shares.map((share) => sign + formatText(share)).join(', ');
+    const sign = CURRENCY_SIGN.exec(problem.text)?.[0] ?? '';
+    const text = shares
+      .map((node) => sign + formatQuantity({ node, unit: quantity.unit }))
+      .join(', ');
     return {
       derivation,
       topicIds: ['ratios-and-rates'],
-      answer: sign ? { ...answer, text, markup: null } : answer,
+      answer: text === answer.text ? answer : { ...answer, text, markup: null },
     };
   },
 );
 
+const UNIT_RATIO_METHOD = createTemplateMethod(
+  [
+    String.raw`(?:write|express) (?:the ratio )?{ratio} in the form (?:(?<first>1\s?:\s?n)|n\s?:\s?1)`,
+    String.raw`(?:write|express) (?:(?:the|each|following|ratios?) )*in the form (?:(?<first>1\s?:\s?n)|n\s?:\s?1) {ratio}`,
+  ],
+  (captures, { learner }) => {
+    const terms = parseRatio(captures.ratio).map(({ value }) => value);
+    const divisor = terms[captures.first ? 0 : 1];
+    if (!divisor || terms.length > 2) return null;
+    const derivation = new Derivation(learner);
+    const results = terms.map((term) => {
+      const fact = createFact('÷', [term, divisor], term.div(divisor));
+      addFactStep(derivation, fact, {
+        text: RATIO_TEXT.divideTerm,
+        parameters: { divisor: createDecimal(divisor) },
+      });
+      return fact.right;
+    });
+    const answer = createListAnswer(results, learner.language);
+    return {
+      derivation,
+      topicIds: ['ratios-and-rates'],
+      answer: { ...answer, text: answer.text.replace(', ', ' : '), markup: null },
+    };
+  },
+);
+
+const RATIO_PERCENTS_METHOD = createTemplateMethod(
+  [
+    '(?:convert|write|express) each (?:part|term) of the ratio (?:to|as|into) (?:a )?percent(?:age)?s? {ratio}',
+  ],
+  ({ ratio }, problem) => {
+    const terms = parseRatio(ratio);
+    const derivation = new Derivation(problem.learner);
+    const values = terms.map(({ value }) => value);
+    const sum = createFact('+', values, sumValues(values));
+    addFactStep(derivation, sum, { text: RATIO_TEXT.countParts });
+    const total = requireValue(readNumeral(sum.right), 'a numeral');
+    const answers = terms.flatMap(
+      (term) => findPercent(derivation, term, total, problem)?.answer ?? [],
+    );
+    return { derivation, topicIds: ['ratios-and-rates', 'percents'], answer: joinAnswers(answers) };
+  },
+);
+
 export const RATIO_METHODS: TextMethod[] = [
+  UNIT_RATIO_METHOD,
+  RATIO_PERCENTS_METHOD,
   SHARE_METHOD,
   solveRatio,
   FRACTION_AS_RATIO_METHOD,

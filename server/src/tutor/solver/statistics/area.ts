@@ -7,7 +7,9 @@ import { findBinomialProbability } from './binomial';
 import { findBinomialMoments } from './binomial-moments';
 import { FACTORIAL_METHOD, SELECTION_METHODS } from './combinatorics';
 import { COUNTING_METHODS } from './counting';
+import { findDataZScores } from './data-z-scores';
 import { describeData } from './describe-data';
+import { MISSING_VALUE_METHOD } from './missing-value';
 import { evaluateSelections } from './selection-expressions';
 import type { Statistic } from './statistic-phrases';
 import { WEIGHTED_MEAN_METHOD } from './weighted-mean';
@@ -41,6 +43,8 @@ export const STATISTICS_AREA: Area = {
   lineMethods: [FACTORIAL_METHOD],
   textMethods: [
     describeData,
+    MISSING_VALUE_METHOD,
+    findDataZScores,
     findValueFromZScore,
     findZScore,
     findBinomialProbability,

@@ -156,9 +156,9 @@ const FROM_ITEMS = `(?:from|out of) (?:a (?:group|set|class|club) of )?${ITEMS}$
 
 function createNotationTemplates(letter: string): string[] {
   return [
-    String.raw`(?:(?:combination|permutation) )?${letter}\s?\(${ITEMS}[,;]\s?${CHOSEN}\)`,
+    String.raw`(?:(?:combination|permutation) |use the formula for [_^]?n\s?${letter}_?r to evaluate )?${letter}\s?\(${ITEMS}[,;]\s?${CHOSEN}\)`,
     String.raw`${ITEMS}\s?${letter}\s?_?${CHOSEN}`,
-    String.raw`n${letter}r (?:for |when |with )?n\s?=\s?${ITEMS} (?:and )?r\s?=\s?${CHOSEN}`,
+    String.raw`[_^]?n\s?${letter}_?r (?:for |when |with )?n\s?=\s?${ITEMS} (?:and )?r\s?=\s?${CHOSEN}`,
   ];
 }
 

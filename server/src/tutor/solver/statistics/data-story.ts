@@ -21,7 +21,7 @@ const NUMBER_LIST = new RegExp(
 );
 /** A number that names or bounds the data, and is not one of its values. */
 const LABEL_NUMBER = /\b(?:out of|grade|class|data set|set) \d+|\bn ?= ?(?=\d)/gi;
-const ASK = '(?:find|calculate|compute|determine|identify|give|state|what)';
+const ASK = '(?:find(?! out)|calculate|compute|determine|identify|give|state|what)';
 const SENTENCE_BREAK = new RegExp(String.raw`(?<=[.?:]) +| (?=${ASK}\b)`, 'i');
 const GENERIC_STEMS = ['how', 'much', 'each', 'his', 'her', 'period', 'obtained', 'recorded'];
 

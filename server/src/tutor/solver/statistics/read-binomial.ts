@@ -18,7 +18,7 @@ export interface BinomialRequest extends BinomialDistribution {
   successCounts: number[];
 }
 
-const KEYWORD = /binom|probabili|[~∼] ?b|p\(x|概率|二项|प्रायिकता|द्विपद/i;
+const KEYWORD = /binom|probabili|coin|[~∼] ?b|p\(x|概率|二项|प्रायिकता|द्विपद/i;
 const COIN = /\b(?:heads?|tails?|caras?)\b|正面|चित/i;
 const DISTRIBUTION = new RegExp(
   String.raw`x ?[~∼] ?b(?:in(?:omial)?)?\((\d+), ?(${NUMERAL_SOURCE})\)`,
@@ -33,6 +33,9 @@ const PROBABILITY_PATTERN = createLabelPattern(
   'p|(?:probability of (?:a )?success(?: on (?:each|a single) trial)?|success probability)(?: p)?|probabilidad de exito',
 );
 
+/** "Let H be the number of heads" renames X for the rest of the text. */
+const COUNT_VARIABLE =
+  /[Ll]et ([A-OQ-Z]) (?:be|represent|denote) the number of (heads|tails|successes)[a-z ]*(\..*)/;
 const INTERVAL = /(?<lower>\d+) ?(?<lowerSign>[<≤]) ?x ?(?<upperSign>[<≤]) ?(?<upper>\d+)/i;
 /** Each event captures its bound, and returns the first and last number of successes. */
 const EVENTS: [RegExp, (bound: number, trialCount: number) => [number, number]][] = [
@@ -53,7 +56,7 @@ const EVENTS: [RegExp, (bound: number, trialCount: number) => [number, number]][
 const readPhrases = createPhraseReader([
   createInstruction(
     `binomial, probability, distribution, experiment, random variable, parameters, indicated, assume, that, follows,
-     procedure, yields, technology, flip, toss, we, there, are, formula, x, let, suppose, be, a, an, for, in, when,
+     procedure, yields, technology, about to, to, roll, rolled, rolling, thrown, throwing, trials, flip, toss, we, there, are, formula, x, let, suppose, be, a, an, for, in, when,
      where, has, getting, obtaining, success, successes, head, heads, tail, tails, fair, coin, flipped, tossed, flipping,
      tossing, you flip, you toss, probabilidad, distribución, éxitos, caras, obtener, en, con, para, y, una, moneda,
      二项分布, 概率, 次成功, 的, 中, द्विपद, बंटन, प्रायिकता, सफलताओं, में`,
@@ -84,13 +87,27 @@ function readEvent(
   return { successCounts: createRange(...getRange(bound.valueOf(), trialCount)), remainder };
 }
 
+const DIE = /\b(?:(?:fair|standard|unbiased|6-sided) )*die\b/i;
+const DIE_FACE = /(?<=\d) (?:ones|twos|threes|fours|fives|sixes|[1-6]'?s)\b/i;
+
+/** Counting one face of a die makes the probability of success 1/6. */
+function describeDie(text: string): string {
+  if (!DIE.test(text) || !DIE_FACE.test(text)) return text;
+  return text.replace(DIE, 'p = 1/6').replace(DIE_FACE, ' successes');
+}
+
 /** Returns n and p, and the text without them. A coin with no stated probability is fair. */
 export function readDistribution(
   problemText: string,
 ): (BinomialDistribution & { remainder: string }) | null {
   const namesBothSides = /head/i.test(problemText) && /tail/i.test(problemText);
   if (!KEYWORD.test(problemText) || namesBothSides) return null;
-  const text = problemText
+  const text = describeDie(problemText)
+    .replace(
+      COUNT_VARIABLE,
+      (_match, name: string, side: string, rest: string) =>
+        `${side}${rest.replaceAll(new RegExp(`\\b${name}\\b`, 'g'), 'X')}`,
+    )
     .replace(DISTRIBUTION, 'binomial n = $1, p = $2')
     .replace(/\bp ?\((\d+)\)/i, 'P(X = $1)')
     .replace(/\bp ?\(((?:\d+ ?[<≤] ?)?x[^()]*)\)/i, ' $1 ');

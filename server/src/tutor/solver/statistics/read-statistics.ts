@@ -4,6 +4,7 @@ import { readNumberList } from '../core/number-list';
 import { removeSharedUnit } from '../units/quantity';
 import { MAX_VALUE_COUNT } from './data-set';
 import { removeStory } from './data-story';
+import { listDescribedNumbers } from './described-numbers';
 import {
   POPULATION,
   readStatisticPhrases,
@@ -23,8 +24,29 @@ export interface StatisticsRequest {
 const CONJUNCTION = /,|\band\b|\by\b|[和与]|और|तथा/;
 /** Part labels, the symbol after a statistic's name, and a degree sign after a value. */
 const ANNOTATION =
-  /[ⓐ-ⓔ] |\([a-e]\) |(?<=mean|median|variance|deviation),? (?:[μσs](?:\^2)?|\\(?:bar|tilde|overline)\{x\})(?![\w=]| =)|(?<=\d)°(?! ?[CF])/g;
+  /[ⓐ-ⓔ] |\([a-e]\) |(?<=mean|median|variance|deviation),? (?:[μσs](?: ?\^2)?|\\(?:bar|tilde|overline)\{x\})(?![\w=]| =)|(?<=\d)°(?! ?[CF])/g;
 const LIST_WITH_UNITS = /(?:-?[\d.]+ ?[a-z°]+\.?(?:, and |, | and )){2,}-?[\d.]+ ?[a-z°]+/i;
+
+const SYMBOL_NAMES: Record<string, string> = {
+  '\\bar{x}': 'mean',
+  '\\overline{x}': 'mean',
+  μ: 'mean',
+  's^2': 'sample variance',
+  s: 'sample standard deviation',
+  'σ^2': 'population variance',
+  σ: 'population standard deviation',
+};
+const REQUESTED_SYMBOL =
+  /(?:\\(?:bar|overline)\{x\}|[μσ](?:\^2)?|(?<![\w'’])(?<!\d )s(?:\^2)?)(?=$|[,.]| (?:for|of|and)\b)/g;
+const ORDINAL_QUARTILES = /(first|lower) and (third|upper) quartiles/i;
+
+/** Writes out the symbols and the shortened lists that stand for statistics. */
+function nameStatistics(text: string): string {
+  const isAboutData = /sample|population|data|measurements/i.test(text);
+  return text
+    .replace(REQUESTED_SYMBOL, (symbol) => (isAboutData && SYMBOL_NAMES[symbol]) || symbol)
+    .replace(ORDINAL_QUARTILES, '$1 quartile and $2 quartile');
+}
 
 function removeListUnit(text: string): string {
   return text.replace(LIST_WITH_UNITS, removeSharedUnit);
@@ -35,8 +57,8 @@ function findPosition(text: string, phrases: Instruction): number {
 }
 
 export function readStatisticsRequest(problemText: string): StatisticsRequest | null {
-  if (!STATISTIC_KEYWORD.test(problemText)) return null;
-  const plainText = problemText.replace(ANNOTATION, '');
+  const plainText = listDescribedNumbers(nameStatistics(problemText.replace(ANNOTATION, '')));
+  if (!STATISTIC_KEYWORD.test(plainText)) return null;
   return readRequest(plainText) ?? readRequest(removeStory(removeListUnit(plainText)));
 }
 

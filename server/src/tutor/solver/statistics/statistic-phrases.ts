@@ -9,10 +9,13 @@ export const STATISTIC_PHRASES: [Statistic, Instruction][] = [
   [
     'mean',
     createInstruction(
-      'mean, average, arithmetic mean, arithmetic average, arithmetical average, media, promedio, media aritmética, 平均数, 平均值, माध्य, औसत',
+      'mean, average, mean (average), average (mean), arithmetic mean, arithmetic average, arithmetical average, media, promedio, media aritmética, 平均数, 平均值, माध्य, औसत',
     ),
   ],
-  ['median', createInstruction('median, second quartile, q2, mediana, 中位数, माध्यिका, माध्यक')],
+  [
+    'median',
+    createInstruction('median, second quartile, q2, q_2, mediana, 中位数, माध्यिका, माध्यक'),
+  ],
   ['mode', createInstruction('mode, modes, mode(s), modal, moda, 众数, बहुलक')],
   ['range', createInstruction('range, rango, recorrido, 极差, परास, परिसर')],
   [
@@ -27,13 +30,13 @@ export const STATISTIC_PHRASES: [Statistic, Instruction][] = [
   [
     'lowerQuartile',
     createInstruction(
-      'first quartile, lower quartile, 1st quartile, q1, primer cuartil, 下四分位数, प्रथम चतुर्थक',
+      'first quartile, lower quartile, 1st quartile, q1, q_1, primer cuartil, 下四分位数, प्रथम चतुर्थक',
     ),
   ],
   [
     'upperQuartile',
     createInstruction(
-      'third quartile, upper quartile, 3rd quartile, q3, tercer cuartil, 上四分位数, तृतीय चतुर्थक',
+      'third quartile, upper quartile, 3rd quartile, q3, q_3, tercer cuartil, 上四分位数, तृतीय चतुर्थक',
     ),
   ],
   ['quartiles', createInstruction('quartiles, cuartiles, 四分位数, चतुर्थक')],
@@ -66,7 +69,7 @@ export const STATISTIC_PHRASES: [Statistic, Instruction][] = [
 export const SAMPLE = createInstruction('sample, muestra, muestral, 样本, प्रतिदर्श');
 export const POPULATION = createInstruction('population, población, poblacional, 总体, समष्टि');
 const DATA_WORDS = createInstruction(
-  `identify, state, consider, on, to, for, from, in, each of, data, data set, data sets, dataset, set, sets, collection, their, a, list, numbers, number, observations, measurements, quiz, test, exam,
+  `formula, computational formula, definition, identify, state, consider, on, to, for, from, in, each of, data, data set, data sets, dataset, set, sets, collection, their, a, list, numbers, number, observations, measurements, quiz, test, exam,
    score, scores, marks, grade, grades, age, ages, height, heights, weight, weights, temperature, temperatures, price,
    prices, time, times, length, lengths, salary, salaries, points, amount, cost, are, y, para, datos, conjunto, estos,
    números, valores, notas, edades, calificaciones, 数据, 1组数据, 一组数据, 这组数据, 的, 和, 与, आँकड़ों, आंकड़ों, संख्याओं, इन, तथा`,

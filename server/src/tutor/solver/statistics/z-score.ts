@@ -17,8 +17,13 @@ import { addEvaluationSteps } from '../percents/percent-steps';
 import { removeSharedUnit } from '../units/quantity';
 import { createLabelPattern, extractNumbers } from './labelled-numbers';
 
-const Z_SCORE =
-  /z[- ]?(?:score|value)s?|standard(?:ized)? scores?|(?:puntuacion|puntaje|valor) z|z ?分数|标准分|z[- ]स्कोर/i;
+const Z_SCORE = new RegExp(
+  [
+    'z[- ]?(?:score|value)s?|standard(?:ized)? scores?|standardi[sz]e\\b',
+    '(?:puntuacion|puntaje|valor) z|z ?分数|标准分|z[- ]स्कोर',
+  ].join('|'),
+  'i',
+);
 /** X ~ N(μ, σ) is not read, because books differ on whether the second number is σ or σ². */
 const DISTRIBUTION_PATTERNS = [
   createLabelPattern('mean|average|mu|μ|media|平均数|平均值|均值|माध्य'),
@@ -39,7 +44,7 @@ const readPhrases = createPhraseReader([
   createInstruction(
     `a, an, for, when, where, has, in, to, that, corresponding, corresponds, normal, distribution, data, set, test,
      exam, population, sample, suppose, we, have, are, normally,
-     distributed, random, variable, measurement, observation, score, scores, x, para, con, y, una, 的, 为, के लिए, जब, हो`,
+     distributed, random, variable, convert, measurement, observation, score, scores, x, para, con, y, una, 的, 为, के लिए, जब, हो`,
   ),
 ]);
 

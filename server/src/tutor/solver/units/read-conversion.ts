@@ -16,19 +16,32 @@ type Conversion = Omit<ConversionRequest, 'equivalence'>;
 
 const TARGET = '(?<target>[^§]+?)';
 const VERB =
-  '(?:convert|change|express|write|rewrite|turn|convierte|convertir|convierta|pasa|pasar|expresa|transforma)';
+  '(?:convert|change|express|write|rewrite|turn|reduce|convierte|convertir|convierta|pasa|pasar|expresa|transforma)';
 const MEASURE =
   '(?:length|height|weight|mass|distance|time|volume|capacity|speed|area|temperature|width|depth|measurement|amount|quantity|duration|elevation|altitude|\\w+ (?:length|distance|height|weight)|longitud|altura|peso|masa|distancia)';
 const SUBJECT = String.raw`(?:it|he|she|they|(?:the|this|that|his|her) \w+)`;
 /** A sentence that only states one measurement. */
 const STATEMENT = String.raw`[^§]*§(?: [a-z]+){0,9}\.+ `;
+const HEADING_WORD = `convert|conversions?|make|perform|complete|change|write|fill in|blanks?|add|subtract|use|using|by|to|the|each|following|indicated|equivalent|between|and|of|units?|measures?|measurements?|metric|customary|u\\.s\\.|us|systems?|dimensional analysis|(?:unit )?(?:fractions|ratios|rates)|factors?|moving the decimal point|statement|${MEASURE}`;
+/** Opening sentences that name no unit, or an opening "convert the following". */
 const HEADING = new RegExp(
-  `^(?:(?:(?:use dimensional analysis to )?convert (?:the following(?! temp| (?:to|into) )|each measurement|the units|units|between (?:metric|u\\.s\\.) units)|(?:(?:make|perform) )?(?:(?:the|each|following) )*(?:unit )?conversions?(?: using unit fractions)?|convert(?=[.:])|fill in the blanks?|add|subtract|单位换算|填空)[.:, ]*)+`,
+  `^(?:(?:(?:${HEADING_WORD}),? )*(?:${HEADING_WORD}) ?[.:,][., ]*|convert the following (?=[-\\d])|(?:单位换算|填空)[.:, ]*|(?:add|subtract) )+`,
   'i',
 );
+/** In "a speed of 15 m/s" and "the Celsius scale" the nouns only repeat the units. */
+const REDUNDANT_NOUN = new RegExp(
+  `(?<=^${VERB} )(?:an?|the) (?:${MEASURE}|rate)(?: of)? (?=[-\\d])|(?<= (?:to|into|in|on) )the (?=\\w+ scale$)| scale$`,
+  'gi',
+);
+const FORMULA = String.raw`(?:C ?= ?\(?5/9\)? ?\(F ?- ?32\)|F ?= ?\(?9/5\)? ?C ?\+ ?32)`;
 /** The conversion states its formula itself. */
-const TEMPERATURE_FORMULA =
-  / (?:given|using)(?: the formula)? (?:C ?= ?\(?5\/9\)? ?\(F ?- ?32\)|F ?= ?\(?9\/5\)? ?C ?\+ ?32)(?:, where [CF] represents degrees [a-z]+)?/i;
+const TEMPERATURE_FORMULA = new RegExp(
+  [
+    ` (?:given|using)(?: the formula)? ${FORMULA}(?:, where [CF] represents degrees [a-z]+)?`,
+    `^use(?: the formula)? ${FORMULA} to `,
+  ].join('|'),
+  'i',
+);
 /** In "1 cup of milk contains 8 g of protein" the first amount only names the portion. */
 const PORTION = /^1 [a-z]+ of [a-z]+ (?=contains .*\. convert this )/i;
 /** In a story these words may change the amount. */
@@ -38,7 +51,7 @@ const OPERATION_WORD =
 /** "§" stands for the given amounts. */
 const DIRECT_PATTERNS = [
   `(?:${VERB}:? )?(?:from |de )?§\\.? ?(?:(?:converted |expressed )?(?:to|into|in|as|a|en) |-> ?|→ ?)(?:units of )?${TARGET}`,
-  `(?:${VERB}:? )?§\\.? ?(?:=|is|are|son|equals?) ?(?:[_?]|how many|cuant[oa]s|多少|几|कितने)? ?${TARGET}`,
+  `(?:${VERB}:? )?§\\.? ?(?:[=≈]|is|are|son|equals?) ?(?:[_?]|how many|cuant[oa]s|多少|几|कितने)? ?${TARGET}`,
   `[_?] ?${TARGET} ?= ?§`,
   `how many ${TARGET} (?:(?:are |is )?(?:there )?in|is|are|make|makes|equals?|=) §(?: of \\w+)?`,
   `number of ${TARGET} in §`,
@@ -95,6 +108,7 @@ function matchDimensions(terms: ConversionRequest['terms'], target: Unit): Conve
 function readPlainConversion(problemText: string): Conversion | null {
   const text = removeHeading(problemText.replace(TEMPERATURE_FORMULA, ''))
     .replace(HEADING, '')
+    .replace(REDUNDANT_NOUN, '')
     .replace(PORTION, '')
     .replace(/(?<=[.:] .*\d ?[a-z]+) _$/i, '')
     .replace(/\((\d+ \d+\/\d+)\) ?/, '$1 ')
@@ -107,7 +121,9 @@ function readPlainConversion(problemText: string): Conversion | null {
   const outline = `${text.slice(0, first.start)}§${text.slice(last.end)}`;
   if (outline === '§') {
     const isSum = terms.length > 1 && terms.every(({ unit }) => hasSameDimension(unit, first.unit));
-    return isSum ? { terms, target: null } : null;
+    const lacksSign =
+      /subtract/i.test(problemText) && !terms.some(({ isSubtracted }) => isSubtracted);
+    return isSum && !lacksSign ? { terms, target: null } : null;
   }
   const isPlainStory = !OPERATION_WORD.test(outline.slice(0, outline.lastIndexOf('. ')));
   for (const pattern of isPlainStory ? [...DIRECT_PATTERNS, ...STORY_PATTERNS] : DIRECT_PATTERNS) {

@@ -50,3 +50,15 @@ test.each([
 ])('reads a colon as division on a request to calculate: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Take away 4 from 11', '7'],
+  ['How many 6s are in 54?', '9'],
+  ['How many eighths are in 1 1/2?', '12'],
+  ['By how much does 5/6 exceed 1/2?', '1/3'],
+  ['Write the predecessor of 700', '699'],
+  ['What number makes this true? 5 + 8 = _ + 6', '□ = 7'],
+  ['Count by fives. 15, 20, 25, _, _', '30, 35'],
+])('reads a question as one operation: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -124,10 +124,9 @@ test.each([
   expect(getSolution(text).answer.text).toBe(expected);
 });
 
-test.each([
-  'Round 345 to 0 significant figures',
-  'Solve using reciprocals: 8 ÷ 2/3',
-  'Find the square roots of: 49',
-])('refuses another question with the same words: %s', (text) => {
-  expect(getSolveResult(text).status).toBe('unsupported');
-});
+test.each(['Round 345 to 0 significant figures', 'Find the square roots of: 49'])(
+  'refuses another question with the same words: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);

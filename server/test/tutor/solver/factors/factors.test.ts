@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { gcd, isPrime, lcm } from 'mathjs';
 import { expect, test } from 'vitest';
-import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
 
 test.each([
   ['Prime factorization of 360', ['2^3*3^2*5']],
@@ -92,4 +92,13 @@ test.each([
   ['Determine if 119 is prime or composite', 'Composite'],
 ])('answers in the requested form: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test("Euclid's algorithm divides until no remainder is left", () => {
+  expect(getStepTitles("Use Euclid's algorithm to find the GCF of 30 and 42")).toEqual([
+    'Divide 42 by 30',
+    'Divide 30 by 12',
+    'Divide 12 by 6',
+    'Take the last divisor',
+  ]);
 });

@@ -21,3 +21,10 @@ test('a number is factored once for both its GCF and its LCM', () => {
   const narrations = getSolution('GCF and LCM of 8 and 20').steps.map(({ narration }) => narration);
   expect(new Set(narrations).size).toBe(narrations.length);
 });
+
+test.each([
+  ['Find the smallest number that is divisible by both 6 and 10', '30'],
+  ['Find the largest number which divides 42 and 70', '14'],
+])('finds a described GCF or LCM: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

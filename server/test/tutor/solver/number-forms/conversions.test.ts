@@ -42,3 +42,13 @@ test.each([
 ])('writes the requested form: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Find decimal notation. 7/20', '0.35'],
+  ['What percentage is equivalent to 5/8?', '62.5%'],
+  ['Convert to fractions: 2 1/2%', '1/40'],
+  ['Write 0.8\\dot{3} as a fraction', '5/6'],
+  ['Divide, and write the remainder as a fraction: 23 ÷ 4', '5 3/4'],
+])('reads each name of a form: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

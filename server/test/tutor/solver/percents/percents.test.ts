@@ -90,3 +90,11 @@ test.each([
 ])('reads named quantities: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Decrease 60 kg by 15%', '51 kg'],
+  ['What percent of 80 cm is 20 cm?', '25%'],
+  ['40% of n is 14. What is n?', '35'],
+])('keeps a shared unit and reads a named unknown: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -45,3 +45,13 @@ test.each([
 ])('answers in the requested form: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Write 4:10 in the form 1:n', '1 : 2.5'],
+  ['Find the ratio of 30 cm to 1.5 m', '1 : 5'],
+  ['Convert each part of the ratio to a percent: 1 : 3', '25%; 75%'],
+  ['Find the third proportional to 4 and 6', 'x = 9'],
+  ['Split 240 g in the ratio 1:3', '60 g, 180 g'],
+])('works with the terms of a ratio: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

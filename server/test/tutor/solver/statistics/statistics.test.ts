@@ -123,3 +123,13 @@ test.each([
 ])('reads a binomial request: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Find the mean of the first 4 odd numbers', 'Mean: 4'],
+  ['The mean of 4, x and 9 is 6. Find x.', 'x = 5'],
+  ['Find s^2 for the sample 1, 3, 5', 'Variance (sample): 4'],
+  ['Find the z-score of each value in the sample 2, 4, 6', '−1.00, 0.00, 1.00'],
+  ['A die is rolled 2 times. Find the probability of exactly 2 sixes', '≈ 0.02778'],
+])('reads described values and symbols: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

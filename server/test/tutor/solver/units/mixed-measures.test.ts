@@ -38,3 +38,10 @@ test.each(['Express 7 cm in meters and kilometers', 'Convert 3 km to m and cm'])
     expect(getSolveResult(text).status).toBe('unsupported');
   },
 );
+
+test.each(['Subtract: 4 ft and 5 in', 'Subtract 5 in, 4 ft'])(
+  'refuses a subtraction without its sign: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);
