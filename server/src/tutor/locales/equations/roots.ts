@@ -361,4 +361,26 @@ export const ROOT_TEXT = {
       'समीकरण के हल उससे ज़्यादा हो सकते हैं जितने सवाल में मान्य हैं।',
     ],
   },
+  roundToFigures: {
+    en: [
+      'Round the answer',
+      'To {count}-figure accuracy, we have {result}.',
+      'Significant figures are counted from the first digit that is not 0.',
+    ],
+    es: [
+      'Redondea la respuesta',
+      'Contando las cifras significativas hasta {count}, tenemos {result}.',
+      'Las cifras significativas se cuentan desde el primer dígito distinto de 0.',
+    ],
+    zh: [
+      '取近似值',
+      '保留 {count} 位有效数字，得到 {result}。',
+      '有效数字从第一个不是 0 的数字数起。',
+    ],
+    hi: [
+      'उत्तर का सन्निकटन करें',
+      '{count} सार्थक अंकों तक हमें {result} मिलता है।',
+      'सार्थक अंक पहले शून्येतर अंक से गिने जाते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -2,7 +2,7 @@ import { METHOD_CHOICE } from '../equations/prose/general-words';
 
 /** The words of requests about points, lines and conics. */
 export const REQUEST_WORDS = {
-  filler: `reduce, drawn, line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
+  filler: `reduce, drawn, pythagorean theorem, pythagoras['][ theorem], on the axes, equivalent to, (that|which) is equivalent to, line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
     the graph, its graph, a graph, their graphs, graphs, graph of, by plotting points, (slope|distance|midpoint|point-slope|vertex) formula,
     [rectangular |cartesian ]coordinate (system|plane|grid), cartesian plane, plane, grid, 
     simplest radical form, irrational answers, decimal approximation, approximate, based, or, and/or, located, lies, situated, graphing, (an|the) equation[s] (is|are) in slope-intercept form,
@@ -15,6 +15,8 @@ export const REQUEST_WORDS = {
     recta[s], punto[s], segmento, la gráfica, extremos, 直线, 点, 两点, 线段, 坐标, 图象, 图像, रेखा, बिंदु, बिंदुओं, वाले, वाली, जिसकी, जिसका`,
   methodChoice: METHOD_CHOICE,
   extremumInput: 'x-value (for|at) which',
+  /** Names a function, where `parabola` alone can also name a conic. */
+  quadratic: 'quadratic[s]',
   otherCurve:
     'curve, polynomial, rational, absolute value, exponential, logarithmic, radical, square root',
   through: `through, pass, passes, passing, go, goes, going, contain, contains, containing, between, from, join[s], joining, connect[s], connecting, intersecting it, [1 ]end[ ]point[s], un extremo, 一个端点, एक सिरा,
@@ -26,7 +28,8 @@ export const REQUEST_WORDS = {
     'slope[s], slope and[ the] intercept, gradient[s], rate of change, pendiente[s], 斜率, ढाल, ढलान, प्रवणता',
   rise: 'rise[s], elevación, 竖直变化, ऊँचाई में बदलाव',
   run: 'run[s], avance, 水平变化, क्षैतिज बदलाव',
-  equation: 'equation[s], linear function, formula for, ecuación, 方程, 解析式, 表达式, समीकरण',
+  equation:
+    'equation[s], (find|determine|write) the line, linear function, formula for, ecuación, 方程, 解析式, 表达式, समीकरण',
   intercepts: `intercepts, (each|all) intercept, (x|y)[-] and (x|y)( |-)intercept[s], x-and y-intercept[s], (horizontal and vertical|vertical and horizontal) intercepts,
     cortes con los ejes, 与坐标轴的交点, अंतःखंड`,
   xIntercept:

@@ -22,7 +22,14 @@ import {
 import { addStandardForm } from './write-line';
 
 /** Beside a given equation, these words name what is given or add nothing to the graph that every answer has. */
-const NAMING_KEYWORDS: Keyword[] = ['equation', 'parabola', 'otherCurve', 'whether', 'plot'];
+const NAMING_KEYWORDS: Keyword[] = [
+  'equation',
+  'parabola',
+  'quadratic',
+  'otherCurve',
+  'whether',
+  'plot',
+];
 function answerLineQuestion(
   context: PlaneContext,
   equation: Relation,

@@ -236,7 +236,7 @@ export function findParabolaEquation(
 ): MethodResult | null {
   const forms = ['equation', 'vertexForm', 'standardForm', 'generalForm'] as const;
   if (
-    !asksOnly(request, ...forms, 'parabola', 'vertex') ||
+    !asksOnly(request, ...forms, 'parabola', 'quadratic', 'vertex') ||
     !forms.some((form) => request.keywords.has(form))
   )
     return null;

@@ -31,7 +31,7 @@ export interface CoordinateRequest {
 }
 
 const COORDINATE_WORD =
-  /graph|plot|slope|gradient|line|intercept|distanc|how far|[xy]-axis|length|mid-?point|vert|symmetry|m[ai][xn]im|turning|quadra|parabola|circle|cent(?:er|re)|ellipse|hyperbola|conic|foc[ui]|bisector|pair|[xy]-values|coordinate|form\b|solutions|equation.*\(.*,|grafica|pendiente|recta|medio|eje|cuadrante|circunferencia|centro|parábola|elipse|hipérbola|coordenada|soluciones|图象|最|斜率|线|距离|中点|顶点|对称轴|交点|象限|圆|坐标|组解|आलेख|न्यूनतम|अधिकतम|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष|चतुर्थांश|वृत्त|परवलय|संरेख|समद्विभाजक|निर्देशांक|3 हल/i;
+  /graph|plot|slope|gradient|line|intercept|distanc|how far|rate of change|find [a-z]{2}\.?$|[xy]-axis|length|mid-?point|vert|symmetry|m[ai][xn]im|turning|quadra|parabola|circle|cent(?:er|re)|ellipse|hyperbola|conic|foc[ui]|bisector|pair|[xy]-values|coordinate|form\b|solutions|equation.*\(.*,|grafica|pendiente|recta|medio|eje|cuadrante|circunferencia|centro|parábola|elipse|hipérbola|coordenada|soluciones|图象|最|斜率|线|距离|中点|顶点|对称轴|交点|象限|圆|坐标|组解|आलेख|न्यूनतम|अधिकतम|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष|चतुर्थांश|वृत्त|परवलय|संरेख|समद्विभाजक|निर्देशांक|3 हल/i;
 const POINT_KEYWORDS: Keyword[] = [
   'center',
   'vertex',
@@ -66,6 +66,7 @@ const KEYWORDS_BY_LETTER: Record<string, Keyword> = {
 const GIVEN_MIDPOINT =
   /mid-?point(?:(?!\b(?:if|where|when|given|with|whose|between)\b)[^.?:;(])*(?:\bis|=|\bat)(?: at)? ?[a-z]? ?\(|\) is the mid-?point|has (?:a |the )?mid-?point|punto medio[^.(]* es |中点(?:坐标)?[是为]\(/i;
 const SEGMENT_NAME = /^[A-Z]{2}$/;
+const SEGMENT_LENGTH_REQUEST = /\b[Ff]ind [A-Z]{2}\b/;
 const ZERO = createRational(0);
 
 const readProse = createTokenReader<Keyword>(REQUEST_WORDS);
@@ -173,6 +174,8 @@ export function readCoordinateRequest(problem: Problem): CoordinateRequest | nul
     }
   }
   closePointGroup(request);
+  if (request.keywords.size === 0 && SEGMENT_LENGTH_REQUEST.test(problem.sourceText))
+    request.keywords.add('distance');
   for (const given of [...request.namedPoints.keys(), ...request.values.keys(), 'through' as const])
     request.keywords.delete(given);
   if (request.directrix) request.keywords.delete('directrix');

@@ -1,13 +1,14 @@
-import type { Relation } from '../../math/expression';
+import type { Expression, Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { tryParseLine } from '../../math/parse';
 import { containsNode, containsVariable, getVariables } from '../../math/tree';
 import { Derivation } from '../core/derivation';
-import { isComplexValue } from '../core/inspect-line';
+import { countOccurrences, isComplexValue } from '../core/inspect-line';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { isEquation } from '../core/statements';
 import { createTemplateMethod, type Captures } from '../core/template';
+import { getRelation } from '../linear/inverse-operations';
 import { combineLikeTerms } from '../linear/term-rules';
 import { getDegree } from '../polynomials/polynomial';
 import {
@@ -19,7 +20,7 @@ import {
 import { EQUATION_WORDS, FORMULA_WORDS } from './instructions';
 import { isEvenPower, solveLiteralQuadratic } from './literal-quadratics';
 import { solveEquation } from './solve-equation';
-import { solveForVariable } from './solve-for-variable';
+import { solveForVariable, undoNextOperation } from './solve-for-variable';
 import { readDifference } from './standard-form';
 
 const FORMULA_WORD = /f[oó]rmula|公式|सूत्र/i;
@@ -38,6 +39,19 @@ function isMeasureFormula(equation: Relation, sourceText: string): boolean {
   return sourceText.includes('π') || (FORMULA_WORD.test(sourceText) && !hasSum);
 }
 
+/** Undoes a root or a logarithm that encloses every one of several occurrences of `variable`. */
+function undoEnclosingFunction(derivation: Derivation, variable: string): void {
+  const isEnclosing = (node: Expression): boolean => {
+    const count = countOccurrences(node, variable);
+    return (
+      (node.kind === 'root' || node.kind === 'logarithm') &&
+      count > 1 &&
+      count === countOccurrences(derivation.line, variable)
+    );
+  };
+  while (containsNode(derivation.line, isEnclosing)) undoNextOperation(derivation, variable);
+}
+
 export function rearrangeFormula(
   equation: Relation,
   variable: string,
@@ -47,14 +61,17 @@ export function rearrangeFormula(
     equation,
     (node) => node.kind === 'call' && containsVariable(node, variable),
   );
-  if (isComplexValue(equation) || hasCall) return null;
+  // In "B(x) = 93", B is a function that the text does not define.
+  const hasUndefinedFunction = new RegExp(`(?<![a-z])[a-z]\\(${variable}\\)`, 'i').test(sourceText);
+  if (isComplexValue(equation) || hasCall || hasUndefinedFunction) return null;
   const derivation = new Derivation(learner, equation);
   applyRules(derivation, [combineLikeTerms]);
+  undoEnclosingFunction(derivation, variable);
   const hasEvenPower = containsNode(
-    equation,
+    derivation.line,
     (node) => isEvenPower(node) && containsVariable(node, variable),
   );
-  const degree = getDegree(readDifference(equation) ?? [], variable);
+  const degree = getDegree(readDifference(getRelation(derivation)) ?? [], variable);
   // The squares may cancel, or come from a product such as x(x + a).
   if (degree === 2 || (hasEvenPower && degree !== 1))
     solveLiteralQuadratic(derivation, variable, isMeasureFormula(equation, sourceText));

@@ -11,6 +11,7 @@ import type { Area, MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { roundLine } from '../core/round-line';
 import { approximateRoots } from './approximate-roots';
+import { roundToSignificantFigures, SIGNIFICANT_FIGURES } from './significant-figures';
 
 type NumberForm = 'decimal' | 'fraction' | 'mixed';
 
@@ -85,6 +86,14 @@ function writeInForm(result: MethodResult, form: NumberForm): MethodResult | nul
   };
 }
 
+function writeInFigures(result: MethodResult, digitCount: number): MethodResult | null {
+  const solved = getAnswerLine(result);
+  if (!solved) return null;
+  if (solved.kind === 'truth') return result;
+  roundToSignificantFigures(result.derivation, solved, digitCount);
+  return { ...result, answer: undefined };
+}
+
 /** Puts the exact value before the rounded one. */
 function addExactAnswer(result: MethodResult, decimalPlaces: number): MethodResult {
   const { derivation } = result;
@@ -99,6 +108,8 @@ function addExactAnswer(result: MethodResult, decimalPlaces: number): MethodResu
 function applyNumberForm(result: MethodResult | null, problem: Problem): MethodResult | null {
   if (!result) return null;
   const { decimalPlaces, sourceText } = problem;
+  const figureCount = SIGNIFICANT_FIGURES.exec(sourceText)?.groups?.count;
+  if (figureCount) return writeInFigures(result, Number(figureCount));
   const form = readNumberForm(problem);
   if (decimalPlaces === null) return form ? writeInForm(result, form) : result;
   return EXACT_REQUEST.test(sourceText) ? addExactAnswer(result, decimalPlaces) : result;

@@ -56,7 +56,7 @@ import { splitLinearFactors, writeFactored } from './rational-function';
 import { solveEquation } from './solve-equation';
 import { requirePolynomial } from './standard-form';
 
-const ZEROS_WORD = /zeroe?s|ceros|零点|शून्यक/i;
+const ZEROS_WORD = /zeroe?s|the 0 of|ceros|零点|शून्यक/i;
 
 const ZERO_KEYWORDS = [
   ...SOLVING_KEYWORDS,
@@ -194,6 +194,8 @@ export function findFunctionZeros(problem: Problem): MethodResult | null {
     !request.hasOnly(ZERO_KEYWORDS, [...STATEMENT_OPERANDS, 'expression'])
   )
     return null;
+  // One factorization is written, so a request for one over each number set is not met.
+  if (/over the real.*over the complex/i.test(problem.sourceText)) return null;
   const body = readZeroFunction(request);
   // "Find the root: √(x²)" and "the roots of 16x⁴" ask for radicals.
   const isBare = request.getOperands('expression').some(({ expression }) => expression === body);

@@ -23,6 +23,7 @@ import { findNumberPair } from './number-pairs';
 import { addParticularSolutions, selectVariable, writeVectorSolution } from './solution-forms';
 import { solveSystem, type SystemMethod } from './solve-system';
 
+const METHOD_LETTER = /\bby [a-z]+ing\b|\bfirst\b|\bthen\b|\band solve/i;
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
 
 const SYSTEM_METHOD: LineMethod = {
@@ -85,7 +86,8 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
   const result = solveSystem(line, problem, method);
   if (!result) return null;
   const unknown = getOnlyItem(unknowns);
-  if (unknown) return selectVariable(result, unknown);
+  // In "by substituting for y", the letter belongs to the method.
+  if (unknown && !METHOD_LETTER.test(problem.sourceText)) return selectVariable(result, unknown);
   if (request.hasKeyword('vectorForm')) return writeVectorSolution(result, line);
   return request.hasKeyword('particularSolutions') ? addParticularSolutions(result, line) : result;
 }

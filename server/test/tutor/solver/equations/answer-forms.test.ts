@@ -75,3 +75,13 @@ test.each([
 ])('a square is completed: %s', (text, expected) => {
   expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
 });
+
+test.each([
+  [
+    'Solve 4x^2 + 9x + 1 = 0, giving your answers to 3 significant figures',
+    'x ≈ −2.13 or x ≈ −0.117',
+  ],
+  ['Solve 1000x = 9996 to 3 s.f.', 'x ≈ 10.0'],
+])('roots are rounded to significant figures: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

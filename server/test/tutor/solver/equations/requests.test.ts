@@ -165,3 +165,29 @@ test.each([['Is x = 2 a solution of 1/(x - 2) = 3?', 'No']])(
     expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
   },
 );
+
+test.each([
+  ['Expand the brackets and solve: 2(3x + 4) = 20', 'x = 2'],
+  ['Solve by moving the constants to the right side: x + 4 = 9', 'x = 5'],
+  ['Eliminate y and solve: 6x + y = 20; 2x - y = 4', 'x = 3, y = 2'],
+])('intermediate work before or after "solve" is accepted: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Find the number n such that 4(n + 3) = 2n', 'n = −6'],
+  ['If 6t - 5 = 43, then t = ?', 't = 8'],
+  ['Let f(x) = x^2 - 2x. Find all a such that f(a) = 8.', 'a = −2 or a = 4'],
+  ['When is 6 - 2x negative?', 'x > 3'],
+  ['Make x the subject of y = sqrt(x/(x + 1))', 'x = y²/(−y² + 1)'],
+])('the unknown is named in words: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});
+
+test.each([
+  'Solve x^2 = 4 by factoring and add the solutions',
+  'Solve 2x = 8 and find the reciprocal',
+  'What is the value of x if B(x) = 93?',
+])('an operation on the solution is not intermediate work: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -92,7 +92,11 @@ export function readDefinitions(fragments: string[]): Definitions {
     const isCallOfAnother = candidates.some(
       (other) => body.includes(`${other.name}(`) && other.name !== variable,
     );
-    if (!isCallOfAnother && !definitions.get(head)?.includes(variable)) definitions.set(head, body);
+    const isValueOfAnother =
+      !body.includes(variable) &&
+      candidates.some((other) => other.name === name && other.variable !== variable);
+    if (!isCallOfAnother && !isValueOfAnother && !definitions.get(head)?.includes(variable))
+      definitions.set(head, body);
   }
   return definitions;
 }
@@ -117,6 +121,21 @@ function readList(fragment: string): Operand[] | null {
     upper: createBound(upper, closing === ']'),
   };
   return [{ kind: 'interval', interval }];
+}
+
+/** Returns the body of the function that `head` calls, in the letter of `head`, or `head` when it is not defined. */
+function expandCall(head: string, definitions: Definitions): string {
+  const [name, , argument = ''] = head;
+  const [definedHead, body] =
+    [...definitions].find(
+      ([other]) => other === head || (!definitions.has(head) && other[0] === name),
+    ) ?? [];
+  if (!definedHead || !body) return head;
+  const variable = definedHead.charAt(2);
+  if (variable === argument) return `(${body})`;
+  // In a run of letters, the variable cannot be told from a part of a function name.
+  const isRenamable = !/[a-z]{2}/i.test(body) && !body.includes(argument);
+  return isRenamable ? `(${body.replaceAll(variable, argument)})` : head;
 }
 
 /** Reads "x + y = 2x − y = 6" as two equations. In "y = 2x = 6" the first side may be only a name. */
@@ -150,9 +169,7 @@ export function readOperands(fragment: string, definitions: Definitions): Operan
   if (value) return readList(`(${value.input}, ${value.output})`);
 
   const line = tryParseLine(
-    fragment.replace(FUNCTION_HEAD, (head) =>
-      definitions.has(head) ? `(${definitions.get(head)})` : head,
-    ),
+    fragment.replace(FUNCTION_HEAD, (head) => expandCall(head, definitions)),
   );
   if (!line || heads.some((head) => containsVariable(line, head.charAt(0)))) return null;
   if (isStatement(line)) return [{ kind: 'statement', statement: line }];

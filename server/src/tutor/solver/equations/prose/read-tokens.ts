@@ -1,4 +1,4 @@
-import type { Language } from '../../../learner';
+import type { Language, Learner } from '../../../learner';
 import { Lexicon } from '../../core/lexicon';
 import type { Problem } from '../../core/method';
 import type { Tag } from '../../formulas/reader/tokenize';
@@ -16,7 +16,7 @@ const FOLLOWS_OPERATOR =
 const PRECEDES_OPERATOR = /^(?: ?[+=*/^<>≤≥≠·×÷]| - |[-(_\d])/;
 /** "A" is an article before any word but these, which follow a variable. */
 const AFTER_ARTICLE =
-  /^ (?:\d )?(?!(?:when|if|in|and|or|using|given|is|where|varies|by|from|then|at|on|to|so|that|such|for|with|sin|cos|tan|log|ln)\b)[a-z][-a-z]/i;
+  /^ (?:\d )?(?!(?:the|when|if|in|and|or|using|given|is|where|varies|by|from|then|at|on|to|so|that|such|for|with|sin|cos|tan|log|ln)\b)[a-z][-a-z]/i;
 
 /** Tests whether a short word, such as "by" in "ax + by = c", is a product of variables. */
 function isOperand(word: string, before: string, after: string, language: Language): boolean {
@@ -62,10 +62,11 @@ function scanText<Tag extends string>(
 /**
  * Creates a reader for requests whose words and math come in any order. `phrasesByTag` has the
  * syntax of a `Lexicon`, and its `filler` adds to `GENERAL_WORDS`. The reader returns null when the
- * text has any other word, and reads a problem only once.
+ * text has any other word, even after `shortenText`, and reads a problem only once.
  */
 export function createTokenReader<Tag extends string>(
   phrasesByTag: Record<Tag | 'filler', string>,
+  shortenText: (text: string) => string = (text) => text,
 ): (problem: Problem) => ProseRequest<Tag> | null {
   const lexicon = new Lexicon({
     ...phrasesByTag,
@@ -73,9 +74,7 @@ export function createTokenReader<Tag extends string>(
   });
   const requests = new WeakMap<Problem, ProseRequest<Tag> | null>();
 
-  function readRequest({ sourceText, learner }: Problem): ProseRequest<Tag> | null {
-    if (sourceText.length > MAX_TEXT_LENGTH) return null;
-    const text = prepareText(sourceText);
+  function readText(text: string, learner: Learner): ProseRequest<Tag> | null {
     const items = scanText(text, lexicon, ENGLISH_WORD.test(text) ? 'en' : learner.language);
     const definitions = readDefinitions(items.filter((item) => typeof item === 'string'));
     const tokens: ProseToken<Tag>[] = [];
@@ -87,6 +86,15 @@ export function createTokenReader<Tag extends string>(
       } else if (item.tag !== 'filler') tokens.push({ kind: 'keyword', tag: item.tag as Tag });
     }
     return new ProseRequest(tokens);
+  }
+
+  function readRequest({ sourceText, learner }: Problem): ProseRequest<Tag> | null {
+    if (sourceText.length > MAX_TEXT_LENGTH) return null;
+    const text = prepareText(sourceText);
+    const request = readText(text, learner);
+    if (request) return request;
+    const shortText = shortenText(text);
+    return shortText === text ? null : readText(shortText, learner);
   }
 
   return (problem) => {

@@ -5,8 +5,10 @@ import type { Problem } from '../../core/method';
 import { createJunction, isEquation, isSolvedFor } from '../../core/statements';
 import { readConstantsAsUnknowns } from './constant-letters';
 import type { Operand } from './operands';
+import { removePreparationWords } from './preparation-clauses';
 import type { ProseRequest } from './prose-request';
 import { createTokenReader } from './read-tokens';
+import { removeQuantityLabels } from './reword-text';
 import { SOLVING_WORDS } from './solving-words';
 import { readWordedComparison } from './worded-comparisons';
 
@@ -27,15 +29,18 @@ export const STATEMENT_OPERANDS = ['statement', 'function', 'variable'] as const
 
 export const SOLVE_WORD =
   /\bsolv(?:e|ing)\b|resuelv|resolver|despej|解(?:方程|不等式|下列)|求解|हल (?:कीजिए|कर)/i;
-const SOLUTION_WORD = /solution|\broots?\b|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
+const SOLUTION_WORD =
+  /solution|solves|isolate the (?:variable|unknown)|\broots?\b|the 0 of|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
 const REQUEST_MARK =
-  /[=<>≤≥≠]|zero|roots|values? of|discriminant|square|the form\b|ceros|ra[ií]ces|零点|शून्यक/i;
+  /[=<>≤≥≠]|zero|the 0 of|roots|values? of|such that|positive|negative|discriminant|square|the form\b|ceros|ra[ií]ces|零点|शून्यक/i;
 
-const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS);
+const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS, (text) =>
+  removePreparationWords(removeQuantityLabels(text)),
+);
 
 export function readSolvingRequest(problem: Problem): SolvingRequest | null {
   const words = REQUEST_MARK.test(problem.sourceText) ? readRequest(problem) : null;
-  const request = words && readWordedComparison(words);
+  const request = words && readWordedComparison(words, problem);
   return request && SOLVE_WORD.test(problem.sourceText)
     ? readConstantsAsUnknowns(request)
     : request;
@@ -45,9 +50,13 @@ export function asksForSolutions({ sourceText }: Problem): boolean {
   return SOLVE_WORD.test(sourceText) || SOLUTION_WORD.test(sourceText);
 }
 
-/** Tests for a request such as "Find where f(x) > g(x)" about functions that it defines. */
+/** Tests for a request such as "When is 2x > 5?", or "Find where f(x) > g(x)" with f and g defined. */
 export function asksWhere(request: SolvingRequest, { sourceText }: Problem): boolean {
-  return request.getOperands('function').length > 0 && /\b(?:when|where)\b/i.test(sourceText);
+  const pattern =
+    request.getOperands('function').length > 0
+      ? /\b(?:when|where)\b/i
+      : /^(?:when|where) (?:is|does) /i;
+  return pattern.test(sourceText);
 }
 
 /** Returns the letters after "in terms of". */

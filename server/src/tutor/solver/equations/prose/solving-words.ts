@@ -26,16 +26,23 @@ const STATEMENT_WORDS = `equality, equalities, statement[s], sentence[s], number
   radicals, power[s], exponent[s], logarithms, log equation[s], logs,
   (common|natural|base 10|base-10) (log|logarithm)[s], (same|common|like) base[s],
   trigonometric, trig, double[-| ]angle, angle[s], absolute-value, absolute values,
-  proportional, (pure|affected|incomplete|complete) quadratic[s], 
-  (negative|rational) exponents, pronumeral[s], (2|3|4) (linear |simultaneous |)equations,
-  (2|3)( × |×|× | ×| x | by )(2|3), (2|both) functions, line, curves, graphs,
-  [same ](set of axes|axes|coordinate plane|grid), case, (the |as the )subject,
-  (the|a|given|each|following|indicated) number[s] (is|are|given), the numbers, given number[s],
+  proportional, (pure|affected|incomplete|complete) quadratic[s], (negative|rational) exponents,
+  pronumeral[s], (2|3|4) (linear |simultaneous |)equations, (2|3)( × |×|× | ×| x | by )(2|3),
+  (2|both) functions, line, curves, graphs, [same ](set of axes|axes|coordinate plane|grid),
+  case, (the |as the )subject, (the|a|given|each|following|indicated) number[s] (is|are|given),
+  the numbers, given number[s],
   (distance|interest|area|perimeter|volume|circumference|temperature) formula,
   formula for the (area|perimeter|volume|circumference|surface area) of a (triangle|rectangle|trapezoid|circle|cylinder|cone|box|prism),
   (denominators|variables|letters) are (non-zero|nonzero|not 0|non-0), no denominator is 0,
   lie[s], within, interval, over, restricting your attention to, at which, ∈,
-  equivalent equation that`;
+  equivalent equation that, (2|3)( |-)part, inequation[s], modulus, indicial, surd[s],
+  irrational equation[s], biquadratic, quintic, disguised, hidden, reducible,
+  rational exponent[s], 2 (absolute values|radicals|logarithms|logs|square roots),
+  absolute value (bars|signs|symbols), which are not quadratic[s],
+  (has|have|contain|contains|containing|with|involving) (fractions|decimals|brackets|parentheses|denominators),
+  (left|right)[-hand| hand] side, the variable[s] (appears|appear),
+  coefficient[s] (are|is) (fractions|decimals), if an equation has more than 1 variable,
+  some[ of the] (answers|solutions) (are|may be|will be) (negative|fractions|decimals), sets of`;
 
 /** Ways of working that the steps follow wherever they fit. */
 const METHOD_WORDS = `(by|you) first, step[s] you will use to separate, first the step you will use to separate,
@@ -50,11 +57,11 @@ const METHOD_WORDS = `(by|you) first, step[s] you will use to separate, first th
   (combine|combining|collect|collecting) like terms,
   (clear|clearing|eliminate|eliminating|removing)[ of][ the| all| any] (fractions|decimals|denominator|denominators|parentheses|brackets),
   (both|each) side[s], (by|using|use|with) the (lcd|lcm|least common denominator),
-  the (lcd|least common denominator) and, cross[ |-](multiplication|products|multiply|multiplying),
-  inverse operations, additive and multiplicative inverses, (synthetic|long) division,
-  (factor|remainder) theorem, rational (0|zero|zeros|root|roots) (theorem|test),
-  (1-to-1|one-to-1|1-to-one), (exponential|logarithmic) form, as (a logarithm|logarithms),
-  taking, take,
+  the (lcd|least common denominator) and,
+  cross[ |-](multiplication|products|multiply|multiplying), inverse operations,
+  additive and multiplicative inverses, (synthetic|long) division, (factor|remainder) theorem,
+  rational (0|zero|zeros|root|roots) (theorem|test), (1-to-1|one-to-1|1-to-one),
+  (exponential|logarithmic) form, as (a logarithm|logarithms), taking, take,
   (isolate|square|squaring|cube|cubing|raise|raising|subtract|add|multiply|divide) both sides,
   the radical first,
   (product|quotient|power) (rule|property) (for|of) (logarithms|logs|exponents),
@@ -66,7 +73,11 @@ const METHOD_WORDS = `(by|you) first, step[s] you will use to separate, first th
   related equation, (reverse|flip) the inequality[ sign| symbol], ac( |-)(test|method),
   transformations, inspection, trial and (error|improvement), guess and check, educated guess,
   use a graph to estimate, 1 for each side, 2 ways, at least (once|1 time), as a first step,
-  based on your knowledge of arithmetic, remember that every positive number has 2 square roots`;
+  based on your knowledge of arithmetic, remember that every positive number has 2 square roots,
+  [remembering to ](reverse|reversing|flip|flipping) the[ inequality| direction of the inequality] (sign|symbol),
+  (squaring|power|addition|multiplication) (property|principle), working backward[s],
+  bar model[s], tape diagram[s], algebra tiles, hanger diagram[s], function machine[s],
+  cover[-| ]up, without (expanding|absolute value bars)`;
 
 /** Names of the answer, and remarks that every answer here satisfies. */
 const RESULT_WORDS = `solution set[s], set-builder notation, set builder notation, inequality notation,
@@ -87,7 +98,13 @@ const RESULT_WORDS = `solution set[s], set-builder notation, set builder notatio
   conclude many solutions or no solutions, (say|state|indicate) so, the number that,
   what number (does|should replace), stand[s] for, 3 possible solutions are given in brackets,
   but only 1 is correct, find them, write down, otherwise, or else, or not, and/or, neither,
-  in addition, etc, if you can, discover, predict`;
+  in addition, etc, if you can, discover, predict,
+  (proposed|potential|apparent|candidate|trial) (solution|root|answer)s,
+  (proposed|potential|apparent) solution, validity, valid,
+  reject any (value|solution)[s] not in the domain, (the|find) 2 (values|solutions|roots),
+  (which|what) number[s], all[ the] numbers, the (unknown|missing) number,
+  irrational (solutions|answers|roots) in exact form, simplify[ all| any] (radicals|surds),
+  in terms of (e|π|ln|logs|logarithms|natural logarithms|common logarithms), solves`;
 
 function listPhrases(instruction: Instruction, patterns = ''): string {
   return [...instruction, patterns].filter(Boolean).join(',');
@@ -111,7 +128,7 @@ export const SOLVING_WORDS = {
   question: `if, is, are, does, do, which, verify, check, choose, decide, tell, test, confirm, es, son, si, comprueba, verifica,
     是不是, 是否, 是, 吗, क्या`,
   onGraph: '(on|lie on|lies on) the (graph|line|curve|parabola|circle)',
-  zeros: `zero, each[ real] 0, zeros, zeroes, root, roots, (all |)real (zeros|roots), complex (roots|zeros), rational (zeros|roots), ceros, raíces, 零点, शून्यक, (t-|horizontal |x- or t-)intercept[s]`,
+  zeros: `zero, each[ real] 0, the 0 of, zeros, zeroes, root, roots, (all |)real (zeros|roots), complex (roots|zeros), rational (zeros|roots), ceros, raíces, 零点, शून्यक, (t-|horizontal |x- or t-)intercept[s]`,
   rational: listPhrases(RATIONAL_ROOTS),
   nonReal: listPhrases(NON_REAL_ROOTS),
   possibleZeros:
@@ -128,7 +145,7 @@ export const SOLVING_WORDS = {
   complex: listPhrases(COMPLEX_ROOTS, 'complex (number|numbers|zeros)'),
   classify: listPhrases(
     CLASSIFY,
-    `identity, contradiction, as conditional, (if the equation is|is) not conditional, clasifica`,
+    `identity, contradiction, as conditional, if it has no solution, (if the equation is|is) not conditional, clasifica`,
   ),
   systemClass: 'consistent, inconsistent, dependent, independent',
   coefficients: 'coefficients, coeficientes, 各项系数, गुणांक',
@@ -155,8 +172,8 @@ export const SOLVING_WORDS = {
   greater: '(greater|larger) than',
   atLeast: 'greater than or equal to, at least',
   equal: 'equal, equals, equal to, the same value',
-  isPositive: '(is|be) positive',
-  isNegative: '(is|be) negative',
+  isPositive: 'positive',
+  isNegative: 'negative',
   positiveRoots: 'positive[ real] (solution|root|value)[s]',
   negativeRoots: 'negative[ real] (solution|root|value)[s]',
   integers: 'integer[s], (integer|integral) (solution|value)[s], enteros, 整数解, पूर्णांक',
@@ -170,7 +187,7 @@ export const SOLVING_WORDS = {
   acute: '[positive ]acute, agudo, 锐角, न्यून कोण',
   factoring: listPhrases(
     QUADRATIC_METHODS.factoring,
-    'factor the[ quadratic] (trinomial|polynomial|left side), factoring, factorisation, factorization, factorising, grouping, (zero|0|null)( |-)(factor|product)[s], the factored form, (writing|rewriting) (it|the equation) in factored form, setting each factor equal to (0|zero), splitting the middle term',
+    'factor and, (factorise|factorize) and, set each factor equal to (0|zero), factor the[ quadratic] (trinomial|polynomial|left side), factoring, factorisation, factorization, factorising, grouping, (zero|0|null)( |-)(factor|product)[s], the factored form, (writing|rewriting) (it|the equation) in factored form, setting each factor equal to (0|zero), splitting the middle term',
   ),
   squareRoot: listPhrases(
     QUADRATIC_METHODS.squareRoot,
@@ -178,10 +195,10 @@ export const SOLVING_WORDS = {
   ),
   completingSquare: listPhrases(QUADRATIC_METHODS.completingSquare, 'complete the square'),
   formula: listPhrases(QUADRATIC_METHODS.formula, 'if the equations do not factor'),
-  substitution: listPhrases(SYSTEM_METHODS.substitution, 'substituting, comparison'),
+  substitution: listPhrases(SYSTEM_METHODS.substitution, 'substituting, comparison, equal values'),
   elimination: listPhrases(
     SYSTEM_METHODS.elimination,
-    'addition, [by ]addition (or|and) subtraction, equating coefficients, addition/elimination, elimination by addition, linear combinations',
+    'addition, [by ]addition (or|and) subtraction, equating coefficients, elimination-by-addition, addition/elimination, elimination by addition, linear combinations',
   ),
   rowReduction: listPhrases(
     SYSTEM_METHODS.rowReduction,

@@ -1,6 +1,7 @@
 import { createRational, createRelation } from '../../../math/builders';
 import type { Expression, RelationOperator } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
+import type { Problem } from '../../core/method';
 import { getOnlyItem } from '../../core/only-item';
 import { ProseRequest, type ProseToken } from './prose-request';
 import type { SolvingKeyword, SolvingRequest } from './solving-request';
@@ -53,8 +54,12 @@ function joinComparison({ tokens, statements }: SolvingRequest): Token[] | null 
 }
 
 /** Replaces a comparison in words by a statement. Anywhere else, "equal" adds nothing. */
-export function readWordedComparison(request: SolvingRequest): SolvingRequest {
-  const namesUnknown = request.getOperands('variable').length > 0;
+export function readWordedComparison(
+  request: SolvingRequest,
+  { sourceText }: Problem,
+): SolvingRequest {
+  const namesUnknown =
+    request.getOperands('variable').length > 0 || /^(?:when|where) is /i.test(sourceText);
   const tokens = (namesUnknown ? joinComparison(request) : null) ?? request.tokens;
   return new ProseRequest(tokens.filter((token) => getOperator(token) !== '='));
 }
