@@ -29,7 +29,7 @@ export const REQUEST_WORDS = {
   rise: 'rise[s], elevación, 竖直变化, ऊँचाई में बदलाव',
   run: 'run[s], avance, 水平变化, क्षैतिज बदलाव',
   equation:
-    'equation[s], (find|determine|write) the line, linear function, formula for, ecuación, 方程, 解析式, 表达式, समीकरण',
+    'equation[s], [to ](find|determine|write) the line, linear function, formula for, ecuación, 方程, 解析式, 表达式, समीकरण',
   intercepts: `intercepts, (each|all) intercept, (x|y)[-] and (x|y)( |-)intercept[s], x-and y-intercept[s], (horizontal and vertical|vertical and horizontal) intercepts,
     cortes con los ejes, 与坐标轴的交点, अंतःखंड`,
   xIntercept:

@@ -15,7 +15,7 @@ import { substituteVariable } from '../../math/tree';
 import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import type { MethodResult } from '../core/method';
+import type { MethodResult, Problem } from '../core/method';
 import { formatAssignments, substituteAssignments } from '../equations/assignments';
 import { readDifference, requirePolynomial } from '../equations/standard-form';
 import { calculateRightSide, finishMeasure } from '../geometry/calculate';
@@ -29,6 +29,9 @@ import { addEquationSlope } from './slopes';
 import { addStandardForm } from './write-line';
 
 const DISTANCE_FORMULA = 'd = \\frac{|Ax_0 + By_0 + C|}{\\sqrt{A^2 + B^2}}';
+
+/** The length of a line, and the point at the shortest distance. */
+const OTHER_QUESTION = /\blength\b|\bpoints? on\b/i;
 
 /** Returns a point of `line`, which must be parallel to `other`: the one on the y-axis, or else on the x-axis. */
 function choosePoint(derivation: Derivation, line: Relation, other: Relation): Point {
@@ -53,7 +56,9 @@ function choosePoint(derivation: Derivation, line: Relation, other: Relation): P
 export function findDistanceToLine(
   { derivation, decimalPlaces }: PlaneContext,
   request: CoordinateRequest,
+  { sourceText }: Problem,
 ): MethodResult | null {
+  if (OTHER_QUESTION.test(sourceText)) return null;
   const { keywords, points, equations } = request;
   const [line, otherLine] = equations;
   const allowedKeywords: Keyword[] = otherLine ? ['parallel'] : [];

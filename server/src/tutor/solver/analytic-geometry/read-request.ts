@@ -66,7 +66,9 @@ const KEYWORDS_BY_LETTER: Record<string, Keyword> = {
 const GIVEN_MIDPOINT =
   /mid-?point(?:(?!\b(?:if|where|when|given|with|whose|between)\b)[^.?:;(])*(?:\bis|=|\bat)(?: at)? ?[a-z]? ?\(|\) is the mid-?point|has (?:a |the )?mid-?point|punto medio[^.(]* es |中点(?:坐标)?[是为]\(/i;
 const SEGMENT_NAME = /^[A-Z]{2}$/;
-const SEGMENT_LENGTH_REQUEST = /\b[Ff]ind [A-Z]{2}\b/;
+/** "Find AB", where A and B name given points. */
+const SEGMENT_LENGTH_REQUEST =
+  /^(?=.*\b[Ff]ind ([A-Z])([A-Z])\b)(?=.*\b\1 ?=? ?\()(?=.*\b\2 ?=? ?\()/;
 const ZERO = createRational(0);
 
 const readProse = createTokenReader<Keyword>(REQUEST_WORDS);

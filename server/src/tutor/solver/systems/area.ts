@@ -24,6 +24,7 @@ import { addParticularSolutions, selectVariable, writeVectorSolution } from './s
 import { solveSystem, type SystemMethod } from './solve-system';
 
 const METHOD_LETTER = /\bby [a-z]+ing\b|\bfirst\b|\bthen\b|\band solve/i;
+const SEPARATE_EQUATIONS = /\b(?:each|both)(?: of the)? equation/i;
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
 
 const SYSTEM_METHOD: LineMethod = {
@@ -86,6 +87,8 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
   const result = solveSystem(line, problem, method);
   if (!result) return null;
   const unknown = getOnlyItem(unknowns);
+  if (unknown && (parameters.length > 0 || SEPARATE_EQUATIONS.test(problem.sourceText)))
+    return null;
   // In "by substituting for y", the letter belongs to the method.
   if (unknown && !METHOD_LETTER.test(problem.sourceText)) return selectVariable(result, unknown);
   if (request.hasKeyword('vectorForm')) return writeVectorSolution(result, line);

@@ -202,3 +202,10 @@ test.each([
 ])('a line is measured: %s', (text, expected) => {
   expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
 });
+
+test.each([
+  'Find the point on y = 2x + 1 with the shortest distance to (3, 3)',
+  'Given A(1, 2) and B(4, 6), find AC',
+])('another measure is not answered with a distance: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

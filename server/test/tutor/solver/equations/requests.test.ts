@@ -191,3 +191,16 @@ test.each([
 ])('an operation on the solution is not intermediate work: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  'Remove the last term and solve 2x + 3 = 8',
+  'Solve x^2 - 5x + 6 = 0 by factoring and write the sum of the roots',
+  'Name the inverse to solve 2x = 8',
+  'Is the solution of 2x + 1 > 8 an integer?',
+  'Solve each equation for y: x + y = 3; x - y = 1',
+])(
+  'a changed equation, a step or a yes-or-no question is not answered with the solutions: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);

@@ -50,7 +50,7 @@ export const GENERAL_WORDS = [
   fully, describe, decide on, deduce, establish, seek, ascertain, work out, figure out,
   find out, write down, jot down, note down, i.e, that is, in order (that|to), namely, whereby,
   being, been, were, did, get[s], gives, got, yield[s], result[s] in, made, takes, having,
-  missing, certain, particular, usual, ordinary, standard method, short, special, quick,
+  missing (value|values|variable), certain, particular, usual, ordinary, standard method, short, special, quick,
   elementary, mixed (practice|review), miscellaneous, assorted, additional, pair of, underneath,
   opposite page, only the answer[s], answer[s] only`,
 ].join(',');

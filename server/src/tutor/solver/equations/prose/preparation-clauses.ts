@@ -5,16 +5,15 @@ const PREPARATION_WORDS =
   removing, free, rid, clear, cancel, cancelling, canceling, combine, combining, collect,
   collecting, gather, group, grouping, condense, condensing, reduce, reducing, rationalize,
   rationalise, rationalizing, move, moving, bring, bringing, shift, transfer, arrange,
-  rearrange, separate, separating, undo, undoing, reverse, eliminate, eliminating, equate,
+  rearrange, separate, separating, undo, undoing, eliminate, eliminating, equate,
   equating, compare, comparing, split, splitting, break, raise, raising, exponentiate,
   exponentiating, factors, term, terms, like, side, sides, left, right, hand, constant,
   constants, coefficient, coefficients, numerator, numerators, denominator, denominators,
-  common, least, lowest, multiple, lcd, lcm, gcf, reciprocal, reciprocals, opposite, opposites,
-  inverse, same, single, first, second, middle, last, out, off, up, back, backwards, over,
-  across, together, alone, itself, sign, signs, symbols, bars, cases, table, tables, chart,
+  common, least, lowest, multiple, lcd, lcm, gcf, reciprocal, reciprocals, inverse, same, single, first, second, middle, out, off, up, back, backwards, over,
+  across, together, alone, itself, symbols, bars, cases, table, tables, chart,
   diagram, model, models, picture, counters, tiles, scale, scales, pan, facts, fact, family,
   related, sense, reasoning, thinking, mentally, definition, meaning, theorem, axiom, axioms,
-  law, product, products, quotient, sum, difference, squares, cubes, perfect, means, extremes,
+  law, squares, cubes, perfect, means, extremes,
   new, dummy, temporary, auxiliary, change of variable, change of base, equivalent, simpler`.split(
     /,\s*/,
   );
@@ -23,12 +22,20 @@ const PREPARATION_WORD = new RegExp(
   'gi',
 );
 
-const WORDS = "[a-z][a-z ,'-]*";
-/** "Expand the brackets and solve" and "solve by moving the constants": words only, with no math. */
-const PREPARATION_CLAUSE = new RegExp(
-  String.raw`(?<=^|[.:;] )(?!find|what|state|give)${WORDS}(?=(?:and|then|to) (?:then |hence )?(?:solve|find [a-z]\b))|(?<=\bsolv.*)\b(?:by|using|after) ${WORDS}?(?= and (?:then )?(?:find|give|state|add|subtract|multiply|divide)\b|,? then |[.:;]|$| [^a-z])`,
-  'gi',
-);
+/** Verbs that leave the solutions unchanged, unlike "double" or "remove the last term". */
+const PREPARATION_VERB = [
+  'use|using|apply|expand|distribute|condense|combine|collect|gather|group|clear|free|rationali[sz]e',
+  'simplify|rearrange|rewrite|move|bring|undo|isolate|equate|exponentiate|split',
+  '(?:remove|get rid of) (?:the |any |all )?(?:brackets|parentheses|fractions|decimals|radicals|denominators)',
+  '(?:add|subtract|multiply|divide|raise)(?= (?:both|each|through|out|the equations))',
+].join('|');
+/** "Expand the brackets and solve": words only, with no math. */
+const CLAUSE_BEFORE = String.raw`(?<=^|[.:;] )(?:first,? )?(?:${PREPARATION_VERB})\b[a-z ,'-]*(?=(?:and|then|to) (?:solve|find [a-z]\b))`;
+/** A word that does not begin another request, as "and write" or "to get" does. */
+const CONTINUING_WORD = "(?!then |and (?![a-z]+ing )|to (?!the |both |each ))[a-z'-]{2,}";
+/** "Solve by moving the constants to the right side". */
+const CLAUSE_AFTER = String.raw`(?<=\bsolv.*)\b(?:by|using|after)(?: (?:a|${CONTINUING_WORD})\b)+`;
+const PREPARATION_CLAUSE = new RegExp(`${CLAUSE_BEFORE}|${CLAUSE_AFTER}`, 'gi');
 
 /** Removes the words for intermediate work from the clauses that say how to solve. */
 export function removePreparationWords(text: string): string {

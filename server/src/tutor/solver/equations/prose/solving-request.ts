@@ -6,7 +6,7 @@ import { createJunction, isEquation, isSolvedFor } from '../../core/statements';
 import { readConstantsAsUnknowns } from './constant-letters';
 import type { Operand } from './operands';
 import { removePreparationWords } from './preparation-clauses';
-import type { ProseRequest } from './prose-request';
+import { ProseRequest } from './prose-request';
 import { createTokenReader } from './read-tokens';
 import { removeQuantityLabels } from './reword-text';
 import { SOLVING_WORDS } from './solving-words';
@@ -34,13 +34,21 @@ const SOLUTION_WORD =
 const REQUEST_MARK =
   /[=<>≤≥≠]|zero|the 0 of|roots|values? of|such that|positive|negative|discriminant|square|the form\b|ceros|ra[ií]ces|零点|शून्यक/i;
 
+const YES_NO_QUESTION = /^(?:is|are|does|do the) [^.]*\?/i;
 const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS, (text) =>
   removePreparationWords(removeQuantityLabels(text)),
 );
 
+function markDecision(request: SolvingRequest, { sourceText }: Problem): SolvingRequest {
+  const isDecision = YES_NO_QUESTION.test(sourceText);
+  return isDecision
+    ? new ProseRequest([{ kind: 'keyword', tag: 'decision' }, ...request.tokens])
+    : request;
+}
+
 export function readSolvingRequest(problem: Problem): SolvingRequest | null {
   const words = REQUEST_MARK.test(problem.sourceText) ? readRequest(problem) : null;
-  const request = words && readWordedComparison(words, problem);
+  const request = words && markDecision(readWordedComparison(words, problem), problem);
   return request && SOLVE_WORD.test(problem.sourceText)
     ? readConstantsAsUnknowns(request)
     : request;

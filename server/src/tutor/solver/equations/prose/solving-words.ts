@@ -40,7 +40,7 @@ const STATEMENT_WORDS = `equality, equalities, statement[s], sentence[s], number
   rational exponent[s], 2 (absolute values|radicals|logarithms|logs|square roots),
   absolute value (bars|signs|symbols), which are not quadratic[s],
   (has|have|contain|contains|containing|with|involving) (fractions|decimals|brackets|parentheses|denominators),
-  (left|right)[-hand| hand] side, the variable[s] (appears|appear),
+   the variable[s] (appears|appear),
   coefficient[s] (are|is) (fractions|decimals), if an equation has more than 1 variable,
   some[ of the] (answers|solutions) (are|may be|will be) (negative|fractions|decimals), sets of`;
 
@@ -70,11 +70,11 @@ const METHOD_WORDS = `(by|you) first, step[s] you will use to separate, first th
   (of|using) the coefficient matrix, line up the columns, simultaneously manipulating, balance,
   balancing, flow[ ]chart[s], backtracking, sign (chart|diagram|table|analysis|graph)[s],
   test (point|value)[s], critical (point|value|number)[s], boundary point[s], table of signs,
-  related equation, (reverse|flip) the inequality[ sign| symbol], ac( |-)(test|method),
+  related equation, to (reverse|flip) the inequality, ac( |-)(test|method),
   transformations, inspection, trial and (error|improvement), guess and check, educated guess,
   use a graph to estimate, 1 for each side, 2 ways, at least (once|1 time), as a first step,
   based on your knowledge of arithmetic, remember that every positive number has 2 square roots,
-  [remembering to ](reverse|reversing|flip|flipping) the[ inequality| direction of the inequality] (sign|symbol),
+  [remembering ]to (reverse|flip) the[ inequality| direction of the inequality] (sign|symbol),
   (squaring|power|addition|multiplication) (property|principle), working backward[s],
   bar model[s], tape diagram[s], algebra tiles, hanger diagram[s], function machine[s],
   cover[-| ]up, without (expanding|absolute value bars)`;
@@ -100,7 +100,7 @@ const RESULT_WORDS = `solution set[s], set-builder notation, set builder notatio
   but only 1 is correct, find them, write down, otherwise, or else, or not, and/or, neither,
   in addition, etc, if you can, discover, predict,
   (proposed|potential|apparent|candidate|trial) (solution|root|answer)s,
-  (proposed|potential|apparent) solution, validity, valid,
+  (proposed|potential|apparent) solution, validity of,
   reject any (value|solution)[s] not in the domain, (the|find) 2 (values|solutions|roots),
   (which|what) number[s], all[ the] numbers, the (unknown|missing) number,
   irrational (solutions|answers|roots) in exact form, simplify[ all| any] (radicals|surds),
