@@ -240,6 +240,28 @@ export const CONCLUSION_TEXT = {
       'वास्तविक रैखिक गुणनखंड से वास्तविक मूल मिलता, पर ऋणात्मक विविक्तकर होने पर ऐसा कोई मूल नहीं होता।',
     ],
   },
+  listMonomialFactors: {
+    en: [
+      'List every factor',
+      'We write the number as a product of primes, and each variable as often as its exponent says.',
+      'A monomial is completely factored when no factor can be split further.',
+    ],
+    es: [
+      'Escribe todos los factores',
+      'Escribimos el número como producto de primos, y cada variable tantas veces como indica su exponente.',
+      'Un monomio está factorizado por completo cuando ningún factor se puede descomponer más.',
+    ],
+    zh: [
+      '写出每个因式',
+      '把系数写成质数的积，每个字母按指数写出相应的个数。',
+      '每个因式都不能再分解时，单项式就分解完了。',
+    ],
+    hi: [
+      'सभी गुणनखंड लिखें',
+      'संख्या को अभाज्य संख्याओं के गुणनफल में लिखते हैं, और हर चर को उसके घातांक जितनी बार।',
+      'जब किसी गुणनखंड को और नहीं तोड़ा जा सकता, तब एकपदी का गुणनखंडन पूरा होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const PRIME_LABEL: Localized = { en: 'prime', es: 'primo', zh: '不能分解', hi: 'अभाज्य' };

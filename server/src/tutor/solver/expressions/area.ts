@@ -1,5 +1,9 @@
 import type { Area } from '../core/method';
-import { FACTOR_OUT_GCF_METHOD, FACTOR_OUT_MONOMIAL_METHOD } from '../factoring/factor-out-methods';
+import {
+  FACTOR_OUT_COEFFICIENT_METHOD,
+  FACTOR_OUT_GCF_METHOD,
+  FACTOR_OUT_MONOMIAL_METHOD,
+} from '../factoring/factor-out-methods';
 import { findCommonFactorOrMultiple } from '../factoring/gcf-method';
 import { FACTOR_METHOD } from '../factoring/methods';
 import { BY_LOGARITHMS_METHOD } from '../logarithms/calculation-method';
@@ -10,7 +14,11 @@ import { findBinomialTerms } from '../polynomials/binomial-term-method';
 import { COLLECT_POWERS_METHOD } from '../polynomials/collect-powers-method';
 import { POLYNOMIAL_DIVISION_METHOD } from '../polynomials/division-method';
 import { divideInProse } from '../polynomials/division-questions';
-import { answerFactorQuestion, FACTOR_CONDITION_METHOD } from '../polynomials/factor-questions';
+import {
+  answerFactorQuestion,
+  FACTOR_CONDITION_METHOD,
+  factorWithGivenFactor,
+} from '../polynomials/factor-questions';
 import { describePolynomial, TERM_COEFFICIENT_METHOD } from '../polynomials/feature-method';
 import { NUMERIC_IDENTITY_METHOD } from '../polynomials/numeric-identity-method';
 import { BOTH_ROOTS_METHOD, PLUS_MINUS_ROOT_METHOD } from '../radicals/both-roots-method';
@@ -20,7 +28,10 @@ import { findEnclosingIntegers } from '../radicals/estimation-methods';
 import { RATIONALIZE_NUMERATOR_METHOD } from '../radicals/numerator-method';
 import { OPEN_ROOT_METHOD } from '../radicals/open-root-method';
 import { writeInSurdForm } from '../radicals/surd-form-method';
-import { answerDenominatorProblem } from '../rational-expressions/common-denominator-method';
+import {
+  answerDenominatorProblem,
+  NAMED_DENOMINATOR_METHOD,
+} from '../rational-expressions/common-denominator-method';
 import { FACTORIAL_QUOTIENT_METHOD } from '../rational-expressions/factorial-method';
 import { UNDEFINED_VALUES_METHOD } from '../rational-expressions/undefined-values-method';
 import { approximateValue, findExactAndRoundedValue } from './approximation-method';
@@ -36,6 +47,7 @@ import { SIMPLIFY_METHOD } from './simplify-method';
 export const EXPRESSIONS_AREA: Area = {
   lineMethods: [
     FACTOR_OUT_GCF_METHOD,
+    FACTOR_OUT_COEFFICIENT_METHOD,
     FACTOR_METHOD,
     POLYNOMIAL_DIVISION_METHOD,
     LOGARITHM_METHOD,
@@ -67,8 +79,10 @@ export const EXPRESSIONS_AREA: Area = {
     writeInSurdForm,
     findCommonFactorOrMultiple,
     answerDenominatorProblem,
+    NAMED_DENOMINATOR_METHOD,
     divideInProse,
     answerFactorQuestion,
+    factorWithGivenFactor,
     findBinomialTerms,
     describePolynomial,
     TERM_COEFFICIENT_METHOD,

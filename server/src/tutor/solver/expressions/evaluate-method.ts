@@ -21,11 +21,12 @@ import { addEvaluation, createValueAnswer } from './substitution';
 
 const EVALUATION_CUE =
   /evalu|\b(?:when|if|for|at|given|where|use|using|cuando|para|si)\b|当|其中|已知|若|यदि|जब|पर|के लिए/i;
-const SPOKEN_ASSIGNMENT = /(?<=\b(?:when|if|and) )([a-z]) (?:is|stands for) (?=-?\d)/gi;
+const SPOKEN_ASSIGNMENT =
+  /(?<=\b(?:when|if|and) )([a-z]) (?:is|stands for|for) (?=-?\d)|(?<=\breplac(?:e|ing) )([a-z]) (?:with|by) (?=-?\d)/gi;
 const SOLVING_CUE = /solv|solution|check|verify|resuelv|soluci|comprueb|解|检验|हल/i;
 
 const VALUE_SET = /(?<=set of ([a-z])-values.*)\{([^{}]+)\}/i;
-const ASSIGNMENT = /^([a-z]) ?= ?[^a-z]+$/i;
+export const ASSIGNMENT = /^([a-z]) ?= ?[^a-z]+$/i;
 
 const readProse = createProseReader([GIVEN_WORDS, LOWEST_TERMS]);
 
@@ -117,10 +118,34 @@ function evaluateCases(cases: Givens[], expressions: Expression[], problem: Prob
   return { derivation, topicIds: ['evaluating-expressions'], problemMarkup, answer };
 }
 
+/** Evaluates `expression` when `assignments`, such as "x = 2", give each of its variables a value. */
+export function evaluateExpression(
+  expression: Expression,
+  assignments: string[],
+  problem: Problem,
+): MethodResult | null {
+  const givens = readGivens(assignments);
+  const isDetermined = givens && getVariables(expression).every((name) => givens.values.has(name));
+  return isDetermined ? evaluateCases([givens], [expression], problem) : null;
+}
+
+/** "If A = x + 1 and B = 2x, find A - B": every letter of the targets stands for a formula. */
+function substituteFormulas(givens: Givens, problem: Problem): MethodResult | null {
+  const { formulas, targets } = givens;
+  const isIndependent = [...formulas.values()].every(
+    (body) => !getVariables(body).some((name) => formulas.has(name)),
+  );
+  const substitution = { ...givens, values: formulas, formulas: new Map<string, Expression>() };
+  const isNamed = targets.some((target) => formulas.has(target));
+  const expressions =
+    isIndependent && !isNamed && !formulas.has('y') ? readExpressions(substitution) : [];
+  return expressions.length > 0 ? evaluateCases([substitution], expressions, problem) : null;
+}
+
 /** Evaluates expressions at given values, or one expression at several values of its variable. */
 export function evaluateGivens(problem: Problem): MethodResult | null {
   const text = getProseText(problem)
-    .replace(SPOKEN_ASSIGNMENT, '$1 = ')
+    .replace(SPOKEN_ASSIGNMENT, '$1$2 = ')
     .replace(VALUE_SET, '$1 = $2');
   if (!text.includes('=') || SOLVING_CUE.test(text) || namesOperation(text)) return null;
   const cases = splitCases(readProse(removeAssumptions(text)).fragments).map((fragments) =>
@@ -128,6 +153,7 @@ export function evaluateGivens(problem: Problem): MethodResult | null {
   );
   const [first] = cases;
   if (!first || !cases.every((givens) => givens !== null)) return null;
+  if (first.values.size === 0) return substituteFormulas(first, problem);
   const isSystem = first.targets.length === 0 && !EVALUATION_CUE.test(text);
   const expressions = isSystem ? [] : readExpressions(first);
   const isAnswerable = cases.length > 1 ? expressions.length === 1 : expressions.length > 0;

@@ -1,10 +1,16 @@
 import type { Expression } from '../../math/expression';
-import { containsNode, containsVariable, getChildren, isStatement } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getChildren,
+  isNumber,
+  isStatement,
+} from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { EVALUATE, SIMPLIFY } from '../core/instructions';
-import type { Instruction, LineMethod, LineProblem, Problem } from '../core/method';
+import type { Instruction, LineMethod, LineProblem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { readPositiveVariables } from '../core/read-assumptions';
 import { applyRules } from '../core/rewrite';
@@ -15,6 +21,7 @@ import {
   dividePowers,
   multiplyFractions,
   removeNegativeExponents,
+  splitFraction,
 } from '../polynomials/monomial-fractions';
 import { createPrimePowerSteps } from '../polynomials/prime-bases';
 import { MONOMIAL_RULES } from '../polynomials/rules';
@@ -26,7 +33,8 @@ import { countRepeatedFactors, raiseDenominator, writeRepeatedFactors } from './
 import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 const AS_POWER = createInstruction(
-  `as a term with a rational exponent, in power notation,
+  `with a single index, with one exponent, using a single index,
+   as a term with a rational exponent, in power notation,
    with a rational exponent, with rational exponents, using rational exponents, use rational exponents,
    using a rational exponent, with a fractional exponent, with fractional exponents,
    using fractional exponents, in exponential form, to exponential form, using exponential form, in exponent form,
@@ -36,7 +44,8 @@ const AS_POWER = createInstruction(
    usando exponentes, como potencia, 写成分数指数幂, 写成乘方的形式, परिमेय घातांक के रूप में, घातांकीय रूप में`,
 );
 const AS_SINGLE_POWER = createInstruction(
-  'as a power, as a single power, single exponent, single positive exponent',
+  `with a single index, with one exponent, using a single index,
+   as a power, as a single power, single exponent, single positive exponent`,
 );
 
 const AS_RADICAL = createInstruction(
@@ -57,7 +66,8 @@ const IN_EXPANDED_FORM = createInstruction(
    como multiplicación repetida, 写成连乘的形式, विस्तारित रूप में`,
 );
 const NOTATION_WORDS = createInstruction(
-  `equivalent expression, negative exponents, to show, exponential expression,
+  `how would you,
+   equivalent expression, negative exponents, to show, exponential expression,
    exponential, power, positive exponent, positive exponents, product, products, expand, repeated, leave, potencia`,
 );
 
@@ -73,10 +83,7 @@ const POWER_NOTATION_RULES = [
 /** Adds the steps that write `line` in one notation. Returns false when the line cannot have it. */
 type NotationWriter = (derivation: Derivation, line: Expression, problem: LineProblem) => boolean;
 
-function applyPositiveExponentRequest(derivation: Derivation, { sourceText }: Problem): void {
-  if (/positive (?:exponent|ind)/i.test(sourceText))
-    applyRules(derivation, [removeNegativeExponents]);
-}
+const POSITIVE_EXPONENTS = /positive (?:exponent|ind)/i;
 
 /** Tests for 512 and for 2³·4/32, which become powers only through their prime factors. */
 function needsPrimeBases(
@@ -99,6 +106,9 @@ const writeAsPower: NotationWriter = (derivation, line, problem) => {
     derivation,
     isNumeric && isSingle && containsRoot(line) ? [writeRootAsPower] : POWER_NOTATION_RULES,
   );
+  const [numerator] = splitFraction(getCurrentExpression(derivation));
+  if (isSingle && isNumber(numerator, 1) && !POSITIVE_EXPONENTS.test(sourceText))
+    applyRules(derivation, [raiseDenominator]);
   if (isNumeric && needsPrimeBases(derivation, problem)) {
     addRuleSteps(derivation, createPrimePowerSteps(getCurrentExpression(derivation)) ?? []);
     if (!containsNode(derivation.line, ({ kind }) => kind === 'power')) return false;
@@ -113,7 +123,7 @@ const writeAsPower: NotationWriter = (derivation, line, problem) => {
     derivation.line.kind !== 'power'
   )
     return false;
-  applyPositiveExponentRequest(derivation, problem);
+  if (POSITIVE_EXPONENTS.test(sourceText)) applyRules(derivation, [removeNegativeExponents]);
   // A simplified product of numeric powers is that product, and not its value.
   const isNumericPower = isNumeric && line.kind !== 'sum' && !containsRoot(line);
   if (hasInstruction(EVALUATE) || (hasInstruction(SIMPLIFY) && !isNumericPower)) {

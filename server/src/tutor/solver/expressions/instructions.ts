@@ -3,7 +3,10 @@ import { createInstruction } from '../core/phrases';
 
 /** Words that describe the expression or name a law. They never change the result. */
 export const TEXTBOOK_WORDS = createInstruction(
-  `identity, identities, quadratic identities, algebraic identities, without tables, without using tables,
+  `arrange,
+   vertically, horizontally, vertical format, horizontal format, in columns, provide, put, relevant, identifying,
+   stating, of these two, algebraic fraction, algebraic fractions, do you get when you, which expression,
+   identity, identities, quadratic identities, algebraic identities, without tables, without using tables,
    polynomial, polynomials, monomial, monomials, binomial, binomials, trinomial, trinomials,
    suitable identities, a suitable identity, suitable identity, operation, zero exponent rule,
    properties of identities, inverses, and zero,
@@ -28,22 +31,32 @@ export const ROOT_WORDS = createInstruction(
 );
 
 export const EXPAND = createInstruction(
-  `expansions, to form a quadratic expression, as a quadratic expression, as a quadratic trinomial,
+  `double brackets, develop, clear the grouping symbols, remove the grouping symbols, remove grouping symbols,
+   in the form ax^2 + bx + c, in the form ax^2+bx+c, in the form ax + b, in the form ax^3 + bx^2 + cx + d,
+   as a single polynomial, as a sum, as a sum or difference, as a sum of terms,
+   expansions, to form a quadratic expression, as a quadratic expression, as a quadratic trinomial,
    open the brackets,
    expand, expanded, expansion, multiply out, distribute, distributive, remove the parentheses,
    special product, expand each square, expand the square, expand each cube, expanding, distributing, multiplying out, removing parentheses,
    removing the parentheses, removing brackets, eliminate the parentheses, without parentheses,
    without brackets, as a polynomial, as a trinomial, write down the products, in simplest polynomial form,
-   in expanded form, remove parentheses, clear the parentheses,
+   in expanded form, cube in expanded form, square in expanded form, remove parentheses, clear the parentheses,
    remove the brackets, brackets, foil, desarrolla, desarrolle, desarrollar, expande,
    distributiva, 展开, 去括号, प्रसार, विस्तार, प्रसारित`,
 );
 
 /** Requests that simplifying fulfils. */
 export const REWRITE = createInstruction(
-  `factorise the expressions and divide them,
+  `gather, as a monomial, as a single monomial, as simply as possible, as a mixed radical, with only one radical,
+   consisting of one radical, remove all perfect squares, remove all perfect cubes,
+   so that no radical appears in the denominator, so that each base appears only once,
+   so that each variable appears only once, without brackets or negative indices, without negative indices,
+   free from negative exponents, using a positive index, with a positive index, with positive rational exponents,
+   to a simple one, into the lowest terms, into lowest terms, apply the power rule, apply the product rule,
+   apply the quotient rule, using a relevant exponent formula, an expression equivalent to,
+   
    cancel down, in surd form, simplest possible surds, in terms of the simplest possible surds, as a single surd,
-   with mixed indices, with mixed indexes, factorise and divide, factor and divide,
+   with mixed indices, with mixed indexes,
    factor the radicand, 
    simplifying, simplifying the terms, combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
    in simple radical form, in simplified radical form, place, using only positive exponents,
@@ -68,7 +81,9 @@ export const REWRITE = createInstruction(
 
 /** Names of laws and methods that the simplification rules apply. */
 export const SIMPLIFICATION_WORDS = createInstruction(
-  `like terms, similar terms, fraction, commutative, associative, vertical, special products, conjugates,
+  `area model, box method, grid method, table, coefficients, compound, with a positive denominator, numerator,
+   numerator and denominator, numerator and the denominator, taking roots of, equal, properties of operations, negative indices, indices, grouping symbols,
+   like terms, similar terms, fraction, commutative, associative, vertical, special products, conjugates,
    pair of conjugates, binomial squares, binomial theorem, pascal's triangle, power, powers,
    to a power, power of a product, power of a quotient, negative exponent, negative exponents,
    zero exponent, rational exponents, positive exponents, positive exponent,
@@ -82,9 +97,20 @@ export const SIMPLIFICATION_WORDS = createInstruction(
    square of a binomial, square of a sum, square of a difference, cube of a binomial, squares, cubes,
    difference of squares, difference of 2 squares, perfect square, perfect squares, conjugate,
    like radicals, similar radicals, combine-divide, lcd-multiply-divide, demoivre's theorem,
-   de moivre's theorem, in factored form, not a real number, does not represent a real number,
+   de moivre's theorem, not a real number, does not represent a real number,
    as integers, as common fractions, common fractions, by writing it as division, with a common denominator, fractions,
    términos semejantes, productos notables, exponentes positivos, denominador, समान पद, समान पदों`,
+);
+
+/** Factoring as a step towards cancelling or taking a root. These describe only a fraction or a radical. */
+export const FACTORING_STEP = createInstruction(
+  `factoring, factorising, factorizing, first, factor, factorise, factorize, factoring out, common factor, common factors,
+   largest perfect square, perfect square factors, removing a factor equal to 1, removing a factor of 1, cancelling,
+   canceling, dividing out, divide out, them`,
+);
+
+export const IN_FACTORED_FORM = createInstruction(
+  'in factored form, in factorised form, in factorized form',
 );
 
 export const COMPLEX_FORM = createInstruction(
@@ -105,7 +131,10 @@ export const COMMON_DENOMINATOR = createInstruction(
 );
 
 export const STATE_EXCLUSIONS = createInstruction(
-  `and determine the restrictions, and find the restrictions, state the excluded values, state any excluded values, state the restrictions,
+  `stating non-permissible values, stating any restrictions, stating the restrictions,
+   state the non-permissible values, state any non-permissible values, identify the non-permissible values,
+   find the excluded values, identify any excluded values, list all excluded values,
+   and determine the restrictions, and find the restrictions, state the excluded values, state any excluded values, state the restrictions,
    state any restrictions, state restrictions, state all restrictions, note any restrictions,
    list any restrictions, identify any restrictions, on the variables, on the domain, to the domain,
    on the variable, indica las restricciones`,
@@ -117,7 +146,8 @@ export const APPROXIMATE = createInstruction(
 );
 
 export const SINGLE_FRACTION = createInstruction(
-  `as a single fraction, to a single fraction, into a single fraction, as one fraction, as a single quotient,
+  `into one fraction, reduce to an improper fraction, as an improper fraction, to a fraction,
+   as a single fraction, to a single fraction, into a single fraction, as one fraction, as a single quotient,
    reduce to a fraction, change to a fraction, change to an improper fraction, over a common denominator,
    como una sola fracción, 化为一个分式, एक भिन्न के रूप में`,
 );

@@ -21,7 +21,10 @@ const POWER_FUNCTION = new RegExp(
   `as (?:a )?power functions?(?: (?:in|of) the form ${GENERAL_POWER})?`,
   'i',
 );
-const POWER_FORM = new RegExp(`(?:in|into) the form ${GENERAL_POWER}`, 'i');
+const POWER_FORM = new RegExp(
+  `(?:in|into) the form ${GENERAL_POWER}|as a (?:single )?power of [a-z]\\b`,
+  'i',
+);
 
 const POWER_SUM = new RegExp(
   `as a sum of (?:power functions|powers of [t-z]|terms of the form ${GENERAL_POWER})`,

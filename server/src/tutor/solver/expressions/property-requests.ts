@@ -1,20 +1,23 @@
 import { containsNode, isNumber } from '../../math/tree';
 import { CALCULATE, EVALUATE, SIMPLIFY } from '../core/instructions';
 import type { LineProblem } from '../core/method';
+import { isRoot } from '../radicals/radicand';
+import { hasVariableDenominator } from '../rational-expressions/rules';
 import {
   APPROXIMATE,
   COMMON_DENOMINATOR,
   COMPLEX_FORM,
+  FACTORING_STEP,
   ROOT_WORDS,
   SIMPLIFICATION_REQUESTS,
   SIMPLIFICATION_WORDS,
 } from './instructions';
 
 const PROPERTY =
-  '(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|terms|lcd|squares|cubes)';
+  '(?:roots?|exponents?|powers?|denominators?|conjugates?|absolute values?|numerators?|coefficients?|terms|lcd|squares?|cubes?)';
 /** After these words a property is part of the name of a law or of a form. */
 const LAW_PREFIX =
-  'rationali[sz](?:e|ing) the |definition of (?:a |the )?(?:square |cube )?|rules? (?:of|for) |laws of |properties of |(?:de|a)scending ';
+  'rationali[sz](?:e|ing) the |definition of (?:a |the )?(?:square |cube )?|rules? (?:of|for) |laws of |properties of |(?:de|a)scending |like |similar ';
 const LAW_SUBJECT =
   'a|the|each|exponents|logarithms|complex|products?|quotients?|powers|negative|imaginary|i|expanded|simplest|standard|lowest';
 /** A property of the math that follows it, as in "the roots of x² - 4". */
@@ -27,8 +30,8 @@ const RAISING_REQUEST = /\b(?:square|(?<cube>cube)) (?:each|the) (?:mono|bino|tr
 /** A property that is itself the object of the request, as in "the absolute value of the number". */
 const REQUESTED_PROPERTY = new RegExp(
   [
-    String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares|cubes|number) of\b`,
-    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part)\b(?! (?:rule|propert|law))`,
+    String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares?|cubes?|number) of\b`,
+    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|numerators?|coefficients?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part)\b(?! (?:rule|propert|law))`,
 
     'find the lcd',
   ].join('|'),
@@ -48,6 +51,8 @@ export function asksForProperty({ line, sourceText, hasInstruction }: LineProble
     !(line.kind === 'quotient' && hasInstruction(SIMPLIFY))
   )
     return true;
+  const canCancel = hasVariableDenominator(line) || containsNode(line, isRoot);
+  if (hasInstruction(FACTORING_STEP) && !(canCancel && hasRequest)) return true;
   // The expanded form of 8⁴ is 8 · 8 · 8 · 8.
   if (/expanded form/i.test(sourceText) && !containsNode(line, ({ kind }) => kind === 'sum'))
     return true;

@@ -27,7 +27,9 @@ export interface Givens {
 
 /** Words that introduce the givens or the target without changing either. */
 export const GIVEN_WORDS = createInstruction(
-  `substitute, substituting, substitution, replace, plug in, input, inputs, output, assume, assuming,
+  `replacement, replacement values, taking, putting, setting, letting, as a polynomial, in standard form,
+   answer the following questions, answer the questions, questions, statement, without, the two, stands for,
+   substitute, substituting, substitution, replace, plug in, input, inputs, output, assume, assuming,
    defined by, as follows, x-values, composite, composition, compositions, compose, divide, multiply, add, subtract,
    remainder theorem, synthetic division, synthetic substitution, absolute, piecewise, piecewise-defined,
    as common fractions, as a fraction, as fractions, complex number, complex numbers, in the form a+bi,

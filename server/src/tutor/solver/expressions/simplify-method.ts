@@ -16,7 +16,8 @@ import { readPositiveVariables } from '../core/read-assumptions';
 import { applyRules } from '../core/rewrite';
 import { splitTerm } from '../core/term';
 import { createFactorization } from '../factoring/factorization';
-import { factorExpression } from '../factoring/methods';
+import { completeFactoring, factorExpression } from '../factoring/methods';
+import { factorFraction } from '../factoring/other-expressions';
 import { isLogarithm } from '../logarithms/rules';
 import { addRuleSteps } from '../polynomials/add-steps';
 import { hasNegativeExponent } from '../polynomials/monomial-fractions';
@@ -38,6 +39,8 @@ import {
   COMPLEX_FORM,
   DESCENDING_ORDER,
   EXPAND,
+  FACTORING_STEP,
+  IN_FACTORED_FORM,
   ROOT_WORDS,
   SIMPLIFICATION_REQUESTS,
   SIMPLIFICATION_WORDS,
@@ -52,6 +55,7 @@ import {
   isNonRealRoot,
   simplifyAlgebraically,
 } from './simplify-expression';
+import { createValueAnswer } from './substitution';
 
 /** "x ≥ 3" can settle the sign inside an absolute value, and the rules use only bounds of 0. */
 const NONZERO_BOUND = /[>≥] ?[1-9]/;
@@ -201,6 +205,13 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   const hasBars = containsNode(derivation.line, ({ kind }) => kind === 'call');
   if (hasBars && NONZERO_BOUND.test(problem.sourceText)) return null;
   applyOrderRequest(derivation, problem);
+  if (problem.hasInstruction(IN_FACTORED_FORM) && !factorFraction(derivation))
+    completeFactoring(derivation);
+  if (problem.hasInstruction(APPROXIMATE) && !containsVariable(line) && !isComplexRequested) {
+    if (derivation.steps.length === 0)
+      derivation.addStep({ line, text: EXPRESSION_TEXT.alreadySimplest });
+    return { ...result, answer: createValueAnswer(derivation, problem) };
+  }
   if (!derivation.steps.some(({ topicId }) => topicId) && topicIds.length === 0)
     topicIds.push('like-terms');
   if (problem.hasInstruction(STATE_EXCLUSIONS)) return stateRestrictions(line, result);
@@ -214,6 +225,8 @@ export const SIMPLIFY_METHOD: LineMethod = {
   instructions: [
     ...SIMPLIFICATION_REQUESTS,
     SIMPLIFICATION_WORDS,
+    FACTORING_STEP,
+    IN_FACTORED_FORM,
     ROOT_WORDS,
     TEXTBOOK_WORDS,
     COMPLEX_FORM,

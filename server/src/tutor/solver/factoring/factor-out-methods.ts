@@ -11,6 +11,7 @@ import { createTerm, splitTerm } from '../core/term';
 import { TEXTBOOK_WORDS } from '../expressions/instructions';
 import { dividePolynomials, getMonomialGcd } from '../polynomials/divisibility';
 import {
+  createMonomial,
   createPolynomial,
   getLeadingCoefficient,
   negateMonomial,
@@ -25,8 +26,14 @@ import { FACTOR } from './instructions';
 const NEGATIVE = createInstruction(
   'negative, opposite, negative coefficient, negative common factor, negative monomial',
 );
+const EXTRACT = createInstruction(
+  'take out, taking out, pull out, pulling out, factoring out, remove, removing, extract',
+);
 const EXTRACTION_WORDS = createInstruction(
-  'out, from, out of, take out, taking out, pull out, pulling out, factoring out, remove, removing, check by multiplying',
+  'out, from, out of, each term, check by multiplying, check by distributing',
+);
+const LEADING_COEFFICIENT = createInstruction(
+  'coefficient of the variable, coefficient of the variable term, leading coefficient',
 );
 const COMMON_FACTOR = [
   ...GCF,
@@ -72,10 +79,11 @@ function readWrittenTerms(expression: Expression): Polynomial {
 
 /** Takes out the greatest common factor, or its opposite, and leaves the rest unfactored. */
 export const FACTOR_OUT_GCF_METHOD: LineMethod = {
-  instructions: [FACTOR, COMMON_FACTOR, NEGATIVE, EXTRACTION_WORDS, TEXTBOOK_WORDS],
+  instructions: [FACTOR, COMMON_FACTOR, NEGATIVE, EXTRACT, EXTRACTION_WORDS, TEXTBOOK_WORDS],
   solveLine(problem) {
     const { line, hasInstruction, sourceText } = problem;
-    const isRequested = hasInstruction(FACTOR) && [COMMON_FACTOR, NEGATIVE].some(hasInstruction);
+    const isRequested =
+      [FACTOR, EXTRACT].some(hasInstruction) && [COMMON_FACTOR, NEGATIVE].some(hasInstruction);
     if (!isRequested || isStatement(line) || FURTHER_FACTORING.test(sourceText)) return null;
     const terms = readWrittenTerms(line);
     const isNegated =
@@ -112,3 +120,27 @@ export const FACTOR_OUT_MONOMIAL_METHOD = createTemplateMethod(
     );
   },
 );
+
+/** "Factor out the coefficient of the variable: x/3 - 2". */
+export const FACTOR_OUT_COEFFICIENT_METHOD: LineMethod = {
+  instructions: [FACTOR, LEADING_COEFFICIENT, TEXTBOOK_WORDS],
+  solveLine(problem) {
+    const { line, hasInstruction, sourceText } = problem;
+    if (
+      !hasInstruction(LEADING_COEFFICIENT) ||
+      !/^factor out the/i.test(sourceText) ||
+      isStatement(line)
+    )
+      return null;
+    const terms = createPolynomial(readWrittenTerms(line));
+    return terms[0]
+      ? factorOut(
+          line,
+          terms,
+          createMonomial(terms[0].coefficient),
+          FACTORING_TEXT.factorNamedMonomial,
+          problem,
+        )
+      : null;
+  },
+};

@@ -1,7 +1,10 @@
 import { createInstruction } from '../core/phrases';
 
 export const FACTOR = createInstruction(
-  `resolve into factors, resolve into two factors, resolve into prime factors, separate into factors,
+  `put into two brackets, put into brackets, into prime factors, into elementary factors, prime factors,
+   factorised form, factorized form, two binomials whose product is, product of two linear factors,
+   as the square of a difference, as the square of a sum, as a perfect square, as a binomial squared,
+   resolve into factors, resolve into two factors, resolve into prime factors, separate into factors,
    split into factors, decompose into factors, in factorized form, in factorised form,
    as a product of two binomials, as the product of two binomials, as a product of binomials,
    as a product of two factors,
@@ -13,7 +16,11 @@ export const FACTOR = createInstruction(
 );
 
 export const TECHNIQUE_WORDS = createInstruction(
-  `ac-method,  reverse foil, decomposition, u-substitution, into two binomials,
+  `can be factored,
+   box method, area model, diamond method, x method, algebra tiles, generic rectangle, making, resolve, separate,
+   remaining, rest, write out, reverse, undo, sum-product, product-sum, cross method, grouping terms,
+   each term, check by distributing,
+   ac-method,  reverse foil, decomposition, u-substitution, into two binomials,
    into binomials, distributive, distributive law, distributive property, factor out -1, factor further, factored,
    if it can, of each term, perfect cube, perfect cubes, regrouping, by inspection, quadratic identities,
    grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method,

@@ -15,7 +15,9 @@ import { createFactorization } from './factorization';
 import { FACTOR, OVER_COMPLEX_NUMBERS, OVER_REALS, TECHNIQUE_WORDS } from './instructions';
 import { factorBeyondIntegers } from './irrational-factors';
 import {
+  factorFraction,
   factorLowestPowers,
+  factorMonomial,
   factorWithNewBracket,
   factorWithNewPower,
   factorWithNewRatio,
@@ -43,11 +45,11 @@ export function factorExpression(
     ? createFactorization(expression, { keepsWrittenForm: true })
     : null;
   const [firstFactor] = factorization?.factors ?? [];
-  if (!factorization?.isComplete || !firstFactor) return null;
+  if (!factorization?.isComplete || (!firstFactor && expression.kind !== 'sum')) return null;
   const derivation = new Derivation(learner, expression);
   const result: MethodResult = { derivation, topicIds: ['factoring'] };
   const { result: factored } = factorization;
-  if (factored.kind === 'sum') {
+  if (firstFactor && factored.kind === 'sum') {
     derivation.addStep(createPrimeStep(factored, firstFactor.polynomial));
     const answer = createLineAnswer(factored, learner.language);
     return {
@@ -65,8 +67,8 @@ export function factorExpression(
   return result;
 }
 
-/** Factors each bracket that substituting back has left. Returns false without a proof of completeness. */
-function completeFactoring(derivation: Derivation): boolean {
+/** Factors each bracket of the current line. Returns false without a proof of completeness. */
+export function completeFactoring(derivation: Derivation): boolean {
   const factorization = createFactorization(getCurrentExpression(derivation), {
     keepsWrittenForm: true,
   });
@@ -77,9 +79,10 @@ function completeFactoring(derivation: Derivation): boolean {
 function factorLine(expression: Expression, problem: Problem): MethodResult | null {
   const derivation = new Derivation(problem.learner, expression);
   const result: MethodResult = { derivation, topicIds: ['factoring'] };
+  if (/monomial|prime/i.test(problem.sourceText) && factorMonomial(derivation)) return result;
   if (!readPolynomial(expression)) {
-    return [factorWithNewRatio, factorLowestPowers, factorWithNewPower].some((factor) =>
-      factor(derivation),
+    return [factorFraction, factorWithNewRatio, factorLowestPowers, factorWithNewPower].some(
+      (factor) => factor(derivation),
     )
       ? result
       : null;

@@ -1,13 +1,24 @@
 import Fraction from 'fraction.js';
+import { CONCLUSION_TEXT } from '../../locales/factoring/conclusions';
 import { FACTORING_TEXT } from '../../locales/factoring/techniques';
-import { createProduct, createSum } from '../../math/builders';
+import {
+  createProduct,
+  createQuotient,
+  createRational,
+  createSum,
+  createVariable,
+} from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { containsNode, getFactors } from '../../math/tree';
+import { isInteger, isNegative } from '../../math/rational';
+import { containsNode, containsVariable, getFactors } from '../../math/tree';
 import { getCurrentExpression } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
+import { applyRules } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { addRuleSteps, createRuleSteps, getLastResult } from '../polynomials/add-steps';
+import { moveQuotientSign } from '../polynomials/monomial-fractions';
+import { getDegree } from '../polynomials/polynomial';
 import { readPolynomial } from '../polynomials/polynomial-tree';
 import { addExponents, areIdentical, createPowerFactors, groupPowers } from '../polynomials/powers';
 import { ALGEBRA_RULES } from '../polynomials/rules';
@@ -18,8 +29,12 @@ import {
   replaceFractionalPowers,
   VariableChange,
 } from '../polynomials/variable-change';
+import { getPrimePowers } from '../radicals/radicand';
+import { cancelCommonFactors } from '../rational-expressions/reduce-fraction';
 import { isTrigonometricCall } from '../symbolic/special-angles';
 import { createFactorization } from './factorization';
+
+const MAX_LISTED_DEGREE = 15;
 
 /** Returns the exponent of `base` in `term`, or null when it is not a numeral. */
 function getBaseExponent(term: Expression, base: Expression): Fraction | null {
@@ -124,4 +139,40 @@ export function factorWithNewRatio(derivation: Derivation): boolean {
       : null,
   );
   return factorWithChange(derivation, change);
+}
+
+/** 30x²y becomes 2·3·5·x·x·y. */
+export function factorMonomial(derivation: Derivation): boolean {
+  const line = getCurrentExpression(derivation);
+  const [monomial] = readPolynomial(line) ?? [];
+  if (!monomial || !containsVariable(line) || containsNode(line, ({ kind }) => kind === 'sum'))
+    return false;
+  const { coefficient, exponents } = monomial;
+  if (!isInteger(coefficient) || getDegree([monomial]) > MAX_LISTED_DEGREE) return false;
+  const factors = [
+    ...(isNegative(coefficient) ? [createRational(-1)] : []),
+    ...getPrimePowers(coefficient.n).flatMap(({ prime, exponent }) =>
+      Array<Expression>(exponent).fill(createRational(prime)),
+    ),
+    ...Object.entries(exponents).flatMap(([name, exponent]) =>
+      Array<Expression>(exponent).fill(createVariable(name)),
+    ),
+  ];
+  derivation.addStep({
+    line: createProduct(factors, 'dot'),
+    text: CONCLUSION_TEXT.listMonomialFactors,
+  });
+  return true;
+}
+
+/** Factors the numerator and the denominator of a fraction of polynomials, and cancels what they share. */
+export function factorFraction(derivation: Derivation): boolean {
+  const line = getCurrentExpression(derivation);
+  if (line.kind !== 'quotient') return false;
+  const [top, bottom] = [line.numerator, line.denominator].map((part) => createFactorization(part));
+  if (!top?.isComplete || !bottom?.isComplete) return false;
+  addRuleSteps(derivation, top.steps, (result) => createQuotient(result, line.denominator));
+  addRuleSteps(derivation, bottom.steps, (result) => createQuotient(top.result, result));
+  applyRules(derivation, [cancelCommonFactors, moveQuotientSign]);
+  return true;
 }

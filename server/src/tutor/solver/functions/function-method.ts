@@ -1,4 +1,5 @@
 import { FEATURE_WORDS } from '../../locales/functions/features';
+import { formatAscii } from '../../math/format-ascii';
 import { getVariables } from '../../math/tree';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -46,8 +47,9 @@ const ADJACENT_CALLS = /(?<=\)) (?=\d* ?[a-z] ?\(|\()/i;
 /** In "the sum f + g" the noun only names the math after it. */
 const OPERATION_NAMES = createInstruction('sum, difference, product, quotient');
 
+/** An operation's name that is not followed by its math, as it is in "the sum f(x) + g(x)". */
 const NAMED_OPERATION =
-  /\b(?:sum|difference|product|(?<!difference )quotient)\b(?! (?:quotient|\(*[a-z]\)? ?[-+*/]))/i;
+  /\b(?:sum|difference|product|(?<!difference )quotient)\b(?! (?:quotient|\(*[a-z](?:\([a-z]\))?\)? ?[-+*/]))/i;
 
 const readProse = createProseReader([
   GIVEN_WORDS,
@@ -188,8 +190,13 @@ function answerValues({
       .flatMap(({ body }) => getVariables(body))
       .some((name) => !parameters.includes(name) && (functions.has(name) || values.has(name))),
   );
-  const hasUnusedValue = [...values.keys()].some(
-    (name) => 'ei'.includes(name) || !targets.some((target) => target.includes(name)),
+  // "For x = 2, find f(2)" repeats the value in its target.
+  const hasUnusedValue = [...values].some(
+    ([name, value]) =>
+      'ei'.includes(name) ||
+      !targets.some(
+        (target) => target.includes(name) || target.includes(`(${formatAscii(value)})`),
+      ),
   );
   if (targets.length === 0 || formulas.size > 0 || dependsOnGivens || hasUnusedValue) return null;
   return joinFindings(findTargetValues(derivation, targets, givens, problem), ' = ');

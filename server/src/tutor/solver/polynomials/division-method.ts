@@ -33,7 +33,8 @@ export const REMAINDER = createInstruction(
   'remainder, remainder theorem, residuo, resto, teorema del residuo, teorema del resto, 余数, 余式, शेषफल',
 );
 export const DIVISION_WORDS = createInstruction(
-  `arrange, reduce,
+  `on dividing, division algorithm, over the divisor, any remainder, placeholders, missing terms,
+   arrange, reduce,
    specify, state, as a sum, sum of a polynomial and an algebraic fraction,
    as a sum of a polynomial and a fraction, divisor, dividend, hint, ensure the equation is in the form required by synthetic division,
    divide the dividend and divisor by the coefficient of the linear term in the divisor`,

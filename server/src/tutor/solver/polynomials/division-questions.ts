@@ -21,6 +21,9 @@ import { readPolynomial, writePolynomial } from './polynomial-tree';
 const DIVISION_ALGORITHM =
   /\b[pf]\(x\) ?= ?(?:[dg]\(x\) ?\*? ?q\(x\)|q\(x\) ?\*? ?[dg]\(x\)) ?\+ ?r(?:\(x\))?/i;
 
+const RESULT_NAME = /(?<=quotient|remainder),? [qr]\([a-z]\),?/gi;
+const NAMED_OPERANDS = /the dividend is (.+?),? and the divisor is (.+?)(?=\. |$)/i;
+
 const DIVISION_INSTRUCTIONS = [
   DIVIDE,
   LONG_DIVISION,
@@ -47,7 +50,11 @@ function writeDivisionAlgorithm(dividend: Expression, divisor: Expression): Expr
 export function divideInProse(problem: Problem): MethodResult | null {
   const fullText = getProseText(problem);
   if (!/divi|remainder/i.test(fullText)) return null;
-  const text = fullText.replace(DIVISION_ALGORITHM, ';');
+  const asksForProduct = DIVISION_ALGORITHM.test(fullText);
+  const text = fullText
+    .replace(DIVISION_ALGORITHM, ';')
+    .replace(RESULT_NAME, '')
+    .replace(NAMED_OPERANDS, 'divide $1 by $2');
   const { fragments: written, hasInstruction } = readDivisionProse(text);
   const fragments = resolveNames(written);
   const request = getDivisionRequest(hasInstruction);
@@ -60,9 +67,8 @@ export function divideInProse(problem: Problem): MethodResult | null {
   const quotient = operands && createQuotient(...operands);
   const result = quotient && dividePolynomialExpression(quotient, request, problem);
   if (!result || request === 'remainder') return result;
-  const answer =
-    text === fullText
-      ? undefined
-      : createLineAnswer(writeDivisionAlgorithm(...operands), problem.learner.language);
+  const answer = asksForProduct
+    ? createLineAnswer(writeDivisionAlgorithm(...operands), problem.learner.language)
+    : undefined;
   return { ...result, problemMarkup: formatTex(quotient), answer };
 }

@@ -1,3 +1,4 @@
+import { FACTORING_TEXT } from '../../locales/factoring/techniques';
 import { DIVISION_TEXT } from '../../locales/polynomials/division';
 import { createEquation, createQuotient, createRational } from '../../math/builders';
 import type { Expression, QuotientNode } from '../../math/expression';
@@ -12,31 +13,45 @@ import { createTemplateMethod } from '../core/template';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { parseNamedExpression, parseOperands, resolveNames } from '../expressions/parse-operands';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
+import { FACTOR } from '../factoring/instructions';
+import { completeFactoring } from '../factoring/methods';
+import { writeFactors } from '../factoring/technique';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import { dividePolynomials } from './divisibility';
 import {
   addRemainderSubstitution,
   addTermwiseDivision,
   dividePolynomialExpression,
+  LONG_DIVISION,
   REMAINDER,
   SYNTHETIC_DIVISION,
 } from './division-method';
 import { getDegree } from './polynomial';
-import { readPolynomial } from './polynomial-tree';
+import { readPolynomial, writePolynomial } from './polynomial-tree';
 
 const FACTOR_QUESTION =
   /\b(?:whether|if|is)\b.* a factor of|es (?:un )?factor de|是否是.*的因式|क्या.*गुणनखंड/i;
 
-const MISSING_FACTOR = /^([^=]+)=([^=?_]+?) ?\*? ?\( ?[?_]* ?\)$/;
+const MISSING_FACTOR = /^([^=]+)=([^=?_□]+?) ?\*? ?\([-+?_□.… ]*\)$/;
 
 const OTHER_FACTOR = createInstruction(
   'other factor, missing factor, factored form, factorization, otro factor, 另一个因式, दूसरा गुणनखंड',
 );
 
 const FACTOR_WORDS = createInstruction(
-  `factor, a factor, gcf, factor theorem, whether, whether or not, decide, first, second, represents, product, x-c, x - c,
+  `fill in, blank, blanks, missing,
+   one factor, dividing, copy,
+   factor, a factor, gcf, factor theorem, whether, whether or not, decide, first, second, represents, product, x-c, x - c,
    teorema del factor, es, producto, 是否是, 是, 因式, 一个, 积, क्या, गुणनखंड, गुणनफल, एक`,
 );
+
+const GIVEN_FACTOR = /\bis (?:a|one) factor(?: of)?/i;
+const readGivenFactorProse = createProseReader([
+  FACTOR,
+  SYNTHETIC_DIVISION,
+  LONG_DIVISION,
+  createInstruction('factor theorem, it'),
+]);
 
 const readFactorProse = createProseReader([
   OTHER_FACTOR,
@@ -103,12 +118,12 @@ function findOtherFactor(product: Expression, divisor: Expression, problem: Prob
 /** Answers "Is x - 2 a factor of x³ - 8?" and "One factor of 6x² is 2x. Find the other factor." */
 export function answerFactorQuestion(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!/factor|因式|गुणनखंड/i.test(text)) return null;
+  if (!/factor|complete|fill in|因式|गुणनखंड/i.test(text)) return null;
   const { fragments, hasInstruction } = readFactorProse(text);
   const blank = fragments.length === 1 ? MISSING_FACTOR.exec(fragments[0] ?? '') : null;
   const operands = parseOperands(blank?.slice(1) ?? resolveNames(fragments));
   if (!operands) return null;
-  if (!hasInstruction(OTHER_FACTOR)) {
+  if (!blank && !hasInstruction(OTHER_FACTOR)) {
     return FACTOR_QUESTION.test(text)
       ? testFactor(operands, hasInstruction(SYNTHETIC_DIVISION), problem)
       : null;
@@ -153,3 +168,25 @@ export const FACTOR_CONDITION_METHOD = createTemplateMethod(
     return { derivation, topicIds: ['polynomial-division'] };
   },
 );
+
+/** "Given that x - 2 is a factor, factor x³ - 4x² + x + 6 completely." */
+export function factorWithGivenFactor(problem: Problem): MethodResult | null {
+  const text = getProseText(problem);
+  if (!GIVEN_FACTOR.test(text)) return null;
+  const { fragments, hasInstruction } = readGivenFactorProse(text.replace(GIVEN_FACTOR, ';'));
+  const operands = hasInstruction(FACTOR) ? parseOperands(fragments) : null;
+  const [divisor, dividend] = (operands ?? [])
+    .map(readPolynomial)
+    .toSorted((first, second) => getDegree(first ?? []) - getDegree(second ?? []));
+  if (!divisor || !dividend || getDegree(divisor) < 1) return null;
+  const { quotient, remainder } = dividePolynomials(dividend, divisor);
+  if (remainder.length > 0 || getDegree(quotient) < 1) return null;
+  const derivation = new Derivation(problem.learner, writePolynomial(dividend));
+  const parameters = { factor: writePolynomial(divisor), quotient: writePolynomial(quotient) };
+  derivation.addStep({
+    line: writeFactors([divisor, quotient]),
+    text: FACTORING_TEXT.divideByFactor,
+    parameters,
+  });
+  return completeFactoring(derivation) ? { derivation, topicIds: ['factoring'] } : null;
+}

@@ -6,6 +6,7 @@ import { createProseReader, getOnlyFragment, getProseText } from '../core/read-p
 import { REWRITE } from '../expressions/instructions';
 import { parseNamedExpression } from '../expressions/parse-operands';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
+import { addTermwiseDivision } from '../polynomials/division-method';
 import { isRoot } from './radicand';
 
 const SURD_FORM =
@@ -27,6 +28,9 @@ export function writeInSurdForm(problem: Problem): MethodResult | null {
   if (containsVariable(line)) return null;
   const derivation = new Derivation(problem.learner, line);
   simplifyAlgebraically(derivation);
+  const fraction = getCurrentExpression(derivation);
+  if (fraction.kind === 'quotient' && fraction.numerator.kind === 'sum')
+    addTermwiseDivision(derivation, fraction);
   const result = getCurrentExpression(derivation);
   const [root, ...otherRoots] = getNodes(result).filter(isRoot);
   const radicand = Number(form.radicand);

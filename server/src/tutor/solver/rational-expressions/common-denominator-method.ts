@@ -3,6 +3,7 @@ import { createEquation, createProduct, createQuotient } from '../../math/builde
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { containsVariable, getTerms, isNumber } from '../../math/tree';
+import { copySign } from '../arithmetic/signs';
 import { createListAnswer, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -10,7 +11,7 @@ import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText, type Prose } from '../core/read-prose';
 import { applyRules } from '../core/rewrite';
-import { parseCapture } from '../core/template';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { writeFactoredForm } from '../factoring/factorization';
 import { joinFindings } from '../functions/finding';
 import { dividePolynomials } from '../polynomials/divisibility';
@@ -34,12 +35,19 @@ const SAME_DENOMINATOR = createInstruction(
 const EQUIVALENT_FRACTIONS = createInstruction('equivalent fractions');
 
 const FRACTION_WORDS = createInstruction(
-  'reduce, denominator, denominators, numerator, convert, change, rewrite, missing, fill in, new, replace, 分式',
+  'reduce, makes, make, the two, algebraic fractions, denominator, denominators, numerator, convert, change, rewrite, missing, fill in, new, replace, 分式',
 );
 const COMBINE = createInstruction('add or subtract, add, subtract');
-const CUE = /lcd|denomina|build|equivalent fractions|replace N|[?_]\)?\/|分母|通分|समान हर/i;
+const CUE =
+  /lcd|denomina|build|equivalent fractions|replace N|[?_]\)?\/|\/\(?[?_]|分母|通分|समान हर/i;
 
-const BLANK_NUMERATOR = /^([^=]+)= ?\(?\(?[?_N]\)?\/([^=]+?)$/;
+const NAMED_BLANK = /(?<=missing (?:value|numerator|expression)) [?_]/i;
+
+const BLANK = String.raw`\(*[?_N□]\)*`;
+/** A fraction, and then a second one with a blank above or below the bar. */
+const INCOMPLETE_FRACTION = new RegExp(
+  `^([^=]+)= ?(?:${BLANK}/(?<denominator>[^=]+)|(?<numerator>[^=]+)/${BLANK})$`,
+);
 
 const readProse = createProseReader([LCD, SAME_DENOMINATOR, COMBINE, FRACTION_WORDS]);
 
@@ -89,20 +97,32 @@ function addBuiltNumerator(
   return numerator;
 }
 
-/** Finds the blank in "3/x = ?/(2x²)". */
-function findMissingNumerator(text: string, { learner }: Problem): MethodResult | null {
-  const [, left, right] =
-    BLANK_NUMERATOR.exec(text.replace(/= ?\((\(?[?_N]\)?\/.*)\)$/, '=$1')) ?? [];
-  if (!left || !right) return null;
-  const target = parseCapture(`1/${right}`);
-  if (target.kind !== 'quotient' || !containsVariable(target)) return null;
+/** Finds the blank in "3/x = ?/(2x²)" or "3/x = 6x/?". */
+function findMissingPart(text: string, { learner }: Problem): MethodResult | null {
+  const match =
+    INCOMPLETE_FRACTION.exec(text.replace(/= ?\((.*[?_N□].*)\)$/, '=$1')) ??
+    INCOMPLETE_FRACTION.exec(text);
+  if (!match) return null;
+  const fraction = readFractionTerm(parseCapture(match[1]));
+  const { numerator, denominator } = match.groups ?? {};
+  const given = parseCapture(numerator ?? denominator);
+  if (![given, fraction.node].some((part) => containsVariable(part))) return null;
   const derivation = new Derivation(learner);
-  const numerator = addBuiltNumerator(
-    derivation,
-    readFractionTerm(parseCapture(left)),
-    target.denominator,
-  );
-  return createResult(derivation, createListAnswer([numerator], learner.language));
+  if (denominator)
+    return createResult(
+      derivation,
+      createListAnswer([addBuiltNumerator(derivation, fraction, given)], learner.language),
+    );
+  const [top, bottom, target] = [
+    copySign(fraction.node, fraction.numerator),
+    fraction.denominator,
+    given,
+  ].map(readPolynomial);
+  const division = top && target && dividePolynomials(target, top);
+  if (!bottom || !division || division.remainder.length > 0) return null;
+  const missing = writePolynomial(multiplyPolynomials(bottom, division.quotient));
+  addBuiltNumerator(derivation, fraction, missing);
+  return createResult(derivation, createListAnswer([missing], learner.language));
 }
 
 function hasDenominator({ denominator }: FractionTerm): boolean {
@@ -169,7 +189,7 @@ function answerListRequest(
 export function answerDenominatorProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   if (!CUE.test(text)) return null;
-  const prose = readProse(text.replaceAll('?/', '_/'));
+  const prose = readProse(text.replace(NAMED_BLANK, '').replace(/\?(?=\)?\/)|(?<=\/\(?)\?/g, '_'));
   const [first, ...others] = prose.fragments.filter((fragment) => fragment !== 'N');
   if (!first) return null;
   if (others.length > 0) {
@@ -179,8 +199,29 @@ export function answerDenominatorProblem(problem: Problem): MethodResult | null 
       problem,
     );
   }
-  if (first.includes('=')) return findMissingNumerator(first, problem);
+  if (first.includes('=')) return findMissingPart(first, problem);
   return /simplif|evaluat|perform/i.test(text)
     ? null
     : answerSumRequest(parseCapture(first), prose, problem);
 }
+
+/** "Write 2/3 as an equivalent fraction with denominator 3x." */
+export const NAMED_DENOMINATOR_METHOD = createTemplateMethod(
+  [
+    '(?:what|which) fraction is (?:equal|equivalent) to {fraction} (?:but|and) has {denominator} (?:in|as) (?:the|its) denominator',
+    '(?:write|rewrite|express) {fraction} (?:as an? (?:equivalent )?(?:fraction|(?:rational )?expression) )?(?:with(?: a| the)? denominator(?: of)?|whose denominator is) {denominator}',
+  ],
+  (captures, { learner }) => {
+    const [fraction, denominator] = [
+      parseCapture(captures.fraction),
+      parseCapture(captures.denominator),
+    ];
+    if (!containsVariable(denominator)) return null;
+    const derivation = new Derivation(learner);
+    const numerator = addBuiltNumerator(derivation, readFractionTerm(fraction), denominator);
+    return createResult(
+      derivation,
+      createLineAnswer(createQuotient(numerator, denominator), learner.language),
+    );
+  },
+);

@@ -53,12 +53,9 @@ describe('evaluating lists', () => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
   });
 
-  it.each(['If x = -3, find the absolute value of 2x', 'If x = 3, add 2x and 5x'])(
-    'leaves %s unsupported',
-    (text) => {
-      expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
-    },
-  );
+  it.each(['If x = -3, find the absolute value of 2x'])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+  });
 });
 
 describe('powers and the order of terms', () => {

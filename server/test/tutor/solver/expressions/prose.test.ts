@@ -20,7 +20,6 @@ describe('an expression inside descriptive prose', () => {
     'Now calculate the quantity 0.5 + 0.25 as a power',
     'Find the terms in the quantity 2x + 3x',
     'Find the base in the quantity (2x)^3',
-    'Simplify the square of the quantity x + x',
   ])('leaves %s unsupported', (text) => {
     expect(getSolveResult(text).status).toBe('unsupported');
   });

@@ -55,3 +55,25 @@ describe('factoring in several variables', () => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
   });
 });
+
+describe('other requests to factor', () => {
+  it.each([
+    ['Take out the highest common factor: 6pq - 8p^2', '2p(3q − 4p)'],
+    ['Factor out the coefficient of the variable: x/4 - 2', '(1/4)(x − 8)'],
+    ['Factor the monomial 12x^2y', '2 · 2 · 3 · x · x · y'],
+    ['Given that x + 1 is a factor, factorise x^3 - 7x - 6 completely', '(x + 1)(x + 2)(x − 3)'],
+    [
+      'Subtract and leave the answer in factored form: 4/(x^2 - 1) - 2/(x + 1)',
+      '−2(x − 3)/((x − 1)(x + 1))',
+    ],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each([
+    'Given that x + 5 is a factor, factorise x^3 - 7x - 6',
+    'Cancel the common factors: x^2 + 5x',
+  ])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+  });
+});

@@ -36,3 +36,13 @@ describe('restrictions', () => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
   });
 });
+
+describe('equivalent fractions', () => {
+  it.each([
+    ['Find the missing denominator: 2/(y - 1) = 6/?', '3y − 3'],
+    ['Find the missing numerator: x/3 = ?/12', '4x'],
+    ['Write 2/5 as an equivalent fraction with denominator 10x', '4x/(10x)'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+});
