@@ -19,6 +19,28 @@ export const PLACE_TEXT = {
       'यह अंक या तो वही रहेगा या एक बढ़ेगा।',
     ],
   },
+  keepSignificantDigits: {
+    en: [
+      'Round to significant figures',
+      'We keep {digitCount} of them, counting from the first digit that is not 0. That gives {result}.',
+      'The next digit decides: from 5 on, the last kept digit goes up by 1.',
+    ],
+    es: [
+      'Redondea a cifras significativas',
+      'Conservamos {digitCount}, contando desde la primera cifra distinta de 0. Queda {result}.',
+      'La cifra siguiente decide: a partir de 5, la última cifra conservada sube 1.',
+    ],
+    zh: [
+      '保留有效数字',
+      '从第一个不是 0 的数字起保留 {digitCount} 位，得到 {result}。',
+      '看下一位：满 5 就向前一位进 1。',
+    ],
+    hi: [
+      'सार्थक अंकों तक पूर्णांकित करें',
+      'पहले अशून्य अंक से गिनकर {digitCount} अंक रखते हैं। इससे {result} मिलता है।',
+      'अगला अंक तय करता है: वह 5 या अधिक हो तो अंतिम रखा अंक 1 बढ़ता है।',
+    ],
+  },
   findSignificantDigit: {
     en: [
       'Count the significant figures',

@@ -23,9 +23,10 @@ import { RELATED_FACT_METHOD } from './related-fact';
 import { REMAINDER_METHOD } from './remainders';
 import { ROUND_TO_MULTIPLE_METHOD } from './round-to-multiple';
 import { ROUND_LINE_METHOD, roundByText, roundToEachPlace } from './rounding';
-import { TRUE_STATEMENT_METHOD, TRUTH_METHOD } from './truth-methods';
+import { roundCalculationToDigits } from './significant-digits';
+import { COMPARISON_QUESTION_METHOD, TRUE_STATEMENT_METHOD, TRUTH_METHOD } from './truth-methods';
 import { WORD_FORM_METHODS } from './word-forms';
-import { WRITTEN_METHOD } from './written-methods';
+import { evaluateByNamedMethod, WRITTEN_METHOD } from './written-methods';
 
 export const ELEMENTARY_AREA: Area = {
   lineMethods: [
@@ -41,6 +42,7 @@ export const ELEMENTARY_AREA: Area = {
     ...withPlainWording([
       roundToEachPlace,
       roundByText,
+      roundCalculationToDigits,
       ROUND_TO_MULTIPLE_METHOD,
       compareNumbers,
       orderNumbers,
@@ -54,6 +56,7 @@ export const ELEMENTARY_AREA: Area = {
     RELATED_FACT_METHOD,
     NEIGHBOUR_METHOD,
     TRUE_STATEMENT_METHOD,
+    COMPARISON_QUESTION_METHOD,
     ...NUMBER_NAME_METHODS,
     DIGITS_METHOD,
     evaluateMoney,
@@ -61,6 +64,7 @@ export const ELEMENTARY_AREA: Area = {
     estimateOperation,
     ...NUMBER_LINE_METHODS,
     ...WORD_FORM_METHODS,
+    evaluateByNamedMethod,
     evaluateColonDivision,
   ],
   generators: {

@@ -15,11 +15,12 @@ import { addResultStep, createCalculation } from '../arithmetic/steps';
 import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { getPowerOfTen } from '../core/scientific';
+import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
 import { addLongDivisionSteps, type LongDivision } from './long-division';
 
 const MAX_EXACT_PLACE_COUNT = 7;
 const DEFAULT_PLACE_COUNT = 4;
+const MIN_SHOWN_DIGIT_COUNT = 3;
 
 /** Divides whole numbers, whose quotient is the current line, and checks by multiplying. */
 export function divideWithRemainder(
@@ -131,7 +132,9 @@ export function divideIntoDecimals(
     return { values: [formatAscii(line)], text, markup };
   }
 
-  const placeCount = roundedPlaces ?? DEFAULT_PLACE_COUNT;
+  const placeCount =
+    roundedPlaces ??
+    Math.max(DEFAULT_PLACE_COUNT, MIN_SHOWN_DIGIT_COUNT - 1 - getLeadingExponent(value));
   const diagram = divideTo(placeCount + 1).createDiagram('');
   const result = createDecimal(roundToPlaces(value, placeCount), placeCount);
   const rounded = createLineAnswer(result, language);

@@ -36,7 +36,11 @@ export function roundNumeral(
     if (exponent > 0) return null;
     const denominator = new Fraction(numeral.denominator);
     const answer = divideIntoDecimals(derivation, value.mul(denominator), denominator, -exponent);
-    return { derivation, topicIds: ['rounding'], answer };
+    const isExact = roundToPlaces(value, -exponent).equals(value);
+    const padded = isExact
+      ? createLineAnswer(createDecimal(value, -exponent), learner.language)
+      : {};
+    return { derivation, topicIds: ['rounding'], answer: { ...answer, ...padded } };
   }
   const rounded = roundToPlaces(value, -exponent);
   const result = createDecimal(rounded, Math.max(0, -exponent));

@@ -1,4 +1,3 @@
-import type Fraction from 'fraction.js';
 import { PLACE_TEXT } from '../../locales/elementary/place-value';
 import { isStatement } from '../../math/tree';
 import { TRAILING_BLANK } from '../arithmetic/heading';
@@ -10,11 +9,11 @@ import { readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { CHINESE_COUNTS } from '../core/rounding-request';
-import { getLeadingExponent, roundToSignificantDigits } from '../core/scientific';
 import { parseCapture } from '../core/template';
 import { evaluateSide } from './comparison';
 import { PLACE_PREFIX, readPlaceName } from './place-value';
 import { roundEach, roundNumeral } from './rounding-steps';
+import { DIGIT_COUNT, getLastSignificantExponent } from './significant-digits';
 import { readStatedNumeral } from './stated-number';
 
 const readPhrases = createPhraseReader([
@@ -46,18 +45,17 @@ const PLACE_COUNT = new RegExp(
   ].join('|'),
   'i',
 );
-const DIGIT_COUNT =
-  /(?:correct )?to ([1-9]) (?:significant (?:figures?|digits?)|sig\.? ?figs?|s\.?f\b)|\ba ([1-9]) cifras significativas|保留([1-9])[位个]有效数字/i;
+
 /** A request that points back to the number of an earlier sentence. */
 const BACK_REFERENCE =
   /[.,] round(?: (?:this|that|the) \w+| it)?[: ]*(?: (?:dollars?|people|kilometers|miles))?[.;]?$/i;
 const ITEM_START = String.raw`(?:[ⓐ-ⓔ] |\([a-e]\) |,? and |, |(?<=nearest:? ))`;
 /** "To the nearest ⓐ hundredth ⓑ tenth" and "to the nearest ten, hundred and thousand". */
 const PLACE_LIST = new RegExp(
-  `to the nearest:? ((?:${ITEM_START}(?:the nearest )?${PLACE_PREFIX}(?:whole number|[a-z]+|10+),? ?){2,})(?=[.:]|$)`,
+  `to the nearest:? ((?:${ITEM_START}(?:(?:to )?the nearest )?${PLACE_PREFIX}(?:whole number|[a-z]+|10+),? ?){2,})(?=[.:]|$)`,
   'i',
 );
-const PLACE_LIST_SEPARATOR = /(?:[ⓐ-ⓔ,]|\([a-e]\)|\band\b|the nearest)/i;
+const PLACE_LIST_SEPARATOR = /(?:[ⓐ-ⓔ,]|\([a-e]\)|\band\b|(?:to )?the nearest)/i;
 
 const RESULT_REQUEST =
   /^(?!.*(?:round|redonde|पूर्णांकित))|and round|round the (?:answer|result|sum|difference|product|quotient)|correct to/i;
@@ -70,11 +68,6 @@ function readRoundedNumeral(derivation: Derivation, text: string, placeCount: nu
   const [, digits, decimals = ''] = UNENDING_DECIMAL.exec(text) ?? [];
   const shownText = digits && decimals.length > placeCount ? digits : text;
   return evaluateSide(derivation, parseCapture(shownText.replace(/^\$/, '')));
-}
-
-/** Rounding 9.99 to 2 significant digits carries into the tens, so the last digit is the ones. */
-function getLastSignificantExponent(value: Fraction, digitCount: number): number {
-  return getLeadingExponent(roundToSignificantDigits(value, digitCount)) + 1 - digitCount;
 }
 
 function getCapture(match: RegExpMatchArray): string {

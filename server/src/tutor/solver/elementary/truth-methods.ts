@@ -5,10 +5,11 @@ import { getExactValue } from '../../math/exact-value';
 import type { Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { tryParseLine } from '../../math/parse';
+import { createYesNoAnswer } from '../core/answers';
 import { createLineAnswer } from '../core/draft-solution';
 import type { LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';
-import { createTemplateMethod } from '../core/template';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { compareExpressions } from './comparison';
 
 const TRUE_OR_FALSE = createInstruction(
@@ -51,6 +52,20 @@ export const TRUTH_METHOD: LineMethod = {
     };
   },
 };
+
+/** "Is 3/4 greater than 2/3?" */
+export const COMPARISON_QUESTION_METHOD = createTemplateMethod(
+  ['is {first} (?:(?<greater>greater|larger|bigger|more)|less|smaller) than {second}'],
+  ({ first, greater, second }, problem) => {
+    const [derivation, { operator }] = compareExpressions(
+      parseCapture(first),
+      parseCapture(second),
+      problem,
+    );
+    const answer = createYesNoAnswer(operator === (greater ? '>' : '<'), problem.learner.language);
+    return { derivation, topicIds: ['comparing-numbers'], answer };
+  },
+);
 
 /** "Which statement is true? 3 < 5 or 3 > 5". */
 export const TRUE_STATEMENT_METHOD = createTemplateMethod(

@@ -9,13 +9,15 @@ import { evaluateExpression } from '../arithmetic/evaluate-expression';
 import { asksForValue, STRATEGY_WORDS } from '../arithmetic/strategy-words';
 import { sumValues } from '../arithmetic/values';
 import type { Answer } from '../core/answers';
+import { assertDefined } from '../core/assert-defined';
 import { Derivation } from '../core/derivation';
-import { createFact, type Operator } from '../core/facts';
+import { createFact, createOperation, type Operator } from '../core/facts';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { Instruction, LineMethod, MethodResult, Problem } from '../core/method';
+import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
-import { runUnlessUnsupported } from '../core/template';
+import { parseCapture, runUnlessUnsupported } from '../core/template';
 import { fitsAreaModel, multiplyByAreaModel } from './area-model';
 import { addInColumns } from './column-addition';
 import { subtractInColumns } from './column-subtraction';
@@ -214,3 +216,24 @@ export const WRITTEN_METHOD: LineMethod = {
     return result;
   },
 };
+
+const OPERATION_IN_WORDS = /\b(?:(multiply)|divide) ([\d.]*\d) by ([\d.]*\d)/i;
+const readMethodPhrases = createPhraseReader([
+  ...METHOD_INSTRUCTIONS,
+  STRATEGY_WORDS,
+  createInstruction('to'),
+]);
+
+/** "Use long division to divide 756 by 12". */
+export function evaluateByNamedMethod(problem: Problem): MethodResult | null {
+  const [words, multiply, first, second] = OPERATION_IN_WORDS.exec(problem.text) ?? [];
+  if (!words) return null;
+  const { remainder, hasInstruction } = readMethodPhrases(problem.text.replace(words, ' '));
+  if (remainder !== '') return null;
+  const expression = createOperation(multiply ? '×' : '÷', [
+    parseCapture(first),
+    parseCapture(second),
+  ]);
+  assertDefined(expression);
+  return evaluateForGrade(expression, problem, hasInstruction);
+}

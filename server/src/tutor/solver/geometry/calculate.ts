@@ -10,6 +10,7 @@ import { isFractionForm, readNumeral } from '../core/numeral';
 import { applyRules, type Rule } from '../core/rewrite';
 import { roundExpression, roundLine } from '../core/round-line';
 import { createTerm, splitTerm } from '../core/term';
+import { addSignificantDigitsStep } from '../elementary/significant-digits';
 import { getRelation } from '../linear/inverse-operations';
 import { RADICAL_RULES } from '../radicals/rules';
 
@@ -82,9 +83,14 @@ export function createMeasureAnswer(
   derivation: Derivation,
   decimalPlaces: number | null,
   unit: string | undefined,
+  digitCount: number | null = null,
 ): Answer {
   const { language } = derivation.learner;
   const exactLine = getRelation(derivation);
+  if (digitCount !== null) {
+    const right = addSignificantDigitsStep(derivation, exactLine.right, digitCount);
+    return createLineAnswer({ ...exactLine, operator: '≈', right }, language, unit);
+  }
   finishMeasure(derivation, decimalPlaces);
   const answer = { ...createLineAnswer(derivation.line, language, unit), isRounded: true };
   if (readNumeral(exactLine.right)) return answer;

@@ -15,6 +15,7 @@ export const SHAPE_PHRASES: Record<Exclude<ShapeName, 'sectorInRadians'>, string
   isoscelesTriangle: 'isosceles triangle, triángulo isósceles, 等腰三角形, समद्विबाहु त्रिभुज',
   parallelogram: 'parallelogram, parallelograms, paralelogramo, 平行四边形, समांतर चतुर्भुज',
   trapezoid: 'trapezoid, trapezium, trapezoidal, trapecio, 梯形, समलंब',
+  quadrilateral: 'quadrilateral, cuadrilátero, 四边形, चतुर्भुज',
   rhombus: 'rhombus, rombo, 菱形, समचतुर्भुज',
   regularPentagon: 'regular pentagon, pentágono regular, 正五边形',
   regularHexagon: 'regular hexagon, hexágono regular, 正六边形',

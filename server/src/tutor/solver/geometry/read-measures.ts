@@ -2,6 +2,7 @@ import type { Expression } from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
 import { foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
+import { extractDigitRequest } from '../elementary/significant-digits';
 import { parseUnit } from '../units/read-unit';
 import type { Unit } from '../units/unit';
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
@@ -18,6 +19,8 @@ export interface MeasureRequest {
   targets: Measure[];
   /** The unit in which the result is asked for, such as m². */
   requestedUnit: Unit | null;
+  /** The requested number of significant digits. */
+  digitCount: number | null;
   /** The approximation of π that the problem prescribes. */
   piValue: Expression | null;
   /** Set when the problem asks to approximate and prescribes neither π nor a precision. */
@@ -114,9 +117,14 @@ function getShapeNames(tags: Tag[], text: string, isInDegrees: boolean): ShapeNa
       return [];
     return [isInDegrees ? 'sectorInDegrees' : 'sectorInRadians'];
   }
-  const specificNames = names.some((name) => name.endsWith('Triangle'))
-    ? names.filter((name) => name !== 'triangle')
-    : names;
+  // "The Pythagorean theorem" beside another shape names only the method.
+  const isMethodName = (name: ShapeName): boolean =>
+    name === 'rightTriangle' && names.length > 1 && /pythag/i.test(text) && !/triangle/i.test(text);
+  const specificNames = names.filter(
+    (name) =>
+      !isMethodName(name) &&
+      !(name === 'triangle' && names.some((other) => other.endsWith('Triangle'))),
+  );
   const [name = null, ...otherNames] = specificNames;
   if (otherNames.length > 0) return [];
   if ((name ?? 'triangle') === 'triangle' && tags.includes('hypotenuse')) return ['rightTriangle'];
@@ -143,7 +151,10 @@ export function readMeasureRequest(
   sourceText: string,
   expressionPattern?: RegExp,
 ): MeasureRequest | null {
-  const { remainder, decimalPlaces } = extractRoundingRequest(foldAccents(sourceText));
+  const { remainder: unroundedText, decimalPlaces } = extractRoundingRequest(
+    foldAccents(sourceText),
+  );
+  const { remainder, digitCount } = extractDigitRequest(unroundedText);
   const piRequest = PI_REQUEST.exec(remainder);
   const angle = extractAngle(
     remainder
@@ -159,6 +170,7 @@ export function readMeasureRequest(
   const request = unitText && requestedUnit ? angle.text.replace(unitText[0], '') : angle.text;
   const text = nameLetteredSides(nameRightTriangleSides(request.replace(PART_LABEL, '')))
     .replace(SIDE_COUNT, '')
+    .replace(/ {2,}/g, ' ')
     .replace(/\bb_?[12] ?=/g, 'base ')
     .replace(/\b([bdhlrsw])=/g, '$1 = ');
   if (text.includes('#')) return null;
@@ -176,8 +188,10 @@ export function readMeasureRequest(
     givens: [...binding.givens, ...angle.givens],
     targets: binding.targets.filter((target) => target !== 'angle' || angle.givens.length === 0),
     requestedUnit,
+    digitCount,
     shapeNames: getShapeNames(tags, marked, angle.isInDegrees),
-    isApproximate: APPROXIMATION.test(remainder) && !piRequest && decimalPlaces === null,
+    isApproximate:
+      APPROXIMATION.test(remainder) && !piRequest && (decimalPlaces ?? digitCount) === null,
     piValue:
       piRequest && tryParseExpression((piRequest[1] ?? piRequest[2] ?? '').replace(',', '.')),
   };

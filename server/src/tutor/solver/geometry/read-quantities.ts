@@ -46,10 +46,13 @@ export function extractAngle(text: string): {
 /** Extends a number that is followed by π, as in "25π cm²". */
 function includePi(quantity: QuantityMatch, text: string): SizeMatch {
   const piText =
-    quantity.unit.length === 0 ? /^ ?(?:π|pi\b) ?/.exec(text.slice(quantity.end))?.[0] : undefined;
+    quantity.unit.length === 0 ? /^ ?(?:π|pi\b)/.exec(text.slice(quantity.end))?.[0] : undefined;
   if (!piText) return quantity;
   const piEnd = quantity.end + piText.length;
-  const { unit, end } = readUnitAt(text, piEnd) ?? { unit: [], end: piEnd };
+  const { unit, end } = readUnitAt(text, piEnd + Number(text[piEnd] === ' ')) ?? {
+    unit: [],
+    end: piEnd,
+  };
   return { ...quantity, node: createProduct([quantity.node, createConstant('pi')]), unit, end };
 }
 

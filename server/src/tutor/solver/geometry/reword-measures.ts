@@ -16,7 +16,7 @@ const ADJECTIVE_MEASURES: Record<string, string> = {
 export function nameLetteredSides(text: string): string {
   const givenLetters = [...text.matchAll(/\b([abc]) ?= ?\d/g)].map(([, letter]) => letter);
   if (new Set(givenLetters).size === 3 && !PYTHAGOREAN_CUE.test(text)) {
-    return text.replace(/\b[abc] ?=/g, /\bsides?\b/.test(text) ? '' : 'side');
+    return text.replace(/\b[abc] ?=/g, /\bsides?\b/.test(text) ? '' : 'side ');
   }
   if (!PYTHAGOREAN_CUE.test(text) || new Set(givenLetters).size !== 2) return text;
   const missingLetter = ['a', 'b', 'c'].find((letter) => !givenLetters.includes(letter));
@@ -26,8 +26,8 @@ export function nameLetteredSides(text: string): string {
       'right triangle',
     )
     .replace(new RegExp(`,? ${missingLetter} ?= ?[?_]`), '')
-    .replace(/\b(?:legs? )?[ab] ?=/g, 'leg')
-    .replace(/\b(?:hypotenuse )?c ?=/, 'hypotenuse')
+    .replace(/\b(?:legs? )?[ab] ?=/g, 'leg ')
+    .replace(/\b(?:hypotenuse )?c ?=/, 'hypotenuse ')
     .replace(
       new RegExp(
         `(?:missing|unknown) (?:side length|side|length|measure)|(?<=[Ff]ind )${missingLetter}\\b`,
@@ -95,6 +95,10 @@ const DESCRIPTIONS: Rewording[] = [
   [/^given the (?:base and height|length and width|radius|radius and height) of /, ''],
   [/(?<=(?:radius|diameter) )of the base (?=of)/, ''],
   [/pyramid (?:with|has) a square base (?:of |with )?/, 'square pyramid with '],
+  [
+    /pyramid (?:with|has|whose) (?:an? )?(?:rectangular )?base (?:of |is |measuring )?#\.? by #/,
+    'rectangular pyramid with length # width #',
+  ],
   [/(?:triangular|hexagonal|pentagonal) (?=prism|pyramid)/, ''],
   [/(?<=prism.*base area.*)length(?= (?:of |is )?#)/, 'height'],
   [/with the (?:given|following) (radius|diameter|side|edge)(?: lengths?)? ?[.:][ .]*(?=#)/, '$1 '],
@@ -136,6 +140,7 @@ const NAMES_AFTER_NUMBERS: Rewording[] = [
     '$1 #',
   ],
   [/#\.?(?: ?(?:by|x|×|por) ?#\.?)+/g, 'dimensions $&'],
+  [/dimensions (?:of |are )?(?=dimensions)/, ''],
   [/(?<=#\.?) ?(?:x|×) ?(?=#)/g, ' '],
 ];
 

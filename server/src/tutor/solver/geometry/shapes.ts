@@ -160,6 +160,10 @@ export const SHAPES = {
       },
     ],
   },
+  quadrilateral: {
+    symbols: { perimeter: ['P'], side: ['a', 'b', 'c', 'd'] },
+    formulas: [['perimeter', 'P = a + b + c + d']],
+  },
   rhombus: {
     symbols: { ...PLANE_SYMBOLS, diagonal: ['p', 'q'], side: ['s'] },
     formulas: [
@@ -216,9 +220,16 @@ export const SHAPES = {
   },
   cube: {
     // The parser does not take S and s in one line as two variables.
-    symbols: { ...SOLID_SYMBOLS, surfaceArea: ['A'], side: ['s'], length: ['s'] },
+    symbols: {
+      ...SOLID_SYMBOLS,
+      surfaceArea: ['A'],
+      lateralArea: ['L'],
+      side: ['s'],
+      length: ['s'],
+    },
     formulas: [
       ['volume', 'V = s^3'],
+      ['surfaceArea', 'L = 4*s^2'],
       ['surfaceArea', 'A = 6*s^2'],
     ],
     createFigures: (getSegment) => [

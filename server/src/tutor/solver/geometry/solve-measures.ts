@@ -11,13 +11,14 @@ import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { isFractionForm, readNumeral } from '../core/numeral';
+import { createProblem } from '../core/read-problem';
 import { runUnlessUnsupported } from '../core/template';
 import { createSubstitutionStep } from '../equations/assignments';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { getRelation } from '../linear/inverse-operations';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { addConversionSteps } from '../units/conversion-steps';
-import { getUnit } from '../units/read-unit';
+import { getUnit, parseUnit } from '../units/read-unit';
 import {
   formatUnit,
   getUnitScale,
@@ -130,7 +131,8 @@ function applyFormula(
 }
 
 function hasImpossibleSides(shape: Shape, values: Map<string, Expression>): boolean {
-  const sides = (shape === SHAPES.isoscelesTriangle ? ['s', 's', 'b'] : ['a', 'b', 'c'])
+  const sideSymbols = shape === SHAPES.quadrilateral ? ['a', 'b', 'c', 'd'] : ['a', 'b', 'c'];
+  const sides = (shape === SHAPES.isoscelesTriangle ? ['s', 's', 'b'] : sideSymbols)
     .map((symbol) => values.get(symbol))
     .map((side) => (side ? evaluateNumeric(side) : NaN));
   return 2 * Math.max(...sides) >= sides.reduce((sum, side) => sum + side);
@@ -186,6 +188,8 @@ function solveShape(
     isApproximate && usesPi ? choosePiValue(derivation, [...values.values()]) : givenPi;
   const hasFractions = containsFraction([...values.values(), ...(piValue ? [piValue] : [])]);
 
+  derivation.prefersDecimals =
+    [...values.values()].some((value) => readNumeral(value)?.form === 'decimal') && !hasFractions;
   const uses: FormulaUse[] = [];
   const answers = goals.map(({ measure, symbol }) => {
     for (const use of requireValue(
@@ -207,6 +211,7 @@ function solveShape(
       derivation,
       decimalPlaces,
       formatMeasureUnit(shape, measure, lengthUnit),
+      request.digitCount,
     );
   });
 
@@ -244,6 +249,19 @@ function solveShape(
   };
 }
 
+const NEAREST_UNIT =
+  /(?:round (?:(?:your|the) answers? )?|correct )?to the nearest (?:(tenth|hundredth) of an? )?((?:square |cubic )?[a-z]+)/i;
+
+/** Reads "to the nearest square inch" as a request for that unit and one to round. */
+function separateRoundingUnit(problem: Problem): Problem {
+  const [request, place = 'whole number', unit = ''] = NEAREST_UNIT.exec(problem.sourceText) ?? [];
+  if (!request || !parseUnit(unit)) return problem;
+  return createProblem(
+    problem.sourceText.replace(request, `in ${unit}. Round to the nearest ${place}`),
+    problem.learner,
+  );
+}
+
 /** Returns the result for the first of the request's shapes that `solve` supports. */
 export function solveFirstShape(
   { shapeNames }: MeasureRequest,
@@ -257,8 +275,10 @@ export function solveFirstShape(
 }
 
 /** Finds a perimeter, area, volume or missing length of a shape from its other measures. */
-export function solveMeasures(problem: Problem): MethodResult | null {
-  const request = MEASURE_WORD.test(problem.text) ? readMeasureRequest(problem.sourceText) : null;
+export function solveMeasures(writtenProblem: Problem): MethodResult | null {
+  if (!MEASURE_WORD.test(writtenProblem.text)) return null;
+  const problem = separateRoundingUnit(writtenProblem);
+  const request = readMeasureRequest(problem.sourceText);
   if (
     !request ||
     request.targets.length === 0 ||

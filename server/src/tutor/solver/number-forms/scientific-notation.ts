@@ -4,7 +4,7 @@ import { createDecimal } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
-import { countDecimalPlaces, isInteger, isZero } from '../../math/rational';
+import { countDecimalPlaces, isZero } from '../../math/rational';
 import { isStatement } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { addResultStep } from '../arithmetic/steps';
@@ -45,6 +45,8 @@ const TO_PLAIN_NUMBER = createInstruction(
 const FILLER = createInstruction(
   'as indicated, from scientific notation, from scientific form, from standard form, decimal, used',
 );
+
+const YES_NO_QUESTION = /^(?:is|are)\b|\b(?:whether|(?:determine|decide|state) if)\b/i;
 
 function addDecimalStep(derivation: Derivation, value: Fraction, { exponent }: Scientific): void {
   addResultStep(derivation, createDecimal(value), {
@@ -117,6 +119,7 @@ export const SCIENTIFIC_NOTATION_METHOD: LineMethod = {
     const isNamed =
       problem.hasInstruction(TO_SCIENTIFIC) || problem.hasInstruction(TO_STANDARD_FORM);
     if (isStatement(line) || (!isNamed && !problem.text.includes('10^'))) return null;
+    if (YES_NO_QUESTION.test(problem.sourceText)) return null;
     const value = getExactValue(line);
     if (!value || isZero(value)) return null;
     const terminates = countDecimalPlaces(value) !== null;
@@ -132,7 +135,9 @@ export const SCIENTIFIC_NOTATION_METHOD: LineMethod = {
     if (current || (isNamed && readNumeral(line))) addNormalizingSteps(derivation, value, current);
     else if (isNamed) {
       applyRules(derivation, ARITHMETIC_RULES);
-      if (!problem.hasInstruction(TO_SCIENTIFIC)) return { derivation, topicIds: ['place-value'] };
+      // A sum in "standard form" is an expanded number to be put together.
+      if (!problem.hasInstruction(TO_SCIENTIFIC) && line.kind === 'sum')
+        return { derivation, topicIds: ['place-value'] };
       addNormalizingSteps(derivation, value, null);
     } else return null;
     const placeCount = problem.decimalPlaces ?? (terminates ? null : DEFAULT_PLACE_COUNT);
@@ -141,15 +146,14 @@ export const SCIENTIFIC_NOTATION_METHOD: LineMethod = {
       ...createLineAnswer(derivation.line, problem.learner.language),
       isRounded: true,
     };
-    // A whole number is in "standard form" already in the US, so both forms are shown.
+    // In the US, "standard form" is the plain number, so both forms are shown.
     const isAmbiguous =
-      line.kind === 'number' &&
-      isInteger(value) &&
-      placeCount === null &&
-      !problem.hasInstruction(TO_SCIENTIFIC);
+      !problem.hasInstruction(TO_SCIENTIFIC) &&
+      !problem.text.includes('10^') &&
+      placeCount === null;
     if (isAmbiguous) {
-      answer.text = `${formatText(line)} = ${answer.text}`;
-      answer.markup = `${formatTex(line)} = ${answer.markup}`;
+      answer.text = `${formatText(createDecimal(value))} = ${answer.text}`;
+      answer.markup = `${formatTex(createDecimal(value))} = ${answer.markup}`;
     }
     return { derivation, topicIds: ['scientific-notation'], answer };
   },

@@ -149,7 +149,7 @@ function solveRatio(problem: Problem): MethodResult | null {
   // Without the word, "3 to 5" may be a range and "3:45" a time.
   if (
     !reading.hasInstruction(RATIO) &&
-    !(/:/.test(reading.remainder) && /simplif|reduc|化简|सरल/i.test(problem.sourceText))
+    !(/:/.test(reading.remainder) && /simpl|lowest|reduc|化简|सरल/i.test(problem.sourceText))
   )
     return null;
   const terms = parseRatio(reading.remainder);

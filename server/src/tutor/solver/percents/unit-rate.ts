@@ -17,7 +17,7 @@ import { createAmountAnswer, CURRENCY_SIGN, parseAmount } from './amounts';
 import { addEvaluationSteps } from './percent-steps';
 
 const UNIT_RATE = createInstruction(
-  'unit rate, as a unit rate, unit price, unit cost, tasa unitaria, precio unitario, 单价, इकाई दर, इकाई मूल्य',
+  'unit rate, as a unit rate, cost per item, price per item, cost per unit, price per unit, unit price, unit cost, tasa unitaria, precio unitario, 单价, इकाई दर, इकाई मूल्य',
 );
 const BETTER_BUY = createInstruction(
   'better buy, better deal, best buy, mejor compra, 哪种更合算, बेहतर खरीद',

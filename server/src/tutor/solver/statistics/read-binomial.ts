@@ -29,6 +29,7 @@ const TRIAL_PATTERNS = [
   createLabelPattern('n'),
   /(?<number>\d+) ?(?:independent )?(?:trials|(?:fair )?(?:coin )?(?:flips|tosses)|(?:fair )?coins|times|ensayos|lanzamientos|次试验|परीक्षणों)/i,
 ];
+const FAILURE_PATTERN = createLabelPattern('q');
 const PROBABILITY_PATTERN = createLabelPattern(
   'p|(?:probability of (?:a )?success(?: on (?:each|a single) trial)?|success probability)(?: p)?|probabilidad de exito',
 );
@@ -111,13 +112,18 @@ export function readDistribution(
     .replace(DISTRIBUTION, 'binomial n = $1, p = $2')
     .replace(/\bp ?\((\d+)\)/i, 'P(X = $1)')
     .replace(/\bp ?\(((?:\d+ ?[<≤] ?)?x[^()]*)\)/i, ' $1 ');
-  const { values, remainder } = extractNumbers(text, [...TRIAL_PATTERNS, PROBABILITY_PATTERN]);
-  const [labelledCount, countedTrials, givenProbability] = values;
+  const { values, remainder } = extractNumbers(text, [
+    ...TRIAL_PATTERNS,
+    PROBABILITY_PATTERN,
+    FAILURE_PATTERN,
+  ]);
+  const [labelledCount, countedTrials, givenProbability, failure] = values;
   const trials = labelledCount ?? countedTrials;
   const isCoin = COIN.test(text) && /coin|flip|toss|moneda/i.test(text);
   const probability = givenProbability ?? (isCoin ? new Fraction(1, 2) : undefined);
   if (!trials || !probability || (labelledCount && countedTrials)) return null;
   if (!isInteger(trials) || trials.lt(1) || probability.lte(0) || probability.gte(1)) return null;
+  if (failure && !failure.add(probability).equals(1)) return null;
   return { trialCount: trials.valueOf(), probability, remainder };
 }
 

@@ -38,13 +38,14 @@ const SYMBOL_NAMES: Record<string, string> = {
 };
 const REQUESTED_SYMBOL =
   /(?:\\(?:bar|overline)\{x\}|[μσ](?:\^2)?|(?<![\w'’])(?<!\d )s(?:\^2)?)(?=$|[,.]| (?:for|of|and)\b)/g;
-const ORDINAL_QUARTILES = /(first|lower) and (third|upper) quartiles/i;
+const ORDINAL_QUARTILES = /(first|third|lower|upper) and (first|third|lower|upper) quartiles/i;
 
 /** Writes out the symbols and the shortened lists that stand for statistics. */
 function nameStatistics(text: string): string {
   const isAboutData = /sample|population|data|measurements/i.test(text);
   return text
     .replace(REQUESTED_SYMBOL, (symbol) => (isAboutData && SYMBOL_NAMES[symbol]) || symbol)
+    .replace(/(?<=mean deviation) about the mean/i, '')
     .replace(ORDINAL_QUARTILES, '$1 quartile and $2 quartile');
 }
 

@@ -20,13 +20,14 @@ import { createLabelPattern, extractNumbers } from './labelled-numbers';
 const Z_SCORE = new RegExp(
   [
     'z[- ]?(?:score|value)s?|standard(?:ized)? scores?|standardi[sz]e\\b',
+    '(?<=find |calculate |compute )z(?= (?:if|when|for|given)\\b)',
     '(?:puntuacion|puntaje|valor) z|z ?分数|标准分|z[- ]स्कोर',
   ].join('|'),
   'i',
 );
 /** X ~ N(μ, σ) is not read, because books differ on whether the second number is σ or σ². */
 const DISTRIBUTION_PATTERNS = [
-  createLabelPattern('mean|average|mu|μ|media|平均数|平均值|均值|माध्य'),
+  createLabelPattern('mean|average|m(?= ?=)|mu|μ|media|平均数|平均值|均值|माध्य'),
   createLabelPattern(
     'standard deviation|std dev|sd|sigma|σ|s|desviacion estandar|desviacion tipica|标准差|मानक विचलन',
   ),

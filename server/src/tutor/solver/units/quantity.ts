@@ -28,6 +28,9 @@ const NUMBER_PATTERN = new RegExp(
   'g',
 );
 
+/** Before these words, "in" is not the inch. */
+const PREPOSITION_IN = /^in (?:an?|the|its|each|terms|simplest|lowest|order)\b/;
+
 export function createQuantity(value: Fraction, unit: Unit): Quantity {
   return { value, node: createReadableNumber(value), unit };
 }
@@ -41,7 +44,8 @@ export function findQuantities(text: string): QuantityMatch[] {
     const value = node && getExactValue(node);
     if (!node || !value) continue;
     const numberEnd = start + numberText.length;
-    const match = readUnitAt(text, numberEnd + Number(/[ -]/.test(text.charAt(numberEnd))));
+    const unitStart = numberEnd + Number(/[ -]/.test(text.charAt(numberEnd)));
+    const match = PREPOSITION_IN.test(text.slice(unitStart)) ? null : readUnitAt(text, unitStart);
     quantities.push({
       value,
       node: /e/i.test(numberText) ? createReadableNumber(value) : node,

@@ -130,3 +130,19 @@ test.each(['Round 345 to 0 significant figures', 'Find the square roots of: 49']
     expect(getSolveResult(text).status).toBe('unsupported');
   },
 );
+
+test.each([
+  ['Evaluate √500, giving your answer to 3 significant figures', '22.4'],
+  ['Express 200 ÷ 3 as a decimal correct to 1 significant figure', '70'],
+  ['Write 1/4 to 3 decimal places', '0.250'],
+  ['1 ÷ 70000 as a decimal', '≈ 0.0000143'],
+])('rounds to the requested precision: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Is 5/8 greater than 2/3?', 'No'],
+  ['Is 0.09 less than 0.1?', 'Yes'],
+])('answers a question about order: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

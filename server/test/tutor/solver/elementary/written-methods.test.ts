@@ -101,3 +101,10 @@ test('draws only diagrams within the bounds of the schema', () => {
     { seed: 1, numRuns: 100 },
   );
 });
+
+test.each([
+  ['Divide 95 by 4, giving the remainder', '23 R 3'],
+  ['Use the grid method to multiply 34 by 12', '408'],
+])('reads a named method beside an operation in words: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -102,3 +102,30 @@ describe('angles', () => {
     },
   );
 });
+
+test.each([
+  ['A sphere has radius 10 cm. Calculate its volume to 3 significant figures.', 'V ≈ 4190 cm³'],
+  [
+    'Find the area of a circle with radius 5 inches, to the nearest square inch.',
+    'A = 25π in² ≈ 79 in²',
+  ],
+  ['A cylinder has volume 36π and radius 3. What is its height?', 'h = 4'],
+  ['Find the volume of a cuboid of dimensions 2 cm × 3 cm × 4 cm.', 'V = 24 cm³'],
+])('reads a precision, a multiple of π or a list of dimensions: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Find the perimeter of a quadrilateral with sides 2, 3, 4 and 5', 'P = 14'],
+  ['Find the lateral surface area of a cube of edge 3 cm', 'L = 36 cm²'],
+  ['Find the volume of a pyramid whose base is 2 m by 6 m and whose height is 5 m', 'V = 20 m³'],
+])('has a formula for the measure: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Find c if a = 6 and b = 8 in a right triangle', 'c = 10'],
+  ['Find the circumference of a circle with diameter 2.4 cm', 'C = 2.4π cm ≈ 7.54 cm'],
+])('writes the result as its measures are written: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

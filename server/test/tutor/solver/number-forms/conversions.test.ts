@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAnswerValues, getSolution } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
 
 test.each([
   ['Write 45% as a fraction and as a decimal', ['9/20', '0.45']],
@@ -51,4 +51,18 @@ test.each([
   ['Divide, and write the remainder as a fraction: 23 ÷ 4', '5 3/4'],
 ])('reads each name of a form: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([['Express 0.3 × 0.02 in standard form', '0.006 = 6 × 10⁻³']])(
+  'shows both meanings of standard form: %s',
+  (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  },
+);
+
+test.each([
+  'Is 31.2 × 10^4 in scientific notation?',
+  'Determine whether 0.5 × 10^2 is in scientific notation',
+])('does not convert in answer to a yes-or-no question: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
 });
