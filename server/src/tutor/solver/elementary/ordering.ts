@@ -5,7 +5,7 @@ import { createListAnswer, formatListTex } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
-import { splitList } from '../core/number-list';
+import { readNumberList, splitList } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
@@ -63,6 +63,7 @@ function sortNumerals(
 
 /** The comma of "root(8, 3)" does not end an item. */
 function splitExpressions(text: string): string[] {
+  if (readNumberList(text)) return splitList(text);
   const isSpaceSeparated = !/[,;]| and |\d \d+\/|[-+*×÷^] | [+*×÷^]/.test(text);
   if (isSpaceSeparated) return text.split(/ +/);
   return /[a-z]\(/.test(text) ? text.split(/ ?[,;](?![^()]*\)) ?| and /) : splitList(text);

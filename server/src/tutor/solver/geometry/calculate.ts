@@ -9,12 +9,19 @@ import { createLineAnswer } from '../core/draft-solution';
 import { isFractionForm, readNumeral } from '../core/numeral';
 import { applyRules, type Rule } from '../core/rewrite';
 import { roundExpression, roundLine } from '../core/round-line';
+import { getLeadingExponent } from '../core/scientific';
 import { createTerm, splitTerm } from '../core/term';
 import { addSignificantDigitsStep } from '../elementary/significant-digits';
+import { computeValue } from '../formulas/measurement';
 import { getRelation } from '../linear/inverse-operations';
 import { RADICAL_RULES } from '../radicals/rules';
 
-const APPROXIMATION_DECIMAL_PLACES = 2;
+const MIN_APPROXIMATION_PLACES = 2;
+
+/** A small value gets enough decimal places for two significant digits. */
+function getApproximationPlaces(expression: Expression): number {
+  return Math.max(MIN_APPROXIMATION_PLACES, 1 - getLeadingExponent(computeValue(expression)));
+}
 
 /** Squaring is routine in a formula, so a power takes one step. */
 const computePower: Rule = (node) => {
@@ -69,7 +76,7 @@ export function finishMeasure(derivation: Derivation, decimalPlaces: number | nu
   if (decimalPlaces !== null) return roundLine(derivation, decimalPlaces);
   const numeral = readNumeral(right);
   if (numeral && countDecimalPlaces(numeral.value) !== null) return;
-  const result = roundExpression(right, APPROXIMATION_DECIMAL_PLACES);
+  const result = roundExpression(right, getApproximationPlaces(right));
   derivation.addStep({
     claim: createRelation(right, '≈', result),
     changedNodes: [result],
@@ -96,7 +103,7 @@ export function createMeasureAnswer(
   if (readNumeral(exactLine.right)) return answer;
   const exact = createLineAnswer(exactLine, language, unit);
   const rounded = createLineAnswer(
-    roundExpression(exactLine.right, decimalPlaces ?? APPROXIMATION_DECIMAL_PLACES),
+    roundExpression(exactLine.right, decimalPlaces ?? getApproximationPlaces(exactLine.right)),
     language,
     unit,
   );

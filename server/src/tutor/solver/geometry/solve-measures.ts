@@ -138,6 +138,10 @@ function hasImpossibleSides(shape: Shape, values: Map<string, Expression>): bool
   return 2 * Math.max(...sides) >= sides.reduce((sum, side) => sum + side);
 }
 
+function hasRoots(values: Map<string, Expression>): boolean {
+  return [...values.values()].some((value) => containsNode(value, ({ kind }) => kind === 'root'));
+}
+
 function containsFraction(values: Expression[]): boolean {
   return values.map(readNumeral).some((numeral) => numeral && isFractionForm(numeral));
 }
@@ -188,8 +192,7 @@ function solveShape(
     isApproximate && usesPi ? choosePiValue(derivation, [...values.values()]) : givenPi;
   const hasFractions = containsFraction([...values.values(), ...(piValue ? [piValue] : [])]);
 
-  derivation.prefersDecimals =
-    [...values.values()].some((value) => readNumeral(value)?.form === 'decimal') && !hasFractions;
+  const hasDecimals = [...values.values()].some((value) => readNumeral(value)?.form === 'decimal');
   const uses: FormulaUse[] = [];
   const answers = goals.map(({ measure, symbol }) => {
     for (const use of requireValue(
@@ -202,6 +205,11 @@ function solveShape(
         text: MEASURE_TEXT[use.kind],
         parameters: { legend: formatLegend(shape, use.formula, learner.language) },
       });
+      // A multiple of π reads better as a decimal, whereas a root is simplified in fractions.
+      const isMultipleOfPi =
+        formatText(use.formula.left) === use.symbol && containsNode(use.formula, isPi);
+      derivation.prefersDecimals =
+        isMultipleOfPi && hasDecimals && !hasFractions && !hasRoots(values);
       applyFormula(derivation, use, values, piValue);
       if (!hasFractions) preferDecimal(derivation);
       values.set(use.symbol, getRelation(derivation).right);

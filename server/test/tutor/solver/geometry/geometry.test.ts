@@ -129,3 +129,10 @@ test.each([
 ])('writes the result as its measures are written: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Find the volume of a sphere with radius 0.1', 'V = (1/750)π ≈ 0.0042'],
+  ['Find the area of a circle with radius 0.01', 'A = 0.0001π ≈ 0.00031'],
+])('shows two digits of a small result: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
