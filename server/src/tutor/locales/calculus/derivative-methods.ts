@@ -265,4 +265,48 @@ export const DERIVATIVE_METHOD_TEXT = {
       'प्रतिलोम का ग्राफ़ रेखा y = x में प्रतिबिंब है, जिससे ऊर्ध्व और क्षैतिज बदलाव आपस में बदल जाते हैं।',
     ],
   },
+  expandFirst: {
+    en: [
+      'Rewrite as a sum',
+      'We multiply or divide out first, to get separate terms.',
+      'Each term can then be differentiated on its own, with no product or quotient rule.',
+    ],
+    es: [
+      'Escribe como suma',
+      'Primero multiplicamos o dividimos, para obtener términos separados.',
+      'Así cada término se deriva por separado, sin la regla del producto ni la del cociente.',
+    ],
+    zh: [
+      '化为和式',
+      '先把式子乘开或除开，得到各个单独的项。',
+      '这样每一项都可以单独求导，不必用乘积法则或商的法则。',
+    ],
+    hi: [
+      'योग के रूप में लिखें',
+      'पहले गुणा या भाग करके अलग-अलग पद पाते हैं।',
+      'तब हर पद का अवकलन अलग से हो सकता है, गुणनफल या भागफल नियम के बिना।',
+    ],
+  },
+  factorResult: {
+    en: [
+      'Take out the common factor',
+      'We take out the factor that all terms share, over one denominator if there is any.',
+      'A single product or fraction shows where the derivative is 0.',
+    ],
+    es: [
+      'Saca el factor común',
+      'Sacamos el factor que comparten todos los términos, sobre un solo denominador si lo hay.',
+      'Un solo producto o una sola fracción muestra dónde la derivada vale 0.',
+    ],
+    zh: [
+      '提取公因式',
+      '提取各项的公因式；有分母时先通分。',
+      '写成一个乘积或分式后，容易看出导数何时为 0。',
+    ],
+    hi: [
+      'उभयनिष्ठ गुणनखंड निकालें',
+      'सभी पदों का उभयनिष्ठ गुणनखंड निकालते हैं, और हर हो तो उसे एक ही बनाते हैं।',
+      'एक ही गुणनफल या भिन्न से दिखता है कि अवकलज कहाँ 0 है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -353,4 +353,26 @@ export const DERIVATIVE_TEXT = {
       'क्षेत्रफल किनारे पर वक्र की ऊँचाई की दर से बढ़ता है। निचली सीमा क्षेत्रफल घटाती है, इसलिए उसका चिह्न ऋण है।',
     ],
   },
+  changeBase: {
+    en: [
+      'Change the base',
+      'The base contains the variable, so we write the logarithm as a quotient of natural logarithms.',
+      "The rule for a logarithm's derivative needs a constant base.",
+    ],
+    es: [
+      'Cambia de base',
+      'La base contiene la variable, así que escribimos el logaritmo como cociente de logaritmos naturales.',
+      'La regla para derivar un logaritmo necesita una base constante.',
+    ],
+    zh: [
+      '换底',
+      '底数含有变量，所以把对数写成两个自然对数的商。',
+      '对数的求导法则要求底数是常数。',
+    ],
+    hi: [
+      'आधार बदलें',
+      'आधार में चर है, इसलिए लघुगणक को प्राकृतिक लघुगणकों के भागफल के रूप में लिखते हैं।',
+      'लघुगणक के अवकलज के नियम में आधार अचर होना चाहिए।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -275,4 +275,26 @@ export const LIMIT_TEXT = {
       'सारणी सीमा का संकेत देती है, पर उसे सिद्ध नहीं करती, क्योंकि उसमें कुछ ही मान होते हैं।',
     ],
   },
+  oscillateWithoutBound: {
+    en: [
+      'See the growing swings',
+      'The factor {wave} keeps changing sign while the rest grows, so the values swing ever wider.',
+      'Values that are large and positive, then large and negative, approach no number and neither infinity.',
+    ],
+    es: [
+      'Observa las oscilaciones crecientes',
+      'El factor {wave} cambia de signo sin parar mientras el resto crece, así que los valores oscilan cada vez más.',
+      'Unos valores muy positivos y luego muy negativos no tienden a ningún número ni a ningún infinito.',
+    ],
+    zh: [
+      '观察越来越大的振荡',
+      '因子 {wave} 不断变号，而其余部分无限增大，所以函数值的摆动越来越大。',
+      '函数值时而是很大的正数，时而是很大的负数，既不趋于某个数，也不趋于正无穷或负无穷。',
+    ],
+    hi: [
+      'बढ़ते दोलन देखें',
+      'गुणनखंड {wave} का चिह्न बदलता रहता है और बाकी भाग बढ़ता जाता है, इसलिए मान लगातार अधिक झूलते हैं।',
+      'जो मान कभी बहुत धनात्मक और कभी बहुत ऋणात्मक हों, वे न किसी संख्या की ओर जाते हैं, न किसी अनंत की ओर।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

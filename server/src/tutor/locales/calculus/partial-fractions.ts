@@ -151,4 +151,26 @@ export const PARTIAL_FRACTION_TEXT = {
       'पहली भिन्न प्रतिस्थापन से लघुगणक देती है और दूसरी मानक समाकल है।',
     ],
   },
+  splitLinearFactors: {
+    en: [
+      'Split into two fractions',
+      'We write the fraction as a difference with one linear factor in each denominator, divided by {divisor}.',
+      'Over a common denominator the difference has the constant numerator {divisor}, which we take to be different from 0.',
+    ],
+    es: [
+      'Separa en dos fracciones',
+      'Escribimos la fracción como una diferencia con un factor lineal en cada denominador, dividida entre {divisor}.',
+      'Con denominador común, la diferencia tiene el numerador constante {divisor}, que suponemos distinto de 0.',
+    ],
+    zh: [
+      '拆成两个分式',
+      '把分式写成两个分式的差再除以 {divisor}，每个分母只有一个一次因式。',
+      '通分后这个差的分子是常数 {divisor}，这里设它不为 0。',
+    ],
+    hi: [
+      'दो भिन्नों में बाँटें',
+      'भिन्न को ऐसे अंतर के रूप में लिखते हैं जिसके प्रत्येक हर में एक रैखिक गुणनखंड है, और उसे {divisor} से भाग देते हैं।',
+      'हर समान करने पर अंतर का अंश अचर {divisor} आता है, जिसे हम 0 से अलग मानते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -287,4 +287,26 @@ export const TRIGONOMETRIC_TEXT = {
       'यह सर्वसमिका sin 2x = 2 sin x cos x का उलटा प्रयोग है।',
     ],
   },
+  collapseSum: {
+    en: [
+      'Simplify with an identity',
+      'With the Pythagorean identity, the integrand cancels down to a single term.',
+      'In sines and cosines, the squares of one angle add up to 1.',
+    ],
+    es: [
+      'Simplifica con una identidad',
+      'Con la identidad pitagórica, el integrando se reduce a un solo término.',
+      'En senos y cosenos, los cuadrados de un mismo ángulo suman 1.',
+    ],
+    zh: [
+      '用恒等式化简',
+      '利用平方关系，被积函数可以化简为一项。',
+      '化为正弦和余弦后，同一个角的这两个平方之和是 1。',
+    ],
+    hi: [
+      'सर्वसमिका से सरल करें',
+      'पाइथागोरस सर्वसमिका से समाकल्य घटकर एक ही पद रह जाता है।',
+      'ज्या और कोज्या में लिखने पर एक ही कोण के वर्गों का योग 1 होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -305,4 +305,26 @@ export const DETERMINANT_TEXT = {
       'किसी आव्यूह और उसके सहखंडज का गुणनफल सारणिक और तत्समक आव्यूह का गुणनफल होता है।',
     ],
   },
+  addDiagonals: {
+    en: [
+      'Multiply along the diagonals',
+      'We add the three products that run down to the right, and subtract the three that run down to the left.',
+      'Each diagonal wraps around the matrix and takes one entry from every row and column, so the six products cover all permutations.',
+    ],
+    es: [
+      'Multiplica las diagonales',
+      'Sumamos los tres productos que bajan hacia la derecha y restamos los tres que bajan hacia la izquierda.',
+      'Cada diagonal continúa por el otro lado y toma un elemento de cada fila y columna, así que los seis productos cubren todas las permutaciones.',
+    ],
+    zh: [
+      '沿对角线相乘',
+      '把向右下方的三个乘积相加，再减去向左下方的三个乘积。',
+      '每条对角线到边后从另一侧接着走，从每行每列各取一个元素，所以六个乘积包含了所有排列。',
+    ],
+    hi: [
+      'विकर्णों के साथ गुणा करें',
+      'दाईं ओर नीचे जाते तीन गुणनफल जोड़ते हैं, और बाईं ओर नीचे जाते तीन गुणनफल घटाते हैं।',
+      'हर विकर्ण दूसरी ओर से आगे बढ़ता है और हर पंक्ति तथा स्तंभ से एक अवयव लेता है, इसलिए छह गुणनफलों में सभी क्रमचय आ जाते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

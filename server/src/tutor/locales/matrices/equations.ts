@@ -81,4 +81,76 @@ export const MATRIX_EQUATION_TEXT = {
       'अज्ञातों का कोई मान उस पंक्ति को सही नहीं कर सकता।',
     ],
   },
+  requireOrthogonal: {
+    en: [
+      'Set the dot product to 0',
+      'The vectors are perpendicular exactly when their dot product is 0.',
+      'That gives an equation for the unknown.',
+    ],
+    es: [
+      'Iguala el producto escalar a 0',
+      'Los vectores son perpendiculares justo cuando su producto escalar es 0.',
+      'Eso da una ecuación para la incógnita.',
+    ],
+    zh: ['令数量积为 0', '两个向量垂直，当且仅当它们的数量积为 0。', '由此得到关于未知数的方程。'],
+    hi: [
+      'अदिश गुणनफल को 0 रखें',
+      'सदिश तभी लंबवत हैं जब उनका अदिश गुणनफल 0 हो।',
+      'इससे अज्ञात के लिए एक समीकरण मिलता है।',
+    ],
+  },
+  requireSingular: {
+    en: [
+      'Set the determinant to 0',
+      'A matrix has no inverse exactly when its determinant is 0.',
+      'That gives an equation for the unknown.',
+    ],
+    es: [
+      'Iguala el determinante a 0',
+      'Una matriz no tiene inversa justo cuando su determinante es 0.',
+      'Eso da una ecuación para la incógnita.',
+    ],
+    zh: ['令行列式为 0', '矩阵不可逆，当且仅当它的行列式为 0。', '由此得到关于未知数的方程。'],
+    hi: [
+      'सारणिक को 0 रखें',
+      'आव्यूह का व्युत्क्रम तभी नहीं होता जब उसका सारणिक 0 हो।',
+      'इससे अज्ञात के लिए एक समीकरण मिलता है।',
+    ],
+  },
+  equateEntries: {
+    en: [
+      'Compare the entries',
+      'The two sides are equal, so the entries in the same position are equal.',
+      'Each position gives one equation for the unknowns.',
+    ],
+    es: [
+      'Compara los elementos',
+      'Los dos lados son iguales, así que los elementos en la misma posición son iguales.',
+      'Cada posición da una ecuación para las incógnitas.',
+    ],
+    zh: [
+      '比较对应元素',
+      '两边相等，所以相同位置上的元素相等。',
+      '每个位置给出一个关于未知数的方程。',
+    ],
+    hi: [
+      'अवयवों की तुलना करें',
+      'दोनों पक्ष बराबर हैं, इसलिए एक ही स्थान के अवयव बराबर हैं।',
+      'हर स्थान से अज्ञातों के लिए एक समीकरण मिलता है।',
+    ],
+  },
+  equateValues: {
+    en: [
+      'Write the equation',
+      'We set the two values equal.',
+      'What is left is an ordinary equation for the unknown.',
+    ],
+    es: [
+      'Escribe la ecuación',
+      'Igualamos los dos valores.',
+      'Lo que queda es una ecuación corriente para la incógnita.',
+    ],
+    zh: ['列出方程', '令两个值相等。', '剩下的是一个关于未知数的普通方程。'],
+    hi: ['समीकरण लिखें', 'दोनों मानों को बराबर रखते हैं।', 'अब अज्ञात के लिए एक साधारण समीकरण बचता है।'],
+  },
 } satisfies Record<string, RuleText>;

@@ -206,6 +206,46 @@ export const MATRIX_PROPERTY_TEXT = {
       'बिना धुरी वाला हर स्तंभ एक मुक्त चर देता है।',
     ],
   },
+  takeMatrix: {
+    en: [
+      'Take one matrix',
+      'We bring this matrix to reduced row echelon form.',
+      'Every matrix has exactly one reduced form.',
+    ],
+    es: [
+      'Toma una matriz',
+      'Llevamos esta matriz a su forma escalonada reducida.',
+      'Cada matriz tiene una sola forma reducida.',
+    ],
+    zh: ['先处理一个矩阵', '把这个矩阵化为行最简形。', '每个矩阵的行最简形是唯一的。'],
+    hi: [
+      'एक आव्यूह लें',
+      'इस आव्यूह को समानीत पंक्ति सोपानक रूप में लाते हैं।',
+      'हर आव्यूह का ठीक एक समानीत रूप होता है।',
+    ],
+  },
+  compareReducedForms: {
+    en: [
+      'Compare the reduced forms',
+      'The matrices are row equivalent exactly when their reduced forms are equal.',
+      'Row operations can be undone, so they lead from one matrix to the other through that form.',
+    ],
+    es: [
+      'Compara las formas reducidas',
+      'Las matrices son equivalentes por filas justo cuando sus formas reducidas son iguales.',
+      'Las operaciones de fila se pueden deshacer, así que llevan de una matriz a la otra pasando por esa forma.',
+    ],
+    zh: [
+      '比较行最简形',
+      '两个矩阵行等价，当且仅当它们的行最简形相同。',
+      '行变换是可逆的，所以可以经过这个形式把一个矩阵变成另一个。',
+    ],
+    hi: [
+      'समानीत रूपों की तुलना करें',
+      'आव्यूह तभी पंक्ति-तुल्य हैं जब उनके समानीत रूप बराबर हों।',
+      'पंक्ति संक्रियाएँ उलटी जा सकती हैं, इसलिए वे उसी रूप से होकर एक आव्यूह से दूसरे तक ले जाती हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 // prettier-ignore

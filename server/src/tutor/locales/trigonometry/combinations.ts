@@ -89,4 +89,26 @@ export const COMBINATION_TEXT = {
       'परिणाम इन फलनों के मानों पर निर्भर नहीं है, इसलिए कैलकुलेटर की ज़रूरत नहीं।',
     ],
   },
+  takeCase: {
+    en: [
+      'Take case {number}',
+      'The ratio fits two positions of the angle, and we take one at a time.',
+      'Without a quadrant, the signs of the other functions are not fixed.',
+    ],
+    es: [
+      'Toma el caso {number}',
+      'La razón corresponde a dos posiciones del ángulo, y las vemos una por una.',
+      'Sin un cuadrante, los signos de las demás funciones no están fijados.',
+    ],
+    zh: [
+      '第 {number} 种情形',
+      '这个比值对应角的两个位置，逐一讨论。',
+      '没有给出象限时，其他函数的符号不能确定。',
+    ],
+    hi: [
+      'स्थिति {number} लें',
+      'यह अनुपात कोण की दो स्थितियों पर ठीक बैठता है, और हम एक-एक करके उन्हें लेते हैं।',
+      'चतुर्थांश के बिना दूसरे फलनों के चिह्न तय नहीं होते।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

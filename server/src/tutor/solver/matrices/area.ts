@@ -5,6 +5,7 @@ import type { Random } from '../core/random';
 import { findMinorOrCofactor } from './minors';
 import { applyNamedRowOperations } from './named-row-operations';
 import { solveMatrixProblem } from './solve-matrices';
+import { findUnknownEntries } from './unknown-entries';
 import { findVectorFromPoints, resolveVector } from './vector-components';
 
 function formatRows(rows: number[][]): string {
@@ -45,6 +46,7 @@ export const MATRIX_AREA: Area = {
     findMinorOrCofactor,
     findVectorFromPoints,
     resolveVector,
+    findUnknownEntries,
     solveMatrixProblem,
   ],
   generators: {

@@ -4,6 +4,7 @@ import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
 import {
   createDifference,
   createEquation,
+  createNegation,
   createOpposite,
   createRational,
   createSum,
@@ -13,6 +14,7 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { isNumber } from '../../math/tree';
 import { copySign, removeSign } from '../arithmetic/signs';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { stackLines } from '../core/stack-lines';
 import { runUnlessUnsupported } from '../core/template';
@@ -179,4 +181,23 @@ export function findDeterminantByReduction(derivation: Derivation, matrix: Matri
     claim: requireRational(line).equals(expanded),
   });
   simplifyLine(derivation);
+}
+
+/** Applies the rule of Sarrus, which lists the six terms of the permutation expansion. */
+export function findDeterminantByDiagonals(derivation: Derivation, matrix: Cells): void {
+  assertSupported(matrix.length === 3, 'a 3×3 matrix');
+  const writeDiagonals = (direction: number): Expression[] =>
+    [0, 1, 2].map((start) =>
+      writeProduct(
+        ...[0, 1, 2].map((row) => getEntry(matrix, row, (3 + start + direction * row) % 3)),
+      ),
+    );
+  const line = createSum([...writeDiagonals(1), ...writeDiagonals(-1).map(createNegation)]);
+  derivation.addStep({
+    line,
+    relation: 'start',
+    text: DETERMINANT_TEXT.addDiagonals,
+    claim: checkByElimination(matrix, line),
+  });
+  finishDeterminant(derivation);
 }

@@ -25,6 +25,7 @@ import { LAMBDA, addCharacteristicSteps, addExpansionStep } from './characterist
 import {
   expandDeterminant,
   findDeterminant,
+  findDeterminantByDiagonals,
   findDeterminantByReduction,
   type ExpansionLine,
 } from './determinant';
@@ -39,7 +40,14 @@ import {
   isVector,
   type Cells,
 } from './matrix';
-import { findForm, findKinds, findRank, findTrace, testInverses } from './properties';
+import {
+  findForm,
+  findKinds,
+  findRank,
+  findTrace,
+  testInverses,
+  testRowEquivalence,
+} from './properties';
 import { EXPANSION_LINE, type Operation } from './request-words';
 import { reduceRows } from './row-reduction';
 import { createScalarAnswer, type OperationHandler, type TaskContext } from './task-context';
@@ -173,6 +181,8 @@ export const MATRIX_OPERATIONS = {
       const { derivation, problem, request } = context;
       if (request.method === 'rowReduction')
         findDeterminantByReduction(derivation, requireRationalCells(matrix));
+      else if (request.method === 'diagonals' && matrix.length > 2)
+        findDeterminantByDiagonals(derivation, matrix);
       else expandDeterminant(derivation, matrix, readExpansionLine(problem.text, matrix));
       return createScalarAnswer(context);
     }),
@@ -182,7 +192,11 @@ export const MATRIX_OPERATIONS = {
     '{#1}^{-1}',
     '#1⁻¹',
     requireSquare(Infinity, (matrix, { derivation, request }) => {
-      const inverse = invertCells(derivation, matrix, request.method);
+      const inverse = invertCells(
+        derivation,
+        matrix,
+        request.method === 'diagonals' ? undefined : request.method,
+      );
       return inverse
         ? createArrayAnswer('matrix', inverse)
         : createTextAnswer(MATRIX_ANSWERS.noInverse[derivation.learner.language]);
@@ -290,6 +304,22 @@ export const MATRIX_OPERATIONS = {
     '',
     requireSquare(MAX_EIGENVALUE_SIZE, answerEigenvectors),
   ),
+  areRowEquivalent: {
+    topicId: 'row-reduction',
+    notation: '#1,\\ #2',
+    label: '',
+    apply([first, second], { derivation }) {
+      if (!first || !second || formatSize(first.rows) !== formatSize(second.rows)) return null;
+      return createYesNoAnswer(
+        testRowEquivalence(
+          derivation,
+          requireRationalCells(first.rows),
+          requireRationalCells(second.rows),
+        ),
+        derivation.learner.language,
+      );
+    },
+  },
   areInverses: {
     topicId: 'inverse-matrices',
     notation: '#1#2',

@@ -11,7 +11,7 @@ const KIND =
   /\b(?:minors?|menor)\b|(?<!代数)余子式|उपसारणिक|\b(?<cofactor>cofactors?\b)|(?<chineseCofactor>代数余子式|सहखंड)/gi;
 /** "M_23", "a_(2,3)" and, with a letter for the column, "b_2". */
 const POSITION =
-  /(?<![a-z])(?:(?<letter>[MCAa])_\(?(?<row>[1-5]),? ?(?<column>[1-5])\)?|(?<columnLetter>[abc])_(?<letterRow>[1-3])(?!\d))/;
+  /(?<![a-z])(?:(?<letter>[A-Za])_\(?(?<row>[1-5]),? ?(?<column>[1-5])\)?|(?<columnLetter>[abc])_(?<letterRow>[1-3])(?!\d))/;
 
 /** Finds the minor or the cofactor of one entry of a square matrix. */
 export function findMinorOrCofactor({ text, learner }: Problem): MethodResult | null {

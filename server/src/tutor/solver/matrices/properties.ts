@@ -107,3 +107,18 @@ export function testInverses(derivation: Derivation, first: Matrix, second: Matr
   });
   return areInverses;
 }
+
+/** Both matrices have one size. */
+export function testRowEquivalence(derivation: Derivation, first: Matrix, second: Matrix): boolean {
+  const reduceMatrix = (matrix: Matrix): Matrix => {
+    derivation.addStep({ markup: formatMatrixTex(matrix), text: MATRIX_PROPERTY_TEXT.takeMatrix });
+    return reduceRows(derivation, matrix, { isReduced: true });
+  };
+  const [firstReduced, secondReduced] = [reduceMatrix(first), reduceMatrix(second)];
+  const areEqual = areMatricesEqual(firstReduced, secondReduced);
+  derivation.addStep({
+    markup: `${formatMatrixTex(firstReduced)} ${areEqual ? '=' : '\\ne'} ${formatMatrixTex(secondReduced)}`,
+    text: MATRIX_PROPERTY_TEXT.compareReducedForms,
+  });
+  return areEqual;
+}

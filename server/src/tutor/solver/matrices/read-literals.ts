@@ -6,6 +6,7 @@ import { MathError } from '../../math/math-error';
 import { tryParseExpression } from '../../math/parse';
 import { assertSupported, requireValue } from '../core/assert-supported';
 import { tryCreateForm } from '../symbolic/create-form';
+import { usesDecimals } from '../symbolic/simplify';
 import { simplifyEntry, type Vector } from './cells';
 import { formatArrayTex, getColumnCount, type ArrayValue, type Cells } from './matrix';
 
@@ -17,13 +18,16 @@ const NUMBER = String.raw`(?:\d*\.?\d+(?:/\d+)?|\(-?\d+/\d+\))`;
 const IRRATIONAL = String.raw`(?:\(?[-\d/]*(?:sqrt\(\d+\)|π)(?:\)?/\d+)?\)?|\(\([-\d]*sqrt\(\d+\)\)/\d+\))`;
 const ENTRY = String.raw`\s*[-+]?\s*(?:${NUMBER}|${IRRATIONAL})\s*`;
 const LIST = `${ENTRY}(?:,${ENTRY})+`;
+const SPACED_ROW = String.raw` ?-?[\d./]+(?: +-?[\d./]+)+ ?`;
+export const SPACED_ROWS = `${SPACED_ROW}(?:;${SPACED_ROW})+`;
 const UNIT_TERM = String.raw`(?:${NUMBER} ?)?[ijk](?![a-z])`;
 
 const LITERAL = new RegExp(
   [
     String.raw`(?<nested>\[(?:\s*\[[^[\]]+\]\s*[,;]?)+\s*\])`,
     String.raw`\[(?<rowList>[^[\];]+(?:;[^[\];]+)+)\]`,
-    String.raw`[<⟨〈〈([](?<components>${LIST})[>⟩〉〉)\]]`,
+    String.raw`\((?<spacedRows>${SPACED_ROWS})\)`,
+    String.raw`(?<!_)[<⟨〈〈([](?<components>${LIST})[>⟩〉〉)\]]`,
     // After an operand, "<" is a sign of inequality.
     String.raw`(?:[⟨〈〈]|(?<![\d)] ?|(?<![a-z])[a-wyz] ?)<)(?<expressions>[^<>⟨⟩〈〉〈〉=,]+(?:,[^<>⟨⟩〈〉〈〉=,]+)+)[>⟩〉〉]`,
     String.raw`(?<![\w)])(?<unitTerms>(?:-\s*)?${UNIT_TERM}(?:\s*[-+]\s*${UNIT_TERM})+|(?<== ?)-?${UNIT_TERM})`,
@@ -35,6 +39,8 @@ function parseEntry(text: string): Expression {
   const expression = requireValue(tryParseExpression(text), 'an expression as an entry');
   const value = getExactValue(expression);
   assertSupported(value !== null || tryCreateForm(expression) !== null, 'a real entry');
+  // The decimal point in an entry with letters may have been the comma between two entries.
+  assertSupported(value !== null || !usesDecimals(expression), 'no decimals in a symbolic entry');
   return value ? createRational(value) : expression;
 }
 
@@ -86,7 +92,8 @@ export function replaceLiterals(text: string): { text: string; literals: Map<str
   for (const match of [...text.matchAll(LITERAL)].reverse()) {
     const {
       nested,
-      rowList,
+      spacedRows,
+      rowList = spacedRows,
       expressions,
       components = expressions,
       unitTerms = '',

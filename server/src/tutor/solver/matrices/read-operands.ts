@@ -1,6 +1,6 @@
 import { writeCells } from './cells';
 import { createIdentity, isSquare, type ArrayValue } from './matrix';
-import { replaceLiterals } from './read-literals';
+import { SPACED_ROWS, replaceLiterals } from './read-literals';
 import { FILLER_CLAUSE, IGNORED_CLAUSE } from './request-words';
 
 /** Marks the position of a removed clause. */
@@ -16,10 +16,12 @@ export interface Operands {
 
 const MAX_LITERAL_COUNT = 10;
 const HAS_LITERAL =
-  /\[\s*\[|\[[^\]]*;|[<⟨〈〈].*,.*[>⟩〉〉]|[([](?:[-\d\s./()π√]|sqrt)+,|(?<![a-z])[jk](?![a-z])|matrix.* I ?_?\d/;
+  /\[\s*\[|[[(][^\])]*;|[<⟨〈〈].*,.*[>⟩〉〉]|[([](?:[-\d\s./()π√]|sqrt)+,|(?<![a-z])[jk](?![a-z])|matrix.* I ?_?\d/;
 const ACCENT = /\\(?:vec|hat|overrightarrow)\s*\{?(?:\\([ij])math|([a-z]+))\}?/gi;
 /** In "component form ⟨a, b⟩" the letters only show the shape of the answer. */
 const ANSWER_PATTERN = /(?<=form) [<⟨〈]a, ?b(?:, ?c)?[>⟩〉]/;
+const BARRED_ROWS = new RegExp(String.raw`\|(${SPACED_ROWS})\|`, 'g');
+const LISTED_ROWS = /(?:with|whose) rows (?:are )?(\([^()]+\)(?:(?:,|,? and) \([^()]+\))+)/;
 /** A literal that an operator follows is only the start of an expression. */
 const DEFINITION =
   /(?<![\w^])(?<![-+*×·] ?)(?!m_\d)(?<name>[a-z](?:_\d)?)\s*=\s*(?<literal>m_\d+)(?!\d|\s*[*×^]|\s*(?:[-+]\s*[\d./]*\s*)?m_)/gi;
@@ -44,9 +46,15 @@ function replaceIdentities(text: string, literals: Map<string, ArrayValue>): str
 
 /** Finds the matrices and vectors of a text and their names. Returns null when it has none. */
 export function readOperands(problemText: string): Operands | null {
-  if (!HAS_LITERAL.test(problemText)) return null;
+  const bracketedText = problemText
+    .replace(BARRED_ROWS, 'det [$1]')
+    .replace(
+      LISTED_ROWS,
+      (_match, rows: string) => `[${rows.replace(/\)[^(]*\(/g, '; ').slice(1, -1)}]`,
+    );
+  if (!HAS_LITERAL.test(bracketedText)) return null;
   const { text: literalText, literals } = replaceLiterals(
-    problemText.replace(ACCENT, '$1$2').replace(ANSWER_PATTERN, ''),
+    bracketedText.replace(ACCENT, '$1$2').replace(ANSWER_PATTERN, ''),
   );
   const text = replaceIdentities(literalText, literals);
   const definitions = [...text.matchAll(DEFINITION)].map(({ groups }): [string, string] => [

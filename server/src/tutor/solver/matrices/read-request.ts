@@ -10,6 +10,7 @@ import { GAP, readOperands, type Operands } from './read-operands';
 import {
   ADJUGATE_METHOD,
   ARITHMETIC_CLAUSES,
+  DIAGONAL_METHOD,
   FILLER_CLAUSE,
   IGNORED_CLAUSE,
   OPERATION_CLAUSES,
@@ -26,6 +27,8 @@ import {
 
 const MAX_TASK_COUNT = 8;
 
+type NamedMethod = InversionMethod | 'diagonals';
+
 export interface MatrixRequest extends Pick<Operands, 'literals' | 'names'> {
   tasks: MatrixTask[];
   /** Set instead of `tasks` for an equation. */
@@ -33,7 +36,7 @@ export interface MatrixRequest extends Pick<Operands, 'literals' | 'names'> {
   /** From "λ = 4". */
   eigenvalue: Fraction | null;
   /** The method that the request names for an inverse or a determinant. */
-  method: InversionMethod | undefined;
+  method: NamedMethod | undefined;
 }
 
 const PREDICATES: Operation[] = [
@@ -41,6 +44,7 @@ const PREDICATES: Operation[] = [
   'isOrthogonal',
   'isParallel',
   'areInverses',
+  'areRowEquivalent',
   'form',
   'isInvertible',
   'isSingular',
@@ -51,9 +55,12 @@ const YES_NO_QUESTION =
 /** "The inverse of the product" applies the operation last, and "the product of the inverses" first. */
 const OPERATION_OF_RESULT = /¦ +(?:of|de) +(?:the |la |el )?(?:sum|product|difference|suma)/;
 
+/** These nouns describe an operand elsewhere, but "a column of the inverse" is not the inverse. */
+const PART_OF_RESULT =
+  /\b(?:column|row|multiple|scalar|vector|method)s? (?:of|on|for) (?:the|its) +¦/;
 /** The steps for the inverse answer both parts of this request. */
 const INVERSE_IF_INVERTIBLE =
-  /(?:whether|if) (?:the matrix|[a-z]) is (?:invertible|non-?singular)[.,;] if (?:it is|so),? find (?:its|the) inverse/i;
+  /(?:whether|if) (?<operand>the matrix|[a-z]|§?m_\d+|\[\[.*\]\]) is (?:invertible|non-?singular)(?:[.,;]|,? and,?) if (?:it is|so),? find (?:its|the) inverse/i;
 const PART_LABEL = /[ⓐ-ⓗ]|(?<=^|[\w:.,;] )\([a-h]\)(?= )/g;
 const NAME = String.raw`(§?m_\d+|[a-z])`;
 const PROJECTION_NOTATION = /(proj|comp)_\(?([a-z])\)? ?\(?([a-z])\)?(?![a-z])/gi;
@@ -136,6 +143,7 @@ function selectOperations(operations: Operation[]): Operation[] {
   return operations.filter(
     (operation) =>
       !(operation === 'rowReduction' && operations.length > 1) &&
+      !(operation === 'echelonForm' && has('determinant')) &&
       !(
         operation === 'reducedForm' &&
         operations.some((other) => !ECHELON_OPERATIONS.includes(other))
@@ -164,6 +172,11 @@ function rewordOperations(text: string): string {
     .replace(/; use a calculator if necessary to find the angle$/i, '; angle between')
     .replace(/\btr ?\((\w+)\)/gi, 'trace of $1')
     .replace(
+      /(?:values? of )?λ (?:for which|such that) det ?\(([A-Z]) ?- ?λ ?(?:I|m_\d+) ?\) ?= ?0/,
+      'eigenvalues of $1',
+    )
+    .replace(/(?<=\b[a-z])\.(?=[a-z]\b)/g, '*')
+    .replace(
       SCALING,
       (_match, name: string, factor: string) => `${factor} ${name.replace('§', '')}`,
     )
@@ -175,17 +188,18 @@ function rewordOperations(text: string): string {
 interface NamedOperations {
   operations: Operation[];
   arithmeticNames: string[];
-  method: InversionMethod | undefined;
+  method: NamedMethod | undefined;
   /** The text with a gap for each operation and each ignored clause. */
   remainder: string;
 }
 
-function readMethod(text: string, operations: Operation[]): InversionMethod | undefined {
+function readMethod(text: string, operations: Operation[]): NamedMethod | undefined {
   if (
     operations.some((operation) => ECHELON_OPERATIONS.includes(operation)) ||
     ROW_METHOD.test(text)
   )
     return 'rowReduction';
+  if (DIAGONAL_METHOD.test(text)) return 'diagonals';
   return ADJUGATE_METHOD.test(text) ? 'adjugate' : undefined;
 }
 
@@ -196,6 +210,7 @@ function takeOperations(text: string, isQuestion: boolean): NamedOperations | nu
   const arithmetic = takeKeys(named.text, ARITHMETIC_CLAUSES);
   const operations = selectOperations(named.keys);
   if (operations.length > 1 && hasNestedOperations(named.text)) return null;
+  if (PART_OF_RESULT.test(named.text)) return null;
   if (operations.length > 0 && arithmetic.keys.length > 0 && !OPERATION_OF_RESULT.test(named.text))
     return null;
   const fitsSentence = (operation: Operation): boolean =>
@@ -269,11 +284,21 @@ function readTasks(
   return isDescription ? createTasks(operations, [], readNotations(compound)) : null;
 }
 
+/** Returns the equation of `text`, which has the literals of `operands`, unless the text has other math or words. */
+export function readMatrixEquation(text: string, operands: Operands): Relation | null {
+  const lines = splitFragments(text, operands).map((fragment) =>
+    parseFragment(fragment, operands.names),
+  );
+  return lines.every((line) => line !== null) ? readEquation(lines) : null;
+}
+
 export function readMatrixRequest(problemText: string): MatrixRequest | null {
   const operands = readOperands(problemText);
   if (!operands) return null;
   const { literals } = operands;
-  const text = rewordOperations(operands.text.replace(INVERSE_IF_INVERTIBLE, 'inverse'));
+  const text = rewordOperations(
+    operands.text.replace(INVERSE_IF_INVERTIBLE, 'inverse of $<operand>'),
+  );
   const eigenvalue = readNumeralText(EIGENVALUE.exec(text)?.[1])?.value ?? null;
   const named = takeOperations(
     text.replace(EIGENVALUE, ';'),

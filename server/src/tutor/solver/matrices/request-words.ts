@@ -22,7 +22,7 @@ export const OPERATION_CLAUSES = {
     'अदिश त्रिक गुणनफल',
   ),
   dotProduct: compileClause(
-    '(?:dot|scalar|inner) products?',
+    String.raw`(?:dot|scalar|inner)(?: \((?:or )?(?:dot|scalar|inner)\))? products?`,
     'producto (?:punto|escalar)',
     '点积|点乘|数量积|内积',
     'अदिश गुणनफल|डॉट गुणनफल',
@@ -68,6 +68,9 @@ export const OPERATION_CLAUSES = {
   areInverses: compileClause(
     String.raw`are inverses(?: of (?:each other|one another))?|(?<=(?:that|whether|if) (?:matrix )?[a-z] )is the (?:multiplicative )?inverse of|(?<=^is \S+ )the inverse of|son inversas|互为逆矩阵`,
   ),
+  areRowEquivalent: compileClause(
+    'row[- ]equivalent|equivalentes por filas|是否行等价|पंक्ति[- ]तुल्य',
+  ),
   isSingular: compileClause('(?<!non-?)singular|奇异|अव्युत्क्रमणीय'),
   isInvertible: compileClause('invertible|non-?singular|是否可逆|व्युत्क्रमणीय'),
   adjugate: compileClause('(?:classical )?adjoints?|adjugates?|adj|adjunta|伴随矩阵|सहखंडज'),
@@ -81,13 +84,13 @@ export const OPERATION_CLAUSES = {
     String.raw`(?:(?:upper(?:/| or )lower |upper |lower )?triangular|diagonal|(?:skew[- ])?symmetric)(?:,?(?: and/or| or| and)? (?:(?:upper |lower )?triangular|diagonal|(?:skew[- ])?symmetric|neither|none of these))+`,
   ),
   characteristicPolynomial: compileClause(
-    'characteristic (?:polynomial|equation(?= and))|polinomio característico|特征多项式|अभिलाक्षणिक बहुपद',
+    'characteristic (?:polynomial|equation(?=,? and))|polinomio característico|特征多项式|अभिलाक्षणिक बहुपद',
   ),
   eigenvectors: compileClause(
     'eigen ?vectors?|(?:basis for (?:each|the) (?:corresponding )?)?eigenspaces?|vectores propios|autovectores|特征向量|आइगेन सदिश',
   ),
   eigenvalues: compileClause(
-    'eigen ?values?|valores propios|autovalores|特征值|(?:आइगेन|अभिलाक्षणिक)(?: मान|$)',
+    'eigen ?values?|(?:characteristic|latent) (?:roots|values)|valores propios|autovalores|特征值|(?:आइगेन|अभिलाक्षणिक)(?: मान|$)',
   ),
   form: compileClause(
     String.raw`(?<=(?:${WHETHER}|^is) [^.]*)in (?:reduced (?:row[- ])?|row[- ])echelon form(?:, row echelon form only,? or in neither of those forms)?`,
@@ -116,6 +119,9 @@ export const EXPANSION_LINE =
 export const ROW_METHOD = compileClause(
   "gaussian elimination|gauss'?s? (?:method|elimination)|(?:elementary )?row operations|elementary (?:row )?(?:transformations|operations)",
 );
+export const DIAGONAL_METHOD = compileClause(
+  "(?:rule of )?sarrus(?:'s?)?|permutation expansion|(?<=using |by |with )(?:the )?diagonals?(?: (?:method|rule))?(?! matri)",
+);
 export const ADJUGATE_METHOD = compileClause(
   '(?<=(?:using|use|by|with) )(?:(?:their|its|the) )?(?:determinants? and )?(?:adjoint|adjugate)s?(?: (?:method|formula))?',
 );
@@ -132,11 +138,16 @@ export const IGNORED_CLAUSE = compileClause(
   EXPANSION_LINE.source,
   String.raw`determinant notation(?= to)|use the formula(?= to)|det ?\([a-z]\) ?= ?(?=det)`,
   '(?:in|with|that has) the (?:same )?direction (?:of|as)|en la (?:misma )?dirección de',
-  '(?:cofactor expansion|(?:expansion|expanding) by (?:minors|cofactors))|along any row or column(?: you choose)?',
+  '(?:(?:a )?(?:cofactor|laplace) expansion|(?:expansion|expanding) by (?:minors|cofactors))|along any row or column(?: you choose)?',
   'function on a graphing utility|or state that the (?:indicated )?operation is undefined',
   ROW_METHOD.source,
   ADJUGATE_METHOD.source,
-  String.raw`or (?:state|write) ['"“]?(?:not defined|undefined)['"”]?|in [Rℝ]\^\(?\d\)?|use the determinant(?= to decide)|(?<=between )each 2`,
+  String.raw`or (?:state|write) ['"“]?(?:not defined|undefined)['"”]?|in [Rℝ]\^\(?\d\)?|(?<=between )each 2`,
+  String.raw`^characteristic equation(?= to )|(?<=use |using )(?:the |a )?(?:determinant|dot product|characteristic (?:equation|polynomial)|row-column rule|formula for the inverse of a 2 ?[x×] ?2 matrix)(?= to )`,
+  '(?:as|into) a single (?:matrix|vector)|matrix-(?:vector|matrix)(?= product)|(?:second|third|fourth)-order(?= determinant)|(?<=^|the |both )[23](?= eigenvalues)',
+
+  '(?<=multiplication )by an? (?:elementary(?: reduction)?|diagonal|permutation) matrix|(?:by )?expanding(?= det)',
+  DIAGONAL_METHOD.source,
   '(?<=operations )between|(?:and )?(?:then )?check by multiplying(?: it)? out',
   '(?:and )?(?:show|verify) (?:that )?(?:this|it) is orthogonal to both [a-z] and [a-z]',
   'for (?:each|the given) eigen(?:value|vector)',
@@ -147,7 +158,7 @@ export const IGNORED_CLAUSE = compileClause(
 );
 
 const FILLER_WORDS = createInstruction(
-  `matrix, matrices, vector, vectors, multiple, bring, transform, convert, to, in, put, reduce, be, or, scalar, on,
+  `matrix, matrices, vector, vectors, multiple, predict, take, carry, list, one, bring, transform, convert, to, in, put, reduce, be, or, scalar, on,
    onto, along, square, augmented, an, state, show, decide, whether, whether or not, make note, associated,
    determined, spanned, adjacent sides, 2 vectors, 2 matrices, two, satisfies, satisfy, such that, scalars,
    column, row, matriz, vectores, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश, तथा, पर`,

@@ -1,4 +1,5 @@
 import type { Language } from '../../learner';
+import { COMBINATION_TEXT } from '../../locales/trigonometry/combinations';
 import { IDENTITY_TEXT } from '../../locales/trigonometry/identities';
 import { createCall, createEquation, createSum, createVariable } from '../../math/builders';
 import type { Expression, Statement } from '../../math/expression';
@@ -64,6 +65,7 @@ const readProse = createProseReader([
   ALL_FUNCTIONS,
   TERMINAL_SIDE,
   ANGLE_PHRASES,
+  createInstruction('radians'),
   ...Object.values(FUNCTION_NAMES),
 ]);
 
@@ -219,7 +221,9 @@ export function findRelatedValues(problem: Problem): MethodResult | null {
     targets.length > 0 && targets.every(hasTrigonometry)
       ? listCases(statements, quadrants, targets)
       : [];
-  const answers = cases.map((angles) => {
+  const answers = cases.map((angles, index) => {
+    if (cases.length > 1)
+      derivation.addStep({ text: COMBINATION_TEXT.takeCase, parameters: { number: index + 1 } });
     for (const angle of angles) addSidesStep(derivation, angle, false);
     return joinFindings(listValueFindings(targets, angles, derivation, problem), ' = ');
   });

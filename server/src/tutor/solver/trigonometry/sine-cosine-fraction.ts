@@ -18,6 +18,8 @@ import {
   type Polynomial,
 } from '../polynomials/polynomial';
 import { writePolynomial, writePower } from '../polynomials/polynomial-tree';
+import { listAngles } from './rewrite-identities';
+import { convertToSineAndCosine } from './sine-and-cosine';
 
 /** A fraction of polynomials in the variables "sin" and "cos", of one angle. */
 export interface SineCosineFraction {
@@ -163,4 +165,13 @@ export function writeNamedRatios(
     return createTerm({ coefficient: term.coefficient.div(divisor.coefficient), factors });
   });
   return createSum(terms);
+}
+
+/** Returns `expression`, a function of one angle, as a single term when the Pythagorean identity makes it one. */
+export function reduceToOneTerm(expression: Expression): Expression | null {
+  const [angle, ...others] = listAngles(expression);
+  const fraction =
+    angle && others.length === 0 ? readFraction(convertToSineAndCosine(expression)) : null;
+  const result = fraction && reduceFraction(applyPythagoreanIdentity(reduceFraction(fraction)));
+  return angle && result?.top.length === 1 ? writeNamedRatios(result, angle) : null;
 }

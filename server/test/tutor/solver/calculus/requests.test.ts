@@ -6,6 +6,20 @@ const COLLEGE = { grade: 'college' } as const;
 test.each([
   ['Find the differential coefficient of x^4', '4x³'],
 
+  ['Rationalize the numerator to evaluate lim_(x->0) (sqrt(x + 4) - 2)/x', '1/4'],
+  ['What value does (x^2 - 1)/(x - 1) approach as x tends to 1?', '2'],
+  ['Use the fact that lim_(t->0) sin(t)/t = 1 to find lim_(x->0) sin(2x)/x', '2'],
+  ['lim_(x->∞) x cos x', 'The limit does not exist'],
+  ["Find f'(0) and f'(2) if f(x) = x^3", "f'(0) = 0; f'(2) = 12"],
+  ["If f(x) = x^2, g(x) = sin x and h(x) = f(x)g(x), find h'(x)", '2x sin(x) + x² cos(x)'],
+  ['If w = v^2, v = 3u and u = x^2, find dw/dx', '36x³'],
+  ['Differentiate and factor your answer: x^2 (x - 3)^2', '2x(2x − 3)(x − 3)'],
+  ['Differentiate (x^3 + 1)/x without using the quotient rule', '2x − 1/x²'],
+  ['d/dx log_x(2)', '−ln(2)/(x(ln(x))²)'],
+  ['∫ x(x - 3)^2 dx', 'x⁴/4 − 2x³ + 9x²/2 + C'],
+  ['∫ (c x + d) dx', 'cx²/2 + dx + C'],
+  ['∫ 1/(x (a + b x)) dx', '(ln(|x|) − ln(|bx + a|))/a + C'],
+  ['∫ (cos x + cos x cot^2 x) sin^2 x dx', 'sin(x) + C'],
   ['Differentiate x^4 twice', '12x²'],
   ['First simplify, then find the second derivative of x^3', '6x'],
   ['For some constants a and b, differentiate (x - a)(x + b)', '2x + b − a'],
@@ -32,6 +46,12 @@ test.each([
 
 test.each([
   'Graph the derivative of x^2',
+  'Find the numerator of the derivative of x/(x + 1)',
+  'Use the second derivative to study f(x) = x^3',
+  'Where is the derivative of sqrt(x) defined?',
+  'Identify the indeterminate form: lim_(x->0) sin(x)/x',
+  'Differentiate x^2 and multiply by the conjugate',
+  'Differentiate x sin x without using the product rule',
   'Find the x-coordinate of the tangent line to y = x^2 at x = 1',
   'Identify the method for ∫ x e^x dx',
   'Use the first derivative test on f(x) = x^3 - 3x',

@@ -9,6 +9,13 @@ test.each([
   ['inverse of [[cos(t), -sin(t)], [sin(t), cos(t)]]', '[[cos(t), sin(t)], [−sin(t), cos(t)]]'],
   ['[[a, b], [c, d]]^2', '[[a² + bc, ab + bd], [ac + cd, bc + d²]]'],
   ['<a, b, 0> x <1, 2, 3>', '⟨3b, −3a, 2a − b⟩'],
+  ['For what value of k is [[k, 2], [3, 6]] singular?', 'k = 1'],
+  ['Find k so that <k, 2> and <4, 3> are perpendicular', 'k = −3/2'],
+  ['Find x so that the determinant of [[x, 2], [3, x]] is 10', 'x = −4 or x = 4'],
+  ['Find x and y if 2[[1, 3], [0, x]] + [[y, 0], [1, 2]] = [[5, 6], [1, 8]]', 'x = 3, y = 3'],
+  ['Use the rule of Sarrus to find det [[1, 2, 0], [3, 4, 1], [0, 1, 1]]', '−3'],
+  ['Are [[1, 2], [3, 4]] and [[2, 0], [0, 5]] row equivalent?', 'Yes'],
+  ['(2 1; 0 4)(1 0; 5 2)', '[[7, 2], [20, 8]]'],
   ['magnitude of <3t, 4t>', '5|t|'],
   ['angle between <1, sqrt(3)> and <1, 0>', 'θ = 60° = π/3 rad'],
   ['adjugate of [[1, 2], [3, 4]]', '[[4, −2], [−3, 1]]'],
@@ -25,6 +32,9 @@ test.each([
 test.each([
   'inverse of [[a, b], [c, d]]',
   'rank of [[a, 1], [2, 3]]',
+  'For which values of k is [[k, 2], [3, 6]] not singular?',
+  'Find x + y if [[x, y]] = [[1, 2]]',
+  'Find a column of the inverse of [[1, 2], [3, 4]]',
   'Are <k, 1> and <4, 3> perpendicular?',
   'Find the angle between <k, 1> and <4, 3>',
 ])('%s is unsupported', (text) => {

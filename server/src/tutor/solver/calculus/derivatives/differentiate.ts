@@ -5,8 +5,10 @@ import { TANGENT_TEXT } from '../../../locales/calculus/tangents';
 import { createProduct } from '../../../math/builders';
 import type { Expression, Line } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
+import { formatText } from '../../../math/format-text';
 import { containsNode } from '../../../math/tree';
 import type { Answer } from '../../core/answers';
+import { requireValue } from '../../core/assert-supported';
 import { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
 import type { MethodResult, Problem } from '../../core/method';
@@ -18,7 +20,12 @@ import { differentiateImplicitly } from './implicit';
 import { addLineSteps } from './lines';
 import { differentiateParametrically } from './parametric';
 import { evaluateAtPoint, findCoordinates, locatePoint } from './point';
-import { readDerivativeRequest, type DerivativeRequest } from './read-request';
+import {
+  getHighestOrder,
+  readDerivativeRequest,
+  type DerivativeRequest,
+  type DerivativeTarget,
+} from './read-request';
 
 /** One result of a request, with the label that tells it from the others. */
 interface Result {
@@ -29,13 +36,14 @@ interface Result {
 function formatRequestTex({
   curve,
   variable,
-  orders,
+  targets,
   point,
   lines,
   increment,
 }: DerivativeRequest): string | null {
-  const [order, ...otherOrders] = orders;
-  if (curve.kind !== 'explicit' || increment || otherOrders.length > 0) return null;
+  const [target, ...otherTargets] = targets;
+  const order = target?.order;
+  if (curve.kind !== 'explicit' || increment || otherTargets.length > 0) return null;
   const position = point ? `${variable} = ${formatTex(point.x)}` : null;
   if (lines.length > 0) return `y = ${formatTex(curve.operand)},\\quad ${position}`;
   const firstOrder = formatTex(createDerivative(curve.operand, variable));
@@ -51,8 +59,8 @@ function differentiateCurve(
   derivation: Derivation,
   request: DerivativeRequest,
 ): Map<number, Expression> | null {
-  const { curve, variable, orders, requiredRule } = request;
-  const order = orders.at(-1) ?? 1;
+  const { curve, variable, requiredRule } = request;
+  const order = getHighestOrder(request);
   if (curve.kind !== 'explicit') {
     if (order > 2 || requiredRule === DERIVATIVE_METHOD_TEXT.useDefinition) return null;
     return curve.kind === 'implicit'
@@ -107,34 +115,35 @@ function createAnswer(results: Result[], language: Language): Answer {
 }
 
 function solveDerivative(request: DerivativeRequest, { learner }: Problem): MethodResult | null {
-  const { curve, variable, name, orders, lines, increment } = request;
+  const { curve, variable, name, targets, lines, increment } = request;
   const operand = curve.kind === 'explicit' ? curve.operand : null;
   if (lines.length > 0 && (variable === 'y' || (operand && hasCalculusOperation(operand))))
     return null;
-  const point = locatePoint(request);
+  const point = request.point && locatePoint(request, request.point);
   const derivation = new Derivation(learner, operand && createDerivative(operand, variable));
   const derivatives = differentiateCurve(derivation, request);
   if (!derivatives) return null;
 
-  const valuesByOrder = new Map<number, Expression | null>();
-  const evaluateOrder = (order: number): Expression | null => {
-    const derivative = derivatives.get(order);
-    if (!point || !derivative) return derivative ?? null;
-    if (!valuesByOrder.has(order))
-      valuesByOrder.set(order, evaluateAtPoint(derivation, request, point, { order, derivative }));
-    return valuesByOrder.get(order) ?? null;
+  const evaluateTarget = ({ order, point: given }: DerivativeTarget): Expression | null => {
+    const derivative = requireValue(derivatives.get(order), `the derivative of order ${order}`);
+    return given
+      ? evaluateAtPoint(derivation, request, locatePoint(request, given), { order, derivative })
+      : derivative;
   };
   const results: Result[] = [];
-  for (const order of orders) {
-    const value = request.isEvaluated ? evaluateOrder(order) : derivatives.get(order);
+  let knownSlope: Expression | undefined;
+  for (const target of targets) {
+    const value = evaluateTarget(target);
     if (!value) return null;
+    if (target.order === 1 && target.point) knownSlope = value;
+    const argument = target.point && !request.point ? `(${formatText(target.point.x)})` : '';
     results.push({
-      label: name + "'".repeat(order),
+      label: name + "'".repeat(target.order) + argument,
       line: increment ? writeDifferential(derivation, value, increment) : value,
     });
   }
   if (point && lines.length > 0) {
-    const slope = evaluateOrder(1);
+    const slope = knownSlope ?? evaluateTarget({ order: 1, point: request.point });
     const [x, y] = findCoordinates(derivation, request, point);
     const contact = {
       x,

@@ -21,16 +21,27 @@ import {
   replaceNodes,
   substituteVariable,
 } from '../../../math/tree';
+import { getCurrentExpression } from '../../core/answers';
+import { assertSupported } from '../../core/assert-supported';
 import { Derivation } from '../../core/derivation';
 import { applyRules, type Rule } from '../../core/rewrite';
+import { createFactorization } from '../../factoring/factorization';
+import { readPolynomial } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
-import { factorForm, simplifyExpression, simplifyLine } from '../../symbolic/simplify';
+import { createFactorForm } from '../../symbolic/form';
+import {
+  expandForm,
+  factorForm,
+  isWrittenAlike,
+  simplifyExpression,
+  simplifyLine,
+} from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
 import { ONE, ZERO, createDerivative, hasCalculusOperation, transformTerm } from '../expressions';
 import { multiplyByConjugate } from '../limits/conjugate';
 import { deriveLimit } from '../limits/derive-limit';
 import { useSineLimit } from '../limits/indeterminate-forms';
-import type { LimitRule } from '../limits/limit-rule';
+import { extractCommonFactors, type LimitRule } from '../limits/limit-rule';
 import {
   combineFractions,
   convertDifferenceToProduct,
@@ -40,7 +51,7 @@ import {
 } from '../limits/rewrites';
 import { addLogarithmStep } from './logarithmic';
 import type { ExplicitCurve } from './read-curve';
-import type { DerivativeRequest } from './read-request';
+import { getHighestOrder, type DerivativeRequest } from './read-request';
 import {
   DERIVATIVE_RULES,
   applyQuotientRule,
@@ -197,15 +208,46 @@ function skipToOrder(
   return null;
 }
 
+function addExpansionStep(derivation: Derivation, operand: Expression, variable: string): void {
+  const terms = expandForm(createForm(operand));
+  const isSumOfSingleFactors = terms.every(
+    ({ factors }) =>
+      factors.filter((factor) => containsVariable(writeForm(createFactorForm(factor)), variable))
+        .length <= 1,
+  );
+  assertSupported(isSumOfSingleFactors, 'an expansion without products of functions');
+  const expanded = writeForm(terms);
+  if (!isWrittenAlike(expanded, operand))
+    derivation.addStep({
+      line: createDerivative(expanded, variable),
+      changedNodes: [expanded],
+      text: DERIVATIVE_METHOD_TEXT.expandFirst,
+    });
+}
+
+function factorLine(derivation: Derivation): Expression {
+  const current = getCurrentExpression(derivation);
+  const line = replaceNodes(extractCommonFactors(current), (node) =>
+    node.kind === 'sum' && readPolynomial(node)
+      ? (createFactorization(node)?.result ?? node)
+      : null,
+  );
+  if (!isWrittenAlike(line, current))
+    derivation.addStep({ line, text: DERIVATIVE_METHOD_TEXT.factorResult });
+  return line;
+}
+
 /** Returns the derivatives up to the highest requested order, by order. A skipped order is absent. */
 export function differentiateExplicitly(
   derivation: Derivation,
   { operand }: ExplicitCurve,
-  { variable, orders, requiredRule }: DerivativeRequest,
+  request: DerivativeRequest,
 ): Map<number, Expression> {
-  const highestOrder = orders.at(-1) ?? 1;
+  const { variable, requiredRule, expandsFirst, isFactored } = request;
+  const highestOrder = getHighestOrder(request);
   if (requiredRule === DERIVATIVE_METHOD_TEXT.takeLogarithm)
     addLogarithmStep(derivation, operand, variable);
+  if (expandsFirst) addExpansionStep(derivation, operand, variable);
   const derivatives = [operand];
   for (let order = 1; order <= highestOrder; order++) {
     const previous = derivatives.at(-1) ?? operand;
@@ -230,5 +272,6 @@ export function differentiateExplicitly(
         : differentiateLine(derivation, requiredRule),
     );
   }
+  if (isFactored) derivatives[highestOrder] = factorLine(derivation);
   return new Map(derivatives.entries());
 }

@@ -21,6 +21,7 @@ import { simplifyExpression, simplifyLine } from '../../symbolic/simplify';
 import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
 import { ONE, createHigherDerivative, hasCalculusOperation } from '../expressions';
 import { MAX_STEPWISE_ORDER } from './explicit';
+import type { GivenPoint } from './read-point';
 import type { DerivativeRequest } from './read-request';
 
 /** The coordinates of a point of the curve, and the values that its derivatives need. */
@@ -37,8 +38,7 @@ function assertOnCurve(first: Expression, second: Expression): void {
 }
 
 /** Returns the requested point with unsimplified coordinates. Throws when it is not on the curve. */
-export function locatePoint({ curve, variable, point }: DerivativeRequest): CurvePoint | null {
-  if (!point) return null;
+export function locatePoint({ curve, variable }: DerivativeRequest, point: GivenPoint): CurvePoint {
   const values = new Map([[variable, point.x]]);
   if (curve.kind === 'parametric')
     return { x: substituteValues(curve.x, values), y: substituteValues(curve.y, values), values };

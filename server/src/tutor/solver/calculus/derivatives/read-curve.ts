@@ -3,13 +3,16 @@ import type { Expression, Relation, Statement } from '../../../math/expression';
 import { MathError } from '../../../math/math-error';
 import { tryParseLine } from '../../../math/parse';
 import {
+  containsNode,
   containsVariable,
   getChildren,
   getVariables,
   substituteVariable,
 } from '../../../math/tree';
+import { isWrittenAlike } from '../../symbolic/simplify';
 import { hasCalculusOperation } from '../expressions';
 import { parseIntegralText, unwrapIntegral } from '../integrals/parse-integral';
+import { addDefinitions, parseWithCalls, type NamedFunctions } from '../reader/named-functions';
 import {
   assertShallow,
   chooseVariable,
@@ -38,6 +41,9 @@ export interface ParametricCurve {
 
 export type Curve = ExplicitCurve | ImplicitCurve | ParametricCurve;
 
+const MAX_DEFINITION_COUNT = 4;
+/** A call of a named function that is not the head of its definition. */
+const NESTED_CALL = /(?<![a-z])[fgh] ?\((?![a-z]\) ?=)/;
 /** The parser would read "∫ dt/t" as an integral that is then divided by t. */
 const FRACTION_DIFFERENTIAL = /d[a-zθ]\)? ?\//;
 
@@ -70,43 +76,73 @@ function readExplicit(
   return variable ? { curve, variable, name: hints.name ?? definition.name ?? 'f' } : null;
 }
 
-/** Reads y = f(u) with u = g(x), or x = f(t) with y = g(t). */
-function readPair(
-  first: ParsedFunction,
-  second: ParsedFunction,
-  hints: CurveHints,
-): CurveReading | null {
-  const [outer, other] = first.name === 'y' ? [first, second] : [second, first];
-  const { name, expression: inner } = other;
-  if (outer.name !== 'y' || !name || containsVariable(inner, name) || !containsVariable(inner))
-    return null;
-  if (containsVariable(outer.expression, name)) {
+/** Reads y = f(u) with u = g(x), and longer chains. A definition may also name a part of another. */
+function readComposition(definitions: ParsedFunction[], hints: CurveHints): CurveReading | null {
+  const outer = definitions.find(({ name }) => name === (hints.name ?? 'y'));
+  if (!outer) return null;
+  let { expression } = outer;
+  const unused = new Set(definitions.filter((definition) => definition !== outer));
+  const findNext = (): ParsedFunction | undefined =>
+    [...unused].find(({ name }) => name && containsVariable(expression, name));
+  for (let next = findNext(); next?.name; next = findNext()) {
     // With y = x² and x = 3t, a prime does not say which variable is meant.
-    if (name === 'x' && !hints.variable) return null;
-    const parts = [
-      createEquation(createVariable('y'), outer.expression),
-      createEquation(createVariable(name), inner),
-    ];
-    const expression = substituteVariable(outer.expression, name, inner);
-    return readExplicit({ ...outer, parameter: undefined, expression }, hints, {
-      kind: 'and',
-      parts,
-    });
+    const isAmbiguous = next.name === 'x' && !hints.variable;
+    if (isAmbiguous || next.name === hints.variable || !containsVariable(next.expression))
+      return null;
+    expression = substituteVariable(expression, next.name, next.expression);
+    unused.delete(next);
   }
-  const coordinates = createSum([inner, outer.expression]);
+  const namesInnerFunction = ({ name, expression: inner }: ParsedFunction): boolean =>
+    name === 'u' && containsNode(expression, (node) => isWrittenAlike(node, inner));
+  const hasCycle = definitions.some(({ name }) => !name || containsVariable(expression, name));
+  if (hasCycle || ![...unused].every(namesInnerFunction)) return null;
+
+  const parts = definitions.map(({ name = '', expression: body }) =>
+    createEquation(createVariable(name), body),
+  );
+  return readExplicit(
+    { ...outer, parameter: undefined, expression },
+    hints,
+    unused.size > 0 ? null : { kind: 'and', parts },
+  );
+}
+
+/** Reads x = f(t) with y = g(t). */
+function readParametric(definitions: ParsedFunction[], hints: CurveHints): CurveReading | null {
+  const [x, y] = ['x', 'y'].map(
+    (axis) => definitions.find(({ name }) => name === axis)?.expression,
+  );
+  if (!x || !y || definitions.length > 2) return null;
+  const coordinates = createSum([x, y]);
   assertShallow(coordinates);
   const parameters = getVariables(coordinates);
   const variable =
     parameters.length === 1 ? parameters[0] : parameters.find((letter) => 'tθ'.includes(letter));
   if (
-    name !== 'x' ||
     !variable ||
-    parameters.includes('y') ||
+    parameters.some((letter) => 'xy'.includes(letter)) ||
     (hints.variable ?? 'x') !== 'x' ||
     (hints.name ?? 'y') !== 'y'
   )
     return null;
-  return { curve: { kind: 'parametric', x: inner, y: outer.expression }, variable, name: 'y' };
+  return { curve: { kind: 'parametric', x, y }, variable, name: 'y' };
+}
+
+/** Reads "h(x) = f(x)g(x)" or "f(g(x))" with the definitions of f and g. */
+function readWithNamedFunctions(texts: string[], hints: CurveHints): CurveReading | null {
+  const [target, ...others] = texts.filter((text) => NESTED_CALL.test(text));
+  if (!target || others.length > 0) return null;
+  const functions: NamedFunctions = new Map();
+  addDefinitions(
+    texts.filter((text) => text !== target),
+    functions,
+  );
+  const definition = parseFunction(target, (body) => parseWithCalls(body, functions).expression);
+  // A prime on one of the given names asks for that function's own derivative.
+  const isOtherName = hints.name !== undefined && functions.has(hints.name);
+  return isOtherName || !containsVariable(definition.expression)
+    ? null
+    : readExplicit(definition, hints);
 }
 
 function readImplicit(
@@ -144,13 +180,16 @@ function parseDefinition(text: string): ParsedFunction {
   return parseFunction(text);
 }
 
-/** Reads the one or two pieces of math that give the curve. */
-export function readCurve(
-  [text, second, ...others]: string[],
-  hints: CurveHints,
-): CurveReading | null {
-  if (!text || others.length > 0) return null;
-  if (second) return readPair(parseFunction(text), parseFunction(second), hints);
+/** Reads the pieces of math that give the curve. */
+export function readCurve(texts: string[], hints: CurveHints): CurveReading | null {
+  const [text] = texts;
+  if (!text || texts.length > MAX_DEFINITION_COUNT) return null;
+  if (texts.length > 1 && texts.some((other) => NESTED_CALL.test(other)))
+    return readWithNamedFunctions(texts, hints);
+  if (texts.length > 1) {
+    const definitions = texts.map((piece) => parseFunction(piece));
+    return readComposition(definitions, hints) ?? readParametric(definitions, hints);
+  }
   const isDefinition = !text.includes('=') || /^[a-zα-ω] ?(?:\([a-zθ]\))? ?=/i.test(text);
   const isSolvedForVariable = /^x ?=.*y/.test(text) && (hints.variable ?? 'x') === 'x';
   const explicit =

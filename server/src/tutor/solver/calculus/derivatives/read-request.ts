@@ -7,14 +7,17 @@ import { RequestText, compileClause } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
 import { countPrimes, getOnlyValue, isConstantText, takeVariable } from '../reader/read-function';
 import { Statements, createRequest } from '../reader/statements';
-import { readCurve, type Curve } from './read-curve';
+import { readCurve, type Curve, type CurveReading } from './read-curve';
 import { ASSIGNMENT, POINT, readPoint, type GivenPoint } from './read-point';
 import {
+  AVOIDED_RULE,
   BRACKETED_NOTATION,
   DERIVATIVE_KEYWORD,
   DERIVATIVE_NOTATION,
   DERIVATIVE_REMARK,
   DIFFERENTIAL_KEYWORD,
+  EXPANSION_REQUEST,
+  FACTORED_ANSWER,
   FIRST_ORDERS,
   HAS_DERIVATIVE_KEYWORD,
   LINE_CLAUSES,
@@ -27,22 +30,31 @@ import {
 
 export type LineKind = 'tangent' | 'normal' | 'linearization';
 
+/** A derivative of one order: its formula, or with `point` its value there. */
+export interface DerivativeTarget {
+  order: number;
+  point: GivenPoint | null;
+}
+
 export interface DerivativeRequest {
   curve: Curve;
   /** The independent variable, or the parameter of a parametric curve. */
   variable: string;
   /** The name of the function, for labelling several answers. */
   name: string;
-  /** The orders of the derivatives that the answer lists, ascending. */
-  orders: number[];
+  /** The derivatives that the answer lists. */
+  targets: DerivativeTarget[];
+  /** The point of the tangent and normal lines. */
   point: GivenPoint | null;
-  /** Whether the answer has the values of those derivatives at `point`, and not their formulas. */
-  isEvaluated: boolean;
   lines: LineKind[];
   /** Set for a differential: the value of dx, or the symbol itself. */
   increment: Expression | null;
   /** The text of the rule that the problem names. */
   requiredRule: RuleText | null;
+  /** Whether the function is multiplied out before it is differentiated. */
+  expandsFirst: boolean;
+  /** Whether the derivative is written as one product or fraction. */
+  isFactored: boolean;
 }
 
 const ORIGIN = compileClause('origin|origen|原点|मूल बिंदु');
@@ -63,6 +75,27 @@ function takeAll(request: RequestText, pattern: RegExp): Captures[] {
   return clause ? [clause, ...takeAll(request, pattern)] : [];
 }
 
+/** In f'(a) the letter is a position, and in f'(t) it is the variable. */
+function isVariableName(argument: string): boolean {
+  return /^[b-zθ]$/i.test(argument.trim());
+}
+
+/** Reads "f'(x), f'(0) and f''(2)", in which each notation has its own position. */
+function readSeparateTargets(
+  notations: Captures[],
+  reading: CurveReading,
+  restrictions: string[],
+): DerivativeTarget[] {
+  return notations.map((notation) => {
+    const argument =
+      notation.argument && !isVariableName(notation.argument) ? notation.argument : undefined;
+    return {
+      order: getNotationOrder(notation),
+      point: readPoint(reading, { pairs: [], assignments: [], argument, restrictions }),
+    };
+  });
+}
+
 /** Takes "second", "25th" or "first 3". */
 function takeOrders(request: RequestText): number[] {
   const count = Number(request.takeClause(FIRST_ORDERS)?.count ?? 0);
@@ -77,10 +110,13 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   if (!HAS_DERIVATIVE_KEYWORD.test(text) || LINE_THROUGH_POINT.test(text)) return null;
   const request = createRequest(
     text
+      .replace(FACTORED_ANSWER, ';')
       .replace(BRACKETED_NOTATION, '$1/$2 ')
       .replace(EVALUATION_BAR, ', $1,')
       .replace(PRIMED_EXPRESSION, 'derivative $1'),
   );
+  const expandsFirst = EXPANSION_REQUEST.test(text);
+  request.takeClauses(AVOIDED_RULE);
   request.takeClauses(DERIVATIVE_REMARK);
   const namedRules = NAMED_RULES.filter(([clause]) => request.takeClauses(clause)).map(
     ([, rule]) => rule,
@@ -109,10 +145,10 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   const restrictions = statements.takeRestrictions();
   const hasMention = statements.takeMentions();
   const points = statements.takeAll(POINT);
-  const argumentText = getOnlyValue(notations.map(({ argument }) => argument));
-  const argument = argumentText ? parseCapture(argumentText) : null;
-  const argumentName =
-    argument?.kind === 'variable' && argument.name !== 'a' ? argument.name : undefined;
+  const argumentTexts = [...new Set(notations.flatMap(({ argument }) => argument ?? []))];
+  const argumentName = getOnlyValue(argumentTexts.filter(isVariableName));
+  const positionTexts = argumentTexts.filter((argument) => !isVariableName(argument));
+  const hasSeveralArguments = argumentTexts.length > 1;
   const assignments = statements.takeAll(
     ASSIGNMENT,
     ({ value = '' }) => value === 'a' || isConstantText(value),
@@ -129,13 +165,17 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   if (hasMention && !curveTexts.some((piece) => piece.includes('='))) return null;
 
   const reading = readCurve(curveTexts, {
-    name: getOnlyValue(notations.map(({ name, dependent }) => name ?? dependent)),
+    name: getOnlyValue(
+      notations.map(({ name, dependent, operandName }) => name ?? dependent ?? operandName),
+    ),
     variable: getOnlyValue([
       namedVariable,
       argumentName,
       ...notations.map((notation) => notation.variable ?? notation.subscript),
     ]),
-    hasOperator: notations.some(({ name, dependent }) => !name && !dependent),
+    hasOperator: notations.some(
+      ({ name, dependent, operandName }) => !name && !dependent && !operandName,
+    ),
   });
   if (!reading) return null;
   const { curve, variable, name } = reading;
@@ -150,11 +190,13 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   const point = readPoint(reading, {
     pairs: isAtOrigin ? [...points, { x: '0', y: '0' }] : points,
     assignments: assignments.filter((item) => item !== increment),
-    argument: argumentName ? undefined : argumentText,
+    argument: hasSeveralArguments ? undefined : positionTexts[0],
     restrictions,
   });
-  if (lines.length > 0 && !point) return null;
+  if ((lines.length > 0 && !point) || (hasSeveralArguments && (point || wordOrders.length > 0)))
+    return null;
 
+  if (curve.kind !== 'explicit' && (expandsFirst || FACTORED_ANSWER.test(text))) return null;
   const namedOrders = [...new Set([...wordOrders, ...notations.map(getNotationOrder)])].sort(
     (first, second) => first - second,
   );
@@ -171,16 +213,20 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
       (curve.kind !== 'explicit' || hasKeyword || lines.length + notations.length > 0))
   )
     return null;
+  const isEvaluated = lines.length === 0 || asksForSlope || positionTexts.length > 0;
+  const targets = hasSeveralArguments
+    ? readSeparateTargets(notations, reading, restrictions)
+    : orders.map((order) => ({ order, point: isEvaluated ? point : null }));
   const differential = increment ? parseCapture(increment.value) : createVariable(`d${variable}`);
   return {
     curve,
     variable,
     name,
-    orders,
+    targets,
+    expandsFirst,
+    isFactored: FACTORED_ANSWER.test(text),
     point,
-    isEvaluated:
-      point !== null &&
-      (lines.length === 0 || asksForSlope || (argument !== null && !argumentName)),
+
     lines,
     increment: asksForDifferential ? differential : null,
     // With several named rules, the exercise leaves the choice open.
@@ -189,4 +235,8 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
         ? (namedRules[0] ?? null)
         : (namedRules.find((rule) => rule === DERIVATIVE_METHOD_TEXT.useDefinition) ?? null),
   };
+}
+
+export function getHighestOrder({ targets }: DerivativeRequest): number {
+  return Math.max(1, ...targets.map(({ order }) => order));
 }

@@ -25,15 +25,16 @@ import { getDegree } from '../../polynomials/polynomial';
 import { readPolynomial } from '../../polynomials/polynomial-tree';
 import { simplifyExpression } from '../../symbolic/simplify';
 import {
+  ONE,
+  TWO,
+  ZERO,
   convertToBaseE,
   createDerivative,
   createMultiple,
+  createNaturalLogarithm,
   isVariable,
-  ONE,
   splitConstant,
   transformTerm,
-  TWO,
-  ZERO,
 } from '../expressions';
 import { readOuterFunction } from './outer-function';
 
@@ -150,6 +151,20 @@ export const rewriteWithBaseE: DerivativeRule = (operand, variable) => {
   };
 };
 
+/** logₓ2 becomes ln 2/ln x. */
+export const changeLogarithmBase: DerivativeRule = (operand, variable) => {
+  if (operand.kind !== 'logarithm' || !containsVariable(operand.base, variable)) return null;
+  const quotient = createQuotient(
+    createNaturalLogarithm(operand.argument),
+    createNaturalLogarithm(operand.base),
+  );
+  return {
+    result: createDerivative(quotient, variable),
+    changedNodes: [quotient],
+    text: DERIVATIVE_TEXT.changeBase,
+  };
+};
+
 /** Differentiates a power, an exponential or a named function, by the chain rule when it is nested. */
 export const differentiateFunction: DerivativeRule = (operand, variable): Rewrite | null => {
   const outer = readOuterFunction(operand, variable);
@@ -213,6 +228,7 @@ export const DERIVATIVE_RULES: readonly DerivativeRule[] = [
   applyProductRule,
   rewriteAsPower,
   rewriteWithBaseE,
+  changeLogarithmBase,
   differentiateFunction,
 ];
 

@@ -19,7 +19,7 @@ export const DERIVATIVE_NOTATION = new RegExp(
   CLAUSE_START +
     String.raw`(?:(?<name>[a-z])(?:(?<primes>'+|‴)(?![a-z'])|(?<=[fgh]) ?\^\(*(?<index>[3-9]|\d\d+)\)*(?=\())(?:${ARGUMENT}|(?!\())${OPERAND_END}` +
     String.raw`|d(?:\^(?<power>\d+) ?)?(?<dependent>[a-z])?/d(?<variable>[a-zθ])(?:\^(?<lowerPower>\d+))?(?![\^\d])(?:(?<=(?<![a-z])d(?:\^\d+ ?)?/d[a-zθ](?:\^\d+)?)|${OPERAND_END})` +
-    String.raw`|D_(?<subscript>[a-z])(?= ?[[(]))`,
+    String.raw`|D_(?<subscript>[a-z])(?: ?(?<operandName>y)(?= [a-z]{2}|[,.:])|(?= ?[[(])))`,
   'iu',
 );
 /** A fraction such as (d^12 y)/(dx^12), as LaTeX is converted. */
@@ -74,11 +74,25 @@ export const DERIVATIVE_REMARK = compileClause(
   String.raw`y ?= ?f\(u\) and u ?= ?g\(x\)|\(?dy\)?/\(?dx\)? ?= ?\(*dy\)?/\(?du\)* ?\*?\(*du\)?/\(?dx\)*`,
   String.raw`(?:near|at) x ?= ?a(?= for the)|given x and dx|in the form y ?= ?mx ?\+ ?[bc]`,
   '(?:(?:sum|difference|power|product|quotient|chain)(?:,| and(?:/or)?| or|, and|, or) )+(?:sum|difference|power|product|quotient|chain) rules?',
+  String.raw`(?:write|decompose|express) (?:the|each) function in the form(?= y ?= ?f\(u\))|(?<=curve )[A-Z](?= (?:has|with) (?:the )?equation)|constant(?= function)`,
   'x and y are (?:connected|related)|without eliminating the parameter',
   '(?:sum|difference|constant(?: multiple)?|derivative|differentiation) (?:rules?|formulas?)|(?:rules?|formulas?) (?:of|for) (?:derivatives|differentiation)',
 );
 
 const DEFINITION_FORMULA = String.raw`lim_\(h->0\) ?\(*f'?\(x ?\+ ?h\) ?- ?f'?\(x\)\)/\(?h\)*`;
+
+export const AVOIDED_RULE = compileClause(
+  'without (?:using )?the (?:product|quotient)(?: or (?:the )?quotient)? rules?',
+);
+/** A request to rewrite the function as a sum of terms, so that neither product nor quotient rule is needed. */
+export const EXPANSION_REQUEST = compileClause(
+  AVOIDED_RULE.source,
+  'by (?:first )?(?:expanding|multiplying out)|(?:expand|multiply out)(?=[a-z ]*,? (?:and|then|before) )',
+);
+export const FACTORED_ANSWER = compileClause(
+  '(?:and )?(?:fully )?factor(?:i[sz]e)? (?:your|the) (?:answer|result)s?',
+  '(?:(?:giving|give|leaving|leave|write|express) (?:your|the) answers? )?(?:as a single fraction|in (?:fully )?factor(?:ed|i[sz]ed) form)',
+);
 
 export const NAMED_RULES: [RegExp, RuleText][] = [
   [

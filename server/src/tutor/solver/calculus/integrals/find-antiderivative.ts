@@ -12,12 +12,13 @@ import { splitIntoPartialFractions } from './partial-fractions';
 import { integrateByParts, integrateFunctionsByParts, reverseProductRule } from './parts';
 import {
   applyReductionFormula,
+  collapseTrigonometricSum,
   insertPythagoreanSum,
   multiplyByTrigonometricConjugate,
   unifyFunctionsInSum,
   usePythagoreanIdentity,
 } from './pythagorean-identities';
-import { divideImproperFraction } from './rational-functions';
+import { divideImproperFraction, splitLinearFactors } from './rational-functions';
 import {
   substituteCommonRoot,
   substituteHalfAngleTangent,
@@ -28,6 +29,7 @@ import {
 import {
   clearNestedFractions,
   expandIntegrand,
+  expandSmallPolynomial,
   extractConstant,
   extractConstantBeforeTable,
   mergeExponentials,
@@ -56,10 +58,13 @@ const TECHNIQUES: readonly Technique[] = [
   substituteCommonRoot,
   substituteDirectly,
   extractConstant,
+  expandSmallPolynomial,
   mergeExponentials,
   clearNestedFractions,
   divideImproperFraction,
   splitIntoPartialFractions,
+  splitLinearFactors,
+  collapseTrigonometricSum,
   simplifyRatios,
   usePythagoreanIdentity,
   applyReductionFormula,
@@ -179,6 +184,7 @@ export const NAMED_TECHNIQUES = {
     ...TECHNIQUES,
   ],
   trigonometricSubstitution: [substituteTrigonometrically, ...TECHNIQUES],
+  expansion: [expandIntegrand, ...TECHNIQUES],
   parts: [integrateByParts, ...TECHNIQUES],
   partialFractions: [divideImproperFraction, splitIntoPartialFractions, ...TECHNIQUES],
 } satisfies Record<string, readonly Technique[]>;

@@ -10,7 +10,7 @@ import { findGroupEnd } from '../reader/statements';
 const BOUND_VALUE = String.raw`${VALUE}|-?infinity|[a-c](?![a-z])`;
 
 const BOUNDS = [
-  String.raw`(?:from|between|desde|entre|de|从) ?(?:[a-zθ] ?= ?)?(?<lower>${BOUND_VALUE}) ?(?:to|and|hasta|a|y|到) ?(?:[a-zθ] ?= ?)?(?<upper>${BOUND_VALUE})`,
+  String.raw`(?:from|between(?: the limits)?|with (?:the )?limits|desde|entre|de|从) ?(?:[a-zθ] ?= ?)?(?<lower>${BOUND_VALUE}) ?(?:to|and|hasta|a|y|到) ?(?:[a-zθ] ?= ?)?(?<upper>${BOUND_VALUE})`,
   String.raw`(?<=(?:[a-z]{2}|[\u0900-\u097f]) |[,;在间] ?)\[ ?(?<lower>${BOUND_VALUE}), ?(?<upper>${BOUND_VALUE}) ?\]`,
   String.raw`(?:(?<=(?:on|over|for|interval) )|/)(?<lower>${VALUE}) ?[<≤] ?[a-zθ] ?[<≤] ?(?<upper>${VALUE})`,
   String.raw`(?<lower>${VALUE}) से (?<upper>${VALUE}) तक`,
@@ -53,13 +53,13 @@ export function parseIntegralText(
   if ((lower && bounds) || body.includes('∫')) return null;
   const differential = DIFFERENTIAL.exec(body);
   const isBare = differential !== null && /(?:^|\()$/.test(body.slice(0, differential.index));
-  const definition = parse(body.replace(DIFFERENTIAL, isBare ? '1' : ''));
+  const integrandText = body.replace(DIFFERENTIAL, isBare ? '1' : '');
+  const definition = parse(integrandText);
   const { expression: integrand } = definition;
-  // Any other "d" belongs to a differential in an unexpected position.
-  if (
-    ['d', 'C'].some((name) => containsVariable(integrand, name)) ||
-    hasCalculusOperation(integrand)
-  )
+  // A "d" before a letter is a differential in an unexpected position.
+  const hasStrayDifferential =
+    containsVariable(integrand, 'd') && (!differential || /d ?[a-zθ(]/.test(integrandText));
+  if (hasStrayDifferential || containsVariable(integrand, 'C') || hasCalculusOperation(integrand))
     return null;
   const variable = chooseVariable(definition, [namedVariable, differential?.groups?.variable]);
   const limits = lower ? { lower, upper } : bounds;

@@ -11,7 +11,7 @@ import {
   createSum,
 } from '../../../math/builders';
 import type { FunctionName } from '../../../math/expression';
-import { getNodes, isNumber, replaceNodes } from '../../../math/tree';
+import { containsNode, getNodes, isNumber, replaceNodes } from '../../../math/tree';
 import { writePower } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
 import { areFormsEqual, getIntegerExponent, getSingleTerm, scaleForm } from '../../symbolic/form';
@@ -19,13 +19,14 @@ import { distributeForms, multiplyForms } from '../../symbolic/multiply-forms';
 import { expandForm, isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
 import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
+import { reduceToOneTerm } from '../../trigonometry/sine-cosine-fraction';
 import {
+  ONE,
+  TWO,
   compileFormula,
   createIntegral,
   createMultiple,
   isVariable,
-  ONE,
-  TWO,
   type Formula,
 } from '../expressions';
 import { createWorking, rewriteIntegrand, type Technique } from './technique';
@@ -181,4 +182,11 @@ export const unifyFunctionsInSum: Technique = (integral) => {
     }
   }
   return null;
+};
+
+/** (sin x + sin x tan²x)/sec²x becomes sin x. */
+export const collapseTrigonometricSum: Technique = (integral) => {
+  const hasSum = containsNode(integral.integrand, ({ kind }) => kind === 'sum');
+  const term = hasSum && reduceToOneTerm(integral.integrand);
+  return term ? rewriteIntegrand(integral, term, { text: TRIGONOMETRIC_TEXT.collapseSum }) : null;
 };

@@ -32,6 +32,7 @@ import type { Technique } from './technique';
 import { createTrigonometricSubstitution } from './trigonometric-substitution';
 import {
   AVERAGE_VALUE,
+  EXPANSION_WORD,
   GEOMETRIC_METHOD,
   HAS_INTEGRAL_KEYWORD,
   INTEGRAL_KEYWORD,
@@ -136,6 +137,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
 
   const statements = new Statements(request);
   statements.takeMentions();
+  statements.takeKnownFacts();
   const hasSign = text.includes('∫');
   const restrictions = statements.takeRestrictions();
   // A restriction does not change an antiderivative, but a range may be meant as the bounds.
@@ -162,7 +164,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
     return { expression: parsed.expression, startsWithGroup: false };
   };
   // Of two named methods, the substitution comes first.
-  const method = methods.at(-1);
+  const method = methods.at(-1) ?? (EXPANSION_WORD.test(text) ? 'expansion' : undefined);
   const common = {
     asksForAverage,
     asksForGeometry,

@@ -67,7 +67,7 @@ function readRegion(text: string): Region | null {
     ...bounds.flatMap(({ lower, upper }) => [lower, upper]),
     ...(hasVerticalAxis ? ['0'] : []),
   ].map(parseBound);
-  const graphs = statements.takeRest().map(parseFunction);
+  const graphs = statements.takeRest().map((piece) => parseFunction(piece));
   if (LOWER_GRAPH_FIRST.test(text)) graphs.reverse();
   const [first, second, ...others] = [
     ...graphs.map(({ expression }) => expression),

@@ -4,6 +4,8 @@ import { TRIGONOMETRIC_TEXT } from '../../../locales/calculus/trigonometric-inte
 import { createPower, createSum, createVariable } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
+import { getDegree } from '../../polynomials/polynomial';
+import { readPolynomial } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
 import {
   areFormsEqual,
@@ -33,6 +35,7 @@ import { convertToExponentials, normalizeTrigonometricPowers } from '../trigonom
 import { integrateByTable } from './table';
 import { createWorking, rewriteIntegrand, type Technique } from './technique';
 
+const MAX_SMALL_DEGREE = 4;
 const MAX_EXPANDED_POWER = 10;
 
 export const splitSum: Technique = ({ integrand, variable }) => {
@@ -85,6 +88,14 @@ export const expandIntegrand: Technique = (integral) =>
     writeForm(expandForm(createForm(integral.integrand), MAX_EXPANDED_POWER)),
     { text: INTEGRAL_TEXT.expand },
   );
+
+/** x(x − 3)² is quicker to multiply out than to substitute in. */
+export const expandSmallPolynomial: Technique = (integral, search) => {
+  const polynomial = readPolynomial(integral.integrand);
+  return polynomial && getDegree(polynomial) <= MAX_SMALL_DEGREE
+    ? expandIntegrand(integral, search)
+    : null;
+};
 
 /** 1/(x(x + 1/x)) becomes 1/(x² + 1). */
 export const clearNestedFractions: Technique = (integral) => {

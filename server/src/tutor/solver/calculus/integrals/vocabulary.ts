@@ -2,12 +2,12 @@ import { compileClause } from '../../core/request-text';
 import type { MethodName } from './find-antiderivative';
 
 export const HAS_INTEGRAL_KEYWORD =
-  /∫|^int |integra|anti[- ]?(?:deriv|different)|primitiv|functions? (?:[FGy] )?(?:with|whose) derivative|average (?:value|of [a-z] ?[(=])|mean value of|medio de [a-z] ?[(=]|积分|原函数|平均值|समाकल|प्रतिअवकलज|औसत/i;
+  /∫|\bint |integra|anti[- ]?(?:deriv|different)|primitiv|functions? (?:[FGy] )?(?:with|whose) derivative|average (?:value|of [a-z] ?[(=])|mean value of|medio de [a-z] ?[(=]|积分|原函数|平均值|समाकल|प्रतिअवकलज|औसत/i;
 
 export const INTEGRAL_KEYWORD = compileClause(
   '(?:(?:most )?general (?:form (?:for|of) the )?|(?:the )?family of )?(?:anti[- ]?derivatives?|primitives?)|anti-?differentiate',
   '(?:(?:definite (?:or|and) )?(?:in)?definite (?:or definite )?|improper )?(?:integrals?|integrales)(?: (?:(?:in)?definida|impropia)s?)?',
-  'integrate|integrating|integrations?|^int(?= )|integra|integrar|integre',
+  'integrate|integrating|integrations?|(?<=^|: )int(?= )|integra|integrar|integre',
   'antiderivadas?|primitivas?|(?:不?定|反常|广义)?积分|原函数|(?:अ?निश्चित )?समाकलन?|प्रतिअवकलज',
 );
 
@@ -41,7 +41,7 @@ export const INTEGRAL_REMARK = compileClause(
 export const METHOD_CLAUSES: [RegExp, MethodName][] = [
   [
     compileClause(
-      '(?:integration[ -]|integración )?(?:by[ -]parts|por partes)|分部积分法?|खंडशः(?: समाकलन)?',
+      '(?:integration[ -]|integración )?(?:by[ -]parts|por partes)|tabular (?:method|integration)|(?<=using )parts|分部积分法?|खंडशः(?: समाकलन)?',
     ),
     'parts',
   ],
@@ -78,3 +78,5 @@ export const GEOMETRIC_METHOD = compileClause(
 export const CONVERGENCE_QUESTION = compileClause(
   '(?:whether|^if|determine if|^is|^does) [^.]*converge(?:s|nt)?|for convergence',
 );
+
+export const EXPANSION_WORD = compileClause('expand(?:ing)?|multiply(?:ing)? out');

@@ -1,16 +1,18 @@
 import { LIMIT_TEXT } from '../../../locales/calculus/limits';
 import type { RuleText } from '../../../locales/rule-text';
-import { createDifference, createRelation } from '../../../math/builders';
+import { createDifference, createProduct, createRelation } from '../../../math/builders';
 import type { Expression, LimitNode } from '../../../math/expression';
 import { MathError } from '../../../math/math-error';
 import {
   containsNode,
   containsVariable,
+  getFactors,
   getNodes,
   replaceNodes,
   substituteVariable,
 } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
+import { removeSign } from '../../arithmetic/signs';
 import { Derivation } from '../../core/derivation';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { areFormsEqual } from '../../symbolic/form';
@@ -128,4 +130,15 @@ export function findOscillation(limit: LimitNode): Expression | null {
   const isShiftedWave =
     top && bottom && !containsVariable(replaceWave(ONE)) && !areFormsEqual(top, bottom);
   return isShiftedWave ? wave : null;
+}
+
+/** Returns the sine or cosine of an unbounded angle whose amplitude in `limit` grows without bound. */
+export function findGrowingOscillation(limit: LimitNode): Expression | null {
+  const factors = getFactors(removeSign(limit.operand));
+  const wave = factors.find(isSineOrCosine);
+  const amplitude = createProduct(factors.filter((factor) => factor !== wave));
+  const isGrowing = getApproaches(limit).every((approach) =>
+    isInfinite(getBehavior(amplitude, approach)),
+  );
+  return wave && isGrowing ? findOscillation({ ...limit, operand: wave }) : null;
 }

@@ -18,7 +18,7 @@ import { runUnlessUnsupported } from '../../core/template';
 import { createForm } from '../../symbolic/create-form';
 import { isWrittenAlike, simplifyLine } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { isAbsoluteValue, ONE } from '../expressions';
+import { ONE, isAbsoluteValue } from '../expressions';
 import { revealAbsoluteValues } from '../square-radicands';
 import {
   convertToBehavior,
@@ -32,6 +32,7 @@ import {
 import {
   concludeFromSides,
   createNoRuleError,
+  findGrowingOscillation,
   findOscillation,
   finishLimit,
   type LimitValue,
@@ -199,6 +200,15 @@ function searchLimit(limit: LimitNode, context: LimitContext): LimitValue {
   const wave = rewriteCount === 0 && behavior?.kind === 'bounded' && findOscillation(limit);
   if (wave) {
     derivation.addStep({ text: LIMIT_TEXT.oscillate, markup: `-1 \\le ${formatTex(wave)} \\le 1` });
+    return null;
+  }
+  const growingWave = rewriteCount === 0 && !behavior && findGrowingOscillation(limit);
+  if (growingWave) {
+    derivation.addStep({
+      text: LIMIT_TEXT.oscillateWithoutBound,
+      parameters: { wave: growingWave },
+      markup: formatTex(limit, [growingWave]),
+    });
     return null;
   }
   const inverted = !behavior && invertVariable(limit, approach);

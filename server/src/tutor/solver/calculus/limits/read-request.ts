@@ -30,12 +30,13 @@ export interface LimitRequest {
   isSequence: boolean;
 }
 
-const HAS_KEYWORD = /l[ií]m|极限|सीमा/i;
+const HAS_KEYWORD = /l[ií]m|approach|tends? to|indeterminate|极限|सीमा/i;
 const LIMIT_NOTATION = /lim\s*_?\s*\(\s*[a-zθ]\s*->/i;
 const KEYWORD = compileClause(
-  String.raw`(?:(?:1|one|2|two)[- ]sided |infinite )?limits?|límites?|lim(?!\s*_?\s*\(\s*[a-zθ]\s*->)|极限|सीमा`,
+  String.raw`(?:(?:1|one|2|two)[- ]sided |infinite )?limits?|limiting value|indeterminate forms?|límites?|lim(?!\s*_?\s*\(\s*[a-zθ]\s*->)|极限|सीमा`,
 );
 const REMARK = compileClause(
+  '(?:what value )?(?:does|will)(?= .* (?:approach|tend to) as )|(?:approach(?:es)?|tends? to)(?= as )|or state that it is infinite',
   '(?:direct )?substitution|factoring|factorization|rationaliz(?:ing|ation)|conjugates?|continuity|squeeze|sandwich|at infinity',
   "(?:or|otherwise) (?:explain why|show that|state that|state|write|say that) (?:the limit |it |they )?(?:(?:does|do)(?: not|n't) exist|DNE)",
   String.raw`by indicating|law\(s\)|to show that each limit leads to the indeterminate form 0/0|(?:these|the) (?:[23] )?facts`,
@@ -53,13 +54,16 @@ const TABLE = compileClause(
 );
 const ESTIMATE = compileClause('approximate|estimate|guess|conjecture|estima|估计|अनुमान लगाइए');
 const L_HOPITAL = compileClause(
-  "(?:regla de )?l'? ?h[oô]s?pital(?:'?s)?(?: rule)?|洛必达(?:法则)?|(?:एल[- ]?हॉस्पिटल|लोपिटल) नियम",
+  "(?:regla de )?l'? ?h[oô]s?pital(?:'?s)?(?: rule)?(?: twice| repeatedly)?|洛必达(?:法则)?|(?:एल[- ]?हॉस्पिटल|लोपिटल) नियम",
 );
 const TARGET = String.raw`(?<target>${VALUE}|(?:negative |minus |positive |menos |[-+负正])? ?(?:infinity|inf|infinito|无穷大?|अनंत)|[a-c](?![a-z]))`;
 
 const APPROACH = compileClause(
   String.raw`(?:as |when |cuando |当|जब )?(?<variable>[a-zθ]) ?(?:->|approaches|tends to|goes to|tiende al?|趋近?于|趋向于?) ?${TARGET}(?:(?<sign>[-+])(?=[\s,]|$))?时?`,
 );
+const POSITION = compileClause(String.raw`(?:at|when) (?<variable>[a-zθ]) ?= ?${TARGET}`);
+const UNBOUNDED_GROWTH =
+  /(?<=\b[a-z] )(?:(?<decreases>decreases)|increases|grows) without (?:bound|limit)/;
 const LEFT_SIDE = compileClause(
   'from(?: the)? (?:left|below)|left(?:[- ]hand(?:ed)?|-sided)?(?= limit)|por la izquierda',
 );
@@ -121,7 +125,11 @@ export function readLimitRequest({ text: trimmedText, sourceText }: Problem): Li
   const { remainder, functions } = extractPiecewiseFunctions(
     /\bh\b/.test(text) ? text : text.replace(INCREMENT, 'h'),
   );
-  const request = createRequest(remainder.replace(INDEXED_SEQUENCE, ''));
+  const request = createRequest(
+    remainder
+      .replace(INDEXED_SEQUENCE, '')
+      .replace(UNBOUNDED_GROWTH, (_match, decreases) => (decreases ? '-> -∞' : '-> ∞')),
+  );
   const isSequence = SEQUENCE.test(remainder) || INDEXED_SEQUENCE.test(remainder);
   if (isSequence) request.takeClauses(CONVERGENCE);
   const [isFromLeft, isFromRight] = [LEFT_SIDE, RIGHT_SIDE].map((side) =>
@@ -131,12 +139,16 @@ export function readLimitRequest({ text: trimmedText, sourceText }: Problem): Li
   const usesLHopital = request.takeClauses(L_HOPITAL);
   const asksForTable = request.takeClauses(TABLE);
   if (asksForTable) request.takeClauses(ESTIMATE);
-  for (const clause of [REMARK, SEQUENCE, KEYWORD]) request.takeClauses(clause);
+  for (const clause of [REMARK, SEQUENCE]) request.takeClauses(clause);
+  const hasKeyword = request.takeClauses(KEYWORD);
   const hasNotation = LIMIT_NOTATION.test(remainder);
-  const approach = hasNotation ? null : request.takeClause(APPROACH);
+  const approach = hasNotation
+    ? null
+    : (request.takeClause(APPROACH) ?? (hasKeyword ? request.takeClause(POSITION) : null));
 
   const statements = new Statements(request);
   statements.takeAll(PARAMETER_RESTRICTION);
+  statements.takeKnownFacts();
   const givens = statements.takeAll(GIVEN_LIMIT);
   // A limit does not depend on the value at a single point.
   if (givens.length > 0) statements.takeAll(GIVEN_VALUE);

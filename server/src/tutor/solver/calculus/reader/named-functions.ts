@@ -4,11 +4,12 @@ import { formatText } from '../../../math/format-text';
 import { MathError } from '../../../math/math-error';
 import { createEstimate } from '../../../verifier/estimate';
 import { evaluateStatement } from '../../../verifier/evaluate-statement';
+import { assertSupported } from '../../core/assert-supported';
 import { parseCapture } from '../../core/template';
 import type { FunctionDefinition, Piece } from '../../expressions/read-givens';
 import { substituteValues } from '../../expressions/substitution';
 import { replaceCalls } from '../../functions/calls';
-import { isVariable, ZERO } from '../expressions';
+import { ZERO, isVariable } from '../expressions';
 import { parseFunction } from './read-function';
 import { Statements } from './statements';
 
@@ -26,19 +27,27 @@ export interface OpaqueCall {
 
 const DEFINITION = /^[fghpqFG] ?\([a-zθ]\) ?=/;
 
-/** Takes definitions such as "f(x) = x²" into `functions`, and returns their texts. */
-export function takeDefinitions(statements: Statements, functions: NamedFunctions): string[] {
-  const texts = statements
-    .takeAll(DEFINITION, ({ text = '' }) => !text.includes('∫'))
-    .map(({ text = '' }) => text);
-  for (const { name, parameter, expression } of texts.map(parseFunction)) {
-    if (!name || !parameter || functions.has(name))
-      throw new MathError('unsupported', `"${name}" is defined twice`);
+/** Adds each of `texts`, such as "f(x) = x²", to `functions`. */
+export function addDefinitions(texts: string[], functions: NamedFunctions): void {
+  for (const text of texts) {
+    const { name, parameter, expression } = parseFunction(text);
+    assertSupported(
+      name !== undefined && parameter !== undefined && !functions.has(name),
+      `a new function in "${text}"`,
+    );
     functions.set(name, {
       parameters: [parameter],
       pieces: [{ body: expression, condition: null }],
     });
   }
+}
+
+/** Takes definitions such as "f(x) = x²" into `functions`, and returns their texts. */
+export function takeDefinitions(statements: Statements, functions: NamedFunctions): string[] {
+  const texts = statements
+    .takeAll(DEFINITION, ({ text = '' }) => !text.includes('∫'))
+    .map(({ text = '' }) => text);
+  addDefinitions(texts, functions);
   return texts;
 }
 

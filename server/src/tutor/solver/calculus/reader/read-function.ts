@@ -49,12 +49,15 @@ export function takeVariable(request: RequestText): string | undefined {
 }
 
 /** Reads "f(x) = x²", "y = x²" or "x²". */
-export function parseFunction(text: string): ParsedFunction {
+export function parseFunction(
+  text: string,
+  parseBody: (body: string) => Expression = parseCapture,
+): ParsedFunction {
   const { name, parameter, body = text } = DEFINITION.exec(text)?.groups ?? {};
   return {
     name,
     parameter,
-    expression: parseCapture(body),
+    expression: parseBody(body),
     startsWithGroup: /^[([{]/.test(text) && !tryParseExpression(text.slice(1, -1)),
   };
 }

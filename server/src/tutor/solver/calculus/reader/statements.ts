@@ -1,7 +1,11 @@
-import { MathError } from '../../../math/math-error';
+import { tryParseLine } from '../../../math/parse';
+import { isStatement } from '../../../math/tree';
+import { verifyStep } from '../../../verifier/verify-step';
+import { assertSupported } from '../../core/assert-supported';
 import { PhraseTrimmer } from '../../core/phrases';
 import { RequestText } from '../../core/request-text';
 import type { Captures } from '../../core/template';
+import { MEANS_CLAUSE } from './means';
 import { VALUE } from './read-function';
 import {
   ADVICE,
@@ -64,17 +68,16 @@ function removeBackground(text: string): string {
 /** Starts to read `text`, without its hints, its advice and the remarks that fit any request. */
 export function createRequest(wholeText: string): RequestText {
   const text = removeBackground(wholeText).replace(PART_LABEL, '; ');
-  if (OTHER_QUESTION.test(text))
-    throw new MathError('unsupported', 'A keyword of the text is not its question');
+
   const sentences = resolveAsides(text.replace(/(?<=[a-z]'+) (?=\()/gi, '')).split(SENTENCE_BREAK);
   // The first sentence may be the exercise itself, or a request whose verb is already trimmed.
   const isAdvice = (sentence: string, index: number): boolean =>
     ADVICE.test(sentence)
       ? sentences.length > 1 && (index > 0 || !/[=∫]|lim_/.test(sentence))
       : index > 0 && STUDY_SENTENCE.test(sentence) && !SIGNIFICANT_WORD.test(sentence);
-  const request = new RequestText(
-    sentences.filter((sentence, index) => !isAdvice(sentence, index)).join(' '),
-  );
+  const question = sentences.filter((sentence, index) => !isAdvice(sentence, index)).join(' ');
+  assertSupported(!OTHER_QUESTION.test(question), 'a keyword that is the question of the text');
+  const request = new RequestText(question);
   request.takeClauses(COMMON_REMARK);
   return request;
 }
@@ -101,6 +104,7 @@ export class Statements {
   /** Any word that is not filler stays in a piece, which then fails to parse. */
   constructor(request: RequestText) {
     request.takeClauses(FUNCTION_KINDS);
+    request.takeClauses(MEANS_CLAUSE);
     request.takeClauses(FILLER_PHRASE);
     this.texts = request.getFragments(PUNCTUATION_TRIMMER).flatMap(splitFragment);
   }
@@ -123,6 +127,17 @@ export class Statements {
   /** Removes mentions such as "f" unless one is the only piece, and returns whether there was one. */
   takeMentions(): boolean {
     return this.texts.length > 1 && this.takeAll(MENTION).length > 0;
+  }
+
+  /** Removes true equations without unknowns, such as a quoted standard limit, unless nothing else is left. */
+  takeKnownFacts(): void {
+    if (this.texts.length < 2) return;
+    this.takeAll(/^(?:lim|∫).*=/, ({ text = '' }) => {
+      const line = tryParseLine(text);
+      return (
+        line !== null && isStatement(line) && verifyStep(null, line, 'auxiliary') === 'verified'
+      );
+    });
   }
 
   takeRest(): string[] {

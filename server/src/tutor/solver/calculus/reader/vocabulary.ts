@@ -22,7 +22,7 @@ const CALCULUS_WORDS = createInstruction(
    piecewise, piecewise-defined, parametric, parametrically, in slope-intercept form,
    in cartesian coordinates, in exact form, in simplest form, in its simplest form,
    in their simplest form, inspection, obeys, obey, associated, first make, exists,
-   whatever, like, algebra, manipulation, manipulations, information, facts, particular, curva, gráfica,
+   whatever, what, taking, like, algebra, fact, manipulation, manipulations, information, facts, particular, curva, gráfica,
    punto, recta, mediante, por, si existe, definida, sabiendo que, tal que, 曲线, 对, 在, 点, 处, 上, 由,
    所确定, 满足, 区间, वक्र, बिंदु, में, अंतराल, का उपयोग करके, द्वारा`,
 );
@@ -83,7 +83,7 @@ const ADVICE_OPENINGS = [
   '(?:justify|show) (?:all|your|each)|each step|clearly (?:label|state|indicate|show)|state (?:the|which|any) (?:rules?|laws?|derivative rules?)',
   '(?:express|give|leave|write|simplify) (?:the |your |all )?(?:final )?(?:answers?|results?)(?! (?:to|using|as a decimal|correct))',
   "(?:if|for) (?:it|an?|the|any) (?:(?:limit|integral|answer) )?(?:that )?(?:does(?: not|n't) exist|diverges|is (?:not convergent|divergent|infinite))",
-  'if (?:it is )?not possible|(?:identify|state|name) the (?:type of )?indeterminate form',
+  'if (?:it is )?not possible',
   "if there is a (?:more elementary|simpler)|if l'?h[oô]s?pital'?s rule (?:does not|doesn't)|for (?:each|every|those) [a-z ]*converges?",
   '(?:in [a-z ]+, )?it is understood that the arguments',
   'use (?:the )?(?:letter )?c (?:for|as)|in each step|does (?:the|your) answer agree',
@@ -100,11 +100,6 @@ const CONSTANTS = `(?:(?:it is (?:to be )?understood that|where|with) )?${LETTER
 /** "a, b ≠ 0" and "a + b ≠ 0" keep a denominator from being 0, which the solver assumes anyway. */
 const NON_ZERO_PARAMETERS = String.raw`(?<=[,;)a-z] |[,;])(?<![-+*/=] )(?:[a-dkmnp] ?[,+] ?)*[a-dkmnp] ?≠ ?0(?![\d.]\d)`;
 
-const PREPARATION =
-  '(?:simplify|expand|factor|factori[sz]|rewrit|multiply|divid|rationali[sz]|cancell?|combin|splitt|guess|revers)ing';
-const PREPARED_PART =
-  '(?:the|its?|by|out|and|first|checking|numerator|denominator|expression|function|integrand|conjugate|brackets|fractions?|terms?|chain rule|(?:highest|largest) power(?: of [a-z])?)';
-
 /** Clauses that any calculus request may carry. */
 export const COMMON_REMARK = compileClause(
   '(?:part [12] of the |(?:first|second) )?fundamental theorem(?: of calculus)?(?:,? part (?:[12]|ii?))?',
@@ -114,8 +109,8 @@ export const COMMON_REMARK = compileClause(
   'to develop an understanding of|challenge your understanding of limits but can be evaluated using the knowledge gained',
   String.raw`\((?:${CONSTANTS})\)|${CONSTANTS}`,
   NON_ZERO_PARAMETERS,
-  `by (?:first )?${PREPARATION}(?: ${PREPARED_PART})*`,
-  '^first,?(?= (?:simplify|expand|rewrite))|(?:expand|rewrite) the (?:integrand|function|expression)(?: (?:using|as|with) powers(?: of [a-z])?)?(?: first)?(?=,? (?:and|then|before) )',
+
+  '^first,?(?= [a-z]{3})(?! (?:and|second|order|deriv|differential|princ|quadrant))|term[- ]by[- ]term',
   '(?:that )?(?:[a-z] is|the equations? defines? [a-z](?: implicitly)? as) an? (?:differentiable |implicit )?function of [a-z](?![a-z(])',
   '(?:to )?answer (?:each of )?the (?:following )?questions(?: below)?|^FTC|(?<=the )FTC',
   String.raw`for all [a-zθ](?! ?[<>≤≥≠∈])|unless (?:(?:indicated|stated) otherwise|otherwise (?:indicated|stated))|with justification`,
@@ -123,11 +118,20 @@ export const COMMON_REMARK = compileClause(
   '(?:but )?(?:do not|without) simplify(?:ing)?',
 );
 
+const RESULT =
+  '(?:(?:first|second|third|definite|indefinite) )?(?:(?:anti)?derivative|integral|tangent|normal|limit)s?';
+/** "The value of the derivative" asks for the derivative, and "the graph of the derivative" does not. */
+const RESULT_NOUN =
+  'values?|equations?|slopes?|gradients?|forms?|family|each|both|all|any|some|most|one|use|means|terms|definitions?|rules?|laws?|properties|linearity|tables?|methods?|techniques?|theorems?|knowledge|understanding|evaluation|calculation|computation|convergence|divergence';
+
 /** Wordings in which a keyword names a given fact or another operation, and not what is asked. */
 export const OTHER_QUESTION = compileClause(
   '(?:with|has|having|con) (?:an? |the )?(?:(?:anti)?derivative|integral|limit|derivada)(?! rules?| laws?| formulas?| tables?| definition)',
   'logarithmic derivative|derivative of (?:the|its) (?:[a-z]+ )?derivative',
-  '(?<=^|(?:find|identify|state) (?:the|a) )(?:graphs?|points?|x-coordinates?|x-values?|abscissa|lines?|functions?|numbers?|variables?) (?:of|for|through) (?:the |its )?(?:(?:anti)?derivative|integral|tangent|normal|lim(?:it)?)',
+  `(?<![a-z-])(?!(?:${RESULT_NOUN}) )[a-z-]+ of (?:the |its )?${RESULT}`,
+  `(?:use|using) (?:the |an? )?${RESULT}(?: of [^.]*)? to (?!.*(?:${RESULT}|slope|gradient|rate of change|area|average|critical|stationary|approximat|estimat))`,
+  `^(?:where|when) (?:is|are|does) the ${RESULT}(?!.*horizontal)`,
+  '^(?:(?:identify|state|name) the )?(?:type of )?indeterminate form(?:[:.]| of)(?!.* (?:evaluate|find))',
   '^graph (?:the|its) (?:(?:anti)?derivative|tangent|normal)',
   '^(?:(?:identify|state|choose|which|decide on) (?:the |an? )?)?(?:best |appropriate |correct )?(?:method|technique|strategy|procedure|identity)s?(?= (?:for|to|you|is|would|should|can) )',
 );
