@@ -2,7 +2,7 @@ import { METHOD_CHOICE } from '../equations/prose/general-words';
 
 /** The words of requests about points, lines and conics. */
 export const REQUEST_WORDS = {
-  filler: `reduce, drawn, pythagorean theorem, pythagoras['][ theorem], on the axes, equivalent to, (that|which) is equivalent to, line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
+  filler: `reduce, drawn, (use|using) rise over run, interval joining, pythagorean theorem, pythagoras['][ theorem], on the axes, equivalent to, (that|which) is equivalent to, line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
     the graph, its graph, a graph, their graphs, graphs, graph of, by plotting points, (slope|distance|midpoint|point-slope|vertex) formula,
     [rectangular |cartesian ]coordinate (system|plane|grid), cartesian plane, plane, grid, 
     simplest radical form, irrational answers, decimal approximation, approximate, based, or, and/or, located, lies, situated, graphing, (an|the) equation[s] (is|are) in slope-intercept form,
@@ -25,29 +25,31 @@ export const REQUEST_WORDS = {
   xAxis: 'x-axis, eje x, x轴, x-अक्ष',
   yAxis: 'y-axis, eje y, y轴, y-अक्ष',
   slope:
-    'slope[s], slope and[ the] intercept, gradient[s], rate of change, pendiente[s], 斜率, ढाल, ढलान, प्रवणता',
+    'slope[s], steepness, slope and[ the] intercept, gradient[s], rate of change, pendiente[s], 斜率, ढाल, ढलान, प्रवणता',
   rise: 'rise[s], elevación, 竖直变化, ऊँचाई में बदलाव',
   run: 'run[s], avance, 水平变化, क्षैतिज बदलाव',
   equation:
     'equation[s], [to ](find|determine|write) the line, linear function, formula for, ecuación, 方程, 解析式, 表达式, समीकरण',
-  intercepts: `intercepts, (each|all) intercept, (x|y)[-] and (x|y)( |-)intercept[s], x-and y-intercept[s], (horizontal and vertical|vertical and horizontal) intercepts,
+  intercepts: `intercepts, (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the[ coordinate] axes, (each|all) intercept, (x|y)[-] and (x|y)( |-)intercept[s], x-and y-intercept[s], (horizontal and vertical|vertical and horizontal) intercepts,
     cortes con los ejes, 与坐标轴的交点, अंतःखंड`,
   xIntercept:
     'x( |-)intercept[s], (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the x-axis, horizontal intercept[s], corte con el eje x, 与x轴的交点, x-अंतःखंड',
   yIntercept:
-    'y( |-)intercept[s], slope and[ the] intercept, (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the y-axis, vertical intercept[s], ordenada al origen, corte con el eje y, 与y轴的交点, 截距, y-अंतःखंड',
+    'y( |-)intercept[s], slope and[ the] intercept, (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the y-axis, and the y-axis at, vertical intercept[s], ordenada al origen, corte con el eje y, 与y轴的交点, 截距, y-अंतःखंड',
   zeros: '[real ]zeros',
-  parallel: 'parallel, paralela[s], 平行, 平行于, समांतर',
-  perpendicular: '[nor ]perpendicular, perpendiculares, 垂直, 垂直于, लंब, लंबवत',
+  parallel: 'parallel, the same (slope|gradient) as, paralela[s], 平行, 平行于, समांतर',
+  perpendicular:
+    '[nor ]perpendicular, at (a right angle|right angles), perpendiculares, 垂直, 垂直于, लंब, लंबवत',
   bisector: '(perpendicular|right) bisector, mediatriz, 垂直平分线, लंब समद्विभाजक',
   whether:
     'whether, (determine|tell|decide) if, (are|is) (the|each pair of) lines, decide, tell, classify, neither, si son, 是否',
   horizontal: 'horizontal, (0|zero) slope, slope (is |of |)zero',
   vertical: 'vertical, (undefined|no) slope, (slope |m )[is |that is ]undefined, undefined',
-  direction: 'increasing[ or decreasing], decreasing',
+  direction: 'increasing[ or decreasing], decreasing, rises or falls, falls',
   collinear: 'collinear, on (the same|a|1)[ straight] line, colineales, 共线, संरेख',
   distance: '[perpendicular |shortest ]distance, how far[ apart], length, distancia, 距离, दूरी',
-  midpoint: 'midpoint, mid-point[s], midpoints, punto medio, 中点, मध्यबिंदु, मध्य-बिंदु, मध्य बिंदु',
+  midpoint:
+    'midpoint, halfway, mid-point[s], midpoints, punto medio, 中点, मध्यबिंदु, मध्य-बिंदु, मध्य बिंदु',
   otherEndpoint: '(other|missing) end[ ]point, otro extremo, 另一个端点, दूसरा सिरा',
   quadrant:
     'quadrant[s], if the point is on an axis, name the axis, or axis, cuadrante, 象限, 第几象限, 哪个象限, चतुर्थांश, किस चतुर्थांश',

@@ -31,7 +31,7 @@ export interface CoordinateRequest {
 }
 
 const COORDINATE_WORD =
-  /graph|plot|slope|gradient|line|intercept|distanc|how far|rate of change|find [a-z]{2}\.?$|[xy]-axis|length|mid-?point|vert|symmetry|m[ai][xn]im|turning|quadra|parabola|circle|cent(?:er|re)|ellipse|hyperbola|conic|foc[ui]|bisector|pair|[xy]-values|coordinate|form\b|solutions|equation.*\(.*,|grafica|pendiente|recta|medio|eje|cuadrante|circunferencia|centro|parábola|elipse|hipérbola|coordenada|soluciones|图象|最|斜率|线|距离|中点|顶点|对称轴|交点|象限|圆|坐标|组解|आलेख|न्यूनतम|अधिकतम|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष|चतुर्थांश|वृत्त|परवलय|संरेख|समद्विभाजक|निर्देशांक|3 हल/i;
+  /graph|plot|slope|gradient|line|intercept|distanc|how far|\bd\(|steep|halfway|axes|rate of change|find [a-z]{2}\.?$|[xy]-axis|length|mid-?point|vert|symmetry|m[ai][xn]im|turning|quadra|parabola|circle|cent(?:er|re)|ellipse|hyperbola|conic|foc[ui]|bisector|pair|[xy]-values|coordinate|form\b|solutions|equation.*\(.*,|grafica|pendiente|recta|medio|eje|cuadrante|circunferencia|centro|parábola|elipse|hipérbola|coordenada|soluciones|图象|最|斜率|线|距离|中点|顶点|对称轴|交点|象限|圆|坐标|组解|आलेख|न्यूनतम|अधिकतम|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष|चतुर्थांश|वृत्त|परवलय|संरेख|समद्विभाजक|निर्देशांक|3 हल/i;
 const POINT_KEYWORDS: Keyword[] = [
   'center',
   'vertex',

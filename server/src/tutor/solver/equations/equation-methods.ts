@@ -8,10 +8,9 @@ import { getRelations, getResidual } from '../../verifier/line-features';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
-import { isEquation } from '../core/statements';
-import { separateAssignments } from './assignments';
+import { isEquation, isSolvedFor } from '../core/statements';
 import { addClassification } from './classify-equation';
-import { rearrangeFormula, solveWithValues } from './formula-methods';
+import { rearrangeFormula } from './formula-methods';
 import { CLASSIFY, EQUATION_WORDS, QUADRATIC_METHODS } from './instructions';
 import { NUMBER_SETS, readNumberSet } from './number-sets';
 import {
@@ -26,11 +25,13 @@ import {
   type SolvingKeyword,
   type SolvingRequest,
 } from './prose/solving-request';
+import { solveForRemainingVariable } from './remaining-variable';
 import { solveEquation, type EquationRequest } from './solve-equation';
 import type { QuadraticMethod } from './strategy';
 
 const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
 const USUAL_PARAMETERS = ['a', 'b', 'c', 'd', 'k', 'm', 'n', 'p', 'q'];
+const SUBSTITUTION_HINT = /\b(?:the substitution|letting|putting|substituting) (?<name>[a-z]) ?=/i;
 const SIGN_OPERATORS = { positiveRoots: '>', negativeRoots: '<' } as const;
 const EQUATION_KEYWORDS = [
   ...SOLVING_KEYWORDS,
@@ -75,20 +76,6 @@ export function readEquationOptions(request: SolvingRequest): EquationRequest {
   };
 }
 
-/** Solves "P = R − C, find R when P = 27 and C = 85". Two variables and no named unknown make a system instead. */
-function solveForRemainingVariable(request: SolvingRequest, problem: Problem): MethodResult | null {
-  const { conditions, assignments } = separateAssignments(request.statements);
-  const [equation, ...otherConditions] = conditions;
-  const values = new Map(assignments);
-  if (!isEquation(equation) || otherConditions.length > 0 || values.size < assignments.length)
-    return null;
-  const [target] = getVariables(equation).filter((name) => !values.has(name));
-  const unknowns = getNamedUnknowns(request);
-  const isRequested =
-    unknowns.length > 0 ? unknowns.join() === target : values.size > 1 && asksForSolutions(problem);
-  return target && isRequested ? solveWithValues(equation, target, values, problem) : null;
-}
-
 /** Tests for a condition such as "x ≠ 3" that only names a value at which `equation` is undefined. */
 function isImpliedRestriction(condition: Statement, equation: Relation): boolean {
   if (
@@ -131,6 +118,16 @@ function isRangeCondition(condition: Statement, equation: Relation): boolean {
   return isOrder && subject?.kind === 'variable' && subject.name === variable;
 }
 
+/** Drops the "u = x²" of "by letting u = x²", since the steps choose their own new variable. */
+function removeSubstitutionHint(statements: Statement[], { sourceText }: Problem): Statement[] {
+  const name = SUBSTITUTION_HINT.exec(sourceText)?.groups?.name;
+  const hint =
+    name && getOnlyItem(statements.filter((statement) => containsVariable(statement, name)));
+  const isHint =
+    name && hint && isEquation(hint) && isSolvedFor(hint, name) && containsVariable(hint.right);
+  return isHint ? statements.filter((statement) => statement !== hint) : statements;
+}
+
 function readSignConditions(request: SolvingRequest, variable: string): Statement[] {
   return (['positiveRoots', 'negativeRoots'] as const)
     .filter((keyword) => request.hasKeyword(keyword))
@@ -143,7 +140,7 @@ function readSignConditions(request: SolvingRequest, variable: string): Statemen
 export function solveEquationRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
   if (!request?.hasOnly(listKeywords(request, problem), STATEMENT_OPERANDS)) return null;
-  const [equation, ...others] = request.statements;
+  const [equation, ...others] = removeSubstitutionHint(request.statements, problem);
   const [variable = '', ...parameters] = equation ? getVariables(equation) : [];
   const signConditions = readSignConditions(request, variable);
   if (!isEquation(equation) || signConditions.length > (parameters.length > 0 ? 0 : 1)) return null;

@@ -3,6 +3,7 @@ import { getVariables } from '../../math/tree';
 import type { Area, LineMethod, MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { supportNumberForms } from '../equations/number-forms';
+import { NUMBERED_EQUATIONS } from '../equations/prose/reword-text';
 import {
   asksForSolutions,
   getNamedParameters,
@@ -24,13 +25,14 @@ import { addParticularSolutions, selectVariable, writeVectorSolution } from './s
 import { solveSystem, type SystemMethod } from './solve-system';
 
 const METHOD_LETTER = /\bby [a-z]+ing\b|\bfirst\b|\bthen\b|\band solve/i;
-const SEPARATE_EQUATIONS = /\b(?:each|both)(?: of the)? equation/i;
+const SEPARATE_EQUATIONS = /\bequation for\b|\b(?:each|both)(?: of the)? equations/i;
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
 
+/** The line reader takes the number of an equation for a factor, so numbered ones are read as prose. */
 const SYSTEM_METHOD: LineMethod = {
   instructions: [SYSTEM_WORDS, ...Object.values(SYSTEM_METHODS)],
   solveLine: (problem) =>
-    problem.line.kind === 'and'
+    problem.line.kind === 'and' && !NUMBERED_EQUATIONS.test(problem.sourceText)
       ? solveSystem(
           problem.line,
           problem,

@@ -18,7 +18,7 @@ describe('math anywhere in the request', () => {
     ],
     ['Solve 4x - 3 = 9 by any convenient technique, then state the solution set.', 'x = 3'],
     ['Solve for w P = 2l + 2w', 'w = (P − 2l)/2'],
-    ['Solve T = a + b for a. Find the value of a when T = 31 and b = 12.', 'a = 19'],
+    ['Solve T = a + b for a. Find the value of a when T = 31 and b = 12.', 'a = T − b; a = 19'],
     ['Solve the linear equation in two variables: y = 7x + 2, if x = 3', 'x = 3, y = 23'],
     ['Given g(t) = t^2 - 5t, solve g(t) = 6.', 't = −1 or t = 6'],
     ['f(x) = 3x - 1 and g(x) = x + 7. Solve f(x) = g(x).', 'x = 4'],
@@ -204,3 +204,14 @@ test.each([
     expect(getSolveResult(text).status).toBe('unsupported');
   },
 );
+
+test.each([
+  ['Use the substitution y = 2^x to solve 4^x - 5(2^x) + 4 = 0', 'x = 0 or x = 2'],
+  [
+    'Solve. If there is more than one solution, separate them with commas. x^2 = 16',
+    'x = −4 or x = 4',
+  ],
+  ['Find all x ∈ R such that |x - 3| < 5', '−2 < x < 8'],
+])('a hint or a remark on the format is accepted: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

@@ -102,3 +102,10 @@ test.each([
 ])('a parameter is not an unknown: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  ['Solve x + y = 5 (1), x - y = 1 (2)', 'x = 3, y = 2'],
+  ['Solve the system x + y = 5 ...(i) x - y = 1 ...(ii)', 'x = 3, y = 2'],
+])('the number of an equation is not a factor: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

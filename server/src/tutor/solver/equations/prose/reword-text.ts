@@ -6,11 +6,17 @@ const SHAPE =
   'an? (?:circle|square|rectangle|triangle|trapezoid|cylinder|cone|sphere|cube|box|(?:rectangular )?prism)';
 const LETTER = String.raw`[a-zθ](?![\w(']| ?[-+*/^])`;
 const LEGEND_ITEM = `[a-z] ?(?:=|is|represents) ?(?:the )?${QUANTITY}`;
-const REAL_MEMBER = String.raw`[a-z] ?∈ ?(?:\\mathbb\{R\}|ℝ|R)`;
+const REAL_MEMBER = String.raw`([a-z]) ?∈ ?(?:\\mathbb\{R\}|ℝ|R)`;
 const SOLUTION_COUNT =
   '(?:(?:exactly )?1|a unique|no|infinitely many|infinite|an infinite number of)(?: solutions?)?';
 
+/** Two equations that are numbered after their right sides, as in "x + y = 5 (1), x − y = 1 (2)". */
+export const NUMBERED_EQUATIONS =
+  /=[^=]*\w[ .…]+\((?:1|i)\)[,; ][^=]+=[^=]*\w[ .…]+\((?:2|ii)\)(?:[,;. ]|$)/;
+const EQUATION_NUMBER = /(?<=\w)[ .…]+\((?:[1-4]|i{1,3})\)(?=[,;. ]|$)/g;
+
 const SPELLINGS: Rewording[] = [
+  [/\brises, falls\b/g, 'rises or falls'],
   // Quotation marks, but not an apostrophe or a prime.
   [/["“”]|(?<=^| )['‘](?<words>[a-z ]{4,})['’]/gi, '$<words>'],
   [/\(s\)(?<=[a-z]{3}\(s\))/g, 's'],
@@ -50,6 +56,8 @@ const FORM_NAMES: Rewording[] = [
 
 /** What a letter, a line or a formula stands for. */
 const LABELS: Rewording[] = [
+  [/\b(?:equation|eq\.?) ?\(?[1-4]\)?:/gi, ';'],
+  [/\b[a-z](?:(?:,|,? and) [a-z])* (?:are|is a) (?:real )?constants?/g, ''],
   [
     /\b(?:Geometry|Physics|Chemistry|Electricity|Statistics|Business|Finance|Astronomy) \([a-z', ]+\)/g,
     '',
@@ -72,6 +80,7 @@ const LABELS: Rewording[] = [
 
 /** The quantities of a formula. In a request about points and lines, the same words are the question. */
 const QUANTITY_LABELS: Rewording[] = [
+  [new RegExp(`(?<=for [a-z]), the ${QUANTITY}`, 'gi'), ''],
   [new RegExp(String.raw`\b(?:where|and) ${LEGEND_ITEM}(?:, ${LEGEND_ITEM})*\b`, 'gi'), ''],
   [new RegExp(`(?:^for|(?:formula|equation) for(?: the ${QUANTITY} of)?) ${SHAPE}`, 'gi'), ''],
   [
@@ -84,6 +93,11 @@ const QUANTITY_LABELS: Rewording[] = [
 ];
 
 const REQUESTS: Rewording[] = [
+  [new RegExp(`${REAL_MEMBER}(?= such that| for which| if| that|:)`, 'g'), 'real values of $1'],
+  [/(?<=solve )(?:in|over) [Rℝ]\b/gi, 'over the reals'],
+  [/what does (?<name>[a-z]) equal\??/gi, 'find $<name>;'],
+  [/(?<=find )m and [bc](?= for| of| in|:)/gi, 'the slope and the y-intercept'],
+  [/\bd\([A-Z](?:_\d)?, ?[A-Z](?:_\d)?\)/g, 'the distance'],
   [
     new RegExp(`${SOLUTION_COUNT}, ${SOLUTION_COUNT},? or ${SOLUTION_COUNT}`, 'gi'),
     'number of solutions',
@@ -122,7 +136,10 @@ function applyRewordings(text: string, rewordings: Rewording[]): string {
 
 /** Replaces the wordings that a lexicon cannot list, because they contain letters or symbols of math. */
 export function rewordText(text: string): string {
-  return applyRewordings(text, REWORDINGS);
+  return applyRewordings(
+    NUMBERED_EQUATIONS.test(text) ? text.replace(EQUATION_NUMBER, ';') : text,
+    REWORDINGS,
+  );
 }
 
 export function removeQuantityLabels(text: string): string {

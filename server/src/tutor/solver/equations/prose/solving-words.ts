@@ -40,9 +40,11 @@ const STATEMENT_WORDS = `equality, equalities, statement[s], sentence[s], number
   rational exponent[s], 2 (absolute values|radicals|logarithms|logs|square roots),
   absolute value (bars|signs|symbols), which are not quadratic[s],
   (has|have|contain|contains|containing|with|involving) (fractions|decimals|brackets|parentheses|denominators),
-   the variable[s] (appears|appear),
-  coefficient[s] (are|is) (fractions|decimals), if an equation has more than 1 variable,
-  some[ of the] (answers|solutions) (are|may be|will be) (negative|fractions|decimals), sets of`;
+  the variable[s] (appears|appear), coefficient[s] (are|is) (fractions|decimals),
+  if an equation has more than 1 variable,
+  some[ of the] (answers|solutions) (are|may be|will be) (negative|fractions|decimals), sets of,
+  conjunction, disjunction, 2 (lines|graphs|curves),
+  (bold|bolded|underlined|highlighted) (variable|letter), break-even point, function form`;
 
 /** Ways of working that the steps follow wherever they fit. */
 const METHOD_WORDS = `(by|you) first, step[s] you will use to separate, first the step you will use to separate,
@@ -70,14 +72,17 @@ const METHOD_WORDS = `(by|you) first, step[s] you will use to separate, first th
   (of|using) the coefficient matrix, line up the columns, simultaneously manipulating, balance,
   balancing, flow[ ]chart[s], backtracking, sign (chart|diagram|table|analysis|graph)[s],
   test (point|value)[s], critical (point|value|number)[s], boundary point[s], table of signs,
-  related equation, to (reverse|flip) the inequality, ac( |-)(test|method),
-  transformations, inspection, trial and (error|improvement), guess and check, educated guess,
+  related equation, to (reverse|flip) the inequality, ac( |-)(test|method), transformations,
+  inspection, trial and (error|improvement), guess and check, educated guess,
   use a graph to estimate, 1 for each side, 2 ways, at least (once|1 time), as a first step,
   based on your knowledge of arithmetic, remember that every positive number has 2 square roots,
   [remembering ]to (reverse|flip) the[ inequality| direction of the inequality] (sign|symbol),
   (squaring|power|addition|multiplication) (property|principle), working backward[s],
   bar model[s], tape diagram[s], algebra tiles, hanger diagram[s], function machine[s],
-  cover[-| ]up, without (expanding|absolute value bars)`;
+  cover[-| ]up, without (expanding|absolute value bars), difference of[ 2] (squares|cubes),
+  sum (of|or difference of)[ 2] cubes,
+  (out|using|removing)[ the| a][ greatest| highest] common factor, relating the bases,
+  change( of |-of-)base, test-point, letting, by itself, alone`;
 
 /** Names of the answer, and remarks that every answer here satisfies. */
 const RESULT_WORDS = `solution set[s], set-builder notation, set builder notation, inequality notation,
@@ -104,7 +109,17 @@ const RESULT_WORDS = `solution set[s], set-builder notation, set builder notatio
   reject any (value|solution)[s] not in the domain, (the|find) 2 (values|solutions|roots),
   (which|what) number[s], all[ the] numbers, the (unknown|missing) number,
   irrational (solutions|answers|roots) in exact form, simplify[ all| any] (radicals|surds),
-  in terms of (e|π|ln|logs|logarithms|natural logarithms|common logarithms), solves`;
+  in terms of (e|π|ln|logs|logarithms|natural logarithms|common logarithms), solves, truth set,
+  common solution[s], braces, set-builder, dne, (enter|write|type|answer) (none|∅),
+  (if|when) (the|an|each) (equation|system|inequality) has no solution[s],
+  (if there (is|are)|systems with) no solution[s],
+  (or|and systems with) (an infinite number of|infinitely many) solutions,
+  or all real numbers as solutions,
+  (if there (is|are)|for) (more than 1|multiple|several) (solution|answer)[s],
+  separate [them|your answers|the solutions|multiple answers] (with|by) (commas|a comma),
+  comma-separated list, from (least|smallest) to (greatest|largest),
+  in (increasing|ascending) order, (non-permissible|inadmissible|forbidden) values,
+  values that (must be|are) excluded`;
 
 function listPhrases(instruction: Instruction, patterns = ''): string {
   return [...instruction, patterns].filter(Boolean).join(',');
@@ -145,7 +160,7 @@ export const SOLVING_WORDS = {
   complex: listPhrases(COMPLEX_ROOTS, 'complex (number|numbers|zeros)'),
   classify: listPhrases(
     CLASSIFY,
-    `identity, contradiction, as conditional, if it has no solution, (if the equation is|is) not conditional, clasifica`,
+    `identity, contradiction, as conditional, if it has no solution, inconsistent equation, (if the equation is|is) not conditional, clasifica`,
   ),
   systemClass: 'consistent, inconsistent, dependent, independent',
   coefficients: 'coefficients, coeficientes, 各项系数, गुणांक',
@@ -162,7 +177,10 @@ export const SOLVING_WORDS = {
   /** The answer would be the name of a method, unless the text goes on with "then solve". */
   methodChoice: METHOD_CHOICE,
   doNotSolve: '(do not|you do not need to|without)[ actually] (solve|solving)',
-  intervalNotation: listPhrases(INTERVAL_NOTATION, 'interval form, (using|as) intervals'),
+  intervalNotation: listPhrases(
+    INTERVAL_NOTATION,
+    'interval form, (using|as|in terms of) intervals, interval[s] (on which|where)',
+  ),
   graph:
     'graph, graphs, sketch, draw, plot, illustrate, shade, [real ]number line[s], construct a coordinate system',
   intersection:
@@ -195,10 +213,13 @@ export const SOLVING_WORDS = {
   ),
   completingSquare: listPhrases(QUADRATIC_METHODS.completingSquare, 'complete the square'),
   formula: listPhrases(QUADRATIC_METHODS.formula, 'if the equations do not factor'),
-  substitution: listPhrases(SYSTEM_METHODS.substitution, 'substituting, comparison, equal values'),
+  substitution: listPhrases(
+    SYSTEM_METHODS.substitution,
+    'substituting, u-substitution, comparison, equal values',
+  ),
   elimination: listPhrases(
     SYSTEM_METHODS.elimination,
-    'addition, [by ]addition (or|and) subtraction, equating coefficients, elimination-by-addition, addition/elimination, elimination by addition, linear combinations',
+    'addition, [by ]addition (or|and) subtraction, equating coefficients, elimination-by-addition, [by the ]addition/subtraction, addition/elimination, elimination by addition, linear combinations',
   ),
   rowReduction: listPhrases(
     SYSTEM_METHODS.rowReduction,

@@ -59,7 +59,8 @@ export function readWordedComparison(
   { sourceText }: Problem,
 ): SolvingRequest {
   const namesUnknown =
-    request.getOperands('variable').length > 0 || /^(?:when|where) is /i.test(sourceText);
+    request.getOperands('variable').length > 0 ||
+    /^(?:when|where) is |\bintervals? (?:on which|where)/i.test(sourceText);
   const tokens = (namesUnknown ? joinComparison(request) : null) ?? request.tokens;
   return new ProseRequest(tokens.filter((token) => getOperator(token) !== '='));
 }
