@@ -20,8 +20,6 @@ import { runUnlessUnsupported } from './core/template';
 import { isPartialAnswer } from './wording/partial-requests';
 import { restateRequest } from './wording/restate-request';
 
-const TERMINATING_DECIMAL = /^−?[\d.]+$/;
-
 const LINE_METHODS = AREAS.flatMap((area) => area.lineMethods);
 const TEXT_METHODS = AREAS.flatMap((area) => area.textMethods);
 
@@ -95,10 +93,10 @@ function solveRestated({ sourceText, learner }: Problem): DraftSolution | null {
   const restatedText = restateRequest(sourceText);
   const cases = splitConditionalRounding(restatedText);
   if (!cases) return restatedText === sourceText ? null : solveWording(restatedText);
-  const exactSolution = solveWording(cases.exact);
-  return exactSolution && TERMINATING_DECIMAL.test(exactSolution.answer.text)
+  const exactSolution = solveWording(cases.exactText);
+  return exactSolution && cases.exactAnswer.test(exactSolution.answer.text)
     ? exactSolution
-    : solveWording(cases.rounded);
+    : solveWording(cases.roundedText);
 }
 
 function solveInAnyWording(problem: Problem): DraftSolution | null {

@@ -6,9 +6,14 @@ const LATEX_EVIDENCE = /\\|[\^_]\{|\{,\}|\{\}_|\w\{\}/;
 const LONG_DIVISION =
   /(?<![\w.,])([\d.,]+) ?(?:\\overline ?\{ ?(?:\\big)?\)|(?:\) ?\\overline|\\enclose\{longdiv\}|\\longdiv) ?\{)([^{}]+)\}/g;
 
+/** The raised suffix of "10^{\text{th}}" is not an exponent. */
+const ORDINAL_SUFFIX =
+  /(?<=\d)(?:\$\^\{\\text\{(st|nd|rd|th)\}\}\$|\^\{\\text\{(st|nd|rd|th)\}\}|\^\\text\{(st|nd|rd|th)\})/g;
+
 const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d)\\,(?=\d{3}(?!\d))/g, ''],
   [/\\not ?=/g, '≠'],
+  [/\\mathbb ?\{R\}/g, 'ℝ'],
   [/(?<=\\[a-z]+) (?=\^)/gi, ''],
   [/\^\\circ ?(?=[CF]\b)/g, '°'],
   [/(?<=\\(?:begin|end)) +/g, ''],
@@ -35,7 +40,7 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
  * @throws MathError when a group is unclosed or nested too deeply.
  */
 export function convertLatex(text: string): string {
-  const source = removeMathDelimiters(text);
+  const source = removeMathDelimiters(text.replace(ORDINAL_SUFFIX, '$1$2$3'));
   if (!LATEX_EVIDENCE.test(source)) return source;
   const simplifiedSource = SOURCE_REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),

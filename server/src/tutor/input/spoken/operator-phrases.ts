@@ -88,6 +88,7 @@ export const OPERATOR_RULES: readonly OperatorRule[] = [
 export const CIRCUMFIX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=[\w)]) ?的负 ?(\d+|[a-z]) ?次[方幂](?![程根])/g, '^(-$1)'],
   [/(?<=[\w)]) ?的 ?(-?\d+|[a-z]) ?次[方幂](?![程根])/g, '^$1'],
+  [/(?<=\braise )(?![\d.]+ to)(\S+(?: [-+] \S+)*)(?= to the \w+ power)/gi, '($1)'],
   [/(?<=[\w)]) (?:raised )?to the (\d+|n)(?:st|nd|rd|th) power\b/gi, '^$1'],
   [/(?<![\w.⁄/^负-]|ऋण |माइनस )(\d+(?:[.⁄]\d+)?) ?(?:的算术平方根|का वर्गमूल)/g, '√$1'],
   [/(?<![\w.⁄/^])(\d+(?:[.⁄]\d+)?) ?(?:的立方根|का घनमूल)/g, '∛$1'],

@@ -43,8 +43,24 @@ export function extractRoundingRequest(text: string): {
 const INEXACT_CONDITION =
   /if (?:the [a-z ]+ (?:is non-?terminating|does not terminate|is an approximation|is not exact|is irrational)|the calculator will not provide the exact [a-z]+), ?(?=round)/i;
 
+const TERMINATING_DECIMAL = /^−?[\d.]+$/;
+const RATIONAL_ANSWER = /^[^√∛πe(]*$/;
+
+interface ConditionalRounding {
+  exactText: string;
+  roundedText: string;
+  /** Matches an exact answer that needs no rounding. */
+  exactAnswer: RegExp;
+}
+
 /** Splits "If the decimal is nonterminating, round to 2 decimal places" into its two cases. */
-export function splitConditionalRounding(text: string): { exact: string; rounded: string } | null {
-  const rounded = text.replace(INEXACT_CONDITION, '');
-  return rounded === text ? null : { exact: extractRoundingRequest(rounded).remainder, rounded };
+export function splitConditionalRounding(text: string): ConditionalRounding | null {
+  const condition = INEXACT_CONDITION.exec(text)?.[0];
+  if (!condition) return null;
+  const roundedText = text.replace(condition, '');
+  return {
+    exactText: extractRoundingRequest(roundedText).remainder,
+    roundedText,
+    exactAnswer: condition.includes('irrational') ? RATIONAL_ANSWER : TERMINATING_DECIMAL,
+  };
 }

@@ -69,6 +69,7 @@ const ADVICE = [
   String.raw`(?<=\()hint\b${WITHOUT_ANSWER_CHANGE}(?:[^().]|\.(?!\d)|\((?:[^()]|\([^()]*\))*\))*(?=\))`,
   String.raw`${SENTENCE_START}hint:${WITHOUT_ANSWER_CHANGE}[^.]*(?=\. |\.$)`,
   String.raw`(?<=[\d)] )hint:${WITHOUT_ANSWER_CHANGE}(?!.*\d\.\d).*$`,
+  String.raw`\[hint:${WITHOUT_ANSWER_CHANGE}[^[\]\d]*\]`,
   String.raw`(?<=\()look (?:closely|carefully)${PROSE}`,
   `${SENTENCE_START}(?:then )?compare your answers with a (?:friend|partner)${PROSE}`,
   '(?:with)?in \\d+ minutes(?=[?:!])(?<=test (?:with)?in \\d+ minutes)',
@@ -99,6 +100,7 @@ const FREE_CHOICES = [
 
 /** The solver says so by itself when there is no answer. */
 const FALLBACK_ANSWERS = [
+  `(?<=\\. )distinguish between (?:[a-z]+ ){1,10}${NO_ANSWER}(?=\\.)`,
   'or explain why (?:it|the [a-z]+) does not apply',
   `or (?:state|say|write) ["']${NO_ANSWER}\\.?["']`,
   `if (?:[a-z]+ ){0,4}${NO_ANSWER},? (?:then )?(?:so )?(?:state|say|write|answer|indicate|explain|identify)(?: "${NO_ANSWER}\\."|${PROSE})`,
@@ -113,7 +115,7 @@ const FALLBACK_ANSWERS = [
 /** The solver's answers are exact and simplified, and take every expression as defined. */
 const DEFAULTS = [
   '(?:you may )?assum(?:e|ing) (?:that )*(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?zero|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
-  `(?:and |then |be sure to )?(?:express|write|give|leave|state|reduce) ${WORK} ${SIMPLEST_FORM}(?:, using improper fractions)?`,
+  `(?:and |then |be sure to )?(?:express|write|give|leave|state|reduce) ${WORK} ${SIMPLEST_FORM}(?!,? and (?:also )?(?:round|approx|as |to ))(?:, using improper fractions)?`,
   'do not convert any improper fractions to mixed numbers',
   String.raw`(?<=complex (?:solutions|zeros|roots) )\(real and non-?real\)`,
   'for each inequality, also graph the solution and write the solution in interval notation',
@@ -121,7 +123,7 @@ const DEFAULTS = [
   String.raw`where f\(x\) and g\(x\) are given`,
   'round (?:monetary answers|dollar amounts) to the nearest (?:cent|hundredth)(?!.*[$€£₹¥])',
   'in which no proper fractions appear',
-  `${SENTENCE_START}(?:then )?${REMINDER}?(?:simplify|reduce)(?: ${WORK})?(?: completely| fully| as much as possible)?(?<!^[a-z ]+|assum[^.]*\\. [a-z ]+)(?=[.)])`,
+  `${SENTENCE_START}(?:then |try to )?${REMINDER}?(?:simplify|reduce)(?: ${WORK})?(?: completely| fully| as much as possible)?(?<!^[a-z ]+|assum[^.]*\\. [a-z ]+)(?=[.)])`,
   `${SENTENCE_START}(?:give|write|find|leave|express) (?:the |an |your )?exact (?:answer|value|solution)s?(?: for your answers?)?(?=[.)])(?<!^[a-z ]+)`,
   `(?:and )?(?:give|write|leave|express) ${WORK} (?:in exact form|exactly|as integers or (?:common )?fractions|in terms of the (?:original )?variable(?: x)?)(?=[.;:)])`,
 ];

@@ -55,6 +55,8 @@ const EXPLANATIONS = `be (prepared|ready) to, (explain|show|describe|illustrate|
   (give|giving) [a ]reason[s], in the space (provided|below), (box|circle|underline) your, show all your working`;
 
 const HEADINGS = `extension, optional, bonus, challenge, review, warm up, fluently, correctly, mixed practice,
+  (advanced|harder|more|further|additional|miscellaneous|mixed|basic|worked) (examples|exercises|problems|questions),
+  mostly about notation, (first|second|third|next|last) [mental ]test, only the answer[s],
   n.b, these techniques, the methods, as directed, copy and`;
 
 /** Words that hold a sentence together, and nouns that name no particular result. */

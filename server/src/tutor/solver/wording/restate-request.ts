@@ -1,5 +1,6 @@
 import { correctSpelling } from './correct-spelling';
 import { removeInertClauses } from './inert-clauses';
+import { removeNarrative } from './narrative';
 
 /** A pattern of whole words, and the plainer words that replace each of its matches. */
 type Rewording = readonly [source: string, replacement: string];
@@ -21,6 +22,9 @@ const DESCRIBED_OBJECT_START =
   '(?:solve|simplify|evaluate|factor|expand|multiply|divide|add|subtract|reduce|(?:solution|derivative)s? (?:of|to)) ';
 const NUMBER_FORM = '(?:decimal|fraction|percent|percentage|mixed number)s?';
 const LIST_SEPARATOR = '(?:,? and |,? or |, | )';
+
+/** An equation in letters and squares that a request quotes, such as a^2 - b^2 = (a + b)(a - b). */
+const IDENTITY = String.raw`[(abx][-+ ()abx^23]+= [-+ ()abx^23]+?`;
 
 const LAW_NAME =
   '(?:first|second|third|fourth|fifth|product|quotient|power|exponent|(?:zero|0|negative)[- ]exponent|addition|subtraction|multiplication|division|addition/subtraction|multiplication/division|limit|algebraic|appropriate)';
@@ -108,6 +112,9 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'simplify',
   ],
   ['use your knowledge (?:and|to)', ''],
+  ['either (?=evaluate|find|solve)', ''],
+  [`(?:use|using) (?:the identity )?${IDENTITY}(?:,| to)(?= ${VERB})`, 'use an identity to'],
+  ['^raise(?= \\()', 'simplify'],
   [
     '(simplify|reduce) the fractions? by factor(?:i[sz])?ing(?: the numerator(?: and the denominator)?)?(?=[.:])',
     '$1',
@@ -212,7 +219,7 @@ const EXTRA_SPACES = / +(?=[ .,:](?![\d.]))/g;
 export function restateRequest(text: string): string {
   const reworded = REWORDINGS.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    removeInertClauses(correctSpelling(text.replace(ANSWER_LINE, '$1'))).trim(),
+    removeInertClauses(removeNarrative(correctSpelling(text.replace(ANSWER_LINE, '$1')))).trim(),
   );
   return reworded.replace(INNER_QUESTION_MARK, ': ').replace(EXTRA_SPACES, '').trim();
 }

@@ -81,3 +81,7 @@ test('refuses a story with a long run of digits without backtracking', () => {
 test('"all roots" of a plain cube includes the complex ones from grade 11', () => {
   expect(getAnswerValues('Find all roots of f(x) = x^3 - 8', { grade: '11' })).toHaveLength(3);
 });
+
+test.each([...'abcdefghijklmnopqrstuvwxyz'])('a line may start with the variable %s', (letter) => {
+  expect(getAnswerValues(`${letter} + 3 = 7`)).toEqual(['4']);
+});

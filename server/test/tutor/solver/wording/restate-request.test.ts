@@ -54,6 +54,14 @@ describe('solving a restated request', () => {
     expect(getAnswerValues(text)).toEqual([expected]);
   });
 
+  test.each([
+    ['9x^2 = 4', ['-2/3', '2/3']],
+    ['x^2 = 2', ['-1.41', '1.41']],
+  ])('rounds the roots of %s only when they are irrational', (equation, expected) => {
+    const text = `Solve. Round to hundredths any answers that are irrational. ${equation}`;
+    expect(getAnswerValues(text)).toEqual(expected);
+  });
+
   test('leaves a request with an unknown task to the model', () => {
     const text = 'Solve each equation and write a story for it. 2x = 6';
     expect(getSolveResult(text).status).toBe('unsupported');
