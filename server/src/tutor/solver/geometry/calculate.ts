@@ -2,6 +2,7 @@ import { ROOT_TEXT } from '../../locales/equations/roots';
 import { MEASURE_TEXT } from '../../locales/geometry/measures';
 import { createDecimal, createRational, createRelation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { formatText } from '../../math/format-text';
 import { countDecimalPlaces, isInteger } from '../../math/rational';
 import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
@@ -16,6 +17,9 @@ import { computeValue } from '../formulas/measurement';
 import { getRelation } from '../linear/inverse-operations';
 import { RADICAL_RULES } from '../radicals/rules';
 
+const MAX_PLAIN_DENOMINATOR = 12n;
+/** A longer exact result is left on the board, and the answer is its approximation. */
+const MAX_EXACT_LENGTH = 14;
 const MIN_APPROXIMATION_PLACES = 2;
 
 /** A small value gets enough decimal places for two significant digits. */
@@ -100,13 +104,27 @@ export function createMeasureAnswer(
   }
   finishMeasure(derivation, decimalPlaces);
   const answer = { ...createLineAnswer(derivation.line, language, unit), isRounded: true };
-  if (readNumeral(exactLine.right)) return answer;
+  const numeral = readNumeral(exactLine.right);
+  if (
+    numeral &&
+    (decimalPlaces !== null ||
+      numeral.denominator <= MAX_PLAIN_DENOMINATOR ||
+      countDecimalPlaces(numeral.value) !== null)
+  )
+    return answer;
   const exact = createLineAnswer(exactLine, language, unit);
-  const rounded = createLineAnswer(
-    roundExpression(exactLine.right, decimalPlaces ?? getApproximationPlaces(exactLine.right)),
-    language,
-    unit,
+  const right = roundExpression(
+    exactLine.right,
+    decimalPlaces ?? getApproximationPlaces(exactLine.right),
   );
+  if (formatText(exactLine.right).length > MAX_EXACT_LENGTH) {
+    return {
+      ...createLineAnswer({ ...exactLine, operator: '≈', right }, language, unit),
+      values: answer.values,
+      isRounded: true,
+    };
+  }
+  const rounded = createLineAnswer(right, language, unit);
   return {
     ...answer,
     text: `${exact.text} ≈ ${rounded.text}`,

@@ -26,7 +26,7 @@ export const SHAPE_PHRASES: Record<Exclude<ShapeName, 'sectorInRadians'>, string
     prisma rectangular, 长方体, घनाभ`,
   cube: 'cube, cubes, cubical, cubo, 正方体, 立方体, घन',
   sphere:
-    'sphere, spheres, spherical, ball, globe, baseball, basketball, esfera, 球, 球体, गोला, गोले',
+    'sphere, spheres, spherical, ball, marble, globe, baseball, basketball, esfera, 球, 球体, गोला, गोले',
   hemisphere: 'hemisphere, semiesfera, 半球, अर्धगोले',
   cylinder:
     'cylinder, cylinders, cylindrical, circular cylinder, right circular cylinder, cilindro, 圆柱, 圆柱体, बेलन',

@@ -7,7 +7,12 @@ import { parseUnit } from '../units/read-unit';
 import type { Unit } from '../units/unit';
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
 import { extractAngle, findLengths, type Size } from './read-quantities';
-import { nameLetteredSides, nameRightTriangleSides, putNamesFirst } from './reword-measures';
+import {
+  nameLetteredSides,
+  nameMeasureSymbols,
+  nameRightTriangleSides,
+  putNamesFirst,
+} from './reword-measures';
 import type { Measure, ShapeName } from './shapes';
 import { createStoryWordTest } from './story-words';
 import { createPhraseScanner } from './vocabulary';
@@ -168,7 +173,9 @@ export function readMeasureRequest(
   const unitText = REQUESTED_UNIT.exec(angle.text);
   const requestedUnit = parseUnit(unitText?.[1] ?? '');
   const request = unitText && requestedUnit ? angle.text.replace(unitText[0], '') : angle.text;
-  const text = nameLetteredSides(nameRightTriangleSides(request.replace(PART_LABEL, '')))
+  const text = nameLetteredSides(
+    nameRightTriangleSides(nameMeasureSymbols(request.replace(PART_LABEL, ''))),
+  )
     .replace(SIDE_COUNT, '')
     .replace(/ {2,}/g, ' ')
     .replace(/\bb_?[12] ?=/g, 'base ')
@@ -191,7 +198,9 @@ export function readMeasureRequest(
     digitCount,
     shapeNames: getShapeNames(tags, marked, angle.isInDegrees),
     isApproximate:
-      APPROXIMATION.test(remainder) && !piRequest && (decimalPlaces ?? digitCount) === null,
+      APPROXIMATION.test(remainder.replace(/approximately (?=\d)/gi, '')) &&
+      !piRequest &&
+      (decimalPlaces ?? digitCount) === null,
     piValue:
       piRequest && tryParseExpression((piRequest[1] ?? piRequest[2] ?? '').replace(',', '.')),
   };

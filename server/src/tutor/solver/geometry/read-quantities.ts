@@ -11,7 +11,7 @@ import type { MeasureRequest } from './read-measures';
 export type Size = Omit<Quantity, 'value'>;
 export type SizeMatch = Omit<QuantityMatch, 'value'>;
 
-const RADICAL = /(?<![\w./^)])\d*(?:sqrt\(\d+\)|√\d+)(?![\d./^(])/g;
+const IRRATIONAL_SIZE = /(?<![\w./^)])\d*(?:sqrt\(\d+\)|√\d+)(?![\d./^(])|\(\(\d+ ?π\)\/\d+\)/g;
 const RADIANS = String.raw`\(?\d*\.?\d* ?π(?:/\d+)?\)?(?:/\d+)?\.?(?: rad(?:ians?|ianes)?\b)?|[\d./]+ rad(?:ians?|ianes)?\b`;
 const CENTRAL_ANGLE = new RegExp(
   String.raw`(?:(?:central )?angle|angulo(?: central)?|圆心角|(?:केंद्रीय )?कोण|θ)(?: θ| (?:of the sector|subtended at the cent(?:er|re)))? ?(?:of|is|measures|measuring|de|=|[为是])? ?(?:(?<degrees>[\d.]+) ?(?:°|degrees|grados|度)|(?<radians>${RADIANS}))`,
@@ -57,7 +57,7 @@ function includePi(quantity: QuantityMatch, text: string): SizeMatch {
 }
 
 /** Finds the quantities of `text`, with π included, and those that `expressionPattern` matches. */
-export function findLengths(text: string, expressionPattern = RADICAL): SizeMatch[] {
+export function findLengths(text: string, expressionPattern = IRRATIONAL_SIZE): SizeMatch[] {
   const expressions = [...text.matchAll(expressionPattern)].map(
     ({ 0: expression, index: start }) => {
       const expressionEnd = start + expression.length;

@@ -54,10 +54,34 @@ export function nameRightTriangleSides(text: string): string {
   );
 }
 
+const SYMBOL_MEASURES: Record<string, string> = {
+  SA: 'surface area',
+  V: 'volume',
+  A: 'area',
+  P: 'perimeter',
+  C: 'circumference',
+};
+
+/** Writes "V = 20" as "volume = 20". In a triangle, A and C may be angles. */
+export function nameMeasureSymbols(text: string): string {
+  if (/angle\b(?<!rectangle)|∠/i.test(text)) return text;
+  return text.replace(
+    /\b(SA|[VAPC])(?= ?= ?\d)/g,
+    (symbol) => `${SYMBOL_MEASURES[symbol] ?? symbol} `,
+  );
+}
+
 type Rewording = [pattern: RegExp, replacement: string];
 
 /** Remove or shorten words that stand between a name and its number. */
 const DESCRIPTIONS: Rewording[] = [
+  [
+    /^(?:find|solve for) the (?:missing|unknown) (?:dimension|measure|measurement)(?: (?:in|of) each [a-z]+)?\. (?=.*\b(?:find|what|calculate)\b)/,
+    '',
+  ],
+  [/\bright (?=(?:square |rectangular )?(?:cone|cylinder|pyramid|prism))/g, ''],
+  [/\b(?:tennis|soccer|golf|beach|bowling|rubber|steel|metal) (?=ball)/g, ''],
+  [/pyramid[.:,] (square|rectangular) base,?/, 'pyramid with a $1 base'],
   [
     new RegExp(
       String.raw`(${NAMED_MEASURE}) and (?:the )?(${NAMED_MEASURE})( of an? [a-z ]+?)? are (#\.?) and (?=#)`,
@@ -69,7 +93,7 @@ const DESCRIPTIONS: Rewording[] = [
     'height #',
   ],
   [
-    /leave (?:π|pi) in (?:the|your) answer|leave (?:the|your) answer in (?:simplest )?(?:radical|surd) form/,
+    /leave (?:π|pi) in (?:the|your) answer|leave (?:the|your) answer in (?:simplest )?(?:radical|surd) form|and (?:an? )?(?:decimal )?approximations?/,
     '',
   ],
   [/(?<=right triangle.*)the perpendicular(?= (?:is )?#)/, 'height'],
@@ -96,7 +120,7 @@ const DESCRIPTIONS: Rewording[] = [
   [/(?<=(?:radius|diameter) )of the base (?=of)/, ''],
   [/pyramid (?:with|has) a square base (?:of |with )?/, 'square pyramid with '],
   [
-    /pyramid (?:with|has|whose) (?:an? )?(?:rectangular )?base (?:of |is |measuring )?#\.? by #/,
+    /pyramid (?:with|has|whose) (?:an? )?(?:rectangular )?base (?:of |is |measuring |dimensions )?#\.? ?(?:by|×) ?#/,
     'rectangular pyramid with length # width #',
   ],
   [/(?:triangular|hexagonal|pentagonal) (?=prism|pyramid)/, ''],

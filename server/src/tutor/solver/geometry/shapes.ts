@@ -237,8 +237,13 @@ export const SHAPES = {
     ],
   },
   sphere: {
-    symbols: { ...ROUND_SYMBOLS, ...SOLID_SYMBOLS },
-    formulas: [['volume', 'V = (4*π*r^3)/3'], ['surfaceArea', 'S = 4*π*r^2'], RADIUS],
+    symbols: { ...ROUND_SYMBOLS, ...SOLID_SYMBOLS, circumference: ['C'] },
+    formulas: [
+      ['volume', 'V = (4*π*r^3)/3'],
+      ['circumference', 'C = 2*π*r'],
+      ['surfaceArea', 'S = 4*π*r^2'],
+      RADIUS,
+    ],
     createFigures: createRoundFigures('sphere'),
   },
   hemisphere: {

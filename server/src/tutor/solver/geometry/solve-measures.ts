@@ -41,8 +41,15 @@ import {
   type Shape,
 } from './shapes';
 
-export const MEASURE_WORD =
-  /area|perimet|volum|circu[mn]f|hypot|pythag|right[- ](?:tri)?angle|rhombus|around|90°|hipot|cateto|leg|diamet|radi|diagonal|sector|arc|弧长|चाप|[面体]积|周长|斜边|[半直]径|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास/i;
+export const MEASURE_WORD = new RegExp(
+  [
+    'area|perimet|around|volum|circu[mn]f|hypot|hipot|cateto|leg|diamet|radi|diagonal|slant|arc',
+    'pythag|right[- ](?:tri)?angle|90°|rhombus|sector',
+    '弧长|[面体]积|周长|斜边|[半直]径|चाप|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास',
+    'cone|cylinder|cuboid|prism|pyramid|rectangle',
+  ].join('|'),
+  'i',
+);
 export const MEASURE_TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
   area: 'area',
   surfaceArea: 'area',
@@ -190,7 +197,7 @@ function solveShape(
   const usesPi = shape.formulas.some(([, formula]) => formula.includes('π'));
   const piValue =
     isApproximate && usesPi ? choosePiValue(derivation, [...values.values()]) : givenPi;
-  const hasFractions = containsFraction([...values.values(), ...(piValue ? [piValue] : [])]);
+  const hasFractions = containsFraction([...values.values()]);
 
   const hasDecimals = [...values.values()].some((value) => readNumeral(value)?.form === 'decimal');
   const uses: FormulaUse[] = [];

@@ -144,7 +144,7 @@ const RATE_AS_FRACTION_METHOD = createPhraseMethod(
 );
 
 function solveRatio(problem: Problem): MethodResult | null {
-  if (!/\d ?(?::|to|a) ?[$.\d]/.test(problem.text)) return null;
+  if (!/[\d)] ?(?::|to|a) ?[$.(\d]/.test(problem.text)) return null;
   const reading = readRatioPhrases(problem.text);
   // Without the word, "3 to 5" may be a range and "3:45" a time.
   if (

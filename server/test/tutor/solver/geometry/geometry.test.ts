@@ -136,3 +136,10 @@ test.each([
 ])('shows two digits of a small result: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['A cylinder has surface area 50.5 and radius 1.3. Find the height.', 'h ≈ 4.88'],
+  ['A rectangle has area 100 and width 17. Find the length.', 'l = 100/17 ≈ 5.88'],
+])('gives the size of an awkward result: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

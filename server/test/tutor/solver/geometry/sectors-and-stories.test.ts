@@ -84,3 +84,12 @@ test.each([
 ])('refuses a size that has no clear name: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  ['A right cone has V = 12π and height 4. Find the radius.', 'r = 3'],
+  ['Find the missing dimension. A sphere has SA = 64π. Find the radius.', 'r = 4'],
+  ['Find the volume of each pyramid. Rectangular base, 3 cm × 4 cm, height 5 cm.', 'V = 20 cm³'],
+  ['Find the volume of a sphere with radius 2.1 cm, taking π = 22/7.', 'V = 38.808 cm³'],
+])('reads a solid with symbols or a separate base: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

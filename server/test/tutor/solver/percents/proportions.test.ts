@@ -55,3 +55,10 @@ test.each([
 ])('works with the terms of a ratio: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Simplify the ratio \\frac{1}{2}:\\frac{3}{4}', '2 : 3'],
+  ['Write 20:35 in simplest form', '4 : 7'],
+])('simplifies a ratio of typeset fractions: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
