@@ -1,8 +1,9 @@
 import type { Expression } from '../../math/expression';
-import { containsVariable } from '../../math/tree';
+import { containsVariable, isStatement } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { DIVIDE, MULTIPLY } from '../core/instructions';
 import type { LineProblem } from '../core/method';
+import { containsImaginaryUnit } from '../radicals/radicand';
 import { SIMPLIFICATION_REQUESTS } from './instructions';
 
 /** "f(x + 2)" is a function value, unless the letter is in the brackets too. */
@@ -35,9 +36,14 @@ export function lacksBrackets(expression: Expression, { hasInstruction }: LinePr
     );
 }
 
-/** Tests for text that parses as an expression only because its words or labels read as variables. */
-export function hasMisreadLetters({ text, hasInstruction }: LineProblem): boolean {
+/** Tests for text that parses as an expression only because its words, labels or unit vectors read as variables. */
+export function hasMisreadLetters({ line, text, hasInstruction }: LineProblem): boolean {
+  const hasUnitVectors =
+    !isStatement(line) &&
+    containsImaginaryUnit(line) &&
+    ['j', 'k'].some((name) => containsVariable(line, name));
   return (
+    hasUnitVectors ||
     [FUNCTION_VALUE, SPANISH_CONJUNCTION, PREPOSITION, PART_LABEL].some((pattern) =>
       pattern.test(text),
     ) ||

@@ -49,7 +49,7 @@ const AS_SINGLE_POWER = createInstruction(
 );
 
 const AS_RADICAL = createInstruction(
-  `as a radical, as radicals, as a radical expression, as a radial expression, in radical form,
+  `as a radical, as radicals, as a radical expression, in radical form,
    to radical form, radical notation, using radicals, using a radical, in surd form, como radical,
    en forma radical, 写成根式, करणी के रूप में`,
 );

@@ -3,13 +3,12 @@ import { createInstruction } from '../core/phrases';
 
 /** Words that describe the expression or name a law. They never change the result. */
 export const TEXTBOOK_WORDS = createInstruction(
-  `arrange,
-   vertically, horizontally, vertical format, horizontal format, in columns, provide, put, relevant, identifying,
+  `vertically, vertical format,
+   arrange, horizontally, put, relevant, identifying,
    stating, of these two, algebraic fraction, algebraic fractions, do you get when you, which expression,
    identity, identities, quadratic identities, algebraic identities, without tables, without using tables,
    polynomial, polynomials, monomial, monomials, binomial, binomials, trinomial, trinomials,
    suitable identities, a suitable identity, suitable identity, operation, zero exponent rule,
-   properties of identities, inverses, and zero,
    algebraic, rational expression, rational expressions, radical, radicals, by a monomial,
    by a binomial, by a polynomial, a polynomial, completely, fully, property, properties, rule,
    first law, second law, third law, fourth law, fifth law, rules, law, laws, formula, pattern, patterns, method, methods, any method, various methods,
@@ -47,13 +46,14 @@ export const EXPAND = createInstruction(
 
 /** Requests that simplifying fulfils. */
 export const REWRITE = createInstruction(
-  `gather, as a monomial, as a single monomial, as simply as possible, as a mixed radical, with only one radical,
+  `as simply as possible,
+   gather, as a monomial, as a single monomial, as a mixed radical, with only one radical,
    consisting of one radical, remove all perfect squares, remove all perfect cubes,
    so that no radical appears in the denominator, so that each base appears only once,
    so that each variable appears only once, without brackets or negative indices, without negative indices,
    free from negative exponents, using a positive index, with a positive index, with positive rational exponents,
    to a simple one, into the lowest terms, into lowest terms, apply the power rule, apply the product rule,
-   apply the quotient rule, using a relevant exponent formula, an expression equivalent to,
+   apply the quotient rule, an expression equivalent to,
    
    cancel down, in surd form, simplest possible surds, in terms of the simplest possible surds, as a single surd,
    with mixed indices, with mixed indexes,
@@ -81,8 +81,8 @@ export const REWRITE = createInstruction(
 
 /** Names of laws and methods that the simplification rules apply. */
 export const SIMPLIFICATION_WORDS = createInstruction(
-  `area model, box method, grid method, table, coefficients, compound, with a positive denominator, numerator,
-   numerator and denominator, numerator and the denominator, taking roots of, equal, properties of operations, negative indices, indices, grouping symbols,
+  `area model, box method, grid method, coefficients, compound, numerator,
+   numerator and denominator, numerator and the denominator, taking roots of, equal, negative indices, indices, grouping symbols,
    like terms, similar terms, fraction, commutative, associative, vertical, special products, conjugates,
    pair of conjugates, binomial squares, binomial theorem, pascal's triangle, power, powers,
    to a power, power of a product, power of a quotient, negative exponent, negative exponents,

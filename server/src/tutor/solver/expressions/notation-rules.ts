@@ -24,6 +24,7 @@ export function countRepeatedFactors(node: Expression, { parent }: RuleContext):
 /** 3/(2x⁴) becomes (3/2)x⁻⁴. */
 export function raiseDenominator(node: Expression): RuleSteps | null {
   if (node.kind !== 'quotient' || readNumeral(node.denominator)) return null;
+  if (containsVariable(node.numerator) && !containsVariable(node.denominator)) return null;
   const [top, bottom] = [splitTerm(node.numerator), splitTerm(node.denominator)];
   const raised = bottom.factors
     .map(splitPower)

@@ -17,7 +17,7 @@ type Keyword = keyof typeof KEYWORD_PATTERNS | 'from' | 'by' | 'to';
 type Token = Keyword | Expression;
 
 const KEYWORD_PATTERNS = {
-  exceed: 'exceeds?|(?:more|greater|larger) than',
+  exceed: 'exceeds?|(?<=how much .*)(?:more|greater|larger) than',
   sum: 'sums?|total',
   product: 'products?',
   difference: 'differences?|excess',
@@ -32,7 +32,7 @@ const KEYWORD_PATTERNS = {
   divided: 'divided',
   square: 'squares?',
   cube: 'cubes?',
-  double: 'double|twice',
+  double: 'double|twice(?= the)',
   triple: 'triple',
   opposite: 'opposite|additive inverse',
   reciprocal: 'reciprocal|multiplicative inverse',
@@ -47,6 +47,10 @@ const TOKEN = new RegExp(
     .join('|')}|${PREPOSITION})\b`,
   'gi',
 );
+/** What may stand between the operands besides keywords. */
+const LINKING_TEXT =
+  /^(?:[\s,;:]|\b(?:and|the|of|is|be|by|a remainder|given|expression|[a-z]+nomial)\b)*$/i;
+
 /** The order of two listed operands, as in "Subtract the second polynomial from the first". */
 const ORDINAL = /\b(first|second)\b/gi;
 
@@ -70,6 +74,13 @@ function readTokens(text: string, fragments: string[]): Token[] {
     text,
   );
   const operands = fragments.map(parseNamedExpression);
+  const innerText = masked.slice(masked.indexOf(OPERAND), masked.lastIndexOf(OPERAND) + 1);
+  assertSupported(
+    LINKING_TEXT.test(innerText.replace(TOKEN, ' ')) ||
+      (/excess of/i.test(masked) && innerText === `${OPERAND} over ${OPERAND}`),
+    'A word between two operands is not a link',
+  );
+  assertSupported(!/\btwice (?!the)/i.test(masked), 'The scope of "twice" is unclear');
   const ordinals = [...masked.matchAll(ORDINAL)].map(([word]) => (/first/i.test(word) ? 0 : 1));
   assertSupported(
     ordinals.length === 0 || (new Set(ordinals).size === 2 && operands.length === 2),

@@ -36,7 +36,8 @@ const readProse = createProseReader([
 ]);
 
 function isPowerTerm(term: Expression): boolean {
-  const [power, ...otherPowers] = splitTerm(term)
+  const isOverConstant = term.kind === 'quotient' && !containsVariable(term.denominator);
+  const [power, ...otherPowers] = splitTerm(isOverConstant ? term.numerator : term)
     .factors.filter((factor) => containsVariable(factor))
     .map(splitPower);
   return (

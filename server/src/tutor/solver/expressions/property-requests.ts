@@ -33,6 +33,7 @@ const REQUESTED_PROPERTY = new RegExp(
     String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares?|cubes?|number) of\b`,
     String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|numerators?|coefficients?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part)\b(?! (?:rule|propert|law))`,
 
+    String.raw`\bsimplify (?:only )?the (?:numerator|denominator)(?! and)`,
     'find the lcd',
   ].join('|'),
   'i',

@@ -3,6 +3,7 @@ import { createDifference, createProduct, createQuotient, createSum } from '../.
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { containsNode, getChildren } from '../../math/tree';
+import { assertDefined } from '../core/assert-defined';
 import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS, OPERATION_INSTRUCTIONS, SOLVE } from '../core/instructions';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
@@ -21,6 +22,7 @@ import { parseNamedExpression } from './parse-operands';
 import { getExpressionTopicIds, isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 function simplifyOperation(expression: Expression, problem: Problem): MethodResult {
+  assertDefined(expression);
   const derivation = new Derivation(problem.learner, expression);
   const problemMarkup = formatTex(expression, [], problem.learner.language);
   const division = dividePolynomialExpression(expression, 'long', problem);

@@ -23,7 +23,7 @@ import { addRuleSteps } from '../polynomials/add-steps';
 import { hasNegativeExponent } from '../polynomials/monomial-fractions';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { areIdentical, groupPowers } from '../polynomials/powers';
-import { ALGEBRA_RULES } from '../polynomials/rules';
+import { ALGEBRA_RULES, EXPANSION_RULES } from '../polynomials/rules';
 import { explainNonRealRoot } from '../radicals/non-real-root';
 import { hasOpenRoot, OPEN_ROOT_METHOD } from '../radicals/open-root-method';
 import { containsImaginaryUnit, containsRoot } from '../radicals/radicand';
@@ -48,6 +48,7 @@ import {
   STATE_EXCLUSIONS,
   TEXTBOOK_WORDS,
 } from './instructions';
+import { hasNamedForms } from './named-forms';
 import { asksForProperty } from './property-requests';
 import {
   getExpressionTopicIds,
@@ -192,7 +193,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   if (problem.hasInstruction(COMMON_DENOMINATOR))
     addRuleSteps(derivation, createClearingSteps(line, derivation) ?? []);
   if (problem.hasInstruction(EXPAND) && hasOnlyMonomialDenominators(line))
-    applyRules(derivation, ALGEBRA_RULES);
+    applyRules(derivation, [...EXPANSION_RULES, ...ALGEBRA_RULES]);
   else {
     simplifyAlgebraically(derivation, {
       positiveVariables: readPositiveVariables(problem.sourceText, line),
@@ -204,6 +205,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   if (isSingleFraction && isSumWithFraction(derivation.line)) return null;
   const hasBars = containsNode(derivation.line, ({ kind }) => kind === 'call');
   if (hasBars && NONZERO_BOUND.test(problem.sourceText)) return null;
+  if (!hasNamedForms(getCurrentExpression(derivation), problem.sourceText)) return null;
   applyOrderRequest(derivation, problem);
   if (problem.hasInstruction(IN_FACTORED_FORM) && !factorFraction(derivation))
     completeFactoring(derivation);

@@ -1,7 +1,8 @@
 import { createInstruction } from '../core/phrases';
 
 export const FACTOR = createInstruction(
-  `put into two brackets, put into brackets, into prime factors, into elementary factors, prime factors,
+  `factor further,
+   put into two brackets, put into brackets, into prime factors, into elementary factors, prime factors,
    factorised form, factorized form, two binomials whose product is, product of two linear factors,
    as the square of a difference, as the square of a sum, as a perfect square, as a binomial squared,
    resolve into factors, resolve into two factors, resolve into prime factors, separate into factors,
@@ -17,12 +18,12 @@ export const FACTOR = createInstruction(
 
 export const TECHNIQUE_WORDS = createInstruction(
   `can be factored,
-   box method, area model, diamond method, x method, algebra tiles, generic rectangle, making, resolve, separate,
+   box method, area model, diamond method, x method, generic rectangle, making, resolve, separate,
    remaining, rest, write out, reverse, undo, sum-product, product-sum, cross method, grouping terms,
    each term, check by distributing,
    ac-method,  reverse foil, decomposition, u-substitution, into two binomials,
-   into binomials, distributive, distributive law, distributive property, factor out -1, factor further, factored,
-   if it can, of each term, perfect cube, perfect cubes, regrouping, by inspection, quadratic identities,
+   into binomials, distributive, distributive law, distributive property, factor out -1, factored,
+   if it can, of each term, perfect cube, perfect cubes, regrouping, quadratic identities,
    grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method,
    removing, taking out, factoring out, greatest common monomial factor, common monomial factor,
    by pulling out, substitution, perfect square, perfect squares, perfect square trinomial,

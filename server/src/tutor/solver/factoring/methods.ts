@@ -49,7 +49,7 @@ export function factorExpression(
   const derivation = new Derivation(learner, expression);
   const result: MethodResult = { derivation, topicIds: ['factoring'] };
   const { result: factored } = factorization;
-  if (firstFactor && factored.kind === 'sum') {
+  if (firstFactor && factored.kind === 'sum' && expression.kind !== 'quotient') {
     derivation.addStep(createPrimeStep(factored, firstFactor.polynomial));
     const answer = createLineAnswer(factored, learner.language);
     return {

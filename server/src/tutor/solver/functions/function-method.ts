@@ -13,7 +13,7 @@ import { GIVEN_WORDS, readGivens, type Givens } from '../expressions/read-givens
 import { inlineCalls } from './calls';
 import { answerDomain, answerPiecewiseDomain } from './domain';
 import { createGivens, joinFindings, type Finding, type Question, type Subject } from './finding';
-import { findTargetValues } from './function-values';
+import { findTargetValues, formatTarget } from './function-values';
 import { answerInverse, answerInverseValue, decideInverses } from './inverse';
 import { decideOneToOne } from './one-to-one';
 import { extractPiecewiseFunctions } from './pieces';
@@ -136,7 +136,12 @@ function answerTargetDomains({
     const [variable = 'x'] = getVariables(expression);
     const domain = answerDomain(derivation, { name: 'f', variable, expression, restriction: null });
     const values = [...(asksForRule ? (rule?.values ?? []) : []), ...domain.values];
-    return { label: target, values, text: `${rule?.text}; ${label}: ${domain.text}`, markup: null };
+    return {
+      label: formatTarget(target),
+      values,
+      text: `${rule?.text}; ${label}: ${domain.text}`,
+      markup: null,
+    };
   });
   return joinFindings(findings, ' = ');
 }

@@ -86,6 +86,13 @@ function isCurrentLine({ steps }: Derivation, value: Expression): boolean {
   return steps.findLast((step) => 'line' in step)?.line === value;
 }
 
+/** Removes the spaces and the doubled brackets that converting LaTeX leaves, as in "f((3/2) )". */
+export function formatTarget(target: string): string {
+  return target
+    .replace(/(?<=\() | (?=\))|(?<=\b[a-z]) (?=\()/gi, '')
+    .replace(/\(\(([^()]+)\)\)/g, '($1)');
+}
+
 /** Finds the value of each target. Among several targets, an undefined one is not an error. */
 export function findTargetValues(
   derivation: Derivation,
@@ -93,9 +100,10 @@ export function findTargetValues(
   givens: Givens,
   problem: Problem,
 ): Finding[] {
-  return targets.map((label) => {
+  return targets.map((target) => {
+    const label = formatTarget(target);
     try {
-      const value = addTargetValue(derivation, label, givens);
+      const value = addTargetValue(derivation, target, givens);
       if (!isCurrentLine(derivation, value)) {
         derivation.addStep({
           line: value,

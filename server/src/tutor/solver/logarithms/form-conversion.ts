@@ -3,6 +3,7 @@ import { createEquation, createFraction, createLogarithm, createPower } from '..
 import type { Expression } from '../../math/expression';
 import { containsNode, containsVariable } from '../../math/tree';
 import { Derivation } from '../core/derivation';
+import { SOLVE } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { TEXTBOOK_WORDS } from '../expressions/instructions';
@@ -34,7 +35,8 @@ function convertRootToPower(node: Expression): Expression {
 /** Converts between bᶜ = a and log_b(a) = c. */
 function convertForm(problem: LineProblem): MethodResult | null {
   const { line } = problem;
-  if (line.kind !== 'relation' || line.operator !== '=') return null;
+  if (line.kind !== 'relation' || line.operator !== '=' || problem.hasInstruction(SOLVE))
+    return null;
   // With both forms named, the line's own form is the source.
   const namesBoth = [LOGARITHMIC_FORM, EXPONENTIAL_FORM].every(problem.hasInstruction);
   const isToLogarithm = namesBoth

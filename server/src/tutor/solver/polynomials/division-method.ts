@@ -22,7 +22,8 @@ import { readPolynomial, writePolynomial } from './polynomial-tree';
 import { MONOMIAL_RULES } from './rules';
 
 export const LONG_DIVISION = createInstruction(
-  `reduce to integral or mixed expressions, to a mixed expression, to mixed expressions, as a mixed expression,
+  `as a sum,
+   reduce to integral or mixed expressions, to a mixed expression, to mixed expressions, as a mixed expression,
    to a mixed quantity,
    long division, polynomial long division, polynomial division, división larga, 长除法, 竖式, लंबा भाग`,
 );
@@ -33,9 +34,9 @@ export const REMAINDER = createInstruction(
   'remainder, remainder theorem, residuo, resto, teorema del residuo, teorema del resto, 余数, 余式, शेषफल',
 );
 export const DIVISION_WORDS = createInstruction(
-  `on dividing, division algorithm, over the divisor, any remainder, placeholders, missing terms,
+  `on dividing, division algorithm, over the divisor, any remainder,
    arrange, reduce,
-   specify, state, as a sum, sum of a polynomial and an algebraic fraction,
+   specify, state, sum of a polynomial and an algebraic fraction,
    as a sum of a polynomial and a fraction, divisor, dividend, hint, ensure the equation is in the form required by synthetic division,
    divide the dividend and divisor by the coefficient of the linear term in the divisor`,
 );

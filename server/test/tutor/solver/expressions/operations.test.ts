@@ -11,6 +11,7 @@ describe('operations in words', () => {
     ['Subtract the first polynomial from the second: 5a + 2; 3a - 1', '−2a − 3'],
     ['By how much does 5y + 2 exceed 3y - 4?', '2y + 6'],
     ['Increase 4x - 1 by 2x + 3', '6x + 2'],
+    ['Multiply 2x and 0', '0'],
     ['Decrease 4x - 1 by 2x + 3', '2x − 4'],
     ['What must be added to x + 1 to get 3x?', '2x − 1'],
     ['By what must x + 2 be multiplied to give x^2 + x - 2?', 'x − 1'],
@@ -32,4 +33,13 @@ describe('operations in words', () => {
   ])('leaves %s unsupported', (text) => {
     expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
   });
+});
+
+describe('words that change an operation', () => {
+  it.each(['What is 2x more than 5x?', 'Divide twice x + 1 by 2', 'Add 2x and 3x for all x'])(
+    'leaves %s unsupported',
+    (text) => {
+      expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+    },
+  );
 });

@@ -95,3 +95,21 @@ describe('fractions with irrational parts', () => {
     expect(getSolution(text).answer.text).toBe(expected);
   });
 });
+
+describe('named forms of the result', () => {
+  it.each([
+    ['Write (x^2 + 1)/x as a sum', 'x + 1/x'],
+    ['Use the distributive law to multiply: (2/t^2)(3t^3 - t^2/8)', '6t − 1/4'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+
+  it.each([
+    'Write 2x + 3 as a monomial',
+    'Write √2 + √3 as a single radical',
+    'Write (x + 1)^3 in the form ax + b',
+    'Simplify only the denominator: x/(2x + 4x)',
+  ])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  });
+});

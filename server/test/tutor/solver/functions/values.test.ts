@@ -58,3 +58,11 @@ describe('ordered pairs', () => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
   });
 });
+
+describe('labels of several values', () => {
+  it.each([
+    ['If f(x) = 2x, find $f\\left(\\frac{3}{2} \\right)$ and f(1)', 'f(3/2) = 3; f(1) = 2'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+});
