@@ -53,7 +53,7 @@ export function SessionSummaryCard({
           >
             {topicName}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" className="shrink-0">
             {timeLabel}
           </Text>
         </View>

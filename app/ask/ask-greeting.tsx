@@ -16,7 +16,7 @@ export function AskGreeting({ mood }: { mood: AvatarMood }): ReactElement {
 
   return (
     <View className="flex-row items-end gap-1 px-1">
-      <View className={`flex-1 pb-4 ${isShortWindow ? 'gap-1' : 'gap-2 pt-3'}`}>
+      <View className={`flex-1 pb-3 ${isShortWindow ? 'gap-1' : 'gap-2'}`}>
         <View className="flex-row items-center gap-2">
           <ProfileBadge profile={profile} size={32} isInverse />
           <Text role="heading" variant="button" color="onPrimary" className="shrink">
@@ -28,8 +28,8 @@ export function AskGreeting({ mood }: { mood: AvatarMood }): ReactElement {
         </Text>
       </View>
       {!hasLargeText && (
-        <View className="-mb-2 mr-1">
-          <Avatar mood={mood} tone="light" size={isShortWindow ? 84 : 120} />
+        <View className="mb-1 mr-1">
+          <Avatar mood={mood} tone="light" size={isShortWindow ? 76 : 116} />
         </View>
       )}
     </View>

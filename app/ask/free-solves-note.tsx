@@ -13,7 +13,7 @@ export function FreeSolvesNote(): ReactElement | null {
 
   if (!quota || quota.remainingCount === null) return null;
   return (
-    <Text variant="caption" color="muted" className="text-center">
+    <Text variant="caption" color="muted" className="-mt-1 text-center">
       {t('freeSolvesLeft', { remaining: quota.remainingCount, limit: quota.dailyLimit })}
     </Text>
   );

@@ -19,29 +19,30 @@ export function PhotoButtons({ picker, isDisabled }: PhotoButtonsProps): ReactEl
   const { t } = useTranslation('photo');
   const { colors } = useTheme();
   const isNarrow = useIsNarrowWindow();
+  const color = isDisabled ? 'onPrimary' : 'onAccent';
   const isInactive = isDisabled || picker.isPreparing;
 
   return (
-    <View className={`flex-row gap-2 ${isDisabled ? 'opacity-50' : ''}`}>
+    <View className={`flex-row gap-2 ${isDisabled ? 'opacity-60' : ''}`}>
       <Pressable
         role="button"
         aria-label={t('takePhoto')}
         aria-busy={picker.isPreparing}
         disabled={isInactive}
         onPress={() => picker.pickPhoto('camera')}
-        className="flex-1 flex-row items-center gap-3 rounded-board border-b-4 border-accentEdge bg-accent px-4 py-3 active:opacity-70"
+        className={`flex-1 flex-row items-center gap-3 rounded-board border-b-4 px-4 py-3 active:opacity-70 ${isDisabled ? 'border-transparent bg-onPrimaryTint' : 'border-accentEdge bg-accent'}`}
       >
         {picker.isPreparing ? (
-          <ActivityIndicator color={colors.onAccent} aria-hidden />
+          <ActivityIndicator color={colors[color]} aria-hidden />
         ) : (
-          <Icon name="camera" size={30} color="onAccent" />
+          <Icon name="camera" size={30} color={color} />
         )}
         <View className="flex-1">
-          <Text variant="button" color="onAccent">
+          <Text variant="button" color={color}>
             {t('takePhoto')}
           </Text>
           {!isNarrow && (
-            <Text variant="caption" color="onAccent">
+            <Text variant="caption" color={color}>
               {t('takePhotoHint')}
             </Text>
           )}

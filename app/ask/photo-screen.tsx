@@ -86,21 +86,26 @@ export function PhotoScreen({ navigation, route }: RootScreenProps<'Photo'>): Re
     </>
   );
 
+  const preview = (
+    <View className="mb-4 min-h-40 grow">
+      <Image
+        source={{ uri }}
+        accessible
+        accessibilityLabel={t('title')}
+        contentFit="contain"
+        style={{ flex: 1 }}
+      />
+    </View>
+  );
+
   return (
     <>
       <Screen
-        header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
+        header={<Header isOnHero title={t('title')} onBack={() => navigation.goBack()} />}
+        hero={{ content: preview, isExpanded: true }}
         footer={footer}
+        className="-mb-3"
       >
-        <View className="min-h-40 grow overflow-hidden rounded-board bg-primaryTint p-2">
-          <Image
-            source={{ uri }}
-            accessible
-            accessibilityLabel={t('title')}
-            contentFit="contain"
-            style={{ flex: 1 }}
-          />
-        </View>
         <MessageErrorBanner
           hasLearnerWords={false}
           error={upload.error}

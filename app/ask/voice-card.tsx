@@ -42,7 +42,7 @@ export function VoiceCard({ recorder, isDisabled }: VoiceCardProps): ReactElemen
     >
       <Card
         tone={status === 'recording' ? recordingTone : 'neutral'}
-        className="flex-row items-center gap-3 py-3"
+        className="flex-row items-center gap-3 py-2.5"
       >
         <MicrophoneBadge status={status} size={48} />
         {status === 'recording' ? (

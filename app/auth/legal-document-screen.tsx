@@ -14,6 +14,8 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useLegalDocumentQuery } from '@/hooks/use-operator-pages';
+import { useHasLargeText } from '@/hooks/use-window-class';
+import { addEmailBreaks } from '@/lib/add-email-breaks';
 import { useAuthStore } from '@/lib/auth-store';
 import { formatCalendarDate, LONG_DATE_FORMAT } from '@/lib/format-date';
 import { LEGAL_TITLE_KEYS, type LegalDocumentName } from '@/lib/legal-documents';
@@ -39,6 +41,7 @@ export function LegalDocumentScreen({ route }: LegalDocumentScreenProps): ReactE
   const { t } = useTranslation(['auth', 'common', 'video']);
   const navigation = useNavigation();
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   const { data: document, error, refetch } = useLegalDocumentQuery(route.params.document);
   const needsApproval = useAuthStore(({ tokens }) => tokens.account !== null && !tokens.parent);
   const [requestedUrl, setRequestedUrl] = useState<string | null>(null);
@@ -66,8 +69,9 @@ export function LegalDocumentScreen({ route }: LegalDocumentScreenProps): ReactE
         <View key={heading} className="gap-2 pb-2">
           <Text variant="heading">{heading}</Text>
           {paragraphs.map((paragraph) => (
-            <Text key={paragraph} selectable>
-              {paragraph}
+            // Large text must wrap an address, and a copy of it would include the break characters.
+            <Text key={paragraph} selectable={!hasLargeText}>
+              {hasLargeText ? addEmailBreaks(paragraph) : paragraph}
             </Text>
           ))}
           {links.map(({ label, url }) => (

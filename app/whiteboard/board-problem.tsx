@@ -27,19 +27,19 @@ export function BoardProblem({
 
   return (
     <View
-      className={`flex-row items-center ${isOnBoard ? 'mx-2 border-b border-border pl-3' : 'pb-2 pl-1'}`}
+      className={`flex-row items-center ${isOnBoard ? 'mx-2 border-b border-border pl-3' : 'pb-1.5 pl-1'}`}
     >
       <ScrollView
         persistentScrollbar
         nestedScrollEnabled
         className={hasLargeText ? 'max-h-56' : 'max-h-24'}
-        contentContainerClassName="min-h-[52px] justify-center py-2 pr-2"
+        contentContainerClassName="min-h-12 justify-center py-1 pr-2"
         style={{ flex: 1 }}
       >
         <ProblemStatement
           text={problem.text}
           svg={problem.svg}
-          fontSize={isOnBoard ? 24 : 28}
+          fontSize={25}
           color={isOnBoard ? 'foreground' : 'onPrimary'}
         />
       </ScrollView>

@@ -30,7 +30,7 @@ export function LessonHeader({
   }
 
   return (
-    <View className="pb-2">
+    <View className="-mt-1.5 pb-1.5">
       <Header
         isOnHero
         title={t('stepOfCount', { number: step.index + 1, total: stepCount })}
@@ -47,7 +47,9 @@ export function LessonHeader({
           )
         }
       />
-      <SegmentedProgress completedCount={step.index + 1} totalCount={stepCount} />
+      <View className="-mt-1.5">
+        <SegmentedProgress completedCount={step.index + 1} totalCount={stepCount} />
+      </View>
     </View>
   );
 }

@@ -73,7 +73,7 @@ export function LessonLayout({
       </View>
       <View style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
         <View
-          className={`w-full self-center px-4 pb-3 pt-2 ${isSideBySide ? 'max-w-[1024px] items-end' : 'max-w-[560px]'}`}
+          className={`w-full self-center px-4 pt-2 ${insets.bottom > 0 ? 'pb-1' : 'pb-3'} ${isSideBySide ? 'max-w-[1024px] items-end' : 'max-w-[560px]'}`}
         >
           <View className={controlsWidth}>{navigation}</View>
         </View>

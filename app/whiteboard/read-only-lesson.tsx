@@ -43,7 +43,11 @@ export function ReadOnlyLesson({ session, onClose }: ReadOnlyLessonProps): React
       narration={narration}
       stepFooter={
         <>
-          {answer && stepIndex === steps.length - 1 && <AnswerCard answer={answer} />}
+          {answer && stepIndex === steps.length - 1 && (
+            <View className="pt-2">
+              <AnswerCard answer={answer} />
+            </View>
+          )}
           <View className="mt-auto items-end">
             <ReportStepButton stepPath={{ id, index: stepIndex }} />
           </View>

@@ -7,6 +7,7 @@ import { ThemedSvg } from '@/components/math-svg/themed-svg';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useIsWideWindow } from '@/hooks/use-window-class';
 
 import { EnlargedDiagram } from './enlarged-diagram';
 
@@ -19,6 +20,7 @@ interface StepDiagramProps {
 
 export function StepDiagram({ svg, description }: StepDiagramProps): ReactElement {
   const { t } = useTranslation('whiteboard');
+  const isWide = useIsWideWindow();
   const [containerSize, handleLayout] = useLayoutSize();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const { width } = getSvgSize(svg);
@@ -32,7 +34,7 @@ export function StepDiagram({ svg, description }: StepDiagramProps): ReactElemen
         accessibilityHint={t('diagram.enlarge')}
         onPress={() => setIsEnlarged(true)}
         onLayout={handleLayout}
-        className="mx-1 grow items-center justify-center pt-3 active:opacity-70"
+        className={`mx-1 items-center justify-center active:opacity-70 ${isWide ? 'pt-6' : 'grow pt-1'}`}
       >
         <ThemedSvg svg={svg} scale={scale} />
       </Pressable>

@@ -12,7 +12,6 @@ import { StepDiagram } from './step-diagram';
 import { useIsSinglePageLesson } from './use-is-single-page-lesson';
 
 const SWIPE_DISTANCE = 56;
-const SCROLL_MARGIN = 10;
 
 interface StepListProps {
   steps: Step[];
@@ -44,7 +43,7 @@ export function StepList({
   useEffect(() => {
     if (!currentLayout || !viewportSize) return;
     const overflow = currentLayout.y + currentLayout.height - viewportSize.height;
-    const y = Math.max(0, Math.min(overflow, currentLayout.y - SCROLL_MARGIN));
+    const y = Math.max(0, Math.min(overflow, currentLayout.y));
     scrollView.current?.scrollTo({ y, animated: !isMotionReduced });
   }, [currentLayout, isMotionReduced, viewportSize]);
 
@@ -69,13 +68,13 @@ export function StepList({
     >
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} className="grow px-2">
-          <View className="-mx-2 pb-2.5">{header}</View>
+          <View className="-mx-2">{header}</View>
           {earlierSteps.map((step) => (
             <EarlierStep key={step.index} step={step} onPress={() => onSelectStep(step.index)} />
           ))}
           <View
             key={`current-${index}`}
-            className="grow gap-2 pt-1"
+            className="grow gap-1 pt-1"
             onLayout={({ nativeEvent }) => setCurrentLayout(nativeEvent.layout)}
           >
             <CurrentStep step={currentStep} />

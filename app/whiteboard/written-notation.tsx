@@ -35,7 +35,7 @@ export function WrittenNotation({ svg, label }: { svg: string; label: string }):
       <MathSvg
         svg={svg}
         label={label}
-        fontSize={isWide ? 38 : 32}
+        fontSize={isWide ? 38 : 29}
         maxHeight={isWide ? 320 : 240}
         align="center"
         isHighlighted={isWritten}

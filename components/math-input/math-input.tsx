@@ -98,7 +98,7 @@ export function MathInput({
         onSubmitEditing={onSubmit}
         onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
-        className={`px-1.5 py-1.5 ${isMultiline ? 'max-h-36 min-h-14' : 'min-h-11'}`}
+        className={`px-0.5 py-1.5 ${isMultiline ? 'max-h-36 min-h-14' : 'min-h-11'}`}
         style={{
           fontFamily,
           fontSize: 19,
@@ -108,12 +108,12 @@ export function MathInput({
           outlineStyle: 'solid',
         }}
       />
-      <View className="-mx-1 flex-row">
+      <View className="-mx-0.5 flex-row">
         {QUICK_KEYS.slice(0, rowKeyCount).map((key) => renderQuickKey(key, 'flex-1'))}
       </View>
       {isKeyboardOpen && !isDisabled && <TabbedKeyboard onKey={handleKey} />}
       <View className="flex-row flex-wrap items-center gap-1 pt-1">
-        {QUICK_KEYS.slice(rowKeyCount).map((key) => renderQuickKey(key, '-ml-1 w-[46px]'))}
+        {QUICK_KEYS.slice(rowKeyCount).map((key) => renderQuickKey(key, '-ml-0.5 w-[45px]'))}
         <IconButton
           icon={isKeyboardOpen ? 'chevron-up' : 'calculator-outline'}
           label={t(isKeyboardOpen ? 'hideKeyboard' : 'showKeyboard')}

@@ -47,7 +47,7 @@ export function TabbedKeyboard({ onKey }: { onKey: (key: MathKey) => void }): Re
           </Pressable>
         ))}
       </ScrollView>
-      <View className="-mx-1 flex-row flex-wrap">
+      <View className="-mx-0.5 flex-row flex-wrap">
         {namedKeys.map(({ key, name }) => (
           <MathKeyButton
             key={key.id}

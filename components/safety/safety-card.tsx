@@ -48,7 +48,7 @@ export function SafetyCard({ card, onDismiss }: SafetyCardProps): ReactElement {
           </Text>
           <Text className={hasScene ? 'text-center' : ''}>{card.body}</Text>
           {notes.length > 0 && (
-            <View className="gap-1.5 rounded-card bg-surface px-3.5 py-3">
+            <View className={`gap-1.5 ${hasScene ? 'rounded-card bg-surface px-3.5 py-3' : ''}`}>
               {notes.map((note) => (
                 <Text
                   key={note}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useHasRoomForIllustration, useIsShortWindow } from '@/hooks/use-window-class';
 
 import { Text } from './text';
@@ -20,11 +21,14 @@ export function HeroIntro({
   children,
 }: HeroIntroProps): ReactElement {
   const hasRoomForIllustration = useHasRoomForIllustration();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isShortWindow = useIsShortWindow();
 
   return (
     <View className={`grow justify-center gap-1 ${isShortWindow ? 'pb-4' : 'pb-6'}`}>
-      {hasRoomForIllustration && <View className="items-center pb-2">{illustration}</View>}
+      {hasRoomForIllustration && !isKeyboardVisible && (
+        <View className="items-center pb-2">{illustration}</View>
+      )}
       <Text variant="title" color="onPrimary" className="text-center">
         {title}
       </Text>

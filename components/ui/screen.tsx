@@ -55,7 +55,9 @@ export function Screen({
   const heroView = hero && <Hero {...hero} columnClassName={columnClassName} />;
   const footerView = footer && (
     <View className="bg-background">
-      <View className={`gap-2 pb-3 pt-2 ${columnClassName}`}>{footer}</View>
+      <View className={`gap-2 pt-2 ${insets.bottom > 0 ? 'pb-1' : 'pb-3'} ${columnClassName}`}>
+        {footer}
+      </View>
     </View>
   );
 

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { stopSafeAreaEmulation } from './safe-area';
 import { settings } from './settings';
 
 export function getProfileCache(page: Page, profileId: string) {
@@ -18,6 +19,7 @@ export async function restartOffline(page: Page) {
   await page.route(`${settings.previewUrl}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
+  await stopSafeAreaEmulation(page);
   await page.context().setOffline(true);
   await page.reload();
 }

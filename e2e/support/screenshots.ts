@@ -7,6 +7,7 @@ import { THEME_COLORS } from '@/lib/theme';
 
 import { TEXTS } from './app-actions';
 import { listLayoutFaults } from './layout-faults';
+import { emulateSafeArea } from './safe-area';
 import { settings } from './settings';
 
 /** The language of both the browser and the profiles in a screenshot run. */
@@ -104,6 +105,7 @@ export async function saveScreenshot(
   name: string,
   { isLoading = false, intendedFault }: ScreenshotOptions = {},
 ) {
+  await emulateSafeArea(page, settings.screenshotWidth);
   if (!isLoading) {
     await expect(page.getByRole('progressbar', { name: texts.common.loading })).toHaveCount(0);
   }
