@@ -19,7 +19,7 @@ import { asksForValue, STRATEGY_WORDS } from './strategy-words';
 const ARITHMETIC_WORDS = createInstruction(
   `order of operations, pemdas, bodmas, fraction, fractions, integers, decimals, numbers, mixed numbers,
    rules for order of operations, whole numbers, signed numbers, rational numbers, real numbers,
-   pair of integers, numerical, arithmetic, power, powers, root, roots, indicated, operation, operations,
+   pair of integers, numerical, exponential expression, arithmetic, power, powers, root, roots, indicated, operation, operations,
    properties of zero, decimal, mixed fractions, for, to its lowest term, to lowest term, cancel, cancel down, cancel as many factors as possible,
    reduce to standard form, as much as possible, raise, extract, power of 10, by the given power of 10,
    fracción, fracciones, orden de las operaciones, jerarquía de operaciones, 分数, 脱式, भिन्न`,

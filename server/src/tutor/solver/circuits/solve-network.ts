@@ -5,18 +5,13 @@ import { createQuotient, createRational, createSum } from '../../math/builders';
 import type { Expression, Line } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
-import { sumValues } from '../arithmetic/values';
+import { computeValue, isClose, sumValues } from '../arithmetic/values';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { addCalculation } from '../formulas/calculation';
 import { getCommonUnit } from '../formulas/choose-units';
-import {
-  computeValue,
-  createMeasurementAnswer,
-  isClose,
-  type Measurement,
-} from '../formulas/measurement';
+import { createMeasurementAnswer, type Measurement } from '../formulas/measurement';
 import { addConversionSteps } from '../units/conversion-steps';
 import { formatQuantity, type Quantity } from '../units/quantity';
 import type { Unit } from '../units/unit';

@@ -1,4 +1,4 @@
-import { createCall, createRoot } from '../../math/builders';
+import { createCall, createPower, createRational, createRoot } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
 import { createDecimalAnswer } from '../core/answers';
@@ -6,6 +6,7 @@ import { Derivation } from '../core/derivation';
 import type { TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { createTemplateMethod, parseCapture } from '../core/template';
+import { evaluateTranslation } from './word-forms';
 
 const ROOT_METHOD = createTemplateMethod(
   [
@@ -39,5 +40,18 @@ const ABSOLUTE_VALUE_METHOD = createTemplateMethod(
   },
 );
 
+const POWER_METHOD = createTemplateMethod(
+  ['(?:squares|(?<cube>cubes))(?: of)? {base}'],
+  ({ cube, base }, problem) =>
+    evaluateTranslation(
+      createPower(parseNumeral(base).node, createRational(cube ? 3 : 2)),
+      problem,
+    ),
+);
+
 /** Operations that a heading names, before their operand: "Find the cube root of: 512". */
-export const NAMED_OPERATION_METHODS: TextMethod[] = [ROOT_METHOD, ABSOLUTE_VALUE_METHOD];
+export const NAMED_OPERATION_METHODS: TextMethod[] = [
+  ROOT_METHOD,
+  POWER_METHOD,
+  ABSOLUTE_VALUE_METHOD,
+];

@@ -5,6 +5,7 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { containsNode, containsVariable } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { computeValue } from '../arithmetic/values';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -15,7 +16,6 @@ import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { getLeadingExponent, roundToSignificantDigits } from '../core/scientific';
 import { parseCapture } from '../core/template';
-import { computeValue } from '../formulas/measurement';
 import { BY_CALCULATOR } from '../number-forms/convert-form';
 
 export const DIGIT_COUNT = new RegExp(

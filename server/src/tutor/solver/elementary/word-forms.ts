@@ -83,6 +83,7 @@ const QUESTION = new RegExp(
 );
 /** Beside a decimal, "how many tenths" may ask for one digit. */
 const COUNTED_PARTS = /^how many ([a-z-]+(?:ths|thirds|halves))(?!.*\.\d)/i;
+const COLON_AFTER_VERB = /(?<=^(?:add|subtract|multiply|divide)):(?= [^a-z]+ (?:to|from|by) )/i;
 const ADDENDS_AND_BLANK = /^(\d+ and \d+) makes? (?:_|what|how many)$/i;
 
 /** Only parts of one amount keep its unit or currency, as in "1/2 of 2/3 of 12 kg". */
@@ -91,8 +92,9 @@ const PART_OF_AMOUNT =
 
 function evaluateEnglishPhrase(problem: Problem): MethodResult | null {
   if (!OPERATION_KEYWORD.test(problem.text)) return null;
-  const phrase = removeHeading(problem.text)
+  const phrase = removeHeading(problem.text.replace(COLON_AFTER_VERB, ''))
     .replace(TRANSLATION_REQUEST, '')
+
     .replace(QUESTION, '')
     .replace(ADDENDS_AND_BLANK, 'sum of $1')
     .replace(COUNTED_PARTS, (words, name: string) => {

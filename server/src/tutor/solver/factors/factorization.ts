@@ -40,12 +40,15 @@ const PRIME_FACTORIZATION = createInstruction(
    अभाज्य गुणनखंड, अभाज्य गुणनखण्ड`,
 );
 const FACTORIZATION_WORDS = createInstruction(
-  'as, are, resolve, to write, to express, decompose, method, division method, repeated division, in exponential form, in exponent form, index notation, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, any repeated factors, repeated factors, a factor tree, composite number, composite numbers, completely, if the number is prime, write "prime, write prime',
+  'as, are, resolve, to write, to express, decompose, method, division method, repeated division, in exponential form, in exponent form, index notation, ladder method, any method, descompón, descomponer, descomposición, factoriza, in index form, exponents, exponential notation, on repeated factors, including repeated factors, do not use 1 as a factor, for repeated factors, any repeated factors, repeated factors, a factor tree, composite number, composite numbers, completely, if the number is prime, write "prime',
 );
 const FACTORS = createInstruction(
   'factors, divisors, divisores, factores, 因数, 约数, गुणनखंड, गुणनखण्ड',
 );
 
+const WITHOUT_EXPONENTS = createInstruction(
+  'do not use exponents, without exponents, without using exponents',
+);
 const FACTOR_PAIRS = createInstruction(
   `factor pairs, pairs of factors, as a product of two factors, as a product of two whole numbers,
    as a product of two numbers, as the product of two factors, as the product of two whole numbers,
@@ -53,7 +56,7 @@ const FACTOR_PAIRS = createInstruction(
 );
 const ALL_WAYS = createInstruction('ways, possible, different, to write, to express, to factor');
 
-export function factorIntoPrimes(number: number, { learner }: Problem): MethodResult | null {
+export function factorIntoPrimes(number: number, { learner, text }: Problem): MethodResult | null {
   const primes = getPrimeFactors(number);
   if (primes.length === 0) return null;
   const derivation = new Derivation(learner, createRational(number));
@@ -68,7 +71,9 @@ export function factorIntoPrimes(number: number, { learner }: Problem): MethodRe
     });
     rest /= prime;
   }
-  const result = createPowerProduct(primes);
+  const result = WITHOUT_EXPONENTS.some((phrase) => text.toLowerCase().includes(phrase))
+    ? createFactorProduct(primes)
+    : createPowerProduct(primes);
   addResultStep(derivation, result, {
     text: FACTOR_TEXT.finishFactorization,
     parameters: { last: rest },
@@ -137,7 +142,10 @@ const COUNT_REQUEST =
 
 export const FACTORIZATION_METHODS: TextMethod[] = [
   createPhraseMethod(
-    { required: [PRIME_FACTORIZATION], optional: [WHOLE_NUMBER_WORDS, FACTORIZATION_WORDS] },
+    {
+      required: [PRIME_FACTORIZATION],
+      optional: [WHOLE_NUMBER_WORDS, FACTORIZATION_WORDS, WITHOUT_EXPONENTS],
+    },
     ({ remainder }, problem) =>
       COUNT_REQUEST.test(problem.text) || /\d(?:,| )\d/.test(remainder)
         ? null

@@ -1,10 +1,7 @@
 import { getGradeLevel } from '../../learner';
 import { COMMON_FACTOR_TEXT } from '../../locales/factors/common-factors';
-import { FACTOR_TEXT } from '../../locales/factors/factors';
 import { COMMON_NUMBER_NAMES } from '../../locales/factors/words';
-import { createEquation, createRational } from '../../math/builders';
 import { getGcd, getLcm } from '../../math/rational';
-import { addResultStep } from '../arithmetic/steps';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -14,15 +11,8 @@ import { createPhraseMethod, type PhraseReading } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { createTemplateMethod } from '../core/template';
 import { LAST_ELEMENTARY_LEVEL } from '../elementary/written-methods';
-import { createRemainderFact } from './divisibility';
-import {
-  createFactorProduct,
-  createRange,
-  formatNumbersTex,
-  getDivisors,
-  getPrimeFactors,
-  parseWholeNumbers,
-} from './primes';
+import { addEuclidSteps, addListingSteps, addPrimeSteps } from './gcf-lcm-steps';
+import { formatNumbersTex, getDivisors, parseWholeNumbers } from './primes';
 
 const MAX_NUMBER_COUNT = 6;
 const MAX_LISTED_COUNT = 16;
@@ -49,112 +39,12 @@ const BY_PRIMES = createInstruction(
   'prime factors, prime factorization of each number, prime factorization, prime factorizations, prime factorisation, factor trees, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
 );
 const BY_EUCLID = createInstruction(
-  "euclid's algorithm, euclid's division algorithm, euclidean algorithm, algoritmo de euclides, 辗转相除法, यूक्लिड विभाजन एल्गोरिथ्म",
+  "euclid's algorithm, euclid's division algorithm, euclidean algorithm, long division method, continued division, algoritmo de euclides, 辗转相除法, यूक्लिड विभाजन एल्गोरिथ्म",
 );
 const LIST_WORDS = createInstruction(
   `numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的,
    collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases, ladder method, division method, their, to identify`,
 );
-
-function addListingSteps(
-  derivation: Derivation,
-  numbers: number[],
-  isGcf: boolean,
-  result: number,
-): void {
-  const lists = numbers.map((number) =>
-    isGcf ? getDivisors(number) : createRange(1, result / number).map((index) => index * number),
-  );
-  const isCommon = (candidate: number): boolean => lists.every((list) => list.includes(candidate));
-  for (const [index, list] of lists.entries()) {
-    derivation.addStep({
-      markup: formatNumbersTex(list),
-      text: isGcf ? COMMON_FACTOR_TEXT.listFactors : FACTOR_TEXT.listMultiples,
-      parameters: { number: numbers[index] ?? 0, list: list.join(', ') },
-    });
-  }
-  const common = (lists[0] ?? []).filter(isCommon);
-  derivation.addStep({
-    line: createRational(result),
-    relation: 'start',
-    claim: common.at(-1) === result,
-    markup: formatNumbersTex(common, (number) => number === result),
-    text: isGcf ? COMMON_FACTOR_TEXT.pickGreatest : COMMON_FACTOR_TEXT.pickLeast,
-    parameters: { list: common.join(', '), result },
-  });
-}
-
-function addPrimeSteps(
-  derivation: Derivation,
-  numbers: number[],
-  isGcf: boolean,
-  result: number,
-): void {
-  const factorizations = numbers.map(getPrimeFactors);
-  const isFactored = derivation.steps.some(
-    ({ text }) => text === COMMON_FACTOR_TEXT.factorNumber || text === COMMON_FACTOR_TEXT.keepPrime,
-  );
-  for (const number of numbers.filter((candidate) => candidate > 1 && !isFactored)) {
-    const primes = getPrimeFactors(number);
-    const product = createFactorProduct(primes);
-    derivation.addStep({
-      claim: createEquation(createRational(number), product),
-      changedNodes: [product],
-      text: primes.length === 1 ? COMMON_FACTOR_TEXT.keepPrime : COMMON_FACTOR_TEXT.factorNumber,
-      parameters: { number, product },
-    });
-  }
-  const chosenPrimes = [...new Set(factorizations.flat())]
-    .sort((a, b) => a - b)
-    .flatMap((prime) => {
-      const counts = factorizations.map(
-        (primes) => primes.filter((other) => other === prime).length,
-      );
-      return Array<number>(isGcf ? Math.min(...counts) : Math.max(...counts)).fill(prime);
-    });
-  const product = createFactorProduct(chosenPrimes);
-  const sharedText =
-    chosenPrimes.length > 0 ? COMMON_FACTOR_TEXT.takeShared : COMMON_FACTOR_TEXT.shareNone;
-  derivation.addStep({
-    line: product,
-    relation: 'start',
-    claim: createEquation(product, createRational(result)),
-    text: isGcf ? sharedText : COMMON_FACTOR_TEXT.takeAll,
-    parameters: { product },
-  });
-  if (chosenPrimes.length < 2) return;
-  addResultStep(derivation, createRational(result), {
-    text: COMMON_FACTOR_TEXT.multiplyPrimes,
-    parameters: { result },
-  });
-}
-
-/** Adds the steps that find the least common multiple of `numbers` from their prime factors. */
-export function addLcmSteps(derivation: Derivation, numbers: number[]): void {
-  const checked = parseWholeNumbers(numbers.join(', '));
-  addPrimeSteps(derivation, checked, false, Number(checked.map(BigInt).reduce(getLcm)));
-}
-
-function addEuclidSteps(derivation: Derivation, numbers: number[]): void {
-  const result = numbers.reduce((first, second) => {
-    let [number, divisor] = [Math.max(first, second), Math.min(first, second)];
-    for (; divisor > 0; [number, divisor] = [divisor, number % divisor]) {
-      derivation.addStep({
-        claim: createRemainderFact(number, divisor),
-        text: COMMON_FACTOR_TEXT.divideWithRemainder,
-        parameters: { number, divisor, remainder: number % divisor },
-      });
-    }
-    return number;
-  });
-  derivation.addStep({
-    line: createRational(result),
-    relation: 'start',
-    claim: numbers.every((number) => number % result === 0),
-    text: COMMON_FACTOR_TEXT.takeLastDivisor,
-    parameters: { result },
-  });
-}
 
 function readDenominators(text: string): string | undefined {
   const numerals = readNumberList(text);

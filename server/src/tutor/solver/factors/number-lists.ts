@@ -5,7 +5,7 @@ import type { TopicId } from '../../topics/topic-catalog';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, TextMethod } from '../core/method';
 import { createTemplateMethod } from '../core/template';
-import { addLcmSteps } from './gcf-lcm';
+import { addLcmSteps } from './gcf-lcm-steps';
 import {
   createNumbersAnswer,
   createRange,

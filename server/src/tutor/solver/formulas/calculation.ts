@@ -3,12 +3,12 @@ import type { RuleText } from '../../locales/rule-text';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { getChildren, isNumber, mapChildren, replaceNodes } from '../../math/tree';
+import { computeValue } from '../arithmetic/values';
 import type { Derivation, StepContent } from '../core/derivation';
 import { createReadableNumber } from '../core/scientific';
 import { formatQuantity } from '../units/quantity';
 import type { Unit } from '../units/unit';
 import {
-  computeValue,
   createIntermediate,
   createMeasurement,
   formatMeasurementTex,

@@ -4,6 +4,7 @@ import { CONCEPT_NAMES } from '../../locales/formulas/names';
 import { FORMULA_STEP_TEXT } from '../../locales/formulas/steps';
 import { MathError } from '../../math/math-error';
 import { isNegative, isZero } from '../../math/rational';
+import { parseDecimal } from '../arithmetic/values';
 import { addMolarMassSteps } from '../chemistry/molar-mass';
 import type { Derivation } from '../core/derivation';
 import {
@@ -23,7 +24,6 @@ import {
   formatMeasurementTex,
   formatSymbol,
   formatSymbolTex,
-  parseDecimal,
   ROUNDED_DIGIT_COUNT,
   type Measurement,
 } from './measurement';

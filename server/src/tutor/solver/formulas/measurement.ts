@@ -1,12 +1,10 @@
-import Fraction from 'fraction.js';
+import type Fraction from 'fraction.js';
 import { createDecimal, createProduct } from '../../math/builders';
-import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { MathError } from '../../math/math-error';
 import { isZero } from '../../math/rational';
-import { getTerms } from '../../math/tree';
-import { evaluateNumeric } from '../../verifier/evaluate';
+import { computeValue } from '../arithmetic/values';
 import type { MethodResult } from '../core/method';
 import { roundExpression } from '../core/round-line';
 import {
@@ -22,40 +20,12 @@ import type { Unit } from '../units/unit';
 
 export const ROUNDED_DIGIT_COUNT = 4;
 const MAX_EXACT_DIGIT_COUNT = 6;
-/** Fewer digits than a double holds, so that cos 60° is exactly 0.5. */
-const RELIABLE_DIGIT_COUNT = 12;
-const RELATIVE_TOLERANCE = 1e-9;
 
 /** A named result. `value` is unrounded, and `node` is the number on the board. */
 export interface Measurement extends Quantity {
   /** A variable name with an optional subscript: "v₀", "R_x". */
   symbol: string;
   isRounded: boolean;
-}
-
-export function isClose(first: number, second: number, tolerance = RELATIVE_TOLERANCE): boolean {
-  return Math.abs(first - second) <= tolerance * Math.max(Math.abs(first), Math.abs(second));
-}
-
-/** Parses a decimal with an optional exponent: "6.626e-34". */
-export function parseDecimal(text: string): Fraction {
-  const [coefficient = '0', exponent = '0'] = text.split('e');
-  return new Fraction(coefficient).mul(getPowerOfTen(Number(exponent)));
-}
-
-/** Throws an `unsupported` MathError when `expression` has no real value. */
-export function computeValue(expression: Expression): Fraction {
-  const exactValue = getExactValue(expression);
-  if (exactValue) return exactValue;
-  const value = evaluateNumeric(expression, {});
-  if (!Number.isFinite(value))
-    throw new MathError('unsupported', 'The result is not a real number');
-  // Terms that cancel, as in cos 60° + cos 120°, leave only a rounding error.
-  const scale = Math.max(
-    ...getTerms(expression).map((term) => Math.abs(evaluateNumeric(term, {}))),
-  );
-  if (Math.abs(value) < RELATIVE_TOLERANCE * scale) return new Fraction(0);
-  return parseDecimal(value.toExponential(RELIABLE_DIGIT_COUNT - 1));
 }
 
 export function isShort(value: Fraction, digitCount = MAX_EXACT_DIGIT_COUNT): boolean {

@@ -10,6 +10,7 @@ import { parseLine } from '../../math/parse';
 import { isNegative } from '../../math/rational';
 import { getTerms, replaceNodes } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { computeValue, isClose } from '../arithmetic/values';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { foldAccents } from '../core/phrases';
@@ -30,14 +31,12 @@ import {
 } from './input-steps';
 import { matchFormula, type FormulaMatch, type Slot } from './match-formula';
 import {
-  computeValue,
   convertSymbolsToTex,
   createMeasurement,
   createMeasurementAnswer,
   formatMeasurement,
   formatMeasurementTex,
   formatSymbol,
-  isClose,
   ROUNDED_DIGIT_COUNT,
   type Measurement,
 } from './measurement';

@@ -4,6 +4,7 @@ import { createDecimal, createRational, createRelation } from '../../math/builde
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { countDecimalPlaces, isInteger } from '../../math/rational';
+import { computeValue } from '../arithmetic/values';
 import type { Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -13,7 +14,6 @@ import { roundExpression, roundLine } from '../core/round-line';
 import { getLeadingExponent } from '../core/scientific';
 import { createTerm, splitTerm } from '../core/term';
 import { addSignificantDigitsStep } from '../elementary/significant-digits';
-import { computeValue } from '../formulas/measurement';
 import { getRelation } from '../linear/inverse-operations';
 import { RADICAL_RULES } from '../radicals/rules';
 

@@ -5,14 +5,10 @@ import { extractRoundingRequest } from '../core/rounding-request';
 import { extractDigitRequest } from '../elementary/significant-digits';
 import { parseUnit } from '../units/read-unit';
 import type { Unit } from '../units/unit';
+import { nameLetteredSides, nameMeasureSymbols, nameRightTriangleSides } from './lettered-measures';
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
 import { extractAngle, findLengths, type Size } from './read-quantities';
-import {
-  nameLetteredSides,
-  nameMeasureSymbols,
-  nameRightTriangleSides,
-  putNamesFirst,
-} from './reword-measures';
+import { putNamesFirst } from './reword-measures';
 import type { Measure, ShapeName } from './shapes';
 import { createStoryWordTest } from './story-words';
 import { createPhraseScanner } from './vocabulary';
@@ -70,7 +66,7 @@ const EQUAL_LEGS =
 const HYPHENATED_DIMENSIONS = /([\d.]+)-by-([\d.]+)-([a-z]+)/;
 
 /** A shape may have several of these, so one can be given and another asked for. */
-const REPEATED_MEASURES: Measure[] = ['side', 'leg', 'base', 'diagonal', 'length'];
+const REPEATED_MEASURES: Measure[] = ['side', 'leg', 'base', 'diagonal'];
 
 /** Gives each quantity the name before it, or, in Hindi word order, the name after it. Other names are asked for. */
 function bindQuantities(

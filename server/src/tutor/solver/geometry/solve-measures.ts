@@ -11,27 +11,22 @@ import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { isFractionForm, readNumeral } from '../core/numeral';
-import { createProblem } from '../core/read-problem';
 import { runUnlessUnsupported } from '../core/template';
 import { createSubstitutionStep } from '../equations/assignments';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { getRelation } from '../linear/inverse-operations';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
-import { addConversionSteps } from '../units/conversion-steps';
-import { getUnit, parseUnit } from '../units/read-unit';
-import {
-  formatUnit,
-  getUnitScale,
-  hasSameDimension,
-  isSameUnit,
-  raiseUnit,
-  type Unit,
-} from '../units/unit';
+import { formatUnit, raiseUnit } from '../units/unit';
 import { calculateRightSide, createMeasureAnswer, preferDecimal } from './calculate';
 import { createShapeDiagram, formatLegend } from './describe-shape';
+import {
+  convertSize,
+  formatMeasureUnit,
+  getLengthUnit,
+  separateRoundingUnit,
+} from './measure-units';
 import { planFormulas, type FormulaUse } from './plan-formulas';
 import { readMeasureRequest, type MeasureRequest } from './read-measures';
-import type { Size } from './read-quantities';
 import {
   getMeasureDimension,
   SHAPES,
@@ -57,38 +52,6 @@ export const MEASURE_TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
   halfDiagonals: 'pythagorean-theorem',
   pythagoras: 'pythagorean-theorem',
 };
-
-/** Returns the requested unit of length, or the smallest given one. It is empty for plain numbers. */
-export function getLengthUnit({ givens, targets, requestedUnit }: MeasureRequest): Unit {
-  const units = givens
-    .filter(({ quantity }) => quantity.unit.length > 0)
-    .map(({ measure, quantity }) => raiseUnit(quantity.unit, 1 / getMeasureDimension(measure)));
-  const isLength = (unit: Unit): boolean =>
-    unit.length === 1 && unit[0]?.exponent === 1 && hasSameDimension(unit, getUnit('m'));
-  assertSupported(units.every(isLength), 'units of length');
-  const [smallest = []] = units.toSorted((first, second) =>
-    getUnitScale(first).compare(getUnitScale(second)),
-  );
-  // A plain number among mixed units could be in any of them.
-  const lengthCount = givens.filter(({ measure }) => measure !== 'angle').length;
-  const isAmbiguous =
-    units.length < lengthCount && units.some((unit) => !isSameUnit(unit, smallest));
-  assertSupported(!isAmbiguous, 'a unit for every measure');
-  if (!requestedUnit) return smallest;
-  const [target, ...otherTargets] = targets;
-  const unit = target ? raiseUnit(requestedUnit, 1 / getMeasureDimension(target)) : [];
-  assertSupported(
-    isLength(unit) && otherTargets.length === 0 && units.length === lengthCount,
-    'one result in a power of a unit of length',
-  );
-  return unit;
-}
-
-function convertSize(derivation: Derivation, size: Size, unit: Unit): Expression {
-  if (size.unit.length === 0 || isSameUnit(size.unit, unit)) return size.node;
-  const { value } = requireValue(readNumeral(size.node), 'a plain number to convert');
-  return createDecimal(addConversionSteps(derivation, { ...size, value }, unit).value);
-}
 
 export function findFreeSymbol(
   shape: Shape,
@@ -164,15 +127,6 @@ function choosePiValue(derivation: Derivation, values: Expression[]): Expression
     parameters: { value },
   });
   return value;
-}
-
-export function formatMeasureUnit(
-  shape: Shape,
-  measure: Measure,
-  lengthUnit: Unit,
-): string | undefined {
-  if (measure === 'angle') return shape === SHAPES.sectorInDegrees ? '°' : 'rad';
-  return formatUnit(raiseUnit(lengthUnit, getMeasureDimension(measure))) || undefined;
 }
 
 function solveShape(
@@ -262,19 +216,6 @@ function solveShape(
       isRounded: true,
     },
   };
-}
-
-const NEAREST_UNIT =
-  /(?:round (?:(?:your|the) answers? )?|correct )?to the nearest (?:(tenth|hundredth) of an? )?((?:square |cubic )?[a-z]+)/i;
-
-/** Reads "to the nearest square inch" as a request for that unit and one to round. */
-function separateRoundingUnit(problem: Problem): Problem {
-  const [request, place = 'whole number', unit = ''] = NEAREST_UNIT.exec(problem.sourceText) ?? [];
-  if (!request || !parseUnit(unit)) return problem;
-  return createProblem(
-    problem.sourceText.replace(request, `in ${unit}. Round to the nearest ${place}`),
-    problem.learner,
-  );
 }
 
 /** Returns the result for the first of the request's shapes that `solve` supports. */

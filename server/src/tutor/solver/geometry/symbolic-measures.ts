@@ -10,17 +10,11 @@ import { createSubstitutionStep } from '../equations/assignments';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
 import { isSameUnit, raiseUnit } from '../units/unit';
 import { formatLegend } from './describe-shape';
+import { formatMeasureUnit, getLengthUnit } from './measure-units';
 import { planFormulas } from './plan-formulas';
 import { readMeasureRequest, type MeasureRequest } from './read-measures';
 import { getMeasureDimension, type Shape } from './shapes';
-import {
-  findFreeSymbol,
-  formatMeasureUnit,
-  getLengthUnit,
-  MEASURE_TOPIC_IDS,
-  MEASURE_WORD,
-  solveFirstShape,
-} from './solve-measures';
+import { findFreeSymbol, MEASURE_TOPIC_IDS, MEASURE_WORD, solveFirstShape } from './solve-measures';
 
 const SHORT_WORD = '(?:[ckm]?m|ft|in|yd|mi|of|is|by|an|to|if|a(?= [a-z]{2}))(?![a-z])';
 const VARIABLES = `(?<![a-z])(?!${SHORT_WORD})[a-z]{1,2}(?![a-z]| ?=)`;

@@ -15,7 +15,7 @@ import { splitList } from '../core/number-list';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { simplifyExpression } from '../symbolic/simplify';
 
-const SIDES = String.raw`(?<sides>(?:[\d.,;/\s√]|and|y|[cm]?m|in|ft|和|और)+?)`;
+const SIDES = String.raw`(?<sides>(?:[\d.,;/\s√]|[abc]\s?=|and|y|[cm]?m|in|ft|和|और)+?)`;
 const LENGTHS = '(?:sides|side lengths|lengths(?: of sides)?|measures)';
 const WITH_SIDES = `(?:with|whose) (?:the (?:given|following) )?${LENGTHS}(?: of| are| measure)?(?: lengths?)?`;
 const FORM =
@@ -27,7 +27,7 @@ const WHETHER = '(?:is|whether|if)';
 export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
   [
     `${WHETHER} (?:a|the) triangle ${WITH_SIDES} ${SIDES} (?:is )?${RIGHT_TRIANGLE}`,
-    `${WHETHER} (?:a|the|each) triangle ${WITH_SIDES} (?:is )?${RIGHT_TRIANGLE}\\?? ${SIDES}`,
+    `(?:state )?${WHETHER} (?:a|the|each) triangle (?:${WITH_SIDES} )?(?:is )?${RIGHT_TRIANGLE}\\?? ${SIDES}`,
     `(?:do|can|${WHETHER}) (?:the )?(?:${LENGTHS} )?${SIDES} ${FORM} ${RIGHT_TRIANGLE}`,
     String.raw`(?:do|${WHETHER}) (?:the numbers )?(?<sides>\d+,\s?\d+,?\s?(?:and\s)?\d+) (?:form|are) a pythagorean triplet?`,
     `(?:do|can|which of|${WHETHER}) (?:the|these)(?: following| given)?(?: ${LENGTHS})? ${FORM} ${RIGHT_TRIANGLE}\\?? ${SIDES}`,
@@ -39,7 +39,9 @@ export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
   ],
   ({ a, b, c, sides: text = [a, b, c].join(', ') }, { learner }) => {
     const units = text.match(/\b(?:[cm]?m|in|ft)\b/g) ?? [];
-    const sides = splitList(text.replace(/ ?\b(?:[cm]?m|in|ft)\b\.?/g, '')).map(parseCapture);
+    const sides = splitList(
+      text.replace(/[abc] ?= ?/g, '').replace(/ ?\b(?:[cm]?m|in|ft)\b\.?/g, ''),
+    ).map(parseCapture);
     const squares = sides
       .map((side) => createPower(side, createRational(2)))
       .map((square) => ({

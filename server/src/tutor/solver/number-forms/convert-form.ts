@@ -56,21 +56,28 @@ const UNENDING_DECIMAL = /\.\d+(?:\.{3}|…)/;
 const NAMED_FRACTION_TARGET = /\b(?:to|as|into) (?:[a-z]+ ){0,2}(?:fraction|mixed)/i;
 const SECOND_TARGET = /\b(?:and|y) (?:decimal|percent|fraction|mixed|porcentaje|fraccion)/i;
 
-/** Each noun must describe the line: "the percent 0.5" does not mean 0.5. */
-const SOURCE_NOUNS: [Instruction, (node: Expression) => boolean][] = [
+/** A noun must describe the line, or the result for one of its targets: "the percent 0.5" is not 0.5. */
+const SOURCE_NOUNS: [
+  noun: Instruction,
+  fits: (node: Expression) => boolean,
+  targets: Instruction[],
+][] = [
   [
     createInstruction('percent, percents, percentage, percentages, per cents, porcentaje'),
     isPercent,
+    [],
   ],
   [
     createInstruction('decimal, decimals, decimal fraction, decimal fractions'),
     (node) => node.kind === 'number',
+    [TO_DECIMAL],
   ],
   [
     createInstruction(
       'fraction, fractions, improper fraction, improper fractions, mixed number, mixed numbers, mixed fraction, mixed fractions, fraction or mixed number, complex fraction, complex fractions, fracción',
     ),
     (node) => node.kind === 'mixedNumber' || node.kind === 'quotient',
+    [TO_FRACTION, TO_MIXED_NUMBER],
   ],
 ];
 
@@ -178,10 +185,13 @@ export const NUMBER_FORM_METHOD: LineMethod = {
     if (!target || otherTargets.length > 0 || !getExactValue(line)) return null;
     assertUnambiguousPercent(line);
     if (SECOND_TARGET.test(problem.text) || UNENDING_DECIMAL.test(problem.text)) return null;
-    if (
-      SOURCE_NOUNS.some(([noun, fits]) => problem.hasInstruction(noun) && !containsNode(line, fits))
-    )
-      return null;
+    const hasOtherSource = SOURCE_NOUNS.some(
+      ([noun, fits, resultTargets]) =>
+        problem.hasInstruction(noun) &&
+        !containsNode(line, fits) &&
+        !resultTargets.includes(target[0]),
+    );
+    if (hasOtherSource) return null;
 
     const [instruction, writeResult] = target;
     const derivation = new Derivation(problem.learner, line);

@@ -1,25 +1,18 @@
-import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
-import { createEquation, createFraction, createQuotient } from '../../math/builders';
-import type { Expression } from '../../math/expression';
-import { formatTex } from '../../math/format-tex';
+import { createFraction } from '../../math/builders';
 import { MathError } from '../../math/math-error';
-import { getLcm, isNegative } from '../../math/rational';
-import { createFractionBars } from '../arithmetic/diagrams';
-import { copySign } from '../arithmetic/signs';
-import { addFactStep, createCalculation } from '../arithmetic/steps';
+import { getLcm, isNegative, isZero } from '../../math/rational';
 import { createListAnswer, createYesNoAnswer } from '../core/answers';
-import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { createFact } from '../core/facts';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral, splitList } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
 import { createTemplateMethod, type Captures } from '../core/template';
 import { addComparisonSteps } from '../elementary/comparison';
 import { spellEnglishDenominator } from '../elementary/spell-numeral';
-import { addLcmSteps } from '../factors/gcf-lcm';
+import { addLcmSteps } from '../factors/gcf-lcm-steps';
 import { createRange, parseWholeNumber } from '../factors/primes';
+import { addDivisionStep, addMultiplierStep, addScalingStep } from './scaling-steps';
 
 const MAX_FRACTION_COUNT = 6;
 
@@ -31,63 +24,6 @@ function parseFraction(text: string | undefined): Numeral {
     throw new MathError('unsupported', 'Expected a fraction');
   }
   return numeral;
-}
-
-/** Starts a chain at `fraction`, whose numerator or denominator `source` grows by `factor`. */
-export function addMultiplierStep(
-  derivation: Derivation,
-  fraction: Numeral,
-  source: bigint,
-  factor: bigint,
-): void {
-  const target = source * factor;
-  derivation.addStep({
-    line: fraction.node,
-    relation: 'start',
-    claim: createFact('×', [source, factor], target),
-    markup: formatTex(createFact('×', [source, factor], target)),
-    text: NUMBER_FORM_TEXT.findMultiplier,
-    parameters: { source, target, factor },
-  });
-}
-
-export function addScalingStep(
-  derivation: Derivation,
-  { node, numerator, denominator }: Numeral,
-  factor: bigint,
-): Expression {
-  const scale = (part: bigint): Expression => createCalculation('×', [part, factor]);
-  const result = copySign(node, createFraction(numerator * factor, denominator * factor));
-  derivation.addStep({
-    line: result,
-    markup: formatTex(
-      createEquation(copySign(node, createQuotient(scale(numerator), scale(denominator))), result),
-      [result],
-    ),
-    text: NUMBER_FORM_TEXT.scaleFraction,
-    parameters: { factor, result },
-    diagram: createFractionBars(
-      [numerator, denominator],
-      [numerator * factor, denominator * factor],
-    ),
-  });
-  return result;
-}
-
-function addDivisionStep(
-  derivation: Derivation,
-  { node, numerator, denominator }: Numeral,
-  factor: bigint,
-): Expression {
-  assertSupported(numerator % factor === 0n && denominator % factor === 0n, 'a common factor');
-  const divide = (part: bigint): Expression => createCalculation('÷', [part, factor]);
-  const result = copySign(node, createFraction(numerator / factor, denominator / factor));
-  const quotient = copySign(node, createQuotient(divide(numerator), divide(denominator)));
-  addFactStep(derivation, createEquation(quotient, result), {
-    text: NUMBER_FORM_TEXT.divideParts,
-    parameters: { factor, result },
-  });
-  return result;
 }
 
 const SCALE_BY_FACTOR_METHOD = createTemplateMethod(
@@ -162,7 +98,20 @@ const DENOMINATOR = '(?:a |the )?denominator (?:of )?{denominator}';
 const LCD = '(?:the |their |a )?(?:given )?(?:lcd|(?:least |lowest )?common denominator)';
 const EQUIVALENT_TO = '(?:(?:that is |that are )?equivalent to|equal to)';
 
+const SCALE_TO_NUMERATOR_METHOD = createTemplateMethod(
+  [
+    `(?:write )?(?:an? |the )?(?:equivalent fraction (?:to|for|of)|fraction ${EQUIVALENT_TO}) {list} ${WITH} (?:a |the )?numerator (?:of )?{numerator}`,
+  ],
+  ({ list, numerator }, problem) => {
+    const { value } = parseFraction(list);
+    if (isZero(value)) return null;
+    const denominator = value.abs().inverse().mul(parseWholeNumber(numerator)).toFraction();
+    return scaleToDenominator({ list, denominator }, problem);
+  },
+);
+
 export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
+  SCALE_TO_NUMERATOR_METHOD,
   SCALE_BY_FACTOR_METHOD,
   createTemplateMethod(
     [

@@ -1,18 +1,14 @@
 import { PERCENT_TEXT } from '../../locales/percents/percents';
-import { CHANGE_WORDS } from '../../locales/percents/words';
 import { createCall } from '../../math/builders';
 import { isNegative, isZero } from '../../math/rational';
-import { createCalculation } from '../arithmetic/steps';
 import { inlineTrailingOperand } from '../arithmetic/trailing-operand';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
 import type { TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { createTemplateMethod } from '../core/template';
-import { findQuantities, removeSharedUnit } from '../units/quantity';
-import { parseUnit } from '../units/read-unit';
-import { formatUnit, isSameUnit } from '../units/unit';
 import { createAmountAnswer, parseAmount } from './amounts';
+import { CHANGE_METHOD } from './percent-change';
 import {
   addChangeSteps,
   addEvaluationSteps,
@@ -21,6 +17,7 @@ import {
   findPercent,
   showOnLastStep,
 } from './percent-steps';
+import { withPercentWording } from './percent-wording';
 
 const MAX_DECREASE_PERCENT = 100;
 
@@ -52,6 +49,7 @@ const PERCENT_METHOD = createTemplateMethod(
     `${WHAT_PERCENT} is {part} (?:out )?of {whole}`,
     '(?:write |express )?{part}(?: parts)? out of {whole} (?:as a|is what|in) percent(?:age)?',
     '(?:write |express )?{part} as a percent(?:age)? of {whole}',
+    '(?:write|express|convert) (?:(?:the|each|following) )+ratios? (?:as|to|into) (?:a )?percent(?:age)?s? {part}(?: to |\\s?:\\s?){whole}',
     '(?:(?:write|express) as a )?percent(?:age)?: {part} out of {whole}',
     '(?:write|express|convert) (?:the ratio )?{part}(?: to |\\s?:\\s?){whole} (?:as|to|into) a percent(?:age)?',
     'que (?:porcentaje|tanto por ciento) de {whole} (?:es|son|representa) {part}',
@@ -126,103 +124,10 @@ const ADJUSTMENT_METHOD = createTemplateMethod(
   },
 );
 
-const KIND =
-  '(?<kind>increase|decrease|change|aumento|disminucion|cambio|variacion|वृद्धि|कमी|परिवर्तन)';
-const PERCENT_CHANGE = String.raw`per\s?cent(?:age)? (?:of )?(?:increase or (?:percent )?decrease|${KIND})`;
-const VALUE = String.raw`(?: (?:amount|value|price|number|quantity))?(?: is| was|\s?=)?`;
-const BEFORE = `(?:original|old|initial)${VALUE}`;
-const AFTER = `(?:new|final)${VALUE}`;
-/** Words without a number, which only say what changes. */
-const STORY = String.raw`(?:(?:[a-z'’,.\s]|\b1\s)+\s)?`;
-const DIRECTIONS: Record<string, number> = {
-  increase: 1,
-  aumento: 1,
-  वृद्धि: 1,
-  增加: 1,
-  增长: 1,
-  decrease: -1,
-  disminucion: -1,
-  कमी: -1,
-  减少: -1,
-};
-
-const CHANGE_METHOD = createTemplateMethod(
-  [
-    `${PERCENT_CHANGE} (?:from )?{original} to {final}`,
-    `${PERCENT_CHANGE} ${BEFORE} {original} (?:and )?${AFTER} {final}`,
-    `${PERCENT_CHANGE} (?:when|if) {original} (?:becomes|(?:is )?(?:increase[sd]|decrease[sd]|reduced|raised|change[sd]|rises|falls) to) {final}`,
-    `${PERCENT_CHANGE} ${STORY}from {original} to {final}`,
-    `${STORY}from {original} to {final} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
-    `${STORY}to {final} from {original} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
-    `(?:porcentaje de )?${KIND} (?:porcentual )?de {original} a {final}`,
-    '从{original}(?<kind>增加|增长|减少)到{final}(?: )?(?:增加|增长|减少)了百分之(?:几|多少)',
-    `{original} से {final} (?:तक |में )?प्रतिशत ${KIND}`,
-  ],
-  (captures, problem) => {
-    const [original, final] = [parseAmount(captures.original), parseAmount(captures.final)];
-    const difference = final.value.sub(original.value);
-    // "Increase or decrease" leaves the direction to the numbers.
-    const direction = captures.kind
-      ? DIRECTIONS[captures.kind.toLowerCase()]
-      : Number(difference.s);
-    if (original.value.lte(0) || isZero(difference)) return null;
-    if (direction && direction !== Number(difference.s)) return null;
-
-    const derivation = new Derivation(problem.learner);
-    // A decrease is reported as a positive amount, and a change keeps its sign.
-    const operands =
-      direction === -1 ? [original.value, final.value] : [final.value, original.value];
-    const change = addEvaluationSteps(derivation, createCalculation('−', operands), {
-      text: PERCENT_TEXT.findChange,
-      parameters: { original: original.node, final: final.node },
-    });
-    const result = findPercent(derivation, change, original, problem);
-    const word =
-      CHANGE_WORDS[isNegative(difference) ? 'decrease' : 'increase'][problem.learner.language];
-    if (!result?.answer) return null;
-    return { ...result, answer: { ...result.answer, text: `${result.answer.text} (${word})` } };
-  },
-);
-
-/** In "30% of n is 18. What is n?" the letter only names the unknown. */
-const NAMED_UNKNOWN =
-  /^(.*% of )([a-z])\b(?: [a-z]+(?= is))?(.*)[.,] (?:what is|find) (?:the value of )?\2$/i;
-const PERCENT_WORD = /%|per ?cent|porcent|por ciento|百分|प्रतिशत/i;
-const HEADING_WORD =
-  'find|the|each|of|a|an|and|or|to|missing|number|whole|part|base|amount|rate|percent|percentage|write|solve|use|using|translate|equation|answer|question|problem';
-/** A heading before a question that is complete by itself, and a way to work that the steps replace. */
-const HEADING = new RegExp(
-  [
-    String.raw`^(?:(?:${HEADING_WORD}) )*(?:${HEADING_WORD})[.:] (?=.*(?:\bwhat\b|[_?]))`,
-    '^percent of (?:the|each|a) number[.:] ',
-    '^use (?:mental math|a multiplier|a decimal|a fraction|an? (?:percent )?equation) to (?:find |calculate )?',
-  ].join('|'),
-  'i',
-);
-const BLANK_WITH_UNIT = / = _ ([a-z]+)$/i;
-
-/** Lets `method` read amounts that share one unit, as in "25% of 8 m", and keeps it in an amount found. */
-function acceptUnit(method: TextMethod): TextMethod {
-  return (problem) => {
-    if (!PERCENT_WORD.test(problem.text)) return null;
-    const text = problem.text.replace(HEADING, '').replace(NAMED_UNKNOWN, '$1what$3');
-    const [unit] = findQuantities(text)
-      .map((quantity) => quantity.unit)
-      .filter(({ length }) => length > 0);
-    if (!unit) return method({ ...problem, text });
-    const blankUnit = parseUnit(BLANK_WITH_UNIT.exec(text)?.[1] ?? '');
-    const question =
-      blankUnit && isSameUnit(blankUnit, unit) ? text.replace(BLANK_WITH_UNIT, '') : text;
-    const result = method({ ...problem, text: removeSharedUnit(question) });
-    if (!result?.answer || result.answer.text.includes('%')) return result;
-    return { ...result, answer: createAmountAnswer(result.derivation, problem, formatUnit(unit)) };
-  };
-}
-
 export const PERCENT_METHODS: TextMethod[] = [
   PART_METHOD,
   PERCENT_METHOD,
   WHOLE_METHOD,
   ADJUSTMENT_METHOD,
   CHANGE_METHOD,
-].map((method) => inlineTrailingOperand(acceptUnit(method)));
+].map((method) => inlineTrailingOperand(withPercentWording(method)));

@@ -28,7 +28,7 @@ import { createInstruction } from '../core/phrases';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
-import { addMultiplierStep, addScalingStep } from '../number-forms/equivalent-fractions';
+import { addMultiplierStep, addScalingStep } from '../number-forms/scaling-steps';
 
 type Terms = [a: Expression, b: Expression, c: Expression, d: Expression];
 

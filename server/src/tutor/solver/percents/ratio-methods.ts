@@ -3,20 +3,17 @@ import { RATIO_TEXT } from '../../locales/percents/ratios';
 import type { RuleText } from '../../locales/rule-text';
 import { createDecimal, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { MathError } from '../../math/math-error';
 import { getGcd, getLcm } from '../../math/rational';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { addFactStep } from '../arithmetic/steps';
 import { sumValues } from '../arithmetic/values';
 import { createListAnswer } from '../core/answers';
-import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { LOWEST_TERMS } from '../core/instructions';
-import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
-import { readNumeral, type Numeral } from '../core/numeral';
+import type { Numeral } from '../core/numeral';
 import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
@@ -24,12 +21,10 @@ import { createTemplateMethod } from '../core/template';
 import { addFractionSteps } from '../number-forms/form-steps';
 import { TO_FRACTION } from '../number-forms/target-forms';
 import { convertToCommonUnit } from '../units/common-unit';
-import { formatQuantity, parseQuantity } from '../units/quantity';
-import { CURRENCY_SIGN, parseAmount } from './amounts';
-import { findPercent } from './percent-steps';
+import { parseQuantity } from '../units/quantity';
+import { parseRatio } from './read-ratio';
+import { RATIO_PERCENTS_METHOD, SHARE_METHOD } from './share-methods';
 import { readRate, type RateTerm } from './unit-rate';
-
-const MAX_TERM_COUNT = 5;
 
 const RATIO = createInstruction(
   'ratio, ratios, as a ratio, razón, 比, 化简比, 最简整数比, 化成最简整数比, अनुपात',
@@ -45,18 +40,6 @@ const readRatioPhrases = createPhraseReader([
   TO_FRACTION,
   createInstruction('to whole numbers, using whole numbers, with whole numbers'),
 ]);
-
-function parseRatio(text = ''): Numeral[] {
-  const terms = text.split(/:| to | a /).map(parseAmount);
-  if (
-    terms.length < 2 ||
-    terms.length > MAX_TERM_COUNT ||
-    terms.some(({ value }) => value.lte(0))
-  ) {
-    throw new MathError('unsupported', `A ratio needs 2 to ${MAX_TERM_COUNT} positive terms`);
-  }
-  return terms;
-}
 
 export function writeRatioAsFraction(
   derivation: Derivation,
@@ -172,51 +155,6 @@ const FRACTION_AS_RATIO_METHOD = createTemplateMethod(
   },
 );
 
-const SHARE_METHOD = createTemplateMethod(
-  [
-    '(?:divide|share|split) {total}(?: into (?<count>\\d) parts)? (?:in|into) (?:the |a )?ratio (?:of )?{ratio}(?: (?:between|among) [a-z]+(?: [a-z]+)? and [a-z]+)?',
-    '(?<count>\\d) numbers are in the ratio (?:of )?{ratio} (?:and|if) their sum is {total} (?:find|what are) the numbers',
-    '(?:reparte|divide) {total} en (?:la )?(?:razon|proporcion) {ratio}',
-    '[把将]?{total}按{ratio}(?:的比例?)?(?:分配|分成[\\d两]部分|分)',
-    '{total} को {ratio} (?:के अनुपात )?में (?:बाँटिए|बांटिए|बाँटो|विभाजित)',
-  ],
-  (captures, problem) => {
-    const { learner } = problem;
-    const quantity = requireValue(
-      parseQuantity(captures.total?.replace(CURRENCY_SIGN, '') ?? ''),
-      'an amount',
-    );
-    const total = quantity.value;
-    const terms = parseRatio(captures.ratio).map(({ value }) => value);
-    if (captures.count && Number(captures.count) !== terms.length) return null;
-    const partCount = sumValues(terms);
-    const size = total.div(partCount);
-    const derivation = new Derivation(learner);
-    const steps = [
-      { claim: createFact('+', terms, partCount), text: RATIO_TEXT.countParts },
-      { claim: createFact('÷', [total, partCount], size), text: RATIO_TEXT.findPartSize },
-      ...terms.map((term) => ({
-        claim: createFact('×', [term, size], term.mul(size)),
-        text: RATIO_TEXT.findShare,
-      })),
-    ];
-    for (const { claim, text } of steps) {
-      addFactStep(derivation, claim, { text });
-    }
-    const shares = terms.map((term) => createDecimal(term.mul(size)));
-    const answer = createListAnswer(shares, learner.language);
-    const sign = CURRENCY_SIGN.exec(problem.text)?.[0] ?? '';
-    const text = shares
-      .map((node) => sign + formatQuantity({ node, unit: quantity.unit }))
-      .join(', ');
-    return {
-      derivation,
-      topicIds: ['ratios-and-rates'],
-      answer: text === answer.text ? answer : { ...answer, text, markup: null },
-    };
-  },
-);
-
 const UNIT_RATIO_METHOD = createTemplateMethod(
   [
     String.raw`(?:write|express) (?:the ratio )?{ratio} in the form (?:(?<first>1\s?:\s?n)|n\s?:\s?1)`,
@@ -241,24 +179,6 @@ const UNIT_RATIO_METHOD = createTemplateMethod(
       topicIds: ['ratios-and-rates'],
       answer: { ...answer, text: answer.text.replace(', ', ' : '), markup: null },
     };
-  },
-);
-
-const RATIO_PERCENTS_METHOD = createTemplateMethod(
-  [
-    '(?:convert|write|express) each (?:part|term) of the ratio (?:to|as|into) (?:a )?percent(?:age)?s? {ratio}',
-  ],
-  ({ ratio }, problem) => {
-    const terms = parseRatio(ratio);
-    const derivation = new Derivation(problem.learner);
-    const values = terms.map(({ value }) => value);
-    const sum = createFact('+', values, sumValues(values));
-    addFactStep(derivation, sum, { text: RATIO_TEXT.countParts });
-    const total = requireValue(readNumeral(sum.right), 'a numeral');
-    const answers = terms.flatMap(
-      (term) => findPercent(derivation, term, total, problem)?.answer ?? [],
-    );
-    return { derivation, topicIds: ['ratios-and-rates', 'percents'], answer: joinAnswers(answers) };
   },
 );
 

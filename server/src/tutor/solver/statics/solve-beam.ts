@@ -9,11 +9,12 @@ import {
   createSum,
 } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
+import { isClose } from '../arithmetic/values';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { addCalculation } from '../formulas/calculation';
 import { getCommonUnit } from '../formulas/choose-units';
-import { createMeasurementAnswer, isClose } from '../formulas/measurement';
+import { createMeasurementAnswer } from '../formulas/measurement';
 import { addConversionSteps } from '../units/conversion-steps';
 import { formatQuantity, type Quantity } from '../units/quantity';
 import { formatUnit, raiseUnit, splitUnit, type Unit } from '../units/unit';

@@ -17,18 +17,17 @@ import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { isNegative, isZero } from '../../math/rational';
+import { computeValue, isClose } from '../arithmetic/values';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { stackLines } from '../core/stack-lines';
 import { addCalculation } from '../formulas/calculation';
 import { getCommonUnit } from '../formulas/choose-units';
 import {
-  computeValue,
   createMeasurement,
   createMeasurementAnswer,
   formatMeasurement,
   formatMeasurementTex,
-  isClose,
   type Measurement,
 } from '../formulas/measurement';
 import { addConversionSteps } from '../units/conversion-steps';

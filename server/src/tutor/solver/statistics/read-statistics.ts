@@ -54,7 +54,9 @@ function removeListUnit(text: string): string {
 }
 
 function findPosition(text: string, phrases: Instruction): number {
-  return Math.min(...phrases.map((phrase) => text.indexOf(phrase)).filter((index) => index >= 0));
+  // The Spanish "media" is also the start of "median".
+  const alternatives = phrases.map((phrase) => phrase.replace(/[().]/g, '\\$&')).join('|');
+  return text.search(new RegExp(`(?<![a-z])(?:${alternatives})(?![a-z])`));
 }
 
 export function readStatisticsRequest(problemText: string): StatisticsRequest | null {

@@ -18,14 +18,8 @@ export const STATISTIC_PHRASES: [Statistic, Instruction][] = [
   ],
   ['mode', createInstruction('mode, modes, mode(s), modal, moda, 众数, बहुलक')],
   ['range', createInstruction('range, rango, recorrido, 极差, परास, परिसर')],
-  [
-    'minimum',
-    createInstruction('minimum, lowest, smallest value, least value, mínimo, 最小值, न्यूनतम'),
-  ],
-  [
-    'maximum',
-    createInstruction('maximum, highest, largest value, greatest value, máximo, 最大值, अधिकतम'),
-  ],
+  ['minimum', createInstruction('minimum, lowest, smallest, least, mínimo, 最小值, न्यूनतम')],
+  ['maximum', createInstruction('maximum, highest, largest, greatest, máximo, 最大值, अधिकतम')],
   ['midrange', createInstruction('midrange, mid-range, rango medio, 中列数, मध्य-परास')],
   [
     'lowerQuartile',

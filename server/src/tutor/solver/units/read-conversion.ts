@@ -30,7 +30,7 @@ const HEADING = new RegExp(
 );
 /** In "a speed of 15 m/s" and "the Celsius scale" the nouns only repeat the units. */
 const REDUNDANT_NOUN = new RegExp(
-  `(?<=^${VERB} )(?:an?|the) (?:${MEASURE}|rate)(?: of)? (?=[-\\d])|(?<= (?:to|into|in|on) )the (?=\\w+ scale$)| scale$`,
+  `(?<=^${VERB} )(?:an?|the) (?:${MEASURE}|rate)(?: of)? (?=[-\\d])|(?<= (?:to|into|in|on) )the (?=\\w+ scale$)| scale$|,? using decimals`,
   'gi',
 );
 const FORMULA = String.raw`(?:C ?= ?\(?5/9\)? ?\(F ?- ?32\)|F ?= ?\(?9/5\)? ?C ?\+ ?32)`;

@@ -25,7 +25,7 @@ const ROUTINE_STEPS = `regroup[ing], renaming, borrow[ing], carry[ing], cancel[l
   (show|showing) (all|each|every|the|your) step[s], (show|showing) clear [algebraic ]working,
   (check|checking) [the validity of ](all|all your|your|the) (potential|proposed) solution[s],
   (check|watch|look) for extraneous (solutions|roots), reject any value not in the domain,
-  reverse the inequality sign, insert placeholders for missing terms, annex zeros, (change|changing) the divisor to a whole number,
+  reverse the inequality sign, insert placeholders for missing terms, annex zeros, suitable rearrangement, (change|changing) the divisor to a whole number,
   (look|looking) for a common factor, factor out the gcf first, clear (fractions|decimals) first,
   (simplify|simplifying) each (radical|term|side), (gather|gathering|collect|collecting) like terms`;
 

@@ -102,3 +102,10 @@ test("Euclid's algorithm divides until no remainder is left", () => {
     'Take the last divisor',
   ]);
 });
+
+test.each([
+  ['Write the prime factorization of 90.', '2 × 3² × 5'],
+  ['Write the prime factorization of each. Do not use exponents. 12', '2 × 2 × 3'],
+])('follows the request to write: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -143,3 +143,10 @@ test.each([
 ])('gives the size of an awkward result: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Find the perimeter of a square with side s = 3 cm', 'P = 12 cm'],
+  ['Do the following lengths form a right triangle? a = 5, b = 12, c = 13', 'Yes'],
+])('skips the letter of a measure: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -66,3 +66,10 @@ test.each([
 ])('does not convert in answer to a yes-or-no question: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  ['Write the decimals as fractions. Reduce the fractions to lowest form. 0.8', '4/5'],
+  ['Find the equivalent fraction of 2/7 having numerator 6', '6/21'],
+])('reads a noun that names the result, or a given numerator: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -133,3 +133,10 @@ test.each([
 ])('reads described values and symbols: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Find the median and the mean of 1, 2, 9', 'Median: 2; Mean: 4'],
+  ['Find the greatest and the smallest numbers: 12, 40, 7', 'Maximum: 40; Minimum: 7'],
+])('answers in the order of the request: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
