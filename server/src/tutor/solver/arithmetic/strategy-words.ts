@@ -13,7 +13,7 @@ export const STRATEGY_WORDS = createInstruction(
   [
     ...TOOL_VERBS.flatMap((verb) => TOOLS.split(',').map((tool) => `${verb} ${tool.trim()}`)),
     `together, add up, place the decimal point in, across zeros, inverting and multiplying, like, unlike,
-     to add, to subtract, to multiply, to divide, to write, to help you, a, an, out`,
+     to add, to subtract, to multiply, to divide, to write, to help you, out`,
   ].join(),
 );
 
