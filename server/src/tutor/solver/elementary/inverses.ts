@@ -90,7 +90,9 @@ export const INVERSE_METHOD = createPhraseMethod(
       (
         problem.text
           .replace('indicated inverse', '')
-          .match(/opposite|negative|inverse|reciproc|opuesto|数的/gi) ?? []
+          .match(
+            /opposite|negative|inverse|reciproc|opuesto|inverso|倒数|相反数|प्रतिलोम|व्युत्क्रम/gi,
+          ) ?? []
       ).length > 1;
     if (isNested || NAMED_METHOD.test(problem.sourceText)) return null;
     const derivation = new Derivation(problem.learner);

@@ -37,6 +37,12 @@ const subtractSmaller: Combine = (first, second) => {
 const takePart: Combine = (first, second) =>
   (readNumeral(first)?.form ?? 'integer') === 'integer' ? null : multiply(first, second);
 
+/** "Increase 60 by 1/4" may add 1/4 or a quarter of 60. */
+function rejectFractionalChange(combine: Combine): Combine {
+  return (amount, change) =>
+    readNumeral(change)?.form === 'fraction' ? null : combine(amount, change);
+}
+
 /** Each row reads "prefix A separator B". */
 type BinaryPhrase = readonly [prefix: RegExp, separator: RegExp, combine: Combine];
 
@@ -100,8 +106,8 @@ const CLAUSES: BinaryPhrase[] = [
   [/^how much (?:less|smaller) than /, / is /g, subtractSmaller],
   [/^how much (?:more|greater|larger) than /, / is /g, reverseOperands(subtractSmaller)],
   [/^/, / times as (?:many|much|large) as /g, multiply],
-  [/^increase /, / by /g, add],
-  [/^(?:decrease|reduce) /, / by /g, subtract],
+  [/^increase /, / by /g, rejectFractionalChange(add)],
+  [/^(?:decrease|reduce) /, / by /g, rejectFractionalChange(subtract)],
   [/^quotient (?:when|if) /, / is divided by /g, divide],
   [/^product (?:when|if) /, / is multiplied by /g, multiply],
   [/^how (?:much|many) (?:bigger|greater|larger|more) is /, / than /g, subtractSmaller],

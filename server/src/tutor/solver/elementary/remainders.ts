@@ -13,6 +13,8 @@ export const REMAINDER_METHOD = createTemplateMethod(
   [
     `quotient and (?:the )?remainder ${DIVISION}`,
     `(?<only>remainder) ${DIVISION}`,
+    'how many times does {divisor} (?:go|fit) into {dividend}',
+    "how many (?<divisor>\\d+)'?s are (?:there )?in {dividend}",
     'divide {dividend} by {divisor} and (?:find|give|write|state) the (?:quotient and (?:the )?)?remainder',
     '(?:cociente y (?:el )?(?:resto|residuo)|(?<only>resto|residuo)) (?:de|al dividir|de dividir) {dividend} ÷ {divisor}',
     String.raw`{dividend}\s?÷\s?{divisor}的(?:商和余数|(?<only>余数))`,

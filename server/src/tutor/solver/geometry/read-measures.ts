@@ -68,13 +68,14 @@ const HYPHENATED_DIMENSIONS = /([\d.]+)-by-([\d.]+)-([a-z]+)/;
 /** A shape may have several of these, so one can be given and another asked for. */
 const REPEATED_MEASURES: Measure[] = ['side', 'leg', 'base', 'diagonal'];
 
-/** Gives each quantity the name before it, or, in Hindi word order, the name after it. Other names are asked for. */
+/** Gives each quantity the name before it, or the name after it in the Hindi "3 त्रिज्या वाले". Other names are asked for. */
 function bindQuantities(
   tags: Tag[],
   quantities: Size[],
-  text: string,
+  outline: string,
+  hasAnnouncement: boolean,
 ): Pick<MeasureRequest, 'givens' | 'targets'> | null {
-  const isNameAfter = text.includes('वाल');
+  const isNameAfter = /(?<!# )वाल/.test(outline);
   // In "perimeter of a square of 5 cm" the number is not the perimeter.
   const followsShape = (tag: Tag, index: number): boolean =>
     tag === 'quantity' && (tags[index - 1] ?? '') in SHAPE_PHRASES;
@@ -97,7 +98,7 @@ function bindQuantities(
   }
   // In "with the given radius: radius 5", the first name only announces the value.
   const isAnnouncement = (tag: Measure, index: number): boolean =>
-    ANNOUNCEMENT.test(text) &&
+    hasAnnouncement &&
     !REPEATED_MEASURES.includes(tag) &&
     [...usedIndexes].some((used) => used > index && sequence[used] === tag);
   const targets = sequence.filter(
@@ -185,7 +186,7 @@ export function readMeasureRequest(
   const outline = putNamesFirst(marked.toLowerCase().replace(GENERIC_UNIT, ''));
   if (UNNAMED_SIZE.test(outline)) return null;
   const tags = scanPhrases(outline, createStoryWordTest(marked.toLowerCase()));
-  const binding = tags && bindQuantities(tags, quantities, text);
+  const binding = tags && bindQuantities(tags, quantities, outline, ANNOUNCEMENT.test(text));
   if (!tags || !binding) return null;
   return {
     givens: [...binding.givens, ...angle.givens],

@@ -2,6 +2,7 @@ import type { Area } from '../core/method';
 import { FRACTION_CLASSIFICATION_METHODS } from './classify-fraction';
 import { NUMBER_FORM_METHOD } from './convert-form';
 import { EQUIVALENT_FRACTION_METHODS } from './equivalent-fractions';
+import { LOWEST_TERMS_TEST_METHOD } from './lowest-terms-test';
 import {
   DECIMAL_ARITHMETIC_METHOD,
   ROOT_APPROXIMATION_METHOD,
@@ -14,6 +15,7 @@ import { convertToSeveralForms, PERCENT_BLANK_METHOD } from './several-forms';
 
 export const NUMBER_FORMS_AREA: Area = {
   lineMethods: [
+    LOWEST_TERMS_TEST_METHOD,
     SCIENTIFIC_NOTATION_METHOD,
     NUMBER_FORM_METHOD,
     UNREDUCED_FRACTION_METHOD,

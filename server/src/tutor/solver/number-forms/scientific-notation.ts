@@ -25,6 +25,7 @@ import {
 import { parseCapture } from '../core/template';
 import { readStatedNumeral, removeYears } from '../elementary/stated-number';
 import { CONVERT } from './convert-form';
+import { YES_NO_QUESTION } from './lowest-terms-test';
 import { combineOperands, type Scientific } from './scientific-operations';
 import { TO_DECIMAL } from './target-forms';
 
@@ -45,8 +46,6 @@ const TO_PLAIN_NUMBER = createInstruction(
 const FILLER = createInstruction(
   'as indicated, from scientific notation, from scientific form, from standard form, decimal, used',
 );
-
-const YES_NO_QUESTION = /^(?:is|are)\b|\b(?:whether|(?:determine|decide|state) if)\b/i;
 
 function addDecimalStep(derivation: Derivation, value: Fraction, { exponent }: Scientific): void {
   addResultStep(derivation, createDecimal(value), {

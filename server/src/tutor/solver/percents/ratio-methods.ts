@@ -19,6 +19,7 @@ import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
 import { createTemplateMethod } from '../core/template';
 import { addFractionSteps } from '../number-forms/form-steps';
+import { YES_NO_QUESTION } from '../number-forms/lowest-terms-test';
 import { TO_FRACTION } from '../number-forms/target-forms';
 import { convertToCommonUnit } from '../units/common-unit';
 import { parseQuantity } from '../units/quantity';
@@ -128,6 +129,7 @@ const RATE_AS_FRACTION_METHOD = createPhraseMethod(
 
 function solveRatio(problem: Problem): MethodResult | null {
   if (!/[\d)] ?(?::|to|a) ?[$.(\d]/.test(problem.text)) return null;
+  if (YES_NO_QUESTION.test(problem.sourceText)) return null;
   const reading = readRatioPhrases(problem.text);
   // Without the word, "3 to 5" may be a range and "3:45" a time.
   if (

@@ -62,3 +62,17 @@ test.each([
 ])('reads a question as one operation: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['How many times does 7 go into 38?', '5 R 3'],
+  ['How many 4s are in 19?', '4 R 3'],
+])('gives a remainder for a count of whole times: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each(['Increase 40 by 1/5', '求-5的相反数的倒数', '-5 के योज्य प्रतिलोम का व्युत्क्रम ज्ञात कीजिए'])(
+  'refuses an ambiguous change or nested inverses: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);

@@ -150,3 +150,10 @@ test.each([
 ])('skips the letter of a measure: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  ['त्रिज्या 3 वाले गोले का आयतन ज्ञात कीजिए', 'V = 36π ≈ 113.10'],
+  ['3 त्रिज्या वाले गोले का आयतन ज्ञात कीजिए', 'V = 36π ≈ 113.10'],
+])('reads both Hindi word orders: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

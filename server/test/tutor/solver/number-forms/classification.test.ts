@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAnswerValues, getSolveResult } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
 
 test.each([
   ['Is 5/8 a proper or improper fraction?', ['proper']],
@@ -36,3 +36,12 @@ test.each(['0.142857...', '1.272...', '2.645751311...', '0.010110111...'])(
     expect(getSolveResult(`Is ${decimal} rational or irrational?`).status).not.toBe('solved');
   },
 );
+
+test.each([
+  ['Is 4/10 in simplest form?', 'No'],
+  ['Is 3/7 simplified?', 'Yes'],
+  ['Can 4/9 be reduced?', 'No'],
+  ['Can you simplify 4/10?', '2/5'],
+])('answers a question about lowest terms: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
