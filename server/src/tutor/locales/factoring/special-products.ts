@@ -235,4 +235,26 @@ export const SPECIAL_PRODUCT_TEXT = {
       'दूसरा गुणनखंड a² + b² + c² − ab − bc − ca है।',
     ],
   },
+  findMiddleTerm: {
+    en: [
+      'Use the middle term {term}',
+      'The outer terms are the squares of {a} and {b}. Twice their product is {middle}, so {term} completes a perfect square.',
+      'A perfect square trinomial is a² + 2ab + b² or a² − 2ab + b².',
+    ],
+    es: [
+      'Usa el término central {term}',
+      'Los extremos son los cuadrados de {a} y {b}. El doble de su producto es {middle}, así que {term} completa un cuadrado perfecto.',
+      'Un trinomio cuadrado perfecto es a² + 2ab + b² o a² − 2ab + b².',
+    ],
+    zh: [
+      '中间项取 {term}',
+      '首尾两项是 {a} 和 {b} 的平方。它们乘积的 2 倍是 {middle}，所以填 {term} 能配成完全平方式。',
+      '完全平方式是 a² + 2ab + b² 或 a² − 2ab + b²。',
+    ],
+    hi: [
+      'मध्य पद {term} लें',
+      'बाहरी पद {a} और {b} के वर्ग हैं। उनके गुणनफल का दोगुना {middle} है, इसलिए {term} से पूर्ण वर्ग बनता है।',
+      'पूर्ण वर्ग त्रिपद a² + 2ab + b² या a² − 2ab + b² होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -250,6 +250,28 @@ export const RATIONAL_TEXT = {
       '0 से भाग अपरिभाषित है, इसलिए ये शर्तें सरल रूप पर भी लागू होती हैं।',
     ],
   },
+  noRestrictions: {
+    en: [
+      'Check for restrictions',
+      'No real value makes a denominator 0, so there are no restrictions.',
+      'A restriction is needed only where the expression would divide by 0.',
+    ],
+    es: [
+      'Busca restricciones',
+      'Ningún valor real hace 0 un denominador, así que no hay restricciones.',
+      'Solo hace falta una restricción donde la expresión dividiría entre 0.',
+    ],
+    zh: [
+      '检查限制条件',
+      '没有实数能使分母为 0，所以没有限制条件。',
+      '只有会出现除以 0 的地方才需要限制。',
+    ],
+    hi: [
+      'प्रतिबंध जाँचें',
+      'किसी भी वास्तविक मान से हर 0 नहीं होता, इसलिए कोई प्रतिबंध नहीं है।',
+      'प्रतिबंध तभी चाहिए जब व्यंजक में 0 से भाग होता हो।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const RATIONAL_WORDS = {
@@ -260,4 +282,10 @@ export const RATIONAL_WORDS = {
     hi: 'लघुत्तम समान हर',
   },
   result: { en: 'Result', es: 'Resultado', zh: '结果', hi: 'परिणाम' },
+  noRestrictions: {
+    en: 'no restrictions',
+    es: 'sin restricciones',
+    zh: '无限制条件',
+    hi: 'कोई प्रतिबंध नहीं',
+  },
 } satisfies Record<string, Localized>;

@@ -6,6 +6,7 @@ import {
 } from '../factoring/factor-out-methods';
 import { findCommonFactorOrMultiple } from '../factoring/gcf-method';
 import { FACTOR_METHOD } from '../factoring/methods';
+import { findMiddleTerm } from '../factoring/middle-term-method';
 import { BY_LOGARITHMS_METHOD } from '../logarithms/calculation-method';
 import { FORM_CONVERSION_METHOD } from '../logarithms/form-conversion';
 import { NAMED_LOGARITHMS_METHOD, useGivenLogarithms } from '../logarithms/given-logarithms';
@@ -83,6 +84,7 @@ export const EXPRESSIONS_AREA: Area = {
     divideInProse,
     answerFactorQuestion,
     factorWithGivenFactor,
+    findMiddleTerm,
     findBinomialTerms,
     describePolynomial,
     TERM_COEFFICIENT_METHOD,

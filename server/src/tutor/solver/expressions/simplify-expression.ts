@@ -10,26 +10,18 @@ import {
   getFactors,
   getNodes,
   getVariables,
-  isStatement,
 } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { removeSign } from '../arithmetic/signs';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
-import { readNumeral } from '../core/numeral';
 import { applyFirstRule, applyRules, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { runUnlessUnsupported } from '../core/template';
-import { factorLowestPowers } from '../factoring/other-expressions';
 import { LOGARITHM_VALUE_RULES } from '../logarithms/rules';
 import { joinEqualExponents, mergeRepeatedSums } from '../polynomials/exponent-rules';
-import {
-  hasNegativeExponent,
-  removeNegativeExponents,
-  splitFraction,
-  writeFraction,
-} from '../polynomials/monomial-fractions';
-import { areIdentical, splitPower } from '../polynomials/powers';
+import { hasNegativeExponent, removeNegativeExponents } from '../polynomials/monomial-fractions';
+import { areIdentical } from '../polynomials/powers';
 import { joinPrimeBases } from '../polynomials/prime-bases';
 import { EXPANSION_RULES, MONOMIAL_RULES } from '../polynomials/rules';
 import {
@@ -65,6 +57,11 @@ import {
   listNonNegativeBases,
   restrictVerification,
 } from './assumptions';
+import {
+  divideByFractionalPower,
+  isFractionalPower,
+  simplifyByLowestPowers,
+} from './fractional-powers';
 
 /** Tests that `expression` has nothing that needs trigonometry, calculus or a blank filled in. */
 export function isAlgebraic(expression: Expression): boolean {
@@ -180,36 +177,6 @@ function isExponentialSum(node: Expression): boolean {
   return node.kind === 'sum' && hasExponential(node);
 }
 
-function isFractionalPower(node: Expression): boolean {
-  return (
-    node.kind === 'power' &&
-    containsVariable(node.base) &&
-    readNumeral(node.exponent)?.value.divisible(1) === false
-  );
-}
-
-/** Simplifies a sum with fractional powers, alone or as a numerator, by taking out its lowest powers. */
-function simplifyByLowestPowers(derivation: Derivation): boolean {
-  const start = getCurrentExpression(derivation);
-  const [numerator, denominator] = splitFraction(start);
-  const powers = getNodes(start).filter(isFractionalPower).map(splitPower);
-  const isCandidate =
-    powers.length > 0 &&
-    (start.kind === 'quotient' || powers.every(({ base }) => base.kind === 'sum'));
-  const work = new Derivation(derivation.learner, numerator);
-  if (!isCandidate || !factorLowestPowers(work)) return false;
-  for (const step of work.steps) {
-    derivation.addStep(
-      'line' in step && !isStatement(step.line)
-        ? { ...step, line: writeFraction(step.line, denominator) }
-        : step,
-    );
-  }
-  applyRules(derivation, MONOMIAL_RULES);
-  applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents]);
-  return true;
-}
-
 /** Simplifies with a new variable for each exponential or fractional power. Returns false when that gains nothing. */
 function simplifyByVariableChange(derivation: Derivation): boolean {
   const start = getCurrentExpression(derivation);
@@ -235,7 +202,7 @@ function simplifyByVariableChange(derivation: Derivation): boolean {
   return true;
 }
 
-export interface SimplificationOptions {
+interface SimplificationOptions {
   positiveVariables?: string[];
   /** Leaves (x + 1)⁴ and 3(x + 1) as they are. The root of a product always does. */
   keepsBrackets?: boolean;
@@ -251,7 +218,8 @@ export function simplifyAlgebraically(
   if (containsNode(start, isRootOfComplexValue)) {
     throw new MathError('unsupported', 'A root has a radicand that is not real');
   }
-  if (simplifyByVariableChange(derivation) || simplifyByLowestPowers(derivation)) return;
+  const strategies = [simplifyByVariableChange, simplifyByLowestPowers, divideByFractionalPower];
+  if (strategies.some((simplify) => simplify(derivation))) return;
   const variables = [...positiveVariables, ...getNonNegativeVariables(start)];
   const assumedVariables = hasMixedRoots(start)
     ? getVariables(start).filter((name) => !variables.includes(name))

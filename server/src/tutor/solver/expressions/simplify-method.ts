@@ -1,22 +1,16 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
 import { EXPANSION_TEXT } from '../../locales/polynomials/expansion';
 import type { Expression, Line } from '../../math/expression';
-import { formatText } from '../../math/format-text';
 import { createAmbiguityError } from '../../math/parse-operators';
-import { isNegative } from '../../math/rational';
-import { containsNode, containsVariable, getFactors, getNodes, isStatement } from '../../math/tree';
+import { containsNode, containsVariable, getFactors, isStatement } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
-import { createLineAnswer } from '../core/draft-solution';
-import { SOLVE } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
-import { readNumeral } from '../core/numeral';
 import { readPositiveVariables } from '../core/read-assumptions';
 import { applyRules } from '../core/rewrite';
 import { splitTerm } from '../core/term';
-import { createFactorization } from '../factoring/factorization';
-import { completeFactoring, factorExpression } from '../factoring/methods';
+import { completeFactoring } from '../factoring/methods';
 import { factorFraction } from '../factoring/other-expressions';
 import { isLogarithm } from '../logarithms/rules';
 import { addRuleSteps } from '../polynomials/add-steps';
@@ -26,10 +20,11 @@ import { areIdentical, groupPowers } from '../polynomials/powers';
 import { ALGEBRA_RULES, EXPANSION_RULES } from '../polynomials/rules';
 import { explainNonRealRoot } from '../radicals/non-real-root';
 import { hasOpenRoot, OPEN_ROOT_METHOD } from '../radicals/open-root-method';
-import { containsImaginaryUnit, containsRoot } from '../radicals/radicand';
+import { containsImaginaryUnit } from '../radicals/radicand';
 import { createClearingSteps } from '../rational-expressions/add-fractions';
-import { findExclusions, findRestrictions } from '../rational-expressions/excluded-values';
+import { findExclusions } from '../rational-expressions/excluded-values';
 import { hasVariableDenominator, isRationalExpression } from '../rational-expressions/rules';
+import { stateRestrictions } from '../rational-expressions/state-restrictions';
 import { hasMisreadLetters, lacksBrackets } from './ambiguous-lines';
 import { combineFractions } from './combine-fractions';
 import {
@@ -50,6 +45,7 @@ import {
 } from './instructions';
 import { hasNamedForms } from './named-forms';
 import { asksForProperty } from './property-requests';
+import { concludeUnchanged } from './simplest-form';
 import {
   getExpressionTopicIds,
   isAlgebraic,
@@ -86,48 +82,6 @@ function isPowerExercise(line: Expression, { sourceText, hasInstruction }: LineP
   );
 }
 
-/** Tests for a form that the rules are known to leave only when it is simplest. */
-function isRecognizedAsSimplest(expression: Expression): boolean {
-  return getNodes(expression).every((node) => {
-    if (node.kind === 'call') return false;
-    if (node.kind === 'root') {
-      const [term, ...otherTerms] = readPolynomial(node.radicand) ?? [];
-      if (term && otherTerms.length === 0) return !isNegative(term.coefficient);
-      return createFactorization(node.radicand)?.isComplete === true;
-    }
-    if (node.kind === 'power') {
-      return readNumeral(node.exponent) ? node.base.kind !== 'sum' : node.base.kind === 'variable';
-    }
-    if (node.kind !== 'quotient') return true;
-    const hasSum = containsNode(node, ({ kind }) => kind === 'sum');
-    return (
-      !containsRoot(node.denominator) &&
-      !(hasSum && containsVariable(node.denominator) && !isRationalExpression(node))
-    );
-  });
-}
-
-function concludeUnchanged(
-  expression: Expression,
-  result: MethodResult,
-  problem: LineProblem,
-): MethodResult | null {
-  const isRequested = SIMPLIFICATION_REQUESTS.some(problem.hasInstruction);
-  if (
-    problem.hasInstruction(SOLVE) ||
-    !isRecognizedAsSimplest(expression) ||
-    readNumeral(expression)
-  )
-    return null;
-  if (!isRequested && ['variable', 'constant', 'product'].includes(removeSign(expression).kind))
-    return null;
-  const factored =
-    isRequested || expression.kind !== 'sum' ? null : factorExpression(expression, problem);
-  if (factored?.derivation.steps.some(({ topicId }) => topicId === 'factoring')) return factored;
-  result.derivation.addStep({ line: expression, text: EXPRESSION_TEXT.alreadySimplest });
-  return result;
-}
-
 /** Sorts the terms of a polynomial when the problem names their order. */
 function applyOrderRequest(derivation: Derivation, { hasInstruction }: LineProblem): void {
   if (![ASCENDING_ORDER, DESCENDING_ORDER].some(hasInstruction)) return;
@@ -152,24 +106,6 @@ function hasOnlyMonomialDenominators(expression: Expression): boolean {
         (node.kind === 'quotient' && containsNode(node, ({ kind }) => kind === 'sum')),
     )
   );
-}
-
-/** Answers with the simplified line and the conditions under which `expression` is defined. */
-function stateRestrictions(expression: Expression, result: MethodResult): MethodResult | null {
-  const { derivation } = result;
-  const { language } = derivation.learner;
-  const restrictions = containsRoot(expression) ? null : findRestrictions(expression);
-  if (!restrictions) return null;
-  derivation.addStep(restrictions.step);
-  const { values, text, markup } = createLineAnswer(derivation.line, language);
-  return {
-    ...result,
-    answer: {
-      values,
-      text: `${text}; ${formatText(restrictions.conditions, language)}`,
-      markup: `${markup},\\quad ${restrictions.step.markup}`,
-    },
-  };
 }
 
 function simplifyLineProblem(problem: LineProblem): MethodResult | null {

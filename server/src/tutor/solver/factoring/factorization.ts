@@ -77,7 +77,7 @@ export interface Factorization extends FactoredForm {
   isComplete: boolean;
 }
 
-export interface FactoringOptions {
+interface FactoringOptions {
   /**
    * Keeps "9 - x²" and "x² - 1/4" as they are. Otherwise every factor has coprime integer
    * coefficients and a positive leading term, so that equal factors are written alike.

@@ -17,7 +17,8 @@ export const FACTOR = createInstruction(
 );
 
 export const TECHNIQUE_WORDS = createInstruction(
-  `can be factored,
+  `algebra tiles,
+   can be factored,
    box method, area model, diamond method, x method, generic rectangle, making, resolve, separate,
    remaining, rest, write out, reverse, undo, sum-product, product-sum, cross method, grouping terms,
    each term, check by distributing,

@@ -31,7 +31,7 @@ import { createFactorization } from './factorization';
 import { OVER_COMPLEX_NUMBERS, OVER_REALS } from './instructions';
 
 /** Returns the two linear factors of a quadratic divided by its leading coefficient, and its roots. */
-function splitQuadratic(polynomial: Polynomial): {
+export function splitQuadratic(polynomial: Polynomial): {
   factors: Expression[];
   roots: Expression[];
   isReal: boolean;

@@ -19,7 +19,7 @@ import { splitGroups } from './grouping';
 import { writeFactors, type Split } from './technique';
 
 /** The polynomial a·u² + b·uv + c·v², where u and v are monomials with the coefficient 1. */
-export interface QuadraticForm {
+interface QuadraticForm {
   a: Fraction;
   b: Fraction;
   c: Fraction;

@@ -41,7 +41,7 @@ export const DIVISION_WORDS = createInstruction(
    divide the dividend and divisor by the coefficient of the linear term in the divisor`,
 );
 
-export type DivisionRequest = 'long' | 'synthetic' | 'remainder';
+type DivisionRequest = 'long' | 'synthetic' | 'remainder';
 
 const MAX_DIVIDEND_DEGREE = 200;
 

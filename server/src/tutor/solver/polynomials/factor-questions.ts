@@ -30,7 +30,7 @@ import { getDegree } from './polynomial';
 import { readPolynomial, writePolynomial } from './polynomial-tree';
 
 const FACTOR_QUESTION =
-  /\b(?:whether|if|is)\b.* a factor of|es (?:un )?factor de|是否是.*的因式|क्या.*गुणनखंड/i;
+  /\b(?:whether|if|is)\b.* a factor\b|es (?:un )?factor de|是否是.*的因式|क्या.*गुणनखंड/i;
 
 const MISSING_FACTOR = /^([^=]+)=([^=?_□]+?) ?\*? ?\([-+?_□.… ]*\)$/;
 
@@ -59,6 +59,10 @@ const readFactorProse = createProseReader([
   SYNTHETIC_DIVISION,
   REMAINDER,
 ]);
+
+function compareDegrees(first: Expression, second: Expression): number {
+  return getDegree(readPolynomial(first) ?? []) - getDegree(readPolynomial(second) ?? []);
+}
 
 function testFactor(
   operands: Expression[],
@@ -124,8 +128,11 @@ export function answerFactorQuestion(problem: Problem): MethodResult | null {
   const operands = parseOperands(blank?.slice(1) ?? resolveNames(fragments));
   if (!operands) return null;
   if (!blank && !hasInstruction(OTHER_FACTOR)) {
+    if (/\bgiven that|^if\b|\bfactori[sz]e|\bfactor (?!of|theorem)[^.?]/i.test(text)) return null;
+    // Without "of" the order of the operands says nothing: "For f(x) = x² - 1, is x + 1 a factor?"
+    const ordered = /a factor(?! of)/i.test(text) ? operands.toSorted(compareDegrees) : operands;
     return FACTOR_QUESTION.test(text)
-      ? testFactor(operands, hasInstruction(SYNTHETIC_DIVISION), problem)
+      ? testFactor(ordered, hasInstruction(SYNTHETIC_DIVISION), problem)
       : null;
   }
   // Without a blank, "the factored form" does not ask for a quotient.
@@ -175,9 +182,7 @@ export function factorWithGivenFactor(problem: Problem): MethodResult | null {
   if (!GIVEN_FACTOR.test(text)) return null;
   const { fragments, hasInstruction } = readGivenFactorProse(text.replace(GIVEN_FACTOR, ';'));
   const operands = hasInstruction(FACTOR) ? parseOperands(fragments) : null;
-  const [divisor, dividend] = (operands ?? [])
-    .map(readPolynomial)
-    .toSorted((first, second) => getDegree(first ?? []) - getDegree(second ?? []));
+  const [divisor, dividend] = (operands ?? []).toSorted(compareDegrees).map(readPolynomial);
   if (!divisor || !dividend || getDegree(divisor) < 1) return null;
   const { quotient, remainder } = dividePolynomials(dividend, divisor);
   if (remainder.length > 0 || getDegree(quotient) < 1) return null;

@@ -15,7 +15,7 @@ import {
 } from './polynomial';
 import { writePolynomial, type NumeralWriter } from './polynomial-tree';
 
-export interface DescribedPolynomial {
+interface DescribedPolynomial {
   /** As written. */
   terms: Expression[];
   polynomial: Polynomial;
@@ -23,7 +23,7 @@ export interface DescribedPolynomial {
   language: Language;
 }
 
-export interface Feature {
+interface Feature {
   name: keyof typeof POLYNOMIAL_WORDS;
   text: keyof typeof POLYNOMIAL_FEATURE_TEXT;
   /** Matches a text that asks for the feature. */

@@ -8,7 +8,7 @@ import { readNumeral } from '../core/numeral';
 import { splitTerm, type Term } from '../core/term';
 
 /** The factors of a product that share one base. */
-export interface PowerGroup {
+interface PowerGroup {
   base: Expression;
   exponents: Expression[];
   factors: Expression[];

@@ -5,7 +5,7 @@ import { formatText } from '../../math/format-text';
 import { createTableDiagram } from '../core/table-diagram';
 import { getCoefficients, type Polynomial } from './polynomial';
 
-export interface SyntheticColumn {
+interface SyntheticColumn {
   coefficient: Fraction;
   /** The previous column's total times the root; 0 in the first column. */
   product: Fraction;

@@ -16,7 +16,7 @@ export interface IntegerPower {
 }
 
 /** An integer times powers with positive integer exponents. */
-export interface Radicand {
+interface Radicand {
   coefficient: Fraction;
   powers: IntegerPower[];
 }

@@ -2,13 +2,15 @@ import type Fraction from 'fraction.js';
 import { RATIONAL_TEXT } from '../../locales/rational-expressions/fractions';
 import { createRational, createRelation, createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
-import type { Expression, Statement } from '../../math/expression';
+import type { Expression, Relation, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { containsVariable, getNodes, getVariables, substituteVariable } from '../../math/tree';
 import type { NoteStep } from '../core/derivation';
 import { createFactorization, mergeFactors } from '../factoring/factorization';
+import { splitQuadratic } from '../factoring/irrational-factors';
 import { getRationalRoots } from '../polynomials/divisibility';
+import { getLinearRoot } from '../polynomials/long-division';
 import { hasNegativeExponent } from '../polynomials/monomial-fractions';
 import {
   createMonomial,
@@ -20,7 +22,7 @@ import {
 } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 
-export interface Exclusions {
+interface Exclusions {
   /** In ascending order. */
   values: Fraction[];
   /** The conditions "x ≠ 2", one for each value. */
@@ -88,11 +90,31 @@ export function findExclusions(expression: Expression): Exclusions | null {
   return { values, conditions, step };
 }
 
+/** Throws an `unsupported` MathError for a factor in one variable whose degree exceeds 2. */
+function listNonZeroConditions(factor: Polynomial): Relation[] {
+  const [name = '', ...otherNames] = getPolynomialVariables(factor);
+  if (otherNames.length > 0) {
+    return [
+      createRelation(
+        writePolynomial(factor.slice(0, 1)),
+        '≠',
+        writePolynomial(scalePolynomial(factor.slice(1), -1)),
+      ),
+    ];
+  }
+  const { roots, isReal } =
+    getDegree(factor) === 1
+      ? { roots: [createRational(getLinearRoot(factor))], isReal: true }
+      : splitQuadratic(factor);
+  return isReal ? roots.map((root) => createRelation(createVariable(name), '≠', root)) : [];
+}
+
 /** Lists the conditions under which no divisor is 0, for any number of variables. Returns null when it cannot. */
 export function findRestrictions(
   expression: Expression,
 ): Pick<Exclusions, 'conditions' | 'step'> | null {
-  if (getVariables(expression).length === 1) return findExclusions(expression);
+  const exclusions = findExclusions(expression);
+  if (exclusions) return exclusions;
   const forms = listDivisors(expression).map((divisor) => createFactorization(divisor));
   if (!forms.every((form) => form !== null)) return null;
   const factors = mergeFactors(
@@ -104,14 +126,12 @@ export function findRestrictions(
       ...sums,
     ]),
   );
-  if (factors.length === 0) return null;
-  const parts = factors.map(({ polynomial }) =>
-    createRelation(
-      writePolynomial(polynomial.slice(0, 1)),
-      '≠',
-      writePolynomial(scalePolynomial(polynomial.slice(1), -1)),
-    ),
-  );
+  const parts = factors.flatMap(({ polynomial }) => listNonZeroConditions(polynomial));
+  if (parts.length === 0)
+    return {
+      conditions: { kind: 'truth', value: true },
+      step: { text: RATIONAL_TEXT.noRestrictions },
+    };
   const markup = parts.map((part) => formatTex(part)).join(',\\quad ');
   return {
     conditions: { kind: 'and', parts },

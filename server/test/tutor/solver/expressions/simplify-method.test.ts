@@ -91,6 +91,7 @@ describe('fractions with irrational parts', () => {
     ['Simplify (2x(x + 1)^(1/2) - x^2(x + 1)^(-1/2))/(x + 1)', 'x(x + 2)/(x + 1)^(3/2)'],
     ['Expand (x + 2/x)^2', 'x² + 4 + 4/x²'],
     ['Simplify 2^x * 5^x', '10^x'],
+    ['Simplify (x^(1/2) - 2)/x^(1/3)', 'x^(1/6) − 2/x^(1/3)'],
   ])('answers: %s', (text, expected) => {
     expect(getSolution(text).answer.text).toBe(expected);
   });

@@ -77,3 +77,19 @@ describe('other requests to factor', () => {
     expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
   });
 });
+
+describe('the middle term of a perfect square', () => {
+  it.each([
+    ['Fill in the missing term to make a perfect square trinomial: x^2 + __ + 25', '10x, −10x'],
+    ['Fill in the blank to make a perfect square, then factor it: 4x^2 - __ + 9', '12x; (2x − 3)²'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each(['Fill in the blank to make a perfect square: x^2 + __ + 5'])(
+    'leaves %s unsupported',
+    (text) => {
+      expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+    },
+  );
+});

@@ -106,3 +106,12 @@ describe('arithmetic by an identity', () => {
     expect([steps[0]?.boardText, answer.text]).toEqual([firstLine, expected]);
   });
 });
+
+describe('a factor named after its polynomial', () => {
+  it.each([['For f(x) = x^3 - 8, determine if the binomial is a factor: x - 2', 'Yes']])(
+    'answers: %s',
+    (text, expected) => {
+      expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+    },
+  );
+});

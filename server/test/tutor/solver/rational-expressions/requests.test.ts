@@ -46,3 +46,12 @@ describe('equivalent fractions', () => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
   });
 });
+
+describe('irrational and absent restrictions', () => {
+  it.each([
+    ['Simplify and state the restrictions: (2x^2 - 6)/(x^2 - 3)', '2; x ≠ √3, x ≠ −√3'],
+    ['Simplify and state the restrictions: (2x^2 + 2)/(x^2 + 1)', '2; no restrictions'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+});

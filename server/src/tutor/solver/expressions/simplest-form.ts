@@ -1,0 +1,56 @@
+import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
+import type { Expression } from '../../math/expression';
+import { isNegative } from '../../math/rational';
+import { containsNode, containsVariable, getNodes } from '../../math/tree';
+import { removeSign } from '../arithmetic/signs';
+import { SOLVE } from '../core/instructions';
+import type { LineProblem, MethodResult } from '../core/method';
+import { readNumeral } from '../core/numeral';
+import { createFactorization } from '../factoring/factorization';
+import { factorExpression } from '../factoring/methods';
+import { readPolynomial } from '../polynomials/polynomial-tree';
+import { containsRoot } from '../radicals/radicand';
+import { isRationalExpression } from '../rational-expressions/rules';
+import { SIMPLIFICATION_REQUESTS } from './instructions';
+
+/** Tests for a form that the rules are known to leave only when it is simplest. */
+function isRecognizedAsSimplest(expression: Expression): boolean {
+  return getNodes(expression).every((node) => {
+    if (node.kind === 'call') return false;
+    if (node.kind === 'root') {
+      const [term, ...otherTerms] = readPolynomial(node.radicand) ?? [];
+      if (term && otherTerms.length === 0) return !isNegative(term.coefficient);
+      return createFactorization(node.radicand)?.isComplete === true;
+    }
+    if (node.kind === 'power') {
+      return readNumeral(node.exponent) ? node.base.kind !== 'sum' : node.base.kind === 'variable';
+    }
+    if (node.kind !== 'quotient') return true;
+    const hasSum = containsNode(node, ({ kind }) => kind === 'sum');
+    return (
+      !containsRoot(node.denominator) &&
+      !(hasSum && containsVariable(node.denominator) && !isRationalExpression(node))
+    );
+  });
+}
+
+export function concludeUnchanged(
+  expression: Expression,
+  result: MethodResult,
+  problem: LineProblem,
+): MethodResult | null {
+  const isRequested = SIMPLIFICATION_REQUESTS.some(problem.hasInstruction);
+  if (
+    problem.hasInstruction(SOLVE) ||
+    !isRecognizedAsSimplest(expression) ||
+    readNumeral(expression)
+  )
+    return null;
+  if (!isRequested && ['variable', 'constant', 'product'].includes(removeSign(expression).kind))
+    return null;
+  const factored =
+    isRequested || expression.kind !== 'sum' ? null : factorExpression(expression, problem);
+  if (factored?.derivation.steps.some(({ topicId }) => topicId === 'factoring')) return factored;
+  result.derivation.addStep({ line: expression, text: EXPRESSION_TEXT.alreadySimplest });
+  return result;
+}
