@@ -3,6 +3,7 @@ import {
   containsNode,
   containsVariable,
   getChildren,
+  getFactors,
   isNumber,
   isStatement,
 } from '../../math/tree';
@@ -14,7 +15,7 @@ import type { Instruction, LineMethod, LineProblem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { readPositiveVariables } from '../core/read-assumptions';
 import { applyRules } from '../core/rewrite';
-import { addRuleSteps } from '../polynomials/add-steps';
+import { addRuleSteps, getLastResult } from '../polynomials/add-steps';
 import { multiplyExponents } from '../polynomials/exponent-rules';
 import {
   divideFractions,
@@ -30,6 +31,7 @@ import { containsRoot, isRoot } from '../radicals/radicand';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import { TEXTBOOK_WORDS } from './instructions';
 import { countRepeatedFactors, raiseDenominator, writeRepeatedFactors } from './notation-rules';
+import { showCommonBase } from './numeric-powers';
 import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 const AS_POWER = createInstruction(
@@ -98,10 +100,24 @@ function needsPrimeBases(
   );
 }
 
+/** Rewrites the current line with prime bases, unless that needs more factors, as 10⁵·3 would. */
+function addShorterPrimeForm(derivation: Derivation): void {
+  const start = getCurrentExpression(derivation);
+  const steps = createPrimePowerSteps(start) ?? [];
+  const factorCount = splitFraction(start)
+    .flatMap(getFactors)
+    .filter((factor) => !isNumber(factor, 1)).length;
+  if (getFactors(getLastResult(steps, start)).length <= factorCount)
+    addRuleSteps(derivation, steps);
+}
+
 const writeAsPower: NotationWriter = (derivation, line, problem) => {
   const { hasInstruction, sourceText } = problem;
   const isNumeric = !containsVariable(line);
   const isSingle = hasInstruction(AS_SINGLE_POWER);
+  const hasKind = (kind: Expression['kind']): boolean =>
+    containsNode(line, (node) => node.kind === kind);
+  if (hasKind('quotient') && hasKind('power')) showCommonBase(derivation);
   applyRules(
     derivation,
     isNumeric && isSingle && containsRoot(line) ? [writeRootAsPower] : POWER_NOTATION_RULES,
@@ -110,7 +126,7 @@ const writeAsPower: NotationWriter = (derivation, line, problem) => {
   if (isSingle && isNumber(numerator, 1) && !POSITIVE_EXPONENTS.test(sourceText))
     applyRules(derivation, [raiseDenominator]);
   if (isNumeric && needsPrimeBases(derivation, problem)) {
-    addRuleSteps(derivation, createPrimePowerSteps(getCurrentExpression(derivation)) ?? []);
+    addShorterPrimeForm(derivation);
     if (!containsNode(derivation.line, ({ kind }) => kind === 'power')) return false;
   }
   const keepsBrackets = hasInstruction(SIMPLIFY) && !isNumeric;

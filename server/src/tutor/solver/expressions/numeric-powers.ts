@@ -31,36 +31,39 @@ function getBases(node: Expression): Expression[] {
     : [node];
 }
 
-function simplifyNumericPowers(problem: LineProblem): MethodResult | null {
-  const { line, learner, hasInstruction } = problem;
-  if (isStatement(line) || !containsNode(line, ({ kind }) => kind === 'power')) return null;
-  const [base, ...otherBases] = getBases(line);
-
+/** Writes each bare number with the exponent 1. Returns false unless all factors have one numeric base. */
+export function showCommonBase(derivation: Derivation): boolean {
+  const start = getCurrentExpression(derivation);
+  const [base, ...otherBases] = getBases(start);
   if (
     base?.kind !== 'number' ||
     !base.value.gt(1) ||
     !otherBases.every((other) => areIdentical(other, base))
   )
-    return null;
-
-  if (asksForProperty(problem)) return null;
-
+    return false;
   const firstPowers: Expression[] = [];
-  const withExponents = replaceNodes(line, (node) => {
+  const line = replaceNodes(start, (node) => {
     if (node.kind !== 'number') return node.kind === 'power' ? node : null;
     const power = createPower(node, createRational(1));
     firstPowers.push(power);
     return power;
   });
-  const derivation = new Derivation(learner, line);
   if (firstPowers.length > 0) {
     derivation.addStep({
-      line: withExponents,
+      line,
       changedNodes: firstPowers,
       text: EXPONENT_TEXT.showFirstPower,
       parameters: { base },
     });
   }
+  return true;
+}
+
+function simplifyNumericPowers(problem: LineProblem): MethodResult | null {
+  const { line, learner, hasInstruction } = problem;
+  if (isStatement(line) || !containsNode(line, ({ kind }) => kind === 'power')) return null;
+  const derivation = new Derivation(learner, line);
+  if (asksForProperty(problem) || !showCommonBase(derivation)) return null;
   applyRules(derivation, [multiplyExponents, divideFractions, multiplyPowers, dividePowers]);
   if (!derivation.steps.some(({ topicId }) => topicId === 'exponent-rules')) return null;
   applyRules(derivation, [removeNegativeExponents]);

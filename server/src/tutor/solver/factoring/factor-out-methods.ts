@@ -41,8 +41,9 @@ const COMMON_FACTOR = [
     'common factor, resolve into two factors, common monomial factor, common monomial, factor común',
   ),
 ];
-/** These words ask for more than the common factor. */
-const FURTHER_FACTORING = /complet|fully|then|first|before|and factor|further/i;
+/** These ask for more than the common factor, as does "Factor each trinomial with a GCF". */
+const FURTHER_FACTORING =
+  /complet|fully|then|first|before|and factor|further|\bany\b|nomials? with\b/i;
 
 /** Writes `expression` as `factor` times a sum of `terms`, each of which `factor` must divide. */
 function factorOut(

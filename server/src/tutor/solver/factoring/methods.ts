@@ -105,7 +105,10 @@ export const FACTOR_METHOD: LineMethod = {
   ],
   solveLine(problem: LineProblem) {
     const { line, hasInstruction } = problem;
-    if ([OVER_REALS, OVER_COMPLEX_NUMBERS].some(hasInstruction)) {
+    if (
+      [OVER_REALS, OVER_COMPLEX_NUMBERS].some(hasInstruction) &&
+      !/\b(?:integer|rational)/i.test(problem.sourceText)
+    ) {
       return isStatement(line) ? null : factorBeyondIntegers(line, problem);
     }
     if (!hasInstruction(FACTOR)) return null;

@@ -68,8 +68,8 @@ function getMainVariable({ denominator }: QuotientNode): string | undefined {
 /** Adds the step that substitutes the root of a linear divisor. Returns false for any other divisor. */
 export function addRemainderSubstitution(derivation: Derivation, node: QuotientNode): boolean {
   const variable = getMainVariable(node);
-  if (!variable || !readCoefficients(createForm(node.numerator), variable, MAX_DIVIDEND_DEGREE))
-    return false;
+  if (!variable || !containsVariable(node.numerator, variable)) return false;
+  if (!readCoefficients(createForm(node.numerator), variable, MAX_DIVIDEND_DEGREE)) return false;
   const [constant, slope, ...higher] =
     readCoefficients(createForm(node.denominator), variable) ?? [];
   const leading = slope && getRational(slope);

@@ -96,3 +96,17 @@ describe('numbers as powers', () => {
     expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
   });
 });
+
+describe('the bases of a numeric power', () => {
+  it.each([
+    ['Write 4^3 × 4^2 / 4 with a single exponent', '4⁴'],
+    ['Write (4^3 × 4^2)/4 with a single exponent', '4⁴'],
+    ['Simplify and write in exponential form: 10^3 × 10^2 × 3', '10⁵ · 3'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+
+  it.each(['Write 45000 in exponential notation'])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+  });
+});

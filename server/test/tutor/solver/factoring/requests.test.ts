@@ -93,3 +93,12 @@ describe('the middle term of a perfect square', () => {
     },
   );
 });
+
+describe('words that ask for complete factoring', () => {
+  it.each([
+    ['Factor each trinomial with a GCF: 2x^2 + 10x + 12', '2(x + 3)(x + 2)'],
+    ['Factor 3x^2 - 12, removing any common factor', '3(x − 2)(x + 2)'],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+});

@@ -51,6 +51,7 @@ describe('parity by symbolic comparison', () => {
     ['Is f(x) = ln((1 - x)/(1 + x)) even, odd or neither?', 'Odd'],
     ['Is f(x) = x/(e^x - 1) + x/2 even, odd or neither?', 'Even'],
     ['Is f(x) = sin(x^3 + x) even, odd or neither?', 'Odd'],
+    ['Is f(x) = (x + 1)^6 + (x - 1)^6 even, odd or neither?', 'Even'],
     ['Is f(x) = (x^3 - x)/(x^2 + 1) even, odd or neither?', 'Odd'],
   ])('answers: %s', (text, expected) => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
