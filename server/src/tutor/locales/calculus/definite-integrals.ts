@@ -352,22 +352,22 @@ export const DEFINITE_TEXT = {
   assumeContinuity: {
     en: [
       'Note the condition',
-      'A bound is a letter, so the result holds only where the integrand is continuous between the bounds.',
+      'The integral contains a letter, so the result holds only where the integrand is continuous between the bounds.',
       'The fundamental theorem does not apply across a point where the integrand has no value.',
     ],
     es: [
       'Observa la condición',
-      'Un límite es una letra, así que el resultado solo vale si el integrando es continuo entre los límites.',
+      'La integral contiene una letra, así que el resultado solo vale si el integrando es continuo entre los límites.',
       'El teorema fundamental no se aplica a través de un punto donde el integrando no está definido.',
     ],
     zh: [
       '注意条件',
-      '积分限含有字母，所以结果只在被积函数于上下限之间连续时成立。',
+      '积分中含有字母，所以结果只在被积函数于上下限之间连续时成立。',
       '区间内若有被积函数无定义的点，就不能直接用微积分基本定理。',
     ],
     hi: [
       'शर्त पर ध्यान दें',
-      'एक सीमा अक्षर है, इसलिए परिणाम तभी सही है जब समाकल्य सीमाओं के बीच संतत हो।',
+      'समाकल में एक अक्षर है, इसलिए परिणाम तभी सही है जब समाकल्य सीमाओं के बीच संतत हो।',
       'जहाँ समाकल्य परिभाषित नहीं है, उस बिंदु के आर-पार मूल प्रमेय लागू नहीं होता।',
     ],
   },

@@ -155,4 +155,26 @@ export const INDETERMINATE_TEXT = {
       'दो बढ़ती राशियों का अंतर कुछ भी हो सकता है। उनका अनुपात बताता है कि कौन तेज़ी से बढ़ती है।',
     ],
   },
+  divideByDominantTerm: {
+    en: [
+      'Divide by the fastest term',
+      'We divide the top and the bottom by {dominant}, the largest term of the denominator.',
+      'The value stays the same, and each term now has a limit of its own.',
+    ],
+    es: [
+      'Divide entre el término dominante',
+      'Dividimos el numerador y el denominador entre {dominant}, el mayor término del denominador.',
+      'El valor no cambia, y ahora cada término tiene su propio límite.',
+    ],
+    zh: [
+      '除以增长最快的项',
+      '把分子和分母都除以分母中最大的项 {dominant}。',
+      '式子的值不变，而现在每一项都可以单独求极限。',
+    ],
+    hi: [
+      'सबसे तेज़ पद से भाग दें',
+      'अंश और हर को हर के सबसे बड़े पद {dominant} से भाग देते हैं।',
+      'मान वही रहता है, और अब हर पद की अपनी सीमा निकाली जा सकती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -331,4 +331,26 @@ export const LIMIT_REWRITE_TEXT = {
       'गुणनफल में 0 की ओर जाते कोण की ज्या है, जिसकी सीमा हम जानते हैं।',
     ],
   },
+  useHalfAngleSine: {
+    en: [
+      'Use a half-angle identity',
+      '1 minus the cosine of an angle is twice the squared sine of half that angle.',
+      "We know the limit of a small angle's sine divided by the angle.",
+    ],
+    es: [
+      'Usa una identidad del ángulo mitad',
+      '1 menos el coseno de un ángulo es el doble del cuadrado del seno de su mitad.',
+      'Conocemos el límite del seno de un ángulo pequeño dividido entre el ángulo.',
+    ],
+    zh: [
+      '利用半角公式',
+      '1 减去一个角的余弦，等于它的半角正弦平方的 2 倍。',
+      '小角的正弦与该角之比的极限是已知的。',
+    ],
+    hi: [
+      'अर्ध-कोण सर्वसमिका लगाएँ',
+      '1 में से किसी कोण की कोज्या घटाने पर उसके आधे कोण की ज्या के वर्ग का दोगुना मिलता है।',
+      'छोटे कोण की ज्या और उसी कोण के अनुपात की सीमा हम जानते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -111,4 +111,18 @@ export const COMBINATION_TEXT = {
       'चतुर्थांश के बिना दूसरे फलनों के चिह्न तय नहीं होते।',
     ],
   },
+  useGivenSplit: {
+    en: [
+      'Split the angle',
+      'We write {angle} as {parts}.',
+      'We know the exact values at both of these angles.',
+    ],
+    es: [
+      'Separa el ángulo',
+      'Escribimos {angle} como {parts}.',
+      'Conocemos los valores exactos en estos dos ángulos.',
+    ],
+    zh: ['拆分角', '把 {angle} 写成 {parts}。', '这两个角的三角函数的准确值都是已知的。'],
+    hi: ['कोण को बाँटें', '{angle} को {parts} के रूप में लिखते हैं।', 'इन दोनों कोणों पर यथार्थ मान हम जानते हैं।'],
+  },
 } satisfies Record<string, RuleText>;

@@ -60,7 +60,7 @@ const PART_OF_RESULT =
   /\b(?:column|row|multiple|scalar|vector|method)s? (?:of|on|for) (?:the|its) +¦/;
 /** The steps for the inverse answer both parts of this request. */
 const INVERSE_IF_INVERTIBLE =
-  /(?:whether|if) (?<operand>the matrix|[a-z]|§?m_\d+|\[\[.*\]\]) is (?:invertible|non-?singular)(?:[.,;]|,? and,?) if (?:it is|so),? find (?:its|the) inverse/i;
+  /(?:whether|if|show that) (?<operand>the matrix|[a-z]|§?m_\d+|\[\[.*\]\]) is (?:invertible|non-?singular)(?:[.,;]|,? and,?)(?: if (?:it is|so),?)? find (?:its|the) inverse/i;
 const PART_LABEL = /[ⓐ-ⓗ]|(?<=^|[\w:.,;] )\([a-h]\)(?= )/g;
 const NAME = String.raw`(§?m_\d+|[a-z])`;
 const PROJECTION_NOTATION = /(proj|comp)_\(?([a-z])\)? ?\(?([a-z])\)?(?![a-z])/gi;
@@ -73,8 +73,10 @@ const SUBTRACTION = new RegExp(
   String.raw`subtract (?:matrix )?${NAME} from (?:matrix )?${NAME}`,
   'i',
 );
+const NAMED_PRODUCT = /(?<=\b[a-z]|m_\d) (dot|cross) (?=[a-z]\b|m_\d)/g;
+const SQUARING = new RegExp(String.raw`^square (?:of )?the matrix ${NAME}$`, 'i');
 const SCALING = new RegExp(
-  String.raw`multiply (?:the )?(?:matrix |vector )?${NAME} by (${NUMERAL_SOURCE})(?![\d/])`,
+  String.raw`(?:multiply|scale) (?:the )?(?:matrix |vector )?${NAME} by (${NUMERAL_SOURCE})(?![\d/])`,
   'i',
 );
 /** "a" is an article before a word or a removed clause, and "y" a conjunction between operands. */
@@ -171,6 +173,8 @@ function rewordOperations(text: string): string {
     .replace(/component of (\S+) (?:in the direction of|along) /i, 'scalar projection of $1 onto ')
     .replace(/; use a calculator if necessary to find the angle$/i, '; angle between')
     .replace(/\btr ?\((\w+)\)/gi, 'trace of $1')
+    .replace(NAMED_PRODUCT, (_match, name: string) => (name === 'dot' ? ' * ' : ' × '))
+    .replace(SQUARING, '$1^2')
     .replace(
       /(?:values? of )?λ (?:for which|such that) det ?\(([A-Z]) ?- ?λ ?(?:I|m_\d+) ?\) ?= ?0/,
       'eigenvalues of $1',

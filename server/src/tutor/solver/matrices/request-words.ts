@@ -11,6 +11,7 @@ export const OPERATION_CLAUSES = {
   unitNormal: compileClause(
     'unit vector (?:that is )?(?:orthogonal|perpendicular|normal) to(?: both)?',
   ),
+  normal: compileClause('(?<=a )vector (?:that is )?(?:orthogonal|perpendicular|normal) to both'),
   unitVector: compileClause(
     'unit vector(?: [a-z](?= in the| ;| +;))?|normali[sz]e|vector unitario',
     '单位向量',
@@ -90,7 +91,7 @@ export const OPERATION_CLAUSES = {
     'eigen ?vectors?|(?:basis for (?:each|the) (?:corresponding )?)?eigenspaces?|vectores propios|autovectores|特征向量|आइगेन सदिश',
   ),
   eigenvalues: compileClause(
-    'eigen ?values?|(?:characteristic|latent) (?:roots|values)|valores propios|autovalores|特征值|(?:आइगेन|अभिलाक्षणिक)(?: मान|$)',
+    'eigen ?values?|spectrum|(?:characteristic|latent) (?:roots|values)|valores propios|autovalores|特征值|(?:आइगेन|अभिलाक्षणिक)(?: मान|$)',
   ),
   form: compileClause(
     String.raw`(?<=(?:${WHETHER}|^is) [^.]*)in (?:reduced (?:row[- ])?|row[- ])echelon form(?:, row echelon form only,? or in neither of those forms)?`,
@@ -108,19 +109,20 @@ export const OPERATION_CLAUSES = {
 export type Operation = keyof typeof OPERATION_CLAUSES;
 
 export const ARITHMETIC_CLAUSES = {
-  sum: compileClause('add|sums?|addition|suma|之和|योग|जोड़िए'),
+  sum: compileClause('add|sums?|resultant|addition|suma|之和|योग|जोड़िए'),
   difference: compileClause('subtract|differences?|subtraction|resta|diferencia'),
   product: compileClause('multiply|products?|multiplication|multiplica|producto|乘积|गुणनफल|गुणा'),
 };
 
 export const EXPANSION_LINE =
-  /(?:(?:by )?expanding )?(?:along|across|down|on) (?:the (first|second|third|fourth) (?:row|(column))|(?:row|(column)) ([1-4]))/i;
+  /(?:(?:by )?expanding )?(?:along|across|down|on|about) (?:the (first|second|third|fourth) (?:row|(column))|(?:row|(column)) ([1-4]))/i;
 
 export const ROW_METHOD = compileClause(
   "gaussian elimination|gauss'?s? (?:method|elimination)|(?:elementary )?row operations|elementary (?:row )?(?:transformations|operations)",
+  'inversion algorithm|forward elimination|augmenting with the identity|método de gauss(?:-jordan)?',
 );
 export const DIAGONAL_METHOD = compileClause(
-  "(?:rule of )?sarrus(?:'s?)?|permutation expansion|(?<=using |by |with )(?:the )?diagonals?(?: (?:method|rule))?(?! matri)",
+  "(?:rule of |regla de )?sarrus(?:'s?)?|permutation expansion|(?<=using |by |with )(?:the )?diagonals?(?: (?:method|rule))?(?! matri)",
 );
 export const ADJUGATE_METHOD = compileClause(
   '(?<=(?:using|use|by|with) )(?:(?:their|its|the) )?(?:determinants? and )?(?:adjoint|adjugate)s?(?: (?:method|formula))?',
@@ -143,7 +145,10 @@ export const IGNORED_CLAUSE = compileClause(
   ROW_METHOD.source,
   ADJUGATE_METHOD.source,
   String.raw`or (?:state|write) ['"“]?(?:not defined|undefined)['"”]?|in [Rℝ]\^\(?\d\)?|(?<=between )each 2`,
-  String.raw`^characteristic equation(?= to )|(?<=use |using )(?:the |a )?(?:determinant|dot product|characteristic (?:equation|polynomial)|row-column rule|formula for the inverse of a 2 ?[x×] ?2 matrix)(?= to )`,
+  String.raw`^characteristic equation(?= to )|(?<=use |using )(?:the |a )?(?:determinant|(?:dot|cross) product|characteristic (?:equation|polynomial)|row-column rule|formula for the inverse of a 2 ?[x×] ?2 matrix)(?= to )`,
+  '(?<=(?:of|the|an?) )(?:(?:upper |lower )?triangular|diagonal|symmetric|non-?singular|invertible)(?= matri(?:x|ces) (?:§?m_|[A-Z]\\b))',
+  'linear combination(?= -?\\d)|expand(?= the determinant)|(?:along )?a row or column of your choice|use the formula ad ?- ?bc|euclidean(?= inner)|(?<=the )position(?= vectors)',
+  '(?:and )?(?:verify|check) (?:your answer )?by multiplication|real or complex|(?<=eigenvalues )λ_?1(?:,| and) λ_?2',
   '(?:as|into) a single (?:matrix|vector)|matrix-(?:vector|matrix)(?= product)|(?:second|third|fourth)-order(?= determinant)|(?<=^|the |both )[23](?= eigenvalues)',
 
   '(?<=multiplication )by an? (?:elementary(?: reduction)?|diagonal|permutation) matrix|(?:by )?expanding(?= det)',
@@ -161,7 +166,7 @@ const FILLER_WORDS = createInstruction(
   `matrix, matrices, vector, vectors, multiple, predict, take, carry, list, one, bring, transform, convert, to, in, put, reduce, be, or, scalar, on,
    onto, along, square, augmented, an, state, show, decide, whether, whether or not, make note, associated,
    determined, spanned, adjacent sides, 2 vectors, 2 matrices, two, satisfies, satisfy, such that, scalars,
-   column, row, matriz, vectores, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश, तथा, पर`,
+   column, row, matriz, vectores, por, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश, तथा, पर`,
 );
 
 /** Common words that name another result or another operand in a request about matrices. */

@@ -16,7 +16,7 @@ export interface MatrixTask {
 // prettier-ignore
 const OPERAND_COUNTS: Partial<Record<Operation, number>> = {
   distance: 2, cosine: 2, dotProduct: 2, crossProduct: 2, angle: 2, projection: 2, scalarProjection: 2, relation: 2,
-  isOrthogonal: 2, isParallel: 2, parallelogramArea: 2, triangleArea: 2, unitNormal: 2, areInverses: 2, areRowEquivalent: 2,
+  isOrthogonal: 2, isParallel: 2, parallelogramArea: 2, triangleArea: 2, unitNormal: 2, normal: 2, areInverses: 2, areRowEquivalent: 2,
   tripleProduct: 3, volume: 3,
 };
 

@@ -118,6 +118,16 @@ function findParallelogramArea({ derivation }: TaskContext, [first, second]: Vec
 
 const PAIR: [string, string] = ['#1,\\ #2', ''];
 
+/** Answers with a multiple of the cross product, which is perpendicular to both vectors unless it is 0. */
+function createNormalHandler(
+  scale: (normal: Vector, context: TaskContext) => Vector,
+): OperationHandler {
+  return createHandler(PAIR, 3, ([first, second], context) => {
+    const normal = findCrossProduct(context.derivation, first, second).rows.flat();
+    return isZeroVector(normal) ? null : createRoundedVectorAnswer(scale(normal, context), context);
+  });
+}
+
 export const VECTOR_OPERATIONS = {
   magnitude: createHandler(['\\left\\|#1\\right\\|', '‖#1‖'], null, ([vector], context) => {
     findMagnitude(context.derivation, vector);
@@ -217,12 +227,8 @@ export const VECTOR_OPERATIONS = {
     const relation = testOrthogonal(derivation, first, second) ? 'orthogonal' : findOtherRelation();
     return createTextAnswer(VECTOR_RELATION_NAMES[relation][derivation.learner.language], relation);
   }),
-  unitNormal: createHandler(PAIR, 3, ([first, second], context) => {
-    const normal = findCrossProduct(context.derivation, first, second).rows.flat();
-    return isZeroVector(normal)
-      ? null
-      : createRoundedVectorAnswer(findUnitVector(context.derivation, normal), context);
-  }),
+  normal: createNormalHandler((normal) => normal),
+  unitNormal: createNormalHandler((normal, { derivation }) => findUnitVector(derivation, normal)),
   parallelogramArea: createHandler(PAIR, null, (vectors, context) => {
     findParallelogramArea(context, vectors);
     return createScalarAnswer(context);

@@ -5,6 +5,7 @@ import { findCofunction } from './cofunctions';
 import { ANGLE_CONVERSION_METHOD } from './convert-angle';
 import { REFERENCE_ANGLE_METHOD, findCoterminalAngles } from './coterminal-angles';
 import { TRIGONOMETRY_METHOD } from './evaluate-trigonometry';
+import { evaluateWithAngleSplit } from './given-split';
 import { IDENTITY_METHOD } from './identity-method';
 import { convertMinutesAndSeconds } from './minutes-and-seconds';
 import { convertPolarForm } from './polar-forms';
@@ -32,6 +33,7 @@ export const TRIGONOMETRY_AREA: Area = {
     findRelatedValues,
     findAnglePosition,
     findCofunction,
+    evaluateWithAngleSplit,
   ],
   generators: { trigonometry: generateSpecialValue },
 };

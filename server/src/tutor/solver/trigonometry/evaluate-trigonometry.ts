@@ -31,7 +31,7 @@ export const DEFAULT_DECIMAL_PLACES = 4;
 const RADIAN_GRADE_LEVEL = 11;
 
 const FORM_REQUEST =
-  /(?:write|express)(?! (?:your|the) (?:final )?answer).* (?:as(?! a fraction)|in terms of)\b/i;
+  /(?:write|express)(?! (?:your|the) (?:final )?answer).* (?:as(?! a fraction| an exact)|in terms of)\b/i;
 const EXACT_REQUEST = /exact|precisely|radicals|surd|fraction/i;
 const CALCULATOR_REQUEST =
   /(?<!not |without |n't )\b(?:use|using|with) (?:a|your) (?:scientific )?calculator/i;
@@ -50,7 +50,7 @@ export const TRIGONOMETRY_WORDS = createInstruction(
    quotient, reciprocal, even/odd, cofunction, approximate, undefined, your calculator, radicals, surds, surd form, in surd form, in radical form, radical form, simplest surd form, precisely,
    not as decimals, principal value, principal values, tables, without tables, without using tables,
    rational denominator, with a rational denominator, even-odd, periodic, periodicity, the fact that, angle sum, compound angle,
-   reduction formulae, reduction formulas, complementary angles, state any undefined, known values, coterminal angle, coterminal angles, symmetry, memory, from memory, related angle, related acute angle, cast diagram, cast rule, quadrants, right triangle, triangles, as a fraction, radians or degrees, angle measurement mode, mode,
+   reduction formulae, reduction formulas, complementary angles, state any undefined, known values, coterminal angle, coterminal angles, symmetry, memory, from memory, related angle, related acute angle, cast diagram, cast rule, quadrants, right triangle, triangles, triangle, equilateral, isosceles, 30-60-90, 45-45-90, diagram, read off, quadrantal, first, as an exact value, without the use of tables, tables or a calculator, as a fraction, radians or degrees, angle measurement mode, mode,
    准确值, 精确值, 三角函数, यथार्थ, सटीक`,
 );
 

@@ -76,7 +76,7 @@ function splitCompoundRatio(node: Expression): RuleSteps | null {
   const { argument } = node;
   const isCompound =
     argument.kind === 'sum' || readMultiple(argument, 2) || readMultiple(argument, 1 / 2);
-  if (!isCompound || !isSymbolicAngle(argument)) return null;
+  if (!isCompound) return null;
   return [
     {
       result: createRatio(node.name, createSineAndCosine(argument)),
@@ -89,7 +89,7 @@ function splitCompoundRatio(node: Expression): RuleSteps | null {
 function expandAngleSum(node: Expression): RuleSteps | null {
   if (!isSineOrCosine(node)) return null;
   const [first, signed, ...others] = node.argument.kind === 'sum' ? node.argument.terms : [];
-  if (!first || !signed || others.length > 0 || !isSymbolicAngle(node.argument)) return null;
+  if (!first || !signed || others.length > 0) return null;
   const second = removeSign(signed);
   const [a, b] = [createSineAndCosine(first), createSineAndCosine(second)];
   const isSine = node.name === 'sin';
@@ -139,10 +139,15 @@ export function createHalfAngleRule(scope: Record<string, number>): Rule {
   };
 }
 
-/** Writes functions of sums, doubles and opposites with functions of the single angles. */
+export const ANGLE_SUM_RULES: readonly Rule[] = [splitCompoundRatio, expandAngleSum];
+
+/** Writes functions of sums, doubles and opposites with functions of the single angles. A sum of known angles is left to be added. */
 export const COMPOUND_ANGLE_RULES: readonly Rule[] = [
   reflectAngle,
-  splitCompoundRatio,
-  expandAngleSum,
+  ...ANGLE_SUM_RULES.map(
+    (rule): Rule =>
+      (node, context) =>
+        node.kind === 'call' && isSymbolicAngle(node.argument) ? rule(node, context) : null,
+  ),
   expandDoubleAngle,
 ];

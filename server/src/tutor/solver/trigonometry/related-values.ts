@@ -19,6 +19,7 @@ import { joinFindings } from '../functions/finding';
 import { writePower } from '../polynomials/polynomial-tree';
 import { createForm } from '../symbolic/create-form';
 import { isWrittenAlike } from '../symbolic/simplify';
+import { isTrigonometricCall } from '../symbolic/special-angles';
 import { readAngle } from './angle';
 import { TRIGONOMETRY_WORDS, hasTrigonometry } from './evaluate-trigonometry';
 import {
@@ -56,6 +57,7 @@ const QUADRANT = new RegExp(
 );
 const ANGLE_INTERVAL =
   /([a-zθαβ]) (?:is |lies )?(?:in|on|∈) (?:the interval )?([[(])([^,]+),([^\])]*(?:\([^()]*\))?)([\])])/gi;
+const LISTED_CALL = /(?:sine|tangent|secant),? and (?:the )?(?:sin|cos|tan|sec|csc|cot)\b/i;
 const SPANISH_AND = /(?<=[\d)]) y (?=[a-zθαβ] )/;
 const CUE =
   /(?:sin|sen|cos|tan|sec|csc|cot).*=|terminal|终边|sine|tangent|seno|(?:trig|circular)\w* (?:func|rat)|正弦|余弦|三角函数|ज्या/i;
@@ -206,9 +208,13 @@ export function findRelatedValues(problem: Problem): MethodResult | null {
   }
   const ratio = statements.map(readGivenRatio).find(Boolean);
   if (!ratio) {
-    const [angle, ...others] = expressions;
-    const targets =
-      angle && readAngle(angle) && !hasTrigonometry(angle) ? listNamedTargets(prose, angle) : [];
+    const [expression, ...others] = expressions;
+    if (!expression) return null;
+    // In "the sine and cosine of 30°", the last name is already read as a call.
+    const isLastOfList = isTrigonometricCall(expression) && LISTED_CALL.test(text);
+    const angle = isLastOfList ? expression.argument : expression;
+    const named = readAngle(angle) && !hasTrigonometry(angle) ? listNamedTargets(prose, angle) : [];
+    const targets = isLastOfList && named.length > 0 ? [...named, expression] : named;
     const isOnlyAngle = statements.length + others.length + quadrants.length === 0;
     return isOnlyAngle && targets.length > 0 ? findValues(targets, [], derivation, problem) : null;
   }

@@ -22,6 +22,7 @@ test.each([
   ['applyQuotientRule', 'sin(x)/x', '(x · d/dx(sin(x)) − sin(x) · d/dx(x))/x²'],
   ['rewriteAsPower', '1/sqrt(x)', 'd/dx(x^(−1/2))'],
   ['rewriteWithBaseE', 'x^x', 'd/dx(e^(x ln(x)))'],
+  ['changeLogarithmBase', 'log_x(2)', 'd/dx(ln(2)/ln(x))'],
   ['differentiateFunction', 'x^5', '5x⁴'],
   ['differentiateFunction', '2^x', '2^x ln(2)'],
   ['differentiateFunction', 'cos(x^2)', '−sin(x²) · d/dx(x²)'],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getSolution, getSolveResult } from '../solver-helpers';
+import { getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
 
 const COLLEGE = { grade: 'college' } as const;
 
@@ -20,6 +20,13 @@ test.each([
   ['∫ (c x + d) dx', 'cx²/2 + dx + C'],
   ['∫ 1/(x (a + b x)) dx', '(ln(|x|) − ln(|bx + a|))/a + C'],
   ['∫ (cos x + cos x cot^2 x) sin^2 x dx', 'sin(x) + C'],
+  ['Differentiate the function. The more you drill, the more routine derivatives feel. x^2', '2x'],
+  ['lim_(x->∞) (e^x - x^3)/(e^x + x)', '1'],
+  ['lim_(x->-∞) (x + 1)^2001', '−∞'],
+  ["Find lim_(x->0) (1 - cos 2x)/x^2 without L'Hopital's rule", '2'],
+  ["Given f'(x) = 3x^2 + 2x, find f''(x)", '6x + 2'],
+  ['lim_(x->0) (x - sin x)/(arcsin x - x)', '1'],
+  ['lim_(x->∞) 2sqrt(x) - ln x', '∞'],
   ['Differentiate x^4 twice', '12x²'],
   ['First simplify, then find the second derivative of x^3', '6x'],
   ['For some constants a and b, differentiate (x - a)(x + b)', '2x + b − a'],
@@ -46,6 +53,9 @@ test.each([
 
 test.each([
   'Graph the derivative of x^2',
+  "Given y' = x y, find y''",
+  'Differentiate the function. The angle is measured in degrees. sin x',
+  'Differentiate the function. You should then square the result. x^2',
   'Find the numerator of the derivative of x/(x + 1)',
   'Use the second derivative to study f(x) = x^3',
   'Where is the derivative of sqrt(x) defined?',
@@ -65,4 +75,8 @@ test.each([
 test('a derivative of 6 nested logarithms is unsupported', () => {
   const text = `d/dx ${'ln('.repeat(6)}x${')'.repeat(6)}`;
   expect(getSolveResult(text, COLLEGE).status).toBe('unsupported');
+});
+
+test.each(['∫_1^x 1/t^2 dt', '∫_1^2 1/(x (x - k)) dx'])('%s states its condition', (text) => {
+  expect(getStepTitles(text, COLLEGE)).toContain('Note the condition');
 });

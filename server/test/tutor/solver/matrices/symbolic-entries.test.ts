@@ -16,6 +16,7 @@ test.each([
   ['Use the rule of Sarrus to find det [[1, 2, 0], [3, 4, 1], [0, 1, 1]]', '−3'],
   ['Are [[1, 2], [3, 4]] and [[2, 0], [0, 5]] row equivalent?', 'Yes'],
   ['(2 1; 0 4)(1 0; 5 2)', '[[7, 2], [20, 8]]'],
+  ['Find a vector perpendicular to both <1, 0, 1> and <0, 1, 1>', '⟨−1, −1, 1⟩'],
   ['magnitude of <3t, 4t>', '5|t|'],
   ['angle between <1, sqrt(3)> and <1, 0>', 'θ = 60° = π/3 rad'],
   ['adjugate of [[1, 2], [3, 4]]', '[[4, −2], [−3, 1]]'],

@@ -4,6 +4,8 @@ import { getSolution, getSolveResult } from '../solver-helpers';
 const COLLEGE = { grade: 'college' } as const;
 
 test.each([
+  ['Use 105° = 60° + 45° to find tan 105°', '−2 − √3'],
+  ['Find the sine and cosine of 60°', 'sin(60°) = √3/2; cos(60°) = 1/2'],
   ['arcsin(sin 4)', 'π − 4'],
   ['arccos(cos(8π/7))', '6π/7'],
   ['arccos(sin(π/7))', '5π/14'],
@@ -24,6 +26,7 @@ test.each([
 test.each([
   'If sin A = 3/5 and cos A = 1/2, find tan A',
   'If cos x = 1/2, find sin(x/2)',
+  'Use 105° = 60° + 30° to find tan 105°',
   'Write sin 20° as a function of an acute angle less than 45°',
 ])('%s is unsupported', (text) => {
   expect(getSolveResult(text, COLLEGE).status).toBe('unsupported');

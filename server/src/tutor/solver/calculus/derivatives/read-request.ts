@@ -59,6 +59,9 @@ export interface DerivativeRequest {
 
 const ORIGIN = compileClause('origin|origen|原点|मूल बिंदु');
 const EVALUATION_BAR = /\|_\(([a-zθ] ?=[^()]+(?:\([^()]*\))?)\)/g;
+const NAMED_ABSCISSA = /(?:x-coordinate|abscissa)(?: is)? (?=-?\d)/;
+const GIVEN_DERIVATIVE =
+  /^(?:(?<name>[a-z])(?<primes>'+)(?<parameter>\([a-z]\))?|dy\/dx) ?= ?(?<body>.+)$/;
 const HAS_PROSE = /\p{L}{4}|\p{Script=Han}|\p{Script=Devanagari}|[,;:?]|\. | (?:if|for|si) /u;
 
 /** Other tangents than the one at a point may pass through that point. */
@@ -113,6 +116,7 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
       .replace(FACTORED_ANSWER, ';')
       .replace(BRACKETED_NOTATION, '$1/$2 ')
       .replace(EVALUATION_BAR, ', $1,')
+      .replace(NAMED_ABSCISSA, 'x = ')
       .replace(PRIMED_EXPRESSION, 'derivative $1'),
   );
   const expandsFirst = EXPANSION_REQUEST.test(text);
@@ -164,19 +168,24 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   // Beside a named function, a bare expression may be its derivative.
   if (hasMention && !curveTexts.some((piece) => piece.includes('='))) return null;
 
-  const reading = readCurve(curveTexts, {
-    name: getOnlyValue(
-      notations.map(({ name, dependent, operandName }) => name ?? dependent ?? operandName),
-    ),
-    variable: getOnlyValue([
-      namedVariable,
-      argumentName,
-      ...notations.map((notation) => notation.variable ?? notation.subscript),
-    ]),
-    hasOperator: notations.some(
-      ({ name, dependent, operandName }) => !name && !dependent && !operandName,
-    ),
-  });
+  const given =
+    curveTexts.length === 1 ? GIVEN_DERIVATIVE.exec(curveTexts[0] ?? '')?.groups : undefined;
+  const reading = readCurve(
+    given ? [`${given.name ?? 'y'}${given.parameter ?? ''} = ${given.body}`] : curveTexts,
+    {
+      name: getOnlyValue(
+        notations.map(({ name, dependent, operandName }) => name ?? dependent ?? operandName),
+      ),
+      variable: getOnlyValue([
+        namedVariable,
+        argumentName,
+        ...notations.map((notation) => notation.variable ?? notation.subscript),
+      ]),
+      hasOperator: notations.some(
+        ({ name, dependent, operandName }) => !name && !dependent && !operandName,
+      ),
+    },
+  );
   if (!reading) return null;
   const { curve, variable, name } = reading;
   // "y' y = x" is a differential equation, and r = f(θ) is a polar curve.
@@ -217,6 +226,15 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   const targets = hasSeveralArguments
     ? readSeparateTargets(notations, reading, restrictions)
     : orders.map((order) => ({ order, point: isEvaluated ? point : null }));
+  if (given) {
+    // Only the next derivative is taken, since the steps count orders from the given function.
+    const [target, ...otherTargets] = targets;
+    const isNext =
+      target?.order === countPrimes(given.primes ?? "'") + 1 &&
+      otherTargets.length + lines.length === 0;
+    if (!isNext || curve.kind !== 'explicit' || (!given.name && variable !== 'x')) return null;
+    target.order = 1;
+  }
   const differential = increment ? parseCapture(increment.value) : createVariable(`d${variable}`);
   return {
     curve,

@@ -5,7 +5,7 @@ import { compileClause } from '../../core/request-text';
 import type { LineKind } from './read-request';
 
 export const HAS_DERIVATIVE_KEYWORD =
-  /deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient|slope (?:function|of (?:the (?:curve|graph|function)|[fgh]\(|y ?=.* at ))|rate of change|first princ|[a-z)\]]['‴]|\/\(?d[a-zθ]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(|导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन/i;
+  /deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient|slope (?:function|at |of (?:the (?:curve|graph|function|circle|ellipse|hyperbola|parabola)|[fgh]\(|y ?=.* (?:at|when) ))|rate of change|first princ|how fast is [yf]|[a-z)\]]['‴]|\/\(?d[a-zθ]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(|导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन/i;
 
 /** In "y = x dy/dx" the notation is part of an equation, so it must follow a word or punctuation. */
 const CLAUSE_START = String.raw`(?<=(?:^|[,.;:?¦\p{Script=Han}\p{Script=Devanagari}]|[a-z]{2} )\s*)`;
@@ -37,20 +37,22 @@ const ORDINALS = [
 ];
 export const ORDER_WORDS = ORDINALS.map((words) => compileClause(`(?:${words})(?:[- ]order)?`));
 export const NUMBERED_ORDER = compileClause(
-  String.raw`(?<order>\d+) ?\^?\(?(?:st|nd|rd|th)\)?(?:[- ]order)?(?= derivative)`,
+  String.raw`(?<order>\d+) ?\^?\(?(?:st|nd|rd|th)\)?(?:[- ]order|(?= derivative))`,
 );
 export const FIRST_ORDERS = compileClause(String.raw`first (?<count>[2-6])(?= derivatives)`);
 
 export const DERIVATIVE_KEYWORD = compileClause(
   'derivatives?|differential coefficients?|(?:derived|gradient|slope) function',
   'differentiate|differentiating|differentiation|derivadas?|deriva|derive|derivar|derivación(?: implícita)?',
+  'how fast is(?= [yf].* changing )|(?<=¦.*)changing(?= when | at )',
   '(?<!average )(?:instantaneous )?rate of change|razón de cambio instantánea|(?:隐函数的?)?(?:导函数|导数|求导)|(?:अस्पष्ट )?(?:अवकलज|अवकलन)',
 );
 export const DIFFERENTIAL_KEYWORD = compileClause(
   String.raw`differentials?(?: d[yf](?![a-z/]))?(?! equation)|diferencial(?: dy(?!/))?|微分(?: ?dy(?!/))?|अवकल(?= |$)`,
 );
 export const SLOPE = compileClause(
-  '(?:slopes?|gradients?) (?:of|for) (?:the |a )?(?:tangent lines?|lines? tangent|tangents?|curve|graph|function)|(?:slope|gradient)(?= of [fgh]\\(| of y ?=.* at )',
+  '(?:slopes?|gradients?) (?:of|for) (?:the |a )?(?:tangent lines?|lines? tangent|tangents?|curve|graph|function|circle|ellipse|hyperbola|parabola)',
+  String.raw`(?:slope|gradient)(?= of [fgh]\(| of y ?=.* (?:at|when) | at .* of the (?:curve|graph))`,
   'pendiente de la (?:recta )?tangente|切线的?斜率|स्पर्श ?रेखा की (?:ढाल|प्रवणता)',
 );
 
@@ -75,6 +77,7 @@ export const DERIVATIVE_REMARK = compileClause(
   String.raw`(?:near|at) x ?= ?a(?= for the)|given x and dx|in the form y ?= ?mx ?\+ ?[bc]`,
   '(?:(?:sum|difference|power|product|quotient|chain)(?:,| and(?:/or)?| or|, and|, or) )+(?:sum|difference|power|product|quotient|chain) rules?',
   String.raw`(?:write|decompose|express) (?:the|each) function in the form(?= y ?= ?f\(u\))|(?<=curve )[A-Z](?= (?:has|with) (?:the )?equation)|constant(?= function)`,
+  '(?:identify|find) the inner (?:and outer )?functions?(?= and use the chain)|(?<=derivative of the )(?:product|quotient)(?= [^a-z]| [xy])|both sides',
   'x and y are (?:connected|related)|without eliminating the parameter',
   '(?:sum|difference|constant(?: multiple)?|derivative|differentiation) (?:rules?|formulas?)|(?:rules?|formulas?) (?:of|for) (?:derivatives|differentiation)',
 );
@@ -99,7 +102,7 @@ export const NAMED_RULES: [RegExp, RuleText][] = [
     compileClause(
       String.raw`(?:formal )?(?:limit )?definition(?: of (?:an? |the )?derivative)?(?::? ${DEFINITION_FORMULA})?`,
       String.raw`f''?\(x\) ?= ?${DEFINITION_FORMULA}`,
-      '(?:from )?(?:the )?first principles?|limit process|(?:the )?limit of (?:the|a) difference quotient|(?:delta|Δ)[ -](?:method|process)',
+      '(?:from )?(?:the )?first principles?|limit process|ab initio|(?:4|four)-step (?:process|rule)|increment method|(?<=use |using )(?:limits|the difference quotient)|alternat(?:iv)?e form of the derivative|(?:the )?limit of (?:the|a) difference quotient|(?:delta|Δ)[ -](?:method|process)',
       '(?:la )?definición(?: de (?:la )?derivada)?|(?:导数的)?定义|प्रथम सिद्धांत',
     ),
     DERIVATIVE_METHOD_TEXT.useDefinition,

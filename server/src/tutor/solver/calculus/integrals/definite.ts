@@ -10,14 +10,21 @@ import type { Expression, LimitNode } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
 import { formatText } from '../../../math/format-text';
 import { MathError } from '../../../math/math-error';
-import { containsNode, isNumber, substituteVariable } from '../../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getVariables,
+  isNumber,
+  substituteVariable,
+} from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
 import { isClosed, isPeriodic } from '../../../verifier/line-features';
 import { verifyStep } from '../../../verifier/verify-step';
 import { Derivation } from '../../core/derivation';
 import { createFunctionGraph } from '../../core/function-graph';
 import { addRuleSteps } from '../../polynomials/add-steps';
-import { tryCreateForm } from '../../symbolic/create-form';
+import { createForm, tryCreateForm } from '../../symbolic/create-form';
+import { isDivisor, listFactors } from '../../symbolic/form';
 import { isWrittenAlike, simplifyExpression, simplifyLine } from '../../symbolic/simplify';
 import { ZERO, createIntegral, isAbsoluteValue } from '../expressions';
 import { getInfinitySign } from '../limits/behavior';
@@ -192,6 +199,21 @@ function useOddSymmetry(derivation: Derivation, integral: DefiniteIntegral): Exp
   return ZERO;
 }
 
+/** Tests whether a singularity could lie between the bounds for some values of the letters in `integral`. */
+function mayHideSingularity(integral: DefiniteIntegral): boolean {
+  const { integrand, variable } = integral;
+  const hasMovablePole = listFactors(createForm(integrand)).some(
+    (factor) =>
+      isDivisor(factor) &&
+      containsVariable(factor.base, variable) &&
+      getVariables(factor.base).length > 1,
+  );
+  const hasLetterBound = getInterval(integral).some(Number.isNaN);
+  return (
+    hasMovablePole || (hasLetterBound && findPolesAndBreakpoints(integrand, variable).length > 0)
+  );
+}
+
 /** Adds the steps that evaluate `integral`, which is the current line. Throws when there are none. */
 export function evaluateDefiniteIntegral(
   integral: DefiniteIntegral,
@@ -228,7 +250,7 @@ export function evaluateDefiniteIntegral(
   });
   addRuleSteps(derivation, working.steps);
   const antiderivative = simplifyLine(derivation);
-  if (!hasNumericBounds && findPolesAndBreakpoints(integrand, variable).length > 0)
+  if (mayHideSingularity(integral))
     derivation.addStep({ text: DEFINITE_TEXT.assumeContinuity, markup: formatTex(integral) });
   const pieces = hasNumericBounds ? splitAtSingularities(integral, antiderivative) : [integral];
   if (pieces.length === 1) return subtractAtBounds(derivation, integral, antiderivative);

@@ -1,18 +1,24 @@
 import { createNegation, createProduct, createSum } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
-import { compileClause, RequestText } from '../../core/request-text';
+import { RequestText, compileClause } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
 import { hasCalculusOperation } from '../expressions';
-import { chooseVariable, parseFunction, VALUE, type ParsedFunction } from '../reader/read-function';
-import { findGroupEnd } from '../reader/statements';
+import {
+  VALUE,
+  chooseVariable,
+  findGroupEnd,
+  parseFunction,
+  type ParsedFunction,
+} from '../reader/read-function';
 
 const BOUND_VALUE = String.raw`${VALUE}|-?infinity|[a-c](?![a-z])`;
 
 const BOUNDS = [
-  String.raw`(?:from|between(?: the limits)?|with (?:the )?limits|desde|entre|de|从) ?(?:[a-zθ] ?= ?)?(?<lower>${BOUND_VALUE}) ?(?:to|and|hasta|a|y|到) ?(?:[a-zθ] ?= ?)?(?<upper>${BOUND_VALUE})`,
+  String.raw`(?:(?:for [a-zθ] )?from|between(?: the limits)?|with (?:the )?limits|(?:over|in) the range|desde|entre|de|从) ?(?:[a-zθ] ?= ?)?(?<lower>${BOUND_VALUE}) ?(?:to|and|hasta|a|y|到) ?(?:[a-zθ] ?= ?)?(?<upper>${BOUND_VALUE})`,
   String.raw`(?<=(?:[a-z]{2}|[\u0900-\u097f]) |[,;在间] ?)\[ ?(?<lower>${BOUND_VALUE}), ?(?<upper>${BOUND_VALUE}) ?\]`,
   String.raw`(?:(?<=(?:on|over|for|interval) )|/)(?<lower>${VALUE}) ?[<≤] ?[a-zθ] ?[<≤] ?(?<upper>${VALUE})`,
+  String.raw`lower (?:limit|bound) (?<lower>${BOUND_VALUE}),? and upper (?:limit|bound) (?<upper>${BOUND_VALUE})`,
   String.raw`(?<lower>${VALUE}) से (?<upper>${VALUE}) तक`,
 ].map((source) => compileClause(source));
 
@@ -23,7 +29,7 @@ const INTEGRAL_SIGN = new RegExp(
 );
 
 /** The differential ends the integrand, or ends the numerator of its fraction. */
-export const DIFFERENTIAL = /\*?\s*d ?(?<variable>[a-zθφα])(?=\s*$|\s*\)?\s*\/)/;
+export const DIFFERENTIAL = /\*?\s*d ?(?<variable>[a-zα-ορ-ω])(?=\s*$|\s*\)?\s*\/)/;
 
 /** A LaTeX group around the integrand may include the differential. */
 const ENCLOSED_DIFFERENTIAL = /^\((.+) (d[a-zθ])\)$/;

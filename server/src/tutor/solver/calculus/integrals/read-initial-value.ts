@@ -5,8 +5,14 @@ import type { Problem } from '../../core/method';
 import { compileClause } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
 import { hasCalculusOperation } from '../expressions';
-import { chooseVariable, countPrimes, parseFunction, VALUE } from '../reader/read-function';
-import { createRequest, findGroupEnd, Statements } from '../reader/statements';
+import {
+  VALUE,
+  chooseVariable,
+  countPrimes,
+  findGroupEnd,
+  parseFunction,
+} from '../reader/read-function';
+import { Statements, createRequest } from '../reader/statements';
 import { INTEGRAL_KEYWORD } from './vocabulary';
 
 /** The value of the derivative of order `order` at `position`. Order 0 is the function itself. */

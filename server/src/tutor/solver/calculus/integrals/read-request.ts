@@ -55,7 +55,7 @@ export interface IntegralRequest {
 
 const GIVEN_INTEGRAL =
   /^∫_(?<lower>\S+?)\^(?<upper>\S+?) ?(?<name>[a-z])\([a-z]\) ?d[a-z] ?= ?(?<value>.+)$/;
-const INTEGRAL_LABEL = /^[A-Z](?:\([a-z]\))? ?= ?(?=∫)/;
+const INTEGRAL_LABEL = /^[A-Z](?:\([a-z]\)|_\w)? ?= ?(?=∫)/;
 /** The distance inside a bound at which a restriction is tested, since x > 0 allows the bound 0. */
 const BOUND_MARGIN = 1e-6;
 

@@ -21,7 +21,7 @@ const CONVERGENCE =
 /** Clauses that name tools or ask about convergence, which the solution covers in any case. */
 export const INTEGRAL_REMARK = compileClause(
   '(?:an? )?(?:integral tables?|tables?(?: of integrals)?)|evaluation theorem|a (?:calculator or )?CAS',
-  '(?:in)?definite or (?:in)?definite(?! integral)|(?<=by parts )(?:twice|repeatedly|more than once)|test (?=.* for convergence)|for convergence',
+  'using C as the(?= constant)|choose u and dv|substitute(?= [uw] ?=)|(?<=by parts )(?:twice|repeatedly|more than once)|test (?=.* for convergence)|for convergence',
   '(?:remembering to |and )?(?:add|include|including) (?:an?|the) (?:arbitrary )?constant(?: of integration)?|(?<=integrals )that (?:converge|are convergent)',
   `(?:whether|if)(?: or not)? (?:it|(?:the|each(?: of the)?)(?: given| following)?(?: improper)? integrals?) (?:${CONVERGENCE}|converges?)`,
   `(?:does|is|whether)(?: the(?: improper)? integral)?(?= ∫)|(?<=[a-z)] )(?:${CONVERGENCE}|(?:is )?convergent(?: or divergent)?(?=[?.]|$))`,
@@ -33,7 +33,7 @@ export const INTEGRAL_REMARK = compileClause(
   'to convert the integrals? to (?:an )?integrals? of (?:a )?rational functions?',
   'to reduce the power of the trigonometric function to a trigonometric function raised to the first power',
   'identify the roots of the integrand to remove absolute values|express the (?:integral|integrand)|in each problem',
-  '(?:in terms of )?an inverse trigonometric function|(?:double|half)-angle|completing the square|long division',
+  '(?:in terms of )?an inverse trigonometric function|(?:double|half)[- ]angle|completing the square|long division',
   '(?:power|sum|constant multiple) rules?|reduction formulas?|symmetry|integrands?|constant of integration',
   'changing the (?:bounds|limits) of integration|(?<=¦ \\(?)or(?= ¦| evaluate)',
 );

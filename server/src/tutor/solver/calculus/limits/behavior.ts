@@ -1,4 +1,10 @@
-import { createConstant, createNegation, createQuotient } from '../../../math/builders';
+import {
+  createConstant,
+  createNegation,
+  createPower,
+  createQuotient,
+  createRational,
+} from '../../../math/builders';
 import type { CallNode, Expression, LimitNode, PowerNode } from '../../../math/expression';
 import { containsVariable, getChildren, mapChildren } from '../../../math/tree';
 import { createEstimate, isEstimate } from '../../../verifier/estimate';
@@ -150,7 +156,12 @@ function getPowerBehavior(
   const baseSign = getSignNearby(node.base, approach);
   if (!growth || (baseSign <= 0 && containsVariable(node.exponent))) return null;
   if (growth < 0) return VANISHING;
-  return createUnbounded(baseSign > 0 ? 1 : getSignNearby(node, approach));
+  // A large power overflows, so the sign comes from the same power of -1.
+  return createUnbounded(
+    baseSign < 0
+      ? evaluateNumeric(createPower(createRational(-1), node.exponent)) || 0
+      : baseSign || getSignNearby(node, approach),
+  );
 }
 
 function getCallBehavior(node: CallNode, argument: Behavior, approach: Approach): Behavior | null {

@@ -38,7 +38,11 @@ import {
   type LimitValue,
 } from './conclusions';
 import { multiplyByConjugate } from './conjugate';
-import { divideByLargestExponential, extractDominantTerm } from './dominant-terms';
+import {
+  divideByDominantTerm,
+  divideByLargestExponential,
+  extractDominantTerm,
+} from './dominant-terms';
 import { extractHighestPower, extractInnerPowers } from './highest-power';
 import {
   applyLHopitalRule,
@@ -59,6 +63,7 @@ import {
   factorAndCancel,
   removeAbsoluteValue,
   takeRootOfSquare,
+  useHalfAngleSine,
 } from './rewrites';
 
 /** A short search comes first, since L'Hôpital's rule can apply for ever without progress. */
@@ -79,6 +84,7 @@ export const LIMIT_RULES: readonly LimitRule[] = [
   multiplyByConjugate,
   useSineLimit,
   applyLHopitalRule,
+  useHalfAngleSine,
   rewriteAsSineQuotient,
   rewriteAsQuotient,
   rewriteVariablePower,
@@ -86,12 +92,18 @@ export const LIMIT_RULES: readonly LimitRule[] = [
   rewriteHyperbolicFunctions,
   extractCommonFactor,
   extractDominantTerm,
+  divideByDominantTerm,
 ];
+
+/** After one of these, the limit follows from those of the parts, and another rewrite would undo it. */
+const SPLITTING_RULES = [extractDominantTerm, divideByDominantTerm];
 
 interface LimitContext {
   derivation: Derivation;
   rules: readonly LimitRule[];
   rewriteCount: number;
+  /** True directly after one of `SPLITTING_RULES`. */
+  isSplit?: boolean;
   budget: { attemptCount: number; maxRewriteCount: number };
 }
 
@@ -237,15 +249,19 @@ function searchLimit(limit: LimitNode, context: LimitContext): LimitValue {
       markup,
     });
   }
-  const innerContext = { ...context, rewriteCount: rewriteCount + 1 };
+  const innerContext = { ...context, rewriteCount: rewriteCount + 1, isSplit: false };
   // The limit of e^(v ln u) comes from its exponent. A rewrite would only restore uᵛ.
   const isExponential = operand.kind === 'power' && !containsVariable(operand.base, variable);
-  for (const rule of isExponential ? [] : rules) {
+  for (const rule of isExponential || context.isSplit ? [] : rules) {
     const rewrites = runUnlessUnsupported(() => rule(operand, approach));
     if (!rewrites) continue;
     budget.attemptCount += 1;
     const outcome = attemptSteps(derivation, (trial) =>
-      applyRewrites(limit, rewrites, { ...innerContext, derivation: trial }),
+      applyRewrites(limit, rewrites, {
+        ...innerContext,
+        derivation: trial,
+        isSplit: SPLITTING_RULES.includes(rule),
+      }),
     );
     if (outcome) return outcome.value;
   }

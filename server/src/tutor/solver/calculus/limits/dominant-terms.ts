@@ -11,30 +11,62 @@ import type { Expression } from '../../../math/expression';
 import { getTerms, isNumber } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
 import { removeSign } from '../../arithmetic/signs';
-import { simplifyExpression } from '../../symbolic/simplify';
+import { isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
 import { readExponentialTerms, type ExponentialTerm } from '../exponential-terms';
-import { ONE, createMultiple, readQuotient, transformTerm } from '../expressions';
-import { getBehavior, getInfinitySign, getNearbyPosition } from './behavior';
+import { ONE, createMultiple, readQuotient, splitFraction, transformTerm } from '../expressions';
+import {
+  getBehavior,
+  getInfinitySign,
+  getNearbyPosition,
+  isInfinite,
+  type Approach,
+} from './behavior';
 import { divideUnlessByOne, type LimitRule } from './limit-rule';
 
 /** Near enough to rank terms by growth, and far enough for eˣ to stay finite. */
 const DOMINANCE_DISTANCE = 0.005;
 
+/** Returns the term of `sum` that is largest near the target, without its sign. */
+function findDominantTerm(sum: Expression, approach: Approach): Expression {
+  const scope = { [approach.variable]: getNearbyPosition(approach, DOMINANCE_DISTANCE) };
+  const getSize = (term: Expression): number => Math.abs(evaluateNumeric(term, scope));
+  return getTerms(sum)
+    .map(removeSign)
+    .reduce((largest, term) => (getSize(term) > getSize(largest) ? term : largest));
+}
+
+function divideTerms(sum: Expression, divisor: Expression): Expression {
+  const divideTerm = (term: Expression): Expression =>
+    isWrittenAlike(term, divisor) ? ONE : createQuotient(term, divisor);
+  return createSum(getTerms(sum).map((term) => transformTerm(term, divideTerm)));
+}
+
+/** (eˣ − x²)/(eˣ + x) becomes (1 − x²/eˣ)/(1 + x/eˣ). */
+export const divideByDominantTerm: LimitRule = (operand, approach) => {
+  const { numerator, denominator } = splitFraction(operand);
+  if (
+    !getInfinitySign(approach.target) ||
+    numerator.kind !== 'sum' ||
+    getBehavior(numerator, approach) ||
+    !isInfinite(getBehavior(denominator, approach))
+  )
+    return null;
+  const dominant = findDominantTerm(denominator, approach);
+  const result = divideUnlessByOne(
+    divideTerms(numerator, dominant),
+    divideTerms(denominator, dominant),
+  );
+  return [{ result, text: INDETERMINATE_TEXT.divideByDominantTerm, parameters: { dominant } }];
+};
+
 /** x − eˣ, of the form ∞ − ∞, becomes eˣ(x/eˣ − 1). */
 export const extractDominantTerm: LimitRule = (operand, approach) => {
   const terms = getTerms(operand).map(removeSign);
   if (terms.length < 2 || !terms.every((term) => getBehavior(term, approach))) return null;
-  const scope = { [approach.variable]: getNearbyPosition(approach, DOMINANCE_DISTANCE) };
-  const getSize = (term: Expression): number => Math.abs(evaluateNumeric(term, scope));
-  const dominant = terms.reduce((largest, term) =>
-    getSize(term) > getSize(largest) ? term : largest,
-  );
-  const divideTerm = (term: Expression): Expression =>
-    term === dominant ? ONE : createQuotient(term, dominant);
-  const rest = createSum(getTerms(operand).map((term) => transformTerm(term, divideTerm)));
+  const dominant = findDominantTerm(operand, approach);
   return [
     {
-      result: createProduct([dominant, rest]),
+      result: createProduct([dominant, divideTerms(operand, dominant)]),
       text: INDETERMINATE_TEXT.extractDominantTerm,
       parameters: { dominant },
     },

@@ -26,19 +26,21 @@ export interface LimitRequest {
   /** Two functions between which the whole operand lies. */
   squeeze: [lower: Expression, upper: Expression] | null;
   usesLHopital: boolean;
+  avoidsLHopital: boolean;
   asksForTable: boolean;
   isSequence: boolean;
 }
 
 const HAS_KEYWORD = /l[ií]m|approach|tends? to|indeterminate|极限|सीमा/i;
-const LIMIT_NOTATION = /lim\s*_?\s*\(\s*[a-zθ]\s*->/i;
+const LIMIT_NOTATION = /lim\s*_?\s*\(\s*[a-zα-ορ-ω]\s*->/i;
 const KEYWORD = compileClause(
-  String.raw`(?:(?:1|one|2|two)[- ]sided |infinite )?limits?|limiting value|indeterminate forms?|límites?|lim(?!\s*_?\s*\(\s*[a-zθ]\s*->)|极限|सीमा`,
+  String.raw`(?:(?:1|one|2|two)[- ]sided |infinite )?limits?|limiting value|indeterminate forms?|límites?|lim(?!\s*_?\s*\(\s*[a-zα-ορ-ω]\s*->)|极限|सीमा`,
 );
 const REMARK = compileClause(
   '(?:what value )?(?:does|will)(?= .* (?:approach|tend to) as )|(?:approach(?:es)?|tends? to)(?= as )|or state that it is infinite',
   '(?:direct )?substitution|factoring|factorization|rationaliz(?:ing|ation)|conjugates?|continuity|squeeze|sandwich|at infinity',
-  "(?:or|otherwise) (?:explain why|show that|state that|state|write|say that) (?:the limit |it |they )?(?:(?:does|do)(?: not|n't) exist|DNE)",
+  "(?:or|otherwise) (?:explain why|show that|state that|state|write|say that) (?:the limit |it |they )?(?:(?:does|do)(?: not|n't) exist|fails? to exist|DNE)",
+  '(?:use|using) \\+?∞ or -∞|(?:verify|check|show) that(?= ¦ ?applies)|(?<=¦ ?)applies',
   String.raw`by indicating|law\(s\)|to show that each limit leads to the indeterminate form 0/0|(?:these|the) (?:[23] )?facts`,
   'or previously learned methods|either|indicated|(?:if|when|where) it applies|if applicable',
   '(?:whether|if) (?:or not )?(?:the|each) (?:given |following )?limit exists',
@@ -56,12 +58,15 @@ const ESTIMATE = compileClause('approximate|estimate|guess|conjecture|estima|估
 const L_HOPITAL = compileClause(
   "(?:regla de )?l'? ?h[oô]s?pital(?:'?s)?(?: rule)?(?: twice| repeatedly)?|洛必达(?:法则)?|(?:एल[- ]?हॉस्पिटल|लोपिटल) नियम",
 );
+const WITHOUT_L_HOPITAL = compileClause(
+  `(?:without|(?:do not|don't)) (?:us(?:e|ing) )?${L_HOPITAL.source}`,
+);
 const TARGET = String.raw`(?<target>${VALUE}|(?:negative |minus |positive |menos |[-+负正])? ?(?:infinity|inf|infinito|无穷大?|अनंत)|[a-c](?![a-z]))`;
 
 const APPROACH = compileClause(
-  String.raw`(?:as |when |cuando |当|जब )?(?<variable>[a-zθ]) ?(?:->|approaches|tends to|goes to|tiende al?|趋近?于|趋向于?) ?${TARGET}(?:(?<sign>[-+])(?=[\s,]|$))?时?`,
+  String.raw`(?:as |when |cuando |当|जब )?(?<variable>[a-zα-ορ-ω]) ?(?:->|approaches|tends to|goes to|gets close(?:r and closer|r)? to|tiende al?|趋近?于|趋向于?) ?${TARGET}(?:(?<sign>[-+])(?=[\s,]|$))?时?`,
 );
-const POSITION = compileClause(String.raw`(?:at|when) (?<variable>[a-zθ]) ?= ?${TARGET}`);
+const POSITION = compileClause(String.raw`(?:at|when) (?<variable>[a-zα-ορ-ω]) ?= ?${TARGET}`);
 const UNBOUNDED_GROWTH =
   /(?<=\b[a-z] )(?:(?<decreases>decreases)|increases|grows) without (?:bound|limit)/;
 const LEFT_SIDE = compileClause(
@@ -136,6 +141,7 @@ export function readLimitRequest({ text: trimmedText, sourceText }: Problem): Li
     request.takeClauses(side),
   );
   if (isFromLeft && isFromRight) return null;
+  const avoidsLHopital = request.takeClauses(WITHOUT_L_HOPITAL);
   const usesLHopital = request.takeClauses(L_HOPITAL);
   const asksForTable = request.takeClauses(TABLE);
   if (asksForTable) request.takeClauses(ESTIMATE);
@@ -202,5 +208,14 @@ export function readLimitRequest({ text: trimmedText, sourceText }: Problem): Li
   const squeeze: LimitRequest['squeeze'] = bounds
     ? [parseCapture(bounds.lower), parseCapture(bounds.upper)]
     : null;
-  return { limit, pieces, givenLimits, squeeze, usesLHopital, asksForTable, isSequence };
+  return {
+    limit,
+    pieces,
+    givenLimits,
+    squeeze,
+    usesLHopital,
+    avoidsLHopital,
+    asksForTable,
+    isSequence,
+  };
 }

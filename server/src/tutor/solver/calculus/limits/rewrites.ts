@@ -19,14 +19,16 @@ import {
   isNumber,
   replaceNodes,
 } from '../../../math/tree';
+import { removeSign } from '../../arithmetic/signs';
 import { dividePolynomials, getPolynomialGcd } from '../../polynomials/divisibility';
 import { getDegree } from '../../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
-import { getIntegerExponent } from '../../symbolic/form';
+import { areFormsEqual, getIntegerExponent, scaleForm } from '../../symbolic/form';
 import { isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
 import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
+import { isSineOrCosine } from '../../trigonometry/sine-and-cosine';
 import {
   ONE,
   compileFormula,
@@ -40,7 +42,7 @@ import {
 } from '../expressions';
 import { revealAbsoluteValues } from '../square-radicands';
 import { getSignNearby } from './behavior';
-import { getIndeterminateForm } from './indeterminate-forms';
+import { getIndeterminateForm, useSineLimit } from './indeterminate-forms';
 import {
   divideUnlessByOne,
   extractCommonFactors,
@@ -207,4 +209,24 @@ export const convertDifferenceToProduct: LimitRule = (operand) => {
     createForm(createQuotient(createProduct([multiplier, formula]), denominator)),
   );
   return [{ result, text: LIMIT_REWRITE_TEXT.convertDifferenceToProduct }];
+};
+
+const VERSINE = compileFormula('2 sin(x/2)^2');
+
+/** (1 − cos x)/x² becomes 2 sin²(x/2)/x², to which the limit of the sine applies. */
+export const useHalfAngleSine: LimitRule = (operand, approach) => {
+  const result = replaceNodes(operand, (node) => {
+    const cosine =
+      node.kind === 'sum' ? node.terms.map(removeSign).find(isSineOrCosine) : undefined;
+    const multiplier =
+      cosine?.name === 'cos' &&
+      [1, -1].find((sign) =>
+        areFormsEqual(createForm(node), scaleForm(createForm(createDifference(ONE, cosine)), sign)),
+      );
+    return multiplier
+      ? writeForm(scaleForm(createForm(VERSINE(cosine.argument)), multiplier))
+      : null;
+  });
+  const isProgress = !isWrittenAlike(result, operand) && useSineLimit(result, approach) !== null;
+  return isProgress ? [{ result, text: LIMIT_REWRITE_TEXT.useHalfAngleSine }] : null;
 };

@@ -150,7 +150,10 @@ function applySqueezeTheorem(
 
 function findLimit(derivation: Derivation, request: LimitRequest): LimitValue {
   const { limit, usesLHopital } = request;
-  const rules = usesLHopital ? [applyLHopitalRule, ...LIMIT_RULES] : LIMIT_RULES;
+  const allowedRules = LIMIT_RULES.filter(
+    (rule) => !request.avoidsLHopital || rule !== applyLHopitalRule,
+  );
+  const rules = usesLHopital ? [applyLHopitalRule, ...allowedRules] : allowedRules;
   if (request.pieces.length > 0) return derivePiecewiseLimit(derivation, request);
   if (request.squeeze) return applySqueezeTheorem(derivation, limit, request.squeeze);
   if (request.givenLimits.size > 0) return applyLimitLaws(derivation, request);

@@ -103,3 +103,13 @@ export function getOnlyValue(values: (string | undefined)[]): string | undefined
     throw new MathError('unsupported', `The request has both ${value} and ${others[0]}`);
   return value;
 }
+
+/** Returns the index after the bracket that closes the one at `start`, or -1. */
+export function findGroupEnd(text: string, start: number): number {
+  let depth = 0;
+  for (let index = start; index < text.length; index++) {
+    if ('([{'.includes(text.charAt(index))) depth += 1;
+    if (')]}'.includes(text.charAt(index)) && --depth === 0) return index + 1;
+  }
+  return -1;
+}

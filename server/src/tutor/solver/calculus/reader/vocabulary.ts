@@ -3,11 +3,12 @@ import { CLASSROOM_WORDS, DESCRIPTIVE_WORDS } from '../../core/descriptive-words
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from '../../core/instructions';
 import { createInstruction } from '../../core/phrases';
 import { compileClause } from '../../core/request-text';
+import { TOOL } from './advice';
 
 /** Common words that name a method, a side or another result in a calculus request. */
 const RESERVED_WORDS = createInstruction(
   `definition, definitions, above, below, test, again, further, once, part, linear, quadratic, cubic,
-   multivariable, same, different, unlike, previous, before, continue, set, sets, shortest, extra`,
+   multivariable, same, different, unlike, previous, continue, set, sets, shortest, extra`,
 );
 
 /** Words that never change a calculus request once its keywords and its named method are read. */
@@ -22,7 +23,7 @@ const CALCULUS_WORDS = createInstruction(
    piecewise, piecewise-defined, parametric, parametrically, in slope-intercept form,
    in cartesian coordinates, in exact form, in simplest form, in its simplest form,
    in their simplest form, inspection, obeys, obey, associated, first make, exists,
-   whatever, what, taking, like, algebra, fact, manipulation, manipulations, information, facts, particular, curva, gráfica,
+   whatever, what, another, investigate, examine, indicating, step, put, taking, like, algebra, fact, manipulation, manipulations, information, facts, particular, curva, gráfica,
    punto, recta, mediante, por, si existe, definida, sabiendo que, tal que, 曲线, 对, 在, 点, 处, 上, 由,
    所确定, 满足, 区间, वक्र, बिंदु, में, अंतराल, का उपयोग करके, द्वारा`,
 );
@@ -40,7 +41,7 @@ const NEXT_WORD = String.raw` ?¦| (?!${FUNCTION_NAME}|ln)(?:[a-z]{2}|a )`;
 
 /** These describe a function only before a noun. "The exponential of x" is another function. */
 const KIND =
-  '(?:inverse )?(?:trig(?:onometric)?|hyperbolic)|(?:natural )?(?:exponential|logarithm(?:ic)?|log)|rational|radical|composite';
+  '(?:inverse )?(?:trig(?:onometric)?|hyperbolic)|(?:natural )?(?:exponential|logarithm(?:ic)?|log)|rational|radical|composite|transcendental';
 export const FUNCTION_KINDS = compileClause(
   `(?:(?:${KIND})(?:,| and| or|, and)? )+(?=¦|(?:function|identit|expression|propert|rule|law|formula)[a-z]*)`,
 );
@@ -66,32 +67,6 @@ export const FILLER_PHRASE = compileClause(
     .map(compilePhrase),
 );
 
-const TOOL =
-  '(?:an? |your )?(?:graphing )?(?:calculator|utility|computer|technology|software|CAS|graph)';
-
-/** The openings of sentences that advise on the work and ask for no other result. */
-const ADVICE_OPENINGS = [
-  'hints?|note|recall|remember|be careful|be sure|make sure|caution|warning',
-  "(?:do not|don't) (?:forget|simplify|use|worry|bother|include)",
-  'your (?:final )?answer (?:may|should|must) not|explain(?: your (?:answer|reasoning))?(?=\\.?$)',
-  "you (?:may|can|might|will|should|do not|don't|need not)|there is no need",
-  '(?:some|many|most|several) (?:of (?:these|the|them) )?(?:[a-z]+ )?(?:may|might|can|will|require|need|are|do)',
-  'not all|not every|each of these|most of|these [a-z]+ (?:may|can|will)|perhaps|possibly|throughout',
-  '(?:then |and |also )?(?:check|verify|confirm|support|justify|motivate|label|illustrate|compare) (?:your|the|each|all|this|by|with)',
-  `(?:then |and )?use ${TOOL}(?: or [a-z ]+)? to (?:graph|check|verify|confirm|support)`,
-  '(?:then |and )?(?:graph|sketch) (?:both|the (?:function|curve) and)',
-  '(?:justify|show) (?:all|your|each)|each step|clearly (?:label|state|indicate|show)|state (?:the|which|any) (?:rules?|laws?|derivative rules?)',
-  '(?:express|give|leave|write|simplify) (?:the |your |all )?(?:final )?(?:answers?|results?)(?! (?:to|using|as a decimal|correct))',
-  "(?:if|for) (?:it|an?|the|any) (?:(?:limit|integral|answer) )?(?:that )?(?:does(?: not|n't) exist|diverges|is (?:not convergent|divergent|infinite))",
-  'if (?:it is )?not possible',
-  "if there is a (?:more elementary|simpler)|if l'?h[oô]s?pital'?s rule (?:does not|doesn't)|for (?:each|every|those) [a-z ]*converges?",
-  '(?:in [a-z ]+, )?it is understood that the arguments',
-  'use (?:the )?(?:letter )?c (?:for|as)|in each step|does (?:the|your) answer agree',
-
-  'sugerencia|pista|提示|संकेत',
-];
-export const ADVICE = new RegExp(`^(?:${ADVICE_OPENINGS.join('|')})(?![a-z])`, 'i');
-
 const LETTER_LIST = String.raw`[a-zα-ω](?:_\w)?(?:(?:, ?| and |, and )[a-zα-ω](?:_\w)?)*(?![a-z(])`;
 const CONSTANT_NOUN =
   '(?:(?:positive|real|non-?(?:zero|0)|fixed|unknown|arbitrary|given),? )*(?:constant|number|integer)s?';
@@ -103,19 +78,21 @@ const NON_ZERO_PARAMETERS = String.raw`(?<=[,;)a-z] |[,;])(?<![-+*/=] )(?:[a-dkm
 /** Clauses that any calculus request may carry. */
 export const COMMON_REMARK = compileClause(
   '(?:part [12] of the |(?:first|second) )?fundamental theorem(?: of calculus)?(?:,? part (?:[12]|ii?))?',
-  'with respect to (?:the )?(?:given|indicated|implied|appropriate|independent) variable',
+  'with respect to (?:the )?(?:(?:given|indicated|appropriate|independent) variable|variable given)',
   '(?:in terms of|as a function of) (?:the variable )?[a-zθ](?: and [a-zθ])?(?![(=]| =)',
   `(?:then )?use ${TOOL} to graph [fgh]'?\\(x\\)`,
   'to develop an understanding of|challenge your understanding of limits but can be evaluated using the knowledge gained',
   String.raw`\((?:${CONSTANTS})\)|${CONSTANTS}`,
   NON_ZERO_PARAMETERS,
 
-  '^first,?(?= [a-z]{3})(?! (?:and|second|order|deriv|differential|princ|quadrant))|term[- ]by[- ]term',
+  '^first,?(?= [a-z]{3})(?! (?:and|second|order|deriv|differential|princ|quadrant))|^now that [a-z ]+,|term[- ]by[- ]term',
   '(?:that )?(?:[a-z] is|the equations? defines? [a-z](?: implicitly)? as) an? (?:differentiable |implicit )?function of [a-z](?![a-z(])',
   '(?:to )?answer (?:each of )?the (?:following )?questions(?: below)?|^FTC|(?<=the )FTC',
   String.raw`for all [a-zθ](?! ?[<>≤≥≠∈])|unless (?:(?:indicated|stated) otherwise|otherwise (?:indicated|stated))|with justification`,
   '(?:by |using )?(?:any|whatever|the simplest) (?:method|means|technique)s?',
   '(?:but )?(?:do not|without) simplify(?:ing)?',
+  '(?:writing |giving |and (?:leave|write|give) )?(?:your|the) answers? with (?:only )?positive (?:exponents|indices|powers)',
+  '(?:and )?(?:verify|check) by differentiating(?: (?:your|the) (?:result|answer))?|(?:possibly |perhaps )more than once',
 );
 
 const RESULT =
@@ -129,7 +106,7 @@ export const OTHER_QUESTION = compileClause(
   '(?:with|has|having|con) (?:an? |the )?(?:(?:anti)?derivative|integral|limit|derivada)(?! rules?| laws?| formulas?| tables?| definition)',
   'logarithmic derivative|derivative of (?:the|its) (?:[a-z]+ )?derivative',
   `(?<![a-z-])(?!(?:${RESULT_NOUN}) )[a-z-]+ of (?:the |its )?${RESULT}`,
-  `(?:use|using) (?:the |an? )?${RESULT}(?: of [^.]*)? to (?!.*(?:${RESULT}|slope|gradient|rate of change|area|average|critical|stationary|approximat|estimat))`,
+  `(?:use|using) (?:the |an? )?${RESULT}(?: of [^.]*)? to (?!.*(?:${RESULT}|∫|slope|gradient|rate of change|area|average|critical|stationary|approximat|estimat))`,
   `^(?:where|when) (?:is|are|does) the ${RESULT}(?!.*horizontal)`,
   '^(?:(?:identify|state|name) the )?(?:type of )?indeterminate form(?:[:.]| of)(?!.* (?:evaluate|find))',
   '^graph (?:the|its) (?:(?:anti)?derivative|tangent|normal)',
@@ -138,24 +115,3 @@ export const OTHER_QUESTION = compileClause(
 
 /** Square brackets around a lone variable, or doubled, may be the greatest integer function. */
 export const FLOOR_BRACKETS = /\[ ?[a-z] ?\]|\[\[/;
-
-/** An English sentence without math, about how to study. */
-export const STUDY_SENTENCE =
-  /^(?=.*\b(?:practice|answers?|work|working|calculator|exercises?|problems?|easy|easier|hard|harder|tedious)\b)(?:(?:[a-z'-]{2,}|a|1(?= way| of| method)),? ){4,}[a-z'-]{2,}[.!]$/i;
-
-/** Words with which a sentence asks for something, or changes what the math means. */
-export const SIGNIFICANT_WORD = compileClause(
-  'find|determine|evaluate|compute|calculate|us(?:e|ing)|apply|show|prove|verify|write|rewrite|set|identify|approximate|estimate|state|give',
-  'express|choose|decide|classify|sketch|draw|explain|describe|convert|solve|round|locate|list|name|match|test|compare|interpret|create|make',
-  'what|which|whether|why|how|not|no|only|assume|let|suppose|treat|take|consider|where|denotes?|means?|represents?|stands?|defined?',
-  'left|right|above|below|between|axis|quadrant|positive|negative|degrees?|base|integer|floor|complex|functions? of|wrong|error|mistake|false|true',
-  '(?:anti)?deriv[a-z]*|differenti[a-z]*|integra[a-z]*|limits?|tangents?|normals?|areas?|average',
-);
-
-/** A sentence that holds a whole request with its math. */
-export const COMPLETE_REQUEST =
-  /^(?:evaluate|calculate|compute|differentiate|integrate|find the (?:(?:anti)?derivative|function))\b.*(?:[=∫]|lim_)/i;
-
-/** What keeps the sentences before a complete request from being mere background. */
-export const BINDING_BACKGROUND =
-  /[=∫^]|\b(?:assum|suppos|let\b|denot|means?\b|degrees|base\b|approximat|estimat|numeric|round|riemann|trapezoid|simpson|midpoint|series|set up|not evaluate)/i;
