@@ -6,6 +6,7 @@ import { readStatisticPhrases, STATISTIC_KEYWORD } from './statistic-phrases';
 const QUALIFIER = new RegExp(
   [
     'frequenc|weighted|probabilit|grouped|interval|cumulative|deviat|differen|square|percent|%|speed|\\brates?\\b',
+    'worst|best|ignor|discard|throw|omit|replac|correct|wrong|mistak|bonus|curve|extra|absent',
     'except|missing|outlier|remov|drop|exclud|\\b(?:not|only|if|new|next|first \\D|last \\D|other|rest)\\b',
     'cube|root|reciprocal|absolute|logarithm|prime|positive|negative|\\b(?:even|odd)\\b',
     'total|\\bsum|\\badd|increas|decreas|doubl|twice|half|times as|between|each of (?!the following)',
