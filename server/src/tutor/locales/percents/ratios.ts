@@ -1,6 +1,24 @@
 import type { RuleText } from '../rule-text';
 
 export const RATIO_TEXT = {
+  writePartOverWhole: {
+    en: [
+      'Write the part over the whole',
+      'The part goes on top and the whole goes below.',
+      'The fraction then says how much of the whole the part is.',
+    ],
+    es: [
+      'Escribe la parte sobre el total',
+      'La parte va arriba y el total va abajo.',
+      'Así la fracción dice qué porción del total es la parte.',
+    ],
+    zh: ['写成部分比整体', '部分作分子，整体作分母。', '这个分数表示部分占整体的多少。'],
+    hi: [
+      'भाग को पूरे के ऊपर लिखें',
+      'भाग ऊपर और पूरा नीचे लिखते हैं।',
+      'तब भिन्न बताती है कि भाग पूरे का कितना हिस्सा है।',
+    ],
+  },
   writeFraction: {
     en: [
       'Write the ratio as a fraction',

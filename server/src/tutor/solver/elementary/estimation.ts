@@ -38,7 +38,7 @@ const ESTIMATION_WORDS = createInstruction(
 const COMPARISON_REMARK =
   /(?:and )?compare (?:this|the)[a-z ]*?estimated (?:values?|result)(?: to see if [a-z ]+ reasonable)?/i;
 const EXACT_REQUEST =
-  /(?:exact|actual) (?:value|answer)|(?:then|and) (?:calculate|compute|work out|find|solve)|valor exacto|准确值/i;
+  /(?:exact|actual) (?:value|answer)|(?:then|and) (?:calculate|compute|work out|find|solve)|^(?:add|subtract|multiply|divide)\b.* and estimate|valor exacto|准确值/i;
 const ROUNDING_PLACE = new RegExp(
   String.raw`to (?:the )?nearest (10+\b|${PLACE_PREFIX}[a-z]+(?: number)?)`,
   'i',

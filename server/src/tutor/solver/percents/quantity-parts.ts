@@ -1,3 +1,4 @@
+import { RATIO_TEXT } from '../../locales/percents/ratios';
 import { Derivation } from '../core/derivation';
 import { createTemplateMethod } from '../core/template';
 import { convertToCommonUnit } from '../units/common-unit';
@@ -29,6 +30,6 @@ export const QUANTITY_PART_METHOD = createTemplateMethod(
     const [part, whole] = numerals;
     return captures.percent
       ? findPercent(derivation, part, whole, problem)
-      : writeRatioAsFraction(derivation, part.node, whole.node);
+      : writeRatioAsFraction(derivation, part.node, whole.node, RATIO_TEXT.writePartOverWhole);
   },
 );

@@ -46,11 +46,12 @@ export function writeRatioAsFraction(
   derivation: Derivation,
   first: Expression,
   second: Expression,
+  text: RuleText = RATIO_TEXT.writeFraction,
 ): MethodResult {
   derivation.addStep({
     line: createQuotient(first, second),
     relation: 'start',
-    text: RATIO_TEXT.writeFraction,
+    text,
   });
   applyRules(derivation, ARITHMETIC_RULES);
   addFractionSteps(derivation);

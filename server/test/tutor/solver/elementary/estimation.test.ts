@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAnswerValues, getSolveResult, getStepTitles } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
 
 test.each([
   ['Estimate 347 + 285 by rounding to the nearest ten', ['640']],
@@ -38,4 +38,11 @@ test.each(['Round 2.718... to 3 decimal places', 'Round the numbers to the neare
 
 test.each(['Estimate 1/3 × 2/7', 'Estimate 1/10 + 1/12'])('%s has no useful rounding', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test.each([
+  ['Add 4.38 + 3.21 and estimate the sum', 'Estimate: 7; Exact value: 7.59'],
+  ['Multiply 29 × 41 and estimate the product', 'Estimate: 1200; Exact value: 1189'],
+])('gives both results when both are asked for: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
 });
