@@ -66,12 +66,23 @@ const KEYWORDS_BY_LETTER: Record<string, Keyword> = {
 const GIVEN_MIDPOINT =
   /mid-?point(?:(?!\b(?:if|where|when|given|with|whose|between)\b)[^.?:;(])*(?:\bis|=|\bat)(?: at)? ?[a-z]? ?\(|\) is the mid-?point|has (?:a |the )?mid-?point|punto medio[^.(]* es |中点(?:坐标)?[是为]\(/i;
 const SEGMENT_NAME = /^[A-Z]{2}$/;
+const POINT_NAMES = /\b[A-Z](?= ?=? ?\()/g;
 /** "Find AB", where A and B name given points. */
 const SEGMENT_LENGTH_REQUEST =
   /^(?=.*\b[Ff]ind ([A-Z])([A-Z])\b)(?=.*\b\1 ?=? ?\()(?=.*\b\2 ?=? ?\()/;
 const ZERO = createRational(0);
 
 const readProse = createTokenReader<Keyword>(REQUEST_WORDS);
+
+/** Points are paired in reading order, so each named segment must be such a pair, as AB is and AC is not. */
+function namesSegmentsInOrder(sourceText: string): boolean {
+  const names = sourceText.match(POINT_NAMES)?.join('') ?? '';
+  const pairs: string[] = names.match(/../g) ?? [];
+  const segments = sourceText.match(/\b[A-Z]{2}\b/g) ?? [];
+  const isPair = (segment: string): boolean =>
+    pairs.includes(segment) || pairs.includes([...segment].reverse().join(''));
+  return names.length <= 2 || segments.every(isPair);
+}
 
 function addPoint(request: CoordinateRequest, point: Point, keyword: Keyword | null): void {
   const isOffAxis =
@@ -142,7 +153,7 @@ function addOperand(request: CoordinateRequest, operand: Operand, keyword: Keywo
 /** Returns null, or throws an `unsupported` MathError, when the text has any unknown word or math. */
 export function readCoordinateRequest(problem: Problem): CoordinateRequest | null {
   const prose = COORDINATE_WORD.test(problem.sourceText) ? readProse(problem) : null;
-  if (!prose) return null;
+  if (!prose || !namesSegmentsInOrder(problem.sourceText)) return null;
   const request: CoordinateRequest = {
     keywords: new Set(),
     points: [],

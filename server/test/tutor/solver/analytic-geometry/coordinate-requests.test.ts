@@ -209,3 +209,10 @@ test.each([
 ])('another measure is not answered with a distance: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each(['Determine whether AC and BD are parallel: A(3, -4), B(5, 2), C(-1, -1), D(7, 23)'])(
+  'segments that pair the points in another order: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);

@@ -70,3 +70,10 @@ describe('sentences', () => {
     expect(getSolveResult(text).status).toBe('unsupported');
   });
 });
+
+test.each([
+  'For f(x) = x^3 - 4x, determine if each binomial is a factor. x + 2',
+  'Name the property that makes 4 + x = x + 4 a true statement',
+])('a question about a statement is not answered with its solutions: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -89,3 +89,10 @@ test.each(['Find the largest integer that satisfies 2x + 1 > 9'])(
     expect(getSolveResult(text).status).toBe('unsupported');
   },
 );
+
+test.each(['Write some solutions to the inequality y ≤ 4'])(
+  'a request for examples is not answered with the solution set: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);

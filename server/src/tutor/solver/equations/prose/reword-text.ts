@@ -28,6 +28,7 @@ const SPELLINGS: Rewording[] = [
 
 /** Notation that only names a form, a formula or their letters. */
 const FORM_NAMES: Rewording[] = [
+  [/(?<=perfect square) of the form \(x ?[-+] ?[a-p]\)\^2/g, ''],
   [/(?:form:? )?(?:f\(x\)|y) ?= ?a\(x ?- ?h\)\^2 ?\+ ?k(?: form)?/g, 'vertex form'],
   [
     /(?:form:? )(?:f\(x\)|y) ?= ?mx ?\+ ?[bc]\b|(?:f\(x\)|y) ?= ?mx ?\+ ?[bc] form/g,

@@ -5,7 +5,6 @@ import type { Problem } from '../../core/method';
 import { createJunction, isEquation, isSolvedFor } from '../../core/statements';
 import { readConstantsAsUnknowns } from './constant-letters';
 import type { Operand } from './operands';
-import { removePreparationWords } from './preparation-clauses';
 import { ProseRequest } from './prose-request';
 import { createTokenReader } from './read-tokens';
 import { removeQuantityLabels } from './reword-text';
@@ -30,14 +29,12 @@ export const STATEMENT_OPERANDS = ['statement', 'function', 'variable'] as const
 export const SOLVE_WORD =
   /\bsolv(?:e|ing)\b|resuelv|resolver|despej|解(?:方程|不等式|下列)|求解|हल (?:कीजिए|कर)/i;
 const SOLUTION_WORD =
-  /solution|solves|pronumeral|truth set|\bmakes?\b.*\btrue\b|isolate the (?:variable|unknown)|\broots?\b|the 0 of|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
+  /solution|solves|gauss|pronumeral|truth set|\bvalues?\b.*\bmakes?\b.*\btrue\b|isolate the (?:variable|unknown)|\broots?\b|the 0 of|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
 const REQUEST_MARK =
   /[=<>≤≥≠]|zero|the 0 of|roots|values? of|such that|positive|negative|discriminant|square|the form\b|ceros|ra[ií]ces|零点|शून्यक/i;
 
 const YES_NO_QUESTION = /^(?:is|are|does|do the) [^.]*\?/i;
-const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS, (text) =>
-  removePreparationWords(removeQuantityLabels(text)),
-);
+const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS, removeQuantityLabels);
 
 function markDecision(request: SolvingRequest, { sourceText }: Problem): SolvingRequest {
   const isDecision = YES_NO_QUESTION.test(sourceText);

@@ -38,18 +38,15 @@ const STATEMENT_WORDS = `equality, equalities, statement[s], sentence[s], number
   equivalent equation that, (2|3)( |-)part, inequation[s], modulus, indicial, surd[s],
   irrational equation[s], biquadratic, quintic, disguised, hidden, reducible,
   rational exponent[s], 2 (absolute values|radicals|logarithms|logs|square roots),
-  absolute value (bars|signs|symbols), which are not quadratic[s],
+  absolute value (bars|signs|symbols),
   (has|have|contain|contains|containing|with|involving) (fractions|decimals|brackets|parentheses|denominators),
-  the variable[s] (appears|appear), coefficient[s] (are|is) (fractions|decimals),
-  if an equation has more than 1 variable,
-  some[ of the] (answers|solutions) (are|may be|will be) (negative|fractions|decimals), sets of,
+  the variable[s] (appears|appear), coefficient[s] (are|is) (fractions|decimals), sets of,
   conjunction, disjunction, 2 (lines|graphs|curves),
-  (bold|bolded|underlined|highlighted) (variable|letter), break-even point, function form`;
+  (bold|bolded|underlined|highlighted) (variable|letter)`;
 
 /** Ways of working that the steps follow wherever they fit. */
-const METHOD_WORDS = `(by|you) first, step[s] you will use to separate, first the step you will use to separate,
-  (by|by first|or|and|then|first) (adding|subtracting|multiplying|dividing), undo,
-  undoing[ the| each] operation[s], transpose, transposing, transposition, rearranging,
+const METHOD_WORDS = `(by|you) first, (by|by first|or|and|then|first) (adding|subtracting|multiplying|dividing),
+  undo, undoing[ the| each] operation[s], transpose, transposing, transposition, rearranging,
   manipulating, reducing[ them],
   equating[ the] (exponents|indices|arguments|expressions|values),
   setting[ the][ 2] (exponents|arguments|expressions|equations) equal,
@@ -74,15 +71,15 @@ const METHOD_WORDS = `(by|you) first, step[s] you will use to separate, first th
   test (point|value)[s], critical (point|value|number)[s], boundary point[s], table of signs,
   related equation, to (reverse|flip) the inequality, ac( |-)(test|method), transformations,
   inspection, trial and (error|improvement), guess and check, educated guess,
-  use a graph to estimate, 1 for each side, 2 ways, at least (once|1 time), as a first step,
+  use a graph to estimate, 1 for each side, 2 ways, as a first step,
   based on your knowledge of arithmetic, remember that every positive number has 2 square roots,
-  [remembering ]to (reverse|flip) the[ inequality| direction of the inequality] (sign|symbol),
-  (squaring|power|addition|multiplication) (property|principle), working backward[s],
-  bar model[s], tape diagram[s], algebra tiles, hanger diagram[s], function machine[s],
-  cover[-| ]up, without (expanding|absolute value bars), difference of[ 2] (squares|cubes),
-  sum (of|or difference of)[ 2] cubes,
+  (squaring|power|addition|multiplication) (property|principle), tape diagram[s],
+  hanger diagram[s], function machine[s], cover[-| ]up, without (expanding|absolute value bars),
+  difference of[ 2] (squares|cubes), sum (of|or difference of)[ 2] cubes,
   (out|using|removing)[ the| a][ greatest| highest] common factor, relating the bases,
-  change( of |-of-)base, test-point, letting, by itself, alone`;
+  change( of |-of-)base, test-point, letting, by itself, alone,
+  (equation|equations|fractions|multiplying) first, by multiplying first,
+  (move|moving)[ the| all] (constants|terms|variables) to (1|the left|the right|the other) side`;
 
 /** Names of the answer, and remarks that every answer here satisfies. */
 const RESULT_WORDS = `solution set[s], set-builder notation, set builder notation, inequality notation,
@@ -92,7 +89,6 @@ const RESULT_WORDS = `solution set[s], set-builder notation, set builder notatio
   (approximate|approximation|approximations), parametric (form|solution[s]),
   (in |)a( + |+)bi[ form], (in |the )form a( + |+)bi, surd form,
   (simplest|simplified) (surd|radical) form, improper fraction[s], mixed number[s],
-  exact (answer|solution|value)s only, only exact (answer|solution|value)s,
   (all|every) real number[s],
   (any|for|avoid|eliminate|discard|reject|watch for|beware of)[ any][ potential| possible] extraneous[ ${ROOTS}| values],
   (any|the) (restrictions|excluded values|restricted values),
@@ -103,12 +99,8 @@ const RESULT_WORDS = `solution set[s], set-builder notation, set builder notatio
   conclude many solutions or no solutions, (say|state|indicate) so, the number that,
   what number (does|should replace), stand[s] for, 3 possible solutions are given in brackets,
   but only 1 is correct, find them, write down, otherwise, or else, or not, and/or, neither,
-  in addition, etc, if you can, discover, predict,
-  (proposed|potential|apparent|candidate|trial) (solution|root|answer)s,
-  (proposed|potential|apparent) solution, validity of,
-  reject any (value|solution)[s] not in the domain, (the|find) 2 (values|solutions|roots),
+  in addition, etc, if you can, discover, predict, (the|find) 2 (values|solutions|roots),
   (which|what) number[s], all[ the] numbers, the (unknown|missing) number,
-  irrational (solutions|answers|roots) in exact form, simplify[ all| any] (radicals|surds),
   in terms of (e|π|ln|logs|logarithms|natural logarithms|common logarithms), solves, truth set,
   common solution[s], braces, set-builder, dne, (enter|write|type|answer) (none|∅),
   (if|when) (the|an|each) (equation|system|inequality) has no solution[s],
@@ -119,7 +111,7 @@ const RESULT_WORDS = `solution set[s], set-builder notation, set builder notatio
   separate [them|your answers|the solutions|multiple answers] (with|by) (commas|a comma),
   comma-separated list, from (least|smallest) to (greatest|largest),
   in (increasing|ascending) order, (non-permissible|inadmissible|forbidden) values,
-  values that (must be|are) excluded`;
+  values that (must be|are) excluded, [reading off the ]parametri(z|s)ation`;
 
 function listPhrases(instruction: Instruction, patterns = ''): string {
   return [...instruction, patterns].filter(Boolean).join(',');
@@ -134,12 +126,15 @@ export const SOLVING_WORDS = {
   or: 'or, o, 或, या',
   /** Stands for a label such as "(b)" that begins a separate exercise. */
   part: PART_MARK,
+  /** Asks for a few members of a solution set, which no method lists. */
+  examples: '(some|a few|several) solutions (to|of|for)',
   particularSolutions: '2 particular solutions',
   equationDegree:
     'by degree, in terms of their degree, degree, if the term linear, or cubic applies, grado, 次数, घात',
   termsOf: 'in terms of, (is|as) a function of, en términos de, en función de',
   /** Asks for a yes or a no, which a list of solutions does not answer. */
-  decision: 'whether[ or not], (determine|decide|tell|check|see) if, (show|verify|confirm) that',
+  decision:
+    'whether[ or not], (determine|find|decide|tell|check|see) if, (show|verify|confirm) that',
   question: `if, is, are, does, do, which, verify, check, choose, decide, tell, test, confirm, es, son, si, comprueba, verifica,
     是不是, 是否, 是, 吗, क्या`,
   onGraph: '(on|lie on|lies on) the (graph|line|curve|parabola|circle)',
@@ -150,7 +145,7 @@ export const SOLVING_WORDS = {
     '(possible|potential) rational (zeros|roots), posibles raíces racionales, 可能的有理根, संभावित परिमेय शून्यक',
   multiplicity: 'multiplicity, multiplicities, multiplicidad, 重数, बहुलता',
   factorization:
-    '[completely ]factor (it|the polynomial)[ completely], in factored form, as a product of linear factors',
+    '[completely ]factor (it|the polynomial)[ completely], (its|the complete) factori(z|s)ation, in factored form, as a product of linear factors',
   givenRoot:
     '(1|one) of its (zeros|roots), given (factor|zero|root), is a factor, is a (0|zero), is (1|one) of the zeros, (rest of the|remaining|other)( real|) (zeros|roots)',
   real: listPhrases(
@@ -167,7 +162,7 @@ export const SOLVING_WORDS = {
   standardForm: 'standard form, general form, forma general, 一般形式, मानक रूप',
   equalRoots: `(2 equal|equal|2 real and equal|real and equal|a repeated|a double|exactly 1[ real]|only 1[ real]) (root|solution)[s], raíces iguales, una raíz doble,
     有两个相等的实数根, मूल बराबर`,
-  completedSquare: `(value|number|constant|term)[ of c] that (completes the square|makes (it|each trinomial|the trinomial|the expression) a perfect square[ trinomial]), add a term to, perfect square[ trinomial], square of a binomial, binomial square[d]`,
+  completedSquare: `(value|number|constant|term)[ of c] that (completes the square|makes (it|each trinomial|the trinomial|the expression) a perfect square[ trinomial]), add a term to, (term|number|constant) (must|should) be added, perfect square[ trinomial], square of a binomial, binomial square[d]`,
   discriminant: listPhrases(DISCRIMINANT),
   count: listPhrases(
     ROOT_COUNT,
@@ -211,7 +206,10 @@ export const SOLVING_WORDS = {
     QUADRATIC_METHODS.squareRoot,
     '(extraction of|extracting|extracting the|extract) [square ]roots, square roots, √ (property|method|principle)',
   ),
-  completingSquare: listPhrases(QUADRATIC_METHODS.completingSquare, 'complete the square'),
+  completingSquare: listPhrases(
+    QUADRATIC_METHODS.completingSquare,
+    'complete the square, completed[ |-]square form',
+  ),
   formula: listPhrases(QUADRATIC_METHODS.formula, 'if the equations do not factor'),
   substitution: listPhrases(
     SYSTEM_METHODS.substitution,
@@ -219,11 +217,11 @@ export const SOLVING_WORDS = {
   ),
   elimination: listPhrases(
     SYSTEM_METHODS.elimination,
-    'addition, [by ]addition (or|and) subtraction, equating coefficients, elimination-by-addition, [by the ]addition/subtraction, addition/elimination, elimination by addition, linear combinations',
+    'addition, [by ]addition (or|and) subtraction, equating coefficients, elimination-by-addition, multiplication method, [by the ]addition/subtraction, addition/elimination, elimination by addition, linear combinations',
   ),
   rowReduction: listPhrases(
     SYSTEM_METHODS.rowReduction,
-    "matrix, augmented matri(x|ces), gauss[ |-]jordan[ elimination], gauss's method, row[ |-]reduce, row-reducing, [reduced ]row[ |-]echelon form, elementary row operations, matrices, matriz aumentada, 增广矩阵, संवर्धित आव्यूह",
+    "matrix, augmented matri(x|ces), gauss[ |-]jordan[ elimination| reduction], gauss's method, row[ |-]reduce, row-reducing, [reduced ]row[ |-]echelon form, elementary row operations, matrices, matriz aumentada, 增广矩阵, संवर्धित आव्यूह",
   ),
   cramer: listPhrases(SYSTEM_METHODS.cramer, 'cramer’s rule'),
   inverseMatrix: listPhrases(
