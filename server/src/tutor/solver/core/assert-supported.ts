@@ -1,5 +1,4 @@
 import { MathError } from '../../math/math-error';
-import type { Value } from '../matrices/matrix';
 
 /** Rejects the problem as `unsupported` unless `condition` holds. */
 export function assertSupported(condition: boolean, description: string): asserts condition {

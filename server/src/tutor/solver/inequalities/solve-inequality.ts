@@ -25,6 +25,9 @@ import {
   type Interval,
 } from './intervals';
 
+/** Asks for a few members of the solution set. */
+const EXAMPLE_REQUEST = /\b(?:some|a few|several) solutions (?:to|of|for)\b/i;
+
 function roundBound(bound: Bound, decimalPlaces: number): Bound {
   const isShort = bound.node && getExactValue(bound.node)?.mul(10 ** decimalPlaces).d === 1n;
   return bound.node && !isShort
@@ -58,10 +61,11 @@ function roundIntervals(
 /** Solves an inequality, or a compound of inequalities, in one variable. */
 export function solveInequality(
   line: Statement,
-  { learner, decimalPlaces }: Problem,
+  { learner, decimalPlaces, sourceText }: Problem,
   usesIntervalNotation: boolean,
   derivation = new Derivation(learner, line),
 ): MethodResult | null {
+  if (EXAMPLE_REQUEST.test(sourceText)) return null;
   const variable = getOnlyItem(getVariables(line));
   const hasEquation = getRelations(line).some(
     ({ operator }) => operator === '=' || operator === '≠',

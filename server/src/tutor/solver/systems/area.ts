@@ -26,6 +26,7 @@ import { solveSystem, type SystemMethod } from './solve-system';
 
 const METHOD_LETTER = /\bby [a-z]+ing\b|\bfirst\b|\bthen\b|\band solve/i;
 const SEPARATE_EQUATIONS = /\bequation for\b|\b(?:each|both)(?: of the)? equations/i;
+const FIND_SOLUTIONS = /\bfind (?:all|the|its) solution/i;
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
 
 /** The line reader takes the number of an equation for a factor, so numbered ones are read as prose. */
@@ -67,7 +68,8 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
     // A named letter, as in "for which values of k", is a parameter.
     if (unknowns.length > 0 && unknowns.length < variables.length) return null;
     const asksForSolution =
-      SOLVE_WORD.test(problem.sourceText) && !request.hasKeyword('doNotSolve');
+      [SOLVE_WORD, FIND_SOLUTIONS].some((pattern) => pattern.test(problem.sourceText)) &&
+      !request.hasKeyword('doNotSolve');
     return classifySystem(line, problem, method, asksForSolution);
   }
   if (

@@ -109,3 +109,12 @@ test.each([
 ])('the number of an equation is not a factor: %s', (text, expected) => {
   expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
 });
+
+test.each([
+  [
+    'Is the system consistent or inconsistent? If it is consistent, find all solutions. x + y = 3; x - y = 1',
+    'One solution: consistent and independent; x = 2, y = 1',
+  ],
+])('the solution follows the class on request: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

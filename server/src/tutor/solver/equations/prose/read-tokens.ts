@@ -1,7 +1,6 @@
 import type { Language, Learner } from '../../../learner';
 import { Lexicon } from '../../core/lexicon';
 import type { Problem } from '../../core/method';
-import type { Tag } from '../../formulas/reader/tokenize';
 import { GENERAL_WORDS } from './general-words';
 import { readDefinitions, readOperands, splitMathRun } from './operands';
 import { prepareText } from './prepare-text';

@@ -126,8 +126,6 @@ export const SOLVING_WORDS = {
   or: 'or, o, 或, या',
   /** Stands for a label such as "(b)" that begins a separate exercise. */
   part: PART_MARK,
-  /** Asks for a few members of a solution set, which no method lists. */
-  examples: '(some|a few|several) solutions (to|of|for)',
   particularSolutions: '2 particular solutions',
   equationDegree:
     'by degree, in terms of their degree, degree, if the term linear, or cubic applies, grado, 次数, घात',
