@@ -60,7 +60,9 @@ function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
   if (RELATION_BEFORE.test(before) && EQUATION_AFTER.test(after)) return true;
   if (/[/⁄]$/.test(before) && /^[/⁄]/.test(after)) return true;
   if (/[<⟨〈][-\d ,./]*$/.test(before) && /^[-\d ,./]*[>⟩〉]/.test(after)) return true;
-  if (/⟨[^⟩]*$/.test(before)) return true;
+  // Commas separate the entries of a vector or of a matrix row.
+  if (/⟨[^⟩]*$|\[\[[^;]*$/.test(before) || (/ <[^ <>]*$/.test(before) && /^[^ <>]*>/.test(after)))
+    return true;
   if (ONE_COMMA.test(digits) && /\(-?$/.test(before) && after.startsWith(')^')) return false;
   if (/root\([^(),]*$/.test(before) && after.startsWith(')')) return true;
   if (/(?:sqrt|√|∛|log|ln|abs) ?\($/.test(before) && after.startsWith(')')) return false;

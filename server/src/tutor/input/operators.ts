@@ -15,6 +15,7 @@ const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/ ?· ?(?=(?:\d+ ?)?(?:H2O|NH3))/g, '·'],
   [/·(?!(?:\d+ ?)?(?:H2O|NH3))/g, '*'],
   [/、 ?/g, ', '],
+  [/ \\$/, ''],
   // Between two function names a circle is a composition, not a blank.
   [/[○◯](?! ?[a-z]\b)/g, '_'],
   // Older books multiply with a point on the line.

@@ -97,3 +97,14 @@ export function isProductOfKnownVariables(letters: string, index: number, text: 
   const otherRuns = text.match(/(?<![a-z])[a-z]{1,2}(?![a-z])/g)?.filter((run) => run !== letters);
   return [...letters].every((letter) => otherRuns?.some((run) => run.includes(letter)));
 }
+
+/** Tests for a term such as "4acy": three or more letters in alphabetical order after a coefficient. */
+export function isAlphabeticalTerm(letters: string, index: number, text: string): boolean {
+  return (
+    /^[a-z]{3,6}$/.test(letters) &&
+    /\d/.test(text.charAt(index - 1)) &&
+    isSorted(letters) &&
+    !NAME_PATTERN.test(letters) &&
+    !NON_VARIABLE_RUNS.has(letters)
+  );
+}

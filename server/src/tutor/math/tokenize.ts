@@ -1,4 +1,4 @@
-import { isProductOfKnownVariables, splitLetterRun } from './letter-run';
+import { isAlphabeticalTerm, isProductOfKnownVariables, splitLetterRun } from './letter-run';
 import { MathError } from './math-error';
 
 export interface Token {
@@ -80,6 +80,10 @@ export function tokenizeText(text: string): Token[] {
     isSpaceBefore = false;
   }
 
+  const isVariableProduct = (letters: string, index: number): boolean =>
+    isProductOfKnownVariables(letters, index, text) ||
+    (!hasIntegral && isAlphabeticalTerm(letters, index, text));
+
   TOKEN_PATTERN.lastIndex = 0;
   while (TOKEN_PATTERN.lastIndex < text.length) {
     const index = TOKEN_PATTERN.lastIndex;
@@ -99,7 +103,7 @@ export function tokenizeText(text: string): Token[] {
     else if (disjunction) addToken('symbol', 'or');
     else if (conjunction === 'y' && !/=.*=/.test(text)) addToken('letter', 'y');
     else if (conjunction) addToken('symbol', ',');
-    else if (letters && isProductOfKnownVariables(letters, index, text)) {
+    else if (letters && isVariableProduct(letters, index)) {
       for (const letter of letters) addToken('letter', letter);
     } else if (letters) {
       for (const token of createLetterTokens(letters, hasIntegral))

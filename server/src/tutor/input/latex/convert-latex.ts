@@ -1,3 +1,4 @@
+import { MathError } from '../../math/math-error';
 import { LatexReader } from './latex-reader';
 import { removeMathDelimiters } from './math-spans';
 
@@ -13,6 +14,9 @@ const ORDINAL_SUFFIX =
 const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d)\\,(?=\d{3}(?!\d))/g, ''],
   [/\\not ?=/g, '≠'],
+  [/\\(?:nearrow|uparrow) ?([^{}]+)(?=\})/g, '\\to $1^-'],
+  [/\\(?:searrow|downarrow) ?([^{}]+)(?=\})/g, '\\to $1^+'],
+  [/\\int ?(\^(?:\w|\{[^{}]*\}))(_(?:\w|\{[^{}]*\}))/g, '\\int$2$1 '],
   [/\\mathbb ?\{R\}/g, 'ℝ'],
   [/(?<=\\[a-z]+) (?=\^)/gi, ''],
   [/\^\\circ ?(?=[CF]\b)/g, '°'],
@@ -47,4 +51,15 @@ export function convertLatex(text: string): string {
     source,
   );
   return new LatexReader(simplifiedSource).readUntil();
+}
+
+/** Rejects a product of vectors with no components: as plain letters they would multiply as numbers. */
+export function assertNoAbstractVectorProduct(text: string): void {
+  if (
+    /\\vec(?![a-z])/.test(text) &&
+    /\\(?:times|cdot)|[×·]/.test(text) &&
+    !/[=,]|\\begin|\{?[ijk]\b/.test(text)
+  ) {
+    throw new MathError('unsupported', 'A vector product has no components.');
+  }
 }

@@ -24,7 +24,8 @@ const OPERATOR_WORD = /^ (?:times|multiplied by|divided by|minus) $/;
 function areSeparateSpans(first: string, second: string): boolean {
   if (OPERATOR_AT_END.test(first) || PREFIX_OPERATOR.test(first)) return false;
   if (UNIT_AT_START.test(second) || MIXED_NUMBER.test(`${first} ${second}`)) return false;
-  return SIGN_AT_START.test(second) || !OPERATOR_AT_START.test(second);
+  const followsGivenValue = first.includes('=') && /^\s*-[^=]*$/.test(second);
+  return followsGivenValue || SIGN_AT_START.test(second) || !OPERATOR_AT_START.test(second);
 }
 
 /** Writes "; " for each wide space between two expressions, as in "5 \quad -2 \quad 6". */
@@ -38,9 +39,10 @@ function separateAtWideSpaces(math: string): string {
   });
 }
 
-/** TeX has no lost exponents, so "6^4y" is 6⁴ times y and "(x + 6)7" is a product. */
+/** TeX has no lost exponents or sentences, so "6^4y", "(x + 6)7" and "a.b" are products. */
 function makeProductsExplicit(math: string): string {
   return math
+    .replace(/(?<=(?<![a-z])[a-z]|\)|\^\{\d+\})\.(?=\(|[a-z](?![a-z]))(?<!\\text.*)/g, '*')
     .replace(/(?<=\d\^)\d(?=[a-z])/gi, '{$&}')
     .replace(/(?<!log.{0,9}|\{|\\big)\)(\d+(?:\.\d+)?)(?![\d.a-z^/\\])/g, ')($1)');
 }

@@ -65,8 +65,7 @@ export class PhraseTrimmer {
   private readonly lengths: number[];
 
   constructor(instructions: readonly Instruction[]) {
-    // A lone letter beside math is a variable, also when an instruction lists it as an article.
-    this.phrases = new Set(instructions.flat().filter((phrase) => !/^[a-z]$/.test(phrase)));
+    this.phrases = new Set(instructions.flat());
     this.lengths = [...new Set([...this.phrases].map(({ length }) => length))].sort(
       (a, b) => b - a,
     );

@@ -1,4 +1,5 @@
 import type { Line } from '../../math/expression';
+import { MathError } from '../../math/math-error';
 import { getVariables } from '../../math/tree';
 
 const SIGN_CONDITION = String.raw`(?<![\w^*/+-]|[-+] )[a-z](?:(?:, ?|,? and )[a-z])* ?[>≥] ?\d+(?![\w/^]|\.\d)`;
@@ -50,6 +51,9 @@ function listNamedVariables(clause: string): string[] {
 /** Returns the variables of `line` that the assumptions in `text` make non-negative. */
 export function readPositiveVariables(text: string, line: Line): string[] {
   return (text.match(ASSUMPTION) ?? []).flatMap((clause) => {
+    if (/\b(?:no|not|none|never)\b[a-z ]*positive/i.test(clause)) {
+      throw new MathError('unsupported', 'An assumption makes a variable non-positive');
+    }
     if (POSITIVITY.test(clause.replace(EXPONENT_ASSUMPTION, ''))) {
       return new RegExp(NAMED_ASSUMPTION, 'i').test(clause)
         ? listNamedVariables(clause)

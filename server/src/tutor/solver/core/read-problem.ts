@@ -92,7 +92,9 @@ export function restrictReading(
 export function createLineReader(
   instructions: readonly Instruction[],
 ): (problem: Problem) => LineReading {
-  const trimmer = new PhraseTrimmer([...NEUTRAL_INSTRUCTIONS, CONNECTIVES, ...instructions]);
+  // A lone letter beside the line is a variable, also when a method lists it as an article.
+  const methodPhrases = instructions.flat().filter((phrase) => !/^[a-z]$/.test(phrase));
+  const trimmer = new PhraseTrimmer([...NEUTRAL_INSTRUCTIONS, CONNECTIVES, methodPhrases]);
 
   function trimInstructions(text: string): { remainder: string; phrases: string[] } {
     const { remainder, phrases } = trimmer.trimPhrases(text);

@@ -3,11 +3,11 @@ const PLACE_NAMES: [RegExp, number][] = [
   [/thousandth|milesima|千分位/i, 3],
   [/hundredth|\bcents?\b|penny|centesima|百分位/i, 2],
   [/tenth|decima\b|十分位/i, 1],
-  [/whole|integer|dollar|entero|整数|个位|पूर्णांक/i, 0],
+  [/whole|integer|dollar|percent|entero|整数|个位|पूर्णांक/i, 0],
 ];
 
 const PLACE_NAME =
-  'ten[- ]thousandths?|thousandths?|hundredths?|tenths?|cent|penny|dollar|whole(?: number)?|integer';
+  'ten[- ]thousandths?|thousandths?|hundredths?|tenths?|cent|penny|dollar|whole(?: number| percent(?:age)?)?|percent|integer';
 const PLACE_COUNT = String.raw`\d decimal (?:places?|digits?)|\d d\.?p\b`;
 const ANSWER =
   '(?:it )?(?:(?:your|the|this|each|all|any) )?(?:(?:final )?(?:answers?|results?|solutions?) )?';
@@ -15,7 +15,7 @@ const ANSWER =
 /** A request to round the answer. "Round 3.14 to the nearest tenth" has no match. */
 const ROUNDING_REQUEST = new RegExp(
   [
-    `(?:and |then )?(?:round(?:ed|ing)?|give|express|approximate|correct|accurate) ${ANSWER}(?:correct )?to (?:the nearest (?:${PLACE_NAME})(?: of a percent)?|the (?:${PLACE_NAME}) place|${PLACE_COUNT})`,
+    `(?:and |then )?(?:round(?:ed|ing)?|give|express|approximate|correct|accurate) ${ANSWER}(?:correct )?to (?:the nearest (?:${PLACE_NAME})(?: of a percent)?|a whole percent(?:age)?|the (?:${PLACE_NAME}) place|${PLACE_COUNT})`,
     String.raw`(?:y )?redondea(?:ndo|r|do)? (?:(?:el|la|tu) (?:resultado|respuesta) )?al? (?:\d decimales|(?:la |las )?(?:decima|centesima|milesima|entero)s?(?: mas cercan[oa])?)`,
     '(?:结果|得数)(?:保留[1-4一两二三四]位小数|精确到[十百千万]分位|保留整数)',
     String.raw`उत्तर (?:को )?(?:दशमलव के \d|\d दशमलव) स्थान(?:ों)? तक(?: दीजिए)?`,

@@ -44,6 +44,7 @@ const ITEM_REFERENCES = [
 ];
 
 const CHECKS = [
+  `${SENTENCE_START}be (?:prepared|ready) to (?:explain|show)(?! if| whether)${PROSE}`,
   `${SENTENCE_START}for (?:extra |more )?practice${PROSE}`,
   `(?:and |then |if you can, |you may )*(?:${REMINDER}?(?:use|using) ${CALCULATOR} to |tables can also be used to |${REMINDER}|(?<!to ))(?:check|verify|confirm|justify|explain) ${WORK}${PROSE}`,
   `(?:and |then )*${REMINDER}?check (?:by|for|with|using)${PROSE}`,
@@ -56,8 +57,14 @@ const CHECKS = [
 
 const ADVICE = [
   // A reminder states a known fact, unless it gives a constant or a sign.
-  String.raw`${SENTENCE_START}(?:recall|remember) that ${WITHOUT_ANSWER_CHANGE}(?:(?!positive|negative)[^.<>≤≥])*(?=\. [A-Z])`,
-  `${SENTENCE_START}(?:ideally|in general|we will|we'll|if you get stuck|these are examples of),?${PROSE}`,
+  String.raw`${SENTENCE_START}(?:recall|remember) (?:that|the) ${WITHOUT_ANSWER_CHANGE}(?:(?!positive|negative)[^.<>≤≥])*(?=\. [A-Z])`,
+  String.raw`(?<=\d, )recall ${WITHOUT_ANSWER_CHANGE}[a-z ()]*(?:0[a-z ()]*)*(?=\. [A-Z])`,
+  String.raw`${SENTENCE_START}note that the leading coefficient [a-z ]+ \d(?=\.)`,
+  `${SENTENCE_START}if you get stuck,[a-z ,]*(?=\\.)`,
+  `${SENTENCE_START}exploit that [a-z ]+, and`,
+  String.raw`(?<=\()(?:see|i\.e\.,? (?:find|determine) the value of) [a-z ]+(?=\))`,
+  `us(?:e|ing) what you know about${PROSE}`,
+  `${SENTENCE_START}these are examples of${PROSE}`,
   `${SENTENCE_START}before attempting this ${ITEM}${PROSE}(?:: ?${PROSE})?`,
   `(?<=(?:simplify|solve|evaluate) (?:the|each) (?:following |given )?(?:expression|equation)s? )(?:that (?:has|have|involves?)|involving)(?: negative)?${PROSE}`,
   String.raw`given that i\^2 ?= ?-1`,
@@ -105,7 +112,7 @@ const FALLBACK_ANSWERS = [
   `or (?:state|say|write) ["']${NO_ANSWER}\\.?["']`,
   `if (?:[a-z]+ ){0,4}${NO_ANSWER},? (?:then )?(?:so )?(?:state|say|write|answer|indicate|explain|identify)(?: "${NO_ANSWER}\\."|${PROSE})`,
   `(?:or|otherwise,?) (?:state|say|show|indicate|explain|determine|write) (?:that |why )?(?:[a-z]+ ){0,4}${NO_ANSWER}`,
-  '(?:if|when|where|provided) (?:it|they|1|any|the [a-z]+) exists?',
+  '(?:if|when|where|provided) (?:it|they|1|any|the [a-z]+) (?:exists?|(?:is|are) defined(?=[.:,]))',
   'write ["“]undefined["”] for expressions that are undefined',
   'indicate if the operation is undefined',
   '(?:if|when|whenever|where|wherever) (?:possible|necessary|needed|appropriate)(?=[,.:)]|$)',
@@ -114,7 +121,8 @@ const FALLBACK_ANSWERS = [
 
 /** The solver's answers are exact and simplified, and take every expression as defined. */
 const DEFAULTS = [
-  '(?:you may )?assum(?:e|ing) (?:that )*(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?zero|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
+  // A nonzero variable rules out a root of an equation, and a nonzero denominator does not.
+  '(?!(?:you may )?assum[^.]*variable(?![^.]*denominator)(?:.*=|(?<==.*)))(?:you may )?assum(?:e|ing) (?:that )*(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?zero|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
   `(?:and |then |be sure to )?(?:express|write|give|leave|state|reduce) ${WORK} ${SIMPLEST_FORM}(?!,? and (?:also )?(?:round|approx|as |to ))(?:, using improper fractions)?`,
   'do not convert any improper fractions to mixed numbers',
   String.raw`(?<=complex (?:solutions|zeros|roots) )\(real and non-?real\)`,
@@ -122,6 +130,9 @@ const DEFAULTS = [
   '(?<=systems? )for x, ?y,? and z',
   String.raw`where f\(x\) and g\(x\) are given`,
   'round (?:monetary answers|dollar amounts) to the nearest (?:cent|hundredth)(?!.*[$€£₹¥])',
+  'if an equation has more than 1 variable, solve for the variable stated',
+  '(?<=solve .{0,60})for the (?:appropriate variable|variable in the equation)',
+  String.raw`(?<=exact(?:ly| value)[a-z ]*\()(?:not decimals|using radicals)(?=\))`,
   'in which no proper fractions appear',
   `${SENTENCE_START}(?:then |try to )?${REMINDER}?(?:simplify|reduce)(?: ${WORK})?(?: completely| fully| as much as possible)?(?<!^[a-z ]+|assum[^.]*\\. [a-z ]+)(?=[.)])`,
   `${SENTENCE_START}(?:give|write|find|leave|express) (?:the |an |your )?exact (?:answer|value|solution)s?(?: for your answers?)?(?=[.)])(?<!^[a-z ]+)`,

@@ -13,7 +13,7 @@ const ONLY_VALUE_VERBS = new RegExp(
 );
 
 const PARENTHESIS = new RegExp(String.raw` ?\( ?(${WORDS})\.?\)`, 'gi');
-const SENTENCE = new RegExp(`(?<=^|[.!?:] ?)${WORDS}(?:[.!?:]|$) ?`, 'gi');
+const SENTENCE = new RegExp(`(?<=^|[.!?:] ?)${WORDS}(?:[.!?:]|$) ?|(?<=\\. )${WORDS}? only `, 'gi');
 /** "Use mental math to add" and "Once you are ready, solve" open with a clause before the verb. */
 const OPENING = new RegExp(
   `(?<=^|[.!?:] )(${WORDS}?)(?:,? (?:to|and then|and hence|and|then) |, | (?<=ly ))(?=(?:[a-z]+ly )?${VERB.source})`,
@@ -33,6 +33,7 @@ function readInertClause(clause: string, otherText: string): string[] | null {
   // "Use the fact family" names an aid, and "Write the fact family" asks for one.
   if (tags.includes('aid') && !tags.slice(0, tags.indexOf('aid')).includes('instrument'))
     return null;
+  if (tags.includes('routineStep') && /\bwithout\b/i.test(clause)) return null;
   // With no other request, "Find a common denominator" is the question.
   if (tags.includes('routineStep') && !VERB.test(otherText)) return null;
   return tags.some((tag) => !['connective', 'instrument', 'task'].includes(tag)) ? tags : null;

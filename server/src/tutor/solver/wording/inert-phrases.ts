@@ -7,14 +7,14 @@ const AIDS = `(graphing|scientific) calculator, calculator[s], technology, menta
   inspection, scratch paper, graph paper, number sense, doubles, near doubles,
   (base-ten|base 10|base-10) blocks, counters, (a|the) number line, number lines, (a|the) model, models,
   place value, (related|basic|number) fact[s], fact famil(y|ies), (a|the) drawing, a picture,
-  propert(y|ies) of (operations|real numbers|the real numbers), order of operations, precedence rules,
+  propert(y|ies) of (operations|real numbers|the real numbers), [rules for |rules for the ]order of operations, precedence rules,
   (rules|laws|properties) (of|for) (exponents|indices|logarithms|logs|radicals|surds|signs),
-  (exponent|index|logarithm|log|sign) (rule|law|formula|property|properties)[s],
+  [relevant ](exponent|index|logarithm|log|sign) (rule|law|formula|property|properties)[s],
   (5|3|4) laws of (logarithms|indices|exponents), trial and error, from memory,
   relationship between multiplication and division, (a|the) bar model, algebra tiles, a table, symmetry,
   (a|the) (horizontal|vertical) format, any valid method, calculus, bidmas, bodmas, pemdas, pedmas,
   related (addition|subtraction|multiplication|division) fact[s], inverse operations, working backwards,
-  (1|2)-step equations, algebra, the (rules|laws|properties)`;
+  (1|2)-step equations, algebra, a generic rectangle, properties of (identities|inverses), the (rules|laws|properties)`;
 
 /** Steps that the solver takes wherever they apply. */
 const ROUTINE_STEPS = `regroup[ing], renaming, borrow[ing], carry[ing], cancel[ling], canceling,
@@ -41,11 +41,12 @@ const REWRITING = `(expand|simplify|clear|factor|multiply|rewrite|arrang|rearran
 /** Forms that the solver's answers have unless another one is asked for. */
 const DEFAULT_FORMS = `(in|into|to) [its |their |the ](simplest|simplified|most simplified|lowest) (form|terms|term),
   exact (answer|value|form)[s], exactly, answers only, exact answers only, (do not|don't) round,
-  (do not|don't) (use|give) (decimals|decimal approximations|approximations), (no|not) decimals,
+  (do not|don't) (use|give) (decimal approximations|approximations),
   simplify (radicals|all radicals|any radicals), with a positive denominator, fully,
   (any|all) fractions in (fractional form|lowest terms|simplest form), fractions in simplest form,
-  keep decimals in the percentage, do not need to write restrictions, any undefined,
-  definite or indefinite, using radicals, in surd form, with a rational denominator, each term in its simplest form, a rational answer,
+  keep decimals in the percentage, if you have to[ round],
+  writing down the full calculator display, (all|any) fractions have to be presented, do not need to write restrictions, any undefined,
+  definite or indefinite, in surd form, with a rational denominator, each term in its simplest form, a rational answer,
   irrational solutions in exact form, as simply as possible, as far as possible, some answers are negative,
   with respect to the (implied|independent|appropriate) variable`;
 
@@ -57,7 +58,7 @@ const EXPLANATIONS = `be (prepared|ready) to, (explain|show|describe|illustrate|
 const HEADINGS = `extension, optional, bonus, challenge, review, warm up, fluently, correctly, mixed practice,
   (advanced|harder|more|further|additional|miscellaneous|mixed|basic|worked) (examples|exercises|problems|questions),
   mostly about notation, (first|second|third|next|last) [mental ]test, only the answer[s],
-  n.b, these techniques, the methods, as directed, copy and`;
+  between the substitution and elimination method, n.b, these techniques, the methods, as directed, copy and`;
 
 /** Words that hold a sentence together, and nouns that name no particular result. */
 const SENTENCE_WORDS = `a, about, after, again, all, along, also, an, and, any, are, as, at, at least 1 time,
@@ -80,7 +81,7 @@ const TASK_VERBS =
 export const INERT_PHRASES = new Lexicon({
   remark: [...CLASSROOM_WORDS, DEFAULT_FORMS, EXPLANATIONS, HEADINGS].join(','),
   aid: AIDS,
-  instrument: 'use, using, with, without, by',
+  instrument: 'use, using, with, without, by, apply, applying',
   routineStep: ROUTINE_STEPS,
   rewriting: REWRITING,
   connective: SENTENCE_WORDS,

@@ -1,6 +1,6 @@
 /** A statement starts with its subject, whereas a request starts with a verb or a question word. */
 const SUBJECT_START =
-  '(?:the|this|these|those|some|many|most|several|it|there|we|they|[a-z]{3,}ing|now that|sometimes)';
+  '(?:the|this|these|those|some|many|most|several|it|there|we|they|[a-z]{3,}ing|now that|sometimes|ideally|in general)';
 /** A sentence with no number, symbol or variable. */
 const STATEMENT = new RegExp(
   String.raw`(?<=^|[.!?] )${SUBJECT_START}(?:[,;]? (?:[a-z][a-z'-]+|a))+\. `,
@@ -19,12 +19,13 @@ const CONDITION_WORD = new RegExp(
   String.raw`\b(?:${CONDITION_STEMS.split(/\s+/).join('|')})|n't`,
   'i',
 );
+/** A request about the math as written. In a story, any statement may change the data. */
 const REQUEST =
-  /(?:^|[.!?,] \(?)(?:calculate|compute|differentiate|evaluate|expand|factor|find|integrate|simplify|solve)\b/i;
+  /(?:^|[.!?,] )(?:differentiate|expand|factor|integrate|simplify|solve|(?:find|compute|evaluate) (?:the|an|each) (?:following )?(?:derivative|antiderivative|integral|limit)s?)\b/i;
 
 /**
- * Removes statements such as "Finding antiderivatives gets easier with experience." from around an
- * explicit request. A statement with a condition word stays, so the request is then unsupported.
+ * Removes statements such as "Finding antiderivatives gets easier with experience." from around a
+ * request about written math. A statement with a condition word stays, so the request is then unsupported.
  */
 export function removeNarrative(text: string): string {
   const request = text.replace(STATEMENT, (statement) =>

@@ -86,7 +86,15 @@ const PARTS_AND_CONCEPTS: Modifier[] = [
   [`(?<=${ASK} )the (?:vector|matrix) with (?=magnitude|determinant)`, 'the '],
 ];
 
+const OPERATION_NOUN = 'an? (?:addition|subtraction|multiplication|division)';
+
 const OTHER_OBJECTS: Modifier[] = [
+  [`^(?:re)?write ([^a-z]+) as ${OPERATION_NOUN}${CLAUSE_END}`, '$1'],
+  [
+    `^(?:(?:re)?write (?:as )?${OPERATION_NOUN}|use the [a-z]+ property to rewrite|escribe en forma de producto):? (?=[^a-z]+$)`,
+    '',
+  ],
+  [`\\. expand the (?:numerator|denominator)${CLAUSE_END}`, ''],
   [`(?:complete|continue|extend) the pattern:? ${BEFORE_MATH}`, ''],
   [`(?<=${ASK} )the (?:next|previous) (?:term|number|value)(?: to |${NOUN_LINK})`, ''],
   [`(?<=${ASK} )(?:a number (?:above|below)|about) ${BEFORE_MATH}`, ''],

@@ -44,6 +44,24 @@ const PARTIAL_REQUESTS: Record<string, string[]> = {
     'Find any extraneous solutions of sqrt(x+2)=x',
   ],
   'a restriction on the answer': [],
+  'a convention in another sentence': [
+    'We will measure angles in radians. Find sin 30.',
+    'In general, give answers as decimals. Add 1/4 + 1/2.',
+    'A cylinder has radius 3 and height 4. The lid is taken off. Find the surface area.',
+    'Solve x^2 = 5x. Assume the variable is nonzero.',
+    'Simplify sqrt(16x^2). Assume that no variable is positive.',
+  ],
+  'another form of the answer': [
+    'Calculate 0.5 + 0.25. Do not use decimals.',
+    'Add 1/6 + 1/6 without cancelling',
+    'Add 1/(x-1) + 1/(x+2). Expand the denominator.',
+    'Write 5 - 8 as an addition',
+    'Use the distributive property to rewrite 6(10 + 3)',
+  ],
+  'notation that is not a product of numbers': [
+    'Simplify 2x + 3x [3]',
+    'Simplify $(\\vec a+\\vec b)\\times(\\vec a+\\vec b)$',
+  ],
   'a request inside commentary': [
     'Solve x^2=9. Hint: x is negative.',
     'Solve x^2=9. You may use only natural numbers.',

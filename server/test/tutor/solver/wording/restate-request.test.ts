@@ -41,6 +41,9 @@ describe('solving a restated request', () => {
     ['Perform the multiplications and combine any like terms. 2(x + 3) + x', ['3*x + 6']],
     ['Find the value of the unknown that makes the equation true: x + 9 = 2', ['-7']],
     ['Solve (assume all denominators are non-zero): 6/x = 2', ['3']],
+    ['Solve. Be prepared to explain or show your reasoning. 2x = 6', ['3']],
+    ['Write 1/3 as a percent. Round to the nearest percent.', ['33']],
+    ['If a = 5, c = 2, y = 3, find the value of 4acy', ['120']],
     ['How much is each of the following? 6 × 7', ['42']],
   ])('answers "%s"', (text, expected) => {
     expect(getAnswerValues(text)).toEqual(expected);
