@@ -16,7 +16,7 @@ const REDUNDANT_WORDS = new RegExp(
     `${REFERENCE_START}${DETERMINERS}+${GROUP}?${NUMBER_KIND}?${NUMBER_NOUN}(?! of )(?: (?:given |shown )?below(?=[.:,]))?`,
     `${REFERENCE_START}${DETERMINERS}*(?:following|these)(?= (?:is|are|to|into|as|in) |[.:,?]| [^a-z])`,
     `${CLAUSE_START}(?:identify|state|specify|tell|decide|check|test|indicate|classify|name|determine|find|give|write down)(?= )`,
-    '(?:by )?(?:using|use|with) (?:the |a |your )?(?:divisibility (?:rules?|tests?)|(?:rules?|tests?) (?:of|for) divisibility|number line|dimensional analysis|given criterion|division)(?: to)?',
+    '(?:by )?(?:using|use|with) (?:the |a |your )?(?:divisibility (?:rules?|tests?)|(?:rules?|tests?) (?:of|for) divisibility|number line|dimensional analysis|given criterion|division(?=, ))(?: to)?',
     '^(?:translate (?:in)?to an equation and solve|copy and complete(?: the statement)?|fill in the blanks?)(?=[.:])',
     '(?:and )?(?:giving|give|with) (?:a )?reasons?(?: for your answers?)?',
   ].join('|')})(?![a-z-])`,

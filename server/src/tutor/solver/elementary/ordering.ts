@@ -1,6 +1,7 @@
 import { COMPARISON_TEXT } from '../../locales/elementary/comparison';
 import { createRelation } from '../../math/builders';
 import { formatText } from '../../math/format-text';
+import { isInteger } from '../../math/rational';
 import { createListAnswer, formatListTex } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -90,6 +91,8 @@ const ORDER_METHOD = createPhraseMethod(
   },
 );
 
+const INTEGER_NOUN = /whole number|integer|natural number/i;
+
 export const EXTREME_METHOD = createPhraseMethod(
   { required: [GREATEST, LEAST], optional: [WHICH, COMPARED_NUMBER_WORDS] },
   (reading, problem) => {
@@ -103,6 +106,9 @@ export const EXTREME_METHOD = createPhraseMethod(
     const numerals = evaluateComparables(derivation, expressions);
     const [extreme, nextNumeral] = sortNumerals(derivation, numerals, isGreatest);
     const result = extreme && expressions[numerals.indexOf(extreme)];
+    // "The greatest whole number" may be meant to leave out the other numbers.
+    if (INTEGER_NOUN.test(problem.sourceText) && !numerals.every(({ value }) => isInteger(value)))
+      return null;
     if (!result || nextNumeral?.value.equals(extreme.value)) return null;
     return {
       derivation: third ? derivation : compareExpressions(first, second, problem)[0],

@@ -17,6 +17,7 @@ import { applyRules } from '../core/rewrite';
 import { getLeadingExponent, roundToSignificantDigits } from '../core/scientific';
 import { parseCapture } from '../core/template';
 import { BY_CALCULATOR } from '../number-forms/convert-form';
+import { splitOperation } from './plain-operation';
 
 export const DIGIT_COUNT = new RegExp(
   [
@@ -62,6 +63,8 @@ export function addSignificantDigitsStep(
   return result;
 }
 
+/** A request that starts with rounding, and names no result, is about the operands. */
+const OPERAND_ROUNDING = /^round\b(?!.*\b(?:answer|result))/i;
 const readPhrases = createPhraseReader([
   ...OPERATION_INSTRUCTIONS,
   BY_CALCULATOR,
@@ -69,12 +72,17 @@ const readPhrases = createPhraseReader([
 ]);
 
 /** "Evaluate √7 ÷ 3, giving your answer to 3 significant figures". */
-export function roundCalculationToDigits({ text, learner }: Problem): MethodResult | null {
+export function roundCalculationToDigits({
+  text,
+  sourceText,
+  learner,
+}: Problem): MethodResult | null {
   const { remainder, digitCount } = extractDigitRequest(text);
   if (digitCount === null) return null;
   const expression = parseCapture(readPhrases(remainder).remainder);
   if (containsVariable(expression) || containsNode(expression, ({ kind }) => kind === 'call'))
     return null;
+  if (splitOperation(expression) && OPERAND_ROUNDING.test(sourceText)) return null;
   const derivation = new Derivation(learner, expression);
   applyRules(derivation, ARITHMETIC_RULES);
   const result = addSignificantDigitsStep(derivation, getCurrentExpression(derivation), digitCount);

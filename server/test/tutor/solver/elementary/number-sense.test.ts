@@ -146,3 +146,12 @@ test.each([
 ])('answers a question about order: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  'Round to 1 significant figure and evaluate 44 × 24',
+  'Find the greatest whole number: 2.5, 3, 7.5',
+  'Compare 12 and 4 using division',
+  'Calculate 2:30 × 2',
+])('refuses a request that has a second reading: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
