@@ -25,22 +25,22 @@ export const ROOT_INDEX_TEXT = {
   },
   moveFactorInside: {
     en: [
-      'Move the factor under the inner root',
+      'Move the factor under the root',
       'Under a root of index {index}, {factor} becomes {power}.',
       'Raising to a power and taking the root of the same index undo each other.',
     ],
     es: [
-      'Mete el factor en la raíz interior',
+      'Mete el factor en la raíz',
       'Dentro de una raíz de índice {index}, {factor} se convierte en {power}.',
       'Elevar a una potencia y sacar la raíz del mismo índice se anulan.',
     ],
     zh: [
-      '把因式移到里面的根号内',
+      '把因式移到根号内',
       '移到 {index} 次根号内，{factor} 变成 {power}。',
       '乘方和同次的开方互相抵消。',
     ],
     hi: [
-      'गुणनखंड को भीतरी मूल में ले जाएँ',
+      'गुणनखंड को मूल के भीतर ले जाएँ',
       'कोटि {index} के मूल के भीतर {factor} बदलकर {power} हो जाता है।',
       'घात लगाना और उसी कोटि का मूल लेना एक-दूसरे को काट देते हैं।',
     ],

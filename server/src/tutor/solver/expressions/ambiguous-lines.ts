@@ -31,6 +31,7 @@ export function lacksBrackets(expression: Expression, { hasInstruction }: LinePr
     .some((term, index) =>
       term.kind === 'quotient'
         ? term.notation === 'obelus' &&
+          term.denominator.kind !== 'quotient' &&
           (hasInstruction(DIVIDE) || (index > 0 && containsVariable(term.denominator)))
         : term.kind === 'product' && term.notation === 'cross' && hasInstruction(MULTIPLY),
     );

@@ -85,6 +85,9 @@ const POWER_NOTATION_RULES = [
 /** Adds the steps that write `line` in one notation. Returns false when the line cannot have it. */
 type NotationWriter = (derivation: Derivation, line: Expression, problem: LineProblem) => boolean;
 
+const FOLLOWING_EVALUATION =
+  /\b(?:and|then) (?:evaluate|calculate|compute|work out)|\bevaluate and\b/i;
+
 const POSITIVE_EXPONENTS = /positive (?:exponent|ind)/i;
 
 /** Tests for 512 and for 2³·4/32, which become powers only through their prime factors. */
@@ -142,7 +145,10 @@ const writeAsPower: NotationWriter = (derivation, line, problem) => {
   if (POSITIVE_EXPONENTS.test(sourceText)) applyRules(derivation, [removeNegativeExponents]);
   // A simplified product of numeric powers is that product, and not its value.
   const isNumericPower = isNumeric && line.kind !== 'sum' && !containsRoot(line);
-  if (hasInstruction(EVALUATE) || (hasInstruction(SIMPLIFY) && !isNumericPower)) {
+  const isWorkedOut = isNumericPower
+    ? FOLLOWING_EVALUATION.test(sourceText)
+    : [EVALUATE, SIMPLIFY].some(hasInstruction);
+  if (isWorkedOut) {
     simplifyAlgebraically(derivation, {
       positiveVariables: readPositiveVariables(sourceText, line),
       keepsBrackets,

@@ -1,6 +1,7 @@
 import { containsNode, isNumber } from '../../math/tree';
 import { CALCULATE, EVALUATE, SIMPLIFY } from '../core/instructions';
 import type { LineProblem } from '../core/method';
+import { readNumeral } from '../core/numeral';
 import { isRoot } from '../radicals/radicand';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import {
@@ -33,11 +34,15 @@ const REQUESTED_PROPERTY = new RegExp(
     String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares?|cubes?|number) of\b`,
     String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|numerators?|coefficients?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part)\b(?! (?:rule|propert|law))`,
 
-    String.raw`\bsimplify (?:only )?the (?:numerator|denominator)(?! and)`,
+    String.raw`\b(?:simplify|expand) (?:only )?the (?:numerator|denominator)(?! and)`,
     'find the lcd',
   ].join('|'),
   'i',
 );
+
+/** A second operand that is named and not written, as in "Multiply 3 + 2i by its conjugate". */
+export const NAMED_OPERAND =
+  /\b(?:by|and|to|from) (?:its|the|their) (?:complex )?(?:conjugate|lc[dm]|gc[df]|hcf)\b/i;
 
 const FORM_REQUEST = /\b(?:write|rewrite|express|convert)\b/i;
 
@@ -54,6 +59,9 @@ export function asksForProperty({ line, sourceText, hasInstruction }: LineProble
     return true;
   const canCancel = hasVariableDenominator(line) || containsNode(line, isRoot);
   if (hasInstruction(FACTORING_STEP) && !(canCancel && hasRequest)) return true;
+  // In a fraction, the conjugate or the LCD multiplies both parts and keeps the value.
+  if (NAMED_OPERAND.test(sourceText) && (line.kind !== 'quotient' || readNumeral(line)))
+    return true;
   // The expanded form of 8⁴ is 8 · 8 · 8 · 8.
   if (/expanded form/i.test(sourceText) && !containsNode(line, ({ kind }) => kind === 'sum'))
     return true;

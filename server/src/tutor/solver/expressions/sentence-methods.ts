@@ -19,6 +19,7 @@ import { ASSIGNMENT, evaluateExpression } from './evaluate-method';
 import { TEXTBOOK_WORDS } from './instructions';
 import { OPERATION_WORDS, readOperation } from './operation-phrases';
 import { parseNamedExpression } from './parse-operands';
+import { NAMED_OPERAND } from './property-requests';
 import { getExpressionTopicIds, isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
 function simplifyOperation(expression: Expression, problem: Problem): MethodResult {
@@ -77,7 +78,8 @@ const readProse = createProseReader([
 /** Answers an English request that names operations on its operands: "Subtract 2x from the sum of x and 5". */
 function answerOperationRequest(problem: Problem): MethodResult | null {
   const text = removeAssumptions(getProseText(problem));
-  if (!OPERATION_CUE.test(text) || OTHER_REQUEST.test(text)) return null;
+  if (!OPERATION_CUE.test(text) || OTHER_REQUEST.test(text) || NAMED_OPERAND.test(text))
+    return null;
   const prose = readProse(text);
   const assignments = prose.fragments.filter((fragment) => ASSIGNMENT.test(fragment));
   const fragments = prose.fragments.filter((fragment) => !assignments.includes(fragment));

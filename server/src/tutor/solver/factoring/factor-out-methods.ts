@@ -30,7 +30,7 @@ const EXTRACT = createInstruction(
   'take out, taking out, pull out, pulling out, factoring out, remove, removing, extract',
 );
 const EXTRACTION_WORDS = createInstruction(
-  'out, from, out of, each term, check by multiplying, check by distributing',
+  'out, from, out of, check by multiplying, check by distributing',
 );
 const LEADING_COEFFICIENT = createInstruction(
   'coefficient of the variable, coefficient of the variable term, leading coefficient',
@@ -38,7 +38,7 @@ const LEADING_COEFFICIENT = createInstruction(
 const COMMON_FACTOR = [
   ...GCF,
   ...createInstruction(
-    'common factor, resolve into two factors, common monomial factor, common monomial, factor común',
+    'common factor, resolve into two factors, common monomial factor, common monomial, factor común, saca factor común',
   ),
 ];
 /** These ask for more than the common factor, as does "Factor each trinomial with a GCF". */

@@ -1,3 +1,4 @@
+import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
 import { FEATURE_TEXT, FEATURE_WORDS } from '../../locales/functions/features';
 import {
   createEquation,
@@ -18,6 +19,7 @@ import { countOccurrences } from '../core/inspect-line';
 import { sortRoots } from '../equations/check-roots';
 import { findCandidateRoots } from '../equations/find-roots';
 import { readRationalFunction } from '../equations/rational-function';
+import { addEvaluation } from '../expressions/substitution';
 import { isLogarithm } from '../logarithms/rules';
 import { addRuleSteps } from '../polynomials/add-steps';
 import { dividePolynomials, getPolynomialGcd, getRationalRoots } from '../polynomials/divisibility';
@@ -70,18 +72,21 @@ function readLogarithmArgument({ expression, variable }: Subject): Expression | 
     : null;
 }
 
+function addCancellation(derivation: Derivation, expression: Expression): void {
+  const steps = cancelCommonFactors(expression);
+  if (!steps) return;
+  derivation.addStep({
+    line: expression,
+    relation: 'start',
+    text: FEATURE_TEXT.lookForCommonFactors,
+  });
+  addRuleSteps(derivation, steps);
+}
+
 export function answerVerticalAsymptotes(derivation: Derivation, subject: Subject): Answer {
   const argument = readLogarithmArgument(subject);
   const part = argument ?? writePolynomial(reduceFunction(subject).bottom);
-  const cancellation = argument ? null : cancelCommonFactors(subject.expression);
-  if (cancellation) {
-    derivation.addStep({
-      line: subject.expression,
-      relation: 'start',
-      text: FEATURE_TEXT.lookForCommonFactors,
-    });
-    addRuleSteps(derivation, cancellation);
-  }
+  addCancellation(derivation, subject.expression);
   derivation.addStep({
     line: createEquation(part, createRational(0)),
     relation: 'start',
@@ -132,15 +137,24 @@ export function answerHoles(derivation: Derivation, subject: Subject): Answer | 
         createRational,
       ),
     );
+  const reduced = writeFraction(writePolynomial(top), writePolynomial(bottom));
+  addCancellation(derivation, subject.expression);
   derivation.addStep({
-    claim: createEquation(
-      subject.expression,
-      writeFraction(writePolynomial(top), writePolynomial(bottom)),
-    ),
+    claim: createEquation(subject.expression, reduced),
     text: getDegree(common) > 0 ? FEATURE_TEXT.holes : FEATURE_TEXT.noHoles,
     parameters: { factor: writePolynomial(common) },
   });
   if (points.length === 0) return createWordAnswer(null, FEATURE_WORDS.none, derivation);
+  for (const input of points.flatMap((point) => point.slice(0, 1))) {
+    const assignments = formatText(createEquation(createVariable(subject.variable), input));
+    const values = new Map([[subject.variable, input]]);
+    addEvaluation(derivation, {
+      expression: reduced,
+      values,
+      text: EXPRESSION_TEXT.substituteValues,
+      parameters: { assignments },
+    });
+  }
   const { language } = derivation.learner;
   const text = points.map((point) => `(${createListAnswer(point, language).text})`).join(', ');
   return { values: createListAnswer(points.flat(), language).values, text, markup: null };

@@ -253,6 +253,8 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
 export function answerFunctionProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   if (!FUNCTION_CUE.test(text) || NUMBER_PARITY.test(text)) return null;
+  // A set is answered in interval notation.
+  if (/set.builder/i.test(text) && !/interval/i.test(text)) return null;
   const piecewise = extractPiecewiseFunctions(text.replace(REAL_INPUT, ''));
   const { remainder, interval } = extractInterval(piecewise.remainder);
   const prose = readProse(remainder);

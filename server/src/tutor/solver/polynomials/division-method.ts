@@ -22,7 +22,8 @@ import { readPolynomial, writePolynomial } from './polynomial-tree';
 import { MONOMIAL_RULES } from './rules';
 
 export const LONG_DIVISION = createInstruction(
-  `as a sum,
+  `as a sum or difference, as a sum or a difference,
+   as a sum,
    reduce to integral or mixed expressions, to a mixed expression, to mixed expressions, as a mixed expression,
    to a mixed quantity,
    long division, polynomial long division, polynomial division, división larga, 长除法, 竖式, लंबा भाग`,
@@ -42,6 +43,8 @@ export const DIVISION_WORDS = createInstruction(
 );
 
 type DivisionRequest = 'long' | 'synthetic' | 'remainder';
+
+const REMAINDER_REQUEST = /\b(?:find|determine|calculate|what is) the remainder/i;
 
 const MAX_DIVIDEND_DEGREE = 200;
 
@@ -135,9 +138,12 @@ export function dividePolynomialExpression(
 
 export function getDivisionRequest(
   hasInstruction: LineProblem['hasInstruction'],
+  text: string,
 ): DivisionRequest | null {
   const namesDivision = [DIVIDE, LONG_DIVISION, SYNTHETIC_DIVISION].some(hasInstruction);
-  if (hasInstruction(REMAINDER) && !namesDivision) return 'remainder';
+  const asksOnlyForRemainder =
+    REMAINDER_REQUEST.test(text) && !/quotient|long division|synthetic/i.test(text);
+  if (hasInstruction(REMAINDER) && (!namesDivision || asksOnlyForRemainder)) return 'remainder';
   if (hasInstruction(SYNTHETIC_DIVISION)) return 'synthetic';
   return hasInstruction(DIVIDE) || hasInstruction(LONG_DIVISION) ? 'long' : null;
 }
@@ -155,7 +161,8 @@ export const POLYNOMIAL_DIVISION_METHOD: LineMethod = {
     const { line, hasInstruction } = problem;
     if (line.kind !== 'quotient') return null;
     const request =
-      getDivisionRequest(hasInstruction) ?? (line.notation === 'obelus' ? 'long' : null);
+      getDivisionRequest(hasInstruction, problem.sourceText) ??
+      (line.notation === 'obelus' ? 'long' : null);
     return request && dividePolynomialExpression(line, request, problem);
   },
 };

@@ -57,7 +57,7 @@ export function divideInProse(problem: Problem): MethodResult | null {
     .replace(NAMED_OPERANDS, 'divide $1 by $2');
   const { fragments: written, hasInstruction } = readDivisionProse(text);
   const fragments = resolveNames(written);
-  const request = getDivisionRequest(hasInstruction);
+  const request = getDivisionRequest(hasInstruction, text);
   const namesMethod = [LONG_DIVISION, SYNTHETIC_DIVISION, REMAINDER].some(hasInstruction);
   const isJoinedByWord =
     fragments.length === 2 &&

@@ -16,6 +16,7 @@ import type { LineMethod } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { createTerm, splitTerm } from '../core/term';
 import { COMPLEX_FORM } from '../expressions/instructions';
+import { NAMED_OPERAND } from '../expressions/property-requests';
 import { isNonRealRoot, simplifyAlgebraically } from '../expressions/simplify-expression';
 import { containsImaginaryUnit, isImaginaryUnit } from './radicand';
 
@@ -68,6 +69,7 @@ export const COMPLEX_PARTS_METHOD: LineMethod = {
     if (
       isStatement(line) ||
       containsVariable(line) ||
+      NAMED_OPERAND.test(sourceText) ||
       /(?:using|use|by) (?:the |its |a )?(?:complex )?conjugate/i.test(sourceText)
     )
       return null;

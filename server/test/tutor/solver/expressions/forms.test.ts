@@ -110,3 +110,12 @@ describe('the bases of a numeric power', () => {
     expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
   });
 });
+
+describe('a value asked for as a power', () => {
+  it.each([['Calculate 2^3 × 2^4. Give your answer in index form.', '2⁷']])(
+    'answers: %s',
+    (text, expected) => {
+      expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+    },
+  );
+});

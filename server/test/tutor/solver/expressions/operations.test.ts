@@ -43,3 +43,14 @@ describe('words that change an operation', () => {
     },
   );
 });
+
+describe('operands that are only named', () => {
+  it.each([
+    'Multiply 2 + √3 by its conjugate',
+    'Divide 12x + 18 by the GCF',
+    'Multiply x/2 + 1/3 by the LCD',
+    'Expand the numerator: (x + 1)^2/(x + 1)',
+  ])('leaves %s unsupported', (text) => {
+    expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+  });
+});

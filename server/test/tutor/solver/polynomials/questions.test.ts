@@ -115,3 +115,14 @@ describe('a factor named after its polynomial', () => {
     },
   );
 });
+
+describe('the form of a division', () => {
+  it.each([
+    [
+      'Find the remainder for the polynomial division, using the remainder theorem: (x^2 + 3x + 1) ÷ (x - 2)',
+      '11',
+    ],
+  ])('answers: %s', (text, expected) => {
+    expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+  });
+});
