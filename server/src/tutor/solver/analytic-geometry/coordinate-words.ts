@@ -66,7 +66,8 @@ export const REQUEST_WORDS = {
   pointSlopeForm: 'point( |-)slope[ form], forma punto-pendiente, 点斜式',
   standardForm:
     'standard (form|equation), forma estándar, ecuación (canónica|ordinaria), 标准方程, 标准形式, मानक रूप',
-  generalForm: 'general[ linear] form, forma general, 一般式, व्यापक रूप',
+  generalForm:
+    'general[ linear] form, general equation, (forma|ecuación) general, 一般式, व्यापक रूप',
   vertexForm: 'vertex form, forma de vértice, 顶点式, शीर्ष रूप',
   parabola: 'parabola[s], quadratic[s], parábola, 抛物线, 二次函数, परवलय',
   vertex: '[1 ]vertex, vertices, turning point, vértice[s], 顶点, शीर्ष',

@@ -7,7 +7,7 @@ import { isStatement } from '../../math/tree';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { getAnswer, joinAnswers } from '../core/join-answers';
+import { getAnswer, joinAnswers, labelAnswer } from '../core/join-answers';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { isEquation } from '../core/statements';
@@ -25,9 +25,8 @@ import { readQuadratic } from './quadratic-roots';
 import { solveEquation } from './solve-equation';
 import { readDifference, writeStandardForm } from './standard-form';
 
-const QUADRATIC = createInstruction(
-  'quadratic, to determine, to find, do not solve, cuadrática, 判断, द्विघात',
-);
+const QUADRATIC = createInstruction('quadratic, to determine, to find, cuadrática, 判断, द्विघात');
+const DO_NOT_SOLVE = createInstruction('do not solve');
 
 const NATURE_WORD = /\b(?:nature|types?|kind|rational)\b/i;
 
@@ -96,13 +95,16 @@ function getGoal(asksForValue: boolean, asksForCount: boolean, { sourceText }: P
 }
 
 export const DISCRIMINANT_METHOD: LineMethod = {
-  instructions: [DISCRIMINANT, ROOT_COUNT, QUADRATIC],
+  instructions: [DISCRIMINANT, ROOT_COUNT, QUADRATIC, DO_NOT_SOLVE],
   solveLine(problem) {
     const [asksForValue, asksForCount] = [
       problem.hasInstruction(DISCRIMINANT),
       problem.hasInstruction(ROOT_COUNT),
     ];
-    if (!asksForValue && !asksForCount) return null;
+    // A request for the roots too is read as prose.
+    const asksForRoots =
+      SOLVE_WORD.test(problem.sourceText) && !problem.hasInstruction(DO_NOT_SOLVE);
+    if ((!asksForValue && !asksForCount) || asksForRoots) return null;
     return analyzeDiscriminant(problem.line, problem, getGoal(asksForValue, asksForCount, problem));
   },
 };
@@ -135,6 +137,7 @@ export function solveDiscriminantRequest(problem: Problem): MethodResult | null 
     (SOLVE_WORD.test(problem.sourceText) || /find them/i.test(problem.sourceText)) &&
     !request.hasKeyword('doNotSolve');
   if (!result || !asksForRoots) return result;
+  const analysis = goal === 'rootCount' ? getAnswer(result) : labelAnswer('D', getAnswer(result));
   // The formula finds the discriminant on its way to the roots.
   const solution = isEquation(line)
     ? solveEquation(line, problem, { ...readEquationOptions(request), quadraticMethod: 'formula' })
@@ -142,7 +145,7 @@ export function solveDiscriminantRequest(problem: Problem): MethodResult | null 
   return (
     solution && {
       ...solution,
-      answer: joinAnswers([getAnswer(solution), { ...getAnswer(result), values: [] }]),
+      answer: joinAnswers([getAnswer(solution), { ...analysis, values: [] }]),
     }
   );
 }

@@ -1,6 +1,6 @@
 import { QUADRATIC_FORMULA_TEXT } from '../../locales/equations/quadratic-formula';
 import { createEquation, createRational } from '../../math/builders';
-import { getVariables } from '../../math/tree';
+import { containsVariable, getVariables } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { getResidual } from '../../verifier/line-features';
 import { Derivation } from '../core/derivation';
@@ -33,6 +33,9 @@ export function findEqualRootCondition(problem: Problem): MethodResult | null {
   if (!a || !b || !c || higher.length > 0) return null;
 
   const coefficients = { a: writePolynomial(a), b: writePolynomial(b), c: writePolynomial(c) };
+  // When the first coefficient is 0 the equation is linear, and it then has one solution too.
+  if (containsVariable(coefficients.a) && /\b(?:exactly|only) 1\b/i.test(problem.sourceText))
+    return null;
   const condition = createEquation(writeDiscriminant(coefficients), createRational(0));
   const derivation = new Derivation(problem.learner, equation);
   derivation.addStep({

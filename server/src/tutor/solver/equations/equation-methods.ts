@@ -13,6 +13,7 @@ import { addClassification } from './classify-equation';
 import { rearrangeFormula } from './formula-methods';
 import { CLASSIFY, EQUATION_WORDS, QUADRATIC_METHODS } from './instructions';
 import { NUMBER_SETS, readNumberSet } from './number-sets';
+import { asksOtherQuestion } from './other-questions';
 import {
   asksForSolutions,
   asksWhere,
@@ -59,7 +60,7 @@ export const EQUATION_METHOD: LineMethod = {
   acceptsTargetVariable: true,
   solveLine(problem) {
     const { line, hasInstruction } = problem;
-    if (line.kind !== 'relation') return null;
+    if (line.kind !== 'relation' || asksOtherQuestion(problem)) return null;
 
     const result = solveEquation(line, problem, {
       quadraticMethod: METHOD_NAMES.find((name) => hasInstruction(QUADRATIC_METHODS[name])),

@@ -34,7 +34,7 @@ const EXACT_REQUEST = /\bexact|\bfor (?:decimal|irrational) (?:equation|answer|s
 
 /** Matches an answer text with a number that is not in the form. */
 const OTHER_FORMS: Record<NumberForm, RegExp> = {
-  decimal: /^[^≈]*[/√∛π][^≈]*$/,
+  decimal: /^(?!.*≈).*(?:[/√∛π^]|\b(?:e|ln|log)\b)/,
   fraction: /\d\.\d/,
   mixed: /\d\.\d|\d\/\d/,
 };
@@ -105,8 +105,16 @@ function addExactAnswer(result: MethodResult, decimalPlaces: number): MethodResu
   return { ...result, answer: joinAnswers([exactAnswer, answer]) };
 }
 
+/** Tests for an answer with "ln" when only common logarithms are asked for, or the reverse. */
+function hasOtherLogarithm(result: MethodResult, { sourceText, decimalPlaces }: Problem): boolean {
+  const asksForCommon = /in terms of.*\bcommon log/i.test(sourceText);
+  const asksForNatural = /in terms of.*\bnatural (?:or common )?log/i.test(sourceText);
+  if (asksForCommon === asksForNatural || decimalPlaces !== null) return false;
+  return getAnswer(result).text.includes(asksForCommon ? 'ln(' : 'log(');
+}
+
 function applyNumberForm(result: MethodResult | null, problem: Problem): MethodResult | null {
-  if (!result) return null;
+  if (!result || hasOtherLogarithm(result, problem)) return null;
   const { decimalPlaces, sourceText } = problem;
   const figureCount = SIGNIFICANT_FIGURES.exec(sourceText)?.groups?.count;
   if (figureCount) return writeInFigures(result, Number(figureCount));

@@ -82,7 +82,10 @@ export function solveSentence(problem: Problem): MethodResult | null {
     text: ROOT_TEXT.translateSentence,
     parameters: { variable },
   });
-  if (/translate/i.test(sourceText) && !/solve|find|what/i.test(sourceText)) {
+  if (
+    /translate|write an? (?:equation|inequality)/i.test(sourceText) &&
+    !/solve|find|what/i.test(sourceText)
+  ) {
     const answer = {
       ...createLineAnswer(relation, learner.language),
       values: [formatAscii(relation)],

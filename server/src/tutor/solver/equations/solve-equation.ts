@@ -185,7 +185,8 @@ export function solveEquation(
   const checkLines: Line[] = [];
   const allRoots = candidates.filter((root) => {
     // A polynomial equation has no extraneous root, and substituting a surd would not fit the board.
-    if (polynomial && !readNumeral(root)) return true;
+    // A check would also call a root right just before a condition rejects it.
+    if (polynomial && (!readNumeral(root) || conditions.length > 0)) return true;
     const checkLine = checkRoot(derivation, equation, variable, root);
     if (checkLine) checkLines.push(checkLine);
     return checkLine !== null;

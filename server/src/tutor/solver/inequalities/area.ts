@@ -5,6 +5,7 @@ import type { Area, LineMethod, MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { formatSigned } from '../core/random';
 import { supportNumberForms } from '../equations/number-forms';
+import { asksOtherQuestion } from '../equations/other-questions';
 import {
   asksForSolutions,
   asksWhere,
@@ -25,7 +26,7 @@ const INEQUALITY_METHOD: LineMethod = {
   instructions: [INEQUALITY_WORDS, INTERVAL_NOTATION],
   acceptsTargetVariable: true,
   solveLine: (problem) =>
-    isStatement(problem.line)
+    isStatement(problem.line) && !asksOtherQuestion(problem)
       ? solveInequality(problem.line, problem, problem.hasInstruction(INTERVAL_NOTATION))
       : null,
 };

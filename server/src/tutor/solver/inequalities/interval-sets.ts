@@ -15,6 +15,7 @@ import {
   type Bound,
   type Interval,
 } from './intervals';
+import { writeAsSetOnRequest } from './solve-inequality';
 
 const REQUEST_MARK = /[∪∩]|inequality|set-builder|desigualdad|不等式|असमिका/i;
 
@@ -76,7 +77,12 @@ export function combineIntervals(problem: Problem): MethodResult | null {
     parameters: { result: line },
   });
   const answer = createLineAnswer(line, language);
-  if (request.hasKeyword('inequality')) return { derivation, topicIds: ['inequalities'], answer };
+  if (request.hasKeyword('inequality'))
+    return {
+      derivation,
+      topicIds: ['inequalities'],
+      answer: writeAsSetOnRequest(answer, 'x', problem.sourceText),
+    };
   const notation =
     result.length > 0 ? formatIntervals(result) : { text: '∅', markup: '\\emptyset' };
   derivation.addStep({ markup: notation.markup, text: INEQUALITY_TEXT.writeIntervals });

@@ -1,10 +1,12 @@
 import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
+import { createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { getVariables } from '../../math/tree';
 import { getRelations, hasOnlyEquations } from '../../verifier/line-features';
+import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
@@ -58,6 +60,16 @@ function roundIntervals(
   return rounded;
 }
 
+/** Puts the condition of `answer` inside "{x | …}" when `sourceText` asks for set-builder notation. */
+export function writeAsSetOnRequest(answer: Answer, variable: string, sourceText: string): Answer {
+  if (!answer.markup || !/set[- ]builder/i.test(sourceText)) return answer;
+  return {
+    ...answer,
+    text: `{${variable} | ${answer.text}}`,
+    markup: `\\left\\{${formatTex(createVariable(variable))} \\mid ${answer.markup}\\right\\}`,
+  };
+}
+
 /** Solves an inequality, or a compound of inequalities, in one variable. */
 export function solveInequality(
   line: Statement,
@@ -93,7 +105,11 @@ export function solveInequality(
   }
   const answer = { ...createLineAnswer(derivation.line, learner.language), isRounded: true };
   if (!usesIntervalNotation || intervals.length === 0)
-    return { derivation, topicIds: ['inequalities'], answer };
+    return {
+      derivation,
+      topicIds: ['inequalities'],
+      answer: writeAsSetOnRequest(answer, variable, sourceText),
+    };
 
   const notation = formatIntervals(intervals);
   derivation.addStep({ markup: notation.markup, text: INEQUALITY_TEXT.writeIntervals });

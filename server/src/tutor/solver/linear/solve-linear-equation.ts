@@ -11,6 +11,7 @@ import { readNumeral } from '../core/numeral';
 import { getOnlyItem } from '../core/only-item';
 import { createInstruction } from '../core/phrases';
 import { approximateRoots, needsApproximation } from '../equations/approximate-roots';
+import { asksOtherQuestion } from '../equations/other-questions';
 import { isLinearIn, isolateTerm } from './isolate-term';
 
 const LINEAR_EQUATION_WORDS = createInstruction(
@@ -90,5 +91,8 @@ export const LINEAR_EQUATION_METHOD: LineMethod = {
   instructions: [LINEAR_EQUATION_WORDS, LOWEST_TERMS],
   acceptsTargetVariable: true,
   solveLine: (problem) =>
-    solveLinearEquation(problem.line, problem) ?? solveForConstantLetter(problem.line, problem),
+    asksOtherQuestion(problem)
+      ? null
+      : (solveLinearEquation(problem.line, problem) ??
+        solveForConstantLetter(problem.line, problem)),
 };

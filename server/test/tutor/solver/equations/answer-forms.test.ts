@@ -85,3 +85,12 @@ test.each([
 ])('roots are rounded to significant figures: %s', (text, expected) => {
   expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Find the discriminant and solve x^2 - 5x + 6 = 0', 'x = 2 or x = 3; D: 1'],
+  ['Write an equation: three less than twice a number is 11', '2n − 3 = 11'],
+  ['Solve 2x + 1 > 5. Write the answer in set-builder notation.', '{x | x > 2}'],
+  ['Solve ln x = 2. Give a decimal answer.', 'x = e² (≈ 7.389)'],
+])('the answer has each part and the notation that is asked for: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

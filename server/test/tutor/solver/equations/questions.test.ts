@@ -71,9 +71,26 @@ describe('sentences', () => {
   });
 });
 
+test.each(['Name the property that makes 4 + x = x + 4 a true statement'])(
+  'a question about a statement is not answered with its solutions: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);
+
+test.each([['Simplify sqrt(25x^2). Assume x is positive.', '5x']])(
+  'an assumption about a letter is not an inequality to solve: %s',
+  (text, expected) => {
+    expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+  },
+);
+
 test.each([
-  'For f(x) = x^3 - 4x, determine if each binomial is a factor. x + 2',
-  'Name the property that makes 4 + x = x + 4 a true statement',
-])('a question about a statement is not answered with its solutions: %s', (text) => {
+  'Simplify |2x| if x is negative',
+  'Is 2x + 3 = 7 linear?',
+  'What operation do you use to solve x + 3 = 7?',
+  'Find k so that kx^2 + 4x + 1 = 0 has exactly one solution',
+  'Solve 2^x = 7. Give the answer in terms of common logarithms.',
+])('another question is not answered with the solutions: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });

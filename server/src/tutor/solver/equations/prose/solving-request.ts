@@ -3,6 +3,7 @@ import type { Expression, Line, Statement } from '../../../math/expression';
 import { containsVariable, getVariables } from '../../../math/tree';
 import type { Problem } from '../../core/method';
 import { createJunction, isEquation, isSolvedFor } from '../../core/statements';
+import { asksAboutSolving, isYesNoQuestion } from '../other-questions';
 import { readConstantsAsUnknowns } from './constant-letters';
 import type { Operand } from './operands';
 import { ProseRequest } from './prose-request';
@@ -33,18 +34,19 @@ const SOLUTION_WORD =
 const REQUEST_MARK =
   /[=<>≤≥≠]|zero|the 0 of|roots|values? of|such that|positive|negative|discriminant|square|the form\b|ceros|ra[ií]ces|零点|शून्यक/i;
 
-const YES_NO_QUESTION = /^(?:is|are|does|do the) [^.]*\?/i;
 const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS, removeQuantityLabels);
 
-function markDecision(request: SolvingRequest, { sourceText }: Problem): SolvingRequest {
-  const isDecision = YES_NO_QUESTION.test(sourceText);
-  return isDecision
+function markDecision(request: SolvingRequest, problem: Problem): SolvingRequest {
+  return isYesNoQuestion(problem)
     ? new ProseRequest([{ kind: 'keyword', tag: 'decision' }, ...request.tokens])
     : request;
 }
 
 export function readSolvingRequest(problem: Problem): SolvingRequest | null {
-  const words = REQUEST_MARK.test(problem.sourceText) ? readRequest(problem) : null;
+  const words =
+    REQUEST_MARK.test(problem.sourceText) && !asksAboutSolving(problem)
+      ? readRequest(problem)
+      : null;
   const request = words && markDecision(readWordedComparison(words, problem), problem);
   return request && SOLVE_WORD.test(problem.sourceText)
     ? readConstantsAsUnknowns(request)

@@ -20,6 +20,10 @@ const SIGN_TESTS: Partial<Record<SolvingKeyword, RelationOperator>> = {
   isNegative: '<',
 };
 
+/** In "Simplify |2x| if x is negative" the comparison is about the letter, and not about the expression. */
+const ASSUMPTION =
+  /\b(?:simplify|evaluate|assum[a-z]+)\b|(?:^|[a-z,.] )[a-z](?: is| be| are)? (?:positive|negative|less|greater|smaller|larger|equal|at)\b/i;
+
 function getOperator(token: Token): RelationOperator | undefined {
   return token.kind === 'keyword' ? (COMPARISONS[token.tag] ?? SIGN_TESTS[token.tag]) : undefined;
 }
@@ -61,6 +65,7 @@ export function readWordedComparison(
   const namesUnknown =
     request.getOperands('variable').length > 0 ||
     /^(?:when|where) is |\bintervals? (?:on which|where)/i.test(sourceText);
-  const tokens = (namesUnknown ? joinComparison(request) : null) ?? request.tokens;
+  const isComparison = namesUnknown && !ASSUMPTION.test(sourceText);
+  const tokens = (isComparison ? joinComparison(request) : null) ?? request.tokens;
   return new ProseRequest(tokens.filter((token) => getOperator(token) !== '='));
 }
