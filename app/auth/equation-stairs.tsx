@@ -22,12 +22,7 @@ function WorkingStair({ equation, operation, height }: WorkingStairProps): React
   return (
     <View className="flex-1">
       <View className="flex-row justify-end pb-1">
-        <Text
-          variant="captionStrong"
-          color="onPrimary"
-          allowFontScaling={false}
-          className="-mr-3.5"
-        >
+        <Text variant="button" color="onPrimary" allowFontScaling={false} className="-mr-2.5">
           {operation}
         </Text>
         <Svg width={56} height={50} viewBox="0 0 56 50">

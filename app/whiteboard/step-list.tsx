@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import type { Step } from '@/lib/api/lesson-types';
 import { CurrentStep } from './current-step';
 import { EarlierStep } from './earlier-step';
 import { StepDiagram } from './step-diagram';
+import { getStepScrollOffset } from './step-scroll-offset';
 import { useIsSinglePageLesson } from './use-is-single-page-lesson';
 
 const SWIPE_DISTANCE = 56;
@@ -36,16 +37,27 @@ export function StepList({
   const isMotionReduced = useReducedMotion();
   const [viewportSize, handleViewportLayout] = useLayoutSize();
   const [currentLayout, setCurrentLayout] = useState<LayoutRectangle>();
+  const [stepHeights, setStepHeights] = useState<Record<number, number>>({});
   const { index, diagramSvg, diagramDescription } = currentStep;
   // A single page would open with the current step out of view.
   const earlierSteps = useIsSinglePageLesson() ? [] : steps.slice(0, index);
 
-  useEffect(() => {
-    if (!currentLayout || !viewportSize) return;
-    const overflow = currentLayout.y + currentLayout.height - viewportSize.height;
-    const y = Math.max(0, Math.min(overflow, currentLayout.y));
-    scrollView.current?.scrollTo({ y, animated: !isMotionReduced });
-  }, [currentLayout, isMotionReduced, viewportSize]);
+  const overflow =
+    currentLayout && viewportSize
+      ? currentLayout.y + currentLayout.height - viewportSize.height
+      : 0;
+  const scrollOffset = getStepScrollOffset({
+    overflow,
+    currentStepTop: currentLayout?.y ?? 0,
+    earlierStepHeights: earlierSteps.map((step) => stepHeights[step.index] ?? 0),
+  });
+  // Without this space, the content would end before `scrollOffset` is reached.
+  const paddingBottom = scrollOffset > 0 ? Math.max(0, scrollOffset - overflow) : 0;
+
+  const scrollToCurrentStep = useCallback(() => {
+    scrollView.current?.scrollTo({ y: scrollOffset, animated: !isMotionReduced });
+  }, [isMotionReduced, scrollOffset]);
+  useEffect(scrollToCurrentStep, [currentLayout, scrollToCurrentStep]);
 
   const swipe = Gesture.Pan()
     .withTestId('step-swipe')
@@ -64,13 +76,21 @@ export function StepList({
       persistentScrollbar
       keyboardShouldPersistTaps="handled"
       onLayout={handleViewportLayout}
+      onContentSizeChange={scrollToCurrentStep}
       contentContainerClassName="grow"
     >
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} className="grow px-2">
+        <View collapsable={false} className="grow px-2" style={{ paddingBottom }}>
           <View className="-mx-2">{header}</View>
           {earlierSteps.map((step) => (
-            <EarlierStep key={step.index} step={step} onPress={() => onSelectStep(step.index)} />
+            <View
+              key={step.index}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setStepHeights((heights) => ({ ...heights, [step.index]: layout.height }))
+              }
+            >
+              <EarlierStep step={step} onPress={() => onSelectStep(step.index)} />
+            </View>
           ))}
           <View
             key={`current-${index}`}

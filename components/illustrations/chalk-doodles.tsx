@@ -25,8 +25,8 @@ const LAYOUTS = {
   ],
   /** Between text at the leading edge and a picture at the trailing edge. */
   trailing: [
-    ['pi', 69, 19, 22, -12],
-    ['sparkle', 59, 8, 12, 0],
+    ['pi', 63, 17, 22, -12],
+    ['sparkle', 55, 7, 12, 0],
     ['plus', 97, 7, 14, 16],
   ],
   /** At both sides of a tile. */
