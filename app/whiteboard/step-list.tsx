@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -54,10 +61,12 @@ export function StepList({
   // Without this space, the content would end before `scrollOffset` is reached.
   const paddingBottom = scrollOffset > 0 ? Math.max(0, scrollOffset - overflow) : 0;
 
-  const scrollToCurrentStep = useCallback(() => {
+  function scrollToCurrentStep(): void {
     scrollView.current?.scrollTo({ y: scrollOffset, animated: !isMotionReduced });
-  }, [isMotionReduced, scrollOffset]);
-  useEffect(scrollToCurrentStep, [currentLayout, scrollToCurrentStep]);
+  }
+
+  const handleLayoutChange = useEffectEvent(scrollToCurrentStep);
+  useEffect(() => handleLayoutChange(), [currentLayout, scrollOffset]);
 
   const swipe = Gesture.Pan()
     .withTestId('step-swipe')
