@@ -65,6 +65,17 @@ function countsValues(subject: string, request: string, valueCount: number): boo
   );
 }
 
+/** An introduction that names one of the values, as "score" before "the scores are", may leave it out. */
+function singlesOutValue(sentences: string[], request: string): boolean {
+  const listSentence = sentences.find((sentence) => sentence.includes('§')) ?? '';
+  const others = sentences.filter(
+    (sentence) => ![listSentence, request].includes(sentence) && !isRequestOnly(sentence),
+  );
+  if (listSentence === request) return others.length > 0;
+  const noun = /\b([a-z]{3,})s\b/i.exec(listSentence)?.[1];
+  return noun !== undefined && new RegExp(String.raw`\b${noun}\b`, 'i').test(others.join(' '));
+}
+
 /**
  * Reduces "The ages of 4 players are 9, 8, 9, 7. Find the mean age of the players" to its request
  * and its list. Returns any other text unchanged.
@@ -77,7 +88,7 @@ export function removeStory(text: string): string {
     .replace(/[{[(]§[}\])]/, '§')
     .split(SENTENCE_BREAK);
   const [request, otherRequest] = sentences.filter((sentence) => STATISTIC_KEYWORD.test(sentence));
-  if (!request || otherRequest) return text;
+  if (!request || otherRequest || singlesOutValue(sentences, request)) return text;
   const story = sentences
     .filter((sentence) => sentence !== request && !isRequestOnly(sentence))
     .join(' ');

@@ -64,3 +64,10 @@ test.each([
 ])('refuses a story that selects or changes values: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  'The coach skips one time. Find the mean of 4, 6, 8, 9.',
+  'The teacher forgives the poor mark. The marks were 4, 6, 8 and 9. Find the mean mark.',
+])('refuses an introduction that singles out a value: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
