@@ -7,6 +7,8 @@ export const CALCULUS_ANSWERS = {
     zh: '极限不存在',
     hi: 'सीमा का अस्तित्व नहीं है',
   },
+  leftLimit: { en: 'From the left', es: 'Por la izquierda', zh: '左极限', hi: 'बाईं ओर से' },
+  rightLimit: { en: 'From the right', es: 'Por la derecha', zh: '右极限', hi: 'दाईं ओर से' },
   sequenceDiverges: {
     en: 'The sequence diverges',
     es: 'La sucesión diverge',

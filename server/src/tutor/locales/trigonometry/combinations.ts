@@ -70,22 +70,22 @@ export const COMBINATION_TEXT = {
   cancelFunctions: {
     en: [
       'Cancel the functions',
-      'Equal values cancel, and the squares of a sine and a cosine of one angle add up to 1. That leaves {result}.',
+      'The trigonometric values cancel, directly or through an identity. That leaves {result}.',
       'The result does not depend on the values of these functions, so we need no calculator.',
     ],
     es: [
       'Cancela las funciones',
-      'Los valores iguales se cancelan, y los cuadrados del seno y el coseno de un mismo ángulo suman 1. Queda {result}.',
+      'Los valores trigonométricos se cancelan, directamente o mediante una identidad. Queda {result}.',
       'El resultado no depende de los valores de estas funciones, así que no hace falta calculadora.',
     ],
     zh: [
       '消去三角函数',
-      '相同的值互相消去，同一个角的正弦与余弦的平方和是 1，得到 {result}。',
+      '这些三角函数值直接消去，或借助恒等式消去，得到 {result}。',
       '结果与这些函数的值无关，所以不需要计算器。',
     ],
     hi: [
       'फलनों को काटें',
-      'बराबर मान कट जाते हैं, और एक ही कोण की ज्या और कोज्या के वर्गों का योग 1 होता है। इससे {result} बचता है।',
+      'त्रिकोणमितीय मान सीधे या किसी सर्वसमिका से कट जाते हैं। इससे {result} बचता है।',
       'परिणाम इन फलनों के मानों पर निर्भर नहीं है, इसलिए कैलकुलेटर की ज़रूरत नहीं।',
     ],
   },

@@ -32,6 +32,8 @@ const RADIAN_GRADE_LEVEL = 11;
 
 const FORM_REQUEST =
   /(?:write|express)(?! (?:your|the) (?:final )?answer).* (?:as(?! a fraction| an exact)|in terms of)\b/i;
+const SECOND_QUESTION =
+  /(?:find|state|give|determine) the reference angle(?:,|,? and)(?! (?:then )?use)/i;
 const EXACT_REQUEST = /exact|precisely|radicals|surd|fraction/i;
 const CALCULATOR_REQUEST =
   /(?<!not |without |n't )\b(?:use|using|with) (?:a|your) (?:scientific )?calculator/i;
@@ -134,7 +136,11 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   if (isStatement(typedLine) || containsVariable(typedLine) || !hasTrigonometry(typedLine))
     return null;
   if (containsNode(typedLine, (node) => 'variable' in node)) return null;
-  if (FORM_REQUEST.test(problem.sourceText) || namesOperation(problem.sourceText)) return null;
+  if (
+    [FORM_REQUEST, SECOND_QUESTION].some((pattern) => pattern.test(problem.sourceText)) ||
+    namesOperation(problem.sourceText)
+  )
+    return null;
 
   const assumedUnit = getAssumedUnit(typedLine, problem);
   const line = assumedUnit === 'degrees' ? addDegreeSigns(typedLine) : typedLine;

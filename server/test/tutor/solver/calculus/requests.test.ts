@@ -27,6 +27,8 @@ test.each([
   ["Given f'(x) = 3x^2 + 2x, find f''(x)", '6x + 2'],
   ['lim_(x->0) (x - sin x)/(arcsin x - x)', '1'],
   ['lim_(x->∞) 2sqrt(x) - ln x', '∞'],
+  ['Find both one-sided limits of |x|/x at x = 0', 'From the left: −1; From the right: 1'],
+  ['Find the stationary points of y = x^3 - 12x', '(−2, 16), (2, −16)'],
   ['Differentiate x^4 twice', '12x²'],
   ['First simplify, then find the second derivative of x^3', '6x'],
   ['For some constants a and b, differentiate (x - a)(x + b)', '2x + b − a'],
@@ -53,6 +55,8 @@ test.each([
 
 test.each([
   'Graph the derivative of x^2',
+  'Differentiate sqrt(x). Write the answer with rational exponents.',
+  'Integrate 1/x from 2 to 6. Write the answer as a single logarithm.',
   "Given y' = x y, find y''",
   'Differentiate the function. The angle is measured in degrees. sin x',
   'Differentiate the function. You should then square the result. x^2',

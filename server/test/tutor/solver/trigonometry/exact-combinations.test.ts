@@ -26,6 +26,7 @@ test.each([
 test.each([
   'If sin A = 3/5 and cos A = 1/2, find tan A',
   'If cos x = 1/2, find sin(x/2)',
+  'Find the reference angle and the sine of 150°',
   'Use 105° = 60° + 30° to find tan 105°',
   'Write sin 20° as a function of an acute angle less than 45°',
 ])('%s is unsupported', (text) => {

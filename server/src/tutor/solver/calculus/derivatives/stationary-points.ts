@@ -33,6 +33,7 @@ const POSITION_QUESTION = compileClause(
 
 const TANGENT = compileClause('tangents?|(?:recta )?tangente|切线|स्पर्श ?रेखा');
 const ASKS_FOR_POINTS = /\bpoints?\b|puntos?|的点|बिंदु/i;
+const STATIONARY_POINTS = /(?<!x-(?:coordinate|value)s? of (?:the )?)stationary points?/i;
 const ASKS_FOR_OTHER = /\bequations? (?:of|for) |ecuacion|方程|समीकरण/i;
 
 /** A root, a fractional power or an absolute value may give a critical point with no derivative. */
@@ -106,7 +107,8 @@ export function solveStationaryProblem(problem: Problem): MethodResult | null {
     !roots.every((root) => tryCreateForm(evaluateAt(createSum([operand, derivative]), root)))
   )
     return null;
-  if (isCritical || !ASKS_FOR_POINTS.test(text))
+  // A critical point is a value of the variable, and a stationary point is a point of the graph.
+  if (!(isCritical ? STATIONARY_POINTS : ASKS_FOR_POINTS).test(text))
     return { derivation, topicIds: ['derivatives'], problemMarkup: null };
 
   const points = roots.map((position) => {

@@ -107,17 +107,17 @@ interface LimitContext {
   budget: { attemptCount: number; maxRewriteCount: number };
 }
 
+export function addApproachStep(derivation: Derivation, limit: LimitNode): void {
+  const { side, variable, target } = limit;
+  const text = side === 'left' ? LIMIT_TEXT.approachFromLeft : LIMIT_TEXT.approachFromRight;
+  derivation.addStep({ line: limit, relation: 'start', text, parameters: { variable, target } });
+}
+
 function compareSides(limit: LimitNode, context: LimitContext): LimitValue {
   const { derivation } = context;
   const [left, right] = (['left', 'right'] as const).map((side) => {
     const line = { ...limit, side };
-    const text = side === 'left' ? LIMIT_TEXT.approachFromLeft : LIMIT_TEXT.approachFromRight;
-    derivation.addStep({
-      line,
-      relation: 'start',
-      text,
-      parameters: { variable: limit.variable, target: limit.target },
-    });
+    addApproachStep(derivation, line);
     return searchLimit(line, context);
   });
   return concludeFromSides(derivation, left ?? null, right ?? null, limit);

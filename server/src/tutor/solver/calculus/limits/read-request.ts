@@ -29,6 +29,8 @@ export interface LimitRequest {
   avoidsLHopital: boolean;
   asksForTable: boolean;
   isSequence: boolean;
+  /** Whether the answer lists the limit from each side. */
+  listsSides: boolean;
 }
 
 const HAS_KEYWORD = /l[ií]m|approach|tends? to|indeterminate|极限|सीमा/i;
@@ -69,6 +71,11 @@ const APPROACH = compileClause(
 const POSITION = compileClause(String.raw`(?:at|when) (?<variable>[a-zα-ορ-ω]) ?= ?${TARGET}`);
 const UNBOUNDED_GROWTH =
   /(?<=\b[a-z] )(?:(?<decreases>decreases)|increases|grows) without (?:bound|limit)/;
+const BOTH_SIDES = compileClause(
+  '(?:1|one)[- ]sided(?= limits)',
+  'left(?:[- ]hand|-)? and (?:the )?right(?:[- ]hand)?(?= limits)',
+  'from the left and (?:from )?(?:the )?right',
+);
 const LEFT_SIDE = compileClause(
   'from(?: the)? (?:left|below)|left(?:[- ]hand(?:ed)?|-sided)?(?= limit)|por la izquierda',
 );
@@ -137,6 +144,7 @@ export function readLimitRequest({ text: trimmedText, sourceText }: Problem): Li
   );
   const isSequence = SEQUENCE.test(remainder) || INDEXED_SEQUENCE.test(remainder);
   if (isSequence) request.takeClauses(CONVERGENCE);
+  const namesBothSides = request.takeClauses(BOTH_SIDES);
   const [isFromLeft, isFromRight] = [LEFT_SIDE, RIGHT_SIDE].map((side) =>
     request.takeClauses(side),
   );
@@ -217,5 +225,6 @@ export function readLimitRequest({ text: trimmedText, sourceText }: Problem): Li
     avoidsLHopital,
     asksForTable,
     isSequence,
+    listsSides: namesBothSides && getApproaches(limit).length === 2,
   };
 }

@@ -10,8 +10,11 @@ import { MathError } from '../../../math/math-error';
 import { containsNode, getVariables } from '../../../math/tree';
 import { evaluateNumeric } from '../../../verifier/evaluate';
 import type { Answer } from '../../core/answers';
+import { requireValue } from '../../core/assert-supported';
 import { Derivation } from '../../core/derivation';
+import { createLineAnswer } from '../../core/draft-solution';
 import { createFunctionGraph } from '../../core/function-graph';
+import { joinAnswers, labelAnswer } from '../../core/join-answers';
 import type { MethodResult, Problem } from '../../core/method';
 import { createTableDiagram } from '../../core/table-diagram';
 import { substituteValues } from '../../expressions/substitution';
@@ -26,7 +29,7 @@ import {
   isDefinedNearby,
 } from './behavior';
 import { concludeFromSides, type LimitValue } from './conclusions';
-import { LIMIT_RULES, deriveLimit } from './derive-limit';
+import { addApproachStep, LIMIT_RULES, deriveLimit } from './derive-limit';
 import { applyLHopitalRule } from './indeterminate-forms';
 import { readLimitRequest, type LimitRequest } from './read-request';
 
@@ -182,6 +185,24 @@ function describeDivergence(
   return { values: [formatAscii(value)], text, markup: null };
 }
 
+function findBothSides(derivation: Derivation, request: LimitRequest): Answer {
+  const answers = (['left', 'right'] as const).map((side) => {
+    const limit = { ...request.limit, side };
+    // For a piecewise function, the step that selects the piece already names the side.
+    if (request.pieces.length === 0) addApproachStep(derivation, limit);
+    const value = requireValue(
+      findLimit(derivation, { ...request, limit }),
+      `a limit from the ${side}`,
+    );
+    const { language } = derivation.learner;
+    return labelAnswer(
+      CALCULUS_ANSWERS[`${side}Limit`][language],
+      createLineAnswer(value, language),
+    );
+  });
+  return joinAnswers(answers);
+}
+
 export function solveLimitProblem(problem: Problem): MethodResult | null {
   const { learner } = problem;
   const request = readLimitRequest(problem);
@@ -189,6 +210,13 @@ export function solveLimitProblem(problem: Problem): MethodResult | null {
   const hasNamedFunction =
     request.pieces.length + request.givenLimits.size > 0 || request.squeeze !== null;
   const derivation = new Derivation(learner, hasNamedFunction ? null : request.limit);
+  if (request.listsSides)
+    return {
+      derivation,
+      topicIds: ['limits'],
+      problemMarkup: null,
+      answer: findBothSides(derivation, request),
+    };
   const value = findLimit(derivation, request);
   return {
     derivation,

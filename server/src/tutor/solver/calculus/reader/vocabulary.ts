@@ -115,3 +115,8 @@ export const OTHER_QUESTION = compileClause(
 
 /** Square brackets around a lone variable, or doubled, may be the greatest integer function. */
 export const FLOOR_BRACKETS = /\[ ?[a-z] ?\]|\[\[/;
+
+/** Forms of the answer that the solver does not write. */
+export const OTHER_ANSWER_FORM = compileClause(
+  '(?:answer|result)s? (?:with|using|in|as) (?:only |a )?(?:(?:rational|fractional|negative) (?:exponent|ind|power)[a-z]*|radicals?|(?:single|one|1) log[a-z]*|the form(?! y ?= ?mx))',
+);
