@@ -3,7 +3,8 @@ import { createInstruction } from '../core/phrases';
 
 /** Words that describe the expression or name a law. They never change the result. */
 export const TEXTBOOK_WORDS = createInstruction(
-  `each term,
+  `an identity,
+   each term,
    vertically, vertical format,
    arrange, horizontally, put, relevant, identifying,
    stating, of these two, algebraic fraction, algebraic fractions, do you get when you, which expression,
