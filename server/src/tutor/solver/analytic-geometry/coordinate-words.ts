@@ -15,7 +15,7 @@ export const REQUEST_WORDS = {
     recta[s], punto[s], segmento, la gráfica, extremos, 直线, 点, 两点, 线段, 坐标, 图象, 图像, रेखा, बिंदु, बिंदुओं, वाले, वाली, जिसकी, जिसका`,
   methodChoice: METHOD_CHOICE,
   /** Has many answers, so no method takes it. */
-  anyPoint: '(slope|gradient) and (a|1|any) point on',
+  anyPoint: '(identify|find|give|state|name) the (slope|gradient) and (a|1|any) point on',
   extremumInput: 'x-value (for|at) which',
   /** Names a function, where `parabola` alone can also name a conic. */
   quadratic: 'quadratic[s]',

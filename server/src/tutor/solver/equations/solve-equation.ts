@@ -2,6 +2,7 @@ import type { Diagram } from '../../diagrams/diagram-schema';
 import { getGradeLevel, type Learner } from '../../learner';
 import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { ROOT_TEXT } from '../../locales/equations/roots';
+import { createRational, createRelation, createVariable } from '../../math/builders';
 import type { Expression, Line, Relation, Statement } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { containsNode, containsVariable, getVariables, isNumber } from '../../math/tree';
@@ -38,6 +39,8 @@ const COMPLEX_GRADE_LEVEL = 11;
 const ALL_ROOTS_GRADE_LEVEL = 10;
 const ALL_ROOTS_REQUEST = /\ball (?:the )?(?:root|zero|solution)s\b/i;
 const HIGH_SCHOOL_GRADE_LEVEL = 9;
+const NONZERO_ASSUMPTION =
+  /\b(?<subject>variables?|letters|[a-z]) (?:are|is|is a) non-?(?:zero|0)/i;
 
 export interface EquationRequest {
   quadraticMethod?: QuadraticMethod;
@@ -107,6 +110,13 @@ function describeNoRealSolution(
   return `${text} (${ANSWER_WORDS.complexSolutions[language]}: ${roots.join(', ')})`;
 }
 
+/** Reads "Assume that the variables are nonzero" or "x is a nonzero number" as `variable` ≠ 0. */
+function readNonzeroCondition(variable: string, { sourceText }: Problem): Statement[] {
+  const subject = NONZERO_ASSUMPTION.exec(sourceText)?.groups?.subject;
+  const isNonzero = subject !== undefined && (subject.length > 1 || subject === variable);
+  return isNonzero ? [createRelation(createVariable(variable), '≠', createRational(0))] : [];
+}
+
 /** Tests for calculus, the unit i, or x⁰ in a polynomial, which would be read as 1 even at x = 0. */
 function hasUnsupportedNode(equation: Relation): boolean {
   const isPolynomial = readDifference(equation) !== null;
@@ -167,7 +177,7 @@ export function solveEquation(
   const topicIds = [getTopicId(equation, polynomial)];
   const numberSet = request.numberSet ?? chooseNumberSet(equation, polynomial, variable, problem);
   const allowsComplexRoots = numberSet === 'complex' || numberSet === 'nonReal';
-  const { conditions = [] } = request;
+  const conditions = [...(request.conditions ?? []), ...readNonzeroCondition(variable, problem)];
   if (solveAsIdentity(derivation, equation, variable))
     return conditions.length > 0 ? null : { derivation, topicIds };
   if (allowsComplexRoots && !polynomial) return null;

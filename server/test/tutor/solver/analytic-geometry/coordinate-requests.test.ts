@@ -223,3 +223,12 @@ test.each(['Identify the slope and a point on the line y - 1 = 2(x + 3)'])(
     expect(getSolveResult(text).status).toBe('unsupported');
   },
 );
+
+test.each([
+  [
+    'Find the equation of a line, given the slope and a point on the line. m = 2; (1, 5)',
+    'y = 2x + 3',
+  ],
+])('a given slope and point are not a question: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+});

@@ -94,3 +94,10 @@ test.each([
 ])('the answer has each part and the notation that is asked for: %s', (text, expected) => {
   expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
 });
+
+test.each([['Assume all variables are nonzero. Solve x^2 = 5x.', 'x = 5']])(
+  'a nonzero variable excludes the root 0: %s',
+  (text, expected) => {
+    expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+  },
+);

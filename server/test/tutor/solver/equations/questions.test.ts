@@ -94,3 +94,10 @@ test.each([
 ])('another question is not answered with the solutions: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([['For f(x) = x^3 - 4x, determine if each binomial is a factor. x + 2', 'Yes']])(
+  'a question about a factor is not answered with the zeros: %s',
+  (text, expected) => {
+    expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
+  },
+);
