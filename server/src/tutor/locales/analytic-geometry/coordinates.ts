@@ -91,6 +91,42 @@ export const COORDINATE_TEXT = {
       'यह निर्देशांकों में लिखी पाइथागोरस प्रमेय है।',
     ],
   },
+  spaceDistanceFormula: {
+    en: [
+      'Use the distance formula',
+      'We square the difference along each of the three axes, add the squares and take the square root.',
+      'This is the Pythagorean theorem used twice: the distance is the diagonal of a box.',
+    ],
+    es: [
+      'Usa la fórmula de la distancia',
+      'Elevamos al cuadrado la diferencia en cada uno de los tres ejes, sumamos y sacamos la raíz cuadrada.',
+      'Es el teorema de Pitágoras aplicado dos veces: la distancia es la diagonal de una caja.',
+    ],
+    zh: [
+      '使用距离公式',
+      '把三个坐标的差分别平方，相加后再开平方。',
+      '这是两次使用勾股定理：距离就是长方体的体对角线。',
+    ],
+    hi: [
+      'दूरी का सूत्र लगाएँ',
+      'तीनों अक्षों के अंतरों का वर्ग करके जोड़ते हैं, फिर वर्गमूल लेते हैं।',
+      'यहाँ पाइथागोरस प्रमेय दो बार लगती है: दूरी एक घनाभ का विकर्ण है।',
+    ],
+  },
+  fillSpaceCoordinates: {
+    en: [
+      'Put in the coordinates',
+      'We use the points {first} and {second}.',
+      'In each point, the numbers are x, y and z, in that order.',
+    ],
+    es: [
+      'Sustituye las coordenadas',
+      'Usamos los puntos {first} y {second}.',
+      'En cada punto, los números son x, y, z, en ese orden.',
+    ],
+    zh: ['代入坐标', '代入点 {first} 和 {second}。', '每个点的三个数依次是 x、y、z。'],
+    hi: ['निर्देशांक रखें', 'बिंदु {first} और {second} लेते हैं।', 'हर बिंदु में संख्याएँ क्रम से x, y और z हैं।'],
+  },
   averageCoordinate: {
     en: [
       'Average the {axis}-coordinates',

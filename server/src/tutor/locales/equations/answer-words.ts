@@ -8,6 +8,8 @@ export const ANSWER_WORDS = {
     zh: '复数解',
     hi: 'सम्मिश्र हल',
   },
+  restrictions: { en: 'Restrictions', es: 'Restricciones', zh: '限制条件', hi: 'प्रतिबंध' },
+  extraneous: { en: 'Extraneous', es: 'Soluciones extrañas', zh: '增根', hi: 'बाह्य हल' },
   identity: { en: 'an identity', es: 'identidad', zh: '恒等式', hi: 'सर्वसमिका' },
   contradiction: { en: 'a contradiction', es: 'contradicción', zh: '矛盾方程', hi: 'विरोधाभास' },
   conditional: {

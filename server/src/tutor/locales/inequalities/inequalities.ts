@@ -234,23 +234,23 @@ export const INEQUALITY_TEXT = {
   roundEndpoints: {
     en: [
       'Round the endpoints',
-      'With rounded endpoints, the solution is about {result}.',
-      'The exact endpoints are in the step before. Rounded ones are easier to place on a number line.',
+      'Rounding gives {result}.',
+      'Rounded endpoints are easier to place on a number line, but only the exact ones decide which numbers are solutions.',
     ],
     es: [
       'Redondea los extremos',
-      'Con los extremos redondeados, la solución es aproximadamente {result}.',
-      'Los extremos exactos están en el paso anterior. Los redondeados son más fáciles de ubicar en la recta numérica.',
+      'Al redondear obtenemos {result}.',
+      'Los extremos redondeados son más fáciles de ubicar en la recta numérica, pero solo los exactos deciden qué números son soluciones.',
     ],
     zh: [
       '端点取近似值',
-      '端点取近似值后，解集约为 {result}。',
-      '准确的端点在上一步。近似值更容易在数轴上标出。',
+      '取近似值得 {result}。',
+      '近似值更容易在数轴上标出，但哪些数是解要由准确的端点决定。',
     ],
     hi: [
       'सिरों को पूर्णांकित करें',
-      'सिरों को पूर्णांकित करने पर हल लगभग {result} है।',
-      'सटीक सिरे पिछले चरण में हैं। पूर्णांकित मान संख्या रेखा पर दिखाना आसान है।',
+      'पूर्णांकित करने पर {result} मिलता है।',
+      'पूर्णांकित सिरे संख्या रेखा पर दिखाना आसान है, पर कौन-सी संख्याएँ हल हैं, यह सटीक सिरों से ही तय होता है।',
     ],
   },
   readIntervals: {

@@ -15,6 +15,7 @@ import { findParabolaEquation } from './parabolas';
 import type { PlaneContext } from './points';
 import { readCoordinateRequest, type CoordinateRequest } from './read-request';
 import { compareGivenLines, findRelatedSlopes, findSlopeFromRise } from './slope-requests';
+import { findSpaceDistance } from './space-distance';
 
 type CoordinateMethod = (
   context: PlaneContext,
@@ -59,7 +60,7 @@ function solveCoordinates(problem: Problem): MethodResult | null {
 
 export const ANALYTIC_GEOMETRY_AREA: Area = supportNumberForms({
   lineMethods: [],
-  textMethods: [solveCoordinates],
+  textMethods: [findSpaceDistance, solveCoordinates],
   generators: {
     'slope-and-lines': createPracticeGenerator('slope', (random) => {
       const [x, y, run] = [

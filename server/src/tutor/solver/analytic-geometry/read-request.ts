@@ -6,6 +6,7 @@ import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Problem } from '../core/method';
 import { isEquation } from '../core/statements';
 import type { Operand } from '../equations/prose/operands';
+import type { ProseRequest } from '../equations/prose/prose-request';
 import { createTokenReader } from '../equations/prose/read-tokens';
 import { REQUEST_WORDS } from './coordinate-words';
 import { X, Y, type Point } from './points';
@@ -70,9 +71,18 @@ const POINT_NAMES = /\b[A-Z](?= ?=? ?\()/g;
 /** "Find AB", where A and B name given points. */
 const SEGMENT_LENGTH_REQUEST =
   /^(?=.*\b[Ff]ind ([A-Z])([A-Z])\b)(?=.*\b\1 ?=? ?\()(?=.*\b\2 ?=? ?\()/;
+/** Asks whether an equation has a form, and not to write it in that form. */
+const FORM_QUESTION =
+  /^(?:is|are|(?:determine|find|tell|decide|check) (?:if|whether)) (?:(?!write|put )[^.?]|\.\d)* in (?:the )?[-a-z]+ form/i;
+const ANY_POINT = /\band (?:a|1|any) point on\b/i;
+const REARRANGEMENT_REQUEST = /\b[Ss]olve\b.*?\bfor (?<variable>[a-z])\b(?!-)/;
 const ZERO = createRational(0);
 
 const readProse = createTokenReader<Keyword>(REQUEST_WORDS);
+
+export function readCoordinateTokens(problem: Problem): ProseRequest<Keyword> | null {
+  return COORDINATE_WORD.test(problem.sourceText) ? readProse(problem) : null;
+}
 
 /** Points are paired in reading order, so each named segment must be such a pair, as AB is and AC is not. */
 function namesSegmentsInOrder(sourceText: string): boolean {
@@ -150,9 +160,24 @@ function addOperand(request: CoordinateRequest, operand: Operand, keyword: Keywo
   }
 }
 
+/** Reads the requests that need the text of a problem about one equation, such as "solve for y and". */
+function readEquationQuestions(request: CoordinateRequest, sourceText: string): CoordinateRequest {
+  const { keywords, equations, points } = request;
+  if (equations.length !== 1 || points.length > 0) return request;
+  assertSupported(!FORM_QUESTION.test(sourceText), 'a question other than the form of an equation');
+  assertSupported(!ANY_POINT.test(sourceText), 'a question with one answer');
+  const variable = REARRANGEMENT_REQUEST.exec(sourceText)?.groups?.variable;
+  if (!variable) return request;
+  assertSupported(variable === 'y', 'an equation to solve for y');
+  // A graph is drawn from the equation solved for y, which is then the answer.
+  return keywords.size === 0 || asksOnly(request, 'plot', 'equation')
+    ? request
+    : { ...request, keywords: new Set(['slopeInterceptForm', ...keywords]) };
+}
+
 /** Returns null, or throws an `unsupported` MathError, when the text has any unknown word or math. */
 export function readCoordinateRequest(problem: Problem): CoordinateRequest | null {
-  const prose = COORDINATE_WORD.test(problem.sourceText) ? readProse(problem) : null;
+  const prose = readCoordinateTokens(problem);
   if (!prose || !namesSegmentsInOrder(problem.sourceText)) return null;
   const request: CoordinateRequest = {
     keywords: new Set(),
@@ -192,7 +217,7 @@ export function readCoordinateRequest(problem: Problem): CoordinateRequest | nul
   for (const given of [...request.namedPoints.keys(), ...request.values.keys(), 'through' as const])
     request.keywords.delete(given);
   if (request.directrix) request.keywords.delete('directrix');
-  return request;
+  return readEquationQuestions(request, problem.sourceText);
 }
 
 /** Tests that the text asks for nothing outside `allowedKeywords`, and for at least one of them. */

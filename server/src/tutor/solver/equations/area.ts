@@ -17,6 +17,7 @@ import { supportNumberForms } from './number-forms';
 import { findSquareConstant, PERFECT_SQUARE_METHOD } from './perfect-square';
 import { listPossibleZeros } from './possible-zeros';
 import { identifyCoefficients } from './quadratic-coefficients';
+import { supportRestrictions } from './restrictions';
 import { solveSentence } from './sentences';
 import { testSolutions } from './test-solution';
 import { TRANSLATE_PHRASE_METHOD } from './translate-phrase';
@@ -36,7 +37,7 @@ function formatEquationWithRoots(roots: number[]): string {
   return `${formatText(writePolynomial(multiplyPolynomials(...factors)))} = 0`;
 }
 
-export const EQUATIONS_AREA: Area = supportNumberForms({
+const BASE_AREA: Area = {
   lineMethods: [DISCRIMINANT_METHOD, PERFECT_SQUARE_METHOD, FORMULA_METHOD, EQUATION_METHOD],
   textMethods: [
     FORMULA_SENTENCE_METHOD,
@@ -83,4 +84,6 @@ export const EQUATIONS_AREA: Area = supportNumberForms({
     'logarithmic-equations': (random) =>
       `log_${random.pickInteger(2, 5)}(x ${formatSigned(random.pickNonZero(9))}) = ${random.pickInteger(2, 3)}`,
   },
-});
+};
+
+export const EQUATIONS_AREA: Area = supportRestrictions(supportNumberForms(BASE_AREA));

@@ -1,3 +1,4 @@
+import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import { createRelation } from '../../math/builders';
 import type { Expression, Line, Relation } from '../../math/expression';
@@ -7,10 +8,18 @@ import { evaluateNumeric } from '../../verifier/evaluate';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { isComplexValue } from '../core/inspect-line';
+import { labelAnswer } from '../core/join-answers';
+import type { MethodResult, Problem } from '../core/method';
+import { createRootLine } from '../core/statements';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
+import { appendAnswer } from './append-answer';
 
 const SAME_ROOT_TOLERANCE = 1e-12;
+const EXTRANEOUS_ROOT_REQUEST =
+  /^(?=.*\bsolve\b).*\b(?:state|identify|list|name|indicate|note|find)(?: any| all| the)* extraneous/i;
+
 /** Removes repeated values and sorts the real ones in ascending order, before the complex ones. */
 export function sortRoots(roots: Expression[]): Expression[] {
   const realRoots = roots
@@ -58,4 +67,18 @@ export function checkRoot(
         },
   );
   return null;
+}
+
+/** Lists `extraneousRoots` after the solutions when the problem asks for them. */
+export function addExtraneousRoots(
+  result: MethodResult,
+  variable: string,
+  extraneousRoots: Expression[],
+  problem: Problem,
+): MethodResult {
+  if (extraneousRoots.length === 0 || !EXTRANEOUS_ROOT_REQUEST.test(problem.sourceText))
+    return result;
+  const { language } = problem.learner;
+  const answer = createLineAnswer(createRootLine(variable, extraneousRoots), language);
+  return appendAnswer(result, labelAnswer(ANSWER_WORDS.extraneous[language], answer), problem);
 }

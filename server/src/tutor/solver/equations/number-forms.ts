@@ -11,6 +11,7 @@ import type { Area, MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { roundLine } from '../core/round-line';
 import { approximateRoots } from './approximate-roots';
+import { mapResults } from './map-results';
 import { roundToSignificantFigures, SIGNIFICANT_FIGURES } from './significant-figures';
 
 type NumberForm = 'decimal' | 'fraction' | 'mixed';
@@ -113,8 +114,8 @@ function hasOtherLogarithm(result: MethodResult, { sourceText, decimalPlaces }: 
   return getAnswer(result).text.includes(asksForCommon ? 'ln(' : 'log(');
 }
 
-function applyNumberForm(result: MethodResult | null, problem: Problem): MethodResult | null {
-  if (!result || hasOtherLogarithm(result, problem)) return null;
+function applyNumberForm(result: MethodResult, problem: Problem): MethodResult | null {
+  if (hasOtherLogarithm(result, problem)) return null;
   const { decimalPlaces, sourceText } = problem;
   const figureCount = SIGNIFICANT_FIGURES.exec(sourceText)?.groups?.count;
   if (figureCount) return writeInFigures(result, Number(figureCount));
@@ -125,14 +126,5 @@ function applyNumberForm(result: MethodResult | null, problem: Problem): MethodR
 
 /** Makes every method of `area` follow requests such as "as a decimal" and "exact, then rounded". */
 export function supportNumberForms(area: Area): Area {
-  return {
-    ...area,
-    lineMethods: area.lineMethods.map((method) => ({
-      ...method,
-      solveLine: (problem) => applyNumberForm(method.solveLine(problem), problem),
-    })),
-    textMethods: area.textMethods.map(
-      (method) => (problem) => applyNumberForm(method(problem), problem),
-    ),
-  };
+  return mapResults(area, applyNumberForm);
 }

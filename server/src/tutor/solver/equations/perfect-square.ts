@@ -121,7 +121,7 @@ export function findSquareConstant(problem: Problem): MethodResult | null {
       : null;
   }
   // "Is x² + 6x a perfect square?" does not ask for the constant.
-  if (!/complet|make/i.test(problem.sourceText)) return null;
+  if (!/complet|make|missing|(?:so|such) that/i.test(problem.sourceText)) return null;
   const derivation = new Derivation(problem.learner);
   const term = completeSquare(derivation, createSum(hasBlank ? terms.slice(0, 2) : terms));
   if (!term) return null;

@@ -12,7 +12,7 @@ import { createSubstitutionStep, separateAssignments, type Assignments } from '.
 import { rearrangeFormula, solveWithValues } from './formula-methods';
 import { asksForSolutions, getNamedUnknowns, type SolvingRequest } from './prose/solving-request';
 
-const FORMULA_THEN_VALUE = /\bsolve\b.*\bfor [a-z]\b.*\bfind the value\b/i;
+const FORMULA_THEN_VALUE = /\bsolve\b.*\bfor [a-z]\b.*\bfind (?:the value|[a-z])\b/i;
 
 /** Answers with the formula for `target` and then with its value. */
 function rearrangeAndEvaluate(

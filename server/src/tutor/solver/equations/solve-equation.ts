@@ -25,7 +25,7 @@ import { writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import { approximateRoots, needsApproximation } from './approximate-roots';
-import { checkRoot, sortRoots } from './check-roots';
+import { addExtraneousRoots, checkRoot, sortRoots } from './check-roots';
 import { findCandidateRoots } from './find-roots';
 import { keepRequestedRoots, type NumberSet } from './number-sets';
 import { getDiscriminant, getQuadraticRoots, readQuadratic } from './quadratic-roots';
@@ -208,10 +208,12 @@ export function solveEquation(
   }
 
   const roots = keepRequestedRoots(derivation, variable, allRoots, numberSet, conditions);
-  return {
+  const result: MethodResult = {
     derivation,
     topicIds,
     answer: needsApproximation(equation, problem) ? approximateRoots(derivation, roots) : undefined,
     checkLine: allRoots.length === 1 ? checkLines[0] : undefined,
   };
+  const extraneousRoots = candidates.filter((root) => !allRoots.includes(root));
+  return addExtraneousRoots(result, variable, extraneousRoots, problem);
 }

@@ -51,6 +51,10 @@ const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
 const TEST_WORD =
   /solution|\broot\b|satisf|\btrue\b|on the (?:graph|line|curve|parabola|circle)|soluci|解|हल/i;
 
+/** In "3 is a root. Find the other" the value is given, and in "Which equation" the statements are choices. */
+const OTHER_REQUEST =
+  /\b(?:find|determine|give|state|what (?:is|are)) (?:all |the |its |another )+(?!following|given|ordered|point)|\bwhich (?:of the(?:se| following)? )?(?:equation|inequalit)/i;
+
 interface SolutionTest {
   statement: Statement;
   candidates: Assignments[];
@@ -166,8 +170,9 @@ function getTopicId(statement: Statement): TopicId {
 /** Tells whether each given value or point satisfies an equation, an inequality or a system. */
 export function testSolutions(problem: Problem): MethodResult | null {
   const { sourceText, learner } = problem;
-  const request =
-    TEST_WORD.test(sourceText) && !SOLVE_WORD.test(sourceText) ? readSolvingRequest(problem) : null;
+  const isTest =
+    TEST_WORD.test(sourceText) && !SOLVE_WORD.test(sourceText) && !OTHER_REQUEST.test(sourceText);
+  const request = isTest ? readSolvingRequest(problem) : null;
   const keywords = [
     'decision',
     'question',

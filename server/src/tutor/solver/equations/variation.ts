@@ -16,6 +16,7 @@ import { getRelation } from '../linear/inverse-operations';
 import { writeFraction } from '../polynomials/monomial-fractions';
 import { writePower } from '../polynomials/polynomial-tree';
 import { RADICAL_RULES } from '../radicals/rules';
+import { appendAnswer } from './append-answer';
 import {
   createSubstitutionStep,
   separateAssignments,
@@ -164,21 +165,20 @@ export function solveVariation(problem: Problem): MethodResult | null {
     text: VARIATION_TEXT.fillConstant,
     parameters: { constant },
   });
-  if (cases.asked.size > 0) {
-    derivation.addStep(createSubstitutionStep(equation, cases.asked));
-    applyRules(derivation, RADICAL_RULES);
-    const line = getRelation(derivation);
-    return isSolvedFor(line, variation.output)
-      ? result
-      : solveEquation(line, problem, { numberSet: 'real' }, derivation) && result;
-  }
-  if (!request.hasKeyword('constant')) return result;
   const lines = [
-    createEquation(createVariable('k'), constant),
+    ...(request.hasKeyword('constant') ? [createEquation(createVariable('k'), constant)] : []),
     ...(request.hasKeyword('equation') ? [equation] : []),
   ];
-  return {
-    ...result,
-    answer: joinAnswers(lines.map((line) => createLineAnswer(line, problem.learner.language))),
-  };
+  const answers = lines.map((line) => createLineAnswer(line, problem.learner.language));
+  if (cases.asked.size === 0)
+    return request.hasKeyword('constant') ? { ...result, answer: joinAnswers(answers) } : result;
+
+  derivation.addStep(createSubstitutionStep(equation, cases.asked));
+  applyRules(derivation, RADICAL_RULES);
+  const line = getRelation(derivation);
+  const isSolved =
+    isSolvedFor(line, variation.output) ||
+    solveEquation(line, problem, { numberSet: 'real' }, derivation) !== null;
+  if (!isSolved) return null;
+  return answers.length > 0 ? appendAnswer(result, joinAnswers(answers), problem) : result;
 }

@@ -17,6 +17,7 @@ import {
   STATEMENT_OPERANDS,
   type SolvingRequest,
 } from '../equations/prose/solving-request';
+import { supportRestrictions } from '../equations/restrictions';
 import { INEQUALITY_WORDS, INTERVAL_NOTATION } from './instructions';
 import { findIntegerSolutions, INTEGER_KEYWORDS } from './integer-solutions';
 import { combineIntervals } from './interval-sets';
@@ -72,7 +73,7 @@ function solveInequalityRequest(problem: Problem): MethodResult | null {
   return solveInequality(line, problem, request.hasKeyword('intervalNotation'));
 }
 
-export const INEQUALITIES_AREA: Area = supportNumberForms({
+const BASE_AREA: Area = {
   lineMethods: [INEQUALITY_METHOD],
   textMethods: [solveInequalityRequest, combineIntervals],
   generators: {
@@ -82,4 +83,6 @@ export const INEQUALITIES_AREA: Area = supportNumberForms({
       return `${coefficient}x ${formatSigned(constant)} ${random.pickItem(['<', '≤', '>', '≥'])} ${coefficient * random.pickNonZero(8) + constant}`;
     },
   },
-});
+};
+
+export const INEQUALITIES_AREA: Area = supportRestrictions(supportNumberForms(BASE_AREA));

@@ -1,68 +1,60 @@
 import { INEQUALITY_TEXT } from '../../locales/inequalities/inequalities';
-import { createVariable } from '../../math/builders';
+import { createRelation, createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
-import { formatText } from '../../math/format-text';
 import { getVariables } from '../../math/tree';
 import { getRelations, hasOnlyEquations } from '../../verifier/line-features';
 import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { roundExpression } from '../core/round-line';
-import { isSolvedFor } from '../core/statements';
+import { createJunction, isSolvedFor } from '../core/statements';
 import { readDifference } from '../equations/standard-form';
 import { getRelation } from '../linear/inverse-operations';
 import { isolateTerm } from '../linear/isolate-term';
 import { getDegree } from '../polynomials/polynomial';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { findIntervals } from './find-intervals';
-import {
-  createNumberLine,
-  formatIntervals,
-  writeStatement,
-  type Bound,
-  type Interval,
-} from './intervals';
+import { createNumberLine, formatIntervals, type Interval } from './intervals';
 
 /** Asks for a few members of the solution set. */
 const EXAMPLE_REQUEST = /\b(?:some|a few|several) solutions (?:to|of|for)\b/i;
+const SET_NOTATION = /\bset(?:[- ]builder| notation)/i;
+/** Asks for an inequality or a set beside interval notation. */
+const SECOND_NOTATION =
+  /^(?!.*notation or ).*\b(?:set[- ]builder|(?:set|inequality|inequality and interval) notation)/i;
 
-function roundBound(bound: Bound, decimalPlaces: number): Bound {
-  const isShort = bound.node && getExactValue(bound.node)?.mul(10 ** decimalPlaces).d === 1n;
-  return bound.node && !isShort
-    ? { ...bound, node: roundExpression(bound.node, decimalPlaces) }
-    : bound;
-}
-
-/** Adds a step that rounds the endpoints, unless all of them have at most `decimalPlaces` places. */
-function roundIntervals(
+/**
+ * Lists an approximation of each endpoint with more than `decimalPlaces` places. The line keeps its
+ * exact endpoints, since rounded ones would add or drop solutions.
+ */
+function approximateEndpoints(
   derivation: Derivation,
   intervals: Interval[],
-  variable: string,
   decimalPlaces: number,
-): Interval[] {
-  const rounded = intervals.map(({ lower, upper }) => ({
-    lower: roundBound(lower, decimalPlaces),
-    upper: roundBound(upper, decimalPlaces),
-  }));
-  const line = writeStatement(rounded, variable);
-  if (formatText(line) !== formatText(writeStatement(intervals, variable))) {
-    derivation.addStep({
-      line,
-      relation: 'start',
-      text: INEQUALITY_TEXT.roundEndpoints,
-      parameters: { result: line },
-    });
-  }
-  return rounded;
+): Answer[] {
+  const approximations = intervals
+    .flatMap(({ lower, upper }) => [lower.node ?? [], upper.node ?? []].flat())
+    .filter((endpoint) => getExactValue(endpoint)?.mul(10 ** decimalPlaces).d !== 1n)
+    .map((endpoint) => createRelation(endpoint, '≈', roundExpression(endpoint, decimalPlaces)));
+  if (approximations.length === 0) return [];
+  const result = createJunction('and', approximations);
+  const answer = createLineAnswer(result, derivation.learner.language);
+  derivation.addStep({
+    markup: formatTex(result),
+    text: INEQUALITY_TEXT.roundEndpoints,
+    parameters: { result },
+  });
+  return [{ ...answer, values: [] }];
 }
 
 /** Puts the condition of `answer` inside "{x | …}" when `sourceText` asks for set-builder notation. */
 export function writeAsSetOnRequest(answer: Answer, variable: string, sourceText: string): Answer {
-  if (!answer.markup || !/set[- ]builder/i.test(sourceText)) return answer;
+  if (!answer.markup || !SET_NOTATION.test(sourceText)) return answer;
   return {
     ...answer,
     text: `{${variable} | ${answer.text}}`,
@@ -90,11 +82,9 @@ export function solveInequality(
     variable === '?'
   )
     return null;
-  const exactIntervals = findIntervals(derivation, variable);
-  const intervals =
-    decimalPlaces === null
-      ? exactIntervals
-      : roundIntervals(derivation, exactIntervals, variable, decimalPlaces);
+  const intervals = findIntervals(derivation, variable);
+  const approximations =
+    decimalPlaces === null ? [] : approximateEndpoints(derivation, intervals, decimalPlaces);
   const diagram = createNumberLine(intervals);
   if (diagram) {
     derivation.addStep({
@@ -103,17 +93,22 @@ export function solveInequality(
       text: INEQUALITY_TEXT.drawNumberLine,
     });
   }
-  const answer = { ...createLineAnswer(derivation.line, learner.language), isRounded: true };
-  if (!usesIntervalNotation || intervals.length === 0)
-    return {
-      derivation,
-      topicIds: ['inequalities'],
-      answer: writeAsSetOnRequest(answer, variable, sourceText),
-    };
-
-  const notation = formatIntervals(intervals);
-  derivation.addStep({ markup: notation.markup, text: INEQUALITY_TEXT.writeIntervals });
-  return { derivation, topicIds: ['inequalities'], answer: { ...answer, ...notation } };
+  const lineAnswer = { ...createLineAnswer(derivation.line, learner.language), isRounded: true };
+  const inequalityAnswer = writeAsSetOnRequest(lineAnswer, variable, sourceText);
+  let answer = inequalityAnswer;
+  if (usesIntervalNotation && intervals.length > 0) {
+    const notation = formatIntervals(intervals);
+    derivation.addStep({ markup: notation.markup, text: INEQUALITY_TEXT.writeIntervals });
+    const intervalAnswer = { ...lineAnswer, ...notation };
+    answer = SECOND_NOTATION.test(sourceText)
+      ? joinAnswers([{ ...inequalityAnswer, values: [] }, intervalAnswer])
+      : intervalAnswer;
+  }
+  return {
+    derivation,
+    topicIds: ['inequalities'],
+    answer: joinAnswers([answer, ...approximations]),
+  };
 }
 
 /** Isolates `variable` in a linear inequality with several variables. */

@@ -30,6 +30,8 @@ export interface SystemContext {
   derivation: Derivation;
   /** The system as it was given. Every derived equation is verified against it. */
   system: Statement;
+  /** The variable that the problem asks to eliminate first. */
+  firstVariable?: string;
 }
 
 /** A variable that a solution does not assign is free, and the other values may contain it. */
@@ -100,6 +102,19 @@ export function isLinearEquation(equation: Relation): boolean {
   return row !== null && getDegree(row) <= 1;
 }
 
+/** Tests that `variable` may be removed next: it is `firstVariable`, or `equations` no longer have that. */
+function isRemovable(
+  { firstVariable }: SystemContext,
+  equations: Relation[],
+  variable: string,
+): boolean {
+  return (
+    !firstVariable ||
+    variable === firstVariable ||
+    !equations.some((equation) => containsVariable(equation, firstVariable))
+  );
+}
+
 /** Isolates the variable that is easiest to isolate and substitutes it. Returns null when none is linear. */
 export function reduceBySubstitution(
   context: SystemContext,
@@ -110,7 +125,7 @@ export function reduceBySubstitution(
     .flatMap((equation) =>
       getPolynomialVariables(readEquationRow(equation)).flatMap((variable) => {
         const coefficient = getLinearCoefficient(readEquationRow(equation), variable);
-        if (!coefficient) return [];
+        if (!coefficient || !isRemovable(context, equations, variable)) return [];
         const cost = isSolvedFor(equation, variable)
           ? 0
           : Number(coefficient.n * coefficient.d) + Number(coefficient.lt(0)) / 2;
@@ -239,6 +254,7 @@ export function reduceByElimination(
 ): Reduction | null {
   const rows = equations.map(readEquationRow);
   const [choice] = getPolynomialVariables(rows.flat())
+    .filter((variable) => isRemovable(context, equations, variable))
     .flatMap((variable) => {
       const rowsWithVariable = rows.filter((row) => getDegree(row, variable) > 0);
       return rowsWithVariable.map((pivotRow) => {

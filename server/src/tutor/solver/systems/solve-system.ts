@@ -54,6 +54,7 @@ const MAX_VARIABLE_COUNT = 6;
 /** Larger systems are solved in a matrix. */
 const MAX_ELIMINATION_VARIABLE_COUNT = 3;
 const SYSTEM_WORD = /system|sistema|方程组|निकाय/i;
+const ELIMINATION_REQUEST = /\b[Ee]liminat(?:e|ing) (?<variable>[a-z])(?= and| first|[.:]|$)/;
 const TOPIC_IDS: TopicId[] = ['systems-of-equations'];
 
 function addGraphingSteps(context: SystemContext, equations: Relation[]): void {
@@ -186,9 +187,13 @@ export function solveSystem(
   )
     return null;
 
+  const firstVariable = ELIMINATION_REQUEST.exec(problem.sourceText)?.groups?.variable;
+  if (firstVariable && !variables.includes(firstVariable)) return null;
+
   const createContext = (): SystemContext => ({
     derivation: new Derivation(problem.learner, system),
     system,
+    firstVariable,
   });
   const context = createContext();
   const simplified = simplifySystem(context, equations);

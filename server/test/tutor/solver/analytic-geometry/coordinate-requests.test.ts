@@ -232,3 +232,18 @@ test.each([
 ])('a given slope and point are not a question: %s', (text, expected) => {
   expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Find the distance between (1, 2, 3) and (4, 6, 15)', 'd = 13'],
+  ['Find the distance between P(0, -1, 2) and Q(2, 1, 0)', 'd = 2√3'],
+])('the distance between points in space is found: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});
+
+test.each([
+  'Is y = (x - 1)^2 + 2 in vertex form?',
+  'Determine whether y = 2x + 1 is in slope-intercept form',
+  'Determine if 3x(x - 5) is a quadratic in standard form.',
+])('a question about a form is not a request to write it: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -101,3 +101,16 @@ test.each([['Assume all variables are nonzero. Solve x^2 = 5x.', 'x = 5']])(
     expect(getSolution(text, { grade: '10' }).answer.text).toBe(expected);
   },
 );
+
+test('a rounded endpoint stands beside the exact solution set', () => {
+  expect(getSolution('Solve 3x < 10. Round to the nearest whole number.').answer.text).toBe(
+    'x < 10/3; 10/3 ≈ 3',
+  );
+});
+
+test.each([
+  ['Find the missing term of the perfect square trinomial x^2 + 10x + __', '25'],
+  ['Find c so that x^2 - 8x + c is a perfect square trinomial', '16'],
+])('the constant of a perfect square is found: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

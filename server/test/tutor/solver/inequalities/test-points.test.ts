@@ -37,7 +37,7 @@ describe('requests', () => {
       'Given f(x) = (x - 1)/(x + 2), find the values of x that make the function less than or equal to 0',
       '(−2, 1]',
     ],
-    ['Solve x^2 < 7. Round to one decimal place.', '−2.6 < x < 2.6'],
+    ['Solve x^2 < 7. Round to one decimal place.', '−√7 < x < √7; −√7 ≈ −2.6, √7 ≈ 2.6'],
   ])('%s', (text, expected) => {
     expect(getSolution(text).answer.text).toBe(expected);
   });

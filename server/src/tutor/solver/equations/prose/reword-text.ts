@@ -83,7 +83,13 @@ const LABELS: Rewording[] = [
 const QUANTITY_LABELS: Rewording[] = [
   [new RegExp(`(?<=for [a-z]), the ${QUANTITY}`, 'gi'), ''],
   [new RegExp(String.raw`\b(?:where|and) ${LEGEND_ITEM}(?:, ${LEGEND_ITEM})*\b`, 'gi'), ''],
-  [new RegExp(`(?:^for|(?:formula|equation) for(?: the ${QUANTITY} of)?) ${SHAPE}`, 'gi'), ''],
+  [
+    new RegExp(
+      `(?:^for|(?:the ${QUANTITY} )?(?:formula|equation) for(?: the ${QUANTITY} of)?) ${SHAPE}`,
+      'gi',
+    ),
+    '',
+  ],
   [
     new RegExp(
       `the ${QUANTITY}(?: (?:formula|equation)|(?: of ${SHAPE})?,?(?= ${LETTER}(?<! a)))`,
@@ -104,7 +110,7 @@ const REQUESTS: Rewording[] = [
     'number of solutions',
   ],
   [
-    new RegExp(String.raw`\beliminat(?:e|ing) ${LETTER}(?= and| first|\.)(?: first)?`, 'gi'),
+    new RegExp(String.raw`\beliminat(?:e|ing) ${LETTER}(?= and| first|[.:]|$)(?: first)?`, 'gi'),
     'elimination',
   ],
   [/(?<=then |, )(?<name>[a-z]) ?= ?[?_]+\.?$/gi, 'find $<name>'],

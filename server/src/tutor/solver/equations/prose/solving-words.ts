@@ -91,7 +91,7 @@ const RESULT_WORDS = `solution set[s], set-builder notation, set builder notatio
   (simplest|simplified) (surd|radical) form, improper fraction[s], mixed number[s],
   (all|every) real number[s],
   (any|for|avoid|eliminate|discard|reject|watch for|beware of)[ any][ potential| possible] extraneous[ ${ROOTS}| values],
-  (any|the) (restrictions|excluded values|restricted values),
+  (any|the|all|state) (restrictions|excluded values|restricted values),
   reject any (value|solution)[s][ of x] that (is|are) not in the domain,
   if there (is|are) no[ real] solution[s], if no solution exists,
   (write|state|say|enter|answer)[ that there is] no solution[s],
@@ -160,7 +160,7 @@ export const SOLVING_WORDS = {
   standardForm: 'standard form, general form, forma general, 一般形式, मानक रूप',
   equalRoots: `(2 equal|equal|2 real and equal|real and equal|a repeated|a double|exactly 1[ real]|only 1[ real]) (root|solution)[s], raíces iguales, una raíz doble,
     有两个相等的实数根, मूल बराबर`,
-  completedSquare: `(value|number|constant|term)[ of c] that (completes the square|makes (it|each trinomial|the trinomial|the expression) a perfect square[ trinomial]), add a term to, (term|number|constant) (must|should) be added, perfect square[ trinomial], square of a binomial, binomial square[d]`,
+  completedSquare: `(value|number|constant|term)[ of c] that (completes the square|makes (it|each trinomial|the trinomial|the expression) a perfect square[ trinomial]), add a term to, missing (term|constant), (term|number|constant) (must|should) be added, perfect square[ trinomial], square of a binomial, binomial square[d]`,
   discriminant: listPhrases(DISCRIMINANT),
   count: listPhrases(
     ROOT_COUNT,
