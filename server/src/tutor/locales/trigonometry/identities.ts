@@ -48,22 +48,44 @@ export const IDENTITY_TEXT = {
   expandHalf: {
     en: [
       'Use the half-angle formula',
-      'The angle is half of {angle}. Its quadrant decides the sign of the root.',
+      'The angle {half} lies in quadrant {quadrant}, so the root takes the {sign} sign.',
       'sin(A/2) = ±√((1 − cos A)/2), and cos(A/2) = ±√((1 + cos A)/2).',
     ],
     es: [
       'Usa la fórmula del ángulo mitad',
-      'El ángulo es la mitad de {angle}. Su cuadrante decide el signo de la raíz.',
+      'El ángulo {half} está en el cuadrante {quadrant}, así que la raíz lleva el signo {sign}.',
       'sen(A/2) = ±√((1 − cos A)/2), y cos(A/2) = ±√((1 + cos A)/2).',
     ],
     zh: [
       '用半角公式',
-      '这个角是 {angle} 的一半，它所在的象限决定根号前的符号。',
+      '角 {half} 在第 {quadrant} 象限，所以根号前取 {sign} 号。',
       '公式是 sin(A/2) = ±√((1 − cos A)/2)，cos(A/2) = ±√((1 + cos A)/2)。',
     ],
     hi: [
       'आधे कोण का सूत्र लगाएँ',
-      'यह कोण {angle} का आधा है। इसका चतुर्थांश मूल का चिह्न तय करता है।',
+      'कोण {half} चतुर्थांश {quadrant} में है, इसलिए मूल का चिह्न {sign} है।',
+      'सूत्र हैं sin(A/2) = ±√((1 − cos A)/2) और cos(A/2) = ±√((1 + cos A)/2)।',
+    ],
+  },
+  expandHalfOnAxis: {
+    en: [
+      'Use the half-angle formula',
+      'The angle {half} lies on an axis, so the root takes the {sign} sign.',
+      'sin(A/2) = ±√((1 − cos A)/2), and cos(A/2) = ±√((1 + cos A)/2).',
+    ],
+    es: [
+      'Usa la fórmula del ángulo mitad',
+      'El ángulo {half} está sobre un eje, así que la raíz lleva el signo {sign}.',
+      'sen(A/2) = ±√((1 − cos A)/2), y cos(A/2) = ±√((1 + cos A)/2).',
+    ],
+    zh: [
+      '用半角公式',
+      '角 {half} 的终边在坐标轴上，所以根号前取 {sign} 号。',
+      '公式是 sin(A/2) = ±√((1 − cos A)/2)，cos(A/2) = ±√((1 + cos A)/2)。',
+    ],
+    hi: [
+      'आधे कोण का सूत्र लगाएँ',
+      'कोण {half} एक अक्ष पर है, इसलिए मूल का चिह्न {sign} है।',
       'सूत्र हैं sin(A/2) = ±√((1 − cos A)/2) और cos(A/2) = ±√((1 + cos A)/2)।',
     ],
   },

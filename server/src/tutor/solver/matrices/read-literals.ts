@@ -20,6 +20,7 @@ const ENTRY = String.raw`\s*[-+]?\s*(?:${NUMBER}|${IRRATIONAL})\s*`;
 const LIST = `${ENTRY}(?:,${ENTRY})+`;
 const SPACED_ROW = String.raw` ?-?[\d./]+(?: +-?[\d./]+)+ ?`;
 export const SPACED_ROWS = `${SPACED_ROW}(?:;${SPACED_ROW})+`;
+const MIXED_NUMBER = /^-?\d+ \d+\/\d+$/;
 const UNIT_TERM = String.raw`(?:${NUMBER} ?)?[ijk](?![a-z])`;
 
 const LITERAL = new RegExp(
@@ -56,6 +57,14 @@ function parseRow(text: string): Vector {
     'commas between entries with letters',
   );
   return entries.map(parseEntry);
+}
+
+/** Among rows of one entry, "3 1/2" is a mixed number and not two entries. */
+function parseRows(texts: string[]): Cells {
+  const isColumn = texts.some((text) => !/[ ,]/.test(text.trim()));
+  return texts.map((text) =>
+    isColumn && MIXED_NUMBER.test(text.trim()) ? [parseEntry(text)] : parseRow(text),
+  );
 }
 
 function parseUnitTerms(text: string, dimension: number): Vector {
@@ -99,9 +108,9 @@ export function replaceLiterals(text: string): { text: string; literals: Map<str
       unitTerms = '',
     } = match.groups ?? {};
     const rowTexts = nested?.match(/(?<=\[)[^[\]]+(?=\])/g) ?? rowList?.split(';');
-    const rows = rowTexts?.map(parseRow) ?? [
-      components ? parseRow(components) : parseUnitTerms(unitTerms, dimension),
-    ];
+    const rows = rowTexts
+      ? parseRows(rowTexts)
+      : [components ? parseRow(components) : parseUnitTerms(unitTerms, dimension)];
     assertRectangular(rows);
     const name = `m_${literals.size}`;
     literals.set(name, { kind: rowTexts ? 'matrix' : 'vector', rows });

@@ -97,13 +97,15 @@ export const OPERATION_CLAUSES = {
     String.raw`(?<=(?:${WHETHER}|^is) [^.]*)in (?:reduced (?:row[- ])?|row[- ])echelon form(?:, row echelon form only,? or in neither of those forms)?`,
   ),
   reducedForm: compileClause(
-    'rref|(?:row[- ])?reduced (?:row[- ])?echelon form|forma escalonada reducida|行最简形',
+    'rref|(?<!column[- ])(?:row[- ])?reduced (?:row[- ])?echelon form|forma escalonada reducida|行最简形',
   ),
   rowReduction: compileClause(
     'row[- ]reduc(?:e|tion)|gauss[- ]jordan(?: elimination| reduction)?',
     'reduce por filas|reducción por filas|行化简|पंक्ति समानयन',
   ),
-  echelonForm: compileClause('(?:row[- ])?echelon form|forma escalonada|行阶梯形|सोपानक रूप'),
+  echelonForm: compileClause(
+    '(?<!column[- ])(?:row[- ])?echelon form|forma escalonada|行阶梯形|सोपानक रूप',
+  ),
 };
 
 export type Operation = keyof typeof OPERATION_CLAUSES;

@@ -4,7 +4,7 @@ import { evaluatePolynomial } from '../polynomials/polynomial';
 import { getLinearCoefficient, readEquationRow } from '../systems/reduce-system';
 import type { Matrix } from './matrix';
 
-export interface SystemMatrices {
+interface SystemMatrices {
   coefficients: Matrix;
   /** One column. */
   constants: Matrix;

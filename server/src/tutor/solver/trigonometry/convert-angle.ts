@@ -11,7 +11,7 @@ import {
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
-import { containsVariable, isStatement } from '../../math/tree';
+import { containsNode, containsVariable, isStatement } from '../../math/tree';
 import { createDecimalAnswer, getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
@@ -19,6 +19,7 @@ import { createInstruction } from '../core/phrases';
 import { createForm, tryCreateForm } from '../symbolic/create-form';
 import { writeForm } from '../symbolic/write-form';
 import { hasDegreeSign, readAngle, type Angle } from './angle';
+import { isInverseCall } from './formula-rules';
 
 export const IN_DEGREES = createInstruction(
   'in degrees, of a degree, degrees, degree measure, degree measures, en grados, grados, 角度, 角度制, डिग्री में',
@@ -84,7 +85,8 @@ function getTargetUnit(
   }
   if (hasInstruction(TO_RADIANS)) return hasInstruction(TO_DEGREES) ? null : 'radians';
   if (hasInstruction(TO_DEGREES)) return 'degrees';
-  if (!hasInstruction(IN_DEGREES)) return null;
+  // With an inverse function, "degrees and radians" asks for both units.
+  if (!hasInstruction(IN_DEGREES) || containsNode(angle, isInverseCall)) return null;
   if (RADIAN_QUESTION.test(sourceText)) return 'radians';
   return hasInstruction(IN_RADIANS) || readAngle(angle) ? 'degrees' : null;
 }

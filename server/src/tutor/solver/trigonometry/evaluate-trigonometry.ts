@@ -1,5 +1,6 @@
 import { getGradeLevel } from '../../learner';
 import { ANGLE_TEXT } from '../../locales/trigonometry/angles';
+import { IDENTITY_TEXT } from '../../locales/trigonometry/identities';
 import { TRIGONOMETRY_TEXT, UNDEFINED_ANSWER } from '../../locales/trigonometry/values';
 import { createCall } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
@@ -12,6 +13,7 @@ import { evaluateNode } from '../../verifier/evaluate';
 import { createDecimalAnswer, getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
+import { noteUnusedMethod } from '../core/named-method';
 import { createInstruction } from '../core/phrases';
 import { namesOperation } from '../core/read-prose';
 import { applyFirstRule, applyRules } from '../core/rewrite';
@@ -34,9 +36,10 @@ const FORM_REQUEST =
   /(?:write|express)(?! (?:your|the) (?:final )?answer).* (?:as(?! a fraction| an exact)|in terms of)\b/i;
 const SECOND_QUESTION =
   /(?:find|state|give|determine) the reference angle(?:,|,? and)(?! (?:then )?use)/i;
+const HALF_ANGLE_METHOD = /(?<! or )half[- ]angle (?:formula|identit)/i;
 const EXACT_REQUEST = /exact|precisely|radicals|surd|fraction/i;
-const CALCULATOR_REQUEST =
-  /(?<!not |without |n't )\b(?:use|using|with) (?:a|your) (?:scientific )?calculator/i;
+const DECIMAL_REQUEST =
+  /exact.* and .*approximat|(?<!not |without |n't )\b(?:use|using|with) (?:a|your) (?:scientific )?calculator/i;
 
 export const TRIGONOMETRY_WORDS = createInstruction(
   `exact, exact values, exact values of, trigonometric function, trigonometric functions, trigonometric,
@@ -160,6 +163,7 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   const isAngleInDegrees = isInverseCall(line) && problem.hasInstruction(IN_DEGREES);
   const isUnitUnclear = !isInverseCall(line) && problem.hasInstruction(IN_DEGREES);
   if (isUnitUnclear && containsNode(line, isInverseCall)) return null;
+  if (isAngleInDegrees && problem.hasInstruction(IN_RADIANS)) return null;
   const unitResult = isAngleInDegrees ? { ...result, unit: '°' } : result;
   evaluateSpecialAngles(derivation);
   if (isStatement(derivation.line)) return null;
@@ -172,7 +176,9 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   if (isExact && isAngleInDegrees) simplifyLine(derivation);
   if (!isExact)
     approximateLine(derivation, derivation.line, problem.decimalPlaces ?? DEFAULT_DECIMAL_PLACES);
-  const showsDecimal = isExact && !isAngleInDegrees && CALCULATOR_REQUEST.test(problem.sourceText);
+  if (HALF_ANGLE_METHOD.test(problem.sourceText))
+    noteUnusedMethod(derivation, [IDENTITY_TEXT.expandHalf, IDENTITY_TEXT.expandHalfOnAxis]);
+  const showsDecimal = isExact && !isAngleInDegrees && DECIMAL_REQUEST.test(problem.sourceText);
   return showsDecimal
     ? {
         ...result,

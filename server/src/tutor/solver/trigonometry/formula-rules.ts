@@ -22,6 +22,7 @@ import { createRatio, isTrigonometricCall } from '../symbolic/special-angles';
 import { createSineAndCosine, isSineOrCosine } from './sine-and-cosine';
 
 const [ONE, TWO] = [createRational(1), createRational(2)];
+const AXIS_TOLERANCE = 1e-9;
 const RECIPROCAL_INVERSES: Partial<Record<FunctionName, FunctionName>> = {
   arcsec: 'arccos',
   arccsc: 'arcsin',
@@ -115,6 +116,14 @@ export function expandDoubleAngle(node: Expression): RuleSteps | null {
   return [{ result, text: IDENTITY_TEXT.expandDouble, parameters: { angle } }];
 }
 
+/** Returns the quadrant from 1 to 4 of an angle in `radians`, or 0 on an axis. */
+function getRadianQuadrant(radians: number): number {
+  const [sine, cosine] = [Math.sin(radians), Math.cos(radians)];
+  if (Math.abs(sine * cosine) < AXIS_TOLERANCE) return 0;
+  if (sine > 0) return cosine > 0 ? 1 : 2;
+  return cosine < 0 ? 3 : 4;
+}
+
 /** Creates the rule by which sin(x/2) becomes ±√((1 - cos x)/2), with its sign at the angles of `scope`. */
 export function createHalfAngleRule(scope: Record<string, number>): Rule {
   return (node) => {
@@ -129,11 +138,12 @@ export function createHalfAngleRule(scope: Record<string, number>): Rule {
         TWO,
       ),
     );
+    const quadrant = getRadianQuadrant(evaluateNumeric(node.argument, scope));
     return [
       {
         result: value < 0 ? createNegation(root) : root,
-        text: IDENTITY_TEXT.expandHalf,
-        parameters: { angle },
+        text: quadrant ? IDENTITY_TEXT.expandHalf : IDENTITY_TEXT.expandHalfOnAxis,
+        parameters: { half: node.argument, quadrant, sign: value < 0 ? '−' : '+' },
       },
     ];
   };

@@ -17,7 +17,7 @@ import { simplifyExpression } from '../symbolic/simplify';
 import { isTrigonometricCall, type TrigonometricName } from '../symbolic/special-angles';
 
 /** A point (x, y) on the terminal side of an angle, at the distance r from the origin. */
-export interface Sides {
+interface Sides {
   x: Expression;
   y: Expression;
   r: Expression;
@@ -29,7 +29,7 @@ export interface GivenAngle {
   radians: number;
 }
 
-export interface GivenRatio {
+interface GivenRatio {
   angleName: string;
   name: TrigonometricName;
   value: Expression;

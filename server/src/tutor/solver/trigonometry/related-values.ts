@@ -37,6 +37,7 @@ import {
   type GivenAngle,
 } from './given-angles';
 import { readCoordinates } from './read-coordinates';
+import { QUADRANT, assignQuadrants, readQuadrants, type GivenQuadrant } from './read-quadrants';
 import { listAngles } from './rewrite-identities';
 
 const TERMINAL_SIDE = createInstruction('terminal side, lado terminal, 终边, अंतिम भुजा');
@@ -44,20 +45,12 @@ const ANGLE_PHRASES = createInstruction(
   `lies, terminates, information, standard position, passes through, point, one of, interval, without solving,
    know, assume, developed, throughout, está, razones, trigonométricas, ángulo, pasa por, punto, 是, 角, 经过点, 值, कोण, में, अनुपात`,
 );
-const QUADRANT_NAMES = [
-  'i|1|first|primer|一|पहले',
-  'ii|2|second|segundo|二|दूसरे',
-  'iii|3|third|tercer|三|तीसरे',
-  'iv|4|fourth|cuarto|四|चौथे',
-];
-const QUADRANT_NAME = `(${QUADRANT_NAMES.join('|')})`;
-const QUADRANT = new RegExp(
-  `\\b(?:[qc]uadrante? |Q)${QUADRANT_NAME}\\b|(?:\\b|第|(?<= ))${QUADRANT_NAME}(?:st|nd|rd|th)?(?: [qc]uadrante?|象限| चतुर्थांश)|\\b(acute|agudo|obtuse|obtuso)\\b|(锐角|न्यून|钝角)`,
-  'gi',
-);
 const ANGLE_INTERVAL =
   /([a-zθαβ]) (?:is |lies )?(?:in|on|∈) (?:the interval )?([[(])([^,]+),([^\])]*(?:\([^()]*\))?)([\])])/gi;
 const LISTED_CALL = /(?:sine|tangent|secant),? and (?:the )?(?:sin|cos|tan|sec|csc|cot)\b/i;
+/** "Find x and cos x" asks for the angle too. */
+const LISTED_ANGLE =
+  /\bfind [a-zθαβ](?:,| and) |\bfind (?:(?! if | given | where | when )[^=])* and [a-zθαβ][.?]?$/i;
 const SPANISH_AND = /(?<=[\d)]) y (?=[a-zθαβ] )/;
 const CUE =
   /(?:sin|sen|cos|tan|sec|csc|cot).*=|terminal|终边|sine|tangent|seno|(?:trig|circular)\w* (?:func|rat)|正弦|余弦|三角函数|ज्या/i;
@@ -70,12 +63,6 @@ const readProse = createProseReader([
   createInstruction('radians'),
   ...Object.values(FUNCTION_NAMES),
 ]);
-
-function readQuadrant([, ...captures]: RegExpExecArray): number {
-  const word = captures.find(Boolean)?.toLowerCase() ?? '';
-  const index = QUADRANT_NAMES.findIndex((names) => names.split('|').includes(word));
-  return index >= 0 ? index + 1 : Number(/^ob|钝/.test(word)) + 1;
-}
 
 function addSidesStep(derivation: Derivation, { name, sides }: GivenAngle, isPoint: boolean): void {
   derivation.addStep({
@@ -108,7 +95,7 @@ function findValues(
 /** Lists the cases that give the targets different values. A case has one angle for each angle name. */
 function listCases(
   statements: Statement[],
-  quadrants: number[],
+  quadrants: GivenQuadrant[],
   targets: Expression[],
 ): GivenAngle[][] {
   // A second ratio of the same angle is a condition on it.
@@ -132,12 +119,13 @@ function listCases(
     .flatMap(getVariables)
     .every((name) => names.includes(name));
   if (!isKnown || (quadrants.length > 0 && !hasQuadrants)) return [];
+  const assignedQuadrants = assignQuadrants(quadrants, quadrantNames);
   const choices = ratios
     .map((ratio) =>
       listMatchingAngles(
         ratio,
         conditions,
-        quadrants[quadrantNames.indexOf(ratio.angleName)] ?? null,
+        assignedQuadrants[quadrantNames.indexOf(ratio.angleName)] ?? null,
       ),
     )
     .reduce<GivenAngle[][]>(
@@ -165,8 +153,8 @@ function listCases(
 /** Finds trigonometric values from a ratio and its quadrant, from a point, or several at one angle. */
 export function findRelatedValues(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!CUE.test(text) || namesOperation(text)) return null;
-  const quadrants = [...text.matchAll(QUADRANT)].map(readQuadrant);
+  if (!CUE.test(text) || namesOperation(text) || LISTED_ANGLE.test(problem.sourceText)) return null;
+  const quadrants = readQuadrants(text);
   const prose = readProse(
     text
       .replace(QUADRANT, ';')

@@ -22,7 +22,7 @@ import { listAngles } from './rewrite-identities';
 import { convertToSineAndCosine } from './sine-and-cosine';
 
 /** A fraction of polynomials in the variables "sin" and "cos", of one angle. */
-export interface SineCosineFraction {
+interface SineCosineFraction {
   top: Polynomial;
   bottom: Polynomial;
 }

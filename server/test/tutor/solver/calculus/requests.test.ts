@@ -15,6 +15,9 @@ test.each([
   ['If w = v^2, v = 3u and u = x^2, find dw/dx', '36x³'],
   ['Differentiate and factor your answer: x^2 (x - 3)^2', '2x(2x − 3)(x − 3)'],
   ['Differentiate (x^3 + 1)/x without using the quotient rule', '2x − 1/x²'],
+  ['Differentiate h(ρ) = ρ^3', '3ρ²'],
+  ['Find dy/dx in terms of t if x = t^2, y = t^4', '2t²'],
+  ['Find the derivative of 9th order of x^10', '3628800x'],
   ['d/dx log_x(2)', '−ln(2)/(x(ln(x))²)'],
   ['∫ x(x - 3)^2 dx', 'x⁴/4 − 2x³ + 9x²/2 + C'],
   ['∫ (c x + d) dx', 'cx²/2 + dx + C'],
@@ -57,6 +60,16 @@ test.each([
   'Graph the derivative of x^2',
   'Differentiate sqrt(x). Write the answer with rational exponents.',
   'Integrate 1/x from 2 to 6. Write the answer as a single logarithm.',
+  'Integrate x(x + 1). Give your answer in factored form.',
+  'Integrate x^2 from 0 to 2. Give your answer as a percentage.',
+  'Integrate x^2. The curve passes through the origin.',
+  'Integrate x e^x. Do not use integration by parts.',
+  'Differentiate x^3. The result is negated.',
+  'Differentiate sin x. Note that x is in degrees.',
+  'Differentiate x^3. You will also need the second derivative.',
+  'Find the tangent to y = x^2 at x = 3. Give your answer in point-slope form.',
+  'Find dy/dx in terms of x if x = t^2, y = t^4',
+  'Find dy/dx in terms of y if y = e^(2x)',
   "Given y' = x y, find y''",
   'Differentiate the function. The angle is measured in degrees. sin x',
   'Differentiate the function. You should then square the result. x^2',
@@ -83,4 +96,24 @@ test('a derivative of 6 nested logarithms is unsupported', () => {
 
 test.each(['∫_1^x 1/t^2 dt', '∫_1^2 1/(x (x - k)) dx'])('%s states its condition', (text) => {
   expect(getStepTitles(text, COLLEGE)).toContain('Note the condition');
+});
+
+test('a derivative stays unsimplified on request', () => {
+  const { answer } = getSolution('Differentiate (x^2 + 1)(x^3 - 2). Do not simplify.', COLLEGE);
+  expect(answer.text).toBe('(x³ − 2) · (2x + 0) + (x² + 1) · (3x² − 0)');
+});
+
+test.each([
+  'Use substitution to evaluate ∫ x e^x dx',
+  'Use partial fractions to evaluate ∫_0^1 x e^x dx',
+  'Use integration by parts to evaluate ∫ 2x cos(x^2) dx',
+])('%s notes that the steps use another method', (text) => {
+  expect(getStepTitles(text, COLLEGE)).toContain('Note the method');
+});
+
+test.each([
+  'Use substitution to evaluate ∫_0^1 2x cos(x^2) dx',
+  'Use integration by parts to evaluate ∫ x e^x dx',
+])('%s has no note about the method', (text) => {
+  expect(getStepTitles(text, COLLEGE)).not.toContain('Note the method');
 });

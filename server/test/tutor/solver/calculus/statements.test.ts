@@ -6,7 +6,7 @@ test.each([
   ['y = at^2 + by at the point (1, 2)', ['y = at^2 + by', '(1, 2)']],
   ['x^2 (Hint: use x = 2.)', ['x^2']],
   ['x^2 (let u = sqrt(x))', ['x^2', 'u = sqrt(x)']],
-  ['the following. Do not simplify your answer. x^2', ['x^2']],
+  ['the following. Simplify your answer. x^2', ['x^2']],
   ['the following. Working with a friend can be a good idea. x^2', ['x^2']],
   ['the following. All angles here are in degrees. x^2', ['angles', 'degrees', 'x^2']],
   ['use Theorem 2.3 for x^2, where a and b are constants', ['x^2']],

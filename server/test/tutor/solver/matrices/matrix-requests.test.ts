@@ -65,3 +65,13 @@ test.each([
 ])('%s is unsupported', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test('a column echelon form is unsupported', () => {
+  expect(getSolveResult('Find the column echelon form of [[2,4],[3,4]]').status).toBe(
+    'unsupported',
+  );
+});
+
+test('a mixed number in a column is one entry', () => {
+  expect(getAnswerValues('2 [[1], [3 1/2]]')).toEqual(getAnswerValues('2 [[1], [7/2]]'));
+});

@@ -6,7 +6,7 @@ import { createProduct } from '../../../math/builders';
 import type { Expression, Line } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
 import { formatText } from '../../../math/format-text';
-import { containsNode } from '../../../math/tree';
+import { containsNode, getVariables } from '../../../math/tree';
 import type { Answer } from '../../core/answers';
 import { requireValue } from '../../core/assert-supported';
 import { Derivation } from '../../core/derivation';
@@ -26,6 +26,7 @@ import {
   type DerivativeRequest,
   type DerivativeTarget,
 } from './read-request';
+import { ANSWER_VARIABLES } from './vocabulary';
 
 /** One result of a request, with the label that tells it from the others. */
 interface Result {
@@ -114,7 +115,19 @@ function createAnswer(results: Result[], language: Language): Answer {
   };
 }
 
-function solveDerivative(request: DerivativeRequest, { learner }: Problem): MethodResult | null {
+/** Tests whether `derivative` has a variable that "in terms of ..." in `text` does not name. */
+function hasExcludedVariable(derivative: Expression, text: string): boolean {
+  const names = Object.values(ANSWER_VARIABLES.exec(text)?.groups ?? {});
+  return (
+    names.length > 0 &&
+    getVariables(derivative).some((name) => /^[t-zθ]$/.test(name) && !names.includes(name))
+  );
+}
+
+function solveDerivative(
+  request: DerivativeRequest,
+  { learner, text }: Problem,
+): MethodResult | null {
   const { curve, variable, name, targets, lines, increment } = request;
   const operand = curve.kind === 'explicit' ? curve.operand : null;
   if (lines.length > 0 && (variable === 'y' || (operand && hasCalculusOperation(operand))))
@@ -134,7 +147,7 @@ function solveDerivative(request: DerivativeRequest, { learner }: Problem): Meth
   let knownSlope: Expression | undefined;
   for (const target of targets) {
     const value = evaluateTarget(target);
-    if (!value) return null;
+    if (!value || hasExcludedVariable(value, text)) return null;
     if (target.order === 1 && target.point) knownSlope = value;
     const argument = target.point && !request.point ? `(${formatText(target.point.x)})` : '';
     results.push({

@@ -16,6 +16,7 @@ import { MathError } from '../../../math/math-error';
 import {
   containsNode,
   containsVariable,
+  getNodes,
   getTerms,
   isNumber,
   replaceNodes,
@@ -61,6 +62,9 @@ import {
 } from './rules';
 
 export const MAX_STEPWISE_ORDER = 6;
+/** A derivative of at most `MAX_SHORT_NODE_COUNT` nodes is differentiated up to this order. */
+const MAX_SHORT_ORDER = 12;
+const MAX_SHORT_NODE_COUNT = 15;
 
 /** Takes the constants out of all the terms of a sum in one step. */
 const extractAllConstants: Rule = (node) => {
@@ -149,16 +153,21 @@ function differentiateByDefinition(
   return derivative;
 }
 
-/** Differentiates the current line, a derivative, by the rules and simplifies the result. */
-export function differentiateLine(
-  derivation: Derivation,
-  requiredRule: RuleText | null = null,
-): Expression {
+function applyDerivativeRules(derivation: Derivation, requiredRule: RuleText | null): Expression {
   const usesQuotientRule = requiredRule === DERIVATIVE_TEXT.quotient;
   applyRules(
     derivation,
     createLineRules(usesQuotientRule ? [applyQuotientRule, ...DERIVATIVE_RULES] : DERIVATIVE_RULES),
   );
+  return getCurrentExpression(derivation);
+}
+
+/** Differentiates the current line, a derivative, by the rules and simplifies the result. */
+export function differentiateLine(
+  derivation: Derivation,
+  requiredRule: RuleText | null = null,
+): Expression {
+  applyDerivativeRules(derivation, requiredRule);
   return simplifyLine(derivation);
 }
 
@@ -243,7 +252,7 @@ export function differentiateExplicitly(
   { operand }: ExplicitCurve,
   request: DerivativeRequest,
 ): Map<number, Expression> {
-  const { variable, requiredRule, expandsFirst, isFactored } = request;
+  const { variable, requiredRule, expandsFirst, isFactored, isUnsimplified } = request;
   const highestOrder = getHighestOrder(request);
   if (requiredRule === DERIVATIVE_METHOD_TEXT.takeLogarithm)
     addLogarithmStep(derivation, operand, variable);
@@ -256,7 +265,8 @@ export function differentiateExplicitly(
       highestOrder > MAX_STEPWISE_ORDER &&
       skipToOrder(derivation, derivatives, variable, highestOrder);
     if (skipped) return new Map([...derivatives.entries(), [highestOrder, skipped]]);
-    if (order > MAX_STEPWISE_ORDER)
+    const isShort = getNodes(previous).length <= MAX_SHORT_NODE_COUNT;
+    if (order > (isShort && highestOrder <= MAX_SHORT_ORDER ? MAX_SHORT_ORDER : MAX_STEPWISE_ORDER))
       throw new MathError('unsupported', `The derivatives have no pattern by order ${order}`);
     if (order > 1) {
       derivation.addStep({
@@ -266,10 +276,12 @@ export function differentiateExplicitly(
         parameters: { order },
       });
     }
+    const differentiate =
+      isUnsimplified && order === highestOrder ? applyDerivativeRules : differentiateLine;
     derivatives.push(
       requiredRule === DERIVATIVE_METHOD_TEXT.useDefinition
         ? differentiateByDefinition(derivation, previous, variable)
-        : differentiateLine(derivation, requiredRule),
+        : differentiate(derivation, requiredRule),
     );
   }
   if (isFactored) derivatives[highestOrder] = factorLine(derivation);

@@ -24,7 +24,7 @@ import { ONE, ZERO } from '../expressions';
 import type { LineKind } from './read-request';
 
 /** A point of a curve and the slope there, which is null where the tangent is vertical. */
-export interface Contact {
+interface Contact {
   x: Expression;
   y: Expression;
   slope: Expression | null;

@@ -25,7 +25,7 @@ import type { GivenPoint } from './read-point';
 import type { DerivativeRequest } from './read-request';
 
 /** The coordinates of a point of the curve, and the values that its derivatives need. */
-export interface CurvePoint {
+interface CurvePoint {
   x: Expression;
   y: Expression;
   values: Map<string, Expression>;

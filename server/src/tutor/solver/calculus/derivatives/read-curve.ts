@@ -45,7 +45,7 @@ const MAX_DEFINITION_COUNT = 4;
 /** A call of a named function that is not the head of its definition. */
 const NESTED_CALL = /(?<![a-z])[fgh] ?\((?![a-z]\) ?=)/;
 /** The parser would read "∫ dt/t" as an integral that is then divided by t. */
-const FRACTION_DIFFERENTIAL = /d[a-zθ]\)? ?\//;
+const FRACTION_DIFFERENTIAL = /d[a-zα-ορ-ω]\)? ?\//;
 
 /** What the notation of a request, such as dy/dx or f'(t), says about its curve. */
 interface CurveHints {
@@ -190,7 +190,7 @@ export function readCurve(texts: string[], hints: CurveHints): CurveReading | nu
     const definitions = texts.map((piece) => parseFunction(piece));
     return readComposition(definitions, hints) ?? readParametric(definitions, hints);
   }
-  const isDefinition = !text.includes('=') || /^[a-zα-ω] ?(?:\([a-zθ]\))? ?=/i.test(text);
+  const isDefinition = !text.includes('=') || /^[a-zα-ω] ?(?:\([a-zα-ορ-ω]\))? ?=/i.test(text);
   const isSolvedForVariable = /^x ?=.*y/.test(text) && (hints.variable ?? 'x') === 'x';
   const explicit =
     isDefinition && !isSolvedForVariable ? readExplicit(parseDefinition(text), hints) : null;

@@ -3,6 +3,7 @@ import type { RuleText } from '../../../locales/rule-text';
 import { createVariable } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import type { Problem } from '../../core/method';
+import { createProblem } from '../../core/read-problem';
 import { RequestText, compileClause } from '../../core/request-text';
 import { parseCapture, type Captures } from '../../core/template';
 import { countPrimes, getOnlyValue, isConstantText, takeVariable } from '../reader/read-function';
@@ -26,6 +27,7 @@ import {
   ORDER_WORDS,
   PRIMED_EXPRESSION,
   SLOPE,
+  UNSIMPLIFIED_ANSWER,
 } from './vocabulary';
 
 export type LineKind = 'tangent' | 'normal' | 'linearization';
@@ -55,6 +57,8 @@ export interface DerivativeRequest {
   expandsFirst: boolean;
   /** Whether the derivative is written as one product or fraction. */
   isFactored: boolean;
+  /** Whether the derivative stays as the rules give it. */
+  isUnsimplified: boolean;
 }
 
 const ORIGIN = compileClause('origin|origen|原点|मूल बिंदु');
@@ -109,7 +113,13 @@ function takeOrders(request: RequestText): number[] {
   ];
 }
 
-export function readDerivativeRequest({ text, sourceText }: Problem): DerivativeRequest | null {
+export function readDerivativeRequest(problem: Problem): DerivativeRequest | null {
+  const { sourceText, learner } = problem;
+  const isUnsimplified = UNSIMPLIFIED_ANSWER.test(sourceText);
+  // `problem.text` lacks a final "simplify", which is trimmed as a neutral instruction.
+  const { text } = isUnsimplified
+    ? createProblem(sourceText.replace(UNSIMPLIFIED_ANSWER, ';'), learner)
+    : problem;
   if (!HAS_DERIVATIVE_KEYWORD.test(text) || LINE_THROUGH_POINT.test(text)) return null;
   const request = createRequest(
     text
@@ -205,7 +215,9 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
   if ((lines.length > 0 && !point) || (hasSeveralArguments && (point || wordOrders.length > 0)))
     return null;
 
-  if (curve.kind !== 'explicit' && (expandsFirst || FACTORED_ANSWER.test(text))) return null;
+  const isFactored = FACTORED_ANSWER.test(text);
+  if (curve.kind !== 'explicit' && (expandsFirst || isFactored || isUnsimplified)) return null;
+  if (isUnsimplified && (point || usesDefinition)) return null;
   const namedOrders = [...new Set([...wordOrders, ...notations.map(getNotationOrder)])].sort(
     (first, second) => first - second,
   );
@@ -242,9 +254,9 @@ export function readDerivativeRequest({ text, sourceText }: Problem): Derivative
     name,
     targets,
     expandsFirst,
-    isFactored: FACTORED_ANSWER.test(text),
+    isFactored,
+    isUnsimplified,
     point,
-
     lines,
     increment: asksForDifferential ? differential : null,
     // With several named rules, the exercise leaves the choice open.

@@ -5,7 +5,7 @@ import { compileClause } from '../../core/request-text';
 import type { LineKind } from './read-request';
 
 export const HAS_DERIVATIVE_KEYWORD =
-  /deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient|slope (?:function|at |of (?:the (?:curve|graph|function|circle|ellipse|hyperbola|parabola)|[fgh]\(|y ?=.* (?:at|when) ))|rate of change|first princ|how fast is [yf]|[a-z)\]]['‴]|\/\(?d[a-zθ]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(|导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन/i;
+  /deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient|slope (?:function|at |of (?:the (?:curve|graph|function|circle|ellipse|hyperbola|parabola)|[fgh]\(|y ?=.* (?:at|when) ))|rate of change|first princ|how fast is [yf]|[a-z)\]]['‴]|\/\(?d[a-zα-ορ-ω]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(|导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन/i;
 
 /** In "y = x dy/dx" the notation is part of an equation, so it must follow a word or punctuation. */
 const CLAUSE_START = String.raw`(?<=(?:^|[,.;:?¦\p{Script=Han}\p{Script=Devanagari}]|[a-z]{2} )\s*)`;
@@ -18,12 +18,12 @@ const ARGUMENT = String.raw`\((?<argument>(?:[^()]|\((?:[^()]|\([^()]*\))*\))+)\
 export const DERIVATIVE_NOTATION = new RegExp(
   CLAUSE_START +
     String.raw`(?:(?<name>[a-z])(?:(?<primes>'+|‴)(?![a-z'])|(?<=[fgh]) ?\^\(*(?<index>[3-9]|\d\d+)\)*(?=\())(?:${ARGUMENT}|(?!\())${OPERAND_END}` +
-    String.raw`|d(?:\^(?<power>\d+) ?)?(?<dependent>[a-z])?/d(?<variable>[a-zθ])(?:\^(?<lowerPower>\d+))?(?![\^\d])(?:(?<=(?<![a-z])d(?:\^\d+ ?)?/d[a-zθ](?:\^\d+)?)|${OPERAND_END})` +
+    String.raw`|d(?:\^(?<power>\d+) ?)?(?<dependent>[a-z])?/d(?<variable>[a-zα-ορ-ω])(?:\^(?<lowerPower>\d+))?(?![\^\d])(?:(?<=(?<![a-z])d(?:\^\d+ ?)?/d[a-zα-ορ-ω](?:\^\d+)?)|${OPERAND_END})` +
     String.raw`|D_(?<subscript>[a-z])(?: ?(?<operandName>y)(?= [a-z]{2}|[,.:])|(?= ?[[(])))`,
   'iu',
 );
 /** A fraction such as (d^12 y)/(dx^12), as LaTeX is converted. */
-export const BRACKETED_NOTATION = /\(\((d\^\d+ ?[a-z]?)\)\/\((d[a-zθ]\^\d+)\)\)/g;
+export const BRACKETED_NOTATION = /\(\((d\^\d+ ?[a-z]?)\)\/\((d[a-zα-ορ-ω]\^\d+)\)\)/g;
 /** A prime after a bracketed expression that ends the text, as in "(x² + 1)'". */
 export const PRIMED_EXPRESSION = /^([([].+[)\]])'$/;
 
@@ -95,6 +95,16 @@ export const EXPANSION_REQUEST = compileClause(
 export const FACTORED_ANSWER = compileClause(
   '(?:and )?(?:fully )?factor(?:i[sz]e)? (?:your|the) (?:answer|result)s?',
   '(?:(?:giving|give|leaving|leave|write|express) (?:your|the) answers? )?(?:as a single fraction|in (?:fully )?factor(?:ed|i[sz]ed) form)',
+);
+
+export const UNSIMPLIFIED_ANSWER = compileClause(
+  "(?:but )?(?:do not|don't|without) simplify(?:ing)?(?: (?:your|the) (?:answer|result)s?)?(?! first| before| the)",
+  '(?:and )?leave (?:your|the) (?:answer|result)s? unsimplified',
+);
+
+/** The variables that a derivative may contain, as in "in terms of x and y". */
+export const ANSWER_VARIABLES = compileClause(
+  'in terms of (?<first>[t-zθ])(?:(?:,| and) (?<second>[t-zθ]))?(?![(=]| =)',
 );
 
 export const NAMED_RULES: [RegExp, RuleText][] = [

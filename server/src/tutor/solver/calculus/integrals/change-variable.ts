@@ -52,7 +52,7 @@ export function chooseNewVariable(
 }
 
 /** A substitution that gives the old variable in terms of the new one, as x = 2 sin θ does. */
-export interface InverseSubstitution {
+interface InverseSubstitution {
   name: string;
   /** The derivative of the old variable with respect to the new one. */
   derivative: Expression;

@@ -43,7 +43,7 @@ import {
 import type { Technique } from './technique';
 
 /** The value of a definite integral. */
-export type IntegralValue = Expression | 'divergent';
+type IntegralValue = Expression | 'divergent';
 
 interface DefiniteContext {
   derivation: Derivation;

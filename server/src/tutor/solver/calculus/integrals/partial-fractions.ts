@@ -54,7 +54,7 @@ interface Part {
 /** Returns the linear numerator that stands over a quadratic `factor`, beside the numerator 1. */
 type LinearNumerator = (factor: Polynomial) => Polynomial;
 
-export interface Decomposition {
+interface Decomposition {
   /** The non-zero partial fractions. A quadratic denominator may have two. */
   fractions: { numerator: Expression; denominator: Expression }[];
   /** Empty when the denominator is one irreducible factor. */

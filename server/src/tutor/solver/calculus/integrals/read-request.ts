@@ -1,3 +1,4 @@
+import type { RuleText } from '../../../locales/rule-text';
 import { createProduct, createQuotient } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
 import { tryParseLine } from '../../../math/parse';
@@ -39,6 +40,7 @@ import {
   INTEGRAL_REMARK,
   KNOWN_DERIVATIVE,
   METHOD_CLAUSES,
+  METHOD_STEP_TEXTS,
 } from './vocabulary';
 
 export interface IntegralRequest {
@@ -46,6 +48,8 @@ export interface IntegralRequest {
   expression: Expression;
   /** Set when the problem names a method. */
   firstTechniques?: readonly Technique[];
+  /** The steps of the methods that the problem names. */
+  methodTexts: RuleText[];
   asksForAverage: boolean;
   asksForGeometry: boolean;
   /** The calls of piecewise or unknown functions in the integrand. */
@@ -171,6 +175,7 @@ export function readIntegralRequest(text: string): IntegralRequest | null {
     calls,
     givenIntegrals,
     firstTechniques: method && NAMED_TECHNIQUES[method],
+    methodTexts: methods.flatMap((name) => METHOD_STEP_TEXTS[name] ?? []),
   };
   if (fragment.lastIndexOf('∫') > 0) {
     const isPlain =

@@ -17,6 +17,7 @@ import { Derivation } from '../../core/derivation';
 import { createLineAnswer } from '../../core/draft-solution';
 import { getAnswer, labelAnswer } from '../../core/join-answers';
 import type { MethodResult, Problem } from '../../core/method';
+import { noteUnusedMethod } from '../../core/named-method';
 import { addRuleSteps } from '../../polynomials/add-steps';
 import { tryCreateForm } from '../../symbolic/create-form';
 import { simplifyExpression, simplifyLine } from '../../symbolic/simplify';
@@ -111,10 +112,8 @@ function evaluateWithCalls(
   return { derivation, topicIds: ['definite-integrals'] };
 }
 
-export function solveIntegralProblem(problem: Problem): MethodResult | null {
-  const { text, learner } = problem;
-  const request = readIntegralRequest(text);
-  if (!request) return null;
+function solveIntegral(request: IntegralRequest, problem: Problem): MethodResult | null {
+  const { learner } = problem;
   const { expression, firstTechniques } = request;
   const definite = expression.kind === 'integral' &&
     expression.bounds && { ...expression, bounds: expression.bounds };
@@ -147,4 +146,12 @@ export function solveIntegralProblem(problem: Problem): MethodResult | null {
     ...addIntegrationConstant(derivation, simplifyLine(derivation), variable),
     problemMarkup,
   };
+}
+
+export function solveIntegralProblem(problem: Problem): MethodResult | null {
+  const request = readIntegralRequest(problem.text);
+  if (!request) return null;
+  const result = solveIntegral(request, problem);
+  if (result) noteUnusedMethod(result.derivation, request.methodTexts);
+  return result;
 }

@@ -1,3 +1,7 @@
+import { METHOD_TEXT } from '../../../locales/calculus/integration-methods';
+import { PARTIAL_FRACTION_TEXT } from '../../../locales/calculus/partial-fractions';
+import { TRIGONOMETRIC_TEXT } from '../../../locales/calculus/trigonometric-integrals';
+import type { RuleText } from '../../../locales/rule-text';
 import { compileClause } from '../../core/request-text';
 import type { MethodName } from './find-antiderivative';
 
@@ -65,6 +69,22 @@ export const METHOD_CLAUSES: [RegExp, MethodName][] = [
     'substitution',
   ],
 ];
+
+/** The steps that show that a named method is used. */
+export const METHOD_STEP_TEXTS: Partial<Record<MethodName, RuleText[]>> = {
+  parts: [METHOD_TEXT.chooseParts],
+  partialFractions: [
+    PARTIAL_FRACTION_TEXT.partialFractions,
+    PARTIAL_FRACTION_TEXT.splitLinearFactors,
+  ],
+  trigonometricSubstitution: [TRIGONOMETRIC_TEXT.chooseTrigonometricSubstitution],
+  substitution: [
+    METHOD_TEXT.chooseSubstitution,
+    METHOD_TEXT.replaceVariable,
+    METHOD_TEXT.linearInner,
+    METHOD_TEXT.shiftedInner,
+  ],
+};
 
 export const KNOWN_DERIVATIVE =
   /^(?:describe )?(?:all |a )?functions? (?:[FGy] )?(?:with derivative|whose derivative is)\b/i;

@@ -23,11 +23,11 @@ export interface ParsedFunction {
 const MAX_FUNCTION_DEPTH = 5;
 
 const VARIABLE_CLAUSE = compileClause(
-  String.raw`(?:with respect to(?: the variable)?|w\.?r\.?t\.?(?: to)?|(?:con )?respecto (?:a|de)|关于|对) ?(?<variable>[a-zθ])(?![a-z(]| ?[-+=^*/])`,
+  String.raw`(?:with respect to(?: the variable)?|w\.?r\.?t\.?(?: to)?|(?:con )?respecto (?:a|de)|关于|对) ?(?<variable>[a-zα-ορ-ω])(?![a-z(]| ?[-+=^*/])`,
   '(?<hindiVariable>[a-z]) के सापेक्ष',
 );
 const DEFINITION =
-  /^(?:y ?= ?(?=[a-z]\([a-zθ]\) ?=))?(?<name>[a-zα-ω])(?: ?\((?<parameter>[a-zθ])\))?\s*=\s*(?<body>.+)$/i;
+  /^(?:y ?= ?(?=[a-z]\([a-zα-ορ-ω]\) ?=))?(?<name>[a-zα-ω])(?: ?\((?<parameter>[a-zα-ορ-ω])\))?\s*=\s*(?<body>.+)$/i;
 
 function getFunctionDepth(line: Line): number {
   const isFunction = ['call', 'logarithm', 'root'].includes(line.kind);

@@ -8,13 +8,7 @@ import type { Captures } from '../../core/template';
 import { removeAdvice } from './advice';
 import { MEANS_CLAUSE } from './means';
 import { VALUE } from './read-function';
-import {
-  COMMON_REMARK,
-  FILLER_PHRASE,
-  FUNCTION_KINDS,
-  OTHER_ANSWER_FORM,
-  OTHER_QUESTION,
-} from './vocabulary';
+import { COMMON_REMARK, FILLER_PHRASE, FUNCTION_KINDS, OTHER_QUESTION } from './vocabulary';
 
 const PUNCTUATION_TRIMMER = new PhraseTrimmer([]);
 const RESTRICTION = new RegExp(
@@ -28,7 +22,6 @@ const MENTION = /^(?:y ?= ?)?(?:[fghFLT]\([a-zθ]\)|[fghF])$|^(?:[ay]|\(x, ?y\))
 
 /** Starts to read `text`, without its hints, its advice and the remarks that fit any request. */
 export function createRequest(text: string): RequestText {
-  assertSupported(!OTHER_ANSWER_FORM.test(text), 'an answer form that the solver writes');
   const question = removeAdvice(text.replace(PART_LABEL, '; '));
   assertSupported(!OTHER_QUESTION.test(question), 'a keyword that is the question of the text');
   const request = new RequestText(question);

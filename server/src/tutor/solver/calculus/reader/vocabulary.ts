@@ -8,7 +8,7 @@ import { TOOL } from './advice';
 /** Common words that name a method, a side or another result in a calculus request. */
 const RESERVED_WORDS = createInstruction(
   `definition, definitions, above, below, test, again, further, once, part, linear, quadratic, cubic,
-   multivariable, same, different, unlike, previous, continue, set, sets, shortest, extra`,
+   multivariable, same, different, unlike, previous, continue, set, sets, shortest, extra, also`,
 );
 
 /** Words that never change a calculus request once its keywords and its named method are read. */
@@ -90,7 +90,6 @@ export const COMMON_REMARK = compileClause(
   '(?:to )?answer (?:each of )?the (?:following )?questions(?: below)?|^FTC|(?<=the )FTC',
   String.raw`for all [a-zθ](?! ?[<>≤≥≠∈])|unless (?:(?:indicated|stated) otherwise|otherwise (?:indicated|stated))|with justification`,
   '(?:by |using )?(?:any|whatever|the simplest) (?:method|means|technique)s?',
-  '(?:but )?(?:do not|without) simplify(?:ing)?',
   '(?:writing |giving |and (?:leave|write|give) )?(?:your|the) answers? with (?:only )?positive (?:exponents|indices|powers)',
   '(?:and )?(?:verify|check) by differentiating(?: (?:your|the) (?:result|answer))?|(?:possibly |perhaps )more than once',
 );
@@ -115,8 +114,3 @@ export const OTHER_QUESTION = compileClause(
 
 /** Square brackets around a lone variable, or doubled, may be the greatest integer function. */
 export const FLOOR_BRACKETS = /\[ ?[a-z] ?\]|\[\[/;
-
-/** Forms of the answer that the solver does not write. */
-export const OTHER_ANSWER_FORM = compileClause(
-  '(?:answer|result)s? (?:with|using|in|as) (?:only |a )?(?:(?:rational|fractional|negative) (?:exponent|ind|power)[a-z]*|radicals?|(?:single|one|1) log[a-z]*|the form(?! y ?= ?mx))',
-);
