@@ -18,6 +18,7 @@ test.each([
   ['Differentiate h(ρ) = ρ^3', '3ρ²'],
   ['Find dy/dx in terms of t if x = t^2, y = t^4', '2t²'],
   ['Find the derivative of 9th order of x^10', '3628800x'],
+  ['lim_(x->∞) sqrt(x + 9e^(2x))/(e^x + x)', '3'],
   ['d/dx log_x(2)', '−ln(2)/(x(ln(x))²)'],
   ['∫ x(x - 3)^2 dx', 'x⁴/4 − 2x³ + 9x²/2 + C'],
   ['∫ (c x + d) dx', 'cx²/2 + dx + C'],

@@ -41,6 +41,7 @@ import { multiplyByConjugate } from './conjugate';
 import {
   divideByDominantTerm,
   divideByLargestExponential,
+  divideRootByDominantTerm,
   extractDominantTerm,
 } from './dominant-terms';
 import { extractHighestPower, extractInnerPowers } from './highest-power';
@@ -79,6 +80,7 @@ export const LIMIT_RULES: readonly LimitRule[] = [
   extractHighestPower,
   extractInnerPowers,
   divideByLargestExponential,
+  divideRootByDominantTerm,
   combineLogarithms,
   combineFractions,
   multiplyByConjugate,
@@ -96,7 +98,7 @@ export const LIMIT_RULES: readonly LimitRule[] = [
 ];
 
 /** After one of these, the limit follows from those of the parts, and another rewrite would undo it. */
-const SPLITTING_RULES = [extractDominantTerm, divideByDominantTerm];
+const SPLITTING_RULES = [extractDominantTerm, divideByDominantTerm, divideRootByDominantTerm];
 
 interface LimitContext {
   derivation: Derivation;

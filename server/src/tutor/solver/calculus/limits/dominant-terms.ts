@@ -4,6 +4,8 @@ import {
   createPower,
   createProduct,
   createQuotient,
+  createRational,
+  createRoot,
   createSum,
   createVariable,
 } from '../../../math/builders';
@@ -56,6 +58,36 @@ export const divideByDominantTerm: LimitRule = (operand, approach) => {
     divideTerms(numerator, dominant),
     divideTerms(denominator, dominant),
   );
+  return [{ result, text: INDETERMINATE_TEXT.divideByDominantTerm, parameters: { dominant } }];
+};
+
+/** Returns the radicand of a square root of a sum, or null for any other `side`. */
+function getSumRadicand(side: Expression): Expression | null {
+  const isSquareRoot = side.kind === 'root' && side.index === 2;
+  return isSquareRoot && side.radicand.kind === 'sum' ? side.radicand : null;
+}
+
+/** √(x + e⁴ˣ)/(e²ˣ + x) becomes √(x/e⁴ˣ + 1)/(1 + x/e²ˣ). */
+export const divideRootByDominantTerm: LimitRule = (operand, approach) => {
+  const { numerator, denominator } = splitFraction(operand);
+  const sides = [numerator, denominator];
+  if (
+    !getInfinitySign(approach.target) ||
+    !sides.some(getSumRadicand) ||
+    !sides.every((side) => isInfinite(getBehavior(side, approach)))
+  )
+    return null;
+  const lowerRadicand = getSumRadicand(denominator);
+  const term = findDominantTerm(lowerRadicand ?? denominator, approach);
+  // Only a positive divisor keeps its sign when it is squared under a root.
+  if (term.kind !== 'power' || !(evaluateNumeric(term.base) > 0)) return null;
+  const dominant = lowerRadicand ? simplifyExpression(createRoot(term)) : term;
+  const square = simplifyExpression(createPower(dominant, createRational(2)));
+  const divideSide = (side: Expression): Expression => {
+    const radicand = getSumRadicand(side);
+    return radicand ? createRoot(divideTerms(radicand, square)) : divideTerms(side, dominant);
+  };
+  const result = divideUnlessByOne(divideSide(numerator), divideSide(denominator));
   return [{ result, text: INDETERMINATE_TEXT.divideByDominantTerm, parameters: { dominant } }];
 };
 
