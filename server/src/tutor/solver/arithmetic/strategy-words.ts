@@ -1,11 +1,9 @@
 import type { LineProblem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 
-/** Alone, these could name a result, so they are accepted only as the way to reach one. */
+/** Tools that the steps use. Alone, they could name a result, so each needs one of `TOOL_VERBS`. */
 const TOOLS = `reciprocal, reciprocals, common denominator, lcd, common factors, gcf, greatest common factor,
-  prime factorization, prime factors, equivalent fractions, improper fractions, partial quotients,
-  repeated addition, repeated subtraction, additive inverse, commutative property, associative property,
-  addition fact, multiplication fact, times tables, compensation`;
+  equivalent fractions, improper fractions, additive inverse, addition fact, multiplication fact, times tables`;
 const TOOL_VERBS = ['use', 'using', 'think of', 'multiplying by', 'dividing out', 'dividing by'];
 
 /** Ways to work out a calculation that belong to arithmetic. `wording/inert-phrases.ts` has the general ones. */
@@ -20,7 +18,7 @@ export const STRATEGY_WORDS = createInstruction(
 const VALUE_REQUEST =
   /\b(?:add|subtract|multiply|divide|find|calculate|compute|evaluate|work|solve|simpl\w+|reduce|cancel|lowest|sum|difference|product|quotient)\b/i;
 
-/** A strategy alone, as in "Use the commutative property: 3 + 4", asks for a form and not for the value. */
+/** A strategy alone, as in "Use improper fractions: 2 1/2", asks for a form and not for the value. */
 export function asksForValue({ sourceText, hasInstruction }: LineProblem): boolean {
   return !hasInstruction(STRATEGY_WORDS) || VALUE_REQUEST.test(sourceText);
 }

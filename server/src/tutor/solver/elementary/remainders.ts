@@ -8,17 +8,16 @@ import { divideWithRemainder } from './divide-numbers';
 
 const DIVISION = '(?:when|if|of|from) {dividend} (?:is divided by|÷) {divisor}';
 
-/** The capture `only` is set when the quotient is not asked for. */
 export const REMAINDER_METHOD = createTemplateMethod(
   [
     `quotient and (?:the )?remainder ${DIVISION}`,
-    `(?<only>remainder) ${DIVISION}`,
+    `(?<onlyRemainder>remainder) ${DIVISION}`,
     'how many times does {divisor} (?:go|fit) into {dividend}',
     "how many (?<divisor>\\d+)'?s are (?:there )?in {dividend}",
     'divide {dividend} by {divisor} and (?:find|give|write|state) the (?:quotient and (?:the )?)?remainder',
-    '(?:cociente y (?:el )?(?:resto|residuo)|(?<only>resto|residuo)) (?:de|al dividir|de dividir) {dividend} ÷ {divisor}',
-    String.raw`{dividend}\s?÷\s?{divisor}的(?:商和余数|(?<only>余数))`,
-    '{dividend} को {divisor} से भाग देने पर (?:भागफल और शेषफल|(?<only>शेषफल))',
+    '(?:cociente y (?:el )?(?:resto|residuo)|(?<onlyRemainder>resto|residuo)) (?:de|al dividir|de dividir) {dividend} ÷ {divisor}',
+    String.raw`{dividend}\s?÷\s?{divisor}的(?:商和余数|(?<onlyRemainder>余数))`,
+    '{dividend} को {divisor} से भाग देने पर (?:भागफल और शेषफल|(?<onlyRemainder>शेषफल))',
   ],
   (captures, { learner }) => {
     const [dividend, divisor] = [
@@ -31,7 +30,7 @@ export const REMAINDER_METHOD = createTemplateMethod(
     return {
       derivation,
       topicIds: ['division'],
-      answer: captures.only
+      answer: captures.onlyRemainder
         ? createLineAnswer(createRational(dividend % divisor), learner.language)
         : answer,
     };

@@ -7,7 +7,7 @@ const STATEMENT = /^(?:1 )?[\p{L}'’,.: ]+ (-?\$?\d+(?:\.\d+)?)(?: [\p{L}'’ ]
 const YEAR = /\b(?:in|on \p{L}+ \d\d?,) (?:19|20)\d\d\b,?/giu;
 /** These words make a sentence more than a statement of its number. */
 const OPERATION_WORD =
-  /\b(?:half|twice|double|triple|times|each|every|more|less|than|plus|minus|sum|difference|product|quotient|squared?|cubed?|root|percent|hundreds?|thousands?|\w+illions?|find|what|how|factors?|multiples?|digits?|opposite|reciprocal|negative|below)\b/i;
+  /\b(?:half|twice|double|triple|times|each|every|more|less|than|plus|minus|sum|difference|product|quotient|squared?|cubed?|root|percent|hundreds?|thousands?|\w+illions?|find|what|how|factors?|multiples?|digits?|opposite|reciprocal|negative|below|under|owes|dozens?|pairs?|lakhs?|crores?)\b/i;
 const LINKING_VERB = /\b(?:is|are|was|were|has|have|had|costs?|makes|earns|paid|bought|weighs)\b/i;
 
 /** `Problem.text` has lost an opening "What is the", so this is tested on `Problem.sourceText`. */

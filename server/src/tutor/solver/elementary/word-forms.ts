@@ -3,6 +3,7 @@ import { createRational } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { removeHeading } from '../arithmetic/heading';
 import { inlineTrailingOperand } from '../arithmetic/trailing-operand';
+import { hasOpenList } from '../arithmetic/open-list';
 import { assertDefined } from '../core/assert-defined';
 import { createOperation, type Operator } from '../core/facts';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
@@ -106,7 +107,7 @@ function evaluateEnglishPhrase(problem: Problem): MethodResult | null {
   const quantity = parseQuantity(whole.replace(CURRENCY_SIGN, ''));
   if (!part || !quantity || (quantity.unit.length === 0 && !CURRENCY_SIGN.test(whole))) {
     const expression = readOperationPhrase(phrase);
-    return expression && evaluateTranslation(expression, problem);
+    return expression && !hasOpenList(problem) ? evaluateTranslation(expression, problem) : null;
   }
   const expression = readOperationPhrase(
     `${part} ${whole

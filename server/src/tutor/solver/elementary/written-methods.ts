@@ -28,7 +28,7 @@ import { getPlaceExponents, getPlaceParts } from './place-value';
 import { readPlainOperation, type PlainOperation } from './plain-operation';
 
 const COLUMNS = createInstruction(
-  `long division, short division, long multiplication, column addition, column subtraction, column method, in columns,
+  `long division, long multiplication, column addition, column subtraction, column method, in columns,
    standard algorithm, vertically, regrouping, división larga, en columnas, en vertical, llevando, 竖式,
    列竖式, 笔算, लंबी भाग विधि, स्तंभ विधि`,
 );
@@ -37,7 +37,8 @@ const REMAINDER = createInstruction(
    con resto, con residuo, 有余数的除法, भागफल और शेषफल`,
 );
 const AREA_MODEL = createInstruction(
-  'area model, an area model, box method, grid method, partial products, modelo de área, 面积模型, क्षेत्रफल मॉडल',
+  `area model, an area model, box method, grid method, partial products, distributive property, distributive law,
+   modelo de área, 面积模型, क्षेत्रफल मॉडल`,
 );
 const CHECK = createInstruction(
   'check by adding, check by multiplying, check by multiplication, check by addition, model',
@@ -183,12 +184,25 @@ function solveByWrittenMethod(
   return derivation.steps.length > 0 ? result : null;
 }
 
+/** Tests whether `expression` is an operation that the named layout, if any, can show. */
+function fitsNamedLayout(
+  expression: Expression,
+  hasInstruction: Context['hasInstruction'],
+): boolean {
+  const operation = readPlainOperation(expression);
+  if (!hasInstruction(AREA_MODEL)) return operation !== null || !hasInstruction(COLUMNS);
+  if (operation?.operator !== '×') return false;
+  const { first, second } = operation;
+  return isInteger(first) && isInteger(second) && fitsAreaModel(first, second);
+}
+
 /** Evaluates `expression` by the method that suits its numbers and the learner's grade. */
 export function evaluateForGrade(
   expression: Expression,
   problem: Problem,
   hasInstruction?: Context['hasInstruction'],
 ): MethodResult | null {
+  if (hasInstruction && !fitsNamedLayout(expression, hasInstruction)) return null;
   return (
     runUnlessUnsupported(() => solveByWrittenMethod(expression, problem, hasInstruction)) ??
     evaluateExpression(expression, problem)

@@ -2,6 +2,7 @@ import { getGradeLevel } from '../../learner';
 import { COMMON_FACTOR_TEXT } from '../../locales/factors/common-factors';
 import { COMMON_NUMBER_NAMES } from '../../locales/factors/words';
 import { getGcd, getLcm } from '../../math/rational';
+import { hasOpenList } from '../arithmetic/open-list';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -15,7 +16,8 @@ import { addEuclidSteps, addListingSteps, addPrimeSteps } from './gcf-lcm-steps'
 import { formatNumbersTex, getDivisors, parseWholeNumbers } from './primes';
 
 const MAX_NUMBER_COUNT = 6;
-const MAX_LISTED_COUNT = 16;
+const MAX_DEFAULT_LIST_LENGTH = 16;
+const MAX_REQUESTED_LIST_LENGTH = 64;
 
 const GCF = createInstruction(
   `gcf, gcd, g.c.d, g.c.f, hcf, h.c.f, greatest common measure, largest common factor, greatest common factor (gcf), greatest common divisor (gcd),
@@ -39,11 +41,11 @@ const BY_PRIMES = createInstruction(
   'prime factors, prime factorization of each number, prime factorization, prime factorizations, prime factorisation, factor trees, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
 );
 const BY_EUCLID = createInstruction(
-  "euclid's algorithm, euclid's division algorithm, euclidean algorithm, long division method, continued division, algoritmo de euclides, 辗转相除法, यूक्लिड विभाजन एल्गोरिथ्म",
+  "euclid's algorithm, euclid's division algorithm, euclidean algorithm, long division method, division method, continued division, algoritmo de euclides, 辗转相除法, यूक्लिड विभाजन एल्गोरिथ्म",
 );
 const LIST_WORDS = createInstruction(
   `numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的,
-   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases, ladder method, division method, their, to identify`,
+   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases, their, to identify`,
 );
 
 function readDenominators(text: string): string | undefined {
@@ -61,22 +63,29 @@ function addCommonNumberSteps(
 ): void {
   const result = Number(numbers.map(BigInt).reduce(isGcf ? getGcd : getLcm));
   assertSupported(Number.isSafeInteger(result), 'a safe integer');
-  if (isGcf && hasInstruction(BY_EUCLID)) return addEuclidSteps(derivation, numbers);
+  if (hasInstruction(BY_EUCLID)) {
+    assertSupported(isGcf, "a GCF for Euclid's algorithm");
+    return addEuclidSteps(derivation, numbers);
+  }
   const listLength = Math.max(
     ...numbers.map((number) => (isGcf ? getDivisors(number).length : result / number)),
   );
   const prefersLists =
     getGradeLevel(derivation.learner.grade) <= LAST_ELEMENTARY_LEVEL && !hasInstruction(BY_PRIMES);
-  const usesLists =
-    hasInstruction(BY_LISTING) && !hasInstruction(BY_PRIMES)
-      ? listLength <= 4 * MAX_LISTED_COUNT
-      : prefersLists && listLength <= MAX_LISTED_COUNT;
+  const requiresLists = hasInstruction(BY_LISTING) && !hasInstruction(BY_PRIMES);
+  assertSupported(
+    !requiresLists || listLength <= MAX_REQUESTED_LIST_LENGTH,
+    'lists that fit the board',
+  );
+  const usesLists = requiresLists || (prefersLists && listLength <= MAX_DEFAULT_LIST_LENGTH);
   (usesLists ? addListingSteps : addPrimeSteps)(derivation, numbers, isGcf, result);
 }
 
 export const GCF_LCM_METHOD = createPhraseMethod(
   { required: [GCF, LCM, LCD], optional: [BY_EUCLID, BY_LISTING, BY_PRIMES, LIST_WORDS] },
-  (reading, { learner, text }) => {
+  (reading, problem) => {
+    if (hasOpenList(problem)) return null;
+    const { learner, text } = problem;
     const requested = [GCF, LCM, LCD].filter((instruction) => reading.hasInstruction(instruction));
     const isPair =
       requested.length === 2 &&

@@ -13,8 +13,12 @@ export type SizeMatch = Omit<QuantityMatch, 'value'>;
 
 const IRRATIONAL_SIZE = /(?<![\w./^)])\d*(?:sqrt\(\d+\)|√\d+)(?![\d./^(])|\(\(\d+ ?π\)\/\d+\)/g;
 const RADIANS = String.raw`\(?\d*\.?\d* ?π(?:/\d+)?\)?(?:/\d+)?\.?(?: rad(?:ians?|ianes)?\b)?|[\d./]+ rad(?:ians?|ianes)?\b`;
+const DEGREES = String.raw`(?<degrees>[\d.]+) ?(?:°|degrees|grados|度)`;
+const ANGLE_NAME = '(?:(?:central )?angle|angulo(?: central)?|圆心角|(?:केंद्रीय )?कोण|θ)';
+const ANGLE_DESCRIPTION = '(?: θ| of the sector| subtended at the cent(?:er|re))';
+const COPULA = '(?:of|is|measures|measuring|de|=|[为是])';
 const CENTRAL_ANGLE = new RegExp(
-  String.raw`(?:(?:central )?angle|angulo(?: central)?|圆心角|(?:केंद्रीय )?कोण|θ)(?: θ| (?:of the sector|subtended at the cent(?:er|re)))? ?(?:of|is|measures|measuring|de|=|[为是])? ?(?:(?<degrees>[\d.]+) ?(?:°|degrees|grados|度)|(?<radians>${RADIANS}))`,
+  `${ANGLE_NAME}${ANGLE_DESCRIPTION}? ?${COPULA}? ?(?:${DEGREES}|(?<radians>${RADIANS}))`,
   'i',
 );
 

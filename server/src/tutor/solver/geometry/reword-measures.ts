@@ -58,8 +58,8 @@ const DESCRIPTIONS: Rewording[] = [
   ],
   [/(?<=dimensions )(?:of )?(#\.?) by (?=#)/, '$1 '],
   [/^given the (?:base and height|length and width|radius|radius and height) of /, ''],
-  [/(?<=(?:radius|diameter) )of the base (?=of)/, ''],
-  [/pyramid (?:with|has) a square base (?:of |with )?/, 'square pyramid with '],
+  [/(?<=(?:radius|diameter|side|side length) )of (?:the|its) base\b/, ''],
+  [/pyramid (?:with|has) ([a-z ]+# and )?a square base (?:of |with )?/, 'square pyramid with $1'],
   [
     /pyramid (?:with|has|whose) (?:an? )?(?:rectangular )?base (?:of |is |measuring |dimensions )?#\.? ?(?:by|×) ?#/,
     'rectangular pyramid with length # width #',

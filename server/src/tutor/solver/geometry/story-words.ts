@@ -1,6 +1,19 @@
-/** In a story these words may name a part, a second figure or another calculation. */
-const ALTERING_WORD =
-  /half|halves|quarter|semi|part|piece|slice|open|hollow|without|inside|outside|inscrib|circumscrib|around|surround|border|path|walk|frame|similar|scale|doubl|twice|tripl|times|more|less|fewer|cut|remov|fold|roll|stack|top|bottom|face|wall|cost|fill|full|empty|oval|ellip|ring|annul|segment|shad|agon|lateral|cross|^not?$|est$/;
+import { Lexicon } from '../core/lexicon';
+
+/** Things that are the whole of the shape that they are given, unlike a dome, an arch or a track. */
+const THINGS = `aquarium, backyard, balloon, banner, barrel, bed, billboard, blanket, block, board, book, bowl, brick,
+  bucket, cake, candle, canvas, card, carton, classroom, cloth, coaster, coin, column, container, cookie, court,
+  courtyard, cup, deck, desk, disc, disk, farm, fountain, funnel, glass, hall, hat, jar, lake, logo, mat, medal,
+  monument, mosaic, napkin, ornament, page, pan, paperweight, pennant, photo, photograph, pie, pillar, platform,
+  quilt, roof, saw, scarf, screen, sheet, slab, stage, stamp, tablecloth, tin, towel, toy, trampoline, tray, vase,
+  wheel, yard`;
+const MODIFIERS = `big, large, small, new, cardboard, concrete, iron, metal, paper, plastic, steel, stone, wooden,
+  diamond-shaped, car, dining, fish, flower, kitchen, moving, oil, paint, parking, reflecting, school, storage, swimming, vegetable, water`;
+const MAKING_VERBS = 'bought|buys|builds|built|draws|drew|has|made|makes|owns|sewed|sews';
+
+const STORY_WORDS = new Lexicon({ word: `${THINGS}, ${MODIFIERS}, (${MAKING_VERBS})` });
+const MAKER = new RegExp(`(?:^|\\. )([a-z]+) (?:${MAKING_VERBS}) an? `);
+
 const HAS_SHAPE =
   '(?:is|is in the shape of|is shaped like|has the shape of|has(?= an? [a-z]+ shape)) an?';
 const SHAPE_STEM =
@@ -12,16 +25,16 @@ const SHAPED_THING = new RegExp(
     `([a-z]+)(?: of (?:an?|the)(?: [a-z]+){1,2})? ${HAS_SHAPE} (?:right )?${SHAPE_STEM}`,
   ].join('|'),
 );
-/** A thing with any other shape may be open or hollow, and so lack some of its faces. */
-const CLOSED_SOLID = /spher|ball|globe|cube/;
+/** Any other thing may be open or hollow, and so lack some of its faces. */
+const CLOSED_SOLID = /spher|ball|globe|cube|closed/;
 
 function getStem(word: string): string {
   return word.replace(/['’]?s$/, '');
 }
 
 /**
- * Creates a test for the unknown words of a story that gives one thing a shape. They may open the
- * story, before any shape or measure is named. Later, only the name of that thing may appear.
+ * Creates a test for the words of a story that gives one thing a shape. They may open the story,
+ * before any shape or measure is named. Later, only the name of that thing may appear.
  */
 export function createStoryWordTest(
   text: string,
@@ -29,6 +42,8 @@ export function createStoryWordTest(
   const match = SHAPED_THING.exec(text);
   if (!match || (text.includes('surface') && !CLOSED_SOLID.test(text))) return () => false;
   const nameStems = (match[1] ?? match[2] ?? '').split(' ').map(getStem);
+  const maker = MAKER.exec(text)?.[1];
   return (word, precedingTagCount) =>
-    !ALTERING_WORD.test(word) && (precedingTagCount === 0 || nameStems.includes(getStem(word)));
+    (word === maker || STORY_WORDS.readTags(word.replace(/['’]s$/, '')) !== null) &&
+    (precedingTagCount === 0 || nameStems.includes(getStem(word)));
 }

@@ -37,12 +37,19 @@ const NOUN_PHRASE =
 const ALTERING_WORD =
   /half|double|twice|third|quarter|second|additional|extra|further|another|other|\beach|coupon|fee|rebate|down|split|shar|monthly|weekly|daily|payment|install?ment|annuit|effective|difference|profit|loss|salary|remain|\brest\b|change|before|after|includ|exclud|\bnot\b|only|\bpart\b|average|same|last|first|present|year|month|\bday|week|\bnet\b|gross|reduc|rais|increas|decreas/;
 
-/** Drops up to three unknown words after an article, such as the goods in "a new beach chair". */
+/** A last sentence with no amount, rate or time. */
+const CLOSING_QUESTION = /(?<=[.?] )[^.?¤%⌛]+[.?]?$/;
+
+/**
+ * Drops up to three unknown words after an article, such as the goods in "a new beach chair". Goods
+ * that only the closing question names, as in "the price of a dozen", have no given price, so they stay.
+ */
 function removeNouns(text: string, lexicon: Lexicon<string>): string {
+  const statements = text.replace(CLOSING_QUESTION, '');
+  const isGoods = (word: string): boolean =>
+    statements.includes(word) && !lexicon.readTags(word) && !ALTERING_WORD.test(word);
   return text.replace(NOUN_PHRASE, (phrase) =>
-    phrase.replace(/[a-z]+/g, (word) =>
-      lexicon.readTags(word) || ALTERING_WORD.test(word) ? word : '',
-    ),
+    phrase.replace(/[a-z]+/g, (word) => (isGoods(word) ? '' : word)),
   );
 }
 

@@ -9,12 +9,23 @@ import { addEvaluationSteps, findPercent } from './percent-steps';
 
 const KIND =
   '(?<kind>increase|decrease|change|aumento|disminucion|cambio|variacion|वृद्धि|कमी|परिवर्तन)';
-const PERCENT_CHANGE = String.raw`per\s?cent(?:age)? (?:of )?(?:increase or (?:percent )?decrease|${KIND})`;
+const EITHER_KIND = 'increase or (?:percent )?decrease';
+const PERCENT_CHANGE = String.raw`per\s?cent(?:age)? (?:of )?(?:${EITHER_KIND}|${KIND})`;
 const VALUE = String.raw`(?: (?:amount|value|price|number|quantity))?(?: is| was|\s?=)?`;
 const BEFORE = `(?:original|old|initial)${VALUE}`;
 const AFTER = `(?:new|final)${VALUE}`;
-/** Words without a number, which only say what changes. */
-const STORY = String.raw`(?:(?:[a-z'’,.\s]|\b1\s)+\s)?`;
+const CHANGE_VERBS = [
+  '(?:increase|decrease|change|raise|reduce)[sd]?|(?:goes|went|gone)(?: up| down)?',
+  'grows?|grew|grown|rises?|rose|risen|(?:jump|climb)(?:s|ed)|got a raise in',
+  'falls?|fell|fallen|drop(?:s|ped)?|lowered|cut|marked (?:up|down)',
+].join('|');
+const CHANGE_VERB = `(?:(?:has |have |is |was |were )?(?:${CHANGE_VERBS}))`;
+/** These start a second clause, whose quantity may not be the one that changes. */
+const CLAUSE_WORD =
+  '(?:and|then|after|before|if|when|whose|which|that|while|to|per|each|back|round|nearest)';
+const NOUN_PHRASE = String.raw`(?:(?!(?:${CLAUSE_WORD}|${CHANGE_VERB})\b)(?:[a-z'’]+|1),?\s){1,10}`;
+/** One clause that only says what changes: "the store reduced the price of bread". */
+const STORY = String.raw`(?:${NOUN_PHRASE}${CHANGE_VERB}\s(?:${NOUN_PHRASE})?)?`;
 const DIRECTIONS: Record<string, number> = {
   increase: 1,
   aumento: 1,
@@ -32,8 +43,9 @@ export const CHANGE_METHOD = createTemplateMethod(
     `${PERCENT_CHANGE} (?:from )?{original} to {final}`,
     `${PERCENT_CHANGE} ${BEFORE} {original} (?:and )?${AFTER} {final}`,
     `${PERCENT_CHANGE} (?:when|if) {original} (?:becomes|(?:is )?(?:increase[sd]|decrease[sd]|reduced|raised|change[sd]|rises|falls) to) {final}`,
-    `${PERCENT_CHANGE} ${STORY}from {original} to {final}`,
-    `${STORY}from {original} to {final} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
+    `${PERCENT_CHANGE} (?:in|of) ${NOUN_PHRASE}from {original} to {final}`,
+    `${PERCENT_CHANGE} (?:(?:if|when) )?${STORY}from {original} to {final}`,
+    `(?:percent ${EITHER_KIND} )?${STORY}from {original} to {final} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
     `${STORY}to {final} from {original} (?:(?:what is|what was|find) the )?${PERCENT_CHANGE}`,
     `(?:porcentaje de )?${KIND} (?:porcentual )?de {original} a {final}`,
     '从{original}(?<kind>增加|增长|减少)到{final}(?: )?(?:增加|增长|减少)了百分之(?:几|多少)',
@@ -46,8 +58,6 @@ export const CHANGE_METHOD = createTemplateMethod(
     const direction = captures.kind
       ? DIRECTIONS[captures.kind.toLowerCase()]
       : Number(difference.s);
-    // A request to round that is still in the text would be skipped as a part of the story.
-    if (/nearest|round/i.test(problem.text)) return null;
     if (original.value.lte(0) || isZero(difference)) return null;
     if (direction && direction !== Number(difference.s)) return null;
 

@@ -49,6 +49,8 @@ const ROLE_CUES: [Target, RegExp][] = [
 /** These words say that a price is the one before the change. */
 const ORIGINAL_PRICE =
   /(?:original(?:ly)?|regular(?:ly)?|wholesale|marked)(?: [a-z]+){0,5} ¤|\b(?:on|of) (?:an? )?¤|(?:原价|अंकित मूल्य)[是为 ]?¤/;
+/** The steps take the rate of the price before the change. */
+const RATE_OF_FINAL_PRICE = /% (?:of|on) the (?:sale|selling|final|discounted|new) price/;
 
 /** Tests whether the price may already include the change, as in "The bill was $53 with tax". */
 function mayIncludeChange(outline: string, kind: Kind, targets: Target[]): boolean {
@@ -102,6 +104,7 @@ export function solvePriceChange(problem: Problem): MethodResult | null {
     return null;
   const isDiscount = kind === 'discount';
   if (kind === 'commission' && (final || targets.includes('final'))) return null;
+  if (kind !== 'commission' && RATE_OF_FINAL_PRICE.test(outline)) return null;
   if (!final && mayIncludeChange(outline, kind, targets)) return null;
 
   const derivation = new Derivation(problem.learner);

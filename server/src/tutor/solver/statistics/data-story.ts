@@ -1,20 +1,22 @@
 import { NUMERAL_SOURCE, splitList } from '../core/number-list';
 import { removeYears } from '../elementary/stated-number';
 import { readStatisticPhrases, STATISTIC_KEYWORD } from './statistic-phrases';
+import { isPlainStory } from './story-vocabulary';
 
-/** In a story, these words make the list more than plain data. */
+/** Even in the phrase that names the values' owner, these words make the list more than plain data. */
 const QUALIFIER = new RegExp(
   [
     'frequenc|weighted|probabilit|grouped|interval|cumulative|deviat|differen|square|percent|%|speed|\\brates?\\b',
     'worst|best|ignor|discard|throw|omit|replac|correct|wrong|mistak|bonus|curve|extra|absent',
     'except|missing|outlier|remov|drop|exclud|\\b(?:not|only|if|new|next|first \\D|last \\D|other|rest)\\b',
-    'cube|root|reciprocal|absolute|logarithm|prime|positive|negative|\\b(?:even|odd)\\b',
+    'before|after|without|thousands|millions|hundreds|cube|root|reciprocal|absolute|logarithm|prime|positive|negative|\\b(?:even|odd)\\b',
     'total|\\bsum|\\badd|increas|decreas|doubl|twice|half|times as|between|each of (?!the following)',
     '(?:below|above|under|over|than) (?:the |\\d)',
   ].join('|'),
   'i',
 );
 const SAMPLE_CUE = /sample|survey|randomly|at random/i;
+const POPULATION_CUE = /population|\b(?:all|whole|entire)\b/i;
 const ITEM = String.raw`\$?${NUMERAL_SOURCE}`;
 const NUMBER_LIST = new RegExp(
   String.raw`(?<![\w.])(?:${ITEM}(?:(?:[,;] ?(?:and )?| and )${ITEM}){2,}|-?[\d.]*\d(?: -?[\d.]*\d){2,}(?!/))`,
@@ -101,11 +103,11 @@ export function removeStory(text: string): string {
     getStems(story).length > 0
       ? repeatsStory(subject, story)
       : countsValues(subject, request, valueCount);
-  if (!endsWithList || !isAboutAllValues || !isDescription(`${story} ${subject}`, valueCount))
-    return text;
+  const isPlainData = isPlainStory(story) && isDescription(`${story} ${subject}`, valueCount);
+  if (!endsWithList || !isAboutAllValues || !isPlainData) return text;
   const kinds = [
     SAMPLE_CUE.test(text) && !/population/i.test(request) && 'sample',
-    /population/i.test(story) && 'population',
+    POPULATION_CUE.test(story) && 'population',
   ];
   return [...kinds.filter(Boolean), request.replace('§', '').replace(subject, ''), list].join(': ');
 }

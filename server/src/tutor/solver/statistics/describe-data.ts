@@ -5,6 +5,7 @@ import { createDecimal } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import type { TopicId } from '../../topics/topic-catalog';
+import { hasOpenList } from '../arithmetic/open-list';
 import { createDecimalAnswer, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
@@ -121,7 +122,7 @@ function removeRepeatedSteps({ steps }: Derivation): void {
 
 export function describeData(problem: Problem): MethodResult | null {
   const request = readStatisticsRequest(problem.text);
-  if (!request) return null;
+  if (!request || hasOpenList(problem)) return null;
   const { language } = problem.learner;
   const derivation = new Derivation(problem.learner);
   const isMoney = problem.text.includes('$');

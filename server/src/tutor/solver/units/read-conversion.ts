@@ -20,8 +20,18 @@ const VERB =
 const MEASURE =
   '(?:length|height|weight|mass|distance|time|volume|capacity|speed|area|temperature|width|depth|measurement|amount|quantity|duration|elevation|altitude|\\w+ (?:length|distance|height|weight)|longitud|altura|peso|masa|distancia)';
 const SUBJECT = String.raw`(?:it|he|she|they|(?:the|this|that|his|her) \w+)`;
-/** A sentence that only states one measurement. */
-const STATEMENT = String.raw`[^§]*§(?: [a-z]+){0,9}\.+ `;
+const STATING_VERB = `(?:is|are|was|weighs?|weighed|holds|held|contain(?:s|ed)|measure[sd]|last(?:s|ed)|needs|ran|runs|walk(?:s|ed)|(?:has|have) an? ${MEASURE} of)`;
+const SIZE_ADJECTIVE = '(?:long|tall|high|wide|deep)';
+/** A sentence that only states one measurement. "Rose 10°C" and "is 3 m longer" state a change. */
+const STATEMENT = String.raw`(?:[^§]* )?${STATING_VERB} (?:about |approximately |almost )?§\.?(?: ${SIZE_ADJECTIVE}| in ${MEASURE}| of \w+(?: for [a-z ]+)?| at birth)?\.* `;
+/** A story that names two of these asks for another size than it states. */
+const SIZE_KINDS = [
+  /\b(?:long|length)\b/i,
+  /\b(?:wide|width)\b/i,
+  /\b(?:tall|high|height)\b/i,
+  /\b(?:deep|depth)\b/i,
+  /\b(?:radius|diameter|side|perimeter)\b/i,
+];
 const HEADING_WORD = `convert|conversions?|make|perform|complete|change|write|fill in|blanks?|add|subtract|use|using|by|to|the|each|following|indicated|equivalent|between|and|of|units?|measures?|measurements?|metric|customary|u\\.s\\.|us|systems?|dimensional analysis|(?:unit )?(?:fractions|ratios|rates)|factors?|moving the decimal point|statement|${MEASURE}`;
 /** Opening sentences that name no unit, or an opening "convert the following". */
 const HEADING = new RegExp(
@@ -46,7 +56,7 @@ const TEMPERATURE_FORMULA = new RegExp(
 const PORTION = /^1 [a-z]+ of [a-z]+ (?=contains .*\. convert this )/i;
 /** In a story these words may change the amount. */
 const OPERATION_WORD =
-  /\b(?:half|halves|twice|double[sd]?|triple[sd]?|each|every|per|cuts?|more|less|than|times|rest|left|both|back|round trip|mitad|doble|cada|mas|menos)\b/i;
+  /\b(?:half|halves|twice|double[sd]?|triple[sd]?|each|every|per|cuts?|more|less|than|times|rest|left|both|back|round trip|difference|change|rise|drop|increase|decrease|mitad|doble|cada|mas|menos)\b/i;
 
 /** "§" stands for the given amounts. */
 const DIRECT_PATTERNS = [
@@ -65,8 +75,8 @@ const DIRECT_PATTERNS = [
 
 const STORY_PATTERNS = [
   `${STATEMENT}(?:${VERB}|what is|find) (?:(?:its|the|her|his|this|that|su|la|el) ${MEASURE}|this|that|it) (?:to|into|in|a|en) ${TARGET}`,
-  `${STATEMENT}(?:${VERB} to|how (?:long|tall|high|far|heavy|wide|deep) is ${SUBJECT} in) ${TARGET}`,
-  `${STATEMENT}how many ${TARGET} (?:is (?:that|this|it)|(?:long|tall|high|wide) is ${SUBJECT}|(?:did|does) ${SUBJECT} (?:weigh|hold|run|walk|measure))`,
+  `${STATEMENT}(?:${VERB} to|how (?:${SIZE_ADJECTIVE}|far|heavy) is ${SUBJECT} in) ${TARGET}`,
+  `${STATEMENT}how many ${TARGET} (?:is (?:that|this|it)|${SIZE_ADJECTIVE} is ${SUBJECT}|(?:did|does) (?:it|he|she) (?:weigh|hold|run|walk|measure))`,
 ].map((source) => new RegExp(`^${source}$`, 'i'));
 
 /** Returns null unless only "+", "-" or nothing, as in "6 ft 3 in", joins the quantities. */
@@ -125,7 +135,9 @@ function readPlainConversion(problemText: string): Conversion | null {
       /subtract/i.test(problemText) && !terms.some(({ isSubtracted }) => isSubtracted);
     return isSum && !lacksSign ? { terms, target: null } : null;
   }
-  const isPlainStory = !OPERATION_WORD.test(outline.slice(0, outline.lastIndexOf('. ')));
+  const isPlainStory =
+    !OPERATION_WORD.test(outline.slice(0, outline.lastIndexOf('. '))) &&
+    SIZE_KINDS.filter((kind) => kind.test(outline)).length <= 1;
   for (const pattern of isPlainStory ? [...DIRECT_PATTERNS, ...STORY_PATTERNS] : DIRECT_PATTERNS) {
     const target = parseUnit(pattern.exec(outline)?.groups?.target ?? '');
     if (target) return matchDimensions(terms, target);

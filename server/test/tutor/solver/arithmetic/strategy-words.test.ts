@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getSolution, getSolveResult } from '../solver-helpers';
+import { getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
 
 test.each([
   ['Solve using reciprocals: 8 ÷ 2/3', '12'],
@@ -16,4 +16,22 @@ test.each([
   'Find the common denominator: 1/2 + 1/3',
 ])('refuses a request for the strategy itself: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test.each([
+  'Divide 156 by 12 using partial quotients',
+  'Use compensation to add 49 + 26',
+  'Use an area model to find 156 ÷ 12',
+  'Use the ladder method to find the LCM of 12 and 18',
+  "Find the LCM of 12 and 18 using Euclid's algorithm",
+  'Find the LCM of 97 and 89 by listing multiples',
+  'Find the square root of 144 by long division',
+])('refuses a strategy that the steps would not use: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test('splits a factor when the distributive property is named', () => {
+  expect(getStepTitles('Use the distributive property to find 6 × 13')).toContain(
+    'Split the numbers by place value',
+  );
 });

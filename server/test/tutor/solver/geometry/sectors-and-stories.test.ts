@@ -93,3 +93,20 @@ test.each([
 ])('reads a solid with symbols or a separate base: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  'A spherical dome has radius 3 m. Find the surface area.',
+  'A truncated conical bucket has radius 3 cm and height 4 cm. Find the volume.',
+  'A dozen square tiles have side 3 cm. Find the area.',
+  'Tom enlarges a rectangular photo of length 4 cm and width 3 cm. Find the area.',
+])('refuses a story with an unlisted word: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test.each([
+  ['A pyramid has volume 48 and a square base with side 6. Find the height.', 'h = 4'],
+  ['A cone has height 4 and volume 12π. Find the radius of the base.', 'r = 3'],
+  ['A square pyramid has height 4 and volume 48. Find the side length of its base.', 's = 6'],
+])('reads a measure of the base: %s', (text, expected) => {
+  expect(getSolution(text).answer.text).toBe(expected);
+});

@@ -58,3 +58,13 @@ test.each([
 ])('does not guess at: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test('refuses a question about goods that have no given price', () => {
+  const text = 'A shirt costs $40. It is 20% off. Find the sale price of a dozen.';
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test('refuses a markup that is a percent of the selling price', () => {
+  const text = 'A shirt costs $40. The markup is 20% of the selling price. Find the selling price.';
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

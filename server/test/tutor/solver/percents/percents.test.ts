@@ -98,3 +98,19 @@ test.each([
 ])('keeps a shared unit and reads a named unknown: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test.each([
+  'Find the percent increase in the price of a ticket from 20 to 25',
+  'The population of a town grew from 200 to 250. Find the percent increase.',
+  'Find the percent increase if the rent rises from 400 to 500',
+])('reads one clause that says what changes: %s', (text) => {
+  expect(getAnswerValues(text)).toEqual(['25']);
+});
+
+test.each([
+  'Find the percent increase in the area when the radius goes from 2 to 3',
+  'The price doubled after going from 20 to 50. What is the percent change?',
+  'Find the percent change needed to undo a rise from 20 to 50',
+])('refuses the percent change of another quantity: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});

@@ -71,3 +71,31 @@ test.each([
 ])('refuses an introduction that singles out a value: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  'The teacher ignores the worst score. Find the mean of 4, 6, 8, 9.',
+  'Judges cancel the extremes. The marks were 4, 6, 8, 9. Find the mean.',
+  'Everyone gains a point. The marks were 4, 6, 8, 9. Find the mean.',
+  'The ratio of the ages is 2, 3, 4. Find the mean age.',
+  'The tallies for red, blue and green are 2, 3, 3. Find the mode.',
+])('refuses a story with an unlisted verb or subject: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test.each([
+  'Three of the scores are 6, 8, 10. Find the mean.',
+  'The scores are 2, 3, 7, x. Find the mean.',
+  'The scores are 2, 3, 7, ... Find the mean.',
+])('refuses a list that is only a part of the data: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test('does not treat a survey of a whole group as a sample', () => {
+  const text = 'A survey of all 3 workers gave 2, 4, 6. Find the variance.';
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test('reads unlisted words that modify a noun or name its owner', () => {
+  const text = 'The phone bills of 3 retired sailors were 20, 30, 70. Find the median.';
+  expect(getAnswerValues(text)).toEqual(['30']);
+});

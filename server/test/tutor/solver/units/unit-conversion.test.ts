@@ -93,3 +93,17 @@ test('agrees with mathjs', () => {
     { seed: 1, numRuns: 100 },
   );
 });
+
+test.each([
+  'The temperature rose 10°C. What is this in Fahrenheit?',
+  'The temperature difference is 5°C. Convert this to Fahrenheit.',
+  'A tree grew 3 m. How tall is it in centimeters?',
+  'A rope is 3 m longer. How long is it in centimeters?',
+])('refuses a story that states a change: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+test('refuses a story that asks for another size than it states', () => {
+  const text = 'A box is 3 m wide. How tall is it in centimeters?';
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
