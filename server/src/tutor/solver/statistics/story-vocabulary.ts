@@ -4,7 +4,7 @@ import { FUNCTION_WORDS, Lexicon } from '../core/lexicon';
 const VALUE_NOUNS = `(age|amount|answer|bill|cost|count|depth|distance|earning|figure|goal|grade|height|income)[s],
   (length|level|mark|measurement|number|observation|paycheck|point|price|pulse|reading|response|result)[s],
   (run|sale|score|size|temperature|time|value|volume|wage|weight|width)[s], mass[es], salar(y|ies), data,
-  attendance, money, rainfall, lows, highs`;
+  attendance, money, rainfall, lows, highs, books, cars, customers, eggs, pages, pets, siblings, visitors`;
 
 const SUBJECTS = `(batsman|boy|coach|company|cricketer|family|farmer|friend|girl|group|patient|player|pupil)[s],
   (rod|runner|school|shop|store|student|teacher|team|tree|worker)[s], class, children, people,
