@@ -1,7 +1,7 @@
 import { removeClauses } from './remove-clauses';
 
 /** Words that restrict the answer or apply an operation to it. Even a hint may not contain them. */
-const ANSWER_CHANGE = String.raw`\b(?:only (?:the|natural|whole|integer)|(?:double|triple|halve|square|cube) (?:it|the (?:answer|result|solution))|(?:add|multiply) the (?:answer|solution|root)s|half of the (?:answer|result|solution)|(?:wants?|asks for) twice|[a-z] (?:is|must be) (?:positive|negative|a length|an integer))\b`;
+const ANSWER_CHANGE = String.raw`\b(?:only (?:the|natural|whole|integer)|(?:double|triple|halve|square|cube) (?:it|the (?:answer|result|solution))|(?:add|multiply) the (?:answer|solution|root)s|half of the (?:answer|result|solution)|(?:wants?|asks for) (?:twice|the)|[a-z] (?:is|must be) (?:positive|negative|a length|an integer))\b`;
 const WITHOUT_ANSWER_CHANGE = `(?![^.]*${ANSWER_CHANGE})`;
 /** Words that add a request or a condition, so that a clause with one of them is not commentary. */
 const REQUEST_WORD =

@@ -46,7 +46,7 @@ const DEFAULT_FORMS = `(in|into|to) [its |their |the ](simplest|simplified|most 
   (any|all) fractions in (fractional form|lowest terms|simplest form), fractions in simplest form,
   keep decimals in the percentage, if you have to[ round],
   writing down the full calculator display, (all|any) fractions have to be presented, do not need to write restrictions, any undefined,
-  definite or indefinite, in surd form, with a rational denominator, each term in its simplest form, a rational answer,
+  definite or indefinite, each term in its simplest form, a rational answer,
   irrational solutions in exact form, as simply as possible, as far as possible, some answers are negative,
   with respect to the (implied|independent|appropriate) variable`;
 

@@ -66,6 +66,7 @@ const PARTIAL_REQUESTS: Record<string, string[]> = {
     'Solve x^2=9. Hint: x is negative.',
     'Solve x^2=9. You may use only natural numbers.',
     'Solve x^2=9. Show your work and add the solutions.',
+    'Differentiate x^3. Hint: the question wants the second derivative.',
     'Calculate 3+4 (hint: then halve it)',
   ],
 };
