@@ -32,6 +32,10 @@ test('a number after a bracket is a factor', () => {
   expect(removeMathDelimiters('$(x+6)7$')).toBe('(x+6)(7)');
 });
 
+test('a span of one command may stand before a number', () => {
+  expect(removeMathDelimiters('10 cm $\\times$ 8 cm')).toBe('10 cm \\times 8 cm');
+});
+
 test('amounts keep their dollar signs', () => {
   expect(removeMathDelimiters('$5 and $6')).toBe('$5 and $6');
 });

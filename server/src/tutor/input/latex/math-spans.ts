@@ -1,5 +1,6 @@
 /** A `$...$` pair. In "$5 and $6" the second sign precedes a digit, so both are currency. */
-const MATH_SPAN = /(?<![\d\\])\$((?! ?\d)[^$]+|[^$]*[^$\s\\]| [^$]+ )(?<!\\)\$(?! ?\d)/g;
+const MATH_SPAN =
+  /(?<![\d\\])\$((?! ?\d)[^$]+|[^$]*[^$\s\\]| [^$]+ )(?<!\\)\$(?:(?! ?\d)|(?<=\$\\[a-z]+\$))/g;
 /** Stands for an escaped dollar sign while the delimiters are removed. */
 const CURRENCY_SIGN = '\\textdollar{}';
 
