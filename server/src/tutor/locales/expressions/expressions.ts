@@ -68,6 +68,24 @@ export const EXPRESSION_TEXT = {
       'हर मान पूरा रखा जाता है, इसलिए ऋण चिह्न या गुणक पूरे मान पर लगता है।',
     ],
   },
+  removeAbsoluteValue: {
+    en: [
+      'Use the assumption',
+      'We may assume that {operand} is not negative, so it equals its absolute value.',
+      'Absolute value bars change only a negative value.',
+    ],
+    es: [
+      'Usa la suposición',
+      'Podemos suponer que {operand} no es negativo, así que es igual a su valor absoluto.',
+      'El valor absoluto solo cambia un valor negativo.',
+    ],
+    zh: ['利用假设', '根据假设，{operand} 不是负数，所以它等于它的绝对值。', '绝对值只改变负数。'],
+    hi: [
+      'दी गई शर्त का उपयोग करें',
+      'हम मान सकते हैं कि {operand} ऋणात्मक नहीं है, इसलिए यह अपने निरपेक्ष मान के बराबर है।',
+      'निरपेक्ष मान केवल ऋणात्मक मान को बदलता है।',
+    ],
+  },
   alreadySimplest: {
     en: [
       'Check for anything to simplify',

@@ -235,6 +235,28 @@ export const SPECIAL_PRODUCT_TEXT = {
       'दूसरा गुणनखंड a² + b² + c² − ab − bc − ca है।',
     ],
   },
+  findLastTerm: {
+    en: [
+      'Use the last term {term}',
+      'The first term is the square of {a}, and the middle term is twice {a} times {b}. The square of {b} is {term}.',
+      'A perfect square trinomial is a² + 2ab + b² or a² − 2ab + b².',
+    ],
+    es: [
+      'Usa el último término {term}',
+      'El primer término es el cuadrado de {a}, y el central es el doble de {a} por {b}. El cuadrado de {b} es {term}.',
+      'Un trinomio cuadrado perfecto es a² + 2ab + b² o a² − 2ab + b².',
+    ],
+    zh: [
+      '末项取 {term}',
+      '首项是 {a} 的平方，中间项是 {a} 与 {b} 乘积的 2 倍。{b} 的平方是 {term}。',
+      '完全平方式是 a² + 2ab + b² 或 a² − 2ab + b²。',
+    ],
+    hi: [
+      'अंतिम पद {term} लें',
+      'पहला पद {a} का वर्ग है, और मध्य पद {a} और {b} के गुणनफल का दोगुना है। {b} का वर्ग {term} है।',
+      'पूर्ण वर्ग त्रिपद a² + 2ab + b² या a² − 2ab + b² होता है।',
+    ],
+  },
   findMiddleTerm: {
     en: [
       'Use the middle term {term}',

@@ -6,7 +6,7 @@ import {
 } from '../factoring/factor-out-methods';
 import { findCommonFactorOrMultiple } from '../factoring/gcf-method';
 import { FACTOR_METHOD } from '../factoring/methods';
-import { findMiddleTerm } from '../factoring/middle-term-method';
+import { findMissingTerm } from '../factoring/missing-term-method';
 import { BY_LOGARITHMS_METHOD } from '../logarithms/calculation-method';
 import { FORM_CONVERSION_METHOD } from '../logarithms/form-conversion';
 import { NAMED_LOGARITHMS_METHOD, useGivenLogarithms } from '../logarithms/given-logarithms';
@@ -40,7 +40,7 @@ import { evaluateGivens } from './evaluate-method';
 import { FORM_METHODS } from './form-methods';
 import { EXPRESSION_GENERATORS } from './generators';
 import { NAMED_BASE_METHOD } from './named-base-method';
-import { NUMERIC_POWERS_METHOD } from './numeric-powers';
+import { NUMERIC_POWER_FORM_METHOD, NUMERIC_POWERS_METHOD } from './numeric-powers';
 import { writeAsPowerFunction } from './power-function-method';
 import { SENTENCE_METHODS } from './sentence-methods';
 import { SIMPLIFY_METHOD } from './simplify-method';
@@ -84,7 +84,7 @@ export const EXPRESSIONS_AREA: Area = {
     divideInProse,
     answerFactorQuestion,
     factorWithGivenFactor,
-    findMiddleTerm,
+    findMissingTerm,
     findBinomialTerms,
     describePolynomial,
     TERM_COEFFICIENT_METHOD,
@@ -95,7 +95,12 @@ export const EXPRESSIONS_AREA: Area = {
 
 /** Calculations by the laws of exponents, an identity or logarithms, which arithmetic would do directly. */
 export const NUMERIC_POWERS_AREA: Area = {
-  lineMethods: [NUMERIC_IDENTITY_METHOD, BY_LOGARITHMS_METHOD, NUMERIC_POWERS_METHOD],
+  lineMethods: [
+    NUMERIC_IDENTITY_METHOD,
+    BY_LOGARITHMS_METHOD,
+    NUMERIC_POWER_FORM_METHOD,
+    NUMERIC_POWERS_METHOD,
+  ],
   textMethods: [],
   generators: {},
 };

@@ -8,6 +8,7 @@ import { formatText } from '../../math/format-text';
 import { containsVariable, getVariables, replaceNodes } from '../../math/tree';
 import { createEstimate } from '../../verifier/estimate';
 import { evaluateNode, evaluateNumeric } from '../../verifier/evaluate';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { MethodResult, Problem } from '../core/method';
@@ -16,6 +17,7 @@ import { removeAssumptions } from '../core/read-assumptions';
 import { createProseReader, getProseText, namesOperation } from '../core/read-prose';
 import { parseCapture } from '../core/template';
 import { joinFindings, type Finding } from '../functions/finding';
+import { hasNamedForms } from './named-forms';
 import { FUNCTION_CALL, GIVEN_WORDS, readGivens, type Givens } from './read-givens';
 import { addEvaluation, createValueAnswer } from './substitution';
 
@@ -96,12 +98,13 @@ function evaluateCases(cases: Givens[], expressions: Expression[], problem: Prob
         derivation.addStep({ text: RATIONAL_TEXT.undefinedAtValue, parameters: { assignments } });
         return { label: assignments, values: [], text: UNDEFINED_ANSWER[language], markup: null };
       }
-      addEvaluation(derivation, {
+      const value = addEvaluation(derivation, {
         expression,
         values: givens.values,
         text: EXPRESSION_TEXT.substituteValues,
         parameters: { assignments },
       });
+      assertSupported(hasNamedForms(value, problem.sourceText), 'The value lacks a requested form');
       return {
         label: cases.length > 1 ? assignments : formatText(expression),
         ...createValueAnswer(derivation, problem),

@@ -1,7 +1,9 @@
+import type { Line } from '../../math/expression';
 import { containsNode, isNumber } from '../../math/tree';
 import { CALCULATE, EVALUATE, SIMPLIFY } from '../core/instructions';
 import type { LineProblem } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { readPolynomial } from '../polynomials/polynomial-tree';
 import { isRoot } from '../radicals/radicand';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import {
@@ -32,8 +34,7 @@ const RAISING_REQUEST = /\b(?:square|(?<cube>cube)) (?:each|the) (?:mono|bino|tr
 const REQUESTED_PROPERTY = new RegExp(
   [
     String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares?|cubes?|number) of\b`,
-    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|numerators?|coefficients?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part)\b(?! (?:rule|propert|law))`,
-
+    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|numerators?|coefficients?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part|factor)\b(?! (?:rule|propert|law))`,
     String.raw`\b(?:simplify|expand) (?:only )?the (?:numerator|denominator)(?! and)`,
     'find the lcd',
   ].join('|'),
@@ -45,6 +46,15 @@ export const NAMED_OPERAND =
   /\b(?:by|and|to|from) (?:its|the|their) (?:complex )?(?:conjugate|lc[dm]|gc[df]|hcf)\b/i;
 
 const FORM_REQUEST = /\b(?:write|rewrite|express|convert)\b/i;
+
+/** Tests for a law that would reorder or factor `line`, since simplifying does neither. */
+function namesOtherLaw(line: Line, text: string): boolean {
+  const isCollectedSum =
+    line.kind === 'sum' &&
+    !line.terms.some((term) => containsNode(term, ({ kind }) => kind === 'sum')) &&
+    readPolynomial(line)?.length === line.terms.length;
+  return /commutative|associative/i.test(text) || (/distributive/i.test(text) && isCollectedSum);
+}
 
 /** "Find the roots of x² - 4" uses only known words, but does not ask for a simplification. */
 export function asksForProperty({ line, sourceText, hasInstruction }: LineProblem): boolean {
@@ -72,11 +82,7 @@ export function asksForProperty({ line, sourceText, hasInstruction }: LineProble
     line.base.kind !== 'variable' &&
     isNumber(line.exponent, raising?.groups?.cube ? 3 : 2);
   if (raising && !isRaised) return true;
-  if (
-    /commutative|associative/i.test(sourceText) &&
-    FORM_REQUEST.test(sourceText) &&
-    !hasInstruction(SIMPLIFY)
-  )
+  if (FORM_REQUEST.test(sourceText) && !hasInstruction(SIMPLIFY) && namesOtherLaw(line, sourceText))
     return true;
   // "Write 2 · 2 · 2 using exponents" names a form that simplifying would not keep.
   if (!hasCalculation && FORM_REQUEST.test(sourceText)) return true;

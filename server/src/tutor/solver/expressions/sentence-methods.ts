@@ -64,7 +64,7 @@ const OPERATION_CUE =
   /add|sum|total|subtract|take|differ|exce|than|crease|diminish|multipl|product|divid|quotient|square|cube|double|twice|triple|opposite|reciprocal/i;
 /** These known words ask about an operand, or for another form of it. */
 const OTHER_REQUEST =
-  /\bcomplet(?:e|ing) the square|\bas (?:a|the) (?:sum|product|difference|quotient|square|cube)|\b(?:exponents?|powers?|bases?|index|(?<!like |each )terms? (?:of|in)|variables? (?:of|in))\b|^is\b/i;
+  /\bcomplet(?:e|ing) the square|\bas (?:a|the) (?:sum|product|difference|quotient|square|cube)|\b(?:exponents?|powers?|bases?|index|(?:real|imaginary) parts?|(?<!like |each )terms? (?:of|in)|variables? (?:of|in))\b|^is\b/i;
 const COLLECTION_WORDS = createInstruction('combine, collect, like terms, similar terms');
 
 const readProse = createProseReader([

@@ -19,7 +19,11 @@ import { Derivation } from '../core/derivation';
 import { applyFirstRule, applyRules, type RuleContext, type RuleSteps } from '../core/rewrite';
 import { runUnlessUnsupported } from '../core/template';
 import { LOGARITHM_VALUE_RULES } from '../logarithms/rules';
-import { joinEqualExponents, mergeRepeatedSums } from '../polynomials/exponent-rules';
+import {
+  joinEqualExponents,
+  mergeRepeatedSums,
+  multiplyPowers,
+} from '../polynomials/exponent-rules';
 import { hasNegativeExponent, removeNegativeExponents } from '../polynomials/monomial-fractions';
 import { areIdentical } from '../polynomials/powers';
 import { joinPrimeBases } from '../polynomials/prime-bases';
@@ -123,7 +127,7 @@ function reduceRadicand(node: Expression, { parent }: RuleContext): RuleSteps | 
 /** Brackets are worked first, so a rule that must see the whole line needs its own pass. */
 function applyWholeLineRules(derivation: Derivation): void {
   if (hasExponential(derivation.line))
-    applyFirstRule(derivation, [joinEqualExponents, joinPrimeBases]);
+    applyFirstRule(derivation, [joinEqualExponents, joinPrimeBases, multiplyPowers]);
   if (!containsRoot(getCurrentExpression(derivation))) return;
   applyRules(derivation, [divideRoots, divideMixedRoots, reduceRadicand]);
   if (containsVariable(derivation.line)) applyRules(derivation, [multiplyRoots]);

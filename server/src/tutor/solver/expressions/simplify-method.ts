@@ -44,6 +44,7 @@ import {
   TEXTBOOK_WORDS,
 } from './instructions';
 import { hasNamedForms } from './named-forms';
+import { applyPositiveExpressions } from './positive-expressions';
 import { asksForProperty } from './property-requests';
 import { concludeUnchanged } from './simplest-form';
 import {
@@ -136,6 +137,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
       keepsBrackets: isPowerExercise(line, problem),
     });
   }
+  applyPositiveExpressions(derivation, line, problem.sourceText);
   const isSingleFraction = problem.hasInstruction(SINGLE_FRACTION);
   combineFractions(derivation, isSingleFraction);
   if (isSingleFraction && isSumWithFraction(derivation.line)) return null;

@@ -26,6 +26,10 @@ import { readQuadraticForm } from './trinomials';
 
 const RIGHT_SIDE = createInstruction('right side, right-hand side');
 
+/** "Find the quadratic factor of x³ - 1" asks for one factor, unless a request to factor follows. */
+const SINGLE_FACTOR_REQUEST =
+  /\b(?:find|what is|identify|name|state|give) the (?:\w+ ){1,2}factor (?:of|in)\b(?!.*factor)/i;
+
 function createPrimeStep(line: Expression, polynomial: Polynomial): LineStep {
   const form = readQuadraticForm(polynomial);
   if (!form) return { line, text: CONCLUSION_TEXT.prime };
@@ -111,7 +115,7 @@ export const FACTOR_METHOD: LineMethod = {
     ) {
       return isStatement(line) ? null : factorBeyondIntegers(line, problem);
     }
-    if (!hasInstruction(FACTOR)) return null;
+    if (!hasInstruction(FACTOR) || SINGLE_FACTOR_REQUEST.test(problem.sourceText)) return null;
     if (!hasInstruction(RIGHT_SIDE)) return isStatement(line) ? null : factorLine(line, problem);
     return line.kind === 'relation' ? factorLine(line.right, problem) : null;
   },

@@ -33,6 +33,7 @@ const INVERSE_CALL = /^([a-z])\^\(?-1\)?(?: ?\((.+)\))?$/i;
 const NUMBER_PARITY = /(?:even|odd) (?:number|integer|value)|such that/i;
 
 const YES_NO_CUE = /\b(?:whether|if|are|is|verify|show|son)\b|是否|क्या/i;
+const INVERSE_REQUEST = /\b(?:find|what is|determine|give|write) (?:the|its|each) inverse/i;
 const ONE_TO_ONE_QUESTION = /\b(?:whether|if|is)\b.*(?:1|one)-to-(?:1|one)(?! function [a-z]\b)/i;
 const SIMPLIFICATION_CUE =
   /^(?:simplify|reduce|multiply|divide|add|subtract|perform)\b|\band (?:then )?simplify|\bsimplify (?:the function |[a-z]\([a-z]\) )?and\b/i;
@@ -244,7 +245,9 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
     isOnly(INVERSE) &&
     (givens.functions.size === 2 || /\bare inverse/i.test(problem.sourceText))
   ) {
-    return YES_NO_CUE.test(problem.sourceText) ? decideInverses(derivation, givens) : null;
+    const isDecision =
+      YES_NO_CUE.test(problem.sourceText) && !INVERSE_REQUEST.test(problem.sourceText);
+    return isDecision ? decideInverses(derivation, givens) : null;
   }
   return answerQuestions(request, questions);
 }

@@ -104,6 +104,8 @@ function addTerm(
 export function findBinomialTerms(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   if (!/\)\^/.test(text) || !/term|coef|项|系数|पद|गुणांक/i.test(text)) return null;
+  // The binomial coefficient is only one factor of a term's coefficient.
+  if (/binomial coefficient/i.test(text)) return null;
   const position = POSITION.exec(text);
   const { fragments, hasInstruction } = readProse(text.replace(POSITION, ';'));
   const nodes = fragments.map((fragment) => parseCapture(fragment.replace(/-$/, '')));

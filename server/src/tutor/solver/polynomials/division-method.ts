@@ -45,6 +45,7 @@ export const DIVISION_WORDS = createInstruction(
 type DivisionRequest = 'long' | 'synthetic' | 'remainder';
 
 const REMAINDER_REQUEST = /\b(?:find|determine|calculate|what is) the remainder/i;
+const QUOTIENT_REQUEST = /\bthe quotient (?:when|only)\b/i;
 
 const MAX_DIVIDEND_DEGREE = 200;
 
@@ -133,7 +134,13 @@ export function dividePolynomialExpression(
   } else if (quotient.length === 0 || !isFinished) return null;
   else if (request === 'synthetic') addSyntheticDivision(derivation, dividend, divisor);
   else addLongDivision(derivation, dividend, divisor);
-  return { derivation, topicIds: ['polynomial-division'] };
+  const { sourceText, learner } = problem;
+  const asksOnlyForQuotient =
+    divisor.length > 1 && QUOTIENT_REQUEST.test(sourceText) && !/remainder/i.test(sourceText);
+  const answer = asksOnlyForQuotient
+    ? createLineAnswer(writePolynomial(quotient), learner.language)
+    : undefined;
+  return { derivation, topicIds: ['polynomial-division'], answer };
 }
 
 export function getDivisionRequest(

@@ -69,6 +69,6 @@ export function divideInProse(problem: Problem): MethodResult | null {
   if (!result || request === 'remainder') return result;
   const answer = asksForProduct
     ? createLineAnswer(writeDivisionAlgorithm(...operands), problem.learner.language)
-    : undefined;
+    : result.answer;
   return { ...result, problemMarkup: formatTex(quotient), answer };
 }

@@ -1,0 +1,53 @@
+import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
+import type { Expression } from '../../math/expression';
+import {
+  containsNode,
+  containsVariable,
+  getChildren,
+  getNodes,
+  replaceNodes,
+} from '../../math/tree';
+import { assertSupported } from '../core/assert-supported';
+import { getCurrentExpression } from '../core/answers';
+import type { Derivation } from '../core/derivation';
+import { areIdentical } from '../polynomials/powers';
+import { simplifyAlgebraically } from './simplify-expression';
+
+/** These assumptions cover a base such as x - 3, which positive variables alone do not. */
+const POSITIVE_EXPRESSIONS =
+  /\b(?:expressions|quantities|bases) (?:are|represent) (?:positive|non-?negative)|raising negative/i;
+
+function isVariableMagnitude(node: Expression): boolean {
+  return node.kind === 'call' && node.name === 'abs' && containsVariable(node);
+}
+
+/**
+ * Removes the absolute value bars from the current line when `text` assumes positive expressions.
+ * Throws an `unsupported` MathError for an operand that `start` does not contain, since its sign is unknown.
+ */
+export function applyPositiveExpressions(
+  derivation: Derivation,
+  start: Expression,
+  text: string,
+): void {
+  if (!POSITIVE_EXPRESSIONS.test(text)) return;
+  const findMagnitude = (): Expression | undefined =>
+    getNodes(getCurrentExpression(derivation)).find(isVariableMagnitude);
+  for (let magnitude = findMagnitude(); magnitude; magnitude = findMagnitude()) {
+    const [operand = magnitude] = getChildren(magnitude);
+    assertSupported(
+      containsNode(start, (node) => areIdentical(node, operand)),
+      'The assumption does not name the operand of an absolute value',
+    );
+    derivation.addStep({
+      line: replaceNodes(getCurrentExpression(derivation), (node) =>
+        node === magnitude ? operand : null,
+      ),
+      relation: 'start',
+      changedNodes: [operand],
+      text: EXPRESSION_TEXT.removeAbsoluteValue,
+      parameters: { operand },
+    });
+    simplifyAlgebraically(derivation, { keepsBrackets: derivation.line.kind !== 'sum' });
+  }
+}
