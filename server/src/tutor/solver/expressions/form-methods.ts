@@ -34,21 +34,22 @@ import { countRepeatedFactors, raiseDenominator, writeRepeatedFactors } from './
 import { showCommonBase } from './numeric-powers';
 import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
-const AS_POWER = createInstruction(
-  `with a single index, with one exponent, using a single index,
-   as a term with a rational exponent, in power notation,
-   with a rational exponent, with rational exponents, using rational exponents, use rational exponents,
-   using a rational exponent, with a fractional exponent, with fractional exponents,
-   using fractional exponents, in exponential form, to exponential form, using exponential form, in exponent form,
-   exponential notation, exponent notation, using exponents, use exponents, with exponents, as a power,
-   as powers, as a single power, single exponent, single positive exponent, power notation,
-   in index form, index notation, con exponente racional, con exponente fraccionario,
-   usando exponentes, como potencia, 写成分数指数幂, 写成乘方的形式, परिमेय घातांक के रूप में, घातांकीय रूप में`,
-);
 const AS_SINGLE_POWER = createInstruction(
-  `with a single index, with one exponent, using a single index,
-   as a power, as a single power, single exponent, single positive exponent`,
+  `with a single index, with one exponent, using a single index, as a power, as a single power,
+   single exponent, single positive exponent`,
 );
+const AS_POWER = [
+  ...AS_SINGLE_POWER,
+  ...createInstruction(
+    `as a term with a rational exponent, in power notation, with a rational exponent,
+     with rational exponents, using rational exponents, use rational exponents, using a rational exponent,
+     with a fractional exponent, with fractional exponents, using fractional exponents, in exponential form,
+     to exponential form, using exponential form, in exponent form, exponential notation, exponent notation,
+     using exponents, use exponents, with exponents, as powers, power notation, in index form, index notation,
+     con exponente racional, con exponente fraccionario, usando exponentes, como potencia, 写成分数指数幂,
+     写成乘方的形式, परिमेय घातांक के रूप में, घातांकीय रूप में`,
+  ),
+];
 
 const AS_RADICAL = createInstruction(
   `as a radical, as radicals, as a radical expression, in radical form,

@@ -56,10 +56,9 @@ export const REWRITE = createInstruction(
    free from negative exponents, using a positive index, with a positive index, with positive rational exponents,
    to a simple one, into the lowest terms, into lowest terms, apply the power rule, apply the product rule,
    apply the quotient rule, an expression equivalent to,
-   
    cancel down, in surd form, simplest possible surds, in terms of the simplest possible surds, as a single surd,
    with mixed indices, with mixed indexes,
-   factor the radicand, 
+   factor the radicand,
    simplifying, simplifying the terms, combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
    in simple radical form, in simplified radical form, place, using only positive exponents,
    using positive exponents, so that only positive exponents appear,

@@ -10,6 +10,8 @@ import {
 import { assertSupported } from '../core/assert-supported';
 import { getCurrentExpression } from '../core/answers';
 import type { Derivation } from '../core/derivation';
+import { raisePolynomial } from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { areIdentical } from '../polynomials/powers';
 import { simplifyAlgebraically } from './simplify-expression';
 
@@ -21,9 +23,19 @@ function isVariableMagnitude(node: Expression): boolean {
   return node.kind === 'call' && node.name === 'abs' && containsVariable(node);
 }
 
+/** Tests that `start` shows `operand`, or its square in descending order, and so fixes its sign. */
+function showsOperand(start: Expression, operand: Expression): boolean {
+  const polynomial = readPolynomial(operand);
+  const square = polynomial && writePolynomial(raisePolynomial(polynomial, 2));
+  return containsNode(
+    start,
+    (node) => areIdentical(node, operand) || (square !== null && areIdentical(node, square)),
+  );
+}
+
 /**
  * Removes the absolute value bars from the current line when `text` assumes positive expressions.
- * Throws an `unsupported` MathError for an operand that `start` does not contain, since its sign is unknown.
+ * Throws an `unsupported` MathError for an operand that `start` does not show, since its sign is unknown.
  */
 export function applyPositiveExpressions(
   derivation: Derivation,
@@ -36,7 +48,7 @@ export function applyPositiveExpressions(
   for (let magnitude = findMagnitude(); magnitude; magnitude = findMagnitude()) {
     const [operand = magnitude] = getChildren(magnitude);
     assertSupported(
-      containsNode(start, (node) => areIdentical(node, operand)),
+      showsOperand(start, operand),
       'The assumption does not name the operand of an absolute value',
     );
     derivation.addStep({

@@ -63,8 +63,13 @@ function repeatsOperation(expression: Expression, operand: Expression): boolean 
 const OPERATION_CUE =
   /add|sum|total|subtract|take|differ|exce|than|crease|diminish|multipl|product|divid|quotient|square|cube|double|twice|triple|opposite|reciprocal/i;
 /** These known words ask about an operand, or for another form of it. */
-const OTHER_REQUEST =
-  /\bcomplet(?:e|ing) the square|\bas (?:a|the) (?:sum|product|difference|quotient|square|cube)|\b(?:exponents?|powers?|bases?|index|(?:real|imaginary) parts?|(?<!like |each )terms? (?:of|in)|variables? (?:of|in))\b|^is\b/i;
+const OTHER_REQUESTS = [
+  /^is\b/i,
+  /\bcomplet(?:e|ing) the square/i,
+  /\bas (?:a|the) (?:sum|product|difference|quotient|square|cube)/i,
+  /\b(?:exponents?|powers?|bases?|index|(?:real|imaginary) parts?)\b/i,
+  /\b(?:(?<!like |each )terms?|variables?) (?:of|in)\b/i,
+];
 const COLLECTION_WORDS = createInstruction('combine, collect, like terms, similar terms');
 
 const readProse = createProseReader([
@@ -78,7 +83,10 @@ const readProse = createProseReader([
 /** Answers an English request that names operations on its operands: "Subtract 2x from the sum of x and 5". */
 function answerOperationRequest(problem: Problem): MethodResult | null {
   const text = removeAssumptions(getProseText(problem));
-  if (!OPERATION_CUE.test(text) || OTHER_REQUEST.test(text) || NAMED_OPERAND.test(text))
+  if (
+    !OPERATION_CUE.test(text) ||
+    [...OTHER_REQUESTS, NAMED_OPERAND].some((pattern) => pattern.test(text))
+  )
     return null;
   const prose = readProse(text);
   const assignments = prose.fragments.filter((fragment) => ASSIGNMENT.test(fragment));

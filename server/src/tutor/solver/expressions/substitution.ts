@@ -101,9 +101,9 @@ export function addEvaluation(
 
 /** Keeps at least three significant digits of a small value. */
 function countShownPlaces(value: number): number {
-  const leadingPlace = -Math.floor(Math.log10(Math.abs(value)));
-  return leadingPlace < MAX_SHOWN_PLACES
-    ? Math.max(MIN_SHOWN_PLACES, leadingPlace + 2)
+  const leadingDecimalIndex = -Math.floor(Math.log10(Math.abs(value)));
+  return leadingDecimalIndex < MAX_SHOWN_PLACES
+    ? Math.max(MIN_SHOWN_PLACES, leadingDecimalIndex + 2)
     : MIN_SHOWN_PLACES;
 }
 

@@ -21,7 +21,7 @@ export const TECHNIQUE_WORDS = createInstruction(
    can be factored,
    box method, area model, diamond method, x method, generic rectangle, making, resolve, separate,
    remaining, rest, write out, reverse, undo, sum-product, product-sum, cross method, grouping terms, check by distributing,
-   ac-method,  reverse foil, decomposition, u-substitution, into two binomials,
+   ac-method, reverse foil, decomposition, u-substitution, into two binomials,
    into binomials, distributive, distributive law, distributive property, factor out -1, factored,
    if it can, perfect cube, perfect cubes, regrouping, quadratic identities,
    grouping, trial and error, ac, ac method, ac" method, the 'ac' method, the “ac” method,

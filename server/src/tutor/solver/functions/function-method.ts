@@ -35,8 +35,15 @@ const NUMBER_PARITY = /(?:even|odd) (?:number|integer|value)|such that/i;
 const YES_NO_CUE = /\b(?:whether|if|are|is|verify|show|son)\b|是否|क्या/i;
 const INVERSE_REQUEST = /\b(?:find|what is|determine|give|write) (?:the|its|each) inverse/i;
 const ONE_TO_ONE_QUESTION = /\b(?:whether|if|is)\b.*(?:1|one)-to-(?:1|one)(?! function [a-z]\b)/i;
-const SIMPLIFICATION_CUE =
-  /^(?:simplify|reduce|multiply|divide|add|subtract|perform)\b|\band (?:then )?simplify|\bsimplify (?:the function |[a-z]\([a-z]\) )?and\b/i;
+/** A request for the simplified rule beside the domain. */
+const SIMPLIFICATION_CUE = new RegExp(
+  [
+    String.raw`^(?:simplify|reduce|multiply|divide|add|subtract|perform)\b`,
+    String.raw`\band (?:then )?simplify`,
+    String.raw`\bsimplify (?:the function |[a-z]\([a-z]\) )?and\b`,
+  ].join('|'),
+  'i',
+);
 const DECISION_CUE = /whether|decide|classify|verify|show that|for (?:which|what)/i;
 /** Every input is real unless the problem says otherwise. */
 const REAL_INPUT =

@@ -22,9 +22,8 @@ import { TEXTBOOK_WORDS } from '../expressions/instructions';
 import { expandPowerOfSum, multiplySums } from './expansion-rules';
 
 const BY_IDENTITY = createInstruction(
-  `an identity,
-   a suitable identity,
-   identity, identities, suitable identity, suitable identities, binomial theorem, special product, special products,
+  `an identity, a suitable identity, identity, identities, suitable identity, suitable identities,
+   binomial theorem, special product, special products,
    difference of squares, difference of two squares, by factoring, by factorising, by factorizing,
    by resolving into factors, without multiplying directly, productos notables, 乘法公式, 平方差公式, सर्वसमिका`,
 );

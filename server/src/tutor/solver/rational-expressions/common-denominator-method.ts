@@ -43,6 +43,9 @@ const CUE =
 
 const NAMED_BLANK = /(?<=missing (?:value|numerator|expression)) [?_]/i;
 
+/** A question mark beside a fraction bar, which the prose reader would treat as punctuation. */
+const QUESTION_MARK_BLANK = /\?(?=\)?\/)|(?<=\/\(?)\?/g;
+const BRACKETED_RIGHT_SIDE = /= ?\((.*[?_N□].*)\)$/;
 const BLANK = String.raw`\(*[?_N□]\)*`;
 /** A fraction, and then a second one with a blank above or below the bar. */
 const INCOMPLETE_FRACTION = new RegExp(
@@ -100,7 +103,7 @@ function addBuiltNumerator(
 /** Finds the blank in "3/x = ?/(2x²)" or "3/x = 6x/?". */
 function findMissingPart(text: string, { learner }: Problem): MethodResult | null {
   const match =
-    INCOMPLETE_FRACTION.exec(text.replace(/= ?\((.*[?_N□].*)\)$/, '=$1')) ??
+    INCOMPLETE_FRACTION.exec(text.replace(BRACKETED_RIGHT_SIDE, '=$1')) ??
     INCOMPLETE_FRACTION.exec(text);
   if (!match) return null;
   const fraction = readFractionTerm(parseCapture(match[1]));
@@ -189,7 +192,7 @@ function answerListRequest(
 export function answerDenominatorProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   if (!CUE.test(text)) return null;
-  const prose = readProse(text.replace(NAMED_BLANK, '').replace(/\?(?=\)?\/)|(?<=\/\(?)\?/g, '_'));
+  const prose = readProse(text.replace(NAMED_BLANK, '').replace(QUESTION_MARK_BLANK, '_'));
   const [first, ...others] = prose.fragments.filter((fragment) => fragment !== 'N');
   if (!first) return null;
   if (others.length > 0) {
