@@ -122,6 +122,9 @@ export function findSquareConstant(problem: Problem): MethodResult | null {
   }
   // "Is x² + 6x a perfect square?" does not ask for the constant.
   if (!/complet|make|missing|(?:so|such) that/i.test(problem.sourceText)) return null;
+  // "Find x such that x² + 6x is a perfect square" asks for a value of the variable.
+  const [variable] = getVariables(createSum(terms.slice(0, 2)));
+  if (request.getOperands('variable').some(({ name }) => name === variable)) return null;
   const derivation = new Derivation(problem.learner);
   const term = completeSquare(derivation, createSum(hasBlank ? terms.slice(0, 2) : terms));
   if (!term) return null;

@@ -14,6 +14,7 @@ import {
   SOLVING_KEYWORDS,
   STATEMENT_OPERANDS,
 } from '../equations/prose/solving-request';
+import { supportRestrictions } from '../equations/restrictions';
 import { createMonomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { solveAugmentedMatrix, writeAugmentedMatrix } from './augmented-matrices';
@@ -99,7 +100,7 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
   return request.hasKeyword('particularSolutions') ? addParticularSolutions(result, line) : result;
 }
 
-export const SYSTEMS_AREA: Area = supportNumberForms({
+const BASE_AREA: Area = {
   lineMethods: [SYSTEM_METHOD, CLASSIFY_SYSTEM_METHOD],
   textMethods: [solveAugmentedMatrix, writeAugmentedMatrix, solveSystemRequest, findNumberPair],
   generators: {
@@ -110,4 +111,6 @@ export const SYSTEMS_AREA: Area = supportNumberForms({
       return `${formatRow(random.pickInteger(1, 4), random.pickInteger(1, 3))}; ${formatRow(random.pickInteger(1, 3), -1)}`;
     },
   },
-});
+};
+
+export const SYSTEMS_AREA: Area = supportRestrictions(supportNumberForms(BASE_AREA));

@@ -114,3 +114,9 @@ test.each([
 ])('the constant of a perfect square is found: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test('a value of the variable is not answered with the constant of a perfect square', () => {
+  expect(getSolveResult('Find x such that x^2 + 6x is a perfect square').status).toBe(
+    'unsupported',
+  );
+});

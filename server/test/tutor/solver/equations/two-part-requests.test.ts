@@ -10,6 +10,10 @@ describe('restrictions', () => {
     ['State restrictions and solve: 3/(x-1) = 2/x', 'x = −2; Restrictions: x ≠ 1, x ≠ 0'],
     ['Solve sqrt(x - 1) = 3 and state the restrictions', 'x = 10; Restrictions: x − 1 ≥ 0'],
     ['Solve 1/(x - 1) > 2 and state the restrictions', '1 < x < 3/2; Restrictions: x ≠ 1'],
+    [
+      'Solve 1/x + 1/y = 1, x + y = 4 and state the restrictions',
+      'x = 2, y = 2; Restrictions: x ≠ 0, y ≠ 0',
+    ],
     ['Solve ax + b = c for x. State any restrictions.', 'x = (c − b)/a; Restrictions: a ≠ 0'],
     [
       'Solve 1/(x - 1) = 3/7. State the restrictions. Round to the nearest tenth.',
