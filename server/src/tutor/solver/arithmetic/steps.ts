@@ -34,8 +34,3 @@ export function addResultStep(
     parameters: { result, ...content.parameters },
   });
 }
-
-/** Appends the steps of `source`, which was derived on its own. */
-export function copySteps(derivation: Derivation, source: Derivation): void {
-  for (const step of source.steps) derivation.addStep(step);
-}

@@ -49,7 +49,7 @@ export const DECOMPOSITION_METHOD: LineMethod = {
       return writeNormalFraction(numerator, denominator);
     });
     const derivation = new Derivation(learner, line);
-    for (const step of steps) derivation.addStep(step);
+    derivation.addSteps(steps);
     derivation.addStep({ line: createSum(terms), text: PARTIAL_FRACTION_TEXT.fillCoefficients });
     return { derivation, topicIds: ['rational-expressions'] };
   },

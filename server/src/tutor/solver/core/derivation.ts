@@ -79,6 +79,10 @@ export class Derivation {
     if ('line' in step) this.currentLine = step.line;
   }
 
+  addSteps(steps: readonly SolverStep[]): void {
+    for (const step of steps) this.addStep(step);
+  }
+
   /** Writes `value` in the problem's own style: as a decimal or as a fraction. */
   createNumeral(value: Numeric): Expression {
     return this.prefersDecimals ? createDecimal(value) : createRational(value);

@@ -6,7 +6,6 @@ import { createDecimal } from '../../math/builders';
 import { formatTex } from '../../math/format-tex';
 import { roundToPlaces } from '../../math/rational';
 import { createNumberLine } from '../arithmetic/diagrams';
-import { copySteps } from '../arithmetic/steps';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -84,7 +83,7 @@ export function roundEach(
   const derivation = new Derivation(problem.learner);
   const answers = requests.map(([numeral, exponent]) => {
     const result = isFractionForm(numeral) ? null : roundNumeral(numeral, exponent, problem);
-    if (result) copySteps(derivation, result.derivation);
+    if (result) derivation.addSteps(result.derivation.steps);
     return requireValue(result?.answer, 'a decimal to round');
   });
   return { derivation, topicIds: ['rounding'], answer: joinAnswers(answers) };

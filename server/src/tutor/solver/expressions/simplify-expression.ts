@@ -201,7 +201,7 @@ function simplifyByVariableChange(derivation: Derivation): boolean {
   const addsFraction = work.line.kind === 'quotient' && start.kind !== 'quotient';
   if (addsFraction || countSums(work.line) >= countSums(change.expression)) return false;
   change.addIntroduction(derivation);
-  for (const step of work.steps) derivation.addStep(step);
+  derivation.addSteps(work.steps);
   change.addRestoration(derivation);
   return true;
 }

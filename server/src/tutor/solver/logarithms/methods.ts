@@ -99,7 +99,7 @@ function removeLogarithms(derivation: Derivation): boolean {
   if (containsVariable(work.line)) applyRules(work, [...LOGARITHM_VALUE_RULES, expandLogarithm]);
   if (containsNode(work.line, isLogarithm)) return false;
   simplifyAlgebraically(work);
-  for (const step of work.steps) derivation.addStep(step);
+  derivation.addSteps(work.steps);
   return true;
 }
 

@@ -116,6 +116,6 @@ export function findUnknownEntries(problem: Problem): MethodResult | null {
     return { derivation, topicIds: ['matrices'], problemMarkup: null };
   }
   const result = solveSystem(system, problem, undefined);
-  for (const step of result?.derivation.steps ?? []) derivation.addStep(step);
+  derivation.addSteps(result?.derivation.steps ?? []);
   return result && { ...result, derivation, topicIds: ['matrices'], problemMarkup: null };
 }

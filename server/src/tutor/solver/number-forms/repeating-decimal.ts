@@ -10,7 +10,7 @@ import {
 import { formatDecimal, isInteger } from '../../math/rational';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
 import { describeMixedNumber } from '../arithmetic/fractions';
-import { addFactStep, copySteps } from '../arithmetic/steps';
+import { addFactStep } from '../arithmetic/steps';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -165,6 +165,6 @@ export function evaluateRepeatingOperands(problem: Problem): MethodResult | null
   const result = hasTarget
     ? NUMBER_FORM_METHOD.solveLine({ ...problem, ...reading, line, targetVariable: null })
     : evaluateExpression(line, problem);
-  if (result) copySteps(derivation, result.derivation);
+  if (result) derivation.addSteps(result.derivation.steps);
   return result && { ...result, derivation };
 }

@@ -1,6 +1,5 @@
 import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
 import type { Expression } from '../../math/expression';
-import { copySteps } from '../arithmetic/steps';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { getAnswer, joinAnswers } from '../core/join-answers';
@@ -66,7 +65,7 @@ export function convertToSeveralForms(problem: Problem): MethodResult | null {
         text: NUMBER_FORM_TEXT.startConversion,
         parameters: { number: line },
       });
-      copySteps(derivation, result.derivation);
+      derivation.addSteps(result.derivation.steps);
       return getAnswer(result);
     }),
   );

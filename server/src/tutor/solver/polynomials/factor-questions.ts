@@ -103,7 +103,7 @@ function findOtherFactor(product: Expression, divisor: Expression, problem: Prob
   });
   const division =
     product.kind === 'sum' ? dividePolynomialExpression(line, 'long', problem) : null;
-  if (division) for (const step of division.derivation.steps) derivation.addStep(step);
+  if (division) derivation.addSteps(division.derivation.steps);
   else {
     if (product.kind === 'sum' && !containsNode(divisor, ({ kind }) => kind === 'sum'))
       addTermwiseDivision(derivation, {

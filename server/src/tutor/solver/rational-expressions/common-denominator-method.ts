@@ -159,7 +159,7 @@ function answerSumRequest(
   const common = addCommonDenominator(derivation, fractions);
   if (!hasInstruction(COMBINE)) return createResult(derivation);
   derivation.addStep({ line: sum, relation: 'start', text: RATIONAL_TEXT.returnToSum });
-  for (const step of work.steps) derivation.addStep(step);
+  derivation.addSteps(work.steps);
   const { language } = learner;
   const findings = [
     { label: RATIONAL_WORDS.commonDenominator[language], ...createLineAnswer(common, language) },

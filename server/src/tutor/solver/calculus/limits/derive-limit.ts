@@ -186,7 +186,7 @@ function attemptSteps(
 ): { value: LimitValue } | null {
   const trial = new Derivation(derivation.learner, derivation.line);
   const outcome = runUnlessUnsupported(() => ({ value: derive(trial) }));
-  for (const step of outcome ? trial.steps : []) derivation.addStep(step);
+  derivation.addSteps(outcome ? trial.steps : []);
   return outcome;
 }
 
