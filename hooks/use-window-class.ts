@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const NARROW_MAX_WIDTH = 359;
 const WIDE_MIN_WIDTH = 740;
 const SHORT_MAX_HEIGHT = 799;
+const TALL_MIN_HEIGHT = 1000;
 const LARGE_TEXT_MIN_SCALE = 1.4;
 
 /** True on a small phone, and on any phone whose large text leaves as little room. */
@@ -19,6 +20,12 @@ export function useIsWideWindow(): boolean {
 /** True when a screen should shrink its illustration to keep its controls in view. */
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height <= SHORT_MAX_HEIGHT;
+}
+
+/** True when a hero should grow to use the height, as on an upright tablet. */
+export function useIsTallWindow(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale >= TALL_MIN_HEIGHT;
 }
 
 /** False when large text on a small phone needs the height that a decorative picture would take. */

@@ -1,11 +1,13 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { TabScreenProps } from '@/app/navigation/routes';
 import { RingedProfileBadge } from '@/components/ringed-profile-badge';
 import { Banner } from '@/components/ui/banner';
 import { ErrorBanner } from '@/components/ui/error-banner';
+import { HeroIntro } from '@/components/ui/hero-intro';
 import { HeroTitle } from '@/components/ui/hero-title';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Screen } from '@/components/ui/screen';
@@ -15,7 +17,7 @@ import { useGradeLabel } from '@/hooks/use-grade-label';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useChangeLanguageMutation, useSwitchProfileMutation } from '@/hooks/use-learner-access';
 import { useOpenProfile } from '@/hooks/use-open-profile';
-import { useHasLargeText } from '@/hooks/use-window-class';
+import { useHasLargeText, useIsTallWindow } from '@/hooks/use-window-class';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/languages';
 import { getProfileColor } from '@/lib/theme';
 
@@ -26,15 +28,25 @@ export function LearnerSettingsScreen({ navigation }: TabScreenProps<'Settings'>
   const profile = useOpenProfile();
   const isOnline = useIsOnline();
   const hasLargeText = useHasLargeText();
+  const isTallWindow = useIsTallWindow();
   const getGradeLabel = useGradeLabel();
   const changeLanguage = useChangeLanguageMutation();
   const switchProfile = useSwitchProfileMutation();
   const selectedLanguage = changeLanguage.isPending ? changeLanguage.variables : profile.language;
 
-  const title = (
+  const subtitle = `${profile.firstName} · ${getGradeLabel(profile.grade)}`;
+  const title = isTallWindow ? (
+    <View className="pb-10 pt-20">
+      <HeroIntro
+        illustration={<RingedProfileBadge profile={profile} size={144} />}
+        title={t('common:tabs.settings')}
+        message={subtitle}
+      />
+    </View>
+  ) : (
     <HeroTitle
       title={t('common:tabs.settings')}
-      subtitle={`${profile.firstName} · ${getGradeLabel(profile.grade)}`}
+      subtitle={subtitle}
       trailing={!hasLargeText && <RingedProfileBadge profile={profile} size={56} />}
     />
   );

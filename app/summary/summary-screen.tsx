@@ -16,6 +16,7 @@ import { MenuGroup, MenuRow } from '@/components/ui/menu-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { usePhotoQuery } from '@/hooks/use-photos';
 import { useSessionQuery } from '@/hooks/use-sessions';
+import { useIsTallWindow } from '@/hooks/use-window-class';
 
 import { TopicsCard } from './topics-card';
 
@@ -24,6 +25,7 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
   const { sessionId } = route.params;
   const { data: session, error, refetch } = useSessionQuery(sessionId);
   const { data: photo } = usePhotoQuery(session?.problem.photoId ?? null);
+  const isTallWindow = useIsTallWindow();
   const closeScreen = (): void => navigation.popToTop();
   const headerProps = { title: t('title'), backIcon: 'close', onBack: closeScreen } as const;
 
@@ -65,7 +67,10 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
   );
 
   const celebration = (
-    <HeroIntro illustration={<CelebratingAvatar size={120} />} title={t('heading')}>
+    <HeroIntro
+      illustration={<CelebratingAvatar size={isTallWindow ? 260 : 120} />}
+      title={t('heading')}
+    >
       <AnswerCard answer={answer} />
     </HeroIntro>
   );
