@@ -45,7 +45,7 @@ export function ExamplePicker({ onPick, isDisabled }: ExamplePickerProps): React
               role="radio"
               aria-checked={subject === selectedSubject}
               onPress={() => setSelectedSubject(subject)}
-              className="min-h-11 justify-center active:opacity-60"
+              className="min-h-11 justify-center py-1.5 active:opacity-60"
             >
               <Tag
                 label={t(`common:subjects.${subject}`)}

@@ -12,7 +12,7 @@ import { ThemedSvg } from './themed-svg';
 const MINIMUM_FONT_SIZE = 14;
 const MAXIMUM_FONT_SCALE = 2;
 /** Large text raises the minimum size only this far, because a whole line is easier to follow. */
-const MAXIMUM_SHRUNK_FONT_SCALE = 1.3;
+const MAXIMUM_SHRUNK_FONT_SCALE = 1.2;
 
 interface MathSvgProps {
   svg: string;

@@ -11,7 +11,7 @@ export function ErrorText({ message }: { message?: string | null }): ReactElemen
 
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="polite" className="flex-row items-start gap-1.5">
+    <View accessible role="alert" aria-live="polite" className="flex-row items-center gap-1.5">
       <Icon name="alert-circle" size={17} color="error" />
       <Text variant="caption" color="error" className="shrink">
         {message}
