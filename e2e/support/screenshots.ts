@@ -31,6 +31,8 @@ async function listLowContrastText(page: Page) {
 
 /** The dark theme's foreground colour, which the light theme never uses. */
 const DARK_FOREGROUND = THEME_COLORS.dark.foreground;
+/** The light theme's muted colour, which the dark theme never uses. */
+const LIGHT_MUTED = THEME_COLORS.light.muted;
 
 /** Runs in the page. Returns whether any element has the text colour `color`. */
 function hasTextColor(color: string): boolean {
@@ -50,6 +52,8 @@ async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
       await expect
         .poll(() => page.evaluate(hasTextColor, DARK_FOREGROUND), { timeout: 2000 })
         .toBe(isDark);
+      // A view that mounts after a dropped event is dark while the older views are still light.
+      if (isDark) expect(await page.evaluate(hasTextColor, LIGHT_MUTED)).toBe(false);
     } catch (error) {
       await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
       throw error;
