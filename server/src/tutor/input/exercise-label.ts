@@ -65,7 +65,7 @@ export function removeExerciseLabel(text: string): string {
 }
 
 /**
- * Removes the marks that an exam paper prints after a question, as in "2x + 3x [2 marks]".
+ * Removes the marks that an exam paper prints beside a question, as in "2x + 3x [2 marks]".
  *
  * @throws MathError for a bare "[2]", which also reads as a factor.
  */
@@ -73,5 +73,5 @@ export function removeMarkCount(text: string): string {
   if (/[\w)] \[\d\]$/.test(text)) {
     throw new MathError('ambiguous_expression', 'A trailing "[N]" is a mark count or a factor.');
   }
-  return text.replace(/ [[(]\d+ (?:marks?|points?|pts)[\])]$/i, '');
+  return text.replace(/(?:^| )[[(]\d+ (?:marks?|points?|pts)[\])]/i, '').trimStart();
 }

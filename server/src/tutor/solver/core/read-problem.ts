@@ -33,7 +33,7 @@ const TARGET_PATTERNS = [
 function trimEmptyRightSide(text: string): string {
   const leftSide = text.replace(EMPTY_RIGHT_SIDE, '');
   // "2x + 3 =" is an unfinished equation when it is to be solved, and the parser reports that.
-  return /[a-z] *[-+][^,;]*= *$/i.test(text) ? text : leftSide;
+  return /^[^(]*[a-z] *[-+][^,;(]*= *$/i.test(text) ? text : leftSide;
 }
 
 export function readProblem(text: string, learner: Learner): Problem {

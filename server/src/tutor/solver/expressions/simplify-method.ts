@@ -109,6 +109,19 @@ function hasOnlyMonomialDenominators(expression: Expression): boolean {
   );
 }
 
+/** Tests for a product of numeric roots, or a denominator that still has a fraction with a root. */
+function isUnfinished(line: Expression): boolean {
+  const isRoot = ({ kind }: Expression): boolean => kind === 'root';
+  return containsNode(line, (node) =>
+    node.kind === 'quotient'
+      ? containsNode(
+          node.denominator,
+          (inner) => inner.kind === 'quotient' && containsNode(inner, isRoot),
+        )
+      : getFactors(node).filter((factor) => isRoot(factor) && !containsVariable(factor)).length > 1,
+  );
+}
+
 function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   const { line, learner } = problem;
   if (isStatement(line) || !isAlgebraic(line) || containsNode(line, isLogarithm)) return null;
@@ -141,6 +154,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   const isSingleFraction = problem.hasInstruction(SINGLE_FRACTION);
   combineFractions(derivation, isSingleFraction);
   if (isSingleFraction && isSumWithFraction(derivation.line)) return null;
+  if (derivation.steps.length > 0 && isUnfinished(getCurrentExpression(derivation))) return null;
   const hasBars = containsNode(derivation.line, ({ kind }) => kind === 'call');
   if (hasBars && NONZERO_BOUND.test(problem.sourceText)) return null;
   if (!hasNamedForms(getCurrentExpression(derivation), problem.sourceText)) return null;

@@ -11,7 +11,7 @@ const PROSE = String.raw`${WITHOUT_ANSWER_CHANGE}(?:,? (?!${REQUEST_WORD})(?:[a-
 const SENTENCE_START = String.raw`(?<=^|[.:;!?] |\()`;
 
 const ITEM = '(?:exercise|problem|example|question)s?';
-const ITEM_RANGE = String.raw`\d+[a-z]?(?:(?: ?- ?| to | through | and |, )\d+[a-z]?)*`;
+const ITEM_RANGE = String.raw`#?\d+[a-z]?(?:(?: ?- ?| to | through | and |, )\d+[a-z]?)*`;
 const WORK =
   '(?:(?:all |each |all of |each of )?(?:your|the) |each |all |every |any )?(?:final )?(?:answer|result|solution|work|working|reasoning|calculation|step|operation|sum|difference|product|quotient)s?';
 const REMINDER = "(?:(?:be sure|remember|make sure|do not forget|don't forget) to |always |also )";
@@ -83,6 +83,7 @@ const ADVICE = [
   `${SENTENCE_START}your answers? will (?:involve|contain) [^.]*(?=\\. )`,
   "(?:and |but )?(?:do not|don't|without) (?:use |using |the use of |the aid of |help from )(?:a|your) calculator",
   'without graphing',
+  'on (?:a|your) calculator(?=[.:,]|$)(?<!(?:find|evaluate|calculate) .*)',
   '(?<=(?:use|using|with) a )graphing(?= calculator)',
   String.raw`(?<=evaluate [^.]+)(?:using|with) a calculator(?=\. round)`,
   'by (?:inspection(?! or)|reasoning geometrically)',
@@ -101,6 +102,7 @@ const FREE_CHOICES = [
   '(?:and |by )?us(?:e|ing) (?:any|either|the|whichever|whatever) method(?: that)?(?: you (?:like|prefer|choose|wish)(?: best)?)?(?=[.:,]|$)',
   '(?:by using|using|use|by|with) (?:whatever method you (?:choose|like)|(?:a|the|any) method of your choice|(?:an|any|the most) (?:appropriate|convenient) method)',
   'by (?:any|either) method',
+  '(?<=solve )any way (?:that seems easiest|you (?:like|want(?: to)?))',
   'by using methods of factoring, the (?:square root|√) ?principle, or the quadratic formula',
   '(?<=multiply (?:[a-z]+ ){0,3})using:? ⓐ the distributive property;?(?: [ⓑⓒ] the (?:foil|vertical) method;?)+',
 ];
@@ -115,7 +117,7 @@ const FALLBACK_ANSWERS = [
   '(?:if|when|where|provided) (?:it|they|1|any|the [a-z]+) (?:exists?|(?:is|are) defined(?=[.:,]))',
   'write ["“]undefined["”] for expressions that are undefined',
   'indicate if the operation is undefined',
-  '(?:if|when|whenever|where|wherever) (?:possible|necessary|needed|appropriate)(?=[,.:)]|$)',
+  '(?:if|when|whenever|where|wherever) (?:possible|necessary|needed|(?:an approximation is )?appropriate)(?=[,.:)]|$)',
   'if (?:any(?: should)?(?: appear)?|you can)(?=[,.:)])',
 ];
 
@@ -133,6 +135,7 @@ const DEFAULTS = [
   'if an equation has more than 1 variable, solve for the variable stated',
   '(?<=solve .{0,60})for the (?:appropriate variable|variable in the equation)',
   String.raw`(?<=exact(?:ly| value)[a-z ]*\()(?:not decimals|using radicals)(?=\))`,
+  '^perform the (?:given |indicated )?(?:[a-z]+ )?calculations(?: indicated)?(?: in each exercise)?(?=\\..* (?:find|change|convert|write|increase|decrease) )',
   'in which no proper fractions appear',
   `${SENTENCE_START}(?:then |try to )?${REMINDER}?(?:simplify|reduce)(?: ${WORK})?(?: completely| fully| as much as possible)?(?<!^[a-z ]+|assum[^.]*\\. [a-z ]+)(?=[.)])`,
   `${SENTENCE_START}(?:give|write|find|leave|express) (?:the |an |your )?exact (?:answer|value|solution)s?(?: for your answers?)?(?=[.)])(?<!^[a-z ]+)`,

@@ -58,7 +58,7 @@ const EXPLANATIONS = `be (prepared|ready) to, (explain|show|describe|illustrate|
 const HEADINGS = `extension, optional, bonus, challenge, review, warm up, fluently, correctly, mixed practice,
   (advanced|harder|more|further|additional|miscellaneous|mixed|basic|worked) (examples|exercises|problems|questions),
   mostly about notation, (first|second|third|next|last) [mental ]test, only the answer[s],
-  between the substitution and elimination method, n.b, these techniques, the methods, as directed, copy and`;
+  between the substitution and elimination method, manually, it won't help, n.b, these techniques, the methods, as directed, copy and`;
 
 /** Words that hold a sentence together, and nouns that name no particular result. */
 const SENTENCE_WORDS = `a, about, after, again, all, along, also, an, and, any, are, as, at, at least 1 time,

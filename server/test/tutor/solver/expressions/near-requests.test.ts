@@ -87,3 +87,10 @@ describe('the last term of a perfect square', () => {
     expect(getAnswerText(text)).toBe(expected);
   });
 });
+
+it.each(['Simplify 4^(1/3) × 8^(-1/2)/2^(-5/6)', 'Simplify (x + √x)/(x + 1/√x)'])(
+  'a simplification that the rules cannot finish is unsupported: %s',
+  (text) => {
+    expect(getSolveResult(text, { grade: '10' }).status).toBe('unsupported');
+  },
+);

@@ -44,6 +44,9 @@ describe('solving a restated request', () => {
     ['Solve. Be prepared to explain or show your reasoning. 2x = 6', ['3']],
     ['Write 1/3 as a percent. Round to the nearest percent.', ['33']],
     ['If a = 5, c = 2, y = 3, find the value of 4acy', ['120']],
+    ['(4 points) (x^2 - 9)/(x + 3) =', ['x - 3']],
+    ['For exercises #2-6, solve any way you like. 2x = 6', ['3']],
+    ['Perform the given percentage calculations. Find 20% of 10.', ['2']],
     ['How much is each of the following? 6 × 7', ['42']],
   ])('answers "%s"', (text, expected) => {
     expect(getAnswerValues(text)).toEqual(expected);
