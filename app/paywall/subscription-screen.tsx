@@ -77,10 +77,7 @@ export function SubscriptionScreen({ navigation }: ParentScreenProps<'Paywall'>)
   }
 
   return (
-    <Screen
-      header={<Header {...headerProps} isOnHero />}
-      hero={{ content: <PaywallHero />, doodles: 'trailing' }}
-    >
+    <Screen header={<Header {...headerProps} isOnHero />} hero={{ content: <PaywallHero /> }}>
       <PlanPicker subscription={subscription} />
       <View>
         <ManageSubscriptionButton />

@@ -1,7 +1,8 @@
 import type { Translation } from '../translation';
 
 export const paywall: Translation<'paywall'> = {
-  title: 'Chalkstep 家庭版',
+  // U+2060 (word joiner) prevents a line break inside 家庭版.
+  title: 'Chalkstep 家\u2060庭\u2060版',
   subtitle: '每天的作业都有人陪。',
   benefits: {
     unlimited: '不限次数解题，不再每天只有 3 次',
