@@ -104,131 +104,141 @@ function needsGroupAsFactor(product: ProductNode, index: number, syntax: Syntax)
   return index > 0 && leadingKind === 'number';
 }
 
-export function formatLine(root: Line, syntax: Syntax): string {
-  function formatGrouped(node: Expression, isGrouped: boolean): string {
-    return isGrouped ? syntax.formatGroup(formatNode(node)) : formatNode(node);
+class LineFormatter {
+  constructor(private readonly syntax: Syntax) {}
+
+  private formatGrouped(node: Expression, isGrouped: boolean): string {
+    return isGrouped ? this.syntax.formatGroup(this.formatNode(node)) : this.formatNode(node);
   }
 
-  function formatNegatedOperand(operand: Expression): string {
-    return formatGrouped(operand, operand.kind === 'sum' || startsWithMinus(operand));
+  private formatNegatedOperand(operand: Expression): string {
+    return this.formatGrouped(operand, operand.kind === 'sum' || startsWithMinus(operand));
   }
 
-  function formatSum({ terms }: SumNode): string {
+  private formatSum({ terms }: SumNode): string {
     const formattedTerms = terms.map((term, index) => {
-      if (index === 0) return formatGrouped(term, term.kind === 'sum');
+      if (index === 0) return this.formatGrouped(term, term.kind === 'sum');
       const signedTerm =
         term.kind === 'negation' && !term.isParenthesized
-          ? ` ${syntax.minus} ${formatNegatedOperand(term.operand)}`
-          : ` + ${formatUndecorated(term, term.kind === 'sum' || startsWithMinus(term))}`;
-      return syntax.decorate?.(term, signedTerm) ?? signedTerm;
+          ? ` ${this.syntax.minus} ${this.formatNegatedOperand(term.operand)}`
+          : ` + ${this.formatUndecorated(term, term.kind === 'sum' || startsWithMinus(term))}`;
+      return this.syntax.decorate?.(term, signedTerm) ?? signedTerm;
     });
     return formattedTerms.join('');
   }
 
-  function formatUndecorated(node: Expression, isGrouped: boolean): string {
-    return isGrouped ? syntax.formatGroup(formatExpression(node)) : formatExpression(node);
+  private formatUndecorated(node: Expression, isGrouped: boolean): string {
+    return isGrouped
+      ? this.syntax.formatGroup(this.formatExpression(node))
+      : this.formatExpression(node);
   }
 
-  function formatProduct(product: ProductNode): string {
+  private formatProduct(product: ProductNode): string {
     const formattedFactors = product.factors.map((factor, index) => {
       const previous = product.factors[index - 1];
       let separator = '';
       if (previous && product.notation !== 'implicit')
-        separator = syntax.operators[product.notation];
-      else if (previous) separator = syntax.getFactorSeparator(previous, factor);
+        separator = this.syntax.operators[product.notation];
+      else if (previous) separator = this.syntax.getFactorSeparator(previous, factor);
       const content =
-        separator + formatUndecorated(factor, needsGroupAsFactor(product, index, syntax));
-      return syntax.decorate?.(factor, content) ?? content;
+        separator + this.formatUndecorated(factor, needsGroupAsFactor(product, index, this.syntax));
+      return this.syntax.decorate?.(factor, content) ?? content;
     });
     return formattedFactors.join('');
   }
 
-  function formatQuotient({ numerator, denominator, notation }: QuotientNode): string {
+  private formatQuotient({ numerator, denominator, notation }: QuotientNode): string {
     if (notation === 'obelus') {
       const isCompound = ['sum', 'negation', 'product'].includes(denominator.kind);
       return (
-        formatGrouped(numerator, numerator.kind === 'sum') +
-        syntax.operators.obelus +
-        formatGrouped(denominator, isCompound || isDivision(denominator))
+        this.formatGrouped(numerator, numerator.kind === 'sum') +
+        this.syntax.operators.obelus +
+        this.formatGrouped(denominator, isCompound || isDivision(denominator))
       );
     }
-    if (syntax.hasFractionBar)
-      return syntax.formatFraction(formatNode(numerator), formatNode(denominator));
+    if (this.syntax.hasFractionBar)
+      return this.syntax.formatFraction(this.formatNode(numerator), this.formatNode(denominator));
     const isSelfContained = (node: Expression): boolean =>
       isAtom(node) || ['power', 'root', 'call', 'logarithm'].includes(node.kind);
     const isMonomial = numerator.kind === 'product' && numerator.notation === 'implicit';
-    return syntax.formatFraction(
-      formatGrouped(numerator, !isSelfContained(numerator) && !isMonomial),
-      formatGrouped(denominator, !isSelfContained(denominator)),
+    return this.syntax.formatFraction(
+      this.formatGrouped(numerator, !isSelfContained(numerator) && !isMonomial),
+      this.formatGrouped(denominator, !isSelfContained(denominator)),
     );
   }
 
-  function formatExpression(node: Expression): string {
+  private formatExpression(node: Expression): string {
     switch (node.kind) {
       case 'number':
         return formatNumber(node);
       case 'mixedNumber':
-        return syntax.formatMixedNumber(node);
+        return this.syntax.formatMixedNumber(node);
       case 'variable':
-        return syntax.formatVariable(node.name);
+        return this.syntax.formatVariable(node.name);
       case 'constant':
-        return syntax.constants[node.name];
+        return this.syntax.constants[node.name];
       case 'negation':
-        return syntax.minus + formatNegatedOperand(node.operand);
+        return this.syntax.minus + this.formatNegatedOperand(node.operand);
       case 'sum':
-        return formatSum(node);
+        return this.formatSum(node);
       case 'product':
-        return formatProduct(node);
+        return this.formatProduct(node);
       case 'quotient':
-        return formatQuotient(node);
+        return this.formatQuotient(node);
       case 'power': {
         const { base, exponent } = node;
         const isWholePower = exponent.kind === 'number' && /^\d+$/.test(formatNumber(exponent));
-        if (syntax.formatFunctionPower && isWholePower && isTrigonometricFunction(base)) {
-          return syntax.formatFunctionPower(base, exponent, formatNode);
+        if (this.syntax.formatFunctionPower && isWholePower && isTrigonometricFunction(base)) {
+          return this.syntax.formatFunctionPower(base, exponent, this.formatNode);
         }
         const isBare = isAtom(node.base) || (node.base.kind === 'call' && node.base.name === 'abs');
-        return syntax.formatPower(formatGrouped(node.base, !isBare), node.exponent, formatNode);
+        return this.syntax.formatPower(
+          this.formatGrouped(node.base, !isBare),
+          node.exponent,
+          this.formatNode,
+        );
       }
       case 'root':
-        return syntax.formatRoot(node, formatNode);
+        return this.syntax.formatRoot(node, this.formatNode);
       case 'logarithm':
-        return syntax.formatLogarithm(node, formatNode);
+        return this.syntax.formatLogarithm(node, this.formatNode);
       case 'call':
-        return syntax.formatCall(node, formatNode);
+        return this.syntax.formatCall(node, this.formatNode);
       default:
-        return syntax.formatCalculus(node, formatNode);
+        return this.syntax.formatCalculus(node, this.formatNode);
     }
   }
 
-  function formatNode(line: Line): string {
+  readonly formatNode: Format = (line) => {
     if (!isStatement(line)) {
-      const content = formatExpression(line);
-      return syntax.decorate?.(line, content) ?? content;
+      const content = this.formatExpression(line);
+      return this.syntax.decorate?.(line, content) ?? content;
     }
     switch (line.kind) {
       case 'relation':
         return [
-          formatNode(line.left),
-          syntax.formatOperator(line.operator),
-          formatNode(line.right),
+          this.formatNode(line.left),
+          this.syntax.formatOperator(line.operator),
+          this.formatNode(line.right),
         ].join(' ');
       case 'between':
         return [
-          formatNode(line.lower),
-          syntax.formatOperator(line.lowerOperator),
-          formatNode(line.middle),
-          syntax.formatOperator(line.upperOperator),
-          formatNode(line.upper),
+          this.formatNode(line.lower),
+          this.syntax.formatOperator(line.lowerOperator),
+          this.formatNode(line.middle),
+          this.syntax.formatOperator(line.upperOperator),
+          this.formatNode(line.upper),
         ].join(' ');
       case 'truth':
-        return syntax.formatTruth(line.value);
+        return this.syntax.formatTruth(line.value);
       default:
-        return syntax.formatJunction(line, formatNode);
+        return this.syntax.formatJunction(line, this.formatNode);
     }
-  }
+  };
+}
 
-  return formatNode(root);
+export function formatLine(line: Line, syntax: Syntax): string {
+  return new LineFormatter(syntax).formatNode(line);
 }
 
 /** Formats `node`, in parentheses unless it is a single number, variable or constant. */

@@ -47,7 +47,7 @@ function formatJunction({ kind, parts }: Junction, format: Format, language: Lan
   return parts.map(format).join(`\\quad\\text{${STATEMENT_WORDS[kind][language]}}\\quad `);
 }
 
-function createTexSyntax(changedNodes: readonly Expression[], language: Language): Syntax {
+function createTexSyntax(language: Language): Syntax {
   const syntax: Syntax = {
     minus: '-',
     operators: { cross: ' \\times ', dot: ' \\cdot ', obelus: ' \\div ' },
@@ -97,11 +97,16 @@ function createTexSyntax(changedNodes: readonly Expression[], language: Language
     formatJunction: (node, format) => formatJunction(node, format, language),
     formatTruth: (value) =>
       `\\text{${STATEMENT_WORDS[value ? 'allRealNumbers' : 'noSolution'][language]}}`,
-    decorate: (node, content) =>
-      changedNodes.includes(node) ? `\\highlight{${content}}` : content,
   };
   return syntax;
 }
+
+const TEX_SYNTAXES: Record<Language, Syntax> = {
+  en: createTexSyntax('en'),
+  es: createTexSyntax('es'),
+  zh: createTexSyntax('zh'),
+  hi: createTexSyntax('hi'),
+};
 
 /** Formats `line` as TeX. `changedNodes`, matched by identity, are wrapped in `\highlight`. */
 export function formatTex(
@@ -109,5 +114,11 @@ export function formatTex(
   changedNodes: readonly Expression[] = [],
   language: Language = 'en',
 ): string {
-  return formatLine(line, createTexSyntax(changedNodes, language));
+  const syntax = TEX_SYNTAXES[language];
+  if (changedNodes.length === 0) return formatLine(line, syntax);
+  return formatLine(line, {
+    ...syntax,
+    decorate: (node, content) =>
+      changedNodes.includes(node) ? `\\highlight{${content}}` : content,
+  });
 }

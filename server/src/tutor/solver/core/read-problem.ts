@@ -72,6 +72,7 @@ export function restrictReading(
   { problem, requiredPhrases }: LineReading,
   instructions: readonly Instruction[],
 ): LineProblem | null {
+  if (requiredPhrases.length === 0) return problem;
   const isKnown = (phrase: string): boolean =>
     ALWAYS_ACCEPTED_PHRASES.has(phrase) ||
     instructions.some((instruction) => instruction.includes(phrase));

@@ -142,8 +142,11 @@ const DEFAULTS = [
   `(?:and )?(?:give|write|leave|express) ${WORK} (?:in exact form|exactly|as integers or (?:common )?fractions|in terms of the (?:original )?variable(?: x)?)(?=[.;:)])`,
 ];
 
+/** A word, a bracket or a standard's code. Testing this first keeps the search fast in math. */
+const CLAUSE_START = String.raw`(?<![a-z])(?=[a-z]{2}|\[|\w[.-][a-z]{2})`;
+
 const COMMENTARY = new RegExp(
-  `(?<![a-z])(?:${[ITEM_REFERENCES, CHECKS, ADVICE, FREE_CHOICES, FALLBACK_ANSWERS, DEFAULTS].flat().join('|')})(?![a-z])`,
+  `${CLAUSE_START}(?:${[ITEM_REFERENCES, CHECKS, ADVICE, FREE_CHOICES, FALLBACK_ANSWERS, DEFAULTS].flat().join('|')})(?![a-z])`,
   'gi',
 );
 
