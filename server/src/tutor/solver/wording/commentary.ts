@@ -1,7 +1,17 @@
 import { removeClauses } from './remove-clauses';
 
-/** Words that restrict the answer or apply an operation to it. Even a hint may not contain them. */
-const ANSWER_CHANGE = String.raw`\b(?:only (?:the|natural|whole|integer)|(?:double|triple|halve|square|cube) (?:it|the (?:answer|result|solution))|(?:add|multiply) the (?:answer|solution|root)s|half of the (?:answer|result|solution)|(?:wants?|asks for) (?:twice|the)|[a-z] (?:is|must be) (?:positive|negative|a length|an integer))\b`;
+/** Words that restrict the answer, operate on it or set its unit or form. Even a hint may not contain them. */
+const ANSWER_CHANGES = [
+  'only (?:the|natural|whole|integer)',
+  '(?:double|triple|halve|square|cube) (?:it|the (?:answer|result|solution))',
+  '(?:add|multiply) the (?:answer|solution|root)s',
+  'half of the (?:answer|result|solution)',
+  '(?:wants?|asks for) (?:twice|the)',
+  '[a-z] (?:is|must be) (?:positive|negative|a length|an integer)',
+  'answers? (?:must|should)',
+  '(?:in|use) (?:radian|degree)s?',
+];
+const ANSWER_CHANGE = String.raw`\b(?:${ANSWER_CHANGES.join('|')})\b`;
 const WITHOUT_ANSWER_CHANGE = `(?![^.]*${ANSWER_CHANGE})`;
 /** Words that add a request or a condition, so that a clause with one of them is not commentary. */
 const REQUEST_WORD =
@@ -121,10 +131,16 @@ const FALLBACK_ANSWERS = [
   'if (?:any(?: should)?(?: appear)?|you can)(?=[,.:)])',
 ];
 
+const NONZERO_SUBJECT =
+  '(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s?(?: (?:used as|in the) denominators?)?';
+const NONZERO =
+  '(?:non-?zero|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?';
+/** A nonzero variable rules out a root of an equation, and a nonzero denominator does not. */
+const NONZERO_UNKNOWN = '(?:you may )?assum[^.]*variable(?![^.]*denominator)(?:.*=|(?<==.*))';
+
 /** The solver's answers are exact and simplified, and take every expression as defined. */
 const DEFAULTS = [
-  // A nonzero variable rules out a root of an equation, and a nonzero denominator does not.
-  '(?!(?:you may )?assum[^.]*variable(?![^.]*denominator)(?:.*=|(?<==.*)))(?:you may )?assum(?:e|ing) (?:that )*(?:all |the |each |every |no )*(?:base|denominator|variable|(?:variable )?expression)s? (?:(?:used as|in the) denominators? )?(?:is|are|represents?) (?:non-?zero|not (?:equal to )?(?:0|zero)|defined|(?<=no [a-z]+ [a-z]+ )(?:0|zero))(?: (?:real )?numbers)?(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?',
+  `(?!${NONZERO_UNKNOWN})(?:you may )?assum(?:e|ing) (?:that )*${NONZERO_SUBJECT} (?:is|are|represents?) ${NONZERO}(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?`,
   `(?:and |then |be sure to )?(?:express|write|give|leave|state|reduce) ${WORK} ${SIMPLEST_FORM}(?!,? and (?:also )?(?:round|approx|as |to ))(?:, using improper fractions)?`,
   'do not convert any improper fractions to mixed numbers',
   String.raw`(?<=complex (?:solutions|zeros|roots) )\(real and non-?real\)`,

@@ -45,6 +45,8 @@ const PARTIAL_REQUESTS: Record<string, string[]> = {
   ],
   'a restriction on the answer': [],
   'a convention in another sentence': [
+    'Make sure your calculator is in radian mode. Find sin 30.',
+    'Remember the answer must be a decimal. Add 1/4 + 1/2.',
     'We will measure angles in radians. Find sin 30.',
     'In general, give answers as decimals. Add 1/4 + 1/2.',
     'A cylinder has radius 3 and height 4. The lid is taken off. Find the surface area.',
