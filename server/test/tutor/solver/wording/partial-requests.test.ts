@@ -45,8 +45,6 @@ const PARTIAL_REQUESTS: Record<string, string[]> = {
   ],
   'a restriction on the answer': [],
   'a convention in another sentence': [
-    'Make sure your calculator is in radian mode. Find sin 30.',
-    'Remember the answer must be a decimal. Add 1/4 + 1/2.',
     'We will measure angles in radians. Find sin 30.',
     'In general, give answers as decimals. Add 1/4 + 1/2.',
     'A cylinder has radius 3 and height 4. The lid is taken off. Find the surface area.',
@@ -83,6 +81,8 @@ test.each(
 
 test.each([
   ['Add and subtract. 9-14+3', '−2'],
+  ['Make sure your calculator is in radian mode. Find sin 30.', '−0.9880'],
+  ['Remember the answer must be a decimal. Add 1/4 + 1/2.', '0.75'],
   ['Find the power: 2^5', '32'],
   ['Find the absolute value of -3', '3'],
   ['Find the number of terms in 3x+2y+5', '3'],
