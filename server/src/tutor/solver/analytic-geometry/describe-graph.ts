@@ -30,6 +30,7 @@ const NAMING_KEYWORDS: Keyword[] = [
   'whether',
   'plot',
 ];
+
 function answerLineQuestion(
   context: PlaneContext,
   equation: Relation,

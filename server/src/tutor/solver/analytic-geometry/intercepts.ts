@@ -24,6 +24,12 @@ import {
   type PlaneContext,
 } from './points';
 
+export const INTERCEPT_AXES = {
+  xIntercept: ['x'],
+  yIntercept: ['y'],
+  intercepts: ['x', 'y'],
+} as const;
+
 export type Axis = 'x' | 'y';
 
 /** Returns the values of `axis` at which the graph of `equation` meets that axis. */
@@ -81,9 +87,3 @@ export function findIntercepts(context: PlaneContext, equation: Relation, axes: 
     values: intercepts.map(({ value }) => formatAscii(roundIfAsked(value, decimalPlaces))),
   };
 }
-
-export const INTERCEPT_AXES = {
-  xIntercept: ['x'],
-  yIntercept: ['y'],
-  intercepts: ['x', 'y'],
-} as const;

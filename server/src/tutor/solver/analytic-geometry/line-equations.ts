@@ -159,11 +159,10 @@ export function findLineEquation(
     'bisector',
   ] as const;
   // "With the given slope and y-intercept" may describe values that the exercise gives as m and a point.
-  const givenKeywords: Keyword[] =
-    values.has('slope') &&
-    [...request.points, ...(namedPoints.get('yIntercept') ?? [])].some(({ x }) => isNumber(x, 0))
-      ? ['yIntercept']
-      : [];
+  const hasPointOnYAxis = [...request.points, ...(namedPoints.get('yIntercept') ?? [])].some(
+    ({ x }) => isNumber(x, 0),
+  );
+  const givenKeywords: Keyword[] = values.has('slope') && hasPointOnYAxis ? ['yIntercept'] : [];
   const asksForSlope =
     keywords.has('slope') && request.points.length === 2 && request.equations.length === 0;
   if (asksForSlope || keywords.has('horizontal') || keywords.has('vertical'))

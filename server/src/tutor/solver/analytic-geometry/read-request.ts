@@ -5,6 +5,7 @@ import { containsVariable, getVariables, isNumber, substituteVariable } from '..
 import { assertSupported, requireValue } from '../core/assert-supported';
 import type { Problem } from '../core/method';
 import { isEquation } from '../core/statements';
+import { joinPatterns } from '../equations/prose/join-patterns';
 import type { Operand } from '../equations/prose/operands';
 import type { ProseRequest } from '../equations/prose/prose-request';
 import { createTokenReader } from '../equations/prose/read-tokens';
@@ -31,8 +32,15 @@ export interface CoordinateRequest {
   directrix: Relation | null;
 }
 
-const COORDINATE_WORD =
-  /graph|plot|slope|gradient|line|intercept|distanc|how far|\bd\(|steep|halfway|axes|rate of change|find [a-z]{2}\.?$|[xy]-axis|length|mid-?point|vert|symmetry|m[ai][xn]im|turning|quadra|parabola|circle|cent(?:er|re)|ellipse|hyperbola|conic|foc[ui]|bisector|pair|[xy]-values|coordinate|form\b|solutions|equation.*\(.*,|grafica|pendiente|recta|medio|eje|cuadrante|circunferencia|centro|parábola|elipse|hipérbola|coordenada|soluciones|图象|最|斜率|线|距离|中点|顶点|对称轴|交点|象限|圆|坐标|组解|आलेख|न्यूनतम|अधिकतम|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष|चतुर्थांश|वृत्त|परवलय|संरेख|समद्विभाजक|निर्देशांक|3 हल/i;
+const ENGLISH_STEMS =
+  /graph|plot|slope|gradient|line|intercept|distanc|how far|\bd\(|steep|halfway|axes|rate of change|find [a-z]{2}\.?$|[xy]-axis|length|mid-?point|vert|symmetry|m[ai][xn]im|turning|quadra|parabola|circle|cent(?:er|re)|ellipse|hyperbola|conic|foc[ui]|bisector|pair|[xy]-values|coordinate|form\b|solutions|equation.*\(.*,/;
+const SPANISH_STEMS =
+  /grafica|pendiente|recta|medio|eje|cuadrante|circunferencia|centro|parábola|elipse|hipérbola|coordenada|soluciones/;
+const CHINESE_STEMS = /图象|最|斜率|线|距离|中点|顶点|对称轴|交点|象限|圆|坐标|组解/;
+const HINDI_STEMS =
+  /आलेख|न्यूनतम|अधिकतम|ढाल|ढलान|प्रवणता|रेखा|दूरी|मध्य|शीर्ष|अंतःखंड|अक्ष|चतुर्थांश|वृत्त|परवलय|संरेख|समद्विभाजक|निर्देशांक|3 हल/;
+/** Only a text with one of these stems is tokenized. */
+const COORDINATE_WORD = joinPatterns(ENGLISH_STEMS, SPANISH_STEMS, CHINESE_STEMS, HINDI_STEMS);
 const POINT_KEYWORDS: Keyword[] = [
   'center',
   'vertex',
@@ -160,7 +168,7 @@ function addOperand(request: CoordinateRequest, operand: Operand, keyword: Keywo
   }
 }
 
-/** Reads the requests that need the text of a problem about one equation, such as "solve for y and". */
+/** With one equation and no point, reads "solve for y" as slope-intercept form, and refuses `FORM_QUESTION` and `ANY_POINT`. */
 function readEquationQuestions(request: CoordinateRequest, sourceText: string): CoordinateRequest {
   const { keywords, equations, points } = request;
   if (equations.length !== 1 || points.length > 0) return request;

@@ -33,10 +33,10 @@ function isTerminating(root: Expression): boolean {
   return value !== null && countDecimalPlaces(value) !== null;
 }
 
-/** A small root gets enough places for two significant digits. */
-function choosePlaces(root: Expression): number {
-  const leadingPlace = -Math.floor(Math.log10(Math.abs(evaluateNumeric(root)) || 1));
-  return Math.max(APPROXIMATION_DECIMAL_PLACES, leadingPlace + 1);
+/** A small root gets enough decimal places for two significant digits. */
+function chooseDecimalPlaces(root: Expression): number {
+  const leadingDigitPosition = -Math.floor(Math.log10(Math.abs(evaluateNumeric(root)) || 1));
+  return Math.max(APPROXIMATION_DECIMAL_PLACES, leadingDigitPosition + 1);
 }
 
 /** Shows decimals beside the current line, which lists `roots`, unless all of them terminate. */
@@ -47,7 +47,7 @@ export function approximateRoots(derivation: Derivation, roots: Expression[]): A
   )
     return undefined;
   const exact = createLineAnswer(derivation.line, derivation.learner.language);
-  const decimals = roots.map((root) => roundExpression(root, choosePlaces(root)));
+  const decimals = roots.map((root) => roundExpression(root, chooseDecimalPlaces(root)));
   const result = decimals.map((decimal) => formatText(decimal)).join(', ');
   derivation.addStep({
     claim: createJunction(

@@ -9,6 +9,7 @@ import { LOWEST_TERMS } from '../core/instructions';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { isEquation, isSolvedFor } from '../core/statements';
+import { isOrderRelation } from '../inequalities/order-relation';
 import { addClassification } from './classify-equation';
 import { rearrangeFormula } from './formula-methods';
 import { CLASSIFY, EQUATION_WORDS, QUADRATIC_METHODS } from './instructions';
@@ -104,7 +105,7 @@ function inferUnknown(equation: Relation, namedParameters: string[]): string | n
 }
 
 /** Choosing a method and deciding on a class are acceptable only beside the request that they lead to. */
-function listKeywords(request: SolvingRequest, { sourceText }: Problem): SolvingKeyword[] {
+function listAllowedKeywords(request: SolvingRequest, { sourceText }: Problem): SolvingKeyword[] {
   const keywords: SolvingKeyword[] = [...EQUATION_KEYWORDS];
   if (/\b(?:then|and) solve/i.test(sourceText)) keywords.push('methodChoice');
   if (request.hasKeyword('classify')) keywords.push('decision');
@@ -115,7 +116,7 @@ function listKeywords(request: SolvingRequest, { sourceText }: Problem): Solving
 function isRangeCondition(condition: Statement, equation: Relation): boolean {
   const variable = getOnlyItem(getVariables(equation));
   const subject = getOnlyItem(getChildren(condition).filter((side) => containsVariable(side)));
-  const isOrder = getRelations(condition).every(({ operator }) => '<≤>≥'.includes(operator));
+  const isOrder = getRelations(condition).every(isOrderRelation);
   return isOrder && subject?.kind === 'variable' && subject.name === variable;
 }
 
@@ -140,11 +141,12 @@ function readSignConditions(request: SolvingRequest, variable: string): Statemen
 /** Solves one equation that stands anywhere among the words of a request. */
 export function solveEquationRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
-  if (!request?.hasOnly(listKeywords(request, problem), STATEMENT_OPERANDS)) return null;
+  if (!request?.hasOnly(listAllowedKeywords(request, problem), STATEMENT_OPERANDS)) return null;
   const [equation, ...others] = removeSubstitutionHint(request.statements, problem);
   const [variable = '', ...parameters] = equation ? getVariables(equation) : [];
   const signConditions = readSignConditions(request, variable);
-  if (!isEquation(equation) || signConditions.length > (parameters.length > 0 ? 0 : 1)) return null;
+  const maxSignConditionCount = parameters.length > 0 ? 0 : 1;
+  if (!isEquation(equation) || signConditions.length > maxSignConditionCount) return null;
   const conditions = others.filter(
     (other) => formatText(other) !== formatText(equation) && !isImpliedRestriction(other, equation),
   );

@@ -87,7 +87,10 @@ function writeInForm(result: MethodResult, form: NumberForm): MethodResult | nul
   };
 }
 
-function writeInFigures(result: MethodResult, digitCount: number): MethodResult | null {
+function writeWithSignificantFigures(
+  result: MethodResult,
+  digitCount: number,
+): MethodResult | null {
   const solved = getAnswerLine(result);
   if (!solved) return null;
   if (solved.kind === 'truth') return result;
@@ -117,8 +120,8 @@ function hasOtherLogarithm(result: MethodResult, { sourceText, decimalPlaces }: 
 function applyNumberForm(result: MethodResult, problem: Problem): MethodResult | null {
   if (hasOtherLogarithm(result, problem)) return null;
   const { decimalPlaces, sourceText } = problem;
-  const figureCount = SIGNIFICANT_FIGURES.exec(sourceText)?.groups?.count;
-  if (figureCount) return writeInFigures(result, Number(figureCount));
+  const digitCount = SIGNIFICANT_FIGURES.exec(sourceText)?.groups?.count;
+  if (digitCount) return writeWithSignificantFigures(result, Number(digitCount));
   const form = readNumberForm(problem);
   if (decimalPlaces === null) return form ? writeInForm(result, form) : result;
   return EXACT_REQUEST.test(sourceText) ? addExactAnswer(result, decimalPlaces) : result;

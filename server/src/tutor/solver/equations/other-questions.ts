@@ -15,7 +15,7 @@ export function asksAboutSolving({ sourceText }: Problem): boolean {
   return METHOD_QUESTION.test(sourceText) || RESTRICTION_QUESTION.test(sourceText);
 }
 
-/** The line reader skips words such as "is" and "operation", which can make a list of solutions the wrong answer. */
+/** Tests for a question that a list of solutions does not answer. The line reader skips its words, such as "is" and "operation". */
 export function asksOtherQuestion(problem: Problem): boolean {
   return isYesNoQuestion(problem) || asksAboutSolving(problem);
 }

@@ -22,6 +22,7 @@ const COMPLETE_SQUARE = createInstruction(
    completa el cuadrado, 配成完全平方式, वर्ग पूरा`,
 );
 const BINOMIAL_SQUARE = createInstruction('as a binomial squared, as a binomial square');
+const CONSTANT_REQUEST = /complet|make|missing|(?:so|such) that/i;
 
 /** Turns x² + bx into a perfect square, and returns the term that it adds. */
 function completeSquare(derivation: Derivation, binomial: Expression): Expression | null {
@@ -121,7 +122,7 @@ export function findSquareConstant(problem: Problem): MethodResult | null {
       : null;
   }
   // "Is x² + 6x a perfect square?" does not ask for the constant.
-  if (!/complet|make|missing|(?:so|such) that/i.test(problem.sourceText)) return null;
+  if (!CONSTANT_REQUEST.test(problem.sourceText)) return null;
   // "Find x such that x² + 6x is a perfect square" asks for a value of the variable.
   const [variable] = getVariables(createSum(terms.slice(0, 2)));
   if (request.getOperands('variable').some(({ name }) => name === variable)) return null;
@@ -131,13 +132,10 @@ export function findSquareConstant(problem: Problem): MethodResult | null {
   const answers = [term, derivation.line].map((line) =>
     createLineAnswer(line, problem.learner.language),
   );
+  const asksForSquare = !asksForConstant || /write|factor|=/i.test(problem.sourceText);
   return {
     derivation,
     topicIds: ['quadratic-equations'],
-    answer: joinAnswers(
-      !asksForConstant || /write|factor|=/i.test(problem.sourceText)
-        ? answers
-        : answers.slice(0, 1),
-    ),
+    answer: joinAnswers(asksForSquare ? answers : answers.slice(0, 1)),
   };
 }

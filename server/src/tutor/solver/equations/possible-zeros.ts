@@ -14,6 +14,8 @@ import { requirePolynomial } from './standard-form';
 import { readZeroFunction } from './zeros';
 
 const MAX_CANDIDATE_COUNT = 24;
+/** Limits the product of the constant term and the leading coefficient, whose divisors are listed. */
+const MAX_COEFFICIENT_PRODUCT = 10n ** 6n;
 
 /** Lists the candidates of the rational root theorem. */
 export function listPossibleZeros(problem: Problem): MethodResult | null {
@@ -31,7 +33,7 @@ export function listPossibleZeros(problem: Problem): MethodResult | null {
     !constant ||
     !leading ||
     isZero(constant) ||
-    constant.n * leading.n > 10n ** 6n
+    constant.n * leading.n > MAX_COEFFICIENT_PRODUCT
   )
     return null;
   const derivation = new Derivation(problem.learner, body);

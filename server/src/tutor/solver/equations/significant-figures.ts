@@ -9,8 +9,12 @@ import type { Derivation } from '../core/derivation';
 import { roundExpression } from '../core/round-line';
 import { createJunction } from '../core/statements';
 
-export const SIGNIFICANT_FIGURES =
-  /(?:round(?:ed|ing)? (?:(?:your|the) (?:answer|solution)s? )?|correct )?to (?<count>[1-6]) ?(?:sig(?:nificant|\.)? (?:fig(?:ure)?|digit)s?|s\.? ?f\b\.?)/i;
+const ROUNDING_PREFIX = '(?:round(?:ed|ing)? (?:(?:your|the) (?:answer|solution)s? )?|correct )';
+const FIGURES_NOUN = String.raw`(?:sig(?:nificant|\.)? (?:fig(?:ure)?|digit)s?|s\.? ?f\b\.?)`;
+export const SIGNIFICANT_FIGURES = new RegExp(
+  `${ROUNDING_PREFIX}?to (?<count>[1-6]) ?${FIGURES_NOUN}`,
+  'i',
+);
 
 /** Rounds the current line, which lists values of variables, to `digitCount` significant figures. */
 export function roundToSignificantFigures(

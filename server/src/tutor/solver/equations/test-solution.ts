@@ -30,6 +30,7 @@ import {
   substituteAssignments,
   type Assignments,
 } from './assignments';
+import { joinPatterns } from './prose/join-patterns';
 import { ProseRequest } from './prose/prose-request';
 import {
   getRequestedStatement,
@@ -51,9 +52,11 @@ const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
 const TEST_WORD =
   /solution|\broot\b|satisf|\btrue\b|on the (?:graph|line|curve|parabola|circle)|soluci|解|हल/i;
 
+const VALUE_REQUEST =
+  /\b(?:find|determine|give|state|what (?:is|are)) (?:all |the |its |another )+(?!following|given|ordered|point)/;
+const STATEMENT_CHOICE = /\bwhich (?:of the(?:se| following)? )?(?:equation|inequalit)/;
 /** In "3 is a root. Find the other" the value is given, and in "Which equation" the statements are choices. */
-const OTHER_REQUEST =
-  /\b(?:find|determine|give|state|what (?:is|are)) (?:all |the |its |another )+(?!following|given|ordered|point)|\bwhich (?:of the(?:se| following)? )?(?:equation|inequalit)/i;
+const OTHER_REQUEST = joinPatterns(VALUE_REQUEST, STATEMENT_CHOICE);
 
 interface SolutionTest {
   statement: Statement;

@@ -46,7 +46,7 @@ function hasOnlyFunctionConditions(request: SolvingRequest): boolean {
   );
 }
 
-const KEYWORDS = [
+const INEQUALITY_KEYWORDS = [
   ...SOLVING_KEYWORDS,
   ...INTEGER_KEYWORDS,
   'intervalNotation',
@@ -56,7 +56,10 @@ const KEYWORDS = [
 
 function solveInequalityRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
-  if (!request?.hasOnly(KEYWORDS, STATEMENT_OPERANDS) || hasOnlyFunctionConditions(request))
+  if (
+    !request?.hasOnly(INEQUALITY_KEYWORDS, STATEMENT_OPERANDS) ||
+    hasOnlyFunctionConditions(request)
+  )
     return null;
   const line = getRequestedStatement(request);
   const unknowns = getNamedUnknowns(request);

@@ -248,7 +248,7 @@ function solveLinearBetween(derivation: Derivation, variable: string): Interval[
 
 function solveBetween(derivation: Derivation, variable: string, between: Between): Interval[] {
   const { lower, lowerOperator, middle, upperOperator, upper } = between;
-  const hasOneBar = containsNode(
+  const hasSumInNumerator = containsNode(
     middle,
     (node) =>
       node.kind === 'quotient' && containsNode(node.numerator, ({ kind }) => kind === 'sum'),
@@ -256,7 +256,7 @@ function solveBetween(derivation: Derivation, variable: string, between: Between
   if (
     getExactValue(lower) &&
     getExactValue(upper) &&
-    !hasOneBar &&
+    !hasSumInNumerator &&
     getDegree(readPolynomial(middle) ?? []) === 1
   ) {
     return solveLinearBetween(derivation, variable);

@@ -17,8 +17,8 @@ import { createNumberLine, type Interval } from './intervals';
 
 const MAX_LISTED_COUNT = 20;
 /** The number of integers that are written beside an ellipsis. */
-const LEADING_COUNT = 3;
-const MINIMUMS = { naturalNumbers: 1, wholeNumbers: 0, integers: -Infinity };
+const ELLIPSIS_TERM_COUNT = 3;
+const SET_MINIMUMS = { naturalNumbers: 1, wholeNumbers: 0, integers: -Infinity };
 const SET_KEYWORDS = ['naturalNumbers', 'wholeNumbers', 'integers'] as const;
 export const INTEGER_KEYWORDS = [...SET_KEYWORDS, 'least', 'greatest'] as const;
 
@@ -52,7 +52,7 @@ function createRangeAnswer(
     return createListAnswer(listIntegers(first, last - first + 1), language);
   const isAscending = Number.isFinite(first);
   const { text } = createListAnswer(
-    listIntegers(isAscending ? first : last - LEADING_COUNT + 1, LEADING_COUNT),
+    listIntegers(isAscending ? first : last - ELLIPSIS_TERM_COUNT + 1, ELLIPSIS_TERM_COUNT),
     language,
   );
   const condition = createRelation(
@@ -80,7 +80,7 @@ export function findIntegerSolutions(
   const derivation = new Derivation(learner, line);
   const interval = getOnlyItem(findIntervals(derivation, variable));
   if (!interval) return null;
-  const { first, last } = getIntegerRange(interval, MINIMUMS[numberSet]);
+  const { first, last } = getIntegerRange(interval, SET_MINIMUMS[numberSet]);
   const [asksForLeast, asksForGreatest] = [
     request.hasKeyword('least'),
     request.hasKeyword('greatest'),

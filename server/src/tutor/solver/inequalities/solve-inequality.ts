@@ -20,6 +20,7 @@ import { getDegree } from '../polynomials/polynomial';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { findIntervals } from './find-intervals';
 import { createNumberLine, formatIntervals, type Interval } from './intervals';
+import { isOrderRelation } from './order-relation';
 
 /** Asks for a few members of the solution set. */
 const EXAMPLE_REQUEST = /\b(?:some|a few|several) solutions (?:to|of|for)\b/i;
@@ -117,8 +118,7 @@ export function rearrangeInequality(
   variable: string,
   { learner }: Problem,
 ): MethodResult | null {
-  const row =
-    line.kind === 'relation' && '<≤>≥'.includes(line.operator) ? readDifference(line) : null;
+  const row = line.kind === 'relation' && isOrderRelation(line) ? readDifference(line) : null;
   if (!row || getDegree(row) !== 1 || getDegree(row, variable) !== 1) return null;
   const derivation = new Derivation(learner, line);
   isolateTerm(derivation, variable, ALGEBRA_RULES);

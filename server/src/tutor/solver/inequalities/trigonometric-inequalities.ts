@@ -22,6 +22,7 @@ import {
   writeStatement,
   type Interval,
 } from './intervals';
+import { isOrderRelation } from './order-relation';
 import { testIntervals } from './test-points';
 
 const SCAN_STEP_COUNT = 360;
@@ -67,8 +68,7 @@ export function solveTrigonometricInequality(
   domain: Interval,
 ): MethodResult | null {
   const variable = getOnlyItem(getVariables(relation));
-  if (!variable || !'<≤>≥'.includes(relation.operator) || hasVariableDenominator(relation))
-    return null;
+  if (!variable || !isOrderRelation(relation) || hasVariableDenominator(relation)) return null;
   const derivation = new Derivation(learner, relation);
   const equation = createEquation(relation.left, relation.right);
   derivation.addStep({

@@ -25,9 +25,9 @@ import { findNumberPair } from './number-pairs';
 import { addParticularSolutions, selectVariable, writeVectorSolution } from './solution-forms';
 import { solveSystem, type SystemMethod } from './solve-system';
 
-const METHOD_LETTER = /\bby [a-z]+ing\b|\bfirst\b|\bthen\b|\band solve/i;
+const METHOD_DESCRIPTION = /\bby [a-z]+ing\b|\bfirst\b|\bthen\b|\band solve/i;
 const SEPARATE_EQUATIONS = /\bequation for\b|\b(?:each|both)(?: of the)? equations/i;
-const FIND_SOLUTIONS = /\bfind (?:all|the|its) solution/i;
+const SOLUTION_REQUEST = /\bfind (?:all|the|its) solution/i;
 const METHOD_NAMES = Object.keys(SYSTEM_METHODS) as SystemMethod[];
 
 /** The line reader takes the number of an equation for a factor, so numbered ones are read as prose. */
@@ -69,7 +69,7 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
     // A named letter, as in "for which values of k", is a parameter.
     if (unknowns.length > 0 && unknowns.length < variables.length) return null;
     const asksForSolution =
-      [SOLVE_WORD, FIND_SOLUTIONS].some((pattern) => pattern.test(problem.sourceText)) &&
+      [SOLVE_WORD, SOLUTION_REQUEST].some((pattern) => pattern.test(problem.sourceText)) &&
       !request.hasKeyword('doNotSolve');
     return classifySystem(line, problem, method, asksForSolution);
   }
@@ -95,7 +95,8 @@ function solveSystemRequest(problem: Problem): MethodResult | null {
   if (unknown && (parameters.length > 0 || SEPARATE_EQUATIONS.test(problem.sourceText)))
     return null;
   // In "by substituting for y", the letter belongs to the method.
-  if (unknown && !METHOD_LETTER.test(problem.sourceText)) return selectVariable(result, unknown);
+  if (unknown && !METHOD_DESCRIPTION.test(problem.sourceText))
+    return selectVariable(result, unknown);
   if (request.hasKeyword('vectorForm')) return writeVectorSolution(result, line);
   return request.hasKeyword('particularSolutions') ? addParticularSolutions(result, line) : result;
 }

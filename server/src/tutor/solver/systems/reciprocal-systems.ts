@@ -36,11 +36,9 @@ const SUBSTITUTE_NAMES = [
 function readReciprocal(
   node: Expression,
 ): { coefficient: Fraction; denominator: Expression } | null {
-  const numerator =
-    node.kind === 'quotient' && containsVariable(node.denominator)
-      ? getExactValue(node.numerator)
-      : null;
-  if (node.kind !== 'quotient' || !numerator) return null;
+  if (node.kind !== 'quotient' || !containsVariable(node.denominator)) return null;
+  const numerator = getExactValue(node.numerator);
+  if (!numerator) return null;
   const { coefficient, factors } = splitTerm(node.denominator);
   return isZero(coefficient)
     ? null

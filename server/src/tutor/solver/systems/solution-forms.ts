@@ -96,9 +96,13 @@ export function writeVectorSolution(result: MethodResult, system: Junction): Met
     formatMatrixTex(vector.map((entry) => [entry]));
   const formatTuple = (vector: Expression[]): string =>
     `(${vector.map((entry) => formatText(entry)).join(', ')})`;
-  const markup = `${formatColumn(unknowns)} = ${terms.map(({ factor, vector }) => (factor && formatTex(createVariable(factor))) + formatColumn(vector)).join(' + ')}`;
+  const markupTerms = terms.map(
+    ({ factor, vector }) => (factor && formatTex(createVariable(factor))) + formatColumn(vector),
+  );
+  const markup = `${formatColumn(unknowns)} = ${markupTerms.join(' + ')}`;
   derivation.addStep({ markup, text: SYSTEM_SOLUTION_TEXT.writeVectors });
-  const text = `${formatTuple(unknowns)} = ${terms.map(({ factor, vector }) => factor + formatTuple(vector)).join(' + ')}`;
+  const textTerms = terms.map(({ factor, vector }) => factor + formatTuple(vector));
+  const text = `${formatTuple(unknowns)} = ${textTerms.join(' + ')}`;
   return { ...result, answer: { values: getAnswer(result).values, text, markup } };
 }
 

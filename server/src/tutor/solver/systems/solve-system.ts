@@ -55,6 +55,9 @@ const MAX_VARIABLE_COUNT = 6;
 const MAX_ELIMINATION_VARIABLE_COUNT = 3;
 const SYSTEM_WORD = /system|sistema|方程组|निकाय/i;
 const ELIMINATION_REQUEST = /\b[Ee]liminat(?:e|ing) (?<variable>[a-z])(?= and| first|[.:]|$)/;
+/** By convention, a letter from a to n is a parameter when it occurs beside x, y or z. */
+const PARAMETER_NAME = /^[a-n]/i;
+const UNKNOWN_NAME = /^[x-z]/;
 const TOPIC_IDS: TopicId[] = ['systems-of-equations'];
 
 function addGraphingSteps(context: SystemContext, equations: Relation[]): void {
@@ -147,7 +150,7 @@ function isSupportedSystem(
   // In "P = 2l + 2w, l = 3" a value is given for a question that is missing.
   const hasGivenValues = assignmentCount === equations.length || (!isSquare && assignmentCount > 0);
   if (hasGivenValues && !isNamedSystem) return false;
-  const hasParameter = [/^[a-n]/i, /^[x-z]/].every((pattern) =>
+  const hasParameter = [PARAMETER_NAME, UNKNOWN_NAME].every((pattern) =>
     variables.some((name) => pattern.test(name)),
   );
   if (hasParameter && equations.length < variables.length) return false;

@@ -17,6 +17,7 @@ const LABEL_BEFORE_MATH = /(?:[ⓐ-ⓗ]|(?<=^|[ :])\([a-f]\)) (?!\p{L}{2}(?<!si|
 const RELATION_SIGN = /[=<>≤≥]/;
 /** A second "solve", between two inequalities, begins another exercise. */
 const REPEATED_REQUEST = /\bsolve(?<=\bsolve\b.*[<>≤≥].*)(?=.*[<>≤≥])/gi;
+
 function isBetweenRelations(text: string, index: number): boolean {
   return RELATION_SIGN.test(text.slice(0, index)) && RELATION_SIGN.test(text.slice(index));
 }

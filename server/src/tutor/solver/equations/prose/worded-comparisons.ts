@@ -3,6 +3,7 @@ import type { Expression, RelationOperator } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
 import type { Problem } from '../../core/method';
 import { getOnlyItem } from '../../core/only-item';
+import { joinPatterns } from './join-patterns';
 import { ProseRequest, type ProseToken } from './prose-request';
 import type { SolvingKeyword, SolvingRequest } from './solving-request';
 
@@ -20,9 +21,13 @@ const SIGN_TESTS: Partial<Record<SolvingKeyword, RelationOperator>> = {
   isNegative: '<',
 };
 
+const ASSUMPTION_VERB = /\b(?:simplify|evaluate|assum[a-z]+)\b/;
+const COMPARED_LETTER =
+  /(?:^|[a-z,.] )[a-z](?: is| be| are)? (?:positive|negative|less|greater|smaller|larger|equal|at)\b/;
 /** In "Simplify |2x| if x is negative" the comparison is about the letter, and not about the expression. */
-const ASSUMPTION =
-  /\b(?:simplify|evaluate|assum[a-z]+)\b|(?:^|[a-z,.] )[a-z](?: is| be| are)? (?:positive|negative|less|greater|smaller|larger|equal|at)\b/i;
+const ASSUMPTION = joinPatterns(ASSUMPTION_VERB, COMPARED_LETTER);
+/** Asks for values of the variable without naming it. */
+const INPUT_QUESTION = /^(?:when|where) is |\bintervals? (?:on which|where)/i;
 
 function getOperator(token: Token): RelationOperator | undefined {
   return token.kind === 'keyword' ? (COMPARISONS[token.tag] ?? SIGN_TESTS[token.tag]) : undefined;
@@ -63,8 +68,7 @@ export function readWordedComparison(
   { sourceText }: Problem,
 ): SolvingRequest {
   const namesUnknown =
-    request.getOperands('variable').length > 0 ||
-    /^(?:when|where) is |\bintervals? (?:on which|where)/i.test(sourceText);
+    request.getOperands('variable').length > 0 || INPUT_QUESTION.test(sourceText);
   const isComparison = namesUnknown && !ASSUMPTION.test(sourceText);
   const tokens = (isComparison ? joinComparison(request) : null) ?? request.tokens;
   return new ProseRequest(tokens.filter((token) => getOperator(token) !== '='));
