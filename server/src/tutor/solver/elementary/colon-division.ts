@@ -1,14 +1,10 @@
 import { ARITHMETIC_METHOD } from '../arithmetic/evaluate-expression';
 import type { MethodResult, Problem } from '../core/method';
 import { createPhraseReader } from '../core/phrase-method';
-import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
 import { evaluateTranslation } from './word-forms';
 
-const readPhrases = createPhraseReader([
-  ...ARITHMETIC_METHOD.instructions,
-  createInstruction('as much as possible'),
-]);
+const readPhrases = createPhraseReader(ARITHMETIC_METHOD.instructions);
 
 const CALCULATION = /^[-+*×/^().\d ]+(?::[-+*×/^().\d ]+)+$/;
 const SPACED_PAIR = /^[\d.]+ : [\d.]+$/;

@@ -45,7 +45,7 @@ const ROUNDING_PLACE = new RegExp(
 );
 /** From the thousands on, terms keep two digits. */
 const MIN_TWO_DIGIT_EXPONENT = 3;
-/** So do terms in the hundreds when all are below this, where one digit is too coarse. */
+/** Terms in the hundreds keep two digits when all of them are below this value. */
 const MIN_ONE_DIGIT_HUNDREDS = 250;
 
 const readPhrases = createPhraseReader([

@@ -70,6 +70,8 @@ function findReciprocal(derivation: Derivation, numeral: Numeral): MethodResult 
   return { derivation, topicIds: ['dividing-fractions'] };
 }
 
+const INVERSE_NAME =
+  /opposite|negative|inverse|reciproc|opuesto|inverso|倒数|相反数|प्रतिलोम|व्युत्क्रम/gi;
 /** In "Divide using the reciprocal" the inverse is a method, and not the result. */
 const NAMED_METHOD =
   /\b(?:us(?:e|ing)|by|with) (?:the |its |an? )?(?:recipro|opposite|\w+ inverse)/i;
@@ -87,13 +89,7 @@ export const INVERSE_METHOD = createPhraseMethod(
   (reading, problem) => {
     // "The opposite of the opposite of 5" repeats a phrase.
     const isNested =
-      (
-        problem.text
-          .replace('indicated inverse', '')
-          .match(
-            /opposite|negative|inverse|reciproc|opuesto|inverso|倒数|相反数|प्रतिलोम|व्युत्क्रम/gi,
-          ) ?? []
-      ).length > 1;
+      (problem.text.replace('indicated inverse', '').match(INVERSE_NAME) ?? []).length > 1;
     if (isNested || NAMED_METHOD.test(problem.sourceText)) return null;
     const derivation = new Derivation(problem.learner);
     const numeral = evaluateSide(derivation, parseCapture(reading.remainder));

@@ -169,6 +169,8 @@ function composeNumber({ text, learner }: Problem): MethodResult | null {
 const DIGIT = String.raw`(?<digit>\d)`;
 const NUMBER = String.raw`(?<number>\d+(?:\.\d+)?)`;
 const PLACE = String.raw`(?<place>[-\s\u0900-\u097fa-z]+?)`;
+const DIGIT_VALUE_REQUEST =
+  /value|stand for|represent|worth|(?:what|which) (?:place|position)|valor|表示|स्थानीय/i;
 
 export const PLACE_VALUE_METHODS: TextMethod[] = [
   createTemplateMethod(
@@ -185,11 +187,7 @@ export const PLACE_VALUE_METHODS: TextMethod[] = [
       `${NUMBER} में ${DIGIT} का स्थानीय`,
     ],
     (captures, problem) =>
-      /value|stand for|represent|worth|(?:what|which) (?:place|position)|valor|表示|स्थानीय/i.test(
-        problem.sourceText,
-      )
-        ? solveDigitValue(captures, problem)
-        : null,
+      DIGIT_VALUE_REQUEST.test(problem.sourceText) ? solveDigitValue(captures, problem) : null,
   ),
   createTemplateMethod(
     [

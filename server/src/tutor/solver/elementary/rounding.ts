@@ -112,6 +112,9 @@ function inlineIndicatedPlace(text: string): string {
   return text.replace(TRAILING_PLACE, '').replace(INDICATED_PLACE, request);
 }
 
+const ROUNDING_KEYWORD =
+  /round|nearest|correct to|significant|decimal place|places? of dec|\d (?:s\.?f|d\.?p)\b|redonde|aproxim|四舍五入|精确到|保留|निकटतम|स्थान/i;
+
 /** "Round 4,678 to the nearest hundred". */
 export function roundByText(problem: Problem): MethodResult | null {
   const text = inlineIndicatedPlace(problem.text.replace(TRAILING_BLANK, ''));
@@ -122,12 +125,7 @@ export function roundByText(problem: Problem): MethodResult | null {
       : readStatedNumeral(text, problem);
     return numeral && roundNumeral(numeral, -problem.decimalPlaces, problem);
   }
-  if (
-    !/round|nearest|correct to|significant|decimal place|places? of dec|\d (?:s\.?f|d\.?p)\b|redonde|aproxim|四舍五入|精确到|保留|निकटतम|स्थान/i.test(
-      text,
-    )
-  )
-    return null;
+  if (!ROUNDING_KEYWORD.test(text)) return null;
   const placeMatch = [...text.matchAll(NEAREST_PLACE)].find(
     (match) => readPlaceName(getCapture(match)) !== undefined,
   );

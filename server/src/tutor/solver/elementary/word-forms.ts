@@ -95,7 +95,6 @@ function evaluateEnglishPhrase(problem: Problem): MethodResult | null {
   if (!OPERATION_KEYWORD.test(problem.text)) return null;
   const phrase = removeHeading(problem.text.replace(COLON_AFTER_VERB, ''))
     .replace(TRANSLATION_REQUEST, '')
-
     .replace(QUESTION, '')
     .replace(ADDENDS_AND_BLANK, 'sum of $1')
     .replace(COUNTED_PARTS, (words, name: string) => {

@@ -102,11 +102,12 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
     );
     const getVerdict = (divisor: number): Answer =>
       createYesNoAnswer(accepted.includes(divisor), learner.language);
-    const list = createNumbersAnswer(accepted, learner.language);
     const [onlyDivisor] = divisors.length === 1 ? divisors : [];
+    if (onlyDivisor)
+      return { derivation, topicIds: ['factors-and-primes'], answer: getVerdict(onlyDivisor) };
+    const list = createNumbersAnswer(accepted, learner.language);
     const text = divisors.map((divisor) => `${divisor}: ${getVerdict(divisor).text}`).join('; ');
-    const listAnswer = /which/i.test(sourceText) ? list : { ...list, text, markup: null };
-    const answer = onlyDivisor ? getVerdict(onlyDivisor) : listAnswer;
+    const answer = /which/i.test(sourceText) ? list : { ...list, text, markup: null };
     return { derivation, topicIds: ['factors-and-primes'], answer };
   },
 );

@@ -89,8 +89,13 @@ export function addPrimeSteps(
 
 /** Adds the steps that find the least common multiple of `numbers` from their prime factors. */
 export function addLcmSteps(derivation: Derivation, numbers: number[]): void {
-  const checked = parseWholeNumbers(numbers.join(', '));
-  addPrimeSteps(derivation, checked, false, Number(checked.map(BigInt).reduce(getLcm)));
+  const validatedNumbers = parseWholeNumbers(numbers.join(', '));
+  addPrimeSteps(
+    derivation,
+    validatedNumbers,
+    false,
+    Number(validatedNumbers.map(BigInt).reduce(getLcm)),
+  );
 }
 
 export function addEuclidSteps(derivation: Derivation, numbers: number[]): void {

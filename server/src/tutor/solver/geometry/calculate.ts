@@ -105,13 +105,12 @@ export function createMeasureAnswer(
   finishMeasure(derivation, decimalPlaces);
   const answer = { ...createLineAnswer(derivation.line, language, unit), isRounded: true };
   const numeral = readNumeral(exactLine.right);
-  if (
-    numeral &&
+  const isReadableNumeral =
+    numeral !== null &&
     (decimalPlaces !== null ||
       numeral.denominator <= MAX_PLAIN_DENOMINATOR ||
-      countDecimalPlaces(numeral.value) !== null)
-  )
-    return answer;
+      countDecimalPlaces(numeral.value) !== null);
+  if (isReadableNumeral) return answer;
   const exact = createLineAnswer(exactLine, language, unit);
   const right = roundExpression(
     exactLine.right,

@@ -7,7 +7,7 @@ import { parseUnit } from '../units/read-unit';
 import type { Unit } from '../units/unit';
 import { nameLetteredSides, nameMeasureSymbols, nameRightTriangleSides } from './lettered-measures';
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
-import { extractAngle, findLengths, type Size } from './read-quantities';
+import { extractAngle, findLengths, type GivenMeasure, type Size } from './read-quantities';
 import { putNamesFirst } from './reword-measures';
 import type { Measure, ShapeName } from './shapes';
 import { createStoryWordTest } from './story-words';
@@ -16,7 +16,7 @@ import { createPhraseScanner } from './vocabulary';
 export interface MeasureRequest {
   /** The shapes that the words allow, the most likely first. */
   shapeNames: ShapeName[];
-  givens: { measure: Measure; quantity: Size }[];
+  givens: GivenMeasure[];
   targets: Measure[];
   /** The unit in which the result is asked for, such as m². */
   requestedUnit: Unit | null;

@@ -5,11 +5,16 @@ import { assertSupported } from '../core/assert-supported';
 import { parseCapture } from '../core/template';
 import { findQuantities, type Quantity, type QuantityMatch } from '../units/quantity';
 import { readUnitAt } from '../units/read-unit';
-import type { MeasureRequest } from './read-measures';
+import type { Measure } from './shapes';
 
-/** A given measure. Its number may have π, a root or a variable. */
+/** A quantity whose number may have π, a root or a variable. */
 export type Size = Omit<Quantity, 'value'>;
-export type SizeMatch = Omit<QuantityMatch, 'value'>;
+type SizeMatch = Omit<QuantityMatch, 'value'>;
+
+export interface GivenMeasure {
+  measure: Measure;
+  quantity: Size;
+}
 
 const IRRATIONAL_SIZE = /(?<![\w./^)])\d*(?:sqrt\(\d+\)|√\d+)(?![\d./^(])|\(\(\d+ ?π\)\/\d+\)/g;
 const RADIANS = String.raw`\(?\d*\.?\d* ?π(?:/\d+)?\)?(?:/\d+)?\.?(?: rad(?:ians?|ianes)?\b)?|[\d./]+ rad(?:ians?|ianes)?\b`;
@@ -25,7 +30,7 @@ const CENTRAL_ANGLE = new RegExp(
 /** Takes the central angle of a sector out of `text`. It has no unit of length. */
 export function extractAngle(text: string): {
   text: string;
-  givens: MeasureRequest['givens'];
+  givens: GivenMeasure[];
   isInDegrees: boolean;
 } {
   const { degrees, radians } = CENTRAL_ANGLE.exec(text)?.groups ?? {};

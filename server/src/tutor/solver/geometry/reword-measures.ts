@@ -15,58 +15,85 @@ type Rewording = [pattern: RegExp, replacement: string];
 
 /** Remove or shorten words that stand between a name and its number. */
 const DESCRIPTIONS: Rewording[] = [
+  // "radius r = #"
   [/(?<=(?:side|edge|radius|diameter|length|width|base|height) )[a-z] (?==)/g, ''],
+  // "find the missing dimension. ... find the height"
   [
     /^(?:find|solve for) the (?:missing|unknown) (?:dimension|measure|measurement)(?: (?:in|of) each [a-z]+)?\. (?=.*\b(?:find|what|calculate)\b)/,
     '',
   ],
+  // "right cone"
   [/\bright (?=(?:square |rectangular )?(?:cone|cylinder|pyramid|prism))/g, ''],
+  // "tennis ball"
   [/\b(?:tennis|soccer|golf|beach|bowling|rubber|steel|metal) (?=ball)/g, ''],
+  // "pyramid: square base"
   [/pyramid[.:,] (square|rectangular) base,?/, 'pyramid with a $1 base'],
+  // "length and width of a rectangle are # and #"
   [
     new RegExp(
       String.raw`(${NAMED_MEASURE}) and (?:the )?(${NAMED_MEASURE})( of an? [a-z ]+?)? are (#\.?) and (?=#)`,
     ),
     '$3 $1 $4 $2 ',
   ],
+  // "which are # apart"
   [
     /(?:which|that) are #\.? apart|(?:the )?distance between (?:them|the parallel sides) is #/,
     'height #',
   ],
+  // "leave π in your answer"
   [
     /leave (?:π|pi) in (?:the|your) answer|leave (?:the|your) answer in (?:simplest )?(?:radical|surd) form|and (?:an? )?(?:decimal )?approximations?/,
     '',
   ],
+  // "right triangle ... the perpendicular is #"
   [/(?<=right triangle.*)the perpendicular(?= (?:is )?#)/, 'height'],
+  // "with # sides"
   [/(?<=with )# (sides|edges|legs)/, '$1 #'],
+  // "find the radius r"
   [
     /(?<=(?:radius|height|diameter|width|length|area|volume|perimeter),? |angle of )[a-zθ](?=[.,?]|$| (?:if|of|is|when|and)\b)(?<! a)/g,
     '',
   ],
+  // "longer base"
   [/\b(?:top|bottom|upper|lower|shorter|longer|smaller|larger) (?=base|parallel side)/g, ''],
+  // "base triangle area"
   [/(?<=base )triangle (?=area)/, ''],
+  // "box with a base of # by #"
   [/(?<=(?:cuboid|box|prism) (?:has|with) (?:an? )?)base (?:of )?(?=#\.? ?(?:by|×) ?#)/, ''],
+  // "with the given base and height:"
   [
     /(?:with|having) the (?:given|following) (?:length and width|base and height|length, width,? and height)(?= ?[.:])/,
     '',
   ],
+  // "length of one of its sides"
   [/(?<=lengths? of )(?:one|1|each) of (?:its|the) (side|edge)s/, '$1'],
+  // "with a radius of: r = #"
   [/(?:with (?:an? |the following )?)(?:radius|radii)(?: of)? ?: (?:r ?= ?)?(?=#)/, 'radius '],
+  // "legs of a right triangle measure #"
   [
     /(legs|sides?|edges?) of (an? (?:right |equilateral )?(?:triangle|square|cube)) (?:measures?|is|are) (?=#)/,
     '$2 with $1 ',
   ],
+  // "dimensions of # by #"
   [/(?<=dimensions )(?:of )?(#\.?) by (?=#)/, '$1 '],
+  // "given the radius of a circle"
   [/^given the (?:base and height|length and width|radius|radius and height) of /, ''],
+  // "radius of its base"
   [/(?<=(?:radius|diameter|side|side length) )of (?:the|its) base\b/, ''],
+  // "pyramid with a square base"
   [/pyramid (?:with|has) ([a-z ]+# and )?a square base (?:of |with )?/, 'square pyramid with $1'],
+  // "pyramid whose base is # by #"
   [
     /pyramid (?:with|has|whose) (?:an? )?(?:rectangular )?base (?:of |is |measuring |dimensions )?#\.? ?(?:by|×) ?#/,
     'rectangular pyramid with length # width #',
   ],
+  // "triangular prism"
   [/(?:triangular|hexagonal|pentagonal) (?=prism|pyramid)/, ''],
+  // "prism ... base area ... length #"
   [/(?<=prism.*base area.*)length(?= (?:of |is )?#)/, 'height'],
+  // "with the given radius: #"
   [/with the (?:given|following) (radius|diameter|side|edge)(?: lengths?)? ?[.:][ .]*(?=#)/, '$1 '],
+  // "with the given dimensions:"
   [/with (?:the )?given (?:radius and height|dimensions|radius|circumference)(?= ?[.:])/, ''],
 ];
 

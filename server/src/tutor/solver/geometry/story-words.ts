@@ -1,7 +1,7 @@
 import { Lexicon } from '../core/lexicon';
 
-/** Things that are the whole of the shape that they are given, unlike a dome, an arch or a track. */
-const THINGS = `aquarium, backyard, balloon, banner, barrel, bed, billboard, blanket, block, board, book, bowl, brick,
+/** Objects that have the whole of the stated shape, unlike a dome, an arch or a track. */
+const OBJECT_NOUNS = `aquarium, backyard, balloon, banner, barrel, bed, billboard, blanket, block, board, book, bowl, brick,
   bucket, cake, candle, canvas, card, carton, classroom, cloth, coaster, coin, column, container, cookie, court,
   courtyard, cup, deck, desk, disc, disk, farm, fountain, funnel, glass, hall, hat, jar, lake, logo, mat, medal,
   monument, mosaic, napkin, ornament, page, pan, paperweight, pennant, photo, photograph, pie, pillar, platform,
@@ -9,10 +9,11 @@ const THINGS = `aquarium, backyard, balloon, banner, barrel, bed, billboard, bla
   wheel, yard`;
 const MODIFIERS = `big, large, small, new, cardboard, concrete, iron, metal, paper, plastic, steel, stone, wooden,
   diamond-shaped, car, dining, fish, flower, kitchen, moving, oil, paint, parking, reflecting, school, storage, swimming, vegetable, water`;
-const MAKING_VERBS = 'bought|buys|builds|built|draws|drew|has|made|makes|owns|sewed|sews';
+const STORY_VERBS = 'bought|buys|builds|built|draws|drew|has|made|makes|owns|sewed|sews';
 
-const STORY_WORDS = new Lexicon({ word: `${THINGS}, ${MODIFIERS}, (${MAKING_VERBS})` });
-const MAKER = new RegExp(`(?:^|\\. )([a-z]+) (?:${MAKING_VERBS}) an? `);
+const STORY_WORDS = new Lexicon({ word: `${OBJECT_NOUNS}, ${MODIFIERS}, (${STORY_VERBS})` });
+/** Captures the subject of "Ana builds a ...", which may be any name. */
+const SUBJECT = new RegExp(`(?:^|\\. )([a-z]+) (?:${STORY_VERBS}) an? `);
 
 const HAS_SHAPE =
   '(?:is|is in the shape of|is shaped like|has the shape of|has(?= an? [a-z]+ shape)) an?';
@@ -42,8 +43,8 @@ export function createStoryWordTest(
   const match = SHAPED_THING.exec(text);
   if (!match || (text.includes('surface') && !CLOSED_SOLID.test(text))) return () => false;
   const nameStems = (match[1] ?? match[2] ?? '').split(' ').map(getStem);
-  const maker = MAKER.exec(text)?.[1];
+  const subject = SUBJECT.exec(text)?.[1];
   return (word, precedingTagCount) =>
-    (word === maker || STORY_WORDS.readTags(word.replace(/['’]s$/, '')) !== null) &&
+    (word === subject || STORY_WORDS.readTags(word.replace(/['’]s$/, '')) !== null) &&
     (precedingTagCount === 0 || nameStems.includes(getStem(word)));
 }

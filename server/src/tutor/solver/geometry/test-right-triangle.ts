@@ -16,6 +16,9 @@ import { createTemplateMethod, parseCapture } from '../core/template';
 import { simplifyExpression } from '../symbolic/simplify';
 
 const SIDES = String.raw`(?<sides>(?:[\d.,;/\s√]|[abc]\s?=|and|y|[cm]?m|in|ft|和|और)+?)`;
+const SIDE_LABEL = /[abc] ?= ?/g;
+const UNIT = /\b(?:[cm]?m|in|ft)\b/g;
+const UNIT_SUFFIX = new RegExp(String.raw` ?${UNIT.source}\.?`, 'g');
 const LENGTHS = '(?:sides|side lengths|lengths(?: of sides)?|measures)';
 const WITH_SIDES = `(?:with|whose) (?:the (?:given|following) )?${LENGTHS}(?: of| are| measure)?(?: lengths?)?`;
 const FORM =
@@ -38,10 +41,10 @@ export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
     `क्या ${SIDES} भुजाओं वाला त्रिभुज समकोण(?: त्रिभुज)? है`,
   ],
   ({ a, b, c, sides: text = [a, b, c].join(', ') }, { learner }) => {
-    const units = text.match(/\b(?:[cm]?m|in|ft)\b/g) ?? [];
-    const sides = splitList(
-      text.replace(/[abc] ?= ?/g, '').replace(/ ?\b(?:[cm]?m|in|ft)\b\.?/g, ''),
-    ).map(parseCapture);
+    const units = text.match(UNIT) ?? [];
+    const sides = splitList(text.replace(SIDE_LABEL, '').replace(UNIT_SUFFIX, '')).map(
+      parseCapture,
+    );
     const squares = sides
       .map((side) => createPower(side, createRational(2)))
       .map((square) => ({

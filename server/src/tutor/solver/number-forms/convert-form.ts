@@ -124,7 +124,6 @@ function writeMixedNumber(derivation: Derivation): undefined {
 const WRITERS: [Instruction, (derivation: Derivation, problem: Problem) => Answer | undefined][] = [
   [TO_DECIMAL, writeDecimal],
   [TO_FRACTION, writeFraction],
-
   [TO_MIXED_NUMBER, writeMixedNumber],
   [TO_PERCENT, addPercentSteps],
 ];

@@ -1,14 +1,13 @@
 import { getGcd } from '../../math/rational';
 import { isStatement } from '../../math/tree';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
+import { YES_NO_QUESTION } from '../arithmetic/yes-no-question';
 import { createYesNoAnswer } from '../core/answers';
 import { LOWEST_TERMS, SIMPLIFY } from '../core/instructions';
 import type { LineMethod } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 
-export const YES_NO_QUESTION =
-  /^(?:is|are|can)\b(?! you)|\b(?:whether|(?:determine|decide|state) if)\b/i;
 const QUESTION_WORDS = createInstruction('can, be, whether, fraction, already, further');
 
 /** Answers "Is 6/8 in lowest terms?" and "Can 6/8 be reduced?". */

@@ -8,6 +8,7 @@ import { countDecimalPlaces, isZero } from '../../math/rational';
 import { isStatement } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { addResultStep } from '../arithmetic/steps';
+import { YES_NO_QUESTION } from '../arithmetic/yes-no-question';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
@@ -25,7 +26,6 @@ import {
 import { parseCapture } from '../core/template';
 import { readStatedNumeral, removeYears } from '../elementary/stated-number';
 import { CONVERT } from './convert-form';
-import { YES_NO_QUESTION } from './lowest-terms-test';
 import { combineOperands, type Scientific } from './scientific-operations';
 import { TO_DECIMAL } from './target-forms';
 

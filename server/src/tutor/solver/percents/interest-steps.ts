@@ -107,10 +107,11 @@ export function solveSimpleInterest(
   ];
 }
 
+/** `compoundingCount` is the number of periods in a year, or Infinity for continuous compounding. */
 export function solveCompoundInterest(
   derivation: Derivation,
   loan: Loan,
-  count: number,
+  compoundingCount: number,
   targets: LoanQuantity[],
   problem: Problem,
 ): Answer[] | null {
@@ -119,7 +120,7 @@ export function solveCompoundInterest(
   if (!principal || !rate || !years || !yearCount || loan.interest || loan.amount) return null;
   if (!targets.every((target) => target === 'amount' || target === 'interest')) return null;
   const yearlyRate = rate.value.div(100);
-  const isContinuous = count === Infinity;
+  const isContinuous = compoundingCount === Infinity;
   derivation.addStep(
     isContinuous
       ? { markup: 'A = Pe^{rt}', text: MONEY_TEXT.stateContinuousInterest }
@@ -128,14 +129,14 @@ export function solveCompoundInterest(
           text: MONEY_TEXT.stateCompoundInterest,
         },
   );
-  const perYear = isContinuous ? createDecimal(yearlyRate) : createRational(count);
+  const perYear = isContinuous ? createDecimal(yearlyRate) : createRational(compoundingCount);
   const base = isContinuous
     ? createConstant('e')
     : createSum([createRational(1), createQuotient(createDecimal(yearlyRate), perYear)]);
-  const writeAmount = (growth: Expression, exponent: Expression): Expression =>
+  const createAmount = (growth: Expression, exponent: Expression): Expression =>
     createProduct([principal.node, createPower(growth, exponent)], 'cross');
   const exponent = createProduct([perYear, years], 'cross');
-  const substituted = writeAmount(base, exponent);
+  const substituted = createAmount(base, exponent);
   derivation.addStep({
     line: substituted,
     relation: 'start',
@@ -143,9 +144,9 @@ export function solveCompoundInterest(
     parameters: { expression: substituted },
   });
   const baseValue = getExactValue(base);
-  const simplified = writeAmount(
+  const simplified = createAmount(
     baseValue && countDecimalPlaces(baseValue) !== null ? createDecimal(baseValue) : base,
-    createDecimal(yearCount.mul(isContinuous ? yearlyRate : count)),
+    createDecimal(yearCount.mul(isContinuous ? yearlyRate : compoundingCount)),
   );
   derivation.addStep({
     line: simplified,

@@ -46,10 +46,10 @@ const CLOSING_QUESTION = /(?<=[.?] )[^.?¤%⌛]+[.?]?$/;
  */
 function removeNouns(text: string, lexicon: Lexicon<string>): string {
   const statements = text.replace(CLOSING_QUESTION, '');
-  const isGoods = (word: string): boolean =>
+  const isIgnorableNoun = (word: string): boolean =>
     statements.includes(word) && !lexicon.readTags(word) && !ALTERING_WORD.test(word);
   return text.replace(NOUN_PHRASE, (phrase) =>
-    phrase.replace(/[a-z]+/g, (word) => (isGoods(word) ? '' : word)),
+    phrase.replace(/[a-z]+/g, (word) => (isIgnorableNoun(word) ? '' : word)),
   );
 }
 

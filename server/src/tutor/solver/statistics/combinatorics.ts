@@ -148,11 +148,11 @@ const CHOSEN = String.raw`(?<chosen>\d+)`;
 /** Nouns such as "officers" or "digits" are absent, since they suggest an order or repetition. */
 const NOUNS =
   'items|objects|things|elements|people|persons|members|students|children|friends|employees|candidates|players|books|cards|flavors|songs|movies|toppings|colors|questions|elementos|objetos';
-const THINGS = `(?: (?:distinct |different )?(?:${NOUNS}))?`;
+const ITEM_NOUN = `(?: (?:distinct |different )?(?:${NOUNS}))?`;
 /** The members of these have no order. */
 const GROUP = '(?:committee|team|group|subset|sample|panel)';
 const WAYS = '(?:(?:in )?how many|number of) (?:different )?ways';
-const FROM_ITEMS = `(?:from|out of) (?:a (?:group|set|class|club) of )?${ITEMS}${THINGS}`;
+const FROM_ITEMS = `(?:from|out of) (?:a (?:group|set|class|club) of )?${ITEMS}${ITEM_NOUN}`;
 
 function createNotationTemplates(letter: string): string[] {
   return [
@@ -169,11 +169,11 @@ export const SELECTION_METHODS: TextMethod[] = [
       String.raw`binomial coefficients? C\(${ITEMS},\s?${CHOSEN}\)`,
       String.raw`binomial coefficients? \[\[${ITEMS}\],\s\[${CHOSEN}\]\]`,
       `${ITEMS} choose ${CHOSEN}`,
-      `(?:number of )?combinations of ${ITEMS}${THINGS} taken ${CHOSEN} at a time`,
-      `${WAYS} (?:are there )?(?:to|can (?:you|we|I)) (?:choose|select) (?:a ${GROUP} of )?${CHOSEN}${THINGS} ${FROM_ITEMS}`,
-      `${WAYS} can (?:a ${GROUP} of )?${CHOSEN}${THINGS} be (?:chosen|selected) ${FROM_ITEMS}`,
-      `how many (?:different )?${GROUP}s of ${CHOSEN}${THINGS} can be (?:chosen|selected|formed) ${FROM_ITEMS}`,
-      `combinaciones de ${ITEMS}${THINGS} en ${CHOSEN}`,
+      `(?:number of )?combinations of ${ITEMS}${ITEM_NOUN} taken ${CHOSEN} at a time`,
+      `${WAYS} (?:are there )?(?:to|can (?:you|we|I)) (?:choose|select) (?:a ${GROUP} of )?${CHOSEN}${ITEM_NOUN} ${FROM_ITEMS}`,
+      `${WAYS} can (?:a ${GROUP} of )?${CHOSEN}${ITEM_NOUN} be (?:chosen|selected) ${FROM_ITEMS}`,
+      `how many (?:different )?${GROUP}s of ${CHOSEN}${ITEM_NOUN} can be (?:chosen|selected|formed) ${FROM_ITEMS}`,
+      `combinaciones de ${ITEMS}${ITEM_NOUN} en ${CHOSEN}`,
       `从${ITEMS}个中选${CHOSEN}个的组合数`,
       `${ITEMS} में से ${CHOSEN} के संचय`,
     ],
@@ -183,8 +183,8 @@ export const SELECTION_METHODS: TextMethod[] = [
     [
       ...createNotationTemplates('P'),
       `${ITEMS} permute ${CHOSEN}`,
-      `(?:number of )?permutations of ${ITEMS}${THINGS} taken ${CHOSEN} at a time`,
-      `(?:variaciones|permutaciones) de ${ITEMS}${THINGS} en ${CHOSEN}`,
+      `(?:number of )?permutations of ${ITEMS}${ITEM_NOUN} taken ${CHOSEN} at a time`,
+      `(?:variaciones|permutaciones) de ${ITEMS}${ITEM_NOUN} en ${CHOSEN}`,
       `从${ITEMS}个中选${CHOSEN}个的排列数`,
       `${ITEMS} में से ${CHOSEN} के क्रमचय`,
     ],

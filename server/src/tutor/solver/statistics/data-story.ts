@@ -24,8 +24,9 @@ const NUMBER_LIST = new RegExp(
 );
 /** A number that names or bounds the data, and is not one of its values. */
 const LABEL_NUMBER = /\b(?:out of|grade|class|data set|set) \d+|\bn ?= ?(?=\d)/gi;
-const ASK = '(?:find(?! out)|calculate|compute|determine|identify|give|state|what)';
-const SENTENCE_BREAK = new RegExp(String.raw`(?<=[.?:]) +| (?=${ASK}\b)`, 'i');
+const REQUEST_VERB = '(?:find(?! out)|calculate|compute|determine|identify|give|state|what)';
+const SENTENCE_BREAK = new RegExp(String.raw`(?<=[.?:]) +| (?=${REQUEST_VERB}\b)`, 'i');
+const QUESTION = new RegExp(String.raw`\b${REQUEST_VERB}\b|\?`, 'i');
 const GENERIC_STEMS = ['how', 'much', 'each', 'his', 'her', 'period', 'obtained', 'recorded'];
 
 function getStems(text: string): string[] {
@@ -46,7 +47,7 @@ function isDescription(words: string, valueCount: number): boolean {
     numbers.every((number) => [1, valueCount].includes(Number(number))) &&
     !QUALIFIER.test(words) &&
     !STATISTIC_KEYWORD.test(words) &&
-    !new RegExp(String.raw`\b${ASK}\b|\?`, 'i').test(words)
+    !QUESTION.test(words)
   );
 }
 
@@ -68,7 +69,7 @@ function countsValues(subject: string, request: string, valueCount: number): boo
 }
 
 /** An introduction that names one of the values, as "score" before "the scores are", may leave it out. */
-function singlesOutValue(sentences: string[], request: string): boolean {
+function mayOmitValue(sentences: string[], request: string): boolean {
   const listSentence = sentences.find((sentence) => sentence.includes('§')) ?? '';
   const others = sentences.filter(
     (sentence) => ![listSentence, request].includes(sentence) && !isRequestOnly(sentence),
@@ -90,7 +91,7 @@ export function removeStory(text: string): string {
     .replace(/[{[(]§[}\])]/, '§')
     .split(SENTENCE_BREAK);
   const [request, otherRequest] = sentences.filter((sentence) => STATISTIC_KEYWORD.test(sentence));
-  if (!request || otherRequest || singlesOutValue(sentences, request)) return text;
+  if (!request || otherRequest || mayOmitValue(sentences, request)) return text;
   const story = sentences
     .filter((sentence) => sentence !== request && !isRequestOnly(sentence))
     .join(' ');

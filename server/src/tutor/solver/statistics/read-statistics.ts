@@ -22,9 +22,10 @@ export interface StatisticsRequest {
 }
 
 const CONJUNCTION = /,|\band\b|\by\b|[和与]|और|तथा/;
-/** Part labels, the symbol after a statistic's name, and a degree sign after a value. */
-const ANNOTATION =
-  /[ⓐ-ⓔ] |\([a-e]\) |(?<=mean|median|variance|deviation),? (?:[μσs](?: ?\^2)?|\\(?:bar|tilde|overline)\{x\})(?![\w=]| =)|(?<=\d)°(?! ?[CF])/g;
+const PART_LABEL = String.raw`[ⓐ-ⓔ] |\([a-e]\) `;
+const SYMBOL_AFTER_NAME = String.raw`(?<=mean|median|variance|deviation),? (?:[μσs](?: ?\^2)?|\\(?:bar|tilde|overline)\{x\})(?![\w=]| =)`;
+const BARE_DEGREE_SIGN = String.raw`(?<=\d)°(?! ?[CF])`;
+const ANNOTATION = new RegExp([PART_LABEL, SYMBOL_AFTER_NAME, BARE_DEGREE_SIGN].join('|'), 'g');
 const LIST_WITH_UNITS = /(?:-?[\d.]+ ?[a-z°]+\.?(?:, and |, | and )){2,}-?[\d.]+ ?[a-z°]+/i;
 
 const SYMBOL_NAMES: Record<string, string> = {

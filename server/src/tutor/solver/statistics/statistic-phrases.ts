@@ -1,4 +1,4 @@
-import { STATISTIC_NAMES } from '../../locales/statistics/words';
+import type { STATISTIC_NAMES } from '../../locales/statistics/words';
 import type { Instruction } from '../core/method';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';

@@ -32,7 +32,13 @@ const SIZE_KINDS = [
   /\b(?:deep|depth)\b/i,
   /\b(?:radius|diameter|side|perimeter)\b/i,
 ];
-const HEADING_WORD = `convert|conversions?|make|perform|complete|change|write|fill in|blanks?|add|subtract|use|using|by|to|the|each|following|indicated|equivalent|between|and|of|units?|measures?|measurements?|metric|customary|u\\.s\\.|us|systems?|dimensional analysis|(?:unit )?(?:fractions|ratios|rates)|factors?|moving the decimal point|statement|${MEASURE}`;
+const HEADING_WORD = [
+  'convert|conversions?|make|perform|complete|change|write|fill in|blanks?|add|subtract|use|using',
+  'by|to|the|each|following|indicated|equivalent|between|and|of',
+  String.raw`units?|measures?|measurements?|metric|customary|u\.s\.|us|systems?`,
+  'dimensional analysis|(?:unit )?(?:fractions|ratios|rates)|factors?|moving the decimal point|statement',
+  MEASURE,
+].join('|');
 /** Opening sentences that name no unit, or an opening "convert the following". */
 const HEADING = new RegExp(
   `^(?:(?:(?:${HEADING_WORD}),? )*(?:${HEADING_WORD}) ?[.:,][., ]*|convert the following (?=[-\\d])|(?:单位换算|填空)[.:, ]*|(?:add|subtract) )+`,
