@@ -9,9 +9,11 @@ import { SIMPLIFICATION_REQUESTS } from './instructions';
 /** "f(x + 2)" is a function value, unless the letter is in the brackets too. */
 const FUNCTION_VALUE = /(?<![a-z])([fg])\((?![^)]*\1)/i;
 
+const NUMBER_WITH_UNIT = /(?<![\^\d])\d+ (?!root|sqrt)[a-z]/i;
+const SINGLE_LETTER_CALL = /(?<![a-z\d])[a-z]\(-?[\w.^]+\)/i;
+const LETTERS_ONLY = /^[a-z ]+$/i;
 /** Without an instruction, "5 m" is a quantity, "P(A)" a function value and "pH" a word. */
-const NON_ALGEBRAIC_TEXT =
-  /(?<![\^\d])\d+ (?!root|sqrt)[a-z]|(?<![a-z\d])[a-z]\(-?[\w.^]+\)|^[a-z ]+$/i;
+const NON_ALGEBRAIC_PATTERNS = [NUMBER_WITH_UNIT, SINGLE_LETTER_CALL, LETTERS_ONLY];
 
 /** In "Suma x + 1 y x - 2" the "y" is the Spanish "and". */
 const SPANISH_CONJUNCTION =
@@ -43,11 +45,10 @@ export function hasMisreadLetters({ line, text, hasInstruction }: LineProblem): 
     !isStatement(line) &&
     containsImaginaryUnit(line) &&
     ['j', 'k'].some((name) => containsVariable(line, name));
+  const matchesText = (pattern: RegExp): boolean => pattern.test(text);
   return (
     hasUnitVectors ||
-    [FUNCTION_VALUE, SPANISH_CONJUNCTION, PREPOSITION, PART_LABEL].some((pattern) =>
-      pattern.test(text),
-    ) ||
-    (!SIMPLIFICATION_REQUESTS.some(hasInstruction) && NON_ALGEBRAIC_TEXT.test(text))
+    [FUNCTION_VALUE, SPANISH_CONJUNCTION, PREPOSITION, PART_LABEL].some(matchesText) ||
+    (!SIMPLIFICATION_REQUESTS.some(hasInstruction) && NON_ALGEBRAIC_PATTERNS.some(matchesText))
   );
 }

@@ -27,7 +27,7 @@ function applyToIrrationals(rule: Rule, node: Expression, derivation: Derivation
 }
 
 /** Tests for a fraction that keeps like terms apart, as in √3 + (√3 + 1)/2. */
-function hidesLikeTerms(term: Expression): boolean {
+function separatesLikeTerms(term: Expression): boolean {
   const { numerator, denominator } = readFractionTerm(term);
   return (
     containsRoot(term) &&
@@ -43,7 +43,7 @@ function hidesLikeTerms(term: Expression): boolean {
 export function combineFractions(derivation: Derivation, isSingleFraction: boolean): void {
   const sum = getCurrentExpression(derivation);
   if (containsImaginaryUnit(sum)) return;
-  if (sum.kind === 'sum' && (isSingleFraction || sum.terms.some(hidesLikeTerms))) {
+  if (sum.kind === 'sum' && (isSingleFraction || sum.terms.some(separatesLikeTerms))) {
     addRuleSteps(derivation, applyToIrrationals(addRationalTerms, sum, derivation));
     if (containsRoot(sum)) applyRules(derivation, [reduceSumFraction]);
   }

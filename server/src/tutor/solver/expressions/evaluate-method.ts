@@ -23,8 +23,13 @@ import { addEvaluation, createValueAnswer } from './substitution';
 
 const EVALUATION_CUE =
   /evalu|\b(?:when|if|for|at|given|where|use|using|cuando|para|si)\b|当|其中|已知|若|यदि|जब|पर|के लिए/i;
-const SPOKEN_ASSIGNMENT =
-  /(?<=\b(?:when|if|and) )([a-z]) (?:is|stands for|for) (?=-?\d)|(?<=\breplac(?:e|ing) )([a-z]) (?:with|by) (?=-?\d)/gi;
+const CONDITION_ASSIGNMENT = String.raw`(?<=\b(?:when|if|and) )([a-z]) (?:is|stands for|for)`;
+const REPLACEMENT_ASSIGNMENT = String.raw`(?<=\breplac(?:e|ing) )([a-z]) (?:with|by)`;
+/** "when x is 2" or "replace x with 2". The variable is in capture group 1 or 2. */
+const SPOKEN_ASSIGNMENT = new RegExp(
+  String.raw`(?:${CONDITION_ASSIGNMENT}|${REPLACEMENT_ASSIGNMENT}) (?=-?\d)`,
+  'gi',
+);
 const SOLVING_CUE = /solv|solution|check|verify|resuelv|soluci|comprueb|解|检验|हल/i;
 
 const VALUE_SET = /(?<=set of ([a-z])-values.*)\{([^{}]+)\}/i;

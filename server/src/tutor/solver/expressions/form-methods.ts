@@ -118,16 +118,16 @@ function addShorterPrimeForm(derivation: Derivation): void {
 const writeAsPower: NotationWriter = (derivation, line, problem) => {
   const { hasInstruction, sourceText } = problem;
   const isNumeric = !containsVariable(line);
-  const isSingle = hasInstruction(AS_SINGLE_POWER);
+  const isSinglePower = hasInstruction(AS_SINGLE_POWER);
   const hasKind = (kind: Expression['kind']): boolean =>
     containsNode(line, (node) => node.kind === kind);
   if (hasKind('quotient') && hasKind('power')) showCommonBase(derivation);
   applyRules(
     derivation,
-    isNumeric && isSingle && containsRoot(line) ? [writeRootAsPower] : POWER_NOTATION_RULES,
+    isNumeric && isSinglePower && containsRoot(line) ? [writeRootAsPower] : POWER_NOTATION_RULES,
   );
   const [numerator] = splitFraction(getCurrentExpression(derivation));
-  if (isSingle && isNumber(numerator, 1) && !POSITIVE_EXPONENTS.test(sourceText))
+  if (isSinglePower && isNumber(numerator, 1) && !POSITIVE_EXPONENTS.test(sourceText))
     applyRules(derivation, [raiseDenominator]);
   if (isNumeric && needsPrimeBases(derivation, problem)) {
     addShorterPrimeForm(derivation);
@@ -138,7 +138,7 @@ const writeAsPower: NotationWriter = (derivation, line, problem) => {
     return false;
   if (
     isNumeric &&
-    isSingle &&
+    isSinglePower &&
     getChildren(derivation.line).length > 0 &&
     derivation.line.kind !== 'power'
   )
@@ -146,10 +146,10 @@ const writeAsPower: NotationWriter = (derivation, line, problem) => {
   if (POSITIVE_EXPONENTS.test(sourceText)) applyRules(derivation, [removeNegativeExponents]);
   // A simplified product of numeric powers is that product, and not its value.
   const isNumericPower = isNumeric && line.kind !== 'sum' && !containsRoot(line);
-  const isWorkedOut = isNumericPower
+  const isEvaluationRequested = isNumericPower
     ? FOLLOWING_EVALUATION.test(sourceText)
     : [EVALUATE, SIMPLIFY].some(hasInstruction);
-  if (isWorkedOut) {
+  if (isEvaluationRequested) {
     simplifyAlgebraically(derivation, {
       positiveVariables: readPositiveVariables(sourceText, line),
       keepsBrackets,

@@ -1,3 +1,4 @@
+import { escapePattern } from '../../escape-pattern';
 import {
   createDifference,
   createNegation,
@@ -62,15 +63,11 @@ export const OPERATION_WORDS = createInstruction(
    first, second, continued, a remainder of, state, arrange, each term, by inspection, write down`,
 );
 
-function escapePattern(text: string): string {
-  return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-}
-
 /** Returns the keywords and operands of `text` in order. `fragments` is its math, in order. */
 function readTokens(text: string, fragments: string[]): Token[] {
   const masked = fragments.reduce(
-    (rest, fragment) =>
-      rest.replace(new RegExp(`(?<![a-z])${escapePattern(fragment)}(?![a-z])`), OPERAND),
+    (maskedText, fragment) =>
+      maskedText.replace(new RegExp(`(?<![a-z])${escapePattern(fragment)}(?![a-z])`), OPERAND),
     text,
   );
   const operands = fragments.map(parseNamedExpression);
@@ -156,19 +153,23 @@ const HEADINGS: Partial<Record<Keyword, Keyword[]>> = {
 
 /** Reads the calculation that `text` describes with its `fragments`, or returns null. */
 export function readOperation(text: string, fragments: string[]): Expression | null {
-  const written = readTokens(text, fragments);
-  const lastKeyword = written[written.findIndex((token) => typeof token === 'object') - 1];
-  const tokens = reduceNouns(written);
+  const writtenTokens = readTokens(text, fragments);
+  const lastKeyword =
+    writtenTokens[writtenTokens.findIndex((token) => typeof token === 'object') - 1];
+  const tokens = reduceNouns(writtenTokens);
   const operands = tokens.filter((token) => typeof token === 'object');
   const [first, second] = operands;
-  if (!first || written.filter((token) => typeof token === 'object').length !== fragments.length)
+  if (
+    !first ||
+    writtenTokens.filter((token) => typeof token === 'object').length !== fragments.length
+  )
     return null;
   if (!second) {
     const headings = typeof lastKeyword === 'string' ? (HEADINGS[lastKeyword] ?? []) : [];
     const isComplete =
       tokens.at(-1) === first &&
       tokens.slice(0, -1).every((token) => headings.some((heading) => heading === token));
-    return isComplete && tokens.length < written.length ? first : null;
+    return isComplete && tokens.length < writtenTokens.length ? first : null;
   }
   const pattern = tokens
     .map((token) => (typeof token === 'string' ? token : OPERAND))

@@ -17,7 +17,7 @@ export function parseExpressionList(text: string): Expression[] {
   return text.split(ITEM_SEPARATOR).map((item) => parseCapture(item.trim()));
 }
 
-/** Puts each definition in the place of its name: "g(x)" and "g(x) = x + 1" become one fragment. */
+/** Replaces each function name with its definition: "g(x)" and "g(x) = x + 1" become one fragment. */
 export function resolveNames(fragments: string[]): string[] {
   const getName = (fragment: string): string => fragment.split('=')[0]?.trim() ?? '';
   const names = fragments.filter((fragment) => /^[a-z]\([a-z]\)$/i.test(fragment));
@@ -29,6 +29,7 @@ export function resolveNames(fragments: string[]): string[] {
     : fragments;
 }
 
+/** Returns null unless `texts` are exactly two expressions, at least one with a variable. */
 export function parseOperands(texts: string[]): [Expression, Expression] | null {
   const [first, second, ...others] = texts.map(parseNamedExpression);
   const hasVariable = first && second && (containsVariable(first) || containsVariable(second));

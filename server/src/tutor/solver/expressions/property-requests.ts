@@ -30,11 +30,18 @@ const PROPERTY_QUESTION = new RegExp(
 );
 const RAISING_REQUEST = /\b(?:square|(?<cube>cube)) (?:each|the) (?:mono|bino|trino)mial/i;
 
+const VALUE_REQUEST = String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute)`;
+const NUMERIC_PROPERTY =
+  '(?:(?:square |cube )?roots?|powers?|absolute values?|squares?|cubes?|number)';
+const NAMING_REQUEST = String.raw`\b(?:find|what is|what are|determine|give|write)`;
+const COMPONENT_OR_LAW =
+  '(?:exponents?|index|bases?|denominators?|numerators?|coefficients?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part|factor)';
+
 /** A property that is itself the object of the request, as in "the absolute value of the number". */
 const REQUESTED_PROPERTY = new RegExp(
   [
-    String.raw`\b(?:find|what is|what are|determine|give|evaluate|calculate|compute) (?:all )?the (?:(?:square |cube )?roots?|powers?|absolute values?|squares?|cubes?|number) of\b`,
-    String.raw`\b(?:find|what is|what are|determine|give|write) (?:all |the |each |its |an? )+(?:\w+ )?(?:exponents?|index|bases?|denominators?|numerators?|coefficients?|conjugates?|terms?|variables?|radicand|property|rule|law|identity|pattern|method|part|factor)\b(?! (?:rule|propert|law))`,
+    String.raw`${VALUE_REQUEST} (?:all )?the ${NUMERIC_PROPERTY} of\b`,
+    String.raw`${NAMING_REQUEST} (?:all |the |each |its |an? )+(?:\w+ )?${COMPONENT_OR_LAW}\b(?! (?:rule|propert|law))`,
     String.raw`\b(?:simplify|expand) (?:only )?the (?:numerator|denominator)(?! and)`,
     'find the lcd',
   ].join('|'),

@@ -34,7 +34,11 @@ function isRecognizedAsSimplest(expression: Expression): boolean {
   });
 }
 
-export function concludeUnchanged(
+/**
+ * Answers for an `expression` that no rule changed: its factorization when it is a sum without a request,
+ * or a step that calls it simplest. Returns null when neither applies.
+ */
+export function answerUnchangedExpression(
   expression: Expression,
   result: MethodResult,
   problem: LineProblem,

@@ -20,7 +20,7 @@ import { areIdentical, groupPowers } from '../polynomials/powers';
 import { ALGEBRA_RULES, EXPANSION_RULES } from '../polynomials/rules';
 import { explainNonRealRoot } from '../radicals/non-real-root';
 import { hasOpenRoot, OPEN_ROOT_METHOD } from '../radicals/open-root-method';
-import { containsImaginaryUnit } from '../radicals/radicand';
+import { containsImaginaryUnit, containsRoot, isRoot } from '../radicals/radicand';
 import { createClearingSteps } from '../rational-expressions/add-fractions';
 import { findExclusions } from '../rational-expressions/excluded-values';
 import { hasVariableDenominator, isRationalExpression } from '../rational-expressions/rules';
@@ -46,7 +46,7 @@ import {
 import { hasNamedForms } from './named-forms';
 import { applyPositiveExpressions } from './positive-expressions';
 import { asksForProperty } from './property-requests';
-import { concludeUnchanged } from './simplest-form';
+import { answerUnchangedExpression } from './simplest-form';
 import {
   getExpressionTopicIds,
   isAlgebraic,
@@ -110,14 +110,10 @@ function hasOnlyMonomialDenominators(expression: Expression): boolean {
 }
 
 /** Tests for a product of numeric roots, or a denominator that still has a fraction with a root. */
-function isUnfinished(line: Expression): boolean {
-  const isRoot = ({ kind }: Expression): boolean => kind === 'root';
+function hasUnsimplifiedRoots(line: Expression): boolean {
   return containsNode(line, (node) =>
     node.kind === 'quotient'
-      ? containsNode(
-          node.denominator,
-          (inner) => inner.kind === 'quotient' && containsNode(inner, isRoot),
-        )
+      ? containsNode(node.denominator, (inner) => inner.kind === 'quotient' && containsRoot(inner))
       : getFactors(node).filter((factor) => isRoot(factor) && !containsVariable(factor)).length > 1,
   );
 }
@@ -127,8 +123,8 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   if (isStatement(line) || !isAlgebraic(line) || containsNode(line, isLogarithm)) return null;
   if (hasMisreadLetters(problem) || asksForProperty(problem)) return null;
   if (lacksBrackets(line, problem)) throw createAmbiguityError('x + 1 ÷ x - 2');
-  const wholeRoot = line.kind === 'sum' ? OPEN_ROOT_METHOD(problem) : null;
-  if (wholeRoot) return wholeRoot;
+  const openRootResult = line.kind === 'sum' ? OPEN_ROOT_METHOD(problem) : null;
+  if (openRootResult) return openRootResult;
   if (hasOpenRoot(problem.text)) throw createAmbiguityError('√x^2 + 1');
   const isComplexRequested = problem.hasInstruction(COMPLEX_FORM) || containsImaginaryUnit(line);
   if (isNonRealRoot(removeSign(line)) && !isComplexRequested)
@@ -154,9 +150,10 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   const isSingleFraction = problem.hasInstruction(SINGLE_FRACTION);
   combineFractions(derivation, isSingleFraction);
   if (isSingleFraction && isSumWithFraction(derivation.line)) return null;
-  if (derivation.steps.length > 0 && isUnfinished(getCurrentExpression(derivation))) return null;
-  const hasBars = containsNode(derivation.line, ({ kind }) => kind === 'call');
-  if (hasBars && NONZERO_BOUND.test(problem.sourceText)) return null;
+  if (derivation.steps.length > 0 && hasUnsimplifiedRoots(getCurrentExpression(derivation)))
+    return null;
+  const hasAbsoluteValue = containsNode(derivation.line, ({ kind }) => kind === 'call');
+  if (hasAbsoluteValue && NONZERO_BOUND.test(problem.sourceText)) return null;
   if (!hasNamedForms(getCurrentExpression(derivation), problem.sourceText)) return null;
   applyOrderRequest(derivation, problem);
   if (problem.hasInstruction(IN_FACTORED_FORM) && !factorFraction(derivation))
@@ -169,7 +166,7 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   if (!derivation.steps.some(({ topicId }) => topicId) && topicIds.length === 0)
     topicIds.push('like-terms');
   if (problem.hasInstruction(STATE_EXCLUSIONS)) return stateRestrictions(line, result);
-  if (derivation.steps.length === 0) return concludeUnchanged(line, result, problem);
+  if (derivation.steps.length === 0) return answerUnchangedExpression(line, result, problem);
   const exclusions = isRationalExpression(line) ? findExclusions(line) : null;
   if (exclusions) derivation.addStep(exclusions.step);
   return result;

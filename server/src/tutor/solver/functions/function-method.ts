@@ -55,9 +55,13 @@ const ADJACENT_CALLS = /(?<=\)) (?=\d* ?[a-z] ?\(|\()/i;
 /** In "the sum f + g" the noun only names the math after it. */
 const OPERATION_NAMES = createInstruction('sum, difference, product, quotient');
 
+const OPERATION_NOUN = String.raw`\b(?:sum|difference|product|(?<!difference )quotient)\b`;
+const OPERAND_AND_OPERATOR = String.raw`\(*[a-z](?:\([a-z]\))?\)? ?[-+*/]`;
 /** An operation's name that is not followed by its math, as it is in "the sum f(x) + g(x)". */
-const NAMED_OPERATION =
-  /\b(?:sum|difference|product|(?<!difference )quotient)\b(?! (?:quotient|\(*[a-z](?:\([a-z]\))?\)? ?[-+*/]))/i;
+const NAMED_OPERATION = new RegExp(
+  `${OPERATION_NOUN}(?! (?:quotient|${OPERAND_AND_OPERATOR}))`,
+  'i',
+);
 
 const readProse = createProseReader([
   GIVEN_WORDS,

@@ -86,11 +86,12 @@ function isCurrentLine({ steps }: Derivation, value: Expression): boolean {
   return steps.findLast((step) => 'line' in step)?.line === value;
 }
 
+const SPACE_BESIDE_BRACKET = /(?<=\() | (?=\))|(?<=\b[a-z]) (?=\()/gi;
+const DOUBLED_BRACKETS = /\(\(([^()]+)\)\)/g;
+
 /** Removes the spaces and the doubled brackets that converting LaTeX leaves, as in "f((3/2) )". */
 export function formatTarget(target: string): string {
-  return target
-    .replace(/(?<=\() | (?=\))|(?<=\b[a-z]) (?=\()/gi, '')
-    .replace(/\(\(([^()]+)\)\)/g, '($1)');
+  return target.replace(SPACE_BESIDE_BRACKET, '').replace(DOUBLED_BRACKETS, '($1)');
 }
 
 /** Finds the value of each target. Among several targets, an undefined one is not an error. */

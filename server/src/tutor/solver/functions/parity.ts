@@ -131,8 +131,8 @@ export function answerParity(derivation: Derivation, subject: Subject): Answer |
   const { name, variable, expression, restriction } = subject;
   if (restriction || getVariables(expression).some((other) => other !== variable)) return null;
   const isDomainAsymmetric = hasAsymmetricDomain(subject);
-  const word = isDomainAsymmetric ? 'neither' : findParity(subject);
-  if (!word) return null;
+  const parity = isDomainAsymmetric ? 'neither' : findParity(subject);
+  if (!parity) return null;
   const input = createVariable(variable);
   const argument = createNegation(input);
   const label = formatCallTex(name, argument);
@@ -143,18 +143,18 @@ export function answerParity(derivation: Derivation, subject: Subject): Answer |
     text: EXPRESSION_TEXT.applyFunction,
     parameters: { name, parameter: variable, argument },
   });
-  const parity = word === 'both' ? 'even' : word;
-  const relation = { even: '=', odd: '= -', neither: '\\ne \\pm' }[parity];
+  const narratedParity = parity === 'both' ? 'even' : parity;
+  const relation = { even: '=', odd: '= -', neither: '\\ne \\pm' }[narratedParity];
   // Cancelling can hide an excluded input, so the result may read like the function itself.
   derivation.addStep(
     isDomainAsymmetric
       ? { text: FEATURE_TEXT.asymmetricDomain }
       : {
           markup: `${formatTex(result)} ${relation} ${formatCallTex(name, input)}`,
-          text: FEATURE_TEXT[parity],
+          text: FEATURE_TEXT[narratedParity],
           parameters: { name, variable },
         },
   );
 
-  return createWordAnswer(word, FEATURE_WORDS[word], derivation);
+  return createWordAnswer(parity, FEATURE_WORDS[parity], derivation);
 }

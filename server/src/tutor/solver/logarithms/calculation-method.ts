@@ -48,8 +48,9 @@ export const BY_LOGARITHMS_METHOD: LineMethod = {
       text: LOGARITHM_TEXT.approximate,
       parameters: { rounded: exponent },
     });
-    const places = decimalPlaces ?? SIGNIFICANT_DIGIT_COUNT - 1 - Math.floor(Math.log10(value));
-    const rounded = roundExpression(line, places);
+    const resultDecimalPlaces =
+      decimalPlaces ?? SIGNIFICANT_DIGIT_COUNT - 1 - Math.floor(Math.log10(value));
+    const rounded = roundExpression(line, resultDecimalPlaces);
     const claim = createRelation(line, '≈', rounded);
     derivation.addStep({
       claim,

@@ -126,12 +126,12 @@ export function dividePolynomialExpression(
   const { quotient, remainder } = dividePolynomials(dividend, divisor);
   const variable = getMainVariable(node);
   // With several variables, the order of the terms may leave a remainder that could be divided further.
-  const isFinished = getDegree(remainder, variable) < getDegree(divisor, variable);
+  const isRemainderReduced = getDegree(remainder, variable) < getDegree(divisor, variable);
   if (divisor.length === 1 && request === 'long') {
     if (node.numerator.kind !== 'sum' || getTerms(node.numerator).length !== dividend.length)
       return null;
     addTermwiseDivision(derivation, node);
-  } else if (quotient.length === 0 || !isFinished) return null;
+  } else if (quotient.length === 0 || !isRemainderReduced) return null;
   else if (request === 'synthetic') addSyntheticDivision(derivation, dividend, divisor);
   else addLongDivision(derivation, dividend, divisor);
   const { sourceText, learner } = problem;

@@ -32,6 +32,10 @@ import { readPolynomial, writePolynomial } from './polynomial-tree';
 const FACTOR_QUESTION =
   /\b(?:whether|if|is)\b.* a factor\b|es (?:un )?factor de|是否是.*的因式|क्या.*गुणनखंड/i;
 
+/** The text states a factor or asks for a factorization, so it is not a yes-or-no question. */
+const FACTORING_REQUEST = /\bgiven that|^if\b|\bfactori[sz]e|\bfactor (?!of|theorem)[^.?]/i;
+
+/** A product, a known factor and empty brackets, as in "6x² = 2x(__)". */
 const MISSING_FACTOR = /^([^=]+)=([^=?_□]+?) ?\*? ?\([-+?_□.… ]*\)$/;
 
 const OTHER_FACTOR = createInstruction(
@@ -128,7 +132,7 @@ export function answerFactorQuestion(problem: Problem): MethodResult | null {
   const operands = parseOperands(blank?.slice(1) ?? resolveNames(fragments));
   if (!operands) return null;
   if (!blank && !hasInstruction(OTHER_FACTOR)) {
-    if (/\bgiven that|^if\b|\bfactori[sz]e|\bfactor (?!of|theorem)[^.?]/i.test(text)) return null;
+    if (FACTORING_REQUEST.test(text)) return null;
     // Without "of" the order of the operands says nothing: "For f(x) = x² - 1, is x + 1 a factor?"
     const ordered = /a factor(?! of)/i.test(text) ? operands.toSorted(compareDegrees) : operands;
     return FACTOR_QUESTION.test(text)

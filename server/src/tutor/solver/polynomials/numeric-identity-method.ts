@@ -28,8 +28,7 @@ const BY_IDENTITY = createInstruction(
    by resolving into factors, without multiplying directly, productos notables, 乘法公式, 平方差公式, सर्वसमिका`,
 );
 
-/** Returns the nearest number with one significant digit. */
-function getRoundNumber(value: Fraction): Fraction {
+function roundToOneSignificantDigit(value: Fraction): Fraction {
   return roundToPlaces(value, -Math.floor(Math.log10(value.valueOf())));
 }
 
@@ -46,7 +45,8 @@ function writeWithBinomials(line: Expression): Expression | null {
   const [first, second = first] = values;
   if (!first || !second || values.length !== operands.length || values.length > 2) return null;
   const mean = first.add(second).div(2);
-  const center = !first.equals(second) && mean.divisible(10) ? mean : getRoundNumber(mean);
+  const center =
+    !first.equals(second) && mean.divisible(10) ? mean : roundToOneSignificantDigit(mean);
   if (values.some((value) => value.equals(center))) return null;
   if (line.kind === 'power') return createPower(splitNumber(first, center), line.exponent);
   return values.length === 2

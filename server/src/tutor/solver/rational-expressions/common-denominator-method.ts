@@ -38,7 +38,7 @@ const FRACTION_WORDS = createInstruction(
   'reduce, makes, make, the two, algebraic fractions, denominator, denominators, numerator, convert, change, rewrite, missing, fill in, new, replace, 分式',
 );
 const COMBINE = createInstruction('add or subtract, add, subtract');
-const CUE =
+const DENOMINATOR_CUE =
   /lcd|denomina|build|equivalent fractions|replace N|[?_]\)?\/|\/\(?[?_]|分母|通分|समान हर/i;
 
 const NAMED_BLANK = /(?<=missing (?:value|numerator|expression)) [?_]/i;
@@ -191,7 +191,7 @@ function answerListRequest(
 /** Finds the least common denominator of algebraic fractions, or rewrites them over a common one. */
 export function answerDenominatorProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!CUE.test(text)) return null;
+  if (!DENOMINATOR_CUE.test(text)) return null;
   const prose = readProse(text.replace(NAMED_BLANK, '').replace(QUESTION_MARK_BLANK, '_'));
   const [first, ...others] = prose.fragments.filter((fragment) => fragment !== 'N');
   if (!first) return null;
