@@ -13,15 +13,18 @@ import { decomposeFraction } from './integrals/partial-fractions';
 import { readUnivariateFraction, writeNormalFraction } from './integrals/rational-functions';
 
 const PARTIAL_FRACTIONS = createInstruction(
-  `partial fraction, partial fractions, as a sum or difference of two simpler rational expressions, into partial fractions, as partial fractions,
-   in partial fractions, en fracciones parciales, fracciones parciales, 部分分式, 为部分分式, 成部分分式,
-   आंशिक भिन्नों में`,
+  `partial fraction, partial fractions,
+   as a sum or difference of two simpler rational expressions, into partial fractions,
+   as partial fractions, in partial fractions, en fracciones parciales, fracciones parciales,
+   部分分式, 为部分分式, 成部分分式, आंशिक भिन्नों में`,
 );
 const DECOMPOSITION_WORDS = createInstruction(
-  `decompose, decomposition, decompositions, expansion, rational expression, rational expressions, rational function, rational functions, split, resolve, for the nonrepeating linear factors,
+  `decompose, decomposition, decompositions, expansion, rational expression, rational expressions,
+   rational function, rational functions, split, resolve, for the nonrepeating linear factors,
    for the repeating linear factors, for the irreducible nonrepeating quadratic factor,
    for the irreducible repeating quadratic factor, with a repeated irreducible quadratic factor,
-   with repeated linear factors, with distinct linear factors, descompón, descomponer, 分解, वियोजित`,
+   with repeated linear factors, with distinct linear factors, descompón, descomponer, 分解,
+   वियोजित`,
 );
 
 /** Writes a proper rational expression as a sum of partial fractions. */

@@ -23,7 +23,14 @@ import {
   isNumber,
   replaceNodes,
 } from '../../math/tree';
-import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
+import { createForm } from '../symbolic/create-form';
+import {
+  factorBrackets,
+  factorForm,
+  isWrittenAlike,
+  simplifyExpression,
+} from '../symbolic/simplify';
+import { writeForm } from '../symbolic/write-form';
 
 export const ZERO = createRational(0);
 export const ONE = createRational(1);
@@ -148,4 +155,9 @@ export function readQuotient(node: Expression): QuotientNode | null {
 /** Like `readQuotient`, but any other node has the denominator 1. */
 export function splitFraction(node: Expression): Pick<QuotientNode, 'numerator' | 'denominator'> {
   return readQuotient(node) ?? { numerator: node, denominator: ONE };
+}
+
+/** Writes `node` over a common denominator, with the common factor out of every bracket. */
+export function writeFactoredFraction(node: Expression): Expression {
+  return writeForm(factorBrackets(factorForm(createForm(node))));
 }

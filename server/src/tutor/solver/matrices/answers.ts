@@ -27,7 +27,6 @@ export function createArrayAnswer(kind: ArrayValue['kind'], nodes: Cells): Answe
 export function createUnitTermAnswer(components: Vector): Answer {
   const terms = components.flatMap((node, index) => {
     const name = createVariable('ijk'.charAt(index));
-
     const coefficient = getExactValue(node);
     if (coefficient)
       return isZero(coefficient)

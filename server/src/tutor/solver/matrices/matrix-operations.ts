@@ -55,6 +55,8 @@ import { createScalarAnswer, type OperationHandler, type TaskContext } from './t
 const MAX_DETERMINANT_SIZE = 5;
 const MAX_ADJUGATE_SIZE = 4;
 const MAX_EIGENVALUE_SIZE = 4;
+/** "Singular or nonsingular" is not answered by yes or no. */
+const ALTERNATIVE_QUESTION = / or (?!not\b)/;
 
 type MatrixHandler = (matrix: Cells, context: TaskContext) => Answer | null;
 
@@ -162,7 +164,7 @@ function createInvertibilityHandler(asksIfSingular: boolean): OperationHandler {
         parameters: { determinant },
       });
       const { language } = problem.learner;
-      if (!/ or (?!not\b)/.test(problem.text))
+      if (!ALTERNATIVE_QUESTION.test(problem.text))
         return createYesNoAnswer(isZero(determinant) === asksIfSingular, language);
       const kind = isZero(determinant) ? 'singular' : 'nonsingular';
       return createTextAnswer(MATRIX_ANSWERS[kind][language], kind);

@@ -74,6 +74,10 @@ const SUBTRACTION = new RegExp(
   'i',
 );
 const NAMED_PRODUCT = /(?<=\b[a-z]|m_\d) (dot|cross) (?=[a-z]\b|m_\d)/g;
+const CHARACTERISTIC_ROOTS =
+  /(?:values? of )?λ (?:for which|such that) det ?\(([A-Z]) ?- ?λ ?(?:I|m_\d+) ?\) ?= ?0/;
+/** The period in "u.v". */
+const PRODUCT_PERIOD = /(?<=\b[a-z])\.(?=[a-z]\b)/g;
 const SQUARING = new RegExp(String.raw`^square (?:of )?the matrix ${NAME}$`, 'i');
 const SCALING = new RegExp(
   String.raw`(?:multiply|scale) (?:the )?(?:matrix |vector )?${NAME} by (${NUMERAL_SOURCE})(?![\d/])`,
@@ -175,11 +179,8 @@ function rewordOperations(text: string): string {
     .replace(/\btr ?\((\w+)\)/gi, 'trace of $1')
     .replace(NAMED_PRODUCT, (_match, name: string) => (name === 'dot' ? ' * ' : ' × '))
     .replace(SQUARING, '$1^2')
-    .replace(
-      /(?:values? of )?λ (?:for which|such that) det ?\(([A-Z]) ?- ?λ ?(?:I|m_\d+) ?\) ?= ?0/,
-      'eigenvalues of $1',
-    )
-    .replace(/(?<=\b[a-z])\.(?=[a-z]\b)/g, '*')
+    .replace(CHARACTERISTIC_ROOTS, 'eigenvalues of $1')
+    .replace(PRODUCT_PERIOD, '*')
     .replace(
       SCALING,
       (_match, name: string, factor: string) => `${factor} ${name.replace('§', '')}`,

@@ -152,7 +152,6 @@ export const IGNORED_CLAUSE = compileClause(
   'linear combination(?= -?\\d)|expand(?= the determinant)|(?:along )?a row or column of your choice|use the formula ad ?- ?bc|euclidean(?= inner)|(?<=the )position(?= vectors)',
   '(?:and )?(?:verify|check) (?:your answer )?by multiplication|real or complex|(?<=eigenvalues )λ_?1(?:,| and) λ_?2',
   '(?:as|into) a single (?:matrix|vector)|matrix-(?:vector|matrix)(?= product)|(?:second|third|fourth)-order(?= determinant)|(?<=^|the |both )[23](?= eigenvalues)',
-
   '(?<=multiplication )by an? (?:elementary(?: reduction)?|diagonal|permutation) matrix|(?:by )?expanding(?= det)',
   DIAGONAL_METHOD.source,
   '(?<=operations )between|(?:and )?(?:then )?check by multiplying(?: it)? out',
@@ -165,17 +164,20 @@ export const IGNORED_CLAUSE = compileClause(
 );
 
 const FILLER_WORDS = createInstruction(
-  `matrix, matrices, vector, vectors, multiple, predict, take, carry, list, one, bring, transform, convert, to, in, put, reduce, be, or, scalar, on,
-   onto, along, square, augmented, an, state, show, decide, whether, whether or not, make note, associated,
-   determined, spanned, adjacent sides, 2 vectors, 2 matrices, two, satisfies, satisfy, such that, scalars,
-   column, row, matriz, vectores, por, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश, तथा, पर`,
+  `matrix, matrices, vector, vectors, multiple, predict, take, carry, list, one, bring, transform,
+   convert, to, in, put, reduce, be, or, scalar, on, onto, along, square, augmented, an, state,
+   show, decide, whether, whether or not, make note, associated, determined, spanned,
+   adjacent sides, 2 vectors, 2 matrices, two, satisfies, satisfy, such that, scalars, column,
+   row, matriz, vectores, por, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश,
+   तथा, पर`,
 );
 
 /** Common words that name another result or another operand in a request about matrices. */
 const RESERVED_WORDS = createInstruction(
-  `identity, identities, combination, linear, quadratic, cubic, polynomial, polynomials, function, functions, variable, variables,
-   number, numbers, set, sets, part, pattern, patterns, same, different, unlike, again, further, next, previous, before,
-   above, special, general, shortest, from, through, about, extra, property, properties, own`,
+  `identity, identities, combination, linear, quadratic, cubic, polynomial, polynomials, function,
+   functions, variable, variables, number, numbers, set, sets, part, pattern, patterns, same,
+   different, unlike, again, further, next, previous, before, above, special, general, shortest,
+   from, through, about, extra, property, properties, own`,
 );
 /** A word of two letters could be a product of two matrices. */
 const COMMON_WORDS = [...DESCRIPTIVE_WORDS, ...CLASSROOM_WORDS].filter(

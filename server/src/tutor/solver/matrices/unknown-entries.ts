@@ -1,7 +1,7 @@
 import { MATRIX_EQUATION_TEXT } from '../../locales/matrices/equations';
 import type { RuleText } from '../../locales/rule-text';
-import { createEquation, createSum } from '../../math/builders';
-import type { Expression, Junction, Relation } from '../../math/expression';
+import { createEquation, createRational, createSum } from '../../math/builders';
+import type { Junction, Relation } from '../../math/expression';
 import { containsVariable, getChildren, getVariables } from '../../math/tree';
 import { solveForRoots } from '../calculus/solve-for-roots';
 import { Derivation } from '../core/derivation';
@@ -34,9 +34,6 @@ function deriveEquations(
   operands: Operands,
 ): Relation[] | null {
   const [first, second, ...others] = [...operands.literals.values()].reverse();
-  const equateToValue = (left: Expression, value: string): Relation[] => [
-    createEquation(left, parseCapture(value)),
-  ];
   if (!first) return null;
 
   if (ORTHOGONAL.test(text)) {
@@ -46,7 +43,8 @@ function deriveEquations(
       isVector(first) &&
       formatSize(first.rows) === formatSize(second.rows);
     if (!areVectors || !hasOnlyOperands(text.replace(ORTHOGONAL, GAP), operands)) return null;
-    return equateToValue(findDotProduct(derivation, first.rows.flat(), second.rows.flat()), '0');
+    const product = findDotProduct(derivation, first.rows.flat(), second.rows.flat());
+    return [createEquation(product, createRational(0))];
   }
   const value = SINGULAR.test(text) ? '0' : DETERMINANT_VALUE.exec(text)?.groups?.value;
   if (value) {
@@ -58,7 +56,7 @@ function deriveEquations(
       !hasOnlyOperands(remainder, operands)
     )
       return null;
-    return equateToValue(expandDeterminant(derivation, first.rows), value);
+    return [createEquation(expandDeterminant(derivation, first.rows), parseCapture(value))];
   }
 
   const equation = readMatrixEquation(text, operands);
@@ -75,7 +73,7 @@ function deriveEquations(
     createEquation(entry, getEntry(right.rows, row, column)),
   )
     .flat()
-    .filter((entries) => !isWrittenAlike(entries.left, entries.right));
+    .filter((relation) => !isWrittenAlike(relation.left, relation.right));
 }
 
 function chooseText(text: string, equationCount: number): RuleText {

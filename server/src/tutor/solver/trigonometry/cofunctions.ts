@@ -7,7 +7,7 @@ import { createInstruction } from '../core/phrases';
 import { createProseReader, getOnlyFragment, getProseText } from '../core/read-prose';
 import { parseCapture } from '../core/template';
 import { isTrigonometricCall } from '../symbolic/special-angles';
-import { COFUNCTIONS, readAngle, writeAngle } from './angle';
+import { COFUNCTIONS, readAngle, writeAngle, type Angle } from './angle';
 import { TRIGONOMETRY_WORDS } from './evaluate-trigonometry';
 
 const COFUNCTION_REQUEST =
@@ -22,6 +22,11 @@ const readCofunctionProse = createProseReader([
   createInstruction('cofunctions, co-function, complementary, complement, rewrite, cofunción'),
 ]);
 
+/** Tests whether `angle` is in (0°, 90°] and has its complement on the `side` of 45° that `ANGLE_BOUND` captures. */
+function isComplementWithinBound({ degrees }: Angle, side: string): boolean {
+  return degrees.gt(0) && degrees.lte(90) && degrees.gt(45) === /less|smaller/i.test(side);
+}
+
 /** Writes sin 20° as cos 70°, or fills the blank of "sin 20° = cos(__°)". */
 export function findCofunction(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
@@ -35,13 +40,7 @@ export function findCofunction(problem: Problem): MethodResult | null {
   );
   const angle = isTrigonometricCall(call) && readAngle(call.argument);
   if (!angle || (blank && blank[1] !== COFUNCTIONS[call.name])) return null;
-  if (
-    side &&
-    (angle.degrees.lte(0) ||
-      angle.degrees.gt(90) ||
-      angle.degrees.gt(45) !== /less|smaller/i.test(side))
-  )
-    return null;
+  if (side && !isComplementWithinBound(angle, side)) return null;
   const complement = writeAngle({ ...angle, degrees: angle.degrees.neg().add(90) });
   const cofunction = createCall(COFUNCTIONS[call.name], complement);
   const derivation = new Derivation(problem.learner);

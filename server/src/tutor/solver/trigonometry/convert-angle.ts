@@ -34,7 +34,9 @@ const TO_RADIANS = createInstruction(
   'to radians, into radians, to radian measure, into radian measure, to rad, a radianes, 化为弧度, 化成弧度, 转换为弧度, रेडियन में',
 );
 export const ANGLE_WORDS = createInstruction(
-  `convert, change, from, angle, angles, angle measure, angle measures, measure, in terms of π, in terms of pi, as a multiple of π, multiple of π, as multiples of π, multiples of π, to, from degrees, from radians, from degree measure, from radian measure, rewrite, convierte,
+  `convert, change, from, angle, angles, angle measure, angle measures, measure, in terms of π,
+   in terms of pi, as a multiple of π, multiple of π, as multiples of π, multiples of π, to,
+   from degrees, from radians, from degree measure, from radian measure, rewrite, convierte,
    convertir, pasa, ángulo, बदलिए, बदलो, बदलें, कोण`,
 );
 

@@ -104,7 +104,7 @@ function expandAngleSum(node: Expression): RuleSteps | null {
 }
 
 /** sin(2x) becomes 2sin(x)cos(x). */
-export function expandDoubleAngle(node: Expression): RuleSteps | null {
+function expandDoubleAngle(node: Expression): RuleSteps | null {
   if (!isSineOrCosine(node)) return null;
   const angle = readMultiple(node.argument, 2);
   if (!angle) return null;

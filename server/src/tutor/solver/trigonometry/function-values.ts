@@ -58,6 +58,15 @@ export function listNamedTargets(
     .map((name) => createCall(name, angle));
 }
 
+function addTargetStep(derivation: Derivation, target: Expression): void {
+  derivation.addStep({
+    line: target,
+    relation: 'start',
+    text: IDENTITY_TEXT.startTarget,
+    parameters: { target },
+  });
+}
+
 /** Expands `target` into functions of the given angles and puts in their sides. */
 function addGivenValue(derivation: Derivation, target: Expression, angles: GivenAngle[]): void {
   const scope = createScope(angles);
@@ -66,13 +75,7 @@ function addGivenValue(derivation: Derivation, target: Expression, angles: Given
     !isStatement(line) && Math.abs(evaluateNumeric(line, scope) - expected) < TOLERANCE;
   const work = new Derivation(derivation.learner, target);
   applyRules(work, [...TRIGONOMETRY_RULES, createHalfAngleRule(scope)]);
-  if (work.steps.length > 0)
-    derivation.addStep({
-      line: target,
-      relation: 'start',
-      text: IDENTITY_TEXT.startTarget,
-      parameters: { target },
-    });
+  if (work.steps.length > 0) addTargetStep(derivation, target);
   // The sign of a half angle holds only for the given angles, so each line is checked at those.
   for (const step of work.steps)
     derivation.addStep(
@@ -117,12 +120,7 @@ export function listValueFindings(
     }
     if (angles.length > 0) addGivenValue(derivation, target, angles);
     else {
-      derivation.addStep({
-        line: target,
-        relation: 'start',
-        text: IDENTITY_TEXT.startTarget,
-        parameters: { target },
-      });
+      addTargetStep(derivation, target);
       evaluateSpecialAngles(derivation);
     }
     if (decimalPlaces !== null) roundLine(derivation, decimalPlaces);

@@ -49,7 +49,9 @@ const AS_PRODUCT = createInstruction(
 );
 const AS_ONE_FUNCTION = createInstruction(
   `as a single function, as a single trigonometric function, single trigonometric function,
-   as the sine or cosine of an angle, of a single angle, do not evaluate, to one trigonometric expression, using a single trigonometric function, in terms of a single function`,
+   as the sine or cosine of an angle, of a single angle, do not evaluate,
+   to one trigonometric expression, using a single trigonometric function,
+   in terms of a single function`,
 );
 const AS_ALGEBRAIC = createInstruction(
   `in terms of x, algebraic expression, algebraic expressions, algebraic expressions of x,
@@ -61,8 +63,10 @@ const REDUCE_POWERS = createInstruction(
    exponent no higher than 1, first power of the cosine, first power of cosine, with no powers, in terms of first powers, 降幂`,
 );
 const IDENTITY_WORDS = createInstruction(
-  `fundamental, pythagorean, sum or difference, sum, difference, product, simplify to one, rewrite, change, of two functions, leave in terms of sine and cosine, in terms of sines and cosines, in terms of sine and cosine, identidades,
-   fundamentales, 恒等式, सर्वसमिकाओं`,
+  `fundamental, pythagorean, sum or difference, sum, difference, product, simplify to one,
+   rewrite, change, of two functions, leave in terms of sine and cosine,
+   in terms of sines and cosines, in terms of sine and cosine, identidades, fundamentales, 恒等式,
+   सर्वसमिकाओं`,
 );
 /** A result with more terms, above and below the bar together, is not a simplification. */
 const MAX_RESULT_TERM_COUNT = 3;

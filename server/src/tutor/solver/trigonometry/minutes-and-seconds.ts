@@ -18,6 +18,7 @@ import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText } from '../core/read-prose';
 import { IN_RADIANS, addConversionSteps } from './convert-angle';
 
+const SHOWN_DECIMAL_PLACES = 4;
 const ANGLE =
   /(-?)(\d+(?:\.\d+)?)° ?(?:(\d+) ?['′](?!['′]))? ?(?:(\d+(?:\.\d+)?) ?(?:''|′′|["″]))?/;
 const TO_MINUTES = createInstruction(
@@ -84,7 +85,10 @@ export function convertMinutesAndSeconds(problem: Problem): MethodResult | null 
     const line = createDecimal(computeExactValue(getCurrentExpression(derivation)) ?? 0);
     derivation.addStep({ line, text: SYMBOLIC_TEXT.calculate, parameters: { result: line } });
     if (!isToRadians)
-      return { ...result, answer: createDecimalAnswer(derivation, problem, '°', 4) };
+      return {
+        ...result,
+        answer: createDecimalAnswer(derivation, problem, '°', SHOWN_DECIMAL_PLACES),
+      };
     addConversionSteps(derivation, line, 'radians');
     return { ...result, unit: 'rad' };
   }

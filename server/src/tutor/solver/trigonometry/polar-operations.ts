@@ -36,8 +36,10 @@ interface PolarNumber {
 }
 
 const RADIUS = String.raw`((?:(?:\d+(?:[./]\d+)?|√\d+)(?!\d)|(?:√|sqrt)\(\d+\)|\(\d+/\d+\)){0,3}) ?\*? ?`;
+/** An angle in parentheses that nest up to three deep, or a bare one such as π/4. */
+const CIS_ANGLE = String.raw`(\((?:[^()]|\((?:[^()]|\([^()]*\))*\))+\)|[\d.π/°]+)`;
 const POLAR_LITERAL = new RegExp(
-  String.raw`${RADIUS}(?:cis ?(\((?:[^()]|\((?:[^()]|\([^()]*\))*\))+\)|[\d.π/°]+)|\( ?cos ?([^=;,]+?) ?\+ ?i ?\*? ?s[ie]n ?\3 ?\))`,
+  String.raw`${RADIUS}(?:cis ?${CIS_ANGLE}|\( ?cos ?([^=;,]+?) ?\+ ?i ?\*? ?s[ie]n ?\3 ?\))`,
   'g',
 );
 /** The variables that stand for the polar numbers of the text while it is parsed. */

@@ -11,8 +11,11 @@ const QUADRANT_NAMES = [
   'iv|4|fourth|cuarto|四|चौथे',
 ];
 const QUADRANT_NAME = `(${QUADRANT_NAMES.join('|')})`;
+const NUMBER_AFTER_NOUN = String.raw`\b(?:[qc]uadrante? |Q)${QUADRANT_NAME}\b`;
+const NUMBER_BEFORE_NOUN = `(?:\\b|第|(?<= ))${QUADRANT_NAME}(?:st|nd|rd|th)?(?: [qc]uadrante?|象限| चतुर्थांश)`;
+const ACUTE_OR_OBTUSE = `\\b(acute|agudo|obtuse|obtuso)\\b|(锐角|न्यून|钝角)`;
 export const QUADRANT = new RegExp(
-  `\\b(?:[qc]uadrante? |Q)${QUADRANT_NAME}\\b|(?:\\b|第|(?<= ))${QUADRANT_NAME}(?:st|nd|rd|th)?(?: [qc]uadrante?|象限| चतुर्थांश)|\\b(acute|agudo|obtuse|obtuso)\\b|(锐角|न्यून|钝角)`,
+  [NUMBER_AFTER_NOUN, NUMBER_BEFORE_NOUN, ACUTE_OR_OBTUSE].join('|'),
   'gi',
 );
 const PRECEDING_NAME =

@@ -38,11 +38,18 @@ import {
   simplifyLine,
 } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { ONE, ZERO, createDerivative, hasCalculusOperation, transformTerm } from '../expressions';
+import {
+  ONE,
+  ZERO,
+  createDerivative,
+  hasCalculusOperation,
+  transformTerm,
+  writeFactoredFraction,
+} from '../expressions';
 import { multiplyByConjugate } from '../limits/conjugate';
 import { deriveLimit } from '../limits/derive-limit';
 import { useSineLimit } from '../limits/indeterminate-forms';
-import { extractCommonFactors, type LimitRule } from '../limits/limit-rule';
+import type { LimitRule } from '../limits/limit-rule';
 import {
   combineFractions,
   convertDifferenceToProduct,
@@ -236,7 +243,7 @@ function addExpansionStep(derivation: Derivation, operand: Expression, variable:
 
 function factorLine(derivation: Derivation): Expression {
   const current = getCurrentExpression(derivation);
-  const line = replaceNodes(extractCommonFactors(current), (node) =>
+  const line = replaceNodes(writeFactoredFraction(current), (node) =>
     node.kind === 'sum' && readPolynomial(node)
       ? (createFactorization(node)?.result ?? node)
       : null,
@@ -266,7 +273,9 @@ export function differentiateExplicitly(
       skipToOrder(derivation, derivatives, variable, highestOrder);
     if (skipped) return new Map([...derivatives.entries(), [highestOrder, skipped]]);
     const isShort = getNodes(previous).length <= MAX_SHORT_NODE_COUNT;
-    if (order > (isShort && highestOrder <= MAX_SHORT_ORDER ? MAX_SHORT_ORDER : MAX_STEPWISE_ORDER))
+    const maxOrder =
+      isShort && highestOrder <= MAX_SHORT_ORDER ? MAX_SHORT_ORDER : MAX_STEPWISE_ORDER;
+    if (order > maxOrder)
       throw new MathError('unsupported', `The derivatives have no pattern by order ${order}`);
     if (order > 1) {
       derivation.addStep({

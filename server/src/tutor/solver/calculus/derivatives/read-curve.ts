@@ -184,9 +184,8 @@ function parseDefinition(text: string): ParsedFunction {
 export function readCurve(texts: string[], hints: CurveHints): CurveReading | null {
   const [text] = texts;
   if (!text || texts.length > MAX_DEFINITION_COUNT) return null;
-  if (texts.length > 1 && texts.some((other) => NESTED_CALL.test(other)))
-    return readWithNamedFunctions(texts, hints);
   if (texts.length > 1) {
+    if (texts.some((piece) => NESTED_CALL.test(piece))) return readWithNamedFunctions(texts, hints);
     const definitions = texts.map((piece) => parseFunction(piece));
     return readComposition(definitions, hints) ?? readParametric(definitions, hints);
   }

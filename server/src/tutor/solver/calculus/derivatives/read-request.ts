@@ -64,6 +64,7 @@ export interface DerivativeRequest {
 const ORIGIN = compileClause('origin|origen|原点|मूल बिंदु');
 const EVALUATION_BAR = /\|_\(([a-zθ] ?=[^()]+(?:\([^()]*\))?)\)/g;
 const NAMED_ABSCISSA = /(?:x-coordinate|abscissa)(?: is)? (?=-?\d)/;
+/** A derivative that is stated as the given function, as in "f'(x) = 2x" or "dy/dx = 2x". */
 const GIVEN_DERIVATIVE =
   /^(?:(?<name>[a-z])(?<primes>'+)(?<parameter>\([a-z]\))?|dy\/dx) ?= ?(?<body>.+)$/;
 const HAS_PROSE = /\p{L}{4}|\p{Script=Han}|\p{Script=Devanagari}|[,;:?]|\. | (?:if|for|si) /u;

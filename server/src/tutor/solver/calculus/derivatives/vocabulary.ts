@@ -4,8 +4,18 @@ import type { RuleText } from '../../../locales/rule-text';
 import { compileClause } from '../../core/request-text';
 import type { LineKind } from './read-request';
 
-export const HAS_DERIVATIVE_KEYWORD =
-  /deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient|slope (?:function|at |of (?:the (?:curve|graph|function|circle|ellipse|hyperbola|parabola)|[fgh]\(|y ?=.* (?:at|when) ))|rate of change|first princ|how fast is [yf]|[a-z)\]]['‴]|\/\(?d[a-zα-ορ-ω]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(|导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन/i;
+const METHOD_STEMS =
+  'deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient';
+const SLOPE_WORDING = String.raw`slope (?:function|at |of (?:the (?:curve|graph|function|circle|ellipse|hyperbola|parabola)|[fgh]\(|y ?=.* (?:at|when) ))`;
+const RATE_WORDING = 'rate of change|first princ|how fast is [yf]';
+/** A prime, "/dx", "D_x" or "f^(4)(". */
+const NOTATION_SYMBOLS = String.raw`[a-z)\]]['‴]|\/\(?d[a-zα-ορ-ω]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(`;
+const CHINESE_AND_HINDI_STEMS = '导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन';
+
+export const HAS_DERIVATIVE_KEYWORD = new RegExp(
+  [METHOD_STEMS, SLOPE_WORDING, RATE_WORDING, NOTATION_SYMBOLS, CHINESE_AND_HINDI_STEMS].join('|'),
+  'i',
+);
 
 /** In "y = x dy/dx" the notation is part of an equation, so it must follow a word or punctuation. */
 const CLAUSE_START = String.raw`(?<=(?:^|[,.;:?¦\p{Script=Han}\p{Script=Devanagari}]|[a-z]{2} )\s*)`;

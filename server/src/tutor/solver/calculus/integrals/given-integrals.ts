@@ -78,7 +78,6 @@ export function applyGivenIntegrals(
   { calls, givenIntegrals }: IntegralRequest,
 ): void {
   const { integrand, variable } = integral;
-
   const terms = calls.map((call) => ({
     call,
     coefficient: computeDerivative(integrand, call.key),

@@ -118,27 +118,27 @@ export function findOscillation(limit: LimitNode): Expression | null {
   // A sequence in n takes only whole values, so sin(πn) does not oscillate.
   if (/^[nk]$/.test(variable) && getInfinitySign(target)) return null;
   const calls = getNodes(operand).filter((node) => node.kind === 'call');
-  const wave = calls.find(isSineOrCosine);
+  const sinusoid = calls.find(isSineOrCosine);
   if (
-    !wave ||
-    !getApproaches(limit).every((approach) => isInfinite(getBehavior(wave.argument, approach)))
+    !sinusoid ||
+    !getApproaches(limit).every((approach) => isInfinite(getBehavior(sinusoid.argument, approach)))
   )
     return null;
-  const replaceWave = (value: Expression): Expression =>
-    replaceNodes(operand, (node) => (node === wave ? value : null));
-  const [top, bottom] = [ONE, ZERO].map((value) => tryCreateForm(replaceWave(value)));
-  const isShiftedWave =
-    top && bottom && !containsVariable(replaceWave(ONE)) && !areFormsEqual(top, bottom);
-  return isShiftedWave ? wave : null;
+  const replaceSinusoid = (value: Expression): Expression =>
+    replaceNodes(operand, (node) => (node === sinusoid ? value : null));
+  const [top, bottom] = [ONE, ZERO].map((value) => tryCreateForm(replaceSinusoid(value)));
+  const isShiftedSinusoid =
+    top && bottom && !containsVariable(replaceSinusoid(ONE)) && !areFormsEqual(top, bottom);
+  return isShiftedSinusoid ? sinusoid : null;
 }
 
 /** Returns the sine or cosine of an unbounded angle whose amplitude in `limit` grows without bound. */
 export function findGrowingOscillation(limit: LimitNode): Expression | null {
   const factors = getFactors(removeSign(limit.operand));
-  const wave = factors.find(isSineOrCosine);
-  const amplitude = createProduct(factors.filter((factor) => factor !== wave));
+  const sinusoid = factors.find(isSineOrCosine);
+  const amplitude = createProduct(factors.filter((factor) => factor !== sinusoid));
   const isGrowing = getApproaches(limit).every((approach) =>
     isInfinite(getBehavior(amplitude, approach)),
   );
-  return wave && isGrowing ? findOscillation({ ...limit, operand: wave }) : null;
+  return sinusoid && isGrowing ? findOscillation({ ...limit, operand: sinusoid }) : null;
 }

@@ -211,17 +211,20 @@ function searchLimit(limit: LimitNode, context: LimitContext): LimitValue {
   const { operand, variable } = limit;
   const behavior = getBehavior(operand, approach);
   // After L'Hôpital's rule, an oscillation says nothing about the original limit.
-  const wave = rewriteCount === 0 && behavior?.kind === 'bounded' && findOscillation(limit);
-  if (wave) {
-    derivation.addStep({ text: LIMIT_TEXT.oscillate, markup: `-1 \\le ${formatTex(wave)} \\le 1` });
+  const sinusoid = rewriteCount === 0 && behavior?.kind === 'bounded' && findOscillation(limit);
+  if (sinusoid) {
+    derivation.addStep({
+      text: LIMIT_TEXT.oscillate,
+      markup: `-1 \\le ${formatTex(sinusoid)} \\le 1`,
+    });
     return null;
   }
-  const growingWave = rewriteCount === 0 && !behavior && findGrowingOscillation(limit);
-  if (growingWave) {
+  const growingSinusoid = rewriteCount === 0 && !behavior && findGrowingOscillation(limit);
+  if (growingSinusoid) {
     derivation.addStep({
       text: LIMIT_TEXT.oscillateWithoutBound,
-      parameters: { wave: growingWave },
-      markup: formatTex(limit, [growingWave]),
+      parameters: { wave: growingSinusoid },
+      markup: formatTex(limit, [growingSinusoid]),
     });
     return null;
   }

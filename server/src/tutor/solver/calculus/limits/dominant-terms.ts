@@ -31,10 +31,10 @@ const DOMINANCE_DISTANCE = 0.005;
 /** Returns the term of `sum` that is largest near the target, without its sign. */
 function findDominantTerm(sum: Expression, approach: Approach): Expression {
   const scope = { [approach.variable]: getNearbyPosition(approach, DOMINANCE_DISTANCE) };
-  const getSize = (term: Expression): number => Math.abs(evaluateNumeric(term, scope));
+  const getMagnitude = (term: Expression): number => Math.abs(evaluateNumeric(term, scope));
   return getTerms(sum)
     .map(removeSign)
-    .reduce((largest, term) => (getSize(term) > getSize(largest) ? term : largest));
+    .reduce((largest, term) => (getMagnitude(term) > getMagnitude(largest) ? term : largest));
 }
 
 function divideTerms(sum: Expression, divisor: Expression): Expression {

@@ -15,11 +15,17 @@ import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
 import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
 import { computeDerivative } from '../derivatives/rules';
-import { ONE, convertToBaseE, createDerivative, readQuotient } from '../expressions';
+import {
+  ONE,
+  convertToBaseE,
+  createDerivative,
+  readQuotient,
+  writeFactoredFraction,
+} from '../expressions';
 import { convertToExponentials } from '../trigonometric-forms';
 import { getBehavior, isInfinite, isVanishing, type Approach } from './behavior';
 import { getBehaviorByDegree } from './highest-power';
-import { extractCommonFactors, hasVariableDivisor, type LimitRule } from './limit-rule';
+import { hasVariableDivisor, type LimitRule } from './limit-rule';
 
 export function getIndeterminateForm(
   operand: Expression,
@@ -143,7 +149,7 @@ export const rewriteVariablePower: LimitRule = (operand, { variable }) => {
 /** tan x cos x becomes sin x. */
 export const simplifyRatioProduct: LimitRule = (operand, approach) => {
   if (!containsNode(operand, isTrigonometricCall)) return null;
-  const result = extractCommonFactors(convertToSineAndCosine(operand));
+  const result = writeFactoredFraction(convertToSineAndCosine(operand));
   const isResolved = getBehavior(result, approach) ?? getIndeterminateForm(result, approach);
   return isResolved && !isWrittenAlike(result, operand)
     ? [{ result, text: TRIGONOMETRIC_TEXT.useSineAndCosine }]

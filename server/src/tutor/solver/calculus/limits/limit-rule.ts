@@ -2,9 +2,6 @@ import { createQuotient } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
 import { containsNode, containsVariable, isNumber } from '../../../math/tree';
 import type { Rewrite } from '../../core/rewrite';
-import { createForm } from '../../symbolic/create-form';
-import { factorBrackets, factorForm } from '../../symbolic/simplify';
-import { writeForm } from '../../symbolic/write-form';
 import type { Approach } from './behavior';
 
 /** Returns successive forms of the operand that have the same limit, or null when it does not apply. */
@@ -21,9 +18,4 @@ export function hasVariableDivisor(node: Expression): boolean {
 
 export function divideUnlessByOne(numerator: Expression, denominator: Expression): Expression {
   return isNumber(denominator, 1) ? numerator : createQuotient(numerator, denominator);
-}
-
-/** Writes `node` over a common denominator, with the common factor out of every bracket. */
-export function extractCommonFactors(node: Expression): Expression {
-  return writeForm(factorBrackets(factorForm(createForm(node))));
 }

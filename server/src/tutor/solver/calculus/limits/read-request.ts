@@ -82,6 +82,7 @@ const LEFT_SIDE = compileClause(
 const RIGHT_SIDE = compileClause(
   'from(?: the)? (?:right|above)|right(?:[- ]hand(?:ed)?|-sided)?(?= limit)|por la derecha',
 );
+
 /** The parser reads Δx as a product, so it is renamed. */
 const INCREMENT = /[Δ∆] ?[xt]/g;
 
@@ -91,7 +92,7 @@ const SQUEEZE = /^(?<lower>[^<≤]+)[<≤] ?(?<name>[fgh])\([a-z]\) ?[<≤](?<up
 /** A sequence in braces with the range of its index. */
 const INDEXED_SEQUENCE = /(?<=\})_\(n ?= ?\d\)\^\(?∞\)?/;
 
-const SIDES: Record<string, LimitNode['side']> = { '-': 'left', '+': 'right' };
+const SIDE_BY_SIGN: Record<string, LimitNode['side']> = { '-': 'left', '+': 'right' };
 const GIVEN_VALUE = /^[fgh]\(-?[\d./]+\) ?=/;
 const GIVEN_LIMIT = /^lim ?_?(?<approach>\(.+\)) ?(?<name>[fgh])\([a-z]\) ?= ?(?<value>.+)$/;
 
@@ -100,12 +101,12 @@ function readApproach({ variable = '', target = '', sign }: Captures): Omit<Limi
   const isInfinity = /inf|无穷|अनंत/i.test(target);
   const infinityText = /^(?:neg|minus|menos|-|负)/i.test(target) ? '-∞' : '∞';
   const [, position, raisedSign] = /^(.*?)(?:\^\(?([-+])?\)?)?$/.exec(target) ?? [];
-  const sideText = raisedSign ?? sign;
+  const sideSign = raisedSign ?? sign;
   return {
     kind: 'limit',
     variable,
     target: parseCapture(isInfinity ? infinityText : position),
-    side: sideText ? SIDES[sideText] : undefined,
+    side: sideSign ? SIDE_BY_SIGN[sideSign] : undefined,
   };
 }
 

@@ -38,17 +38,13 @@ import {
   isEulerNumber,
   readQuotient,
   splitFraction,
+  writeFactoredFraction,
   type Formula,
 } from '../expressions';
 import { revealAbsoluteValues } from '../square-radicands';
 import { getSignNearby } from './behavior';
 import { getIndeterminateForm, useSineLimit } from './indeterminate-forms';
-import {
-  divideUnlessByOne,
-  extractCommonFactors,
-  hasVariableDivisor,
-  type LimitRule,
-} from './limit-rule';
+import { divideUnlessByOne, hasVariableDivisor, type LimitRule } from './limit-rule';
 
 /** |x - 2| becomes -(x - 2) to the left of 2. */
 export const removeAbsoluteValue: LimitRule = (operand, approach) => {
@@ -128,7 +124,7 @@ export const combineFractions: LimitRule = (operand) => {
   const quotient = readQuotient(operand);
   const parts = quotient ? [quotient.numerator, quotient.denominator] : getFactors(operand);
   if (!parts.some((part) => part.kind === 'sum' && hasVariableDivisor(part))) return null;
-  const result = extractCommonFactors(operand);
+  const result = writeFactoredFraction(operand);
   return isWrittenAlike(result, operand)
     ? null
     : [{ result, text: LIMIT_REWRITE_TEXT.combineFractions }];
@@ -176,7 +172,7 @@ export const takeRootOfSquare: LimitRule = (operand) => {
 
 /** x e^(1/x) − x becomes x(e^(1/x) − 1), and factors that the top and the bottom share cancel. */
 export const extractCommonFactor: LimitRule = (operand) => {
-  const result = extractCommonFactors(operand);
+  const result = writeFactoredFraction(operand);
   return isWrittenAlike(result, operand)
     ? null
     : [{ result, text: LIMIT_REWRITE_TEXT.extractCommonFactor }];

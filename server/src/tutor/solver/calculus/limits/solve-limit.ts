@@ -173,7 +173,7 @@ function findLimit(derivation: Derivation, request: LimitRequest): LimitValue {
   return value;
 }
 
-/** Returns the answer in words when there is no finite limit to state. */
+/** Returns the answer in words for a limit that does not exist or a sequence that diverges. */
 function describeDivergence(
   value: LimitValue,
   { isSequence }: LimitRequest,

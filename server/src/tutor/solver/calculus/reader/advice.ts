@@ -46,9 +46,16 @@ const BRACKETED_HINT = /\[(hint\b[^[\]]*)\]/i;
 const SENTENCE_BREAK =
   /(?<=[.?!]["”]?) |(?<=[a-z]{3}(?<!hints?|note|recall|remember):) | (?=hint:)/i;
 
-/** Words, or a condition such as "x > 0", in parentheses that do not follow a function name. */
-const ASIDE =
-  /^\s*(?:(?!(?:arc)?(?:sin|cos|tan|sec|csc|cot)|sen|sqrt|root|log|exp|abs|lim|theta|cbrt)[a-z]*[aeiou][a-z]*(?<=[a-z]{3})(?:[ :!,]|(?<=[a-z]{6})$)|(?:if|or|in|do|it) [a-z]{2}|[a-zθ] ?[<>≤≥≠])/i;
+const MATH_NAME = '(?:arc)?(?:sin|cos|tan|sec|csc|cot)|sen|sqrt|root|log|exp|abs|lim|theta|cbrt';
+/** A word with a vowel and at least three letters, or six when it stands alone. */
+const PROSE_WORD = `(?!${MATH_NAME})[a-z]*[aeiou][a-z]*(?<=[a-z]{3})(?:[ :!,]|(?<=[a-z]{6})$)`;
+const SHORT_PROSE_WORD = '(?:if|or|in|do|it) [a-z]{2}';
+const INEQUALITY_START = '[a-zθ] ?[<>≤≥≠]';
+/** The content of parentheses that starts with prose, or with a condition such as "x > 0". */
+const ASIDE = new RegExp(
+  String.raw`^\s*(?:${PROSE_WORD}|${SHORT_PROSE_WORD}|${INEQUALITY_START})`,
+  'i',
+);
 
 function isAdvice(sentence: string): boolean {
   return ADVICE.test(sentence) && !CONDITION.test(sentence);
