@@ -20,9 +20,15 @@ const SHAPES = {
 };
 
 /** `x` and `y` are offsets from the centre. */
-type Piece = [shape: keyof typeof SHAPES, x: number, y: number, degrees: number, color: ColorToken];
+type Particle = [
+  shape: keyof typeof SHAPES,
+  x: number,
+  y: number,
+  degrees: number,
+  color: ColorToken,
+];
 
-const PIECES: Piece[] = [
+const PARTICLES: Particle[] = [
   ['star', -96, -30, -14, 'accent'],
   ['star', 108, 26, 18, 'accent'],
   ['star', 142, -42, -8, 'mint'],
@@ -54,7 +60,7 @@ export function Confetti(): ReactElement {
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, burstStyle]}>
       <Svg width="100%" height="100%" viewBox="-180 -64 360 128">
-        {PIECES.map(([shape, x, y, degrees, color]) => (
+        {PARTICLES.map(([shape, x, y, degrees, color]) => (
           <Path
             key={`${x},${y}`}
             d={SHAPES[shape]}

@@ -1,8 +1,9 @@
 import { createRelation } from './builders';
-import type { Between, Expression, Line, RelationOperator, Statement } from './expression';
+import type { Expression, Line, RelationOperator, Statement } from './expression';
 import { MathError } from './math-error';
 import { CLOSING_BRACKETS } from './parse-operand';
 import { parseSum } from './parse-operators';
+import { isOrderOperator } from './relation-signs';
 import { TokenStream } from './token-stream';
 import { tokenizeText, type Token } from './tokenize';
 import { containsVariable, getVariables, isStatement } from './tree';
@@ -26,10 +27,6 @@ function assertBracketsBalanced(tokens: Token[]): void {
 
 function readRelationOperator(stream: TokenStream): RelationOperator | undefined {
   return RELATION_OPERATORS.find((operator) => stream.acceptSymbol(operator));
-}
-
-function isOrderOperator(operator: RelationOperator): operator is Between['lowerOperator'] {
-  return '<≤>≥'.includes(operator);
 }
 
 function parseClause(stream: TokenStream): Line {

@@ -1,4 +1,4 @@
-import type { RelationOperator } from './expression';
+import type { Between, RelationOperator } from './expression';
 
 /** The signs of left minus right that satisfy each operator. */
 export const SATISFYING_SIGNS: Record<RelationOperator, number[]> = {
@@ -10,3 +10,7 @@ export const SATISFYING_SIGNS: Record<RelationOperator, number[]> = {
   '>': [1],
   '≥': [0, 1],
 };
+
+export function isOrderOperator(operator: RelationOperator): operator is Between['lowerOperator'] {
+  return '<≤>≥'.includes(operator);
+}

@@ -35,6 +35,8 @@ const ASSUMPTION = new RegExp(
   ].join('|'),
   'gi',
 );
+const NAMED_ASSUMPTION_PATTERN = new RegExp(NAMED_ASSUMPTION, 'i');
+const SIGN_CONDITION_PATTERN = new RegExp(SIGN_CONDITION, 'gi');
 const EMPTY_PARENTHESES = /\( +\.?\)/g;
 const POSITIVITY = /positiv|non-?negative|greater than|raising negative|正数|धनात्मक/i;
 const EXPONENT_ASSUMPTION = /exponents? (?:are|is|represents?) (?:positive|non-?negative)/gi;
@@ -55,10 +57,10 @@ export function readPositiveVariables(text: string, line: Line): string[] {
       throw new MathError('unsupported', 'An assumption makes a variable non-positive');
     }
     if (POSITIVITY.test(clause.replace(EXPONENT_ASSUMPTION, ''))) {
-      return new RegExp(NAMED_ASSUMPTION, 'i').test(clause)
+      return NAMED_ASSUMPTION_PATTERN.test(clause)
         ? listNamedVariables(clause)
         : getVariables(line);
     }
-    return (clause.match(new RegExp(SIGN_CONDITION, 'gi')) ?? []).flatMap(listNamedVariables);
+    return (clause.match(SIGN_CONDITION_PATTERN) ?? []).flatMap(listNamedVariables);
   });
 }

@@ -2,6 +2,7 @@ import { createRational, createRelation, createVariable } from '../../math/build
 import type { Relation, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
+import { isOrderOperator } from '../../math/relation-signs';
 import { containsVariable, getChildren, getVariables, isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { getRelations, getResidual } from '../../verifier/line-features';
@@ -9,7 +10,6 @@ import { LOWEST_TERMS } from '../core/instructions';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { isEquation, isSolvedFor } from '../core/statements';
-import { isOrderRelation } from '../inequalities/order-relation';
 import { addClassification } from './classify-equation';
 import { rearrangeFormula } from './formula-methods';
 import { CLASSIFY, EQUATION_WORDS, QUADRATIC_METHODS } from './instructions';
@@ -116,7 +116,7 @@ function listAllowedKeywords(request: SolvingRequest, { sourceText }: Problem): 
 function isRangeCondition(condition: Statement, equation: Relation): boolean {
   const variable = getOnlyItem(getVariables(equation));
   const subject = getOnlyItem(getChildren(condition).filter((side) => containsVariable(side)));
-  const isOrder = getRelations(condition).every(isOrderRelation);
+  const isOrder = getRelations(condition).every(({ operator }) => isOrderOperator(operator));
   return isOrder && subject?.kind === 'variable' && subject.name === variable;
 }
 

@@ -3,6 +3,7 @@ import { createRelation, createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
+import { isOrderOperator } from '../../math/relation-signs';
 import { getVariables } from '../../math/tree';
 import { getRelations, hasOnlyEquations } from '../../verifier/line-features';
 import type { Answer } from '../core/answers';
@@ -20,7 +21,6 @@ import { getDegree } from '../polynomials/polynomial';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import { findIntervals } from './find-intervals';
 import { createNumberLine, formatIntervals, type Interval } from './intervals';
-import { isOrderRelation } from './order-relation';
 
 /** Asks for a few members of the solution set. */
 const EXAMPLE_REQUEST = /\b(?:some|a few|several) solutions (?:to|of|for)\b/i;
@@ -118,7 +118,8 @@ export function rearrangeInequality(
   variable: string,
   { learner }: Problem,
 ): MethodResult | null {
-  const row = line.kind === 'relation' && isOrderRelation(line) ? readDifference(line) : null;
+  const row =
+    line.kind === 'relation' && isOrderOperator(line.operator) ? readDifference(line) : null;
   if (!row || getDegree(row) !== 1 || getDegree(row, variable) !== 1) return null;
   const derivation = new Derivation(learner, line);
   isolateTerm(derivation, variable, ALGEBRA_RULES);

@@ -2,6 +2,7 @@ import { SIGN_CHART_TEXT } from '../../locales/inequalities/sign-chart';
 import { createCall, createEquation, createRational } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
+import { isOrderOperator } from '../../math/relation-signs';
 import { getVariables } from '../../math/tree';
 import { createEstimate } from '../../verifier/estimate';
 import { evaluateStatement } from '../../verifier/evaluate-statement';
@@ -22,7 +23,6 @@ import {
   writeStatement,
   type Interval,
 } from './intervals';
-import { isOrderRelation } from './order-relation';
 import { testIntervals } from './test-points';
 
 const SCAN_STEP_COUNT = 360;
@@ -68,7 +68,8 @@ export function solveTrigonometricInequality(
   domain: Interval,
 ): MethodResult | null {
   const variable = getOnlyItem(getVariables(relation));
-  if (!variable || !isOrderRelation(relation) || hasVariableDenominator(relation)) return null;
+  if (!variable || !isOrderOperator(relation.operator) || hasVariableDenominator(relation))
+    return null;
   const derivation = new Derivation(learner, relation);
   const equation = createEquation(relation.left, relation.right);
   derivation.addStep({
