@@ -21,6 +21,15 @@ const WORD_AT_START = /^(?!th\b)[a-z]/i;
 const SUM = /^[^=<>]*[\w)}!] ?[-+][^=<>]*$/;
 const OPERATOR_WORD = /^ (?:times|multiplied by|divided by|minus) $/;
 
+const LETTER = '(?<![a-z])[a-z](?![a-z])';
+const POINT_BEFORE_LETTER = String.raw`(?<=${LETTER}|\)|\^\{\d+\})\.(?=${LETTER})`;
+const POINT_BEFORE_BRACKET = String.raw`(?<=${LETTER}|\^\{\d+\})\.(?=\()`;
+/** A point between two brackets is a product in any text, so `normalizeOperators` converts it. */
+const PRODUCT_POINT = new RegExp(
+  String.raw`(?:${POINT_BEFORE_LETTER}|${POINT_BEFORE_BRACKET})(?<!\\text.*)`,
+  'g',
+);
+
 /** Tests whether two spans with only spaces between them are two expressions or statements. */
 function areSeparateSpans(first: string, second: string): boolean {
   if (OPERATOR_AT_END.test(first) || PREFIX_OPERATOR.test(first)) return false;
@@ -43,7 +52,7 @@ function separateAtWideSpaces(math: string): string {
 /** TeX has no lost exponents or sentences, so "6^4y", "(x + 6)7" and "a.b" are products. */
 function makeProductsExplicit(math: string): string {
   return math
-    .replace(/(?<=(?<![a-z])[a-z]|\)|\^\{\d+\})\.(?=\(|[a-z](?![a-z]))(?<!\\text.*)/g, '*')
+    .replace(PRODUCT_POINT, '*')
     .replace(/(?<=\d\^)\d(?=[a-z])/gi, '{$&}')
     .replace(/(?<!log.{0,9}|\{|\\big)\)(\d+(?:\.\d+)?)(?![\d.a-z^/\\])/g, ')($1)');
 }

@@ -153,8 +153,15 @@ export function readQuotient(node: Expression): QuotientNode | null {
 }
 
 /** Like `readQuotient`, but any other node has the denominator 1. */
-export function splitFraction(node: Expression): Pick<QuotientNode, 'numerator' | 'denominator'> {
-  return readQuotient(node) ?? { numerator: node, denominator: ONE };
+export function convertToQuotient(node: Expression): QuotientNode {
+  return (
+    readQuotient(node) ?? {
+      kind: 'quotient',
+      numerator: node,
+      denominator: ONE,
+      notation: 'fraction',
+    }
+  );
 }
 
 /** Writes `node` over a common denominator, with the common factor out of every bracket. */

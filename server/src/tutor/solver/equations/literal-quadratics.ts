@@ -1,6 +1,6 @@
 import { QUADRATIC_TEXT } from '../../locales/equations/quadratics';
 import { ROOT_TEXT } from '../../locales/equations/roots';
-import { createEquation, createRational, createRoot, createVariable } from '../../math/builders';
+import { createEquation, createRational, createRoot } from '../../math/builders';
 import type { Expression, PowerNode, Relation } from '../../math/expression';
 import { containsVariable, getNodes } from '../../math/tree';
 import { assertSupported, requireValue } from '../core/assert-supported';
@@ -13,8 +13,8 @@ import { createTerm, splitTerm } from '../core/term';
 import { factorSide } from '../factoring/factorization';
 import { getRelation } from '../linear/inverse-operations';
 import { isLinearIn } from '../linear/isolate-term';
-import { getExponent, getPolynomialVariables } from '../polynomials/polynomial';
-import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
+import { createMonomial, getMonomialRoot } from '../polynomials/polynomial';
+import { readPolynomial, writeMonomial, writePolynomial } from '../polynomials/polynomial-tree';
 import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { startCase } from './common-steps';
 import { addPlusMinusStep } from './power-equations';
@@ -45,15 +45,13 @@ export function isEvenPower(node: Expression): node is PowerNode {
 }
 
 /** Returns ab for a²b². With both signs in front, it gives the same two values as |ab|. */
-function getMonomialRoot(radicand: Expression, index: number): Expression | null {
+function simplifyMonomialRoot(radicand: Expression, index: number): Expression | null {
   const [term, ...otherTerms] = readPolynomial(radicand) ?? [];
   if (!term || otherTerms.length > 0 || term.coefficient.lt(0)) return null;
-  const exponents = getPolynomialVariables([term]).map(
-    (name) => [name, getExponent(term, name) / index] as const,
-  );
-  if (!exponents.every(([, exponent]) => Number.isInteger(exponent))) return null;
+  const variableRoot = getMonomialRoot(createMonomial(1, term.exponents), index);
+  if (!variableRoot) return null;
   const number = splitTerm(simplifyExpression(createRoot(createRational(term.coefficient), index)));
-  const powers = exponents.map(([name, exponent]) => writePower(createVariable(name), exponent));
+  const powers = splitTerm(writeMonomial(variableRoot)).factors;
   return createTerm({ coefficient: number.coefficient, factors: [...powers, ...number.factors] });
 }
 
@@ -77,7 +75,7 @@ function solveBySquareRoot(
     text: QUADRATIC_TEXT.takeBothRoots,
     parameters: { base: power.base },
   });
-  const result = getMonomialRoot(isolated.right, index);
+  const result = simplifyMonomialRoot(isolated.right, index);
   if (result) {
     cases = addPlusMinusStep(derivation, power.base, result, {
       text: QUADRATIC_TEXT.simplifyLiteralRoot,

@@ -118,24 +118,15 @@ function hasUnsimplifiedRoots(line: Expression): boolean {
   );
 }
 
-function simplifyLineProblem(problem: LineProblem): MethodResult | null {
-  const { line, learner } = problem;
-  if (isStatement(line) || !isAlgebraic(line) || containsNode(line, isLogarithm)) return null;
-  if (hasMisreadLetters(problem) || asksForProperty(problem)) return null;
-  if (lacksBrackets(line, problem)) throw createAmbiguityError('x + 1 ÷ x - 2');
-  const openRootResult = line.kind === 'sum' ? OPEN_ROOT_METHOD(problem) : null;
-  if (openRootResult) return openRootResult;
-  if (hasOpenRoot(problem.text)) throw createAmbiguityError('√x^2 + 1');
-  const isComplexRequested = problem.hasInstruction(COMPLEX_FORM) || containsImaginaryUnit(line);
-  if (isNonRealRoot(removeSign(line)) && !isComplexRequested)
-    return explainNonRealRoot(line, problem);
+function isComplexRequested(line: Expression, { hasInstruction }: LineProblem): boolean {
+  return hasInstruction(COMPLEX_FORM) || containsImaginaryUnit(line);
+}
 
-  const derivation = new Derivation(learner, line);
-  const topicIds = getExpressionTopicIds(line);
-  const result: MethodResult = { derivation, topicIds };
-  if (problem.decimalPlaces !== null)
-    return containsVariable(line) ? null : { derivation, topicIds: ['roots'] };
-
+function addSimplificationSteps(
+  derivation: Derivation,
+  line: Expression,
+  problem: LineProblem,
+): void {
   if (problem.hasInstruction(COMMON_DENOMINATOR))
     addRuleSteps(derivation, createClearingSteps(line, derivation) ?? []);
   if (problem.hasInstruction(EXPAND) && hasOnlyMonomialDenominators(line))
@@ -147,18 +138,34 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
     });
   }
   applyPositiveExpressions(derivation, line, problem.sourceText);
-  const isSingleFraction = problem.hasInstruction(SINGLE_FRACTION);
-  combineFractions(derivation, isSingleFraction);
-  if (isSingleFraction && isSumWithFraction(derivation.line)) return null;
-  if (derivation.steps.length > 0 && hasUnsimplifiedRoots(getCurrentExpression(derivation)))
-    return null;
-  const hasAbsoluteValue = containsNode(derivation.line, ({ kind }) => kind === 'call');
-  if (hasAbsoluteValue && NONZERO_BOUND.test(problem.sourceText)) return null;
-  if (!hasNamedForms(getCurrentExpression(derivation), problem.sourceText)) return null;
-  applyOrderRequest(derivation, problem);
-  if (problem.hasInstruction(IN_FACTORED_FORM) && !factorFraction(derivation))
+  combineFractions(derivation, problem.hasInstruction(SINGLE_FRACTION));
+}
+
+/** Tests whether the current line is as simple as `problem` asks, and in each form that it names. */
+function hasRequestedForm(derivation: Derivation, problem: LineProblem): boolean {
+  const current = getCurrentExpression(derivation);
+  if (problem.hasInstruction(SINGLE_FRACTION) && isSumWithFraction(current)) return false;
+  if (derivation.steps.length > 0 && hasUnsimplifiedRoots(current)) return false;
+  const hasAbsoluteValue = containsNode(current, ({ kind }) => kind === 'call');
+  if (hasAbsoluteValue && NONZERO_BOUND.test(problem.sourceText)) return false;
+  return hasNamedForms(current, problem.sourceText);
+}
+
+function applyFactoringRequest(derivation: Derivation, { hasInstruction }: LineProblem): void {
+  if (hasInstruction(IN_FACTORED_FORM) && !factorFraction(derivation))
     completeFactoring(derivation);
-  if (problem.hasInstruction(APPROXIMATE) && !containsVariable(line) && !isComplexRequested) {
+}
+
+/** Ends the `derivation` of `line` with its decimal value, its excluded values or its last line. */
+function concludeSimplification(
+  derivation: Derivation,
+  line: Expression,
+  problem: LineProblem,
+): MethodResult | null {
+  const topicIds = getExpressionTopicIds(line);
+  const result: MethodResult = { derivation, topicIds };
+  const asksForValue = problem.hasInstruction(APPROXIMATE) && !containsVariable(line);
+  if (asksForValue && !isComplexRequested(line, problem)) {
     if (derivation.steps.length === 0)
       derivation.addStep({ line, text: EXPRESSION_TEXT.alreadySimplest });
     return { ...result, answer: createValueAnswer(derivation, problem) };
@@ -170,6 +177,28 @@ function simplifyLineProblem(problem: LineProblem): MethodResult | null {
   const exclusions = isRationalExpression(line) ? findExclusions(line) : null;
   if (exclusions) derivation.addStep(exclusions.step);
   return result;
+}
+
+function simplifyLineProblem(problem: LineProblem): MethodResult | null {
+  const { line, learner } = problem;
+  if (isStatement(line) || !isAlgebraic(line) || containsNode(line, isLogarithm)) return null;
+  if (hasMisreadLetters(problem) || asksForProperty(problem)) return null;
+  if (lacksBrackets(line, problem)) throw createAmbiguityError('x + 1 ÷ x - 2');
+  const openRootResult = line.kind === 'sum' ? OPEN_ROOT_METHOD(problem) : null;
+  if (openRootResult) return openRootResult;
+  if (hasOpenRoot(problem.text)) throw createAmbiguityError('√x^2 + 1');
+  if (isNonRealRoot(removeSign(line)) && !isComplexRequested(line, problem))
+    return explainNonRealRoot(line, problem);
+
+  const derivation = new Derivation(learner, line);
+  if (problem.decimalPlaces !== null)
+    return containsVariable(line) ? null : { derivation, topicIds: ['roots'] };
+
+  addSimplificationSteps(derivation, line, problem);
+  if (!hasRequestedForm(derivation, problem)) return null;
+  applyOrderRequest(derivation, problem);
+  applyFactoringRequest(derivation, problem);
+  return concludeSimplification(derivation, line, problem);
 }
 
 export const SIMPLIFY_METHOD: LineMethod = {

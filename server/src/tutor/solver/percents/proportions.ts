@@ -3,7 +3,6 @@ import { RATIO_TEXT } from '../../locales/percents/ratios';
 import {
   createDecimal,
   createEquation,
-  createNegation,
   createQuotient,
   createRational,
   createVariable,
@@ -28,6 +27,7 @@ import { createInstruction } from '../core/phrases';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
+import { splitFraction } from '../polynomials/monomial-fractions';
 import { addMultiplierStep, addScalingStep } from '../number-forms/scaling-steps';
 
 type Terms = [a: Expression, b: Expression, c: Expression, d: Expression];
@@ -77,14 +77,14 @@ function readTerms(text: string): Terms | null {
     [verbalTerms, colonTerms, isList ? listedTerms : []].find(({ length }) => length > 0) ?? [];
   const source = removeNouns(d ? `(${a})/(${b}) = (${c})/(${d})` : text);
   const sides = source.includes('=') ? source.split('=') : splitList(source);
-  const [left, right, ...others] = sides.map(parseCapture).map(splitFraction);
+  const [left, right, ...others] = sides
+    .map(parseCapture)
+    .map((side) => (isSignedQuotient(side) ? splitFraction(side) : null));
   return left && right && others.length === 0 ? [...left, ...right] : null;
 }
 
-function splitFraction(node: Expression): [Expression, Expression] | null {
-  if (node.kind === 'quotient') return [node.numerator, node.denominator];
-  const parts = node.kind === 'negation' ? splitFraction(node.operand) : null;
-  return parts && [createNegation(parts[0]), parts[1]];
+function isSignedQuotient(node: Expression): boolean {
+  return node.kind === 'negation' ? isSignedQuotient(node.operand) : node.kind === 'quotient';
 }
 
 function createProportion([a, b, c, d]: Terms): Relation {

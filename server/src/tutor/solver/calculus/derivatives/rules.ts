@@ -244,7 +244,8 @@ export function findDerivativeRewrite(
   throw new MathError('unsupported', `No rule differentiates a ${operand.kind} node`);
 }
 
-function applyAllRules(operand: Expression, variable: string): Expression {
+/** Returns the derivative as the rules give it, unsimplified. */
+export function applyAllRules(operand: Expression, variable: string): Expression {
   return replaceNodes(findDerivativeRewrite(DERIVATIVE_RULES, operand, variable).result, (node) =>
     node.kind === 'derivative' ? applyAllRules(node.operand, variable) : null,
   );

@@ -7,6 +7,7 @@ import {
 } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
 import { formatTex } from '../../../math/format-tex';
+import { formatText } from '../../../math/format-text';
 import {
   containsVariable,
   getFactors,
@@ -22,7 +23,7 @@ import { factorBrackets, factorForm, simplifyExpression } from '../../symbolic/s
 import { writeForm } from '../../symbolic/write-form';
 import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
 import { computeDerivative } from '../derivatives/rules';
-import { createDerivative, createIntegral, splitFraction } from '../expressions';
+import { convertToQuotient, createDerivative, createIntegral } from '../expressions';
 import { chooseNewVariable, convertToNotes, formatDifferential } from './change-variable';
 import { countInnerFunctions, listInnerFunctions, replaceInner } from './inner-functions';
 import { usePythagoreanIdentity } from './pythagorean-identities';
@@ -30,7 +31,7 @@ import { createWorking, type Search, type Technique, type Working } from './tech
 
 /** Returns `integrand`/`derivative` when a factor of the numerator is a rational multiple of `derivative`. */
 function cancelFactor(integrand: Expression, derivative: Expression): Form | null {
-  const { numerator, denominator } = splitFraction(integrand);
+  const { numerator, denominator } = convertToQuotient(integrand);
   const factors = getFactors(numerator);
   const terms = createForm(derivative);
   for (const [index, factor] of factors.entries()) {
@@ -79,8 +80,15 @@ function changeVariable(
   if (createForm(derivative).length === 0) return null;
   const unknown = createVariable(name);
   const ratio = divideForms(createForm(integrand), createForm(derivative));
-  const replaceIn = (form: Form): Expression | null =>
-    replaceInner(writeForm(form), inner, unknown, variable, solvesSums);
+  // Most of the forms below are equal, and a second attempt on one would fail again.
+  const attemptedTexts = new Set<string>();
+  const replaceIn = (form: Form): Expression | null => {
+    const expression = writeForm(form);
+    const text = formatText(expression);
+    if (attemptedTexts.has(text)) return null;
+    attemptedTexts.add(text);
+    return replaceInner(expression, inner, unknown, variable, solvesSums);
+  };
   const replaced =
     replaceIn(ratio) ??
     replaceIn(factorBrackets(ratio)) ??

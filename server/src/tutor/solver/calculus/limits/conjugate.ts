@@ -14,7 +14,7 @@ import type { Rewrite } from '../../core/rewrite';
 import { createForm } from '../../symbolic/create-form';
 import { expandForm } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { TWO, splitFraction } from '../expressions';
+import { TWO, convertToQuotient } from '../expressions';
 import { getBehavior, isVanishing } from './behavior';
 import type { LimitRule } from './limit-rule';
 
@@ -34,7 +34,7 @@ function splitAtRadical(node: Expression): [first: Expression, second: Expressio
 
 /** (√x - 2)/(x - 4) becomes (x - 4)/((x - 4)(√x + 2)). */
 export const multiplyByConjugate: LimitRule = (operand, approach): Rewrite[] | null => {
-  const { numerator, denominator } = splitFraction(operand);
+  const { numerator, denominator } = convertToQuotient(operand);
   const side = [numerator, denominator].find((part) => {
     const behavior = splitAtRadical(part) ? getBehavior(part, approach) : undefined;
     return behavior === null || (behavior !== undefined && isVanishing(behavior));

@@ -55,7 +55,7 @@ import {
   simplifyRatioProduct,
   useSineLimit,
 } from './indeterminate-forms';
-import { hasVariableDivisor, type LimitRule } from './limit-rule';
+import { MAX_NODE_COUNT, hasVariableDivisor, memoizeRule, type LimitRule } from './limit-rule';
 import {
   combineFractions,
   combineLogarithms,
@@ -70,7 +70,6 @@ import {
 /** A short search comes first, since L'Hôpital's rule can apply for ever without progress. */
 const REWRITE_LIMITS = [4, 12];
 const MAX_ATTEMPT_COUNT = 40;
-const MAX_NODE_COUNT = 90;
 
 export const LIMIT_RULES: readonly LimitRule[] = [
   takeRootOfSquare,
@@ -102,7 +101,7 @@ const SPLITTING_RULES = [extractDominantTerm, divideByDominantTerm, divideRootBy
 
 interface LimitContext {
   derivation: Derivation;
-  rules: readonly LimitRule[];
+  rules: readonly { rewrite: LimitRule; isSplit: boolean }[];
   rewriteCount: number;
   /** True directly after one of `SPLITTING_RULES`. */
   isSplit?: boolean;
@@ -257,16 +256,12 @@ function searchLimit(limit: LimitNode, context: LimitContext): LimitValue {
   const innerContext = { ...context, rewriteCount: rewriteCount + 1, isSplit: false };
   // The limit of e^(v ln u) comes from its exponent. A rewrite would only restore uᵛ.
   const isExponential = operand.kind === 'power' && !containsVariable(operand.base, variable);
-  for (const rule of isExponential || context.isSplit ? [] : rules) {
-    const rewrites = runUnlessUnsupported(() => rule(operand, approach));
+  for (const { rewrite, isSplit } of isExponential || context.isSplit ? [] : rules) {
+    const rewrites = rewrite(operand, approach);
     if (!rewrites) continue;
     budget.attemptCount += 1;
     const outcome = attemptSteps(derivation, (trial) =>
-      applyRewrites(limit, rewrites, {
-        ...innerContext,
-        derivation: trial,
-        isSplit: SPLITTING_RULES.includes(rule),
-      }),
+      applyRewrites(limit, rewrites, { ...innerContext, derivation: trial, isSplit }),
     );
     if (outcome) return outcome.value;
   }
@@ -277,8 +272,13 @@ function searchLimit(limit: LimitNode, context: LimitContext): LimitValue {
 export function deriveLimit(
   derivation: Derivation,
   limit: LimitNode,
-  rules = LIMIT_RULES,
+  limitRules = LIMIT_RULES,
 ): LimitValue {
+  // Different branches, and the second search, reach the same operands.
+  const rules = limitRules.map((rule) => ({
+    rewrite: memoizeRule(rule),
+    isSplit: SPLITTING_RULES.includes(rule),
+  }));
   for (const maxRewriteCount of REWRITE_LIMITS) {
     const budget = { attemptCount: 0, maxRewriteCount };
     const outcome = attemptSteps(derivation, (trial) =>

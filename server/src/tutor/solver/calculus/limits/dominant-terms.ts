@@ -15,7 +15,13 @@ import { evaluateNumeric } from '../../../verifier/evaluate';
 import { removeSign } from '../../arithmetic/signs';
 import { isWrittenAlike, simplifyExpression } from '../../symbolic/simplify';
 import { readExponentialTerms, type ExponentialTerm } from '../exponential-terms';
-import { ONE, createMultiple, readQuotient, splitFraction, transformTerm } from '../expressions';
+import {
+  ONE,
+  createMultiple,
+  readQuotient,
+  convertToQuotient,
+  transformTerm,
+} from '../expressions';
 import {
   getBehavior,
   getInfinitySign,
@@ -45,7 +51,7 @@ function divideTerms(sum: Expression, divisor: Expression): Expression {
 
 /** (eˣ − x²)/(eˣ + x) becomes (1 − x²/eˣ)/(1 + x/eˣ). */
 export const divideByDominantTerm: LimitRule = (operand, approach) => {
-  const { numerator, denominator } = splitFraction(operand);
+  const { numerator, denominator } = convertToQuotient(operand);
   if (
     !getInfinitySign(approach.target) ||
     numerator.kind !== 'sum' ||
@@ -69,7 +75,7 @@ function getSumRadicand(side: Expression): Expression | null {
 
 /** √(x + e⁴ˣ)/(e²ˣ + x) becomes √(x/e⁴ˣ + 1)/(1 + x/e²ˣ). */
 export const divideRootByDominantTerm: LimitRule = (operand, approach) => {
-  const { numerator, denominator } = splitFraction(operand);
+  const { numerator, denominator } = convertToQuotient(operand);
   const sides = [numerator, denominator];
   if (
     !getInfinitySign(approach.target) ||

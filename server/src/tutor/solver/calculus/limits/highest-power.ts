@@ -16,7 +16,7 @@ import {
 import { distributeForms, multiplyForms, raiseForm } from '../../symbolic/multiply-forms';
 import { expandForm } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { isVariable, splitFraction } from '../expressions';
+import { isVariable, convertToQuotient } from '../expressions';
 import { getBehavior, getInfinitySign, type Approach, type Behavior } from './behavior';
 import { divideUnlessByOne, type LimitRule } from './limit-rule';
 
@@ -72,7 +72,7 @@ function getGrowth(form: Form, approach: Approach): Growth | null {
 /** At infinity, (3x² + 1)/(x² - x) becomes (3 + 1/x²)/(1 - 1/x). */
 export const extractHighestPower: LimitRule = (operand, approach) => {
   if (!getInfinitySign(approach.target)) return null;
-  const { numerator, denominator } = splitFraction(operand);
+  const { numerator, denominator } = convertToQuotient(operand);
   const [top, bottom] = [numerator, denominator].map((side) =>
     getGrowth(createForm(side), approach),
   );

@@ -5,7 +5,13 @@ import { TRIGONOMETRIC_TEXT } from '../../../locales/calculus/trigonometric-inte
 import { SYMBOLIC_TEXT } from '../../../locales/core/symbolic';
 import { createProduct, createQuotient } from '../../../math/builders';
 import type { Expression, QuotientNode } from '../../../math/expression';
-import { containsNode, containsVariable, getNodes, isNumber } from '../../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getChildren,
+  getNodes,
+  isNumber,
+} from '../../../math/tree';
 import type { Rewrite } from '../../core/rewrite';
 import { writePower } from '../../polynomials/polynomial-tree';
 import { createForm } from '../../symbolic/create-form';
@@ -14,7 +20,7 @@ import { expandForm, isWrittenAlike, simplifyExpression } from '../../symbolic/s
 import { isTrigonometricCall } from '../../symbolic/special-angles';
 import { writeForm } from '../../symbolic/write-form';
 import { convertToSineAndCosine } from '../../trigonometry/sine-and-cosine';
-import { computeDerivative } from '../derivatives/rules';
+import { applyAllRules } from '../derivatives/rules';
 import {
   ONE,
   convertToBaseE,
@@ -25,7 +31,10 @@ import {
 import { convertToExponentials } from '../trigonometric-forms';
 import { getBehavior, isInfinite, isVanishing, type Approach } from './behavior';
 import { getBehaviorByDegree } from './highest-power';
-import { hasVariableDivisor, type LimitRule } from './limit-rule';
+import { MAX_NODE_COUNT, hasVariableDivisor, type LimitRule } from './limit-rule';
+
+/** Simplifying larger derivatives is slow, and does not bring them under `MAX_NODE_COUNT`. */
+const MAX_DERIVATIVE_NODE_COUNT = 1.75 * MAX_NODE_COUNT;
 
 export function getIndeterminateForm(
   operand: Expression,
@@ -75,7 +84,16 @@ export const applyLHopitalRule: LimitRule = (operand, approach) => {
     numerator: transform(quotient.numerator, approach.variable),
     denominator: transform(quotient.denominator, approach.variable),
   });
-  const result = mapSides(computeDerivative);
+  const derivatives = mapSides(applyAllRules);
+  const nodeCount = getChildren(derivatives).flatMap((side) =>
+    getNodes(writeForm(createForm(side))),
+  ).length;
+  if (nodeCount > MAX_DERIVATIVE_NODE_COUNT) return null;
+  const result = {
+    ...derivatives,
+    numerator: simplifyExpression(derivatives.numerator),
+    denominator: simplifyExpression(derivatives.denominator),
+  };
   const steps: Rewrite[] = [
     {
       result: mapSides(createDerivative),
@@ -89,15 +107,15 @@ export const applyLHopitalRule: LimitRule = (operand, approach) => {
       parameters: { top: result.numerator, bottom: result.denominator },
     },
   ];
+  const hasNestedFraction = [result.numerator, result.denominator].some(hasVariableDivisor);
+  if (!hasNestedFraction && getBehavior(result, approach)) return steps;
   const simplified = simplifyExpression(result);
-  if ([result.numerator, result.denominator].some(hasVariableDivisor)) {
+  if (hasNestedFraction)
     return [...steps, { result: simplified, text: LIMIT_REWRITE_TEXT.combineFractions }];
-  }
   // Without cancelling, 3x²/(2x e^(x²)) would never lose its power of x.
   const countVariables = (expression: Expression): number =>
     getNodes(expression).filter(({ kind }) => kind === 'variable').length;
-  const isCancelled =
-    !getBehavior(result, approach) && countVariables(simplified) < countVariables(result);
+  const isCancelled = countVariables(simplified) < countVariables(result);
   return isCancelled
     ? [
         ...steps,

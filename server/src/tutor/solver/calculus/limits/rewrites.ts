@@ -37,7 +37,7 @@ import {
   isAbsoluteValue,
   isEulerNumber,
   readQuotient,
-  splitFraction,
+  convertToQuotient,
   writeFactoredFraction,
   type Formula,
 } from '../expressions';
@@ -190,7 +190,7 @@ const DIFFERENCE_FORMULAS: Partial<Record<FunctionName, Formula>> = {
 
 /** (sin(x + h) − sin x)/h becomes 2 cos(x + h/2) sin(h/2)/h. */
 export const convertDifferenceToProduct: LimitRule = (operand) => {
-  const { numerator, denominator } = splitFraction(operand);
+  const { numerator, denominator } = convertToQuotient(operand);
   const terms = numerator.kind === 'sum' ? numerator.terms : [];
   const [first, second] = terms.map((term) => getNodes(term).find(isTrigonometricCall));
   if (!first || !second || first.name !== second.name) return null;
