@@ -1,10 +1,11 @@
 import type { Language } from '../learner';
 import { MathError } from '../math/math-error';
+import { removeBullets } from './bullets';
 import { normalizeCharacters } from './characters';
 import { isSpanishText } from './detect-spanish';
 import { assertNoFullWidthLabelDot, removeExerciseLabel, removeMarkCount } from './exercise-label';
 import { expandFractionsAfterDecimals, resolveFractionSlashes } from './fractions';
-import { assertNoAbstractVectorProduct, convertLatex } from './latex/convert-latex';
+import { convertLatex } from './latex/convert-latex';
 import { joinLines } from './lines';
 import { normalizeNumberSeparators } from './number-separators';
 import { convertLetterXToTimes, normalizeOperators } from './operators';
@@ -23,13 +24,11 @@ import { collapseSpaces } from './text-context';
  */
 export function normalizeText(text: string, language: Language): string {
   assertNoFullWidthLabelDot(text);
-  assertNoAbstractVectorProduct(text);
   const isSpanish = isSpanishText(text, language);
 
-  // In a problem the arrow of a vector is only a style, whereas speech reads it aloud.
-  let result = normalizeCharacters(text).replace(/\\vec(?![a-z])/g, '\\mathbf');
+  let result = normalizeCharacters(text);
   result = collapseSpaces(convertLatex(expandFractionsAfterDecimals(result)));
-  result = removeMarkCount(removeExerciseLabel(result));
+  result = removeMarkCount(removeExerciseLabel(removeBullets(result)));
   result = normalizeScripts(result);
   result = normalizeNumberSeparators(result, isSpanish);
 

@@ -19,6 +19,7 @@ import { splitConditionalRounding } from './core/rounding-request';
 import { runUnlessUnsupported } from './core/template';
 import { isPartialAnswer } from './wording/partial-requests';
 import { restateRequest } from './wording/restate-request';
+import { meetSecondaryRequests } from './wording/secondary-requests';
 
 const LINE_METHODS = AREAS.flatMap((area) => area.lineMethods);
 const TEXT_METHODS = AREAS.flatMap((area) => area.textMethods);
@@ -121,7 +122,7 @@ export function draftSolution({ text, language, grade }: SolveRequest): DraftSol
   const isPartial = isPartialAnswer(problem.sourceText, solution.answer.text, (plainText) =>
     tryGetAnswerText(plainText, problem.learner),
   );
-  return isPartial ? null : solution;
+  return isPartial ? null : meetSecondaryRequests(solution, text, language);
 }
 
 /** Solves `request.text` by rules. A solution with a refuted step is never returned. */

@@ -1,4 +1,3 @@
-import { MathError } from '../../math/math-error';
 import { LatexReader } from './latex-reader';
 import { removeMathDelimiters } from './math-spans';
 
@@ -21,6 +20,8 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\\[a-z]+) (?=\^)/gi, ''],
   [/\^\\circ ?(?=[CF]\b)/g, '°'],
   [/(?<=\\(?:begin|end)) +/g, ''],
+  // A bold lowercase letter is a vector. The mark stays, so that no reader takes it for a number.
+  [/\\(?:vec|mathbf|boldsymbol)(?: ?\{ ?([a-z]) ?\}| ([a-z]))/g, '\\vec{$1$2}'],
   [/\\vv(?![a-z])/g, '\\overrightarrow'],
   [/(?<=vectors?\b.{0,300})\\d?binom\{([^{}]*)\}\{([^{}]*)\}/gi, '[[$1], [$2]]'],
   [LONG_DIVISION, '$2 ÷ $1'],
@@ -51,15 +52,4 @@ export function convertLatex(text: string): string {
     source,
   );
   return new LatexReader(simplifiedSource).readUntil();
-}
-
-/** Rejects a product of vectors with no components: as plain letters they would multiply as numbers. */
-export function assertNoAbstractVectorProduct(text: string): void {
-  if (
-    /\\vec(?![a-z])/.test(text) &&
-    /\\(?:times|cdot)|[×·]/.test(text) &&
-    !/[=,]|\\begin|\{?[ijk]\b/.test(text)
-  ) {
-    throw new MathError('unsupported', 'A vector product has no components.');
-  }
 }

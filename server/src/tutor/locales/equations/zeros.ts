@@ -1,6 +1,28 @@
 import type { RuleText } from '../rule-text';
 
 export const ZERO_TEXT = {
+  omitGivenZeros: {
+    en: [
+      'Keep the other zeros',
+      'We set aside what the problem already gave us. That leaves {result}.',
+      'A given zero is listed again only when it is a repeated zero.',
+    ],
+    es: [
+      'Quédate con los otros ceros',
+      'Apartamos lo que el problema ya nos dio. Queda {result}.',
+      'Un cero dado solo vuelve a aparecer si es un cero múltiple.',
+    ],
+    zh: [
+      '写出其余的零点',
+      '去掉题目已经给出的，剩下 {result}。',
+      '已知的零点只有是重根时才会再次列出。',
+    ],
+    hi: [
+      'बाकी शून्यक लिखें',
+      'जो प्रश्न में पहले से दिया है, उसे अलग रखते हैं। बचता है {result}।',
+      'दिया हुआ शून्यक दोबारा तभी लिखते हैं जब वह एक से अधिक बार आता हो।',
+    ],
+  },
   setToZero: {
     en: [
       'Set the function equal to 0',

@@ -27,7 +27,7 @@ function getShownLine(step: SolverStep): Line | null {
   return typeof step.claim === 'object' ? step.claim : null;
 }
 
-function createDraftStep(
+export function createDraftStep(
   step: SolverStep,
   verification: Verification,
   language: Language,
@@ -48,7 +48,7 @@ function createDraftStep(
   };
 }
 
-function isAssignment(line: Line): line is Relation {
+export function isAssignment(line: Line): line is Relation {
   return line.kind === 'relation' && '=≈'.includes(line.operator) && line.left.kind === 'variable';
 }
 
@@ -64,21 +64,35 @@ function getAnswerValues(line: Line): string[] {
   return [formatAscii(numeral?.form === 'mixed' ? createRational(numeral.value) : line)];
 }
 
+/** Formats `line` for a unit to follow. A final sum gets brackets, as in "P = (7π + 14) cm". */
+function formatBeforeUnit(line: Line, language: Language): { text: string; markup: string } {
+  const value = line.kind === 'relation' ? line.right : line;
+  const [text, markup] = [formatText(line, language), formatTex(line, [], language)];
+  if (value.kind !== 'sum') return { text, markup };
+  const [sumText, sumMarkup] = [formatText(value, language), formatTex(value, [], language)];
+  return {
+    text: `${text.slice(0, -sumText.length)}(${sumText})`,
+    markup: `${markup.slice(0, -sumMarkup.length)}\\left(${sumMarkup}\\right)`,
+  };
+}
+
 /** Describes `line`, followed by `unit`, as a final answer. */
 export function createLineAnswer(
   line: Line,
   language: Language,
   unit?: string,
 ): Pick<DraftAnswer, 'values' | 'text' | 'markup'> {
-  const unitSuffix = unit && /^[%°]$/.test(unit) ? unit : ` ${unit}`;
+  const values = getAnswerValues(line);
+  if (!unit || line.kind === 'truth') {
+    const markup = line.kind === 'truth' ? null : formatTex(line, [], language);
+    return { values, text: formatText(line, language), markup };
+  }
+  const unitSuffix = /^[%°]$/.test(unit) ? unit : ` ${unit}`;
+  const { text, markup } = formatBeforeUnit(line, language);
   return {
-    values: getAnswerValues(line),
-    text: formatText(line, language) + (unit ? unitSuffix : ''),
-    markup:
-      line.kind === 'truth'
-        ? null
-        : formatTex(line, [], language) +
-          (unit ? `\\text{${unitSuffix}}`.replace('\\text{%}', '\\%') : ''),
+    values,
+    text: text + unitSuffix,
+    markup: markup + (unit === '%' ? '\\%' : `\\text{${unitSuffix}}`),
   };
 }
 

@@ -27,6 +27,7 @@ import {
   type SolvingKeyword,
   type SolvingRequest,
 } from './prose/solving-request';
+import { appendCoefficients } from './quadratic-coefficients';
 import { solveForRemainingVariable } from './remaining-variable';
 import { solveEquation, type EquationRequest } from './solve-equation';
 import type { QuadraticMethod } from './strategy';
@@ -73,7 +74,9 @@ export const EQUATION_METHOD: LineMethod = {
 
 export function readEquationOptions(request: SolvingRequest): EquationRequest {
   return {
-    quadraticMethod: METHOD_NAMES.find((name) => request.hasKeyword(name)),
+    quadraticMethod:
+      METHOD_NAMES.find((name) => request.hasKeyword(name)) ??
+      (request.hasKeyword('coefficients') ? 'formula' : undefined),
     numberSet: readNumberSet((name) => request.hasKeyword(name)),
   };
 }
@@ -170,10 +173,8 @@ export function solveEquationRequest(problem: Problem): MethodResult | null {
     ...readEquationOptions(request),
     conditions: [...conditions, ...signConditions],
   });
-  return (
-    result && {
-      ...(request.hasKeyword('classify') ? addClassification(result) : result),
-      problemMarkup: formatTex(equation),
-    }
-  );
+  if (!result) return null;
+  const shownResult = { ...result, problemMarkup: formatTex(equation) };
+  if (request.hasKeyword('coefficients')) return appendCoefficients(shownResult, problem);
+  return request.hasKeyword('classify') ? addClassification(shownResult) : shownResult;
 }

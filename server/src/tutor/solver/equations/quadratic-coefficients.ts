@@ -1,5 +1,8 @@
 import Fraction from 'fraction.js';
+import type { Language } from '../../learner';
+import { QUADRATIC_FORMULA_TEXT } from '../../locales/equations/quadratic-formula';
 import { createEquation, createRational, createVariable } from '../../math/builders';
+import type { Answer } from '../core/answers';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -8,19 +11,38 @@ import type { MethodResult, Problem } from '../core/method';
 import { isEquation } from '../core/statements';
 import { getRelation } from '../linear/inverse-operations';
 import { getLeadingCoefficient } from '../polynomials/polynomial';
+import { appendAnswer } from './append-answer';
 import {
   asksForSolutions,
   getRequestedStatement,
   readSolvingRequest,
 } from './prose/solving-request';
 import { addCoefficientStep } from './quadratic-formula';
-import { readQuadratic } from './quadratic-roots';
+import { readQuadratic, type Quadratic } from './quadratic-roots';
 import {
   divideEquation,
   readDifference,
   requirePolynomial,
   writeStandardForm,
 } from './standard-form';
+
+function createCoefficientAnswer(quadratic: Quadratic, language: Language): Answer {
+  const parts = (['a', 'b', 'c'] as const).map((name) =>
+    createEquation(createVariable(name), createRational(quadratic[name])),
+  );
+  return createLineAnswer({ kind: 'and', parts }, language);
+}
+
+/** Adds the coefficients that the steps of `result` read to its answer. Returns null when they read none. */
+export function appendCoefficients(result: MethodResult, problem: Problem): MethodResult | null {
+  const step = result.derivation.steps.find(
+    ({ text }) => text === QUADRATIC_FORMULA_TEXT.identifyCoefficients,
+  );
+  const { a, b, c } = step?.parameters ?? {};
+  if (!(a instanceof Fraction && b instanceof Fraction && c instanceof Fraction)) return null;
+  const coefficients = createCoefficientAnswer({ a, b, c }, problem.learner.language);
+  return appendAnswer(result, coefficients, problem);
+}
 
 /** Writes a quadratic equation in standard form, and names its coefficients on request. */
 export function identifyCoefficients(problem: Problem): MethodResult | null {
@@ -46,10 +68,7 @@ export function identifyCoefficients(problem: Problem): MethodResult | null {
       'a quadratic',
     );
     addCoefficientStep(derivation, quadratic);
-    const parts = (['a', 'b', 'c'] as const).map((name) =>
-      createEquation(createVariable(name), createRational(quadratic[name])),
-    );
-    answers.push(createLineAnswer({ kind: 'and', parts }, language));
+    answers.push(createCoefficientAnswer(quadratic, language));
   }
   return { derivation, topicIds: ['quadratic-equations'], answer: joinAnswers(answers) };
 }

@@ -12,15 +12,7 @@ import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
-import {
-  containsVariable,
-  getTerms,
-  getVariables,
-  isNumber,
-  isStatement,
-  substituteVariable,
-} from '../../math/tree';
-import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
+import { getTerms, getVariables, isNumber, isStatement } from '../../math/tree';
 import { getRelations } from '../../verifier/line-features';
 import type { Answer } from '../core/answers';
 import { assertSupported } from '../core/assert-supported';
@@ -29,20 +21,19 @@ import { createLineAnswer } from '../core/draft-solution';
 import { getAnswer, joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { stackLines } from '../core/stack-lines';
-import { isEquation } from '../core/statements';
+import { createRootLine, isEquation } from '../core/statements';
 import { createTerm } from '../core/term';
-import { dividePolynomials, getPolynomialGcd } from '../polynomials/divisibility';
+import { getPolynomialGcd } from '../polynomials/divisibility';
 import {
   createUnivariatePolynomial,
   getCoefficients,
   getDegree,
   getLeadingCoefficient,
-  getPolynomialVariables,
   type Polynomial,
 } from '../polynomials/polynomial';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
-import { separateAssignments } from './assignments';
 import { readEquationOptions } from './equation-methods';
+import { countFactor, countGivenZero, isTrueHint } from './given-zeros';
 import type { Operand } from './prose/operands';
 import {
   getNamedUnknowns,
@@ -58,6 +49,8 @@ import { requirePolynomial } from './standard-form';
 
 const ZEROS_WORD = /zeroe?s|the 0 of|ceros|零点|शून्यक/i;
 
+const OTHER_ZEROS = /\b(?:other|remaining|rest of the) (?:[\w-]+ )?(?:zero|root|solution|0)/i;
+
 const ZERO_KEYWORDS = [
   ...SOLVING_KEYWORDS,
   'complex',
@@ -72,11 +65,6 @@ const ZERO_KEYWORDS = [
   'formula',
   'graphing',
 ] as const;
-
-function countFactor(polynomial: Polynomial, factor: Polynomial): number {
-  const { quotient, remainder } = dividePolynomials(polynomial, factor);
-  return remainder.length === 0 ? 1 + countFactor(quotient, factor) : 0;
-}
 
 /** Throws an `unsupported` MathError when a root that is not rational is repeated. */
 function getMultiplicity(polynomial: Polynomial, root: Expression, variable: string): number {
@@ -149,32 +137,53 @@ function stateFactorization(
   return { ...createLineAnswer(result, derivation.learner.language), values: [] };
 }
 
-/** Tests that a hint such as "c = 2" or "x − 2" is a zero or a factor of `polynomial`. */
-function isTrueHint(hint: Operand, polynomial: Polynomial): boolean {
-  const [assignment] =
-    hint.kind === 'statement' ? separateAssignments([hint.statement]).assignments : [];
-  const expression = hint.kind === 'expression' ? hint.expression : assignment?.[1];
-  if (expression && !containsVariable(expression)) {
-    const [variable = ''] = getPolynomialVariables(polynomial);
-    const result = substituteVariable(writePolynomial(polynomial), variable, expression);
-    return evaluateClosedStatement(createEquation(result, createRational(0))) === true;
-  }
-  const factor = expression && readPolynomial(expression);
-  return Boolean(factor && countFactor(polynomial, factor) > 0);
+function getOperands({ tokens }: SolvingRequest): Operand[] {
+  return tokens.filter((token) => token.kind !== 'keyword' && token.kind !== 'variable');
+}
+
+/** Removes the zeros that `request` gives from the current line. A repeated one stays unless it is given each time. */
+function omitGivenZeros(
+  derivation: Derivation,
+  request: SolvingRequest,
+  body: Expression,
+  variable: string,
+): void {
+  const hints = getOperands(request).filter((operand) => readZeroBody(operand) !== body);
+  const polynomial = requirePolynomial(body);
+  const allRoots = getRoots(derivation);
+  // A complex zero that is given must not be missing, since its conjugate would be too.
+  assertSupported(
+    hints.every((hint) => allRoots.some((root) => countGivenZero([hint], root) > 0)),
+    'every given zero among the roots',
+  );
+  const roots = allRoots.filter(
+    (root) => getMultiplicity(polynomial, root, variable) > countGivenZero(hints, root),
+  );
+  assertSupported(hints.length > 0 && roots.length > 0, 'a given zero and another one');
+  const line = createRootLine(variable, roots);
+  derivation.addStep({
+    line,
+    relation: 'start',
+    text: ZERO_TEXT.omitGivenZeros,
+    parameters: { result: line },
+  });
+}
+
+function readZeroBody(operand: Operand): Expression | null {
+  const relation = operand.kind === 'statement' ? operand.statement : null;
+  return (
+    readFunctionBody(operand) ??
+    (isEquation(relation) && isNumber(relation.right, 0) ? relation.left : null)
+  );
 }
 
 /** Returns the function whose zeros are asked for. Every other operand must be a true hint. */
 export function readZeroFunction(request: SolvingRequest): Expression | null {
-  const operands = request.tokens.filter(
-    (token) => token.kind !== 'keyword' && token.kind !== 'variable',
-  );
+  const operands = getOperands(request);
   return (
     operands
       .map((operand) => {
-        const relation = operand.kind === 'statement' ? operand.statement : null;
-        const body =
-          readFunctionBody(operand) ??
-          (isEquation(relation) && isNumber(relation.right, 0) ? relation.left : null);
+        const body = readZeroBody(operand);
         const polynomial = body && readPolynomial(body);
         const hints = operands.filter((other) => other !== operand);
         const isExplained = hints.every(
@@ -216,15 +225,17 @@ export function findFunctionZeros(problem: Problem): MethodResult | null {
   const roots = getRoots(derivation);
   const isIdentity = derivation.line.kind === 'truth' && derivation.line.value;
   if (!result || isIdentity) return null;
+  const asksForOthers = OTHER_ZEROS.test(problem.sourceText);
+  if (asksForOthers && result.answer) return null;
+  const factorization = request.hasKeyword('factorization')
+    ? stateFactorization(derivation, requirePolynomial(body), variable)
+    : null;
+  if (asksForOthers) omitGivenZeros(derivation, request, body, variable);
   if (!request.hasKeyword('multiplicity', 'factorization')) return result;
 
-  const polynomial = requirePolynomial(body);
-  const answers = [
+  const zeros =
     request.hasKeyword('multiplicity') && roots.length > 0
-      ? stateMultiplicities(derivation, polynomial, variable)
-      : getAnswer(result),
-  ];
-  if (request.hasKeyword('factorization'))
-    answers.push(stateFactorization(derivation, polynomial, variable));
-  return { ...result, answer: joinAnswers(answers) };
+      ? stateMultiplicities(derivation, requirePolynomial(body), variable)
+      : getAnswer(result);
+  return { ...result, answer: joinAnswers(factorization ? [zeros, factorization] : [zeros]) };
 }

@@ -8,18 +8,24 @@ import { formatText } from '../../math/format-text';
 import { containsVariable, getVariables, replaceNodes } from '../../math/tree';
 import { createEstimate } from '../../verifier/estimate';
 import { evaluateNode, evaluateNumeric } from '../../verifier/evaluate';
+import { getCurrentExpression } from '../core/answers';
+import { assertDefined } from '../core/assert-defined';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
 import { LOWEST_TERMS } from '../core/instructions';
+import { getAnswer, joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeralText } from '../core/number-list';
+import { getOnlyItem } from '../core/only-item';
 import { removeAssumptions } from '../core/read-assumptions';
 import { createProseReader, getProseText, namesOperation } from '../core/read-prose';
 import { parseCapture } from '../core/template';
 import { joinFindings, type Finding } from '../functions/finding';
 import { hasNamedForms } from './named-forms';
 import { FUNCTION_CALL, GIVEN_WORDS, readGivens, type Givens } from './read-givens';
-import { addEvaluation, createValueAnswer } from './substitution';
+import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
+import { addEvaluation, createValueAnswer, substituteValues } from './substitution';
 
 const EVALUATION_CUE =
   /evalu|\b(?:when|if|for|at|given|where|use|using|cuando|para|si)\b|当|其中|已知|若|यदि|जब|पर|के लिए/i;
@@ -31,6 +37,9 @@ const SPOKEN_ASSIGNMENT = new RegExp(
   'gi',
 );
 const SOLVING_CUE = /solv|solution|check|verify|resuelv|soluci|comprueb|解|检验|हल/i;
+
+const SIMPLIFY_FIRST =
+  /\b(?:simplify|combine like terms)\b(?:.*\b(?:then|and|before)|.*[.,;]) (?:evaluat|find (?:its|the) value)/i;
 
 const VALUE_SET = /(?<=set of ([a-z])-values.*)\{([^{}]+)\}/i;
 export const ASSIGNMENT = /^([a-z]) ?= ?[^a-z]+$/i;
@@ -84,9 +93,13 @@ function listAssignments({ values }: Givens, expressions: Expression[]): Relatio
     .map(([name, value]) => createEquation(createVariable(name), value));
 }
 
-function evaluateCases(cases: Givens[], expressions: Expression[], problem: Problem): MethodResult {
+function evaluateCases(
+  cases: Givens[],
+  expressions: Expression[],
+  problem: Problem,
+  derivation = new Derivation(problem.learner),
+): MethodResult {
   const { language } = problem.learner;
-  const derivation = new Derivation(problem.learner);
   const findings = cases.flatMap((givens) => {
     const assignments = listAssignments(givens, expressions)
       .map((line) => formatText(line, language))
@@ -124,6 +137,25 @@ function evaluateCases(cases: Givens[], expressions: Expression[], problem: Prob
     .join(',\\quad ');
   const answer = joinFindings(findings, cases.length > 1 ? ': ' : ' = ');
   return { derivation, topicIds: ['evaluating-expressions'], problemMarkup, answer };
+}
+
+/** Answers with the simplified form of the only item of `expressions`, and then with its value. */
+function simplifyAndEvaluate(
+  cases: Givens[],
+  expressions: Expression[],
+  problem: Problem,
+): MethodResult | null {
+  const expression = getOnlyItem(expressions);
+  if (!expression || !isAlgebraic(expression)) return null;
+  // Cancelling can hide a value at which the expression is undefined.
+  for (const { values } of cases) assertDefined(substituteValues(expression, values));
+  const derivation = new Derivation(problem.learner, expression);
+  simplifyAlgebraically(derivation);
+  const simplified = getCurrentExpression(derivation);
+  if (!containsVariable(simplified)) return { derivation, topicIds: ['evaluating-expressions'] };
+  const result = evaluateCases(cases, [simplified], problem, derivation);
+  const form = { ...createLineAnswer(simplified, problem.learner.language), values: [] };
+  return { ...result, problemMarkup: null, answer: joinAnswers([form, getAnswer(result)]) };
 }
 
 /** Evaluates `expression` when `assignments`, such as "x = 2", give each of its variables a value. */
@@ -165,5 +197,8 @@ export function evaluateGivens(problem: Problem): MethodResult | null {
   const isSystem = first.targets.length === 0 && !EVALUATION_CUE.test(text);
   const expressions = isSystem ? [] : readExpressions(first);
   const isAnswerable = cases.length > 1 ? expressions.length === 1 : expressions.length > 0;
-  return isAnswerable ? evaluateCases(cases, expressions, problem) : null;
+  if (!isAnswerable) return null;
+  return SIMPLIFY_FIRST.test(problem.sourceText)
+    ? simplifyAndEvaluate(cases, expressions, problem)
+    : evaluateCases(cases, expressions, problem);
 }

@@ -1,10 +1,12 @@
 import { LOGARITHM_TEXT } from '../../locales/logarithms/logarithms';
 import {
   createConstant,
+  createEquation,
   createLogarithm,
   createQuotient,
   createRational,
 } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
@@ -75,6 +77,24 @@ function condenseLogarithms(derivation: Derivation, extraRules: Rule[] = []): vo
   applyRules(derivation, [moveCoefficientUp, joinLogarithms, ...extraRules, invertArgument]);
   applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...MONOMIAL_RULES, cancelCommonFactors]);
   applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents, orderFactors]);
+}
+
+/** Shows the single logarithm beside its value, as in "log(100) = 2", when condensing has evaluated it. */
+function createCondensedAnswer(derivation: Derivation): MethodResult['answer'] {
+  const value = getCurrentExpression(derivation);
+  const [logarithm] = derivation.steps.flatMap((step) =>
+    'line' in step && step.line.kind === 'logarithm' ? step.line : [],
+  );
+  if (!logarithm || containsNode(value, isLogarithm)) return undefined;
+  const argument = getExactValue(logarithm.argument);
+  const shownLogarithm = argument
+    ? { ...logarithm, argument: derivation.createNumeral(argument) }
+    : logarithm;
+  const { language } = derivation.learner;
+  return {
+    ...createLineAnswer(createEquation(shownLogarithm, value), language),
+    values: createLineAnswer(value, language).values,
+  };
 }
 
 function expandLogarithms(derivation: Derivation): void {
@@ -173,7 +193,8 @@ function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
   // "Expand or condense" leaves the direction to the line.
   if (problem.hasInstruction(CONDENSE) && !(isExpanded && isLogarithm(line))) {
     condenseLogarithms(derivation, [writeConstantAsLogarithm, matchBases]);
-    return countLogarithms() <= 1 && derivation.line.kind !== 'sum' ? result : null;
+    if (countLogarithms() > 1 || derivation.line.kind === 'sum') return null;
+    return { ...result, answer: createCondensedAnswer(derivation) };
   }
   const isBaseChanged = problem.hasInstruction(CHANGE_OF_BASE);
   if (!isBaseChanged) applyRules(derivation, LOGARITHM_VALUE_RULES);

@@ -23,6 +23,9 @@ import { createVectorAnswer, type OperationHandler, type TaskContext } from './t
 import type { MatrixTask } from './tasks';
 import { VECTOR_OPERATIONS } from './vector-operations';
 
+/** The parser rejects the mark, so only this area, where a name can stand for a vector, reads it. */
+const MARKED_VECTOR = /\\vec ?\{?(\w+)\}?/g;
+
 const HANDLERS: Record<Operation, OperationHandler> = {
   ...MATRIX_OPERATIONS,
   ...VECTOR_OPERATIONS,
@@ -110,7 +113,7 @@ function runTask({ operation, operands }: MatrixTask, context: TaskContext): Tas
 }
 
 export function solveMatrixProblem(problem: Problem): MethodResult | null {
-  const request = readMatrixRequest(problem.text);
+  const request = readMatrixRequest(problem.text.replace(MARKED_VECTOR, '$1'));
   if (!request) return null;
   const derivation = new Derivation(problem.learner);
   const { equation, literals, tasks } = request;

@@ -1,8 +1,8 @@
 import { UNIT_TEXT } from '../../locales/units/conversion';
-import { PLURAL_UNIT_WORDS } from '../../locales/units/words';
 import { createDecimal, createNegation, createSum } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import { formatAscii } from '../../math/format-ascii';
+import { formatText } from '../../math/format-text';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { createDecimalAnswer, type Answer } from '../core/answers';
 import { assertSupported } from '../core/assert-supported';
@@ -10,9 +10,10 @@ import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
+import { getCurrentNumeral } from '../number-forms/form-steps';
 import type { ConversionFactor } from './conversion-factors';
 import { addConversionSteps } from './conversion-steps';
-import { formatQuantity, formatQuantityTex, type Quantity } from './quantity';
+import { formatQuantityTex, getPluralWord, type Quantity } from './quantity';
 import { readConversion, type ConversionRequest } from './read-conversion';
 import { convertValue, isTemperatureScale } from './temperature';
 import { formatUnit, getUnitScale, hasSameDimension, isSameUnit, type Unit } from './unit';
@@ -85,9 +86,7 @@ function createAnswer(derivation: Derivation, result: Quantity, problem: Problem
   const isApproximate = !getExactValue(result.node)?.equals(result.value);
   const exactNode = createDecimal(result.value);
   const symbol = formatUnit(result.unit);
-  const word = result.value.equals(1)
-    ? undefined
-    : PLURAL_UNIT_WORDS[symbol]?.[problem.learner.language];
+  const word = getPluralWord(result, problem.learner.language);
   if (!isApproximate) {
     const answer = createDecimalAnswer(derivation, problem, word ?? symbol);
     return word ? { ...answer, markup: null } : answer;
@@ -97,8 +96,8 @@ function createAnswer(derivation: Derivation, result: Quantity, problem: Problem
   const node = decimalPlaces === null ? result.node : roundExpression(exactNode, decimalPlaces);
   return {
     values: [formatAscii(decimalPlaces === null ? exactNode : node)],
-    text: `≈ ${formatQuantity({ ...result, node })}`,
-    markup: `\\approx ${formatQuantityTex({ ...result, node })}`,
+    text: `≈ ${formatText(node)} ${word ?? symbol}`,
+    markup: word ? null : `\\approx ${formatQuantityTex({ ...result, node })}`,
     isRounded: true,
   };
 }
@@ -121,6 +120,10 @@ export function convertUnits(problem: Problem): MethodResult | null {
   }
   if (isTemperatureScale(target)) return null;
   addSumSteps(derivation, terms, target);
-  const answer = createDecimalAnswer(derivation, problem, formatUnit(target));
+  const answer = createAnswer(
+    derivation,
+    { ...getCurrentNumeral(derivation), unit: target },
+    problem,
+  );
   return { derivation, topicIds: ['unit-conversion'], answer };
 }

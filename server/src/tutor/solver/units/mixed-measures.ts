@@ -1,8 +1,10 @@
 import type Fraction from 'fraction.js';
+import type { Language } from '../../learner';
 import { UNIT_TEXT } from '../../locales/units/conversion';
 import { createDecimal, createEquation, createMixedNumber, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
+import { formatText } from '../../math/format-text';
 import { countDecimalPlaces, isInteger, isNegative, isZero } from '../../math/rational';
 import { removeHeading } from '../arithmetic/heading';
 import { createCalculation } from '../arithmetic/steps';
@@ -18,8 +20,8 @@ import { addSumSteps, hasAgreedFactor } from './convert-units';
 import {
   createQuantity,
   findQuantities,
-  formatQuantity,
   formatQuantityTex,
+  getPluralWord,
   type Quantity,
 } from './quantity';
 import { getReadings } from './read-conversion';
@@ -172,12 +174,15 @@ function writeAsMixedQuantity(quantity: Quantity): Quantity {
   return isTerminating ? quantity : { ...quantity, node: createMixedNumber(quantity.value) };
 }
 
-function createMixedAnswer(quantities: Quantity[], values: Fraction[]): Answer {
+function createMixedAnswer(quantities: Quantity[], values: Fraction[], language: Language): Answer {
   const parts = quantities.map(writeAsMixedQuantity);
+  const words = parts.map((part) => getPluralWord(part, language));
   return {
     values: values.map((value) => formatAscii(createDecimal(value))),
-    text: parts.map(formatQuantity).join(' '),
-    markup: parts.map(formatQuantityTex).join('\\ '),
+    text: parts
+      .map(({ node, unit }, index) => `${formatText(node)} ${words[index] ?? formatUnit(unit)}`)
+      .join(' '),
+    markup: words.some(Boolean) ? null : parts.map(formatQuantityTex).join('\\ '),
   };
 }
 
@@ -236,6 +241,7 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
       answer: createMixedAnswer(
         parts,
         parts.map(({ value }) => value),
+        learner.language,
       ),
     };
   }
@@ -259,5 +265,5 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
   const largest = /simplif/i.test(sourceText) && isMixed ? series?.at(-1) : writtenUnits.at(-1);
   const regroupedUnits = series?.filter((unit) => isBetween(unit, smallest, largest));
   const parts = addRegroupingSteps(derivation, value, regroupedUnits ?? writtenUnits);
-  return { ...result, answer: createMixedAnswer(parts, [value]) };
+  return { ...result, answer: createMixedAnswer(parts, [value], learner.language) };
 }

@@ -1,4 +1,6 @@
 import type Fraction from 'fraction.js';
+import type { Language } from '../../learner';
+import { PLURAL_UNIT_WORDS } from '../../locales/units/words';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
@@ -66,6 +68,14 @@ export function parseQuantity(text: string): Quantity | null {
 
 export function formatQuantity({ node, unit }: Pick<Quantity, 'node' | 'unit'>): string {
   return `${formatText(node)} ${formatUnit(unit)}`.trim();
+}
+
+/** Returns the word for `unit` after `value` when its symbol has no plural, as in "2 days". */
+export function getPluralWord(
+  { value, unit }: Pick<Quantity, 'value' | 'unit'>,
+  language: Language,
+): string | undefined {
+  return value.equals(1) ? undefined : PLURAL_UNIT_WORDS[formatUnit(unit)]?.[language];
 }
 
 export function formatQuantityTex({ node, unit }: Pick<Quantity, 'node' | 'unit'>): string {

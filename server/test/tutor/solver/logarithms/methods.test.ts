@@ -59,7 +59,7 @@ describe('constants and bases of logarithms', () => {
 
 describe('logarithms of numbers', () => {
   it.each([
-    ['Condense log_2(40) - log_4(25)', '3'],
+    ['Condense log_2(40) - log_4(25)', 'log_2(8) = 3'],
     ['Express log 18 in terms of log 2 and log 3', 'log(2) + 2 log(3)'],
     ['Given log 2 = 0.301, find log 25', '1.398'],
     ['Expand or condense: ln(x^2/y)', '2 ln(x) − ln(y)'],
