@@ -1,3 +1,4 @@
+import { normalizeText } from '../input/normalize-text';
 import type { Learner } from '../learner';
 import { formatTex } from '../math/format-tex';
 import { MathError } from '../math/math-error';
@@ -10,13 +11,14 @@ import type { MethodResult, Problem } from './core/method';
 import {
   createLineReader,
   createProblem,
-  readProblem,
   restrictReading,
   type LineReading,
 } from './core/read-problem';
 import { createProseLineReader } from './core/read-prose-line';
 import { splitConditionalRounding } from './core/rounding-request';
 import { runUnlessUnsupported } from './core/template';
+import { translateRequest } from './translation/translate-request';
+import { removeCommentary } from './wording/commentary';
 import { isPartialAnswer } from './wording/partial-requests';
 import { restateRequest } from './wording/restate-request';
 import { meetSecondaryRequests } from './wording/secondary-requests';
@@ -114,15 +116,32 @@ function tryGetAnswerText(text: string, learner: Learner): string | null {
   }
 }
 
-/** Returns the first method's solution, refuted steps included. Throws `MathError` for bad input. */
-export function draftSolution({ text, language, grade }: SolveRequest): DraftSolution | null {
-  const problem = readProblem(text, { language, grade });
+/** Secondary requests are read from `fullText`, in which normalization has replaced no words. */
+function solveRequest(
+  normalizedText: string,
+  fullText: string,
+  learner: Learner,
+): DraftSolution | null {
+  const problem = createProblem(removeCommentary(normalizedText), learner);
   const solution = solveInAnyWording(problem);
   if (!solution) return null;
   const isPartial = isPartialAnswer(problem.sourceText, solution.answer.text, (plainText) =>
-    tryGetAnswerText(plainText, problem.learner),
+    tryGetAnswerText(plainText, learner),
   );
-  return isPartial ? null : meetSecondaryRequests(solution, text, language);
+  return isPartial ? null : meetSecondaryRequests(solution, fullText, learner.language);
+}
+
+/** Returns the first method's solution, refuted steps included. Throws `MathError` for bad input. */
+export function draftSolution({ text, language, grade }: SolveRequest): DraftSolution | null {
+  const learner = { language, grade };
+  const normalizedText = normalizeText(text, language);
+  return solveWithFirstAttempt([
+    () => solveRequest(normalizedText, text, learner),
+    () => {
+      const englishText = translateRequest(normalizedText);
+      return englishText ? solveRequest(englishText, englishText, learner) : null;
+    },
+  ]);
 }
 
 /** Solves `request.text` by rules. A solution with a refuted step is never returned. */

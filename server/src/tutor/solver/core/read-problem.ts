@@ -1,9 +1,7 @@
-import { normalizeText } from '../../input/normalize-text';
 import type { Learner } from '../../learner';
 import { MathError } from '../../math/math-error';
 import { parseLine } from '../../math/parse';
 import { getVariables } from '../../math/tree';
-import { removeCommentary } from '../wording/commentary';
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
 import type { Instruction, LineProblem, Problem } from './method';
 import { foldAccents, PhraseTrimmer } from './phrases';
@@ -34,10 +32,6 @@ function trimEmptyRightSide(text: string): string {
   const leftSide = text.replace(EMPTY_RIGHT_SIDE, '');
   // "2x + 3 =" is an unfinished equation when it is to be solved, and the parser reports that.
   return /^[^(]*[a-z] *[-+][^,;(]*= *$/i.test(text) ? text : leftSide;
-}
-
-export function readProblem(text: string, learner: Learner): Problem {
-  return createProblem(removeCommentary(normalizeText(text, learner.language)), learner);
 }
 
 /** `sourceText` is already normalized. */

@@ -1,0 +1,11 @@
+import { CHINESE_GLOSSARY } from './chinese/glossary';
+import { createTranslator } from './glossary';
+import { HINDI_GLOSSARY } from './hindi/glossary';
+import { SPANISH_GLOSSARY } from './spanish/glossary';
+
+const TRANSLATORS = [CHINESE_GLOSSARY, HINDI_GLOSSARY, SPANISH_GLOSSARY].map(createTranslator);
+
+/** Returns the normalized request `text` in English, or null when it has no other language's words. */
+export function translateRequest(text: string): string | null {
+  return TRANSLATORS.reduce<string | null>((result, translate) => result ?? translate(text), null);
+}
