@@ -1,3 +1,5 @@
+import { convertNumberWords } from '../../input/spoken/number-words';
+import { convertOperatorWords } from '../../input/spoken/operator-words';
 import { Lexicon } from '../core/lexicon';
 import { foldAccents, isInsideWord } from '../core/phrases';
 
@@ -11,42 +13,76 @@ export interface Glossary {
   preparations: readonly Rewrite[];
   /** `Lexicon` phrases by their English words. Those under '' never change a request. */
   phrases: Record<string, string>;
+  /**
+   * Matches a word in what the lookup did not translate, and the request then has no translation.
+   * English readers skip some remarks whole, and would skip such a word with them.
+   */
+  unknownWord?: RegExp;
   /** Rewrites that put the translated words in English order. */
   reorderings: readonly Rewrite[];
 }
 
-/** Returns the English request, or null for a text in another language. */
+/** Returns the English request, or null for a text that the glossary does not cover. */
 export type Translator = (text: string) => string | null;
 
+const EXTRA_SPACES = / +(?= |[.,:;](?![\d.])|\))|(?<=\() +/g;
+/** What a remark leaves behind when it translates to nothing. "0.33..." keeps its points. */
+const ORPHAN_PUNCTUATION: readonly Rewrite[] = [
+  [/\( *[.,]? *\)(?<= \( *[.,]? *\))/g, ' '],
+  [/^(?:[ ,:;!]|\.(?!\d))+/g, ''],
+  [/(?<=[.,:;?])(?: +[.,:;!](?![\d.]))+/g, ''],
+];
+
+function tidySpaces(text: string): string {
+  return text.replace(EXTRA_SPACES, '').trim();
+}
+
 function applyRewrites(text: string, rewrites: readonly Rewrite[]): string {
-  return rewrites.reduce(
-    (result, [pattern, replacement]) => tidySpaces(result.replace(pattern, replacement)),
-    tidySpaces(text),
+  return rewrites.reduce((result, [pattern, replacement]) => {
+    const rewritten = result.replace(pattern, replacement);
+    return rewritten === result ? result : tidySpaces(rewritten);
+  }, tidySpaces(text));
+}
+
+function removeOrphanPunctuation(text: string): string {
+  return ORPHAN_PUNCTUATION.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
   );
 }
 
-function tidySpaces(text: string): string {
-  return text.replace(/ +(?= |[.,:;](?!\d))/g, '').trim();
-}
-
-function replacePhrases(text: string, lexicon: Lexicon<string>): string {
-  let result = '';
+function replacePhrases(
+  text: string,
+  lexicon: Lexicon<string>,
+): { translated: string; untranslated: string } {
+  let [translated, untranslated] = ['', ''];
   for (let index = 0; index < text.length;) {
     const phrase = isInsideWord(text[index - 1], text[index])
       ? null
       : lexicon.readPhrase(text, index);
-    result += phrase ? ` ${phrase.tags[0]} ` : text.charAt(index);
+    translated += phrase ? ` ${phrase.tags[0]} ` : text.charAt(index);
+    untranslated += phrase ? ' ' : text.charAt(index);
     index = phrase?.end ?? index + 1;
   }
-  return result;
+  return { translated, untranslated };
 }
 
-/** A word outside `glossary` stays as it is, so that no English reader accepts the request. */
+/** Writes "two" and "square root of" in the notation that normalization gives an English text. */
+function convertSpokenMath(text: string): string {
+  return convertOperatorWords(convertNumberWords(text, false));
+}
+
+/** A word outside `glossary` is never dropped, so that no English reader accepts the request. */
 export function createTranslator(glossary: Glossary): Translator {
-  const lexicon = new Lexicon(glossary.phrases);
+  let lexicon: Lexicon<string> | undefined;
   return (text) => {
     if (!glossary.evidence.test(text)) return null;
+    lexicon ??= new Lexicon(glossary.phrases);
     const preparedText = applyRewrites(foldAccents(text), glossary.preparations);
-    return applyRewrites(replacePhrases(preparedText, lexicon), glossary.reorderings);
+    const { translated, untranslated } = replacePhrases(preparedText, lexicon);
+    if (glossary.unknownWord?.test(untranslated)) return null;
+    return convertSpokenMath(
+      applyRewrites(removeOrphanPunctuation(translated), glossary.reorderings),
+    );
   };
 }
