@@ -40,3 +40,15 @@ export function joinLines(text: string): string {
     })
     .join('');
 }
+
+const CALCULATION = String.raw`[\d(][\d.()/^ ]*[-+*×÷][-+*×÷\d.()/^ ]+`;
+/** The space between two calculations that end alike, as in "3 + 4 = _ 5 + 6 = _". */
+const SPACE_AFTER_ANSWER = new RegExp(
+  String.raw`(?<=[\d)] ?(=(?: ?_)?)) (?=(?:${CALCULATION}\1 ?)+\.?$)`,
+  'g',
+);
+
+/** Writes "; " between the calculations of a worksheet row, which would read as one equation. */
+export function separateCalculations(text: string): string {
+  return /[=_]\.?$/.test(text) ? text.replace(SPACE_AFTER_ANSWER, '; ') : text;
+}

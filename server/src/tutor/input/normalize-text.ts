@@ -6,9 +6,9 @@ import { isSpanishText } from './detect-spanish';
 import { assertNoFullWidthLabelDot, removeExerciseLabel, removeMarkCount } from './exercise-label';
 import { expandFractionsAfterDecimals, resolveFractionSlashes } from './fractions';
 import { convertLatex } from './latex/convert-latex';
-import { joinLines } from './lines';
+import { joinLines, separateCalculations } from './lines';
 import { normalizeNumberSeparators } from './number-separators';
-import { convertLetterXToTimes, normalizeOperators } from './operators';
+import { convertColonToDivision, convertLetterXToTimes, normalizeOperators } from './operators';
 import { normalizeScripts } from './scripts';
 import { convertChineseNumerals } from './spoken/chinese-numerals';
 import { convertNumberWords } from './spoken/number-words';
@@ -38,7 +38,8 @@ export function normalizeText(text: string, language: Language): string {
 
   result = resolveFractionSlashes(result);
   result = normalizeOperators(result);
-  result = collapseSpaces(joinLines(result));
+  if (isSpanish) result = convertColonToDivision(result);
+  result = separateCalculations(collapseSpaces(joinLines(result)));
   return convertLetterXToTimes(result);
 }
 

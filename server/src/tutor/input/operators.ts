@@ -21,6 +21,10 @@ const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // Older books multiply with a point on the line.
   [/(?<=\))\.(?=\()/g, '*'],
   [/(?<=(?<![a-z])[a-z]) (?='+ ?\()/gi, ''],
+  [/(?<=(?<![a-z])[fgh]) (?=\([a-z]\))/g, ''],
+  [/(?<![a-z])lg ?(?=[\d(√^]|sqrt|[a-mo-z](?![a-z]))/g, 'log '],
+  [/(?<![a-z])(arc)?tg(?= ?[\d(^xα-ω])/g, '$1tan'],
+  [/(?<![a-z])(arc)?co?tg(?= ?[\d(^xα-ω])/g, '$1cot'],
   [/_{2,}|(?<![\w\])])(?:\( ?\)|\[ ?\])/g, '_'],
   [/\^ ?-(\d+(?:\.\d+)?)(?![\w.^])/g, '^(-$1)'],
 ];
@@ -31,6 +35,21 @@ export function normalizeOperators(text: string): string {
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
   );
+}
+
+const OPERAND_END = String.raw`[\d)\]]|[\d)][a-z]{1,2}`;
+/** A colon that ends an instruction has a space only after it. */
+const INFIX_COLON = new RegExp(
+  String.raw`(?<=${OPERAND_END}|(?<![a-z])[a-z](?= ))(?: : |:|: (?=\(+\d+/))(?=[-\d([]|[a-z]{1,2}(?![a-z]))`,
+  'g',
+);
+const RATIO_CONTEXT = /=|raz[oó]n|proporci|relaci[oó]n|escala|repart|hora|minuto/i;
+const ALGEBRAIC_TERM = /\d[a-z]{1,2}(?![a-z])|[a-z]\^/;
+
+/** Converts ":" to "÷" between algebraic operands, as Spanish books write a division. */
+export function convertColonToDivision(text: string): string {
+  const isDivision = ALGEBRAIC_TERM.test(text) && !RATIO_CONTEXT.test(text);
+  return isDivision ? text.replace(INFIX_COLON, ' ÷ ') : text;
 }
 
 const INFIX_X = /(?<=[\d)%!_?])( ?)x( ?)(?=[\d(_?]|-[\d(])/gi;

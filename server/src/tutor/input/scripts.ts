@@ -12,6 +12,8 @@ const INDEXED_RADICAL = new RegExp(
 );
 const BOUND = String.raw`(?:\(([^()]*)\)|(-?(?:[\d.]+|[a-zπ∞])))`;
 const INTEGRAL_BOUNDS = new RegExp(String.raw`∫ ?_${BOUND} ?\^${BOUND} ?`, 'g');
+/** Chinese books write "C_5^2" for combinations and "A_5^2" for permutations. */
+const SCRIPTED_SELECTION = /(?<![a-zA-Z])([ACP])_(\d+)\^(\d+)/g;
 const FORMULA_CANDIDATE = /(?<![A-Za-z])(?:[A-Z][a-z]?(?:_\d+)?|[([](?=[A-Z])|[)\]]_\d+)+/g;
 const ELEMENTAL_MOLECULE = /^[([]?(?:(?:H|N|O|F|Cl|Br|I)_2|O_3|P_4|S_8|C_60)$/;
 
@@ -60,12 +62,18 @@ function flattenFormulaSubscripts(text: string): string {
   });
 }
 
+function formatSelection(match: string, letter: string, items: string, chosen: string): string {
+  if (Number(chosen) > Number(items)) return match;
+  return `${letter === 'C' ? 'C' : 'P'}(${items}, ${chosen})`;
+}
+
 /** Converts superscripts, subscripts and vulgar fractions to linear notation. */
 export function normalizeScripts(text: string): string {
   const linearText = /\P{ASCII}/u.test(text) ? convertUnicodeScripts(text) : text;
   if (!linearText.includes('_')) return linearText;
   return flattenFormulaSubscripts(linearText)
-    .replace(/(?<!\w)_(\d+)([CP])_(\d+)/g, '$2($1, $3)')
+    .replace(/(?<![\w)])[_^](\d+) ?([CP])_(\d+)/g, '$2($1, $3)')
+    .replace(SCRIPTED_SELECTION, formatSelection)
     .replace(/(log_(?:\d+|[a-z])) (\d+(?:\.\d+)?|[a-z])(?![\w^(/⁄!]|[.,]\d)/g, '$1($2)')
     .replace(INTEGRAL_BOUNDS, '∫_($1$2)^($3$4) ');
 }

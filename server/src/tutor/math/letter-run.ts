@@ -93,7 +93,7 @@ export function isProductOfKnownVariables(letters: string, index: number, text: 
   if (!NON_VARIABLE_RUNS.has(letters) || letters.length !== 2 || letters[0] === letters[1]) {
     return false;
   }
-  if (!/(?:\d|[-+] ?)$/.test(text.slice(Math.max(0, index - 2), index))) return false;
+  if (!/(?:^|\d|[-+] ?)$/.test(text.slice(Math.max(0, index - 2), index))) return false;
   const otherRuns = text.match(/(?<![a-z])[a-z]{1,2}(?![a-z])/g)?.filter((run) => run !== letters);
   return [...letters].every((letter) => otherRuns?.some((run) => run.includes(letter)));
 }

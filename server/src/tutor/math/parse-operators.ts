@@ -43,15 +43,21 @@ function isSlashBetweenFractions(stream: TokenStream): boolean {
   );
 }
 
-/** Books disagree on whether a divisor includes a numeric factor or a second division after it. */
-function parseDivisor(stream: TokenStream): Expression {
+/**
+ * Books disagree on whether a divisor includes a numeric factor or a second division after it.
+ * They agree that "10y ÷ 5(y + 2)" divides by the whole product.
+ */
+function parseDivisor(stream: TokenStream, dividend: Expression): Expression {
   const followsFraction = stream.isSymbol('/', -3);
   const startsWithNumber = stream.peek()?.type === 'number';
-  if (startsWithNumber && stream.isSymbol('(', 1)) throw createAmbiguityError('6 ÷ 2(1 + 2)');
+  const hasBracket = startsWithNumber && stream.isSymbol('(', 1);
   const hasSlash = startsWithNumber && stream.isSymbol('/', 1);
   const isBracketPair = /^\(-?[\d.]+\)\(/.test(stream.peekText(5));
   if (isBracketPair) throw createAmbiguityError('6 ÷ (2)(3)');
   const divisor = parseSigned(stream, parseFraction);
+  if (hasBracket && !(containsVariable(dividend) && containsVariable(divisor))) {
+    throw createAmbiguityError('6 ÷ 2(1 + 2)');
+  }
   if (hasSlash && getExactValue(divisor)?.d === 1n && !followsFraction) {
     throw createAmbiguityError('240 ÷ 12/4');
   }
@@ -68,7 +74,7 @@ function parseProduct(stream: TokenStream): Expression {
       result = createProduct(chainedFactors, notation);
     } else if (stream.isSymbol('÷') || isSlashBetweenFractions(stream)) {
       stream.readToken();
-      result = createQuotient(result, parseDivisor(stream), 'obelus');
+      result = createQuotient(result, parseDivisor(stream, result), 'obelus');
       chainedFactors = [result];
     } else return result;
   }
@@ -182,7 +188,8 @@ export function parsePower(stream: TokenStream): Expression {
 
   if (stream.isAdjacent('letter')) {
     if (base.kind === 'number') throw createAmbiguityError('3^2x');
-    if (base.kind === 'constant' && base.name === 'e') {
+    // In "e^2e^3" the second e is a factor.
+    if (base.kind === 'constant' && base.name === 'e' && stream.peek()?.text !== 'e') {
       const variable = parsePower(stream);
       return createPower(
         base,

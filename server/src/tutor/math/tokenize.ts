@@ -14,13 +14,13 @@ const MAX_TOKEN_COUNT = 300;
 const VECTOR_NOTATION = /<[-\d ./]+,[-\d ,./]+>/;
 const GREATEST_INTEGER_NOTATION = /\[\[[^[\]]*\]\]/;
 const DERIVATIVE_NOTATION =
-  /(?<![a-z])(?:d(?:\^\d ?[a-z]?|[a-z])\/d[a-zθ](?![a-z])|D_[a-z] ?[[(]|d\^\([^()]*\)+\/\(dx)/;
+  /(?<![a-z])(?:d(?:\^\d ?[a-z]?|[a-zα-ω])\/d[a-zα-ω](?![a-z])|D_[a-z] ?[[(]|d\^\([^()]*\)+\/\(dx)/;
 
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?<space>\s+)`,
     String.raw`(?<number>(?:\d+(?:\.\d+)?|\.\d+)(?:[eE][-+]?\d+(?![\w.]))?)`,
-    String.raw`(?:\(d/d(?<bracketedDerivative>[a-zθ])\)|d/d(?<derivative>[a-zθ]))`,
+    String.raw`(?:\(d/d(?<bracketedDerivative>[a-zα-ω])\)|d/d(?<derivative>[a-zα-ω]))`,
     String.raw`(?<disjunction>(?<= )(?:or|o|या)(?= [^=+*/^<>≤≥])|或者?)`,
     String.raw`(?<conjunction>(?<= )(?:and|और)(?= )|(?<=[\w)] )y(?= [\w(])|且)`,
     String.raw`(?<=->[^()]{1,12})(?:\^\((?<bracketedSide>[-+])\)|\^?(?<side>[-+]))(?=\s*\))`,

@@ -1,7 +1,7 @@
 import { LatexReader } from './latex-reader';
 import { removeMathDelimiters } from './math-spans';
 
-const LATEX_EVIDENCE = /\\|[\^_]\{|\{,\}|\{\}_|\w\{\}/;
+const LATEX_EVIDENCE = /\\|[\^_]\{|\{,\}|\{\}[_^]|\w\{\}/;
 
 const LONG_DIVISION =
   /(?<![\w.,])([\d.,]+) ?(?:\\overline ?\{ ?(?:\\big)?\)|(?:\) ?\\overline|\\enclose\{longdiv\}|\\longdiv) ?\{)([^{}]+)\}/g;
@@ -10,13 +10,32 @@ const LONG_DIVISION =
 const ORDINAL_SUFFIX =
   /(?<=\d)(?:\$\^\{\\text\{(st|nd|rd|th)\}\}\$|\^\{\\text\{(st|nd|rd|th)\}\}|\^\\text\{(st|nd|rd|th)\})/g;
 
+const FUNCTION = String.raw`\\(?:(?:arc)?(?:sin|cos|tan|sec|csc|cot)h?|ln|log)(?:\^(?:\d|\{-?\d\}))? ?`;
+const COEFFICIENT = String.raw`\\[dt]?frac ?(?:\{(?:\d+|\d* ?\\pi)\} ?\{\d+\}|\d\d) ?`;
+const LETTER = String.raw`(?:[a-cf-z]|\\(?:pi|theta|alpha|beta|phi))(?![a-z])(?:\^(?:\d|\{\d\}))?`;
+const BRACKETS = String.raw`(?:\\left)?\((?:[^()]|\([^()]*\))*\)`;
+/** In "\sin \frac{1}{2}x" the fraction is a coefficient inside the argument. */
+const FRACTIONAL_ARGUMENT = new RegExp(
+  `(${FUNCTION})(${COEFFICIENT}(?:(?:${LETTER} ?)+|${BRACKETS}))`,
+  'g',
+);
+
+/** "\log_23" has base 2, because no other operand follows. */
+const SINGLE_CHARACTER_BASE =
+  /\\log_([a-z\d])(\d+(?= ?(?:[-+=),;]|\\(?:cdot|times|div)|$))|[a-z](?![a-z]))/g;
+
 const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d)\\,(?=\d{3}(?!\d))/g, ''],
   [/\\not ?=/g, '≠'],
   [/\\(?:nearrow|uparrow) ?([^{}]+)(?=\})/g, '\\to $1^-'],
   [/\\(?:searrow|downarrow) ?([^{}]+)(?=\})/g, '\\to $1^+'],
   [/\\int ?(\^(?:\w|\{[^{}]*\}))(_(?:\w|\{[^{}]*\}))/g, '\\int$2$1 '],
-  [/\\mathbb ?\{R\}/g, 'ℝ'],
+  [/\\mathbb ?(?:\{R\}|R)/g, 'ℝ'],
+  [/(?<=\\lim_\{\\?[a-z]+) ?=/g, '\\to '],
+  [/\^\{(\^\{[^{}]*\})\}/g, '$1'],
+  [/(?:\\(?:mathrm|operatorname) ?\{d\}|\{\\rm d\}) ?/g, ' d'],
+  [FRACTIONAL_ARGUMENT, '$1($2)'],
+  [SINGLE_CHARACTER_BASE, '\\log_{$1}{$2}'],
   [/(?<=\\[a-z]+) (?=\^)/gi, ''],
   [/\^\\circ ?(?=[CF]\b)/g, '°'],
   [/(?<=\\(?:begin|end)) +/g, ''],

@@ -11,7 +11,7 @@ export const SYMBOL_COMMANDS = new Map(Object.entries({
   circ: '∘', degree: '°', prime: "'", angle: '∠', triangle: '△', parallel: '∥', perp: '⊥',
   emptyset: '∅', varnothing: '∅', checkmark: '✓', square: '_', Box: '_', bigcirc: '○',
   vert: '|', lvert: '|', rvert: '|', mid: '|', '|': '‖', lbrace: '{', rbrace: '}', lbrack: '[', rbrack: ']',
-  langle: '⟨', rangle: '⟩', colon: ':', dots: '...', ldots: '...', cdots: '...',
+  langle: '⟨', rangle: '⟩', colon: ':', dots: '...', ldots: '...', cdots: '...', dotsc: '...', dotsb: '...',
   alpha: 'α', beta: 'β', gamma: 'γ', delta: 'δ', epsilon: 'ε', varepsilon: 'ε', zeta: 'ζ',
   eta: 'η', theta: 'θ', vartheta: 'θ', kappa: 'κ', lambda: 'λ', mu: 'μ', nu: 'ν', xi: 'ξ',
   pi: 'π', rho: 'ρ', sigma: 'σ', tau: 'τ', phi: 'φ', varphi: 'φ', chi: 'χ', psi: 'ψ', omega: 'ω',

@@ -23,7 +23,7 @@ export function formatFraction(numerator: string, denominator: string, preceding
   if (/^\d+$/.test(numerator) && /^\d+$/.test(denominator)) {
     return formatSlashFraction(numerator, denominator, precedingText);
   }
-  if (/^d(?:\^\d)? ?[a-z]?$/i.test(numerator) && /^d ?[a-zθ](?:\^\d)?$/.test(denominator)) {
+  if (/^d(?:\^\d)? ?[a-zα-ω]?$/i.test(numerator) && /^d ?[a-zα-ω](?:\^\d)?$/.test(denominator)) {
     return ` ${numerator.replace(' ', '')}/${denominator.replace(' ', '')} `;
   }
   return `(${formatOperand(numerator)}/${formatOperand(denominator)})`;
@@ -33,6 +33,14 @@ export function formatFraction(numerator: string, denominator: string, preceding
 export function formatGroup(content: string): string {
   const isSum = /[\w)] ?[+-] ?[\w(]/.test(content) && !/[=<>≤≥;]/.test(content);
   return isSum ? `(${removeOuterParentheses(content)})` : content;
+}
+
+/** Tests for operands stacked above a last one that carries the operator. */
+function isColumnCalculation(lines: string[]): boolean {
+  const lastLine = lines.at(-1) ?? '';
+  if (lines.some((line) => /[=<>≤≥]/.test(line))) return false;
+  const areNumbers = lines.slice(0, -1).every((line) => /^[\d.,$ ]+$/.test(line));
+  return areNumbers && /^[-+×÷·*]/.test(lastLine);
 }
 
 /** Formats an environment whose `body` has "\n" between rows and "&" between cells. */
@@ -55,5 +63,7 @@ export function formatEnvironment(name: string, body: string): string {
       .trim()
       .replace(/[,;]$/, ''),
   );
-  return name === 'array' ? lines.join('\n') : lines.join('; ').replaceAll('; =', ' =');
+  return name === 'array' || isColumnCalculation(lines)
+    ? lines.join('\n')
+    : lines.join('; ').replaceAll('; =', ' =');
 }

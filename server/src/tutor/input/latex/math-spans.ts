@@ -14,7 +14,11 @@ const UNIT_AT_START = /^\s*(?:\\?%|\\text|\\mathrm)/;
 const MIXED_NUMBER = /(?:^|=) ?-?\d+ \\[dt]?frac ?\{?\d/;
 const TEXT_AT_END = /\\(?:text|mbox)\w* ?\{[^{}]*\}\s*$/;
 /** A wide space, but not the blank in "\underline{\quad}". */
-const WIDE_SPACE = /(?<!\{\s*)(?:\s*\\q?quad(?![a-z]))+\s*(?![\s}])/g;
+const WIDE_SPACE = /(?<!\{\s*)(?:\s*(?:\\[,;:]\s*)?\\q?quad(?![a-z]))+\s*(?![\s}])/g;
+
+/** A span in "\(", "\[" or "$$" delimiters, when another follows it after spaces. */
+const SPAN_BEFORE_SPAN =
+  /(?:\\[([]|\$\$)((?:(?!\\[)\]])[^$])+)(?:\\[)\]]|\$\$)(?= +(?:\\[([]|\$\$)([^$]{1,40}))/g;
 
 /** The suffix of "$n$th" is not a word. */
 const WORD_AT_START = /^(?!th\b)[a-z]/i;
@@ -80,5 +84,10 @@ function joinParts(parts: string[]): string {
 
 /** Removes the dollar signs that delimit math in `text`, and keeps those of amounts. */
 export function removeMathDelimiters(text: string): string {
-  return joinParts(text.replaceAll('\\$', CURRENCY_SIGN).replaceAll('$$', ' ').split(MATH_SPAN));
+  const separatedText = text
+    .replaceAll('\\$', CURRENCY_SIGN)
+    .replace(SPAN_BEFORE_SPAN, (span: string, first: string, second: string) =>
+      areSeparateSpans(first, second) ? `${span};` : span,
+    );
+  return joinParts(separatedText.replaceAll('$$', ' ').split(MATH_SPAN));
 }

@@ -62,7 +62,8 @@ function hasRepeatingFraction(line: Line): boolean {
 }
 
 /** Divides one numeral by another. A fraction of two integers is left to the fraction rules. */
-export function divideNumbers(node: Expression, { derivation }: RuleContext): RuleSteps | null {
+export function divideNumbers(node: Expression, context: RuleContext): RuleSteps | null {
+  const { derivation, parent } = context;
   if (node.kind !== 'quotient') return null;
   const dividend = readNumeral(node.numerator);
   const divisor = dividend && readNumeral(node.denominator);
@@ -79,9 +80,11 @@ export function divideNumbers(node: Expression, { derivation }: RuleContext): Ru
   if (divisor.form === 'decimal') return [shiftDecimalPoints(node, dividend, divisor, divisor)];
 
   const quotient = dividend.value.div(divisor.value);
+  // The radical rules write a decimal radicand as a fraction, which must then stay one.
+  const isRadicand = parent?.kind === 'root' && node.notation === 'fraction';
   const allowsDecimal =
     dividend.form === 'decimal' ||
-    (derivation.prefersDecimals && !hasRepeatingFraction(derivation.line));
+    (derivation.prefersDecimals && !isRadicand && !hasRepeatingFraction(derivation.line));
   if (allowsDecimal && countDecimalPlaces(quotient) !== null)
     return [dividePlainNumbers(dividend, divisor)];
   if (dividend.form === 'decimal') return [shiftDecimalPoints(node, dividend, divisor, dividend)];

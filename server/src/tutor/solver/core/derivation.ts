@@ -73,7 +73,7 @@ export class Derivation {
 
   addStep(step: SolverStep): void {
     if (this.steps.length === MAX_STEP_COUNT) {
-      throw new MathError('too_large', `The solution exceeds ${MAX_STEP_COUNT} steps`);
+      throw new MathError('unsupported', `The solution exceeds ${MAX_STEP_COUNT} steps`);
     }
     this.steps.push(step);
     if ('line' in step) this.currentLine = step.line;

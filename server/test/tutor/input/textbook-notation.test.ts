@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { normalizeText } from '../../../src/tutor/input/normalize-text';
+import { getAnswerValues } from '../solver/solver-helpers';
+
+test.each([
+  ['a column in aligned', '$\\begin{aligned} & 41 \\\\ \\times & 0.5 \\end{aligned}$', '20.5'],
+  ['lg', '$\\lg 4 + \\lg25$', '2'],
+  ['tg', '$\\operatorname{tg} 45^\\circ$', '1'],
+  ['a scripted combination', '$C_6^2$', '15'],
+  ['a scripted permutation', '$A_6^2$', '30'],
+  ['a permutation with a leading superscript', '${}^6P_2$', '30'],
+  ['a base of one character', '$\\log_39$', '2'],
+  ['a base of two unbraced digits', '$\\log_10 1000$', '3'],
+  ['a product of powers of e', '$\\ln(e^3e^4)$', '7'],
+  ['a fractional coefficient in an argument', '$\\cos\\frac{1}{3}\\pi$', '1/2'],
+  ['a limit written with an equals sign', '$\\lim_{x = \\infty} 3/x$', '0'],
+  ['a Greek variable of differentiation', '$\\frac{d}{d\\beta}(4\\beta)$', '4'],
+  ['a spaced list of fractions', 'Find the LCD of $\\frac{1}{6} \\,\\quad \\frac{3}{4}$', '12'],
+  ['a divisor with a coefficient', '12(y + 1) ÷ 3(y + 1)', '4'],
+  ['a colon between monomials in Spanish', 'Simplifica 8x^2 : 2x^2', '4'],
+  ['a decimal radicand beside another root', '(√0.5 + √2) * √2', '3'],
+])('%s is read', (_name, text, expected) => {
+  expect(getAnswerValues(text)).toEqual([expected]);
+});
+
+test.each([
+  ['calculations that end with "="', '2+7= 4+4=', '2+7=; 4+4='],
+  ['calculations that end with a blank', '2+7=_ 4+4=_', '2+7=_; 4+4=_'],
+  ['adjacent inline spans', '\\(x-1\\) \\(x-4\\)', 'x-1 ; x-4'],
+])('%s are separated', (_name, text, expected) => {
+  expect(normalizeText(text, 'en')).toBe(expected);
+});
+
+test.each(['Resuelve para x: 2x+1=5', 'Simplifica la razón 6x : 9x', 'Simplify 6x : 9x'])(
+  'the colon in "%s" is not a division',
+  (text) => {
+    expect(normalizeText(text, 'en')).toBe(text);
+  },
+);
