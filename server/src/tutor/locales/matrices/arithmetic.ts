@@ -231,4 +231,26 @@ export const MATRIX_TEXT = {
       'सारणिक, परिमाण और अदिश गुणनफल साधारण संख्याएँ होते हैं।',
     ],
   },
+  splitPower: {
+    en: [
+      'Build the power {power}',
+      'We multiply the power {first} of the matrix by its power {second}.',
+      'The exponents add, so squaring reaches a high power in few products.',
+    ],
+    es: [
+      'Forma la potencia {power}',
+      'Multiplicamos la potencia {first} de la matriz por su potencia {second}.',
+      'Los exponentes se suman, así que al elevar al cuadrado hacen falta pocos productos.',
+    ],
+    zh: [
+      '求 {power} 次幂',
+      '把矩阵的 {first} 次幂与 {second} 次幂相乘。',
+      '指数相加，所以反复平方只需很少几次乘法。',
+    ],
+    hi: [
+      'घात {power} बनाएँ',
+      'आव्यूह की घात {first} को उसकी घात {second} से गुणा करते हैं।',
+      'घातांक जुड़ते हैं, इसलिए वर्ग करने से बड़ी घात कम गुणनफलों में मिल जाती है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

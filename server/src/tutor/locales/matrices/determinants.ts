@@ -327,4 +327,26 @@ export const DETERMINANT_TEXT = {
       'हर विकर्ण दूसरी ओर से आगे बढ़ता है और हर पंक्ति तथा स्तंभ से एक अवयव लेता है, इसलिए छह गुणनफलों में सभी क्रमचय आ जाते हैं।',
     ],
   },
+  requireNonZero: {
+    en: [
+      'State the condition',
+      'The inverse exists only when {determinant} is not 0, so we assume that.',
+      'Finding the inverse divides by the determinant.',
+    ],
+    es: [
+      'Indica la condición',
+      'La inversa solo existe si {determinant} no es 0, así que lo suponemos.',
+      'Para hallar la inversa se divide entre el determinante.',
+    ],
+    zh: [
+      '写出条件',
+      '只有 {determinant} 不为 0 时逆矩阵才存在，所以我们作此假设。',
+      '求逆矩阵时要除以行列式。',
+    ],
+    hi: [
+      'शर्त लिखें',
+      'व्युत्क्रम तभी होता है जब {determinant} शून्य न हो, इसलिए हम यही मानते हैं।',
+      'व्युत्क्रम निकालने में सारणिक से भाग दिया जाता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

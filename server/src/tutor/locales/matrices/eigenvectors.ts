@@ -169,4 +169,26 @@ export const EIGENVECTOR_TEXT = {
       'वास्तविक आव्यूह के सम्मिश्र आइगेन मान संयुग्मी युग्मों में आते हैं।',
     ],
   },
+  countMultiplicities: {
+    en: [
+      'Count the repeats',
+      'The multiplicity of an eigenvalue is the number of times that it is a root of the characteristic polynomial.',
+      'The multiplicities add up to the number of rows.',
+    ],
+    es: [
+      'Cuenta las repeticiones',
+      'La multiplicidad de un valor propio es el número de veces que es raíz del polinomio característico.',
+      'Las multiplicidades suman el número de filas.',
+    ],
+    zh: [
+      '数出重数',
+      '特征值的重数就是它作为特征多项式的根出现的次数。',
+      '各重数之和等于矩阵的行数。',
+    ],
+    hi: [
+      'दोहराव गिनें',
+      'आइगेन मान जितनी बार अभिलाक्षणिक बहुपद का मूल है, वही उसकी बहुलता है।',
+      'बहुलताओं का योग पंक्तियों की संख्या के बराबर होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

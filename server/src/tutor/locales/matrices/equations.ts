@@ -153,4 +153,44 @@ export const MATRIX_EQUATION_TEXT = {
     zh: ['列出方程', '令两个值相等。', '剩下的是一个关于未知数的普通方程。'],
     hi: ['समीकरण लिखें', 'दोनों मानों को बराबर रखते हैं।', 'अब अज्ञात के लिए एक साधारण समीकरण बचता है।'],
   },
+  multiplyByInverses: {
+    en: [
+      'Get {name} alone',
+      'We undo each matrix next to {name} by multiplying both sides by its inverse.',
+      'The order of a product matters, so each inverse goes on the side where its matrix stands.',
+    ],
+    es: [
+      'Despeja {name}',
+      'Quitamos cada matriz junto a {name} multiplicando ambos lados por su inversa.',
+      'El orden de un producto importa, así que cada inversa va del lado en que está su matriz.',
+    ],
+    zh: [
+      '解出 {name}',
+      '两边同乘逆矩阵，消去 {name} 旁边的矩阵。',
+      '矩阵乘法不能交换顺序，所以矩阵在哪一侧，就在哪一侧乘它的逆。',
+    ],
+    hi: [
+      '{name} को अकेला करें',
+      'दोनों पक्षों को व्युत्क्रम से गुणा करके {name} के साथ वाले हर आव्यूह को हटाते हैं।',
+      'गुणनफल में क्रम मायने रखता है, इसलिए व्युत्क्रम उसी ओर लगता है जिस ओर उसका आव्यूह है।',
+    ],
+  },
+  compareSides: {
+    en: [
+      'Compare the two sides',
+      'We compare the two results entry by entry.',
+      'Two matrices are equal only when they have the same size and the same entries.',
+    ],
+    es: [
+      'Compara los dos lados',
+      'Comparamos los dos resultados elemento a elemento.',
+      'Dos matrices son iguales solo si tienen el mismo tamaño y los mismos elementos.',
+    ],
+    zh: ['比较两边', '逐个比较两个结果的元素。', '大小相同且对应元素都相等，两个矩阵才相等。'],
+    hi: [
+      'दोनों पक्षों की तुलना करें',
+      'दोनों परिणामों के अवयवों की एक-एक करके तुलना करते हैं।',
+      'दो आव्यूह तभी बराबर हैं जब उनकी कोटि और अवयव समान हों।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -4,6 +4,14 @@ export const MATRIX_ANSWERS = {
   singular: { en: 'Singular', es: 'Singular', zh: '奇异', hi: 'अव्युत्क्रमणीय' },
   nonsingular: { en: 'Nonsingular', es: 'No singular', zh: '非奇异', hi: 'व्युत्क्रमणीय' },
   noInverse: { en: 'No inverse', es: 'No tiene inversa', zh: '没有逆矩阵', hi: 'व्युत्क्रम नहीं है' },
+  inverse: { en: 'Inverse', es: 'Inversa', zh: '逆矩阵', hi: 'व्युत्क्रम' },
+  multiplicity: { en: 'multiplicity', es: 'multiplicidad', zh: '重数', hi: 'बहुलता' },
+  pivots: {
+    en: 'Pivots (row, column)',
+    es: 'Pivotes (fila, columna)',
+    zh: '主元位置（行，列）',
+    hi: 'धुरी (पंक्ति, स्तंभ)',
+  },
   noSolution: { en: 'No solution', es: 'No tiene solución', zh: '无解', hi: 'कोई हल नहीं' },
   undefinedResult: {
     en: 'Not defined',

@@ -246,6 +246,24 @@ export const MATRIX_PROPERTY_TEXT = {
       'पंक्ति संक्रियाएँ उलटी जा सकती हैं, इसलिए वे उसी रूप से होकर एक आव्यूह से दूसरे तक ले जाती हैं।',
     ],
   },
+  readEntry: {
+    en: [
+      'Read the entry',
+      'The entry in row {row} and column {column} is {entry}.',
+      'A position names the row first and the column second.',
+    ],
+    es: [
+      'Lee el elemento',
+      'El elemento de la fila {row} y la columna {column} es {entry}.',
+      'Una posición indica primero la fila y después la columna.',
+    ],
+    zh: ['读出元素', '第 {row} 行第 {column} 列的元素是 {entry}。', '位置先写行，再写列。'],
+    hi: [
+      'अवयव पढ़ें',
+      'पंक्ति {row} और स्तंभ {column} का अवयव {entry} है।',
+      'स्थान में पहले पंक्ति और फिर स्तंभ बताया जाता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 // prettier-ignore

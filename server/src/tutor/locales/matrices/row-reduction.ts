@@ -191,4 +191,22 @@ export const ROW_TEXT = {
       'केवल पंक्ति {target} बदलती है। पंक्ति {source} वैसी ही रहती है।',
     ],
   },
+  locatePivots: {
+    en: [
+      'Locate the pivots',
+      'In each row, the pivot is the first entry that is not 0.',
+      'Every echelon form of a matrix has its pivots in the same positions.',
+    ],
+    es: [
+      'Localiza los pivotes',
+      'En cada fila, el pivote es el primer elemento distinto de 0.',
+      'Todas las formas escalonadas de una matriz tienen los pivotes en las mismas posiciones.',
+    ],
+    zh: ['找出主元', '每一行第一个非零元素就是主元。', '同一矩阵的各个行阶梯形，主元位置都相同。'],
+    hi: [
+      'धुरियाँ पहचानें',
+      'हर पंक्ति का पहला शून्येतर अवयव उसकी धुरी है।',
+      'किसी आव्यूह के हर सोपानक रूप में धुरियाँ उन्हीं स्थानों पर होती हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

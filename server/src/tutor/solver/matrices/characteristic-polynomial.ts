@@ -25,7 +25,7 @@ export const LAMBDA = createVariable('λ');
 type Cells = Expression[][];
 
 /** Writes the cofactor expansion along the first row, without the terms that have a factor of 0. */
-function writeDeterminant([firstRow = [], ...otherRows]: Cells): Expression {
+export function writeDeterminant([firstRow = [], ...otherRows]: Cells): Expression {
   if (otherRows.length === 0) return firstRow[0] ?? createRational(1);
   const terms = firstRow.flatMap((entry, column) => {
     const minor = writeDeterminant(otherRows.map((row) => row.toSpliced(column, 1)));
@@ -39,16 +39,21 @@ function writeDeterminant([firstRow = [], ...otherRows]: Cells): Expression {
   return terms.length > 0 ? createSum(terms) : createRational(0);
 }
 
+/** Writes A − λI. */
+export function subtractLambda(matrix: Matrix): Cells {
+  return mapEntries(matrix, (entry, row, column) => {
+    if (row !== column) return createRational(entry);
+    return isZero(entry) ? createNegation(LAMBDA) : createDifference(createRational(entry), LAMBDA);
+  });
+}
+
 /** Adds the steps up to the unexpanded det(A − λI), which `createLine` turns into the board's line. */
 export function addCharacteristicSteps(
   derivation: Derivation,
   matrix: Matrix,
   createLine: (determinant: Expression) => Line,
 ): Expression {
-  const shifted = mapEntries(matrix, (entry, row, column) => {
-    if (row !== column) return createRational(entry);
-    return isZero(entry) ? createNegation(LAMBDA) : createDifference(createRational(entry), LAMBDA);
-  });
+  const shifted = subtractLambda(matrix);
   derivation.addStep({
     text: EIGENVECTOR_TEXT.subtractLambda,
     markup: formatMatrixTex(shifted, { environment: 'vmatrix' }),

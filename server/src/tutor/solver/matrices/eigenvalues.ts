@@ -12,9 +12,11 @@ import {
   createRoot,
   createSum,
 } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import type { Expression, Relation } from '../../math/expression';
 import { isNegative, isZero } from '../../math/rational';
 import { getFactors, isNumber } from '../../math/tree';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createRootLine } from '../core/statements';
 import { findCandidateRoots } from '../equations/find-roots';
@@ -22,12 +24,18 @@ import { getRationalRoots } from '../polynomials/divisibility';
 import { getCoefficients, getDegree } from '../polynomials/polynomial';
 import { readPolynomial, writePower } from '../polynomials/polynomial-tree';
 import { simplifyExpression } from '../symbolic/simplify';
-import { addCharacteristicSteps, addExpansionStep, LAMBDA } from './characteristic-polynomial';
+import {
+  addCharacteristicSteps,
+  addExpansionStep,
+  LAMBDA,
+  subtractLambda,
+  writeDeterminant,
+} from './characteristic-polynomial';
 import type { Matrix } from './matrix';
 
 const ZERO = createRational(0);
 
-function equateToZero(left: Expression): Relation {
+export function equateToZero(left: Expression): Relation {
   return createEquation(left, ZERO);
 }
 
@@ -67,6 +75,20 @@ function getMultiplicity(coefficients: Fraction[], root: Fraction): number {
       root,
     )
   );
+}
+
+/** Returns the algebraic multiplicity of each of the distinct `eigenvalues` of `matrix`. */
+export function countMultiplicities(matrix: Matrix, eigenvalues: Expression[]): number[] {
+  const polynomial = readPolynomial(writeDeterminant(subtractLambda(matrix))) ?? [];
+  const counts = eigenvalues.map((eigenvalue) => {
+    const root = getExactValue(eigenvalue);
+    return root ? getMultiplicity(getCoefficients(polynomial) ?? [], root) : 1;
+  });
+  assertSupported(
+    counts.reduce((sum, count) => sum + count, 0) === matrix.length,
+    'no repeated irrational eigenvalue',
+  );
+  return counts;
 }
 
 /** Returns the distinct eigenvalues. Beyond 2×2 they must be rational or follow from a quadratic. */

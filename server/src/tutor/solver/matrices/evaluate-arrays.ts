@@ -1,5 +1,5 @@
 import { MATRIX_TEXT } from '../../locales/matrices/arithmetic';
-import { createDifference, createQuotient, createRational } from '../../math/builders';
+import { createDifference, createPower, createQuotient, createRational } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, PowerNode, ProductNode } from '../../math/expression';
 import { MathError } from '../../math/math-error';
@@ -12,6 +12,7 @@ import { writeProduct } from './cells';
 import { expandDeterminant } from './determinant';
 import { invertCells } from './inverse';
 import {
+  formatMatrixTex,
   formatSize,
   getColumnCount,
   isVector,
@@ -22,7 +23,10 @@ import {
 } from './matrix';
 import { findCrossProduct, findDotProduct, findMagnitude } from './vectors';
 
-const MAX_MATRIX_POWER = 5;
+const MAX_MATRIX_POWER = 32;
+
+/** A Greek letter that the request does not define is a scalar. */
+export const SCALAR_LETTER = /^[α-ω]$/;
 
 export interface EvaluationContext {
   derivation: Derivation;
@@ -160,6 +164,21 @@ function evaluateSum(terms: Expression[], context: EvaluationContext): Value | n
   return sum;
 }
 
+/** Multiplies out `matrix` to the positive `power` by repeated squaring. */
+function raiseToPower(derivation: Derivation, matrix: Cells, power: number): Cells {
+  if (power === 1) return matrix;
+  const second = power % 2 === 0 ? power / 2 : 1;
+  const first = power - second;
+  const left = raiseToPower(derivation, matrix, first);
+  const right = second === 1 ? matrix : left;
+  derivation.addStep({
+    markup: formatMatrixTex(left) + formatMatrixTex(right),
+    text: MATRIX_TEXT.splitPower,
+    parameters: { power, first, second },
+  });
+  return requireValue(multiplyCells(derivation, left, right), 'a product');
+}
+
 function evaluatePower({ base, exponent }: PowerNode, context: EvaluationContext): Value | null {
   const { derivation } = context;
   const value = evaluateArrays(base, context);
@@ -167,16 +186,15 @@ function evaluatePower({ base, exponent }: PowerNode, context: EvaluationContext
   if (value.kind === 'matrix' && exponent.kind === 'variable' && /^t$/i.test(exponent.name)) {
     return createMatrixValue(transposeWithStep(derivation, value.rows));
   }
+  if (value.kind === 'scalar' && getExactValue(exponent))
+    return combineScalars(derivation, [value], (scalar) => createPower(scalar, exponent));
   const matrix = getSquareMatrix(value);
   const power = getExactValue(exponent)?.valueOf() ?? NaN;
   const factorCount = Math.abs(power);
   if (!Number.isInteger(power) || power === 1 || factorCount < 1 || factorCount > MAX_MATRIX_POWER)
     throw createUnsupportedError('a power');
   const factor = power < 0 ? invertCells(derivation, matrix) : matrix;
-  let product = factor;
-  for (let count = 1; factor && product && count < factorCount; count++)
-    product = multiplyCells(derivation, product, factor);
-  return createMatrixValue(product);
+  return createMatrixValue(factor && raiseToPower(derivation, factor, factorCount));
 }
 
 /** Works out `node` with one group of steps per operation. Returns null when it is undefined. */
@@ -185,6 +203,8 @@ export function evaluateArrays(node: Expression, context: EvaluationContext): Va
   if (scalar) return { kind: 'scalar', value: createRational(scalar) };
   const operand = node.kind === 'variable' && context.operands.get(node.name);
   if (operand) return operand;
+  if (node.kind === 'variable' && SCALAR_LETTER.test(node.name))
+    return { kind: 'scalar', value: node };
   if (node.kind === 'quotient' && getExactValue(node.denominator)) {
     const factors = [createQuotient(createRational(1), node.denominator), node.numerator];
     return evaluateProduct({ kind: 'product', factors, notation: 'implicit' }, context);

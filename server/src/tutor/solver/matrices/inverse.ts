@@ -1,9 +1,9 @@
 import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
 import { ROW_TEXT } from '../../locales/matrices/row-reduction';
-import { createQuotient, createRational } from '../../math/builders';
+import { createQuotient, createRational, createRelation } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import { formatTex } from '../../math/format-tex';
 import { containsVariable, isNumber } from '../../math/tree';
-import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { scaleArray, transposeWithStep } from './arithmetic';
 import {
@@ -45,8 +45,14 @@ export function findAdjugate(derivation: Derivation, matrix: Cells): Cells {
 
 function invertByAdjugate(derivation: Derivation, matrix: Cells): Cells | null {
   const determinant = expandDeterminant(derivation, matrix);
-  assertSupported(!containsVariable(determinant), 'a determinant that is known to be 0 or not');
   if (isNumber(determinant, 0)) return null;
+  if (containsVariable(determinant)) {
+    derivation.addStep({
+      markup: formatTex(createRelation(determinant, '≠', createRational(0))),
+      text: DETERMINANT_TEXT.requireNonZero,
+      parameters: { determinant },
+    });
+  }
   // The formula for a 2×2 matrix gives the adjugate without steps of its own.
   const hasFormula = matrix.length === 2;
   const adjugate = findAdjugate(
@@ -80,11 +86,16 @@ function invertByRowReduction(derivation: Derivation, cells: Cells): Cells | nul
 
 export type InversionMethod = 'adjugate' | 'rowReduction';
 
+function chooseMethod(matrix: Cells): InversionMethod {
+  const isRational = matrix.flat().every((entry) => getExactValue(entry) !== null);
+  return matrix.length > 2 && isRational ? 'rowReduction' : 'adjugate';
+}
+
 /** Returns null, after a step that says why, when the square `matrix` is singular. */
 export function invertCells(
   derivation: Derivation,
   matrix: Cells,
-  method: InversionMethod = matrix.length === 2 ? 'adjugate' : 'rowReduction',
+  method: InversionMethod = chooseMethod(matrix),
 ): Cells | null {
   const inverse = (method === 'adjugate' ? invertByAdjugate : invertByRowReduction)(
     derivation,

@@ -2,14 +2,15 @@ import { MATRIX_EQUATION_TEXT } from '../../locales/matrices/equations';
 import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
 import {
   createEquation,
+  createPower,
   createProduct,
   createRational,
   createSum,
   createVariable,
 } from '../../math/builders';
-import type { Expression, Relation, VariableNode } from '../../math/expression';
+import type { Expression, Relation } from '../../math/expression';
 import { isZero } from '../../math/rational';
-import { containsVariable, getFactors, getTerms, getVariables } from '../../math/tree';
+import { containsVariable, getFactors, getTerms } from '../../math/tree';
 import { sumValues } from '../arithmetic/values';
 import type { Answer } from '../core/answers';
 import { assertSupported, requireValue } from '../core/assert-supported';
@@ -69,7 +70,11 @@ function solveLinearSystem(
   return solution;
 }
 
-function evaluateArray(node: Expression, context: EvaluationContext): ArrayValue {
+function createNoSolutionAnswer({ derivation }: EvaluationContext): Answer {
+  return createTextAnswer(MATRIX_ANSWERS.noSolution[derivation.learner.language]);
+}
+
+export function evaluateArray(node: Expression, context: EvaluationContext): ArrayValue {
   const value = evaluateArrays(node, context);
   return requireValue(value && value.kind !== 'scalar' ? value : null, 'a matrix or a vector');
 }
@@ -90,7 +95,7 @@ function createNamedAnswer(variable: string, value: ArrayValue): Answer {
 }
 
 /** Solves "2A + 3X = B", where the unknown has only numbers as coefficients. */
-function solveBySum(
+export function solveBySum(
   { left, right }: Relation,
   name: string,
   context: EvaluationContext,
@@ -124,49 +129,65 @@ function solveBySum(
   return createNamedAnswer(name, evaluateArray(expression, context));
 }
 
-/** Solves AX = B, a sum with an unknown matrix, or a combination of vectors with unknown scalars. */
-export function solveMatrixEquation(equation: Relation, context: EvaluationContext): Answer | null {
-  const { derivation, operands } = context;
-  const unknowns = getVariables(equation).filter((name) => !operands.has(name));
-  const [name] = unknowns;
-  if (!name) return null;
-  const isUnknown = (node?: Expression): node is VariableNode =>
-    node?.kind === 'variable' && unknowns.includes(node.name);
-  const noSolution = createTextAnswer(MATRIX_ANSWERS.noSolution[derivation.learner.language]);
-  const terms = getTerms(equation.left).map(splitTerm);
+/** Solves AXB = C as X = A⁻¹CB⁻¹, where A or B may be absent. */
+export function solveByInverses(
+  { left, right }: Relation,
+  name: string,
+  context: EvaluationContext,
+): Answer {
+  const factors = getFactors(left);
+  const index = factors.findIndex((factor) => containsVariable(factor, name));
+  const invert = (items: Expression[]): Expression[] =>
+    items.toReversed().map((item) => createPower(item, createRational(-1)));
+  const expression = createProduct([
+    ...invert(factors.slice(0, index)),
+    right,
+    ...invert(factors.slice(index + 1)),
+  ]);
+  const shownName = formatName(name, requireValue([...context.operands.values()][0], 'an operand'));
+  context.derivation.addStep({
+    markup: `${shownName} = ${formatWithLiterals(expression, context.operands)}`,
+    text: MATRIX_EQUATION_TEXT.multiplyByInverses,
+    parameters: { name: shownName },
+  });
+  return createNamedAnswer(name, evaluateArray(expression, context));
+}
 
-  const [first, last, extra] = terms.length === 1 ? getFactors(equation.left) : [];
-  if (
-    first &&
-    !extra &&
-    containsVariable(first) &&
-    isUnknown(last) &&
-    !containsVariable(equation.right, name)
-  ) {
-    const constants = evaluateArray(equation.right, context);
-    const solution = solveLinearSystem(
-      derivation,
-      requireRationalCells(evaluateArray(first, context).rows),
-      requireRationalCells(getColumns(constants)),
-    );
-    return solution
-      ? createNamedAnswer(name, {
-          ...constants,
-          rows: getColumns({ ...constants, rows: writeCells(solution) }),
-        })
-      : noSolution;
-  }
+/** Solves AX = B by row reduction. */
+export function solveByRowReduction(
+  coefficients: Expression,
+  right: Expression,
+  name: string,
+  context: EvaluationContext,
+): Answer {
+  const constants = evaluateArray(right, context);
+  const solution = solveLinearSystem(
+    context.derivation,
+    requireRationalCells(evaluateArray(coefficients, context).rows),
+    requireRationalCells(getColumns(constants)),
+  );
+  if (!solution) return createNoSolutionAnswer(context);
+  const rows = getColumns({ ...constants, rows: writeCells(solution) });
+  return createNamedAnswer(name, { ...constants, rows });
+}
+
+/** Solves a combination of arrays with unknown scalars, as in a·u + b·v = w. */
+export function solveForScalars(
+  equation: Relation,
+  unknowns: string[],
+  context: EvaluationContext,
+): Answer | null {
+  const { derivation } = context;
+  const terms = getTerms(equation.left).map(splitTerm);
   const scalars = terms.flatMap(({ coefficient, factors: [scalar, array, other] }) =>
-    isUnknown(scalar) && /^[a-z]$/.test(scalar.name) && array && !other
+    scalar?.kind === 'variable' && unknowns.includes(scalar.name) && array && !other
       ? [{ name: scalar.name, coefficient, array }]
       : [],
   );
-  if (scalars.length === 0)
-    return unknowns.length === 1 ? solveBySum(equation, name, context) : null;
   if (scalars.length < terms.length || scalars.length !== unknowns.length) return null;
 
   const constants = evaluateArray(equation.right, context);
-  // In XA = B the unknown is a matrix, whose capital the parser has folded.
+  // The unknown of xA = B may be a scalar or a matrix.
   if (scalars.length === 1 && !isVector(constants)) return null;
   const columns = scalars.map(({ array, coefficient }) => {
     const { rows } = evaluateArray(array, context);
@@ -178,7 +199,7 @@ export function solveMatrixEquation(equation: Relation, context: EvaluationConte
     transposeMatrix(columns),
     transposeMatrix([constants.rows.flat().map(requireRational)]),
   );
-  if (!solution) return noSolution;
+  if (!solution) return createNoSolutionAnswer(context);
   const parts = scalars.map((scalar, index) =>
     createEquation(createVariable(scalar.name), createRational(getEntry(solution, index, 0))),
   );

@@ -1,27 +1,19 @@
 import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
 import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
 import { MATRIX_FORM_NAMES, MATRIX_PROPERTY_TEXT } from '../../locales/matrices/properties';
-import {
-  createDifference,
-  createEquation,
-  createRational,
-  createRelation,
-} from '../../math/builders';
-import { getExactValue } from '../../math/exact-value';
-import type { Expression } from '../../math/expression';
-import { formatAscii } from '../../math/format-ascii';
+import { createDifference, createRational, createRelation } from '../../math/builders';
+import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { isZero } from '../../math/rational';
-import type { TopicId } from '../../topics/topic-catalog';
+import { containsVariable } from '../../math/tree';
 import { createYesNoAnswer, getCurrentExpression, type Answer } from '../core/answers';
 import { assertSupported } from '../core/assert-supported';
+import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { joinAnswers } from '../core/join-answers';
 import { simplifyLine } from '../symbolic/simplify';
 import { createArrayAnswer, createTextAnswer } from './answers';
 import { transposeWithStep } from './arithmetic';
-import { requireRational, requireRationalCells, writeCells } from './cells';
-import { LAMBDA, addCharacteristicSteps, addExpansionStep } from './characteristic-polynomial';
+import { requireRationalCells, writeCells } from './cells';
 import {
   expandDeterminant,
   findDeterminant,
@@ -29,61 +21,43 @@ import {
   findDeterminantByReduction,
   type ExpansionLine,
 } from './determinant';
-import { findEigenvalues } from './eigenvalues';
-import { findEigenvalueOfVector, findEigenvectors } from './eigenvectors';
+import { findEntries } from './entries';
 import { findAdjugate, invertCells } from './inverse';
 import {
   formatMatrixTex,
   formatSize,
   getColumnCount,
   isSquare,
-  isVector,
   type Cells,
+  type Matrix,
 } from './matrix';
 import {
   findForm,
   findKinds,
+  findPivots,
   findRank,
   findTrace,
   testInverses,
   testRowEquivalence,
 } from './properties';
+import { ECHELON_OPERATIONS } from './read-operations';
 import { EXPANSION_LINE, type Operation } from './request-words';
-import { reduceRows } from './row-reduction';
-import { createScalarAnswer, type OperationHandler, type TaskContext } from './task-context';
+import { computeReducedForm, reduceRows } from './row-reduction';
+import {
+  createMatrixHandler,
+  createScalarAnswer,
+  requireSquare,
+  type OperationHandler,
+  type TaskContext,
+} from './task-context';
 
 const MAX_DETERMINANT_SIZE = 5;
 const MAX_ADJUGATE_SIZE = 4;
-const MAX_EIGENVALUE_SIZE = 4;
 /** "Singular or nonsingular" is not answered by yes or no. */
 const ALTERNATIVE_QUESTION = / or (?!not\b)/;
 
-type MatrixHandler = (matrix: Cells, context: TaskContext) => Answer | null;
-
-function createHandler(
-  topicId: TopicId,
-  notation: string,
-  label: string,
-  apply: MatrixHandler,
-): OperationHandler {
-  return {
-    topicId,
-    notation,
-    label,
-    apply: ([operand], context) =>
-      operand?.kind === 'matrix' ? apply(operand.rows, context) : null,
-  };
-}
-
-function requireSquare(maxSize: number, apply: MatrixHandler): MatrixHandler {
-  return (matrix, context) =>
-    isSquare(matrix) && matrix.length >= 2 && matrix.length <= maxSize
-      ? apply(matrix, context)
-      : null;
-}
-
 function createReductionHandler(name: string, isReduced: boolean): OperationHandler {
-  return createHandler(
+  return createMatrixHandler(
     'row-reduction',
     `\\operatorname{${name}}#1`,
     `${name}(#1)`,
@@ -95,46 +69,35 @@ function createReductionHandler(name: string, isReduced: boolean): OperationHand
   );
 }
 
-function answerEigenvectors(cells: Cells, { derivation, request }: TaskContext): Answer | null {
-  const matrix = requireRationalCells(cells);
-  const eigenvalues = request.eigenvalue
-    ? [request.eigenvalue]
-    : findEigenvalues(derivation, matrix).map(getExactValue);
-  if (!eigenvalues.every((eigenvalue) => eigenvalue !== null)) return null;
-  const results = eigenvalues.map((eigenvalue) => {
-    const vectors = findEigenvectors(derivation, matrix, eigenvalue).map((vector) =>
-      createArrayAnswer('vector', writeCells([vector])),
-    );
-    assertSupported(vectors.length > 0, 'an eigenvalue of the matrix');
-    const node = createRational(eigenvalue);
-    return createTextAnswer(
-      `λ = ${formatText(node)}: ${vectors.map(({ text }) => text).join(', ')}`,
-      ...(request.eigenvalue ? [] : [formatAscii(node)]),
-      ...vectors.flatMap(({ values }) => values),
-    );
-  });
-  return joinAnswers(results);
+/** Returns an echelon form of `matrix`, with steps unless the first task has shown them. */
+function findEchelonForm(matrix: Matrix, { derivation, request }: TaskContext): Matrix {
+  const isShown = ECHELON_OPERATIONS.some((operation) => operation === request.tasks[0]?.operation);
+  return isShown
+    ? computeReducedForm(matrix)
+    : reduceRows(derivation, matrix, { isReduced: false });
 }
 
-function answerEigenvalues(cells: Cells, context: TaskContext): Answer | null {
+function addRankSteps(cells: Cells, context: TaskContext): void {
   const matrix = requireRationalCells(cells);
-  const { derivation, request, problem } = context;
-  const vector = /given eigenvector/i.test(problem.sourceText)
-    ? [...request.literals.values()].find(isVector)
-    : undefined;
-  if (!vector) {
-    findEigenvalues(derivation, matrix);
-    return createScalarAnswer(context);
-  }
-  const eigenvalue = findEigenvalueOfVector(
-    derivation,
-    matrix,
-    vector.rows.flat().map(requireRational),
-  );
-  return (
-    eigenvalue &&
-    createLineAnswer(createEquation(LAMBDA, createRational(eigenvalue)), problem.learner.language)
-  );
+  findRank(context.derivation, matrix, findEchelonForm(matrix, context));
+}
+
+/** The inverse of a matrix whose determinant has a letter comes with the condition that it is not 0. */
+function answerInverse(matrix: Cells, { derivation, request: { method } }: TaskContext): Answer {
+  const { learner } = derivation;
+  const isInversionMethod = method === 'adjugate' || method === 'rowReduction';
+  const inverse = invertCells(derivation, matrix, isInversionMethod ? method : undefined);
+  if (!inverse) return createTextAnswer(MATRIX_ANSWERS.noInverse[learner.language]);
+  const answer = createArrayAnswer('matrix', inverse);
+  const hasLetter = matrix.flat().some((entry) => containsVariable(entry));
+  const determinant = hasLetter && expandDeterminant(new Derivation(learner), matrix);
+  if (!determinant || !containsVariable(determinant)) return answer;
+  const condition = createRelation(determinant, '≠', createRational(0));
+  return {
+    ...answer,
+    text: `${answer.text}, ${formatText(condition)}`,
+    markup: `${answer.markup},\\allowbreak\\ ${formatTex(condition)}`,
+  };
 }
 
 function readExpansionLine(text: string, matrix: Cells): ExpansionLine | undefined {
@@ -148,7 +111,7 @@ function readExpansionLine(text: string, matrix: Cells): ExpansionLine | undefin
 }
 
 function createInvertibilityHandler(asksIfSingular: boolean): OperationHandler {
-  return createHandler(
+  return createMatrixHandler(
     'inverse-matrices',
     '#1',
     '',
@@ -172,10 +135,8 @@ function createInvertibilityHandler(asksIfSingular: boolean): OperationHandler {
   );
 }
 
-const CHARACTERISTIC_NOTATION = '\\det\\left(#1 - \\lambda I\\right)';
-
 export const MATRIX_OPERATIONS = {
-  determinant: createHandler(
+  determinant: createMatrixHandler(
     'determinants',
     '\\det #1',
     'det(#1)',
@@ -189,22 +150,13 @@ export const MATRIX_OPERATIONS = {
       return createScalarAnswer(context);
     }),
   ),
-  inverse: createHandler(
+  inverse: createMatrixHandler(
     'inverse-matrices',
     '{#1}^{-1}',
     '#1⁻¹',
-    requireSquare(Infinity, (matrix, { derivation, request }) => {
-      const inverse = invertCells(
-        derivation,
-        matrix,
-        request.method === 'diagonals' ? undefined : request.method,
-      );
-      return inverse
-        ? createArrayAnswer('matrix', inverse)
-        : createTextAnswer(MATRIX_ANSWERS.noInverse[derivation.learner.language]);
-    }),
+    requireSquare(Infinity, answerInverse),
   ),
-  adjugate: createHandler(
+  adjugate: createMatrixHandler(
     'inverse-matrices',
     '\\operatorname{adj}#1',
     'adj(#1)',
@@ -212,10 +164,10 @@ export const MATRIX_OPERATIONS = {
       createArrayAnswer('matrix', findAdjugate(derivation, matrix)),
     ),
   ),
-  transpose: createHandler('matrices', '{#1}^{T}', '#1ᵀ', (matrix, { derivation }) =>
+  transpose: createMatrixHandler('matrices', '{#1}^{T}', '#1ᵀ', (matrix, { derivation }) =>
     createArrayAnswer('matrix', transposeWithStep(derivation, matrix)),
   ),
-  trace: createHandler('matrices', '\\operatorname{tr}#1', 'tr(#1)', (matrix, context) => {
+  trace: createMatrixHandler('matrices', '\\operatorname{tr}#1', 'tr(#1)', (matrix, context) => {
     const { derivation } = context;
     if (isSquare(matrix)) {
       findTrace(derivation, matrix);
@@ -228,22 +180,22 @@ export const MATRIX_OPERATIONS = {
     });
     return createTextAnswer(MATRIX_ANSWERS.undefinedResult[derivation.learner.language]);
   }),
-  rank: createHandler(
+  rank: createMatrixHandler(
     'row-reduction',
     '\\operatorname{rank}#1',
     'rank(#1)',
-    (matrix, { derivation }) => {
-      findRank(derivation, requireRationalCells(matrix));
-      return createLineAnswer(derivation.line, derivation.learner.language);
+    (matrix, context) => {
+      addRankSteps(matrix, context);
+      return createLineAnswer(context.derivation.line, context.problem.learner.language);
     },
   ),
-  nullity: createHandler(
+  nullity: createMatrixHandler(
     'row-reduction',
     '\\operatorname{nullity}#1',
     'nullity(#1)',
     (matrix, context) => {
       const { derivation } = context;
-      findRank(derivation, requireRationalCells(matrix));
+      addRankSteps(matrix, context);
       const line = createDifference(
         createRational(getColumnCount(matrix)),
         getCurrentExpression(derivation),
@@ -253,9 +205,15 @@ export const MATRIX_OPERATIONS = {
       return createScalarAnswer(context);
     },
   ),
+  pivots: createMatrixHandler('row-reduction', '#1', '', (matrix, context) =>
+    findPivots(context.derivation, findEchelonForm(requireRationalCells(matrix), context)),
+  ),
+  entry: createMatrixHandler('matrices', '#1', '', (matrix, { derivation, request }) =>
+    findEntries(derivation, matrix, request.positions),
+  ),
   isInvertible: createInvertibilityHandler(false),
   isSingular: createInvertibilityHandler(true),
-  size: createHandler('matrices', '#1', '', (matrix, { derivation }) => {
+  size: createMatrixHandler('matrices', '#1', '', (matrix, { derivation }) => {
     const size = formatSize(matrix);
     derivation.addStep({
       markup: size.replace('×', ' \\times '),
@@ -264,10 +222,10 @@ export const MATRIX_OPERATIONS = {
     });
     return createTextAnswer(size, ...size.split('×'));
   }),
-  kind: createHandler('matrices', '#1', '', (matrix, { derivation }) =>
+  kind: createMatrixHandler('matrices', '#1', '', (matrix, { derivation }) =>
     findKinds(derivation, requireRationalCells(matrix)),
   ),
-  form: createHandler('row-reduction', '#1', '', (matrix, { derivation, problem }) => {
+  form: createMatrixHandler('row-reduction', '#1', '', (matrix, { derivation, problem }) => {
     const form = findForm(derivation, requireRationalCells(matrix));
     const { language } = problem.learner;
     if (/neither/i.test(problem.text))
@@ -280,32 +238,6 @@ export const MATRIX_OPERATIONS = {
   reducedForm: createReductionHandler('rref', true),
   rowReduction: createReductionHandler('rref', true),
   echelonForm: createReductionHandler('ref', false),
-  characteristicPolynomial: createHandler(
-    'eigenvalues',
-    CHARACTERISTIC_NOTATION,
-    'det(#1 − λI)',
-    requireSquare(MAX_EIGENVALUE_SIZE, (matrix, { derivation }) => {
-      const keepExpression = (expression: Expression): Expression => expression;
-      addExpansionStep(
-        derivation,
-        addCharacteristicSteps(derivation, requireRationalCells(matrix), keepExpression),
-        keepExpression,
-      );
-      return createLineAnswer(derivation.line, derivation.learner.language);
-    }),
-  ),
-  eigenvalues: createHandler(
-    'eigenvalues',
-    `${CHARACTERISTIC_NOTATION} = 0`,
-    '',
-    requireSquare(MAX_EIGENVALUE_SIZE, answerEigenvalues),
-  ),
-  eigenvectors: createHandler(
-    'eigenvalues',
-    '#1\\,v = \\lambda v',
-    '',
-    requireSquare(MAX_EIGENVALUE_SIZE, answerEigenvectors),
-  ),
   areRowEquivalent: {
     topicId: 'row-reduction',
     notation: '#1,\\ #2',

@@ -1,13 +1,15 @@
 import type Fraction from 'fraction.js';
+import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
 import {
   MATRIX_FORM_NAMES,
   MATRIX_KIND_NAMES,
   MATRIX_PROPERTY_TEXT,
 } from '../../locales/matrices/properties';
+import { ROW_TEXT } from '../../locales/matrices/row-reduction';
 import { createRational } from '../../math/builders';
 import { isZero } from '../../math/rational';
 import type { Answer } from '../core/answers';
-import { requireValue } from '../core/assert-supported';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
 import { simplifyLine } from '../symbolic/simplify';
@@ -35,8 +37,8 @@ export function findTrace(derivation: Derivation, matrix: Cells): void {
   simplifyLine(derivation);
 }
 
-export function findRank(derivation: Derivation, matrix: Matrix): void {
-  const rows = reduceRows(derivation, matrix, { isReduced: false });
+/** `rows` is an echelon form of `matrix`. */
+export function findRank(derivation: Derivation, matrix: Matrix, rows: Matrix): void {
   const countPivots = (reduced: Matrix): number =>
     reduced.filter((row) => !row.every(isZero)).length;
   const rank = countPivots(rows);
@@ -47,6 +49,20 @@ export function findRank(derivation: Derivation, matrix: Matrix): void {
     text: MATRIX_PROPERTY_TEXT.countPivots,
     parameters: { rank },
   });
+}
+
+/** `rows` is in echelon form. */
+export function findPivots(derivation: Derivation, rows: Matrix): Answer {
+  const positions = rows
+    .filter((row) => !row.every(isZero))
+    .map((row, index) => [index + 1, row.findIndex((entry) => !isZero(entry)) + 1]);
+  assertSupported(positions.length > 0, 'a matrix with a pivot');
+  derivation.addStep({ markup: formatMatrixTex(rows), text: ROW_TEXT.locatePivots });
+  const text = positions.map((position) => `(${position.join(', ')})`).join(', ');
+  return createTextAnswer(
+    `${MATRIX_ANSWERS.pivots[derivation.learner.language]}: ${text}`,
+    ...positions.flat().map(String),
+  );
 }
 
 /** An echelon form here has leading entries of 1. */

@@ -43,7 +43,9 @@ export const OPERATION_CLAUSES = {
   direction: compileClause(
     'direction angle|(?<=and (?:the |its )?)direction|direction(?= of)|ángulo de dirección|(?<=y (?:la )?)dirección|方向角|दिशा कोण',
   ),
-  distance: compileClause('distance between (?:the )?vectors|distancia entre los vectores'),
+  distance: compileClause(
+    'distance between(?: (?:the )?vectors|(?= §m_\\d+ and §m_| [u-w] and [u-w]\\b))|distancia entre los vectores',
+  ),
   cosine: compileClause('cosine of the angle(?: θ)? between|coseno del ángulo entre|夹角的余弦值?'),
   angle: compileClause(
     '(?:measure of the )?angles?(?: θ)? (?:between|formed by)|ángulo (?:entre|que forman)|夹角|के बीच का कोण',
@@ -67,31 +69,39 @@ export const OPERATION_CLAUSES = {
   ),
   determinant: compileClause('determin(?:ants?|ate)|determinante|行列式|सारणिक'),
   areInverses: compileClause(
-    String.raw`are inverses(?: of (?:each other|one another))?|(?<=(?:that|whether|if) (?:matrix )?[a-z] )is the (?:multiplicative )?inverse of|(?<=^is \S+ )the inverse of|son inversas|互为逆矩阵`,
+    String.raw`are inverses(?: of (?:each other|one another))?|(?<=(?:^|that |whether |if |or not )(?:matrix )?(?:[a-z]|§?m_\d+) )is (?:the|an) (?:multiplicative )?inverse of|(?<=^is \S+ )(?:the|an) inverse of|son inversas|互为逆矩阵`,
   ),
   areRowEquivalent: compileClause(
     'row[- ]equivalent|equivalentes por filas|是否行等价|पंक्ति[- ]तुल्य',
   ),
   isSingular: compileClause('(?<!non-?)singular|奇异|अव्युत्क्रमणीय'),
-  isInvertible: compileClause('invertible|non-?singular|是否可逆|व्युत्क्रमणीय'),
+  isInvertible: compileClause(
+    'invertible|non-?singular|(?:has|have) an inverse|是否可逆|व्युत्क्रमणीय',
+  ),
   adjugate: compileClause('(?:classical )?adjoints?|adjugates?|adj|adjunta|伴随矩阵|सहखंडज'),
   inverse: compileClause('(?:multiplicative )?inverses?|invert|inversa|逆矩阵|逆|व्युत्क्रम|प्रतिलोम'),
   transpose: compileClause('transpose|trans?puesta|traspuesta|转置|परिवर्त'),
   trace: compileClause('trace|traza|迹|अनुरेख'),
+  entry: compileClause('entry'),
+  pivots: compileClause('pivot (?:positions?|columns?)'),
   rank: compileClause('rank|rango|秩|जाति'),
   nullity: compileClause('nullity|nulidad|零度|शून्यता'),
   size: compileClause('dimensions?|size|order|dimensiones|tamaño|阶数|कोटि'),
   kind: compileClause(
     String.raw`(?:(?:upper(?:/| or )lower |upper |lower )?triangular|diagonal|(?:skew[- ])?symmetric)(?:,?(?: and/or| or| and)? (?:(?:upper |lower )?triangular|diagonal|(?:skew[- ])?symmetric|neither|none of these))+`,
   ),
+  characteristicEquation: compileClause('characteristic equations?|ecuación característica'),
   characteristicPolynomial: compileClause(
-    'characteristic (?:polynomial|equation(?=,? and))|polinomio característico|特征多项式|अभिलाक्षणिक बहुपद',
+    'characteristic polynomials?|polinomio característico|特征多项式|अभिलाक्षणिक बहुपद',
+  ),
+  multiplicities: compileClause(
+    '(?:algebraic )?multiplicit(?:y|ies)(?: of (?:each|the) eigenvalues?)?',
   ),
   eigenvectors: compileClause(
     'eigen ?vectors?|(?:basis for (?:each|the) (?:corresponding )?)?eigenspaces?|vectores propios|autovectores|特征向量|आइगेन सदिश',
   ),
   eigenvalues: compileClause(
-    'eigen ?values?|spectrum|(?:characteristic|latent) (?:roots|values)|valores propios|autovalores|特征值|(?:आइगेन|अभिलाक्षणिक)(?: मान|$)',
+    '(?:real )?eigen ?values?|spectrum|(?:characteristic|latent) (?:roots|values)|valores propios|autovalores|特征值|(?:आइगेन|अभिलाक्षणिक)(?: मान|$)',
   ),
   form: compileClause(
     String.raw`(?<=(?:${WHETHER}|^is) [^.]*)in (?:reduced (?:row[- ])?|row[- ])echelon form(?:, row echelon form only,? or in neither of those forms)?`,
@@ -113,21 +123,33 @@ export type Operation = keyof typeof OPERATION_CLAUSES;
 export const ARITHMETIC_CLAUSES = {
   sum: compileClause('add|sums?|resultant|addition|suma|之和|योग|जोड़िए'),
   difference: compileClause('subtract|differences?|subtraction|resta|diferencia'),
-  product: compileClause('multiply|products?|multiplication|multiplica|producto|乘积|गुणनफल|गुणा'),
+  product: compileClause('multiply|products?|multiplications?|multiplica|producto|乘积|गुणनफल|गुणा'),
 };
 
 export const EXPANSION_LINE =
   /(?:(?:by )?expanding )?(?:along|across|down|on|about) (?:the (first|second|third|fourth) (?:row|(column))|(?:row|(column)) ([1-4]))/i;
 
 export const ROW_METHOD = compileClause(
-  "gaussian elimination|gauss'?s? (?:method|elimination)|(?:elementary )?row operations|elementary (?:row )?(?:transformations|operations)",
-  'inversion algorithm|forward elimination|augmenting with the identity|método de gauss(?:-jordan)?',
+  "gaussian elimination|gauss'?s? (?:method|elimination)|(?:elementary )?row (?:\\(?(?:and/or|and|or) column\\)? )?operations|elementary (?:row )?(?:transformations|operations)",
+  'inversion algorithm|forward elimination|augment(?:ing)? (?:\\S+ |the matrix )?(?:with|by) the identity(?: matrix)?|(?:on )?\\[[A-Z] ?[|:] ?I\\]|método de gauss(?:-jordan)?',
 );
 export const DIAGONAL_METHOD = compileClause(
   "(?:rule of |regla de )?sarrus(?:'s?)?|permutation expansion|(?<=using |by |with )(?:the )?diagonals?(?: (?:method|rule))?(?! matri)",
 );
 export const ADJUGATE_METHOD = compileClause(
   '(?<=(?:using|use|by|with) )(?:(?:their|its|the) )?(?:determinants? and )?(?:adjoint|adjugate)s?(?: (?:method|formula))?',
+);
+
+const INVERSE = String.raw`(?:(?:an?|the|its) )?(?:(?:matrix )?inverses?(?: matri(?:x|ces))?(?: method)?(?: of (?:[A-Z]|(?:an?|the) (?:[a-z]+ )?matrix))?|[A-Z]\^\(?-1\)?)`;
+/** Asks for the inverse as well as for the solution. */
+export const INVERSE_THEN_SOLUTION = compileClause(
+  `${INVERSE}(?:,? and|\\.) (?:then )?(?:use (?:it|this|the inverse) to|hence)(?= solve)`,
+);
+/** Names the inverse as the way to solve an equation. */
+export const INVERSE_METHOD = compileClause(
+  `(?:by|using|use|with|via)(?: first)?(?: (?:computing|finding|using))? ${INVERSE}(?=,? (?:to )?solve|[.,;:]|$)`,
+  INVERSE_THEN_SOLUTION.source,
+  'by (?:matrix )?inversion',
 );
 
 /** Clauses that introduce the operands, name a method that is used anyway, or allow for no result. */
@@ -145,14 +167,27 @@ export const IGNORED_CLAUSE = compileClause(
   '(?:(?:a )?(?:cofactor|laplace) expansion|(?:expansion|expanding) by (?:minors|cofactors))|along any row or column(?: you choose)?',
   'function on a graphing utility|or state that the (?:indicated )?operation is undefined',
   ROW_METHOD.source,
+  INVERSE_METHOD.source,
+  String.raw`(?:where |and )?(?:I|m_\d+)(?:_n)? (?:is|denotes) (?:the|an?) (?:\d ?× ?\d )?(?:unit|identity) matrix(?: of order \d)?`,
+  String.raw`(?:(?:such|given|assuming) that |where |with )?[a-z(][-+a-z()^\d ]{0,12} ?≠ ?0|in terms of [a-z](?:(?:, ?|,? and )[a-z])*`,
+  '[a-zα-ω](?:(?:, ?|,? and )[a-zα-ω])* (?:is an?|are) (?:(?:non-?(?:zero|0)|real) )*(?:number|scalar|constant)s?',
+  String.raw`(?<=[A-Z] (?:be|is) an? )(?:\d ?[x×] ?\d )?(?:invertible|non-?singular)(?= matrix)`,
+  '(?:rotation|shear|reflection|permutation|elementary|real)(?= matri(?:x|ces) (?:§?m_|[A-Z]\\b))',
+  '(?:along |across |about |on )?(?:the|an?|any) (?:(?:easiest|best|convenient|suitable|appropriate|most convenient) )?row or (?:a )?column(?: (?:that|which) [a-z ]*(?:easiest|simplest|zeros|least amount of computation))?',
+  '(?:by |using |use )(?:computing |finding |calculating )?(?:their products?|(?:matrix )?multiplication|the definition|the quadratic formula|the row[- ](?:vector|column) rule)',
+  'products? AB and BA(?= to (?:verify|show|determine|check))|(?<=^use |using |by )(?:the |a )?determinants?(?= to (?:decide|determine|find out|test))',
+  String.raw`(?:the )?(?:\d ?[x×] ?\d )?inverse formula|(?:the )?formula for (?:the inverse of a )?2 ?[x×] ?2 (?:matri(?:x|ces)|inverses?)|(?:a )?formula for(?= [A-Z]\^)`,
+  'if (?:an? |the )?[a-z]+ is (?:undefined|not defined|not possible|impossible),? (?:explain|state|say)(?: why(?: not)?| so)?',
+  'in the (?:given order|order given)|of the members of the pair|(?:as a vector )?in coordinates|repeated according to(?= (?:their )?(?:algebraic )?multiplicit)',
+  String.raw`\(?there (?:are|may be) (?:many|several) correct answers\.?\)?|but (?:do not|don't) (?:calculate|compute|find) (?:it|the inverse)|\b[2-6](?= (?:column |row )?(?:matrices|vectors))|\b[2-6]-(?=vector)`,
   ADJUGATE_METHOD.source,
   String.raw`or (?:state|write) ['"“]?(?:not defined|undefined)['"”]?|in [Rℝ]\^\(?\d\)?|(?<=between )each 2`,
   String.raw`^characteristic equation(?= to )|(?<=use |using )(?:the |a )?(?:determinant|(?:dot|cross) product|characteristic (?:equation|polynomial)|row-column rule|formula for the inverse of a 2 ?[x×] ?2 matrix)(?= to )`,
   '(?<=(?:of|the|an?) )(?:(?:upper |lower )?triangular|diagonal|symmetric|non-?singular|invertible)(?= matri(?:x|ces) (?:§?m_|[A-Z]\\b))',
   'linear combination(?= -?\\d)|expand(?= the determinant)|(?:along )?a row or column of your choice|use the formula ad ?- ?bc|euclidean(?= inner)|(?<=the )position(?= vectors)',
   '(?:and )?(?:verify|check) (?:your answer )?by multiplication|real or complex|(?<=eigenvalues )λ_?1(?:,| and) λ_?2',
-  '(?:as|into) a single (?:matrix|vector)|matrix-(?:vector|matrix)(?= product)|(?:second|third|fourth)-order(?= determinant)|(?<=^|the |both )[23](?= eigenvalues)',
-  '(?<=multiplication )by an? (?:elementary(?: reduction)?|diagonal|permutation) matrix|(?:by )?expanding(?= det)',
+  '(?:as|into) a single (?:matrix|vector)|matrix[- ](?:vector|matrix)(?= product)|(?:second|third|fourth)-order(?= determinant)|(?<=^|the |both )[23](?= eigenvalues)',
+  '(?<=multiplication )by an? (?:elementary(?: reduction)?|diagonal|permutation) matrix|(?:by )?expanding(?= det| along| ;)',
   DIAGONAL_METHOD.source,
   '(?<=operations )between|(?:and )?(?:then )?check by multiplying(?: it)? out',
   '(?:and )?(?:show|verify) (?:that )?(?:this|it) is orthogonal to both [a-z] and [a-z]',
@@ -160,14 +195,15 @@ export const IGNORED_CLAUSE = compileClause(
   '(?:in (?:both )?)?(?:degrees|radians)(?: and (?:degrees|radians))?|0°? ?≤ ?θ ?< ?(?:2π|360°)',
   '(?:in terms of|using) i(?:,| and) j(?:,? and k)?|(?:using )?standard unit vectors|in component form',
   '(?:coordinate|component) form (?:of|for)|evaluate the expression',
-  String.raw`\b[2-5] ?[x×] ?[2-5](?= (?:matri|determ))`,
+  String.raw`\b[2-6] ?(?:[x×]|by) ?[2-6](?= (?:matri|determ))`,
 );
 
 const FILLER_WORDS = createInstruction(
   `matrix, matrices, vector, vectors, multiple, predict, take, carry, list, one, bring, transform,
    convert, to, in, put, reduce, be, or, scalar, on, onto, along, square, augmented, an, state,
    show, decide, whether, whether or not, make note, associated, determined, spanned,
-   adjacent sides, 2 vectors, 2 matrices, two, satisfies, satisfy, such that, scalars, column,
+   adjacent sides, two, array, arrays, identify, report, pick, select, circle, algorithm, that solve,
+   that solves, sequence, system, systems, does, satisfies, satisfy, such that, scalars, column,
    row, matriz, vectores, por, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश,
    तथा, पर`,
 );

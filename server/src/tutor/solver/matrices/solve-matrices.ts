@@ -12,10 +12,11 @@ import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { stackLines } from '../core/stack-lines';
 import { createArrayAnswer, createTextAnswer } from './answers';
+import { EIGENVALUE_OPERATIONS } from './eigenvalue-operations';
 import { evaluateArrays } from './evaluate-arrays';
 import { getRow, isVector, mapEntries, type Value } from './matrix';
-import { solveMatrixEquation } from './matrix-equations';
 import { MATRIX_OPERATIONS } from './matrix-operations';
+import { solveMatrixStatement } from './matrix-statements';
 import { formatWithLiterals } from './read-literals';
 import { readMatrixRequest, type MatrixRequest } from './read-request';
 import type { Operation } from './request-words';
@@ -28,6 +29,7 @@ const MARKED_VECTOR = /\\vec ?\{?(\w+)\}?/g;
 
 const HANDLERS: Record<Operation, OperationHandler> = {
   ...MATRIX_OPERATIONS,
+  ...EIGENVALUE_OPERATIONS,
   ...VECTOR_OPERATIONS,
 };
 
@@ -118,7 +120,7 @@ export function solveMatrixProblem(problem: Problem): MethodResult | null {
   const derivation = new Derivation(problem.learner);
   const { equation, literals, tasks } = request;
   if (equation) {
-    const answer = solveMatrixEquation(equation, { derivation, operands: literals });
+    const answer = solveMatrixStatement(equation, { derivation, problem, request });
     return (
       answer && {
         derivation,

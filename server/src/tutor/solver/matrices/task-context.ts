@@ -6,7 +6,7 @@ import type { Problem } from '../core/method';
 import { roundLine } from '../core/round-line';
 import { createArrayAnswer, createUnitTermAnswer } from './answers';
 import type { Vector } from './cells';
-import type { ArrayValue } from './matrix';
+import { isSquare, type ArrayValue, type Cells } from './matrix';
 import type { MatrixRequest } from './read-request';
 
 export interface TaskContext {
@@ -40,4 +40,28 @@ export function createVectorAnswer(components: Vector, { sourceText }: Problem):
   return usesUnitTerms
     ? createUnitTermAnswer(components)
     : createArrayAnswer('vector', [components]);
+}
+
+export type MatrixHandler = (matrix: Cells, context: TaskContext) => Answer | null;
+
+export function createMatrixHandler(
+  topicId: TopicId,
+  notation: string,
+  label: string,
+  apply: MatrixHandler,
+): OperationHandler {
+  return {
+    topicId,
+    notation,
+    label,
+    apply: ([operand], context) =>
+      operand?.kind === 'matrix' ? apply(operand.rows, context) : null,
+  };
+}
+
+export function requireSquare(maxSize: number, apply: MatrixHandler): MatrixHandler {
+  return (matrix, context) =>
+    isSquare(matrix) && matrix.length >= 2 && matrix.length <= maxSize
+      ? apply(matrix, context)
+      : null;
 }
