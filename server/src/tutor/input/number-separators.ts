@@ -21,6 +21,19 @@ const DATA_LIST_KEYWORD =
 const DECIMAL_ROUNDING =
   /^round\b[^-+*×÷/=]*(?:decimal (?:place|digit)|(?:ten|hundred|thousand)th)[^-+*×÷/=]*$/i;
 
+/** Spanish words that say whether "45.678" and "45,678" are whole numbers or decimals. */
+const WHOLE_NUMBER_KEYWORD =
+  /\b(?:decena|centena|millar|de mil\b|natural|factor(?:es)? primo|divisores|m[uú]ltiplo|divisible|resto\b|residuo)/i;
+const DECIMAL_KEYWORD = /decimal|d[eé]cim[ao]|[eé]sim[ao]|fracci[oó]n|porcentaje/i;
+
+/** Spain also writes "3'5" for 3.5, but "20° 3'5''" has minutes and seconds. */
+const DECIMAL_APOSTROPHE = /(?<![°º][\d ]*)(?<=\d)(?:'|\{'\})(?=\d+(?![\d'"″]))/g;
+/** Spanish books put an arc or a bar over the repeating digits, or brackets around them. */
+const REPEATING_DECIMAL =
+  /(?<![\d,.(])(\d+)[,.'](\d*)(?:\\(?:overline|bar|(?:wide)?hat|(?:wide|over)paren|(?:overset|stackrel) ?\{?\\frown\}?) ?(?:\{(\d+)\}|(\d))|(\d)[\u0302\u0311])/g;
+const COMMA_BEFORE_CYCLE =
+  /(?<![\d,.(]|[a-z]\()(\d+),(?=\d*\(\d+\)(?![\w(^]))(?<=(?:fracci|peri[oó]dic).*)/gi;
+
 const OPERATOR_BEFORE = /(?:[+*×÷·^=<>≤≥√$€₹£¥]|\bR|(?<!\w)_+|[\w)] ?-|\d ?[x:]) ?-?$/;
 const OPERATOR_OR_UNIT_AFTER =
   /^ ?(?:[-+*×÷·^=<>≤≥%°€Ω_]|[x:] ?\d|(?:[kcm]?[mglL]|s|h|min|[NVJW]|miles?|meters?|feet|hours?)\b)|^[a-z(]/;
@@ -41,6 +54,8 @@ interface Conventions {
   /** Thousands separated by spaces, or a decimal such as "0,125": no comma separates thousands. */
   hasMetricStyle: boolean;
   isDecimalRounding: boolean;
+  /** What a Spanish text says that its numbers are. */
+  statedKind: 'whole' | 'decimal' | null;
   listKind: 'integers' | 'data' | null;
   runCount: number;
   hasUngroupedRun: boolean;
@@ -52,6 +67,17 @@ function createAmbiguityError(): MathError {
 
 function isOperand({ before, after }: DigitRun): boolean {
   return OPERATOR_BEFORE.test(before) || OPERATOR_OR_UNIT_AFTER.test(after);
+}
+
+function isInSemicolonList({ before, after }: DigitRun): boolean {
+  return /\d; -?$/.test(before) || /^ ?; -?\d/.test(after);
+}
+
+/** No decimal ends in three zeros, and a text about tens or divisors has no decimals. */
+function isSpanishThousands({ digits }: DigitRun, conventions: Conventions): boolean {
+  const { isSpanish, statedKind, hasDecimalComma, hasDecimalPoint } = conventions;
+  if (!isSpanish || statedKind === 'decimal' || hasDecimalComma || hasDecimalPoint) return false;
+  return statedKind === 'whole' || digits.endsWith('000');
 }
 
 /** True in "(1,2)", "<1,2>", "[1,2,3]", "1/2,3/4" and "x+y=7,2x-y=2", in every language. */
@@ -80,7 +106,7 @@ function hasCertainDecimalComma(run: DigitRun): boolean {
   const { digits } = run;
   if (DOT_GROUPED.test(digits) && /\..*[.,]/.test(digits)) return true;
   const isCandidate = ONE_COMMA.test(digits) && !COMMA_GROUPED.test(digits);
-  return isCandidate && isOperand(run) && !isSeparatedByStructure(run);
+  return isCandidate && (isOperand(run) || isInSemicolonList(run)) && !isSeparatedByStructure(run);
 }
 
 function hasCertainDecimalPoint({ digits }: DigitRun): boolean {
@@ -91,6 +117,12 @@ function hasCertainDecimalPoint({ digits }: DigitRun): boolean {
 function getListKind(text: string): Conventions['listKind'] {
   if (INTEGER_LIST_KEYWORD.test(text)) return 'integers';
   return DATA_LIST_KEYWORD.test(text) ? 'data' : null;
+}
+
+function getStatedKind(text: string): Conventions['statedKind'] {
+  const isWhole = WHOLE_NUMBER_KEYWORD.test(text);
+  if (isWhole === DECIMAL_KEYWORD.test(text)) return null;
+  return isWhole ? 'whole' : 'decimal';
 }
 
 function createDigitRun(text: string, digits: string, index: number): DigitRun {
@@ -116,6 +148,7 @@ function detectConventions(
     hasMetricStyle:
       hasGroupingSpaces || runs.some((run) => /^0,\d{3}$/.test(run.digits) && isOperand(run)),
     isDecimalRounding: DECIMAL_ROUNDING.test(text),
+    statedKind: isSpanish ? getStatedKind(text) : null,
     listKind: getListKind(text),
     runCount: runs.length,
     hasUngroupedRun: runs.some(({ digits }) => !COMMA_GROUPED.test(digits)),
@@ -136,6 +169,10 @@ function readCommaGrouped(run: DigitRun, conventions: Conventions): string {
   if (ONE_COMMA.test(digits) && !conventions.hasDecimalPoint) {
     if (conventions.hasMetricStyle) return readWithDecimalComma(digits);
     if (conventions.isSpanish && conventions.hasDecimalComma) return readWithDecimalComma(digits);
+    if (isSpanishThousands(run, conventions)) return digits.replace(',', '');
+    if (conventions.statedKind === 'decimal' && !digits.endsWith('0')) {
+      return readWithDecimalComma(digits);
+    }
     const isDecimalPossible =
       conventions.isDecimalRounding ||
       (conventions.isSpanish && conventions.listKind !== 'integers');
@@ -145,14 +182,17 @@ function readCommaGrouped(run: DigitRun, conventions: Conventions): string {
 }
 
 /** Reads "1.728" and "1.000.000,5". */
-function readDotGrouped({ digits }: DigitRun, conventions: Conventions): string {
+function readDotGrouped(run: DigitRun, conventions: Conventions): string {
+  const { digits } = run;
   if (digits.includes(',') && conventions.listKind && conventions.runCount === 1) return digits;
   if (/\..*[.,]/.test(digits)) return readWithDecimalComma(digits);
   if (!conventions.isSpanish || conventions.hasDecimalPoint) return digits;
-  if (conventions.hasDecimalComma) return readWithDecimalComma(digits);
+  if (conventions.hasDecimalComma || isSpanishThousands(run, conventions)) {
+    return readWithDecimalComma(digits);
+  }
   // The board writes decimals with a point in every language, so "1.125" stays a decimal. A
   // trailing zero is rare in a decimal and common in thousands.
-  if (digits.endsWith('0')) throw createAmbiguityError();
+  if (digits.endsWith('0') && conventions.statedKind !== 'decimal') throw createAmbiguityError();
   return digits;
 }
 
@@ -160,8 +200,7 @@ function readDotGrouped({ digits }: DigitRun, conventions: Conventions): string 
 function readOneComma(run: DigitRun, conventions: Conventions): string {
   const { digits, before, after } = run;
   const isPowerBase = after.startsWith(')^');
-  const isInSemicolonList = /\d; -?$/.test(before) || /^ ?; -?\d/.test(after);
-  if (isOperand(run) || isPowerBase || isInSemicolonList || /,0\d|^0,\d\d/.test(digits)) {
+  if (isOperand(run) || isPowerBase || isInSemicolonList(run) || /,0\d|^0,\d\d/.test(digits)) {
     return readWithDecimalComma(digits);
   }
   const { listKind, runCount, isSpanish, hasDecimalComma } = conventions;
@@ -195,6 +234,14 @@ function removeGroupingSpaces(text: string): string {
   });
 }
 
+/** Writes the decimal marks that only Spanish has as a point. */
+function convertSpanishDecimals(text: string): string {
+  return text
+    .replace(REPEATING_DECIMAL, '$1.$2\\overline{$3$4$5}')
+    .replace(COMMA_BEFORE_CYCLE, '$1.')
+    .replace(DECIMAL_APOSTROPHE, '.');
+}
+
 /**
  * Removes thousands separators and writes decimals with "." and a leading zero. Commas in lists
  * and points are kept.
@@ -202,9 +249,10 @@ function removeGroupingSpaces(text: string): string {
  * @throws MathError with reason `ambiguous_number` when the text does not settle a separator.
  */
 export function normalizeNumberSeparators(text: string, isSpanish: boolean): string {
+  const marked = isSpanish ? convertSpanishDecimals(text) : text;
   const listed = INTEGER_LIST_KEYWORD.test(text)
-    ? text.replace(EXPONENT_BEFORE_COMMA, '$1, ')
-    : text;
+    ? marked.replace(EXPONENT_BEFORE_COMMA, '$1, ')
+    : marked;
   const ungrouped = removeGroupingSpaces(listed);
   const result = ungrouped
     .replace(GROUPED_DECIMALS, (digits) => digits.replaceAll(' ', ''))

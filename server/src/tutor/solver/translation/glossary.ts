@@ -25,7 +25,7 @@ export interface Glossary {
 /** Returns the English request, or null for a text that the glossary does not cover. */
 export type Translator = (text: string) => string | null;
 
-const EXTRA_SPACES = / +(?= |[.,:;](?![\d.])|\))|(?<=\() +/g;
+const EXTRA_SPACES = / +(?= |[.,;](?![\d.])|\))|(?<=\() +|(?<=[a-z]{3}) +(?=[:?])/gi;
 /** What a remark leaves behind when it translates to nothing. "0.33..." keeps its points. */
 const ORPHAN_PUNCTUATION: readonly Rewrite[] = [
   [/\( *[.,]? *\)(?<= \( *[.,]? *\))/g, ' '],

@@ -1,8 +1,56 @@
+import { foldAccents } from '../../core/phrases';
 import type { Glossary } from '../glossary';
+import { ADJECTIVES } from './adjectives';
+import { inflectAdjectives, inflectNouns, type Entry } from './inflect';
+import { NOUNS } from './nouns';
+import {
+  ALGEBRA_PHRASES,
+  COLLEGE_PHRASES,
+  FUNCTION_WORDS,
+  GEOMETRY_PHRASES,
+  NUMBER_PHRASES,
+} from './phrases';
+import { markOneLetterWords, PREPARATIONS } from './preparations';
+import { INERT_PHRASES, REMARK_REMOVALS } from './remarks';
+import { REORDERINGS } from './reorderings';
+import { VERB_ENTRIES, VERB_FORMS } from './verbs';
+
+const EVIDENCE = new RegExp(
+  `[¿áéíóúñ]|\\b(?:el|la|los|las|de|del|en|es|una?|para|por|que|con|${foldAccents(VERB_FORMS.join('|'))})\\b`,
+  'i',
+);
+
+/** Words that normalization writes, or that name a function. */
+const NOTATION_WORD = 'arc[a-z]+|cosec|cotan|senh|cosen|root|limit|infinity|theta|alpha|beta';
+/** A word with two vowels, which a product of variables such as "abcd" does not have. */
+const UNKNOWN_WORD = new RegExp(
+  `(?<![a-zñ\\d])(?!${NOTATION_WORD})(?=[a-zñ]{4})(?:[^\\W\\d_aeiou]*[aeiouñ]){2}`,
+  'i',
+);
+
+/** Of two entries with the same Spanish word, the earlier one translates it. */
+const ENTRIES: Entry[] = [
+  ['', INERT_PHRASES],
+  ...[FUNCTION_WORDS, NUMBER_PHRASES, ALGEBRA_PHRASES, GEOMETRY_PHRASES, COLLEGE_PHRASES].flatMap(
+    (phrases) => Object.entries(phrases),
+  ),
+  ...inflectNouns(NOUNS),
+  ...VERB_ENTRIES,
+  ...inflectAdjectives(ADJECTIVES),
+];
+
+function mergeEntries(entries: readonly Entry[]): Record<string, string> {
+  const phrases: Record<string, string> = {};
+  for (const [english, spanish] of entries) {
+    phrases[english] = [phrases[english], markOneLetterWords(spanish)].filter(Boolean).join(', ');
+  }
+  return phrases;
+}
 
 export const SPANISH_GLOSSARY: Glossary = {
-  evidence: /\b(?:resuelve|calcula)\b/i,
-  preparations: [],
-  phrases: { solve: 'resuelve', calculate: 'calcula', 'the equations': 'estas ecuaciones' },
-  reorderings: [],
+  evidence: EVIDENCE,
+  preparations: [...REMARK_REMOVALS, ...PREPARATIONS],
+  phrases: mergeEntries(ENTRIES),
+  unknownWord: UNKNOWN_WORD,
+  reorderings: REORDERINGS,
 };

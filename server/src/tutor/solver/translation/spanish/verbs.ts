@@ -1,0 +1,87 @@
+import { conjugateVerb, inflectVerbs, splitEntries, type Entry, type WordList } from './inflect';
+
+/** A pronoun after these verbs stands for the exercise: "simplifícala" is "simplify". */
+const TASK_VERBS: WordList = {
+  find: `hallar, encontrar encuentra encuentre, obtener obtén obtenga, averiguar averigua averigüe,
+    buscar, determinar, indicar, señalar, identificar, descubrir, deducir deduce deduzca,
+    establecer establece establezca, estudiar, extraer extrae extraiga extrayendo,
+    sacar, nombrar, proporcionar`,
+  calculate: 'calcular, computar, operar',
+  evaluate: 'evaluar, valorar, valorizar',
+  perform: 'realizar, efectuar, hacer haz haga, ejecutar',
+  solve: 'resolver resuelve resuelva, solucionar',
+  simplify: 'simplificar, reducir reduce reduzca',
+  write: `colocar, escribir, expresar, reescribir, anotar, dejar, poner pon ponga, presentar, enumerar, listar,
+    enlistar`,
+  convert: 'convertir convierte convierta convirtiendo, transformar, pasar, cambiar',
+  factor: 'factorizar, factorar, factorear, descomponer descompón descomponga',
+  expand: 'desarrollar, expandir',
+  condense: 'condensar',
+  combine: 'combinar, agrupar',
+  rationalize: 'racionalizar',
+  round: 'redondear',
+  approximate: 'aproximar',
+  estimate: 'estimar',
+  order: 'ordenar',
+  compare: 'comparar',
+  classify: 'clasificar',
+  complete: 'completar, rellenar, llenar',
+  decide: 'decidir',
+  check: 'comprobar comprueba compruebe, verificar',
+  use: 'usar, utilizar, emplear, aplicar',
+  isolate: 'despejar, aislar',
+  graph: 'representar, graficar',
+  translate: 'traducir traduce traduzca',
+  remove: 'eliminar, suprimir',
+  consider: 'considerar',
+  suppose: 'suponer supón suponga, asumir',
+};
+
+/** A pronoun after these verbs stands for a result, so "súmalas" has no translation. */
+const OPERATION_VERBS: WordList = {
+  add: 'sumar, adicionar',
+  subtract: 'restar, sustraer sustrae sustraiga sustrayendo',
+  multiply: 'multiplicar',
+  divide: 'dividir, repartir',
+  raise: 'elevar',
+  increase: 'aumentar, incrementar',
+  decrease: 'disminuir disminuye disminuya disminuyendo, rebajar',
+  differentiate: 'derivar, diferenciar',
+  integrate: 'integrar',
+  substitute: 'sustituir sustituye sustituya sustituyendo, reemplazar',
+};
+
+const GERUNDS: WordList = {
+  use: 'using',
+  factor: 'by factoring',
+  complete: 'by completing',
+  combine: 'by combining',
+  remove: 'by removing',
+  rationalize: 'by rationalizing',
+  convert: 'by converting',
+  substitute: 'by substituting',
+  suppose: 'assuming',
+  consider: 'using',
+  add: 'by adding',
+  subtract: 'by subtracting',
+  multiply: 'by multiplying',
+  divide: 'by dividing',
+  integrate: 'by integration',
+  differentiate: 'by differentiation',
+};
+
+export const VERB_ENTRIES: Entry[] = [
+  ...inflectVerbs(TASK_VERBS, GERUNDS, true),
+  ...inflectVerbs(OPERATION_VERBS, GERUNDS, false),
+];
+
+/** Lists the commands and the gerunds of the comma-separated `verbs`. */
+export function listVerbForms(verbs: string): string[] {
+  return splitEntries(verbs)
+    .map(conjugateVerb)
+    .flatMap(({ commands, gerund }) => [...commands, gerund]);
+}
+
+export const VERB_FORMS = [TASK_VERBS, OPERATION_VERBS].flatMap((verbs) =>
+  Object.values(verbs).flatMap(listVerbForms),
+);
