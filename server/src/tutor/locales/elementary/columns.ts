@@ -235,4 +235,40 @@ export const COLUMN_TEXT = {
       'जोड़ घटाव का उलटा है, इसलिए शुरू की संख्या मिलनी चाहिए।',
     ],
   },
+  startOperation: {
+    en: [
+      'Work out {operation}',
+      'We do one operation at a time. Now it is {operation}.',
+      'Each result is used in the operation that comes after it.',
+    ],
+    es: [
+      'Calcula {operation}',
+      'Hacemos una operación cada vez. Ahora toca {operation}.',
+      'Cada resultado se usa en la operación que viene después.',
+    ],
+    zh: [
+      '计算 {operation}',
+      '一步一步地算，现在算 {operation}。',
+      '每一步的得数都要用在后面的计算里。',
+    ],
+    hi: [
+      '{operation} हल करें',
+      'हम एक बार में एक संक्रिया करते हैं। अब {operation} की बारी है।',
+      'हर परिणाम आगे की संक्रिया में काम आता है।',
+    ],
+  },
+  finishChain: {
+    en: [
+      'Write the answer',
+      'Every operation is done: {fact}.',
+      'The result of the last operation is the answer.',
+    ],
+    es: [
+      'Escribe la respuesta',
+      'Ya hicimos todas las operaciones: {fact}.',
+      'El resultado de la última operación es la respuesta.',
+    ],
+    zh: ['写出得数', '每一步都算完了：{fact}。', '最后一步的得数就是答案。'],
+    hi: ['उत्तर लिखें', 'सभी संक्रियाएँ हो गईं: {fact}।', 'आख़िरी संक्रिया का परिणाम ही उत्तर है।'],
+  },
 } satisfies Record<string, RuleText>;

@@ -329,4 +329,26 @@ export const COUNTING_TEXT = {
     zh: ['算出来', '{fact}，所以要填的数是 {result}。', '接下来把它填进去检查一下。'],
     hi: ['हल करें', '{fact}, इसलिए छूटी संख्या {result} है।', 'अब इसे खाने में रखकर जाँचेंगे।'],
   },
+  repeatAddend: {
+    en: [
+      'Count the equal groups',
+      'We have {count} groups of {addend}. That is {result}.',
+      'Multiplying is a short way to add the same number again and again.',
+    ],
+    es: [
+      'Cuenta los grupos iguales',
+      'Tenemos {count} grupos de {addend}. Eso es {result}.',
+      'Multiplicar es una forma corta de sumar el mismo número varias veces.',
+    ],
+    zh: [
+      '数一数有几个相同的加数',
+      '有 {count} 个 {addend}，也就是 {result}。',
+      '乘法是求几个相同加数的和的简便运算。',
+    ],
+    hi: [
+      'बराबर समूह गिनें',
+      '{addend} के {count} समूह हैं। यानी {result}।',
+      'एक ही संख्या को बार-बार जोड़ने का छोटा तरीका गुणा है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

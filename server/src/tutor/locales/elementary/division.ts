@@ -263,4 +263,120 @@ export const DIVISION_TEXT = {
       'भाजक न समाए तो एक अंक और लेते हैं।',
     ],
   },
+  findMissingPart: {
+    en: [
+      'Undo the division',
+      'The dividend is the divisor times the quotient, plus the remainder. So the missing number is {expression}.',
+      'This is the same fact that we use to check a division.',
+    ],
+    es: [
+      'Deshaz la división',
+      'El dividendo es el divisor por el cociente, más el resto. Así que el número que falta es {expression}.',
+      'Es la misma relación con la que comprobamos una división.',
+    ],
+    zh: [
+      '倒过来想',
+      '被除数等于除数乘商再加余数，所以要填的数是 {expression}。',
+      '验算除法用的也是这个关系。',
+    ],
+    hi: [
+      'भाग को उलटें',
+      'भाजक और भागफल के गुणनफल में शेषफल जोड़ने पर भाज्य मिलता है। इसलिए लुप्त संख्या {expression} है।',
+      'भाग की जाँच भी इसी संबंध से होती है।',
+    ],
+  },
+  pairDigits: {
+    en: [
+      'Pair the digits',
+      'We mark off the digits in pairs, working outwards from the ones place.',
+      'Each pair gives one digit of the square root. The first group may have just one digit.',
+    ],
+    es: [
+      'Separa las cifras de dos en dos',
+      'Agrupamos las cifras en parejas a partir de las unidades.',
+      'Cada pareja da una cifra de la raíz. El primer grupo puede tener una sola cifra.',
+    ],
+    zh: [
+      '两位一段',
+      '从小数点的位置起，向两边每两位分成一段。',
+      '每一段对应平方根的一位数字，第一段可以只有一位。',
+    ],
+    hi: [
+      'अंकों के जोड़े बनाएँ',
+      'इकाई के स्थान से शुरू करके अंकों के जोड़े बनाते हैं।',
+      'हर जोड़े से वर्गमूल का एक अंक मिलता है। पहले समूह में एक ही अंक हो सकता है।',
+    ],
+  },
+  findFirstRootDigit: {
+    en: [
+      'Find the first digit',
+      'The largest digit whose square fits into {current} is {digit}: {fact}.',
+      'The square of the next digit up would be too large.',
+    ],
+    es: [
+      'Halla la primera cifra',
+      'La mayor cifra cuyo cuadrado cabe en {current} es {digit}: {fact}.',
+      'El cuadrado del número siguiente sería demasiado grande.',
+    ],
+    zh: [
+      '求第一位',
+      '平方不超过 {current} 的最大数字是 {digit}：{fact}。',
+      '再大 1，平方就超过了。',
+    ],
+    hi: [
+      'पहला अंक निकालें',
+      'जिसका वर्ग {current} से अधिक न हो, ऐसा सबसे बड़ा अंक {digit} है: {fact}।',
+      'इससे अगली संख्या का वर्ग बहुत बड़ा हो जाएगा।',
+    ],
+  },
+  findNextRootDigit: {
+    en: [
+      'Find the next digit',
+      'With the next pair we have {current}. Doubling {found} gives {double}. The largest digit that we can write after it and multiply by is {digit}: {fact}.',
+      'The product must not be more than {current}.',
+    ],
+    es: [
+      'Halla la cifra siguiente',
+      'Con la pareja siguiente tenemos {current}. El doble de {found} es {double}. La mayor cifra que podemos escribir detrás y multiplicar es {digit}: {fact}.',
+      'El producto no puede ser mayor que {current}.',
+    ],
+    zh: [
+      '求下一位',
+      '落下下一段得 {current}。{found} 的 2 倍是 {double}，在它后面添一位再乘这一位，最大可以添 {digit}：{fact}。',
+      '积不能超过 {current}。',
+    ],
+    hi: [
+      'अगला अंक निकालें',
+      'अगला जोड़ा उतारने पर {current} मिलता है। {found} का दोगुना {double} है। इसके आगे लिखकर गुणा करने लायक सबसे बड़ा अंक {digit} है: {fact}।',
+      'गुणनफल {current} से अधिक नहीं होना चाहिए।',
+    ],
+  },
+  subtractFromPairs: {
+    en: [
+      'Subtract',
+      'We see what is left over: {fact}.',
+      'What is left goes in front of the next pair, if there is one.',
+    ],
+    es: [
+      'Resta',
+      'Vemos cuánto sobra: {fact}.',
+      'Lo que sobra se pone delante de la pareja siguiente, si la hay.',
+    ],
+    zh: ['相减', '看看还剩多少：{fact}。', '如果还有下一段，就把它接在余数后面。'],
+    hi: ['घटाएँ', 'देखते हैं कितना बचा: {fact}।', 'अगला जोड़ा हो तो उसे शेष के आगे लिखते हैं।'],
+  },
+  readRoot: {
+    en: [
+      'Read the root',
+      'Nothing is left over, so {fact}.',
+      'The root has half as many decimal places as the number.',
+    ],
+    es: [
+      'Lee la raíz',
+      'No sobra nada, así que {fact}.',
+      'La raíz tiene la mitad de decimales que el número.',
+    ],
+    zh: ['写出平方根', '正好没有余数，所以 {fact}。', '平方根的小数位数是原数的一半。'],
+    hi: ['वर्गमूल पढ़ें', 'कुछ नहीं बचा, इसलिए {fact}।', 'वर्गमूल में दशमलव स्थान संख्या से आधे होते हैं।'],
+  },
 } satisfies Record<string, RuleText>;

@@ -59,4 +59,22 @@ export const PATTERN_TEXT = {
     zh: ['求下一个数', '按同样的规律再算一次：{fact}。', '每个新的数都由它前面的那个数得到。'],
     hi: ['अगली संख्या निकालें', 'वही चरण फिर दोहराते हैं: {fact}।', 'हर नई संख्या ठीक पिछली संख्या से बनती है।'],
   },
+  reversePattern: {
+    en: [
+      'Find the number before',
+      'We undo one step: {fact}.',
+      'To move left in the pattern, we do the opposite operation.',
+    ],
+    es: [
+      'Halla el número anterior',
+      'Deshacemos un paso: {fact}.',
+      'Para ir hacia la izquierda en el patrón, hacemos la operación contraria.',
+    ],
+    zh: ['求前一个数', '倒着算一次：{fact}。', '要往左找数，就做相反的运算。'],
+    hi: [
+      'पिछली संख्या निकालें',
+      'एक चरण उलटते हैं: {fact}।',
+      'पैटर्न में बाईं ओर जाने के लिए उलटी संक्रिया करते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -287,4 +287,26 @@ export const PLACE_TEXT = {
     zh: ['取较近的一个', '近似数是 {result}。', '取较近的倍数，正好在中间时取较大的。'],
     hi: ['पास वाला चुनें', 'सन्निकट मान {result} है।', 'पास वाला गुणज लो। ठीक बीच में हो तो बड़ा लो।'],
   },
+  countUnits: {
+    en: [
+      'Count the {place}',
+      'Each one is worth {unit}, and we can make {count}: {fact}.',
+      'We make as many as we can. What is left goes to the smaller places.',
+    ],
+    es: [
+      'Cuenta las {place}',
+      'Cada una vale {unit} y podemos formar {count}: {fact}.',
+      'Formamos todas las que podamos. Lo que sobra pasa a las posiciones menores.',
+    ],
+    zh: [
+      '看{place}',
+      '这一位的计数单位是 {unit}，可以分出 {count} 个：{fact}。',
+      '能分出几个就分几个，剩下的留给更低的数位。',
+    ],
+    hi: [
+      '{place} गिनें',
+      'हर एक का मान {unit} है, और हम {count} बना सकते हैं: {fact}।',
+      'जितने बन सकें उतने बनाते हैं। बचा हुआ छोटे स्थानों में जाता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

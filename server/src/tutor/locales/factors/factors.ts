@@ -305,4 +305,22 @@ export const FACTOR_TEXT = {
       'अभाज्य के ठीक दो गुणनखंड होते हैं और भाज्य के ज़्यादा।',
     ],
   },
+  countFactors: {
+    en: [
+      'Count the factors',
+      'We count the numbers in the list and get {count}.',
+      'Each factor is counted once, including 1 and the number itself.',
+    ],
+    es: [
+      'Cuenta los divisores',
+      'Contamos los números de la lista y obtenemos {count}.',
+      'Cada divisor se cuenta una vez, incluidos el 1 y el propio número.',
+    ],
+    zh: ['数一数因数', '列出的因数一共有 {count} 个。', '每个因数只数一次，1 和这个数本身也要算。'],
+    hi: [
+      'गुणनखंड गिनें',
+      'सूची की संख्याएँ गिनने पर {count} मिलता है।',
+      'हर गुणनखंड एक बार गिना जाता है, 1 और संख्या स्वयं भी।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

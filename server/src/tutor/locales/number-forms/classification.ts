@@ -202,6 +202,94 @@ export const CLASSIFICATION_TEXT = {
       'संख्या का प्रकार उसके मान से तय होता है, लिखने के ढंग से नहीं।',
     ],
   },
+  fillWholes: {
+    en: [
+      'Make wholes',
+      'One whole takes {denominator} of these parts. With {numerator}, nothing is left over: {fact}.',
+      'A fraction is a whole number when its denominator divides its numerator exactly.',
+    ],
+    es: [
+      'Forma enteros',
+      'Un entero lleva {denominator} de estas partes. Con {numerator} no sobra nada: {fact}.',
+      'Una fracción es un número entero cuando el denominador divide exactamente al numerador.',
+    ],
+    zh: [
+      '凑成整数',
+      '{denominator} 份合成 1，{numerator} 份正好没有剩余：{fact}。',
+      '分子能被分母整除时，这个分数就是整数。',
+    ],
+    hi: [
+      'पूर्ण बनाएँ',
+      'एक पूर्ण में ऐसे {denominator} भाग होते हैं। {numerator} में से कुछ नहीं बचता: {fact}।',
+      'जब हर से अंश पूरा-पूरा विभाजित हो, तब भिन्न पूर्ण संख्या होती है।',
+    ],
+  },
+  leaveParts: {
+    en: [
+      'Make wholes',
+      'One whole takes {denominator} of these parts. With {numerator}, part of a whole is left over, so it is not a whole number.',
+      'A fraction is a whole number only when its denominator divides its numerator exactly.',
+    ],
+    es: [
+      'Forma enteros',
+      'Un entero lleva {denominator} de estas partes. Con {numerator} sobra parte de un entero, así que no es un número entero.',
+      'Una fracción solo es un número entero si el denominador divide exactamente al numerador.',
+    ],
+    zh: [
+      '凑成整数',
+      '{denominator} 份合成 1，{numerator} 份会有剩余，所以它不是整数。',
+      '只有分子能被分母整除，这个分数才是整数。',
+    ],
+    hi: [
+      'पूर्ण बनाएँ',
+      'एक पूर्ण में ऐसे {denominator} भाग होते हैं। {numerator} में से कुछ भाग बच जाते हैं, इसलिए यह पूर्ण संख्या नहीं है।',
+      'भिन्न तभी पूर्ण संख्या होती है जब हर से अंश पूरा-पूरा विभाजित हो।',
+    ],
+  },
+  terminating: {
+    en: [
+      'Factor the denominator',
+      '{fact}. It has no prime factor other than 2 and 5, so the decimal ends.',
+      'Such a denominator divides a power of 10.',
+    ],
+    es: [
+      'Factoriza el denominador',
+      '{fact}. No tiene factores primos distintos de 2 y 5, así que el decimal es exacto.',
+      'Un denominador así divide a una potencia de 10.',
+    ],
+    zh: [
+      '把分母分解质因数',
+      '{fact}。除了 2 和 5 没有别的质因数，所以能化成有限小数。',
+      '这样的分母能整除 10 的某次方。',
+    ],
+    hi: [
+      'हर के गुणनखंड करें',
+      '{fact}। इसमें 2 और 5 के सिवा कोई अभाज्य गुणनखंड नहीं है, इसलिए दशमलव सांत है।',
+      'ऐसा हर 10 की किसी घात को विभाजित करता है।',
+    ],
+  },
+  repeating: {
+    en: [
+      'Factor the denominator',
+      '{fact}. It has a prime factor other than 2 and 5, so the decimal repeats.',
+      'Such a denominator divides no power of 10, so the division never ends.',
+    ],
+    es: [
+      'Factoriza el denominador',
+      '{fact}. Tiene un factor primo distinto de 2 y 5, así que el decimal es periódico.',
+      'Un denominador así no divide a ninguna potencia de 10, y la división no termina.',
+    ],
+    zh: [
+      '把分母分解质因数',
+      '{fact}。它有 2 和 5 以外的质因数，所以化成的是循环小数。',
+      '这样的分母不能整除 10 的任何次方，所以永远除不尽。',
+    ],
+    hi: [
+      'हर के गुणनखंड करें',
+      '{fact}। इसमें 2 और 5 के अलावा भी अभाज्य गुणनखंड है, इसलिए दशमलव आवर्ती है।',
+      'ऐसा हर 10 की किसी घात को विभाजित नहीं करता, इसलिए भाग कभी ख़त्म नहीं होता।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const FRACTION_KIND_NAMES = {
@@ -228,4 +316,9 @@ export const NUMBER_SET_NAMES = {
     zh: '不是实数',
     hi: 'वास्तविक संख्या नहीं',
   },
+} satisfies Record<string, Localized>;
+
+export const DECIMAL_KIND_NAMES = {
+  terminating: { en: 'Terminating', es: 'Decimal exacto', zh: '有限小数', hi: 'सांत' },
+  repeating: { en: 'Repeating', es: 'Decimal periódico', zh: '循环小数', hi: 'आवर्ती' },
 } satisfies Record<string, Localized>;

@@ -23,46 +23,6 @@ export const DISTRIBUTION_TEXT = {
       'यह माध्य से दूरी मानक विचलनों में बताता है: ऊपर धनात्मक, नीचे ऋणात्मक।',
     ],
   },
-  stateValueFormula: {
-    en: [
-      'Turn the z-score formula around',
-      'The value is the mean plus the z-score times the standard deviation.',
-      'The z-score counts standard deviations from the mean, so we start at the mean and move that far.',
-    ],
-    es: [
-      'Despeja el valor en la fórmula de z',
-      'El valor es la media más la puntuación z por la desviación estándar.',
-      'La puntuación z cuenta desviaciones desde la media, así que partimos de la media y avanzamos esa distancia.',
-    ],
-    zh: [
-      '把 z 分数公式变形',
-      '数值等于平均数加上 z 分数与标准差的积。',
-      'z 分数表示离平均数有几个标准差，所以从平均数出发，移动这么远。',
-    ],
-    hi: [
-      'z-स्कोर के सूत्र से मान निकालें',
-      'मान यानी माध्य में z-स्कोर और मानक विचलन का गुणनफल जोड़ना।',
-      'z-स्कोर माध्य से दूरी मानक विचलनों में बताता है, इसलिए माध्य से शुरू करके उतनी दूर जाते हैं।',
-    ],
-  },
-  substituteValueFormula: {
-    en: [
-      'Put in the numbers',
-      'The mean is {mean}, the z-score is {zScore} and the standard deviation is {deviation}.',
-      'Multiply first, then add.',
-    ],
-    es: [
-      'Sustituye los números',
-      'La media es {mean}, la puntuación z es {zScore} y la desviación es {deviation}.',
-      'Primero multiplica y luego suma.',
-    ],
-    zh: ['代入数值', '平均数是 {mean}，z 分数是 {zScore}，标准差是 {deviation}。', '先乘后加。'],
-    hi: [
-      'संख्याएँ रखें',
-      'माध्य {mean}, z-स्कोर {zScore} और मानक विचलन {deviation} है।',
-      'पहले गुणा करो, फिर जोड़ो।',
-    ],
-  },
   substituteZScore: {
     en: [
       'Put in the numbers',
@@ -229,6 +189,46 @@ export const DISTRIBUTION_TEXT = {
       '1 में से घटाएँ',
       'वह पूरक घटना थी, इसलिए उसकी प्रायिकता 1 में से घटाते हैं।',
       'सभी संभव परिणामों की कुल प्रायिकता 1 है।',
+    ],
+  },
+  rearrangeZScore: {
+    en: [
+      'Rearrange the z-score formula',
+      'The z-score is the value minus the mean, divided by the standard deviation. We solve that for the unknown.',
+      'A z-score counts how many standard deviations a value lies above or below the mean.',
+    ],
+    es: [
+      'Despeja en la fórmula de z',
+      'La puntuación z es el valor menos la media, dividido entre la desviación estándar. Despejamos la incógnita.',
+      'La puntuación z cuenta a cuántas desviaciones estándar de la media está un valor.',
+    ],
+    zh: [
+      '把 z 分数公式变形',
+      'z 分数等于数值减平均数，再除以标准差。由此解出未知量。',
+      'z 分数表示一个数值比平均数高或低几个标准差。',
+    ],
+    hi: [
+      'z-स्कोर के सूत्र को बदलें',
+      'मान में से माध्य घटाकर मानक विचलन से भाग देने पर z-स्कोर मिलता है। इसे अज्ञात के लिए हल करते हैं।',
+      'z-स्कोर बताता है कि मान माध्य से कितने मानक विचलन ऊपर या नीचे है।',
+    ],
+  },
+  substituteGivens: {
+    en: [
+      'Put in the numbers',
+      'With the given values, we work out {expression}.',
+      'A negative z-score stands for a value below the mean.',
+    ],
+    es: [
+      'Sustituye los números',
+      'Con los valores dados, calculamos {expression}.',
+      'Una puntuación z negativa indica un valor por debajo de la media.',
+    ],
+    zh: ['代入数值', '代入已知数，计算 {expression}。', 'z 分数为负，表示数值低于平均数。'],
+    hi: [
+      'संख्याएँ रखें',
+      'दिए गए मान रखकर {expression} निकालते हैं।',
+      'ऋणात्मक z-स्कोर का अर्थ है कि मान माध्य से कम है।',
     ],
   },
 } satisfies Record<string, RuleText>;

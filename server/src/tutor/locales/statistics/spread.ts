@@ -253,4 +253,26 @@ export const SPREAD_TEXT = {
       'इसमें आँकड़ों के केवल दोनों सिरे काम आते हैं।',
     ],
   },
+  squareDeviation: {
+    en: [
+      'Square the standard deviation',
+      'The variance is the square of the standard deviation: {fact}.',
+      'Squaring undoes the square root that gave the standard deviation.',
+    ],
+    es: [
+      'Eleva al cuadrado la desviación estándar',
+      'La varianza es el cuadrado de la desviación estándar: {fact}.',
+      'Elevar al cuadrado deshace la raíz que dio la desviación estándar.',
+    ],
+    zh: [
+      '把标准差平方',
+      '方差是标准差的平方：{fact}。',
+      '标准差是方差的算术平方根，平方后就得到方差。',
+    ],
+    hi: [
+      'मानक विचलन का वर्ग करें',
+      'प्रसरण मानक विचलन का वर्ग होता है: {fact}।',
+      'वर्ग करने से वह वर्गमूल उलट जाता है जिससे मानक विचलन मिला था।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

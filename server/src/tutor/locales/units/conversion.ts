@@ -48,7 +48,7 @@ export const UNIT_TEXT = {
   cancelUnits: {
     en: [
       'Cancel the units',
-      'We cross out what appears both above and below the bar: {removed}. Only {target} is left, the unit we want.',
+      'We cross out what appears both above and below the bar: {removed}. That leaves {target}, the unit we want.',
       'Units cancel just like common factors in a fraction. If the wrong unit is left, a factor is upside down.',
     ],
     es: [
@@ -109,30 +109,30 @@ export const UNIT_TEXT = {
   },
   regroup: {
     en: [
-      'Make whole {large}',
-      '1 {large} is {size} {small}. So {amount} {small} makes {count} {large}, with {rest} {small} left over.',
+      'Make whole {largeUnits}',
+      '{large} is {size}. So {amount} makes {count}, with {rest} left over.',
       'Divide by the size of the larger unit. The quotient counts the larger units, and the remainder stays in the smaller one.',
     ],
     es: [
-      'Forma {large} completos',
-      '1 {large} equivale a {size} {small}. Así que {amount} {small} son {count} {large} y sobran {rest} {small}.',
+      'Agrupa en {largeUnits}',
+      '{large} equivale a {size}. Así que {amount} son {count} y sobran {rest}.',
       'Divide entre el tamaño de la unidad mayor. El cociente cuenta las unidades mayores y el resto queda en la menor.',
     ],
     zh: [
-      '化成 {large}',
-      '1 {large} 是 {size} {small}，所以 {amount} {small} 是 {count} {large}，还余 {rest} {small}。',
+      '化成 {largeUnits}',
+      '{large} 是 {size}，所以 {amount} 是 {count}，还余 {rest}。',
       '除以进率，商是较大单位的数，余数仍用较小的单位。',
     ],
     hi: [
-      'पूरे {large} बनाएँ',
-      '1 {large} में {size} {small} होते हैं। इसलिए {amount} {small} से {count} {large} बनते हैं और {rest} {small} बचते हैं।',
+      'पूरे {largeUnits} बनाएँ',
+      '{large} में {size} होते हैं। इसलिए {amount} से {count} बनते हैं और {rest} बचते हैं।',
       'बड़ी इकाई के मान से भाग दो। भागफल बड़ी इकाइयाँ गिनता है और शेषफल छोटी इकाई में रहता है।',
     ],
   },
   operateOnAmounts: {
     en: [
       'Work with the numbers',
-      'Every amount has the unit {target}, so we work out {expression}.',
+      'Every amount is in {target}, so we work out {expression}.',
       'Amounts in one unit are handled like plain numbers, and the result keeps that unit.',
     ],
     es: [
@@ -149,6 +149,28 @@ export const UNIT_TEXT = {
       'संख्याओं पर संक्रिया करें',
       'सभी मात्राएँ {target} में हैं, इसलिए {expression} हल करते हैं।',
       'एक ही इकाई की मात्राओं पर संख्याओं की तरह संक्रिया होती है, और उत्तर की इकाई वही रहती है।',
+    ],
+  },
+  combineUnits: {
+    en: [
+      'Work with the numbers',
+      'We work out {expression}, and do the same operation with the units.',
+      'A unit times itself is a square unit, a unit divided by itself cancels, and two different units make a rate.',
+    ],
+    es: [
+      'Opera con los números',
+      'Calculamos {expression} y hacemos la misma operación con las unidades.',
+      'Una unidad por sí misma da una unidad cuadrada, una unidad entre sí misma se cancela y dos unidades distintas forman una tasa.',
+    ],
+    zh: [
+      '先算数',
+      '计算 {expression}，单位也做同样的运算。',
+      '相同单位相乘得平方单位，相除就约去，不同单位相除得到比率。',
+    ],
+    hi: [
+      'संख्याओं की गणना करें',
+      'हम {expression} निकालते हैं और इकाइयों पर भी वही संक्रिया करते हैं।',
+      'समान इकाइयों के गुणा से वर्ग इकाई बनती है, भाग में वे कट जाती हैं, और अलग इकाइयों से दर बनती है।',
     ],
   },
 } satisfies Record<string, RuleText>;

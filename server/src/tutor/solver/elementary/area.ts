@@ -4,23 +4,26 @@ import { withPlainWording } from '../arithmetic/plain-wording';
 import type { Area } from '../core/method';
 import { evaluateColonDivision } from './colon-division';
 import { compareNumbers } from './comparison-methods';
+import { COMPARISON_SENTENCE_METHODS } from './comparison-sentences';
 import { NEIGHBOUR_METHOD } from './counting';
 import { estimateOperation } from './estimation';
 import { MISSING_FACTOR_METHOD } from './fraction-parts';
 import { INVERSE_METHOD } from './inverses';
 import { MENTAL_ADDITION_METHOD } from './mental-addition';
 import { MISSING_NUMBER_EQUATION_METHOD, MISSING_NUMBER_METHOD } from './missing-number';
-import { evaluateMoney } from './money';
+import { evaluateCountedAmounts, evaluateMoney } from './money';
 import { NAMED_OPERATION_METHODS } from './named-operations';
 import { DIGITS_METHOD } from './number-digits';
 import { NUMBER_LINE_METHODS } from './number-line';
 import { NUMBER_NAME_METHODS } from './number-names';
 import { EXTREME_METHOD, orderNumbers } from './ordering';
-import { PATTERN_METHOD } from './patterns';
+import { PATTERN_METHODS } from './patterns';
+import { solveWithPlaceCounts } from './place-counts';
 import { getPlaceName } from './place-value';
 import { PLACE_VALUE_METHODS } from './place-value-methods';
 import { RELATED_FACT_METHOD } from './related-fact';
-import { REMAINDER_METHOD } from './remainders';
+import { MISSING_DIVISION_PART_METHOD, REMAINDER_METHOD } from './remainders';
+import { NAMED_ROOT_BY_DIVISION_METHOD, ROOT_BY_DIVISION_METHOD } from './root-by-division';
 import { ROUND_TO_MULTIPLE_METHOD } from './round-to-multiple';
 import { ROUND_LINE_METHOD, roundByText, roundToEachPlace } from './rounding';
 import { roundCalculationToDigits } from './significant-digits';
@@ -32,6 +35,7 @@ export const ELEMENTARY_AREA: Area = {
   lineMethods: [
     MIXED_NUMBER_PARTS_METHOD,
     MENTAL_ADDITION_METHOD,
+    ROOT_BY_DIVISION_METHOD,
     WRITTEN_METHOD,
     MISSING_NUMBER_METHOD,
     MISSING_NUMBER_EQUATION_METHOD,
@@ -50,9 +54,12 @@ export const ELEMENTARY_AREA: Area = {
       ...PLACE_VALUE_METHODS,
       INVERSE_METHOD,
       ...NAMED_OPERATION_METHODS,
+      NAMED_ROOT_BY_DIVISION_METHOD,
+      ...PATTERN_METHODS,
+      REMAINDER_METHOD,
+      MISSING_DIVISION_PART_METHOD,
+      solveWithPlaceCounts,
     ]),
-    PATTERN_METHOD,
-    REMAINDER_METHOD,
     RELATED_FACT_METHOD,
     NEIGHBOUR_METHOD,
     TRUE_STATEMENT_METHOD,
@@ -60,10 +67,12 @@ export const ELEMENTARY_AREA: Area = {
     ...NUMBER_NAME_METHODS,
     DIGITS_METHOD,
     evaluateMoney,
+    evaluateCountedAmounts,
     MISSING_FACTOR_METHOD,
     estimateOperation,
     ...NUMBER_LINE_METHODS,
     ...WORD_FORM_METHODS,
+    ...withPlainWording(COMPARISON_SENTENCE_METHODS),
     evaluateByNamedMethod,
     evaluateColonDivision,
   ],

@@ -6,18 +6,11 @@ import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { parseCapture } from '../core/template';
 import { compareExpressions } from './comparison';
+import { COMPARED_NUMBER_WORDS, ORDER, orderNumbers } from './ordering';
 
-export const COMPARED_NUMBER_WORDS = createInstruction(
-  `number, numbers, fraction, fractions, decimal, decimals, integers, pair, pairs, set, sets, for, collection, list, real numbers, whole numbers, mixed numbers, values, data set, in, each of, two numbers, 2 numbers, números,
-   número, fracciones, 数, 各数, संख्या, संख्याओं, में, में से`,
-);
 const COMPARE = createInstruction(
   'compare, compara, comparar, 比较, 比较大小, 比大小, 的大小, तुलना',
 );
-export const ORDER = createInstruction(
-  'order, in order, in order of size, put, place, them, write down, arrange, sort, list, ordena, ordenar, 排列, 排序, 按, 的顺序, लगाइए, व्यवस्थित',
-);
-
 const readComparisonPhrases = createPhraseReader([
   COMPARE,
   ORDER,
@@ -31,7 +24,7 @@ const readComparisonPhrases = createPhraseReader([
   ),
 ]);
 
-const SYMBOL = '["“]?[<>=≤≥]["”]?';
+const SYMBOL = '["“]?[<>=≠≤≥]["”]?';
 /** "using <, > or =" */
 const SYMBOL_LIST = new RegExp(
   String.raw`\(?${SYMBOL}(?:[,;]? ?(?:or |and |o |或|या )?(?:the symbol )?${SYMBOL}){1,2}\)?`,
@@ -41,8 +34,10 @@ const RELATION_QUESTION =
 const SYMBOL_WORD = /\b(?:symbol|sign|insert|replace)/i;
 const BLANK = / ?[_○◯] ?| (?:\?|\.{3}) /;
 
-/** Writes `relation` with ≤ or ≥ when `symbols` offers only these. */
+/** Writes `relation` with ≠, ≤ or ≥ when `symbols` offers only these. */
 function chooseOfferedSymbol(relation: Relation, symbols = '='): Relation {
+  if (symbols.includes('≠') && !/[<>]/.test(symbols) && relation.operator !== '=')
+    return { ...relation, operator: '≠' };
   if (/[<>=]/.test(symbols)) return relation;
   return { ...relation, operator: relation.operator === '<' ? '≤' : '≥' };
 }
@@ -66,6 +61,8 @@ export function compareNumbers(problem: Problem): MethodResult | null {
   // In "3 + _ - 2" the blank is an operand, and "101_2" is a number with its base.
   const isOperand = /[-+×*÷/^(] ?[_○◯?]|[_○◯?] ?[+×*÷/^)]|_ - /.test(remainder);
   const isSubscript = /^\d+_\d+$/.test(remainder) && remainder === problem.text;
+  if (sides.length > 2 && !hasBlank)
+    return orderNumbers({ ...problem, text: `order ${remainder}` });
   if (sides.length !== 2 || isOperand || isSubscript) return null;
   const [derivation, relation] = compareExpressions(
     parseCapture(sides[0]),

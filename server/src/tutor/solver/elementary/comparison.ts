@@ -30,7 +30,7 @@ import {
 const MAX_NUMBER_LINE_POINT_COUNT = 8;
 const APPROXIMATION_PLACE_COUNT = 3;
 
-function getComparisonOperator(first: Fraction, second: Fraction): '<' | '=' | '>' {
+export function getComparisonOperator(first: Fraction, second: Fraction): '<' | '=' | '>' {
   if (first.equals(second)) return '=';
   return first.lt(second) ? '<' : '>';
 }

@@ -12,6 +12,7 @@ import { isStatement } from '../../math/tree';
 import { writeAsMixedNumber } from '../arithmetic/evaluate-expression';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import type { Answer } from '../core/answers';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { createOperation, type Operator } from '../core/facts';
@@ -22,16 +23,20 @@ import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction, foldAccents } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
-import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
+import { getLeadingExponent, getPowerOfTen, roundToSignificantDigits } from '../core/scientific';
 import { parseCapture } from '../core/template';
+import { readOperationPhrase } from './operation-phrase';
 import { PLACE_PREFIX, readPlaceName } from './place-value';
 import { splitOperation } from './plain-operation';
 import { roundToMultiple } from './round-to-multiple';
 
-const ESTIMATE = createInstruction('estimate, estimating, estima, estimar, 估算, आकलन, अनुमान');
+const ESTIMATE = createInstruction(
+  'estimate, estimating, estimated, estimation, estima, estimar, 估算, आकलन, अनुमान',
+);
 const CLUSTERING = createInstruction('clustering');
 const ESTIMATION_WORDS = createInstruction(
-  `rounding, rounding off, first, method, number, numbers, fractions, calculation, computation, to,
+  `round, compatible numbers, addend, addends, factor, factors, rounding, rounding off,
+  first, method, number, numbers, fractions, calculation, computation, to,
    approximate, after you have made an estimate, results may vary, result may vary, answers may vary,
    exact, actual, answer, answers, for, each of, the numbers, calculations, computations, redondeando, exacto, 准确值, लगाइए`,
 );
@@ -39,6 +44,10 @@ const COMPARISON_REMARK =
   /(?:and )?compare (?:this|the)[a-z ]*?estimated (?:values?|result)(?: to see if [a-z ]+ reasonable)?/i;
 const EXACT_REQUEST =
   /(?:exact|actual) (?:value|answer)|(?:then|and) (?:calculate|compute|work out|find|solve)|^(?:add|subtract|multiply|divide)\b.* and estimate|valor exacto|准确值/i;
+/** "Round each number to the nearest ten, then add" asks for an estimate without the word. */
+const ROUNDING_BEFORE_OPERATION =
+  /^round (?:each|the|both) [a-z ]+?(?: 10+)?(?:[,.] (?:and )?| and )(?:then )?(?=add|subtract|multiply|divide)/i;
+const LEADING_PLACE = /to (?:the|its|their) (?:greatest|highest|largest) place(?: value)?/i;
 const ROUNDING_PLACE = new RegExp(
   String.raw`to (?:the )?nearest (10+\b|${PLACE_PREFIX}[a-z]+(?: number)?)`,
   'i',
@@ -47,6 +56,13 @@ const ROUNDING_PLACE = new RegExp(
 const MIN_TWO_DIGIT_EXPONENT = 3;
 /** Terms in the hundreds keep two digits when all of them are below this value. */
 const MIN_ONE_DIGIT_HUNDREDS = 250;
+
+const OPERATION_IN_WORDS =
+  /(?:sum|difference|product|quotient) (?:of|between) [\d.]+ and [\d.]*\d/i;
+
+function writeInSymbols(phrase: string): string {
+  return formatText(requireValue(readOperationPhrase(phrase), 'an operation')).replace('−', '-');
+}
 
 const readPhrases = createPhraseReader([
   ESTIMATE,
@@ -118,13 +134,16 @@ export function estimateOperation({
   decimalPlaces,
   learner,
 }: Problem): MethodResult | null {
-  if (!/estima|估算|आकलन|अनुमान/i.test(text) || decimalPlaces !== null) return null;
+  const isImplied = ROUNDING_BEFORE_OPERATION.test(text);
+  if ((!isImplied && !/estima|估算|आकलन|अनुमान/i.test(text)) || decimalPlaces !== null) return null;
   const placeName = ROUNDING_PLACE.exec(text)?.[1];
   const exponent = readPlaceName(placeName);
   if (placeName && exponent === undefined) return null;
-  const reading = readPhrases(
-    foldAccents(sourceText).replace(COMPARISON_REMARK, '').replace(ROUNDING_PLACE, ''),
-  );
+  const request = foldAccents(sourceText)
+    .replace(COMPARISON_REMARK, '')
+    .replace(ROUNDING_PLACE, '')
+    .replace(LEADING_PLACE, '');
+  const reading = readPhrases(request.replace(OPERATION_IN_WORDS, writeInSymbols));
   const expression = parseCapture(reading.remainder);
   const operation = readNumeral(expression) ? null : splitOperation(expression);
   const operands =
@@ -132,7 +151,7 @@ export function estimateOperation({
     [];
   if (
     !operation ||
-    !reading.hasInstruction(ESTIMATE) ||
+    !(isImplied || reading.hasInstruction(ESTIMATE)) ||
     operands.length < operation.operands.length
   )
     return null;
@@ -143,7 +162,9 @@ export function estimateOperation({
   );
   if (hasProperFraction && '×÷'.includes(operation.operator)) return null;
 
-  const rounded = roundOperands(operation.operator, operands, exponent);
+  const rounded = LEADING_PLACE.test(text)
+    ? operands.map(({ value }) => createDecimal(roundToSignificantDigits(value, 1)))
+    : roundOperands(operation.operator, operands, exponent);
   if (rounded.every((node) => getExactValue(node)?.equals(0))) return null;
   const line = createOperation(operation.operator, rounded);
   const isUnchanged = rounded.every((node, index) =>

@@ -1,10 +1,26 @@
-import { createCall, createPower, createRational, createRoot } from '../../math/builders';
+import { COUNTING_TEXT } from '../../locales/elementary/counting';
+import {
+  createCall,
+  createEquation,
+  createPower,
+  createRational,
+  createRoot,
+} from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
+import type { Expression } from '../../math/expression';
+import { getChildren } from '../../math/tree';
 import { evaluateExpression } from '../arithmetic/evaluate-expression';
-import { createDecimalAnswer } from '../core/answers';
+import { ORDINAL_SOURCE, parseOrdinal } from '../arithmetic/ordinals';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
+import { addResultStep } from '../arithmetic/steps';
+import { createDecimalAnswer, getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import { createOperation } from '../core/facts';
 import type { TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
+import { readNumeral } from '../core/numeral';
+import { applyRules } from '../core/rewrite';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { evaluateTranslation } from './word-forms';
 
@@ -49,9 +65,65 @@ const POWER_METHOD = createTemplateMethod(
     ),
 );
 
+const ORDINAL_POWER_METHOD = createTemplateMethod(
+  [`(?<ordinal>${ORDINAL_SOURCE}) power of {base}`],
+  ({ ordinal = '', base }, problem) =>
+    evaluateTranslation(
+      createPower(parseNumeral(base).node, createRational(parseOrdinal(ordinal))),
+      problem,
+    ),
+);
+
+const MAX_ADDEND_COUNT = 12;
+
+/** Reads `text` as a sum of equal numbers, or as a count times a number. */
+function readRepeatedAddition(text?: string): { count: number; addend: Expression } | null {
+  const expression = parseCapture(text);
+  const operands = getChildren(expression);
+  const [first, second, third] = operands.map(readNumeral);
+  if (!first || !second) return null;
+  if (expression.kind === 'product' && first.form === 'integer' && !third)
+    return operands.length === 2 ? { count: first.value.valueOf(), addend: second.node } : null;
+  const isRepeated = operands.every((term) => readNumeral(term)?.value.equals(first.value));
+  return expression.kind === 'sum' && isRepeated
+    ? { count: operands.length, addend: first.node }
+    : null;
+}
+
+const OPERATION_FORM =
+  'as (?:an? )?(?:(?<toSum>(?:repeated )?addition)|multiplication)(?: (?:sentence|equation|fact|expression))?';
+
+/** Writes 4 + 4 + 4 as 3 × 4 = 12, and the other way round. */
+const REPEATED_ADDITION_METHOD = createTemplateMethod(
+  [
+    `(?:(?:re)?write|express) {expression} ${OPERATION_FORM}`,
+    `(?:(?:re)?write|express) (?:(?:the|each|following|repeated|addition|multiplication|sum|product|sentence)s? )*${OPERATION_FORM} {expression}`,
+  ],
+  ({ expression, toSum }, { learner }) => {
+    const repetition = readRepeatedAddition(expression);
+    if (!repetition || Boolean(toSum) === expression?.includes('+')) return null;
+    const { count, addend } = repetition;
+    if (count < 2 || count > MAX_ADDEND_COUNT) return null;
+    const sum = createOperation('+', Array<Expression>(count).fill(addend));
+    const product = createOperation('×', [createRational(count), addend]);
+    const result = toSum ? sum : product;
+    const derivation = new Derivation(learner, toSum ? product : sum);
+    addResultStep(derivation, result, {
+      text: COUNTING_TEXT.repeatAddend,
+      parameters: { count, addend },
+    });
+    applyRules(derivation, ARITHMETIC_RULES);
+    const fact = createEquation(result, getCurrentExpression(derivation));
+    const answer = createLineAnswer(fact, learner.language);
+    return { derivation, topicIds: ['multiplication'], answer };
+  },
+);
+
 /** Operations that a heading names, before their operand: "Find the cube root of: 512". */
 export const NAMED_OPERATION_METHODS: TextMethod[] = [
   ROOT_METHOD,
   POWER_METHOD,
+  ORDINAL_POWER_METHOD,
+  REPEATED_ADDITION_METHOD,
   ABSOLUTE_VALUE_METHOD,
 ];

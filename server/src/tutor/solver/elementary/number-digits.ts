@@ -44,6 +44,8 @@ export const DIGITS_METHOD = createPhraseMethod(
     const periods = readPeriods(remainder);
     const [first] = periods;
     if (!first || !areConsecutivePeriods(periods)) return null;
+    // "12/4 as a whole number" asks for the value.
+    if (isFractionForm(first) && /as a (?:whole )?number/i.test(text)) return null;
     // One number "in standard form" may be a request for scientific notation.
     if (periods.length === 1 && /standard form/i.test(text)) return null;
     if (periods.length > 1 && (periods.some(isFractionForm) || isNegative(first.value)))

@@ -106,6 +106,7 @@ const CLAUSES: BinaryPhrase[] = [
   [/^how much (?:less|smaller) than /, / is /g, subtractSmaller],
   [/^how much (?:more|greater|larger) than /, / is /g, reverseOperands(subtractSmaller)],
   [/^/, / times as (?:many|much|large) as /g, multiply],
+  [/^/, / (?:equal )?(?:groups?|rows?|sets?|lots?) of /g, multiply],
   [/^increase /, / by /g, rejectFractionalChange(add)],
   [/^(?:decrease|reduce) /, / by /g, rejectFractionalChange(subtract)],
   [/^quotient (?:when|if) /, / is divided by /g, divide],

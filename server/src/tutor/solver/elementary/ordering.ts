@@ -1,5 +1,6 @@
 import { COMPARISON_TEXT } from '../../locales/elementary/comparison';
 import { createRelation } from '../../math/builders';
+import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { isInteger } from '../../math/rational';
 import { createListAnswer, formatListTex } from '../core/answers';
@@ -16,18 +17,30 @@ import {
   compareExpressions,
   createPointDiagram,
   evaluateComparables,
+  getComparisonOperator,
 } from './comparison';
-import { COMPARED_NUMBER_WORDS, ORDER } from './comparison-methods';
 
-const ASCENDING = createInstruction(
+export const COMPARED_NUMBER_WORDS = createInstruction(
+  `number, numbers, fraction, fractions, decimal, decimals, integers, pair, pairs, set, sets, for, collection, list, real numbers, whole numbers, mixed numbers, values, data set, in, each of, two numbers, 2 numbers, números,
+   número, fracciones, 数, 各数, संख्या, संख्याओं, में, में से`,
+);
+export const ORDER = createInstruction(
+  'order, in order, in order of size, put, place, them, write down, arrange, sort, list, ordena, ordenar, 排列, 排序, 按, 的顺序, लगाइए, व्यवस्थित',
+);
+
+export const ASCENDING = createInstruction(
   `from least to greatest, least to greatest, from smallest to largest, smallest to largest,
-   from smallest to biggest, from the smallest to the largest, from the least to the most, from lowest to highest, ascending order, increasing order, from smallest to greatest, from least to most, from small to large, from least to largest,
-   starting with the smallest, smallest first, in ascending order, in increasing order,
+   from smallest to biggest, from shortest to longest, from lightest to heaviest,
+  from the smallest to the largest, from the least to the most, from lowest to highest, ascending order, increasing order, from smallest to greatest, from least to most, from small to large, from least to largest,
+   starting with the smallest, smallest first, beginning with the smallest, from the least to the greatest,
+  lowest to highest, from the smallest to the greatest, in ascending order, in increasing order,
    de menor a mayor, 从小到大, आरोही क्रम में, बढ़ते क्रम में`,
 );
-const DESCENDING = createInstruction(
+export const DESCENDING = createInstruction(
   `from greatest to least, greatest to least, from largest to smallest, largest to smallest,
-   from biggest to smallest, from the largest to the smallest, from highest to lowest, from greatest to smallest, from large to small, starting with the largest, largest first, descending order, decreasing order, in descending order, in decreasing order, de mayor a menor, 从大到小,
+   from biggest to smallest, from longest to shortest, from heaviest to lightest,
+  from the largest to the smallest, from highest to lowest, from greatest to smallest, from large to small, starting with the largest, largest first, beginning with the largest, starting with the greatest,
+  from the greatest to the least, highest to lowest, from the greatest to the smallest, descending order, decreasing order, in descending order, in decreasing order, de mayor a menor, 从大到小,
    अवरोही क्रम में, घटते क्रम में`,
 );
 const WHICH = createInstruction(
@@ -40,7 +53,7 @@ const LEAST = createInstruction(
   'less, least, fewer, smaller, smallest, menor, más pequeño, 小, 更小, 最小, छोटी, छोटा, सबसे छोटी',
 );
 
-function sortNumerals(
+export function sortNumerals(
   derivation: Derivation,
   numerals: Numeral[],
   isDescending: boolean,
@@ -71,22 +84,39 @@ function splitExpressions(text: string): string[] {
 }
 
 const ANSWER_EXAMPLE = /for example, your answer might look like [-\d <>]+\./i;
+/** With no direction named, the order is ascending. */
+const PLAIN_ORDER_REQUEST = /^(?:order|sort)\b(?! of)|\bin order\b/i;
 const ORDER_SYMBOL = /^use the [<>] symbol to /i;
 
+const CHAIN_REQUEST = /compar|比较|तुलना/i;
+
+/** Writes "−2 < 0.5 = 1/2". `numerals` are the values of `items`. */
+function formatChain(items: Expression[], numerals: Numeral[]): string {
+  const links = items.map((item, index) => {
+    const [previous, current] = [numerals[index - 1], numerals[index]];
+    const sign = previous && current && getComparisonOperator(previous.value, current.value);
+    return sign ? `${sign} ${formatText(item)}` : formatText(item);
+  });
+  return links.join(' ');
+}
+
 const ORDER_METHOD = createPhraseMethod(
-  { required: [ASCENDING, DESCENDING], optional: [ORDER, COMPARED_NUMBER_WORDS] },
+  { required: [ASCENDING, DESCENDING, ORDER], optional: [COMPARED_NUMBER_WORDS] },
   (reading, problem) => {
     const expressions = splitExpressions(reading.remainder).map(parseCapture);
     const isDescending = reading.hasInstruction(DESCENDING);
-    if (expressions.length < 2 || isDescending === reading.hasInstruction(ASCENDING)) return null;
+    const isAscending =
+      reading.hasInstruction(ASCENDING) ||
+      (!isDescending && PLAIN_ORDER_REQUEST.test(problem.text));
+    if (expressions.length < 2 || isDescending === isAscending) return null;
     const derivation = new Derivation(problem.learner);
     const numerals = evaluateComparables(derivation, expressions);
-    const answer = createListAnswer(
-      sortNumerals(derivation, numerals, isDescending).flatMap(
-        (numeral) => expressions[numerals.indexOf(numeral)] ?? [],
-      ),
-      problem.learner.language,
-    );
+    const sorted = sortNumerals(derivation, numerals, isDescending);
+    const items = sorted.flatMap((numeral) => expressions[numerals.indexOf(numeral)] ?? []);
+    const list = createListAnswer(items, problem.learner.language);
+    const answer = CHAIN_REQUEST.test(problem.sourceText)
+      ? { ...list, text: formatChain(items, sorted), markup: null }
+      : list;
     return { derivation, topicIds: ['comparing-numbers'], answer };
   },
 );

@@ -2,20 +2,22 @@ import type Fraction from 'fraction.js';
 import type { Diagram } from '../../diagrams/diagram-schema';
 import type { Language } from '../../learner';
 import { PLACE_TEXT } from '../../locales/elementary/place-value';
-import { createDecimal, createSum } from '../../math/builders';
+import { createDecimal, createRational, createSum } from '../../math/builders';
+import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
 import { addFactStep, createCalculation } from '../arithmetic/steps';
 import { sumValues } from '../arithmetic/values';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
-import { createFact } from '../core/facts';
-import type { MethodResult, Problem, TextMethod } from '../core/method';
+import { createFact, createOperation } from '../core/facts';
+import { joinAnswers } from '../core/join-answers';
+import type { Instruction, MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral } from '../core/number-list';
 import { isFractionForm } from '../core/numeral';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
-import { getPowerOfTen } from '../core/scientific';
+import { createPowerOfTen, getPowerOfTen } from '../core/scientific';
 import { createTemplateMethod, type Captures } from '../core/template';
 import {
   getDigit,
@@ -74,18 +76,20 @@ function describeDigit(value: Fraction, exponent: number, { learner }: Problem):
 /** "Place value" means the place's name in some schools and the digit's worth in others. */
 function solveDigitValue(captures: Captures, problem: Problem): MethodResult | null {
   const value = parseDecimal(captures.number);
-  const digit = Number(captures.digit);
-  const [exponent, ...otherExponents] = getPlaceExponents(value).filter(
-    (candidate) => getDigit(value, candidate) === digit,
-  );
-  if (exponent === undefined || otherExponents.length > 0) return null;
   const { language } = problem.learner;
-  const worth = createLineAnswer(createDecimal(getPowerOfTen(exponent).mul(digit)), language);
-  return {
-    derivation: describeDigit(value, exponent, problem),
-    topicIds: ['place-value'],
-    answer: { ...worth, text: `${worth.text} (${getPlaceName(exponent)[language]})`, markup: null },
-  };
+  const exponents = getPlaceExponents(value).filter(
+    (exponent) => !captures.digit || getDigit(value, exponent) === Number(captures.digit),
+  );
+  // A request for one digit does not say which of two equal digits it means.
+  if (exponents.length === 0 || (captures.digit && exponents.length > 1)) return null;
+  const derivation = new Derivation(problem.learner);
+  const answers = exponents.map((exponent) => {
+    derivation.addSteps(describeDigit(value, exponent, problem).steps);
+    const worth = createDecimal(getPowerOfTen(exponent).mul(getDigit(value, exponent)));
+    const { values, text } = createLineAnswer(worth, language);
+    return { values, text: `${text} (${getPlaceName(exponent)[language]})`, markup: null };
+  });
+  return { derivation, topicIds: ['place-value'], answer: joinAnswers(answers) };
 }
 
 function solveDigitAtPlace(captures: Captures, problem: Problem): MethodResult | null {
@@ -104,6 +108,12 @@ const EXPANDED_FORM = createInstruction(
    en notación desarrollada, 展开式, विस्तारित रूप में, प्रसारित रूप में`,
 );
 
+/** Ways to write the place values in an expanded form that keeps each digit as a factor. */
+const PLACE_NOTATIONS: [Instruction, (exponent: number) => Expression][] = [
+  [createInstruction('using powers of 10, with powers of 10, exponents'), createPowerOfTen],
+  [createInstruction('using fractions'), (exponent) => createRational(getPowerOfTen(exponent))],
+];
+
 const EXPANDED_FORM_METHOD = createPhraseMethod(
   {
     required: [EXPANDED_FORM],
@@ -111,19 +121,25 @@ const EXPANDED_FORM_METHOD = createPhraseMethod(
       createInstruction(
         'number, numbers, integer, whole number, decimal, decimal number, número, 写出',
       ),
+      ...PLACE_NOTATIONS.map(([instruction]) => instruction),
     ],
   },
-  ({ remainder }, { learner }) => {
+  ({ remainder, hasInstruction }, { learner }) => {
     const value = parseDecimal(remainder);
     const derivation = new Derivation(learner, createDecimal(value));
     const parts = getPlaceParts(value).map((part) => createDecimal(part));
     const diagram = createChart(value, learner.language);
+    const createPlace = PLACE_NOTATIONS.find(([instruction]) => hasInstruction(instruction))?.[1];
     const products = getPlaceExponents(value)
       .filter((exponent) => getDigit(value, exponent) > 0)
       .map((exponent) =>
-        createCalculation('×', [getDigit(value, exponent), getPowerOfTen(exponent)]),
+        createOperation('×', [
+          createRational(getDigit(value, exponent)),
+          createPlace?.(exponent) ?? createDecimal(getPowerOfTen(exponent)),
+        ]),
       );
     derivation.addStep({ line: createSum(products), text: PLACE_TEXT.pairDigits, diagram });
+    if (createPlace) return { derivation, topicIds: ['place-value'] };
     const result = createSum(parts);
     derivation.addStep({
       line: result,
@@ -177,6 +193,8 @@ export const PLACE_VALUE_METHODS: TextMethod[] = [
     [
       `(?:place value of )?(?:the |each )?(?:given |indicated )?digit ${DIGIT} (?:in )?${NUMBER}(?<=\\d\\d|\\.\\d)`,
       `(?:place value of )?(?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
+      `(?:place value of )?(?:each|every) digit (?:in |of )?(?:the number )?${NUMBER}`,
+      `(?:indicated|given) digit ${DIGIT} in ${NUMBER}`,
       `(?:in|for) (?:the )?(?:number )?${NUMBER} (?:find|what is) the (?:place )?value of (?:the |each )?(?:digit )?${DIGIT}`,
       `place value of (?:the |each )?(?:given |indicated )?digits?(?: listed)? ${NUMBER} (?:\\([a-e]\\) )?${DIGIT}`,
       `in (?:the )?(?:decimal )?(?:number )?${NUMBER} (?:the )?(?:digit )?${DIGIT} is in (?:what|which) (?:place|position)`,

@@ -7,7 +7,7 @@ import { foldAccents } from '../core/phrases';
 import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
 
 /** Regular-expression source for the optional first word of a name such as "ten thousand". */
-export const PLACE_PREFIX = '(?:(?:ten|hundred)[- ](?=thous|[mb]ill))?';
+export const PLACE_PREFIX = String.raw`(?:(?:ten|hundred)[-\s](?=thous|[mb]ill))?`;
 
 export function hasPlaceName(exponent: number): boolean {
   return exponent - MIN_PLACE_EXPONENT in PLACE_NAMES;

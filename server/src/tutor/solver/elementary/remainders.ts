@@ -1,8 +1,12 @@
-import { createRational } from '../../math/builders';
+import { DIVISION_TEXT } from '../../locales/elementary/division';
+import { createRational, createSum } from '../../math/builders';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { createCalculation } from '../arithmetic/steps';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
+import { createOperation } from '../core/facts';
 import type { MethodResult } from '../core/method';
+import { applyRules } from '../core/rewrite';
 import { createTemplateMethod } from '../core/template';
 import { parseWholeNumber } from '../factors/primes';
 import { divideWithRemainder } from './divide-numbers';
@@ -14,6 +18,8 @@ export const REMAINDER_METHOD = createTemplateMethod(
     `quotient and (?:the )?remainder ${DIVISION}`,
     `(?:only the )?(?<onlyRemainder>remainder) (?:only )?${DIVISION}`,
     `(?<onlyQuotient>only the quotient|quotient only|(?:whole.number|integer) quotient) ${DIVISION}`,
+    'remainder {dividend} ÷ {divisor}',
+    String.raw`{dividend}\s?÷\s?{divisor}\s?=\s?_\s?(?:r|remainder|with a remainder of)\s?_`,
     'how many times does {divisor} (?:go|fit) into {dividend}',
     "how many (?<divisor>\\d+)'?s are (?:there )?in {dividend}",
     'divide {dividend} by {divisor} and (?:find|give|write|state) the (?:quotient and (?:the )?)?remainder',
@@ -26,12 +32,37 @@ export const REMAINDER_METHOD = createTemplateMethod(
       BigInt(parseWholeNumber(captures.dividend)),
       BigInt(parseWholeNumber(captures.divisor)),
     ];
-    if (dividend < divisor) return null;
     const derivation = new Derivation(learner, createCalculation('÷', [dividend, divisor]));
     const answer = divideWithRemainder(derivation, dividend, divisor);
     const result: MethodResult = { derivation, topicIds: ['division'], answer };
     if (!captures.onlyQuotient && !captures.onlyRemainder) return result;
     const part = captures.onlyQuotient ? dividend / divisor : dividend % divisor;
     return { ...result, answer: createLineAnswer(createRational(part), learner.language) };
+  },
+);
+
+/** "_ ÷ 5 = 9 R 2" and "47 ÷ _ = 9 R 2" use dividend = divisor × quotient + remainder. */
+export const MISSING_DIVISION_PART_METHOD = createTemplateMethod(
+  [
+    String.raw`(?:[_?]\s?÷\s?{divisor}|{dividend}\s?÷\s?[_?])\s?=\s?{quotient}\s?(?:r|remainder)\s?{remainder}`,
+    '(?:dividend|number) (?:if|when) (?:the )?divisor is {divisor} (?:the )?quotient is {quotient} (?:and )?(?:the )?remainder is {remainder}',
+  ],
+  ({ dividend, divisor, quotient, remainder }, { learner }) => {
+    const [known, count, rest] = [dividend ?? divisor, quotient, remainder].map(parseWholeNumber);
+    if (!known || !count || !rest) return null;
+    const missing = dividend ? (known - rest) / count : known * count + rest;
+    if (!Number.isSafeInteger(missing) || (dividend ? missing : known) <= rest) return null;
+    const line = dividend
+      ? createOperation('÷', [createCalculation('−', [known, rest]), createRational(count)])
+      : createSum([createCalculation('×', [known, count]), createRational(rest)]);
+    const derivation = new Derivation(learner);
+    derivation.addStep({
+      line,
+      relation: 'start',
+      text: DIVISION_TEXT.findMissingPart,
+      parameters: { expression: line },
+    });
+    applyRules(derivation, ARITHMETIC_RULES);
+    return { derivation, topicIds: ['missing-numbers', 'division'] };
   },
 );

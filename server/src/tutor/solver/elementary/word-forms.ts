@@ -83,7 +83,7 @@ const QUESTION = new RegExp(
   'i',
 );
 /** Beside a decimal, "how many tenths" may ask for one digit. */
-const COUNTED_PARTS = /^how many ([a-z-]+(?:ths|thirds|halves))(?!.*\.\d)/i;
+const COUNTED_PARTS = /^how many ([a-z-]*(?:ths|thirds|halves))(?!.*\.\d)/i;
 const COLON_AFTER_VERB = /(?<=^(?:add|subtract|multiply|divide)):(?= [^a-z]+ (?:to|from|by) )/i;
 const ADDENDS_AND_BLANK = /^(\d+ and \d+) makes? (?:_|what|how many)$/i;
 

@@ -24,16 +24,22 @@ import { subtractInColumns } from './column-subtraction';
 import { countBack, countGroups, countOn, shareCounters } from './counting';
 import { divideIntoDecimals, divideWithRemainder } from './divide-numbers';
 import { multiplyInColumns } from './long-multiplication';
+import { evaluateChain } from './operation-chain';
 import { getPlaceExponents, getPlaceParts } from './place-value';
 import { readPlainOperation, type PlainOperation } from './plain-operation';
 
 const COLUMNS = createInstruction(
-  `long division, long multiplication, column addition, column subtraction, column method, in columns,
+  `long division, short division, long multiplication, short multiplication, vertical form,
+  in vertical form, written method, formal written method, aligning the numbers,
+  lining up the digits, lining up the decimal points,
+  column addition, column subtraction, column method, in columns,
    standard algorithm, vertically, regrouping, división larga, en columnas, en vertical, llevando, 竖式,
    列竖式, 笔算, लंबी भाग विधि, स्तंभ विधि`,
 );
 const REMAINDER = createInstruction(
-  `with remainder, with remainders, with a remainder, giving the remainder, and the remainder, quotient and remainder, quotient and the remainder,
+  `identify the remainder, identify remainder, state the remainder, write the remainder,
+  show the remainder, using remainders, in the division problems, with remainder, with remainders,
+  with a remainder, giving the remainder, and the remainder, quotient and remainder, quotient and the remainder,
    con resto, con residuo, 有余数的除法, भागफल और शेषफल`,
 );
 const AREA_MODEL = createInstruction(
@@ -43,7 +49,7 @@ const AREA_MODEL = createInstruction(
 const CHECK = createInstruction(
   'check by adding, check by multiplying, check by multiplication, check by addition, model',
 );
-const OPERAND_WORDS = createInstruction('numbers, whole numbers, decimals, indicated');
+const OPERAND_WORDS = createInstruction('numbers, whole numbers, decimals, indicated, if any');
 const METHOD_INSTRUCTIONS = [COLUMNS, REMAINDER, AREA_MODEL, CHECK];
 
 export const LAST_ELEMENTARY_LEVEL = 5;
@@ -190,7 +196,7 @@ function fitsNamedLayout(
   hasInstruction: Context['hasInstruction'],
 ): boolean {
   const operation = readPlainOperation(expression);
-  if (!hasInstruction(AREA_MODEL)) return operation !== null || !hasInstruction(COLUMNS);
+  if (!hasInstruction(AREA_MODEL)) return operation !== null || !hasInstruction(REMAINDER);
   if (operation?.operator !== '×') return false;
   const { first, second } = operation;
   return isInteger(first) && isInteger(second) && fitsAreaModel(first, second);
@@ -202,6 +208,11 @@ export function evaluateForGrade(
   problem: Problem,
   hasInstruction?: Context['hasInstruction'],
 ): MethodResult | null {
+  if (hasInstruction?.(COLUMNS) && !readPlainOperation(expression)) {
+    return evaluateChain(expression, problem, (operation) =>
+      evaluateForGrade(operation, problem, hasInstruction),
+    );
+  }
   if (hasInstruction && !fitsNamedLayout(expression, hasInstruction)) return null;
   return (
     runUnlessUnsupported(() => solveByWrittenMethod(expression, problem, hasInstruction)) ??

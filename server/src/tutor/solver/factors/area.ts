@@ -7,6 +7,7 @@ import { MULTIPLES_METHOD } from './multiples';
 import { NUMBER_LIST_METHODS } from './number-lists';
 import { PERFECT_POWER_METHODS } from './perfect-powers';
 import { PRIMALITY_METHOD } from './primality';
+import { SELECT_NUMBERS_METHOD } from './select-numbers';
 
 export const FACTORS_AREA: Area = {
   lineMethods: [],
@@ -19,6 +20,7 @@ export const FACTORS_AREA: Area = {
     MULTIPLES_METHOD,
     ...DIVISIBILITY_METHODS,
     ...NUMBER_LIST_METHODS,
+    SELECT_NUMBERS_METHOD,
   ]),
   generators: {
     'factors-and-primes'(random, { language }) {

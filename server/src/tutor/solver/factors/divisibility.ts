@@ -52,7 +52,7 @@ function applyDivisibilityTest(derivation: Derivation, number: number, divisor: 
   return Number(ending);
 }
 
-function addDivisibilitySteps(
+export function addDivisibilitySteps(
   derivation: Derivation,
   number: number,
   divisor: number,
@@ -83,6 +83,9 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
     `${WHETHER} {number} (?:is )?${DIVISIBLE} ${DIVISORS}`,
     `(?:(?:whether|if) )?(?:is|are) ${DIVISIBLE} ${DIVISORS}[.:?] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
     `which (?:is|are) divisible(?: by)? (?=\\d+,)${DIVISORS}[.:?] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
+    `(?:test|check) {number} for divisibility by ${DIVISORS}`,
+    `(?:(?:test|check) )?(?:the )?divisibility of {number} by ${DIVISORS}`,
+    `(?:for )?(?:the )?divisibility by ${DIVISORS}[.:] {number}`,
     'does {divisors} divide {number}(?: evenly| exactly)?',
     `which(?: of)? (?:the digits )?${DIVISORS} (?:divides?(?: into)?|(?:is a|are) (?:factor|divisor)s?(?: of)?) {number}`,
     `${WHETHER} {divisors} (?:is )?a (?:factor|divisor) of {number}`,
@@ -112,52 +115,31 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
   },
 );
 
-/** Picks from a list the numbers that one divisor divides or, with the capture `not`, does not. */
-const DIVISIBLE_NUMBERS_METHOD = createTemplateMethod(
-  [
-    String.raw`which(?: numbers?)? (?:is|are) (?<not>not )?(?:divisible by|(?:a )?multiples? of) (?<divisor>\d+)[?:.]+ {numbers}`,
-    String.raw`cuales de (?:estos|los siguientes) numeros (?<not>no )?son (?:divisibles (?:por|entre)|multiplos de) (?<divisor>\d+)[?:.]+ {numbers}`,
-    String.raw`{numbers}中(?: )?哪些数?(?<not>不)?能被(?<divisor>\d+)整除`,
-    String.raw`{numbers} में से कौन सी संख्याएँ (?<divisor>\d+) से विभाज्य (?<not>नहीं )?हैं`,
-  ],
-  (captures, { learner }) => {
-    const divisor = parseWholeNumber(captures.divisor);
-    const derivation = new Derivation(learner);
-    const numbers = parseWholeNumbers(captures.numbers).filter(
-      (number) => addDivisibilitySteps(derivation, number, divisor) !== Boolean(captures.not),
-    );
-    return {
-      derivation,
-      topicIds: ['factors-and-primes'],
-      answer: createNumbersAnswer(numbers, learner.language),
-    };
-  },
-);
+/** Returns whether `number` is even. */
+export function addParitySteps(derivation: Derivation, number: number): boolean {
+  return addDivisibilitySteps(derivation, number, 2, [
+    FACTOR_TEXT.concludeEven,
+    FACTOR_TEXT.concludeOdd,
+  ]);
+}
 
 const EVEN_OR_ODD = '(?:an )?(?:even or (?:an )?odd|odd or (?:an )?even)(?: number)?';
 
 const PARITY_METHOD = createTemplateMethod(
   [
     `(?:${WHETHER} )?{number} (?:is |as )?${EVEN_OR_ODD}`,
-    `(?:(?:whether|if) )?(?:is|are|as) ${EVEN_OR_ODD}\\?? {number}`,
+    `(?:(?:whether|if) )?(?:(?:is|are|as|write) )?${EVEN_OR_ODD}\\?? {number}`,
     '(?:es )?{number} (?:es )?par o impar',
     '{number}是(?:奇数还是偶数|偶数还是奇数)',
     '{number} सम (?:है )?या विषम(?: है)?',
   ],
   (captures, { learner }) => {
     const derivation = new Derivation(learner);
-    const isEven = addDivisibilitySteps(derivation, parseWholeNumber(captures.number), 2, [
-      FACTOR_TEXT.concludeEven,
-      FACTOR_TEXT.concludeOdd,
-    ]);
+    const isEven = addParitySteps(derivation, parseWholeNumber(captures.number));
     const parity = isEven ? 'even' : 'odd';
     const answer = { values: [parity], text: PARITY_WORDS[parity][learner.language], markup: null };
     return { derivation, topicIds: ['factors-and-primes'], answer };
   },
 );
 
-export const DIVISIBILITY_METHODS: TextMethod[] = [
-  DIVISIBILITY_METHOD,
-  DIVISIBLE_NUMBERS_METHOD,
-  PARITY_METHOD,
-];
+export const DIVISIBILITY_METHODS: TextMethod[] = [DIVISIBILITY_METHOD, PARITY_METHOD];

@@ -13,6 +13,7 @@ import { getAnswer, joinAnswers, labelAnswer } from '../core/join-answers';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
+import { createTemplateMethod } from '../core/template';
 import {
   createFactorProduct,
   createPowerProduct,
@@ -140,7 +141,27 @@ function listFactors(number: number, { learner }: Problem): MethodResult {
 const COUNT_REQUEST =
   /(?:number|numero) (?:of|de) (?:all |the |los )*(?:prime|factor|divisor|pair|way|possible|different)|की संख्या/i;
 
+const FACTOR_COUNT_METHOD = createTemplateMethod(
+  [
+    'how many (?:positive )?(?:factors|divisors) does {number} have',
+    'number of (?:positive )?(?:factors|divisors) of {number}',
+  ],
+  (captures, problem) => {
+    const number = parseWholeNumber(captures.number);
+    const { derivation, topicIds } = listFactors(number, problem);
+    const count = createRational(getDivisors(number).length);
+    derivation.addStep({
+      line: count,
+      relation: 'start',
+      text: FACTOR_TEXT.countFactors,
+      parameters: { count },
+    });
+    return { derivation, topicIds };
+  },
+);
+
 export const FACTORIZATION_METHODS: TextMethod[] = [
+  FACTOR_COUNT_METHOD,
   createPhraseMethod(
     {
       required: [PRIME_FACTORIZATION],

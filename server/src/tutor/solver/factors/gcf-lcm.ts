@@ -25,12 +25,13 @@ const GCF = createInstruction(
    mcd, m.c.d, máximo común divisor, 最大公因数, 最大公约数, महत्तम समापवर्तक, म.स.प, म.स, मसप`,
 );
 const LCM = createInstruction(
-  `lcm, l.c.m, least common multiple (lcm), lowest common multiple (lcm),
+  `lcm, l.c.m, smallest common multiple, least common multiple (lcm), lowest common multiple (lcm),
    least common multiple, lowest common multiple, mcm, m.c.m, mínimo común múltiplo, 最小公倍数,
    लघुत्तम समापवर्त्य, लघुतम समापवर्त्य, ल.स.प, ल.स, लसप`,
 );
 const LCD = createInstruction(
-  `lcd, least common denominator (lcd),
+  `lcd, a common denominator, smallest common denominator, least common denominator (lcd),
+ 
    least common denominator, lowest common denominator, mínimo común denominador, 最简公分母,
    最小公分母, लघुत्तम समान हर`,
 );
@@ -44,7 +45,7 @@ const BY_EUCLID = createInstruction(
   "euclid's algorithm, euclid's division algorithm, euclidean algorithm, long division method, division method, continued division, algoritmo de euclides, 辗转相除法, यूक्लिड विभाजन एल्गोरिथ्म",
 );
 const LIST_WORDS = createInstruction(
-  `numbers, pair, set, fractions, method, any method, for, between, números, fracciones, entre, 的,
+  `numbers, pair, set, denominators, fractions, method, any method, for, between, números, fracciones, entre, 的,
    collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases, their, to identify`,
 );
 

@@ -1,11 +1,11 @@
 import { COMMON_FACTOR_TEXT } from '../../locales/factors/common-factors';
 import { NUMBER_LIST_TEXT } from '../../locales/factors/number-lists';
-import { getGcd, getLcm } from '../../math/rational';
+import { getGcd } from '../../math/rational';
 import type { TopicId } from '../../topics/topic-catalog';
+import { createYesNoAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, TextMethod } from '../core/method';
 import { createTemplateMethod } from '../core/template';
-import { addLcmSteps } from './gcf-lcm-steps';
 import {
   createNumbersAnswer,
   createRange,
@@ -16,13 +16,12 @@ import {
   parseWholeNumbers,
 } from './primes';
 
-const MAX_MULTIPLE_COUNT = 20;
 const MAX_CANDIDATE_COUNT = 100;
 const MAX_SIEVED_NUMBER = 1000;
 
 const LIST = '(?:(?:list|write(?: down)?|name|what are) )?(?:all )?(?:the )?';
+const COPRIME = '(?<coprime>co-?primes?|relatively prime)(?: numbers)?(?: or not)?';
 const NUMBERS = String.raw`(?<numbers>(?:[\d,\s和与]|और)+?)`;
-const OF_NUMBERS = '(?:of|for) (?:the (?:following |given )?numbers )?{numbers}';
 
 function createListResult(
   derivation: Derivation,
@@ -38,7 +37,10 @@ function createListResult(
 
 const COMMON_FACTORS_METHOD = createTemplateMethod(
   [
-    `${LIST}(?:positive )?common (?:factors|divisors) ${OF_NUMBERS}`,
+    `${LIST}(?:positive )?common (?:factors|divisors) (?:(?:of|for|between) )?{numbers}`,
+    `${LIST}factors (?:that are )?common to (?:both )?{numbers}`,
+    `(?:are|whether|if) {numbers} (?:are )?${COPRIME}`,
+    String.raw`(?:(?:whether|if) )?(?:is|are) ${COPRIME}\?? {numbers}`,
     'divisores comunes de {numbers}',
     `(?:写出)?${NUMBERS}的(?:所有)?公因数`,
     `${NUMBERS} के सार्व गुणनखंड(?: लिखिए)?`,
@@ -62,34 +64,9 @@ const COMMON_FACTORS_METHOD = createTemplateMethod(
       text: NUMBER_LIST_TEXT.keepCommonFactors,
       parameters: { list: common.join(', ') },
     });
-    return createListResult(derivation, common, 'gcf-and-lcm');
-  },
-);
-
-const COMMON_MULTIPLES_METHOD = createTemplateMethod(
-  [
-    `${LIST}first {count} common multiples ${OF_NUMBERS}`,
-    '(?:escribe los )?primeros {count} multiplos comunes de {numbers}',
-    `(?:写出)?${NUMBERS}的前{count}个公倍数`,
-    `${NUMBERS} के पहले {count} सार्व गुणज(?: लिखिए)?`,
-  ],
-  (captures, { learner }) => {
-    const [numbers, count] = [
-      parseWholeNumbers(captures.numbers),
-      parseWholeNumber(captures.count),
-    ];
-    const least = Number(numbers.map(BigInt).reduce(getLcm));
-    if (numbers.length < 2 || count > MAX_MULTIPLE_COUNT || !Number.isSafeInteger(least * count))
-      return null;
-    const derivation = new Derivation(learner);
-    addLcmSteps(derivation, numbers);
-    const multiples = createRange(1, count).map((index) => index * least);
-    derivation.addStep({
-      markup: formatNumbersTex(multiples),
-      text: NUMBER_LIST_TEXT.countByLeastMultiple,
-      parameters: { number: least, list: multiples.join(', ') },
-    });
-    return createListResult(derivation, multiples, 'gcf-and-lcm');
+    if (!captures.coprime) return createListResult(derivation, common, 'gcf-and-lcm');
+    const answer = createYesNoAnswer(common.length === 1, learner.language);
+    return numbers.length === 2 ? { derivation, topicIds: ['gcf-and-lcm'], answer } : null;
   },
 );
 
@@ -140,8 +117,4 @@ const PRIME_LIST_METHOD = createTemplateMethod(
   },
 );
 
-export const NUMBER_LIST_METHODS: TextMethod[] = [
-  COMMON_FACTORS_METHOD,
-  COMMON_MULTIPLES_METHOD,
-  PRIME_LIST_METHOD,
-];
+export const NUMBER_LIST_METHODS: TextMethod[] = [COMMON_FACTORS_METHOD, PRIME_LIST_METHOD];

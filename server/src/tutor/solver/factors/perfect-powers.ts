@@ -13,6 +13,29 @@ import { createTemplateMethod, parseCapture } from '../core/template';
 import { factorIntoPrimes } from './factorization';
 import { createFactorProduct, getPrimeFactors, parseWholeNumber } from './primes';
 
+/** Returns whether `number` is a whole number raised to `exponent`. */
+export function addPerfectPowerStep(
+  derivation: Derivation,
+  number: number,
+  exponent: number,
+): boolean {
+  const base = getFloorRoot(BigInt(number), exponent);
+  const [lower, upper] = [
+    createPower(createRational(base), createRational(exponent)),
+    createPower(createRational(base + 1n), createRational(exponent)),
+  ];
+  const isPerfect = base ** BigInt(exponent) === BigInt(number);
+  const middle = createRational(number);
+  derivation.addStep({
+    claim: isPerfect
+      ? createEquation(middle, lower)
+      : { kind: 'between', lower, lowerOperator: '<', middle, upperOperator: '<', upper },
+    text: isPerfect ? NUMBER_LIST_TEXT.acceptPower : NUMBER_LIST_TEXT.rejectPower,
+    parameters: { number, power: lower, lower, upper },
+  });
+  return isPerfect;
+}
+
 const PERFECT_POWER_TEST_METHOD = createTemplateMethod(
   [
     '(?:is|whether|if) {number} (?:is )?a (?:perfect (?:square|(?<cube>cube))|square number)',
@@ -23,21 +46,8 @@ const PERFECT_POWER_TEST_METHOD = createTemplateMethod(
   ],
   (captures, { learner }) => {
     const [number, exponent] = [parseWholeNumber(captures.number), captures.cube ? 3 : 2];
-    const base = getFloorRoot(BigInt(number), exponent);
-    const [lower, upper] = [
-      createPower(createRational(base), createRational(exponent)),
-      createPower(createRational(base + 1n), createRational(exponent)),
-    ];
-    const isPerfect = base ** BigInt(exponent) === BigInt(number);
-    const middle = createRational(number);
     const derivation = new Derivation(learner);
-    derivation.addStep({
-      claim: isPerfect
-        ? createEquation(middle, lower)
-        : { kind: 'between', lower, lowerOperator: '<', middle, upperOperator: '<', upper },
-      text: isPerfect ? NUMBER_LIST_TEXT.acceptPower : NUMBER_LIST_TEXT.rejectPower,
-      parameters: { number, power: lower, lower, upper },
-    });
+    const isPerfect = addPerfectPowerStep(derivation, number, exponent);
     return {
       derivation,
       topicIds: ['exponents'],

@@ -1,6 +1,7 @@
 import { FACTOR_TEXT } from '../../locales/factors/factors';
 import { PRIMALITY_WORDS } from '../../locales/factors/words';
 import { createYesNoAnswer } from '../core/answers';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
 import { createPhraseMethod } from '../core/phrase-method';
@@ -23,9 +24,17 @@ const QUESTION_WORDS = createInstruction(
    tell, state, decide, classify, neither, which, are, which are`,
 );
 
-/** Adds the trial divisions of `number`, and returns whether it is prime. */
-function addPrimalitySteps(derivation: Derivation, number: number): boolean {
+/** Adds the trial divisions of `number`, and returns its kind. */
+export function addPrimalitySteps(
+  derivation: Derivation,
+  number: number,
+): keyof typeof PRIMALITY_WORDS {
+  if (number === 1) {
+    derivation.addStep({ markup: '1', text: FACTOR_TEXT.concludeOne });
+    return 'neither';
+  }
   const [smallest = number] = getPrimeFactors(number);
+  assertSupported(smallest <= MAX_TESTED_PRIME, `a prime factor up to ${MAX_TESTED_PRIME}`);
   const limit = Math.floor(Math.sqrt(number));
   for (const prime of createRange(2, Math.min(limit, smallest - 1))) {
     if (getPrimeFactors(prime).length > 1) continue;
@@ -41,7 +50,7 @@ function addPrimalitySteps(derivation: Derivation, number: number): boolean {
       text: FACTOR_TEXT.concludeComposite,
       parameters: { number, divisor: smallest },
     });
-    return false;
+    return 'composite';
   }
   derivation.addStep({
     claim: getDivisors(number).length === 2,
@@ -49,7 +58,7 @@ function addPrimalitySteps(derivation: Derivation, number: number): boolean {
     text: FACTOR_TEXT.concludePrime,
     parameters: { number, next: limit + 1 },
   });
-  return true;
+  return 'prime';
 }
 
 export const PRIMALITY_METHOD = createPhraseMethod(
@@ -59,11 +68,9 @@ export const PRIMALITY_METHOD = createPhraseMethod(
     const isQuestion =
       /\b(?:is|es|or|are)\b|是|है/i.test(sourceText) &&
       !/what is|find (?!wh|if|out)/i.test(sourceText);
-    if (!isQuestion || (getPrimeFactors(number)[0] ?? 0) > MAX_TESTED_PRIME) return null;
+    if (!isQuestion) return null;
     const derivation = new Derivation(learner);
-    let kind: keyof typeof PRIMALITY_WORDS = 'neither';
-    if (number === 1) derivation.addStep({ markup: '1', text: FACTOR_TEXT.concludeOne });
-    else kind = addPrimalitySteps(derivation, number) ? 'prime' : 'composite';
+    const kind = addPrimalitySteps(derivation, number);
     const [asksPrime, asksComposite] = [
       reading.hasInstruction(PRIME),
       reading.hasInstruction(COMPOSITE),

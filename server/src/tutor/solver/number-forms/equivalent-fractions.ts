@@ -7,8 +7,8 @@ import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral, splitList } from '../core/number-list';
 import type { Numeral } from '../core/numeral';
-import { createTemplateMethod, type Captures } from '../core/template';
-import { addComparisonSteps } from '../elementary/comparison';
+import { createTemplateMethod, parseCapture, type Captures } from '../core/template';
+import { addComparisonSteps, evaluateSide } from '../elementary/comparison';
 import { spellEnglishDenominator } from '../elementary/spell-numeral';
 import { addLcmSteps } from '../factors/gcf-lcm-steps';
 import { createRange, parseWholeNumber } from '../factors/primes';
@@ -110,7 +110,26 @@ const SCALE_TO_NUMERATOR_METHOD = createTemplateMethod(
   },
 );
 
+const EQUIVALENT_CHOICES_METHOD = createTemplateMethod(
+  [
+    `(?:which|(?:circle|select|choose)(?: all)?) (?:(?:of|the|these|following|fractions?|numbers?|that) )*(?:(?:is|are) )?(?:equivalent|equal) to {target}[?:.]+ {list}`,
+  ],
+  ({ target, list = '' }, { learner }) => {
+    const derivation = new Derivation(learner);
+    const choices = splitList(list.replace(/,? or /, ', ')).map(parseCapture);
+    const numeral = evaluateSide(derivation, parseCapture(target));
+    const matches = choices.filter(
+      (choice) =>
+        addComparisonSteps(derivation, evaluateSide(derivation, choice), numeral).operator === '=',
+    );
+    if (choices.length < 2 || matches.length === 0) return null;
+    const answer = createListAnswer(matches, learner.language);
+    return { derivation, topicIds: ['simplifying-fractions'], answer };
+  },
+);
+
 export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
+  EQUIVALENT_CHOICES_METHOD,
   SCALE_TO_NUMERATOR_METHOD,
   SCALE_BY_FACTOR_METHOD,
   createTemplateMethod(
@@ -133,7 +152,7 @@ export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
     scaleToDenominator,
   ),
   createTemplateMethod(
-    [`${REWRITE} {list} (?:in|as|to|into) (?<name>[a-z-]+(?:ths|thirds|halves))`],
+    [`${REWRITE} {list} (?:in|as|to|into) (?<name>[a-z-]*(?:ths|thirds|halves))`],
     ({ list, name }, problem) => {
       const denominator = readDenominatorName(name);
       return denominator ? scaleToDenominator({ list, denominator }, problem) : null;
@@ -141,7 +160,7 @@ export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
   ),
   createTemplateMethod(
     [
-      `(?:write |name |list )?{count} (?:equivalent fractions (?:for|to|of)|fractions ${EQUIVALENT_TO}) (?:(?:the given|the|each) fraction )?{fraction}`,
+      `(?:write |name |list )?(?:an?|{count}(?: other| different)?) (?:equivalent fractions?(?: (?:for|to|of))?|fractions? ${EQUIVALENT_TO}) (?:(?:the|each|given|fractions?|of|following) )*{fraction}`,
       '(?:escribe )?{count} fracciones equivalentes a {fraction}',
       '写出{count}个(?:与|和){fraction}相等的分数',
       '{fraction} की {count} तुल्य भिन्नें?(?: लिखिए)?',
@@ -149,7 +168,7 @@ export const EQUIVALENT_FRACTION_METHODS: TextMethod[] = [
     (captures, { learner }) => {
       const [fraction, count] = [
         parseFraction(captures.fraction),
-        parseWholeNumber(captures.count),
+        parseWholeNumber(captures.count ?? '1'),
       ];
       if (count > MAX_FRACTION_COUNT) return null;
       const derivation = new Derivation(learner, fraction.node);

@@ -41,7 +41,7 @@ const TO_STANDARD_FORM = createInstruction(
   'in standard form, to standard form, into standard form, मानक रूप में',
 );
 const TO_PLAIN_NUMBER = createInstruction(
-  'in usual form, in the usual form, in ordinary form, in ordinary notation, into standard notation, in standard notation, to standard notation, as an ordinary number, to standard decimal form, in standard decimal form, in decimal form, without exponents, en notación decimal, सामान्य रूप में',
+  'in full, out in full, in expanded decimal form, in positional notation, without scientific notation, in usual form, in the usual form, in ordinary form, in ordinary notation, into standard notation, in standard notation, to standard notation, as an ordinary number, to standard decimal form, in standard decimal form, in decimal form, without exponents, en notación decimal, सामान्य रूप में',
 );
 const FILLER = createInstruction(
   'as indicated, from scientific notation, from scientific form, from standard form, decimal, used',

@@ -7,12 +7,14 @@ import type { Instruction, MethodResult, Problem } from '../core/method';
 import { parseNumeral, splitList } from '../core/number-list';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { NUMBER_FORM_METHOD } from './convert-form';
-import { TO_DECIMAL, TO_FRACTION, TO_PERCENT } from './target-forms';
+import { TO_DECIMAL, TO_FRACTION, TO_MIXED_NUMBER, TO_PERCENT } from './target-forms';
 
 const MAX_NUMBER_COUNT = 6;
 
 const TARGETS: [noun: RegExp, instruction: Instruction][] = [
   [/^(?:(?:simplified|reduced|common) )?fractions?$|^fraccion$|^分数$|^भिन्न$/i, TO_FRACTION],
+  [/^improper fractions?$/i, TO_FRACTION],
+  [/^mixed (?:number|fraction)s?$/i, TO_MIXED_NUMBER],
   [/^decimals?$|^小数$|^दशमलव$/i, TO_DECIMAL],
   [/^percent(?:age)?s?$|^porcentaje$|^百分数$|^प्रतिशत$/i, TO_PERCENT],
 ];

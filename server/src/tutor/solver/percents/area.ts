@@ -5,7 +5,7 @@ import { PERCENT_METHODS } from './percent-methods';
 import { PERCENT_PROPORTION_METHOD } from './percent-proportion';
 import { solvePriceChange } from './price-changes';
 import { PROPORTIONAL_METHOD, solveProportion } from './proportions';
-import { QUANTITY_PART_METHOD } from './quantity-parts';
+import { findQuantityPart } from './quantity-parts';
 import { RATIO_METHODS } from './ratio-methods';
 import { UNIT_RATE_METHOD } from './unit-rate';
 
@@ -20,7 +20,7 @@ export const PERCENTS_AREA: Area = {
       ...RATIO_METHODS,
     ]),
     UNIT_RATE_METHOD,
-    QUANTITY_PART_METHOD,
+    findQuantityPart,
     solveInterest,
     solvePriceChange,
   ],

@@ -27,15 +27,16 @@ import { createInstruction } from '../core/phrases';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
-import { splitFraction } from '../polynomials/monomial-fractions';
 import { addMultiplierStep, addScalingStep } from '../number-forms/scaling-steps';
+import { splitFraction } from '../polynomials/monomial-fractions';
 
 type Terms = [a: Expression, b: Expression, c: Expression, d: Expression];
 
 const SOLVE_WORDS = createInstruction(
   `proportion, proportions, for x, missing, unknown, number, term, numerator, denominator, or, in, for,
    sentence, as, a, fill in, fill in the blank, raise to higher terms, equivalent fraction, equivalent ratio, equivalent ratios,
-   that makes the two fractions equivalent, that makes the fractions equivalent, to make the fractions equivalent, variable,
+   to make each pair of fractions equivalent, to make equivalent fractions,
+  equivalent fractions, numbers, blank, blanks, that makes the two fractions equivalent, that makes the fractions equivalent, to make the fractions equivalent, variable,
    proporción, numerador, denominador, que falta, completa, 比例, 解比例, 填空, समानुपात, लुप्त, अंश, हर`,
 );
 const TEST_WORDS = createInstruction(

@@ -1,15 +1,16 @@
 import { RATIO_TEXT } from '../../locales/percents/ratios';
 import { Derivation } from '../core/derivation';
+import type { MethodResult, Problem } from '../core/method';
 import { createTemplateMethod } from '../core/template';
 import { convertToCommonUnit } from '../units/common-unit';
-import { parseQuantity } from '../units/quantity';
+import { parseQuantity, replaceUnitArticles } from '../units/quantity';
 import { findPercent } from './percent-steps';
 import { writeRatioAsFraction } from './ratio-methods';
 
 const AMOUNT = String.raw`\d.{0,20}?`;
 
 /** "30 minutes as a percent of 2 hours" compares the amounts in the smaller unit. */
-export const QUANTITY_PART_METHOD = createTemplateMethod(
+const PART_METHOD = createTemplateMethod(
   [
     `(?:write |express )?(?<part>${AMOUNT}) as a (?:fraction|(?<percent>percent(?:age)?)) of (?<whole>${AMOUNT})`,
     `(?:write|express) the first (?:quantity |amount |number )?as a (?:fraction|(?<percent>percent(?:age)?)) of the second (?<part>${AMOUNT})(?: (?:of|and) |,\\s)(?<whole>${AMOUNT})`,
@@ -33,3 +34,7 @@ export const QUANTITY_PART_METHOD = createTemplateMethod(
       : writeRatioAsFraction(derivation, part.node, whole.node, RATIO_TEXT.writePartOverWhole);
   },
 );
+
+export function findQuantityPart(problem: Problem): MethodResult | null {
+  return PART_METHOD({ ...problem, text: replaceUnitArticles(problem.text) });
+}

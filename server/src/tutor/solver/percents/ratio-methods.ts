@@ -3,6 +3,8 @@ import { RATIO_TEXT } from '../../locales/percents/ratios';
 import type { RuleText } from '../../locales/rule-text';
 import { createDecimal, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
+import { formatText } from '../../math/format-text';
 import { getGcd, getLcm } from '../../math/rational';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { addFactStep } from '../arithmetic/steps';
@@ -18,7 +20,11 @@ import type { Numeral } from '../core/numeral';
 import { createPhraseMethod, createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
+import { stackLines } from '../core/stack-lines';
+import { createJunction } from '../core/statements';
 import { createTemplateMethod } from '../core/template';
+import { compareExpressions } from '../elementary/comparison';
+import { createRange, parseWholeNumber } from '../factors/primes';
 import { addFractionSteps } from '../number-forms/form-steps';
 import { TO_FRACTION } from '../number-forms/target-forms';
 import { convertToCommonUnit } from '../units/common-unit';
@@ -33,6 +39,8 @@ const RATIO = createInstruction(
 const RATE = createInstruction('rate, rates, or rate, tasa');
 const REDUCED_FORM = createInstruction('in reduced form');
 const FRACTION_WORD = /frac|分数|भिन्न/i;
+/** The value of a ratio is the quotient of its terms. */
+const RATIO_VALUE = /value of (?:the|each) ratio|比值/i;
 const BRACKETED_RATE = /^\(\(([^()]+)\)\/\(([^()]+)\)\)$/;
 const readRatioPhrases = createPhraseReader([
   RATIO,
@@ -140,7 +148,7 @@ function solveRatio(problem: Problem): MethodResult | null {
     return null;
   const terms = parseRatio(reading.remainder);
   const [first, second, third] = terms;
-  if (!FRACTION_WORD.test(problem.text))
+  if (!FRACTION_WORD.test(problem.text) && !RATIO_VALUE.test(problem.sourceText))
     return simplifyRatio(new Derivation(problem.learner), terms);
   return first && second && !third
     ? writeRatioAsFraction(new Derivation(problem.learner), first.node, second.node)
@@ -185,7 +193,62 @@ const UNIT_RATIO_METHOD = createTemplateMethod(
   },
 );
 
+const MAX_RATIO_COUNT = 6;
+
+const EQUIVALENT_RATIOS_METHOD = createTemplateMethod(
+  [
+    '(?:write |name |list )?(?:an?|{count}) (?:equivalent ratios?(?: (?:for|to|of))?|ratios? (?:that (?:is|are) )?equivalent to) (?:the ratio )?{ratio}',
+  ],
+  ({ count = '1', ratio }, { learner }) => {
+    const terms = parseRatio(ratio).map(({ value }) => value);
+    if (parseWholeNumber(count) > MAX_RATIO_COUNT) return null;
+    const derivation = new Derivation(learner);
+    const ratios = createRange(2, parseWholeNumber(count) + 1).map((factor) => {
+      const parts = terms.map((term) => createFact('×', [term, factor], term.mul(factor)));
+      const text = parts.map(({ right }) => formatText(right)).join(' : ');
+      derivation.addStep({
+        claim: createJunction('and', parts),
+        markup: stackLines(parts.map((part) => formatTex(part, [part.right]))),
+        text: RATIO_TEXT.scaleTerms,
+        parameters: { factor, ratio: text },
+      });
+      return text;
+    });
+    const answer = { values: ratios, text: ratios.join(', '), markup: null };
+    return { derivation, topicIds: ['ratios-and-rates'], answer };
+  },
+);
+
+/** Ratios are compared as the fractions of their terms. */
+const RATIO_COMPARISON_METHOD = createTemplateMethod(
+  [
+    String.raw`which ratio is (?:(?<greater>greater|larger|bigger)|smaller|less)\?? {first} or {second}`,
+    'compare (?:the )?ratios {first} and {second}',
+  ],
+  (captures, problem) => {
+    const ratios = [captures.first, captures.second].map(parseRatio);
+    const [first, second] = ratios.map(([top, bottom, third]) =>
+      top && bottom && !third ? createQuotient(top.node, bottom.node) : null,
+    );
+    if (!first || !second) return null;
+    const [derivation, { operator }] = compareExpressions(first, second, problem);
+    const [left, right] = ratios.map((terms) =>
+      terms.map(({ node }) => formatText(node)).join(' : '),
+    );
+    const chosen = (operator === '>') === Boolean(captures.greater) ? left : right;
+    const isChoice = /^which/i.test(problem.text) && operator !== '=';
+    const text = isChoice ? `${chosen}` : `${left} ${operator} ${right}`;
+    return {
+      derivation,
+      topicIds: ['ratios-and-rates'],
+      answer: { values: [text], text, markup: null },
+    };
+  },
+);
+
 export const RATIO_METHODS: TextMethod[] = [
+  EQUIVALENT_RATIOS_METHOD,
+  RATIO_COMPARISON_METHOD,
   UNIT_RATIO_METHOD,
   RATIO_PERCENTS_METHOD,
   SHARE_METHOD,

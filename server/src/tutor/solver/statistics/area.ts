@@ -11,9 +11,10 @@ import { findDataZScores } from './data-z-scores';
 import { describeData } from './describe-data';
 import { MISSING_VALUE_METHOD } from './missing-value';
 import { evaluateSelections } from './selection-expressions';
+import { SPREAD_CONVERSION_METHOD } from './spread-conversion';
 import type { Statistic } from './statistic-phrases';
 import { WEIGHTED_MEAN_METHOD } from './weighted-mean';
-import { findValueFromZScore, findZScore } from './z-score';
+import { findFromZScore, findZScore } from './z-score';
 
 /** Each list sums to 0, and has an integer population standard deviation. */
 const DEVIATION_LISTS = [
@@ -45,7 +46,8 @@ export const STATISTICS_AREA: Area = {
     describeData,
     MISSING_VALUE_METHOD,
     findDataZScores,
-    findValueFromZScore,
+    findFromZScore,
+    SPREAD_CONVERSION_METHOD,
     findZScore,
     findBinomialProbability,
     findBinomialMoments,

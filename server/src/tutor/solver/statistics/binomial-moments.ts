@@ -11,8 +11,9 @@ import { addRootStep } from './spread';
 
 type Moment = 'mean' | 'variance' | 'standardDeviation';
 
+/** The capture groups follow the order of `MOMENTS`. */
 const MOMENT_NAME =
-  /\b(?:(mean|expected value)(?: μ)?|(variance)(?: σ\^2)?|(standard deviation)(?: σ)?)(?= ?(?:,|and\b|of\b|for\b|[.?]|$))/gi;
+  /(?<![a-z])(?:((?:mean|expected value)(?:,? μ| E\(x\))?|μ|E\(x\))|(variance(?:,? σ\^2)?|σ\^2|V(?:ar)?\(x\))|(standard deviation(?:,? σ)?|σ|SD\(x\)))(?= ?(?:,|and\b|of\b|for\b|if\b|when\b|[.?:]|$))/gi;
 const MOMENTS: Moment[] = ['mean', 'variance', 'standardDeviation'];
 
 /** Finds the mean, the variance or the standard deviation of a binomial distribution. */

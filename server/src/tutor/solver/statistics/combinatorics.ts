@@ -173,6 +173,13 @@ export const SELECTION_METHODS: TextMethod[] = [
       `${WAYS} (?:are there )?(?:to|can (?:you|we|I)) (?:choose|select) (?:a ${GROUP} of )?${CHOSEN}${ITEM_NOUN} ${FROM_ITEMS}`,
       `${WAYS} can (?:a ${GROUP} of )?${CHOSEN}${ITEM_NOUN} be (?:chosen|selected) ${FROM_ITEMS}`,
       `how many (?:different )?${GROUP}s of ${CHOSEN}${ITEM_NOUN} can be (?:chosen|selected|formed) ${FROM_ITEMS}`,
+      ...[
+        `combinations of ${CHOSEN}${ITEM_NOUN}`,
+        `${CHOSEN}-(?:person|member|element) ${GROUP}s`,
+      ].map(
+        (groups) =>
+          `how many (?:different )?${groups} can be (?:chosen|selected|formed|made) ${FROM_ITEMS}`,
+      ),
       `combinaciones de ${ITEMS}${ITEM_NOUN} en ${CHOSEN}`,
       `从${ITEMS}个中选${CHOSEN}个的组合数`,
       `${ITEMS} में से ${CHOSEN} के संचय`,

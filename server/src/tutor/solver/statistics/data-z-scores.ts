@@ -18,7 +18,7 @@ import { addRootStep, addVarianceSteps } from './spread';
 const MAX_SCORED_COUNT = 12;
 const DEFAULT_PLACE_COUNT = 2;
 const EACH_Z_SCORE =
-  /z[- ]?scores? (?:of|for) (?:each|every|all(?: the)?) (?:measurement|value|observation|data value)s?/i;
+  /z[- ]?scores? (?:of|for) (?:each(?: of the(?: \d+)?)?|every|all(?: the)?) (?:score|measurement|value|observation|data value)s?/i;
 
 /** Finds the z-score of each value of a data set that is named a sample or a population. */
 export function findDataZScores(problem: Problem): MethodResult | null {

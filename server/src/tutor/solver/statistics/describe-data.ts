@@ -126,6 +126,7 @@ export function describeData(problem: Problem): MethodResult | null {
   const { language } = problem.learner;
   const derivation = new Derivation(problem.learner);
   const isMoney = problem.text.includes('$');
+  const percentSign = /%[,;]/.test(problem.text) ? '%' : '';
   const results = request.statistics.map((statistic) => {
     const [topicId, calculate] = CALCULATIONS[statistic];
     const answers = calculate(derivation, request).map((result) =>
@@ -134,7 +135,8 @@ export function describeData(problem: Problem): MethodResult | null {
     const kind = DATA_KINDS[request.isSample ? 'sample' : 'population'][language];
     const label =
       STATISTIC_NAMES[statistic][language] + (topicId === 'standard-deviation' ? ` (${kind})` : '');
-    const text = answers.map((answer) => answer.text).join(', ') || NONE_WORD[language];
+    const sign = statistic === 'variance' ? '' : percentSign;
+    const text = answers.map((answer) => answer.text + sign).join(', ') || NONE_WORD[language];
     return { topicId, values: answers.flatMap(({ values }) => values), text: `${label}: ${text}` };
   });
   removeRepeatedSteps(derivation);

@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 import { NUMERAL_SOURCE, parseNumeral } from '../core/number-list';
 
-const SYMBOL = String.raw`(?:(?: of)? (?:[xzμσs]|\\bar\{x\})(?= ?=))?`;
+const SYMBOL = String.raw`(?:(?: of)? (?:[xzμσs]|\\bar\{x\}|x̄)(?= ?=))?`;
 const LINK = String.raw`(?: ?[=:] ?| is | of | de | es |[是为]| )?`;
 
 /** Compiles a pattern for a number after one of `labels`: "mean of 70", "μ = 70". */

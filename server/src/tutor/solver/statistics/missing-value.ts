@@ -4,6 +4,7 @@ import { getVariables } from '../../math/tree';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
 import { parseNumeral, splitList } from '../core/number-list';
+import { getOnlyItem } from '../core/only-item';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { getRelation } from '../linear/inverse-operations';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
@@ -13,12 +14,14 @@ import { addSubstitutionCheck } from '../linear/solve-linear-equation';
 export const MISSING_VALUE_METHOD = createTemplateMethod(
   [
     String.raw`(?:if )?(?:the )?(?:mean|average) of (?:the (?:numbers|data|values) )?(?<list>[-\d.,;\sa-z]+?) is {mean} (?:then )?(?:find|what is|calculate|determine) (?:the value of )?(?<name>[a-z])`,
-    String.raw`(?<name>[a-z]) if the (?:mean|average) of (?<list>[-\d.,;\sa-z]+?) is {mean}`,
+    String.raw`(?:missing (?:value|number)|(?<name>[a-z])) (?:if|when|so that) the (?:mean|average) is {mean}[:.] (?<list>[-\d.,;\sa-z_?]+)`,
+    String.raw`(?<name>[a-z]) (?:if|when|so that|such that) the (?:mean|average) of (?<list>[-\d.,;\sa-z]+?) is {mean}`,
   ],
-  ({ list = '', mean, name = '' }, { learner }) => {
+  ({ list = '', mean, name: requestedName }, { learner }) => {
     const terms = splitList(list).map(parseCapture);
     const sum = createSum(terms);
-    if (terms.length < 2 || getVariables(sum).join() !== name || !isLinearIn(sum, name))
+    const name = getOnlyItem(getVariables(sum));
+    if (terms.length < 2 || !name || name !== (requestedName ?? name) || !isLinearIn(sum, name))
       return null;
     const equation = createEquation(
       createQuotient(createOperation('+', terms), createRational(terms.length)),

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 import type { Instruction } from '../core/method';
-import { readNumberList } from '../core/number-list';
+import { readNumberList, splitList } from '../core/number-list';
 import { removeSharedUnit } from '../units/quantity';
 import { MAX_VALUE_COUNT } from './data-set';
 import { removeStory } from './data-story';
@@ -39,7 +39,12 @@ const SYMBOL_NAMES: Record<string, string> = {
 };
 const REQUESTED_SYMBOL =
   /(?:\\(?:bar|overline)\{x\}|[μσ](?:\^2)?|(?<![\w'’])(?<!\d )s(?:\^2)?)(?=$|[,.]| (?:for|of|and)\b)/g;
-const ORDINAL_QUARTILES = /(first|third|lower|upper) and (first|third|lower|upper) quartiles/i;
+const QUARTILE_RANK = '(?:first|second|third|1st|2nd|3rd|lower|upper)';
+const QUARTILE_LIST = new RegExp(
+  `((?:${QUARTILE_RANK}(?:,? and |, ))+${QUARTILE_RANK}) quartiles`,
+  'i',
+);
+const CENTER_MEASURES = /(?:3 )?measures of (?:central tendency|cent(?:er|re))(?! ?[(:] ?mean)/i;
 
 /** Writes out the symbols and the shortened lists that stand for statistics. */
 function nameStatistics(text: string): string {
@@ -47,11 +52,20 @@ function nameStatistics(text: string): string {
   return text
     .replace(REQUESTED_SYMBOL, (symbol) => (isAboutData && SYMBOL_NAMES[symbol]) || symbol)
     .replace(/(?<=mean deviation) about the mean/i, '')
-    .replace(ORDINAL_QUARTILES, '$1 quartile and $2 quartile');
+    .replace(CENTER_MEASURES, 'mean, median and mode')
+    .replace(QUARTILE_LIST, (_words, ranks: string) =>
+      ranks.replace(new RegExp(QUARTILE_RANK, 'gi'), '$& quartile'),
+    );
 }
 
 function removeListUnit(text: string): string {
   return text.replace(LIST_WITH_UNITS, removeSharedUnit);
+}
+
+/** Removes dollar signs, and percent signs when every value has one. */
+function removeSigns(list: string): string {
+  const isPercents = splitList(list).every((item) => item.endsWith('%'));
+  return list.replaceAll(isPercents ? '%' : '$', '');
 }
 
 function findPosition(text: string, phrases: Instruction): number {
@@ -69,8 +83,7 @@ export function readStatisticsRequest(problemText: string): StatisticsRequest | 
 function readRequest(requestText: string): StatisticsRequest | null {
   const text = requestText.toLowerCase();
   const reading = readStatisticPhrases(text);
-  const values =
-    readNumberList(reading.remainder.replaceAll('$', ''))?.map(({ value }) => value) ?? [];
+  const values = readNumberList(removeSigns(reading.remainder))?.map(({ value }) => value) ?? [];
   const mentions = STATISTIC_PHRASES.filter(([, phrases]) => reading.hasInstruction(phrases))
     .map(([statistic, phrases]) => ({ statistic, index: findPosition(text, phrases) }))
     .sort((first, second) => first.index - second.index);

@@ -14,7 +14,9 @@ export const STATISTIC_PHRASES: [Statistic, Instruction][] = [
   ],
   [
     'median',
-    createInstruction('median, second quartile, q2, q_2, mediana, 中位数, माध्यिका, माध्यक'),
+    createInstruction(
+      'median, second quartile, 2nd quartile, q2, q_2, mediana, 中位数, माध्यिका, माध्यक',
+    ),
   ],
   ['mode', createInstruction('mode, modes, mode(s), modal, moda, 众数, बहुलक')],
   ['range', createInstruction('range, rango, recorrido, 极差, परास, परिसर')],
@@ -49,21 +51,23 @@ export const STATISTIC_PHRASES: [Statistic, Instruction][] = [
   [
     'absoluteDeviation',
     createInstruction(
-      'mean absolute deviation, mean deviation, mean absolute deviation (mad), desviación media, 平均绝对偏差, माध्य विचलन',
+      'mean absolute deviation, mad, average deviation, mean deviation, mean absolute deviation (mad), desviación media, 平均绝对偏差, माध्य विचलन',
     ),
   ],
   ['variance', createInstruction('variance, varianza, 方差, प्रसरण')],
   [
     'standardDeviation',
     createInstruction(
-      'standard deviation, std dev, desviación estándar, desviación típica, 标准差, मानक विचलन',
+      'standard deviation, standard deviation (sd), std dev, desviación estándar, desviación típica, 标准差, मानक विचलन',
     ),
   ],
 ];
 export const SAMPLE = createInstruction('sample, muestra, muestral, 样本, प्रतिदर्श');
 export const POPULATION = createInstruction('population, población, poblacional, 总体, समष्टि');
 const DATA_WORDS = createInstruction(
-  `formula, definition, identify, state, consider, on, to, for, from, in, each of, data, data set, data sets, dataset, set, sets, collection, their, a, list, numbers, number, observations, measurements, quiz, test, exam,
+  `assume, treat, treating, as, represent, represents, come, comes, that, listed,
+  distribution, series, group, ungrouped, raw, data values, computational formula, shortcut formula,
+  formula, definition, identify, state, consider, on, to, for, from, in, each of, data, data set, data sets, dataset, set, sets, collection, their, a, list, numbers, number, observations, measurements, quiz, test, exam,
    score, scores, marks, grade, grades, age, ages, height, heights, weight, weights, temperature, temperatures, price,
    prices, time, times, length, lengths, salary, salaries, points, amount, cost, are, y, para, datos, conjunto, estos,
    números, valores, notas, edades, calificaciones, 数据, 1组数据, 一组数据, 这组数据, 的, 和, 与, आँकड़ों, आंकड़ों, संख्याओं, इन, तथा`,
@@ -77,6 +81,7 @@ export const readStatisticPhrases = createPhraseReader([
 ]);
 export const STATISTIC_KEYWORD = new RegExp(
   STATISTIC_PHRASES.flatMap(([, phrases]) => phrases)
+    .map((phrase) => (phrase === 'mad' ? String.raw`\bmad\b` : phrase))
     .join('|')
     .replace(/[()]/g, '\\$&'),
   'i',

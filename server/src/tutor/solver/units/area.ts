@@ -1,9 +1,10 @@
 import { withPlainWording } from '../arithmetic/plain-wording';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { Area, LineMethod } from '../core/method';
-import { QUANTITY_COMPARISON_METHOD } from './compare-quantities';
+import { QUANTITY_COMPARISON_METHOD, QUANTITY_ORDER_METHOD } from './compare-quantities';
 import { convertUnits } from './convert-units';
 import { LONE_METRIC_MEASURE, solveMixedMeasures } from './mixed-measures';
+import { combineQuantities, findMissingMeasure } from './quantity-operations';
 
 const PRACTICE_PAIRS = [
   ['km', 'm'],
@@ -19,7 +20,9 @@ const SPACED_UNIT_METHOD: LineMethod = {
   instructions: OPERATION_INSTRUCTIONS,
   solveLine(problem) {
     const hasUnit = /\d [a-z]{2}/i.test(problem.text) || LONE_METRIC_MEASURE.test(problem.text);
-    const result = hasUnit ? (solveMixedMeasures(problem) ?? convertUnits(problem)) : null;
+    const result = hasUnit
+      ? (solveMixedMeasures(problem) ?? convertUnits(problem) ?? combineQuantities(problem))
+      : null;
     return result && { ...result, problemMarkup: null };
   },
 };
@@ -30,6 +33,9 @@ export const UNITS_AREA: Area = {
     solveMixedMeasures,
     ...withPlainWording([convertUnits]),
     QUANTITY_COMPARISON_METHOD,
+    QUANTITY_ORDER_METHOD,
+    combineQuantities,
+    findMissingMeasure,
   ],
   generators: {
     'unit-conversion'(random, { language }) {

@@ -1,14 +1,58 @@
+import { createDecimal } from '../../math/builders';
+import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
+import type { MethodResult } from '../core/method';
+import { splitList } from '../core/number-list';
+import { readNumeral, type Numeral } from '../core/numeral';
+import { createPhraseMethod } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
 import { createTemplateMethod } from '../core/template';
 import { addComparisonSteps } from '../elementary/comparison';
-import { convertToCommonUnit } from './common-unit';
-import { formatQuantity, parseQuantity } from './quantity';
+import { ASCENDING, DESCENDING, ORDER, sortNumerals } from '../elementary/ordering';
+import { getSmallestUnit, hasAgreedFactor } from './convert-units';
+import { convertMeasure } from './mixed-measures';
+import { nameQuantity } from './quantity';
+import { parseMeasure } from './read-measures';
+import { isTemperatureScale } from './temperature';
 
 const GREATER = 'greater|larger|bigger|longer|heavier|more|farther|taller|mayor';
 const LESSER = 'less|smaller|shorter|lighter|menor';
+const AMOUNT = String.raw`(?:\d[\d./\s]*[^\d_,<>=]{1,20}?){1,3}`;
+const SYMBOLS = String.raw`(?:(?:fill in|write|use|using|with)(?: either)? )?[<>=](?:[,;]?\s?(?:or\s)?[<>=]){1,2}`;
+const MAX_MEASURE_COUNT = 6;
 
-const AMOUNT = String.raw`\d[\d./\s]*[^\d_,<>=]{1,20}?`;
-const SYMBOLS = String.raw`(?:fill in|use|using|with)(?: either)? [<>=](?:[,;]?\s?(?:or\s)?[<>=]){1,2}`;
+interface Measures {
+  labels: string[];
+  /** In the smallest unit that the measures name. */
+  amounts: Numeral[];
+}
+
+/** Adds the steps that write each measure of `texts` in one unit. */
+function convertMeasures(derivation: Derivation, texts: (string | undefined)[]): Measures {
+  const measures = texts.map((text) => requireValue(parseMeasure(text ?? ''), 'a measure'));
+  const unit = getSmallestUnit(measures.flat());
+  assertSupported(
+    measures.length <= MAX_MEASURE_COUNT &&
+      !isTemperatureScale(unit) &&
+      measures.flat().every((quantity) => hasAgreedFactor(quantity.unit, unit)),
+    'a few measures with agreed factors',
+  );
+  const { language } = derivation.learner;
+  return {
+    labels: measures.map((parts) => parts.map((part) => nameQuantity(part, language)).join(' ')),
+    amounts: measures.map((measure) =>
+      requireValue(
+        readNumeral(createDecimal(convertMeasure(derivation, measure, unit))),
+        'a numeral',
+      ),
+    ),
+  };
+}
+
+function createComparisonResult(derivation: Derivation, text: string): MethodResult {
+  const answer = { values: [text], text, markup: null };
+  return { derivation, topicIds: ['unit-conversion', 'comparing-numbers'], answer };
+}
 
 export const QUANTITY_COMPARISON_METHOD = createTemplateMethod(
   [
@@ -16,22 +60,29 @@ export const QUANTITY_COMPARISON_METHOD = createTemplateMethod(
     `(?:compare|compara) (?<first>${AMOUNT}) (?:and|with|y|con) (?<second>${AMOUNT})`,
     String.raw`(?:which is|cual es|que es) (?:(?<greater>${GREATER})|(?<lesser>${LESSER}))\?? (?<first>${AMOUNT}) (?:or|o) (?<second>${AMOUNT})`,
   ],
-  ({ first, second, greater, lesser }, problem) => {
-    const derivation = new Derivation(problem.learner);
-    const quantities = [first, second]
-      .flatMap((text) => parseQuantity(text ?? '') ?? [])
-      .filter(({ unit }) => unit.length > 0);
-    const numerals = convertToCommonUnit(derivation, quantities[0] ?? null, quantities[1] ?? null);
-    if (!numerals) return null;
-    const { operator } = addComparisonSteps(derivation, ...numerals);
-    const [left, right] = quantities.map(formatQuantity);
+  ({ first, second, greater, lesser }, { learner }) => {
+    const derivation = new Derivation(learner);
+    const { labels, amounts } = convertMeasures(derivation, [first, second]);
+    const { operator } = addComparisonSteps(derivation, ...(amounts as [Numeral, Numeral]));
     const isChoice = Boolean(greater ?? lesser) && operator !== '=';
-    const chosen = (operator === '>') === Boolean(greater) ? left : right;
-    const text = isChoice ? (chosen ?? '') : `${left} ${operator} ${right}`;
-    return {
-      derivation,
-      topicIds: ['unit-conversion', 'comparing-numbers'],
-      answer: { values: [text], text, markup: null },
-    };
+    const chosen = labels[(operator === '>') === Boolean(greater) ? 0 : 1] ?? '';
+    return createComparisonResult(derivation, isChoice ? chosen : labels.join(` ${operator} `));
+  },
+);
+
+const MEASURE_WORDS = createInstruction(
+  'measures, measurements, lengths, masses, weights, capacities, times, distances',
+);
+
+export const QUANTITY_ORDER_METHOD = createPhraseMethod(
+  { required: [ASCENDING, DESCENDING], optional: [ORDER, MEASURE_WORDS] },
+  ({ remainder, hasInstruction }, { learner }) => {
+    const isDescending = hasInstruction(DESCENDING);
+    if (isDescending === hasInstruction(ASCENDING)) return null;
+    const derivation = new Derivation(learner);
+    const { labels, amounts } = convertMeasures(derivation, splitList(remainder));
+    const sorted = sortNumerals(derivation, amounts, isDescending);
+    const text = sorted.map((amount) => labels[amounts.indexOf(amount)]).join(', ');
+    return sorted.length > 1 ? createComparisonResult(derivation, text) : null;
   },
 );

@@ -8,17 +8,16 @@ import { countDecimalPlaces } from '../../math/rational';
 import { Derivation } from '../core/derivation';
 import { createReadableNumber, roundToSignificantDigits } from '../core/scientific';
 import { getConversionFactors, type ConversionFactor } from './conversion-factors';
-import { createQuantity, formatQuantity, formatQuantityTex, type Quantity } from './quantity';
-import { addTemperatureSteps, convertValue, isTemperatureScale } from './temperature';
 import {
-  formatUnit,
-  formatUnitTex,
-  hasSameDimension,
-  isSameUnit,
-  raiseUnit,
-  splitUnit,
-  type Unit,
-} from './unit';
+  createQuantity,
+  formatCountedUnitTex,
+  formatQuantityTex,
+  nameQuantity,
+  nameUnit,
+  type Quantity,
+} from './quantity';
+import { addTemperatureSteps, convertValue, isTemperatureScale } from './temperature';
+import { hasSameDimension, isSameUnit, raiseUnit, splitUnit, type Unit } from './unit';
 
 const SHOWN_DIGIT_COUNT = 6;
 const MAX_SHOWN_DENOMINATOR = 60n;
@@ -34,11 +33,11 @@ function createFactorNode(factor: ConversionFactor): Expression {
   return power === 1 ? quotient : createPower(quotient, createRational(power));
 }
 
-type UnitFormatter = (unit: Unit) => string;
+type UnitFormatter = (unit: Unit, count: Expression) => string;
 
 function formatFactorTex(factor: ConversionFactor, formatPart: UnitFormatter): string {
   const [numerator, denominator] = getFractionParts(factor).map(
-    ({ node, unit }) => `${formatTex(node)}\\,${formatPart(unit)}`,
+    ({ node, unit }) => `${formatTex(node)}\\,${formatPart(unit, node)}`,
   );
   const fraction = `\\frac{${numerator}}{${denominator}}`;
   const power = Math.abs(factor.exponent);
@@ -48,7 +47,9 @@ function formatFactorTex(factor: ConversionFactor, formatPart: UnitFormatter): s
 function formatStartTex({ node, unit }: Quantity, formatPart: UnitFormatter): string {
   const { numerator, denominator } = splitUnit(unit);
   const formatSide = (side: Unit): string =>
-    side.map((factor) => formatPart([factor])).join('\\cdot ') || '1';
+    side
+      .map((factor) => formatPart([factor], side === numerator ? node : createRational(1)))
+      .join('\\cdot ') || '1';
   const unitTex =
     denominator.length === 0
       ? formatSide(numerator)
@@ -61,11 +62,12 @@ function addFactorSteps(
   start: Quantity,
   factors: ConversionFactor[],
 ): void {
+  const { language } = derivation.learner;
   const nodes = [start.node];
-  const markups = [formatStartTex(start, formatUnitTex)];
+  const markups = [formatStartTex(start, formatCountedUnitTex)];
   for (const factor of factors) {
     const { added, removed } = factor;
-    const markup = formatFactorTex(factor, formatUnitTex);
+    const markup = formatFactorTex(factor, formatCountedUnitTex);
     const [first, second] = removed.value.equals(1) ? [removed, added] : [added, removed];
     nodes.push(createFactorNode(factor));
     derivation.addStep({
@@ -74,9 +76,9 @@ function addFactorSteps(
       markup: [...markups, `\\highlight{${markup}}`].join(' \\times '),
       text: Math.abs(factor.exponent) === 1 ? UNIT_TEXT.multiplyByFactor : UNIT_TEXT.raiseFactor,
       parameters: {
-        fact: `${formatQuantity(first)} = ${formatQuantity(second)}`,
-        removed: formatUnit(removed.unit),
-        added: formatUnit(added.unit),
+        fact: `${nameQuantity(first, language)} = ${nameQuantity(second, language)}`,
+        removed: nameUnit(removed.unit, language),
+        added: nameUnit(added.unit, language),
         power: Math.abs(factor.exponent),
       },
       topicId: 'unit-conversion',
@@ -92,16 +94,17 @@ function addCancellationStep(
   factors: ConversionFactor[],
   result: Quantity,
 ): void {
+  const { language } = derivation.learner;
   const removedUnits = factors.flatMap(({ removed, exponent }) => [
     removed.unit,
     ...raiseUnit(removed.unit, exponent).map((factor) =>
       raiseUnit([factor], Math.sign(factor.exponent)),
     ),
   ]);
-  const formatPart = (unit: Unit): string =>
+  const formatPart = (unit: Unit, count: Expression): string =>
     removedUnits.some((removedUnit) => isSameUnit(removedUnit, unit))
-      ? `\\cancel{${formatUnitTex(unit)}}`
-      : formatUnitTex(unit);
+      ? `\\cancel{${formatCountedUnitTex(unit, count)}}`
+      : formatCountedUnitTex(unit, count);
   const line = createProduct([start.node, ...factors.map(createFactorNode)], 'cross');
   derivation.addStep({
     line,
@@ -113,8 +116,8 @@ function addCancellationStep(
     ].join(' \\times '),
     text: UNIT_TEXT.cancelUnits,
     parameters: {
-      removed: factors.map(({ removed }) => formatUnit(removed.unit)).join(', '),
-      target: formatUnit(result.unit),
+      removed: factors.map(({ removed }) => nameUnit(removed.unit, language)).join(', '),
+      target: nameUnit(result.unit, language),
     },
   });
 }
@@ -148,6 +151,7 @@ export function addConversionSteps(
   addCancellationStep(derivation, quantity, factors, exact);
 
   const { value } = exact;
+  const { language } = derivation.learner;
   const isShort = countDecimalPlaces(value) !== null || value.d <= MAX_SHOWN_DENOMINATOR;
   const result = isShort
     ? exact
@@ -158,7 +162,7 @@ export function addConversionSteps(
     markup: `${isShort ? '' : '\\approx '}\\highlight{${formatQuantityTex(result)}}`,
     text: UNIT_TEXT.computeProduct,
     parameters: {
-      statement: `${formatQuantity(quantity)} ${isShort ? '=' : '≈'} ${formatQuantity(result)}`,
+      statement: `${nameQuantity(quantity, language)} ${isShort ? '=' : '≈'} ${nameQuantity(result, language)}`,
     },
   });
   return result;

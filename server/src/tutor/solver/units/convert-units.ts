@@ -13,7 +13,7 @@ import { roundExpression } from '../core/round-line';
 import { getCurrentNumeral } from '../number-forms/form-steps';
 import type { ConversionFactor } from './conversion-factors';
 import { addConversionSteps } from './conversion-steps';
-import { formatQuantityTex, getPluralWord, type Quantity } from './quantity';
+import { formatQuantityTex, getUnitWord, nameUnit, type Quantity } from './quantity';
 import { readConversion, type ConversionRequest } from './read-conversion';
 import { convertValue, isTemperatureScale } from './temperature';
 import { formatUnit, getUnitScale, hasSameDimension, isSameUnit, type Unit } from './unit';
@@ -23,12 +23,13 @@ export function hasAgreedFactor(source: Unit, target: Unit): boolean {
   const symbols = [...source, ...target].map(({ namedUnit }) => namedUnit.symbol);
   const hasSymbol = (...candidates: string[]): boolean =>
     candidates.some((candidate) => symbols.includes(candidate));
-  if (hasSymbol('month')) return hasSymbol('yr');
-  return !(hasSymbol('yr') && hasSymbol('week')) && !(hasSymbol('ton') && hasSymbol('kg', 'g'));
+  const hasYears = hasSymbol('yr', 'decade', 'century');
+  if (hasSymbol('month')) return hasYears;
+  return !(hasYears && hasSymbol('week')) && !(hasSymbol('ton') && hasSymbol('kg', 'g'));
 }
 
-function getSmallestUnit(terms: ConversionRequest['terms']): Unit {
-  return terms
+export function getSmallestUnit(quantities: Quantity[]): Unit {
+  return quantities
     .map(({ unit }) => unit)
     .reduce((smallest, unit) => (getUnitScale(unit).lt(getUnitScale(smallest)) ? unit : smallest));
 }
@@ -53,7 +54,7 @@ export function addSumSteps(
       .join(' ')
       .slice(2),
     text: UNIT_TEXT.combineAmounts,
-    parameters: { target: formatUnit(target) },
+    parameters: { target: nameUnit(target, derivation.learner.language) },
   });
   derivation.prefersDecimals = true;
   applyRules(derivation, ARITHMETIC_RULES);
@@ -86,7 +87,7 @@ function createAnswer(derivation: Derivation, result: Quantity, problem: Problem
   const isApproximate = !getExactValue(result.node)?.equals(result.value);
   const exactNode = createDecimal(result.value);
   const symbol = formatUnit(result.unit);
-  const word = getPluralWord(result, problem.learner.language);
+  const word = getUnitWord(result, problem.learner.language);
   if (!isApproximate) {
     const answer = createDecimalAnswer(derivation, problem, word ?? symbol);
     return word ? { ...answer, markup: null } : answer;

@@ -1,8 +1,7 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 import type { Language } from '../../learner';
 import { UNIT_TEXT } from '../../locales/units/conversion';
 import { createDecimal, createEquation, createMixedNumber, createSum } from '../../math/builders';
-import type { Expression } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatText } from '../../math/format-text';
 import { countDecimalPlaces, isInteger, isNegative, isZero } from '../../math/rational';
@@ -19,13 +18,14 @@ import { addConversionSteps } from './conversion-steps';
 import { addSumSteps, hasAgreedFactor } from './convert-units';
 import {
   createQuantity,
-  findQuantities,
   formatQuantityTex,
-  getPluralWord,
+  getUnitWord,
+  nameQuantity,
+  nameUnit,
   type Quantity,
 } from './quantity';
-import { getReadings } from './read-conversion';
-import { getUnit, parseUnit } from './read-unit';
+import { readOutline, readRegrouping, type Outline } from './read-measures';
+import { getUnit } from './read-unit';
 import { isTemperatureScale } from './temperature';
 import { formatUnit, getUnitScale, hasSameDimension, isSameUnit, type Unit } from './unit';
 
@@ -45,20 +45,18 @@ const METRIC_UNIT_SERIES = [
   ['mL', 'L', 'kL'],
 ].map((symbols) => symbols.map(getUnit));
 
-/** "§" stands for one measure such as "3 ft 5 in", and "#" for a plain number. */
+/** Each pattern matches an `Outline.outline`. */
 const REQUESTS: [pattern: RegExp, operator: Operator, isReversed?: boolean][] = [
-  [/^(?:§ ?\+ ?§|add § (?:to|and) §|sum of § and §|suma § y §)$/i, '+'],
+  [/^(?:§(?: ?\+ ?§)+|add § to §|(?:add|sum of) §(?:, §)*,? and §|suma § y §)$/i, '+'],
   [/^(?:§ ?- ?§|difference of § and §)$/i, '−'],
   [/^(?:subtract § from §|resta § (?:de|a) §)$/i, '−', true],
-  [/^(?:§ ?[×*·] ?#|# ?[×*·]? ?§|multiply § by #|multiplica § × #)$/i, '×'],
+  [/^(?:§ ?[×*·] ?#|§ ?\(#\)|# ?[×*·]? ?§|multiply § by #|multiplica § × #)$/i, '×'],
   [/^(?:§ ?[÷/] ?#|divide § by #)$/i, '÷'],
 ];
-const REGROUPING =
-  /^(?:convert|change|write|express|convierte) § (?:to|into|in|as|a|en) (?<units>[^§#]+(?: and | y )[^§#]+)$/i;
 const SIMPLIFICATION =
   /^(?:(?:simplify|the|denominate|numbers?|measurements?|following)[.: ]+)*§$/i;
 const HEADING =
-  /^(?:(?:add|subtract|multiply|divide|simplify|denominate|numbers?|and|or|the|answers?|if possible|if necessary)[.:, ]+)+(?=\(?\d|[a-z]{3,} \d)(?<=[.:] )/i;
+  /^(?:(?:add|subtract|multiply|divide|simplify|denominate|numbers?|and|or|the|fill in|convert|complete|blanks?|appropriately|answers?|if possible|if necessary)[.:, ]+)+(?=\(?\d|_|[a-z]{3,} \d)(?<=[.:] )/i;
 const FINAL_SIMPLIFICATION = /,? and simplify.*$/i;
 
 /** As algebra, "1050 m" has nothing to simplify, so its letter is a unit. */
@@ -69,50 +67,6 @@ const UNIT_CUE = /\d [a-z]{2}|denominate|\d [gmlt] [×÷] \d/i;
 
 function hasUnitCue(text: string): boolean {
   return UNIT_CUE.test(text) || LONE_METRIC_MEASURE.test(text);
-}
-
-interface Outline {
-  outline: string;
-  measures: Quantity[][];
-  numbers: Expression[];
-}
-
-/** Joins neighbouring quantities in descending units of one dimension into one measure. */
-function readOutline(text: string): Outline {
-  const measures: Quantity[][] = [];
-  const numbers: Expression[] = [];
-  let [outline, end] = ['', 0];
-  for (const quantity of findQuantities(text)) {
-    const gap = text.slice(end, quantity.start);
-    end = quantity.end;
-    const previous =
-      outline.endsWith('§') && /^\.?,? ?$/.test(gap) ? measures.at(-1)?.at(-1) : undefined;
-    const unit = readMeasureUnit(quantity.unit, previous?.unit, text);
-    if (
-      previous &&
-      hasSameDimension(previous.unit, unit) &&
-      getUnitScale(unit).lt(getUnitScale(previous.unit))
-    ) {
-      measures.at(-1)?.push({ ...quantity, unit });
-      continue;
-    }
-    outline += gap + (unit.length > 0 ? '§' : '#');
-    if (unit.length > 0) measures.push([{ ...quantity, unit }]);
-    else numbers.push(quantity.node);
-  }
-  return {
-    outline: (outline + text.slice(end)).replace(/\(?§\.?\)?/g, '§').trim(),
-    measures,
-    numbers,
-  };
-}
-
-/** Beside pounds "T" is the ton, and after a larger volume "oz" is the fluid ounce. */
-function readMeasureUnit(unit: Unit, previousUnit: Unit | undefined, text: string): Unit {
-  const neighbour = /\blbs?\b|pound/.test(text) ? getUnit('lb') : previousUnit;
-  return (
-    getReadings(unit).find((reading) => neighbour && hasSameDimension(reading, neighbour)) ?? unit
-  );
 }
 
 function sortUnits(units: Unit[]): Unit[] {
@@ -136,6 +90,7 @@ function addRegroupingSteps(
   const size = large && getUnitScale(large).div(getUnitScale(small));
   if (!large || !size || amount.lt(size)) return [createQuantity(amount, small)];
   assertSupported(isInteger(size), 'a whole number of small units in a large one');
+  const { language } = derivation.learner;
   const count = amount.div(size).floor();
   const rest = amount.sub(count.mul(size));
   const [amountNode, restNode] = [createDecimal(amount), createDecimal(rest)];
@@ -143,12 +98,12 @@ function addRegroupingSteps(
     claim: createEquation(amountNode, createSum([createCalculation('×', [count, size]), restNode])),
     text: UNIT_TEXT.regroup,
     parameters: {
-      large: formatUnit(large),
-      small: formatUnit(small),
-      size,
-      count,
-      amount: amountNode,
-      rest: restNode,
+      largeUnits: nameUnit(large, language),
+      large: nameQuantity(createQuantity(new Fraction(1), large), language),
+      size: nameQuantity(createQuantity(size, small), language),
+      amount: nameQuantity({ node: amountNode, unit: small }, language),
+      count: nameQuantity(createQuantity(count, large), language),
+      rest: nameQuantity({ node: restNode, unit: small }, language),
     },
   });
   return [
@@ -157,7 +112,7 @@ function addRegroupingSteps(
   ];
 }
 
-function convertMeasure(derivation: Derivation, measure: Quantity[], unit: Unit): Fraction {
+export function convertMeasure(derivation: Derivation, measure: Quantity[], unit: Unit): Fraction {
   const [first] = measure;
   if (first && measure.length === 1) return addConversionSteps(derivation, first, unit).value;
   addSumSteps(
@@ -176,7 +131,7 @@ function writeAsMixedQuantity(quantity: Quantity): Quantity {
 
 function createMixedAnswer(quantities: Quantity[], values: Fraction[], language: Language): Answer {
   const parts = quantities.map(writeAsMixedQuantity);
-  const words = parts.map((part) => getPluralWord(part, language));
+  const words = parts.map((part) => getUnitWord(part, language));
   return {
     values: values.map((value) => formatAscii(createDecimal(value))),
     text: parts
@@ -186,72 +141,17 @@ function createMixedAnswer(quantities: Quantity[], values: Fraction[], language:
   };
 }
 
-/** Calculates with measures in mixed units, and regroups the result into those units. */
-export function solveMixedMeasures({ text, sourceText, learner }: Problem): MethodResult | null {
-  if (!hasUnitCue(text) && !/\d[a-z]{2}|\d [a-z]\b.*\d [a-z]\b/i.test(text)) return null;
-  const { outline, measures, numbers } = readOutline(
-    removeHeading(text.replace(FINAL_SIMPLIFICATION, '')).replace(HEADING, ''),
-  );
-  const quantities = measures.flat();
-  const [first] = quantities;
-  if (!first || isTemperatureScale(first.unit)) return null;
-  if (!quantities.every(({ unit, value }) => hasSameDimension(unit, first.unit) && value.gte(0)))
-    return null;
-  const writtenUnits = sortUnits(quantities.map(({ unit }) => unit));
-  const [smallest = first.unit] = writtenUnits;
-  if (!writtenUnits.every((unit) => hasAgreedFactor(unit, smallest))) return null;
-  const derivation = new Derivation(learner);
-  const result: MethodResult = { derivation, topicIds: ['unit-conversion'], problemMarkup: null };
-
-  const namedUnits = REGROUPING.exec(outline)
-    ?.groups?.units?.split(/,? (?:and|y) |, /)
-    .map(parseUnit);
-  const hasWrittenUnits = (units: Unit[]): boolean =>
-    writtenUnits.every((unit) => units.some((candidate) => isSameUnit(candidate, unit)));
-  const series = CUSTOMARY_UNIT_SERIES.find(hasWrittenUnits);
-  const isSimplification =
-    SIMPLIFICATION.test(outline) && /simplif/i.test(sourceText) && hasUnitCue(text);
-  const targets =
-    namedUnits ??
-    (isSimplification
-      ? (series ?? METRIC_UNIT_SERIES.find(hasWrittenUnits))?.filter((unit) =>
-          isBetween(unit, smallest),
-        )
-      : undefined);
-  if (targets) {
-    if (
-      !targets.every((unit) => unit !== null) ||
-      !targets.every((unit) => hasSameDimension(unit, smallest) && hasAgreedFactor(unit, smallest))
-    )
-      return null;
-    const units = sortUnits(targets);
-    const parts = addRegroupingSteps(
-      derivation,
-      convertMeasure(derivation, quantities, units[0] ?? smallest),
-      units,
-    );
-    // "5 cm in m and km" and "5 km in m and cm" ask for two conversions.
-    const isRegrouping =
-      !namedUnits ||
-      (targets[0] === units.at(-1) &&
-        (parts.length > 1 || isBetween(units.at(-1) ?? smallest, smallest)));
-    if (!isRegrouping) return null;
-    return {
-      ...result,
-      answer: createMixedAnswer(
-        parts,
-        parts.map(({ value }) => value),
-        learner.language,
-      ),
-    };
-  }
-
+/** Adds the steps for the measure or the calculation of `outline`, and returns its amount in `unit`. */
+function addAmountSteps(
+  derivation: Derivation,
+  { outline, measures, numbers }: Outline,
+  unit: Unit,
+): Fraction | null {
+  if (SIMPLIFICATION.test(outline)) return convertMeasure(derivation, measures.flat(), unit);
   const [, operator, isReversed] = REQUESTS.find(([pattern]) => pattern.test(outline)) ?? [];
-  // "2(3 m)" may be algebra, and single amounts with a sign between them are a plain sum.
-  const isMixed = measures.some(({ length }) => length > 1);
-  if (!operator || (!isMixed && (!hasUnitCue(text) || /[-+]/.test(outline)))) return null;
+  if (!operator) return null;
   const amounts = measures.map((measure) =>
-    createDecimal(convertMeasure(derivation, measure, smallest)),
+    createDecimal(convertMeasure(derivation, measure, unit)),
   );
   const expression = createOperation(operator, [
     ...(isReversed ? amounts.reverse() : amounts),
@@ -259,11 +159,66 @@ export function solveMixedMeasures({ text, sourceText, learner }: Problem): Meth
   ]);
   const { value } = addEvaluationSteps(derivation, expression, {
     text: UNIT_TEXT.operateOnAmounts,
-    parameters: { expression, target: formatUnit(smallest) },
+    parameters: { expression, target: nameUnit(unit, derivation.learner.language) },
   });
-  if (isNegative(value)) return null;
-  const largest = /simplif/i.test(sourceText) && isMixed ? series?.at(-1) : writtenUnits.at(-1);
-  const regroupedUnits = series?.filter((unit) => isBetween(unit, smallest, largest));
-  const parts = addRegroupingSteps(derivation, value, regroupedUnits ?? writtenUnits);
-  return { ...result, answer: createMixedAnswer(parts, [value], learner.language) };
+  return isNegative(value) ? null : value;
+}
+
+/** Returns the units, smallest first, for the result of a request that names none. */
+function chooseUnits(
+  { outline, measures }: Outline,
+  writtenUnits: Unit[],
+  { text, sourceText }: Problem,
+): Unit[] | undefined {
+  const [smallest = []] = writtenUnits;
+  const hasWrittenUnits = (units: Unit[]): boolean =>
+    writtenUnits.every((unit) => units.some((candidate) => isSameUnit(candidate, unit)));
+  const series = CUSTOMARY_UNIT_SERIES.find(hasWrittenUnits);
+  const asksToSimplify = /simplif/i.test(sourceText);
+  if (SIMPLIFICATION.test(outline)) {
+    if (!asksToSimplify || !hasUnitCue(text)) return undefined;
+    const units = series ?? METRIC_UNIT_SERIES.find(hasWrittenUnits);
+    return units?.filter((unit) => isBetween(unit, smallest));
+  }
+  // "2(3 m)" may be algebra, and single amounts with a sign between them are a plain sum.
+  const isMixed = measures.some(({ length }) => length > 1);
+  if (!isMixed && (!hasUnitCue(text) || /[-+]/.test(outline))) return undefined;
+  const largest = asksToSimplify && isMixed ? series?.at(-1) : writtenUnits.at(-1);
+  return series?.filter((unit) => isBetween(unit, smallest, largest)) ?? writtenUnits;
+}
+
+/** Calculates with measures in mixed units, and regroups the result into whole larger units. */
+export function solveMixedMeasures(problem: Problem): MethodResult | null {
+  const { text, learner } = problem;
+  if (!hasUnitCue(text) && !/\d[a-z]{2}|[\d_] [a-z]\b.*[\d_] ?[a-z]\b/i.test(text)) return null;
+  const request = removeHeading(text.replace(FINAL_SIMPLIFICATION, '')).replace(HEADING, '');
+  const regrouping = readRegrouping(request);
+  const outline = readOutline(regrouping?.source ?? request);
+  const quantities = outline.measures.flat();
+  const writtenUnits = sortUnits(quantities.map(({ unit }) => unit));
+  const [smallest] = writtenUnits;
+  if (!smallest || isTemperatureScale(smallest) || quantities.some(({ value }) => value.lt(0)))
+    return null;
+  const fitsSmallest = (unit: Unit): boolean =>
+    hasSameDimension(unit, smallest) && hasAgreedFactor(unit, smallest);
+  if (![...writtenUnits, ...(regrouping?.units ?? [])].every(fitsSmallest)) return null;
+  const units = regrouping
+    ? sortUnits(regrouping.units)
+    : chooseUnits(outline, writtenUnits, problem);
+  if (!units?.[0]) return null;
+
+  const derivation = new Derivation(learner);
+  const amount = addAmountSteps(derivation, outline, units[0]);
+  if (!amount) return null;
+  const parts = addRegroupingSteps(derivation, amount, units);
+  // "5 cm in m and km" and "5 km in m and cm" ask for two conversions.
+  if (regrouping && !regrouping.hasBlanks) {
+    const largest = units.at(-1) ?? smallest;
+    const isRegrouped = parts.length > 1 || isBetween(largest, smallest);
+    if (regrouping.units[0] !== largest || !isRegrouped) return null;
+  }
+  const isCalculation = !regrouping && !SIMPLIFICATION.test(outline.outline);
+  const values = isCalculation ? [amount] : parts.map(({ value }) => value);
+  const answer = createMixedAnswer(parts, values, learner.language);
+  return { derivation, topicIds: ['unit-conversion'], problemMarkup: null, answer };
 }

@@ -1,11 +1,12 @@
 import type Fraction from 'fraction.js';
 import type { Language } from '../../learner';
-import { PLURAL_UNIT_WORDS } from '../../locales/units/words';
+import { PLURAL_UNIT_WORDS, SINGULAR_UNIT_WORDS } from '../../locales/units/words';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { tryParseExpression } from '../../math/parse';
+import { isNumber } from '../../math/tree';
 import { NUMERAL_SOURCE } from '../core/number-list';
 import { createReadableNumber } from '../core/scientific';
 import { readUnitAt } from './read-unit';
@@ -66,20 +67,44 @@ export function parseQuantity(text: string): Quantity | null {
   return quantity?.start === 0 && quantity.end === trimmed.length ? quantity : null;
 }
 
+/** Returns the symbol of `unit`, or its plural when that symbol is an English word. */
+export function nameUnit(unit: Unit, language: Language): string {
+  return PLURAL_UNIT_WORDS[formatUnit(unit)]?.[language] ?? formatUnit(unit);
+}
+
 export function formatQuantity({ node, unit }: Pick<Quantity, 'node' | 'unit'>): string {
   return `${formatText(node)} ${formatUnit(unit)}`.trim();
 }
 
-/** Returns the word for `unit` after `value` when its symbol has no plural, as in "2 days". */
-export function getPluralWord(
+/** Like `formatQuantity`, but a unit whose symbol is an English word agrees with its number: "3 weeks". */
+export function nameQuantity(
+  { node, unit }: Pick<Quantity, 'node' | 'unit'>,
+  language: Language,
+): string {
+  const value = getExactValue(node);
+  const word = value && getUnitWord({ value, unit }, language);
+  return word ? `${formatText(node)} ${word}` : formatQuantity({ node, unit });
+}
+
+/** Returns the word for `unit` after `value`, as in "2 days", or undefined when its symbol serves. */
+export function getUnitWord(
   { value, unit }: Pick<Quantity, 'value' | 'unit'>,
   language: Language,
 ): string | undefined {
-  return value.equals(1) ? undefined : PLURAL_UNIT_WORDS[formatUnit(unit)]?.[language];
+  const words = value.equals(1) ? SINGULAR_UNIT_WORDS : PLURAL_UNIT_WORDS;
+  return words[formatUnit(unit)]?.[language];
+}
+
+/** Like `formatUnitTex`, with the plural of an English word after any `count` but 1. */
+export function formatCountedUnitTex(unit: Unit, count: Expression): string {
+  const plural = isNumber(count, 1) ? undefined : PLURAL_UNIT_WORDS[formatUnit(unit)]?.en;
+  return plural ? `\\text{${plural}}` : formatUnitTex(unit);
 }
 
 export function formatQuantityTex({ node, unit }: Pick<Quantity, 'node' | 'unit'>): string {
-  return unit.length === 0 ? formatTex(node) : `${formatTex(node)}\\,${formatUnitTex(unit)}`;
+  return unit.length === 0
+    ? formatTex(node)
+    : `${formatTex(node)}\\,${formatCountedUnitTex(unit, node)}`;
 }
 
 /** Removes the unit after each number of `text`, when all numbers that have one share it. */
@@ -93,4 +118,15 @@ export function removeSharedUnit(text: string): string {
       result.slice(end),
     text,
   );
+}
+
+const COUNTING_ARTICLE =
+  /(?:\b(?<half>half)(?: of)?|(?<fraction>\(?\d+\/\d+\)?) of|(?<=\b(?:of|in|is|en))) (?:an?|una?) (?=[a-z])/gi;
+
+/** Writes "an hour" as "1 hour", and "half an hour" or "1/2 of an hour" as "1/2 hour". */
+export function replaceUnitArticles(text: string): string {
+  return text.replace(COUNTING_ARTICLE, (words, half?: string, fraction?: string, index = 0) => {
+    if (!readUnitAt(text, Number(index) + words.length)) return words;
+    return `${half ? '1/2' : (fraction ?? ' 1')} `;
+  });
 }

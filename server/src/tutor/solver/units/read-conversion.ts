@@ -1,5 +1,11 @@
 import { removeHeading } from '../arithmetic/heading';
-import { findQuantities, parseQuantity, type Quantity, type QuantityMatch } from './quantity';
+import {
+  findQuantities,
+  parseQuantity,
+  replaceUnitArticles,
+  type Quantity,
+  type QuantityMatch,
+} from './quantity';
 import { getUnit, parseUnit } from './read-unit';
 import { formatUnit, hasSameDimension, type Unit } from './unit';
 
@@ -33,7 +39,7 @@ const SIZE_KINDS = [
   /\b(?:radius|diameter|side|perimeter)\b/i,
 ];
 const HEADING_WORD = [
-  'convert|conversions?|make|perform|complete|change|write|fill in|blanks?|add|subtract|use|using',
+  'convert|conversions?|make|perform|complete|change|write|fill in|blanks?|appropriately|missing|numbers?|add|subtract|use|using',
   'by|to|the|each|following|indicated|equivalent|between|and|of',
   String.raw`units?|measures?|measurements?|metric|customary|u\.s\.|us|systems?`,
   'dimensional analysis|(?:unit )?(?:fractions|ratios|rates)|factors?|moving the decimal point|statement',
@@ -66,7 +72,7 @@ const OPERATION_WORD =
 
 /** "§" stands for the given amounts. */
 const DIRECT_PATTERNS = [
-  `(?:${VERB}:? )?(?:from |de )?§\\.? ?(?:(?:converted |expressed )?(?:to|into|in|as|a|en) |-> ?|→ ?)(?:units of )?${TARGET}`,
+  `(?:${VERB}:? )?(?:from |de )?§\\.? ?(?:(?:converted |expressed )?(?:to|into|in|as|a|en) |-> ?|→ ?)(?:units of |a decimal of 1 )?${TARGET}`,
   `(?:${VERB}:? )?§\\.? ?(?:[=≈]|is|are|son|equals?) ?(?:[_?]|how many|cuant[oa]s|多少|几|कितने)? ?${TARGET}`,
   `[_?] ?${TARGET} ?= ?§`,
   `how many ${TARGET} (?:(?:are |is )?(?:there )?in|is|are|make|makes|equals?|=) §(?: of \\w+)?`,
@@ -122,13 +128,12 @@ function matchDimensions(terms: ConversionRequest['terms'], target: Unit): Conve
 }
 
 function readPlainConversion(problemText: string): Conversion | null {
-  const text = removeHeading(problemText.replace(TEMPERATURE_FORMULA, ''))
+  const text = removeHeading(replaceUnitArticles(problemText).replace(TEMPERATURE_FORMULA, ''))
     .replace(HEADING, '')
     .replace(REDUNDANT_NOUN, '')
     .replace(PORTION, '')
     .replace(/(?<=[.:] .*\d ?[a-z]+) _$/i, '')
-    .replace(/\((\d+ \d+\/\d+)\) ?/, '$1 ')
-    .replace(/^((?:how many|cuant[oa]s) \D+ (?:in|en)) (?:an?|one|una?) (?=\D+$)/i, '$1 1 ');
+    .replace(/\((\d+ \d+\/\d+)\) ?/, '$1 ');
   const quantities = findQuantities(text);
   const [first, last] = [quantities[0], quantities.at(-1)];
   const terms = readTerms(text, quantities);

@@ -45,6 +45,8 @@ export const PLAIN_UNIT_ROWS: readonly UnitRow[] = [
   ['day', '24', 'h', 'day|dia|天|दिन|दिनों'],
   ['week', '7', 'day', 'week|wk|semana|周|星期|सप्ताह|हफ़्ते|हफ्ते'],
   ['yr', '365', 'day', 'yr|year|año|年|वर्ष|साल'],
+  ['decade', '10', 'yr', 'decade|decada|दशक'],
+  ['century', '100', 'yr', 'century|centuries|siglo|世纪|शताब्दी'],
   ['month', '1/12', 'yr', 'month|mes|个月|महीना|महीने|महीनों'],
   ['in', '2.54', 'cm', 'inch|pulgada|pulg|英寸|इंच'],
   ['ft', '12', 'in', 'ft|foot|feet|pie|英尺|फुट|फ़ुट|फीट'],

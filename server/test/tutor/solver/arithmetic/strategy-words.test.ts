@@ -25,7 +25,7 @@ test.each([
   'Use the ladder method to find the LCM of 12 and 18',
   "Find the LCM of 12 and 18 using Euclid's algorithm",
   'Find the LCM of 97 and 89 by listing multiples',
-  'Find the square root of 144 by long division',
+  'Find the cube root of 125 by long division',
 ])('refuses a strategy that the steps would not use: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });

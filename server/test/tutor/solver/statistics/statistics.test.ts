@@ -67,7 +67,7 @@ test.each([
   'mean of the squares of 1, 2, 3',
   'standard deviation of the mean of 1, 2, 3',
   'A score has a z-score of 2, the mean is 70 and the standard deviation is 10',
-  'Find the value that has a z-score of 2 when the mean is 5 and the variance is 9',
+  'Find the value that has a z-score of 2 when the mean is 5 and the range is 9',
   'probability of 3 heads and 2 tails in 5 coin flips',
   'C(3, 5)',
 ])('does not guess at: %s', (text) => {

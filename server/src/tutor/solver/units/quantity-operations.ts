@@ -1,0 +1,90 @@
+import { UNIT_TEXT } from '../../locales/units/conversion';
+import { createCalculation } from '../arithmetic/steps';
+import { createDecimalAnswer } from '../core/answers';
+import { Derivation } from '../core/derivation';
+import { OPERATION_INSTRUCTIONS } from '../core/instructions';
+import type { MethodResult, Problem } from '../core/method';
+import { createPhraseReader } from '../core/phrase-method';
+import { createInstruction } from '../core/phrases';
+import { getCurrentNumeral } from '../number-forms/form-steps';
+import { addEvaluationSteps } from '../percents/percent-steps';
+import { convertUnits, getSmallestUnit, hasAgreedFactor } from './convert-units';
+import { convertMeasure } from './mixed-measures';
+import { getUnitWord } from './quantity';
+import { parseMeasure, readOutline } from './read-measures';
+import { getUnit } from './read-unit';
+import { isTemperatureScale } from './temperature';
+import { formatUnit, hasSameDimension, raiseUnit, type Unit } from './unit';
+
+const OPERATION = /^§ ?(?<sign>[×*÷]) ?§$/;
+const MISSING_TERM =
+  /^(?<before>[^_=]*)_ ?(?<unit>[a-z ]+?)(?<after> ?[-+] [^_=]+)? ?= ?(?<total>[^_=]+)$/i;
+
+const readPhrases = createPhraseReader([
+  ...OPERATION_INSTRUCTIONS,
+  createInstruction('fill in the blank'),
+]);
+
+function createQuantityResult(derivation: Derivation, problem: Problem, unit: Unit): MethodResult {
+  const { value } = getCurrentNumeral(derivation);
+  const word = getUnitWord({ value, unit }, problem.learner.language);
+  const answer = createDecimalAnswer(derivation, problem, word ?? formatUnit(unit));
+  return { derivation, topicIds: ['unit-conversion'], answer: { ...answer, markup: null } };
+}
+
+/** "12 ft × 5 ft", "6 m ÷ 50 cm" and "120 mi ÷ 3 h". A product needs two lengths. */
+export function combineQuantities(problem: Problem): MethodResult | null {
+  // A unit of one letter may be a variable.
+  if (!/[×*÷]/.test(problem.text) || !/\d [a-z]{2}/i.test(problem.text)) return null;
+  const { outline, measures } = readOutline(readPhrases(problem.text).remainder);
+  const sign = OPERATION.exec(outline)?.groups?.sign;
+  const [top, bottom] = measures.map(getSmallestUnit);
+  if (
+    !sign ||
+    !top ||
+    !bottom ||
+    [top, bottom].some((unit) => unit.length > 1 || isTemperatureScale(unit))
+  )
+    return null;
+  const isAlike = hasSameDimension(top, bottom);
+  const isQuotient = sign === '÷';
+  if (!isQuotient && !(isAlike && hasSameDimension(top, getUnit('m')))) return null;
+  if (isAlike && !hasAgreedFactor(top, bottom)) return null;
+
+  const derivation = new Derivation(problem.learner);
+  const common = getSmallestUnit(measures.flat());
+  const amounts = measures.map((measure) =>
+    convertMeasure(derivation, measure, isAlike ? common : getSmallestUnit(measure)),
+  );
+  const expression = createCalculation(isQuotient ? '÷' : '×', amounts);
+  addEvaluationSteps(derivation, expression, {
+    text: UNIT_TEXT.combineUnits,
+    parameters: { expression },
+  });
+  const quotientUnit = isAlike ? [] : [...top, ...raiseUnit(bottom, -1)];
+  return createQuantityResult(
+    derivation,
+    problem,
+    isQuotient ? quotientUnit : raiseUnit(common, 2),
+  );
+}
+
+/** "450 g + _ g = 1 kg" is solved as the conversion "1 kg - 450 g = _ g". */
+export function findMissingMeasure(problem: Problem): MethodResult | null {
+  if (!problem.text.includes('_')) return null;
+  const {
+    before,
+    unit,
+    after = '',
+    total,
+  } = MISSING_TERM.exec(readPhrases(problem.text).remainder)?.groups ?? {};
+  const [, known, sign] = /^(.+?) ?([-+]) ?$/.exec(before ?? '') ?? [];
+  const [, laterSign, laterKnown] = /^ ?([-+]) (.+)$/.exec(after) ?? [];
+  const operands = [total, known ?? laterKnown];
+  if (Boolean(before) === Boolean(after) || !operands.every((text) => parseMeasure(text ?? '')))
+    return null;
+  const difference = (sign === '-' ? operands.toReversed() : operands).join(
+    laterSign === '-' ? ' + ' : ' - ',
+  );
+  return convertUnits({ ...problem, text: `${difference} = _ ${unit}` });
+}

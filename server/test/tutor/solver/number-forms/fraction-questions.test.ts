@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { getSolution, getSolveResult } from '../solver-helpers';
+
+test.each([
+  ['Write 18/3 as a whole number', '6'],
+  ['Decide if each fraction is equivalent to a whole number. 9/4', 'No'],
+])('relates a fraction to whole numbers: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Find an equivalent fraction for 3/7', '6/14'],
+  ['Which of these fractions are equivalent to 2/3? 4/6, 5/6, 6/9', '4/6, 6/9'],
+  ['Write two ratios equivalent to 2:7', '4 : 14, 6 : 21'],
+])('finds equivalent fractions and ratios: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Does 9/75 terminate or repeat?', 'Terminating'],
+  ['Is 4/15 a terminating decimal?', 'No'],
+])('tells whether a decimal ends: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
+});
+
+test.each(['Write 7/3 as a whole number'])(
+  'refuses a form that the fraction does not have: %s',
+  (text) => {
+    expect(getSolveResult(text).status).toBe('unsupported');
+  },
+);
