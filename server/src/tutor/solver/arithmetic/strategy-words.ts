@@ -10,13 +10,15 @@ const TOOL_VERBS = ['use', 'using', 'think of', 'multiplying by', 'dividing out'
 export const STRATEGY_WORDS = createInstruction(
   [
     ...TOOL_VERBS.flatMap((verb) => TOOLS.split(',').map((tool) => `${verb} ${tool.trim()}`)),
-    `together, add up, place the decimal point in, across zeros, inverting and multiplying, like, unlike,
+    `together, add up, total, totals, in any order, tens, hundreds, by a multiple of ten, multiples of ten,
+ move the decimal point, moving the decimal point, rename, renaming, with a common denominator,
+ repeated subtraction, repeated addition, place the decimal point in, across zeros, inverting and multiplying, like, unlike,
      to add, to subtract, to multiply, to divide, to write, to help you, out`,
   ].join(),
 );
 
 const VALUE_REQUEST =
-  /\b(?:add|subtract|multiply|divide|find|calculate|compute|evaluate|work|solve|simpl\w+|reduce|cancel|lowest|sum|difference|product|quotient)\b/i;
+  /\b(?:add|subtract|multiply|divide|find|calculate|compute|evaluate|work|solve|simpl\w+|reduce|cancel|lowest|total|sum|difference|product|quotient)\b/i;
 
 /** A strategy alone, as in "Use improper fractions: 2 1/2", asks for a form and not for the value. */
 export function asksForValue({ sourceText, hasInstruction }: LineProblem): boolean {

@@ -35,7 +35,7 @@ const ESTIMATE = createInstruction(
 );
 const CLUSTERING = createInstruction('clustering');
 const ESTIMATION_WORDS = createInstruction(
-  `round, compatible numbers, addend, addends, factor, factors, rounding, rounding off,
+  `round, compatible numbers, reasonableness, to check, an, addend, addends, factor, factors, rounding, rounding off,
   first, method, number, numbers, fractions, calculation, computation, to,
    approximate, after you have made an estimate, results may vary, result may vary, answers may vary,
    exact, actual, answer, answers, for, each of, the numbers, calculations, computations, redondeando, exacto, 准确值, लगाइए`,
@@ -43,11 +43,12 @@ const ESTIMATION_WORDS = createInstruction(
 const COMPARISON_REMARK =
   /(?:and )?compare (?:this|the)[a-z ]*?estimated (?:values?|result)(?: to see if [a-z ]+ reasonable)?/i;
 const EXACT_REQUEST =
-  /(?:exact|actual) (?:value|answer)|(?:then|and) (?:calculate|compute|work out|find|solve)|^(?:add|subtract|multiply|divide)\b.* and estimate|valor exacto|准确值/i;
+  /(?:exact|actual) (?:value|answer)|(?:then|and) (?:calculate|compute|work out|find|solve)|^(?:add|subtract|multiply|divide|find the (?:sum|difference|product|quotient))\b.*(?: and|[.,](?: then)?) estimate|estimat\w+ (?:first|to check)|check\b.* estimat|valor exacto|准确值/i;
 /** "Round each number to the nearest ten, then add" asks for an estimate without the word. */
 const ROUNDING_BEFORE_OPERATION =
   /^round (?:each|the|both) [a-z ]+?(?: 10+)?(?:[,.] (?:and )?| and )(?:then )?(?=add|subtract|multiply|divide)/i;
-const LEADING_PLACE = /to (?:the|its|their) (?:greatest|highest|largest) place(?: value)?/i;
+const LEADING_PLACE =
+  /to (?:(?:the|its|their) (?:greatest|highest|largest) place(?: value)?|1 significant (?:figure|digit))|front-end rounding/i;
 const ROUNDING_PLACE = new RegExp(
   String.raw`to (?:the )?nearest (10+\b|${PLACE_PREFIX}[a-z]+(?: number)?)`,
   'i',

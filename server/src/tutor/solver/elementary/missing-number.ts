@@ -16,13 +16,18 @@ import { addSubstitutionCheck } from '../linear/solve-linear-equation';
 import { splitOperation } from './plain-operation';
 import { LAST_ELEMENTARY_LEVEL } from './written-methods';
 
-const MISSING_NUMBER_WORDS = createInstruction(
-  `missing number, missing numbers, missing factor, missing factor(s), missing factors, missing addend,
+/** These ask for a blank, and say nothing about how to find a letter. */
+const BLANK_WORDS = createInstruction(
+  `number, numbers, that, which, goes in, belongs in, blank, blanks, box, boxes, in, supply, missing figure,
+  unknown, make, makes, to make, true, number sentence, number sentences, sentence, statement,
+  both sides equal, balance, number bond,`,
+);
+const MISSING_NUMBER_WORDS =
+  createInstruction(`missing number, missing numbers, missing factor, missing factor(s), missing factors, missing addend,
    missing value, missing divisor, missing dividend, unknown number, unknown factor, unknown addend,
    what number makes this true, what number makes the equation true, the number that makes the equation true,
    copy and complete, fill in the blank, fill in the blanks, fill in the box, fill in, número que falta, completa, 填空,
-   लुप्त संख्या, रिक्त स्थान भरिए`,
-);
+   लुप्त संख्या, रिक्त स्थान भरिए`);
 
 /** For a blank in the first and in the second position: the operation that finds it, and its text. */
 const INVERSES = {
@@ -46,7 +51,7 @@ const INVERSES = {
 
 /** Solves "7 + □ = 15" with the related fact, as it is done before algebra. */
 export const MISSING_NUMBER_METHOD: LineMethod = {
-  instructions: [MISSING_NUMBER_WORDS],
+  instructions: [MISSING_NUMBER_WORDS, BLANK_WORDS],
   solveLine({ line, learner, hasInstruction }) {
     if (line.kind !== 'relation' || line.operator !== '=') return null;
     if (
@@ -96,10 +101,11 @@ export const MISSING_NUMBER_METHOD: LineMethod = {
 
 /** Finds a missing number that no single related fact gives, as in "6 + 7 = □ + 9". */
 export const MISSING_NUMBER_EQUATION_METHOD: LineMethod = {
-  instructions: [MISSING_NUMBER_WORDS],
+  instructions: [MISSING_NUMBER_WORDS, BLANK_WORDS],
   solveLine({ line, learner, hasInstruction }) {
-    if (!hasInstruction(MISSING_NUMBER_WORDS) || line.kind !== 'relation' || line.operator !== '=')
-      return null;
+    const asksForBlank = hasInstruction(BLANK_WORDS) && getVariables(line).includes('?');
+    const isRequested = asksForBlank || hasInstruction(MISSING_NUMBER_WORDS);
+    if (!isRequested || line.kind !== 'relation' || line.operator !== '=') return null;
     const [name, otherName] = getVariables(line);
     if (!name || otherName || countOccurrences(line, name) > 1) return null;
     if (![line.left, line.right].every((side) => isLinearIn(side, name))) return null;

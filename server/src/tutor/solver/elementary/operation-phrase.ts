@@ -69,6 +69,11 @@ const CLAUSES: BinaryPhrase[] = [
   [/^how many times (?:is|does) /, / (?:contained in|go into|fit into) /g, reverseOperands(divide)],
   [/^how many /, /'?s (?:are (?:there )?in|make) /g, reverseOperands(divide)],
   [/^(?:by )?how much does /, / exceed /g, subtractSmaller],
+  [
+    /^what (?:remains|is left) (?:when|if) /,
+    / is (?:taken(?: away)?|subtracted) from /g,
+    reverseOperands(subtract),
+  ],
   [/^dividend is /, / and divisor is /g, divide],
   [/^divide /, / by /g, divide],
   [
@@ -117,7 +122,7 @@ const CLAUSES: BinaryPhrase[] = [
   [NUMBER_START, / (?:more than|added to) /g, reverseOperands(add)],
   [NUMBER_START, / (?:less than|fewer than|subtracted from) /g, reverseOperands(subtract)],
   [NUMBER_START, / increased by /g, add],
-  [NUMBER_START, / (?:decreased|reduced|diminished) by /g, subtract],
+  [NUMBER_START, / (?:(?:decreased|reduced|diminished) by|less(?! than)) /g, subtract],
   [NUMBER_START, / divided into /g, reverseOperands(divide)],
 ];
 
@@ -125,7 +130,7 @@ const CLAUSES: BinaryPhrase[] = [
 type ListPhrase = readonly [prefix: RegExp, operator: Operator];
 
 const NOUN_LISTS: ListPhrase[] = [
-  [/^(?:sum|total) of (?:(?:given |following )?numbers[.:] )?/, '+'],
+  [/^(?:sum|total|amount) of (?:(?:given |following )?numbers[.:] )?/, '+'],
   [/^product of (?:(?:given |following )?numbers[.:] )?/, '×'],
 ];
 const CLAUSE_LISTS: ListPhrase[] = [
@@ -208,6 +213,9 @@ function readOperands(phrase: string): Expression[] {
   ];
 }
 
+const OPERAND_NOUN =
+  /\bthe (?:(?:(?:mixed |whole )?numbers?|decimals?|fractions?|integers?) (?=[-\d(]))?/g;
+const EQUAL_GROUPS = / into (\d+) (?:equal )?(?:groups|parts)(?: equally)?$/;
 const NEXT_CLAUSE = /,? and then |,? then |,? and (?=add|subtract|multiply|divide)/;
 const PREVIOUS_RESULT = /^(?:your )?(?:answer|result)$/;
 
@@ -233,7 +241,7 @@ function readFollowingClause(previous: Expression | null, phrase: string): Expre
  * has exactly one reading.
  */
 export function readOperationPhrase(text: string): Expression | null {
-  const phrase = text.toLowerCase().replace(/\bthe (?:numbers? (?=[-\d]))?/g, '');
+  const phrase = text.toLowerCase().replace(OPERAND_NOUN, '').replace(EQUAL_GROUPS, ' among $1');
   const isShort = (phrase.match(SEPARATOR) ?? []).length <= MAX_SEPARATOR_COUNT;
   if (!isShort || !/[a-z]/.test(phrase)) return null;
   // The instruction trimmer takes a final "the answer" for filler.

@@ -44,7 +44,7 @@ export const DESCENDING = createInstruction(
    अवरोही क्रम में, घटते क्रम में`,
 );
 const WHICH = createInstruction(
-  'which, which one, circle, underline, draw a circle round, draw a circle around, cuál, qué, es, 哪个, 哪个数, 谁, कौन सी, कौन सा, कौन-सी, कौन-सा, कौन',
+  'which, which one, select, choose, pick, integer, circle, underline, draw a circle round, draw a circle around, cuál, qué, es, 哪个, 哪个数, 谁, कौन सी, कौन सा, कौन-सी, कौन-सा, कौन',
 );
 const GREATEST = createInstruction(
   'greater, greatest, more, bigger, biggest, larger, largest, mayor, más grande, 大, 更大, 最大, बड़ी, बड़ा, सबसे बड़ी',

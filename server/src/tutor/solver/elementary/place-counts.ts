@@ -110,7 +110,9 @@ const PLACE_COUNT_METHOD = createTemplateMethod(
 
 const readValuePhrases = createPhraseReader([
   ...OPERATION_INSTRUCTIONS,
-  createInstruction('number, as a number, in standard form, as a decimal, in decimal form'),
+  createInstruction(
+    'number, numeral, for, that has, as a number, in standard form, as a decimal, in decimal form',
+  ),
 ]);
 
 /** Solves a calculation, a comparison or a renaming whose numbers are counts such as "3 tens". */

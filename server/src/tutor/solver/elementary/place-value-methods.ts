@@ -186,15 +186,14 @@ const DIGIT = String.raw`(?<digit>\d)`;
 const NUMBER = String.raw`(?<number>\d+(?:\.\d+)?)`;
 const PLACE = String.raw`(?<place>[-\s\u0900-\u097fa-z]+?)`;
 const DIGIT_VALUE_REQUEST =
-  /value|stand for|represent|worth|(?:what|which) (?:place|position)|valor|表示|स्थानीय/i;
+  /value|(?:place|position) of|stand for|represent|worth|(?:what|which) (?:place|position)|valor|表示|स्थानीय/i;
 
 export const PLACE_VALUE_METHODS: TextMethod[] = [
   createTemplateMethod(
     [
       `(?:place value of )?(?:the |each )?(?:given |indicated )?digit ${DIGIT} (?:in )?${NUMBER}(?<=\\d\\d|\\.\\d)`,
-      `(?:place value of )?(?:the )?(?:digit )?${DIGIT} in (?:the number )?${NUMBER}`,
+      `(?:(?:write |name )?(?:the )?(?:place value|value|place|position|place and (?:the )?value) of )?(?:the )?(?:(?:indicated|given) )?(?:digit )?(?:in the given number )?${DIGIT} in (?:the number )?${NUMBER}`,
       `(?:place value of )?(?:each|every) digit (?:in |of )?(?:the number )?${NUMBER}`,
-      `(?:indicated|given) digit ${DIGIT} in ${NUMBER}`,
       `(?:in|for) (?:the )?(?:number )?${NUMBER} (?:find|what is) the (?:place )?value of (?:the |each )?(?:digit )?${DIGIT}`,
       `place value of (?:the |each )?(?:given |indicated )?digits?(?: listed)? ${NUMBER} (?:\\([a-e]\\) )?${DIGIT}`,
       `in (?:the )?(?:decimal )?(?:number )?${NUMBER} (?:the )?(?:digit )?${DIGIT} is in (?:what|which) (?:place|position)`,

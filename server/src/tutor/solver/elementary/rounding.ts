@@ -19,7 +19,7 @@ import { readStatedNumeral } from './stated-number';
 const readPhrases = createPhraseReader([
   ...OPERATION_INSTRUCTIONS,
   createInstruction(
-    `round, correct, round off, rounded, rounding, number, numbers, whole number, decimal, off, in the following,
+    `round, approximate, correct, round off, rounded, rounding, number, numbers, whole number, decimal, off, in the following,
      round to the indicated place value, to the specified position, to the position, to the place, to the indicated place,
      method of rounding, method of rounding whole numbers, rounding whole numbers, to, decimals, whole numbers, roots, indicated, each of, rational, irrational, redondea, redondear, redondee, aproxima, aproximar, número,
      四舍五入, 四舍五入法, पूर्णांकित, सन्निकटित, सन्निकटन`,

@@ -11,13 +11,13 @@ import { sumValues } from '../arithmetic/values';
 import type { Answer } from '../core/answers';
 import { assertDefined } from '../core/assert-defined';
 import { Derivation } from '../core/derivation';
-import { createFact, createOperation, type Operator } from '../core/facts';
+import { createFact, type Operator } from '../core/facts';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { Instruction, LineMethod, MethodResult, Problem } from '../core/method';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
-import { parseCapture, runUnlessUnsupported } from '../core/template';
+import { runUnlessUnsupported } from '../core/template';
 import { fitsAreaModel, multiplyByAreaModel } from './area-model';
 import { addInColumns } from './column-addition';
 import { subtractInColumns } from './column-subtraction';
@@ -25,6 +25,7 @@ import { countBack, countGroups, countOn, shareCounters } from './counting';
 import { divideIntoDecimals, divideWithRemainder } from './divide-numbers';
 import { multiplyInColumns } from './long-multiplication';
 import { evaluateChain } from './operation-chain';
+import { readOperationPhrase } from './operation-phrase';
 import { getPlaceExponents, getPlaceParts } from './place-value';
 import { readPlainOperation, type PlainOperation } from './plain-operation';
 
@@ -38,18 +39,19 @@ const COLUMNS = createInstruction(
 );
 const REMAINDER = createInstruction(
   `identify the remainder, identify remainder, state the remainder, write the remainder,
-  show the remainder, using remainders, in the division problems, with remainder, with remainders,
+  show the remainder, give the remainder, write the remainder with an r, using remainders, in the division problems, with remainder, with remainders,
   with a remainder, giving the remainder, and the remainder, quotient and remainder, quotient and the remainder,
    con resto, con residuo, 有余数的除法, भागफल और शेषफल`,
 );
 const AREA_MODEL = createInstruction(
-  `area model, an area model, box method, grid method, partial products, distributive property, distributive law,
+  `area model, an area model, break apart a factor, break apart a number, breaking apart a factor,
+  box method, grid method, partial products, distributive property, distributive law,
    modelo de área, 面积模型, क्षेत्रफल मॉडल`,
 );
 const CHECK = createInstruction(
   'check by adding, check by multiplying, check by multiplication, check by addition, model',
 );
-const OPERAND_WORDS = createInstruction('numbers, whole numbers, decimals, indicated, if any');
+const OPERAND_WORDS = createInstruction('numbers, whole numbers, decimals, indicated, if any, too');
 const METHOD_INSTRUCTIONS = [COLUMNS, REMAINDER, AREA_MODEL, CHECK];
 
 export const LAST_ELEMENTARY_LEVEL = 5;
@@ -242,23 +244,22 @@ export const WRITTEN_METHOD: LineMethod = {
   },
 };
 
-const OPERATION_IN_WORDS = /\b(?:(multiply)|divide) ([\d.]*\d) by ([\d.]*\d)/i;
+const OPERATION_IN_WORDS =
+  /\b(?:add|subtract|multiply|divide) [\d.]*\d(?:(?:,? and|,| to| from| by) [\d.]*\d)+/i;
 const readMethodPhrases = createPhraseReader([
   ...METHOD_INSTRUCTIONS,
   STRATEGY_WORDS,
+  OPERAND_WORDS,
   createInstruction('to'),
 ]);
 
 /** "Use long division to divide 756 by 12". */
 export function evaluateByNamedMethod(problem: Problem): MethodResult | null {
-  const [words, multiply, first, second] = OPERATION_IN_WORDS.exec(problem.text) ?? [];
+  const words = OPERATION_IN_WORDS.exec(problem.text)?.[0];
   if (!words) return null;
   const { remainder, hasInstruction } = readMethodPhrases(problem.text.replace(words, ' '));
-  if (remainder !== '') return null;
-  const expression = createOperation(multiply ? '×' : '÷', [
-    parseCapture(first),
-    parseCapture(second),
-  ]);
+  const expression = remainder === '' ? readOperationPhrase(words) : null;
+  if (!expression) return null;
   assertDefined(expression);
   return evaluateForGrade(expression, problem, hasInstruction);
 }

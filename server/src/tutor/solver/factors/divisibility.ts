@@ -86,7 +86,7 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
     `(?:test|check) {number} for divisibility by ${DIVISORS}`,
     `(?:(?:test|check) )?(?:the )?divisibility of {number} by ${DIVISORS}`,
     `(?:for )?(?:the )?divisibility by ${DIVISORS}[.:] {number}`,
-    'does {divisors} divide {number}(?: evenly| exactly)?',
+    '(?:does|whether|if) {divisors} divides? {number}(?: evenly| exactly)?',
     `which(?: of)? (?:the digits )?${DIVISORS} (?:divides?(?: into)?|(?:is a|are) (?:factor|divisor)s?(?: of)?) {number}`,
     `${WHETHER} {divisors} (?:is )?a (?:factor|divisor) of {number}`,
     '(?:es )?{number} (?:es )?(?:divisible (?:por|entre)|multiplo de) {divisors}',

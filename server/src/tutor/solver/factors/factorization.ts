@@ -27,7 +27,7 @@ import {
 
 export const WHOLE_NUMBER_WORDS = createInstruction(
   `number, numbers, a, all, list, name, número, todos, todas, escribe, 的, 所有, 全部, 写出, 有哪些, 把, सभी, संख्या,
-   whole number, whole numbers, natural number, natural numbers, positive, each of, in, integer, integers, specify, complete set, both`,
+   whole number, whole numbers, natural number, natural numbers, positive, each of, in, integer, integers, specify, complete set, for, in order, write down, show, both`,
 );
 const PRIME_FACTORIZATION = createInstruction(
   `prime factorization, prime factorisation, prime factorize, prime factorise, prime decomposition,

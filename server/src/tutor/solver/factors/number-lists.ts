@@ -39,6 +39,7 @@ const COMMON_FACTORS_METHOD = createTemplateMethod(
   [
     `${LIST}(?:positive )?common (?:factors|divisors) (?:(?:of|for|between) )?{numbers}`,
     `${LIST}factors (?:that are )?common to (?:both )?{numbers}`,
+    '(?:what|which) numbers are factors of both {numbers}',
     `(?:are|whether|if) {numbers} (?:are )?${COPRIME}`,
     String.raw`(?:(?:whether|if) )?(?:is|are) ${COPRIME}\?? {numbers}`,
     'divisores comunes de {numbers}',

@@ -98,7 +98,7 @@ const WHOLE_NUMBER_METHOD = createTemplateMethod(
   ({ fraction, isQuestion }, { learner }) => {
     const { node, form, value, numerator, denominator } = parseNumeral(fraction);
     const isWhole = isInteger(value);
-    if (form !== 'fraction' || isNegative(value) || !(isWhole || isQuestion)) return null;
+    if (form !== 'fraction' || isNegative(value)) return null;
     const derivation = new Derivation(learner);
     const result = createMixedNumber(value);
     addFactStep(derivation, createEquation(node, result), {

@@ -92,7 +92,8 @@ export function readDenominatorName(name = ''): string | undefined {
 
 const REWRITE =
   '(?:change|convert|rewrite|write|express|expand|reduce|rename|build(?: up)?|raise)(?: (?:the|each|following|given|fractions?))*';
-const AS_EQUIVALENT = '(?: (?:to|as|into)(?: an?)?(?: equivalent)? fractions?)?';
+const AS_EQUIVALENT =
+  '(?: (?:(?:to|as|into)(?: an?)?(?: equivalent)? fractions?|to (?:higher|lower) terms))?';
 const WITH = '(?:with|using|having|that ha(?:s|ve)|to)';
 const DENOMINATOR = '(?:a |the )?denominator (?:of )?{denominator}';
 const LCD = '(?:the |their |a )?(?:given )?(?:lcd|(?:least |lowest )?common denominator)';

@@ -24,6 +24,8 @@ const TARGET_LIST = [
   /^把(?<numbers>[-\d.][^\p{L}]*)(?:分别)?[化写]成(?<targets>\D+)$/u,
   /^(?<numbers>[-\d.][^\p{L}]*) को (?<targets>\D+) में (?:बदलिए|लिखिए)$/u,
 ];
+/** With a singular target, "3 and 1/4 as a decimal" is one number. */
+const MIXED_NUMBER_WITH_AND = /^\d+ and \d+\/\d+$/;
 const TARGET_SEPARATOR = /,? (?:and|y|और) |, |和| (?=\([b-c]\) )/i;
 const TARGET_AFFIX = /^(?:[ⓐ-ⓒ] |\([a-c]\) |both |then |as |to |in |como |an? )*| form$/gi;
 
@@ -54,8 +56,19 @@ export function convertToSeveralForms(problem: Problem): MethodResult | null {
     ?.split(TARGET_SEPARATOR)
     .map((name) => TARGETS.find(([noun]) => noun.test(name.trim().replace(TARGET_AFFIX, '')))?.[1]);
   if (!targets?.every((target) => target !== undefined)) return null;
-  const lines = splitList(groups?.numbers ?? '').map(parseCapture);
-  if (targets.length > 1 === lines.length > 1 || lines.length > MAX_NUMBER_COUNT) return null;
+  const listText = groups?.numbers ?? '';
+  const isMixedNumber =
+    MIXED_NUMBER_WITH_AND.test(listText) && /^an? /i.test(groups?.targets ?? '');
+  const lines = splitList(isMixedNumber ? listText.replace(' and ', ' ') : listText).map(
+    parseCapture,
+  );
+  const isSingleConversion = targets.length === 1 && lines.length === 1 && !isMixedNumber;
+  if (
+    isSingleConversion ||
+    (targets.length > 1 && lines.length > 1) ||
+    lines.length > MAX_NUMBER_COUNT
+  )
+    return null;
 
   const derivation = new Derivation(problem.learner);
   const answers = lines.flatMap((line) =>

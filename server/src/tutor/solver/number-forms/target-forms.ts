@@ -45,7 +45,7 @@ export const TO_FRACTION = createTarget(
   `fraction, improper fraction, proper fraction, simple fraction, simplified fraction, reduced fraction,
    common fraction, vulgar fraction, top-heavy fraction, fraction form, fractional form, fraction notation,
    common fraction notation, rational number`,
-  `as a ratio, as the ratio of 2 integers, as a ratio of 2 integers, fraction notation, fractional notation, fractional form,
+  `as a fraction greater than 1, as a ratio, as the ratio of 2 integers, as a ratio of 2 integers, fraction notation, fractional notation, fractional form,
    simplified fractional form, in the form p/q, in the form a/b, a fracción, en fracción, como fracción, a fracción impropia,
    como fracción impropia, 化成分数, 化为分数, 写成分数, 化成假分数, भिन्न में, भिन्न के रूप में, विषम भिन्न में`,
 );

@@ -15,7 +15,7 @@ const HEADING = new RegExp(
   [
     String.raw`^(?:(?:${HEADING_WORD}) )*(?:${HEADING_WORD})[.:] (?=.*(?:\bwhat\b|[_?]))`,
     '^percent of (?:the|each|a) number[.:] ',
-    '^use (?:mental math|a multiplier|a decimal|a fraction|an? (?:percent )?equation) to (?:find |calculate )?',
+    '^use (?:mental math|a multiplier|a decimal|a fraction|(?:an?|the) (?:percent )?equation) to (?:find |calculate )?',
   ].join('|'),
   'i',
 );

@@ -47,7 +47,7 @@ const readRatioPhrases = createPhraseReader([
   RATE,
   LOWEST_TERMS,
   TO_FRACTION,
-  createInstruction('to whole numbers, using whole numbers, with whole numbers'),
+  createInstruction('to whole numbers, of whole numbers, using whole numbers, with whole numbers'),
 ]);
 
 export function writeRatioAsFraction(

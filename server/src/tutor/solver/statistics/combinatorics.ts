@@ -155,9 +155,10 @@ const WAYS = '(?:(?:in )?how many|number of) (?:different )?ways';
 const FROM_ITEMS = `(?:from|out of) (?:a (?:group|set|class|club) of )?${ITEMS}${ITEM_NOUN}`;
 
 function createNotationTemplates(letter: string): string[] {
+  const prefix = String.raw`(?:(?:combination|permutation)s? |use the formula for [_^]?n\s?${letter}_?r to evaluate )?`;
   return [
-    String.raw`(?:(?:combination|permutation) |use the formula for [_^]?n\s?${letter}_?r to evaluate )?${letter}\s?\(${ITEMS}[,;]\s?${CHOSEN}\)`,
-    String.raw`${ITEMS}\s?${letter}\s?_?${CHOSEN}`,
+    String.raw`${prefix}${letter}\s?\(${ITEMS}[,;]\s?${CHOSEN}\)`,
+    String.raw`${prefix}${ITEMS}\s?${letter}\s?_?${CHOSEN}`,
     String.raw`[_^]?n\s?${letter}_?r (?:for |when |with )?n\s?=\s?${ITEMS} (?:and )?r\s?=\s?${CHOSEN}`,
   ];
 }
@@ -168,8 +169,8 @@ export const SELECTION_METHODS: TextMethod[] = [
       ...createNotationTemplates('C'),
       String.raw`binomial coefficients? C\(${ITEMS},\s?${CHOSEN}\)`,
       String.raw`binomial coefficients? \[\[${ITEMS}\],\s\[${CHOSEN}\]\]`,
-      `${ITEMS} choose ${CHOSEN}`,
-      `(?:number of )?combinations of ${ITEMS}${ITEM_NOUN} taken ${CHOSEN} at a time`,
+      `(?:binomial coefficient )?${ITEMS} choose ${CHOSEN}`,
+      `(?:number of |how many )?combinations of ${ITEMS}${ITEM_NOUN} taken ${CHOSEN} at a time(?: are there)?`,
       `${WAYS} (?:are there )?(?:to|can (?:you|we|I)) (?:choose|select) (?:a ${GROUP} of )?${CHOSEN}${ITEM_NOUN} ${FROM_ITEMS}`,
       `${WAYS} can (?:a ${GROUP} of )?${CHOSEN}${ITEM_NOUN} be (?:chosen|selected) ${FROM_ITEMS}`,
       `how many (?:different )?${GROUP}s of ${CHOSEN}${ITEM_NOUN} can be (?:chosen|selected|formed) ${FROM_ITEMS}`,
@@ -190,7 +191,7 @@ export const SELECTION_METHODS: TextMethod[] = [
     [
       ...createNotationTemplates('P'),
       `${ITEMS} permute ${CHOSEN}`,
-      `(?:number of )?permutations of ${ITEMS}${ITEM_NOUN} taken ${CHOSEN} at a time`,
+      `(?:number of |how many )?permutations of ${ITEMS}${ITEM_NOUN} taken ${CHOSEN} at a time(?: are there)?`,
       `(?:variaciones|permutaciones) de ${ITEMS}${ITEM_NOUN} en ${CHOSEN}`,
       `从${ITEMS}个中选${CHOSEN}个的排列数`,
       `${ITEMS} में से ${CHOSEN} के क्रमचय`,

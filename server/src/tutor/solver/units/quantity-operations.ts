@@ -18,7 +18,7 @@ import { formatUnit, hasSameDimension, raiseUnit, type Unit } from './unit';
 
 const OPERATION = /^§ ?(?<sign>[×*÷]) ?§$/;
 const MISSING_TERM =
-  /^(?<before>[^_=]*)_ ?(?<unit>[a-z ]+?)(?<after> ?[-+] [^_=]+)? ?= ?(?<total>[^_=]+)$/i;
+  /^(?<before>[^_=]*)_ ?(?<unit>[a-z ]+?)(?<after> ?[-+] [^_=]+?)? ?= ?(?<total>[^_=]+)$/i;
 
 const readPhrases = createPhraseReader([
   ...OPERATION_INSTRUCTIONS,
