@@ -209,6 +209,12 @@ export function evaluateArrays(node: Expression, context: EvaluationContext): Va
     const factors = [createQuotient(createRational(1), node.denominator), node.numerator];
     return evaluateProduct({ kind: 'product', factors, notation: 'implicit' }, context);
   }
+  if (node.kind === 'quotient') {
+    const parts = [node.numerator, node.denominator].map((part) =>
+      requireValue(evaluateArrays(part, context), 'a defined part of a quotient'),
+    );
+    return combineScalars(context.derivation, parts, (top, bottom) => createQuotient(top, bottom));
+  }
   if (node.kind === 'call' && node.name === 'abs') return evaluateBars(node.argument, context);
   if (node.kind === 'sum') return evaluateSum(node.terms, context);
   if (node.kind === 'product') return evaluateProduct(node, context);

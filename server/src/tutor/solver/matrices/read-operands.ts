@@ -24,6 +24,8 @@ const ANSWER_PATTERN = /(?<=form) [<⟨〈]a, ?b(?:, ?c)?[>⟩〉]/;
 const BARRED_ROWS = new RegExp(String.raw`\|(${SPACED_ROWS})\|`, 'g');
 const LISTED_ROWS = /(?:with|whose) rows (?:are )?(\([^()]+\)(?:(?:,|,? and) \([^()]+\))+)/;
 const DOUBLED_BRACKETS = /\[ (\[\[[^;]*?\]\]) ?\]/g;
+/** A column that is printed as a row, as in "u = (1, 2)^T". */
+const TRANSPOSED_ROW = /(?<== ?)[([]([-\d./ ]+(?:,[-\d./ ]+)+)[)\]]\^T/g;
 const WORDED_DEFINITION = /(?<=\b(?:matrix|vector) [a-z]) is(?: given by)?(?= +m_)/gi;
 const SCALED_DEFINITION =
   /(?<=\b[A-Z] ?= ?)\((?<factor>-?1\/\d+)\) +(?<literal>m_\d+)(?= *(?:[.,;]|and|$))/g;
@@ -76,6 +78,7 @@ export function readOperands(problemText: string): Operands | null {
     problemText
       .replace(BARRED_ROWS, 'det [$1]')
       .replace(DOUBLED_BRACKETS, '$1')
+      .replace(TRANSPOSED_ROW, (_match, row: string) => `[${row.replaceAll(',', ';')}]`)
       .replace(
         LISTED_ROWS,
         (_match, rows: string) => `[${rows.replace(/\)[^(]*\(/g, '; ').slice(1, -1)}]`,

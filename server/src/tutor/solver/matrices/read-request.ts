@@ -121,7 +121,7 @@ function readEquation(lines: Line[]): Relation | null {
 function readTasks(
   lines: Line[],
   { operations, arithmeticNames, joinsOperands }: NamedOperations,
-  literals: Operands['literals'],
+  { literals, names }: Operands,
 ): MatrixTask[] | null {
   const isKnown = (name: string): boolean =>
     literals.has(name) || /^t$/i.test(name) || SCALAR_LETTER.test(name);
@@ -135,7 +135,10 @@ function readTasks(
   const plain =
     expressions.length > 0
       ? expressions.filter(({ kind }) => kind === 'variable')
-      : [...literals.keys()].reverse().map((name) => createVariable(name));
+      : [...literals.keys()]
+          .filter((name) => name !== names.get('I'))
+          .reverse()
+          .map((name) => createVariable(name));
   const readNotations = (items: Expression[]): MatrixTask[] =>
     items.map((item) => readNotation(item, literals));
   if (arithmeticNames.length === 0) return createTasks(operations, plain, readNotations(compound));
@@ -196,7 +199,7 @@ export function readMatrixRequest(problemText: string): MatrixRequest | null {
   const equation = operations.length === 0 ? readEquation(lines) : null;
   if (equation) return { ...request, tasks: [], equation };
 
-  const tasks = readTasks(lines, named, literals) ?? [];
+  const tasks = readTasks(lines, named, operands) ?? [];
   // Results for several operands need the operands' names as labels.
   const isUnlabelled = tasks.length > Math.max(1, operations.length) && literals.size > names.size;
   return tasks.length === 0 || tasks.length > MAX_TASK_COUNT || isUnlabelled

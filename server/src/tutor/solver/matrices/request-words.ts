@@ -114,7 +114,7 @@ export const OPERATION_CLAUSES = {
     'reduce por filas|reducción por filas|行化简|पंक्ति समानयन',
   ),
   echelonForm: compileClause(
-    '(?<!column[- ])(?:row[- ])?echelon form|forma escalonada|行阶梯形|सोपानक रूप',
+    '(?<!column[- ])(?:row[- ])?echelon form|(?<=to )(?:upper[- ])?triangular form|forma escalonada|行阶梯形|सोपानक रूप',
   ),
 };
 
@@ -152,13 +152,24 @@ export const INVERSE_METHOD = compileClause(
   'by (?:matrix )?inversion',
 );
 
+/** Words that say how to work after "by" or "use". Elsewhere they could name another result. */
+const MEANS_WORD = [
+  'an?|the|first|and|or|of|with|along|on|any|its|for|from|this',
+  String.raw`(?:theorem|example|section|formula|equation) \(?\d+(?:\.\d+)*\)?`,
+  'introducing|creating|making|expanding|combining|inspection|zeros|cofactors?|minors|expansions?',
+  'rows?(?![- ](?:reduc|echelon))|columns?|operations|arrow|basket-?weave|shortcut|(?:properties|property) of determinants',
+  String.raw`formulas?|methods?|techniques?|rules?|(?<=for (?:an? |the )?)\d ?[x×] ?\d (?:inverses?|determinants?|matri(?:x|ces))`,
+].join('|');
+const MEANS_CLAUSE = `(?:by|use|using|with)(?: (?:${MEANS_WORD})(?![a-z]))+(?<! (?:an?|the|of|and|or|for|on|its|first|along|row|column))(?= to |[.,;:]|$| §?m_)`;
+
 /** Clauses that introduce the operands, name a method that is used anyway, or allow for no result. */
 export const IGNORED_CLAUSE = compileClause(
   String.raw`(?<=^|[.,:] )(?:an? |the |\d )?(?:(?:row|column|and|diagonal|square) )*(?:matrix|matrices|vectors?)(?: (?:[a-z],?|and|an?|matrix|vectors?|(?:one|1) of its eigen(?:value|vector)s))* (?:is|are) (?:given|defined)(?: below)?`,
   String.raw`(?:^|given )(?:the )?(?:matrix|matrices|vectors?) [a-z](?: and [a-z])?(?=,)|for each pair of matrices [a-z] and [a-z]`,
   '(?:if|where|when) (?:it exists|they exist|possible|defined|it is defined)|si existe',
   'if not possible, explain why the operation cannot be performed|indicate if the operation is undefined',
-  'or (?:state|show|explain) (?:that|why) (?:it|the matrix) (?:is (?:not invertible|singular|undefined)|does not exist|has no inverse)',
+  'or (?:state|show|explain|say) (?:that|why) (?:(?:it|the matrix) (?:is (?:not invertible|singular|undefined)|does not exist|has no inverse)|there is (?:none|no inverse)|none exists)',
+  String.raw`(?:and )?(?:check|verify)(?: your answer)? (?:by showing )?that [A-Z^()1= -]+= ?(?:I|m_\d+)(?= *(?:[.,;]|$))`,
   String.raw`if (?:(?:it is )?not(?: possible)?|\S+ does not exist), (?:state|explain) why(?: not)?`,
   'doing the computations by hand|indicating the row operations you are using at each step',
   EXPANSION_LINE.source,
@@ -166,6 +177,7 @@ export const IGNORED_CLAUSE = compileClause(
   '(?:in|with|that has) the (?:same )?direction (?:of|as)|en la (?:misma )?dirección de',
   '(?:(?:a )?(?:cofactor|laplace) expansion|(?:expansion|expanding) by (?:minors|cofactors))|along any row or column(?: you choose)?',
   'function on a graphing utility|or state that the (?:indicated )?operation is undefined',
+  MEANS_CLAUSE,
   ROW_METHOD.source,
   INVERSE_METHOD.source,
   String.raw`(?:where |and )?(?:I|m_\d+)(?:_n)? (?:is|denotes) (?:the|an?) (?:\d ?× ?\d )?(?:unit|identity) matrix(?: of order \d)?`,
@@ -173,7 +185,7 @@ export const IGNORED_CLAUSE = compileClause(
   '[a-zα-ω](?:(?:, ?|,? and )[a-zα-ω])* (?:is an?|are) (?:(?:non-?(?:zero|0)|real) )*(?:number|scalar|constant)s?',
   String.raw`(?<=[A-Z] (?:be|is) an? )(?:\d ?[x×] ?\d )?(?:invertible|non-?singular)(?= matrix)`,
   '(?:rotation|shear|reflection|permutation|elementary|real)(?= matri(?:x|ces) (?:§?m_|[A-Z]\\b))',
-  '(?:along |across |about |on )?(?:the|an?|any) (?:(?:easiest|best|convenient|suitable|appropriate|most convenient) )?row or (?:a )?column(?: (?:that|which) [a-z ]*(?:easiest|simplest|zeros|least amount of computation))?',
+  '(?:along |across |about |on )?(?:the|an?|any) (?:(?:easiest|best|convenient|suitable|appropriate|most convenient) )?row or (?:a )?column(?: (?:that|which) [a-z ]*(?:easiest|simplest|zeros|least amount of computation))?|at each step',
   '(?:by |using |use )(?:computing |finding |calculating )?(?:their products?|(?:matrix )?multiplication|the definition|the quadratic formula|the row[- ](?:vector|column) rule)',
   'products? AB and BA(?= to (?:verify|show|determine|check))|(?<=^use |using |by )(?:the |a )?determinants?(?= to (?:decide|determine|find out|test))',
   String.raw`(?:the )?(?:\d ?[x×] ?\d )?inverse formula|(?:the )?formula for (?:the inverse of a )?2 ?[x×] ?2 (?:matri(?:x|ces)|inverses?)|(?:a )?formula for(?= [A-Z]\^)`,
@@ -183,16 +195,16 @@ export const IGNORED_CLAUSE = compileClause(
   ADJUGATE_METHOD.source,
   String.raw`or (?:state|write) ['"“]?(?:not defined|undefined)['"”]?|in [Rℝ]\^\(?\d\)?|(?<=between )each 2`,
   String.raw`^characteristic equation(?= to )|(?<=use |using )(?:the |a )?(?:determinant|(?:dot|cross) product|characteristic (?:equation|polynomial)|row-column rule|formula for the inverse of a 2 ?[x×] ?2 matrix)(?= to )`,
-  '(?<=(?:of|the|an?) )(?:(?:upper |lower )?triangular|diagonal|symmetric|non-?singular|invertible)(?= matri(?:x|ces) (?:§?m_|[A-Z]\\b))',
+  '(?<=(?:of|the|an?) )(?:(?:upper |lower )?triangular|diagonal|symmetric|non-?singular|invertible)(?= matri(?:x|ces)(?:[.:]? §?m_| [A-Z]\\b| by ))',
   'linear combination(?= -?\\d)|expand(?= the determinant)|(?:along )?a row or column of your choice|use the formula ad ?- ?bc|euclidean(?= inner)|(?<=the )position(?= vectors)',
   '(?:and )?(?:verify|check) (?:your answer )?by multiplication|real or complex|(?<=eigenvalues )λ_?1(?:,| and) λ_?2',
   '(?:as|into) a single (?:matrix|vector)|matrix[- ](?:vector|matrix)(?= product)|(?:second|third|fourth)-order(?= determinant)|(?<=^|the |both )[23](?= eigenvalues)',
   '(?<=multiplication )by an? (?:elementary(?: reduction)?|diagonal|permutation) matrix|(?:by )?expanding(?= det| along| ;)',
   DIAGONAL_METHOD.source,
   '(?<=operations )between|(?:and )?(?:then )?check by multiplying(?: it)? out',
-  '(?:and )?(?:show|verify) (?:that )?(?:this|it) is orthogonal to both [a-z] and [a-z]',
+  '(?:and )?(?:show|verify|check) (?:that )?(?:this|it|the result|your answer) is (?:orthogonal|perpendicular) to (?:both )?[a-z] and [a-z]',
   'for (?:each|the given) eigen(?:value|vector)',
-  '(?:in (?:both )?)?(?:degrees|radians)(?: and (?:degrees|radians))?|0°? ?≤ ?θ ?< ?(?:2π|360°)',
+  '(?:in (?:both )?)?(?:degrees|radians)(?: and (?:degrees|radians))?|(?:rounded )?to the nearest degree|0°? ?≤ ?θ ?< ?(?:2π|360°)',
   '(?:in terms of|using) i(?:,| and) j(?:,? and k)?|(?:using )?standard unit vectors|in component form',
   '(?:coordinate|component) form (?:of|for)|evaluate the expression',
   String.raw`\b[2-6] ?(?:[x×]|by) ?[2-6](?= (?:matri|determ))`,
@@ -203,7 +215,7 @@ const FILLER_WORDS = createInstruction(
    convert, to, in, put, reduce, be, or, scalar, on, onto, along, square, augmented, an, state,
    show, decide, whether, whether or not, make note, associated, determined, spanned,
    adjacent sides, two, array, arrays, identify, report, pick, select, circle, algorithm, that solve,
-   that solves, sequence, system, systems, does, satisfies, satisfy, such that, scalars, column,
+   that solves, combine, sequence, system, systems, does, satisfies, satisfy, such that, scalars, column,
    row, matriz, vectores, por, son, sobre, 矩阵, 向量, 的, 设, 化为, 方向, 在, 上, 与, 和, 判断, आव्यूह, सदिश,
    तथा, पर`,
 );

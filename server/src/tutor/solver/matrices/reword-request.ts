@@ -10,12 +10,13 @@ const SUBTRACTION = new RegExp(
 );
 const NAMED_PRODUCT = /(?<=\b[a-z]|m_\d) (dot|cross) (?=[a-z]\b|m_\d)/g;
 const CHARACTERISTIC_ROOTS =
-  /(?:values? of )?λ (?:for which|such that) det ?\(([A-Z]) ?- ?λ ?(?:I|m_\d+) ?\) ?= ?0/;
+  /(?:(?:values? of )?λ (?:for which|such that)|[Ff]or (?:which|what) (?:values? of )?λ is) det ?\(([A-Z]) ?- ?λ ?(?:I|m_\d+) ?\) ?= ?0/;
 /** The period in "u.v". */
 const PRODUCT_PERIOD = /(?<=\b[a-z])\.(?=[a-z]\b)/g;
+const INVERSE_BESIDE_DETERMINANT = /(?<=\bdet ?\(?[A-Z]\)?,? and [a-z ]*)the inverse of ([A-Z])\b/;
 const SQUARING = new RegExp(String.raw`^square (?:of )?the matrix ${NAME}$`, 'i');
 const SCALING = new RegExp(
-  String.raw`(?:multiply|scale) (?:the )?(?:matrix |vector )?${NAME} by (${NUMERAL_SOURCE})(?![\d/])`,
+  String.raw`(?:multiply|scale) (?:the )?(?:matrix |vector )?${NAME} by (?:the (?:scalar|number) )?(${NUMERAL_SOURCE})(?![\d/])`,
   'i',
 );
 
@@ -68,6 +69,7 @@ export function rewordOperations(text: string): string {
     .replace(/component of (\S+) (?:in the direction of|along) /i, 'scalar projection of $1 onto ')
     .replace(/; use a calculator if necessary to find the angle$/i, '; angle between')
     .replace(/\btr ?\((\w+)\)/gi, 'trace of $1')
+    .replace(INVERSE_BESIDE_DETERMINANT, '$1^(-1)')
     .replace(NAMED_PRODUCT, (_match, name: string) => (name === 'dot' ? ' * ' : ' × '))
     .replace(SQUARING, '$1^2')
     .replace(CHARACTERISTIC_ROOTS, 'eigenvalues of $1')

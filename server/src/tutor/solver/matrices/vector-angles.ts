@@ -45,7 +45,10 @@ function createAngleAnswer(radians: number, { decimalPlaces, sourceText }: Probl
         writeAngle({ degrees: new Fraction(specialDegrees), unit: 'radians' }),
       ]
     : [
-        roundNumber(degrees, decimalPlaces ?? DEGREE_PLACES),
+        roundNumber(
+          degrees,
+          decimalPlaces ?? (/nearest degree/i.test(sourceText) ? 0 : DEGREE_PLACES),
+        ),
         roundNumber(radians, decimalPlaces ?? RADIAN_PLACES),
       ];
   const sign = isExact ? '=' : '≈';

@@ -22,6 +22,10 @@ test.each([
   [`Find A^-1 and use it to solve Ax = b. ${SYSTEM}`, ['[[1, -1], [-1, 2]]', '[[2], [1]]']],
   ['Is B an inverse of A? A = [[2, 0], [0, 1]], B = (1/2)[[1, 0], [0, 2]]', ['true']],
   ['Does [[1, 2], [2, 4]] have an inverse?', ['false']],
+  ['Find the inverse and check that AA^-1 = I. A = [[1, 1], [0, 1]]', ['[[1, -1], [0, 1]]']],
+  ['Use Theorem 2.3 to find the determinant of [[1, 2], [3, 4]]', ['-2']],
+  ['For u = <1, 2> and v = <3, 1>, find (u · v)/(u · u)', ['1']],
+  ['Find the angle between <1, 2> and <3, 0> to the nearest degree', ['63']],
   ['Row reduce [[1, 3], [2, 6]] and find its rank', ['[[1, 3], [0, 0]]', '1']],
   ['Use row reduction to find the rank of [[1, 3], [2, 6]]', ['1']],
 ])('%s gives %j', (text, expected) => {

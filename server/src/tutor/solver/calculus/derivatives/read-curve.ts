@@ -69,6 +69,9 @@ function readExplicit(
   // In "d/dx(x²) + 3" the operator may or may not reach the second term.
   if (hints.hasOperator && definition.startsWithGroup && definition.expression.kind === 'sum')
     return null;
+  // In "L(2) and L'(2)" the first call is no product that gives the function.
+  const letters = getVariables(definition.expression).map((letter) => letter.toLowerCase());
+  if (!definition.name && letters.includes(hints.name?.toLowerCase() ?? '')) return null;
   const names = new Set([definition.name, hints.name].filter(Boolean));
   if (names.size > 1 && !(names.has('y') && names.has('f'))) return null;
   const variable = chooseVariable(definition, [hints.variable]);

@@ -80,6 +80,7 @@ function findPositionArgument(notations: Captures[]): string | undefined {
 /** Returns null when it is unclear which piece is the function. */
 function takeGivenTexts(statements: Statements): GivenTexts | null {
   const restrictions = statements.takeRestrictions();
+  statements.takeKnownFacts();
   const hasMention = statements.takeMentions();
   const pairs = statements.takeAll(POINT);
   const assignments = statements.takeAll(

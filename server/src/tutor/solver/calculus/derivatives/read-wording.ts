@@ -4,7 +4,7 @@ import type { Problem } from '../../core/method';
 import { createProblem } from '../../core/read-problem';
 import { RequestText, compileClause } from '../../core/request-text';
 import type { Captures } from '../../core/template';
-import { takeVariable } from '../reader/read-function';
+import { VALUE, takeVariable } from '../reader/read-function';
 import { Statements, createRequest } from '../reader/statements';
 import type { LineKind } from './read-request';
 import {
@@ -53,6 +53,8 @@ export interface DerivativeWording {
 const ORIGIN = compileClause('origin|origen|原点|मूल बिंदु');
 const EVALUATION_BAR = /\|_\(([a-zθ] ?=[^()]+(?:\([^()]*\))?)\)/g;
 const NAMED_ABSCISSA = /(?:x-coordinate|abscissa)(?: is)? (?=-?\d)/;
+const NAMED_POSITION = new RegExp(String.raw`\b(?<letter>[ac]) ?= ?(?<value>${VALUE})(?=$|[.,;])`);
+const PRIMED_COMBINATION = /\(([fg]) ?([-+*/∘]?) ?([fg])\)(?=')/;
 const DERIVATIVE_AS_FIRST_PART = /derivative.* (?:and|then) /i;
 
 /** Other tangents than the one at a point may pass through that point. */
@@ -81,8 +83,29 @@ function takeNamedValues<Value>(
   return table.filter(([clause]) => request.takeClauses(clause)).map(([, value]) => value);
 }
 
+/** Rewrites "f'(c), where c = 2" as "f'(2)". */
+function inlinePosition(text: string): string {
+  const { letter, value } = NAMED_POSITION.exec(text)?.groups ?? {};
+  const call = `'(${letter})`;
+  return text.includes(call)
+    ? text.replace(NAMED_POSITION, ';').replaceAll(call, `'(${value})`)
+    : text;
+}
+
+/** Gives the name h to the combination in "(fg)'(2)" or "(f∘g)'(2)". */
+function nameCombination(text: string): string {
+  return text.replace(
+    PRIMED_COMBINATION,
+    (_match, first: string, operator: string, second: string) => {
+      const body =
+        operator === '∘' ? `${first}(${second}(x))` : `${first}(x)${operator}${second}(x)`;
+      return `; h(x) = ${body}; h`;
+    },
+  );
+}
+
 function normalizeNotation(text: string): string {
-  return text
+  return nameCombination(inlinePosition(text))
     .replace(BRACKETED_NOTATION, '$1/$2 ')
     .replace(EVALUATION_BAR, ', $1,')
     .replace(NAMED_ABSCISSA, 'x = ')

@@ -31,7 +31,7 @@ export const INTEGRAL_REMARK = compileClause(
   `(?:does|is|whether)(?: the(?: improper)? integral)?(?= ∫)|(?<=[a-z)] )(?:${CONVERGENCE}|(?:is )?convergent(?: or divergent)?(?=[?.]|$))`,
   'if (?:it converges|it is convergent|convergent|it does converge|so)|(?:those|the ones) that (?:converge|are convergent)',
   '(?:or|otherwise) (?:show|state|explain) (?:that|why) (?:it|they|the integral) (?:diverges?|is divergent)',
-  'indicated choices of u and dv|u and dv are provided|after first making',
+  'choices? (?:of|for) u and dv|u and dv are provided|after first making',
   'which have irreducible quadratic factors|guidelines for integrating powers',
   'to express the trigonometric integrals in terms of compositions with logarithms',
   'to convert the integrals? to (?:an )?integrals? of (?:a )?rational functions?',

@@ -45,6 +45,7 @@ const ESTIMATE = compileClause('approximate|estimate|guess|conjecture|estima|估
 const L_HOPITAL = compileClause(
   "(?:regla de )?l'? ?h[oô]s?pital(?:'?s)?(?: rule)?(?: twice| repeatedly)?|洛必达(?:法则)?|(?:एल[- ]?हॉस्पिटल|लोपिटल) नियम",
 );
+const BY_DIFFERENTIATION = compileClause('(?:by|using) (?:differentiation|derivatives)');
 const WITHOUT_L_HOPITAL = compileClause(
   `(?:without|(?:do not|don't)) (?:us(?:e|ing) )?${L_HOPITAL.source}`,
 );
@@ -90,7 +91,7 @@ export function readLimitWording(text: string): LimitWording | null {
   );
   if (otherSide) return null;
   const avoidsLHopital = request.takeClauses(WITHOUT_L_HOPITAL);
-  const usesLHopital = request.takeClauses(L_HOPITAL);
+  const usesLHopital = request.takeClauses(L_HOPITAL) || request.takeClauses(BY_DIFFERENTIATION);
   const asksForTable = request.takeClauses(TABLE);
   if (asksForTable) request.takeClauses(ESTIMATE);
   for (const clause of [REMARK, SEQUENCE]) request.takeClauses(clause);

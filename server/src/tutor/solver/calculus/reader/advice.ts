@@ -15,7 +15,11 @@ const DEFAULT_FORM = [
 /** The openings of sentences that advise on the work and ask for no other result. */
 const ADVICE_OPENINGS = [
   'try to simplify|distinguish between limits|(?:each of )?the (?:following )?limits? (?:is|are|has|have) (?:of )?the (?:indeterminate )?form',
-  'hints?|note|recall|remember|be careful|be sure|make sure|caution|warning',
+  'hints?|note|recall|remember|be (?:careful|sure|certain)|make sure|caution|warning|think|see (?:example|exercise|section)s?',
+  "it (?:is not|isn't) necessary|no need|it (?:may|might|will) (?:help|be (?:helpful|useful))|(?:consider|try) an? (?:similar|suitable)",
+  'use (?:proper|correct|appropriate|good) notation|respond to each|indicate (?:where|when|each time)',
+  String.raw`(?:clearly )?(?:state|identify|name|indicate|list|specify|mention|say) (?:[a-z]+ ){0,3}(?:rule|law|theorem|technique|method)(?:s|\(s\))? (?:that )?(?:you|used|is|are|was|were)`,
+  '(?:clearly|carefully) label|label (?:any|every|relevant)',
   "(?:do not|don't) (?:forget|worry|bother)",
   'explain(?: your (?:answer|reasoning))?(?=\\.?$)',
   "you (?:may|can|might|will|should|do not|don't|need not)|there is no need",
@@ -33,7 +37,10 @@ const ADVICE_OPENINGS = [
   'use (?:the )?(?:letter )?c (?:for|as)|in each step|does (?:the|your) answer agree',
   'sugerencia|pista|提示|संकेत',
 ];
-const ADVICE = new RegExp(`^(?:${ADVICE_OPENINGS.join('|')})(?![a-z])`, 'i');
+/** A phrase before advice, which says when the advice applies. */
+const LEAD_IN =
+  "(?:throughout|also|again|finally|that is|as (?:always|usual)|in (?:each|every) case|(?:if|when|whenever) you[a-zô' ]*(?:\\(x\\))?|where [a-z ]+), |please ";
+const ADVICE = new RegExp(`^(?:${LEAD_IN})*(?:${ADVICE_OPENINGS.join('|')})(?![a-z])`, 'i');
 
 /** What makes a sentence that opens like advice a condition or a further request. */
 const CONDITION = compileClause(

@@ -22,6 +22,8 @@ export interface ParsedFunction {
 /** The time to verify a step doubles with each function that is nested in another. */
 const MAX_FUNCTION_DEPTH = 5;
 
+const CONSTANT_LETTER = /^[a-dkmnA-DKω]$/;
+
 const VARIABLE_CLAUSE = compileClause(
   String.raw`(?:with respect to(?: the variable)?|w\.?r\.?t\.?(?: to)?|(?:con )?respecto (?:a|de)|关于|对) ?(?<variable>[a-zα-ορ-ω])(?![a-z(]| ?[-+=^*/])`,
   '(?<hindiVariable>[a-z]) के सापेक्ष',
@@ -62,6 +64,15 @@ export function parseFunction(
   };
 }
 
+/** Returns the only one of `letters` that is not a constant by convention, and otherwise x. */
+function guessVariable(letters: string[]): string {
+  const candidates = letters.filter(
+    (letter) => letters.length === 1 || !CONSTANT_LETTER.test(letter),
+  );
+  const [candidate = 'x', other] = candidates;
+  return other ? 'x' : candidate;
+}
+
 /** Returns null when the request names two variables, or when a letter may be a second function. */
 export function chooseVariable(
   { expression, name, parameter }: ParsedFunction,
@@ -72,10 +83,13 @@ export function chooseVariable(
   const variables = [
     ...new Set(getFreeVariables(expression).map((key) => /\((.)\)$/.exec(key)?.[1] ?? key)),
   ];
+  // The parser folds the case of a lone capital.
+  const foldCase = (letter: string): string =>
+    variables.includes(letter) ? letter : letter.toLowerCase();
   const named = new Set(
-    [parameter, ...namedVariables].flatMap((variable) => variable?.toLowerCase() ?? []),
+    [parameter, ...namedVariables].flatMap((letter) => (letter ? foldCase(letter) : [])),
   );
-  const [variable = variables.length === 1 ? variables[0] : 'x', ...others] = named;
+  const [variable = guessVariable(variables), ...others] = named;
   if (!variable || others.length > 0 || variable === name) return null;
   if (name && containsVariable(expression, name)) return null;
   const hasOtherFunction = variables.some(

@@ -20,6 +20,9 @@ const RESTRICTION = new RegExp(
 const PART_LABEL = /(?<=^| )\([a-h]\) (?=lim|∫|[a-z]{4})/g;
 const MENTION = /^(?:y ?= ?)?(?:[fghFLT]\([a-zθ]\)|[fghF])$|^(?:[ay]|\(x, ?y\))$/;
 
+const FUNCTION_NAME = /^(?<name>[a-z])(?:\([a-zθ]\))?$/i;
+const DEFINITION_HEAD = /^(?<name>[a-z])\([a-zθ]\) ?=/i;
+
 /** Starts to read `text`, without its hints, its advice and the remarks that fit any request. */
 export function createRequest(text: string): RequestText {
   const question = removeAdvice(text.replace(PART_LABEL, '; '));
@@ -53,7 +56,7 @@ export class Statements {
     request.takeClauses(FUNCTION_KINDS);
     request.takeClauses(MEANS_CLAUSE);
     request.takeClauses(FILLER_PHRASE);
-    this.texts = request.getFragments(PUNCTUATION_TRIMMER).flatMap(splitFragment);
+    this.texts = [...new Set(request.getFragments(PUNCTUATION_TRIMMER).flatMap(splitFragment))];
   }
 
   /** Removes the pieces that match `pattern` and returns their named groups, and each as `text`. */
@@ -73,13 +76,16 @@ export class Statements {
 
   /** Removes mentions such as "f" unless one is the only piece, and returns whether there was one. */
   takeMentions(): boolean {
-    return this.texts.length > 1 && this.takeAll(MENTION).length > 0;
+    if (this.texts.length < 2) return false;
+    const isDefined = ({ name }: Captures): boolean =>
+      this.texts.some((text) => DEFINITION_HEAD.exec(text)?.groups?.name === name);
+    return [...this.takeAll(MENTION), ...this.takeAll(FUNCTION_NAME, isDefined)].length > 0;
   }
 
-  /** Removes true equations without unknowns, such as a quoted standard limit, unless nothing else is left. */
+  /** Removes identities, such as a quoted standard limit or sec x = 1/cos x, unless nothing else is left. */
   takeKnownFacts(): void {
     if (this.texts.length < 2) return;
-    this.takeAll(/^(?:lim|∫).*=/, ({ text = '' }) => {
+    this.takeAll(/^(?![a-z](?:\(.\))? ?=).+=/i, ({ text = '' }) => {
       const line = tryParseLine(text);
       return (
         line !== null && isStatement(line) && verifyStep(null, line, 'auxiliary') === 'verified'

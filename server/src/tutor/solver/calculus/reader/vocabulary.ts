@@ -91,6 +91,10 @@ export const COMMON_REMARK = compileClause(
   String.raw`for all [a-zθ](?! ?[<>≤≥≠∈])|unless (?:(?:indicated|stated) otherwise|otherwise (?:indicated|stated))|with justification`,
   '(?:by |using )?(?:any|whatever|the simplest) (?:method|means|technique)s?',
   '(?:writing |giving |and (?:leave|write|give) )?(?:your|the) answers? with (?:only )?positive (?:exponents|indices|powers)',
+  '(?:and |then )?(?:check|verify|confirm) (?:your|the) (?:result|answer)s? (?:by|with|using) (?:an? )?(?:numerical|graph|table|calculat)[a-z]*(?: (?:approximation|evidence|utility|estimate)s?)?',
+  'to respond to (?:each of )?the (?:following )?prompts(?: below)?|relevant|(?:the )?(?:provided|given) hints?|in a similar way|similarly',
+  '(?:using|with|by) (?:an? |the )?(?:approach|method|technique|substitution) similar to (?:that|the one)(?: [a-z]+)? in \\(?[a-h]\\)',
+  "(?<=the )function's|(?<=of the )(?:(?:surface )?area|volume|cost|revenue|profit|population|height|temperature)(?= (?:function )?[a-z](?:\\([a-z]\\))? ?=)",
   '(?:and )?(?:verify|check) by differentiating(?: (?:your|the) (?:result|answer))?|(?:possibly |perhaps )more than once',
 );
 
