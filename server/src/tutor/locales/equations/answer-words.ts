@@ -10,6 +10,9 @@ export const ANSWER_WORDS = {
   },
   restrictions: { en: 'Restrictions', es: 'Restricciones', zh: '限制条件', hi: 'प्रतिबंध' },
   extraneous: { en: 'Extraneous', es: 'Soluciones extrañas', zh: '增根', hi: 'बाह्य हल' },
+  sum: { en: 'Sum', es: 'Suma', zh: '和', hi: 'योग' },
+  product: { en: 'Product', es: 'Producto', zh: '积', hi: 'गुणनफल' },
+  otherRoot: { en: 'Other root', es: 'Otra raíz', zh: '另一个根', hi: 'दूसरा मूल' },
   identity: { en: 'an identity', es: 'identidad', zh: '恒等式', hi: 'सर्वसमिका' },
   contradiction: { en: 'a contradiction', es: 'contradicción', zh: '矛盾方程', hi: 'विरोधाभास' },
   conditional: {

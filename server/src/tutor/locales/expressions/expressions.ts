@@ -254,6 +254,50 @@ export const EXPRESSION_TEXT = {
       'हर धनात्मक संख्या का एक धनात्मक और एक ऋणात्मक वर्गमूल होता है।',
     ],
   },
+  keepPositiveOperand: {
+    en: [
+      'Use the condition',
+      'Since {condition}, {operand} is not negative, so it equals its absolute value.',
+      'Absolute value bars change only a negative value.',
+    ],
+    es: [
+      'Usa la condición',
+      'Como {condition}, {operand} no es negativo, así que es igual a su valor absoluto.',
+      'El valor absoluto solo cambia un valor negativo.',
+    ],
+    zh: [
+      '利用条件',
+      '因为 {condition}，{operand} 不是负数，所以它的绝对值是它本身。',
+      '绝对值只改变负数。',
+    ],
+    hi: [
+      'शर्त का उपयोग करें',
+      'क्योंकि {condition}, {operand} ऋणात्मक नहीं है, इसलिए यह अपने निरपेक्ष मान के बराबर है।',
+      'निरपेक्ष मान केवल ऋणात्मक मान को बदलता है।',
+    ],
+  },
+  negateOperand: {
+    en: [
+      'Use the condition',
+      'Since {condition}, {operand} is not positive, so its absolute value is its opposite.',
+      'The opposite of a negative value is positive, as an absolute value must be.',
+    ],
+    es: [
+      'Usa la condición',
+      'Como {condition}, {operand} no es positivo, así que su valor absoluto es su opuesto.',
+      'El opuesto de un valor negativo es positivo, como debe serlo un valor absoluto.',
+    ],
+    zh: [
+      '利用条件',
+      '因为 {condition}，{operand} 不是正数，所以它的绝对值是它的相反数。',
+      '负数的相反数是正数，绝对值不会是负数。',
+    ],
+    hi: [
+      'शर्त का उपयोग करें',
+      'क्योंकि {condition}, {operand} धनात्मक नहीं है, इसलिए इसका निरपेक्ष मान इसका विपरीत है।',
+      'ऋणात्मक मान का विपरीत धनात्मक होता है, जैसा निरपेक्ष मान को होना चाहिए।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const NOT_REAL_ANSWERS = {

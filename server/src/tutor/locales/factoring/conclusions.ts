@@ -262,6 +262,77 @@ export const CONCLUSION_TEXT = {
       'जब किसी गुणनखंड को और नहीं तोड़ा जा सकता, तब एकपदी का गुणनखंडन पूरा होता है।',
     ],
   },
+  factorCompletedSquare: {
+    en: [
+      'Factor the difference of squares',
+      'We read the line as a difference of two squares, which is their roots’ difference times their roots’ sum.',
+      'A positive number is the square of its square root. A factor in front of the square is taken out first.',
+    ],
+    es: [
+      'Factoriza la diferencia de cuadrados',
+      'Leemos la línea como una diferencia de cuadrados: la resta de sus raíces por la suma de sus raíces.',
+      'Un número positivo es el cuadrado de su raíz cuadrada. Si el cuadrado tiene un factor delante, se saca primero.',
+    ],
+    zh: [
+      '用平方差公式分解',
+      '把式子看成两个平方的差，写成两数之差乘两数之和。',
+      '正数是它的算术平方根的平方。平方前面有系数时先提出来。',
+    ],
+    hi: [
+      'वर्गों के अंतर के गुणनखंड करें',
+      'हम इसे दो वर्गों का अंतर मानते हैं, जो उनके मूलों के अंतर और योग का गुणनफल है।',
+      'धनात्मक संख्या अपने वर्गमूल का वर्ग होती है। वर्ग के आगे का गुणक पहले बाहर निकाला जाता है।',
+    ],
+  },
+  tidyFactors: {
+    en: [
+      'Tidy each factor',
+      'We add the numbers in each bracket, and clear any fraction with the factor in front.',
+      'The product stays the same when a number moves from the front into one bracket.',
+    ],
+    es: [
+      'Simplifica cada factor',
+      'Sumamos los números de cada paréntesis y quitamos las fracciones con el factor de delante.',
+      'El producto no cambia si un número pasa de delante a uno de los paréntesis.',
+    ],
+    zh: [
+      '整理每个因式',
+      '把每个括号里的数合并，有分数时用前面的系数化去。',
+      '把前面的数乘进一个括号，积不变。',
+    ],
+    hi: [
+      'हर गुणनखंड को सरल करें',
+      'हम हर कोष्ठक की संख्याएँ जोड़ते हैं, और आगे के गुणक से भिन्न हटाते हैं।',
+      'आगे की संख्या को एक कोष्ठक में ले जाने से गुणनफल नहीं बदलता।',
+    ],
+  },
+  listCommonFactors: {
+    en: [
+      'List the common factors',
+      'Every factor of {greatest} divides all the terms, and nothing else does.',
+      'A common factor can use only the numbers and letters of the greatest common factor.',
+    ],
+    es: [
+      'Enumera los factores comunes',
+      'Cada factor de {greatest} divide a todos los términos, y no hay más.',
+      'Un factor común solo puede usar los números y las letras del máximo común divisor.',
+    ],
+    zh: [
+      '列出公因式',
+      '{greatest} 的每个因式都能整除各项，此外没有别的公因式。',
+      '公因式只能由最大公因式里的数和字母组成。',
+    ],
+    hi: [
+      'सार्व गुणनखंड लिखें',
+      '{greatest} का हर गुणनखंड सभी पदों को विभाजित करता है, और कोई नहीं।',
+      'सार्व गुणनखंड में केवल महत्तम समापवर्तक की संख्याएँ और अक्षर हो सकते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const PRIME_LABEL: Localized = { en: 'prime', es: 'primo', zh: '不能分解', hi: 'अभाज्य' };
+
+export const COMMON_LABELS = {
+  factor: { en: 'GCF', es: 'MCD', zh: '最大公因式', hi: 'म.स.' },
+  multiple: { en: 'LCM', es: 'mcm', zh: '最小公倍式', hi: 'ल.स.' },
+} satisfies Record<string, Localized>;

@@ -461,4 +461,44 @@ export const LOGARITHM_TEXT = {
       '10 पर लघुगणक की घात लगाने से संख्या वापस मिलती है।',
     ],
   },
+  matchPowerBase: {
+    en: [
+      'Use the base of the logarithm',
+      'We write {original} as {power}, so that the power and the logarithm have the same base.',
+      'A power undoes a logarithm only when their bases match.',
+    ],
+    es: [
+      'Usa la base del logaritmo',
+      'Escribimos {original} como {power}, para que la potencia y el logaritmo tengan la misma base.',
+      'Una potencia deshace un logaritmo solo si sus bases coinciden.',
+    ],
+    zh: [
+      '化成与对数同底',
+      '把 {original} 写成 {power}，使幂与对数的底数相同。',
+      '底数相同时，幂才能与对数抵消。',
+    ],
+    hi: [
+      'लघुगणक का आधार लें',
+      'हम {original} को {power} लिखते हैं, ताकि घात और लघुगणक का आधार एक हो।',
+      'आधार समान होने पर ही घात लघुगणक को हटाती है।',
+    ],
+  },
+  multiplyOuterExponent: {
+    en: [
+      'Multiply the exponents',
+      'This is a power of a power, so we multiply the outer exponent by {exponent}.',
+      'Raising a power to another power multiplies the two exponents.',
+    ],
+    es: [
+      'Multiplica los exponentes',
+      'Es una potencia de una potencia, así que multiplicamos el exponente exterior por {exponent}.',
+      'Al elevar una potencia a otra, los exponentes se multiplican.',
+    ],
+    zh: ['指数相乘', '这是幂的乘方，把外层指数乘以 {exponent}。', '幂的乘方，底数不变，指数相乘。'],
+    hi: [
+      'घातांकों का गुणा करें',
+      'यह घात की घात है, इसलिए बाहरी घातांक को {exponent} से गुणा करते हैं।',
+      'घात की घात में दोनों घातांकों का गुणा होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

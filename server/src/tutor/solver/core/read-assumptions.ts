@@ -37,13 +37,20 @@ const ASSUMPTION = new RegExp(
 );
 const NAMED_ASSUMPTION_PATTERN = new RegExp(NAMED_ASSUMPTION, 'i');
 const SIGN_CONDITION_PATTERN = new RegExp(SIGN_CONDITION, 'gi');
-const EMPTY_PARENTHESES = /\( +\.?\)/g;
+const EMPTY_PARENTHESES = /\( (?:[ ,;]|and )*\.?\)/g;
+/** Brackets around a comparison cannot be a factor. After a capital they hold an event, as in "P(X > 1)". */
+const BRACKETED_CONDITION = /(?<=[^A-Z])\((?<condition>[^()|:]+[<>≤≥≠][^()|:]+)\)/g;
 const POSITIVITY = /positiv|non-?negative|greater than|raising negative|正数|धनात्मक/i;
 const EXPONENT_ASSUMPTION = /exponents? (?:are|is|represents?) (?:positive|non-?negative)/gi;
 
 /** Removes clauses such as "Assume that all variables are positive" and "where x > 0". */
 export function removeAssumptions(text: string): string {
   return text.replace(ASSUMPTION, ' ').replace(EMPTY_PARENTHESES, ' ');
+}
+
+/** Sets a condition in brackets, such as "(a ≠ 1)", apart from the math before it. */
+export function separateConditions(text: string): string {
+  return text.replace(BRACKETED_CONDITION, '; $<condition>;');
 }
 
 function listNamedVariables(clause: string): string[] {

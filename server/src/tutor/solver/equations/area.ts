@@ -7,21 +7,23 @@ import { writePolynomial } from '../polynomials/polynomial-tree';
 import { countLinearSolutions } from './classify-equation';
 import { findConsecutiveIntegers } from './consecutive-integers';
 import { DISCRIMINANT_METHOD, solveDiscriminantRequest } from './discriminant';
-import { findEqualRootCondition } from './equal-roots';
 import { findEquationDegree } from './equation-degree';
 import { writeEquationFromRoots } from './equation-from-roots';
 import { EQUATION_METHOD, solveEquationRequest } from './equation-methods';
-import { evaluateAtRoot, findParameterFromPoint } from './follow-up-values';
+import { evaluateAtRoot } from './follow-up-values';
 import { FORMULA_METHOD, FORMULA_SENTENCE_METHOD } from './formula-methods';
 import { supportNumberForms } from './number-forms';
 import { findSquareConstant, PERFECT_SQUARE_METHOD } from './perfect-square';
 import { listPossibleZeros } from './possible-zeros';
 import { identifyCoefficients } from './quadratic-coefficients';
 import { supportRestrictions } from './restrictions';
+import { findRootCondition } from './root-conditions';
+import { findRootSumOrProduct } from './root-sums';
 import { solveSentence } from './sentences';
 import { testSolutions } from './test-solution';
 import { TRANSLATE_PHRASE_METHOD } from './translate-phrase';
 import { solveTrigonometricRequest } from './trigonometric/read-request';
+import { findUnknownCoefficients } from './unknown-coefficients';
 import { solveVariation } from './variation';
 import { findFunctionZeros } from './zeros';
 
@@ -44,7 +46,8 @@ const BASE_AREA: Area = {
     testSolutions,
     solveDiscriminantRequest,
     countLinearSolutions,
-    findEqualRootCondition,
+    findRootCondition,
+    findRootSumOrProduct,
     identifyCoefficients,
     findSquareConstant,
     findEquationDegree,
@@ -53,7 +56,7 @@ const BASE_AREA: Area = {
     solveTrigonometricRequest,
     solveEquationRequest,
     evaluateAtRoot,
-    findParameterFromPoint,
+    findUnknownCoefficients,
     solveVariation,
     writeEquationFromRoots,
     solveSentence,

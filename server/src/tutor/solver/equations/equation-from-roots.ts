@@ -11,7 +11,7 @@ import {
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Line } from '../../math/expression';
 import { isInteger } from '../../math/rational';
-import { containsVariable, getTerms } from '../../math/tree';
+import { containsNode, containsVariable, getTerms } from '../../math/tree';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
@@ -19,6 +19,8 @@ import { applyRules } from '../core/rewrite';
 import { createUnivariatePolynomial } from '../polynomials/polynomial';
 import { writePolynomial } from '../polynomials/polynomial-tree';
 import { ALGEBRA_RULES } from '../polynomials/rules';
+import { containsImaginaryUnit, isImaginaryUnit } from '../radicals/radicand';
+import { createComplexRules, RADICAL_RULES } from '../radicals/rules';
 import { createForm } from '../symbolic/create-form';
 import { expandForm } from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
@@ -48,16 +50,18 @@ function writeFactor(root: Expression): Expression {
   return createSum([createVariable('x'), ...getTerms(root).map(createOpposite)]);
 }
 
-/** Writes the polynomial, with whole coefficients, that has the given real roots. */
+/** Writes the polynomial, with whole coefficients, that has the given roots. */
 export function writeEquationFromRoots(problem: Problem): MethodResult | null {
   if (!REQUEST_WORD.test(problem.sourceText)) return null;
   const request = readRequest({
     ...problem,
-    sourceText: problem.sourceText.replace(
-      BOTH_SIGNS,
-      (_match, center: string, offset: string) =>
-        ` ${center}-${offset}, ${center && `${center}+`}${offset}`,
-    ),
+    sourceText: problem.sourceText
+      .replace(/[{}]/g, ';')
+      .replace(
+        BOTH_SIGNS,
+        (_match, center: string, offset: string) =>
+          ` ${center}-${offset}, ${center && `${center}+`}${offset}`,
+      ),
   });
   if (!request?.hasKeyword('roots', 'construct') || !request.hasKeyword('quadratic', 'polynomial'))
     return null;
@@ -90,7 +94,10 @@ export function writeEquationFromRoots(problem: Problem): MethodResult | null {
     parameters: { result: product },
   });
   if (roots.every(getExactValue)) applyRules(derivation, ALGEBRA_RULES);
-  else {
+  else if (containsImaginaryUnit(product)) {
+    applyRules(derivation, createComplexRules(RADICAL_RULES));
+    assertSupported(!containsNode(derivation.line, isImaginaryUnit), 'real coefficients');
+  } else {
     const polynomial = requirePolynomial(writeForm(expandForm(createForm(product))));
     assertSupported(
       polynomial.every(({ coefficient }) => isInteger(coefficient)),

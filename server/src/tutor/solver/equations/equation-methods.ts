@@ -3,13 +3,20 @@ import type { Relation, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { isOrderOperator } from '../../math/relation-signs';
-import { containsVariable, getChildren, getVariables, isNumber } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getChildren,
+  getVariables,
+  isNumber,
+} from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { getRelations, getResidual } from '../../verifier/line-features';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { LineMethod, MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { isEquation, isSolvedFor } from '../core/statements';
+import { isRoot } from '../radicals/radicand';
 import { addClassification } from './classify-equation';
 import { rearrangeFormula } from './formula-methods';
 import { CLASSIFY, EQUATION_WORDS, QUADRATIC_METHODS } from './instructions';
@@ -82,7 +89,7 @@ export function readEquationOptions(request: SolvingRequest): EquationRequest {
 }
 
 /** Tests for a condition such as "x ≠ 3" that only names a value at which `equation` is undefined. */
-function isImpliedRestriction(condition: Statement, equation: Relation): boolean {
+export function isImpliedRestriction(condition: Statement, equation: Relation): boolean {
   if (
     condition.kind !== 'relation' ||
     condition.operator !== '≠' ||
@@ -96,6 +103,14 @@ function isImpliedRestriction(condition: Statement, equation: Relation): boolean
     evaluateNumeric(getResidual(equation), { [name]: evaluateNumeric(condition.right) }),
   );
   return containsVariable(equation, name) && isUndefined;
+}
+
+/** Tests for a condition such as "a ≠ 1" or "a > b", under which the general formula for `unknown` holds. */
+function isParameterCondition(condition: Statement, unknown: string): boolean {
+  return (
+    !containsVariable(condition, unknown) &&
+    getRelations(condition).every(({ operator }) => operator === '≠' || isOrderOperator(operator))
+  );
 }
 
 /** Returns the one variable that is not a parameter. With none named, x is unknown beside `USUAL_PARAMETERS`. */
@@ -141,6 +156,20 @@ function readSignConditions(request: SolvingRequest, variable: string): Statemen
     );
 }
 
+/** Rearranges `equation`, unless a bound among `conditions` could make a root in the result non-real. */
+function rearrangeUnder(
+  conditions: Statement[],
+  equation: Relation,
+  target: string,
+  problem: Problem,
+): MethodResult | null {
+  const result = rearrangeFormula(equation, target, problem);
+  const hasBound = conditions
+    .flatMap(getRelations)
+    .some(({ operator }) => isOrderOperator(operator));
+  return result && hasBound && containsNode(result.derivation.line, isRoot) ? null : result;
+}
+
 /** Solves one equation that stands anywhere among the words of a request. */
 export function solveEquationRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
@@ -150,14 +179,18 @@ export function solveEquationRequest(problem: Problem): MethodResult | null {
   const signConditions = readSignConditions(request, variable);
   const maxSignConditionCount = parameters.length > 0 ? 0 : 1;
   if (!isEquation(equation) || signConditions.length > maxSignConditionCount) return null;
+  const [unknown, ...otherUnknowns] = getNamedUnknowns(request);
+  const target = unknown ?? inferUnknown(equation, getNamedParameters(request));
   const conditions = others.filter(
-    (other) => formatText(other) !== formatText(equation) && !isImpliedRestriction(other, equation),
+    (other) =>
+      formatText(other) !== formatText(equation) &&
+      !isImpliedRestriction(other, equation) &&
+      !(target && parameters.length > 0 && isParameterCondition(other, target)),
   );
   if (!conditions.every((condition) => isRangeCondition(condition, equation))) {
     return signConditions.length > 0 ? null : solveForRemainingVariable(request, problem);
   }
 
-  const [unknown, ...otherUnknowns] = getNamedUnknowns(request);
   const isRequested =
     asksForSolutions(problem) ||
     asksWhere(request, problem) ||
@@ -165,10 +198,8 @@ export function solveEquationRequest(problem: Problem): MethodResult | null {
     request.hasKeyword('classify');
   if (!isRequested || otherUnknowns.length > 0) return null;
   if (unknown && !isNamedUnknownOf(equation, unknown, problem)) return null;
-  if (parameters.length > 0) {
-    const target = unknown ?? inferUnknown(equation, getNamedParameters(request));
-    return target ? rearrangeFormula(equation, target, problem) : null;
-  }
+  if (parameters.length > 0)
+    return target ? rearrangeUnder(others, equation, target, problem) : null;
   const result = solveEquation(equation, problem, {
     ...readEquationOptions(request),
     conditions: [...conditions, ...signConditions],

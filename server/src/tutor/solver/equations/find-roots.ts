@@ -8,6 +8,7 @@ import type { Derivation } from '../core/derivation';
 import { countOccurrences, getIrrationalParts } from '../core/inspect-line';
 import { getRelation, swapSides } from '../linear/inverse-operations';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
+import { containsRoot } from '../radicals/radicand';
 import { hasVariableDenominator } from '../rational-expressions/rules';
 import { solveAbsoluteValueEquation } from './absolute-value-equations';
 import { solveByCommonFactor } from './common-factor';
@@ -21,6 +22,7 @@ import { isNegativePower, solveNegativePower, solveRadicalEquation } from './rad
 import { solveRationalEquation, solveZeroFraction } from './rational-equations';
 import { solveForVariable, undoFactors } from './solve-for-variable';
 import { continueWith, type EquationContext, type Strategy } from './strategy';
+import { solveForIrrationalPart } from './substitution';
 import { solveIrrationalQuadratic } from './symbolic-quadratics';
 
 function solveWithoutPercents(equation: Relation, context: EquationContext): Expression[] | null {
@@ -68,6 +70,16 @@ const solveBySubstitution: Strategy = (equation, context) => {
     : solveQuadraticForm(equation, context);
 };
 
+/** Squaring does not remove a radical from a sum in a denominator, but a new variable does. */
+const solveRadicalFraction: Strategy = (equation, context) =>
+  containsNode(
+    equation,
+    (node) =>
+      node.kind === 'quotient' && node.denominator.kind === 'sum' && containsRoot(node.denominator),
+  )
+    ? solveForIrrationalPart(equation, context)
+    : null;
+
 /** Fractions, radicals and absolute values have methods of their own. */
 const solveIrrationalProduct: Strategy = (equation, context) => {
   const parts = getIrrationalParts(equation);
@@ -88,6 +100,7 @@ const STRATEGIES: readonly Strategy[] = [
   solveNegativePower,
   solveIrrationalProduct,
   solveAbsoluteValueEquation,
+  solveRadicalFraction,
   solveRadicalEquation,
   solveLogarithmicEquation,
   solveExponentialEquation,

@@ -7,8 +7,7 @@ import { applyRules } from '../core/rewrite';
 import { isEquation, isSolvedFor } from '../core/statements';
 import { RADICAL_RULES } from '../radicals/rules';
 import { createSubstitutionStep } from './assignments';
-import { solveWithValues } from './formula-methods';
-import { asksForSolutions, getNamedUnknowns, readSolvingRequest } from './prose/solving-request';
+import { asksForSolutions, readSolvingRequest } from './prose/solving-request';
 import { solveEquation } from './solve-equation';
 
 const VALUE_REQUEST = /value of|what is|evaluate|valor de|的值|का मान/i;
@@ -43,25 +42,4 @@ export function evaluateAtRoot(problem: Problem): MethodResult | null {
   return isStatement(derivation.line) || !readNumeral(derivation.line)
     ? null
     : { derivation, topicIds };
-}
-
-/** Finds the remaining letter of an equation in x and y from a point of its graph. */
-export function findParameterFromPoint(problem: Problem): MethodResult | null {
-  const request = readSolvingRequest(problem);
-  if (!request?.hasOnly(['question', 'onGraph'], ['statement', 'tuple', 'variable'])) return null;
-  const equation = getOnlyItem(request.statements);
-  const unknown = getOnlyItem(getNamedUnknowns(request));
-  const [x, y, ...otherCoordinates] = getOnlyItem(request.getOperands('tuple'))?.coordinates ?? [];
-  const isOnGraph = request.hasKeyword('onGraph') || /\bis a solution\b/i.test(problem.sourceText);
-  if (!isOnGraph || !isEquation(equation) || !x || !y || !unknown || otherCoordinates.length > 0)
-    return null;
-  return solveWithValues(
-    equation,
-    unknown,
-    new Map([
-      ['x', x],
-      ['y', y],
-    ]),
-    problem,
-  );
 }

@@ -48,7 +48,7 @@ function completeSquare(derivation: Derivation, binomial: Expression): Expressio
 }
 
 /** Rewrites the current line, ax² + bx + c, as a(x + h)² + k. Returns false when it has no such term bx. */
-function rewriteAsSquare(derivation: Derivation, trinomial: Expression): boolean {
+export function rewriteAsSquare(derivation: Derivation, trinomial: Expression): boolean {
   const quadratic = readQuadratic(readPolynomial(trinomial) ?? []);
   const [variable] = getVariables(trinomial);
   if (!variable || !quadratic || isZero(quadratic.b)) return false;

@@ -25,9 +25,16 @@ const PREPOSITION = /[\w)] by [-√∛∜]\S/;
 /** The label of a second part is not a factor. */
 const PART_LABEL = /\S \([b-d]\) (?![+*×÷/=^]|- )/;
 
+function isDivision(node: Expression): boolean {
+  return node.kind === 'quotient' && node.notation === 'obelus';
+}
+
 /** "x² - 1 ÷ x + 1" and "multiply x + 1 × x - 2" probably mean whole polynomials, without brackets. */
 export function lacksBrackets(expression: Expression, { hasInstruction }: LineProblem): boolean {
   if (expression.kind !== 'sum' || !containsVariable(expression)) return false;
+  const divisionCount = expression.terms.filter((term) => isDivision(removeSign(term))).length;
+  // A sum of several divisions is not one division of polynomials.
+  if (divisionCount > 1) return false;
   return expression.terms
     .map(removeSign)
     .some((term, index) =>

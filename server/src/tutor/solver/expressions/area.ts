@@ -5,6 +5,7 @@ import {
   FACTOR_OUT_MONOMIAL_METHOD,
 } from '../factoring/factor-out-methods';
 import { findCommonFactorOrMultiple } from '../factoring/gcf-method';
+import { COMPLETING_SQUARE_METHOD } from '../factoring/irrational-factors';
 import { FACTOR_METHOD } from '../factoring/methods';
 import { findMissingTerm } from '../factoring/missing-term-method';
 import { BY_LOGARITHMS_METHOD } from '../logarithms/calculation-method';
@@ -39,16 +40,18 @@ import { approximateValue, findExactAndRoundedValue } from './approximation-meth
 import { evaluateGivens } from './evaluate-method';
 import { FORM_METHODS } from './form-methods';
 import { EXPRESSION_GENERATORS } from './generators';
-import { NAMED_BASE_METHOD } from './named-base-method';
+import { writeWithNamedBase } from './named-base-method';
 import { NUMERIC_POWER_FORM_METHOD, NUMERIC_POWERS_METHOD } from './numeric-powers';
 import { writeAsPowerFunction } from './power-function-method';
 import { SENTENCE_METHODS } from './sentence-methods';
+import { simplifyUnderConditions } from './sign-conditions';
 import { SIMPLIFY_METHOD } from './simplify-method';
 
 export const EXPRESSIONS_AREA: Area = {
   lineMethods: [
     FACTOR_OUT_GCF_METHOD,
     FACTOR_OUT_COEFFICIENT_METHOD,
+    COMPLETING_SQUARE_METHOD,
     FACTOR_METHOD,
     POLYNOMIAL_DIVISION_METHOD,
     LOGARITHM_METHOD,
@@ -64,9 +67,10 @@ export const EXPRESSIONS_AREA: Area = {
   ],
   textMethods: [
     evaluateGivens,
+    simplifyUnderConditions,
     SPOKEN_LOGARITHM_METHOD,
     ...SENTENCE_METHODS,
-    NAMED_BASE_METHOD,
+    writeWithNamedBase,
     NAMED_LOGARITHMS_METHOD,
     COLLECT_POWERS_METHOD,
     FACTOR_CONDITION_METHOD,

@@ -29,15 +29,11 @@ import { MONOMIAL_RULES } from '../polynomials/rules';
 import { writePowerAsRoot, writeRootAsPower } from '../radicals/notation';
 import { containsRoot, isRoot } from '../radicals/radicand';
 import { hasVariableDenominator } from '../rational-expressions/rules';
-import { TEXTBOOK_WORDS } from './instructions';
+import { AS_SINGLE_POWER, TEXTBOOK_WORDS } from './instructions';
 import { countRepeatedFactors, raiseDenominator, writeRepeatedFactors } from './notation-rules';
 import { showCommonBase } from './numeric-powers';
 import { isAlgebraic, simplifyAlgebraically } from './simplify-expression';
 
-const AS_SINGLE_POWER = createInstruction(
-  `with a single index, with one exponent, using a single index, as a power, as a single power,
-   single exponent, single positive exponent`,
-);
 const AS_POWER = [
   ...AS_SINGLE_POWER,
   ...createInstruction(

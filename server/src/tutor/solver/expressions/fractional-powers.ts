@@ -1,9 +1,16 @@
 import type { Expression } from '../../math/expression';
-import { containsNode, containsVariable, getNodes, isStatement } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getChildren,
+  getNodes,
+  isStatement,
+} from '../../math/tree';
+import { removeSign } from '../arithmetic/signs';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
-import { applyRules } from '../core/rewrite';
+import { applyRules, type Rule } from '../core/rewrite';
 import { factorLowestPowers } from '../factoring/other-expressions';
 import { addTermwiseDivision } from '../polynomials/division-method';
 import {
@@ -13,7 +20,10 @@ import {
 } from '../polynomials/monomial-fractions';
 import { splitPower } from '../polynomials/powers';
 import { ALGEBRA_RULES, MONOMIAL_RULES } from '../polynomials/rules';
-import { containsRoot } from '../radicals/radicand';
+import { hasVariableExponent } from '../polynomials/variable-change';
+import { writeRootAsPower } from '../radicals/notation';
+import { containsRoot, isRoot } from '../radicals/radicand';
+import { createEvenRootPowerRule } from '../radicals/simplify-roots';
 
 export function isFractionalPower(node: Expression): boolean {
   return (
@@ -21,6 +31,16 @@ export function isFractionalPower(node: Expression): boolean {
     containsVariable(node.base) &&
     readNumeral(node.exponent)?.value.divisible(1) === false
   );
+}
+
+function hasLetterExponent(node: Expression): boolean {
+  return node.kind === 'power' && node.base.kind === 'variable' && hasVariableExponent(node);
+}
+
+/** Tests for a sum, a minus sign or a function outside the exponents. */
+function hasSumOrSign(node: Expression): boolean {
+  if (node.kind === 'power') return hasSumOrSign(node.base);
+  return ['sum', 'negation', 'call'].includes(node.kind) || getChildren(node).some(hasSumOrSign);
 }
 
 /** Simplifies a sum with fractional powers, alone or as a numerator, by taking out its lowest powers. */
@@ -50,16 +70,36 @@ export function divideByFractionalPower(derivation: Derivation): boolean {
   const start = getCurrentExpression(derivation);
   if (start.kind !== 'quotient' || start.numerator.kind !== 'sum') return false;
   const hasInnerSum = [...start.numerator.terms, start.denominator].some((part) =>
-    containsNode(part, ({ kind }) => kind === 'sum'),
+    hasSumOrSign(removeSign(part)),
   );
   if (
     hasInnerSum ||
     containsRoot(start) ||
     !containsVariable(start.denominator) ||
-    !containsNode(start, isFractionalPower)
+    !containsNode(start, (node) => isFractionalPower(node) || hasLetterExponent(node))
   )
     return false;
   addTermwiseDivision(derivation, start);
   applyRules(derivation, [...ALGEBRA_RULES, removeNegativeExponents]);
   return true;
+}
+
+/** Tests for a product or a quotient that has a root, and also a fractional exponent or a letter exponent under a root. */
+export function mixesRootsAndExponents(expression: Expression): boolean {
+  const isRootedPower = (node: Expression): boolean =>
+    isRoot(node) && containsNode(node.radicand, hasLetterExponent);
+  return (
+    containsRoot(expression) &&
+    !hasSumOrSign(removeSign(expression)) &&
+    containsNode(expression, (node) => isFractionalPower(node) || isRootedPower(node))
+  );
+}
+
+/** With positive variables, x^(1/3)·√x becomes x^(5/6). */
+export function simplifyWithRationalExponents(derivation: Derivation): void {
+  const writeVariableRootAsPower: Rule = (node, context) =>
+    containsVariable(node) ? writeRootAsPower(node, context) : null;
+  const rules = [writeVariableRootAsPower, createEvenRootPowerRule(() => true), ...ALGEBRA_RULES];
+  applyRules(derivation, rules);
+  applyRules(derivation, [...rules, removeNegativeExponents]);
 }

@@ -173,3 +173,8 @@ export const SIMPLIFICATION_REQUESTS = [
   LOWEST_TERMS,
   ...OPERATION_INSTRUCTIONS,
 ];
+
+export const AS_SINGLE_POWER = createInstruction(
+  `with a single index, with one exponent, using a single index, as a power, as a single power,
+   single exponent, single positive exponent`,
+);

@@ -18,7 +18,13 @@ import {
   removeNegativeExponents,
 } from '../polynomials/monomial-fractions';
 import { areIdentical } from '../polynomials/powers';
-import { EXPAND, REWRITE, SIMPLIFICATION_WORDS, TEXTBOOK_WORDS } from './instructions';
+import {
+  AS_SINGLE_POWER,
+  EXPAND,
+  REWRITE,
+  SIMPLIFICATION_WORDS,
+  TEXTBOOK_WORDS,
+} from './instructions';
 import { hasNamedForms } from './named-forms';
 import { asksForProperty } from './property-requests';
 
@@ -70,7 +76,8 @@ function simplifyNumericPowers(problem: LineProblem): MethodResult | null {
   const { line, learner, hasInstruction } = problem;
   if (isStatement(line) || !containsNode(line, ({ kind }) => kind === 'power')) return null;
   const derivation = new Derivation(learner, line);
-  if (asksForProperty(problem) || !showCommonBase(derivation)) return null;
+  if (hasInstruction(AS_SINGLE_POWER) || asksForProperty(problem) || !showCommonBase(derivation))
+    return null;
   applyRules(derivation, [multiplyExponents, divideFractions, multiplyPowers, dividePowers]);
   if (!derivation.steps.some(({ topicId }) => topicId === 'exponent-rules')) return null;
   applyRules(derivation, [removeNegativeExponents]);

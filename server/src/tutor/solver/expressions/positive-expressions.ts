@@ -19,7 +19,7 @@ import { simplifyAlgebraically } from './simplify-expression';
 const POSITIVE_EXPRESSIONS =
   /\b(?:expressions|quantities|bases) (?:are|represent) (?:positive|non-?negative)|raising negative/i;
 
-function isVariableMagnitude(node: Expression): boolean {
+export function isVariableMagnitude(node: Expression): boolean {
   return node.kind === 'call' && node.name === 'abs' && containsVariable(node);
 }
 

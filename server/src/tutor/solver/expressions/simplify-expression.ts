@@ -10,6 +10,7 @@ import {
   getFactors,
   getNodes,
   getVariables,
+  mapChildren,
 } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateNumeric } from '../../verifier/evaluate';
@@ -64,7 +65,9 @@ import {
 import {
   divideByFractionalPower,
   isFractionalPower,
+  mixesRootsAndExponents,
   simplifyByLowestPowers,
+  simplifyWithRationalExponents,
 } from './fractional-powers';
 
 /** Tests that `expression` has nothing that needs trigonometry, calculus or a blank filled in. */
@@ -206,6 +209,13 @@ function simplifyByVariableChange(derivation: Derivation): boolean {
   return true;
 }
 
+/** Lists the variables that occur outside the exponents. */
+function listBaseVariables(expression: Expression): string[] {
+  const removeExponents = (node: Expression): Expression =>
+    node.kind === 'power' ? removeExponents(node.base) : mapChildren(node, removeExponents);
+  return getVariables(removeExponents(expression));
+}
+
 interface SimplificationOptions {
   positiveVariables?: string[];
   /** Leaves (x + 1)⁴ and 3(x + 1) as they are. The root of a product always does. */
@@ -225,19 +235,19 @@ export function simplifyAlgebraically(
   const strategies = [simplifyByVariableChange, simplifyByLowestPowers, divideByFractionalPower];
   if (strategies.some((simplify) => simplify(derivation))) return;
   const variables = [...positiveVariables, ...getNonNegativeVariables(start)];
-  const assumedVariables = hasMixedRoots(start)
-    ? getVariables(start).filter((name) => !variables.includes(name))
-    : [];
+  const usesExponents = mixesRootsAndExponents(start);
+  const assumedVariables =
+    usesExponents || hasMixedRoots(start)
+      ? listBaseVariables(start).filter((name) => !variables.includes(name))
+      : [];
   variables.push(...assumedVariables);
   const work = new Derivation(derivation.learner, start);
   const isRootOfProduct = (node: Expression): boolean =>
     node.kind === 'root' && node.radicand.kind !== 'sum' && containsVariable(node);
   const factors = getFactors(removeSign(start));
-  applySimplificationRules(
-    work,
-    variables,
-    keepsBrackets || (factors.every(isRoot) && factors.some(isRootOfProduct)),
-  );
+  const keepsProduct = factors.every(isRoot) && factors.some(isRootOfProduct);
+  if (usesExponents) simplifyWithRationalExponents(work);
+  applySimplificationRules(work, variables, keepsBrackets || keepsProduct);
   if (containsNode(work.line, isNonRealRoot)) {
     throw new MathError('unsupported', 'An even root of a negative number remains');
   }

@@ -10,11 +10,14 @@ import {
 import type { Expression } from '../../math/expression';
 import { MathError } from '../../math/math-error';
 import { isZero } from '../../math/rational';
-import { getTerms } from '../../math/tree';
+import { getTerms, isStatement } from '../../math/tree';
 import { createListAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
-import type { LineProblem, MethodResult } from '../core/method';
+import type { LineMethod, LineProblem, MethodResult } from '../core/method';
+import { createInstruction } from '../core/phrases';
 import { createTerm, splitTerm } from '../core/term';
+import { rewriteAsSquare } from '../equations/perfect-square';
+import { TEXTBOOK_WORDS } from '../expressions/instructions';
 import { addRuleSteps } from '../polynomials/add-steps';
 import {
   createUnivariatePolynomial,
@@ -24,11 +27,12 @@ import {
   getPolynomialVariables,
   type Polynomial,
 } from '../polynomials/polynomial';
-import { writePolynomial, writePower } from '../polynomials/polynomial-tree';
+import { readPolynomial, writePolynomial, writePower } from '../polynomials/polynomial-tree';
 import { areIdentical, splitPower } from '../polynomials/powers';
+import { containsRoot } from '../radicals/radicand';
 import { simplifyExpression } from '../symbolic/simplify';
 import { createFactorization } from './factorization';
-import { OVER_COMPLEX_NUMBERS, OVER_REALS } from './instructions';
+import { FACTOR, OVER_COMPLEX_NUMBERS, OVER_REALS } from './instructions';
 
 /** Returns the two linear factors of a quadratic divided by its leading coefficient, and its roots. */
 export function splitQuadratic(polynomial: Polynomial): {
@@ -61,6 +65,29 @@ export function splitQuadratic(polynomial: Polynomial): {
     isReal,
   };
 }
+
+const BY_COMPLETING_SQUARE = createInstruction(
+  'completing the square, completando el cuadrado, 配方法, पूर्ण वर्ग बनाकर',
+);
+
+/** Factors x² + 6x + 2 as (x + 3)² - 7, a difference of squares. */
+export const COMPLETING_SQUARE_METHOD: LineMethod = {
+  instructions: [FACTOR, BY_COMPLETING_SQUARE, OVER_REALS, TEXTBOOK_WORDS],
+  solveLine({ line, learner, hasInstruction }) {
+    if (isStatement(line) || ![FACTOR, BY_COMPLETING_SQUARE].every(hasInstruction)) return null;
+    const derivation = new Derivation(learner, line);
+    const polynomial = readPolynomial(line);
+    if (!polynomial || !rewriteAsSquare(derivation, line)) return null;
+    const { factors, isReal } = splitQuadratic(polynomial);
+    if (!isReal) return null;
+    const product = createTerm({ coefficient: getLeadingCoefficient(polynomial), factors });
+    derivation.addStep({ line: product, text: CONCLUSION_TEXT.factorCompletedSquare });
+    const factorization = containsRoot(product) ? null : createFactorization(line);
+    if (factorization)
+      derivation.addStep({ line: factorization.result, text: CONCLUSION_TEXT.tidyFactors });
+    return { derivation, topicIds: ['factoring'] };
+  },
+};
 
 /** Factors over the real or the complex numbers, when the integers leave only linear and quadratic factors. */
 export function factorBeyondIntegers(

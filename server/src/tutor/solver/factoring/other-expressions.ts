@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 import { CONCLUSION_TEXT } from '../../locales/factoring/conclusions';
 import { FACTORING_TEXT } from '../../locales/factoring/techniques';
 import {
+  createPower,
   createProduct,
   createQuotient,
   createRational,
@@ -18,9 +19,15 @@ import { applyRules } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
 import { addRuleSteps, createRuleSteps, getLastResult } from '../polynomials/add-steps';
 import { moveQuotientSign } from '../polynomials/monomial-fractions';
-import { getDegree } from '../polynomials/polynomial';
-import { readPolynomial } from '../polynomials/polynomial-tree';
-import { addExponents, areIdentical, createPowerFactors, groupPowers } from '../polynomials/powers';
+import {
+  addPolynomials,
+  createConstantPolynomial,
+  getDegree,
+  subtractPolynomials,
+  type Polynomial,
+} from '../polynomials/polynomial';
+import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
+import { areIdentical, createPowerFactors, groupPowers } from '../polynomials/powers';
 import { ALGEBRA_RULES } from '../polynomials/rules';
 import {
   hasVariableExponent,
@@ -36,12 +43,27 @@ import { createFactorization } from './factorization';
 
 const MAX_LISTED_DEGREE = 15;
 
-/** Returns the exponent of `base` in `term`, or null when it is not a numeral. */
-function getBaseExponent(term: Expression, base: Expression): Fraction | null {
+/** Returns the exponent of `base` in `term`, or null when it is not a polynomial. */
+function getBaseExponent(term: Expression, base: Expression): Polynomial | null {
   const group = groupPowers(splitTerm(term).factors).find((other) =>
     areIdentical(other.base, base),
   );
-  return addExponents(group?.exponents ?? []);
+  return readPolynomial(createSum(group?.exponents ?? []));
+}
+
+/** Returns the lowest of `exponents` and how far each exceeds it, or null when a difference has a letter. */
+function compareExponents(
+  exponents: Polynomial[],
+): { lowest: Polynomial; excesses: Fraction[] } | null {
+  const [first = []] = exponents;
+  const differences = exponents.map((exponent) => subtractPolynomials(exponent, first));
+  if (differences.some((difference) => getDegree(difference) > 0)) return null;
+  const offsets = differences.map(([term]) => term?.coefficient ?? new Fraction(0));
+  const minimum = offsets.reduce((least, offset) => (offset.lt(least) ? offset : least));
+  return {
+    lowest: addPolynomials(first, createConstantPolynomial(minimum)),
+    excesses: offsets.map((offset) => offset.sub(minimum)),
+  };
 }
 
 /** Splits a sum into its lowest powers and the rest: x^(3/2) + x^(1/2) into x^(1/2) and x + 1. */
@@ -52,11 +74,16 @@ function splitLowestPowers(terms: Expression[]): { common: Expression; rest: Exp
   const restFactors = terms.map((): Expression[] => []);
   for (const { base } of groupPowers(parts.flatMap(({ factors }) => factors))) {
     const exponents = terms.map((term) => getBaseExponent(term, base));
-    if (!exponents.every((exponent) => exponent !== null)) return null;
-    const lowest = exponents.reduce((first, second) => (first.lt(second) ? first : second));
-    commonFactors.push(...createPowerFactors(base, lowest));
-    exponents.forEach((exponent, index) =>
-      restFactors[index]?.push(...createPowerFactors(base, exponent.sub(lowest))),
+    const comparison =
+      exponents.every((exponent) => exponent !== null) && compareExponents(exponents);
+    if (!comparison) return null;
+    const lowest = writePolynomial(comparison.lowest);
+    const numeral = readNumeral(lowest);
+    commonFactors.push(
+      ...(numeral ? createPowerFactors(base, numeral.value) : [createPower(base, lowest)]),
+    );
+    comparison.excesses.forEach((excess, index) =>
+      restFactors[index]?.push(...createPowerFactors(base, excess)),
     );
   }
   if (commonFactors.length === 0) return null;
@@ -72,7 +99,7 @@ function splitLowestPowers(terms: Expression[]): { common: Expression; rest: Exp
   };
 }
 
-/** Takes out powers with negative or fractional exponents, when a polynomial remains. */
+/** Takes out powers with negative, fractional or letter exponents, when a polynomial remains. */
 export function factorLowestPowers(derivation: Derivation): boolean {
   const line = getCurrentExpression(derivation);
   const split = line.kind === 'sum' ? splitLowestPowers(line.terms) : null;

@@ -18,6 +18,7 @@ import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
 import { findCandidateRoots } from '../equations/find-roots';
+import { writeSetBuilder } from '../equations/solution-sets';
 import { getEvenRadicand } from '../expressions/assumptions';
 import type { Piece } from '../expressions/read-givens';
 import { findIntervals } from '../inequalities/find-intervals';
@@ -204,20 +205,27 @@ export function createSetAnswer(
   intervals: Interval[],
   variable: string,
   { learner }: Derivation,
+  usesSetBuilder = false,
 ): Answer {
   if (intervals.length === 0) throw new MathError('unsupported', 'The set is empty');
   const statement = writeSetStatement(intervals, variable);
+  const values = [formatAscii(statement)];
+  if (usesSetBuilder) return { values, ...writeSetBuilder(variable, statement, learner.language) };
   const { text, markup } = formatIntervals(intervals);
   const isList = statement.kind === 'and' || statement.kind === 'truth';
   return {
-    values: [formatAscii(statement)],
+    values,
     text: isList ? `${text} (${formatText(statement, learner.language)})` : text,
     markup,
   };
 }
 
-function concludeDomain(derivation: Derivation, intervals: Interval[], variable: string): Answer {
-  const answer = createSetAnswer(intervals, variable, derivation);
+function concludeDomain(
+  derivation: Derivation,
+  intervals: Interval[],
+  { variable, usesSetBuilder }: Pick<Subject, 'variable' | 'usesSetBuilder'>,
+): Answer {
+  const answer = createSetAnswer(intervals, variable, derivation, usesSetBuilder);
   const { text, markup } = formatIntervals(intervals);
   derivation.addStep({
     markup,
@@ -231,7 +239,7 @@ function concludeDomain(derivation: Derivation, intervals: Interval[], variable:
 }
 
 export function answerDomain(derivation: Derivation, subject: Subject): Answer {
-  return concludeDomain(derivation, findDomain(derivation, subject), subject.variable);
+  return concludeDomain(derivation, findDomain(derivation, subject), subject);
 }
 
 export function answerPiecewiseDomain(
@@ -247,5 +255,5 @@ export function answerPiecewiseDomain(
     markup: parts.map((part) => formatIntervals(part).markup).join(' \\cup '),
     text: DOMAIN_TEXT.joinPieces,
   });
-  return concludeDomain(derivation, uniteIntervals(parts.flat()), variable);
+  return concludeDomain(derivation, uniteIntervals(parts.flat()), { variable });
 }

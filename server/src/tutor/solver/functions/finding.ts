@@ -14,6 +14,8 @@ export interface Subject {
   expression: Expression;
   /** The inputs to which the problem limits the function. */
   restriction: Statement | null;
+  /** Set when a domain or a range is wanted as "{x | …}" and not as intervals. */
+  usesSetBuilder?: boolean;
 }
 
 /** One of the things that a problem asks for. */

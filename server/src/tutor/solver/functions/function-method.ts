@@ -5,7 +5,6 @@ import type { Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS, SIMPLIFY, SOLVE } from '../core/instructions';
 import type { MethodResult, Problem } from '../core/method';
-import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText, namesOperation, type Prose } from '../core/read-prose';
 import { parseCapture } from '../core/template';
 import { STATE_EXCLUSIONS } from '../expressions/instructions';
@@ -25,43 +24,23 @@ import {
   QUESTION_WORDS,
 } from './questions';
 import { answerRate, AVERAGE_RATE, DIFFERENCE_QUOTIENT, extractInterval } from './rates';
+import {
+  ADJACENT_CALLS,
+  asksForSetBuilder,
+  DECISION_CUE,
+  DEFINED_VALUES,
+  FUNCTION_CUE,
+  INVERSE_CALL,
+  INVERSE_REQUEST,
+  NAMED_OPERATION,
+  NUMBER_PARITY,
+  ONE_TO_ONE_QUESTION,
+  OPERATION_NAMES,
+  REAL_INPUT,
+  SIMPLIFICATION_CUE,
+  YES_NO_CUE,
+} from './request-patterns';
 import { answerSignChange, INTERMEDIATE_VALUE, ZERO_CLAIM } from './sign-change';
-
-const FUNCTION_CUE =
-  /[a-z] ?\([a-zθ](?:, ?[a-z])*\) ?=|= ?\{|domain|domini|range|invers|asym|asint|real number|rate of|amplitud|period|shift|周期|振幅|आयाम|आवर्त|定义域|值域|反函数|渐近线|प्रा[ंन]|प्रतिलोम|परिसर/i;
-const INVERSE_CALL = /^([a-z])\^\(?-1\)?(?: ?\((.+)\))?$/i;
-const NUMBER_PARITY = /(?:even|odd) (?:number|integer|value)|such that/i;
-
-const YES_NO_CUE = /\b(?:whether|if|are|is|verify|show|son)\b|是否|क्या/i;
-const INVERSE_REQUEST = /\b(?:find|what is|determine|give|write) (?:the|its|each) inverse/i;
-const ONE_TO_ONE_QUESTION = /\b(?:whether|if|is)\b.*(?:1|one)-to-(?:1|one)(?! function [a-z]\b)/i;
-/** A request for the simplified rule beside the domain. */
-const SIMPLIFICATION_CUE = new RegExp(
-  [
-    String.raw`^(?:simplify|reduce|multiply|divide|add|subtract|perform)\b`,
-    String.raw`\band (?:then )?simplify`,
-    String.raw`\bsimplify (?:the function |[a-z]\([a-z]\) )?and\b`,
-  ].join('|'),
-  'i',
-);
-const DECISION_CUE = /whether|decide|classify|verify|show that|for (?:which|what)/i;
-/** Every input is real unless the problem says otherwise. */
-const REAL_INPUT =
-  /, (?:where )?[a-z] (?:is a real number|∈ ?[Rℝ])|\bfor real numbers [a-z](?: (?:or|and) [a-z])?/gi;
-
-/** In a list of calls, a line break may have become a space. */
-const ADJACENT_CALLS = /(?<=\)) (?=\d* ?[a-z] ?\(|\()/i;
-
-/** In "the sum f + g" the noun only names the math after it. */
-const OPERATION_NAMES = createInstruction('sum, difference, product, quotient');
-
-const OPERATION_NOUN = String.raw`\b(?:sum|difference|product|(?<!difference )quotient)\b`;
-const OPERAND_AND_OPERATOR = String.raw`\(*[a-z](?:\([a-z]\))?\)? ?[-+*/]`;
-/** An operation's name that is not followed by its math, as it is in "the sum f(x) + g(x)". */
-const NAMED_OPERATION = new RegExp(
-  `${OPERATION_NOUN}(?! (?:quotient|${OPERAND_AND_OPERATOR}))`,
-  'i',
-);
 
 const readProse = createProseReader([
   GIVEN_WORDS,
@@ -122,7 +101,10 @@ function answerQuestions(request: FunctionRequest, questions: Question[]): Answe
   for (const { label, findAnswer } of asksForInverse
     ? listInverseQuestions(questions)
     : questions) {
-    const answer = findAnswer(derivation, subject);
+    const answer = findAnswer(derivation, {
+      ...subject,
+      usesSetBuilder: asksForSetBuilder(request.problem),
+    });
     if (!answer) return null;
     findings.push({ ...answer, label: label[derivation.learner.language] });
   }
@@ -267,9 +249,9 @@ function answerRequest(request: FunctionRequest, interval: [string, string] | nu
 export function answerFunctionProblem(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
   if (!FUNCTION_CUE.test(text) || NUMBER_PARITY.test(text)) return null;
-  // A set is answered in interval notation.
-  if (/set.builder/i.test(text) && !/interval/i.test(text)) return null;
-  const piecewise = extractPiecewiseFunctions(text.replace(REAL_INPUT, ''));
+  const piecewise = extractPiecewiseFunctions(
+    text.replace(REAL_INPUT, '').replace(DEFINED_VALUES, 'domain: $<body>'),
+  );
   const { remainder, interval } = extractInterval(piecewise.remainder);
   const prose = readProse(remainder);
   const givens = prose.hasInstruction(SOLVE)
@@ -281,5 +263,6 @@ export function answerFunctionProblem(problem: Problem): MethodResult | null {
     { problem, prose, givens, targets: listTargets(givens), derivation },
     interval,
   );
+  if (asksForSetBuilder(problem) && !answer?.text.includes('{')) return null;
   return answer && { derivation, topicIds: ['functions'], answer };
 }

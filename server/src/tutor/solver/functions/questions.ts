@@ -12,7 +12,7 @@ import { WAVE_QUESTIONS } from './waves';
 
 export const DOMAIN = createInstruction(
   `domain, domains, natural domain, implied domain, restrictions that must be placed on the variable,
-   represents a real number, is a real number, is defined, dominio, 定义域, 自变量的取值范围, प्रांत, प्रान्त`,
+   represents a real number, is a real number, is defined, is meaningful, dominio, 定义域, 自变量的取值范围, प्रांत, प्रान्त`,
 );
 export const RANGE = createInstruction('range, ranges, rango, recorrido, 值域, परिसर');
 export const INVERSE = createInstruction('inverse, inverses, inversa, 反函数, प्रतिलोम');

@@ -181,5 +181,5 @@ export function findRange(derivation: Derivation, subject: Subject): Interval[] 
 
 export function answerRange(derivation: Derivation, subject: Subject): Answer | null {
   const range = findRange(derivation, subject);
-  return range && createSetAnswer(range, 'y', derivation);
+  return range && createSetAnswer(range, 'y', derivation, subject.usesSetBuilder);
 }

@@ -4,6 +4,7 @@ import { getRelations } from '../../verifier/line-features';
 import type { Area, LineMethod, MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { formatSigned } from '../core/random';
+import { isImpliedRestriction } from '../equations/equation-methods';
 import { supportNumberForms } from '../equations/number-forms';
 import { asksOtherQuestion } from '../equations/other-questions';
 import {
@@ -54,6 +55,16 @@ const INEQUALITY_KEYWORDS = [
   'graphing',
 ] as const;
 
+/** Drops the "x ≠ 3" that follows an inequality which is undefined at 3. */
+function removeImpliedRestrictions(line: Statement | null): Statement | null {
+  if (line?.kind !== 'and') return line;
+  const [first, ...conditions] = line.parts;
+  const isImplied =
+    first?.kind === 'relation' &&
+    conditions.every((condition) => isImpliedRestriction(condition, first));
+  return isImplied ? first : line;
+}
+
 function solveInequalityRequest(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
   if (
@@ -61,7 +72,7 @@ function solveInequalityRequest(problem: Problem): MethodResult | null {
     hasOnlyFunctionConditions(request)
   )
     return null;
-  const line = getRequestedStatement(request);
+  const line = removeImpliedRestrictions(getRequestedStatement(request));
   const unknowns = getNamedUnknowns(request);
   const isRequested =
     asksForSolutions(problem) ||

@@ -40,8 +40,8 @@ import { tryCreateForm } from '../symbolic/create-form';
 import { getRational } from '../symbolic/form';
 import { simplifyLine } from '../symbolic/simplify';
 import { CHANGE_OF_BASE, CONDENSE, EXPAND_LOGARITHM, LOGARITHM_WORDS } from './instructions';
+import { absorbExponentCoefficient, matchPowerBase, splitExponentSum } from './power-rules';
 import {
-  absorbExponentCoefficient,
   expandLogarithm,
   factorArgument,
   invertArgument,
@@ -51,7 +51,6 @@ import {
   LOGARITHM_VALUE_RULES,
   matchBases,
   moveCoefficientUp,
-  splitExponentSum,
   splitIntegerArgument,
   writeConstantAsLogarithm,
 } from './rules';
@@ -113,6 +112,7 @@ function removeLogarithms(derivation: Derivation): boolean {
   applyRules(work, [
     ...LOGARITHM_VALUE_RULES,
     absorbExponentCoefficient,
+    matchPowerBase,
     splitExponentSum,
     joinLogarithmQuotient,
   ]);

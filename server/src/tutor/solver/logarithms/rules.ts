@@ -187,38 +187,6 @@ export function invertArgument(node: Expression, { parent }: RuleContext): RuleS
   return [{ result, text: LOGARITHM_TEXT.moveCoefficientUp, parameters: { exponent } }];
 }
 
-/** e^(2 ln x) becomes e^(ln x²), and e^(-ln x) becomes e^(ln x⁻¹). */
-export function absorbExponentCoefficient(node: Expression): RuleSteps | null {
-  if (node.kind !== 'power' || isLogarithm(node.exponent)) return null;
-  const { coefficient, factors } = splitTerm(node.exponent);
-  const logarithm = factors.find(isLogarithm);
-  if (!logarithm || !areIdentical(logarithm.base, node.base)) return null;
-  const exponent = createTerm({
-    coefficient,
-    factors: factors.filter((factor) => factor !== logarithm),
-  });
-  const result = createPower(
-    node.base,
-    createLogarithm(node.base, createPower(logarithm.argument, exponent)),
-  );
-  return [{ result, text: LOGARITHM_TEXT.moveCoefficientUp, parameters: { exponent } }];
-}
-
-/** 10^(2 + log 3) becomes 10²·10^(log 3). */
-export function splitExponentSum(node: Expression): RuleSteps | null {
-  if (
-    node.kind !== 'power' ||
-    node.exponent.kind !== 'sum' ||
-    !containsNode(node.exponent, isLogarithm)
-  )
-    return null;
-  const result = createProduct(
-    node.exponent.terms.map((term) => createPower(node.base, term)),
-    'dot',
-  );
-  return [{ result, text: LOGARITHM_TEXT.splitExponentSum }];
-}
-
 /** 2 + log₃(x) becomes log₃(3²) + log₃(x). */
 export function writeConstantAsLogarithm(
   node: Expression,

@@ -25,7 +25,10 @@ export const LONG_DIVISION = createInstruction(
   `as a sum or difference, as a sum or a difference,
    as a sum,
    reduce to integral or mixed expressions, to a mixed expression, to mixed expressions, as a mixed expression,
-   to a mixed quantity,
+   to a mixed quantity, a polynomial plus a proper fraction, a polynomial plus a proper rational fraction,
+   a polynomial plus a proper rational function, a term plus a proper rational fraction,
+   a polynomial and a proper fraction, a polynomial and a proper rational function,
+   a polynomial and a proper rational expression, quotient plus remainder over divisor,
    long division, polynomial long division, polynomial division, división larga, 长除法, 竖式, लंबा भाग`,
 );
 export const SYNTHETIC_DIVISION = createInstruction(
@@ -36,7 +39,7 @@ export const REMAINDER = createInstruction(
 );
 export const DIVISION_WORDS = createInstruction(
   `on dividing, division algorithm, over the divisor, any remainder,
-   arrange, reduce,
+   arrange, reduce, improper, improper fraction, improper rational function, improper rational functions, as, sum of,
    specify, state, sum of a polynomial and an algebraic fraction,
    as a sum of a polynomial and a fraction, divisor, dividend, hint, ensure the equation is in the form required by synthetic division,
    divide the dividend and divisor by the coefficient of the linear term in the divisor`,

@@ -4,7 +4,6 @@ import {
   createDifference,
   createNegation,
   createOpposite,
-  createPower,
   createProduct,
   createRational,
   createSum,
@@ -217,7 +216,7 @@ function createBinomialSteps(
   ];
 }
 
-/** Expands a power of a binomial by its pattern, and splits one factor off a longer sum's power. */
+/** Expands a power of a sum as a binomial in its last term. A longer sum's square is multiplied out. */
 export function expandPowerOfSum(node: Expression, { derivation }: RuleContext): RuleSteps | null {
   if (node.kind !== 'power' || node.base.kind !== 'sum') return null;
   const numeral = readNumeral(node.exponent);
@@ -225,12 +224,16 @@ export function expandPowerOfSum(node: Expression, { derivation }: RuleContext):
     return null;
   if (isKeptFactored(node, derivation.line)) return null;
   const exponent = numeral.value.valueOf();
-  const [a, b, ...otherTerms] = node.base.terms;
-  if (a && b && otherTerms.length === 0) return createBinomialSteps(a, b, exponent, derivation);
-  const rest =
-    exponent === 2 ? { ...node.base } : createPower(node.base, createRational(exponent - 1));
+  const { base } = node;
+  const [a, b] = [createSum(base.terms.slice(0, -1)), base.terms.at(-1)];
+  if (b && (base.terms.length === 2 || exponent > 2))
+    return createBinomialSteps(a, b, exponent, derivation);
   return [
-    { result: createProduct([node.base, rest]), text: EXPANSION_TEXT.writePowerAsProduct, topicId },
+    {
+      result: createProduct([base, { ...base }]),
+      text: EXPANSION_TEXT.writePowerAsProduct,
+      topicId,
+    },
   ];
 }
 

@@ -46,7 +46,7 @@ export const GENERAL_WORDS = [
   starting, representing, represented, represents, illustrate, illustrating, locate,
   verification, real-valued, given above, como, indica, mediante, metodo, por, al, todas, todos,
   funcion, incognita[s], o, 在, 中, 上, 所有, 全部, 关于, 这个, 该, 及, 并且, 方法, सभी, द्वारा, विधि, दिए गए,
-  दी गई, प्रत्येक, reasoning, clear, full, fully, describe, deduce, establish, seek, ascertain,
+  दी गई, प्रत्येक, reasoning, clear, full, fully, describe, deduce, examine, investigate, establish, seek, ascertain,
   work out, figure out, find out, write down, note down, i.e, that is, in order (that|to),
   namely, whereby, being, been, were, did, get[s], gives, got, yield[s], result[s] in, made,
   takes, having, missing (value|values|variable), certain, particular, usual, ordinary,

@@ -1,4 +1,5 @@
 import { foldAccents } from '../../core/phrases';
+import { separateConditions } from '../../core/read-assumptions';
 import { extractRoundingRequest } from '../../core/rounding-request';
 import { SIGNIFICANT_FIGURES } from '../significant-figures';
 import { rewordText } from './reword-text';
@@ -29,7 +30,7 @@ export function prepareText(sourceText: string): string {
   const request = extractRoundingRequest(
     foldAccents(sourceText).replace(SIGNIFICANT_FIGURES, ''),
   ).remainder;
-  return rewordText(request.replace(LABEL_BEFORE_MATH, partSeparator))
+  return rewordText(separateConditions(request).replace(LABEL_BEFORE_MATH, partSeparator))
     .replace(PART_LABEL, (_label, index: number, text: string) =>
       isBetweenRelations(text, index) ? PART_MARK : ';',
     )

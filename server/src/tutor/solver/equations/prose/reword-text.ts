@@ -8,7 +8,7 @@ const LETTER = String.raw`[a-zθ](?![\w(']| ?[-+*/^])`;
 const LEGEND_ITEM = `[a-z] ?(?:=|is|represents) ?(?:the )?${QUANTITY}`;
 const REAL_MEMBER = String.raw`([a-z]) ?∈ ?(?:\\mathbb\{R\}|ℝ|R)`;
 const SOLUTION_COUNT =
-  '(?:(?:exactly )?1|a unique|no|infinitely many|infinite|an infinite number of)(?: solutions?)?';
+  '(?:(?:exactly )?1|2|(?:a )?unique|no|infinitely many|(?:an )?infinite(?: number of)?)(?: (?:distinct|repeated|real|complex|non-?real))*(?: (?:solution|root)s?)?';
 
 /** Two equations that are numbered after their right sides, as in "x + y = 5 (1), x − y = 1 (2)". */
 export const NUMBERED_EQUATIONS =

@@ -47,7 +47,7 @@ const STATEMENT_WORDS = `equality, equalities, statement[s], sentence[s], number
 /** Ways of working that the steps follow wherever they fit. */
 const METHOD_WORDS = `(by|you) first, (by|by first|or|and|then|first) (adding|subtracting|multiplying|dividing),
   undo, undoing[ the| each] operation[s], transpose, transposing, transposition, rearranging,
-  manipulating, reducing[ them],
+  transform, transforming, manipulating, reducing[ them],
   equating[ the] (exponents|indices|arguments|expressions|values),
   setting[ the][ 2] (exponents|arguments|expressions|equations) equal,
   [by the ]reciprocal[s] of the coefficient[s], by the reciprocal,
@@ -83,7 +83,7 @@ const METHOD_WORDS = `(by|you) first, (by|by first|or|and|then|first) (adding|su
 
 /** Names of the answer, and remarks that every answer here satisfies. */
 const RESULT_WORDS = `solution set[s], set-builder notation, set builder notation, inequality notation,
-  (general|unique) solution[s], (1|one) solution for, range of values,
+  (general|unique) solution[s], (1|one) solution for, (range|set) of[ the][ possible] values,
   (as|in) [an ]ordered (pair|triple)[s], ordered (pair|triple)[s], point[s], coordinates,
   (the |)corresponding points, x-value[s], y-value[s],
   (approximate|approximation|approximations), parametric (form|solution[s]),
@@ -155,16 +155,15 @@ export const SOLVING_WORDS = {
     CLASSIFY,
     `identity, contradiction, as conditional, if it has no solution, inconsistent equation, (if the equation is|is) not conditional, clasifica`,
   ),
-  systemClass: 'consistent, inconsistent, dependent, independent',
+  systemClass: 'consistency, consistent, inconsistent, dependent, independent',
   coefficients: 'coefficients, coeficientes, 各项系数, गुणांक',
   standardForm: 'standard form, general form, forma general, 一般形式, मानक रूप',
-  equalRoots: `(2 equal|equal|2 real and equal|real and equal|a repeated|a double|exactly 1[ real]|only 1[ real]) (root|solution)[s], raíces iguales, una raíz doble,
-    有两个相等的实数根, मूल बराबर`,
   completedSquare: `(value|number|constant|term)[ of c] that (completes the square|makes (it|each trinomial|the trinomial|the expression) a perfect square[ trinomial]), add a term to, missing (term|constant), (term|number|constant) (must|should) be added, perfect square[ trinomial], square of a binomial, binomial square[d]`,
   discriminant: listPhrases(DISCRIMINANT),
   count: listPhrases(
     ROOT_COUNT,
     `(number|type|types|kind|nature|number and (type|types|kind|nature))[ of][ the][ real| distinct| distinct real] (${ROOTS}|x-intercepts),
+     (nature|type|kind|number) of[ the] solution,
      how many[ real| distinct| distinct real] (${ROOTS}|x-intercepts), and what (type|kind), (describe|discuss|comment on) the nature of the ${ROOTS}`,
   ),
   /** The answer would be the name of a method, unless the text goes on with "then solve". */

@@ -1,0 +1,37 @@
+import { describe, expect, test } from 'vitest';
+import { getSolution, getSolveResult } from '../solver-helpers';
+
+describe('a condition beside a statement', () => {
+  test.each([
+    ['Solve ax + 2 = 7 - x (a ≠ -1)', 'x = 5/(a + 1)'],
+    ['Solve 18/n = -3 (n ≠ 0)', 'n = −6'],
+    ['Solve (x-2)/(x+3) ≤ 0, x ≠ -3', '−3 < x ≤ 2'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+
+  test.each(['Solve for x: x^2 = a (a < 0)', 'Solve x - 2 ≤ 0, x ≠ -3'])(
+    '%s is unsupported',
+    (text) => {
+      expect(getSolveResult(text).status).toBe('unsupported');
+    },
+  );
+});
+
+describe('a radical in a denominator', () => {
+  test.each([['Solve (sqrt(x) + 1)/(sqrt(x) - 1) = (sqrt(x) + 5)/(sqrt(x) + 1)', 'x = 9']])(
+    '%s',
+    (text, expected) => {
+      expect(getSolution(text).answer.text).toBe(expected);
+    },
+  );
+});
+
+describe('the values that an expression allows', () => {
+  test.each([
+    ['For what values of x is sqrt(x-7) defined?', '[7, ∞)'],
+    ['Find the domain of f(x) = 1/(x+4) in set-builder notation', '{x | x ≠ −4}'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+});
