@@ -125,4 +125,26 @@ export const COEFFICIENT_TEXT = {
       'धनात्मक विविक्तकर से दो भिन्न वास्तविक मूल मिलते हैं, 0 से एक, और ऋणात्मक से कोई नहीं।',
     ],
   },
+  writeFromSumAndProduct: {
+    en: [
+      'Use the sum and the product',
+      'We subtract the sum, {sum}, times x from x², and add the product, {product}.',
+      'Multiplying out (x − r)(x − s) gives x² − (r + s)x + r · s.',
+    ],
+    es: [
+      'Usa la suma y el producto',
+      'A x² le restamos la suma, {sum}, por x, y le sumamos el producto, {product}.',
+      'Al desarrollar (x − r)(x − s) se obtiene x² − (r + s)x + r · s.',
+    ],
+    zh: [
+      '利用两根的和与积',
+      '用 x² 减去两根之和 {sum} 乘 x，再加上两根之积 {product}。',
+      '展开 (x − r)(x − s) 得 x² − (r + s)x + r · s。',
+    ],
+    hi: [
+      'योग और गुणनफल का उपयोग करें',
+      'हम x² में से योग {sum} गुणा x घटाते हैं, और गुणनफल {product} जोड़ते हैं।',
+      '(x − r)(x − s) का प्रसार x² − (r + s)x + r · s है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -298,6 +298,72 @@ export const EXPRESSION_TEXT = {
       'ऋणात्मक मान का विपरीत धनात्मक होता है, जैसा निरपेक्ष मान को होना चाहिए।',
     ],
   },
+  takeNextExpression: {
+    en: [
+      'Take one expression',
+      'We write this expression without brackets and with its like terms combined.',
+      'Two expressions are easy to compare once both are in simplest form.',
+    ],
+    es: [
+      'Toma una expresión',
+      'Escribimos esta expresión sin paréntesis y con los términos semejantes reducidos.',
+      'Es fácil comparar dos expresiones cuando ambas están simplificadas.',
+    ],
+    zh: [
+      '先看一个式子',
+      '把这个式子写成不含括号、同类项已合并的形式。',
+      '两个式子都化成最简形式后就容易比较。',
+    ],
+    hi: [
+      'एक व्यंजक लें',
+      'हम इस व्यंजक को बिना कोष्ठक के, समान पद जोड़कर लिखते हैं।',
+      'दोनों व्यंजक सरलतम रूप में हों तो उनकी तुलना आसान होती है।',
+    ],
+  },
+  haveSameTerms: {
+    en: [
+      'Compare the results',
+      '{left} and {right} have the same terms, so the expressions are equivalent.',
+      'Equivalent expressions have the same value for every value of their letters.',
+    ],
+    es: [
+      'Compara los resultados',
+      '{left} y {right} tienen los mismos términos, así que las expresiones son equivalentes.',
+      'Dos expresiones equivalentes valen lo mismo para cualquier valor de sus letras.',
+    ],
+    zh: [
+      '比较结果',
+      '{left} 和 {right} 的各项相同，所以两个式子恒等。',
+      '恒等的式子，字母取任何值时结果都相同。',
+    ],
+    hi: [
+      'परिणामों की तुलना करें',
+      '{left} और {right} के पद एक जैसे हैं, इसलिए व्यंजक तुल्य हैं।',
+      'तुल्य व्यंजकों का मान चरों के हर मान के लिए बराबर होता है।',
+    ],
+  },
+  haveDifferentTerms: {
+    en: [
+      'Compare the results',
+      '{left} and {right} differ in at least one term, so the expressions are not equivalent.',
+      'They may agree for some values of their letters, but not for all.',
+    ],
+    es: [
+      'Compara los resultados',
+      '{left} y {right} difieren en al menos un término, así que las expresiones no son equivalentes.',
+      'Pueden coincidir para algunos valores de sus letras, pero no para todos.',
+    ],
+    zh: [
+      '比较结果',
+      '{left} 和 {right} 至少有一项不同，所以两个式子不恒等。',
+      '字母取某些值时它们可能相等，但不是对所有值都相等。',
+    ],
+    hi: [
+      'परिणामों की तुलना करें',
+      '{left} और {right} में कम से कम एक पद अलग है, इसलिए व्यंजक तुल्य नहीं हैं।',
+      'चरों के कुछ मानों पर वे बराबर हो सकते हैं, पर सभी पर नहीं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;
 
 export const NOT_REAL_ANSWERS = {

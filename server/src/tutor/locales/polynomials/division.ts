@@ -311,4 +311,26 @@ export const DIVISION_TEXT = {
       'गुणनखंड प्रमेय के अनुसार, भाजक तभी गुणनखंड है जब कुछ शेष न बचे।',
     ],
   },
+  matchRemainder: {
+    en: [
+      'Use the given remainder',
+      'The remainder must be {value}, so we write that as an equation.',
+      'The value we found is the remainder of the division by {divisor}.',
+    ],
+    es: [
+      'Usa el residuo dado',
+      'El residuo debe ser {value}, así que lo escribimos como una ecuación.',
+      'El valor que hallamos es el residuo de la división entre {divisor}.',
+    ],
+    zh: [
+      '利用已知的余数',
+      '余数必须是 {value}，据此列出方程。',
+      '求出的值就是除以 {divisor} 的余数。',
+    ],
+    hi: [
+      'दिए गए शेषफल का उपयोग करें',
+      'शेषफल {value} होना चाहिए, इसलिए हम इसे समीकरण के रूप में लिखते हैं।',
+      'हमने जो मान निकाला, वही {divisor} से भाग का शेषफल है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -133,4 +133,26 @@ export const ROOT_INDEX_TEXT = {
       'सम मूल कभी ऋणात्मक नहीं होता, इसलिए ऋणात्मक गुणनखंड का चिह्न खो जाता।',
     ],
   },
+  assumePositiveBases: {
+    en: [
+      'Take the variables as positive',
+      'We take {variables} as positive, so that every root can be written as an exponent.',
+      'The rules for fractional exponents hold for positive bases.',
+    ],
+    es: [
+      'Toma las variables como positivas',
+      'Suponemos que {variables} tiene valor positivo, para poder escribir cada raíz como exponente.',
+      'Las reglas de los exponentes fraccionarios valen para bases positivas.',
+    ],
+    zh: [
+      '把字母看作正数',
+      '把 {variables} 看作正数，每个根式就都能写成指数形式。',
+      '分数指数幂的运算法则适用于正的底数。',
+    ],
+    hi: [
+      'चरों को धनात्मक मानें',
+      'हम {variables} को धनात्मक मानते हैं, ताकि हर मूल को घातांक के रूप में लिख सकें।',
+      'भिन्नात्मक घातांकों के नियम धनात्मक आधारों पर लागू होते हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -249,4 +249,48 @@ export const RADICAL_TEXT = {
       'निरपेक्ष मान केवल उन गुणनखंडों के लिए ज़रूरी है जो ऋणात्मक हो सकते हैं।',
     ],
   },
+  keepPositiveValue: {
+    en: [
+      'Drop the absolute value bars',
+      '{operand} is positive, so it equals its absolute value.',
+      'A decimal estimate shows the sign of the number inside the bars.',
+    ],
+    es: [
+      'Quita las barras de valor absoluto',
+      '{operand} es positivo, así que es igual a su valor absoluto.',
+      'Una estimación decimal muestra el signo del número entre las barras.',
+    ],
+    zh: [
+      '去掉绝对值符号',
+      '{operand} 是正数，它的绝对值是它本身。',
+      '估算一下，就能知道绝对值里的数的符号。',
+    ],
+    hi: [
+      'निरपेक्ष मान के चिह्न हटाएँ',
+      '{operand} धनात्मक है, इसलिए यह अपने निरपेक्ष मान के बराबर है।',
+      'दशमलव अनुमान से अंदर की संख्या का चिह्न पता चलता है।',
+    ],
+  },
+  negateNegativeValue: {
+    en: [
+      'Take the opposite',
+      '{operand} is negative, so its absolute value is its opposite.',
+      'A decimal estimate shows the sign of the number inside the bars.',
+    ],
+    es: [
+      'Toma el opuesto',
+      '{operand} es negativo, así que su valor absoluto es su opuesto.',
+      'Una estimación decimal muestra el signo del número entre las barras.',
+    ],
+    zh: [
+      '取相反数',
+      '{operand} 是负数，它的绝对值是它的相反数。',
+      '估算一下，就能知道绝对值里的数的符号。',
+    ],
+    hi: [
+      'विपरीत लें',
+      '{operand} ऋणात्मक है, इसलिए इसका निरपेक्ष मान इसका विपरीत है।',
+      'दशमलव अनुमान से अंदर की संख्या का चिह्न पता चलता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -18,7 +18,7 @@ import { listPossibleZeros } from './possible-zeros';
 import { identifyCoefficients } from './quadratic-coefficients';
 import { supportRestrictions } from './restrictions';
 import { findRootCondition } from './root-conditions';
-import { findRootSumOrProduct } from './root-sums';
+import { findRootSumOrProduct, writeQuadraticFromSums } from './root-sums';
 import { solveSentence } from './sentences';
 import { testSolutions } from './test-solution';
 import { TRANSLATE_PHRASE_METHOD } from './translate-phrase';
@@ -59,6 +59,7 @@ const BASE_AREA: Area = {
     findUnknownCoefficients,
     solveVariation,
     writeEquationFromRoots,
+    writeQuadraticFromSums,
     solveSentence,
     findConsecutiveIntegers,
     TRANSLATE_PHRASE_METHOD,

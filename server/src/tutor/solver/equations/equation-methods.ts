@@ -42,6 +42,8 @@ import type { QuadraticMethod } from './strategy';
 const METHOD_NAMES = Object.keys(QUADRATIC_METHODS) as QuadraticMethod[];
 const USUAL_PARAMETERS = ['a', 'b', 'c', 'd', 'k', 'm', 'n', 'p', 'q'];
 const SUBSTITUTION_HINT = /\b(?:the substitution|letting|putting|substituting) (?<name>[a-z]) ?=/i;
+/** "… has real roots" is a condition on a parameter, which no rearrangement answers. */
+const ROOT_CONDITION = /=[^.=]* (?:has|have) [a-z\d -]*(?:root|solution|zero)/i;
 const SIGN_OPERATORS = { positiveRoots: '>', negativeRoots: '<' } as const;
 const EQUATION_KEYWORDS = [
   ...SOLVING_KEYWORDS,
@@ -198,6 +200,7 @@ export function solveEquationRequest(problem: Problem): MethodResult | null {
     request.hasKeyword('classify');
   if (!isRequested || otherUnknowns.length > 0) return null;
   if (unknown && !isNamedUnknownOf(equation, unknown, problem)) return null;
+  if (parameters.length > 0 && ROOT_CONDITION.test(problem.sourceText)) return null;
   if (parameters.length > 0)
     return target ? rearrangeUnder(others, equation, target, problem) : null;
   const result = solveEquation(equation, problem, {

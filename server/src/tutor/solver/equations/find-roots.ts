@@ -63,7 +63,10 @@ const solveBySubstitution: Strategy = (equation, context) => {
   const isSingleRadical = parts.length === 1 && parts[0]?.kind === 'root';
   const hasSquaredFraction = containsNode(
     equation,
-    (node) => node.kind === 'power' && node.base.kind === 'quotient' && containsVariable(node.base),
+    (node) =>
+      node.kind === 'power' &&
+      containsVariable(node.base) &&
+      (node.base.kind === 'quotient' || hasVariableDenominator(node.base)),
   );
   return (parts.length === 0 && !hasSquaredFraction) || isSingleRadical
     ? null

@@ -3,10 +3,14 @@ import { COEFFICIENT_TEXT } from '../../locales/equations/coefficients';
 import {
   createEquation,
   createNegation,
+  createProduct,
   createQuotient,
   createRational,
+  createSum,
+  createVariable,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { containsVariable } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
@@ -16,6 +20,8 @@ import type { MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { applyRules } from '../core/rewrite';
 import { isEquation } from '../core/statements';
+import { writePower } from '../polynomials/polynomial-tree';
+import { ALGEBRA_RULES } from '../polynomials/rules';
 import { createTokenReader } from './prose/read-tokens';
 import { readFunctionBody } from './prose/solving-request';
 import { addCoefficientStep } from './quadratic-formula';
@@ -71,4 +77,43 @@ export function findRootSumOrProduct(problem: Problem): MethodResult | null {
     return labelAnswer(ANSWER_WORDS[relation][learner.language], answer);
   });
   return { derivation, topicIds: ['quadratic-equations'], answer: joinAnswers(answers) };
+}
+
+const readConstruction = createTokenReader<'sum' | 'product' | 'polynomial' | 'equation'>({
+  filler: 'roots, zeros, zeroes, form, construct, (the |)given numbers, equal to',
+  sum: 'sum',
+  product: 'product',
+  polynomial: 'quadratic[ polynomial| function]',
+  equation: 'quadratic equation',
+});
+
+/** Writes x² - sx + p from the sum s and the product p of its roots, which the text gives in the order of their names. */
+export function writeQuadraticFromSums(problem: Problem): MethodResult | null {
+  const request = /\bquadratic\b.*\bproduct\b/i.test(problem.sourceText)
+    ? readConstruction(problem)
+    : null;
+  if (!request?.hasOnly(['sum', 'product', 'polynomial', 'equation'], ['expression'])) return null;
+  const names = request.keywords.filter((name) => name === 'sum' || name === 'product');
+  const values = request.getOperands('expression').map(({ expression }) => expression);
+  const [sum, product] = (['sum', 'product'] as const).map((name) => values[names.indexOf(name)]);
+  if (!sum || !product || names.length !== 2 || values.length !== 2) return null;
+  if (values.some((value) => containsVariable(value))) return null;
+  const x = createVariable('x');
+  const polynomial = createSum([
+    writePower(x, 2),
+    createNegation(createProduct([sum, x], 'dot')),
+    product,
+  ]);
+  const derivation = new Derivation(problem.learner);
+  derivation.addStep({
+    line: request.hasKeyword('equation')
+      ? createEquation(polynomial, createRational(0))
+      : polynomial,
+    relation: 'start',
+    changedNodes: values,
+    text: COEFFICIENT_TEXT.writeFromSumAndProduct,
+    parameters: { sum, product },
+  });
+  applyRules(derivation, ALGEBRA_RULES);
+  return { derivation, topicIds: ['quadratic-equations'] };
 }

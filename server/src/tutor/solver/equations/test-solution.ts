@@ -1,6 +1,6 @@
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import { SUBSTITUTION_TEXT } from '../../locales/equations/substitution';
-import { createEquation, createVariable } from '../../math/builders';
+import { createEquation, createRational, createVariable } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type {
   Expression,
@@ -34,6 +34,7 @@ import { joinPatterns } from './prose/join-patterns';
 import { ProseRequest } from './prose/prose-request';
 import {
   getRequestedStatement,
+  readFunctionBody,
   readSolvingRequest,
   SOLVE_WORD,
   type SolvingRequest,
@@ -50,7 +51,9 @@ const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
 };
 
 const TEST_WORD =
-  /solution|\broot\b|satisf|\btrue\b|on the (?:graph|line|curve|parabola|circle)|soluci|解|हल/i;
+  /solution|\broots?\b|\bzero|\ba 0 of|satisf|\btrue\b|on the (?:graph|line|curve|parabola|circle)|soluci|解|हल/i;
+
+const ZERO_TEST = /\b(?:a|are(?: the)?) (?:zero(?:e?s)?|0|roots?) of\b/i;
 
 const VALUE_REQUEST =
   /\b(?:find|determine|give|state|what (?:is|are)) (?:all |the |its |another )+(?!following|given|ordered|point)/;
@@ -80,6 +83,19 @@ function assignCoordinates(coordinates: Expression[], statement: Statement): Ass
   if (names.length !== coordinates.length || coordinates.some((value) => containsVariable(value)))
     return null;
   return new Map(coordinates.map((value, index) => [names[index] ?? '', value]));
+}
+
+/** Reads the polynomial in "Is 3 a zero of x² - 9?" as an equation with 0. */
+function equateToZero(request: SolvingRequest): SolvingRequest {
+  return new ProseRequest(
+    request.tokens.map((token) => {
+      const body =
+        token.kind === 'keyword' || token.kind === 'statement' ? null : readFunctionBody(token);
+      return body && containsVariable(body)
+        ? { kind: 'statement', statement: createEquation(body, createRational(0)) }
+        : token;
+    }),
+  );
 }
 
 function readSolutionTest(request: SolvingRequest): SolutionTest | null {
@@ -182,15 +198,18 @@ export function testSolutions(problem: Problem): MethodResult | null {
     'onGraph',
     'or',
     'zeros',
+    'givenRoot',
     'substitution',
     'part',
   ] as const;
   if (
     !request?.hasKeyword('decision', 'question', 'onGraph') ||
+    (request.hasKeyword('givenRoot') && !ZERO_TEST.test(sourceText)) ||
     !request.hasOnly(keywords, ['statement', 'function', 'tuple', 'expression'])
   )
     return null;
-  const { statement, candidates = [] } = readSolutionTest(request) ?? {};
+  const { statement, candidates = [] } =
+    readSolutionTest(ZERO_TEST.test(sourceText) ? equateToZero(request) : request) ?? {};
   if (!statement) return null;
 
   const derivation = new Derivation(learner, statement);

@@ -37,6 +37,7 @@ import {
 import { FACTORIAL_QUOTIENT_METHOD } from '../rational-expressions/factorial-method';
 import { UNDEFINED_VALUES_METHOD } from '../rational-expressions/undefined-values-method';
 import { approximateValue, findExactAndRoundedValue } from './approximation-method';
+import { decideEquivalence } from './equivalence-method';
 import { evaluateGivens } from './evaluate-method';
 import { FORM_METHODS } from './form-methods';
 import { EXPRESSION_GENERATORS } from './generators';
@@ -68,6 +69,7 @@ export const EXPRESSIONS_AREA: Area = {
   textMethods: [
     evaluateGivens,
     simplifyUnderConditions,
+    decideEquivalence,
     SPOKEN_LOGARITHM_METHOD,
     ...SENTENCE_METHODS,
     writeWithNamedBase,

@@ -8,6 +8,7 @@ import {
   isStatement,
 } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
+import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { EVALUATE, SIMPLIFY } from '../core/instructions';
@@ -186,7 +187,9 @@ const writeWithoutExponents: NotationWriter = (derivation, line, { sourceText })
   )
     return false;
   applyRules(derivation, [writeRepeatedFactors]);
-  return !containsNode(derivation.line, ({ kind }) => kind === 'power');
+  if (containsNode(derivation.line, ({ kind }) => kind === 'power')) return false;
+  if (FOLLOWING_EVALUATION.test(sourceText)) applyRules(derivation, ARITHMETIC_RULES);
+  return true;
 };
 
 function createNotationMethod(

@@ -47,7 +47,7 @@ const WITHOUT_BARS = createInstruction(
    remove the absolute value[s| bars| signs| sign]`,
 );
 const REQUESTS = [SIMPLIFY, EVALUATE, CALCULATE];
-const BARS_REQUEST = /\b(?:without|remove)\b.*\babsolute value/i;
+export const BARS_REQUEST = /\b(?:without|remove)\b.*\babsolute value/i;
 const readProse = createProseReader([
   WITHOUT_BARS,
   ROOT_WORDS,

@@ -34,6 +34,7 @@ import {
   replaceExponentials,
   replaceFractionalPowers,
 } from '../polynomials/variable-change';
+import { splitMagnitude } from '../radicals/absolute-values';
 import { writeNumericPowerAsRoot } from '../radicals/notation';
 import { denestSquareRoot, recognizePolynomialPower } from '../radicals/perfect-powers';
 import { containsRoot, isImaginaryUnit, isRoot } from '../radicals/radicand';
@@ -45,11 +46,7 @@ import {
 } from '../radicals/root-indexes';
 import { divideRoots, multiplyRoots } from '../radicals/root-operations';
 import { createComplexRules, createRadicalRules, isAlwaysNonNegative } from '../radicals/rules';
-import {
-  createRadicandFactoringRule,
-  splitMagnitude,
-  type SignTest,
-} from '../radicals/simplify-roots';
+import { createRadicandFactoringRule, type SignTest } from '../radicals/simplify-roots';
 import { cancelCommonFactors } from '../rational-expressions/reduce-fraction';
 import {
   hasVariableDenominator,
@@ -256,7 +253,7 @@ export function simplifyAlgebraically(
       markup: assumedVariables
         .map((name) => `${formatTex(createVariable(name))} > 0`)
         .join(',\\quad '),
-      text: ROOT_INDEX_TEXT.assumePositive,
+      text: usesExponents ? ROOT_INDEX_TEXT.assumePositiveBases : ROOT_INDEX_TEXT.assumePositive,
       parameters: { variables: assumedVariables.join(', ') },
     });
   }

@@ -46,6 +46,7 @@ import {
 import { hasNamedForms } from './named-forms';
 import { applyPositiveExpressions } from './positive-expressions';
 import { asksForProperty } from './property-requests';
+import { BARS_REQUEST } from './sign-conditions';
 import { answerUnchangedExpression } from './simplest-form';
 import {
   getExpressionTopicIds,
@@ -147,7 +148,10 @@ function hasRequestedForm(derivation: Derivation, problem: LineProblem): boolean
   if (problem.hasInstruction(SINGLE_FRACTION) && isSumWithFraction(current)) return false;
   if (derivation.steps.length > 0 && hasUnsimplifiedRoots(current)) return false;
   const hasAbsoluteValue = containsNode(current, ({ kind }) => kind === 'call');
-  if (hasAbsoluteValue && NONZERO_BOUND.test(problem.sourceText)) return false;
+  const excludesBars = [NONZERO_BOUND, BARS_REQUEST].some((pattern) =>
+    pattern.test(problem.sourceText),
+  );
+  if (hasAbsoluteValue && excludesBars) return false;
   return hasNamedForms(current, problem.sourceText);
 }
 

@@ -204,7 +204,10 @@ function solveLogarithmicExpression(problem: LineProblem): MethodResult | null {
     return result;
   }
   if (!isBaseChanged && removeLogarithms(derivation)) return result;
-  if (countLogarithms() > 1 && problem.decimalPlaces === null) condenseLogarithms(derivation);
+  if (countLogarithms() > 1 && problem.decimalPlaces === null) {
+    condenseLogarithms(derivation);
+    if (!isBaseChanged) applyRules(derivation, [joinLogarithmQuotient]);
+  }
   if (!isBaseChanged) applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...LINEAR_RULES]);
   const isNumeric = countLogarithms() > 0 && !containsVariable(line);
   if (isNumeric || isBaseChanged) changeBase(derivation, readTargetBase(problem));

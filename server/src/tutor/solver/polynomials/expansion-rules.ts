@@ -153,7 +153,7 @@ export function getBinomialCoefficients(exponent: number): number[] {
   return row;
 }
 
-/** 3·(2x)²·3y becomes 3·4x²·3y. Returns null when every power is that of a single letter. */
+/** 3·(2x)²·3y becomes 3·4x²·3y. Returns null when every power is that of a letter or a sum. */
 function createPowerStep(pattern: Expression, writer: NumeralWriter): Rewrite | null {
   const changedNodes: Expression[] = [];
   const result = replaceNodes(pattern, (node) => {
@@ -163,6 +163,7 @@ function createPowerStep(pattern: Expression, writer: NumeralWriter): Rewrite | 
       exponent?.form !== 'integer' ||
       exponent.value.lt(2) ||
       node.base.kind === 'variable' ||
+      node.base.kind === 'sum' ||
       isNumber(node.base, 1)
     )
       return node;

@@ -1,15 +1,16 @@
 import { FACTORING_TEXT } from '../../locales/factoring/techniques';
 import { DIVISION_TEXT } from '../../locales/polynomials/division';
-import { createEquation, createQuotient, createRational } from '../../math/builders';
+import { createEquation, createQuotient } from '../../math/builders';
 import type { Expression, QuotientNode } from '../../math/expression';
 import { MathError } from '../../math/math-error';
-import { containsNode, containsVariable, getVariables } from '../../math/tree';
+import { containsNode, containsVariable, getVariables, isNumber } from '../../math/tree';
 import { createYesNoAnswer, getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { createProseReader, getProseText } from '../core/read-prose';
-import { createTemplateMethod } from '../core/template';
+import { createTemplateMethod, parseCapture } from '../core/template';
+import { simplifyRightSide } from '../equations/common-steps';
 import { solveForVariable } from '../equations/solve-for-variable';
 import { parseNamedExpression, parseOperands, resolveNames } from '../expressions/parse-operands';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
@@ -36,7 +37,7 @@ const FACTOR_QUESTION =
 const FACTORING_REQUEST = /\bgiven that|^if\b|\bfactori[sz]e|\bfactor (?!of|theorem)[^.?]/i;
 
 /** A product, a known factor and empty brackets, as in "6x² = 2x(__)". */
-const MISSING_FACTOR = /^([^=]+)=([^=?_□]+?) ?\*? ?\([-+?_□.… ]*\)$/;
+const MISSING_FACTOR = /^([^=]+)=([^=?_□]+?)(?: ?\*? ?\([-+?_□.… ]*\)| ?[*×·] ?[?_□]+)$/;
 
 const OTHER_FACTOR = createInstruction(
   'other factor, missing factor, factored form, factorization, otro factor, 另一个因式, दूसरा गुणनखंड',
@@ -148,12 +149,28 @@ export function answerFactorQuestion(problem: Problem): MethodResult | null {
     : findOtherFactor(first, second, problem);
 }
 
-/** "Find k if x - 1 is a factor of x² + x + k." */
+const UNKNOWN = '(?:(?:for )?(?:what|which) values? of )?(?<unknown>[a-z])';
+const FIND_UNKNOWN =
+  '(?:then )?(?:find|determine|calculate|what is)(?: the value of)? (?<unknown>[a-z])';
+const DIVIDEND = '(?:the polynomial )?{dividend}';
+const DIVISION_FACTS = [
+  `{divisor} (?:is )?a factor of ${DIVIDEND}`,
+  `${DIVIDEND} (?:is )?(?:exactly )?divisible by {divisor}`,
+  `${DIVIDEND} has {divisor} as a factor`,
+  `${DIVIDEND} (?:leaves|has|gives) (?:a |the )?remainder (?:of )?{remainder} (?:when divided|on division) by {divisor}`,
+  `${DIVIDEND} is divided by {divisor} (?:and )?the remainder is {remainder}`,
+  `the remainder when ${DIVIDEND} is divided by {divisor} is {remainder}`,
+];
+
+/** "Find k if x - 1 is a factor of x² + x + k", or if the division leaves a given remainder. */
 export const FACTOR_CONDITION_METHOD = createTemplateMethod(
-  [
-    '(?<unknown>[a-z]) (?:if|so that|such that|for which|given that|when) {divisor} is a factor of(?: the polynomial)? {dividend}',
-  ],
-  ({ unknown = '', divisor, dividend }, { learner }) => {
+  DIVISION_FACTS.flatMap((fact) => [
+    `${UNKNOWN} (?:if|is|so that|such that|for which|given that|when) ${fact}`,
+    `(?:(?:if|when|given that) )?${fact} ${FIND_UNKNOWN}`,
+  ]),
+  ({ unknown = '', divisor, dividend, remainder: givenRemainder = '0' }, { learner }) => {
+    const value = parseCapture(givenRemainder);
+    if (containsVariable(value)) return null;
     const [numerator, denominator] = [
       parseNamedExpression(dividend),
       parseNamedExpression(divisor),
@@ -170,12 +187,13 @@ export const FACTOR_CONDITION_METHOD = createTemplateMethod(
     )
       return null;
     derivation.addStep({
-      line: createEquation(remainder, createRational(0)),
+      line: createEquation(remainder, value),
       relation: 'start',
-      text: DIVISION_TEXT.setRemainderToZero,
-      parameters: { divisor: denominator },
+      text: isNumber(value, 0) ? DIVISION_TEXT.setRemainderToZero : DIVISION_TEXT.matchRemainder,
+      parameters: { divisor: denominator, value },
     });
     solveForVariable(derivation, unknown);
+    simplifyRightSide(derivation);
     return { derivation, topicIds: ['polynomial-division'] };
   },
 );

@@ -2,6 +2,7 @@ import type { Expression } from '../../math/expression';
 import { evaluateRoot } from '../arithmetic/powers';
 import type { Rule } from '../core/rewrite';
 import { ALGEBRA_RULES } from '../polynomials/rules';
+import { removeBarsOfConstant, removeBarsOfEvenPower } from './absolute-values';
 import {
   extractImaginaryUnit,
   multiplyImaginaryUnits,
@@ -30,7 +31,6 @@ import {
   factorSquareRadicand,
   moveSignOutOfOddRoot,
   raiseRoot,
-  removeBarsOfEvenPower,
   removeNegativeExponentsInRoot,
   splitRootOfFraction,
   type SignTest,
@@ -54,6 +54,7 @@ export function createRadicalRules(isNonNegative: SignTest): Rule[] {
     createIndexReductionRule(isNonNegative),
     createEvenRootPowerRule(isNonNegative),
     removeBarsOfEvenPower,
+    removeBarsOfConstant,
     multiplyRoots,
     divideRoots,
     reduceSumFraction,

@@ -110,34 +110,6 @@ export function createEvenRootPowerRule(isNonNegative: SignTest): Rule {
   };
 }
 
-/** |x|² becomes x². */
-export function removeBarsOfEvenPower(node: Expression): RuleSteps | null {
-  if (node.kind !== 'power' || node.base.kind !== 'call' || node.base.name !== 'abs') return null;
-  const exponent = readNumeral(node.exponent);
-  if (exponent?.form !== 'integer' || exponent.numerator % 2n !== 0n) return null;
-  return [
-    { result: createPower(node.base.argument, node.exponent), text: RADICAL_TEXT.removeBars },
-  ];
-}
-
-/** |-3x| becomes 3|x|, and |√x| becomes √x. */
-export function splitMagnitude(node: Expression): RuleSteps | null {
-  if (node.kind !== 'call' || node.name !== 'abs' || !containsVariable(node)) return null;
-  const { coefficient, factors } = splitTerm(node.argument);
-  const isNeverNegative = (factor: Expression): boolean =>
-    factor.kind === 'root'
-      ? factor.index % 2 === 0
-      : factor.kind === 'power' && readNumeral(factor.exponent)?.value.divisible(2) === true;
-  const outsideTerm = { coefficient: coefficient.abs(), factors: factors.filter(isNeverNegative) };
-  if (coefficient.equals(1) && outsideTerm.factors.length === 0) return null;
-  const inside = factors.filter((factor) => !isNeverNegative(factor));
-  const barred = inside.length > 0 ? [createCall('abs', createProduct(inside))] : [];
-  const result = createTerm({ ...outsideTerm, factors: [...outsideTerm.factors, ...barred] });
-  return [
-    { result, text: RADICAL_TEXT.splitMagnitude, parameters: { outside: createTerm(outsideTerm) } },
-  ];
-}
-
 /** ∛(-16) becomes -∛16. */
 export function moveSignOutOfOddRoot(node: Expression): RuleSteps | null {
   if (node.kind !== 'root' || node.index % 2 === 0 || node.radicand.kind !== 'negation')

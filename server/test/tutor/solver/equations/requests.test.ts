@@ -123,7 +123,7 @@ test.each([
 });
 
 test.each([
-  'Find the sum of the solutions of x^2 - 5x + 6 = 0',
+  'Find the difference of the solutions of x^2 - 5x + 6 = 0',
   'Find the extraneous solution of sqrt(x + 2) = x',
   'Do not solve 2x + 1 = 7',
   '(a) Solve the inequality x + 1 < 4 (b) Solve the inequality x + 1 > 4',

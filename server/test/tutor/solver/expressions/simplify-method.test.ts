@@ -54,7 +54,7 @@ describe('simplifying an expression', () => {
     '2x',
     'O(n^2)',
     'Is 3x + 2 a polynomial?',
-    'Find the sum of the roots of x^2 - 5x + 6',
+    'Find the ratio of the roots of x^2 - 5x + 6',
     'Find the denominator of 6x/8',
     'Solve x^2 + y^2',
     '(x + 1)^50',
@@ -74,7 +74,7 @@ describe('conditions and forms that are not simplest', () => {
     expect(getSolution(text).answer.text).toBe(expected);
   });
 
-  it.each(['Simplify √((x - 3)^2), where x ≥ 3', 'Simplify √(-16x^2)'])(
+  it.each(['Simplify √((x - 3)^2), where x ≥ 2', 'Simplify √(-16x^2)'])(
     'leaves %s unsupported',
     (text) => {
       expect(getSolveResult(text).status).toBe('unsupported');

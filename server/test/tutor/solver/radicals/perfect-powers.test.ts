@@ -31,7 +31,7 @@ describe('forms of a radical', () => {
     expect(getSolution(text, LEARNER).answer.text).toBe(expected);
   });
 
-  it.each(['Write as an entire radical: -2√3'])('does not answer: %s', (text) => {
+  it.each(['Write as an entire radical: 2 + √3'])('does not answer: %s', (text) => {
     expect(getSolveResult(text, LEARNER).status).not.toBe('solved');
   });
 });

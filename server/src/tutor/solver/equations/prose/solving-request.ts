@@ -32,7 +32,7 @@ export const SOLVE_WORD =
 const SOLUTION_WORD =
   /solution|solves|gauss|pronumeral|truth set|\bvalues?\b.*\bmakes?\b.*\btrue\b|isolate the (?:variable|unknown)|\broots?\b|the 0 of|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
 const REQUEST_MARK =
-  /[=<>≤≥≠]|zero|the 0 of|roots|values? of|such that|positive|negative|discriminant|square|the form\b|ceros|ra[ií]ces|零点|शून्यक/i;
+  /[=<>≤≥≠]|zero|\b0 of|roots|values? of|such that|positive|negative|discriminant|square|the form\b|ceros|ra[ií]ces|零点|शून्यक/i;
 
 const readRequest = createTokenReader<SolvingKeyword>(SOLVING_WORDS, removeQuantityLabels);
 

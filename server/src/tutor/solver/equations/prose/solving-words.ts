@@ -136,7 +136,7 @@ export const SOLVING_WORDS = {
   question: `if, is, are, does, do, which, verify, check, choose, decide, tell, test, confirm, es, son, si, comprueba, verifica,
     是不是, 是否, 是, 吗, क्या`,
   onGraph: '(on|lie on|lies on) the (graph|line|curve|parabola|circle)',
-  zeros: `zero, each[ real] 0, the 0 of, zeros, zeroes, root, roots, (all |)real (zeros|roots), complex (roots|zeros), rational (zeros|roots), ceros, raíces, 零点, शून्यक, (t-|horizontal |x- or t-)intercept[s]`,
+  zeros: `zero, each[ real] 0, (the|a) 0 of, zeros, zeroes, root, roots, (all |)real (zeros|roots), complex (roots|zeros), rational (zeros|roots), ceros, raíces, 零点, शून्यक, (t-|horizontal |x- or t-)intercept[s]`,
   rational: listPhrases(RATIONAL_ROOTS),
   nonReal: listPhrases(NON_REAL_ROOTS),
   possibleZeros:
@@ -176,7 +176,7 @@ export const SOLVING_WORDS = {
   graph:
     'graph, graphs, sketch, draw, plot, illustrate, shade, [real ]number line[s], construct a coordinate system',
   intersection:
-    'point[s] of intersection, intersection[ point[s]], intersect[s], meet[s], cross[es], coincide[s], punto[s] de intersección, 交点, प्रतिच्छेद बिंदु',
+    'point[s] of intersection, intersection[ point[s]], intersect[s], meet[s], cross[es], coincide[s], [lies ]on both[ of the] (lines|graphs|curves), common to both, punto[s] de intersección, 交点, प्रतिच्छेद बिंदु',
   less: '(less|smaller) than',
   atMost: 'less than or equal to, at most',
   greater: '(greater|larger) than',
@@ -210,7 +210,7 @@ export const SOLVING_WORDS = {
   formula: listPhrases(QUADRATIC_METHODS.formula, 'if the equations do not factor'),
   substitution: listPhrases(
     SYSTEM_METHODS.substitution,
-    'substituting, u-substitution, comparison, equal values',
+    'substituting, u-substitution, comparison, equali(z|s)ation, equal values',
   ),
   elimination: listPhrases(
     SYSTEM_METHODS.elimination,
@@ -223,7 +223,7 @@ export const SOLVING_WORDS = {
   cramer: listPhrases(SYSTEM_METHODS.cramer, 'cramer’s rule'),
   inverseMatrix: listPhrases(
     SYSTEM_METHODS.inverseMatrix,
-    '[1 ]matrix inverse, inverses, inverse of a (2|3)( ×|× )(2|3) matrix',
+    '[1 |a ]matrix inverse, inverses, (use|using) (the|this|that|its) inverse, inverse of (a|the) (coefficient|given|square) matrix, inverse of a (2|3)( ×|× )(2|3) matrix',
   ),
   graphing: listPhrases(SYSTEM_METHODS.graphing),
 };
