@@ -241,4 +241,44 @@ export const COMMON_FACTOR_TEXT = {
       'हर भिन्न को उसी हर के साथ लिखा जा सकता है।',
     ],
   },
+  divideRow: {
+    en: [
+      'Divide by {prime}',
+      'We divide each number that {prime} goes into, and copy any other. The next row is {list}.',
+      'For a greatest common factor the prime must divide every number. For a least common multiple, one is enough.',
+    ],
+    es: [
+      'Divide entre {prime}',
+      'Dividimos cada número divisible entre {prime} y copiamos los demás. La fila siguiente es {list}.',
+      'Para el máximo común divisor, el primo debe dividir a todos. Para el mínimo común múltiplo basta con uno.',
+    ],
+    zh: [
+      '除以 {prime}',
+      '能被 {prime} 整除的数就除，不能的照抄。下一行是 {list}。',
+      '求最大公因数时，这个质数要能整除每个数；求最小公倍数时，能整除一个就可以。',
+    ],
+    hi: [
+      '{prime} से भाग दें',
+      'जो संख्या {prime} से विभाज्य है उसे भाग देते हैं, बाकी वैसे ही लिखते हैं। अगली पंक्ति {list} है।',
+      'म.स. के लिए अभाज्य संख्या सभी को विभाजित करे। ल.स. के लिए एक को विभाजित करना काफ़ी है।',
+    ],
+  },
+  collectDivisors: {
+    en: [
+      'Collect the divisors',
+      'We cannot go on. The primes that we divided by give {product}.',
+      'They stand on the left of the rows.',
+    ],
+    es: [
+      'Reúne los divisores',
+      'No podemos seguir. Los primos entre los que dividimos dan {product}.',
+      'Están a la izquierda de las filas.',
+    ],
+    zh: ['把除数合起来', '不能再除了。用过的除数是 {product}。', '它们就是写在每一行左边的数。'],
+    hi: [
+      'भाजक इकट्ठे करें',
+      'अब आगे भाग नहीं दे सकते। जिन अभाज्य संख्याओं से भाग दिया, उनसे {product} मिलता है।',
+      'ये पंक्तियों के बाईं ओर लिखी हैं।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -351,4 +351,26 @@ export const NUMBER_FORM_TEXT = {
       'भिन्न सही मान देती है, जो सीमित अंकों से नहीं मिलता।',
     ],
   },
+  countUnitFractions: {
+    en: [
+      'Count the equal parts',
+      'Each part is {unit}, and we have {numerator}. That is {result}.',
+      'The denominator gives the size of one part, and the numerator counts the parts.',
+    ],
+    es: [
+      'Cuenta las partes iguales',
+      'Cada parte es {unit} y tenemos {numerator}. Eso es {result}.',
+      'El denominador da el tamaño de cada parte y el numerador las cuenta.',
+    ],
+    zh: [
+      '数一数分数单位',
+      '分数单位是 {unit}，一共有 {numerator} 个，也就是 {result}。',
+      '分母表示每份的大小，分子表示有几份。',
+    ],
+    hi: [
+      'बराबर भाग गिनें',
+      'हर भाग {unit} है और भागों की संख्या {numerator} है। यानी {result}।',
+      'हर से एक भाग का आकार पता चलता है और अंश भागों को गिनता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

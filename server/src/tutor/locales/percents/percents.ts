@@ -177,4 +177,26 @@ export const PERCENT_TEXT = {
       'प्रतिशत परिवर्तन की तुलना हमेशा मूल मात्रा से होती है।',
     ],
   },
+  findFinalPercent: {
+    en: [
+      'Find the percent after the change',
+      'The original is 100%. We apply the change to that: {fact}.',
+      'The percent of change always refers to the original amount.',
+    ],
+    es: [
+      'Halla el porcentaje tras el cambio',
+      'La cantidad original es el 100%. Le aplicamos el cambio: {fact}.',
+      'El porcentaje de cambio siempre se refiere a la cantidad original.',
+    ],
+    zh: [
+      '求变化后的百分数',
+      '原来的数是 100%，算上变化：{fact}。',
+      '增加或减少的百分数总是以原来的数为单位“1”。',
+    ],
+    hi: [
+      'बदलाव के बाद का प्रतिशत निकालें',
+      'मूल राशि 100% है। उस पर बदलाव लगाते हैं: {fact}।',
+      'बदलाव का प्रतिशत हमेशा मूल राशि पर होता है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

@@ -19,7 +19,7 @@ import { asksForValue, STRATEGY_WORDS } from './strategy-words';
 const ARITHMETIC_WORDS = createInstruction(
   `order of operations, pemdas, bodmas, fraction, fractions, integers, decimals, numbers, mixed numbers,
    rules for order of operations, whole numbers, signed numbers, rational numbers, real numbers,
-   pair of integers, numerical, exponential expression, arithmetic, power, powers, root, roots, indicated, operation, operations,
+   pair, pairs, pair of integers, numerical, exponential expression, arithmetic, power, powers, root, roots, indicated, operation, operations,
    properties of zero, decimal, mixed fractions, for, to its lowest term, to lowest term, cancel, cancel down, cancel as many factors as possible,
    reduce to standard form, reducing the powers of 10, first, cancelling, canceling,
   as much as possible, raise, extract, power of 10, by the given power of 10,
@@ -110,7 +110,7 @@ export function evaluateExpression(expression: Expression, problem: Problem): Me
 }
 
 /** Beside a lone number, these words ask for another form of it, and not for its lowest terms. */
-const OTHER_FORM = /decimal|notation|\b(?:model|raise|root|power)/i;
+const OTHER_FORM = /decimal|notation|as an? (?:division|quotient)|\b(?:model|raise|root|power)/i;
 
 export const ARITHMETIC_METHOD: LineMethod = {
   instructions: [

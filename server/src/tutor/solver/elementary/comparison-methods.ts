@@ -30,7 +30,7 @@ const SYMBOL_LIST = new RegExp(
   String.raw`\(?${SYMBOL}(?:[,;]? ?(?:or |and |o |或|या )?(?:the symbol )?${SYMBOL}){1,2}\)?`,
 );
 const RELATION_QUESTION =
-  /^(?:decide |determine )?(?:if|whether) [a-z1 ]+ is (?:(?:(?:greater|less) than|equal to),? (?:or )?){3}[a-z ]+/i;
+  /^(?:decide |determine )?(?:if|whether) [a-z1 ]+ (?:is (?:(?:(?:greater|less) than|equal to),? (?:or )?){3}[a-z ]+|(?:is|are) (?:equivalent|equal)(?: or not)?(?=\. ))/i;
 const SYMBOL_WORD = /\b(?:symbol|sign|insert|replace)/i;
 const BLANK = / ?[_○◯] ?| (?:\?|\.{3}) /;
 

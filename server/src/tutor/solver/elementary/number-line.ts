@@ -39,7 +39,8 @@ const DISTANCE_METHOD = createTemplateMethod(
   },
 );
 
-const SET = '(?<set>integer|whole number|natural number|counting number)';
+const SET =
+  '(?<set>integer|whole number|natural number|counting number|(?<parity>even|odd) (?:number|integer))';
 const LEAST_MEMBERS: Record<string, number> = {
   'whole number': 0,
   'natural number': 1,
@@ -52,6 +53,7 @@ const INTEGERS_BETWEEN_METHOD = createTemplateMethod(
   [
     `(?:(?:write|list|name) )?(?:all )?(?:the )?${SET}s (?:that (?:are|lie) )?(?:strictly )?between {lower} and {upper}(?<inclusive> inclusive)?`,
     `(?:(?:write|list|name) )?(?:all )?(?:the )?${SET}s (?:that (?:are|lie) )?between (?<inclusive>and including) {lower} and {upper}`,
+    `(?:(?:write|list|name) )?(?:all )?(?:the )?${SET}s (?<inclusive>from) {lower} (?:to|through) {upper}`,
     `(?:what|which) ${SET}s ${REPLACE} ${CHAIN}`,
     `(?:what|which) numbers ${REPLACE} ${CHAIN} [a-z] (?:is )?an? ${SET}`,
     '(?:escribe )?(?:todos )?(?:los )?(?:numeros )?enteros (?:comprendidos )?entre {lower} y {upper}',
@@ -68,7 +70,9 @@ const INTEGERS_BETWEEN_METHOD = createTemplateMethod(
     const last = includesEnd(captures.upperSign) ? upper.value.floor() : upper.value.ceil().sub(1);
     if (![first, last].every((end) => Number.isSafeInteger(end.valueOf()))) return null;
     const leastMember = LEAST_MEMBERS[captures.set?.toLowerCase() ?? ''] ?? -Infinity;
-    const integers = createRange(Math.max(first.valueOf(), leastMember), last.valueOf());
+    const integers = createRange(Math.max(first.valueOf(), leastMember), last.valueOf()).filter(
+      (integer) => !captures.parity || (integer % 2 === 0) === /even/i.test(captures.parity),
+    );
     const answer = createNumbersAnswer(integers, learner.language);
     const derivation = new Derivation(learner);
     derivation.addStep({

@@ -83,7 +83,7 @@ const CLAUSES: BinaryPhrase[] = [
       getExactValue(first)?.lt(getExactValue(second) ?? 0) ? divide(second, first) : null,
   ],
   [
-    /^(?:what |which )?number (?:is |lies )?(?:exactly )?(?:half|mid)way between /,
+    /^(?:what |which )?(?:(?:rational )?number|fraction) (?:that )?(?:is |lies )?(?:exactly )?(?:half|mid)way between /,
     / and /g,
     (first, second) => divide(createOperation('+', [first, second]), createRational(2)),
   ],
@@ -107,6 +107,7 @@ const CLAUSES: BinaryPhrase[] = [
     / be multiplied (?:by )?to (?:get|make|obtain|give) /g,
     reverseOperands(divide),
   ],
+  [/^by what (?:number )?(?:must|should) /, / be divided to (?:get|make|obtain|give) /g, divide],
   [/^how many more does /, / need to make /g, reverseOperands(subtractSmaller)],
   [/^how much (?:less|smaller) than /, / is /g, subtractSmaller],
   [/^how much (?:more|greater|larger) than /, / is /g, reverseOperands(subtractSmaller)],

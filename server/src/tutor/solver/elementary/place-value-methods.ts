@@ -78,7 +78,9 @@ function solveDigitValue(captures: Captures, problem: Problem): MethodResult | n
   const value = parseDecimal(captures.number);
   const { language } = problem.learner;
   const exponents = getPlaceExponents(value).filter(
-    (exponent) => !captures.digit || getDigit(value, exponent) === Number(captures.digit),
+    (exponent) =>
+      (!captures.digit || getDigit(value, exponent) === Number(captures.digit)) &&
+      (!captures.place || exponent === readPlaceName(captures.place)),
   );
   // A request for one digit does not say which of two equal digits it means.
   if (exponents.length === 0 || (captures.digit && exponents.length > 1)) return null;
@@ -110,7 +112,7 @@ const EXPANDED_FORM = createInstruction(
 
 /** Ways to write the place values in an expanded form that keeps each digit as a factor. */
 const PLACE_NOTATIONS: [Instruction, (exponent: number) => Expression][] = [
-  [createInstruction('using powers of 10, with powers of 10, exponents'), createPowerOfTen],
+  [createInstruction('exponents'), createPowerOfTen],
   [createInstruction('using fractions'), (exponent) => createRational(getPowerOfTen(exponent))],
 ];
 
@@ -150,6 +152,14 @@ const EXPANDED_FORM_METHOD = createPhraseMethod(
     return { derivation, topicIds: ['place-value'] };
   },
 );
+
+function writeExpandedForm(problem: Problem): MethodResult | null {
+  // The phrase reader would take a final "10" for a part of the operand.
+  return EXPANDED_FORM_METHOD({
+    ...problem,
+    text: problem.text.replace(/powers of 10\b/i, 'exponents'),
+  });
+}
 
 /** "4 hundreds, 2 tens and 3 ones". */
 function composeNumber({ text, learner }: Problem): MethodResult | null {
@@ -193,6 +203,7 @@ export const PLACE_VALUE_METHODS: TextMethod[] = [
     [
       `(?:place value of )?(?:the |each )?(?:given |indicated )?digit ${DIGIT} (?:in )?${NUMBER}(?<=\\d\\d|\\.\\d)`,
       `(?:(?:write |name )?(?:the )?(?:place value|value|place|position|place and (?:the )?value) of )?(?:the )?(?:(?:indicated|given) )?(?:digit )?(?:in the given number )?${DIGIT} in (?:the number )?${NUMBER}`,
+      `(?:(?:write |name )?(?:the )?(?:place value|value|place|place and (?:the )?value) of )?(?:the )?(?:${PLACE} digit) (?:(?:of|in) )?(?:the number )?${NUMBER}`,
       `(?:place value of )?(?:each|every) digit (?:in |of )?(?:the number )?${NUMBER}`,
       `(?:in|for) (?:the )?(?:number )?${NUMBER} (?:find|what is) the (?:place )?value of (?:the |each )?(?:digit )?${DIGIT}`,
       `place value of (?:the |each )?(?:given |indicated )?digits?(?: listed)? ${NUMBER} (?:\\([a-e]\\) )?${DIGIT}`,
@@ -217,6 +228,6 @@ export const PLACE_VALUE_METHODS: TextMethod[] = [
     ],
     solveDigitAtPlace,
   ),
-  EXPANDED_FORM_METHOD,
+  writeExpandedForm,
   composeNumber,
 ];

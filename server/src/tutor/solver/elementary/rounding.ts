@@ -101,6 +101,7 @@ export function roundToEachPlace(problem: Problem): MethodResult | null {
 
 const INDICATED_PLACE =
   /to the (?:(?:indicated|given|specified|stated) (?:place(?: value)?|position)|place(?: value)? (?:indicated|given|shown))/i;
+const PLACE_OF_DIGIT = /to the (?:place(?: value)? of the )?([a-z -]+s) digit/i;
 const TRAILING_PLACE =
   /[;,.:]? \(?(?:(?:to )?(?:the )?nearest )?([a-z][a-z -]+?|10+|\d decimal places?)(?: place)?\)?$/i;
 
@@ -117,7 +118,9 @@ const ROUNDING_KEYWORD =
 
 /** "Round 4,678 to the nearest hundred". */
 export function roundByText(problem: Problem): MethodResult | null {
-  const text = inlineIndicatedPlace(problem.text.replace(TRAILING_BLANK, ''));
+  const text = inlineIndicatedPlace(
+    problem.text.replace(TRAILING_BLANK, '').replace(PLACE_OF_DIGIT, 'to the nearest $1'),
+  );
   const derivation = new Derivation(problem.learner);
   if (problem.decimalPlaces !== null) {
     const numeral = /\d(?:\.{3}|…)/.test(text)

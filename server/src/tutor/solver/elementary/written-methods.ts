@@ -49,9 +49,12 @@ const AREA_MODEL = createInstruction(
    modelo de área, 面积模型, क्षेत्रफल मॉडल`,
 );
 const CHECK = createInstruction(
-  'check by adding, check by multiplying, check by multiplication, check by addition, model',
+  `check by adding, check by multiplying, check by multiplication, check by addition, model,
+  n = d × q + r, dividend = divisor × quotient + remainder, whether, in each case`,
 );
-const OPERAND_WORDS = createInstruction('numbers, whole numbers, decimals, indicated, if any, too');
+const OPERAND_WORDS = createInstruction(
+  'numbers, whole numbers, decimals, pair, pairs, indicated, if any, too',
+);
 const METHOD_INSTRUCTIONS = [COLUMNS, REMAINDER, AREA_MODEL, CHECK];
 
 export const LAST_ELEMENTARY_LEVEL = 5;

@@ -1,7 +1,7 @@
 import { COMMON_FACTOR_TEXT } from '../../locales/factors/common-factors';
 import { FACTOR_TEXT } from '../../locales/factors/factors';
 import { createEquation, createRational } from '../../math/builders';
-import { getLcm } from '../../math/rational';
+import { getGcd, getLcm } from '../../math/rational';
 import { addResultStep } from '../arithmetic/steps';
 import type { Derivation } from '../core/derivation';
 import { createRemainderFact } from './divisibility';
@@ -117,4 +117,37 @@ export function addEuclidSteps(derivation: Derivation, numbers: number[]): void 
     text: COMMON_FACTOR_TEXT.takeLastDivisor,
     parameters: { result },
   });
+}
+
+/** Divides by one prime a row: by those of all numbers for a GCF, and of any number for an LCM. */
+export function addLadderSteps(
+  derivation: Derivation,
+  numbers: number[],
+  isGcf: boolean,
+  result: number,
+): void {
+  const primes = getPrimeFactors(result);
+  let row = numbers;
+  for (const prime of primes) {
+    const nextRow = row.map((number) => (number % prime === 0 ? number / prime : number));
+    derivation.addStep({
+      markup: `\\begin{array}{r|l}\\highlight{${prime}} & ${row.join(',\\ ')} \\\\ & ${nextRow.join(',\\ ')}\\end{array}`,
+      text: COMMON_FACTOR_TEXT.divideRow,
+      parameters: { prime, list: nextRow.join(', ') },
+    });
+    row = nextRow;
+  }
+  const product = createFactorProduct(primes);
+  const isFinished = isGcf
+    ? row.map(BigInt).reduce(getGcd) === 1n
+    : row.every((number) => number === 1);
+  derivation.addStep({
+    line: product,
+    relation: 'start',
+    claim: isFinished,
+    text: primes.length > 0 ? COMMON_FACTOR_TEXT.collectDivisors : COMMON_FACTOR_TEXT.shareNone,
+    parameters: { product },
+  });
+  if (primes.length > 1)
+    addResultStep(derivation, createRational(result), { text: COMMON_FACTOR_TEXT.multiplyPrimes });
 }

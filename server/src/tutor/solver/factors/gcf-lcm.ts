@@ -12,7 +12,7 @@ import { createPhraseMethod, type PhraseReading } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { createTemplateMethod } from '../core/template';
 import { LAST_ELEMENTARY_LEVEL } from '../elementary/written-methods';
-import { addEuclidSteps, addListingSteps, addPrimeSteps } from './gcf-lcm-steps';
+import { addEuclidSteps, addLadderSteps, addListingSteps, addPrimeSteps } from './gcf-lcm-steps';
 import { formatNumbersTex, getDivisors, parseWholeNumbers } from './primes';
 
 const MAX_NUMBER_COUNT = 6;
@@ -39,10 +39,14 @@ const BY_LISTING = createInstruction(
   'lists, lists of factors, lists of multiples, listing the factors, listing the multiples, listing multiples, listing factors, listing, multiples method, 列举法',
 );
 const BY_PRIMES = createInstruction(
-  'prime factors, prime factorization of each number, prime factorization, prime factorizations, prime factorisation, factor trees, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
+  'prime factors, prime factorization of each number, prime factorization, prime factorizations, prime factorisation, factor trees, a factor tree, factores primos, 分解质因数, अभाज्य गुणनखंड विधि',
 );
 const BY_EUCLID = createInstruction(
-  "euclid's algorithm, euclid's division algorithm, euclidean algorithm, long division method, division method, continued division, algoritmo de euclides, 辗转相除法, यूक्लिड विभाजन एल्गोरिथ्म",
+  "euclid's algorithm, euclid's division algorithm, euclidean algorithm, continued division, algoritmo de euclides, 辗转相除法, यूक्लिड विभाजन एल्गोरिथ्म",
+);
+const BY_DIVISION = createInstruction('long division method, division method');
+const BY_LADDER = createInstruction(
+  'ladder method, cake method, short division, common division, repeated division, 短除法',
 );
 const LIST_WORDS = createInstruction(
   `numbers, pair, set, denominators, fractions, method, any method, for, between, números, fracciones, entre, 的,
@@ -64,10 +68,12 @@ function addCommonNumberSteps(
 ): void {
   const result = Number(numbers.map(BigInt).reduce(isGcf ? getGcd : getLcm));
   assertSupported(Number.isSafeInteger(result), 'a safe integer');
-  if (hasInstruction(BY_EUCLID)) {
-    assertSupported(isGcf, "a GCF for Euclid's algorithm");
+  // "The division method" is Euclid's algorithm for a GCF, and the ladder for an LCM.
+  if (isGcf && [BY_EUCLID, BY_DIVISION].some(hasInstruction))
     return addEuclidSteps(derivation, numbers);
-  }
+  if (hasInstruction(BY_LADDER) || hasInstruction(BY_DIVISION))
+    return addLadderSteps(derivation, numbers, isGcf, result);
+  assertSupported(!hasInstruction(BY_EUCLID), "a GCF for Euclid's algorithm");
   const listLength = Math.max(
     ...numbers.map((number) => (isGcf ? getDivisors(number).length : result / number)),
   );
@@ -83,7 +89,10 @@ function addCommonNumberSteps(
 }
 
 export const GCF_LCM_METHOD = createPhraseMethod(
-  { required: [GCF, LCM, LCD], optional: [BY_EUCLID, BY_LISTING, BY_PRIMES, LIST_WORDS] },
+  {
+    required: [GCF, LCM, LCD],
+    optional: [BY_DIVISION, BY_LADDER, BY_EUCLID, BY_LISTING, BY_PRIMES, LIST_WORDS],
+  },
   (reading, problem) => {
     if (hasOpenList(problem)) return null;
     const { learner, text } = problem;

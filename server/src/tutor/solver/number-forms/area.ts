@@ -2,6 +2,7 @@ import type { Area } from '../core/method';
 import { FRACTION_CLASSIFICATION_METHODS } from './classify-fraction';
 import { NUMBER_FORM_METHOD } from './convert-form';
 import { EQUIVALENT_FRACTION_METHODS } from './equivalent-fractions';
+import { FRACTION_MEANING_METHOD } from './fraction-meanings';
 import { LOWEST_TERMS_TEST_METHOD } from './lowest-terms-test';
 import {
   DECIMAL_ARITHMETIC_METHOD,
@@ -27,6 +28,7 @@ export const NUMBER_FORMS_AREA: Area = {
     evaluateRepeatingOperands,
     ...EQUIVALENT_FRACTION_METHODS,
     ...FRACTION_CLASSIFICATION_METHODS,
+    FRACTION_MEANING_METHOD,
     classifyNumbers,
     convertToSeveralForms,
     PERCENT_BLANK_METHOD,

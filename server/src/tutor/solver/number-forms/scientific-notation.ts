@@ -26,6 +26,7 @@ import {
 import { parseCapture } from '../core/template';
 import { readStatedNumeral, removeYears } from '../elementary/stated-number';
 import { CONVERT } from './convert-form';
+import { convertFractionToDecimal } from './form-steps';
 import { combineOperands, type Scientific } from './scientific-operations';
 import { TO_DECIMAL } from './target-forms';
 
@@ -133,6 +134,8 @@ export const SCIENTIFIC_NOTATION_METHOD: LineMethod = {
     if (!terminates && !problem.hasInstruction(TO_SCIENTIFIC)) return null;
     if (current || (isNamed && readNumeral(line))) addNormalizingSteps(derivation, value, current);
     else if (isNamed) {
+      derivation.prefersDecimals ||= line.kind === 'sum' && terminates;
+      if (derivation.prefersDecimals) applyRules(derivation, [convertFractionToDecimal]);
       applyRules(derivation, ARITHMETIC_RULES);
       // A sum in "standard form" is an expanded number to be put together.
       if (!problem.hasInstruction(TO_SCIENTIFIC) && line.kind === 'sum')

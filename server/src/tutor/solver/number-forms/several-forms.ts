@@ -27,7 +27,8 @@ const TARGET_LIST = [
 /** With a singular target, "3 and 1/4 as a decimal" is one number. */
 const MIXED_NUMBER_WITH_AND = /^\d+ and \d+\/\d+$/;
 const TARGET_SEPARATOR = /,? (?:and|y|और) |, |和| (?=\([b-c]\) )/i;
-const TARGET_AFFIX = /^(?:[ⓐ-ⓒ] |\([a-c]\) |both |then |as |to |in |como |an? )*| form$/gi;
+const TARGET_AFFIX =
+  /^(?:[ⓐ-ⓒ] |\([a-c]\) |both |then |as |to |in |como |an? )*|(?: in (?:simplest|lowest))? (?:form|terms)$/gi;
 
 function convertToForm(
   line: Expression,

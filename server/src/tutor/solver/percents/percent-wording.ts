@@ -7,7 +7,7 @@ import { createAmountAnswer } from './amounts';
 /** In "30% of n is 18. What is n?" the letter only names the unknown. */
 const NAMED_UNKNOWN =
   /^(.*% of )([a-z])\b(?: [a-z]+(?= is))?(.*)[.,] (?:what is|find) (?:the value of )?\2$/i;
-const PERCENT_WORD = /%|per ?cent|porcent|por ciento|百分|प्रतिशत/i;
+const PERCENT_WORD = /%|per ?cent|^rate\b|porcent|por ciento|百分|प्रतिशत/i;
 const HEADING_WORD =
   'find|the|each|of|a|an|and|or|to|missing|number|whole|part|base|amount|rate|percent|percentage|write|solve|use|using|translate|equation|answer|question|problem';
 /** A heading before a question that is complete by itself, and a way to work that the steps replace. */

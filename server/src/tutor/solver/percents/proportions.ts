@@ -72,7 +72,7 @@ function readTerms(text: string): Terms | null {
     .flatMap((side, _index, sides) =>
       sides.length === 2 && side.split(':').length === 2 ? side.split(':') : [],
     );
-  const listedTerms = splitList(text).flatMap((item) => item.split(':'));
+  const listedTerms = splitList(text).flatMap((item) => item.split(/:| to /));
   const isList = listedTerms.length === 4 && listedTerms.every((term) => /^[\d. ]+$/.test(term));
   const [a, b, c, d] =
     [verbalTerms, colonTerms, isList ? listedTerms : []].find(({ length }) => length > 0) ?? [];

@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 import { RATIO_TEXT } from '../../locales/percents/ratios';
 import type { RuleText } from '../../locales/rule-text';
+import { PLURAL_UNIT_WORDS } from '../../locales/units/words';
 import { createDecimal, createQuotient } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
@@ -37,7 +38,6 @@ const RATIO = createInstruction(
   'ratio, ratios, as a ratio, razón, 比, 化简比, 最简整数比, 化成最简整数比, अनुपात',
 );
 const RATE = createInstruction('rate, rates, or rate, tasa');
-const REDUCED_FORM = createInstruction('in reduced form');
 const FRACTION_WORD = /frac|分数|भिन्न/i;
 /** The value of a ratio is the quotient of its terms. */
 const RATIO_VALUE = /value of (?:the|each) ratio|比值/i;
@@ -117,7 +117,7 @@ const QUANTITY_RATIO_METHOD = createPhraseMethod(
 
 /** The nouns of "140 miles in 6 hours" stay in the fraction, unless they are the same. */
 const RATE_AS_FRACTION_METHOD = createPhraseMethod(
-  { required: [TO_FRACTION, REDUCED_FORM], optional: [RATIO, RATE, LOWEST_TERMS] },
+  { required: [TO_FRACTION, LOWEST_TERMS], optional: [RATIO, RATE] },
   (reading, { learner }) => {
     const terms =
       reading.hasInstruction(RATE) || reading.hasInstruction(RATIO)
@@ -130,7 +130,7 @@ const RATE_AS_FRACTION_METHOD = createPhraseMethod(
     if (top.noun === bottom.noun && top.sign === bottom.sign) return result;
     const rate = top.number.value.div(bottom.number.value);
     const formatTerm = ({ sign, noun }: RateTerm, count: bigint): string =>
-      `${sign}${count} ${count === 1n ? noun.replace(/(?<=[a-z]{3})s$/, '') : noun}`.trim();
+      `${sign}${count} ${count === 1n ? noun.replace(/(?<=[a-z]{3})s$/, '') : (PLURAL_UNIT_WORDS[noun]?.[learner.language] ?? noun)}`.trim();
     const text = `${formatTerm(top, rate.n)}/${formatTerm(bottom, rate.d)}`;
     return { ...result, answer: { values: [rate.toFraction()], text, markup: null } };
   },

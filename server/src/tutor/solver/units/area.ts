@@ -4,7 +4,12 @@ import type { Area, LineMethod } from '../core/method';
 import { QUANTITY_COMPARISON_METHOD, QUANTITY_ORDER_METHOD } from './compare-quantities';
 import { convertUnits } from './convert-units';
 import { LONE_METRIC_MEASURE, solveMixedMeasures } from './mixed-measures';
-import { combineQuantities, findMissingMeasure } from './quantity-operations';
+import {
+  combineQuantities,
+  CONVERTED_PART_METHOD,
+  findMissingMeasure,
+  SEVERAL_TARGETS_METHOD,
+} from './quantity-operations';
 
 const PRACTICE_PAIRS = [
   ['km', 'm'],
@@ -36,6 +41,8 @@ export const UNITS_AREA: Area = {
     QUANTITY_ORDER_METHOD,
     combineQuantities,
     findMissingMeasure,
+    CONVERTED_PART_METHOD,
+    SEVERAL_TARGETS_METHOD,
   ],
   generators: {
     'unit-conversion'(random, { language }) {

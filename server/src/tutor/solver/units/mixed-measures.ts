@@ -47,7 +47,7 @@ const METRIC_UNIT_SERIES = [
 
 /** Each pattern matches an `Outline.outline`. */
 const REQUESTS: [pattern: RegExp, operator: Operator, isReversed?: boolean][] = [
-  [/^(?:§(?: ?\+ ?§)+|add § to §|(?:add|sum of) §(?:, §)*,? and §|suma § y §)$/i, '+'],
+  [/^(?:§(?: ?\+ ?§)+|add § to §|(?:add|sum of):? §(?:, §)*,? and §|suma § y §)$/i, '+'],
   [/^(?:§ ?- ?§|difference of § and §)$/i, '−'],
   [/^(?:subtract § from §|resta § (?:de|a) §)$/i, '−', true],
   [/^(?:§ ?[×*·] ?#|§ ?\(#\)|# ?[×*·]? ?§|multiply § by #|multiplica § × #)$/i, '×'],
@@ -64,6 +64,9 @@ export const LONE_METRIC_MEASURE = /^(?:[Ss]implify:? )?\d+ [gmL]$/;
 
 /** A unit of one letter may be a variable, unless the text names denominate numbers or scales it. */
 const UNIT_CUE = /\d [a-z]{2}|denominate|\d [gmlt] [×÷] \d/i;
+
+/** A unit joined to its number, two amounts with units of one letter, or a list of unit names. */
+const MIXED_UNIT_CUE = /\d[a-z]{2}|[\d_] [a-z]\b.*[\d_] ?[a-z]\b|\b(?:to|into|in|as) [a-z]+ and /i;
 
 function hasUnitCue(text: string): boolean {
   return UNIT_CUE.test(text) || LONE_METRIC_MEASURE.test(text);
@@ -190,10 +193,11 @@ function chooseUnits(
 /** Calculates with measures in mixed units, and regroups the result into whole larger units. */
 export function solveMixedMeasures(problem: Problem): MethodResult | null {
   const { text, learner } = problem;
-  if (!hasUnitCue(text) && !/\d[a-z]{2}|[\d_] [a-z]\b.*[\d_] ?[a-z]\b/i.test(text)) return null;
+  if (!hasUnitCue(text) && !MIXED_UNIT_CUE.test(text)) return null;
   const request = removeHeading(text.replace(FINAL_SIMPLIFICATION, '')).replace(HEADING, '');
-  const regrouping = readRegrouping(request);
-  const outline = readOutline(regrouping?.source ?? request);
+  const regrouping = readRegrouping(request) ?? readRegrouping(text);
+  const isAddition = /^add:? \d.* and \d/i.test(text);
+  const outline = readOutline(regrouping?.source ?? (isAddition ? text : request));
   const quantities = outline.measures.flat();
   const writtenUnits = sortUnits(quantities.map(({ unit }) => unit));
   const [smallest] = writtenUnits;

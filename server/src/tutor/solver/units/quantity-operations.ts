@@ -1,18 +1,23 @@
 import { UNIT_TEXT } from '../../locales/units/conversion';
+import { createDecimal } from '../../math/builders';
 import { createCalculation } from '../arithmetic/steps';
 import { createDecimalAnswer } from '../core/answers';
+import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
+import { createOperation } from '../core/facts';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
+import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
+import { createTemplateMethod, parseCapture } from '../core/template';
 import { getCurrentNumeral } from '../number-forms/form-steps';
 import { addEvaluationSteps } from '../percents/percent-steps';
 import { convertUnits, getSmallestUnit, hasAgreedFactor } from './convert-units';
 import { convertMeasure } from './mixed-measures';
-import { getUnitWord } from './quantity';
+import { getUnitWord, nameUnit } from './quantity';
 import { parseMeasure, readOutline } from './read-measures';
-import { getUnit } from './read-unit';
+import { getUnit, parseUnit } from './read-unit';
 import { isTemperatureScale } from './temperature';
 import { formatUnit, hasSameDimension, raiseUnit, type Unit } from './unit';
 
@@ -88,3 +93,37 @@ export function findMissingMeasure(problem: Problem): MethodResult | null {
   );
   return convertUnits({ ...problem, text: `${difference} = _ ${unit}` });
 }
+
+/** "3/4 of 2 hours in minutes" converts the amount first, so that the part comes out in whole units. */
+export const CONVERTED_PART_METHOD = createTemplateMethod(
+  [String.raw`(?<part>[\d./()\s]+%?) of (?<whole>\d.*?) (?:in|= _) (?<target>\D+)`],
+  ({ part, whole = '', target = '' }, problem) => {
+    const [measure, unit] = [parseMeasure(whole), parseUnit(target)];
+    if (!measure || !unit || isTemperatureScale(unit)) return null;
+    if (!measure.every((quantity) => hasAgreedFactor(quantity.unit, unit))) return null;
+    const derivation = new Derivation(problem.learner);
+    const amount = createDecimal(convertMeasure(derivation, measure, unit));
+    const expression = createOperation('×', [parseCapture(part), amount]);
+    addEvaluationSteps(derivation, expression, {
+      text: UNIT_TEXT.operateOnAmounts,
+      parameters: { expression, target: nameUnit(unit, problem.learner.language) },
+    });
+    return createQuantityResult(derivation, problem, unit);
+  },
+);
+
+/** "5 km to m, cm and mm". A request to regroup, as into hours and minutes, is read before this one. */
+export const SEVERAL_TARGETS_METHOD = createTemplateMethod(
+  [
+    String.raw`(?:convert|change|express|write) (?<source>-?\d.*?) (?:to|into|in) (?<targets>\D+ and \D+)`,
+  ],
+  ({ source, targets = '' }, problem) => {
+    const derivation = new Derivation(problem.learner);
+    const answers = targets.split(/,? and (?:to |in )?|, /).map((target) => {
+      const result = convertUnits({ ...problem, text: `${source} to ${target}` });
+      derivation.addSteps(requireValue(result, 'a conversion').derivation.steps);
+      return requireValue(result?.answer, 'an answer');
+    });
+    return { derivation, topicIds: ['unit-conversion'], answer: joinAnswers(answers) };
+  },
+);

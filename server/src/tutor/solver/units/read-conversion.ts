@@ -72,7 +72,7 @@ const OPERATION_WORD =
 
 /** "§" stands for the given amounts. */
 const DIRECT_PATTERNS = [
-  `(?:${VERB}:? )?(?:from |de )?§\\.? ?(?:(?:converted |expressed )?(?:to|into|in|as|a|en) |-> ?|→ ?)(?:units of |a decimal of 1 )?${TARGET}`,
+  `(?:${VERB}:? )?(?:from |de )?§\\.? ?(?:(?:converted |expressed )?(?:to|into|in|as|a|en) |-> ?|→ ?)(?:units of )?${TARGET}`,
   `(?:${VERB}:? )?§\\.? ?(?:[=≈]|is|are|son|equals?) ?(?:[_?]|how many|cuant[oa]s|多少|几|कितने)? ?${TARGET}`,
   `[_?] ?${TARGET} ?= ?§`,
   `how many ${TARGET} (?:(?:are |is )?(?:there )?in|is|are|make|makes|equals?|=) §(?: of \\w+)?`,
@@ -166,7 +166,7 @@ export function readConversion(problemText: string): ConversionRequest | null {
   const equivalence: ConversionRequest['equivalence'] = first && second ? [first, second] : null;
   const text =
     clause && equivalence
-      ? problemText.replace(clause, ' ').replace(/^[ .]+|[ .]+$/g, '')
+      ? problemText.replace(clause, ' ').replace(/^[ .]+|[ .,]+$/g, '')
       : problemText;
   const conversion = readPlainConversion(text);
   return conversion && { ...conversion, equivalence };

@@ -98,3 +98,18 @@ test.each([
 ])('refuses a request with several readings or none: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  ['Write 2,060 in expanded form using powers of ten', '2 × 10³ + 6 × 10¹'],
+  ['Write in standard form: (5 × 100) + (3 × 1/10)', '500.3'],
+  ['Write the value of the hundreds digit. 7,745', '700 (hundreds)'],
+  ['Round to the place of the tens digit: 386', '390'],
+])('reads a request about place value: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
+});
+
+test.each([
+  ['Find the difference. Estimate to check. 715 - 392', 'Estimate: 300; Exact value: 323'],
+])('gives the exact value when the estimate is a check: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
+});

@@ -32,3 +32,10 @@ test.each(['List the common multiples of 6', 'Are 6, 10 and 15 relatively prime?
     expect(getSolveResult(text).status).toBe('unsupported');
   },
 );
+
+test.each([
+  ['Find the GCF of 36 and 60 using the ladder method', '12'],
+  ['Find the LCM of 8, 12 and 30 by the division method', '120'],
+])('divides by one prime a row in the ladder method: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '5' }).answer.text).toBe(expected);
+});

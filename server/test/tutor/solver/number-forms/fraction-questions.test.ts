@@ -23,3 +23,11 @@ test.each([
 ])('tells whether a decimal ends: %s', (text, expected) => {
   expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Write 3/8 as a sum of unit fractions', '1/8 + 1/8 + 1/8'],
+  ['Write the fraction as a division expression. 4/9', '4 ÷ 9'],
+  ['Write 2 and 3/4 as a decimal', '2.75'],
+])('writes a fraction in another way: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
+});

@@ -114,3 +114,12 @@ test.each([
 ])('refuses the percent change of another quantity: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });
+
+test.each([
+  ['66 is 10% more than what number?', '60'],
+  ['What number decreased by 25% is 90?', '120'],
+  ['30 is what percent less than 40?', '25% (decrease)'],
+  ['Find the base if the rate is 40% and the amount is 18', '45'],
+])('finds any quantity of a percent change: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '7' }).answer.text).toBe(expected);
+});

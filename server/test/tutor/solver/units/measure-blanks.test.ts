@@ -59,3 +59,11 @@ test('the steps name several weeks and days in the plural', () => {
   const texts = steps.map(({ narration, boardMarkup }) => `${narration} ${boardMarkup}`);
   expect(texts.join(' ')).not.toMatch(/[2-9](?: |\\,\\text\{)(?:week|day)\b/);
 });
+
+test.each([
+  ['Find 2/3 of 2 hours in minutes', '80 min'],
+  ['Convert 3 km to m and cm', '3000 m; 300000 cm'],
+  ['Convert 3150 g to kilograms and grams', '3 kg 150 g'],
+])('converts a part, or to several units: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '5' }).answer.text).toBe(expected);
+});
