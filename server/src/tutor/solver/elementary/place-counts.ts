@@ -91,7 +91,7 @@ const PLACE_COUNT_METHOD = createTemplateMethod(
   [
     String.raw`${NUMBER}\s?(?:=|is(?: the same as)?|has|equals)\s?(?<names>${BLANK_LIST})`,
     String.raw`(?<names>${BLANK_LIST})\s?(?:=|is|makes?)\s?${NUMBER}`,
-    `how many (?<names>${NAME_LIST}) (?:are (?:there )?in|make|equal) (?:the number )?${NUMBER}`,
+    `how many (?!ones are)(?<names>${NAME_LIST}) (?:are (?:there )?in|make|equal) (?:the number )?${NUMBER}`,
     `(?:write|express|rename|regroup) ${NUMBER} (?:as|in|using) (?:unit form|(?<names>${NAME_LIST}))`,
     `(?:write|express) (?:(?:the|each) number )?(?:as|in) (?:unit form|(?<names>${NAME_LIST})) ${NUMBER}`,
   ],
@@ -108,6 +108,15 @@ const PLACE_COUNT_METHOD = createTemplateMethod(
   },
 );
 
+/** Writes "34 = 2 tens _ ones" as "34 - 2 tens = _ ones". */
+function moveKnownCounts(text: string): string {
+  const [left, right = '', other] = text.split('=');
+  const known = right.match(PLACE_AMOUNTS);
+  if (!known || other !== undefined || !right.includes('_')) return text;
+  const blanks = right.replace(PLACE_AMOUNTS, '').replace(/\+|\band\b/g, '');
+  return `${[left, ...known].join(' - ')} = ${blanks.trim()}`;
+}
+
 const readValuePhrases = createPhraseReader([
   ...OPERATION_INSTRUCTIONS,
   createInstruction(
@@ -118,7 +127,7 @@ const readValuePhrases = createPhraseReader([
 /** Solves a calculation, a comparison or a renaming whose numbers are counts such as "3 tens". */
 export function solveWithPlaceCounts(problem: Problem): MethodResult | null {
   if (problem.text.search(PLACE_NAMES) < 0 && !/unit form/i.test(problem.text)) return null;
-  const renaming = PLACE_COUNT_METHOD(problem);
+  const renaming = PLACE_COUNT_METHOD({ ...problem, text: moveKnownCounts(problem.text) });
   const text = expandPlaceAmounts(problem.text);
   if (renaming || text === problem.text) return renaming;
   return (

@@ -20,7 +20,7 @@ import { addTemperatureSteps, convertValue, isTemperatureScale } from './tempera
 import { hasSameDimension, isSameUnit, raiseUnit, splitUnit, type Unit } from './unit';
 
 const SHOWN_DIGIT_COUNT = 6;
-const MAX_SHOWN_DENOMINATOR = 60n;
+export const MAX_SHOWN_DENOMINATOR = 60n;
 
 function getFractionParts({ added, removed, exponent }: ConversionFactor): [Quantity, Quantity] {
   return exponent > 0 ? [added, removed] : [removed, added];

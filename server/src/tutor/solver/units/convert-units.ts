@@ -24,7 +24,7 @@ export function hasAgreedFactor(source: Unit, target: Unit): boolean {
   const hasSymbol = (...candidates: string[]): boolean =>
     candidates.some((candidate) => symbols.includes(candidate));
   const hasYears = hasSymbol('yr', 'decade', 'century');
-  if (hasSymbol('month')) return hasYears;
+  if (hasSymbol('month')) return hasYears || isSameUnit(source, target);
   return !(hasYears && hasSymbol('week')) && !(hasSymbol('ton') && hasSymbol('kg', 'g'));
 }
 

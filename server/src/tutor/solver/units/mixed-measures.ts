@@ -2,8 +2,8 @@ import Fraction from 'fraction.js';
 import type { Language } from '../../learner';
 import { UNIT_TEXT } from '../../locales/units/conversion';
 import { createDecimal, createEquation, createMixedNumber, createSum } from '../../math/builders';
+import { getExactValue } from '../../math/exact-value';
 import { formatAscii } from '../../math/format-ascii';
-import { formatText } from '../../math/format-text';
 import { countDecimalPlaces, isInteger, isNegative, isZero } from '../../math/rational';
 import { removeHeading } from '../arithmetic/heading';
 import { createCalculation } from '../arithmetic/steps';
@@ -12,9 +12,10 @@ import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createOperation, type Operator } from '../core/facts';
 import type { MethodResult, Problem } from '../core/method';
+import { roundExpression } from '../core/round-line';
 import { getCurrentNumeral } from '../number-forms/form-steps';
 import { addEvaluationSteps } from '../percents/percent-steps';
-import { addConversionSteps } from './conversion-steps';
+import { addConversionSteps, MAX_SHOWN_DENOMINATOR } from './conversion-steps';
 import { addSumSteps, hasAgreedFactor } from './convert-units';
 import {
   createQuantity,
@@ -126,21 +127,22 @@ export function convertMeasure(derivation: Derivation, measure: Quantity[], unit
   return getCurrentNumeral(derivation).value;
 }
 
-/** Writes 25/3 in as 8 1/3 in. */
+/** Writes 25/3 in as 8 1/3 in, and rounds an amount whose fraction would be hard to read. */
 function writeAsMixedQuantity(quantity: Quantity): Quantity {
-  const isTerminating = countDecimalPlaces(quantity.value) !== null;
-  return isTerminating ? quantity : { ...quantity, node: createMixedNumber(quantity.value) };
+  const { value, node } = quantity;
+  if (countDecimalPlaces(value) !== null) return quantity;
+  const isReadable = value.d <= MAX_SHOWN_DENOMINATOR;
+  return { ...quantity, node: isReadable ? createMixedNumber(value) : roundExpression(node, 2) };
 }
 
 function createMixedAnswer(quantities: Quantity[], values: Fraction[], language: Language): Answer {
   const parts = quantities.map(writeAsMixedQuantity);
-  const words = parts.map((part) => getUnitWord(part, language));
+  const isExact = parts.every(({ node, value }) => getExactValue(node)?.equals(value));
+  const isPlain = !isExact || parts.some((part) => getUnitWord(part, language));
   return {
     values: values.map((value) => formatAscii(createDecimal(value))),
-    text: parts
-      .map(({ node, unit }, index) => `${formatText(node)} ${words[index] ?? formatUnit(unit)}`)
-      .join(' '),
-    markup: words.some(Boolean) ? null : parts.map(formatQuantityTex).join('\\ '),
+    text: (isExact ? '' : '≈ ') + parts.map((part) => nameQuantity(part, language)).join(' '),
+    markup: isPlain ? null : parts.map(formatQuantityTex).join('\\ '),
   };
 }
 

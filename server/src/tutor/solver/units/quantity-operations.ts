@@ -96,7 +96,9 @@ export function findMissingMeasure(problem: Problem): MethodResult | null {
 
 /** "3/4 of 2 hours in minutes" converts the amount first, so that the part comes out in whole units. */
 export const CONVERTED_PART_METHOD = createTemplateMethod(
-  [String.raw`(?<part>[\d./()\s]+%?) of (?<whole>\d.*?) (?:in|= _) (?<target>\D+)`],
+  [
+    String.raw`(?=\S*[./%]|\d+\s\d+/)(?<part>[\d./()\s]+%?) of (?<whole>\d.*?) (?:in|= _) (?<target>\D+)`,
+  ],
   ({ part, whole = '', target = '' }, problem) => {
     const [measure, unit] = [parseMeasure(whole), parseUnit(target)];
     if (!measure || !unit || isTemperatureScale(unit)) return null;
@@ -116,10 +118,11 @@ export const CONVERTED_PART_METHOD = createTemplateMethod(
 export const SEVERAL_TARGETS_METHOD = createTemplateMethod(
   [
     String.raw`(?:convert|change|express|write) (?<source>-?\d.*?) (?:to|into|in) (?<targets>\D+ and \D+)`,
+    String.raw`(?<source>-?\d[^=]*?)\s?=\s?_\s?(?<targets>\D+=\D+)`,
   ],
   ({ source, targets = '' }, problem) => {
     const derivation = new Derivation(problem.learner);
-    const answers = targets.split(/,? and (?:to |in )?|, /).map((target) => {
+    const answers = targets.split(/,? and (?:to |in )?|, | ?= ?_ ?/).map((target) => {
       const result = convertUnits({ ...problem, text: `${source} to ${target}` });
       derivation.addSteps(requireValue(result, 'a conversion').derivation.steps);
       return requireValue(result?.answer, 'an answer');

@@ -22,7 +22,7 @@ test.each([
   'Divide 156 by 12 using partial quotients',
   'Use compensation to add 49 + 26',
   'Use an area model to find 156 ÷ 12',
-  'Use the ladder method to find the LCM of 12 and 18',
+  "Use Euclid's algorithm to find the LCM of 12 and 18",
   "Find the LCM of 12 and 18 using Euclid's algorithm",
   'Find the LCM of 97 and 89 by listing multiples',
   'Find the cube root of 125 by long division',

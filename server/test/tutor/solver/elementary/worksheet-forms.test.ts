@@ -25,6 +25,7 @@ test.each([
   ['0.58 = __ tenths __ hundredths', '5 tenths, 8 hundredths'],
   ['How many tens are in 620?', '62 tens'],
   ['Write 5,030 in unit form', '5 thousands, 3 tens'],
+  ['63 = 5 tens __ ones', '13 ones'],
   ['4 × 6 tens', '240'],
 ])('renames counts of place units: %s', (text, expected) => {
   expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
@@ -91,6 +92,7 @@ test.each([
 test.each([
   'Calculate in columns: 25 - 40 + 70',
   'How many tens are in 627?',
+  'How many ones are in 48?',
   'Fill in the missing numbers: 2, __, 8',
   'Count by 5s: 10, 20, 30, __',
   'Count by 4s from 10 to 20',

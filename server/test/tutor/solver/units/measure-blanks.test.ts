@@ -62,7 +62,9 @@ test('the steps name several weeks and days in the plural', () => {
 
 test.each([
   ['Find 2/3 of 2 hours in minutes', '80 min'],
-  ['Convert 3 km to m and cm', '3000 m; 300000 cm'],
+  ['2 h = __ min = __ s', '120 min; 7200 s'],
+  ['Convert 170 cm to feet and inches', '≈ 5 ft 6.93 in'],
+  ['27 months = __ years __ months', '2 years 3 months'],
   ['Convert 3150 g to kilograms and grams', '3 kg 150 g'],
 ])('converts a part, or to several units: %s', (text, expected) => {
   expect(getSolution(text, { grade: '5' }).answer.text).toBe(expected);
