@@ -149,6 +149,28 @@ export const COORDINATE_TEXT = {
       'दो संख्याओं का औसत ठीक उनके बीच होता है।',
     ],
   },
+  choosePoint: {
+    en: [
+      'Choose a point',
+      'When x is {x}, the equation gives y = {y}.',
+      'Any value of x gives a point of the line, so we take one that makes the arithmetic easy.',
+    ],
+    es: [
+      'Elige un punto',
+      'Cuando x vale {x}, la ecuación da y = {y}.',
+      'Cualquier valor de x da un punto de la recta, así que tomamos uno que facilite el cálculo.',
+    ],
+    zh: [
+      '取一个点',
+      '当 x 为 {x} 时，由方程得 y = {y}。',
+      'x 取任何值都能得到直线上的点，所以取一个便于计算的值。',
+    ],
+    hi: [
+      'एक बिंदु चुनें',
+      'जब x का मान {x} है, तो समीकरण से y = {y} मिलता है।',
+      'x के किसी भी मान से रेखा का एक बिंदु मिलता है, इसलिए आसान मान लेते हैं।',
+    ],
+  },
   makeTable: {
     en: [
       'Make a table of points',

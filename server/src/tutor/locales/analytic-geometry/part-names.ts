@@ -3,6 +3,7 @@ import type { Localized } from '../../learner';
 /** The labels of the parts of an answer. */
 export const PART_NAMES = {
   slope: { en: 'Slope', es: 'Pendiente', zh: '斜率', hi: 'ढाल' },
+  anyPoint: { en: 'Point', es: 'Punto', zh: '点', hi: 'बिंदु' },
   direction: { en: 'Direction', es: 'Dirección', zh: '方向', hi: 'दिशा' },
   distance: { en: 'Distance', es: 'Distancia', zh: '距离', hi: 'दूरी' },
   midpoint: { en: 'Midpoint', es: 'Punto medio', zh: '中点', hi: 'मध्यबिंदु' },

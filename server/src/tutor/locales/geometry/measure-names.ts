@@ -11,6 +11,7 @@ export const MEASURE_NAMES = {
   radius: { en: 'radius', es: 'radio', zh: '半径', hi: 'त्रिज्या' },
   diameter: { en: 'diameter', es: 'diámetro', zh: '直径', hi: 'व्यास' },
   diagonal: { en: 'diagonal', es: 'diagonal', zh: '对角线', hi: 'विकर्ण' },
+  apothem: { en: 'apothem', es: 'apotema', zh: '边心距', hi: 'अंतःत्रिज्या' },
   slantHeight: { en: 'slant height', es: 'generatriz', zh: '母线', hi: 'तिर्यक ऊँचाई' },
   perimeter: { en: 'perimeter', es: 'perímetro', zh: '周长', hi: 'परिमाप' },
   circumference: { en: 'circumference', es: 'circunferencia', zh: '周长', hi: 'परिधि' },

@@ -155,6 +155,50 @@ export const MEASURE_TEXT = {
       'तीनों भुजाएँ पता हों, तो यह सूत्र बिना ऊँचाई के क्षेत्रफल देता है।',
     ],
   },
+  halfBase: {
+    en: [
+      'Use the Pythagorean theorem',
+      'The height cuts the base in half at a right angle, so each equal side is a hypotenuse. Here, {legend}.',
+      'The height splits the triangle into two equal right triangles.',
+    ],
+    es: [
+      'Usa el teorema de Pitágoras',
+      'La altura corta la base por la mitad en ángulo recto, así que cada lado igual es una hipotenusa. Aquí, {legend}.',
+      'La altura divide el triángulo en dos triángulos rectángulos iguales.',
+    ],
+    zh: [
+      '用勾股定理',
+      '高垂直平分底边，所以每条腰都是直角三角形的斜边。这里，{legend}。',
+      '高把三角形分成两个全等的直角三角形。',
+    ],
+    hi: [
+      'पाइथागोरस प्रमेय लगाएँ',
+      'ऊँचाई आधार को समकोण पर आधा करती है, इसलिए हर बराबर भुजा एक कर्ण है। यहाँ, {legend}।',
+      'ऊँचाई त्रिभुज को दो बराबर समकोण त्रिभुजों में बाँटती है।',
+    ],
+  },
+  spaceDiagonal: {
+    en: [
+      'Use the Pythagorean theorem in space',
+      'The square of the diagonal is the sum of the squares of three edges that meet at a corner. Here, {legend}.',
+      'The theorem is used twice: once across the base, and once up to the opposite corner.',
+    ],
+    es: [
+      'Usa el teorema de Pitágoras en el espacio',
+      'El cuadrado de la diagonal es la suma de los cuadrados de las tres aristas de un vértice. Aquí, {legend}.',
+      'El teorema se usa dos veces: una en la base y otra hasta el vértice opuesto.',
+    ],
+    zh: [
+      '在空间中用勾股定理',
+      '体对角线的平方等于同一顶点处三条棱的平方和。这里，{legend}。',
+      '勾股定理用了两次：一次在底面上，一次连到相对的顶点。',
+    ],
+    hi: [
+      'त्रिविम में पाइथागोरस प्रमेय लगाएँ',
+      'विकर्ण का वर्ग एक कोने पर मिलने वाले तीन किनारों के वर्गों का योग है। यहाँ, {legend}।',
+      'प्रमेय दो बार लगती है: एक बार आधार पर और एक बार सामने के कोने तक।',
+    ],
+  },
   halfDiagonals: {
     en: [
       'Use the Pythagorean theorem',

@@ -9,7 +9,7 @@ import { describeConic } from './conics/describe-conic';
 import { describeGraph } from './describe-graph';
 import { describeSegment, findQuadrants, testCollinearity } from './describe-points';
 import { findDistanceToLine } from './line-distance';
-import { describeGivenLine, findLineEquation } from './line-equations';
+import { describeGivenLine, findAxisParallelLines, findLineEquation } from './line-equations';
 import { completePairs, findCoordinateFromMeasure, findOtherEndpoint } from './missing-coordinates';
 import { findParabolaEquation } from './parabolas';
 import type { PlaneContext } from './points';
@@ -28,6 +28,7 @@ const COORDINATE_METHODS: readonly CoordinateMethod[] = [
   describeSegment,
   findRelatedSlopes,
   compareGivenLines,
+  findAxisParallelLines,
   findLineEquation,
   describeGivenLine,
   findDistanceToLine,

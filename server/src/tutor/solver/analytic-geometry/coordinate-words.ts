@@ -2,7 +2,7 @@ import { METHOD_CHOICE } from '../equations/prose/general-words';
 
 /** The words of requests about points, lines and conics. */
 export const REQUEST_WORDS = {
-  filler: `reduce, drawn, (use|using) rise over run, interval joining, pythagorean theorem, pythagoras['][ theorem], on the axes, equivalent to, (that|which) is equivalent to, line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
+  filler: `read off, in space, reduce, drawn, (use|using) rise over run, interval joining, pythagorean theorem, pythagoras['][ theorem], on the axes, equivalent to, (that|which) is equivalent to, line, lines, straight, linear, point, points, pair[s], ordered pair[s], (2|3) (points|lines|given points|linear functions), segment, line segment, coordinate[s],
     the graph, its graph, a graph, their graphs, graphs, graph of, by plotting points, (slope|distance|midpoint|point-slope|vertex) formula,
     [rectangular |cartesian ]coordinate (system|plane|grid), cartesian plane, plane, grid, 
     simplest radical form, irrational answers, decimal approximation, approximate, based, or, and/or, located, lies, situated, graphing, (an|the) equation[s] (is|are) in slope-intercept form,
@@ -33,9 +33,11 @@ export const REQUEST_WORDS = {
   intercepts: `intercepts, (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the[ coordinate] axes, (each|all) intercept, (x|y)[-] and (x|y)( |-)intercept[s], x-and y-intercept[s], (horizontal and vertical|vertical and horizontal) intercepts,
     cortes con los ejes, 与坐标轴的交点, अंतःखंड`,
   xIntercept:
-    'x( |-)intercept[s], (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the x-axis, horizontal intercept[s], corte con el eje x, 与x轴的交点, x-अंतःखंड',
+    'x( |-)intercept[s], (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the x-axis, horizontal intercept[s], intercept (on|with) the x-axis, corte con el eje x, 与x轴的交点, x-अंतःखंड',
   yIntercept:
-    'y( |-)intercept[s], slope and[ the] intercept, (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the y-axis, and the y-axis at, vertical intercept[s], ordenada al origen, corte con el eje y, 与y轴的交点, 截距, y-अंतःखंड',
+    'y( |-)intercept[s], slope and[ the] intercept, (cross|crosses|cut|cuts|meet|meets|intersect|intersects) the y-axis, and the y-axis at, vertical intercept[s], intercept (on|with) the y-axis, initial value, ordenada al origen, corte con el eje y, 与y轴的交点, 截距, y-अंतःखंड',
+  anyPoint:
+    'and[ name| give| find| identify| state] (a|1|one|any) point[ that lies| which lies] on',
   zeros: '[real ]zeros',
   parallel: 'parallel, the same (slope|gradient) as, paralela[s], 平行, 平行于, समांतर',
   perpendicular:

@@ -1,17 +1,31 @@
+import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
 import { PART_NAMES } from '../../locales/analytic-geometry/part-names';
-import { createEquation, createVariable } from '../../math/builders';
+import { createEquation, createRational, createVariable } from '../../math/builders';
 import type { Relation } from '../../math/expression';
+import { getNodes, getVariables, substituteVariable } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
+import type { Answer } from '../core/answers';
 import { assertSupported, requireValue } from '../core/assert-supported';
+import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { labelAnswer } from '../core/join-answers';
 import type { MethodResult } from '../core/method';
-import { readDifference } from '../equations/standard-form';
+import { readDifference, requirePolynomial } from '../equations/standard-form';
+import { getRationalRoots } from '../polynomials/divisibility';
 import { getDegree } from '../polynomials/polynomial';
+import { simplifyExpression } from '../symbolic/simplify';
+import { writeSolvedFor } from '../systems/reduce-system';
 import { findIntercepts, INTERCEPT_AXES } from './intercepts';
 import { PARABOLA_QUESTIONS, ParabolaAnalysis } from './parabolas';
 import { addPointTable, plotEquation } from './plot-equation';
-import { joinParts, statePoints, type AnswerPart, type PlaneContext, type Slope } from './points';
+import {
+  createPointAnswer,
+  joinParts,
+  statePoints,
+  type AnswerPart,
+  type PlaneContext,
+  type Slope,
+} from './points';
 import { givesOnly, type CoordinateRequest, type Keyword } from './read-request';
 import {
   addEquationSlope,
@@ -31,6 +45,24 @@ const NAMING_KEYWORDS: Keyword[] = [
   'plot',
 ];
 
+/** Returns the point that a point-slope form shows, and for any other form the point at x = 0. */
+function findPointOnLine(derivation: Derivation, equation: Relation): Answer {
+  const bracket = getNodes(equation)
+    .flatMap((node) => (node.kind === 'product' ? node.factors : []))
+    .find((factor) => factor.kind === 'sum' && getVariables(factor).join() === 'x');
+  const [root = 0] = bracket ? getRationalRoots(requirePolynomial(bracket)) : [];
+  const x = createRational(root);
+  const { right } = requireValue(writeSolvedFor(equation, 'y'), 'a line that is not vertical');
+  const height = substituteVariable(right, 'x', x);
+  const point = { x, y: simplifyExpression(height) };
+  derivation.addStep({
+    claim: createEquation(height, point.y),
+    text: COORDINATE_TEXT.choosePoint,
+    parameters: { ...point },
+  });
+  return createPointAnswer([point]);
+}
+
 function answerLineQuestion(
   context: PlaneContext,
   equation: Relation,
@@ -40,6 +72,7 @@ function answerLineQuestion(
   const { derivation } = context;
   const { language } = derivation.learner;
   if (question === 'slope') return [question, createSlopeAnswer(context, getSlope())];
+  if (question === 'anyPoint') return [question, findPointOnLine(derivation, equation)];
   if (question === 'direction') return [question, describeDirection(derivation, getSlope())];
   if (question === 'slopeInterceptForm') {
     return [
@@ -95,7 +128,9 @@ export function describeGraph(
     };
   }
   const asksForConic = request.keywords.has('whether') && questions.includes('standardForm');
-  if (asksForConic || questions.join() === 'domain') return null;
+  // The zeros alone are numbers, which the equation solver finds.
+  const asksForZeros = request.keywords.has('zeros') && questions.length === 1;
+  if (asksForConic || asksForZeros || questions.join() === 'domain') return null;
 
   let slope: Slope | undefined;
   let parabola: ParabolaAnalysis | undefined;

@@ -142,6 +142,24 @@ function findRelatedLine(
   return stateLine(derivation, slope, [point], forms);
 }
 
+/** Finds the horizontal and the vertical line through one point, which may be stated twice. */
+export function findAxisParallelLines(
+  { derivation }: PlaneContext,
+  request: CoordinateRequest,
+): MethodResult | null {
+  const { keywords, points, equations } = request;
+  const directions = [...keywords].filter((name) => name === 'horizontal' || name === 'vertical');
+  const point = points[0] && readRationalPoint(points[0]);
+  const isOnePoint = new Set(points.map(formatPoint)).size === 1 && equations.length === 0;
+  if (!point || !isOnePoint || directions.length < 2 || !givesOnly(request)) return null;
+  if (!asksOnly(request, 'equation', ...directions)) return null;
+  const answers = directions.map((direction) => {
+    const slope = direction === 'vertical' ? null : new Fraction(0);
+    return getAnswer(stateLine(derivation, slope, [point], ['slopeInterceptForm']));
+  });
+  return { derivation, topicIds: ['slope-and-lines'], answer: joinAnswers(answers) };
+}
+
 /** Finds the equation of a line from a point and a second point, a slope, or a parallel or perpendicular line. */
 export function findLineEquation(
   { derivation }: PlaneContext,

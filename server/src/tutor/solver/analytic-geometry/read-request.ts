@@ -74,6 +74,7 @@ const KEYWORDS_BY_LETTER: Record<string, Keyword> = {
 /** "The midpoint of PQ is (1, 2)", but not "the midpoint of PQ if P is (1, 2)". */
 const GIVEN_MIDPOINT =
   /mid-?point(?:(?!\b(?:if|where|when|given|with|whose|between)\b)[^.?:;(])*(?:\bis|=|\bat)(?: at)? ?[a-z]? ?\(|\) is the mid-?point|has (?:a |the )?mid-?point|punto medio[^.(]* es |中点(?:坐标)?[是为]\(/i;
+const NAMED_FORMULA = /\b(slope|distance|midpoint) formula/i;
 const SEGMENT_NAME = /^[A-Z]{2}$/;
 const POINT_NAMES = /\b[A-Z](?= ?=? ?\()/g;
 /** "Find AB", where A and B name given points. */
@@ -82,7 +83,6 @@ const SEGMENT_LENGTH_REQUEST =
 /** Asks whether an equation has a form, and not to write it in that form. */
 const FORM_QUESTION =
   /^(?:is|are|(?:determine|find|tell|decide|check) (?:if|whether)) (?:(?!write|put )[^.?]|\.\d)* in (?:the )?[-a-z]+ form/i;
-const ANY_POINT = /\band (?:a|1|any) point on\b/i;
 const REARRANGEMENT_REQUEST = /\b[Ss]olve\b.*?\bfor (?<variable>[a-z])\b(?!-)/;
 const ZERO = createRational(0);
 
@@ -139,7 +139,8 @@ function addEquation(
     return addValue(request, right, letterKeyword);
   assertSupported(/^(?:x|y|x,y)$/.test(getVariables(equation).join()), 'an equation in x and y');
   if (keyword === 'directrix' && getVariables(equation).length === 1) request.directrix = equation;
-  else request.equations.push(equation);
+  else if (!request.equations.some((other) => formatText(other) === formatText(equation)))
+    request.equations.push(equation);
 }
 
 function addOperand(request: CoordinateRequest, operand: Operand, keyword: Keyword | null): void {
@@ -168,12 +169,11 @@ function addOperand(request: CoordinateRequest, operand: Operand, keyword: Keywo
   }
 }
 
-/** With one equation and no point, reads "solve for y" as slope-intercept form, and refuses `FORM_QUESTION` and `ANY_POINT`. */
+/** With one equation and no point, reads "solve for y" as slope-intercept form, and refuses `FORM_QUESTION`. */
 function readEquationQuestions(request: CoordinateRequest, sourceText: string): CoordinateRequest {
   const { keywords, equations, points } = request;
   if (equations.length !== 1 || points.length > 0) return request;
   assertSupported(!FORM_QUESTION.test(sourceText), 'a question other than the form of an equation');
-  assertSupported(!ANY_POINT.test(sourceText), 'a question with one answer');
   const variable = REARRANGEMENT_REQUEST.exec(sourceText)?.groups?.variable;
   if (!variable) return request;
   assertSupported(variable === 'y', 'an equation to solve for y');
@@ -220,10 +220,14 @@ export function readCoordinateRequest(problem: Problem): CoordinateRequest | nul
     }
   }
   closePointGroup(request);
+  // A request that only names a formula asks for its result.
+  const formula = NAMED_FORMULA.exec(problem.sourceText)?.[1]?.toLowerCase();
+  if (request.keywords.size === 0 && formula) request.keywords.add(formula as Keyword);
   if (request.keywords.size === 0 && SEGMENT_LENGTH_REQUEST.test(problem.sourceText))
     request.keywords.add('distance');
   for (const given of [...request.namedPoints.keys(), ...request.values.keys(), 'through' as const])
     request.keywords.delete(given);
+  if (request.points.length > 0) request.keywords.delete('anyPoint');
   if (request.directrix) request.keywords.delete('directrix');
   return readEquationQuestions(request, problem.sourceText);
 }

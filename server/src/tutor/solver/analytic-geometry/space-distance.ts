@@ -14,15 +14,23 @@ import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { createProblem } from '../core/read-problem';
 import { calculateRightSide, finishMeasure } from '../geometry/calculate';
 import { readCoordinateTokens } from './read-request';
 
 /** A line or a plane would be at another distance than the point that describes it. */
 const FIGURE_WORD = /\b(?:line(?! segment)|plane)s?\b/i;
 
+const SPACE_NAME = / in [Rℝ]\^\(?3\)?/;
+
 /** Finds the distance between two points with three rational coordinates each. */
 export function findSpaceDistance(problem: Problem): MethodResult | null {
-  const request = FIGURE_WORD.test(problem.sourceText) ? null : readCoordinateTokens(problem);
+  if (FIGURE_WORD.test(problem.sourceText)) return null;
+  const request = readCoordinateTokens(
+    SPACE_NAME.test(problem.sourceText)
+      ? createProblem(problem.sourceText.replace(SPACE_NAME, ''), problem.learner)
+      : problem,
+  );
   if (!request?.hasKeyword('distance')) return null;
   if (!request.hasOnly(['distance', 'through'], ['tuple', 'variable'])) return null;
   const points = request.getOperands('tuple').map(({ coordinates }) => coordinates);

@@ -40,9 +40,22 @@ const scanPhrases = createPhraseScanner<Figure | 'missing' | 'number'>(
    ángulo, ángulos, dos, tres, agudo, grados, 角, 内角, 锐角, 度, 两个, 三个, कोण, दो, तीन, डिग्री, न्यून`,
 );
 
-const ANGLE_WORD = /angle|angulo|[cs][ou][mp]plement|suplement|角|कोण|पूरक/i;
+const ANGLE_WORD = /angle|∠|angulo|[cs][ou][mp]plement|suplement|角|कोण|पूरक/i;
 const ANGLE_COUNT = /\b[123] (?=(?:acute |interior )?angles?\b|angulos?\b|कोण)|[23]个/gi;
 const NUMBER = /\d+(?:\.\d+)?/g;
+
+const TRIANGLE_NAME = /(?:triangle |△ ?)([A-Z]{3})\b/;
+const NAMED_ANGLE = /(?:m?∠ ?|angle )([A-Z])\b( ?=)?/g;
+
+/** Rewrites "in triangle ABC, ∠A = 40°, ∠B = 75°, find ∠C" without its letters. */
+function removeAngleNames(text: string): string {
+  const vertices = [...(TRIANGLE_NAME.exec(text)?.[1] ?? '')].sort();
+  const names = [...text.matchAll(NAMED_ANGLE)].map(([, name]) => name).sort();
+  if (vertices.length === 0 || names.join() !== vertices.join()) return text;
+  return text
+    .replace(TRIANGLE_NAME, 'triangle')
+    .replace(NAMED_ANGLE, (_match, _name, equalsSign) => (equalsSign ? 'angle' : 'missing angle'));
+}
 
 function addMissingAngleSteps(derivation: Derivation, figure: Figure, angles: Expression[]): Line {
   const rightAngle = figure === 'rightTriangle' ? [createRational(90)] : [];
@@ -60,7 +73,9 @@ function addMissingAngleSteps(derivation: Derivation, figure: Figure, angles: Ex
 /** Finds the angle that completes a triangle, a quadrilateral, a right angle or a straight angle. */
 export function solveMissingAngle({ text: problemText, learner }: Problem): MethodResult | null {
   if (!ANGLE_WORD.test(problemText) || problemText.includes('#')) return null;
-  const text = problemText.replace(ANGLE_COUNT, '').replace(/[ⓐⓑ] |\([ab]\) /g, '');
+  const text = removeAngleNames(problemText)
+    .replace(ANGLE_COUNT, '')
+    .replace(/[ⓐⓑ] |\([ab]\) /g, '');
   const tags = scanPhrases(text.replace(NUMBER, '#')) ?? [];
   const figures = [...new Set(tags.filter((tag): tag is Figure => tag in ANGLE_SUMS))];
   const [figure, otherFigure] = figures;

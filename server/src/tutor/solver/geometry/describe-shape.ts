@@ -4,7 +4,8 @@ import { LEGEND_ENTRY, MEASURE_NAMES } from '../../locales/geometry/measure-name
 import { fillPlaceholders } from '../../locales/rule-text';
 import type { Relation } from '../../math/expression';
 import { getVariables } from '../../math/tree';
-import { SHAPES, type GetSegment, type Measure, type Shape } from './shapes';
+import type { GetSegment, Measure, Shape } from './shape';
+import { SHAPES } from './shapes';
 
 export function formatLegend(shape: Shape, formula: Relation, language: Language): string {
   const measures = Object.keys(shape.symbols) as Measure[];

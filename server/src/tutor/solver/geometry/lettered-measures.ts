@@ -18,14 +18,14 @@ export function nameLetteredSides(text: string): string {
     .replace(/\b(?:hypotenuse )?c ?=/, 'hypotenuse ')
     .replace(
       new RegExp(
-        `(?:missing|unknown) (?:side length|side|length|measure)|(?<=[Ff]ind )${missingLetter}\\b`,
+        `(?:missing|unknown|third) (?:side length|side|length|measure)|(?<=[Ff]ind )${missingLetter}\\b`,
       ),
       missingLetter === 'c' ? 'hypotenuse' : 'leg',
     );
 }
 
 const RIGHT_ANGLE_VERTEX =
-  /,? ?(?:which is |is |with (?:a |the |its )?|has (?:a |its )?)?(?:right[- ]angled? at ([A-Z])\b|m?∠ ?([A-Z]) ?= ?90°)/;
+  /,? ?(?:which is |is |with (?:a |the |its )?|has (?:a |its )?)?(?:right[- ]angled? at ([A-Z])\b|(?:m?∠ ?|angle )([A-Z]) ?(?:=|is) ?(?:90°|a right angle))/;
 const TRIANGLE_NAME = /(?:△ ?|(?<=[Tt]riangle ))([A-Z]{3})\b|\b([A-Z]{3}) is (?=an? )/;
 
 /** In a triangle PQR with its right angle at P, PQ and PR are the legs and QR is the hypotenuse. */

@@ -17,7 +17,8 @@ import {
 } from '../units/unit';
 import type { MeasureRequest } from './read-measures';
 import type { Size } from './read-quantities';
-import { getMeasureDimension, SHAPES, type Measure, type Shape } from './shapes';
+import type { Measure, Shape } from './shape';
+import { getMeasureDimension, SHAPES } from './shapes';
 
 /** Returns the requested unit of length, or the smallest given one. It is empty for plain numbers. */
 export function getLengthUnit({ givens, targets, requestedUnit }: MeasureRequest): Unit {
@@ -63,10 +64,23 @@ export function formatMeasureUnit(
 const NEAREST_UNIT =
   /(?:round (?:(?:your|the) answers? )?|correct )?to the nearest (?:(tenth|hundredth) of an? )?((?:square |cubic )?[a-z]+)/i;
 
+const NEAREST_PLACE =
+  /,? to the nearest (tenth|hundredth|thousandth|whole number|integer)(?! of)\b,?/i;
+
+/** Reads "to the nearest tenth" anywhere in the text as a request to round the result. */
+function moveRoundingRequest(problem: Problem): Problem {
+  const place = NEAREST_PLACE.exec(problem.sourceText)?.[1];
+  if (!place || problem.decimalPlaces !== null) return problem;
+  return createProblem(
+    `${problem.sourceText.replace(NEAREST_PLACE, '')} Round to the nearest ${place}`,
+    problem.learner,
+  );
+}
+
 /** Reads "to the nearest square inch" as a request for that unit and one to round. */
 export function separateRoundingUnit(problem: Problem): Problem {
   const [request, place = 'whole number', unit = ''] = NEAREST_UNIT.exec(problem.sourceText) ?? [];
-  if (!request || !parseUnit(unit)) return problem;
+  if (!request || !parseUnit(unit)) return moveRoundingRequest(problem);
   return createProblem(
     problem.sourceText.replace(request, `in ${unit}. Round to the nearest ${place}`),
     problem.learner,

@@ -1,8 +1,10 @@
-import type { Relation } from '../../math/expression';
+import type { Expression, Relation } from '../../math/expression';
 import { parseLine } from '../../math/parse';
 import { getVariables } from '../../math/tree';
 import { requireValue } from '../core/assert-supported';
-import type { FormulaKind, Shape } from './shapes';
+import { createForm } from '../symbolic/create-form';
+import { areFormsEqual } from '../symbolic/form';
+import type { FormulaKind, Shape } from './shape';
 
 /** A formula and the symbol for which it is solved. */
 export interface FormulaUse {
@@ -47,4 +49,9 @@ export function planFormulas(
     };
   });
   return findPlan(formulas, knownSymbols, symbol);
+}
+
+/** Tests whether `expression` is the right side of `formula` in any arrangement. */
+export function isSameFormula(formula: Relation, expression: Expression): boolean {
+  return areFormsEqual(createForm(formula.right), createForm(expression));
 }

@@ -2,6 +2,7 @@ import type { Expression } from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
 import { foldAccents } from '../core/phrases';
 import { extractRoundingRequest } from '../core/rounding-request';
+import { parseCapture } from '../core/template';
 import { extractDigitRequest } from '../elementary/significant-digits';
 import { parseUnit } from '../units/read-unit';
 import type { Unit } from '../units/unit';
@@ -9,7 +10,8 @@ import { nameLetteredSides, nameMeasureSymbols, nameRightTriangleSides } from '.
 import { IGNORED_MEASURE_PHRASES, MEASURE_PHRASES, SHAPE_PHRASES } from './measure-phrases';
 import { extractAngle, findLengths, type GivenMeasure, type Size } from './read-quantities';
 import { putNamesFirst } from './reword-measures';
-import type { Measure, ShapeName } from './shapes';
+import type { Measure } from './shape';
+import type { ShapeName } from './shapes';
 import { createStoryWordTest } from './story-words';
 import { createPhraseScanner } from './vocabulary';
 
@@ -26,6 +28,8 @@ export interface MeasureRequest {
   piValue: Expression | null;
   /** Set when the problem asks to approximate and prescribes neither π nor a precision. */
   isApproximate: boolean;
+  /** The right side of a formula that the problem says to use. */
+  statedFormula: Expression | null;
 }
 
 type Tag = keyof typeof SHAPE_PHRASES | Measure | 'quantity' | 'copula';
@@ -49,21 +53,29 @@ const PI_REQUEST = new RegExp(
 const OPEN_CONTAINER = /pool|pond|tank|room|silo|tent|dish/i;
 /** These are rectangular when they measure "12 ft by 18 ft". */
 const RECTANGULAR_THING =
-  /\b(?:room|floor|garden|field|lot|plot|patio|lawn|rug|carpet|table|poster|picture|painting|window|door|tile|suitcase|crate)\b/i;
-const SIDE_COUNT = /\b(?:[123]|each|all) (?=(?:equal )?(?:sides?|legs?)\b)|\b1 of (?=the|its)/gi;
+  /\b(?:room|floor|garden|field|lot|plot|patio|lawn|rug|carpet|table|poster|picture|painting|window|door|tile|suitcase|crate|aquarium|fish tank)\b/i;
+const ROUND_THING = /\b(?:wheel|pizza|plate|coin|clock|dis[ck])\b/i;
+const SIDE_COUNT =
+  /\b(?:[123]|one|each|all) (?=(?:equal |shorter |parallel )?(?:sides?|legs?)\b)|\b(?:1|one) of (?=the|its)/gi;
 const REQUESTED_UNIT =
   /(?<![\d)] ?),? \(?in ((?:square |cubic |sq\.? )?[a-z]+(?:\^[23])?)\)?(?=[.?]|$| (?:of|if)\b)/i;
 /** In "3a" the letter is a variable, and "a square that measures 5" does not say what is 5. */
 const UNNAMED_SIZE = /#[a-z]|\b(?:that|which|it) (?:is|measures) #(?!\.? by)/;
 const ANNOUNCEMENT = /\b(?:given|following)\b|\b[rdhlw] =/i;
-const PART_LABEL = /\([a-d]\) /g;
+const PART_LABEL = /\((?:[a-d]|i{1,3})\) /g;
+/** The name of a figure whose sides are not named. */
+const FIGURE_NAME =
+  /(?<=(?:triangle|rectangle|square|parallelogram|rhombus|trapezoid|trapezium) )[A-Z]{3,4}\b/;
 const GENERIC_UNIT = /(?<=#) (?:square |cubic )?units?\b/g;
 const APPROXIMATION = /\b(?:approximate(?:ly)?|aproxima(?:d[oa])?)\b|近似|लगभग/i;
 const FRACTION_REMARK = /if measurements are given in fractions, leave answers in fraction form/i;
 const FORMULA_HINT = /\([AVPC] ?= ?(?:\(\d\/\d\)|\d)?(?:[bhlwrsdπ+ ]|\^\d|2)+\)/;
+const STATED_FORMULA =
+  /\b[Uu]s(?:e|ing) (?:the formula )?[AVPCS] ?= ?(?<body>[bhlwrsdπB\d+*/^() ]+?)(?= to |,)/;
+const BOTH_LEGS = /both legs (?:are|measure|have length) ([\d.]+(?: [a-z]{1,2}\b)?)/i;
 const EQUAL_LEGS =
   /(?:2 )?(?:legs of a right triangle both|equal legs of an isosceles right triangle) measure (\S+ [a-z]+)/i;
-const HYPHENATED_DIMENSIONS = /([\d.]+)-by-([\d.]+)-([a-z]+)/;
+const HYPHENATED_DIMENSIONS = /([\d.]+)-by-([\d.]+)(?:-([a-z]+))?/;
 
 /** A shape may have several of these, so one can be given and another asked for. */
 const REPEATED_MEASURES: Measure[] = ['side', 'leg', 'base', 'diagonal'];
@@ -136,11 +148,15 @@ function getShapeNames(tags: Tag[], text: string, isInDegrees: boolean): ShapeNa
   if (name === 'triangle' && tags.includes('side') && tags.includes('height')) return [];
   if (tags.includes('surfaceArea') && OPEN_CONTAINER.test(text)) return [];
   if (name === 'rectangle' && text.includes('rectangular')) return ['rectangle', 'cuboid'];
+  if (name === 'regularHexagon' && tags.includes('apothem')) return ['hexagonWithApothem'];
+  if (name === 'trapezoid' && tags.includes('perimeter')) return ['quadrilateral'];
+  if (name === 'triangularPrism') return [name, 'prism'];
   if (name) return [name];
-  const dimensionCount = /#\.?(?: by #\.?)+/.exec(text)?.[0].split('by').length;
-  if (dimensionCount && RECTANGULAR_THING.test(text))
-    return [dimensionCount === 2 ? 'rectangle' : 'cuboid'];
-  if (tags.includes('circumference')) return ['circle'];
+  const hasDimensions =
+    /#\.? by #/.test(text) || (tags.includes('length') && tags.includes('width'));
+  if (hasDimensions && RECTANGULAR_THING.test(text))
+    return [tags.filter((tag) => tag === 'quantity').length === 2 ? 'rectangle' : 'cuboid'];
+  if (tags.includes('circumference') || ROUND_THING.test(text)) return ['circle'];
   // "The properties of circles" names the shape only when nothing else does.
   const pluralName = /(?:following|these|given) (circle|rectangle|triangle|trapezoid)s/.exec(
     text,
@@ -157,11 +173,14 @@ export function readMeasureRequest(
     foldAccents(sourceText),
   );
   const { remainder, digitCount } = extractDigitRequest(unroundedText);
+  const formulaText = STATED_FORMULA.exec(remainder)?.groups?.body;
   const piRequest = PI_REQUEST.exec(remainder);
   const angle = extractAngle(
     remainder
       .replace(FRACTION_REMARK, '')
       .replace(FORMULA_HINT, '')
+      .replace(STATED_FORMULA, '')
+      .replace(BOTH_LEGS, 'legs $1 and $1')
       .replace(EQUAL_LEGS, 'right triangle with legs $1 and $1')
       .replace(HYPHENATED_DIMENSIONS, '$1 $3 by $2 $3')
       .replace(APPROXIMATION, '')
@@ -173,6 +192,7 @@ export function readMeasureRequest(
   const text = nameLetteredSides(
     nameRightTriangleSides(nameMeasureSymbols(request.replace(PART_LABEL, ''))),
   )
+    .replace(FIGURE_NAME, '')
     .replace(SIDE_COUNT, '')
     .replace(/ {2,}/g, ' ')
     .replace(/\bb_?[12] ?=/g, 'base ')
@@ -193,6 +213,7 @@ export function readMeasureRequest(
     targets: binding.targets.filter((target) => target !== 'angle' || angle.givens.length === 0),
     requestedUnit,
     digitCount,
+    statedFormula: formulaText === undefined ? null : parseCapture(formulaText),
     shapeNames: getShapeNames(tags, marked, angle.isInDegrees),
     isApproximate:
       APPROXIMATION.test(remainder.replace(/approximately (?=\d)/gi, '')) &&

@@ -5,7 +5,7 @@ import { assertSupported } from '../core/assert-supported';
 import { parseCapture } from '../core/template';
 import { findQuantities, type Quantity, type QuantityMatch } from '../units/quantity';
 import { readUnitAt } from '../units/read-unit';
-import type { Measure } from './shapes';
+import type { Measure } from './shape';
 
 /** A quantity whose number may have π, a root or a variable. */
 export type Size = Omit<Quantity, 'value'>;

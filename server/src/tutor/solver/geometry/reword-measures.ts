@@ -1,4 +1,4 @@
-const LINEAR_MEASURE = 'side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
+const LINEAR_MEASURE = 'parallel side|side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
 const NAMED_MEASURE =
   'length|width|breadth|base|(?:slant )?height|altitude|radius|diameter|area|perimeter';
 const ADJECTIVE_MEASURES: Record<string, string> = {
@@ -15,6 +15,20 @@ type Rewording = [pattern: RegExp, replacement: string];
 
 /** Remove or shorten words that stand between a name and its number. */
 const DESCRIPTIONS: Rewording[] = [
+  // "base has area #"
+  [/\bbase has (?:an )?area/, 'base area'],
+  // "a right triangle ... its 2 shorter sides ... the longest side"
+  [/(?<=right[- a-z]* triangle.*)shorter sides|shorter sides(?=.*right[- a-z]* triangle)/, 'legs'],
+  [
+    /(?<=right[- a-z]* triangle.*)longest side|longest side(?=.*right[- a-z]* triangle)/,
+    'hypotenuse',
+  ],
+  // "isosceles triangle with equal sides # and third side #"
+  [/(?<=isosceles.*equal sides.*)(?:third|unequal) side/, 'base'],
+  // "with legs a and b and hypotenuse c"
+  [/(?:with|has|having) legs (?:of lengths? )?a and b,? and hypotenuse (?:of length )?c\b/, ''],
+  // "given the radius r and the angle θ"
+  [/(?<=sectors? )given the radius[a-z ]* and [a-z ]*angle(?: θ)?(?=\.)/, ''],
   // "radius r = #"
   [/(?<=(?:side|edge|radius|diameter|length|width|base|height) )[a-z] (?==)/g, ''],
   // "find the missing dimension. ... find the height"
@@ -88,9 +102,9 @@ const DESCRIPTIONS: Rewording[] = [
     'rectangular pyramid with length # width #',
   ],
   // "triangular prism"
-  [/(?:triangular|hexagonal|pentagonal) (?=prism|pyramid)/, ''],
+  [/(?:hexagonal|pentagonal) (?=prism|pyramid)|triangular (?=pyramid)/, ''],
   // "prism ... base area ... length #"
-  [/(?<=prism.*base area.*)length(?= (?:of |is )?#)/, 'height'],
+  [/(?<=prism.*(?:base|cross-sectional) area.*)length(?= (?:of |is )?#)/, 'height'],
   // "with the given radius: #"
   [/with the (?:given|following) (radius|diameter|side|edge)(?: lengths?)? ?[.:][ .]*(?=#)/, '$1 '],
   // "with the given dimensions:"

@@ -1,51 +1,25 @@
-import type { DiagramOfType } from '../../diagrams/diagram-schema';
-import { MEASURE_NAMES } from '../../locales/geometry/measure-names';
+import { RADIUS, ROUND_SYMBOLS, createRoundFigures, type Measure, type Shape } from './shape';
+import { SOLIDS } from './solids';
 
-export type Measure = keyof typeof MEASURE_NAMES;
-
-export type FormulaKind =
-  | 'perimeter'
-  | 'circumference'
-  | 'area'
-  | 'surfaceArea'
-  | 'volume'
-  | 'diameter'
-  | 'semiperimeter'
-  | 'arcLength'
-  | 'halfDiagonals'
-  | 'pythagoras';
-
-/** The size and the label of a symbol in a drawing. */
-export type GetSegment = (symbol: string) => { value: number; label: string };
-
-export interface Shape {
-  /** The symbols that a measure fills, in order. The first measure with a symbol names it. */
-  symbols: Partial<Record<Measure, string[]>>;
-  formulas: [FormulaKind, string][];
-  /** A figure with an unknown size fails the diagram schema, so the first complete one is drawn. */
-  createFigures?(getSegment: GetSegment): DiagramOfType<'shape'>['figure'][];
-}
-
-const RADIUS: [FormulaKind, string] = ['diameter', 'r = d/2'];
-const ROUND_SYMBOLS = { radius: ['r'], diameter: ['d'] };
-const SOLID_SYMBOLS = { volume: ['V'], surfaceArea: ['S'] };
 const PLANE_SYMBOLS = { area: ['A'], perimeter: ['P'] };
-
-function createRoundFigures(kind: 'circle' | 'sphere'): Shape['createFigures'] {
-  return (getSegment) => [
-    getSegment('d').label
-      ? { kind, segment: 'diameter', label: getSegment('d').label }
-      : { kind, segment: 'radius', label: getSegment('r').label },
-  ];
-}
+const APOTHEM_AREA: Shape['formulas'][number] = ['area', 'A = (P*a)/2'];
 
 function createRegularPolygon(sideCount: number, ...formulas: Shape['formulas']): Shape {
   return {
-    symbols: { ...PLANE_SYMBOLS, side: ['s'], length: ['s'] },
+    symbols: { ...PLANE_SYMBOLS, side: ['s'], length: ['s'], height: ['h'], apothem: ['a'] },
     formulas: [['perimeter', `P = ${sideCount}*s`], ...formulas],
     createFigures: (getSegment) => [
       { kind: 'regularPolygon', sideCount, sideLabel: getSegment('s').label },
     ],
+  };
+}
+
+/** A polygon of which only the perimeter follows from the sides. */
+function createPolygon(sideCount: number): Shape {
+  const sides = [...'abcdfg'.slice(0, sideCount)];
+  return {
+    symbols: { perimeter: ['P'], side: sides },
+    formulas: [['perimeter', `P = ${sides.join(' + ')}`]],
   };
 }
 
@@ -121,12 +95,17 @@ export const SHAPES = {
       ['perimeter', 'P = a + b + c'],
     ],
   },
-  equilateralTriangle: createRegularPolygon(3, ['area', 'A = (s^2*sqrt(3))/4']),
+  equilateralTriangle: createRegularPolygon(
+    3,
+    ['area', 'A = (s^2*sqrt(3))/4'],
+    ['halfBase', 'h^2 = s^2 - (s/2)^2'],
+  ),
   isoscelesTriangle: {
     symbols: { ...PLANE_SYMBOLS, base: ['b'], side: ['s'], leg: ['s'], height: ['h'] },
     formulas: [
       ['perimeter', 'P = 2*s + b'],
       ['area', 'A = (b*h)/2'],
+      ['halfBase', 's^2 = h^2 + (b/2)^2'],
     ],
     createFigures: (getSegment) => [
       { kind: 'triangle', base: getSegment('b'), height: getSegment('h') },
@@ -160,21 +139,25 @@ export const SHAPES = {
       },
     ],
   },
-  quadrilateral: {
-    symbols: { perimeter: ['P'], side: ['a', 'b', 'c', 'd'] },
-    formulas: [['perimeter', 'P = a + b + c + d']],
-  },
+  quadrilateral: createPolygon(4),
+  pentagon: createPolygon(5),
+  hexagon: createPolygon(6),
   rhombus: {
-    symbols: { ...PLANE_SYMBOLS, diagonal: ['p', 'q'], side: ['s'] },
+    symbols: { ...PLANE_SYMBOLS, diagonal: ['p', 'q'], side: ['s'], base: ['s'], height: ['h'] },
     formulas: [
+      ['area', 'A = s*h'],
       ['area', 'A = (p*q)/2'],
       ['perimeter', 'P = 4*s'],
       ['halfDiagonals', 's^2 = (p/2)^2 + (q/2)^2'],
     ],
   },
-  regularPentagon: createRegularPolygon(5),
+  regularPolygon: { symbols: { ...PLANE_SYMBOLS, apothem: ['a'] }, formulas: [APOTHEM_AREA] },
+  regularPentagon: createRegularPolygon(5, APOTHEM_AREA),
   regularHexagon: createRegularPolygon(6, ['area', 'A = (3*s^2*sqrt(3))/2']),
-  regularOctagon: createRegularPolygon(8),
+  hexagonWithApothem: createRegularPolygon(6, APOTHEM_AREA),
+  regularHeptagon: createRegularPolygon(7, APOTHEM_AREA),
+  regularOctagon: createRegularPolygon(8, APOTHEM_AREA),
+  regularDecagon: createRegularPolygon(10, APOTHEM_AREA),
   circle: {
     symbols: { ...ROUND_SYMBOLS, area: ['A'], circumference: ['C'], perimeter: ['C'] },
     formulas: [
@@ -189,116 +172,14 @@ export const SHAPES = {
     symbols: { ...ROUND_SYMBOLS, ...PLANE_SYMBOLS },
     formulas: [['area', 'A = (π*r^2)/2'], ['perimeter', 'P = π*r + 2*r'], RADIUS],
   },
+  quarterCircle: {
+    symbols: { ...ROUND_SYMBOLS, ...PLANE_SYMBOLS },
+    formulas: [['area', 'A = (π*r^2)/4'], ['perimeter', 'P = (π*r)/2 + 2*r'], RADIUS],
+  },
   sectorInDegrees: createSector('s = (θ*2*π*r)/360', 'A = (θ*π*r^2)/360'),
   sectorInRadians: createSector('s = r*θ', 'A = (r^2*θ)/2'),
   kite: { symbols: { area: ['A'], diagonal: ['p', 'q'] }, formulas: [['area', 'A = (p*q)/2']] },
-  prism: {
-    symbols: { volume: ['V'], baseArea: ['B'], height: ['h'] },
-    formulas: [['volume', 'V = B*h']],
-  },
-  pyramid: {
-    symbols: { volume: ['V'], baseArea: ['B'], height: ['h'] },
-    formulas: [['volume', 'V = (B*h)/3']],
-  },
-  cuboid: {
-    symbols: {
-      ...SOLID_SYMBOLS,
-      length: ['l'],
-      width: ['w'],
-      height: ['h'],
-      side: ['l', 'w', 'h'],
-      baseArea: ['B'],
-    },
-    formulas: [
-      ['volume', 'V = l*w*h'],
-      ['volume', 'V = B*h'],
-      ['surfaceArea', 'S = 2(l*w + l*h + w*h)'],
-    ],
-    createFigures: (getSegment) => [
-      { kind: 'cuboid', length: getSegment('l'), width: getSegment('w'), height: getSegment('h') },
-    ],
-  },
-  cube: {
-    // The parser does not take S and s in one line as two variables.
-    symbols: {
-      ...SOLID_SYMBOLS,
-      surfaceArea: ['A'],
-      lateralArea: ['L'],
-      side: ['s'],
-      length: ['s'],
-    },
-    formulas: [
-      ['volume', 'V = s^3'],
-      ['surfaceArea', 'L = 4*s^2'],
-      ['surfaceArea', 'A = 6*s^2'],
-    ],
-    createFigures: (getSegment) => [
-      { kind: 'cuboid', length: getSegment('s'), width: getSegment('s'), height: getSegment('s') },
-    ],
-  },
-  sphere: {
-    symbols: { ...ROUND_SYMBOLS, ...SOLID_SYMBOLS, circumference: ['C'] },
-    formulas: [
-      ['volume', 'V = (4*π*r^3)/3'],
-      ['circumference', 'C = 2*π*r'],
-      ['surfaceArea', 'S = 4*π*r^2'],
-      RADIUS,
-    ],
-    createFigures: createRoundFigures('sphere'),
-  },
-  hemisphere: {
-    symbols: { ...ROUND_SYMBOLS, volume: ['V'], lateralArea: ['L'] },
-    formulas: [['volume', 'V = (2*π*r^3)/3'], ['surfaceArea', 'L = 2*π*r^2'], RADIUS],
-  },
-  cylinder: {
-    symbols: { ...ROUND_SYMBOLS, ...SOLID_SYMBOLS, height: ['h'], lateralArea: ['L'] },
-    formulas: [
-      ['volume', 'V = π*r^2*h'],
-      ['surfaceArea', 'S = 2*π*r^2 + 2*π*r*h'],
-      ['surfaceArea', 'L = 2*π*r*h'],
-      RADIUS,
-    ],
-    createFigures: (getSegment) => [
-      { kind: 'cylinder', radius: getSegment('r'), height: getSegment('h') },
-    ],
-  },
-  cone: {
-    symbols: {
-      ...ROUND_SYMBOLS,
-      ...SOLID_SYMBOLS,
-      height: ['h'],
-      slantHeight: ['l'],
-      lateralArea: ['L'],
-    },
-    formulas: [
-      ['volume', 'V = (π*r^2*h)/3'],
-      ['surfaceArea', 'S = π*r^2 + π*r*l'],
-      ['surfaceArea', 'L = π*r*l'],
-      ['pythagoras', 'l^2 = r^2 + h^2'],
-      RADIUS,
-    ],
-    createFigures: (getSegment) => [
-      { kind: 'cone', radius: getSegment('r'), height: getSegment('h') },
-    ],
-  },
-  squarePyramid: {
-    symbols: { volume: ['V'], surfaceArea: ['A'], side: ['s'], height: ['h'], slantHeight: ['l'] },
-    formulas: [
-      ['volume', 'V = (s^2*h)/3'],
-      ['surfaceArea', 'A = s^2 + 2*s*l'],
-      ['pythagoras', 'l^2 = h^2 + (s/2)^2'],
-    ],
-    createFigures: (getSegment) => [
-      { kind: 'pyramid', length: getSegment('s'), width: getSegment('s'), height: getSegment('h') },
-    ],
-  },
-  rectangularPyramid: {
-    symbols: { volume: ['V'], length: ['l'], width: ['w'], height: ['h'] },
-    formulas: [['volume', 'V = (l*w*h)/3']],
-    createFigures: (getSegment) => [
-      { kind: 'pyramid', length: getSegment('l'), width: getSegment('w'), height: getSegment('h') },
-    ],
-  },
+  ...SOLIDS,
 } satisfies Record<string, Shape>;
 
 export type ShapeName = keyof typeof SHAPES;

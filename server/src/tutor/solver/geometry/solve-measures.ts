@@ -25,21 +25,15 @@ import {
   getLengthUnit,
   separateRoundingUnit,
 } from './measure-units';
-import { planFormulas, type FormulaUse } from './plan-formulas';
+import { isSameFormula, planFormulas, type FormulaUse } from './plan-formulas';
 import { readMeasureRequest, type MeasureRequest } from './read-measures';
-import {
-  getMeasureDimension,
-  SHAPES,
-  type FormulaKind,
-  type GetSegment,
-  type Measure,
-  type Shape,
-} from './shapes';
+import type { FormulaKind, GetSegment, Measure, Shape } from './shape';
+import { getMeasureDimension, SHAPES } from './shapes';
 
 export const MEASURE_WORD = new RegExp(
   [
     'area|perimet|around|volum|circu[mn]f|hypot|hipot|cateto|leg|diamet|radi|diagonal|slant|arc',
-    'pythag|right[- ](?:tri)?angle|90°|rhombus|sector',
+    'pythag|right[- ](?:tri)?angle|90°|rhombus|sector|isosceles|equilateral|square units',
     '弧长|[面体]积|周长|斜边|[半直]径|चाप|क्षेत्रफल|परिमाप|परिधि|आयतन|कर्ण|व्यास',
     'cone|cylinder|cuboid|prism|pyramid|rectangle',
   ].join('|'),
@@ -49,6 +43,8 @@ export const MEASURE_TOPIC_IDS: Partial<Record<FormulaKind, TopicId>> = {
   area: 'area',
   surfaceArea: 'area',
   volume: 'volume',
+  halfBase: 'pythagorean-theorem',
+  spaceDiagonal: 'pythagorean-theorem',
   halfDiagonals: 'pythagorean-theorem',
   pythagoras: 'pythagorean-theorem',
 };
@@ -101,11 +97,12 @@ function applyFormula(
 }
 
 function hasImpossibleSides(shape: Shape, values: Map<string, Expression>): boolean {
-  const sideSymbols = shape === SHAPES.quadrilateral ? ['a', 'b', 'c', 'd'] : ['a', 'b', 'c'];
+  const { side = [] } = shape.symbols;
+  const sideSymbols = side.length > 3 ? side : ['a', 'b', 'c'];
   const sides = (shape === SHAPES.isoscelesTriangle ? ['s', 's', 'b'] : sideSymbols)
     .map((symbol) => values.get(symbol))
-    .map((side) => (side ? evaluateNumeric(side) : NaN));
-  return 2 * Math.max(...sides) >= sides.reduce((sum, side) => sum + side);
+    .map((length) => (length ? evaluateNumeric(length) : NaN));
+  return 2 * Math.max(...sides) >= sides.reduce((sum, length) => sum + length);
 }
 
 function hasRoots(values: Map<string, Expression>): boolean {
@@ -134,7 +131,7 @@ function solveShape(
   request: MeasureRequest,
   { learner, decimalPlaces }: Problem,
 ): MethodResult | null {
-  const { givens, targets, piValue: givenPi, isApproximate } = request;
+  const { givens, targets, piValue: givenPi, isApproximate, statedFormula } = request;
   const lengthUnit = getLengthUnit(request);
   const derivation = new Derivation(learner);
   const values = new Map<string, Expression>();
@@ -187,6 +184,8 @@ function solveShape(
   const usedSymbols = uses.flatMap(({ formula }) => getVariables(formula));
   const [firstStep] = derivation.steps;
   if (!firstStep || !givenSymbols.every((symbol) => usedSymbols.includes(symbol))) return null;
+  if (statedFormula && !uses.some(({ formula }) => isSameFormula(formula, statedFormula)))
+    return null;
   if (
     ![...values.values()].every((value) => evaluateNumeric(value) > 0) ||
     hasImpossibleSides(shape, values)

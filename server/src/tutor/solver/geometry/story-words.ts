@@ -24,6 +24,7 @@ const SHAPED_THING = new RegExp(
   [
     String.raw`\b(?:rectangular|triangular|circular|cylindrical|spherical|conical|cubical|trapezoidal|square|\w+-shaped) ([a-z]+(?: [a-z]+)?)`,
     `([a-z]+)(?: of (?:an?|the)(?: [a-z]+){1,2})? ${HAS_SHAPE} (?:right )?${SHAPE_STEM}`,
+    '^(?:an?|the) ([a-z]+(?: [a-z]+)?) (?:is #|measures #|has an? (?:radius|diameter|length))',
   ].join('|'),
 );
 /** Any other thing may be open or hollow, and so lack some of its faces. */
@@ -42,7 +43,7 @@ export function createStoryWordTest(
 ): (word: string, precedingTagCount: number) => boolean {
   const match = SHAPED_THING.exec(text);
   if (!match || (text.includes('surface') && !CLOSED_SOLID.test(text))) return () => false;
-  const nameStems = (match[1] ?? match[2] ?? '').split(' ').map(getStem);
+  const nameStems = (match.slice(1).find(Boolean) ?? '').split(' ').map(getStem);
   const subject = SUBJECT.exec(text)?.[1];
   return (word, precedingTagCount) =>
     (word === subject || STORY_WORDS.readTags(word.replace(/['’]s$/, '')) !== null) &&

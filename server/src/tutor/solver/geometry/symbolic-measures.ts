@@ -13,7 +13,8 @@ import { formatLegend } from './describe-shape';
 import { formatMeasureUnit, getLengthUnit } from './measure-units';
 import { planFormulas } from './plan-formulas';
 import { readMeasureRequest, type MeasureRequest } from './read-measures';
-import { getMeasureDimension, type Shape } from './shapes';
+import type { Shape } from './shape';
+import { getMeasureDimension } from './shapes';
 import { findFreeSymbol, MEASURE_TOPIC_IDS, MEASURE_WORD, solveFirstShape } from './solve-measures';
 
 const SHORT_WORD = '(?:[ckm]?m|ft|in|yd|mi|of|is|by|an|to|if|a(?= [a-z]{2}))(?![a-z])';

@@ -121,9 +121,11 @@ export const OPERATION_CLAUSES = {
 export type Operation = keyof typeof OPERATION_CLAUSES;
 
 export const ARITHMETIC_CLAUSES = {
-  sum: compileClause('add|sums?|resultant|addition|suma|之和|योग|जोड़िए'),
+  sum: compileClause('add|sums?|resultant|addition|suma|[之的]和|योग|जोड़िए'),
   difference: compileClause('subtract|differences?|subtraction|resta|diferencia'),
-  product: compileClause('multiply|products?|multiplications?|multiplica|producto|乘积|गुणनफल|गुणा'),
+  product: compileClause(
+    'multiply|products?|multiplications?|multiplica|producto|乘积|[之的]积|गुणनफल|गुणा',
+  ),
 };
 
 export const EXPANSION_LINE =
@@ -157,10 +159,10 @@ const MEANS_WORD = [
   'an?|the|first|and|or|of|with|along|on|any|its|for|from|this',
   String.raw`(?:theorem|example|section|formula|equation) \(?\d+(?:\.\d+)*\)?`,
   'introducing|creating|making|expanding|combining|inspection|zeros|cofactors?|minors|expansions?',
-  'rows?(?![- ](?:reduc|echelon))|columns?|operations|arrow|basket-?weave|shortcut|(?:properties|property) of determinants',
+  'rows?(?![- ](?:reduc|echelon))|columns?|operations|arrow|basket-?weave|shortcut|(?:properties|property)(?: of determinants)?',
   String.raw`formulas?|methods?|techniques?|rules?|(?<=for (?:an? |the )?)\d ?[x×] ?\d (?:inverses?|determinants?|matri(?:x|ces))`,
 ].join('|');
-const MEANS_CLAUSE = `(?:by|use|using|with)(?: (?:${MEANS_WORD})(?![a-z]))+(?<! (?:an?|the|of|and|or|for|on|its|first|along|row|column))(?= to |[.,;:]|$| §?m_)`;
+const MEANS_CLAUSE = `(?:by|use|using|with)(?: (?:${MEANS_WORD})(?![a-z]))+(?<! (?:an?|the|of|and|or|for|on|its|first|along|row|column))(?=,? (?:to|find|calculate|compute|evaluate) |[.,;:]|$| §?m_)`;
 
 /** Clauses that introduce the operands, name a method that is used anyway, or allow for no result. */
 export const IGNORED_CLAUSE = compileClause(

@@ -11,6 +11,7 @@ import { convertMinutesAndSeconds } from './minutes-and-seconds';
 import { convertPolarForm } from './polar-forms';
 import { computeInPolarForm } from './polar-operations';
 import { findRelatedValues } from './related-values';
+import { findUnitCirclePoint } from './unit-circle-point';
 
 function generateSpecialValue(random: Random): string {
   const name = random.pickItem(['sin', 'cos', 'tan']);
@@ -31,6 +32,7 @@ export const TRIGONOMETRY_AREA: Area = {
     convertPolarForm,
     computeInPolarForm,
     findRelatedValues,
+    findUnitCirclePoint,
     findAnglePosition,
     findCofunction,
     evaluateWithAngleSplit,

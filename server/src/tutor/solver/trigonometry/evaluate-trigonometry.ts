@@ -18,6 +18,7 @@ import { createInstruction } from '../core/phrases';
 import { namesOperation } from '../core/read-prose';
 import { applyFirstRule, applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
+import { LOGARITHM_VALUE_RULES } from '../logarithms/rules';
 import { createForm, tryCreateForm } from '../symbolic/create-form';
 import { simplifyLine } from '../symbolic/simplify';
 import { createRatio, getSpecialPoint, isTrigonometricCall } from '../symbolic/special-angles';
@@ -60,7 +61,9 @@ export const TRIGONOMETRY_WORDS = createInstruction(
    complementary angles, state any undefined, known values, coterminal angle, coterminal angles,
    symmetry, memory, from memory, related angle, related acute angle, cast diagram, cast rule,
    quadrants, right triangle, triangles, triangle, equilateral, isosceles, 30-60-90, 45-45-90,
-   diagram, read off, quadrantal, first, as an exact value, without the use of tables,
+   unit circles, unit circle/reference triangles, reference triangle, reference triangles, coordinates,
+   real number, period, completed, unless otherwise indicated, standard position,
+   sum or difference identity, sum and difference identities, diagram, read off, quadrantal, first, as an exact value, without the use of tables,
    tables or a calculator, as a fraction, radians or degrees, angle measurement mode, mode, 准确值,
    精确值, 三角函数, यथार्थ, सटीक`,
 );
@@ -137,7 +140,9 @@ export function evaluateSpecialAngles(derivation: Derivation): void {
   applyRules(derivation, [cancelInverse, addComplementaryInverses]);
   applyRules(derivation, [createInverseRule('radians'), ...TRIGONOMETRY_RULES]);
   cancelAcuteAngles(derivation);
-  if (!hasTrigonometry(getCurrentExpression(derivation))) simplifyLine(derivation);
+  if (hasTrigonometry(getCurrentExpression(derivation))) return;
+  applyRules(derivation, LOGARITHM_VALUE_RULES);
+  simplifyLine(derivation);
 }
 
 function evaluateTrigonometry(problem: LineProblem): MethodResult | null {

@@ -1,10 +1,10 @@
 import {
+  createDifference,
   createOpposite,
   createQuotient,
   createRational,
   createRoot,
   createSum,
-  createDifference,
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Line, Statement } from '../../math/expression';
@@ -13,6 +13,7 @@ import { createEstimate } from '../../verifier/estimate';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { evaluateStatement } from '../../verifier/evaluate-statement';
 import { writePower } from '../polynomials/polynomial-tree';
+import { splitTerm } from '../core/term';
 import { simplifyExpression } from '../symbolic/simplify';
 import { isTrigonometricCall, type TrigonometricName } from '../symbolic/special-angles';
 
@@ -55,10 +56,14 @@ export function writeSideRatio(name: TrigonometricName, sides: Sides): Expressio
 export function readGivenRatio(line: Line): GivenRatio | null {
   if (line.kind !== 'relation' || line.operator !== '=' || containsVariable(line.right))
     return null;
-  const { left, right } = line;
-  return isTrigonometricCall(left) && left.argument.kind === 'variable'
-    ? { angleName: left.argument.name, name: left.name, value: right }
-    : null;
+  const { coefficient, factors } = splitTerm(line.left);
+  const [call, other] = factors;
+  if (!call || other || !isTrigonometricCall(call) || call.argument.kind !== 'variable')
+    return null;
+  const value = coefficient.equals(1)
+    ? line.right
+    : simplifyExpression(createQuotient(line.right, createRational(coefficient)));
+  return { angleName: call.argument.name, name: call.name, value };
 }
 
 export function findRadius(x: Expression, y: Expression): Expression {

@@ -108,6 +108,7 @@ const RESULT_NOUN =
 export const OTHER_QUESTION = compileClause(
   '(?:with|has|having|con) (?:an? |the )?(?:(?:anti)?derivative|integral|limit|derivada)(?! rules?| laws?| formulas?| tables?| definition)',
   'logarithmic derivative|derivative of (?:the|its) (?:[a-z]+ )?derivative',
+  'derivada de (?:la|su) derivada|导(?:函)?数的导(?:函)?数|अवकलज का अवकलज',
   `(?<![a-z-])(?!(?:${RESULT_NOUN}) )[a-z-]+ of (?:the |its )?${RESULT}`,
   `(?:use|using) (?:the |an? )?${RESULT}(?: of [^.]*)? to (?!.*(?:${RESULT}|∫|slope|gradient|rate of change|area|average|critical|stationary|approximat|estimat))`,
   `^(?:where|when) (?:is|are|does) the ${RESULT}(?!.*horizontal)`,
