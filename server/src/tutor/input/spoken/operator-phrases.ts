@@ -35,15 +35,22 @@ const ORDINAL_POWER_RULES = [['second', 2] as const, ...ENGLISH_ORDINALS].flatMa
   ],
 );
 
+/** In 2减去3的倒数 the noun may apply to the last number or to the whole calculation. */
+const CHINESE_UNARY_NOUN = /[加减乘除][^,.]*的(?:倒数|相反数|绝对值|平方根)/;
+
 // prettier-ignore
 export const OPERATOR_RULES: readonly OperatorRule[] = [
-  { role: 'infix', symbol: '+', phrases: 'plus|más|加|加上|जमा|जोड़|धन|प्लस' },
-  { role: 'infix', symbol: '-', phrases: 'minus|take away|menos|减|减去|घटा|ऋण|माइनस' },
+  { role: 'infix', symbol: '+', phrases: 'plus|más|जमा|जोड़|धन|प्लस' },
+  { role: 'infix', symbol: '+', phrases: '加|加上', excludedText: CHINESE_UNARY_NOUN },
+  { role: 'infix', symbol: '-', phrases: 'minus|take away|menos|घटा|ऋण|माइनस' },
+  { role: 'infix', symbol: '-', phrases: '减|减去', excludedText: CHINESE_UNARY_NOUN },
   { role: 'infix', symbol: '±', phrases: 'plus or minus|más o menos' },
-  { role: 'infix', symbol: '×', phrases: 'times|multiplied by|multiplicado por|veces|乘|乘以|乘上|गुणा|गुना|गुणे' },
+  { role: 'infix', symbol: '×', phrases: 'times|multiplied by|multiplicado por|veces|गुणा|गुना|गुणे' },
+  { role: 'infix', symbol: '×', phrases: '乘|乘以|乘上', excludedText: CHINESE_UNARY_NOUN },
   // "divide 12 por 4" is a division.
   { role: 'infix', symbol: '×', phrases: 'por', excludedText: /divid[ei]r?\b|divisi|repart|sustitu|reempla/i },
-  { role: 'infix', symbol: '÷', phrases: 'divided by|dividido por|dividido entre|dividido|除以|भाग|भागा|भागे|भाजित' },
+  { role: 'infix', symbol: '÷', phrases: 'divided by|dividido por|dividido entre|dividido|भाग|भागा|भागे|भाजित' },
+  { role: 'infix', symbol: '÷', phrases: '除以', excludedText: CHINESE_UNARY_NOUN },
   // "entre 0 y 2" is an interval.
   { role: 'infix', symbol: '÷', phrases: 'entre', excludedText: /entre -?[\d.]+ y -?\d/i },
   { role: 'infix', symbol: '/', phrases: 'over|sobre|partido por|बटा|बटे', excludedText: /over ?[[(][^()]*,/ },

@@ -1,4 +1,5 @@
 import { foldWord, getTextAfter, getTextBefore } from '../text-context';
+import { bracketChineseOperands } from './chinese-operands';
 import { CIRCUMFIX_REPLACEMENTS, OPERATOR_RULES, type OperatorRule } from './operator-phrases';
 
 const RULES_BY_PHRASE = new Map<string, OperatorRule[]>();
@@ -97,7 +98,7 @@ function getDisabledRules(text: string): Set<OperatorRule> {
 export function convertOperatorWords(text: string): string {
   const source = CIRCUMFIX_REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
+    bracketChineseOperands(text),
   );
   if (source.search(PHRASE) === -1) return source;
 

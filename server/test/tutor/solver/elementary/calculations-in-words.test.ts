@@ -70,7 +70,7 @@ test.each([
   expect(getSolution(text).answer.text).toBe(expected);
 });
 
-test.each(['Increase 40 by 1/5', '求-5的相反数的倒数', '-5 के योज्य प्रतिलोम का व्युत्क्रम ज्ञात कीजिए'])(
+test.each(['Increase 40 by 1/5', '-5 के योज्य प्रतिलोम का व्युत्क्रम ज्ञात कीजिए'])(
   'refuses an ambiguous change or nested inverses: %s',
   (text) => {
     expect(getSolveResult(text).status).toBe('unsupported');

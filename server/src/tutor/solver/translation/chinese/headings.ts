@@ -1,0 +1,44 @@
+import type { Rewrite } from '../glossary';
+import { compilePattern } from './patterns';
+
+/** Characters of praise, games and mascots. None names a number, an operation or a condition. */
+const SLOGAN_CHARACTERS =
+  `我你他她们咱谁家友伴童孩娃宝贝师生班校园堂场台站营室屋宫城堡国界地天空海洋河山林岛路桥门窗厅馆店市廊村
+  快准棒好妙巧灵敏聪明慧智勇敢强牛酷优秀佳美乐趣欢喜爱开心细认真仔耐专静清楚审稳熟顺利功胜冠军王星神奇超级才华本领身手脑眼睛金火力气信
+  赛闯冲关挑战拼搏练习训试考测验查展示显露争夺抢摘采捉钓送找帮助游戏玩跑跳飞爬登攀峰搬运载车船舟箭旗奖章杯礼物花草树果桃瓜莓菇蜜萝卜苹
+  兔猫狗熊猴鸡鸭鹅鸟鱼虾蛙蚁蚂蜂蝶羊马虎鼠龟象鹿狐狸松青动医邮递员士官侦探匠将兵达芒闪亮光彩红绿蓝春夏秋冬晨今课业学温故知新固基础风
+  想思念看瞧读说写做题目答案照样仿例来吧啦呀哟哦喽很最又既更也都还就全能会行要请定可以肯当是的得了着起过儿子头啊始出发`.replace(
+    /\s/g,
+    '',
+  );
+
+/** Words whose characters have a meaning in math when they stand apart. */
+const SLOGAN_WORDS =
+  `把口诀|[想练试做看说写赛算考][一1][想练试做看说写赛算考]|一(?:起|定|下|显|试|展)|数学|得数|结果|正确|直接|加油|成功|完成|口诀|补充完整|下列|下面|各题|
+  (?<=[算做又都全最得])对(?![吗不错数])|(?<![最更谁较])小(?![数于的])(?=\\p{sc=Han})|(?<![最更谁较])大(?![小于约的])(?=\\p{sc=Han})|比拼|比赛|第一(?:名|关)?(?![个步位])|[计口]?算`.replace(
+    /\s/g,
+    '',
+  );
+
+const SLOGAN = `(?:${SLOGAN_WORDS}|[${SLOGAN_CHARACTERS}])`;
+const CLAUSE_START = '(?<=^|[,.:;] ?)';
+/** A clause that ends in a question mark, 是 or 的 asks something: 计算正确的是. */
+const CLAUSE_END = '(?<![是的])(?=[,.:;]|$)';
+
+const NUMBER_KIND = '(?:有理数|实数|整数|分数|小数|整式|分式|多项式|二次根式|幂|\\d+以内数?|表内)';
+const OPERATION =
+  '(?:(?:加减乘除|加减|乘除|[加减乘除])法?(?:混合)?(?:运算|计算)?|(?:四则)?(?:混合)?(?:运算|计算))';
+
+/** Workbooks head their sums with slogans and titles, which no list of words can cover. */
+export const HEADING_REWRITES: readonly Rewrite[] = [
+  [compilePattern(`^${NUMBER_KIND}的?${OPERATION}(?=[:.])`), '计算'],
+  [/比[一1]比(?<=算.*|(?=.*[算看]))(?!.*(?:_ ?[\d(-]|[和与]))/g, ''],
+  [compilePattern(`${CLAUSE_START}(?=\\p{sc=Han}*算)${SLOGAN}{2,20}${CLAUSE_END}`), '计算'],
+  [compilePattern(`${CLAUSE_START}${SLOGAN}{2,20}${CLAUSE_END}`), ''],
+  [
+    compilePattern(
+      `${CLAUSE_START}${SLOGAN}{0,12}(?:[用列]?竖式|笔算)${SLOGAN}{0,12}${CLAUSE_END}`,
+    ),
+    '笔算',
+  ],
+];
