@@ -27,7 +27,7 @@ const readComparisonPhrases = createPhraseReader([
 const SYMBOL = '["“]?[<>=≠≤≥]["”]?';
 /** "using <, > or =" */
 const SYMBOL_LIST = new RegExp(
-  String.raw`\(?${SYMBOL}(?:[,;]? ?(?:or |and |o |或|या )?(?:the symbol )?${SYMBOL}){1,2}\)?`,
+  String.raw`\(?${SYMBOL}(?:[,;]? ?(?:or ?|and |o |或|या )?(?:the symbol )?${SYMBOL}){1,2}\)?`,
 );
 const RELATION_QUESTION =
   /^(?:decide |determine )?(?:if|whether) [a-z1 ]+ (?:is (?:(?:(?:greater|less) than|equal to),? (?:or )?){3}[a-z ]+|(?:is|are) (?:equivalent|equal)(?: or not)?(?=\. ))/i;

@@ -27,7 +27,7 @@ const RATE_WORDS = createInstruction('for, rate, identify, which, which is');
 const AMOUNT = String.raw`([$€£₹¥]?${NUMERAL_SOURCE})(?:[ -]?([\p{L}\p{M}]+(?: (?!(?:in|for|to|per|on|en|por|a|में|के) )\p{L}+){0,2}?)(?: of [\p{L} ]+?)?)??`;
 /** An optional name of the goods, and two amounts: "Soap at 8 for $8.69". */
 const RATE = new RegExp(
-  String.raw`^(?:[a-z'’ ]+(?: at|,) )?${AMOUNT}\.? ?(?: (?:in|for|to|per|on|en|por|a|में|के लिए) |/|,) ?${AMOUNT}$`,
+  String.raw`^(?:[a-z'’ -]+(?: at|[,:]) )?${AMOUNT}\.? ?(?: (?:in|for|to|per|on|en|por|a|में|के लिए) |/|,) ?${AMOUNT}$`,
   'iu',
 );
 const MONEY = /[$€£₹¥元]|dollar|cents?$|euro|peso|rupee|रुपय/i;

@@ -26,6 +26,9 @@ const PART_LABEL = String.raw`[ⓐ-ⓔ] |\([a-e]\) `;
 const SYMBOL_AFTER_NAME = String.raw`(?<=mean|median|variance|deviation),? (?:[μσs](?: ?\^2)?|\\(?:bar|tilde|overline)\{x\})(?![\w=]| =)`;
 const BARE_DEGREE_SIGN = String.raw`(?<=\d)°(?! ?[CF])`;
 const ANNOTATION = new RegExp([PART_LABEL, SYMBOL_AFTER_NAME, BARE_DEGREE_SIGN].join('|'), 'g');
+/** The name of the data in "x = {2, 4}", and of each value in "x_1 = 2". */
+const DATA_NAME = /\b[a-z] ?= ?(?=\{)|\bx_\d+ ?= ?/gi;
+const STATED_COUNT = /\b(?:of|with) (?:size )?n ?= ?(\d+)(?= [a-z]|:)/i;
 const LIST_WITH_UNITS = /(?:-?[\d.]+ ?[a-z°]+\.?(?:, and |, | and )){2,}-?[\d.]+ ?[a-z°]+/i;
 
 const SYMBOL_NAMES: Record<string, string> = {
@@ -44,6 +47,8 @@ const QUARTILE_LIST = new RegExp(
   `((?:${QUARTILE_RANK}(?:,? and |, ))+${QUARTILE_RANK}) quartiles`,
   'i',
 );
+/** After a number, "min" is a unit. */
+const EXTREME_ABBREVIATION = /(?<=^|(?:the|and|,) )(min|max)(?=[,:]| and | of )/gi;
 const CENTER_MEASURES = /(?:3 )?measures of (?:central tendency|cent(?:er|re))(?! ?[(:] ?mean)/i;
 
 /** Writes out the symbols and the shortened lists that stand for statistics. */
@@ -52,6 +57,8 @@ function nameStatistics(text: string): string {
   return text
     .replace(REQUESTED_SYMBOL, (symbol) => (isAboutData && SYMBOL_NAMES[symbol]) || symbol)
     .replace(/(?<=mean deviation) about the mean/i, '')
+    .replace(/using n ?- ?1\b/i, 'sample')
+    .replace(EXTREME_ABBREVIATION, '$1imum')
     .replace(CENTER_MEASURES, 'mean, median and mode')
     .replace(QUARTILE_LIST, (_words, ranks: string) =>
       ranks.replace(new RegExp(QUARTILE_RANK, 'gi'), '$& quartile'),
@@ -75,13 +82,16 @@ function findPosition(text: string, phrases: Instruction): number {
 }
 
 export function readStatisticsRequest(problemText: string): StatisticsRequest | null {
-  const plainText = listDescribedNumbers(nameStatistics(problemText.replace(ANNOTATION, '')));
+  const plainText = listDescribedNumbers(
+    nameStatistics(problemText.replace(ANNOTATION, '').replace(DATA_NAME, '')),
+  );
   if (!STATISTIC_KEYWORD.test(plainText)) return null;
   return readRequest(plainText) ?? readRequest(removeStory(removeListUnit(plainText)));
 }
 
 function readRequest(requestText: string): StatisticsRequest | null {
-  const text = requestText.toLowerCase();
+  const statedCount = STATED_COUNT.exec(requestText)?.[1];
+  const text = requestText.replace(STATED_COUNT, '').toLowerCase();
   const reading = readStatisticPhrases(text);
   const values = readNumberList(removeSigns(reading.remainder))?.map(({ value }) => value) ?? [];
   const mentions = STATISTIC_PHRASES.filter(([, phrases]) => reading.hasInstruction(phrases))
@@ -94,6 +104,7 @@ function readRequest(requestText: string): StatisticsRequest | null {
   const isList = mentions
     .slice(1)
     .every(({ index }, position) => CONJUNCTION.test(text.slice(mentions[position]?.index, index)));
+  if (statedCount && Number(statedCount) !== values.length) return null;
   const isValid =
     values.length >= 2 && values.length <= MAX_VALUE_COUNT && statistics.length > 0 && isList;
   return isValid ? { values, statistics, isSample } : null;

@@ -79,9 +79,10 @@ export const readStatisticPhrases = createPhraseReader([
   DATA_WORDS,
   ...STATISTIC_PHRASES.map(([, phrases]) => phrases),
 ]);
+/** An abbreviation such as "mad" must be a whole word. */
 export const STATISTIC_KEYWORD = new RegExp(
   STATISTIC_PHRASES.flatMap(([, phrases]) => phrases)
-    .map((phrase) => (phrase === 'mad' ? String.raw`\bmad\b` : phrase))
+    .map((phrase) => phrase.replace(/^[a-z]{3}$/, String.raw`\b$&\b`))
     .join('|')
     .replace(/[()]/g, '\\$&'),
   'i',

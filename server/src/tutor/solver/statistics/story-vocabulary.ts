@@ -19,6 +19,8 @@ const MODIFIERS = `his, her, your, our, my, daily, weekly, monthly, annual, (las
 const VERBS = [
   'is|are|was|were|has|have|had|asked|borrowed|collected|counted|earned|earns|find out|gave|got|listed',
   'measured?|obtained|owned|participating|read|received|recorded|represents?|scored|selected|shows?',
+  'consider|contains?|displays?|found|gives?|given|lists?|observed|produced|provided|reported|sampled',
+  'taken|use|yielded',
   'sold|spent|survey(?:ed)?|timed|took|weighed|weighs?|work|writes|wrote',
 ].join('|');
 
@@ -30,7 +32,7 @@ const NOUNS = new Lexicon({ noun: `${VALUE_NOUNS}, ${SUBJECTS}` });
 
 /** One word between a determiner and a listed noun is a modifier: "the water bills". An opening "The" has been trimmed. */
 const MODIFIED_NOUN =
-  /(?<=^|(?:\b(?:[Aa]n?|[Tt]he|[Hh]is|[Hh]er|[Tt]heir|daily|weekly|monthly)|['’]s) )[a-z]+ (?=([a-z]+))/g;
+  /(?<=^|(?:\b(?:[Aa]n?|[Tt]he|[Hh]is|[Hh]er|[Tt]heir|[Tt]hese|following|daily|weekly|monthly)|['’]s) )[a-z]+ (?=([a-z]+))/g;
 const VERB = new RegExp(String.raw`\b(?:${VERBS})\b`, 'gi');
 const PERSON = new RegExp(String.raw`\b[A-Z][a-z]+(?:['’]s\b|(?= (?:${VERBS})\b))`, 'g');
 /** Up to three words after a preposition or a count only say whom or what the values belong to. */
@@ -47,6 +49,7 @@ const PARTIAL_LIST = /(?:^|[.:] )(?:\d+|some) of\b/i;
  */
 export function isPlainStory(story: string): boolean {
   const words = story
+    .replace(/[()]/g, '')
     .replace(MODIFIED_NOUN, (modifier, noun: string) => (NOUNS.readTags(noun) ? '' : modifier))
     .replace(PERSON, '')
     .replace(OWNER, ' ')

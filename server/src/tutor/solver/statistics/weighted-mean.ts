@@ -13,6 +13,7 @@ import { MAX_VALUE_COUNT } from './data-set';
 export const WEIGHTED_MEAN_METHOD = createTemplateMethod(
   [
     '(?:weighted )?(?:mean|average) of (?:the (?:values|numbers|scores) )?{values} (?:with|using) (?:the )?(?:weights|frequencies)(?: of)? {weights}(?: respectively)?',
+    '(?:weighted )?(?:mean|average)(?: of the (?:following )?(?:data|(?:frequency )?distribution))? (?:values?|scores?|x)(?: =)? {values} (?:weights?|frequenc(?:y|ies)|[fw])(?: =)? {weights}',
     'media (?:ponderada )?de {values} con (?:pesos|frecuencias) {weights}',
     '{values}的权(?:重)?分别[为是]{weights}(?: )?求?加权平均数',
     '{values} के भार {weights} हैं(?:।)? भारित माध्य',

@@ -33,14 +33,22 @@ test.each([
 
 test.each([
   ['Find the measures of central tendency: 2, 2, 8', 'Mean: 4; Median: 2; Mode: 2'],
+  ['Find the min, median and max: 4, 9, 6', 'Minimum: 4; Median: 6; Maximum: 9'],
+  [
+    'For the following population of N = 3 scores: 2, 5, 8, calculate the variance.',
+    'Variance (population): 6',
+  ],
+  ['Given x = {1, 5, 6}, find the mean', 'Mean: 4'],
+  ['Find the weighted mean. Values: 60, 90. Weights: 2, 1', '70'],
   ['Find the mean of 10%, 14%, 21%', 'Mean: 15%'],
 ])('reads other names for statistics: %s', (text, expected) => {
   expect(getSolution(text, { grade: '11' }).answer.text).toBe(expected);
 });
 
-test.each(['Suppose X ~ N(20, 9). Find the z-score of x = 26', 'Find σ if x = 44, μ = 50, z = 2'])(
-  'refuses givens that do not fix the answer: %s',
-  (text) => {
-    expect(getSolveResult(text).status).toBe('unsupported');
-  },
-);
+test.each([
+  'Suppose X ~ N(20, 9). Find the z-score of x = 26',
+  'Find σ if x = 44, μ = 50, z = 2',
+  'For the following sample of n = 5 scores: 2, 5, 8, calculate the variance.',
+])('refuses givens that do not fix the answer: %s', (text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
