@@ -90,6 +90,7 @@ function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
   if (/⟨[^⟩]*$|\[\[[^;]*$/.test(before) || (/ <[^ <>]*$/.test(before) && /^[^ <>]*>/.test(after)))
     return true;
   if (ONE_COMMA.test(digits) && /\(-?$/.test(before) && after.startsWith(')^')) return false;
+  if (/[\w=,] ?\(-?\d*√$/.test(before) && after.startsWith(')')) return true;
   if (/root\([^(),]*$/.test(before) && after.startsWith(')')) return true;
   if (/(?:sqrt|√|∛|log|ln|abs) ?\($/.test(before) && after.startsWith(')')) return false;
   if (COMMA_GROUPED.test(digits) && /(?:[\d*×÷]|\d ?[-+]|\(-?\d+\)) ?\(-?$/.test(before))

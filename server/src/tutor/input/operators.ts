@@ -19,12 +19,14 @@ const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // Between two function names a circle is a composition, not a blank.
   [/[○◯](?! ?[a-z]\b)/g, '_'],
   // Older books multiply with a point on the line.
-  [/(?<=\))\.(?=\()/g, '*'],
+  [/(?<=\))\.(?=\()|(?<=[\d)] )\.(?= [\d(])/g, '*'],
   [/(?<=(?<![a-z])[a-z]) (?='+ ?\()/gi, ''],
   [/(?<=(?<![a-z])[fgh]) (?=\([a-z]\))/g, ''],
   [/(?<![a-z])lg ?(?=[\d(√^]|sqrt|[a-mo-z](?![a-z]))/g, 'log '],
-  [/(?<![a-z])(arc)?tg(?= ?[\d(^xα-ω])/g, '$1tan'],
-  [/(?<![a-z])(arc)?co?tg(?= ?[\d(^xα-ω])/g, '$1cot'],
+  [/(?<![a-z])arc (?=(?:sen|sin|cos|tg|tan|co?tg)(?![a-z]))/g, 'arc'],
+  [/(?<![a-z])(arc)?tg(h?)(?= ?[\d(^xα-ω]| [a-z]\b)/g, '$1tan$2'],
+  [/(?<![a-z])(arc)?(?:co?tg|cotan)(?= ?[\d(^xα-ω]| [a-z]\b)/g, '$1cot'],
+  [/(?<![a-z])senh/g, 'sinh'],
   [/_{2,}|(?<![\w\])])(?:\( ?\)|\[ ?\])/g, '_'],
   [/\^ ?-(\d+(?:\.\d+)?)(?![\w.^])/g, '^(-$1)'],
 ];

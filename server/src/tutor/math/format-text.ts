@@ -27,6 +27,7 @@ function startsWithName(node: Expression): boolean {
 function getFactorSeparator(previous: Expression, next: Expression): string {
   const isPreviousOpen =
     previous.kind === 'root' ||
+    (previous.kind === 'power' && previous.exponent.kind === 'variable' && next.kind !== 'sum') ||
     (previous.kind === 'power' &&
       previous.base.kind !== 'variable' &&
       previous.base.kind !== 'sum');

@@ -1,22 +1,38 @@
 import { normalizeText } from '../input/normalize-text';
+import type { Learner } from '../learner';
 import { MathError } from '../math/math-error';
 import type { DraftSolution, SolveResult } from '../solution';
 import type { SolveRequest } from '../tutor-engine';
-import { solveWithFirstAttempt } from './core/attempts';
+import { solveFirstText, solveWithFirstAttempt, type TextSolver } from './core/attempts';
 import { solveRequest } from './solve-request';
+import { solveLabelled } from './structure/labelled-parts';
+import { solveCompletely, solveStructured } from './structure/solve-structured';
 import { translateRequest } from './translation/translate-request';
+
+/** Tries the text as typed and its English translation, first as a whole and then taken apart. */
+function solveInAnyLanguage(typedText: string, learner: Learner): DraftSolution | null {
+  const { language } = learner;
+  const text = normalizeText(typedText, language);
+  const solveQuestion: TextSolver = (question) =>
+    solveRequest(question, question === text ? typedText : question, learner);
+  const solveWhole: TextSolver = (request) => solveCompletely(request, solveQuestion, language);
+  const solveInParts: TextSolver = (request) => solveStructured(request, solveQuestion, language);
+  return solveWithFirstAttempt([
+    () => solveWhole(text),
+    () => {
+      const englishText = translateRequest(text);
+      if (!englishText) return solveInParts(text);
+      return solveWithFirstAttempt([
+        () => solveWhole(englishText),
+        () => solveFirstText([englishText, text], solveInParts),
+      ]);
+    },
+  ]);
+}
 
 /** Returns the first method's solution, refuted steps included. Throws `MathError` for bad input. */
 export function draftSolution({ text, language, grade }: SolveRequest): DraftSolution | null {
-  const learner = { language, grade };
-  const normalizedText = normalizeText(text, language);
-  return solveWithFirstAttempt([
-    () => solveRequest(normalizedText, text, learner),
-    () => {
-      const englishText = translateRequest(normalizedText);
-      return englishText ? solveRequest(englishText, englishText, learner) : null;
-    },
-  ]);
+  return solveLabelled(text, (part) => solveInAnyLanguage(part, { language, grade }), language);
 }
 
 /** Solves `request.text` by rules. A solution with a refuted step is never returned. */

@@ -18,6 +18,13 @@ test.each([
   ['a spaced list of fractions', 'Find the LCD of $\\frac{1}{6} \\,\\quad \\frac{3}{4}$', '12'],
   ['a divisor with a coefficient', '12(y + 1) ÷ 3(y + 1)', '4'],
   ['a colon between monomials in Spanish', 'Simplifica 8x^2 : 2x^2', '4'],
+  ['the root of a fraction in words', 'Find the square root of 4/9', '2/3'],
+  ['the square of a fraction in words', 'What is 3/5 squared?', '9/25'],
+  ['the square of a negative number in Chinese', '-4的平方是多少', '16'],
+  ['a power inside an argument', '$\\ln{e}^3$', '3'],
+  ['a side after a fraction', '$\\lim_{x \\to \\frac{1}{2}^-} 4x$', '2'],
+  ['a spaced point as a product', 'Calcula (-2) . (-7)', '14'],
+  ['a Spanish function name', 'Deriva y = senh x', 'cosh(x)'],
   ['a decimal radicand beside another root', '(√0.5 + √2) * √2', '3'],
 ])('%s is read', (_name, text, expected) => {
   expect(getAnswerValues(text)).toEqual([expected]);

@@ -20,6 +20,12 @@ const FRACTIONAL_ARGUMENT = new RegExp(
   'g',
 );
 
+/** "\arctan{x}^2" prints as arctan x². */
+const RAISED_ARGUMENT = new RegExp(
+  String.raw`(${FUNCTION})\{([\w\\]+)\}(\^(?:\w|\\[a-z]+|\{[^{}]*\}))`,
+  'g',
+);
+
 /** "\log_23" has base 2, because no other operand follows. */
 const SINGLE_CHARACTER_BASE =
   /\\log_([a-z\d])(\d+(?= ?(?:[-+=),;]|\\(?:cdot|times|div)|$))|[a-z](?![a-z]))/g;
@@ -34,6 +40,7 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\\lim_\{\\?[a-z]+) ?=/g, '\\to '],
   [/\^\{(\^\{[^{}]*\})\}/g, '$1'],
   [/(?:\\(?:mathrm|operatorname) ?\{d\}|\{\\rm d\}) ?/g, ' d'],
+  [RAISED_ARGUMENT, '$1{$2$3}'],
   [FRACTIONAL_ARGUMENT, '$1($2)'],
   [SINGLE_CHARACTER_BASE, '\\log_{$1}{$2}'],
   [/(?<=\\[a-z]+) (?=\^)/gi, ''],

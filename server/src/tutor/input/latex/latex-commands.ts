@@ -27,6 +27,7 @@ export const SYMBOL_COMMANDS = new Map(Object.entries({
 // prettier-ignore
 export const FUNCTION_COMMANDS = new Set([
   'sin', 'cos', 'tan', 'sec', 'csc', 'cot', 'arcsin', 'arccos', 'arctan', 'sinh', 'cosh', 'tanh',
+  'sen', 'tg', 'cotg', 'cosec', 'arcsen', 'arctg', 'senh',
   'coth', 'sech', 'csch', 'arcsec', 'arccsc', 'arccot',
   'log', 'lg', 'ln', 'exp', 'lim', 'det', 'gcd', 'min', 'max',
 ]);

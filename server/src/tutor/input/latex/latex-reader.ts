@@ -173,7 +173,11 @@ export class LatexReader {
       return '√';
     }
     const radicand = removeOuterParentheses(this.readTrimmedArgument());
-    return rootIndex === null ? `sqrt(${radicand})` : `root(${radicand}, ${rootIndex})`;
+    if (rootIndex === null) return `sqrt(${radicand})`;
+    // A root node has a numeric index.
+    return /[kmn]/.test(rootIndex)
+      ? `((${radicand})^(1/(${rootIndex})))`
+      : `root(${radicand}, ${rootIndex})`;
   }
 
   private readEnvironment(): string {

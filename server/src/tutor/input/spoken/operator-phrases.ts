@@ -38,6 +38,11 @@ const ORDINAL_POWER_RULES = [['second', 2] as const, ...ENGLISH_ORDINALS].flatMa
 /** In 2减去3的倒数 the noun may apply to the last number or to the whole calculation. */
 const CHINESE_UNARY_NOUN = /[加减乘除][^,.]*的(?:倒数|相反数|绝对值|平方根)/;
 
+/** A request for a power or a root of a whole expression, which the Hindi glossary reads. */
+const HINDI_COMPOUND_OPERAND =
+  /(?:[-+/] ?[\w.]+|\d[a-z]+) का (?:वर्ग|घन)(?:मूल)? (?:ज्ञात|निकाल|बता|लिख|कीजि|कर|क्या|कितन|हो|है)/
+    .source;
+
 // prettier-ignore
 export const OPERATOR_RULES: readonly OperatorRule[] = [
   { role: 'infix', symbol: '+', phrases: 'plus|más|जमा|जोड़|धन|प्लस' },
@@ -48,7 +53,7 @@ export const OPERATOR_RULES: readonly OperatorRule[] = [
   { role: 'infix', symbol: '×', phrases: 'times|multiplied by|multiplicado por|veces|गुणा|गुना|गुणे' },
   { role: 'infix', symbol: '×', phrases: '乘|乘以|乘上', excludedText: CHINESE_UNARY_NOUN },
   // "divide 12 por 4" is a division.
-  { role: 'infix', symbol: '×', phrases: 'por', excludedText: /divid[ei]r?\b|divisi|repart|sustitu|reempla/i },
+  { role: 'infix', symbol: '×', phrases: 'por', excludedText: /divid[ei]r?\b|multipli(?:car?|que) .*[a-z] ?[-+]|divisi|repart|sustitu|reempla/i },
   { role: 'infix', symbol: '÷', phrases: 'divided by|dividido por|dividido entre|dividido|भाग|भागा|भागे|भाजित' },
   { role: 'infix', symbol: '÷', phrases: '除以', excludedText: CHINESE_UNARY_NOUN },
   // "entre 0 y 2" is an interval.
@@ -66,8 +71,8 @@ export const OPERATOR_RULES: readonly OperatorRule[] = [
   { role: 'postfix', symbol: '^2', phrases: 'squared|al cuadrado|elevado al cuadrado|cuadrada|的平方|平方|स्क्वायर' },
   { role: 'postfix', symbol: '^3', phrases: 'cubed|al cubo|elevado al cubo|的立方|立方|क्यूब' },
   // With a side length, वर्ग and घन are the shapes.
-  { role: 'postfix', symbol: '^2', phrases: 'का वर्ग', excludedText: /भुजा|क्षेत्रफल|परिमाप/ },
-  { role: 'postfix', symbol: '^3', phrases: 'का घन', excludedText: /भुजा|आयतन/ },
+  { role: 'postfix', symbol: '^2', phrases: 'का वर्ग', excludedText: new RegExp(`भुजा|क्षेत्रफल|परिमाप|${HINDI_COMPOUND_OPERAND}`) },
+  { role: 'postfix', symbol: '^3', phrases: 'का घन', excludedText: new RegExp(`भुजा|आयतन|${HINDI_COMPOUND_OPERAND}`) },
   { role: 'postfix', symbol: '^2', phrases: 'वर्ग', excludedText: /\d वर्ग|भुजा|क्षेत्रफल|परिमाप/ },
   { role: 'postfix', symbol: '^2', phrases: 'elevado a la segunda|elevado a la segunda potencia|a la segunda potencia' },
   { role: 'postfix', symbol: '^3', phrases: 'elevado a la tercera|elevado a la tercera potencia|a la tercera potencia' },
@@ -91,12 +96,26 @@ export const OPERATOR_RULES: readonly OperatorRule[] = [
   { role: 'prose', symbol: '', phrases: '的平方根|的立方根|的平方和|的平方差|的立方和|的立方差|的立方体|平方根|立方根|平方米|平方厘米|平方分米|平方毫米|平方千米|平方公里|平方英|立方米|立方厘米|立方分米|立方毫米|立方英|立方体' },
 ];
 
+const ROOT_PHRASE = '(?:(?:square|cube) root of|ra[ií]z (?:cuadrada|c[uú]bica) de)';
+const POWER_PHRASE =
+  '(?:squared|cubed|(?:elevado )?al (?:cuadrado|cubo)|的(?:平方|立方)(?![根和差]))';
+const FRACTION = String.raw`\d+/\d+(?![\w^]|\.\d)`;
+const UNSPACED_CALCULATION = String.raw`(?:-?[\d.]+[-+*×/]|-)+\d+(?:\.\d+)?(?=[.?]?$)`;
+
 /** Powers and roots whose operand is inside or before the phrase. */
 export const CIRCUMFIX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  // The word applies to a whole fraction or signed number, and its symbol would not.
+  [new RegExp(`(?<=${ROOT_PHRASE} )(?:${FRACTION}|${UNSPACED_CALCULATION})`, 'gi'), '($&)'],
+  [new RegExp(`(?<![\\w.^/]|\\d )${FRACTION}(?= ?${POWER_PHRASE})`, 'gi'), '($&)'],
+  [/(?<![\w)] ?)-[\d./]+(?= ?的(?:平方|立方)(?![根和差]))/g, '($&)'],
+  [/(?<=\d) por 100(?= de\b)/g, '%'],
   [/(?<=[\w)]) ?的负 ?(\d+|[a-z]) ?次[方幂](?![程根])/g, '^(-$1)'],
   [/(?<=[\w)]) ?的 ?(-?\d+|[a-z]) ?次[方幂](?![程根])/g, '^$1'],
   [/(?<=\braise )(?![\d.]+ to)(\S+(?: [-+] \S+)*)(?= to the \w+ power)/gi, '($1)'],
   [/(?<=[\w)]) (?:raised )?to the (\d+|n)(?:st|nd|rd|th) power\b/gi, '^$1'],
-  [/(?<![\w.⁄/^负-]|ऋण |माइनस )(\d+(?:[.⁄]\d+)?) ?(?:的算术平方根|का वर्गमूल)/g, '√$1'],
-  [/(?<![\w.⁄/^])(\d+(?:[.⁄]\d+)?) ?(?:的立方根|का घनमूल)/g, '∛$1'],
+  [
+    /(?<![\w.⁄/^负-]|ऋण |माइनस |^[\d.]+ ?[-+] ?)(\d+(?:[.⁄]\d+)?) ?(?:的算术平方根|का वर्गमूल)/g,
+    '√$1',
+  ],
+  [/(?<![\w.⁄/^]|^[\d.]+ ?[-+] ?)(\d+(?:[.⁄]\d+)?) ?(?:的立方根|का घनमूल)/g, '∛$1'],
 ];

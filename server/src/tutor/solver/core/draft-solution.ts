@@ -14,7 +14,7 @@ import type { MethodResult, Problem } from './method';
 import { readNumeral } from './numeral';
 import { roundLine } from './round-line';
 
-const MAX_TOPIC_COUNT = 3;
+export const MAX_TOPIC_COUNT = 3;
 
 function verifyClaim(claim: Statement | boolean | undefined): Verification {
   if (claim === undefined) return 'unchecked';

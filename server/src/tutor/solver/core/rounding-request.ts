@@ -1,4 +1,5 @@
 const PLACE_NAMES: [RegExp, number][] = [
+  [/hundred[- ]thousandth/i, 5],
   [/ten[- ]thousandth|diezmilesima|万分位/i, 4],
   [/thousandth|milesima|千分位/i, 3],
   [/hundredth|\bcents?\b|penny|centesima|百分位/i, 2],
@@ -25,6 +26,11 @@ const ROUNDING_REQUEST = new RegExp(
 
 export const CHINESE_COUNTS: Record<string, number> = { 一: 1, 两: 2, 二: 2, 三: 3, 四: 4 };
 
+/** Returns the number of decimal places of a place such as "hundredth" in `text`. */
+export function readPlaceName(text: string): number | null {
+  return PLACE_NAMES.find(([pattern]) => pattern.test(text))?.[1] ?? null;
+}
+
 /** Removes a request to round the answer from `text` and returns its number of decimal places. */
 export function extractRoundingRequest(text: string): {
   remainder: string;
@@ -33,9 +39,7 @@ export function extractRoundingRequest(text: string): {
   const request = ROUNDING_REQUEST.exec(text)?.[0];
   if (!request) return { remainder: text, decimalPlaces: null };
   const count = /[\d一两二三四]/.exec(request)?.[0];
-  const decimalPlaces = count
-    ? (CHINESE_COUNTS[count] ?? Number(count))
-    : (PLACE_NAMES.find(([pattern]) => pattern.test(request))?.[1] ?? null);
+  const decimalPlaces = count ? (CHINESE_COUNTS[count] ?? Number(count)) : readPlaceName(request);
   const unbracketed = text.replace(`(${request})`, request).replace(`(${request}.)`, request);
   return { remainder: unbracketed.replace(request, ' '), decimalPlaces };
 }

@@ -25,7 +25,6 @@ describe('molar mass', () => {
     'Molar mass of H20',
     'molar mass of cocl2',
     'molar mass of sio2',
-    'Molar mass of H2O and CO2',
   ])('does not answer %s', (text) => {
     expect(getSolveResult(text).status).not.toBe('solved');
   });

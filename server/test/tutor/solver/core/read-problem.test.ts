@@ -51,12 +51,9 @@ test('an equation without a right side is unfinished', () => {
   });
 });
 
-test.each(['Factor (a) x^2 - 9 (b) x^2 - 16', 'Expand 8x^3 by -2x'])(
-  'does not read the two expressions of "%s" as one product',
-  (text) => {
-    expect(getSolveResult(text).status).toBe('unsupported');
-  },
-);
+test('does not read two expressions around "by" as one product', () => {
+  expect(getSolveResult('Expand 8x^3 by -2x').status).toBe('unsupported');
+});
 
 test('does not pad an exact negative root with zeros', () => {
   expect(getSolution('Solve 2x = -8. Round to 3 decimal places.').answer.text).toBe('x = −4');

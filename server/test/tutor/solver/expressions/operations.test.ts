@@ -26,7 +26,6 @@ describe('operations in words', () => {
 
   it.each([
     'Complete the square of x^2 + y',
-    'Find the square of x + 1 and x + 2',
     'Find the sum of the product of 2x, 3x and 4x',
     'Find the opposite and simplify: -(x + 1)',
     'Find the sum of the exponents of x^2 and x^3',

@@ -1,0 +1,66 @@
+import { splitLetterRun } from '../../math/letter-run';
+import { runUnlessUnsupported } from '../core/template';
+
+/** A stretch of a text that has no word except "and". */
+export interface MathRun {
+  before: string;
+  math: string;
+  after: string;
+}
+
+const MASK = '¦';
+const LETTER_RUN = /[a-z]-(?=[a-z]{4})[a-z]+|[a-z]+(?:'s)?|[^\P{L}a-zα-ωℝ]+/giu;
+const MATH_NAME = /^(?:and|det|vec|[a-zα-ω])$/i;
+/** Words that the parser would take for a product of variables. */
+const SHORT_WORD = /^(?:by|at|gcf|gcd|hcf|lcm|lcd)$/i;
+const SENTENCE_END = /[.?](?= |$)|(?<! ):(?= )|(?<=¦):/g;
+const ARTICLE = /(?<=^|¦ )a(?= ¦)/gi;
+const RUN = /[^¦]+/g;
+const LEADING_SEPARATORS = /^(?:[ ,;:]|and )*/;
+const TRAILING_SEPARATORS = /(?:[ ,;:(]|(?<![a-z])and)*$/;
+
+function isWord(letters: string): boolean {
+  if (MATH_NAME.test(letters)) return false;
+  if (SHORT_WORD.test(letters) || /[^a-z]/i.test(letters)) return true;
+  return runUnlessUnsupported(() => splitLetterRun(letters)) === null;
+}
+
+export function findMathRuns(text: string): MathRun[] {
+  const maskedText = text
+    .replace(LETTER_RUN, (letters) => (isWord(letters) ? MASK.repeat(letters.length) : letters))
+    .replace(SENTENCE_END, MASK)
+    .replace(ARTICLE, MASK);
+  return [...maskedText.matchAll(RUN)].flatMap(({ 0: run, index }) => {
+    const math = run.replace(LEADING_SEPARATORS, '').replace(TRAILING_SEPARATORS, '');
+    if (!/[\d\p{L}]/u.test(math)) return [];
+    const start = index + (LEADING_SEPARATORS.exec(run)?.[0].length ?? 0);
+    return { before: text.slice(0, start), math, after: text.slice(start + math.length) };
+  });
+}
+
+/** Splits `math` at each match of the global `separator` that is outside all brackets. */
+export function splitOutsideBrackets(math: string, separator: RegExp): string[] {
+  const items: string[] = [];
+  let start = 0;
+  for (const { 0: match, index } of math.matchAll(separator)) {
+    const item = math.slice(start, index);
+    if (item.replace(/[^([{⟨]/g, '').length !== item.replace(/[^)\]}⟩]/g, '').length) continue;
+    items.push(item.trim());
+    start = index + match.length;
+  }
+  return [...items, math.slice(start).trim()];
+}
+
+/** Returns the letters that `text` uses as variables or as names of functions. */
+export function getLetters(text: string): string[] {
+  const letters = findMathRuns(text)
+    .flatMap(({ math }) => math.match(/[a-z]+|[α-ορ-ω]/gi) ?? [])
+    .flatMap((run) => (MATH_NAME.test(run) ? run : splitLetterRun(run)))
+    .filter((name) => /^[^eπ√∛]$/.test(name));
+  return [...new Set(letters)];
+}
+
+/** Splits `text` after each full stop or question mark that ends a sentence. */
+export function splitSentences(text: string): string[] {
+  return text.split(/(?<=[.?])(?<!\.\.|[-+*×÷=] \?) (?![-+*×÷=] )/);
+}
