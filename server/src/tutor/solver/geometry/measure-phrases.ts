@@ -80,7 +80,7 @@ export const MEASURE_PHRASES: Record<Measure, string> = {
 /** Words for things with a shape, for the method, and for which side is meant when only one is left. */
 export const IGNORED_MEASURE_PHRASES = `shape, shaped, shaped like, like, in the shape of, closed, solid, described, required, a formula, respectively, corresponding,
   subtended at the centre by, subtended at the center by, another, will, land, measurement, perpendicular, properties, property, formula, geometry, other,
-  also, hence, each, both, leave, in simplest radical form, in radical form, in surd form, third, missing, unknown, remaining, equal, in terms of pi, in terms of π, exact, heron's formula, heron’s formula, intercepted, subtended, subtends, along,
+  also, hence, each, leave, in simplest radical form, in radical form, in surd form, third, missing, unknown, remaining, equal, in terms of pi, in terms of π, exact, heron's formula, heron’s formula, intercepted, subtended, subtends, along,
   if, then, given that, information, measurements, shapes, figure, given, triangles, rectangles, circles, trapezoids,
   triangle properties, rectangle properties, garden, field, room, floor, window, rug, carpet, table, tabletop, pool, mirror, sign,
   flag, park, lot, plot, poster, picture, tile, sail, door, painting, patio, pond, plate, pizza, clock, suitcase, crate,

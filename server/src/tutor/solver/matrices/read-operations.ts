@@ -40,7 +40,8 @@ const OPERATION_OF_RESULT = /¦ +(?:of|de) +(?:the |la |el )?(?:sum|product|diff
 /** These nouns describe an operand elsewhere, but "a column of the inverse" is not the inverse. */
 const PART_OF_RESULT =
   /\b(?:column|row|multiple|scalar|vector|method)s? (?:of|on|for) (?:the|its) +¦/;
-const INVERTIBILITY: Operation[] = ['isInvertible', 'isSingular'];
+/** A request may ask for one of these and for the predicate that it decides. */
+const TESTED_VALUES: Operation[] = ['determinant', 'dotProduct', 'angle'];
 const ECHELON_PROPERTIES: Operation[] = ['rank', 'nullity', 'pivots'];
 const MATRIX_VALUED_OPERATIONS: Operation[] = ['inverse', 'transpose', 'adjugate'];
 const REDUCTION_AS_METHOD = /\b(?:use|using|by(?! hand)|via)\b[^.]*(?:reduc|echelon|rref|gauss)/i;
@@ -119,7 +120,7 @@ export function takeOperations(text: string, isQuestion: boolean): NamedOperatio
     return null;
   const fitsSentence = (operation: Operation): boolean =>
     operation === 'kind' ||
-    (operation === 'determinant' && operations.some((other) => INVERTIBILITY.includes(other))) ||
+    (TESTED_VALUES.includes(operation) && operations.some((other) => PREDICATES.includes(other))) ||
     PREDICATES.includes(operation) === isQuestion;
   if (!operations.every(fitsSentence)) return null;
   return {

@@ -200,7 +200,7 @@ export const IGNORED_CLAUSE = compileClause(
   '(?<=(?:of|the|an?) )(?:(?:upper |lower )?triangular|diagonal|symmetric|non-?singular|invertible)(?= matri(?:x|ces)(?:[.:]? §?m_| [A-Z]\\b| by ))',
   'linear combination(?= -?\\d)|expand(?= the determinant)|(?:along )?a row or column of your choice|use the formula ad ?- ?bc|euclidean(?= inner)|(?<=the )position(?= vectors)',
   '(?:and )?(?:verify|check) (?:your answer )?by multiplication|real or complex|(?<=eigenvalues )λ_?1(?:,| and) λ_?2',
-  '(?:as|into) a single (?:matrix|vector)|matrix[- ](?:vector|matrix)(?= product)|(?:second|third|fourth)-order(?= determinant)|(?<=^|the |both )[23](?= eigenvalues)',
+  '(?:as|into) a (?:single (?:matrix|vector)|column vector)|1(?= (?:corresponding )?eigenvector)|matrix[- ](?:vector|matrix)(?= product)|(?:second|third|fourth)-order(?= determinant)|(?<=^|the |both )[23](?= eigenvalues)',
   '(?<=multiplication )by an? (?:elementary(?: reduction)?|diagonal|permutation) matrix|(?:by )?expanding(?= det| along| ;)',
   DIAGONAL_METHOD.source,
   '(?<=operations )between|(?:and )?(?:then )?check by multiplying(?: it)? out',

@@ -5,7 +5,7 @@ import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { replaceNodes } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
-import type { Answer } from '../core/answers';
+import { createYesNoAnswer, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { joinAnswers } from '../core/join-answers';
@@ -26,6 +26,8 @@ import { VECTOR_OPERATIONS } from './vector-operations';
 
 /** The parser rejects the mark, so only this area, where a name can stand for a vector, reads it. */
 const MARKED_VECTOR = /\\vec ?\{?(\w+)\}?/g;
+
+const COMPARISON = /\bare (?:they|these|the (?:2 )?(?:results|products)) equal\b/i;
 
 const HANDLERS: Record<Operation, OperationHandler> = {
   ...MATRIX_OPERATIONS,
@@ -137,6 +139,12 @@ export function solveMatrixProblem(problem: Problem): MethodResult | null {
   });
   const [first] = results;
   if (!first || results.length < tasks.length) return null;
+  const answers = results.length === 1 ? [first.answer] : results.map(addLabel);
+  if (COMPARISON.test(problem.sourceText)) {
+    if (results.length !== 2) return null;
+    const areEqual = results.every(({ answer }) => answer.text === first.answer.text);
+    answers.push(createYesNoAnswer(areEqual, problem.learner.language));
+  }
   // Matrices and worked-out expressions stay exact, so a request to round them is not honoured.
   const isRounded = tasks.every(
     ({ operation }) =>
@@ -147,7 +155,7 @@ export function solveMatrixProblem(problem: Problem): MethodResult | null {
     derivation,
     topicIds: results.map(({ topicId }) => topicId),
     answer: {
-      ...(results.length === 1 ? first.answer : joinAnswers(results.map(addLabel))),
+      ...(answers.length === 1 ? first.answer : joinAnswers(answers)),
       isRounded,
     },
     problemMarkup: stackLines([...new Set(tasks.map((task) => formatTaskTex(task, request)))]),

@@ -1,8 +1,9 @@
 import { createDifference, createProduct, createSum } from '../../math/builders';
-import type { Expression } from '../../math/expression';
+import type { Expression, ProductNode } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatText } from '../../math/format-text';
 import { getVariables } from '../../math/tree';
+import { isWrittenAlike } from '../symbolic/simplify';
 import { isVector } from './matrix';
 import type { Operands } from './read-operands';
 import type { Operation } from './request-words';
@@ -50,6 +51,15 @@ export function joinOperands(
   return name === 'difference' ? createDifference(first, second) : createProduct([first, second]);
 }
 
+function isProductOfTwoNames(expression: Expression | undefined): expression is ProductNode {
+  return (
+    expression?.kind === 'product' &&
+    expression.notation === 'dot' &&
+    expression.factors.length === 2 &&
+    expression.factors.every(({ kind }) => kind === 'variable')
+  );
+}
+
 export function createTasks(
   operations: Operation[],
   plain: Expression[],
@@ -66,6 +76,18 @@ export function createTasks(
   const namedProduct =
     operations.join() === `${expression?.kind === 'product' ? expression.notation : ''}Product`;
   if (namedProduct) return compound;
+  // In "u · v and the angle between the vectors" the words apply to the two factors.
+  const isPairRequest = operations.every((operation) => OPERAND_COUNTS[operation] === 2);
+  if (isPairRequest && compound.length === 1 && isProductOfTwoNames(expression)) {
+    const { factors } = expression;
+    const isSamePair = plain.every((name) =>
+      factors.some((factor) => isWrittenAlike(factor, name)),
+    );
+    const tasks = operations
+      .filter((operation) => operation !== `${expression.notation}Product`)
+      .map((operation) => ({ operation, operands: factors }));
+    return isSamePair && !/projection/i.test(operations.join()) ? [...compound, ...tasks] : null;
+  }
   if (subjects.length > 1 || (expression && plain.length > 0)) return null;
 
   const operands = subject ?? plain;

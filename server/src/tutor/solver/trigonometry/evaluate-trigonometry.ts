@@ -10,8 +10,10 @@ import { MathError } from '../../math/math-error';
 import { isInteger, isZero } from '../../math/rational';
 import { containsNode, containsVariable, isStatement, mapChildren } from '../../math/tree';
 import { evaluateNode } from '../../verifier/evaluate';
-import { createDecimalAnswer, getCurrentExpression } from '../core/answers';
+import { createDecimalAnswer, getCurrentExpression, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
+import { createLineAnswer } from '../core/draft-solution';
+import { joinAnswers } from '../core/join-answers';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { noteUnusedMethod } from '../core/named-method';
 import { createInstruction } from '../core/phrases';
@@ -61,7 +63,7 @@ export const TRIGONOMETRY_WORDS = createInstruction(
    complementary angles, state any undefined, known values, coterminal angle, coterminal angles,
    symmetry, memory, from memory, related angle, related acute angle, cast diagram, cast rule,
    quadrants, right triangle, triangles, triangle, equilateral, isosceles, 30-60-90, 45-45-90,
-   unit circles, unit circle/reference triangles, reference triangle, reference triangles, coordinates,
+   sketch of the unit circle, picture of the unit circle, unit circles, unit circle/reference triangles, reference triangle, reference triangles, coordinates,
    real number, period, completed, unless otherwise indicated, standard position,
    sum or difference identity, sum and difference identities, diagram, read off, quadrantal, first, as an exact value, without the use of tables,
    tables or a calculator, as a fraction, radians or degrees, angle measurement mode, mode, 准确值,
@@ -145,6 +147,18 @@ export function evaluateSpecialAngles(derivation: Derivation): void {
   simplifyLine(derivation);
 }
 
+/** Answers with the current line, an exact angle in radians, and with the same angle in degrees. */
+function answerInBothUnits(derivation: Derivation): Answer {
+  const { language } = derivation.learner;
+  const radians = getCurrentExpression(derivation);
+  addConversionFactor(derivation, radians, 'degrees');
+  const degrees = simplifyLine(derivation);
+  return joinAnswers([
+    createLineAnswer(radians, language),
+    createLineAnswer(degrees, language, '°'),
+  ]);
+}
+
 function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   const { line: typedLine, learner } = problem;
   if (isStatement(typedLine) || containsVariable(typedLine) || !hasTrigonometry(typedLine))
@@ -174,7 +188,6 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   const isAngleInDegrees = isInverseCall(line) && problem.hasInstruction(IN_DEGREES);
   const isUnitUnclear = !isInverseCall(line) && problem.hasInstruction(IN_DEGREES);
   if (isUnitUnclear && containsNode(line, isInverseCall)) return null;
-  if (isAngleInDegrees && problem.hasInstruction(IN_RADIANS)) return null;
   const unitResult = isAngleInDegrees ? { ...result, unit: '°' } : result;
   evaluateSpecialAngles(derivation);
   if (isStatement(derivation.line)) return null;
@@ -183,6 +196,8 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   if (!isExact && EXACT_REQUEST.test(problem.sourceText)) {
     throw new MathError('unsupported', 'The value has no exact form in the rules');
   }
+  if (isAngleInDegrees && problem.hasInstruction(IN_RADIANS))
+    return isExact ? { ...result, answer: answerInBothUnits(derivation) } : null;
   if (isAngleInDegrees) addConversionFactor(derivation, derivation.line, 'degrees');
   if (isExact && isAngleInDegrees) simplifyLine(derivation);
   if (!isExact)

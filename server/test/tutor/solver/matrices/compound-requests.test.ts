@@ -26,6 +26,8 @@ test.each([
   ['Use Theorem 2.3 to find the determinant of [[1, 2], [3, 4]]', ['-2']],
   ['For u = <1, 2> and v = <3, 1>, find (u · v)/(u · u)', ['1']],
   ['Find the angle between <1, 2> and <3, 0> to the nearest degree', ['63']],
+  ['u = <1, 2>, v = <4, -2>. Find u · v and decide whether they are orthogonal', ['0', 'true']],
+  [`${PAIR}. Find AB and BA. Are they equal?`, ['[[5, 2], [1, 1]]', '[[3, 6], [1, 3]]', 'false']],
   ['Row reduce [[1, 3], [2, 6]] and find its rank', ['[[1, 3], [0, 0]]', '1']],
   ['Use row reduction to find the rank of [[1, 3], [2, 6]]', ['1']],
 ])('%s gives %j', (text, expected) => {

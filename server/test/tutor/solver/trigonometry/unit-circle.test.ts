@@ -5,6 +5,7 @@ test.each([
   ['Find the point on the unit circle that corresponds to t = π', ['-1', '0']],
   ['Use the coordinates on the unit circle to find sin(π/6)', ['1/2']],
   ['If 4 tan A = 3 and A is acute, find sin A', ['3/5']],
+  ['Find arcsin(1) in both degrees and radians', ['pi/2', '90']],
   ['Evaluate log_4(cos(π/4))', ['-1/4']],
 ])('%s gives %j', (text, expected) => {
   expect(getAnswerValues(text)).toEqual(expected);

@@ -144,12 +144,13 @@ function solveDerivative(
       : derivative;
   };
   const results: Result[] = [];
+  const isPointShared = targets.every((target) => target.point === request.point);
   let knownSlope: Expression | undefined;
   for (const target of targets) {
     const value = evaluateTarget(target);
     if (!value || hasExcludedVariable(value, text)) return null;
     if (target.order === 1 && target.point) knownSlope = value;
-    const argument = target.point && !request.point ? `(${formatText(target.point.x)})` : '';
+    const argument = target.point && !isPointShared ? `(${formatText(target.point.x)})` : '';
     results.push({
       label: name + "'".repeat(target.order) + argument,
       line: increment ? writeDifferential(derivation, value, increment) : value,

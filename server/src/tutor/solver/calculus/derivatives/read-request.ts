@@ -178,7 +178,11 @@ function readTargets(
       ? null
       : readSeparateTargets(notations, reading, restrictions);
   const isEvaluated = lines.length === 0 || asksForSlope || findPositionArgument(notations);
-  return orders.map((order) => ({ order, point: isEvaluated ? point : null }));
+  const targets = orders.map((order) => ({ order, point: isEvaluated ? point : null }));
+  const isFormulaListed = wording.asksForFormula && isEvaluated && point !== null;
+  return isFormulaListed
+    ? [...orders.map((order) => ({ order, point: null })), ...targets]
+    : targets;
 }
 
 /** The steps count orders from the given function, so only the derivative after `given` is taken. */

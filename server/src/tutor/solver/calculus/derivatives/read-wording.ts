@@ -43,6 +43,8 @@ export interface DerivativeWording {
   asksForDerivative: boolean;
   asksForSlope: boolean;
   asksForDifferential: boolean;
+  /** True for "find f'(x) and evaluate it at x = 1". */
+  asksForFormula: boolean;
   usesDefinition: boolean;
   isAtOrigin: boolean;
   expandsFirst: boolean;
@@ -55,6 +57,8 @@ const EVALUATION_BAR = /\|_\(([a-zθ] ?=[^()]+(?:\([^()]*\))?)\)/g;
 const NAMED_ABSCISSA = /(?:x-coordinate|abscissa)(?: is)? (?=-?\d)/;
 const NAMED_POSITION = new RegExp(String.raw`\b(?<letter>[ac]) ?= ?(?<value>${VALUE})(?=$|[.,;])`);
 const PRIMED_COMBINATION = /\(([fg]) ?([-+*/∘]?) ?([fg])\)(?=')/;
+const FORMULA_THEN_VALUE =
+  /(?:derivative|differentiate|'|\/d[a-z]\b).*(?:\band|\bthen|\bhence|\.),? (?:(?:evaluate|calculate|compute) (?:it|this|the derivative)|(?:find |give )?its value|use it to find)\b/i;
 const DERIVATIVE_AS_FIRST_PART = /derivative.* (?:and|then) /i;
 
 /** Other tangents than the one at a point may pass through that point. */
@@ -154,6 +158,7 @@ export function readDerivativeWording(problem: Problem): DerivativeWording | nul
     asksForDerivative: lines.length === 0 || namesDerivative || DERIVATIVE_AS_FIRST_PART.test(text),
     asksForSlope,
     asksForDifferential,
+    asksForFormula: FORMULA_THEN_VALUE.test(text),
     usesDefinition,
     isAtOrigin,
     expandsFirst: EXPANSION_REQUEST.test(text),

@@ -7,7 +7,8 @@ import type { LineKind } from './read-request';
 const METHOD_STEMS =
   'deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient';
 const SLOPE_WORDING = String.raw`slope (?:function|at |of (?:the (?:curve|graph|function|circle|ellipse|hyperbola|parabola)|[fgh]\(|y ?=.* (?:at|when) ))`;
-const RATE_WORDING = 'rate of change|first princ|how fast is [yf]';
+const RATE_WORDING =
+  'rate of change|first princ|(?:how fast|at what rate) is [yf]|how steep is the (?:graph|curve)';
 /** A prime, "/dx", "D_x" or "f^(4)(". */
 const NOTATION_SYMBOLS = String.raw`[a-z)\]]['‴]|\/\(?d[a-zα-ορ-ω]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(`;
 const CHINESE_AND_HINDI_STEMS = '导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन';
@@ -54,7 +55,7 @@ export const FIRST_ORDERS = compileClause(String.raw`first (?<count>[2-6])(?= de
 export const DERIVATIVE_KEYWORD = compileClause(
   'derivatives?|differential coefficients?|(?:derived|gradient|slope) function',
   'differentiate|differentiating|differentiation|derivadas?|deriva|derive|derivar|derivación(?: implícita)?',
-  'how fast is(?= [yf].* changing )|(?<=¦.*)changing(?= when | at )',
+  '(?:how fast|at what rate) is(?= [yf].* changing )|(?<=¦.*)changing(?= when | at )',
   '(?<!average )(?:instantaneous )?rate of change|razón de cambio instantánea|(?:隐函数的?)?(?:导函数|导数|求导)|(?:अस्पष्ट )?(?:अवकलज|अवकलन)',
 );
 export const DIFFERENTIAL_KEYWORD = compileClause(
@@ -63,6 +64,7 @@ export const DIFFERENTIAL_KEYWORD = compileClause(
 export const SLOPE = compileClause(
   '(?:slopes?|gradients?) (?:of|for) (?:the |a )?(?:tangent lines?|lines? tangent|tangents?|curve|graph|function|circle|ellipse|hyperbola|parabola)',
   String.raw`(?:slope|gradient)(?= of [fgh]\(| of y ?=.* (?:at|when) | at .* of the (?:curve|graph))`,
+  'how steep is the (?:graph|curve)',
   'pendiente de la (?:recta )?tangente|切线的?斜率|स्पर्श ?रेखा की (?:ढाल|प्रवणता)',
 );
 
@@ -88,6 +90,7 @@ export const DERIVATIVE_REMARK = compileClause(
   '(?:(?:sum|difference|power|product|quotient|chain)(?:,| and(?:/or)?| or|, and|, or) )+(?:sum|difference|power|product|quotient|chain) rules?',
   String.raw`(?:write|decompose|express) (?:the|each) function in the form(?= y ?= ?f\(u\))|(?<=curve )[A-Z](?= (?:has|with) (?:the )?equation)|constant(?= function)`,
   '(?:identify|find) the inner (?:and outer )?functions?(?= and use the chain)|(?<=derivative of the )(?:product|quotient)(?= [^a-z]| [xy])|both sides',
+  String.raw`(?<=dy/dx) ?= ?f'\(g\(x\)\) ?\*? ?g'\(x\)|(?:an? |the )?table of derivatives|version [12] of`,
   'x and y are (?:connected|related)|without eliminating the parameter',
   '(?:sum|difference|constant(?: multiple)?|derivative|differentiation) (?:rules?|formulas?)|(?:rules?|formulas?) (?:of|for) (?:derivatives|differentiation)',
 );

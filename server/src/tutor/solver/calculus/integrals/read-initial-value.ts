@@ -40,6 +40,7 @@ const PROBLEM_NAME = compileClause(
 const CONNECTIVE = compileClause(
   "satisf(?:y|ies|ying)|subject|pass(?:es|ing)?|conditions?|specific|particular|unique|whose (?:gradient|slope|derivative) is(?= dy)|(?<=[^ ,=] )(?:y|con)(?= [a-z]'*\\()|pasa|过|से होकर जाने वाला",
 );
+const ANTIDERIVATIVE_DEFINITION = /F'(?:\(x\))? ?= ?f(?:\(x\))?(?=[.,;]| and)/;
 const PRIMES = String.raw`(?<primes>'*|‴)`;
 const CONDITION = new RegExp(
   String.raw`^(?<name>[a-z])${PRIMES}\( ?(?<position>${VALUE}) ?\) ?= ?(?<value>.+)$`,
@@ -101,6 +102,7 @@ export function readInitialValueRequest({ text, sourceText }: Problem): InitialV
   const request = createRequest(text.replace(VALUE_AT_POSITION, '$<name>($<position>) = $<value>'));
   const isNamed = request.takeClauses(PROBLEM_NAME);
   const asksForAntiderivative = request.takeClauses(INTEGRAL_KEYWORD);
+  if (asksForAntiderivative) request.takeClauses(ANTIDERIVATIVE_DEFINITION);
   request.takeClauses(CONNECTIVE);
   const statements = new Statements(request);
   const givenValues = statements.takeAll(CONDITION);

@@ -25,7 +25,8 @@ const CONVERGENCE =
 /** Clauses that name tools or ask about convergence, which the solution covers in any case. */
 export const INTEGRAL_REMARK = compileClause(
   '(?:an? )?(?:integral tables?|tables?(?: of integrals)?)|evaluation theorem|a (?:calculator or )?CAS',
-  'using C as the(?= constant)|choose u and dv|substitute(?= [uw] ?=)|(?<=by parts )(?:twice|repeatedly|more than once)|test (?=.* for convergence)|for convergence',
+  'to (?:reduce|convert|transform) (?:it|them|(?:the|each) integrals?) (?:in)?to (?:a )?(?:standard|basic) forms?',
+  'using C as the(?= constant)|(?:choose|identify|state) u and d[uv]|substitute(?= [uw] ?=)|(?<=by parts )(?:twice|repeatedly|more than once)|test (?=.* for convergence)|for convergence',
   '(?:remembering to |and )?(?:add|include|including) (?:an?|the) (?:arbitrary )?constant(?: of integration)?|(?<=integrals )that (?:converge|are convergent)',
   `(?:whether|if)(?: or not)? (?:it|(?:the|each(?: of the)?)(?: given| following)?(?: improper)? integrals?) (?:${CONVERGENCE}|converges?)`,
   `(?:does|is|whether)(?: the(?: improper)? integral)?(?= ∫)|(?<=[a-z)] )(?:${CONVERGENCE}|(?:is )?convergent(?: or divergent)?(?=[?.]|$))`,

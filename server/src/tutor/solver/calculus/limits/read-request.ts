@@ -55,7 +55,7 @@ interface ParsedLimit {
   calls: OpaqueCall[];
 }
 
-const HAS_KEYWORD = /l[ií]m|approach|tends? to|indeterminate|极限|सीमा/i;
+const HAS_KEYWORD = /l[ií]m|approach|tends? to|happens to|indeterminate|极限|सीमा/i;
 
 /** The parser reads Δx as a product, so it is renamed. */
 const INCREMENT = /[Δ∆] ?[xt]/g;

@@ -24,10 +24,10 @@ const KEYWORD = compileClause(
   String.raw`(?:(?:1|one|2|two)[- ]sided |infinite )?limits?|limiting value|indeterminate forms?|límites?|lim(?!\s*_?\s*\(\s*[a-zα-ορ-ω]\s*->)|极限|सीमा`,
 );
 const REMARK = compileClause(
-  '(?:what value )?(?:does|will)(?= .* (?:approach|tend to) as )|(?:approach(?:es)?|tends? to)(?= as )|or state that it is infinite',
+  '(?:what value )?(?:does|will)(?= .* (?:approach|tend to) as )|(?:what )?happens to(?= .* as [a-z] ?(?:->|approaches))|(?:approach(?:es)?|tends? to)(?= as )|or state that it is infinite',
   '(?:direct )?substitution|factoring|factorization|rationaliz(?:ing|ation)|conjugates?|continuity|squeeze|sandwich|at infinity',
   "(?:or|otherwise) (?:explain why|show that|state that|state|write|say that) (?:the limit |it |they )?(?:(?:does|do)(?: not|n't) exist|fails? to exist|DNE)",
-  '(?:use|using) \\+?∞ or -∞|(?:verify|check|show) that(?= ¦ ?applies)|(?<=¦ ?)applies',
+  '(?:use|using) \\+?∞ or -∞|(?:(?:verify|check|show) )?that(?= ¦ ?(?:applies|is applicable))|(?<=¦ ?)(?:applies|is applicable)',
   String.raw`by indicating|law\(s\)|to show that each limit leads to the indeterminate form 0/0|(?:these|the) (?:[23] )?facts`,
   'or previously learned methods|either|indicated|(?:if|when|where) it applies|if applicable',
   '(?:whether|if) (?:or not )?(?:the|each) (?:given |following )?limit exists',
