@@ -4,6 +4,7 @@ import type { Expression, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { containsNode, getNodes } from '../../math/tree';
+import { removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
 import { getRelation } from '../linear/inverse-operations';
@@ -33,10 +34,18 @@ function isDecimalPower(node: Expression): boolean {
   return node.kind === 'power' && readNumeral(node.exponent)?.form === 'decimal';
 }
 
+/** Simplifies `expression`, but leaves the root of a number whole where ∜20 would become √2·∜5. */
+export function simplifyKeepingRoot(expression: Expression): Expression {
+  const result = simplifyExpression(expression);
+  const root = removeSign(expression);
+  const radicalCount = getNodes(result).filter(({ kind }) => kind === 'root' || kind === 'power').length;
+  return root.kind === 'root' && readNumeral(root.radicand) && radicalCount > 1 ? expression : result;
+}
+
 /** Simplifies the right side of the current equation in one step, unless that makes it harder to read, and returns it. */
 export function simplifyRightSide(derivation: Derivation): Expression {
   const relation = getRelation(derivation);
-  const result = simplifyExpression(relation.right);
+  const result = simplifyKeepingRoot(relation.right);
   const hasLongerLogarithm =
     containsNode(result, ({ kind }) => kind === 'logarithm') &&
     getNodes(result).length >= getNodes(relation.right).length;

@@ -38,7 +38,7 @@ export const COMPLEX_ROOTS = createInstruction(
 );
 
 export const RATIONAL_ROOTS = createInstruction(
-  'rational solutions, rational roots, rational zeros, soluciones racionales, raíces racionales, 有理根, परिमेय मूल',
+  'rational solution, rational solutions, rational roots, rational zeros, soluciones racionales, raíces racionales, 有理根, परिमेय मूल',
 );
 export const NON_REAL_ROOTS = createInstruction(
   'imaginary, non-real, nonreal, imaginarias, 虚根, काल्पनिक',

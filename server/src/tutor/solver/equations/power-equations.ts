@@ -24,8 +24,8 @@ import { applyRules } from '../core/rewrite';
 import { createJunction, createRootLine } from '../core/statements';
 import { createTerm, scaleTerm } from '../core/term';
 import { getRelation } from '../linear/inverse-operations';
-import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
-import { concludeImpossible } from './common-steps';
+import { isWrittenAlike } from '../symbolic/simplify';
+import { concludeImpossible, simplifyKeepingRoot } from './common-steps';
 import { getSquareRootTerm, writeSurd, type Quadratic } from './quadratic-roots';
 import { divideEquation, readLinear } from './standard-form';
 import { continueWith, solveCases, type EquationContext } from './strategy';
@@ -86,7 +86,7 @@ function solveEvenPower(base: Expression, index: number, context: EquationContex
     return requireValue(solveBothSigns(base, negativeSquare, context), 'a linear base');
   }
   const root = createRoot(right, index);
-  const result = simplifyExpression(root);
+  const result = simplifyKeepingRoot(root);
   let cases = addPlusMinusStep(derivation, base, root, {
     text: QUADRATIC_TEXT.takeBothRoots,
     parameters: { base },

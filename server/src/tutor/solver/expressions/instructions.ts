@@ -70,6 +70,7 @@ export const REWRITE = createInstruction(
    square each trinomial, square the trinomial, cube each binomial, cube the binomial, cube each monomial, cube the monomial, in simplest radical form,
    with a single base, with positive exponents, with only positive exponents,
    without negative exponents, in standard form,
+   that uses only positive exponents, that has only positive exponents, in an equivalent form,
    in a simpler form, equivalent expression, equivalent expressions, that is equivalent to,
    with fewer terms, with the fewest terms, with as few terms as possible,
    in simpler form, as a simple fraction,

@@ -20,7 +20,7 @@ type Token = Keyword | Expression;
 const KEYWORD_PATTERNS = {
   exceed: 'exceeds?|(?<=how much .*)(?:more|greater|larger) than',
   sum: 'sums?|total',
-  product: 'products?',
+  product: 'products?|multiplication(?= of)',
   difference: 'differences?|excess',
   quotient: 'quotients?',
   add: 'add(?:ing)?|increase',
@@ -60,7 +60,7 @@ export const OPERATION_WORDS = createInstruction(
    exceed, exceeds, how much, more than, greater than, larger than, does, total, excess, over, increase, added, take,
    take away, taken, taken away, decrease, diminish, subtracted, multiplied, divided, square, squares, cube, cubes,
    double, twice, triple, opposite, additive inverse, reciprocal, multiplicative inverse, leave, produce, what, between,
-   first, second, continued, a remainder of, state, arrange, each term, by inspection, write down`,
+   first, second, continued, multiplication of, a remainder of, state, arrange, each term, by inspection, write down`,
 );
 
 /** Returns the keywords and operands of `text` in order. `fragments` is its math, in order. */

@@ -35,7 +35,7 @@ export const GIVEN_WORDS = createInstruction(
    as common fractions, as a fraction, as fractions, complex number, complex numbers, in the form a+bi,
    in the form a + bi, standard, being sure to follow, calculator, root, square root, cube root, logarithm, trigonometric,
    el valor numérico, valor numérico, numérico, compuesta, composición, definida por, a trozos,
-   先化简, 再求值, 代数式, 分段函数, 复合函数`,
+   代数式, 分段函数, 复合函数`,
 );
 
 /** A Latin or Greek letter other than π. */

@@ -1,7 +1,7 @@
 import { createInstruction } from '../core/phrases';
 
 export const INEQUALITY_WORDS = createInstruction(
-  `inequality, inequalities, linear, compound, double, absolute value, quadratic, polynomial, rational, algebraically,
+  `inequality, inequalities, linear, compound, double inequality, double inequalities, absolute value, quadratic, polynomial, rational, algebraically,
    in addition, present, sketch, show, state, shade, on a real number line,
    on the real number line, one-step, two-step, multi-step,
    graph, graph the solution, graph its solution, graph the solution set, solution set, on the number line,

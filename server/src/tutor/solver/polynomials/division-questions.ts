@@ -22,6 +22,7 @@ const DIVISION_ALGORITHM =
   /\b[pf]\(x\) ?= ?(?:[dg]\(x\) ?\*? ?q\(x\)|q\(x\) ?\*? ?[dg]\(x\)) ?\+ ?r(?:\(x\))?/i;
 
 const RESULT_NAME = /(?<=quotient|remainder),? [qr]\([a-z]\),?/gi;
+const FUNCTION_QUOTIENT = /(?<=remainder.*)\b([a-z]\([a-z]\)) ?[÷/] ?([a-z]\([a-z]\))/i;
 const NAMED_OPERANDS = /the dividend is (.+?),? and the divisor is (.+?)(?=\. |$)/i;
 
 const DIVISION_INSTRUCTIONS = [
@@ -54,6 +55,7 @@ export function divideInProse(problem: Problem): MethodResult | null {
   const text = fullText
     .replace(DIVISION_ALGORITHM, ';')
     .replace(RESULT_NAME, '')
+    .replace(FUNCTION_QUOTIENT, '$1 divided by $2')
     .replace(NAMED_OPERANDS, 'divide $1 by $2');
   const { fragments: written, hasInstruction } = readDivisionProse(text);
   const fragments = resolveNames(written);

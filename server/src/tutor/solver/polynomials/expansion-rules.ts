@@ -30,16 +30,21 @@ import { createProductGrid } from './product-grid';
 const MAX_EXPANDED_EXPONENT = 10;
 const topicId = 'expanding-polynomials';
 
-/** Factors with a variable may cancel in a denominator or leave a radicand, so they are kept. */
+function isUnexpandedPower(node: Expression): boolean {
+  const exponent = node.kind === 'power' && node.base.kind === 'product' && readNumeral(node.exponent);
+  return Boolean(exponent && exponent.value.gt(MAX_EXPANDED_EXPONENT));
+}
+
+/** Factors with a variable may cancel in a denominator, or leave a radicand or a high power, so they are kept. */
 function isKeptFactored(node: Expression, line: Line): boolean {
   const containsSelf = (part: Expression): boolean => containsNode(part, (inner) => inner === node);
   return (
     containsVariable(node) &&
-    containsNode(line, (outer) =>
-      outer.kind === 'quotient'
-        ? containsSelf(outer.denominator)
-        : outer.kind === 'root' && getFactors(outer.radicand).includes(node),
-    )
+    containsNode(line, (outer) => {
+      if (outer.kind === 'quotient') return containsSelf(outer.denominator);
+      if (outer.kind === 'root') return getFactors(outer.radicand).includes(node);
+      return isUnexpandedPower(outer) && containsSelf(outer);
+    })
   );
 }
 

@@ -35,3 +35,17 @@ describe('the values that an expression allows', () => {
     expect(getSolution(text).answer.text).toBe(expected);
   });
 });
+
+describe('the kind and the form of a solution', () => {
+  test.each([
+    ['Find the rational solution of x^2 = 3', 'No solution'],
+    ['Solve x^4 = 28', 'x = −∜28 or x = ∜28'],
+    ['Solve for x or for t: 3t = 12', 't = 4'],
+  ])('%s', (text, expected) => {
+    expect(getSolution(text).answer.text).toBe(expected);
+  });
+
+  test('a multiple of the solution is unsupported', () => {
+    expect(getSolveResult('Find the double of the solution of 3x = 12').status).toBe('unsupported');
+  });
+});

@@ -7,6 +7,10 @@ describe('letter exponents', () => {
   });
 });
 
+test('a request to convert to a product is a request to factor', () => {
+  expect(getSolution('Convert to a product: x^2 - 8x + 16').answer.text).toBe('(x − 4)²');
+});
+
 describe('completing the square', () => {
   test.each([
     ['Factor by completing the square: x^2 + 4x - 5', '(x + 5)(x − 1)'],

@@ -100,6 +100,8 @@ const QUANTITY_LABELS: Rewording[] = [
 ];
 
 const REQUESTS: Rewording[] = [
+  // A heading names the letters of several exercises.
+  [/\bfor [a-z](?:, [a-z])*,? or (?:for )?[a-z](?=[.:,]| [a-z]{2})/g, 'for the variable'],
   [new RegExp(`${REAL_MEMBER}(?= such that| for which| if| that|:)`, 'g'), 'real values of $1'],
   [/(?<=solve )(?:in|over) [Rℝ]\b/gi, 'over the reals'],
   [/what does (?<name>[a-z]) equal\??/gi, 'find $<name>;'],

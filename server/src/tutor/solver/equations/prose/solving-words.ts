@@ -20,7 +20,7 @@ import { PART_MARK } from './prepare-text';
 const ROOTS = '(solution|root|zero|zeroe|answer)s';
 
 /** Names of the kinds of statement and of their parts. */
-const STATEMENT_WORDS = `equality, equalities, statement[s], sentence[s], number sentences, true, make[s], making,
+const STATEMENT_WORDS = `equality, equalities, relationship[s], statement[s], sentence[s], number sentences, true, make[s], making,
   hold[s], (first|second|third|fourth|higher)( |-)(degree|order), (1|2)( |-)step, multi step,
   continued, combined, non-linear, non linear, literal, fractional, square root, cube root,
   radicals, power[s], exponent[s], logarithms, log equation[s], logs,
@@ -64,7 +64,9 @@ const METHOD_WORDS = `(by|you) first, (by|by first|or|and|then|first) (adding|su
   (isolate|square|squaring|cube|cubing|raise|raising|subtract|add|multiply|divide) both sides,
   the radical first,
   (product|quotient|power) (rule|property) (for|of) (logarithms|logs|exponents),
-  (laws|rules) of (exponents|logarithms|indices), unit circle, in terms of a single angle,
+  (laws|rules) of (exponents|logarithms|indices), definition of (a|the) logarithm,
+  (condense|condensing|combine|combining) (the left[ hand|-hand] side|each side|the logarithms)[ into a single logarithm],
+  consistent with the original equation, unit circle, in terms of a single angle,
   look for opportunities to, triangular form, matrix form, back[ |-]substitution,
   (of|using) the coefficient matrix, line up the columns, simultaneously manipulating, balance,
   balancing, flow[ ]chart[s], backtracking, sign (chart|diagram|table|analysis|graph)[s],
@@ -163,7 +165,7 @@ export const SOLVING_WORDS = {
   count: listPhrases(
     ROOT_COUNT,
     `(number|type|types|kind|nature|number and (type|types|kind|nature))[ of][ the][ real| distinct| distinct real] (${ROOTS}|x-intercepts),
-     (nature|type|kind|number) of[ the] solution,
+     (nature|type|kind|number) of[ the] solution[ for| of| to],
      how many[ real| distinct| distinct real] (${ROOTS}|x-intercepts), and what (type|kind), (describe|discuss|comment on) the nature of the ${ROOTS}`,
   ),
   /** The answer would be the name of a method, unless the text goes on with "then solve". */
