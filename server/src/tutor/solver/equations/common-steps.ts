@@ -3,7 +3,7 @@ import type { RuleText } from '../../locales/rule-text';
 import type { Expression, Statement } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
-import { containsNode, getNodes } from '../../math/tree';
+import { containsNode, getNodes, getTerms } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import type { Derivation } from '../core/derivation';
 import { readNumeral } from '../core/numeral';
@@ -37,9 +37,16 @@ function isDecimalPower(node: Expression): boolean {
 /** Simplifies `expression`, but leaves the root of a number whole where ∜20 would become √2·∜5. */
 export function simplifyKeepingRoot(expression: Expression): Expression {
   const result = simplifyExpression(expression);
-  const root = removeSign(expression);
-  const radicalCount = getNodes(result).filter(({ kind }) => kind === 'root' || kind === 'power').length;
-  return root.kind === 'root' && readNumeral(root.radicand) && radicalCount > 1 ? expression : result;
+  const countRadicals = (node: Expression): number =>
+    getNodes(node).filter(({ kind }) => kind === 'root' || kind === 'power').length;
+  const isNumberOrRoot = (term: Expression): boolean =>
+    readNumeral(term.kind === 'root' ? term.radicand : term) !== null;
+  const terms = getTerms(expression).map(removeSign);
+  const isSplit =
+    terms.length <= 2 &&
+    terms.every(isNumberOrRoot) &&
+    countRadicals(result) > countRadicals(expression);
+  return isSplit ? expression : result;
 }
 
 /** Simplifies the right side of the current equation in one step, unless that makes it harder to read, and returns it. */

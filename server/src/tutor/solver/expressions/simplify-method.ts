@@ -59,6 +59,8 @@ import { createValueAnswer } from './substitution';
 /** "x ≥ 3" can settle the sign inside an absolute value, and the rules use only bounds of 0. */
 const NONZERO_BOUND = /[>≥] ?[1-9]/;
 
+const MAX_READABLE_INTEGER = 1_000_000n;
+
 function isSumWithFraction(line: Line): boolean {
   return line.kind === 'sum' && line.terms.some((term) => removeSign(term).kind === 'quotient');
 }
@@ -160,6 +162,13 @@ function applyFactoringRequest(derivation: Derivation, { hasInstruction }: LineP
     completeFactoring(derivation);
 }
 
+/** Tests for a calculation in decimals whose exact result has a root and a very long number. */
+function hasUnwieldyRoot({ line, prefersDecimals }: Derivation): boolean {
+  const isLong = (node: Expression): boolean =>
+    node.kind === 'number' && node.value.n > MAX_READABLE_INTEGER;
+  return prefersDecimals && containsNode(line, isRoot) && containsNode(line, isLong);
+}
+
 /** Ends the `derivation` of `line` with its decimal value, its excluded values or its last line. */
 function concludeSimplification(
   derivation: Derivation,
@@ -168,7 +177,8 @@ function concludeSimplification(
 ): MethodResult | null {
   const topicIds = getExpressionTopicIds(line);
   const result: MethodResult = { derivation, topicIds };
-  const asksForValue = problem.hasInstruction(APPROXIMATE) && !containsVariable(line);
+  const asksForValue =
+    (problem.hasInstruction(APPROXIMATE) || hasUnwieldyRoot(derivation)) && !containsVariable(line);
   if (asksForValue && !isComplexRequested(line, problem)) {
     if (derivation.steps.length === 0)
       derivation.addStep({ line, text: EXPRESSION_TEXT.alreadySimplest });

@@ -38,6 +38,8 @@ const LCM = createInstruction(
 const COMMON_FACTOR = createInstruction('common factor, common monomial factor');
 /** The common factors of a list are all the divisors of its greatest common factor. */
 const ALL_FACTORS_REQUEST = /(?<!(?:greatest|highest|largest) )common factors/i;
+/** In "Find k so that … have a common factor" the factor is not what is asked for. */
+const GIVEN_CONDITION = /\b(?:have|has|such that|so that)\b/i;
 const MAX_LISTED_FACTOR_COUNT = 32;
 const CUE = /common|\.c\.[fdm]|gc[fd]|hcf|lc[md]|comun|mc[dm]|公[因倍]式|समापव/i;
 /** The Spanish "and" before a number. Elsewhere "y" is a variable. */
@@ -131,7 +133,7 @@ function listCommonFactors(derivation: Derivation): Answer {
 /** Finds the greatest common factor, the least common multiple or both, of polynomials or of the terms of one. */
 export function findCommonFactorOrMultiple(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
-  if (!CUE.test(text)) return null;
+  if (!CUE.test(text) || GIVEN_CONDITION.test(text)) return null;
   const { fragments, hasInstruction } = readProse(text.replace(SPANISH_AND, ', '));
   const asksForMultiple = hasInstruction(LCM);
   const asksForFactor = hasInstruction(GCF) || hasInstruction(COMMON_FACTOR);

@@ -31,7 +31,8 @@ const MAX_EXPANDED_EXPONENT = 10;
 const topicId = 'expanding-polynomials';
 
 function isUnexpandedPower(node: Expression): boolean {
-  const exponent = node.kind === 'power' && node.base.kind === 'product' && readNumeral(node.exponent);
+  const exponent =
+    node.kind === 'power' && node.base.kind === 'product' && readNumeral(node.exponent);
   return Boolean(exponent && exponent.value.gt(MAX_EXPANDED_EXPONENT));
 }
 

@@ -33,3 +33,8 @@ describe('common factors and multiples', () => {
     expect(getSolution(text).answer.text).toBe(expected);
   });
 });
+
+test('a condition on a common factor is unsupported', () => {
+  const text = 'Find k so that x^2 - 7x + k and x^2 - 9x + 2k have a common factor';
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
