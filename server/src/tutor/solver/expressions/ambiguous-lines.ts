@@ -9,7 +9,11 @@ import { SIMPLIFICATION_REQUESTS } from './instructions';
 /** "f(x + 2)" is a function value, unless the letter is in the brackets too. */
 const FUNCTION_VALUE = /(?<![a-z])([fg])\((?![^)]*\1)/i;
 
-const NUMBER_WITH_UNIT = /(?<![\^\d])\d+ (?!root|sqrt)[a-z]/i;
+/** A lone a, b, y or z is no unit, and neither is an x that cannot be a times sign. */
+const USUAL_VARIABLE = String.raw`(?<![a-zA-Z])(?:[abyz]|x(?! ?[\d(]))(?![a-zA-Z])`;
+const NUMBER_WITH_UNIT = new RegExp(
+  String.raw`^(?!.*${USUAL_VARIABLE}(?! [a-z]{2})).*(?<![\^\d])\d+ (?!root|sqrt)[a-zA-Z]`,
+);
 const SINGLE_LETTER_CALL = /(?<![a-z\d])[a-z]\(-?[\w.^]+\)/i;
 const LETTERS_ONLY = /^[a-z ]+$/i;
 /** Without an instruction, "5 m" is a quantity, "P(A)" a function value and "pH" a word. */

@@ -57,3 +57,13 @@ describe('longer sums', () => {
     expect(getSolution(text).answer.text).toBe(expected);
   });
 });
+
+describe('spaces between the factors of a term', () => {
+  test('usual variables are multiplied', () => {
+    expect(getSolution('Calculate 5 a b * 2 a').answer.text).toBe('10a²b');
+  });
+
+  test('letters that may be units are not', () => {
+    expect(getSolveResult('Calculate 5 m * 3 s').status).toBe('unsupported');
+  });
+});
