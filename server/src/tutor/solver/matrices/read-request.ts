@@ -190,7 +190,9 @@ export function readMatrixRequest(problemText: string): MatrixRequest | null {
 
   const fragments = [...projectionNames, ...splitFragments(named.remainder, operands)];
   const names = bindOnlyName(fragments, operands);
-  if ([...scalars.keys()].some((name) => !fragments.join().includes(name))) return null;
+  // The value of a scalar is not put into the entries.
+  const entries = [...literals.values()].flatMap(({ rows }) => rows.flat());
+  if (entries.flatMap(getVariables).some((name) => scalars.has(name))) return null;
   const lines = fragments.map((fragment) =>
     parseFragment(fragment, new Map([...names, ...scalars])),
   );

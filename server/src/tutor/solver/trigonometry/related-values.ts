@@ -51,6 +51,7 @@ const LISTED_CALL = /(?:sine|tangent|secant),? and (?:the )?(?:sin|cos|tan|sec|c
 /** "Find x and cos x" asks for the angle too. */
 const LISTED_ANGLE =
   /\bfind [a-zθαβ](?:,| and) |\bfind (?:(?! if | given | where | when )[^=])* and [a-zθαβ][.?]?$/i;
+const COORDINATE_NAMES = /\(x, ?y\)(?=[- ]coordinates)/;
 const SPANISH_AND = /(?<=[\d)]) y (?=[a-zθαβ] )/;
 const CUE =
   /(?:sin|sen|cos|tan|sec|csc|cot).*=|terminal|终边|sine|tangent|seno|(?:trig|circular)\w* (?:func|rat)|正弦|余弦|三角函数|ज्या/i;
@@ -150,6 +151,19 @@ function listCases(
   return hasFractionalAngle || (cases.length > 1 && ratios.length > 1) ? [] : cases;
 }
 
+/** Tests whether `statements` only name the angle of `call`, as "t = π/3" does for sin(π/3). */
+function namesOnlyArgument([statement, other]: Statement[], call: Expression): boolean {
+  return (
+    !other &&
+    statement?.kind === 'relation' &&
+    statement.operator === '=' &&
+    statement.left.kind === 'variable' &&
+    isTrigonometricCall(call) &&
+    !containsVariable(call) &&
+    isWrittenAlike(statement.right, call.argument)
+  );
+}
+
 /** Finds trigonometric values from a ratio and its quadrant, from a point, or several at one angle. */
 export function findRelatedValues(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
@@ -158,6 +172,7 @@ export function findRelatedValues(problem: Problem): MethodResult | null {
   const prose = readProse(
     text
       .replace(QUADRANT, ';')
+      .replace(COORDINATE_NAMES, '')
       .replace(SPANISH_AND, ';')
       .replace(
         ANGLE_INTERVAL,
@@ -198,6 +213,8 @@ export function findRelatedValues(problem: Problem): MethodResult | null {
   if (!ratio) {
     const [expression, ...others] = expressions;
     if (!expression) return null;
+    if (others.length + quadrants.length === 0 && namesOnlyArgument(statements, expression))
+      return findValues([expression], [], derivation, problem);
     // In "the sine and cosine of 30°", the last name is already read as a call.
     const isLastOfList = isTrigonometricCall(expression) && LISTED_CALL.test(text);
     const angle = isLastOfList ? expression.argument : expression;

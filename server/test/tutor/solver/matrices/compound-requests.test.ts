@@ -46,7 +46,7 @@ test.each([
 test.each([
   `Find the product of AB and BA. ${PAIR}`,
   `Find the (3, 1)-entry of AB. ${PAIR}`,
-  `Find A + B when k = 2. ${PAIR}`,
+  'Find the determinant of [[k, 1], [2, 3]] when k = 2',
   'Find the real eigenvalues of [[0, -1], [1, 0]]',
   'Find the geometric multiplicity of each eigenvalue of [[5, 1], [0, 5]]',
 ])('%s is unsupported', (text) => {

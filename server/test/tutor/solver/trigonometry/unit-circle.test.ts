@@ -6,6 +6,7 @@ test.each([
   ['Use the coordinates on the unit circle to find sin(π/6)', ['1/2']],
   ['If 4 tan A = 3 and A is acute, find sin A', ['3/5']],
   ['Find arcsin(1) in both degrees and radians', ['pi/2', '90']],
+  ['Find the value of the trig function at the real number t = π/3. cos(π/3)', ['1/2']],
   ['Evaluate log_4(cos(π/4))', ['-1/4']],
 ])('%s gives %j', (text, expected) => {
   expect(getAnswerValues(text)).toEqual(expected);

@@ -7,7 +7,7 @@ export const TOOL =
 /** Descriptions that fit the answers of the solver. */
 const DEFAULT_FORM = [
   'and|fully|completely|exactly|as (?:much|far) as possible|(?:if|where|when) possible',
-  'in (?:its |their )?(?:simplest|simplified|exact|slope-intercept) form|in the form y ?= ?mx ?\\+ ?[bc]',
+  'in (?:its |their |a )?(?:simplest|simplified|exact|slope-intercept) form|in the form y ?= ?mx ?\\+ ?[bc]',
   '(?:with|using) (?:only )?positive (?:exponents|indices|powers)(?: only)?|without negative exponents',
   'as an? (?:exact value|(?:improper |simplified )?fraction)|in terms of (?:[a-zθπ](?: and [a-z])?|logarithms)',
 ].join('|');
