@@ -309,4 +309,48 @@ export const PLACE_TEXT = {
       'जितने बन सकें उतने बनाते हैं। बचा हुआ छोटे स्थानों में जाता है।',
     ],
   },
+  arrangeGreatest: {
+    en: [
+      'Start with the biggest digit',
+      'We write the digits from biggest to smallest and get {result}.',
+      'The places on the left are worth the most, so they get the biggest digits.',
+    ],
+    es: [
+      'Empieza por la cifra mayor',
+      'Escribimos las cifras de mayor a menor y obtenemos {result}.',
+      'Las posiciones de la izquierda valen más, así que llevan las cifras mayores.',
+    ],
+    zh: [
+      '大的数字放在前面',
+      '把数字从大到小排列，得到 {result}。',
+      '越靠左的数位越大，所以要放较大的数字。',
+    ],
+    hi: [
+      'सबसे बड़े अंक से शुरू करें',
+      'अंकों को बड़े से छोटे क्रम में लिखने पर {result} मिलता है।',
+      'बाईं ओर के स्थानों का मान सबसे अधिक होता है, इसलिए वहाँ बड़े अंक रखते हैं।',
+    ],
+  },
+  arrangeSmallest: {
+    en: [
+      'Start with the smallest digit',
+      'The smallest digit that is not 0 goes first. The others follow from smallest to biggest: {result}.',
+      'The places on the left are worth the most, and a number cannot start with 0.',
+    ],
+    es: [
+      'Empieza por la cifra menor',
+      'Primero va la menor cifra distinta de 0. Las demás siguen de menor a mayor: {result}.',
+      'Las posiciones de la izquierda valen más, y un número no puede empezar por 0.',
+    ],
+    zh: [
+      '小的数字放在前面',
+      '把不是 0 的最小数字放在最高位，其余从小到大排列：{result}。',
+      '越靠左的数位越大，而且最高位不能是 0。',
+    ],
+    hi: [
+      'सबसे छोटे अंक से शुरू करें',
+      '0 को छोड़कर सबसे छोटा अंक पहले आता है। बाकी छोटे से बड़े क्रम में आते हैं: {result}।',
+      'बाईं ओर के स्थानों का मान सबसे अधिक होता है, और संख्या 0 से शुरू नहीं हो सकती।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

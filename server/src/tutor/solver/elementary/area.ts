@@ -2,6 +2,7 @@ import { getGradeLevel } from '../../learner';
 import { MIXED_NUMBER_PARTS_METHOD } from '../arithmetic/mixed-number-parts';
 import { withPlainWording } from '../arithmetic/plain-wording';
 import type { Area } from '../core/method';
+import { ARRANGE_DIGITS_METHOD } from './arrange-digits';
 import { evaluateColonDivision } from './colon-division';
 import { compareNumbers } from './comparison-methods';
 import { COMPARISON_SENTENCE_METHODS } from './comparison-sentences';
@@ -59,6 +60,7 @@ export const ELEMENTARY_AREA: Area = {
       REMAINDER_METHOD,
       MISSING_DIVISION_PART_METHOD,
       solveWithPlaceCounts,
+      ARRANGE_DIGITS_METHOD,
     ]),
     RELATED_FACT_METHOD,
     NEIGHBOUR_METHOD,

@@ -19,6 +19,8 @@ export const MISSING_FACTOR_METHOD = createTemplateMethod(
     '{known} of what(?: number)? is {total}',
     '{total} is {known} of what(?: number)?',
     '(?:if )?{known} of a number is {total} (?:what is|find) the number',
+    '(?:whole|number) if {known} of it is {total}',
+    'whole if {known} is {total}',
     `${WHAT_PART} of {known} is {total}`,
     `{total} is ${WHAT_PART} of {known}`,
     '{known} de que numero (?:es|son) {total}',

@@ -68,6 +68,7 @@ const CLAUSES: BinaryPhrase[] = [
   [/^(?:share|divide|split) /, / (?:equally |evenly )?(?:among|between) /g, divide],
   [/^how many times (?:is|does) /, / (?:contained in|go into|fit into) /g, reverseOperands(divide)],
   [/^how many /, /'?s (?:are (?:there )?in|make) /g, reverseOperands(divide)],
+  [/^how many (?:groups|sets|lots) of /, / (?:are (?:there )?in|make) /g, reverseOperands(divide)],
   [/^(?:by )?how much does /, / exceed /g, subtractSmaller],
   [
     /^what (?:remains|is left) (?:when|if) /,

@@ -32,7 +32,7 @@ export const ASCENDING = createInstruction(
   `from least to greatest, least to greatest, from smallest to largest, smallest to largest,
    from smallest to biggest, from shortest to longest, from lightest to heaviest,
   from the smallest to the largest, from the least to the most, from lowest to highest, ascending order, increasing order, from smallest to greatest, from least to most, from small to large, from least to largest,
-   starting with the smallest, smallest first, beginning with the smallest, from the least to the greatest,
+   starting with the smallest, starting with the least, smallest first, beginning with the smallest, from the least to the greatest,
   lowest to highest, from the smallest to the greatest, in ascending order, in increasing order,
    de menor a mayor, 从小到大, आरोही क्रम में, बढ़ते क्रम में`,
 );

@@ -10,6 +10,7 @@ import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { CHINESE_COUNTS } from '../core/rounding-request';
 import { parseCapture } from '../core/template';
+import { CURRENCY_SIGN } from '../percents/amounts';
 import { evaluateSide } from './comparison';
 import { PLACE_PREFIX, readPlaceName } from './place-value';
 import { roundEach, roundNumeral } from './rounding-steps';
@@ -125,7 +126,7 @@ export function roundByText(problem: Problem): MethodResult | null {
   if (problem.decimalPlaces !== null) {
     const numeral = /\d(?:\.{3}|…)/.test(text)
       ? readRoundedNumeral(derivation, readPhrases(text).remainder, problem.decimalPlaces)
-      : readStatedNumeral(text, problem);
+      : (readNumeralText(text.replace(CURRENCY_SIGN, '')) ?? readStatedNumeral(text, problem));
     return numeral && roundNumeral(numeral, -problem.decimalPlaces, problem);
   }
   if (!ROUNDING_KEYWORD.test(text)) return null;

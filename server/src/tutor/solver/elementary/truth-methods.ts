@@ -53,16 +53,28 @@ export const TRUTH_METHOD: LineMethod = {
   },
 };
 
-/** "Is 3/4 greater than 2/3?" */
+const GREATER = 'greater|larger|bigger|more';
+const RELATION = `(?:(?:${GREATER}|less|smaller)(?: than)?|equal to)`;
+/** "Greater than or equal to" is one relation. A choice names both directions. */
+const OPEN_CHOICE = [new RegExp(GREATER, 'i'), /less|smaller/i];
+
+/** "Is 3/4 greater than 2/3?" and "Is 3/4 more or less than 2/3?" */
 export const COMPARISON_QUESTION_METHOD = createTemplateMethod(
-  ['is {first} (?:(?<greater>greater|larger|bigger|more)|less|smaller) than {second}'],
-  ({ first, greater, second }, problem) => {
-    const [derivation, { operator }] = compareExpressions(
+  [
+    `is {first} (?:(?<greater>${GREATER})|less|smaller) than {second}`,
+    `is {first} (?<choices>(?:${RELATION} (?:or )?){1,2}or ${RELATION}) {second}`,
+  ],
+  ({ first, greater, choices, second }, problem) => {
+    const [derivation, relation] = compareExpressions(
       parseCapture(first),
       parseCapture(second),
       problem,
     );
-    const answer = createYesNoAnswer(operator === (greater ? '>' : '<'), problem.learner.language);
+    const { language } = problem.learner;
+    if (choices && !OPEN_CHOICE.every((word) => word.test(choices))) return null;
+    const answer = choices
+      ? createLineAnswer(relation, language)
+      : createYesNoAnswer(relation.operator === (greater ? '>' : '<'), language);
     return { derivation, topicIds: ['comparing-numbers'], answer };
   },
 );

@@ -4,7 +4,7 @@ import { solveInterest } from './interest';
 import { PERCENT_METHODS } from './percent-methods';
 import { PERCENT_PROPORTION_METHOD } from './percent-proportion';
 import { solvePriceChange } from './price-changes';
-import { PROPORTIONAL_METHOD, solveProportion } from './proportions';
+import { PROPORTIONAL_METHOD, solveFractionChain, solveProportion } from './proportions';
 import { findQuantityPart } from './quantity-parts';
 import { RATIO_METHODS } from './ratio-methods';
 import { UNIT_RATE_METHOD } from './unit-rate';
@@ -16,6 +16,7 @@ export const PERCENTS_AREA: Area = {
       ...PERCENT_METHODS,
       PERCENT_PROPORTION_METHOD,
       solveProportion,
+      solveFractionChain,
       PROPORTIONAL_METHOD,
       ...RATIO_METHODS,
     ]),

@@ -13,15 +13,17 @@ import { formatAscii } from '../../math/format-ascii';
 import { isInteger } from '../../math/rational';
 import { getVariables, substituteVariable } from '../../math/tree';
 import { addFactStep } from '../arithmetic/steps';
-import { createYesNoAnswer } from '../core/answers';
+import { createListAnswer, createYesNoAnswer } from '../core/answers';
 import { assertDefined } from '../core/assert-defined';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { createOperation } from '../core/facts';
+import { getAnswer } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
-import { readNumberList, splitList } from '../core/number-list';
+import { readNumberList, readNumeralText, splitList } from '../core/number-list';
 import { readNumeral } from '../core/numeral';
+import { getOnlyItem } from '../core/only-item';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { createTemplateMethod, parseCapture } from '../core/template';
@@ -209,3 +211,22 @@ export const PROPORTIONAL_METHOD = createTemplateMethod(
     return solveByCrossProducts(derivation, terms, 'x');
   },
 );
+
+/** Fills each blank of "2/3 = _/6 = 6/_" from the one complete fraction. */
+export function solveFractionChain(problem: Problem): MethodResult | null {
+  if (!/=.*[_?].*=|=.*=.*[_?]/.test(problem.text)) return null;
+  const sides = readPhrases(problem.text).remainder.split(/ ?= ?/);
+  const complete = getOnlyItem(sides.filter((side) => !/[_?]/.test(side)));
+  if (readNumeralText(complete)?.form !== 'fraction') return null;
+  const derivation = new Derivation(problem.learner);
+  const terms = sides
+    .filter((side) => side !== complete)
+    .flatMap((side) => {
+      const text = `${complete} = ${side}`;
+      const result = requireValue(solveProportion({ ...problem, text }), 'a proportion');
+      derivation.addSteps(result.derivation.steps);
+      return getAnswer(result).values.map(parseCapture);
+    });
+  const answer = createListAnswer(terms, problem.learner.language);
+  return { derivation, topicIds: ['simplifying-fractions'], answer };
+}

@@ -16,6 +16,8 @@ const PART_METHOD = createTemplateMethod(
     `(?:write|express) the first (?:quantity |amount |number )?as a (?:fraction|(?<percent>percent(?:age)?)) of the second (?<part>${AMOUNT})(?: (?:of|and) |,\\s)(?<whole>${AMOUNT})`,
     `what (?:fraction|part|(?<percent>percent(?:age)?)) of (?<whole>${AMOUNT}) is (?<part>${AMOUNT})`,
     `(?<part>${AMOUNT}) is what (?:fraction|part|(?<percent>percent(?:age)?)) of (?<whole>${AMOUNT})`,
+    `what fraction is (?<part>${AMOUNT}) (?:out )?of (?<whole>${AMOUNT})`,
+    `(?:write |express )?(?<part>${AMOUNT}) out of (?<whole>${AMOUNT}) as a fraction(?: in (?:its )?(?:simplest form|lowest terms))?`,
     `que (?:fraccion|(?<percent>porcentaje)) de (?<whole>${AMOUNT}) (?:es|son) (?<part>${AMOUNT})`,
     `(?<part>${AMOUNT})[是占](?<whole>${AMOUNT})的(?:几|(?<percent>百))分之几`,
     `(?<part>${AMOUNT}) (?<whole>${AMOUNT}) का (?:कौन सा भाग|कितना (?<percent>प्रतिशत)) है`,

@@ -143,7 +143,10 @@ function solveRatio(problem: Problem): MethodResult | null {
   // Without the word, "3 to 5" may be a range and "3:45" a time.
   if (
     !reading.hasInstruction(RATIO) &&
-    !(/:/.test(reading.remainder) && /simpl|lowest|reduc|化简|सरल/i.test(problem.sourceText))
+    !(
+      /:/.test(reading.remainder) &&
+      /simpl|lowest|reduc|as a fraction|化简|सरल/i.test(problem.sourceText)
+    )
   )
     return null;
   const terms = parseRatio(reading.remainder);
@@ -157,6 +160,7 @@ function solveRatio(problem: Problem): MethodResult | null {
 
 const FRACTION_AS_RATIO_METHOD = createTemplateMethod(
   [
+    '(?:write|express) {fraction} as a ratio',
     String.raw`write (?:(?:the|each|following|ratios?|rates?|and|or) )+in the form ["“]?a(?: to |:)b[."”\s]+(?:reduce(?: (?:when|if) necessary)? )?{fraction}`,
   ],
   ({ fraction }, { learner }) => {

@@ -15,6 +15,7 @@ import type { ConversionFactor } from './conversion-factors';
 import { addConversionSteps } from './conversion-steps';
 import { formatQuantityTex, getUnitWord, nameUnit, type Quantity } from './quantity';
 import { readConversion, type ConversionRequest } from './read-conversion';
+import { parseUnit } from './read-unit';
 import { convertValue, isTemperatureScale } from './temperature';
 import { formatUnit, getUnitScale, hasSameDimension, isSameUnit, type Unit } from './unit';
 
@@ -103,11 +104,36 @@ function createAnswer(derivation: Derivation, result: Quantity, problem: Problem
   };
 }
 
-export function convertUnits(problem: Problem): MethodResult | null {
-  const request = readConversion(problem.text);
+const NEAREST_UNIT =
+  /[.,]? (?:and )?(?:round(?:ed|ing)? (?:(?:your|the) answers? )?|correct )?to the nearest (?:whole )?([a-z °]+)$/i;
+/** What is left of "to the nearest tenth of a mile" once the rounding request is read. */
+const ROUNDED_UNIT = /[.,]? +of an? ([a-z °]+)$/i;
+
+/** Returns the unit that `text` names as its precision, if any, and the text without those words. */
+function extractPrecision({ text, decimalPlaces }: Problem): {
+  request: string;
+  unitName?: string;
+} {
+  const match = (decimalPlaces === null ? NEAREST_UNIT : ROUNDED_UNIT).exec(text);
+  return { request: match ? text.slice(0, match.index) : text, unitName: match?.[1] };
+}
+
+function namesUnit(name: string, unit: Unit): boolean {
+  return /^degree$/i.test(name)
+    ? isTemperatureScale(unit)
+    : isSameUnit(parseUnit(name) ?? [], unit);
+}
+
+export function convertUnits(statedProblem: Problem): MethodResult | null {
+  const precision = extractPrecision(statedProblem);
+  const request = readConversion(precision.request);
   if (!request) return null;
   const { terms } = request;
   const target = request.target ?? getSmallestUnit(terms);
+  if (precision.unitName && !namesUnit(precision.unitName, target)) return null;
+  const problem = precision.unitName
+    ? { ...statedProblem, decimalPlaces: statedProblem.decimalPlaces ?? 0 }
+    : statedProblem;
   const statedFactor = request.equivalence && findStatedFactor(request.equivalence, terms, target);
   if (!statedFactor && !terms.every(({ unit }) => hasAgreedFactor(unit, target))) return null;
 

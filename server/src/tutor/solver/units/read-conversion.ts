@@ -22,7 +22,7 @@ type Conversion = Omit<ConversionRequest, 'equivalence'>;
 
 const TARGET = '(?<target>[^§]+?)';
 const VERB =
-  '(?:convert|change|express|write|rewrite|turn|reduce|convierte|convertir|convierta|pasa|pasar|expresa|transforma)';
+  '(?:convert|change|express|write|give|rewrite|turn|reduce|convierte|convertir|convierta|pasa|pasar|expresa|transforma)';
 const MEASURE =
   '(?:length|height|weight|mass|distance|time|volume|capacity|speed|area|temperature|width|depth|measurement|amount|quantity|duration|elevation|altitude|\\w+ (?:length|distance|height|weight)|longitud|altura|peso|masa|distancia)';
 const SUBJECT = String.raw`(?:it|he|she|they|(?:the|this|that|his|her) \w+)`;
@@ -77,6 +77,7 @@ const DIRECT_PATTERNS = [
   `[_?] ?${TARGET} ?= ?§`,
   `how many ${TARGET} (?:(?:are |is )?(?:there )?in|is|are|make|makes|equals?|=) §(?: of \\w+)?`,
   `number of ${TARGET} in §`,
+  `in ${TARGET}[.:] §`,
   `${VERB} (?:the |each )?(?:\\w+ ){0,2}?(?:to|into|in|as|a|en) ${TARGET}[.:, ]+§`,
   `${VERB} [a-z ]+ temperatures? to ${TARGET}[.:, ]+[a-z, ]*§`,
   `(?:a )?cuant[oa]s ${TARGET} (?:hay en|son|tienen?|equivalen(?: a)?) §`,

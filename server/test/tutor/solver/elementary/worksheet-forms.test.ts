@@ -115,3 +115,17 @@ test.each([
 ])('gives the exact value when the estimate is a check: %s', (text, expected) => {
   expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Write the greatest 3-digit number using 2, 9, 5', '952'],
+  ['Form the smallest number using the digits 6, 0, 3, 8', '3068'],
+])('arranges digits into the greatest or smallest number: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '3' }).answer.text).toBe(expected);
+});
+
+test.each([['Is 2/5 more or less than 1/2?', '2/5 < 1/2']])(
+  'answers a choice of relations with the true one: %s',
+  (text, expected) => {
+    expect(getSolution(text, { grade: '3' }).answer.text).toBe(expected);
+  },
+);

@@ -31,3 +31,10 @@ test.each([
 ])('writes a fraction in another way: %s', (text, expected) => {
   expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
 });
+
+test.each([['Fill in the blanks: 2/5 = __/10 = 8/__', '4, 20']])(
+  'fills every blank of a chain of fractions: %s',
+  (text, expected) => {
+    expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);
+  },
+);

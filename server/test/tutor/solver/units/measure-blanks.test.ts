@@ -69,3 +69,10 @@ test.each([
 ])('converts a part, or to several units: %s', (text, expected) => {
   expect(getSolution(text, { grade: '5' }).answer.text).toBe(expected);
 });
+
+test.each([
+  ['Convert 70 °F to Celsius. Round to the nearest degree.', '21 °C'],
+  ['Convert 8 km to miles. Round to the nearest tenth of a mile.', '≈ 5.0 mi'],
+])('rounds to the nearest target unit: %s', (text, expected) => {
+  expect(getSolution(text, { grade: '8' }).answer.text).toBe(expected);
+});
