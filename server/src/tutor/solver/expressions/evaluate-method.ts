@@ -41,6 +41,9 @@ const SOLVING_CUE = /solv|solution|check|verify|resuelv|soluci|comprueb|解|检�
 const SIMPLIFY_FIRST =
   /\b(?:simplify|combine like terms)\b(?:.*\b(?:then|and|before)|.*[.,;]) (?:evaluat|find (?:its|the) value)/i;
 
+/** Labelled bare numbers are answers to choose from, and not further values of the variable. */
+const ANSWER_CHOICES = /[a-z] ?= ?-?\d.*\ba\) -?[\d./]+[,;]? \(?b\) /i;
+
 const VALUE_SET = /(?<=set of ([a-z])-values.*)\{([^{}]+)\}/i;
 export const ASSIGNMENT = /^([a-z]) ?= ?[^a-z]+$/i;
 
@@ -187,6 +190,7 @@ export function evaluateGivens(problem: Problem): MethodResult | null {
   const text = getProseText(problem)
     .replace(SPOKEN_ASSIGNMENT, '$1$2 = ')
     .replace(VALUE_SET, '$1 = $2');
+  if (ANSWER_CHOICES.test(text)) return null;
   if (!text.includes('=') || SOLVING_CUE.test(text) || namesOperation(text)) return null;
   const cases = splitCases(readProse(removeAssumptions(text)).fragments).map((fragments) =>
     readGivens(fragments),

@@ -28,3 +28,8 @@ describe('the absolute value of an irrational number', () => {
     expect(getSolveResult(text).status).toBe('unsupported');
   });
 });
+
+test('answer choices are not read as values of the variable', () => {
+  const result = getSolveResult('If y = 5, then y + 2 equals (a) 6 (b) 7');
+  expect(result.status === 'solved' ? result.solution.answer.values : []).not.toContain('8');
+});
