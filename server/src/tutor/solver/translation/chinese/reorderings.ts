@@ -1,5 +1,6 @@
 import type { Rewrite } from '../glossary';
 import { MARK, NOUN, VERB } from './marks';
+import { HAN } from './rewrites/patterns';
 
 const NOUN_LIST = `${NOUN}(?:(?:,| and|, and) ${NOUN})*`;
 /** A clause ends at these, and the modifiers of a noun never cross them. */
@@ -16,13 +17,11 @@ const POSSESSIVES: Rewrite[] = [
   createPossessive('[求把⟫] ', SENTENCE_BREAK),
   createPossessive(`^|${CLAUSE_BREAK}`, CLAUSE_BREAK),
 ];
-/** The last 的 goes first, so "X 的 M 的 N" takes a second pass. */
-const INNER_POSSESSIVE: Rewrite = [
-  new RegExp(
-    `(?<=(?<!sum|difference|product|quotient)⟧ of )((?:(?! and )[^求把⟪⟫的])+?) 的 (${NOUN})`,
-    'g',
-  ),
-  '$2 of $1',
+/** The last 的 goes first, so "X 的 M 的 N" takes a second pass, where N of M is unambiguous. */
+const INNER_POSSESSIVES: Rewrite[] = [
+  [new RegExp(`(?<=⟧ of )(${NOUN} (?:is|are) [^求把⟪⟫的]+?) 的 (${NOUN})`, 'g'), '$2 where $1'],
+  [/(?<=⟧ of )([^求把⟪⟫的]+?) 的 (⟦the (?:graph|expansion|discriminant|inverse)⟧)/g, '$2 of $1'],
+  [new RegExp(`(?<=⟧ of )([^\\p{L}⟦⟪,]+?) 的 (${NOUN})`, 'gu'), '$2 of $1'],
 ];
 
 /** "把 X V" becomes "V X", and so does "X V" before the form or the place that V names. */
@@ -50,15 +49,24 @@ const ENGLISH_USAGE: Rewrite[] = [
   [/\b(calculate|round)(?:[,.:]? (?:and |then )?\1\b)+/g, '$1'],
 ];
 
-const SHORT_NOUN = '⟦the (?:number|expression|value|roots|product|difference|quotient|angle)⟧';
-/** A one-character noun beside another noun is part of an unlisted word, as in 底数 and 分数根. */
-const UNLISTED_COMPOUND: Rewrite = [
-  new RegExp(`^.*(?:${SHORT_NOUN} ⟦|⟧ ${SHORT_NOUN}).*$`, 'gs'),
-  '',
-];
+/** Empties a request that has a match of `pattern`, so that it has no translation. */
+function createRefusal(pattern: string): Rewrite {
+  return [new RegExp(`^(?=.*?(?:${pattern})).*$`, 'gsu'), ''];
+}
 
-/** Some readers skip Chinese function words, which is safe only in Chinese word order. */
-const UNTRANSLATED_REQUEST: Rewrite = [/^.*\p{sc=Han}.*$/gsu, ''];
+const SHORT_NOUN =
+  '⟦the (?:number|expression|value|roots|product|difference|quotient|angle|ratio)⟧';
+/** A one-character noun beside another noun is part of an unlisted word, as in 底数 and 分数根. */
+const UNLISTED_COMPOUND = createRefusal(`${SHORT_NOUN} ⟦|⟧ ${SHORT_NOUN}`);
+
+const REFUSALS: Rewrite[] = [
+  // Some readers skip Chinese function words, which is safe only in Chinese word order.
+  createRefusal(HAN),
+  // The readers take "the square root: √81" as one root, and the Chinese asks for two.
+  createRefusal(String.raw`(?:square|cube) root[:.] .*(?:sqrt|root|√|∛)`),
+  // In 100减20减5的差 the difference may start at 100 or at 20.
+  createRefusal(String.raw`(?:sum|difference|product|quotient) of [\d.]+(?:[-+×÷][\d.]+){2,}\W*$`),
+];
 
 export const REORDERINGS: readonly Rewrite[] = [
   [/[的求把]/g, ' $& '],
@@ -66,8 +74,8 @@ export const REORDERINGS: readonly Rewrite[] = [
   [/,(?=\s*⟦)/g, ', '],
   UNLISTED_COMPOUND,
   ...POSSESSIVES,
-  INNER_POSSESSIVE,
+  ...INNER_POSSESSIVES,
   ...OBJECTS,
   ...ENGLISH_USAGE,
-  UNTRANSLATED_REQUEST,
+  ...REFUSALS,
 ];

@@ -1,4 +1,4 @@
-import { formatNoun, mapEnglishWords, type Phrases } from './marks';
+import { formatNoun, mapEnglishWords, type Phrases } from '../marks';
 
 const NUMBER_NOUNS: Phrases = {
   value: '值, 数值, 函数值, 三角函数值, 精确值, 准确值',
@@ -11,7 +11,7 @@ const NUMBER_NOUNS: Phrases = {
   'mixed number': '带分数',
   'improper fraction': '假分数',
   percent: '百分数',
-  ratio: '比式, 下列比',
+  ratio: '比',
   proportion: '比例[式]',
   product: '积, 乘积',
   difference: '差',
@@ -43,15 +43,13 @@ const NUMBER_NOUNS: Phrases = {
   'first quartile': '(下|第一)四分位数',
   'third quartile': '(上|第三)四分位数',
   'interquartile range': '四分位(距|差)',
-  sample: '样本[数据]',
   'random variable': '随机变量',
   probability: '概率',
-  data: '[一组|组|某组]数据, 一组数',
+  data: '[一组|组|某组|样本]数据, 一组数',
 };
 
 const ALGEBRA_NOUNS: Phrases = {
-  expression:
-    '式, 式子, 下列因式, 算式, 代数式, 整式, 分式, [二次]根式, 方根, 三角函数式, 对数式, 代数和',
+  expression: '式, 式子, 算式, 代数式, 整式, 分式, [二次]根式, 方根, 三角函数式, 对数式, 代数和',
   polynomial: '多项式, 二次三项式',
   monomial: '单项式',
   logarithm: '对数',
@@ -83,7 +81,7 @@ const ALGEBRA_NOUNS: Phrases = {
   conjugate: '共轭复数',
   'real part': '实部',
   'imaginary part': '虚部',
-  function: '[隐|一次|二次|反比例|正比例|指数|对数|幂|三角|分段|复合|初等]函数',
+  function: '[有理|隐|一次|二次|反比例|正比例|指数|对数|幂|三角|分段|复合|初等]函数',
   graph: '图(象|像)',
   domain: '[自然]定义域',
   range: '值域',
@@ -91,6 +89,7 @@ const ALGEBRA_NOUNS: Phrases = {
   zeros: '零点',
   'maximum value': '最大值',
   'minimum value': '最小值',
+  'maximum or minimum value': '最大[值]或最小值, 最值',
   asymptotes: '渐近线[方程|的方程]',
   'vertical asymptotes': '(垂直|铅直|竖直)渐近线',
   'horizontal asymptotes': '水平渐近线',
@@ -128,7 +127,7 @@ const GEOMETRY_NOUNS: Phrases = {
   'length of the major axis': '长轴[的]长',
   'length of the minor axis': '短轴[的]长',
   'axis of symmetry': '对称轴[方程]',
-  distance: '距离',
+  distance: '距离, (连线|连接线段)的长[度]',
   'x-axis': 'x轴',
   'y-axis': 'y轴',
   region: '[平面|封闭]图形, [平面]区域',
@@ -188,8 +187,8 @@ const GEOMETRY_NOUNS: Phrases = {
 
 const COLLEGE_NOUNS: Phrases = {
   limit: '[函数|数列]极限, 极限[值]',
-  derivative: '[一阶]导[函]数',
-  'second derivative': '(二|2)阶导[函]数',
+  derivative: '[一阶]导[函]数, 微商',
+  'second derivative': '(二|2)阶(导数|导函数|微商)',
   'third derivative': '(三|3)阶导[函]数',
   'fourth derivative': '(四|4)阶导[函]数',
   differential: '微分',

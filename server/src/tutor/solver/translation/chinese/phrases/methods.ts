@@ -1,4 +1,4 @@
-import { enclosePhrases, type Phrases } from './marks';
+import { enclosePhrases, type Phrases } from '../marks';
 
 /** Each is written without 用 and its synonyms, which the preparations reduce to 用. */
 const METHODS: Phrases = {
@@ -12,7 +12,7 @@ const METHODS: Phrases = {
   'using the quadratic formula': '求根公式, 公式法',
   'using a formula': `[乘法|求导|积分|基本积分|导数|诱导|二倍角|倍角|半角|和角|差角|和差|两角和[与差|差][的]|立方和|立方差|完全立方]公式,
     (平方差|完全平方|两数(和|差|和或差)的平方)公式`,
-  'by hand': '对角线法则, 行列式的(性质|定义)',
+  'by hand': '对角线法则, [两个]重要极限, 等价无穷小[代换|替换], 行列式的(性质|定义)',
   'using logarithms': '对数',
   'by making a ten': '凑十',
   'by listing': '列举',
@@ -30,6 +30,7 @@ const METHODS: Phrases = {
   'by Gaussian elimination': '高斯消[元|去]',
   "using Cramer's rule": '(克拉默|克莱姆|克拉姆|克莱默)法则',
   'using an inverse matrix': '逆矩阵',
+  'using the adjugate': '伴随矩阵',
   'using row operations': '[矩阵的]初等[行]变换',
   'using cofactor expansion': '按行展开, 按列展开, 降阶',
   'by graphing': '图(象|像|解)',
@@ -43,7 +44,7 @@ const METHODS: Phrases = {
   'using the Pythagorean theorem': '勾股定理',
   'using a number line': '数轴',
   'using the definition': '[导数][的]定义',
-  "using L'Hopital's rule": '(洛必达|罗必塔|洛比达|罗比达)法则',
+  "using L'Hopital's rule": '(洛|罗)(必|比)(达|塔)法则',
   'using the squeeze theorem': '(夹逼|两边夹)(准则|定理|法则)',
   'using the chain rule': '链式法则, 复合函数[的]求导法则',
   'using the product rule': '(乘积|积)的求导法则',

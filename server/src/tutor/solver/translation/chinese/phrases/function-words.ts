@@ -1,4 +1,4 @@
-import type { Phrases } from './marks';
+import type { Phrases } from '../marks';
 
 /** 求, 把 and 的 are absent: the reorderings need them, and translate them last. */
 export const FUNCTION_PHRASES: Phrases = {
@@ -25,6 +25,7 @@ export const FUNCTION_PHRASES: Phrases = {
   'in quadrant 2': '(是|为|在)第二象限[的][角|内]',
   'in quadrant 3': '(是|为|在)第三象限[的][角|内]',
   'in quadrant 4': '(是|为|在)第四象限[的][角|内]',
+  'is a constant': '[都|均](是|为)(常数|已知数)',
   'is acute': '(是|为)锐角',
   'is obtuse': '(是|为)钝角',
   'has a root': '有一[个](根|解)(是|为), 的一[个](根|解)(是|为)',
@@ -34,11 +35,12 @@ export const FUNCTION_PHRASES: Phrases = {
   'over the real numbers': '在实数(范围|集)(内|中)',
   'over the complex numbers': '在复数(范围|集)(内|中)',
   'graph the solution on a number line':
-    '[把|将][它的|它们的|其]解集[表示]在数轴上[表示][出来], 在数轴上表示[出][它的|它们的|其][解集][出来|来]',
+    '[把|将][它的|它们的|其]解集[分别][表示]在数轴上[表示][出来], 在数轴上表示[出][它的|它们的|其][解集][出来|来]',
   'justify each step': '(注明|注出|说明|写出|说出)每[一]步[变形|运算|计算][的](依据|根据|理由)',
   'show your work': '[要|要求]写[出][必要的|主要的][计算|解题|运算|解答|简算|演算](过程|步骤)',
   'all variables are positive':
     '[题中|式中|其中][的][各|所有]字母(均|都)(为|是|表示)正(数|的|实数)',
+  'use π =': 'π取',
   'in terms of π': '[结果]保留π',
   'to the nearest whole number': '到(个位|整数)',
   'to the nearest ten': '到十位',

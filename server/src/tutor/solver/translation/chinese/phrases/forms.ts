@@ -1,4 +1,4 @@
-import { enclosePhrases, formatVerb, type Phrases } from './marks';
+import { enclosePhrases, formatVerb, type Phrases } from '../marks';
 
 /** The forms that follow 化成, to which the preparations reduce every verb of conversion. */
 const FORMS: Phrases = {
@@ -32,7 +32,7 @@ const FORMS: Phrases = {
   'in row echelon form': '[行]阶梯(形|型)[矩阵]',
   'in reduced row echelon form': '(行最简|行最简阶梯|简化[行]阶梯|最简[行]阶梯)(形|型)[矩阵]',
   'as partial fractions': '部分分式[之和|的和]',
-  'as a product of prime factors': '质因数(相乘|的积|的乘积|连乘)',
+  'as a product of prime factors': '质[因]数(相乘|的积|的乘积|连乘)',
   'as an entire radical': '整根式',
 };
 

@@ -1,8 +1,8 @@
-import type { Rewrite } from '../glossary';
+import type { Rewrite } from '../../glossary';
 
-const NUMBER = String.raw`\d+(?:\.\d+)?(?:/\d+|%)?`;
+const NUMBER = String.raw`\d+(?:\.\d+)?(?:(?: \d+)?/\d+|%)?`;
 /** A number, or a bracket that an earlier rewrite made. */
-const OPERAND = String.raw`(?<![\w.^/√)])(${NUMBER}|\((?:[^()]|\([^()]*\))*\))(?![\w.^/(])`;
+const OPERAND = String.raw`(?<![\w.^/√)]|\d )(${NUMBER}|\((?:[^()]|\([^()]*\))*\))(?![\w.^/(])`;
 const OPERATIONS = [
   { verb: '加上?', operands: ['一个加数', '另一个加数'], result: '和', symbol: '+' },
   { verb: '减去?', operands: ['被减数', '减数'], result: '差', symbol: '-' },
@@ -23,18 +23,19 @@ export const CALCULATION_REWRITES: readonly Rewrite[] = [
       `^(${NUMBER})(?:是(${NUMBER})的(?:几|多少|_)倍|里面?有(?:几|多少|_)个(${NUMBER}))[?.]?$`,
       'g',
     ),
-    '$1÷$2$3',
+    '($1)÷($2$3)',
   ],
-  [new RegExp(`^(${NUMBER})个(${NUMBER})(?:相加|连加)?(?:的和)?(?=是)`, 'g'), '$1×$2'],
+  [new RegExp(`^(${NUMBER})个(${NUMBER})(?:相加|连加)?(?:的和)?(?=是)`, 'g'), '($1)×($2)'],
   ...OPERATIONS.map(({ operands: [first, second], result, symbol }): Rewrite => [
     new RegExp(`^${first}是(${NUMBER}),${second}是(${NUMBER}),${result}(?=是(?:多少|几|_))`, 'g'),
     `($1)${symbol}($2)`,
   ]),
-  createRewrite(`${OPERAND}的${OPERAND}倍`, '($1×$2)'),
-  createRewrite(String.raw`${OPERAND}的(\d+/\d+|\(\d+/\d+\))(?![\d.])`, '($1×($2))'),
+  createRewrite(`${OPERAND}的${OPERAND}倍`, '(($1)×($2))'),
+  createRewrite(String.raw`${OPERAND}的(\d+/\d+|\(\d+/\d+\))(?![\d.])`, '(($1)×($2))'),
   ...OPERATIONS.map(({ result, symbol }) =>
     createRewrite(
-      `(?<![与和、,] ?)${OPERAND} ?[${symbol}与和] ?${OPERAND}的${result}`,
+      // In "3×4+5的和" the sum may start at 3 or at 4.
+      `(?<![与和,] ?|[-+×÷] ?(?=[^与和]*的${result}))${OPERAND} ?[${symbol}与和] ?${OPERAND}的${result}`,
       `(($1)${symbol}($2))`,
     ),
   ),
@@ -42,5 +43,5 @@ export const CALCULATION_REWRITES: readonly Rewrite[] = [
     new RegExp(`(?<=\\))${verb}(?=[\\d(][^的]*$)`, 'g'),
     symbol,
   ]),
-  [/(?<![\w)])\((\d+(?:\.\d+)?)\)(?=[-+×÷)])/g, '$1'],
+  [/(?<![\w)])\((\d+(?:\.\d+)?)\)(?=[-+×÷)]|是|$)/g, '$1'],
 ];
