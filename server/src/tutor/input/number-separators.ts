@@ -59,6 +59,7 @@ interface Conventions {
   listKind: 'integers' | 'data' | null;
   runCount: number;
   hasUngroupedRun: boolean;
+  hasWholeThousands: boolean;
 }
 
 function createAmbiguityError(): MathError {
@@ -74,10 +75,10 @@ function isInSemicolonList({ before, after }: DigitRun): boolean {
 }
 
 /** No decimal ends in three zeros, and a text about tens or divisors has no decimals. */
-function isSpanishThousands({ digits }: DigitRun, conventions: Conventions): boolean {
+function hasSpanishThousands(conventions: Conventions): boolean {
   const { isSpanish, statedKind, hasDecimalComma, hasDecimalPoint } = conventions;
   if (!isSpanish || statedKind === 'decimal' || hasDecimalComma || hasDecimalPoint) return false;
-  return statedKind === 'whole' || digits.endsWith('000');
+  return statedKind === 'whole' || conventions.hasWholeThousands;
 }
 
 /** True in "(1,2)", "<1,2>", "[1,2,3]", "1/2,3/4" and "x+y=7,2x-y=2", in every language. */
@@ -152,6 +153,7 @@ function detectConventions(
     statedKind: isSpanish ? getStatedKind(text) : null,
     listKind: getListKind(text),
     runCount: runs.length,
+    hasWholeThousands: runs.some(({ digits }) => /^[1-9]\d*[.,]000$/.test(digits)),
     hasUngroupedRun: runs.some(({ digits }) => !COMMA_GROUPED.test(digits)),
   };
 }
@@ -170,7 +172,7 @@ function readCommaGrouped(run: DigitRun, conventions: Conventions): string {
   if (ONE_COMMA.test(digits) && !conventions.hasDecimalPoint) {
     if (conventions.hasMetricStyle) return readWithDecimalComma(digits);
     if (conventions.isSpanish && conventions.hasDecimalComma) return readWithDecimalComma(digits);
-    if (isSpanishThousands(run, conventions)) return digits.replace(',', '');
+    if (hasSpanishThousands(conventions)) return digits.replace(',', '');
     if (conventions.statedKind === 'decimal' && !digits.endsWith('0')) {
       return readWithDecimalComma(digits);
     }
@@ -183,12 +185,11 @@ function readCommaGrouped(run: DigitRun, conventions: Conventions): string {
 }
 
 /** Reads "1.728" and "1.000.000,5". */
-function readDotGrouped(run: DigitRun, conventions: Conventions): string {
-  const { digits } = run;
+function readDotGrouped({ digits }: DigitRun, conventions: Conventions): string {
   if (digits.includes(',') && conventions.listKind && conventions.runCount === 1) return digits;
   if (/\..*[.,]/.test(digits)) return readWithDecimalComma(digits);
   if (!conventions.isSpanish || conventions.hasDecimalPoint) return digits;
-  if (conventions.hasDecimalComma || isSpanishThousands(run, conventions)) {
+  if (conventions.hasDecimalComma || hasSpanishThousands(conventions)) {
     return readWithDecimalComma(digits);
   }
   // The board writes decimals with a point in every language, so "1.125" stays a decimal. A
@@ -222,13 +223,17 @@ function readDigitRun(run: DigitRun, conventions: Conventions): string {
 }
 
 /** Joins "1 000 000" and "12 500 + 3", but not a space-separated list or matrix row. */
-function removeGroupingSpaces(text: string): string {
+function removeGroupingSpaces(text: string, isSpanish: boolean): string {
   if (!/\d \d{3}/.test(text)) return text;
   const mayBeList = text.includes('[') || getListKind(text) !== null;
+  // Spanish books group with spaces, and put commas between the numbers to be ordered.
+  const isSpacedStyle =
+    isSpanish && (/\d, \d/.test(text) || !/orden|compar|mayor|menor/i.test(text));
   return text.replace(SPACE_GROUPED, (digits: string, index: number) => {
     const isOneNumber =
       !mayBeList &&
-      (/ 0/.test(digits) ||
+      (isSpacedStyle ||
+        / 0/.test(digits) ||
         /\d ?; ?-?\d/.test(text) ||
         isOperand(createDigitRun(text, digits, index)));
     return isOneNumber ? digits.replaceAll(' ', '') : digits;
@@ -254,7 +259,7 @@ export function normalizeNumberSeparators(text: string, isSpanish: boolean): str
   const listed = INTEGER_LIST_KEYWORD.test(text)
     ? marked.replace(EXPONENT_BEFORE_COMMA, '$1, ')
     : marked;
-  const ungrouped = removeGroupingSpaces(listed);
+  const ungrouped = removeGroupingSpaces(listed, isSpanish);
   const result = ungrouped
     .replace(GROUPED_DECIMALS, (digits) => digits.replaceAll(' ', ''))
     .replace(/(?<=^|[\s(+\-*×÷/=<>])\.(?=\d)/g, '0.')

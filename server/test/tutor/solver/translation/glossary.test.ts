@@ -26,6 +26,7 @@ describe('createTranslator', () => {
     ['matches whole words only', 'Halla la mediana', 'find the mediana'],
     ['drops a remark with its period', 'Buena suerte. Calcula 2 + 2', 'find 2 + 2'],
     ['drops a remark between sentences', 'Calcula. Con cuidado. 2 + 2', 'find. 2 + 2'],
+    ['joins the periods around a remark', 'Calcula.. 2 + 2', 'find. 2 + 2'],
     ['drops a remark with its brackets', 'Calcula (con cuidado) 2 + 2', 'find 2 + 2'],
     ['keeps the points of a repeating decimal', 'Calcula 0.33... + 1', 'find 0.33... + 1'],
   ])('%s', (_, text, expected) => {

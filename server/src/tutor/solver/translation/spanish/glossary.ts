@@ -1,18 +1,17 @@
 import { foldAccents } from '../../core/phrases';
 import type { Glossary } from '../glossary';
 import { ADJECTIVES } from './adjectives';
+import { FUNCTION_WORDS } from './function-words';
+import { GRAMMAR_REWORDINGS } from './grammar';
+import { HEADING_REMOVALS } from './headings';
+import { IDIOMS } from './idioms';
 import { inflectAdjectives, inflectNouns, type Entry } from './inflect';
+import { ALGEBRA_PHRASES, COLLEGE_PHRASES, GEOMETRY_PHRASES } from './math-phrases';
 import { NOUNS } from './nouns';
-import {
-  ALGEBRA_PHRASES,
-  COLLEGE_PHRASES,
-  FUNCTION_WORDS,
-  GEOMETRY_PHRASES,
-  NUMBER_PHRASES,
-} from './phrases';
+import { NUMBER_PHRASES } from './number-phrases';
+import { compileRewording } from './patterns';
 import { markOneLetterWords, PREPARATIONS } from './preparations';
 import { INERT_PHRASES, REMARK_REMOVALS } from './remarks';
-import { REORDERINGS } from './reorderings';
 import { VERB_ENTRIES, VERB_FORMS } from './verbs';
 
 const EVIDENCE = new RegExp(
@@ -24,7 +23,7 @@ const EVIDENCE = new RegExp(
 const NOTATION_WORD = 'arc[a-z]+|cosec|cotan|senh|cosen|root|limit|infinity|theta|alpha|beta';
 /** A word with two vowels, which a product of variables such as "abcd" does not have. */
 const UNKNOWN_WORD = new RegExp(
-  `(?<![a-zñ\\d])(?!${NOTATION_WORD})(?=[a-zñ]{4})(?:[^\\W\\d_aeiou]*[aeiouñ]){2}`,
+  `(?<![a-zñ\\d\\\\])(?!${NOTATION_WORD})(?=[a-zñ]{4})(?:[^\\W\\d_aeiou]*[aeiouñ]){2}`,
   'i',
 );
 
@@ -49,8 +48,8 @@ function mergeEntries(entries: readonly Entry[]): Record<string, string> {
 
 export const SPANISH_GLOSSARY: Glossary = {
   evidence: EVIDENCE,
-  preparations: [...REMARK_REMOVALS, ...PREPARATIONS],
+  preparations: [...REMARK_REMOVALS, ...HEADING_REMOVALS, ...PREPARATIONS],
   phrases: mergeEntries(ENTRIES),
   unknownWord: UNKNOWN_WORD,
-  reorderings: REORDERINGS,
+  reorderings: [...GRAMMAR_REWORDINGS, ...IDIOMS].map(compileRewording),
 };

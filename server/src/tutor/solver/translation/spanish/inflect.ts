@@ -14,6 +14,7 @@ const IRREGULAR_ENGLISH_PLURALS: Record<string, string> = {
   axis: 'axes',
   foot: 'feet',
   inch: 'inches',
+  mass: 'masses',
 };
 
 export function splitEntries(entries: string): string[] {
@@ -54,6 +55,19 @@ export function inflectVerbs(verbs: WordList, gerunds: WordList, hasPronouns: bo
         [english, commands.map(addPronouns).join(', ')],
         [gerunds[english] ?? `and ${english}`, addPronouns(gerund)],
       ]),
+  );
+}
+
+/** The third person is the "tú" imperative, and its subjunctive is the "usted" imperative. */
+export function inflectStatementVerbs(verbs: WordList): Entry[] {
+  return Object.entries(verbs).flatMap(([english, entries]) =>
+    splitEntries(entries).flatMap((verb): Entry[] => {
+      const [infinitive, indicative, subjunctive] = conjugateVerb(verb).commands;
+      return [
+        [pluralizeEnglish(english), `${indicative}, ${subjunctive}`],
+        [english, `${infinitive}, ${indicative}n, ${subjunctive}n`],
+      ];
+    }),
   );
 }
 

@@ -34,7 +34,7 @@ export const ALGEBRA_NOUNS: WordList = {
   intersection: 'intersección',
   logarithm: 'logaritmo',
   'natural logarithm': 'logaritmo neperiano, logaritmo natural',
-  conjugate: 'conjugado',
+  conjugate: 'binomio conjugado, conjugado',
   modulus: 'módulo',
   argument: 'argumento',
   function: 'función',
@@ -45,6 +45,10 @@ export const ALGEBRA_NOUNS: WordList = {
   period: 'periodo',
   amplitude: 'amplitud',
   'phase shift': 'desfase',
+  parameter: 'parámetro',
+  relation: 'relación',
+  graph: 'gráfico',
+  contradiction: 'contradicción',
 };
 
 export const GEOMETRY_NOUNS: WordList = {
@@ -137,7 +141,7 @@ export const COLLEGE_NOUNS: WordList = {
   integral: 'integral',
   antiderivative: 'primitiva, antiderivada, función primitiva',
   integration: 'integración',
-  substitution: 'sustitución, cambio de variable',
+  substitution: 'cambio de variables, sustitución, cambio de variable',
   'tangent line': 'recta tangente',
   'normal line': 'recta normal',
   curve: 'curva',
@@ -145,11 +149,10 @@ export const COLLEGE_NOUNS: WordList = {
   'critical point': 'punto crítico, punto singular',
   'average value': 'valor medio, valor promedio',
   'average rate of change':
-    'tasa de variación media, razón de cambio promedio, tasa de cambio promedio',
+    'tasa media de cambio, tasa promedio de cambio, razón promedio de cambio, tasa de variación media, razón de cambio promedio, tasa de cambio promedio',
   matrix: 'matriz',
   determinant: 'determinante',
   transpose: 'traspuesta, transpuesta, matriz traspuesta, matriz transpuesta',
-  adjugate: 'adjunta, matriz adjunta',
   trace: 'traza',
   row: 'fila, renglón',
   column: 'columna',
@@ -184,4 +187,11 @@ export const COLLEGE_NOUNS: WordList = {
   test: 'examen',
   temperature: 'temperatura',
   weight: 'peso',
+  friend: 'amigo, amiga',
+  player: 'jugador',
+  linearization: 'linealización',
+  differential: 'diferencial',
+  minor: 'menor complementario',
+  cofactor: 'cofactor',
+  entry: 'entrada',
 };

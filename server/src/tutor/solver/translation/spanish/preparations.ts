@@ -6,7 +6,7 @@ const WORD_MARK = '§';
 const OPERATOR = '[-+*×÷/^=<>≤≥≠√]';
 const NO_OPERATOR_BEFORE = `(?<!${OPERATOR} )(?<=[^ ] )`;
 /** A minus sign that touches its number is not a subtraction: "3 y -2". */
-const NO_OPERATOR_AFTER = String.raw`(?= (?![+*×÷/^=<>≤≥≠∈]|- ))`;
+const NO_OPERATOR_AFTER = `(?= (?![+*×÷/^=<>≤≥≠∈]|- ))`;
 const VARIABLE_INTRODUCER =
   '(?:despej[a-z]+|de|para|variable|incognita|eje|en|si|cuando|que|halla|calcula|encuentra|determina|con|entre)';
 const VARIABLE_FOLLOWER =
@@ -23,7 +23,9 @@ const ONE_LETTER_WORDS = [
   PREPOSITION_A,
   '(?<=^|[.:?] )[Aa](?= (?:[a-z]{3}|la |lo ))(?! (?:por|con|sea))',
   `${NO_OPERATOR_BEFORE}(?<!\\b[fgh] (?=o [fgh]\\b))o${NO_OPERATOR_AFTER}`,
+  '(?<=[<>=] )[oy](?= (?:[<>=]|(?:una?|1) [<>=]|el ))',
   `${NO_OPERATOR_BEFORE}e(?= (?:h?i[a-z]{2}|y\\b))`,
+  '(?<=[a-z]{4} )y(?=, [a-z]{2})(?<!(?:despeja|variable|incognita|para) y)',
   '(?<= )u(?= o[a-z]{2})',
 ];
 
@@ -35,14 +37,17 @@ export function markOneLetterWords(phrases: string): string {
   );
 }
 
-const NO_RATIO = String.raw`(?<!(?:razon|proporci|escala|relacion|hora).*)(?!.*(?:razon|proporci|escala|relacion|hora))`;
-const OPERAND_BEFORE = String.raw`(?<=(?:[\d)\]]|(?<![a-z])[a-z]|\d[a-z]{2,3}) ?)`;
-const OPERAND_AFTER = String.raw`(?= ?-?(?:[\d(\[√∛_]|sqrt|root|[a-z]{1,2}(?![a-z]| [a-z]{2})))`;
-/** A colon that ends an instruction has a space after it only, and the math comes after it. */
-const DIVISION_COLON = String.raw`${OPERAND_BEFORE}(?: :|:(?! )|(?<=[a-z]{3}[.:]? [^a-z=:]*[-+*×/(][^a-z=:]*):(?!.*=))${OPERAND_AFTER}${NO_RATIO}`;
+const RATIO_WORD = '(?:razon|proporci|escala|relacion|repart|hora|tiempo|::)';
+/** A colon that ends an instruction has a space only after it, and no calculation before it. */
+const INFIX_COLON = String.raw`(?: :|:(?! )|(?<=[a-z]{3}[.:]? [^a-z=:]*[-+*×/(][^a-z=:]*):(?!.*=))`;
+const DIVISION_COLON = String.raw`(?<=[\d)\]_])${INFIX_COLON}(?= ?-?[\d([√_])(?<!${RATIO_WORD}.*)(?!.*${RATIO_WORD})`;
 
 export const PREPARATIONS: Rewrite[] = [
-  [/(?<=(?:^|[.?:] )(?:(?:de|en|por) )?|(?:indica|di|averigua|calcula|halla) )que\b/gi, 'what'],
   [new RegExp(DIVISION_COLON, 'gi'), ' ÷ '],
+  [/(?<=\d) (?=%)/g, ''],
+  [
+    /(?<=(?:^|[.?:] )(?:(?:de|en|por|a) )?|(?:indica|di|averigua|calcula|halla|encuentra|determina) (?:a |en )?)que\b/gi,
+    'what',
+  ],
   ...ONE_LETTER_WORDS.map((source): Rewrite => [new RegExp(source, 'g'), `${WORD_MARK}$&`]),
 ];

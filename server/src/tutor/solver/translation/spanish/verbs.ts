@@ -1,20 +1,28 @@
-import { conjugateVerb, inflectVerbs, splitEntries, type Entry, type WordList } from './inflect';
+import {
+  conjugateVerb,
+  inflectStatementVerbs,
+  inflectVerbs,
+  splitEntries,
+  type Entry,
+  type WordList,
+} from './inflect';
 
 /** A pronoun after these verbs stands for the exercise: "simplifícala" is "simplify". */
 const TASK_VERBS: WordList = {
-  find: `hallar, encontrar encuentra encuentre, obtener obtén obtenga, averiguar averigua averigüe,
+  find: `conseguir consigue consiga consiguiendo, precisar, especificar, mencionar, hallar, encontrar encuentra encuentre, obtener obtén obtenga, averiguar averigua averigüe,
     buscar, determinar, indicar, señalar, identificar, descubrir, deducir deduce deduzca,
     establecer establece establezca, estudiar, extraer extrae extraiga extrayendo,
-    sacar, nombrar, proporcionar`,
+    sacar, proporcionar`,
   calculate: 'calcular, computar, operar',
   evaluate: 'evaluar, valorar, valorizar',
   perform: 'realizar, efectuar, hacer haz haga, ejecutar',
   solve: 'resolver resuelve resuelva, solucionar',
   simplify: 'simplificar, reducir reduce reduzca',
-  write: `colocar, escribir, expresar, reescribir, anotar, dejar, poner pon ponga, presentar, enumerar, listar,
+  write: `formular, colocar, escribir, expresar, reescribir, anotar, dejar, poner pon ponga, presentar, enumerar, listar,
     enlistar`,
   convert: 'convertir convierte convierta convirtiendo, transformar, pasar, cambiar',
-  factor: 'factorizar, factorar, factorear, descomponer descompón descomponga',
+  factor: 'factorizar, factorar, factorear',
+  decompose: 'descomponer descompón descomponga',
   expand: 'desarrollar, expandir',
   condense: 'condensar',
   combine: 'combinar, agrupar',
@@ -24,7 +32,7 @@ const TASK_VERBS: WordList = {
   estimate: 'estimar',
   order: 'ordenar',
   compare: 'comparar',
-  classify: 'clasificar',
+  classify: 'discutir, clasificar',
   complete: 'completar, rellenar, llenar',
   decide: 'decidir',
   check: 'comprobar comprueba compruebe, verificar',
@@ -35,6 +43,21 @@ const TASK_VERBS: WordList = {
   remove: 'eliminar, suprimir',
   consider: 'considerar',
   suppose: 'suponer supón suponga, asumir',
+  continue: 'continuar',
+  choose: 'elegir elige elija eligiendo, escoger escoge escoja, seleccionar',
+  discard: 'descartar, rechazar',
+  analyze: 'analizar',
+  'row reduce': 'escalonar',
+  'find the z-score of': 'tipificar, estandarizar',
+  truncate: 'truncar',
+  cancel: 'cancelar',
+  arrange: 'acomodar',
+  distribute: 'distribuir distribuye distribuya distribuyendo',
+  invert: 'invertir invierte invierta invirtiendo',
+  identify: 'marcar, rodear, subrayar, encerrar encierra encierre',
+  sketch: 'esbozar, trazar, dibujar, bosquejar',
+  describe: 'describir',
+  confirm: 'confirmar',
 };
 
 /** A pronoun after these verbs stands for a result, so "súmalas" has no translation. */
@@ -51,9 +74,27 @@ const OPERATION_VERBS: WordList = {
   substitute: 'sustituir sustituye sustituya sustituyendo, reemplazar',
 };
 
+/** Verbs that describe the math, as in "las variables representan números positivos". */
+const STATEMENT_VERBS: WordList = {
+  represent: 'representar, denotar',
+  satisfy: 'satisfacer satisface satisfaga, cumplir',
+  form: 'formar',
+  contain: 'contener contiene contenga, incluir incluye incluya incluyendo',
+  exist: 'existir',
+  converge: 'converger converge converja',
+  diverge: 'divergir diverge diverja',
+  vary: 'variar',
+  appear: 'aparecer aparece aparezca',
+  correspond: 'corresponder',
+  intersect: 'intersecar, intersectar',
+  require: 'requerir requiere requiera, necesitar',
+  involve: 'implicar, involucrar',
+};
+
 const GERUNDS: WordList = {
   use: 'using',
   factor: 'by factoring',
+  decompose: 'by factoring',
   complete: 'by completing',
   combine: 'by combining',
   remove: 'by removing',
@@ -73,6 +114,7 @@ const GERUNDS: WordList = {
 export const VERB_ENTRIES: Entry[] = [
   ...inflectVerbs(TASK_VERBS, GERUNDS, true),
   ...inflectVerbs(OPERATION_VERBS, GERUNDS, false),
+  ...inflectStatementVerbs(STATEMENT_VERBS),
 ];
 
 /** Lists the commands and the gerunds of the comma-separated `verbs`. */

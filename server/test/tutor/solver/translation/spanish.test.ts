@@ -1,0 +1,107 @@
+import { describe, expect, test } from 'vitest';
+import { normalizeText } from '../../../../src/tutor/input/normalize-text';
+import { translateRequest } from '../../../../src/tutor/solver/translation/translate-request';
+import { getSolution, getSolveResult } from '../solver-helpers';
+
+const LEARNER = { language: 'es', grade: '10' } as const;
+
+function translate(text: string) {
+  return translateRequest(normalizeText(text, 'es'));
+}
+
+describe('a Spanish translation', () => {
+  test.each([
+    ['Hállese el valor exacto de 2 + 2', 'find the exact value of 2 + 2'],
+    ['Escribid las fracciones impropias: 7/2', 'write the improper fractions: 7/2'],
+    ['Halla la recta paralela a y = 2x', 'find the line parallel to y = 2x'],
+  ])('puts the words of "%s" in English order', (text, expected) => {
+    expect(translate(text)).toBe(expected);
+  });
+
+  test.each([
+    ['Suma 3y y 5y', 'add 3y and 5y'],
+    ['Simplifica 4 x y z', 'simplify 4 x y z'],
+    ['Simplifica 3 a b + a', 'simplify 3 a b + a'],
+    ['Halla a si 2a = 6', 'find a if 2a = 6'],
+    ['Pasa 3 km a m', 'convert 3 km to m'],
+    ['Deriva x e^x', 'differentiate x e^x'],
+  ])('tells words from variables in "%s"', (text, expected) => {
+    expect(translate(text)).toBe(expected);
+  });
+
+  test.each([
+    ['Calcula: 12 : 4', 'calculate: 12 ÷ 4'],
+    ['Simplifica la razón 12 : 4', 'simplify the ratio 12 : 4'],
+  ])('reads the colons of "%s"', (text, expected) => {
+    expect(translate(text)).toBe(expected);
+  });
+
+  test.each([
+    'Resuelve. Explica tu razonamiento a un compañero. 2x = 6',
+    'Copia en tu cuaderno y resuelve. 2x = 6',
+    'Resuelve por el método que prefieras. 2x = 6',
+    'En los ejercicios 3 a 9, resuelve. 2x = 6',
+    'Resuelve. Si tienes dudas, dibuja un diagrama. 2x = 6',
+    '(0,5 puntos) Resuelve. 2x = 6',
+  ])('drops the remark in "%s"', (text) => {
+    expect(translate(text)).toBe('solve. 2x = 6');
+  });
+
+  test('drops the description in a heading', () => {
+    expect(translate('Resuelve estas ecuaciones lineales con paréntesis: 2(x + 1) = 6')).toBe(
+      'solve the equations: 2(x + 1) = 6',
+    );
+  });
+
+  test('is null for a request with an unknown word', () => {
+    expect(translate('Resuelve la ecuación diofántica 3x + 2y = 7')).toBeNull();
+  });
+});
+
+test.each([
+  ['Efectúa estas restas y haz la prueba: 803 - 257', '546'],
+  ['Escribe en palabras los siguientes números: 3014', 'tres mil catorce'],
+  ['Aproxima a los millares cada número: 36 720', '37000'],
+  ['Coloca el signo > o < donde corresponda: 0,6 ___ 0,58', '0.6 > 0.58'],
+  ['Rodea el número mayor: 217, 271, 127', '271'],
+  ['Descompón en factores primos el número 90.', '2 × 3² × 5'],
+  ['Obtén la fracción generatriz de $0,\\widehat{4}$', '4/9'],
+  ['¿Qué porcentaje supone 9 respecto de 36?', '25%'],
+  ['Reparte 90 en partes directamente proporcionales a 2, 3 y 4.', '20, 30, 40'],
+  ['Expresa en centímetros las siguientes longitudes: 1,2 m', '120 cm'],
+  ['Restar 2a - b de 7a + b', '5a + 2b'],
+  ['Desarrolla los siguientes binomios al cuadrado: (x + 4)^2', 'x² + 8x + 16'],
+  ['Transforma en producto: x^2 - 8x + 16', '(x − 4)²'],
+  ['Extraer el máximo factor común posible: 6x^2 + 9x', '3x(2x + 3)'],
+  ['Despejar b de la fórmula A = bh', 'b = A/h'],
+  ['Resolvé por igualación: y = x + 1, y = 3x - 5', 'x = 3, y = 4'],
+  ['Resuelve y expresa la solución en forma de intervalo: 3x > 6', '(2, ∞)'],
+  [
+    'Averigua el área de un rombo de 8 cm de diagonal mayor y 5 cm de diagonal menor.',
+    'A = 20 cm²',
+  ],
+  ['Obtén la ecuación explícita de la recta que pasa por (0, 1) y (2, 7).', 'y = 3x + 1'],
+  ['Halle el límite de (x^2 - 4)/(x - 2) cuando x tiende a 2.', '4'],
+  ['Calcula la integral definida de 2x entre 1 y 3.', '8'],
+  ['Estudia el rango de la matriz [[1,3],[2,6]]', '1'],
+  ['Calcula las variaciones de 5 elementos tomados de 2 en 2.', '20'],
+])('answers "%s"', (text, expected) => {
+  expect(getSolution(text, LEARNER).answer.text).toBe(expected);
+});
+
+test.each([
+  'Obtén el doble de la solución de 3x + 1 = 10',
+  'Obtén sólo la mayor solución de x^2 = 16',
+  'No resuelvas la ecuación 3x = 9',
+  'Resuelve x^2 - 3x + 2 = 0 y súmalas',
+  'Resuelve x^2 = 16. Muestra una solución.',
+  'Calcula 5 + 4 y responde con palabras.',
+  'Resuelve la ecuación con números enteros: 2x = 7',
+  'Desarrolla el binomio al cuadrado: x + 2',
+  'Muestra en la recta numérica: 2/5',
+  'Descompón 18 en dos factores',
+  'Obtén el área de un cono sin la base, de radio 3 y generatriz 5',
+  'Indica la operación que hay que hacer primero en 1 + 2 · 5',
+])('refuses "%s"', (text) => {
+  expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+});
