@@ -4,7 +4,7 @@ import { Lexicon } from '../core/lexicon';
 import { foldAccents, isInsideWord } from '../core/phrases';
 
 /** A global pattern and its replacement. */
-export type Rewrite = readonly [pattern: RegExp, replacement: string];
+export type Rewrite = readonly [pattern: RegExp, replacement: string | ((match: string) => string)];
 
 export interface Glossary {
   /** Matches a text that has words of the language. */
@@ -38,18 +38,22 @@ function tidySpaces(text: string): string {
   return text.replace(EXTRA_SPACES, '').trim();
 }
 
+function applyRewrite(text: string, [pattern, replacement]: Rewrite): string {
+  // Each branch selects its own overload of `replace`.
+  return typeof replacement === 'string'
+    ? text.replace(pattern, replacement)
+    : text.replace(pattern, replacement);
+}
+
 function applyRewrites(text: string, rewrites: readonly Rewrite[]): string {
-  return rewrites.reduce((result, [pattern, replacement]) => {
-    const rewritten = result.replace(pattern, replacement);
+  return rewrites.reduce((result, rewrite) => {
+    const rewritten = applyRewrite(result, rewrite);
     return rewritten === result ? result : tidySpaces(rewritten);
   }, tidySpaces(text));
 }
 
 function removeOrphanPunctuation(text: string): string {
-  return ORPHAN_PUNCTUATION.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+  return ORPHAN_PUNCTUATION.reduce(applyRewrite, text);
 }
 
 function replacePhrases(
