@@ -85,3 +85,8 @@ describe('an equation from complex roots', () => {
     expect(getSolveResult(text).status).toBe('unsupported');
   });
 });
+
+test('a condition on the roots does not rearrange the equation for its parameter', () => {
+  const text = 'Find p if the roots of 9x^2 + px + 4 = 0 are the same';
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
