@@ -8,7 +8,12 @@ import { expandFractionsAfterDecimals, resolveFractionSlashes } from './fraction
 import { convertLatex } from './latex/convert-latex';
 import { joinLines, separateCalculations } from './lines';
 import { normalizeNumberSeparators } from './number-separators';
-import { convertColonToDivision, convertLetterXToTimes, normalizeOperators } from './operators';
+import {
+  convertColonToDivision,
+  convertLetterXToTimes,
+  normalizeOperators,
+  replaceConjunctionE,
+} from './operators';
 import { normalizeScripts } from './scripts';
 import { convertChineseNumerals } from './spoken/chinese-numerals';
 import { convertNumberWords } from './spoken/number-words';
@@ -38,7 +43,7 @@ export function normalizeText(text: string, language: Language): string {
 
   result = resolveFractionSlashes(result);
   result = normalizeOperators(result);
-  if (isSpanish) result = convertColonToDivision(result);
+  if (isSpanish) result = convertColonToDivision(replaceConjunctionE(result));
   result = separateCalculations(collapseSpaces(joinLines(result)));
   return convertLetterXToTimes(result);
 }

@@ -89,3 +89,10 @@ export function convertLetterXToTimes(text: string): string {
     return isTimes ? `${left}×${right}` : match;
   });
 }
+
+/** Spanish writes "e" for "and" before "y", as in "x = 2 e y = 5". */
+const CONJUNCTION_E = /(?<=[=<>≤≥].{0,80}[\w)]) e (?=y(?![a-z])[^=<>≤≥]{0,40}[=<>≤≥])/g;
+
+export function replaceConjunctionE(text: string): string {
+  return text.replace(CONJUNCTION_E, ', ');
+}

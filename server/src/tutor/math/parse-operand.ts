@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 import {
   createCall,
   createConstant,
+  createNegation,
   createPower,
   createProduct,
   createRational,
@@ -82,13 +83,13 @@ function parseEnclosed(stream: TokenStream, closingSymbol: string): Expression {
 }
 
 function parseRadical(stream: TokenStream, index: number): Expression {
+  const isNegative = stream.peek(1)?.type === 'number' && stream.acceptSymbol('-');
   if (stream.peek()?.type === 'number' && stream.isAdjacent('letter', 1)) {
     throw createAmbiguityError('√2x');
   }
-  return createRoot(
-    stream.parseNested(() => parseOperand(stream)),
-    index,
-  );
+  const radicand = stream.parseNested(() => parseOperand(stream));
+  if (isNegative && stream.isSymbol('^')) throw createAmbiguityError('√-2^2');
+  return createRoot(isNegative ? createNegation(radicand) : radicand, index);
 }
 
 function parseSymbol(stream: TokenStream, { text }: Token): Expression {

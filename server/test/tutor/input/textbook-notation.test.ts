@@ -25,6 +25,10 @@ test.each([
   ['a side after a fraction', '$\\lim_{x \\to \\frac{1}{2}^-} 4x$', '2'],
   ['a spaced point as a product', 'Calcula (-2) . (-7)', '14'],
   ['a Spanish function name', 'Deriva y = senh x', 'cosh(x)'],
+  ['a negative radicand without brackets', '∛-8 + 1', '-1'],
+  ['an underlined digit', 'What is the value of the underlined digit? $7\\underline{2}5$', '20'],
+  ['an underlined decimal place', 'Round to the underlined place: $1.\\underline{2}6$', '1.3'],
+  ['the Spanish conjunction e', 'Evalúa x + y para x = 1 e y = 4', '5'],
   ['a decimal radicand beside another root', '(√0.5 + √2) * √2', '3'],
 ])('%s is read', (_name, text, expected) => {
   expect(getAnswerValues(text)).toEqual([expected]);
@@ -44,3 +48,9 @@ test.each(['Resuelve para x: 2x+1=5', 'Simplifica la razón 6x : 9x', 'Simplify 
     expect(normalizeText(text, 'en')).toBe(text);
   },
 );
+
+test('a column after the bar of a matrix holds its constants', () => {
+  const matrix = String.raw`\left[\begin{array}{ll}1 & 0 \\ 0 & 1\end{array}\right|`;
+  const column = String.raw`\begin{array}{l}3 \\ -4\end{array}]`;
+  expect(normalizeText(`${matrix} ${column}`, 'en')).toBe('[[1, 0], [0, 1]] | 3; -4');
+});

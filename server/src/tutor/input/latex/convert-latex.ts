@@ -1,4 +1,5 @@
 import { LatexReader } from './latex-reader';
+import { nameMarkedDigit } from './marked-digit';
 import { removeMathDelimiters } from './math-spans';
 
 const LATEX_EVIDENCE = /\\|[\^_]\{|\{,\}|\{\}[_^]|\w\{\}/;
@@ -30,6 +31,10 @@ const RAISED_ARGUMENT = new RegExp(
 const SINGLE_CHARACTER_BASE =
   /\\log_([a-z\d])(\d+(?= ?(?:[-+=),;]|\\(?:cdot|times|div)|$))|[a-z](?![a-z]))/g;
 
+/** The constants of an augmented matrix, set as an array of their own after the bar. */
+const AUGMENTED_COLUMN =
+  /(\\end\{array\})\s*(?:\\right ?)?\|\s*(?:\\left ?\.\s*)?\\begin\{array\}\{\}([^&]*?)\\end\{array\}\s*(?:\\right ?)?[\])]/g;
+
 const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d)\\,(?=\d{3}(?!\d))/g, ''],
   [/\\not ?=/g, '≠'],
@@ -55,6 +60,7 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\{([^{}]*)\\choose(?![a-z])([^{}]*)\}/g, '\\binom{$1}{$2}'],
   // The column specification of an array may nest braces, as in "{*{5}{r}}".
   [/(?<=\\begin\{array\})\{(?:[^{}]|\{[^{}]*\})*\}/g, '{}'],
+  [AUGMENTED_COLUMN, '$1{} \\mid \\begin{cases}$2\\end{cases}'],
   // An array is a matrix, a determinant or a system, depending on the delimiter before it.
   [/(?:\\left ?)?(?<!\\)[[(]\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{bmatrix}'],
   [/(?:\\left ?)?\|\s*\\begin\{(?:array\}\{|matrix)\}/g, '\\begin{vmatrix}'],
@@ -75,7 +81,7 @@ export function convertLatex(text: string): string {
   if (!LATEX_EVIDENCE.test(source)) return source;
   const simplifiedSource = SOURCE_REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    source,
+    nameMarkedDigit(source),
   );
   return new LatexReader(simplifiedSource).readUntil();
 }

@@ -63,7 +63,7 @@ export function formatEnvironment(name: string, body: string): string {
       .trim()
       .replace(/[,;]$/, ''),
   );
-  return name === 'array' || isColumnCalculation(lines)
+  return name === 'array' || (name !== 'cases' && isColumnCalculation(lines))
     ? lines.join('\n')
     : lines.join('; ').replaceAll('; =', ' =');
 }

@@ -56,6 +56,7 @@ function separateAtWideSpaces(math: string): string {
 /** TeX has no lost exponents or sentences, so "6^4y", "(x + 6)7" and "a.b" are products. */
 function makeProductsExplicit(math: string): string {
   return math
+    .replace(/(?<=[,;])~/g, ' ')
     .replace(PRODUCT_POINT, '*')
     .replace(/(?<=\d\^)\d(?=[a-z])/gi, '{$&}')
     .replace(/(?<!log.{0,9}|\{|\\big)\)(\d+(?:\.\d+)?)(?![\d.a-z^/\\])/g, ')($1)');

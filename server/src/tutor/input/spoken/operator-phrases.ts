@@ -43,6 +43,9 @@ const HINDI_COMPOUND_OPERAND =
   /(?:[-+/] ?[\w.]+|\d[a-z]+) का (?:वर्ग|घन)(?:मूल)? (?:ज्ञात|निकाल|बता|लिख|कीजि|कर|क्या|कितन|हो|है)/
     .source;
 
+/** In "the square and the square root of 16" the operand belongs to both nouns. */
+const POWER_AND_ROOT = /(?:square|cube|root) and (?:the )?(?:square|cube) root/i;
+
 // prettier-ignore
 export const OPERATOR_RULES: readonly OperatorRule[] = [
   { role: 'infix', symbol: '+', phrases: 'plus|más|जमा|जोड़|धन|प्लस' },
@@ -58,7 +61,7 @@ export const OPERATOR_RULES: readonly OperatorRule[] = [
   { role: 'infix', symbol: '÷', phrases: '除以', excludedText: CHINESE_UNARY_NOUN },
   // "entre 0 y 2" is an interval.
   { role: 'infix', symbol: '÷', phrases: 'entre', excludedText: /entre -?[\d.]+ y -?\d/i },
-  { role: 'infix', symbol: '/', phrases: 'over|sobre|partido por|बटा|बटे', excludedText: /over ?[[(][^()]*,/ },
+  { role: 'infix', symbol: '/', phrases: 'over|sobre|partido por|बटा|बटे', excludedText: /over ?[[(][^()]*,|proyec/i },
   { role: 'infix', symbol: '^', phrases: 'to the power of|to the power|raised to the power of|raised to the power|raised to|elevado a|elevado a la|elevado a la potencia|elevado a la potencia de|a la potencia|a la potencia de|की घात|घात|की पावर' },
   { role: 'infix', symbol: '^', phrases: 'to the', requiredText: /\be to the|to the [xn]\b/ },
   { role: 'infix', symbol: '<', phrases: 'is less than|is smaller than|es menor que|menor que|小于' },
@@ -83,8 +86,8 @@ export const OPERATOR_RULES: readonly OperatorRule[] = [
   { role: 'unit', symbol: '!', phrases: 'factorial|的阶乘' },
   { role: 'unit', symbol: '°', phrases: 'degrees|grados|度|डिग्री', requiredText: /\b(?:sine?|cos|cosine|tan|tangent|seno|coseno|tangente)(?![a-z])/i },
   { role: 'prefix', symbol: '-', phrases: 'negative|minus|menos|负|ऋण|माइनस' },
-  { role: 'prefix', symbol: '√', phrases: 'square root of|the square root of|square root|raíz cuadrada de|la raíz cuadrada de|根号|根号下|वर्गमूल' },
-  { role: 'prefix', symbol: '∛', phrases: 'cube root of|the cube root of|raíz cúbica de|la raíz cúbica de|三次根号|घनमूल' },
+  { role: 'prefix', symbol: '√', phrases: 'square root of|the square root of|square root|raíz cuadrada de|la raíz cuadrada de|根号|根号下|वर्गमूल', excludedText: POWER_AND_ROOT },
+  { role: 'prefix', symbol: '∛', phrases: 'cube root of|the cube root of|raíz cúbica de|la raíz cúbica de|三次根号|घनमूल', excludedText: POWER_AND_ROOT },
   { role: 'prefix', symbol: 'sin ', phrases: 'sine of|the sine of|sine|seno de|el seno de' },
   { role: 'prefix', symbol: 'cos ', phrases: 'cosine of|the cosine of|cosine|coseno de|el coseno de' },
   { role: 'prefix', symbol: 'ln ', phrases: 'natural log of|the natural log of|logaritmo natural de' },

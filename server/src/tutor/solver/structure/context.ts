@@ -1,9 +1,10 @@
 /** Rewrites a request whose math stands in an opening sentence, or under a name, as one sentence. */
 import { readDefinition } from './definition';
-import { findMathRuns, getLetters, splitSentences } from './math-runs';
+import { findMathRuns, getLetters, splitOutsideBrackets } from './math-runs';
+import { splitAfterContext } from './questions';
 
 const OPENER =
-  /^(?:now,? )?(?:consider|let|suppose(?: that)?|given(?: that)?|you are given|take|look at) /i;
+  /^(?:now,? )?(?:consider|let|suppose(?: that)?|given(?: that)?|if|you are given|take|look at) /i;
 const NOUN =
   '(?:function|line|curve|graph|equation|inequality|expression|polynomial|angle|number|fraction|matrix|vector|point|circle|parabola|system|integral|limit)s?';
 /** The words of a sentence that only introduces its math. */
@@ -11,6 +12,10 @@ const INTRODUCTION = new RegExp(
   `^(?:[ .:,]|(?:${NOUN}|the|an?|following|linear|quadratic|rational|(?:in)?definite|parent|be|given|defined|by|rule|whose|with|which|is|in standard position)\\b)*$`,
   'i',
 );
+const NOUN_PATTERN = new RegExp(NOUN, 'i');
+/** The name in "the line L given by y = 2x". */
+const INTRODUCED_NAME = /(?<=^| )([A-Za-z])(?:\([a-z]\))?(?= (?:be|given|defined|with|whose)|: )/;
+const DEFINITION_SEPARATOR = /[,;](?: and )?| and /g;
 const REFERENCE = new RegExp(
   `\\b(?:it|(?:this|that|the(?: given)?) ${NOUN})(?=[.?,]|$| (?:at|when|for|by|using|with|in|as|to) )`,
   'i',
@@ -45,37 +50,48 @@ function inlineDefinition(math: string, question: string): string[] {
   return getLetters(inlined).includes(name) ? [] : [inlined];
 }
 
-function mergeOpeningSentence(text: string): string[] {
-  const [opening = '', ...others] = splitSentences(text);
-  if (!OPENER.test(opening) || others.length === 0) return [];
-  const question = others.join(' ');
-  const subject = opening.replace(OPENER, '').replace(/\.$/, '');
-  const run = findMathRuns(subject).at(-1);
-  if (!run) return [];
-  // A name may precede the math, as in "the line L given by y = 2x".
-  const name = /(?<=^| )[A-Za-z](?:\([a-z]\))?(?=:? (?:be|given|defined|with|whose)|: )/.exec(
-    run.before,
-  )?.[0];
-  if (
-    !INTRODUCTION.test(
-      run.before.replace(new RegExp(`\\b${name?.[0]}\\b(?:\\(.\\))?`), '') + run.after,
-    )
-  )
-    return [];
-  if (isRedundant(run.math, question)) return [question];
+/** Keeps, of several functions, those that `question` names, unless they use the others. */
+function removeUnusedFunctions(math: string, question: string): string[] {
+  const definitions = splitOutsideBrackets(math, DEFINITION_SEPARATOR).map(readDefinition);
+  const functions = definitions.flatMap((definition) => (definition?.argument ? definition : []));
+  const askedLetters = getLetters(question);
+  const used = functions.filter(({ name }) => askedLetters.includes(name));
+  const usesOtherFunction = used.some(({ body }) =>
+    functions.some(({ name }) => getLetters(body).includes(name)),
+  );
+  if (functions.length < definitions.length || used.length === 0 || usesOtherFunction) return [];
+  const usedMath = used.map(({ name, argument, body }) => `${name}${argument} = ${body}`);
+  return [`Let ${usedMath.join(', ')}. ${question}`];
+}
 
-  const noun = new RegExp(NOUN, 'i').exec(run.before)?.[0];
-  const phrases = noun ? [`the ${noun} ${run.math}`, run.math] : [run.math];
-  const nameReference = new RegExp(`(?<= )(?:the ${NOUN} )?${name?.[0]}(?=[.?,]|$| [a-z]{2})`);
-  const merged = phrases.flatMap((phrase) => [
-    question.replace(nameReference, () => phrase),
+/** Puts `phrase` in the place of `name`, of a pronoun or of "the line" in `question`. */
+function replaceReferences(question: string, phrase: string, name: string | undefined): string[] {
+  const nameReference = new RegExp(`(?<= )(?:the ${NOUN} )?${name}(?=[.?,]|$| [a-z]{2})`);
+  return [
+    name ? question.replace(nameReference, () => phrase) : question,
     question.replace(REFERENCE, () => phrase),
     question.replace(POSSESSIVE, (_, property: string) => `the ${property} of ${phrase}`),
-  ]);
+  ].filter((wording) => wording !== question);
+}
+
+function mergeOpeningSentence(text: string): string[] {
+  const [opening = '', ...others] = splitAfterContext(text);
+  if (!OPENER.test(opening) || others.length === 0) return [];
+  const question = others.join(' ');
+  const run = findMathRuns(opening.replace(OPENER, '')).at(-1);
+  if (!run || !INTRODUCTION.test(run.before.replace(INTRODUCED_NAME, '') + run.after)) return [];
+  const { before, math } = run;
+  if (isRedundant(math, question)) return [question];
+
+  const definition = readDefinition(math);
+  const name = INTRODUCED_NAME.exec(before)?.[1] ?? (definition?.argument && definition.name);
+  const noun = NOUN_PATTERN.exec(before)?.[0];
+  const phrases = noun ? [`the ${noun} ${math}`, math] : [math];
   return [
-    ...merged.filter((wording) => wording !== question),
-    ...inlineDefinition(run.math, question),
-    `Let ${run.math}. ${question}`,
+    ...phrases.flatMap((phrase) => replaceReferences(question, phrase, name)),
+    ...inlineDefinition(math, question),
+    ...removeUnusedFunctions(math, question),
+    `Let ${math}. ${question}`,
   ];
 }
 
@@ -87,7 +103,8 @@ function removeDoubleName(text: string): string[] {
   return [text.replace(DOUBLE_NAME, '$1$2 ='), text.replace(DOUBLE_NAME, 'y =')];
 }
 
-const REWRITING_REQUEST = /\b(?:factor|factori[sz]e|expand|simplify|multiply out)\b/i;
+const REWRITING_REQUEST =
+  /\b(?:factor|factori[sz]e|expand|simplify|multiply out|(?:factored|expanded) form)\b/i;
 
 /** In "Factor y = x² - 4" the y only names the expression. */
 function removeExpressionName(text: string): string[] {
@@ -99,11 +116,14 @@ function removeExpressionName(text: string): string[] {
   return [run.before + definition.body + run.after];
 }
 
+/** "398 + 205 ≈" asks for an estimate. */
+const ESTIMATE_BLANK = /^(?:estimate:? )?([-+*×÷\d. ()]+)≈ ?_?\.?$/i;
+
 /** Returns wordings of the normalized `text` that ask the same with less context. */
 export function listContextFreeWordings(text: string): string[] {
   const namedTexts = removeDoubleName(text);
   const mergedTexts = [text, ...namedTexts].flatMap(mergeOpeningSentence);
-  const wordings = [...namedTexts, ...mergedTexts];
+  const wordings = [...namedTexts, ...mergedTexts, text.replace(ESTIMATE_BLANK, 'estimate $1')];
   return [...wordings, ...[text, ...mergedTexts].flatMap(removeExpressionName)].filter(
     (wording) => wording !== text,
   );

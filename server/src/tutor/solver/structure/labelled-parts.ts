@@ -4,8 +4,8 @@ import type { DraftSolution } from '../../solution';
 import { ignoreInputErrors, solveWithFirstAttempt, type TextSolver } from '../core/attempts';
 import { translateRequest } from '../translation/translate-request';
 import { areIndependentItems, isCollectiveRequest } from './independent-items';
-import { findMathRuns, splitOutsideBrackets } from './math-runs';
-import { areIndependentQuestions, hasMath } from './questions';
+import { findMathRuns, hasMath, splitOutsideBrackets } from './math-runs';
+import { areIndependentQuestions } from './questions';
 import { readLabelledText, type LabelledText } from './read-labels';
 import { solveParts, type Part } from './solve-parts';
 

@@ -15,6 +15,9 @@ const MATH_NAME = /^(?:and|det|vec|[a-zα-ω])$/i;
 const SHORT_WORD = /^(?:by|at|gcf|gcd|hcf|lcm|lcd)$/i;
 const SENTENCE_END = /[.?](?= |$)|(?<! ):(?= )|(?<=¦):/g;
 const ARTICLE = /(?<=^|¦ )a(?= ¦)/gi;
+/** Words that belong to an item: in "10% of 50", and a unit that a list repeats, as in "3 km, 5 km". */
+const LISTED_QUANTITY =
+  /(?<=%|\d\/\d+\)?) of (?=\d)|(?<=\d )([a-z]{2,})(?:(?=(?:,|;|,? and) [\d.]+ \1\b)|(?<=\d \1(?:,|;|,? and) [\d.]+ \1))/g;
 const RUN = /[^¦]+/g;
 const LEADING_SEPARATORS = /^(?:[ ,;:]|and )*/;
 const TRAILING_SEPARATORS = /(?:[ ,;:(]|(?<![a-z])and)*$/;
@@ -27,10 +30,12 @@ function isWord(letters: string): boolean {
 
 export function findMathRuns(text: string): MathRun[] {
   const maskedText = text
+    .replace(LISTED_QUANTITY, (quantity) => '0'.repeat(quantity.length))
     .replace(LETTER_RUN, (letters) => (isWord(letters) ? MASK.repeat(letters.length) : letters))
     .replace(SENTENCE_END, MASK)
     .replace(ARTICLE, MASK);
-  return [...maskedText.matchAll(RUN)].flatMap(({ 0: run, index }) => {
+  return [...maskedText.matchAll(RUN)].flatMap(({ 0: maskedRun, index }) => {
+    const run = text.slice(index, index + maskedRun.length);
     const math = run.replace(LEADING_SEPARATORS, '').replace(TRAILING_SEPARATORS, '');
     if (!/[\d\p{L}]/u.test(math)) return [];
     const start = index + (LEADING_SEPARATORS.exec(run)?.[0].length ?? 0);
@@ -55,9 +60,15 @@ export function splitOutsideBrackets(math: string, separator: RegExp): string[] 
 export function getLetters(text: string): string[] {
   const letters = findMathRuns(text)
     .flatMap(({ math }) => math.match(/[a-z]+|[α-ορ-ω]/gi) ?? [])
+    .filter((run) => !isWord(run))
     .flatMap((run) => (MATH_NAME.test(run) ? run : splitLetterRun(run)))
     .filter((name) => /^[^eπ√∛]$/.test(name));
   return [...new Set(letters)];
+}
+
+/** Tests for math other than a lone letter, which only names a given. */
+export function hasMath(text: string): boolean {
+  return findMathRuns(text).some(({ math }) => math.length > 1 || /\d/.test(math));
 }
 
 /** Splits `text` after each full stop or question mark that ends a sentence. */

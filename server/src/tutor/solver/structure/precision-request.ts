@@ -33,7 +33,7 @@ const EXACT_FORM =
   'exact(?:ly)?|(?:simplest |simplified )?(?:radical|surd) form|in terms of (?:π|pi|(?:natural |common )?logarithms)';
 const APPROXIMATION =
   'approximat(?:e|ed|ely|ions?)|round(?:ed|ing)?|estimates?|(?:as|and) (?:a )?decimals?';
-const OPENING_WORD = `${PRECISION}|${EXACT_FORM}|round(?:ed|ing)?|approximate|and|or|but|then|also|both|giv(?:e|ing)|find|provide|report|state|express|write|leav(?:e|ing)|answer|us(?:e|ing)|correct|accurate|if|when|where|as well as|in addition|all answers`;
+const OPENING_WORD = `${PRECISION}|${EXACT_FORM}|round(?:ed|ing)?|approximate|and|or|but|then|also|both|giv(?:e|ing)|find|provide|report|state|express|write|leav(?:e|ing)|answer|us(?:e|ing)|correct|accurate|if|when|where|as well as|in addition|(?:all )?answers`;
 const INNER_WORD = `${OPENING_WORD}|${APPROXIMATION}|(?:each|all|any)(?= (?:final )?(?:answer|result|solution))|an?|the|your|its?|their|them|that|which|is|are|be|should|must|as|in|of|to|with|off|first|next|final|answers?|results?|solutions?|values?|forms?|decimal|numerical(?:ly)?|numeric|calculator|technology|necessary|needed|appropriate|possible|applicable|irrational|not|along|together|followed by`;
 const CLAUSE = new RegExp(
   `(?<![a-z])(?:${OPENING_WORD})(?:,? (?:${INNER_WORD})(?![a-z]))*(?:(?= ?[.,:;?)]|$)|(?<=${PRECISION})(?![a-z])(?! (?!of |for |if )[a-z]{3}))`,
@@ -48,6 +48,21 @@ const UNIT_PATTERN = new RegExp(`\\b(?:${Object.keys(UNIT_SYMBOLS).join('|')})$`
 /** What is left of a request to round the operands, to estimate, or to avoid decimals. */
 const OTHER_ROUNDING = /\b(?:round\w*|estimat\w+|nearest|not|no|never|without|instead)\b/i;
 const REFUSAL = /\bnot (?!exact|possible)/i;
+const PRECISION_EVIDENCE =
+  /exact|decimal|place|nearest|within|sig|form|terms|≈|\d [ds]\.? ?[pf]\b/i;
+/** Wordings that are not clauses of their own, and the clauses that say the same. */
+const REWORDINGS: [RegExp, string][] = [
+  [/(\d)[- ]decimal(?:[- ]place)? (approximation|estimate)s?/i, '$2 to $1 decimal places'],
+  [/(?<=\d decimal(?: place)?) (?:accuracy|precision)/i, ''],
+  [/to within (0\.0*1)\b/i, 'to the nearest $1'],
+  [/(?<=nearest )10th\b/i, 'tenth'],
+  [/(?<=nearest )100th\b/i, 'hundredth'],
+  [
+    /(?:both )?(?:the )?exact and (?:the )?approximate (?=[a-z]+ (?:of|for) )(.*)/i,
+    'the $1. Give exact and approximate values',
+  ],
+  [/ ?≈ ?_?(?=[.,]? ?\(?round|\.?$)(?<=^[^=]*)/i, ''],
+];
 const DEFAULT_PRECISION = 'to 3 decimal places';
 
 export interface PrecisionRequest {
@@ -79,7 +94,12 @@ function tidyPunctuation(text: string): string {
     .replace(/[ .]+$/, '');
 }
 
-export function readPrecisionRequest(text: string): PrecisionRequest | null {
+export function readPrecisionRequest(request: string): PrecisionRequest | null {
+  if (!PRECISION_EVIDENCE.test(request)) return null;
+  const text = REWORDINGS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    request,
+  );
   const precisions = text.match(PRECISION_PATTERN) ?? [];
   const needsExactAnswer = EXACT_PATTERN.test(text);
   if (precisions.length > 1 || (precisions.length === 0 && !needsExactAnswer)) return null;

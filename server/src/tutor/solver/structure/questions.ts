@@ -1,5 +1,5 @@
 import { extractRoundingRequest } from '../core/rounding-request';
-import { findMathRuns, getLetters, splitSentences } from './math-runs';
+import { findMathRuns, getLetters, hasMath, splitSentences } from './math-runs';
 import type { Part } from './solve-parts';
 
 const VERB =
@@ -11,7 +11,7 @@ const CONTEXT_END = new RegExp(
   `(?<=^(?:if|let|given|for|suppose)\\b.*), (?:then )?(?=(?:${VERB})\\b)`,
   'i',
 );
-const JOINED_QUESTION = new RegExp(`(?:[,;]? and|[,;])(?: also| then)? (?=(?:${VERB}) )`, 'gi');
+const JOINED_QUESTION = new RegExp(`(?:[,;]? and|[,;])(?: also| then)? (?=(?:${VERB}) )`, 'i');
 
 /** Words by which a question may refer to an earlier answer. */
 const BACK_REFERENCE =
@@ -21,25 +21,28 @@ const NEW_OBJECT =
   /\b(?:inverse|derivatives?|differentiate|integra\w+|convert|compos\w+|equation|transpose|simplify|expand|reciprocal|opposite|sum|difference|product|quotient|echelon)\b|'|∘/i;
 const RELATION = /[=<>≤≥]/;
 
-/** Tests for math other than a lone letter, which only names a given. */
-export function hasMath(sentence: string): boolean {
-  return findMathRuns(sentence).some(({ math }) => math.length > 1 || /\d/.test(math));
-}
+const GIVEN_VALUES = / (?:at|when|if|for) [a-z] ?=.*/i;
+const SELF_CONTAINED_REQUEST = /^(?:solve|factor|expand|differentiate|integrate)/i;
+/** "Find the domain and the inverse of ..." names its object once. */
+const PROPERTY_LIST =
+  /\b(?<verb>find|determine|calculate|compute|state|what (?:is|are)) the (?<properties>[a-z-]+(?:(?:,? and|,) [a-z-]+)+|[a-z -]+?(?:(?:,? and|,) the [a-z -]+?)+) (?=of |for )/i;
 
 function dependsOn(question: string, earlierQuestion: string, context: string): boolean {
   if (BACK_REFERENCE.test(question)) return true;
-  if (!hasMath(question)) {
+  if (!hasMath(question.replace(GIVEN_VALUES, ''))) {
     return !hasMath(context) || NEW_OBJECT.test(earlierQuestion) || RELATION.test(earlierQuestion);
   }
+  const letters = getLetters(question);
+  if (!getLetters(earlierQuestion).some((letter) => letters.includes(letter))) return false;
   // In "Solve 2x = 4. Find x + x" the second question needs the first answer.
-  const earlierLetters = getLetters(earlierQuestion);
-  const sharesLetter = getLetters(question).some((letter) => earlierLetters.includes(letter));
-  if (!sharesLetter || /^(?:solve|factor|expand|differentiate|integrate)/i.test(question))
-    return false;
-  if (RELATION.test(question)) return !RELATION.test(earlierQuestion);
-  return (
-    RELATION.test(earlierQuestion) || (RELATION.test(context) && /^solve/i.test(earlierQuestion))
-  );
+  const followsSolving = /^solve/i.test(earlierQuestion) || RELATION.test(earlierQuestion);
+  if (SELF_CONTAINED_REQUEST.test(question)) {
+    const contextLetters = getLetters(context);
+    return (
+      followsSolving && letters.filter((letter) => !contextLetters.includes(letter)).length > 1
+    );
+  }
+  return RELATION.test(question) ? !RELATION.test(earlierQuestion) : followsSolving;
 }
 
 /** Tests that no question may need the answer to an earlier one. */
@@ -49,19 +52,40 @@ export function areIndependentQuestions(questions: string[], context: string): b
   );
 }
 
-/** Repeats the opening statements and a closing rounding request for each question of `text`. */
-export function splitQuestions(text: string): Part[] | null {
-  const sentences = splitSentences(text.replace(CONTEXT_END, '. ').replace(JOINED_QUESTION, '. '));
-  const firstIndex = sentences.findIndex((sentence) => QUESTION_START.test(sentence));
-  if (firstIndex === -1) return null;
-  const context = sentences.slice(0, firstIndex).join(' ');
-  const lastSentence = sentences.at(-1) ?? '';
-  const endsWithRounding = !/\w/.test(extractRoundingRequest(lastSentence).remainder);
-  const questions = sentences.slice(firstIndex, endsWithRounding ? -1 : undefined);
+/** Splits `text` into sentences, and ends an opening "Given ...," as one. */
+export function splitAfterContext(text: string): string[] {
+  return splitSentences(text.replace(CONTEXT_END, '. '));
+}
 
+/** Tests for a closing sentence that all questions share: their math, or a rounding request. */
+function isSharedEnding(sentence: string): boolean {
+  const { remainder } = extractRoundingRequest(sentence);
+  const [run] = findMathRuns(remainder);
+  return !/\w/.test(run ? run.before + run.after : remainder);
+}
+
+/** Repeats the sentences before and after the questions of `text` for each question. */
+export function splitQuestions(text: string): Part[] | null {
+  const sentences = splitAfterContext(text).flatMap((sentence) => sentence.split(JOINED_QUESTION));
+  const start = sentences.findIndex((sentence) => QUESTION_START.test(sentence));
+  if (start === -1) return null;
+  const end = sentences.findLastIndex((sentence) => !isSharedEnding(sentence)) + 1;
+  const [opening, ending] = [sentences.slice(0, start).join(' '), sentences.slice(end).join(' ')];
+  const questions = sentences.slice(start, end);
   if (!questions.every((question) => QUESTION_START.test(question))) return null;
-  const requests = questions.map((question) => question.replace(QUESTION_START, ''));
+  const requests = questions.map((question) =>
+    question.replace(QUESTION_START, '').replace(/(?<![.?])$/, '.'),
+  );
+  const context = `${opening} ${extractRoundingRequest(ending).remainder}`;
   if (!areIndependentQuestions(requests, context)) return null;
-  const ending = endsWithRounding ? lastSentence : '';
-  return requests.map((request) => ({ texts: [`${context} ${request} ${ending}`.trim()] }));
+  return requests.map((request) => ({ texts: [`${opening} ${request} ${ending}`.trim()] }));
+}
+
+/** Splits "Find the derivative and the integral of x²" into one request for each property. */
+export function splitProperties(text: string): Part[] | null {
+  const { verb, properties } = PROPERTY_LIST.exec(text)?.groups ?? {};
+  if (!properties) return null;
+  return properties
+    .split(/(?:,? and|,) (?:the )?/)
+    .map((property) => ({ texts: [text.replace(PROPERTY_LIST, `${verb} the ${property} `)] }));
 }

@@ -23,7 +23,9 @@ const NEXT_LABEL_START = String.raw`(?<=[\s,;?\u4e00-\u9fff])(?<![-+*×÷/^=(]\s
 const LABEL_END = String.raw`(?!\s*(?:[+*×÷/^=)]|- |$))`;
 const SPACING = String.raw`\s|\\q?quad|\\[,;: ]`;
 const LEADING_SPACING = new RegExp(`^(?:${SPACING}|;)+`);
-const TRAILING_SEPARATOR = new RegExp(`(?:${SPACING}|[,;.]|(?<= )(?:and|y(?= $)|और|तथा))+$`);
+const TRAILING_SEPARATOR = new RegExp(
+  `(?:${SPACING}|[,;.]|(?<= )(?:and|और|तथा)|(?<=[\\d)] )y(?= $))+$`,
+);
 
 export interface LabelledText {
   introduction: string;

@@ -5,7 +5,7 @@ import { removeCommentary } from '../wording/commentary';
 import { listContextFreeWordings } from './context';
 import { splitGroupedParts, splitListedParts } from './listed-parts';
 import { readPrecisionRequest } from './precision-request';
-import { splitQuestions } from './questions';
+import { splitProperties, splitQuestions } from './questions';
 import { solveParts } from './solve-parts';
 import { solveWithPrecision } from './solve-with-precision';
 
@@ -47,7 +47,9 @@ export function solveStructured(
     return solveInContext(item) ?? (request && solveWithPrecision(request, solveInContext));
   };
   const solveList: TextSolver = (question) =>
-    solveItem(question) ?? solveParts(splitListedParts(question), solveItem, language);
+    solveItem(question) ??
+    solveParts(splitListedParts(question), solveItem, language) ??
+    solveParts(splitProperties(question), solveItem, language);
 
   return solveList(wholeRequest) ?? solveParts(splitQuestions(wholeRequest), solveList, language);
 }
