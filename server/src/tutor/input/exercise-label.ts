@@ -42,6 +42,19 @@ export function assertNoFullWidthLabelDot(rawText: string): void {
   }
 }
 
+const INSTRUCTION_END = String.raw`(?<=[\p{L}\p{M}]{2}[:：.．。।]\s*|[\u4e00-\u9fff]\s*)`;
+/** A full-width bracket, a math span or a space tells a label from a factor. */
+const INNER_LABEL = new RegExp(
+  String.raw`${INSTRUCTION_END}(?:（\d{1,2}）(?!\s*[（(]-?[\d.]+[)）]$)|\(\d{1,2}\)(?=\s*\$|\s+(?:\d|-[\d(a-z]|[a-z](?![a-z] ?\()).*[-+*×÷/=]))(?!\s*\$?(?:[+*×÷/^=·＋]|- |\\times|\\cdot|\\div|$))`,
+  'u',
+);
+const NUMBER_LABEL = /[(（]\d{1,2}[)）]/g;
+
+/** Removes the only label of "Calculate: (2) 15 + 7" from `rawText`, which is not normalized yet. */
+export function removeInnerLabel(rawText: string): string {
+  return rawText.match(NUMBER_LABEL)?.length === 1 ? rawText.replace(INNER_LABEL, ' ') : rawText;
+}
+
 function removeFirstLabel(text: string): string {
   for (const pattern of LABEL_PATTERNS) {
     const label = pattern.exec(text)?.[0];

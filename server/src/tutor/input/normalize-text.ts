@@ -3,7 +3,12 @@ import { MathError } from '../math/math-error';
 import { removeBullets } from './bullets';
 import { normalizeCharacters } from './characters';
 import { isSpanishText } from './detect-spanish';
-import { assertNoFullWidthLabelDot, removeExerciseLabel, removeMarkCount } from './exercise-label';
+import {
+  assertNoFullWidthLabelDot,
+  removeExerciseLabel,
+  removeInnerLabel,
+  removeMarkCount,
+} from './exercise-label';
 import { expandFractionsAfterDecimals, resolveFractionSlashes } from './fractions';
 import { convertLatex } from './latex/convert-latex';
 import { joinLines, separateCalculations } from './lines';
@@ -31,7 +36,7 @@ export function normalizeText(text: string, language: Language): string {
   assertNoFullWidthLabelDot(text);
   const isSpanish = isSpanishText(text, language);
 
-  let result = normalizeCharacters(text);
+  let result = normalizeCharacters(removeInnerLabel(text));
   result = collapseSpaces(convertLatex(expandFractionsAfterDecimals(result)));
   result = removeMarkCount(removeExerciseLabel(removeBullets(result)));
   result = normalizeScripts(result);

@@ -29,6 +29,9 @@ test.each([
   ['an underlined digit', 'What is the value of the underlined digit? $7\\underline{2}5$', '20'],
   ['an underlined decimal place', 'Round to the underlined place: $1.\\underline{2}6$', '1.3'],
   ['the Spanish conjunction e', 'Evalúa x + y para x = 1 e y = 4', '5'],
+  ['a full-width label after the instruction', '计算：（2）3×4', '12'],
+  ['a label before a math span', 'Calculate: (3) $-20+3$', '-17'],
+  ['a factor after the instruction', 'Multiply: (3)(5)', '15'],
   ['a decimal radicand beside another root', '(√0.5 + √2) * √2', '3'],
 ])('%s is read', (_name, text, expected) => {
   expect(getAnswerValues(text)).toEqual([expected]);

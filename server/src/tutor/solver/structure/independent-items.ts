@@ -12,6 +12,7 @@ const DISTRIBUTIVE_WORD =
   /\b(?:each|every|following (?:sums|differences|products|quotients|(?:addit|subtract|multiplicat|divis)ions))\b/i;
 
 const RELATION = /[=<>≤≥≠]/;
+const SIDE_CONDITION = / \([^()]*[<>≤≥≠][^()]*\)$/;
 const ANSWER_BLANK = / ?= ?[_?]?$/;
 const PLAIN_NUMBER = /^ ?-?[\d./() ]+$/;
 
@@ -55,7 +56,7 @@ export function areIndependentItems(
   isLabelled: boolean,
 ): boolean {
   const statementCount = items.filter((item) =>
-    RELATION.test(item.replace(ANSWER_BLANK, '').replaceAll('->', '')),
+    RELATION.test(item.replace(ANSWER_BLANK, '').replace(SIDE_CONDITION, '').replaceAll('->', '')),
   ).length;
   if (statementCount === 0) return true;
   const isEach = isLabelled || DISTRIBUTIVE_WORD.test(instruction);

@@ -3,7 +3,8 @@ import { findMathRuns, splitOutsideBrackets } from './math-runs';
 import type { Part } from './solve-parts';
 
 const COMMA = String.raw`(?<!\d),|,(?!\d)`;
-const ITEM_SEPARATOR = new RegExp(`(?:;|${COMMA})(?: and )?| and `, 'g');
+const SIDE_CONDITION = String.raw` ?\([^()]*[<>≤≥≠][^()]*\)`;
+const ITEM_SEPARATOR = new RegExp(`(?:;(?!${SIDE_CONDITION})|${COMMA})(?: and )?| and `, 'g');
 const PAIR_SEPARATOR = new RegExp(`;|${COMMA}`, 'g');
 const GROUP_SEPARATOR = /;/g;
 

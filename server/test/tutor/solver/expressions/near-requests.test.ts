@@ -58,7 +58,6 @@ describe('one part of a result', () => {
     'Find the rationalizing factor of 3 + sqrt(5)',
     'Find the quadratic factor of x^3 - 8',
     'Find the binomial coefficient of the 3rd term of (x + 3)^5',
-    'If f(x) = 3x and g(x) = x + 4, find the inverse of g',
   ])('is not replaced by another result: %s', (text) => {
     expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
   });

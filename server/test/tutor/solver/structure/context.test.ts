@@ -13,6 +13,11 @@ test.each([
   ['a pronoun', 'Consider the fraction 6/8. Write it as a decimal.', '0.75'],
   ['a function in an equation', 'Let q(x) = 2x - 8. Solve q(x) = 0.', 'x = 4'],
   ['an unused function', "Let f(x) = 2x and g(x) = x^3. Find g'(x).", '3x²'],
+  [
+    'a function to choose',
+    'If f(x) = 3x and g(x) = x + 4, find the inverse of g',
+    'g⁻¹(x) = x − 4',
+  ],
   ['two names', 'Consider y = L(x) = 5x + 1. What is the slope of this line?', 'm = 5'],
   ['a name before an expression', 'Factor y = x^2 - 9', '(x − 3)(x + 3)'],
 ])('a context with %s is read', (_name, text, expected) => {

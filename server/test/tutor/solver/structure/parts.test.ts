@@ -34,6 +34,8 @@ describe('a request with several parts', () => {
     ['Find 10% of 50 and 20% of 80', '(a) 5; (b) 16'],
     ['Find the reciprocal and the opposite of 2/3', '(a) 3/2; (b) −2/3'],
     ['If x = 2 and y = 1, find the value of (i) x + y (ii) x - y', '(i) 3; (ii) 1'],
+    ['Find the vertex and the discriminant of y = x^2 - 4x + 3', '(a) (2, −1); (b) 4'],
+    ['Simplify √8, √(4b^2) (b > 0)', '(a) 2√2; (b) 2b'],
     ['What is 3 + 4? What is 5 * 6?', '(a) 7; (b) 30'],
     ["Let f(x) = x^2 - 4. Find f(2). Then find f'(3).", '(a) 0; (b) 6'],
     ['Evaluate √2 and √3. Round to 2 decimal places.', '(a) 1.41; (b) 1.73'],
