@@ -279,4 +279,48 @@ export const OPERATION_TEXT = {
       'शून्य ही ऐसी संख्या है जिसे जोड़ने पर कुछ नहीं बदलता।',
     ],
   },
+  distributeFactor: {
+    en: [
+      'Multiply each term',
+      'We multiply each term in the brackets by the other factor: {result}.',
+      'Multiplying a sum gives the same as multiplying each part and then adding.',
+    ],
+    es: [
+      'Multiplica cada término',
+      'Multiplicamos cada término del paréntesis por el otro factor: {result}.',
+      'Multiplicar una suma da lo mismo que multiplicar cada parte y luego sumar.',
+    ],
+    zh: [
+      '分别相乘',
+      '用另一个因数分别去乘括号里的每一项：{result}。',
+      '一个数乘几个数的和，等于先分别相乘再相加。',
+    ],
+    hi: [
+      'हर पद को गुणा करें',
+      'कोष्ठक के हर पद को दूसरे गुणनखंड से गुणा करते हैं: {result}।',
+      'योग को गुणा करना, हर भाग को गुणा करके जोड़ने के बराबर है।',
+    ],
+  },
+  extractSharedFactor: {
+    en: [
+      'Take out the shared factor',
+      'Every term has the same factor, so we write it once: {result}.',
+      'This is the distributive property read from right to left.',
+    ],
+    es: [
+      'Saca el factor común',
+      'Todos los términos tienen el mismo factor, así que lo escribimos una vez: {result}.',
+      'Es la propiedad distributiva leída de derecha a izquierda.',
+    ],
+    zh: [
+      '提出相同的因数',
+      '每一项都有相同的因数，把它提出来：{result}。',
+      '这是反过来用乘法分配律。',
+    ],
+    hi: [
+      'साझा गुणनखंड बाहर निकालें',
+      'हर पद में एक ही गुणनखंड है, इसलिए उसे एक बार लिखते हैं: {result}।',
+      'यह वितरण गुण का उलटी दिशा में प्रयोग है।',
+    ],
+  },
 } satisfies Record<string, RuleText>;

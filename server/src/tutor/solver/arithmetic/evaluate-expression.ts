@@ -110,7 +110,8 @@ export function evaluateExpression(expression: Expression, problem: Problem): Me
 }
 
 /** Beside a lone number, these words ask for another form of it, and not for its lowest terms. */
-const OTHER_FORM = /decimal|notation|as an? (?:division|quotient)|\b(?:model|raise|root|power)/i;
+const OTHER_FORM =
+  /decimal|notation|as an? (?:division|quotient)|\b(?:model|raise|root|(?<!reducing the )power)/i;
 
 export const ARITHMETIC_METHOD: LineMethod = {
   instructions: [

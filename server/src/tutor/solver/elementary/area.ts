@@ -1,4 +1,5 @@
 import { getGradeLevel } from '../../learner';
+import { DISTRIBUTIVE_METHOD } from '../arithmetic/distributive-law';
 import { MIXED_NUMBER_PARTS_METHOD } from '../arithmetic/mixed-number-parts';
 import { withPlainWording } from '../arithmetic/plain-wording';
 import type { Area } from '../core/method';
@@ -36,6 +37,7 @@ export const ELEMENTARY_AREA: Area = {
   lineMethods: [
     MIXED_NUMBER_PARTS_METHOD,
     MENTAL_ADDITION_METHOD,
+    DISTRIBUTIVE_METHOD,
     ROOT_BY_DIVISION_METHOD,
     WRITTEN_METHOD,
     MISSING_NUMBER_METHOD,

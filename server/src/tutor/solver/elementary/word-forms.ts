@@ -120,9 +120,12 @@ function evaluateEnglishPhrase(problem: Problem): MethodResult | null {
 }
 
 function createOperationMethod(operator: Operator): TextMethod {
-  return createTemplateMethod(OPERATION_TEMPLATES[operator], ({ a, b }, problem) =>
-    evaluateOperation(operator, [parseNumeral(a).node, parseNumeral(b).node], problem),
-  );
+  return createTemplateMethod(OPERATION_TEMPLATES[operator], ({ a, b }, problem) => {
+    const [first, second] = [parseNumeral(a), parseNumeral(b)];
+    // "比12多1/3" may add 1/3 or a third of 12.
+    if (problem.text.startsWith('比') && second.form === 'fraction') return null;
+    return evaluateOperation(operator, [first.node, second.node], problem);
+  });
 }
 
 const FRACTION_OF_METHOD = createTemplateMethod(

@@ -8,7 +8,7 @@ import {
   combineQuantities,
   CONVERTED_PART_METHOD,
   findMissingMeasure,
-  SEVERAL_TARGETS_METHOD,
+  SEVERAL_CONVERSIONS_METHOD,
 } from './quantity-operations';
 
 const PRACTICE_PAIRS = [
@@ -42,7 +42,7 @@ export const UNITS_AREA: Area = {
     combineQuantities,
     findMissingMeasure,
     CONVERTED_PART_METHOD,
-    SEVERAL_TARGETS_METHOD,
+    SEVERAL_CONVERSIONS_METHOD,
   ],
   generators: {
     'unit-conversion'(random, { language }) {

@@ -6,8 +6,9 @@ import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
-import { joinAnswers } from '../core/join-answers';
+import { getAnswer, joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
+import { splitList } from '../core/number-list';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { createTemplateMethod, parseCapture } from '../core/template';
@@ -114,19 +115,30 @@ export const CONVERTED_PART_METHOD = createTemplateMethod(
   },
 );
 
-/** "5 km to m, cm and mm". A request to regroup, as into hours and minutes, is read before this one. */
-export const SEVERAL_TARGETS_METHOD = createTemplateMethod(
+const CONVERT = '(?:convert|change|express|write)';
+
+/**
+ * Converts one amount to several units, or several amounts to one. Mixed measures, such as a time in
+ * hours and minutes, are read before this.
+ */
+export const SEVERAL_CONVERSIONS_METHOD = createTemplateMethod(
   [
-    String.raw`(?:convert|change|express|write) (?<source>-?\d.*?) (?:to|into|in) (?<targets>\D+ and \D+)`,
-    String.raw`(?<source>-?\d[^=]*?)\s?=\s?_\s?(?<targets>\D+=\D+)`,
+    String.raw`${CONVERT} (?<sources>-?\d.*?) (?:to|into|in) (?<targets>\D+)`,
+    String.raw`(?<sources>-?\d[^=]*?)\s?=\s?_\s?(?<targets>\D+=\D+)`,
   ],
-  ({ source, targets = '' }, problem) => {
+  (captures, problem) => {
+    const sources = splitList(captures.sources ?? '');
+    const targets = captures.targets?.split(/,? and (?:to |in )?|, | ?= ?_ ?/) ?? [];
+    if (sources.length > 1 === targets.length > 1) return null;
     const derivation = new Derivation(problem.learner);
-    const answers = targets.split(/,? and (?:to |in )?|, | ?= ?_ ?/).map((target) => {
-      const result = convertUnits({ ...problem, text: `${source} to ${target}` });
-      derivation.addSteps(requireValue(result, 'a conversion').derivation.steps);
-      return requireValue(result?.answer, 'an answer');
-    });
+    const answers = sources.flatMap((source) =>
+      targets.map((target) => {
+        const text = `${source} to ${target}`;
+        const result = requireValue(convertUnits({ ...problem, text }), 'a conversion');
+        derivation.addSteps(result.derivation.steps);
+        return getAnswer(result);
+      }),
+    );
     return { derivation, topicIds: ['unit-conversion'], answer: joinAnswers(answers) };
   },
 );

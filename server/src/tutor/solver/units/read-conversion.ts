@@ -7,7 +7,7 @@ import {
   type QuantityMatch,
 } from './quantity';
 import { getUnit, parseUnit } from './read-unit';
-import { formatUnit, hasSameDimension, type Unit } from './unit';
+import { formatUnit, getUnitScale, hasSameDimension, type Unit } from './unit';
 
 export interface ConversionRequest {
   /** The amounts to add. A subtracted amount has `isSubtracted` set. */
@@ -93,7 +93,11 @@ const STORY_PATTERNS = [
 ].map((source) => new RegExp(`^${source}$`, 'i'));
 
 /** Returns null unless only "+", "-" or nothing, as in "6 ft 3 in", joins the quantities. */
-function readTerms(text: string, quantities: QuantityMatch[]): ConversionRequest['terms'] | null {
+function readTerms(
+  text: string,
+  quantities: QuantityMatch[],
+  isAddition: boolean,
+): ConversionRequest['terms'] | null {
   const terms: ConversionRequest['terms'] = [];
   let isSubtracted = false;
   for (const [index, quantity] of quantities.entries()) {
@@ -101,6 +105,11 @@ function readTerms(text: string, quantities: QuantityMatch[]): ConversionRequest
     const separator = /^\.?,? ?(?:([-+])|and|y)? ?$/.exec(text.slice(previousEnd, quantity.start));
     const isSignAmbiguous = quantities.length > 1 && quantity.node.kind === 'negation';
     if (!separator || quantity.unit.length === 0 || isSignAmbiguous) return null;
+    const previous = quantities[index - 1];
+    const continuesMeasure =
+      !previous || getUnitScale(quantity.unit).lt(getUnitScale(previous.unit));
+    // "3 km, 5 km and 2 km" is a list of separate amounts.
+    if (!separator[1] && !continuesMeasure && !isAddition) return null;
     if (separator[1]) isSubtracted = separator[1] === '-';
     terms.push({ ...quantity, isSubtracted });
   }
@@ -137,7 +146,7 @@ function readPlainConversion(problemText: string): Conversion | null {
     .replace(/\((\d+ \d+\/\d+)\) ?/, '$1 ');
   const quantities = findQuantities(text);
   const [first, last] = [quantities[0], quantities.at(-1)];
-  const terms = readTerms(text, quantities);
+  const terms = readTerms(text, quantities, /\b(?:add|sum)\b/i.test(problemText));
   if (!first || !last || !terms) return null;
 
   const outline = `${text.slice(0, first.start)}§${text.slice(last.end)}`;

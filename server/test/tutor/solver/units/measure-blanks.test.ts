@@ -76,3 +76,11 @@ test.each([
 ])('rounds to the nearest target unit: %s', (text, expected) => {
   expect(getSolution(text, { grade: '8' }).answer.text).toBe(expected);
 });
+
+test('a list of amounts in one unit is converted one by one, and not added', () => {
+  expect(getSolution('Convert 2 km, 4 km and 1.5 km to meters').answer.values).toEqual([
+    '2000',
+    '4000',
+    '1500',
+  ]);
+});
