@@ -36,6 +36,9 @@ const TERMS: Rewording[] = [
   ['curved (?=surface area)(?<=\\bsphere.*)|curved (?=surface area.*\\bsphere)', ''],
   // अंतर of two numbers has no sign.
   [String.raw`(?<=the difference )of(?= [\d./]+ and [\d./]+\.?$)`, 'between'],
+  ['the next number of', 'the number after'],
+  ['find the simplest form of', 'simplify'],
+  [String.raw`(?<=polygon with )sides (\d+)`, '$1 sides'],
   ['the double of', '2 times'],
   ['the fractions? equivalent to', 'an equivalent fraction of'],
   [String.raw`common factors (?:of|in)(?=.*\d[a-z])`, 'greatest common factor of'],
