@@ -17,6 +17,8 @@ const FRACTION = new RegExp(
   String.raw`${NOT_INSIDE_NUMBER}(?:(${TERM})又)?(${TERM})分之(${TERM})(?![\d点]|\.\d|${NUMERAL_CHARACTER})`,
   'g',
 );
+/** The 又 of 1又1/2. */
+const MIXED_NUMBER_JOINER = /(?<=\d)又(?=\d+\/\d)/g;
 const SCALED_DIGITS = new RegExp(
   String.raw`(?<![\d.])(\d{1,6}(?:\.\d{1,6})?)([万亿])(?![\d位]|${NUMERAL_CHARACTER})`,
   'g',
@@ -107,6 +109,7 @@ export function convertChineseNumerals(text: string): string {
     .replace(PERCENT, (match: string, term: string) => parseTerm(term)?.concat('%') ?? match)
     .replace(FRACTION, convertFraction)
     .replace(NUMERAL, convertNumeral)
+    .replace(MIXED_NUMBER_JOINER, ' ')
     .replace(SCALED_DIGITS, (_, digits: string, unit: string) =>
       new Fraction(digits).mul(UNIT_VALUES[unit] ?? 1).toString(),
     );

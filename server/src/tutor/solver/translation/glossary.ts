@@ -86,8 +86,7 @@ export function createTranslator(glossary: Glossary): Translator {
     const preparedText = applyRewrites(foldAccents(text), glossary.preparations);
     const { translated, untranslated } = replacePhrases(preparedText, lexicon);
     if (glossary.unknownWord?.test(untranslated)) return null;
-    return convertSpokenMath(
-      applyRewrites(removeOrphanPunctuation(translated), glossary.reorderings),
-    );
+    const request = applyRewrites(removeOrphanPunctuation(translated), glossary.reorderings);
+    return request === '' ? null : convertSpokenMath(request);
   };
 }

@@ -1,9 +1,15 @@
 import { CHINESE_GLOSSARY } from './chinese/glossary';
+import { CHINESE_HEADING_REMOVAL } from './chinese/heading-removal';
 import { createTranslator } from './glossary';
 import { HINDI_GLOSSARY } from './hindi/glossary';
 import { SPANISH_GLOSSARY } from './spanish/glossary';
 
-const TRANSLATORS = [CHINESE_GLOSSARY, HINDI_GLOSSARY, SPANISH_GLOSSARY].map(createTranslator);
+const TRANSLATORS = [
+  CHINESE_GLOSSARY,
+  CHINESE_HEADING_REMOVAL,
+  HINDI_GLOSSARY,
+  SPANISH_GLOSSARY,
+].map(createTranslator);
 
 /** Returns the normalized request `text` in English, or null when it has no other language's words. */
 export function translateRequest(text: string): string | null {

@@ -14,6 +14,7 @@ const FORMS: Phrases = {
   'in simplest radical form': '最简[二次]根式',
   'in radical form': '根式',
   'with rational exponents': '(分数|分|有理|有理数)指数[幂]',
+  'with positive rational exponents': '正(分数|有理)指数[幂]',
   'with positive exponents': '[只含][有]正[整数]指数[幂]',
   'in exponential form': '指数式, 指数',
   'in logarithmic form': '对数式, 对数',

@@ -25,7 +25,6 @@ export const FUNCTION_PHRASES: Phrases = {
   'in quadrant 2': '(是|为|在)第二象限[的][角|内]',
   'in quadrant 3': '(是|为|在)第三象限[的][角|内]',
   'in quadrant 4': '(是|为|在)第四象限[的][角|内]',
-  'is a constant': '[都|均](是|为)(常数|已知数)',
   'is acute': '(是|为)锐角',
   'is obtuse': '(是|为)钝角',
   'has a root': '有一[个](根|解)(是|为), 的一[个](根|解)(是|为)',

@@ -4,7 +4,7 @@ import { enclosePhrases, type Phrases } from '../marks';
 const METHODS: Phrases = {
   'using properties': `[加法|乘法][的](交换律|结合律)[和结合律], [加法|乘法|有理数|数][的]运算(律|定律|性质|通性|法则),
     (等式|不等式|分式|分数|比例|比|对数|指数|幂|根式|二次根式|算术根|极限|定积分|减法|除法|商不变)[的][基本|运算](性质|法则|规律),
-    [整数]指数[幂][的][运算|指数]法则, 性质, 法则, 乘法口诀, 口诀, 递等式, 倒数[的]概念, 分[数]指数幂`,
+    [整数]指数[幂][的][运算|指数]法则, 性质, 法则, 乘法口诀, 口诀, 递等式, 倒数[的]概念`,
   'using the distributive property': '[乘法][的]分配律',
   'using a suitable method':
     '(适当|合适|恰当|简便|简单|合理|[你|自己]喜欢)[的](方法|算法), 简便, 视察, 观察, 计算器',
@@ -15,6 +15,7 @@ const METHODS: Phrases = {
   'by hand': '对角线法则, [两个]重要极限, 等价无穷小[代换|替换], 行列式的(性质|定义)',
   'using logarithms': '对数',
   'by making a ten': '凑十',
+  'using rational exponents': '(分|分数|有理)指数[幂]',
   'by listing': '列举',
   'using prime factorization': '分解质因数, 短除',
   "using Euclid's algorithm": '辗转相除',

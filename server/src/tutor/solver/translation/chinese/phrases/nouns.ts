@@ -49,7 +49,8 @@ const NUMBER_NOUNS: Phrases = {
 };
 
 const ALGEBRA_NOUNS: Phrases = {
-  expression: '式, 式子, 算式, 代数式, 整式, 分式, [二次]根式, 方根, 三角函数式, 对数式, 代数和',
+  expression:
+    '式, 指数幂, 式子, 算式, 代数式, 整式, 分式, [二次]根式, 方根, 三角函数式, 对数式, 代数和',
   polynomial: '多项式, 二次三项式',
   monomial: '单项式',
   logarithm: '对数',

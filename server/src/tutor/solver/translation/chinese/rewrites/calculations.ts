@@ -25,7 +25,10 @@ export const CALCULATION_REWRITES: readonly Rewrite[] = [
     ),
     '($1)÷($2$3)',
   ],
-  [new RegExp(`^(${NUMBER})个(${NUMBER})(?:相加|连加)?(?:的和)?(?=是)`, 'g'), '($1)×($2)'],
+  [
+    new RegExp(`(?<=^|^求)(${NUMBER})个(${NUMBER})(?:相加|连加)?(?:的和)?(?=是|\\.?$)`, 'g'),
+    '($1)×($2)',
+  ],
   ...OPERATIONS.map(({ operands: [first, second], result, symbol }): Rewrite => [
     new RegExp(`^${first}是(${NUMBER}),${second}是(${NUMBER}),${result}(?=是(?:多少|几|_))`, 'g'),
     `($1)${symbol}($2)`,

@@ -28,5 +28,6 @@ export const COMPARISON_REWRITES: readonly Rewrite[] = [
   ]),
   [compilePattern(FILL_IN_SIGN), '比较'],
   [/(?<=比较.*)(?:的?大小|\(比较\))/g, ''],
+  [/(?<=比较下列)(?![:.,]|\p{sc=Han})/gu, ':'],
   [/^(.*)\(比较\)/g, '比较:$1'],
 ];

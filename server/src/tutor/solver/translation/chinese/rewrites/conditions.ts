@@ -17,6 +17,7 @@ const DOMAINS: Rewrite[] = [
   [compilePattern(`^(?:若|如果|要?使)${EXPRESSION}${DEFINED},求${VALUE_RANGE}`), '求定义域:$1'],
   [compilePattern(`^求使${EXPRESSION}${DEFINED}的${VALUE_RANGE}`), '求定义域:$1'],
   [compilePattern(`^在?${EXPRESSION}中,求${VALUE_RANGE}(?<![=<>].*)`), '求定义域:$1'],
+  [/^在(?=函数.*中,求自变量)/g, ''],
   [/(?:中,求|中的?|的)?自变量[a-z]?的取值范围/g, '的定义域'],
 ];
 

@@ -32,6 +32,8 @@ const CONVERSIONS: Rewrite[] = [
   [/下列用科学[记计]数法表示的数,?(?:的原数|原来各?是什么数\??)/g, '化成小数'],
   [/用([^用,:.]+?)(?:的形式)?[,来]?表示(?:出来|为|成)?/g, '化成$1'],
   [compilePattern(`${CONVERSION_VERB}(?!因式|质因数)`), '化成'],
+  [/化成正指数幂?(?=下列根式)/g, '化成正分数指数幂'],
+  [/配方[成为]/g, '化成'],
   [/^化(?![成简去])(.+?)[为成]/g, '把$1化成'],
   [/^[把将](.*)化成(?= solve for)/g, '$1,'],
   [compilePattern(`化成${VERTEX_FORM}的形式`), '化成顶点式'],
@@ -53,7 +55,7 @@ const CONVERSIONS: Rewrite[] = [
     /[换化消]去(?:下列)?的?负指数|使结果中?不含有?负指数|(?:所得)?(?:结果中的)?负指数化成正指数/g,
     '化成正指数',
   ],
-  [/求(?:下列)?比?的?比值/g, 'write the ratio as a fraction'],
+  [/(?<!化简.*)求(?:下列)?比?的?比值(?!.*化简)/g, 'write the ratio as a fraction'],
   [compilePattern(`^求?(${MATH})的比值(?:是_|是多少)?`), 'write the ratio $1 as a fraction'],
 ];
 
