@@ -30,7 +30,7 @@ export const FUNCTION_WORDS: WordList = {
   when: 'cuando',
   where: 'en (los|las) (que|cuales), dónde, donde, en (el|la) (que|cual)',
   let: 'sea, sean',
-  is: 'está, queda, resulta, es, mide, vale, sería, será',
+  is: 'se obtiene, obtenemos, está, queda, resulta, es, mide, vale, sería, será',
   are: 'están, son, miden, valen',
   has: 'posee, tiene',
   have: 'tienen',
@@ -41,7 +41,7 @@ export const FUNCTION_WORDS: WordList = {
   using:
     'tomando, valiéndote de, utilizando para ello, mediante, con[ la] ayuda de, por medio de, a través de, según, haciendo uso de',
   'what is':
-    'cuál (es|será), cuánto (es|son|da|vale|mide|resulta), a (qué|cuánto) (es igual|equivale)',
+    'cuál (es|será), cuánto (es|son|da|vale|mide|resulta), a (what|cuánto) (es igual|equivale)',
   'what are': 'cuáles son, cuánto (valen|miden)',
   'which of': 'cuál[es] de',
   'how many': 'cuánt(os|as)',
@@ -85,7 +85,7 @@ export const FUNCTION_WORDS: WordList = {
   'determine if': '(analiza|analizar|analice|investiga) si',
   'to determine': 'para (saber|averiguar|ver|comprobar)',
   list: '(haz|haga|hacer|escribe) una lista (de|con), nombra',
-  'what is the result of': '(cuánto|qué) (resulta|se obtiene|da) (al|de)',
+  'what is the result of': '(cuánto|what) (resulta|se obtiene|da) (al|de)',
   'in how many ways': 'de cuántas (maneras|formas)[ distintas| diferentes]',
   'can you': 'se puede[n], podemos',
   neither: 'ninguna de (las 2|ellas), ninguna',

@@ -3,15 +3,15 @@ import type { Glossary } from '../glossary';
 import { ADJECTIVES } from './adjectives';
 import { FUNCTION_WORDS } from './function-words';
 import { GRAMMAR_REWORDINGS } from './grammar';
-import { HEADING_REMOVALS } from './headings';
 import { IDIOMS } from './idioms';
 import { inflectAdjectives, inflectNouns, type Entry } from './inflect';
 import { ALGEBRA_PHRASES, COLLEGE_PHRASES, GEOMETRY_PHRASES } from './math-phrases';
 import { NOUNS } from './nouns';
 import { NUMBER_PHRASES } from './number-phrases';
+import { markListedWords } from './one-letter-words';
 import { compileRewording } from './patterns';
-import { markOneLetterWords, PREPARATIONS } from './preparations';
-import { INERT_PHRASES, REMARK_REMOVALS } from './remarks';
+import { PREPARATIONS } from './preparations';
+import { INERT_PHRASES } from './remarks';
 import { VERB_ENTRIES, VERB_FORMS } from './verbs';
 
 const EVIDENCE = new RegExp(
@@ -23,11 +23,11 @@ const EVIDENCE = new RegExp(
 const NOTATION_WORD = 'arc[a-z]+|cosec|cotan|senh|cosen|root|limit|infinity|theta|alpha|beta';
 /** A word with two vowels, which a product of variables such as "abcd" does not have. */
 const UNKNOWN_WORD = new RegExp(
-  `(?<![a-zñ\\d\\\\])(?!${NOTATION_WORD})(?=[a-zñ]{4})(?:[^\\W\\d_aeiou]*[aeiouñ]){2}`,
+  String.raw`(?<![a-zñ\d\\])(?!${NOTATION_WORD})(?=[a-zñ]{4})(?:[b-df-hj-np-tv-z]*[aeiouñ]){2}`,
   'i',
 );
 
-/** Of two entries with the same Spanish word, the earlier one translates it. */
+/** A Spanish word with two translations gets the English word that is listed first. */
 const ENTRIES: Entry[] = [
   ['', INERT_PHRASES],
   ...[FUNCTION_WORDS, NUMBER_PHRASES, ALGEBRA_PHRASES, GEOMETRY_PHRASES, COLLEGE_PHRASES].flatMap(
@@ -41,14 +41,14 @@ const ENTRIES: Entry[] = [
 function mergeEntries(entries: readonly Entry[]): Record<string, string> {
   const phrases: Record<string, string> = {};
   for (const [english, spanish] of entries) {
-    phrases[english] = [phrases[english], markOneLetterWords(spanish)].filter(Boolean).join(', ');
+    phrases[english] = [phrases[english], markListedWords(spanish)].filter(Boolean).join(', ');
   }
   return phrases;
 }
 
 export const SPANISH_GLOSSARY: Glossary = {
   evidence: EVIDENCE,
-  preparations: [...REMARK_REMOVALS, ...HEADING_REMOVALS, ...PREPARATIONS],
+  preparations: PREPARATIONS,
   phrases: mergeEntries(ENTRIES),
   unknownWord: UNKNOWN_WORD,
   reorderings: [...GRAMMAR_REWORDINGS, ...IDIOMS].map(compileRewording),

@@ -34,7 +34,7 @@ export const GRAMMAR_REWORDINGS: Rewording[] = [
     `(?!mean (?:absolute|proportional))(${NOUN}) (${ADJECTIVE}(?: (?:and |or )?${ADJECTIVE})*${NO_COMPLEMENT})`,
     '$2 $1',
   ],
-  [`(?<=the )(${NOUN}) (great|small)er(?![ a-z]*(?:than|to) )`, '$2est $1'],
+  [`(?<=the )(${NOUN}) (great|small)er(?! than)`, '$2est $1'],
   ['real (positive|negative)', '$1 real'],
   [`(${LENGTH_UNIT}) squares?`, 'square $1'],
   [String.raw`(\d+) first`, 'first $1'],
@@ -50,6 +50,10 @@ export const GRAMMAR_REWORDINGS: Rewording[] = [
   ],
   ['a(?= [aeio][a-z]{3})', 'an'],
   ['(?:the )?method (?:of the|of) ', ''],
+  ['(?<=(?:rules?|laws?|propert(?:y|ies)) of )the (?=[a-z]+s\\b)', ''],
+  // A test item ends with its verb: "Al simplificar 6/8 se obtiene:".
+  [`^to the (${VERB} .*) is(?= ?:?$)`, '$1'],
+  ['^(the (?:result|value) of .*) is(?= ?:?$)', 'find $1'],
   [`for(?= ${VERB}\\b)`, 'to'],
   ['(?<=is )that(?= percent| number)', 'what'],
   // "Sea" is "let" at the start of a sentence, and the subjunctive of "to be" elsewhere.

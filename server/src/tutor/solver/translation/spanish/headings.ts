@@ -20,7 +20,7 @@ const DESCRIPTIVE_ADJECTIVE = joinAlternatives(
     bicuadrado, bicuadrático, polinómico, polinomial, exponencial, logarítmico, trigonométrico,
     completo, incompleto, puro, mixto, simultáneo, sencillo, simple, básico, elemental, inmediato,
     indeterminado, factorizado, factorizable, homogéneo, heterogéneo, semejante,
-    compuesto, potencial, trascendente, indicado, propuesto, planteado, dado`),
+    potencial, trascendente, indicado, propuesto, planteado, dado`),
 );
 
 const DESCRIPTIVE_NOUN = joinAlternatives(
@@ -51,6 +51,7 @@ const COMPLEMENT = joinAlternatives([
   `(?<=${OPERATION} (?:${DESCRIPTIVE_ADJECTIVE} )?)(?:de|con|entre) (?:números(?: ${NUMBER_SET})?|${NUMBER_SET})`,
   String.raw`(?<=divisi[a-z]+ )(?:de|con|entre) (?:números )?(?:enteros(?=.*-)|decimales(?=.*\d\.\d))`,
   '(?<=ecuaciones )enteras',
+  'compuestas(?!.*=.*=)',
   '(?:de|con) (?:igual|la misma|el mismo|distint[oa]|diferente) (?:base|denominador|índice|signo|exponente)',
   '(?:de|con|en) (?:una|[123]) (?:sola )?(?:incógnita|variable)s?',
   '(?:de|por|entre) (?:una?|[1234]) (?:cifras?|dígitos?|pasos?|ecuaciones)(?! decimal| significativ)',

@@ -56,6 +56,11 @@ const ARITHMETIC_IDIOMS: Rewording[] = [
     String.raw`(?:decompose|factor|write) (.*?)(?:in|as (?:a )?product of) (?:its )?prime factors(?=[^a-z]*$)(?<!\d[a-z].*|\^.*)`,
     'find the prime factorization of $1',
   ],
+  ['solve(?=: [^a-z=<>≤≥_]+$)', 'calculate'],
+  [
+    String.raw`(?<=^order [a-z ]+: (?:[\d./]+ - )*)([\d./]+) -(?= [\d./]+(?: - [\d./]+)*\.?$)`,
+    '$1,',
+  ],
 ];
 
 const NUMBER_FORM_IDIOMS: Rewording[] = [
@@ -164,6 +169,12 @@ const ALGEBRA_IDIOMS: Rewording[] = [
   [String.raw`the quotient [CQ]\(x\) and the remainder R\(x\)`, 'the quotient and the remainder'],
   ['(?<=factor .*)(?:using|by)(?: the)? synthetic division', ''],
   ['(?<=(?:special products?|identit(?:y|ies)) to )solve(?!.*=)', 'expand'],
+  [`${THE} powers?(?= (?:in radical form|with (?:positive|rational) exponents))`, 'the expression'],
+  ['^multiply: ([^×]*[a-z][^×]*) ×(?=[^×]*$)', 'multiply $1 by'],
+  [
+    `^(?:factor ${THE} polynomials? and find (?:its|the) roots|find the roots and factor ${THE} polynomials?)`,
+    'factor the polynomial and find its zeros',
+  ],
 ];
 
 const AMOUNT = String.raw`[\d./√π]+(?: ?(?:[a-z]+(?:\^\d)?|°))??`;
@@ -206,6 +217,8 @@ const COLLEGE_IDIOMS: Rewording[] = [
   [String.raw`(?<=how many ways can you choose (?:(?! of ).)* )of(?= a set of| \d)`, 'from'],
   [String.raw`(?:in |let X )?a binomial (?:distribution|variable) (?=B\()`, 'X ~ '],
   [String.raw`(B\(\d+);`, '$1,'],
+  [String.raw`(?<=^calculate:? )V_?(\(\d+, ?\d+\))`, 'P$1'],
+  [String.raw`(?<=^calculate:? )C_(\(\d+, ?\d+\))`, 'C$1'],
 ];
 
 /** Replaces the Spanish way to put a request, translated word by word, with the English one. */

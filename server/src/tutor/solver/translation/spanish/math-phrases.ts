@@ -107,6 +107,8 @@ export const ALGEBRA_PHRASES: WordList = {
   nonnegative: 'no negativ(o|a|os|as)',
   'multiplicative inverse': 'inverso multiplicativo',
   'write as a single radical': 'reduc(e|ir) a índice común y (opera|operar|simplifica|simplificar)',
+  'complete the square': 'complet(a|ar|e) (el|los|cada) trinomio[s] cuadrado[s] perfecto[s]',
+  'by factoring': 'sin (usar|utilizar|aplicar|emplear) la fórmula[ general| cuadrática]',
 };
 
 export const GEOMETRY_PHRASES: WordList = {

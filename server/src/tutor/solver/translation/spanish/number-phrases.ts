@@ -23,7 +23,7 @@ export const NUMBER_PHRASES: WordList = {
   'least common denominator': 'mínimo común denominador',
   'common denominator': 'común denominador',
   'in lowest terms': `(de|en) la forma más (simple|simplificada|sencilla|reducida)[ posible], lo más simplificad(o|a) posible, (en|a) (su|la) (mínima expresión|más simple expresión|forma más simple|forma irreducible),
-    en (forma|su forma) simplificada, hasta[ obtener| llegar a] (la|una) fracción irreducible,
+    en (forma|su forma) simplificada, hasta[ obtener| llegar a] (la|una|su)[ fracción] irreducible,
     (como|en forma de|a)[ una] fracción irreduc(ible|tible)`,
   'simplest form': 'fracción[ equivalente] irreduc(ible|tible), forma más simple, mínima expresión',
   'from least to greatest':

@@ -51,7 +51,7 @@ const CLASSROOM_WORD = joinAlternatives(
    usar usando utilizar utilizando hacer haciendo mediante sustituyendo original ecuación razonable`,
   ['números(?= [oy] palabras)', '(?<= [oy] |tus |propias )palabras', 'propias', 'una(?! solución)'],
   inflectAdjective(
-    'correcto, organizado, ordenado, claro, obtenido, intermedio, necesario, realizado, seguido, resuelto',
+    'correcto, hecho, organizado, ordenado, claro, obtenido, intermedio, necesario, realizado, seguido, resuelto',
   ),
 );
 
@@ -106,11 +106,13 @@ export const REMARK_REMOVALS: Rewrite[] = REMARKS.map((source) => [new RegExp(so
 export const INERT_PHRASES = `por favor, instrucciones, indicaciones, (realiza|haz) lo que se (pide|te pide|indica), hola,
   (aplicando|según) el caso que corresponda, gracias, ahora, también, además, finalmente, previamente,
   en primer lugar, por último, rápidamente, detalladamente, ordenadamente, adecuadamente,
-  claramente, anteriormente, en la medida de lo posible, y no la calculadora, convenientemente, mentalmente, de cabeza, directamente, razonadamente, correctamente,
+  claramente, anteriormente, en la medida de lo posible, y no la calculadora,
+  (aplica|aplicando|usa|usando|teniendo en cuenta) (la regla|las reglas|la ley|las leyes) de los signos[ y],
+  convenientemente, mentalmente, de cabeza, directamente, razonadamente, correctamente,
   cuidadosamente, con cuidado, paso a paso, de (forma|manera) (razonada|ordenada|mental|directa),
   a mano, con lápiz y papel, individualmente, en (parejas|equipo|grupo), por (simple inspección|escrito),
   en (tu|el|su) (cuaderno|libreta|carpeta), en cada caso, en todos los casos, en su caso, abajo,
-  según (corresponda|convenga|el caso|sea el caso|se indica), (donde|como) corresponda,
+  según (corresponda|convenga|el caso|sea el caso|se indica|se indique|se pida), (donde|como) corresponda,
   (como|que) se (indica|indican|pide|piden|muestra|muestran|da|dan|presentan)[ a continuación],
   que (aparecen|siguen)[ a continuación],
   (si|cuando|siempre que|donde|en caso de que) (es|sea|fuera|fuese) (posible|necesario),
