@@ -14,12 +14,11 @@ import {
   type LineReading,
 } from './core/read-problem';
 import { createProseLineReader } from './core/read-prose-line';
-import { splitConditionalRounding } from './core/rounding-request';
 import { runUnlessUnsupported } from './core/template';
 import { removeCommentary } from './wording/commentary';
 import { isPartialAnswer } from './wording/partial-requests';
-import { restateRequest } from './wording/restate-request';
 import { meetSecondaryRequests } from './wording/secondary-requests';
+import { meetsStatedDemands, solveRestated } from './wording/solve-restated';
 
 const LINE_METHODS = AREAS.flatMap((area) => area.lineMethods);
 const TEXT_METHODS = AREAS.flatMap((area) => area.textMethods);
@@ -70,20 +69,27 @@ function solveProblem(problem: Problem): DraftSolution | null {
   ]);
 }
 
-function solveRestated({ sourceText, learner }: Problem): DraftSolution | null {
-  const solveWording = (text: string): DraftSolution | null =>
-    solveProblem(createProblem(text, learner));
-  const restatedText = restateRequest(sourceText);
-  const cases = splitConditionalRounding(restatedText);
-  if (!cases) return restatedText === sourceText ? null : solveWording(restatedText);
-  const exactSolution = solveWording(cases.exactText);
-  return exactSolution && cases.exactAnswer.test(exactSolution.answer.text)
-    ? exactSolution
-    : solveWording(cases.roundedText);
+/** Returns `solution`, or null when it ignores a part of the request. */
+function rejectPartialAnswer(
+  solution: DraftSolution | null,
+  { sourceText, learner }: Problem,
+): DraftSolution | null {
+  if (!solution) return null;
+  const isPartial = isPartialAnswer(sourceText, solution.answer.text, (plainText) =>
+    tryGetAnswerText(plainText, learner),
+  );
+  return isPartial ? null : solution;
 }
 
 function solveInAnyWording(problem: Problem): DraftSolution | null {
-  return solveWithFirstAttempt([() => solveProblem(problem), () => solveRestated(problem)]);
+  const solveWording = (text: string): DraftSolution | null => {
+    const restatedProblem = createProblem(text, problem.learner);
+    return rejectPartialAnswer(solveProblem(restatedProblem), restatedProblem);
+  };
+  return solveWithFirstAttempt([
+    () => solveProblem(problem),
+    () => solveRestated(problem.sourceText, solveWording),
+  ]);
 }
 
 /** Returns the answer to the normalized `text`, or null when it is unsupported or invalid. */
@@ -106,10 +112,7 @@ export function solveRequest(
   learner: Learner,
 ): DraftSolution | null {
   const problem = createProblem(removeCommentary(normalizedText), learner);
-  const solution = solveInAnyWording(problem);
-  if (!solution) return null;
-  const isPartial = isPartialAnswer(problem.sourceText, solution.answer.text, (plainText) =>
-    tryGetAnswerText(plainText, learner),
-  );
-  return isPartial ? null : meetSecondaryRequests(solution, fullText, learner.language);
+  const solution = rejectPartialAnswer(solveInAnyWording(problem), problem);
+  if (!solution || !meetsStatedDemands(solution, problem.sourceText)) return null;
+  return meetSecondaryRequests(solution, fullText, learner.language);
 }

@@ -6,7 +6,7 @@ const TOOLS = `reciprocal, reciprocals, common denominator, lcd, common factors,
   equivalent fractions, improper fractions, additive inverse, addition fact, multiplication fact, times tables`;
 const TOOL_VERBS = ['use', 'using', 'think of', 'multiplying by', 'dividing out', 'dividing by'];
 
-/** Ways to work out a calculation that belong to arithmetic. `wording/inert-phrases.ts` has the general ones. */
+/** Ways to work out a calculation that belong to arithmetic. `wording/vocabulary/` has the general ones. */
 export const STRATEGY_WORDS = createInstruction(
   [
     ...TOOL_VERBS.flatMap((verb) => TOOLS.split(',').map((tool) => `${verb} ${tool.trim()}`)),

@@ -10,7 +10,8 @@ export interface Phrase<Tag> {
   end: number;
 }
 
-function expandGroups(pattern: string): string[] {
+/** Lists the phrases that `pattern` stands for. */
+export function expandGroups(pattern: string): string[] {
   const group = GROUP.exec(pattern);
   if (!group) return [pattern];
   const choices = [...(group[1] ?? '').split('|'), ...(group[0].startsWith('[') ? [''] : [])];

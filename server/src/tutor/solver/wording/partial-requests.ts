@@ -17,7 +17,7 @@ const UNARY_OPERATION =
 const SCALING_VERB = '(?:double|triple|halve|negate|(?:square|cube)(?: root)?)';
 const ARITHMETIC_VERB = '(?:add|subtract|multiply|divide)';
 const ANSWER = '(?:answer|result|solution)s?';
-const ANSWER_REFERENCE = `(?:it|them|[a-z]|(?:the|your) (?:${ANSWER}|value))`;
+const ANSWER_REFERENCE = `(?:it|them|[a-z]|(?:the|your) (?:${ANSWER}|value)|that|what you (?:get|got|find|found))`;
 /** Results that a method can report side by side, but cannot combine. */
 const QUANTITY =
   '(?:area|perimeter|circumference|volume|slope|midpoint|distance|vertex|axis of symmetry|maximum|minimum|domain|range|period|amplitude|mean|median|mode|asymptote|discriminant|determinant|magnitude|(?:dot|cross) product)s?';
@@ -38,6 +38,11 @@ const FOLLOW_UP_OPERATION = [
 ].join('|');
 
 const FOLLOW_UP_OPERATIONS: Modifier[] = [
+  [`(?<!solv.*) and (?:then |also )?${ASK} the (?:solution|root)s?${CLAUSE_END}`, ''],
+  [
+    `[.,] (?:and |then |now |also )+(?:${ASK} )?the [a-z]+ of (?:that|the ${ANSWER})${CLAUSE_END}`,
+    '',
+  ],
   [
     String.raw` and (?:then )?(?:solve|evaluate it)\.?$(?<=^(?:factor|expand|find the derivative) [^=]*)`,
     '',
@@ -66,7 +71,7 @@ const OPERATIONS_ON_RESULTS: Modifier[] = [
   [`(?<=${ASK} the ${QUANTITY}) (?:of|from) (?=the ${QUANTITY})`, ' and '],
   [String.raw`the (inverse|transpose|integral) of (?=the \1 of )`, ''],
   [String.raw`(?<=${ASK} )the sum of (?=[\d.]+ ?[*×÷] ?[\d.]+${CLAUSE_END})`, ''],
-  ['(?<=的[解根])的[和积差]', ''],
+  ['(?<=的[解根]|特征值)的[和积差]', ''],
 ];
 
 const PARTS_AND_CONCEPTS: Modifier[] = [
@@ -80,6 +85,7 @@ const PARTS_AND_CONCEPTS: Modifier[] = [
     `(?<=(?:${ASK}|evaluate|simplify) )(?:only )?the (?:${EXPRESSION_PART} (?:in|of)|${CONTAINED_PART} in|fraction(?:al)? part of) (?:the logarithm )?${BEFORE_MATH}(?!(?:(?! if | when )[^=])*=)`,
     '',
   ],
+  [`(?<=(?:${ASK}|evaluate|simplify) )the (?:numerator|denominator) (?:in|of) `, ''],
   [`(?<=${ASK} )the (?:exponent|power|base)s? (?:in|of) (?=the prime factori)`, ''],
   [`${ASK} the (?:exponent|power) of (?=[\\d.]+ in scientific)`, 'write '],
   [`(?:${ASK} the|what|which) ${CONCEPT} (?:is used|used|can you use|do you use) (?:to|in) `, ''],
@@ -99,7 +105,7 @@ const OTHER_OBJECTS: Modifier[] = [
   [`(?<=${ASK} )the (?:next|previous) (?:term|number|value)(?: to |${NOUN_LINK})`, ''],
   [`(?<=${ASK} )(?:a number (?:above|below)|about) ${BEFORE_MATH}`, ''],
   [
-    `(?:${ASK}|write) (?:(?:a )?different|another|an example of an?) (?:fraction|expression|equation|number)s? (?:for|equal to|equivalent to|with the (?:same )?solution(?: as)?) `,
+    `(?:${ASK}|write) (?:(?:a )?different|another|an example of an?|an(?= equation with)) (?:fraction|expression|equation|number)s? (?:for|equal to|equivalent to|with the (?:same )?solution(?: as)?) `,
     '',
   ],
   [

@@ -1,7 +1,3 @@
-import { correctSpelling } from './correct-spelling';
-import { removeInertClauses } from './inert-clauses';
-import { removeNarrative } from './narrative';
-
 /** A pattern of whole words, and the plainer words that replace each of its matches. */
 type Rewording = readonly [source: string, replacement: string];
 
@@ -40,6 +36,10 @@ const VERB_REWORDINGS: Rewording[] = [
     `${CLAUSE_START}(?:now(?! that)|first|next|also|can you(?: also)?|try to|try and),? (?=[a-z]{3})`,
     '',
   ],
+  ...['solve', 'evaluate', 'calculate', 'compute', 'differentiate', 'integrate', 'divide'].map(
+    (verb): Rewording => [`^${verb.slice(0, -1)}ing`, verb],
+  ),
+  ['^(simplify|factor|expand|find|add|subtract|multiply|convert|round)ing', '$1'],
   ['make use of|apply', 'use'],
   ['making use of|by (?:using|applying|means of|use of)|applying|according to', 'using'],
   [`(?<=^|[.:,] |and |then |to )(?:determine|compute|obtain|work out)(?= )`, 'find'],
@@ -128,7 +128,10 @@ const REQUEST_REWORDINGS: Rewording[] = [
   ],
   ['find a value of [a-z] that makes the expressions (?:equivalent|equal)', 'solve'],
   ['without (?:using )?(?:0 or |zero or )?negative exponents', 'with positive exponents'],
-  ['find the exact answer in simpl(?:ified|est) form|simplify or solve', 'solve'],
+  [
+    'find the exact answer in simpl(?:ified|est) form|simplify or solve(?:, whichever is appropriate)?',
+    'solve',
+  ],
   [`use this to (?=${VERB})`, ''],
   [
     'practice clearing the (?:denominator|fraction)(?:s|\\(s\\))?(?: as a first step)?|clear the fractions by first multiplying both sides by the LCD',
@@ -226,7 +229,7 @@ const EXTRA_SPACES = / +(?=[ .,:](?![\d.]))/g;
 export function restateRequest(text: string): string {
   const reworded = REWORDINGS.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    removeInertClauses(removeNarrative(correctSpelling(text.replace(ANSWER_LINE, '$1')))).trim(),
+    text.replace(ANSWER_LINE, '$1'),
   );
   return reworded.replace(INNER_QUESTION_MARK, ': ').replace(EXTRA_SPACES, '').trim();
 }

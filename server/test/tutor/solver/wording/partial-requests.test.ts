@@ -4,6 +4,7 @@ import { getSolveResult } from '../solver-helpers';
 const PARTIAL_REQUESTS: Record<string, string[]> = {
   'a follow-up operation': [
     'Solve 2x+3=7 and then double the answer',
+    'Solve 2x+1=9 and then triple what you get',
     'Solve 2x=8 and find its square root',
     'Solve 2x+3=7. Then square root it.',
     'Calculate 12*4 and then divide the answer',
@@ -25,6 +26,7 @@ const PARTIAL_REQUESTS: Record<string, string[]> = {
   ],
   'a part of an expression': [
     'Find the base of 2^5',
+    'Calculate the numerator of 1/4 + 1/5',
     'In 2^5 what is the exponent?',
     'Find the index of root(27,3)',
     'Find the radical in 2+√9',
