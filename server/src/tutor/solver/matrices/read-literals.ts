@@ -15,7 +15,7 @@ const MAX_COLUMN_COUNT = 6;
 
 const NUMBER = String.raw`(?:\d*\.?\d+(?:/\d+)?|\(-?\d+/\d+\))`;
 /** A rational multiple of π or of a square root. */
-const IRRATIONAL = String.raw`(?:\(?[-\d/]*(?:sqrt\(\d+\)|π)(?:\)?/\d+)?\)?|\(\([-\d]*sqrt\(\d+\)\)/\d+\))`;
+const IRRATIONAL = String.raw`(?:\(?[-\d/]*(?:sqrt\(\d+\)|√\d+|π)(?:\)?/\d+)?\)?|\(\([-\d]*sqrt\(\d+\)\)/\d+\))`;
 const ENTRY = String.raw`\s*[-+]?\s*(?:${NUMBER}|${IRRATIONAL})\s*`;
 const LIST = `${ENTRY}(?:,${ENTRY})+`;
 const SPACED_ROW = String.raw` ?-?[\d./]+(?: +-?[\d./]+)+ ?`;

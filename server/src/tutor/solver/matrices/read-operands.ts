@@ -31,7 +31,7 @@ const SCALED_DEFINITION =
   /(?<=\b[A-Z] ?= ?)\((?<factor>-?1\/\d+)\) +(?<literal>m_\d+)(?= *(?:[.,;]|and|$))/g;
 /** Next to an operator or an unnamed literal, "x = m_0" is only a part of an equation. */
 const DEFINITION =
-  /(?<![\w^])(?<![-+*×·] ?)(?<!(?<!= *)\bm_\d+ +)(?!m_\d)(?<name>[a-z](?:_\d)?)\s*=\s*(?<literal>m_\d+)(?!\d|\s*[*×^]|\s*(?:[-+]\s*[\d./]*\s*)?m_)/gi;
+  /(?<![\w^])(?<![-+*×·] ?)(?<!(?<!= *)\bm_\d+ +)(?!m_\d)(?<name>[a-zα-γ](?:_\d)?)\s*=\s*(?<literal>m_\d+)(?!\d|\s*[*×^]|\s*(?:[-+]\s*[\d./]*\s*)?m_)/gi;
 
 const IDENTITY = /(?<![a-z\\])I(?: ?_?([2-5]))(?![\d,])|(?<=[-+=\d] ?)I(?![A-Za-z\d]| ?=)/g;
 

@@ -193,7 +193,10 @@ export function findRelatedValues(problem: Problem): MethodResult | null {
 
   if (x && y) {
     const [name = 'θ', ...others] = new Set(expressions.flatMap(getVariables));
-    const targets = [...expressions, ...listNamedTargets(prose, createVariable(name))];
+    const namedTargets = listNamedTargets(prose, createVariable(name)).filter(
+      (target) => !expressions.some((expression) => isWrittenAlike(expression, target)),
+    );
+    const targets = [...expressions, ...namedTargets];
     const isPlain =
       statements.length + others.length + quadrants.length === 0 &&
       !containsVariable(createSum([x, y]));

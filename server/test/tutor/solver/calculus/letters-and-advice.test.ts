@@ -13,6 +13,7 @@ test.each([
   ['At what rate is y = x^3 changing when x = 1?', '3'],
   ['What happens to (2x + 1)/x as x -> ∞?', '2'],
   ["Find an antiderivative F with F'(x) = f(x) and F(0) = 1. f(x) = 4x", 'F(x) = 2x² + 1'],
+  ['Find dy if y = x^3', '3x² · dx'],
   ['Evaluate by differentiation: lim_(x->0) (e^(2x) - 1)/x', '2'],
   ['Use the identity sin^2 x + cos^2 x = 1 to evaluate ∫_0^(π/2) cos^3 x dx', '2/3'],
   ['Differentiate x^4. Throughout, name the rules you use. No need to simplify.', '4x³'],
@@ -22,6 +23,7 @@ test.each([
 });
 
 test.each([
+  'Find the second differential of y = x^3',
   'Differentiate w = st^2',
   "Find L(2) and L'(2)",
   'Use sin x = cos x to evaluate ∫ sin x dx',

@@ -47,7 +47,7 @@ test.each([
 test.each([
   'Solve 2x + 3y = 6 for x and find the y-intercept',
   'Solve x^2 + y = 4 for y and find the vertex',
-  'Find the slope of y = 2x + 1 and a point on the line',
+  'Find the slope of y = 2x + 1 and its angle of inclination',
 ])('a request with an unsupported part is refused: %s', (text) => {
   expect(getSolveResult(text).status).toBe('unsupported');
 });

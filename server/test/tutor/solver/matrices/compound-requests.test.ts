@@ -28,6 +28,8 @@ test.each([
   ['Find the angle between <1, 2> and <3, 0> to the nearest degree', ['63']],
   ['u = <1, 2>, v = <4, -2>. Find u · v and decide whether they are orthogonal', ['0', 'true']],
   [`${PAIR}. Find AB and BA. Are they equal?`, ['[[5, 2], [1, 1]]', '[[3, 6], [1, 3]]', 'false']],
+  ['Let α = (1, 2, 0) and β = (3, 1, 4). Find the dot product of α and β', ['5']],
+  ['u = (√2, 1), v = (√2, 3). Find u · v', ['5']],
   ['Row reduce [[1, 3], [2, 6]] and find its rank', ['[[1, 3], [0, 0]]', '1']],
   ['Use row reduction to find the rank of [[1, 3], [2, 6]]', ['1']],
 ])('%s gives %j', (text, expected) => {

@@ -134,7 +134,10 @@ function isSupportedCurve(
   const { lines, notations, asksForDifferential } = wording;
   const isPolar = name === 'r' && variable === 'θ';
   if (isPolar && (wording.asksForSlope || lines.length > 0)) return false;
-  if (asksForDifferential && (wording.hasKeyword || lines.length + notations.length > 0))
+  if (
+    asksForDifferential &&
+    (wording.hasKeyword || lines.length + notations.length + wording.wordOrders.length > 0)
+  )
     return false;
   const namesForm = wording.expandsFirst || wording.isFactored || wording.isUnsimplified;
   return curve.kind === 'explicit' || !(namesForm || asksForDifferential);

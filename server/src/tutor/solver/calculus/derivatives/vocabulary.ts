@@ -8,7 +8,7 @@ const METHOD_STEMS =
   'deriv|differenti|diferencial|tangent|normal(?! dist)|lineari[sz]|linealiza|aproximacion lineal|linear approx|gradient';
 const SLOPE_WORDING = String.raw`slope (?:function|at |of (?:the (?:curve|graph|function|circle|ellipse|hyperbola|parabola)|[fgh]\(|y ?=.* (?:at|when) ))`;
 const RATE_WORDING =
-  'rate of change|first princ|(?:how fast|at what rate) is [yf]|how steep is the (?:graph|curve)';
+  '\\bdy (?:if|for|wh|given)|rate of change|first princ|(?:how fast|at what rate) is [yf]|how steep is the (?:graph|curve)';
 /** A prime, "/dx", "D_x" or "f^(4)(". */
 const NOTATION_SYMBOLS = String.raw`[a-z)\]]['‴]|\/\(?d[a-zα-ορ-ω]|D_[a-z]|[fgh] ?\^\(*\d+\)*\(`;
 const CHINESE_AND_HINDI_STEMS = '导|微分|切线|法线|线性近似|अवकल|स्पर्श|अभिलंब|रैखिक सन्निकटन';
@@ -59,7 +59,7 @@ export const DERIVATIVE_KEYWORD = compileClause(
   '(?<!average )(?:instantaneous )?rate of change|razón de cambio instantánea|(?:隐函数的?)?(?:导函数|导数|求导)|(?:अस्पष्ट )?(?:अवकलज|अवकलन)',
 );
 export const DIFFERENTIAL_KEYWORD = compileClause(
-  String.raw`differentials?(?: d[yf](?![a-z/]))?(?! equation)|diferencial(?: dy(?!/))?|微分(?: ?dy(?!/))?|अवकल(?= |$)`,
+  String.raw`differentials?(?: d[yf](?![a-z/]))?(?! equation)|(?<=^|find |compute )dy(?= (?:if|for|when|where|given) )|diferencial(?: dy(?!/))?|微分(?: ?dy(?!/))?|अवकल(?= |$)`,
 );
 export const SLOPE = compileClause(
   '(?:slopes?|gradients?) (?:of|for) (?:the |a )?(?:tangent lines?|lines? tangent|tangents?|curve|graph|function|circle|ellipse|hyperbola|parabola)',
