@@ -22,7 +22,8 @@ const ARITHMETIC_WORDS = createInstruction(
    pair, pairs, pair of integers, numerical, exponential expression, arithmetic, power, powers, root, roots, indicated, operation, operations,
    properties of zero, decimal, mixed fractions, for, to its lowest term, to lowest term, cancel, cancel down, cancel as many factors as possible,
    reduce to standard form, reducing the powers of 10, first, cancelling, canceling,
-  as much as possible, raise, extract, power of 10, by the given power of 10,
+  as much as possible, put, bring, to its simplest form,
+ raise, extract, power of 10, by the given power of 10,
    fracción, fracciones, orden de las operaciones, jerarquía de operaciones, 分数, 脱式, भिन्न`,
 );
 

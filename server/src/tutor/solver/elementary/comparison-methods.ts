@@ -16,7 +16,7 @@ const readComparisonPhrases = createPhraseReader([
   ORDER,
   COMPARED_NUMBER_WORDS,
   createInstruction(
-    `enter, shaded, in order that, so that, resulting, inequality, is a true statement, fill in,
+    `which, decide, belongs, goes, enter, shaded, in order that, so that, resulting, inequality, is a true statement, fill in,
    fill, insert, place, replace, correct, appropriate, proper, symbol, symbols, sign, signs,
    relation, relationship, either, in place of, between, make, statement, statements, sentence,
    true, a, an, box, boxes, blank, blanks, space, spaces, circle, comma, out of, in, to, completa,
@@ -32,6 +32,7 @@ const SYMBOL_LIST = new RegExp(
 const RELATION_QUESTION =
   /^(?:decide |determine )?(?:if|whether) [a-z1 ]+ (?:is (?:(?:(?:greater|less) than|equal to),? (?:or )?){3}[a-z ]+|(?:is|are) (?:equivalent|equal)(?: or not)?(?=\. ))/i;
 const SYMBOL_WORD = /\b(?:symbol|sign|insert|replace)/i;
+const SYMBOL_QUESTION = /which (?:symbol|sign) (?:belongs|goes) between/i;
 const BLANK = / ?[_○◯] ?| (?:\?|\.{3}) /;
 
 /** Writes `relation` with ≠, ≤ or ≥ when `symbols` offers only these. */
@@ -45,7 +46,7 @@ function chooseOfferedSymbol(relation: Relation, symbols = '='): Relation {
 /** "5 _ 7" and "Compare 3/4 and 2/3". */
 export function compareNumbers(problem: Problem): MethodResult | null {
   const symbols = SYMBOL_LIST.exec(problem.text)?.[0];
-  if (!symbols && !/[_○◯?]|compar|比|तुलना/i.test(problem.text)) return null;
+  if (!symbols && !/[_○◯?]|compar|between|比|तुलना/i.test(problem.text)) return null;
   const reading = readComparisonPhrases(
     problem.text
       .replace(SYMBOL_LIST, ' ')
@@ -55,7 +56,11 @@ export function compareNumbers(problem: Problem): MethodResult | null {
   );
   const { remainder } = reading;
   const hasBlank = BLANK.test(remainder);
-  if (!hasBlank && !reading.hasInstruction(COMPARE) && !(symbols && SYMBOL_WORD.test(problem.text)))
+  if (
+    !hasBlank &&
+    !reading.hasInstruction(COMPARE) &&
+    !(symbols ? SYMBOL_WORD : SYMBOL_QUESTION).test(problem.text)
+  )
     return null;
   const sides = hasBlank ? remainder.split(BLANK) : splitList(remainder);
   // In "3 + _ - 2" the blank is an operand, and "101_2" is a number with its base.

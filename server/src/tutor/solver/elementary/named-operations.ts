@@ -44,6 +44,12 @@ const ROOT_METHOD = createTemplateMethod(
   },
 );
 
+/** Normalization has already written the root of "the positive square root of 0.49" as a sign. */
+const PRINCIPAL_ROOT_METHOD = createTemplateMethod(
+  ['(?:positive|principal|non-?negative) √{radicand}'],
+  ({ radicand }, problem) => evaluateExpression(createRoot(parseNumeral(radicand).node), problem),
+);
+
 const ABSOLUTE_VALUE_METHOD = createTemplateMethod(
   ['absolute values?(?: of)? {operand}'],
   ({ operand = '' }, problem) => {
@@ -122,6 +128,7 @@ const REPEATED_ADDITION_METHOD = createTemplateMethod(
 /** Operations that a heading names, before their operand: "Find the cube root of: 512". */
 export const NAMED_OPERATION_METHODS: TextMethod[] = [
   ROOT_METHOD,
+  PRINCIPAL_ROOT_METHOD,
   POWER_METHOD,
   ORDINAL_POWER_METHOD,
   REPEATED_ADDITION_METHOD,

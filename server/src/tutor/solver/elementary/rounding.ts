@@ -20,7 +20,7 @@ import { readStatedNumeral } from './stated-number';
 const readPhrases = createPhraseReader([
   ...OPERATION_INSTRUCTIONS,
   createInstruction(
-    `round, approximate, correct, round off, rounded, rounding, number, numbers, whole number, decimal, off, in the following,
+    `round, approximate, a number line, to help you, correct, round off, rounded, rounding, number, numbers, whole number, decimal, off, in the following,
      round to the indicated place value, to the specified position, to the position, to the place, to the indicated place,
      method of rounding, method of rounding whole numbers, rounding whole numbers, to, decimals, whole numbers, roots, indicated, each of, rational, irrational, redondea, redondear, redondee, aproxima, aproximar, número,
      四舍五入, 四舍五入法, पूर्णांकित, सन्निकटित, सन्निकटन`,
@@ -126,7 +126,8 @@ export function roundByText(problem: Problem): MethodResult | null {
   if (problem.decimalPlaces !== null) {
     const numeral = /\d(?:\.{3}|…)/.test(text)
       ? readRoundedNumeral(derivation, readPhrases(text).remainder, problem.decimalPlaces)
-      : (readNumeralText(text.replace(CURRENCY_SIGN, '')) ?? readStatedNumeral(text, problem));
+      : (readNumeralText(readPhrases(text).remainder.replace(CURRENCY_SIGN, '')) ??
+        readStatedNumeral(text, problem));
     return numeral && roundNumeral(numeral, -problem.decimalPlaces, problem);
   }
   if (!ROUNDING_KEYWORD.test(text)) return null;

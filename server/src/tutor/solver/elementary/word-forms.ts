@@ -70,7 +70,7 @@ function evaluateOperation(
 }
 
 const OPERATION_KEYWORD =
-  /\b(?:of|add|sums?|additions?|subtract|take|multiply|divided?|less|than|by|to|from|between|twice|halve|double|triple|how|times|among|dividend|makes?)\b/i;
+  /\b(?:of|add|sums?|additions?|subtract|take|multiply|divided?|less|than|by|to|from|between|twice|halve|double|triple|how|times|among|into|dividend|makes?)\b/i;
 const TRANSLATION_REQUEST =
   /^translate [a-z ]*?and (?:then )?simplify(?: it)?(?: if possible)?[.:, ]*(?:find )?/i;
 const QUESTION = new RegExp(

@@ -6,7 +6,7 @@ import { DESCRIBED_GCF_LCM_METHOD, GCF_LCM_METHOD } from './gcf-lcm';
 import { MULTIPLES_METHOD } from './multiples';
 import { NUMBER_LIST_METHODS } from './number-lists';
 import { PERFECT_POWER_METHODS } from './perfect-powers';
-import { PRIMALITY_METHOD } from './primality';
+import { testPrimality } from './primality';
 import { SELECT_NUMBERS_METHOD } from './select-numbers';
 
 export const FACTORS_AREA: Area = {
@@ -16,7 +16,7 @@ export const FACTORS_AREA: Area = {
     DESCRIBED_GCF_LCM_METHOD,
     ...PERFECT_POWER_METHODS,
     ...FACTORIZATION_METHODS,
-    PRIMALITY_METHOD,
+    testPrimality,
     MULTIPLES_METHOD,
     ...DIVISIBILITY_METHODS,
     ...NUMBER_LIST_METHODS,

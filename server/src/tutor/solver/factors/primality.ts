@@ -4,10 +4,12 @@ import { createYesNoAnswer } from '../core/answers';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createFact } from '../core/facts';
+import { getAnswer, joinAnswers } from '../core/join-answers';
+import type { MethodResult, Problem } from '../core/method';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { createRemainderFact } from './divisibility';
-import { WHOLE_NUMBER_WORDS } from './factorization';
+import { factorIntoPrimes, WHOLE_NUMBER_WORDS } from './factorization';
 import {
   createRange,
   formatNumbersTex,
@@ -61,10 +63,10 @@ export function addPrimalitySteps(
   return 'prime';
 }
 
-export const PRIMALITY_METHOD = createPhraseMethod(
+const PRIMALITY_METHOD = createPhraseMethod(
   { required: [PRIME, COMPOSITE], optional: [WHOLE_NUMBER_WORDS, QUESTION_WORDS] },
   (reading, { learner, sourceText }) => {
-    const number = parseWholeNumber(reading.remainder.replace(/ is$/, ''));
+    const number = parseWholeNumber(reading.remainder.replace(/ (?:is|as)$/, ''));
     const isQuestion =
       /\b(?:is|es|or|are)\b|是|है/i.test(sourceText) &&
       !/what is|find (?!wh|if|out)/i.test(sourceText);
@@ -82,3 +84,23 @@ export const PRIMALITY_METHOD = createPhraseMethod(
     return { derivation, topicIds: ['factors-and-primes'], answer };
   },
 );
+
+const FACTORIZATION_REQUEST =
+  /[.,?] (?:and )?if (?:it is |the number is )?composite,? (?:then )?(?:write|find|give) (?:its|the) prime factori[sz]ation/i;
+
+/** Tests a number for primality, and factors a composite one when the request goes on to ask for that. */
+export function testPrimality(problem: Problem): MethodResult | null {
+  const text = problem.text.replace(FACTORIZATION_REQUEST, '');
+  const sourceText = problem.sourceText.replace(FACTORIZATION_REQUEST, '');
+  const result = PRIMALITY_METHOD({ ...problem, text, sourceText });
+  if (!result || text === problem.text) return result;
+  const factorization = factorIntoPrimes(parseWholeNumber(/\d+/.exec(text)?.[0]), problem);
+  if (!factorization || factorization.derivation.steps.length === 1) return result;
+  const { derivation } = result;
+  derivation.addSteps(
+    factorization.derivation.steps.map((step, index) =>
+      index ? step : { ...step, relation: 'start' },
+    ),
+  );
+  return { ...result, answer: joinAnswers([getAnswer(result), getAnswer(factorization)]) };
+}

@@ -31,7 +31,7 @@ import {
 import { TO_DECIMAL, TO_FRACTION, TO_MIXED_NUMBER, TO_PERCENT } from './target-forms';
 
 export const CONVERT = createInstruction(
-  `convert, change, rename, for, long division, to write, to express, to convert, where p and q are integers,
+  `convert, put, change, rename, for, long division, to write, to express, to convert, where p and q are integers,
    where a and b are integers, rewrite, turn, number, numbers, all fractions, convierte, convertir, pasa, transforma,
    use repeating decimals, be sure to reduce, repeating bar, bar notation, if it repeats, notation, simple, a calculator, to, (in which no proper fractions appear), or complex decimal number, translate, translate the name, complex decimal, complex decimals, and complex decimals, rational number, rational numbers, fractional numbers,
    número, बदलिए, बदलो, बदलें`,

@@ -66,6 +66,9 @@ const TEMPERATURE_FORMULA = new RegExp(
 );
 /** In "1 cup of milk contains 8 g of protein" the first amount only names the portion. */
 const PORTION = /^1 [a-z]+ of [a-z]+ (?=contains .*\. convert this )/i;
+/** "c" is the cup only beside another US volume. */
+const CUP_ABBREVIATION =
+  /(?<=\d )c\b(?=.*\b(?:oz|pt|qt|gal|tbsp))|(?<=\b(?:oz|pt|qt|gal|tbsp)\b.* )c$/;
 /** In a story these words may change the amount. */
 const OPERATION_WORD =
   /\b(?:half|halves|twice|double[sd]?|triple[sd]?|each|every|per|cuts?|more|less|than|times|rest|left|both|back|round trip|difference|change|rise|drop|increase|decrease|mitad|doble|cada|mas|menos)\b/i;
@@ -142,6 +145,7 @@ function readPlainConversion(problemText: string): Conversion | null {
     .replace(HEADING, '')
     .replace(REDUNDANT_NOUN, '')
     .replace(PORTION, '')
+    .replace(CUP_ABBREVIATION, 'cup')
     .replace(/(?<=[.:] .*\d ?[a-z]+) _$/i, '')
     .replace(/\((\d+ \d+\/\d+)\) ?/, '$1 ');
   const quantities = findQuantities(text);

@@ -51,6 +51,7 @@ test.each([
 
 test.each([
   ['Fill in the blank with = or ≠. 2/3 __ 5/9', '2/3 ≠ 5/9'],
+  ['Decide which symbol belongs between 7/4 and 1.7', '7/4 > 1.7'],
   ['Compare: 1/2, -3, 0.5', '−3 < 1/2 = 0.5'],
 ])('compares numbers: %s', (text, expected) => {
   expect(getSolution(text, { grade: '4' }).answer.text).toBe(expected);

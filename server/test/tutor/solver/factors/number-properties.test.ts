@@ -20,6 +20,10 @@ test.each([
 
 test.each([
   ['How many factors does 28 have?', '6'],
+  [
+    'Is 57 prime or composite? If it is composite, write its prime factorization.',
+    'Composite; 3 × 19',
+  ],
   ['Are 9 and 20 relatively prime?', 'Yes'],
   ['Find the common factors of the following pairs of numbers. 18 and 27', '1, 3, 9'],
 ])('answers a question about factors: %s', (text, expected) => {

@@ -62,6 +62,7 @@ test('the steps name several weeks and days in the plural', () => {
 
 test.each([
   ['Find 2/3 of 2 hours in minutes', '80 min'],
+  ['3 qt = __ c', '12 cups'],
   ['2 h = __ min = __ s', '120 min; 7200 s'],
   ['Convert 170 cm to feet and inches', '≈ 5 ft 6.93 in'],
   ['27 months = __ years __ months', '2 years 3 months'],
