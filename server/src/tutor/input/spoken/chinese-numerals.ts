@@ -27,7 +27,7 @@ const NUMERAL = new RegExp(String.raw`(?<![\d第点]|${NUMERAL_CHARACTER}|分之
 
 /** A one-character numeral is a number only before an operator, a unit or the end of a phrase. */
 const NUMBER_CONTEXT_AFTER =
-  /^(?:$|[^\u4e00-\u9fff]|[加减乘除的和与是比倍度米克吨升秒]|[等大小]于|不等|次[方幂](?!程)|[厘毫千分]米|[千毫]克|公[里斤]|毫升|小时|分钟|平方|立方|[左右]?括号|根号|元(?![一二三]次|方程))/;
+  /^(?:$|[^\u4e00-\u9fff]|[加减乘除的和与是比倍度米克吨升秒]|再[加减乘除]|[等大小]于|不等|次[方幂](?!程)|[厘毫千分]米|[千毫]克|公[里斤]|毫升|小时|分钟|平方|立方|[左右]?括号|根号|元(?![一二三]次|方程))/;
 /** These continue a numeral into a term: 十六进制, 十万位, 十二边形. */
 const TERM_SUFFIX = /^(?:进制|分?位|分之|边形|面体|年级|点)/;
 /** These form a word with a following 一: 统一, 唯一. */

@@ -12,6 +12,7 @@ import { COMPARISON_REWRITES } from './rewrites/comparisons';
 import { CONDITION_REWRITES } from './rewrites/conditions';
 import { HEADING_REWRITES } from './rewrites/headings';
 import { MODIFIER_REWRITES } from './rewrites/modifiers';
+import { compileEvidence, HAN } from './rewrites/patterns';
 import { QUESTION_REWRITES } from './rewrites/questions';
 import { REFERENCE_REWRITES } from './rewrites/references';
 import { ROUNDING_REWRITES } from './rewrites/rounding';
@@ -19,7 +20,7 @@ import { SYNONYM_REWRITES } from './rewrites/synonyms';
 import { TYPOGRAPHY_REWRITES } from './rewrites/typography';
 
 export const CHINESE_GLOSSARY: Glossary = {
-  evidence: /\p{Script=Han}/u,
+  evidence: compileEvidence(HAN),
   // Each group relies on the wording that the groups before it leave.
   preparations: [
     ...TYPOGRAPHY_REWRITES,

@@ -1,5 +1,6 @@
 import type { Glossary } from '../glossary';
 import { HEADING_REWRITES } from './rewrites/headings';
+import { compileEvidence, HAN } from './rewrites/patterns';
 import { TYPOGRAPHY_REWRITES } from './rewrites/typography';
 
 /**
@@ -7,7 +8,7 @@ import { TYPOGRAPHY_REWRITES } from './rewrites/typography';
  * order, for the readers that know Chinese, and removes only a heading or an answer blank.
  */
 export const CHINESE_HEADING_REMOVAL: Glossary = {
-  evidence: /^\p{sc=Han}{2,20}[.:!].*\p{sc=Han}|^试|[是为] ?(?:_|\( *\))/u,
+  evidence: compileEvidence(String.raw`^${HAN}{2,20}[.:!].*${HAN}|^试|[是为] ?(?:_|\( *\))`),
   preparations: [
     ...TYPOGRAPHY_REWRITES,
     ...HEADING_REWRITES,

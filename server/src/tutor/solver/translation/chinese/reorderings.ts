@@ -30,13 +30,14 @@ const OBJECTS: Rewrite[] = [
   [new RegExp(`^([^⟪⟫求:]+) (⟪(?:write|convert)⟫)`, 'g'), '$2 $1'],
 ];
 
+/** Removes the marks, and the articles, prepositions and punctuation that are left over. */
 const ENGLISH_USAGE: Rewrite[] = [
   [/求/g, 'find'],
   [MARK, ''],
   [/\b(?:the )+(?=the\b|its\b)|(?<=\b(?:its|their) )the /g, ''],
   [/\b(?:of )?the(?= ?[.,:;]|$)/g, ''],
   [/\bof (?=through|from|bounded|parallel|perpendicular|at\b|when\b)/g, ''],
-  [/(?<=\b(?:distance|angle)) of\b/g, ' between'],
+  [/(?<=\bthe (?:distance|angle)) of\b/g, ' between'],
   [
     /(?<=\bthe (?:circle|sphere|square|cube|rectangle|triangle|line|sector)) of (?=the [a-z ]+ is )/g,
     ' where ',
@@ -68,10 +69,15 @@ const REFUSALS: Rewrite[] = [
   createRefusal(String.raw`(?:sum|difference|product|quotient) of [\d.]+(?:[-+×÷][\d.]+){2,}\W*$`),
 ];
 
-export const REORDERINGS: readonly Rewrite[] = [
+/** Puts one space around each particle and after each clause, as the patterns above expect. */
+const SPACING: Rewrite[] = [
   [/[的求把]/g, ' $& '],
   [/(?<=[⟧⟫]|[a-z]{3}) ?([,:.])(?![ \d])|(?<=[⟧⟫]) ?([,:])/g, '$1$2 '],
   [/,(?=\s*⟦)/g, ', '],
+];
+
+export const REORDERINGS: readonly Rewrite[] = [
+  ...SPACING,
   UNLISTED_COMPOUND,
   ...POSSESSIVES,
   ...INNER_POSSESSIVES,

@@ -31,6 +31,9 @@ export const FUNCTION_PHRASES: Phrases = {
   'has equal roots': '有两个相等的实[数]根, 有(重|等)根',
   'in degrees': '的度数',
   'the square of a number is': '(一个|某)数的平方(等于|是|为)',
+  'by cofactor expansion along row 1': '按第(一|1)行展开',
+  'by cofactor expansion along column 1': '按第(一|1)列展开',
+  'over the rational numbers': '在有理数(范围|集)(内|中)',
   'over the real numbers': '在实数(范围|集)(内|中)',
   'over the complex numbers': '在复数(范围|集)(内|中)',
   'graph the solution on a number line':

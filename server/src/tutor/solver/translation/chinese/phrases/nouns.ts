@@ -59,7 +59,8 @@ const ALGEBRA_NOUNS: Phrases = {
   'complex number': '复数',
   equation: `[一元一次|一元二次|一次|二次|一元|简易|分式|整式|无理|根式|指数|对数|三角|绝对值|高次|双二次|线性]方程[式], 等式,
     [函数]解析式, [函数]表达式, 函数关系式`,
-  system: '[二元一次|三元一次|二元二次|二元|三元|线性|一次|非齐次线性|齐次线性]方程组',
+  system:
+    '联立方程[式|组], [二元一次|三元一次|二元二次|二元|三元|线性|一次|非齐次线性|齐次线性]方程组',
   inequality: '[一元一次|一元二次|一次|二次|分式|绝对值|指数|对数|无理|高次]不等式',
   'system of inequalities': '[一元一次]不等式组',
   'solution set': '解集',
@@ -160,6 +161,7 @@ const GEOMETRY_NOUNS: Phrases = {
   'top base': '上底',
   'bottom base': '下底',
   side: '边长',
+  sides: '三[条]边[长|的长]',
   edge: '棱长',
   leg: '(一|另一)[条]直角边[长|的长]',
   legs: '[两|两条]直角边[长|的长]',
@@ -188,7 +190,7 @@ const GEOMETRY_NOUNS: Phrases = {
 
 const COLLEGE_NOUNS: Phrases = {
   limit: '[函数|数列]极限, 极限[值]',
-  derivative: '[一阶]导[函]数, 微商',
+  derivative: '[一阶]导[函]数[值], 微商',
   'second derivative': '(二|2)阶(导数|导函数|微商)',
   'third derivative': '(三|3)阶导[函]数',
   'fourth derivative': '(四|4)阶导[函]数',

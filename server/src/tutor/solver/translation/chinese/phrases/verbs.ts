@@ -10,7 +10,7 @@ const VERBS: Phrases = {
   solve: '解[出|一解], 求解, 解答',
   simplify: '化简, 简化, 约简, 化到最简, 整理',
   reduce: '约分',
-  expand: '展开',
+  expand: '展开, 乘出',
   'remove the parentheses': '去[掉]括号',
   'combine like terms': '合并[同类项], 合并同类[二次]根式',
   'factor completely': '因式分解, 分解因式, 分解, 分解成因式',
@@ -29,7 +29,7 @@ const VERBS: Phrases = {
   differentiate: '求导',
   'fill in the blank': '填空[题|白], 填(一|1)填, 填数',
   check:
-    '检验, 验算, 验证, 验根, 检查, 写出(检验|验算)过程, 用(加法|减法|乘法|除法|交换(加数|乘数|因数)[的]位置的方法)(验算|检验)',
+    '检验, 验算, 验证, 验根, 检查, 写出(检验|验算)过程, 用(加法|减法|乘法|除法|交换律)(验算|检验)',
   determine: '判断, 判定, 判别, 讨论',
   convert: '[单位]换算, 单位(转换|互化)',
   divide: '[作|做]除法',

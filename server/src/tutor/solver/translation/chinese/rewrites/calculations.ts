@@ -18,6 +18,9 @@ function createRewrite(source: string, replacement: string): Rewrite {
 
 /** Writes calculations in words, such as 12与8的和除以4, in symbols. */
 export const CALCULATION_REWRITES: readonly Rewrite[] = [
+  [/^([\d.]+)比([\d.]+)[多大](?:多少|几|_)[?.]?$/g, '$1-$2'],
+  [/^([\d.]+)比([\d.]+)[少小](?:多少|几|_)[?.]?$/g, '$2-$1'],
+  [new RegExp(`^把(${NUMBER})平均分成(\\d+)份,每份(?=[是有](?:多少|几|_))`, 'g'), '($1)÷($2)'],
   [
     new RegExp(
       `^(${NUMBER})(?:是(${NUMBER})的(?:几|多少|_)倍|里面?有(?:几|多少|_)个(${NUMBER}))[?.]?$`,
@@ -26,7 +29,7 @@ export const CALCULATION_REWRITES: readonly Rewrite[] = [
     '($1)÷($2$3)',
   ],
   [
-    new RegExp(`(?<=^|^求)(${NUMBER})个(${NUMBER})(?:相加|连加)?(?:的和)?(?=是|\\.?$)`, 'g'),
+    new RegExp(`(?<=^|^求)(${NUMBER})个(${NUMBER})(?:相加|连加)?(?:的和|,和)?(?=是|\\.?$)`, 'g'),
     '($1)×($2)',
   ],
   ...OPERATIONS.map(({ operands: [first, second], result, symbol }): Rewrite => [
@@ -42,6 +45,11 @@ export const CALCULATION_REWRITES: readonly Rewrite[] = [
       `(($1)${symbol}($2))`,
     ),
   ),
+  // 再 applies its operation to the whole calculation before it.
+  ...OPERATIONS.map(({ verb, symbol }): Rewrite => [
+    new RegExp(`^([\\d.+×÷() -]+),?再${verb}(${NUMBER})(?=[=是]|等于|[?.]?$)`, 'g'),
+    `($1)${symbol}($2)`,
+  ]),
   ...OPERATIONS.map(({ verb, symbol }): Rewrite => [
     new RegExp(`(?<=\\))${verb}(?=[\\d(][^的]*$)`, 'g'),
     symbol,

@@ -1,5 +1,5 @@
 import type { Rewrite } from '../../glossary';
-import { compilePattern } from './patterns';
+import { compilePattern, HAN } from './patterns';
 
 /** Characters of praise, games and mascots. None names a number, an operation or a condition. */
 const SLOGAN_CHARACTERS =
@@ -13,13 +13,18 @@ const SLOGAN_CHARACTERS =
   晨今课业学温故知新固基础风想思念看瞧写做题目答案照样仿例来吧啦呀哟哦喽很最又既更也都还就全
   能会行要请定可以肯当是的得了着起过儿子头啊始出发`.replace(/\s/g, '');
 
+const ACTIVITY = '[想练试做看写赛算考]';
+const NOT_COMPARED = '(?<![最更谁较])';
+
 /** Words whose characters have a meaning in math when they stand apart. */
-const SLOGAN_WORDS =
-  `把口诀|[想练试做看写赛算考][一1][想练试做看写赛算考]|一(?:起|定|下|显|试|展)|数学|得数|结果|正确|直接|加油|自己|相信|先到|到家|成功|完成|口诀|补充完整|下列|下面|各题|
-  (?<=[算做又都全最得])对(?![吗不错数])|(?<![最更谁较])小(?![数于的])(?=\\p{sc=Han})|(?<![最更谁较])大(?![小于约的])(?=\\p{sc=Han})|比拼|比赛|第一(?:名|关)?(?![个步位])|[计口]?算`.replace(
-    /\s/g,
-    '',
-  );
+const SLOGAN_WORDS = [
+  '数学|得数|结果|正确|直接|加油|自己|相信|先到|到家|成功|完成|把?口诀|补充完整|下列|下面|各题',
+  `[计口]?算|${ACTIVITY}[一1]${ACTIVITY}|一[起定下显试展]|第一[名关]?(?![个步位])`,
+  '比拼|比赛|比比(?=[谁看])|(?<=我[会能])比',
+  '(?<=[算做又都全最得])对(?![吗不错数])',
+  `${NOT_COMPARED}小(?![数于的])(?=${HAN})`,
+  `${NOT_COMPARED}大(?![小于约的])(?=${HAN})`,
+].join('|');
 
 const SLOGAN = `(?:${SLOGAN_WORDS}|[${SLOGAN_CHARACTERS}])`;
 const CLAUSE_START = '(?<=^|[,.:;] ?)';
@@ -30,12 +35,13 @@ const NUMBER_KIND = '(?:有理数|实数|整数|分数|小数|整式|分式|多�
 const OPERATION =
   '(?:(?:加减乘除|加减|乘除|[加减乘除])法?(?:混合)?(?:运算|计算)?|(?:四则)?(?:混合)?(?:运算|计算))';
 
-/** Workbooks head their sums with slogans and titles, which no list of words can cover. */
+/** Workbooks head their exercises with slogans and titles, which no list of words can cover. */
 export const HEADING_REWRITES: readonly Rewrite[] = [
   [/,?你[能会]都?(?:全对|[算做]对|行)吗\?/g, '.'],
   [compilePattern(`^${NUMBER_KIND}的?${OPERATION}(?=[:.])`), '计算'],
+  // Beside a calculation with nothing to compare, 比一比 calls for a race.
   [/比[一1]比(?<=算.*|(?=.*[算看]))(?!.*(?:_ ?[\d(-]|[和与]))/g, ''],
-  [compilePattern(`${CLAUSE_START}(?=\\p{sc=Han}*算)${SLOGAN}{2,20}${CLAUSE_END}`), '计算'],
+  [compilePattern(`${CLAUSE_START}(?=${HAN}*算)${SLOGAN}{2,20}${CLAUSE_END}`), '计算'],
   [compilePattern(`${CLAUSE_START}${SLOGAN}{2,20}${CLAUSE_END}`), ''],
   [
     compilePattern(

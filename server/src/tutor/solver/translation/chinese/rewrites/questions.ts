@@ -12,27 +12,38 @@ const BLANK = '(?:多少|几|什么数?|何值|何数|多大|_)';
 const COPULA = `(?:分别|各)?(?:是|为|等于|得|(?<=(?:的|${THEN})${CLAUSE_CHARACTER}*)=) ?`;
 const MEASURE = '(?:积|长|径|高|宽)';
 
-/** "…是多少?" and "则x=_" ask as 求 does. */
-const BLANKS: Rewrite[] = [
-  [/^(\P{sc=Han}+)大约(?:是|等于|得)(?:多少|几|_)\??/gu, '估算:$1'],
+/** Gives each question a blank at its end, or its English wording. */
+const QUESTION_FORMS: Rewrite[] = [
+  [/^([a-z]) ?(?:=|是|等于)(?:多少|几)\??(?=[:,])/g, '求$1'],
+  [/= ?(?:多少|几)\??$/g, '=_'],
+  [compilePattern(`^(${MATH})大约(?:是|等于|得)${BLANK}\\??`), '估算:$1'],
   [/^_的([\d.%/()]+)是([\d./()]+?)\.?$/g, '$2 is $1 of what number?'],
   [/(?<=^|[,.:])试?问(?!题):?/g, '则'],
-  [/(?<=\p{sc=Han}[是为])[.:]?$/gu, '_'],
-  [compilePattern(`(?<=化成${HAN}+?)(?:是|为|得|应为|的结果是)?${BLANK}(?=[,.?;]|$)\\??`), ''],
+  [compilePattern(`(?<=${HAN}[是为])[.:]?$`), '_'],
+];
+
+const FINAL_BLANK = String.raw`${BLANK}(?=[,.?;]|$)\??`;
+const BLANK_WITH_UNIT = String.raw`${BLANK} ?(${HAN}+|[cdk]?m(?:\^[23])?)[?.]?`;
+
+/** "…是多少?" and "则x=_" ask as 求 does. */
+const BLANKS: Rewrite[] = [
+  [compilePattern(`(?<=化成${HAN}+?)(?:是|为|得|应为|的结果是)?${FINAL_BLANK}`), ''],
+  [compilePattern(`${CLAUSE_START}(${CLAUSE_CHARACTER}+?)${COPULA}${FINAL_BLANK}`), '求$1'],
   [
-    compilePattern(`${CLAUSE_START}(${CLAUSE_CHARACTER}+?)${COPULA}${BLANK}(?=[,.?;]|$)\\??`),
-    '求$1',
-  ],
-  [
-    compilePattern(
-      `${CLAUSE_START}(${CLAUSE_CHARACTER}*?${MEASURE})[是为有]${BLANK} ?(${HAN}+|[cdk]?m(?:\\^[23])?)[?.]?`,
-    ),
+    compilePattern(`${CLAUSE_START}(${CLAUSE_CHARACTER}*?${MEASURE})[是为有]${BLANK_WITH_UNIT}`),
     '求$1 in $2.',
   ],
+];
+
+const BARE_NOUN = String.raw`[^的\P{sc=Han}]+`;
+const ONE_CALCULATION = '^[^,与和]*[-+×÷][^,与和]*';
+
+/** A 求 that repeats another verb, or that only names the result of the calculation. */
+const REDUNDANT_VERBS: Rewrite[] = [
   [compilePattern(`(?:${THEN})(?=求)|(?<=求)[求:]`), ''],
   [/^求(?=计算|化简|分解因式|因式分解|把|将)(.*?)(?:的结果|,?结果)?(?=\.?$)/g, '$1'],
-  [/(?<=求[^求]+的\p{sc=Han}+),求(?=[^的\P{sc=Han}]+\.?$)/gu, '和'],
-  [/,求(?:结果|得数|[和差积商])(?=\.?$)/g, ''],
+  [compilePattern(`,求(?<=求[^求]+的${BARE_NOUN},求)(?=${BARE_NOUN}\\.?$)`), '和'],
+  [compilePattern(`,求(?:结果|得数|(?<=${ONE_CALCULATION},求)[和差积商])(?=\\.?$)`), ''],
 ];
 
 const DECISIONS: Rewrite[] = [
@@ -50,4 +61,9 @@ const DECISIONS: Rewrite[] = [
   [/^(?:判断|检验|验证)?([^,.:]+?)是(?:不是|否是|否为|否)/g, 'determine whether $1是'],
 ];
 
-export const QUESTION_REWRITES: readonly Rewrite[] = [...BLANKS, ...DECISIONS];
+export const QUESTION_REWRITES: readonly Rewrite[] = [
+  ...QUESTION_FORMS,
+  ...BLANKS,
+  ...REDUNDANT_VERBS,
+  ...DECISIONS,
+];

@@ -2,9 +2,9 @@ import type { Rewrite } from '../../glossary';
 import { compilePattern, HAN, MATH } from './patterns';
 
 const FOLLOWING =
-  '(?:下列|下面|以下|如下|下边|下述|下(?=[式题]))的?(?:各|每一?|这些|[两三几](?=[个道条]))?(?:[组个道]|条(?!件))?';
+  '(?:下列|下面|以下|如下|下边|下述|下(?=[式题]))的?(?:各|每一?|这些|[两三几](?=[个道条]))?(?:[组个道]|条(?!件)|对(?=向量))?';
 const GENERIC_NOUN =
-  '(?:有理数|实数|数(?![据列轴])|小?题目?|中的分?数|式子?|算式|代数式|[真假带百]?分数|小数|[指对]数式|对数(?=的)|指数幂|因式)';
+  '(?:有理数|实数|数(?![据列轴])|小?题目?|中的分?数|式子?|算式|代数式|[真假带百]?分数|(?:循环)?小数|繁分[式数]|[指对]数式|对数(?=的)|指数幂|因式)';
 /** The name of a root is generic when the math already has the radical sign. */
 const RADICAL_NOUN = '(?:算术)?[平立]?方?根(?![式号])(?=.*(?:sqrt|root|√|∛))';
 /** 下列 with its noun, if it kept one. */
@@ -42,7 +42,10 @@ const EXAMPLES: Rewrite[] = [
 ];
 
 /** "数字0.5" and "实数√3" name what the math shows. */
-const NUMBER_LABEL: Rewrite = [/(?<=^|[,求把将])(?:有理数|实数|数字?)(?=[-\d(√]|sqrt)/g, ''];
+const NUMBER_LABEL: Rewrite = [
+  /(?<=^|[,求把将])(?:有理数|实数|数字?)(?=[-\d(√]|sqrt)|(?:组合|排列)数(?=[CP]\()/g,
+  '',
+];
 
 /** "回答下列各题:" and "计算:" add nothing to an exercise that has its own question. */
 const GROUP_INSTRUCTION: Rewrite = [

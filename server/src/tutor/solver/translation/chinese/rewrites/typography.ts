@@ -18,6 +18,8 @@ export const TYPOGRAPHY_REWRITES: readonly Rewrite[] = [
   [/["「」《》]/g, ''],
   [compilePattern(` (?=${HAN})|(?<=${HAN}[,:]?) `), ''],
   [/、/g, ','],
+  [/(?<=多少|几|什么)[呀啊呢哦]/g, ''],
+  [/([fgh])\[([fgh]\([^()]*\))\]/g, '$1($2)'],
   [TEST_MARKS, ' '],
   [STARRED_EXERCISES, ''],
   [HINT, ' '],
