@@ -18,7 +18,7 @@ export const REQUEST_WORDS = {
   /** Names a function, where `parabola` alone can also name a conic. */
   quadratic: 'quadratic[s]',
   otherCurve:
-    'curve, polynomial, rational, absolute value, exponential, logarithmic, radical, square root',
+    'curve, polynomial, rational, exponential, logarithmic, radical, (absolute value|square root) (function|equation|graph)[s]',
   through: `through, pass, passes, passing, go, goes, going, contain, contains, containing, between, from, join[s], joining, connect[s], connecting, intersecting it, [1 ]end[ ]point[s], un extremo, 一个端点, एक सिरा,
     (point|also) on the (circle|graph|line|parabola), pasa, entre, 经过, 过, 之间, 间, गुज़रने, गुजरने, जाने, बीच`,
   origin: 'origin, origen, 原点, मूल बिंदु',

@@ -29,6 +29,7 @@ import {
   mapChildren,
 } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
+import { assertSupported } from '../core/assert-supported';
 import type { Derivation, StepContent } from '../core/derivation';
 import { countOccurrences } from '../core/inspect-line';
 import { readNumeral } from '../core/numeral';
@@ -144,6 +145,20 @@ function undoPower(derivation: Derivation, { base, exponent }: PowerNode, variab
 }
 
 /** Undoes the outermost operation of the left side, which holds the only occurrence of `variable`. */
+/** Tests for even roots, even powers and numbers, and for their sums, products and quotients. */
+function isNeverNegative(node: Expression): boolean {
+  if (node.kind === 'root') return node.index % 2 === 0;
+  if (node.kind === 'power') return readNumeral(node.exponent)?.value.divisible(2) === true;
+  return (
+    ['number', 'sum', 'product', 'quotient'].includes(node.kind) &&
+    getChildren(node).every(isNeverNegative)
+  );
+}
+
+function isNeverPositive(node: Expression): boolean {
+  return getTerms(node).every((term) => term.kind === 'negation' && isNeverNegative(term.operand));
+}
+
 function undoOperation(derivation: Derivation, variable: string): void {
   const { left, right } = getRelation(derivation);
   const otherTerm = getTerms(left).find((term) => !containsVariable(term, variable));
@@ -153,6 +168,10 @@ function undoOperation(derivation: Derivation, variable: string): void {
     return multiplySides(derivation, left.denominator, left.numerator, variable);
   if (left.kind === 'power') return undoPower(derivation, left, variable);
   if (left.kind === 'root') {
+    assertSupported(
+      left.index % 2 === 1 || !isNeverPositive(right),
+      'an even root that can be positive',
+    );
     const exponent = createRational(left.index);
     return addEquation(
       derivation,

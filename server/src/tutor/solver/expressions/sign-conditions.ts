@@ -163,6 +163,8 @@ export function simplifyUnderConditions(problem: Problem): MethodResult | null {
   const magnitudeCount = removeMagnitudes(derivation, condition, samples);
   // The simplification method reads positive variables itself, and follows more requests.
   if (magnitudeCount === 0 && !ORDER_SIGN.test(removeAssumptions(text))) return null;
+  // The rules do not add fractions with roots.
+  if (magnitudeCount === 0 && derivation.line.kind === 'sum') return null;
   if (magnitudeCount > 0) simplifyAlgebraically(derivation, { positiveVariables });
   if (!agreeAtSamples(expression, getCurrentExpression(derivation), samples)) return null;
   return {

@@ -13,6 +13,8 @@ import { containsRoot } from '../radicals/radicand';
 import { isRationalExpression } from '../rational-expressions/rules';
 import { SIMPLIFICATION_REQUESTS } from './instructions';
 
+const COMPLETION_REQUEST = /\bcomplete (?:the|each) (?:perfect )?square/i;
+
 /** Tests for a form that the rules are known to leave only when it is simplest. */
 function isRecognizedAsSimplest(expression: Expression): boolean {
   return getNodes(expression).every((node) => {
@@ -46,6 +48,7 @@ export function answerUnchangedExpression(
   const isRequested = SIMPLIFICATION_REQUESTS.some(problem.hasInstruction);
   if (
     problem.hasInstruction(SOLVE) ||
+    COMPLETION_REQUEST.test(problem.sourceText) ||
     !isRecognizedAsSimplest(expression) ||
     readNumeral(expression)
   )

@@ -59,6 +59,8 @@ import { createValueAnswer } from './substitution';
 /** "x ≥ 3" can settle the sign inside an absolute value, and the rules use only bounds of 0. */
 const NONZERO_BOUND = /[>≥] ?[1-9]/;
 
+/** The rules clear roots from denominators only. */
+const NUMERATOR_REQUEST = /rationali[sz]\w* (?:the |each )?numerators?(?! (?:and|or) )/i;
 const MAX_READABLE_INTEGER = 1_000_000n;
 
 function isSumWithFraction(line: Line): boolean {
@@ -147,6 +149,7 @@ function addSimplificationSteps(
 /** Tests whether the current line is as simple as `problem` asks, and in each form that it names. */
 function hasRequestedForm(derivation: Derivation, problem: LineProblem): boolean {
   const current = getCurrentExpression(derivation);
+  if (NUMERATOR_REQUEST.test(problem.sourceText)) return false;
   if (problem.hasInstruction(SINGLE_FRACTION) && isSumWithFraction(current)) return false;
   if (derivation.steps.length > 0 && hasUnsimplifiedRoots(current)) return false;
   const hasAbsoluteValue = containsNode(current, ({ kind }) => kind === 'call');

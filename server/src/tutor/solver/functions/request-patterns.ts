@@ -2,7 +2,7 @@ import type { Problem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 
 export const FUNCTION_CUE =
-  /[a-z] ?\([a-zθ](?:, ?[a-z])*\) ?=|= ?\{|domain|domini|range|invers|asym|asint|real number|values? of [a-z]\b|rate of|amplitud|period|shift|周期|振幅|आयाम|आवर्त|定义域|值域|反函数|渐近线|प्रा[ंन]|प्रतिलोम|परिसर/i;
+  /[a-z] ?\([a-zθ](?:, ?[a-z])*\) ?=|= ?\{|domain|domini|range|invers|\bodd\b|asym|asint|real number|values? of [a-z]\b|rate of|amplitud|period|shift|周期|振幅|आयाम|आवर्त|定义域|值域|反函数|渐近线|प्रा[ंन]|प्रतिलोम|परिसर/i;
 export const INVERSE_CALL = /^([a-z])\^\(?-1\)?(?: ?\((.+)\))?$/i;
 export const NUMBER_PARITY = /(?:even|odd) (?:number|integer|value)|such that/i;
 

@@ -47,7 +47,8 @@ export const DIVISION_WORDS = createInstruction(
 
 type DivisionRequest = 'long' | 'synthetic' | 'remainder';
 
-const REMAINDER_REQUEST = /\b(?:find|determine|calculate|what is) the remainder/i;
+const REMAINDER_REQUEST =
+  /\b(?:find|determine|calculate|what is) the remainder|\b(?:halla|calcula|determina|encuentra|es) el (?:resto|residuo)/i;
 const QUOTIENT_REQUEST = /\bthe quotient (?:when|only)\b/i;
 
 const MAX_DIVIDEND_DEGREE = 200;
@@ -152,7 +153,8 @@ export function getDivisionRequest(
 ): DivisionRequest | null {
   const namesDivision = [DIVIDE, LONG_DIVISION, SYNTHETIC_DIVISION].some(hasInstruction);
   const asksOnlyForRemainder =
-    REMAINDER_REQUEST.test(text) && !/quotient|long division|synthetic/i.test(text);
+    REMAINDER_REQUEST.test(text) &&
+    !/quotient|long division|synthetic|cociente|ruffini/i.test(text);
   if (hasInstruction(REMAINDER) && (!namesDivision || asksOnlyForRemainder)) return 'remainder';
   if (hasInstruction(SYNTHETIC_DIVISION)) return 'synthetic';
   return hasInstruction(DIVIDE) || hasInstruction(LONG_DIVISION) ? 'long' : null;

@@ -17,9 +17,9 @@ import { tryParseLine } from '../../math/parse';
 import { getLcm } from '../../math/rational';
 import { getTerms, isStatement } from '../../math/tree';
 import type { DraftSolution, DraftStep } from '../../solution';
-import { formatListTex } from '../core/answers';
-import { createDraftStep, isAssignment } from '../core/draft-solution';
+import { createDraftStep } from '../core/draft-solution';
 import { readNumeral } from '../core/numeral';
+import { writeSolutionSet } from '../equations/solution-sets';
 
 /** Returns `solution` with the request met, or null when it cannot be. */
 type Completion = (solution: DraftSolution, language: Language) => DraftSolution | null;
@@ -38,6 +38,7 @@ const SQUARE_REQUEST =
 const PRODUCT_OF_SQUARES = /(?:^|[;=] )(?:(?:\([^()]+\)|\d+|[a-z])[²⁴])+(?: = .+)?$/;
 const QUOTIENT_REQUEST =
   /\b(?:(?:only|just) the|whole.number|integer) quotient\b(?!.*remainder)|\bquotient only/i;
+const POINT_LIST = /^\(x, y\) = [^;]+$/;
 const WITHOUT_REMAINDER = /^[^/.R]+$/;
 
 function readBoardText(text: string | null | undefined): Line | null {
@@ -86,17 +87,16 @@ function addCommonDenominator(solution: DraftSolution, language: Language): Draf
   return { ...solution, answer: { ...answer, text, markup: null } };
 }
 
-/** Writes the roots "x = −2 or x = 2" as "{−2, 2}". Any other answer is left as it is. */
-function writeRootsAsSet(solution: DraftSolution, language: Language): DraftSolution {
-  const { answer, steps } = solution;
-  const line = readBoardText(steps.findLast(({ boardText }) => boardText)?.boardText);
-  if (!line || formatText(line, language) !== answer.text) return solution;
-  const parts: Line[] = line.kind === 'or' ? line.parts : [line];
-  if (!parts.every(isAssignment)) return solution;
-  const roots = parts.map(({ right }) => right);
-  const text = `{${roots.map((root) => formatText(root)).join(', ')}}`;
-  const markup = `\\left\\{${formatListTex(roots)}\\right\\}`;
-  return { ...solution, answer: { ...answer, text, markup } };
+/** Writes the roots "x = −2 or x = 2" as a set. An answer that lists no solutions is left as it is. */
+function writeAsSet(isSetBuilder: boolean): Completion {
+  return (solution, language) => {
+    const { answer, steps } = solution;
+    const line = readBoardText(steps.findLast(({ boardText }) => boardText)?.boardText);
+    const isAnswer =
+      line && (formatText(line, language) === answer.text || POINT_LIST.test(answer.text));
+    const set = isAnswer ? writeSolutionSet(line, isSetBuilder, language) : null;
+    return set ? { ...solution, answer: { ...answer, ...set } } : solution;
+  };
 }
 
 const SECONDARY_REQUESTS: [request: RegExp, complete: Completion][] = [
@@ -104,7 +104,8 @@ const SECONDARY_REQUESTS: [request: RegExp, complete: Completion][] = [
   [QUOTIENT_REQUEST, requireAnswer(WITHOUT_REMAINDER)],
   [SQUARE_REQUEST, requireAnswer(PRODUCT_OF_SQUARES)],
   [DENOMINATOR_REQUEST, addCommonDenominator],
-  [/\b(?:set(?:.builder)? notation|(?:solution|truth) set|as a set)\b/i, writeRootsAsSet],
+  [/\bset.builder notation\b/i, writeAsSet(true)],
+  [/\b(?:set notation|(?:solution|truth) set|as a set)\b/i, writeAsSet(false)],
   [/(?<!reverse )\bfoil\b/i, noteUnlessShown(hasTitleOf(EXPANSION_TEXT.multiplyEveryPair))],
   [/\b(?:(?:box|grid) method|area model)/i, noteUnlessShown(hasDiagram('areaModel'))],
   [/\b(?:use|using|with) (?:a |the )?number line/i, noteUnlessShown(hasDiagram('numberLine'))],
