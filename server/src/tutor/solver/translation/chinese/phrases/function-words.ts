@@ -16,7 +16,7 @@ export const FUNCTION_PHRASES: Phrases = {
   are: '分别(是|为)',
   its: '它的, 其',
   their: '它们的',
-  the: '下列, 各[个], 每[一]个, 这[个|些], 该, 此, 所给[的], 给出的',
+  the: '下列, 各[个], 每[一]个, 这[个|些|条], 该, 此, 所给[的], 给出的',
   through: '[经]过, 通过',
   'parallel to': '平行于',
   'perpendicular to': '垂直于',

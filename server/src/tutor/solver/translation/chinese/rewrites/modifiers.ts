@@ -75,6 +75,7 @@ const CALCULUS: Rewrite[] = [
     '$1',
   ],
   [/上横坐标[为是](\P{sc=Han}+)的点处/gu, '在x=$1处'],
+  [compilePattern(`确定了?(?:一个)?隐?函数${FUNCTION_NAME}(?=,)`), ''],
   [/在(?:指定|给定|所给)的?点处?的/g, '的'],
 ];
 

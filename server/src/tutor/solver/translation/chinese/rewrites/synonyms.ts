@@ -68,6 +68,8 @@ const TIME_UNITS: Rewrite[] = [
 /** Each synonym is reduced to the word that the phrase lists use. */
 export const SYNONYM_REWRITES: readonly Rewrite[] = [
   [/求出|求一求/g, '求'],
+  [/(?<=^估算.*) ?≈ ?_?\.?$/g, ''],
+  [/各项(?=的公因式)/g, ''],
   [/微分(?=下列)/g, '求导'],
   [/^[由从](?:公式|等式|方程)?(\P{sc=Han}+?)中?,?解出([a-zA-Z])\.?$/gu, '解 for $2:$1'],
   [
