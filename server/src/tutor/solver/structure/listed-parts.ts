@@ -10,7 +10,7 @@ const GROUP_SEPARATOR = /;/g;
 
 /** What precedes the object of a request. A list after "if", "with" or "through" is given data. */
 const OBJECT_START =
-  /(?:^|[.:?]|\b(?:of|is|are|following|find|determine|evaluate|calculate|compute|work out|simplify|solve|factor|factori[sz]e|expand|differentiate|integrate|rationali[sz]e|reduce|convert|change|round|write|rewrite|express|compare|order|estimate|approximate|expressions?|equations?|inequalit(?:y|ies)|functions?|numbers?|fractions?|decimals?|polynomials?|radicals?|integrals?|limits?|products?|values?)) ?$/i;
+  /(?:^|[.:?]|\b(?:of|is|are|following|find|determine|evaluate|calculate|compute|work out|simplify|solve|factor|factori[sz]e|expand|differentiate|integrate|rationali[sz]e|reduce|convert|change|round|write|rewrite|express|compare|order|estimate|approximate|expressions?|equations?|inequalit(?:y|ies)|functions?|numbers?|fractions?|decimals?|polynomials?|radicals?|integrals?|limits?|products?|values?),?) ?$/i;
 const EACH_GROUP = /\beach (?:of the following )?(?:pair|group|set|list|system)s?\b/i;
 /** A request that names no operation, so that a plain number would be its own answer. */
 const GENERIC_REQUEST =

@@ -34,9 +34,11 @@ const EXACT_FORM =
 const APPROXIMATION =
   'approximat(?:e|ed|ely|ions?)|round(?:ed|ing)?|estimates?|(?:as|and) (?:a )?decimals?';
 const OPENING_WORD = `${PRECISION}|${EXACT_FORM}|round(?:ed|ing)?|approximate|and|or|but|then|also|both|giv(?:e|ing)|find|provide|report|state|express|write|leav(?:e|ing)|answer|us(?:e|ing)|correct|accurate|if|when|where|as well as|in addition|(?:all )?answers`;
-const INNER_WORD = `${OPENING_WORD}|${APPROXIMATION}|(?:each|all|any)(?= (?:final )?(?:answer|result|solution))|an?|the|your|its?|their|them|that|which|is|are|be|should|must|as|in|of|to|with|off|first|next|final|answers?|results?|solutions?|values?|forms?|decimal|numerical(?:ly)?|numeric|calculator|technology|necessary|needed|appropriate|possible|applicable|irrational|not|along|together|followed by`;
+const INNER_WORD = `${OPENING_WORD}|${APPROXIMATION}|(?:each|all|any)(?= (?:final )?(?:answer|result|solution))|an?|the|your|its?|their|them|that|which|is|are|be|should|must|as|in|of|to|with|off|first|next|final|answers?|results?|solutions?|values?|forms?|decimal|numerical(?:ly)?|numeric|calculator|technology|computational device|involves?|contains?|logarithms?(?=,)|radicals?(?=,)|necessary|needed|appropriate|possible|applicable|irrational|not|along|together|followed by`;
+/** The lookahead makes the match atomic, since the alternatives overlap and would backtrack exponentially. */
+const ATOMIC_WORD = String.raw`(?=((?:${INNER_WORD})(?![a-z])))\1`;
 const CLAUSE = new RegExp(
-  `(?<![a-z])(?:${OPENING_WORD})(?:,? (?:${INNER_WORD})(?![a-z]))*(?:(?= ?[.,:;?)]|$)|(?<=${PRECISION})(?![a-z])(?! (?!of |for |if )[a-z]{3}))`,
+  `(?<![a-z])(?:${OPENING_WORD})(?:,? ${ATOMIC_WORD}){0,40}(?:(?= ?[.,:;?)]|$)|(?<=${PRECISION})(?![a-z])(?! (?!of |for |if )[a-z]{3}))`,
   'gi',
 );
 

@@ -23,9 +23,13 @@ const RELATION = /[=<>≤≥]/;
 
 const GIVEN_VALUES = / (?:at|when|if|for) [a-z] ?=.*/i;
 const SELF_CONTAINED_REQUEST = /^(?:solve|factor|expand|differentiate|integrate)/i;
+const PROPERTY_NAME = '[a-z-]+(?: (?!and |the |of |for )[a-z-]+){0,3}';
+const WORD_LIST = '[a-z-]+(?:(?:,? and|,) (?!and )[a-z-]+){1,5}';
 /** "Find the domain and the inverse of ..." names its object once. */
-const PROPERTY_LIST =
-  /\b(?<verb>find|determine|calculate|compute|state|what (?:is|are)) the (?<properties>[a-z-]+(?:(?:,? and|,) [a-z-]+)+|[a-z -]+?(?:(?:,? and|,) the [a-z -]+?)+) (?=of |for )/i;
+const PROPERTY_LIST = new RegExp(
+  `\\b(?<verb>find|determine|calculate|compute|state|what (?:is|are)) the (?<properties>${WORD_LIST}|${PROPERTY_NAME}(?:(?:,? and|,) the ${PROPERTY_NAME}){1,5}) (?=of |for )`,
+  'i',
+);
 
 function dependsOn(question: string, earlierQuestion: string, context: string): boolean {
   if (BACK_REFERENCE.test(question)) return true;

@@ -34,3 +34,7 @@ test.each([
 ])('"%s" does not ask for a rounded result', (text) => {
   expect(readPrecisionRequest(text)).toBeNull();
 });
+
+test('a long run of words about precision is read without backtracking', () => {
+  expect(readPrecisionRequest(`${'and '.repeat(400)}exact x`)).toBeNull();
+});
