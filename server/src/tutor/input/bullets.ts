@@ -9,6 +9,16 @@ const LIST_HEADING = /^$|(?:[a-z]{5}|[:.])$/i;
 /** A relation whose left side is a sum with a variable, such as "x - y = 2". */
 const SUM_RELATION = /^(?=[^=]*[a-z])[^=]*[\w)] ?[-+][^=]+=[^=]+$/i;
 
+/** Hindi books print a spaced dash for the colon after an imperative. */
+const DASH_AFTER_IMPERATIVE = /(?:िए|िये|इए|इये|करो|करें|ओ) - [\w(√]/;
+
+/** @throws MathError with reason `unsupported` when a dash may be punctuation or a minus sign. */
+export function assertNoIntroductoryDash(text: string): void {
+  if (DASH_AFTER_IMPERATIVE.test(text)) {
+    throw new MathError('unsupported', 'A dash after an instruction may be a minus sign.');
+  }
+}
+
 /**
  * Puts each statement of a bulleted list on its own line, without the bullet.
  *

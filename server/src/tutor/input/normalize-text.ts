@@ -1,6 +1,6 @@
 import type { Language } from '../learner';
 import { MathError } from '../math/math-error';
-import { removeBullets } from './bullets';
+import { assertNoIntroductoryDash, removeBullets } from './bullets';
 import { normalizeCharacters } from './characters';
 import { isSpanishText } from './detect-spanish';
 import {
@@ -38,6 +38,7 @@ export function normalizeText(text: string, language: Language): string {
 
   let result = normalizeCharacters(removeInnerLabel(text));
   result = collapseSpaces(convertLatex(expandFractionsAfterDecimals(result)));
+  assertNoIntroductoryDash(result);
   result = removeMarkCount(removeExerciseLabel(removeBullets(result)));
   result = normalizeScripts(result);
   result = normalizeNumberSeparators(result, isSpanish);

@@ -129,6 +129,13 @@ export function parseFunction(stream: TokenStream, name: string): Expression {
   const isCompound = containsVariable(argument) && argument.kind !== 'variable';
   if (isLogarithm && isCompound && stream.isSymbol('^')) throw createAmbiguityError('ln(x + 1)^2');
 
+  // Books print cos(n + 1)x for the cosine of (n + 1)x.
+  const nextLetter = stream.isAdjacent('letter') ? (stream.peek()?.text ?? '') : '';
+  const isCoefficient = !isLogarithm && argument.kind === 'sum' && /^[xtθ]$/.test(nextLetter);
+  if (isCoefficient && !containsVariable(argument, nextLetter)) {
+    throw createAmbiguityError('cos(n + 1)x');
+  }
+
   let result: Expression;
   if (isLogarithm) result = createLogarithm(base, argument);
   else if (name === 'exp') result = createPower(base, argument);

@@ -1,15 +1,16 @@
+import { isSpanishText } from '../input/detect-spanish';
 import { normalizeText } from '../input/normalize-text';
 import type { Learner } from '../learner';
 import { MathError } from '../math/math-error';
 import type { DraftSolution, SolveResult } from '../solution';
 import type { SolveRequest } from '../tutor-engine';
-import { solveFirstText, solveWithFirstAttempt, type TextSolver } from './core/attempts';
+import { solveWithFirstAttempt, type TextSolver } from './core/attempts';
 import { solveRequest } from './solve-request';
 import { solveLabelled } from './structure/labelled-parts';
 import { solveCompletely, solveStructured } from './structure/solve-structured';
 import { translateRequest } from './translation/translate-request';
 
-/** Tries the text as typed and its English translation, first as a whole and then taken apart. */
+/** Tries a text and its English translation, first as a whole and then taken apart. */
 function solveInAnyLanguage(typedText: string, learner: Learner): DraftSolution | null {
   const { language } = learner;
   const text = normalizeText(typedText, language);
@@ -17,16 +18,16 @@ function solveInAnyLanguage(typedText: string, learner: Learner): DraftSolution 
     solveRequest(question, question === text ? typedText : question, learner);
   const solveWhole: TextSolver = (request) => solveCompletely(request, solveQuestion, language);
   const solveInParts: TextSolver = (request) => solveStructured(request, solveQuestion, language);
+  const solveTranslation = (solve: TextSolver): DraftSolution | null => {
+    const englishText = translateRequest(text);
+    return englishText ? solve(englishText) : null;
+  };
+  const wholeAttempts = [() => solveWhole(text), () => solveTranslation(solveWhole)];
   return solveWithFirstAttempt([
-    () => solveWhole(text),
-    () => {
-      const englishText = translateRequest(text);
-      if (!englishText) return solveInParts(text);
-      return solveWithFirstAttempt([
-        () => solveWhole(englishText),
-        () => solveFirstText([englishText, text], solveInParts),
-      ]);
-    },
+    // The English readers know more of the words that change a request than the Spanish ones do.
+    ...(isSpanishText(text, 'en') ? wholeAttempts.toReversed() : wholeAttempts),
+    () => solveTranslation(solveInParts),
+    () => solveInParts(text),
   ]);
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { normalizeText } from '../../../src/tutor/input/normalize-text';
-import { getAnswerValues } from '../solver/solver-helpers';
+import { getAnswerValues, getSolveResult } from '../solver/solver-helpers';
 
 test.each([
   ['a column in aligned', '$\\begin{aligned} & 41 \\\\ \\times & 0.5 \\end{aligned}$', '20.5'],
@@ -32,6 +32,8 @@ test.each([
   ['a full-width label after the instruction', '计算：（2）3×4', '12'],
   ['a label before a math span', 'Calculate: (3) $-20+3$', '-17'],
   ['a factor after the instruction', 'Multiply: (3)(5)', '15'],
+  ['lg of a root', '$\\lg\\sqrt[3]{1000}$', '1'],
+  ['a radicand of one character', '$(\\sqrt3i)^2$', '-3'],
   ['a decimal radicand beside another root', '(√0.5 + √2) * √2', '3'],
 ])('%s is read', (_name, text, expected) => {
   expect(getAnswerValues(text)).toEqual([expected]);
@@ -56,4 +58,11 @@ test('a column after the bar of a matrix holds its constants', () => {
   const matrix = String.raw`\left[\begin{array}{ll}1 & 0 \\ 0 & 1\end{array}\right|`;
   const column = String.raw`\begin{array}{l}3 \\ -4\end{array}]`;
   expect(normalizeText(`${matrix} ${column}`, 'en')).toBe('[[1, 0], [0, 1]] | 3; -4');
+});
+
+test.each([
+  ['a dash after a Hindi instruction', 'गुणा कीजिए - 32 × 4'],
+  ['a bracketed coefficient of an angle', 'Differentiate cos(n + 1)x'],
+])('%s has two readings and is not answered', (_name, text) => {
+  expect(getSolveResult(text).status).not.toBe('solved');
 });

@@ -45,6 +45,8 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\\lim_\{\\?[a-z]+) ?=/g, '\\to '],
   [/\^\{(\^\{[^{}]*\})\}/g, '$1'],
   [/(?:\\(?:mathrm|operatorname) ?\{d\}|\{\\rm d\}) ?/g, ' d'],
+  [/\\lg(?![a-z])/g, '\\log'],
+  [/\\sqrt ?(\d)(?=[a-z])/g, '\\sqrt{$1}'],
   [RAISED_ARGUMENT, '$1{$2$3}'],
   [FRACTIONAL_ARGUMENT, '$1($2)'],
   [SINGLE_CHARACTER_BASE, '\\log_{$1}{$2}'],

@@ -4,7 +4,7 @@ import { getLetters } from './math-runs';
 
 /** These words ask for one result from all items. */
 const COLLECTIVE_WORD =
-  /\b(?:systems?|simultaneous(?:ly)?|compound|together|both|respectively|pairs?|groups?|sets?|lists?|data|sample|sequences?|patterns?|series|between|common|gcf|gcd|hcf|lcm|lcd|mean|average|median|modes?|variance|deviation|quartiles?|percentiles?|summary|ratios?|proportion\w*|compar\w+|order(?! of operations)|arrange|sort|greater|greatest|larger|largest|less|least|smaller|smallest|which|intersect\w*|union|bounded|enclosed|parametric\w*|elimination|cramer\w*|(?:like|equivalent) fractions)\b/i;
+  /\b(?:systems?|simultaneous(?:ly)?|compound|compos\w+|piecewise|together|both|respectively|pairs?|groups?|sets?|lists?|data|sample|sequences?|patterns?|series|between|common|gcf|gcd|hcf|lcm|lcd|mean|average|median|modes?|variance|deviation|quartiles?|percentiles?|summary|ratios?|proportion\w*|compar\w+|order(?! of operations)|arrange|sort|greater|greatest|larger|largest|less|least|smaller|smallest|which|intersect\w*|union|bounded|enclosed|parametric\w*|elimination|cramer\w*|(?:like|equivalent) fractions)\b/i;
 /** These do too, unless the request says that it applies to each item. */
 const OPERATION_WORD =
   /\b(?:add\w*|sums?|total|subtract\w*|differences?(?! of (?:2 )?(?:squares|cubes))|multipl\w+|products?(?! rule)|divi\w+|quotients?(?! rule)|single|digits|range|area|perimeter|volume)\b/i;

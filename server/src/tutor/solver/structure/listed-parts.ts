@@ -16,6 +16,8 @@ const EACH_GROUP = /\beach (?:of the following )?(?:pair|group|set|list|system)s
 const GENERIC_REQUEST =
   /^(?:[ .:?]|find|determine|evaluate|calculate|compute|solve|simplify|what|is|are|the|values?|of|each|following)*$/i;
 const CALCULATION = /^[^a-z]*[\d)] ?[-+*×÷] ?[\d(][^a-z]*$/i;
+/** "Find a and b" asks for the unknowns of one problem. */
+const UNKNOWN = /^[a-zα-ω](?:_\d)?$/i;
 const PLAIN_OPERAND = /^-?(?:[\d.]+|\w)$/;
 const COMPOUND_INEQUALITY = /(?<!-)[<>≤≥].* and .*(?<!-)[<>≤≥]/;
 const PLURAL_BEFORE_OF = /(?<=[a-z]{3})s(?= of )/i;
@@ -41,6 +43,7 @@ function splitItems(math: string, instruction: string): string[] {
     : !items.every((item) => CALCULATION.test(item));
   const isOneRequest =
     lacksOperation ||
+    items.every((item) => UNKNOWN.test(item)) ||
     isCollectiveRequest(instruction) ||
     COMPOUND_INEQUALITY.test(math) ||
     !areIndependentItems(items, instruction, false);

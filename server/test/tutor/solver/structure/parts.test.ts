@@ -73,6 +73,8 @@ describe('a list that is one request', () => {
     ['a system of equations', 'Solve x^5 + y = 3, x^3 - y^7 = 2'],
     ['a system of inequalities', 'Solve x^5 + x > 3, x^3 + x < 9'],
     ['a data set', 'Find the mean of x + x, 2x + x'],
+    ['the unknowns of one equation', 'If sqrt(a + 3) + sqrt(b) = 0, find the value of a and b'],
+    ['a composition', 'Differentiate the composite function: f(x) = x^2, g(x) = x + 1'],
     ['plain numbers', 'Calculate 3 and 4'],
     ['fractions without an instruction', '2/4, 3/6'],
     ['the choices for an answer', 'The value of 3 + 4 is (1) 5 + 1 (2) 6 + 1'],
