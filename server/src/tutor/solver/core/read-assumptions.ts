@@ -7,7 +7,11 @@ const VARIABLES = '[a-zα-ω](?:(?:, ?|,? and )[a-zα-ω])*';
 const PROPERTY =
   '(?:(?:fixed |unknown |all |any |an? )?(?:positive|non-?negative|non-?zero|real|constants?)(?: real)?(?: numbers?| constants?| integers?)?|≠ ?0(?![\\d.]\\d))';
 /** "Assume that a and b are positive" and "where k is a constant" name their variables. */
-const NAMED_ASSUMPTION = `(?:(?:you may )?assum(?:e|ing)(?: that)?|where) ${VARIABLES} ?(?:is |are |represents? )?${PROPERTY}(?=[.,;:)]|$)`;
+const NAMED_SUBJECT = [
+  `(?:(?:you may )?assum(?:e|ing)(?: that)?|where) ${VARIABLES} ?(?:is |are |represents? )?`,
+  `\\b${VARIABLES} (?:is|are) assumed to be `,
+].join('|');
+const NAMED_ASSUMPTION = `(?:${NAMED_SUBJECT})${PROPERTY}(?=[.,;:)]|$)`;
 const SUBJECT =
   '(?:variables?|letters|bases?|denominators?|divisors?|radicands?|quantities|expressions)';
 const OPENING = [

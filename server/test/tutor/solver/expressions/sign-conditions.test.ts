@@ -9,6 +9,7 @@ describe('simplifying under a condition', () => {
     ['Rewrite without absolute value signs: |3x - 7| if x < 2', '−3x + 7'],
     ['If m < n < 0, simplify |m - n| + sqrt(n^2)', '−m'],
     ['Simplify sqrt(4p^3 q^2) (p ≥ 0, q ≥ 0)', '2pq√p'],
+    ['Simplify. p and q are assumed to be positive. sqrt(9p^2 q^2)', '3pq'],
     ['Simplify |t|/t for t < 0', '−1'],
   ])('%s', (text, expected) => {
     expect(getSolution(text).answer.text).toBe(expected);

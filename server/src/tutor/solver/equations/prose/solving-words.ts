@@ -190,7 +190,7 @@ export const SOLVING_WORDS = {
   negativeRoots: 'negative[ real] (solution|root|value)[s]',
   integers: 'integer[s], (integer|integral) (solution|value)[s], enteros, 整数解, पूर्णांक',
   naturalNumbers: 'natural number[s], positive integer[s]',
-  wholeNumbers: 'whole number[s], non-negative integer[s]',
+  wholeNumbers: 'whole number[s], non[-]negative integer[s]',
   least: '(smallest|least)',
   greatest: '(largest|greatest)',
   vectorForm: 'vectors, vector (form|notation), as a vector',
