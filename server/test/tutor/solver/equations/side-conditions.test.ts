@@ -40,6 +40,8 @@ describe('the kind and the form of a solution', () => {
   test.each([
     ['Find the rational solution of x^2 = 3', 'No solution'],
     ['Solve x^4 = 28', 'x = −∜28 or x = ∜28'],
+    ['Determine the exact value of the unknown variable. 2^t = 32', 't = 5'],
+    ['Solve a given equation for x. 4x = 12', 'x = 3'],
     ['Solve for x or for t: 3t = 12', 't = 4'],
   ])('%s', (text, expected) => {
     expect(getSolution(text).answer.text).toBe(expected);

@@ -30,7 +30,7 @@ export const STATEMENT_OPERANDS = ['statement', 'function', 'variable'] as const
 export const SOLVE_WORD =
   /\bsolv(?:e|ing)\b|resuelv|resolver|despej|解(?:方程|不等式|下列)|求解|हल (?:कीजिए|कर)/i;
 const SOLUTION_WORD =
-  /solution|solves|gauss|pronumeral|truth set|\bvalues?\b.*\bmakes?\b.*\btrue\b|isolate the (?:variable|unknown)|\broots?\b|the 0 of|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
+  /solution|solves|gauss|pronumeral|truth set|\bvalues?\b.*\bmakes?\b.*\btrue\b|(?:isolate|values? of) the (?:variable|unknown)|\broots?\b|the 0 of|zeroe?s|satisf|soluci|ra[ií]ces|解|的根|हल|मूल/i;
 const REQUEST_MARK =
   /[=<>≤≥≠]|zero|\b0 of|roots|values? of|such that|positive|negative|discriminant|square|the form\b|ceros|ra[ií]ces|零点|शून्यक/i;
 
