@@ -1,4 +1,4 @@
-import { hasOtherRequest, isSentenceEdge, LINKS, type Clause } from './clause';
+import { hasOtherRequest, isSentenceEdge, LINKS, listOtherTokens, type Clause } from './clause';
 import { PhraseIndex } from './phrase-index';
 import {
   hasBase,
@@ -50,6 +50,11 @@ const FRAME_TAGS: Tag[] = [
   'chat',
 ];
 
+const VALUE_SEPARATOR = / or |[,;] /;
+const ROUNDING_WORD = /^(?:round|approximat|nearest|places)/;
+/** The decimal that follows an exact value, as in "A = 9π ≈ 28.27". */
+const ADDED_DECIMAL = /(?<=[\dπ)²³]) ≈ [^;,]*/g;
+
 function listFormMentions({ tokens }: Clause): FormMention[] {
   const words =
     joinTokens(tokens)
@@ -94,6 +99,9 @@ export function readAnswerDemand(clause: Clause): AnswerDemand | null {
   const isPermission =
     hasBase(clause.tokens, 'may', 'can') && !hasTag(clause.tokens, 'negation', 'relation');
   if (isPermission) return demand;
+  // Beside a request to round, "exact" asks for a second value.
+  const isRounded = listOtherTokens(clause).some(({ base }) => ROUNDING_WORD.test(base));
+  if (isRounded && mentions.some(({ name }) => name === 'exact')) return null;
   let isNegated = false;
   for (const { name, frame } of mentions) {
     if (!name) break;
@@ -111,9 +119,25 @@ export function readAnswerDemand(clause: Clause): AnswerDemand | null {
     : null;
 }
 
-export function meetsDemand({ choices, forbidden }: AnswerDemand, answerText: string): boolean {
-  const isPresent = (name: AnswerFormName): boolean => ANSWER_FORMS[name].isPresent(answerText);
+function hasForm(valueText: string, name: AnswerFormName): boolean {
+  return ANSWER_FORMS[name].isPresent(valueText);
+}
+
+function meetsValueDemand({ choices, forbidden }: AnswerDemand, valueText: string): boolean {
+  const exactText = valueText.replace(ADDED_DECIMAL, '');
   const isMet = (name: AnswerFormName): boolean =>
-    isPresent(name) || (NUMBER_FORMS.includes(name) && isPresent('integer'));
-  return choices.every((names) => names.some(isMet)) && !forbidden.some(isPresent);
+    hasForm(exactText, name) ||
+    hasForm(valueText, name) ||
+    (NUMBER_FORMS.includes(name) && hasForm(exactText, 'integer'));
+  return (
+    choices.every((names) => names.some(isMet)) &&
+    !forbidden.some((name) => hasForm(exactText, name))
+  );
+}
+
+/** Tests each value of an answer such as "x = 2 or x = 1/2". */
+export function meetsDemand(demand: AnswerDemand, answerText: string): boolean {
+  return answerText
+    .split(VALUE_SEPARATOR)
+    .every((valueText) => meetsValueDemand(demand, valueText));
 }

@@ -1,4 +1,4 @@
-import { hasTag, type Tag, type Token } from './tokens';
+import { hasTag, isTagged, type Tag, type Token } from './tokens';
 
 /** A run of tokens inside one sentence, with the rest of the text. */
 export interface Clause {
@@ -9,12 +9,14 @@ export interface Clause {
 
 /** A verb and the words up to the next verb. The words before a clause's first verb have no `verb`. */
 export interface Predicate {
-  verb: Token | null;
+  verb?: Token;
   isCommand: boolean;
   objects: Token[];
 }
 
 export const TASKS: Tag[] = ['valueTask', 'search', 'formTask', 'simplification', 'operation'];
+/** Nouns that can name a result or a form of the answer. */
+export const TOPICS: Tag[] = ['form', 'part', 'result'];
 const VERBS: Tag[] = [...TASKS, 'explanation', 'output', 'check', 'instrument', 'step', 'wish'];
 
 /** Words that join others, and name nothing. */
@@ -44,16 +46,19 @@ export function isWholeSentence({ before, after }: Clause): boolean {
   return isSentenceEdge(before.at(-1)) && isSentenceEdge(after[0]);
 }
 
+export function listOtherTokens({ before, after }: Clause): Token[] {
+  return [...before, ...after];
+}
+
 /** A verb is a command unless it is inflected, or a word such as "to" or "you" governs it. */
 function isCommandAt(tokens: Token[], index: number): boolean {
   const governor = tokens.slice(0, index).findLast(({ tag }) => tag !== 'filler');
-  const isUngoverned =
-    isSentenceEdge(governor) || COMMAND_OPENERS.some((tag) => tag === governor?.tag);
+  const isUngoverned = isSentenceEdge(governor) || isTagged(governor, ...COMMAND_OPENERS);
   return isUngoverned && !INFLECTED_VERB.test(tokens[index]?.text ?? '');
 }
 
 export function listPredicates({ tokens }: Clause): Predicate[] {
-  const predicates: Predicate[] = [{ verb: null, isCommand: false, objects: [] }];
+  const predicates: Predicate[] = [{ isCommand: false, objects: [] }];
   for (const [index, token] of tokens.entries()) {
     if (VERBS.includes(token.tag)) {
       predicates.push({ verb: token, isCommand: isCommandAt(tokens, index), objects: [] });
@@ -93,6 +98,15 @@ function getStem(base: string): string {
 }
 
 /** Tests whether the rest of the text has the word `base` too, as "differentiate" names "derivative". */
-export function isMentionedElsewhere(base: string, { before, after }: Clause): boolean {
-  return [...before, ...after].some((other) => getStem(other.base) === getStem(base));
+export function isMentionedElsewhere(base: string, clause: Clause): boolean {
+  return listOtherTokens(clause).some((other) => getStem(other.base) === getStem(base));
+}
+
+export function isCalculusRequest(clause: Clause): boolean {
+  return isMentionedElsewhere('derivative', clause) || isMentionedElsewhere('integral', clause);
+}
+
+/** Returns the first word that says what kind of clause `tokens` is. */
+export function findFirstWord(tokens: Token[]): Token | undefined {
+  return tokens.find((token) => !isTagged(token, 'filler', 'conjunction', 'comma', 'preposition'));
 }

@@ -63,10 +63,12 @@ const DEFAULTS = [
   `(?!${NONZERO_UNKNOWN})(?:you may )?assum(?:e|ing) (?:that )*${NONZERO_SUBJECT} (?:is|are|represents?) ${NONZERO}(?: and (?:that )?all (?:variable )?exponents are (?:whole numbers|natural numbers|integers))?`,
   String.raw`where f\(x\) and g\(x\) are given`,
   'in which no proper fractions appear',
+  '(?:all )?angles are (?:given |measured )?in radians unless (?:otherwise [a-z]+|[a-z]+ otherwise)',
   '(?:if|when|whenever|where|wherever) (?:possible|necessary|needed|appropriate)(?=[,.:)]|$)',
   '(?<=(?:use|using|with) a )graphing(?= calculator)',
   String.raw`(?<=complex (?:solutions|zeros|roots) )\(real and non-?real\)`,
   'for each inequality, also graph the solution and write the solution in interval notation',
+
   '(?<=systems? )for x, ?y,? and z',
   'round (?:monetary answers|dollar amounts) to the nearest (?:cent|hundredth)(?!.*[$€£₹¥])',
   'if an equation has more than 1 variable, solve for the variable stated',
@@ -83,6 +85,8 @@ const COMMENTARY = new RegExp(
 
 /** The heading must stay with the example, which is not the question. */
 const EXAMPLE_HEADING = /(?<=^|[.:] )(?:worked )?example:(?=[^.]*=.*\. [A-Z])/gi;
+/** An abbreviation after the words that it stands for. */
+const ABBREVIATION = /(?<=places|figures) \((?:d\.p|s\.f)\.?\)/gi;
 const OPTIONAL_PLURAL = /(?<=\b(?:operation|solution|value|equation|answer|root|zero))\(s\)/gi;
 
 const GAP = '¦';
@@ -102,8 +106,12 @@ function removeFixedClauses(text: string): string {
 
 /** Removes what an English textbook says about an exercise without changing its question. */
 export function removeCommentary(text: string): string {
+  const plainText = text
+    .replace(OPTIONAL_PLURAL, 's')
+    .replace(ABBREVIATION, '')
+    .replace(EXAMPLE_HEADING, 'For example,');
   return removeClauses(
-    removeFixedClauses(text.replace(OPTIONAL_PLURAL, 's').replace(EXAMPLE_HEADING, 'For example,')),
+    removeFixedClauses(plainText),
     (clause) => isWholeSentence(clause) && isRemark(clause),
   );
 }

@@ -1,56 +1,90 @@
+/** Reduces the sentence that has the request to its verb and the words that matter. */
 import { hasRequest, TASKS } from './clause';
-import { hasOnlyTags, hasTag, joinTokens, readTokens, type Tag, type Token } from './tokens';
+import {
+  hasBase,
+  hasOnlyTags,
+  hasTag,
+  isTagged,
+  joinTokens,
+  readTokens,
+  type Tag,
+  type Token,
+} from './tokens';
 
 const NAME_TAGS: Tag[] = ['given', 'form', 'descriptor'];
 const REFERENCE_TAGS: Tag[] = [...NAME_TAGS, 'demonstrative', 'determiner', 'filler'];
 /** The object of these verbs is always the given math. */
 const TRANSITIVE_TASKS: Tag[] = ['valueTask', 'formTask', 'simplification', 'operation'];
+const GENERAL_REQUEST_TAGS: Tag[] = [
+  ...REFERENCE_TAGS,
+  'valueTask',
+  'search',
+  'answer',
+  'preposition',
+  'work',
+];
+
+/** A noun with one of these names describes the math only when the math has the notation. */
+const NOTATIONS: [name: RegExp, notation: RegExp][] = [
+  [/root|radical|surd/, /[√∛∜]|sqrt|root/],
+  [/^absolute value/, /\||abs/],
+  [/^log(?:arithm)?$/, /log|ln/],
+  [/^integral/, /∫/],
+  [/^limit/, /lim/],
+  [/^power/, /\^/],
+  [/^percent/, /%/],
+  [/^(?:tens|hundreds|thousands)$/, /^(?!.*[1-9]\b)/],
+  [/^whole number/, /^(?!.*\d \(?\d+\/)/],
+  [/^(?:sum|difference|product|quotient)$/, /[-+*×÷/(]/],
+];
+
+/** "The square root" describes √49, and applies an operation to 49. */
+export function describesMath(words: Token[], mathText: string): boolean {
+  return words.every(({ base }) =>
+    NOTATIONS.every(([name, notation]) => !name.test(base) || notation.test(mathText)),
+  );
+}
 
 /** Removes the words that no clause needs, such as "carefully" and "tricky". */
 export function removeFillers(text: string): string {
   const tokens = readTokens(text).filter(({ tag }, index, all) => {
-    // Inside a noun phrase such as "the useful work", a filler may be a term of science.
-    const isInNounPhrase = hasTag(
-      all.slice(Math.max(0, index - 1), index),
-      'determiner',
-      'blocked',
-    );
-    return (
-      tag !== 'filler' ||
-      (isInNounPhrase && hasTag(all.slice(index + 1, index + 2), 'unknown', 'work'))
-    );
+    // In "the useful work", the filler is part of a term of science.
+    const isInTerm =
+      isTagged(all[index - 1], 'determiner', 'blocked') &&
+      isTagged(all[index + 1], 'unknown', 'work');
+    return tag !== 'filler' || isInTerm;
   });
   return joinTokens(tokens).replace(/^[,.:!] |,(?=[,.:])/g, '');
 }
 
 function isReferenceWord(token: Token | undefined, next: Token | undefined): boolean {
-  if (!token) return false;
-  const isJoiner = /^(?:of|and|or|,)$/.test(token.base);
-  if (isJoiner) return next !== undefined && REFERENCE_TAGS.includes(next.tag);
-  return REFERENCE_TAGS.includes(token.tag) || /^(?:it|them|one|line)$/.test(token.base);
+  if (/^(?:of|and|or|,)$/.test(token?.base ?? '')) return isTagged(next, ...REFERENCE_TAGS);
+  return isTagged(token, ...REFERENCE_TAGS) || /^(?:it|them|one|line)$/.test(token?.base ?? '');
+}
+
+/** After "find", a phrase such as "the equation" is the result, and not the given math. */
+function takesMathAsObject(governor: Token | undefined, first: Token): boolean {
+  if (!governor || !isTagged(first, ...REFERENCE_TAGS)) return false;
+  if (isTagged(governor, ...TRANSITIVE_TASKS) || governor.base === 'of') return true;
+  return (
+    hasBase([governor], 'write', 'express', 'rewrite', 'round') && !hasBase([first], 'a', 'an')
+  );
 }
 
 /** Finds a phrase such as "each of the following radical equations", which stands for the math. */
 function findReference(tokens: Token[]): { start: number; end: number } | null {
-  for (const [start, token] of tokens.entries()) {
-    const previous = tokens[start - 1];
-    if (!previous || !REFERENCE_TAGS.includes(token.tag)) continue;
-    let end = start;
-    while (isReferenceWord(tokens[end], tokens[end + 1])) end += 1;
-    const words = tokens.slice(start, end);
-    // After "find", "the product" or "the equation" is the result.
-    const isObject =
-      TRANSITIVE_TASKS.includes(previous.tag) ||
-      (/^(?:of|write|express|rewrite|round)$/.test(previous.base) &&
-        (hasTag(words, 'demonstrative') || previous.base === 'of' || token.base === 'the'));
-    const namesOperation = words.some(
-      ({ tag }, index) => tag === 'form' && words[index + 1]?.base === 'of',
-    );
-    if (isObject && !namesOperation && hasTag(words, ...NAME_TAGS, 'demonstrative'))
-      return { start, end };
-    if (isObject) return null;
-  }
-  return null;
+  const start = tokens.findIndex((token, index) => takesMathAsObject(tokens[index - 1], token));
+  if (start < 0) return null;
+  let end = start;
+  while (isReferenceWord(tokens[end], tokens[end + 1])) end += 1;
+  const words = tokens.slice(start, end);
+  const namesOperation = words.some(
+    ({ tag }, index) => tag === 'form' && words[index + 1]?.base === 'of',
+  );
+  const mathText = joinTokens(tokens.filter(({ tag }) => tag === 'math'));
+  const isReference =
+    hasTag(words, ...NAME_TAGS, 'demonstrative') && describesMath(words, mathText);
+  return isReference && !namesOperation ? { start, end } : null;
 }
 
 /** Puts the math in the place of the phrase that stands for it: "Write 4500 in scientific notation". */
@@ -71,14 +105,12 @@ export function inlineMath(text: string): string {
     .trim();
 }
 
-/** Tests for a sentence with both a verb and math, or for a verb after the math. */
+/** Tests for a task verb, or for a question or command with math in its sentence. */
 function hasOwnRequest(tokens: Token[]): boolean {
-  const verbIndex = tokens.findIndex(({ tag }) => [...TASKS, 'question', 'output'].includes(tag));
-  const following = tokens.slice(verbIndex).find(({ tag }) => tag === 'math' || tag === 'stop');
-  return (
-    verbIndex >= 0 &&
-    (following?.tag === 'math' || hasTag(tokens.slice(verbIndex, verbIndex + 1), ...TASKS))
-  );
+  const verbIndex = tokens.findIndex((token) => isTagged(token, ...TASKS, 'question', 'output'));
+  if (verbIndex < 0) return false;
+  const following = tokens.slice(verbIndex).find((token) => isTagged(token, 'math', 'stop'));
+  return isTagged(following, 'math') || isTagged(tokens[verbIndex], ...TASKS);
 }
 
 /** Removes a first sentence such as "Evaluate the following." when a later one has its own request. */
@@ -86,11 +118,10 @@ export function removeGeneralRequest(text: string): string {
   const tokens = readTokens(text);
   const end = tokens.findIndex(({ tag }) => tag === 'stop');
   const [sentence, rest] = [tokens.slice(0, end), tokens.slice(end + 1)];
-  const isGeneral =
-    end > 0 &&
-    hasOnlyTags(sentence, ['valueTask', 'answer', 'preposition', 'search', 'work'], REFERENCE_TAGS);
-  const isRepeated =
-    !hasTag(sentence, 'search') ||
-    sentence.every(({ tag, base }) => tag !== 'form' || rest.some((token) => token.base === base));
-  return isGeneral && isRepeated && hasOwnRequest(rest) ? joinTokens(rest) : text;
+  if (end <= 0 || !hasOnlyTags(sentence, GENERAL_REQUEST_TAGS) || !hasOwnRequest(rest)) return text;
+  // "Find the fraction" names a result, unless the later request names it too.
+  const namesResult =
+    hasTag(sentence, 'search') &&
+    sentence.some(({ tag, base }) => tag === 'form' && !hasBase(rest, base));
+  return namesResult ? text : joinTokens(rest);
 }

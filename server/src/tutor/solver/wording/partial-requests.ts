@@ -38,6 +38,7 @@ const FOLLOW_UP_OPERATION = [
 ].join('|');
 
 const FOLLOW_UP_OPERATIONS: Modifier[] = [
+  [`(?<=[*×÷].*)[.,] (?:add|subtract|do the (?:addition|subtraction)) first${CLAUSE_END}`, ''],
   [`(?<!solv.*) and (?:then |also )?${ASK} the (?:solution|root)s?${CLAUSE_END}`, ''],
   [
     `[.,] (?:and |then |now |also )+(?:${ASK} )?the [a-z]+ of (?:that|the ${ANSWER})${CLAUSE_END}`,
@@ -71,7 +72,7 @@ const OPERATIONS_ON_RESULTS: Modifier[] = [
   [`(?<=${ASK} the ${QUANTITY}) (?:of|from) (?=the ${QUANTITY})`, ' and '],
   [String.raw`the (inverse|transpose|integral) of (?=the \1 of )`, ''],
   [String.raw`(?<=${ASK} )the sum of (?=[\d.]+ ?[*×÷] ?[\d.]+${CLAUSE_END})`, ''],
-  ['(?<=的[解根]|特征值)的[和积差]', ''],
+  ['(?<=的[解根]|特征值|[均位众]数|方差)的[和积差]', ''],
 ];
 
 const PARTS_AND_CONCEPTS: Modifier[] = [
@@ -88,7 +89,10 @@ const PARTS_AND_CONCEPTS: Modifier[] = [
   [`(?<=(?:${ASK}|evaluate|simplify) )the (?:numerator|denominator) (?:in|of) `, ''],
   [`(?<=${ASK} )the (?:exponent|power|base)s? (?:in|of) (?=the prime factori)`, ''],
   [`${ASK} the (?:exponent|power) of (?=[\\d.]+ in scientific)`, 'write '],
-  [`(?:${ASK} the|what|which) ${CONCEPT} (?:is used|used|can you use|do you use) (?:to|in) `, ''],
+  [
+    `(?<!(?:simplify|solve|evaluate) .*)(?:${ASK} the|what|which) ${CONCEPT} (?:is used|used|can you use|do you use) (?:to|in) `,
+    '',
+  ],
   [`(?<=${ASK} )the (?:vector|matrix) with (?=magnitude|determinant)`, 'the '],
 ];
 

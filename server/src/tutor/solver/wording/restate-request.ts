@@ -22,15 +22,6 @@ const LIST_SEPARATOR = '(?:,? and |,? or |, | )';
 /** An equation in letters and squares that a request quotes, such as a^2 - b^2 = (a + b)(a - b). */
 const IDENTITY = String.raw`[(abx][-+ ()abx^23]+= [-+ ()abx^23]+?`;
 
-const LAW_NAME =
-  '(?:first|second|third|fourth|fifth|product|quotient|power|exponent|(?:zero|0|negative)[- ]exponent|addition|subtraction|multiplication|division|addition/subtraction|multiplication/division|limit|algebraic|appropriate)';
-const LAW_SUBJECT =
-  '(?:exponents|indices|powers|products|quotients|radicals|(?:square )?roots|equality|inequalit(?:y|ies)|real numbers|signed numbers|signs|absolute value|order of operations|multiplication|division|addition|subtraction)';
-const LAW_NOUN = '(?:rules?|laws?|propert(?:y|ies)|principles?|facts)';
-/** A general law, which the solver's steps apply wherever it fits. It is not a choice of method. */
-const LAW = `(?:the |a )?(?:(?:${LAW_NAME}${LIST_SEPARATOR})+${LAW_NOUN}(?: (?:of|for) ${LAW_SUBJECT})?|(?:${LAW_NOUN}|(?:algebraic )?definition) (?:of|for) (?:the )?${LAW_SUBJECT}|order of operations|additive and multiplicative inverses|combination of these rules)`;
-const LAWS = `(?:either or both )?${LAW}(?:${LIST_SEPARATOR}${LAW})*`;
-
 const VERB_REWORDINGS: Rewording[] = [
   [
     `${CLAUSE_START}(?:now(?! that)|first|next|also|can you(?: also)?|try to|try and),? (?=[a-z]{3})`,
@@ -60,6 +51,34 @@ const VERB_REWORDINGS: Rewording[] = [
   ['(add|multiply) together', '$1'],
   ['extract(?= the)', 'find'],
   ['gather', 'collect'],
+  ['as single powers', 'as a single power'],
+  ['(?<=like terms) in (?:each|the) expression', ''],
+  ['(?<=solve .*)for the (?:variable|unknown)(?=[.:])', ''],
+  ['shorten(?= the)|write a simpler expression for', 'simplify'],
+  [
+    '^(?:put|bring|change|turn|recast)(?= .* (?:in|into|to) (?:its )?(?:simplest|lowest|scientific|standard))',
+    'write',
+  ],
+  ['(?<=^write .*)(?:into|to(?: its)?)(?= (?:simplest|lowest|scientific|standard))', 'in'],
+  ['^write (.+) as simply as possible', 'simplify $1'],
+  [
+    '^(?:select|choose|pick|show)(?= the (?:largest|smallest|greatest|least|quotient|product|sum|difference))',
+    'find',
+  ],
+  [
+    '^(?:write|name|tell)(?= the (?:place )?value of)|^which (?:value|number) is(?= the (?:mode|median|mean))',
+    'find',
+  ],
+  ['what do you get (?:when|if) you|show that you can', ''],
+  [
+    '(?:separate|resolve|break|split|decompose) (\\d+) (?:down |up )?into (?:its )?prime factors',
+    'find the prime factorization of $1',
+  ],
+  [
+    '(?:remove|eliminate|clear) the (?:radical|surd|root)s? (?:from|in) the denominator',
+    'rationalize the denominator',
+  ],
+  ['take (\\S+%) off(?: of)?', 'find $1 off'],
   ['copy and complete(?: the statement)?', 'complete'],
   ['gaussian reduction', 'gaussian elimination'],
   ['largest common', 'greatest common'],
@@ -85,6 +104,12 @@ const NOUN_REWORDINGS: Rewording[] = [
   ['(?<=factori[sz]ation of )the integers?', 'the number'],
   ['rate of change(?= between the 2 (?:given )?points)', 'slope'],
   ['inequations?', 'inequality'],
+  ['per cent', 'percent'],
+  ['numeral(?= \\d)|(?<=the )(?:mixed )?decimal(?= \\d)', 'number'],
+  ['(?:every|each|all the) divisors? of', 'the factors of'],
+  ['(?:the )?most (?:frequent|common) (?:value|number)', 'the mode'],
+  ['(?<=the )(?:general(?= indefinite)|canonical )', ''],
+  ['(?<=product of \\S+ )by', 'and'],
   ['modulus(?= equation| inequalit)', 'absolute value'],
   ['indicial', 'exponential'],
   ['similar terms', 'like terms'],
@@ -113,9 +138,6 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'write (?:an|the (?:shortest|simplest)(?: possible)?) (?:equivalent expression|expression equivalent to the (?:1|one) given)',
     'simplify',
   ],
-  ['use your knowledge (?:and|to)', ''],
-  [`^review [a-z ]+ and (?=${VERB})`, ''],
-  ['use the (?:properties|laws) of [a-z ]+ to (?=solve)', ''],
   ['(?:use a calculator to )?find the value of the unknown(?=:)', 'solve'],
   ['(?<==.*)then the value of ([a-z]) is(?: equal to)?$', 'find $1'],
   ['write the prime factors of the following(?=:.*[a-z])', 'factor'],
@@ -137,7 +159,6 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'practice clearing the (?:denominator|fraction)(?:s|\\(s\\))?(?: as a first step)?|clear the fractions by first multiplying both sides by the LCD',
     'by clearing the fractions',
   ],
-  ['use (?:a )?unit fractions? to (?=convert)', ''],
   ['solve or factor(?=.*=)', 'solve'],
   ['solve or factor', 'factor'],
   ['use an? (?:u-)?substitution to solve', 'solve using substitution'],
@@ -146,9 +167,6 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'fill in the missing (?:answer|number|quantit(?:y|ie))s?|(?:complete|perform) the (?:following )?statements? to make (?:it|them) true',
     'solve',
   ],
-  [`use ${LAWS} to (?=${VERB})`, ''],
-  [`(?:using|by|with) ${LAWS}`, ''],
-  [`use (?:any|your own) method to (?=${VERB})`, ''],
   [
     `(?:by performing|perform) (?:the|any|all)(?: indicated)? ${OPERATION}(?: (?:or|and) ${OPERATION})?`,
     'simplify',
@@ -178,6 +196,11 @@ const REQUEST_REWORDINGS: Rewording[] = [
 const ROUNDED =
   '(?:(?:all |each |each of )?(?:your |the )?(?:final )?(?:answer|result|solution|dollar amount|approximation|quotient|product|decimal|value)s? )?';
 const ROUNDING_REWORDINGS: Rewording[] = [
+  [
+    '^(?:round off|approximate|reduce|what is) (\\S+) (?:correct |rounded )?(?=to (?:the nearest|\\d (?:decimal|significant)))',
+    'round $1 ',
+  ],
+  ['(?<=nearest [a-z]+) of a unit', ''],
   ['(?<=\\d )(?:d\\. ?p\\.|places of decimals|decimals(?=[.:,)]|$))', 'decimal places'],
   ['(?:giv|leav)ing (your answers?)', 'give $1'],
   [

@@ -7,9 +7,9 @@ import { isRemark, isRemarkOrGuidance } from './clause-kinds';
 import { isWholeSentence, type Clause } from './clause';
 import { correctSpelling } from './correct-spelling';
 import { inlineMath, removeFillers, removeGeneralRequest } from './main-clause';
+import { removeRedundantRequest } from './redundant-request';
 import { removeClauses } from './remove-clauses';
 import { restateRequest } from './restate-request';
-
 import { hasBase } from './tokens';
 
 type WordingSolver = (text: string) => DraftSolution | null;
@@ -37,22 +37,20 @@ function extractDemands(fullText: string, isEligible: (clause: Clause) => boolea
 function listMainClauses({ text, demands }: Restatement): Restatement[] {
   const plainText = removeGeneralRequest(removeFillers(text));
   const texts = [text, plainText].flatMap((wording) => [wording, restateRequest(wording)]);
-  return [...texts, restateRequest(inlineMath(plainText))].map((wording) => ({
-    text: wording,
-    demands,
-  }));
+  const shortestTexts = [restateRequest(inlineMath(plainText)), removeRedundantRequest(plainText)];
+  return [...texts, ...shortestTexts].map((wording) => ({ text: wording, demands }));
 }
 
 /** Lists the wordings of `sourceText` from the closest to the plainest, so that a method sees all that it can follow. */
 export function listRestatements(sourceText: string): Restatement[] {
   const spelledText = correctSpelling(sourceText);
   const text = removeGuidance(spelledText);
-  const { text: undemandingText, demands } = extractDemands(spelledText, () => true);
+  const { text: textWithoutDemands, demands } = extractDemands(spelledText, () => true);
   const restatements = [
     { text: restateRequest(spelledText), demands: [] },
     { text: removeClauses(spelledText, isRemark), demands: [] },
     ...listMainClauses({ text, demands: [] }),
-    ...listMainClauses({ text: removeGuidance(undemandingText), demands }),
+    ...listMainClauses({ text: removeGuidance(textWithoutDemands), demands }),
   ];
   return restatements.filter(
     (restatement, index) =>

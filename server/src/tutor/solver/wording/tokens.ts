@@ -21,7 +21,7 @@ export interface Token {
 }
 
 const LABEL_NOUN =
-  '(?:chapter|ch\\.|section|lesson|unit|module|page|pg\\.?|worksheet|homework|hw|assignment|quiz|test|exam|week|grade|year|level|part|question|problem|exercise|example|task|set|activity|algebra|calculus|calc)';
+  '(?:chapter|ch\\.|section|lesson|unit|module|page|pg\\.?|worksheet|homework|hw|assignment|quiz|test|exam|week|grade|year|level|part|question|problem|exercise|example|task|set|activity|checkpoint|algebra|calculus|calc)';
 const LABEL = [
   String.raw`${LABEL_NOUN}s? #?\d+(?:[.-]\d+)*[a-h]?(?:,? (?:number |no\. ?|#)\d+)?(?=[.,:;)](?!\d)| [a-z]{2}| - [a-z]{3}|$)`,
   String.raw`\d+(?:st|nd|rd|th)[ -]grader?`,
@@ -41,7 +41,7 @@ const PIECE = new RegExp(
 
 const FUNCTION_NAME = /^(?:(?:arc)?(?:sin|cos|tan|sec|csc|cot)h?|ln|lim|d[a-z](?<!do))$/;
 /** Before these, "a" is a variable. */
-const AFTER_VARIABLE = /^ (?:and|or|is|are|if|when|for|in|to|from|by|where|with|as|at)\b/i;
+const AFTER_VARIABLE = /^ (?:and|or|is|if|when|for|in|to|from|by|where|with|as|at)\b/i;
 
 /** In "ax + by" and "log 5" a short word belongs to the math. */
 function isMathWord(word: string, before: string, after: string): boolean {
@@ -119,12 +119,12 @@ export function hasTag(tokens: readonly Token[], ...tags: Tag[]): boolean {
   return tokens.some(({ tag }) => tags.includes(tag));
 }
 
-export function hasOnlyTags(tokens: readonly Token[], ...tagLists: (readonly Tag[])[]): boolean {
-  return tokens.every(({ tag }) => tagLists.some((tags) => tags.includes(tag)));
+export function hasOnlyTags(tokens: readonly Token[], tags: readonly Tag[]): boolean {
+  return tokens.every(({ tag }) => tags.includes(tag));
 }
 
-export function findToken(tokens: readonly Token[], tags: readonly Tag[]): Token | undefined {
-  return tokens.find(({ tag }) => tags.includes(tag));
+export function isTagged(token: Token | undefined, ...tags: Tag[]): boolean {
+  return token !== undefined && tags.includes(token.tag);
 }
 
 export function hasBase(tokens: readonly Token[], ...bases: string[]): boolean {

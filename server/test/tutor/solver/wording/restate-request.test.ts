@@ -7,7 +7,6 @@ describe('restateRequest', () => {
     ['Reduce 6/8. 6/8 = _', 'Reduce 6/8.'],
     ['Resolve into factors: x^2 - 4', 'factor: x^2 - 4'],
     ['Solve each of the following radical equations: √x = 3', 'Solve the equations: √x = 3'],
-    ['Use the power rule for exponents to simplify (a^2)^3', 'simplify (a^2)^3'],
     [
       'Solve. Round each of your answers to 2 places. 3x = 1',
       'Solve. round to 2 decimal places. 3x = 1',
@@ -48,6 +47,7 @@ describe('solving a restated request', () => {
     ['Calculate the following in the easiest way. 6 × 7', ['42']],
     ['Simlpify 2x + x', ['3*x']],
     ['Add. Leave your answer in lowest terms. 1/6 + 1/3', ['1/2']],
+    ['Use the power rule for exponents to simplify (a^2)^3', ['a^6']],
     ['How much is each of the following? 6 × 7', ['42']],
   ])('answers "%s"', (text, expected) => {
     expect(getAnswerValues(text)).toEqual(expected);
