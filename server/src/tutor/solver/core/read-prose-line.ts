@@ -1,6 +1,6 @@
 import { tryParseLine } from '../../math/parse';
 import { isStatement } from '../../math/tree';
-import { CLASSROOM_WORDS, DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
+import { DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
 import { CALCULATE, EVALUATE, SIMPLIFY, SOLVE } from './instructions';
 import type { Instruction, Problem } from './method';
 import { removeAssumptions } from './read-assumptions';
@@ -52,7 +52,7 @@ export function createProseLineReader(
     const verbs = isStatement(line) ? [SOLVE] : [SOLVE, SIMPLIFY, EVALUATE, CALCULATE];
     if (!verbs.some(hasInstruction) && phrases.every((phrase) => COMMON_PHRASES.has(phrase)))
       return null;
-    const ignored = [DESCRIPTIVE_WORDS, CLASSROOM_WORDS, FORM_REQUEST.test(text) ? [] : FORM_WORDS];
+    const ignored = [DESCRIPTIVE_WORDS, FORM_REQUEST.test(text) ? [] : FORM_WORDS];
     return {
       problem: { ...problem, line, targetVariable: null, hasInstruction },
       requiredPhrases: phrases.filter((phrase) => !ignored.some((words) => words.includes(phrase))),

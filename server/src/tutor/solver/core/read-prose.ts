@@ -3,7 +3,7 @@ import { Lexicon } from './lexicon';
 import type { Instruction, Problem } from './method';
 import { foldAccents, isInsideWord } from './phrases';
 import { extractRoundingRequest } from './rounding-request';
-import { CLASSROOM_WORDS, DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
+import { DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
 
 /** A text split into known phrases and the pieces of math that stand anywhere between them. */
 export interface Prose {
@@ -18,7 +18,6 @@ export const COMMON_INSTRUCTIONS = [
   ...NEUTRAL_INSTRUCTIONS,
   CONNECTIVES,
   DESCRIPTIVE_WORDS,
-  CLASSROOM_WORDS,
   FORM_WORDS,
 ];
 

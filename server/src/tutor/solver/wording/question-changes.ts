@@ -86,6 +86,9 @@ function namesMethod({ tokens }: Clause): boolean {
 /** "The slope" may be a second question, whereas "We are studying slopes" names a subject. */
 function isNewResult(clause: Clause, index: number): boolean {
   const { tokens, after } = clause;
+  // In "the reciprocal or Pythagorean identities", the word names a law.
+  if (isTagged(tokens[index + 1], 'alternative') && isTagged(tokens[index + 2], 'law'))
+    return false;
   const isRepeated = isMentionedElsewhere(tokens[index]?.base ?? '', clause);
   const isIntroduction = hasRequest(after);
   const isAboutWork = hasTag(tokens, 'work', 'law', 'explanation', 'condition', 'reminder');

@@ -51,6 +51,12 @@ const VERB_REWORDINGS: Rewording[] = [
   ['(add|multiply) together', '$1'],
   ['extract(?= the)', 'find'],
   ['gather', 'collect'],
+  ['(?<=solve .*)for [a-z] or (?:for )?[a-z](?=[.:,])', ''],
+  ['(?<=(?:solve|simplify|evaluate|write) )a given', 'the'],
+  [
+    `${CLAUSE_START}([a-z](?:(?:, |,? and )[a-z])*|(?:all )?(?:the )?variables) (is|are) (?:assumed|taken|understood) to be`,
+    'assume $1 $2',
+  ],
   ['as single powers', 'as a single power'],
   ['(?<=like terms) in (?:each|the) expression', ''],
   ['(?<=solve .*)for the (?:variable|unknown)(?=[.:])', ''],

@@ -48,6 +48,8 @@ describe('solving a restated request', () => {
     ['Simlpify 2x + x', ['3*x']],
     ['Add. Leave your answer in lowest terms. 1/6 + 1/3', ['1/2']],
     ['Use the power rule for exponents to simplify (a^2)^3', ['a^6']],
+    ['Solve a given equation for x or for t. 2^t = 8', ['3']],
+    ['Simplify. x is assumed to be positive. √(x^2)', ['x']],
     ['How much is each of the following? 6 × 7', ['42']],
   ])('answers "%s"', (text, expected) => {
     expect(getAnswerValues(text)).toEqual(expected);

@@ -37,7 +37,8 @@ export const MATH_WORDS = {
     (hundred|hundreds|100|place value|place-value) chart, manipulative, abacus, (a|your) table, tables, notes,
     figures, (horizontal|vertical) format, generic rectangle, (formula|reference) sheet, number bond, an array,
     factor tree, (calculator|calculators) (or|and) table, words (and|or) (numbers|pictures), (using|with) words, repeated (addition|subtraction), skip counting,
-    (calculator|calculators) is in the (proper|correct|right) [angle] [measurement] mode`,
+    (calculator|calculators) is in the (proper|correct|right) [angle] [measurement] mode,
+    calculator to the (second|third|fourth|fifth) decimal (point|place)`,
   /** Names for the math that a request supplies. */
   given: `expression, equation, inequality, problem, question, exercise, function, number, system,
     polynomial, monomial, binomial, trinomial, quadratic, quantity, statement, number sentence, item,
