@@ -10,7 +10,7 @@ const LIST_HEADING = /^$|(?:[a-z]{5}|[:.])$/i;
 const SUM_RELATION = /^(?=[^=]*[a-z])[^=]*[\w)] ?[-+][^=]+=[^=]+$/i;
 
 /** Hindi books print a spaced dash for the colon after an imperative. */
-const DASH_AFTER_IMPERATIVE = /(?:िए|िये|इए|इये|करो|करें|ओ) - [\w(√]/;
+export const DASH_AFTER_IMPERATIVE = /(?:िए|िये|इए|इये|करो|करें|लिखो|लिखें|ओ) - [\w(√]/;
 
 /** @throws MathError with reason `unsupported` when a dash may be punctuation or a minus sign. */
 export function assertNoIntroductoryDash(text: string): void {

@@ -3,6 +3,8 @@ import { MathError } from '../math/math-error';
 const LABEL_WORD = String.raw`(?:problem|question|exercise|example|ex|no|problema|pregunta|ejercicio|ejemplo|प्रश्न|सवाल|例题?|练习)\.? ?#?`;
 
 const LABEL_PATTERNS = [
+  // Spanish books print "4.-", "Ejercicio 4.-" and "3.º".
+  new RegExp(String.raw`^(?:${LABEL_WORD})?\d{1,3}\.[-º](?= ?[¿\p{L}]{4})`, 'iu'),
   /^(?:\d{1,3}[a-h]?|[a-h]|i{1,3}|iv|vi{0,3})\.?\)/i,
   /^(?:[1-9]\d{0,2}[a-h]?|[a-h])\.(?=\s|(?!sqrt|sin|cos|tan|log|exp)[a-z]{3}|[\u0900-\u097f\u4e00-\u9fff])/i,
   // Not before a parenthesis or a function, where "(2) (3)" and "(2) sin x" are products.

@@ -9,7 +9,7 @@ const SPACE_GROUPED = /(?:(?<![\w.,^/⁄]|\d )|(?<=\bR))[1-9]\d{0,2}(?: \d{3})+(
 /** In a list such as "16y^2,24y^3" the comma ends a monomial. */
 const EXPONENT_BEFORE_COMMA = /([a-z]\^\d+),(?=\d)/gi;
 /** Decimals in groups of three, as in "0.000 002 41". */
-const GROUPED_DECIMALS = /(?<![\d.])0\.000(?: \d{3})* \d{1,3}(?![\d./⁄])/g;
+const GROUPED_DECIMALS = /(?<![\d.,])0[.,]000(?: \d{3})* \d{1,3}(?![\d/⁄]|\.\d)/g;
 const ONE_COMMA = /^\d+,\d+$/;
 
 const INTEGER_LIST_KEYWORD =
@@ -100,7 +100,7 @@ function isSeparatedByStructure({ digits, before, after }: DigitRun): boolean {
   const isFractionPart = /\/\(-?$/.test(before) || (/\(-?$/.test(before) && after.startsWith(')/'));
   if (COMMA_GROUPED.test(digits) && isFractionPart) return false;
   const isFirstElement = /(?:[([{] ?|\d,|\[[^\]]*; ?)-?(?:\d+[/⁄])?$/.test(before);
-  const isLastElement = /^(?:[/⁄]\d+|°)?(?: ?[)\]}]|,-|;[^[]*\])/.test(after);
+  const isLastElement = /^(?:[/⁄]\d+|°|π)?(?: ?[)\]}]|,-|;[^[]*\])/.test(after);
   return isFirstElement && isLastElement;
 }
 

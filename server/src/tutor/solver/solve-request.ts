@@ -69,10 +69,11 @@ function solveProblem(problem: Problem): DraftSolution | null {
   ]);
 }
 
-/** Returns `solution`, or null when it ignores a part of the request. */
-function rejectPartialAnswer(
+/** Returns `solution`, or null when it ignores a part of the normalized request `sourceText`. */
+export function rejectPartialAnswer(
   solution: DraftSolution | null,
-  { sourceText, learner }: Problem,
+  sourceText: string,
+  learner: Learner,
 ): DraftSolution | null {
   if (!solution) return null;
   const isPartial = isPartialAnswer(sourceText, solution.answer.text, (plainText) =>
@@ -84,7 +85,11 @@ function rejectPartialAnswer(
 function solveInAnyWording(problem: Problem): DraftSolution | null {
   const solveWording = (text: string): DraftSolution | null => {
     const restatedProblem = createProblem(text, problem.learner);
-    return rejectPartialAnswer(solveProblem(restatedProblem), restatedProblem);
+    return rejectPartialAnswer(
+      solveProblem(restatedProblem),
+      restatedProblem.sourceText,
+      problem.learner,
+    );
   };
   return solveWithFirstAttempt([
     () => solveProblem(problem),
@@ -112,7 +117,7 @@ export function solveRequest(
   learner: Learner,
 ): DraftSolution | null {
   const problem = createProblem(removeCommentary(normalizedText), learner);
-  const solution = rejectPartialAnswer(solveInAnyWording(problem), problem);
+  const solution = rejectPartialAnswer(solveInAnyWording(problem), problem.sourceText, learner);
   if (!solution || !meetsStatedDemands(solution, problem.sourceText)) return null;
   return meetSecondaryRequests(solution, fullText, learner.language);
 }

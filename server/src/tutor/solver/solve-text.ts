@@ -1,33 +1,35 @@
-import { isSpanishText } from '../input/detect-spanish';
 import { normalizeText } from '../input/normalize-text';
 import type { Learner } from '../learner';
 import { MathError } from '../math/math-error';
 import type { DraftSolution, SolveResult } from '../solution';
 import type { SolveRequest } from '../tutor-engine';
-import { solveWithFirstAttempt, type TextSolver } from './core/attempts';
-import { solveRequest } from './solve-request';
+import { solveFirstText, solveWithFirstAttempt, type TextSolver } from './core/attempts';
+import { rejectPartialAnswer, solveRequest } from './solve-request';
 import { solveLabelled } from './structure/labelled-parts';
 import { solveCompletely, solveStructured } from './structure/solve-structured';
 import { translateRequest } from './translation/translate-request';
 
-/** Tries a text and its English translation, first as a whole and then taken apart. */
+/**
+ * Tries a text as a whole and then taken apart. Its English translation comes first, because the
+ * English readers know more of the words that change a request.
+ */
 function solveInAnyLanguage(typedText: string, learner: Learner): DraftSolution | null {
   const { language } = learner;
   const text = normalizeText(typedText, language);
+  const englishText = translateRequest(text) ?? text;
   const solveQuestion: TextSolver = (question) =>
     solveRequest(question, question === text ? typedText : question, learner);
-  const solveWhole: TextSolver = (request) => solveCompletely(request, solveQuestion, language);
-  const solveInParts: TextSolver = (request) => solveStructured(request, solveQuestion, language);
-  const solveTranslation = (solve: TextSolver): DraftSolution | null => {
-    const englishText = translateRequest(text);
-    return englishText ? solve(englishText) : null;
-  };
-  const wholeAttempts = [() => solveWhole(text), () => solveTranslation(solveWhole)];
+  const solveInBothLanguages = (solve: TextSolver): DraftSolution | null =>
+    solveFirstText([englishText, text], (request) => {
+      const solution = solve(request);
+      // The translation also shows which words the readers of the original language have skipped.
+      return request === englishText
+        ? solution
+        : rejectPartialAnswer(solution, englishText, learner);
+    });
   return solveWithFirstAttempt([
-    // The English readers know more of the words that change a request than the Spanish ones do.
-    ...(isSpanishText(text, 'en') ? wholeAttempts.toReversed() : wholeAttempts),
-    () => solveTranslation(solveInParts),
-    () => solveInParts(text),
+    () => solveInBothLanguages((request) => solveCompletely(request, solveQuestion, language)),
+    () => solveInBothLanguages((request) => solveStructured(request, solveQuestion, language)),
   ]);
 }
 

@@ -70,6 +70,11 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     /(?:\\left ?)?\\\{\s*\\begin\{(?:array\}\{|matrix|aligned|alignedat\}(?:\[[tcb]\])?\{\d|gathered|align\*?|split)\}/g,
     '\\begin{cases}',
   ],
+  // Spanish books put the brace of a system on its right.
+  [
+    /\\left ?\.\s*\\begin\{(?:array\}\{|matrix|aligned)\}(.*?)\\end\{[a-z]+\}\s*\\right ?\\\}/gs,
+    '\\begin{cases}$1\\end{cases}',
+  ],
   [/(\\end\{(?:array|matrix)\})\s*(?:\\right ?)?[\])|]/g, '$1'],
 ];
 

@@ -18,7 +18,7 @@ import { copySign, removeSign } from './signs';
 import { addResultStep } from './steps';
 
 const BY_DISTRIBUTION = createInstruction(
-  'distributive property, distributive law, distributivity, propiedad distributiva, 乘法分配律',
+  'distributive property, distributive law, distributivity, a shortcut, propiedad distributiva, 乘法分配律',
 );
 
 /** 25 × (4 + 8) becomes 25 × 4 + 25 × 8. */

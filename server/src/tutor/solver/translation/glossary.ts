@@ -2,9 +2,18 @@ import { convertNumberWords } from '../../input/spoken/number-words';
 import { convertOperatorWords } from '../../input/spoken/operator-words';
 import { Lexicon } from '../core/lexicon';
 import { foldAccents, isInsideWord } from '../core/phrases';
+import type { Phrases } from './phrase-lists';
 
 /** A global pattern and its replacement. */
 export type Rewrite = readonly [pattern: RegExp, replacement: string | ((match: string) => string)];
+
+/** The source of a global pattern, and its replacement. */
+export type Rewording = readonly [source: string, replacement: string];
+
+/** Empties a request that has a match of `source`, so that it has no translation. */
+export function createRefusal(source: string): Rewrite {
+  return [new RegExp(`^(?=.*?(?:${source})).*$`, 'gsu'), ''];
+}
 
 export interface Glossary {
   /** Matches a text that has words of the language. */
@@ -12,7 +21,7 @@ export interface Glossary {
   /** Rewrites for words whose meaning depends on their position. They run before the lookup. */
   preparations: readonly Rewrite[];
   /** `Lexicon` phrases by their English words. Those under '' never change a request. */
-  phrases: Record<string, string>;
+  phrases: Phrases;
   /**
    * Matches a word in what the lookup did not translate, and the request then has no translation.
    * English readers skip some remarks whole, and would skip such a word with them.
@@ -25,7 +34,14 @@ export interface Glossary {
 /** Returns the English request, or null for a text that the glossary does not cover. */
 export type Translator = (text: string) => string | null;
 
-const EXTRA_SPACES = / +(?= |[.,;](?![\d.])|\))|(?<=\() +|(?<=[a-z]{3}) +(?=[:?])/gi;
+const SPACE_BEFORE_PUNCTUATION = String.raw` +(?= |[.,;](?![\d.])|\))`;
+const SPACE_AFTER_BRACKET = String.raw`(?<=\() +`;
+/** After a number, a spaced colon is a ratio or a division. */
+const SPACE_BETWEEN_WORD_AND_COLON = '(?<=[a-z]{3}) +(?=[:?])';
+const EXTRA_SPACES = new RegExp(
+  `${SPACE_BEFORE_PUNCTUATION}|${SPACE_AFTER_BRACKET}|${SPACE_BETWEEN_WORD_AND_COLON}`,
+  'gi',
+);
 /** What a remark leaves behind when it translates to nothing. "0.33..." keeps its points. */
 const ORPHAN_PUNCTUATION: readonly Rewrite[] = [
   [/\( *[.,]? *\)(?<= \( *[.,]? *\))/g, ' '],

@@ -96,9 +96,17 @@ const PARTS_AND_CONCEPTS: Modifier[] = [
   [`(?<=${ASK} )the (?:vector|matrix) with (?=magnitude|determinant)`, 'the '],
 ];
 
-const OPERATION_NOUN = 'an? (?:addition|subtraction|multiplication|division)';
+const OPERATION_NOUN = 'an? (?:sum|addition|subtraction|multiplication|division)';
 
 const OTHER_OBJECTS: Modifier[] = [
+  [String.raw`^.*\bthe division (.+) is exact\b.*`, '$1'],
+  ['the derivative and (?=the (?:second|third) derivative)', ''],
+  // One solution of an inequality is not its solution set.
+  [
+    `(?:${ASK}|write) (?:an?|any) (integer )?solution (?:of|to|for)(?=.*[<>≤≥])`,
+    'find the $1solutions of',
+  ],
+  ['(?<=的)一个(?=[正负]?(?:整数)?解(?:是多少|是_|[.?:]|$))(?<=不等式.*)', ''],
   [`^(?:re)?write ([^a-z]+) as ${OPERATION_NOUN}${CLAUSE_END}`, '$1'],
   [
     `^(?:(?:re)?write (?:as )?${OPERATION_NOUN}|use the [a-z]+ property to rewrite|escribe en forma de producto):? (?=[^a-z]+$)`,

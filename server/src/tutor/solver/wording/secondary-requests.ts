@@ -5,6 +5,7 @@
 import type { Diagram } from '../../diagrams/diagram-schema';
 import { tryNormalizeText } from '../../input/normalize-text';
 import type { Language } from '../../learner';
+import { OPERATION_TEXT } from '../../locales/arithmetic/operations';
 import { FUNCTION_LIMIT_TEXT } from '../../locales/calculus/function-limits';
 import { LIMIT_TEXT } from '../../locales/calculus/limits';
 import { NAMED_METHOD_TEXT } from '../../locales/named-method';
@@ -38,6 +39,10 @@ const SQUARE_REQUEST =
 const PRODUCT_OF_SQUARES = /(?:^|[;=] )(?:(?:\([^()]+\)|\d+|[a-z])[²⁴])+(?: = .+)?$/;
 const QUOTIENT_REQUEST =
   /\b(?:(?:only|just) the|whole.number|integer) quotient\b(?!.*remainder)|\bquotient only/i;
+const SHORTCUT = '(?:a shortcut|(?:distributive|associative|commutative) (?:property|law))';
+const SHORTCUT_REQUEST = new RegExp(`^(?=.*${SHORTCUT})(?=.*calculate).*[.:] [^a-z=]+$`, 'i');
+/** When both equations are solved for one unknown, substitution is the comparison method. */
+const COMPARISON_REQUEST = /\bby (?:comparison|equali[sz]ation)(?!.*[:.] ([a-z]) ?=.*[,;] \1 ?=)/i;
 const POINT_LIST = /^\(x, y\) = [^;]+$/;
 const WITHOUT_REMAINDER = /^[^/.R]+$/;
 
@@ -60,6 +65,12 @@ function hasDiagram(type: Diagram['type']): StepTest {
 
 function hasTitleOf(...texts: RuleText[]): StepTest {
   return ({ title }, language) => texts.some((text) => text[language][0] === title);
+}
+
+function showsDistribution(step: DraftStep, language: Language): boolean {
+  const { distributeFactor, extractSharedFactor } = OPERATION_TEXT;
+  const tests = [hasTitleOf(distributeFactor, extractSharedFactor), hasDiagram('areaModel')];
+  return tests.some((test) => test(step, language));
 }
 
 /** Tells the learner that the steps use another method, unless one of them passes `showsAid`. */
@@ -106,6 +117,8 @@ const SECONDARY_REQUESTS: [request: RegExp, complete: Completion][] = [
   [DENOMINATOR_REQUEST, addCommonDenominator],
   [/\bset.builder notation\b/i, writeAsSet(true)],
   [/\b(?:set notation|(?:solution|truth) set|as a set)\b/i, writeAsSet(false)],
+  [SHORTCUT_REQUEST, noteUnlessShown(showsDistribution)],
+  [COMPARISON_REQUEST, noteUnlessShown(() => false)],
   [/(?<!reverse )\bfoil\b/i, noteUnlessShown(hasTitleOf(EXPANSION_TEXT.multiplyEveryPair))],
   [/\b(?:(?:box|grid) method|area model)/i, noteUnlessShown(hasDiagram('areaModel'))],
   [/\b(?:use|using|with) (?:a |the )?number line/i, noteUnlessShown(hasDiagram('numberLine'))],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAnswerValues, getSolveResult, getStepTitles } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
 
 const LEARNER = { language: 'zh' } as const;
 
@@ -63,6 +63,27 @@ test.each([
   ['计算 x^2+3x+2 除以 x+1', ['x + 2']],
 ])('groups the operands of %s', expectValues);
 
+test('shows the simplified expression before its value', () => {
+  const { answer } = getSolution('化简求值：x(x+2)-x^2，其中x=4', LEARNER);
+  expect(answer.text).toBe('2x; 8');
+});
+
+test('gives both derivatives that are asked for', () => {
+  const { answer } = getSolution('求下列函数的一阶导数和二阶导数：y=x^4', LEARNER);
+  expect(answer.text).toBe("y' = 4x³; y'' = 12x²");
+});
+
+test('takes out a shared factor as a shortcut', () => {
+  expect(getStepTitles('简便计算：98×37+2×37', LEARNER)).toEqual(
+    getStepTitles('Calculate using the distributive property: 98×37+2×37', LEARNER),
+  );
+});
+
+test('says so when the steps use no shortcut', () => {
+  const titles = getStepTitles('用简便方法计算。 13×17×3', { ...LEARNER, language: 'zh' });
+  expect(titles.at(-1)).toBe('注意所用的方法');
+});
+
 test('uses the method that follows the equation in brackets', () => {
   expect(getStepTitles('按要求解下列方程：x^2-4x+3=0（公式法）', LEARNER)).toEqual(
     getStepTitles('Solve using the quadratic formula: x^2-4x+3=0', LEARNER),
@@ -84,6 +105,7 @@ test.each([
   '若√(x-2)有意义，求y的取值范围．',
   '数据2，4，9的平均数与中位数的和是____．',
   '写出12的一个因数．',
+  '写出不等式3x-1>8的一个解．',
   '一个数的平方根是4，求这个数．',
   '求方程x^2-5x+6=0的较大的根．',
   '求方程2x^2-3x+1=0的分数根．',

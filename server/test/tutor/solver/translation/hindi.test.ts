@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { foldSpelling } from '../../../../src/tutor/solver/translation/hindi/spelling';
 import { translateRequest } from '../../../../src/tutor/solver/translation/translate-request';
-import { getAnswerValues, getSolveResult } from '../solver-helpers';
+import { getAnswerValues, getSolution, getSolveResult } from '../solver-helpers';
 
 const LEARNER = { language: 'hi' } as const;
 
@@ -122,4 +122,9 @@ test.each([
   '14 cm त्रिज्या वाले वृत्त के क्षेत्रफल का आधा निकालो।',
 ])('does not answer %s as the plain question', (text) => {
   expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+});
+
+test('names a number in Hindi', () => {
+  const { answer } = getSolution('312 का संख्या नाम लिखिए।', { language: 'hi' });
+  expect(answer.text).toBe('तीन सौ बारह');
 });

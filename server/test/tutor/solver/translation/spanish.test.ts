@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { normalizeText } from '../../../../src/tutor/input/normalize-text';
 import { translateRequest } from '../../../../src/tutor/solver/translation/translate-request';
-import { getSolution, getSolveResult } from '../solver-helpers';
+import { getSolution, getSolveResult, getStepTitles } from '../solver-helpers';
 
 const LEARNER = { language: 'es', grade: '10' } as const;
 
@@ -57,6 +57,13 @@ describe('a Spanish translation', () => {
     );
   });
 
+  test.each(['Reduce 80 by 5%', 'Find the trace of [[1, 2], [3, 4]]', 'Find the length of DE'])(
+    'is null for the English request "%s"',
+    (text) => {
+      expect(translate(text)).toBeNull();
+    },
+  );
+
   test('is null for a request with an unknown word', () => {
     expect(translate('Resuelve la ecuación diofántica 3x + 2y = 7')).toBeNull();
   });
@@ -92,6 +99,22 @@ test.each([
   ['Calcula la integral definida de 2x entre 1 y 3.', '8'],
   ['Estudia el rango de la matriz [[1,3],[2,6]]', '1'],
   ['Calcula las variaciones de 5 elementos tomados de 2 en 2.', '20'],
+  ['Resto de dividir x^2 + 3 entre x - 1', '4'],
+  ['Radicales en forma de potencia: root(x^3, 7)', 'x^(3/7)'],
+  ['Escribe la fracción que corresponde a cada porcentaje: 45 %', '9/20'],
+  ['Indica el número mixto que corresponde a 9/4', '2 1/4'],
+  ['Reduce a una potencia: 3^2 · 3^4', '3⁶'],
+  ['Indica si la división 91 : 7 es exacta.', 'Sí'],
+  ['Halla a para que la división (x^2 + ax + 6) : (x - 2) sea exacta.', 'a = −5'],
+  ['Halla las cuatro quintas partes de 60.', '48'],
+  ['Calcula estas potencias de base negativa: (-3)^3', '−27'],
+  ['Dada f(x) = 4x - 1, calcula la imagen de 2.', '7'],
+  ['Dada f(x) = 4x - 1, halla la antiimagen de 11.', 'x = 3'],
+  ["Sea la función f: R → R definida por f(x) = x^4. Calcula f'(x).", '4x³'],
+  ['Ejercicio 7.- Resuelve: 4x = 20', 'x = 5'],
+  ['Pasa a notación científica 0,000 072.', '7.2 × 10⁻⁵'],
+  ['Resuelve $2\\cos x=1$ en el intervalo $[0,2\\pi]$.', 'x = π/3 o x = 5π/3'],
+  ['Resuelve: $\\left.\\begin{array}{l}x+y=9\\\\x-y=1\\end{array}\\right\\}$', 'x = 5, y = 4'],
 ])('answers "%s"', (text, expected) => {
   expect(getSolution(text, LEARNER).answer.text).toBe(expected);
 });
@@ -109,6 +132,18 @@ test.each([
   'Descompón 18 en dos factores',
   'Obtén el área de un cono sin la base, de radio 3 y generatriz 5',
   'Indica la operación que hay que hacer primero en 1 + 2 · 5',
+  'Calcula el numerador de 1/4 + 1/5',
+  'Halla la matriz adjunta de [[2,5],[1,3]]',
+  'Escribe una solución de la inecuación 3x > 6',
+  'Escribe en forma de suma: 5 · 2',
 ])('refuses "%s"', (text) => {
   expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+});
+
+test.each([
+  ['x + y = 7, x - y = 3', true],
+  ['y = x + 2, y = 3x', false],
+])('for %s by comparison, the note on another method is shown: %s', (system, expected) => {
+  const titles = getStepTitles(`Resuelve por igualación: ${system}`, LEARNER);
+  expect(titles.includes('Fíjate en el método')).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import type { Rewrite } from '../glossary';
+import { createRefusal, type Rewrite } from '../glossary';
 import { MARK, NOUN, VERB } from './marks';
 import { HAN } from './rewrites/patterns';
 
@@ -30,6 +30,11 @@ const OBJECTS: Rewrite[] = [
   [new RegExp(`^([^⟪⟫求:]+) (⟪(?:write|convert)⟫)`, 'g'), '$2 $1'],
 ];
 
+const PUNCTUATION_BEFORE_COLON = '[,.:;](?: ?[,.:;])*?(?= ?:)';
+const REPEATED_PUNCTUATION = String.raw`(?<=[,.:;])(?: ?[,;]| \.(?!\d))+`;
+const OUTER_PUNCTUATION = String.raw`^[ ,.:;?]+(?!\d)|,$`;
+const EXTRA_PUNCTUATION = `${PUNCTUATION_BEFORE_COLON}|${REPEATED_PUNCTUATION}|${OUTER_PUNCTUATION}`;
+
 /** Removes the marks, and the articles, prepositions and punctuation that are left over. */
 const ENGLISH_USAGE: Rewrite[] = [
   [/求/g, 'find'],
@@ -44,16 +49,13 @@ const ENGLISH_USAGE: Rewrite[] = [
   ],
   [/\bthe (?=as\b|in\b|with\b|to\b|and\b|using\b|by\b)/g, ''],
   [/\brange of data\b/g, 'range'],
+  [/^(using a shortcut) (calculate)/g, '$2 $1'],
+  [/\bthe (?=derivative and the second derivative)/g, 'the first '],
   [/\bfind (?=find\b)/g, ''],
-  [/[,.:;](?: ?[,.:;])*?(?= ?:)|(?<=[,.:;])(?: ?[,;]| \.(?!\d))+|^[ ,.:;?]+(?!\d)|,$/g, ''],
+  [new RegExp(EXTRA_PUNCTUATION, 'g'), ''],
   [/(?<=[a-z]{3}|\bfor [a-z]) ?:/g, ': '],
   [/\b(calculate|round)(?:[,.:]? (?:and |then )?\1\b)+/g, '$1'],
 ];
-
-/** Empties a request that has a match of `pattern`, so that it has no translation. */
-function createRefusal(pattern: string): Rewrite {
-  return [new RegExp(`^(?=.*?(?:${pattern})).*$`, 'gsu'), ''];
-}
 
 const SHORT_NOUN =
   '⟦the (?:number|expression|value|roots|product|difference|quotient|angle|ratio)⟧';

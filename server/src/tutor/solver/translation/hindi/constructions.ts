@@ -1,4 +1,5 @@
-import { ADVERBIAL, BRACKET_CHARACTERS, NOUN, type Rewording } from './marks';
+import type { Rewording } from '../glossary';
+import { ADVERBIAL, BRACKET_CHARACTERS, NOUN } from './marks';
 
 /** Text with no marked word, inside one sentence. */
 const MATH = String.raw`(?:(?!\. )[^${BRACKET_CHARACTERS}:?])+`;

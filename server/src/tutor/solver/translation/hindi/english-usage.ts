@@ -1,4 +1,4 @@
-import type { Rewording } from './marks';
+import type { Rewording } from '../glossary';
 
 const ALTERNATIVES = '[a-z]+ or (?:odd|composite|irrational)';
 

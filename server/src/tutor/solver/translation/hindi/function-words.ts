@@ -1,4 +1,5 @@
-import { markPhrases, type Phrases } from './marks';
+import type { Phrases } from '../phrase-lists';
+import { markPhrases } from './marks';
 
 const WHICH = '(वाला|वाली|वाले)';
 const GENITIVE = '(का|की|के)';

@@ -1,4 +1,5 @@
 import type { Glossary } from '../glossary';
+import { mapPhraseLists } from '../phrase-lists';
 import { CLASSROOM_PHRASES } from './classroom-words';
 import { FUNCTION_PHRASES } from './function-words';
 import { ADVERBIAL_PHRASES } from './methods';
@@ -12,19 +13,19 @@ import { VERB_PHRASES } from './verbs';
 const DEVANAGARI = /\p{Script=Devanagari}/u;
 
 /** Of two entries with the same Hindi phrase, the earlier one translates it. */
-const ENTRIES = Object.entries({
+const PHRASES = {
   ...FUNCTION_PHRASES,
   ...ADVERBIAL_PHRASES,
   ...VERB_PHRASES,
   ...NOUN_PHRASES,
   ...UNIT_PHRASES,
   '': CLASSROOM_PHRASES,
-});
+};
 
 export const HINDI_GLOSSARY: Glossary = {
   evidence: DEVANAGARI,
   preparations: PREPARATIONS,
-  phrases: Object.fromEntries(ENTRIES.map(([english, hindi]) => [english, foldSpelling(hindi)])),
+  phrases: mapPhraseLists(PHRASES, foldSpelling),
   unknownWord: DEVANAGARI,
   reorderings: REORDERINGS,
 };

@@ -1,10 +1,5 @@
-import type { Rewrite } from '../glossary';
-
-/** Comma-separated `Lexicon` phrases by their English words. */
-export type Phrases = Record<string, string>;
-
-/** The source of a global pattern, and its replacement. */
-export type Rewording = readonly [source: string, replacement: string];
+import type { Rewording, Rewrite } from '../glossary';
+import { mapEnglishWords, type Phrases } from '../phrase-lists';
 
 /**
  * Hindi puts a verb after its object and a postposition after its noun. The lookup encloses each
@@ -34,27 +29,12 @@ export const OPENER = '⟬[^⟭]+⟭';
 
 export function markPhrases(phrases: Phrases, kind: keyof typeof BRACKETS): Phrases {
   const brackets = BRACKETS[kind];
-  return Object.fromEntries(
-    Object.entries(phrases).map(([english, hindi]) => [
-      `${brackets.charAt(0)}${english}${brackets.charAt(1)}`,
-      hindi,
-    ]),
+  return mapEnglishWords(
+    phrases,
+    (english) => `${brackets.charAt(0)}${english}${brackets.charAt(1)}`,
   );
-}
-
-/** Appends `suffix` to each of the comma-separated `phrases`. */
-export function appendSuffix(phrases: string, suffix: string): string {
-  return phrases
-    .split(',')
-    .map((phrase) => `${phrase.trim()}${suffix}`)
-    .join(', ');
 }
 
 export function compileRewordings(rewordings: readonly Rewording[]): Rewrite[] {
   return rewordings.map(([source, replacement]) => [new RegExp(source, 'g'), replacement]);
-}
-
-/** Leaves a request that matches `source` without a translation. */
-export function createRefusal(source: string): Rewrite {
-  return [new RegExp(`^.*(?:${source}).*$`, 'gs'), ''];
 }

@@ -1,4 +1,4 @@
-import type { Phrases } from './marks';
+import type { Phrases } from '../phrase-lists';
 
 const FLAT_OBJECT = '(खेत|मैदान|पार्क|बगीचे|बगीचा|बाग|भूखंड|प्लाट|शीट|कागज|चादर|मेज|फर्श|टाइल|क्षेत्र|कमरे)';
 const SOLID_OBJECT = '(डिब्बे|डिब्बा|बक्से|टंकी|बर्तन|पात्र|ठोस)';

@@ -1,4 +1,5 @@
-import { appendSuffix, markPhrases, type Phrases } from './marks';
+import { enclosePhrases, mapPhraseLists, type Phrases } from '../phrase-lists';
+import { markPhrases } from './marks';
 
 const METHOD = '[ की] (विधि|रीति)';
 const RULE = '[ के] (नियम|नियमों|सूत्र)';
@@ -83,17 +84,11 @@ const ROUNDINGS: Phrases = {
   'to the nearest hundredth': '(शतांश|सौवें)',
 };
 
-function mapPhrases(phrases: Phrases, format: (hindi: string) => string): Phrases {
-  return Object.fromEntries(
-    Object.entries(phrases).map(([english, hindi]) => [english, format(hindi)]),
-  );
-}
-
 export const ADVERBIAL_PHRASES = markPhrases(
   {
     ...METHODS,
-    ...mapPhrases(FORMS, (form) => appendSuffix(form, '[ के रूप| रूप] में')),
-    ...mapPhrases(
+    ...mapPhraseLists(FORMS, (form) => enclosePhrases('', form, '[ के रूप| रूप] में')),
+    ...mapPhraseLists(
       ROUNDINGS,
       (unit) => `(निकटतम|सन्निकट|नजदीकी) ${unit} (तक|में|पर)[ सन्निकटन करके| सन्निकटित करके]`,
     ),

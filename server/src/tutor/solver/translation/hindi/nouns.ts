@@ -1,4 +1,5 @@
-import { appendSuffix, markPhrases, type Phrases } from './marks';
+import { enclosePhrases, type Phrases } from '../phrase-lists';
+import { markPhrases } from './marks';
 import { ALGEBRA_NOUNS, COLLEGE_NOUNS, GEOMETRY_NOUNS } from './math-nouns';
 import { NUMBER_NOUNS } from './number-nouns';
 
@@ -93,7 +94,9 @@ function addPlurals(nouns: Phrases): Phrases {
   const forms = { ...nouns };
   for (const [english, hindi] of Object.entries(nouns)) {
     const plural = getPlural(english);
-    forms[plural] = [forms[plural], appendSuffix(hindi, PLURAL_ENDING)].filter(Boolean).join(', ');
+    forms[plural] = [forms[plural], enclosePhrases('', hindi, PLURAL_ENDING)]
+      .filter(Boolean)
+      .join(', ');
   }
   return forms;
 }

@@ -1,4 +1,4 @@
-import type { Phrases } from './marks';
+import type { Phrases } from '../phrase-lists';
 
 /** A masculine plural has no ending, so a noun that exercises use in the plural is listed so. */
 export const NUMBER_NOUNS: Phrases = {
@@ -29,7 +29,6 @@ export const NUMBER_NOUNS: Phrases = {
   'simplest form': '(सरलतम|न्यूनतम) रूप',
   'standard form': 'मानक रूप',
   'expanded form': '(प्रसारित|विस्तारित|विस्तृत) रूप',
-  'number name': 'संख्या नाम',
   'tens digit': 'दहाई (का अंक|के स्थान (पर|का) अंक)',
   'ones digit': 'इकाई (का अंक|के स्थान (पर|का) अंक)',
   'hundreds digit': 'सैकडे (का अंक|के स्थान (पर|का) अंक)',

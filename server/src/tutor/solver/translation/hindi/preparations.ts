@@ -1,5 +1,6 @@
-import type { Rewrite } from '../glossary';
-import { BRACKET_CHARACTERS, compileRewordings, createRefusal, type Rewording } from './marks';
+import { DASH_AFTER_IMPERATIVE } from '../../../input/bullets';
+import { createRefusal, type Rewording, type Rewrite } from '../glossary';
+import { BRACKET_CHARACTERS, compileRewordings } from './marks';
 import { foldSpelling } from './spelling';
 
 const NUMBER = String.raw`-?\d+(?:\.\d+)?(?:/\d+)?`;
@@ -10,7 +11,6 @@ const OF = '(?:का|की|के)';
 const AND = '(?:और|तथा|एवं|व)';
 const IS = '(?:है|हैं|हो|हों|होगा|होता है)';
 const HOW_MUCH = '(?:कितना|कितने|कितनी)';
-const IMPERATIVE_ENDING = '(?:िए|इए|करो|करें|ओ|लिखो|लिखें)';
 /** After a participle these verbs only ask for its result: जोड़कर लिखो. */
 const REPORT = '(?:उतर )?(?:बताइए|बताओ|दिखाइए|दिखाओ|लिखिए|लिखो|देखिए|देखो)(?! कि)';
 
@@ -142,7 +142,7 @@ export const PREPARATIONS: readonly Rewrite[] = [
   // A visarga or an attached dash stands for the colon after an instruction.
   [/(?<=ए|ओ|ो|ें)(?: ?ः| ?:-(?= )|-(?= ))/g, ':'],
   // A detached dash may be that colon or a minus sign.
-  createRefusal(`${IMPERATIVE_ENDING} - `),
+  createRefusal(DASH_AFTER_IMPERATIVE.source),
   ...compileRewordings([
     ...RESTORED_WORDS,
     ...WORD_FORMS,

@@ -1,8 +1,8 @@
-import type { Rewrite } from '../glossary';
+import { createRefusal, type Rewrite } from '../glossary';
 import { reorderClauses } from './clauses';
 import { CONSTRUCTIONS } from './constructions';
 import { ENGLISH_USAGE } from './english-usage';
-import { compileRewordings, createRefusal } from './marks';
+import { compileRewordings } from './marks';
 
 /** A postposition that no clause could place. */
 const UNPLACED_POSTPOSITION = '[‹«⌈]';

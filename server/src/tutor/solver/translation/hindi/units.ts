@@ -1,4 +1,4 @@
-import type { Phrases } from './marks';
+import type { Phrases } from '../phrase-lists';
 
 /** Books abbreviate with a point, a ring or a Devanagari zero, which normalization makes "0". */
 const DOT = '[.|0|॰]';

@@ -1,8 +1,9 @@
-import { appendSuffix, markPhrases, type Phrases } from './marks';
+import { enclosePhrases, type Phrases } from '../phrase-lists';
+import { markPhrases } from './marks';
 
 /** Lists the imperative and the participles of compound verbs with करना, such as हल कीजिए. */
 export function conjugateCompounds(nouns: string): string {
-  return appendSuffix(nouns, ' (कीजिए|करके|कर)');
+  return enclosePhrases('', nouns, ' (कीजिए|करके|कर)');
 }
 
 /** Lists the polite and familiar imperatives and the participle of stems such as लिख and बता. */

@@ -1,7 +1,7 @@
-import type { WordList } from './inflect';
+import type { Phrases } from '../phrase-lists';
 
 /** Masculine singular forms. After a noun, each moves in front of it. */
-export const ADJECTIVES: WordList = {
+export const ADJECTIVES: Phrases = {
   following: 'siguiente',
   given: 'dado, propuesto, planteado',
   indicated: 'indicado, señalado, pedido',

@@ -1,6 +1,6 @@
-import type { WordList } from './inflect';
+import type { Phrases } from '../phrase-lists';
 
-export const FUNCTION_WORDS: WordList = {
+export const FUNCTION_WORDS: Phrases = {
   the: `ese, esa, esos, esas, aquel, aquellos, aquellas, el, la, los, las, este, esta, estos, estas, dich(o|a|os|as), cada un(o|a) de (los|las|estos|estas),
     cada 1 de (los|las|estos|estas)`,
   a: 'un, una',
@@ -15,7 +15,7 @@ export const FUNCTION_WORDS: WordList = {
   from: 'que hay (de|desde), desde, a partir de',
   in: 'en',
   on: 'sobre',
-  with: 'con, que (tiene|tienen|tenga), de (modo|manera|forma) que tenga',
+  with: 'con, que (tiene|tienen|tenga), de (modo|manera|forma) que tenga, que (tenga|tiene) (por|como)',
   by: 'por medio del, por',
   for: 'que corresponde[n] a, correspondiente[s] a, para',
   between: 'entre, comprendid(o|a|os|as) entre, que hay entre, que existe entre',
@@ -82,13 +82,14 @@ export const FUNCTION_WORDS: WordList = {
   which: 'cuál[es]',
   use: 'tom(a|e|ar), considera que',
   'the expression': 'lo siguiente',
-  'determine if': '(analiza|analizar|analice|investiga) si',
+  'determine if':
+    '(analiza|analizar|analice|investiga) si, (razona|razone|justifica|justifique|explica) si',
   'to determine': 'para (saber|averiguar|ver|comprobar)',
   list: '(haz|haga|hacer|escribe) una lista (de|con), nombra',
   'what is the result of': '(cuánto|what) (resulta|se obtiene|da) (al|de)',
   'in how many ways': 'de cuántas (maneras|formas)[ distintas| diferentes]',
   'can you': 'se puede[n], podemos',
-  neither: 'ninguna de (las 2|ellas), ninguna',
+  neither: 'ninguna de (las 2|ellas), ninguna, ninguna de las 2 cosas',
   'without using': 'sin (usar|utilizar|aplicar|emplear)',
   'and write': 'dando',
   'if so': 'en caso afirmativo, si es así, si lo es, en tal caso',
@@ -111,7 +112,7 @@ export const FUNCTION_WORDS: WordList = {
   'comes before': 'va (antes|justo antes) de[l]',
   'comes after': 'va (después|justo después) de[l]',
   'is between': 'está entre',
-  'is in': 'está en',
+  'is in': 'está en, pertenece al',
   single: 'únic(o|a)',
   'whose sum is': 'cuya suma (es|sea)',
   'whose product is': 'cuyo producto (es|sea)',
@@ -123,4 +124,7 @@ export const FUNCTION_WORDS: WordList = {
   'fewer terms': 'menos términos',
   whenever: 'siempre que',
   'from the': 'que hay del',
+  given: 'se (considera|consideran|tiene|tienen)',
+  remaining: 'restantes, demás',
+  'true or false': '[el ]valor de verdad[ de]',
 };

@@ -1,7 +1,8 @@
+import type { Rewording } from '../glossary';
 import { ADJECTIVES } from './adjectives';
 import { pluralizeEnglish } from './inflect';
 import { NOUNS } from './nouns';
-import { joinAlternatives, type Rewording } from './patterns';
+import { joinAlternatives } from './patterns';
 
 const NOUN = joinAlternatives(
   Object.keys(NOUNS).flatMap((noun) => [pluralizeEnglish(noun), noun]),
@@ -34,6 +35,7 @@ export const GRAMMAR_REWORDINGS: Rewording[] = [
     `(?!mean (?:absolute|proportional))(${NOUN}) (${ADJECTIVE}(?: (?:and |or )?${ADJECTIVE})*${NO_COMPLEMENT})`,
     '$2 $1',
   ],
+  ['(?<=write as a fraction )(?=repeating decimal)', 'the '],
   [`(?<=the )(${NOUN}) (great|small)er(?! than)`, '$2est $1'],
   ['real (positive|negative)', '$1 real'],
   [`(${LENGTH_UNIT}) squares?`, 'square $1'],
@@ -58,6 +60,9 @@ export const GRAMMAR_REWORDINGS: Rewording[] = [
   ['(?<=is )that(?= percent| number)', 'what'],
   // "Sea" is "let" at the start of a sentence, and the subjunctive of "to be" elsewhere.
   ['(?<=(?:whose|so that) [a-z ]+ )let', 'are'],
+  ['(?<=(?:whose|so that) [^.]*)let', 'is'],
+  ['(?<=if .* and )that', ''],
+  ['what(?= (?:number|fraction|quantity) is (?:great|small)er)', 'which'],
   [`${SENTENCE_START}(?:find|write)(?= if )`, 'determine'],
   [String.raw`^(?:the number )?(-?[\d./]+) is (?!what)(?=.*\?$)`, 'is $1 '],
   ['(?:what is|find|calculate) the result of (?=add|subtract|multiply|divide)', ''],

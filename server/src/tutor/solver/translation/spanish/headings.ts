@@ -1,17 +1,19 @@
 import type { Rewrite } from '../glossary';
-import { inflectAdjective, pluralizeSpanish, splitEntries } from './inflect';
+import { splitPhrases } from '../phrase-lists';
+import { inflectAdjective, pluralizeSpanish } from './inflect';
 import { joinAlternatives } from './patterns';
 import { listVerbForms } from './verbs';
 
 function inflectNoun(nouns: string): string[] {
-  return splitEntries(nouns).flatMap((noun) => [pluralizeSpanish(noun), noun]);
+  return splitPhrases(nouns).flatMap((noun) => [pluralizeSpanish(noun), noun]);
 }
 
 /** Nouns that name the printed math, and not a result to be found from it. */
 const SUBJECT = joinAlternatives(
   inflectNoun(`ecuación, inecuación, desigualdad, sistema, expresión, operación, cálculo, cuenta,
     ejercicio, suma, resta, adición, sustracción, multiplicación, división, producto, cociente,
-    diferencia, monomio, binomio, trinomio, polinomio, potencia, radical, integral, límite, función`),
+    diferencia, monomio, binomio, trinomio, polinomio, potencia, radical, integral, límite, función,
+    logaritmo, determinante`),
 );
 
 const DESCRIPTIVE_ADJECTIVE = joinAlternatives(
@@ -57,6 +59,8 @@ const COMPLEMENT = joinAlternatives([
   '(?:de|por|entre) (?:una?|[1234]) (?:cifras?|dígitos?|pasos?|ecuaciones)(?! decimal| significativ)',
   String.raw`de(?: la forma|l tipo) [abcx^2+\- =0]+(?=[.:])`,
   'no lineal(?:es)?',
+  'de (?:segundo|tercer|cuarto) orden(?<=determinantes .*)',
+  `de (?:un|1) ${DESCRIPTIVE_NOUN} (?:por|entre) (?:un|1|otro) ${DESCRIPTIVE_NOUN}`,
   `de tipo ${DESCRIPTIVE_ADJECTIVE}`,
 ]);
 
@@ -70,8 +74,18 @@ const DESCRIBED_SUBJECT = new RegExp(
   'gi',
 );
 
+const KIND_OF_POWER =
+  /(?<=\bpotencias) (?:de|con) (?:base|exponente)s? (?:10|(?:negativ|positiv|enter|fraccionari)[oa]s?|natural|racional)(?=[.:])(?<=^(?:calcul|hall|resuelv|efectu).*)/gi;
+/** "Función real de variable real" and "f: R -> R dada por" say what the solver assumes. */
+const REAL_FUNCTION =
+  /(?<=\bfuncion(?:es)?) real(?:es)? de variable real|(?<= )[fgh] ?: ?[Rℝ] ?(?:->|→) ?[Rℝ],? (?:dada|definida) (?:por|como)/g;
+
 /**
  * In "resuelve las siguientes ecuaciones bicuadradas con paréntesis", the words after the noun only
  * describe math that the solver can see for itself.
  */
-export const HEADING_REMOVALS: Rewrite[] = [[DESCRIBED_SUBJECT, '$1']];
+export const HEADING_REMOVALS: Rewrite[] = [
+  [DESCRIBED_SUBJECT, '$1'],
+  [KIND_OF_POWER, ''],
+  [REAL_FUNCTION, ''],
+];

@@ -1,5 +1,5 @@
-/** Comma-separated Spanish entries by their English words. */
-export type WordList = Record<string, string>;
+import { splitPhrases, type Phrases } from '../phrase-lists';
+
 /** English words and comma-separated `Lexicon` phrases. */
 export type Entry = readonly [english: string, spanish: string];
 
@@ -16,10 +16,6 @@ const IRREGULAR_ENGLISH_PLURALS: Record<string, string> = {
   inch: 'inches',
   mass: 'masses',
 };
-
-export function splitEntries(entries: string): string[] {
-  return entries.split(',').map((entry) => entry.trim());
-}
 
 /** Keeps the sound of a stem before "e": "simplific" becomes "simplifiqu". */
 function respellBeforeE(stem: string): string {
@@ -45,11 +41,11 @@ export function conjugateVerb(verb: string): { commands: string[]; gerund: strin
 }
 
 /** A gerund adds a request, "simplificando" being "and simplify", unless `gerunds` translates it. */
-export function inflectVerbs(verbs: WordList, gerunds: WordList, hasPronouns: boolean): Entry[] {
+export function inflectVerbs(verbs: Phrases, gerunds: Phrases, hasPronouns: boolean): Entry[] {
   const addPronouns = (form: string): string =>
     hasPronouns && form.length > 2 ? `${form}, ${form}${OBJECT_PRONOUN}` : form;
   return Object.entries(verbs).flatMap(([english, entries]) =>
-    splitEntries(entries)
+    splitPhrases(entries)
       .map(conjugateVerb)
       .flatMap(({ commands, gerund }): Entry[] => [
         [english, commands.map(addPronouns).join(', ')],
@@ -59,9 +55,9 @@ export function inflectVerbs(verbs: WordList, gerunds: WordList, hasPronouns: bo
 }
 
 /** The third person is the "tú" imperative, and its subjunctive is the "usted" imperative. */
-export function inflectStatementVerbs(verbs: WordList): Entry[] {
+export function inflectStatementVerbs(verbs: Phrases): Entry[] {
   return Object.entries(verbs).flatMap(([english, entries]) =>
-    splitEntries(entries).flatMap((verb): Entry[] => {
+    splitPhrases(entries).flatMap((verb): Entry[] => {
       const [infinitive, indicative, subjunctive] = conjugateVerb(verb).commands;
       return [
         [pluralizeEnglish(english), `${indicative}, ${subjunctive}`],
@@ -94,21 +90,21 @@ export function pluralizeEnglish(noun: string): string {
   );
 }
 
-export function inflectNouns(nouns: WordList): Entry[] {
+export function inflectNouns(nouns: Phrases): Entry[] {
   return Object.entries(nouns).flatMap(([english, entries]): Entry[] => [
     [english, entries],
-    [pluralizeEnglish(english), splitEntries(entries).map(pluralizeSpanish).join(', ')],
+    [pluralizeEnglish(english), splitPhrases(entries).map(pluralizeSpanish).join(', ')],
   ]);
 }
 
 /** Lists each masculine singular adjective of `entries` in both genders and numbers. */
 export function inflectAdjective(entries: string): string[] {
-  return splitEntries(entries)
+  return splitPhrases(entries)
     .flatMap((adjective) => [...new Set([adjective, adjective.replace(/o$/, 'a')])])
     .flatMap((adjective) => [adjective, pluralizeWord(adjective)]);
 }
 
-export function inflectAdjectives(adjectives: WordList): Entry[] {
+export function inflectAdjectives(adjectives: Phrases): Entry[] {
   return Object.entries(adjectives).map(([english, entries]) => [
     english,
     inflectAdjective(entries).join(', '),

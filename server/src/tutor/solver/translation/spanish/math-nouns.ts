@@ -1,11 +1,11 @@
-import type { WordList } from './inflect';
+import type { Phrases } from '../phrase-lists';
 
-export const ALGEBRA_NOUNS: WordList = {
+export const ALGEBRA_NOUNS: Phrases = {
   equation: 'ecuación, igualdad',
   inequality: 'inecuación, desigualdad',
   system: 'sistema',
   solution: 'solución',
-  'solution set': 'conjunto solución, conjunto de soluciones',
+  'solution set': 'conjunto solución, conjunto de soluciones, C.S',
   variable: 'variable, letra',
   unknown: 'incógnita',
   constant: 'constante',
@@ -49,9 +49,10 @@ export const ALGEBRA_NOUNS: WordList = {
   relation: 'relación',
   graph: 'gráfico',
   contradiction: 'contradicción',
+  'common logarithm': 'logaritmo decimal',
 };
 
-export const GEOMETRY_NOUNS: WordList = {
+export const GEOMETRY_NOUNS: Phrases = {
   area: 'área, superficie',
   'surface area': 'área total, superficie total, área superficial, área de la superficie',
   'lateral area': 'área lateral, superficie lateral',
@@ -134,7 +135,7 @@ export const GEOMETRY_NOUNS: WordList = {
   'reference angle': 'ángulo de referencia',
 };
 
-export const COLLEGE_NOUNS: WordList = {
+export const COLLEGE_NOUNS: Phrases = {
   limit: 'límite',
   derivative: 'derivada, función derivada',
   differentiation: 'derivación, diferenciación',
@@ -149,7 +150,7 @@ export const COLLEGE_NOUNS: WordList = {
   'critical point': 'punto crítico, punto singular',
   'average value': 'valor medio, valor promedio',
   'average rate of change':
-    'tasa media de cambio, tasa promedio de cambio, razón promedio de cambio, tasa de variación media, razón de cambio promedio, tasa de cambio promedio',
+    'T.V.M, TVM, tasa media de cambio, tasa promedio de cambio, razón promedio de cambio, tasa de variación media, razón de cambio promedio, tasa de cambio promedio',
   matrix: 'matriz',
   determinant: 'determinante',
   transpose: 'traspuesta, transpuesta, matriz traspuesta, matriz transpuesta',

@@ -1,6 +1,6 @@
-import type { WordList } from './inflect';
+import type { Phrases } from '../phrase-lists';
 
-export const ALGEBRA_PHRASES: WordList = {
+export const ALGEBRA_PHRASES: Phrases = {
   linear: 'de (primer|1er|1.er) grado',
   quadratic:
     'de grado 2, de (segundo|2º|2.º|2°|2o|2do) grado[ completa| completas| incompleta| incompletas]',
@@ -22,7 +22,7 @@ export const ALGEBRA_PHRASES: WordList = {
   'binomial theorem': 'binomio de Newton, teorema del binomio',
   'factor out the GCF': `(saca|sacar|extrae|extraer|extraiga|factoriza|factorice) el (máximo|mayor) factor común[ posible], (saca|sacar|saque|extrae|extraer|extraiga)[ el] factor común,
     (sacando|extrayendo)[ el] factor común`,
-  'simplify the radical': `(extrae|extraer|extraiga|saca|sacar)[ todos][ los] factores[ posibles| que puedas][ fuera] (del radical|de los radicales|de la raíz|de las raíces|de los siguientes radicales)`,
+  'simplify the radical': `(extrae|extraer|extraiga|saca|sacar)[ todos][ los] factores[ posibles| que puedas][ fuera] (del radical|de los radicales|de la raíz|de las raíces|de los siguientes radicales), (extrae|extraer|extraiga|saca|sacar)[ fuera] (del radical|de la raíz)[ todos] los factores[ posibles| que puedas| que sea posible]`,
   'as an entire radical':
     '(introduce|introducir|introduzca)[ el factor| los factores] (en|dentro de|bajo) (el radical|la raíz), (introduce|introducir|introduzca)[ el factor| los factores] dentro del radical',
   grouping: 'agrupación[ de términos], agrupamiento',
@@ -65,7 +65,7 @@ export const ALGEBRA_PHRASES: WordList = {
   'real part': 'parte real',
   'imaginary part': 'parte imaginaria',
   'trigonometric form': 'forma trigonométrica',
-  'cross method': 'aspa simple',
+  'cross method': 'aspa[ simple]',
   factor: '(descompón|descomponer|descomponga) factorialmente',
   'like terms': 'monomios semejantes',
   'the number of solutions of': 'cuántas (soluciones|raíces) (tiene|tienen)',
@@ -108,10 +108,18 @@ export const ALGEBRA_PHRASES: WordList = {
   'multiplicative inverse': 'inverso multiplicativo',
   'write as a single radical': 'reduc(e|ir) a índice común y (opera|operar|simplifica|simplificar)',
   'complete the square': 'complet(a|ar|e) (el|los|cada) trinomio[s] cuadrado[s] perfecto[s]',
-  'by factoring': 'sin (usar|utilizar|aplicar|emplear) la fórmula[ general| cuadrática]',
+  'by factoring':
+    'sin (usar|utilizar|aplicar|emplear) la fórmula[ general| cuadrática], igualando a 0 cada factor',
+  preimage: 'antiimagen, preimagen',
+  'over the real numbers': 'en ℝ',
+  'is not invertible': 'no tiene inversa',
+  images: 'imágenes',
+  'rationalize the denominator':
+    '(elimina|eliminar|quita|suprime) (la raíz|las raíces|el radical|los radicales) del denominador',
+  'the value of': 'el valor que (debe|ha de) (tener|tomar)',
 };
 
-export const GEOMETRY_PHRASES: WordList = {
+export const GEOMETRY_PHRASES: Phrases = {
   'circumference of a circle': '(longitud|perímetro) de (la|una) circunferencia',
   'Pythagorean theorem': '[teorema de ]Pitágoras',
   'longer base': 'base mayor',
@@ -151,9 +159,10 @@ export const GEOMETRY_PHRASES: WordList = {
   'what is the sum of': 'cuánto suman',
   'the 6 trigonometric functions': 'las razones trigonométricas',
   'the tangent line to': 'la tangente a',
+  'the graphs of': 'las gráficas de',
 };
 
-export const COLLEGE_PHRASES: WordList = {
+export const COLLEGE_PHRASES: Phrases = {
   approaches: '(tiende|se aproxima|se acerca) a, tiende al',
   infinity: '[más ]infinito',
   '-infinity': 'menos infinito',
@@ -205,8 +214,14 @@ export const COLLEGE_PHRASES: WordList = {
   combinations: 'números combinatorios',
   'using the substitution':
     '(efectuando|haciendo|realizando|mediante|con|usando|utilizando) el cambio[ de variable]',
-  region: '(recinto|región) plan(o|a)',
+  region: '(recinto|región) plan(o|a), (recinto|región) del plano',
   'matrix equation': 'ecuación matricial',
   'matrix equations': 'ecuaciones matriciales',
   'at infinity': 'en el infinito',
+  'using the adjugate': '(por|mediante|usando)[ el método de] la[ matriz] adjunta',
+  'calculate the limit':
+    '(resuelve|resolver|salva|salvar) (la indeterminación|las[ siguientes] indeterminaciones)[ del tipo 0/0]',
+  'points with a horizontal tangent': 'puntos de tangente horizontal',
+  'a set of': 'un grupo de',
+  people: 'personas',
 };

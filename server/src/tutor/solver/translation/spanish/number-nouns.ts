@@ -1,6 +1,6 @@
-import type { WordList } from './inflect';
+import type { Phrases } from '../phrase-lists';
 
-export const NUMBER_NOUNS: WordList = {
+export const NUMBER_NOUNS: Phrases = {
   exercise: 'ejercicio, problema, apartado, inciso, actividad',
   answer: 'respuesta',
   result: 'resultado',
@@ -125,7 +125,7 @@ export const NUMBER_NOUNS: WordList = {
   representation: 'representación',
 };
 
-export const UNIT_NOUNS: WordList = {
+export const UNIT_NOUNS: Phrases = {
   millimeter: 'milímetro',
   centimeter: 'centímetro',
   decimeter: 'decímetro',

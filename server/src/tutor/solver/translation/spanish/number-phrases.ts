@@ -1,10 +1,10 @@
-import type { WordList } from './inflect';
+import type { Phrases } from '../phrase-lists';
 
 /** After a determiner, "suma" and "resta" are nouns. */
 const THE = '(la|cada|esta|la siguiente|una|su)';
 const THESE = '(las|estas|las siguientes)';
 
-export const NUMBER_PHRASES: WordList = {
+export const NUMBER_PHRASES: Phrases = {
   'the sum': `${THE} suma`,
   'the sums': `${THESE} sumas`,
   'the difference': `${THE} resta`,
@@ -16,7 +16,7 @@ export const NUMBER_PHRASES: WordList = {
   operations: 'operaciones combinadas',
   'order of operations': 'prioridad, jerarquía, (jerarquía|prioridad|orden) de[ las] operaciones',
   parentheses: 'paréntesis, signos de agrupación',
-  brackets: 'corchetes',
+  brackets: 'corchetes[ y llaves], llaves',
   'remove parentheses': 'quit(a|ar|e)[ los] paréntesis',
   GCF: 'máx.c.d[.], máx. c. d[.], máximo común (divisor|factor), máximo (factor|divisor) común, m.c.d[.], m. c. d[.], mcd',
   LCM: 'mín.c.m[.], mín. c. m[.], mínimo común múltiplo, mínimo múltiplo común, m.c.m[.], m. c. m[.], mcm',
@@ -24,7 +24,7 @@ export const NUMBER_PHRASES: WordList = {
   'common denominator': 'común denominador',
   'in lowest terms': `(de|en) la forma más (simple|simplificada|sencilla|reducida)[ posible], lo más simplificad(o|a) posible, (en|a) (su|la) (mínima expresión|más simple expresión|forma más simple|forma irreducible),
     en (forma|su forma) simplificada, hasta[ obtener| llegar a] (la|una|su)[ fracción] irreducible,
-    (como|en forma de|a)[ una] fracción irreduc(ible|tible)`,
+    (como|en forma de|a|con|mediante)[ una] fracción irreduc(ible|tible)`,
   'simplest form': 'fracción[ equivalente] irreduc(ible|tible), forma más simple, mínima expresión',
   'from least to greatest':
     'del menor al mayor, de menor a mayor, (en|de) (orden|forma|manera) (creciente|ascendente)',
@@ -74,7 +74,8 @@ export const NUMBER_PHRASES: WordList = {
   'with whole numbers': 'con números naturales',
   'write as a fraction':
     '(halla|hallar|calcula|calcular|obtén|obtener|encuentra|escribe|determina) (la fracción generatriz|las fracciones generatrices)[ de| del| correspondiente a]',
-  using: 'respetando, siguiendo, teniendo en cuenta, de acuerdo con',
+  using:
+    'respetando, siguiendo, teniendo en cuenta, de acuerdo con, (ayudándote|ayudándose) de, apoyándote en',
   'with regrouping': 'llevando, con llevadas, con reagrupación, reagrupando',
   'partial products': 'productos parciales',
   'area model': 'modelo de área',
@@ -120,4 +121,14 @@ export const NUMBER_PHRASES: WordList = {
   'in decimal form': 'en notación decimal',
   'tax on': 'de IVA (de|sobre)',
   'partial quotients': 'cocientes parciales',
+  'repeating decimal': '(decimal|número decimal) periódico (puro|mixto)',
+  'repeating decimals': '(decimales|números decimales) periódicos (puros|mixtos)',
+  decimals: 'decimales exactos',
+  'write with a common denominator': 'reduc(e|ir) a común denominador',
+  'to 1 decimal place': 'sacando (un|1) decimal',
+  'to 2 decimal places': 'sacando 2 decimales',
+  'to 3 decimal places': 'sacando 3 decimales',
+  'as a fraction': '(mediante|con) una fracción',
+  'by removing parentheses': '(quitando|eliminando|suprimiendo)[ los] paréntesis',
+  'as a sum': '(en forma de|como)[ una] suma',
 };

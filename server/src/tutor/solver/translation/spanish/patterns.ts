@@ -1,5 +1,5 @@
 import { foldAccents } from '../../core/phrases';
-import type { Rewrite } from '../glossary';
+import type { Rewording, Rewrite } from '../glossary';
 
 /**
  * Builds a regular-expression group from lists of sources and from space-separated words. Each
@@ -10,12 +10,15 @@ export function joinAlternatives(...lists: (string | string[])[]): string {
   return `(?:${[...new Set(sources.map(foldAccents))].join('|')})`;
 }
 
+/** Pattern parts for a request that is translated word by word. */
+export const NUMBER = String.raw`-?\d+(?:\.\d+)?(?:/\d+)?`;
+export const FIND = '(?:find|calculate|write|what is|what are)';
+export const THE = '(?:the|each)(?: following)?';
+
 const WORD_START = String.raw`(?<![a-z])(?!(?<=[\d.])[\d.])`;
 const WORD_END = '(?:(?<= )|(?![a-z]))';
 
-/** A pattern of whole English words, and the replacement of each of its matches. */
-export type Rewording = readonly [source: string, replacement: string];
-
+/** The pattern matches whole English words only. */
 export function compileRewording([source, replacement]: Rewording): Rewrite {
   return [new RegExp(`${WORD_START}(?:${source})${WORD_END}`, 'gi'), replacement];
 }

@@ -95,6 +95,8 @@ const REMARKS = [
   `${CLAUSE_START}(?:por turnos,? |en parejas,? )?con (?:tu|un) (?:compañer[oa]|pareja|grupo),`,
   String.raw`[([][\d.]+ (?:puntos?|ptos?|pts?)\.?[)\]]`,
   `${CLAUSE_START}(?:${USE} la (?:suma|resta|multiplicacion|division)|estima) para (?:comprobar|verificar)${CLASSROOM_WORDS}${CLAUSE_END}`,
+  // "Quitando primero los paréntesis" names the step with which the solver starts anyway.
+  '(?<=(?:quit|elimin|suprim)[a-z]+ )primero(?= los (?:parentesis|denominadores))',
   '(?<=simplificando )(?:en todo momento |siempre )?los pasos intermedios y\\b',
   `\\b(?:en|para) (?:cada (?:uno|1) de )?(?:los|el) (?:siguientes? )?${ITEM}(?: siguientes?| ${ITEM_RANGE})?\\b`,
 ];
@@ -123,7 +125,10 @@ export const INERT_PHRASES = `por favor, instrucciones, indicaciones, (realiza|h
   sin[ usar| utilizar| emplear| hacer uso de| ayuda de| el uso de][ la] calculadora,
   no (uses|utilices|use|utilice)[ la] calculadora,
   sin (desarrollar|calcular) las potencias, o con los métodos aprendidos,
-  sin (efectuarla|hacerla|realizarla), sin (efectuar|hacer|realizar) la división,
+  sin (efectuarla|hacerla|realizarla), sin (efectuar|hacer|realizar) la (división|multiplicación),
+  por tanteo, reduc(e|ir) al primer cuadrante y, reduc(e|ir) a índice común y, iguala a 0 cada factor y,
+  (descartando|y descarta) las soluciones (no válidas|extrañas), multiplica por el (mínimo común múltiplo|m.c.m.) de los denominadores y,
+  e indica si alguna no tiene solución,
   (resolviendo|salvando|eliminando|levantando) (la indeterminación|las indeterminaciones),
   (reduciendo|reduciéndolo|reduciéndolos|reduciéndolas) (al|a un ángulo del) primer cuadrante,
   (extrayendo|sacando)[ todos][ los] factores[ posibles| que puedas][ del radical| fuera del radical],

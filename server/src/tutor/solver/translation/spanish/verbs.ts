@@ -1,14 +1,8 @@
-import {
-  conjugateVerb,
-  inflectStatementVerbs,
-  inflectVerbs,
-  splitEntries,
-  type Entry,
-  type WordList,
-} from './inflect';
+import { splitPhrases, type Phrases } from '../phrase-lists';
+import { conjugateVerb, inflectStatementVerbs, inflectVerbs, type Entry } from './inflect';
 
 /** A pronoun after these verbs stands for the exercise: "simplifícala" is "simplify". */
-const TASK_VERBS: WordList = {
+const TASK_VERBS: Phrases = {
   find: `conseguir consigue consiga consiguiendo, precisar, especificar, mencionar, hallar, encontrar encuentra encuentre, obtener obtén obtenga, averiguar averigua averigüe,
     buscar, determinar, indicar, señalar, identificar, descubrir, deducir deduce deduzca,
     establecer establece establezca, estudiar, extraer extrae extraiga extrayendo,
@@ -61,7 +55,7 @@ const TASK_VERBS: WordList = {
 };
 
 /** A pronoun after these verbs stands for a result, so "súmalas" has no translation. */
-const OPERATION_VERBS: WordList = {
+const OPERATION_VERBS: Phrases = {
   add: 'sumar, adicionar',
   subtract: 'restar, sustraer sustrae sustraiga sustrayendo',
   multiply: 'multiplicar',
@@ -75,7 +69,7 @@ const OPERATION_VERBS: WordList = {
 };
 
 /** Verbs that describe the math, as in "las variables representan números positivos". */
-const STATEMENT_VERBS: WordList = {
+const STATEMENT_VERBS: Phrases = {
   represent: 'representar, denotar',
   satisfy: 'satisfacer satisface satisfaga, cumplir',
   form: 'formar',
@@ -91,7 +85,7 @@ const STATEMENT_VERBS: WordList = {
   involve: 'implicar, involucrar',
 };
 
-const GERUNDS: WordList = {
+const GERUNDS: Phrases = {
   use: 'using',
   factor: 'by factoring',
   decompose: 'by factoring',
@@ -119,7 +113,7 @@ export const VERB_ENTRIES: Entry[] = [
 
 /** Lists the commands and the gerunds of the comma-separated `verbs`. */
 export function listVerbForms(verbs: string): string[] {
-  return splitEntries(verbs)
+  return splitPhrases(verbs)
     .map(conjugateVerb)
     .flatMap(({ commands, gerund }) => [...commands, gerund]);
 }

@@ -1,4 +1,5 @@
-import { enclosePhrases, formatVerb, type Phrases } from '../marks';
+import { enclosePhrases, type Phrases } from '../../phrase-lists';
+import { formatVerb } from '../marks';
 
 /** The forms that follow 化成, to which the preparations reduce every verb of conversion. */
 const FORMS: Phrases = {

@@ -1,4 +1,4 @@
-import type { Phrases } from '../marks';
+import type { Phrases } from '../../phrase-lists';
 
 /** 求, 把 and 的 are absent: the reorderings need them, and translate them last. */
 export const FUNCTION_PHRASES: Phrases = {

@@ -1,4 +1,4 @@
-import { enclosePhrases, type Phrases } from '../marks';
+import { enclosePhrases, mapPhraseLists, type Phrases } from '../../phrase-lists';
 
 /** Each is written without 用 and its synonyms, which the preparations reduce to 用. */
 const METHODS: Phrases = {
@@ -7,7 +7,8 @@ const METHODS: Phrases = {
     [整数]指数[幂][的][运算|指数]法则, 性质, 法则, 乘法口诀, 口诀, 递等式, 倒数[的]概念`,
   'using the distributive property': '[乘法][的]分配律',
   'using a suitable method':
-    '(适当|合适|恰当|简便|简单|合理|[你|自己]喜欢)[的](方法|算法), 简便, 视察, 观察, 计算器',
+    '(适当|合适|恰当|简单|合理|[你|自己]喜欢)[的](方法|算法), 视察, 观察, 计算器',
+  'using a shortcut': '简便[的](方法|算法), 简便',
   // 公式法 also fits the next entry, and the first match decides.
   'using the quadratic formula': '求根公式, 公式法',
   'using a formula': `[乘法|求导|积分|基本积分|导数|诱导|二倍角|倍角|半角|和角|差角|和差|两角和[与差|差][的]|立方和|立方差|完全立方]公式,
@@ -57,9 +58,6 @@ const METHODS: Phrases = {
   'using a linear approximation': '微分, 线性近似',
 };
 
-export const METHOD_PHRASES: Phrases = Object.fromEntries(
-  Object.entries(METHODS).map(([english, methods]) => [
-    english,
-    enclosePhrases('用', methods, '[法|方法|的方法]'),
-  ]),
+export const METHOD_PHRASES = mapPhraseLists(METHODS, (methods) =>
+  enclosePhrases('用', methods, '[法|方法|的方法]'),
 );

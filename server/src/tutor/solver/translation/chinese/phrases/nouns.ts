@@ -1,4 +1,5 @@
-import { formatNoun, mapEnglishWords, type Phrases } from '../marks';
+import { mapEnglishWords, type Phrases } from '../../phrase-lists';
+import { formatNoun } from '../marks';
 
 const NUMBER_NOUNS: Phrases = {
   value: '值, 数值, 函数值, 三角函数值, 精确值, 准确值',

@@ -1,4 +1,4 @@
-import type { Phrases } from '../marks';
+import type { Phrases } from '../../phrase-lists';
 
 const LENGTH_UNITS: Phrases = { km: '(千米|公里)', m: '米', dm: '分米', cm: '厘米', mm: '毫米' };
 

@@ -1,15 +1,18 @@
-import { formatVerb, mapEnglishWords, type Phrases } from '../marks';
+import { mapEnglishWords, type Phrases } from '../../phrase-lists';
+import { formatVerb } from '../marks';
 
 const VERBS: Phrases = {
-  calculate: `计算[出|一下], 算[出|一算|一下|算|算看|1算], 口算, 心算, 速算, 口答, 巧算, 简算, 运算, 演算, 试算, 脱式[计算], 递等式计算,
+  calculate: `计算[出|一下], 算[出|一算|一下|算|算看|1算], 口算, 心算, 速算, 口答, 运算, 演算, 试算, 脱式[计算], 递等式计算,
     列式[计算], [直接](写|说|填|报)[出|上](得数|结果|答案), (得数|结果)直接写, (四则|加减|乘除|加减乘除|四则混合|加减混合|乘除混合|混合)(运算|计算),
-    简便(运算|计算), 连加[连减], 连减, 连乘, 连除, 乘加[乘减], 乘减`,
+    连加[连减], 连减, 连乘, 连除, 乘加[乘减], 乘减`,
   'calculate using the column method': `笔算, [用|列][出]竖式[计算|算|算一算|做], 竖式[计算|运算]`,
+  'calculate using a shortcut': '巧算, 简算, 简便(运算|计算)',
   estimate: '估算, 估一估, 估计',
   evaluate: '求值, (代入|计算)求值',
   solve: '解[出|一解], 求解, 解答',
   simplify: '化简, 简化, 约简, 化到最简, 整理',
   reduce: '约分',
+  'simplify and evaluate': '化简[并|后|再]求值',
   expand: '展开, 乘出',
   'remove the parentheses': '去[掉]括号',
   'combine like terms': '合并[同类项], 合并同类[二次]根式',
