@@ -243,7 +243,7 @@ export const COLUMN_TEXT = {
     ],
     es: [
       'Calcula {operation}',
-      'Hacemos una operación cada vez. Ahora toca {operation}.',
+      'Hacemos las operaciones de una en una. Ahora toca {operation}.',
       'Cada resultado se usa en la operación que viene después.',
     ],
     zh: [

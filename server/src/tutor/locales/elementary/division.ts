@@ -288,12 +288,12 @@ export const DIVISION_TEXT = {
   pairDigits: {
     en: [
       'Pair the digits',
-      'We mark off the digits in pairs, working outwards from the ones place.',
+      'We mark off the digits in pairs, working outwards from the decimal point, or from the right end if there is none.',
       'Each pair gives one digit of the square root. The first group may have just one digit.',
     ],
     es: [
       'Separa las cifras de dos en dos',
-      'Agrupamos las cifras en parejas a partir de las unidades.',
+      'Agrupamos las cifras en parejas a partir del punto decimal, o desde la derecha si no lo hay.',
       'Cada pareja da una cifra de la raíz. El primer grupo puede tener una sola cifra.',
     ],
     zh: [
@@ -303,7 +303,7 @@ export const DIVISION_TEXT = {
     ],
     hi: [
       'अंकों के जोड़े बनाएँ',
-      'इकाई के स्थान से शुरू करके अंकों के जोड़े बनाते हैं।',
+      'दशमलव बिंदु से, या वह न हो तो दाएँ छोर से शुरू करके अंकों के जोड़े बनाते हैं।',
       'हर जोड़े से वर्गमूल का एक अंक मिलता है। पहले समूह में एक ही अंक हो सकता है।',
     ],
   },
@@ -332,12 +332,12 @@ export const DIVISION_TEXT = {
   findNextRootDigit: {
     en: [
       'Find the next digit',
-      'With the next pair we have {current}. Doubling {found} gives {double}. The largest digit that we can write after it and multiply by is {digit}: {fact}.',
+      'We bring down the next pair to make {current}, and double {found} to get {double}. We write a digit after {double} and multiply by that same digit. The largest one that fits is {digit}: {fact}.',
       'The product must not be more than {current}.',
     ],
     es: [
       'Halla la cifra siguiente',
-      'Con la pareja siguiente tenemos {current}. El doble de {found} es {double}. La mayor cifra que podemos escribir detrás y multiplicar es {digit}: {fact}.',
+      'Bajamos la pareja siguiente y tenemos {current}. El doble de {found} es {double}. Escribimos una cifra detrás de {double} y multiplicamos por esa misma cifra. La mayor que cabe es {digit}: {fact}.',
       'El producto no puede ser mayor que {current}.',
     ],
     zh: [
@@ -347,7 +347,7 @@ export const DIVISION_TEXT = {
     ],
     hi: [
       'अगला अंक निकालें',
-      'अगला जोड़ा उतारने पर {current} मिलता है। {found} का दोगुना {double} है। इसके आगे लिखकर गुणा करने लायक सबसे बड़ा अंक {digit} है: {fact}।',
+      'अगला जोड़ा उतारने पर {current} मिलता है। {found} का दोगुना {double} है। इसके दाईं ओर एक अंक लिखकर उसी अंक से गुणा करते हैं। ऐसा सबसे बड़ा अंक {digit} है: {fact}।',
       'गुणनफल {current} से अधिक नहीं होना चाहिए।',
     ],
   },
@@ -363,7 +363,7 @@ export const DIVISION_TEXT = {
       'Lo que sobra se pone delante de la pareja siguiente, si la hay.',
     ],
     zh: ['相减', '看看还剩多少：{fact}。', '如果还有下一段，就把它接在余数后面。'],
-    hi: ['घटाएँ', 'देखते हैं कितना बचा: {fact}।', 'अगला जोड़ा हो तो उसे शेष के आगे लिखते हैं।'],
+    hi: ['घटाएँ', 'देखते हैं कितना बचा: {fact}।', 'अगला जोड़ा हो तो उसे शेष के दाईं ओर लिखते हैं।'],
   },
   readRoot: {
     en: [

@@ -290,22 +290,22 @@ export const PLACE_TEXT = {
   countUnits: {
     en: [
       'Count the {place}',
-      'Each one is worth {unit}, and we can make {count}: {fact}.',
+      'We count the {place}. Each is worth {unit}, and we can make {count}: {fact}.',
       'We make as many as we can. What is left goes to the smaller places.',
     ],
     es: [
       'Cuenta las {place}',
-      'Cada una vale {unit} y podemos formar {count}: {fact}.',
+      'Contamos las {place}. Cada una vale {unit} y podemos formar {count}: {fact}.',
       'Formamos todas las que podamos. Lo que sobra pasa a las posiciones menores.',
     ],
     zh: [
       '看{place}',
-      '这一位的计数单位是 {unit}，可以分出 {count} 个：{fact}。',
+      '{place}的计数单位是 {unit}，可以分出 {count} 个：{fact}。',
       '能分出几个就分几个，剩下的留给更低的数位。',
     ],
     hi: [
       '{place} गिनें',
-      'हर एक का मान {unit} है, और हम {count} बना सकते हैं: {fact}।',
+      '{place} गिनते हैं। हर एक का मान {unit} है, और हम {count} बना सकते हैं: {fact}।',
       'जितने बन सकें उतने बनाते हैं। बचा हुआ छोटे स्थानों में जाता है।',
     ],
   },

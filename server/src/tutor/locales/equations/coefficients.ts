@@ -106,34 +106,52 @@ export const COEFFICIENT_TEXT = {
   requireDiscriminantSign: {
     en: [
       'Use the sign of the discriminant',
-      'The coefficients are {a}, {b} and {c}. The roots are of the kind we want when {condition}.',
+      'The coefficients are {a}, {b} and {c}. The roots are of the kind we want when the discriminant D satisfies {condition}.',
       'A positive discriminant gives two different real roots, 0 gives one, and a negative one gives none.',
     ],
     es: [
       'Usa el signo del discriminante',
-      'Los coeficientes son {a}, {b} y {c}. Las raíces son del tipo pedido cuando {condition}.',
+      'Los coeficientes son {a}, {b} y {c}. Las raíces son del tipo pedido cuando el discriminante D cumple {condition}.',
       'Un discriminante positivo da dos raíces reales distintas, 0 da una y uno negativo no da ninguna.',
     ],
     zh: [
       '利用判别式的符号',
-      '三个系数是 {a}、{b} 和 {c}。当 {condition} 时，根的情况符合要求。',
+      '三个系数是 {a}、{b} 和 {c}。当判别式 D 满足 {condition} 时，根的情况符合要求。',
       '判别式为正有两个不相等的实数根，为 0 有两个相等的实数根，为负没有实数根。',
     ],
     hi: [
       'विविक्तकर के चिह्न का उपयोग करें',
-      'गुणांक {a}, {b} और {c} हैं। {condition} होने पर मूल माँगे गए प्रकार के होते हैं।',
+      'गुणांक {a}, {b} और {c} हैं। विविक्तकर D के लिए {condition} होने पर मूल माँगे गए प्रकार के होते हैं।',
       'धनात्मक विविक्तकर से दो भिन्न वास्तविक मूल मिलते हैं, 0 से एक, और ऋणात्मक से कोई नहीं।',
+    ],
+  },
+  concludeEqualRoots: {
+    en: [
+      'Write the answer',
+      'We keep every value that makes the discriminant 0: {result}.',
+      'With a discriminant of 0, the two roots are the same number.',
+    ],
+    es: [
+      'Escribe la respuesta',
+      'Nos quedamos con cada valor que anula el discriminante: {result}.',
+      'Si el discriminante es 0, las dos raíces son el mismo número.',
+    ],
+    zh: ['写出答案', '写出使判别式为 0 的所有值：{result}。', '判别式为 0 时，两个根相等。'],
+    hi: [
+      'उत्तर लिखें',
+      'विविक्तकर को 0 बनाने वाला हर मान लेते हैं: {result}।',
+      'विविक्तकर 0 होने पर दोनों मूल बराबर होते हैं।',
     ],
   },
   writeFromSumAndProduct: {
     en: [
       'Use the sum and the product',
-      'We subtract the sum, {sum}, times x from x², and add the product, {product}.',
+      'The pattern is x², minus the sum times x, plus the product. Here the sum is {sum} and the product is {product}.',
       'Multiplying out (x − r)(x − s) gives x² − (r + s)x + r · s.',
     ],
     es: [
       'Usa la suma y el producto',
-      'A x² le restamos la suma, {sum}, por x, y le sumamos el producto, {product}.',
+      'El patrón es x², menos la suma por x, más el producto. Aquí la suma es {sum} y el producto es {product}.',
       'Al desarrollar (x − r)(x − s) se obtiene x² − (r + s)x + r · s.',
     ],
     zh: [

@@ -301,22 +301,18 @@ export const EXPRESSION_TEXT = {
   takeNextExpression: {
     en: [
       'Take one expression',
-      'We write this expression without brackets and with its like terms combined.',
+      'We look at {expression} and simplify it if we can.',
       'Two expressions are easy to compare once both are in simplest form.',
     ],
     es: [
       'Toma una expresión',
-      'Escribimos esta expresión sin paréntesis y con los términos semejantes reducidos.',
+      'Miramos {expression} y la simplificamos si se puede.',
       'Es fácil comparar dos expresiones cuando ambas están simplificadas.',
     ],
-    zh: [
-      '先看一个式子',
-      '把这个式子写成不含括号、同类项已合并的形式。',
-      '两个式子都化成最简形式后就容易比较。',
-    ],
+    zh: ['先看一个式子', '看 {expression}，能化简就化简。', '两个式子都化成最简形式后就容易比较。'],
     hi: [
       'एक व्यंजक लें',
-      'हम इस व्यंजक को बिना कोष्ठक के, समान पद जोड़कर लिखते हैं।',
+      'हम {expression} को लेते हैं और हो सके तो सरल करते हैं।',
       'दोनों व्यंजक सरलतम रूप में हों तो उनकी तुलना आसान होती है।',
     ],
   },

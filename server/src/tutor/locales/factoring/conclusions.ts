@@ -265,12 +265,12 @@ export const CONCLUSION_TEXT = {
   factorCompletedSquare: {
     en: [
       'Factor the difference of squares',
-      'We read the line as a difference of two squares, which is their roots’ difference times their roots’ sum.',
+      'This is one square minus another. We subtract their square roots in one factor and add them in the other.',
       'A positive number is the square of its square root. A factor in front of the square is taken out first.',
     ],
     es: [
       'Factoriza la diferencia de cuadrados',
-      'Leemos la línea como una diferencia de cuadrados: la resta de sus raíces por la suma de sus raíces.',
+      'Es un cuadrado menos otro. Restamos sus raíces cuadradas en un factor y las sumamos en el otro.',
       'Un número positivo es el cuadrado de su raíz cuadrada. Si el cuadrado tiene un factor delante, se saca primero.',
     ],
     zh: [
@@ -280,19 +280,19 @@ export const CONCLUSION_TEXT = {
     ],
     hi: [
       'वर्गों के अंतर के गुणनखंड करें',
-      'हम इसे दो वर्गों का अंतर मानते हैं, जो उनके मूलों के अंतर और योग का गुणनफल है।',
+      'हम इसे दो वर्गों का अंतर मानते हैं, जो उनके वर्गमूलों के अंतर और योग का गुणनफल है।',
       'धनात्मक संख्या अपने वर्गमूल का वर्ग होती है। वर्ग के आगे का गुणक पहले बाहर निकाला जाता है।',
     ],
   },
   tidyFactors: {
     en: [
       'Tidy each factor',
-      'We add the numbers in each bracket, and clear any fraction with the factor in front.',
+      'We combine the numbers in each factor. If there is a number in front, it can clear a fraction.',
       'The product stays the same when a number moves from the front into one bracket.',
     ],
     es: [
       'Simplifica cada factor',
-      'Sumamos los números de cada paréntesis y quitamos las fracciones con el factor de delante.',
+      'Reducimos los números de cada factor. Si hay un número delante, puede quitar una fracción.',
       'El producto no cambia si un número pasa de delante a uno de los paréntesis.',
     ],
     zh: [
@@ -302,7 +302,7 @@ export const CONCLUSION_TEXT = {
     ],
     hi: [
       'हर गुणनखंड को सरल करें',
-      'हम हर कोष्ठक की संख्याएँ जोड़ते हैं, और आगे के गुणक से भिन्न हटाते हैं।',
+      'हम हर कोष्ठक की संख्याएँ जोड़ते हैं। आगे कोई गुणक हो तो उससे भिन्न हट सकती है।',
       'आगे की संख्या को एक कोष्ठक में ले जाने से गुणनफल नहीं बदलता।',
     ],
   },

@@ -266,18 +266,22 @@ export const COMMON_FACTOR_TEXT = {
   collectDivisors: {
     en: [
       'Collect the divisors',
-      'We cannot go on. The primes that we divided by give {product}.',
+      'The dividing is finished. We multiply the primes that we divided by: {product}.',
       'They stand on the left of the rows.',
     ],
     es: [
       'Reúne los divisores',
-      'No podemos seguir. Los primos entre los que dividimos dan {product}.',
+      'Ya terminamos de dividir. Multiplicamos los primos entre los que dividimos: {product}.',
       'Están a la izquierda de las filas.',
     ],
-    zh: ['把除数合起来', '不能再除了。用过的除数是 {product}。', '它们就是写在每一行左边的数。'],
+    zh: [
+      '把除数合起来',
+      '不能再除了，把用过的除数乘起来：{product}。',
+      '它们就是写在每一行左边的数。',
+    ],
     hi: [
       'भाजक इकट्ठे करें',
-      'अब आगे भाग नहीं दे सकते। जिन अभाज्य संख्याओं से भाग दिया, उनसे {product} मिलता है।',
+      'अब आगे भाग नहीं दे सकते। जिन अभाज्य संख्याओं से भाग दिया, उन्हें गुणा करते हैं: {product}।',
       'ये पंक्तियों के बाईं ओर लिखी हैं।',
     ],
   },

@@ -19,6 +19,46 @@ export const NUMBER_LIST_TEXT = {
       'सार्व गुणनखंड हर संख्या को पूरा-पूरा विभाजित करता है।',
     ],
   },
+  acceptCoprime: {
+    en: [
+      'Look for a shared factor',
+      'The only factor in every list is 1, so the numbers are relatively prime.',
+      'Numbers are relatively prime, or coprime, when 1 is their only common factor.',
+    ],
+    es: [
+      'Busca un divisor común',
+      'El único divisor que está en todas las listas es 1, así que los números son primos entre sí.',
+      'Unos números son primos entre sí cuando su único divisor común es 1.',
+    ],
+    zh: ['找公有的因数', '公因数只有 1，所以这些数互质。', '公因数只有 1 的数叫作互质数。'],
+    hi: [
+      'साझा गुणनखंड खोजें',
+      'हर सूची में आने वाला अकेला गुणनखंड 1 है, इसलिए संख्याएँ सह-अभाज्य हैं।',
+      'जिन संख्याओं का सार्व गुणनखंड केवल 1 हो, वे सह-अभाज्य कहलाती हैं।',
+    ],
+  },
+  rejectCoprime: {
+    en: [
+      'Look for a shared factor',
+      'The numbers share the factors {list}. That is more than just 1, so they are not relatively prime.',
+      'Numbers are relatively prime, or coprime, only when 1 is their only common factor.',
+    ],
+    es: [
+      'Busca un divisor común',
+      'Los números comparten los divisores {list}. No es solo el 1, así que no son primos entre sí.',
+      'Unos números solo son primos entre sí cuando su único divisor común es 1.',
+    ],
+    zh: [
+      '找公有的因数',
+      '公因数有 {list}，不只有 1，所以它们不互质。',
+      '公因数只有 1 的数才是互质数。',
+    ],
+    hi: [
+      'साझा गुणनखंड खोजें',
+      'सार्व गुणनखंड {list} हैं। इनमें 1 के अलावा भी संख्या है, इसलिए वे सह-अभाज्य नहीं हैं।',
+      'संख्याएँ तभी सह-अभाज्य हैं जब उनका सार्व गुणनखंड केवल 1 हो।',
+    ],
+  },
   countByLeastMultiple: {
     en: [
       'Count by {number}',

@@ -23,6 +23,28 @@ export const TERM_TEXT = {
       'गुणनखंडों को किसी भी क्रम में गुणा कर सकते हैं, इसलिए संख्याएँ और चिह्न आगे इकट्ठा करते हैं। आगे का 1 लिखना ज़रूरी नहीं।',
     ],
   },
+  mergeSigns: {
+    en: [
+      'Write one sign',
+      'We write {result} with a single sign and no parentheses.',
+      'Adding a negative term is the same as subtracting its opposite.',
+    ],
+    es: [
+      'Escribe un solo signo',
+      'Escribimos {result} con un solo signo y sin paréntesis.',
+      'Sumar un término negativo es lo mismo que restar su opuesto.',
+    ],
+    zh: [
+      '化简符号',
+      '去掉 {result} 的括号，只留一个符号。',
+      '加上一个负的项，等于减去它的相反数。',
+    ],
+    hi: [
+      'एक ही चिह्न लिखें',
+      'हम {result} को बिना कोष्ठक के, एक ही चिह्न के साथ लिखते हैं।',
+      'ऋणात्मक पद जोड़ना उसके विपरीत को घटाने के बराबर है।',
+    ],
+  },
   distribute: {
     en: [
       'Distribute the {multiplier}',

@@ -234,12 +234,12 @@ export const MATRIX_TEXT = {
   splitPower: {
     en: [
       'Build the power {power}',
-      'We multiply the power {first} of the matrix by its power {second}.',
+      'We multiply the matrix to the power {first} by the matrix to the power {second}.',
       'The exponents add, so squaring reaches a high power in few products.',
     ],
     es: [
       'Forma la potencia {power}',
-      'Multiplicamos la potencia {first} de la matriz por su potencia {second}.',
+      'Multiplicamos la matriz elevada a {first} por la matriz elevada a {second}.',
       'Los exponentes se suman, así que al elevar al cuadrado hacen falta pocos productos.',
     ],
     zh: [

@@ -23,6 +23,50 @@ export const EIGENVECTOR_TEXT = {
       'हर अवयव को उसके उपसारणिक से गुणा करते हैं, और चिह्न बारी-बारी बदलते हैं।',
     ],
   },
+  readEigenvalues: {
+    en: [
+      'Set each factor to zero',
+      'A product is 0 only when one of its factors is 0. That gives the eigenvalues.',
+      'The eigenvalues add up to the sum of the diagonal. A repeated one counts twice.',
+    ],
+    es: [
+      'Iguala cada factor a cero',
+      'Un producto es 0 solo si algún factor es 0. Así salen los valores propios.',
+      'Los valores propios suman lo mismo que la diagonal. Uno repetido cuenta dos veces.',
+    ],
+    zh: [
+      '令每个因式为零',
+      '乘积为 0，必有一个因式为 0，由此得到特征值。',
+      '特征值之和等于对角线元素之和，重根算两次。',
+    ],
+    hi: [
+      'हर गुणनखंड को शून्य रखें',
+      'गुणनफल तभी 0 होता है जब कोई गुणनखंड 0 हो। इससे आइगेन मान मिलते हैं।',
+      'आइगेन मानों का योग विकर्ण के योग के बराबर होता है। दोहराया मान दो बार गिनते हैं।',
+    ],
+  },
+  useQuadraticFormula: {
+    en: [
+      'Use the quadratic formula',
+      'The discriminant b² − 4ac is {discriminant}, which is not a perfect square, so we use the formula.',
+      'The roots are (−b ± √(b² − 4ac))/(2a). A negative discriminant gives complex eigenvalues.',
+    ],
+    es: [
+      'Usa la fórmula cuadrática',
+      'El discriminante b² − 4ac es {discriminant}, que no es un cuadrado perfecto, así que usamos la fórmula.',
+      'Las raíces son (−b ± √(b² − 4ac))/(2a). Un discriminante negativo da valores propios complejos.',
+    ],
+    zh: [
+      '用求根公式',
+      '判别式 b² − 4ac 是 {discriminant}，不是完全平方数，所以用求根公式。',
+      '根是 (−b ± √(b² − 4ac))/(2a)。判别式为负时，特征值是复数。',
+    ],
+    hi: [
+      'द्विघात सूत्र लगाएँ',
+      'विविक्तकर b² − 4ac, {discriminant} है जो पूर्ण वर्ग नहीं है, इसलिए सूत्र लगाते हैं।',
+      'मूल (−b ± √(b² − 4ac))/(2a) हैं। विविक्तकर ऋणात्मक हो तो आइगेन मान सम्मिश्र होते हैं।',
+    ],
+  },
   subtractEigenvalue: {
     en: [
       'Subtract {eigenvalue} from the diagonal',

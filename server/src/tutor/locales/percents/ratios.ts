@@ -312,18 +312,22 @@ export const RATIO_TEXT = {
   scaleTerms: {
     en: [
       'Multiply every term by {factor}',
-      'That gives {ratio}.',
+      'We multiply every term by {factor} and get {ratio}.',
       'A ratio stays the same when all of its terms are multiplied by one number.',
     ],
     es: [
       'Multiplica cada término por {factor}',
-      'Así obtenemos {ratio}.',
+      'Multiplicamos cada término por {factor} y obtenemos {ratio}.',
       'Una razón no cambia si todos sus términos se multiplican por el mismo número.',
     ],
-    zh: ['每一项都乘 {factor}', '得到 {ratio}。', '比的各项同时乘一个相同的数，比值不变。'],
+    zh: [
+      '每一项都乘 {factor}',
+      '每一项都乘 {factor}，得到 {ratio}。',
+      '比的各项同时乘一个相同的数，比值不变。',
+    ],
     hi: [
       'हर पद को {factor} से गुणा करें',
-      'इससे {ratio} मिलता है।',
+      'हर पद को {factor} से गुणा करने पर {ratio} मिलता है।',
       'सभी पदों को एक ही संख्या से गुणा करने पर अनुपात नहीं बदलता।',
     ],
   },

@@ -119,7 +119,7 @@ export const ROOT_INDEX_TEXT = {
     ],
     es: [
       'Toma las variables como positivas',
-      'Suponemos que {variables} tiene valor positivo, para poder meter el factor en la raíz.',
+      'Tomamos valores positivos para {variables}, para poder meter el factor en la raíz.',
       'Una raíz par nunca es negativa, así que un factor negativo perdería su signo.',
     ],
     zh: [

@@ -132,7 +132,7 @@ export const UNIT_TEXT = {
   operateOnAmounts: {
     en: [
       'Work with the numbers',
-      'Every amount is in {target}, so we work out {expression}.',
+      'Every amount has the same unit, {target}, so we work out {expression}.',
       'Amounts in one unit are handled like plain numbers, and the result keeps that unit.',
     ],
     es: [

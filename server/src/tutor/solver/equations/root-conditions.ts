@@ -79,11 +79,9 @@ export function findRootCondition(problem: Problem): MethodResult | null {
     (value) => evaluateNumeric(coefficients.a, { [parameter]: evaluateNumeric(value) }) !== 0,
   );
   const line = createRootLine(parameter, values);
-  derivation.addStep({
-    line,
-    relation: 'start',
-    text: QUADRATIC_FORMULA_TEXT.keepQuadraticValues,
-    parameters: { result: line },
-  });
+  const conclusion = containsVariable(coefficients.a)
+    ? QUADRATIC_FORMULA_TEXT.keepQuadraticValues
+    : COEFFICIENT_TEXT.concludeEqualRoots;
+  derivation.addStep({ line, relation: 'start', text: conclusion, parameters: { result: line } });
   return { derivation, topicIds: ['quadratic-equations'] };
 }

@@ -44,7 +44,7 @@ export function addRootRelation(
   relation: 'sum' | 'product',
 ): void {
   const divideByLeading = (numerator: Expression): Expression =>
-    createQuotient(numerator, createRational(a));
+    a.equals(1) ? numerator : createQuotient(numerator, createRational(a));
   derivation.addStep({
     line:
       relation === 'sum'

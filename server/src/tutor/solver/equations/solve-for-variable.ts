@@ -16,6 +16,7 @@ import {
   createVariable,
 } from '../../math/builders';
 import type { Expression, FunctionName, PowerNode } from '../../math/expression';
+import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { isInteger } from '../../math/rational';
 import {
@@ -222,6 +223,16 @@ export function clearFractions(derivation: Derivation): void {
   derivation.addStep({ line, text: FORMULA_TEXT.clearFraction, parameters: { multiplier } });
 }
 
+/** Tests that the two differ at most in the order of their terms. */
+function hasSameTerms(first: Expression, second: Expression): boolean {
+  const formatTerms = (sum: Expression): string =>
+    getTerms(sum)
+      .map((term) => formatText(term))
+      .toSorted()
+      .join();
+  return isWrittenAlike(first, second) || formatTerms(first) === formatTerms(second);
+}
+
 /** Rewrites an equation that is linear in several occurrences of `variable` so that it has one. */
 function collectVariable(derivation: Derivation, variable: string): void {
   const unknown = createVariable(variable);
@@ -230,8 +241,8 @@ function collectVariable(derivation: Derivation, variable: string): void {
   const relation = getRelation(derivation);
   const expanded = mapChildren(relation, expandExpression);
   if (
-    !isWrittenAlike(expanded.left, relation.left) ||
-    !isWrittenAlike(expanded.right, relation.right)
+    !hasSameTerms(expanded.left, relation.left) ||
+    !hasSameTerms(expanded.right, relation.right)
   ) {
     derivation.addStep({ line: expanded, text: FORMULA_TEXT.expandBrackets, parameters });
   }

@@ -3,8 +3,8 @@ import { containsVariable } from '../../math/tree';
 import type { Derivation, LineStep } from '../core/derivation';
 import { isComplexValue } from '../core/inspect-line';
 import { readNumeral } from '../core/numeral';
-import { isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
-import { startCase } from './common-steps';
+import { isWrittenAlike } from '../symbolic/simplify';
+import { simplifyKeepingRoot, startCase } from './common-steps';
 
 export type QuadraticMethod = 'factoring' | 'squareRoot' | 'completingSquare' | 'formula';
 
@@ -38,7 +38,7 @@ export function solveCases(context: EquationContext, cases: Relation[]): Express
     if (
       left.kind === 'variable' &&
       !containsVariable(right) &&
-      isWrittenAlike(right, simplifyExpression(right))
+      isWrittenAlike(right, simplifyKeepingRoot(right))
     )
       return [right];
     if (cases.length > 1) startCase(context.derivation, equation);

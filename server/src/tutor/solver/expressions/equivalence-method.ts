@@ -1,5 +1,7 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
+import { createRelation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
 import { tryParseLine } from '../../math/parse';
 import { containsVariable } from '../../math/tree';
 import { createYesNoAnswer } from '../core/answers';
@@ -49,12 +51,18 @@ export function decideEquivalence(problem: Problem): MethodResult | null {
   if (!areEqual && /^verify/i.test(text)) return null;
   const derivation = new Derivation(problem.learner);
   const [left, right] = sides.map((side) => {
-    derivation.addStep({ line: side, relation: 'start', text: EXPRESSION_TEXT.takeNextExpression });
+    derivation.addStep({
+      line: side,
+      relation: 'start',
+      text: EXPRESSION_TEXT.takeNextExpression,
+      parameters: { expression: side },
+    });
     applyRules(derivation, ALGEBRA_RULES);
     return derivation.line;
   });
   if (!left || !right) return null;
   derivation.addStep({
+    markup: formatTex(createRelation(left, areEqual ? '=' : '≠', right)),
     text: areEqual ? EXPRESSION_TEXT.haveSameTerms : EXPRESSION_TEXT.haveDifferentTerms,
     parameters: { left, right },
   });

@@ -1,6 +1,7 @@
 import { POWER_TEXT } from '../../locales/arithmetic/powers';
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
 import { FACTORING_TEXT } from '../../locales/factoring/techniques';
+import { EXPONENT_TEXT } from '../../locales/polynomials/exponents';
 import { createOpposite, createPower, createProduct } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { containsVariable, getFactors } from '../../math/tree';
@@ -18,7 +19,9 @@ export function countRepeatedFactors(node: Expression, { parent }: RuleContext):
     node.kind === 'product' && parent?.kind !== 'product' ? groupPowers(getFactors(node)) : [];
   if (!groups.some(({ factors }) => factors.length > 1)) return null;
   const result = createProduct(groups.flatMap(mergePowers), 'dot');
-  return [{ result, text: FACTORING_TEXT.mergeFactors, topicId: 'exponents' }];
+  const hasPowers = getFactors(node).some(({ kind }) => kind === 'power');
+  const text = hasPowers ? EXPONENT_TEXT.productOfPowers : FACTORING_TEXT.mergeFactors;
+  return [{ result, text, topicId: 'exponents' }];
 }
 
 /** 3/(2x⁴) becomes (3/2)x⁻⁴. */

@@ -64,7 +64,8 @@ export function addDivisibilitySteps(
   const tested = applyDivisibilityTest(derivation, number, divisor);
   const remainder = tested % divisor;
   derivation.addStep({
-    claim: createRemainderFact(tested, divisor),
+    // An ending of 0 would give the fact "0 = 5 × 0", which explains nothing.
+    claim: createRemainderFact(tested === 0 ? number : tested, divisor),
     text: remainder === 0 ? divisibleText : indivisibleText,
     parameters: { number, divisor, remainder },
   });

@@ -1,5 +1,6 @@
 import { COMMON_FACTOR_TEXT } from '../../locales/factors/common-factors';
 import { NUMBER_LIST_TEXT } from '../../locales/factors/number-lists';
+import type { RuleText } from '../../locales/rule-text';
 import { getGcd } from '../../math/rational';
 import type { TopicId } from '../../topics/topic-catalog';
 import { createYesNoAnswer } from '../core/answers';
@@ -35,6 +36,11 @@ function createListResult(
   };
 }
 
+function getCommonFactorText(factorCount: number, asksIfCoprime: boolean): RuleText {
+  if (factorCount === 1) return NUMBER_LIST_TEXT.acceptCoprime;
+  return asksIfCoprime ? NUMBER_LIST_TEXT.rejectCoprime : NUMBER_LIST_TEXT.keepCommonFactors;
+}
+
 const COMMON_FACTORS_METHOD = createTemplateMethod(
   [
     `${LIST}(?:positive )?common (?:factors|divisors) (?:(?:of|for|between) )?{numbers}`,
@@ -62,7 +68,7 @@ const COMMON_FACTORS_METHOD = createTemplateMethod(
     derivation.addStep({
       markup: formatNumbersTex(common, () => true),
       claim: common.every((divisor) => numbers.every((number) => number % divisor === 0)),
-      text: NUMBER_LIST_TEXT.keepCommonFactors,
+      text: getCommonFactorText(common.length, Boolean(captures.coprime)),
       parameters: { list: common.join(', ') },
     });
     if (!captures.coprime) return createListResult(derivation, common, 'gcf-and-lcm');

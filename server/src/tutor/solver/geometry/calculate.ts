@@ -1,5 +1,5 @@
 import { ROOT_TEXT } from '../../locales/equations/roots';
-import { MEASURE_TEXT } from '../../locales/geometry/measures';
+import { MEASURE_CALCULATION_TEXT } from '../../locales/geometry/calculations';
 import { createDecimal, createRational, createRelation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatText } from '../../math/format-text';
@@ -35,7 +35,9 @@ const computePower: Rule = (node) => {
   if (!base) return null;
   const value = base.value.pow(node.exponent.value);
   const result = isFractionForm(base) ? createRational(value) : createDecimal(value);
-  return [{ result, text: MEASURE_TEXT.computePower, parameters: { power: node, result } }];
+  return [
+    { result, text: MEASURE_CALCULATION_TEXT.computePower, parameters: { power: node, result } },
+  ];
 };
 
 /** Multiplies all integers and decimals of a product in one step, and puts π or a root after them. */
@@ -51,7 +53,13 @@ const computeProduct: Rule = (node) => {
   )
     return null;
   const result = createTerm(splitTerm(node), { createNumeral: createDecimal });
-  return [{ result, text: MEASURE_TEXT.computeProduct, parameters: { product: node, result } }];
+  return [
+    {
+      result,
+      text: MEASURE_CALCULATION_TEXT.computeProduct,
+      parameters: { product: node, result },
+    },
+  ];
 };
 
 /** Works out the right side of the current equation step by step, and returns it. */
@@ -84,7 +92,7 @@ export function finishMeasure(derivation: Derivation, decimalPlaces: number | nu
   derivation.addStep({
     claim: createRelation(right, '≈', result),
     changedNodes: [result],
-    text: MEASURE_TEXT.approximate,
+    text: MEASURE_CALCULATION_TEXT.approximate,
     parameters: { result },
   });
 }

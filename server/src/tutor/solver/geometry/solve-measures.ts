@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 import { MEASURE_TEXT } from '../../locales/geometry/measures';
+import { MEASURE_CALCULATION_TEXT } from '../../locales/geometry/calculations';
 import { createDecimal, createFraction } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
@@ -120,7 +121,7 @@ function choosePiValue(derivation: Derivation, values: Expression[]): Expression
     : createDecimal(new Fraction('3.14'));
   derivation.addStep({
     markup: `\\pi \\approx ${formatTex(value)}`,
-    text: MEASURE_TEXT.choosePi,
+    text: MEASURE_CALCULATION_TEXT.choosePi,
     parameters: { value },
   });
   return value;

@@ -1,4 +1,4 @@
-import { MEASURE_TEXT } from '../../locales/geometry/measures';
+import { MEASURE_CALCULATION_TEXT } from '../../locales/geometry/calculations';
 import {
   createDecimal,
   createEquation,
@@ -63,9 +63,12 @@ export const RIGHT_TRIANGLE_TEST_METHOD = createTemplateMethod(
     const facts = [
       [
         createEquation(createSum([short.square, middle.square]), createDecimal(sum)),
-        MEASURE_TEXT.squareLegs,
+        MEASURE_CALCULATION_TEXT.squareLegs,
       ],
-      [createEquation(long.square, createDecimal(long.value)), MEASURE_TEXT.squareLongestSide],
+      [
+        createEquation(long.square, createDecimal(long.value)),
+        MEASURE_CALCULATION_TEXT.squareLongestSide,
+      ],
     ] as const;
     for (const [fact, ruleText] of facts) {
       addFactStep(derivation, fact, { text: ruleText });

@@ -1,7 +1,8 @@
 import { TERM_TEXT } from '../../locales/linear/terms';
 import { createNegation, createOpposite, createProduct, createSum } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { getGcd, isZero } from '../../math/rational';
+import { formatText } from '../../math/format-text';
+import { getGcd, isNegative, isZero } from '../../math/rational';
 import { getTerms } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { copySign, removeSign } from '../arithmetic/signs';
@@ -48,10 +49,11 @@ export function simplifyCoefficient(
   const term = splitTerm(node);
   if (term.factors.length === 0 || isStandardTerm(node)) return null;
   const result = createTerm(term, derivation);
+  const changesOnlySigns = isNegative(term.coefficient) && formatText(node) === formatText(result);
   return [
     {
       result,
-      text: TERM_TEXT.simplifyCoefficient,
+      text: changesOnlySigns ? TERM_TEXT.mergeSigns : TERM_TEXT.simplifyCoefficient,
       isCosmetic: true,
       parameters: { term: node, result },
     },

@@ -1,5 +1,4 @@
 import type Fraction from 'fraction.js';
-import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
 import { EIGENVECTOR_TEXT } from '../../locales/matrices/eigenvectors';
 import type { RuleText, TextParameters } from '../../locales/rule-text';
 import {
@@ -61,7 +60,7 @@ function solveByFormula(
   const offset = isNegative(discriminant) ? createProduct(imaginaryFactors) : magnitude;
   const center = isZero(negatedTrace) ? [] : [createRational(negatedTrace.div(-2))];
   const roots = [createNegation(offset), offset].map((term) => createSum([...center, term]));
-  return addRootStep(derivation, roots, DETERMINANT_TEXT.useQuadraticFormula, { discriminant });
+  return addRootStep(derivation, roots, EIGENVECTOR_TEXT.useQuadraticFormula, { discriminant });
 }
 
 /** Counts how many derivatives of the polynomial with `coefficients` vanish at `root`. */
@@ -133,5 +132,5 @@ export function findEigenvalues(derivation: Derivation, matrix: Matrix): Express
       text: EIGENVECTOR_TEXT.factorPolynomial,
     });
   }
-  return addRootStep(derivation, roots.map(createRational), DETERMINANT_TEXT.readEigenvalues);
+  return addRootStep(derivation, roots.map(createRational), EIGENVECTOR_TEXT.readEigenvalues);
 }

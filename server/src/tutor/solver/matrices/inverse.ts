@@ -1,4 +1,4 @@
-import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
+import { MATRIX_INVERSE_TEXT } from '../../locales/matrices/inverses';
 import { ROW_TEXT } from '../../locales/matrices/row-reduction';
 import { createQuotient, createRational, createRelation } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
@@ -39,7 +39,10 @@ export function findAdjugate(derivation: Derivation, matrix: Cells): Cells {
     const value = minor.length === 1 ? getEntry(minor, 0, 0) : findMinor(derivation, minor);
     return simplifyEntry(applyCofactorSign(value, row, column));
   });
-  derivation.addStep({ text: DETERMINANT_TEXT.listCofactors, markup: formatMatrixTex(cofactors) });
+  derivation.addStep({
+    text: MATRIX_INVERSE_TEXT.listCofactors,
+    markup: formatMatrixTex(cofactors),
+  });
   return transposeWithStep(derivation, cofactors);
 }
 
@@ -49,7 +52,7 @@ function invertByAdjugate(derivation: Derivation, matrix: Cells): Cells | null {
   if (containsVariable(determinant)) {
     derivation.addStep({
       markup: formatTex(createRelation(determinant, '≠', createRational(0))),
-      text: DETERMINANT_TEXT.requireNonZero,
+      text: MATRIX_INVERSE_TEXT.requireNonZero,
       parameters: { determinant },
     });
   }
@@ -60,7 +63,7 @@ function invertByAdjugate(derivation: Derivation, matrix: Cells): Cells | null {
     matrix,
   );
   derivation.addStep({
-    text: hasFormula ? DETERMINANT_TEXT.useInverseFormula : DETERMINANT_TEXT.divideAdjugate,
+    text: hasFormula ? MATRIX_INVERSE_TEXT.useInverseFormula : MATRIX_INVERSE_TEXT.divideAdjugate,
     parameters: { determinant },
     markup: `\\frac{1}{${formatTex(determinant)}}${formatMatrixTex(adjugate, { highlightedRows: [...adjugate.keys()] })}`,
   });
@@ -103,14 +106,14 @@ export function invertCells(
   );
   if (!inverse) {
     derivation.addStep({
-      text: method === 'adjugate' ? DETERMINANT_TEXT.zeroDeterminant : ROW_TEXT.zeroRow,
+      text: method === 'adjugate' ? MATRIX_INVERSE_TEXT.zeroDeterminant : ROW_TEXT.zeroRow,
       markup: `${formatMatrixTex(matrix, { environment: 'vmatrix' })} = \\highlight{0}`,
       claim: checkByElimination(matrix, createRational(0)),
     });
     return null;
   }
   derivation.addStep({
-    text: DETERMINANT_TEXT.checkInverse,
+    text: MATRIX_INVERSE_TEXT.checkInverse,
     markup: `\\highlight{${formatMatrixTex(inverse)}}`,
     claim: createEntryClaim(
       writeMatrixProduct(matrix, inverse),

@@ -1,4 +1,4 @@
-import { DETERMINANT_TEXT } from '../../locales/matrices/determinants';
+import { MATRIX_INVERSE_TEXT } from '../../locales/matrices/inverses';
 import { MATRIX_ANSWERS } from '../../locales/matrices/prompts';
 import { MATRIX_FORM_NAMES, MATRIX_PROPERTY_TEXT } from '../../locales/matrices/properties';
 import { createDifference, createRational, createRelation } from '../../math/builders';
@@ -123,7 +123,7 @@ function createInvertibilityHandler(asksIfSingular: boolean): OperationHandler {
           isZero(determinant) ? '=' : '≠',
           createRational(0),
         ),
-        text: DETERMINANT_TEXT.testDeterminant,
+        text: MATRIX_INVERSE_TEXT.testDeterminant,
         parameters: { determinant },
       });
       const { language } = problem.learner;
