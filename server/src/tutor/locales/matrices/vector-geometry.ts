@@ -28,18 +28,22 @@ export const VECTOR_GEOMETRY_TEXT = {
     en: [
       'Find the cosine of the angle',
       'The cosine is the dot product divided by the product of the magnitudes.',
-      'This comes from u · v = ‖u‖ ‖v‖ cos θ.',
+      'The dot product equals the two magnitudes times the cosine of the angle between the vectors.',
     ],
     es: [
       'Halla el coseno del ángulo',
       'El coseno es el producto escalar dividido entre el producto de los módulos.',
-      'Esto sale de u · v = ‖u‖ ‖v‖ cos θ.',
+      'El producto escalar es igual a los dos módulos por el coseno del ángulo entre los vectores.',
     ],
-    zh: ['求夹角的余弦', '余弦等于数量积除以两个模的积。', '这来自 u · v = ‖u‖ ‖v‖ cos θ。'],
+    zh: [
+      '求夹角的余弦',
+      '余弦等于数量积除以两个模的积。',
+      '数量积等于两个向量的模的积再乘夹角的余弦。',
+    ],
     hi: [
       'कोण की कोज्या निकालें',
       'कोज्या के लिए अदिश गुणनफल को परिमाणों के गुणनफल से भाग देते हैं।',
-      'यह u · v = ‖u‖ ‖v‖ cos θ से आता है।',
+      'अदिश गुणनफल, दोनों परिमाणों और सदिशों के बीच के कोण की कोज्या के गुणनफल के बराबर होता है।',
     ],
   },
   invertCosine: {

@@ -249,44 +249,44 @@ export const CLASSIFICATION_TEXT = {
   terminating: {
     en: [
       'Factor the denominator',
-      '{fact}. It has no prime factor other than 2 and 5, so the decimal ends.',
+      'In prime factors, the denominator is {product}. It has no prime factor other than 2 and 5, so the decimal ends.',
       'Such a denominator divides a power of 10.',
     ],
     es: [
       'Factoriza el denominador',
-      '{fact}. No tiene factores primos distintos de 2 y 5, así que el decimal es exacto.',
+      'En factores primos, el denominador es {product}. No tiene factores primos distintos de 2 y 5, así que el decimal es exacto.',
       'Un denominador así divide a una potencia de 10.',
     ],
     zh: [
       '把分母分解质因数',
-      '{fact}。除了 2 和 5 没有别的质因数，所以能化成有限小数。',
+      '分母写成质因数是 {product}。除了 2 和 5 没有别的质因数，所以能化成有限小数。',
       '这样的分母能整除 10 的某次方。',
     ],
     hi: [
       'हर के गुणनखंड करें',
-      '{fact}। इसमें 2 और 5 के सिवा कोई अभाज्य गुणनखंड नहीं है, इसलिए दशमलव सांत है।',
+      'अभाज्य गुणनखंडों में हर {product} है। इसमें 2 और 5 के सिवा कोई अभाज्य गुणनखंड नहीं है, इसलिए दशमलव सांत है।',
       'ऐसा हर 10 की किसी घात को विभाजित करता है।',
     ],
   },
   repeating: {
     en: [
       'Factor the denominator',
-      '{fact}. It has a prime factor other than 2 and 5, so the decimal repeats.',
+      'In prime factors, the denominator is {product}. It has a prime factor other than 2 and 5, so the decimal repeats.',
       'Such a denominator divides no power of 10, so the division never ends.',
     ],
     es: [
       'Factoriza el denominador',
-      '{fact}. Tiene un factor primo distinto de 2 y 5, así que el decimal es periódico.',
+      'En factores primos, el denominador es {product}. Tiene un factor primo distinto de 2 y 5, así que el decimal es periódico.',
       'Un denominador así no divide a ninguna potencia de 10, y la división no termina.',
     ],
     zh: [
       '把分母分解质因数',
-      '{fact}。它有 2 和 5 以外的质因数，所以化成的是循环小数。',
+      '分母写成质因数是 {product}。它有 2 和 5 以外的质因数，所以化成的是循环小数。',
       '这样的分母不能整除 10 的任何次方，所以永远除不尽。',
     ],
     hi: [
       'हर के गुणनखंड करें',
-      '{fact}। इसमें 2 और 5 के अलावा भी अभाज्य गुणनखंड है, इसलिए दशमलव आवर्ती है।',
+      'अभाज्य गुणनखंडों में हर {product} है। इसमें 2 और 5 के अलावा भी अभाज्य गुणनखंड है, इसलिए दशमलव आवर्ती है।',
       'ऐसा हर 10 की किसी घात को विभाजित नहीं करता, इसलिए भाग कभी ख़त्म नहीं होता।',
     ],
   },

@@ -1,7 +1,17 @@
 import type { Answer } from './answers';
 import { createLineAnswer } from './draft-solution';
 import type { MethodResult } from './method';
-import { stackLines } from './stack-lines';
+
+/** Unlike an array, `aligned` wraps a long answer and keeps its fractions at full size. */
+function stackAnswers(markups: string[]): string {
+  if (markups.length === 1) return markups.join('');
+  return `\\begin{aligned}${markups.map((markup) => `&${markup}`).join(' \\\\ ')}\\end{aligned}`;
+}
+
+/** Puts `label` before `markup`. `\mathopen` keeps a leading minus from being spaced as a subtraction. */
+export function labelMarkup(label: string, markup: string | null): string | null {
+  return markup && `\\text{${label} }${markup.startsWith('-') ? '\\mathopen{}' : ''}${markup}`;
+}
 
 /** Joins the answers to the parts of one question. Words have no TeX, so an answer with words is plain text. */
 export function joinAnswers(answers: Answer[]): Answer {
@@ -9,7 +19,7 @@ export function joinAnswers(answers: Answer[]): Answer {
   return {
     values: answers.flatMap(({ values }) => values),
     text: answers.map(({ text }) => text).join('; '),
-    markup: markups.length === answers.length ? stackLines(markups) : null,
+    markup: markups.length === answers.length ? stackAnswers(markups) : null,
     isRounded: answers.some(({ isRounded }) => isRounded),
   };
 }
@@ -19,7 +29,7 @@ export function labelAnswer(label: string, answer: Answer): Answer {
   return {
     ...answer,
     text: `${label}: ${answer.text}`,
-    markup: answer.markup && `\\text{${label}: }${answer.markup}`,
+    markup: labelMarkup(`${label}:`, answer.markup),
   };
 }
 

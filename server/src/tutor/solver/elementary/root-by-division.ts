@@ -14,6 +14,17 @@ import { createTemplateMethod, parseCapture } from '../core/template';
 const MAX_PAIR_COUNT = 6;
 const BY_DIVISION = createInstruction('division method, long division, long division method');
 
+/** Overlines each pair of digits. The last `decimalPairCount` pairs follow the decimal point. */
+function formatPairsTex(pairs: string[], decimalPairCount: number): string {
+  const joinPairs = (group: string[]): string =>
+    group.map((pair) => `\\overline{${pair}}`).join('\\;');
+  if (decimalPairCount === 0) return joinPairs(pairs);
+  const decimalPairs = Array.from({ length: decimalPairCount }, (_, index) =>
+    (pairs.at(index - decimalPairCount) ?? '').padStart(2, '0'),
+  );
+  return `${joinPairs(pairs.slice(0, -decimalPairCount)) || '0'}.${joinPairs(decimalPairs)}`;
+}
+
 /** Finds the square root of a perfect square one digit at a time, from pairs of its digits. */
 function findRootByDivision(node: Expression, { learner }: Problem): MethodResult | null {
   if (node.kind !== 'number') return null;
@@ -28,7 +39,7 @@ function findRootByDivision(node: Expression, { learner }: Problem): MethodResul
 
   const derivation = new Derivation(learner);
   derivation.addStep({
-    markup: pairs.map((pair) => `\\overline{${pair}}`).join('\\,'),
+    markup: formatPairsTex(pairs, placeCount),
     text: DIVISION_TEXT.pairDigits,
   });
   let [found, remainder] = [0, 0];

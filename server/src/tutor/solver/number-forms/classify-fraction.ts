@@ -130,8 +130,10 @@ const TERMINATION_METHOD = createTemplateMethod(
     applyRules(derivation, ARITHMETIC_RULES);
     const primes = getPrimeFactors(parseWholeNumber(String(value.d)));
     const kind = countDecimalPlaces(value) === null ? 'repeating' : 'terminating';
-    addFactStep(derivation, createEquation(createRational(value.d), createPowerProduct(primes)), {
+    const product = createPowerProduct(primes);
+    addFactStep(derivation, createEquation(createRational(value.d), product), {
       text: CLASSIFICATION_TEXT[kind],
+      parameters: { product },
     });
     const answer = isChoice
       ? { values: [kind], text: DECIMAL_KIND_NAMES[kind][learner.language], markup: null }

@@ -5,7 +5,7 @@ import { tryParseLine } from '../../math/parse';
 import type { DraftSolution, DraftStep } from '../../solution';
 import { solveFirstText, type TextSolver } from '../core/attempts';
 import { createDraftStep, MAX_TOPIC_COUNT } from '../core/draft-solution';
-import { joinAnswers } from '../core/join-answers';
+import { joinAnswers, labelMarkup } from '../core/join-answers';
 
 export const MAX_PART_COUNT = 12;
 const MAX_TOTAL_STEP_COUNT = 200;
@@ -52,7 +52,7 @@ function joinSolutions(parts: SolvedPart[], language: Language): DraftSolution {
     parts.map(({ label, solution: { answer } }) => ({
       values: answer.values,
       text: `${label} ${answer.text}`,
-      markup: answer.markup && `\\text{${label} }${answer.markup}`,
+      markup: labelMarkup(label, answer.markup),
     })),
   );
   const topicIds = new Set(parts.flatMap(({ solution }) => solution.topicIds));

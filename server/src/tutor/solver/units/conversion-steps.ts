@@ -64,10 +64,12 @@ function addFactorSteps(
 ): void {
   const { language } = derivation.learner;
   const nodes = [start.node];
-  const markups = [formatStartTex(start, formatCountedUnitTex)];
+  const formatPart = (unit: Unit, count: Expression): string =>
+    formatCountedUnitTex(unit, count, language);
+  const markups = [formatStartTex(start, formatPart)];
   for (const factor of factors) {
     const { added, removed } = factor;
-    const markup = formatFactorTex(factor, formatCountedUnitTex);
+    const markup = formatFactorTex(factor, formatPart);
     const [first, second] = removed.value.equals(1) ? [removed, added] : [added, removed];
     nodes.push(createFactorNode(factor));
     derivation.addStep({
@@ -103,8 +105,8 @@ function addCancellationStep(
   ]);
   const formatPart = (unit: Unit, count: Expression): string =>
     removedUnits.some((removedUnit) => isSameUnit(removedUnit, unit))
-      ? `\\cancel{${formatCountedUnitTex(unit, count)}}`
-      : formatCountedUnitTex(unit, count);
+      ? `\\cancel{${formatCountedUnitTex(unit, count, language)}}`
+      : formatCountedUnitTex(unit, count, language);
   const line = createProduct([start.node, ...factors.map(createFactorNode)], 'cross');
   derivation.addStep({
     line,
@@ -159,7 +161,7 @@ export function addConversionSteps(
   derivation.addStep({
     line: result.node,
     relation: isShort ? 'equivalent' : 'approximates',
-    markup: `${isShort ? '' : '\\approx '}\\highlight{${formatQuantityTex(result)}}`,
+    markup: `${isShort ? '' : '\\approx '}\\highlight{${formatQuantityTex(result, language)}}`,
     text: UNIT_TEXT.computeProduct,
     parameters: {
       statement: `${nameQuantity(quantity, language)} ${isShort ? '=' : '≈'} ${nameQuantity(result, language)}`,

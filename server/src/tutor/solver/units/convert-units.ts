@@ -51,7 +51,10 @@ export function addSumSteps(
     ),
     relation: 'start',
     markup: converted
-      .map((term) => `${term.isSubtracted ? '-' : '+'} ${formatQuantityTex(term)}`)
+      .map(
+        (term) =>
+          `${term.isSubtracted ? '-' : '+'} ${formatQuantityTex(term, derivation.learner.language)}`,
+      )
       .join(' ')
       .slice(2),
     text: UNIT_TEXT.combineAmounts,

@@ -142,7 +142,7 @@ function createMixedAnswer(quantities: Quantity[], values: Fraction[], language:
   return {
     values: values.map((value) => formatAscii(createDecimal(value))),
     text: (isExact ? '' : '≈ ') + parts.map((part) => nameQuantity(part, language)).join(' '),
-    markup: isPlain ? null : parts.map(formatQuantityTex).join('\\ '),
+    markup: isPlain ? null : parts.map((part) => formatQuantityTex(part)).join('\\ '),
   };
 }
 

@@ -95,16 +95,20 @@ export function getUnitWord(
   return words[formatUnit(unit)]?.[language];
 }
 
-/** Like `formatUnitTex`, with the plural of an English word after any `count` but 1. */
-export function formatCountedUnitTex(unit: Unit, count: Expression): string {
-  const plural = isNumber(count, 1) ? undefined : PLURAL_UNIT_WORDS[formatUnit(unit)]?.en;
-  return plural ? `\\text{${plural}}` : formatUnitTex(unit);
+/** Like `formatUnitTex`, but a unit whose symbol is an English word is translated and agrees with `count`. */
+export function formatCountedUnitTex(unit: Unit, count: Expression, language: Language): string {
+  const words = isNumber(count, 1) ? SINGULAR_UNIT_WORDS : PLURAL_UNIT_WORDS;
+  const word = words[formatUnit(unit)]?.[language];
+  return word ? `\\text{${word}}` : formatUnitTex(unit);
 }
 
-export function formatQuantityTex({ node, unit }: Pick<Quantity, 'node' | 'unit'>): string {
+export function formatQuantityTex(
+  { node, unit }: Pick<Quantity, 'node' | 'unit'>,
+  language: Language = 'en',
+): string {
   return unit.length === 0
     ? formatTex(node)
-    : `${formatTex(node)}\\,${formatCountedUnitTex(unit, node)}`;
+    : `${formatTex(node)}\\,${formatCountedUnitTex(unit, node, language)}`;
 }
 
 /** Removes the unit after each number of `text`, when all numbers that have one share it. */
