@@ -1,5 +1,4 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
-import { createRelation } from '../../math/builders';
 import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { tryParseLine } from '../../math/parse';
@@ -62,7 +61,7 @@ export function decideEquivalence(problem: Problem): MethodResult | null {
   });
   if (!left || !right) return null;
   derivation.addStep({
-    markup: formatTex(createRelation(left, areEqual ? '=' : '≠', right)),
+    markup: [left, right].map((line) => formatTex(line)).join(areEqual ? ' = ' : ' \\ne '),
     text: areEqual ? EXPRESSION_TEXT.haveSameTerms : EXPRESSION_TEXT.haveDifferentTerms,
     parameters: { left, right },
   });
