@@ -44,6 +44,11 @@ describe('boards', () => {
     expect(steps[0]?.boardMarkup).toContain('semanas');
   });
 
+  it('draws each of several matrix results as a matrix', () => {
+    const { markup } = getSolution('A = [[1, 0], [2, 3]]. Find 3A and A^2').answer;
+    expect(markup?.match(/\\begin\{bmatrix\}/g)).toHaveLength(2);
+  });
+
   it('wraps a long part of an answer to the width of a phone', () => {
     const { markup } = getSolution('Expand (a) (x + 2)^2 (b) (p + q - r)^3').answer;
     const width = Number(/\swidth="([\d.]+)"/.exec(renderNotation(markup ?? ''))?.[1]);

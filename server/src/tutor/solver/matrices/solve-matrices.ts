@@ -27,6 +27,8 @@ import { VECTOR_OPERATIONS } from './vector-operations';
 /** The parser rejects the mark, so only this area, where a name can stand for a vector, reads it. */
 const MARKED_VECTOR = /\\vec ?\{?(\w+)\}?/g;
 
+const TEX_SPECIAL_CHARACTER = /[\\^_{}&%#$]/;
+
 const COMPARISON = /\bare (?:they|these|the (?:2 )?(?:results|products)) equal\b/i;
 
 const HANDLERS: Record<Operation, OperationHandler> = {
@@ -78,7 +80,13 @@ function formatTaskLabel(
 }
 
 function addLabel({ label, answer }: { label: string; answer: Answer }): Answer {
-  return createTextAnswer(label ? `${label} = ${answer.text}` : answer.text, ...answer.values);
+  if (!label) return answer;
+  const markup = TEX_SPECIAL_CHARACTER.test(label) ? null : answer.markup;
+  return {
+    values: answer.values,
+    text: `${label} = ${answer.text}`,
+    markup: markup && `\\text{${label}} = ${markup}`,
+  };
 }
 
 function answerValue(value: Value, context: TaskContext): TaskResult {
