@@ -33,7 +33,18 @@ export function generatePractice(request: PracticeRequest): PracticeProblem {
   return { ...problem, svg: renderMarkup(markup) };
 }
 
+/**
+ * A refused text runs every method and fallback pass. V8 compiles a pattern on first use, once for
+ * Latin-1 strings and once for others, so one of the refused texts has a "√".
+ */
+const WARM_UP_TEXTS = [
+  '2(x + 3) = 14',
+  '3/4 + 1/6',
+  'Hi! Sam has 12 pens. Find the slope if x = 3, and explain why he shares them.',
+  'Hi! Sam has 12 pens. Find the slope if x = √3, and explain why he shares them.',
+];
+
 // A thread accepts tasks only after this module has loaded, so no learner waits for a cold solver.
-for (const text of ['2(x + 3) = 14', '3/4 + 1/6']) {
+for (const text of WARM_UP_TEXTS) {
   solveProblem({ text, language: 'en', grade: '7' });
 }

@@ -71,18 +71,30 @@ function isSorted(letters: string): boolean {
 
 /**
  * Splits a run of Latin letters into canonical names and single letters: "xsinx" gives x, sin, x.
- * Throws `MathError` when the run is a word, so that prose is never solved as algebra.
+ * Returns null when the run is a word.
  */
-export function splitLetterRun(letters: string): string[] {
+export function trySplitLetterRun(letters: string): string[] | null {
   const parts = letters.split(NAME_PATTERN).filter(Boolean);
-  return parts.flatMap((part) => {
+  const names: string[] = [];
+  for (const part of parts) {
     const name = CANONICAL_NAMES[part.toLowerCase()];
-    if (typeof name === 'string') return [name];
+    if (typeof name === 'string') {
+      names.push(name);
+      continue;
+    }
     const isVariables =
       parts.length === 1 ? isVariableRun(part) : /^(?:[a-dhknrtuw-z]|xy|e)$/i.test(part);
-    if (!isVariables) throw new MathError('unsupported', 'The text contains a word');
-    return [...part];
-  });
+    if (!isVariables) return null;
+    names.push(...part);
+  }
+  return names;
+}
+
+/** Throws `MathError` when `letters` is a word, so that prose is never solved as algebra. */
+export function splitLetterRun(letters: string): string[] {
+  const names = trySplitLetterRun(letters);
+  if (!names) throw new MathError('unsupported', 'The text contains a word');
+  return names;
 }
 
 /**

@@ -24,18 +24,22 @@ import { SYSTEMS_AREA } from './systems/area';
 import { TRIGONOMETRY_AREA } from './trigonometry/area';
 import { UNITS_AREA } from './units/area';
 
-/**
- * `solveText` tries every line method and then every text method, each in this order. The first
- * result is used, so an area comes before any more general area that also accepts its problems.
- */
-export const AREAS: readonly Area[] = [
-  // Science methods read a whole text, with its units and formulas.
+/** Science methods read a whole text, with its units and formulas. */
+export const SCIENCE_AREAS: readonly Area[] = [
   BIOLOGY_AREA,
   CHEMISTRY_AREA,
   CIRCUITS_AREA,
   COMPUTING_AREA,
   STATICS_AREA,
   FORMULAS_AREA,
+];
+
+/**
+ * `solveText` tries every line method and then every text method, each in this order. The first
+ * result is used, so an area comes before any more general area that also accepts its problems.
+ */
+export const AREAS: readonly Area[] = [
+  ...SCIENCE_AREAS,
   // These need their own notation or keywords.
   CALCULUS_AREA,
   MATRIX_AREA,

@@ -2,11 +2,11 @@ import type { Learner } from '../learner';
 import { formatTex } from '../math/format-tex';
 import { MathError } from '../math/math-error';
 import type { DraftSolution } from '../solution';
-import { AREAS } from './areas';
+import { AREAS, SCIENCE_AREAS } from './areas';
 import { assertDefined } from './core/assert-defined';
 import { solveWithFirstAttempt } from './core/attempts';
 import { createDraftSolution } from './core/draft-solution';
-import type { MethodResult, Problem } from './core/method';
+import type { MethodResult, Problem, TextMethod } from './core/method';
 import {
   createLineReader,
   createProblem,
@@ -22,6 +22,12 @@ import { meetsStatedDemands, solveRestated } from './wording/solve-restated';
 
 const LINE_METHODS = AREAS.flatMap((area) => area.lineMethods);
 const TEXT_METHODS = AREAS.flatMap((area) => area.textMethods);
+const SCIENCE_METHODS = SCIENCE_AREAS.flatMap((area) => area.textMethods);
+
+/** A wording with more words is a story, which only the science methods read. */
+const MAX_MATH_WORD_COUNT = 60;
+/** Two Han characters count as one word. A lone letter is a variable. */
+const WORD = /\p{Script=Han}{1,2}|[\p{L}\p{M}]{2,}/gu;
 
 const LINE_INSTRUCTIONS = LINE_METHODS.flatMap((method) => method.instructions);
 
@@ -52,19 +58,24 @@ function solveAsLine(problem: Problem, reading: LineReading | null): DraftSoluti
   return null;
 }
 
-function solveAsText(problem: Problem): DraftSolution | null {
-  for (const method of TEXT_METHODS) {
+function solveAsText(problem: Problem, methods: TextMethod[]): DraftSolution | null {
+  for (const method of methods) {
     const solution = runMethod(problem, () => method(problem));
     if (solution) return solution;
   }
   return null;
 }
 
+function isStory({ text }: Problem): boolean {
+  return (text.match(WORD)?.length ?? 0) > MAX_MATH_WORD_COUNT;
+}
+
 function solveProblem(problem: Problem): DraftSolution | null {
+  if (isStory(problem)) return solveAsText(problem, SCIENCE_METHODS);
   // Text that is malformed as a line, such as "H2 + O2 -> H2O", may suit a text method.
   return solveWithFirstAttempt([
     () => solveAsLine(problem, readLineProblem(problem)),
-    () => solveAsText(problem),
+    () => solveAsText(problem, TEXT_METHODS),
     () => solveAsLine(problem, readProseLine(problem)),
   ]);
 }

@@ -29,8 +29,15 @@ export class Lexicon<Tag extends string> {
       const patterns = foldAccents(phrasesByTag[tag]).toLowerCase().split(',');
       for (const phrase of patterns.flatMap((pattern) => expandGroups(pattern.trim()))) {
         this.tagsByPhrase.set(phrase, [...(this.tagsByPhrase.get(phrase) ?? []), tag]);
-        for (let end = 1; end <= phrase.length; end += 1) this.prefixes.add(phrase.slice(0, end));
+        this.addPrefixes(phrase);
       }
+    }
+  }
+
+  /** Stops at the first known prefix, whose own prefixes are already in the set. */
+  private addPrefixes(phrase: string): void {
+    for (let end = phrase.length; end > 0 && !this.prefixes.has(phrase.slice(0, end)); end -= 1) {
+      this.prefixes.add(phrase.slice(0, end));
     }
   }
 

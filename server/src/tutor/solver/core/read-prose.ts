@@ -1,5 +1,6 @@
 import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
 import { Lexicon } from './lexicon';
+import { memoizeLast } from './memoize-last';
 import type { Instruction, Problem } from './method';
 import { foldAccents, isInsideWord } from './phrases';
 import { extractRoundingRequest } from './rounding-request';
@@ -75,9 +76,13 @@ function readFragments(text: string): string[] {
     .filter((part) => !/^[!?]?$/.test(part));
 }
 
+const removeRoundingRequest = memoizeLast(
+  (text) => extractRoundingRequest(foldAccents(text)).remainder,
+);
+
 /** Returns the text of `problem` with its neutral phrases, and without a request to round. */
 export function getProseText({ sourceText }: Problem): string {
-  return extractRoundingRequest(foldAccents(sourceText)).remainder;
+  return removeRoundingRequest(sourceText);
 }
 
 /** Tests for words that apply an operation to the math after them, as in "the reciprocal of x". */

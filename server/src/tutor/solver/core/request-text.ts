@@ -38,6 +38,16 @@ export class RequestText {
     return hasMatch;
   }
 
+  /**
+   * Removes every match of the global `pattern` in a few scans, where `takeClauses` needs one scan
+   * for each match. A gap can complete another match, so the scans repeat until none is left.
+   */
+  removeAll(pattern: RegExp): void {
+    const previousText = this.text;
+    this.text = previousText.replace(pattern, GAP);
+    if (this.text !== previousText) this.removeAll(pattern);
+  }
+
   /** Returns the text between the removed clauses, without the phrases that `trimmer` knows. */
   getFragments(trimmer: PhraseTrimmer): string[] {
     return this.text

@@ -44,7 +44,7 @@ const SIMPLIFY_FIRST =
 /** Labelled bare numbers are answers to choose from, and not further values of the variable. */
 const ANSWER_CHOICES = /[a-z] ?= ?-?\d.*\ba\) -?[\d./]+[,;]? \(?b\) /i;
 
-const VALUE_SET = /(?<=set of ([a-z])-values.*)\{([^{}]+)\}/i;
+const VALUE_SET = /\{(?<=set of ([a-z])-values.*)([^{}]+)\}/i;
 export const ASSIGNMENT = /^([a-z]) ?= ?[^a-z]+$/i;
 
 const readProse = createProseReader([GIVEN_WORDS, LOWEST_TERMS]);

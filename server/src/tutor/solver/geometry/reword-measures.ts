@@ -18,13 +18,13 @@ const DESCRIPTIONS: Rewording[] = [
   // "base has area #"
   [/\bbase has (?:an )?area/, 'base area'],
   // "a right triangle ... its 2 shorter sides ... the longest side"
-  [/(?<=right[- a-z]* triangle.*)shorter sides|shorter sides(?=.*right[- a-z]* triangle)/, 'legs'],
+  [/shorter sides(?<=right[- a-z]* triangle.*)|shorter sides(?=.*right[- a-z]* triangle)/, 'legs'],
   [
-    /(?<=right[- a-z]* triangle.*)longest side|longest side(?=.*right[- a-z]* triangle)/,
+    /longest side(?<=right[- a-z]* triangle.*)|longest side(?=.*right[- a-z]* triangle)/,
     'hypotenuse',
   ],
   // "isosceles triangle with equal sides # and third side #"
-  [/(?<=isosceles.*equal sides.*)(?:third|unequal) side/, 'base'],
+  [/(?:third|unequal) side(?<=isosceles.*equal sides.*)/, 'base'],
   // "with legs a and b and hypotenuse c"
   [/(?:with|has|having) legs (?:of lengths? )?a and b,? and hypotenuse (?:of length )?c\b/, ''],
   // "given the radius r and the angle θ"
@@ -60,7 +60,7 @@ const DESCRIPTIONS: Rewording[] = [
     '',
   ],
   // "right triangle ... the perpendicular is #"
-  [/(?<=right triangle.*)the perpendicular(?= (?:is )?#)/, 'height'],
+  [/the perpendicular(?= (?:is )?#)(?<=right triangle.*)/, 'height'],
   // "with # sides"
   [/(?<=with )# (sides|edges|legs)/, '$1 #'],
   // "find the radius r"
@@ -104,7 +104,7 @@ const DESCRIPTIONS: Rewording[] = [
   // "triangular prism"
   [/(?:hexagonal|pentagonal) (?=prism|pyramid)|triangular (?=pyramid)/, ''],
   // "prism ... base area ... length #"
-  [/(?<=prism.*(?:base|cross-sectional) area.*)length(?= (?:of |is )?#)/, 'height'],
+  [/length(?= (?:of |is )?#)(?<=prism.*(?:base|cross-sectional) area.*)/, 'height'],
   // "with the given radius: #"
   [/with the (?:given|following) (radius|diameter|side|edge)(?: lengths?)? ?[.:][ .]*(?=#)/, '$1 '],
   // "with the given dimensions:"

@@ -214,7 +214,7 @@ export const PROPORTIONAL_METHOD = createTemplateMethod(
 
 /** Fills each blank of "2/3 = _/6 = 6/_" from the one complete fraction. */
 export function solveFractionChain(problem: Problem): MethodResult | null {
-  if (!/=.*[_?].*=|=.*=.*[_?]/.test(problem.text)) return null;
+  if (!/^[^=]*=(?=.*=)(?=.*[_?])/.test(problem.text)) return null;
   const sides = readPhrases(problem.text).remainder.split(/ ?= ?/);
   const complete = getOnlyItem(sides.filter((side) => !/[_?]/.test(side)));
   if (readNumeralText(complete)?.form !== 'fraction') return null;

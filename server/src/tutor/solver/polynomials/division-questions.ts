@@ -22,7 +22,7 @@ const DIVISION_ALGORITHM =
   /\b[pf]\(x\) ?= ?(?:[dg]\(x\) ?\*? ?q\(x\)|q\(x\) ?\*? ?[dg]\(x\)) ?\+ ?r(?:\(x\))?/i;
 
 const RESULT_NAME = /(?<=quotient|remainder),? [qr]\([a-z]\),?/gi;
-const FUNCTION_QUOTIENT = /(?<=remainder.*)\b([a-z]\([a-z]\)) ?[÷/] ?([a-z]\([a-z]\))/i;
+const FUNCTION_QUOTIENT = /\b([a-z]\([a-z]\))(?<=remainder.*) ?[÷/] ?([a-z]\([a-z]\))/i;
 const NAMED_OPERANDS = /the dividend is (.+?),? and the divisor is (.+?)(?=\. |$)/i;
 
 const DIVISION_INSTRUCTIONS = [

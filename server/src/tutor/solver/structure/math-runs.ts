@@ -1,5 +1,4 @@
-import { splitLetterRun } from '../../math/letter-run';
-import { runUnlessUnsupported } from '../core/template';
+import { splitLetterRun, trySplitLetterRun } from '../../math/letter-run';
 
 /** A stretch of a text that has no word except "and". */
 export interface MathRun {
@@ -25,7 +24,7 @@ const TRAILING_SEPARATORS = /(?:[ ,;:(]|(?<![a-z])and)*$/;
 function isWord(letters: string): boolean {
   if (MATH_NAME.test(letters)) return false;
   if (SHORT_WORD.test(letters) || /[^a-z]/i.test(letters)) return true;
-  return runUnlessUnsupported(() => splitLetterRun(letters)) === null;
+  return trySplitLetterRun(letters) === null;
 }
 
 export function findMathRuns(text: string): MathRun[] {

@@ -1,6 +1,6 @@
 import { extractRoundingRequest } from '../core/rounding-request';
 import { findMathRuns, getLetters, hasMath, splitSentences } from './math-runs';
-import type { Part } from './solve-parts';
+import { MAX_PART_COUNT, type Part } from './solve-parts';
 
 const VERB =
   'find|determine|calculate|compute|evaluate|simplify|solve|factor|factori[sz]e|expand|differentiate|integrate|convert|identify|state|what|how (?:many|much)|is';
@@ -8,7 +8,7 @@ const TRANSITION = '(?:(?:and|then|next|now|also|finally),? )*';
 const QUESTION_START = new RegExp(`^${TRANSITION}(?=(?:${VERB})\\b)`, 'i');
 /** "Let f(x) = x², find f(2)" has its context and its first question in one sentence. */
 const CONTEXT_END = new RegExp(
-  `(?<=^(?:if|let|given|for|suppose)\\b.*), (?:then )?(?=(?:${VERB})\\b)`,
+  `, (?:then )?(?=(?:${VERB})\\b)(?<=^(?:if|let|given|for|suppose)\\b.*)`,
   'i',
 );
 const JOINED_QUESTION = new RegExp(`(?:[,;]? and|[,;])(?: also| then)? (?=(?:${VERB}) )`, 'i');
@@ -51,6 +51,8 @@ function dependsOn(question: string, earlierQuestion: string, context: string): 
 
 /** Tests that no question may need the answer to an earlier one. */
 export function areIndependentQuestions(questions: string[], context: string): boolean {
+  // The test compares every pair, and `solveParts` refuses more parts anyway.
+  if (questions.length > MAX_PART_COUNT) return false;
   return questions.every((question, index) =>
     questions.slice(0, index).every((earlier) => !dependsOn(question, earlier, context)),
   );

@@ -1,3 +1,4 @@
+import { memoizeLast } from '../core/memoize-last';
 import { CHINESE_GLOSSARY } from './chinese/glossary';
 import { CHINESE_HEADING_REMOVAL } from './chinese/heading-removal';
 import { createTranslator } from './glossary';
@@ -12,6 +13,6 @@ const TRANSLATORS = [
 ].map(createTranslator);
 
 /** Returns the normalized request `text` in English, or null when it has no other language's words. */
-export function translateRequest(text: string): string | null {
-  return TRANSLATORS.reduce<string | null>((result, translate) => result ?? translate(text), null);
-}
+export const translateRequest = memoizeLast((text) =>
+  TRANSLATORS.reduce<string | null>((result, translate) => result ?? translate(text), null),
+);

@@ -17,7 +17,9 @@ import { isTemperatureScale } from './temperature';
 
 const GREATER = 'greater|larger|bigger|longer|heavier|more|farther|taller|mayor';
 const LESSER = 'less|smaller|shorter|lighter|menor';
-const AMOUNT = String.raw`(?:\d[\d./\s]*[^\d_,<>=]{1,20}?){1,3}`;
+/** A unit starts with no character of a number, so that the two cannot overlap and backtrack. */
+const UNIT = String.raw`[^\d./\s_,<>=][^\d_,<>=]{0,19}?`;
+const AMOUNT = String.raw`(?:\d[\d./\s]*${UNIT}){1,3}`;
 const SYMBOLS = String.raw`(?:(?:fill in|write|use|using|with)(?: either)? )?[<>=](?:[,;]?\s?(?:or\s)?[<>=]){1,2}`;
 const MAX_MEASURE_COUNT = 6;
 

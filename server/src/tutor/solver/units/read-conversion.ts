@@ -68,7 +68,7 @@ const TEMPERATURE_FORMULA = new RegExp(
 const PORTION = /^1 [a-z]+ of [a-z]+ (?=contains .*\. convert this )/i;
 /** "c" is the cup only beside another US volume. */
 const CUP_ABBREVIATION =
-  /(?<=\d )c\b(?=.*\b(?:oz|pt|qt|gal|tbsp))|(?<=\b(?:oz|pt|qt|gal|tbsp)\b.* )c$/;
+  /(?<=\d )c\b(?=.*\b(?:oz|pt|qt|gal|tbsp))|c$(?<=\b(?:oz|pt|qt|gal|tbsp)\b.* c)/;
 /** In a story these words may change the amount. */
 const OPERATION_WORD =
   /\b(?:half|halves|twice|double[sd]?|triple[sd]?|each|every|per|cuts?|more|less|than|times|rest|left|both|back|round trip|difference|change|rise|drop|increase|decrease|mitad|doble|cada|mas|menos)\b/i;
@@ -146,7 +146,7 @@ function readPlainConversion(problemText: string): Conversion | null {
     .replace(REDUNDANT_NOUN, '')
     .replace(PORTION, '')
     .replace(CUP_ABBREVIATION, 'cup')
-    .replace(/(?<=[.:] .*\d ?[a-z]+) _$/i, '')
+    .replace(/ _$(?<=[.:] .*\d ?[a-z]+ _)/i, '')
     .replace(/\((\d+ \d+\/\d+)\) ?/, '$1 ');
   const quantities = findQuantities(text);
   const [first, last] = [quantities[0], quantities.at(-1)];

@@ -9,12 +9,15 @@ const INFLECTIONS: [ending: RegExp, replacement: string][] = [
   [/(?<=..)(?:ed|ing)$|(?<=....)ly$/, ''],
   [/(.)\1(?:ed|ing)$/, '$1'],
 ];
+/** The last character of every ending in `INFLECTIONS`. */
+const INFLECTED_END = /[sdgy']$/;
 
 /**
  * Lists `word` and the base forms that it may be an inflection of. A stemmer would also merge
  * derived words, such as "position" and "positive", of which only one is harmless.
  */
 function listBaseForms(word: string): string[] {
+  if (!INFLECTED_END.test(word)) return [word];
   const inflections = INFLECTIONS.filter(([ending]) => ending.test(word));
   return [word, ...inflections.map(([ending, replacement]) => word.replace(ending, replacement))];
 }
@@ -41,13 +44,12 @@ export class PhraseIndex<Tag extends string> {
 
   /** Returns the longest phrase that starts at `words[start]`. An uninflected match wins a tie. */
   findPhrase(words: readonly string[], start: number): IndexedPhrase<Tag> | null {
-    const matches = listBaseForms(words[start] ?? '')
+    const formsByOffset: string[][] = [];
+    const getForms = (offset: number): string[] =>
+      (formsByOffset[offset] ??= listBaseForms(words[start + offset] ?? ''));
+    const matches = getForms(0)
       .flatMap((form) => this.phrasesByFirstWord.get(form) ?? [])
-      .filter((phrase) =>
-        phrase.words.every((word, offset) =>
-          listBaseForms(words[start + offset] ?? '').includes(word),
-        ),
-      );
+      .filter((phrase) => phrase.words.every((word, offset) => getForms(offset).includes(word)));
     return matches.sort((first, second) => second.words.length - first.words.length)[0] ?? null;
   }
 }

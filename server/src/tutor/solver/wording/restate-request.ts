@@ -51,7 +51,7 @@ const VERB_REWORDINGS: Rewording[] = [
   ['(add|multiply) together', '$1'],
   ['extract(?= the)', 'find'],
   ['gather', 'collect'],
-  ['(?<=solve .*)for [a-z] or (?:for )?[a-z](?=[.:,])', ''],
+  ['for(?<=solve .*) [a-z] or (?:for )?[a-z](?=[.:,])', ''],
   ['(?<=(?:solve|simplify|evaluate|write) )a given', 'the'],
   [
     `${CLAUSE_START}([a-z](?:(?:, |,? and )[a-z])*|(?:all )?(?:the )?variables) (is|are) (?:assumed|taken|understood) to be`,
@@ -59,13 +59,13 @@ const VERB_REWORDINGS: Rewording[] = [
   ],
   ['as single powers', 'as a single power'],
   ['(?<=like terms) in (?:each|the) expression', ''],
-  ['(?<=solve .*)for the (?:variable|unknown)(?=[.:])', ''],
+  ['for(?<=solve .*) the (?:variable|unknown)(?=[.:])', ''],
   ['shorten(?= the)|write a simpler expression for', 'simplify'],
   [
     '^(?:put|bring|change|turn|recast)(?= .* (?:in|into|to) (?:its )?(?:simplest|lowest|scientific|standard))',
     'write',
   ],
-  ['(?<=^write .*)(?:into|to(?: its)?)(?= (?:simplest|lowest|scientific|standard))', 'in'],
+  ['(?:into|to(?: its)?)(?= (?:simplest|lowest|scientific|standard))(?<=^write .*)', 'in'],
   ['^write (.+) as simply as possible', 'simplify $1'],
   [
     '^(?:select|choose|pick|show)(?= the (?:largest|smallest|greatest|least|quotient|product|sum|difference))',
@@ -145,7 +145,7 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'simplify',
   ],
   ['(?:use a calculator to )?find the value of the unknown(?=:)', 'solve'],
-  ['(?<==.*)then the value of ([a-z]) is(?: equal to)?$', 'find $1'],
+  ['then(?<==.*) the value of ([a-z]) is(?: equal to)?$', 'find $1'],
   ['write the prime factors of the following(?=:.*[a-z])', 'factor'],
   ['either (?=evaluate|find|solve)', ''],
   [`(?:use|using) (?:the identity )?${IDENTITY}(?:,| to)(?= ${VERB})`, 'use an identity to'],
@@ -218,7 +218,7 @@ const ROUNDING_REWORDINGS: Rewording[] = [
     '. round to $1 decimal places',
   ],
   [
-    '(?<!(?:round|rounded|correct|accurate|answers?|off|it) )(?<=(?:solve|evaluate|calculate|find) .*)(?=to (?:the nearest (?:tenth|hundredth|thousandth)|\\d decimal places?)(?:[.:]|$))to(?<!round.*)',
+    '(?<!(?:round|rounded|correct|accurate|answers?|off|it) )to(?= (?:the nearest (?:tenth|hundredth|thousandth)|\\d decimal places?)(?:[.:]|$))(?<=(?:solve|evaluate|calculate|find) .*)(?<!round.*)',
     'round to',
   ],
   ['giv(?:e|ing) an exact answer as well as an approximation to', 'round to'],
@@ -245,11 +245,17 @@ const REWORDINGS = [VERB_REWORDINGS, NOUN_REWORDINGS, REQUEST_REWORDINGS, ROUNDI
     replacement,
   }));
 
+const EMPTY_RIGHT_SIDE = /=(?: ?_)?$/;
 /** A worksheet repeats the expression before its answer line: "Reduce 6/8. 6/8 = _". */
 const ANSWER_LINE = /( (\S.{0,40}?)(?= |[.?]).*[.?]) \2 ?=(?: ?_)?$/;
 /** In "How much is the following? 2 + 2" the question mark is not a blank. */
 const INNER_QUESTION_MARK = /(?<=[a-z]{3})\? (?=[^A-Z])/g;
 const EXTRA_SPACES = / +(?=[ .,:](?![\d.]))/g;
+
+function removeAnswerLine(text: string): string {
+  // `ANSWER_LINE` takes quadratic time to fail, so its ending is tested first.
+  return EMPTY_RIGHT_SIDE.test(text) ? text.replace(ANSWER_LINE, '$1') : text;
+}
 
 /**
  * Returns an English request in its plainest words, so that a method
@@ -258,7 +264,7 @@ const EXTRA_SPACES = / +(?=[ .,:](?![\d.]))/g;
 export function restateRequest(text: string): string {
   const reworded = REWORDINGS.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    text.replace(ANSWER_LINE, '$1'),
+    removeAnswerLine(text),
   );
   return reworded.replace(INNER_QUESTION_MARK, ': ').replace(EXTRA_SPACES, '').trim();
 }

@@ -1,5 +1,6 @@
 import type { DraftSolution } from '../../solution';
 import { solveWithFirstAttempt } from '../core/attempts';
+import { memoizeLast } from '../core/memoize-last';
 import { splitConditionalRounding } from '../core/rounding-request';
 import { meetsDemand, readAnswerDemand, type AnswerDemand } from './answer-demands';
 import { isBackground } from './background';
@@ -20,9 +21,11 @@ interface Restatement {
   demands: AnswerDemand[];
 }
 
-function removeGuidance(text: string): string {
-  return removeClauses(removeClauses(text, isBackground), isRemarkOrGuidance);
-}
+// Most steps leave a text unchanged, so the next one gets the same text again.
+const restate = memoizeLast(restateRequest);
+const removeGuidance = memoizeLast((text) =>
+  removeClauses(removeClauses(text, isBackground), isRemarkOrGuidance),
+);
 
 function extractDemands(fullText: string, isEligible: (clause: Clause) => boolean): Restatement {
   const demands: AnswerDemand[] = [];
@@ -36,8 +39,8 @@ function extractDemands(fullText: string, isEligible: (clause: Clause) => boolea
 
 function listMainClauses({ text, demands }: Restatement): Restatement[] {
   const plainText = removeGeneralRequest(removeFillers(text));
-  const texts = [text, plainText].flatMap((wording) => [wording, restateRequest(wording)]);
-  const shortestTexts = [restateRequest(inlineMath(plainText)), removeRedundantRequest(plainText)];
+  const texts = [text, plainText].flatMap((wording) => [wording, restate(wording)]);
+  const shortestTexts = [restate(inlineMath(plainText)), removeRedundantRequest(plainText)];
   return [...texts, ...shortestTexts].map((wording) => ({ text: wording, demands }));
 }
 
@@ -47,7 +50,7 @@ export function listRestatements(sourceText: string): Restatement[] {
   const text = removeGuidance(spelledText);
   const { text: textWithoutDemands, demands } = extractDemands(spelledText, () => true);
   const restatements = [
-    { text: restateRequest(spelledText), demands: [] },
+    { text: restate(spelledText), demands: [] },
     { text: removeClauses(spelledText, isRemark), demands: [] },
     ...listMainClauses({ text, demands: [] }),
     ...listMainClauses({ text: removeGuidance(textWithoutDemands), demands }),

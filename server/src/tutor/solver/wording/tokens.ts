@@ -1,3 +1,4 @@
+import { memoizeLast } from '../core/memoize-last';
 import { PhraseIndex } from './phrase-index';
 import { EVERYDAY_WORDS } from './vocabulary/everyday-words';
 import { GRAMMAR_WORDS } from './vocabulary/grammar-words';
@@ -93,8 +94,7 @@ export function joinTokens(tokens: readonly Token[]): string {
     .trim();
 }
 
-/** Splits the normalized `text` into tagged tokens, with one token for each run of math. */
-export function readTokens(text: string): Token[] {
+function tagTokens(text: string): Token[] {
   const pieces = splitPieces(text);
   const words = pieces.map(({ base }) => base);
   const tokens: Token[] = [];
@@ -114,6 +114,9 @@ export function readTokens(text: string): Token[] {
   }
   return tokens;
 }
+
+/** Splits a normalized text into tagged tokens, with one token for each run of math. */
+export const readTokens = memoizeLast(tagTokens);
 
 export function hasTag(tokens: readonly Token[], ...tags: Tag[]): boolean {
   return tokens.some(({ tag }) => tags.includes(tag));

@@ -55,7 +55,7 @@ export const FIRST_ORDERS = compileClause(String.raw`first (?<count>[2-6])(?= de
 export const DERIVATIVE_KEYWORD = compileClause(
   'derivatives?|differential coefficients?|(?:derived|gradient|slope) function',
   'differentiate|differentiating|differentiation|derivadas?|deriva|derive|derivar|derivación(?: implícita)?',
-  '(?:how fast|at what rate) is(?= [yf].* changing )|(?<=¦.*)changing(?= when | at )',
+  '(?:how fast|at what rate) is(?= [yf].* changing )|changing(?= when | at )(?<=¦.*)',
   '(?<!average )(?:instantaneous )?rate of change|razón de cambio instantánea|(?:隐函数的?)?(?:导函数|导数|求导)|(?:अस्पष्ट )?(?:अवकलज|अवकलन)',
 );
 export const DIFFERENTIAL_KEYWORD = compileClause(

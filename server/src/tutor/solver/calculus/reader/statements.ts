@@ -10,6 +10,8 @@ import { MEANS_CLAUSE } from './means';
 import { VALUE } from './read-function';
 import { COMMON_REMARK, FILLER_PHRASE, FUNCTION_KINDS, OTHER_QUESTION } from './vocabulary';
 
+const FILLER_PHRASES = new RegExp(FILLER_PHRASE, 'gi');
+
 const PUNCTUATION_TRIMMER = new PhraseTrimmer([]);
 const RESTRICTION = new RegExp(
   String.raw`^(?:${VALUE} ?[<≤] ?)?(?:[a-zθ]|\|[a-z]\|) ?(?:[<>≤≥≠] ?(?:${VALUE}|[a-c])|∈ ?[Rℝ])$`,
@@ -55,7 +57,7 @@ export class Statements {
   constructor(request: RequestText) {
     request.takeClauses(FUNCTION_KINDS);
     request.takeClauses(MEANS_CLAUSE);
-    request.takeClauses(FILLER_PHRASE);
+    request.removeAll(FILLER_PHRASES);
     this.texts = [...new Set(request.getFragments(PUNCTUATION_TRIMMER).flatMap(splitFragment))];
   }
 

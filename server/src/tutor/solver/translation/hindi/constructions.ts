@@ -120,7 +120,7 @@ const CLAUSE_JOINS: Rewording[] = [
   ['⟬that⟭(?=[^⟪]+«(?:through|parallel to|perpendicular to)»)', ''],
   // A participle and the next verb are two instructions: "सरल करके मान ज्ञात कीजिए".
   ['(?<!⟪is)⟫ (?!and )(?=[^:.?,⟬⟪]*⟪(?!is⟫))', '⟫ and '],
-  ['(?<=⌈ablative⌉ [^⟪]+)⟪decrease⟫', '⟪subtract⟫'],
+  ['⟪decrease⟫(?<=⌈ablative⌉ [^⟪]+⟪decrease⟫)', '⟪subtract⟫'],
   // "मीटर में लिखिए" is a conversion.
   ['(?<=(?:[^⟧]|measure⟧) ⌈locative⌉ )⟪write⟫', '⟪convert⟫'],
 ];

@@ -4,11 +4,11 @@ const ALTERNATIVES = '[a-z]+ or (?:odd|composite|irrational)';
 
 /** Hindi has no articles, and its conjunctions pair up. These rewordings remove the brackets. */
 const MARK_REMOVALS: Rewording[] = [
-  ['(?<=⟬with⟭ [^⟪.]*|whose )⟦', ''],
+  ['⟦(?<=⟬with⟭ [^⟪.]*⟦|whose ⟦)', ''],
   [String.raw`(?<!\d |with )⟦(?!(?:the|a|each|all|its|their|it)\b)`, 'the '],
   [',? ⟬then⟭', ','],
   [', (?=⟬with⟭)', ' '],
-  ['(?<=⟬whether⟭.*) (?=consistent or)', ' is '],
+  [' (?=consistent or)(?<=⟬whether⟭.*)', ' is '],
   ['⟬whether⟭(?=.* (?:is|are) )', 'determine whether'],
   ['⟬whether⟭', 'is'],
   [`determine whether (.*) is (?=${ALTERNATIVES})`, 'is $1 '],
@@ -42,7 +42,7 @@ const TERMS: Rewording[] = [
   ['the double of', '2 times'],
   ['the fractions? equivalent to', 'an equivalent fraction of'],
   [String.raw`common factors (?:of|in)(?=.*\d[a-z])`, 'greatest common factor of'],
-  ['(?<=(?:rational number|fraction).*)in standard form', 'in simplest form'],
+  ['in standard form(?<=(?:rational number|fraction).*)', 'in simplest form'],
   ['(?<=interest|amount|discount) (?:of|at)(?= ₹)', ' on'],
   [String.raw`the principal solutions (.*?)\.?$`, 'the solutions $1 on [0, 2π)'],
 ];
@@ -55,7 +55,7 @@ const ROOTS: Rewording[] = [
     String.raw`${ROOT_OF}the following(?: decimal)?(?: numbers?| decimals?| fractions?)?((?: using| by)[a-z ]*)? ?: ([^,:]+?)\.?$`,
     '$2$1',
   ],
-  [String.raw`(?<=(?:(?:square|cube) root|[√∛]\d+ ).*)by factoring`, 'using prime factorization'],
+  [String.raw`by factoring(?<=(?:(?:square|cube) root|[√∛]\d+ ).*)`, 'using prime factorization'],
   // The root applies to all that precedes का, and the radical sign would apply to the first number.
   [String.raw`${ROOT_OF}(?![a-z]{2}|\d+(?:\.\d+)?${OPERAND_END})(.+?)(?=${OPERAND_END})`, '($1)'],
 ];
