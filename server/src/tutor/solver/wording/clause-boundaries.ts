@@ -39,6 +39,8 @@ export function canStartClause(tokens: Token[], index: number): boolean {
   if (token.tag === 'condition') return !isTagged(previous, 'search');
   // In "the numbers that do not fit", the negation belongs to the request.
   if (token.tag === 'negation' && isTagged(previous, 'auxiliary')) return false;
+  // In "Estimate first", the word says that a second step follows.
+  if (token.base === 'first') return false;
   const startsRemark = CAPITALIZED_WORD.test(token.text) || isTagged(token, ...REMARK_OPENERS);
   if (isTagged(previous, 'math') && startsRemark) return true;
   if (token.base === 'for') return isTagged(next, 'speaker');
@@ -46,9 +48,10 @@ export function canStartClause(tokens: Token[], index: number): boolean {
 }
 
 /** Tests whether the request can start at `next`, after the opening words in `tokens`. */
-function canEndOpening({ tokens, before }: Clause, next: Token): boolean {
+function canEndOpening({ tokens, before, after }: Clause, next: Token): boolean {
   // "Also" and "be sure to" mark a second request, which a method must not take for a repetition.
-  const followsRequest = hasTag(before, 'math') && hasTag(before, ...TASKS);
+  const followsRequest =
+    hasTag(before, 'step') || (hasTag(before, 'math') && hasTag(before, ...TASKS));
   if (followsRequest && hasTag(tokens, 'reminder', 'conjunction')) return false;
   const last = tokens.at(-1);
   if (isTagged(last, 'comma'))
@@ -58,6 +61,8 @@ function canEndOpening({ tokens, before }: Clause, next: Token): boolean {
   if (endsWithTo && hasTag(tokens, 'output') && !hasTag(tokens, 'speaker')) return false;
   // After "I have to", an unknown word is a verb. After "I", it may begin a story.
   if (isTagged(next, 'unknown', 'relation')) {
+    // "It helps to estimate" is no command beside another request.
+    if (hasTag(after, ...TASKS) && !hasTag(tokens, 'instrument')) return false;
     const isInfinitive = endsWithTo && hasTag(tokens, 'instrument', 'wish', 'speaker', 'chat');
     return (
       (isInfinitive && !hasTag(tokens, ...TASKS)) || /^(?:please|help)$/.test(last?.base ?? '')

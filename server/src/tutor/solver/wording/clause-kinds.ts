@@ -39,7 +39,11 @@ function listOwnPredicates(clause: Clause): Predicate[] {
   const isPurpose =
     means.at(-1)?.objects.at(-1)?.base === 'to' &&
     means.filter(({ isCommand }) => isCommand).length <= 1 &&
-    !hasTag(clause.tokens, 'valueTask') &&
+    !means.some(
+      ({ verb, objects }) =>
+        isTagged(verb, 'valueTask', 'search') ||
+        (isTagged(verb, ...TASKS) && hasTag(objects, 'drawing')),
+    ) &&
     hasOtherRequest(clause);
   return predicates.filter(({ isCommand }, index) =>
     index < checkIndex ? !isPurpose : index === checkIndex || isCommand,

@@ -4,6 +4,7 @@ import {
   hasRequest,
   isCalculusRequest,
   isMentionedElsewhere,
+  isWholeSentence,
   LINKS,
   listOtherTokens,
   TOPICS,
@@ -148,8 +149,10 @@ const isHarmlessRewriting: PredicateTest = ({ verb, isCommand, objects }, clause
 
 /** "Regroup" is routine, and "Rewrite as a sum" may ask for a form. */
 const isHarmlessStep: PredicateTest = ({ verb, objects }, clause) => {
-  const namesForm = verb?.base === 'rewrite' || hasBase(objects, 'as', 'into');
-  return hasOtherRequest(clause) && (!namesForm || isPreparation(clause));
+  if (!hasOtherRequest(clause)) return false;
+  const namesForm = hasBase(objects, 'as', 'into');
+  if (namesForm && isWholeSentence(clause)) return isSuggestion(clause);
+  return !(namesForm || verb?.base === 'rewrite') || isPreparation(clause);
 };
 
 /** Every answer is simplified, so "Simplify" adds nothing to another request. */

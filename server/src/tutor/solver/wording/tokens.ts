@@ -27,6 +27,7 @@ const LABEL = [
   String.raw`${LABEL_NOUN}s? #?\d+(?:[.-]\d+)*[a-h]?(?:,? (?:number |no\. ?|#)\d+)?(?=[.,:;)](?!\d)| [a-z]{2}| - [a-z]{3}|$)`,
   String.raw`\d+(?:st|nd|rd|th)[ -]grader?`,
   String.raw`#\d+[a-h]?`,
+  String.raw`(?:first|next|last) \d+ (?:problems|exercises|questions)`,
   String.raw`(?<=\()\d+ (?:points?|pts|marks?|minutes)(?=\))`,
   '(?:name|date|class|period): _',
 ].join('|');

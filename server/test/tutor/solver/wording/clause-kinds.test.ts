@@ -10,6 +10,11 @@ describe('isRemark', () => {
     ['an opening', 'Our teacher wants us to solve 2x = 6', 'solve 2x = 6'],
     ['an explanation', 'Solve 2x = 6 and justify every step.', 'Solve 2x = 6.'],
     ['a check', 'Divide. Multiply to verify your answer. 8 ÷ 2', 'Divide. 8 ÷ 2'],
+    [
+      'a graph that serves a check',
+      'Find the derivative and graph it to check your answer. x^2',
+      'Find the derivative. x^2',
+    ],
     ['a parenthesis', 'Add (no calculators allowed). 8 + 2', 'Add. 8 + 2'],
     ['a fallback answer', 'Factor, or state that it is prime. x^2 - 4', 'Factor. x^2 - 4'],
     ['a label for the result', 'Differentiate x^2. Label the derivative.', 'Differentiate x^2.'],
@@ -54,6 +59,9 @@ describe('isRemarkOrGuidance', () => {
     ['a choice among the answers', 'Solve x^2 = 4. Give the best solution.'],
     ['a corrected operation', 'Evaluate 5 - 3. We are doing addition.'],
     ['a means that changes the math', 'Change the sign to evaluate 3 - 5'],
+    ['advice that would become a command', 'It is a good idea to estimate. Multiply. 4.2 × 3.1'],
+    ['a rewriting that is its own part', 'Rewrite the sum as a product. Then evaluate 6 + 9'],
+    ['a first step', 'Find the sum. Estimate first to see if it is reasonable. 34 + 28'],
     ['a request to stop early', 'Simplify 2(3 + 4) without finishing.'],
   ])('a text with %s is unchanged', (_name, text) => {
     expect(removeClauses(text, isRemarkOrGuidance)).toBe(text);

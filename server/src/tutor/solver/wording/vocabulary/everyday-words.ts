@@ -100,7 +100,8 @@ const EXPOSITION = `absolutely, abstract, access, accomplish, accustomed, actual
   vital, warn, waste, weakness, wealth, whew, wide range, widely, wisdom, wise, wisely, world, worthwhile,
   wrestle, young, (no|full|earn|extra|bonus) points, answers alone,
   (not|don't|never) skip [any] step, without writing [anything] [down], in other words, as (much|far) as [is] reasonable,
-    common (mistake|error|pitfall), (make|making|made) (mistakes|errors)`;
+    common (mistake|error|pitfall), (make|making|made) (mistakes|errors),
+    overthink, easy to read, (whatever|any) means, to estimate before`;
 
 /** Words that can be left out of any clause. */
 const FILLERS = `please, pls, plz, kindly, hi, hello, hey, hiya, yo, greetings, good (morning|afternoon|evening),

@@ -61,7 +61,8 @@ export const GRAMMAR_WORDS = {
   instrument: `use, using, usage, by, with, via, apply, employ, utilize, utilise, make use, by means of,
     with the (help|aid), (refer|referring) to, consult, rely on, follow the, based on, draw on,
     reach for,
-    have need of`,
+    have need of,
+    (draw|sketch) (a|your) (picture|diagram|model) to`,
   /** These ask for a value, which is the same however the math is rewritten first. */
   valueTask: `solve, evaluate, calculate, compute, work out, (work|figure) (it|this|these|them) out, figure out,
     perform, carry out`,

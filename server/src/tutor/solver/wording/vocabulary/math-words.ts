@@ -86,7 +86,8 @@ export const MATH_WORDS = {
     move (all|the|every|everything), inside out, term by term,
     (reject|discard|eliminate|exclude) [any|all] extraneous (solution|root|value|answer), substitute, plug,
     (keep|have) (the|your) (digit|column|decimal point) (lined up|aligned), split, point off, reject any value not in the domain, regroup (ones|tens) as (tens|hundreds|ones), keep change flip,
-    move the decimal point`,
+    move the decimal point,
+    line (the|your) (number|digit|decimal point|column) up, (reject|discard|eliminate|exclude) [any|all] extraneous (one|1)`,
   /** A picture is a request of its own, unless it serves a check. */
   drawing: `graph, graphical, sketch, draw, plot, point of intersection, intersection`,
   /** What a request may tell the learner to report in place of an answer. */
