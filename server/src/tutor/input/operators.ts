@@ -17,6 +17,9 @@ const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/、 ?/g, ', '],
   [/ \\$/, ''],
   // Between two function names a circle is a composition, not a blank.
+  [/∫ ?(?=from )/g, 'integral '],
+  // Dots are a blank beside one number, and an ellipsis between two.
+  [/(?<=(?:^|[a-z][.:] )[\d.]+ ?[-+×÷] ?)\.{3,}(?= ?= ?[\d.]+$)/g, '_'],
   [/[○◯](?! ?[a-z]\b)/g, '_'],
   // Older books multiply with a point on the line.
   [/(?<=\))\.(?=\()|(?<=[\d)] )\.(?= [\d(])/g, '*'],

@@ -104,11 +104,29 @@ const POWER_PHRASE =
   '(?:squared|cubed|(?:elevado )?al (?:cuadrado|cubo)|的(?:平方|立方)(?![根和差]))';
 const FRACTION = String.raw`\d+/\d+(?![\w^]|\.\d)`;
 const UNSPACED_CALCULATION = String.raw`(?:-?[\d.]+[-+*×/]|-)+\d+(?:\.\d+)?(?=[.?]?$)`;
+const BRACKET_GROUP = String.raw`\([^()]*\)`;
+const EXPONENT = String.raw`(?:\^\d+| squared| cubed)`;
+const FURTHER_SQUARES = String.raw`(?:(?<=\^2) ?[-+] ?(?:${BRACKET_GROUP}|\d+)\^2)*(?![\d(^])`;
+/** "(-3)^2", "(-3)(-12)" and "(-3)^2 + 4^2". */
+const BRACKETED_RADICAND = `${BRACKET_GROUP}(?:${EXPONENT}|${BRACKET_GROUP})+${FURTHER_SQUARES}`;
+const NUMERAL = String.raw`-?\d+(?:[./]\d+)?`;
+const NUMERAL_LIST = `${NUMERAL}(?:(?:,|,? and) ${NUMERAL})+`;
 
 /** Powers and roots whose operand is inside or before the phrase. */
 export const CIRCUMFIX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // The word applies to a whole fraction or signed number, and its symbol would not.
   [new RegExp(`(?<=${ROOT_PHRASE} )(?:${FRACTION}|${UNSPACED_CALCULATION})`, 'gi'), '($&)'],
+  [new RegExp(`(?<=${ROOT_PHRASE} )${BRACKETED_RADICAND}`, 'gi'), '($&)'],
+  // The bar of a typed "√(-5)^2" covers the exponent, since √(-5) is not real.
+  [new RegExp(String.raw`(?<=(?<!\()√)\(-[\d./]+\)\^\d+${FURTHER_SQUARES}`, 'g'), '($&)'],
+  // The plural keeps the phrase from applying to the first number only.
+  [
+    new RegExp(
+      `^find the (?:principal |positive )?(?:square|cube) root(?= of ${NUMERAL_LIST}[.?]?$)`,
+      'i',
+    ),
+    '$&s',
+  ],
   [new RegExp(`(?<![\\w.^/]|\\d )${FRACTION}(?= ?${POWER_PHRASE})`, 'gi'), '($&)'],
   [/(?<![\w)] ?)-[\d./]+(?= ?的(?:平方|立方)(?![根和差]))/g, '($&)'],
   [/(?<=\d) por 100(?= de\b)/g, '%'],

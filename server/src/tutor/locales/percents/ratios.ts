@@ -265,6 +265,28 @@ export const RATIO_TEXT = {
       'जो भिन्नें बराबर नहीं, वे तुल्य नहीं होतीं और समानुपात नहीं बनातीं।',
     ],
   },
+  takePositiveRoot: {
+    en: [
+      'Take the positive square root',
+      'The number x is the positive square root of the product.',
+      'A negative number has the same square, but the geometric mean of two positive numbers is positive.',
+    ],
+    es: [
+      'Toma la raíz cuadrada positiva',
+      'El número x es la raíz cuadrada positiva del producto.',
+      'Un número negativo tiene el mismo cuadrado, pero la media geométrica de dos números positivos es positiva.',
+    ],
+    zh: [
+      '取算术平方根',
+      'x 是这个积的算术平方根。',
+      '它的相反数也有同样的平方，但两个正数的几何平均数取正值。',
+    ],
+    hi: [
+      'धनात्मक वर्गमूल लें',
+      'संख्या x इस गुणनफल का धनात्मक वर्गमूल है।',
+      'एक ऋणात्मक संख्या का वर्ग भी यही है, पर दो धनात्मक संख्याओं का गुणोत्तर माध्य धनात्मक होता है।',
+    ],
+  },
   writeProportion: {
     en: [
       'Write the proportion',

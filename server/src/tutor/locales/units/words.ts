@@ -11,6 +11,14 @@ export const PLURAL_UNIT_WORDS: Partial<Record<string, Localized>> = {
   cup: { en: 'cups', es: 'tazas', zh: '杯', hi: 'कप' },
   ton: { en: 'tons', es: 'toneladas cortas', zh: '短吨', hi: 'शॉर्ट टन' },
   acre: { en: 'acres', es: 'acres', zh: '英亩', hi: 'एकड़' },
+  dollar: { en: 'dollars', es: 'dólares', zh: '美元', hi: 'डॉलर' },
+  dime: { en: 'dimes', es: 'monedas de 10 centavos', zh: '枚十美分硬币', hi: 'डाइम' },
+  nickel: { en: 'nickels', es: 'monedas de 5 centavos', zh: '枚五美分硬币', hi: 'निकल' },
+  penny: { en: 'pennies', es: 'monedas de 1 centavo', zh: '枚一美分硬币', hi: 'पेनी' },
+  cent: { en: 'cents', es: 'centavos', zh: '分', hi: 'सेंट' },
+  euro: { en: 'euros', es: 'euros', zh: '欧元', hi: 'यूरो' },
+  rupee: { en: 'rupees', es: 'rupias', zh: '卢比', hi: 'रुपये' },
+  paisa: { en: 'paise', es: 'paisas', zh: '派萨', hi: 'पैसे' },
 };
 
 export const SINGULAR_UNIT_WORDS: Partial<Record<string, Localized>> = {
@@ -23,4 +31,12 @@ export const SINGULAR_UNIT_WORDS: Partial<Record<string, Localized>> = {
   cup: { en: 'cup', es: 'taza', zh: '杯', hi: 'कप' },
   ton: { en: 'ton', es: 'tonelada corta', zh: '短吨', hi: 'शॉर्ट टन' },
   acre: { en: 'acre', es: 'acre', zh: '英亩', hi: 'एकड़' },
+  dollar: { en: 'dollar', es: 'dólar', zh: '美元', hi: 'डॉलर' },
+  dime: { en: 'dime', es: 'moneda de 10 centavos', zh: '枚十美分硬币', hi: 'डाइम' },
+  nickel: { en: 'nickel', es: 'moneda de 5 centavos', zh: '枚五美分硬币', hi: 'निकल' },
+  penny: { en: 'penny', es: 'moneda de 1 centavo', zh: '枚一美分硬币', hi: 'पेनी' },
+  cent: { en: 'cent', es: 'centavo', zh: '分', hi: 'सेंट' },
+  euro: { en: 'euro', es: 'euro', zh: '欧元', hi: 'यूरो' },
+  rupee: { en: 'rupee', es: 'rupia', zh: '卢比', hi: 'रुपया' },
+  paisa: { en: 'paisa', es: 'paisa', zh: '派萨', hi: 'पैसा' },
 };

@@ -6,6 +6,7 @@ import {
   createOpposite,
   createRational,
 } from '../../math/builders';
+import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
 import { isZero } from '../../math/rational';
@@ -14,7 +15,7 @@ import { copySign, removeSign } from '../arithmetic/signs';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
 import type { MethodResult } from '../core/method';
-import type { Numeral } from '../core/numeral';
+import { readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseMethod } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
 import { embedSteps } from '../core/rewrite';
@@ -29,14 +30,15 @@ const RECIPROCAL = createInstruction(
   'reciprocal, reciprocals, multiplicative inverse, recíproco, inverso multiplicativo, 倒数, व्युत्क्रम, गुणात्मक प्रतिलोम',
 );
 
-function findOpposite(derivation: Derivation, { node, value }: Numeral): MethodResult {
-  const result = isZero(value) ? node : createOpposite(node);
+function findOpposite(derivation: Derivation, node: Expression): MethodResult {
+  const isNodeZero = readNumeral(node)?.value.equals(0) ?? false;
+  const result = isNodeZero ? node : createOpposite(node);
   derivation.addStep({
     line: result,
     relation: 'start',
     claim: createEquation(createOperation('+', [node, result]), createRational(0)),
     changedNodes: [result],
-    text: isZero(value) ? SIGN_TEXT.signOfZero : WORD_FORM_TEXT.changeSign,
+    text: isNodeZero ? SIGN_TEXT.signOfZero : WORD_FORM_TEXT.changeSign,
     parameters: { number: node, result },
   });
   return { derivation, topicIds: ['negative-numbers'] };
@@ -92,8 +94,11 @@ export const INVERSE_METHOD = createPhraseMethod(
       (problem.text.replace('indicated inverse', '').match(INVERSE_NAME) ?? []).length > 1;
     if (isNested || NAMED_METHOD.test(problem.sourceText)) return null;
     const derivation = new Derivation(problem.learner);
-    const numeral = evaluateSide(derivation, parseCapture(reading.remainder));
-    if (reading.hasInstruction(OPPOSITE)) return findOpposite(derivation, numeral);
+    const operand = parseCapture(reading.remainder);
+    const asksForOpposite = reading.hasInstruction(OPPOSITE);
+    if (asksForOpposite && operand.kind === 'variable') return findOpposite(derivation, operand);
+    const numeral = evaluateSide(derivation, operand);
+    if (asksForOpposite) return findOpposite(derivation, numeral.node);
     const result = findReciprocal(derivation, numeral);
     return reading.hasInstruction(BY_CALCULATOR)
       ? { ...result, answer: writeDecimal(derivation, problem) }

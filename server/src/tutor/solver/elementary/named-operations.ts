@@ -50,6 +50,16 @@ const PRINCIPAL_ROOT_METHOD = createTemplateMethod(
   ({ radicand }, problem) => evaluateExpression(createRoot(parseNumeral(radicand).node), problem),
 );
 
+const ORDINAL_ROOT_METHOD = createTemplateMethod(
+  [`(?:principal |positive )?(?<ordinal>${ORDINAL_SOURCE}) root of {radicand}`],
+  ({ ordinal = '', radicand }, problem) => {
+    const index = parseOrdinal(ordinal);
+    return index < 2
+      ? null
+      : evaluateExpression(createRoot(parseNumeral(radicand).node, index), problem);
+  },
+);
+
 const ABSOLUTE_VALUE_METHOD = createTemplateMethod(
   ['absolute values?(?: of)? {operand}'],
   ({ operand = '' }, problem) => {
@@ -129,6 +139,7 @@ const REPEATED_ADDITION_METHOD = createTemplateMethod(
 export const NAMED_OPERATION_METHODS: TextMethod[] = [
   ROOT_METHOD,
   PRINCIPAL_ROOT_METHOD,
+  ORDINAL_ROOT_METHOD,
   POWER_METHOD,
   ORDINAL_POWER_METHOD,
   REPEATED_ADDITION_METHOD,

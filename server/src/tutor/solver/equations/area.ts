@@ -10,7 +10,7 @@ import { DISCRIMINANT_METHOD, solveDiscriminantRequest } from './discriminant';
 import { findEquationDegree } from './equation-degree';
 import { writeEquationFromRoots } from './equation-from-roots';
 import { EQUATION_METHOD, solveEquationRequest } from './equation-methods';
-import { evaluateAtRoot } from './follow-up-values';
+import { evaluateFromEquations } from './follow-up-values';
 import { FORMULA_METHOD, FORMULA_SENTENCE_METHOD } from './formula-methods';
 import { supportNumberForms } from './number-forms';
 import { findSquareConstant, PERFECT_SQUARE_METHOD } from './perfect-square';
@@ -55,7 +55,7 @@ const BASE_AREA: Area = {
     findFunctionZeros,
     solveTrigonometricRequest,
     solveEquationRequest,
-    evaluateAtRoot,
+    evaluateFromEquations,
     findUnknownCoefficients,
     solveVariation,
     writeEquationFromRoots,

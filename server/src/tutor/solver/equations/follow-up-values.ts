@@ -1,45 +1,66 @@
 import { getExactValue } from '../../math/exact-value';
+import type { Expression, Relation } from '../../math/expression';
 import { getVariables, isStatement } from '../../math/tree';
+import { getRelations } from '../../verifier/line-features';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { getOnlyItem } from '../core/only-item';
 import { applyRules } from '../core/rewrite';
-import { isEquation, isSolvedFor } from '../core/statements';
+import { createJunction, isEquation } from '../core/statements';
 import { RADICAL_RULES } from '../radicals/rules';
-import { createSubstitutionStep } from './assignments';
+import { solveSystem } from '../systems/solve-system';
+import { createSubstitutionStep, separateAssignments } from './assignments';
+import { evaluateByIdentity } from './identity-values';
 import { asksForSolutions, readSolvingRequest } from './prose/solving-request';
 import { solveEquation } from './solve-equation';
 
-const VALUE_REQUEST = /value of|what is|evaluate|valor de|的值|का मान/i;
+const VALUE_REQUEST =
+  /value of|what is|evaluate|valor de|的值|का मान|=.*\b(?:find|calculate|compute) [^=]+$/i;
 
-/** Solves "If 3x + 2 = 11, what is the value of 2x?" for an equation with one root. */
-export function evaluateAtRoot(problem: Problem): MethodResult | null {
-  const request = VALUE_REQUEST.test(problem.sourceText) ? readSolvingRequest(problem) : null;
-  if (!request?.hasOnly(['question'], ['statement', 'expression']) || asksForSolutions(problem))
-    return null;
-  const equation = getOnlyItem(request.statements);
-  const operand = getOnlyItem(request.getOperands('expression'));
-  if (!isEquation(equation) || !operand) return null;
-  const [variable] = getVariables(equation);
-  if (
-    !variable ||
-    getVariables(operand.expression).join() !== variable ||
-    isSolvedFor(equation, variable)
-  )
-    return null;
-  const result = solveEquation(
-    equation,
-    { ...problem, decimalPlaces: null },
-    { numberSet: 'real' },
-  );
-  const solution = result?.derivation.line;
-  if (!result || !isEquation(solution) || !getExactValue(solution.right)) return null;
+/** Solves `equations`, and evaluates `expression` at their only solution. */
+function evaluateAtSolution(
+  equations: Relation[],
+  expression: Expression,
+  problem: Problem,
+): MethodResult | null {
+  const given = createJunction('and', equations);
+  const exactProblem = { ...problem, decimalPlaces: null };
+  const result =
+    given.kind === 'and'
+      ? solveSystem(given, exactProblem, undefined)
+      : isEquation(given) && solveEquation(given, exactProblem, { numberSet: 'real' });
+  if (!result) return null;
   const { derivation, topicIds } = result;
-  derivation.addStep(
-    createSubstitutionStep(operand.expression, new Map([[variable, solution.right]])),
-  );
+  const solution = derivation.line;
+  if (!isStatement(solution) || solution.kind === 'or') return null;
+  const values = new Map(separateAssignments(getRelations(solution)).assignments);
+  const isRational = [...values.values()].every((value) => getExactValue(value));
+  if (values.size !== getVariables(given).length || !isRational) return null;
+  derivation.addStep(createSubstitutionStep(expression, values));
   applyRules(derivation, RADICAL_RULES);
   return isStatement(derivation.line) || !readNumeral(derivation.line)
     ? null
     : { derivation, topicIds };
+}
+
+/** Answers "If 3x + 2 = 11, what is the value of 2x?", for one equation or a system. */
+export function evaluateFromEquations(problem: Problem): MethodResult | null {
+  const request = VALUE_REQUEST.test(problem.sourceText) ? readSolvingRequest(problem) : null;
+  if (!request?.hasOnly(['question'], ['statement', 'expression']) || asksForSolutions(problem))
+    return null;
+  const equations = request.statements;
+  const expression = getOnlyItem(request.getOperands('expression'))?.expression;
+  if (!expression || !equations.every(isEquation)) return null;
+  const variables = equations.flatMap((equation) => getVariables(equation));
+  const usedVariables = getVariables(expression);
+  if (
+    separateAssignments(equations).conditions.length === 0 ||
+    usedVariables.length === 0 ||
+    !usedVariables.every((name) => variables.includes(name))
+  )
+    return null;
+  return (
+    evaluateByIdentity(equations, expression, problem) ??
+    evaluateAtSolution(equations, expression, problem)
+  );
 }

@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 import type { Language } from '../../learner';
 import { QUADRATIC_FORMULA_TEXT } from '../../locales/equations/quadratic-formula';
 import { createEquation, createRational, createVariable } from '../../math/builders';
+import type { Expression } from '../../math/expression';
 import type { Answer } from '../core/answers';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
@@ -9,11 +10,14 @@ import { createLineAnswer } from '../core/draft-solution';
 import { joinAnswers } from '../core/join-answers';
 import type { MethodResult, Problem } from '../core/method';
 import { isEquation } from '../core/statements';
+import { simplifyAlgebraically } from '../expressions/simplify-expression';
 import { getRelation } from '../linear/inverse-operations';
 import { getLeadingCoefficient } from '../polynomials/polynomial';
+import { writePolynomial } from '../polynomials/polynomial-tree';
 import { appendAnswer } from './append-answer';
 import {
   asksForSolutions,
+  getFunctionBody,
   getRequestedStatement,
   readSolvingRequest,
 } from './prose/solving-request';
@@ -44,10 +48,36 @@ export function appendCoefficients(result: MethodResult, problem: Problem): Meth
   return appendAnswer(result, coefficients, problem);
 }
 
+/** Expands the quadratic function `body`, and names its coefficients. */
+function identifyFunctionCoefficients(
+  body: Expression,
+  showsForm: boolean,
+  { learner }: Problem,
+): MethodResult {
+  const quadratic = requireValue(readQuadratic(requirePolynomial(body)), 'a quadratic');
+  const derivation = new Derivation(learner, body);
+  simplifyAlgebraically(derivation);
+  const standardForm = createEquation(
+    createVariable('y'),
+    writePolynomial(requirePolynomial(body)),
+  );
+  addCoefficientStep(derivation, quadratic);
+  const answers = showsForm ? [createLineAnswer(standardForm, learner.language)] : [];
+  answers.push(createCoefficientAnswer(quadratic, learner.language));
+  return { derivation, topicIds: ['quadratic-equations'], answer: joinAnswers(answers) };
+}
+
 /** Writes a quadratic equation in standard form, and names its coefficients on request. */
 export function identifyCoefficients(problem: Problem): MethodResult | null {
   const request = readSolvingRequest(problem);
   if (!request?.hasKeyword('coefficients', 'standardForm')) return null;
+  const isFunctionRequest =
+    request.hasKeyword('coefficients') &&
+    request.hasOnly(['coefficients', 'standardForm'], ['statement', 'function', 'expression']) &&
+    /\ba, b,? and c\b/.test(problem.sourceText) &&
+    !asksForSolutions(problem);
+  const body = isFunctionRequest ? getFunctionBody(request) : null;
+  if (body) return identifyFunctionCoefficients(body, request.hasKeyword('standardForm'), problem);
   if (!request.hasOnly(['coefficients', 'standardForm', 'formula', 'doNotSolve'], ['statement']))
     return null;
   const equation = getRequestedStatement(request);

@@ -38,6 +38,10 @@ const BINARY_PHRASES: [RegExp, Combine][] = [
   [/^(.+) (?:minus|decreased by|diminished by|-) (.+)$/, createDifference],
   [/^(.+) (?:divided by|÷) (\S+)$/, createQuotient],
   [/^(\S+) (?:times|multiplied by|×|of) (.+)$/, multiply],
+  [
+    /^(\S+ number) (?:times|multiplied by|×) ([-\d./]+)$/,
+    (first, second) => multiply(second, first),
+  ],
 ];
 const MULTIPLES: Record<string, number> = { twice: 2, double: 2, triple: 3, thrice: 3, half: 0.5 };
 const UNKNOWN =

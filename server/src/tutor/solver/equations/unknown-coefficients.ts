@@ -8,6 +8,7 @@ import {
 } from '../../math/builders';
 import type { Expression, Relation } from '../../math/expression';
 import { containsVariable, getVariables, isStatement } from '../../math/tree';
+import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
 import { getRelations } from '../../verifier/line-features';
 import { getCurrentExpression, type Answer } from '../core/answers';
@@ -19,6 +20,7 @@ import type { MethodResult, Problem } from '../core/method';
 import { getOnlyItem } from '../core/only-item';
 import { applyRules } from '../core/rewrite';
 import { createJunction, isEquation } from '../core/statements';
+import { parseCapture } from '../core/template';
 import { RADICAL_RULES } from '../radicals/rules';
 import { solveSystem } from '../systems/solve-system';
 import {
@@ -41,7 +43,18 @@ const ROOT = '(root|zero|0|solution)';
 const ROOTS = '(roots|zeros|zeroes|solutions)';
 const FUNCTION_VALUE =
   /\b(?<name>[a-z])\((?<input>-?[\d./]+)\) ?= ?(?<output>-?\d+(?:[./]\d+)?)(?=[,;.]|$| [a-z]{2})/gi;
-const REQUEST_CUE = /root|zero|solution|\b0 of|satisf|through|\bon the|contains|\d\) ?=/i;
+const NUMERAL = String.raw`-?\d+(?:[./]\d+)?(?=[,;.]|$| [a-z]{2})`;
+const PAIRED_VALUES = [
+  String.raw`\b(?:when|if|at) x ?= ?(?<x>${NUMERAL}),? (?:then )?y ?= ?(?<y>${NUMERAL})`,
+  String.raw`\by ?= ?(?<y>${NUMERAL}) (?:when|if|at) x ?= ?(?<x>${NUMERAL})`,
+].map((source) => new RegExp(source, 'gi'));
+const REQUEST_CUE =
+  /root|zero|solution|\b0 of|satisf|through|\bon the|contains|\d\) ?=|\b(?:when|if|at) x ?=/i;
+
+const REQUESTED_VALUE = new RegExp(
+  String.raw`(?: and|(?<=find|determine|calculate)(?: the value of)?) (?<call>[a-z]\((?<input>-?[\d./]+)\))[.?]?$`,
+  'i',
+);
 
 const readRequest = createTokenReader<Keyword>({
   filler: 'constant[s], system, simultaneous, cubic, line, curve, parabola, graph, point[s]',
@@ -53,12 +66,16 @@ const readRequest = createTokenReader<Keyword>({
     contains the point[s]`,
 });
 
-/** Reads "f(3) = 22" as the point (3, 22), when `problem` defines f. */
+/** Reads "y = 22 when x = 3" as the point (3, 22), and also "f(3) = 22" when `problem` defines f. */
 function writeValuesAsPoints(problem: Problem): Problem {
   const { sourceText } = problem;
   const isDefined = (name: string): boolean =>
     new RegExp(String.raw`\b${name}\([a-z]\) ?=`).test(sourceText);
-  const text = sourceText.replace(FUNCTION_VALUE, (match, name: string, input, output) =>
+  const pairedText = PAIRED_VALUES.reduce(
+    (result, pattern) => result.replace(pattern, '; passes through ($<x>, $<y>);'),
+    sourceText,
+  );
+  const text = pairedText.replace(FUNCTION_VALUE, (match, name: string, input, output) =>
     isDefined(name) ? `; passes through (${input}, ${output});` : match,
   );
   return { ...problem, sourceText: text };
@@ -152,7 +169,9 @@ function chooseVariables(request: ProseRequest<Keyword>, letters: string[]): str
 /** Finds unknown coefficients from given roots, points or function values, and a quadratic's other root. */
 export function findUnknownCoefficients(problem: Problem): MethodResult | null {
   if (!REQUEST_CUE.test(problem.sourceText)) return null;
-  const request = readRequest(writeValuesAsPoints(problem));
+  const { call, input } = REQUESTED_VALUE.exec(problem.sourceText)?.groups ?? {};
+  const sourceText = problem.sourceText.replace(REQUESTED_VALUE, '');
+  const request = readRequest(writeValuesAsPoints({ ...problem, sourceText }));
   if (!request?.hasKeyword('root', 'point') || request.getOperands('interval').length > 0)
     return null;
   const equations = readEquations(request);
@@ -162,7 +181,7 @@ export function findUnknownCoefficients(problem: Problem): MethodResult | null {
   const unknowns = letters.filter((name) => !variables.includes(name));
   const named = [...new Set(request.getOperands('variable').map(({ name }) => name))].sort();
   const asksForRoot = request.hasKeyword('otherRoot');
-  if (named.length > 0 ? named.join() !== unknowns.join() : !asksForRoot) return null;
+  if (named.length > 0 ? named.join() !== unknowns.join() : !asksForRoot && !call) return null;
   const solutions = readSolutions(request, variables);
   const conditions = solutions.flatMap((solution) =>
     equations.map((equation) => substituteAssignments(equation, solution)),
@@ -180,11 +199,23 @@ export function findUnknownCoefficients(problem: Problem): MethodResult | null {
     text: COEFFICIENT_TEXT.substituteSolutions,
   });
   const values = unknowns.length > 0 ? findCoefficients(derivation, unknowns, problem) : null;
-  if (!asksForRoot) return { derivation, topicIds: ['evaluating-expressions'] };
+  const topicIds: TopicId[] = ['evaluating-expressions'];
+  const answers = named.length > 0 ? [createLineAnswer(derivation.line, language)] : [];
+  if (call) {
+    const definition = getOnlyItem(request.getOperands('function'));
+    if (!definition || definition.name !== call[0] || !values || asksForRoot) return null;
+    const inputs = new Map([...values, [definition.variable, parseCapture(input)]]);
+    derivation.addStep(createSubstitutionStep(definition.body, inputs));
+    applyRules(derivation, RADICAL_RULES);
+    const value = createLineAnswer(derivation.line, language);
+    const labelledValue = { ...value, text: `${call} = ${value.text}`, markup: null };
+    const answer = named.length > 0 ? joinAnswers([...answers, labelledValue]) : undefined;
+    return { derivation, topicIds, answer };
+  }
+  if (!asksForRoot) return { derivation, topicIds };
 
   const root = getOnlyItem(solutions.flatMap((solution) => [...solution.values()]));
   if (!root) return null;
-  const answers = named.length > 0 ? [createLineAnswer(derivation.line, language)] : [];
   derivation.addStep(
     values
       ? createSubstitutionStep(system, values)

@@ -17,6 +17,11 @@ const COMPLETION_REQUEST = /\bcomplete (?:the|each) (?:perfect )?square/i;
 
 /** Tests for a form that the rules are known to leave only when it is simplest. */
 function isRecognizedAsSimplest(expression: Expression): boolean {
+  // The rules cancel the common factors of a fraction without expanding its powers.
+  const isAlgebraicFraction =
+    expression.kind === 'quotient' &&
+    isRationalExpression(expression) &&
+    containsVariable(expression.denominator);
   return getNodes(expression).every((node) => {
     if (node.kind === 'call') return false;
     if (node.kind === 'root') {
@@ -25,7 +30,8 @@ function isRecognizedAsSimplest(expression: Expression): boolean {
       return createFactorization(node.radicand)?.isComplete === true;
     }
     if (node.kind === 'power') {
-      return readNumeral(node.exponent) ? node.base.kind !== 'sum' : node.base.kind === 'variable';
+      if (!readNumeral(node.exponent)) return node.base.kind === 'variable';
+      return isAlgebraicFraction || node.base.kind !== 'sum';
     }
     if (node.kind !== 'quotient') return true;
     const hasSum = containsNode(node, ({ kind }) => kind === 'sum');

@@ -19,6 +19,7 @@ import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree'
 import { areIdentical, groupPowers } from '../polynomials/powers';
 import { ALGEBRA_RULES, EXPANSION_RULES } from '../polynomials/rules';
 import { explainNonRealRoot } from '../radicals/non-real-root';
+import { writePowerAsRoot } from '../radicals/notation';
 import { hasOpenRoot, OPEN_ROOT_METHOD } from '../radicals/open-root-method';
 import { containsImaginaryUnit, containsRoot, isRoot } from '../radicals/radicand';
 import { createClearingSteps } from '../rational-expressions/add-fractions';
@@ -27,6 +28,7 @@ import { hasVariableDenominator, isRationalExpression } from '../rational-expres
 import { stateRestrictions } from '../rational-expressions/state-restrictions';
 import { hasMisreadLetters, lacksBrackets } from './ambiguous-lines';
 import { combineFractions } from './combine-fractions';
+import { isFractionalPower } from './fractional-powers';
 import {
   APPROXIMATE,
   ASCENDING_ORDER,
@@ -61,6 +63,7 @@ const NONZERO_BOUND = /[>≥] ?[1-9]/;
 
 /** The rules clear roots from denominators only. */
 const NUMERATOR_REQUEST = /rationali[sz]\w* (?:the |each )?numerators?(?! (?:and|or) )/i;
+const DENOMINATOR_REQUEST = /rationali[sz]|rational denominator/i;
 const MAX_READABLE_INTEGER = 1_000_000n;
 
 function isSumWithFraction(line: Line): boolean {
@@ -123,6 +126,10 @@ function hasUnsimplifiedRoots(line: Expression): boolean {
   );
 }
 
+function hasFractionalPowerDenominator(line: Expression): boolean {
+  return line.kind === 'quotient' && containsNode(line.denominator, isFractionalPower);
+}
+
 function isComplexRequested(line: Expression, { hasInstruction }: LineProblem): boolean {
   return hasInstruction(COMPLEX_FORM) || containsImaginaryUnit(line);
 }
@@ -132,6 +139,8 @@ function addSimplificationSteps(
   line: Expression,
   problem: LineProblem,
 ): void {
+  if (DENOMINATOR_REQUEST.test(problem.sourceText) && hasFractionalPowerDenominator(line))
+    applyRules(derivation, [writePowerAsRoot]);
   if (problem.hasInstruction(COMMON_DENOMINATOR))
     addRuleSteps(derivation, createClearingSteps(line, derivation) ?? []);
   if (problem.hasInstruction(EXPAND) && hasOnlyMonomialDenominators(line))

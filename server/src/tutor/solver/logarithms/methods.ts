@@ -234,17 +234,20 @@ export const LOGARITHM_METHOD: LineMethod = {
   solveLine: solveLogarithmicExpression,
 };
 
-/** "log base 2 of 32". */
+/** "log base 2 of 32". Without a base, the logarithm is the common one. */
 export const SPOKEN_LOGARITHM_METHOD = createTemplateMethod(
   [
     'log(?:arithm)? (?:to the )?base {base} of {argument}',
     'log(?:arithms?)? (?:of )?{argument} (?:to the |to |in )?base {base}',
+    '(?:(?<natural>natural) |common )?log(?:arithm)? of {argument}',
     'logaritmo (?:en )?base {base} de {argument}',
     'logaritmo de {argument} en base {base}',
     '以{base}为底\\s?{argument}的对数',
   ],
   (captures, problem) => {
-    const [base, argument] = [parseCapture(captures.base), parseCapture(captures.argument)];
+    const defaultBase = captures.natural ? createConstant('e') : createRational(10);
+    const base = captures.base ? parseCapture(captures.base) : defaultBase;
+    const argument = parseCapture(captures.argument);
     if (base.kind === 'sum' || argument.kind === 'sum') return null;
     const line = createLogarithm(base, argument);
     const result = solveLogarithmicExpression({

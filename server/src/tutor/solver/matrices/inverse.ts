@@ -32,8 +32,7 @@ import {
 } from './matrix';
 import { reduceRows } from './row-reduction';
 
-/** Returns the transpose of the matrix of cofactors. */
-export function findAdjugate(derivation: Derivation, matrix: Cells): Cells {
+export function findCofactors(derivation: Derivation, matrix: Cells): Cells {
   const cofactors = mapEntries(matrix, (_entry, row, column) => {
     const minor = getMinor(matrix, row, column);
     const value = minor.length === 1 ? getEntry(minor, 0, 0) : findMinor(derivation, minor);
@@ -43,7 +42,11 @@ export function findAdjugate(derivation: Derivation, matrix: Cells): Cells {
     text: MATRIX_INVERSE_TEXT.listCofactors,
     markup: formatMatrixTex(cofactors),
   });
-  return transposeWithStep(derivation, cofactors);
+  return cofactors;
+}
+
+export function findAdjugate(derivation: Derivation, matrix: Cells): Cells {
+  return transposeWithStep(derivation, findCofactors(derivation, matrix));
 }
 
 function invertByAdjugate(derivation: Derivation, matrix: Cells): Cells | null {

@@ -22,7 +22,7 @@ import {
   type ExpansionLine,
 } from './determinant';
 import { findEntries } from './entries';
-import { findAdjugate, invertCells } from './inverse';
+import { findAdjugate, findCofactors, invertCells } from './inverse';
 import {
   formatMatrixTex,
   formatSize,
@@ -162,6 +162,14 @@ export const MATRIX_OPERATIONS = {
     'adj(#1)',
     requireSquare(MAX_ADJUGATE_SIZE, (matrix, { derivation }) =>
       createArrayAnswer('matrix', findAdjugate(derivation, matrix)),
+    ),
+  ),
+  cofactors: createMatrixHandler(
+    'inverse-matrices',
+    '\\operatorname{cof}#1',
+    'cof(#1)',
+    requireSquare(MAX_ADJUGATE_SIZE, (matrix, { derivation }) =>
+      createArrayAnswer('matrix', findCofactors(derivation, matrix)),
     ),
   ),
   transpose: createMatrixHandler('matrices', '{#1}^{T}', '#1ᵀ', (matrix, { derivation }) =>

@@ -43,7 +43,7 @@ const PART_OF_RESULT =
 /** A request may ask for one of these and for the predicate that it decides. */
 const TESTED_VALUES: Operation[] = ['determinant', 'dotProduct', 'angle'];
 const ECHELON_PROPERTIES: Operation[] = ['rank', 'nullity', 'pivots'];
-const MATRIX_VALUED_OPERATIONS: Operation[] = ['inverse', 'transpose', 'adjugate'];
+const MATRIX_VALUED_OPERATIONS: Operation[] = ['inverse', 'transpose', 'adjugate', 'cofactors'];
 const REDUCTION_AS_METHOD = /\b(?:use|using|by(?! hand)|via)\b[^.]*(?:reduc|echelon|rref|gauss)/i;
 const JOINING_WORDS =
   /\b(?:add|subtract|multiply|suma|resta|multiplica|(?:sum|difference|product|resultant|producto|diferencia)s? (?:of|between|de))\b|\P{ASCII}{2}/iu;

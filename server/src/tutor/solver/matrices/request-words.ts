@@ -79,6 +79,9 @@ export const OPERATION_CLAUSES = {
     'invertible|non-?singular|(?:has|have) an inverse|是否可逆|व्युत्क्रमणीय',
   ),
   adjugate: compileClause('(?:classical )?adjoints?|adjugates?|adj|伴随矩阵|सहखंडज'),
+  cofactors: compileClause(
+    '(?<!(?:using|use|by|with) (?:the |its )?)(?:cofactor matrix|matrix of cofactors)',
+  ),
   inverse: compileClause('(?:multiplicative )?inverses?|invert|inversa|逆矩阵|逆|व्युत्क्रम|प्रतिलोम'),
   transpose: compileClause('transpose|trans?puesta|traspuesta|转置|परिवर्त'),
   trace: compileClause('trace|traza|迹|अनुरेख'),

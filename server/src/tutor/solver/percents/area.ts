@@ -4,7 +4,12 @@ import { solveInterest } from './interest';
 import { PERCENT_METHODS } from './percent-methods';
 import { PERCENT_PROPORTION_METHOD } from './percent-proportion';
 import { solvePriceChange } from './price-changes';
-import { PROPORTIONAL_METHOD, solveFractionChain, solveProportion } from './proportions';
+import {
+  MEAN_PROPORTIONAL_METHOD,
+  PROPORTIONAL_METHOD,
+  solveFractionChain,
+  solveProportion,
+} from './proportions';
 import { findQuantityPart } from './quantity-parts';
 import { RATIO_METHODS } from './ratio-methods';
 import { UNIT_RATE_METHOD } from './unit-rate';
@@ -18,6 +23,7 @@ export const PERCENTS_AREA: Area = {
       solveProportion,
       solveFractionChain,
       PROPORTIONAL_METHOD,
+      MEAN_PROPORTIONAL_METHOD,
       ...RATIO_METHODS,
     ]),
     UNIT_RATE_METHOD,

@@ -5,6 +5,7 @@ import {
   createEquation,
   createQuotient,
   createRational,
+  createRoot,
   createVariable,
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
@@ -26,11 +27,14 @@ import { readNumeral } from '../core/numeral';
 import { getOnlyItem } from '../core/only-item';
 import { createPhraseReader } from '../core/phrase-method';
 import { createInstruction } from '../core/phrases';
+import { applyRules } from '../core/rewrite';
 import { createTemplateMethod, parseCapture } from '../core/template';
 import { isLinearIn, isolateTerm } from '../linear/isolate-term';
 import { addSubstitutionCheck } from '../linear/solve-linear-equation';
 import { addMultiplierStep, addScalingStep } from '../number-forms/scaling-steps';
 import { splitFraction } from '../polynomials/monomial-fractions';
+import { writePower } from '../polynomials/polynomial-tree';
+import { RADICAL_RULES } from '../radicals/rules';
 
 type Terms = [a: Expression, b: Expression, c: Expression, d: Expression];
 
@@ -209,6 +213,34 @@ export const PROPORTIONAL_METHOD = createTemplateMethod(
       text: RATIO_TEXT.writeProportion,
     });
     return solveByCrossProducts(derivation, terms, 'x');
+  },
+);
+
+/** The mean proportional x of a and b has a : x = x : b, and is positive. */
+export const MEAN_PROPORTIONAL_METHOD = createTemplateMethod(
+  ['(?:mean proportional|geometric mean) (?:between|to|of) {numbers}'],
+  ({ numbers }, { learner }) => {
+    const [a, b, ...others] = readNumberList(numbers) ?? [];
+    if (!a?.value.gt(0) || !b?.value.gt(0) || others.length > 0) return null;
+    const x = createVariable('x');
+    const product = createOperation('×', [a.node, b.node]);
+    const derivation = new Derivation(learner);
+    derivation.addStep({
+      line: createProportion([a.node, x, x, b.node]),
+      relation: 'start',
+      text: RATIO_TEXT.writeProportion,
+    });
+    derivation.addStep({
+      line: createEquation(writePower(x, 2), product),
+      text: RATIO_TEXT.crossMultiply,
+    });
+    derivation.addStep({
+      line: createRoot(product),
+      relation: 'start',
+      text: RATIO_TEXT.takePositiveRoot,
+    });
+    applyRules(derivation, RADICAL_RULES);
+    return { derivation, topicIds: ['proportions'] };
   },
 );
 

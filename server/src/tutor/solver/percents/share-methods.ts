@@ -17,6 +17,7 @@ import { parseRatio } from './read-ratio';
 export const SHARE_METHOD = createTemplateMethod(
   [
     '(?:divide|share|split) {total}(?: into (?<count>\\d) parts)? (?:in|into) (?:the |a )?ratio (?:of )?{ratio}(?: (?:between|among) [a-z]+(?: [a-z]+)? and [a-z]+)?',
+    '(?:divide|share|split) {total} (?:into(?: (?<count>\\d))? parts proportional|in proportion) to (?<list>[\\d./]+(?:(?:,|,? and) [\\d./]+)+)',
     '(?<count>\\d) numbers are in the ratio (?:of )?{ratio} (?:and|if) their sum is {total} (?:find|what are) the numbers',
     '(?:reparte|divide) {total} en (?:la )?(?:razon|proporcion) {ratio}',
     '[把将]?{total}按{ratio}(?:的比例?)?(?:分配|分成[\\d两]部分|分)',
@@ -29,7 +30,8 @@ export const SHARE_METHOD = createTemplateMethod(
       'an amount',
     );
     const total = quantity.value;
-    const terms = parseRatio(captures.ratio).map(({ value }) => value);
+    const ratio = captures.ratio ?? captures.list?.replace(/,? and |, /g, ':');
+    const terms = parseRatio(ratio).map(({ value }) => value);
     if (captures.count && Number(captures.count) !== terms.length) return null;
     const partCount = sumValues(terms);
     const size = total.div(partCount);

@@ -11,7 +11,7 @@ import {
 } from '../../math/tree';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
-import { MULTIPLY, SIMPLIFY } from '../core/instructions';
+import { MULTIPLY, SIMPLIFY, SOLVE } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult } from '../core/method';
 import { createInstruction } from '../core/phrases';
 import { applyFirstRule, applyRules, type Rule } from '../core/rewrite';
@@ -141,7 +141,8 @@ function rewriteLine(derivation: Derivation, { hasInstruction }: LineProblem): b
     );
     return hasInstruction(AS_ONE_FUNCTION) || !hasExactValue;
   }
-  if (containsNode(line, isInverseCall)) {
+  const hasOnlyNumericAngles = !listAngles(line).some((angle) => containsVariable(angle));
+  if (containsNode(line, isInverseCall) || (hasOnlyNumericAngles && !hasInstruction(SOLVE))) {
     return (
       applyRulesAndSimplify(derivation, TRIGONOMETRY_RULES) &&
       !hasTrigonometry(getCurrentExpression(derivation))

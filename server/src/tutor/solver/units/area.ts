@@ -2,6 +2,7 @@ import { withPlainWording } from '../arithmetic/plain-wording';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { Area, LineMethod } from '../core/method';
 import { QUANTITY_COMPARISON_METHOD, QUANTITY_ORDER_METHOD } from './compare-quantities';
+import { MONEY_CONVERSION_METHOD } from './convert-money';
 import { convertUnits } from './convert-units';
 import { LONE_METRIC_MEASURE, solveMixedMeasures } from './mixed-measures';
 import {
@@ -43,6 +44,7 @@ export const UNITS_AREA: Area = {
     findMissingMeasure,
     CONVERTED_PART_METHOD,
     SEVERAL_CONVERSIONS_METHOD,
+    MONEY_CONVERSION_METHOD,
   ],
   generators: {
     'unit-conversion'(random, { language }) {

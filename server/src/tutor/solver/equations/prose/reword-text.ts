@@ -39,7 +39,7 @@ const FORM_NAMES: Rewording[] = [
     'general form',
   ],
   [
-    /coefficients,? a, b,? and c\b|(?:values of |(?<=[Ii]dentify |[Ss]tate |[Nn]ame ))a, b,? and c\b(?=.*(?:\^2|\)\())/g,
+    /coefficients,? a, b,? and c\b|(?:values of |(?<=[Ii]dentify |[Ss]tate |[Nn]ame ))a, b,? and c\b(?:(?=.*(?:\^2|\)\())|(?<=\^2.*standard form.*))/g,
     'coefficients',
   ],
   [/(?<=form[:,]? )ax\^2 ?\+ ?bx ?\+ ?c ?= ?0/g, 'standard form'],

@@ -159,7 +159,8 @@ export const SOLVING_WORDS = {
   ),
   systemClass: 'consistency, consistent, inconsistent, dependent, independent',
   coefficients: 'coefficients, coeficientes, 各项系数, गुणांक',
-  standardForm: 'standard form, general form, forma general, 一般形式, मानक रूप',
+  standardForm:
+    '[from vertex form to ]standard form, general form, forma general, 一般形式, मानक रूप',
   completedSquare: `(value|number|constant|term)[ of c] that (completes the square|makes (it|each trinomial|the trinomial|the expression) a perfect square[ trinomial]), add a term to, missing (term|constant), (term|number|constant) (must|should) be added, perfect square[ trinomial], square of a binomial, binomial square[d]`,
   discriminant: listPhrases(DISCRIMINANT),
   count: listPhrases(
