@@ -99,6 +99,7 @@ const PARTS_AND_CONCEPTS: Modifier[] = [
 const OPERATION_NOUN = 'an? (?:sum|addition|subtraction|multiplication|division)';
 
 const OTHER_OBJECTS: Modifier[] = [
+  [`[.,] (?:only |just )?(?:re)?write (?:it|this) as ${OPERATION_NOUN}(?: only)?${CLAUSE_END}`, ''],
   [String.raw`^.*\bthe division (.+) is exact\b.*`, '$1'],
   ['the derivative and (?=the (?:second|third) derivative)', ''],
   // One solution of an inequality is not its solution set.

@@ -60,6 +60,16 @@ function isQuestion({ tokens }: Clause): boolean {
   return !hasTag(tokens, 'speaker') && !isAboutOwnWork;
 }
 
+/** "Tell me what remains" asks for a second result, and "Tell me what you did" does not. */
+function hasIndirectQuestion({ tokens }: Clause): boolean {
+  return tokens.some(
+    (token, index) =>
+      hasBase([token], 'what', 'which', 'who') &&
+      hasTag(tokens.slice(0, index), 'output', 'explanation', 'search') &&
+      !hasBase(tokens.slice(index + 1), 'you', 'i', 'we', 'to', 'work', 'step'),
+  );
+}
+
 /** "The answer is a fraction" and "Leave it as a product" set the form of the answer. */
 function namesAnswerForm({ tokens }: Clause): boolean {
   const answerIndex = tokens.findIndex(({ tag, base }) => tag === 'answer' || base === 'it');
@@ -109,9 +119,10 @@ function namesNewResult(clause: Clause): boolean {
   return tokens.some(({ tag }, index) => tag === 'result' && isNewResult(clause, index));
 }
 
-/** "I keep making mistakes" and "Watch for errors" do not ask to find one. */
+/** "I keep making mistakes" and "Watch for errors" do not ask for one, as "with a mistake" does. */
 function asksForFault({ tokens }: Clause): boolean {
-  return hasTag(tokens, 'fault') && !hasTag(tokens, 'speaker', 'reminder', 'negation', 'check');
+  if (!hasTag(tokens, 'fault') || hasTag(tokens, 'reminder', 'negation', 'check')) return false;
+  return !hasTag(tokens, 'speaker') || hasTag(tokens, 'instrument', 'output');
 }
 
 /** "The best solution" and "keep the first one" choose among the answers. */
@@ -149,6 +160,7 @@ function continuesPhrase({ tokens, before }: Clause): boolean {
 const CHANGE_TESTS = [
   forbidsSomething,
   isQuestion,
+  hasIndirectQuestion,
   namesAnswerForm,
   namesMethod,
   asksForFault,

@@ -9,6 +9,11 @@ function getOutcome(text: string): string {
 
 test.each([
   ['factors over the real numbers', 'Factor into linear and irreducible factors. x^4 - x^2 - 3'],
+  ['a request for a mistake', 'Solve 3x = 12 with a deliberate mistake for my partner to catch.'],
+  ['an indirect second question', 'Find 25% of 80 and say what is extra.'],
+  ['the remaining part', 'Find 2/3 of 18 and tell me what remains.'],
+  ['an amount spent', 'Find 25% of 80. What do I spend?'],
+  ['a rewriting in place of the value', 'Find 3/4 ÷ 1/2. Only rewrite it as a multiplication.'],
   ['the sum of a product', 'Find the sum of 6*7'],
   ['a condition on a function', 'Find the set of all roots. f(x)=x^3-8k^3, k>0'],
   ['a discount above 100%', 'Calculate a discount of 130% on $40'],
@@ -41,4 +46,11 @@ test.each([
   ],
 ])('%s gives %s', (text, expectedAnswer) => {
   expect(getOutcome(text)).toBe(expectedAnswer);
+});
+
+test.each([
+  'Solve 3x = 12 and tell me what you did.',
+  'I made a mistake on my test. Solve 3x = 12.',
+])('the remark in "%s" leaves the question unchanged', (text) => {
+  expect(getOutcome(text)).toBe('x = 4');
 });

@@ -29,7 +29,7 @@ const CLASSROOM = `ability, academy, achieve, acquire, activity, advice, advise,
     follow, follow along, take turns, date, oral, bell ringer, bell work, do now, have a go [at], give it a (go|try|shot),   in the (box|space|blank|grid), (2|3|4|5|two|three|several|many|a few) times and, different answers, (get|getting) (you|us) started, go about, puzzler, stretch, spot check, brush up, prove (the|your) (work|answer), words and (pictures|numbers),
     (final|the) answers only, only the answers,
     practice makes perfect, slate, (it's|it is) (only|just), guess no more, use c for the constant of integration,
-    balance, goes, belong`;
+    goes, belong`;
 
 const CONVERSATION = `fast, slow, simple, simpler, little, new, old, extra, additional, further, proper, effective, full, overall, final, previous, earlier, preceding, recent, corresponding, resulting, particular, respective, short, still, respectively, explicit,
   absent, afraid, afternoon, ago, annoy, anxious, apologize, appreciate, ashamed, asleep,
@@ -39,27 +39,27 @@ const CONVERSATION = `fast, slow, simple, simpler, little, new, old, extra, addi
   curiosity, curious, dad, daddy, darn, daughter, day, dear, desperate, difficulty, dinner, doubt, dread,
   dumb, eager, early, embarrass, encounter, encourage, enjoy, evening, ever, excellent, excite, excuse,
   exhaust, family, fantastic, father, favor, favour, favorite, favourite, fear, feel, felt,
-  fine, folks, forever, forget, forgot, forgotten, (forget|forgot|forgotten) how to, fortunately, friend, frustrate, fun, funny, gain,
+  fine, folks, forever, forget, forgot, forgotten, (forget|forgot|forgotten) how to, fortunately, friend, frustrate, fun, funny,
   genius, give up, glad, good, grandchild, granddaughter, grandma, grandmother, grandpa,
   grandfather, grandson, grateful, great, guy, hand, hang, happen, happy, hate, head, headache, hear, heard,
   holiday, home, honest, hope, hopeless, hurry, husband, wife, ill, impress, interest me, interested, interesting,
   issue, job, journey, keen, keep (getting|going wrong|forgetting|trying|practicing), kid, kiddo, kind of,
-  kinda, sort of, late, later, lazy, life, lifesaver, limber, listen, lose, lost, luck, lucky, lunch, mad, mate,
+  kinda, sort of, late, later, lazy, life, lifesaver, limber, listen, lost, luck, lucky, lunch, mad, mate,
   matter to me, maybe, mess, mind, missed (class|school|the|that|a), mom, mommy, moment, morning, mother, mum,
   muscle, nephew, nervous, nice, niece, night, nightmare, offer, okay, ok, opportunity, overwhelm, panic,
   parent, patience, patient, perhaps, pleasure, poor, pressure on, probably, promise, proud,
   rather, ready, realize, realise, relax, rush, rusty, sad, scare, scary, sick, silly, sister, sleep, sleepy,
-  smart, son, soon, sorry, spend, spent, stare, stress, struggle, stuck, stumble, stump, stupid, 
+  smart, son, soon, sorry, stare, stress, struggle, stuck, stumble, stump, stupid, 
   suggest, summer, supper, sure, surprise, talk, terrible, tire, today, today's, together, tomorrow,
   tomorrow's, tonight, tonight's, trip me up, trouble, trust, uncle, unfortunately, unsure, upset, urgent, vacation,
   wait, week, weekend, welcome, willing, wonder, wonderful, worry, worth, wow, yesterday, yesterday's,
   monday, tuesday, wednesday, thursday, friday, saturday, sunday, (last|next|this) (week|night|year|time|term|class|lesson),
   (long|hard|first|some|your|much|a) time, time (to|for), a while, for (ages|hours|years), in (ages|years),
-  able, unable, ahead, best, better, bad, worse, well, feel free, turn now, your turn, stay, remain, become,
-  became, enable, establish, build, built, bring, brought, lead, arise, frequent, 
+  able, unable, ahead, best, better, bad, worse, well, feel free, turn now, your turn,
+  enable, establish, build, built, bring, brought, lead, arise, frequent, 
   variety, kind, style, shot, crack at, stab at, go ahead, come up, came across, run into,
   (stuck|try|me|check|thanks|hi|hello|once) again, wrap (up|my head), no idea, trick, key, secret is, point is,
-  beginning, end of (the|this) (chapter|section|unit|lesson), rest of, save, saving me, essentially`;
+  beginning, end of (the|this) (chapter|section|unit|lesson), saving me, essentially`;
 
 /** The words with which an author comments on a topic or on the reader's progress. */
 const EXPOSITION = `absolutely, abstract, access, accomplish, accustomed, actual, adapt, address, adequate,
@@ -89,7 +89,7 @@ const EXPOSITION = `absolutely, abstract, access, accomplish, accustomed, actual
   priority, problem-solving, problem solving, productive, profession, proficiency, proficient, prove useful,
   push, quality, quiet, rare, readily, readiness, reality, realistic, reap, recommend, reflect on, regard,
   regular practice, regularly, reinforce, related, relevance, reliable, relief, remarkable, remind,
-  repetition, research, responsible, retain, return to, reward, rigorous, role, rote, satisfaction, scratch,
+  repetition, research, responsible, return to, reward, rigorous, role, rote, satisfaction, scratch,
   second nature, seldom, self-check, self-test, separate (sheet|page|piece), piece of, serious, serve, sharp,
   sharpen, shine, silent, skilful, skillful, smooth, so far, solid (grasp|understanding),
   somehow, sophisticated, special care, specific, specifically, spirit, steady, sticky, strength, strengthen,
@@ -127,7 +127,7 @@ const FILLERS = `please, pls, plz, kindly, hi, hello, hey, hiya, yo, greetings, 
     as far as it will go,
     w this`;
 
-/** Words with no meaning in mathematics. Nouns that a story could count or measure are absent. */
+/** Words with no meaning in mathematics. A story's nouns, and its verbs of gain and loss, are absent. */
 export const EVERYDAY_WORDS = {
   chat: `${CLASSROOM}, ${CONVERSATION}, ${EXPOSITION}`,
   filler: FILLERS,
