@@ -14,6 +14,7 @@ const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // The dot of a hydrate, as in CuSO4·5H2O, is not a product.
   [/ ?· ?(?=(?:\d+ ?)?(?:H2O|NH3))/g, '·'],
   [/·(?!(?:\d+ ?)?(?:H2O|NH3))/g, '*'],
+  [/(?<=\b\d) ?× ?(?=\d matrix)/g, '×'],
   [/、 ?/g, ', '],
   [/ \\$/, ''],
   // Between two function names a circle is a composition, not a blank.

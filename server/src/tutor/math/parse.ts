@@ -6,7 +6,7 @@ import { parseSum } from './parse-operators';
 import { isOrderOperator } from './relation-signs';
 import { TokenStream } from './token-stream';
 import { tokenizeText, type Token } from './tokenize';
-import { containsVariable, getVariables, isStatement } from './tree';
+import { containsVariable, getNodes, getVariables, isStatement } from './tree';
 
 const RELATION_OPERATORS: RelationOperator[] = ['=', '≠', '≈', '<', '≤', '>', '≥'];
 
@@ -85,6 +85,9 @@ export function parseLine(text: string): Line {
   const stream = new TokenStream(tokens);
   const line = parseJunction(stream, 'or');
   if (stream.peek()) throw new MathError('unsupported', 'Tokens remain after the line');
+  if (getNodes(line).filter((node) => node.kind === 'variable' && node.name === '?').length > 1) {
+    throw new MathError('unsupported', 'The line has several blanks, whose values may differ');
+  }
   return line;
 }
 

@@ -111,6 +111,8 @@ const FURTHER_SQUARES = String.raw`(?:(?<=\^2) ?[-+] ?(?:${BRACKET_GROUP}|\d+)\^
 const BRACKETED_RADICAND = `${BRACKET_GROUP}(?:${EXPONENT}|${BRACKET_GROUP})+${FURTHER_SQUARES}`;
 const NUMERAL = String.raw`-?\d+(?:[./]\d+)?`;
 const NUMERAL_LIST = `${NUMERAL}(?:(?:,|,? and) ${NUMERAL})+`;
+/** A sum in symbols that ends the text. One that starts with a power of a letter has its own method. */
+const FINAL_SUM = String.raw`(?![a-z]\^)(?=.+[-+])(?:sqrt|(?![a-z]{3})[\w ^()/⁄√*+-]|\.(?=\d))+(?=[.?]?$)`;
 
 /** Powers and roots whose operand is inside or before the phrase. */
 export const CIRCUMFIX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
@@ -127,6 +129,7 @@ export const CIRCUMFIX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     ),
     '$&s',
   ],
+  [new RegExp(`(?<=\\b(?:find|extract|determine) the ${ROOT_PHRASE} )${FINAL_SUM}`, 'gi'), '($&)'],
   [new RegExp(`(?<![\\w.^/]|\\d )${FRACTION}(?= ?${POWER_PHRASE})`, 'gi'), '($&)'],
   [/(?<![\w)] ?)-[\d./]+(?= ?的(?:平方|立方)(?![根和差]))/g, '($&)'],
   [/(?<=\d) por 100(?= de\b)/g, '%'],

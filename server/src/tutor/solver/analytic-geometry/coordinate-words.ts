@@ -9,7 +9,7 @@ export const REQUEST_WORDS = {
     each set of information, for y, in terms of x, whose equation is, with[ the] equation, (has|having)[ the] equation, from the equation, of (the|each|this)[ given| following] equation[s],
     each equation, given equation[s], following equation[s], given by, (with|using) integer coefficients, complet(e|ing) the square[s], in (each|either) case, in each part, label, unit[s],
     the endpoints and the midpoint, if (it|they) (do|does) not exist, (write|state) dne, (and |)where it occurs, (use|using) the discriminant, intercept method, properties of the standard form,
-    lie, change, y-value for which, given point-slope equation, is[ given| written] in (point-slope|standard|general) form, given[ the] (standard|general) form,
+    lie, change, y-value for which, given point-slope equation, is[ given| written] in (point-slope|standard|general) form, given[ the] (standard|general) form, from (standard|general|point-slope|slope-intercept) form to,
     given (the equation of a|the equation of an|a|an) (circle|ellipse|hyperbola|parabola|line) in (standard|general) form, ordered pair solutions, corresponding (x|y)-values, graphed, plotted, appear[s], determined by, formed by, described by, with the axes, axes, set of axes, gradient-intercept method, slope-intercept method, table[ of values],
     (as|in) [an ]ordered pair[s], (reduced|simplified|improper) fraction[s], whole numbers, (exact|decimal) (value|form)[s], surd form, (given|specified) (information|properties|characteristics|conditions), [the ]final form,
     recta[s], punto[s], segmento, la gráfica, extremos, 直线, 点, 两点, 线段, 坐标, 图象, 图像, रेखा, बिंदु, बिंदुओं, वाले, वाली, जिसकी, जिसका`,

@@ -86,7 +86,9 @@ export class PhraseTrimmer {
       if (!match) return { remainder, phrases };
       phrases.push(match.phrase);
       remainder = trimPunctuation(
-        leading ? remainder.slice(match.length) : remainder.slice(0, -match.length),
+        leading
+          ? remainder.slice(skipQuestionMark(remainder, match.length))
+          : remainder.slice(0, -match.length),
       );
     }
   }
@@ -139,6 +141,14 @@ export class PhraseTrimmer {
         return !isOperand && !isInsideWord(rest.at(-1), phrase[0]);
       });
   }
+}
+
+/** A "?" before an operator or a relation is a blank. */
+const SENTENCE_QUESTION_MARK = /^ ?\?(?= ?[\w(|√∛]| -\S)/;
+
+/** Returns the index after a "?" that ends a sentence at `phraseEnd`, or else `phraseEnd`. */
+export function skipQuestionMark(text: string, phraseEnd: number): number {
+  return phraseEnd + (SENTENCE_QUESTION_MARK.exec(text.slice(phraseEnd))?.[0].length ?? 0);
 }
 
 export function isInsideWord(before = '', after = ''): boolean {

@@ -12,9 +12,11 @@ const ALWAYS_ACCEPTED_PHRASES = new Set([...NEUTRAL_INSTRUCTIONS.flat(), ...CONN
 
 /** "3 + 4 =", "3 + 4 = ?" and "3 + 4 = 多少" all ask for the value of the left side. */
 const EMPTY_RIGHT_SIDE = /\s*=\s*(?:[?_]|what|cuanto|多少|几|कितना|कितने|क्या)?$/i;
+/** In "5 + 3 = _ + 2 = _" the last blank is one of several. */
+const BLANK_IN_CHAIN = /=[^a-z=,;]*_[^a-z=,;]*= ?_$/i;
 
 /** The word in "x + 1 by x - 2" and the label in "x² - 1 (b) x² - 4" are not variables. */
-const EXPRESSION_SEPARATOR = /[\w)] (?:by|at) -?[\w([|√∛π]|\S \([b-h]\) (?![+*×÷/=^]|- )/i;
+const EXPRESSION_SEPARATOR = /[\w)] (?:by|at) -?[\w([|√∛π]|\S \([b-h]\)(?:$| (?![+*×÷/=^]|- ))/i;
 
 /** In "Compute using h = 1" the equation is a given value for a question that is missing. */
 const GIVEN_VALUE = /^[a-z ]*\b(?:using|use|with|usando|usa|utilizando) [a-zθ] ?= ?-?[\d./]+$/i;
@@ -29,6 +31,7 @@ const TARGET_PATTERNS = [
 ].map((source) => new RegExp(source, 'i'));
 
 function trimEmptyRightSide(text: string): string {
+  if (BLANK_IN_CHAIN.test(text)) return text;
   const leftSide = text.replace(EMPTY_RIGHT_SIDE, '');
   // "2x + 3 =" is an unfinished equation when it is to be solved, and the parser reports that.
   return /^[^(]*[a-z] *[-+][^,;(]*= *$/i.test(text) ? text : leftSide;

@@ -2,7 +2,7 @@ import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
 import { Lexicon } from './lexicon';
 import { memoizeLast } from './memoize-last';
 import type { Instruction, Problem } from './method';
-import { foldAccents, isInsideWord } from './phrases';
+import { foldAccents, isInsideWord, skipQuestionMark } from './phrases';
 import { extractRoundingRequest } from './rounding-request';
 import { DESCRIPTIVE_WORDS, FORM_WORDS } from './descriptive-words';
 
@@ -121,7 +121,7 @@ export function createProseReader(instructions: readonly Instruction[]): (text: 
       const phrase = text.slice(index, end).toLowerCase();
       if (!/^[ay]?$/.test(phrase)) phrases.push(phrase);
       math += end ? GAP : text.charAt(index);
-      index = end || index + 1;
+      index = end ? skipQuestionMark(text, end) : index + 1;
     }
     return {
       phrases,

@@ -44,7 +44,7 @@ const USUAL_PARAMETERS = ['a', 'b', 'c', 'd', 'k', 'm', 'n', 'p', 'q'];
 const SUBSTITUTION_HINT = /\b(?:the substitution|letting|putting|substituting) (?<name>[a-z]) ?=/i;
 /** "… has real roots" is a condition on a parameter, which no rearrangement answers. */
 const ROOT_CONDITION =
-  /=[^.=]* (?:has|have) [a-z\d -]*(?:root|solution|zero)|\b(?:if|when|that|which) (?:the |both |its |1 )*(?:root|zero|solution)s? of\b/i;
+  /=[^.=]* (?:has|have) [a-z\d -]*(?:root|solution|zero)|\b(?:if|when|that|which|values? of [a-z] [a-z]+) (?:all |the |both |its |1 )*(?:root|zero|solution)s? of\b/i;
 const SIGN_OPERATORS = { positiveRoots: '>', negativeRoots: '<' } as const;
 const EQUATION_KEYWORDS = [
   ...SOLVING_KEYWORDS,

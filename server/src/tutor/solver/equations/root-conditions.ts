@@ -24,9 +24,9 @@ const DISCRIMINANT_SIGNS = { equal: '=', distinct: '>', real: '≥', none: '<' }
 const REQUEST_CUE = /root|solution|zero|ra[ií]|根|मूल/i;
 
 const readRequest = createTokenReader<keyof typeof DISCRIMINANT_SIGNS>({
-  filler: `${SOLVING_WORDS.filler}, ${SOLVING_WORDS.discriminant}, constant, real value[s], possible values, range`,
+  filler: `${SOLVING_WORDS.filler}, ${SOLVING_WORDS.discriminant}, will, constant, real value[s], possible values, range`,
   equal: `[2 ](equal|real and equal|equal real|identical|coincident|repeated) ${ROOTS}, a (repeated|double|single)[ real] ${ROOTS},
-    (has|have|exactly|only) 1[ real] ${ROOTS}, (roots |)are[ real and] equal, raíces iguales, una raíz doble,
+    (has|have|exactly|only) 1[ real] ${ROOTS}, (roots are|are|be)[ real and] equal, raíces iguales, una raíz doble,
     有两个相等的实数根, मूल बराबर`,
   distinct: `[2 ](distinct|different|unequal)[ real] ${ROOTS}, [2 ]real[ and] (distinct|unequal|different) ${ROOTS},
     2 real solutions, (roots |)are real and (distinct|unequal)`,

@@ -60,6 +60,12 @@ function splitClauses(fragment: string): string[] {
   });
 }
 
+/** Without a second "y", "y = 3 x²" is a formula. */
+function splitValueFromTarget(clause: string): string[] {
+  const parts = clause.split(VALUE_BEFORE_TARGET);
+  return parts[1]?.includes(clause.charAt(0)) ? parts : [clause];
+}
+
 /** Limits the last function to the inputs of `text`. A restriction of another letter, "h ≠ 0", is dropped. */
 function addRestriction({ functions, targets }: Givens, text: string): void {
   const definition = [...functions.values()].at(-1);
@@ -102,8 +108,6 @@ export function readGivens(
   const givens: Givens = { values: new Map(), formulas: new Map(), functions, targets: [] };
   const clauses = fragments.flatMap(splitClauses);
   const hasTarget = clauses.some((clause) => !clause.includes('='));
-  const parts = hasTarget
-    ? clauses
-    : clauses.flatMap((clause) => clause.split(VALUE_BEFORE_TARGET));
+  const parts = hasTarget ? clauses : clauses.flatMap(splitValueFromTarget);
   return parts.every((clause) => addClause(givens, clause)) ? givens : null;
 }

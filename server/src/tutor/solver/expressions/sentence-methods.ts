@@ -60,6 +60,14 @@ function repeatsOperation(expression: Expression, operand: Expression): boolean 
     : operand.kind === 'negation' && operand.operand.kind === 'sum';
 }
 
+const UNLINKED_PRODUCTS = /^(?!.*\b(?:and|by|together|pairs?)\b).*\b(?:multiply|product)/i;
+
+/** In "Multiply each: 2x(x + 1), 3(x - 2)" every item is an exercise of its own. */
+function isUnexpandedProduct(operand: Expression): boolean {
+  const product = operand.kind === 'negation' ? operand.operand : operand;
+  return product.kind === 'product' && product.factors.some(({ kind }) => kind === 'sum');
+}
+
 const OPERATION_CUE =
   /add|sum|total|subtract|take|differ|exce|than|crease|diminish|multipl|product|divid|quotient|square|cube|double|twice|triple|opposite|reciprocal/i;
 /** These known words ask about an operand, or for another form of it. */
@@ -98,6 +106,7 @@ function answerOperationRequest(problem: Problem): MethodResult | null {
     fragments,
   );
   if (!expression || operands.some((operand) => repeatsOperation(expression, operand))) return null;
+  if (UNLINKED_PRODUCTS.test(text) && operands.every(isUnexpandedProduct)) return null;
   return assignments.length > 0
     ? evaluateExpression(expression, assignments, problem)
     : simplifyOperation(expression, problem);

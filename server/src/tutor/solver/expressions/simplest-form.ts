@@ -1,11 +1,13 @@
 import { EXPRESSION_TEXT } from '../../locales/expressions/expressions';
 import type { Expression } from '../../math/expression';
+import { formatText } from '../../math/format-text';
 import { isNegative } from '../../math/rational';
-import { containsNode, containsVariable, getNodes } from '../../math/tree';
+import { containsNode, containsVariable, getNodes, getTerms } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { SOLVE } from '../core/instructions';
 import type { LineProblem, MethodResult } from '../core/method';
 import { readNumeral } from '../core/numeral';
+import { splitTerm } from '../core/term';
 import { createFactorization } from '../factoring/factorization';
 import { factorExpression } from '../factoring/methods';
 import { readPolynomial } from '../polynomials/polynomial-tree';
@@ -14,6 +16,21 @@ import { isRationalExpression } from '../rational-expressions/rules';
 import { SIMPLIFICATION_REQUESTS } from './instructions';
 
 const COMPLETION_REQUEST = /\bcomplete (?:the|each) (?:perfect )?square/i;
+const COLLECTION_REQUEST = /\b(?:like|similar) terms/i;
+const UNKNOWNS = ['x', 'y', 'z'];
+
+/** Tests for "axⁿ + bxⁿ", whose terms are like terms when a and b are coefficients. */
+function hasLiteralCoefficients(expression: Expression): boolean {
+  const unknownParts = getTerms(expression)
+    .map((term) =>
+      splitTerm(term)
+        .factors.filter((factor) => UNKNOWNS.some((name) => containsVariable(factor, name)))
+        .map((factor) => formatText(factor))
+        .join(),
+    )
+    .filter(Boolean);
+  return new Set(unknownParts).size < unknownParts.length;
+}
 
 /** Tests for a form that the rules are known to leave only when it is simplest. */
 function isRecognizedAsSimplest(expression: Expression): boolean {
@@ -55,6 +72,8 @@ export function answerUnchangedExpression(
   if (
     problem.hasInstruction(SOLVE) ||
     COMPLETION_REQUEST.test(problem.sourceText) ||
+    (COLLECTION_REQUEST.test(problem.sourceText) && hasLiteralCoefficients(expression)) ||
+    expression.kind === 'variable' ||
     !isRecognizedAsSimplest(expression) ||
     readNumeral(expression)
   )

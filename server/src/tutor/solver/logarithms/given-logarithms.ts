@@ -3,6 +3,7 @@ import { createLogarithm, createProduct, createRational } from '../../math/build
 import type { Expression, LogarithmNode } from '../../math/expression';
 import { tryParseLine } from '../../math/parse';
 import { containsNode, getNodes, replaceNodes } from '../../math/tree';
+import { getCurrentExpression } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
@@ -13,6 +14,7 @@ import { createTemplateMethod, parseCapture } from '../core/template';
 import { APPROXIMATE } from '../expressions/instructions';
 import { parseExpressionList } from '../expressions/parse-operands';
 import { simplifyAlgebraically } from '../expressions/simplify-expression';
+import { createValueAnswer } from '../expressions/substitution';
 import { LINEAR_RULES } from '../linear/term-rules';
 import { writeFraction } from '../polynomials/monomial-fractions';
 import { writePower } from '../polynomials/polynomial-tree';
@@ -24,6 +26,8 @@ interface GivenLogarithm {
   logarithm: LogarithmNode;
   value: Expression;
 }
+
+const TABLE_DECIMAL_PLACES = 4;
 
 const readProse = createProseReader([
   LOGARITHM_WORDS,
@@ -123,7 +127,12 @@ export function useGivenLogarithms(problem: Problem): MethodResult | null {
     text: LOGARITHM_TEXT.useGivenValues,
   });
   simplifyAlgebraically(derivation);
-  return { derivation, topicIds: ['logarithms'] };
+  const result: MethodResult = { derivation, topicIds: ['logarithms'] };
+  const hasDecimalGiven = givens.some(({ value }) => readNumeral(value)?.form === 'decimal');
+  const isFraction = readNumeral(getCurrentExpression(derivation))?.form === 'fraction';
+  if (!hasDecimalGiven || !isFraction) return result;
+  const decimalPlaces = problem.decimalPlaces ?? TABLE_DECIMAL_PLACES;
+  return { ...result, answer: createValueAnswer(derivation, { ...problem, decimalPlaces }) };
 }
 
 /** "Write log 12 in terms of log 2 and log 3." */

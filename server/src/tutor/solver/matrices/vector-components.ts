@@ -97,8 +97,9 @@ const POLAR_WORDS =
 
 /** Writes the vector with a given magnitude and direction angle in components. */
 export function resolveVector(problem: Problem): MethodResult | null {
-  const { text, decimalPlaces, learner } = problem;
-  if (!COMPONENT_REQUEST.test(text)) return null;
+  const { decimalPlaces, learner } = problem;
+  if (!COMPONENT_REQUEST.test(problem.text)) return null;
+  const text = problem.text.replace(/\\vec\{([a-z])\}/g, '$1');
   const [magnitudeMatch, directionMatch] = [MAGNITUDE.exec(text), DIRECTION.exec(text)];
   if (!magnitudeMatch || !directionMatch) return null;
   const remainder = text

@@ -15,7 +15,7 @@ const FOLLOWS_OPERATOR =
 const PRECEDES_OPERATOR = /^(?: ?[+=*/^<>≤≥≠·×÷]| - |[-(_\d])/;
 /** "A" is an article before any word but these, which follow a variable. */
 const AFTER_ARTICLE =
-  /^ (?:\d )?(?!(?:the|when|if|in|and|or|using|given(?! (?:equation|inequality|system|formula))|is|where|varies|by|from|then|at|on|to|so|that|such|for|with|sin|cos|tan|log|ln)\b)[a-z][-a-z]/i;
+  /^ (?:\d )?(?!(?:the|when|if|in|and|or|using|given(?! (?:equation|inequality|system|formula))|is|are|will|does|where|varies|by|from|then|at|on|to|so|that|such|for|with|sin|cos|tan|log|ln)\b)[a-z][-a-z]/i;
 
 /** Tests whether a short word, such as "by" in "ax + by = c", is a product of variables. */
 function isOperand(word: string, before: string, after: string, language: Language): boolean {

@@ -226,7 +226,7 @@ export const SOLVING_WORDS = {
   cramer: listPhrases(SYSTEM_METHODS.cramer, 'cramer’s rule'),
   inverseMatrix: listPhrases(
     SYSTEM_METHODS.inverseMatrix,
-    '[1 |a ]matrix inverse, inverses, (use|using) (the|this|that|its) inverse, inverse of (a|the) (coefficient|given|square) matrix, inverse of a (2|3)( ×|× )(2|3) matrix',
+    '[1 |a ]matrix inverse, inverses, (use|using) (the|this|that|its) inverse, inverse of (a|the) (coefficient|given|square) matrix',
   ),
   graphing: listPhrases(SYSTEM_METHODS.graphing),
 };

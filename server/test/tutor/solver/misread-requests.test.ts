@@ -1,0 +1,63 @@
+import { describe, expect, it } from 'vitest';
+import { getSolution, getSolveResult } from './solver-helpers';
+
+const LEARNER = { grade: '9' } as const;
+
+function getAnswerText(text: string): string {
+  return getSolution(text, LEARNER).answer.text;
+}
+
+describe('a question mark before the math', () => {
+  it.each([
+    ['Can you factor this? x^2 - 25', '(x − 5)(x + 5)'],
+    ['Can you factor this ? x^2 - 25', '(x − 5)(x + 5)'],
+    ['Can you factor this?x^2 - 25', '(x − 5)(x + 5)'],
+    ['What is the degree? y^4 + 3y', '4'],
+    ['Is this factored correctly? t^2 + 4t + 4 = (t + 2)^2', 'Yes'],
+  ])('ends the sentence: %s', (text, expected) => {
+    expect(getAnswerText(text)).toBe(expected);
+  });
+
+  it('is a blank before an operator', () => {
+    expect(getAnswerText('Solve ? - 4 = 5')).toBe('□ = 9');
+  });
+});
+
+it.each([
+  ['Evaluate $y = \\frac{1}{3} x^2$ when $x = 6$', '12'],
+  ['Evaluate s = 5 t^2 for t = 2', '20'],
+])('a space after a coefficient does not end the formula: %s', (text, expected) => {
+  expect(getAnswerText(text)).toBe(expected);
+});
+
+it.each([
+  ['Find the square root of 36 + 64', '10'],
+  ['Find the square root of $\\frac{1}{4} + 6$', '5/2'],
+  ['Find the square root of $4+2\\sqrt{3}$', '√3 + 1'],
+])('a requested root covers the whole sum: %s', (text, expected) => {
+  expect(getAnswerText(text)).toBe(expected);
+});
+
+it.each([
+  ['Convert y = x^2 + 4x + 1 from standard form to vertex form', 'y = (x + 2)² − 3'],
+  ['Find log_b(√x/6) given log_b(x) ≈ 0.45, log_b(6) ≈ 0.5796', '−0.3546'],
+  ['For what values of a will the roots of x^2 + ax + 4 = 0 be equal?', 'a = −4 or a = 4'],
+  ['Solve log_3(x) + log_3(x + 8) = 2', 'x = 1'],
+  ['Multiply each: 2x(x + 3), 4(x - 1)', '(a) 2x² + 6x; (b) 4x − 4'],
+  ['Solve using the inverse of a $2\\times 2$ matrix: x + y = 5; x - y = 1', 'x = 3, y = 2'],
+  ['Find the component form of $\\vec{v}$ with magnitude 4 and direction angle 60°', '⟨2, 2√3⟩'],
+])('answers what is requested: %s', (text, expected) => {
+  expect(getAnswerText(text)).toBe(expected);
+});
+
+it.each([
+  ['two blanks', '4 × __ = __ × 8'],
+  ['two blanks in a chain', '6 + 3 = __ + 2 = __'],
+  ['letters as coefficients', 'Combine like terms: px^n + qx^n'],
+  [
+    'a condition on the roots',
+    'Find the values of a for which all the roots of x^3 - 3x + a = 0 are real',
+  ],
+])('does not answer a request with %s', (_kind, text) => {
+  expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
+});
