@@ -34,7 +34,9 @@ it.each([
   ['Find the square root of 36 + 64', '10'],
   ['Find the square root of $\\frac{1}{4} + 6$', '5/2'],
   ['Find the square root of $4+2\\sqrt{3}$', '√3 + 1'],
-])('a requested root covers the whole sum: %s', (text, expected) => {
+  ['Find the square root of $25 x^2$', '5|x|'],
+  ['Find the square root of 1.21 × 10^4', '110'],
+])('a requested root covers the whole operand: %s', (text, expected) => {
   expect(getAnswerText(text)).toBe(expected);
 });
 

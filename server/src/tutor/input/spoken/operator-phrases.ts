@@ -111,8 +111,10 @@ const FURTHER_SQUARES = String.raw`(?:(?<=\^2) ?[-+] ?(?:${BRACKET_GROUP}|\d+)\^
 const BRACKETED_RADICAND = `${BRACKET_GROUP}(?:${EXPONENT}|${BRACKET_GROUP})+${FURTHER_SQUARES}`;
 const NUMERAL = String.raw`-?\d+(?:[./]\d+)?`;
 const NUMERAL_LIST = `${NUMERAL}(?:(?:,|,? and) ${NUMERAL})+`;
-/** A sum in symbols that ends the text. One that starts with a power of a letter has its own method. */
-const FINAL_SUM = String.raw`(?![a-z]\^)(?=.+[-+])(?:sqrt|(?![a-z]{3})[\w ^()/⁄√*+-]|\.(?=\d))+(?=[.?]?$)`;
+const WORD = String.raw`[a-z]{3}|\b(?:to|by|in|of|or|if|at|as|is|[cmk]m|ft)\b`;
+const MATH_CHARACTER = String.raw`sqrt|(?!${WORD})[\w ^()/⁄√*×·+-]|\.(?=\d)`;
+/** A sum or product that ends the text. A sum that starts with a power of a letter has its own method. */
+const FINAL_OPERAND = String.raw`(?![a-z]\^.*[-+])(?=.+[-+ ×·])(?:${MATH_CHARACTER})+(?=[.?]?$)`;
 
 /** Powers and roots whose operand is inside or before the phrase. */
 export const CIRCUMFIX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
@@ -129,7 +131,10 @@ export const CIRCUMFIX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     ),
     '$&s',
   ],
-  [new RegExp(`(?<=\\b(?:find|extract|determine) the ${ROOT_PHRASE} )${FINAL_SUM}`, 'gi'), '($&)'],
+  [
+    new RegExp(`(?<=\\b(?:find|extract|determine) the ${ROOT_PHRASE} )${FINAL_OPERAND}`, 'gi'),
+    '($&)',
+  ],
   [new RegExp(`(?<![\\w.^/]|\\d )${FRACTION}(?= ?${POWER_PHRASE})`, 'gi'), '($&)'],
   [/(?<![\w)] ?)-[\d./]+(?= ?的(?:平方|立方)(?![根和差]))/g, '($&)'],
   [/(?<=\d) por 100(?= de\b)/g, '%'],
