@@ -44,6 +44,7 @@ it.each([
   ['Convert y = x^2 + 4x + 1 from standard form to vertex form', 'y = (x + 2)² − 3'],
   ['Find log_b(√x/6) given log_b(x) ≈ 0.45, log_b(6) ≈ 0.5796', '−0.3546'],
   ['For what values of a will the roots of x^2 + ax + 4 = 0 be equal?', 'a = −4 or a = 4'],
+  ['Classify the equation and then state the solution: 2x = 8', 'x = 4 (a conditional equation)'],
   ['Solve log_3(x) + log_3(x + 8) = 2', 'x = 1'],
   ['Multiply each: 2x(x + 3), 4(x - 1)', '(a) 2x² + 6x; (b) 4x − 4'],
   ['Solve using the inverse of a $2\\times 2$ matrix: x + y = 5; x - y = 1', 'x = 3, y = 2'],
@@ -53,6 +54,10 @@ it.each([
 });
 
 it.each([
+  [
+    'a form and a value',
+    'Rewrite the sum as a product. Then evaluate numerically, rounded to four decimal places. sin(40°) + sin(10°)',
+  ],
   ['two blanks', '4 × __ = __ × 8'],
   ['two blanks in a chain', '6 + 3 = __ + 2 = __'],
   ['letters as coefficients', 'Combine like terms: px^n + qx^n'],

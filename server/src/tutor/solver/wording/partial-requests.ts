@@ -39,7 +39,7 @@ const FOLLOW_UP_OPERATION = [
 
 const FOLLOW_UP_OPERATIONS: Modifier[] = [
   [`[.,] (?:add|subtract|do the (?:addition|subtraction)) first(?<=[*×÷].*)${CLAUSE_END}`, ''],
-  [` and (?<!solv.*)(?:then |also )?${ASK} the (?:solution|root)s?${CLAUSE_END}`, ''],
+  [` and (?<!(?:solv|classif).*)(?:then |also )?${ASK} the (?:solution|root)s?${CLAUSE_END}`, ''],
   [
     `[.,] (?:and |then |now |also )+(?:${ASK} )?the [a-z]+ of (?:that|the ${ANSWER})${CLAUSE_END}`,
     '',

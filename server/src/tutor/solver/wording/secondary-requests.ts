@@ -43,6 +43,10 @@ const SHORTCUT = '(?:a shortcut|(?:distributive|associative|commutative) (?:prop
 const SHORTCUT_REQUEST = new RegExp(`^(?=.*${SHORTCUT})(?=.*calculate).*[.:] [^a-z=]+$`, 'i');
 /** When both equations are solved for one unknown, substitution is the comparison method. */
 const COMPARISON_REQUEST = /\bby (?:comparison|equali[sz]ation)(?!.*[:.] ([a-z]) ?=.*[,;] \1 ?=)/i;
+/** The rewritten form is a result of its own, so a lone number is half of the answer. */
+const FORM_AND_VALUE_REQUEST =
+  /\b(?:re)?write the (?:sum|difference|product) as\b.*\bthen (?:evaluate|approximate)/i;
+const MORE_THAN_NUMBER = /[^−\d./]/;
 const POINT_LIST = /^\(x, y\) = [^;]+$/;
 const WITHOUT_REMAINDER = /^[^/.R]+$/;
 
@@ -114,12 +118,15 @@ const SECONDARY_REQUESTS: [request: RegExp, complete: Completion][] = [
   [FORM_QUESTION, requireYesOrNo],
   [QUOTIENT_REQUEST, requireAnswer(WITHOUT_REMAINDER)],
   [SQUARE_REQUEST, requireAnswer(PRODUCT_OF_SQUARES)],
+  [FORM_AND_VALUE_REQUEST, requireAnswer(MORE_THAN_NUMBER)],
   [DENOMINATOR_REQUEST, addCommonDenominator],
   [/\bset.builder notation\b/i, writeAsSet(true)],
   [/\b(?:set notation|(?:solution|truth) set|as a set)\b/i, writeAsSet(false)],
   [SHORTCUT_REQUEST, noteUnlessShown(showsDistribution)],
   [COMPARISON_REQUEST, noteUnlessShown(() => false)],
   [/(?<!reverse )\bfoil\b/i, noteUnlessShown(hasTitleOf(EXPANSION_TEXT.multiplyEveryPair))],
+  // These requests are solved by substitution.
+  [/\b(?:solve|system)\b.*\b(?:comparison|equali[sz]ation)\b/i, noteUnlessShown(() => false)],
   [/\b(?:(?:box|grid) method|area model)/i, noteUnlessShown(hasDiagram('areaModel'))],
   [/\b(?:use|using|with) (?:a |the )?number line/i, noteUnlessShown(hasDiagram('numberLine'))],
   [
