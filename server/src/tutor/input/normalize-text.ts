@@ -1,5 +1,5 @@
 import type { Language } from '../learner';
-import { MathError } from '../math/math-error';
+import { runUnlessMathError } from '../math/math-error';
 import { assertNoIntroductoryDash, removeBullets } from './bullets';
 import { normalizeCharacters } from './characters';
 import { isSpanishText } from './detect-spanish';
@@ -56,10 +56,5 @@ export function normalizeText(text: string, language: Language): string {
 
 /** Like `normalizeText`, but returns null for an ambiguous number or malformed LaTeX. */
 export function tryNormalizeText(text: string, language: Language): string | null {
-  try {
-    return normalizeText(text, language);
-  } catch (error) {
-    if (error instanceof MathError) return null;
-    throw error;
-  }
+  return runUnlessMathError(() => normalizeText(text, language));
 }

@@ -1,6 +1,7 @@
+import { applyReplacements, type Replacement } from './replacements';
 import { getTextAfter, getTextBefore } from './text-context';
 
-const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+const OPERATOR_REPLACEMENTS: readonly Replacement[] = [
   [/<=>|<->/g, '↔'],
   [/-->|=>(?= ?\d* ?[A-Z])/g, '->'],
   [/<=|=</g, '≤'],
@@ -37,10 +38,7 @@ const OPERATOR_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
 
 /** Converts ASCII spellings of operators and blanks to their canonical symbols. */
 export function normalizeOperators(text: string): string {
-  return OPERATOR_REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+  return applyReplacements(text, OPERATOR_REPLACEMENTS);
 }
 
 const OPERAND_END = String.raw`[\d)\]]|[\d)][a-z]{1,2}`;

@@ -10,3 +10,13 @@ export class MathError extends Error {
     this.name = 'MathError';
   }
 }
+
+/** Returns the result of `run`, or null when it throws a `MathError` of any reason. */
+export function runUnlessMathError<Result>(run: () => Result): Result | null {
+  try {
+    return run();
+  } catch (error) {
+    if (error instanceof MathError) return null;
+    throw error;
+  }
+}

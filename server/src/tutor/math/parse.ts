@@ -1,6 +1,6 @@
 import { createRelation } from './builders';
 import type { Expression, Line, RelationOperator, Statement } from './expression';
-import { MathError } from './math-error';
+import { MathError, runUnlessMathError } from './math-error';
 import { CLOSING_BRACKETS } from './parse-operand';
 import { parseSum } from './parse-operators';
 import { isOrderOperator } from './relation-signs';
@@ -92,12 +92,7 @@ export function parseLine(text: string): Line {
 }
 
 export function tryParseLine(text: string): Line | null {
-  try {
-    return parseLine(text);
-  } catch (error) {
-    if (error instanceof MathError) return null;
-    throw error;
-  }
+  return runUnlessMathError(() => parseLine(text));
 }
 
 export function tryParseExpression(text: string): Expression | null {

@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import type { Expression, Line, Statement } from './expression';
+import { type CallNode, type Expression, type Line, type Statement } from './expression';
 
 export function isStatement(line: Line): line is Statement {
   return ['relation', 'between', 'and', 'or', 'truth'].includes(line.kind);
@@ -171,4 +171,8 @@ export function getFactors(expression: Expression): Expression[] {
 
 export function isNumber(expression: Expression, value: number): boolean {
   return expression.kind === 'number' && expression.value.equals(new Fraction(value));
+}
+
+export function isAbsoluteValue(node: Expression): node is CallNode & { name: 'abs' } {
+  return node.kind === 'call' && node.name === 'abs';
 }

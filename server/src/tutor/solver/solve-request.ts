@@ -1,6 +1,6 @@
 import type { Learner } from '../learner';
 import { formatTex } from '../math/format-tex';
-import { MathError } from '../math/math-error';
+import { runUnlessMathError } from '../math/math-error';
 import type { DraftSolution } from '../solution';
 import { AREAS, SCIENCE_AREAS } from './areas';
 import { assertDefined } from './core/assert-defined';
@@ -110,12 +110,9 @@ function solveInAnyWording(problem: Problem): DraftSolution | null {
 
 /** Returns the answer to the normalized `text`, or null when it is unsupported or invalid. */
 function tryGetAnswerText(text: string, learner: Learner): string | null {
-  try {
-    return solveInAnyWording(createProblem(text, learner))?.answer.text ?? null;
-  } catch (error) {
-    if (error instanceof MathError) return null;
-    throw error;
-  }
+  return runUnlessMathError(
+    () => solveInAnyWording(createProblem(text, learner))?.answer.text ?? null,
+  );
 }
 
 /**

@@ -1,3 +1,4 @@
+import { applyReplacements, type Replacement } from '../replacements';
 import { LatexReader } from './latex-reader';
 import { nameMarkedDigit } from './marked-digit';
 import { removeMathDelimiters } from './math-spans';
@@ -35,7 +36,7 @@ const SINGLE_CHARACTER_BASE =
 const AUGMENTED_COLUMN =
   /(\\end\{array\})\s*(?:\\right ?)?\|\s*(?:\\left ?\.\s*)?\\begin\{array\}\{\}([^&]*?)\\end\{array\}\s*(?:\\right ?)?[\])]/g;
 
-const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+const SOURCE_REPLACEMENTS: readonly Replacement[] = [
   [/(?<=\d)\\,(?=\d{3}(?!\d))/g, ''],
   [/\\not ?=/g, '≠'],
   [/\\(?:nearrow|uparrow) ?([^{}]+)(?=\})/g, '\\to $1^-'],
@@ -86,9 +87,6 @@ const SOURCE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
 export function convertLatex(text: string): string {
   const source = removeMathDelimiters(text.replace(ORDINAL_SUFFIX, '$1$2$3'));
   if (!LATEX_EVIDENCE.test(source)) return source;
-  const simplifiedSource = SOURCE_REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    nameMarkedDigit(source),
-  );
+  const simplifiedSource = applyReplacements(nameMarkedDigit(source), SOURCE_REPLACEMENTS);
   return new LatexReader(simplifiedSource).readUntil();
 }

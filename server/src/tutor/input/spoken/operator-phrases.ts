@@ -1,3 +1,4 @@
+import type { Replacement } from '../replacements';
 import { ENGLISH_ORDINALS } from './number-lexicon';
 
 /**
@@ -117,7 +118,7 @@ const MATH_CHARACTER = String.raw`sqrt|(?!${WORD})[\w ^()/⁄√*×·+-]|\.(?=\d
 const FINAL_OPERAND = String.raw`(?![a-z]\^.*[-+])(?=.+[-+ ×·])(?:${MATH_CHARACTER})+(?=[.?]?$)`;
 
 /** Powers and roots whose operand is inside or before the phrase. */
-export const CIRCUMFIX_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+export const CIRCUMFIX_REPLACEMENTS: readonly Replacement[] = [
   // The word applies to a whole fraction or signed number, and its symbol would not.
   [new RegExp(`(?<=${ROOT_PHRASE} )(?:${FRACTION}|${UNSPACED_CALCULATION})`, 'gi'), '($&)'],
   [new RegExp(`(?<=${ROOT_PHRASE} )${BRACKETED_RADICAND}`, 'gi'), '($&)'],

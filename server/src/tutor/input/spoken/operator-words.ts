@@ -1,3 +1,4 @@
+import { applyReplacements } from '../replacements';
 import { foldWord, getTextAfter, getTextBefore } from '../text-context';
 import { bracketChineseOperands } from './chinese-operands';
 import { CIRCUMFIX_REPLACEMENTS, OPERATOR_RULES, type OperatorRule } from './operator-phrases';
@@ -96,10 +97,7 @@ function getDisabledRules(text: string): Set<OperatorRule> {
 
 /** Converts operator words to symbols, only where they have the operands that they need. */
 export function convertOperatorWords(text: string): string {
-  const source = CIRCUMFIX_REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    bracketChineseOperands(text),
-  );
+  const source = applyReplacements(bracketChineseOperands(text), CIRCUMFIX_REPLACEMENTS);
   if (source.search(PHRASE) === -1) return source;
 
   const disabledRules = getDisabledRules(source);

@@ -12,6 +12,7 @@ import { computeExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { getExactRoot, isInteger, isNegative, isZero } from '../../math/rational';
 import type Fraction from 'fraction.js';
+import { isAbsoluteValue } from '../../math/tree';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import type { Rewrite, RuleContext, RuleSteps } from '../core/rewrite';
 import { removeSign } from './signs';
@@ -101,7 +102,7 @@ export function evaluateRoot(node: Expression): RuleSteps | null {
 }
 
 export function evaluateAbsoluteValue(node: Expression): RuleSteps | null {
-  const argument = node.kind === 'call' && node.name === 'abs' ? readNumeral(node.argument) : null;
+  const argument = isAbsoluteValue(node) ? readNumeral(node.argument) : null;
   if (!argument) return null;
   const result = removeSign(argument.node);
   return [

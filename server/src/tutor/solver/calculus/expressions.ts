@@ -8,13 +8,7 @@ import {
   createQuotient,
   createRational,
 } from '../../math/builders';
-import type {
-  CallNode,
-  DerivativeNode,
-  Expression,
-  IntegralNode,
-  QuotientNode,
-} from '../../math/expression';
+import type { DerivativeNode, Expression, IntegralNode, QuotientNode } from '../../math/expression';
 import { tryParseExpression } from '../../math/parse';
 import {
   containsNode,
@@ -140,10 +134,6 @@ export function compileFormula(text: string): Formula {
       if (node.kind !== 'variable') return null;
       return node.name === 'x' ? x : a;
     });
-}
-
-export function isAbsoluteValue(node: Expression): node is CallNode & { name: 'abs' } {
-  return node.kind === 'call' && node.name === 'abs';
 }
 
 export function readQuotient(node: Expression): QuotientNode | null {

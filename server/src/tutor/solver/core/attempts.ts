@@ -1,4 +1,4 @@
-import { MathError } from '../../math/math-error';
+import { MathError, runUnlessMathError } from '../../math/math-error';
 import type { DraftSolution } from '../../solution';
 import { runUnlessUnsupported } from './template';
 
@@ -29,12 +29,5 @@ export function solveFirstText(texts: string[], solve: TextSolver): DraftSolutio
 
 /** Wraps `solve` for derived texts, whose faults say nothing about the learner's input. */
 export function ignoreInputErrors(solve: TextSolver): TextSolver {
-  return (text) => {
-    try {
-      return solve(text);
-    } catch (error) {
-      if (error instanceof MathError) return null;
-      throw error;
-    }
-  };
+  return (text) => runUnlessMathError(() => solve(text));
 }

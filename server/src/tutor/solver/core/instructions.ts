@@ -70,7 +70,7 @@ export const ADD = createInstruction(
   `add, sum, sums, addition, suma, sume, sumar, 加法, जोड़िए, जोड़ो, योग, योगफल,
    additions, adding`,
 );
-export const SUBTRACT = createInstruction(
+const SUBTRACT = createInstruction(
   `subtract, difference, differences, subtraction, resta, reste, restar, diferencia, 减法, घटाइए, घटाओ, अंतर,
    subtractions, subtracting`,
 );

@@ -1,5 +1,4 @@
-import { CONNECTIVES, NEUTRAL_INSTRUCTIONS } from './instructions';
-import { createInstruction, foldAccents, PhraseTrimmer } from './phrases';
+import { foldAccents, type PhraseTrimmer } from './phrases';
 import type { Captures } from './template';
 
 const GAP = '¦';
@@ -8,11 +7,6 @@ const GAP = '¦';
 export function compileClause(...alternatives: string[]): RegExp {
   const boundary = '(?:(?<![a-z])|(?![a-z]))';
   return new RegExp(`${boundary}(?:${foldAccents(alternatives.join('|'))})${boundary}`, 'i');
-}
-
-/** Creates a trimmer for the neutral phrases and the comma-separated `phrases`. */
-export function createFillerTrimmer(phrases: string): PhraseTrimmer {
-  return new PhraseTrimmer([...NEUTRAL_INSTRUCTIONS, CONNECTIVES, createInstruction(phrases)]);
 }
 
 /**
@@ -31,11 +25,15 @@ export class RequestText {
     return { ...match.groups };
   }
 
+  /** Removes every match of `pattern` and returns the named groups of each. */
+  takeAllClauses(pattern: RegExp): Captures[] {
+    const clause = this.takeClause(pattern);
+    return clause ? [clause, ...this.takeAllClauses(pattern)] : [];
+  }
+
   /** Removes every match of `pattern`, and returns whether there was one. */
   takeClauses(pattern: RegExp): boolean {
-    const hasMatch = this.takeClause(pattern) !== null;
-    if (hasMatch) this.takeClauses(pattern);
-    return hasMatch;
+    return this.takeAllClauses(pattern).length > 0;
   }
 
   /**

@@ -1,8 +1,8 @@
 import { RADICAL_EQUATION_TEXT } from '../../locales/equations/radicals';
 import { ROOT_TEXT } from '../../locales/equations/roots';
 import { createEquation, createOpposite } from '../../math/builders';
-import type { CallNode, Expression, Relation } from '../../math/expression';
-import { containsVariable, isNumber } from '../../math/tree';
+import type { Expression, Relation } from '../../math/expression';
+import { containsVariable, isAbsoluteValue, isNumber } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { assertSupported } from '../core/assert-supported';
 import { getIrrationalParts } from '../core/inspect-line';
@@ -11,10 +11,6 @@ import { createTerm, splitTerm } from '../core/term';
 import { concludeImpossible } from './common-steps';
 import { isolateIrrationalTerm } from './radical-equations';
 import { continueWith, solveCases, type EquationContext } from './strategy';
-
-export function isAbsoluteValue(node: Expression): node is CallNode & { name: 'abs' } {
-  return node.kind === 'call' && node.name === 'abs';
-}
 
 export function solveAbsoluteValueEquation(
   equation: Relation,

@@ -37,6 +37,7 @@ import { readNumeral } from '../core/numeral';
 import { isSolvedFor } from '../core/statements';
 import { createTerm, splitTerm } from '../core/term';
 import { getRelation, swapSides } from '../linear/inverse-operations';
+import { isEvenRootOrPower } from '../radicals/radicand';
 import { createForm } from '../symbolic/create-form';
 import { factorBrackets, isWrittenAlike, simplifyExpression } from '../symbolic/simplify';
 import { writeForm } from '../symbolic/write-form';
@@ -145,11 +146,9 @@ function undoPower(derivation: Derivation, { base, exponent }: PowerNode, variab
   });
 }
 
-/** Undoes the outermost operation of the left side, which holds the only occurrence of `variable`. */
 /** Tests for even roots, even powers and numbers, and for their sums, products and quotients. */
 function isNeverNegative(node: Expression): boolean {
-  if (node.kind === 'root') return node.index % 2 === 0;
-  if (node.kind === 'power') return readNumeral(node.exponent)?.value.divisible(2) === true;
+  if (isEvenRootOrPower(node)) return true;
   return (
     ['number', 'sum', 'product', 'quotient'].includes(node.kind) &&
     getChildren(node).every(isNeverNegative)
@@ -160,6 +159,7 @@ function isNeverPositive(node: Expression): boolean {
   return getTerms(node).every((term) => term.kind === 'negation' && isNeverNegative(term.operand));
 }
 
+/** Undoes the outermost operation of the left side, which holds the only occurrence of `variable`. */
 function undoOperation(derivation: Derivation, variable: string): void {
   const { left, right } = getRelation(derivation);
   const otherTerm = getTerms(left).find((term) => !containsVariable(term, variable));

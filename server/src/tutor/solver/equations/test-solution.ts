@@ -86,7 +86,7 @@ function assignCoordinates(coordinates: Expression[], statement: Statement): Ass
 }
 
 /** Reads the polynomial in "Is 3 a zero of x² - 9?" as an equation with 0. */
-function equateToZero(request: SolvingRequest): SolvingRequest {
+function equateFunctionsToZero(request: SolvingRequest): SolvingRequest {
   return new ProseRequest(
     request.tokens.map((token) => {
       const body =
@@ -209,7 +209,7 @@ export function testSolutions(problem: Problem): MethodResult | null {
   )
     return null;
   const { statement, candidates = [] } =
-    readSolutionTest(ZERO_TEST.test(sourceText) ? equateToZero(request) : request) ?? {};
+    readSolutionTest(ZERO_TEST.test(sourceText) ? equateFunctionsToZero(request) : request) ?? {};
   if (!statement) return null;
 
   const derivation = new Derivation(learner, statement);

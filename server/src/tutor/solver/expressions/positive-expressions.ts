@@ -5,6 +5,7 @@ import {
   containsVariable,
   getChildren,
   getNodes,
+  isAbsoluteValue,
   replaceNodes,
 } from '../../math/tree';
 import { assertSupported } from '../core/assert-supported';
@@ -20,7 +21,7 @@ const POSITIVE_EXPRESSIONS =
   /\b(?:expressions|quantities|bases) (?:are|represent) (?:positive|non-?negative)|raising negative/i;
 
 export function isVariableMagnitude(node: Expression): boolean {
-  return node.kind === 'call' && node.name === 'abs' && containsVariable(node);
+  return isAbsoluteValue(node) && containsVariable(node);
 }
 
 /** Tests that `start` shows `operand`, or its square in descending order, and so fixes its sign. */

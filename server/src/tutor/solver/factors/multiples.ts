@@ -9,6 +9,7 @@ import {
   createNumbersAnswer,
   createRange,
   formatNumbersTex,
+  NUMBER_LIST,
   parseWholeNumber,
   parseWholeNumbers,
 } from './primes';
@@ -24,7 +25,6 @@ const BOUNDS = `(?:(?:that|which) (?:are|lie) )?(?:${[
   '(?:between|greater than) {lower} (?:and|(?:and|but) less than) {end}',
   '(?:from {first} (?:to|through)|up to(?: and including)?|through) {last}',
 ].join('|')})`;
-const NUMBERS = String.raw`(?<numbers>(?:[\d,\s和与]|और)+?)`;
 
 /** Returns the first and the last factor by which `base` is to be multiplied. */
 function readMultiplierRange(captures: Captures, base: number): [first: number, last: number] {
@@ -46,8 +46,8 @@ export const MULTIPLES_METHOD = createTemplateMethod(
     `${LIST}${MULTIPLES} ${BOUNDS} ${OF_NUMBERS}`,
     `${LIST}(?<ordinal>${ORDINAL_SOURCE}) (?<common>common )?multiple ${OF_NUMBERS}`,
     '(?:escribe los )?(?:primeros {count} )?multiplos (?<common>comunes )?de {numbers}',
-    `(?:写出)?${NUMBERS}的前{count}个(?<common>公)?倍数`,
-    `${NUMBERS} के पहले {count} (?<common>सार्व )?गुणज(?: लिखिए)?`,
+    `(?:写出)?${NUMBER_LIST}的前{count}个(?<common>公)?倍数`,
+    `${NUMBER_LIST} के पहले {count} (?<common>सार्व )?गुणज(?: लिखिए)?`,
   ],
   (captures, { learner }) => {
     const numbers = parseWholeNumbers(captures.numbers);

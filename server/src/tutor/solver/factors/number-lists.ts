@@ -13,6 +13,7 @@ import {
   formatNumbersTex,
   getDivisors,
   getPrimeFactors,
+  NUMBER_LIST,
   parseWholeNumber,
   parseWholeNumbers,
 } from './primes';
@@ -22,7 +23,6 @@ const MAX_SIEVED_NUMBER = 1000;
 
 const LIST = '(?:(?:list|write(?: down)?|name|what are) )?(?:all )?(?:the )?';
 const COPRIME = '(?<coprime>co-?primes?|relatively prime)(?: numbers)?(?: or not)?';
-const NUMBERS = String.raw`(?<numbers>(?:[\d,\s和与]|और)+?)`;
 
 function createListResult(
   derivation: Derivation,
@@ -49,8 +49,8 @@ const COMMON_FACTORS_METHOD = createTemplateMethod(
     `(?:are|whether|if) {numbers} (?:are )?${COPRIME}`,
     String.raw`(?:(?:whether|if) )?(?:is|are) ${COPRIME}\?? {numbers}`,
     'divisores comunes de {numbers}',
-    `(?:写出)?${NUMBERS}的(?:所有)?公因数`,
-    `${NUMBERS} के सार्व गुणनखंड(?: लिखिए)?`,
+    `(?:写出)?${NUMBER_LIST}的(?:所有)?公因数`,
+    `${NUMBER_LIST} के सार्व गुणनखंड(?: लिखिए)?`,
   ],
   (captures, { learner }) => {
     const numbers = parseWholeNumbers(captures.numbers);

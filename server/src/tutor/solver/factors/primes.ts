@@ -8,6 +8,9 @@ import { readNumberList } from '../core/number-list';
 
 const MAX_WHOLE_NUMBER = 1e9;
 
+/** Regular-expression source for a list whose numbers a Chinese or Hindi "and" may join. */
+export const NUMBER_LIST = String.raw`(?<numbers>(?:[\d,\s和与]|और)+?)`;
+
 /** Reads a list of positive integers. Throws an `unsupported` MathError for any other text. */
 export function parseWholeNumbers(text: string | undefined): number[] {
   const numerals = readNumberList(text);

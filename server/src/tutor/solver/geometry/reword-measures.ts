@@ -1,3 +1,5 @@
+import { applyReplacements, type Replacement } from '../../input/replacements';
+
 const LINEAR_MEASURE = 'parallel side|side|edge|leg|hypotenuse|base|diagonal|radius|diameter';
 const NAMED_MEASURE =
   'length|width|breadth|base|(?:slant )?height|altitude|radius|diameter|area|perimeter';
@@ -11,10 +13,8 @@ const ADJECTIVE_MEASURES: Record<string, string> = {
   across: 'diameter',
 };
 
-type Rewording = [pattern: RegExp, replacement: string];
-
 /** Remove or shorten words that stand between a name and its number. */
-const DESCRIPTIONS: Rewording[] = [
+const DESCRIPTIONS: Replacement[] = [
   // "base has area #"
   [/\bbase has (?:an )?area/, 'base area'],
   // "a right triangle ... its 2 shorter sides ... the longest side"
@@ -112,7 +112,7 @@ const DESCRIPTIONS: Rewording[] = [
 ];
 
 /** In "side length" and "the length of the leg", the length is not a measure of its own. */
-const LENGTH_WORDS: Rewording[] = [
+const LENGTH_WORDS: Replacement[] = [
   [
     new RegExp(
       `lengths? of (?=(?:(?:the|each|its|an?|one|1|of|other|third|missing) )*(?:${LINEAR_MEASURE}))`,
@@ -128,7 +128,7 @@ const LENGTH_WORDS: Rewording[] = [
 ];
 
 /** Move a name that follows its number, or add the name that "by" implies. */
-const NAMES_AFTER_NUMBERS: Rewording[] = [
+const NAMES_AFTER_NUMBERS: Replacement[] = [
   [
     new RegExp(
       `(?<=\\ban? )#\\.? (${LINEAR_MEASURE})|#\\.? (${LINEAR_MEASURE})(?= (?:circle|sphere|square|cube))`,
@@ -137,7 +137,7 @@ const NAMES_AFTER_NUMBERS: Rewording[] = [
     '$1$2 #',
   ],
   [/#\.? (?:on|per) (?:each |a |all )?(side|edge)s?/g, '$1 #'],
-  ...Object.entries(ADJECTIVE_MEASURES).map(([adjective, measure]): Rewording => [
+  ...Object.entries(ADJECTIVE_MEASURES).map(([adjective, measure]): Replacement => [
     new RegExp(String.raw`#\.? ${adjective}`, 'g'),
     `${measure} #`,
   ]),
@@ -152,8 +152,5 @@ const NAMES_AFTER_NUMBERS: Rewording[] = [
 
 /** Rewrites the other ways to attach a name to a number, marked "#", into "name #". */
 export function putNamesFirst(text: string): string {
-  return [...DESCRIPTIONS, ...LENGTH_WORDS, ...NAMES_AFTER_NUMBERS].reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+  return applyReplacements(text, [...DESCRIPTIONS, ...LENGTH_WORDS, ...NAMES_AFTER_NUMBERS]);
 }

@@ -6,6 +6,7 @@ import type { Expression, Relation } from '../../math/expression';
 import {
   containsVariable,
   getTerms,
+  isAbsoluteValue,
   isNumber,
   replaceNodes,
   substituteVariable,
@@ -14,7 +15,6 @@ import { getResidual } from '../../verifier/line-features';
 import { requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
 import { getIrrationalParts } from '../core/inspect-line';
-import { isAbsoluteValue } from '../equations/absolute-value-equations';
 import { sortRoots } from '../equations/check-roots';
 import { readDifference, readLinear, requirePolynomial } from '../equations/standard-form';
 import { getRelation } from '../linear/inverse-operations';

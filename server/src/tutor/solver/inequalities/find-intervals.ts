@@ -12,7 +12,14 @@ import type { Between, Expression, Junction, Relation } from '../../math/express
 import { formatText } from '../../math/format-text';
 import { MathError } from '../../math/math-error';
 import { isNegative } from '../../math/rational';
-import { containsNode, containsVariable, getTerms, isNumber, mapChildren } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getTerms,
+  isAbsoluteValue,
+  isNumber,
+  mapChildren,
+} from '../../math/tree';
 import { REVERSED_OPERATORS } from '../../verifier/compare-residuals';
 import { removeSign } from '../arithmetic/signs';
 import { assertSupported, requireValue } from '../core/assert-supported';
@@ -22,7 +29,6 @@ import { readNumeral } from '../core/numeral';
 import { applyRules } from '../core/rewrite';
 import { isSolvedFor } from '../core/statements';
 import { splitTerm } from '../core/term';
-import { isAbsoluteValue } from '../equations/absolute-value-equations';
 import { startCase } from '../equations/common-steps';
 import { isolateIrrationalTerm } from '../equations/radical-equations';
 import { readDifference, requirePolynomial } from '../equations/standard-form';
@@ -91,7 +97,7 @@ function solveAbsoluteValue(derivation: Derivation, variable: string): Interval[
   const { left, right: value } = relation;
   const operator = getOrderOperator(relation);
   const inside = requireValue(
-    left.kind === 'call' && left.name === 'abs' ? left.argument : null,
+    isAbsoluteValue(left) ? left.argument : null,
     'an isolated absolute value',
   );
   const isWithin = '<≤'.includes(operator);

@@ -9,6 +9,7 @@ import {
   containsVariable,
   getNodes,
   getVariables,
+  isAbsoluteValue,
   substituteVariable,
 } from '../../math/tree';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
@@ -16,7 +17,6 @@ import { verifyStep } from '../../verifier/verify-step';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createTableDiagram } from '../core/table-diagram';
-import { isAbsoluteValue } from '../equations/absolute-value-equations';
 import { sortRoots } from '../equations/check-roots';
 import { addPointListStep } from '../equations/common-steps';
 import { findCandidateRoots } from '../equations/find-roots';

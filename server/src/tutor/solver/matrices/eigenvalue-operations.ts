@@ -6,11 +6,11 @@ import type { Expression, Line } from '../../math/expression';
 import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
-import { containsNode } from '../../math/tree';
 import type { Answer } from '../core/answers';
 import { assertSupported } from '../core/assert-supported';
 import { createLineAnswer } from '../core/draft-solution';
 import { joinAnswers } from '../core/join-answers';
+import { containsImaginaryUnit } from '../radicals/radicand';
 import { createArrayAnswer, createTextAnswer } from './answers';
 import { requireRational, requireRationalCells, writeCells } from './cells';
 import { LAMBDA, addCharacteristicSteps, addExpansionStep } from './characteristic-polynomial';
@@ -63,9 +63,7 @@ function answerEigenvalues(cells: Cells, context: TaskContext): Answer | null {
     ? [...request.literals.values()].find(isVector)
     : undefined;
   if (!vector) {
-    const isComplex = findEigenvalues(derivation, matrix).some((eigenvalue) =>
-      containsNode(eigenvalue, (node) => node.kind === 'constant' && node.name === 'i'),
-    );
+    const isComplex = findEigenvalues(derivation, matrix).some(containsImaginaryUnit);
     return isComplex && /real eigen/i.test(problem.text) ? null : createScalarAnswer(context);
   }
   const eigenvalue = findEigenvalueOfVector(

@@ -79,9 +79,10 @@ function getMultiplicity(coefficients: Fraction[], root: Fraction): number {
 /** Returns the algebraic multiplicity of each of the distinct `eigenvalues` of `matrix`. */
 export function countMultiplicities(matrix: Matrix, eigenvalues: Expression[]): number[] {
   const polynomial = readPolynomial(writeDeterminant(subtractLambda(matrix))) ?? [];
+  const coefficients = getCoefficients(polynomial) ?? [];
   const counts = eigenvalues.map((eigenvalue) => {
     const root = getExactValue(eigenvalue);
-    return root ? getMultiplicity(getCoefficients(polynomial) ?? [], root) : 1;
+    return root ? getMultiplicity(coefficients, root) : 1;
   });
   assertSupported(
     counts.reduce((sum, count) => sum + count, 0) === matrix.length,

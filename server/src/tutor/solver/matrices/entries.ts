@@ -2,6 +2,7 @@ import { MATRIX_PROPERTY_TEXT } from '../../locales/matrices/properties';
 import { formatAscii } from '../../math/format-ascii';
 import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
+import { parseOrdinal } from '../arithmetic/ordinals';
 import type { Answer } from '../core/answers';
 import { assertSupported } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
@@ -12,8 +13,7 @@ import { formatMatrixTex, getColumnCount, getEntry, type Cells } from './matrix'
 /** Rows and columns count from 1. */
 export type EntryPosition = [row: number, column: number];
 
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
-const INDEX = `([1-6]|${ORDINALS.join('|')})`;
+const INDEX = '([1-6]|first|second|third|fourth|fifth)';
 const ENTRY = '(?:entry|element)';
 /** "The (1, 2)-entry", "the entry in row 1, column 2" and "the entry in the first row and second column". */
 const POSITION = new RegExp(
@@ -30,10 +30,6 @@ const SUBSCRIPTED_ENTRY = new RegExp(
   'g',
 );
 
-function readIndex(text: string): number {
-  return ORDINALS.indexOf(text.toLowerCase()) + 1 || Number(text);
-}
-
 /** Replaces each named position in `text` with the word "entry". */
 export function takeEntryPositions(text: string): {
   remainder: string;
@@ -41,7 +37,7 @@ export function takeEntryPositions(text: string): {
 } {
   const positions = [...text.matchAll(POSITION)].map(([, ...captures]): EntryPosition => {
     const [row = '', column = ''] = captures.filter(Boolean);
-    return [readIndex(row), readIndex(column)];
+    return [parseOrdinal(row), parseOrdinal(column)];
   });
   const remainder = text
     .replace(POSITION, 'entry')

@@ -3,6 +3,7 @@ import { createDifference, createPower, createQuotient, createRational } from '.
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, PowerNode, ProductNode } from '../../math/expression';
 import { MathError } from '../../math/math-error';
+import { isAbsoluteValue } from '../../math/tree';
 import { requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { createOperation } from '../core/facts';
@@ -215,7 +216,7 @@ export function evaluateArrays(node: Expression, context: EvaluationContext): Va
     );
     return combineScalars(context.derivation, parts, (top, bottom) => createQuotient(top, bottom));
   }
-  if (node.kind === 'call' && node.name === 'abs') return evaluateBars(node.argument, context);
+  if (isAbsoluteValue(node)) return evaluateBars(node.argument, context);
   if (node.kind === 'sum') return evaluateSum(node.terms, context);
   if (node.kind === 'product') return evaluateProduct(node, context);
   if (node.kind === 'power') return evaluatePower(node, context);

@@ -6,6 +6,7 @@ import { formatTex } from '../../math/format-tex';
 import { formatText } from '../../math/format-text';
 import { isZero } from '../../math/rational';
 import { containsVariable } from '../../math/tree';
+import { parseOrdinal } from '../arithmetic/ordinals';
 import { createYesNoAnswer, getCurrentExpression, type Answer } from '../core/answers';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
@@ -103,9 +104,7 @@ function answerInverse(matrix: Cells, { derivation, request: { method } }: TaskC
 function readExpansionLine(text: string, matrix: Cells): ExpansionLine | undefined {
   const [match, ordinal, ordinalColumn, numberedColumn, number] = EXPANSION_LINE.exec(text) ?? [];
   if (!match) return undefined;
-  const index = ordinal
-    ? ['first', 'second', 'third', 'fourth'].indexOf(ordinal.toLowerCase())
-    : Number(number) - 1;
+  const index = parseOrdinal(ordinal ?? number ?? '') - 1;
   assertSupported(index < matrix.length, 'a row or a column of the matrix');
   return { isColumn: Boolean(ordinalColumn ?? numberedColumn), index };
 }

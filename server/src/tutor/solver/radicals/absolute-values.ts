@@ -8,18 +8,19 @@ import {
 } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
-import { containsVariable, getTerms } from '../../math/tree';
+import { containsVariable, getTerms, isAbsoluteValue } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
 import { readNumeral } from '../core/numeral';
 import type { RuleSteps } from '../core/rewrite';
 import { createTerm, splitTerm } from '../core/term';
+import { isEvenRootOrPower } from './radicand';
 
 /** A smaller value may be 0 with a rounding error. */
 const MIN_DECIDED_MAGNITUDE = 1e-9;
 
 /** |x|² becomes x². */
 export function removeBarsOfEvenPower(node: Expression): RuleSteps | null {
-  if (node.kind !== 'power' || node.base.kind !== 'call' || node.base.name !== 'abs') return null;
+  if (node.kind !== 'power' || !isAbsoluteValue(node.base)) return null;
   const exponent = readNumeral(node.exponent);
   if (exponent?.form !== 'integer' || exponent.numerator % 2n !== 0n) return null;
   return [
@@ -29,15 +30,14 @@ export function removeBarsOfEvenPower(node: Expression): RuleSteps | null {
 
 /** |-3x| becomes 3|x|, and |√x| becomes √x. */
 export function splitMagnitude(node: Expression): RuleSteps | null {
-  if (node.kind !== 'call' || node.name !== 'abs' || !containsVariable(node)) return null;
+  if (!isAbsoluteValue(node) || !containsVariable(node)) return null;
   const { coefficient, factors } = splitTerm(node.argument);
-  const isNeverNegative = (factor: Expression): boolean =>
-    factor.kind === 'root'
-      ? factor.index % 2 === 0
-      : factor.kind === 'power' && readNumeral(factor.exponent)?.value.divisible(2) === true;
-  const outsideTerm = { coefficient: coefficient.abs(), factors: factors.filter(isNeverNegative) };
+  const outsideTerm = {
+    coefficient: coefficient.abs(),
+    factors: factors.filter(isEvenRootOrPower),
+  };
   if (coefficient.equals(1) && outsideTerm.factors.length === 0) return null;
-  const inside = factors.filter((factor) => !isNeverNegative(factor));
+  const inside = factors.filter((factor) => !isEvenRootOrPower(factor));
   const barred = inside.length > 0 ? [createCall('abs', createProduct(inside))] : [];
   const result = createTerm({ ...outsideTerm, factors: [...outsideTerm.factors, ...barred] });
   return [
@@ -52,7 +52,7 @@ function compareSigns(first: Expression, second: Expression): number {
 
 /** |3 - π| becomes π - 3, and |√2 - 1| becomes √2 - 1. */
 export function removeBarsOfConstant(node: Expression): RuleSteps | null {
-  if (node.kind !== 'call' || node.name !== 'abs' || containsVariable(node)) return null;
+  if (!isAbsoluteValue(node) || containsVariable(node)) return null;
   const operand = node.argument;
   const value = evaluateNumeric(operand);
   if (getExactValue(operand) || !(Math.abs(value) > MIN_DECIDED_MAGNITUDE)) return null;

@@ -103,6 +103,11 @@ export function isRoot(node: Expression): node is RootNode {
   return node.kind === 'root';
 }
 
+export function isEvenRootOrPower(node: Expression): boolean {
+  if (node.kind === 'root') return node.index % 2 === 0;
+  return node.kind === 'power' && readNumeral(node.exponent)?.value.divisible(2) === true;
+}
+
 export function containsRoot(node: Expression): boolean {
   return containsNode(node, isRoot);
 }

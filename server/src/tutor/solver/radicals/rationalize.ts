@@ -13,7 +13,7 @@ import {
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
 import { isInteger, isNegative, isZero } from '../../math/rational';
-import { containsVariable, getTerms, isNumber } from '../../math/tree';
+import { containsVariable, getTerms, isAbsoluteValue, isNumber } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { copySign, removeSign } from '../arithmetic/signs';
 import { readNumeral } from '../core/numeral';
@@ -47,7 +47,7 @@ function multiplyBoth(
 }
 
 function isPolynomialPower({ base }: IntegerPower): boolean {
-  const operand = base.kind === 'call' && base.name === 'abs' ? base.argument : base;
+  const operand = isAbsoluteValue(base) ? base.argument : base;
   return operand.kind === 'constant' || readPolynomial(operand) !== null;
 }
 

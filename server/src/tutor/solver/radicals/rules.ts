@@ -1,4 +1,5 @@
 import type { Expression } from '../../math/expression';
+import { isAbsoluteValue } from '../../math/tree';
 import { evaluateRoot } from '../arithmetic/powers';
 import type { Rule } from '../core/rewrite';
 import { ALGEBRA_RULES } from '../polynomials/rules';
@@ -38,7 +39,7 @@ import {
 
 /** Tests for π, e and absolute values, which are never negative. */
 export function isAlwaysNonNegative(base: Expression): boolean {
-  return base.kind === 'constant' ? base.name !== 'i' : base.kind === 'call' && base.name === 'abs';
+  return base.kind === 'constant' ? base.name !== 'i' : isAbsoluteValue(base);
 }
 
 /** `ALGEBRA_RULES` with real radicals simplified and denominators rationalized. */

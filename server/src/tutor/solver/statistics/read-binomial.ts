@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import { applyReplacements, type Replacement } from '../../input/replacements';
 import { isInteger } from '../../math/rational';
 import { NUMERAL_SOURCE } from '../core/number-list';
 import { createPhraseReader } from '../core/phrase-method';
@@ -39,7 +40,7 @@ const COUNT_VARIABLE =
   /[Ll]et ([A-OQ-Z]) (?:be|represent|denote) the number of (heads|tails|successes)[a-z ]*(\..*)/;
 const NAMED_VARIABLE = /\b([A-OQ-Z])(?= ?[~∼]| (?:be|is|has|follows) (?:an? )?binomial)/;
 /** Other notations and wordings, with the form that the patterns below read. */
-const NOTATIONS: [RegExp, string][] = [
+const NOTATIONS: readonly Replacement[] = [
   [DISTRIBUTION, 'binomial n = $1, p = $2'],
   [
     new RegExp(String.raw`\bb\((\d+); ?(\d+), ?(${NUMERAL_SOURCE})\)`, 'i'),
@@ -133,9 +134,9 @@ function standardizeNotation(text: string): string {
     COUNT_VARIABLE,
     (_match, name: string, side: string, rest: string) => side + renameVariable(rest, name),
   );
-  return NOTATIONS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+  return applyReplacements(
     renameVariable(described, NAMED_VARIABLE.exec(described)?.[1] ?? 'X'),
+    NOTATIONS,
   );
 }
 

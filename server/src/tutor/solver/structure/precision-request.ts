@@ -2,6 +2,7 @@
  * Reads every clause that is made only of words about precision, so that one grammar covers
  * "accurate to 3 places" and "Give the exact answer as well as an approximation to the nearest tenth".
  */
+import { applyReplacements, type Replacement } from '../../input/replacements';
 import { readPlaceName } from '../core/rounding-request';
 
 const PLACE_NAME =
@@ -53,7 +54,7 @@ const REFUSAL = /\bnot (?!exact|possible)/i;
 const PRECISION_EVIDENCE =
   /exact|decimal|place|nearest|within|sig|form|terms|≈|\d [ds]\.? ?[pf]\b/i;
 /** Wordings that are not clauses of their own, and the clauses that say the same. */
-const REWORDINGS: [RegExp, string][] = [
+const REWORDINGS: readonly Replacement[] = [
   [/(\d)[- ]decimal(?:[- ]place)? (approximation|estimate)s?/i, '$2 to $1 decimal places'],
   [/(?<=\d decimal(?: place)?) (?:accuracy|precision)/i, ''],
   [/to within (0\.0*1)\b/i, 'to the nearest $1'],
@@ -98,10 +99,7 @@ function tidyPunctuation(text: string): string {
 
 export function readPrecisionRequest(request: string): PrecisionRequest | null {
   if (!PRECISION_EVIDENCE.test(request)) return null;
-  const text = REWORDINGS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    request,
-  );
+  const text = applyReplacements(request, REWORDINGS);
   const precisions = text.match(PRECISION_PATTERN) ?? [];
   const needsExactAnswer = EXACT_PATTERN.test(text);
   if (precisions.length > 1 || (precisions.length === 0 && !needsExactAnswer)) return null;

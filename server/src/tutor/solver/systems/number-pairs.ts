@@ -1,3 +1,4 @@
+import { applyReplacements, type Replacement } from '../../input/replacements';
 import { NUMBER_PROBLEM_TEXT } from '../../locales/equations/number-problems';
 import type { Junction } from '../../math/expression';
 import { getVariables } from '../../math/tree';
@@ -11,7 +12,7 @@ const PAIR = '(?:the )?(?:same )?(?:2 numbers?|numbers)';
 const OPERATION = '(sum|difference|product)';
 
 /** Each wording of the two numbers, and the phrase in x and y that replaces it. */
-const REPLACEMENTS: [RegExp, string][] = [
+const REPLACEMENTS: readonly Replacement[] = [
   [
     new RegExp(`^(?:find )?2 numbers (?:whose|have a|with a) ${OPERATION} (?:is|of)`),
     'their $1 is',
@@ -32,10 +33,7 @@ export function findNumberPair(problem: Problem): MethodResult | null {
   if (!PAIR_WORD.test(problem.sourceText)) return null;
   const story = readNumberStory(problem);
   if (/(?<![a-z])[b-z](?![a-z])/.test(story)) return null;
-  const sentences = REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    story,
-  ).split(/\. |,? and (?=x is)/);
+  const sentences = applyReplacements(story, REPLACEMENTS).split(/\. |,? and (?=x is)/);
   const parts = sentences.map(readSentence);
   if (parts.length !== 2 || !parts.every(isEquation)) return null;
   const system: Junction = { kind: 'and', parts };

@@ -7,14 +7,13 @@ import {
   createQuotient,
 } from '../../../math/builders';
 import type { Expression, FunctionName } from '../../../math/expression';
-import { containsVariable, isNumber } from '../../../math/tree';
+import { containsVariable, isAbsoluteValue, isNumber } from '../../../math/tree';
 import { simplifyExpression } from '../../symbolic/simplify';
 import {
   ONE,
   compileFormula,
   createMultiple,
   createNaturalLogarithm,
-  isAbsoluteValue,
   isEulerNumber,
   type Formula,
 } from '../expressions';

@@ -64,17 +64,12 @@ const DERIVATIVE_AS_FIRST_PART = /derivative.* (?:and|then) /i;
 /** Other tangents than the one at a point may pass through that point. */
 const LINE_THROUGH_POINT = /(?:through|from) (?:the )?(?:point|origin|\()/i;
 
-function takeAll(request: RequestText, pattern: RegExp): Captures[] {
-  const clause = request.takeClause(pattern);
-  return clause ? [clause, ...takeAll(request, pattern)] : [];
-}
-
 /** Takes "second", "25th" or "first 3". */
 function takeOrders(request: RequestText): number[] {
   const count = Number(request.takeClause(FIRST_ORDERS)?.count ?? 0);
   return [
     ...Array.from({ length: count }, (_item, index) => index + 1),
-    ...takeAll(request, NUMBERED_ORDER).map(({ order }) => Number(order)),
+    ...request.takeAllClauses(NUMBERED_ORDER).map(({ order }) => Number(order)),
     ...ORDER_WORDS.flatMap((clause, index) => (request.takeClauses(clause) ? [index + 1] : [])),
   ];
 }
@@ -141,7 +136,7 @@ export function readDerivativeWording(problem: Problem): DerivativeWording | nul
   const wordOrders = takeOrders(request);
   const hasKeyword = request.takeClauses(DERIVATIVE_KEYWORD);
   const asksForDifferential = request.takeClauses(DIFFERENTIAL_KEYWORD);
-  const notations = takeAll(request, DERIVATIVE_NOTATION);
+  const notations = request.takeAllClauses(DERIVATIVE_NOTATION);
   const isAtOrigin = request.takeClauses(ORIGIN);
   const usesDefinition = requiredRule === DERIVATIVE_METHOD_TEXT.useDefinition;
   const namesDerivative = asksForSlope || notations.length > 0;

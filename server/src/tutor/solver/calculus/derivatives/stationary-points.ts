@@ -1,7 +1,12 @@
 import { TANGENT_TEXT } from '../../../locales/calculus/tangents';
 import { createEquation, createSum } from '../../../math/builders';
 import type { Expression } from '../../../math/expression';
-import { containsVariable, getVariables, substituteVariable } from '../../../math/tree';
+import {
+  containsVariable,
+  getVariables,
+  isAbsoluteValue,
+  substituteVariable,
+} from '../../../math/tree';
 import { createPointAnswer } from '../../analytic-geometry/points';
 import { Derivation } from '../../core/derivation';
 import type { MethodResult, Problem } from '../../core/method';
@@ -11,7 +16,7 @@ import { ONE_FORM, getRational, getSingleTerm, isDivisor, listFactors } from '..
 import { multiplyForms } from '../../symbolic/multiply-forms';
 import { factorForm, simplifyExpression } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { ZERO, createDerivative, hasCalculusOperation, isAbsoluteValue } from '../expressions';
+import { ZERO, createDerivative, hasCalculusOperation } from '../expressions';
 import { Statements, createRequest } from '../reader/statements';
 import { solveForRoots } from '../solve-for-roots';
 import { differentiateLine } from './explicit';

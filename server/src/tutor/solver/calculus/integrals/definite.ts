@@ -14,6 +14,7 @@ import {
   containsNode,
   containsVariable,
   getVariables,
+  isAbsoluteValue,
   isNumber,
   substituteVariable,
 } from '../../../math/tree';
@@ -26,7 +27,7 @@ import { addRuleSteps } from '../../polynomials/add-steps';
 import { createForm, tryCreateForm } from '../../symbolic/create-form';
 import { isDivisor, listFactors } from '../../symbolic/form';
 import { isWrittenAlike, simplifyExpression, simplifyLine } from '../../symbolic/simplify';
-import { ZERO, createIntegral, isAbsoluteValue } from '../expressions';
+import { ZERO, createIntegral } from '../expressions';
 import { getInfinitySign } from '../limits/behavior';
 import type { LimitValue } from '../limits/conclusions';
 import { deriveLimit } from '../limits/derive-limit';

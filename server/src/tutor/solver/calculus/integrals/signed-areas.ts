@@ -17,6 +17,7 @@ import {
   containsNode,
   containsVariable,
   getTerms,
+  isAbsoluteValue,
   isNumber,
   substituteVariable,
 } from '../../../math/tree';
@@ -30,7 +31,7 @@ import { readCoefficients } from '../../symbolic/coefficients';
 import { createForm } from '../../symbolic/create-form';
 import { getRational } from '../../symbolic/form';
 import { isWrittenAlike, simplifyExpression, simplifyLine } from '../../symbolic/simplify';
-import { ONE, TWO, createMultiple, isAbsoluteValue, splitConstant } from '../expressions';
+import { ONE, TWO, createMultiple, splitConstant } from '../expressions';
 import { readSquareSum } from './quadratic';
 import { splitAtCorners, type DefiniteIntegral } from './split-interval';
 

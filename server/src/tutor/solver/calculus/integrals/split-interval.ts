@@ -9,13 +9,19 @@ import {
 } from '../../../math/builders';
 import type { Expression, FunctionName, IntegralNode } from '../../../math/expression';
 import { MathError } from '../../../math/math-error';
-import { containsNode, getNodes, replaceNodes, substituteVariable } from '../../../math/tree';
+import {
+  containsNode,
+  getNodes,
+  isAbsoluteValue,
+  replaceNodes,
+  substituteVariable,
+} from '../../../math/tree';
 import { findBreakpoints, findZeros } from '../../../verifier/critical-points';
 import { createEstimate, isEstimate } from '../../../verifier/estimate';
 import { evaluateNode, evaluateNumeric } from '../../../verifier/evaluate';
 import { isPeriodic } from '../../../verifier/line-features';
 import { simplifyExpression } from '../../symbolic/simplify';
-import { compileFormula, isAbsoluteValue, type Formula } from '../expressions';
+import { compileFormula, type Formula } from '../expressions';
 
 export type DefiniteIntegral = IntegralNode & { bounds: NonNullable<IntegralNode['bounds']> };
 

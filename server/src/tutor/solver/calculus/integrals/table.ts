@@ -2,7 +2,7 @@ import { DERIVATIVE_TEXT } from '../../../locales/calculus/derivatives';
 import { INTEGRAL_TEXT } from '../../../locales/calculus/integrals';
 import { createPower, createQuotient, createSum, createVariable } from '../../../math/builders';
 import type { Expression, IntegralNode } from '../../../math/expression';
-import { containsVariable, isNumber, replaceNodes } from '../../../math/tree';
+import { containsVariable, isAbsoluteValue, isNumber, replaceNodes } from '../../../math/tree';
 import { createForm } from '../../symbolic/create-form';
 import {
   areFormsEqual,
@@ -25,7 +25,6 @@ import {
   compileFormula,
   createMultiple,
   createNaturalLogarithm,
-  isAbsoluteValue,
   isEulerNumber,
   isVariable,
   type Formula,

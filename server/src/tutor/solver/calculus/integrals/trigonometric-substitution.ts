@@ -16,6 +16,7 @@ import { isInteger, isNegative } from '../../../math/rational';
 import {
   containsVariable,
   getNodes,
+  isAbsoluteValue,
   isNumber,
   replaceNodes,
   substituteVariable,
@@ -44,7 +45,6 @@ import {
   compileFormula,
   createMultiple,
   createNaturalLogarithm,
-  isAbsoluteValue,
   ONE,
   TWO,
   type Formula,

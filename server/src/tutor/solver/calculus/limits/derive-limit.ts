@@ -9,6 +9,7 @@ import {
   containsVariable,
   getChildren,
   getNodes,
+  isAbsoluteValue,
   isNumber,
   substituteVariable,
 } from '../../../math/tree';
@@ -18,7 +19,7 @@ import { runUnlessUnsupported } from '../../core/template';
 import { createForm } from '../../symbolic/create-form';
 import { isWrittenAlike, simplifyLine } from '../../symbolic/simplify';
 import { writeForm } from '../../symbolic/write-form';
-import { ONE, isAbsoluteValue } from '../expressions';
+import { ONE } from '../expressions';
 import { revealAbsoluteValues } from '../square-radicands';
 import {
   convertToBehavior,

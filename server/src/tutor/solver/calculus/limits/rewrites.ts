@@ -16,6 +16,7 @@ import {
   containsVariable,
   getFactors,
   getNodes,
+  isAbsoluteValue,
   isNumber,
   replaceNodes,
 } from '../../../math/tree';
@@ -34,7 +35,6 @@ import {
   compileFormula,
   createMultiple,
   createNaturalLogarithm,
-  isAbsoluteValue,
   isEulerNumber,
   readQuotient,
   convertToQuotient,

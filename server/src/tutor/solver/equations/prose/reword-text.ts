@@ -1,4 +1,4 @@
-type Rewording = [pattern: RegExp, replacement: string];
+import { applyReplacements, type Replacement } from '../../../input/replacements';
 
 const QUANTITY =
   '(?:distance|rate|time|speed|(?:surface )?area|perimeter|circumference|volume|length|width|height|base|side|radius|principal|interest|mass|force)';
@@ -15,7 +15,7 @@ export const NUMBERED_EQUATIONS =
   /=[^=]*\w[ .…]+\((?:1|i)\)[,; ][^=]+=[^=]*\w[ .…]+\((?:2|ii)\)(?:[,;. ]|$)/;
 const EQUATION_NUMBER = /(?<=\w)[ .…]+\((?:[1-4]|i{1,3})\)(?=[,;. ]|$)/g;
 
-const SPELLINGS: Rewording[] = [
+const SPELLINGS: Replacement[] = [
   [/\brises, falls\b/g, 'rises or falls'],
   // Quotation marks, but not an apostrophe or a prime.
   [/["“”]|(?<=^| )['‘](?<words>[a-z ]{4,})['’]/gi, '$<words>'],
@@ -27,7 +27,7 @@ const SPELLINGS: Rewording[] = [
 ];
 
 /** Notation that only names a form, a formula or their letters. */
-const FORM_NAMES: Rewording[] = [
+const FORM_NAMES: Replacement[] = [
   [/(?<=perfect square) of the form \(x ?[-+] ?[a-p]\)\^2/g, ''],
   [/(?:form:? )?(?:f\(x\)|y) ?= ?a\(x ?- ?h\)\^2 ?\+ ?k(?: form)?/g, 'vertex form'],
   [
@@ -56,7 +56,7 @@ const FORM_NAMES: Rewording[] = [
 ];
 
 /** What a letter, a line or a formula stands for. */
-const LABELS: Rewording[] = [
+const LABELS: Replacement[] = [
   [/\b(?:equation|eq\.?) ?\(?[1-4]\)?:/gi, ';'],
   [/\b[a-z](?:(?:,|,? and) [a-z])* (?:are|is a) (?:real )?constants?/g, ''],
   [
@@ -80,7 +80,7 @@ const LABELS: Rewording[] = [
 ];
 
 /** The quantities of a formula. In a request about points and lines, the same words are the question. */
-const QUANTITY_LABELS: Rewording[] = [
+const QUANTITY_LABELS: Replacement[] = [
   [new RegExp(`(?<=for [a-z]), the ${QUANTITY}`, 'gi'), ''],
   [new RegExp(String.raw`\b(?:where|and) ${LEGEND_ITEM}(?:, ${LEGEND_ITEM})*\b`, 'gi'), ''],
   [
@@ -99,7 +99,7 @@ const QUANTITY_LABELS: Rewording[] = [
   ],
 ];
 
-const REQUESTS: Rewording[] = [
+const REQUESTS: Replacement[] = [
   // A heading names the letters of several exercises.
   [/\bfor [a-z](?:, [a-z])*,? or (?:for )?[a-z](?=[.:,]| [a-z]{2})/g, 'for the variable'],
   [new RegExp(`${REAL_MEMBER}(?= such that| for which| if| that|:)`, 'g'), 'real values of $1'],
@@ -121,7 +121,7 @@ const REQUESTS: Rewording[] = [
 ];
 
 /** Brackets that only set math apart: "(n = 1)", "{1, 2}", "{x | x > 1}" and "{x = 1, y = 2}". */
-const ENCLOSURES: Rewording[] = [
+const ENCLOSURES: Replacement[] = [
   [/(?<=[\w)]) \((?<content>[a-z] ?= ?-?[\d./]+)\)/g, '; $<content>'],
   [/\{(?<content>[-\d./() ]+(?:,[-\d./() ]+)+)\}/g, '; $<content>;'],
   [
@@ -136,21 +136,14 @@ const ENCLOSURES: Rewording[] = [
 
 const REWORDINGS = [...SPELLINGS, ...FORM_NAMES, ...LABELS, ...REQUESTS, ...ENCLOSURES];
 
-function applyRewordings(text: string, rewordings: Rewording[]): string {
-  return rewordings.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
-}
-
 /** Replaces the wordings that a lexicon cannot list, because they contain letters or symbols of math. */
 export function rewordText(text: string): string {
-  return applyRewordings(
+  return applyReplacements(
     NUMBERED_EQUATIONS.test(text) ? text.replace(EQUATION_NUMBER, ';') : text,
     REWORDINGS,
   );
 }
 
 export function removeQuantityLabels(text: string): string {
-  return applyRewordings(text, QUANTITY_LABELS);
+  return applyReplacements(text, QUANTITY_LABELS);
 }
