@@ -45,9 +45,14 @@ export function assertNoFullWidthLabelDot(rawText: string): void {
 }
 
 const INSTRUCTION_END = String.raw`(?<=[\p{L}\p{M}]{2}[:：.．。।]\s*|[\u4e00-\u9fff]\s*)`;
+/** A label in full-width brackets, unless only a bracketed number follows, as in "（2）（-3）". */
+const FULL_WIDTH_LABEL = String.raw`（\d{1,2}）(?!\s*[（(]-?[\d.]+[)）]$)`;
+const SPACED_CALCULATION = String.raw`\s+(?:\d|-[\d(a-z]|[a-z](?![a-z] ?\()).*[-+*×÷/=]`;
+const ASCII_LABEL = String.raw`\(\d{1,2}\)(?=\s*\$|${SPACED_CALCULATION})`;
+const OPERATOR_OR_END = String.raw`\s*\$?(?:[+*×÷/^=·＋]|- |\\times|\\cdot|\\div|$)`;
 /** A full-width bracket, a math span or a space tells a label from a factor. */
 const INNER_LABEL = new RegExp(
-  String.raw`${INSTRUCTION_END}(?:（\d{1,2}）(?!\s*[（(]-?[\d.]+[)）]$)|\(\d{1,2}\)(?=\s*\$|\s+(?:\d|-[\d(a-z]|[a-z](?![a-z] ?\()).*[-+*×÷/=]))(?!\s*\$?(?:[+*×÷/^=·＋]|- |\\times|\\cdot|\\div|$))`,
+  `${INSTRUCTION_END}(?:${FULL_WIDTH_LABEL}|${ASCII_LABEL})(?!${OPERATOR_OR_END})`,
   'u',
 );
 const NUMBER_LABEL = /[(（]\d{1,2}[)）]/g;

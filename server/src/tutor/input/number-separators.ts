@@ -28,9 +28,14 @@ const DECIMAL_KEYWORD = /decimal|d[eé]cim[ao]|[eé]sim[ao]|fracci[oó]n|porcent
 
 /** Spain also writes "3'5" for 3.5, but "20° 3'5''" has minutes and seconds. */
 const DECIMAL_APOSTROPHE = /(?<![°º][\d ]*)(?<=\d)(?:'|\{'\})(?=\d+(?![\d'"″]))/g;
+const CYCLE_COMMAND = String.raw`\\(?:overline|bar|(?:wide)?hat|(?:wide|over)paren|(?:overset|stackrel) ?\{?\\frown\}?)`;
+const CYCLE_IN_LATEX = String.raw`${CYCLE_COMMAND} ?(?:\{(\d+)\}|(\d))`;
+const ACCENTED_DIGIT = /(\d)[\u0302\u0311]/.source;
 /** Spanish books put an arc or a bar over the repeating digits, or brackets around them. */
-const REPEATING_DECIMAL =
-  /(?<![\d,.(])(\d+)[,.'](\d*)(?:\\(?:overline|bar|(?:wide)?hat|(?:wide|over)paren|(?:overset|stackrel) ?\{?\\frown\}?) ?(?:\{(\d+)\}|(\d))|(\d)[\u0302\u0311])/g;
+const REPEATING_DECIMAL = new RegExp(
+  String.raw`(?<![\d,.(])(\d+)[,.'](\d*)(?:${CYCLE_IN_LATEX}|${ACCENTED_DIGIT})`,
+  'g',
+);
 const COMMA_BEFORE_CYCLE =
   /(?<![\d,.(]|[a-z]\()(\d+),(?=\d*\(\d+\)(?![\w(^]))(?<=(?:fracci|peri[oó]dic).*)/gi;
 

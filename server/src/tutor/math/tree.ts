@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { type CallNode, type Expression, type Line, type Statement } from './expression';
+import type { CallNode, Expression, Line, Statement } from './expression';
 
 export function isStatement(line: Line): line is Statement {
   return ['relation', 'between', 'and', 'or', 'truth'].includes(line.kind);

@@ -1,4 +1,5 @@
 const GROUP = String.raw`\((?:[^()]|\([^()]*\))*\)`;
+const GROUP_PATTERN = new RegExp(GROUP, 'g');
 const OPERAND_CHARACTER = String.raw`[\w^+*/⁄.√ -]`;
 const OPERAND = `(?:${OPERAND_CHARACTER}|${GROUP})+`;
 const OPERATOR_WORD = /除以|乘以|减去/;
@@ -8,7 +9,7 @@ const OPERATION = new RegExp(
 );
 
 function isPolynomial(operand: string): boolean {
-  const topLevelText = operand.replace(new RegExp(GROUP, 'g'), '0');
+  const topLevelText = operand.replace(GROUP_PATTERN, '0');
   return /[a-z]/i.test(operand) && /\w ?[-+]/.test(topLevelText);
 }
 

@@ -29,8 +29,12 @@ const SYMBOL = '["“]?[<>=≠≤≥]["”]?';
 const SYMBOL_LIST = new RegExp(
   String.raw`\(?${SYMBOL}(?:[,;]? ?(?:or ?|and |o |或|या )?(?:the symbol )?${SYMBOL}){1,2}\)?`,
 );
-const RELATION_QUESTION =
-  /^(?:decide |determine )?(?:if|whether) [a-z1 ]+ (?:is (?:(?:(?:greater|less) than|equal to),? (?:or )?){3}[a-z ]+|(?:is|are) (?:equivalent|equal)(?: or not)?(?=\. ))/i;
+const THREE_RELATIONS = 'is (?:(?:(?:greater|less) than|equal to),? (?:or )?){3}[a-z ]+';
+const EQUALITY = String.raw`(?:is|are) (?:equivalent|equal)(?: or not)?(?=\. )`;
+const RELATION_QUESTION = new RegExp(
+  `^(?:decide |determine )?(?:if|whether) [a-z1 ]+ (?:${THREE_RELATIONS}|${EQUALITY})`,
+  'i',
+);
 const SYMBOL_WORD = /\b(?:symbol|sign|insert|replace)/i;
 const SYMBOL_QUESTION = /which (?:symbol|sign) (?:belongs|goes) between/i;
 const BLANK = / ?[_○◯] ?| (?:\?|\.{3}) /;

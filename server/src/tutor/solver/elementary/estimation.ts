@@ -18,6 +18,7 @@ import { createLineAnswer } from '../core/draft-solution';
 import { createOperation, type Operator } from '../core/facts';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import { joinAnswers, labelAnswer } from '../core/join-answers';
+import { joinPatterns } from '../core/join-patterns';
 import type { MethodResult, Problem } from '../core/method';
 import { isFractionForm, readNumeral, type Numeral } from '../core/numeral';
 import { createPhraseReader } from '../core/phrase-method';
@@ -42,8 +43,14 @@ const ESTIMATION_WORDS = createInstruction(
 );
 const COMPARISON_REMARK =
   /(?:and )?compare (?:this|the)[a-z ]*?estimated (?:values?|result)(?: to see if [a-z ]+ reasonable)?/i;
-const EXACT_REQUEST =
-  /(?:exact|actual) (?:value|answer)|(?:then|and) (?:calculate|compute|work out|find|solve)|^(?:add|subtract|multiply|divide|find the (?:sum|difference|product|quotient))\b.*(?: and|[.,](?: then)?) estimate|estimat\w+ (?:first|to check)|check\b.* estimat|valor exacto|准确值/i;
+const EXACT_REQUEST = joinPatterns(
+  /(?:exact|actual) (?:value|answer)/,
+  /(?:then|and) (?:calculate|compute|work out|find|solve)/,
+  /^(?:add|subtract|multiply|divide|find the (?:sum|difference|product|quotient))\b.*(?: and|[.,](?: then)?) estimate/,
+  /estimat\w+ (?:first|to check)/,
+  /check\b.* estimat/,
+  /valor exacto|准确值/,
+);
 /** "Round each number to the nearest ten, then add" asks for an estimate without the word. */
 const ROUNDING_BEFORE_OPERATION =
   /^round (?:each|the|both) [a-z ]+?(?: 10+)?(?:[,.] (?:and )?| and )(?:then )?(?=add|subtract|multiply|divide)/i;

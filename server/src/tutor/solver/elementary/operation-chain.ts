@@ -16,8 +16,8 @@ import type { MethodResult, Problem } from '../core/method';
 function splitLastOperation(expression: Expression): [Operator, Expression, Expression] | null {
   if (expression.kind === 'quotient' && expression.notation !== 'fraction')
     return ['÷', expression.numerator, expression.denominator];
-  const last = getChildren(expression).at(-1);
-  const others = getChildren(expression).slice(0, -1);
+  const operands = getChildren(expression);
+  const [others, last] = [operands.slice(0, -1), operands.at(-1)];
   if (last && expression.kind === 'product') return ['×', createProduct(others, 'cross'), last];
   if (!last || expression.kind !== 'sum') return null;
   return last.kind === 'negation'

@@ -8,7 +8,7 @@ import { addFactStep } from '../arithmetic/steps';
 import { createListAnswer, formatListTex } from '../core/answers';
 import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
-import { createOperation } from '../core/facts';
+import { createOperation, type Operator } from '../core/facts';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
 import { parseNumeral, splitList } from '../core/number-list';
 import { createTemplateMethod, parseCapture, type Captures } from '../core/template';
@@ -63,22 +63,23 @@ function findPattern(terms: Terms, statedStep?: number): Pattern | null {
   return isGeometric ? { operator: '×', step } : null;
 }
 
+function getTermOperator({ operator, step }: Pattern, isBackwards: boolean): Operator {
+  if (operator === '×') return isBackwards ? '÷' : '×';
+  return isNegative(isBackwards ? step.neg() : step) ? '−' : '+';
+}
+
 /** Adds the step from the term `value` to its neighbour, and returns that neighbour. */
 function addTermStep(
   derivation: Derivation,
   value: Fraction,
-  { operator, step }: Pattern,
+  pattern: Pattern,
   isBackwards: boolean,
 ): Fraction {
-  const change = isBackwards ? step.neg() : step;
-  const isSum = operator === '+';
-  const [scalingOperator, additiveOperator] = [
-    isBackwards ? '÷' : '×',
-    isNegative(change) ? '−' : '+',
-  ] as const;
+  const isSum = pattern.operator === '+';
+  const operands = [value, isSum ? pattern.step.abs() : pattern.step];
   const operation = createOperation(
-    isSum ? additiveOperator : scalingOperator,
-    [value, isSum ? step.abs() : step].map((operand) => derivation.createNumeral(operand)),
+    getTermOperator(pattern, isBackwards),
+    operands.map((operand) => derivation.createNumeral(operand)),
   );
   const term = requireValue(getExactValue(operation), 'a rational term');
   addFactStep(derivation, createEquation(operation, derivation.createNumeral(term)), {

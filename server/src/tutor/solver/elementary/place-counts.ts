@@ -24,6 +24,7 @@ const PLACE_NAME = String.raw`${PLACE_PREFIX}(?:one|ten|hundred|thousand|million
 const PLACE_NAMES = new RegExp(PLACE_NAME, 'gi');
 /** Normalization writes "1 ten" as "1 10", "1 one" as "1 1" and "3 hundred" as "300". */
 const PLACE_AMOUNT = String.raw`(?:(\d+) (${PLACE_NAME})|(1) (10?)\b|\d+00(?= \d))`;
+const PLACE_AMOUNT_PATTERN = new RegExp(PLACE_AMOUNT, 'gi');
 const PLACE_AMOUNTS = new RegExp(
   String.raw`(?<![\d./])${PLACE_AMOUNT}(?:(?:,? and |,? )${PLACE_AMOUNT})*`,
   'gi',
@@ -35,13 +36,11 @@ const NUMBER = String.raw`(?<number>[\d(][^_?=]*?)`;
 /** Writes "4 tens 6 ones" as "(4 × 10 + 6 × 1)". */
 function expandPlaceAmounts(text: string): string {
   return text.replace(PLACE_AMOUNTS, (amounts) => {
-    const terms = [...amounts.matchAll(new RegExp(PLACE_AMOUNT, 'gi'))].map(
-      ([amount, ...groups]) => {
-        const [count, name] = groups.filter(Boolean);
-        const exponent = readPlaceName(name);
-        return exponent === undefined ? amount : `${count} × ${getPowerOfTen(exponent).toString()}`;
-      },
-    );
+    const terms = [...amounts.matchAll(PLACE_AMOUNT_PATTERN)].map(([amount, ...groups]) => {
+      const [count, name] = groups.filter(Boolean);
+      const exponent = readPlaceName(name);
+      return exponent === undefined ? amount : `${count} × ${getPowerOfTen(exponent).toString()}`;
+    });
     return `(${terms.join(' + ')})`;
   });
 }

@@ -47,14 +47,22 @@ export const MISSING_DIVISION_PART_METHOD = createTemplateMethod(
     String.raw`(?:[_?]\s?÷\s?{divisor}|{dividend}\s?÷\s?[_?])\s?=\s?{quotient}\s?(?:r|remainder)\s?{remainder}`,
     '(?:dividend|number) (?:if|when) (?:the )?divisor is {divisor} (?:the )?quotient is {quotient} (?:and )?(?:the )?remainder is {remainder}',
   ],
-  ({ dividend, divisor, quotient, remainder }, { learner }) => {
-    const [known, count, rest] = [dividend ?? divisor, quotient, remainder].map(parseWholeNumber);
-    if (!known || !count || !rest) return null;
-    const missing = dividend ? (known - rest) / count : known * count + rest;
-    if (!Number.isSafeInteger(missing) || (dividend ? missing : known) <= rest) return null;
-    const line = dividend
-      ? createOperation('÷', [createCalculation('−', [known, rest]), createRational(count)])
-      : createSum([createCalculation('×', [known, count]), createRational(rest)]);
+  (captures, { learner }) => {
+    const [given, quotient, remainder] = [
+      captures.dividend ?? captures.divisor,
+      captures.quotient,
+      captures.remainder,
+    ].map(parseWholeNumber);
+    if (!given || !quotient || !remainder) return null;
+    const isDivisorMissing = Boolean(captures.dividend);
+    const missing = isDivisorMissing
+      ? (given - remainder) / quotient
+      : given * quotient + remainder;
+    const divisor = isDivisorMissing ? missing : given;
+    if (!Number.isSafeInteger(missing) || divisor <= remainder) return null;
+    const line = isDivisorMissing
+      ? createOperation('÷', [createCalculation('−', [given, remainder]), createRational(quotient)])
+      : createSum([createCalculation('×', [given, quotient]), createRational(remainder)]);
     const derivation = new Derivation(learner);
     derivation.addStep({
       line,

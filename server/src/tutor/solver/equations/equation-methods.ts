@@ -201,9 +201,10 @@ export function solveEquationRequest(problem: Problem): MethodResult | null {
     request.hasKeyword('classify');
   if (!isRequested || otherUnknowns.length > 0) return null;
   if (unknown && !isNamedUnknownOf(equation, unknown, problem)) return null;
-  if (parameters.length > 0 && ROOT_CONDITION.test(problem.sourceText)) return null;
-  if (parameters.length > 0)
-    return target ? rearrangeUnder(others, equation, target, problem) : null;
+  if (parameters.length > 0) {
+    if (!target || ROOT_CONDITION.test(problem.sourceText)) return null;
+    return rearrangeUnder(others, equation, target, problem);
+  }
   const result = solveEquation(equation, problem, {
     ...readEquationOptions(request),
     conditions: [...conditions, ...signConditions],

@@ -18,6 +18,7 @@ import { createYesNoAnswer } from '../core/answers';
 import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { joinAnswers, labelAnswer } from '../core/join-answers';
+import { joinPatterns } from '../core/join-patterns';
 import type { MethodResult, Problem } from '../core/method';
 import { applyRules } from '../core/rewrite';
 import { createJunction, isSolvedFor } from '../core/statements';
@@ -30,7 +31,6 @@ import {
   substituteAssignments,
   type Assignments,
 } from './assignments';
-import { joinPatterns } from './prose/join-patterns';
 import { ProseRequest } from './prose/prose-request';
 import {
   getRequestedStatement,

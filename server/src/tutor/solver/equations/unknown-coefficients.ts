@@ -6,7 +6,7 @@ import {
   createRational,
   createVariable,
 } from '../../math/builders';
-import type { Expression, Relation } from '../../math/expression';
+import type { Expression, Line, Relation } from '../../math/expression';
 import { containsVariable, getVariables, isStatement } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
@@ -119,20 +119,20 @@ function readSolutions(request: ProseRequest<Keyword>, variables: string[]): Ass
   return solutions;
 }
 
+function solveConditions(line: Line, problem: Problem): MethodResult | null {
+  if (line.kind === 'and') return solveSystem(line, problem, undefined);
+  return isEquation(line) ? solveEquation(line, problem, { numberSet: 'real' }) : null;
+}
+
 /** Solves the current line for its `unknowns`. A second solution could make the given equation degenerate. */
 function findCoefficients(
   derivation: Derivation,
   unknowns: string[],
   problem: Problem,
 ): Assignments {
-  const { line } = derivation;
   const exactProblem = { ...problem, sourceText: '', decimalPlaces: null };
-  const result =
-    line.kind === 'and'
-      ? solveSystem(line, exactProblem, undefined)
-      : isEquation(line) && solveEquation(line, exactProblem, { numberSet: 'real' });
-  assertSupported(Boolean(result), 'conditions that can be solved');
-  derivation.addSteps(result ? result.derivation.steps : []);
+  const result = solveConditions(derivation.line, exactProblem);
+  derivation.addSteps(requireValue(result, 'conditions that can be solved').derivation.steps);
   const solved = derivation.line;
   const statements = isStatement(solved) && solved.kind !== 'or' ? getRelations(solved) : [];
   const values = new Map(separateAssignments(statements).assignments);
@@ -157,9 +157,13 @@ function findOtherRoot(derivation: Derivation, root: Expression): Answer {
   return labelAnswer(ANSWER_WORDS.otherRoot[language], createLineAnswer(derivation.line, language));
 }
 
+function listNamedLetters(request: ProseRequest<Keyword>): string[] {
+  return [...new Set(request.getOperands('variable').map(({ name }) => name))].sort();
+}
+
 /** Returns the letters that are no coefficients. Without a named coefficient, x is the variable. */
 function chooseVariables(request: ProseRequest<Keyword>, letters: string[]): string[] {
-  const named = request.getOperands('variable').map(({ name }) => name);
+  const named = listNamedLetters(request);
   const variable = getOnlyItem(request.getOperands('function'))?.variable;
   if (variable) return letters.includes('y') && variable !== 'y' ? [variable, 'y'] : [variable];
   if (named.length > 0) return letters.filter((name) => !named.includes(name));
@@ -179,7 +183,7 @@ export function findUnknownCoefficients(problem: Problem): MethodResult | null {
   const letters = getVariables(system);
   const variables = chooseVariables(request, letters);
   const unknowns = letters.filter((name) => !variables.includes(name));
-  const named = [...new Set(request.getOperands('variable').map(({ name }) => name))].sort();
+  const named = listNamedLetters(request);
   const asksForRoot = request.hasKeyword('otherRoot');
   if (named.length > 0 ? named.join() !== unknowns.join() : !asksForRoot && !call) return null;
   const solutions = readSolutions(request, variables);
@@ -189,13 +193,14 @@ export function findUnknownCoefficients(problem: Problem): MethodResult | null {
   if (conditions.length !== Math.max(unknowns.length, 1)) return null;
 
   const { language } = problem.learner;
+  const givenValues = solutions.flatMap((solution) => [...solution.values()]);
   const condition = createJunction('and', conditions);
   const derivation = new Derivation(problem.learner, system);
   derivation.addStep({
     line: condition,
     relation: 'start',
     claim: unknowns.length > 0 ? undefined : evaluateClosedStatement(condition) === true,
-    changedNodes: solutions.flatMap((solution) => [...solution.values()]),
+    changedNodes: givenValues,
     text: COEFFICIENT_TEXT.substituteSolutions,
   });
   const values = unknowns.length > 0 ? findCoefficients(derivation, unknowns, problem) : null;
@@ -214,7 +219,7 @@ export function findUnknownCoefficients(problem: Problem): MethodResult | null {
   }
   if (!asksForRoot) return { derivation, topicIds };
 
-  const root = getOnlyItem(solutions.flatMap((solution) => [...solution.values()]));
+  const root = getOnlyItem(givenValues);
   if (!root) return null;
   derivation.addStep(
     values

@@ -104,7 +104,7 @@ function removeMagnitudes(derivation: Derivation, condition: Statement, samples:
   const findInnermost = (): Expression | undefined =>
     getNodes(derivation.line).findLast(isVariableMagnitude);
   let count = 0;
-  for (let magnitude = findInnermost(); magnitude; magnitude = findInnermost(), count += 1) {
+  for (let magnitude = findInnermost(); magnitude; magnitude = findInnermost()) {
     const [operand = magnitude] = getChildren(magnitude);
     const sign = getConstantSign(operand, samples);
     assertSupported(sign !== null, 'a condition that settles the sign of each absolute value');
@@ -119,6 +119,7 @@ function removeMagnitudes(derivation: Derivation, condition: Statement, samples:
       text: sign > 0 ? EXPRESSION_TEXT.keepPositiveOperand : EXPRESSION_TEXT.negateOperand,
       parameters: { condition, operand },
     });
+    count += 1;
   }
   return count;
 }

@@ -14,7 +14,7 @@ export interface Subject {
   expression: Expression;
   /** The inputs to which the problem limits the function. */
   restriction: Statement | null;
-  /** Set when a domain or a range is wanted as "{x | …}" and not as intervals. */
+  /** Set when a domain or a range is requested as "{x | …}" and not as intervals. */
   usesSetBuilder?: boolean;
 }
 

@@ -29,9 +29,15 @@ const TRANSPOSED_ROW = /(?<== ?)[([]([-\d./ ]+(?:,[-\d./ ]+)+)[)\]]\^T/g;
 const WORDED_DEFINITION = /(?<=\b(?:matrix|vector) [a-z]) is(?: given by)?(?= +m_)/gi;
 const SCALED_DEFINITION =
   /(?<=\b[A-Z] ?= ?)\((?<factor>-?1\/\d+)\) +(?<literal>m_\d+)(?= *(?:[.,;]|and|$))/g;
+const NOT_AFTER_OPERATOR = '(?<![-+*×·] ?)';
+const NOT_AFTER_UNNAMED_LITERAL = String.raw`(?<!(?<!= *)\bm_\d+ +)`;
+const NOT_BEFORE_OPERATION = String.raw`(?!\d|\s*[*×^]|\s*(?:[-+]\s*[\d./]*\s*)?m_)`;
+const NAMED_LITERAL = String.raw`(?!m_\d)(?<name>[a-zα-γ](?:_\d)?)\s*=\s*(?<literal>m_\d+)`;
 /** Next to an operator or an unnamed literal, "x = m_0" is only a part of an equation. */
-const DEFINITION =
-  /(?<![\w^])(?<![-+*×·] ?)(?<!(?<!= *)\bm_\d+ +)(?!m_\d)(?<name>[a-zα-γ](?:_\d)?)\s*=\s*(?<literal>m_\d+)(?!\d|\s*[*×^]|\s*(?:[-+]\s*[\d./]*\s*)?m_)/gi;
+const DEFINITION = new RegExp(
+  String.raw`(?<![\w^])${NOT_AFTER_OPERATOR}${NOT_AFTER_UNNAMED_LITERAL}${NAMED_LITERAL}${NOT_BEFORE_OPERATION}`,
+  'gi',
+);
 
 const IDENTITY = /(?<![a-z\\])I(?: ?_?([2-5]))(?![\d,])|(?<=[-+=\d] ?)I(?![A-Za-z\d]| ?=)/g;
 

@@ -4,6 +4,7 @@ import type { Expression, Line, Relation } from '../../math/expression';
 import { formatText } from '../../math/format-text';
 import { tryParseLine } from '../../math/parse';
 import { getVariables, isStatement } from '../../math/tree';
+import { joinPatterns } from '../core/join-patterns';
 import { NUMERAL_SOURCE, readNumeralText } from '../core/number-list';
 import { SCALAR_LETTER } from './evaluate-arrays';
 import { GAP, hasLiteral, readOperands, type Operands } from './read-operands';
@@ -38,8 +39,16 @@ export interface MatrixRequest extends Pick<Operands, 'literals' | 'names'> {
   method: NamedMethod | undefined;
 }
 
-const YES_NO_QUESTION =
-  /^singular or non-?singular|^(?:is|are|does|that|son)\b|^if\b(?!.*\b(?:find|compute|calculate|evaluate|what)\b)|[.:,] (?:is|are|does) |\bwhether\b|(?:determine|decide|state|check) if|(?:show|verify) that (?!this|it )|是否|互为|हैं$/i;
+const YES_NO_QUESTION = joinPatterns(
+  /^singular or non-?singular/,
+  /^(?:is|are|does|that|son)\b/,
+  /^if\b(?!.*\b(?:find|compute|calculate|evaluate|what)\b)/,
+  /[.:,] (?:is|are|does) /,
+  /\bwhether\b/,
+  /(?:determine|decide|state|check) if/,
+  /(?:show|verify) that (?!this|it )/,
+  /是否|互为|हैं$/,
+);
 const PROJECTION_OPERANDS = new RegExp(
   String.raw`(?:of|de) (?:the )?(?:vector )?${NAME} (?:onto|on|along|sobre) (?:the )?(?:vector )?${NAME}|${NAME} ?在 ?${NAME} ?上`,
   'i',

@@ -29,7 +29,7 @@ const WHAT_PERCENT = '(?:what (?:per\\s?cent(?:age)?|%)|[_?x]%)';
 const GIVEN = '(?:(?:if|when|given(?: that)?) )?';
 const [BASE, RATE, PART] = ['base|whole', 'rate|percent', 'amount|part'].map(
   (names) => `(?:the )?(?:${names})(?: is| =)?`,
-) as [string, string, string];
+);
 
 const PART_METHOD = createTemplateMethod(
   [

@@ -205,9 +205,10 @@ const EQUIVALENT_RATIOS_METHOD = createTemplateMethod(
   ],
   ({ count = '1', ratio }, { learner }) => {
     const terms = parseRatio(ratio).map(({ value }) => value);
-    if (parseWholeNumber(count) > MAX_RATIO_COUNT) return null;
+    const ratioCount = parseWholeNumber(count);
+    if (ratioCount > MAX_RATIO_COUNT) return null;
     const derivation = new Derivation(learner);
-    const ratios = createRange(2, parseWholeNumber(count) + 1).map((factor) => {
+    const ratios = createRange(2, ratioCount + 1).map((factor) => {
       const parts = terms.map((term) => createFact('×', [term, factor], term.mul(factor)));
       const text = parts.map(({ right }) => formatText(right)).join(' : ');
       derivation.addStep({

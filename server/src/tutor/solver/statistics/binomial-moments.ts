@@ -11,9 +11,15 @@ import { addRootStep } from './spread';
 
 type Moment = 'mean' | 'variance' | 'standardDeviation';
 
+const MEAN_NAME = String.raw`(?:mean|expected value)(?:,? μ| E\(x\))?|μ|E\(x\)`;
+const VARIANCE_NAME = String.raw`variance(?:,? σ\^2)?|σ\^2|V(?:ar)?\(x\)`;
+const DEVIATION_NAME = String.raw`standard deviation(?:,? σ)?|σ|SD\(x\)`;
+const NAME_END = String.raw`(?= ?(?:,|and\b|of\b|for\b|if\b|when\b|[.?:]|$))`;
 /** The capture groups follow the order of `MOMENTS`. */
-const MOMENT_NAME =
-  /(?<![a-z])(?:((?:mean|expected value)(?:,? μ| E\(x\))?|μ|E\(x\))|(variance(?:,? σ\^2)?|σ\^2|V(?:ar)?\(x\))|(standard deviation(?:,? σ)?|σ|SD\(x\)))(?= ?(?:,|and\b|of\b|for\b|if\b|when\b|[.?:]|$))/gi;
+const MOMENT_NAME = new RegExp(
+  `(?<![a-z])(?:(${MEAN_NAME})|(${VARIANCE_NAME})|(${DEVIATION_NAME}))${NAME_END}`,
+  'gi',
+);
 const MOMENTS: Moment[] = ['mean', 'variance', 'standardDeviation'];
 
 /** Finds the mean, the variance or the standard deviation of a binomial distribution. */

@@ -22,6 +22,8 @@ import { removeSharedUnit } from '../units/quantity';
 import { createLabelPattern, extractNumbers } from './labelled-numbers';
 import { addRootStep } from './spread';
 
+type Unknown = 'value' | 'mean' | 'deviation';
+
 const Z_SCORE = new RegExp(
   [
     'z[- ]?(?:score|value)s?|standard(?:ized)? scores?|standardi[sz]e\\b',
@@ -70,6 +72,11 @@ const VALUE_QUESTION = new RegExp(
 );
 const MEAN_QUESTION = new RegExp(`${ASK}(?:population )?(?:${MEAN_NAMES})(?: μ)?`, 'i');
 const DEVIATION_QUESTION = new RegExp(`${ASK}(?:population )?(?:${DEVIATION_NAMES})(?: σ)?`, 'i');
+const UNKNOWN_QUESTIONS: [Unknown, RegExp][] = [
+  ['value', VALUE_QUESTION],
+  ['mean', MEAN_QUESTION],
+  ['deviation', DEVIATION_QUESTION],
+];
 
 const readPhrases = createPhraseReader([
   createInstruction(
@@ -173,17 +180,17 @@ export function findZScore(problem: Problem): MethodResult | null {
 
 /** Returns the formula for the one unknown among x, μ and σ, and its right side with the givens. */
 function solveFormula(
-  question: RegExp,
+  unknown: Unknown,
   { mean, deviation, zScore, values }: Givens,
 ): [formula: string, expression: Expression] | null {
   const [value, otherValue] = values;
   if (!zScore || otherValue) return null;
   const distance = deviation && createProduct([zScore, deviation], 'dot');
-  if (question === VALUE_QUESTION && mean && distance && !value)
+  if (unknown === 'value' && mean && distance && !value)
     return ['x = \\mu + z\\sigma', createSum([mean, distance])];
-  if (question === MEAN_QUESTION && value && distance && !mean)
+  if (unknown === 'mean' && value && distance && !mean)
     return ['\\mu = x - z\\sigma', createDifference(value, distance)];
-  if (question !== DEVIATION_QUESTION || !value || !mean || deviation) return null;
+  if (unknown !== 'deviation' || !value || !mean || deviation) return null;
   const quotient = createQuotient(createDifference(value, mean), zScore);
   return !isNumber(zScore, 0) && getExactValue(quotient)?.gt(0)
     ? ['\\sigma = \\frac{x - \\mu}{z}', quotient]
@@ -194,12 +201,11 @@ function solveFormula(
 export function findFromZScore(problem: Problem): MethodResult | null {
   if (!/z|standard/i.test(problem.text) || problem.text.includes('%')) return null;
   const text = getRequestText(problem);
-  const question = [VALUE_QUESTION, MEAN_QUESTION, DEVIATION_QUESTION].find((pattern) =>
-    pattern.test(text),
-  );
+  const [unknown, question] = UNKNOWN_QUESTIONS.find(([, pattern]) => pattern.test(text)) ?? [];
+  if (!unknown || !question) return null;
   const derivation = new Derivation(problem.learner);
-  const givens = question && readGivens(derivation, text.replace(question, ' '));
-  const [markup, expression] = (givens && solveFormula(question, givens)) ?? [];
+  const givens = readGivens(derivation, text.replace(question, ' '));
+  const [markup, expression] = (givens && solveFormula(unknown, givens)) ?? [];
   if (!expression) return null;
 
   derivation.addStep({ markup, text: DISTRIBUTION_TEXT.rearrangeZScore });

@@ -8,9 +8,15 @@ const ITEM_SEPARATOR = new RegExp(`(?:;(?!${SIDE_CONDITION})|${COMMA})(?: and )?
 const PAIR_SEPARATOR = new RegExp(`;|${COMMA}`, 'g');
 const GROUP_SEPARATOR = /;/g;
 
+const REQUEST_VERB =
+  'find|determine|evaluate|calculate|compute|work out|simplify|solve|factor|factori[sz]e|expand|differentiate|integrate|rationali[sz]e|reduce|convert|change|round|write|rewrite|express|compare|order|estimate|approximate';
+const OBJECT_NOUN =
+  'expressions?|equations?|inequalit(?:y|ies)|functions?|numbers?|fractions?|decimals?|polynomials?|radicals?|integrals?|limits?|products?|values?';
 /** What precedes the object of a request. A list after "if", "with" or "through" is given data. */
-const OBJECT_START =
-  /(?:^|[.:?]|\b(?:of|is|are|following|find|determine|evaluate|calculate|compute|work out|simplify|solve|factor|factori[sz]e|expand|differentiate|integrate|rationali[sz]e|reduce|convert|change|round|write|rewrite|express|compare|order|estimate|approximate|expressions?|equations?|inequalit(?:y|ies)|functions?|numbers?|fractions?|decimals?|polynomials?|radicals?|integrals?|limits?|products?|values?),?) ?$/i;
+const OBJECT_START = new RegExp(
+  String.raw`(?:^|[.:?]|\b(?:of|is|are|following|${REQUEST_VERB}|${OBJECT_NOUN}),?) ?$`,
+  'i',
+);
 const EACH_GROUP = /\beach (?:of the following )?(?:pair|group|set|list|system)s?\b/i;
 /** A request that names no operation, so that a plain number would be its own answer. */
 const GENERIC_REQUEST =
@@ -51,7 +57,7 @@ function splitItems(math: string, instruction: string): string[] {
 }
 
 /** Repeats the words around the only list of `text` for each of its items. */
-function splitList(text: string, split: ListSplitter): Part[] | null {
+function distributeOverList(text: string, split: ListSplitter): Part[] | null {
   const lists = findMathRuns(text)
     .filter(({ before }) => OBJECT_START.test(before))
     .map((run) => ({ ...run, items: split(run.math, run.before + run.after) }))
@@ -67,7 +73,7 @@ function splitList(text: string, split: ListSplitter): Part[] | null {
 
 /** Splits "Factor: x² - 1, x² - 4" into one request for each item. */
 export function splitListedParts(text: string): Part[] | null {
-  return splitList(text, splitItems);
+  return distributeOverList(text, splitItems);
 }
 
 /**
@@ -76,5 +82,5 @@ export function splitListedParts(text: string): Part[] | null {
  */
 export function splitGroupedParts(text: string): Part[] | null {
   if (/\beach inequality\b/i.test(text)) return splitListedParts(text);
-  return /;| and .* and /.test(text) ? splitList(text, splitGroups) : null;
+  return /;| and .* and /.test(text) ? distributeOverList(text, splitGroups) : null;
 }

@@ -14,9 +14,15 @@ const MATH_NAME = /^(?:and|det|vec|[a-zα-ω])$/i;
 const SHORT_WORD = /^(?:by|at|gcf|gcd|hcf|lcm|lcd)$/i;
 const SENTENCE_END = /[.?](?= |$)|(?<! ):(?= )|(?<=¦):/g;
 const ARTICLE = /(?<=^|¦ )a(?= ¦)/gi;
+const OF_AFTER_FRACTION = String.raw`(?<=%|\d\/\d+\)?) of (?=\d)`;
+const LIST_SEPARATOR = '(?:,|;|,? and)';
+const UNIT_IN_NEXT_ITEM = String.raw`(?=${LIST_SEPARATOR} [\d.]+ \k<unit>\b)`;
+const UNIT_IN_PREVIOUS_ITEM = String.raw`(?<=\d \k<unit>${LIST_SEPARATOR} [\d.]+ \k<unit>)`;
 /** Words that belong to an item: in "10% of 50", and a unit that a list repeats, as in "3 km, 5 km". */
-const LISTED_QUANTITY =
-  /(?<=%|\d\/\d+\)?) of (?=\d)|(?<=\d )([a-z]{2,})(?:(?=(?:,|;|,? and) [\d.]+ \1\b)|(?<=\d \1(?:,|;|,? and) [\d.]+ \1))/g;
+const LISTED_QUANTITY = new RegExp(
+  String.raw`${OF_AFTER_FRACTION}|(?<=\d )(?<unit>[a-z]{2,})(?:${UNIT_IN_NEXT_ITEM}|${UNIT_IN_PREVIOUS_ITEM})`,
+  'g',
+);
 const RUN = /[^¦]+/g;
 const LEADING_SEPARATORS = /^(?:[ ,;:]|and )*/;
 const TRAILING_SEPARATORS = /(?:[ ,;:(]|(?<![a-z])and)*$/;

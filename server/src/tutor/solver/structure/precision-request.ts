@@ -88,7 +88,7 @@ function createRoundingSentence(precision: string): string {
   return `Round to ${decimalPlaces ?? 0} decimal places.`;
 }
 
-function tidyPunctuation(text: string): string {
+function normalizePunctuation(text: string): string {
   return text
     .replace(/\( *\.?\)/g, '')
     .replace(/[ ,;]+(?=[.:?](?!\d)|,|$)| (?= )/g, '')
@@ -115,7 +115,7 @@ export function readPrecisionRequest(request: string): PrecisionRequest | null {
     (clause) =>
       clause.includes(precision) || (!precisions[0] && APPROXIMATION_PATTERN.test(clause)),
   );
-  const exactText = tidyPunctuation(
+  const exactText = normalizePunctuation(
     clauses.reduce((rest, clause) => rest.replace(clause, ''), text),
   );
   if (!isRequested || OTHER_ROUNDING.test(exactText) || REFUSAL.test(clauses.join())) return null;

@@ -57,8 +57,14 @@ const EVALUATION_BAR = /\|_\(([a-zθ] ?=[^()]+(?:\([^()]*\))?)\)/g;
 const NAMED_ABSCISSA = /(?:x-coordinate|abscissa)(?: is)? (?=-?\d)/;
 const NAMED_POSITION = new RegExp(String.raw`\b(?<letter>[ac]) ?= ?(?<value>${VALUE})(?=$|[.,;])`);
 const PRIMED_COMBINATION = /\(([fg]) ?([-+*/∘]?) ?([fg])\)(?=')/;
-const FORMULA_THEN_VALUE =
-  /(?:derivative|differentiate|'|\/d[a-z]\b).*(?:\band|\bthen|\bhence|\.),? (?:(?:evaluate|calculate|compute) (?:it|this|the derivative)|(?:find |give )?its value|use it to find)\b/i;
+const DERIVATIVE_MENTION = String.raw`(?:derivative|differentiate|'|\/d[a-z]\b)`;
+const NEXT_PART = String.raw`(?:\band|\bthen|\bhence|\.),?`;
+const VALUE_REQUEST =
+  '(?:(?:evaluate|calculate|compute) (?:it|this|the derivative)|(?:find |give )?its value|use it to find)';
+const FORMULA_THEN_VALUE = new RegExp(
+  String.raw`${DERIVATIVE_MENTION}.*${NEXT_PART} ${VALUE_REQUEST}\b`,
+  'i',
+);
 const DERIVATIVE_AS_FIRST_PART = /derivative.* (?:and|then) /i;
 
 /** Other tangents than the one at a point may pass through that point. */

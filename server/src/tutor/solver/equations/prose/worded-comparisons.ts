@@ -1,9 +1,9 @@
 import { createRational, createRelation } from '../../../math/builders';
 import type { Expression, RelationOperator } from '../../../math/expression';
 import { containsVariable } from '../../../math/tree';
+import { joinPatterns } from '../../core/join-patterns';
 import type { Problem } from '../../core/method';
 import { getOnlyItem } from '../../core/only-item';
-import { joinPatterns } from './join-patterns';
 import { ProseRequest, type ProseToken } from './prose-request';
 import type { SolvingKeyword, SolvingRequest } from './solving-request';
 
