@@ -1,6 +1,6 @@
 import { MathError } from '../math/math-error';
+import { RELATION } from './lines';
 
-const RELATION = /[=<>≤≥≠]/;
 /** Character normalization has already turned "•" into "·". */
 const BULLET = /(?:^|\s+)[*·]\s+/;
 const LINE_BULLET = /^ *[*·] +/gm;

@@ -1,4 +1,4 @@
-const RELATION = /[=<>≤≥≠]/;
+export const RELATION = /[=<>≤≥≠]/;
 const NUMBER = /^[\d.]+$/;
 
 function getSeparator(previousLine: string, line: string): string {

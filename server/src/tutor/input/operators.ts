@@ -18,10 +18,10 @@ const OPERATOR_REPLACEMENTS: readonly Replacement[] = [
   [/(?<=\b\d) ?× ?(?=\d matrix)/g, '×'],
   [/、 ?/g, ', '],
   [/ \\$/, ''],
-  // Between two function names a circle is a composition, not a blank.
   [/∫ ?(?=from )/g, 'integral '],
   // Dots are a blank beside one number, and an ellipsis between two.
   [/(?<=(?:^|[a-z][.:] )[\d.]+ ?[-+×÷] ?)\.{3,}(?= ?= ?[\d.]+$)/g, '_'],
+  // Between two function names a circle is a composition, not a blank.
   [/[○◯](?! ?[a-z]\b)/g, '_'],
   // Older books multiply with a point on the line.
   [/(?<=\))\.(?=\()|(?<=[\d)] )\.(?= [\d(])/g, '*'],

@@ -284,7 +284,7 @@ export const CONCLUSION_TEXT = {
       'धनात्मक संख्या अपने वर्गमूल का वर्ग होती है। वर्ग के आगे का गुणक पहले बाहर निकाला जाता है।',
     ],
   },
-  tidyFactors: {
+  simplifyFactors: {
     en: [
       'Tidy each factor',
       'We combine the numbers in each factor. If there is a number in front, it can clear a fraction.',

@@ -1,18 +1,16 @@
 import { getExactValue } from '../../math/exact-value';
 import type { Expression, Relation } from '../../math/expression';
 import { getVariables, isStatement } from '../../math/tree';
-import { getRelations } from '../../verifier/line-features';
 import type { MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { getOnlyItem } from '../core/only-item';
 import { applyRules } from '../core/rewrite';
 import { createJunction, isEquation } from '../core/statements';
 import { RADICAL_RULES } from '../radicals/rules';
-import { solveSystem } from '../systems/solve-system';
 import { createSubstitutionStep, separateAssignments } from './assignments';
 import { evaluateByIdentity } from './identity-values';
 import { asksForSolutions, readSolvingRequest } from './prose/solving-request';
-import { solveEquation } from './solve-equation';
+import { readSolvedValues, solveConditions } from './solve-conditions';
 
 const VALUE_REQUEST =
   /value of|what is|evaluate|valor de|的值|का मान|=.*\b(?:find|calculate|compute) [^=]+$/i;
@@ -24,16 +22,10 @@ function evaluateAtSolution(
   problem: Problem,
 ): MethodResult | null {
   const given = createJunction('and', equations);
-  const exactProblem = { ...problem, decimalPlaces: null };
-  const result =
-    given.kind === 'and'
-      ? solveSystem(given, exactProblem, undefined)
-      : isEquation(given) && solveEquation(given, exactProblem, { numberSet: 'real' });
+  const result = solveConditions(given, { ...problem, decimalPlaces: null });
   if (!result) return null;
   const { derivation, topicIds } = result;
-  const solution = derivation.line;
-  if (!isStatement(solution) || solution.kind === 'or') return null;
-  const values = new Map(separateAssignments(getRelations(solution)).assignments);
+  const values = readSolvedValues(derivation.line);
   const isRational = [...values.values()].every((value) => getExactValue(value));
   if (values.size !== getVariables(given).length || !isRational) return null;
   derivation.addStep(createSubstitutionStep(expression, values));

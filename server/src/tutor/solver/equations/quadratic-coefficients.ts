@@ -54,13 +54,11 @@ function identifyFunctionCoefficients(
   showsForm: boolean,
   { learner }: Problem,
 ): MethodResult {
-  const quadratic = requireValue(readQuadratic(requirePolynomial(body)), 'a quadratic');
+  const polynomial = requirePolynomial(body);
+  const quadratic = requireValue(readQuadratic(polynomial), 'a quadratic');
   const derivation = new Derivation(learner, body);
   simplifyAlgebraically(derivation);
-  const standardForm = createEquation(
-    createVariable('y'),
-    writePolynomial(requirePolynomial(body)),
-  );
+  const standardForm = createEquation(createVariable('y'), writePolynomial(polynomial));
   addCoefficientStep(derivation, quadratic);
   const answers = showsForm ? [createLineAnswer(standardForm, learner.language)] : [];
   answers.push(createCoefficientAnswer(quadratic, learner.language));

@@ -1,3 +1,4 @@
+import { applyReplacements, type Replacement } from '../../input/replacements';
 import { ANSWER_WORDS } from '../../locales/equations/answer-words';
 import { COEFFICIENT_TEXT } from '../../locales/equations/coefficients';
 import {
@@ -6,11 +7,10 @@ import {
   createRational,
   createVariable,
 } from '../../math/builders';
-import type { Expression, Line, Relation } from '../../math/expression';
-import { containsVariable, getVariables, isStatement } from '../../math/tree';
+import type { Expression, Relation } from '../../math/expression';
+import { containsVariable, getVariables } from '../../math/tree';
 import type { TopicId } from '../../topics/topic-catalog';
 import { evaluateClosedStatement } from '../../verifier/evaluate-statement';
-import { getRelations } from '../../verifier/line-features';
 import { getCurrentExpression, type Answer } from '../core/answers';
 import { assertSupported, requireValue } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
@@ -22,7 +22,6 @@ import { applyRules } from '../core/rewrite';
 import { createJunction, isEquation } from '../core/statements';
 import { parseCapture } from '../core/template';
 import { RADICAL_RULES } from '../radicals/rules';
-import { solveSystem } from '../systems/solve-system';
 import {
   createSubstitutionStep,
   separateAssignments,
@@ -34,7 +33,7 @@ import { createTokenReader } from './prose/read-tokens';
 import { addCoefficientStep } from './quadratic-formula';
 import { readQuadratic } from './quadratic-roots';
 import { addRootRelation } from './root-sums';
-import { solveEquation } from './solve-equation';
+import { readSolvedValues, solveConditions } from './solve-conditions';
 import { writeStandardForm } from './standard-form';
 
 type Keyword = 'root' | 'otherRoot' | 'point';
@@ -47,7 +46,7 @@ const NUMERAL = String.raw`-?\d+(?:[./]\d+)?(?=[,;.]|$| [a-z]{2})`;
 const PAIRED_VALUES = [
   String.raw`\b(?:when|if|at) x ?= ?(?<x>${NUMERAL}),? (?:then )?y ?= ?(?<y>${NUMERAL})`,
   String.raw`\by ?= ?(?<y>${NUMERAL}) (?:when|if|at) x ?= ?(?<x>${NUMERAL})`,
-].map((source) => new RegExp(source, 'gi'));
+].map((source): Replacement => [new RegExp(source, 'gi'), '; passes through ($<x>, $<y>);']);
 const REQUEST_CUE =
   /root|zero|solution|\b0 of|satisf|through|\bon the|contains|\d\) ?=|\b(?:when|if|at) x ?=/i;
 
@@ -71,10 +70,7 @@ function writeValuesAsPoints(problem: Problem): Problem {
   const { sourceText } = problem;
   const isDefined = (name: string): boolean =>
     new RegExp(String.raw`\b${name}\([a-z]\) ?=`).test(sourceText);
-  const pairedText = PAIRED_VALUES.reduce(
-    (result, pattern) => result.replace(pattern, '; passes through ($<x>, $<y>);'),
-    sourceText,
-  );
+  const pairedText = applyReplacements(sourceText, PAIRED_VALUES);
   const text = pairedText.replace(FUNCTION_VALUE, (match, name: string, input, output) =>
     isDefined(name) ? `; passes through (${input}, ${output});` : match,
   );
@@ -119,11 +115,6 @@ function readSolutions(request: ProseRequest<Keyword>, variables: string[]): Ass
   return solutions;
 }
 
-function solveConditions(line: Line, problem: Problem): MethodResult | null {
-  if (line.kind === 'and') return solveSystem(line, problem, undefined);
-  return isEquation(line) ? solveEquation(line, problem, { numberSet: 'real' }) : null;
-}
-
 /** Solves the current line for its `unknowns`. A second solution could make the given equation degenerate. */
 function findCoefficients(
   derivation: Derivation,
@@ -133,9 +124,7 @@ function findCoefficients(
   const exactProblem = { ...problem, sourceText: '', decimalPlaces: null };
   const result = solveConditions(derivation.line, exactProblem);
   derivation.addSteps(requireValue(result, 'conditions that can be solved').derivation.steps);
-  const solved = derivation.line;
-  const statements = isStatement(solved) && solved.kind !== 'or' ? getRelations(solved) : [];
-  const values = new Map(separateAssignments(statements).assignments);
+  const values = readSolvedValues(derivation.line);
   assertSupported(values.size === unknowns.length, 'one value for each coefficient');
   return values;
 }
@@ -185,7 +174,8 @@ export function findUnknownCoefficients(problem: Problem): MethodResult | null {
   const unknowns = letters.filter((name) => !variables.includes(name));
   const named = listNamedLetters(request);
   const asksForRoot = request.hasKeyword('otherRoot');
-  if (named.length > 0 ? named.join() !== unknowns.join() : !asksForRoot && !call) return null;
+  const hasTarget = named.length > 0 ? named.join() === unknowns.join() : asksForRoot || call;
+  if (!hasTarget) return null;
   const solutions = readSolutions(request, variables);
   const conditions = solutions.flatMap((solution) =>
     equations.map((equation) => substituteAssignments(equation, solution)),

@@ -130,6 +130,20 @@ function listCommonFactors(derivation: Derivation): Answer {
   return answer;
 }
 
+function hasFraction(operand: Expression): boolean {
+  return containsNode(operand, ({ kind }) => kind === 'quotient');
+}
+
+/** Continues `result`, whose current line is the GCF of `operands`, with their LCM, and labels both. */
+function answerWithMultiple(result: MethodResult, operands: Expression[]): Answer {
+  const { derivation } = result;
+  const { language } = derivation.learner;
+  const factorAnswer = labelAnswer(COMMON_LABELS.factor[language], getAnswer(result));
+  addFactoredResult(derivation, operands, true);
+  const multipleAnswer = labelAnswer(COMMON_LABELS.multiple[language], getAnswer(result));
+  return joinAnswers([factorAnswer, multipleAnswer]);
+}
+
 /** Finds the greatest common factor, the least common multiple or both, of polynomials or of the terms of one. */
 export function findCommonFactorOrMultiple(problem: Problem): MethodResult | null {
   const text = getProseText(problem);
@@ -141,11 +155,8 @@ export function findCommonFactorOrMultiple(problem: Problem): MethodResult | nul
   const nodes = fragments.map(parseCapture);
   const operands = nodes.length === 1 && !asksForMultiple ? nodes.flatMap(getTerms) : nodes;
   if (operands.length < 2 || !operands.some((operand) => containsVariable(operand))) return null;
-  const hasFraction = (operand: Expression): boolean =>
-    containsNode(operand, ({ kind }) => kind === 'quotient');
   if (asksForMultiple && operands.some(hasFraction)) return null;
 
-  const { language } = problem.learner;
   const derivation = new Derivation(problem.learner);
   const result: MethodResult = { derivation, topicIds: ['factoring'] };
   const polynomials = operands.map((operand) => readPolynomial(operand) ?? []);
@@ -157,8 +168,5 @@ export function findCommonFactorOrMultiple(problem: Problem): MethodResult | nul
       ? { ...result, answer: listCommonFactors(derivation) }
       : null;
   if (!asksForFactor || !asksForMultiple) return result;
-  const factorAnswer = labelAnswer(COMMON_LABELS.factor[language], getAnswer(result));
-  addFactoredResult(derivation, operands, true);
-  const multipleAnswer = labelAnswer(COMMON_LABELS.multiple[language], getAnswer(result));
-  return { ...result, answer: joinAnswers([factorAnswer, multipleAnswer]) };
+  return { ...result, answer: answerWithMultiple(result, operands) };
 }

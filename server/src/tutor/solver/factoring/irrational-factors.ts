@@ -84,7 +84,7 @@ export const COMPLETING_SQUARE_METHOD: LineMethod = {
     derivation.addStep({ line: product, text: CONCLUSION_TEXT.factorCompletedSquare });
     const factorization = containsRoot(product) ? null : createFactorization(line);
     if (factorization)
-      derivation.addStep({ line: factorization.result, text: CONCLUSION_TEXT.tidyFactors });
+      derivation.addStep({ line: factorization.result, text: CONCLUSION_TEXT.simplifyFactors });
     return { derivation, topicIds: ['factoring'] };
   },
 };

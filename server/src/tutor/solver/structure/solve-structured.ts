@@ -42,10 +42,11 @@ export function solveStructured(
   );
   const solveInContext: TextSolver = (request) =>
     solveFirstText([request, ...listContextFreeWordings(request)], solvePlain);
-  const solveItem: TextSolver = (item) => {
+  const solveToPrecision: TextSolver = (item) => {
     const request = readPrecisionRequest(item);
-    return solveInContext(item) ?? (request && solveWithPrecision(request, solveInContext));
+    return request && solveWithPrecision(request, solveInContext);
   };
+  const solveItem: TextSolver = (item) => solveInContext(item) ?? solveToPrecision(item);
   const solveList: TextSolver = (question) =>
     solveItem(question) ??
     solveParts(splitListedParts(question), solveItem, language) ??
