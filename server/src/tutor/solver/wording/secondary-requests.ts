@@ -42,7 +42,8 @@ const QUOTIENT_REQUEST =
 const SHORTCUT = '(?:a shortcut|(?:distributive|associative|commutative) (?:property|law))';
 const SHORTCUT_REQUEST = new RegExp(`^(?=.*${SHORTCUT})(?=.*calculate).*[.:] [^a-z=]+$`, 'i');
 /** When both equations are solved for one unknown, substitution is the comparison method. */
-const COMPARISON_REQUEST = /\bby (?:comparison|equali[sz]ation)(?!.*[:.] ([a-z]) ?=.*[,;] \1 ?=)/i;
+const COMPARISON_REQUEST =
+  /\b(?:by|solve|system)\b.*\b(?:comparison|equali[sz]ation)(?!.*[:.] ([a-z]) ?=.*[,;] \1 ?=)/i;
 /** The rewritten form is a result of its own, so a lone number is half of the answer. */
 const FORM_AND_VALUE_REQUEST =
   /\b(?:re)?write the (?:sum|difference|product) as\b.*\bthen (?:evaluate|approximate)/i;
@@ -125,8 +126,6 @@ const SECONDARY_REQUESTS: [request: RegExp, complete: Completion][] = [
   [SHORTCUT_REQUEST, noteUnlessShown(showsDistribution)],
   [COMPARISON_REQUEST, noteUnlessShown(() => false)],
   [/(?<!reverse )\bfoil\b/i, noteUnlessShown(hasTitleOf(EXPANSION_TEXT.multiplyEveryPair))],
-  // These requests are solved by substitution.
-  [/\b(?:solve|system)\b.*\b(?:comparison|equali[sz]ation)\b/i, noteUnlessShown(() => false)],
   [/\b(?:(?:box|grid) method|area model)/i, noteUnlessShown(hasDiagram('areaModel'))],
   [/\b(?:use|using|with) (?:a |the )?number line/i, noteUnlessShown(hasDiagram('numberLine'))],
   [

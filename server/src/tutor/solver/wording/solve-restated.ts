@@ -45,7 +45,7 @@ function listMainClauses({ text, demands }: Restatement): Restatement[] {
 }
 
 /** Lists the wordings of `sourceText` from the closest to the plainest, so that a method sees all that it can follow. */
-export function listRestatements(sourceText: string): Restatement[] {
+function listRestatements(sourceText: string): Restatement[] {
   const spelledText = correctSpelling(sourceText);
   const text = removeGuidance(spelledText);
   const { text: textWithoutDemands, demands } = extractDemands(spelledText, () => true);

@@ -38,7 +38,7 @@ test.each([
   'Use FOIL to multiply (x+2)(x-2)',
   'Factor using the box method: 2x^2 + 7x + 3',
   'Use a number line to add 3 + 5',
-  'Solve by comparison: y = x + 2, y = 3x - 4',
+  'Solve using the comparison method: x + y = 7, x - y = 3',
   'Use the squeeze theorem to find the limit as x->0 of sin(x)/x',
 ])('a named aid that no step shows gets a note: %s', (text) => {
   expect(getStepTitles(text, LEARNER)).toContain('Note the method');
