@@ -27,7 +27,10 @@ const OPERATOR_REPLACEMENTS: readonly Replacement[] = [
   [/(?<=\))\.(?=\()|(?<=[\d)] )\.(?= [\d(])/g, '*'],
   [/(?<=(?<![a-z])[a-z]) (?='+ ?\()/gi, ''],
   [/(?<=(?<![a-z])[fgh]) (?=\([a-z]\))/g, ''],
-  [/(?<![a-z])lg ?(?=[\d(√^]|sqrt|[a-mo-z](?![a-z]))/g, 'log '],
+  [
+    /(?<![a-z])lg ?(?=[\d(√∛π|^]|sqrt|cbrt|sin|cos|tan|cot|sec|csc|ln|lo?g|[a-mo-z](?![a-z]))/g,
+    'log ',
+  ],
   [/(?<![a-z])arc (?=(?:sen|sin|cos|tg|tan|co?tg)(?![a-z]))/g, 'arc'],
   [/(?<![a-z])(arc)?tg(h?)(?= ?[\d(^xα-ω]| [a-z]\b)/g, '$1tan$2'],
   [/(?<![a-z])(arc)?(?:co?tg|cotan)(?= ?[\d(^xα-ω]| [a-z]\b)/g, '$1cot'],

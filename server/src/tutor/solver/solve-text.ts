@@ -8,6 +8,7 @@ import { rejectPartialAnswer, solveRequest } from './solve-request';
 import { solveLabelled } from './structure/labelled-parts';
 import { solveCompletely, solveStructured } from './structure/solve-structured';
 import { translateRequest } from './translation/translate-request';
+import { hasAmbiguousRadicand } from './wording/root-scope';
 
 /**
  * Tries a text as a whole and then taken apart. Its English translation comes first, because the
@@ -16,6 +17,7 @@ import { translateRequest } from './translation/translate-request';
 function solveInAnyLanguage(typedText: string, learner: Learner): DraftSolution | null {
   const { language } = learner;
   const text = normalizeText(typedText, language);
+  if (hasAmbiguousRadicand(typedText, text)) return null;
   const englishText = translateRequest(text) ?? text;
   const solveQuestion: TextSolver = (question) =>
     solveRequest(question, question === text ? typedText : question, learner);

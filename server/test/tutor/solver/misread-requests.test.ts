@@ -68,3 +68,35 @@ it.each([
 ])('does not answer a request with %s', (_kind, text) => {
   expect(getSolveResult(text, LEARNER).status).toBe('unsupported');
 });
+
+it.each([
+  ['an ambiguous radicand', 'What is the square root of 25 + 11?'],
+  ['an ambiguous radicand', 'cube root of 8 plus 19'],
+  ['an ambiguous radicand', '¿Cuál es la raíz cuadrada de 25 - 9?'],
+  ['a heading with another root index', 'Find the cube root: sqrt(729)'],
+  ['a heading with another root index', 'Find the square root: cbrt(729)'],
+  ['a complex modulus', 'Solve z^2 + |z| = 0'],
+  ['a value after a power', 'Write 3^2 * 3^3 as a single power, then find its value'],
+  ['a follow-up without an equation', '(a) Factor x^2 - 7x + 12. (b) Solve it'],
+  ['a follow-up without an equation', 'Factor x^2 - 7x + 12 and solve it'],
+  ['a division without a reduced remainder', 'Divide a^2 + b^2 + 5 by a + b + 2'],
+  ['a division without a reduced remainder', '(a^2 + b^2 + 5) ÷ (a + b + 2)'],
+])('a request with %s is unsupported: %s', (_kind, text) => {
+  expect(getSolveResult(text).status).toBe('unsupported');
+});
+
+it('a sum of two roots in words is not ambiguous', () => {
+  expect(getAnswerText('square root of 25 plus square root of 4')).toBe('7');
+});
+
+it.each([
+  ['Write as a single power and evaluate: 3^2 * 3^2', '(i) 3⁴; (ii) 81'],
+  ['Expresa como única potencia y calcula su valor: 5^4 : 5^2', '(i) 5²; (ii) 25'],
+  ['Reduce a común denominador y ordena: 3/4, 1/6', '(i) 9/12, 2/12; (ii) 1/6, 3/4'],
+])('a request for a form and a result gets both: %s', (text, expected) => {
+  expect(getAnswerText(text)).toBe(expected);
+});
+
+it('logarithms of trigonometric values are condensed', () => {
+  expect(getAnswerText('lg 40 + lg 5 + lg cos 60°')).toBe('2');
+});

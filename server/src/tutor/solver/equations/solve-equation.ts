@@ -130,6 +130,17 @@ function hasUnsupportedNode(equation: Relation): boolean {
   );
 }
 
+/** Tests for a power of z together with bars, which then usually mean the complex modulus. */
+function hasComplexModulus(equation: Relation): boolean {
+  const containsZ = (node: Expression): boolean => containsVariable(node, 'z');
+  return (
+    containsNode(
+      equation,
+      (node) => node.kind === 'call' && node.name === 'abs' && containsZ(node),
+    ) && containsNode(equation, (node) => node.kind === 'power' && containsZ(node.base))
+  );
+}
+
 /** Solves the current equation when its solutions can fill an interval, and returns whether it did. */
 function solveAsIdentity(derivation: Derivation, equation: Relation, variable: string): boolean {
   const polynomial = readDifference(equation);
@@ -173,6 +184,7 @@ export function solveEquation(
 ): MethodResult | null {
   const variable = getOnlyItem(getVariables(equation));
   if (equation.operator !== '=' || !variable || hasUnsupportedNode(equation)) return null;
+  if (!request.numberSet && hasComplexModulus(equation)) return null;
   const polynomial = readDifference(equation);
   const topicIds = [getTopicId(equation, polynomial)];
   const numberSet = request.numberSet ?? chooseNumberSet(equation, polynomial, variable, problem);

@@ -4,6 +4,7 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { containsNode, getChildren } from '../../math/tree';
 import { assertDefined } from '../core/assert-defined';
+import { assertSupported } from '../core/assert-supported';
 import { Derivation } from '../core/derivation';
 import { LOWEST_TERMS, OPERATION_INSTRUCTIONS, SOLVE } from '../core/instructions';
 import type { MethodResult, Problem, TextMethod } from '../core/method';
@@ -11,7 +12,7 @@ import { createInstruction } from '../core/phrases';
 import { readPositiveVariables, removeAssumptions } from '../core/read-assumptions';
 import { createProseReader, getProseText } from '../core/read-prose';
 import { createTemplateMethod, parseCapture } from '../core/template';
-import { dividePolynomialExpression } from '../polynomials/division-method';
+import { dividePolynomialExpression, isImproperDivision } from '../polynomials/division-method';
 import { writePower } from '../polynomials/polynomial-tree';
 import { areIdentical } from '../polynomials/powers';
 import { isImaginaryUnit, isRoot } from '../radicals/radicand';
@@ -31,8 +32,10 @@ function simplifyOperation(expression: Expression, problem: Problem): MethodResu
   simplifyAlgebraically(derivation, {
     positiveVariables: readPositiveVariables(problem.sourceText, expression),
   });
-  if (derivation.steps.length === 0 && expression.kind === 'quotient')
+  if (derivation.steps.length === 0 && expression.kind === 'quotient') {
+    assertSupported(!isImproperDivision(expression), 'The long division has no reduced remainder');
     derivation.addStep({ line: expression, text: EXPRESSION_TEXT.alreadySimplest });
+  }
   const [topicId = 'like-terms'] = getExpressionTopicIds(expression);
   return { derivation, topicIds: [topicId], problemMarkup };
 }

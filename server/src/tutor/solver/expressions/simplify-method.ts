@@ -13,6 +13,7 @@ import { splitTerm } from '../core/term';
 import { completeFactoring } from '../factoring/methods';
 import { factorFraction } from '../factoring/other-expressions';
 import { isLogarithm } from '../logarithms/rules';
+import { isDivisionUnfinished } from '../polynomials/division-method';
 import { addRuleSteps } from '../polynomials/add-steps';
 import { hasNegativeExponent } from '../polynomials/monomial-fractions';
 import { readPolynomial, writePolynomial } from '../polynomials/polynomial-tree';
@@ -199,6 +200,7 @@ function concludeSimplification(
   if (!derivation.steps.some(({ topicId }) => topicId) && topicIds.length === 0)
     topicIds.push('like-terms');
   if (problem.hasInstruction(STATE_EXCLUSIONS)) return stateRestrictions(line, result);
+  if (isDivisionUnfinished(problem, getCurrentExpression(derivation))) return null;
   if (derivation.steps.length === 0) return answerUnchangedExpression(line, result, problem);
   const exclusions = isRationalExpression(line) ? findExclusions(line) : null;
   if (exclusions) derivation.addStep(exclusions.step);

@@ -72,7 +72,7 @@ export function assertLogarithmsDefined(expression: Expression): void {
   }
 }
 
-function condenseLogarithms(derivation: Derivation, extraRules: Rule[] = []): void {
+export function condenseLogarithms(derivation: Derivation, extraRules: Rule[] = []): void {
   applyRules(derivation, [moveCoefficientUp, joinLogarithms, ...extraRules, invertArgument]);
   applyRules(derivation, [...LOGARITHM_VALUE_RULES, ...MONOMIAL_RULES, cancelCommonFactors]);
   applyRules(derivation, [...MONOMIAL_RULES, removeNegativeExponents, orderFactors]);

@@ -19,6 +19,7 @@ import { dividePolynomials } from './divisibility';
 import { addLongDivision, addSyntheticDivision } from './long-division';
 import { getDegree, getPolynomialVariables } from './polynomial';
 import { readPolynomial, writePolynomial } from './polynomial-tree';
+import { areIdentical } from './powers';
 import { MONOMIAL_RULES } from './rules';
 
 export const LONG_DIVISION = createInstruction(
@@ -71,6 +72,15 @@ export function addTermwiseDivision(
 /** The variable of a division is the first one that is written in the divisor. */
 function getMainVariable({ denominator }: QuotientNode): string | undefined {
   return getNodes(denominator).find((node) => node.kind === 'variable')?.name;
+}
+
+/** Tests for a quotient of polynomials whose long division would have a nonzero quotient. */
+export function isImproperDivision(node: Expression): boolean {
+  if (node.kind !== 'quotient') return false;
+  const [dividend, divisor] = [readPolynomial(node.numerator), readPolynomial(node.denominator)];
+  if (!dividend || !divisor || divisor.length < 2) return false;
+  const variable = getMainVariable(node);
+  return getDegree(dividend, variable) >= getDegree(divisor, variable);
 }
 
 /** Adds the step that substitutes the root of a linear divisor. Returns false for any other divisor. */
@@ -158,6 +168,18 @@ export function getDivisionRequest(
   if (hasInstruction(REMAINDER) && (!namesDivision || asksOnlyForRemainder)) return 'remainder';
   if (hasInstruction(SYNTHETIC_DIVISION)) return 'synthetic';
   return hasInstruction(DIVIDE) || hasInstruction(LONG_DIVISION) ? 'long' : null;
+}
+
+/** Tests whether the line asks for a long division, and `result` still has its dividend. */
+export function isDivisionUnfinished(
+  { line, hasInstruction }: LineProblem,
+  result: Expression,
+): boolean {
+  if (line.kind !== 'quotient' || result.kind !== 'quotient') return false;
+  const asksForDivision = line.notation === 'obelus' || hasInstruction(DIVIDE);
+  return (
+    asksForDivision && areIdentical(line.numerator, result.numerator) && isImproperDivision(line)
+  );
 }
 
 export const POLYNOMIAL_DIVISION_METHOD: LineMethod = {

@@ -3,6 +3,7 @@ import type { DraftSolution } from '../../solution';
 import { ignoreInputErrors, solveFirstText, type TextSolver } from '../core/attempts';
 import { removeCommentary } from '../wording/commentary';
 import { listContextFreeWordings } from './context';
+import { splitFormAndResult } from './form-and-result';
 import { splitGroupedParts, splitListedParts } from './listed-parts';
 import { readPrecisionRequest } from './precision-request';
 import { splitProperties, splitQuestions } from './questions';
@@ -10,8 +11,8 @@ import { solveParts } from './solve-parts';
 import { solveWithPrecision } from './solve-with-precision';
 
 /**
- * Solves a normalized `text` with `solveQuestion`, except for two requests that a method would
- * answer only in part: one about several groups, and one for an exact and a rounded result.
+ * Solves a normalized `text` with `solveQuestion`, except for requests that a method would answer
+ * only in part: a form and a result, several groups, or an exact and a rounded result.
  */
 export function solveCompletely(
   text: string,
@@ -21,7 +22,7 @@ export function solveCompletely(
   const solvePart = ignoreInputErrors(solveQuestion);
   const request = readPrecisionRequest(text);
   return (
-    solveParts(splitGroupedParts(text), solvePart, language) ??
+    solveParts(splitFormAndResult(text) ?? splitGroupedParts(text), solvePart, language) ??
     (request?.needsExactAnswer ? solveWithPrecision(request, solvePart) : null) ??
     solveQuestion(text)
   );

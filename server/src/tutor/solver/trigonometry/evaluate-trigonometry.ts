@@ -8,7 +8,13 @@ import type { Expression } from '../../math/expression';
 import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
 import { isInteger, isZero } from '../../math/rational';
-import { containsNode, containsVariable, isStatement, mapChildren } from '../../math/tree';
+import {
+  containsNode,
+  containsVariable,
+  getNodes,
+  isStatement,
+  mapChildren,
+} from '../../math/tree';
 import { evaluateNode } from '../../verifier/evaluate';
 import { createDecimalAnswer, getCurrentExpression, type Answer } from '../core/answers';
 import { Derivation } from '../core/derivation';
@@ -20,7 +26,8 @@ import { createInstruction } from '../core/phrases';
 import { namesOperation } from '../core/read-prose';
 import { applyFirstRule, applyRules } from '../core/rewrite';
 import { roundExpression } from '../core/round-line';
-import { LOGARITHM_VALUE_RULES } from '../logarithms/rules';
+import { condenseLogarithms } from '../logarithms/methods';
+import { isLogarithm, LOGARITHM_VALUE_RULES } from '../logarithms/rules';
 import { createForm, tryCreateForm } from '../symbolic/create-form';
 import { simplifyLine } from '../symbolic/simplify';
 import { createRatio, getSpecialPoint, isTrigonometricCall } from '../symbolic/special-angles';
@@ -190,6 +197,7 @@ function evaluateTrigonometry(problem: LineProblem): MethodResult | null {
   if (isUnitUnclear && containsNode(line, isInverseCall)) return null;
   const unitResult = isAngleInDegrees ? { ...result, unit: '°' } : result;
   evaluateSpecialAngles(derivation);
+  if (getNodes(derivation.line).filter(isLogarithm).length > 1) condenseLogarithms(derivation);
   if (isStatement(derivation.line)) return null;
 
   const isExact = !hasTrigonometry(derivation.line);

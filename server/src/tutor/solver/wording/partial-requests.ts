@@ -31,6 +31,10 @@ const CONCEPT =
 /** What joins a noun to its math: "of", "in the expression", a punctuation mark, or nothing at the end. */
 const NOUN_LINK =
   '(?: (?:in|of|for)(?: the (?:following )?(?:expression|logarithm))?:? |[.:?] |[.?]?$)';
+const FOLLOW_UP_LINK = String.raw`(?:[.,;]? and|[.,;]|[.,;]? \(?b\)) (?:then |now |hence )?`;
+const AS_POWER = 'as (?:an? |1 )?(?:single )?power';
+const VALUE_REQUEST =
+  '(?:evaluate|calculate|find(?= (?:its|the) value))(?: (?:its|the) (?:value|result)| it)?';
 const FOLLOW_UP_OPERATION = [
   `${SCALING_VERB}(?: ${ANSWER_REFERENCE})?`,
   String.raw`${ARITHMETIC_VERB}(?: the (?:${ANSWER}|terms|roots)|(?=\.?$))`,
@@ -38,6 +42,9 @@ const FOLLOW_UP_OPERATION = [
 ].join('|');
 
 const FOLLOW_UP_OPERATIONS: Modifier[] = [
+  // The power alone and the value alone are each half of the answer.
+  [`(${AS_POWER}.*?)${FOLLOW_UP_LINK}${VALUE_REQUEST}`, '$1'],
+  [`^(?:write|express)(.*) ${AS_POWER}(.*?)${FOLLOW_UP_LINK}${VALUE_REQUEST}`, 'evaluate$1$2'],
   [`[.,] (?:add|subtract|do the (?:addition|subtraction)) first(?<=[*×÷].*)${CLAUSE_END}`, ''],
   [` and (?<!(?:solv|classif).*)(?:then |also )?${ASK} the (?:solution|root)s?${CLAUSE_END}`, ''],
   [
@@ -45,7 +52,7 @@ const FOLLOW_UP_OPERATIONS: Modifier[] = [
     '',
   ],
   [
-    String.raw` and (?:then )?(?:solve|evaluate it)\.?$(?<=^(?:factor|expand|find the derivative) [^=]*)`,
+    String.raw`${FOLLOW_UP_LINK}(?:solve(?: it)?|evaluate it)\.?$(?<=^(?:\(?a\) )?(?:factor(?:i[sz]e)?|expand|find the derivative):? [^=]*)`,
     '',
   ],
   [`(?:[.,;]? (?:and then|and|then)|[.,;]) (?:${FOLLOW_UP_OPERATION})${CLAUSE_END}`, ''],
@@ -56,6 +63,12 @@ const FOLLOW_UP_OPERATIONS: Modifier[] = [
 ];
 
 const OPERATIONS_ON_RESULTS: Modifier[] = [
+  // A heading that names one index does not describe a radical with another.
+  [
+    String.raw`(?:the|each) (?:cube|fourth) root${NOUN_LINK}(?=.*(?:sqrt|√))(?!.*(?:cbrt|[∛∜]|root|\^\())`,
+    '',
+  ],
+  [`(?:the|each) square root${NOUN_LINK}(?=.*(?:cbrt|[∛∜]|root))(?!.*(?:sqrt|√))`, ''],
   [
     `^(?:${ASK} )?(?:${SCALING_VERB}|${ARITHMETIC_VERB}) (?=the (?:${ANSWER}|${QUANTITY})\\b)`,
     'find ',

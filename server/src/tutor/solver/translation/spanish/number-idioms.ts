@@ -103,7 +103,6 @@ const NUMBER_FORM_IDIOMS: Rewording[] = [
   ],
   ['(?<=convert )of', 'from'],
   ['write in lowest terms(?= the (?:following )?(?:decimal|percent))', 'write as a fraction'],
-  ['write with a common denominator and (?=order|compare)', ''],
 ];
 
 /** "Representa" and "supone" are verbs of command elsewhere. */
