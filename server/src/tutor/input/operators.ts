@@ -44,19 +44,31 @@ export function normalizeOperators(text: string): string {
   return applyReplacements(text, OPERATOR_REPLACEMENTS);
 }
 
+const ROOT = '(?:sqrt|cbrt|root|[√∛])';
+const OPERAND_START = String.raw`[-\d([]|${ROOT}|[a-z]{1,2}(?![a-z])`;
 const OPERAND_END = String.raw`[\d)\]]|[\d)][a-z]{1,2}`;
 /** A colon that ends an instruction has a space only after it. */
 const INFIX_COLON = new RegExp(
-  String.raw`(?<=${OPERAND_END}|(?<![a-z])[a-z](?= ))(?: : |:|: (?=\(+\d+/))(?=[-\d([]|[a-z]{1,2}(?![a-z]))`,
+  String.raw`(?<=${OPERAND_END}|(?<![a-z])[a-z](?= ))(?: : |:|: (?=\(+\d+/))(?=${OPERAND_START})`,
   'g',
 );
+/** The start of the text, of a sentence, or of the object of a one-word command. */
+const CALCULATION_START = String.raw`(?:^|[.:] |^(?!para |entre |sobre )\p{L}{4,} )`;
+const WORDLESS_MATH = String.raw`(?:${ROOT}|[a-z]{1,2}(?![a-z])(?<!\b(?:de|en|si|el|la|al))|[-+*×÷/^()[\]\d., ])+`;
+/** LaTeX sources print "A: B". The colon divides when A is a whole calculation that ends in a bracket. */
+const COLON_AFTER_BRACKET = new RegExp(
+  String.raw`: (?<=[)\]](?:\^\d+)?: )(?<=(?:[-+*/^]|${ROOT})[^:]*: )(?<=${CALCULATION_START}${WORDLESS_MATH}: )(?=${OPERAND_START})`,
+  'giu',
+);
 const RATIO_CONTEXT = /=|raz[oó]n|proporci|relaci[oó]n|escala|repart|hora|minuto/i;
-const ALGEBRAIC_TERM = /\d[a-z]{1,2}(?![a-z])|[a-z]\^/;
+const ALGEBRAIC_TERM = new RegExp(
+  String.raw`\d[a-z]{1,2}(?![a-z])|[a-z]\^|[(/][a-z][-+/]|[-+/][a-z]\)|${ROOT}`,
+);
 
 /** Converts ":" to "÷" between algebraic operands, as Spanish books write a division. */
 export function convertColonToDivision(text: string): string {
   const isDivision = ALGEBRAIC_TERM.test(text) && !RATIO_CONTEXT.test(text);
-  return isDivision ? text.replace(INFIX_COLON, ' ÷ ') : text;
+  return isDivision ? text.replace(INFIX_COLON, ' ÷ ').replace(COLON_AFTER_BRACKET, ' ÷ ') : text;
 }
 
 const INFIX_X = /(?<=[\d)%!_?])( ?)x( ?)(?=[\d(_?]|-[\d(])/gi;

@@ -2,6 +2,7 @@ import { applyReplacements } from '../replacements';
 import { foldWord, getTextAfter, getTextBefore } from '../text-context';
 import { bracketChineseOperands } from './chinese-operands';
 import { CIRCUMFIX_REPLACEMENTS, OPERATOR_RULES, type OperatorRule } from './operator-phrases';
+import { bracketPolynomialOperands } from './polynomial-operands';
 
 const RULES_BY_PHRASE = new Map<string, OperatorRule[]>();
 for (const rule of OPERATOR_RULES) {
@@ -97,7 +98,10 @@ function getDisabledRules(text: string): Set<OperatorRule> {
 
 /** Converts operator words to symbols, only where they have the operands that they need. */
 export function convertOperatorWords(text: string): string {
-  const source = applyReplacements(bracketChineseOperands(text), CIRCUMFIX_REPLACEMENTS);
+  const source = applyReplacements(
+    bracketPolynomialOperands(bracketChineseOperands(text)),
+    CIRCUMFIX_REPLACEMENTS,
+  );
   if (source.search(PHRASE) === -1) return source;
 
   const disabledRules = getDisabledRules(source);

@@ -36,6 +36,8 @@ describe('a Spanish translation', () => {
   test.each([
     ['Calcula: 12 : 4', 'calculate: 12 ÷ 4'],
     ['Simplifica la razón 12 : 4', 'simplify the ratio 12 : 4'],
+    ['Calcula (x+1)^3: (x+1)', 'calculate (x+1)^3 ÷ (x+1)'],
+    ['Multiplica por (x-1): (x+2)', 'multiply by (x-1): (x+2)'],
   ])('reads the colons of "%s"', (text, expected) => {
     expect(translate(text)).toBe(expected);
   });
@@ -115,11 +117,27 @@ test.each([
   ['Pasa a notación científica 0,000 072.', '7.2 × 10⁻⁵'],
   ['Resuelve $2\\cos x=1$ en el intervalo $[0,2\\pi]$.', 'x = π/3 o x = 5π/3'],
   ['Resuelve: $\\left.\\begin{array}{l}x+y=9\\\\x-y=1\\end{array}\\right\\}$', 'x = 5, y = 4'],
+  ['Halla sqrt(50): sqrt(2)', '5'],
+  ['Opera: ((x+4)/(x-1)): ((x+4)/x)', 'x/(x − 1)'],
+  ['Opera: (a/b): (a/c)', 'c/b'],
+  ['Efectúa la división: x^2 + 7x + 10 entre x + 2', 'x + 5'],
+  ['Introduce factores en el radical: 3 sqrt(5)', '√45'],
+  ['Mete en la raíz el coeficiente: 2 root(5, 3)', '∛40'],
+  ['En los siguientes polinomios, saca los factores comunes: 6x^2 + 9x', '3x(2x + 3)'],
+  ['Escribe como cuadrado de una suma o de una resta: x^2 - 14x + 49', '(x − 7)²'],
+  ['Escribe en forma de binomio al cuadrado: x^2 + 8x + 16', '(x + 4)²'],
+  ['Aplica Ruffini para conocer el valor de x^3 - 2x + 1 en x = 2', '5'],
+  ['Calcula ∫ 2x (x^2+1)^3 dx haciendo t = x^2+1', '(x² + 1)⁴/4 + C'],
+  ['Calcula ∫ sen^2 x cos x dx haciendo sen x = t', 'sin³(x)/3 + C'],
+  ['Calcula ∫ x sqrt(x+1) dx haciendo x+1 = t^2', '2(x + 1)^(3/2)(3x − 2)/15 + C'],
 ])('answers "%s"', (text, expected) => {
   expect(getSolution(text, LEARNER).answer.text).toBe(expected);
 });
 
 test.each([
+  'Multiplica por sqrt(2): sqrt(8)',
+  'Simplifica la razón sqrt(8): sqrt(2)',
+  'Escribe como cuadrado de un binomio: x^2 + 8x + 15',
   'Obtén el doble de la solución de 3x + 1 = 10',
   'Obtén sólo la mayor solución de x^2 = 16',
   'No resuelvas la ecuación 3x = 9',

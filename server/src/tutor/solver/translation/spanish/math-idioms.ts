@@ -51,6 +51,11 @@ const ALGEBRA_IDIOMS: Rewording[] = [
     'a quadratic equation',
   ],
   [String.raw`the quotient [CQ]\(x\) and the remainder R\(x\)`, 'the quotient and the remainder'],
+  [`^(?:of|in) (?:each (?:1 )?of )?${THE} (?:polynomial|expression)s?,? (?=factor out)`, ''],
+  [
+    'as (?:a |the )?square of (?:a|the) sum or (?:of )?(?:a |the )?(?:difference|subtraction)',
+    'as the square of a binomial',
+  ],
   ['(?<=factor .*)(?:using|by)(?: the)? synthetic division', ''],
   ['(?<=(?:special products?|identit(?:y|ies)) to )solve(?!.*=)', 'expand'],
   [`${THE} powers?(?= (?:in radical form|with (?:positive|rational) exponents))`, 'the expression'],
@@ -96,6 +101,13 @@ const GEOMETRY_IDIOMS: Rewording[] = [
 
 const COLLEGE_IDIOMS: Rewording[] = [
   ['when(?= [a-z] ?(?:approaches|->|→))', 'as'],
+  // "Haciendo" before an equation names a substitution, whose new variable may be on either side.
+  ['(?<=∫.*)and perform(?= [^=]+=[^=]+$)', 'using the substitution'],
+  [String.raw`(?<=∫.* the substitution )([^=]*x[^=]*?) ?= ?([tuz])\.?$`, '$2 = $1'],
+  [
+    String.raw`(?<=∫.* the substitution )(?!x ?=)([^=]*x[^=]*?) ?= ?([tuz])\^2\.?$`,
+    '$2 = sqrt($1)',
+  ],
   ['at x = (?=x ?=)', 'at '],
   [String.raw`(?<=(?:integra|∫).*)between (\S+) and (\S+)`, 'from $1 to $2'],
   [

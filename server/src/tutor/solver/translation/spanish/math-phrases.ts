@@ -1,5 +1,12 @@
 import type { Phrases } from '../phrase-lists';
 
+const INSERT = '(introduce|introducir|introduzca|mete|meter)';
+const OUTER_FACTORS =
+  '(factores|el factor|los factores|todos los factores|el coeficiente|los coeficientes)';
+const INTO_RADICAL =
+  '(en el|bajo el|dentro del|en la|bajo la|dentro de la|en los|dentro de los|en cada|en los siguientes) (radical|radicales|raíz|signo radical)';
+const EXTRACT = '(saca|sacar|saque|extrae|extraer|extraiga)';
+
 export const ALGEBRA_PHRASES: Phrases = {
   linear: 'de (primer|1er|1.er) grado',
   quadratic:
@@ -20,11 +27,10 @@ export const ALGEBRA_PHRASES: Phrases = {
   'remainder theorem': 'teorema del (resto|residuo)',
   'factor theorem': 'teorema del factor',
   'binomial theorem': 'binomio de Newton, teorema del binomio',
-  'factor out the GCF': `(saca|sacar|extrae|extraer|extraiga|factoriza|factorice) el (máximo|mayor) factor común[ posible], (saca|sacar|saque|extrae|extraer|extraiga)[ el] factor común,
+  'factor out the GCF': `(saca|sacar|extrae|extraer|extraiga|factoriza|factorice) el (máximo|mayor) factor común[ posible], ${EXTRACT}[ el| un| 1| algún] factor[ que sea] común[ a sus monomios| a sus términos| a todos los términos],
+    ${EXTRACT}[ los| todos los] factores comunes,
     (sacando|extrayendo)[ el] factor común`,
   'simplify the radical': `(extrae|extraer|extraiga|saca|sacar)[ todos][ los] factores[ posibles| que puedas][ fuera] (del radical|de los radicales|de la raíz|de las raíces|de los siguientes radicales), (extrae|extraer|extraiga|saca|sacar)[ fuera] (del radical|de la raíz)[ todos] los factores[ posibles| que puedas| que sea posible]`,
-  'as an entire radical':
-    '(introduce|introducir|introduzca)[ el factor| los factores] (en|dentro de|bajo) (el radical|la raíz), (introduce|introducir|introduzca)[ el factor| los factores] dentro del radical',
   grouping: 'agrupación[ de términos], agrupamiento',
   'difference of squares': 'diferencia[s] de cuadrados',
   'perfect square trinomial': 'trinomio[s] cuadrado[s] perfecto[s]',
@@ -71,7 +77,9 @@ export const ALGEBRA_PHRASES: Phrases = {
   'the number of solutions of': 'cuántas (soluciones|raíces) (tiene|tienen)',
   'in radical form':
     'con signo radical, en forma de (radical|raíz), (como|bajo la forma de)[ un] radical[es]',
-  'write as an entire radical': 'hacer enteros los radicales',
+  'write as an entire radical': `hacer enteros los radicales,
+    ${INSERT}[ ${OUTER_FACTORS}] ${INTO_RADICAL}, ${INSERT} ${INTO_RADICAL} ${OUTER_FACTORS},
+    (introduce|introducir|introduzca)[ los] factores`,
   nature: 'carácter, naturaleza',
   'write an equation': 'form(a|ar|e) la ecuación',
   'write a quadratic equation':
@@ -82,6 +90,8 @@ export const ALGEBRA_PHRASES: Phrases = {
     'y elimin(a|e) (cualquier exponente negativo|los exponentes negativos), sin exponentes negativos',
   'the square of a sum': 'el cuadrado de una suma',
   'the square of a difference': 'el cuadrado de una (diferencia|resta)',
+  'as the square of a binomial':
+    '(como|en forma de)[ el| un] (cuadrado de un binomio|binomio al cuadrado)',
   'square root property': 'propiedad de la raíz cuadrada',
   'zero product property': 'propiedad del (producto 0|producto nulo|factor 0)',
   system: 'sistema formado por[ las ecuaciones]',

@@ -6,7 +6,7 @@ const TASK_VERBS: Phrases = {
   find: `conseguir consigue consiga consiguiendo, precisar, especificar, mencionar, hallar, encontrar encuentra encuentre, obtener obtén obtenga, averiguar averigua averigüe,
     buscar, determinar, indicar, señalar, identificar, descubrir, deducir deduce deduzca,
     establecer establece establezca, estudiar, extraer extrae extraiga extrayendo,
-    sacar, proporcionar`,
+    sacar, proporcionar, conocer conoce conozca`,
   calculate: 'calcular, computar, operar',
   evaluate: 'evaluar, valorar, valorizar',
   perform: 'realizar, efectuar, hacer haz haga, ejecutar',
