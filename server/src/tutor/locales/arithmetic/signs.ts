@@ -23,6 +23,24 @@ export const SIGN_TEXT = {
       'ऋणात्मक संख्या को उधार समझो। उधार हट जाए तो उतना ही फ़ायदा होता है।',
     ],
   },
+  negatePositive: {
+    en: [
+      'Take the opposite',
+      'The opposite of {positive} is {result}.',
+      'A minus sign flips a number to the other side of 0.',
+    ],
+    es: [
+      'Toma el opuesto',
+      'El opuesto de {positive} es {result}.',
+      'El signo menos lleva un número al otro lado del 0.',
+    ],
+    zh: ['求相反数', '{positive} 的相反数是 {result}。', '负号把一个数变到 0 的另一边。'],
+    hi: [
+      'विपरीत संख्या लें',
+      '{positive} का विपरीत {result} है।',
+      'ऋण चिह्न संख्या को 0 के दूसरी ओर ले जाता है।',
+    ],
+  },
   negateNegative: {
     en: [
       'Two minus signs cancel',

@@ -1,5 +1,6 @@
 import { FRACTION_TEXT } from '../../locales/arithmetic/fractions';
 import { MIXED_NUMBER_TEXT } from '../../locales/arithmetic/mixed-numbers';
+import { SIGN_TEXT } from '../../locales/arithmetic/signs';
 import { createMixedNumber } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
@@ -82,6 +83,9 @@ export function writeAsMixedNumber(derivation: Derivation): void {
   );
 }
 
+/** "-(3)" parses like "-3", so only the text shows that it asks for an opposite. */
+const NEGATED_BRACKET = /^- ?\([+\d. ]+\)$/;
+
 /** Evaluates an expression of numerals, or returns null when its value is not rational. */
 export function evaluateExpression(expression: Expression, problem: Problem): MethodResult | null {
   if (!getExactValue(expression)) return null;
@@ -98,6 +102,17 @@ export function evaluateExpression(expression: Expression, problem: Problem): Me
       text: FRACTION_TEXT.confirmLowestTerms,
       parameters: { numerator: numeral.numerator, denominator: numeral.denominator },
       topicId: 'simplifying-fractions',
+    });
+  }
+  if (
+    derivation.steps.length === 0 &&
+    expression.kind === 'negation' &&
+    NEGATED_BRACKET.test(problem.text)
+  ) {
+    addResultStep(derivation, expression, {
+      text: SIGN_TEXT.negatePositive,
+      parameters: { positive: expression.operand },
+      topicId: 'negative-numbers',
     });
   }
   const isReducible = numeral?.form === 'mixed' && numeral.denominator !== numeral.value.d;

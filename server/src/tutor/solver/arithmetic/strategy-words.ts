@@ -12,7 +12,7 @@ export const STRATEGY_WORDS = createInstruction(
     ...TOOL_VERBS.flatMap((verb) => TOOLS.split(',').map((tool) => `${verb} ${tool.trim()}`)),
     `suitable rearrangement, rearranging, together, add up, total, totals, in any order, by a multiple of ten, multiples of ten,
  move the decimal point, moving the decimal point, rename, renaming, with a common denominator,
- repeated subtraction, repeated addition, place the decimal point in, across zeros, inverting and multiplying, like, unlike,
+ brahmagupta's method, repeated subtraction, repeated addition, place the decimal point in, across zeros, inverting and multiplying, like, unlike,
      to add, to subtract, to multiply, to divide, to write, to help you, out`,
   ].join(),
 );

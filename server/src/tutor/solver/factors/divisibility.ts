@@ -84,7 +84,7 @@ const DIVISIBILITY_METHOD = createTemplateMethod(
     `${WHETHER} {number} (?:is )?${DIVISIBLE} ${DIVISORS}`,
     `(?:(?:whether|if) )?(?:is|are) ${DIVISIBLE} ${DIVISORS}[.:?] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
     `which (?:is|are) divisible(?: by)? (?=\\d+,)${DIVISORS}[.:?] (?:${SEVERAL_DIVISORS_REMARK} )*{number}`,
-    String.raw`(?:whether|if) the first number is ${DIVISIBLE} the second(?: number)? (?<number>\d+) (?:and )?(?<divisors>\d+)`,
+    String.raw`${WHETHER} the first number (?:is )?${DIVISIBLE} the second(?: number)?\?? (?<number>\d+) (?:and )?(?<divisors>\d+)`,
     `(?:test|check) {number} for divisibility by ${DIVISORS}`,
     `(?:(?:test|check) )?(?:the )?divisibility of {number} by ${DIVISORS}`,
     `(?:for )?(?:the )?divisibility by ${DIVISORS}[.:] {number}`,

@@ -50,7 +50,7 @@ const BY_LADDER = createInstruction(
 );
 const LIST_WORDS = createInstruction(
   `numbers, pair, set, denominators, fractions, method, any method, for, between, números, fracciones, entre, 的,
-   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases, their, to identify`,
+   collection, group, whole numbers, in, each of, pairs, sets, groups, integers, natural numbers, list, both, two numbers, 2 numbers, 3 numbers, case, cases, their, to identify, terms`,
 );
 
 function readDenominators(text: string): string | undefined {

@@ -47,7 +47,7 @@ const COMMON_FACTORS_METHOD = createTemplateMethod(
     `${LIST}factors (?:that are )?common to (?:both )?{numbers}`,
     '(?:what|which) numbers are factors of both {numbers}',
     `(?:are|whether|if) {numbers} (?:are )?${COPRIME}`,
-    String.raw`(?:(?:whether|if) )?(?:is|are) ${COPRIME}\?? {numbers}`,
+    String.raw`(?:(?:whether|if|which(?: pairs?)?) )?(?:is|are) ${COPRIME}\?? {numbers}`,
     'divisores comunes de {numbers}',
     `(?:写出)?${NUMBER_LIST}的(?:所有)?公因数`,
     `${NUMBER_LIST} के सार्व गुणनखंड(?: लिखिए)?`,

@@ -10,6 +10,7 @@ import {
   UNREDUCED_FRACTION_METHOD,
 } from './named-conversions';
 import { classifyNumbers } from './number-sets';
+import { PERCENT_FORM_METHOD } from './percent-forms';
 import { evaluateRepeatingOperands, REPEATING_DECIMAL_METHOD } from './repeating-decimal';
 import { rewriteStatedNumber, SCIENTIFIC_NOTATION_METHOD } from './scientific-notation';
 import { convertToSeveralForms, PERCENT_BLANK_METHOD } from './several-forms';
@@ -18,6 +19,7 @@ export const NUMBER_FORMS_AREA: Area = {
   lineMethods: [
     LOWEST_TERMS_TEST_METHOD,
     SCIENTIFIC_NOTATION_METHOD,
+    PERCENT_FORM_METHOD,
     NUMBER_FORM_METHOD,
     UNREDUCED_FRACTION_METHOD,
     DECIMAL_ARITHMETIC_METHOD,

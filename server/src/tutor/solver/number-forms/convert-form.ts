@@ -3,6 +3,7 @@ import { NUMBER_FORM_TEXT } from '../../locales/number-forms/forms';
 import { createDecimal, createFraction } from '../../math/builders';
 import { getExactValue } from '../../math/exact-value';
 import type { Expression } from '../../math/expression';
+import { formatTex } from '../../math/format-tex';
 import { MathError } from '../../math/math-error';
 import { containsNode, getNodes, isStatement } from '../../math/tree';
 import { BY_IMPROPER_FRACTIONS, writeAsMixedNumber } from '../arithmetic/evaluate-expression';
@@ -26,9 +27,16 @@ import {
   addPercentSteps,
   getCurrentNumeral,
   isPercent,
+  regroupFractionPercent,
   removePercentSign,
 } from './form-steps';
-import { TO_DECIMAL, TO_FRACTION, TO_MIXED_NUMBER, TO_PERCENT } from './target-forms';
+import {
+  asksForPercentForm,
+  TO_DECIMAL,
+  TO_FRACTION,
+  TO_MIXED_NUMBER,
+  TO_PERCENT,
+} from './target-forms';
 
 export const CONVERT = createInstruction(
   `convert, put, change, rename, for, long division, to write, to express, to convert, where p and q are integers,
@@ -52,7 +60,7 @@ export const BY_CALCULATOR = createInstruction(
 );
 const PERCENT_PRECISION = createInstruction('of a percent');
 
-const UNENDING_DECIMAL = /\.\d+(?:\.{3}|…)/;
+export const UNENDING_DECIMAL = /\.\d+(?:\.{3}|…)/;
 const NAMED_FRACTION_TARGET = /\b(?:to|as|into) (?:[a-z]+ ){0,2}(?:fraction|mixed)/i;
 const SECOND_TARGET = /\b(?:and|y) (?:decimal|percent|fraction|mixed|porcentaje|fraccion)/i;
 
@@ -116,7 +124,7 @@ function writeFraction(derivation: Derivation): undefined {
   }
 }
 
-function writeMixedNumber(derivation: Derivation): undefined {
+export function writeMixedNumber(derivation: Derivation): undefined {
   addFractionSteps(derivation);
   writeAsMixedNumber(derivation);
 }
@@ -178,8 +186,9 @@ export const NUMBER_FORM_METHOD: LineMethod = {
       ...lineProblem,
       decimalPlaces: placeCount || (lineProblem.decimalPlaces ?? fallbackPlaces),
     };
-    const { line } = problem;
-    if (isStatement(line)) return null;
+    // "As a decimal percent" also splits into this method's "as a decimal" and "percent".
+    if (isStatement(problem.line) || asksForPercentForm(problem)) return null;
+    const line = regroupFractionPercent(problem.line, problem);
     const [target, ...otherTargets] = getTargets(problem, line);
     if (!target || otherTargets.length > 0 || !getExactValue(line)) return null;
     assertUnambiguousPercent(line);
@@ -200,6 +209,7 @@ export const NUMBER_FORM_METHOD: LineMethod = {
       applyRules(derivation, [removePercentSign, ...ARITHMETIC_RULES]);
     const answer = writeResult(derivation, problem);
     if (!answer && placeCount) roundLine(derivation, placeCount);
-    return { derivation, topicIds: ['converting-numbers'], answer };
+    const problemMarkup = formatTex(line, [], problem.learner.language);
+    return { derivation, topicIds: ['converting-numbers'], problemMarkup, answer };
   },
 };

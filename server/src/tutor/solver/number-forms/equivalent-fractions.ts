@@ -96,7 +96,8 @@ const AS_EQUIVALENT =
   '(?: (?:(?:to|as|into)(?: an?)?(?: equivalent)? fractions?|to (?:higher|lower) terms))?';
 const WITH = '(?:with|using|having|that ha(?:s|ve)|to)';
 const DENOMINATOR = '(?:a |the )?denominator (?:of )?{denominator}';
-const LCD = '(?:the |their |a )?(?:given )?(?:lcd|(?:least |lowest )?common denominator)';
+const LCD =
+  '(?:the |their |a )?(?:given )?(?:lcd|(?:least |lowest )?common denominator|(?:same|like) denominators?)';
 const EQUIVALENT_TO = '(?:(?:that is |that are )?equivalent to|equal to)';
 
 const SCALE_TO_NUMERATOR_METHOD = createTemplateMethod(

@@ -26,6 +26,17 @@ export function isPercent(node: Expression): boolean {
   return node.kind === 'call' && node.name === 'percent';
 }
 
+/** Reads a lone "3/4%", which parses as 3/(4%), as three quarters of one percent. */
+export function regroupFractionPercent(expression: Expression, problem: Problem): Expression {
+  if (expression.kind === 'negation')
+    return { ...expression, operand: regroupFractionPercent(expression.operand, problem) };
+  if (expression.kind !== 'quotient' || problem.sourceText.includes('%)')) return expression;
+  const { denominator } = expression;
+  if (denominator.kind !== 'call' || !isPercent(denominator)) return expression;
+  const fraction = { ...expression, denominator: denominator.argument };
+  return readNumeral(fraction) ? createCall('percent', fraction) : expression;
+}
+
 function createPercent(points: Fraction): Expression {
   const magnitude = points.abs();
   const number =

@@ -1,4 +1,4 @@
-import type { Instruction } from '../core/method';
+import type { Instruction, LineProblem } from '../core/method';
 import { createInstruction } from '../core/phrases';
 
 const PREPOSITIONS = ['as', 'to', 'into', 'in'];
@@ -64,3 +64,27 @@ export const TO_PERCENT = createTarget(
   `percent notation, percent equivalent, percentage equivalent, a porcentaje, en porcentaje, como porcentaje, 化成百分数, 化为百分数, 写成百分数, प्रतिशत में,
    प्रतिशत के रूप में`,
 );
+
+export const TO_DECIMAL_PERCENT = createTarget(
+  'decimal percent, decimal percentage, percent in decimal form, percentage in decimal form',
+  'in decimal percent form',
+);
+
+export const TO_FRACTION_PERCENT = createTarget(
+  ['fraction', 'fractional', 'mixed number', 'mixed-number', 'mixed fraction']
+    .flatMap((form) =>
+      ['percent', 'percentage'].flatMap((noun) => [`${form} ${noun}`, `${noun} in ${form} form`]),
+    )
+    .join(),
+  'in fractional percent form',
+);
+
+/** Phrases match across an article, but "to a decimal the percent 12%" names no form of a percent. */
+const PERCENT_FORM =
+  /\b(?:decimal|fraction|fractional|number) percent|percent\w* in [a-z -]+ form/i;
+
+export function asksForPercentForm({ sourceText, hasInstruction }: LineProblem): boolean {
+  return (
+    [TO_DECIMAL_PERCENT, TO_FRACTION_PERCENT].some(hasInstruction) && PERCENT_FORM.test(sourceText)
+  );
+}

@@ -17,6 +17,8 @@ const DESCRIPTOR =
 const DESCRIBED_OBJECT_START =
   '(?:solve|simplify|evaluate|factor|expand|multiply|divide|add|subtract|reduce|(?:solution|derivative)s? (?:of|to)) ';
 const NUMBER_FORM = '(?:decimal|fraction|percent|percentage|mixed number)s?';
+const FORM_NOUN = '(?:representation|notation|form|equivalent)s?';
+const REDUCED = String.raw`(?: \((?:reduced to|in) (?:lowest terms|simplest form)\))?`;
 const LIST_SEPARATOR = '(?:,? and |,? or |, | )';
 
 /** An equation in letters and squares that a request quotes, such as a^2 - b^2 = (a + b)(a - b). */
@@ -49,6 +51,9 @@ const VERB_REWORDINGS: Rewording[] = [
   ['factori[sz]e|resolve into (?:2 |its )?factors', 'factor'],
   ['(?:tidy up|cancel down)(?= )', 'simplify'],
   ['(add|multiply) together', '$1'],
+  ['(add|subtract|multiply|divide) as (?:indicated|directed|shown)', '$1'],
+  ['(?:find|what is) the result of (add|subtract|multiply)ing', '$1'],
+  ['(?:find|what is) the result of dividing', 'divide'],
   ['extract(?= the)', 'find'],
   ['gather', 'collect'],
   ['for(?<=solve .*) [a-z] or (?:for )?[a-z](?=[.:,])', ''],
@@ -104,11 +109,14 @@ const NOUN_REWORDINGS: Rewording[] = [
   ['(?<=fractions? )(?=lowest terms)lowest', 'to lowest'],
   ['(?<=fractions? )(?:and|or) complex decimal(?:s| number)', ''],
   [
-    `(?<=convert |write )the ${NUMBER_FORM}(?: (?:and|or) ${NUMBER_FORM})?(?= (?:to|as|into) )`,
+    // Without its sign, a percent is known only by its noun.
+    `(?<=convert |write )the (?!percent[a-z]* (?:to|as|into) [^%]*$)${NUMBER_FORM}(?: (?:and|or) ${NUMBER_FORM})?(?= (?:to|as|into) )`,
     'the number',
   ],
   ['(?<=factori[sz]ation of )the integers?', 'the number'],
   ['rate of change(?= between the 2 (?:given )?points)', 'slope'],
+  ['((?:sum|difference|product|quotient) (?:of|between)):(?= [^a-z]+ and )', '$1'],
+  ['([a-z])-(values?)(?= (?:such that|for which|where|so that) )', '$2 of $1'],
   ['inequations?', 'inequality'],
   ['per cent', 'percent'],
   ['numeral(?= \\d)|(?<=the )(?:mixed )?decimal(?= \\d)', 'number'],
@@ -192,8 +200,16 @@ const REQUEST_REWORDINGS: Rewording[] = [
     'solve',
   ],
   [
-    '(?:find|what is|write) the decimal (?:representation|notation|form|equivalent)s? (?:of|for)(?: the (?:following|quotient|fraction|number)s?)?',
+    `(?:find|what is|write) the (?:decimal ${FORM_NOUN}|equivalent decimal(?: value| ${FORM_NOUN})?) (?:of|for)(?: the (?:following|quotient|fraction|number)s?)?`,
     'write as a decimal',
+  ],
+  [
+    `(?:find|what is|write) the (?:equivalent )?fraction(?:al)?(?: value| ${FORM_NOUN})?${REDUCED} (?:of|for) the decimals?${REDUCED}`,
+    'write as a fraction',
+  ],
+  [
+    '^(?:start(?:ing)? with|given) the fractions?:? ([-\\d/(), ]+(?:and [-\\d/()]+)?)[.,;]? (?:and )?(?:build|write|find|make) (?=(?:an )?equivalent fraction)',
+    'write $1 as ',
   ],
   ['^make the conversions?[.:] (?=convert)', ''],
   ['make the (?:unit )?conversions?(?: using unit fractions)?', 'convert'],
@@ -224,6 +240,7 @@ const ROUNDING_REWORDINGS: Rewording[] = [
   ['giv(?:e|ing) an exact answer as well as an approximation to', 'round to'],
   ['(\\d) (?:places?|digits?) after the decimal(?: point)?', '$1 decimal places'],
   [`(?:unless (?:indicated|stated) otherwise, )?round (?:off )?${ROUNDED}(?:off )?to`, 'round to'],
+  ['round the decimal (?:answer|percent(?<=to a decimal percent.+)) to', 'round to'],
   ['round to (\\d) places?', 'round to $1 decimal places'],
   ['(round(?:ed)?) to ((?:ten[- ])?(?:tenth|hundredth|thousandth))s', '$1 to the nearest $2'],
   [
