@@ -10,7 +10,7 @@ import {
 import { getExactValue } from './exact-value';
 import type { Expression, FunctionName, LimitNode } from './expression';
 import { MathError } from './math-error';
-import { CLOSING_BRACKETS, parseOperand } from './parse-operand';
+import { CLOSING_BRACKETS, parseOperand, ROOT_INDEXES } from './parse-operand';
 import {
   createAmbiguityError,
   parseExponent,
@@ -21,7 +21,7 @@ import {
 } from './parse-operators';
 import { isInteger } from './rational';
 import type { TokenStream } from './token-stream';
-import { containsNode, containsVariable } from './tree';
+import { containsNode, containsVariable, isNumber } from './tree';
 
 const MAX_ROOT_INDEX = 100;
 
@@ -43,10 +43,20 @@ function isBracketNext(stream: TokenStream): boolean {
   return Object.keys(CLOSING_BRACKETS).some((bracket) => stream.isSymbol(bracket));
 }
 
+function isRootNext(stream: TokenStream): boolean {
+  return Object.keys(ROOT_INDEXES).some((sign) => stream.isSymbol(sign));
+}
+
+function isLogarithmName(name: string): boolean {
+  return name === 'log' || name === 'ln';
+}
+
 /** Returns whether the next operand starts a new factor after an argument that has no brackets. */
 function isArgumentEnd(stream: TokenStream): boolean {
   const [previous, next] = [stream.peek(-1), stream.peek()];
   if (!previous || !next || next.type === 'name') return true;
+  const followsNumericFactor = previous.type === 'number' && !stream.isSymbol('^', -2);
+  if (followsNumericFactor && isRootNext(stream)) return false;
   const followsVariable = /^[xytθ]$/.test(previous.text);
   if (!next.isSpaceBefore) {
     const isExponential =
@@ -59,20 +69,41 @@ function isArgumentEnd(stream: TokenStream): boolean {
   return !(isSimpleFactor && followsCoefficient);
 }
 
-/**
- * Without brackets, "sin 2x cos x" takes 2x, "cos 2 π x" 2πx, "sin x(1 - x)" and "sin xe^x" x, and
- * "sin π/6" π/6.
- */
-function parseArgument(stream: TokenStream): Expression {
+/** Tests for an `argument` that books only print as a numerator: "sin π/6", "log 1/4", "arccos √3/2". */
+function isNumerator(stream: TokenStream, name: string, argument: Expression): boolean {
+  if (containsVariable(argument) || stream.peek(1)?.type === 'name') return false;
+  if (isNumber(argument, 1)) return true;
+  const isAngle =
+    !isLogarithmName(name) && containsNode(argument, ({ kind }) => kind === 'constant');
+  return stream.peek(1)?.type === 'number' && (isAngle || name.startsWith('arc'));
+}
+
+/** Parses a slash after `argument` that belongs to it. "sin x/x" and "sin 3x/2x" divide the sine. */
+function parseArgumentFraction(
+  stream: TokenStream,
+  name: string,
+  argument: Expression,
+): Expression {
+  if (isNumerator(stream, name, argument)) {
+    stream.readToken();
+    const denominator = parsePower(stream);
+    if (isNumber(argument, 1) && stream.isAdjacent('letter')) throw createAmbiguityError('ln 1/2x');
+    return createQuotient(argument, denominator);
+  }
+  const isNumericDivisor = stream.peek(1)?.type === 'number' && stream.peek(2)?.type !== 'letter';
+  if (isNumericDivisor && !stream.isSymbol('°', -1)) throw createAmbiguityError('sin x/2');
+  return argument;
+}
+
+/** Without brackets, "sin 2x cos x" takes 2x, "cos 2 π x" 2πx, and "sin x(1 - x)" and "sin xe^x" x. */
+function parseArgument(stream: TokenStream, name: string): Expression {
   if (isBracketNext(stream) || stream.isSymbol('|')) return parseOperand(stream);
   const argument = parseImplicitProduct(stream, () => isArgumentEnd(stream));
-  const isMultipleOfPi =
-    !containsVariable(argument) && containsNode(argument, ({ kind }) => kind === 'constant');
-  if (isMultipleOfPi && stream.isSymbol('/') && stream.isAdjacent('number', 1)) {
-    stream.readToken();
-    return createQuotient(argument, parsePower(stream));
+  // Books print log x(x - 1) and log x √(x + 1) for the logarithm of a product.
+  if (isLogarithmName(name) && (isRootNext(stream) || isBracketNext(stream))) {
+    throw createAmbiguityError('log x √(x + 1)');
   }
-  return argument;
+  return stream.isSymbol('/') ? parseArgumentFraction(stream, name, argument) : argument;
 }
 
 /** Reads "log_2 8" and "log2(8)"; "log2" with no further operand is the common logarithm of 2. */
@@ -116,16 +147,16 @@ export function parseFunction(stream: TokenStream, name: string): Expression {
 
   const base = name === 'log' ? parseLogarithmBase(stream) : createConstant('e');
   const exponent = stream.acceptSymbol('^') ? parseExponent(stream) : null;
-  const argument = parseArgument(stream);
   if (exponent?.kind === 'negation') {
     const inverseName = INVERSE_FUNCTIONS[name];
     if (inverseName && getExactValue(exponent)?.equals(-1))
-      return createCall(inverseName, argument);
+      return createCall(inverseName, parseArgument(stream, inverseName));
     throw new MathError('unsupported', `"${name}" has a negative exponent`);
   }
 
+  const argument = parseArgument(stream, name);
   // Books print ln(2x + 1)³ for the logarithm of a cube, and calculators read it as a cubed logarithm.
-  const isLogarithm = name === 'log' || name === 'ln';
+  const isLogarithm = isLogarithmName(name);
   const isCompound = containsVariable(argument) && argument.kind !== 'variable';
   if (isLogarithm && isCompound && stream.isSymbol('^')) throw createAmbiguityError('ln(x + 1)^2');
 

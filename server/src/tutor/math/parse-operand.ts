@@ -17,7 +17,7 @@ import type { TokenStream } from './token-stream';
 import type { Token } from './tokenize';
 
 export const CLOSING_BRACKETS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
-const ROOT_INDEXES: Record<string, number> = { '√': 2, '∛': 3, '∜': 4 };
+export const ROOT_INDEXES: Record<string, number> = { '√': 2, '∛': 3, '∜': 4 };
 
 export function startsOperand(stream: TokenStream): boolean {
   const token = stream.peek();

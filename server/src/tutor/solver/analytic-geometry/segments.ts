@@ -1,4 +1,5 @@
 import { COORDINATE_TEXT } from '../../locales/analytic-geometry/coordinates';
+import { ROOT_TEXT } from '../../locales/equations/roots';
 import {
   createDifference,
   createEquation,
@@ -10,7 +11,7 @@ import {
   createVariable,
 } from '../../math/builders';
 import type { Expression } from '../../math/expression';
-import { containsVariable } from '../../math/tree';
+import { containsNode, containsVariable } from '../../math/tree';
 import type { Answer } from '../core/answers';
 import { requireValue } from '../core/assert-supported';
 import type { Derivation } from '../core/derivation';
@@ -18,6 +19,9 @@ import { createLineAnswer } from '../core/draft-solution';
 import { simplifyRightSide } from '../equations/common-steps';
 import { findCandidateRoots } from '../equations/find-roots';
 import { calculateRightSide, finishMeasure } from '../geometry/calculate';
+import { createForm } from '../symbolic/create-form';
+import { expandForm } from '../symbolic/simplify';
+import { writeForm } from '../symbolic/write-form';
 import {
   createPointGraph,
   formatPoint,
@@ -46,6 +50,23 @@ function calculateWith(derivation: Derivation, points: Point[]): Expression {
     : simplifyRightSide(derivation);
 }
 
+/** Multiplies out the squares that remain under the root when coordinates are irrational numbers. */
+function expandRadicand(derivation: Derivation, distance: Expression): Expression {
+  const isSquaredSum = (node: Expression): boolean =>
+    node.kind === 'power' && node.base.kind === 'sum';
+  if (distance.kind !== 'root' || containsVariable(distance)) return distance;
+  if (!containsNode(distance, isSquaredSum)) return distance;
+  const radicand = writeForm(expandForm(createForm(distance.radicand)));
+  const result = createRoot(radicand);
+  derivation.addStep({
+    line: createEquation(createVariable('d'), result),
+    changedNodes: [result],
+    text: ROOT_TEXT.simplifyValue,
+    parameters: { result },
+  });
+  return radicand.kind === 'sum' ? result : simplifyRightSide(derivation);
+}
+
 export function addDistanceSteps(derivation: Derivation, start: Point, end: Point): Expression {
   derivation.addStep({
     markup: 'd = \\sqrt{(x_2 - x_1)^2 + (y_2 - y_1)^2}',
@@ -58,7 +79,7 @@ export function addDistanceSteps(derivation: Derivation, start: Point, end: Poin
     text: COORDINATE_TEXT.fillCoordinates,
     parameters: { first: formatPoint(start), second: formatPoint(end) },
   });
-  return calculateWith(derivation, [start, end]);
+  return expandRadicand(derivation, calculateWith(derivation, [start, end]));
 }
 
 export function findDistance(

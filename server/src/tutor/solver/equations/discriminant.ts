@@ -137,15 +137,16 @@ export function solveDiscriminantRequest(problem: Problem): MethodResult | null 
     (SOLVE_WORD.test(problem.sourceText) || /find them/i.test(problem.sourceText)) &&
     !request.hasKeyword('doNotSolve');
   if (!result || !asksForRoots) return result;
-  const analysis = goal === 'rootCount' ? getAnswer(result) : labelAnswer('D', getAnswer(result));
   // The formula finds the discriminant on its way to the roots.
   const solution = isEquation(line)
     ? solveEquation(line, problem, { ...readEquationOptions(request), quadraticMethod: 'formula' })
     : null;
-  return (
-    solution && {
-      ...solution,
-      answer: joinAnswers([getAnswer(solution), { ...analysis, values: [] }]),
-    }
-  );
+  if (!solution) return null;
+  // Without real roots, the solution already states their count.
+  const isCountStated = goal !== 'discriminant' && getAnswer(result).values.at(-1) === '0';
+  if (isCountStated && goal === 'rootCount') return solution;
+  const shownResult = isCountStated ? analyzeDiscriminant(line, problem, 'discriminant') : result;
+  const answer = getAnswer(requireValue(shownResult, 'a discriminant'));
+  const analysis = goal === 'rootCount' ? answer : labelAnswer('D', answer);
+  return { ...solution, answer: joinAnswers([getAnswer(solution), { ...analysis, values: [] }]) };
 }

@@ -9,6 +9,7 @@ import { containsImaginaryUnit, containsRoot, isImaginaryUnit, isRoot } from '..
 import { reduceSumFraction } from '../radicals/root-operations';
 import { addRationalTerms, readFractionTerm } from '../rational-expressions/add-fractions';
 import { cancelCommonFactors } from '../rational-expressions/reduce-fraction';
+import { simplifyAlgebraically } from './simplify-expression';
 
 /** These sort after every Latin variable, as a root does in a term. */
 const PLACEHOLDER_NAMES = Array.from({ length: 10 }, (_item, index) => `ω_${index}`);
@@ -36,6 +37,10 @@ function separatesLikeTerms(term: Expression): boolean {
   );
 }
 
+function isMonomialFraction(expression: Expression): boolean {
+  return expression.kind === 'quotient' && !containsNode(expression, ({ kind }) => kind === 'sum');
+}
+
 /**
  * Finishes a simplified line that has irrational parts: adds its fractions when that collects terms or
  * `isSingleFraction` asks for it, and then cancels a common polynomial factor.
@@ -46,6 +51,7 @@ export function combineFractions(derivation: Derivation, isSingleFraction: boole
   if (sum.kind === 'sum' && (isSingleFraction || sum.terms.some(separatesLikeTerms))) {
     addRuleSteps(derivation, applyToIrrationals(addRationalTerms, sum, derivation));
     if (containsRoot(sum)) applyRules(derivation, [reduceSumFraction]);
+    if (isMonomialFraction(getCurrentExpression(derivation))) simplifyAlgebraically(derivation);
   }
   const fraction = getCurrentExpression(derivation);
   const isIrrational = containsNode(fraction, ({ kind }) => kind === 'root' || kind === 'constant');

@@ -4,6 +4,7 @@ import {
   containsVariable,
   getChildren,
   getFactors,
+  getVariables,
   isNumber,
   isStatement,
 } from '../../math/tree';
@@ -25,6 +26,7 @@ import {
   removeNegativeExponents,
   splitFraction,
 } from '../polynomials/monomial-fractions';
+import { splitPower } from '../polynomials/powers';
 import { createPrimePowerSteps } from '../polynomials/prime-bases';
 import { MONOMIAL_RULES } from '../polynomials/rules';
 import { writePowerAsRoot, writeRootAsPower } from '../radicals/notation';
@@ -112,6 +114,12 @@ function addShorterPrimeForm(derivation: Derivation): void {
     addRuleSteps(derivation, steps);
 }
 
+/** Tests for a product such as a·(1/a)^(1/2), which has one variable in several factors. */
+function hasRepeatedVariable(expression: Expression): boolean {
+  const names = getFactors(expression).flatMap((factor) => getVariables(splitPower(factor).base));
+  return new Set(names).size < names.length;
+}
+
 const writeAsPower: NotationWriter = (derivation, line, problem) => {
   const { hasInstruction, sourceText } = problem;
   const isNumeric = !containsVariable(line);
@@ -140,6 +148,7 @@ const writeAsPower: NotationWriter = (derivation, line, problem) => {
     derivation.line.kind !== 'power'
   )
     return false;
+  if (isSinglePower && hasRepeatedVariable(getCurrentExpression(derivation))) return false;
   if (POSITIVE_EXPONENTS.test(sourceText)) applyRules(derivation, [removeNegativeExponents]);
   // A simplified product of numeric powers is that product, and not its value.
   const isNumericPower = isNumeric && line.kind !== 'sum' && !containsRoot(line);

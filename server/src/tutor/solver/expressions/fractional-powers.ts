@@ -18,7 +18,7 @@ import {
   splitFraction,
   writeFraction,
 } from '../polynomials/monomial-fractions';
-import { splitPower } from '../polynomials/powers';
+import { areIdentical, splitPower } from '../polynomials/powers';
 import { ALGEBRA_RULES, MONOMIAL_RULES } from '../polynomials/rules';
 import { hasVariableExponent } from '../polynomials/variable-change';
 import { writeRootAsPower } from '../radicals/notation';
@@ -31,6 +31,22 @@ export function isFractionalPower(node: Expression): boolean {
     containsVariable(node.base) &&
     readNumeral(node.exponent)?.value.divisible(1) === false
   );
+}
+
+/** Tests for a sum such as 1/(x + 1)^(1/2) - (x + 1)^(1/2), whose terms still have a common denominator to find. */
+export function hasUncombinedPowers(expression: Expression): boolean {
+  if (expression.kind !== 'sum') return false;
+  const listSumBases = (node: Expression): Expression[] =>
+    getNodes(node)
+      .filter(isFractionalPower)
+      .map((power) => splitPower(power).base)
+      .filter(({ kind }) => kind === 'sum');
+  const countTermsWith = (base: Expression): number =>
+    expression.terms.filter((term) => listSumBases(term).some((other) => areIdentical(base, other)))
+      .length;
+  return expression.terms
+    .flatMap((term) => listSumBases(splitFraction(removeSign(term))[1]))
+    .some((base) => countTermsWith(base) > 1);
 }
 
 function hasLetterExponent(node: Expression): boolean {

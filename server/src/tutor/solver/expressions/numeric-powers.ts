@@ -124,6 +124,8 @@ function rewriteNumericPowers(problem: LineProblem): MethodResult | null {
   const derivation = new Derivation(learner, line);
   applyRules(derivation, [distributeExponent, multiplyExponents, multiplyPowers, dividePowers]);
   applyRules(derivation, [removeNegativeExponents]);
+  if (!containsNode(derivation.line, ({ kind }) => kind === 'power'))
+    applyRules(derivation, ARITHMETIC_RULES);
   const isRewritten =
     derivation.steps.length > 0 &&
     !containsNode(derivation.line, hasNegativeExponent) &&

@@ -29,7 +29,7 @@ import { hasVariableDenominator, isRationalExpression } from '../rational-expres
 import { stateRestrictions } from '../rational-expressions/state-restrictions';
 import { hasMisreadLetters, lacksBrackets } from './ambiguous-lines';
 import { combineFractions } from './combine-fractions';
-import { isFractionalPower } from './fractional-powers';
+import { hasUncombinedPowers, isFractionalPower } from './fractional-powers';
 import {
   APPROXIMATE,
   ASCENDING_ORDER,
@@ -160,6 +160,9 @@ function addSimplificationSteps(
 function hasRequestedForm(derivation: Derivation, problem: LineProblem): boolean {
   const current = getCurrentExpression(derivation);
   if (NUMERATOR_REQUEST.test(problem.sourceText)) return false;
+  if (DENOMINATOR_REQUEST.test(problem.sourceText) && hasFractionalPowerDenominator(current))
+    return false;
+  if (hasUncombinedPowers(current) && !problem.hasInstruction(EXPAND)) return false;
   if (problem.hasInstruction(SINGLE_FRACTION) && isSumWithFraction(current)) return false;
   if (derivation.steps.length > 0 && hasUnsimplifiedRoots(current)) return false;
   const hasAbsoluteValue = containsNode(current, ({ kind }) => kind === 'call');

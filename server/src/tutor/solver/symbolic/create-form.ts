@@ -7,6 +7,7 @@ import { MathError } from '../../math/math-error';
 import { getExactRoot, isInteger, isNegative } from '../../math/rational';
 import { containsVariable, getFactors } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
+import { getExactLogarithm } from '../logarithms/exact-logarithm';
 import {
   addForms,
   areFormsEqual,
@@ -180,6 +181,8 @@ function createLogarithmForm(node: LogarithmNode): Form {
   if (isNaturalLogarithm(node)) return naturalLogarithm;
   const ratio = divideForms(naturalLogarithm, createNaturalLogarithmForm(base));
   if (getRational(ratio)) return ratio;
+  const exactValue = containsVariable(node) ? null : getExactLogarithm(node);
+  if (exactValue) return createRationalForm(exactValue);
   const key = `log${getFormKey(base)}${getFormKey(argument)}`;
   return createAtomForm(key, createLogarithm(writeForm(base), writeForm(argument)));
 }
