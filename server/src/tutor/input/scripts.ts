@@ -74,6 +74,9 @@ export function normalizeScripts(text: string): string {
   return flattenFormulaSubscripts(linearText)
     .replace(/(?<![\w)])[_^](\d+) ?([CP])_(\d+)/g, '$2($1, $3)')
     .replace(SCRIPTED_SELECTION, formatSelection)
-    .replace(/(log_(?:\d+|[a-z])) (\d+(?:\.\d+)?|[a-z])(?![\w^(⁄!]|[.,]\d| ?(?:[/√∛∜]|sqrt))/g, '$1($2)')
+    .replace(
+      /(log_(?:\d+|[a-z])) (\d+(?:\.\d+)?|[a-z])(?![\w^(⁄!]|[.,]\d| ?(?:[/√∛∜]|sqrt))/g,
+      '$1($2)',
+    )
     .replace(INTEGRAL_BOUNDS, '∫_($1$2)^($3$4) ');
 }

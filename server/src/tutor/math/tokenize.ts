@@ -21,7 +21,7 @@ const TOKEN_PATTERN = new RegExp(
     String.raw`(?<space>\s+)`,
     String.raw`(?<number>(?:\d+(?:\.\d+)?|\.\d+)(?:[eE][-+]?\d+(?![\w.]))?)`,
     String.raw`(?:\(d/d(?<bracketedDerivative>[a-zα-ω])\)|d/d(?<derivative>[a-zα-ω]))`,
-    String.raw`(?<disjunction>(?<= )(?:or|o|या)(?= [^=+*/^<>≤≥])|或者?)`,
+    String.raw`(?<disjunction>(?<= )(?:or|o|या)(?= [^=+*/^<>≤≥)])|或者?)`,
     String.raw`(?<conjunction>(?<= )(?:and|और)(?= )|(?<=[\w)] )y(?= [\w(])|且)`,
     String.raw`(?<=->(?:[^()]|\([^()]*\)){1,12})(?:\^\((?<bracketedSide>[-+])\)|\^?(?<side>[-+]))(?=\s*\))`,
     String.raw`(?<subscripted>[a-zA-Zα-ω]_(?:\d+|[a-zA-Z](?![a-zA-Z])))`,

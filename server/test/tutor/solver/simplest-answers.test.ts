@@ -8,6 +8,8 @@ test.each([
   ['Find the distance between (1, 2) and (√2, √5)', 'd = √(12 − 2√2 − 4√5)'],
   ['Simplify (3 + √5)/2 - (3 - √5)/2', '√5'],
   ['Write as a single power: b * sqrt(1/b)', '√b'],
+  ['Write as the square of a binomial: t^4 - 8t^2 + 16', '(t² − 4)²'],
+  ['Simplify 2( 3n - o )', '6n − 2o'],
 ])('the answer to %s is simplified to %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
@@ -20,6 +22,7 @@ test.each([
 });
 
 test('a request for the root count and the roots states "No real solution" once', () => {
-  const text = 'Find the discriminant and the number of real solutions, then solve: x^2 + x + 5 = 0';
+  const text =
+    'Find the discriminant and the number of real solutions, then solve: x^2 + x + 5 = 0';
   expect(getSolution(text).answer.text.match(/No real solution/g)).toHaveLength(1);
 });

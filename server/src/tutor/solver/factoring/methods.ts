@@ -1,6 +1,6 @@
 import { CONCLUSION_TEXT, PRIME_LABEL } from '../../locales/factoring/conclusions';
 import type { Expression } from '../../math/expression';
-import { containsVariable, isStatement } from '../../math/tree';
+import { containsVariable, isNumber, isStatement } from '../../math/tree';
 import { getCurrentExpression } from '../core/answers';
 import { Derivation, type LineStep } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
@@ -29,6 +29,8 @@ const RIGHT_SIDE = createInstruction('right side, right-hand side');
 /** "Find the quadratic factor of x³ - 1" asks for one factor, unless a request to factor follows. */
 const SINGLE_FACTOR_REQUEST =
   /\b(?:find|what is|identify|name|state|give) the (?:\w+ ){1,2}factor (?:of|in)\b(?!.*factor)/i;
+
+const SQUARE_REQUEST = /\bas (?:a binomial squared|the square of a)/i;
 
 function createPrimeStep(line: Expression, polynomial: Polynomial): LineStep {
   const form = readQuadraticForm(polynomial);
@@ -80,6 +82,18 @@ export function completeFactoring(derivation: Derivation): boolean {
   return factorization?.isComplete === true;
 }
 
+/** Ends `result` at its first square, so that a⁴ - 2a² + 1 stays (a² - 1)². */
+function stopAtSquare(result: MethodResult): MethodResult {
+  const { learner, startLine, steps } = result.derivation;
+  const squareIndex = steps.findIndex(
+    (step) => 'line' in step && step.line.kind === 'power' && isNumber(step.line.exponent, 2),
+  );
+  if (squareIndex < 0) return result;
+  const derivation = new Derivation(learner, startLine);
+  derivation.addSteps(steps.slice(0, squareIndex + 1));
+  return { ...result, derivation };
+}
+
 function factorLine(expression: Expression, problem: Problem): MethodResult | null {
   const derivation = new Derivation(problem.learner, expression);
   const result: MethodResult = { derivation, topicIds: ['factoring'] };
@@ -95,7 +109,8 @@ function factorLine(expression: Expression, problem: Problem): MethodResult | nu
     !factorCommonSum(expression) &&
     factorWithNewBracket(derivation) &&
     completeFactoring(derivation);
-  return isFactored ? result : factorExpression(expression, problem);
+  const factored = isFactored ? result : factorExpression(expression, problem);
+  return factored && SQUARE_REQUEST.test(problem.sourceText) ? stopAtSquare(factored) : factored;
 }
 
 export const FACTOR_METHOD: LineMethod = {
