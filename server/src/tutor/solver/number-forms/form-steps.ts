@@ -131,3 +131,11 @@ export function convertFractionToDecimal(node: Expression): RuleSteps | null {
     { result, text: NUMBER_FORM_TEXT.divideFraction, parameters: { fraction: node, result } },
   ];
 }
+
+/** Answers with the current line, after "≈" when rounding has changed it from `exactValue`. */
+export function createRoundedAnswer(derivation: Derivation, exactValue: Fraction): Answer {
+  const line = getCurrentExpression(derivation);
+  const answer = { ...createLineAnswer(line, derivation.learner.language), isRounded: true };
+  if (getExactValue(line)?.equals(exactValue)) return answer;
+  return { ...answer, text: `≈ ${answer.text}`, markup: `\\approx ${answer.markup}` };
+}

@@ -4,17 +4,16 @@ import type { Expression } from '../../math/expression';
 import { isStatement } from '../../math/tree';
 import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { copySign, removeSign } from '../arithmetic/signs';
-import { createDecimalAnswer } from '../core/answers';
 import { Derivation } from '../core/derivation';
-import { createLineAnswer } from '../core/draft-solution';
 import { createOperation } from '../core/facts';
 import { LOWEST_TERMS } from '../core/instructions';
 import type { LineMethod } from '../core/method';
 import { readNumeral } from '../core/numeral';
 import { createInstruction } from '../core/phrases';
 import { applyRules } from '../core/rewrite';
+import { roundLine } from '../core/round-line';
 import { CONVERT, UNENDING_DECIMAL, writeDecimal, writeMixedNumber } from './convert-form';
-import { isPercent, regroupFractionPercent } from './form-steps';
+import { createRoundedAnswer, isPercent, regroupFractionPercent } from './form-steps';
 import { asksForPercentForm, TO_DECIMAL_PERCENT, TO_FRACTION_PERCENT } from './target-forms';
 
 const PERCENT_SOURCE = createInstruction(
@@ -50,7 +49,8 @@ export const PERCENT_FORM_METHOD: LineMethod = {
     if (isDecimalTarget === hasInstruction(TO_FRACTION_PERCENT) || isStatement(line)) return null;
     if (!isDecimalTarget && decimalPlaces !== null) return null;
     const points = getPoints(regroupFractionPercent(line, problem));
-    if (!readNumeral(points ?? line) || (!points && hasInstruction(PERCENT_SOURCE))) return null;
+    const numeral = readNumeral(points ?? line);
+    if (!numeral || (!points && hasInstruction(PERCENT_SOURCE))) return null;
 
     const derivation = new Derivation(learner);
     derivation.addStep({
@@ -60,11 +60,8 @@ export const PERCENT_FORM_METHOD: LineMethod = {
     });
     if (!points) applyRules(derivation, ARITHMETIC_RULES);
     const quotient = (isDecimalTarget ? writeDecimal : writeMixedNumber)(derivation, problem);
-    const number =
-      quotient ??
-      (isDecimalTarget
-        ? createDecimalAnswer(derivation, problem)
-        : createLineAnswer(derivation.line, learner.language));
+    if (!quotient && decimalPlaces !== null) roundLine(derivation, decimalPlaces);
+    const number = quotient ?? createRoundedAnswer(derivation, numeral.value.mul(points ? 1 : 100));
     const [text, markup] = [`${number.text}%`, `${number.markup}\\%`];
     derivation.addStep({
       markup,

@@ -10,7 +10,6 @@ import { ARITHMETIC_RULES } from '../arithmetic/rules';
 import { addResultStep } from '../arithmetic/steps';
 import { YES_NO_QUESTION } from '../arithmetic/yes-no-question';
 import { Derivation } from '../core/derivation';
-import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
 import type { LineMethod, LineProblem, MethodResult, Problem } from '../core/method';
 import { readNumeral } from '../core/numeral';
@@ -26,7 +25,7 @@ import {
 import { parseCapture } from '../core/template';
 import { readStatedNumeral, removeYears } from '../elementary/stated-number';
 import { CONVERT } from './convert-form';
-import { convertFractionToDecimal } from './form-steps';
+import { convertFractionToDecimal, createRoundedAnswer } from './form-steps';
 import { combineOperands, type Scientific } from './scientific-operations';
 import { TO_DECIMAL } from './target-forms';
 
@@ -144,10 +143,7 @@ export const SCIENTIFIC_NOTATION_METHOD: LineMethod = {
     } else return null;
     const placeCount = problem.decimalPlaces ?? (terminates ? null : DEFAULT_PLACE_COUNT);
     if (placeCount !== null) addRoundingStep(derivation, value, placeCount);
-    const answer = {
-      ...createLineAnswer(derivation.line, problem.learner.language),
-      isRounded: true,
-    };
+    const answer = createRoundedAnswer(derivation, value);
     // In the US, "standard form" is the plain number, so both forms are shown.
     const isAmbiguous =
       !problem.hasInstruction(TO_SCIENTIFIC) &&

@@ -73,3 +73,8 @@ test.each([
 ])('reads a noun that names the result, or a given numerator: %s', (text, expected) => {
   expect(getSolution(text).answer.text).toBe(expected);
 });
+
+test('marks a rounded coefficient as approximate', () => {
+  const text = 'Divide and write in scientific notation: (2 × 10^7)/(3 × 10^2)';
+  expect(getSolution(text).answer.text).toBe('≈ 6.67 × 10⁴');
+});

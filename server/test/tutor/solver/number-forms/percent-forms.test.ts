@@ -6,6 +6,7 @@ test.each([
   ['Write 3/8% as a decimal percent', '0.375%'],
   ['Write 5/16 as a decimal percent', '31.25%'],
   ['Write 4/9% as a decimal percent. Round to the nearest hundredth.', '≈ 0.44%'],
+  ['Write 0.12345 as a decimal percent. Round to the nearest tenth.', '≈ 12.3%'],
   ['Rewrite 7.25% as a fractional percent', '7 1/4%'],
   ['Write -4.5% as a percent in mixed number form', '−4 1/2%'],
   ['Convert 4/7 to a mixed number percentage', '57 1/7%'],
