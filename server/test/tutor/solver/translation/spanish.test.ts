@@ -27,6 +27,9 @@ describe('a Spanish translation', () => {
     ['Obtén y en 2x + y = 8', 'find y in 2x + y = 8'],
     ['Multiplica 3 x y * 2 y x', 'multiply 3 x y * 2 y x'],
     ['Halla a si 2a = 6', 'find a if 2a = 6'],
+    ['Simplifica: a sqrt(12)', 'simplify: a sqrt(12)'],
+    ['Simplifica 2 a sqrt(a^3)', 'simplify 2 a sqrt(a^3)'],
+    ['Integra x de 0 a sqrt(2)', 'integrate x from 0 to sqrt(2)'],
     ['Pasa 3 km a m', 'convert 3 km to m'],
     ['Deriva x e^x', 'differentiate x e^x'],
   ])('tells words from variables in "%s"', (text, expected) => {
@@ -117,6 +120,7 @@ test.each([
   ['Pasa a notación científica 0,000 072.', '7.2 × 10⁻⁵'],
   ['Resuelve $2\\cos x=1$ en el intervalo $[0,2\\pi]$.', 'x = π/3 o x = 5π/3'],
   ['Resuelve: $\\left.\\begin{array}{l}x+y=9\\\\x-y=1\\end{array}\\right\\}$', 'x = 5, y = 4'],
+  ['Escribe como suma por diferencia: 4x^2 - 49', '(2x − 7)(2x + 7)'],
   ['Halla sqrt(50): sqrt(2)', '5'],
   ['Opera: ((x+4)/(x-1)): ((x+4)/x)', 'x/(x − 1)'],
   ['Opera: (a/b): (a/c)', 'c/b'],

@@ -111,7 +111,7 @@ const COLLEGE_IDIOMS: Rewording[] = [
   ['at x = (?=x ?=)', 'at '],
   [String.raw`(?<=(?:integra|∫).*)between (\S+) and (\S+)`, 'from $1 to $2'],
   [
-    String.raw`(?<=(?:integra|∫|area|percent|change).*)of (\S+|[a-z] ?= ?\S+) to (?=-?[\dπ∞e]|[a-z] ?=)`,
+    String.raw`(?<=(?:integra|∫|area|percent|change).*)of (\S+|[a-z] ?= ?\S+) to (?=-?[\dπ∞e]|sqrt|[a-z] ?=)`,
     'from $1 to ',
   ],
   [String.raw`range(?= of .*(?:matrix|\[\[))`, 'rank'],

@@ -85,6 +85,7 @@ export const ALGEBRA_PHRASES: Phrases = {
   'write a quadratic equation':
     '(forma|formar|construye|construir) (la|una) ecuación (de segundo grado|cuadrática)',
   'a product': '[una ]suma por diferencia',
+  'as a product': '(como|en forma de)[ una] suma por diferencia',
   'is a root': 'es[ una] raíz',
   'with positive exponents':
     'y elimin(a|e) (cualquier exponente negativo|los exponentes negativos), sin exponentes negativos',

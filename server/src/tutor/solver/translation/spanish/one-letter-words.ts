@@ -23,12 +23,15 @@ const AFTER_WORD_OR_UNIT = String.raw`(?<=[a-z]{2} |\d [mglsh](?:\^\d)? |[a-z]m\
 const BEFORE_WORD_OR_NUMBER = String.raw`(?=a (?:[a-z]{2}|-?[\d.∞π°+]|x ?=))`;
 /** "Halla a si ..." and the first letter of "de a a b". */
 const NAMED_A = `a (?:${VARIABLE_FOLLOWER}|a )`;
+const FUNCTION_CALL = String.raw`(?:sqrt|cbrt|root|log|ln|sen|sin|cos|tan)\(`;
+/** Before a function, "a" is a factor if it starts the math, or if the argument also has it. */
+const FACTOR_A = String.raw`(?<=^|[.:?] |^[A-Za-z]+ )a ${FUNCTION_CALL}|a ${FUNCTION_CALL}[^)]*(?<![a-z])a(?![a-z])`;
 
 const ONE_LETTER_WORDS = [
   `${AFTER_OPERAND}(?!${NAMED_Y}|${FACTOR_Y}|${COEFFICIENT_Y})y${BEFORE_OPERAND}`,
   `(?<=[a-z]{4} )(?<!${VARIABLE_INTRODUCER} )y(?=, [a-z]{2})`,
-  `${AFTER_OPERAND}(?:${AFTER_WORD_OR_UNIT}|${BEFORE_WORD_OR_NUMBER})(?!${NAMED_A})a${BEFORE_OPERAND}`,
-  `(?<=^|[.:?] )(?![Aa] ${VARIABLE_FOLLOWER})[Aa](?= (?:[a-z]{3}|l[ao] ))`,
+  `${AFTER_OPERAND}(?:${AFTER_WORD_OR_UNIT}|${BEFORE_WORD_OR_NUMBER})(?!${NAMED_A}|${FACTOR_A})a${BEFORE_OPERAND}`,
+  `(?<=^|[.:?] )(?![Aa] ${VARIABLE_FOLLOWER}|${FACTOR_A})[Aa](?= (?:[a-z]{3}|l[ao] ))`,
   // "f o g" is a composition.
   String.raw`${AFTER_OPERAND}(?!(?<=\b[fgh] )o [fgh]\b)o${BEFORE_OPERAND}`,
   // The signs of "escribe > o <" are not operators.
