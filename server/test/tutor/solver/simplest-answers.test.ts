@@ -8,6 +8,8 @@ test.each([
   ['Find the distance between (1, 2) and (√2, √5)', 'd = √(12 − 2√2 − 4√5)'],
   ['Simplify (3 + √5)/2 - (3 - √5)/2', '√5'],
   ['Write as a single power: b * sqrt(1/b)', '√b'],
+  ['Expresa como potencia única: a sqrt(a^3)', 'a^(5/2)'],
+  ['Expresa como suma por diferencia: 4x^2 - 49', '(2x − 7)(2x + 7)'],
   ['Write as the square of a binomial: t^4 - 8t^2 + 16', '(t² − 4)²'],
   ['Simplify 2( 3n - o )', '6n − 2o'],
 ])('the answer to %s is simplified to %s', (text, expected) => {
