@@ -172,22 +172,22 @@ export const RADICAL_TEXT = {
   splitQuotient: {
     en: [
       'Take the root of the top and bottom',
-      'The root of a fraction is the root of its numerator over the root of its denominator.',
+      'The root of a fraction is the root of its numerator over the root of its denominator. For an even root, we take both as positive.',
       'A power of a fraction works on the top and bottom separately, and so does a root.',
     ],
     es: [
       'Separa la raíz del numerador y del denominador',
-      'La raíz de una fracción es la raíz del numerador entre la del denominador.',
+      'La raíz de una fracción es la raíz del numerador entre la del denominador. Si el índice es par, tomamos ambos como positivos.',
       'Una potencia actúa por separado arriba y abajo, y una raíz también.',
     ],
     zh: [
       '分子分母分别开方',
-      '商的方根等于分子的方根除以分母的方根。',
+      '商的方根等于分子的方根除以分母的方根。开偶次方时，分子和分母都取正数。',
       '乘方时分子分母分别乘方，开方也一样。',
     ],
     hi: [
       'अंश और हर का मूल लें',
-      'भिन्न का मूल, अंश का मूल बटा हर का मूल होता है।',
+      'भिन्न का मूल, अंश का मूल बटा हर का मूल होता है। सम मूल के लिए हम दोनों को धनात्मक मानते हैं।',
       'घात की तरह मूल भी अंश और हर पर अलग-अलग लगता है।',
     ],
   },
