@@ -17,7 +17,7 @@ import type {
   SumNode,
 } from './expression';
 import { countDecimalPlaces, formatDecimal } from './rational';
-import { isStatement } from './tree';
+import { isDivision, isStatement } from './tree';
 
 export type Format = (line: Line) => string;
 
@@ -64,10 +64,6 @@ function isPostfixCall(node: Expression): boolean {
 
 function isTrigonometricFunction(node: Expression): node is CallNode {
   return node.kind === 'call' && /^(?:sin|cos|tan|sec|csc|cot)/.test(node.name);
-}
-
-function isDivision(node: Expression): boolean {
-  return node.kind === 'quotient' && node.notation === 'obelus';
 }
 
 function isExplicitProduct(node: Expression): boolean {

@@ -173,6 +173,11 @@ export function isNumber(expression: Expression, value: number): boolean {
   return expression.kind === 'number' && expression.value.equals(new Fraction(value));
 }
 
+/** Tests for a quotient written with "÷". */
+export function isDivision(node: Expression): boolean {
+  return node.kind === 'quotient' && node.notation === 'obelus';
+}
+
 export function isAbsoluteValue(node: Expression): node is CallNode & { name: 'abs' } {
   return node.kind === 'call' && node.name === 'abs';
 }

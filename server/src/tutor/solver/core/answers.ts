@@ -41,6 +41,11 @@ export function createDecimalAnswer(
   };
 }
 
+/** Puts "≈" before a rounded `answer` that has markup. */
+export function markApproximate({ values, text, markup }: Answer): Answer {
+  return { values, text: `≈ ${text}`, markup: `\\approx ${markup}`, isRounded: true };
+}
+
 export function createListAnswer(items: Expression[], language: Language): Answer {
   return {
     values: items.flatMap((item) => createLineAnswer(item, language).values),

@@ -1,5 +1,11 @@
 import type { Expression, Line } from '../../math/expression';
-import { containsVariable, getChildren, isStatement, mapChildren } from '../../math/tree';
+import {
+  containsVariable,
+  getChildren,
+  isDivision,
+  isStatement,
+  mapChildren,
+} from '../../math/tree';
 import type { Derivation, NoteStep, StepContent } from './derivation';
 
 /** One step on one node. `changedNodes` defaults to `result`. */
@@ -36,9 +42,7 @@ export function combineRules(...rules: Rule[]): Rule {
 }
 
 function isOperation(node: Expression): boolean {
-  return node.kind === 'product'
-    ? node.notation !== 'implicit'
-    : node.kind === 'quotient' && node.notation === 'obelus';
+  return node.kind === 'product' ? node.notation !== 'implicit' : isDivision(node);
 }
 
 /** Tests whether brackets, a fraction bar or a radical make `child` a unit that is worked first. */

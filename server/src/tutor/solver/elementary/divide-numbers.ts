@@ -12,7 +12,7 @@ import {
 import { formatAscii } from '../../math/format-ascii';
 import { countDecimalPlaces, formatDecimal, isNegative, roundToPlaces } from '../../math/rational';
 import { addResultStep, createCalculation } from '../arithmetic/steps';
-import type { Answer } from '../core/answers';
+import { markApproximate, type Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { getLeadingExponent, getPowerOfTen } from '../core/scientific';
@@ -146,10 +146,6 @@ export function divideIntoDecimals(
     parameters: { result },
     diagram,
   });
-  return {
-    values: roundedPlaces === null ? [formatAscii(createRational(value))] : rounded.values,
-    text: `≈ ${rounded.text}`,
-    markup: `\\approx ${rounded.markup}`,
-    isRounded: true,
-  };
+  const values = roundedPlaces === null ? [formatAscii(createRational(value))] : rounded.values;
+  return markApproximate({ ...rounded, values });
 }

@@ -1,5 +1,5 @@
 import type { Expression } from '../../math/expression';
-import { containsVariable, isStatement } from '../../math/tree';
+import { containsVariable, isDivision, isStatement } from '../../math/tree';
 import { removeSign } from '../arithmetic/signs';
 import { DIVIDE, MULTIPLY } from '../core/instructions';
 import type { LineProblem } from '../core/method';
@@ -28,10 +28,6 @@ const PREPOSITION = /[\w)] by [-√∛∜]\S/;
 
 /** The label of a second part is not a factor. */
 const PART_LABEL = /\S \([b-d]\) (?![+*×÷/=^]|- )/;
-
-function isDivision(node: Expression): boolean {
-  return node.kind === 'quotient' && node.notation === 'obelus';
-}
 
 /** "x² - 1 ÷ x + 1" and "multiply x + 1 × x - 2" probably mean whole polynomials, without brackets. */
 export function lacksBrackets(expression: Expression, { hasInstruction }: LineProblem): boolean {

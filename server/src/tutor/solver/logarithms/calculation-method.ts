@@ -2,7 +2,7 @@ import { LOGARITHM_TEXT } from '../../locales/logarithms/logarithms';
 import { createLogarithm, createRational, createRelation } from '../../math/builders';
 import { getNodes, isStatement } from '../../math/tree';
 import { evaluateNumeric } from '../../verifier/evaluate';
-import { getCurrentExpression } from '../core/answers';
+import { getCurrentExpression, markApproximate } from '../core/answers';
 import { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import { OPERATION_INSTRUCTIONS } from '../core/instructions';
@@ -58,11 +58,10 @@ export const BY_LOGARITHMS_METHOD: LineMethod = {
       text: LOGARITHM_TEXT.takeAntilogarithm,
       parameters: { exponent, rounded },
     });
-    const { values, text, markup } = createLineAnswer(rounded, learner.language);
     return {
       derivation,
       topicIds: ['logarithms'],
-      answer: { values, text: `≈ ${text}`, markup: `\\approx ${markup}`, isRounded: true },
+      answer: markApproximate(createLineAnswer(rounded, learner.language)),
     };
   },
 };

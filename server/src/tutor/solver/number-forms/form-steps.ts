@@ -14,7 +14,7 @@ import { MathError } from '../../math/math-error';
 import { countDecimalPlaces, isNegative } from '../../math/rational';
 import { createDecimalToFractionSteps, createImproperFractionSteps } from '../arithmetic/fractions';
 import { addResultStep } from '../arithmetic/steps';
-import { getCurrentExpression, type Answer } from '../core/answers';
+import { getCurrentExpression, markApproximate, type Answer } from '../core/answers';
 import type { Derivation } from '../core/derivation';
 import { createLineAnswer } from '../core/draft-solution';
 import type { Problem } from '../core/method';
@@ -136,6 +136,5 @@ export function convertFractionToDecimal(node: Expression): RuleSteps | null {
 export function createRoundedAnswer(derivation: Derivation, exactValue: Fraction): Answer {
   const line = getCurrentExpression(derivation);
   const answer = { ...createLineAnswer(line, derivation.learner.language), isRounded: true };
-  if (getExactValue(line)?.equals(exactValue)) return answer;
-  return { ...answer, text: `≈ ${answer.text}`, markup: `\\approx ${answer.markup}` };
+  return getExactValue(line)?.equals(exactValue) ? answer : markApproximate(answer);
 }

@@ -11,7 +11,7 @@ import { inlineMath, removeFillers, removeGeneralRequest } from './main-clause';
 import { removeRedundantRequest } from './redundant-request';
 import { removeClauses } from './remove-clauses';
 import { restateRequest } from './restate-request';
-import { removeStatedRule } from './stated-rule';
+import { replaceStatedRule } from './stated-rule';
 import { hasBase } from './tokens';
 
 type WordingSolver = (text: string) => DraftSolution | null;
@@ -47,7 +47,7 @@ function listMainClauses({ text, demands }: Restatement): Restatement[] {
 
 /** Lists the wordings of `sourceText` from the closest to the plainest, so that a method sees all that it can follow. */
 function listRestatements(sourceText: string): Restatement[] {
-  const spelledText = removeStatedRule(correctSpelling(sourceText));
+  const spelledText = replaceStatedRule(correctSpelling(sourceText));
   const text = removeGuidance(spelledText);
   const { text: textWithoutDemands, demands } = extractDemands(spelledText, () => true);
   const restatements = [

@@ -11,7 +11,7 @@ function isIdentity(leftText: string, rightText: string): boolean {
 }
 
 /** Restates a true law of exponents before a bare expression as a request to simplify it. */
-export function removeStatedRule(text: string): string {
+export function replaceStatedRule(text: string): string {
   const { left, rest } = EXPONENT_LAW.exec(text)?.groups ?? {};
   if (!left || !rest) return text;
   // Only a space may separate the formula from the expression, so each space is a candidate.
